@@ -1,0 +1,35 @@
+import type { NestExpressApplication } from '@nestjs/platform-express';
+import type { Config } from '../src/common/config.js';
+import { createApp } from '../src/create-app.js';
+import { AdjustableClock } from './adjustable-clock.js';
+import { createOutboxHandler } from './outbox-page.js';
+import { Outbox } from './outbox.js';
+
+export interface DevApp {
+  app: NestExpressApplication;
+  clock: AdjustableClock;
+  outbox: Outbox;
+}
+
+/** The real application with fake senders and an adjustable clock, for development and tests. */
+export async function createDevApp(
+  databaseUrl: string,
+  overrides: Partial<Config> = {},
+): Promise<DevApp> {
+  const clock = new AdjustableClock();
+  const outbox = new Outbox();
+  const config: Config = {
+    databaseUrl,
+    webAppUrl: process.env.WEB_APP_URL ?? 'http://localhost:8081',
+    corsOrigin: true,
+    signingSecret: 'development-signing-secret',
+    dailySmsLimit: 2000,
+    // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.
+    trustedProxyCount: 1,
+    logLevel: 'error',
+    ...overrides,
+  };
+  const app = await createApp({ config, clock, ...outbox.fakeSenders });
+  app.use('/dev/outbox', createOutboxHandler(outbox));
+  return { app, clock, outbox };
+}

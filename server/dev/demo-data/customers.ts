@@ -1,0 +1,75 @@
+import type { Staff } from '../../src/common/access/session.js';
+import { CustomerVehiclesService } from '../../src/customers/customer-vehicles.service.js';
+import { CustomersService } from '../../src/customers/customers.service.js';
+import { OwnVehiclesService } from '../../src/vehicles/own-vehicles.service.js';
+import type { VehicleInput } from '../../src/vehicles/vehicles.schemas.js';
+import type { DevApp } from '../create-dev-app.js';
+import { createAccount, DEMO_ACCOUNTS } from './accounts.js';
+
+/** A garage's vehicle row. */
+export interface DemoVehicle {
+  vehicleId: string;
+  customerId: string;
+  odometer: number;
+}
+
+export interface DemoCustomers {
+  ownerCivic: DemoVehicle;
+  ownerRav4: DemoVehicle;
+  walkInVehicles: DemoVehicle[];
+}
+
+const CIVIC = { plate: 'CKTR482', year: 2019, make: 'Honda', model: 'Civic', odometer: 80_460 };
+const RAV4 = { plate: 'BXLM207', year: 2016, make: 'Toyota', model: 'RAV4', odometer: 130_000 };
+
+const WALK_INS: [name: string, plate: string, year: number, make: string, model: string][] = [
+  ['Noor Haddad', 'AYDP930', 2021, 'Subaru', 'Outback'],
+  ['Chris Lam', 'BRWN115', 2014, 'Volkswagen', 'Golf'],
+  ['Priya Nair', 'CFHT264', 2020, 'Mazda', 'CX-5'],
+  ['Tom Becker', 'AX48213', 2018, 'Ford', 'F-150'],
+  ['Lena Ortiz', 'CMZE771', 2022, 'Kia', 'Soul'],
+  ['Émile Gagnon', 'BTKA508', 2017, 'Hyundai', 'Elantra'],
+  ['Hannah Weiss', 'CVLD039', 2023, 'Toyota', 'Corolla'],
+  ['Marcus Bell', 'BJRE642', 2015, 'BMW', '328i'],
+  ['Sofia Romano', 'CAXW917', 2019, 'Nissan', 'Rogue'],
+  ['Daniel Cho', 'BZPN386', 2018, 'Honda', 'CR-V'],
+  ['Fatima Rahman', 'CRSY120', 2021, 'Chevrolet', 'Equinox'],
+  ['Owen Price', 'BEHV854', 2013, 'Jeep', 'Wrangler'],
+  ['Lakeshore Couriers', 'BA90476', 2020, 'Ford', 'Transit'],
+  ['Mei Tanaka', 'CJUB593', 2022, 'Lexus', 'NX 350'],
+];
+
+export async function seedCustomers(devApp: DevApp, staff: Staff): Promise<DemoCustomers> {
+  const { app } = devApp;
+  const customersService = app.get(CustomersService);
+
+  async function addVehicle(customerId: string, input: VehicleInput): Promise<DemoVehicle> {
+    const vehicle = await app
+      .get(CustomerVehiclesService)
+      .createVehicle(staff, customerId, input, null);
+    return { vehicleId: vehicle.id, customerId, odometer: input.odometer };
+  }
+
+  const ownerUserId = await createAccount(devApp, DEMO_ACCOUNTS.owner, 'owner');
+  await app.get(OwnVehiclesService).createVehicle(ownerUserId, CIVIC, null);
+  await app.get(OwnVehiclesService).createVehicle(ownerUserId, RAV4, null);
+  const ownerInput = { ...DEMO_ACCOUNTS.owner, address: '58 Brunswick Ave, Toronto' };
+  const owner = await customersService.createCustomer(staff, ownerInput, null);
+
+  const walkInVehicles: DemoVehicle[] = [];
+  for (const [index, [name, plate, year, make, model]] of WALK_INS.entries()) {
+    const customer = await customersService.createCustomer(
+      staff,
+      { name, phone: `+14165550${120 + index}` },
+      null,
+    );
+    const odometer = (2025 - year) * 14_310 + index * 137;
+    walkInVehicles.push(await addVehicle(customer.id, { plate, year, make, model, odometer }));
+  }
+
+  return {
+    ownerCivic: await addVehicle(owner.id, CIVIC),
+    ownerRav4: await addVehicle(owner.id, RAV4),
+    walkInVehicles,
+  };
+}

@@ -1,0 +1,164 @@
+import type { Staff } from '../../src/common/access/session.js';
+import { Database } from '../../src/common/database/database.js';
+import { requireFound } from '../../src/common/errors/api-error.js';
+import { GaragesService } from '../../src/garages/garages.service.js';
+import type { LocationInput } from '../../src/locations/locations.schemas.js';
+import { LocationsService } from '../../src/locations/locations.service.js';
+import { insertStaffMember } from '../../src/staff/staff.repository.js';
+import type { DevApp } from '../create-dev-app.js';
+import { createAccount, DEMO_ACCOUNTS, type DemoAccount, getStaff } from './accounts.js';
+
+export interface DemoLocation {
+  id: string;
+  mechanic: Staff;
+}
+
+export interface DemoGarage {
+  admin: Staff;
+  advisor: Staff;
+  mainLocation: DemoLocation;
+  secondLocation: DemoLocation;
+}
+
+type Address = Pick<LocationInput, 'name' | 'address' | 'postcode' | 'phone' | 'lat' | 'lng'>;
+
+const DUPONT_STREET: Address = {
+  name: 'Dupont Street',
+  address: '214 Dupont St',
+  postcode: 'M5R 2E6',
+  phone: '+14165550110',
+  lat: 43.6756,
+  lng: -79.4046,
+};
+const QUEEN_EAST: Address = {
+  name: 'Queen East',
+  address: '1130 Queen St E',
+  postcode: 'M4M 1K9',
+  phone: '+14165550111',
+  lat: 43.6622,
+  lng: -79.3354,
+};
+
+const NEARBY_GARAGES: { garageName: string; adminName: string; address: Address }[] = [
+  {
+    garageName: 'Harbour Garage',
+    adminName: 'Marta Silva',
+    address: {
+      name: 'Cherry Street',
+      address: '9 Cherry St',
+      postcode: 'M5A 3L1',
+      phone: '+14165550112',
+      lat: 43.6497,
+      lng: -79.3566,
+    },
+  },
+  {
+    garageName: 'Junction Motor Works',
+    adminName: 'Ivan Petrov',
+    address: {
+      name: 'Keele Street',
+      address: '480 Keele St',
+      postcode: 'M6N 3C9',
+      phone: '+14165550113',
+      lat: 43.6688,
+      lng: -79.4662,
+    },
+  },
+  {
+    garageName: 'Eastend Tyre and Brake',
+    adminName: 'Grace Kim',
+    address: {
+      name: 'Coxwell Avenue',
+      address: '77 Coxwell Ave',
+      postcode: 'M4L 3B1',
+      phone: '+14165550114',
+      lat: 43.6683,
+      lng: -79.3175,
+    },
+  },
+];
+
+function createLocationInput(address: Address): LocationInput {
+  const weekdayHours = [1, 2, 3, 4, 5].map((weekday) => ({
+    weekday,
+    opensAt: '08:00',
+    closesAt: '17:00',
+  }));
+  return {
+    ...address,
+    town: 'Toronto',
+    countryCode: 'CA',
+    slotMinutes: 60,
+    bays: 2,
+    hours: [...weekdayHours, { weekday: 6, opensAt: '09:00', closesAt: '15:00' }],
+  };
+}
+
+/** Returns the admin of a new garage. */
+async function createGarage(
+  devApp: DevApp,
+  name: string,
+  account: DemoAccount,
+  address: Address,
+): Promise<Staff> {
+  const userId = await createAccount(devApp, account, 'garage');
+  const input = { name, currency: 'CAD', taxRatePct: 13, location: createLocationInput(address) };
+  await devApp.app.get(GaragesService).createGarage(userId, input, null);
+  return getStaff(devApp, userId);
+}
+
+async function addStaffMember(
+  devApp: DevApp,
+  account: DemoAccount,
+  membership: Pick<Staff, 'garageId' | 'role' | 'locationIds'>,
+): Promise<Staff> {
+  const userId = await createAccount(devApp, account, 'garage');
+  await insertStaffMember(devApp.app.get(Database), { ...membership, userId });
+  return getStaff(devApp, userId);
+}
+
+export async function seedMainGarage(devApp: DevApp): Promise<DemoGarage> {
+  const { app } = devApp;
+  const { garageId, userId, locationIds } = await createGarage(
+    devApp,
+    'Northside Auto',
+    DEMO_ACCOUNTS.admin,
+    DUPONT_STREET,
+  );
+  const secondLocation = await app
+    .get(LocationsService)
+    .addLocation(app.get(Database), garageId, createLocationInput(QUEEN_EAST));
+  const admin = await getStaff(devApp, userId);
+
+  async function addMechanic(id: string, account: DemoAccount): Promise<DemoLocation> {
+    return {
+      id,
+      mechanic: await addStaffMember(devApp, account, {
+        garageId,
+        role: 'mechanic',
+        locationIds: [id],
+      }),
+    };
+  }
+
+  return {
+    admin,
+    advisor: await addStaffMember(devApp, DEMO_ACCOUNTS.advisor, { ...admin, role: 'advisor' }),
+    mainLocation: await addMechanic(
+      requireFound(locationIds[0], 'Location'),
+      DEMO_ACCOUNTS.mechanic,
+    ),
+    secondLocation: await addMechanic(secondLocation.id, DEMO_ACCOUNTS.secondMechanic),
+  };
+}
+
+export async function seedNearbyGarages(devApp: DevApp): Promise<void> {
+  for (const [index, { garageName, adminName, address }] of NEARBY_GARAGES.entries()) {
+    const account = {
+      name: adminName,
+      email: `garage${index + 2}@baylight.test`,
+      phone: `+1416555011${index + 5}`,
+    };
+    await createGarage(devApp, garageName, account, address);
+  }
+}

@@ -1,0 +1,36 @@
+import { subDays } from 'date-fns';
+import { Database } from '../../src/common/database/database.js';
+import { createDevApp, type DevApp } from '../create-dev-app.js';
+import { seedCustomers } from './customers.js';
+import { seedMainGarage, seedNearbyGarages } from './garages.js';
+import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
+
+/** Makes the seeded notifications part of the past: all sent, and read unless they are recent. */
+async function archiveNotifications(database: Database): Promise<void> {
+  await database.executeStatement(
+    `UPDATE notifications
+     SET status = 'sent', sent_at = created_at, read = created_at < now() - interval '1 hour'`,
+  );
+}
+
+async function seedRecords(devApp: DevApp): Promise<void> {
+  devApp.clock.setTime(subDays(new Date(), HISTORY_DAY_COUNT + 1));
+  const garage = await seedMainGarage(devApp);
+  await seedNearbyGarages(devApp);
+  const customers = await seedCustomers(devApp, garage.advisor);
+  await seedJobs(devApp, garage, customers);
+}
+
+/** Fills an empty database through the application's services, so the data obeys every rule. */
+export async function seedDemoData(databaseUrl: string): Promise<void> {
+  const devApp = await createDevApp(databaseUrl);
+  const database = devApp.app.get(Database);
+  try {
+    if (!(await database.queryOptionalRow('SELECT 1 FROM users LIMIT 1'))) {
+      await seedRecords(devApp);
+      await archiveNotifications(database);
+    }
+  } finally {
+    await devApp.app.close();
+  }
+}

@@ -1,0 +1,34 @@
+import { EventEmitter } from 'node:events';
+import type { AppDependencies } from '../src/common/common.module.js';
+
+export interface OutboxMessage {
+  channel: 'sms' | 'push' | 'email';
+  recipient: string;
+  title?: string;
+  text: string;
+  refId?: string;
+}
+
+/** Records SMS, push and email messages in memory in place of sending them. */
+export class Outbox extends EventEmitter<{ message: [OutboxMessage] }> {
+  readonly messages: OutboxMessage[] = [];
+
+  readonly fakeSenders: Pick<AppDependencies, 'smsSender' | 'pushSender' | 'mailSender'> = {
+    smsSender: {
+      send: (recipient, text) => this.recordMessage({ channel: 'sms', recipient, text }),
+    },
+    pushSender: {
+      send: (recipient, title, text, refId) =>
+        this.recordMessage({ channel: 'push', recipient, title, text, refId }),
+    },
+    mailSender: {
+      send: (recipient, title, text) =>
+        this.recordMessage({ channel: 'email', recipient, title, text }),
+    },
+  };
+
+  private async recordMessage(message: OutboxMessage): Promise<void> {
+    this.messages.push(message);
+    this.emit('message', message);
+  }
+}

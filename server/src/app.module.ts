@@ -1,0 +1,40 @@
+import { type DynamicModule, Module } from '@nestjs/common';
+import { AuthModule } from './auth/auth.module.js';
+import { type AppDependencies, CommonModule } from './common/common.module.js';
+import { CustomerJobsModule } from './customer-jobs/customer-jobs.module.js';
+import { CustomersModule } from './customers/customers.module.js';
+import { GaragesModule } from './garages/garages.module.js';
+import { HealthModule } from './health/health.module.js';
+import { JobActivityModule } from './job-activity/job-activity.module.js';
+import { JobWorkflowModule } from './job-workflow/job-workflow.module.js';
+import { JobsModule } from './jobs/jobs.module.js';
+import { LiveModule } from './live/live.module.js';
+import { NotificationsModule } from './notifications/notifications.module.js';
+import { PhoneConfirmationModule } from './phone-confirmation/phone-confirmation.module.js';
+import { StaffModule } from './staff/staff.module.js';
+import { UsersModule } from './users/users.module.js';
+import { VehiclesModule } from './vehicles/vehicles.module.js';
+
+@Module({
+  imports: [
+    AuthModule,
+    CustomerJobsModule,
+    CustomersModule,
+    GaragesModule,
+    HealthModule,
+    JobActivityModule,
+    JobsModule,
+    JobWorkflowModule,
+    LiveModule,
+    NotificationsModule,
+    PhoneConfirmationModule,
+    StaffModule,
+    UsersModule,
+    VehiclesModule,
+  ],
+})
+export class AppModule {
+  static forRoot(dependencies?: AppDependencies): DynamicModule {
+    return { module: AppModule, imports: [CommonModule.forRoot(dependencies)] };
+  }
+}

@@ -1,0 +1,47 @@
+import type { Session } from '../common/access/session.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { STAFF_JSON } from '../staff/staff.repository.js';
+
+export function findSessionByTokenHash(
+  client: DatabaseClient,
+  tokenHash: string,
+): Promise<Session | undefined> {
+  return client.queryOptionalRow(
+    `SELECT id, user_id,
+       (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = sessions.user_id) AS staff
+     FROM sessions
+     WHERE token_hash = $1`,
+    [tokenHash],
+  );
+}
+
+export async function insertSession(
+  client: DatabaseClient,
+  userId: string,
+  tokenHash: string,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement(
+    'INSERT INTO sessions (user_id, token_hash, created_at) VALUES ($1, $2, $3)',
+    [userId, tokenHash, now],
+  );
+}
+
+export async function deleteSession(client: DatabaseClient, sessionId: string): Promise<void> {
+  await client.executeStatement('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+/** A device receives the pushes of its latest session only. */
+export async function assignPushToken(
+  client: DatabaseClient,
+  sessionId: string,
+  pushToken: string,
+): Promise<void> {
+  await client.executeStatement('UPDATE sessions SET push_token = NULL WHERE push_token = $1', [
+    pushToken,
+  ]);
+  await client.executeStatement('UPDATE sessions SET push_token = $2 WHERE id = $1', [
+    sessionId,
+    pushToken,
+  ]);
+}

@@ -1,0 +1,37 @@
+import type { Request } from 'express';
+import { requireFound } from '../errors/api-error.js';
+
+export const STAFF_ROLES = ['admin', 'advisor', 'mechanic'] as const;
+
+/** The caller's membership of a garage. Queries filter by `garageId` or `locationIds`. */
+export interface Staff {
+  id: string;
+  userId: string;
+  name: string;
+  garageId: string;
+  role: (typeof STAFF_ROLES)[number];
+  locationIds: string[];
+}
+
+export interface Session {
+  id: string;
+  userId: string;
+  staff: Staff | null;
+}
+
+export interface SessionRequest extends Request {
+  session?: Session;
+}
+
+/** Answers 404 for a location outside the caller's scope. */
+export function requireLocationInScope(staff: Staff, locationId: string): string {
+  return requireFound(
+    staff.locationIds.find((id) => id === locationId),
+    'Location',
+  );
+}
+
+/** Returns the locations that a list covers: `locationId`, or the whole scope when it is absent. */
+export function selectLocationIds(staff: Staff, locationId: string | undefined): string[] {
+  return locationId ? [requireLocationInScope(staff, locationId)] : staff.locationIds;
+}

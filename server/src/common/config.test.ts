@@ -1,0 +1,20 @@
+import { expect, it } from 'vitest';
+import { parseEnvironment } from './config.js';
+
+const VARIABLES = {
+  DATABASE_URL: 'postgres://localhost/baylight',
+  WEB_APP_URL: 'https://app.example.com',
+  SIGNING_SECRET: 'x'.repeat(32),
+  SMTP_URL: 'smtps://mail.example.com',
+  MAIL_FROM: 'Baylight <mail@example.com>',
+  SMS_GATEWAY_URL: 'https://sms.example.com',
+  PUSH_GATEWAY_URL: 'https://push.example.com',
+};
+
+it('applies the defaults of optional variables', () => {
+  expect(parseEnvironment(VARIABLES)).toMatchObject({ PORT: 3000, TRUSTED_PROXY_COUNT: 0 });
+});
+
+it.each(Object.keys(VARIABLES))('names %s when it is invalid', (variableName) => {
+  expect(() => parseEnvironment({ ...VARIABLES, [variableName]: '' })).toThrow(variableName);
+});

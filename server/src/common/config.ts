@@ -1,0 +1,53 @@
+import { z } from 'zod';
+
+const httpUrlSchema = z.url({ protocol: /^https?$/ });
+
+const databaseEnvironmentSchema = z.object({
+  DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
+});
+
+const environmentSchema = databaseEnvironmentSchema.extend({
+  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  // The length limit keeps a tracking link, with the job number and stage, inside one SMS.
+  WEB_APP_URL: httpUrlSchema.max(60),
+  SIGNING_SECRET: z.string().min(32),
+  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
+  MAIL_FROM: z.string().includes('@'),
+  SMS_GATEWAY_URL: httpUrlSchema,
+  SMS_GATEWAY_TOKEN: z.string().optional(),
+  PUSH_GATEWAY_URL: httpUrlSchema,
+  PUSH_GATEWAY_TOKEN: z.string().optional(),
+  DAILY_SMS_LIMIT: z.coerce.number().int().positive().default(2000),
+  TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+});
+type Environment = z.output<typeof environmentSchema>;
+
+/** The settings that the application reads. An abstract class, so that it is an injection token. */
+export abstract class Config {
+  abstract readonly databaseUrl: string;
+  abstract readonly webAppUrl: string;
+  /** The browser origin that may call the API. `true` allows every origin. */
+  abstract readonly corsOrigin: string | true;
+  abstract readonly signingSecret: string;
+  abstract readonly dailySmsLimit: number;
+  abstract readonly trustedProxyCount: number;
+  abstract readonly logLevel: Environment['LOG_LEVEL'];
+}
+
+function parseVariables<Output>(schema: z.ZodType<Output>, variables: NodeJS.ProcessEnv): Output {
+  const result = schema.safeParse(variables);
+  if (!result.success) {
+    const problems = result.error.issues.map(({ path, message }) => `${path.join()}: ${message}`);
+    throw new Error(`Invalid environment variables:\n${problems.join('\n')}`);
+  }
+  return result.data;
+}
+
+export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
+  return parseVariables(environmentSchema, variables);
+}
+
+export function parseDatabaseUrl(variables: NodeJS.ProcessEnv): string {
+  return parseVariables(databaseEnvironmentSchema, variables).DATABASE_URL;
+}

@@ -1,0 +1,38 @@
+import type pg from 'pg';
+
+function convertToCamelCase(columnName: string): string {
+  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+}
+
+/** Runs SQL on the pool or inside one transaction. Column names are returned in camelCase. */
+export class DatabaseClient {
+  constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
+
+  async queryRows<Row>(sql: string, values: unknown[] = []): Promise<Row[]> {
+    const result = await this.connection.query<unknown[]>({ text: sql, values, rowMode: 'array' });
+    const keys = result.fields.map((field) => convertToCamelCase(field.name));
+    return result.rows.map(
+      (row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row,
+    );
+  }
+
+  async queryOptionalRow<Row>(sql: string, values: unknown[] = []): Promise<Row | undefined> {
+    const [row] = await this.queryRows<Row>(sql, values);
+    return row;
+  }
+
+  /** For a statement that always returns a row, such as an aggregate or `INSERT ... RETURNING`. */
+  async queryRow<Row>(sql: string, values: unknown[] = []): Promise<Row> {
+    const row = await this.queryOptionalRow<Row>(sql, values);
+    if (row === undefined) {
+      throw new Error(`Expected one row, received none: ${sql}`);
+    }
+    return row;
+  }
+
+  /** Returns the number of affected rows. */
+  async executeStatement(sql: string, values: unknown[] = []): Promise<number> {
+    const result = await this.connection.query(sql, values);
+    return result.rowCount ?? 0;
+  }
+}

@@ -1,0 +1,65 @@
+import { Logger, type OnApplicationShutdown } from '@nestjs/common';
+import pg from 'pg';
+import { DatabaseClient } from './database-client.js';
+
+const POOL_SIZE = 16;
+const CONNECTION_TIMEOUT_MS = 5000;
+
+const logger = new Logger('Database');
+
+/** Makes each column arrive in the form that the API sends. */
+function createTypeParsers(): pg.CustomTypesConfig {
+  const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
+  const typeParsers = new pg.TypeOverrides();
+  typeParsers.setTypeParser(DATE, (value) => value);
+  typeParsers.setTypeParser(TIMESTAMPTZ, (value) => new Date(value).toISOString());
+  typeParsers.setTypeParser(INT8, Number);
+  typeParsers.setTypeParser(NUMERIC, Number);
+  return typeParsers;
+}
+
+function logConnectionError(error: Error): void {
+  logger.warn(`Database connection lost: ${error.message}`);
+}
+
+export class Database extends DatabaseClient implements OnApplicationShutdown {
+  constructor(readonly pool: pg.Pool) {
+    super(pool);
+  }
+
+  async runTransaction<Result>(
+    operation: (client: DatabaseClient) => Promise<Result>,
+  ): Promise<Result> {
+    const connection = await this.pool.connect();
+    try {
+      await connection.query('BEGIN');
+      const result = await operation(new DatabaseClient(connection));
+      await connection.query('COMMIT');
+      return result;
+    } catch (error) {
+      await connection.query('ROLLBACK').catch(logConnectionError);
+      throw error;
+    } finally {
+      connection.release();
+    }
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+}
+
+export function connectDatabase(databaseUrl: string): Database {
+  const pool = new pg.Pool({
+    connectionString: databaseUrl,
+    max: POOL_SIZE,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    types: createTypeParsers(),
+    // JIT compilation takes longer than the short queries that it would accelerate.
+    options: '-c TimeZone=UTC -c jit=off',
+  });
+  pool.on('error', logConnectionError);
+  // The pool listens only on idle connections. An unhandled error on an active one ends the process.
+  pool.on('connect', (connection) => connection.on('error', logConnectionError));
+  return new Database(pool);
+}

@@ -1,0 +1,38 @@
+import { applyDecorators, HttpCode, HttpStatus, Param, SerializeOptions } from '@nestjs/common';
+import { ApiResponse } from '@nestjs/swagger';
+import type { z } from 'zod';
+import { errorResponseSchema } from './errors/api-error.js';
+import { idSchema } from './schemas.js';
+
+const errorResponse = ApiResponse({
+  status: 'default',
+  description: 'Error',
+  standardSchema: errorResponseSchema,
+});
+
+/** Documents the response and removes every property that `schema` does not list. */
+export function Returns(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
+  return applyDecorators(
+    HttpCode(status),
+    SerializeOptions({ schema }),
+    ApiResponse({ status, description: 'Success', standardSchema: schema }),
+    errorResponse,
+  );
+}
+
+export function ReturnsCreated(schema: z.ZodType): MethodDecorator {
+  return Returns(schema, HttpStatus.CREATED);
+}
+
+export function ReturnsNoContent(): MethodDecorator {
+  const status = HttpStatus.NO_CONTENT;
+  return applyDecorators(
+    HttpCode(status),
+    ApiResponse({ status, description: 'Success' }),
+    errorResponse,
+  );
+}
+
+export function IdParam(name = 'id'): ParameterDecorator {
+  return Param(name, { schema: idSchema });
+}

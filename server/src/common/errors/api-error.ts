@@ -1,0 +1,35 @@
+import { z } from 'zod';
+import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
+
+export const errorResponseSchema = z
+  .object({
+    code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)),
+    message: z.string(),
+    fieldErrors: z.record(z.string(), z.string()).optional(),
+  })
+  .meta({ id: 'ErrorResponse' });
+
+/** `message` is for programmers. The app selects the user's wording by `code`. */
+export class ApiError extends Error {
+  constructor(
+    readonly code: ErrorCode,
+    message: string,
+    readonly fieldErrors?: Record<string, string>,
+  ) {
+    super(message);
+  }
+}
+
+export class FieldError extends ApiError {
+  constructor(code: ErrorCode, fieldName: string, message: string) {
+    super(code, `${fieldName}: ${message}`, { [fieldName]: message });
+  }
+}
+
+/** Answers 404 for a row that is absent or outside the caller's scope. */
+export function requireFound<Row>(row: Row | undefined, resourceName: string): Row {
+  if (row === undefined) {
+    throw new ApiError('NOT_FOUND', `${resourceName} not found`);
+  }
+  return row;
+}

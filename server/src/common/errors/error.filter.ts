@@ -1,0 +1,54 @@
+import {
+  type ArgumentsHost,
+  Catch,
+  type ExceptionFilter,
+  HttpStatus,
+  Logger,
+} from '@nestjs/common';
+import type { Response } from 'express';
+import { z } from 'zod';
+import { ApiError } from './api-error.js';
+import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
+
+/** Nest and the body parser both throw errors of this shape. */
+const httpClientErrorSchema = z.object({ status: z.int().min(400).max(499), message: z.string() });
+
+const ERROR_CODE_BY_STATUS: Partial<Record<number, ErrorCode>> = {
+  [HttpStatus.NOT_FOUND]: 'NOT_FOUND',
+  [HttpStatus.PAYLOAD_TOO_LARGE]: 'PAYLOAD_TOO_LARGE',
+};
+
+/** SQLSTATE and socket codes of a lost connection. pg's own errors have only a message. */
+const connectionErrorSchema = z.union([
+  z.object({ code: z.string().regex(/^(08|57P|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/) }),
+  z.object({ message: z.string().regex(/Connection terminated|not queryable|trying to connect/) }),
+]);
+
+function convertToApiError(error: unknown): ApiError {
+  if (error instanceof ApiError) {
+    return error;
+  }
+  const httpError = httpClientErrorSchema.safeParse(error).data;
+  if (httpError) {
+    const code = ERROR_CODE_BY_STATUS[httpError.status] ?? 'VALIDATION_FAILED';
+    return new ApiError(code, httpError.message);
+  }
+  if (connectionErrorSchema.safeParse(error).success) {
+    return new ApiError('SERVICE_UNAVAILABLE', 'The database is unreachable');
+  }
+  return new ApiError('INTERNAL_ERROR', 'Internal server error');
+}
+
+@Catch()
+export class ErrorFilter implements ExceptionFilter {
+  private readonly logger = new Logger(ErrorFilter.name);
+
+  catch(error: unknown, host: ArgumentsHost): void {
+    const { code, message, fieldErrors } = convertToApiError(error);
+    if (code === 'INTERNAL_ERROR') {
+      this.logger.error(error);
+    }
+    const response = host.switchToHttp().getResponse<Response>();
+    response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, fieldErrors });
+  }
+}

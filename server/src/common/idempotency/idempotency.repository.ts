@@ -1,0 +1,47 @@
+import type { DatabaseClient } from '../database/database-client.js';
+
+export interface IdempotentRequest {
+  callerId: string;
+  key: string;
+  requestHash: string;
+}
+
+/** Returns false when the key exists. Waits for a concurrent transaction that holds the same key. */
+export async function insertIdempotencyKey(
+  client: DatabaseClient,
+  request: IdempotentRequest,
+  now: Date,
+): Promise<boolean> {
+  const rowCount = await client.executeStatement(
+    `INSERT INTO idempotency_keys (caller_id, key, request_hash, created_at)
+     VALUES ($1, $2, $3, $4)
+     ON CONFLICT DO NOTHING`,
+    [request.callerId, request.key, request.requestHash, now],
+  );
+  return rowCount === 1;
+}
+
+export function getStoredResponse<Response>(
+  client: DatabaseClient,
+  request: IdempotentRequest,
+): Promise<{ requestHash: string; response: Response }> {
+  return client.queryRow(
+    'SELECT request_hash, response FROM idempotency_keys WHERE caller_id = $1 AND key = $2',
+    [request.callerId, request.key],
+  );
+}
+
+export async function storeResponse(
+  client: DatabaseClient,
+  request: IdempotentRequest,
+  response: unknown,
+): Promise<void> {
+  await client.executeStatement(
+    'UPDATE idempotency_keys SET response = $3 WHERE caller_id = $1 AND key = $2',
+    [request.callerId, request.key, JSON.stringify(response)],
+  );
+}
+
+export async function deleteKeysCreatedBefore(client: DatabaseClient, cutoff: Date): Promise<void> {
+  await client.executeStatement('DELETE FROM idempotency_keys WHERE created_at < $1', [cutoff]);
+}

@@ -1,0 +1,63 @@
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../common/access/decorators.js';
+import type { Staff } from '../common/access/session.js';
+import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
+import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { createPageSchema, type Page } from '../common/pagination.js';
+import {
+  type Customer,
+  type CustomerInput,
+  customerInputSchema,
+  type CustomerQuery,
+  customerQuerySchema,
+  customerSchema,
+  type CustomerSummary,
+  customerSummarySchema,
+  type CustomerUpdate,
+  customerUpdateSchema,
+} from './customers.schemas.js';
+import { CustomersService } from './customers.service.js';
+
+@Controller('customers')
+export class CustomersController {
+  constructor(private readonly customersService: CustomersService) {}
+
+  @Get()
+  @Audience('staff')
+  @Returns(createPageSchema(customerSummarySchema))
+  listCustomers(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: customerQuerySchema }) query: CustomerQuery,
+  ): Promise<Page<CustomerSummary>> {
+    return this.customersService.listCustomers(staff, query);
+  }
+
+  @Post()
+  @Audience('staff')
+  @ReturnsCreated(customerSchema)
+  createCustomer(
+    @CurrentStaff() staff: Staff,
+    @Body({ schema: customerInputSchema }) input: CustomerInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Customer> {
+    return this.customersService.createCustomer(staff, input, idempotencyKey);
+  }
+
+  @Get(':id')
+  @Audience('staff')
+  @Returns(customerSchema)
+  getCustomer(@CurrentStaff() staff: Staff, @IdParam() customerId: string): Promise<Customer> {
+    return this.customersService.getCustomer(staff, customerId);
+  }
+
+  @Patch(':id')
+  @Audience('staff')
+  @Returns(customerSchema)
+  updateCustomer(
+    @CurrentStaff() staff: Staff,
+    @IdParam() customerId: string,
+    @Body({ schema: customerUpdateSchema }) update: CustomerUpdate,
+  ): Promise<Customer> {
+    return this.customersService.updateCustomer(staff, customerId, update);
+  }
+}

@@ -1,0 +1,16 @@
+import { Module } from '@nestjs/common';
+import { LinkingModule } from '../linking/linking.module.js';
+import { TrackingModule } from '../tracking/tracking.module.js';
+import { VehiclesModule } from '../vehicles/vehicles.module.js';
+import { CustomerVehiclesController } from './customer-vehicles.controller.js';
+import { CustomerVehiclesService } from './customer-vehicles.service.js';
+import { CustomersController } from './customers.controller.js';
+import { CustomersService } from './customers.service.js';
+
+@Module({
+  imports: [LinkingModule, TrackingModule, VehiclesModule],
+  controllers: [CustomersController, CustomerVehiclesController],
+  providers: [CustomersService, CustomerVehiclesService],
+  exports: [CustomersService, CustomerVehiclesService],
+})
+export class CustomersModule {}

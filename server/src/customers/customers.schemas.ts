@@ -1,0 +1,53 @@
+import { z } from 'zod';
+import { createPageQuerySchema } from '../common/pagination.js';
+import {
+  allowBlank,
+  emailSchema,
+  idSchema,
+  nameSchema,
+  noteSchema,
+  phoneInputSchema,
+} from '../common/schemas.js';
+import { searchSchema } from '../common/search-text.js';
+import { vehicleSchema } from '../vehicles/vehicles.schemas.js';
+
+export const customerInputSchema = z
+  .object({
+    name: nameSchema,
+    phone: phoneInputSchema,
+    email: allowBlank(emailSchema),
+    address: allowBlank(nameSchema),
+    isSmsRefused: z.boolean().optional(),
+  })
+  .meta({ id: 'CustomerInput' });
+export type CustomerInput = z.output<typeof customerInputSchema>;
+
+export const customerUpdateSchema = customerInputSchema.partial().meta({ id: 'CustomerUpdate' });
+export type CustomerUpdate = z.output<typeof customerUpdateSchema>;
+
+export const customerQuerySchema = createPageQuerySchema(
+  z.object({ searchText: noteSchema, id: idSchema }),
+).extend({ search: searchSchema.describe('Part of a name, phone number or plate') });
+export type CustomerQuery = z.output<typeof customerQuerySchema>;
+
+const customerFieldsSchema = z.object({
+  id: idSchema,
+  garageId: idSchema,
+  name: z.string(),
+  phone: z.string(),
+  email: z.string().nullable(),
+  address: z.string().nullable(),
+  isSmsRefused: z.boolean(),
+  linkedUserId: idSchema.nullable(),
+});
+export type CustomerFields = z.output<typeof customerFieldsSchema>;
+
+export const customerSummarySchema = customerFieldsSchema
+  .extend({ plates: z.array(z.string()) })
+  .meta({ id: 'CustomerSummary' });
+export type CustomerSummary = z.output<typeof customerSummarySchema>;
+
+export const customerSchema = customerFieldsSchema
+  .extend({ vehicles: z.array(vehicleSchema) })
+  .meta({ id: 'Customer' });
+export type Customer = z.output<typeof customerSchema>;

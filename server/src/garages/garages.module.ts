@@ -1,0 +1,11 @@
+import { Module } from '@nestjs/common';
+import { LocationsModule } from '../locations/locations.module.js';
+import { GaragesController } from './garages.controller.js';
+import { GaragesService } from './garages.service.js';
+
+@Module({
+  imports: [LocationsModule],
+  controllers: [GaragesController],
+  providers: [GaragesService],
+})
+export class GaragesModule {}

@@ -1,0 +1,50 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
+import { Database } from '../common/database/database.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { disconnectSubscribers } from '../live/live.repository.js';
+import { listLocationsById } from '../locations/locations.repository.js';
+import { LocationsService } from '../locations/locations.service.js';
+import { insertStaffMember } from '../staff/staff.repository.js';
+import { getUser } from '../users/users.repository.js';
+import { findGarage, insertGarage } from './garages.repository.js';
+import type { Garage, GarageInput } from './garages.schemas.js';
+
+@Injectable()
+export class GaragesService {
+  constructor(
+    private readonly database: Database,
+    private readonly idempotencyService: IdempotencyService,
+    private readonly locationsService: LocationsService,
+  ) {}
+
+  createGarage(
+    userId: string,
+    input: GarageInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Garage> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const { role } = await getUser(client, userId);
+      if (role !== 'garage') {
+        throw new ApiError('FORBIDDEN', `A user with role ${role} cannot create a garage`);
+      }
+      const garage = await insertGarage(client, userId, input);
+      await insertStaffMember(client, {
+        garageId: garage.id,
+        userId,
+        role: 'admin',
+        locationIds: [],
+      });
+      const location = await this.locationsService.addLocation(client, garage.id, input.location);
+      await disconnectSubscribers(client, [userId]);
+      return { ...garage, locations: [location] };
+    });
+  }
+
+  async getGarage(staff: Staff, garageId: string): Promise<Garage> {
+    const garage = requireFound(await findGarage(this.database, staff, garageId), 'Garage');
+    return { ...garage, locations: await listLocationsById(this.database, staff.locationIds) };
+  }
+}

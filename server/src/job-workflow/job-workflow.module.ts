@@ -1,0 +1,14 @@
+import { Module } from '@nestjs/common';
+import { CustomersModule } from '../customers/customers.module.js';
+import { JobsModule } from '../jobs/jobs.module.js';
+import { VehiclesModule } from '../vehicles/vehicles.module.js';
+import { JobCreationService } from './job-creation.service.js';
+import { JobStagesService } from './job-stages.service.js';
+import { JobWorkflowController } from './job-workflow.controller.js';
+
+@Module({
+  imports: [CustomersModule, JobsModule, VehiclesModule],
+  controllers: [JobWorkflowController],
+  providers: [JobCreationService, JobStagesService],
+})
+export class JobWorkflowModule {}

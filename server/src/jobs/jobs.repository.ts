@@ -1,0 +1,123 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { publishChange } from '../live/live.repository.js';
+import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
+import type { JobSummary } from './jobs.schemas.js';
+import type { Stage } from './stage-rules.js';
+
+export interface JobRow extends JobSummary {
+  sequenceNumber: number;
+  garageId: string;
+  garageName: string;
+  locationAddress: string;
+  locationPhone: string | null;
+  customerPhone: string;
+  /** The account that follows the job through its linked vehicle. */
+  ownerUserId: string | null;
+  trackingToken: string;
+}
+
+type NewJob = Pick<
+  JobRow,
+  | 'garageId'
+  | 'sequenceNumber'
+  | 'locationId'
+  | 'customerId'
+  | 'vehicleId'
+  | 'odometerIn'
+  | 'odometerUnit'
+  | 'complaint'
+  | 'trackingToken'
+>;
+
+/** Selects `JobRow`s from `jobs`, which is the table or a common table expression of that name. */
+export const SELECT_JOB_ROWS = `
+  SELECT jobs.*, ${VEHICLE_SUMMARY_JSON} AS vehicle,
+    customers.name AS customer_name, customers.phone AS customer_phone,
+    locations.name AS location_name, locations.address AS location_address,
+    locations.phone AS location_phone, locations.time_zone,
+    (SELECT name FROM garages WHERE id = jobs.garage_id) AS garage_name,
+    (SELECT name FROM staff_scopes WHERE id = jobs.mechanic_id) AS mechanic_name,
+    (SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)
+  FROM jobs
+  JOIN vehicles ON vehicles.id = jobs.vehicle_id
+  JOIN customers ON customers.id = jobs.customer_id
+  JOIN locations ON locations.id = jobs.location_id`;
+
+/** Has no scope filter: the caller has already established access to `jobId`. */
+export function getJob(client: DatabaseClient, jobId: string): Promise<JobRow> {
+  return client.queryRow(`${SELECT_JOB_ROWS} WHERE jobs.id = $1`, [jobId]);
+}
+
+export function findJob(
+  client: DatabaseClient,
+  locationIds: string[],
+  jobId: string,
+): Promise<JobRow | undefined> {
+  return client.queryOptionalRow(
+    `${SELECT_JOB_ROWS} WHERE jobs.id = $2 AND jobs.location_id = ANY ($1)`,
+    [locationIds, jobId],
+  );
+}
+
+/** Every write to a job or its child rows takes this lock first, which serializes them. */
+export function lockJob(
+  client: DatabaseClient,
+  locationIds: string[],
+  jobId: string,
+): Promise<JobRow | undefined> {
+  return client.queryOptionalRow(
+    `${SELECT_JOB_ROWS} WHERE jobs.id = $2 AND jobs.location_id = ANY ($1)
+     FOR NO KEY UPDATE OF jobs`,
+    [locationIds, jobId],
+  );
+}
+
+export async function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promise<JobRow> {
+  const { id } = await client.queryRow<{ id: string }>(
+    `INSERT INTO jobs (garage_id, sequence_number, location_id, customer_id, vehicle_id,
+       odometer_in, odometer_unit, complaint, tracking_token, created_at, stage_changed_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10)
+     RETURNING id`,
+    [
+      job.garageId,
+      job.sequenceNumber,
+      job.locationId,
+      job.customerId,
+      job.vehicleId,
+      job.odometerIn,
+      job.odometerUnit,
+      job.complaint,
+      job.trackingToken,
+      now,
+    ],
+  );
+  return getJob(client, id);
+}
+
+export async function updateJob(client: DatabaseClient, job: JobRow): Promise<void> {
+  await client.executeStatement(
+    `UPDATE jobs SET complaint = $2, mechanic_id = $3, promised_at = $4, is_waiting_for_parts = $5
+     WHERE id = $1`,
+    [job.id, job.complaint, job.mechanicId, job.promisedAt, job.isWaitingForParts],
+  );
+}
+
+/** A job that is ready or closed no longer waits for parts. */
+export async function updateJobStage(
+  client: DatabaseClient,
+  jobId: string,
+  stage: Stage,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE jobs SET stage = $2, stage_changed_at = $3,
+       is_waiting_for_parts = is_waiting_for_parts AND $2::job_stage < 'ready'
+     WHERE id = $1`,
+    [jobId, stage, now],
+  );
+}
+
+/** Tells the location's staff, the owner and open tracking pages to refetch the job. */
+export function publishJobChange(client: DatabaseClient, job: JobRow): Promise<void> {
+  return publishChange(client, 'job', job.id, [job.locationId, job.ownerUserId, job.id]);
+}

@@ -1,0 +1,83 @@
+import { z } from 'zod';
+import { createPageQuerySchema } from '../common/pagination.js';
+import { idSchema, instantInputSchema, instantSchema, noteSchema } from '../common/schemas.js';
+import { searchSchema } from '../common/search-text.js';
+import { odometerUnitSchema, vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
+import { STAGES } from './stage-rules.js';
+
+export const stageSchema = z.enum(STAGES).meta({ id: 'Stage' });
+
+export const jobUpdateSchema = z
+  .object({
+    complaint: noteSchema,
+    mechanicId: idSchema.nullable().describe("The ID of a staff member of the job's location"),
+    promisedAt: instantInputSchema.nullable(),
+    isWaitingForParts: z.boolean(),
+  })
+  .partial()
+  .meta({ id: 'JobUpdate' });
+export type JobUpdate = z.output<typeof jobUpdateSchema>;
+
+export const jobQuerySchema = createPageQuerySchema(z.int32()).extend({
+  locationId: idSchema.optional(),
+  customerId: idSchema.optional(),
+  mechanicId: idSchema.optional(),
+  stage: stageSchema.optional(),
+  isOpen: z.stringbool().optional(),
+  search: searchSchema.describe(
+    "A job number, or part of a plate or of the customer's name or phone",
+  ),
+});
+export type JobQuery = z.output<typeof jobQuerySchema>;
+
+export const jobCountsQuerySchema = jobQuerySchema.pick({ locationId: true });
+export type JobCountsQuery = z.output<typeof jobCountsQuerySchema>;
+
+export const jobCountsSchema = z
+  .object({
+    openCount: z.number(),
+    assignedCount: z.number().describe('Open jobs assigned to the caller'),
+    stages: z.array(z.object({ stage: stageSchema, jobCount: z.number() })),
+  })
+  .meta({ id: 'JobCounts' });
+export type JobCounts = z.output<typeof jobCountsSchema>;
+
+/** The fields that both staff and the customer receive. */
+export const jobProgressSchema = z.object({
+  id: idSchema,
+  number: z.string(),
+  stage: stageSchema,
+  complaint: z.string(),
+  vehicle: vehicleSummarySchema,
+  locationId: idSchema,
+  locationName: z.string(),
+  timeZone: z.string(),
+  odometerIn: z.number(),
+  odometerUnit: odometerUnitSchema,
+  promisedAt: instantSchema.nullable(),
+  isWaitingForParts: z.boolean(),
+  isOpen: z.boolean(),
+  createdAt: instantSchema,
+  stageChangedAt: instantSchema,
+  deliveredAt: instantSchema.nullable(),
+});
+
+export const jobSummarySchema = jobProgressSchema
+  .extend({
+    customerId: idSchema,
+    customerName: z.string(),
+    vehicleId: idSchema,
+    mechanicId: idSchema.nullable(),
+    mechanicName: z.string().nullable(),
+  })
+  .meta({ id: 'JobSummary' });
+export type JobSummary = z.output<typeof jobSummarySchema>;
+
+export const jobSchema = jobSummarySchema
+  .extend({
+    customerPhone: z.string(),
+    trackingUrl: z.string(),
+    stageSequence: z.array(stageSchema).describe('The stages that next and back step through'),
+  })
+  .meta({ id: 'Job' });
+export type Job = z.output<typeof jobSchema>;

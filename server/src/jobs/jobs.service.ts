@@ -1,0 +1,98 @@
+import { Injectable } from '@nestjs/common';
+import { selectLocationIds, type Staff } from '../common/access/session.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { FieldError, requireFound } from '../common/errors/api-error.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { listStaffAtLocations } from '../staff/staff.repository.js';
+import { TrackingService } from '../tracking/tracking.service.js';
+import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
+import { JobNotifier } from './job-notifier.service.js';
+import { findJob, type JobRow, lockJob, publishJobChange, updateJob } from './jobs.repository.js';
+import type {
+  Job,
+  JobCounts,
+  JobCountsQuery,
+  JobQuery,
+  JobSummary,
+  JobUpdate,
+} from './jobs.schemas.js';
+import { listStageSequence } from './stage-rules.js';
+
+@Injectable()
+export class JobsService {
+  constructor(
+    private readonly database: Database,
+    private readonly jobNotifier: JobNotifier,
+    private readonly trackingService: TrackingService,
+  ) {}
+
+  async listJobs(staff: Staff, query: JobQuery): Promise<Page<JobSummary>> {
+    const locationIds = selectLocationIds(staff, query.locationId);
+    const jobs = await listJobs(this.database, staff.garageId, locationIds, query);
+    return createPage(jobs, query.limit, (job) => job.sequenceNumber);
+  }
+
+  async countOpenJobs(staff: Staff, query: JobCountsQuery): Promise<JobCounts> {
+    const locationIds = selectLocationIds(staff, query.locationId);
+    const stages = await countOpenJobsByStage(this.database, locationIds, staff.id);
+    return {
+      openCount: stages.reduce((sum, stage) => sum + stage.jobCount, 0),
+      assignedCount: stages.reduce((sum, stage) => sum + stage.assignedCount, 0),
+      stages,
+    };
+  }
+
+  getJob(staff: Staff, jobId: string): Promise<Job> {
+    return this.loadJob(this.database, staff, jobId);
+  }
+
+  async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
+    const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
+    return {
+      ...job,
+      trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
+      stageSequence: listStageSequence(job.stage),
+    };
+  }
+
+  updateJob(staff: Staff, jobId: string, update: JobUpdate): Promise<Job> {
+    return this.database.runTransaction(async (client) => {
+      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      await this.applyUpdate(client, staff, job, update);
+      return this.loadJob(client, staff, jobId);
+    });
+  }
+
+  async applyUpdate(
+    client: DatabaseClient,
+    staff: Staff,
+    job: JobRow,
+    update: JobUpdate,
+  ): Promise<void> {
+    if (update.mechanicId && update.mechanicId !== job.mechanicId) {
+      const mechanic = await this.getMechanic(client, job, update.mechanicId);
+      if (mechanic.id !== staff.id) {
+        await this.jobNotifier.notifyStaff(client, job, [mechanic.userId], {
+          kind: 'job_assigned',
+          text: `${staff.name} assigned this job to you.`,
+        });
+      }
+    }
+    await updateJob(client, { ...job, ...update });
+    await publishJobChange(client, job);
+  }
+
+  private async getMechanic(
+    client: DatabaseClient,
+    job: JobRow,
+    mechanicId: string,
+  ): Promise<Staff> {
+    const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
+    const mechanic = staffMembers.find((member) => member.id === mechanicId);
+    if (!mechanic) {
+      throw new FieldError('NOT_FOUND', 'mechanicId', "Not a staff member of the job's location");
+    }
+    return mechanic;
+  }
+}

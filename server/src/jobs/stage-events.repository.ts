@@ -1,0 +1,36 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import type { Stage } from './stage-rules.js';
+
+export interface StageChange {
+  stage: Stage;
+  byUserId: string | null;
+  byName: string;
+  note: string | null;
+  isNoteInternal: boolean;
+}
+
+interface StageEvent extends StageChange {
+  id: string;
+  at: string;
+}
+
+export async function insertStageEvent(
+  client: DatabaseClient,
+  jobId: string,
+  change: StageChange,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement(
+    `INSERT INTO stage_events (job_id, stage, at, by_user_id, by_name, note, is_note_internal)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    [jobId, change.stage, now, change.byUserId, change.byName, change.note, change.isNoteInternal],
+  );
+}
+
+/** Newest first. */
+export function listStageEvents(client: DatabaseClient, jobId: string): Promise<StageEvent[]> {
+  return client.queryRows(
+    'SELECT * FROM stage_events WHERE job_id = $1 ORDER BY sequence_number DESC',
+    [jobId],
+  );
+}

@@ -1,0 +1,41 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { JobNotifier } from './job-notifier.service.js';
+import { type JobRow, publishJobChange, updateJobStage } from './jobs.repository.js';
+import { insertStageEvent, type StageChange } from './stage-events.repository.js';
+import type { Stage } from './stage-rules.js';
+
+const STAGE_DESCRIPTIONS: Record<Stage, string> = {
+  received: 'has been received',
+  inspection: 'is in inspection',
+  awaiting_approval: 'is awaiting approval',
+  in_progress: 'is in progress',
+  quality_check: 'is in quality check',
+  ready: 'is ready for pickup',
+  delivered: 'has been delivered',
+  cancelled: 'has been cancelled',
+};
+
+/** The effects of every stage change. The caller holds the job's lock and has validated the move. */
+@Injectable()
+export class StageRecorder {
+  constructor(
+    private readonly clock: Clock,
+    private readonly jobNotifier: JobNotifier,
+  ) {}
+
+  async recordStageChange(client: DatabaseClient, job: JobRow, change: StageChange): Promise<void> {
+    const now = this.clock.getCurrentTime();
+    await updateJobStage(client, job.id, change.stage, now);
+    await insertStageEvent(client, job.id, change, now);
+    const summary = `Job ${job.number} ${STAGE_DESCRIPTIONS[change.stage]}.`;
+    const hasCustomerNote = change.note && !change.isNoteInternal;
+    await this.jobNotifier.notifyCustomer(client, job, {
+      kind: 'stage_changed',
+      text: hasCustomerNote ? `${summary} ${change.note}` : summary,
+      smsText: summary,
+    });
+    await publishJobChange(client, job);
+  }
+}

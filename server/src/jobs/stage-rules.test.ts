@@ -1,0 +1,45 @@
+import { describe, expect, it } from 'vitest';
+import { classifyStageMove, listStageSequence, STAGES } from './stage-rules.js';
+
+describe('classifyStageMove', () => {
+  it.each([
+    ['received', { inspection: 'forward', cancelled: 'cancel' }],
+    [
+      'inspection',
+      {
+        received: 'backward',
+        awaiting_approval: 'forward',
+        in_progress: 'forward',
+        cancelled: 'cancel',
+      },
+    ],
+    ['awaiting_approval', { inspection: 'backward', in_progress: 'forward', cancelled: 'cancel' }],
+    [
+      'in_progress',
+      {
+        inspection: 'backward',
+        awaiting_approval: 'backward',
+        quality_check: 'forward',
+        cancelled: 'cancel',
+      },
+    ],
+    ['quality_check', { in_progress: 'backward', ready: 'forward', cancelled: 'cancel' }],
+    ['ready', { quality_check: 'backward', delivered: 'forward', cancelled: 'cancel' }],
+    ['delivered', { ready: 'backward' }],
+    ['cancelled', {}],
+  ])('allows exactly the listed moves from %s', (currentStage, expectedMoves) => {
+    const moves = STAGES.map((stage) => [stage, classifyStageMove(currentStage, stage)]);
+
+    expect(Object.fromEntries(moves.filter(([, move]) => move))).toEqual(expectedMoves);
+  });
+});
+
+describe('listStageSequence', () => {
+  it('omits awaiting_approval', () => {
+    expect(listStageSequence('inspection')).not.toContain('awaiting_approval');
+  });
+
+  it('includes awaiting_approval when it is the current stage', () => {
+    expect(listStageSequence('awaiting_approval')).toContain('awaiting_approval');
+  });
+});

@@ -1,0 +1,36 @@
+const ORDERED_STAGES = [
+  'received',
+  'inspection',
+  'awaiting_approval',
+  'in_progress',
+  'quality_check',
+  'ready',
+  'delivered',
+] as const;
+
+export const STAGES = [...ORDERED_STAGES, 'cancelled'] as const;
+export type Stage = (typeof STAGES)[number];
+
+type StageMove = 'forward' | 'backward' | 'cancel';
+
+/** The stages that the app's next and back buttons step through, starting from `currentStage`. */
+export function listStageSequence(currentStage: Stage): Stage[] {
+  return ORDERED_STAGES.filter((stage) => stage !== 'awaiting_approval' || stage === currentStage);
+}
+
+/** Returns null for a move that is not allowed. */
+export function classifyStageMove(currentStage: Stage, targetStage: Stage): StageMove | null {
+  if (currentStage === 'cancelled') {
+    return null;
+  }
+  if (targetStage === 'cancelled') {
+    return currentStage === 'delivered' ? null : 'cancel';
+  }
+  const offsets = [ORDERED_STAGES, listStageSequence(currentStage)]
+    .filter((sequence) => sequence.includes(targetStage))
+    .map((sequence) => sequence.indexOf(targetStage) - sequence.indexOf(currentStage));
+  if (offsets.includes(1)) {
+    return 'forward';
+  }
+  return offsets.includes(-1) ? 'backward' : null;
+}

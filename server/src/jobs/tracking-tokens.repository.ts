@@ -1,0 +1,33 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+
+export function findJobByTrackingToken(
+  client: DatabaseClient,
+  token: string,
+): Promise<{ id: string; isOpen: boolean; stageChangedAt: string } | undefined> {
+  return client.queryOptionalRow(
+    'SELECT id, is_open, stage_changed_at FROM jobs WHERE tracking_token = $1',
+    [token],
+  );
+}
+
+export async function listCustomerJobIds(
+  client: DatabaseClient,
+  customerId: string,
+): Promise<string[]> {
+  const jobs = await client.queryRows<{ id: string }>(
+    'SELECT id FROM jobs WHERE customer_id = $1',
+    [customerId],
+  );
+  return jobs.map((job) => job.id);
+}
+
+export async function updateTrackingToken(
+  client: DatabaseClient,
+  jobId: string,
+  token: string,
+): Promise<void> {
+  await client.executeStatement('UPDATE jobs SET tracking_token = $2 WHERE id = $1', [
+    jobId,
+    token,
+  ]);
+}

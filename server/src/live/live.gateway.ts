@@ -1,0 +1,62 @@
+import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
+import { WebSocket } from 'ws';
+import { AuthService } from '../auth/auth.service.js';
+import { requireFound } from '../common/errors/api-error.js';
+import { TrackingService } from '../tracking/tracking.service.js';
+import { type Credentials, credentialsSchema } from './live.schemas.js';
+import { SubscriptionRegistry } from './subscription-registry.js';
+
+const CREDENTIALS_TIMEOUT_MS = 10_000;
+const HEARTBEAT_INTERVAL_MS = 25_000;
+const SUBSCRIPTION_REFUSED_CLOSE_CODE = 4401;
+
+/** A client sends its credentials as the first message, so that no URL or log holds a token. */
+@WebSocketGateway({ path: '/live', maxPayload: 1024 })
+export class LiveGateway implements OnGatewayConnection {
+  constructor(
+    private readonly authService: AuthService,
+    private readonly trackingService: TrackingService,
+    private readonly registry: SubscriptionRegistry,
+  ) {}
+
+  handleConnection(socket: WebSocket): void {
+    const credentialsTimer = setTimeout(() => socket.close(), CREDENTIALS_TIMEOUT_MS);
+    // A message, not a ping frame: clients cannot observe pings, and need to detect a dead socket.
+    const heartbeatTimer = setInterval(
+      () => socket.send(JSON.stringify({ event: 'heartbeat' })),
+      HEARTBEAT_INTERVAL_MS,
+    );
+    socket.once('message', (message: Buffer) => {
+      clearTimeout(credentialsTimer);
+      this.subscribeSocket(socket, message).catch(() =>
+        socket.close(SUBSCRIPTION_REFUSED_CLOSE_CODE),
+      );
+    });
+    socket.once('close', () => {
+      clearTimeout(credentialsTimer);
+      clearInterval(heartbeatTimer);
+    });
+  }
+
+  private async subscribeSocket(socket: WebSocket, message: Buffer): Promise<void> {
+    const { accessVersion } = this.registry;
+    const topics = await this.listTopics(credentialsSchema.parse(JSON.parse(message.toString())));
+    if (accessVersion !== this.registry.accessVersion) {
+      // A revocation arrived during the query, so `topics` may be stale.
+      return this.subscribeSocket(socket, message);
+    }
+    if (socket.readyState === WebSocket.OPEN) {
+      this.registry.addSocket(socket, topics);
+      socket.send(JSON.stringify({ event: 'subscribed' }));
+    }
+  }
+
+  private async listTopics(credentials: Credentials): Promise<string[]> {
+    if ('trackingToken' in credentials) {
+      return [await this.trackingService.resolveJobId(credentials.trackingToken)];
+    }
+    const session = await this.authService.findSession(credentials.sessionToken);
+    const { id, userId, staff } = requireFound(session, 'Session');
+    return staff ? [id, userId, staff.garageId, ...staff.locationIds] : [id, userId];
+  }
+}

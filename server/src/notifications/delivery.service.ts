@@ -1,0 +1,117 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { subMinutes } from 'date-fns';
+import { minutesInDay } from 'date-fns/constants';
+import { Clock } from '../common/clock.js';
+import { Config } from '../common/config.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
+import { PushSender, SmsSender } from '../common/senders/senders.js';
+import { TaskRunner } from '../common/tasks/task-runner.service.js';
+import { enqueueTasks, MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/tasks.repository.js';
+import { publishChange } from '../live/live.repository.js';
+import {
+  claimStalledDeliveries,
+  type DeliveryAttempt,
+  resetDelivery,
+  startDeliveryAttempt,
+  storeDeliveryResult,
+} from './deliveries.repository.js';
+import type { Delivery } from './notifications.schemas.js';
+
+const DELIVERY_TASK_NAME = 'deliver_notification';
+const STALL_TIMEOUT_MINUTES = 1;
+
+/** Sends pending push and SMS notifications from the task queue. */
+@Injectable()
+export class DeliveryService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly taskRunner: TaskRunner,
+    private readonly rateLimitsService: RateLimitsService,
+    private readonly smsSender: SmsSender,
+    private readonly pushSender: PushSender,
+  ) {}
+
+  onModuleInit(): void {
+    this.taskRunner.registerTask(DELIVERY_TASK_NAME, (id) => this.deliverNotification(id));
+    this.taskRunner.scheduleTask('enqueue_stalled_deliveries', '* * * * *', () =>
+      this.enqueueStalledDeliveries(),
+    );
+  }
+
+  enqueueDeliveries(client: DatabaseClient, notificationIds: string[]): Promise<void> {
+    return enqueueTasks(client, DELIVERY_TASK_NAME, notificationIds);
+  }
+
+  async resendNotification(client: DatabaseClient, notificationId: string): Promise<void> {
+    await resetDelivery(client, notificationId, this.clock.getCurrentTime());
+    await this.enqueueDeliveries(client, [notificationId]);
+  }
+
+  /** The queue keeps the task of a killed process locked for four hours, so it needs a new one. */
+  private enqueueStalledDeliveries(): Promise<void> {
+    const now = this.clock.getCurrentTime();
+    return this.database.runTransaction(async (client) => {
+      const ids = await claimStalledDeliveries(client, subMinutes(now, STALL_TIMEOUT_MINUTES), now);
+      await this.enqueueDeliveries(client, ids);
+    });
+  }
+
+  private async deliverNotification(notificationId: string): Promise<void> {
+    const attempt = await startDeliveryAttempt(
+      this.database,
+      notificationId,
+      this.clock.getCurrentTime(),
+    );
+    if (!attempt) {
+      return;
+    }
+    const failureReason = await this.sendMessage(attempt);
+    await storeDeliveryResult(
+      this.database,
+      attempt.id,
+      failureReason,
+      this.clock.getCurrentTime(),
+    );
+    await publishChange(this.database, 'job', attempt.refId, [attempt.jobLocationId]);
+  }
+
+  /** Throws while retries remain, which makes the queue schedule the next attempt. */
+  private async sendMessage(attempt: DeliveryAttempt): Promise<Delivery['failureReason']> {
+    if (await this.exceedsDailySmsLimit(attempt)) {
+      return 'daily_limit';
+    }
+    try {
+      if (attempt.channel === 'sms') {
+        await this.smsSender.send(attempt.destination, attempt.text);
+      } else {
+        await this.pushSender.send(attempt.destination, attempt.title, attempt.text, attempt.refId);
+      }
+      return null;
+    } catch (error) {
+      if (attempt.attemptCount < MAX_TASK_ATTEMPT_COUNT) {
+        throw error;
+      }
+      return 'gateway_error';
+    }
+  }
+
+  private async exceedsDailySmsLimit({
+    channel,
+    attemptCount,
+    garageId,
+  }: DeliveryAttempt): Promise<boolean> {
+    if (channel !== 'sms' || attemptCount > 1 || !garageId) {
+      return false;
+    }
+    const limit = {
+      name: 'SMS',
+      maxHitCount: this.config.dailySmsLimit,
+      windowMinutes: minutesInDay,
+    };
+    return !(await this.rateLimitsService.recordHit(limit, garageId));
+  }
+}

@@ -1,0 +1,87 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import type { Notification } from './notifications.schemas.js';
+
+export interface Message extends Pick<
+  Notification,
+  'kind' | 'refType' | 'refId' | 'title' | 'text'
+> {
+  /** Set on a garage's message to its customer. */
+  customerId?: string;
+  /** Set on a message to staff. */
+  staffLocationId?: string;
+}
+
+export interface Recipient {
+  channel: 'inapp' | 'push' | 'sms';
+  userId: string | null;
+  destination: string | null;
+}
+
+/** Inserts one row per recipient, and returns the IDs of those that a sender must deliver. */
+export async function insertNotifications(
+  client: DatabaseClient,
+  recipients: Recipient[],
+  message: Message,
+  now: Date,
+): Promise<string[]> {
+  const rows = await client.queryRows<{ id: string; status: string }>(
+    `INSERT INTO notifications (user_id, channel, destination, status, sent_at,
+       kind, ref_type, ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at)
+     SELECT "userId", channel, destination,
+       CASE channel WHEN 'inapp' THEN 'sent' ELSE 'pending' END,
+       CASE channel WHEN 'inapp' THEN $9::timestamptz END,
+       $2, $3, $4, $5, $6, $7, $8, $9, $9
+     FROM json_to_recordset($1) AS ("userId" uuid, channel text, destination text)
+     RETURNING id, status`,
+    [
+      JSON.stringify(recipients),
+      message.kind,
+      message.refType,
+      message.refId,
+      message.title,
+      message.text,
+      message.customerId,
+      message.staffLocationId,
+      now,
+    ],
+  );
+  return rows.filter((row) => row.status === 'pending').map((row) => row.id);
+}
+
+export function listPushRecipients(
+  client: DatabaseClient,
+  userIds: string[],
+): Promise<Recipient[]> {
+  return client.queryRows(
+    `SELECT 'push' AS channel, user_id, push_token AS destination
+     FROM sessions
+     WHERE user_id = ANY ($1) AND push_token IS NOT NULL`,
+    [userIds],
+  );
+}
+
+/** A customer with an account (`userId`) must have opted in. Any customer can refuse. */
+export function findSmsRecipient(
+  client: DatabaseClient,
+  customerId: string,
+  userId: string | null,
+): Promise<Recipient | undefined> {
+  return client.queryOptionalRow(
+    `SELECT 'sms' AS channel, NULL AS user_id, phone AS destination
+     FROM customers
+     WHERE id = $1 AND NOT is_sms_refused
+       AND ($2::uuid IS NULL OR (SELECT sms_opt_in FROM users WHERE id = $2))`,
+    [customerId, userId],
+  );
+}
+
+/** Deletes the in-app and push messages that a garage sent to a customer's account. */
+export async function deleteAccountNotifications(
+  client: DatabaseClient,
+  customerId: string,
+): Promise<void> {
+  await client.executeStatement(
+    'DELETE FROM notifications WHERE customer_id = $1 AND user_id IS NOT NULL',
+    [customerId],
+  );
+}

@@ -1,0 +1,44 @@
+import { z } from 'zod';
+import { createPageQuerySchema } from '../common/pagination.js';
+import { idSchema, instantSchema } from '../common/schemas.js';
+
+export const notificationSchema = z
+  .object({
+    id: idSchema,
+    kind: z.string(),
+    refType: z.enum(['owner_job', 'garage_job']).describe('The screen that refId opens'),
+    refId: idSchema,
+    title: z.string(),
+    text: z.string(),
+    read: z.boolean(),
+    sentAt: instantSchema,
+  })
+  .meta({ id: 'Notification' });
+export type Notification = z.output<typeof notificationSchema>;
+
+export const notificationQuerySchema = createPageQuerySchema(z.int()).extend({
+  refId: idSchema.optional(),
+});
+export type NotificationQuery = z.output<typeof notificationQuerySchema>;
+
+export const readReceiptSchema = z.object({
+  refId: idSchema.optional().describe('When absent, every notification is marked read'),
+});
+export type ReadReceipt = z.output<typeof readReceiptSchema>;
+
+export const unreadCountSchema = z.object({ unreadCount: z.number() });
+export type UnreadCount = z.output<typeof unreadCountSchema>;
+
+/** A push or SMS to a customer, as staff see it. */
+export const deliverySchema = z
+  .object({
+    id: idSchema,
+    channel: z.enum(['push', 'sms']),
+    text: z.string(),
+    status: z.enum(['pending', 'sent', 'failed']),
+    failureReason: z.enum(['gateway_error', 'daily_limit']).nullable(),
+    canResend: z.boolean(),
+    createdAt: instantSchema,
+  })
+  .meta({ id: 'Delivery' });
+export type Delivery = z.output<typeof deliverySchema>;

@@ -1,0 +1,84 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { addMinutes } from 'date-fns';
+import { Clock } from '../common/clock.js';
+import { Config } from '../common/config.js';
+import { Database } from '../common/database/database.js';
+import { FieldError } from '../common/errors/api-error.js';
+import { type RateLimit, RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
+import { SmsSender } from '../common/senders/senders.js';
+import { TaskRunner } from '../common/tasks/task-runner.service.js';
+import { enqueueTasks } from '../common/tasks/tasks.repository.js';
+import { generateSixDigitCode, hashCode } from '../common/tokens.js';
+import { LinkingService } from '../linking/linking.service.js';
+import { publishChange } from '../live/live.repository.js';
+import { getUser, markPhoneConfirmed } from '../users/users.repository.js';
+import type { User } from '../users/users.schemas.js';
+import {
+  deletePhoneCode,
+  recordCodeAttempt,
+  replacePhoneCode,
+  setCodeHash,
+} from './phone-codes.repository.js';
+
+const SEND_TASK_NAME = 'send_phone_code';
+const CODE_LIFETIME_MINUTES = 10;
+const MAX_ATTEMPT_COUNT = 5;
+const CODE_LIMIT: RateLimit = { name: 'phone codes', maxHitCount: 5, windowMinutes: 60 };
+
+@Injectable()
+export class PhoneConfirmationService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly smsSender: SmsSender,
+    private readonly taskRunner: TaskRunner,
+    private readonly rateLimitsService: RateLimitsService,
+    private readonly linkingService: LinkingService,
+  ) {}
+
+  onModuleInit(): void {
+    this.taskRunner.registerTask(SEND_TASK_NAME, (codeId) => this.sendPhoneCode(codeId));
+  }
+
+  async requestPhoneCode(userId: string): Promise<void> {
+    const { phone } = await getUser(this.database, userId);
+    await this.rateLimitsService.enforceLimit(CODE_LIMIT, phone, 'CODE_REQUEST_LIMIT');
+    const expiresAt = addMinutes(this.clock.getCurrentTime(), CODE_LIFETIME_MINUTES);
+    await this.database.runTransaction(async (client) => {
+      const codeId = await replacePhoneCode(client, userId, phone, expiresAt);
+      await enqueueTasks(client, SEND_TASK_NAME, [codeId]);
+    });
+  }
+
+  async confirmPhone(userId: string, code: string): Promise<User> {
+    // Outside the transaction, so that a failed attempt still counts.
+    const phoneCode = await recordCodeAttempt(this.database, userId, this.clock.getCurrentTime());
+    if (!phoneCode || phoneCode.attemptCount > MAX_ATTEMPT_COUNT) {
+      throw new FieldError('CODE_EXPIRED', 'code', 'The code is expired or has no attempts left');
+    }
+    if (phoneCode.codeHash !== hashCode(code, this.config.signingSecret)) {
+      throw new FieldError('INVALID_CODE', 'code', 'The code does not match');
+    }
+    return this.database.runTransaction(async (client) => {
+      if (!(await markPhoneConfirmed(client, userId, phoneCode.phone))) {
+        throw new FieldError('CODE_EXPIRED', 'code', 'The code belongs to a previous phone number');
+      }
+      await deletePhoneCode(client, userId);
+      await this.linkingService.linkCustomersByPhone(client, [phoneCode.phone]);
+      await publishChange(client, 'profile', userId, [userId]);
+      return getUser(client, userId);
+    });
+  }
+
+  /** The task generates the code, so that the queue never stores it as plain text. */
+  private async sendPhoneCode(codeId: string): Promise<void> {
+    const code = generateSixDigitCode();
+    const codeHash = hashCode(code, this.config.signingSecret);
+    const phoneCode = await setCodeHash(this.database, codeId, codeHash);
+    if (phoneCode) {
+      const text = `${code} is your Baylight code. It works for ${CODE_LIFETIME_MINUTES} minutes.`;
+      await this.smsSender.send(phoneCode.phone, text);
+    }
+  }
+}

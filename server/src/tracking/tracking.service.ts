@@ -1,0 +1,46 @@
+import { Injectable } from '@nestjs/common';
+import { addDays } from 'date-fns';
+import { Clock } from '../common/clock.js';
+import { Config } from '../common/config.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { generateToken } from '../common/tokens.js';
+import {
+  findJobByTrackingToken,
+  listCustomerJobIds,
+  updateTrackingToken,
+} from '../jobs/tracking-tokens.repository.js';
+import { disconnectSubscribers } from '../live/live.repository.js';
+
+const LINK_LIFETIME_AFTER_CLOSE_DAYS = 90;
+
+@Injectable()
+export class TrackingService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: Config,
+  ) {}
+
+  createTrackingUrl(token: string): string {
+    return new URL(`/t/${token}`, this.config.webAppUrl).href;
+  }
+
+  async resolveJobId(token: string): Promise<string> {
+    const job = requireFound(await findJobByTrackingToken(this.database, token), 'Tracking link');
+    const expiresAt = addDays(job.stageChangedAt, LINK_LIFETIME_AFTER_CLOSE_DAYS);
+    if (!job.isOpen && expiresAt < this.clock.getCurrentTime()) {
+      throw new ApiError('TRACKING_LINK_EXPIRED', `The link expired at ${expiresAt.toISOString()}`);
+    }
+    return job.id;
+  }
+
+  async replaceTrackingTokens(client: DatabaseClient, customerId: string): Promise<void> {
+    const jobIds = await listCustomerJobIds(client, customerId);
+    for (const jobId of jobIds) {
+      await updateTrackingToken(client, jobId, generateToken());
+    }
+    await disconnectSubscribers(client, jobIds);
+  }
+}

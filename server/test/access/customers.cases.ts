@@ -1,0 +1,36 @@
+import { buildCustomerInput, buildVehicleInput } from '../factories/customers.js';
+
+function createCustomerCase(body?) {
+  return {
+    audience: 'staff',
+    scope: 'garage',
+    arrange: ({ job }) => ({ params: { id: job.customerId }, body }),
+  };
+}
+
+export const cases = {
+  listCustomers: {
+    audience: 'staff',
+    scope: 'garage',
+    arrange: ({ job }) => ({ marker: job.customerId }),
+  },
+  createCustomer: {
+    audience: 'staff',
+    scope: 'none',
+    arrange: () => ({
+      body: buildCustomerInput({ email: 'noor@example.com', address: '1 Bay St' }),
+    }),
+  },
+  getCustomer: createCustomerCase(),
+  updateCustomer: createCustomerCase({ name: 'Noor H', isSmsRefused: true }),
+  listCustomerVehicles: createCustomerCase(),
+  createCustomerVehicle: createCustomerCase(buildVehicleInput({ plate: 'BXLM207' })),
+  updateCustomerVehicle: {
+    audience: 'staff',
+    scope: 'garage',
+    arrange: ({ job }) => ({
+      params: { id: job.customerId, vehicleId: job.vehicleId },
+      body: { year: 2020 },
+    }),
+  },
+};

@@ -1,0 +1,7 @@
+export const cases = {
+  listStaff: {
+    audience: 'staff',
+    scope: 'garage',
+    arrange: ({ admin }) => ({ marker: admin.user.id }),
+  },
+};

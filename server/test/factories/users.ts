@@ -1,0 +1,71 @@
+import { randomInt, randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
+import { createApiClient, readBody } from '../support/api-client.js';
+
+export const PASSWORD = 'correct-horse';
+
+const POLL_INTERVAL_MS = 25;
+const MAX_POLL_COUNT = 400;
+
+export function generatePhone() {
+  return `+1${randomInt(200, 1000)}555${randomInt(1000, 10_000)}`;
+}
+
+export function buildSignUpInput(overrides = {}) {
+  return {
+    name: 'Alex Morgan',
+    email: `${randomUUID()}@example.com`,
+    password: PASSWORD,
+    phone: generatePhone(),
+    role: 'owner',
+    ...overrides,
+  };
+}
+
+/** Returns an API client with the new account as its `user`. */
+export async function signUpUser(server, overrides = {}) {
+  const { token, user } = await readBody(
+    createApiClient(server).post('/auth/signup').send(buildSignUpInput(overrides)),
+  );
+  return Object.assign(createApiClient(server, token), { user });
+}
+
+export async function listOutboxMessages(server, recipient) {
+  const messages = await readBody(createApiClient(server).get('/dev/outbox').accept('json'));
+  return messages.filter((message) => message.recipient === recipient);
+}
+
+/** Runs `action`, and returns the match of `pattern` in the next such message to `recipient`. */
+export async function captureCode(server, recipient, pattern, action) {
+  async function listCodes() {
+    const messages = await listOutboxMessages(server, recipient);
+    return messages.flatMap((message) => message.text.match(pattern)?.[0] ?? []);
+  }
+  const previousCodes = await listCodes();
+  await action();
+  for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount += 1) {
+    const codes = await listCodes();
+    if (codes.length > previousCodes.length) {
+      return codes.at(-1);
+    }
+    await setTimeout(POLL_INTERVAL_MS);
+  }
+  throw new Error(`No message matching ${pattern} was sent to ${recipient}`);
+}
+
+export async function requestPhoneCode(client) {
+  const { phone } = await readBody(client.get('/me'));
+  return captureCode(client.server, phone, /^\d{6}/, () => readBody(client.post('/me/phone/code')));
+}
+
+export async function confirmPhone(client) {
+  const code = await requestPhoneCode(client);
+  client.user = await readBody(client.post('/me/phone/confirmation').send({ code }));
+}
+
+/** An owner whose phone is confirmed. */
+export async function createOwner(server, overrides = {}) {
+  const owner = await signUpUser(server, overrides);
+  await confirmPhone(owner);
+  return owner;
+}
