@@ -1,0 +1,21 @@
+import type { PushGateway, PushListener } from '@/platform/app-services';
+
+export class FakePushGateway implements PushGateway {
+  private readonly listeners = new Set<PushListener>();
+
+  /** A null `token` simulates a denied permission. */
+  constructor(private readonly token: string | null) {}
+
+  async register(): Promise<string | null> {
+    return this.token;
+  }
+
+  onReceive(listener: PushListener): () => void {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  simulateTap(refId: string): void {
+    this.listeners.forEach((listener) => listener({ refId }));
+  }
+}

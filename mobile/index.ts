@@ -1,0 +1,10 @@
+import { deviceServices } from '@/platform/device-services';
+import { devicePushGateway } from '@/platform/device-push-gateway';
+import { registerApp } from '@/register-app';
+
+const apiUrl = process.env.EXPO_PUBLIC_API_URL;
+if (!apiUrl) {
+  throw new Error('EXPO_PUBLIC_API_URL must be set when the app is bundled');
+}
+
+registerApp({ ...deviceServices, apiUrl, pushGateway: devicePushGateway });

@@ -1,0 +1,33 @@
+import { useAppRuntime } from '@/context/app-runtime';
+import { type ApiClient, type ApiResponse, readData } from './client';
+import { createDetailKey } from './query-keys';
+import type { AuthResult, SignInInput, SignUpInput } from './schema.generated';
+import type { ApiMutation } from './use-api-mutation';
+
+function useStartSession<Input>(
+  sendRequest: (api: ApiClient, input: Input) => ApiResponse<AuthResult>,
+): ApiMutation<Input, void> {
+  const { api, queryClient, sessionStore } = useAppRuntime();
+  return async (input) => {
+    const { token, user } = await readData(sendRequest(api, input));
+    queryClient.setQueryData(createDetailKey('profile', user.id), user);
+    sessionStore.setState({ session: { token, userId: user.id } });
+  };
+}
+
+export function useSignIn(): ApiMutation<SignInInput, void> {
+  return useStartSession((api, body) => api.POST('/auth/login', { body }));
+}
+
+export function useSignUp(): ApiMutation<SignUpInput, void> {
+  return useStartSession((api, body) => api.POST('/auth/signup', { body }));
+}
+
+/** Removes the session from the device even when the server cannot be reached. */
+export function useSignOut(): () => Promise<void> {
+  const { api, sessionStore } = useAppRuntime();
+  return async () => {
+    await api.POST('/auth/logout').catch(() => undefined);
+    sessionStore.setState({ session: null });
+  };
+}

@@ -1,0 +1,31 @@
+import { createDetailKey, createListKey } from './query-keys';
+import type { CustomerJob, CustomerJobSummary } from './schema.generated';
+import {
+  type ApiQuery,
+  type ListFilter,
+  type PagedQuery,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
+
+/** How a customer reaches a job: as its signed-in owner, or with the token of a tracking link. */
+export type JobAccess = { id: string } | { token: string };
+
+export function useOwnJobs(filter: ListFilter<'listOwnJobs'>): PagedQuery<CustomerJobSummary> {
+  return usePagedQuery(createListKey('job', 'own', filter), (api, cursor) =>
+    api.GET('/me/jobs', { params: { query: { ...filter, cursor } } }),
+  );
+}
+
+export function useCustomerJob(access: JobAccess): ApiQuery<CustomerJob> {
+  // A token does not reveal the job's ID, so its query follows every job event.
+  const queryKey =
+    'id' in access
+      ? createDetailKey('job', access.id, 'own')
+      : createListKey('job', 'tracked', access);
+  return useApiQuery(queryKey, (api) =>
+    'id' in access
+      ? api.GET('/me/jobs/{id}', { params: { path: access } })
+      : api.GET('/tracking/{token}', { params: { path: access } }),
+  );
+}

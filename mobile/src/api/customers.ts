@@ -1,0 +1,62 @@
+import { createDetailKey, createListKey } from './query-keys';
+import type {
+  Customer,
+  CustomerInput,
+  CustomerSummary,
+  CustomerUpdate,
+  Vehicle,
+  VehicleInput,
+} from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import {
+  type ApiQuery,
+  type ListFilter,
+  type PagedQuery,
+  type QueryOptions,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
+
+export function useCustomers(
+  filter: ListFilter<'listCustomers'>,
+  options?: QueryOptions,
+): PagedQuery<CustomerSummary> {
+  return usePagedQuery(
+    createListKey('customer', 'customers', filter),
+    (api, cursor) => api.GET('/customers', { params: { query: { ...filter, cursor } } }),
+    options,
+  );
+}
+
+export function useCustomer(id: string): ApiQuery<Customer> {
+  return useApiQuery(createDetailKey('customer', id), (api) =>
+    api.GET('/customers/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function useCreateCustomer(): ApiMutation<CustomerInput, Customer> {
+  return useApiMutation(['customer'], (api, body, header) =>
+    api.POST('/customers', { body, params: { header } }),
+  );
+}
+
+export function useUpdateCustomer(id: string): ApiMutation<CustomerUpdate, Customer> {
+  return useApiMutation(['customer', 'job'], (api, body) =>
+    api.PATCH('/customers/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+/** Creates a vehicle of the customer `id`, or updates the one with `vehicleId`. */
+export function useSaveCustomerVehicle(
+  id: string,
+  vehicleId?: string,
+): ApiMutation<VehicleInput, Vehicle> {
+  return useApiMutation(['customer', 'job'], (api, body, header) =>
+    vehicleId
+      ? api.PATCH('/customers/{id}/vehicles/{vehicleId}', {
+          body,
+          params: { path: { id, vehicleId } },
+        })
+      : api.POST('/customers/{id}/vehicles', { body, params: { path: { id }, header } }),
+  );
+}

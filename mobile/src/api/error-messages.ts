@@ -1,0 +1,42 @@
+import { ApiError, type ErrorCode } from './api-error';
+
+const ERROR_MESSAGES: Record<ErrorCode, string> = {
+  NETWORK_ERROR: 'This needs a connection. Check your signal and try again.',
+  TIMEOUT: 'That took too long. Check your signal and try again.',
+  INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
+  SERVICE_UNAVAILABLE: 'Baylight is unavailable right now. Try again in a moment.',
+  VALIDATION_FAILED: 'Check what you entered and try again.',
+  PAYLOAD_TOO_LARGE: 'That is too large to send.',
+  UNAUTHENTICATED: 'You have been signed out. Sign in again.',
+  FORBIDDEN: 'Your account is not allowed to do this.',
+  NOT_FOUND: 'It may have been removed, or you no longer have access to it.',
+  IDEMPOTENCY_KEY_REUSED: 'Your earlier attempt was saved after all. Check it before saving again.',
+
+  INVALID_CREDENTIALS: 'That email and password don’t match.',
+  EMAIL_TAKEN: 'This email already has an account. Sign in instead.',
+  INVALID_PHONE: 'Enter a full phone number, with its area code.',
+  INVALID_CODE: 'That code isn’t right. Check the message and try again.',
+  CODE_EXPIRED: 'That code no longer works. Send a new one.',
+  SIGN_IN_LIMIT: 'Sign-in is paused after 10 failed attempts. Try again in 15 minutes.',
+  SIGN_UP_LIMIT: 'Too many sign-ups from this network. Try again in a minute.',
+  CODE_REQUEST_LIMIT: 'You can ask for 5 codes an hour. Try again later.',
+
+  UNKNOWN_TOWN: 'We don’t know this town. Check the spelling, or add its coordinates below.',
+  ALREADY_STAFF: 'This account already works at a garage.',
+  DUPLICATE_CUSTOMER_PHONE: 'You already have a customer with this number.',
+  DUPLICATE_PLATE: 'A vehicle with this plate is already on the list.',
+
+  STAGE_CONFLICT: 'Someone else has just moved this job. Check its stage.',
+  INVALID_STAGE_MOVE: 'The job can’t move to that stage from where it is now.',
+  TRACKING_LINK_EXPIRED:
+    'Links work for 90 days after a job is closed. Ask the garage if you need the details again.',
+};
+
+/** Returns the wording that users see for any thrown value. */
+export function getErrorMessage(error: unknown): string {
+  // A newer server can send a code that this build does not know.
+  return (
+    (error instanceof ApiError && ERROR_MESSAGES[error.code]) ||
+    'That didn’t work. Please try again.'
+  );
+}

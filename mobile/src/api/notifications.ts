@@ -1,0 +1,55 @@
+import { useQuery } from '@tanstack/react-query';
+import { useAppRuntime } from '@/context/app-runtime';
+import { readData } from './client';
+import { createListKey } from './query-keys';
+import type { Notification } from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
+
+export function useNotifications(): PagedQuery<Notification> {
+  return usePagedQuery(createListKey('notification', 'inbox'), (api, cursor) =>
+    api.GET('/me/notifications', { params: { query: { cursor } } }),
+  );
+}
+
+export function useUnreadCount(): number {
+  const query = useApiQuery(createListKey('notification', 'unread-count'), (api) =>
+    api.GET('/me/notifications/unread-count'),
+  );
+  return query.data?.unreadCount ?? 0;
+}
+
+export function useMarkNotificationsRead(): ApiMutation<{ refId?: string }, void> {
+  return useApiMutation(['notification'], (api, body) =>
+    api.POST('/me/notifications/read', { body }),
+  );
+}
+
+export function useFindLatestNotification(): (refId: string) => Promise<Notification | undefined> {
+  const { api } = useAppRuntime();
+  return async (refId) => {
+    const page = await readData(
+      api.GET('/me/notifications', { params: { query: { refId, limit: 1 } } }),
+    );
+    return page.items[0];
+  };
+}
+
+/**
+ * Registers this device for push. `data` is false when the permission is denied.
+ * As a query it runs again in the foreground, which picks up a change made in Settings.
+ */
+export function usePushRegistration(enabled: boolean): ApiQuery<boolean> {
+  const { api, services } = useAppRuntime();
+  return useQuery({
+    queryKey: ['push-registration'],
+    enabled,
+    async queryFn() {
+      const pushToken = await services.pushGateway.register();
+      if (pushToken) {
+        await readData(api.PUT('/me/push-token', { body: { pushToken } }));
+      }
+      return pushToken !== null;
+    },
+  });
+}

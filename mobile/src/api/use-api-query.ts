@@ -1,0 +1,56 @@
+import {
+  keepPreviousData,
+  type QueryKey,
+  useInfiniteQuery,
+  type UseInfiniteQueryResult,
+  useQuery,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import { useAppRuntime } from '@/context/app-runtime';
+import { type ApiClient, type ApiResponse, readData } from './client';
+import type { operations } from './schema.generated';
+
+export type ApiQuery<Data> = UseQueryResult<Data>;
+
+/** `data` holds the items of all loaded pages. */
+export type PagedQuery<Item> = UseInfiniteQueryResult<Item[]>;
+
+/** The query parameters of an operation, without those of paging. */
+export type ListFilter<OperationId extends keyof operations> = Omit<
+  NonNullable<operations[OperationId]['parameters']['query']>,
+  'cursor' | 'limit'
+>;
+
+export interface QueryOptions {
+  enabled?: boolean;
+}
+
+export function useApiQuery<Data>(
+  queryKey: QueryKey,
+  sendRequest: (api: ApiClient) => ApiResponse<Data>,
+  options: QueryOptions = {},
+): ApiQuery<Data> {
+  const { api } = useAppRuntime();
+  return useQuery({ queryKey, queryFn: () => readData(sendRequest(api)), ...options });
+}
+
+/** Keeps the previous items on screen while a changed filter loads. */
+export function usePagedQuery<Item>(
+  queryKey: QueryKey,
+  sendRequest: (
+    api: ApiClient,
+    cursor?: string,
+  ) => ApiResponse<{ items: Item[]; nextCursor: string | null }>,
+  options: QueryOptions = {},
+): PagedQuery<Item> {
+  const { api } = useAppRuntime();
+  return useInfiniteQuery({
+    queryKey,
+    queryFn: ({ pageParam }) => readData(sendRequest(api, pageParam || undefined)),
+    initialPageParam: '',
+    getNextPageParam: (page) => page.nextCursor,
+    select: (data) => data.pages.flatMap((page) => page.items),
+    placeholderData: keepPreviousData,
+    ...options,
+  });
+}

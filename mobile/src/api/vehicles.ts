@@ -1,0 +1,28 @@
+import { createDetailKey, createListKey } from './query-keys';
+import type { Vehicle, VehicleInput, VehicleUpdate } from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
+
+export function useOwnVehicles(): PagedQuery<Vehicle> {
+  return usePagedQuery(createListKey('vehicle', 'own'), (api, cursor) =>
+    api.GET('/me/vehicles', { params: { query: { cursor } } }),
+  );
+}
+
+export function useOwnVehicle(id: string): ApiQuery<Vehicle> {
+  return useApiQuery(createDetailKey('vehicle', id), (api) =>
+    api.GET('/me/vehicles/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function useCreateOwnVehicle(): ApiMutation<VehicleInput, Vehicle> {
+  return useApiMutation(['vehicle'], (api, body, header) =>
+    api.POST('/me/vehicles', { body, params: { header } }),
+  );
+}
+
+export function useUpdateOwnVehicle(id: string): ApiMutation<VehicleUpdate, Vehicle> {
+  return useApiMutation(['vehicle'], (api, body) =>
+    api.PATCH('/me/vehicles/{id}', { body, params: { path: { id } } }),
+  );
+}

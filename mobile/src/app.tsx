@@ -1,0 +1,54 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
+import { StatusBar } from 'expo-status-bar';
+import { type ReactElement, useEffect } from 'react';
+import { StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { KeyboardProvider } from 'react-native-keyboard-controller';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { useStore } from 'zustand';
+import { AccountLoader } from '@/components/account/account-loader';
+import { ToastHost } from '@/components/ui/toast-host';
+import { FONT_SOURCES } from '@/constants/font-sources';
+import { colors } from '@/constants/theme';
+import { type AppRuntime, AppRuntimeContext } from '@/context/app-runtime';
+import { RootNavigator } from '@/navigation/root-navigator';
+import { observeDeviceState } from '@/platform/device-state';
+
+export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
+  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const isSessionRestored = useStore(runtime.sessionStore, (state) => state.isRestored);
+  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+
+  useEffect(() => observeDeviceState(), []);
+  useEffect(() => {
+    if (isReady) {
+      SplashScreen.hide();
+    }
+  }, [isReady]);
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <AppRuntimeContext value={runtime}>
+        <QueryClientProvider client={runtime.queryClient}>
+          <SafeAreaProvider>
+            <KeyboardProvider>
+              <StatusBar style="light" />
+              {isReady && (
+                <AccountLoader>
+                  <RootNavigator />
+                </AccountLoader>
+              )}
+              <ToastHost />
+            </KeyboardProvider>
+          </SafeAreaProvider>
+        </QueryClientProvider>
+      </AppRuntimeContext>
+    </GestureHandlerRootView>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: colors.background },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement, ReactNode } from 'react';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import { useGarage } from '@/api/garages';
+import { useProfile } from '@/api/profile';
+import { useLiveUpdates } from '@/api/use-live-updates';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { GarageContext, LiveStatusContext, UserContext } from '@/context/account-context';
+import { useSession } from '@/context/app-runtime';
+
+/** Loads the session's user and garage before `children` render, and keeps them current. */
+export function AccountLoader({ children }: { children: ReactNode }): ReactElement {
+  const session = useSession();
+  const profileQuery = useProfile(session?.userId);
+  const garageQuery = useGarage(profileQuery.data?.staff?.garageId);
+  const isLive = useLiveUpdates('sessionToken', session?.token);
+
+  const pendingQuery = [profileQuery, garageQuery].find((query) => query.isEnabled && !query.data);
+  if (pendingQuery) {
+    return (
+      <Screen header={<SafeAreaView edges={['top']} />}>
+        <QueryState<unknown> query={pendingQuery} shape="cards">
+          {() => null}
+        </QueryState>
+      </Screen>
+    );
+  }
+  return (
+    <UserContext value={profileQuery.data ?? null}>
+      <GarageContext value={garageQuery.data ?? null}>
+        <LiveStatusContext value={isLive}>{children}</LiveStatusContext>
+      </GarageContext>
+    </UserContext>
+  );
+}

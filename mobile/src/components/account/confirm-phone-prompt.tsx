@@ -1,0 +1,37 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useRequestPhoneCode } from '@/api/profile';
+import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
+import { useCurrentUser } from '@/context/account-context';
+import { formatPhone } from '@/lib/phone';
+
+export function ConfirmPhonePrompt(): ReactElement | null {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const requestPhoneCode = useRequestPhoneCode();
+
+  async function startConfirmation(): Promise<void> {
+    await requestPhoneCode();
+    navigation.navigate('ConfirmPhone');
+  }
+
+  if (user.isPhoneConfirmed) {
+    return null;
+  }
+  return (
+    <PromptCard
+      icon="mobile-screen"
+      title="Confirm your phone"
+      message={`Garages find you by ${formatPhone(user.phone)}. Confirm it to see their work on your vehicles.`}
+    >
+      <Button
+        label="Text me a code"
+        variant="tinted"
+        isCompact
+        isFlexible
+        onPress={startConfirmation}
+      />
+    </PromptCard>
+  );
+}

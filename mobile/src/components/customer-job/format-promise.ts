@@ -1,0 +1,10 @@
+import type { CustomerJobSummary } from '@/api/schema.generated';
+import { formatDay, formatTime } from '@/lib/dates';
+
+/** Returns null when no time is promised, or the work is already over. */
+export function formatPromise(job: CustomerJobSummary, now: Date): string | null {
+  if (!job.promisedAt || !job.isOpen || job.stage === 'ready') {
+    return null;
+  }
+  return `ready ${formatDay(job.promisedAt, job.timeZone, now)} by ${formatTime(job.promisedAt, job.timeZone)}`;
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import * as yup from 'yup';
+import { useCustomers } from '@/api/customers';
+import { FieldFrame } from '@/components/form/field-frame';
+import { TextField } from '@/components/form/text-fields';
+import { ListCard } from '@/components/ui/card';
+import { useGarageCountryCode } from '@/hooks/use-selected-location';
+import { createPhoneSchema, shortTextSchema } from '@/lib/field-schemas';
+import { parsePhone } from '@/lib/phone';
+import { CustomerRow } from './customer-row';
+
+export interface CustomerValues {
+  name: string;
+  phone: string;
+}
+
+export function createCustomerSchema(
+  countryCode: string | undefined,
+): yup.ObjectSchema<CustomerValues> {
+  return yup.object({
+    name: shortTextSchema.required('Enter the customer’s name'),
+    phone: createPhoneSchema(countryCode),
+  });
+}
+
+interface CustomerFieldsProps {
+  /** The customer being edited, who is not offered as a match. */
+  customerId?: string;
+  onSelectExisting: (customerId: string) => void;
+}
+
+/** Name and phone. Offers the existing customer as soon as a known number is typed. */
+export function CustomerFields({
+  customerId,
+  onSelectExisting,
+}: CustomerFieldsProps): ReactElement {
+  const { control } = useFormContext<CustomerValues>();
+  const phone = parsePhone(useWatch({ control, name: 'phone' }), useGarageCountryCode());
+  const { data: matches } = useCustomers({ search: phone }, { enabled: phone !== undefined });
+  const existingCustomer = matches?.find(
+    (match) => match.phone === phone && match.id !== customerId,
+  );
+  return (
+    <>
+      <TextField control={control} name="name" label="Name" kind="name" />
+      <TextField control={control} name="phone" label="Mobile phone" kind="phone" />
+      {existingCustomer && (
+        <FieldFrame label="You already have this customer">
+          <ListCard>
+            <CustomerRow
+              customer={existingCustomer}
+              onPress={() => onSelectExisting(existingCustomer.id)}
+            />
+          </ListCard>
+        </FieldFrame>
+      )}
+    </>
+  );
+}

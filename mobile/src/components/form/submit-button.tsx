@@ -1,0 +1,32 @@
+import type { ReactElement } from 'react';
+import { Banner } from '@/components/ui/banner';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { colors } from '@/constants/theme';
+import type { FormSubmission } from './use-app-form';
+
+export interface SubmitButtonProps {
+  form: FormSubmission;
+  submitLabel: string;
+  submitVariant?: ButtonProps['variant'];
+}
+
+/** The form's primary button, below the error of its last attempt. */
+export function SubmitButton({
+  form,
+  submitLabel,
+  submitVariant,
+}: SubmitButtonProps): ReactElement {
+  return (
+    <>
+      {form.errorMessage !== null && (
+        <Banner icon="alert-circle" color={colors.danger} message={form.errorMessage} />
+      )}
+      <Button
+        label={form.canRetry ? 'Retry' : submitLabel}
+        variant={submitVariant}
+        isBusy={form.isSubmitting}
+        onPress={form.submitForm}
+      />
+    </>
+  );
+}

@@ -1,0 +1,90 @@
+import { yupResolver } from '@hookform/resolvers/yup';
+import { useEffect, useEffectEvent, useState } from 'react';
+import {
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type Resolver,
+  useForm,
+  type UseFormReturn,
+} from 'react-hook-form';
+import type { AnyObjectSchema, ISchema } from 'yup';
+import { ApiError, isRejection } from '@/api/api-error';
+import { getErrorMessage } from '@/api/error-messages';
+import { useAsyncAction } from '@/hooks/use-async-action';
+
+interface AppFormOptions<Values extends FieldValues, Result> {
+  schema: ISchema<Values>;
+  defaultValues: NoInfer<DefaultValues<Values>>;
+  onSubmit: (values: NoInfer<Values>) => Promise<Result>;
+  /** Runs after the form has rendered as saved, so leaving the screen here asks no question. */
+  onSuccess?: (result: Result) => void;
+}
+
+export interface FormSubmission {
+  submitForm: () => void;
+  isSubmitting: boolean;
+  hasUnsavedChanges: boolean;
+  /** The wording of a failure that belongs to no field. */
+  errorMessage: string | null;
+  /** True when the last attempt got no answer, so the same input may succeed. */
+  canRetry: boolean;
+}
+
+export type AppForm<Values extends FieldValues> = FormSubmission & UseFormReturn<Values>;
+
+/** Matches by the last path segment, so the server's `location.town` finds the field `town`. */
+function listInvalidFieldNames<Values extends FieldValues>(
+  error: unknown,
+  values: Values,
+): FieldPath<Values>[] {
+  const paths = error instanceof ApiError ? Object.keys(error.fieldErrors) : [];
+  return paths
+    .map((path) => path.slice(path.lastIndexOf('.') + 1))
+    .filter((name): name is FieldPath<Values> => name in values);
+}
+
+/** A validated form whose server errors appear at their fields. Pass it to `FormScreen` or `FormSheet`. */
+export function useAppForm<Values extends FieldValues, Result>({
+  schema,
+  defaultValues,
+  onSubmit,
+  onSuccess,
+}: AppFormOptions<Values, Result>): AppForm<Values> {
+  const resolver: Resolver<Values> = yupResolver(schema as AnyObjectSchema);
+  const methods = useForm({ resolver, defaultValues });
+  const { setError, handleSubmit, formState } = methods;
+  const [failure, setFailure] = useState<{ error: unknown } | null>(null);
+  const [success, setSuccess] = useState<{ result: Result } | null>(null);
+
+  async function submitValues(values: Values): Promise<void> {
+    setFailure(null);
+    try {
+      setSuccess({ result: await onSubmit(values) });
+    } catch (error) {
+      const fieldNames = listInvalidFieldNames(error, values);
+      fieldNames.forEach((name, index) => {
+        setError(name, { message: getErrorMessage(error) }, { shouldFocus: index === 0 });
+      });
+      setFailure(fieldNames.length === 0 ? { error } : null);
+    }
+  }
+
+  const { runAction, isPending } = useAsyncAction(() => handleSubmit(submitValues)());
+
+  const reportSuccess = useEffectEvent((result: Result) => onSuccess?.(result));
+  useEffect(() => {
+    if (success) {
+      reportSuccess(success.result);
+    }
+  }, [success]);
+
+  return {
+    ...methods,
+    submitForm: runAction,
+    isSubmitting: isPending,
+    hasUnsavedChanges: formState.isDirty && !success,
+    errorMessage: failure && getErrorMessage(failure.error),
+    canRetry: failure !== null && !isRejection(failure.error),
+  };
+}

@@ -1,0 +1,105 @@
+import { getCountryDataList } from 'countries-list';
+import { isSupportedCountry } from 'libphonenumber-js';
+import { type ReactElement, useState } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { SelectField } from '@/components/form/choice-fields';
+import { FieldRow } from '@/components/form/field-frame';
+import { TextField } from '@/components/form/text-fields';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/section';
+import type { LocationValues } from './location-schema';
+import { OpeningHoursField } from './opening-hours-field';
+
+const COUNTRY_OPTIONS = getCountryDataList()
+  .filter((country) => isSupportedCountry(country.iso2))
+  .map((country) => ({ value: country.iso2, label: country.name }))
+  .sort((first, second) => (first.label < second.label ? -1 : 1));
+
+export function AddressFields(): ReactElement {
+  const { control } = useFormContext<LocationValues>();
+  const [areCoordinatesVisible, setAreCoordinatesVisible] = useState(false);
+  return (
+    <>
+      <SelectField control={control} name="countryCode" label="Country" options={COUNTRY_OPTIONS} />
+      <TextField
+        control={control}
+        name="phone"
+        label="Garage phone (optional)"
+        kind="phone"
+        hint="Customers can call it from their repair page."
+      />
+      <TextField
+        control={control}
+        name="address"
+        label="Street address"
+        kind="name"
+        autoComplete="street-address"
+      />
+      <FieldRow>
+        <TextField control={control} name="town" label="Town" kind="name" />
+        <TextField
+          control={control}
+          name="postcode"
+          label="Postcode"
+          kind="code"
+          autoComplete="postal-code"
+        />
+      </FieldRow>
+      {areCoordinatesVisible ? (
+        <FieldRow>
+          <TextField
+            control={control}
+            name="lat"
+            label="Latitude"
+            kind="signedDecimal"
+            placeholder="43.6756"
+          />
+          <TextField
+            control={control}
+            name="lng"
+            label="Longitude"
+            kind="signedDecimal"
+            placeholder="-79.4046"
+          />
+        </FieldRow>
+      ) : (
+        <Row>
+          <Button
+            label="Add coordinates"
+            icon="crosshair"
+            variant="link"
+            isCompact
+            onPress={() => setAreCoordinatesVisible(true)}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+export function ScheduleFields(): ReactElement {
+  const { control } = useFormContext<LocationValues>();
+  return (
+    <Section title="Hours and capacity">
+      <OpeningHoursField control={control} />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="slotMinutes"
+          label="Slot length"
+          kind="integer"
+          unit="min"
+          hint="Time per booking"
+        />
+        <TextField
+          control={control}
+          name="bays"
+          label="Bays"
+          kind="integer"
+          hint="Bookings at once"
+        />
+      </FieldRow>
+    </Section>
+  );
+}

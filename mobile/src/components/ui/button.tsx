@@ -1,0 +1,90 @@
+import type { ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, getTint, radii, sizes, spacing } from '@/constants/theme';
+import { type Action, useAsyncAction } from '@/hooks/use-async-action';
+import { Icon, type IconName } from './icon';
+import { Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+const VARIANTS = {
+  primary: { color: colors.textOnAccent, backgroundColor: colors.accent },
+  secondary: { color: colors.text, backgroundColor: colors.surfaceElevated, borderWidth: 1 },
+  tinted: { color: colors.accent, backgroundColor: getTint(colors.accent) },
+  danger: { color: colors.danger, backgroundColor: getTint(colors.danger) },
+  link: { color: colors.accent, paddingHorizontal: 0 },
+};
+
+export interface ButtonProps {
+  label: string;
+  onPress: Action;
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  trailingIcon?: IconName;
+  /** Replaces `label` for screen readers, where several buttons share it. */
+  accessibilityLabel?: string;
+  /** For a button inside a row or a banner. */
+  isCompact?: boolean;
+  /** Takes the free space of a `Row` or an `ActionBar`. */
+  isFlexible?: boolean;
+  isDisabled?: boolean;
+  /** Shows the spinner for work that `onPress` did not start. */
+  isBusy?: boolean;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  trailingIcon,
+  ...props
+}: ButtonProps): ReactElement {
+  const { runAction, isPending } = useAsyncAction(props.onPress);
+  const { color, ...variantStyle } = VARIANTS[variant];
+  const isBusy = isPending || props.isBusy;
+  return (
+    <Touchable
+      aria-label={props.accessibilityLabel ?? label}
+      aria-busy={isBusy}
+      disabled={props.isDisabled}
+      onPress={runAction}
+      style={[
+        styles.button,
+        props.isCompact && styles.compact,
+        props.isFlexible && styles.flexible,
+        variantStyle,
+      ]}
+    >
+      <Row gap="sm" justify="center" style={isBusy && styles.hidden}>
+        {icon && <Icon name={icon} size={18} color={color} />}
+        <Text
+          variant="label"
+          color={color}
+          isCentered
+          style={props.isCompact ? styles.compactLabel : styles.label}
+        >
+          {label}
+        </Text>
+        {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
+      </Row>
+      {isBusy && <ActivityIndicator color={color} style={StyleSheet.absoluteFill} aria-hidden />}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    minHeight: sizes.control,
+    minWidth: sizes.touchTarget,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.xs,
+    borderRadius: radii.control,
+    borderColor: colors.border,
+  },
+  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  flexible: { flex: 1 },
+  hidden: { opacity: 0 },
+  label: { flexShrink: 1, fontSize: 16 },
+  compactLabel: { flexShrink: 1, fontSize: 14 },
+});

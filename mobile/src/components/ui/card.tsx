@@ -1,0 +1,48 @@
+import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
+import { type StyleProp, StyleSheet, View, type ViewStyle } from 'react-native';
+import { colors, radii, spacing } from '@/constants/theme';
+import { Touchable } from './touchable';
+
+interface CardProps {
+  children: ReactNode;
+  /** Makes the whole card a button. It must then contain no other control. */
+  onPress?: () => void;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function Card({ children, onPress, style }: CardProps): ReactElement {
+  const cardStyle = [styles.card, styles.padded, style];
+  return onPress ? (
+    <Touchable onPress={onPress} style={cardStyle}>
+      {children}
+    </Touchable>
+  ) : (
+    <View style={cardStyle}>{children}</View>
+  );
+}
+
+/** A card of `ListRow`s, with a divider between them. */
+export function ListCard({ children }: { children: ReactNode }): ReactElement {
+  const rows = Children.toArray(children).filter(isValidElement);
+  return (
+    <View style={[styles.card, styles.list]}>
+      {rows.map((row, index) => (
+        <View key={row.key} style={index > 0 && styles.divider}>
+          {row}
+        </View>
+      ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    borderRadius: radii.card,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  padded: { padding: spacing.lg, gap: spacing.md },
+  list: { paddingHorizontal: spacing.lg },
+  divider: { borderTopWidth: 1, borderTopColor: colors.border },
+});

@@ -1,0 +1,30 @@
+import type { CSSProperties, ReactElement } from 'react';
+import { View } from 'react-native';
+import { colors, fonts, sizes } from '@/constants/theme';
+import type { DateTimeInputProps } from './date-time-input-props';
+import { inputStyles } from './input-styles';
+
+const INPUT_STYLE: CSSProperties = {
+  width: '100%',
+  height: sizes.touchTarget,
+  padding: 0,
+  border: 0,
+  background: 'none',
+  color: colors.text,
+  colorScheme: 'dark',
+  font: `16px ${fonts.regular}`,
+};
+
+export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactElement {
+  return (
+    <View style={inputStyles.box}>
+      <input
+        type={mode}
+        aria-label={label}
+        value={value}
+        onChange={(event) => onChange(event.target.value)}
+        style={INPUT_STYLE}
+      />
+    </View>
+  );
+}

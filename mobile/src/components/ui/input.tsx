@@ -1,0 +1,49 @@
+import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
+import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { colors } from '@/constants/theme';
+import { inputStyles } from './input-styles';
+
+export interface InputProps extends TextInputProps {
+  ref?: Ref<TextInput>;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  isInvalid?: boolean;
+}
+
+export function Input({
+  leading,
+  trailing,
+  isInvalid,
+  onBlur,
+  ...props
+}: InputProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
+  return (
+    <View
+      style={[
+        inputStyles.box,
+        isFocused && inputStyles.focusedBox,
+        isInvalid && inputStyles.invalidBox,
+      ]}
+    >
+      {leading}
+      <TextInput
+        keyboardAppearance="dark"
+        placeholderTextColor={colors.textMuted}
+        selectionColor={colors.accent}
+        style={[inputStyles.text, props.multiline && styles.multiline]}
+        onFocus={() => setIsFocused(true)}
+        onBlur={(event) => {
+          setIsFocused(false);
+          onBlur?.(event);
+        }}
+        {...props}
+      />
+      {trailing}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  multiline: { minHeight: 84, maxHeight: 180, textAlignVertical: 'top' },
+});

@@ -1,0 +1,66 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { colors, spacing } from '@/constants/theme';
+import { type Action, useAsyncAction } from '@/hooks/use-async-action';
+import { Icon } from './icon';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  subtitle?: string | null;
+  /** Usually an `IconTile` or `InitialsTile`. */
+  leading?: ReactNode;
+  /** Static content such as an amount or a badge. A pressable row defaults to a chevron. */
+  trailing?: ReactNode;
+  /** A button or switch, placed outside the row's own press area. */
+  control?: ReactNode;
+  onPress?: Action;
+}
+
+export function ListRow({
+  title,
+  subtitle,
+  leading,
+  trailing,
+  control,
+  onPress,
+}: ListRowProps): ReactElement {
+  const { runAction, isPending } = useAsyncAction(() => onPress?.());
+  const hasChevron = onPress !== undefined && trailing === undefined && !control;
+  const content = (
+    <>
+      {leading}
+      <Column gap="none" isFlexible>
+        <Text variant="label">{title}</Text>
+        {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+      </Column>
+      {isPending ? <ActivityIndicator color={colors.accent} aria-hidden /> : trailing}
+      {hasChevron && !isPending && <Icon name="chevron-right" color={colors.textMuted} />}
+    </>
+  );
+  return (
+    <Row>
+      {onPress ? (
+        <Touchable onPress={runAction} style={styles.content}>
+          {content}
+        </Touchable>
+      ) : (
+        <View style={styles.content}>{content}</View>
+      )}
+      {control}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.md,
+  },
+});

@@ -1,0 +1,39 @@
+import { PortalProvider } from '@gorhom/portal';
+import { createContext, type ReactElement, type ReactNode, useState } from 'react';
+import { useRequiredContext } from '@/context/required-context';
+import {
+  ConfirmDialog,
+  type ConfirmDialogOptions,
+  type ConfirmDialogProps,
+} from './confirm-dialog';
+
+type RequestConfirmation = (options: ConfirmDialogOptions) => Promise<boolean>;
+
+const ConfirmDialogContext = createContext<RequestConfirmation | null>(null);
+
+/** Returns a function that shows the dialog and resolves to whether the user confirmed. */
+export function useConfirmDialog(): RequestConfirmation {
+  return useRequiredContext(ConfirmDialogContext, 'ConfirmDialogContext');
+}
+
+/** Wraps each screen of the root stack, and renders its sheets and dialogs above it. */
+export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+  const [dialogProps, setDialogProps] = useState<ConfirmDialogProps | null>(null);
+
+  async function requestConfirmation(options: ConfirmDialogOptions): Promise<boolean> {
+    const isConfirmed = await new Promise<boolean>((onResult) =>
+      setDialogProps({ ...options, onResult }),
+    );
+    setDialogProps(null);
+    return isConfirmed;
+  }
+
+  return (
+    <ConfirmDialogContext value={requestConfirmation}>
+      <PortalProvider>
+        {children}
+        {dialogProps && <ConfirmDialog {...dialogProps} />}
+      </PortalProvider>
+    </ConfirmDialogContext>
+  );
+}

@@ -1,0 +1,63 @@
+import { Portal } from '@gorhom/portal';
+import { useFocusEffect } from '@react-navigation/native';
+import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, spacing } from '@/constants/theme';
+
+interface OverlayProps {
+  label: string;
+  position: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Covers the current screen. It uses a portal, because iOS cannot present one native modal while
+ * another is closing. Its children do not receive context that is provided inside the screen.
+ */
+export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
+  const insets = useSafeAreaInsets();
+
+  useEffect(() => Keyboard.dismiss(), []);
+  useFocusEffect(
+    useCallback(() => {
+      if (process.env.EXPO_OS !== 'android') {
+        return undefined;
+      }
+      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+        onClose();
+        return true;
+      });
+      return () => subscription.remove();
+    }, [onClose]),
+  );
+
+  return (
+    <Portal>
+      <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={onClose}
+          style={[StyleSheet.absoluteFill, styles.backdrop]}
+        />
+        <KeyboardAvoidingView
+          behavior="padding"
+          style={[
+            styles.content,
+            { justifyContent: position, paddingTop: insets.top + spacing.xl },
+          ]}
+        >
+          {children}
+        </KeyboardAvoidingView>
+      </View>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  backdrop: { backgroundColor: colors.backdrop },
+  content: { flex: 1, pointerEvents: 'box-none' },
+});

@@ -1,0 +1,36 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Card } from './card';
+import { Column, Row } from './layout';
+import { Text } from './text';
+import { IconTile } from './tiles';
+
+interface PromptCardProps {
+  icon: string;
+  color?: string;
+  title: string;
+  message: string;
+  /** Compact, flexible buttons. */
+  children: ReactNode;
+}
+
+/** Explains a step that the user should take, and offers it. */
+export function PromptCard({
+  icon,
+  color,
+  title,
+  message,
+  children,
+}: PromptCardProps): ReactElement {
+  return (
+    <Card>
+      <Row align="flex-start">
+        <IconTile icon={icon} color={color} />
+        <Column gap="none" isFlexible>
+          <Text variant="label">{title}</Text>
+          <Text variant="caption">{message}</Text>
+        </Column>
+      </Row>
+      <Row gap="sm">{children}</Row>
+    </Card>
+  );
+}

@@ -1,0 +1,65 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, readableWidth, sizes, spacing } from '@/constants/theme';
+import { IconButton } from './icon-button';
+import { Column, Row } from './layout';
+import { Text } from './text';
+
+export interface ScreenHeaderProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** `IconButton`s at the end of the title row. */
+  actions?: ReactNode;
+  /** A root screen has a large title and no back button. */
+  isRoot?: boolean;
+  /** Content below the title row, such as a `SearchField`. */
+  children?: ReactNode;
+}
+
+export function ScreenHeader({
+  title,
+  subtitle,
+  actions,
+  isRoot,
+  children,
+}: ScreenHeaderProps): ReactElement {
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  return (
+    <View style={[styles.band, { paddingTop: insets.top }]}>
+      <Column style={styles.content}>
+        <Row style={styles.titleRow}>
+          {!isRoot && (
+            <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
+          )}
+          <Column gap="none" isFlexible>
+            <Text
+              variant={isRoot ? 'title' : 'section'}
+              role="heading"
+              numberOfLines={isRoot ? 2 : 1}
+            >
+              {title}
+            </Text>
+            {typeof subtitle === 'string' ? (
+              <Text variant="caption" numberOfLines={1}>
+                {subtitle}
+              </Text>
+            ) : (
+              subtitle
+            )}
+          </Column>
+          <Row gap="sm">{actions}</Row>
+        </Row>
+        {children}
+      </Column>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  band: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
+  content: { ...readableWidth, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  titleRow: { minHeight: sizes.touchTarget },
+});

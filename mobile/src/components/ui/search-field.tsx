@@ -1,0 +1,39 @@
+import type { ReactElement } from 'react';
+import { colors } from '@/constants/theme';
+import { Icon } from './icon';
+import { Input } from './input';
+import { inputStyles } from './input-styles';
+import { Touchable } from './touchable';
+
+interface SearchFieldProps {
+  placeholder: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactElement {
+  return (
+    <Input
+      aria-label={placeholder}
+      placeholder={placeholder}
+      value={value}
+      onChangeText={onChange}
+      maxLength={200}
+      autoCapitalize="none"
+      autoCorrect={false}
+      enterKeyHint="search"
+      leading={<Icon name="search" color={colors.textMuted} />}
+      trailing={
+        value !== '' && (
+          <Touchable
+            aria-label="Clear search"
+            onPress={() => onChange('')}
+            style={inputStyles.accessory}
+          >
+            <Icon name="x" color={colors.textMuted} />
+          </Touchable>
+        )
+      }
+    />
+  );
+}

@@ -1,0 +1,90 @@
+import { Picker } from '@react-native-picker/picker';
+import { type ReactElement, useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { colors } from '@/constants/theme';
+import { BottomSheet } from './bottom-sheet';
+import { Button } from './button';
+import type { Option } from './chips';
+import { Icon } from './icon';
+import { inputStyles } from './input-styles';
+import { Text } from './text';
+import { Touchable } from './touchable';
+
+interface SelectInputProps {
+  label: string;
+  options: Option<string>[];
+  value: string;
+  onChange: (value: string) => void;
+}
+
+/** The system picker: a wheel in a sheet on iOS, and elsewhere a transparent layer over the box. */
+export function SelectInput({ label, options, value, onChange }: SelectInputProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isWheel = Platform.OS === 'ios';
+  const selectedLabel = options.find((option) => option.value === value)?.label;
+
+  const content = (
+    <>
+      <Text numberOfLines={1} isFlexible>
+        {selectedLabel}
+      </Text>
+      <Icon name="chevron-down" color={colors.textMuted} />
+    </>
+  );
+  const picker = (
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={value}
+      onValueChange={(selectedValue) => onChange(selectedValue)}
+      itemStyle={styles.wheelItem}
+      style={!isWheel && styles.transparentLayer}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+
+  if (!isWheel) {
+    return (
+      <View style={inputStyles.box}>
+        {content}
+        {picker}
+      </View>
+    );
+  }
+  return (
+    <>
+      <Touchable
+        aria-label={label}
+        aria-valuetext={selectedLabel}
+        onPress={() => setIsSheetOpen(true)}
+        style={inputStyles.box}
+      >
+        {content}
+      </Touchable>
+      {isSheetOpen && (
+        <BottomSheet
+          title={label}
+          onClose={() => setIsSheetOpen(false)}
+          footer={<Button label="Done" onPress={() => setIsSheetOpen(false)} />}
+        >
+          {picker}
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  wheelItem: { color: colors.text },
+  transparentLayer: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    width: '100%',
+    height: '100%',
+    opacity: 0,
+  },
+});

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, getTint, radii, spacing } from '@/constants/theme';
+import { Button, type ButtonProps } from './button';
+import { SolidIcon } from './icon';
+import { Column } from './layout';
+import { Text } from './text';
+
+export interface StateMessageProps {
+  icon: string;
+  color?: string;
+  title: string;
+  message: string;
+  action?: ButtonProps;
+}
+
+/** An empty, error or not-found state: what happened, and what to do next. */
+export function StateMessage({
+  icon,
+  color = colors.accent,
+  title,
+  message,
+  action,
+}: StateMessageProps): ReactElement {
+  return (
+    <Column gap="lg" align="center" justify="center" style={styles.container}>
+      <View style={[styles.circle, { backgroundColor: getTint(color) }]}>
+        <SolidIcon name={icon} size={28} color={color} />
+      </View>
+      <Column gap="xs" style={styles.text}>
+        <Text variant="section" role="heading" isCentered>
+          {title}
+        </Text>
+        <Text color={colors.textMuted} isCentered>
+          {message}
+        </Text>
+      </Column>
+      {action && <Button {...action} />}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: { flexGrow: 1, padding: spacing.xl },
+  circle: {
+    width: 76,
+    height: 76,
+    borderRadius: radii.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  text: { maxWidth: 320 },
+});

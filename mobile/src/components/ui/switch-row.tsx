@@ -1,0 +1,39 @@
+import type { ReactElement, ReactNode } from 'react';
+import { Switch } from 'react-native';
+import { colors } from '@/constants/theme';
+import { useAsyncAction } from '@/hooks/use-async-action';
+import { ListRow } from './list-row';
+
+/** `activeThumbColor` is react-native-web's name for the thumb colour of a switch that is on. */
+const SWITCH_COLORS = {
+  trackColor: { false: colors.switchTrack, true: colors.accent },
+  ios_backgroundColor: colors.switchTrack,
+  thumbColor: colors.text,
+  activeThumbColor: colors.text,
+};
+
+interface SwitchRowProps {
+  title: string;
+  subtitle?: string;
+  leading?: ReactNode;
+  value: boolean;
+  /** While a returned promise is pending, the switch shows the requested value. */
+  onChange: (value: boolean) => unknown;
+}
+
+export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
+  const { runAction, isPending } = useAsyncAction(() => onChange(!value));
+  return (
+    <ListRow
+      {...rowProps}
+      control={
+        <Switch
+          aria-label={rowProps.title}
+          value={isPending ? !value : value}
+          onValueChange={runAction}
+          {...SWITCH_COLORS}
+        />
+      }
+    />
+  );
+}

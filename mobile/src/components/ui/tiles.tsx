@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, getTint, radii, sizes } from '@/constants/theme';
+import { getInitials } from '@/lib/text';
+import { SolidIcon } from './icon';
+import { Text } from './text';
+
+const INITIALS_COLORS = [colors.accent, colors.cyan, colors.violet, colors.blue, colors.success];
+
+export function IconTile({
+  icon,
+  color = colors.accent,
+}: {
+  icon: string;
+  color?: string;
+}): ReactElement {
+  return (
+    <View style={[styles.tile, { backgroundColor: getTint(color) }]}>
+      <SolidIcon name={icon} color={color} />
+    </View>
+  );
+}
+
+/** The initials of `name`, in a colour that is stable for that name. */
+export function InitialsTile({ name }: { name: string }): ReactElement {
+  const color =
+    INITIALS_COLORS[(name.charCodeAt(0) + name.length) % INITIALS_COLORS.length] ?? colors.accent;
+  return (
+    <View style={[styles.tile, { backgroundColor: getTint(color) }]} aria-hidden>
+      <Text variant="label" color={color} maxFontSizeMultiplier={1.1}>
+        {getInitials(name)}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  tile: {
+    width: sizes.tile,
+    height: sizes.tile,
+    borderRadius: radii.control,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+});

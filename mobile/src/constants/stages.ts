@@ -1,0 +1,72 @@
+import type { Stage } from '@/api/schema.generated';
+import { colors } from './theme';
+
+interface StageAppearance {
+  label: string;
+  /** The wording for the customer. */
+  headline: string;
+  color: string;
+  icon: string;
+}
+
+export const STAGE_APPEARANCE: Record<Stage, StageAppearance> = {
+  received: {
+    label: 'Received',
+    headline: 'Checked in at the garage',
+    color: colors.cyan,
+    icon: 'key',
+  },
+  inspection: {
+    label: 'Inspection',
+    headline: 'Being inspected',
+    color: colors.violet,
+    icon: 'magnifying-glass',
+  },
+  awaiting_approval: {
+    label: 'Awaiting approval',
+    headline: 'Waiting for your approval',
+    color: colors.warning,
+    icon: 'file-signature',
+  },
+  in_progress: {
+    label: 'In progress',
+    headline: 'Repair in progress',
+    color: colors.accent,
+    icon: 'wrench',
+  },
+  quality_check: {
+    label: 'Quality check',
+    headline: 'Final checks',
+    color: colors.blue,
+    icon: 'clipboard-check',
+  },
+  ready: {
+    label: 'Ready',
+    headline: 'Ready for pickup',
+    color: colors.success,
+    icon: 'flag-checkered',
+  },
+  delivered: {
+    label: 'Delivered',
+    headline: 'Back with you',
+    color: colors.textMuted,
+    icon: 'car',
+  },
+  cancelled: {
+    label: 'Cancelled',
+    headline: 'This job was cancelled',
+    color: colors.danger,
+    icon: 'ban',
+  },
+};
+
+/** The steps of the stepper and the progress bar. */
+export const PROGRESS_STAGES: Stage[] = [
+  'received',
+  'inspection',
+  'awaiting_approval',
+  'in_progress',
+  'quality_check',
+  'ready',
+  'delivered',
+];

@@ -1,0 +1,58 @@
+export const colors = {
+  background: '#111214',
+  surface: '#1A1C1E',
+  surfaceElevated: '#222426',
+  border: '#2A2C2E',
+  switchTrack: '#4A4C50',
+  backdrop: '#000000B8',
+  text: '#ECEDEE',
+  textMuted: '#9A9AA0',
+  accent: '#FF8C00',
+  textOnAccent: '#111214',
+  success: '#34C759',
+  warning: '#FFD60A',
+  danger: '#FF6B61',
+  cyan: '#00B8D9',
+  violet: '#C98BF0',
+  blue: '#7FA8FF',
+} as const;
+
+/** Returns a six-digit hex `color` at 13% opacity: the background of tiles and badges. */
+export function getTint(color: string): string {
+  return `${color}21`;
+}
+
+export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+
+export const radii = { badge: 6, control: 12, card: 16, chip: 18, sheet: 20, round: 999 } as const;
+
+export const sizes = { touchTarget: 44, control: 50, tile: 40, maxContentWidth: 720 } as const;
+
+export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
+
+export const fonts = {
+  regular: 'Geist_400Regular',
+  semiBold: 'Geist_600SemiBold',
+  bold: 'Geist_700Bold',
+  mono: 'GeistMono_700Bold',
+} as const;
+
+/** Each weight is its own family, because Android ignores `fontWeight` for a loaded font. */
+export const typography = {
+  display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
+  title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
+  section: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
+  body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
+  label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
+  caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
+  captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
+  badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+  plate: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 16, letterSpacing: 0.8 },
+} as const;
+
+/** Centres content at a readable width on a tablet or in a browser. */
+export const readableWidth = {
+  width: '100%',
+  maxWidth: sizes.maxContentWidth,
+  alignSelf: 'center',
+} as const;

@@ -1,0 +1,24 @@
+import { createContext } from 'react';
+import type { Garage, User } from '@/api/schema.generated';
+import { useRequiredContext } from './required-context';
+
+/** Null while signed out. */
+export const UserContext = createContext<User | null>(null);
+
+/** Null unless the user is a staff member. */
+export const GarageContext = createContext<Garage | null>(null);
+
+/** Whether the session's WebSocket is subscribed. */
+export const LiveStatusContext = createContext(false);
+
+export function useCurrentUser(): User {
+  return useRequiredContext(UserContext, 'UserContext');
+}
+
+export function useCurrentGarage(): Garage {
+  return useRequiredContext(GarageContext, 'GarageContext');
+}
+
+export function useIsAdmin(): boolean {
+  return useCurrentUser().staff?.role === 'admin';
+}

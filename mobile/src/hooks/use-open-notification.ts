@@ -1,0 +1,20 @@
+import { useNavigation } from '@react-navigation/native';
+import { useMarkNotificationsRead } from '@/api/notifications';
+import type { Notification } from '@/api/schema.generated';
+
+/** Opens the record that a notification refers to, and marks that record's notifications read. */
+export function useOpenNotification(): (notification: Notification) => void {
+  const navigation = useNavigation();
+  const markNotificationsRead = useMarkNotificationsRead();
+
+  const navigateByRefType: Record<Notification['refType'], (refId: string) => void> = {
+    owner_job: (jobId) => navigation.navigate('OwnerJob', { jobId }),
+    garage_job: (jobId) => navigation.navigate('JobCard', { jobId }),
+  };
+
+  return ({ refType, refId }) => {
+    navigateByRefType[refType](refId);
+    // On failure the notifications stay unread, which needs no message.
+    markNotificationsRead({ refId }).catch(() => undefined);
+  };
+}

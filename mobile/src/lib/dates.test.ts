@@ -1,0 +1,18 @@
+import { formatDay, formatElapsedTime } from './dates';
+
+const NOW = new Date('2027-03-02T01:30:00Z');
+
+it.each([
+  ['America/Los_Angeles', 'today'],
+  ['Europe/London', 'yesterday'],
+])('names the day in the time zone %s', (timeZone, expectedDay) => {
+  expect(formatDay('2027-03-01T18:00:00Z', timeZone, NOW)).toBe(expectedDay);
+});
+
+it.each([
+  ['2027-03-02T01:30:20Z', 'just now'],
+  ['2027-03-02T01:28:00Z', '2 min ago'],
+  ['2027-03-01T22:00:00Z', '3 h ago'],
+])('describes %s as "%s"', (instant, expectedText) => {
+  expect(formatElapsedTime(instant, NOW)).toBe(expectedText);
+});

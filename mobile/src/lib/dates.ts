@@ -1,0 +1,71 @@
+import { differenceInCalendarDays, differenceInMinutes, parseISO } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
+
+type Instant = Date | string;
+
+const DAY_NAMES_BY_OFFSET: Record<number, string> = {
+  [-1]: 'yesterday',
+  0: 'today',
+  1: 'tomorrow',
+};
+
+/** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
+export function getCalendarDate(instant: Instant, timeZone: string): string {
+  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+}
+
+/** Formats a `YYYY-MM-DD` date. The device's time zone cannot shift it. */
+export function formatCalendarDate(
+  date: string,
+  options: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric' },
+): string {
+  return new Date(`${date}T00:00:00Z`).toLocaleDateString(undefined, {
+    ...options,
+    timeZone: 'UTC',
+  });
+}
+
+export function formatTime(instant: Instant, timeZone: string): string {
+  return new Date(instant).toLocaleTimeString(undefined, {
+    hour: 'numeric',
+    minute: '2-digit',
+    timeZone,
+  });
+}
+
+/** Formats an `HH:mm` time of day. */
+export function formatTimeOfDay(time: string): string {
+  return formatTime(`2000-01-01T${time}:00Z`, 'UTC');
+}
+
+/** Returns "today", "tomorrow", "yesterday" or a short date, with the year if it is another one. */
+export function formatDay(instant: Instant, timeZone: string, now: Date): string {
+  const date = getCalendarDate(instant, timeZone);
+  const today = getCalendarDate(now, timeZone);
+  const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+  return (
+    DAY_NAMES_BY_OFFSET[differenceInCalendarDays(parseISO(date), parseISO(today))] ??
+    formatCalendarDate(date, { year, month: 'short', day: 'numeric' })
+  );
+}
+
+/** Returns the time, preceded by the day unless it is today. */
+export function formatDayAndTime(instant: Instant, timeZone: string, now: Date): string {
+  const day = formatDay(instant, timeZone, now);
+  const time = formatTime(instant, timeZone);
+  return day === 'today' ? time : `${day}, ${time}`;
+}
+
+export function formatElapsedTime(instant: Instant, now: Date): string {
+  const minutes = differenceInMinutes(now, instant);
+  if (minutes < 1) {
+    return 'just now';
+  }
+  if (minutes < 60) {
+    return `${minutes} min ago`;
+  }
+  if (minutes < 24 * 60) {
+    return `${Math.floor(minutes / 60)} h ago`;
+  }
+  return new Date(instant).toLocaleDateString(undefined, { month: 'short', day: 'numeric' });
+}

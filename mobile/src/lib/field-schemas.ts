@@ -1,0 +1,61 @@
+import * as yup from 'yup';
+import { parseNumber } from './numbers';
+import { parsePhone } from './phone';
+
+export const shortTextSchema = yup.string().trim().max(200, 'Use at most 200 characters').defined();
+
+export const longTextSchema = yup
+  .string()
+  .trim()
+  .max(4000, 'Use at most 4,000 characters')
+  .defined();
+
+export const emailSchema = shortTextSchema.matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
+  message: 'Enter an email like name@example.com',
+  excludeEmptyString: true,
+});
+
+/** Outputs E.164. A national number is read in `countryCode`. */
+export function createPhoneSchema(countryCode: string | undefined): yup.StringSchema<string> {
+  return yup
+    .string()
+    .required('Enter a phone number')
+    .transform((text: string) => parsePhone(text, countryCode) ?? text)
+    .test(
+      'phone',
+      'Enter a full phone number, with its area code',
+      (text) => !text || Boolean(parsePhone(text)),
+    );
+}
+
+interface NumberRules {
+  min: number;
+  max: number;
+  decimalCount?: number;
+  /** Replaces the default message for a value outside the range. */
+  rangeMessage?: string;
+}
+
+/** Converts the text of a number field. Blank text becomes undefined: add `required` to refuse it. */
+export function createNumberSchema({
+  min,
+  max,
+  decimalCount = 0,
+  rangeMessage = `Enter a number from ${min.toLocaleString()} to ${max.toLocaleString()}`,
+}: NumberRules): yup.NumberSchema {
+  return yup
+    .number()
+    .transform((value: number, text: unknown) => {
+      if (typeof text !== 'string') {
+        return value;
+      }
+      return text.trim() === '' ? undefined : parseNumber(text, decimalCount);
+    })
+    .typeError(
+      decimalCount === 0
+        ? 'Enter a whole number'
+        : `Enter a number with up to ${decimalCount} decimals`,
+    )
+    .min(min, rangeMessage)
+    .max(max, rangeMessage);
+}

@@ -1,0 +1,21 @@
+import * as Haptics from 'expo-haptics';
+import { AccessibilityInfo } from 'react-native';
+import Toast from 'react-native-toast-message';
+
+function showToast(
+  type: Haptics.NotificationFeedbackType,
+  message: string,
+  visibilityTime: number,
+): void {
+  Toast.show({ type, text1: message, visibilityTime });
+  AccessibilityInfo.announceForAccessibility(message);
+  void Haptics.notificationAsync(type);
+}
+
+export function showSuccessToast(message: string): void {
+  showToast(Haptics.NotificationFeedbackType.Success, message, 2000);
+}
+
+export function showErrorToast(message: string): void {
+  showToast(Haptics.NotificationFeedbackType.Error, message, 5000);
+}

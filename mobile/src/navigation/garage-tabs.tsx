@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { usePushNotifications } from '@/hooks/use-push-notifications';
+import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
+import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
+import { createTabOptions, useTabNavigatorOptions } from './tab-options';
+
+type GarageTabParams = { Jobs: JobsParams; Customers: undefined };
+
+export const GARAGE_TAB_PATHS: Record<keyof GarageTabParams, string> = {
+  Jobs: 'jobs',
+  Customers: 'customers',
+};
+
+const Tab = createBottomTabNavigator<GarageTabParams>();
+
+export function GarageTabs(
+  _props: StaticScreenProps<NavigatorScreenParams<GarageTabParams>>,
+): ReactElement {
+  const screenOptions = useTabNavigatorOptions();
+  usePushNotifications();
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Screen name="Jobs" component={JobsScreen} options={createTabOptions('Jobs', 'wrench')} />
+      <Tab.Screen
+        name="Customers"
+        component={CustomersScreen}
+        options={createTabOptions('Customers', 'user-group')}
+      />
+    </Tab.Navigator>
+  );
+}

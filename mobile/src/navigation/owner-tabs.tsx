@@ -1,0 +1,33 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { usePushNotifications } from '@/hooks/use-push-notifications';
+import { HomeScreen } from '@/screens/owner/home/home-screen';
+import { VehiclesScreen } from '@/screens/owner/vehicles/vehicles-screen';
+import { createTabOptions, useTabNavigatorOptions } from './tab-options';
+
+type OwnerTabParams = { Home: undefined; Vehicles: undefined };
+
+export const OWNER_TAB_PATHS: Record<keyof OwnerTabParams, string> = {
+  Home: 'home',
+  Vehicles: 'vehicles',
+};
+
+const Tab = createBottomTabNavigator<OwnerTabParams>();
+
+export function OwnerTabs(
+  _props: StaticScreenProps<NavigatorScreenParams<OwnerTabParams>>,
+): ReactElement {
+  const screenOptions = useTabNavigatorOptions();
+  usePushNotifications();
+  return (
+    <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'house')} />
+      <Tab.Screen
+        name="Vehicles"
+        component={VehiclesScreen}
+        options={createTabOptions('Vehicles', 'car')}
+      />
+    </Tab.Navigator>
+  );
+}

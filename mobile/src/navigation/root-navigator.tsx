@@ -1,0 +1,81 @@
+import { createStaticNavigation, DarkTheme, type Theme } from '@react-navigation/native';
+import { createNativeStackNavigator } from '@react-navigation/native-stack';
+import { createURL } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { OverlayHost } from '@/components/ui/overlay-host';
+import { colors } from '@/constants/theme';
+import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
+import { GARAGE_TAB_PATHS, GarageTabs } from './garage-tabs';
+import { OWNER_TAB_PATHS, OwnerTabs } from './owner-tabs';
+import {
+  useHomeRouteName,
+  useIsInGarageArea,
+  useIsInGarageSetup,
+  useIsInOwnerArea,
+  useIsSignedIn,
+  useIsSignedOut,
+  useIsStaff,
+} from './route-conditions';
+import { accountRoutes, authRoutes } from './routes/account-routes';
+import { customerRoutes } from './routes/customer-routes';
+import { jobRoutes } from './routes/job-routes';
+import { trackingRoutes } from './routes/tracking-routes';
+import { vehicleRoutes } from './routes/vehicle-routes';
+
+const RootStack = createNativeStackNavigator({
+  screenOptions: { headerShown: false },
+  screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
+  groups: {
+    SignedOut: { if: useIsSignedOut, screens: authRoutes },
+    Home: {
+      screens: {
+        GarageSetup: { if: useIsInGarageSetup, screen: GarageSetupScreen, linking: 'setup' },
+        GarageTabs: {
+          if: useIsInGarageArea,
+          screen: GarageTabs,
+          linking: { path: 'garage', screens: GARAGE_TAB_PATHS },
+        },
+        OwnerTabs: {
+          if: useIsInOwnerArea,
+          screen: OwnerTabs,
+          linking: { path: 'owner', screens: OWNER_TAB_PATHS },
+        },
+      },
+    },
+    SignedIn: { if: useIsSignedIn, screens: { ...accountRoutes, ...vehicleRoutes } },
+    Staff: { if: useIsStaff, screens: { ...jobRoutes, ...customerRoutes } },
+    Public: { screens: trackingRoutes },
+  },
+});
+
+type RootStackType = typeof RootStack;
+
+declare module '@react-navigation/core' {
+  interface RootNavigator extends RootStackType {}
+}
+
+const Navigation = createStaticNavigation(RootStack);
+
+const NAVIGATION_THEME: Theme = {
+  ...DarkTheme,
+  colors: {
+    primary: colors.accent,
+    background: colors.background,
+    card: colors.surface,
+    text: colors.text,
+    border: colors.border,
+    notification: colors.accent,
+  },
+};
+
+export function RootNavigator(): ReactElement {
+  // A deep link opens above the home route, so that Back has a destination.
+  const initialRouteName = useHomeRouteName();
+  return (
+    <Navigation
+      theme={NAVIGATION_THEME}
+      linking={{ prefixes: [createURL('/')], config: { initialRouteName } }}
+      documentTitle={{ formatter: () => 'Baylight' }}
+    />
+  );
+}

@@ -1,0 +1,13 @@
+import {
+  EditCustomerScreen,
+  NewCustomerScreen,
+} from '@/screens/garage/customers/customer-form-screens';
+import { CustomerScreen } from '@/screens/garage/customers/customer-screen';
+import { CustomerVehicleScreen } from '@/screens/garage/customers/customer-vehicle-screen';
+
+export const customerRoutes = {
+  NewCustomer: { screen: NewCustomerScreen, linking: 'customers/new' },
+  Customer: { screen: CustomerScreen, linking: 'customers/:customerId' },
+  EditCustomer: { screen: EditCustomerScreen, linking: 'customers/:customerId/edit' },
+  CustomerVehicle: { screen: CustomerVehicleScreen, linking: 'customers/:customerId/vehicle' },
+};

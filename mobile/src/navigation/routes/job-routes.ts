@@ -1,0 +1,7 @@
+import { JobCardScreen } from '@/screens/garage/job-card/job-card-screen';
+import { NewJobScreen } from '@/screens/garage/new-job/new-job-screen';
+
+export const jobRoutes = {
+  NewJob: { screen: NewJobScreen, linking: 'jobs/new' },
+  JobCard: { screen: JobCardScreen, linking: 'jobs/:jobId' },
+};

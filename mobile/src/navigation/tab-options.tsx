@@ -1,0 +1,32 @@
+import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import { useWindowDimensions } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { SolidIcon } from '@/components/ui/icon';
+import { colors, fonts } from '@/constants/theme';
+
+const SIDEBAR_MIN_WINDOW_WIDTH = 900;
+const SIDEBAR_WIDTH = 220;
+const TAB_BAR_HEIGHT = 58;
+
+/** Tabs are at the bottom of a phone, and at the side of a wide window. */
+export function useTabNavigatorOptions(): BottomTabNavigationOptions {
+  const insets = useSafeAreaInsets();
+  const isWide = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
+  return {
+    headerShown: false,
+    tabBarPosition: isWide ? 'left' : 'bottom',
+    tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
+    tabBarActiveTintColor: colors.accent,
+    tabBarInactiveTintColor: colors.textMuted,
+    tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: isWide ? 15 : 11 },
+    tabBarStyle: isWide ? { minWidth: SIDEBAR_WIDTH } : { height: TAB_BAR_HEIGHT + insets.bottom },
+  };
+}
+
+export function createTabOptions(title: string, icon: string): BottomTabNavigationOptions {
+  return {
+    title,
+    tabBarAccessibilityLabel: title,
+    tabBarIcon: ({ color }) => <SolidIcon name={icon} size={19} color={color} />,
+  };
+}

@@ -1,0 +1,22 @@
+export type PushListener = (message: { refId: string }) => void;
+
+export interface PushGateway {
+  /** Asks for permission if necessary. Returns the device token, or null when it is denied. */
+  register(): Promise<string | null>;
+  /** Reports each push that the user taps, including the one that started the app. */
+  onReceive(listener: PushListener): () => void;
+}
+
+export interface TokenStorage {
+  getItem(key: string): Promise<string | null>;
+  setItem(key: string, value: string): Promise<void>;
+  removeItem(key: string): Promise<void>;
+}
+
+/** Everything that differs between production, development and tests. An entry point passes it in. */
+export interface AppServices {
+  apiUrl: string;
+  fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+  pushGateway: PushGateway;
+  tokenStorage: TokenStorage;
+}

@@ -1,0 +1,54 @@
+import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { PushGateway, PushListener } from './app-services';
+
+/** Equals `defaultChannel` in app.json. */
+const ANDROID_CHANNEL_ID = 'updates';
+
+const isPushSupported = Platform.OS !== 'web';
+
+async function registerDevice(): Promise<string | null> {
+  if (!isPushSupported) {
+    return null;
+  }
+  if (Platform.OS === 'android') {
+    // Android 13 shows the permission prompt only after a channel exists.
+    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+      name: 'Repair updates',
+      importance: Notifications.AndroidImportance.HIGH,
+    });
+  }
+  const { granted } = await Notifications.requestPermissionsAsync();
+  return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+}
+
+function addTapListener(listener: PushListener): () => void {
+  if (!isPushSupported) {
+    return () => undefined;
+  }
+
+  function handleResponse(response: Notifications.NotificationResponse | null): void {
+    const refId = response?.notification.request.content.data?.refId;
+    if (typeof refId === 'string') {
+      Notifications.clearLastNotificationResponse();
+      listener({ refId });
+    }
+  }
+
+  Notifications.setNotificationHandler({
+    handleNotification: async () => ({
+      shouldShowBanner: true,
+      shouldShowList: true,
+      shouldPlaySound: false,
+      shouldSetBadge: false,
+    }),
+  });
+  handleResponse(Notifications.getLastNotificationResponse());
+  const subscription = Notifications.addNotificationResponseReceivedListener(handleResponse);
+  return () => subscription.remove();
+}
+
+export const devicePushGateway: PushGateway = {
+  register: registerDevice,
+  onReceive: addTapListener,
+};

@@ -1,0 +1,19 @@
+import NetInfo from '@react-native-community/netinfo';
+import { focusManager, onlineManager } from '@tanstack/react-query';
+import { AppState } from 'react-native';
+
+/** Reports connectivity and foreground state to TanStack Query. Returns the cleanup function. */
+export function observeDeviceState(): () => void {
+  // The default reachability probe calls a third party. `configure` removes earlier listeners.
+  NetInfo.configure({ reachabilityShouldRun: () => false });
+  const removeNetworkListener = NetInfo.addEventListener(({ isConnected }) => {
+    onlineManager.setOnline(isConnected !== false);
+  });
+  const appStateSubscription = AppState.addEventListener('change', (status) => {
+    focusManager.setFocused(status === 'active');
+  });
+  return () => {
+    removeNetworkListener();
+    appStateSubscription.remove();
+  };
+}

@@ -1,0 +1,74 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, use } from 'react';
+import { useSignOut } from '@/api/auth';
+import { useUpdateProfile } from '@/api/profile';
+import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
+import { ListRow } from '@/components/ui/list-row';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { IconTile, InitialsTile } from '@/components/ui/tiles';
+import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
+import { colors } from '@/constants/theme';
+import { GarageContext, useCurrentUser } from '@/context/account-context';
+import { formatPhone } from '@/lib/phone';
+
+export function ProfileScreen(): ReactElement {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const garage = use(GarageContext);
+  const updateProfile = useUpdateProfile();
+  const signOut = useSignOut();
+  const editButton = (
+    <IconButton
+      icon="edit-2"
+      label="Edit profile"
+      onPress={() => navigation.navigate('EditProfile')}
+    />
+  );
+  return (
+    <Screen header={<ScreenHeader title="Profile" actions={editButton} />}>
+      <ScrollContent>
+        <ListCard>
+          <ListRow
+            title={user.name}
+            subtitle={user.email}
+            leading={<InitialsTile name={user.name} />}
+          />
+          <ListRow
+            title={formatPhone(user.phone)}
+            subtitle="Mobile phone"
+            leading={<IconTile icon="phone" color={colors.cyan} />}
+            trailing={user.isPhoneConfirmed && <Badge label="Confirmed" color={colors.success} />}
+          />
+          <SwitchRow
+            title="Updates by SMS"
+            subtitle="A text at each stage of your own repairs"
+            leading={<IconTile icon="comment-sms" color={colors.violet} />}
+            value={user.smsOptIn}
+            onChange={(smsOptIn) => updateProfile({ smsOptIn })}
+          />
+        </ListCard>
+        <ConfirmPhonePrompt />
+        {garage && user.staff && (
+          <Section title="Your garage">
+            <ListCard>
+              <ListRow
+                title={garage.name}
+                subtitle={STAFF_ROLE_LABELS[user.staff.role]}
+                leading={<IconTile icon="warehouse" />}
+              />
+            </ListCard>
+          </Section>
+        )}
+        <Button label="Sign out" icon="log-out" variant="secondary" onPress={signOut} />
+      </ScrollContent>
+    </Screen>
+  );
+}

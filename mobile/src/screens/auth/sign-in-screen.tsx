@@ -1,0 +1,92 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { Image, StyleSheet } from 'react-native';
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import * as yup from 'yup';
+import { useSignIn } from '@/api/auth';
+import { SubmitButton } from '@/components/form/submit-button';
+import { PasswordField, TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { Text } from '@/components/ui/text';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { emailSchema } from '@/lib/field-schemas';
+
+const signInSchema = yup.object({
+  email: emailSchema.required('Enter your email'),
+  password: yup.string().required('Enter your password'),
+});
+
+export function SignInScreen(): ReactElement {
+  const navigation = useNavigation();
+  const signIn = useSignIn();
+  const form = useAppForm({
+    schema: signInSchema,
+    defaultValues: { email: '', password: '' },
+    onSubmit: signIn,
+  });
+  return (
+    <Screen header={<SafeAreaView edges={['top']} />}>
+      <KeyboardAwareScrollView
+        bottomOffset={sizes.control * 2}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+      >
+        <Column gap="sm" align="center">
+          <Image source={require('../../../assets/mark.png')} aria-hidden style={styles.mark} />
+          <Text variant="display" role="heading">
+            Baylight
+          </Text>
+          <Text color={colors.textMuted} isCentered>
+            Every repair, in plain sight.
+          </Text>
+        </Column>
+        <Card style={styles.card}>
+          <TextField
+            control={form.control}
+            name="email"
+            label="Email"
+            kind="email"
+            autoComplete="email"
+          />
+          <PasswordField
+            control={form.control}
+            name="password"
+            label="Password"
+            autoComplete="current-password"
+            enterKeyHint="done"
+            onSubmitEditing={form.submitForm}
+          />
+          <SubmitButton form={form} submitLabel="Sign in" />
+        </Card>
+        <Row gap="sm" justify="center" isWrapping>
+          <Text color={colors.textMuted}>New to Baylight?</Text>
+          <Button
+            label="Create an account"
+            variant="link"
+            isCompact
+            onPress={() => navigation.navigate('SignUp')}
+          />
+        </Row>
+      </KeyboardAwareScrollView>
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 440,
+    alignSelf: 'center',
+    justifyContent: 'center',
+    padding: spacing.lg,
+    gap: spacing.xl,
+  },
+  mark: { width: 88, height: 88 },
+  card: { gap: spacing.lg },
+});

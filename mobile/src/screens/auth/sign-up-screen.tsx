@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import * as yup from 'yup';
+import { useSignUp } from '@/api/auth';
+import type { SignUpInput } from '@/api/schema.generated';
+import { FormScreen } from '@/components/form/form-screen';
+import { PasswordField, TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { createPhoneSchema, emailSchema, shortTextSchema } from '@/lib/field-schemas';
+import { getDeviceCountryCode } from '@/lib/locale';
+import { RoleField } from './role-field';
+
+const signUpSchema = yup.object({
+  role: yup.string<SignUpInput['role']>().required(),
+  name: shortTextSchema.required('Enter your name'),
+  phone: createPhoneSchema(getDeviceCountryCode()),
+  email: emailSchema.required('Enter your email'),
+  password: yup
+    .string()
+    .defined()
+    .min(8, 'Use at least 8 characters')
+    .max(200, 'Use at most 200 characters'),
+});
+
+export function SignUpScreen(): ReactElement {
+  const signUp = useSignUp();
+  const form = useAppForm({
+    schema: signUpSchema,
+    defaultValues: { role: 'owner', name: '', phone: '', email: '', password: '' },
+    onSubmit: signUp,
+  });
+  const { control } = form;
+  return (
+    <FormScreen title="Create an account" form={form} submitLabel="Sign up">
+      <RoleField />
+      <TextField control={control} name="name" label="Your name" kind="name" autoComplete="name" />
+      <TextField
+        control={control}
+        name="phone"
+        label="Mobile phone"
+        kind="phone"
+        autoComplete="tel"
+      />
+      <TextField control={control} name="email" label="Email" kind="email" autoComplete="email" />
+      <PasswordField
+        control={control}
+        name="password"
+        label="Password"
+        hint="At least 8 characters"
+        autoComplete="new-password"
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
+      />
+    </FormScreen>
+  );
+}

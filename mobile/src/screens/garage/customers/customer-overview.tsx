@@ -1,0 +1,76 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Customer } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { IconTile } from '@/components/ui/tiles';
+import { VehicleRow } from '@/components/vehicles/vehicle-row';
+import { colors } from '@/constants/theme';
+import { formatPhone } from '@/lib/phone';
+import { startPhoneCall } from '@/platform/phone-call';
+
+function describeUpdateChannel({ linkedUserId, isSmsRefused }: Customer): string {
+  if (linkedUserId) {
+    return 'Follows jobs in the app';
+  }
+  return isSmsRefused ? 'Does not want SMS' : 'Gets updates by SMS';
+}
+
+/** The customer's contact details and vehicles. */
+export function CustomerOverview({ customer }: { customer: Customer }): ReactElement {
+  const navigation = useNavigation();
+  const { id: customerId, phone, email, address, vehicles } = customer;
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title={formatPhone(phone)}
+          subtitle={describeUpdateChannel(customer)}
+          leading={<IconTile icon="mobile-screen" color={colors.cyan} />}
+          control={
+            <Button
+              label="Call"
+              icon="phone"
+              variant="secondary"
+              isCompact
+              onPress={() => startPhoneCall(phone)}
+            />
+          }
+        />
+        {email !== null && (
+          <ListRow title={email} leading={<IconTile icon="envelope" color={colors.violet} />} />
+        )}
+        {address !== null && (
+          <ListRow title={address} leading={<IconTile icon="location-dot" color={colors.blue} />} />
+        )}
+      </ListCard>
+      <Section
+        title="Vehicles"
+        action={{
+          label: 'Add vehicle',
+          onPress: () => navigation.navigate('CustomerVehicle', { customerId }),
+        }}
+      >
+        <ListCard>
+          {vehicles.length === 0 && (
+            <ListRow
+              title="No vehicles yet"
+              leading={<IconTile icon="car" color={colors.textMuted} />}
+            />
+          )}
+          {vehicles.map((vehicle) => (
+            <VehicleRow
+              key={vehicle.id}
+              vehicle={vehicle}
+              onPress={() =>
+                navigation.navigate('CustomerVehicle', { customerId, vehicleId: vehicle.id })
+              }
+            />
+          ))}
+        </ListCard>
+      </Section>
+    </>
+  );
+}

@@ -1,0 +1,72 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useCustomer } from '@/api/customers';
+import { useJobs } from '@/api/jobs';
+import { JobListCard } from '@/components/jobs/job-list-card';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
+import { PagedList } from '@/components/ui/paged-list';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Section } from '@/components/ui/section';
+import { useCurrentGarage } from '@/context/account-context';
+import { CustomerOverview } from './customer-overview';
+
+export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactElement {
+  const { customerId } = route.params;
+  const navigation = useNavigation();
+  const { locations } = useCurrentGarage();
+  const customerQuery = useCustomer(customerId);
+  const jobsQuery = useJobs({ customerId });
+  const header = (
+    <ScreenHeader
+      title={customerQuery.data?.name ?? 'Customer'}
+      actions={
+        customerQuery.data && (
+          <IconButton
+            icon="edit-2"
+            label="Edit customer"
+            onPress={() => navigation.navigate('EditCustomer', { customerId })}
+          />
+        )
+      }
+    />
+  );
+  return (
+    <Screen header={header}>
+      <QueryState query={customerQuery}>
+        {(customer) => (
+          <>
+            <PagedList
+              query={jobsQuery}
+              header={
+                <>
+                  <CustomerOverview customer={customer} />
+                  <Section title="Jobs" />
+                </>
+              }
+              emptyState={{
+                icon: 'wrench',
+                title: 'No jobs yet',
+                message: 'Open a job card when the vehicle comes in.',
+              }}
+              renderItem={(job) => (
+                <JobListCard job={job} isLocationVisible={locations.length > 1} />
+              )}
+            />
+            <ActionBar>
+              <Button
+                label="New job card"
+                icon="plus"
+                isFlexible
+                onPress={() => navigation.navigate('NewJob', { customerId })}
+              />
+            </ActionBar>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,64 @@
+import { compareDesc } from 'date-fns';
+import type { ReactElement } from 'react';
+import { useJobActivity } from '@/api/job-activity';
+import type { Delivery, Job, StageEvent } from '@/api/schema.generated';
+import { QueryState } from '@/components/ui/query-state';
+import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
+import { STAGE_APPEARANCE } from '@/constants/stages';
+import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatDayAndTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+import { DeliveryStatus } from './delivery-status';
+
+interface ActivityEntry extends Omit<TimelineEntry, 'timeLabel'> {
+  at: string;
+}
+
+function createStageEntry({
+  id,
+  at,
+  stage,
+  byName,
+  note,
+  isNoteInternal,
+}: StageEvent): ActivityEntry {
+  const { color, label } = STAGE_APPEARANCE[stage];
+  const noteLabel = isNoteInternal ? 'Internal note' : 'Message for the customer';
+  return {
+    id,
+    at,
+    color,
+    title: label,
+    detail: joinDetails(byName, note && `${noteLabel}: ${note}`),
+  };
+}
+
+function createDeliveryEntry(jobId: string, delivery: Delivery): ActivityEntry {
+  return {
+    id: delivery.id,
+    at: delivery.createdAt,
+    color: colors.switchTrack,
+    title: delivery.channel === 'sms' ? 'SMS to customer' : 'Push to customer',
+    detail: delivery.text,
+    footer: <DeliveryStatus jobId={jobId} delivery={delivery} />,
+  };
+}
+
+export function ActivityTab({ job }: { job: Job }): ReactElement {
+  const now = useCurrentTime();
+  const query = useJobActivity(job.id);
+  return (
+    <QueryState query={query} isInline>
+      {({ stageEvents, deliveries }) => {
+        const entries = [
+          ...deliveries.map((delivery) => createDeliveryEntry(job.id, delivery)),
+          ...stageEvents.map(createStageEntry),
+        ]
+          .sort((first, second) => compareDesc(first.at, second.at))
+          .map((entry) => ({ ...entry, timeLabel: formatDayAndTime(entry.at, job.timeZone, now) }));
+        return <Timeline entries={entries} />;
+      }}
+    </QueryState>
+  );
+}

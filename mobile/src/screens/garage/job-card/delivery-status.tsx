@@ -1,0 +1,40 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useResendNotification } from '@/api/job-activity';
+import type { Delivery } from '@/api/schema.generated';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Row } from '@/components/ui/layout';
+import { colors, spacing } from '@/constants/theme';
+
+const BADGE_BY_STATUS: Record<Delivery['status'], { label: string; color: string }> = {
+  pending: { label: 'Sending', color: colors.warning },
+  sent: { label: 'Sent', color: colors.success },
+  failed: { label: 'Not sent', color: colors.danger },
+};
+
+export function DeliveryStatus({
+  jobId,
+  delivery,
+}: {
+  jobId: string;
+  delivery: Delivery;
+}): ReactElement {
+  const resendNotification = useResendNotification(jobId, delivery.id);
+  const { label, color } = BADGE_BY_STATUS[delivery.status];
+  return (
+    <Row justify="space-between" isWrapping style={styles.row}>
+      <Badge
+        label={delivery.failureReason === 'daily_limit' ? 'Daily SMS limit reached' : label}
+        color={color}
+      />
+      {delivery.canResend && (
+        <Button label="Resend" variant="tinted" isCompact onPress={resendNotification} />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { marginTop: spacing.xs },
+});

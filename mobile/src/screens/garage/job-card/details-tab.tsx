@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useUpdateJob } from '@/api/jobs';
+import type { Job } from '@/api/schema.generated';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatDayAndTime } from '@/lib/dates';
+import { ComplaintSheet, MechanicSheet, PromisedTimeSheet } from './detail-sheets';
+
+export function DetailsTab({ job }: { job: Job }): ReactElement {
+  const now = useCurrentTime();
+  const updateJob = useUpdateJob(job.id);
+  const [sheetName, setSheetName] = useState<'complaint' | 'mechanic' | 'promisedTime' | null>(
+    null,
+  );
+  const sheetProps = { job, onClose: () => setSheetName(null) };
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title="Customer reported"
+          subtitle={job.complaint}
+          leading={<IconTile icon="comment-dots" color={colors.violet} />}
+          onPress={() => setSheetName('complaint')}
+        />
+        <ListRow
+          title="Mechanic"
+          subtitle={job.mechanicName ?? 'Not assigned'}
+          leading={<IconTile icon="user-gear" />}
+          onPress={() => setSheetName('mechanic')}
+        />
+        <ListRow
+          title="Promised time"
+          subtitle={
+            job.promisedAt ? formatDayAndTime(job.promisedAt, job.timeZone, now) : 'Not set'
+          }
+          leading={<IconTile icon="clock" color={colors.cyan} />}
+          onPress={() => setSheetName('promisedTime')}
+        />
+        {job.isOpen && (
+          <SwitchRow
+            title="Waiting for parts"
+            subtitle="The customer sees this"
+            leading={<IconTile icon="truck" color={colors.warning} />}
+            value={job.isWaitingForParts}
+            onChange={(isWaitingForParts) => updateJob({ isWaitingForParts })}
+          />
+        )}
+      </ListCard>
+      {sheetName === 'complaint' && <ComplaintSheet {...sheetProps} />}
+      {sheetName === 'mechanic' && <MechanicSheet {...sheetProps} />}
+      {sheetName === 'promisedTime' && <PromisedTimeSheet {...sheetProps} />}
+    </>
+  );
+}

@@ -1,0 +1,54 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useJob } from '@/api/jobs';
+import { Chips, type Option } from '@/components/ui/chips';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { ActivityTab } from './activity-tab';
+import { DetailsTab } from './details-tab';
+import { JobHeaderActions } from './job-header-actions';
+import { JobSummaryCard } from './job-summary-card';
+import { StageActionBar } from './stage-action-bar';
+
+type TabName = 'details' | 'activity';
+
+const TAB_OPTIONS: Option<TabName>[] = [
+  { value: 'details', label: 'Details' },
+  { value: 'activity', label: 'Activity' },
+];
+
+export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactElement {
+  const query = useJob(route.params.jobId);
+  const [tabName, setTabName] = useState<TabName>('details');
+  const header = (
+    <ScreenHeader
+      title={query.data?.number ?? 'Job card'}
+      subtitle={query.data?.customerName}
+      actions={query.data && <JobHeaderActions job={query.data} />}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <QueryState query={query} shape="cards">
+        {(job) => (
+          <>
+            <ScrollContent>
+              <JobSummaryCard job={job} />
+              <Chips
+                label="Job card sections"
+                options={TAB_OPTIONS}
+                value={tabName}
+                onChange={setTabName}
+              />
+              {tabName === 'details' && <DetailsTab job={job} />}
+              {tabName === 'activity' && <ActivityTab job={job} />}
+            </ScrollContent>
+            <StageActionBar job={job} />
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

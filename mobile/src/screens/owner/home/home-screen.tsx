@@ -1,0 +1,80 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useOwnJobs } from '@/api/customer-jobs';
+import { useOwnVehicles } from '@/api/vehicles';
+import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
+import { PushPrompt } from '@/components/account/push-prompt';
+import { TabHeader } from '@/components/account/tab-header';
+import { Button } from '@/components/ui/button';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { StateMessage } from '@/components/ui/state-message';
+import { useCurrentUser } from '@/context/account-context';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCount, getFirstName } from '@/lib/text';
+import { ActiveJobCard } from './active-job-card';
+import { NextServiceSection } from './next-service-section';
+
+function getGreeting(now: Date): string {
+  if (now.getHours() < 12) {
+    return 'Good morning';
+  }
+  return now.getHours() < 18 ? 'Good afternoon' : 'Good evening';
+}
+
+function formatRepairCount(jobCount: number): string {
+  return `${jobCount === 0 ? 'No repairs' : formatCount(jobCount, 'repair')} in progress`;
+}
+
+export function HomeScreen(): ReactElement {
+  const navigation = useNavigation();
+  const user = useCurrentUser();
+  const now = useCurrentTime();
+  const jobsQuery = useOwnJobs({ isOpen: 'true' });
+  const { data: vehicles } = useOwnVehicles();
+  const header = (
+    <TabHeader
+      title={`${getGreeting(now)}, ${getFirstName(user.name)}`}
+      subtitle={jobsQuery.data && formatRepairCount(jobsQuery.data.length)}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <QueryState query={jobsQuery} shape="cards">
+        {(jobs) => (
+          <ScrollContent>
+            <ConfirmPhonePrompt />
+            {jobs.map((job) => (
+              <ActiveJobCard key={job.id} job={job} />
+            ))}
+            {jobsQuery.hasNextPage && (
+              <Button
+                label="Show more repairs"
+                variant="secondary"
+                onPress={() => jobsQuery.fetchNextPage()}
+              />
+            )}
+            {vehicles?.length === 0 ? (
+              <StateMessage
+                icon="car"
+                title="Add your first vehicle"
+                message="Follow its repairs live and keep its service history in one place."
+                action={{
+                  label: 'Add vehicle',
+                  icon: 'plus',
+                  onPress: () => navigation.navigate('NewVehicle'),
+                }}
+              />
+            ) : (
+              <>
+                <NextServiceSection />
+                <PushPrompt />
+              </>
+            )}
+          </ScrollContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,24 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+
+export interface Preferences {
+  /** Null selects all locations. */
+  selectedLocationId?: string | null;
+  /** True after the user has asked for push notifications on this device. */
+  isPushRequested?: boolean;
+}
+
+type PreferencesByUserId = Record<string, Preferences | undefined>;
+
+export type PreferencesStore = StoreApi<PreferencesByUserId>;
+
+export function createPreferencesStore(): PreferencesStore {
+  return createStore<PreferencesByUserId>()(
+    persist(() => ({}), {
+      name: 'baylight.preferences',
+      version: 1,
+      storage: createJSONStorage(() => AsyncStorage),
+    }),
+  );
+}

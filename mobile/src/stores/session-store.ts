@@ -1,0 +1,29 @@
+import { createStore, type StoreApi } from 'zustand';
+import { createJSONStorage, persist } from 'zustand/middleware';
+import type { TokenStorage } from '@/platform/app-services';
+
+export interface Session {
+  token: string;
+  userId: string;
+}
+
+interface SessionState {
+  session: Session | null;
+  /** False until the stored session has been read. */
+  isRestored: boolean;
+}
+
+export type SessionStore = StoreApi<SessionState>;
+
+export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
+  const store: SessionStore = createStore<SessionState>()(
+    persist((): SessionState => ({ session: null, isRestored: false }), {
+      name: 'baylight.session',
+      version: 1,
+      storage: createJSONStorage(() => tokenStorage),
+      partialize: ({ session }) => ({ session }),
+      onRehydrateStorage: () => () => store.setState({ isRestored: true }),
+    }),
+  );
+  return store;
+}
