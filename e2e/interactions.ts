@@ -1,0 +1,26 @@
+import { AxeBuilder } from '@axe-core/playwright';
+import { PASSWORD } from '../server/test/factories/users';
+
+export function pressButton(page, name) {
+  return page.getByRole('button', { name, exact: true }).click();
+}
+
+export async function fillFields(page, textByLabel) {
+  for (const [name, text] of Object.entries(textByLabel)) {
+    await page.getByRole('textbox', { name, exact: true }).fill(text);
+  }
+}
+
+export async function signIn(page, { user }) {
+  await page.goto('/');
+  await fillFields(page, { Email: user.email, Password: PASSWORD });
+  await pressButton(page, 'Sign in');
+  await page.getByRole('button', { name: 'Profile' }).waitFor();
+}
+
+export async function listSeriousViolations(page) {
+  const { violations } = await new AxeBuilder({ page }).analyze();
+  return violations
+    .filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    .map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }));
+}

@@ -1,0 +1,28 @@
+// Neither the server's time zone nor a test location's, so that a dependency on it fails a test.
+process.env.TZ = 'Pacific/Auckland';
+
+function createProject(platform, testMatch) {
+  return {
+    preset: `jest-expo/${platform}`,
+    testMatch,
+    testEnvironment: '<rootDir>/test/support/environment.js',
+    resolver: 'react-native-worklets/jest/resolver',
+    setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
+    moduleNameMapper: {
+      '^@/(.*)$': '<rootDir>/src/$1',
+      // The server's test factories import TypeScript files by their .js name.
+      '^(\\.\\./support/[\\w-]+|\\./[\\w-]+)\\.js$': ['$1.js', '$1.ts'],
+    },
+  };
+}
+
+module.exports = {
+  globalSetup: './test/support/start-server.js',
+  globalTeardown: './test/support/stop-server.js',
+  maxWorkers: 2,
+  testTimeout: 120_000,
+  projects: [
+    createProject('ios', ['**/*.test.{ts,tsx}']),
+    createProject('android', ['**/test/acceptance/*.test.tsx']),
+  ],
+};

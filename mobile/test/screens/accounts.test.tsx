@@ -1,0 +1,115 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createOwnerJob } from '../../../server/test/factories/jobs';
+import {
+  captureCode,
+  createOwner,
+  PASSWORD,
+  signUpUser,
+} from '../../../server/test/factories/users';
+import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+describe('Sign in', () => {
+  async function submitCredentials(email, password) {
+    await fillFields({ Email: email, Password: password });
+    await pressButton('Sign in');
+  }
+
+  it('keeps the session across a restart', async () => {
+    const { user } = await signUpUser(server);
+    const { services } = await renderApp();
+    await submitCredentials(user.email, PASSWORD);
+    await screen.findByText('Add your first vehicle');
+
+    screen.unmount();
+    await renderApp({ tokenStorage: services.tokenStorage });
+
+    expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+  });
+
+  it('explains a wrong password', async () => {
+    await renderApp();
+
+    await submitCredentials('unknown@example.com', PASSWORD);
+
+    expect(await screen.findByText('That email and password don’t match.')).toBeVisible();
+  });
+
+  it('is refused offline', async () => {
+    const { network } = await renderApp();
+    network.setOnline(false);
+
+    await submitCredentials('unknown@example.com', PASSWORD);
+
+    expect(await screen.findByText(/needs a connection/)).toBeVisible();
+  });
+
+  it('appears when the server refuses the stored token', async () => {
+    const owner = await signUpUser(server);
+    await owner.post('/auth/logout');
+
+    await renderApp({ account: owner });
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+});
+
+it("shows the server's error at its field", async () => {
+  const { user } = await signUpUser(server);
+  await renderApp({ path: 'sign-up' });
+  await fillFields({
+    'Your name': 'Alex',
+    'Mobile phone': user.phone,
+    Email: user.email,
+    Password: PASSWORD,
+  });
+
+  await pressButton('Sign up');
+
+  expect(await screen.findByText(/already has an account/)).toBeVisible();
+});
+
+it("shows a garage's job after the phone is confirmed", async () => {
+  const owner = await signUpUser(server);
+  await createOwnerJob(await createGarage(server), owner);
+  await renderApp({ account: owner });
+  const code = await captureCode(server, owner.user.phone, /^\d{6}/, () =>
+    pressButton('Text me a code'),
+  );
+
+  await fillFields({ Code: code });
+  await pressButton('Confirm');
+
+  expect(await screen.findByText('1 repair in progress')).toBeVisible();
+});
+
+describe('Profile', () => {
+  let owner;
+
+  beforeEach(async () => {
+    owner = await createOwner(server);
+    await renderApp({ account: owner, path: 'profile' });
+  });
+
+  it('asks to confirm a changed phone number', async () => {
+    await pressButton('Edit profile');
+    await fillFields({ 'Mobile phone': '416 555 0177' });
+
+    await pressButton('Save profile');
+
+    expect(await screen.findByText(/Garages find you by \+1 416 555 0177/)).toBeVisible();
+  });
+
+  it('saves the SMS choice', async () => {
+    await toggleSwitch('Updates by SMS');
+
+    await waitFor(async () => expect((await owner.get('/me')).body.smsOptIn).toBe(true));
+  });
+
+  it('signs out', async () => {
+    await pressButton('Sign out');
+
+    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+  });
+});

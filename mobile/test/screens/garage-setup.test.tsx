@@ -1,0 +1,39 @@
+import { screen } from '@testing-library/react-native';
+import { signUpUser } from '../../../server/test/factories/users';
+import { fillFields, pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+async function submitSetup(fieldOverrides) {
+  await renderApp({ account: await signUpUser(server, { role: 'garage' }) });
+  await fillFields({
+    'Business name': 'Northside Auto',
+    'Street address': '214 Dupont St',
+    Town: 'Toronto',
+    'Tax rate': '13',
+    ...fieldOverrides,
+  });
+  await pressButton('Open my garage');
+}
+
+it('opens the garage at its first location', async () => {
+  await submitSetup({});
+
+  expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+});
+
+it('rejects a tax rate that is not a number', async () => {
+  await submitSetup({ 'Tax rate': '4x' });
+
+  expect(await screen.findByText('Enter a number with up to 3 decimals')).toBeVisible();
+});
+
+it('accepts coordinates for an unknown town', async () => {
+  await submitSetup({ Town: 'Nonexistentville' });
+  await screen.findByText(/We don’t know this town/);
+
+  await pressButton('Add coordinates');
+  await fillFields({ Latitude: '43,6756', Longitude: '-79.4046' });
+  await pressButton('Open my garage');
+
+  expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+});

@@ -1,0 +1,137 @@
+import { screen } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await advanceJob(admin, await createJob(admin), 'inspection');
+});
+
+describe('Jobs', () => {
+  it('lists only assigned jobs under Mine', async () => {
+    await createJob(admin, { mechanicId: admin.user.staff.id });
+    await renderApp({ account: admin, path: 'garage/jobs' });
+    await screen.findByText(/JC-000001/);
+
+    await selectChip('Mine 1');
+
+    await waitUntilAbsent(/JC-000001/);
+    expect(screen.getByText(/JC-000002/)).toBeVisible();
+  });
+
+  it('finds a closed job by plate', async () => {
+    await advanceJob(admin, job, 'delivered');
+    await renderApp({ account: admin, path: 'garage/jobs' });
+
+    await fillFields({ 'Plate, customer or job number': 'cktr 482' });
+
+    expect(await screen.findByText(/JC-000001/)).toBeVisible();
+  });
+});
+
+describe('the job card form', () => {
+  beforeEach(() => renderApp({ account: admin, path: 'jobs/new' }));
+
+  it('creates a new customer and vehicle with the job', async () => {
+    await fillFields({
+      Name: 'Chris Lam',
+      'Mobile phone': '416 555 0121',
+      Plate: 'brwn 115',
+      Year: '2014',
+    });
+    await fillFields({
+      Make: 'Volkswagen',
+      Model: 'Golf',
+      Odometer: '160000',
+      'What the customer reported': 'Flat battery',
+    });
+
+    await pressButton('Open job card');
+
+    expect(await screen.findByText('2014 Volkswagen Golf')).toBeVisible();
+  });
+
+  it("preselects an existing customer's vehicle", async () => {
+    await fillFields({ 'Been here before? Name, phone or plate': 'noor' });
+    await pressButton(/Noor Haddad/);
+    await screen.findByText('Last reading: 50,000 km');
+    await fillFields({ Odometer: '51000', 'What the customer reported': 'Oil change' });
+
+    await pressButton('Open job card');
+
+    expect(await screen.findByRole('heading', { name: 'JC-000002' })).toBeVisible();
+  });
+
+  it('names a missing field', async () => {
+    await pressButton('Open job card');
+
+    expect(await screen.findByText('Enter the plate')).toBeVisible();
+  });
+});
+
+describe('the job card', () => {
+  beforeEach(() => renderApp({ account: admin, path: `jobs/${job.id}` }));
+
+  it('passes over awaiting approval with one tap', async () => {
+    await pressButton('Move to in progress');
+
+    expect(await screen.findByLabelText('Stage: In progress')).toBeVisible();
+  });
+
+  it('records the note of a step back in Activity', async () => {
+    await pressButton('Step back');
+    await fillFields({ Reason: 'Wrong car' });
+    await pressButton('Move to received');
+
+    await selectChip('Activity');
+
+    expect(await screen.findByText(/Internal note: Wrong car/)).toBeVisible();
+  });
+
+  it('cancels with a reason', async () => {
+    await pressButton('More actions');
+    await pressButton('Cancel this job');
+    await fillFields({ Reason: 'Customer left' });
+
+    await pressButton('Cancel job');
+
+    expect(await screen.findByLabelText('Stage: Cancelled')).toBeVisible();
+  });
+
+  it('assigns a mechanic', async () => {
+    await selectChip('Details');
+    await pressButton(/Not assigned/);
+
+    await pressButton(/Amira Malik/);
+
+    expect(await screen.findByText('50,000 km · Amira')).toBeVisible();
+  });
+
+  it('sets a promised time', async () => {
+    await selectChip('Details');
+    await pressButton(/Promised time/);
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/50,000 km · due /)).toBeVisible();
+  });
+
+  it("follows a colleague's stage move", async () => {
+    await screen.findByLabelText('Stage: Inspection');
+
+    await advanceJob(admin, job, 'ready');
+
+    expect(await screen.findByLabelText('Stage: Ready')).toBeVisible();
+  });
+});
+
+it("shows the not-found state for another garage's job", async () => {
+  await renderApp({ account: await createGarage(server), path: `jobs/${job.id}` });
+
+  expect(await screen.findByText('We can’t find that')).toBeVisible();
+});

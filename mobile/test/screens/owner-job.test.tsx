@@ -1,0 +1,53 @@
+import { act, screen } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createOwnerJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import { createOwner } from '../../../server/test/factories/users';
+import { FakePushGateway } from '../../dev/fake-push-gateway';
+import { pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let owner;
+let job;
+
+beforeEach(async () => {
+  [admin, owner] = await Promise.all([createGarage(server), createOwner(server)]);
+  job = await createOwnerJob(admin, owner);
+});
+
+it.each([
+  ["the owner's Job detail", () => ({ account: owner, path: `repairs/${job.id}` })],
+  ['the tracking link', () => ({ path: `t/${getTrackingToken(job)}` })],
+])('updates %s live', async (_screenName, getOptions) => {
+  await renderApp(getOptions());
+  await screen.findByText('Live');
+
+  await advanceJob(admin, job, 'ready');
+
+  expect(await screen.findByText('Ready for pickup')).toBeVisible();
+});
+
+it('opens the job from its notification', async () => {
+  await renderApp({ account: owner });
+  await pressButton('Notifications, 1 unread');
+
+  await pressButton(/has been received/);
+
+  expect(await screen.findByText('JC-000001 · Northside Auto')).toBeVisible();
+});
+
+it('opens the job from a tapped push', async () => {
+  const { services } = await renderApp({ account: owner });
+
+  act(() => services.pushGateway.simulateTap(job.id));
+
+  expect(await screen.findByText('JC-000001 · Northside Auto')).toBeVisible();
+});
+
+it('suggests SMS when push permission is denied', async () => {
+  await renderApp({ account: owner, pushGateway: new FakePushGateway(null) });
+
+  await pressButton('Turn on notifications');
+
+  expect(await screen.findByRole('button', { name: 'Get updates by SMS' })).toBeVisible();
+});

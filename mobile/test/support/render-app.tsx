@@ -1,0 +1,46 @@
+import { render, screen, waitFor } from '@testing-library/react-native';
+import { Linking } from 'react-native';
+import { App } from '@/app';
+import { createAppRuntime } from '@/context/app-runtime';
+import { FakePushGateway } from '../../dev/fake-push-gateway';
+import { TestNetwork } from './test-network';
+
+/** The real server, in the form that the server's test factories take. */
+export const server = { url: process.env.TEST_API_URL };
+
+const runtimes = [];
+
+afterEach(() => {
+  // Cancels the cache's garbage collection timers.
+  runtimes.splice(0).forEach((runtime) => runtime.queryClient.clear());
+});
+
+function createTokenStorage(account) {
+  const session = account && { token: account.token, userId: account.user.id };
+  let storedValue = session ? JSON.stringify({ state: { session }, version: 1 }) : null;
+  return {
+    getItem: async () => storedValue,
+    setItem: async (_key, value) => void (storedValue = value),
+    removeItem: async () => void (storedValue = null),
+  };
+}
+
+/**
+ * Starts the whole app, signed in as `account` (an API client from the factories) if one is given.
+ * `path` is a deep link to open. Other options replace entries of `AppServices`.
+ */
+export async function renderApp({ account, path, ...serviceOverrides } = {}) {
+  const network = new TestNetwork();
+  const runtime = createAppRuntime({
+    apiUrl: server.url,
+    fetch: network.fetch,
+    pushGateway: new FakePushGateway('test-device'),
+    tokenStorage: createTokenStorage(account),
+    ...serviceOverrides,
+  });
+  runtimes.push(runtime);
+  Linking.getInitialURL.mockReturnValue(path && `baylight://${path}`);
+  render(<App runtime={runtime} />);
+  await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
+  return { network, services: runtime.services };
+}

@@ -1,0 +1,47 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { onlineManager } from '@tanstack/react-query';
+import { configure } from '@testing-library/react-native';
+import 'react-native-gesture-handler/jestSetup';
+
+// Native modules, replaced by their library's own mock where it has one.
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock('react-native-keyboard-controller', () =>
+  jest.requireActual('react-native-keyboard-controller/jest'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@shopify/flash-list', () => ({
+  FlashList: jest.requireActual('react-native').FlatList,
+}));
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+jest.mock('expo-crypto', () => jest.requireActual('node:crypto'));
+jest.mock('expo-linking', () => ({
+  createURL: () => 'baylight://',
+  openURL: jest.fn(),
+  openSettings: jest.fn(),
+}));
+jest.mock('expo-localization', () => ({
+  getLocales: () => [{ regionCode: 'CA', decimalSeparator: '.' }],
+}));
+
+Object.assign(globalThis, globalThis.nodeNetworking);
+
+configure({ asyncUtilTimeout: 20_000 });
+
+// Responses and WebSocket events of the real server arrive at any time, so they cannot be wrapped
+// in act(). Testing Library still enables the flag around its own calls.
+beforeEach(() => {
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+afterEach(async () => {
+  onlineManager.setOnline(true);
+  await AsyncStorage.clear();
+});

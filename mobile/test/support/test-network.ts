@@ -1,0 +1,45 @@
+import { onlineManager } from '@tanstack/react-query';
+import { act } from '@testing-library/react-native';
+
+/** The app's connection to the real server, which a test can interrupt. */
+export class TestNetwork {
+  isOnline = true;
+
+  /** Replace its implementation to fail, delay or inspect requests. */
+  sendRequest = jest.fn((request, options) => fetch(request, options));
+
+  fetch = (request, options) =>
+    this.isOnline
+      ? this.sendRequest(request, options)
+      : Promise.reject(new TypeError('Network request failed'));
+
+  setOnline(isOnline) {
+    this.isOnline = isOnline;
+    act(() => onlineManager.setOnline(isOnline));
+  }
+
+  /** Fails the requests whose URL contains `path`, until `restoreRequests` is called. */
+  failRequests(path) {
+    this.sendRequest.mockImplementation((request, options) =>
+      request.url.includes(path)
+        ? Promise.reject(new TypeError('Network request failed'))
+        : fetch(request, options),
+    );
+  }
+
+  /** Lets the next matching request reach the server, and then loses its response. */
+  dropNextResponse(method, path) {
+    this.sendRequest.mockImplementation(async (request, options) => {
+      const response = await fetch(request, options);
+      if (request.method === method && request.url.includes(path)) {
+        this.restoreRequests();
+        throw new TypeError('Network request failed');
+      }
+      return response;
+    });
+  }
+
+  restoreRequests() {
+    this.sendRequest.mockImplementation((request, options) => fetch(request, options));
+  }
+}
