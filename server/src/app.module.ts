@@ -3,14 +3,19 @@ import { AuthModule } from './auth/auth.module.js';
 import { type AppDependencies, CommonModule } from './common/common.module.js';
 import { CustomerJobsModule } from './customer-jobs/customer-jobs.module.js';
 import { CustomersModule } from './customers/customers.module.js';
+import { EstimatesModule } from './estimates/estimates.module.js';
 import { GaragesModule } from './garages/garages.module.js';
 import { HealthModule } from './health/health.module.js';
+import { InventoryModule } from './inventory/inventory.module.js';
+import { InvoicesModule } from './invoices/invoices.module.js';
 import { JobActivityModule } from './job-activity/job-activity.module.js';
 import { JobWorkflowModule } from './job-workflow/job-workflow.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhoneConfirmationModule } from './phone-confirmation/phone-confirmation.module.js';
+import { ServicesModule } from './services/services.module.js';
+import { ShareLinksModule } from './share-links/share-links.module.js';
 import { StaffModule } from './staff/staff.module.js';
 import { UsersModule } from './users/users.module.js';
 import { VehiclesModule } from './vehicles/vehicles.module.js';
@@ -20,14 +25,19 @@ import { VehiclesModule } from './vehicles/vehicles.module.js';
     AuthModule,
     CustomerJobsModule,
     CustomersModule,
+    EstimatesModule,
     GaragesModule,
     HealthModule,
+    InventoryModule,
+    InvoicesModule,
     JobActivityModule,
     JobsModule,
     JobWorkflowModule,
     LiveModule,
     NotificationsModule,
     PhoneConfirmationModule,
+    ServicesModule,
+    ShareLinksModule,
     StaffModule,
     UsersModule,
     VehiclesModule,

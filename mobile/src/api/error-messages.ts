@@ -30,6 +30,25 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INVALID_STAGE_MOVE: 'The job can’t move to that stage from where it is now.',
   TRACKING_LINK_EXPIRED:
     'Links work for 90 days after a job is closed. Ask the garage if you need the details again.',
+
+  CURRENCY_LOCKED: 'The currency can’t change after your first estimate.',
+  DUPLICATE_SERVICE_NAME: 'You already offer a service with this name.',
+  DUPLICATE_SKU: 'This location already has a part with this SKU.',
+  INSUFFICIENT_STOCK: 'There isn’t enough in stock. Only an admin can take it below zero.',
+
+  LINE_LIMIT: 'A job can have at most 200 lines.',
+  TOTAL_LIMIT: 'That makes the total larger than Baylight can bill.',
+  NEGATIVE_TOTAL: 'Discounts can’t be larger than the work. Reduce the discount first.',
+  NOTHING_TO_SEND: 'There is no new work to send. Add a line first.',
+  ESTIMATE_NOT_PENDING: 'This estimate has changed or was already answered. Check the latest one.',
+  JOB_INVOICED: 'This job already has an invoice. Void it first to change the work.',
+
+  NO_APPROVED_LINES: 'The customer has to approve some work before you can invoice it.',
+  EXCEEDS_APPROVED_TOTAL: 'The total is above what the customer approved. Send the estimate again.',
+  OVERPAYMENT: 'That is more than the balance of this invoice.',
+  REFUND_EXCEEDS_PAID: 'You can’t refund more than has been paid.',
+  INVOICE_VOID: 'This invoice has been voided.',
+  INVOICE_HAS_PAYMENTS: 'Refund the payments before you void this invoice.',
 };
 
 /** Returns the wording that users see for any thrown value. */

@@ -59,3 +59,7 @@ export function createNumberSchema({
     .min(min, rangeMessage)
     .max(max, rangeMessage);
 }
+
+export const priceSchema = createNumberSchema({ min: 0, max: 99_999_999, decimalCount: 2 });
+
+export const quantitySchema = createNumberSchema({ min: 0.001, max: 99_999, decimalCount: 3 });

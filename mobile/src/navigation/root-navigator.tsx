@@ -19,6 +19,9 @@ import {
 import { accountRoutes, authRoutes } from './routes/account-routes';
 import { customerRoutes } from './routes/customer-routes';
 import { jobRoutes } from './routes/job-routes';
+import { inventoryRoutes } from './routes/inventory-routes';
+import { invoiceRoutes } from './routes/invoice-routes';
+import { settingsRoutes } from './routes/settings-routes';
 import { trackingRoutes } from './routes/tracking-routes';
 import { vehicleRoutes } from './routes/vehicle-routes';
 
@@ -43,7 +46,16 @@ const RootStack = createNativeStackNavigator({
       },
     },
     SignedIn: { if: useIsSignedIn, screens: { ...accountRoutes, ...vehicleRoutes } },
-    Staff: { if: useIsStaff, screens: { ...jobRoutes, ...customerRoutes } },
+    Staff: {
+      if: useIsStaff,
+      screens: {
+        ...jobRoutes,
+        ...customerRoutes,
+        ...settingsRoutes,
+        ...invoiceRoutes,
+        ...inventoryRoutes,
+      },
+    },
     Public: { screens: trackingRoutes },
   },
 });

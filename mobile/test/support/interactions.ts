@@ -1,7 +1,7 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
 /** Waits until a control with that name is enabled and idle, then presses it. */
-async function pressControl(role, name) {
+export async function pressControl(role, name) {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
 }
 

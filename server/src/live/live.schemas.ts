@@ -7,9 +7,12 @@ export const LIVE_CHANNEL = 'live_events';
 export const LIVE_RESOURCES = [
   'customer',
   'garage',
+  'invoice',
   'job',
   'notification',
+  'part',
   'profile',
+  'service',
   'staff',
   'vehicle',
 ] as const;

@@ -1,0 +1,45 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { PricedLine } from '@/api/schema.generated';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { formatMoney, formatQuantity } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+
+export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: string; color: string }> = {
+  labour: { icon: 'wrench', color: colors.accent },
+  part: { icon: 'gear', color: colors.cyan },
+  discount: { icon: 'tag', color: colors.success },
+};
+
+interface PricedLineRowProps {
+  line: PricedLine;
+  currency: string;
+  /** Follows the quantity and price, such as "approved". */
+  detail?: string;
+  /** Replaces the tile of the line's kind. */
+  leading?: ReactNode;
+  control?: ReactNode;
+  onPress?: () => void;
+}
+
+export function PricedLineRow({
+  line,
+  currency,
+  detail,
+  ...rowProps
+}: PricedLineRowProps): ReactElement {
+  const quantity = `${formatQuantity(line.qty)}${line.kind === 'labour' ? ' h' : ''}`;
+  const calculation =
+    line.kind !== 'discount' && `${quantity} × ${formatMoney(line.unitPrice, currency)}`;
+  return (
+    <ListRow
+      title={line.description}
+      subtitle={joinDetails(calculation, !line.taxable && 'no tax', detail)}
+      leading={<IconTile {...TILE_BY_LINE_KIND[line.kind]} />}
+      trailing={<Text variant="label">{formatMoney(line.total, currency)}</Text>}
+      {...rowProps}
+    />
+  );
+}
