@@ -14,7 +14,7 @@ CREATE TABLE parts (
   search_text text COLLATE "C" NOT NULL
 );
 CREATE UNIQUE INDEX parts_sku_key ON parts (location_id, lower(sku));
-CREATE INDEX ON parts (location_id, search_text, id);
+CREATE INDEX ON parts (location_id, is_archived, search_text, id);
 CREATE INDEX ON parts (location_id, search_text, id) WHERE is_low_stock;
 CREATE INDEX ON parts USING gin (location_id, search_text gin_trgm_ops);
 

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
 import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
@@ -8,6 +8,8 @@ import {
   type GarageInput,
   garageInputSchema,
   garageSchema,
+  type GarageUpdate,
+  garageUpdateSchema,
 } from './garages.schemas.js';
 import { GaragesService } from './garages.service.js';
 
@@ -31,5 +33,16 @@ export class GaragesController {
   @Returns(garageSchema)
   getGarage(@CurrentStaff() staff: Staff, @IdParam() garageId: string): Promise<Garage> {
     return this.garagesService.getGarage(staff, garageId);
+  }
+
+  @Patch(':id')
+  @Audience('admin')
+  @Returns(garageSchema)
+  updateGarage(
+    @CurrentStaff() staff: Staff,
+    @IdParam() garageId: string,
+    @Body({ schema: garageUpdateSchema }) update: GarageUpdate,
+  ): Promise<Garage> {
+    return this.garagesService.updateGarage(staff, garageId, update);
   }
 }

@@ -4,6 +4,8 @@ import type { Garage, GarageInput } from './garages.schemas.js';
 
 type GarageRow = Omit<Garage, 'locations'>;
 
+const SELECT_GARAGE = 'SELECT * FROM garages WHERE id = $1 AND id = $2';
+
 export function insertGarage(
   client: DatabaseClient,
   ownerUserId: string,
@@ -22,8 +24,43 @@ export function findGarage(
   staff: Staff,
   garageId: string,
 ): Promise<GarageRow | undefined> {
-  return client.queryOptionalRow('SELECT * FROM garages WHERE id = $1 AND id = $2', [
-    garageId,
-    staff.garageId,
-  ]);
+  return client.queryOptionalRow(SELECT_GARAGE, [garageId, staff.garageId]);
+}
+
+export function lockGarage(
+  client: DatabaseClient,
+  staff: Staff,
+  garageId: string,
+): Promise<GarageRow | undefined> {
+  return client.queryOptionalRow(`${SELECT_GARAGE} FOR NO KEY UPDATE`, [garageId, staff.garageId]);
+}
+
+export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise<GarageRow> {
+  return client.queryRow(
+    `UPDATE garages
+     SET name = $2, currency = $3, tax_rate_pct = $4, tax_id = $5, payment_terms_days = $6
+     WHERE id = $1
+     RETURNING *`,
+    [
+      garage.id,
+      garage.name,
+      garage.currency,
+      garage.taxRatePct,
+      garage.taxId,
+      garage.paymentTermsDays,
+    ],
+  );
+}
+
+export async function hasEstimates(client: DatabaseClient, garageId: string): Promise<boolean> {
+  // LATERAL and ORDER BY keep the planner from scanning the estimates and jobs of other garages.
+  const job = await client.queryOptionalRow(
+    `SELECT jobs.id FROM jobs
+     CROSS JOIN LATERAL (SELECT FROM estimates WHERE job_id = jobs.id LIMIT 1) AS estimate
+     WHERE garage_id = $1
+     ORDER BY sequence_number DESC
+     LIMIT 1`,
+    [garageId],
+  );
+  return job !== undefined;
 }

@@ -1,16 +1,23 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
 import { Database } from '../common/database/database.js';
-import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
-import { disconnectSubscribers } from '../live/live.repository.js';
+import { disconnectSubscribers, publishChange } from '../live/live.repository.js';
 import { listLocationsById } from '../locations/locations.repository.js';
 import { LocationsService } from '../locations/locations.service.js';
+import { insertService } from '../services/services.repository.js';
 import { insertStaffMember } from '../staff/staff.repository.js';
 import { getUser } from '../users/users.repository.js';
-import { findGarage, insertGarage } from './garages.repository.js';
-import type { Garage, GarageInput } from './garages.schemas.js';
+import {
+  findGarage,
+  hasEstimates,
+  insertGarage,
+  lockGarage,
+  updateGarage,
+} from './garages.repository.js';
+import type { Garage, GarageInput, GarageUpdate } from './garages.schemas.js';
 
 @Injectable()
 export class GaragesService {
@@ -38,6 +45,9 @@ export class GaragesService {
         locationIds: [],
       });
       const location = await this.locationsService.addLocation(client, garage.id, input.location);
+      for (const service of input.services ?? []) {
+        await insertService(client, garage.id, service);
+      }
       await disconnectSubscribers(client, [userId]);
       return { ...garage, locations: [location] };
     });
@@ -46,5 +56,18 @@ export class GaragesService {
   async getGarage(staff: Staff, garageId: string): Promise<Garage> {
     const garage = requireFound(await findGarage(this.database, staff, garageId), 'Garage');
     return { ...garage, locations: await listLocationsById(this.database, staff.locationIds) };
+  }
+
+  updateGarage(staff: Staff, garageId: string, update: GarageUpdate): Promise<Garage> {
+    return this.database.runTransaction(async (client) => {
+      const previousGarage = requireFound(await lockGarage(client, staff, garageId), 'Garage');
+      const garage = await updateGarage(client, { ...previousGarage, ...update });
+      if (garage.currency !== previousGarage.currency && (await hasEstimates(client, garageId))) {
+        const message = `Fixed at ${previousGarage.currency} since the first estimate`;
+        throw new FieldError('CURRENCY_LOCKED', 'currency', message);
+      }
+      await publishChange(client, 'garage', garageId, [garageId]);
+      return { ...garage, locations: await listLocationsById(client, staff.locationIds) };
+    });
   }
 }

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ServicesController } from './services.controller.js';
+import { ServicesService } from './services.service.js';
 
-@Module({})
+@Module({ controllers: [ServicesController], providers: [ServicesService] })
 export class ServicesModule {}

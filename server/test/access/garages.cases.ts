@@ -10,6 +10,14 @@ export const cases = {
       body: buildGarageInput(),
     }),
   },
+  updateGarage: {
+    audience: 'admin',
+    scope: 'garage',
+    arrange: ({ admin }) => ({
+      params: { id: admin.garage.id },
+      body: { name: 'Northside Motors', taxRatePct: 13, taxId: '81234 5678', paymentTermsDays: 14 },
+    }),
+  },
   getGarage: {
     audience: 'staff',
     scope: 'garage',

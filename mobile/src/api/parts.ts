@@ -1,0 +1,59 @@
+import { createDetailKey, createListKey } from './query-keys';
+import type {
+  Part,
+  PartInput,
+  PartUpdate,
+  StockCountInput,
+  StockMove,
+  StockMoveInput,
+} from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import {
+  type ApiQuery,
+  type ListFilter,
+  type PagedQuery,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
+
+export function useParts(filter: ListFilter<'listParts'>): PagedQuery<Part> {
+  return usePagedQuery(createListKey('part', 'parts', filter), (api, cursor) =>
+    api.GET('/parts', { params: { query: { ...filter, cursor } } }),
+  );
+}
+
+export function usePart(id: string): ApiQuery<Part> {
+  return useApiQuery(createDetailKey('part', id), (api) =>
+    api.GET('/parts/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function useStockMoves(id: string): PagedQuery<StockMove> {
+  return usePagedQuery(createDetailKey('part', id, 'stock-moves'), (api, cursor) =>
+    api.GET('/parts/{id}/stock-moves', { params: { path: { id }, query: { cursor } } }),
+  );
+}
+
+export function useCreatePart(): ApiMutation<PartInput, Part> {
+  return useApiMutation(['part'], (api, body, header) =>
+    api.POST('/parts', { body, params: { header } }),
+  );
+}
+
+export function useUpdatePart(id: string): ApiMutation<PartUpdate, Part> {
+  return useApiMutation(['part'], (api, body) =>
+    api.PATCH('/parts/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+export function useCreateStockMove(id: string): ApiMutation<StockMoveInput, Part> {
+  return useApiMutation(['part'], (api, body, header) =>
+    api.POST('/parts/{id}/stock-moves', { body, params: { path: { id }, header } }),
+  );
+}
+
+export function useRecordStockCount(id: string): ApiMutation<StockCountInput, Part> {
+  return useApiMutation(['part'], (api, body, header) =>
+    api.POST('/parts/{id}/stock-counts', { body, params: { path: { id }, header } }),
+  );
+}

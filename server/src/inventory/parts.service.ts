@@ -1,0 +1,57 @@
+import { Injectable } from '@nestjs/common';
+import { requireLocationInScope, selectLocationIds, type Staff } from '../common/access/session.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createPage, type Page } from '../common/pagination.js';
+import {
+  findPart,
+  insertPart,
+  listParts,
+  lockPart,
+  publishPartChange,
+  updatePart,
+} from './parts.repository.js';
+import type { Part, PartInput, PartQuery, PartUpdate } from './parts.schemas.js';
+import { StockService } from './stock.service.js';
+
+@Injectable()
+export class PartsService {
+  constructor(
+    private readonly database: Database,
+    private readonly idempotencyService: IdempotencyService,
+    private readonly stockService: StockService,
+  ) {}
+
+  async listParts(staff: Staff, query: PartQuery): Promise<Page<Part>> {
+    const parts = await listParts(this.database, selectLocationIds(staff, query.locationId), query);
+    return createPage(parts, query.limit, ({ searchText, id }) => ({ searchText, id }));
+  }
+
+  async getPart(staff: Staff, partId: string): Promise<Part> {
+    return requireFound(await findPart(this.database, staff.locationIds, partId), 'Part');
+  }
+
+  createPart(staff: Staff, input: PartInput, idempotencyKey: IdempotencyKey): Promise<Part> {
+    requireLocationInScope(staff, input.locationId);
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const part = await insertPart(client, input);
+      await publishPartChange(client, part);
+      return this.stockService.moveStock(client, staff, {
+        partId: part.id,
+        delta: input.qty,
+        reason: 'adjust',
+        note: 'Opening stock',
+      });
+    });
+  }
+
+  updatePart(staff: Staff, partId: string, update: PartUpdate): Promise<Part> {
+    return this.database.runTransaction(async (client) => {
+      const part = requireFound(await lockPart(client, staff.locationIds, partId), 'Part');
+      await publishPartChange(client, part);
+      return updatePart(client, { ...part, ...update });
+    });
+  }
+}

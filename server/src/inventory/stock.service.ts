@@ -1,0 +1,88 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { sumDecimals } from '../common/money.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { findPart, incrementPartQty, lockPart, publishPartChange } from './parts.repository.js';
+import type { Part } from './parts.schemas.js';
+import { insertStockMove, listStockMoves, type NewStockMove } from './stock-moves.repository.js';
+import type {
+  StockCountInput,
+  StockMove,
+  StockMoveInput,
+  StockMoveQuery,
+} from './stock.schemas.js';
+
+@Injectable()
+export class StockService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly idempotencyService: IdempotencyService,
+  ) {}
+
+  /**
+   * The only writer of a part's `qty`, which therefore equals the sum of its moves.
+   * A `delta` of 0 writes nothing. Returns the part after the move.
+   */
+  async moveStock(
+    client: DatabaseClient,
+    staff: Staff,
+    { confirmNegativeStock, ...move }: NewStockMove & { confirmNegativeStock?: boolean },
+  ): Promise<Part> {
+    const part = requireFound(await lockPart(client, staff.locationIds, move.partId), 'Part');
+    if (move.delta === 0) {
+      return part;
+    }
+    const isInsufficient = move.delta < 0 && part.qty < -move.delta;
+    if (isInsufficient && !(confirmNegativeStock && staff.role === 'admin')) {
+      throw new ApiError(
+        'INSUFFICIENT_STOCK',
+        `delta ${move.delta} takes qty ${part.qty} of SKU ${part.sku} below 0, which requires confirmNegativeStock from an admin`,
+      );
+    }
+    await insertStockMove(client, move, staff.name, this.clock.getCurrentTime());
+    await publishPartChange(client, part);
+    return incrementPartQty(client, part.id, move.delta);
+  }
+
+  createStockMove(
+    staff: Staff,
+    partId: string,
+    input: StockMoveInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Part> {
+    return this.idempotencyService.runTransaction(idempotencyKey, (client) =>
+      this.moveStock(client, staff, { ...input, partId }),
+    );
+  }
+
+  /** Computes the difference under the part's lock, so the result is always the counted `qty`. */
+  recordStockCount(
+    staff: Staff,
+    partId: string,
+    { qty, note }: StockCountInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Part> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const part = requireFound(await lockPart(client, staff.locationIds, partId), 'Part');
+      const delta = sumDecimals([qty, -part.qty]);
+      return this.moveStock(client, staff, { partId, delta, reason: 'adjust', note });
+    });
+  }
+
+  async listStockMoves(
+    staff: Staff,
+    partId: string,
+    query: StockMoveQuery,
+  ): Promise<Page<StockMove>> {
+    requireFound(await findPart(this.database, staff.locationIds, partId), 'Part');
+    const moves = await listStockMoves(this.database, partId, query);
+    return createPage(moves, query.limit, (move) => move.sequenceNumber);
+  }
+}

@@ -1,0 +1,27 @@
+import { buildPartInput, createPart } from '../factories/parts.js';
+
+function createPartCase(body?) {
+  return {
+    audience: 'staff',
+    scope: 'location',
+    arrange: async ({ admin }) => ({ params: { id: (await createPart(admin)).id }, body }),
+  };
+}
+
+export const cases = {
+  listParts: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: async ({ admin }) => ({ marker: (await createPart(admin)).id }),
+  },
+  createPart: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: ({ admin }) => ({ body: buildPartInput(admin) }),
+  },
+  getPart: createPartCase(),
+  updatePart: createPartCase({ sku: 'AF-100', name: 'Air filter', price: 24.5 }),
+  listStockMoves: createPartCase(),
+  createStockMove: createPartCase({ delta: 5, reason: 'purchase', note: 'Order 4471' }),
+  recordStockCount: createPartCase({ qty: 7, note: 'Shelf B' }),
+};
