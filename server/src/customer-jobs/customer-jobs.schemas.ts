@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../common/schemas.js';
+import { estimateSchema } from '../estimates/estimates.schemas.js';
 import { jobProgressSchema, stageSchema } from '../jobs/jobs.schemas.js';
 
 export const ownJobQuerySchema = createPageQuerySchema(
@@ -9,7 +10,7 @@ export const ownJobQuerySchema = createPageQuerySchema(
 export type OwnJobQuery = z.output<typeof ownJobQuerySchema>;
 
 export const customerJobSummarySchema = jobProgressSchema
-  .extend({ garageName: z.string() })
+  .extend({ garageName: z.string(), pendingEstimateTotal: z.number().nullable() })
   .meta({ id: 'CustomerJobSummary' });
 export type CustomerJobSummary = z.output<typeof customerJobSummarySchema>;
 
@@ -22,6 +23,7 @@ export const customerJobSchema = customerJobSummarySchema
     locationAddress: z.string(),
     locationPhone: z.string().nullable(),
     mechanicFirstName: z.string().nullable(),
+    estimates: z.array(estimateSchema).describe('Newest first'),
     timeline: z.array(timelineEventSchema).describe('Newest first'),
   })
   .meta({ id: 'CustomerJob' });

@@ -3,6 +3,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
+import { listEstimates } from '../estimates/estimates.repository.js';
 import { getJob, type JobRow } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { findOwnJob, listOwnJobs } from './customer-jobs.repository.js';
@@ -32,6 +33,7 @@ export class CustomerJobsService {
     return {
       ...job,
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
+      estimates: await listEstimates(client, job.id),
       timeline: events.map((event) => ({
         ...event,
         note: event.isNoteInternal ? null : event.note,

@@ -52,8 +52,6 @@ export class JobCreationService {
         stage: 'received',
         byUserId: staff.userId,
         byName: staff.name,
-        note: null,
-        isNoteInternal: false,
       });
       return this.jobsService.loadJob(client, staff, job.id);
     });

@@ -1,14 +1,23 @@
 import { z } from 'zod';
 import { allowBlank, noteSchema } from '../common/schemas.js';
+import { stockConfirmationSchema } from '../estimates/line-items.schemas.js';
 import { stageSchema } from '../jobs/jobs.schemas.js';
 
-export const stageMoveInputSchema = z
-  .object({
+export const stageMoveInputSchema = stockConfirmationSchema
+  .extend({
     stage: stageSchema,
     expectedStage: stageSchema,
     note: allowBlank(noteSchema).describe(
       'A message for the customer on a forward move. Otherwise required and internal.',
     ),
+    shouldUseRemainingParts: z
+      .boolean()
+      .optional()
+      .describe('On delivery: deducts the approved parts'),
+    shouldReturnUsedParts: z
+      .boolean()
+      .optional()
+      .describe('On cancellation: restocks the used parts'),
   })
   .meta({ id: 'StageMoveInput' });
 export type StageMoveInput = z.output<typeof stageMoveInputSchema>;

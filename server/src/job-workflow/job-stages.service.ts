@@ -1,9 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
-import { lockJob } from '../jobs/jobs.repository.js';
+import { retractPendingEstimate } from '../estimates/estimates.repository.js';
+import { PartUsageService } from '../estimates/part-usage.service.js';
+import { type JobRow, lockJob } from '../jobs/jobs.repository.js';
 import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
@@ -15,15 +18,17 @@ export class JobStagesService {
   constructor(
     private readonly idempotencyService: IdempotencyService,
     private readonly jobsService: JobsService,
+    private readonly partUsageService: PartUsageService,
     private readonly stageRecorder: StageRecorder,
   ) {}
 
   moveJobStage(
     staff: Staff,
     jobId: string,
-    { stage, expectedStage, note = null }: StageMoveInput,
+    input: StageMoveInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<Job> {
+    const { stage, expectedStage, note } = input;
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
       if (job.stage !== expectedStage) {
@@ -32,7 +37,7 @@ export class JobStagesService {
           `expectedStage is ${expectedStage}, but stage is ${job.stage}`,
         );
       }
-      const move = classifyStageMove(job.stage, stage);
+      const move = classifyStageMove(job.stage, stage, job.estimateStatus === 'sent');
       if (!move) {
         throw new ApiError('INVALID_STAGE_MOVE', `A job cannot move from ${job.stage} to ${stage}`);
       }
@@ -46,7 +51,25 @@ export class JobStagesService {
         note,
         isNoteInternal: move !== 'forward',
       });
+      await this.applySideEffects(client, staff, job, input);
       return this.jobsService.loadJob(client, staff, jobId);
     });
+  }
+
+  private async applySideEffects(
+    client: DatabaseClient,
+    staff: Staff,
+    job: JobRow,
+    input: StageMoveInput,
+  ): Promise<void> {
+    if (input.stage === 'delivered' && input.shouldUseRemainingParts) {
+      await this.partUsageService.useApprovedParts(client, staff, job.id, input);
+    }
+    if (input.stage === 'cancelled') {
+      await retractPendingEstimate(client, job.id, 'withdrawn');
+    }
+    if (input.stage === 'cancelled' && input.shouldReturnUsedParts) {
+      await this.partUsageService.returnUsedParts(client, staff, job.id);
+    }
   }
 }

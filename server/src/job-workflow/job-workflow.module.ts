@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CustomersModule } from '../customers/customers.module.js';
+import { EstimatesModule } from '../estimates/estimates.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
 import { VehiclesModule } from '../vehicles/vehicles.module.js';
 import { JobCreationService } from './job-creation.service.js';
@@ -7,7 +8,7 @@ import { JobStagesService } from './job-stages.service.js';
 import { JobWorkflowController } from './job-workflow.controller.js';
 
 @Module({
-  imports: [CustomersModule, JobsModule, VehiclesModule],
+  imports: [CustomersModule, EstimatesModule, JobsModule, VehiclesModule],
   controllers: [JobWorkflowController],
   providers: [JobCreationService, JobStagesService],
 })

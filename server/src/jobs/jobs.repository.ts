@@ -4,7 +4,11 @@ import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
 import type { Stage } from './stage-rules.js';
 
-export interface JobRow extends JobSummary {
+export interface JobRow extends Omit<JobSummary, 'total'> {
+  taxRatePct: number;
+  /** The lines that are not declined. */
+  lineAmounts: { total: number; taxable: boolean }[];
+  pendingEstimateTotal: number | null;
   sequenceNumber: number;
   garageId: string;
   garageName: string;
@@ -35,11 +39,22 @@ export const SELECT_JOB_ROWS = `
     customers.name AS customer_name, customers.phone AS customer_phone,
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
-    (SELECT name FROM garages WHERE id = jobs.garage_id) AS garage_name,
+    garages.name AS garage_name, garages.currency,
+    coalesce(jobs.fixed_tax_rate_pct, garages.tax_rate_pct) AS tax_rate_pct,
+    (SELECT coalesce(json_agg(json_build_object('total', total, 'taxable', taxable)), '[]')
+     FROM line_items WHERE job_id = jobs.id AND status <> 'declined') AS line_amounts,
+    (SELECT status FROM estimates WHERE job_id = jobs.id ORDER BY version DESC LIMIT 1)
+      AS estimate_status,
+    (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
+      AS pending_estimate_total,
+    (SELECT json_build_object(
+       'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance)
+     FROM invoices WHERE job_id = jobs.id AND voided_at IS NULL) AS invoice,
     (SELECT name FROM staff_scopes WHERE id = jobs.mechanic_id) AS mechanic_name,
     (SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)
   FROM jobs
   JOIN vehicles ON vehicles.id = jobs.vehicle_id
+  JOIN garages ON garages.id = jobs.garage_id
   JOIN customers ON customers.id = jobs.customer_id
   JOIN locations ON locations.id = jobs.location_id`;
 
@@ -59,17 +74,26 @@ export function findJob(
   );
 }
 
-/** Every write to a job or its child rows takes this lock first, which serializes them. */
-export function lockJob(
+/**
+ * Every write to a job or its child rows takes this lock first, which serializes them. The row is
+ * read by a second statement, whose snapshot includes the previous lock holder's child rows.
+ */
+export async function lockJob(
   client: DatabaseClient,
   locationIds: string[],
   jobId: string,
 ): Promise<JobRow | undefined> {
-  return client.queryOptionalRow(
-    `${SELECT_JOB_ROWS} WHERE jobs.id = $2 AND jobs.location_id = ANY ($1)
-     FOR NO KEY UPDATE OF jobs`,
+  const rowCount = await client.executeStatement(
+    'SELECT FROM jobs WHERE id = $2 AND location_id = ANY ($1) FOR NO KEY UPDATE',
     [locationIds, jobId],
   );
+  return rowCount === 0 ? undefined : getJob(client, jobId);
+}
+
+/** `lockJob` for a caller that checks access itself. */
+export async function lockJobById(client: DatabaseClient, jobId: string): Promise<JobRow> {
+  await client.executeStatement('SELECT FROM jobs WHERE id = $1 FOR NO KEY UPDATE', [jobId]);
+  return getJob(client, jobId);
 }
 
 export async function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promise<JobRow> {
@@ -100,6 +124,13 @@ export async function updateJob(client: DatabaseClient, job: JobRow): Promise<vo
      WHERE id = $1`,
     [job.id, job.complaint, job.mechanicId, job.promisedAt, job.isWaitingForParts],
   );
+}
+
+export async function fixJobTaxRate(client: DatabaseClient, job: JobRow): Promise<void> {
+  await client.executeStatement('UPDATE jobs SET fixed_tax_rate_pct = $2 WHERE id = $1', [
+    job.id,
+    job.taxRatePct,
+  ]);
 }
 
 /** A job that is ready or closed no longer waits for parts. */

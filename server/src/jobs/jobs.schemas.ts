@@ -1,7 +1,10 @@
 import { z } from 'zod';
+import { totalsSchema } from '../common/money.js';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema, noteSchema } from '../common/schemas.js';
 import { searchSchema } from '../common/search-text.js';
+import { estimateSchema, estimateStatusSchema } from '../estimates/estimates.schemas.js';
+import { lineItemSchema } from '../estimates/line-items.schemas.js';
 import { odometerUnitSchema, vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
 import { STAGES } from './stage-rules.js';
 
@@ -42,6 +45,17 @@ export const jobCountsSchema = z
   .meta({ id: 'JobCounts' });
 export type JobCounts = z.output<typeof jobCountsSchema>;
 
+const jobInvoiceSchema = z
+  .object({
+    id: idSchema,
+    number: z.string(),
+    status: z.enum(['unpaid', 'partial', 'paid']),
+    total: z.number(),
+    paid: z.number(),
+    balance: z.number(),
+  })
+  .meta({ id: 'JobInvoice' });
+
 /** The fields that both staff and the customer receive. */
 export const jobProgressSchema = z.object({
   id: idSchema,
@@ -60,6 +74,9 @@ export const jobProgressSchema = z.object({
   createdAt: instantSchema,
   stageChangedAt: instantSchema,
   deliveredAt: instantSchema.nullable(),
+  currency: z.string(),
+  estimateStatus: estimateStatusSchema.nullable().describe('The status of the newest version'),
+  invoice: jobInvoiceSchema.nullable().describe('The non-void invoice'),
 });
 
 export const jobSummarySchema = jobProgressSchema
@@ -69,6 +86,9 @@ export const jobSummarySchema = jobProgressSchema
     vehicleId: idSchema,
     mechanicId: idSchema.nullable(),
     mechanicName: z.string().nullable(),
+    total: z
+      .number()
+      .describe('The invoice total, or else that of the lines that are not declined'),
   })
   .meta({ id: 'JobSummary' });
 export type JobSummary = z.output<typeof jobSummarySchema>;
@@ -77,6 +97,11 @@ export const jobSchema = jobSummarySchema
   .extend({
     customerPhone: z.string(),
     trackingUrl: z.string(),
+    lineItems: z.array(lineItemSchema),
+    totals: totalsSchema,
+    estimates: z.array(estimateSchema).describe('Newest first'),
+    canSendEstimate: z.boolean(),
+    canCreateInvoice: z.boolean(),
     stageSequence: z.array(stageSchema).describe('The stages that next and back step through'),
   })
   .meta({ id: 'Job' });

@@ -3,7 +3,14 @@ import { selectLocationIds, type Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
+import { calculateTotals } from '../common/money.js';
 import { createPage, type Page } from '../common/pagination.js';
+import {
+  canSendEstimate,
+  exceedsApprovedTotal,
+  listBillableLines,
+} from '../estimates/estimate-rules.js';
+import { getJobPricing } from '../estimates/estimates.repository.js';
 import { listStaffAtLocations } from '../staff/staff.repository.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
@@ -19,6 +26,10 @@ import type {
 } from './jobs.schemas.js';
 import { listStageSequence } from './stage-rules.js';
 
+function createJobSummary(job: JobRow): JobRow & JobSummary {
+  return { ...job, total: (job.invoice ?? calculateTotals(job.lineAmounts, job.taxRatePct)).total };
+}
+
 @Injectable()
 export class JobsService {
   constructor(
@@ -30,7 +41,7 @@ export class JobsService {
   async listJobs(staff: Staff, query: JobQuery): Promise<Page<JobSummary>> {
     const locationIds = selectLocationIds(staff, query.locationId);
     const jobs = await listJobs(this.database, staff.garageId, locationIds, query);
-    return createPage(jobs, query.limit, (job) => job.sequenceNumber);
+    return createPage(jobs.map(createJobSummary), query.limit, (job) => job.sequenceNumber);
   }
 
   async countOpenJobs(staff: Staff, query: JobCountsQuery): Promise<JobCounts> {
@@ -49,10 +60,16 @@ export class JobsService {
 
   async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
     const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
+    const pricing = await getJobPricing(client, job);
+    const hasBillableLines = listBillableLines(pricing.lineItems).length > 0;
     return {
-      ...job,
+      ...createJobSummary(job),
+      ...pricing,
+      totals: calculateTotals(job.lineAmounts, job.taxRatePct),
+      canSendEstimate: !job.invoice && canSendEstimate(pricing),
+      canCreateInvoice: !job.invoice && hasBillableLines && !exceedsApprovedTotal(pricing),
       trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
-      stageSequence: listStageSequence(job.stage),
+      stageSequence: listStageSequence(job.stage, job.estimateStatus === 'sent'),
     };
   }
 

@@ -5,11 +5,11 @@ export interface StageChange {
   stage: Stage;
   byUserId: string | null;
   byName: string;
-  note: string | null;
-  isNoteInternal: boolean;
+  note?: string | null;
+  isNoteInternal?: boolean;
 }
 
-interface StageEvent extends StageChange {
+interface StageEvent extends Required<StageChange> {
   id: string;
   at: string;
 }
@@ -17,13 +17,13 @@ interface StageEvent extends StageChange {
 export async function insertStageEvent(
   client: DatabaseClient,
   jobId: string,
-  change: StageChange,
+  { stage, byUserId, byName, note, isNoteInternal = false }: StageChange,
   now: Date,
 ): Promise<void> {
   await client.executeStatement(
     `INSERT INTO stage_events (job_id, stage, at, by_user_id, by_name, note, is_note_internal)
      VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    [jobId, change.stage, now, change.byUserId, change.byName, change.note, change.isNoteInternal],
+    [jobId, stage, now, byUserId, byName, note, isNoteInternal],
   );
 }
 

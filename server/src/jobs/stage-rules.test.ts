@@ -28,18 +28,25 @@ describe('classifyStageMove', () => {
     ['delivered', { ready: 'backward' }],
     ['cancelled', {}],
   ])('allows exactly the listed moves from %s', (currentStage, expectedMoves) => {
-    const moves = STAGES.map((stage) => [stage, classifyStageMove(currentStage, stage)]);
+    const moves = STAGES.map((stage) => [stage, classifyStageMove(currentStage, stage, false)]);
 
     expect(Object.fromEntries(moves.filter(([, move]) => move))).toEqual(expectedMoves);
+  });
+
+  it.each([
+    ['inspection', 'in_progress'],
+    ['in_progress', 'inspection'],
+  ])('rejects %s to %s while an estimate is pending', (currentStage, targetStage) => {
+    expect(classifyStageMove(currentStage, targetStage, true)).toBeNull();
   });
 });
 
 describe('listStageSequence', () => {
   it('omits awaiting_approval', () => {
-    expect(listStageSequence('inspection')).not.toContain('awaiting_approval');
+    expect(listStageSequence('inspection', false)).not.toContain('awaiting_approval');
   });
 
   it('includes awaiting_approval when it is the current stage', () => {
-    expect(listStageSequence('awaiting_approval')).toContain('awaiting_approval');
+    expect(listStageSequence('awaiting_approval', false)).toContain('awaiting_approval');
   });
 });

@@ -14,19 +14,24 @@ export type Stage = (typeof STAGES)[number];
 type StageMove = 'forward' | 'backward' | 'cancel';
 
 /** The stages that the app's next and back buttons step through, starting from `currentStage`. */
-export function listStageSequence(currentStage: Stage): Stage[] {
-  return ORDERED_STAGES.filter((stage) => stage !== 'awaiting_approval' || stage === currentStage);
+export function listStageSequence(currentStage: Stage, isEstimatePending: boolean): Stage[] {
+  const includesApproval = isEstimatePending || currentStage === 'awaiting_approval';
+  return ORDERED_STAGES.filter((stage) => stage !== 'awaiting_approval' || includesApproval);
 }
 
 /** Returns null for a move that is not allowed. */
-export function classifyStageMove(currentStage: Stage, targetStage: Stage): StageMove | null {
+export function classifyStageMove(
+  currentStage: Stage,
+  targetStage: Stage,
+  isEstimatePending: boolean,
+): StageMove | null {
   if (currentStage === 'cancelled') {
     return null;
   }
   if (targetStage === 'cancelled') {
     return currentStage === 'delivered' ? null : 'cancel';
   }
-  const offsets = [ORDERED_STAGES, listStageSequence(currentStage)]
+  const offsets = [ORDERED_STAGES, listStageSequence(currentStage, isEstimatePending)]
     .filter((sequence) => sequence.includes(targetStage))
     .map((sequence) => sequence.indexOf(targetStage) - sequence.indexOf(currentStage));
   if (offsets.includes(1)) {

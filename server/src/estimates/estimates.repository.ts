@@ -1,0 +1,90 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import type { EstimateContent, JobPricing } from './estimate-rules.js';
+import type { Estimate } from './estimates.schemas.js';
+import { listLineItems, replaceLineStatus } from './line-items.repository.js';
+
+const ESTIMATE_COLUMNS = '*, total - previously_approved_total AS additional_total';
+
+type NewEstimate = EstimateContent & Pick<Estimate, 'jobId' | 'note' | 'sentByName'>;
+
+export function insertEstimate(
+  client: DatabaseClient,
+  estimate: NewEstimate,
+  now: Date,
+): Promise<Estimate> {
+  return client.queryRow(
+    `INSERT INTO estimates (job_id, version, lines, tax_rate_pct, subtotal, tax, total,
+       previously_approved_total, note, sent_by_name, sent_at, status)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'sent')
+     RETURNING ${ESTIMATE_COLUMNS}`,
+    [
+      estimate.jobId,
+      estimate.version,
+      JSON.stringify(estimate.lines),
+      estimate.taxRatePct,
+      estimate.subtotal,
+      estimate.tax,
+      estimate.total,
+      estimate.previouslyApprovedTotal,
+      estimate.note,
+      estimate.sentByName,
+      now,
+    ],
+  );
+}
+
+export function storeEstimateResponse(
+  client: DatabaseClient,
+  estimateId: string,
+  response: Pick<Estimate, 'status' | 'responseChannel' | 'respondedByName'>,
+  now: Date,
+): Promise<Estimate> {
+  return client.queryRow(
+    `UPDATE estimates SET status = $2, response_channel = $3, responded_by_name = $4, responded_at = $5
+     WHERE id = $1
+     RETURNING ${ESTIMATE_COLUMNS}`,
+    [estimateId, response.status, response.responseChannel, response.respondedByName, now],
+  );
+}
+
+/** Ends the job's unanswered version, if it has one, and returns its lines to the draft. */
+export async function retractPendingEstimate(
+  client: DatabaseClient,
+  jobId: string,
+  status: 'superseded' | 'withdrawn',
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE estimates SET status = $2 WHERE job_id = $1 AND status = 'sent'`,
+    [jobId, status],
+  );
+  await replaceLineStatus(client, jobId, 'sent', 'draft');
+}
+
+/** Has no scope filter: the caller checks access to the estimate's job. */
+export function findEstimate(
+  client: DatabaseClient,
+  estimateId: string,
+): Promise<Estimate | undefined> {
+  return client.queryOptionalRow(`SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE id = $1`, [
+    estimateId,
+  ]);
+}
+
+/** Newest first. */
+export function listEstimates(client: DatabaseClient, jobId: string): Promise<Estimate[]> {
+  return client.queryRows(
+    `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = $1 ORDER BY version DESC`,
+    [jobId],
+  );
+}
+
+export async function getJobPricing(
+  client: DatabaseClient,
+  job: { id: string; taxRatePct: number },
+): Promise<JobPricing> {
+  return {
+    lineItems: await listLineItems(client, job.id),
+    estimates: await listEstimates(client, job.id),
+    taxRatePct: job.taxRatePct,
+  };
+}

@@ -1,0 +1,69 @@
+import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../common/access/decorators.js';
+import type { Staff } from '../common/access/session.js';
+import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../common/decorators.js';
+import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import {
+  type LineItem,
+  type LineItemInput,
+  lineItemInputSchema,
+  lineItemSchema,
+  type LineItemUpdate,
+  lineItemUpdateSchema,
+  type StockConfirmation,
+  stockConfirmationSchema,
+} from './line-items.schemas.js';
+import { LineItemsService } from './line-items.service.js';
+
+@Controller()
+export class LineItemsController {
+  constructor(private readonly lineItemsService: LineItemsService) {}
+
+  @Post('jobs/:id/line-items')
+  @Audience('staff')
+  @ReturnsCreated(lineItemSchema)
+  createLineItem(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: lineItemInputSchema }) input: LineItemInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<LineItem> {
+    return this.lineItemsService.createLineItem(staff, jobId, input, idempotencyKey);
+  }
+
+  @Patch('line-items/:id')
+  @Audience('staff')
+  @Returns(lineItemSchema)
+  updateLineItem(
+    @CurrentStaff() staff: Staff,
+    @IdParam() lineItemId: string,
+    @Body({ schema: lineItemUpdateSchema }) update: LineItemUpdate,
+  ): Promise<LineItem> {
+    return this.lineItemsService.updateLineItem(staff, lineItemId, update);
+  }
+
+  @Delete('line-items/:id')
+  @Audience('staff')
+  @ReturnsNoContent()
+  deleteLineItem(@CurrentStaff() staff: Staff, @IdParam() lineItemId: string): Promise<void> {
+    return this.lineItemsService.deleteLineItem(staff, lineItemId);
+  }
+
+  @Post('line-items/:id/stock-moves')
+  @Audience('staff')
+  @Returns(lineItemSchema)
+  useLinePart(
+    @CurrentStaff() staff: Staff,
+    @IdParam() lineItemId: string,
+    @Body({ schema: stockConfirmationSchema.default({}) }) confirmation: StockConfirmation,
+  ): Promise<LineItem> {
+    return this.lineItemsService.setLineUsage(staff, lineItemId, { ...confirmation, isUsed: true });
+  }
+
+  @Delete('line-items/:id/stock-moves')
+  @Audience('staff')
+  @Returns(lineItemSchema)
+  returnLinePart(@CurrentStaff() staff: Staff, @IdParam() lineItemId: string): Promise<LineItem> {
+    return this.lineItemsService.setLineUsage(staff, lineItemId, { isUsed: false });
+  }
+}

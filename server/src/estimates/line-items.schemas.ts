@@ -1,0 +1,54 @@
+import { z } from 'zod';
+import {
+  createDecimalSchema,
+  MAX_PRICE,
+  pricedLineSchema,
+  quantitySchema,
+} from '../common/money.js';
+import { createTextSchema, idSchema } from '../common/schemas.js';
+
+export const stockConfirmationSchema = z.object({
+  confirmNegativeStock: z.boolean().optional().describe('Lets an admin take stock below zero'),
+});
+export type StockConfirmation = z.output<typeof stockConfirmationSchema>;
+
+const editableFieldsSchema = stockConfirmationSchema.extend({
+  description: createTextSchema(1000).min(1),
+  qty: quantitySchema,
+  unitPrice: createDecimalSchema(-MAX_PRICE, MAX_PRICE, 2).describe('Negative only for a discount'),
+  taxable: z.boolean().optional().describe('True by default'),
+});
+
+export const lineItemInputSchema = editableFieldsSchema
+  .extend({
+    kind: pricedLineSchema.shape.kind,
+    partId: idSchema.optional(),
+    serviceId: idSchema.optional(),
+    isUsed: z.boolean().optional().describe('Deducts the part from stock at once'),
+  })
+  .refine((line) => !line.partId || line.kind === 'part', {
+    path: ['partId'],
+    message: 'Allowed only for kind part',
+  })
+  .refine((line) => !line.serviceId || line.kind === 'labour', {
+    path: ['serviceId'],
+    message: 'Allowed only for kind labour',
+  })
+  .meta({ id: 'LineItemInput' });
+export type LineItemInput = z.output<typeof lineItemInputSchema>;
+
+export const lineItemUpdateSchema = editableFieldsSchema.partial().meta({ id: 'LineItemUpdate' });
+export type LineItemUpdate = z.output<typeof lineItemUpdateSchema>;
+
+export const lineItemSchema = pricedLineSchema
+  .extend({
+    jobId: idSchema,
+    partId: idSchema.nullable(),
+    serviceId: idSchema.nullable(),
+    status: z.enum(['draft', 'sent', 'approved', 'declined']),
+    approved: z.boolean(),
+    isUsed: z.boolean(),
+    stockQty: z.number().nullable().describe("The part's quantity in stock"),
+  })
+  .meta({ id: 'LineItem' });
+export type LineItem = z.output<typeof lineItemSchema>;

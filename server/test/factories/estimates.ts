@@ -1,0 +1,39 @@
+import { readBody } from '../support/api-client.js';
+
+export const LABOUR_LINE = {
+  kind: 'labour',
+  description: 'Replace front brake pads',
+  qty: 2,
+  unitPrice: 45,
+};
+export const PART_LINE = { kind: 'part', description: 'Brake pad set', qty: 1, unitPrice: 30 };
+
+export function requestLineItem(staff, job, overrides = {}) {
+  return staff.post(`/jobs/${job.id}/line-items`).send({ ...LABOUR_LINE, ...overrides });
+}
+
+export function addLineItem(staff, job, overrides = {}) {
+  return readBody(requestLineItem(staff, job, overrides));
+}
+
+export function sendEstimate(staff, job, input = {}) {
+  return readBody(staff.post(`/jobs/${job.id}/estimate/send`).send(input));
+}
+
+/** Adds `lines`, which by default total 144.00 at 20% tax, and returns the sent estimate. */
+export async function sendLines(staff, job, lines = [LABOUR_LINE, PART_LINE]) {
+  for (const line of lines) {
+    await addLineItem(staff, job, line);
+  }
+  return sendEstimate(staff, job);
+}
+
+export function requestResponse(staff, estimate, status) {
+  return staff
+    .post(`/estimates/${estimate.id}/response`)
+    .send({ status, responseChannel: 'phone' });
+}
+
+export async function approveLines(staff, job, lines?) {
+  return readBody(requestResponse(staff, await sendLines(staff, job, lines), 'approved'));
+}
