@@ -13,10 +13,24 @@ export interface TokenStorage {
   removeItem(key: string): Promise<void>;
 }
 
+export interface DownloadedFile {
+  name: string;
+  mimeType: string;
+  bytes: Uint8Array<ArrayBuffer>;
+}
+
+export interface FileGateway {
+  /** Opens the share sheet on a phone, and saves the file in a browser. */
+  shareFile(file: DownloadedFile): Promise<void>;
+  /** Opens the print dialog for a PDF. Cancelling the dialog is not an error. */
+  printFile(file: DownloadedFile): Promise<void>;
+}
+
 /** Everything that differs between production, development and tests. An entry point passes it in. */
 export interface AppServices {
   apiUrl: string;
   fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
+  fileGateway: FileGateway;
   pushGateway: PushGateway;
   tokenStorage: TokenStorage;
 }

@@ -1,8 +1,10 @@
 import type { AppServices } from './app-services';
+import { fileGateway } from './file-gateway';
 import { tokenStorage } from './token-storage';
 
 /** The real services that the production and development entry points share. */
 export const deviceServices: Omit<AppServices, 'apiUrl' | 'pushGateway'> = {
   fetch: (request, options) => fetch(request, options),
+  fileGateway,
   tokenStorage,
 };

@@ -34,6 +34,7 @@ export async function renderApp({ account, path, ...serviceOverrides } = {}) {
   const runtime = createAppRuntime({
     apiUrl: server.url,
     fetch: network.fetch,
+    fileGateway: { shareFile: jest.fn(), printFile: jest.fn() },
     pushGateway: new FakePushGateway('test-device'),
     tokenStorage: createTokenStorage(account),
     ...serviceOverrides,

@@ -1,4 +1,11 @@
-import { applyDecorators, HttpCode, HttpStatus, Param, SerializeOptions } from '@nestjs/common';
+import {
+  applyDecorators,
+  Header,
+  HttpCode,
+  HttpStatus,
+  Param,
+  SerializeOptions,
+} from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import type { z } from 'zod';
 import { errorResponseSchema } from './errors/api-error.js';
@@ -29,6 +36,19 @@ export function ReturnsNoContent(): MethodDecorator {
   return applyDecorators(
     HttpCode(status),
     ApiResponse({ status, description: 'Success' }),
+    errorResponse,
+  );
+}
+
+/** For a handler that returns a `StreamableFile`. No cache may keep the file. */
+export function ReturnsFile(mediaType: string): MethodDecorator {
+  return applyDecorators(
+    Header('Cache-Control', 'no-store'),
+    ApiResponse({
+      status: HttpStatus.OK,
+      description: 'Success',
+      content: { [mediaType]: { schema: { type: 'string', format: 'binary' } } },
+    }),
     errorResponse,
   );
 }

@@ -13,7 +13,7 @@ import { useSelectedLocation } from '@/hooks/use-selected-location';
 
 const ALL_LOCATIONS_LABEL = 'All locations';
 
-function LocationSwitcher(): ReactElement {
+export function LocationSwitcher(): ReactElement {
   const { locations } = useCurrentGarage();
   const isAdmin = useIsAdmin();
   const selectedLocation = useSelectedLocation();

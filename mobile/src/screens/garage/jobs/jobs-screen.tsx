@@ -82,6 +82,12 @@ export function JobsScreen({ route }: { route: { params?: JobsParams } }): React
       />
       <ActionBar>
         <Button
+          label="Invoices"
+          icon="file-text"
+          variant="secondary"
+          onPress={() => navigation.navigate('Invoices')}
+        />
+        <Button
           label="New job card"
           icon="plus"
           isFlexible

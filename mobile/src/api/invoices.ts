@@ -1,0 +1,74 @@
+import type { JobAccess } from './customer-jobs';
+import { createDetailKey, createListKey } from './query-keys';
+import type {
+  Invoice,
+  InvoiceSummary,
+  Payment,
+  PaymentInput,
+  UnpaidTotal,
+  VoidInput,
+} from './schema.generated';
+import { type ApiFile, useApiFile } from './use-api-file';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import {
+  type ApiQuery,
+  type ListFilter,
+  type PagedQuery,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
+
+export function useInvoices(filter: ListFilter<'listInvoices'>): PagedQuery<InvoiceSummary> {
+  return usePagedQuery(createListKey('invoice', 'invoices', filter), (api, cursor) =>
+    api.GET('/invoices', { params: { query: { ...filter, cursor } } }),
+  );
+}
+
+export function useUnpaidTotal(query: ListFilter<'getUnpaidTotal'>): ApiQuery<UnpaidTotal> {
+  return useApiQuery(createListKey('invoice', 'unpaidTotal', query), (api) =>
+    api.GET('/invoices/unpaid-total', { params: { query } }),
+  );
+}
+
+export function useInvoice(id: string): ApiQuery<Invoice> {
+  return useApiQuery(createDetailKey('invoice', id), (api) =>
+    api.GET('/invoices/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function useCreateInvoice(jobId: string): ApiMutation<void, Invoice> {
+  return useApiMutation(['invoice', 'job'], (api, _input, header) =>
+    api.POST('/jobs/{id}/invoice', { params: { path: { id: jobId }, header } }),
+  );
+}
+
+export function useRecordPayment(
+  id: string,
+  kind: Payment['kind'],
+): ApiMutation<PaymentInput, Invoice> {
+  const path = kind === 'refund' ? '/invoices/{id}/refunds' : '/invoices/{id}/payments';
+  return useApiMutation(['invoice', 'job'], (api, body, header) =>
+    api.POST(path, { body, params: { path: { id }, header } }),
+  );
+}
+
+export function useVoidInvoice(id: string): ApiMutation<VoidInput, Invoice> {
+  return useApiMutation(['invoice', 'job'], (api, body, header) =>
+    api.POST('/invoices/{id}/void', { body, params: { path: { id }, header } }),
+  );
+}
+
+/** A customer passes the `access` to the invoice's job. Staff pass none. */
+export function useInvoicePdf(
+  { id, number }: Pick<Invoice, 'id' | 'number'>,
+  access?: JobAccess,
+): ApiFile {
+  return useApiFile({ name: `${number}.pdf`, mimeType: 'application/pdf' }, (api) => {
+    if (!access) {
+      return api.GET('/invoices/{id}/pdf', { params: { path: { id } } });
+    }
+    return 'id' in access
+      ? api.GET('/me/jobs/{id}/invoice/pdf', { params: { path: access } })
+      : api.GET('/tracking/{token}/invoice/pdf', { params: { path: access } });
+  });
+}

@@ -1,0 +1,99 @@
+import type { ReactElement } from 'react';
+import * as yup from 'yup';
+import { useRecordPayment } from '@/api/invoices';
+import type { Invoice, Payment, PaymentMethod } from '@/api/schema.generated';
+import { ChipsField } from '@/components/form/choice-fields';
+import { FormSheet } from '@/components/form/form-sheet';
+import { TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { createNumberSchema, longTextSchema } from '@/lib/field-schemas';
+import { formatMoney } from '@/lib/money';
+import { showSuccessToast } from '@/lib/toasts';
+import { PAYMENT_METHOD_APPEARANCE } from './invoice-wording';
+
+const METHODS: PaymentMethod[] = ['card', 'cash', 'transfer'];
+const METHOD_OPTIONS = METHODS.map((value) => ({
+  value,
+  label: PAYMENT_METHOD_APPEARANCE[value].label,
+}));
+
+const WORDING_BY_KIND = {
+  payment: {
+    title: 'Record a payment',
+    limitLabel: 'left to pay',
+    submitLabel: 'Confirm payment',
+    successMessage: 'Payment recorded',
+  },
+  refund: {
+    title: 'Record a refund',
+    limitLabel: 'paid so far',
+    submitLabel: 'Confirm refund',
+    successMessage: 'Refund recorded',
+  },
+};
+
+const paymentSchema = yup.object({
+  amount: createNumberSchema({
+    min: 0.01,
+    max: 999_999_999_999,
+    decimalCount: 2,
+    rangeMessage: 'Enter an amount above zero, up to the one shown above',
+  }).required('Enter the amount'),
+  method: yup.string().oneOf(METHODS).required(),
+  note: longTextSchema,
+});
+
+interface PaymentSheetProps {
+  invoice: Invoice;
+  kind: Payment['kind'];
+  onClose: () => void;
+}
+
+export function PaymentSheet({ invoice, kind, onClose }: PaymentSheetProps): ReactElement {
+  const { title, limitLabel, submitLabel, successMessage } = WORDING_BY_KIND[kind];
+  const isRefund = kind === 'refund';
+  const maxAmount = isRefund ? invoice.paid : invoice.balance;
+  const recordPayment = useRecordPayment(invoice.id, kind);
+  const form = useAppForm({
+    schema: paymentSchema,
+    defaultValues: {
+      amount: maxAmount,
+      method: invoice.payments.at(-1)?.method ?? 'card',
+      note: '',
+    },
+    onSubmit: recordPayment,
+    onSuccess() {
+      showSuccessToast(successMessage);
+      onClose();
+    },
+  });
+  const { control } = form;
+  return (
+    <FormSheet
+      title={title}
+      subtitle={`${formatMoney(maxAmount, invoice.currency)} ${limitLabel}`}
+      form={form}
+      submitLabel={submitLabel}
+      submitVariant={isRefund ? 'danger' : 'primary'}
+      onClose={onClose}
+    >
+      <TextField
+        control={control}
+        name="amount"
+        label="Amount"
+        kind="decimal"
+        unit={invoice.currency}
+        selectTextOnFocus
+      />
+      <ChipsField control={control} name="method" label="Method" options={METHOD_OPTIONS} />
+      {isRefund && (
+        <TextField
+          control={control}
+          name="note"
+          label="Reason (optional)"
+          hint="Only staff see the reason."
+        />
+      )}
+    </FormSheet>
+  );
+}

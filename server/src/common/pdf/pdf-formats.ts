@@ -1,0 +1,24 @@
+export interface PdfFormats {
+  formatMoney: (amount: number) => string;
+  formatNumber: (value: number) => string;
+  /** Takes a `YYYY-MM-DD` date. */
+  formatDate: (date: string) => string;
+}
+
+/** English wording, with the number and date conventions of `countryCode`. */
+export function createPdfFormats(countryCode: string, currency: string): PdfFormats {
+  const locale = `en-${countryCode}`;
+  const moneyFormat = new Intl.NumberFormat(locale, {
+    style: 'currency',
+    currency,
+    minimumFractionDigits: 2,
+    maximumFractionDigits: 2,
+  });
+  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
+  const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
+  return {
+    formatMoney: (amount) => moneyFormat.format(amount),
+    formatNumber: (value) => numberFormat.format(value),
+    formatDate: (date) => dateFormat.format(new Date(date)),
+  };
+}

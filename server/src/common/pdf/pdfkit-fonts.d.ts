@@ -1,0 +1,6 @@
+declare namespace PDFKit.Mixins {
+  interface PDFFont {
+    /** pdfkit accepts a parsed fontkit font, which @types/pdfkit does not declare. */
+    font(source: import('fontkit').Font, size?: number): this;
+  }
+}

@@ -1,0 +1,55 @@
+import { Injectable, type StreamableFile } from '@nestjs/common';
+import { selectLocationIds, type Staff } from '../common/access/session.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
+import { renderInvoicePdf } from './invoice-pdf.js';
+import {
+  findInvoice,
+  findNonVoidInvoice,
+  getUnpaidTotal,
+  listInvoices,
+} from './invoices.repository.js';
+import type {
+  Invoice,
+  InvoiceQuery,
+  InvoiceSummary,
+  UnpaidTotal,
+  UnpaidTotalQuery,
+} from './invoices.schemas.js';
+
+/** Reads invoices, as JSON and as PDF. `InvoicingService` writes them. */
+@Injectable()
+export class InvoicesService {
+  constructor(private readonly database: Database) {}
+
+  async listInvoices(staff: Staff, query: InvoiceQuery): Promise<Page<InvoiceSummary>> {
+    const locationIds = selectLocationIds(staff, query.locationId);
+    const invoices = await listInvoices(this.database, locationIds, query);
+    return createPage(invoices, query.limit, (invoice) => invoice.sequenceNumber);
+  }
+
+  getUnpaidTotal(staff: Staff, query: UnpaidTotalQuery): Promise<UnpaidTotal> {
+    return getUnpaidTotal(this.database, selectLocationIds(staff, query.locationId));
+  }
+
+  async getInvoice(staff: Staff, invoiceId: string): Promise<Invoice> {
+    return requireFound(await findInvoice(this.database, staff.locationIds, invoiceId), 'Invoice');
+  }
+
+  async getInvoicePdf(staff: Staff, invoiceId: string): Promise<StreamableFile> {
+    return renderInvoicePdf(await this.getInvoice(staff, invoiceId));
+  }
+
+  async getOwnInvoicePdf(userId: string, jobId: string): Promise<StreamableFile> {
+    const job = requireFound(await findOwnJob(this.database, userId, jobId), 'Job');
+    return this.getJobInvoicePdf(job.id);
+  }
+
+  /** The caller has already established access to `jobId`. */
+  async getJobInvoicePdf(jobId: string): Promise<StreamableFile> {
+    const invoice = requireFound(await findNonVoidInvoice(this.database, jobId), 'Invoice');
+    return renderInvoicePdf(invoice);
+  }
+}

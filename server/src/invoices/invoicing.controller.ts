@@ -1,0 +1,68 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../common/access/decorators.js';
+import type { Staff } from '../common/access/session.js';
+import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
+import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import {
+  type Invoice,
+  invoiceSchema,
+  type PaymentInput,
+  paymentInputSchema,
+  type VoidInput,
+  voidInputSchema,
+} from './invoices.schemas.js';
+import { InvoicingService } from './invoicing.service.js';
+
+@Controller()
+export class InvoicingController {
+  constructor(private readonly invoicingService: InvoicingService) {}
+
+  @Post('jobs/:id/invoice')
+  @Audience('staff')
+  @ReturnsCreated(invoiceSchema)
+  createInvoice(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Invoice> {
+    return this.invoicingService.createInvoice(staff, jobId, idempotencyKey);
+  }
+
+  @Post('invoices/:id/payments')
+  @Audience('staff')
+  @ReturnsCreated(invoiceSchema)
+  recordPayment(
+    @CurrentStaff() staff: Staff,
+    @IdParam() invoiceId: string,
+    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Invoice> {
+    const payment = { ...input, kind: 'payment' as const };
+    return this.invoicingService.recordPayment(staff, invoiceId, payment, idempotencyKey);
+  }
+
+  @Post('invoices/:id/refunds')
+  @Audience('admin')
+  @ReturnsCreated(invoiceSchema)
+  recordRefund(
+    @CurrentStaff() staff: Staff,
+    @IdParam() invoiceId: string,
+    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Invoice> {
+    const refund = { ...input, kind: 'refund' as const };
+    return this.invoicingService.recordPayment(staff, invoiceId, refund, idempotencyKey);
+  }
+
+  @Post('invoices/:id/void')
+  @Audience('admin')
+  @Returns(invoiceSchema)
+  voidInvoice(
+    @CurrentStaff() staff: Staff,
+    @IdParam() invoiceId: string,
+    @Body({ schema: voidInputSchema }) input: VoidInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Invoice> {
+    return this.invoicingService.voidInvoice(staff, invoiceId, input, idempotencyKey);
+  }
+}
