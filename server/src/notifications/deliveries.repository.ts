@@ -11,6 +11,27 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
   jobLocationId: string | null;
 }
 
+/** False after the device signed out, or after the customer's number or consent changed. */
+const IS_DESTINATION_CURRENT = `CASE channel
+  WHEN 'push' THEN EXISTS (
+    SELECT FROM sessions WHERE push_token = destination AND user_id = notifications.user_id)
+  ELSE EXISTS (
+    SELECT FROM customers
+    LEFT JOIN users ON users.id = linked_user_id AND users.is_phone_confirmed AND users.sms_opt_in
+    WHERE customers.id = customer_id AND NOT is_sms_refused
+      AND destination IN (customers.phone, users.phone))
+  END`;
+
+export async function deleteDeliveryIfObsolete(
+  client: DatabaseClient,
+  notificationId: string,
+): Promise<void> {
+  await client.executeStatement(
+    `DELETE FROM notifications WHERE id = $1 AND status = 'pending' AND NOT ${IS_DESTINATION_CURRENT}`,
+    [notificationId],
+  );
+}
+
 /** Counts an attempt. Returns undefined for a notification that is no longer pending. */
 export function startDeliveryAttempt(
   client: DatabaseClient,
@@ -67,15 +88,12 @@ export async function claimStalledDeliveries(
   return rows.map((row) => row.id);
 }
 
-/** Newest first. An SMS cannot be resent after the customer's number or consent changed. */
+/** The messages to the customer, newest first. */
 export function listDeliveries(client: DatabaseClient, refId: string): Promise<Delivery[]> {
   return client.queryRows(
-    `SELECT notifications.*,
-       status = 'failed'
-         AND (channel = 'push' OR (destination = phone AND NOT is_sms_refused)) AS can_resend
+    `SELECT *, status = 'failed' AND ${IS_DESTINATION_CURRENT} AS can_resend
      FROM notifications
-     JOIN customers ON customers.id = notifications.customer_id
-     WHERE ref_id = $1 AND channel <> 'inapp'
+     WHERE ref_id = $1 AND customer_id IS NOT NULL AND channel <> 'inapp'
      ORDER BY sequence_number DESC`,
     [refId],
   );

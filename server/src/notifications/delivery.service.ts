@@ -12,6 +12,7 @@ import { enqueueTasks, MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/tasks.repo
 import { publishChange } from '../live/live.repository.js';
 import {
   claimStalledDeliveries,
+  deleteDeliveryIfObsolete,
   type DeliveryAttempt,
   resetDelivery,
   startDeliveryAttempt,
@@ -61,6 +62,7 @@ export class DeliveryService implements OnModuleInit {
   }
 
   private async deliverNotification(notificationId: string): Promise<void> {
+    await deleteDeliveryIfObsolete(this.database, notificationId);
     const attempt = await startDeliveryAttempt(
       this.database,
       notificationId,

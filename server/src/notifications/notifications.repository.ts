@@ -60,17 +60,21 @@ export function listPushRecipients(
   );
 }
 
-/** A customer with an account (`userId`) must have opted in. Any customer can refuse. */
+/**
+ * A customer with an account (`userId`) must have opted in, and is addressed at the account's
+ * confirmed number, because the garage's record may hold a previous one. Any customer can refuse.
+ */
 export function findSmsRecipient(
   client: DatabaseClient,
   customerId: string,
   userId: string | null,
 ): Promise<Recipient | undefined> {
   return client.queryOptionalRow(
-    `SELECT 'sms' AS channel, NULL AS user_id, phone AS destination
+    `SELECT 'sms' AS channel, NULL AS user_id, coalesce(users.phone, customers.phone) AS destination
      FROM customers
-     WHERE id = $1 AND NOT is_sms_refused
-       AND ($2::uuid IS NULL OR (SELECT sms_opt_in FROM users WHERE id = $2))`,
+     LEFT JOIN users ON users.id = $2
+     WHERE customers.id = $1 AND NOT is_sms_refused
+       AND (users.id IS NULL OR (users.sms_opt_in AND users.is_phone_confirmed))`,
     [customerId, userId],
   );
 }
