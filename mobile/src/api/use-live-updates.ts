@@ -6,7 +6,7 @@ import { invalidateKey, invalidateRecord } from './query-keys';
 
 /** Refetches the queries that the server reports as changed. Returns whether it is subscribed. */
 export function useLiveUpdates(
-  tokenName: 'sessionToken' | 'trackingToken',
+  tokenName: 'sessionToken' | 'trackingToken' | 'shareToken',
   token: string | undefined,
 ): boolean {
   const { services, queryClient } = useAppRuntime();

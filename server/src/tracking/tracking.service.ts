@@ -6,12 +6,14 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import { generateToken } from '../common/tokens.js';
+import { getJob, type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import {
   findJobByTrackingToken,
   listCustomerJobIds,
   updateTrackingToken,
 } from '../jobs/tracking-tokens.repository.js';
 import { disconnectSubscribers } from '../live/live.repository.js';
+import { deleteShareLinks } from '../share-links/share-links.repository.js';
 
 const LINK_LIFETIME_AFTER_CLOSE_DAYS = 90;
 
@@ -29,18 +31,26 @@ export class TrackingService {
 
   async resolveJobId(token: string): Promise<string> {
     const job = requireFound(await findJobByTrackingToken(this.database, token), 'Tracking link');
+    this.rejectExpiredLink(job);
+    return job.id;
+  }
+
+  /** Applies to the job's tracking link and to its share link. */
+  rejectExpiredLink(job: Pick<JobRow, 'isOpen' | 'stageChangedAt'>): void {
     const expiresAt = addDays(job.stageChangedAt, LINK_LIFETIME_AFTER_CLOSE_DAYS);
     if (!job.isOpen && expiresAt < this.clock.getCurrentTime()) {
       throw new ApiError('TRACKING_LINK_EXPIRED', `The link expired at ${expiresAt.toISOString()}`);
     }
-    return job.id;
   }
 
+  /** Also revokes the share links, which the holder of a previous token may have created. */
   async replaceTrackingTokens(client: DatabaseClient, customerId: string): Promise<void> {
     const jobIds = await listCustomerJobIds(client, customerId);
     for (const jobId of jobIds) {
       await updateTrackingToken(client, jobId, generateToken());
+      await publishJobChange(client, await getJob(client, jobId));
     }
+    await deleteShareLinks(client, jobIds);
     await disconnectSubscribers(client, jobIds);
   }
 }
