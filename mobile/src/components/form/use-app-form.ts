@@ -16,6 +16,8 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 interface AppFormOptions<Values extends FieldValues, Result> {
   schema: ISchema<Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
+  /** The record being edited. Unedited fields follow it, so that saving reverts no other change. */
+  serverValues?: NoInfer<Values>;
   onSubmit: (values: NoInfer<Values>) => Promise<Result>;
   /** Runs after the form has rendered as saved, so leaving the screen here asks no question. */
   onSuccess?: (result: Result) => void;
@@ -48,11 +50,17 @@ function listInvalidFieldNames<Values extends FieldValues>(
 export function useAppForm<Values extends FieldValues, Result>({
   schema,
   defaultValues,
+  serverValues,
   onSubmit,
   onSuccess,
 }: AppFormOptions<Values, Result>): AppForm<Values> {
   const resolver: Resolver<Values> = yupResolver(schema as AnyObjectSchema);
-  const methods = useForm({ resolver, defaultValues });
+  const methods = useForm({
+    resolver,
+    defaultValues,
+    values: serverValues,
+    resetOptions: { keepDirtyValues: serverValues !== undefined },
+  });
   const { setError, handleSubmit, formState } = methods;
   const [failure, setFailure] = useState<{ error: unknown } | null>(null);
   const [success, setSuccess] = useState<{ result: Result } | null>(null);

@@ -1,8 +1,7 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { type ReactElement, type ReactNode, use } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { Column, Row } from './layout';
 
 interface ActionBarProps {
@@ -13,9 +12,7 @@ interface ActionBarProps {
 }
 
 export function ActionBar({ summary, children }: ActionBarProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const isAboveTabBar = Boolean(use(BottomTabBarHeightContext));
-  const paddingBottom = spacing.md + (isAboveTabBar ? 0 : insets.bottom);
+  const paddingBottom = spacing.md + useBottomInset();
   return (
     <Column style={[styles.bar, { paddingBottom }]}>
       {summary}

@@ -3,6 +3,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/api/use-api-query';
 import { colors, spacing } from '@/constants/theme';
+import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { Button } from './button';
 import { Column } from './layout';
 import type { LoadingSkeletonProps } from './loading-skeleton';
@@ -25,7 +26,7 @@ interface PagedListProps<Item> extends Pick<LoadingSkeletonProps, 'shape'> {
   emptyState: StateMessageProps;
   /** Stays above the list in every state, such as filter `Chips`. */
   toolbar?: ReactNode;
-  /** Scrolls with the items. */
+  /** Scrolls with the items. It also shows above the empty, error and offline states. */
   header?: ReactNode;
 }
 
@@ -39,9 +40,11 @@ export function PagedList<Item extends { id: string }>({
   shape,
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl();
+  const paddingBottom = spacing.md + useBottomInset();
 
   function loadNextPage(): void {
-    if (query.hasNextPage && !query.isFetchingNextPage) {
+    // Fetching a page during a refetch would cancel the refetch and keep outdated items.
+    if (query.hasNextPage && !query.isFetching) {
       void query.fetchNextPage();
     }
   }
@@ -52,34 +55,46 @@ export function PagedList<Item extends { id: string }>({
     <Button label="Load more" variant="secondary" onPress={loadNextPage} />
   );
 
+  const isUnavailable = query.data === undefined && (query.isError || query.isPaused);
+  const content = (
+    <QueryState query={query} shape={shape}>
+      {(items) =>
+        items.length === 0 ? (
+          <ScrollContent>
+            {header}
+            <StateMessage {...emptyState} />
+          </ScrollContent>
+        ) : (
+          <FlashList
+            data={items}
+            keyExtractor={(item) => item.id}
+            renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+            ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
+            ListFooterComponent={query.hasNextPage ? footer : null}
+            onEndReached={loadNextPage}
+            // A new first item must appear, not be inserted above the visible area.
+            maintainVisibleContentPosition={{ disabled: true }}
+            keyboardDismissMode="on-drag"
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+            contentContainerStyle={[styles.content, { paddingBottom }]}
+          />
+        )
+      }
+    </QueryState>
+  );
+
   return (
     <>
       {Boolean(toolbar) && <Column style={styles.toolbar}>{toolbar}</Column>}
-      <QueryState query={query} shape={shape}>
-        {(items) =>
-          items.length === 0 ? (
-            <ScrollContent>
-              {header}
-              <StateMessage {...emptyState} />
-            </ScrollContent>
-          ) : (
-            <FlashList
-              data={items}
-              keyExtractor={(item) => item.id}
-              renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
-              ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
-              ListFooterComponent={query.hasNextPage ? footer : null}
-              onEndReached={loadNextPage}
-              // A new first item must appear, not be inserted above the visible area.
-              maintainVisibleContentPosition={{ disabled: true }}
-              keyboardDismissMode="on-drag"
-              keyboardShouldPersistTaps="handled"
-              refreshControl={refreshControl}
-              contentContainerStyle={styles.content}
-            />
-          )
-        }
-      </QueryState>
+      {isUnavailable ? (
+        <ScrollContent>
+          {header}
+          {content}
+        </ScrollContent>
+      ) : (
+        content
+      )}
     </>
   );
 }

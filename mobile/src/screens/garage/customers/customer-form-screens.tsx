@@ -33,19 +33,21 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
     navigation.dispatch(StackActions.popTo('Customer', { customerId }));
   }
 
+  const defaultValues = {
+    name: customer?.name ?? '',
+    phone: formatPhone(customer?.phone ?? ''),
+    email: customer?.email ?? '',
+    address: customer?.address ?? '',
+    isSmsRefused: customer?.isSmsRefused ?? false,
+  };
   const form = useAppForm({
     schema: createCustomerSchema(countryCode).shape({
       email: emailSchema,
       address: shortTextSchema,
       isSmsRefused: yup.boolean().required(),
     }),
-    defaultValues: {
-      name: customer?.name ?? '',
-      phone: formatPhone(customer?.phone ?? ''),
-      email: customer?.email ?? '',
-      address: customer?.address ?? '',
-      isSmsRefused: customer?.isSmsRefused ?? false,
-    },
+    defaultValues,
+    serverValues: customer && defaultValues,
     onSubmit,
     onSuccess({ id }) {
       showSuccessToast('Customer saved');

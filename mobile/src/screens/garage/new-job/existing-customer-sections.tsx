@@ -25,9 +25,9 @@ function VehicleChoice({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
   }));
 
   const preselectVehicle = useEffectEvent(() => {
-    if (!vehicleId && getValues('plate') === '') {
-      setValue('vehicleId', vehicles[0]?.id ?? null);
-    }
+    const typedPlate = getValues('plate').replace(/\s/g, '').toUpperCase();
+    const match = vehicles.find(({ plate }) => typedPlate === '' || plate === typedPlate);
+    setValue('vehicleId', vehicleId ?? match?.id ?? null);
   });
   useEffect(() => preselectVehicle(), []);
 

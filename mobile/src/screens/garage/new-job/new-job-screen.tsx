@@ -1,5 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCreateJob } from '@/api/jobs';
 import { useStaff } from '@/api/staff';
@@ -46,7 +46,10 @@ export function NewJobScreen({
     },
   });
   const { control, setValue } = form;
-  const [locationId, customerId] = useWatch({ control, name: ['locationId', 'customerId'] });
+  const [locationId, customerId, mechanicId] = useWatch({
+    control,
+    name: ['locationId', 'customerId', 'mechanicId'],
+  });
 
   function selectCustomer(id: string | null): void {
     setValue('vehicleId', null);
@@ -56,6 +59,16 @@ export function NewJobScreen({
   const mechanicOptions = staffMembers
     .filter((member) => member.locationIds.includes(locationId))
     .map((member) => ({ value: member.id, label: member.name }));
+
+  // Choosing another location hides the selected mechanic's chip if they do not work there.
+  const isMechanicUnavailable = staffMembers.some(
+    (member) => member.id === mechanicId && !member.locationIds.includes(locationId),
+  );
+  useEffect(() => {
+    if (isMechanicUnavailable) {
+      setValue('mechanicId', null);
+    }
+  }, [isMechanicUnavailable, setValue]);
 
   return (
     <FormScreen

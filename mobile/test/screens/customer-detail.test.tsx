@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { createCustomer, createCustomerVehicle } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { fillFields, pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let customer;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  customer = await createCustomer(admin);
+});
+
+it('shows the contact details when the jobs fail to load', async () => {
+  const { network } = await renderApp({ account: admin, path: 'garage/customers' });
+  network.failRequests('/jobs');
+
+  await pressButton(/Noor Haddad/);
+  await screen.findByText('Couldn’t load this');
+
+  expect(screen.getByRole('button', { name: 'Call' })).toBeVisible();
+});
+
+describe('when a colleague changes the customer during an edit', () => {
+  beforeEach(async () => {
+    await renderApp({ account: admin, path: `customers/${customer.id}/edit` });
+    await fillFields({ Name: 'Noor Saleh' });
+    await admin.patch(`/customers/${customer.id}`).send({ address: '9 Cherry St' });
+    await screen.findByDisplayValue('9 Cherry St');
+  });
+
+  it('keeps both changes', async () => {
+    await pressButton('Save customer');
+    await screen.findByRole('heading', { name: 'Noor Saleh' });
+
+    expect(await screen.findByText('9 Cherry St')).toBeVisible();
+  });
+
+  it('still asks before discarding the input', async () => {
+    await pressButton('Back');
+
+    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+  });
+});
+
+it("selects a returning customer's vehicle by the plate typed on a new job card", async () => {
+  await createCustomerVehicle(admin, customer.id, { plate: 'AAA111' });
+  await createCustomerVehicle(admin, customer.id, { plate: 'ZZZ999' });
+  await renderApp({ account: admin, path: 'jobs/new' });
+  await fillFields({ Plate: 'zzz 999', 'Mobile phone': customer.phone });
+
+  await pressButton(/Noor Haddad/);
+
+  expect(await screen.findByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible();
+});
