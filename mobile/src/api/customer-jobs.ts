@@ -1,5 +1,13 @@
 import { createDetailKey, createListKey } from './query-keys';
-import type { CustomerJob, CustomerJobSummary } from './schema.generated';
+import type {
+  CustomerJob,
+  CustomerJobSummary,
+  Estimate,
+  EstimateResponse,
+  SharedJob,
+  ShareLink,
+} from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
   type ListFilter,
@@ -27,5 +35,33 @@ export function useCustomerJob(access: JobAccess): ApiQuery<CustomerJob> {
     'id' in access
       ? api.GET('/me/jobs/{id}', { params: { path: access } })
       : api.GET('/tracking/{token}', { params: { path: access } }),
+  );
+}
+
+export function useRespondToEstimate(
+  access: JobAccess,
+  id: string,
+): ApiMutation<EstimateResponse, Estimate> {
+  return useApiMutation(['job'], (api, body, header) =>
+    'id' in access
+      ? api.POST('/me/estimates/{id}/response', { body, params: { path: { id }, header } })
+      : api.POST('/tracking/{token}/estimates/{id}/response', {
+          body,
+          params: { path: { ...access, id }, header },
+        }),
+  );
+}
+
+export function useCreateShareLink(access: JobAccess): ApiMutation<void, ShareLink> {
+  return useApiMutation([], (api) =>
+    'id' in access
+      ? api.POST('/me/jobs/{id}/share-link', { params: { path: access } })
+      : api.POST('/tracking/{token}/share-link', { params: { path: access } }),
+  );
+}
+
+export function useSharedJob(token: string): ApiQuery<SharedJob> {
+  return useApiQuery(createListKey('job', 'shared', { token }), (api) =>
+    api.GET('/shared-jobs/{token}', { params: { path: { token } } }),
   );
 }

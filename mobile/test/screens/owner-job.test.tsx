@@ -1,6 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { Share } from 'react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createOwnerJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import { createShareToken } from '../../../server/test/factories/share-links';
 import { createOwner } from '../../../server/test/factories/users';
 import { FakePushGateway } from '../../dev/fake-push-gateway';
 import { pressButton } from '../support/interactions';
@@ -25,6 +27,29 @@ it.each([
   await advanceJob(admin, job, 'ready');
 
   expect(await screen.findByText('Ready for pickup')).toBeVisible();
+});
+
+it('passes the read-only link to the share sheet', async () => {
+  const openShareSheet = jest.spyOn(Share, 'share').mockResolvedValue({ action: 'sharedAction' });
+  const shareToken = await createShareToken(server, job);
+  await renderApp({ account: owner, path: `repairs/${job.id}` });
+
+  await pressButton('Share');
+
+  await waitFor(() =>
+    expect(openShareSheet).toHaveBeenCalledWith({
+      message: expect.stringContaining(`/s/${shareToken}`),
+    }),
+  );
+});
+
+it('updates the read-only link live', async () => {
+  await renderApp({ path: `s/${await createShareToken(server, job)}` });
+  await screen.findByText('Live');
+
+  await advanceJob(admin, job, 'ready');
+
+  expect(await screen.findByLabelText('Step 6 of 7')).toBeVisible();
 });
 
 it('opens the job from its notification', async () => {

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { type JobAccess, useCustomerJob } from '@/api/customer-jobs';
+import type { CustomerJob } from '@/api/schema.generated';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -7,37 +8,70 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { useSession } from '@/context/app-runtime';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
+import { EstimateActionBar } from './estimate-action-bar';
+import { selectCurrentEstimate } from './estimate-rules';
+import { EstimateSection } from './estimate-section';
 import { JobStatusCard } from './job-status-card';
-import { StageTimeline } from './stage-timeline';
+import { convertStageEvent, JobTimeline, listEstimateEvents } from './job-timeline';
+import { ShareJobButton } from './share-job-button';
 import { VisitDetails } from './visit-details';
 
-/** The customer's Job detail, shared by the owner's screen and the tracking link. */
-export function CustomerJobView({
-  access,
-  isLive,
-}: {
+interface CustomerJobViewProps {
   access: JobAccess;
   isLive: boolean;
-}): ReactElement {
+}
+
+function JobContent({
+  access,
+  isLive,
+  job,
+}: CustomerJobViewProps & { job: CustomerJob }): ReactElement {
+  const { currency, estimates } = job;
+  const estimate = selectCurrentEstimate(estimates);
+  // "Estimate sent" replaces the move to `awaiting_approval` that it causes.
+  const stageEvents = job.timeline.filter(
+    ({ stage, note }) => stage !== 'awaiting_approval' || note !== null || !estimate,
+  );
+  const events = [
+    ...stageEvents.map(convertStageEvent),
+    ...estimates.flatMap((version) => listEstimateEvents(version, currency)),
+  ];
+  return (
+    <>
+      <ScrollContent>
+        <JobStatusCard job={job} isLive={isLive} />
+        {estimate && <EstimateSection estimate={estimate} currency={currency} />}
+        <JobTimeline events={events} timeZone={job.timeZone} />
+        <VisitDetails job={job} />
+      </ScrollContent>
+      {estimate?.status === 'sent' && (
+        <EstimateActionBar
+          key={estimate.id}
+          access={access}
+          estimate={estimate}
+          currency={currency}
+        />
+      )}
+    </>
+  );
+}
+
+/** The customer's Job detail, shared by the owner's screen and the tracking link. */
+export function CustomerJobView({ access, isLive }: CustomerJobViewProps): ReactElement {
   const session = useSession();
   const query = useCustomerJob(access);
   const header = (
     <ScreenHeader
       title={query.data ? formatVehicleName(query.data.vehicle) : 'Your repair'}
       subtitle={query.data && joinDetails(query.data.number, query.data.garageName)}
+      actions={query.data && <ShareJobButton access={access} job={query.data} />}
       isRoot={!session}
     />
   );
   return (
     <Screen header={header}>
       <QueryState query={query} shape="cards">
-        {(job) => (
-          <ScrollContent>
-            <JobStatusCard job={job} isLive={isLive} />
-            <StageTimeline events={job.timeline} timeZone={job.timeZone} />
-            <VisitDetails job={job} />
-          </ScrollContent>
-        )}
+        {(job) => <JobContent access={access} isLive={isLive} job={job} />}
       </QueryState>
     </Screen>
   );

@@ -1,15 +1,22 @@
 import type { ReactElement } from 'react';
 import type { CustomerJob } from '@/api/schema.generated';
-import { StageStepper, WaitingForPartsBadge } from '@/components/jobs/stage-indicators';
-import { Badge } from '@/components/ui/badge';
-import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
+import { WaitingForPartsBadge } from '@/components/jobs/stage-indicators';
+import { Row } from '@/components/ui/layout';
 import { STAGE_APPEARANCE } from '@/constants/stages';
-import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
 import { formatPromise } from './format-promise';
+import { StageCard } from './stage-card';
+
+/** A job stays at `awaiting_approval` when its estimate is declined or edited. */
+function getHeadline({ stage, estimates: [estimate] }: CustomerJob): string {
+  if (stage !== 'awaiting_approval' || !estimate || estimate.status === 'sent') {
+    return STAGE_APPEARANCE[stage].headline;
+  }
+  return estimate.status === 'declined'
+    ? 'You declined the estimate'
+    : 'The garage is updating your estimate';
+}
 
 export function JobStatusCard({
   job,
@@ -22,22 +29,17 @@ export function JobStatusCard({
   const isMechanicWorking = job.mechanicFirstName !== null && job.isOpen && job.stage !== 'ready';
   const workshopText = isMechanicWorking ? `${job.mechanicFirstName} is on it` : job.locationName;
   return (
-    <Card>
-      <Row>
-        <Column gap="none" isFlexible>
-          <Text variant="label" aria-live="polite">
-            {STAGE_APPEARANCE[job.stage].headline}
-          </Text>
-          <Text variant="caption">{joinDetails(workshopText, formatPromise(job, now))}</Text>
-        </Column>
-        {job.isOpen && isLive && <Badge label="Live" icon="circle" color={colors.success} />}
-      </Row>
-      {job.stage !== 'cancelled' && <StageStepper stage={job.stage} />}
+    <StageCard
+      stage={job.stage}
+      title={getHeadline(job)}
+      subtitle={joinDetails(workshopText, formatPromise(job, now))}
+      isLive={job.isOpen && isLive}
+    >
       {job.isWaitingForParts && (
         <Row>
           <WaitingForPartsBadge />
         </Row>
       )}
-    </Card>
+    </StageCard>
   );
 }

@@ -3,23 +3,44 @@ import type { ReactElement } from 'react';
 import type { CustomerJobSummary } from '@/api/schema.generated';
 import { formatPromise } from '@/components/customer-job/format-promise';
 import { formatStep, StageBadge, StageProgressBar } from '@/components/jobs/stage-indicators';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Plate } from '@/components/vehicles/plate';
+import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatElapsedTime } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
+
+function StatusBadge({ job }: { job: CustomerJobSummary }): ReactElement {
+  if (job.pendingEstimateTotal !== null) {
+    return <Badge label="Needs your approval" color={colors.warning} />;
+  }
+  return job.stage === 'awaiting_approval' ? (
+    <Badge label="Waiting for the garage" color={colors.warning} />
+  ) : (
+    <StageBadge stage={job.stage} />
+  );
+}
 
 export function ActiveJobCard({ job }: { job: CustomerJobSummary }): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
+  const { pendingEstimateTotal } = job;
+
+  function openJob(): void {
+    navigation.navigate('OwnerJob', { jobId: job.id });
+  }
+
   return (
-    <Card onPress={() => navigation.navigate('OwnerJob', { jobId: job.id })}>
+    <Card onPress={pendingEstimateTotal === null ? openJob : undefined}>
       <Row justify="space-between" gap="sm" isWrapping>
         <Plate plate={job.vehicle.plate} />
-        <StageBadge stage={job.stage} />
+        <StatusBadge job={job} />
       </Row>
       <Column gap="none">
         <Text variant="section">{formatVehicleName(job.vehicle)}</Text>
@@ -32,6 +53,12 @@ export function ActiveJobCard({ job }: { job: CustomerJobSummary }): ReactElemen
         </Text>
         <Text variant="caption">Updated {formatElapsedTime(job.stageChangedAt, now)}</Text>
       </Row>
+      {pendingEstimateTotal !== null && (
+        <Button
+          label={`Review estimate · ${formatMoney(pendingEstimateTotal, job.currency)}`}
+          onPress={openJob}
+        />
+      )}
     </Card>
   );
 }

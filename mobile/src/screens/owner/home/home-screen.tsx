@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useOwnJobs } from '@/api/customer-jobs';
+import type { CustomerJobSummary } from '@/api/schema.generated';
 import { useOwnVehicles } from '@/api/vehicles';
 import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
 import { PushPrompt } from '@/components/account/push-prompt';
@@ -27,11 +28,21 @@ function formatRepairCount(jobCount: number): string {
   return `${jobCount === 0 ? 'No repairs' : formatCount(jobCount, 'repair')} in progress`;
 }
 
+function hasPendingEstimate(job: CustomerJobSummary): boolean {
+  return job.pendingEstimateTotal !== null;
+}
+
+function renderJobCard(job: CustomerJobSummary): ReactElement {
+  return <ActiveJobCard key={job.id} job={job} />;
+}
+
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const now = useCurrentTime();
   const jobsQuery = useOwnJobs({ isOpen: 'true' });
+  // A garage can also send an estimate for a delivered or cancelled job.
+  const { data: closedJobs = [] } = useOwnJobs({ isOpen: 'false' });
   const { data: vehicles } = useOwnVehicles();
   const header = (
     <TabHeader
@@ -44,10 +55,10 @@ export function HomeScreen(): ReactElement {
       <QueryState query={jobsQuery} shape="cards">
         {(jobs) => (
           <ScrollContent>
+            {jobs.filter(hasPendingEstimate).map(renderJobCard)}
+            {closedJobs.filter(hasPendingEstimate).map(renderJobCard)}
             <ConfirmPhonePrompt />
-            {jobs.map((job) => (
-              <ActiveJobCard key={job.id} job={job} />
-            ))}
+            {jobs.filter((job) => !hasPendingEstimate(job)).map(renderJobCard)}
             {jobsQuery.hasNextPage && (
               <Button
                 label="Show more repairs"

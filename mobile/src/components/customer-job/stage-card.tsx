@@ -1,0 +1,40 @@
+import type { ReactElement, ReactNode } from 'react';
+import type { Stage } from '@/api/schema.generated';
+import { StageStepper } from '@/components/jobs/stage-indicators';
+import { Badge } from '@/components/ui/badge';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+
+interface StageCardProps {
+  stage: Stage;
+  title: string;
+  subtitle: string;
+  isLive: boolean;
+  children?: ReactNode;
+}
+
+export function StageCard({
+  stage,
+  title,
+  subtitle,
+  isLive,
+  children,
+}: StageCardProps): ReactElement {
+  return (
+    <Card>
+      <Row>
+        <Column gap="none" isFlexible>
+          <Text variant="label" aria-live="polite">
+            {title}
+          </Text>
+          <Text variant="caption">{subtitle}</Text>
+        </Column>
+        {isLive && <Badge label="Live" icon="circle" color={colors.success} />}
+      </Row>
+      {stage !== 'cancelled' && <StageStepper stage={stage} />}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
+import { Text } from '@/components/ui/text';
+import { colors, radii, spacing } from '@/constants/theme';
+import { copyLink } from '@/platform/clipboard';
+
+const QR_CODE_SIZE = 200;
+
+interface TrackingQrSheetProps {
+  trackingUrl: string;
+  onClose: () => void;
+}
+
+export function TrackingQrSheet({ trackingUrl, onClose }: TrackingQrSheetProps): ReactElement {
+  return (
+    <BottomSheet
+      title="Tracking link"
+      subtitle="Ask the customer to scan it with their camera"
+      onClose={onClose}
+      footer={
+        <Button
+          label="Copy link"
+          icon="copy"
+          variant="secondary"
+          onPress={() => copyLink(trackingUrl)}
+        />
+      }
+    >
+      <View
+        accessible
+        role="img"
+        aria-label="QR code of the tracking link"
+        style={styles.quietZone}
+      >
+        <QRCode
+          value={trackingUrl}
+          size={QR_CODE_SIZE}
+          color={colors.background}
+          backgroundColor={colors.text}
+        />
+      </View>
+      <Text variant="caption" isCentered>
+        No app or account needed. Anyone with this link can approve the job’s estimates.
+      </Text>
+    </BottomSheet>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Scanners need dark modules inside a light margin.
+  quietZone: {
+    alignSelf: 'center',
+    padding: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+  },
+});

@@ -1,0 +1,44 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useSharedJob } from '@/api/customer-jobs';
+import { useLiveUpdates } from '@/api/use-live-updates';
+import { convertStageEvent, JobTimeline } from '@/components/customer-job/job-timeline';
+import { StageCard } from '@/components/customer-job/stage-card';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { STAGE_APPEARANCE } from '@/constants/stages';
+import { useSession } from '@/context/app-runtime';
+
+export function SharedJobScreen({ route }: StaticScreenProps<{ token: string }>): ReactElement {
+  const { token } = route.params;
+  const session = useSession();
+  const query = useSharedJob(token);
+  const isLive = useLiveUpdates('shareToken', token);
+  const vehicle = query.data?.vehicle;
+  const header = (
+    <ScreenHeader
+      title={vehicle ? `${vehicle.year} ${vehicle.make} ${vehicle.model}` : 'Repair progress'}
+      subtitle={query.data?.garageName}
+      isRoot={!session}
+    />
+  );
+  return (
+    <Screen header={header}>
+      <QueryState query={query} shape="cards">
+        {(job) => (
+          <ScrollContent>
+            <StageCard
+              stage={job.stage}
+              title={STAGE_APPEARANCE[job.stage].label}
+              subtitle="Shared with you by the owner"
+              isLive={job.isOpen && isLive}
+            />
+            <JobTimeline events={job.timeline.map(convertStageEvent)} timeZone={job.timeZone} />
+          </ScrollContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,40 @@
+import { screen } from '@testing-library/react-native';
+import { sendLines } from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createOwnerJob } from '../../../server/test/factories/jobs';
+import { createOwner } from '../../../server/test/factories/users';
+import { pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+describe('check 6: the owner approves a sent estimate', () => {
+  let admin;
+  let job;
+
+  beforeEach(async () => {
+    admin = await createGarage(server);
+    const owner = await createOwner(server);
+    job = await createOwnerJob(admin, owner);
+    await sendLines(admin, job);
+    await renderApp({ account: owner });
+    await pressButton(/^Review estimate · .*144\.00/);
+    await pressButton(/^Approve .*144\.00/);
+    await screen.findByText('Repair in progress');
+  });
+
+  it('moves the job to in_progress', async () => {
+    const response = await admin.get(`/jobs/${job.id}`);
+
+    expect(response.body.stage).toBe('in_progress');
+  });
+
+  it('shows both events in the timeline, newest first', () => {
+    const titles = screen.getAllByText(/^(In progress|Estimate \w+|Received)$/);
+
+    expect(titles.map((title) => title.props.children)).toEqual([
+      'In progress',
+      'Estimate approved',
+      'Estimate sent',
+      'Received',
+    ]);
+  });
+});
