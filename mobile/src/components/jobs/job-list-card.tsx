@@ -7,9 +7,10 @@ import { Text } from '@/components/ui/text';
 import { Plate } from '@/components/vehicles/plate';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDay, formatDayAndTime } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { StageBadge, StageProgressBar, WaitingForPartsBadge } from './stage-indicators';
+import { JobFlagBadges, StageBadge, StageProgressBar } from './stage-indicators';
 
 /** The mechanic, then the promised time of an open job or the day on which a job closed. */
 export function formatAssignment(job: JobSummary, now: Date): string {
@@ -19,6 +20,8 @@ export function formatAssignment(job: JobSummary, now: Date): string {
     job.isOpen ? dueText : formatDay(job.stageChangedAt, job.timeZone, now),
   );
 }
+
+const PAYMENT_LABEL_BY_STATUS = { unpaid: 'unpaid', partial: 'part paid', paid: 'paid' };
 
 export function JobListCard({
   job,
@@ -44,14 +47,18 @@ export function JobListCard({
         </Text>
       </Column>
       {job.isOpen && <StageProgressBar key={job.id} stage={job.stage} />}
-      <Text variant="caption">
-        {joinDetails(job.number, isLocationVisible && job.locationName, formatAssignment(job, now))}
-      </Text>
-      {job.isWaitingForParts && (
-        <Row>
-          <WaitingForPartsBadge />
-        </Row>
-      )}
+      <Row>
+        <Text variant="caption" isFlexible>
+          {joinDetails(
+            job.number,
+            isLocationVisible && job.locationName,
+            formatAssignment(job, now),
+            job.invoice && PAYMENT_LABEL_BY_STATUS[job.invoice.status],
+          )}
+        </Text>
+        {job.total > 0 && <Text variant="label">{formatMoney(job.total, job.currency)}</Text>}
+      </Row>
+      <JobFlagBadges job={job} />
     </Card>
   );
 }

@@ -1,6 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { Stage } from '@/api/schema.generated';
+import type { JobSummary, Stage } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
@@ -24,6 +24,25 @@ export function StageBadge({ stage }: { stage: Stage }): ReactElement {
 
 export function WaitingForPartsBadge(): ReactElement {
   return <Badge label="Waiting for parts" icon="truck" color={colors.warning} />;
+}
+
+export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
+  const isDeclined = job.isOpen && job.estimateStatus === 'declined';
+  if (!isDeclined && !job.isWaitingForParts) {
+    return null;
+  }
+  return (
+    <Row gap="sm" isWrapping>
+      {isDeclined && (
+        <Badge
+          label={job.stage === 'awaiting_approval' ? 'Declined' : 'Extra work declined'}
+          icon="xmark"
+          color={colors.danger}
+        />
+      )}
+      {job.isWaitingForParts && <WaitingForPartsBadge />}
+    </Row>
+  );
 }
 
 export function StageProgressBar({ stage }: { stage: Stage }): ReactElement {

@@ -1,7 +1,9 @@
+import { AddWorkScreen } from '@/screens/garage/estimate/add-work-screen';
 import { JobCardScreen } from '@/screens/garage/job-card/job-card-screen';
 import { NewJobScreen } from '@/screens/garage/new-job/new-job-screen';
 
 export const jobRoutes = {
   NewJob: { screen: NewJobScreen, linking: 'jobs/new' },
   JobCard: { screen: JobCardScreen, linking: 'jobs/:jobId' },
+  AddWork: { screen: AddWorkScreen, linking: 'jobs/:jobId/add-work' },
 };

@@ -1,7 +1,7 @@
 import { compareDesc } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useJobActivity } from '@/api/job-activity';
-import type { Delivery, Job, StageEvent } from '@/api/schema.generated';
+import type { Delivery, Estimate, Job, StageEvent } from '@/api/schema.generated';
 import { QueryState } from '@/components/ui/query-state';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
 import { STAGE_APPEARANCE } from '@/constants/stages';
@@ -9,6 +9,11 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
+import {
+  ESTIMATE_APPEARANCE,
+  formatEstimateStatus,
+  formatEstimateTitle,
+} from '../estimate/estimate-wording';
 import { DeliveryStatus } from './delivery-status';
 
 interface ActivityEntry extends Omit<TimelineEntry, 'timeLabel'> {
@@ -45,6 +50,30 @@ function createDeliveryEntry(jobId: string, delivery: Delivery): ActivityEntry {
   };
 }
 
+/** The answer, if there is one, then the sending. */
+function createEstimateEntries(estimate: Estimate, currency: string): ActivityEntry[] {
+  const { id, status, sentAt, sentByName, respondedAt, note } = estimate;
+  const title = formatEstimateTitle(estimate, currency);
+  const sentEntry = {
+    id,
+    title,
+    at: sentAt,
+    color: ESTIMATE_APPEARANCE.sent.color,
+    detail: joinDetails(`Sent by ${sentByName}`, note),
+  };
+  if (respondedAt === null) {
+    return [sentEntry];
+  }
+  const responseEntry = {
+    id: `${id}-response`,
+    title,
+    at: respondedAt,
+    color: ESTIMATE_APPEARANCE[status].color,
+    detail: formatEstimateStatus(estimate),
+  };
+  return [responseEntry, sentEntry];
+}
+
 export function ActivityTab({ job }: { job: Job }): ReactElement {
   const now = useCurrentTime();
   const query = useJobActivity(job.id);
@@ -54,6 +83,7 @@ export function ActivityTab({ job }: { job: Job }): ReactElement {
         const entries = [
           ...deliveries.map((delivery) => createDeliveryEntry(job.id, delivery)),
           ...stageEvents.map(createStageEntry),
+          ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),
         ]
           .sort((first, second) => compareDesc(first.at, second.at))
           .map((entry) => ({ ...entry, timeLabel: formatDayAndTime(entry.at, job.timeZone, now) }));

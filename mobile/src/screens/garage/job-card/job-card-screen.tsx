@@ -8,20 +8,22 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { ActivityTab } from './activity-tab';
 import { DetailsTab } from './details-tab';
+import { JobActionBar } from './job-action-bar';
 import { JobHeaderActions } from './job-header-actions';
 import { JobSummaryCard } from './job-summary-card';
-import { StageActionBar } from './stage-action-bar';
+import { WorkTab } from './work-tab';
 
-type TabName = 'details' | 'activity';
+type TabName = 'work' | 'details' | 'activity';
 
 const TAB_OPTIONS: Option<TabName>[] = [
+  { value: 'work', label: 'Work' },
   { value: 'details', label: 'Details' },
   { value: 'activity', label: 'Activity' },
 ];
 
 export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactElement {
   const query = useJob(route.params.jobId);
-  const [tabName, setTabName] = useState<TabName>('details');
+  const [tabName, setTabName] = useState<TabName>('work');
   const header = (
     <ScreenHeader
       title={query.data?.number ?? 'Job card'}
@@ -42,10 +44,11 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
                 value={tabName}
                 onChange={setTabName}
               />
+              {tabName === 'work' && <WorkTab job={job} />}
               {tabName === 'details' && <DetailsTab job={job} />}
               {tabName === 'activity' && <ActivityTab job={job} />}
             </ScrollContent>
-            <StageActionBar job={job} />
+            <JobActionBar job={job} />
           </>
         )}
       </QueryState>

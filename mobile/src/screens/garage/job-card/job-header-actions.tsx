@@ -1,22 +1,19 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import type { Job, Stage } from '@/api/schema.generated';
+import type { Job } from '@/api/schema.generated';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { colors } from '@/constants/theme';
 import { startPhoneCall } from '@/platform/phone-call';
-import { getAdjacentStages } from './adjacent-stages';
-import { type NotedMove, StageNoteSheet } from './stage-note-sheet';
+import { formatMoveLabel, getAdjacentStages } from './adjacent-stages';
+import { getNextAction } from './next-action';
+import { useStageActions } from './use-stage-actions';
 
 export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [notedMove, setNotedMove] = useState<NotedMove | null>(null);
+  const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
-
-  function startMove(kind: NotedMove['kind'], stage: Stage): void {
-    setNotedMove({ kind, stage, expectedStage: job.stage });
-  }
 
   const menuItems = [
     {
@@ -25,22 +22,28 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       color: colors.cyan,
       onPress: () => navigation.navigate('Customer', { customerId: job.customerId }),
     },
+    nextStage &&
+      getNextAction(job) !== 'moveStage' && {
+        title: formatMoveLabel(nextStage),
+        icon: 'arrow-right',
+        onPress: () => moveForward(nextStage),
+      },
     nextStage && {
       title: 'Move on with a message',
       icon: 'comment',
-      onPress: () => startMove('forward', nextStage),
+      onPress: () => openMoveSheet('forward', nextStage),
     },
     previousStage && {
       title: 'Step back one stage',
       icon: 'rotate-left',
       color: colors.blue,
-      onPress: () => startMove('backward', previousStage),
+      onPress: () => openMoveSheet('backward', previousStage),
     },
     job.isOpen && {
       title: 'Cancel this job',
       icon: 'ban',
       color: colors.danger,
-      onPress: () => startMove('cancel', 'cancelled'),
+      onPress: () => openMoveSheet('cancel', 'cancelled'),
     },
   ];
 
@@ -55,9 +58,7 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       {isMenuOpen && (
         <MenuSheet title={job.number} items={menuItems} onClose={() => setIsMenuOpen(false)} />
       )}
-      {notedMove && (
-        <StageNoteSheet jobId={job.id} move={notedMove} onClose={() => setNotedMove(null)} />
-      )}
+      {moveSheet}
     </>
   );
 }

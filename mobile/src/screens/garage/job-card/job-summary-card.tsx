@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { formatAssignment } from '@/components/jobs/job-list-card';
-import { StageStepper, WaitingForPartsBadge } from '@/components/jobs/stage-indicators';
+import { JobFlagBadges, StageStepper } from '@/components/jobs/stage-indicators';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -33,7 +33,7 @@ export function JobSummaryCard({ job }: { job: Job }): ReactElement {
         <Text variant="label" role="heading" aria-label={`Stage: ${label}`} aria-live="polite">
           {label}
         </Text>
-        {job.isWaitingForParts && <WaitingForPartsBadge />}
+        <JobFlagBadges job={job} />
       </Row>
     </Card>
   );

@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
-import { useMoveJobStage } from '@/api/jobs';
-import type { Job, Stage } from '@/api/schema.generated';
+import type { Job, LineItem, Stage, StageMoveInput } from '@/api/schema.generated';
+import { SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { STAGE_APPEARANCE } from '@/constants/stages';
 import { longTextSchema } from '@/lib/field-schemas';
-import { showSuccessToast } from '@/lib/toasts';
+import { formatQuantity } from '@/lib/money';
 import { formatMoveLabel } from './adjacent-stages';
 
 const WORDING_BY_KIND = {
@@ -24,7 +23,10 @@ const WORDING_BY_KIND = {
   },
 };
 
-const noteSchema = yup.object({ note: longTextSchema.required('Write a few words') });
+const noteSchema = yup.object({
+  note: longTextSchema.required('Write a few words'),
+  shouldReturnUsedParts: yup.boolean().required(),
+});
 
 /** `expectedStage` is the stage at the time the sheet opened. */
 export interface NotedMove {
@@ -33,28 +35,26 @@ export interface NotedMove {
   expectedStage: Stage;
 }
 
-export function showStageToast({ number, stage }: Job): void {
-  showSuccessToast(`${number}: ${STAGE_APPEARANCE[stage].label}`);
-}
-
-interface StageNoteSheetProps {
-  jobId: string;
+export interface StageSheetProps {
+  job: Job;
   move: NotedMove;
+  onSubmit: (values: Omit<StageMoveInput, 'stage' | 'expectedStage'>) => Promise<void>;
   onClose: () => void;
 }
 
-export function StageNoteSheet({ jobId, move, onClose }: StageNoteSheetProps): ReactElement {
-  const { kind, stage, expectedStage } = move;
+export function formatPartList(lines: LineItem[]): string {
+  return lines.map((line) => `${formatQuantity(line.qty)} × ${line.description}`).join(', ');
+}
+
+export function StageNoteSheet({ job, move, onSubmit, onClose }: StageSheetProps): ReactElement {
+  const { kind, stage } = move;
   const { title, label, hint } = WORDING_BY_KIND[kind];
-  const moveJobStage = useMoveJobStage(jobId);
+  const returnableLines = kind === 'cancel' ? job.lineItems.filter((line) => line.isUsed) : [];
   const form = useAppForm({
     schema: noteSchema,
-    defaultValues: { note: '' },
-    onSubmit: ({ note }) => moveJobStage({ stage, expectedStage, note }),
-    onSuccess(job) {
-      showStageToast(job);
-      onClose();
-    },
+    defaultValues: { note: '', shouldReturnUsedParts: false },
+    onSubmit,
+    onSuccess: onClose,
   });
   return (
     <FormSheet
@@ -72,6 +72,14 @@ export function StageNoteSheet({ jobId, move, onClose }: StageNoteSheetProps): R
         kind="multiline"
         autoFocus
       />
+      {returnableLines.length > 0 && (
+        <SwitchField
+          control={form.control}
+          name="shouldReturnUsedParts"
+          label="Return used parts to stock"
+          hint={formatPartList(returnableLines)}
+        />
+      )}
     </FormSheet>
   );
 }

@@ -1,0 +1,34 @@
+import type { LineItem, LineItemInput, LineItemUpdate } from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+
+export function useCreateLineItem(jobId: string): ApiMutation<LineItemInput, LineItem> {
+  return useApiMutation(['job', 'part'], (api, body, header) =>
+    api.POST('/jobs/{id}/line-items', { body, params: { path: { id: jobId }, header } }),
+  );
+}
+
+export function useUpdateLineItem(id: string): ApiMutation<LineItemUpdate, LineItem> {
+  return useApiMutation(['job', 'part'], (api, body) =>
+    api.PATCH('/line-items/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+export function useDeleteLineItem(id: string): ApiMutation<void, void> {
+  return useApiMutation(['job', 'part'], (api) =>
+    api.DELETE('/line-items/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function useDeductLineStock(
+  id: string,
+): ApiMutation<Pick<LineItemUpdate, 'confirmNegativeStock'>, LineItem> {
+  return useApiMutation(['job', 'part'], (api, body) =>
+    api.POST('/line-items/{id}/stock-moves', { body, params: { path: { id } } }),
+  );
+}
+
+export function useReturnLineStock(id: string): ApiMutation<void, LineItem> {
+  return useApiMutation(['job', 'part'], (api) =>
+    api.DELETE('/line-items/{id}/stock-moves', { params: { path: { id } } }),
+  );
+}

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import type { Estimate, Job } from '@/api/schema.generated';
+import { PricedLineRow } from '@/components/money/priced-line-row';
+import { TotalsSummary } from '@/components/money/totals-summary';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatDayAndTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+import { ESTIMATE_APPEARANCE, formatEstimateStatus, formatEstimateTitle } from './estimate-wording';
+
+/** A press shows the version's lines as they were sent. */
+function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate }): ReactElement {
+  const now = useCurrentTime();
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const title = formatEstimateTitle(estimate, job.currency);
+  const subtitle = joinDetails(
+    formatEstimateStatus(estimate),
+    formatDayAndTime(estimate.respondedAt ?? estimate.sentAt, job.timeZone, now),
+  );
+  return (
+    <>
+      <ListRow
+        title={title}
+        subtitle={subtitle}
+        leading={<IconTile {...ESTIMATE_APPEARANCE[estimate.status]} />}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && (
+        <BottomSheet title={title} subtitle={subtitle} onClose={() => setIsSheetOpen(false)}>
+          {Boolean(estimate.note) && <Text>{estimate.note}</Text>}
+          <ListCard>
+            {estimate.lines.map((line) => (
+              <PricedLineRow key={line.id} line={line} currency={job.currency} />
+            ))}
+            <TotalsSummary totals={estimate} currency={job.currency} />
+          </ListCard>
+        </BottomSheet>
+      )}
+    </>
+  );
+}
+
+export function EstimateHistory({ job }: { job: Job }): ReactElement {
+  return (
+    <Section title="Estimates">
+      <ListCard>
+        {job.estimates.map((estimate) => (
+          <EstimateVersionRow key={estimate.id} job={job} estimate={estimate} />
+        ))}
+      </ListCard>
+    </Section>
+  );
+}

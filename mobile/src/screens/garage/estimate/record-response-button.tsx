@@ -1,0 +1,81 @@
+import { type ReactElement, useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import * as yup from 'yup';
+import { useRecordEstimateResponse } from '@/api/estimates';
+import type { Estimate, Job } from '@/api/schema.generated';
+import { ChipsField } from '@/components/form/choice-fields';
+import { FormSheet } from '@/components/form/form-sheet';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Button } from '@/components/ui/button';
+import { showSuccessToast } from '@/lib/toasts';
+import { formatEstimateTitle } from './estimate-wording';
+
+const STATUS_OPTIONS = [
+  { value: 'approved', label: 'Approved' },
+  { value: 'declined', label: 'Declined' },
+];
+
+const CHANNEL_OPTIONS = [
+  { value: 'phone', label: 'By phone' },
+  { value: 'in_person', label: 'In person' },
+];
+
+const responseSchema = yup.object({
+  status: yup.string<'approved' | 'declined'>().required(),
+  responseChannel: yup.string<'phone' | 'in_person'>().required('Choose how they told you'),
+});
+
+interface RecordResponseProps {
+  job: Job;
+  estimate: Estimate;
+}
+
+function ResponseSheet({
+  job,
+  estimate,
+  onClose,
+}: RecordResponseProps & { onClose: () => void }): ReactElement {
+  const recordResponse = useRecordEstimateResponse(estimate.id);
+  const form = useAppForm({
+    schema: responseSchema,
+    defaultValues: { status: 'approved' },
+    // An answered estimate unmounts this sheet, so `onSuccess` would not run.
+    onSubmit: (values) => recordResponse(values).then(() => showSuccessToast('Answer recorded')),
+  });
+  const { control } = form;
+  const isApproved = useWatch({ control, name: 'status' }) === 'approved';
+  return (
+    <FormSheet
+      title={`Answer from ${job.customerName}`}
+      subtitle={formatEstimateTitle(estimate, job.currency)}
+      form={form}
+      submitLabel={isApproved ? 'Record approval' : 'Record as declined'}
+      submitVariant={isApproved ? 'primary' : 'danger'}
+      onClose={onClose}
+    >
+      <ChipsField control={control} name="status" label="Their answer" options={STATUS_OPTIONS} />
+      <ChipsField
+        control={control}
+        name="responseChannel"
+        label="How they told you"
+        hint="Saved with your name and the time."
+        options={CHANNEL_OPTIONS}
+      />
+    </FormSheet>
+  );
+}
+
+export function RecordResponseButton(props: RecordResponseProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <Button
+        label="Record answer"
+        icon="check-square"
+        isFlexible
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <ResponseSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}

@@ -1,0 +1,105 @@
+import { type ReactElement, useState } from 'react';
+import { useParts } from '@/api/parts';
+import type { Job, LineItem } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Chips, type Option } from '@/components/ui/chips';
+import { Row } from '@/components/ui/layout';
+import { PagedList } from '@/components/ui/paged-list';
+import { Section } from '@/components/ui/section';
+import { colors } from '@/constants/theme';
+import { PartCatalogRow } from './catalog-rows';
+import { LineItemRow } from './line-item-row';
+import { EditLineSheet, NewLineSheet } from './line-sheets';
+import { ServiceCatalog } from './service-catalog';
+
+const LINE_KIND_OPTIONS: Option<LineItem['kind']>[] = [
+  { value: 'labour', label: 'Labour' },
+  { value: 'part', label: 'Part' },
+  { value: 'discount', label: 'Discount' },
+];
+
+const STOCK_USE_OPTIONS: Option<boolean>[] = [
+  { value: false, label: 'Add to estimate only' },
+  { value: true, label: 'Use now' },
+];
+
+/** Typed lines, then the garage's services, then the stock parts of the job's location. */
+export function WorkCatalog({ job, search }: { job: Job; search?: string }): ReactElement {
+  const partsQuery = useParts({ locationId: job.locationId, search });
+  const [isUsed, setIsUsed] = useState(false);
+  const [newLineKind, setNewLineKind] = useState<LineItem['kind'] | null>(null);
+  const [editedLineId, setEditedLineId] = useState<string | null>(null);
+  const editedLine = job.lineItems.find((line) => line.id === editedLineId);
+  const typedLines = job.lineItems.filter(
+    (line) =>
+      line.kind === 'discount' || (line.status === 'draft' && !line.partId && !line.serviceId),
+  );
+
+  const header = (
+    <>
+      <Row gap="sm" isWrapping>
+        {LINE_KIND_OPTIONS.map(({ value, label }) => (
+          <Button
+            key={value}
+            label={label}
+            accessibilityLabel={`Add ${label.toLowerCase()}`}
+            icon="plus"
+            variant="secondary"
+            isCompact
+            onPress={() => setNewLineKind(value)}
+          />
+        ))}
+      </Row>
+      {typedLines.length > 0 && !search && (
+        <ListCard>
+          {typedLines.map((line) => (
+            <LineItemRow key={line.id} job={job} line={line} />
+          ))}
+        </ListCard>
+      )}
+      <ServiceCatalog job={job} search={search} onEditLine={setEditedLineId} />
+      <Section title="Parts in stock">
+        {Boolean(partsQuery.data?.length) && (
+          <Chips
+            label="When you add a part"
+            options={STOCK_USE_OPTIONS}
+            value={isUsed}
+            onChange={setIsUsed}
+          />
+        )}
+      </Section>
+    </>
+  );
+  return (
+    <>
+      <PagedList
+        query={partsQuery}
+        header={header}
+        emptyState={{
+          icon: 'boxes-stacked',
+          color: colors.textMuted,
+          title: search ? 'No matching parts' : 'No parts at this location yet',
+          message: 'Tap Part above to type one that you don’t stock.',
+        }}
+        renderItem={(part) => (
+          <ListCard>
+            <PartCatalogRow
+              key={part.id}
+              job={job}
+              part={part}
+              isUsed={isUsed}
+              onEditLine={setEditedLineId}
+            />
+          </ListCard>
+        )}
+      />
+      {newLineKind && (
+        <NewLineSheet job={job} kind={newLineKind} onClose={() => setNewLineKind(null)} />
+      )}
+      {editedLine && (
+        <EditLineSheet job={job} line={editedLine} onClose={() => setEditedLineId(null)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { ReactElement } from 'react';
+import * as yup from 'yup';
+import type { Job } from '@/api/schema.generated';
+import { SwitchField } from '@/components/form/choice-fields';
+import { FormSheet } from '@/components/form/form-sheet';
+import { TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Banner } from '@/components/ui/banner';
+import { colors } from '@/constants/theme';
+import { longTextSchema } from '@/lib/field-schemas';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { formatVehicleName } from '@/lib/vehicles';
+import { formatPartList, type StageSheetProps } from './stage-note-sheet';
+
+const deliverySchema = yup.object({
+  note: longTextSchema,
+  shouldUseRemainingParts: yup.boolean().required(),
+});
+
+function getPaymentWarning({ invoice, currency, totals }: Job): string | null {
+  if (invoice) {
+    return invoice.balance > 0
+      ? `${formatMoney(invoice.balance, currency)} is still unpaid.`
+      : null;
+  }
+  return totals.total > 0 ? 'This job has not been invoiced or paid yet.' : null;
+}
+
+export function DeliverJobSheet({ job, onSubmit, onClose }: StageSheetProps): ReactElement {
+  const warning = getPaymentWarning(job);
+  const unusedLines = job.lineItems.filter(
+    (line) => line.status === 'approved' && line.partId !== null && !line.isUsed,
+  );
+  const form = useAppForm({
+    schema: deliverySchema,
+    defaultValues: { note: '', shouldUseRemainingParts: unusedLines.length > 0 },
+    onSubmit,
+    onSuccess: onClose,
+  });
+  return (
+    <FormSheet
+      title="Hand over the vehicle"
+      subtitle={joinDetails(formatVehicleName(job.vehicle), job.customerName)}
+      form={form}
+      submitLabel="Mark as delivered"
+      onClose={onClose}
+    >
+      {warning !== null && (
+        <Banner icon="alert-triangle" color={colors.warning} message={warning} />
+      )}
+      {unusedLines.length > 0 && (
+        <SwitchField
+          control={form.control}
+          name="shouldUseRemainingParts"
+          label="Mark remaining parts as used"
+          hint={formatPartList(unusedLines)}
+        />
+      )}
+      <TextField
+        control={form.control}
+        name="note"
+        label="Message for the customer (optional)"
+        kind="multiline"
+      />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,19 @@
+import { getNextAction } from './next-action';
+
+const OPEN_JOB = { stage: 'in_progress', isOpen: true, estimateStatus: null, invoice: null };
+
+it.each([
+  ['sendEstimate', { canSendEstimate: true, estimateStatus: 'sent' }],
+  ['recordResponse', { stage: 'awaiting_approval', estimateStatus: 'sent' }],
+  ['reviseEstimate', { stage: 'awaiting_approval', estimateStatus: 'declined' }],
+  ['moveStage', { estimateStatus: 'declined', canCreateInvoice: true }],
+  ['createInvoice', { stage: 'ready', canCreateInvoice: true }],
+  [
+    'createInvoice',
+    { stage: 'cancelled', isOpen: false, canSendEstimate: true, canCreateInvoice: true },
+  ],
+  ['collectPayment', { stage: 'delivered', isOpen: false, invoice: { balance: 44 } }],
+  [null, { stage: 'delivered', isOpen: false, invoice: { balance: 0 } }],
+])('returns %s for %j', (expected, overrides) => {
+  expect(getNextAction({ ...OPEN_JOB, ...overrides })).toBe(expected);
+});

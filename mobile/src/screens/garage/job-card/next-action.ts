@@ -1,0 +1,30 @@
+import type { Job } from '@/api/schema.generated';
+
+type NextAction =
+  | 'sendEstimate'
+  | 'recordResponse'
+  | 'reviseEstimate'
+  | 'createInvoice'
+  | 'collectPayment'
+  | 'moveStage';
+
+/** Selects the primary action of the job card. Returns null for a closed job with nothing due. */
+export function getNextAction(job: Job): NextAction | null {
+  // The unanswered lines of a cancelled job are not work to quote again.
+  if (job.canSendEstimate && job.stage !== 'cancelled') {
+    return 'sendEstimate';
+  }
+  if (job.estimateStatus === 'sent') {
+    return 'recordResponse';
+  }
+  if (job.estimateStatus === 'declined' && job.stage === 'awaiting_approval') {
+    return 'reviseEstimate';
+  }
+  if (job.canCreateInvoice && (job.stage === 'ready' || !job.isOpen)) {
+    return 'createInvoice';
+  }
+  if (job.isOpen) {
+    return 'moveStage';
+  }
+  return job.invoice && job.invoice.balance > 0 ? 'collectPayment' : null;
+}

@@ -1,0 +1,79 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Job, LineItem } from '@/api/schema.generated';
+import { TotalsSummary } from '@/components/money/totals-summary';
+import { Banner } from '@/components/ui/banner';
+import { Button, type ButtonProps } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/section';
+import { StateMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+import { EstimateHistory } from '../estimate/estimate-history';
+import { LineItemRow } from '../estimate/line-item-row';
+import { CreateInvoiceButton, JobInvoiceCard } from './job-invoice';
+import { getNextAction } from './next-action';
+
+export function WorkTab({ job }: { job: Job }): ReactElement {
+  const navigation = useNavigation();
+  const activeLines = job.lineItems.filter((line) => line.status !== 'declined');
+  const declinedLines = job.lineItems.filter((line) => line.status === 'declined');
+  const addWorkAction: ButtonProps = {
+    label: 'Add work',
+    icon: 'plus',
+    variant: 'tinted',
+    onPress: () => navigation.navigate('AddWork', { jobId: job.id }),
+  };
+
+  function renderLine(line: LineItem): ReactElement {
+    return <LineItemRow key={line.id} job={job} line={line} />;
+  }
+
+  if (job.lineItems.length === 0 && job.estimates.length === 0) {
+    return (
+      <StateMessage
+        icon="screwdriver-wrench"
+        title="No work added yet"
+        message={`The customer reported: ${job.complaint}`}
+        action={addWorkAction}
+      />
+    );
+  }
+  return (
+    <>
+      {job.invoice && <JobInvoiceCard invoice={job.invoice} currency={job.currency} />}
+      {activeLines.length > 0 && (
+        <ListCard>
+          {activeLines.map(renderLine)}
+          <TotalsSummary totals={job.totals} currency={job.currency} />
+        </ListCard>
+      )}
+      {job.invoice ? (
+        <Text variant="caption" isCentered>
+          To change this work, the invoice has to be voided first.
+        </Text>
+      ) : (
+        <Row gap="sm">
+          <Button {...addWorkAction} isCompact isFlexible />
+          {job.canCreateInvoice && getNextAction(job) !== 'createInvoice' && (
+            <CreateInvoiceButton jobId={job.id} variant="secondary" />
+          )}
+        </Row>
+      )}
+      {declinedLines.length > 0 && (
+        <Section title="Declined work">
+          {declinedLines.some((line) => line.isUsed) && (
+            <Banner
+              icon="package"
+              color={colors.warning}
+              message="Parts were taken for this work. Return the ones that go back on the shelf."
+            />
+          )}
+          <ListCard>{declinedLines.map(renderLine)}</ListCard>
+        </Section>
+      )}
+      {job.estimates.length > 0 && <EstimateHistory job={job} />}
+    </>
+  );
+}

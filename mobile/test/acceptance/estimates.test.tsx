@@ -1,0 +1,86 @@
+import { screen } from '@testing-library/react-native';
+import { addLineItem, PART_LINE, requestResponse } from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import { createPart } from '../../../server/test/factories/parts';
+import { createService } from '../../../server/test/factories/services';
+import { readBody } from '../../../server/test/support/api-client';
+import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createGarage(server, { taxRatePct: 20 });
+});
+
+it('check 5: totals 2 × 45.00 labour and a 30.00 part at 20% tax', async () => {
+  const job = await createJob(admin);
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+  await pressButton('Add work');
+  await pressButton('Add labour');
+  await fillFields({ Description: 'Replace pads', Hours: '2', 'Hourly rate': '45.00' });
+  await pressButton('Add to job');
+  await waitUntilAbsent('Add to job');
+  await pressButton('Add part');
+  await fillFields({ Description: 'Brake pad set', 'Price each': '30.00' });
+  await pressButton('Add to job');
+
+  await pressButton('Send estimate');
+
+  await screen.findByText(/^Estimate 1 · .*144\.00$/);
+  expect(await screen.findByLabelText(/^Subtotal .*120\.00$/)).toBeVisible();
+  expect(screen.getByLabelText(/^Tax 20% .*24\.00$/)).toBeVisible();
+  expect(screen.getByLabelText(/^Total .*144\.00$/)).toBeVisible();
+});
+
+it('check 7: using 1 of 3 parts leaves 2 and marks the part low on stock', async () => {
+  const job = await createJob(admin);
+  const part = await createPart(admin, { qty: 3, minQty: 2 });
+  await addLineItem(admin, job, { ...PART_LINE, partId: part.id });
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+
+  await pressButton('Use Brake pad set');
+
+  await screen.findByText(/· used$/);
+  expect(await readBody(admin.get(`/parts/${part.id}`))).toMatchObject({
+    qty: 2,
+    isLowStock: true,
+  });
+});
+
+it('takes a walk-in to a sent estimate in 6 taps and a paid invoice in 9', async () => {
+  const tapButton = jest.fn(pressButton);
+  await createService(admin, { name: 'Brake service' });
+  await createPart(admin, { name: 'Brake pad set' });
+  await renderApp({ account: admin });
+
+  await tapButton('New job card');
+  await fillFields({
+    Name: 'Priya Nair',
+    'Mobile phone': '416 555 0134',
+    Plate: 'cdmx 204',
+    Year: '2018',
+    Make: 'Mazda',
+    Model: '3',
+    Odometer: '91000',
+    'What the customer reported': 'Squealing brakes',
+  });
+  await tapButton('Open job card');
+  await tapButton('Add work');
+  await tapButton(/Brake service/);
+  await tapButton(/Brake pad set/);
+  await screen.findByLabelText(/^Total with tax .*144\.00$/);
+  await tapButton('Send estimate');
+  await screen.findByLabelText('Stage: Awaiting approval');
+  expect(tapButton).toHaveBeenCalledTimes(6);
+
+  const { items } = await readBody(admin.get('/jobs'));
+  const { estimates } = await readBody(admin.get(`/jobs/${items[0].id}`));
+  await requestResponse(admin, estimates[0], 'approved');
+  await tapButton('Create invoice');
+  await tapButton('Record payment');
+  await tapButton('Confirm payment');
+  await screen.findByLabelText(/^Balance .*\$0\.00$/);
+  expect(tapButton).toHaveBeenCalledTimes(9);
+});

@@ -1,0 +1,202 @@
+import { screen } from '@testing-library/react-native';
+import {
+  addLineItem,
+  approveLines,
+  PART_LINE,
+  requestResponse,
+  sendLines,
+} from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { createPart } from '../../../server/test/factories/parts';
+import { readBody } from '../../../server/test/support/api-client';
+import { fillFields, pressButton, selectChip, toggleSwitch } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let job;
+let part;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+  part = await createPart(admin, { name: 'Brake pad set', qty: 3 });
+});
+
+function openJobCard() {
+  return renderApp({ account: admin, path: `jobs/${job.id}` });
+}
+
+function buildStockLine(overrides = {}) {
+  return { ...PART_LINE, partId: part.id, ...overrides };
+}
+
+async function getStockQty() {
+  return (await readBody(admin.get(`/parts/${part.id}`))).qty;
+}
+
+describe('lines', () => {
+  it('subtracts a discount that is typed with a decimal comma', async () => {
+    await addLineItem(admin, job);
+    await openJobCard();
+    await pressButton('Add work');
+    await pressButton('Add discount');
+    await fillFields({ 'Amount off': '12,50' });
+
+    await pressButton('Add to job');
+
+    expect(await screen.findByLabelText(/^Total with tax .*93\.00$/)).toBeVisible();
+  });
+
+  it('needs a new approval for an edited line', async () => {
+    await approveLines(admin, job);
+    await openJobCard();
+    await pressButton(/Replace front brake pads/);
+    await screen.findByText(/has to approve it again/);
+    await fillFields({ Hours: '3' });
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^3 h × .* · not sent$/)).toBeVisible();
+  });
+
+  it('removes a line after a confirmation', async () => {
+    await addLineItem(admin, job);
+    await openJobCard();
+    await pressButton(/Replace front brake pads/);
+    await pressButton('Remove line');
+
+    await pressButton('Remove');
+
+    expect(await screen.findByText('No work added yet')).toBeVisible();
+  });
+});
+
+describe('estimates', () => {
+  it('returns from the catalog to the job card after sending with a note', async () => {
+    await addLineItem(admin, job);
+    await openJobCard();
+    await pressButton('Add work');
+    await screen.findByText('Total with tax');
+    await pressButton('Send with a note');
+    await fillFields({ 'Note for the customer': 'Pads are at 2 mm' });
+    await pressButton('Send');
+
+    await pressButton(/Estimate 1/);
+
+    expect(await screen.findByText('Pads are at 2 mm')).toBeOnTheScreen();
+  });
+
+  it('says that sending needs a connection', async () => {
+    await addLineItem(admin, job);
+    const { network } = await openJobCard();
+    await screen.findByText('Send estimate');
+    network.setOnline(false);
+
+    await pressButton('Send estimate');
+
+    expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  });
+
+  it('shows an approval given in person in Activity', async () => {
+    await sendLines(admin, job);
+    await openJobCard();
+    await pressButton('Record answer');
+    await selectChip('In person');
+    await pressButton('Record approval');
+
+    await selectChip('Activity');
+
+    expect(await screen.findByText('Approved in person, recorded by Amira Malik')).toBeVisible();
+  });
+
+  it('marks a declined job in the list', async () => {
+    await requestResponse(admin, await sendLines(admin, job), 'declined');
+
+    await renderApp({ account: admin, path: 'garage/jobs' });
+
+    expect(await screen.findByText('Declined')).toBeVisible();
+  });
+});
+
+describe('stock', () => {
+  it('deducts a part that is added with Use now', async () => {
+    await openJobCard();
+    await pressButton('Add work');
+    await selectChip('Use now');
+
+    await pressButton(/Brake pad set/);
+
+    await screen.findByText(/· used$/);
+    expect(await getStockQty()).toBe(2);
+  });
+
+  it('goes below zero after an admin confirms', async () => {
+    await addLineItem(admin, job, buildStockLine({ qty: 4 }));
+    await openJobCard();
+    await pressButton('Use Brake pad set');
+
+    await pressButton('Use anyway');
+
+    await screen.findByText(/· used$/);
+    expect(await getStockQty()).toBe(-1);
+  });
+
+  it('returns the used part of a declined line', async () => {
+    const estimate = await sendLines(admin, job, [buildStockLine({ isUsed: true })]);
+    await requestResponse(admin, estimate, 'declined');
+    await openJobCard();
+
+    await pressButton('Return Brake pad set');
+
+    expect(await screen.findByText(/declined · 3 in stock$/)).toBeVisible();
+  });
+
+  it('returns used parts on cancellation when asked', async () => {
+    await addLineItem(admin, job, buildStockLine({ isUsed: true }));
+    await openJobCard();
+    await pressButton('More actions');
+    await pressButton('Cancel this job');
+    await fillFields({ Reason: 'Customer left' });
+    await toggleSwitch('Return used parts to stock');
+
+    await pressButton('Cancel job');
+
+    await screen.findByLabelText('Stage: Cancelled');
+    expect(await getStockQty()).toBe(3);
+  });
+});
+
+describe('a ready job with an unpaid invoice', () => {
+  beforeEach(async () => {
+    await approveLines(admin, job, [buildStockLine()]);
+    await advanceJob(admin, job, 'ready');
+    await readBody(admin.post(`/jobs/${job.id}/invoice`));
+  });
+
+  it('is listed as unpaid with its total', async () => {
+    await renderApp({ account: admin, path: 'garage/jobs' });
+
+    expect(await screen.findByRole('button', { name: /JC-000001/ })).toHaveTextContent(
+      /unpaid.*36\.00/,
+    );
+  });
+
+  it('warns of the balance before delivery', async () => {
+    await openJobCard();
+
+    await pressButton('Move to delivered');
+
+    expect(await screen.findByText(/36\.00 is still unpaid/)).toBeOnTheScreen();
+  });
+
+  it('deducts the remaining approved parts on delivery', async () => {
+    await openJobCard();
+    await pressButton('Move to delivered');
+
+    await pressButton('Mark as delivered');
+
+    await screen.findByLabelText('Stage: Delivered');
+    expect(await getStockQty()).toBe(2);
+  });
+});
