@@ -28,9 +28,13 @@ export function requestStageMove(staff, job, stage, overrides = {}) {
     .send({ stage, expectedStage: job.stage, ...overrides });
 }
 
+export function reloadJob(staff, { id }) {
+  return readBody(staff.get(`/jobs/${id}`));
+}
+
 /** Moves the job forward, one stage at a time, until it is at `targetStage`. */
-export async function advanceJob(staff, { id }, targetStage) {
-  let job = await readBody(staff.get(`/jobs/${id}`));
+export async function advanceJob(staff, initialJob, targetStage) {
+  let job = await reloadJob(staff, initialJob);
   while (job.stage !== targetStage) {
     const nextStage = job.stageSequence[job.stageSequence.indexOf(job.stage) + 1];
     job = await readBody(requestStageMove(staff, job, nextStage));

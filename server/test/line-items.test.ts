@@ -1,0 +1,81 @@
+import { beforeEach, expect, it } from 'vitest';
+import { addLineItem, approveLines, PART_LINE, requestLineItem } from './factories/estimates.js';
+import { createGarage } from './factories/garages.js';
+import { createJob, reloadJob } from './factories/jobs.js';
+import { createPart } from './factories/parts.js';
+import { createService } from './factories/services.js';
+import { createLocation } from './factories/staff.js';
+import { useTestServer } from './support/test-server.js';
+
+const server = useTestServer();
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+});
+
+it.each([
+  ['a negative labour price', { unitPrice: -1 }, 'VALIDATION_FAILED'],
+  ['a positive discount', { kind: 'discount', unitPrice: 1 }, 'VALIDATION_FAILED'],
+  ['a price with three decimals', { unitPrice: 1.005 }, 'VALIDATION_FAILED'],
+  ['a discount above the work', { kind: 'discount', unitPrice: -1 }, 'NEGATIVE_TOTAL'],
+  ['the largest quantity at the largest price', { qty: 99_999, unitPrice: 99_999_999 }, 'TOTAL_LIMIT'],
+])('rejects %s', async (_description, line, expectedCode) => {
+  expect((await requestLineItem(admin, job, line)).body.code).toBe(expectedCode);
+});
+
+it('rejects the 201st line', async () => {
+  for (let lineCount = 0; lineCount < 200; lineCount += 1) {
+    await addLineItem(admin, job);
+  }
+
+  expect((await requestLineItem(admin, job)).body.code).toBe('LINE_LIMIT');
+});
+
+it('rejects a part of another location', async () => {
+  const part = await createPart(admin, { locationId: (await createLocation(admin)).id });
+
+  expect((await requestLineItem(admin, job, { ...PART_LINE, partId: part.id })).status).toBe(404);
+});
+
+it('rejects a service of another garage', async () => {
+  const service = await createService(await createGarage(server));
+
+  expect((await requestLineItem(admin, job, { serviceId: service.id })).status).toBe(404);
+});
+
+it.each([
+  [46, 'draft'],
+  [45, 'approved'],
+])('saving an approved 45.00 line at %d leaves it %s', async (unitPrice, expectedStatus) => {
+  const { lines } = await approveLines(admin, job);
+
+  const response = await admin.patch(`/line-items/${lines[0].id}`).send({ unitPrice });
+
+  expect(response.body.status).toBe(expectedStatus);
+});
+
+it('needs no approval for a discount', async () => {
+  await approveLines(admin, job);
+
+  await addLineItem(admin, job, { kind: 'discount', qty: 1, unitPrice: -20 });
+
+  expect(await reloadJob(admin, job)).toMatchObject({ total: 120, canSendEstimate: false, canCreateInvoice: true });
+});
+
+it('needs approval again after an approved discount is removed', async () => {
+  const { lines } = await approveLines(admin, job, [PART_LINE, { kind: 'discount', qty: 1, unitPrice: -20 }]);
+
+  await admin.delete(`/line-items/${lines[1].id}`);
+
+  expect(await reloadJob(admin, job)).toMatchObject({ canSendEstimate: true, canCreateInvoice: false });
+});
+
+it('locks the lines of an invoiced job', async () => {
+  await approveLines(admin, job);
+  await admin.post(`/jobs/${job.id}/invoice`);
+
+  expect((await requestLineItem(admin, job)).body.code).toBe('JOB_INVOICED');
+});
