@@ -1,7 +1,19 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addLineItem, approveLines, PART_LINE, requestResponse, sendLines } from './factories/estimates.js';
+import {
+  addLineItem,
+  approveLines,
+  PART_LINE,
+  requestResponse,
+  sendLines,
+} from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
-import { advanceJob, createJob, getTrackingToken, reloadJob, requestStageMove } from './factories/jobs.js';
+import {
+  advanceJob,
+  createJob,
+  getTrackingToken,
+  reloadJob,
+  requestStageMove,
+} from './factories/jobs.js';
 import { listAllItems } from './support/api-client.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -15,7 +27,9 @@ beforeEach(async () => {
 });
 
 function approveByLink(estimate) {
-  return admin.post(`/tracking/${getTrackingToken(job)}/estimates/${estimate.id}/response`).send({ status: 'approved' });
+  return admin
+    .post(`/tracking/${getTrackingToken(job)}/estimates/${estimate.id}/response`)
+    .send({ status: 'approved' });
 }
 
 describe('sending', () => {
@@ -24,7 +38,12 @@ describe('sending', () => {
   });
 
   it('stores the totals', async () => {
-    expect(await sendLines(admin, job)).toMatchObject({ version: 1, subtotal: 120, tax: 24, total: 144 });
+    expect(await sendLines(admin, job)).toMatchObject({
+      version: 1,
+      subtotal: 120,
+      tax: 24,
+      total: 144,
+    });
   });
 
   it('moves the job to awaiting_approval', async () => {
@@ -44,7 +63,11 @@ describe('sending', () => {
     await approveLines(admin, job);
 
     expect(await sendLines(admin, job, [PART_LINE])).toMatchObject({
-      lines: [{ isPreviouslyApproved: true }, { isPreviouslyApproved: true }, { isPreviouslyApproved: false }],
+      lines: [
+        { isPreviouslyApproved: true },
+        { isPreviouslyApproved: true },
+        { isPreviouslyApproved: false },
+      ],
       previouslyApprovedTotal: 144,
       additionalTotal: 36,
       total: 180,
@@ -55,7 +78,9 @@ describe('sending', () => {
     await sendLines(admin, job);
     await addLineItem(admin, job, { description: 'Draft line' });
 
-    expect((await admin.get(`/tracking/${getTrackingToken(job)}`)).text).not.toContain('Draft line');
+    expect((await admin.get(`/tracking/${getTrackingToken(job)}`)).text).not.toContain(
+      'Draft line',
+    );
   });
 });
 
@@ -63,7 +88,10 @@ describe('approval', () => {
   it('approves the lines and moves the job to in_progress', async () => {
     await approveLines(admin, job);
 
-    expect(await reloadJob(admin, job)).toMatchObject({ stage: 'in_progress', lineItems: [{ approved: true }, { approved: true }] });
+    expect(await reloadJob(admin, job)).toMatchObject({
+      stage: 'in_progress',
+      lineItems: [{ approved: true }, { approved: true }],
+    });
   });
 
   it('does not cover a line that was added after sending', async () => {
@@ -72,13 +100,18 @@ describe('approval', () => {
 
     await approveByLink(estimate);
 
-    expect((await reloadJob(admin, job)).lineItems).toMatchObject([{ approved: true }, { approved: false }]);
+    expect((await reloadJob(admin, job)).lineItems).toMatchObject([
+      { approved: true },
+      { approved: false },
+    ]);
   });
 
   it('is not implied by a stage move', async () => {
     await sendLines(admin, job, [PART_LINE]);
 
-    expect((await advanceJob(admin, job, 'in_progress')).lineItems).toMatchObject([{ approved: false }]);
+    expect((await advanceJob(admin, job, 'in_progress')).lineItems).toMatchObject([
+      { approved: false },
+    ]);
   });
 
   it('never moves a job backwards', async () => {
@@ -95,17 +128,26 @@ describe('approval', () => {
 
     await approveLines(admin, job);
 
-    expect(await reloadJob(admin, job)).toMatchObject({ stage: 'delivered', canCreateInvoice: true });
+    expect(await reloadJob(admin, job)).toMatchObject({
+      stage: 'delivered',
+      canCreateInvoice: true,
+    });
   });
 
   it('stores who recorded it, how and when', async () => {
-    expect(await approveLines(admin, job)).toMatchObject({ respondedByName: 'Amira Malik', responseChannel: 'phone', respondedAt: expect.any(String) });
+    expect(await approveLines(admin, job)).toMatchObject({
+      respondedByName: 'Amira Malik',
+      responseChannel: 'phone',
+      respondedAt: expect.any(String),
+    });
   });
 
   it('notifies staff', async () => {
     await approveByLink(await sendLines(admin, job));
 
-    expect(await listAllItems(admin, '/me/notifications')).toMatchObject([{ kind: 'estimate_approved' }]);
+    expect(await listAllItems(admin, '/me/notifications')).toMatchObject([
+      { kind: 'estimate_approved' },
+    ]);
   });
 
   it("is refused with another job's tracking link", async () => {
@@ -118,7 +160,11 @@ describe('approval', () => {
     ['a newer version', () => sendLines(admin, job)],
     ['an edit', ({ lines }) => admin.patch(`/line-items/${lines[0].id}`).send({ qty: 3 })],
     ['an answer', (estimate) => requestResponse(admin, estimate, 'declined')],
-    ['cancellation', async () => requestStageMove(admin, await reloadJob(admin, job), 'cancelled', { note: 'Sold' })],
+    [
+      'cancellation',
+      async () =>
+        requestStageMove(admin, await reloadJob(admin, job), 'cancelled', { note: 'Sold' }),
+    ],
   ])('is refused after %s', async (_description, changeEstimate) => {
     const estimate = await sendLines(admin, job);
     await changeEstimate(estimate);
@@ -128,7 +174,10 @@ describe('approval', () => {
 
   it('never bills a price that staff set concurrently', { repeats: 10 }, async () => {
     const estimate = await sendLines(admin, job, [PART_LINE]);
-    await Promise.all([approveByLink(estimate), admin.patch(`/line-items/${estimate.lines[0].id}`).send({ unitPrice: 999 })]);
+    await Promise.all([
+      approveByLink(estimate),
+      admin.patch(`/line-items/${estimate.lines[0].id}`).send({ unitPrice: 999 }),
+    ]);
 
     expect((await admin.post(`/jobs/${job.id}/invoice`)).body.code).toBe('NO_APPROVED_LINES');
   });
@@ -141,7 +190,10 @@ describe('a decline', () => {
   }
 
   it('of the first estimate leaves the job at awaiting_approval', async () => {
-    expect(await declineLines()).toMatchObject({ stage: 'awaiting_approval', estimateStatus: 'declined' });
+    expect(await declineLines()).toMatchObject({
+      stage: 'awaiting_approval',
+      estimateStatus: 'declined',
+    });
   });
 
   it('of extra work returns the job to its previous stage', async () => {
@@ -158,6 +210,8 @@ describe('a decline', () => {
   });
 
   it('does not leave a discount as a negative total', async () => {
-    expect((await declineLines([PART_LINE, { kind: 'discount', qty: 1, unitPrice: -10 }])).total).toBe(0);
+    expect(
+      (await declineLines([PART_LINE, { kind: 'discount', qty: 1, unitPrice: -10 }])).total,
+    ).toBe(0);
   });
 });

@@ -21,7 +21,11 @@ it.each([
   ['a positive discount', { kind: 'discount', unitPrice: 1 }, 'VALIDATION_FAILED'],
   ['a price with three decimals', { unitPrice: 1.005 }, 'VALIDATION_FAILED'],
   ['a discount above the work', { kind: 'discount', unitPrice: -1 }, 'NEGATIVE_TOTAL'],
-  ['the largest quantity at the largest price', { qty: 99_999, unitPrice: 99_999_999 }, 'TOTAL_LIMIT'],
+  [
+    'the largest quantity at the largest price',
+    { qty: 99_999, unitPrice: 99_999_999 },
+    'TOTAL_LIMIT',
+  ],
 ])('rejects %s', async (_description, line, expectedCode) => {
   expect((await requestLineItem(admin, job, line)).body.code).toBe(expectedCode);
 });
@@ -62,15 +66,25 @@ it('needs no approval for a discount', async () => {
 
   await addLineItem(admin, job, { kind: 'discount', qty: 1, unitPrice: -20 });
 
-  expect(await reloadJob(admin, job)).toMatchObject({ total: 120, canSendEstimate: false, canCreateInvoice: true });
+  expect(await reloadJob(admin, job)).toMatchObject({
+    total: 120,
+    canSendEstimate: false,
+    canCreateInvoice: true,
+  });
 });
 
 it('needs approval again after an approved discount is removed', async () => {
-  const { lines } = await approveLines(admin, job, [PART_LINE, { kind: 'discount', qty: 1, unitPrice: -20 }]);
+  const { lines } = await approveLines(admin, job, [
+    PART_LINE,
+    { kind: 'discount', qty: 1, unitPrice: -20 },
+  ]);
 
   await admin.delete(`/line-items/${lines[1].id}`);
 
-  expect(await reloadJob(admin, job)).toMatchObject({ canSendEstimate: true, canCreateInvoice: false });
+  expect(await reloadJob(admin, job)).toMatchObject({
+    canSendEstimate: true,
+    canCreateInvoice: false,
+  });
 });
 
 it('locks the lines of an invoiced job', async () => {

@@ -40,7 +40,9 @@ it('deducts a line once, however often it is used', async () => {
 it('gives the last part to one of ten concurrent jobs', async () => {
   const jobs = await Promise.all(Array.from({ length: 10 }, () => createJob(admin)));
 
-  const responses = await Promise.all(jobs.map((otherJob) => requestLineItem(admin, otherJob, { ...usedLine, qty: 3 })));
+  const responses = await Promise.all(
+    jobs.map((otherJob) => requestLineItem(admin, otherJob, { ...usedLine, qty: 3 })),
+  );
 
   expect(responses.filter((response) => response.ok)).toHaveLength(1);
 });
@@ -79,7 +81,10 @@ it('restocks a used line that is removed', async () => {
 it('restocks used parts on cancellation when asked', async () => {
   await addLineItem(admin, job, usedLine);
 
-  await requestStageMove(admin, job, 'cancelled', { note: 'Sold the car', shouldReturnUsedParts: true });
+  await requestStageMove(admin, job, 'cancelled', {
+    note: 'Sold the car',
+    shouldReturnUsedParts: true,
+  });
 
   expect(await getStockQty()).toBe(3);
 });
@@ -88,7 +93,9 @@ it('deducts only the approved parts on delivery when asked', async () => {
   await approveLines(admin, job, [quotedLine]);
   await addLineItem(admin, job, quotedLine);
 
-  await requestStageMove(admin, await advanceJob(admin, job, 'ready'), 'delivered', { shouldUseRemainingParts: true });
+  await requestStageMove(admin, await advanceJob(admin, job, 'ready'), 'delivered', {
+    shouldUseRemainingParts: true,
+  });
 
   expect(await getStockQty()).toBe(1);
 });

@@ -1,23 +1,14 @@
-import { addHours, startOfHour, subDays, subMinutes } from 'date-fns';
+import { TZDate } from '@date-fns/tz';
+import { isSunday, setHours, subDays, subMinutes } from 'date-fns';
 import { requireFound } from '../../src/common/errors/api-error.js';
-import { JobCreationService } from '../../src/job-workflow/job-creation.service.js';
-import { JobStagesService } from '../../src/job-workflow/job-stages.service.js';
-import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
+import type { Stage } from '../../src/jobs/stage-rules.js';
 import type { DevApp } from '../create-dev-app.js';
-import type { DemoCustomers, DemoVehicle } from './customers.js';
-import type { DemoGarage, DemoLocation } from './garages.js';
+import type { DemoRepair } from './catalogue.js';
+import type { DemoCustomers } from './customers.js';
+import type { DemoGarage } from './garages.js';
+import { type JobPlan, seedJob } from './job-lifecycle.js';
 
-export const HISTORY_DAY_COUNT = 56;
-
-const COMPLAINTS = [
-  'Oil change due',
-  'Grinding noise when braking',
-  'Battery keeps going flat',
-  'Full service',
-  'Swap to winter tyres',
-  'Pulls to the left at speed',
-  'Check engine light is on',
-];
+export const HISTORY_DAY_COUNT = 112;
 
 const CURRENT_STAGES: Stage[] = [
   'in_progress',
@@ -31,46 +22,22 @@ const CURRENT_STAGES: Stage[] = [
   'awaiting_approval',
 ];
 
-interface JobPlan {
-  vehicle: DemoVehicle;
-  location: DemoLocation;
-  complaint: string;
-  createdAt: Date;
-  finalStage: Stage;
+/** Indexes into the repairs, with the common ones repeated. */
+const REPAIR_INDEXES = [3, 1, 0, 4, 0, 2, 6, 1, 0, 3, 5];
+
+export interface DemoRecords {
+  garage: DemoGarage;
+  customers: DemoCustomers;
+  repairs: DemoRepair[];
 }
 
-function getCyclicItem<Item>(items: Item[], index: number): Item {
+export function getCyclicItem<Item>(items: Item[], index: number): Item {
   return requireFound(items[index % items.length], 'Item');
-}
-
-async function seedJob({ app, clock }: DevApp, garage: DemoGarage, plan: JobPlan): Promise<void> {
-  const { vehicle, location, finalStage } = plan;
-  clock.setTime(plan.createdAt);
-  vehicle.odometer += 840;
-  const input = {
-    ...vehicle,
-    locationId: location.id,
-    odometerIn: vehicle.odometer,
-    complaint: plan.complaint,
-    mechanicId: location.mechanic.id,
-    promisedAt: startOfHour(addHours(plan.createdAt, 8)).toISOString(),
-  };
-  let job = await app.get(JobCreationService).createJob(garage.advisor, input, null);
-
-  const stages =
-    finalStage === 'cancelled' ? [finalStage] : STAGES.slice(1, STAGES.indexOf(finalStage) + 1);
-  for (const stage of stages) {
-    clock.advanceMinutes(35);
-    const note = stage === 'cancelled' ? 'Customer will come back next month' : null;
-    const move = { stage, expectedStage: job.stage, note };
-    job = await app.get(JobStagesService).moveJobStage(location.mechanic, job.id, move, null);
-  }
 }
 
 export async function seedJobs(
   devApp: DevApp,
-  garage: DemoGarage,
-  customers: DemoCustomers,
+  { garage, customers, repairs }: DemoRecords,
 ): Promise<void> {
   const now = new Date();
   const locations = [garage.mainLocation, garage.mainLocation, garage.secondLocation];
@@ -78,21 +45,28 @@ export async function seedJobs(
 
   function createPlan(index: number, createdAt: Date, finalStage: Stage): JobPlan {
     return {
+      advisor: garage.advisor,
       vehicle: getCyclicItem(vehicles, index),
       location: getCyclicItem(locations, index),
-      complaint: getCyclicItem(COMPLAINTS, index),
+      repair: getCyclicItem(repairs, getCyclicItem(REPAIR_INDEXES, index)),
       createdAt,
+      minutesPerStage: 35 + (index % 40),
       finalStage,
+      isPaid: finalStage === 'delivered' && index > 3,
     };
   }
 
   for (let dayOffset = HISTORY_DAY_COUNT; dayOffset > 0; dayOffset -= 1) {
-    await seedJob(devApp, garage, createPlan(dayOffset, subDays(now, dayOffset), 'delivered'));
+    const morning = setHours(subDays(new TZDate(now, 'America/Toronto'), dayOffset), 8);
+    const isQuietDay = dayOffset > HISTORY_DAY_COUNT / 2 && dayOffset % 4 === 0;
+    if (!isSunday(morning) && !isQuietDay) {
+      await seedJob(devApp, createPlan(dayOffset, new Date(morning), 'delivered'));
+    }
   }
   for (const [index, stage] of CURRENT_STAGES.entries()) {
-    await seedJob(devApp, garage, createPlan(index, subMinutes(now, 260 - index * 10), stage));
+    await seedJob(devApp, createPlan(index, subMinutes(now, 260 - index * 10), stage));
   }
-  await seedJob(devApp, garage, {
+  await seedJob(devApp, {
     ...createPlan(1, subMinutes(now, 75), 'awaiting_approval'),
     vehicle: customers.ownerCivic,
   });

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import { Database } from '../../src/common/database/database.js';
 import { createDevApp, type DevApp } from '../create-dev-app.js';
+import { seedCatalogue } from './catalogue.js';
 import { seedCustomers } from './customers.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
@@ -18,7 +19,8 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   const garage = await seedMainGarage(devApp);
   await seedNearbyGarages(devApp);
   const customers = await seedCustomers(devApp, garage.advisor);
-  await seedJobs(devApp, garage, customers);
+  const repairs = await seedCatalogue(devApp, garage);
+  await seedJobs(devApp, { garage, customers, repairs });
 }
 
 /** Fills an empty database through the application's services, so the data obeys every rule. */

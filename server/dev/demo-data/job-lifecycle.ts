@@ -1,0 +1,82 @@
+import { addHours, startOfHour } from 'date-fns';
+import type { Staff } from '../../src/common/access/session.js';
+import { EstimateResponsesService } from '../../src/estimates/estimate-responses.service.js';
+import { EstimatesService } from '../../src/estimates/estimates.service.js';
+import { LineItemsService } from '../../src/estimates/line-items.service.js';
+import { InvoicingService } from '../../src/invoices/invoicing.service.js';
+import { JobCreationService } from '../../src/job-workflow/job-creation.service.js';
+import { JobStagesService } from '../../src/job-workflow/job-stages.service.js';
+import type { Job } from '../../src/jobs/jobs.schemas.js';
+import { JobsService } from '../../src/jobs/jobs.service.js';
+import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
+import type { DevApp } from '../create-dev-app.js';
+import type { DemoRepair } from './catalogue.js';
+import type { DemoVehicle } from './customers.js';
+import type { DemoLocation } from './garages.js';
+
+export interface JobPlan {
+  advisor: Staff;
+  vehicle: DemoVehicle;
+  location: DemoLocation;
+  repair: DemoRepair;
+  createdAt: Date;
+  minutesPerStage: number;
+  finalStage: Stage;
+  isPaid: boolean;
+}
+
+async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage): Promise<void> {
+  const { advisor, location } = plan;
+  const [estimate] = job.estimates;
+  if (stage === 'awaiting_approval') {
+    for (const line of plan.repair.linesByLocationId[location.id] ?? []) {
+      await app.get(LineItemsService).createLineItem(location.mechanic, job.id, line, null);
+    }
+    await app.get(EstimatesService).sendEstimate(advisor, job.id, {}, null);
+  } else if (estimate?.status === 'sent') {
+    const response = { status: 'approved', responseChannel: 'phone' } as const;
+    await app.get(EstimateResponsesService).respondAsStaff(advisor, estimate.id, response, null);
+  } else {
+    const note = stage === 'cancelled' ? 'Customer will come back next month' : null;
+    const move = { stage, expectedStage: job.stage, note, shouldUseRemainingParts: true };
+    await app.get(JobStagesService).moveJobStage(location.mechanic, job.id, move, null);
+  }
+}
+
+async function billJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
+  const invoicingService = app.get(InvoicingService);
+  const invoice = await invoicingService.createInvoice(advisor, job.id, null);
+  if (isPaid) {
+    const payment = { kind: 'payment', method: 'card', amount: invoice.total } as const;
+    await invoicingService.recordPayment(advisor, invoice.id, payment, null);
+  }
+}
+
+/** Takes one job from its job card to `plan.finalStage`. Returns its ID. */
+export async function seedJob(devApp: DevApp, plan: JobPlan): Promise<string> {
+  const { app, clock } = devApp;
+  const { advisor, vehicle, location, finalStage } = plan;
+  clock.setTime(plan.createdAt);
+  vehicle.odometer += 840;
+  const input = {
+    ...vehicle,
+    locationId: location.id,
+    odometerIn: vehicle.odometer,
+    complaint: plan.repair.complaint,
+    mechanicId: location.mechanic.id,
+    promisedAt: startOfHour(addHours(plan.createdAt, 8)).toISOString(),
+  };
+  let job = await app.get(JobCreationService).createJob(advisor, input, null);
+
+  const stages =
+    finalStage === 'cancelled' ? [finalStage] : STAGES.slice(1, STAGES.indexOf(finalStage) + 1);
+  for (const stage of stages) {
+    clock.advanceMinutes(plan.minutesPerStage);
+    await enterStage(devApp, plan, job, stage);
+    if (stage === 'ready') {
+      await billJob(devApp, plan, job);
+    }
+    job = await app.get(JobsService).getJob(advisor, job.id);
+  }
+  return job.id;
+}
