@@ -1,12 +1,17 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 import { useRecordPayment } from '@/api/invoices';
 import type { Invoice, Payment, PaymentMethod } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
-import { FormSheet } from '@/components/form/form-sheet';
+import { SubmitButton } from '@/components/form/submit-button';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { useDiscardGuard } from '@/components/form/use-discard-guard';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Button } from '@/components/ui/button';
 import { createNumberSchema, longTextSchema } from '@/lib/field-schemas';
+import { getDecimalSeparator } from '@/lib/locale';
 import { formatMoney } from '@/lib/money';
 import { showSuccessToast } from '@/lib/toasts';
 import { PAYMENT_METHOD_APPEARANCE } from './invoice-wording';
@@ -43,6 +48,11 @@ const paymentSchema = yup.object({
   note: longTextSchema,
 });
 
+/** The field holds a number until it is edited, and the typed text afterwards. */
+function formatAmountInput(value: number | string): string {
+  return typeof value === 'number' ? value.toFixed(2).replace('.', getDecimalSeparator()) : value;
+}
+
 interface PaymentSheetProps {
   invoice: Invoice;
   kind: Payment['kind'];
@@ -68,20 +78,33 @@ export function PaymentSheet({ invoice, kind, onClose }: PaymentSheetProps): Rea
     },
   });
   const { control } = form;
+  const amount = useWatch({ control, name: 'amount' });
+  const closeWithGuard = useDiscardGuard(form.hasUnsavedChanges);
+
+  // Cancel covers the button that opened the sheet, so a double tap cannot submit the defaults.
+  const footer = (
+    <>
+      <SubmitButton
+        form={form}
+        submitLabel={submitLabel}
+        submitVariant={isRefund ? 'danger' : 'primary'}
+      />
+      <Button label="Cancel" variant="secondary" onPress={() => closeWithGuard(onClose)} />
+    </>
+  );
   return (
-    <FormSheet
+    <BottomSheet
       title={title}
       subtitle={`${formatMoney(maxAmount, invoice.currency)} ${limitLabel}`}
-      form={form}
-      submitLabel={submitLabel}
-      submitVariant={isRefund ? 'danger' : 'primary'}
-      onClose={onClose}
+      footer={footer}
+      onClose={() => closeWithGuard(onClose)}
     >
       <TextField
         control={control}
         name="amount"
         label="Amount"
         kind="decimal"
+        value={formatAmountInput(amount)}
         unit={invoice.currency}
         selectTextOnFocus
       />
@@ -94,6 +117,6 @@ export function PaymentSheet({ invoice, kind, onClose }: PaymentSheetProps): Rea
           hint="Only staff see the reason."
         />
       )}
-    </FormSheet>
+    </BottomSheet>
   );
 }

@@ -83,7 +83,6 @@ export function JobsScreen({ route }: { route: { params?: JobsParams } }): React
       <ActionBar>
         <Button
           label="Invoices"
-          icon="file-text"
           variant="secondary"
           onPress={() => navigation.navigate('Invoices')}
         />

@@ -1,0 +1,107 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createInvoice, recordPayment } from '../../../server/test/factories/invoices';
+import { readBody } from '../../../server/test/support/api-client';
+import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let invoice;
+
+beforeEach(async () => {
+  admin = await createGarage(server, { taxRatePct: 19 });
+  invoice = await createInvoice(admin, { lines: [{ qty: 1, unitPrice: 42.5 }] });
+});
+
+function openInvoice() {
+  return renderApp({ account: admin, path: `invoices/${invoice.id}` });
+}
+
+describe('the list', () => {
+  beforeEach(async () => {
+    await recordPayment(admin, await createInvoice(admin), 100);
+    await renderApp({ account: admin, path: 'garage/jobs' });
+    await pressButton('Invoices');
+  });
+
+  it('shows the unpaid total', async () => {
+    expect(await screen.findByText(/\$93\.38/)).toBeVisible();
+  });
+
+  it('filters by status', async () => {
+    await screen.findByText(/INV-000001/);
+
+    await selectChip('Partly paid');
+
+    await waitUntilAbsent(/INV-000001/);
+    expect(screen.getByText(/INV-000002/)).toBeVisible();
+  });
+});
+
+it('shows the tax on 42.50 at 19% as 8.08', async () => {
+  await openInvoice();
+
+  expect(await screen.findByLabelText(/^Tax 19% .*8\.08$/)).toBeVisible();
+});
+
+it('records one payment on Retry after a lost response', async () => {
+  const { network } = await openInvoice();
+  await pressButton('Record payment');
+  await fillFields({ Amount: '10,50' });
+  network.dropNextResponse('POST', '/payments');
+  await pressButton('Confirm payment');
+
+  await pressButton('Retry');
+
+  await waitUntilAbsent('Record a payment');
+  expect(screen.getByLabelText(/^Paid .*10\.50$/)).toBeVisible();
+});
+
+it('lists a refund', async () => {
+  await recordPayment(admin, invoice, 20);
+  await openInvoice();
+  await pressButton('Refund or void');
+  await pressButton(/Return money/);
+
+  await pressButton('Confirm refund');
+
+  expect(await screen.findByText('Cash refund')).toBeVisible();
+});
+
+it('reissues a voided invoice under the next number', async () => {
+  await openInvoice();
+  await pressButton('Refund or void');
+  await pressButton(/Void invoice/);
+  await fillFields({ Reason: 'Wrong address' });
+  await pressButton('Void this invoice');
+  await waitUntilAbsent('Void this invoice');
+
+  await pressButton('Reissue invoice');
+
+  expect(await screen.findByRole('heading', { name: 'INV-000002' })).toBeVisible();
+});
+
+it.each([
+  ['Share PDF', 'shareFile'],
+  ['Print', 'printFile'],
+])('passes the whole PDF from %s to %s', async (buttonName, methodName) => {
+  const { services } = await openInvoice();
+  const expectedBytes = await readBody(admin.get(`/invoices/${invoice.id}/pdf`));
+
+  await pressButton(buttonName);
+
+  await waitFor(() => expect(services.fileGateway[methodName]).toHaveBeenCalled());
+  const [file] = services.fileGateway[methodName].mock.lastCall;
+  expect(file.name).toBe('INV-000001.pdf');
+  expect(file.bytes).toHaveLength(expectedBytes.length);
+});
+
+it('says that the PDF needs a connection while offline', async () => {
+  const { network } = await openInvoice();
+  await screen.findByText('Share PDF');
+  network.setOnline(false);
+
+  await pressButton('Share PDF');
+
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+});
