@@ -54,3 +54,14 @@ it("selects a returning customer's vehicle by the plate typed on a new job card"
 
   expect(await screen.findByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible();
 });
+
+it('selects the vehicle whose plate found the customer on a new job card', async () => {
+  await createCustomerVehicle(admin, customer.id, { plate: 'AAA111' });
+  await createCustomerVehicle(admin, customer.id, { plate: 'ZZZ999' });
+  await renderApp({ account: admin, path: 'jobs/new' });
+  await fillFields({ 'Been here before? Name, phone or plate': 'zzz' });
+
+  await pressButton(/Noor Haddad/);
+
+  expect(await screen.findByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible();
+});

@@ -10,12 +10,12 @@ import { StageCard } from './stage-card';
 
 /** A job stays at `awaiting_approval` when its estimate is declined or edited. */
 function getHeadline({ stage, estimates: [estimate] }: CustomerJob): string {
-  if (stage !== 'awaiting_approval' || !estimate || estimate.status === 'sent') {
+  if (stage !== 'awaiting_approval' || estimate?.status === 'sent') {
     return STAGE_APPEARANCE[stage].headline;
   }
-  return estimate.status === 'declined'
+  return estimate?.status === 'declined'
     ? 'You declined the estimate'
-    : 'The garage is updating your estimate';
+    : 'The garage is preparing your estimate';
 }
 
 export function JobStatusCard({

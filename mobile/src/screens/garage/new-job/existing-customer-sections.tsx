@@ -14,8 +14,15 @@ import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
 import type { JobValues } from './job-schema';
+import { selectVehicle } from './select-vehicle';
 
-function VehicleChoice({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
+function VehicleChoice({
+  vehicles,
+  searchText,
+}: {
+  vehicles: Vehicle[];
+  searchText: string;
+}): ReactElement {
   const { control, setValue, getValues } = useFormContext<JobValues>();
   const vehicleId = useWatch({ control, name: 'vehicleId' });
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
@@ -25,8 +32,7 @@ function VehicleChoice({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
   }));
 
   const preselectVehicle = useEffectEvent(() => {
-    const typedPlate = getValues('plate').replace(/\s/g, '').toUpperCase();
-    const match = vehicles.find(({ plate }) => typedPlate === '' || plate === typedPlate);
+    const match = selectVehicle(vehicles, getValues('plate'), searchText);
     setValue('vehicleId', vehicleId ?? match?.id ?? null);
   });
   useEffect(() => preselectVehicle(), []);
@@ -63,11 +69,14 @@ function VehicleChoice({ vehicles }: { vehicles: Vehicle[] }): ReactElement {
 
 interface ExistingCustomerSectionsProps {
   customerId: string;
+  /** The search that found the customer, which may be part of a plate. */
+  searchText: string;
   onClearCustomer: () => void;
 }
 
 export function ExistingCustomerSections({
   customerId,
+  searchText,
   onClearCustomer,
 }: ExistingCustomerSectionsProps): ReactElement {
   const query = useCustomer(customerId);
@@ -91,7 +100,7 @@ export function ExistingCustomerSections({
               }
             />
           </ListCard>
-          <VehicleChoice vehicles={vehicles} />
+          <VehicleChoice vehicles={vehicles} searchText={searchText} />
         </>
       )}
     </QueryState>

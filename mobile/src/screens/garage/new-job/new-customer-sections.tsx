@@ -16,7 +16,7 @@ const MAX_SUGGESTION_COUNT = 4;
 export function NewCustomerSections({
   onSelectCustomer,
 }: {
-  onSelectCustomer: (customerId: string) => void;
+  onSelectCustomer: (customerId: string, searchText?: string) => void;
 }): ReactElement {
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim());
@@ -39,7 +39,7 @@ export function NewCustomerSections({
                   <CustomerRow
                     key={customer.id}
                     customer={customer}
-                    onPress={() => onSelectCustomer(customer.id)}
+                    onPress={() => onSelectCustomer(customer.id, search)}
                   />
                 ))}
               </ListCard>

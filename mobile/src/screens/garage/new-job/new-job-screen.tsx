@@ -1,5 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCreateJob } from '@/api/jobs';
 import { useStaff } from '@/api/staff';
@@ -26,6 +26,7 @@ export function NewJobScreen({
   const countryCode = useGarageCountryCode();
   const { data: staffMembers = [] } = useStaff();
   const createJob = useCreateJob();
+  const [customerSearchText, setCustomerSearchText] = useState('');
 
   const form = useAppForm({
     schema: createJobSchema(countryCode),
@@ -51,7 +52,8 @@ export function NewJobScreen({
     name: ['locationId', 'customerId', 'mechanicId'],
   });
 
-  function selectCustomer(id: string | null): void {
+  function selectCustomer(id: string | null, searchText = ''): void {
+    setCustomerSearchText(searchText);
     setValue('vehicleId', null);
     setValue('customerId', id);
   }
@@ -88,6 +90,7 @@ export function NewJobScreen({
       {customerId ? (
         <ExistingCustomerSections
           customerId={customerId}
+          searchText={customerSearchText}
           onClearCustomer={() => selectCustomer(null)}
         />
       ) : (
