@@ -45,6 +45,15 @@ it('splits the total of a later version into approved and extra work', async () 
   expect(screen.getByLabelText(/^New total .*180\.00/)).toBeVisible();
 });
 
+it('shows the invoice through the tracking link', async () => {
+  await approveLines(admin, job);
+  await admin.post(`/jobs/${job.id}/invoice`);
+
+  await openTrackingLink();
+
+  expect(await screen.findByText('INV-000001')).toBeVisible();
+});
+
 it('says that an answer needs a connection while offline', async () => {
   await sendLines(admin, job);
   const { network } = await openTrackingLink();

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type JobAccess, useCustomerJob } from '@/api/customer-jobs';
 import type { CustomerJob } from '@/api/schema.generated';
+import { CustomerInvoiceSection } from '@/components/invoices/customer-invoice-section';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -26,7 +27,7 @@ function JobContent({
   isLive,
   job,
 }: CustomerJobViewProps & { job: CustomerJob }): ReactElement {
-  const { currency, estimates } = job;
+  const { currency, estimates, invoice } = job;
   const estimate = selectCurrentEstimate(estimates);
   // "Estimate sent" replaces the move to `awaiting_approval` that it causes.
   const stageEvents = job.timeline.filter(
@@ -40,6 +41,9 @@ function JobContent({
     <>
       <ScrollContent>
         <JobStatusCard job={job} isLive={isLive} />
+        {invoice && (
+          <CustomerInvoiceSection access={access} invoice={invoice} currency={currency} />
+        )}
         {estimate && <EstimateSection estimate={estimate} currency={currency} />}
         <JobTimeline events={events} timeZone={job.timeZone} />
         <VisitDetails job={job} />
