@@ -3,14 +3,16 @@ import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation
 import type { ReactElement } from 'react';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
+import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
 import { createTabOptions, useTabNavigatorOptions } from './tab-options';
 
-type GarageTabParams = { Jobs: JobsParams; Customers: undefined };
+type GarageTabParams = { Jobs: JobsParams; Customers: undefined; Inventory: InventoryParams };
 
 export const GARAGE_TAB_PATHS: Record<keyof GarageTabParams, string> = {
   Jobs: 'jobs',
   Customers: 'customers',
+  Inventory: 'inventory',
 };
 
 const Tab = createBottomTabNavigator<GarageTabParams>();
@@ -27,6 +29,11 @@ export function GarageTabs(
         name="Customers"
         component={CustomersScreen}
         options={createTabOptions('Customers', 'user-group')}
+      />
+      <Tab.Screen
+        name="Inventory"
+        component={InventoryScreen}
+        options={createTabOptions('Inventory', 'boxes-stacked')}
       />
     </Tab.Navigator>
   );

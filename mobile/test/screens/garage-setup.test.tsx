@@ -1,17 +1,24 @@
 import { screen } from '@testing-library/react-native';
 import { signUpUser } from '../../../server/test/factories/users';
-import { fillFields, pressButton } from '../support/interactions';
+import { listAllItems } from '../../../server/test/support/api-client';
+import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
-async function submitSetup(fieldOverrides) {
-  await renderApp({ account: await signUpUser(server, { role: 'garage' }) });
+let account;
+
+beforeEach(async () => {
+  account = await signUpUser(server, { role: 'garage' });
+  await renderApp({ account });
   await fillFields({
     'Business name': 'Northside Auto',
     'Street address': '214 Dupont St',
     Town: 'Toronto',
     'Tax rate': '13',
-    ...fieldOverrides,
   });
+});
+
+async function submitSetup(fieldOverrides) {
+  await fillFields(fieldOverrides);
   await pressButton('Open my garage');
 }
 
@@ -19,6 +26,19 @@ it('opens the garage at its first location', async () => {
   await submitSetup({});
 
   expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+});
+
+it('creates the selected starter services at the hourly rate', async () => {
+  await fillFields({ 'Hourly rate (optional)': '110' });
+  await toggleSwitch('Tyre swap');
+
+  await submitSetup({});
+  await screen.findByRole('button', { name: 'Location: 214 Dupont St' });
+
+  const expectedNames = ['Brake service', 'Diagnostics', 'Full service', 'Oil change'];
+  expect(await listAllItems(account, '/services')).toMatchObject(
+    expectedNames.map((name) => ({ name, labourRate: 110 })),
+  );
 });
 
 it('rejects a tax rate that is not a number', async () => {

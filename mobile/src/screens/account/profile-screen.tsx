@@ -64,6 +64,14 @@ export function ProfileScreen(): ReactElement {
                 subtitle={STAFF_ROLE_LABELS[user.staff.role]}
                 leading={<IconTile icon="warehouse" />}
               />
+              {user.staff.role === 'admin' && (
+                <ListRow
+                  title="Settings"
+                  subtitle="Business details, services and prices"
+                  leading={<IconTile icon="sliders" color={colors.blue} />}
+                  onPress={() => navigation.navigate('Settings')}
+                />
+              )}
             </ListCard>
           </Section>
         )}

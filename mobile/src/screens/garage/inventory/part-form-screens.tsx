@@ -1,0 +1,119 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useCreatePart, usePart, useUpdatePart } from '@/api/parts';
+import type { Part, PartInput } from '@/api/schema.generated';
+import type { ApiMutation } from '@/api/use-api-mutation';
+import { ChipsField } from '@/components/form/choice-fields';
+import { FieldRow } from '@/components/form/field-frame';
+import { FormContent } from '@/components/form/form-screen';
+import { TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { useCurrentGarage } from '@/context/account-context';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { showSuccessToast } from '@/lib/toasts';
+import { partSchema } from './part-schema';
+
+interface PartFormProps {
+  /** Absent for a new part. */
+  part?: Part;
+  onSubmit: ApiMutation<PartInput, Part>;
+}
+
+function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
+  const navigation = useNavigation();
+  const { currency, locations } = useCurrentGarage();
+  const selectedLocation = useSelectedLocation();
+  const form = useAppForm({
+    schema: partSchema,
+    defaultValues: {
+      locationId: part?.locationId ?? selectedLocation?.id,
+      name: part?.name ?? '',
+      sku: part?.sku ?? '',
+      cost: part?.cost,
+      price: part?.price,
+      minQty: part?.minQty,
+      qty: undefined,
+    },
+    onSubmit,
+    onSuccess() {
+      showSuccessToast('Part saved');
+      navigation.goBack();
+    },
+  });
+  const { control } = form;
+  return (
+    <FormContent form={form} submitLabel="Save part">
+      {!part && !selectedLocation && (
+        <ChipsField
+          control={control}
+          name="locationId"
+          label="Location"
+          options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      <TextField control={control} name="name" label="Name" />
+      <TextField
+        control={control}
+        name="sku"
+        label="SKU"
+        kind="code"
+        hint="Your own code, or the maker’s part number."
+      />
+      <FieldRow>
+        <TextField control={control} name="cost" label="Your cost" kind="decimal" unit={currency} />
+        <TextField
+          control={control}
+          name="price"
+          label="Selling price"
+          kind="decimal"
+          unit={currency}
+          hint="Before tax."
+        />
+      </FieldRow>
+      <FieldRow>
+        {!part && (
+          <TextField
+            control={control}
+            name="qty"
+            label="In stock now"
+            kind="decimal"
+            placeholder="0"
+          />
+        )}
+        <TextField
+          control={control}
+          name="minQty"
+          label="Minimum level"
+          kind="decimal"
+          placeholder="0"
+          hint="Alerts at or below this."
+        />
+      </FieldRow>
+    </FormContent>
+  );
+}
+
+export function NewPartScreen(): ReactElement {
+  const createPart = useCreatePart();
+  const location = useSelectedLocation();
+  return (
+    <Screen header={<ScreenHeader title="Add a part" subtitle={location?.name} />}>
+      <PartForm onSubmit={createPart} />
+    </Screen>
+  );
+}
+
+export function EditPartScreen({ route }: StaticScreenProps<{ partId: string }>): ReactElement {
+  const query = usePart(route.params.partId);
+  const updatePart = useUpdatePart(route.params.partId);
+  return (
+    <Screen header={<ScreenHeader title="Edit part" subtitle={query.data?.locationName} />}>
+      <QueryState query={query}>
+        {(part) => <PartForm part={part} onSubmit={updatePart} />}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,15 @@
+import type { Part } from '@/api/schema.generated';
+import { colors } from '@/constants/theme';
+
+export function getStockStatus(part: Part): { label: string; icon: string; color: string } {
+  if (part.isArchived) {
+    return { label: 'Archived', icon: 'box-archive', color: colors.textMuted };
+  }
+  if (part.qty <= 0) {
+    return { label: 'Out of stock', icon: 'circle-exclamation', color: colors.danger };
+  }
+  if (part.isLowStock) {
+    return { label: 'Low stock', icon: 'triangle-exclamation', color: colors.warning };
+  }
+  return { label: 'In stock', icon: 'gear', color: colors.cyan };
+}

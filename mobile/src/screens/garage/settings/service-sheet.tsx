@@ -1,0 +1,85 @@
+import type { ReactElement } from 'react';
+import * as yup from 'yup';
+import type { Service } from '@/api/schema.generated';
+import { useCreateService, useUpdateService } from '@/api/services';
+import { FieldRow } from '@/components/form/field-frame';
+import { FormSheet } from '@/components/form/form-sheet';
+import { TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Button } from '@/components/ui/button';
+import { useCurrentGarage } from '@/context/account-context';
+import { createNumberSchema, priceSchema, shortTextSchema } from '@/lib/field-schemas';
+import { showSuccessToast } from '@/lib/toasts';
+
+const serviceSchema = yup.object({
+  name: shortTextSchema.required('Enter the service’s name'),
+  defaultLabourHours: createNumberSchema({ min: 0.001, max: 999, decimalCount: 3 }).required(
+    'Enter the hours',
+  ),
+  labourRate: priceSchema.required('Enter the hourly rate'),
+});
+
+interface ServiceSheetProps {
+  /** The service to edit, or without an `id` the initial values of a new one. */
+  service: Partial<Service>;
+  onClose: () => void;
+}
+
+export function ServiceSheet({ service, onClose }: ServiceSheetProps): ReactElement {
+  const { id, name = '', defaultLabourHours = 1, labourRate, isArchived } = service;
+  const { currency } = useCurrentGarage();
+  const createService = useCreateService();
+  const updateService = useUpdateService();
+  const form = useAppForm({
+    schema: serviceSchema,
+    defaultValues: { name, defaultLabourHours, labourRate },
+    onSubmit: (values) =>
+      id ? updateService({ ...values, id, isArchived: false }) : createService(values),
+    onSuccess() {
+      showSuccessToast(isArchived ? 'Service restored' : 'Service saved');
+      onClose();
+    },
+  });
+  const { control } = form;
+
+  async function archiveService(serviceId: string): Promise<void> {
+    await updateService({ id: serviceId, isArchived: true });
+    showSuccessToast('Service archived');
+    onClose();
+  }
+
+  return (
+    <FormSheet
+      title={id ? 'Edit service' : 'Add a service'}
+      form={form}
+      submitLabel={isArchived ? 'Restore service' : 'Save service'}
+      onClose={onClose}
+    >
+      <TextField control={control} name="name" label="Name" />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="defaultLabourHours"
+          label="Usual time"
+          kind="decimal"
+          unit="hours"
+        />
+        <TextField
+          control={control}
+          name="labourRate"
+          label="Hourly rate"
+          kind="decimal"
+          unit={currency}
+        />
+      </FieldRow>
+      {id !== undefined && !isArchived && (
+        <Button
+          label="Archive service"
+          icon="archive"
+          variant="secondary"
+          onPress={() => archiveService(id)}
+        />
+      )}
+    </FormSheet>
+  );
+}

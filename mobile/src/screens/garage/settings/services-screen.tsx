@@ -1,0 +1,82 @@
+import { type ReactElement, useState } from 'react';
+import type { Service } from '@/api/schema.generated';
+import { useServices } from '@/api/services';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Chips } from '@/components/ui/chips';
+import { ListRow } from '@/components/ui/list-row';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useCurrentGarage } from '@/context/account-context';
+import { formatMoney, formatQuantity } from '@/lib/money';
+import { ServiceSheet } from './service-sheet';
+
+const FILTER_OPTIONS = [
+  { value: false, label: 'Offered' },
+  { value: true, label: 'Archived' },
+];
+
+const NO_SERVICES = {
+  icon: 'wrench',
+  title: 'No services yet',
+  message: 'Add the work that you do often, to put it on estimates without typing.',
+};
+
+const NO_ARCHIVED_SERVICES = {
+  icon: 'box-archive',
+  color: colors.textMuted,
+  title: 'No archived services',
+  message: 'Archive a service that you no longer offer. Past jobs keep it.',
+};
+
+export function ServicesScreen(): ReactElement {
+  const { currency } = useCurrentGarage();
+  const [isArchived, setIsArchived] = useState(false);
+  const [editedService, setEditedService] = useState<Partial<Service> | null>(null);
+  const query = useServices({ isArchived: String(isArchived) });
+  return (
+    <Screen header={<ScreenHeader title="Services and prices" subtitle="Labour, before tax" />}>
+      <PagedList
+        query={query}
+        toolbar={
+          <Chips
+            label="Filter services"
+            options={FILTER_OPTIONS}
+            value={isArchived}
+            onChange={setIsArchived}
+          />
+        }
+        emptyState={isArchived ? NO_ARCHIVED_SERVICES : NO_SERVICES}
+        renderItem={(service) => (
+          <ListCard>
+            <ListRow
+              title={service.name}
+              subtitle={`${formatQuantity(service.defaultLabourHours)} h × ${formatMoney(service.labourRate, currency)}`}
+              leading={<IconTile icon="wrench" color={isArchived ? colors.textMuted : undefined} />}
+              trailing={<Text variant="label">{formatMoney(service.price, currency)}</Text>}
+              onPress={() => setEditedService(service)}
+            />
+          </ListCard>
+        )}
+      />
+      {!isArchived && (
+        <ActionBar>
+          <Button
+            label="Add service"
+            icon="plus"
+            isFlexible
+            onPress={() => setEditedService({ labourRate: query.data?.[0]?.labourRate })}
+          />
+        </ActionBar>
+      )}
+      {editedService && (
+        <ServiceSheet service={editedService} onClose={() => setEditedService(null)} />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,84 @@
+import { screen } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createPart } from '../../../server/test/factories/parts';
+import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+import { selectPickerValue } from '../support/select-picker-value';
+
+let admin;
+let part;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  part = await createPart(admin, { name: 'Oil filter', sku: 'OF-2041', qty: 3, minQty: 2 });
+});
+
+it('lists only parts at or below their minimum under Low stock', async () => {
+  await createPart(admin, { name: 'Spark plug', qty: 2, minQty: 2 });
+  await renderApp({ account: admin, path: 'garage/inventory' });
+  await screen.findByText('Oil filter');
+
+  await selectChip('Low stock');
+
+  await waitUntilAbsent('Oil filter');
+  expect(screen.getByText('Spark plug')).toBeVisible();
+});
+
+describe('the part form', () => {
+  async function submitPart(sku) {
+    await renderApp({ account: admin, path: 'garage/inventory' });
+    await pressButton('Add part');
+    await fillFields({ Name: 'Air filter', SKU: sku, 'Your cost': '20', 'Selling price': '47,90' });
+    await pressButton('Save part');
+  }
+
+  it('adds the part to the list', async () => {
+    await submitPart('AF-100');
+
+    expect(await screen.findByRole('button', { name: /Air filter/ })).toHaveTextContent(/47\.90/);
+  });
+
+  it('reports a duplicate SKU', async () => {
+    await submitPart('of-2041');
+
+    expect(await screen.findByText(/already has a part with this SKU/)).toBeVisible();
+  });
+});
+
+describe('the part screen', () => {
+  beforeEach(() => renderApp({ account: admin, path: `parts/${part.id}` }));
+
+  async function submitAdjustment(reason, fields) {
+    await pressButton('Adjust stock');
+    await selectPickerValue('Reason', reason);
+    await fillFields(fields);
+    await pressButton('Save adjustment');
+  }
+
+  it('shows a delivery in the history', async () => {
+    await submitAdjustment('delivery', { 'Quantity received': '5', 'Note (optional)': 'Order 12' });
+
+    expect(await screen.findByText('Delivery · Order 12')).toBeVisible();
+  });
+
+  it('sets the stock to a count of 0', async () => {
+    await submitAdjustment('count', { 'Quantity on the shelf': '0' });
+
+    expect(await screen.findByText('0 in stock')).toBeVisible();
+  });
+
+  it('goes below zero after the admin confirms', async () => {
+    await submitAdjustment('loss', { 'Quantity to remove': '4' });
+
+    await pressButton('Go below zero');
+
+    expect(await screen.findByText('-1 in stock')).toBeVisible();
+  });
+
+  it('offers to restore an archived part', async () => {
+    await pressButton('Archive part');
+    await pressButton('Archive');
+
+    expect(await screen.findByRole('button', { name: 'Restore part' })).toBeVisible();
+  });
+});
