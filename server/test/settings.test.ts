@@ -1,5 +1,7 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { sendLines } from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
+import { createJob } from './factories/jobs.js';
 import { buildServiceInput, createService } from './factories/services.js';
 import { listAllItems, readBody } from './support/api-client.js';
 import { useTestServer } from './support/test-server.js';
@@ -32,6 +34,15 @@ describe('business details', () => {
 
   it('changes the currency before the first estimate', async () => {
     expect((await requestUpdate({ currency: 'eur' })).body.currency).toBe('EUR');
+  });
+
+  it.each([
+    ['EUR', { code: 'CURRENCY_LOCKED' }],
+    ['CAD', { currency: 'CAD' }],
+  ])('answers currency %s after an estimate in CAD with %o', async (currency, expectedBody) => {
+    await sendLines(admin, await createJob(admin));
+
+    expect((await requestUpdate({ currency })).body).toMatchObject(expectedBody);
   });
 });
 

@@ -75,6 +75,18 @@ describe('the part screen', () => {
     expect(await screen.findByText('-1 in stock')).toBeVisible();
   });
 
+  it('keeps a concurrent change to a field that was not edited', async () => {
+    await pressButton('Edit part');
+    await fillFields({ 'Selling price': '35' });
+    await admin.patch(`/parts/${part.id}`).send({ name: 'Long-life oil filter' });
+    await screen.findByDisplayValue('Long-life oil filter');
+
+    await pressButton('Save part');
+
+    expect(await screen.findByText(/35\.00/)).toBeVisible();
+    expect(screen.getByRole('heading', { name: 'Long-life oil filter' })).toBeVisible();
+  });
+
   it('offers to restore an archived part', async () => {
     await pressButton('Archive part');
     await pressButton('Archive');

@@ -8,7 +8,7 @@ import { SelectField } from '@/components/form/choice-fields';
 import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { useNegativeStockGuard } from '@/components/inventory/use-negative-stock-guard';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -42,9 +42,8 @@ const adjustmentSchema = yup.object({
 
 function AdjustStockForm({ part }: { part: Part }): ReactElement {
   const navigation = useNavigation();
-  const createStockMove = useCreateStockMove(part.id);
+  const createStockMove = useStockConfirmation(useCreateStockMove(part.id));
   const recordStockCount = useRecordStockCount(part.id);
-  const guardNegativeStock = useNegativeStockGuard();
 
   function saveAdjustment({
     reason,
@@ -59,9 +58,7 @@ function AdjustStockForm({ part }: { part: Part }): ReactElement {
     if (reason === 'count') {
       return recordStockCount({ qty, note: labelledNote });
     }
-    return guardNegativeStock((confirmNegativeStock) =>
-      createStockMove({ reason: 'adjust', delta: -qty, note: labelledNote, confirmNegativeStock }),
-    );
+    return createStockMove({ reason: 'adjust', delta: -qty, note: labelledNote });
   }
 
   const form = useAppForm({

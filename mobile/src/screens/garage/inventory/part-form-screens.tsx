@@ -26,17 +26,18 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
   const navigation = useNavigation();
   const { currency, locations } = useCurrentGarage();
   const selectedLocation = useSelectedLocation();
+  const serverValues = part && {
+    locationId: part.locationId,
+    name: part.name,
+    sku: part.sku,
+    cost: part.cost,
+    price: part.price,
+    minQty: part.minQty,
+  };
   const form = useAppForm({
     schema: partSchema,
-    defaultValues: {
-      locationId: part?.locationId ?? selectedLocation?.id,
-      name: part?.name ?? '',
-      sku: part?.sku ?? '',
-      cost: part?.cost,
-      price: part?.price,
-      minQty: part?.minQty,
-      qty: undefined,
-    },
+    defaultValues: serverValues ?? { locationId: selectedLocation?.id, name: '', sku: '' },
+    serverValues,
     onSubmit,
     onSuccess() {
       showSuccessToast('Part saved');

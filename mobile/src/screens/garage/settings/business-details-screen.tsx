@@ -25,9 +25,11 @@ export function BusinessDetailsScreen(): ReactElement {
   const navigation = useNavigation();
   const { id, name, currency, taxRatePct, taxId, paymentTermsDays } = useCurrentGarage();
   const updateGarage = useUpdateGarage(id);
+  const serverValues = { name, currency, taxRatePct, taxId: taxId ?? '', paymentTermsDays };
   const form = useAppForm({
     schema: detailsSchema,
-    defaultValues: { name, currency, taxRatePct, taxId: taxId ?? '', paymentTermsDays },
+    defaultValues: serverValues,
+    serverValues,
     onSubmit: updateGarage,
     onSuccess() {
       showSuccessToast('Business details saved');

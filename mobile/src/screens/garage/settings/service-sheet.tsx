@@ -20,19 +20,34 @@ const serviceSchema = yup.object({
 });
 
 interface ServiceSheetProps {
-  /** The service to edit, or without an `id` the initial values of a new one. */
-  service: Partial<Service>;
+  /** Absent for a new service. */
+  service?: Service;
+  defaultLabourRate?: number;
   onClose: () => void;
 }
 
-export function ServiceSheet({ service, onClose }: ServiceSheetProps): ReactElement {
-  const { id, name = '', defaultLabourHours = 1, labourRate, isArchived } = service;
+export function ServiceSheet({
+  service,
+  defaultLabourRate,
+  onClose,
+}: ServiceSheetProps): ReactElement {
+  const { id, isArchived } = service ?? {};
   const { currency } = useCurrentGarage();
   const createService = useCreateService();
   const updateService = useUpdateService();
+  const serverValues = service && {
+    name: service.name,
+    defaultLabourHours: service.defaultLabourHours,
+    labourRate: service.labourRate,
+  };
   const form = useAppForm({
     schema: serviceSchema,
-    defaultValues: { name, defaultLabourHours, labourRate },
+    defaultValues: serverValues ?? {
+      name: '',
+      defaultLabourHours: 1,
+      labourRate: defaultLabourRate,
+    },
+    serverValues,
     onSubmit: (values) =>
       id ? updateService({ ...values, id, isArchived: false }) : createService(values),
     onSuccess() {

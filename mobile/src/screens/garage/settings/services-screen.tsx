@@ -37,7 +37,7 @@ const NO_ARCHIVED_SERVICES = {
 export function ServicesScreen(): ReactElement {
   const { currency } = useCurrentGarage();
   const [isArchived, setIsArchived] = useState(false);
-  const [editedService, setEditedService] = useState<Partial<Service> | null>(null);
+  const [sheet, setSheet] = useState<{ service?: Service } | null>(null);
   const query = useServices({ isArchived: String(isArchived) });
   return (
     <Screen header={<ScreenHeader title="Services and prices" subtitle="Labour, before tax" />}>
@@ -59,23 +59,22 @@ export function ServicesScreen(): ReactElement {
               subtitle={`${formatQuantity(service.defaultLabourHours)} h × ${formatMoney(service.labourRate, currency)}`}
               leading={<IconTile icon="wrench" color={isArchived ? colors.textMuted : undefined} />}
               trailing={<Text variant="label">{formatMoney(service.price, currency)}</Text>}
-              onPress={() => setEditedService(service)}
+              onPress={() => setSheet({ service })}
             />
           </ListCard>
         )}
       />
       {!isArchived && (
         <ActionBar>
-          <Button
-            label="Add service"
-            icon="plus"
-            isFlexible
-            onPress={() => setEditedService({ labourRate: query.data?.[0]?.labourRate })}
-          />
+          <Button label="Add service" icon="plus" isFlexible onPress={() => setSheet({})} />
         </ActionBar>
       )}
-      {editedService && (
-        <ServiceSheet service={editedService} onClose={() => setEditedService(null)} />
+      {sheet && (
+        <ServiceSheet
+          service={query.data?.find(({ id }) => id === sheet.service?.id) ?? sheet.service}
+          defaultLabourRate={query.data?.[0]?.labourRate}
+          onClose={() => setSheet(null)}
+        />
       )}
     </Screen>
   );

@@ -1,20 +1,16 @@
 import { hasErrorCode } from '@/api/api-error';
+import type { ApiMutation } from '@/api/use-api-mutation';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { useIsAdmin } from '@/context/account-context';
 
-type StockRequest<Output> = (confirmNegativeStock: boolean) => Promise<Output>;
-
-/**
- * Returns a function that sends a request which deducts stock. On `INSUFFICIENT_STOCK` it asks an
- * admin and repeats the request with the confirmation. Without one it rethrows the error.
- */
-export function useNegativeStockGuard(): <Output>(
-  sendRequest: StockRequest<Output>,
-) => Promise<Output> {
+/** Repeats `mutation` with `confirmNegativeStock` when stock is insufficient and an admin confirms. */
+export function useStockConfirmation<Input extends { confirmNegativeStock?: boolean }, Output>(
+  mutation: ApiMutation<Input, Output>,
+): ApiMutation<Input, Output> {
   const isAdmin = useIsAdmin();
   const requestConfirmation = useConfirmDialog();
-  return (sendRequest) =>
-    sendRequest(false).catch(async (error: unknown) => {
+  return (input) =>
+    mutation(input).catch(async (error: unknown) => {
       const isConfirmed =
         isAdmin &&
         hasErrorCode(error, 'INSUFFICIENT_STOCK') &&
@@ -27,6 +23,6 @@ export function useNegativeStockGuard(): <Output>(
       if (!isConfirmed) {
         throw error;
       }
-      return sendRequest(true);
+      return mutation({ ...input, confirmNegativeStock: true });
     });
 }
