@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { fireEvent, screen } from '@testing-library/react-native';
 import {
   addLineItem,
   approveLines,
@@ -66,7 +66,8 @@ describe('lines', () => {
     await pressButton(/Replace front brake pads/);
     await pressButton('Remove line');
 
-    await pressButton('Remove');
+    // Testing Library treats the dialog as hidden, because the sheet beneath it is also modal.
+    fireEvent.press(await screen.findByText('Remove', { includeHiddenElements: true }));
 
     expect(await screen.findByText('No work added yet')).toBeVisible();
   });

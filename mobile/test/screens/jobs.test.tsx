@@ -103,6 +103,14 @@ describe('the job card', () => {
     expect(await screen.findByLabelText('Stage: Cancelled')).toBeVisible();
   });
 
+  it('shows the tracking link as a QR code', async () => {
+    await pressButton('More actions');
+
+    await pressButton('Show tracking QR code');
+
+    expect(await screen.findByLabelText('QR code of the tracking link')).toBeOnTheScreen();
+  });
+
   it('assigns a mechanic', async () => {
     await selectChip('Details');
     await pressButton(/Not assigned/);

@@ -1,9 +1,11 @@
 import { type ReactElement, useState } from 'react';
 import { useDeductLineStock, useReturnLineStock } from '@/api/line-items';
 import type { Job, LineItem } from '@/api/schema.generated';
-import { PricedLineRow } from '@/components/money/priced-line-row';
+import { PricedLineRow, TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
-import { formatQuantity } from '@/lib/money';
+import { ListRow } from '@/components/ui/list-row';
+import { IconTile } from '@/components/ui/tiles';
+import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { EditLineSheet } from './line-sheets';
 import { useStockConfirmation } from './use-stock-confirmation';
@@ -16,40 +18,54 @@ const LABEL_BY_STATUS: Record<LineItem['status'], string> = {
 };
 
 function formatLineDetail({ kind, status, isUsed, stockQty }: LineItem): string {
-  const stockText = stockQty !== null && `${formatQuantity(stockQty)} in stock`;
-  return joinDetails(kind !== 'discount' && LABEL_BY_STATUS[status], isUsed ? 'used' : stockText);
+  if (stockQty === null) {
+    return kind === 'discount' ? '' : LABEL_BY_STATUS[status];
+  }
+  return joinDetails(
+    status !== 'approved' && LABEL_BY_STATUS[status],
+    isUsed ? 'used' : `${formatQuantity(stockQty)} in stock`,
+  );
 }
 
-/** "Use" for a quoted stock part, and "Return" for a used one that the customer declined. */
-function StockButton({ line }: { line: LineItem }): ReactElement | null {
+function StockButton({ line }: { line: LineItem }): ReactElement {
   const deductLineStock = useStockConfirmation(useDeductLineStock(line.id));
   const returnLineStock = useReturnLineStock(line.id);
-  const { isVisible, label, onPress } =
-    line.status === 'declined'
-      ? { isVisible: line.isUsed, label: 'Return', onPress: () => returnLineStock() }
-      : { isVisible: !line.isUsed, label: 'Use', onPress: () => deductLineStock({}) };
-  return isVisible ? (
+  const label = line.isUsed ? 'Return' : 'Use';
+  return (
     <Button
       label={label}
       accessibilityLabel={`${label} ${line.description}`}
       variant="tinted"
       isCompact
-      onPress={onPress}
+      onPress={() => (line.isUsed ? returnLineStock() : deductLineStock({}))}
     />
-  ) : null;
+  );
 }
 
+/** A quoted stock part has "Use" in place of its total, and a used, declined one has "Return". */
 export function LineItemRow({ job, line }: { job: Job; line: LineItem }): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
+  const hasStockButton =
+    line.partId !== null && (line.status === 'declined' ? line.isUsed : !line.isUsed);
+  const detail = formatLineDetail(line);
+  const openEditor = job.invoice ? undefined : () => setIsEditing(true);
   return (
     <>
-      <PricedLineRow
-        line={line}
-        currency={job.currency}
-        detail={formatLineDetail(line)}
-        control={line.partId !== null && <StockButton line={line} />}
-        onPress={job.invoice ? undefined : () => setIsEditing(true)}
-      />
+      {hasStockButton ? (
+        <ListRow
+          title={line.description}
+          subtitle={joinDetails(
+            `${formatQuantity(line.qty)} × ${formatMoney(line.unitPrice, job.currency)}`,
+            !line.taxable && 'no tax',
+            detail,
+          )}
+          leading={<IconTile {...TILE_BY_LINE_KIND.part} />}
+          control={<StockButton line={line} />}
+          onPress={openEditor}
+        />
+      ) : (
+        <PricedLineRow line={line} currency={job.currency} detail={detail} onPress={openEditor} />
+      )}
       {isEditing && <EditLineSheet job={job} line={line} onClose={() => setIsEditing(false)} />}
     </>
   );

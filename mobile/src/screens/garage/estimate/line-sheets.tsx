@@ -36,6 +36,9 @@ export function NewLineSheet({
 }
 
 function getEditWarning(job: Job, { kind, status }: LineItem): string | null {
+  if (status === 'declined') {
+    return 'The customer declined this line. Change it to offer it again.';
+  }
   if (kind === 'discount') {
     return job.estimates.length > 0
       ? 'If the total goes above the estimate, the customer has to approve it again.'

@@ -76,7 +76,7 @@ export function SendEstimateButtons({
           />
           <Button
             label="Send estimate"
-            icon="send"
+
             isFlexible
             onPress={() => sendToCustomer().then(onSent)}
           />

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Job } from '@/api/schema.generated';
+import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { colors } from '@/constants/theme';
@@ -12,6 +13,7 @@ import { useStageActions } from './use-stage-actions';
 export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
 
@@ -21,6 +23,12 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       icon: 'user',
       color: colors.cyan,
       onPress: () => navigation.navigate('Customer', { customerId: job.customerId }),
+    },
+    {
+      title: 'Show tracking QR code',
+      icon: 'qrcode',
+      color: colors.violet,
+      onPress: () => setIsQrSheetOpen(true),
     },
     nextStage &&
       getNextAction(job) !== 'moveStage' && {
@@ -57,6 +65,9 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && (
         <MenuSheet title={job.number} items={menuItems} onClose={() => setIsMenuOpen(false)} />
+      )}
+      {isQrSheetOpen && (
+        <TrackingQrSheet trackingUrl={job.trackingUrl} onClose={() => setIsQrSheetOpen(false)} />
       )}
       {moveSheet}
     </>

@@ -53,7 +53,7 @@ export function JobInvoiceCard({
         title={number}
         subtitle={joinDetails(
           formatMoney(total, currency),
-          balance > 0 && `${formatMoney(balance, currency)} to pay`,
+          status === 'partial' && `${formatMoney(balance, currency)} to pay`,
         )}
         leading={<IconTile icon="file-invoice" color={colors.blue} />}
         trailing={<InvoiceStatusBadge status={status} />}
