@@ -22,7 +22,7 @@ export interface DownloadedFile {
 export interface FileGateway {
   /** Opens the share sheet on a phone, and saves the file in a browser. */
   shareFile(file: DownloadedFile): Promise<void>;
-  /** Opens the print dialog for a PDF. Cancelling the dialog is not an error. */
+  /** Opens the print dialog on a phone, and the PDF viewer in a browser. */
   printFile(file: DownloadedFile): Promise<void>;
 }
 

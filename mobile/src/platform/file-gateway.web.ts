@@ -1,6 +1,6 @@
 import type { DownloadedFile, FileGateway } from './app-services';
 
-/** A browser does not report when a download or print dialog has finished reading its source. */
+/** A browser does not report when a download or PDF viewer has finished reading its source. */
 const SOURCE_LIFETIME_MS = 10 * 60_000;
 
 function createTemporaryUrl({ bytes, mimeType }: DownloadedFile): string {
@@ -17,12 +17,10 @@ export const fileGateway: FileGateway = {
     link.click();
   },
 
+  // The browser's PDF viewer prints the file.
   async printFile(file) {
-    const frame = document.createElement('iframe');
-    frame.hidden = true;
-    frame.src = createTemporaryUrl(file);
-    frame.addEventListener('load', () => frame.contentWindow?.print());
-    document.body.append(frame);
-    setTimeout(() => frame.remove(), SOURCE_LIFETIME_MS);
+    if (!window.open(createTemporaryUrl(file))) {
+      throw new Error(`window.open was blocked for ${file.name}`);
+    }
   },
 };
