@@ -13,6 +13,7 @@ type ServerMessage =
 interface LiveHandlers {
   onSubscribe(): void;
   onDisconnect(): void;
+  /** Called once per series of consecutive refusals. */
   onRefusal(): void;
   onChange(resource: LiveResource, id: string): void;
 }
@@ -22,6 +23,7 @@ export class LiveConnection {
   private socket?: WebSocket;
   private reconnectTimer?: ReturnType<typeof setTimeout>;
   private reconnectDelayMs = MIN_RECONNECT_DELAY_MS;
+  private previousCloseCode?: number;
 
   constructor(
     private readonly apiUrl: string,
@@ -63,9 +65,10 @@ export class LiveConnection {
 
   private handleClose(code: number): void {
     this.handlers.onDisconnect();
-    if (code === SUBSCRIPTION_REFUSED_CLOSE_CODE) {
+    if (code === SUBSCRIPTION_REFUSED_CLOSE_CODE && code !== this.previousCloseCode) {
       this.handlers.onRefusal();
     }
+    this.previousCloseCode = code;
     this.scheduleReconnect(this.reconnectDelayMs);
     this.reconnectDelayMs = Math.min(this.reconnectDelayMs * 2, MAX_RECONNECT_DELAY_MS);
   }

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { approveLines, PART_LINE, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
+import { createInvoice } from '../../../server/test/factories/invoices';
 import {
   advanceJob,
   createJob,
@@ -46,8 +47,7 @@ it('splits the total of a later version into approved and extra work', async () 
 });
 
 it('shows the invoice through the tracking link', async () => {
-  await approveLines(admin, job);
-  await admin.post(`/jobs/${job.id}/invoice`);
+  await createInvoice(admin, { job });
 
   await openTrackingLink();
 
