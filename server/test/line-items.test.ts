@@ -1,5 +1,12 @@
 import { beforeEach, expect, it } from 'vitest';
-import { addLineItem, approveLines, PART_LINE, requestLineItem } from './factories/estimates.js';
+import {
+  addLineItem,
+  approveLines,
+  PART_LINE,
+  requestLineItem,
+  requestResponse,
+  sendLines,
+} from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import { createJob, reloadJob } from './factories/jobs.js';
 import { createPart } from './factories/parts.js';
@@ -59,6 +66,15 @@ it.each([
   const response = await admin.patch(`/line-items/${lines[0].id}`).send({ unitPrice });
 
   expect(response.body.status).toBe(expectedStatus);
+});
+
+it('returns a declined line to the draft when it is saved unchanged', async () => {
+  const estimate = await sendLines(admin, job);
+  await requestResponse(admin, estimate, 'declined');
+
+  const response = await admin.patch(`/line-items/${estimate.lines[0].id}`).send({});
+
+  expect(response.body.status).toBe('draft');
 });
 
 it('needs no approval for a discount', async () => {

@@ -137,7 +137,7 @@ describe('stock', () => {
     await openJobCard();
     await pressButton('Use Brake pad set');
 
-    await pressButton('Use anyway');
+    await pressButton('Go below zero');
 
     await screen.findByText(/· used$/);
     expect(await getStockQty()).toBe(-1);

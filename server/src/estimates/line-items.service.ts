@@ -72,7 +72,7 @@ export class LineItemsService {
       const { job, line } = await this.lockLineItem(client, staff, lineItemId);
       rejectInvoicedJob(job);
       const values = { ...line, ...update };
-      if (isDeepStrictEqual(values, line)) {
+      if (line.status !== 'declined' && isDeepStrictEqual(values, line)) {
         return line;
       }
       validatePriceSign(values);

@@ -16,16 +16,12 @@ export function addLineItem(staff, job, overrides = {}) {
   return readBody(requestLineItem(staff, job, overrides));
 }
 
-export function sendEstimate(staff, job, input = {}) {
-  return readBody(staff.post(`/jobs/${job.id}/estimate/send`).send(input));
-}
-
 /** Adds `lines`, which by default total 144.00 at 20% tax, and returns the sent estimate. */
 export async function sendLines(staff, job, lines = [LABOUR_LINE, PART_LINE]) {
   for (const line of lines) {
     await addLineItem(staff, job, line);
   }
-  return sendEstimate(staff, job);
+  return readBody(staff.post(`/jobs/${job.id}/estimate/send`));
 }
 
 export function requestResponse(staff, estimate, status) {

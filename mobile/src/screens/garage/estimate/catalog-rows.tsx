@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { useStockConfirmation } from './use-stock-confirmation';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 
 export interface CatalogProps {
   job: Job;

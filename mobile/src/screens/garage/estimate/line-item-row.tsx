@@ -8,7 +8,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { EditLineSheet } from './line-sheets';
-import { useStockConfirmation } from './use-stock-confirmation';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 
 const LABEL_BY_STATUS: Record<LineItem['status'], string> = {
   draft: 'not sent',

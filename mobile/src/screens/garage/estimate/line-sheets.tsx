@@ -12,7 +12,7 @@ import { Row } from '@/components/ui/layout';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { LineFormSheet } from './line-form-sheet';
-import { useStockConfirmation } from './use-stock-confirmation';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 
 interface LineSheetProps {
   job: Job;
@@ -37,7 +37,7 @@ export function NewLineSheet({
 
 function getEditWarning(job: Job, { kind, status }: LineItem): string | null {
   if (status === 'declined') {
-    return 'The customer declined this line. Change it to offer it again.';
+    return 'The customer declined this line. Save it to offer it again.';
   }
   if (kind === 'discount') {
     return job.estimates.length > 0

@@ -3,7 +3,7 @@ import { useMoveJobStage } from '@/api/jobs';
 import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { showSuccessToast } from '@/lib/toasts';
-import { useStockConfirmation } from '../estimate/use-stock-confirmation';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { DeliverJobSheet } from './deliver-job-sheet';
 import { type NotedMove, StageNoteSheet } from './stage-note-sheet';
 
