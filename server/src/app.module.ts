@@ -1,10 +1,13 @@
 import { type DynamicModule, Module } from '@nestjs/common';
 import { AuthModule } from './auth/auth.module.js';
+import { BookingsModule } from './bookings/bookings.module.js';
 import { type AppDependencies, CommonModule } from './common/common.module.js';
 import { CustomerJobsModule } from './customer-jobs/customer-jobs.module.js';
 import { CustomersModule } from './customers/customers.module.js';
+import { DirectoryModule } from './directory/directory.module.js';
 import { EstimatesModule } from './estimates/estimates.module.js';
 import { GaragesModule } from './garages/garages.module.js';
+import { GeocodingModule } from './geocoding/geocoding.module.js';
 import { HealthModule } from './health/health.module.js';
 import { InventoryModule } from './inventory/inventory.module.js';
 import { InvoicesModule } from './invoices/invoices.module.js';
@@ -14,19 +17,26 @@ import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhoneConfirmationModule } from './phone-confirmation/phone-confirmation.module.js';
+import { RemindersModule } from './reminders/reminders.module.js';
+import { ReviewsModule } from './reviews/reviews.module.js';
+import { ServiceRecordsModule } from './service-records/service-records.module.js';
 import { ServicesModule } from './services/services.module.js';
 import { ShareLinksModule } from './share-links/share-links.module.js';
 import { StaffModule } from './staff/staff.module.js';
 import { UsersModule } from './users/users.module.js';
+import { VehicleRemovalModule } from './vehicle-removal/vehicle-removal.module.js';
 import { VehiclesModule } from './vehicles/vehicles.module.js';
 
 @Module({
   imports: [
     AuthModule,
+    BookingsModule,
     CustomerJobsModule,
     CustomersModule,
+    DirectoryModule,
     EstimatesModule,
     GaragesModule,
+    GeocodingModule,
     HealthModule,
     InventoryModule,
     InvoicesModule,
@@ -36,10 +46,14 @@ import { VehiclesModule } from './vehicles/vehicles.module.js';
     LiveModule,
     NotificationsModule,
     PhoneConfirmationModule,
+    RemindersModule,
+    ReviewsModule,
+    ServiceRecordsModule,
     ServicesModule,
     ShareLinksModule,
     StaffModule,
     UsersModule,
+    VehicleRemovalModule,
     VehiclesModule,
   ],
 })

@@ -49,6 +49,13 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   REFUND_EXCEEDS_PAID: 'You can’t refund more than has been paid.',
   INVOICE_VOID: 'This invoice has been voided.',
   INVOICE_HAS_PAYMENTS: 'Refund the payments before you void this invoice.',
+
+  SLOT_FULL: 'Every bay is taken at that time. Choose another time.',
+  SLOT_UNAVAILABLE: 'That time has passed or is outside opening hours. Choose another time.',
+  INVALID_BOOKING_CHANGE: 'This booking has changed since you opened it. Check its status.',
+  BOOKING_HAS_JOB: 'This booking already has a job card.',
+  ALREADY_REVIEWED: 'You have already rated this job.',
+  JOB_NOT_DELIVERED: 'You can rate a job once the vehicle is back with you.',
 };
 
 /** Returns the wording that users see for any thrown value. */

@@ -2,15 +2,24 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
+import { BookingsScreen } from '@/screens/owner/bookings/bookings-screen';
+import { GaragesScreen } from '@/screens/owner/garages/garages-screen';
 import { HomeScreen } from '@/screens/owner/home/home-screen';
 import { VehiclesScreen } from '@/screens/owner/vehicles/vehicles-screen';
 import { createTabOptions, useTabNavigatorOptions } from './tab-options';
 
-type OwnerTabParams = { Home: undefined; Vehicles: undefined };
+type OwnerTabParams = {
+  Home: undefined;
+  Vehicles: undefined;
+  Garages: undefined;
+  Bookings: undefined;
+};
 
 export const OWNER_TAB_PATHS: Record<keyof OwnerTabParams, string> = {
   Home: 'home',
   Vehicles: 'vehicles',
+  Garages: 'garages',
+  Bookings: 'bookings',
 };
 
 const Tab = createBottomTabNavigator<OwnerTabParams>();
@@ -27,6 +36,16 @@ export function OwnerTabs(
         name="Vehicles"
         component={VehiclesScreen}
         options={createTabOptions('Vehicles', 'car')}
+      />
+      <Tab.Screen
+        name="Garages"
+        component={GaragesScreen}
+        options={createTabOptions('Garages', 'warehouse')}
+      />
+      <Tab.Screen
+        name="Bookings"
+        component={BookingsScreen}
+        options={createTabOptions('Bookings', 'calendar')}
       />
     </Tab.Navigator>
   );

@@ -22,6 +22,9 @@ import { jobRoutes } from './routes/job-routes';
 import { inventoryRoutes } from './routes/inventory-routes';
 import { invoiceRoutes } from './routes/invoice-routes';
 import { settingsRoutes } from './routes/settings-routes';
+import { directoryRoutes } from './routes/directory-routes';
+import { bookingRoutes } from './routes/booking-routes';
+import { appointmentRoutes } from './routes/appointment-routes';
 import { trackingRoutes } from './routes/tracking-routes';
 import { vehicleRoutes } from './routes/vehicle-routes';
 
@@ -45,11 +48,15 @@ const RootStack = createNativeStackNavigator({
         },
       },
     },
-    SignedIn: { if: useIsSignedIn, screens: { ...accountRoutes, ...vehicleRoutes } },
+    SignedIn: {
+      if: useIsSignedIn,
+      screens: { ...accountRoutes, ...vehicleRoutes, ...bookingRoutes, ...directoryRoutes },
+    },
     Staff: {
       if: useIsStaff,
       screens: {
         ...jobRoutes,
+        ...appointmentRoutes,
         ...customerRoutes,
         ...settingsRoutes,
         ...invoiceRoutes,

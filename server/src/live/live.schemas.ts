@@ -5,6 +5,7 @@ export const LIVE_CHANNEL = 'live_events';
 
 /** The resource names of change events. The app uses them as the roots of its query keys. */
 export const LIVE_RESOURCES = [
+  'booking',
   'customer',
   'garage',
   'invoice',
@@ -12,7 +13,9 @@ export const LIVE_RESOURCES = [
   'notification',
   'part',
   'profile',
+  'reminder',
   'service',
+  'service_record',
   'staff',
   'vehicle',
 ] as const;
