@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module.js';
 import { CustomersModule } from '../customers/customers.module.js';
 import { EstimatesModule } from '../estimates/estimates.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
@@ -8,7 +9,7 @@ import { JobStagesService } from './job-stages.service.js';
 import { JobWorkflowController } from './job-workflow.controller.js';
 
 @Module({
-  imports: [CustomersModule, EstimatesModule, JobsModule, VehiclesModule],
+  imports: [BookingsModule, CustomersModule, EstimatesModule, JobsModule, VehiclesModule],
   controllers: [JobWorkflowController],
   providers: [JobCreationService, JobStagesService],
 })

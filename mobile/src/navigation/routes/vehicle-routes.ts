@@ -4,5 +4,6 @@ import { EditVehicleScreen, NewVehicleScreen } from '@/screens/owner/vehicles/ve
 export const vehicleRoutes = {
   OwnerJob: { screen: OwnerJobScreen, linking: 'repairs/:jobId' },
   NewVehicle: { screen: NewVehicleScreen, linking: 'vehicles/new' },
+  Vehicle: { screen: EditVehicleScreen, linking: 'vehicles/:vehicleId' },
   EditVehicle: { screen: EditVehicleScreen, linking: 'vehicles/:vehicleId/edit' },
 };
