@@ -1,5 +1,8 @@
--- True for the customer that an owner's booking created before the owner confirmed the number.
-ALTER TABLE customers ADD is_phone_unconfirmed boolean NOT NULL DEFAULT false;
+ALTER TABLE customers
+  -- True when an owner's booking created the customer, so the link does not depend on the phone.
+  ADD is_created_by_booking boolean NOT NULL DEFAULT false,
+  -- True for such a customer until the owner confirms the number.
+  ADD is_phone_unconfirmed boolean NOT NULL DEFAULT false;
 DROP INDEX customers_phone_key;
 CREATE UNIQUE INDEX customers_phone_key ON customers (phone, garage_id) WHERE NOT is_phone_unconfirmed;
 

@@ -6,11 +6,12 @@ import { CustomerVehiclesController } from './customer-vehicles.controller.js';
 import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import { CustomersController } from './customers.controller.js';
 import { CustomersService } from './customers.service.js';
+import { VehicleSelectionService } from './vehicle-selection.service.js';
 
 @Module({
   imports: [LinkingModule, TrackingModule, VehiclesModule],
   controllers: [CustomersController, CustomerVehiclesController],
-  providers: [CustomersService, CustomerVehiclesService],
-  exports: [CustomersService, CustomerVehiclesService],
+  providers: [CustomersService, CustomerVehiclesService, VehicleSelectionService],
+  exports: [VehicleSelectionService],
 })
 export class CustomersModule {}

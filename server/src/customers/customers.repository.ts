@@ -3,6 +3,7 @@ import { FieldError } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import { formatNationalPhone } from '../common/phone.js';
 import { normalizeSearchText } from '../common/search-text.js';
+import type { User } from '../users/users.schemas.js';
 import type {
   CustomerFields,
   CustomerInput,
@@ -18,8 +19,9 @@ const rejectDuplicatePhone = mapUniqueViolation(
 );
 
 /** Includes the national form, whose trunk prefix (the 0 of 07700) is not part of E.164. */
-function createSearchText(name: string, phone: string): string {
-  return [name, phone, formatNationalPhone(phone)].map(normalizeSearchText).join('!');
+function createSearchText(name: string, phone: string, isPhoneUnconfirmed = false): string {
+  const parts = isPhoneUnconfirmed ? [name] : [name, phone, formatNationalPhone(phone)];
+  return parts.map(normalizeSearchText).join('!');
 }
 
 export async function insertCustomer(
@@ -40,14 +42,15 @@ export async function insertCustomer(
 
 export async function updateCustomer(
   client: DatabaseClient,
-  { id, name, phone, email, address, isSmsRefused }: CustomerFields,
+  { id, name, phone, email, address, isSmsRefused, isPhoneUnconfirmed }: CustomerFields,
 ): Promise<void> {
+  const searchText = createSearchText(name, phone, isPhoneUnconfirmed);
   await client
     .executeStatement(
-      `UPDATE customers SET
-         name = $2, phone = $3, email = $4, address = $5, is_sms_refused = $6, search_text = $7
+      `UPDATE customers SET name = $2, phone = $3, email = $4, address = $5,
+         is_sms_refused = $6, is_phone_unconfirmed = $7, search_text = $8
        WHERE id = $1`,
-      [id, name, phone, email, address, isSmsRefused, createSearchText(name, phone)],
+      [id, name, phone, email, address, isSmsRefused, isPhoneUnconfirmed, searchText],
     )
     .catch(rejectDuplicatePhone);
 }
@@ -64,7 +67,7 @@ export function lockCustomer(
   client: DatabaseClient,
   garageId: string,
   customerId: string,
-): Promise<CustomerFields | undefined> {
+): Promise<(CustomerFields & { isCreatedByBooking: boolean }) | undefined> {
   return client.queryOptionalRow(`${SELECT_CUSTOMER} FOR NO KEY UPDATE`, [garageId, customerId]);
 }
 
@@ -88,17 +91,74 @@ export function listCustomers(
   );
 }
 
-export function linkCustomersToUsers(
+/** Confirms the number on the customers that the bookings of its holder created. */
+async function confirmBookingCustomers(
   client: DatabaseClient,
   phones: string[],
 ): Promise<CustomerFields[]> {
-  return client.queryRows(
+  const customers = await client.queryRows<CustomerFields>(
+    `SELECT DISTINCT ON (garage_id, users.id) customers.*, users.phone
+     FROM users
+     JOIN customers ON customers.linked_user_id = users.id AND is_phone_unconfirmed
+     WHERE users.phone = ANY ($1) AND users.is_phone_confirmed AND NOT EXISTS (
+       SELECT FROM customers AS other
+       WHERE other.garage_id = customers.garage_id AND other.phone = users.phone
+         AND NOT other.is_phone_unconfirmed)`,
+    [phones],
+  );
+  for (const customer of customers) {
+    await updateCustomer(client, { ...customer, isPhoneUnconfirmed: false });
+  }
+  return customers;
+}
+
+/** Returns the customers that changed. */
+export async function linkCustomersToUsers(
+  client: DatabaseClient,
+  phones: string[],
+): Promise<CustomerFields[]> {
+  const linkedCustomers = await client.queryRows<CustomerFields>(
     `UPDATE customers SET linked_user_id = users.id
      FROM users
      WHERE users.phone = ANY ($1) AND users.is_phone_confirmed
-       AND customers.phone = users.phone AND customers.linked_user_id IS NULL
+       AND customers.phone = users.phone AND NOT is_phone_unconfirmed AND linked_user_id IS NULL
      RETURNING customers.*`,
     [phones],
+  );
+  return [...linkedCustomers, ...(await confirmBookingCustomers(client, phones))];
+}
+
+export function lockLinkedCustomer(
+  client: DatabaseClient,
+  garageId: string,
+  userId: string,
+): Promise<{ id: string } | undefined> {
+  return client.queryOptionalRow(
+    `SELECT id FROM customers WHERE garage_id = $1 AND linked_user_id = $2
+     ORDER BY is_phone_unconfirmed LIMIT 1
+     FOR NO KEY UPDATE`,
+    [garageId, userId],
+  );
+}
+
+/** The number also counts as unconfirmed when the garage knows it as another account's customer. */
+export async function insertBookingCustomer(
+  client: DatabaseClient,
+  garageId: string,
+  user: User,
+): Promise<{ id: string }> {
+  const otherCustomer = await client.queryOptionalRow(
+    'SELECT id FROM customers WHERE garage_id = $1 AND phone = $2 AND NOT is_phone_unconfirmed',
+    [garageId, user.phone],
+  );
+  const isPhoneUnconfirmed = !user.isPhoneConfirmed || otherCustomer !== undefined;
+  const searchText = createSearchText(user.name, user.phone, isPhoneUnconfirmed);
+  return client.queryRow(
+    `INSERT INTO customers (garage_id, linked_user_id, name, phone, is_phone_unconfirmed,
+       search_text, is_created_by_booking)
+     VALUES ($1, $2, $3, $4, $5, $6, true)
+     RETURNING id`,
+    [garageId, user.id, user.name, user.phone, isPhoneUnconfirmed, searchText],
   );
 }
 

@@ -9,7 +9,7 @@ import {
   phoneInputSchema,
 } from '../common/schemas.js';
 import { searchSchema } from '../common/search-text.js';
-import { vehicleSchema } from '../vehicles/vehicles.schemas.js';
+import { vehicleInputSchema, vehicleSchema } from '../vehicles/vehicles.schemas.js';
 
 export const customerInputSchema = z
   .object({
@@ -25,6 +25,19 @@ export type CustomerInput = z.output<typeof customerInputSchema>;
 export const customerUpdateSchema = customerInputSchema.partial().meta({ id: 'CustomerUpdate' });
 export type CustomerUpdate = z.output<typeof customerUpdateSchema>;
 
+/** The customer and vehicle of a new job or booking: existing ones, or new ones to create. */
+export const vehicleSelectionSchema = z.object({
+  locationId: idSchema,
+  customerId: idSchema.optional(),
+  newCustomer: customerInputSchema.optional().describe('Created when customerId is absent'),
+  vehicleId: idSchema.optional(),
+  newVehicle: vehicleInputSchema
+    .omit({ odometer: true })
+    .optional()
+    .describe('Created when vehicleId is absent'),
+});
+export type VehicleSelection = z.output<typeof vehicleSelectionSchema>;
+
 export const customerQuerySchema = createPageQuerySchema(
   z.object({ searchText: noteSchema, id: idSchema }),
 ).extend({ search: searchSchema.describe('Part of a name, phone number or plate') });
@@ -38,6 +51,7 @@ const customerFieldsSchema = z.object({
   email: z.string().nullable(),
   address: z.string().nullable(),
   isSmsRefused: z.boolean(),
+  isPhoneUnconfirmed: z.boolean(),
   linkedUserId: idSchema.nullable(),
 });
 export type CustomerFields = z.output<typeof customerFieldsSchema>;

@@ -84,7 +84,7 @@ export class CustomersService {
       await updateCustomer(client, { ...customer, ...update, phone });
       if (phone !== customer.phone) {
         // The holder of the previous number may be another person, who must lose all access.
-        if (customer.linkedUserId) {
+        if (customer.linkedUserId && !customer.isCreatedByBooking) {
           await this.linkingService.unlinkCustomer(client, customerId, customer.linkedUserId);
         }
         await this.trackingService.replaceTrackingTokens(client, customerId);

@@ -1,20 +1,16 @@
-import { z } from 'zod';
+import type { z } from 'zod';
 import { idSchema, noteSchema } from '../common/schemas.js';
-import { customerInputSchema } from '../customers/customers.schemas.js';
+import { vehicleSelectionSchema } from '../customers/customers.schemas.js';
 import { jobUpdateSchema } from '../jobs/jobs.schemas.js';
-import { odometerSchema, vehicleInputSchema } from '../vehicles/vehicles.schemas.js';
+import { odometerSchema } from '../vehicles/vehicles.schemas.js';
 
 export const jobInputSchema = jobUpdateSchema
   .pick({ mechanicId: true, promisedAt: true })
   .extend({
-    locationId: idSchema,
-    customerId: idSchema.optional(),
-    newCustomer: customerInputSchema.optional().describe('Created when customerId is absent'),
-    vehicleId: idSchema.optional(),
-    newVehicle: vehicleInputSchema
-      .omit({ odometer: true })
+    ...vehicleSelectionSchema.shape,
+    bookingId: idSchema
       .optional()
-      .describe('Created when vehicleId is absent'),
+      .describe('A confirmed or checked-in booking of this location and customer'),
     odometerIn: odometerSchema,
     complaint: noteSchema,
   })

@@ -31,7 +31,7 @@ type NewJob = Pick<
   | 'odometerUnit'
   | 'complaint'
   | 'trackingToken'
->;
+> & { bookingId?: string };
 
 /** Selects `JobRow`s from `jobs`, which is the table or a common table expression of that name. */
 export const SELECT_JOB_ROWS = `
@@ -99,8 +99,9 @@ export async function lockJobById(client: DatabaseClient, jobId: string): Promis
 export async function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promise<JobRow> {
   const { id } = await client.queryRow<{ id: string }>(
     `INSERT INTO jobs (garage_id, sequence_number, location_id, customer_id, vehicle_id,
-       odometer_in, odometer_unit, complaint, tracking_token, created_at, stage_changed_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10)
+       odometer_in, odometer_unit, complaint, tracking_token, created_at, stage_changed_at,
+       booking_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11)
      RETURNING id`,
     [
       job.garageId,
@@ -113,6 +114,7 @@ export async function insertJob(client: DatabaseClient, job: NewJob, now: Date):
       job.complaint,
       job.trackingToken,
       now,
+      job.bookingId,
     ],
   );
   return getJob(client, id);

@@ -84,6 +84,7 @@ export const jobSummarySchema = jobProgressSchema
     customerId: idSchema,
     customerName: z.string(),
     vehicleId: idSchema,
+    bookingId: idSchema.nullable(),
     mechanicId: idSchema.nullable(),
     mechanicName: z.string().nullable(),
     total: z

@@ -74,7 +74,7 @@ export function findSmsRecipient(
      FROM customers
      LEFT JOIN users ON users.id = $2
      WHERE customers.id = $1 AND NOT is_sms_refused
-       AND (users.id IS NULL OR (users.sms_opt_in AND users.is_phone_confirmed))`,
+       AND coalesce(users.sms_opt_in AND users.is_phone_confirmed, NOT is_phone_unconfirmed)`,
     [customerId, userId],
   );
 }

@@ -6,7 +6,9 @@ export const notificationSchema = z
   .object({
     id: idSchema,
     kind: z.string(),
-    refType: z.enum(['owner_job', 'garage_job']).describe('The screen that refId opens'),
+    refType: z
+      .enum(['owner_job', 'garage_job', 'owner_booking', 'garage_booking', 'owner_vehicle'])
+      .describe('The screen that refId opens'),
     refId: idSchema,
     title: z.string(),
     text: z.string(),

@@ -1,0 +1,112 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { tz } from '@date-fns/tz';
+import { format } from 'date-fns';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { TaskRunner } from '../common/tasks/task-runner.service.js';
+import { publishChange } from '../live/live.repository.js';
+import { Notifier } from '../notifications/notifier.service.js';
+import { composeSms } from '../notifications/sms-rules.js';
+import { listStaffAtLocations } from '../staff/staff.repository.js';
+import { type BookingRow, claimDueReminders } from './bookings.repository.js';
+
+const DESCRIPTION_BY_EVENT = {
+  requested: 'is requested',
+  confirmed: 'is confirmed',
+  declined: 'was declined',
+  cancelled: 'was cancelled',
+  checked_in: 'is checked in',
+  no_show: 'was marked as missed',
+  rescheduled: 'replaces the earlier time',
+  reminder: 'is coming up',
+};
+
+export type BookingEvent = keyof typeof DESCRIPTION_BY_EVENT;
+
+export type Party = 'garage' | 'owner';
+
+function describeEvent({ start, timeZone }: BookingRow, event: BookingEvent): string {
+  const time = format(start, "EEE d MMM 'at' HH:mm", { in: tz(timeZone) });
+  return `booking for ${time} ${DESCRIPTION_BY_EVENT[event]}.`;
+}
+
+@Injectable()
+export class BookingNotifier implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly taskRunner: TaskRunner,
+    private readonly notifier: Notifier,
+  ) {}
+
+  onModuleInit(): void {
+    this.taskRunner.scheduleTask('send_booking_reminders', '*/5 * * * *', () =>
+      this.sendReminders(),
+    );
+  }
+
+  /** Notifies the party other than `actor`, and updates the open screens of both. */
+  async announceEvent(
+    client: DatabaseClient,
+    booking: BookingRow,
+    event: BookingEvent,
+    actor: Party,
+  ): Promise<void> {
+    if (actor === 'garage') {
+      await this.notifyCustomer(client, booking, event);
+    } else {
+      await this.notifyStaff(client, booking, event);
+    }
+    await this.publishBookingChange(client, booking);
+  }
+
+  publishBookingChange(client: DatabaseClient, booking: BookingRow): Promise<void> {
+    return publishChange(client, 'booking', booking.id, [booking.locationId, booking.ownerUserId]);
+  }
+
+  private sendReminders(): Promise<void> {
+    return this.database.runTransaction(async (client) => {
+      for (const booking of await claimDueReminders(client, this.clock.getCurrentTime())) {
+        await this.notifyCustomer(client, booking, 'reminder');
+      }
+    });
+  }
+
+  private notifyCustomer(
+    client: DatabaseClient,
+    booking: BookingRow,
+    event: BookingEvent,
+  ): Promise<void> {
+    const text = `Your ${describeEvent(booking, event)}`;
+    return this.notifier.notifyCustomer(
+      client,
+      { customerId: booking.customerId, userId: booking.ownerUserId },
+      {
+        kind: `booking_${event}`,
+        refType: 'owner_booking',
+        refId: booking.id,
+        title: booking.garageName,
+        text,
+      },
+      composeSms(booking.garageName, text),
+    );
+  }
+
+  private async notifyStaff(
+    client: DatabaseClient,
+    booking: BookingRow,
+    event: BookingEvent,
+  ): Promise<void> {
+    const staffMembers = await listStaffAtLocations(client, booking.garageId, [booking.locationId]);
+    const userIds = staffMembers.map((member) => member.userId);
+    await this.notifier.notifyUsers(client, userIds, {
+      kind: `booking_${event}`,
+      refType: 'garage_booking',
+      refId: booking.id,
+      title: `${booking.customerName} · ${booking.vehicle.make} ${booking.vehicle.model}`,
+      text: `A ${describeEvent(booking, event)}`,
+      staffLocationId: booking.locationId,
+    });
+  }
+}

@@ -1,0 +1,141 @@
+import { Injectable } from '@nestjs/common';
+import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
+import type { Location } from '../locations/locations.schemas.js';
+import { BookingNotifier, type Party } from './booking-notifier.service.js';
+import { type BookingStatus, isBeforeCheckIn, isStatusChangeAllowed } from './booking-rules.js';
+import {
+  type BookingRow,
+  type BookingState,
+  findBooking,
+  listFutureVehicleBookings,
+  updateBooking,
+} from './bookings.repository.js';
+import type { BookingUpdate } from './bookings.schemas.js';
+import { lockSchedule } from './schedule.repository.js';
+import { SlotsService } from './slots.service.js';
+
+type BookingKey = Pick<BookingRow, 'id' | 'locationId'>;
+
+function createChangeError({ status }: BookingRow, change: string): ApiError {
+  return new ApiError(
+    'INVALID_BOOKING_CHANGE',
+    `A booking with status ${status} cannot be ${change}`,
+  );
+}
+
+/** The changes to an existing booking. Callers check the scope. */
+@Injectable()
+export class BookingStatusService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly slotsService: SlotsService,
+    private readonly bookingNotifier: BookingNotifier,
+  ) {}
+
+  async changeStatus(
+    client: DatabaseClient,
+    key: BookingKey,
+    status: BookingStatus,
+    actor: Party,
+  ): Promise<BookingRow> {
+    const { booking, location } = await this.lockBooking(client, key);
+    if (booking.status === status) {
+      return booking;
+    }
+    if (!isStatusChangeAllowed(booking.status, status)) {
+      throw createChangeError(booking, status);
+    }
+    if (status === 'confirmed') {
+      await this.slotsService.requireFreeBay(client, location, booking);
+    }
+    await this.bookingNotifier.announceEvent(client, booking, status, actor);
+    return this.storeState(client, booking, { status });
+  }
+
+  /** A new start from the owner is a request again. A checked-in booking can only change its end. */
+  async rescheduleBooking(
+    client: DatabaseClient,
+    key: BookingKey,
+    update: BookingUpdate,
+    actor: Party,
+  ): Promise<BookingRow> {
+    const { booking, location } = await this.lockBooking(client, key);
+    const start = update.start ?? booking.start;
+    const offsetMs = differenceInMilliseconds(start, booking.start);
+    const isExtension = actor === 'garage' && offsetMs === 0;
+    if (!isBeforeCheckIn(booking.status) && !(booking.status === 'checked_in' && isExtension)) {
+      throw createChangeError(booking, 'rescheduled');
+    }
+    const defaultEnd =
+      actor === 'garage' ? addMilliseconds(booking.end, offsetMs).toISOString() : undefined;
+    const interval = await this.slotsService.resolveInterval(
+      client,
+      location,
+      { start, end: update.end ?? defaultEnd },
+      booking,
+    );
+    const status = actor === 'garage' ? booking.status : 'requested';
+    const updatedBooking = await this.storeState(client, booking, { ...interval, status });
+    if (isExtension) {
+      await this.bookingNotifier.publishBookingChange(client, booking);
+    } else {
+      await this.bookingNotifier.announceEvent(client, updatedBooking, 'rescheduled', actor);
+    }
+    return updatedBooking;
+  }
+
+  /** Checks a booking in for the job that is being created from it, which notifies the customer. */
+  async claimForJob(
+    client: DatabaseClient,
+    key: BookingKey,
+    customerId: string | undefined,
+  ): Promise<void> {
+    const { booking } = await this.lockBooking(client, key);
+    if (booking.jobId) {
+      throw new ApiError('BOOKING_HAS_JOB', `The booking already has job ${booking.jobId}`);
+    }
+    if (booking.status !== 'confirmed' && booking.status !== 'checked_in') {
+      throw createChangeError(booking, 'checked_in');
+    }
+    if (booking.customerId !== customerId) {
+      throw new FieldError('VALIDATION_FAILED', 'customerId', "Must be the booking's customer");
+    }
+    await this.storeState(client, booking, { status: 'checked_in' });
+    await this.bookingNotifier.publishBookingChange(client, booking);
+  }
+
+  async cancelOwnVehicleBookings(client: DatabaseClient, ownerVehicleId: string): Promise<void> {
+    const bookings = await listFutureVehicleBookings(
+      client,
+      ownerVehicleId,
+      this.clock.getCurrentTime(),
+    );
+    for (const booking of bookings.filter(({ status }) => isBeforeCheckIn(status))) {
+      await this.changeStatus(client, booking, 'cancelled', 'owner');
+    }
+  }
+
+  private async lockBooking(
+    client: DatabaseClient,
+    { id, locationId }: BookingKey,
+  ): Promise<{ booking: BookingRow; location: Location }> {
+    const location = requireFound(await lockSchedule(client, locationId), 'Location');
+    return {
+      location,
+      booking: requireFound(await findBooking(client, [locationId], id), 'Booking'),
+    };
+  }
+
+  private async storeState(
+    client: DatabaseClient,
+    booking: BookingRow,
+    state: Partial<BookingState>,
+  ): Promise<BookingRow> {
+    const updatedBooking = { ...booking, ...state };
+    await updateBooking(client, updatedBooking, this.clock.getCurrentTime());
+    return updatedBooking;
+  }
+}

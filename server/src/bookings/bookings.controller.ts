@@ -1,0 +1,76 @@
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../common/access/decorators.js';
+import type { Staff } from '../common/access/session.js';
+import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
+import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { createPageSchema, type Page } from '../common/pagination.js';
+import {
+  type Booking,
+  type BookingDetail,
+  bookingDetailSchema,
+  type BookingInput,
+  bookingInputSchema,
+  type BookingQuery,
+  bookingQuerySchema,
+  bookingSchema,
+  type BookingUpdate,
+  bookingUpdateSchema,
+  type StatusInput,
+  statusInputSchema,
+} from './bookings.schemas.js';
+import { BookingsService } from './bookings.service.js';
+
+@Controller('bookings')
+export class BookingsController {
+  constructor(private readonly bookingsService: BookingsService) {}
+
+  @Get()
+  @Audience('staff')
+  @Returns(createPageSchema(bookingSchema))
+  listBookings(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: bookingQuerySchema }) query: BookingQuery,
+  ): Promise<Page<Booking>> {
+    return this.bookingsService.listBookings(staff, query);
+  }
+
+  @Post()
+  @Audience('staff')
+  @ReturnsCreated(bookingSchema)
+  createBooking(
+    @CurrentStaff() staff: Staff,
+    @Body({ schema: bookingInputSchema }) input: BookingInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Booking> {
+    return this.bookingsService.createBooking(staff, input, idempotencyKey);
+  }
+
+  @Get(':id')
+  @Audience('staff')
+  @Returns(bookingDetailSchema)
+  getBooking(@CurrentStaff() staff: Staff, @IdParam() bookingId: string): Promise<BookingDetail> {
+    return this.bookingsService.getBooking(staff, bookingId);
+  }
+
+  @Patch(':id')
+  @Audience('staff')
+  @Returns(bookingSchema)
+  rescheduleBooking(
+    @CurrentStaff() staff: Staff,
+    @IdParam() bookingId: string,
+    @Body({ schema: bookingUpdateSchema }) update: BookingUpdate,
+  ): Promise<Booking> {
+    return this.bookingsService.rescheduleBooking(staff, bookingId, update);
+  }
+
+  @Post(':id/status')
+  @Audience('staff')
+  @Returns(bookingSchema)
+  changeBookingStatus(
+    @CurrentStaff() staff: Staff,
+    @IdParam() bookingId: string,
+    @Body({ schema: statusInputSchema }) input: StatusInput,
+  ): Promise<Booking> {
+    return this.bookingsService.changeStatus(staff, bookingId, input.status);
+  }
+}

@@ -1,0 +1,160 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { requireFound } from '../common/errors/api-error.js';
+import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
+import type { Booking, BookingQuery, OwnBooking, OwnBookingQuery } from './bookings.schemas.js';
+
+export interface BookingRow extends Booking, OwnBooking {
+  garageId: string;
+  /** The account that follows the booking through its linked vehicle. */
+  ownerUserId: string | null;
+}
+
+export type BookingState = Pick<Booking, 'status' | 'start' | 'end'>;
+
+type NewBooking = BookingState &
+  Pick<BookingRow, 'garageId' | 'locationId' | 'customerId' | 'vehicleId'> &
+  Partial<Pick<Booking, 'serviceId' | 'note'>>;
+
+const SELECT_BOOKING_ROWS = `
+  SELECT bookings.*, starts_at AS start, ends_at AS end, ${VEHICLE_SUMMARY_JSON} AS vehicle,
+    customers.name AS customer_name, customers.phone AS customer_phone, is_phone_unconfirmed,
+    locations.name AS location_name, locations.address AS location_address,
+    locations.phone AS location_phone, locations.time_zone,
+    (SELECT name FROM garages WHERE id = bookings.garage_id) AS garage_name,
+    (SELECT name FROM services WHERE id = bookings.service_id) AS service_name,
+    (SELECT id FROM jobs WHERE booking_id = bookings.id) AS job_id,
+    (SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)
+  FROM bookings
+  JOIN vehicles ON vehicles.id = bookings.vehicle_id
+  JOIN customers ON customers.id = bookings.customer_id
+  JOIN locations ON locations.id = bookings.location_id`;
+
+/** A booking that is confirmed less than a day ahead needs no reminder. */
+const REMIND_AT = `CASE WHEN $1 = 'confirmed' AND $2::timestamptz - interval '1 day' > $4
+  THEN $2::timestamptz - interval '1 day' END`;
+
+export async function insertBooking(
+  client: DatabaseClient,
+  booking: NewBooking,
+  now: Date,
+): Promise<BookingRow> {
+  const { status, start, end, garageId, locationId, customerId, vehicleId, serviceId, note } =
+    booking;
+  const row = await client.queryOptionalRow<{ id: string }>(
+    `INSERT INTO bookings (status, starts_at, ends_at, remind_at,
+       garage_id, location_id, customer_id, vehicle_id, service_id, note)
+     SELECT $1::text, $2::timestamptz, $3, ${REMIND_AT}, $5::uuid, $6, $7, $8, $9::uuid, $10
+     WHERE $9 IS NULL OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5)
+     RETURNING id`,
+    [status, start, end, now, garageId, locationId, customerId, vehicleId, serviceId, note],
+  );
+  const { id } = requireFound(row, 'Service');
+  return client.queryRow(`${SELECT_BOOKING_ROWS} WHERE bookings.id = $1`, [id]);
+}
+
+export async function updateBooking(
+  client: DatabaseClient,
+  { id, status, start, end }: BookingRow,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE bookings SET status = $1, starts_at = $2, ends_at = $3, remind_at = ${REMIND_AT}
+     WHERE id = $5`,
+    [status, start, end, now, id],
+  );
+}
+
+/** Clears and returns the due reminders in one statement, so only one process receives each. */
+export async function claimDueReminders(client: DatabaseClient, now: Date): Promise<BookingRow[]> {
+  return client.queryRows(
+    `WITH bookings AS (UPDATE bookings SET remind_at = NULL WHERE remind_at <= $1 RETURNING *)
+     ${SELECT_BOOKING_ROWS}
+     WHERE starts_at > $1`,
+    [now],
+  );
+}
+
+export function findBooking(
+  client: DatabaseClient,
+  locationIds: string[],
+  bookingId: string,
+): Promise<BookingRow | undefined> {
+  return client.queryOptionalRow(
+    `${SELECT_BOOKING_ROWS} WHERE bookings.id = $2 AND location_id = ANY ($1)`,
+    [locationIds, bookingId],
+  );
+}
+
+export function listBookings(
+  client: DatabaseClient,
+  locationIds: string[],
+  { date, status, cursor, limit }: BookingQuery,
+): Promise<BookingRow[]> {
+  return client.queryRows(
+    `WITH bookings AS (
+       SELECT page.*
+       FROM locations, LATERAL (
+         SELECT * FROM bookings
+         WHERE location_id = locations.id
+           AND ($2::date IS NULL OR (starts_at >= $2::date::timestamp AT TIME ZONE time_zone
+             AND starts_at < ($2::date + 1)::timestamp AT TIME ZONE time_zone))
+           AND ($3::text IS NULL OR status = $3)
+           AND ($4::timestamptz IS NULL OR (starts_at, id) > ($4, $5))
+         ORDER BY starts_at, id
+         LIMIT $6
+       ) AS page
+       WHERE locations.id = ANY ($1)
+       ORDER BY starts_at, page.id
+       LIMIT $6
+     )
+     ${SELECT_BOOKING_ROWS}
+     ORDER BY starts_at, bookings.id`,
+    [locationIds, date, status, cursor?.start, cursor?.id, limit + 1],
+  );
+}
+
+const SELECT_OWN_BOOKINGS = `${SELECT_BOOKING_ROWS}
+  WHERE vehicles.linked_vehicle_id IN (SELECT id FROM vehicles WHERE owner_user_id = $1)`;
+
+export function findOwnBooking(
+  client: DatabaseClient,
+  userId: string,
+  bookingId: string,
+): Promise<BookingRow | undefined> {
+  return client.queryOptionalRow(`${SELECT_OWN_BOOKINGS} AND bookings.id = $2`, [
+    userId,
+    bookingId,
+  ]);
+}
+
+export function listOwnBookings(
+  client: DatabaseClient,
+  userId: string,
+  { period, cursor, limit }: OwnBookingQuery,
+  now: Date,
+): Promise<BookingRow[]> {
+  const [comparison, direction] = period === 'past' ? ['<', 'DESC'] : ['>', 'ASC'];
+  return client.queryRows(
+    `${SELECT_OWN_BOOKINGS}
+       AND ($2::boolean IS NULL
+         OR $2 = (ends_at > $3 AND bookings.status IN ('requested', 'confirmed', 'checked_in')))
+       AND ($4::timestamptz IS NULL OR (starts_at, bookings.id) ${comparison} ($4, $5))
+     ORDER BY starts_at ${direction}, bookings.id ${direction}
+     LIMIT $6`,
+    [userId, period && period === 'upcoming', now, cursor?.start, cursor?.id, limit + 1],
+  );
+}
+
+/** Sorted by location, so that concurrent transactions lock schedules in the same order. */
+export function listFutureVehicleBookings(
+  client: DatabaseClient,
+  ownerVehicleId: string,
+  now: Date,
+): Promise<BookingRow[]> {
+  return client.queryRows(
+    `${SELECT_BOOKING_ROWS}
+     WHERE vehicles.linked_vehicle_id = $1 AND starts_at > $2
+     ORDER BY location_id`,
+    [ownerVehicleId, now],
+  );
+}

@@ -1,0 +1,110 @@
+import { z } from 'zod';
+import { calendarDateSchema } from '../common/calendar.js';
+import { createPageQuerySchema } from '../common/pagination.js';
+import {
+  allowBlank,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  noteSchema,
+} from '../common/schemas.js';
+import { vehicleSelectionSchema } from '../customers/customers.schemas.js';
+import { vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
+import { BOOKING_STATUSES } from './booking-rules.js';
+
+const statusSchema = z.enum(BOOKING_STATUSES).meta({ id: 'BookingStatus' });
+
+const utcInstantSchema = instantInputSchema.transform((instant) => new Date(instant).toISOString());
+
+export const ownBookingUpdateSchema = z.object({ start: utcInstantSchema });
+export type OwnBookingUpdate = z.output<typeof ownBookingUpdateSchema>;
+
+export const bookingUpdateSchema = z
+  .object({
+    start: utcInstantSchema,
+    end: utcInstantSchema.describe('By default the duration is kept'),
+  })
+  .partial()
+  .meta({ id: 'BookingUpdate' });
+export type BookingUpdate = z.output<typeof bookingUpdateSchema>;
+
+const requestFieldsSchema = ownBookingUpdateSchema.extend({
+  serviceId: idSchema.nullable().optional(),
+  note: allowBlank(noteSchema).describe('Both parties see it'),
+});
+
+export const ownBookingInputSchema = requestFieldsSchema
+  .extend({ locationId: idSchema, vehicleId: idSchema })
+  .meta({ id: 'OwnBookingInput' });
+export type OwnBookingInput = z.output<typeof ownBookingInputSchema>;
+
+export const bookingInputSchema = requestFieldsSchema
+  .extend({ ...vehicleSelectionSchema.shape, end: utcInstantSchema.optional() })
+  .meta({ id: 'BookingInput' });
+export type BookingInput = z.output<typeof bookingInputSchema>;
+
+export const statusInputSchema = z.object({ status: statusSchema });
+export type StatusInput = z.output<typeof statusInputSchema>;
+
+export const ownStatusInputSchema = z.object({ status: z.enum(['cancelled']) });
+
+const pageQuerySchema = createPageQuerySchema(
+  z.object({ start: instantInputSchema, id: idSchema }),
+);
+
+export const bookingQuerySchema = pageQuerySchema.extend({
+  locationId: idSchema.optional(),
+  date: calendarDateSchema.optional().describe("In each location's time zone"),
+  status: statusSchema.optional(),
+});
+export type BookingQuery = z.output<typeof bookingQuerySchema>;
+
+export const ownBookingQuerySchema = pageQuerySchema.extend({
+  period: z
+    .enum(['upcoming', 'past'])
+    .optional()
+    .describe('past is newest first, and includes cancelled and declined'),
+});
+export type OwnBookingQuery = z.output<typeof ownBookingQuerySchema>;
+
+const sharedFieldsSchema = z.object({
+  id: idSchema,
+  status: statusSchema,
+  start: instantSchema,
+  end: instantSchema,
+  timeZone: z.string(),
+  locationId: idSchema,
+  locationName: z.string(),
+  vehicle: vehicleSummarySchema,
+  serviceId: idSchema.nullable(),
+  serviceName: z.string().nullable(),
+  note: z.string().nullable(),
+  jobId: idSchema.nullable(),
+});
+
+export const ownBookingSchema = sharedFieldsSchema
+  .extend({
+    garageName: z.string(),
+    locationAddress: z.string(),
+    locationPhone: z.string().nullable(),
+  })
+  .meta({ id: 'OwnBooking' });
+export type OwnBooking = z.output<typeof ownBookingSchema>;
+
+export const bookingSchema = sharedFieldsSchema
+  .extend({
+    vehicleId: idSchema,
+    customerId: idSchema,
+    customerName: z.string(),
+    customerPhone: z.string(),
+    isPhoneUnconfirmed: z.boolean(),
+  })
+  .meta({ id: 'Booking' });
+export type Booking = z.output<typeof bookingSchema>;
+
+export const bookingDetailSchema = bookingSchema
+  .extend({
+    freeBayCount: z.number().describe('During the booking, not counting the booking itself'),
+  })
+  .meta({ id: 'BookingDetail' });
+export type BookingDetail = z.output<typeof bookingDetailSchema>;

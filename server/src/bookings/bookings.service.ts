@@ -1,0 +1,114 @@
+import { Injectable } from '@nestjs/common';
+import { requireLocationInScope, selectLocationIds, type Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
+import { BookingNotifier } from './booking-notifier.service.js';
+import type { BookingStatus } from './booking-rules.js';
+import { BookingStatusService } from './booking-status.service.js';
+import { findBooking, insertBooking, listBookings } from './bookings.repository.js';
+import type {
+  Booking,
+  BookingDetail,
+  BookingInput,
+  BookingQuery,
+  BookingUpdate,
+} from './bookings.schemas.js';
+import { findSchedule, listBayHoldingIntervals, lockSchedule } from './schedule.repository.js';
+import { countFreeBays } from './slot-rules.js';
+import { SlotsService } from './slots.service.js';
+
+@Injectable()
+export class BookingsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly idempotencyService: IdempotencyService,
+    private readonly vehicleSelectionService: VehicleSelectionService,
+    private readonly slotsService: SlotsService,
+    private readonly statusService: BookingStatusService,
+    private readonly bookingNotifier: BookingNotifier,
+  ) {}
+
+  async listBookings(staff: Staff, query: BookingQuery): Promise<Page<Booking>> {
+    const bookings = await listBookings(
+      this.database,
+      selectLocationIds(staff, query.locationId),
+      query,
+    );
+    return createPage(bookings, query.limit, ({ start, id }) => ({ start, id }));
+  }
+
+  async getBooking(staff: Staff, bookingId: string): Promise<BookingDetail> {
+    const booking = requireFound(
+      await findBooking(this.database, staff.locationIds, bookingId),
+      'Booking',
+    );
+    const location = requireFound(
+      await findSchedule(this.database, booking.locationId),
+      'Location',
+    );
+    const otherBookings = await listBayHoldingIntervals(
+      this.database,
+      location.id,
+      booking,
+      bookingId,
+    );
+    return { ...booking, freeBayCount: countFreeBays(location.bays, otherBookings, booking) };
+  }
+
+  createBooking(
+    staff: Staff,
+    input: BookingInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Booking> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const locationId = requireLocationInScope(staff, input.locationId);
+      const location = requireFound(await lockSchedule(client, locationId), 'Location');
+      const interval = await this.slotsService.resolveInterval(client, location, input);
+      const { customerId, vehicle } = await this.vehicleSelectionService.resolveSelection(
+        client,
+        staff.garageId,
+        input,
+      );
+      const booking = await insertBooking(
+        client,
+        {
+          ...input,
+          ...interval,
+          garageId: staff.garageId,
+          customerId,
+          vehicleId: vehicle.id,
+          status: 'confirmed',
+        },
+        this.clock.getCurrentTime(),
+      );
+      await this.bookingNotifier.announceEvent(client, booking, 'confirmed', 'garage');
+      return booking;
+    });
+  }
+
+  rescheduleBooking(staff: Staff, bookingId: string, update: BookingUpdate): Promise<Booking> {
+    return this.database.runTransaction(async (client) => {
+      const booking = requireFound(
+        await findBooking(client, staff.locationIds, bookingId),
+        'Booking',
+      );
+      return this.statusService.rescheduleBooking(client, booking, update, 'garage');
+    });
+  }
+
+  changeStatus(staff: Staff, bookingId: string, status: BookingStatus): Promise<Booking> {
+    return this.database.runTransaction(async (client) => {
+      const booking = requireFound(
+        await findBooking(client, staff.locationIds, bookingId),
+        'Booking',
+      );
+      return this.statusService.changeStatus(client, booking, status, 'garage');
+    });
+  }
+}

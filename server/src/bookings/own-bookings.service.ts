@@ -1,0 +1,90 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
+import { BookingNotifier } from './booking-notifier.service.js';
+import type { BookingStatus } from './booking-rules.js';
+import { BookingStatusService } from './booking-status.service.js';
+import { findOwnBooking, insertBooking, listOwnBookings } from './bookings.repository.js';
+import type {
+  OwnBooking,
+  OwnBookingInput,
+  OwnBookingQuery,
+  OwnBookingUpdate,
+} from './bookings.schemas.js';
+import { lockSchedule } from './schedule.repository.js';
+import { SlotsService } from './slots.service.js';
+
+@Injectable()
+export class OwnBookingsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly idempotencyService: IdempotencyService,
+    private readonly vehicleSelectionService: VehicleSelectionService,
+    private readonly slotsService: SlotsService,
+    private readonly statusService: BookingStatusService,
+    private readonly bookingNotifier: BookingNotifier,
+  ) {}
+
+  async listBookings(userId: string, query: OwnBookingQuery): Promise<Page<OwnBooking>> {
+    const bookings = await listOwnBookings(
+      this.database,
+      userId,
+      query,
+      this.clock.getCurrentTime(),
+    );
+    return createPage(bookings, query.limit, ({ start, id }) => ({ start, id }));
+  }
+
+  async getBooking(userId: string, bookingId: string): Promise<OwnBooking> {
+    return requireFound(await findOwnBooking(this.database, userId, bookingId), 'Booking');
+  }
+
+  requestBooking(
+    userId: string,
+    input: OwnBookingInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<OwnBooking> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const location = requireFound(await lockSchedule(client, input.locationId), 'Location');
+      const { garageId } = location;
+      const garageRecordIds = await this.vehicleSelectionService.resolveOwnVehicle(
+        client,
+        garageId,
+        userId,
+        input.vehicleId,
+      );
+      const interval = await this.slotsService.resolveInterval(client, location, input);
+      const booking = await insertBooking(
+        client,
+        { ...input, ...interval, ...garageRecordIds, garageId, status: 'requested' },
+        this.clock.getCurrentTime(),
+      );
+      await this.bookingNotifier.announceEvent(client, booking, 'requested', 'owner');
+      return booking;
+    });
+  }
+
+  rescheduleBooking(
+    userId: string,
+    bookingId: string,
+    update: OwnBookingUpdate,
+  ): Promise<OwnBooking> {
+    return this.database.runTransaction(async (client) => {
+      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'Booking');
+      return this.statusService.rescheduleBooking(client, booking, update, 'owner');
+    });
+  }
+
+  changeStatus(userId: string, bookingId: string, status: BookingStatus): Promise<OwnBooking> {
+    return this.database.runTransaction(async (client) => {
+      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'Booking');
+      return this.statusService.changeStatus(client, booking, status, 'owner');
+    });
+  }
+}

@@ -1,0 +1,37 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import type { Location } from '../locations/locations.schemas.js';
+import { BAY_HOLDING_STATUSES } from './booking-rules.js';
+import type { Interval } from './slot-rules.js';
+
+const SELECT_SCHEDULE = 'SELECT * FROM locations WHERE id = $1';
+
+export function findSchedule(
+  client: DatabaseClient,
+  locationId: string,
+): Promise<Location | undefined> {
+  return client.queryOptionalRow(SELECT_SCHEDULE, [locationId]);
+}
+
+/** Every booking write takes this lock first. Capacity must be counted by a later statement. */
+export function lockSchedule(
+  client: DatabaseClient,
+  locationId: string,
+): Promise<Location | undefined> {
+  return client.queryOptionalRow(`${SELECT_SCHEDULE} FOR NO KEY UPDATE`, [locationId]);
+}
+
+/** A booking lasts less than a day, which bounds the index scan. */
+export function listBayHoldingIntervals(
+  client: DatabaseClient,
+  locationId: string,
+  { start, end }: Interval,
+  excludedBookingId?: string,
+): Promise<(Interval & { id: string })[]> {
+  return client.queryRows(
+    `SELECT id, starts_at AS start, ends_at AS end
+     FROM bookings
+     WHERE location_id = $1 AND status = ANY ($2) AND id IS DISTINCT FROM $5
+       AND starts_at > $3::timestamptz - interval '1 day' AND starts_at < $4 AND ends_at > $3`,
+    [locationId, BAY_HOLDING_STATUSES, start, end, excludedBookingId],
+  );
+}

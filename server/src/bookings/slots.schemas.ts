@@ -1,0 +1,25 @@
+import { z } from 'zod';
+import { calendarDateSchema } from '../common/calendar.js';
+import { idSchema, instantSchema } from '../common/schemas.js';
+
+export const slotQuerySchema = z.object({
+  date: calendarDateSchema.describe("In the location's time zone"),
+  excludedBookingId: idSchema.optional().describe('A booking that is being rescheduled'),
+});
+export type SlotQuery = z.output<typeof slotQuerySchema>;
+
+const openSlotSchema = z
+  .object({ start: instantSchema, end: instantSchema, freeBayCount: z.number() })
+  .meta({ id: 'Slot' });
+
+export const slotListSchema = z
+  .object({
+    items: z.array(openSlotSchema),
+    nextCursor: z.string().nullable(),
+    nextOpenDate: z.iso
+      .date()
+      .nullable()
+      .describe('When items is empty: the next date with a slot, within 60 days'),
+  })
+  .meta({ id: 'SlotList' });
+export type SlotList = z.output<typeof slotListSchema>;

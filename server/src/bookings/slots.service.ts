@@ -1,0 +1,105 @@
+import { Injectable } from '@nestjs/common';
+import { addCalendarDays, getCalendarDate } from '../common/calendar.js';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { createSinglePage } from '../common/pagination.js';
+import type { Location } from '../locations/locations.schemas.js';
+import { findSchedule, listBayHoldingIntervals } from './schedule.repository.js';
+import { countFreeBays, type Interval, listDaySlots } from './slot-rules.js';
+import type { SlotList, SlotQuery } from './slots.schemas.js';
+
+const LOOKAHEAD_DAY_COUNT = 60;
+
+@Injectable()
+export class SlotsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+  ) {}
+
+  async listOpenSlots(locationId: string, query: SlotQuery): Promise<SlotList> {
+    const location = requireFound(await findSchedule(this.database, locationId), 'Location');
+    const slots = await this.listOpenSlotsOfDay(location, query);
+    const nextOpenDate = slots.length === 0 ? await this.findNextOpenDate(location, query) : null;
+    return { ...createSinglePage(slots), nextOpenDate };
+  }
+
+  /**
+   * Returns the bookable interval that begins at `start`. `end` defaults to the end of that slot.
+   * `booking` is the one being moved; it may keep a start that has passed. `location` must be locked.
+   */
+  async resolveInterval(
+    client: DatabaseClient,
+    location: Location,
+    { start, end }: { start: string; end?: string },
+    booking?: { id: string; start: string },
+  ): Promise<Interval> {
+    const slots = listDaySlots(location, getCalendarDate(start, location.timeZone));
+    const slot = slots.find((candidate) => candidate.start === start);
+    if (!slot || (this.hasPassed(start) && start !== booking?.start)) {
+      throw new ApiError('SLOT_UNAVAILABLE', `start ${start} is not the start of a future slot`);
+    }
+    const interval = { start, end: end ?? slot.end };
+    if (interval.end < slot.end || interval.end > slot.periodEnd) {
+      throw new ApiError('SLOT_UNAVAILABLE', `end must be from ${slot.end} to ${slot.periodEnd}`);
+    }
+    await this.requireFreeBay(client, location, interval, booking?.id);
+    return interval;
+  }
+
+  async requireFreeBay(
+    client: DatabaseClient,
+    location: Location,
+    interval: Interval,
+    excludedBookingId?: string,
+  ): Promise<void> {
+    if (this.hasPassed(interval.end)) {
+      throw new ApiError('SLOT_UNAVAILABLE', `The interval ended at ${interval.end}`);
+    }
+    const bookings = await listBayHoldingIntervals(
+      client,
+      location.id,
+      interval,
+      excludedBookingId,
+    );
+    if (countFreeBays(location.bays, bookings, interval) === 0) {
+      throw new ApiError('SLOT_FULL', `No bay is free from ${interval.start} to ${interval.end}`);
+    }
+  }
+
+  private async listOpenSlotsOfDay(
+    location: Location,
+    query: SlotQuery,
+  ): Promise<SlotList['items']> {
+    const slots = listDaySlots(location, query.date).filter((slot) => !this.hasPassed(slot.start));
+    const [start, end] = [slots.at(0)?.start, slots.at(-1)?.end];
+    if (!start || !end) {
+      return [];
+    }
+    const bookings = await listBayHoldingIntervals(
+      this.database,
+      location.id,
+      { start, end },
+      query.excludedBookingId,
+    );
+    return slots
+      .map((slot) => ({ ...slot, freeBayCount: countFreeBays(location.bays, bookings, slot) }))
+      .filter((slot) => slot.freeBayCount > 0);
+  }
+
+  private async findNextOpenDate(location: Location, query: SlotQuery): Promise<string | null> {
+    for (let dayCount = 1; dayCount <= LOOKAHEAD_DAY_COUNT; dayCount += 1) {
+      const date = addCalendarDays(query.date, dayCount);
+      if ((await this.listOpenSlotsOfDay(location, { ...query, date })).length > 0) {
+        return date;
+      }
+    }
+    return null;
+  }
+
+  private hasPassed(instant: string): boolean {
+    return instant < this.clock.getCurrentTime().toISOString();
+  }
+}

@@ -1,0 +1,81 @@
+import { Injectable } from '@nestjs/common';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { FieldError, requireFound } from '../common/errors/api-error.js';
+import { publishChange } from '../live/live.repository.js';
+import { getUser } from '../users/users.repository.js';
+import { copyVehicleToCustomer } from '../vehicles/vehicle-copies.repository.js';
+import { findCustomerVehicle, findOwnVehicle } from '../vehicles/vehicles.repository.js';
+import type { Vehicle } from '../vehicles/vehicles.schemas.js';
+import { CustomerVehiclesService } from './customer-vehicles.service.js';
+import { insertBookingCustomer, lockCustomer, lockLinkedCustomer } from './customers.repository.js';
+import type { VehicleSelection } from './customers.schemas.js';
+import { CustomersService } from './customers.service.js';
+
+/** Finds or creates the garage's customer and vehicle that a new job or booking is for. */
+@Injectable()
+export class VehicleSelectionService {
+  constructor(
+    private readonly customersService: CustomersService,
+    private readonly customerVehiclesService: CustomerVehiclesService,
+  ) {}
+
+  async resolveSelection(
+    client: DatabaseClient,
+    garageId: string,
+    selection: VehicleSelection,
+  ): Promise<{ customerId: string; vehicle: Vehicle }> {
+    const customerId = await this.resolveCustomerId(client, garageId, selection);
+    return {
+      customerId,
+      vehicle: await this.resolveVehicle(client, garageId, customerId, selection),
+    };
+  }
+
+  /** An owner's own booking links by user ID, so it needs no confirmed phone number. */
+  async resolveOwnVehicle(
+    client: DatabaseClient,
+    garageId: string,
+    userId: string,
+    ownerVehicleId: string,
+  ): Promise<{ customerId: string; vehicleId: string }> {
+    requireFound(await findOwnVehicle(client, userId, ownerVehicleId), 'Vehicle');
+    const customer =
+      (await lockLinkedCustomer(client, garageId, userId)) ??
+      (await insertBookingCustomer(client, garageId, await getUser(client, userId)));
+    const vehicle = await copyVehicleToCustomer(client, ownerVehicleId, garageId, customer.id);
+    await publishChange(client, 'customer', customer.id, [garageId]);
+    return { customerId: customer.id, vehicleId: vehicle.id };
+  }
+
+  private async resolveCustomerId(
+    client: DatabaseClient,
+    garageId: string,
+    { customerId, newCustomer, locationId }: VehicleSelection,
+  ): Promise<string> {
+    if (customerId) {
+      return requireFound(await lockCustomer(client, garageId, customerId), 'Customer').id;
+    }
+    if (!newCustomer) {
+      throw new FieldError('VALIDATION_FAILED', 'customerId', 'Required without newCustomer');
+    }
+    return this.customersService.addCustomer(client, garageId, [locationId], newCustomer);
+  }
+
+  private async resolveVehicle(
+    client: DatabaseClient,
+    garageId: string,
+    customerId: string,
+    { vehicleId, newVehicle }: VehicleSelection,
+  ): Promise<Vehicle> {
+    if (vehicleId) {
+      return requireFound(await findCustomerVehicle(client, customerId, vehicleId), 'Vehicle');
+    }
+    if (!newVehicle) {
+      throw new FieldError('VALIDATION_FAILED', 'vehicleId', 'Required without newVehicle');
+    }
+    return this.customerVehiclesService.addVehicle(client, garageId, customerId, {
+      odometer: 0,
+      ...newVehicle,
+    });
+  }
+}
