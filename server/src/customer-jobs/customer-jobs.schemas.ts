@@ -3,6 +3,7 @@ import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../common/schemas.js';
 import { estimateSchema } from '../estimates/estimates.schemas.js';
 import { jobProgressSchema, stageSchema } from '../jobs/jobs.schemas.js';
+import { reviewSchema } from '../reviews/reviews.schemas.js';
 
 export const ownJobQuerySchema = createPageQuerySchema(
   z.object({ createdAt: instantInputSchema, id: idSchema }),
@@ -24,6 +25,7 @@ export const customerJobSchema = customerJobSummarySchema
     locationPhone: z.string().nullable(),
     mechanicFirstName: z.string().nullable(),
     estimates: z.array(estimateSchema).describe('Newest first'),
+    review: reviewSchema.nullable(),
     timeline: z.array(timelineEventSchema).describe('Newest first'),
   })
   .meta({ id: 'CustomerJob' });

@@ -6,6 +6,7 @@ import { createPage, type Page } from '../common/pagination.js';
 import { listEstimates } from '../estimates/estimates.repository.js';
 import { getJob, type JobRow } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
+import { findJobReview } from '../reviews/reviews.repository.js';
 import { findOwnJob, listOwnJobs } from './customer-jobs.repository.js';
 import type { CustomerJob, CustomerJobSummary, OwnJobQuery } from './customer-jobs.schemas.js';
 
@@ -34,6 +35,7 @@ export class CustomerJobsService {
       ...job,
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
       estimates: await listEstimates(client, job.id),
+      review: (await findJobReview(client, job.id)) ?? null,
       timeline: events.map((event) => ({
         ...event,
         note: event.isNoteInternal ? null : event.note,

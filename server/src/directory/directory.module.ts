@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { DirectoryController } from './directory.controller.js';
+import { DirectoryService } from './directory.service.js';
 
-@Module({})
+@Module({ controllers: [DirectoryController], providers: [DirectoryService] })
 export class DirectoryModule {}

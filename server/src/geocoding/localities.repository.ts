@@ -1,5 +1,8 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { normalizeSearchText } from '../common/search-text.js';
+import { listPostcodeKeys } from './postcode-rules.js';
+
+const BATCH_SIZE = 20_000;
 
 export interface Coordinates {
   lat: number;
@@ -19,10 +22,7 @@ export async function hasLocalities(client: DatabaseClient): Promise<boolean> {
   return (await client.queryOptionalRow('SELECT 1 FROM localities LIMIT 1')) !== undefined;
 }
 
-export async function insertLocalities(
-  client: DatabaseClient,
-  localities: Locality[],
-): Promise<void> {
+async function insertBatch(client: DatabaseClient, localities: Locality[]): Promise<void> {
   const rows = localities.map((locality) => ({
     ...locality,
     searchKey: normalizeSearchText(locality.postcode ?? locality.town),
@@ -37,7 +37,27 @@ export async function insertLocalities(
   );
 }
 
-/** Matches the longest stored prefix: the table holds M5V for M5V 2T6, and 90210 for 90210-1234. */
+export async function insertLocalities(
+  client: DatabaseClient,
+  localities: Locality[],
+): Promise<void> {
+  for (let index = 0; index < localities.length; index += BATCH_SIZE) {
+    await insertBatch(client, localities.slice(index, index + BATCH_SIZE));
+  }
+  await client.executeStatement('ANALYZE localities');
+}
+
+export async function deletePostcodes(
+  client: DatabaseClient,
+  localities: Locality[],
+): Promise<void> {
+  await client.executeStatement(
+    `DELETE FROM localities
+     WHERE (country_code, postcode) IN (SELECT * FROM unnest($1::text[], $2::text[]))`,
+    [localities.map((row) => row.countryCode), localities.map((row) => row.postcode)],
+  );
+}
+
 export function findPostcode(
   client: DatabaseClient,
   postcode: string,
@@ -46,11 +66,10 @@ export function findPostcode(
   return client.queryOptionalRow(
     `SELECT lat, lng
      FROM localities
-     WHERE search_key = ANY (ARRAY(SELECT left($1, generate_series(2, length($1)))))
-       AND country_code = $2 AND postcode IS NOT NULL
-     ORDER BY length(search_key) DESC
+     WHERE search_key = ANY ($1) AND country_code = $2 AND postcode IS NOT NULL
+     ORDER BY array_position($1, search_key)
      LIMIT 1`,
-    [normalizeSearchText(postcode), countryCode],
+    [listPostcodeKeys(postcode), countryCode],
   );
 }
 

@@ -1,0 +1,42 @@
+import { z } from 'zod';
+import { createPageQuerySchema } from '../common/pagination.js';
+import { createTextSchema, idSchema } from '../common/schemas.js';
+import { latitudeTextSchema, longitudeTextSchema } from '../geocoding/geocoding.schemas.js';
+import { locationSchema } from '../locations/locations.schemas.js';
+import { serviceSchema } from '../services/services.schemas.js';
+
+export const directoryQuerySchema = createPageQuerySchema(
+  z.object({ sortDistance: z.number(), sortName: createTextSchema(1000), id: idSchema }),
+).extend({
+  search: createTextSchema(200).optional().describe('A garage name, town or postcode'),
+  lat: latitudeTextSchema.optional(),
+  lng: longitudeTextSchema.optional(),
+});
+export type DirectoryQuery = z.output<typeof directoryQuerySchema>;
+
+export const directoryLocationSummarySchema = locationSchema
+  .omit({ bays: true, slotMinutes: true })
+  .extend({
+    garageName: z.string(),
+    currency: z.string(),
+    distanceKm: z.number().nullable().describe('From lat and lng, or from the searched locality'),
+    rating: z.number().nullable().describe('The mean of the reviews, to one decimal'),
+    reviewCount: z.number(),
+    openUntil: z.string().nullable().describe('The local HH:mm closing time. Null while closed.'),
+  })
+  .meta({ id: 'DirectoryLocationSummary' });
+export type DirectoryLocationSummary = z.output<typeof directoryLocationSummarySchema>;
+
+const offeredServiceSchema = serviceSchema
+  .pick({ id: true, name: true, price: true, defaultLabourHours: true })
+  .meta({ id: 'OfferedService' });
+export type OfferedService = z.output<typeof offeredServiceSchema>;
+
+export const directoryLocationSchema = directoryLocationSummarySchema
+  .omit({ distanceKm: true })
+  .extend({
+    services: z.array(offeredServiceSchema),
+    otherLocations: z.array(directoryLocationSummarySchema).describe('Nearest to this one first'),
+  })
+  .meta({ id: 'DirectoryLocation' });
+export type DirectoryLocation = z.output<typeof directoryLocationSchema>;

@@ -1,0 +1,53 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Audience, CurrentUserId } from '../common/access/decorators.js';
+import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
+import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { createPageSchema, type Page } from '../common/pagination.js';
+import { TrackedJobId } from '../tracking/tracked-job-id.js';
+import {
+  type Review,
+  type ReviewInput,
+  reviewInputSchema,
+  type ReviewQuery,
+  reviewQuerySchema,
+  reviewSchema,
+} from './reviews.schemas.js';
+import { ReviewsService } from './reviews.service.js';
+
+@Controller()
+export class ReviewsController {
+  constructor(private readonly reviewsService: ReviewsService) {}
+
+  @Get('locations/:id/reviews')
+  @Audience('user')
+  @Returns(createPageSchema(reviewSchema))
+  listReviews(
+    @IdParam() locationId: string,
+    @Query({ schema: reviewQuerySchema }) query: ReviewQuery,
+  ): Promise<Page<Review>> {
+    return this.reviewsService.listReviews(locationId, query);
+  }
+
+  @Post('me/jobs/:id/review')
+  @Audience('user')
+  @ReturnsCreated(reviewSchema)
+  reviewOwnJob(
+    @CurrentUserId() userId: string,
+    @IdParam() jobId: string,
+    @Body({ schema: reviewInputSchema }) input: ReviewInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Review> {
+    return this.reviewsService.reviewOwnJob(userId, jobId, input, idempotencyKey);
+  }
+
+  @Post('tracking/:token/review')
+  @Audience('public')
+  @ReturnsCreated(reviewSchema)
+  reviewTrackedJob(
+    @TrackedJobId() jobId: string,
+    @Body({ schema: reviewInputSchema }) input: ReviewInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Review> {
+    return this.reviewsService.reviewJob(jobId, input, idempotencyKey);
+  }
+}

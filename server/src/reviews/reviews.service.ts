@@ -1,0 +1,50 @@
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import { Database } from '../common/database/database.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
+import { lockJobById, publishJobChange } from '../jobs/jobs.repository.js';
+import { listLocationsById } from '../locations/locations.repository.js';
+import { insertReview, listReviews } from './reviews.repository.js';
+import type { Review, ReviewInput, ReviewQuery } from './reviews.schemas.js';
+
+@Injectable()
+export class ReviewsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly idempotencyService: IdempotencyService,
+  ) {}
+
+  async listReviews(locationId: string, query: ReviewQuery): Promise<Page<Review>> {
+    const [location] = await listLocationsById(this.database, [locationId]);
+    const reviews = await listReviews(this.database, requireFound(location, 'Location').id, query);
+    return createPage(reviews, query.limit, (review) => review.sequenceNumber);
+  }
+
+  async reviewOwnJob(
+    userId: string,
+    jobId: string,
+    input: ReviewInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Review> {
+    const job = requireFound(await findOwnJob(this.database, userId, jobId), 'Job');
+    return this.reviewJob(job.id, input, idempotencyKey);
+  }
+
+  /** The caller has established that the job's customer sent the request. */
+  reviewJob(jobId: string, input: ReviewInput, idempotencyKey: IdempotencyKey): Promise<Review> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const job = await lockJobById(client, jobId);
+      if (job.stage !== 'delivered') {
+        throw new ApiError('JOB_NOT_DELIVERED', `Expected stage delivered, but it is ${job.stage}`);
+      }
+      const review = await insertReview(client, job, input, this.clock.getCurrentTime());
+      await publishJobChange(client, job);
+      return review;
+    });
+  }
+}
