@@ -14,6 +14,7 @@ export interface DemoVehicle {
 }
 
 export interface DemoCustomers {
+  ownerUserId: string;
   ownerCivic: DemoVehicle;
   ownerRav4: DemoVehicle;
   walkInVehicles: DemoVehicle[];
@@ -68,6 +69,7 @@ export async function seedCustomers(devApp: DevApp, staff: Staff): Promise<DemoC
   }
 
   return {
+    ownerUserId,
     ownerCivic: await addVehicle(owner.id, CIVIC),
     ownerRav4: await addVehicle(owner.id, RAV4),
     walkInVehicles,

@@ -1,6 +1,7 @@
 import { subDays } from 'date-fns';
 import { Database } from '../../src/common/database/database.js';
 import { createDevApp, type DevApp } from '../create-dev-app.js';
+import { seedBookings } from './bookings.js';
 import { seedCatalogue } from './catalogue.js';
 import { seedCustomers } from './customers.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
@@ -21,6 +22,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   const customers = await seedCustomers(devApp, garage.advisor);
   const repairs = await seedCatalogue(devApp, garage);
   await seedJobs(devApp, { garage, customers, repairs });
+  await seedBookings(devApp, { garage, customers, repairs });
 }
 
 /** Fills an empty database through the application's services, so the data obeys every rule. */

@@ -1,0 +1,77 @@
+import { subDays } from 'date-fns';
+import { BookingsService } from '../../src/bookings/bookings.service.js';
+import { OwnBookingsService } from '../../src/bookings/own-bookings.service.js';
+import { SlotsService } from '../../src/bookings/slots.service.js';
+import { addCalendarDays, getCalendarDate } from '../../src/common/calendar.js';
+import { OwnVehiclesService } from '../../src/vehicles/own-vehicles.service.js';
+import type { DevApp } from '../create-dev-app.js';
+import { type DemoRecords, getCyclicItem } from './jobs.js';
+
+const BOOKED_DAY_COUNT = 5;
+const WALK_IN_SLOT_INDEXES = [0, 1, 1, 4];
+const OWNER_SLOT_INDEX = 2;
+
+async function listSlotStarts(
+  { app }: DevApp,
+  locationId: string,
+  dayOffset: number,
+): Promise<string[]> {
+  const date = addCalendarDays(getCalendarDate(new Date(), 'America/Toronto'), dayOffset);
+  const { items } = await app.get(SlotsService).listOpenSlots(locationId, { date });
+  return items.map((slot) => slot.start);
+}
+
+async function seedWalkIns(
+  devApp: DevApp,
+  { garage, customers, repairs }: DemoRecords,
+): Promise<void> {
+  const locationId = garage.mainLocation.id;
+  for (let dayOffset = 0; dayOffset < BOOKED_DAY_COUNT; dayOffset += 1) {
+    const starts = await listSlotStarts(devApp, locationId, dayOffset);
+    const bookedStarts = WALK_IN_SLOT_INDEXES.flatMap((slotIndex) => starts[slotIndex] ?? []);
+    for (const [index, start] of bookedStarts.slice(dayOffset % 3).entries()) {
+      const vehicle = getCyclicItem(customers.walkInVehicles.toReversed(), dayOffset * 3 + index);
+      const { serviceId } = getCyclicItem(repairs, dayOffset + index);
+      await devApp.app
+        .get(BookingsService)
+        .createBooking(garage.advisor, { ...vehicle, locationId, serviceId, start }, null);
+    }
+  }
+}
+
+/** One confirmed booking and one pending request. */
+async function seedOwnerBookings(
+  devApp: DevApp,
+  { garage, customers, repairs }: DemoRecords,
+): Promise<void> {
+  const { app } = devApp;
+  const { ownerUserId } = customers;
+  const locationId = garage.mainLocation.id;
+  const { items: vehicles } = await app
+    .get(OwnVehiclesService)
+    .listVehicles(ownerUserId, { limit: 2 });
+  const days = await Promise.all(
+    [4, 5, 6].map((dayOffset) => listSlotStarts(devApp, locationId, dayOffset)),
+  );
+  const starts = days.flatMap((dayStarts) => dayStarts[OWNER_SLOT_INDEX] ?? []);
+  for (const [index, vehicle] of vehicles.entries()) {
+    const { serviceId } = getCyclicItem(repairs, index + 4);
+    const input = {
+      locationId,
+      serviceId,
+      vehicleId: vehicle.id,
+      start: getCyclicItem(starts, index),
+    };
+    const booking = await app.get(OwnBookingsService).requestBooking(ownerUserId, input, null);
+    if (index === 0) {
+      await app.get(BookingsService).changeStatus(garage.advisor, booking.id, 'confirmed');
+    }
+  }
+}
+
+export async function seedBookings(devApp: DevApp, records: DemoRecords): Promise<void> {
+  // Booked yesterday, so that today's earlier slots are still available.
+  devApp.clock.setTime(subDays(new Date(), 1));
+  await seedWalkIns(devApp, records);
+  await seedOwnerBookings(devApp, records);
+}
