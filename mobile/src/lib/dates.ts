@@ -1,4 +1,4 @@
-import { differenceInCalendarDays, differenceInMinutes, parseISO } from 'date-fns';
+import { addDays, differenceInCalendarDays, differenceInMinutes, lightFormat, parseISO } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 
 type Instant = Date | string;
@@ -25,12 +25,37 @@ export function formatCalendarDate(
   });
 }
 
+/** Formats a `YYYY-MM-DD` date like "Wed, Jan 13". */
+export function formatShortDate(date: string): string {
+  return formatCalendarDate(date, { weekday: 'short', month: 'short', day: 'numeric' });
+}
+
+/** Formats a `YYYY-MM-DD` date like "Wednesday, January 13". */
+export function formatLongDate(date: string): string {
+  return formatCalendarDate(date, { weekday: 'long', month: 'long', day: 'numeric' });
+}
+
+export function addCalendarDays(date: string, dayCount: number): string {
+  return lightFormat(addDays(parseISO(date), dayCount), 'yyyy-MM-dd');
+}
+
+/** True when clocks in `timeZone` show the same time as the device's at `now`. */
+export function hasDeviceUtcOffset(timeZone: string, now: Date): boolean {
+  const pattern = 'dd HH:mm';
+  return formatInTimeZone(now, timeZone, pattern) === lightFormat(now, pattern);
+}
+
 export function formatTime(instant: Instant, timeZone: string): string {
   return new Date(instant).toLocaleTimeString(undefined, {
     hour: 'numeric',
     minute: '2-digit',
     timeZone,
   });
+}
+
+/** Formats `instant` like "Wed, Jan 13 at 11:00". */
+export function formatDateAtTime(instant: Instant, timeZone: string): string {
+  return `${formatShortDate(getCalendarDate(instant, timeZone))} at ${formatTime(instant, timeZone)}`;
 }
 
 /** Formats an `HH:mm` time of day. */

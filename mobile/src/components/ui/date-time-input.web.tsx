@@ -15,13 +15,16 @@ const INPUT_STYLE: CSSProperties = {
   font: `16px ${fonts.regular}`,
 };
 
-export function DateTimeInput({ label, mode, value, onChange }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({ label, mode, value, minimumDate, onChange }: DateTimeInputProps): ReactElement {
   return (
     <View style={inputStyles.box}>
       <input
         type={mode}
         aria-label={label}
         value={value}
+        min={minimumDate}
+        // Limits the typed year to four digits.
+        max={mode === 'date' ? '2999-12-31' : undefined}
         onChange={(event) => onChange(event.target.value)}
         style={INPUT_STYLE}
       />

@@ -1,0 +1,18 @@
+import type { ReactElement } from 'react';
+import type { BookingStatus } from '@/api/schema.generated';
+import { Badge } from '@/components/ui/badge';
+import { colors } from '@/constants/theme';
+
+export const BOOKING_STATUSES: Record<BookingStatus, { label: string; color: string; icon: string }> = {
+  requested: { label: 'Requested', color: colors.warning, icon: 'calendar-plus' },
+  confirmed: { label: 'Confirmed', color: colors.success, icon: 'calendar-check' },
+  checked_in: { label: 'Checked in', color: colors.cyan, icon: 'car' },
+  declined: { label: 'Declined', color: colors.danger, icon: 'calendar-xmark' },
+  cancelled: { label: 'Cancelled', color: colors.textMuted, icon: 'calendar-xmark' },
+  no_show: { label: 'No-show', color: colors.danger, icon: 'calendar-minus' },
+};
+
+export function BookingStatusBadge({ status }: { status: BookingStatus }): ReactElement {
+  const { label, color } = BOOKING_STATUSES[status];
+  return <Badge label={label} color={color} />;
+}

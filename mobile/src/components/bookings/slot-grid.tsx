@@ -1,0 +1,66 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { SlotList } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { colors, spacing } from '@/constants/theme';
+import { formatShortDate, formatTime } from '@/lib/dates';
+import { ChoiceTile } from './choice-tile';
+
+interface SlotGridProps {
+  slots: SlotList;
+  timeZone: string;
+  value: string;
+  onChange: (start: string) => void;
+  onDateChange: (date: string) => void;
+}
+
+/** One day's open times, or the way to the next day that has one. */
+export function SlotGrid({
+  slots: { items, nextOpenDate },
+  timeZone,
+  value,
+  onChange,
+  onDateChange,
+}: SlotGridProps): ReactElement {
+  if (items.length === 0) {
+    return (
+      <Card>
+        <Text color={colors.textMuted} isCentered>
+          {nextOpenDate
+            ? 'No open times on this day.'
+            : 'No open times on this day or in the weeks after it.'}
+        </Text>
+        {nextOpenDate !== null && (
+          <Button
+            label={`Next open day: ${formatShortDate(nextOpenDate)}`}
+            variant="tinted"
+            trailingIcon="arrow-right"
+            isCompact
+            onPress={() => onDateChange(nextOpenDate)}
+          />
+        )}
+      </Card>
+    );
+  }
+  return (
+    <Row role="radiogroup" aria-label="Open times" gap="none" isWrapping style={styles.grid}>
+      {items.map(({ start }) => (
+        <View key={start} style={styles.cell}>
+          <ChoiceTile
+            label={formatTime(start, timeZone)}
+            isSelected={start === value}
+            onPress={() => onChange(start)}
+          />
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  grid: { margin: -spacing.xs },
+  cell: { width: '25%', padding: spacing.xs },
+});

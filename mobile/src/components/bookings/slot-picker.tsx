@@ -1,0 +1,120 @@
+import { type ReactElement, useState } from 'react';
+import { type FieldValues, useController } from 'react-hook-form';
+import { useSlots } from '@/api/slots';
+import type { FieldProps } from '@/components/form/field-frame';
+import { DateTimeDialog } from '@/components/ui/date-time-dialog';
+import { QueryState } from '@/components/ui/query-state';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCalendarDate, getCalendarDate, hasDeviceUtcOffset } from '@/lib/dates';
+import { SlotGrid } from './slot-grid';
+import { WeekStrip } from './week-strip';
+
+interface SlotSourceProps {
+  locationId: string;
+  timeZone: string;
+  /** The booking being rescheduled, which does not count against capacity. */
+  excludedBookingId?: string;
+  /** `YYYY-MM-DD`. Defaults to the first day that has an open slot. */
+  initialDate?: string;
+}
+
+interface SlotPickerProps extends SlotSourceProps {
+  /** The `start` of the selected slot. Empty text means none; changing the day clears it. */
+  value: string;
+  onChange: (start: string) => void;
+  errorMessage?: string;
+}
+
+export function SlotPicker({
+  locationId,
+  timeZone,
+  excludedBookingId,
+  initialDate = '',
+  value,
+  onChange,
+  errorMessage,
+}: SlotPickerProps): ReactElement {
+  const now = useCurrentTime();
+  const today = getCalendarDate(now, timeZone);
+  const [selectedDate, setSelectedDate] = useState(initialDate);
+  const [isDialogOpen, setIsDialogOpen] = useState(false);
+  const hasSelectedDate = selectedDate >= today;
+  const { data: todaySlots } = useSlots(
+    locationId,
+    { date: today, excludedBookingId },
+    { enabled: !hasSelectedDate },
+  );
+  const firstOpenDate = (todaySlots?.items.length === 0 && todaySlots.nextOpenDate) || today;
+  const date = hasSelectedDate ? selectedDate : firstOpenDate;
+  const query = useSlots(locationId, { date, excludedBookingId });
+  const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+
+  function selectDate(nextDate: string): void {
+    setSelectedDate(nextDate);
+    if (nextDate !== date) {
+      onChange('');
+    }
+  }
+
+  return (
+    <>
+      <Section
+        title={formatCalendarDate(date, { month: 'long', year })}
+        action={{ label: 'Pick a date', onPress: () => setIsDialogOpen(true) }}
+      >
+        <WeekStrip value={date} onChange={selectDate} today={today} minimumDate={today} />
+      </Section>
+      <Section title="Open times">
+        <QueryState query={query} isInline>
+          {(slots) => (
+            <SlotGrid
+              slots={slots}
+              timeZone={timeZone}
+              value={value}
+              onChange={onChange}
+              onDateChange={selectDate}
+            />
+          )}
+        </QueryState>
+        {Boolean(errorMessage) && (
+          <Text variant="caption" color={colors.danger} role="alert">
+            {errorMessage}
+          </Text>
+        )}
+        {!hasDeviceUtcOffset(timeZone, now) && (
+          <Text variant="caption">Times are in the garage’s time zone.</Text>
+        )}
+      </Section>
+      {isDialogOpen && (
+        <DateTimeDialog
+          label="Pick a date"
+          mode="date"
+          value={date}
+          minimumDate={today}
+          onChange={selectDate}
+          onClose={() => setIsDialogOpen(false)}
+        />
+      )}
+    </>
+  );
+}
+
+/** A `SlotPicker` for a form field that holds the slot's `start`. */
+export function SlotField<Values extends FieldValues>({
+  control,
+  name,
+  ...props
+}: Pick<FieldProps<Values>, 'control' | 'name'> & SlotSourceProps): ReactElement {
+  const { field, fieldState } = useController({ control, name });
+  return (
+    <SlotPicker
+      {...props}
+      value={field.value}
+      onChange={field.onChange}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}

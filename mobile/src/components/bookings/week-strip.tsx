@@ -1,0 +1,66 @@
+import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { Row } from '@/components/ui/layout';
+import { spacing } from '@/constants/theme';
+import { addCalendarDays, formatCalendarDate, formatLongDate } from '@/lib/dates';
+import { ChoiceTile } from './choice-tile';
+
+const TILE_WIDTH = 50;
+const PRECEDING_DAY_COUNT = 7;
+const TOTAL_DAY_COUNT = 28;
+
+/** All dates are `YYYY-MM-DD`, in the location's time zone. */
+interface WeekStripProps {
+  value: string;
+  onChange: (date: string) => void;
+  today: string;
+  minimumDate?: string;
+}
+
+/** Day tiles that scroll sideways around `value`. It extends over its parent's 16-point gutter. */
+export function WeekStrip({ value, onChange, today, minimumDate = '' }: WeekStripProps): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+  const dates = Array.from({ length: TOTAL_DAY_COUNT }, (_, index) =>
+    addCalendarDays(value, index - PRECEDING_DAY_COUNT),
+  ).filter((date) => date >= minimumDate);
+  const selectedTileCenter =
+    spacing.lg + dates.indexOf(value) * (TILE_WIDTH + spacing.sm) + TILE_WIDTH / 2;
+
+  useEffect(() => {
+    const x = Math.max(0, selectedTileCenter - viewportWidth / 2);
+    scrollViewRef.current?.scrollTo({ x, animated: false });
+  }, [value, selectedTileCenter, viewportWidth]);
+
+  return (
+    <ScrollView
+      ref={scrollViewRef}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps="handled"
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
+      style={styles.scrollView}
+    >
+      <Row role="radiogroup" aria-label="Day" gap="sm" style={styles.content}>
+        {dates.map((date) => (
+          <ChoiceTile
+            key={date}
+            caption={formatCalendarDate(date, { weekday: 'short' })}
+            label={String(Number(date.slice(-2)))}
+            accessibilityLabel={`${date === today ? 'Today, ' : ''}${formatLongDate(date)}`}
+            isSelected={date === value}
+            isHighlighted={date === today}
+            onPress={() => onChange(date)}
+            style={styles.tile}
+          />
+        ))}
+      </Row>
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
+  content: { paddingHorizontal: spacing.lg },
+  tile: { width: TILE_WIDTH },
+});
