@@ -10,6 +10,9 @@ export function useOpenNotification(): (notification: Notification) => void {
   const navigateByRefType: Record<Notification['refType'], (refId: string) => void> = {
     owner_job: (jobId) => navigation.navigate('OwnerJob', { jobId }),
     garage_job: (jobId) => navigation.navigate('JobCard', { jobId }),
+    owner_booking: (bookingId) => navigation.navigate('OwnerBooking', { bookingId }),
+    garage_booking: (bookingId) => navigation.navigate('Appointment', { bookingId }),
+    owner_vehicle: (vehicleId) => navigation.navigate('Vehicle', { vehicleId }),
   };
 
   return ({ refType, refId }) => {

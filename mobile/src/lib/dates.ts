@@ -1,4 +1,10 @@
-import { addDays, differenceInCalendarDays, differenceInMinutes, lightFormat, parseISO } from 'date-fns';
+import {
+  addDays,
+  differenceInCalendarDays,
+  differenceInMinutes,
+  lightFormat,
+  parseISO,
+} from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 
 type Instant = Date | string;

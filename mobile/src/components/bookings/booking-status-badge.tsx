@@ -3,7 +3,10 @@ import type { BookingStatus } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { colors } from '@/constants/theme';
 
-export const BOOKING_STATUSES: Record<BookingStatus, { label: string; color: string; icon: string }> = {
+export const BOOKING_STATUSES: Record<
+  BookingStatus,
+  { label: string; color: string; icon: string }
+> = {
   requested: { label: 'Requested', color: colors.warning, icon: 'calendar-plus' },
   confirmed: { label: 'Confirmed', color: colors.success, icon: 'calendar-check' },
   checked_in: { label: 'Checked in', color: colors.cyan, icon: 'car' },

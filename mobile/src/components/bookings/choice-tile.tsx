@@ -17,7 +17,12 @@ interface ChoiceTileProps {
 }
 
 /** A day or a time, as one option of a radio group. */
-export function ChoiceTile({ label, caption, isSelected, ...props }: ChoiceTileProps): ReactElement {
+export function ChoiceTile({
+  label,
+  caption,
+  isSelected,
+  ...props
+}: ChoiceTileProps): ReactElement {
   const unselectedColor = props.isHighlighted ? colors.accent : undefined;
   const color = isSelected ? colors.textOnAccent : unselectedColor;
   return (

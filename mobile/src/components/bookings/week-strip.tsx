@@ -18,7 +18,12 @@ interface WeekStripProps {
 }
 
 /** Day tiles that scroll sideways around `value`. It extends over its parent's 16-point gutter. */
-export function WeekStrip({ value, onChange, today, minimumDate = '' }: WeekStripProps): ReactElement {
+export function WeekStrip({
+  value,
+  onChange,
+  today,
+  minimumDate = '',
+}: WeekStripProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
   const dates = Array.from({ length: TOTAL_DAY_COUNT }, (_, index) =>

@@ -15,7 +15,13 @@ const INPUT_STYLE: CSSProperties = {
   font: `16px ${fonts.regular}`,
 };
 
-export function DateTimeInput({ label, mode, value, minimumDate, onChange }: DateTimeInputProps): ReactElement {
+export function DateTimeInput({
+  label,
+  mode,
+  value,
+  minimumDate,
+  onChange,
+}: DateTimeInputProps): ReactElement {
   return (
     <View style={inputStyles.box}>
       <input

@@ -19,6 +19,9 @@ import { formatElapsedTime } from '@/lib/dates';
 const ICON_BY_REF_TYPE: Record<Notification['refType'], string> = {
   owner_job: 'car',
   garage_job: 'wrench',
+  owner_booking: 'calendar',
+  garage_booking: 'calendar',
+  owner_vehicle: 'oil-can',
 };
 
 function InboxItem({ notification }: { notification: Notification }): ReactElement {
@@ -77,7 +80,7 @@ export function NotificationsScreen(): ReactElement {
         emptyState={{
           icon: 'bell',
           title: 'Nothing here yet',
-          message: 'Updates about your jobs will appear here.',
+          message: 'Updates about your jobs and bookings will appear here.',
         }}
         renderItem={(notification) => <InboxItem notification={notification} />}
       />

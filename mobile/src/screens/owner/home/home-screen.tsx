@@ -16,6 +16,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCount, getFirstName } from '@/lib/text';
 import { ActiveJobCard } from './active-job-card';
 import { NextServiceSection } from './next-service-section';
+import { UpcomingBookingSection } from './upcoming-booking-section';
 
 function getGreeting(now: Date): string {
   if (now.getHours() < 12) {
@@ -80,6 +81,7 @@ export function HomeScreen(): ReactElement {
             ) : (
               <>
                 <NextServiceSection />
+                <UpcomingBookingSection />
                 <PushPrompt />
               </>
             )}

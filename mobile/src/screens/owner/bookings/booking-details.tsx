@@ -1,0 +1,77 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { OwnBooking } from '@/api/schema.generated';
+import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
+import { getBookingTitle } from '@/components/bookings/own-booking-row';
+import { Button } from '@/components/ui/button';
+import { Card, ListCard } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { Plate } from '@/components/vehicles/plate';
+import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCalendarDate, formatTime, getCalendarDate, hasDeviceUtcOffset } from '@/lib/dates';
+import { formatVehicleName } from '@/lib/vehicles';
+import { startPhoneCall } from '@/platform/phone-call';
+import { getStatusExplanation } from './booking-wording';
+
+const DATE_FORMAT = { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' } as const;
+
+export function BookingDetails({ booking }: { booking: OwnBooking }): ReactElement {
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  const { start, timeZone, vehicle, locationId, locationPhone } = booking;
+  return (
+    <ScrollContent>
+      <Card>
+        <Column gap="xs">
+          <Row>
+            <Text variant="display" isFlexible>
+              {formatTime(start, timeZone)}
+            </Text>
+            <BookingStatusBadge status={booking.status} />
+          </Row>
+          <Text variant="label">
+            {formatCalendarDate(getCalendarDate(start, timeZone), DATE_FORMAT)}
+          </Text>
+          {!hasDeviceUtcOffset(timeZone, new Date(start)) && (
+            <Text variant="caption">In the garage’s time zone</Text>
+          )}
+        </Column>
+        <Text color={colors.textMuted}>{getStatusExplanation(booking, now)}</Text>
+      </Card>
+      <ListCard>
+        <ListRow
+          title={getBookingTitle(booking)}
+          subtitle={booking.note}
+          leading={<IconTile icon="oil-can" />}
+        />
+        <ListRow
+          title={formatVehicleName(vehicle)}
+          leading={<IconTile icon="car" />}
+          trailing={<Plate plate={vehicle.plate} />}
+        />
+        <ListRow
+          title={booking.locationName}
+          subtitle={booking.locationAddress}
+          leading={<IconTile icon="location-dot" />}
+          onPress={() => navigation.navigate('GarageDetail', { locationId })}
+          control={
+            locationPhone !== null && (
+              <Button
+                label="Call"
+                icon="phone"
+                variant="secondary"
+                isCompact
+                onPress={() => startPhoneCall(locationPhone)}
+              />
+            )
+          }
+        />
+      </ListCard>
+    </ScrollContent>
+  );
+}

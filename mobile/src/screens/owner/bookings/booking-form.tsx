@@ -1,0 +1,55 @@
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useDirectoryLocation } from '@/api/directory';
+import { SlotField } from '@/components/bookings/slot-picker';
+import { FormContent } from '@/components/form/form-screen';
+import { TextField } from '@/components/form/text-fields';
+import type { AppForm } from '@/components/form/use-app-form';
+import { ListCard } from '@/components/ui/card';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import type { BookingValues } from './booking-schema';
+import { formatRequestLabel } from './booking-wording';
+import { LocationChoice } from './location-choice';
+import { ServiceChoice } from './service-choice';
+import { VehicleChoice } from './vehicle-choice';
+
+interface BookingFormProps {
+  form: AppForm<BookingValues>;
+  locationId: string;
+}
+
+export function BookingForm({ form, locationId }: BookingFormProps): ReactElement {
+  const { control } = form;
+  const query = useDirectoryLocation(locationId);
+  const start = useWatch({ control, name: 'start' });
+  return (
+    <Screen header={<ScreenHeader title="Book a visit" subtitle={query.data?.garageName} />}>
+      <QueryState query={query}>
+        {(location) => (
+          <FormContent form={form} submitLabel={formatRequestLabel(start, location.timeZone)}>
+            <ListCard>
+              <VehicleChoice />
+              <LocationChoice location={location} />
+              <ServiceChoice location={location} />
+            </ListCard>
+            <SlotField
+              control={control}
+              name="start"
+              locationId={location.id}
+              timeZone={location.timeZone}
+            />
+            <TextField
+              control={control}
+              name="note"
+              label="Note"
+              kind="multiline"
+              placeholder="Anything the garage should know?"
+            />
+          </FormContent>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

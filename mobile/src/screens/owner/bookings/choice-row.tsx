@@ -1,0 +1,51 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import { ListRow } from '@/components/ui/list-row';
+import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { colors, spacing } from '@/constants/theme';
+
+interface ChoiceRowProps {
+  /** The sheet's title, and the row's while no item is selected. */
+  prompt: string;
+  icon: string;
+  items: MenuItem[];
+  errorMessage?: string;
+  /** Replaces opening the sheet. */
+  onPress?: () => void;
+}
+
+/** Shows the selected one of `items`, and opens a sheet with all of them. */
+export function ChoiceRow({
+  prompt,
+  icon,
+  items,
+  errorMessage,
+  onPress,
+}: ChoiceRowProps): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selectedItem = items.find((item) => item.isSelected);
+  return (
+    <>
+      <ListRow
+        title={selectedItem?.title ?? prompt}
+        subtitle={selectedItem?.subtitle}
+        leading={<IconTile icon={icon} color={errorMessage ? colors.danger : colors.accent} />}
+        onPress={onPress ?? (() => setIsSheetOpen(true))}
+      />
+      {Boolean(errorMessage) && (
+        <Text variant="caption" color={colors.danger} role="alert" style={styles.error}>
+          {errorMessage}
+        </Text>
+      )}
+      {isSheetOpen && (
+        <MenuSheet title={prompt} items={items} onClose={() => setIsSheetOpen(false)} />
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  error: { paddingBottom: spacing.md },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import { useController } from 'react-hook-form';
+import type { DirectoryLocation } from '@/api/schema.generated';
+import { formatMoney } from '@/lib/money';
+import { type BookingValues, UNLISTED_SERVICE_ID } from './booking-schema';
+import { ChoiceRow } from './choice-row';
+
+const UNLISTED_OPTION = {
+  id: UNLISTED_SERVICE_ID,
+  title: 'Something else',
+  subtitle: 'Describe it in the note',
+  icon: 'comment-dots',
+};
+
+export function ServiceChoice({ location }: { location: DirectoryLocation }): ReactElement {
+  const { field, fieldState } = useController<BookingValues>({ name: 'serviceId' });
+  const serviceOptions = location.services.map(({ id, name, price }) => ({
+    id,
+    title: name,
+    subtitle: `From ${formatMoney(price, location.currency)} plus parts and tax`,
+    icon: 'wrench',
+  }));
+  return (
+    <ChoiceRow
+      prompt="Choose a service"
+      icon="oil-can"
+      items={[...serviceOptions, UNLISTED_OPTION].map(({ id, ...option }) => ({
+        ...option,
+        isSelected: id === field.value,
+        onPress: () => field.onChange(id),
+      }))}
+      errorMessage={fieldState.error?.message}
+    />
+  );
+}

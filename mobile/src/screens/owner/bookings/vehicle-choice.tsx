@@ -1,0 +1,68 @@
+import { type ReactElement, useState } from 'react';
+import { FormProvider, useController } from 'react-hook-form';
+import { useCreateOwnVehicle, useOwnVehicles } from '@/api/vehicles';
+import { FormSheet } from '@/components/form/form-sheet';
+import { useAppForm } from '@/components/form/use-app-form';
+import { VehicleFields } from '@/components/vehicles/vehicle-form';
+import { BLANK_VEHICLE, vehicleSchema } from '@/components/vehicles/vehicle-schema';
+import { formatVehicleName } from '@/lib/vehicles';
+import type { BookingValues } from './booking-schema';
+import { ChoiceRow } from './choice-row';
+
+interface NewVehicleSheetProps {
+  onCreate: (vehicleId: string) => void;
+  onClose: () => void;
+}
+
+function NewVehicleSheet({ onCreate, onClose }: NewVehicleSheetProps): ReactElement {
+  const createVehicle = useCreateOwnVehicle();
+  const form = useAppForm({
+    schema: vehicleSchema,
+    defaultValues: BLANK_VEHICLE,
+    onSubmit: createVehicle,
+    onSuccess({ id }) {
+      onCreate(id);
+      onClose();
+    },
+  });
+  return (
+    <FormSheet title="Add a vehicle" form={form} submitLabel="Save vehicle" onClose={onClose}>
+      <FormProvider {...form}>
+        <VehicleFields />
+      </FormProvider>
+    </FormSheet>
+  );
+}
+
+export function VehicleChoice(): ReactElement {
+  const { data: vehicles = [] } = useOwnVehicles();
+  const { field, fieldState } = useController<BookingValues>({ name: 'vehicleId' });
+  const [isAddingVehicle, setIsAddingVehicle] = useState(false);
+  const newVehicleItem = {
+    title: 'Add a vehicle',
+    icon: 'plus',
+    onPress: () => setIsAddingVehicle(true),
+  };
+  const vehicleItems = vehicles.map((vehicle) => ({
+    title: formatVehicleName(vehicle),
+    subtitle: vehicle.plate,
+    icon: 'car',
+    isSelected: vehicle.id === field.value,
+    onPress: () => field.onChange(vehicle.id),
+  }));
+  const hasVehicles = vehicles.length > 0;
+  return (
+    <>
+      <ChoiceRow
+        prompt={hasVehicles ? 'Choose a vehicle' : newVehicleItem.title}
+        icon="car"
+        items={[...vehicleItems, newVehicleItem]}
+        errorMessage={fieldState.error?.message}
+        onPress={hasVehicles ? undefined : newVehicleItem.onPress}
+      />
+      {isAddingVehicle && (
+        <NewVehicleSheet onCreate={field.onChange} onClose={() => setIsAddingVehicle(false)} />
+      )}
+    </>
+  );
+}
