@@ -2,6 +2,8 @@ import { z } from 'zod';
 import { allowBlank, noteSchema } from '../common/schemas.js';
 import { stockConfirmationSchema } from '../estimates/line-items.schemas.js';
 import { stageSchema } from '../jobs/jobs.schemas.js';
+import { nextServiceInputSchema } from '../reminders/reminders.schemas.js';
+import { odometerSchema } from '../vehicles/vehicles.schemas.js';
 
 export const stageMoveInputSchema = stockConfirmationSchema
   .extend({
@@ -10,6 +12,8 @@ export const stageMoveInputSchema = stockConfirmationSchema
     note: allowBlank(noteSchema).describe(
       'A message for the customer on a forward move. Otherwise required and internal.',
     ),
+    odometer: odometerSchema.optional().describe('On delivery. Defaults to odometerIn.'),
+    nextService: nextServiceInputSchema.nullish().describe('On delivery. Null sets no reminder.'),
     shouldUseRemainingParts: z
       .boolean()
       .optional()

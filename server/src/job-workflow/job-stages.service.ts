@@ -11,12 +11,14 @@ import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import { classifyStageMove } from '../jobs/stage-rules.js';
+import { JobRecordsService } from '../service-records/job-records.service.js';
 import type { StageMoveInput } from './job-stages.schemas.js';
 
 @Injectable()
 export class JobStagesService {
   constructor(
     private readonly idempotencyService: IdempotencyService,
+    private readonly jobRecordsService: JobRecordsService,
     private readonly jobsService: JobsService,
     private readonly partUsageService: PartUsageService,
     private readonly stageRecorder: StageRecorder,
@@ -64,6 +66,12 @@ export class JobStagesService {
   ): Promise<void> {
     if (input.stage === 'delivered' && input.shouldUseRemainingParts) {
       await this.partUsageService.useApprovedParts(client, staff, job.id, input);
+    }
+    if (input.stage === 'delivered') {
+      await this.jobRecordsService.recordDelivery(client, job, input);
+    }
+    if (job.stage === 'delivered') {
+      await this.jobRecordsService.revertDelivery(client, job);
     }
     if (input.stage === 'cancelled') {
       await retractPendingEstimate(client, job.id, 'withdrawn');

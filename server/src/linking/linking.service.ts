@@ -4,7 +4,11 @@ import { clearCustomerLink, linkCustomersToUsers } from '../customers/customers.
 import { disconnectSubscribers, publishChange } from '../live/live.repository.js';
 import { deleteAccountNotifications } from '../notifications/notifications.repository.js';
 import { lockUsersByPhone } from '../users/users.repository.js';
-import { deleteVehicleLinks, linkVehiclesByPlate } from '../vehicles/vehicle-links.repository.js';
+import {
+  deleteVehicleLinks,
+  linkVehiclesByPlate,
+  publishLinkChange,
+} from '../vehicles/vehicle-links.repository.js';
 import { listCustomerVehicles } from '../vehicles/vehicles.repository.js';
 
 /** Connects a garage's customers and vehicles to owners' accounts. */
@@ -21,9 +25,7 @@ export class LinkingService {
 
   async linkVehicles(client: DatabaseClient, customerIds: string[]): Promise<void> {
     for (const vehicle of await linkVehiclesByPlate(client, customerIds)) {
-      await publishChange(client, 'vehicle', vehicle.id, [vehicle.ownerUserId]);
-      // The vehicle's existing jobs now appear in the owner's job list.
-      await publishChange(client, 'job', vehicle.id, [vehicle.ownerUserId]);
+      await publishLinkChange(client, vehicle.id, vehicle.ownerUserId);
     }
   }
 

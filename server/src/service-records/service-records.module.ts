@@ -1,4 +1,14 @@
 import { Module } from '@nestjs/common';
+import { RemindersModule } from '../reminders/reminders.module.js';
+import { JobRecordsController } from './job-records.controller.js';
+import { JobRecordsService } from './job-records.service.js';
+import { ServiceRecordsController } from './service-records.controller.js';
+import { ServiceRecordsService } from './service-records.service.js';
 
-@Module({})
+@Module({
+  imports: [RemindersModule],
+  controllers: [JobRecordsController, ServiceRecordsController],
+  providers: [JobRecordsService, ServiceRecordsService],
+  exports: [JobRecordsService],
+})
 export class ServiceRecordsModule {}

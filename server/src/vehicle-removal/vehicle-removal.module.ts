@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { BookingsModule } from '../bookings/bookings.module.js';
+import { VehicleRemovalController } from './vehicle-removal.controller.js';
+import { VehicleRemovalService } from './vehicle-removal.service.js';
 
-@Module({})
+@Module({
+  imports: [BookingsModule],
+  controllers: [VehicleRemovalController],
+  providers: [VehicleRemovalService],
+})
 export class VehicleRemovalModule {}

@@ -4,8 +4,9 @@ import { requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { publishChange } from '../live/live.repository.js';
-import { findOwnVehicle, listOwnVehicles } from './vehicles.repository.js';
+import { LinkingService } from '../linking/linking.service.js';
+import { deleteTombstones, lockLinkedCustomers } from './vehicle-links.repository.js';
+import { findOwnVehicle, listOwnVehicles, publishVehicleChange } from './vehicles.repository.js';
 import type { Vehicle, VehicleInput, VehicleQuery, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
 
@@ -14,6 +15,7 @@ export class OwnVehiclesService {
   constructor(
     private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
+    private readonly linkingService: LinkingService,
     private readonly vehiclesService: VehiclesService,
   ) {}
 
@@ -32,8 +34,10 @@ export class OwnVehiclesService {
     idempotencyKey: IdempotencyKey,
   ): Promise<Vehicle> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const customerIds = await lockLinkedCustomers(client, userId);
       const vehicle = await this.vehiclesService.addVehicle(client, { ownerUserId: userId }, input);
-      await publishChange(client, 'vehicle', vehicle.id, [userId]);
+      await deleteTombstones(client, userId, vehicle.plate);
+      await this.linkingService.linkVehicles(client, customerIds);
       return vehicle;
     });
   }
@@ -41,7 +45,7 @@ export class OwnVehiclesService {
   updateVehicle(userId: string, vehicleId: string, update: VehicleUpdate): Promise<Vehicle> {
     return this.database.runTransaction(async (client) => {
       requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
-      await publishChange(client, 'vehicle', vehicleId, [userId]);
+      await publishVehicleChange(client, vehicleId, userId);
       return this.vehiclesService.applyUpdate(client, vehicleId, update);
     });
   }

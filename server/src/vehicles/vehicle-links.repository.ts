@@ -1,8 +1,10 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { publishChange } from '../live/live.repository.js';
+import { publishVehicleChange } from './vehicles.repository.js';
 
 /**
  * Links each vehicle of the linked customers to the owner's row with the same plate, which is
- * created when it is absent. Returns the owners' rows that gained a link.
+ * created when it is absent, unless the owner deleted it. Returns the owners' rows that gained a link.
  */
 export async function linkVehiclesByPlate(
   client: DatabaseClient,
@@ -15,6 +17,11 @@ export async function linkVehiclesByPlate(
      FROM customers
      JOIN vehicles ON vehicles.garage_customer_id = customers.id
      WHERE customers.id = ANY ($1) AND linked_user_id IS NOT NULL AND linked_vehicle_id IS NULL
+       AND NOT EXISTS (
+         SELECT FROM vehicle_tombstones AS tombstones
+         WHERE tombstones.owner_user_id = linked_user_id
+           AND (tombstones.plate = vehicles.plate OR tombstones.vehicle_id = vehicles.id)
+       )
      ON CONFLICT (owner_user_id, plate) DO NOTHING`,
     [customerIds],
   );
@@ -31,7 +38,7 @@ export async function linkVehiclesByPlate(
   );
 }
 
-/** Also deletes an owner's row that linking created and that has no other link or own reading. */
+/** Also deletes an owner's row that linking created and that has no other link or own data. */
 export async function deleteVehicleLinks(
   client: DatabaseClient,
   garageVehicleIds: string[],
@@ -43,11 +50,61 @@ export async function deleteVehicleLinks(
        AND NOT EXISTS (
          SELECT FROM vehicles WHERE linked_vehicle_id = owner_vehicles.id AND id <> ALL ($1)
        )
-       AND NOT EXISTS (SELECT FROM odometer_readings WHERE vehicle_id = owner_vehicles.id)`,
+       AND NOT EXISTS (SELECT FROM odometer_readings WHERE vehicle_id = owner_vehicles.id)
+       AND NOT EXISTS (SELECT FROM reminders WHERE vehicle_id = owner_vehicles.id)`,
     [garageVehicleIds],
   );
   await client.executeStatement(
     'UPDATE vehicles SET linked_vehicle_id = NULL WHERE id = ANY ($1)',
     [garageVehicleIds],
   );
+}
+
+/** Returns the IDs of the customers linked to `userId`. Staff cannot change them until commit. */
+export async function lockLinkedCustomers(
+  client: DatabaseClient,
+  userId: string,
+): Promise<string[]> {
+  const customers = await client.queryRows<{ id: string }>(
+    'SELECT id FROM customers WHERE linked_user_id = $1 ORDER BY id FOR SHARE',
+    [userId],
+  );
+  return customers.map((customer) => customer.id);
+}
+
+/** Foreign keys clear the links and delete the owner's readings, log entries and reminders. */
+export async function deleteOwnVehicle(
+  client: DatabaseClient,
+  userId: string,
+  vehicleId: string,
+): Promise<void> {
+  await client.executeStatement(
+    `INSERT INTO vehicle_tombstones (owner_user_id, plate, vehicle_id)
+     SELECT $1, plate, id FROM vehicles WHERE id = ANY (list_vehicle_row_ids($2))
+     ON CONFLICT DO NOTHING`,
+    [userId, vehicleId],
+  );
+  await client.executeStatement('DELETE FROM vehicles WHERE id = $1', [vehicleId]);
+}
+
+export async function deleteTombstones(
+  client: DatabaseClient,
+  userId: string,
+  plate: string,
+): Promise<void> {
+  await client.executeStatement(
+    'DELETE FROM vehicle_tombstones WHERE owner_user_id = $1 AND plate = $2',
+    [userId, plate],
+  );
+}
+
+/** A vehicle's links also determine which jobs and bookings its owner sees. */
+export async function publishLinkChange(
+  client: DatabaseClient,
+  vehicleId: string,
+  userId: string,
+): Promise<void> {
+  await publishVehicleChange(client, vehicleId, userId);
+  await publishChange(client, 'job', vehicleId, [userId]);
+  await publishChange(client, 'booking', vehicleId, [userId]);
 }

@@ -2,6 +2,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { FieldError } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import { normalizeSearchText } from '../common/search-text.js';
+import { publishChange } from '../live/live.repository.js';
 import type { Vehicle, VehicleInput, VehicleQuery } from './vehicles.schemas.js';
 
 /** Either `ownerUserId`, or `garageId` with `garageCustomerId`. */
@@ -130,4 +131,15 @@ export function listCustomerVehicles(
     `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE garage_customer_id = $1 ORDER BY plate`,
     [customerId],
   );
+}
+
+/** Tells the owner to refetch the vehicle with its history and reminders. */
+export async function publishVehicleChange(
+  client: DatabaseClient,
+  vehicleId: string,
+  userId: string,
+): Promise<void> {
+  for (const resource of ['vehicle', 'service_record', 'reminder'] as const) {
+    await publishChange(client, resource, vehicleId, [userId]);
+  }
 }

@@ -1,3 +1,4 @@
+import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { allowBlank, createTextSchema, idSchema, nameSchema } from '../common/schemas.js';
@@ -6,6 +7,11 @@ import { MIN_MODEL_YEAR, normalizePlate } from './vehicle-rules.js';
 export const odometerSchema = z.int().min(0).max(9_999_999);
 export const odometerUnitSchema = z.enum(['km', 'mi']).meta({ id: 'OdometerUnit' });
 export type OdometerUnit = z.output<typeof odometerUnitSchema>;
+
+export const deviceTimeZoneSchema = nameSchema
+  .refine((timeZone) => !Number.isNaN(tzOffset(timeZone, new Date(0))), 'Expected a time zone')
+  .optional()
+  .describe("The zone in which the request's date applies. Defaults to UTC.");
 
 export const vehicleInputSchema = z
   .object({

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { FieldError } from '../common/errors/api-error.js';
+import { DueCheckService } from '../reminders/due-check.service.js';
 import { insertOdometerReading } from './odometer-readings.repository.js';
 import { getMaxModelYear } from './vehicle-rules.js';
 import {
@@ -15,7 +16,10 @@ import type { Vehicle, VehicleInput, VehicleUpdate } from './vehicles.schemas.js
 /** The writes that an owner's and a garage's vehicle rows share. Callers check the scope. */
 @Injectable()
 export class VehiclesService {
-  constructor(private readonly clock: Clock) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly dueCheckService: DueCheckService,
+  ) {}
 
   async addVehicle(
     client: DatabaseClient,
@@ -52,6 +56,7 @@ export class VehiclesService {
       value: odometer,
       unit: vehicle.odometerUnit,
     });
+    await this.dueCheckService.checkVehicle(client, vehicle.id);
     return { ...vehicle, odometer };
   }
 

@@ -1,0 +1,28 @@
+import { Injectable } from '@nestjs/common';
+import { BookingStatusService } from '../bookings/booking-status.service.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import {
+  deleteOwnVehicle,
+  lockLinkedCustomers,
+  publishLinkChange,
+} from '../vehicles/vehicle-links.repository.js';
+import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
+
+@Injectable()
+export class VehicleRemovalService {
+  constructor(
+    private readonly bookingStatusService: BookingStatusService,
+    private readonly database: Database,
+  ) {}
+
+  deleteVehicle(userId: string, vehicleId: string): Promise<void> {
+    return this.database.runTransaction(async (client) => {
+      await lockLinkedCustomers(client, userId);
+      requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
+      await this.bookingStatusService.cancelOwnVehicleBookings(client, vehicleId);
+      await deleteOwnVehicle(client, userId, vehicleId);
+      await publishLinkChange(client, vehicleId, userId);
+    });
+  }
+}
