@@ -50,6 +50,15 @@ it('rejects a code that was sent to the previous number', async () => {
 it('allows five codes per number per hour', async () => {
   const client = await signUpUser(server);
   await Promise.all(Array.from({ length: 5 }, () => client.post('/me/phone/code')));
+  const otherClient = await signUpUser(server, { phone: client.user.phone });
+
+  expect((await otherClient.post('/me/phone/code')).body.code).toBe('CODE_REQUEST_LIMIT');
+});
+
+it('allows five codes per account per hour, also after a change of number', async () => {
+  const client = await signUpUser(server);
+  await Promise.all(Array.from({ length: 5 }, () => client.post('/me/phone/code')));
+  await client.patch('/me').send({ phone: generatePhone() }).expect(200);
 
   expect((await client.post('/me/phone/code')).body.code).toBe('CODE_REQUEST_LIMIT');
 });

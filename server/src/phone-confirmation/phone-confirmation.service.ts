@@ -23,7 +23,8 @@ import {
 const SEND_TASK_NAME = 'send_phone_code';
 const CODE_LIFETIME_MINUTES = 10;
 const MAX_ATTEMPT_COUNT = 5;
-const CODE_LIMIT: RateLimit = { name: 'phone codes', maxHitCount: 5, windowMinutes: 60 };
+const CODE_LIMIT_PER_PHONE: RateLimit = { name: 'phone codes', maxHitCount: 5, windowMinutes: 60 };
+const CODE_LIMIT_PER_USER: RateLimit = { ...CODE_LIMIT_PER_PHONE, name: 'phone codes per user' };
 
 @Injectable()
 export class PhoneConfirmationService implements OnModuleInit {
@@ -43,7 +44,8 @@ export class PhoneConfirmationService implements OnModuleInit {
 
   async requestPhoneCode(userId: string): Promise<void> {
     const { phone } = await getUser(this.database, userId);
-    await this.rateLimitsService.enforceLimit(CODE_LIMIT, phone, 'CODE_REQUEST_LIMIT');
+    await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_USER, userId, 'CODE_REQUEST_LIMIT');
+    await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_PHONE, phone, 'CODE_REQUEST_LIMIT');
     const expiresAt = addMinutes(this.clock.getCurrentTime(), CODE_LIFETIME_MINUTES);
     await this.database.runTransaction(async (client) => {
       const codeId = await replacePhoneCode(client, userId, phone, expiresAt);
