@@ -2,10 +2,6 @@ import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
 import { AuthService } from '../auth/auth.service.js';
 import { requireFound } from '../common/errors/api-error.js';
-import {
-  type ShareCredentials,
-  shareCredentialsSchema,
-} from '../share-links/share-links.schemas.js';
 import { ShareLinksService } from '../share-links/share-links.service.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { type Credentials, credentialsSchema } from './live.schemas.js';
@@ -14,8 +10,6 @@ import { SubscriptionRegistry } from './subscription-registry.js';
 const CREDENTIALS_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const SUBSCRIPTION_REFUSED_CLOSE_CODE = 4401;
-
-const subscriptionSchema = credentialsSchema.or(shareCredentialsSchema);
 
 /** A client sends its credentials as the first message, so that no URL or log holds a token. */
 @WebSocketGateway({ path: '/live', maxPayload: 1024 })
@@ -48,7 +42,7 @@ export class LiveGateway implements OnGatewayConnection {
 
   private async subscribeSocket(socket: WebSocket, message: Buffer): Promise<void> {
     const { accessVersion } = this.registry;
-    const topics = await this.listTopics(subscriptionSchema.parse(JSON.parse(message.toString())));
+    const topics = await this.listTopics(credentialsSchema.parse(JSON.parse(message.toString())));
     if (accessVersion !== this.registry.accessVersion) {
       // A revocation arrived during the query, so `topics` may be stale.
       return this.subscribeSocket(socket, message);
@@ -59,7 +53,7 @@ export class LiveGateway implements OnGatewayConnection {
     }
   }
 
-  private async listTopics(credentials: Credentials | ShareCredentials): Promise<string[]> {
+  private async listTopics(credentials: Credentials): Promise<string[]> {
     if ('shareToken' in credentials) {
       const job = await this.shareLinksService.resolveJob(credentials.shareToken);
       return [job.id];

@@ -36,5 +36,6 @@ export type LiveMessage = z.output<typeof liveMessageSchema>;
 export const credentialsSchema = z.union([
   z.object({ sessionToken: createTextSchema(100) }),
   z.object({ trackingToken: createTextSchema(100) }),
+  z.object({ shareToken: createTextSchema(100) }),
 ]);
 export type Credentials = z.output<typeof credentialsSchema>;

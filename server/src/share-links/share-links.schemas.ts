@@ -5,9 +5,6 @@ import { vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
 
 export const shareTokenSchema = createTextSchema(100);
 
-export const shareCredentialsSchema = z.object({ shareToken: shareTokenSchema });
-export type ShareCredentials = z.output<typeof shareCredentialsSchema>;
-
 export const shareLinkSchema = z.object({ url: z.string() }).meta({ id: 'ShareLink' });
 export type ShareLink = z.output<typeof shareLinkSchema>;
 
