@@ -1,5 +1,5 @@
-import { beforeEach, describe, expect, it } from 'vitest';
-import { sendLines } from './factories/estimates.js';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { addLineItem, sendLines } from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import { createJob } from './factories/jobs.js';
 import { buildServiceInput, createService } from './factories/services.js';
@@ -12,6 +12,18 @@ let admin;
 beforeEach(async () => {
   admin = await createGarage(server);
 });
+
+function waitForBlockedQueries(expectedCount) {
+  return vi.waitUntil(
+    async () => {
+      const blockedQueries = await server.database.queryRows(
+        `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      );
+      return blockedQueries.length >= expectedCount;
+    },
+    { timeout: 10_000 },
+  );
+}
 
 describe('business details', () => {
   function requestUpdate(update) {
@@ -43,6 +55,23 @@ describe('business details', () => {
     await sendLines(admin, await createJob(admin));
 
     expect((await requestUpdate({ currency })).body).toMatchObject(expectedBody);
+  });
+
+  it('refuses a currency change while the first estimate is being sent', async () => {
+    const job = await createJob(admin);
+    await addLineItem(admin, job);
+
+    const pendingResponses = await server.database.runTransaction(async (client) => {
+      await client.executeStatement('SELECT FROM jobs WHERE id = $1 FOR UPDATE', [job.id]);
+      const pendingEstimate = readBody(admin.post(`/jobs/${job.id}/estimate/send`));
+      await waitForBlockedQueries(1);
+      const pendingUpdate = requestUpdate({ currency: 'EUR' }).then((response) => response.body);
+      await waitForBlockedQueries(2);
+      return [pendingUpdate, pendingEstimate];
+    });
+
+    const [updateBody] = await Promise.all(pendingResponses);
+    expect(updateBody.code).toBe('CURRENCY_LOCKED');
   });
 });
 

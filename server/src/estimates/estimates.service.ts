@@ -5,6 +5,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { lockGarageForShare } from '../garages/garages.repository.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import { fixJobTaxRate, type JobRow, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
@@ -30,6 +31,7 @@ export class EstimatesService {
     idempotencyKey: IdempotencyKey,
   ): Promise<Estimate> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      await lockGarageForShare(client, staff.garageId);
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
       rejectInvoicedJob(job);
       const pricing = await getJobPricing(client, job);

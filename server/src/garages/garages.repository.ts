@@ -35,6 +35,11 @@ export function lockGarage(
   return client.queryOptionalRow(`${SELECT_GARAGE} FOR NO KEY UPDATE`, [garageId, staff.garageId]);
 }
 
+/** Blocks `lockGarage` until commit, so the currency and tax rate stay as they are. */
+export async function lockGarageForShare(client: DatabaseClient, garageId: string): Promise<void> {
+  await client.executeStatement('SELECT FROM garages WHERE id = $1 FOR SHARE', [garageId]);
+}
+
 export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise<GarageRow> {
   return client.queryRow(
     `UPDATE garages

@@ -62,11 +62,16 @@ export class GaragesService {
     return this.database.runTransaction(async (client) => {
       const previousGarage = requireFound(await lockGarage(client, staff, garageId), 'Garage');
       const garage = await updateGarage(client, { ...previousGarage, ...update });
-      if (garage.currency !== previousGarage.currency && (await hasEstimates(client, garageId))) {
+      const isCurrencyChanged = garage.currency !== previousGarage.currency;
+      if (isCurrencyChanged && (await hasEstimates(client, garageId))) {
         const message = `Fixed at ${previousGarage.currency} since the first estimate`;
         throw new FieldError('CURRENCY_LOCKED', 'currency', message);
       }
       await publishChange(client, 'garage', garageId, [garageId]);
+      if (isCurrencyChanged || garage.taxRatePct !== previousGarage.taxRatePct) {
+        // This changes the totals of every job without an estimate. Reconnecting refetches them.
+        await disconnectSubscribers(client, [garageId]);
+      }
       return { ...garage, locations: await listLocationsById(client, staff.locationIds) };
     });
   }
