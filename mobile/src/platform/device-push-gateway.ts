@@ -1,11 +1,25 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 import type { PushGateway, PushListener } from './app-services';
 
 /** Equals `defaultChannel` in app.json. */
 const ANDROID_CHANNEL_ID = 'updates';
+const PERMISSION_REQUESTED_KEY = 'baylight.push-permission-requested';
 
 const isPushSupported = Platform.OS !== 'web';
+
+/** Shows the system prompt once per installation. Returns whether the permission is granted. */
+async function requestPermissionOnce(): Promise<boolean> {
+  const permission = await Notifications.getPermissionsAsync();
+  // Android 13 reports `denied` before the first prompt, so `status` alone is not sufficient.
+  const wasRequested = (await AsyncStorage.getItem(PERMISSION_REQUESTED_KEY)) !== null;
+  if (wasRequested && permission.status !== Notifications.PermissionStatus.UNDETERMINED) {
+    return permission.granted;
+  }
+  await AsyncStorage.setItem(PERMISSION_REQUESTED_KEY, 'true');
+  return (await Notifications.requestPermissionsAsync()).granted;
+}
 
 async function registerDevice(): Promise<string | null> {
   if (!isPushSupported) {
@@ -18,8 +32,8 @@ async function registerDevice(): Promise<string | null> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const { granted } = await Notifications.requestPermissionsAsync();
-  return granted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+  const isGranted = await requestPermissionOnce();
+  return isGranted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
 }
 
 function addTapListener(listener: PushListener): () => void {
