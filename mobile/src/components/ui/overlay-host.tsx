@@ -1,11 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
 import { createContext, type ReactElement, type ReactNode, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '@/context/required-context';
 import {
   ConfirmDialog,
   type ConfirmDialogOptions,
   type ConfirmDialogProps,
 } from './confirm-dialog';
+import { OverlayStackContext } from './overlay-stack';
 
 type RequestConfirmation = (options: ConfirmDialogOptions) => Promise<boolean>;
 
@@ -19,6 +21,7 @@ export function useConfirmDialog(): RequestConfirmation {
 /** Wraps each screen of the root stack, and renders its sheets and dialogs above it. */
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [dialogProps, setDialogProps] = useState<ConfirmDialogProps | null>(null);
+  const [overlayIds, setOverlayIds] = useState<string[]>([]);
 
   async function requestConfirmation(options: ConfirmDialogOptions): Promise<boolean> {
     const isConfirmed = await new Promise<boolean>((onResult) =>
@@ -30,10 +33,23 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
 
   return (
     <ConfirmDialogContext value={requestConfirmation}>
-      <PortalProvider>
-        {children}
-        {dialogProps && <ConfirmDialog {...dialogProps} />}
-      </PortalProvider>
+      <OverlayStackContext value={{ overlayIds, setOverlayIds }}>
+        <PortalProvider>
+          {/* Android ignores aria-modal, so TalkBack would read the screen behind an overlay. */}
+          <View
+            collapsable={false}
+            importantForAccessibility={overlayIds.length > 0 ? 'no-hide-descendants' : 'auto'}
+            style={styles.screen}
+          >
+            {children}
+          </View>
+          {dialogProps && <ConfirmDialog {...dialogProps} />}
+        </PortalProvider>
+      </OverlayStackContext>
     </ConfirmDialogContext>
   );
 }
+
+const styles = StyleSheet.create({
+  screen: { flex: 1 },
+});

@@ -5,6 +5,7 @@ import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '@/constants/theme';
+import { useIsTopOverlay } from './overlay-stack';
 
 interface OverlayProps {
   label: string;
@@ -19,11 +20,12 @@ interface OverlayProps {
  */
 export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
+  const isTopOverlay = useIsTopOverlay();
 
   useEffect(() => Keyboard.dismiss(), []);
   useFocusEffect(
     useCallback(() => {
-      if (process.env.EXPO_OS !== 'android') {
+      if (process.env.EXPO_OS !== 'android' || !isTopOverlay) {
         return undefined;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -31,12 +33,18 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         return true;
       });
       return () => subscription.remove();
-    }, [onClose]),
+    }, [isTopOverlay, onClose]),
   );
 
   return (
     <Portal>
-      <View role="dialog" aria-modal aria-label={label} style={StyleSheet.absoluteFill}>
+      <View
+        role="dialog"
+        aria-modal={isTopOverlay}
+        aria-label={label}
+        importantForAccessibility={isTopOverlay ? 'auto' : 'no-hide-descendants'}
+        style={StyleSheet.absoluteFill}
+      >
         <Pressable
           aria-hidden
           tabIndex={-1}
