@@ -1,6 +1,10 @@
 import type { OdometerUnit, VehicleSummary } from '@/api/schema.generated';
 
-export function formatVehicleName({ year, make, model }: VehicleSummary): string {
+export function formatVehicleName({
+  year,
+  make,
+  model,
+}: Pick<VehicleSummary, 'year' | 'make' | 'model'>): string {
   return `${year} ${make} ${model}`;
 }
 

@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import {
   addLineItem,
   approveLines,
@@ -60,14 +60,47 @@ describe('lines', () => {
     expect(await screen.findByText(/^3 h × .* · not sent$/)).toBeVisible();
   });
 
+  it('keeps a price that a colleague changed while the line was being edited', async () => {
+    const line = await addLineItem(admin, job);
+    await openJobCard();
+    await pressButton(/Replace front brake pads/);
+    await fillFields({ Hours: '3' });
+    await readBody(admin.patch(`/line-items/${line.id}`).send({ unitPrice: 50 }));
+    await screen.findByDisplayValue('50');
+
+    await pressButton('Save');
+
+    expect(await screen.findByText(/^3 h × .*50\.00/)).toBeVisible();
+  });
+
+  it('updates the draft total when another device changes the tax rate', async () => {
+    await openJobCard();
+    await screen.findByText('No work added yet');
+    await addLineItem(admin, job);
+    await screen.findByLabelText(/^Total .*108\.00$/);
+
+    await readBody(admin.patch(`/garages/${admin.garage.id}`).send({ taxRatePct: 10 }));
+
+    expect(await screen.findByLabelText(/^Total .*99\.00$/)).toBeVisible();
+  });
+
+  it('warns that changing a discount supersedes the unanswered estimate', async () => {
+    const discount = { kind: 'discount', description: 'Loyalty', qty: 1, unitPrice: -5 };
+    await sendLines(admin, job, [PART_LINE, discount]);
+    await openJobCard();
+
+    await pressButton(/Loyalty/);
+
+    expect(await screen.findByText(/send the estimate again/)).toBeOnTheScreen();
+  });
+
   it('removes a line after a confirmation', async () => {
     await addLineItem(admin, job);
     await openJobCard();
     await pressButton(/Replace front brake pads/);
     await pressButton('Remove line');
 
-    // Testing Library treats the dialog as hidden, because the sheet beneath it is also modal.
-    fireEvent.press(await screen.findByText('Remove', { includeHiddenElements: true }));
+    await pressButton('Remove');
 
     expect(await screen.findByText('No work added yet')).toBeVisible();
   });

@@ -4,8 +4,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
-import { formatMoney, formatQuantity } from '@/lib/money';
+import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
+import { formatLineCalculation } from './line-calculation';
 
 export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: string; color: string }> = {
   labour: { icon: 'wrench', color: colors.accent },
@@ -30,9 +31,7 @@ export function PricedLineRow({
   detail,
   ...rowProps
 }: PricedLineRowProps): ReactElement {
-  const quantity = `${formatQuantity(line.qty)}${line.kind === 'labour' ? ' h' : ''}`;
-  const calculation =
-    line.kind !== 'discount' && `${quantity} × ${formatMoney(line.unitPrice, currency)}`;
+  const calculation = line.kind !== 'discount' && formatLineCalculation(line, currency);
   return (
     <ListRow
       title={line.description}

@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { useSession } from '@/context/app-runtime';
+import { formatVehicleName } from '@/lib/vehicles';
 
 export function SharedJobScreen({ route }: StaticScreenProps<{ token: string }>): ReactElement {
   const { token } = route.params;
@@ -19,7 +20,7 @@ export function SharedJobScreen({ route }: StaticScreenProps<{ token: string }>)
   const vehicle = query.data?.vehicle;
   const header = (
     <ScreenHeader
-      title={vehicle ? `${vehicle.year} ${vehicle.make} ${vehicle.model}` : 'Repair progress'}
+      title={vehicle ? formatVehicleName(vehicle) : 'Repair progress'}
       subtitle={query.data?.garageName}
       isRoot={!session}
     />

@@ -9,6 +9,7 @@ import { colors } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { formatLineCalculation } from '@/components/money/line-calculation';
 
 export interface CatalogProps {
   job: Job;
@@ -55,17 +56,18 @@ export function ServiceCatalogRow({
   ...props
 }: CatalogProps & { service: Service }): ReactElement {
   const { id, name, defaultLabourHours, labourRate } = service;
+  const input: LineItemInput = {
+    kind: 'labour',
+    serviceId: id,
+    description: name,
+    qty: defaultLabourHours,
+    unitPrice: labourRate,
+  };
   return (
     <CatalogRow
       {...props}
-      input={{
-        kind: 'labour',
-        serviceId: id,
-        description: name,
-        qty: defaultLabourHours,
-        unitPrice: labourRate,
-      }}
-      subtitle={`${formatQuantity(defaultLabourHours)} h × ${formatMoney(labourRate, props.job.currency)}`}
+      input={input}
+      subtitle={formatLineCalculation(input, props.job.currency)}
       isMatchingLine={(line) => line.serviceId === id}
     />
   );

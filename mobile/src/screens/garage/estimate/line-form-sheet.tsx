@@ -51,14 +51,21 @@ export function LineFormSheet({
 }: LineFormSheetProps): ReactElement {
   const { noun, quantityLabel, priceLabel } = WORDING_BY_KIND[kind];
   const isDiscount = kind === 'discount';
+  const serverValues = line && {
+    description: line.description,
+    qty: line.qty,
+    unitPrice: Math.abs(line.unitPrice),
+    taxable: line.taxable,
+  };
   const form = useAppForm({
     schema: isDiscount ? discountSchema : lineSchema,
-    defaultValues: {
-      description: line?.description ?? (isDiscount ? 'Discount' : ''),
-      qty: line?.qty ?? 1,
-      unitPrice: line && Math.abs(line.unitPrice),
-      taxable: line?.taxable ?? true,
+    defaultValues: serverValues ?? {
+      description: isDiscount ? 'Discount' : '',
+      qty: 1,
+      unitPrice: undefined,
+      taxable: true,
     },
+    serverValues,
     onSubmit: (values) =>
       onSubmit({ ...values, unitPrice: isDiscount ? -values.unitPrice : values.unitPrice }),
     onSuccess: onClose,

@@ -5,10 +5,11 @@ import { PricedLineRow, TILE_BY_LINE_KIND } from '@/components/money/priced-line
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
-import { formatMoney, formatQuantity } from '@/lib/money';
+import { formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { EditLineSheet } from './line-sheets';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { formatLineCalculation } from '@/components/money/line-calculation';
 
 const LABEL_BY_STATUS: Record<LineItem['status'], string> = {
   draft: 'not sent',
@@ -55,7 +56,7 @@ export function LineItemRow({ job, line }: { job: Job; line: LineItem }): ReactE
         <ListRow
           title={line.description}
           subtitle={joinDetails(
-            `${formatQuantity(line.qty)} × ${formatMoney(line.unitPrice, job.currency)}`,
+            formatLineCalculation(line, job.currency),
             !line.taxable && 'no tax',
             detail,
           )}

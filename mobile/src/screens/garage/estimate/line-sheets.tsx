@@ -35,7 +35,16 @@ export function NewLineSheet({
   );
 }
 
-function getEditWarning(job: Job, { kind, status }: LineItem): string | null {
+/** An unanswered estimate also holds the job's discounts and its previously approved lines. */
+function isInPendingEstimate(job: Job, { status }: LineItem): boolean {
+  return job.estimateStatus === 'sent' && (status === 'sent' || status === 'approved');
+}
+
+function getEditWarning(job: Job, line: LineItem): string | null {
+  const { kind, status } = line;
+  if (isInPendingEstimate(job, line)) {
+    return 'If you change this line, you have to send the estimate again.';
+  }
   if (status === 'declined') {
     return 'The customer declined this line. Save it to offer it again.';
   }
@@ -64,7 +73,7 @@ export function EditLineSheet({
     const consequences = [
       `“${line.description}” comes off the job.`,
       line.isUsed && 'Its parts go back into stock.',
-      line.status === 'sent' && 'The estimate you sent can no longer be approved.',
+      isInPendingEstimate(job, line) && 'The estimate you sent can no longer be approved.',
     ];
     const isConfirmed = await requestConfirmation({
       title: 'Remove this line?',

@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { Service } from '@/api/schema.generated';
 import { useServices } from '@/api/services';
+import { formatLineCalculation } from '@/components/money/line-calculation';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -13,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
-import { formatMoney, formatQuantity } from '@/lib/money';
+import { formatMoney } from '@/lib/money';
 import { ServiceSheet } from './service-sheet';
 
 const FILTER_OPTIONS = [
@@ -56,7 +57,10 @@ export function ServicesScreen(): ReactElement {
           <ListCard>
             <ListRow
               title={service.name}
-              subtitle={`${formatQuantity(service.defaultLabourHours)} h × ${formatMoney(service.labourRate, currency)}`}
+              subtitle={formatLineCalculation(
+                { kind: 'labour', qty: service.defaultLabourHours, unitPrice: service.labourRate },
+                currency,
+              )}
               leading={<IconTile icon="wrench" color={isArchived ? colors.textMuted : undefined} />}
               trailing={<Text variant="label">{formatMoney(service.price, currency)}</Text>}
               onPress={() => setSheet({ service })}
