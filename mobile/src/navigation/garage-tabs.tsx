@@ -5,11 +5,18 @@ import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
+import { TodayScreen } from '@/screens/garage/today/today-screen';
 import { createTabOptions, useTabNavigatorOptions } from './tab-options';
 
-type GarageTabParams = { Jobs: JobsParams; Customers: undefined; Inventory: InventoryParams };
+type GarageTabParams = {
+  Today: undefined;
+  Jobs: JobsParams;
+  Customers: undefined;
+  Inventory: InventoryParams;
+};
 
 export const GARAGE_TAB_PATHS: Record<keyof GarageTabParams, string> = {
+  Today: 'today',
   Jobs: 'jobs',
   Customers: 'customers',
   Inventory: 'inventory',
@@ -24,6 +31,11 @@ export function GarageTabs(
   usePushNotifications();
   return (
     <Tab.Navigator screenOptions={screenOptions}>
+      <Tab.Screen
+        name="Today"
+        component={TodayScreen}
+        options={createTabOptions('Today', 'calendar-day')}
+      />
       <Tab.Screen name="Jobs" component={JobsScreen} options={createTabOptions('Jobs', 'wrench')} />
       <Tab.Screen
         name="Customers"

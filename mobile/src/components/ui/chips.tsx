@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { Text } from './text';
@@ -27,8 +27,23 @@ export function Chips<Value>({
   onChange,
   isWrapping,
 }: ChipsProps<Value>): ReactElement {
+  const scrollViewRef = useRef<ScrollView>(null);
+  const groupRef = useRef<View>(null);
+  const selectedChipRef = useRef<View>(null);
+  const [viewportWidth, setViewportWidth] = useState(0);
+
+  // Centres the selected chip, which another screen may have selected outside the visible range.
+  useEffect(() => {
+    if (groupRef.current && viewportWidth > 0) {
+      selectedChipRef.current?.measureLayout(groupRef.current, (left, _top, width) =>
+        scrollViewRef.current?.scrollTo({ x: Math.max(0, left - (viewportWidth - width) / 2) }),
+      );
+    }
+  }, [value, viewportWidth]);
+
   const group = (
     <View
+      ref={groupRef}
       role="radiogroup"
       aria-label={label}
       style={[styles.group, isWrapping ? styles.wrapping : styles.inset]}
@@ -43,7 +58,10 @@ export function Chips<Value>({
             onPress={() => onChange(option.value)}
             style={styles.touchTarget}
           >
-            <View style={[styles.chip, isSelected && styles.selectedChip]}>
+            <View
+              ref={isSelected ? selectedChipRef : undefined}
+              style={[styles.chip, isSelected && styles.selectedChip]}
+            >
               <Text
                 variant="captionStrong"
                 color={isSelected ? colors.textOnAccent : colors.text}
@@ -62,7 +80,9 @@ export function Chips<Value>({
   }
   return (
     <ScrollView
+      ref={scrollViewRef}
       horizontal
+      onLayout={(event) => setViewportWidth(event.nativeEvent.layout.width)}
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"
       style={styles.scrollView}

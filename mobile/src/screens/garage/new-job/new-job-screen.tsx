@@ -1,62 +1,77 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import * as yup from 'yup';
+import { useBooking } from '@/api/bookings';
 import { useCreateJob } from '@/api/jobs';
+import type { Booking } from '@/api/schema.generated';
 import { useStaff } from '@/api/staff';
 import { ChipsField } from '@/components/form/choice-fields';
-import { FormScreen } from '@/components/form/form-screen';
+import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { ExistingCustomerSections } from '@/components/intake/existing-customer-sections';
+import { IntakeFields } from '@/components/intake/intake-fields';
+import {
+  BLANK_INTAKE,
+  createIntakeInput,
+  createIntakeSchema,
+} from '@/components/intake/intake-schema';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
-import { BLANK_VEHICLE } from '@/components/vehicles/vehicle-schema';
-import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
+import { odometerSchema } from '@/components/vehicles/vehicle-schema';
+import { useCurrentUser } from '@/context/account-context';
 import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
+import { longTextSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
-import { ExistingCustomerSections } from './existing-customer-sections';
-import { createJobInput, createJobSchema } from './job-schema';
-import { NewCustomerSections } from './new-customer-sections';
 
-export function NewJobScreen({
-  route,
-}: StaticScreenProps<{ customerId?: string } | undefined>): ReactElement {
+const jobSchema = yup.object({
+  mechanicId: yup.string().nullable().defined(),
+  odometer: odometerSchema,
+  complaint: longTextSchema.required('Describe what the customer reported'),
+});
+
+function JobForm({
+  booking,
+  customerId,
+}: {
+  booking?: Booking;
+  customerId?: string;
+}): ReactElement {
   const navigation = useNavigation();
   const { staff } = useCurrentUser();
-  const { locations } = useCurrentGarage();
   const selectedLocation = useSelectedLocation();
   const countryCode = useGarageCountryCode();
   const { data: staffMembers = [] } = useStaff();
   const createJob = useCreateJob();
-  const [customerSearchText, setCustomerSearchText] = useState('');
 
   const form = useAppForm({
-    schema: createJobSchema(countryCode),
+    schema: createIntakeSchema(jobSchema, countryCode),
     defaultValues: {
-      ...BLANK_VEHICLE,
-      locationId: selectedLocation?.id,
-      customerId: route.params?.customerId ?? null,
-      vehicleId: null,
+      ...BLANK_INTAKE,
+      locationId: booking?.locationId ?? selectedLocation?.id,
+      customerId: booking?.customerId ?? customerId ?? null,
+      vehicleId: booking?.vehicleId ?? null,
       mechanicId: staff?.role === 'mechanic' ? staff.id : null,
-      name: '',
-      phone: '',
-      complaint: '',
+      complaint: [booking?.serviceName, booking?.note].filter(Boolean).join(': '),
     },
-    onSubmit: (values) => createJob(createJobInput(values)),
+    onSubmit: (values) =>
+      createJob({
+        ...createIntakeInput(values),
+        bookingId: booking?.id,
+        mechanicId: values.mechanicId,
+        complaint: values.complaint,
+        odometerIn: values.odometer,
+      }),
     onSuccess(job) {
       showSuccessToast(`${job.number} opened`);
       navigation.dispatch(StackActions.replace('JobCard', { jobId: job.id }));
     },
   });
   const { control, setValue } = form;
-  const [locationId, customerId, mechanicId] = useWatch({
-    control,
-    name: ['locationId', 'customerId', 'mechanicId'],
-  });
-
-  function selectCustomer(id: string | null, searchText = ''): void {
-    setCustomerSearchText(searchText);
-    setValue('vehicleId', null);
-    setValue('customerId', id);
-  }
+  const [locationId, mechanicId] = useWatch({ control, name: ['locationId', 'mechanicId'] });
 
   const mechanicOptions = staffMembers
     .filter((member) => member.locationIds.includes(locationId))
@@ -73,28 +88,11 @@ export function NewJobScreen({
   }, [isMechanicUnavailable, setValue]);
 
   return (
-    <FormScreen
-      title="New job card"
-      subtitle={selectedLocation?.name}
-      form={form}
-      submitLabel="Open job card"
-    >
-      {!selectedLocation && (
-        <ChipsField
-          control={control}
-          name="locationId"
-          label="Location"
-          options={locations.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
-      {customerId ? (
-        <ExistingCustomerSections
-          customerId={customerId}
-          searchText={customerSearchText}
-          onClearCustomer={() => selectCustomer(null)}
-        />
+    <FormContent form={form} submitLabel="Open job card">
+      {booking ? (
+        <ExistingCustomerSections customerId={booking.customerId} searchText="" hasOdometer />
       ) : (
-        <NewCustomerSections onSelectCustomer={selectCustomer} />
+        <IntakeFields hasOdometer />
       )}
       <Section title="Work">
         <TextField
@@ -110,6 +108,29 @@ export function NewJobScreen({
           options={[{ value: null, label: 'Decide later' }, ...mechanicOptions]}
         />
       </Section>
-    </FormScreen>
+    </FormContent>
+  );
+}
+
+function BookingJobScreen({ bookingId }: { bookingId: string }): ReactElement {
+  const query = useBooking(bookingId);
+  return (
+    <Screen header={<ScreenHeader title="New job card" subtitle={query.data?.locationName} />}>
+      <QueryState query={query}>{(booking) => <JobForm booking={booking} />}</QueryState>
+    </Screen>
+  );
+}
+
+export function NewJobScreen({
+  route,
+}: StaticScreenProps<{ customerId?: string; bookingId?: string } | undefined>): ReactElement {
+  const selectedLocation = useSelectedLocation();
+  if (route.params?.bookingId) {
+    return <BookingJobScreen bookingId={route.params.bookingId} />;
+  }
+  return (
+    <Screen header={<ScreenHeader title="New job card" subtitle={selectedLocation?.name} />}>
+      <JobForm customerId={route.params?.customerId} />
+    </Screen>
   );
 }

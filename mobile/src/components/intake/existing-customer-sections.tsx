@@ -3,27 +3,28 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { useCustomer } from '@/api/customers';
 import type { Vehicle } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
-import { TextField } from '@/components/form/text-fields';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { InitialsTile } from '@/components/ui/tiles';
-import { VehicleFields } from '@/components/vehicles/vehicle-form';
+import { VehicleFields } from '@/components/vehicles/vehicle-fields';
 import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
-import { formatDistance } from '@/lib/vehicles';
-import type { JobValues } from './job-schema';
+import type { IntakeValues } from './intake-schema';
+import { OdometerField } from './odometer-field';
 import { selectVehicle } from './select-vehicle';
 
 function VehicleChoice({
   vehicles,
   searchText,
+  hasOdometer,
 }: {
   vehicles: Vehicle[];
   searchText: string;
+  hasOdometer: boolean;
 }): ReactElement {
-  const { control, setValue, getValues } = useFormContext<JobValues>();
+  const { control, setValue, getValues } = useFormContext<IntakeValues>();
   const vehicleId = useWatch({ control, name: 'vehicleId' });
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
   const options = vehicles.map(({ id, model, plate }) => ({
@@ -47,22 +48,8 @@ function VehicleChoice({
           options={[...options, { value: null, label: 'Another vehicle' }]}
         />
       )}
-      {vehicle ? (
-        <TextField
-          control={control}
-          name="odometer"
-          label="Odometer"
-          kind="integer"
-          unit={vehicle.odometerUnit}
-          hint={
-            vehicle.odometer === null
-              ? undefined
-              : `Last reading: ${formatDistance(vehicle.odometer, vehicle.odometerUnit)}`
-          }
-        />
-      ) : (
-        <VehicleFields />
-      )}
+      {!vehicle && <VehicleFields hasOdometer={hasOdometer} />}
+      {vehicle && hasOdometer && <OdometerField vehicle={vehicle} />}
     </>
   );
 }
@@ -71,12 +58,15 @@ interface ExistingCustomerSectionsProps {
   customerId: string;
   /** The search that found the customer, which may be part of a plate. */
   searchText: string;
-  onClearCustomer: () => void;
+  hasOdometer: boolean;
+  /** Absent when the customer is fixed. */
+  onClearCustomer?: () => void;
 }
 
 export function ExistingCustomerSections({
   customerId,
   searchText,
+  hasOdometer,
   onClearCustomer,
 }: ExistingCustomerSectionsProps): ReactElement {
   const query = useCustomer(customerId);
@@ -90,17 +80,19 @@ export function ExistingCustomerSections({
               subtitle={formatPhone(phone)}
               leading={<InitialsTile name={name} />}
               control={
-                <Button
-                  label="Change"
-                  accessibilityLabel="Change customer"
-                  variant="secondary"
-                  isCompact
-                  onPress={onClearCustomer}
-                />
+                onClearCustomer && (
+                  <Button
+                    label="Change"
+                    accessibilityLabel="Change customer"
+                    variant="secondary"
+                    isCompact
+                    onPress={onClearCustomer}
+                  />
+                )
               }
             />
           </ListCard>
-          <VehicleChoice vehicles={vehicles} searchText={searchText} />
+          <VehicleChoice vehicles={vehicles} searchText={searchText} hasOdometer={hasOdometer} />
         </>
       )}
     </QueryState>

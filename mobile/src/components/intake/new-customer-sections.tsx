@@ -7,15 +7,17 @@ import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { VehicleFields } from '@/components/vehicles/vehicle-form';
+import { VehicleFields } from '@/components/vehicles/vehicle-fields';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 const MAX_SUGGESTION_COUNT = 4;
 
 /** The fields of a new customer and vehicle, below a search for an existing customer. */
 export function NewCustomerSections({
+  hasOdometer,
   onSelectCustomer,
 }: {
+  hasOdometer: boolean;
   onSelectCustomer: (customerId: string, searchText?: string) => void;
 }): ReactElement {
   const [searchText, setSearchText] = useState('');
@@ -51,7 +53,7 @@ export function NewCustomerSections({
         <CustomerFields onSelectExisting={onSelectCustomer} />
       </Section>
       <Section title="Vehicle">
-        <VehicleFields />
+        <VehicleFields hasOdometer={hasOdometer} />
       </Section>
     </>
   );

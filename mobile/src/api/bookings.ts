@@ -1,0 +1,66 @@
+import { useEffect } from 'react';
+import { createListKey } from './query-keys';
+import type {
+  Booking,
+  BookingDetail,
+  BookingInput,
+  BookingStatus,
+  BookingUpdate,
+} from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import {
+  type ApiQuery,
+  type ListFilter,
+  type PagedQuery,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
+
+const PAGE_SIZE = 100;
+
+function useBookings(filter: ListFilter<'listBookings'>): PagedQuery<Booking> {
+  return usePagedQuery(createListKey('booking', 'bookings', filter), (api, cursor) =>
+    api.GET('/bookings', { params: { query: { ...filter, cursor, limit: PAGE_SIZE } } }),
+  );
+}
+
+export function useBookingRequests(locationId: string | undefined): PagedQuery<Booking> {
+  return useBookings({ locationId, status: 'requested' });
+}
+
+/** Loads every page, because a partial day would show occupied times as free. */
+export function useDayBookings(locationId: string | undefined, date: string): PagedQuery<Booking> {
+  const query = useBookings({ locationId, date });
+  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
+  useEffect(() => {
+    if (data && hasNextPage && !isFetching && !isError) {
+      void fetchNextPage({ cancelRefetch: false });
+    }
+  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
+  return query;
+}
+
+export function useBooking(id: string): ApiQuery<BookingDetail> {
+  // `freeBayCount` depends on other bookings, so the query follows every booking event.
+  return useApiQuery(createListKey('booking', 'detail', { id }), (api) =>
+    api.GET('/bookings/{id}', { params: { path: { id } } }),
+  );
+}
+
+export function useCreateBooking(): ApiMutation<BookingInput, Booking> {
+  return useApiMutation(['booking', 'customer'], (api, body, header) =>
+    api.POST('/bookings', { body, params: { header } }),
+  );
+}
+
+export function useRescheduleBooking(id: string): ApiMutation<BookingUpdate, Booking> {
+  return useApiMutation(['booking'], (api, body) =>
+    api.PATCH('/bookings/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+export function useChangeBookingStatus(id: string): ApiMutation<BookingStatus, Booking> {
+  return useApiMutation(['booking'], (api, status) =>
+    api.POST('/bookings/{id}/status', { body: { status }, params: { path: { id } } }),
+  );
+}

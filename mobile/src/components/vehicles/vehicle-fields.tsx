@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { ChipsField } from '@/components/form/choice-fields';
+import { FieldRow } from '@/components/form/field-frame';
+import { TextField } from '@/components/form/text-fields';
+import type { VehicleValues } from './vehicle-schema';
+
+const UNIT_OPTIONS = [
+  { value: 'km', label: 'km' },
+  { value: 'mi', label: 'miles' },
+];
+
+export function VehicleFields({ hasOdometer }: { hasOdometer: boolean }): ReactElement {
+  const { control } = useFormContext<VehicleValues>();
+  return (
+    <>
+      <FieldRow>
+        <TextField control={control} name="plate" label="Plate" kind="code" />
+        <TextField control={control} name="year" label="Year" kind="integer" maxLength={4} />
+      </FieldRow>
+      <FieldRow>
+        <TextField control={control} name="make" label="Make" kind="name" />
+        <TextField control={control} name="model" label="Model" kind="name" />
+      </FieldRow>
+      <FieldRow>
+        {hasOdometer && (
+          <TextField control={control} name="odometer" label="Odometer" kind="integer" />
+        )}
+        <ChipsField
+          control={control}
+          name="odometerUnit"
+          label={hasOdometer ? 'Unit' : 'Odometer unit'}
+          options={UNIT_OPTIONS}
+        />
+      </FieldRow>
+    </>
+  );
+}

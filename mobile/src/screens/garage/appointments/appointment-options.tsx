@@ -1,0 +1,52 @@
+import { isAfter } from 'date-fns';
+import { type ReactElement, useState } from 'react';
+import type { Booking } from '@/api/schema.generated';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { ExtendSheet } from './extend-sheet';
+import { useAppointmentActions } from './use-appointment-actions';
+
+/** The secondary actions of a requested, confirmed or checked-in booking. */
+export function AppointmentOptions({ booking }: { booking: Booking }): ReactElement {
+  const now = useCurrentTime();
+  const { closeBooking, openRescheduleForm } = useAppointmentActions(booking);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isConfirmed = booking.status === 'confirmed';
+  return (
+    <Section title="Change">
+      <ListCard>
+        {booking.status !== 'checked_in' && (
+          <ListRow
+            title="Reschedule"
+            leading={<IconTile icon="calendar-days" color={colors.cyan} />}
+            onPress={openRescheduleForm}
+          />
+        )}
+        <ListRow
+          title="Extend or shorten"
+          leading={<IconTile icon="clock" color={colors.violet} />}
+          onPress={() => setIsSheetOpen(true)}
+        />
+        {isConfirmed && isAfter(now, booking.start) && (
+          <ListRow
+            title="Didn’t show up"
+            leading={<IconTile icon="user-slash" color={colors.warning} />}
+            onPress={() => closeBooking('no_show')}
+          />
+        )}
+        {isConfirmed && (
+          <ListRow
+            title="Cancel booking"
+            leading={<IconTile icon="ban" color={colors.danger} />}
+            onPress={() => closeBooking('cancelled')}
+          />
+        )}
+      </ListCard>
+      {isSheetOpen && <ExtendSheet booking={booking} onClose={() => setIsSheetOpen(false)} />}
+    </Section>
+  );
+}

@@ -1,0 +1,71 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { BookingDetail } from '@/api/schema.generated';
+import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
+import { Banner } from '@/components/ui/banner';
+import { Card, ListCard } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { IconTile, InitialsTile } from '@/components/ui/tiles';
+import { Plate } from '@/components/vehicles/plate';
+import { colors } from '@/constants/theme';
+import { formatLongDate, formatTime, getCalendarDate } from '@/lib/dates';
+import { formatPhone } from '@/lib/phone';
+import { joinDetails } from '@/lib/text';
+import { formatVehicleName } from '@/lib/vehicles';
+import { formatFreeBays } from './appointment-wording';
+
+export function AppointmentSummary({ booking }: { booking: BookingDetail }): ReactElement {
+  const navigation = useNavigation();
+  const { start, end, timeZone, status, vehicle, customerId, customerName, note } = booking;
+  return (
+    <>
+      <Card>
+        <Row>
+          <Text variant="caption" isFlexible>
+            {joinDetails(
+              booking.locationName,
+              status === 'requested' && formatFreeBays(booking.freeBayCount),
+            )}
+          </Text>
+          <BookingStatusBadge status={status} />
+        </Row>
+        <Column gap="xs">
+          <Text variant="title">{formatLongDate(getCalendarDate(start, timeZone))}</Text>
+          <Text variant="section" color={colors.textMuted}>
+            {`${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`}
+          </Text>
+        </Column>
+      </Card>
+      {booking.isPhoneUnconfirmed && (
+        <Banner
+          icon="alert-triangle"
+          color={colors.warning}
+          message="Number not confirmed. This customer gets updates in the app, but no texts."
+        />
+      )}
+      <ListCard>
+        <ListRow
+          title={customerName}
+          subtitle={formatPhone(booking.customerPhone)}
+          leading={<InitialsTile name={customerName} />}
+          onPress={() => navigation.navigate('Customer', { customerId })}
+        />
+        <ListRow
+          title={formatVehicleName(vehicle)}
+          subtitle={booking.serviceName ?? 'No service chosen'}
+          leading={<IconTile icon="car" />}
+          trailing={<Plate plate={vehicle.plate} />}
+        />
+        {note !== null && (
+          <ListRow
+            title="Note"
+            subtitle={note}
+            leading={<IconTile icon="comment" color={colors.blue} />}
+          />
+        )}
+      </ListCard>
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { differenceInMinutes } from 'date-fns';
+import { formatInTimeZone } from 'date-fns-tz';
+
+const MINUTES_PER_DAY = 24 * 60;
+
+/** Wall-clock minutes after midnight. `endMinute` is exclusive. */
+export interface MinuteInterval {
+  startMinute: number;
+  endMinute: number;
+}
+
+export interface ColumnPosition {
+  columnIndex: number;
+  /** The number of columns in the interval's group of transitively overlapping intervals. */
+  columnCount: number;
+}
+
+/** Converts an `HH:mm` time to minutes after midnight. */
+export function parseMinuteOfDay(time: string): number {
+  return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
+}
+
+/** Clips the interval at the end of the day on which it starts. */
+export function getMinuteInterval(start: string, end: string, timeZone: string): MinuteInterval {
+  const startMinute = parseMinuteOfDay(formatInTimeZone(start, timeZone, 'HH:mm'));
+  const endMinute = Math.min(startMinute + differenceInMinutes(end, start), MINUTES_PER_DAY);
+  return { startMinute, endMinute };
+}
+
+/** Gives each interval the first free column of its overlap group. The result is sorted by start. */
+export function assignColumns<Interval extends MinuteInterval>(
+  intervals: Interval[],
+): (Interval & ColumnPosition)[] {
+  const sortedIntervals = [...intervals].sort(
+    (first, second) => first.startMinute - second.startMinute || second.endMinute - first.endMinute,
+  );
+  // All intervals of a group share this array, so its final length is their column count.
+  let columnEndMinutes: number[] = [];
+  const assignments = sortedIntervals.map((interval) => {
+    const isColumnFree = (endMinute: number): boolean => endMinute <= interval.startMinute;
+    if (columnEndMinutes.every(isColumnFree)) {
+      columnEndMinutes = [];
+    }
+    const freeIndex = columnEndMinutes.findIndex(isColumnFree);
+    const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
+    columnEndMinutes[columnIndex] = interval.endMinute;
+    return { interval, columnIndex, groupColumns: columnEndMinutes };
+  });
+  return assignments.map(({ interval, columnIndex, groupColumns }) => ({
+    ...interval,
+    columnIndex,
+    columnCount: groupColumns.length,
+  }));
+}
+
+/** Lists the whole hours from the earliest start to the latest end of `intervals`. */
+export function listCoveringHours(intervals: MinuteInterval[]): number[] {
+  const firstMinute = Math.min(...intervals.map(({ startMinute }) => startMinute));
+  const lastMinute = Math.max(...intervals.map(({ endMinute }) => endMinute));
+  return Array.from({ length: 24 }, (_, hour) => hour).filter(
+    (hour) => (hour + 1) * 60 > firstMinute && hour * 60 < lastMinute,
+  );
+}

@@ -1,0 +1,83 @@
+import type { ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { Booking } from '@/api/schema.generated';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { colors, spacing, typography } from '@/constants/theme';
+import { formatTimeOfDay } from '@/lib/dates';
+import { CalendarEvent } from './calendar-event';
+import {
+  assignColumns,
+  getMinuteInterval,
+  listCoveringHours,
+  type MinuteInterval,
+} from './calendar-layout';
+
+const MIN_HOUR_HEIGHT = 72;
+const MIN_EVENT_HEIGHT = 48;
+const MIN_COLUMN_WIDTH = 96;
+
+interface DayCalendarProps {
+  bookings: Booking[];
+  openingIntervals: MinuteInterval[];
+}
+
+/** An hour grid that scales to its shortest booking, and scrolls sideways when columns do not fit. */
+export function DayCalendar({ bookings, openingIntervals }: DayCalendarProps): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const events = assignColumns(
+    bookings.map((booking) => ({
+      booking,
+      ...getMinuteInterval(booking.start, booking.end, booking.timeZone),
+    })),
+  );
+  const hours = listCoveringHours([...openingIntervals, ...events]);
+  const firstMinute = (hours[0] ?? 0) * 60;
+  const requiredMinuteHeights = events.map(
+    ({ startMinute, endMinute }) => MIN_EVENT_HEIGHT / (endMinute - startMinute),
+  );
+  const minuteHeight =
+    Math.max(1, fontScale) * Math.max(MIN_HOUR_HEIGHT / 60, ...requiredMinuteHeights);
+  const hourStyle = { height: minuteHeight * 60 };
+  const minWidth = MIN_COLUMN_WIDTH * Math.max(1, ...events.map(({ columnCount }) => columnCount));
+
+  return (
+    <Row gap="sm" align="flex-start" style={styles.calendar}>
+      <View aria-hidden style={styles.hourLabels}>
+        {hours.map((hour) => (
+          <Text key={hour} variant="caption" style={hourStyle}>
+            {formatTimeOfDay(`${String(hour).padStart(2, '0')}:00`)}
+          </Text>
+        ))}
+      </View>
+      <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.grid}>
+        <View style={[styles.grid, { minWidth }]}>
+          {hours.map((hour) => (
+            <View key={hour} style={[styles.hourRow, hourStyle]} />
+          ))}
+          {events.map(({ booking, startMinute, endMinute, columnIndex, columnCount }) => (
+            <View
+              key={booking.id}
+              style={{
+                position: 'absolute',
+                top: (startMinute - firstMinute) * minuteHeight,
+                height: (endMinute - startMinute) * minuteHeight,
+                left: `${(100 * columnIndex) / columnCount}%`,
+                width: `${100 / columnCount}%`,
+              }}
+            >
+              <CalendarEvent booking={booking} />
+            </View>
+          ))}
+        </View>
+      </ScrollView>
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  calendar: { paddingTop: spacing.sm },
+  hourLabels: { marginTop: -typography.caption.lineHeight / 2 },
+  grid: { flexGrow: 1 },
+  hourRow: { borderTopWidth: 1, borderColor: colors.border },
+});

@@ -1,0 +1,91 @@
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import { type ReactElement, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useCreateBooking } from '@/api/bookings';
+import { useServices } from '@/api/services';
+import { SlotField } from '@/components/bookings/slot-picker';
+import { SelectField } from '@/components/form/choice-fields';
+import { FormScreen } from '@/components/form/form-screen';
+import { TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { IntakeFields } from '@/components/intake/intake-fields';
+import {
+  BLANK_INTAKE,
+  createIntakeInput,
+  createIntakeSchema,
+} from '@/components/intake/intake-schema';
+import { Section } from '@/components/ui/section';
+import { useCurrentGarage } from '@/context/account-context';
+import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
+import { showSuccessToast } from '@/lib/toasts';
+import { appointmentSchema } from './appointment-schemas';
+
+export function NewAppointmentScreen({
+  route,
+}: StaticScreenProps<{ date?: string; customerId?: string } | undefined>): ReactElement {
+  const navigation = useNavigation();
+  const { locations } = useCurrentGarage();
+  const selectedLocation = useSelectedLocation();
+  const countryCode = useGarageCountryCode();
+  const { data: services = [] } = useServices();
+  const createBooking = useCreateBooking();
+
+  const form = useAppForm({
+    schema: createIntakeSchema(appointmentSchema, countryCode),
+    defaultValues: {
+      ...BLANK_INTAKE,
+      locationId: selectedLocation?.id,
+      customerId: route.params?.customerId ?? null,
+      start: '',
+      serviceId: '',
+      note: '',
+    },
+    onSubmit: ({ start, serviceId, note, ...values }) =>
+      createBooking({ ...createIntakeInput(values), start, note, serviceId: serviceId || null }),
+    onSuccess({ id }) {
+      showSuccessToast('Booking confirmed');
+      navigation.dispatch(StackActions.replace('Appointment', { bookingId: id }));
+    },
+  });
+  const { control, setValue } = form;
+  const locationId = useWatch({ control, name: 'locationId' });
+  const location = locations.find(({ id }) => id === locationId);
+  // A slot belongs to one location.
+  useEffect(() => setValue('start', ''), [locationId, setValue]);
+
+  const serviceOptions = services.map(({ id, name }) => ({ value: id, label: name }));
+  return (
+    <FormScreen
+      title="New booking"
+      subtitle={selectedLocation?.name}
+      form={form}
+      submitLabel="Save booking"
+    >
+      <IntakeFields hasOdometer={false} />
+      <Section title="Work">
+        <SelectField
+          control={control}
+          name="serviceId"
+          label="Service"
+          options={[{ value: '', label: 'Decide later' }, ...serviceOptions]}
+        />
+        <TextField
+          control={control}
+          name="note"
+          label="Note (optional)"
+          hint="The customer can see this."
+          kind="multiline"
+        />
+      </Section>
+      {location && (
+        <SlotField
+          control={control}
+          name="start"
+          locationId={location.id}
+          timeZone={location.timeZone}
+          initialDate={route.params?.date}
+        />
+      )}
+    </FormScreen>
+  );
+}

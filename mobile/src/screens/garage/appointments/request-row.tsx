@@ -1,0 +1,36 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement, ReactNode } from 'react';
+import type { Booking } from '@/api/schema.generated';
+import { BOOKING_STATUSES } from '@/components/bookings/booking-status-badge';
+import { ListRow } from '@/components/ui/list-row';
+import { IconTile } from '@/components/ui/tiles';
+import { useLocationLabel } from '@/hooks/use-location-label';
+import { formatDateAtTime } from '@/lib/dates';
+import { joinDetails } from '@/lib/text';
+import { formatBookedWork, formatFreeBays } from './appointment-wording';
+
+interface RequestRowProps {
+  booking: Booking;
+  freeBayCount?: number;
+  control?: ReactNode;
+}
+
+export function RequestRow({ booking, freeBayCount, control }: RequestRowProps): ReactElement {
+  const navigation = useNavigation();
+  const locationLabel = useLocationLabel(booking.locationId);
+  const details = joinDetails(
+    formatBookedWork(booking),
+    locationLabel,
+    freeBayCount !== undefined && formatFreeBays(freeBayCount),
+    booking.isPhoneUnconfirmed && 'Number not confirmed',
+  );
+  return (
+    <ListRow
+      title={booking.customerName}
+      subtitle={`${formatDateAtTime(booking.start, booking.timeZone)}\n${details}`}
+      leading={<IconTile {...BOOKING_STATUSES.requested} />}
+      control={control}
+      onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}
+    />
+  );
+}

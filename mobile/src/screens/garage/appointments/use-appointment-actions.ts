@@ -1,0 +1,78 @@
+import { useNavigation } from '@react-navigation/native';
+import { useChangeBookingStatus } from '@/api/bookings';
+import type { Booking } from '@/api/schema.generated';
+import { useConfirmDialog } from '@/components/ui/overlay-host';
+import { formatDateAtTime } from '@/lib/dates';
+import { showSuccessToast } from '@/lib/toasts';
+import { isOnCurrentDay } from './appointment-rules';
+
+const WORDING_BY_CLOSED_STATUS = {
+  declined: {
+    title: 'Decline this request?',
+    consequence: 'They will need to book another time.',
+    confirmLabel: 'Decline request',
+    toastMessage: 'Request declined',
+  },
+  cancelled: {
+    title: 'Cancel this booking?',
+    consequence: 'The bay becomes free for others. This can’t be undone.',
+    confirmLabel: 'Yes, cancel it',
+    toastMessage: 'Booking cancelled',
+  },
+  no_show: {
+    title: 'Mark as a no-show?',
+    consequence: 'The bay becomes free, and this booking can no longer be checked in.',
+    confirmLabel: 'Mark no-show',
+    toastMessage: 'Marked as a no-show',
+  },
+};
+
+interface AppointmentActions {
+  acceptRequest: () => Promise<void>;
+  checkInVehicle: () => Promise<void>;
+  closeBooking: (status: keyof typeof WORDING_BY_CLOSED_STATUS) => Promise<void>;
+  openJobForm: () => void;
+  openRescheduleForm: () => void;
+}
+
+export function useAppointmentActions(booking: Booking): AppointmentActions {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const changeStatus = useChangeBookingStatus(booking.id);
+  const summary = `${booking.customerName}, ${formatDateAtTime(booking.start, booking.timeZone)}`;
+
+  function openJobForm(): void {
+    navigation.navigate('NewJob', { bookingId: booking.id });
+  }
+
+  return {
+    openJobForm,
+    openRescheduleForm: () =>
+      navigation.navigate('RescheduleAppointment', { bookingId: booking.id }),
+    async acceptRequest() {
+      await changeStatus('confirmed');
+      showSuccessToast('Booking confirmed');
+    },
+    async checkInVehicle() {
+      const isConfirmed =
+        isOnCurrentDay(booking, new Date()) ||
+        (await requestConfirmation({
+          title: 'This booking isn’t for today',
+          message: `${summary}\nAfter check-in it can’t be moved or cancelled.`,
+          confirmLabel: 'Check in anyway',
+        }));
+      if (isConfirmed) {
+        await changeStatus('checked_in');
+        openJobForm();
+      }
+    },
+    async closeBooking(status) {
+      const { consequence, toastMessage, ...labels } = WORDING_BY_CLOSED_STATUS[status];
+      const message = `${summary}\n${consequence}`;
+      if (await requestConfirmation({ ...labels, message, cancelLabel: 'Keep it' })) {
+        await changeStatus(status);
+        showSuccessToast(toastMessage);
+      }
+    },
+  };
+}

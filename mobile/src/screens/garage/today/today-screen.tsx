@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useJobCounts } from '@/api/jobs';
+import { GarageTabHeader } from '@/components/garage/garage-tab-header';
+import { Button } from '@/components/ui/button';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { AppointmentsSection } from './appointments-section';
+import { LowStockSection } from './low-stock-section';
+import { StageCounts } from './stage-counts';
+
+export function TodayScreen(): ReactElement {
+  const navigation = useNavigation();
+  const countsQuery = useJobCounts({ locationId: useSelectedLocation()?.id });
+  return (
+    <Screen header={<GarageTabHeader title="Today" />}>
+      <ScrollContent>
+        <QueryState query={countsQuery} shape="cards" isInline>
+          {(counts) => <StageCounts counts={counts} />}
+        </QueryState>
+        <Button label="New job card" icon="plus" onPress={() => navigation.navigate('NewJob')} />
+        <AppointmentsSection />
+        <LowStockSection />
+      </ScrollContent>
+    </Screen>
+  );
+}

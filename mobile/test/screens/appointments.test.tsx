@@ -1,0 +1,130 @@
+import { screen } from '@testing-library/react-native';
+import { createBooking, createBookingRequest } from '../../../server/test/factories/bookings';
+import { buildLocationInput } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import { signUpUser } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
+import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+
+function openAppointment(booking) {
+  return renderApp({ account: admin, path: `appointments/${booking.id}` });
+}
+
+beforeEach(async () => {
+  admin = await createMorningGarage();
+});
+
+describe('Today', () => {
+  it('opens the filtered Jobs tab from a stage count', async () => {
+    await createJob(admin);
+    await renderApp({ account: admin });
+
+    await pressButton('Received: 1 job');
+
+    expect(await screen.findByRole('radio', { name: 'Received 1', checked: true })).toBeVisible();
+  });
+
+  it('names the location of a row under All locations', async () => {
+    await readBody(admin.post('/locations').send(buildLocationInput({ name: 'Queen Street' })));
+    await createBooking(admin, { start: admin.getTodayStart('10:00') });
+    await renderApp({ account: admin });
+
+    await pressButton(/^Location:/);
+    await pressButton(/^All locations/);
+
+    expect(await screen.findByText(/· Dupont Street$/)).toBeVisible();
+  });
+
+  it('leads to a request for a later day, which can be declined', async () => {
+    await createBookingRequest(await signUpUser(server), admin);
+    await renderApp({ account: admin });
+    await pressButton(/1 booking request/);
+
+    await pressButton('Decline Alex Morgan');
+    await pressButton('Decline request');
+
+    expect(await screen.findByText('No requests waiting')).toBeVisible();
+  });
+});
+
+describe('the calendar', () => {
+  it('accepts a request from the request bar', async () => {
+    await createBookingRequest(await signUpUser(server), admin, {
+      start: admin.getTodayStart('10:00'),
+    });
+    await renderApp({ account: admin, path: 'appointments' });
+
+    await pressButton('Accept Alex Morgan');
+
+    expect(await screen.findByLabelText(/Alex Morgan · Confirmed/)).toBeVisible();
+  });
+
+  it('books a new customer without an odometer reading', async () => {
+    await renderApp({ account: admin, path: 'appointments' });
+    await pressButton('New booking');
+    await fillFields({
+      Name: 'Priya Nair',
+      'Mobile phone': '416 555 0134',
+      Plate: 'cdmx 204',
+      Year: '2018',
+      Make: 'Mazda',
+      Model: '3',
+    });
+    await selectChip(/^11:00/);
+
+    await pressButton('Save booking');
+
+    expect(await screen.findByText(/^11:00.* – 12:00/)).toBeVisible();
+    expect(screen.getByText('CDMX204')).toBeVisible();
+  });
+});
+
+describe('an appointment', () => {
+  it('marks an unconfirmed phone number', async () => {
+    await openAppointment(await createBookingRequest(await signUpUser(server), admin));
+
+    expect(await screen.findByText(/^Number not confirmed/)).toBeVisible();
+  });
+
+  it('replaces Accept with Reschedule when another booking takes the last bay', async () => {
+    await openAppointment(await createBookingRequest(await signUpUser(server), admin));
+    await screen.findByText(/1 bay free/);
+
+    await createBooking(admin);
+
+    expect(await screen.findByRole('button', { name: 'Reschedule Alex Morgan' })).toBeVisible();
+  });
+
+  it('moves to another slot', async () => {
+    await openAppointment(await createBooking(admin));
+    await pressButton('Reschedule');
+    await selectChip(/^11:00/);
+
+    await pressButton('Move booking');
+
+    expect(await screen.findByText(/^11:00.* – 12:00/)).toBeVisible();
+  });
+
+  it('extends to a later end', async () => {
+    await openAppointment(await createBooking(admin));
+    await pressButton('Extend or shorten');
+    await selectChip(/^12:00/);
+
+    await pressButton('Save end time');
+
+    expect(await screen.findByText(/^10:00.* – 12:00/)).toBeVisible();
+  });
+
+  it('is cancelled after a confirmation', async () => {
+    await openAppointment(await createBooking(admin));
+
+    await pressButton('Cancel booking');
+    await pressButton('Yes, cancel it');
+
+    expect(await screen.findByText('Cancelled')).toBeVisible();
+  });
+});
