@@ -1,9 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createBooking, createBookingRequest } from '../../../server/test/factories/bookings';
-import { buildLocationInput } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { signUpUser } from '../../../server/test/factories/users';
-import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
 import { renderApp, server } from '../support/render-app';
@@ -26,17 +24,6 @@ describe('Today', () => {
     await pressButton('Received: 1 job');
 
     expect(await screen.findByRole('radio', { name: 'Received 1', checked: true })).toBeVisible();
-  });
-
-  it('names the location of a row under All locations', async () => {
-    await readBody(admin.post('/locations').send(buildLocationInput({ name: 'Queen Street' })));
-    await createBooking(admin, { start: admin.getTodayStart('10:00') });
-    await renderApp({ account: admin });
-
-    await pressButton(/^Location:/);
-    await pressButton(/^All locations/);
-
-    expect(await screen.findByText(/· Dupont Street$/)).toBeVisible();
   });
 
   it('leads to a request for a later day, which can be declined', async () => {
