@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useSlots } from '@/api/slots';
 import type { FieldProps } from '@/components/form/field-frame';
@@ -19,6 +19,8 @@ interface SlotSourceProps {
   excludedBookingId?: string;
   /** `YYYY-MM-DD`. Defaults to the first day that has an open slot. */
   initialDate?: string;
+  /** Clears a selection that is no longer offered. Not for a form whose own write fills the slot. */
+  isClearedWhenTaken?: boolean;
 }
 
 interface SlotPickerProps extends SlotSourceProps {
@@ -33,6 +35,7 @@ export function SlotPicker({
   timeZone,
   excludedBookingId,
   initialDate = '',
+  isClearedWhenTaken,
   value,
   onChange,
   errorMessage,
@@ -51,6 +54,19 @@ export function SlotPicker({
   const date = hasSelectedDate ? selectedDate : firstOpenDate;
   const query = useSlots(locationId, { date, excludedBookingId });
   const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
+
+  const isTaken = value !== '' && query.data?.items.every(({ start }) => start !== value);
+
+  useEffect(() => {
+    if (isTaken && isClearedWhenTaken) {
+      onChange('');
+    }
+  }, [isTaken, isClearedWhenTaken, onChange]);
+
+  function selectSlot(start: string): void {
+    setSelectedDate(date);
+    onChange(start);
+  }
 
   function selectDate(nextDate: string): void {
     setSelectedDate(nextDate);
@@ -74,7 +90,7 @@ export function SlotPicker({
               slots={slots}
               timeZone={timeZone}
               value={value}
-              onChange={onChange}
+              onChange={selectSlot}
               onDateChange={selectDate}
             />
           )}

@@ -36,7 +36,7 @@ export function BookingForm({ form, locationId }: BookingFormProps): ReactElemen
             </ListCard>
             <SlotField
               control={control}
-              name="start"
+              name="start" isClearedWhenTaken
               locationId={location.id}
               timeZone={location.timeZone}
             />

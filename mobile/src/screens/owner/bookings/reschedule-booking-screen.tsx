@@ -44,7 +44,7 @@ function RescheduleForm({ booking }: { booking: OwnBooking }): ReactElement {
       </ListCard>
       <SlotField
         control={form.control}
-        name="start"
+        name="start" isClearedWhenTaken
         locationId={locationId}
         timeZone={timeZone}
         excludedBookingId={id}

@@ -1,0 +1,142 @@
+import { screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import {
+  BOOKING_DATE,
+  createBooking,
+  createBookingRequest,
+  getSlotStart,
+  requestBookingStatus,
+} from '../../../server/test/factories/bookings';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createService } from '../../../server/test/factories/services';
+import { createOwner } from '../../../server/test/factories/users';
+import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+import { selectDate } from '../support/select-date';
+
+let admin;
+let owner;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  owner = await createOwner(server);
+});
+
+function openForm(params = {}) {
+  const query = new URLSearchParams({ locationId: admin.locationId, ...params });
+  return renderApp({ account: owner, path: `bookings/new?${query}` });
+}
+
+async function selectSlot(time) {
+  await selectDate('Pick a date', BOOKING_DATE);
+  await selectChip(time);
+}
+
+describe('the booking form', () => {
+  beforeEach(() => createOwnVehicle(owner));
+
+  it('requests the selected service and slot', async () => {
+    const service = await createService(admin);
+    await openForm();
+    await pressButton('Choose a service');
+    await pressButton(/Brake service/);
+    await selectSlot(/^11:00/);
+
+    await pressButton(/^Request .* at 11:00/);
+    await screen.findByText('Requested');
+
+    expect((await owner.get('/me/bookings')).body.items).toMatchObject([
+      { status: 'requested', serviceId: service.id, start: getSlotStart(admin, '11:00') },
+    ]);
+  });
+
+  it('requires a note for an unlisted service', async () => {
+    await openForm();
+    await pressButton('Choose a service');
+    await pressButton(/Something else/);
+
+    await pressButton('Request booking');
+
+    expect(await screen.findByText('Tell the garage what you need')).toBeVisible();
+  });
+
+  it('clears only the slot when it has just been taken', async () => {
+    await openForm({ note: 'Rattle' });
+    await fillFields({ Note: 'Rattle at idle' });
+    await selectSlot(/^10:00/);
+    await createBooking(admin);
+
+    await pressButton(/^Request .* at 10:00/);
+
+    expect(await screen.findByText(/Every bay is taken/)).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Request booking' })).toBeVisible();
+    expect(screen.getByDisplayValue('Rattle at idle')).toBeVisible();
+  });
+
+  it('jumps from a full day to the next open one', async () => {
+    await createBooking(admin, { start: getSlotStart(admin, '09:00'), end: getSlotStart(admin, '17:00') });
+    await openForm();
+    await selectDate('Pick a date', BOOKING_DATE);
+
+    await pressButton(/^Next open day/);
+
+    expect(await screen.findByRole('radio', { name: /^10:00/ })).toBeVisible();
+  });
+
+  it('starts with a garage search when no location is given', async () => {
+    await createGarage(server, { name: 'Quillfeather Motors' });
+    await renderApp({ account: owner, path: 'bookings/new?note=Rattle' });
+    await fillFields({ 'Garage, town or postcode': 'quillfeather' });
+
+    await pressButton(/Quillfeather Motors/);
+
+    expect(await screen.findByDisplayValue('Rattle')).toBeVisible();
+  });
+});
+
+it('selects a vehicle that is added from the booking form', async () => {
+  await openForm();
+  await pressButton('Add a vehicle');
+  await fillFields({ Plate: 'bxlm 207', Year: '2016', Make: 'Toyota', Model: 'RAV4', Odometer: '139580' });
+
+  await pressButton('Save vehicle');
+
+  expect(await screen.findByRole('button', { name: /2016 Toyota RAV4/ })).toBeVisible();
+});
+
+describe('a confirmed booking', () => {
+  beforeEach(async () => {
+    await requestBookingStatus(admin, await createBookingRequest(owner, admin), 'confirmed');
+    await renderApp({ account: owner, path: 'owner/bookings' });
+    await pressButton(/Garage visit/);
+  });
+
+  it('is requested again after rescheduling', async () => {
+    await pressButton('Reschedule');
+    await selectChip(/^11:00/);
+
+    await pressButton(/^Request .* at 11:00/);
+
+    expect(await screen.findByText('Requested')).toBeVisible();
+    expect(screen.getByText(/^11:00/)).toBeVisible();
+  });
+
+  it('moves to the past list when cancelled', async () => {
+    await pressButton('Cancel booking');
+    await pressButton('Yes, cancel it');
+    await screen.findByText('This booking was cancelled.');
+    await pressButton('Back');
+    await screen.findByText('No upcoming bookings');
+
+    await selectChip('Past');
+
+    expect(await screen.findByText('Cancelled')).toBeVisible();
+  });
+
+  it('calls the location', async () => {
+    await pressButton('Call');
+
+    expect(openURL).toHaveBeenCalledWith('tel:+14165550110');
+  });
+});
