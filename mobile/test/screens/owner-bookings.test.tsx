@@ -75,7 +75,10 @@ describe('the booking form', () => {
   });
 
   it('jumps from a full day to the next open one', async () => {
-    await createBooking(admin, { start: getSlotStart(admin, '09:00'), end: getSlotStart(admin, '17:00') });
+    await createBooking(admin, {
+      start: getSlotStart(admin, '09:00'),
+      end: getSlotStart(admin, '17:00'),
+    });
     await openForm();
     await selectDate('Pick a date', BOOKING_DATE);
 
@@ -98,7 +101,13 @@ describe('the booking form', () => {
 it('selects a vehicle that is added from the booking form', async () => {
   await openForm();
   await pressButton('Add a vehicle');
-  await fillFields({ Plate: 'bxlm 207', Year: '2016', Make: 'Toyota', Model: 'RAV4', Odometer: '139580' });
+  await fillFields({
+    Plate: 'bxlm 207',
+    Year: '2016',
+    Make: 'Toyota',
+    Model: 'RAV4',
+    Odometer: '139580',
+  });
 
   await pressButton('Save vehicle');
 

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { SlotList } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -8,6 +8,9 @@ import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
 import { formatShortDate, formatTime } from '@/lib/dates';
 import { ChoiceTile } from './choice-tile';
+
+/** Below this window width, "11:00 a.m." does not fit a quarter of the row. */
+const FOUR_COLUMN_MIN_WIDTH = 360;
 
 interface SlotGridProps {
   slots: SlotList;
@@ -25,6 +28,8 @@ export function SlotGrid({
   onChange,
   onDateChange,
 }: SlotGridProps): ReactElement {
+  const { width, fontScale } = useWindowDimensions();
+  const cellWidth = width / fontScale < FOUR_COLUMN_MIN_WIDTH ? '33.33%' : '25%';
   if (items.length === 0) {
     return (
       <Card>
@@ -48,7 +53,7 @@ export function SlotGrid({
   return (
     <Row role="radiogroup" aria-label="Open times" gap="none" isWrapping style={styles.grid}>
       {items.map(({ start }) => (
-        <View key={start} style={styles.cell}>
+        <View key={start} style={[styles.cell, { width: cellWidth }]}>
           <ChoiceTile
             label={formatTime(start, timeZone)}
             isSelected={start === value}
@@ -62,5 +67,5 @@ export function SlotGrid({
 
 const styles = StyleSheet.create({
   grid: { margin: -spacing.xs },
-  cell: { width: '25%', padding: spacing.xs },
+  cell: { padding: spacing.xs },
 });

@@ -30,7 +30,7 @@ interface SlotPickerProps extends SlotSourceProps {
   errorMessage?: string;
 }
 
-export function SlotPicker({
+function SlotPicker({
   locationId,
   timeZone,
   excludedBookingId,

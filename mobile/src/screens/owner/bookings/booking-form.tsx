@@ -36,7 +36,8 @@ export function BookingForm({ form, locationId }: BookingFormProps): ReactElemen
             </ListCard>
             <SlotField
               control={control}
-              name="start" isClearedWhenTaken
+              name="start"
+              isClearedWhenTaken
               locationId={location.id}
               timeZone={location.timeZone}
             />

@@ -44,7 +44,8 @@ function RescheduleForm({ booking }: { booking: OwnBooking }): ReactElement {
       </ListCard>
       <SlotField
         control={form.control}
-        name="start" isClearedWhenTaken
+        name="start"
+        isClearedWhenTaken
         locationId={locationId}
         timeZone={timeZone}
         excludedBookingId={id}
