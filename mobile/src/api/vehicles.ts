@@ -22,7 +22,13 @@ export function useCreateOwnVehicle(): ApiMutation<VehicleInput, Vehicle> {
 }
 
 export function useUpdateOwnVehicle(id: string): ApiMutation<VehicleUpdate, Vehicle> {
-  return useApiMutation(['vehicle'], (api, body) =>
+  return useApiMutation(['vehicle', 'reminder', 'service_record'], (api, body) =>
     api.PATCH('/me/vehicles/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+export function useDeleteOwnVehicle(id: string): ApiMutation<void, unknown> {
+  return useApiMutation(['vehicle', 'reminder', 'job', 'booking'], (api) =>
+    api.DELETE('/me/vehicles/{id}', { params: { path: { id } } }),
   );
 }

@@ -47,6 +47,10 @@ export function VehicleForm({ vehicle, onSubmit }: VehicleFormProps): ReactEleme
   const form = useAppForm({
     schema: vehicleSchema,
     defaultValues: { ...BLANK_VEHICLE, ...vehicle, odometer: vehicle?.odometer ?? undefined },
+    serverValues:
+      typeof vehicle?.odometer === 'number'
+        ? { ...vehicle, odometer: vehicle.odometer }
+        : undefined,
     onSubmit,
     onSuccess() {
       showSuccessToast('Vehicle saved');

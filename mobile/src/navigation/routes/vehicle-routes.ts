@@ -1,9 +1,12 @@
 import { OwnerJobScreen } from '@/screens/owner/job/owner-job-screen';
+import { RemindersScreen } from '@/screens/owner/vehicles/reminders-screen';
 import { EditVehicleScreen, NewVehicleScreen } from '@/screens/owner/vehicles/vehicle-form-screens';
+import { VehicleScreen } from '@/screens/owner/vehicles/vehicle-screen';
 
 export const vehicleRoutes = {
   OwnerJob: { screen: OwnerJobScreen, linking: 'repairs/:jobId' },
   NewVehicle: { screen: NewVehicleScreen, linking: 'vehicles/new' },
-  Vehicle: { screen: EditVehicleScreen, linking: 'vehicles/:vehicleId' },
+  Reminders: { screen: RemindersScreen, linking: 'reminders' },
+  Vehicle: { screen: VehicleScreen, linking: 'vehicles/:vehicleId' },
   EditVehicle: { screen: EditVehicleScreen, linking: 'vehicles/:vehicleId/edit' },
 };

@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import * as yup from 'yup';
+import { useServicePlan } from '@/api/reminders';
 import type { Job } from '@/api/schema.generated';
 import { SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
@@ -11,9 +13,15 @@ import { longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
+import {
+  createNextServiceInput,
+  createNextServiceValues,
+  NextServiceFields,
+  nextServiceSchema,
+} from './next-service-fields';
 import { formatPartList, type StageSheetProps } from './stage-note-sheet';
 
-const deliverySchema = yup.object({
+const deliverySchema = nextServiceSchema.shape({
   note: longTextSchema,
   shouldUseRemainingParts: yup.boolean().required(),
 });
@@ -32,10 +40,26 @@ export function DeliverJobSheet({ job, onSubmit, onClose }: StageSheetProps): Re
   const unusedLines = job.lineItems.filter(
     (line) => line.status === 'approved' && line.partId !== null && !line.isUsed,
   );
+  const { data: plan } = useServicePlan(job.id);
+  const defaultValues = {
+    odometer: job.odometerIn,
+    hasNextService: true,
+    dueDate: '',
+    distance: undefined,
+    note: '',
+    shouldUseRemainingParts: unusedLines.length > 0,
+  };
   const form = useAppForm({
     schema: deliverySchema,
-    defaultValues: { note: '', shouldUseRemainingParts: unusedLines.length > 0 },
-    onSubmit,
+    defaultValues,
+    serverValues: plan && { ...defaultValues, ...createNextServiceValues(plan) },
+    onSubmit: ({ note, shouldUseRemainingParts, ...values }) =>
+      onSubmit({
+        note,
+        shouldUseRemainingParts,
+        odometer: values.odometer,
+        nextService: createNextServiceInput(values),
+      }),
     onSuccess: onClose,
   });
   return (
@@ -49,6 +73,16 @@ export function DeliverJobSheet({ job, onSubmit, onClose }: StageSheetProps): Re
       {warning !== null && (
         <Banner icon="alert-triangle" color={colors.warning} message={warning} />
       )}
+      <TextField
+        control={form.control}
+        name="odometer"
+        label="Odometer"
+        kind="integer"
+        unit={job.odometerUnit}
+      />
+      <FormProvider {...form}>
+        <NextServiceFields unit={job.odometerUnit} />
+      </FormProvider>
       {unusedLines.length > 0 && (
         <SwitchField
           control={form.control}

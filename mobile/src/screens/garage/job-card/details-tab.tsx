@@ -9,6 +9,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { ComplaintSheet, MechanicSheet, PromisedTimeSheet } from './detail-sheets';
+import { NextServiceRow } from './next-service-row';
 
 export function DetailsTab({ job }: { job: Job }): ReactElement {
   const now = useCurrentTime();
@@ -50,6 +51,7 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
           />
         )}
       </ListCard>
+      {job.stage === 'delivered' && <NextServiceRow job={job} />}
       {sheetName === 'complaint' && <ComplaintSheet {...sheetProps} />}
       {sheetName === 'mechanic' && <MechanicSheet {...sheetProps} />}
       {sheetName === 'promisedTime' && <PromisedTimeSheet {...sheetProps} />}

@@ -25,7 +25,7 @@ export function VehiclesScreen(): ReactElement {
           <ListCard>
             <VehicleRow
               vehicle={vehicle}
-              onPress={() => navigation.navigate('EditVehicle', { vehicleId: vehicle.id })}
+              onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
             />
           </ListCard>
         )}

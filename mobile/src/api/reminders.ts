@@ -1,0 +1,43 @@
+import { createDetailKey, createListKey } from './query-keys';
+import type {
+  Reminder,
+  ReminderInput,
+  ReminderUpdate,
+  ServicePlan,
+  ServicePlanUpdate,
+} from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
+
+export function useOpenReminders(vehicleId?: string): PagedQuery<Reminder> {
+  return usePagedQuery(createListKey('reminder', 'open', { vehicleId }), (api, cursor) =>
+    api.GET('/me/reminders', { params: { query: { isOpen: 'true', vehicleId, cursor } } }),
+  );
+}
+
+/** Creates a reminder unless `id` is given. */
+export function useSaveReminder(id?: string): ApiMutation<ReminderInput, Reminder> {
+  return useApiMutation(['reminder'], (api, body, header) =>
+    id
+      ? api.PATCH('/me/reminders/{id}', { body, params: { path: { id } } })
+      : api.POST('/me/reminders', { body, params: { header } }),
+  );
+}
+
+export function useResolveReminder(id: string): ApiMutation<ReminderUpdate['status'], Reminder> {
+  return useApiMutation(['reminder'], (api, status) =>
+    api.PATCH('/me/reminders/{id}', { body: { status }, params: { path: { id } } }),
+  );
+}
+
+export function useServicePlan(jobId: string): ApiQuery<ServicePlan> {
+  return useApiQuery(createDetailKey('job', jobId, 'service-plan'), (api) =>
+    api.GET('/jobs/{id}/service-plan', { params: { path: { id: jobId } } }),
+  );
+}
+
+export function useUpdateServicePlan(jobId: string): ApiMutation<ServicePlanUpdate, ServicePlan> {
+  return useApiMutation(['job'], (api, body) =>
+    api.PATCH('/jobs/{id}/service-plan', { body, params: { path: { id: jobId } } }),
+  );
+}

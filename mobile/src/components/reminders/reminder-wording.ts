@@ -1,0 +1,38 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+import type { DueLimits, OdometerUnit, Reminder } from '@/api/schema.generated';
+import { formatCalendarDate } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
+import { formatDistance } from '@/lib/vehicles';
+
+function joinAlternatives(...parts: (string | false)[]): string {
+  return parts.filter(Boolean).join(' or ');
+}
+
+export function formatDueLimits({ dueDate, dueOdometer }: DueLimits, unit: OdometerUnit): string {
+  return `Due ${joinAlternatives(
+    dueDate !== null && formatCalendarDate(dueDate),
+    dueOdometer !== null && `at ${formatDistance(dueOdometer, unit)}`,
+  )}`;
+}
+
+/** Counts down once the reminder is due, and otherwise states its limits. */
+export function formatDueText(reminder: Reminder, now: Date): string {
+  const { dueDate, remainingDistance, odometerUnit } = reminder;
+  if (reminder.status !== 'due') {
+    return formatDueLimits(reminder, odometerUnit);
+  }
+  const dayCount = dueDate === null ? null : differenceInCalendarDays(parseISO(dueDate), now);
+  if (dayCount !== null && dayCount < 0) {
+    return `Overdue by ${formatCount(-dayCount, 'day')}`;
+  }
+  if (remainingDistance !== null && remainingDistance < 0) {
+    return `Overdue by ${formatDistance(-remainingDistance, odometerUnit)}`;
+  }
+  if (dayCount === 0 || remainingDistance === 0) {
+    return 'Due now';
+  }
+  return `Due in ${joinAlternatives(
+    dayCount !== null && formatCount(dayCount, 'day'),
+    remainingDistance !== null && formatDistance(remainingDistance, odometerUnit),
+  )}`;
+}

@@ -1,0 +1,76 @@
+import type { ReactElement } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import * as yup from 'yup';
+import type { NextServiceInput, OdometerUnit, ServicePlan } from '@/api/schema.generated';
+import { DateTimeField, SwitchField } from '@/components/form/choice-fields';
+import { FieldRow } from '@/components/form/field-frame';
+import { TextField } from '@/components/form/text-fields';
+import { odometerSchema } from '@/components/vehicles/vehicle-schema';
+import { createNumberSchema } from '@/lib/field-schemas';
+import { formatDistance } from '@/lib/vehicles';
+
+export const nextServiceSchema = yup.object({
+  odometer: odometerSchema,
+  hasNextService: yup.boolean().required(),
+  dueDate: yup.string().defined(),
+  distance: createNumberSchema({ min: 1, max: 999_999 }).when(
+    'hasNextService',
+    ([hasNextService], schema) => (hasNextService ? schema : schema.transform(() => undefined)),
+  ),
+});
+type NextServiceValues = yup.InferType<typeof nextServiceSchema>;
+
+/** The job's reminder, or the defaults if it has none. */
+export function createNextServiceValues(plan: ServicePlan): NextServiceValues {
+  const { odometer, nextService } = plan;
+  return {
+    odometer,
+    hasNextService: true,
+    dueDate: nextService?.dueDate ?? plan.defaultDueDate,
+    distance: nextService?.dueOdometer ? nextService.dueOdometer - odometer : plan.defaultDistance,
+  };
+}
+
+/** A blank field is omitted, so the server applies its default. */
+export function createNextServiceInput({
+  odometer,
+  hasNextService,
+  dueDate,
+  distance,
+}: NextServiceValues): NextServiceInput | null {
+  return hasNextService
+    ? { dueDate: dueDate || undefined, dueOdometer: distance && odometer + distance }
+    : null;
+}
+
+export function NextServiceFields({ unit }: { unit: OdometerUnit }): ReactElement {
+  const { control } = useFormContext<NextServiceValues>();
+  const values = useWatch({ control });
+  const input = nextServiceSchema.isValidSync(values)
+    ? createNextServiceInput(nextServiceSchema.cast(values))
+    : null;
+  return (
+    <>
+      <SwitchField
+        control={control}
+        name="hasNextService"
+        label="Remind about the next service"
+        hint="Switch this off for a minor job."
+      />
+      {values.hasNextService && (
+        <FieldRow>
+          <DateTimeField control={control} name="dueDate" label="Due on" mode="date" />
+          <TextField
+            control={control}
+            name="distance"
+            label="Or after"
+            hint={input?.dueOdometer ? `At ${formatDistance(input.dueOdometer, unit)}` : undefined}
+            placeholder="Standard"
+            kind="integer"
+            unit={unit}
+          />
+        </FieldRow>
+      )}
+    </>
+  );
+}

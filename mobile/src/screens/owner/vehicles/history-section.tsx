@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
+import type { ServiceRecord, Vehicle } from '@/api/schema.generated';
+import { useHistorySummary, useServiceRecords } from '@/api/service-records';
+import { Button } from '@/components/ui/button';
+import { Card, ListCard } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryState } from '@/components/ui/query-state';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
+import { colors } from '@/constants/theme';
+import { formatCalendarDate } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { formatDistance } from '@/lib/vehicles';
+import { LogEntrySheet } from './log-entry-sheet';
+
+function Statistic({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <Card style={styles.statistic}>
+      <Text variant="section">{value}</Text>
+      <Text variant="caption">{label}</Text>
+    </Card>
+  );
+}
+
+export function HistoryStatistics({ vehicleId }: { vehicleId: string }): ReactElement | null {
+  const { data: summary } = useHistorySummary(vehicleId);
+  if (!summary?.recordCount) {
+    return null;
+  }
+  const costs = summary.annualCosts.map(({ amount, currency }) => formatMoney(amount, currency));
+  return (
+    <Row gap="sm" align="stretch">
+      <Statistic
+        value={summary.recordCount.toLocaleString()}
+        label={summary.recordCount === 1 ? 'History entry' : 'History entries'}
+      />
+      <Statistic value={costs.join(' + ') || 'Nothing'} label="Spent in 12 months" />
+    </Row>
+  );
+}
+
+export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const navigation = useNavigation();
+  const query = useServiceRecords(vehicle.id);
+  const [editedRecord, setEditedRecord] = useState<ServiceRecord | null>(null);
+
+  function createEntry(record: ServiceRecord): TimelineEntry {
+    const { jobId } = record;
+    return {
+      id: record.id,
+      color: jobId ? colors.accent : colors.textMuted,
+      title: record.description,
+      amountLabel: formatMoney(record.cost, record.currency),
+      detail: joinDetails(
+        formatCalendarDate(record.date),
+        formatDistance(record.odometer, record.odometerUnit),
+        record.garageName ?? 'added by you',
+      ),
+      onPress: () => (jobId ? navigation.navigate('OwnerJob', { jobId }) : setEditedRecord(record)),
+    };
+  }
+
+  return (
+    <Section title="Service history">
+      <QueryState query={query} isInline>
+        {(records) =>
+          records.length > 0 ? (
+            <Timeline entries={records.map(createEntry)} />
+          ) : (
+            <ListCard>
+              <ListRow
+                title="No history yet"
+                subtitle="Garage visits appear here. Add your own work below."
+                leading={<IconTile icon="clock-rotate-left" color={colors.textMuted} />}
+              />
+            </ListCard>
+          )
+        }
+      </QueryState>
+      {query.hasNextPage && (
+        <Button
+          label="Show older entries"
+          variant="secondary"
+          onPress={() => query.fetchNextPage()}
+        />
+      )}
+      {editedRecord && (
+        <LogEntrySheet
+          vehicle={vehicle}
+          record={editedRecord}
+          onClose={() => setEditedRecord(null)}
+        />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistic: { flex: 1, gap: 0 },
+});

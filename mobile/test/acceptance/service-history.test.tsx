@@ -1,0 +1,43 @@
+import { screen } from '@testing-library/react-native';
+import { addDays, lightFormat, parseISO } from 'date-fns';
+import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createOwnerJob, reloadJob } from '../../../server/test/factories/jobs';
+import { createOwner } from '../../../server/test/factories/users';
+import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+describe('check 10: a job is delivered at 50,000 km', () => {
+  let job;
+
+  beforeEach(async () => {
+    const [admin, owner] = await Promise.all([createGarage(server), createOwner(server)]);
+    job = await advanceJob(
+      admin,
+      await createOwnerJob(admin, owner, { odometerIn: 49_990 }),
+      'ready',
+    );
+    await renderApp({ account: admin, path: `jobs/${job.id}` });
+    await pressButton('Move to delivered');
+    await fillFields({ Odometer: '50000' });
+    await screen.findByText('At 60,000 km');
+    await pressButton('Mark as delivered');
+    await waitUntilAbsent('Mark as delivered');
+    screen.unmount();
+    job = await reloadJob(admin, job);
+    await renderApp({ account: owner });
+  });
+
+  it('adds an entry to the history', async () => {
+    await pressButton(/2019 Honda Civic/);
+
+    expect(await screen.findByText(/50,000 km · Northside Auto/)).toBeVisible();
+  });
+
+  it('sets the reminder to 60,000 km or 180 days', async () => {
+    const dueDate = addDays(parseISO(getCalendarDate(job.deliveredAt, job.timeZone)), 180);
+    const dateText = formatCalendarDate(lightFormat(dueDate, 'yyyy-MM-dd'));
+
+    expect(await screen.findByText(`Due ${dateText} or at 60,000 km`)).toBeVisible();
+  });
+});

@@ -1,0 +1,79 @@
+import { screen } from '@testing-library/react-native';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { createLogEntry, createReminder } from '../../../server/test/factories/history';
+import { signUpUser } from '../../../server/test/factories/users';
+import { fillFields, pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let owner;
+let vehicle;
+
+beforeEach(async () => {
+  owner = await signUpUser(server);
+  vehicle = await createOwnVehicle(owner);
+  await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
+});
+
+it('adds a log entry to the history', async () => {
+  await pressButton('Add own log entry');
+  await fillFields({ 'What was done': 'Cabin filter', Cost: '47,90' });
+
+  await pressButton('Save entry');
+
+  expect(await screen.findByRole('button', { name: /Cabin filter/ })).toHaveTextContent(/47\.90/);
+});
+
+it('deletes a log entry after confirmation', async () => {
+  await createLogEntry(owner, vehicle);
+  await pressButton(/Wiper blades/);
+  await pressButton('Delete entry');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('No history yet')).toBeVisible();
+});
+
+it('counts down to a reminder after an odometer update', async () => {
+  await createReminder(owner, vehicle);
+  await pressButton(/Update odometer/);
+  await fillFields({ 'Today’s reading': '89580' });
+
+  await pressButton('Save reading');
+
+  expect(await screen.findByText('Timing belt · Due in 420 km')).toBeVisible();
+});
+
+it('refuses a reminder without a date or a reading', async () => {
+  await pressButton('Add reminder');
+  await fillFields({ 'Remind me about': 'Tyres' });
+
+  await pressButton('Save reminder');
+
+  expect(await screen.findByText('Choose a date or enter a reading')).toBeVisible();
+});
+
+it('removes a completed reminder from the list', async () => {
+  await createReminder(owner, vehicle);
+  await pressButton('Timing belt');
+
+  await pressButton('Mark as done');
+
+  expect(await screen.findByText('Nothing coming up')).toBeVisible();
+});
+
+it('shows a newer reading in the open vehicle form', async () => {
+  await pressButton('Edit vehicle');
+  await fillFields({ Model: 'Civic Si' });
+
+  await owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometer: 52_000 });
+
+  expect(await screen.findByDisplayValue('52000')).toBeVisible();
+});
+
+it('leaves the screen after deleting the vehicle', async () => {
+  await pressButton('Delete vehicle');
+
+  await pressButton('Delete');
+
+  expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+});

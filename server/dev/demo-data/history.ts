@@ -1,0 +1,50 @@
+import { addCalendarDays, getCalendarDate } from '../../src/common/calendar.js';
+import { Database } from '../../src/common/database/database.js';
+import { RemindersService } from '../../src/reminders/reminders.service.js';
+import { ServiceRecordsService } from '../../src/service-records/service-records.service.js';
+import type { DevApp } from '../create-dev-app.js';
+import { DEMO_ACCOUNTS } from './accounts.js';
+
+const TIME_ZONE = 'America/Toronto';
+
+const HISTORIES = [
+  {
+    model: 'RAV4',
+    reminder: { title: 'Tyre rotation', dayOffset: 9 },
+    logEntries: [
+      { description: 'New battery', dayOffset: -290, odometer: 121_400, cost: 219.99 },
+      { description: 'Wiper blades', dayOffset: -150, odometer: 128_150, cost: 38 },
+    ],
+  },
+  {
+    model: 'Civic',
+    reminder: { title: 'Brake fluid', dayOffset: 156 },
+    logEntries: [
+      { description: 'Oil and filter change', dayOffset: -210, odometer: 75_020, cost: 64.5 },
+      { description: 'Cabin air filter', dayOffset: -135, odometer: 79_300, cost: 24.95 },
+    ],
+  },
+];
+
+/** The demo owner's own log entries and reminders, one of which is due. */
+export async function seedOwnerHistory({ app, clock }: DevApp): Promise<void> {
+  clock.resetTime();
+  const today = getCalendarDate(clock.getCurrentTime(), TIME_ZONE);
+  for (const { model, reminder, logEntries } of HISTORIES) {
+    const { vehicleId, userId } = await app
+      .get(Database)
+      .queryRow<{ vehicleId: string; userId: string }>(
+        `SELECT vehicles.id AS vehicle_id, users.id AS user_id
+       FROM users JOIN vehicles ON vehicles.owner_user_id = users.id
+       WHERE email = $1 AND model = $2`,
+        [DEMO_ACCOUNTS.owner.email, model],
+      );
+    for (const { dayOffset, ...entry } of logEntries) {
+      const input = { ...entry, date: addCalendarDays(today, dayOffset), currency: 'CAD' };
+      await app.get(ServiceRecordsService).createLogEntry(userId, vehicleId, input, null);
+    }
+    const dueDate = addCalendarDays(today, reminder.dayOffset);
+    const input = { vehicleId, title: reminder.title, dueDate, timeZone: TIME_ZONE };
+    await app.get(RemindersService).createReminder(userId, input, null);
+  }
+}
