@@ -131,6 +131,15 @@ describe('a confirmed booking', () => {
     expect(screen.getByText(/^11:00/)).toBeVisible();
   });
 
+  it('cannot be rescheduled to its current time', async () => {
+    await pressButton('Reschedule');
+    await selectChip(/^10:00/);
+
+    await pressButton(/^Request .* at 10:00/);
+
+    expect(await screen.findByText('You already have this time')).toBeVisible();
+  });
+
   it('moves to the past list when cancelled', async () => {
     await pressButton('Cancel booking');
     await pressButton('Yes, cancel it');

@@ -4,11 +4,13 @@ import { longTextSchema } from '@/lib/field-schemas';
 /** The `serviceId` of the "Something else" option. */
 export const UNLISTED_SERVICE_ID = 'unlisted';
 
+export const startSchema = yup.string().required('Choose a time');
+
 export const bookingSchema = yup.object({
   locationId: yup.string().required(),
   vehicleId: yup.string().required('Choose the vehicle to bring'),
   serviceId: yup.string().required('Choose a service, or “Something else”'),
-  start: yup.string().required('Choose a time'),
+  start: startSchema,
   note: longTextSchema.when('serviceId', {
     is: UNLISTED_SERVICE_ID,
     then: (schema) => schema.required('Tell the garage what you need'),

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import * as yup from 'yup';
 import { useOwnBooking, useRescheduleOwnBooking } from '@/api/own-bookings';
 import type { OwnBooking } from '@/api/schema.generated';
 import { SlotField } from '@/components/bookings/slot-picker';
@@ -14,17 +15,17 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { IconTile } from '@/components/ui/tiles';
 import { formatDateAtTime, getCalendarDate } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
-import { bookingSchema } from './booking-schema';
+import { startSchema } from './booking-schema';
 import { formatRequestLabel } from './booking-wording';
-
-const rescheduleSchema = bookingSchema.pick(['start']);
 
 function RescheduleForm({ booking }: { booking: OwnBooking }): ReactElement {
   const { id, locationId, timeZone } = booking;
   const navigation = useNavigation();
   const rescheduleBooking = useRescheduleOwnBooking(id);
   const form = useAppForm({
-    schema: rescheduleSchema,
+    schema: yup.object({
+      start: startSchema.notOneOf([booking.start], 'You already have this time'),
+    }),
     defaultValues: { start: '' },
     onSubmit: rescheduleBooking,
     onSuccess() {
