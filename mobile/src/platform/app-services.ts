@@ -26,11 +26,24 @@ export interface FileGateway {
   printFile(file: DownloadedFile): Promise<void>;
 }
 
+export interface Coordinates {
+  lat: number;
+  lng: number;
+}
+
+export interface LocationGateway {
+  /** True until the user has answered the system's permission dialog. */
+  isPermissionUndetermined(): Promise<boolean>;
+  /** Asks for permission if necessary. Null means denied; a rejection means no position. */
+  requestPosition(): Promise<Coordinates | null>;
+}
+
 /** Everything that differs between production, development and tests. An entry point passes it in. */
 export interface AppServices {
   apiUrl: string;
   fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
   fileGateway: FileGateway;
+  locationGateway: LocationGateway;
   pushGateway: PushGateway;
   tokenStorage: TokenStorage;
 }

@@ -1,10 +1,12 @@
 import type { AppServices } from './app-services';
 import { fileGateway } from './file-gateway';
+import { locationGateway } from './location-gateway';
 import { tokenStorage } from './token-storage';
 
 /** The real services that the production and development entry points share. */
 export const deviceServices: Omit<AppServices, 'apiUrl' | 'pushGateway'> = {
   fetch: (request, options) => fetch(request, options),
   fileGateway,
+  locationGateway,
   tokenStorage,
 };

@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { App } from '@/app';
 import { createAppRuntime } from '@/context/app-runtime';
 import { FakePushGateway } from '../../dev/fake-push-gateway';
+import { createLocationGateway } from './location-gateway';
 import { TestNetwork } from './test-network';
 
 /** The real server, in the form that the server's test factories take. */
@@ -35,6 +36,7 @@ export async function renderApp({ account, path, ...serviceOverrides } = {}) {
     apiUrl: server.url,
     fetch: network.fetch,
     fileGateway: { shareFile: jest.fn(), printFile: jest.fn() },
+    locationGateway: createLocationGateway(),
     pushGateway: new FakePushGateway('test-device'),
     tokenStorage: createTokenStorage(account),
     ...serviceOverrides,

@@ -14,6 +14,7 @@ import { selectCurrentEstimate } from './estimate-rules';
 import { EstimateSection } from './estimate-section';
 import { JobStatusCard } from './job-status-card';
 import { convertStageEvent, JobTimeline, listEstimateEvents } from './job-timeline';
+import { RatingSection } from './rating-section';
 import { ShareJobButton } from './share-job-button';
 import { VisitDetails } from './visit-details';
 
@@ -41,6 +42,7 @@ function JobContent({
     <>
       <ScrollContent>
         <JobStatusCard job={job} isLive={isLive} />
+        {job.stage === 'delivered' && <RatingSection access={access} job={job} />}
         {invoice && (
           <CustomerInvoiceSection access={access} invoice={invoice} currency={currency} />
         )}

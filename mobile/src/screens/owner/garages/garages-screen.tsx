@@ -1,6 +1,123 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
+import { Keyboard, StyleSheet, View } from 'react-native';
+import { useDirectoryLocations } from '@/api/directory';
 import { TabHeader } from '@/components/account/tab-header';
+import { Button } from '@/components/ui/button';
+import { Chips } from '@/components/ui/chips';
+import { Column, Row } from '@/components/ui/layout';
+import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { SearchField } from '@/components/ui/search-field';
+import { spacing } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import type { Coordinates } from '@/platform/app-services';
+import { GarageCard } from './garage-card';
+import { GarageMap } from './garage-map';
+import { LocalitySuggestions } from './locality-suggestions';
+import { NearMeNotice } from './near-me-notice';
+import { useNearMe } from './use-near-me';
+
+const VIEW_OPTIONS = [
+  { value: 'list', label: 'List' },
+  { value: 'map', label: 'Map' },
+];
+
+const NO_GARAGES = {
+  icon: 'warehouse',
+  title: 'No garages yet',
+  message: 'Garages appear here as soon as they join Baylight.',
+};
+
+const NO_MATCHING_GARAGES = {
+  ...NO_MATCHES,
+  title: 'No garages match',
+  message: 'Try another name, or search near a town or postcode.',
+};
 
 export function GaragesScreen(): ReactElement {
-  return <TabHeader title="Garages" />;
+  const [searchText, setSearchText] = useState('');
+  const [origin, setOrigin] = useState<{ name: string; position: Coordinates }>();
+  const [view, setView] = useState('list');
+  const debouncedText = useDebouncedValue(searchText.trim());
+  const search = (searchText && debouncedText) || undefined;
+  const query = useDirectoryLocations({ search, ...origin?.position });
+
+  function selectOrigin(name: string, { lat, lng }: Coordinates): void {
+    Keyboard.dismiss();
+    setSearchText('');
+    setOrigin({ name, position: { lat, lng } });
+  }
+
+  const nearMe = useNearMe((position) => selectOrigin('you', position));
+  const isTownRequired = nearMe.notice === 'denied' || nearMe.notice === 'unavailable';
+
+  function changeSearchText(text: string): void {
+    setSearchText(text);
+    setView('list');
+    nearMe.dismissNotice();
+  }
+
+  function changeView(selectedView: string): void {
+    setView(selectedView);
+    nearMe.dismissNotice();
+  }
+
+  const header = (
+    <TabHeader
+      title="Garages"
+      subtitle={origin ? `Nearest to ${origin.name}` : 'Find one near you'}
+    >
+      <Row gap="sm" align="stretch">
+        <Column isFlexible>
+          <SearchField
+            placeholder={isTownRequired ? 'Town or postcode' : 'Name, town, postcode'}
+            value={searchText}
+            onChange={changeSearchText}
+          />
+        </Column>
+        <Button
+          label="Near me"
+          icon="crosshair"
+          variant="tinted"
+          isCompact
+          onPress={nearMe.startSearch}
+        />
+      </Row>
+    </TabHeader>
+  );
+  const suggestions = search && (
+    <LocalitySuggestions
+      search={search}
+      onSelect={(locality) => selectOrigin(locality.postcode ?? locality.town, locality)}
+    />
+  );
+  // Notices and the empty, loading and error states belong to the list.
+  const visibleView = nearMe.notice || !query.data?.length ? 'list' : view;
+
+  return (
+    <Screen header={header}>
+      {GarageMap && (
+        <View style={styles.toolbar}>
+          <Chips label="View" options={VIEW_OPTIONS} value={visibleView} onChange={changeView} />
+        </View>
+      )}
+      {GarageMap && visibleView === 'map' ? (
+        <GarageMap query={query} />
+      ) : (
+        <PagedList
+          // A new origin or notice starts at the top of the list.
+          key={`${origin?.name}:${nearMe.notice}`}
+          query={query}
+          shape="cards"
+          header={nearMe.notice ? <NearMeNotice {...nearMe} /> : suggestions}
+          emptyState={search ? NO_MATCHING_GARAGES : NO_GARAGES}
+          renderItem={(location) => <GarageCard location={location} />}
+        />
+      )}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({
+  toolbar: { paddingTop: spacing.md },
+});

@@ -1,0 +1,31 @@
+import type { DirectoryLocation, LocalitySuggestion } from '@/api/schema.generated';
+import { getDeviceCountryCode } from '@/lib/locale';
+import { formatDistance } from '@/lib/vehicles';
+
+const KM_PER_MILE = 1.609344;
+const MILE_COUNTRY_CODES = ['GB', 'US'];
+
+function joinAddressParts(...parts: (string | null)[]): string {
+  return parts.filter(Boolean).join(', ');
+}
+
+/** Uses the unit of the road signs in the device's country. */
+export function formatGarageDistance(distanceKm: number): string {
+  const unit = MILE_COUNTRY_CODES.includes(getDeviceCountryCode() ?? '') ? 'mi' : 'km';
+  const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;
+  return formatDistance(Number(distance.toFixed(distance < 10 ? 1 : 0)), unit);
+}
+
+export function formatAddress({ address, town, postcode }: DirectoryLocation): string {
+  return joinAddressParts(address, town, postcode);
+}
+
+export function formatLocalityArea(locality: LocalitySuggestion): string {
+  const { postcode, town, nearbyCity, region, countryName } = locality;
+  return joinAddressParts(
+    postcode && town,
+    nearbyCity && `Near ${nearbyCity}`,
+    region,
+    countryName,
+  );
+}

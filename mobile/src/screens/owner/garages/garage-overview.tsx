@@ -1,0 +1,108 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { DirectoryLocation } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { Card, ListCard } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { IconTile, InitialsTile } from '@/components/ui/tiles';
+import { formatMoney } from '@/lib/money';
+import { formatPhone } from '@/lib/phone';
+import { openDirections } from '@/platform/directions';
+import { startPhoneCall } from '@/platform/phone-call';
+import { formatAddress } from './directory-wording';
+import { GarageCard, GarageStatusRow } from './garage-card';
+import { OpeningHoursCard } from './opening-hours-card';
+
+interface LocationProps {
+  location: DirectoryLocation;
+}
+
+function ContactCard({ location }: LocationProps): ReactElement {
+  const { phone } = location;
+  const address = formatAddress(location);
+  return (
+    <Card>
+      <Row align="flex-start">
+        <InitialsTile name={location.garageName} />
+        <Column gap="none" isFlexible>
+          <Text variant="label" selectable>
+            {address}
+          </Text>
+          {phone !== null && (
+            <Text variant="caption" selectable>
+              {formatPhone(phone)}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      <GarageStatusRow location={location} />
+      <Row gap="sm">
+        {phone !== null && (
+          <Button
+            label="Call"
+            icon="phone"
+            variant="secondary"
+            isCompact
+            isFlexible
+            onPress={() => startPhoneCall(phone)}
+          />
+        )}
+        <Button
+          label="Directions"
+          icon="navigation"
+          variant="secondary"
+          isCompact
+          isFlexible
+          onPress={() => openDirections(address)}
+        />
+      </Row>
+    </Card>
+  );
+}
+
+function ServicesCard({ location }: LocationProps): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListCard>
+      {location.services.map((service) => (
+        <ListRow
+          key={service.id}
+          title={service.name}
+          subtitle={`From ${formatMoney(service.price, location.currency)} plus parts and tax`}
+          leading={<IconTile icon="wrench" />}
+          onPress={() =>
+            navigation.navigate('NewBooking', { locationId: location.id, serviceId: service.id })
+          }
+        />
+      ))}
+      {location.services.length === 0 && (
+        <ListRow title="No price list yet" subtitle="Book a visit and describe what you need." />
+      )}
+    </ListCard>
+  );
+}
+
+export function GarageOverview({ location }: LocationProps): ReactElement {
+  return (
+    <>
+      <ContactCard location={location} />
+      <Section title="Services">
+        <ServicesCard location={location} />
+      </Section>
+      <Section title="Opening hours">
+        <OpeningHoursCard location={location} />
+      </Section>
+      {location.otherLocations.length > 0 && (
+        <Section title="Other locations">
+          {location.otherLocations.map((otherLocation) => (
+            // On a card, a distance would read as the distance from the user.
+            <GarageCard key={otherLocation.id} location={{ ...otherLocation, distanceKm: null }} />
+          ))}
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,46 @@
+import { openSettings } from 'expo-linking';
+import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
+import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
+import { colors } from '@/constants/theme';
+import type { NearMe } from './use-near-me';
+
+const CONTENT_BY_NOTICE = {
+  explanation: {
+    title: 'See the closest garages first',
+    message: 'Baylight uses your location only to sort garages by distance.',
+  },
+  denied: {
+    color: colors.warning,
+    title: 'Location is off',
+    message: 'Type your town or postcode above, or allow location access in your settings.',
+  },
+  unavailable: {
+    color: colors.warning,
+    title: 'We couldn’t find your position',
+    message: 'Check that location services are on, or type your town or postcode above.',
+  },
+};
+
+export function NearMeNotice({ notice, locateDevice, dismissNotice }: NearMe): ReactElement | null {
+  if (!notice) {
+    return null;
+  }
+  const action =
+    notice === 'denied'
+      ? Platform.OS !== 'web' && { label: 'Open Settings', onPress: openSettings }
+      : { label: notice === 'explanation' ? 'Continue' : 'Try again', onPress: locateDevice };
+  return (
+    <PromptCard icon="location-crosshairs" {...CONTENT_BY_NOTICE[notice]}>
+      {action && <Button {...action} variant="tinted" isCompact isFlexible />}
+      <Button
+        label="Dismiss"
+        variant="secondary"
+        isCompact
+        isFlexible={!action}
+        onPress={dismissNotice}
+      />
+    </PromptCard>
+  );
+}

@@ -1,0 +1,57 @@
+import { formatInTimeZone } from 'date-fns-tz';
+import type { ReactElement } from 'react';
+import type { DirectoryLocation } from '@/api/schema.generated';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCalendarDate, formatTimeOfDay } from '@/lib/dates';
+
+const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+
+/** 2024-01-01 was a Monday. */
+function formatWeekday(weekday: number): string {
+  return formatCalendarDate(`2024-01-0${weekday}`, { weekday: 'long' });
+}
+
+function listPeriodLabels(hours: DirectoryLocation['hours'], weekday: number): string[] {
+  const labels = hours
+    .filter((period) => period.weekday === weekday)
+    .sort((left, right) => left.opensAt.localeCompare(right.opensAt))
+    .map((period) => `${formatTimeOfDay(period.opensAt)} – ${formatTimeOfDay(period.closesAt)}`);
+  return labels.length > 0 ? labels : ['Closed'];
+}
+
+export function OpeningHoursCard({ location }: { location: DirectoryLocation }): ReactElement {
+  const currentWeekday = Number(formatInTimeZone(useCurrentTime(), location.timeZone, 'i'));
+  return (
+    <Card>
+      {WEEKDAYS.map((weekday) => {
+        const textProps =
+          weekday === currentWeekday
+            ? ({ variant: 'label' } as const)
+            : { color: colors.textMuted };
+        return (
+          <Row
+            key={weekday}
+            align="flex-start"
+            justify="space-between"
+            gap="xs"
+            isWrapping
+            accessible
+          >
+            <Text {...textProps}>{formatWeekday(weekday)}</Text>
+            <Column gap="none" align="flex-end">
+              {listPeriodLabels(location.hours, weekday).map((label) => (
+                <Text key={label} {...textProps}>
+                  {label}
+                </Text>
+              ))}
+            </Column>
+          </Row>
+        );
+      })}
+    </Card>
+  );
+}

@@ -1,0 +1,105 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { openURL } from 'expo-linking';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import { createReview } from '../../../server/test/factories/reviews';
+import { createService } from '../../../server/test/factories/services';
+import { signUpUser } from '../../../server/test/factories/users';
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  selectChip,
+  waitUntilAbsent,
+} from '../support/interactions';
+import { createLocationGateway } from '../support/location-gateway';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let owner;
+
+beforeAll(async () => {
+  admin = await createGarage(server, {
+    name: 'Polar Motors',
+    location: { lat: 62.46, lng: -114.37 },
+  });
+  await createGarage(server, { name: 'Tundra Tyres', location: { lat: 62.5, lng: -114.37 } });
+  owner = await signUpUser(server);
+});
+
+describe('Near me', () => {
+  let locationGateway;
+
+  beforeEach(async () => {
+    locationGateway = createLocationGateway({
+      position: { lat: 62.45, lng: -114.37 },
+      isPermissionUndetermined: true,
+    });
+    await renderApp({ account: owner, locationGateway });
+    await openTab('Garages');
+    await pressButton('Near me');
+  });
+
+  it('explains the permission before the system asks', async () => {
+    await screen.findByText(/only to sort garages by distance/);
+
+    expect(locationGateway.requestPosition).not.toHaveBeenCalled();
+  });
+
+  it('offers the town search when the phone has no position', async () => {
+    locationGateway.requestPosition.mockRejectedValue(new Error('Location services are disabled'));
+
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText('Town or postcode')).toBeVisible();
+  });
+
+  it('shows the garage of a tapped map marker, with its distance', async () => {
+    await pressButton('Continue');
+    await screen.findByText('1.1 km');
+    await selectChip('Map');
+
+    fireEvent.press(await screen.findByLabelText('Tundra Tyres on the map'));
+
+    expect(await screen.findByRole('button', { name: /Tundra Tyres/ })).toHaveTextContent(
+      /5\.6 km/,
+    );
+  });
+});
+
+describe('Garage detail', () => {
+  beforeAll(async () => {
+    await createService(admin);
+    await createReview(admin, { stars: 4, text: 'Quick and fair' });
+  });
+
+  beforeEach(() => renderApp({ account: owner, path: `garages/${admin.locationId}` }));
+
+  it('shows prices, the rating and reviews', async () => {
+    expect(await screen.findByText(/90\.00 plus parts and tax/)).toBeVisible();
+    expect(screen.getByText('4.0 · 1 review')).toBeVisible();
+    expect(screen.getByText('Quick and fair')).toBeVisible();
+  });
+
+  it('opens directions to the street address', async () => {
+    await pressButton('Directions');
+
+    expect(openURL).toHaveBeenCalledWith(
+      'https://maps.apple.com/?daddr=214%20Dupont%20St%2C%20Toronto',
+    );
+  });
+});
+
+it('rates a delivered job through its tracking link', async () => {
+  const staff = await createGarage(server);
+  const job = await advanceJob(staff, await createJob(staff), 'delivered');
+  await renderApp({ path: `t/${getTrackingToken(job)}` });
+
+  await selectChip('4 stars');
+  await fillFields({ 'Your review (optional)': 'Ready on time' });
+  await pressButton('Post review');
+  await waitUntilAbsent('Post review');
+
+  expect(screen.getByLabelText('4 out of 5 stars')).toBeVisible();
+  expect(screen.getByText('Ready on time')).toBeVisible();
+});
