@@ -5,8 +5,9 @@ import {
   createCustomerVehicle,
 } from './factories/customers.js';
 import { createGarage } from './factories/garages.js';
+import { advanceJob, createJob } from './factories/jobs.js';
 import { listAllItems } from './support/api-client.js';
-import { useTestServer } from './support/test-server.js';
+import { runScheduledTask, useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
 let admin;
@@ -51,6 +52,16 @@ it('pages the list by name, regardless of case and accents', async () => {
   await Promise.all(['Zoe', 'émile', 'Ann', 'Ann'].map((name) => createCustomer(admin, { name })));
 
   expect(await listCustomerNames({ limit: 1 })).toEqual(['Ann', 'Ann', 'émile', 'Zoe']);
+});
+
+it('filters by a due next service', async () => {
+  await advanceJob(admin, await createJob(admin, { customer: { name: 'Due' } }), 'delivered');
+  server.clock.advanceMinutes(170 * 24 * 60);
+  await advanceJob(admin, await createJob(admin, { customer: { name: 'Not due' } }), 'delivered');
+
+  await runScheduledTask(server, 'check_due_reminders');
+
+  expect(await listCustomerNames({ isServiceDue: true })).toEqual(['Due']);
 });
 
 it('clears an email that is updated to blank text', async () => {

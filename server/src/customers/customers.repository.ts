@@ -74,7 +74,7 @@ export function lockCustomer(
 export function listCustomers(
   client: DatabaseClient,
   garageId: string,
-  { search, cursor, limit }: CustomerQuery,
+  { search, isServiceDue, cursor, limit }: CustomerQuery,
 ): Promise<(CustomerSummary & { searchText: string })[]> {
   return client.queryRows(
     `SELECT *,
@@ -85,9 +85,12 @@ export function listCustomers(
          SELECT garage_customer_id FROM vehicles WHERE garage_id = $1 AND search_text LIKE $2
        )))
        AND ($3::text IS NULL OR (search_text, id) > ($3, $4))
+       AND ($6::boolean IS NOT TRUE OR id = ANY (ARRAY(
+         SELECT customer_id FROM due_customer_vehicles WHERE garage_id = $1
+       )))
      ORDER BY search_text, id
      LIMIT $5`,
-    [garageId, search && `%${search}%`, cursor?.searchText, cursor?.id, limit + 1],
+    [garageId, search && `%${search}%`, cursor?.searchText, cursor?.id, limit + 1, isServiceDue],
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { CustomerSummary } from '@/api/schema.generated';
 import { ListRow } from '@/components/ui/list-row';
 import { InitialsTile } from '@/components/ui/tiles';
@@ -9,9 +9,11 @@ const MAX_VISIBLE_PLATE_COUNT = 2;
 
 export function CustomerRow({
   customer,
+  control,
   onPress,
 }: {
   customer: CustomerSummary;
+  control?: ReactNode;
   onPress: () => void;
 }): ReactElement {
   const { name, phone, plates } = customer;
@@ -20,9 +22,9 @@ export function CustomerRow({
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(formatPhone(phone), vehicleText)}
+      subtitle={joinDetails(customer.isPhoneUnconfirmed ? 'Number not confirmed' : formatPhone(phone), vehicleText)}
       leading={<InitialsTile name={name} />}
-      onPress={onPress}
+      control={control} onPress={onPress}
     />
   );
 }

@@ -6,10 +6,16 @@ import { GarageTabHeader } from '@/components/garage/garage-tab-header';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
+import { Chips } from '@/components/ui/chips';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { startPhoneCall } from '@/platform/phone-call';
+
+const FILTER_OPTIONS = [{ value: false, label: 'All' }, { value: true, label: 'Service due' }];
+
+const NO_SERVICE_DUE = { icon: 'oil-can', title: 'Nobody is due', message: 'Customers appear here two weeks before their next service.' };
 
 const NO_CUSTOMERS = {
   icon: 'user-group',
@@ -21,7 +27,9 @@ export function CustomersScreen(): ReactElement {
   const navigation = useNavigation();
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
-  const query = useCustomers({ search });
+  const [isServiceDue, setIsServiceDue] = useState(false);
+  const query = useCustomers({ search, isServiceDue: String(isServiceDue) });
+  const emptyListState = isServiceDue ? NO_SERVICE_DUE : NO_CUSTOMERS;
   const header = (
     <GarageTabHeader title="Customers">
       <SearchField placeholder="Name, phone or plate" value={searchText} onChange={setSearchText} />
@@ -31,11 +39,13 @@ export function CustomersScreen(): ReactElement {
     <Screen header={header}>
       <PagedList
         query={query}
-        emptyState={search ? NO_MATCHES : NO_CUSTOMERS}
+        toolbar={<Chips label="Filter customers" options={FILTER_OPTIONS} value={isServiceDue} onChange={setIsServiceDue} />}
+emptyState={search ? NO_MATCHES : emptyListState}
         renderItem={(customer) => (
           <ListCard>
             <CustomerRow
               customer={customer}
+control={isServiceDue && <Button label="Call" accessibilityLabel={`Call ${customer.name}`} variant="tinted" isCompact onPress={() => startPhoneCall(customer.phone)} />}
               onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
             />
           </ListCard>
