@@ -36,7 +36,7 @@ function DaySchedule({ date }: { date: string }): ReactElement {
       <StateMessage
         icon="moon"
         color={colors.textMuted}
-        title={`Closed on ${formatLongDate(date)}`}
+        title="Closed on this day"
         message="Choose another day above."
       />
     ) : (

@@ -30,10 +30,10 @@ export function CalendarEvent({ booking }: { booking: Booking }): ReactElement {
         {customerName}
       </Text>
       <Text variant="caption" color={color} numberOfLines={1} style={styles.line}>
-        {joinDetails(label, locationLabel)}
+        {label}
       </Text>
       <Text variant="caption" numberOfLines={1} style={styles.line}>
-        {formatBookedWork(booking)}
+        {joinDetails(locationLabel, formatBookedWork(booking))}
       </Text>
     </Touchable>
   );

@@ -27,7 +27,7 @@ export function RequestRow({ booking, freeBayCount, control }: RequestRowProps):
   return (
     <ListRow
       title={booking.customerName}
-      subtitle={`${formatDateAtTime(booking.start, booking.timeZone)}\n${details}`}
+      subtitle={`Asks for ${formatDateAtTime(booking.start, booking.timeZone)}\n${details}`}
       leading={<IconTile {...BOOKING_STATUSES.requested} />}
       control={control}
       onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}
