@@ -95,6 +95,14 @@ describe('rescheduling', () => {
     expect(response.body).toMatchObject({ status: 'requested', end: getSlotStart(admin, '15:00') });
   });
 
+  it('to the same start keeps the confirmation', async () => {
+    const { start } = await acceptBooking();
+
+    expect((await owner.patch(`/me/bookings/${booking.id}`).send({ start })).body.status).toBe(
+      'confirmed',
+    );
+  });
+
   it('by staff keeps the status and duration', async () => {
     const walkIn = await createBooking(admin, { end: getSlotStart(admin, '12:00') });
 
@@ -125,6 +133,14 @@ it('does not let the owner cancel after check-in', async () => {
     .send({ status: 'cancelled' });
 
   expect(response.body.code).toBe('INVALID_BOOKING_CHANGE');
+});
+
+it("records no odometer reading for a walk-in's new vehicle", async () => {
+  const { customerId } = await createBooking(admin);
+
+  expect(await listAllItems(admin, `/customers/${customerId}/vehicles`)).toMatchObject([
+    { odometer: null },
+  ]);
 });
 
 it('yields one job per booking', async () => {

@@ -4,7 +4,9 @@ import { createDevApp, type DevApp } from '../create-dev-app.js';
 import { seedBookings } from './bookings.js';
 import { seedCatalogue } from './catalogue.js';
 import { seedCustomers } from './customers.js';
+import { seedDirectory } from './directory.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
+import { seedOwnerHistory } from './history.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
 
 /** Makes the seeded notifications part of the past: all sent, and read unless they are recent. */
@@ -22,6 +24,8 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   const customers = await seedCustomers(devApp, garage.advisor);
   const repairs = await seedCatalogue(devApp, garage);
   await seedJobs(devApp, { garage, customers, repairs });
+  await seedDirectory(devApp);
+  await seedOwnerHistory(devApp);
   await seedBookings(devApp, { garage, customers, repairs });
 }
 

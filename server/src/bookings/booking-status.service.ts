@@ -65,7 +65,10 @@ export class BookingStatusService {
     const { booking, location } = await this.lockBooking(client, key);
     const start = update.start ?? booking.start;
     const offsetMs = differenceInMilliseconds(start, booking.start);
-    const isExtension = actor === 'garage' && offsetMs === 0;
+    const isExtension = offsetMs === 0;
+    if (isExtension && !update.end) {
+      return booking;
+    }
     if (!isBeforeCheckIn(booking.status) && !(booking.status === 'checked_in' && isExtension)) {
       throw createChangeError(booking, 'rescheduled');
     }

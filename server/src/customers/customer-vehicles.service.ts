@@ -9,7 +9,12 @@ import { createSinglePage, type Page } from '../common/pagination.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { publishChange } from '../live/live.repository.js';
 import { findCustomerVehicle, listCustomerVehicles } from '../vehicles/vehicles.repository.js';
-import type { Vehicle, VehicleInput, VehicleUpdate } from '../vehicles/vehicles.schemas.js';
+import type {
+  NewVehicle,
+  Vehicle,
+  VehicleInput,
+  VehicleUpdate,
+} from '../vehicles/vehicles.schemas.js';
 import { VehiclesService } from '../vehicles/vehicles.service.js';
 import { findCustomer, lockCustomer } from './customers.repository.js';
 
@@ -44,7 +49,7 @@ export class CustomerVehiclesService {
     client: DatabaseClient,
     garageId: string,
     customerId: string,
-    input: VehicleInput,
+    input: NewVehicle,
   ): Promise<Vehicle> {
     const parent = { garageId, garageCustomerId: customerId };
     const vehicle = await this.vehiclesService.addVehicle(client, parent, input);

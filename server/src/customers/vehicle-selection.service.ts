@@ -73,9 +73,6 @@ export class VehicleSelectionService {
     if (!newVehicle) {
       throw new FieldError('VALIDATION_FAILED', 'vehicleId', 'Required without newVehicle');
     }
-    return this.customerVehiclesService.addVehicle(client, garageId, customerId, {
-      odometer: 0,
-      ...newVehicle,
-    });
+    return this.customerVehiclesService.addVehicle(client, garageId, customerId, newVehicle);
   }
 }

@@ -3,7 +3,7 @@ import { FieldError } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import { normalizeSearchText } from '../common/search-text.js';
 import { publishChange } from '../live/live.repository.js';
-import type { Vehicle, VehicleInput, VehicleQuery } from './vehicles.schemas.js';
+import type { NewVehicle, Vehicle, VehicleQuery } from './vehicles.schemas.js';
 
 /** Either `ownerUserId`, or `garageId` with `garageCustomerId`. */
 export interface VehicleParent {
@@ -32,7 +32,7 @@ const rejectDuplicateCustomerPlate = mapUniqueViolation(
 export function insertVehicle(
   client: DatabaseClient,
   parent: VehicleParent,
-  input: VehicleInput,
+  input: NewVehicle,
 ): Promise<Vehicle> {
   return client
     .queryRow<Vehicle>(

@@ -26,6 +26,9 @@ export const vehicleInputSchema = z
   .meta({ id: 'VehicleInput' });
 export type VehicleInput = z.output<typeof vehicleInputSchema>;
 
+/** A vehicle that is created for a booking has no reading yet. */
+export type NewVehicle = Omit<VehicleInput, 'odometer'> & { odometer?: number };
+
 export const vehicleUpdateSchema = vehicleInputSchema.partial().meta({ id: 'VehicleUpdate' });
 export type VehicleUpdate = z.output<typeof vehicleUpdateSchema>;
 

@@ -11,7 +11,7 @@ import {
   updateVehicle,
   type VehicleParent,
 } from './vehicles.repository.js';
-import type { Vehicle, VehicleInput, VehicleUpdate } from './vehicles.schemas.js';
+import type { NewVehicle, Vehicle, VehicleUpdate } from './vehicles.schemas.js';
 
 /** The writes that an owner's and a garage's vehicle rows share. Callers check the scope. */
 @Injectable()
@@ -24,11 +24,13 @@ export class VehiclesService {
   async addVehicle(
     client: DatabaseClient,
     parent: VehicleParent,
-    input: VehicleInput,
+    input: NewVehicle,
   ): Promise<Vehicle> {
     this.validateYear(input.year);
     const vehicle = await insertVehicle(client, parent, input);
-    return this.recordOdometer(client, vehicle, input.odometer);
+    return input.odometer === undefined
+      ? vehicle
+      : this.recordOdometer(client, vehicle, input.odometer);
   }
 
   async applyUpdate(
