@@ -12,9 +12,12 @@ import { HealthModule } from './health/health.module.js';
 import { InventoryModule } from './inventory/inventory.module.js';
 import { InvoicesModule } from './invoices/invoices.module.js';
 import { JobActivityModule } from './job-activity/job-activity.module.js';
+import { JobPhotosModule } from './job-photos/job-photos.module.js';
 import { JobWorkflowModule } from './job-workflow/job-workflow.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
+import { MediaModule } from './media/media.module.js';
+import { MessagesModule } from './messages/messages.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
 import { PhoneConfirmationModule } from './phone-confirmation/phone-confirmation.module.js';
 import { RemindersModule } from './reminders/reminders.module.js';
@@ -41,9 +44,12 @@ import { VehiclesModule } from './vehicles/vehicles.module.js';
     InventoryModule,
     InvoicesModule,
     JobActivityModule,
+    JobPhotosModule,
     JobsModule,
     JobWorkflowModule,
     LiveModule,
+    MediaModule,
+    MessagesModule,
     NotificationsModule,
     PhoneConfirmationModule,
     RemindersModule,

@@ -56,6 +56,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   BOOKING_HAS_JOB: 'This booking already has a job card.',
   ALREADY_REVIEWED: 'You have already rated this job.',
   JOB_NOT_DELIVERED: 'You can rate a job once the vehicle is back with you.',
+
+  INVALID_IMAGE: 'That file isn’t a complete photo. Choose another one.',
+  IMAGE_TOO_LARGE: 'A photo can be at most 15 MB and 50 megapixels.',
 };
 
 /** Returns the wording that users see for any thrown value. */

@@ -10,6 +10,7 @@ export const LIVE_RESOURCES = [
   'garage',
   'invoice',
   'job',
+  'message',
   'notification',
   'part',
   'profile',
