@@ -18,7 +18,7 @@ import { observeDeviceState } from '@/platform/device-state';
 
 export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
-  const isSessionRestored = useStore(runtime.sessionStore, (state) => state.isRestored);
+  const isSessionRestored = useStore(runtime.offlineStorage.store, (state) => state.isRestored);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
 
   useEffect(() => observeDeviceState(), []);

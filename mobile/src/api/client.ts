@@ -1,6 +1,6 @@
 import createClient, { type Client } from 'openapi-fetch';
 import type { AppServices } from '@/platform/app-services';
-import type { SessionStore } from '@/stores/session-store';
+import type { Session, SessionStore } from '@/stores/session-store';
 import { ApiError } from './api-error';
 import type { ErrorResponse, paths } from './schema.generated';
 
@@ -24,10 +24,17 @@ async function fetchWithTimeout(services: AppServices, request: Request): Promis
   }
 }
 
-/** A client for the JSON operations. It sends the session token, and a 401 ends that session. */
-export function createApiClient(services: AppServices, sessionStore: SessionStore): ApiClient {
+/**
+ * A client for the JSON operations. It sends the token of `fixedSession`, or else of the current
+ * session, and a 401 ends that session.
+ */
+export function createApiClient(
+  services: AppServices,
+  sessionStore: SessionStore,
+  fixedSession?: Session,
+): ApiClient {
   async function fetchWithSession(request: Request): Promise<Response> {
-    const { session } = sessionStore.getState();
+    const session = fixedSession ?? sessionStore.getState().session;
     if (session) {
       request.headers.set('Authorization', `Bearer ${session.token}`);
     }

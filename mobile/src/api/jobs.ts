@@ -1,24 +1,38 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { searchCachedOpenJobs } from '@/offline/open-jobs';
+import { applyPendingMoves } from '@/offline/pending-changes';
+import { usePendingCommands } from '@/offline/use-command-queue';
+import { hasErrorCode } from './api-error';
 import { createDetailKey, createListKey } from './query-keys';
-import type {
-  Job,
-  JobCounts,
-  JobInput,
-  JobSummary,
-  JobUpdate,
-  StageMoveInput,
-} from './schema.generated';
+import type { Job, JobCounts, JobInput, JobSummary, JobUpdate } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
   type ListFilter,
   type PagedQuery,
+  replaceQueryData,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
 
+/** Includes queued stage moves. Without a connection it searches the cached open jobs. */
 export function useJobs(filter: ListFilter<'listJobs'>): PagedQuery<JobSummary> {
-  return usePagedQuery(createListKey('job', 'jobs', filter), (api, cursor) =>
+  const queryClient = useQueryClient();
+  const commands = usePendingCommands();
+  const query = usePagedQuery(createListKey('job', 'jobs', filter), (api, cursor) =>
     api.GET('/jobs', { params: { query: { ...filter, cursor } } }),
+  );
+  const isUnreachable = query.isPaused || hasErrorCode(query.error, 'NETWORK_ERROR', 'TIMEOUT');
+  const hasClosedJobs = !query.isPlaceholderData && query.data?.some((job) => !job.isOpen);
+  const cachedJobs =
+    isUnreachable && !hasClosedJobs ? searchCachedOpenJobs(queryClient, filter) : [];
+  if (cachedJobs.length === 0 && query.isPlaceholderData) {
+    return query;
+  }
+  const jobs = cachedJobs.length > 0 ? cachedJobs : query.data;
+  return replaceQueryData(
+    query,
+    jobs?.map((job) => applyPendingMoves(job, commands)),
   );
 }
 
@@ -28,14 +42,17 @@ export function useJobCounts(query: ListFilter<'countOpenJobs'>): ApiQuery<JobCo
   );
 }
 
+/** Includes queued stage moves. */
 export function useJob(id: string): ApiQuery<Job> {
-  return useApiQuery(createDetailKey('job', id), (api) =>
+  const commands = usePendingCommands();
+  const query = useApiQuery(createDetailKey('job', id), (api) =>
     api.GET('/jobs/{id}', { params: { path: { id } } }),
   );
+  return replaceQueryData(query, query.data && applyPendingMoves(query.data, commands));
 }
 
 export function useCreateJob(): ApiMutation<JobInput, Job> {
-  return useApiMutation(['job', 'customer'], (api, body, header) =>
+  return useApiMutation(['job', 'customer', 'booking'], (api, body, header) =>
     api.POST('/jobs', { body, params: { header } }),
   );
 }
@@ -43,11 +60,5 @@ export function useCreateJob(): ApiMutation<JobInput, Job> {
 export function useUpdateJob(id: string): ApiMutation<JobUpdate, Job> {
   return useApiMutation(['job'], (api, body) =>
     api.PATCH('/jobs/{id}', { body, params: { path: { id } } }),
-  );
-}
-
-export function useMoveJobStage(id: string): ApiMutation<StageMoveInput, Job> {
-  return useApiMutation(['job'], (api, body, header) =>
-    api.POST('/jobs/{id}/stage', { body, params: { path: { id }, header } }),
   );
 }

@@ -1,3 +1,4 @@
+import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { createDetailKey } from './query-keys';
 import type { HistorySummary, ServiceRecord, ServiceRecordInput } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
@@ -17,19 +18,21 @@ export function useHistorySummary(vehicleId: string): ApiQuery<HistorySummary> {
   );
 }
 
-/** Creates an entry unless `id` is given. */
+/** Updates the entry `id`, or queues a new one. */
 export function useSaveLogEntry(
   vehicleId: string,
   id?: string,
-): ApiMutation<ServiceRecordInput, ServiceRecord> {
-  return useApiMutation(['service_record', 'vehicle', 'reminder'], (api, body, header) =>
-    id
-      ? api.PATCH('/me/service-records/{id}', { body, params: { path: { id } } })
-      : api.POST('/me/vehicles/{id}/service-records', {
-          body,
-          params: { path: { id: vehicleId }, header },
-        }),
+): ApiMutation<ServiceRecordInput, unknown> {
+  const enqueueCommand = useEnqueueCommand();
+  const updateLogEntry = useApiMutation(
+    ['service_record', 'vehicle', 'reminder'],
+    (api, body: ServiceRecordInput) =>
+      api.PATCH('/me/service-records/{id}', { body, params: { path: { id: id ?? '' } } }),
   );
+  return id
+    ? updateLogEntry
+    : (body) =>
+        enqueueCommand({ type: 'add_log_entry', subject: 'Service history', vehicleId, body });
 }
 
 export function useDeleteLogEntry(): ApiMutation<string, unknown> {

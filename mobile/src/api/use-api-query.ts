@@ -54,3 +54,11 @@ export function usePagedQuery<Item>(
     ...options,
   });
 }
+
+/** Returns `query` with data that is derived on the device. */
+export function replaceQueryData<Query extends { data: unknown }>(
+  query: Query,
+  data: Query['data'],
+): Query {
+  return { ...query, data, isPlaceholderData: false };
+}

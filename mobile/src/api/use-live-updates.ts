@@ -9,7 +9,7 @@ export function useLiveUpdates(
   tokenName: 'sessionToken' | 'trackingToken' | 'shareToken',
   token: string | undefined,
 ): boolean {
-  const { services, queryClient } = useAppRuntime();
+  const { services, queryClient, liveEventStore } = useAppRuntime();
   const isOnline = useIsOnline();
   const isForeground = useIsForeground();
   const [isSubscribed, setIsSubscribed] = useState(false);
@@ -30,12 +30,15 @@ export function useLiveUpdates(
         onDisconnect: () => setIsSubscribed(false),
         // The responses reveal the cause, such as an ended session.
         onRefusal: () => void queryClient.invalidateQueries(),
-        onChange: (resource, id) => invalidateRecord(queryClient, resource, id),
+        onChange(resource, id) {
+          invalidateRecord(queryClient, resource, id);
+          liveEventStore.setState({ resource, id });
+        },
       },
     );
     connection.open();
     return () => connection.close();
-  }, [services, queryClient, tokenName, token, isOnline, isForeground]);
+  }, [services, queryClient, liveEventStore, tokenName, token, isOnline, isForeground]);
 
   return isSubscribed;
 }

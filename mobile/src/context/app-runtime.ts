@@ -1,11 +1,18 @@
 import { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
-import { useStore } from 'zustand';
+import { createStore, type StoreApi, useStore } from 'zustand';
 import { type ApiClient, createApiClient } from '@/api/client';
+import type { LiveResource } from '@/api/schema.generated';
+import { OfflineStorage } from '@/offline/offline-storage';
 import type { AppServices } from '@/platform/app-services';
 import { createPreferencesStore, type PreferencesStore } from '@/stores/preferences-store';
 import { createSessionStore, type Session, type SessionStore } from '@/stores/session-store';
 import { useRequiredContext } from './required-context';
+
+/** How long data that no screen shows stays available offline. */
+const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+
+type LiveEvent = { resource: LiveResource; id: string } | null;
 
 /** The app's stateful objects. No module holds state, so each test gets its own. */
 export interface AppRuntime {
@@ -14,22 +21,24 @@ export interface AppRuntime {
   queryClient: QueryClient;
   sessionStore: SessionStore;
   preferencesStore: PreferencesStore;
+  /** The latest change that the server reported. */
+  liveEventStore: StoreApi<LiveEvent>;
+  offlineStorage: OfflineStorage;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
-  const queryClient = new QueryClient({ defaultOptions: { queries: { retry: false } } });
-  const sessionStore = createSessionStore(services.tokenStorage);
-  sessionStore.subscribe(({ session }, previousState) => {
-    if (previousState.session && !session) {
-      queryClient.clear();
-    }
+  const queryClient = new QueryClient({
+    defaultOptions: { queries: { retry: false, gcTime: CACHE_LIFETIME_MS } },
   });
+  const sessionStore = createSessionStore(services.tokenStorage);
   return {
     services,
     api: createApiClient(services, sessionStore),
     queryClient,
     sessionStore,
     preferencesStore: createPreferencesStore(),
+    liveEventStore: createStore<LiveEvent>(() => null),
+    offlineStorage: new OfflineStorage(services, queryClient, sessionStore),
   };
 }
 

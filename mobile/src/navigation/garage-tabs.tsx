@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
+import { useOpenJobSync } from '@/offline/open-jobs';
 import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
@@ -22,6 +23,9 @@ export const GARAGE_TAB_PATHS: Record<keyof GarageTabParams, string> = {
   Inventory: 'inventory',
 };
 
+/** Loads a tab's list before it is opened, so that it is cached for offline use. */
+const PRELOAD_OPTIONS = { lazy: false };
+
 const Tab = createBottomTabNavigator<GarageTabParams>();
 
 export function GarageTabs(
@@ -29,6 +33,7 @@ export function GarageTabs(
 ): ReactElement {
   const screenOptions = useTabNavigatorOptions();
   usePushNotifications();
+  useOpenJobSync();
   return (
     <Tab.Navigator screenOptions={screenOptions}>
       <Tab.Screen
@@ -40,12 +45,12 @@ export function GarageTabs(
       <Tab.Screen
         name="Customers"
         component={CustomersScreen}
-        options={createTabOptions('Customers', 'user-group')}
+        options={{ ...createTabOptions('Customers', 'user-group'), ...PRELOAD_OPTIONS }}
       />
       <Tab.Screen
         name="Inventory"
         component={InventoryScreen}
-        options={createTabOptions('Inventory', 'boxes-stacked')}
+        options={{ ...createTabOptions('Inventory', 'boxes-stacked'), ...PRELOAD_OPTIONS }}
       />
     </Tab.Navigator>
   );

@@ -8,7 +8,7 @@ import {
   signUpUser,
 } from '../../../server/test/factories/users';
 import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { renderApp, server, terminateApp } from '../support/render-app';
 
 describe('Sign in', () => {
   async function submitCredentials(email, password) {
@@ -22,7 +22,7 @@ describe('Sign in', () => {
     await submitCredentials(user.email, PASSWORD);
     await screen.findByText('Add your first vehicle');
 
-    screen.unmount();
+    terminateApp();
     await renderApp({ tokenStorage: services.tokenStorage });
 
     expect(await screen.findByText('Add your first vehicle')).toBeVisible();

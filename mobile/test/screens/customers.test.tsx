@@ -23,14 +23,15 @@ describe('the list', () => {
   });
 
   it('loads on Retry after a failure', async () => {
-    network.failRequests('/customers');
     await openTab('Customers');
+    network.failRequests('/customers');
+    await fillFields({ 'Name, phone or plate': 'zzz' });
     await screen.findByText('Couldn’t load this');
     network.restoreRequests();
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('No customers yet')).toBeVisible();
+    expect(await screen.findByText('No matches')).toBeVisible();
   });
 });
 

@@ -1,4 +1,4 @@
-import { render, screen, waitFor } from '@testing-library/react-native';
+import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '@/app';
 import { createAppRuntime } from '@/context/app-runtime';
@@ -11,10 +11,16 @@ export const server = { url: process.env.TEST_API_URL };
 
 const runtimes = [];
 
-afterEach(() => {
-  // Cancels the cache's garbage collection timers.
-  runtimes.splice(0).forEach((runtime) => runtime.queryClient.clear());
-});
+/** Ends the app as the system would: its timers stop, and only stored data remains. */
+export function terminateApp() {
+  cleanup();
+  for (const runtime of runtimes.splice(0)) {
+    runtime.offlineStorage.close();
+    runtime.queryClient.clear();
+  }
+}
+
+afterEach(terminateApp);
 
 function createTokenStorage(account) {
   const session = account && { token: account.token, userId: account.user.id };
@@ -30,8 +36,12 @@ function createTokenStorage(account) {
  * Starts the whole app, signed in as `account` (an API client from the factories) if one is given.
  * `path` is a deep link to open. Other options replace entries of `AppServices`.
  */
-export async function renderApp({ account, path, ...serviceOverrides } = {}) {
-  const network = new TestNetwork();
+export async function renderApp({
+  account,
+  path,
+  network = new TestNetwork(),
+  ...serviceOverrides
+} = {}) {
   const runtime = createAppRuntime({
     apiUrl: server.url,
     fetch: network.fetch,
@@ -41,6 +51,8 @@ export async function renderApp({ account, path, ...serviceOverrides } = {}) {
     tokenStorage: createTokenStorage(account),
     ...serviceOverrides,
   });
+  // No garbage collection timer, which would keep the test process alive.
+  runtime.queryClient.setQueryDefaults([], { gcTime: Infinity });
   runtimes.push(runtime);
   Linking.getInitialURL.mockReturnValue(path && `baylight://${path}`);
   render(<App runtime={runtime} />);

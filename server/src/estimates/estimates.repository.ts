@@ -71,10 +71,10 @@ export function findEstimate(
 }
 
 /** Newest first. */
-export function listEstimates(client: DatabaseClient, jobId: string): Promise<Estimate[]> {
+export function listEstimates(client: DatabaseClient, ...jobIds: string[]): Promise<Estimate[]> {
   return client.queryRows(
-    `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = $1 ORDER BY version DESC`,
-    [jobId],
+    `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = ANY ($1) ORDER BY version DESC`,
+    [jobIds],
   );
 }
 

@@ -91,9 +91,9 @@ export function findLineItem(
   ]);
 }
 
-export function listLineItems(client: DatabaseClient, jobId: string): Promise<LineItem[]> {
+export function listLineItems(client: DatabaseClient, ...jobIds: string[]): Promise<LineItem[]> {
   return client.queryRows(
-    `SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE job_id = $1 ORDER BY sequence_number`,
-    [jobId],
+    `SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE job_id = ANY ($1) ORDER BY sequence_number`,
+    [jobIds],
   );
 }

@@ -1,8 +1,16 @@
-import { Controller, Get, Post } from '@nestjs/common';
+import { Body, Controller, Get, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
-import { IdParam, Returns, ReturnsNoContent } from '../common/decorators.js';
-import { type JobActivity, jobActivitySchema } from './job-activity.schemas.js';
+import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../common/decorators.js';
+import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import {
+  type JobActivity,
+  jobActivitySchema,
+  type JobNote,
+  type JobNoteInput,
+  jobNoteInputSchema,
+  jobNoteSchema,
+} from './job-activity.schemas.js';
 import { JobActivityService } from './job-activity.service.js';
 
 @Controller('jobs/:id')
@@ -14,6 +22,18 @@ export class JobActivityController {
   @Returns(jobActivitySchema)
   getJobActivity(@CurrentStaff() staff: Staff, @IdParam() jobId: string): Promise<JobActivity> {
     return this.jobActivityService.getActivity(staff, jobId);
+  }
+
+  @Post('notes')
+  @Audience('staff')
+  @ReturnsCreated(jobNoteSchema)
+  createJobNote(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: jobNoteInputSchema }) input: JobNoteInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<JobNote> {
+    return this.jobActivityService.createNote(staff, jobId, input.text, idempotencyKey);
   }
 
   @Post('notifications/:notificationId/resend')

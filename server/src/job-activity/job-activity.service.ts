@@ -1,17 +1,24 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { findJob, lockJob } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
+import { publishChange } from '../live/live.repository.js';
 import { listDeliveries } from '../notifications/deliveries.repository.js';
 import { DeliveryService } from '../notifications/delivery.service.js';
-import type { JobActivity } from './job-activity.schemas.js';
+import type { JobActivity, JobNote } from './job-activity.schemas.js';
+import { insertJobNote, listJobNotes } from './job-notes.repository.js';
 
 @Injectable()
 export class JobActivityService {
   constructor(
     private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly idempotencyService: IdempotencyService,
     private readonly deliveryService: DeliveryService,
   ) {}
 
@@ -19,8 +26,27 @@ export class JobActivityService {
     requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
     return {
       stageEvents: await listStageEvents(this.database, jobId),
+      notes: await listJobNotes(this.database, jobId),
       deliveries: await listDeliveries(this.database, jobId),
     };
+  }
+
+  createNote(
+    staff: Staff,
+    jobId: string,
+    text: string,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<JobNote> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
+      await publishChange(client, 'job', jobId, [job.locationId]);
+      return insertJobNote(
+        client,
+        jobId,
+        { text, byName: staff.name },
+        this.clock.getCurrentTime(),
+      );
+    });
   }
 
   resendNotification(staff: Staff, jobId: string, notificationId: string): Promise<void> {

@@ -43,6 +43,16 @@ export class JobsController {
     return this.jobsService.countOpenJobs(staff, query);
   }
 
+  @Get('open')
+  @Audience('staff')
+  @Returns(createPageSchema(jobSchema))
+  listOpenJobDetails(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: jobQuerySchema.pick({ cursor: true, limit: true }) }) query: JobQuery,
+  ): Promise<Page<Job>> {
+    return this.jobsService.listOpenJobDetails(staff, query);
+  }
+
   @Get(':id')
   @Audience('staff')
   @Returns(jobSchema)

@@ -8,9 +8,11 @@ import { createPage, type Page } from '../common/pagination.js';
 import {
   canSendEstimate,
   exceedsApprovedTotal,
+  type JobPricing,
   listBillableLines,
 } from '../estimates/estimate-rules.js';
-import { getJobPricing } from '../estimates/estimates.repository.js';
+import { getJobPricing, listEstimates } from '../estimates/estimates.repository.js';
+import { listLineItems } from '../estimates/line-items.repository.js';
 import { listStaffAtLocations } from '../staff/staff.repository.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
@@ -60,17 +62,27 @@ export class JobsService {
 
   async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
     const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
-    const pricing = await getJobPricing(client, job);
-    const hasBillableLines = listBillableLines(pricing.lineItems).length > 0;
-    return {
-      ...createJobSummary(job),
-      ...pricing,
-      totals: calculateTotals(job.lineAmounts, job.taxRatePct),
-      canSendEstimate: !job.invoice && canSendEstimate(pricing),
-      canCreateInvoice: !job.invoice && hasBillableLines && !exceedsApprovedTotal(pricing),
-      trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
-      stageSequence: listStageSequence(job.stage, job.estimateStatus === 'sent'),
-    };
+    return this.createJobDetail(job, await getJobPricing(client, job));
+  }
+
+  /** For the app's offline cache. */
+  async listOpenJobDetails(staff: Staff, query: JobQuery): Promise<Page<Job>> {
+    const jobs = await listJobs(this.database, staff.garageId, staff.locationIds, {
+      ...query,
+      isOpen: true,
+    });
+    const page = createPage(jobs, query.limit, (job) => job.sequenceNumber);
+    const jobIds = page.items.map((job) => job.id);
+    const lineItems = await listLineItems(this.database, ...jobIds);
+    const estimates = await listEstimates(this.database, ...jobIds);
+    const items = page.items.map((job) =>
+      this.createJobDetail(job, {
+        lineItems: lineItems.filter(({ jobId }) => jobId === job.id),
+        estimates: estimates.filter(({ jobId }) => jobId === job.id),
+        taxRatePct: job.taxRatePct,
+      }),
+    );
+    return { ...page, items };
   }
 
   updateJob(staff: Staff, jobId: string, update: JobUpdate): Promise<Job> {
@@ -98,6 +110,19 @@ export class JobsService {
     }
     await updateJob(client, { ...job, ...update });
     await publishJobChange(client, job);
+  }
+
+  private createJobDetail(job: JobRow, pricing: JobPricing): Job {
+    const hasBillableLines = listBillableLines(pricing.lineItems).length > 0;
+    return {
+      ...createJobSummary(job),
+      ...pricing,
+      totals: calculateTotals(job.lineAmounts, job.taxRatePct),
+      canSendEstimate: !job.invoice && canSendEstimate(pricing),
+      canCreateInvoice: !job.invoice && hasBillableLines && !exceedsApprovedTotal(pricing),
+      trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
+      stageSequence: listStageSequence(job.stage, job.estimateStatus === 'sent'),
+    };
   }
 
   private async getMechanic(

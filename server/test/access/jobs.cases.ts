@@ -41,6 +41,12 @@ export const cases = {
     expectedStage: 'received',
     note: 'On the lift',
   }),
+  listOpenJobDetails: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: ({ job }) => ({ marker: job.id }),
+  },
+  createJobNote: createJobCase({ text: 'Locking nut is in the glovebox' }),
   getJobActivity: createJobCase(),
   resendNotification: { audience: 'staff', scope: 'location', arrange: arrangeFailedSms },
   listOwnJobs: { audience: 'user', scope: 'owner', arrange: ({ job }) => ({ marker: job.id }) },

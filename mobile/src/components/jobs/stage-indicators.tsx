@@ -5,8 +5,11 @@ import { Badge } from '@/components/ui/badge';
 import { SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { colors, getTint, radii } from '@/constants/theme';
+import { hasPendingChanges } from '@/offline/pending-changes';
+import { usePendingCommands } from '@/offline/use-command-queue';
 
 /** Starts at 1. A cancelled job is at 0. */
 function getStepNumber(stage: Stage): number {
@@ -28,7 +31,8 @@ export function WaitingForPartsBadge(): ReactElement {
 
 export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
   const isDeclined = job.isOpen && job.estimateStatus === 'declined';
-  if (!isDeclined && !job.isWaitingForParts) {
+  const isPending = hasPendingChanges(job.id, usePendingCommands());
+  if (!isPending && !isDeclined && !job.isWaitingForParts) {
     return null;
   }
   return (
@@ -41,6 +45,7 @@ export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null
         />
       )}
       {job.isWaitingForParts && <WaitingForPartsBadge />}
+      {isPending && <PendingSyncBadge />}
     </Row>
   );
 }

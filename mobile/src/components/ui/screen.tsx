@@ -1,8 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, readableWidth, spacing } from '@/constants/theme';
-import { useIsOnline } from '@/hooks/use-device-state';
-import { Banner } from './banner';
+import { colors, readableWidth } from '@/constants/theme';
+import { SyncStatus } from './sync-status';
 
 interface ScreenProps {
   header?: ReactNode;
@@ -11,16 +10,11 @@ interface ScreenProps {
 }
 
 export function Screen({ header, children }: ScreenProps): ReactElement {
-  const isOnline = useIsOnline();
   return (
     <View style={styles.screen}>
       {header}
       <View style={styles.body}>
-        {!isOnline && (
-          <View style={styles.banner}>
-            <Banner icon="cloud-off" color={colors.warning} message="You’re offline." />
-          </View>
-        )}
+        <SyncStatus />
         {children}
       </View>
     </View>
@@ -30,5 +24,4 @@ export function Screen({ header, children }: ScreenProps): ReactElement {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.background },
   body: { ...readableWidth, flex: 1 },
-  banner: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg },
 });

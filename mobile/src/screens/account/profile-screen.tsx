@@ -1,10 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, use } from 'react';
-import { useSignOut } from '@/api/auth';
 import { useUpdateProfile } from '@/api/profile';
 import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
+import { SignOutButton } from '@/components/account/sign-out-button';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
@@ -24,7 +23,6 @@ export function ProfileScreen(): ReactElement {
   const user = useCurrentUser();
   const garage = use(GarageContext);
   const updateProfile = useUpdateProfile();
-  const signOut = useSignOut();
   const editButton = (
     <IconButton
       icon="edit-2"
@@ -75,7 +73,7 @@ export function ProfileScreen(): ReactElement {
             </ListCard>
           </Section>
         )}
-        <Button label="Sign out" icon="log-out" variant="secondary" onPress={signOut} />
+        <SignOutButton />
       </ScrollContent>
     </Screen>
   );

@@ -1,8 +1,9 @@
 import { compareDesc } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useJobActivity } from '@/api/job-activity';
-import type { Delivery, Estimate, Job, StageEvent } from '@/api/schema.generated';
+import type { Delivery, Estimate, Job, JobNote, StageEvent } from '@/api/schema.generated';
 import { QueryState } from '@/components/ui/query-state';
+import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { colors } from '@/constants/theme';
@@ -14,6 +15,8 @@ import {
   formatEstimateStatus,
   formatEstimateTitle,
 } from '../estimate/estimate-wording';
+import { usePendingCommands } from '@/offline/use-command-queue';
+import { AddNoteButton } from './add-note-button';
 import { DeliveryStatus } from './delivery-status';
 
 interface ActivityEntry extends Omit<TimelineEntry, 'timeLabel'> {
@@ -37,6 +40,10 @@ function createStageEntry({
     title: label,
     detail: joinDetails(byName, note && `${noteLabel}: ${note}`),
   };
+}
+
+function createNoteEntry({ id, at, text, byName }: JobNote): ActivityEntry {
+  return { id, at, color: colors.text, title: `Note by ${byName}`, detail: text };
 }
 
 function createDeliveryEntry(jobId: string, delivery: Delivery): ActivityEntry {
@@ -77,18 +84,36 @@ function createEstimateEntries(estimate: Estimate, currency: string): ActivityEn
 export function ActivityTab({ job }: { job: Job }): ReactElement {
   const now = useCurrentTime();
   const query = useJobActivity(job.id);
+  const pendingEntries = usePendingCommands()
+    .filter((command) => command.type === 'add_job_note')
+    .filter((command) => command.jobId === job.id)
+    .map(({ id, text }) => ({
+      id,
+      color: colors.warning,
+      title: 'Your note',
+      detail: text,
+      footer: <PendingSyncBadge />,
+    }));
   return (
-    <QueryState query={query} isInline>
-      {({ stageEvents, deliveries }) => {
-        const entries = [
-          ...deliveries.map((delivery) => createDeliveryEntry(job.id, delivery)),
-          ...stageEvents.map(createStageEntry),
-          ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),
-        ]
-          .sort((first, second) => compareDesc(first.at, second.at))
-          .map((entry) => ({ ...entry, timeLabel: formatDayAndTime(entry.at, job.timeZone, now) }));
-        return <Timeline entries={entries} />;
-      }}
-    </QueryState>
+    <>
+      <AddNoteButton job={job} />
+      {pendingEntries.length > 0 && <Timeline entries={pendingEntries} />}
+      <QueryState query={query} isInline>
+        {({ stageEvents, notes, deliveries }) => {
+          const entries = [
+            ...deliveries.map((delivery) => createDeliveryEntry(job.id, delivery)),
+            ...notes.map(createNoteEntry),
+            ...stageEvents.map(createStageEntry),
+            ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),
+          ]
+            .sort((first, second) => compareDesc(first.at, second.at))
+            .map((entry) => ({
+              ...entry,
+              timeLabel: formatDayAndTime(entry.at, job.timeZone, now),
+            }));
+          return <Timeline entries={entries} />;
+        }}
+      </QueryState>
+    </>
   );
 }

@@ -1,11 +1,15 @@
 import { type ReactElement, useState } from 'react';
-import { useMoveJobStage } from '@/api/jobs';
+import { ApiError } from '@/api/api-error';
 import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { showSuccessToast } from '@/lib/toasts';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { DeliverJobSheet } from './deliver-job-sheet';
 import { type NotedMove, StageNoteSheet } from './stage-note-sheet';
+
+/** The button stays busy this long, so that a double tap cannot move two stages. */
+const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface StageActions {
   /** Moves at once, except to `delivered`, which opens its sheet. */
@@ -15,14 +19,30 @@ interface StageActions {
   moveSheet: ReactElement | null;
 }
 
+/** Checks the cached stock, so that the delivery sheet can report a shortage before it closes. */
+function rejectStockShortage({ lineItems }: Job, input: StageMoveInput): void {
+  const isShort = lineItems.some(
+    (line) => line.approved && !line.isUsed && line.qty > (line.stockQty ?? Infinity),
+  );
+  if (isShort && input.shouldUseRemainingParts && !input.confirmNegativeStock) {
+    throw new ApiError('INSUFFICIENT_STOCK', 409);
+  }
+}
+
 export function useStageActions(job: Job): StageActions {
-  const moveJobStage = useStockConfirmation(useMoveJobStage(job.id));
+  const enqueueCommand = useEnqueueCommand();
   const [move, setMove] = useState<NotedMove | null>(null);
   const Sheet = move?.stage === 'delivered' ? DeliverJobSheet : StageNoteSheet;
 
-  async function submitMove(input: StageMoveInput): Promise<void> {
-    const { number, stage } = await moveJobStage(input);
-    showSuccessToast(`${number}: ${STAGE_APPEARANCE[stage].label}`);
+  const submitMove = useStockConfirmation(async (body: StageMoveInput) => {
+    rejectStockShortage(job, body);
+    await enqueueCommand({ type: 'move_stage', subject: job.number, jobId: job.id, body });
+    showSuccessToast(`${job.number}: ${STAGE_APPEARANCE[body.stage].label}`);
+  });
+
+  async function moveAtOnce(stage: Stage): Promise<void> {
+    await submitMove({ stage, expectedStage: job.stage });
+    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   }
 
   function openMoveSheet(kind: NotedMove['kind'], stage: Stage): void {
@@ -31,9 +51,7 @@ export function useStageActions(job: Job): StageActions {
 
   return {
     moveForward: (stage) =>
-      stage === 'delivered'
-        ? openMoveSheet('forward', stage)
-        : submitMove({ stage, expectedStage: job.stage }),
+      stage === 'delivered' ? openMoveSheet('forward', stage) : moveAtOnce(stage),
     openMoveSheet,
     moveSheet: move && (
       <Sheet

@@ -9,6 +9,7 @@ import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
+import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
@@ -17,6 +18,7 @@ import { formatCalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
+import { usePendingCommands } from '@/offline/use-command-queue';
 import { LogEntrySheet } from './log-entry-sheet';
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
@@ -49,6 +51,16 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
   const navigation = useNavigation();
   const query = useServiceRecords(vehicle.id);
   const [editedRecord, setEditedRecord] = useState<ServiceRecord | null>(null);
+  const pendingEntries = usePendingCommands()
+    .filter((command) => command.type === 'add_log_entry')
+    .filter((command) => command.vehicleId === vehicle.id)
+    .map(({ id, body }) => ({
+      id,
+      color: colors.warning,
+      title: body.description,
+      detail: formatCalendarDate(body.date),
+      footer: <PendingSyncBadge />,
+    }));
 
   function createEntry(record: ServiceRecord): TimelineEntry {
     const { jobId } = record;
@@ -68,18 +80,21 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
 
   return (
     <Section title="Service history">
+      {pendingEntries.length > 0 && <Timeline entries={pendingEntries} />}
       <QueryState query={query} isInline>
         {(records) =>
           records.length > 0 ? (
             <Timeline entries={records.map(createEntry)} />
           ) : (
-            <ListCard>
-              <ListRow
-                title="No history yet"
-                subtitle="Garage visits appear here. Add your own work below."
-                leading={<IconTile icon="clock-rotate-left" color={colors.textMuted} />}
-              />
-            </ListCard>
+            pendingEntries.length === 0 && (
+              <ListCard>
+                <ListRow
+                  title="No history yet"
+                  subtitle="Garage visits appear here. Add your own work below."
+                  leading={<IconTile icon="clock-rotate-left" color={colors.textMuted} />}
+                />
+              </ListCard>
+            )
           )
         }
       </QueryState>

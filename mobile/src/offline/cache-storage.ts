@@ -1,0 +1,83 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { dehydrate, type DehydratedState, hydrate, type QueryClient } from '@tanstack/react-query';
+import { isRejection } from '@/api/api-error';
+
+const KEY_PREFIX = 'baylight.cache.';
+
+// On Android, AsyncStorage holds 6 MB in total and cannot read a value above 2 MB.
+const MAX_CACHE_BYTES = 3_000_000;
+const MAX_VALUE_BYTES = 1_000_000;
+
+type CachedQuery = DehydratedState['queries'][number];
+
+/** The app cannot start without the account. Open jobs come next, then everything else. */
+function getPriority({ queryKey: [resource], state: { data } }: CachedQuery): number {
+  if (resource === 'profile' || resource === 'garage') {
+    return 2;
+  }
+  const isOpenJob = typeof data === 'object' && data !== null && 'isOpen' in data && data.isOpen;
+  return isOpenJob ? 1 : 0;
+}
+
+/** Returns JSON arrays within the size limits. What does not fit is the oldest of the lowest priority. */
+export function serializeQueries(queries: CachedQuery[]): string[] {
+  const encoder = new TextEncoder();
+  const chunks: { items: string[]; byteCount: number }[] = [];
+  let totalByteCount = 0;
+  const sortedQueries = [...queries].sort(
+    (first, second) =>
+      getPriority(second) - getPriority(first) ||
+      second.state.dataUpdatedAt - first.state.dataUpdatedAt,
+  );
+  for (const query of sortedQueries) {
+    // A failed refetch must not hide the data after a restart.
+    const json = JSON.stringify({
+      ...query,
+      state: { ...query.state, status: 'success', error: null },
+    });
+    const byteCount = encoder.encode(json).length;
+    if (byteCount > MAX_VALUE_BYTES || totalByteCount + byteCount > MAX_CACHE_BYTES) {
+      continue;
+    }
+    totalByteCount += byteCount;
+    const chunk = chunks.find((candidate) => candidate.byteCount + byteCount <= MAX_VALUE_BYTES);
+    if (chunk) {
+      chunk.items.push(json);
+      chunk.byteCount += byteCount;
+    } else {
+      chunks.push({ items: [json], byteCount });
+    }
+  }
+  return chunks.map(({ items }) => `[${items.join()}]`);
+}
+
+async function listKeys(prefix: string): Promise<string[]> {
+  return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
+}
+
+export async function saveCache(queryClient: QueryClient, userId: string): Promise<void> {
+  const { queries } = dehydrate(queryClient, {
+    shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isRejection(state.error),
+  });
+  const entries = serializeQueries(queries).map((value, index): [string, string] => [
+    `${KEY_PREFIX}${userId}.${index}`,
+    value,
+  ]);
+  if (entries.length > 0) {
+    await AsyncStorage.multiSet(entries);
+  }
+  const storedKeys = await listKeys(KEY_PREFIX);
+  await AsyncStorage.multiRemove(
+    storedKeys.filter((storedKey) => !entries.some(([key]) => key === storedKey)),
+  );
+}
+
+export async function restoreCache(queryClient: QueryClient, userId: string): Promise<void> {
+  for (const [, value] of await AsyncStorage.multiGet(await listKeys(KEY_PREFIX + userId))) {
+    hydrate(queryClient, { queries: JSON.parse(value ?? '[]') });
+  }
+}
+
+export async function deleteCache(): Promise<void> {
+  await AsyncStorage.multiRemove(await listKeys(KEY_PREFIX));
+}

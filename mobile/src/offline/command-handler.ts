@@ -1,0 +1,38 @@
+import type { QueryClient } from '@tanstack/react-query';
+import type { ApiClient } from '@/api/client';
+import type { AppServices } from '@/platform/app-services';
+import type { Session } from '@/stores/session-store';
+import type { Command, CommandType } from './commands';
+
+/** Each lane sends its commands in order, independently of the other. */
+export const LANES = ['data', 'upload'] as const;
+export type Lane = (typeof LANES)[number];
+
+export interface CommandContext {
+  /** Bound to `session`, so a command is never sent as another user. */
+  api: ApiClient;
+  session: Session;
+  services: AppServices;
+  queryClient: QueryClient;
+  /** Takes a fraction from 0 to 1. */
+  reportProgress(progress: number): void;
+}
+
+export interface Rejection {
+  /** The wording of the notice. */
+  message: string;
+  /** Returns what replaces a queued command, the refused one included. By default only that one is removed. */
+  replaceCommand?(command: Command): Command[];
+}
+
+export interface CommandHandler<Type extends CommandType> {
+  lane: Lane;
+  /** Resolves after the cache shows the result. It must be safe to repeat. */
+  sendCommand(command: Command<Type>, context: CommandContext): Promise<void>;
+  /** If it throws, the command stays queued. */
+  handleRejection(
+    command: Command<Type>,
+    error: unknown,
+    context: CommandContext,
+  ): Promise<Rejection> | Rejection;
+}

@@ -1,0 +1,37 @@
+import type { ServiceRecordInput, StageMoveInput } from '@/api/schema.generated';
+
+/** The payloads are stored on the device: a change needs a new version in `queue-storage.ts`. */
+interface PayloadByCommandType {
+  move_stage: { jobId: string; body: StageMoveInput };
+  add_job_note: { jobId: string; text: string };
+  add_log_entry: { vehicleId: string; body: ServiceRecordInput };
+}
+
+export type CommandType = keyof PayloadByCommandType;
+
+/** `subject` names the record in a notice, such as a job number. */
+export type NewCommand<Type extends CommandType = CommandType> = {
+  [Key in Type]: { type: Key; subject: string } & PayloadByCommandType[Key];
+}[Type];
+
+/** `id` is also the idempotency key. */
+export type Command<Type extends CommandType = CommandType> = {
+  [Key in Type]: {
+    type: Key;
+    subject: string;
+    id: string;
+    createdAt: string;
+  } & PayloadByCommandType[Key];
+}[Type];
+
+/** Reports a command that the server refused. It stays until the user dismisses it. */
+export interface SyncNotice {
+  id: string;
+  subject: string;
+  message: string;
+}
+
+export interface QueueContent {
+  commands: Command[];
+  notices: SyncNotice[];
+}

@@ -1,0 +1,68 @@
+import type { QueryClient } from '@tanstack/react-query';
+import { createStore } from 'zustand';
+import { createApiClient } from '@/api/client';
+import type { AppServices } from '@/platform/app-services';
+import type { Session, SessionStore } from '@/stores/session-store';
+import { deleteCache, restoreCache, saveCache } from './cache-storage';
+import { CommandQueue } from './command-queue';
+
+const SAVE_DELAY_MS = 1000;
+
+/** Opens the query cache and the command queue of each session's user, and closes them after it. */
+export class OfflineStorage {
+  /** `isRestored` is false until the stored session and its cache have been read. */
+  readonly store = createStore<{ queue: CommandQueue | null; isRestored: boolean }>(() => ({
+    queue: null,
+    isRestored: false,
+  }));
+  private unsubscribeFromCache?: () => void;
+  private saveTimer?: ReturnType<typeof setTimeout>;
+
+  constructor(
+    private readonly services: AppServices,
+    private readonly queryClient: QueryClient,
+    private readonly sessionStore: SessionStore,
+  ) {
+    sessionStore.subscribe(({ session, isRestored }, previousState) => {
+      if (isRestored && (session !== previousState.session || !previousState.isRestored)) {
+        this.close();
+        (session ? this.openSession(session) : this.clearCache())
+          .catch(console.error)
+          .finally(() => this.store.setState({ isRestored: true }));
+      }
+    });
+  }
+
+  close(): void {
+    this.unsubscribeFromCache?.();
+    clearTimeout(this.saveTimer);
+    this.saveTimer = undefined;
+    this.store.getState().queue?.close();
+    this.store.setState({ queue: null });
+  }
+
+  private async openSession(session: Session): Promise<void> {
+    const { services, queryClient } = this;
+    const api = createApiClient(services, this.sessionStore, session);
+    const queue = new CommandQueue({ api, session, services, queryClient });
+    this.store.setState({ queue });
+    this.unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
+      if (event.type === 'updated') {
+        this.scheduleSave(session.userId);
+      }
+    });
+    await Promise.all([restoreCache(queryClient, session.userId), queue.open()]);
+  }
+
+  private clearCache(): Promise<void> {
+    this.queryClient.clear();
+    return deleteCache();
+  }
+
+  private scheduleSave(userId: string): void {
+    this.saveTimer ??= setTimeout(() => {
+      this.saveTimer = undefined;
+      saveCache(this.queryClient, userId).catch(console.error);
+    }, SAVE_DELAY_MS);
+  }
+}

@@ -1,0 +1,52 @@
+import { hasErrorCode } from '@/api/api-error';
+import { type ApiClient, readData } from '@/api/client';
+import { getErrorMessage } from '@/api/error-messages';
+import { createDetailKey, invalidateKey } from '@/api/query-keys';
+import { STAGE_APPEARANCE } from '@/constants/stages';
+import type { CommandHandler } from './command-handler';
+import type { Command } from './commands';
+
+async function describeCause(api: ApiClient, id: string, error: unknown): Promise<string> {
+  if (!hasErrorCode(error, 'STAGE_CONFLICT')) {
+    return getErrorMessage(error);
+  }
+  const { stageEvents } = await readData(
+    api.GET('/jobs/{id}/activity', { params: { path: { id } } }),
+  );
+  const [event] = stageEvents;
+  return event
+    ? `${event.byName} moved this job to ${STAGE_APPEARANCE[event.stage].label}.`
+    : getErrorMessage(error);
+}
+
+/** The note of a dropped move becomes an internal job note, so that typed text is not lost. */
+function convertToNote({ id, subject, createdAt, jobId, body }: Command<'move_stage'>): Command[] {
+  return body.note
+    ? [{ type: 'add_job_note', id: `${id}-note`, subject, createdAt, jobId, text: body.note }]
+    : [];
+}
+
+export const stageMoveHandler: CommandHandler<'move_stage'> = {
+  lane: 'data',
+
+  async sendCommand({ id, jobId, body }, { api, queryClient }) {
+    const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
+    const job = await readData(api.POST('/jobs/{id}/stage', { body, params }));
+    // Only an existing entry is replaced: after a sign-out the cache must stay empty.
+    queryClient.setQueriesData({ queryKey: createDetailKey('job', jobId) }, job);
+    await invalidateKey(queryClient, ['job']);
+  },
+
+  async handleRejection({ jobId, body }, error, { api, queryClient }) {
+    const cause = await describeCause(api, jobId, error);
+    await invalidateKey(queryClient, ['job']);
+    const { label } = STAGE_APPEARANCE[body.stage];
+    return {
+      message: `${cause} Your move to ${label} and any after it were not saved. Notes you typed are kept in Activity.`,
+      replaceCommand: (command) =>
+        command.type === 'move_stage' && command.jobId === jobId
+          ? convertToNote(command)
+          : [command],
+    };
+  },
+};
