@@ -2,6 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import { useMarkNotificationsRead } from '@/api/notifications';
 import type { Notification } from '@/api/schema.generated';
 
+export function isMessageNotification({ kind }: Notification): boolean {
+  return kind === 'message_received';
+}
+
 /** Opens the record that a notification refers to, and marks that record's notifications read. */
 export function useOpenNotification(): (notification: Notification) => void {
   const navigation = useNavigation();
@@ -15,7 +19,15 @@ export function useOpenNotification(): (notification: Notification) => void {
     owner_vehicle: (vehicleId) => navigation.navigate('Vehicle', { vehicleId }),
   };
 
-  return ({ refType, refId }) => {
+  return (notification) => {
+    const { refType, refId } = notification;
+    if (isMessageNotification(notification)) {
+      // The thread marks its own notifications read, and leaves the job's other ones unread.
+      navigation.navigate(refType === 'garage_job' ? 'JobMessages' : 'OwnerMessages', {
+        jobId: refId,
+      });
+      return;
+    }
     navigateByRefType[refType](refId);
     // On failure the notifications stay unread, which needs no message.
     markNotificationsRead({ refId }).catch(() => undefined);

@@ -50,6 +50,10 @@ export const SELECT_JOB_ROWS = `
     (SELECT json_build_object(
        'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance)
      FROM invoices WHERE job_id = jobs.id AND voided_at IS NULL) AS invoice,
+    (SELECT json_build_object(
+       'staff', count(*) FILTER (WHERE sender = 'customer'),
+       'customer', count(*) FILTER (WHERE sender = 'staff'))
+     FROM messages WHERE job_id = jobs.id AND NOT is_read) AS unread_message_count,
     (SELECT name FROM staff_scopes WHERE id = jobs.mechanic_id) AS mechanic_name,
     (SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)
   FROM jobs

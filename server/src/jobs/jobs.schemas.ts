@@ -77,6 +77,9 @@ export const jobProgressSchema = z.object({
   currency: z.string(),
   estimateStatus: estimateStatusSchema.nullable().describe('The status of the newest version'),
   invoice: jobInvoiceSchema.nullable().describe('The non-void invoice'),
+  unreadMessageCount: z
+    .object({ staff: z.number(), customer: z.number() })
+    .describe('The number of messages that each party has not read'),
 });
 
 export const jobSummarySchema = jobProgressSchema

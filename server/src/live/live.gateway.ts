@@ -2,6 +2,7 @@ import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
 import { AuthService } from '../auth/auth.service.js';
 import { requireFound } from '../common/errors/api-error.js';
+import { getThreadTopic } from '../messages/messages.repository.js';
 import { ShareLinksService } from '../share-links/share-links.service.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { type Credentials, credentialsSchema } from './live.schemas.js';
@@ -59,7 +60,8 @@ export class LiveGateway implements OnGatewayConnection {
       return [job.id];
     }
     if ('trackingToken' in credentials) {
-      return [await this.trackingService.resolveJobId(credentials.trackingToken)];
+      const jobId = await this.trackingService.resolveJobId(credentials.trackingToken);
+      return [jobId, getThreadTopic(jobId)];
     }
     const session = await this.authService.findSession(credentials.sessionToken);
     const { id, userId, staff } = requireFound(session, 'Session');

@@ -9,13 +9,13 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { useSession } from '@/context/app-runtime';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
+import { CustomerHeaderActions } from './customer-header-actions';
 import { EstimateActionBar } from './estimate-action-bar';
 import { selectCurrentEstimate } from './estimate-rules';
 import { EstimateSection } from './estimate-section';
 import { JobStatusCard } from './job-status-card';
 import { convertStageEvent, JobTimeline, listEstimateEvents } from './job-timeline';
 import { RatingSection } from './rating-section';
-import { ShareJobButton } from './share-job-button';
 import { VisitDetails } from './visit-details';
 
 interface CustomerJobViewProps {
@@ -70,7 +70,7 @@ export function CustomerJobView({ access, isLive }: CustomerJobViewProps): React
     <ScreenHeader
       title={query.data ? formatVehicleName(query.data.vehicle) : 'Your repair'}
       subtitle={query.data && joinDetails(query.data.number, query.data.garageName)}
-      actions={query.data && <ShareJobButton access={access} job={query.data} />}
+      actions={query.data && <CustomerHeaderActions access={access} job={query.data} />}
       isRoot={!session}
     />
   );

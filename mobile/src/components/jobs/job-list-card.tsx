@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { JobSummary } from '@/api/schema.generated';
+import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -59,6 +60,7 @@ export function JobListCard({
         {job.total > 0 && <Text variant="label">{formatMoney(job.total, job.currency)}</Text>}
       </Row>
       <JobFlagBadges job={job} />
+      <UnreadMessagesBadge unreadCount={job.unreadMessageCount.staff} />
     </Card>
   );
 }

@@ -1,7 +1,9 @@
 import { SharedJobScreen } from '@/screens/tracking/shared-job-screen';
+import { TrackingMessagesScreen } from '@/screens/tracking/tracking-messages-screen';
 import { TrackingScreen } from '@/screens/tracking/tracking-screen';
 
 export const trackingRoutes = {
   Tracking: { screen: TrackingScreen, linking: 't/:token' },
+  TrackingMessages: { screen: TrackingMessagesScreen, linking: 't/:token/messages' },
   SharedJob: { screen: SharedJobScreen, linking: 's/:token' },
 };

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { useOpenNotification } from '@/hooks/use-open-notification';
+import { isMessageNotification, useOpenNotification } from '@/hooks/use-open-notification';
 import { formatElapsedTime } from '@/lib/dates';
 
 const ICON_BY_REF_TYPE: Record<Notification['refType'], string> = {
@@ -32,7 +32,7 @@ function InboxItem({ notification }: { notification: Notification }): ReactEleme
     <Card onPress={() => openNotification(notification)}>
       <Row align="flex-start">
         <IconTile
-          icon={ICON_BY_REF_TYPE[refType]}
+          icon={isMessageNotification(notification) ? 'comment' : ICON_BY_REF_TYPE[refType]}
           color={read ? colors.textMuted : colors.accent}
         />
         <Column gap="none" isFlexible>

@@ -58,6 +58,12 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   return (
     <>
       <IconButton
+        icon="message-circle"
+        label="Messages"
+        unreadCount={job.unreadMessageCount.staff}
+        onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
+      />
+      <IconButton
         icon="phone"
         label="Call customer"
         onPress={() => startPhoneCall(job.customerPhone)}

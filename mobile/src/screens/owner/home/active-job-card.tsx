@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import type { CustomerJobSummary } from '@/api/schema.generated';
 import { formatPromise } from '@/components/customer-job/format-promise';
 import { formatStep, StageBadge, StageProgressBar } from '@/components/jobs/stage-indicators';
+import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
@@ -53,6 +54,7 @@ export function ActiveJobCard({ job }: { job: CustomerJobSummary }): ReactElemen
         </Text>
         <Text variant="caption">Updated {formatElapsedTime(job.stageChangedAt, now)}</Text>
       </Row>
+      <UnreadMessagesBadge unreadCount={job.unreadMessageCount.customer} />
       {pendingEstimateTotal !== null && (
         <Button
           label={`Review estimate · ${formatMoney(pendingEstimateTotal, job.currency)}`}

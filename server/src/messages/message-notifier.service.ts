@@ -1,0 +1,62 @@
+import { Injectable } from '@nestjs/common';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { JobNotifier } from '../jobs/job-notifier.service.js';
+import type { JobRow } from '../jobs/jobs.repository.js';
+import { Notifier } from '../notifications/notifier.service.js';
+import { markMatchingNotificationsRead } from '../notifications/read-state.repository.js';
+import { listStaffAtLocations } from '../staff/staff.repository.js';
+import type { ThreadMessage, ThreadParty } from './messages.schemas.js';
+
+/** The app opens the thread for this kind, and the job for every other one. */
+const NOTIFICATION_KIND = 'message_received';
+
+/** Keeps a push under the 4 KB payload that iOS and Android accept. */
+const MAX_PREVIEW_CODE_POINTS = 200;
+
+function formatPreview(job: JobRow, { staffFirstName, text }: ThreadMessage): string {
+  const excerpt = Array.from(text).slice(0, MAX_PREVIEW_CODE_POINTS).join('');
+  return `${staffFirstName ?? job.customerName}: ${excerpt}${excerpt === text ? '' : '…'}`;
+}
+
+@Injectable()
+export class MessageNotifier {
+  constructor(
+    private readonly jobNotifier: JobNotifier,
+    private readonly notifier: Notifier,
+  ) {}
+
+  async notifyStaff(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
+    const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
+    const userIds = staffMembers.map((member) => member.userId);
+    await this.jobNotifier.notifyStaff(client, job, userIds, {
+      kind: NOTIFICATION_KIND,
+      text: formatPreview(job, message),
+    });
+  }
+
+  /** `job` was read before `message` was inserted. Only the first unread message causes an SMS. */
+  async notifyCustomer(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
+    const notification = { kind: NOTIFICATION_KIND, text: formatPreview(job, message) };
+    if (job.unreadMessageCount.customer === 0) {
+      const smsText = `New message about job ${job.number}.`;
+      await this.jobNotifier.notifyCustomer(client, job, { ...notification, smsText });
+    } else if (job.ownerUserId) {
+      await this.notifier.notifyUsers(client, [job.ownerUserId], {
+        ...notification,
+        refType: 'owner_job',
+        refId: job.id,
+        title: job.garageName,
+        customerId: job.customerId,
+      });
+    }
+  }
+
+  markNotificationsRead(client: DatabaseClient, jobId: string, reader: ThreadParty): Promise<void> {
+    const refType = reader === 'staff' ? 'garage_job' : 'owner_job';
+    return markMatchingNotificationsRead(client, {
+      refId: jobId,
+      refType,
+      kind: NOTIFICATION_KIND,
+    });
+  }
+}

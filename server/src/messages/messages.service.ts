@@ -1,0 +1,95 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
+import { findJob, getJob, type JobRow, lockJobById } from '../jobs/jobs.repository.js';
+import { MessageNotifier } from './message-notifier.service.js';
+import {
+  insertMessage,
+  listMessages,
+  markMessagesRead,
+  publishThreadChange,
+} from './messages.repository.js';
+import type {
+  MessageInput,
+  MessageQuery,
+  MessageReceipt,
+  ThreadMessage,
+  ThreadParty,
+} from './messages.schemas.js';
+
+/** A staff member, a signed-in owner, or the holder of an already resolved tracking token. */
+type ThreadAccess =
+  | { jobId: string; staff: Staff }
+  | { jobId: string; ownerUserId: string }
+  | { trackedJobId: string };
+
+function getParty(access: ThreadAccess): ThreadParty {
+  return 'staff' in access ? 'staff' : 'customer';
+}
+
+async function requireJob(client: DatabaseClient, access: ThreadAccess): Promise<JobRow> {
+  if ('staff' in access) {
+    return requireFound(await findJob(client, access.staff.locationIds, access.jobId), 'Job');
+  }
+  if ('ownerUserId' in access) {
+    return requireFound(await findOwnJob(client, access.ownerUserId, access.jobId), 'Job');
+  }
+  return getJob(client, access.trackedJobId);
+}
+
+@Injectable()
+export class MessagesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly idempotencyService: IdempotencyService,
+    private readonly messageNotifier: MessageNotifier,
+  ) {}
+
+  async listMessages(access: ThreadAccess, query: MessageQuery): Promise<Page<ThreadMessage>> {
+    const job = await requireJob(this.database, access);
+    const messages = await listMessages(this.database, job.id, query);
+    return createPage(messages, query.limit, (message) => message.sequenceNumber);
+  }
+
+  sendMessage(
+    access: ThreadAccess,
+    { text }: MessageInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<ThreadMessage> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const { id: jobId } = await requireJob(client, access);
+      const job = await lockJobById(client, jobId);
+      const sender = getParty(access);
+      const staffName = 'staff' in access ? access.staff.name : null;
+      const now = this.clock.getCurrentTime();
+      const message = await insertMessage(client, { jobId, sender, staffName, text }, now);
+      if (sender === 'staff') {
+        await this.messageNotifier.notifyCustomer(client, job, message);
+      } else {
+        await this.messageNotifier.notifyStaff(client, job, message);
+      }
+      await publishThreadChange(client, job);
+      return message;
+    });
+  }
+
+  markMessagesRead(access: ThreadAccess, { lastMessageId }: MessageReceipt): Promise<void> {
+    return this.database.runTransaction(async (client) => {
+      const { id: jobId } = await requireJob(client, access);
+      const job = await lockJobById(client, jobId);
+      const reader = getParty(access);
+      if ((await markMessagesRead(client, jobId, reader, lastMessageId)) > 0) {
+        await this.messageNotifier.markNotificationsRead(client, jobId, reader);
+        await publishThreadChange(client, job);
+      }
+    });
+  }
+}
