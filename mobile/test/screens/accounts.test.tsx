@@ -22,7 +22,7 @@ describe('Sign in', () => {
     await submitCredentials(user.email, PASSWORD);
     await screen.findByText('Add your first vehicle');
 
-    terminateApp();
+    await terminateApp();
     await renderApp({ tokenStorage: services.tokenStorage });
 
     expect(await screen.findByText('Add your first vehicle')).toBeVisible();

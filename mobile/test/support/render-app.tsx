@@ -1,4 +1,4 @@
-import { cleanup, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { App } from '@/app';
 import { createAppRuntime } from '@/context/app-runtime';
@@ -12,8 +12,8 @@ export const server = { url: process.env.TEST_API_URL };
 const runtimes = [];
 
 /** Ends the app as the system would: its timers stop, and only stored data remains. */
-export function terminateApp() {
-  cleanup();
+export async function terminateApp() {
+  await cleanupAsync();
   for (const runtime of runtimes.splice(0)) {
     runtime.offlineStorage.close();
     runtime.queryClient.clear();

@@ -1,0 +1,182 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { QueryClient } from '@tanstack/react-query';
+import { waitFor } from '@testing-library/react-native';
+import { createStore } from 'zustand';
+import { ApiError } from '@/api/api-error';
+import { createApiClient } from '@/api/client';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { TestNetwork } from '../../test/support/test-network';
+import { CommandQueue } from './command-queue';
+
+const server = { url: process.env.TEST_API_URL };
+let admin;
+let job;
+let network;
+let api;
+let queue;
+
+/** Closes the current queue and opens one for `account`, as a restart or a new sign-in does. */
+async function openQueue({ token, user }) {
+  queue?.close();
+  const session = { token, userId: user.id };
+  const services = { apiUrl: server.url, fetch: network.fetch };
+  api = createApiClient(
+    services,
+    createStore(() => ({ session })),
+    session,
+  );
+  queue = new CommandQueue({ api, session, services, queryClient: new QueryClient() });
+  await queue.open();
+}
+
+function enqueueMove(expectedStage, stage, { jobId = job.id, note } = {}) {
+  return queue.enqueueCommand({
+    type: 'move_stage',
+    subject: 'JC-000001',
+    jobId,
+    body: { expectedStage, stage, note },
+  });
+}
+
+function waitUntilStalled() {
+  return waitFor(() => expect(queue.store.getState().isStalled).toBe(true));
+}
+
+async function getActivityAfterSync({ id } = job) {
+  await waitFor(() => expect(queue.store.getState().commands).toEqual([]));
+  const { stageEvents, notes } = (await admin.get(`/jobs/${id}/activity`)).body;
+  return {
+    stages: stageEvents.map((event) => event.stage).reverse(),
+    notes,
+    notices: queue.store.getState().notices,
+  };
+}
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+  network = new TestNetwork();
+  await openQueue(admin);
+});
+
+afterEach(() => queue.close());
+
+it('replays chained moves in order', async () => {
+  network.setOnline(false);
+  await Promise.all([
+    enqueueMove('received', 'inspection'),
+    enqueueMove('inspection', 'in_progress'),
+  ]);
+
+  network.setOnline(true);
+
+  expect((await getActivityAfterSync()).stages).toEqual(['received', 'inspection', 'in_progress']);
+});
+
+it('reports neither a duplicate nor a conflict after a lost response', async () => {
+  network.dropNextResponse('POST', '/stage');
+
+  await enqueueMove('received', 'inspection');
+
+  expect(await getActivityAfterSync()).toMatchObject({
+    stages: ['received', 'inspection'],
+    notices: [],
+  });
+});
+
+it.each([
+  ['a timeout', new ApiError('TIMEOUT')],
+  ['a server error', new ApiError('INTERNAL_ERROR', 500)],
+  ["a Wi-Fi portal's 403 page", new ApiError('SERVICE_UNAVAILABLE', 403)],
+])('retries after %s', async (_description, error) => {
+  jest.spyOn(api, 'POST').mockRejectedValueOnce(error);
+
+  await enqueueMove('received', 'inspection');
+
+  expect((await getActivityAfterSync()).stages).toEqual(['received', 'inspection']);
+});
+
+it('sends a stored command after a restart', async () => {
+  network.failRequests('/stage');
+  await enqueueMove('received', 'inspection');
+  await waitUntilStalled();
+  network = new TestNetwork();
+
+  await openQueue(admin);
+
+  expect((await getActivityAfterSync()).stages).toEqual(['received', 'inspection']);
+});
+
+it('keeps a command through a 401 for the next session', async () => {
+  await openQueue({ user: admin.user, token: 'revoked' });
+  await enqueueMove('received', 'inspection');
+  await waitUntilStalled();
+
+  await openQueue(admin);
+
+  expect((await getActivityAfterSync()).stages).toEqual(['received', 'inspection']);
+});
+
+it("does not give one user's commands to another", async () => {
+  network.setOnline(false);
+  await enqueueMove('received', 'inspection');
+
+  await openQueue(await createGarage(server));
+
+  expect(queue.store.getState().commands).toEqual([]);
+});
+
+it('fails to enqueue a command that cannot be stored', async () => {
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+
+  await expect(enqueueMove('received', 'inspection')).rejects.toThrow('Disk full');
+});
+
+it('refuses to open a queue of an unknown format version', async () => {
+  await AsyncStorage.setItem(`baylight.queue.${admin.user.id}`, '{"version":2}');
+
+  await expect(openQueue(admin)).rejects.toThrow('version is 2');
+});
+
+describe('after a conflict', () => {
+  let otherJob;
+
+  beforeEach(async () => {
+    otherJob = await createJob(admin);
+    network.setOnline(false);
+    await enqueueMove('received', 'inspection');
+    await enqueueMove('inspection', 'in_progress', { note: 'Pads are at 2 mm' });
+    await enqueueMove('received', 'inspection', { jobId: otherJob.id });
+    await advanceJob(admin, job, 'inspection');
+    network.setOnline(true);
+  });
+
+  it("drops the job's later moves", async () => {
+    expect((await getActivityAfterSync()).stages).toEqual(['received', 'inspection']);
+  });
+
+  it('continues with other jobs', async () => {
+    expect((await getActivityAfterSync(otherJob)).stages).toEqual(['received', 'inspection']);
+  });
+
+  it('keeps typed notes', async () => {
+    expect((await getActivityAfterSync()).notes).toMatchObject([{ text: 'Pads are at 2 mm' }]);
+  });
+
+  it('keeps one notice across a restart', async () => {
+    await getActivityAfterSync();
+
+    await openQueue(admin);
+
+    expect(queue.store.getState().notices).toHaveLength(1);
+  });
+
+  it('removes the notice when it is dismissed', async () => {
+    const { notices } = await getActivityAfterSync();
+
+    await queue.dismissNotice(notices[0].id);
+
+    expect(queue.store.getState().notices).toEqual([]);
+  });
+});

@@ -1,0 +1,120 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { addLineItem } from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { fillFields, openTab, pressButton, selectChip } from '../support/interactions';
+import { renderApp, server, terminateApp } from '../support/render-app';
+
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+});
+
+async function readStoredText() {
+  return JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+}
+
+function waitUntilStored(text) {
+  return waitFor(async () => expect(await readStoredText()).toContain(text));
+}
+
+async function openJobOffline() {
+  const { network } = await renderApp({ account: admin, path: `jobs/${job.id}` });
+  await screen.findByLabelText('Stage: Received');
+  network.setOnline(false);
+  return network;
+}
+
+it('opens a job that was never viewed after an offline cold start', async () => {
+  const { network } = await renderApp({ account: admin });
+  await waitUntilStored(job.trackingUrl);
+  const laterJob = await createJob(admin);
+  await addLineItem(admin, laterJob, { description: 'Replace thermostat' });
+  await waitUntilStored('Replace thermostat');
+  await terminateApp();
+  network.setOnline(false);
+
+  await renderApp({ account: admin, network });
+  await openTab('Jobs');
+  await pressButton(/JC-000002/);
+
+  expect(await screen.findByText('Replace thermostat')).toBeVisible();
+});
+
+it('counts chained moves in the offline banner', async () => {
+  await openJobOffline();
+
+  await pressButton('Move to inspection');
+  await pressButton('Move to in progress');
+
+  expect(await screen.findByText(/2 changes will sync/)).toBeVisible();
+});
+
+it('shows a queued note at once', async () => {
+  await openJobOffline();
+  await selectChip('Activity');
+  await pressButton('Add a note');
+  await fillFields({ Note: 'Locking nut is in the glovebox' });
+
+  await pressButton('Save note');
+
+  expect(await screen.findByText('Locking nut is in the glovebox')).toBeVisible();
+});
+
+it('shows a queued log entry as pending', async () => {
+  const vehicle = await createOwnVehicle(admin);
+  const { network } = await renderApp({ account: admin, path: `vehicles/${vehicle.id}` });
+  await pressButton('Add own log entry');
+  network.setOnline(false);
+  await fillFields({ 'What was done': 'Wiper blades', Cost: '38' });
+
+  await pressButton('Save entry');
+
+  expect(await screen.findByText('Pending sync')).toBeVisible();
+});
+
+it('says who moved the job when a queued move conflicts', async () => {
+  const network = await openJobOffline();
+  await pressButton('Move to inspection');
+  await advanceJob(admin, job, 'ready');
+
+  network.setOnline(true);
+
+  expect(await screen.findByText(/Amira Malik moved this job to Ready/)).toBeVisible();
+});
+
+it('says that sending an estimate needs a connection', async () => {
+  await addLineItem(admin, job);
+  await openJobOffline();
+
+  await pressButton(/Send estimate/);
+
+  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+describe('signing out', () => {
+  it('warns about pending changes', async () => {
+    await openJobOffline();
+    await pressButton('Move to inspection');
+    await pressButton('Back');
+    await pressButton('Profile');
+
+    await pressButton('Sign out');
+
+    expect(await screen.findByText('1 change not synced yet')).toBeVisible();
+  });
+
+  it('clears the cache', async () => {
+    await renderApp({ account: admin, path: 'profile' });
+    await waitUntilStored(job.id);
+
+    await pressButton('Sign out');
+
+    await waitFor(async () => expect(await readStoredText()).not.toContain(job.id));
+  });
+});
