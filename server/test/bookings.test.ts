@@ -1,4 +1,4 @@
-import { subHours } from 'date-fns';
+import { addHours, subHours } from 'date-fns';
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
   buildOwnBookingInput,
@@ -53,10 +53,51 @@ describe('a request', () => {
     expect((await sendRequest({ serviceId: service.id })).status).toBe(404);
   });
 
+  it('is refused for an archived service', async () => {
+    const service = await createService(admin);
+    await readBody(admin.patch(`/services/${service.id}`).send({ isArchived: true }));
+
+    expect((await sendRequest({ serviceId: service.id })).status).toBe(404);
+  });
+
+  it("names the owner's vehicle", async () => {
+    expect(await listAllItems(owner, '/me/vehicles')).toMatchObject([
+      { id: booking.ownerVehicleId },
+    ]);
+  });
+
   it('cannot be checked in', async () => {
     expect((await requestBookingStatus(admin, booking, 'checked_in')).body.code).toBe(
       'INVALID_BOOKING_CHANGE',
     );
+  });
+});
+
+describe('expiry', () => {
+  function runExpiryTask(elapsedHourCount) {
+    server.clock.setTime(addHours(booking.start, elapsedHourCount));
+    return runScheduledTask(server, 'expire_booking_requests');
+  }
+
+  it.each([
+    ['requested', 23, 'requested'],
+    ['requested', 24, 'declined'],
+    ['confirmed', 24, 'confirmed'],
+  ])(
+    'leaves a %s booking, %i hours after its start, as %s',
+    async (status, hourCount, expectedStatus) => {
+      await readBody(requestBookingStatus(admin, booking, status));
+
+      await runExpiryTask(hourCount);
+
+      expect((await admin.get(`/bookings/${booking.id}`)).body.status).toBe(expectedStatus);
+    },
+  );
+
+  it('notifies the owner once', async () => {
+    await Promise.all([24, 24, 24].map(runExpiryTask));
+
+    expect(await listNotificationKinds(owner)).toEqual(['booking_expired']);
   });
 });
 
@@ -140,6 +181,18 @@ it("records no odometer reading for a walk-in's new vehicle", async () => {
 
   expect(await listAllItems(admin, `/customers/${customerId}/vehicles`)).toMatchObject([
     { odometer: null },
+  ]);
+});
+
+it('lists a booking as past once it has a job', async () => {
+  const { id: bookingId, customerId, vehicleId } = await acceptBooking();
+
+  await readBody(
+    admin.post('/jobs').send(buildJobInput(admin, { bookingId, customerId, vehicleId })),
+  );
+
+  expect(await listAllItems(owner, '/me/bookings', { period: 'past' })).toMatchObject([
+    { id: bookingId },
   ]);
 });
 

@@ -1,5 +1,6 @@
-import { beforeEach, expect, it } from 'vitest';
-import { createBookingRequest } from './factories/bookings.js';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { lockSchedule } from '../src/bookings/schedule.repository.js';
+import { buildOwnBookingInput, createBookingRequest } from './factories/bookings.js';
 import { createCustomerVehicle, createOwnVehicle } from './factories/customers.js';
 import { createGarage } from './factories/garages.js';
 import { deliverJob, getFirstOwnVehicle } from './factories/history.js';
@@ -22,6 +23,14 @@ beforeEach(async () => {
   await readBody(owner.delete(`/me/vehicles/${vehicle.id}`));
 });
 
+function waitForBlockedQueries(expectedCount) {
+  const sql = `SELECT FROM pg_stat_activity
+    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
+  return vi.waitUntil(async () => (await server.database.queryRows(sql)).length >= expectedCount, {
+    timeout: 15_000,
+  });
+}
+
 it("keeps the garage's job", async () => {
   expect(await reloadJob(admin, job)).toMatchObject({ stage: 'delivered' });
 });
@@ -34,6 +43,25 @@ it('cancels a future booking', async () => {
   expect(await readBody(admin.get(`/bookings/${booking.id}`))).toMatchObject({
     status: 'cancelled',
   });
+});
+
+it('does not deadlock with a concurrent booking request', async () => {
+  const input = await buildOwnBookingInput(owner, admin);
+  await createBookingRequest(owner, admin);
+  const statuses = [];
+
+  await server.database.runTransaction(async (client) => {
+    await lockSchedule(client, admin.locationId);
+    for (const request of [
+      owner.post('/me/bookings').send(input),
+      owner.delete(`/me/vehicles/${input.vehicleId}`),
+    ]) {
+      statuses.push(request.then((response) => response.status));
+      await waitForBlockedQueries(statuses.length);
+    }
+  });
+
+  expect(await Promise.all(statuses)).toEqual([201, 204]);
 });
 
 it('is not undone when the garage adds another vehicle', async () => {

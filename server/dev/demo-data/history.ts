@@ -1,11 +1,15 @@
+import type { Staff } from '../../src/common/access/session.js';
 import { addCalendarDays, getCalendarDate } from '../../src/common/calendar.js';
 import { Database } from '../../src/common/database/database.js';
 import { RemindersService } from '../../src/reminders/reminders.service.js';
+import { JobRecordsService } from '../../src/service-records/job-records.service.js';
 import { ServiceRecordsService } from '../../src/service-records/service-records.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 
 const TIME_ZONE = 'America/Toronto';
+
+const DUE_SERVICE_COUNT = 3;
 
 const HISTORIES = [
   {
@@ -25,6 +29,26 @@ const HISTORIES = [
     ],
   },
 ];
+
+/** Advances the next service of a few walk-in customers, for the "Service due" filter. */
+export async function seedDueServices({ app, clock }: DevApp, advisor: Staff): Promise<void> {
+  clock.resetTime();
+  const today = getCalendarDate(clock.getCurrentTime(), TIME_ZONE);
+  const jobs = await app.get(Database).queryRows<{ id: string }>(
+    `SELECT job_id AS id
+     FROM reminders
+     JOIN service_records ON service_records.id = reminders.service_record_id
+     JOIN vehicles ON vehicles.id = reminders.vehicle_id
+     WHERE NOT is_superseded AND linked_vehicle_id IS NULL
+     ORDER BY service_records.date
+     LIMIT $1`,
+    [DUE_SERVICE_COUNT],
+  );
+  for (const [index, job] of jobs.entries()) {
+    const nextService = { dueDate: addCalendarDays(today, 2 + index * 4) };
+    await app.get(JobRecordsService).updateServicePlan(advisor, job.id, { nextService });
+  }
+}
 
 /** The demo owner's own log entries and reminders, one of which is due. */
 export async function seedOwnerHistory({ app, clock }: DevApp): Promise<void> {

@@ -6,7 +6,7 @@ import { seedCatalogue } from './catalogue.js';
 import { seedCustomers } from './customers.js';
 import { seedDirectory } from './directory.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
-import { seedOwnerHistory } from './history.js';
+import { seedDueServices, seedOwnerHistory } from './history.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
 
 /** Makes the seeded notifications part of the past: all sent, and read unless they are recent. */
@@ -26,6 +26,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   await seedJobs(devApp, { garage, customers, repairs });
   await seedDirectory(devApp);
   await seedOwnerHistory(devApp);
+  await seedDueServices(devApp, garage.advisor);
   await seedBookings(devApp, { garage, customers, repairs });
 }
 

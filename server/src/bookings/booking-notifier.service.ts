@@ -9,12 +9,17 @@ import { publishChange } from '../live/live.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
 import { listStaffAtLocations } from '../staff/staff.repository.js';
-import { type BookingRow, claimDueReminders } from './bookings.repository.js';
+import {
+  type BookingRow,
+  claimDueReminders,
+  declineExpiredRequests,
+} from './bookings.repository.js';
 
 const DESCRIPTION_BY_EVENT = {
   requested: 'is requested',
   confirmed: 'is confirmed',
   declined: 'was declined',
+  expired: 'was not answered in time',
   cancelled: 'was cancelled',
   checked_in: 'is checked in',
   no_show: 'was marked as missed',
@@ -44,6 +49,9 @@ export class BookingNotifier implements OnModuleInit {
     this.taskRunner.scheduleTask('send_booking_reminders', '*/5 * * * *', () =>
       this.sendReminders(),
     );
+    this.taskRunner.scheduleTask('expire_booking_requests', '*/15 * * * *', () =>
+      this.expireRequests(),
+    );
   }
 
   /** Notifies the party other than `actor`, and updates the open screens of both. */
@@ -69,6 +77,14 @@ export class BookingNotifier implements OnModuleInit {
     return this.database.runTransaction(async (client) => {
       for (const booking of await claimDueReminders(client, this.clock.getCurrentTime())) {
         await this.notifyCustomer(client, booking, 'reminder');
+      }
+    });
+  }
+
+  private expireRequests(): Promise<void> {
+    return this.database.runTransaction(async (client) => {
+      for (const booking of await declineExpiredRequests(client, this.clock.getCurrentTime())) {
+        await this.announceEvent(client, booking, 'expired', 'garage');
       }
     });
   }

@@ -20,6 +20,7 @@ const SELECT_BOOKING_ROWS = `
     customers.name AS customer_name, customers.phone AS customer_phone, is_phone_unconfirmed,
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
+    vehicles.linked_vehicle_id AS owner_vehicle_id,
     (SELECT name FROM garages WHERE id = bookings.garage_id) AS garage_name,
     (SELECT name FROM services WHERE id = bookings.service_id) AS service_name,
     (SELECT id FROM jobs WHERE booking_id = bookings.id) AS job_id,
@@ -44,7 +45,8 @@ export async function insertBooking(
     `INSERT INTO bookings (status, starts_at, ends_at, remind_at,
        garage_id, location_id, customer_id, vehicle_id, service_id, note)
      SELECT $1::text, $2::timestamptz, $3, ${REMIND_AT}, $5::uuid, $6, $7, $8, $9::uuid, $10
-     WHERE $9 IS NULL OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5)
+     WHERE $9 IS NULL
+       OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5 AND NOT is_archived)
      RETURNING id`,
     [status, start, end, now, garageId, locationId, customerId, vehicleId, serviceId, note],
   );
@@ -70,6 +72,19 @@ export async function claimDueReminders(client: DatabaseClient, now: Date): Prom
     `WITH bookings AS (UPDATE bookings SET remind_at = NULL WHERE remind_at <= $1 RETURNING *)
      ${SELECT_BOOKING_ROWS}
      WHERE starts_at > $1`,
+    [now],
+  );
+}
+
+/** Declines and returns the requests that are unanswered a day after their start. */
+export function declineExpiredRequests(client: DatabaseClient, now: Date): Promise<BookingRow[]> {
+  return client.queryRows(
+    `WITH bookings AS (
+       UPDATE bookings SET status = 'declined'
+       WHERE status = 'requested' AND starts_at <= $1::timestamptz - interval '1 day'
+       RETURNING *
+     )
+     ${SELECT_BOOKING_ROWS}`,
     [now],
   );
 }
@@ -137,7 +152,8 @@ export function listOwnBookings(
   return client.queryRows(
     `${SELECT_OWN_BOOKINGS}
        AND ($2::boolean IS NULL
-         OR $2 = (ends_at > $3 AND bookings.status IN ('requested', 'confirmed', 'checked_in')))
+         OR $2 = (ends_at > $3 AND bookings.status IN ('requested', 'confirmed', 'checked_in')
+           AND NOT EXISTS (SELECT FROM jobs WHERE booking_id = bookings.id)))
        AND ($4::timestamptz IS NULL OR (starts_at, bookings.id) ${comparison} ($4, $5))
      ORDER BY starts_at ${direction}, bookings.id ${direction}
      LIMIT $6`,
@@ -145,7 +161,6 @@ export function listOwnBookings(
   );
 }
 
-/** Sorted by location, so that concurrent transactions lock schedules in the same order. */
 export function listFutureVehicleBookings(
   client: DatabaseClient,
   ownerVehicleId: string,
@@ -153,8 +168,7 @@ export function listFutureVehicleBookings(
 ): Promise<BookingRow[]> {
   return client.queryRows(
     `${SELECT_BOOKING_ROWS}
-     WHERE vehicles.linked_vehicle_id = $1 AND starts_at > $2
-     ORDER BY location_id`,
+     WHERE vehicles.linked_vehicle_id = $1 AND starts_at > $2`,
     [ownerVehicleId, now],
   );
 }

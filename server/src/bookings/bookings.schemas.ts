@@ -63,7 +63,7 @@ export const ownBookingQuerySchema = pageQuerySchema.extend({
   period: z
     .enum(['upcoming', 'past'])
     .optional()
-    .describe('past is newest first, and includes cancelled and declined'),
+    .describe('past is newest first, and includes cancelled, declined and those with a job'),
 });
 export type OwnBookingQuery = z.output<typeof ownBookingQuerySchema>;
 
@@ -84,6 +84,7 @@ const sharedFieldsSchema = z.object({
 
 export const ownBookingSchema = sharedFieldsSchema
   .extend({
+    ownerVehicleId: idSchema.nullable(),
     garageName: z.string(),
     locationAddress: z.string(),
     locationPhone: z.string().nullable(),

@@ -20,6 +20,20 @@ export function lockSchedule(
   return client.queryOptionalRow(`${SELECT_SCHEDULE} FOR NO KEY UPDATE`, [locationId]);
 }
 
+/** Locks the schedules of every garage that has a row linked to `ownerVehicleId`, in ID order. */
+export async function lockVehicleSchedules(
+  client: DatabaseClient,
+  ownerVehicleId: string,
+): Promise<void> {
+  await client.executeStatement(
+    `SELECT FROM locations
+     WHERE garage_id IN (SELECT garage_id FROM vehicles WHERE linked_vehicle_id = $1)
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [ownerVehicleId],
+  );
+}
+
 /** A booking lasts less than a day, which bounds the index scan. */
 export function listBayHoldingIntervals(
   client: DatabaseClient,

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { BookingStatusService } from '../bookings/booking-status.service.js';
+import { lockVehicleSchedules } from '../bookings/schedule.repository.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import {
@@ -18,8 +19,10 @@ export class VehicleRemovalService {
 
   deleteVehicle(userId: string, vehicleId: string): Promise<void> {
     return this.database.runTransaction(async (client) => {
-      await lockLinkedCustomers(client, userId);
       requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
+      // Schedules before customers is the lock order of every booking write.
+      await lockVehicleSchedules(client, vehicleId);
+      await lockLinkedCustomers(client, userId);
       await this.bookingStatusService.cancelOwnVehicleBookings(client, vehicleId);
       await deleteOwnVehicle(client, userId, vehicleId);
       await publishLinkChange(client, vehicleId, userId);
