@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { createListKey } from './query-keys';
 import type {
   Booking,
@@ -7,6 +6,7 @@ import type {
   BookingStatus,
   BookingUpdate,
 } from './schema.generated';
+import { useAllPages } from './use-all-pages';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
@@ -30,14 +30,7 @@ export function useBookingRequests(locationId: string | undefined): PagedQuery<B
 
 /** Loads every page, because a partial day would show occupied times as free. */
 export function useDayBookings(locationId: string | undefined, date: string): PagedQuery<Booking> {
-  const query = useBookings({ locationId, date });
-  const { data, hasNextPage, isFetching, isError, fetchNextPage } = query;
-  useEffect(() => {
-    if (data && hasNextPage && !isFetching && !isError) {
-      void fetchNextPage({ cancelRefetch: false });
-    }
-  }, [data, hasNextPage, isFetching, isError, fetchNextPage]);
-  return query;
+  return useAllPages(useBookings({ locationId, date }));
 }
 
 export function useBooking(id: string): ApiQuery<BookingDetail> {

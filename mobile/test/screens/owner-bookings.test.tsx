@@ -61,6 +61,27 @@ describe('the booking form', () => {
     expect(await screen.findByText('Tell the garage what you need')).toBeVisible();
   });
 
+  it('asks for another service when the prefilled one is archived', async () => {
+    const service = await createService(admin);
+    await admin.patch(`/services/${service.id}`).send({ isArchived: true });
+    await openForm({ serviceId: service.id });
+
+    await pressButton('Request booking');
+
+    expect(await screen.findByText('Choose a service, or “Something else”')).toBeVisible();
+  });
+
+  it('selects a prefilled vehicle from the second page', async () => {
+    await Promise.all(
+      Array.from({ length: 30 }, (_, index) => createOwnVehicle(owner, { plate: `FLEET${index}` })),
+    );
+    const lastVehicle = await createOwnVehicle(owner, { plate: 'VAN1' });
+
+    await openForm({ vehicleId: lastVehicle.id });
+
+    expect(await screen.findByText('VAN1')).toBeVisible();
+  });
+
   it('clears only the slot when it has just been taken', async () => {
     await openForm({ note: 'Rattle' });
     await fillFields({ Note: 'Rattle at idle' });

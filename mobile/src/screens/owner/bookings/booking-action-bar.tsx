@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useCancelOwnBooking } from '@/api/own-bookings';
 import type { OwnBooking } from '@/api/schema.generated';
-import { useOwnVehicles } from '@/api/vehicles';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
@@ -14,7 +13,6 @@ export function BookingActionBar({ booking }: { booking: OwnBooking }): ReactEle
   const { id: bookingId, jobId, garageName } = booking;
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
-  const { data: vehicles } = useOwnVehicles();
   const cancelBooking = useCancelOwnBooking(bookingId);
 
   async function cancelIfConfirmed(): Promise<void> {
@@ -33,7 +31,7 @@ export function BookingActionBar({ booking }: { booking: OwnBooking }): ReactEle
   function openPrefilledForm(): void {
     navigation.navigate('NewBooking', {
       locationId: booking.locationId,
-      vehicleId: vehicles?.find(({ plate }) => plate === booking.vehicle.plate)?.id,
+      vehicleId: booking.ownerVehicleId ?? undefined,
       serviceId: booking.serviceId ?? undefined,
       note: booking.note ?? undefined,
     });

@@ -22,13 +22,12 @@ function BookingSteps({
 }: BookingPrefill & { vehicles: Vehicle[] }): ReactElement {
   const navigation = useNavigation();
   const requestBooking = useRequestBooking();
-  const defaultVehicle =
-    vehicles.length === 1 ? vehicles[0] : vehicles.find(({ id }) => id === prefill.vehicleId);
+  const defaultVehicleId = vehicles.length === 1 ? vehicles[0]?.id : prefill.vehicleId;
   const form = useAppForm({
     schema: bookingSchema,
     defaultValues: {
       locationId,
-      vehicleId: defaultVehicle?.id ?? '',
+      vehicleId: defaultVehicleId ?? '',
       serviceId: prefill.serviceId ?? (note && UNLISTED_SERVICE_ID),
       start: '',
       note,

@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import type { DirectoryLocation } from '@/api/schema.generated';
-import { formatMoney } from '@/lib/money';
+import { formatServicePrice } from '@/components/bookings/service-price';
 import { type BookingValues, UNLISTED_SERVICE_ID } from './booking-schema';
 import { ChoiceRow } from './choice-row';
 
@@ -14,10 +14,20 @@ const UNLISTED_OPTION = {
 
 export function ServiceChoice({ location }: { location: DirectoryLocation }): ReactElement {
   const { field, fieldState } = useController<BookingValues>({ name: 'serviceId' });
+  const { value, onChange } = field;
+  // "Book again" can prefill a service that the garage has since archived.
+  const isArchived =
+    value !== '' && ![...location.services, UNLISTED_OPTION].some(({ id }) => id === value);
+  useEffect(() => {
+    if (isArchived) {
+      onChange('');
+    }
+  }, [isArchived, onChange]);
+
   const serviceOptions = location.services.map(({ id, name, price }) => ({
     id,
     title: name,
-    subtitle: `From ${formatMoney(price, location.currency)} plus parts and tax`,
+    subtitle: formatServicePrice(price, location.currency),
     icon: 'wrench',
   }));
   return (
@@ -26,8 +36,8 @@ export function ServiceChoice({ location }: { location: DirectoryLocation }): Re
       icon="oil-can"
       items={[...serviceOptions, UNLISTED_OPTION].map(({ id, ...option }) => ({
         ...option,
-        isSelected: id === field.value,
-        onPress: () => field.onChange(id),
+        isSelected: id === value,
+        onPress: () => onChange(id),
       }))}
       errorMessage={fieldState.error?.message}
     />

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { FormProvider, useController } from 'react-hook-form';
+import { useAllPages } from '@/api/use-all-pages';
 import { useCreateOwnVehicle, useOwnVehicles } from '@/api/vehicles';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -35,7 +36,7 @@ function NewVehicleSheet({ onCreate, onClose }: NewVehicleSheetProps): ReactElem
 }
 
 export function VehicleChoice(): ReactElement {
-  const { data: vehicles = [] } = useOwnVehicles();
+  const { data: vehicles = [] } = useAllPages(useOwnVehicles());
   const { field, fieldState } = useController<BookingValues>({ name: 'vehicleId' });
   const [isAddingVehicle, setIsAddingVehicle] = useState(false);
   const newVehicleItem = {

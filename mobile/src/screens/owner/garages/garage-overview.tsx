@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
+import { formatServicePrice } from '@/components/bookings/service-price';
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -8,7 +9,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { IconTile, InitialsTile } from '@/components/ui/tiles';
-import { formatMoney } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
 import { openDirections } from '@/platform/directions';
 import { startPhoneCall } from '@/platform/phone-call';
@@ -71,7 +71,7 @@ function ServicesCard({ location }: LocationProps): ReactElement {
         <ListRow
           key={service.id}
           title={service.name}
-          subtitle={`From ${formatMoney(service.price, location.currency)} plus parts and tax`}
+          subtitle={formatServicePrice(service.price, location.currency)}
           leading={<IconTile icon="wrench" />}
           onPress={() =>
             navigation.navigate('NewBooking', { locationId: location.id, serviceId: service.id })
