@@ -1,3 +1,4 @@
+import { fileURLToPath } from 'node:url';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import type { Config } from '../src/common/config.js';
 import { createApp } from '../src/create-app.js';
@@ -22,6 +23,7 @@ export async function createDevApp(
     databaseUrl,
     webAppUrl: process.env.WEB_APP_URL ?? 'http://localhost:8081',
     corsOrigin: true,
+    mediaDirectory: fileURLToPath(new URL('../.dev/media', import.meta.url)),
     signingSecret: 'development-signing-secret',
     dailySmsLimit: 2000,
     // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.

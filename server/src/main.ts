@@ -11,6 +11,7 @@ const app = await createApp({
     databaseUrl: environment.DATABASE_URL,
     webAppUrl: environment.WEB_APP_URL,
     corsOrigin: new URL(environment.WEB_APP_URL).origin,
+    mediaDirectory: environment.MEDIA_DIRECTORY,
     signingSecret: environment.SIGNING_SECRET,
     dailySmsLimit: environment.DAILY_SMS_LIMIT,
     trustedProxyCount: environment.TRUSTED_PROXY_COUNT,

@@ -4,6 +4,7 @@ import { parseEnvironment } from './config.js';
 const VARIABLES = {
   DATABASE_URL: 'postgres://localhost/baylight',
   WEB_APP_URL: 'https://app.example.com',
+  MEDIA_DIRECTORY: '/var/lib/baylight/media',
   SIGNING_SECRET: 'x'.repeat(32),
   SMTP_URL: 'smtps://mail.example.com',
   MAIL_FROM: 'Baylight <mail@example.com>',

@@ -10,6 +10,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   // The length limit keeps a tracking link, with the job number and stage, inside one SMS.
   WEB_APP_URL: httpUrlSchema.max(60),
+  MEDIA_DIRECTORY: z.string().min(1),
   SIGNING_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -29,6 +30,7 @@ export abstract class Config {
   abstract readonly webAppUrl: string;
   /** The browser origin that may call the API. `true` allows every origin. */
   abstract readonly corsOrigin: string | true;
+  abstract readonly mediaDirectory: string;
   abstract readonly signingSecret: string;
   abstract readonly dailySmsLimit: number;
   abstract readonly trustedProxyCount: number;

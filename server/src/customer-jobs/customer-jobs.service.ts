@@ -4,6 +4,7 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { listEstimates } from '../estimates/estimates.repository.js';
+import { JobPhotosService } from '../job-photos/job-photos.service.js';
 import { getJob, type JobRow } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { findJobReview } from '../reviews/reviews.repository.js';
@@ -13,7 +14,10 @@ import type { CustomerJob, CustomerJobSummary, OwnJobQuery } from './customer-jo
 /** A job as its customer sees it, in the app or through the tracking link. */
 @Injectable()
 export class CustomerJobsService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly jobPhotosService: JobPhotosService,
+  ) {}
 
   async listOwnJobs(userId: string, query: OwnJobQuery): Promise<Page<CustomerJobSummary>> {
     const jobs = await listOwnJobs(this.database, userId, query);
@@ -35,6 +39,7 @@ export class CustomerJobsService {
       ...job,
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
       estimates: await listEstimates(client, job.id),
+      photos: await this.jobPhotosService.listSharedPhotos(client, job.id),
       review: (await findJobReview(client, job.id)) ?? null,
       timeline: events.map((event) => ({
         ...event,

@@ -1,8 +1,8 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { calculateTotals, type PricedLine } from '../common/money.js';
-import type { ServiceRecord, ServiceRecordQuery } from './service-records.schemas.js';
+import type { ServiceRecordQuery, ServiceRecordRow } from './service-records.schemas.js';
 
-type HistoryRecord = ServiceRecord & { sequenceNumber: number };
+type HistoryRecord = ServiceRecordRow & { sequenceNumber: number };
 
 interface HistoryRow extends Omit<HistoryRecord, 'cost'> {
   /** Null for a job without a non-void invoice. */
@@ -13,7 +13,7 @@ interface HistoryRow extends Omit<HistoryRecord, 'cost'> {
 
 /** Records as their owner sees them: `vehicles` is the owner's row, and distances are in its unit. */
 const SELECT_HISTORY = `
-  SELECT records.id, records.sequence_number, records.job_id, records.date,
+  SELECT records.id, records.sequence_number, records.job_id, records.date, records.receipt_media_id,
     vehicles.id AS vehicle_id, vehicles.odometer_unit, garages.name AS garage_name,
     convert_distance(records.odometer, records.odometer_unit, vehicles.odometer_unit) AS odometer,
     CASE WHEN records.job_id IS NULL THEN 'owner' ELSE 'job' END AS source,
@@ -65,7 +65,7 @@ export function listRecordsAfter(
   client: DatabaseClient,
   vehicleId: string,
   date: string,
-): Promise<ServiceRecord[]> {
+): Promise<ServiceRecordRow[]> {
   return queryHistory(client, 'WHERE vehicles.id = $1 AND records.date > $2', [vehicleId, date]);
 }
 
@@ -73,7 +73,7 @@ export async function findLogEntry(
   client: DatabaseClient,
   userId: string,
   recordId: string,
-): Promise<ServiceRecord | undefined> {
+): Promise<ServiceRecordRow | undefined> {
   const [record] = await queryHistory(
     client,
     'WHERE vehicles.owner_user_id = $1 AND records.id = $2 AND records.job_id IS NULL',

@@ -1,4 +1,5 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.js';
 import { RemindersModule } from '../reminders/reminders.module.js';
 import { JobRecordsController } from './job-records.controller.js';
 import { JobRecordsService } from './job-records.service.js';
@@ -6,7 +7,7 @@ import { ServiceRecordsController } from './service-records.controller.js';
 import { ServiceRecordsService } from './service-records.service.js';
 
 @Module({
-  imports: [RemindersModule],
+  imports: [MediaModule, RemindersModule],
   controllers: [JobRecordsController, ServiceRecordsController],
   providers: [JobRecordsService, ServiceRecordsService],
   exports: [JobRecordsService],

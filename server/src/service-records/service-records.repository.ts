@@ -1,11 +1,11 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { ServiceRecord } from './service-records.schemas.js';
+import type { ServiceRecordRow } from './service-records.schemas.js';
 
-type NewRecord = Pick<ServiceRecord, 'vehicleId' | 'date' | 'odometer' | 'odometerUnit'> &
-  Partial<Pick<ServiceRecord, 'jobId' | 'description' | 'cost' | 'currency'>>;
+type NewRecord = Pick<ServiceRecordRow, 'vehicleId' | 'date' | 'odometer' | 'odometerUnit'> &
+  Partial<Pick<ServiceRecordRow, 'jobId' | 'description' | 'cost' | 'currency' | 'receiptMediaId'>>;
 
 export type StoredRecord = Pick<
-  ServiceRecord,
+  ServiceRecordRow,
   'id' | 'vehicleId' | 'date' | 'odometer' | 'odometerUnit'
 >;
 
@@ -15,8 +15,9 @@ export function insertServiceRecord(
 ): Promise<StoredRecord> {
   return client.queryRow(
     `INSERT INTO service_records
-       (vehicle_id, job_id, date, odometer, odometer_unit, description, cost, currency)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+       (vehicle_id, job_id, date, odometer, odometer_unit, description, cost, currency,
+        receipt_media_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
      RETURNING *`,
     [
       record.vehicleId,
@@ -27,19 +28,30 @@ export function insertServiceRecord(
       record.description,
       record.cost,
       record.currency,
+      record.receiptMediaId,
     ],
   );
 }
 
 export async function updateServiceRecord(
   client: DatabaseClient,
-  { id, date, odometer, odometerUnit, description, cost, currency }: ServiceRecord,
+  {
+    id,
+    date,
+    odometer,
+    odometerUnit,
+    description,
+    cost,
+    currency,
+    receiptMediaId,
+  }: ServiceRecordRow,
 ): Promise<void> {
   await client.executeStatement(
     `UPDATE service_records
-     SET date = $2, odometer = $3, odometer_unit = $4, description = $5, cost = $6, currency = $7
+     SET date = $2, odometer = $3, odometer_unit = $4, description = $5, cost = $6, currency = $7,
+       receipt_media_id = $8
      WHERE id = $1`,
-    [id, date, odometer, odometerUnit, description, cost, currency],
+    [id, date, odometer, odometerUnit, description, cost, currency, receiptMediaId],
   );
 }
 

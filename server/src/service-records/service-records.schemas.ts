@@ -4,6 +4,7 @@ import { priceSchema } from '../common/money.js';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, noteSchema } from '../common/schemas.js';
 import { garageInputSchema } from '../garages/garages.schemas.js';
+import { mediaSchema } from '../media/media.schemas.js';
 import {
   deviceTimeZoneSchema,
   odometerSchema,
@@ -20,6 +21,7 @@ export const serviceRecordInputSchema = z
       .optional()
       .describe("Defaults to that of the vehicle's newest record, or USD"),
     timeZone: deviceTimeZoneSchema,
+    receiptMediaId: idSchema.nullish().describe('Media that the caller uploaded'),
   })
   .meta({ id: 'ServiceRecordInput' });
 export type ServiceRecordInput = z.output<typeof serviceRecordInputSchema>;
@@ -47,9 +49,11 @@ export const serviceRecordSchema = z
     currency: z.string(),
     jobId: idSchema.nullable(),
     garageName: z.string().nullable(),
+    receipt: mediaSchema.nullable(),
   })
   .meta({ id: 'ServiceRecord' });
 export type ServiceRecord = z.output<typeof serviceRecordSchema>;
+export type ServiceRecordRow = Omit<ServiceRecord, 'receipt'> & { receiptMediaId: string | null };
 
 export const historySummarySchema = z
   .object({

@@ -9,6 +9,8 @@ import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { sumDecimals } from '../common/money.js';
 import { createPage, type Page } from '../common/pagination.js';
+import { MediaSigner } from '../media/media-signer.service.js';
+import { MediaService } from '../media/media.service.js';
 import { lockVehicleHistory } from '../reminders/due-check.repository.js';
 import { DueCheckService } from '../reminders/due-check.service.js';
 import {
@@ -32,6 +34,7 @@ import type {
   ServiceRecord,
   ServiceRecordInput,
   ServiceRecordQuery,
+  ServiceRecordRow,
   ServiceRecordUpdate,
 } from './service-records.schemas.js';
 
@@ -46,6 +49,8 @@ export class ServiceRecordsService {
     private readonly database: Database,
     private readonly dueCheckService: DueCheckService,
     private readonly idempotencyService: IdempotencyService,
+    private readonly mediaService: MediaService,
+    private readonly mediaSigner: MediaSigner,
   ) {}
 
   async listRecords(
@@ -55,10 +60,11 @@ export class ServiceRecordsService {
   ): Promise<Page<ServiceRecord>> {
     requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
     const records = await listVehicleRecords(this.database, vehicleId, query);
-    return createPage(records, query.limit, ({ date, sequenceNumber }) => ({
+    const page = createPage(records, query.limit, ({ date, sequenceNumber }) => ({
       date,
       sequenceNumber,
     }));
+    return { ...page, items: page.items.map((record) => this.signReceipt(record)) };
   }
 
   async getSummary(userId: string, vehicleId: string): Promise<HistorySummary> {
@@ -85,6 +91,7 @@ export class ServiceRecordsService {
   ): Promise<ServiceRecord> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const vehicle = requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
+      await this.requireOwnReceipt(client, userId, input);
       const [newestRecord] = await listVehicleRecords(client, vehicleId, { limit: 1 });
       const record = await insertServiceRecord(client, {
         ...input,
@@ -94,7 +101,7 @@ export class ServiceRecordsService {
       });
       await insertRecordReading(client, record, this.getReadingTime(input));
       await this.dueCheckService.checkVehicle(client, vehicleId);
-      return this.getLogEntry(client, userId, record.id);
+      return this.signReceipt(await this.getLogEntry(client, userId, record.id));
     });
   }
 
@@ -107,12 +114,13 @@ export class ServiceRecordsService {
       const { vehicleId } = await this.getLogEntry(client, userId, recordId);
       await lockVehicleHistory(client, vehicleId);
       const previousRecord = await this.getLogEntry(client, userId, recordId);
+      await this.requireOwnReceipt(client, userId, update);
       const record = { ...previousRecord, ...update };
       const readAt = record.date === previousRecord.date ? null : this.getReadingTime(record);
       await updateServiceRecord(client, record);
       await updateRecordReading(client, record, readAt);
       await this.dueCheckService.checkVehicle(client, vehicleId);
-      return record;
+      return this.signReceipt(record);
     });
   }
 
@@ -129,8 +137,23 @@ export class ServiceRecordsService {
     client: DatabaseClient,
     userId: string,
     recordId: string,
-  ): Promise<ServiceRecord> {
+  ): Promise<ServiceRecordRow> {
     return requireFound(await findLogEntry(client, userId, recordId), 'Log entry');
+  }
+
+  private async requireOwnReceipt(
+    client: DatabaseClient,
+    userId: string,
+    { receiptMediaId }: ServiceRecordUpdate,
+  ): Promise<void> {
+    if (receiptMediaId) {
+      await this.mediaService.requireOwnMedia(client, userId, receiptMediaId);
+    }
+  }
+
+  private signReceipt({ receiptMediaId, ...record }: ServiceRecordRow): ServiceRecord {
+    const receipt = receiptMediaId ? this.mediaSigner.signMedia(receiptMediaId) : null;
+    return { ...record, receipt };
   }
 
   /** An entry of an earlier day counts as read at the end of that day, and one of today as now. */

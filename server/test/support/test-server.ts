@@ -1,9 +1,11 @@
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
 import { afterAll, afterEach, beforeAll, inject, vi } from 'vitest';
 import { createDevApp } from '../../dev/create-dev-app.js';
 import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { Database } from '../../src/common/database/database.js';
 import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
+import { createMediaDirectory } from './media-directory.js';
 
 /** Starts one more application instance on an existing database. */
 export async function startServer(databaseUrl, configOverrides = {}) {
@@ -16,14 +18,18 @@ export async function startServer(databaseUrl, configOverrides = {}) {
 export function useTestServer(configOverrides = {}) {
   const databaseName = `baylight_test_${randomUUID()}`;
   const server = {};
+  let mediaDirectory;
   beforeAll(async () => {
     await createDatabase(databaseName, inject('templateName'));
-    Object.assign(server, await startServer(createDatabaseUrl(databaseName), configOverrides));
+    mediaDirectory = await createMediaDirectory();
+    const config = { mediaDirectory, ...configOverrides };
+    Object.assign(server, await startServer(createDatabaseUrl(databaseName), config));
   });
   afterEach(() => server.clock.resetTime());
   afterAll(async () => {
     await server.app.close();
     await dropDatabase(databaseName);
+    await rm(mediaDirectory, { recursive: true });
   });
   return server;
 }

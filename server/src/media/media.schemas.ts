@@ -1,0 +1,20 @@
+import { z } from 'zod';
+import { createTextSchema, idSchema } from '../common/schemas.js';
+
+export const mediaVariantSchema = z.enum(['full', 'thumbnail']);
+export type MediaVariant = z.output<typeof mediaVariantSchema>;
+
+export const signedQuerySchema = z.object({
+  expires: z.coerce.number().int().describe('Unix time in seconds'),
+  signature: createTextSchema(100),
+});
+export type SignedQuery = z.output<typeof signedQuerySchema>;
+
+const signedUrlSchema = z
+  .string()
+  .describe("Relative to the API's address; valid for 24 to 48 hours");
+
+export const mediaSchema = z
+  .object({ id: idSchema, url: signedUrlSchema, thumbnailUrl: signedUrlSchema })
+  .meta({ id: 'Media' });
+export type Media = z.output<typeof mediaSchema>;
