@@ -1,4 +1,5 @@
 import { useEnqueueCommand } from '@/offline/use-command-queue';
+import { useEnqueuePhoto } from '@/offline/use-pending-photos';
 import { createDetailKey } from './query-keys';
 import type { HistorySummary, ServiceRecord, ServiceRecordInput } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
@@ -18,21 +19,39 @@ export function useHistorySummary(vehicleId: string): ApiQuery<HistorySummary> {
   );
 }
 
-/** Updates the entry `id`, or queues a new one. */
+/** The temporary URI of a new receipt. Null removes the saved receipt, and undefined keeps it. */
+export type ReceiptChange = string | null | undefined;
+
+/** Updates the entry `id`, or queues a new one. A new receipt is always queued. */
 export function useSaveLogEntry(
   vehicleId: string,
   id?: string,
-): ApiMutation<ServiceRecordInput, unknown> {
+): ApiMutation<ServiceRecordInput & { receiptChange?: ReceiptChange }, void> {
   const enqueueCommand = useEnqueueCommand();
+  const enqueuePhoto = useEnqueuePhoto();
   const updateLogEntry = useApiMutation(
     ['service_record', 'vehicle', 'reminder'],
     (api, body: ServiceRecordInput) =>
       api.PATCH('/me/service-records/{id}', { body, params: { path: { id: id ?? '' } } }),
   );
-  return id
-    ? updateLogEntry
-    : (body) =>
-        enqueueCommand({ type: 'add_log_entry', subject: 'Service history', vehicleId, body });
+  return async ({ receiptChange, ...body }) => {
+    const subject = 'Service history';
+    if (!id) {
+      const command = { type: 'add_log_entry', subject, vehicleId, body } as const;
+      return receiptChange
+        ? enqueuePhoto(receiptChange, (fileName) => ({ ...command, fileName }))
+        : enqueueCommand(command);
+    }
+    await updateLogEntry(receiptChange === null ? { ...body, receiptMediaId: null } : body);
+    if (receiptChange) {
+      await enqueuePhoto(receiptChange, (fileName) => ({
+        type: 'add_receipt',
+        subject,
+        recordId: id,
+        fileName,
+      }));
+    }
+  };
 }
 
 export function useDeleteLogEntry(): ApiMutation<string, unknown> {

@@ -4,6 +4,7 @@ import { invalidateKey } from '@/api/query-keys';
 import type { CommandHandler } from './command-handler';
 import type { Command, CommandType } from './commands';
 import { stageMoveHandler } from './stage-move-handler';
+import { jobPhotoHandler, logEntryHandler, receiptHandler } from './upload-handlers';
 
 const jobNoteHandler: CommandHandler<'add_job_note'> = {
   lane: 'data',
@@ -17,26 +18,12 @@ const jobNoteHandler: CommandHandler<'add_job_note'> = {
   }),
 };
 
-const logEntryHandler: CommandHandler<'add_log_entry'> = {
-  lane: 'data',
-  async sendCommand({ id, vehicleId, body }, { api, queryClient }) {
-    const params = { path: { id: vehicleId }, header: { 'Idempotency-Key': id } };
-    await readData(api.POST('/me/vehicles/{id}/service-records', { body, params }));
-    await Promise.all(
-      ['service_record', 'vehicle', 'reminder'].map((resource) =>
-        invalidateKey(queryClient, [resource]),
-      ),
-    );
-  },
-  handleRejection: ({ body }, error) => ({
-    message: `Your log entry “${body.description}” was not saved. ${getErrorMessage(error)}`,
-  }),
-};
-
 const HANDLER_BY_COMMAND_TYPE: { [Type in CommandType]: CommandHandler<Type> } = {
   move_stage: stageMoveHandler,
   add_job_note: jobNoteHandler,
   add_log_entry: logEntryHandler,
+  add_receipt: receiptHandler,
+  add_job_photo: jobPhotoHandler,
 };
 
 export function getCommandHandler<Type extends CommandType>(

@@ -1,10 +1,12 @@
-import type { ServiceRecordInput, StageMoveInput } from '@/api/schema.generated';
+import type { JobPhotoUpdate, ServiceRecordInput, StageMoveInput } from '@/api/schema.generated';
 
 /** The payloads are stored on the device: a change needs a new version in `queue-storage.ts`. */
 interface PayloadByCommandType {
   move_stage: { jobId: string; body: StageMoveInput };
   add_job_note: { jobId: string; text: string };
-  add_log_entry: { vehicleId: string; body: ServiceRecordInput };
+  add_log_entry: { vehicleId: string; body: ServiceRecordInput; fileName?: string };
+  add_receipt: { recordId: string; fileName: string };
+  add_job_photo: { jobId: string; body: JobPhotoUpdate; fileName: string };
 }
 
 export type CommandType = keyof PayloadByCommandType;

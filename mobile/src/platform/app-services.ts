@@ -38,12 +38,44 @@ export interface LocationGateway {
   requestPosition(): Promise<Coordinates | null>;
 }
 
+export type PhotoSource = 'camera' | 'library';
+
+/** `uri` is a temporary JPEG file. */
+export type PickResult =
+  { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' | 'unreadable' };
+
+export interface UploadRequest {
+  url: string;
+  authorization: string;
+  signal: AbortSignal;
+  /** Receives a fraction from 0 to 1. */
+  onProgress: (progress: number) => void;
+}
+
+export interface UploadResponse {
+  status: number;
+  body: string;
+}
+
+export interface PhotoGateway {
+  /** Asks for the camera permission if necessary. */
+  pickPhoto(source: PhotoSource): Promise<PickResult>;
+  /** Makes a copy that survives a restart. */
+  storePhoto(fileName: string, temporaryUri: string): Promise<void>;
+  /** The URI is valid only while the app runs. */
+  findPhotoUri(fileName: string): Promise<string | null>;
+  deletePhoto(fileName: string): Promise<void>;
+  /** Posts the multipart field `file`. Rejects when no response arrives. */
+  uploadPhoto(fileName: string, request: UploadRequest): Promise<UploadResponse>;
+}
+
 /** Everything that differs between production, development and tests. An entry point passes it in. */
 export interface AppServices {
   apiUrl: string;
   fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
   fileGateway: FileGateway;
   locationGateway: LocationGateway;
+  photoGateway: PhotoGateway;
   pushGateway: PushGateway;
   tokenStorage: TokenStorage;
 }

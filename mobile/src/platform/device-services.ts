@@ -1,6 +1,7 @@
 import type { AppServices } from './app-services';
 import { fileGateway } from './file-gateway';
 import { locationGateway } from './location-gateway';
+import { photoGateway } from './photo-gateway';
 import { tokenStorage } from './token-storage';
 
 /** The real services that the production and development entry points share. */
@@ -8,5 +9,6 @@ export const deviceServices: Omit<AppServices, 'apiUrl' | 'pushGateway'> = {
   fetch: (request, options) => fetch(request, options),
   fileGateway,
   locationGateway,
+  photoGateway,
   tokenStorage,
 };

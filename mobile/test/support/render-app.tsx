@@ -4,6 +4,7 @@ import { App } from '@/app';
 import { createAppRuntime } from '@/context/app-runtime';
 import { FakePushGateway } from '../../dev/fake-push-gateway';
 import { createLocationGateway } from './location-gateway';
+import { createPhotoGateway } from './photo-gateway';
 import { TestNetwork } from './test-network';
 
 /** The real server, in the form that the server's test factories take. */
@@ -47,6 +48,7 @@ export async function renderApp({
     fetch: network.fetch,
     fileGateway: { shareFile: jest.fn(), printFile: jest.fn() },
     locationGateway: createLocationGateway(),
+    photoGateway: createPhotoGateway(network.fetch),
     pushGateway: new FakePushGateway('test-device'),
     tokenStorage: createTokenStorage(account),
     ...serviceOverrides,

@@ -8,6 +8,7 @@ import { seedDirectory } from './directory.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
 import { seedDueServices, seedOwnerHistory } from './history.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
+import { seedPhotos } from './photos.js';
 
 /** Makes the seeded notifications part of the past: all sent, and read unless they are recent. */
 async function archiveNotifications(database: Database): Promise<void> {
@@ -24,6 +25,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   const customers = await seedCustomers(devApp, garage.advisor);
   const repairs = await seedCatalogue(devApp, garage);
   await seedJobs(devApp, { garage, customers, repairs });
+  await seedPhotos(devApp, garage.advisor);
   await seedDirectory(devApp);
   await seedOwnerHistory(devApp);
   await seedDueServices(devApp, garage.advisor);

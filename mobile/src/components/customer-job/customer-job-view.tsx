@@ -15,6 +15,7 @@ import { selectCurrentEstimate } from './estimate-rules';
 import { EstimateSection } from './estimate-section';
 import { JobStatusCard } from './job-status-card';
 import { convertStageEvent, JobTimeline, listEstimateEvents } from './job-timeline';
+import { PhotosSection } from './photos-section';
 import { RatingSection } from './rating-section';
 import { VisitDetails } from './visit-details';
 
@@ -47,6 +48,7 @@ function JobContent({
           <CustomerInvoiceSection access={access} invoice={invoice} currency={currency} />
         )}
         {estimate && <EstimateSection estimate={estimate} currency={currency} />}
+        {job.photos.length > 0 && <PhotosSection photos={job.photos} />}
         <JobTimeline events={events} timeZone={job.timeZone} />
         <VisitDetails job={job} />
       </ScrollContent>

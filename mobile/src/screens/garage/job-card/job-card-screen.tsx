@@ -11,19 +11,20 @@ import { DetailsTab } from './details-tab';
 import { JobActionBar } from './job-action-bar';
 import { JobHeaderActions } from './job-header-actions';
 import { JobSummaryCard } from './job-summary-card';
+import { PhotosTab, usePhotosTabLabel } from './photos-tab';
 import { WorkTab } from './work-tab';
 
-type TabName = 'work' | 'details' | 'activity';
-
-const TAB_OPTIONS: Option<TabName>[] = [
-  { value: 'work', label: 'Work' },
-  { value: 'details', label: 'Details' },
-  { value: 'activity', label: 'Activity' },
-];
+type TabName = 'work' | 'photos' | 'details' | 'activity';
 
 export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactElement {
   const query = useJob(route.params.jobId);
   const [tabName, setTabName] = useState<TabName>('work');
+  const tabOptions: Option<TabName>[] = [
+    { value: 'work', label: 'Work' },
+    { value: 'photos', label: usePhotosTabLabel(route.params.jobId) },
+    { value: 'details', label: 'Details' },
+    { value: 'activity', label: 'Activity' },
+  ];
   const header = (
     <ScreenHeader
       title={query.data?.number ?? 'Job card'}
@@ -40,11 +41,12 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
               <JobSummaryCard job={job} />
               <Chips
                 label="Job card sections"
-                options={TAB_OPTIONS}
+                options={tabOptions}
                 value={tabName}
                 onChange={setTabName}
               />
               {tabName === 'work' && <WorkTab job={job} />}
+              {tabName === 'photos' && <PhotosTab job={job} />}
               {tabName === 'details' && <DetailsTab job={job} />}
               {tabName === 'activity' && <ActivityTab job={job} />}
             </ScrollContent>

@@ -3,13 +3,13 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { ServiceRecord, Vehicle } from '@/api/schema.generated';
 import { useHistorySummary, useServiceRecords } from '@/api/service-records';
+import { UploadStatus } from '@/components/photos/upload-status';
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
-import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
@@ -51,7 +51,8 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
   const navigation = useNavigation();
   const query = useServiceRecords(vehicle.id);
   const [editedRecord, setEditedRecord] = useState<ServiceRecord | null>(null);
-  const pendingEntries = usePendingCommands()
+  const commands = usePendingCommands();
+  const pendingEntries = commands
     .filter((command) => command.type === 'add_log_entry')
     .filter((command) => command.vehicleId === vehicle.id)
     .map(({ id, body }) => ({
@@ -59,11 +60,14 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
       color: colors.warning,
       title: body.description,
       detail: formatCalendarDate(body.date),
-      footer: <PendingSyncBadge />,
+      footer: <UploadStatus commandId={id} />,
     }));
 
   function createEntry(record: ServiceRecord): TimelineEntry {
     const { jobId } = record;
+    const receiptCommand = commands.find(
+      (command) => command.type === 'add_receipt' && command.recordId === record.id,
+    );
     return {
       id: record.id,
       color: jobId ? colors.accent : colors.textMuted,
@@ -73,7 +77,9 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
         formatCalendarDate(record.date),
         formatDistance(record.odometer, record.odometerUnit),
         record.garageName ?? 'added by you',
+        record.receipt && 'with receipt',
       ),
+      footer: receiptCommand && <UploadStatus commandId={receiptCommand.id} />,
       onPress: () => (jobId ? navigation.navigate('OwnerJob', { jobId }) : setEditedRecord(record)),
     };
   }

@@ -16,6 +16,7 @@ import { longTextSchema, priceSchema } from '@/lib/field-schemas';
 import { getDeviceCountryCode } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
 import { getDeviceTimeZone } from './device-time-zone';
+import { ReceiptField } from './receipt-field';
 
 const logEntrySchema = yup.object({
   description: longTextSchema.required('Describe the work'),
@@ -25,6 +26,7 @@ const logEntrySchema = yup.object({
     .test('date', 'Choose today or an earlier day', (date) => !isFuture(parseISO(date))),
   odometer: odometerSchema,
   cost: priceSchema.required('Enter the cost, or 0'),
+  receiptChange: yup.string().nullable(),
 });
 
 interface LogEntrySheetProps {
@@ -91,6 +93,12 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
         />
         <TextField control={control} name="cost" label="Cost" kind="decimal" unit={currency} />
       </FieldRow>
+      <ReceiptField
+        control={control}
+        name="receiptChange"
+        label="Receipt"
+        savedReceipt={record?.receipt}
+      />
       {record && (
         <Button
           label="Delete entry"

@@ -1,0 +1,86 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { JobPhoto } from '@/api/schema.generated';
+import { IconButton } from '@/components/ui/icon-button';
+import { Column, Row } from '@/components/ui/layout';
+import { Overlay } from '@/components/ui/overlay';
+import { Text } from '@/components/ui/text';
+import { colors, readableWidth, spacing } from '@/constants/theme';
+import { MediaImage } from './media-image';
+import { ZoomView } from './zoom-view';
+
+export type ViewerPhoto = Pick<JobPhoto, 'id' | 'media' | 'caption'>;
+
+interface PhotoViewerProps<Photo> {
+  photos: Photo[];
+  /** The viewer is closed while no photo has this ID. */
+  selectedId: string | null;
+  onSelect: (id: string | null) => void;
+  renderControls?: (photo: Photo) => ReactNode;
+}
+
+export function PhotoViewer<Photo extends ViewerPhoto>({
+  photos,
+  selectedId,
+  onSelect,
+  renderControls,
+}: PhotoViewerProps<Photo>): ReactElement | null {
+  const insets = useSafeAreaInsets();
+  const index = photos.findIndex(({ id }) => id === selectedId);
+  const photo = photos[index];
+  if (!photo) {
+    return null;
+  }
+
+  function selectAdjacentPhoto(indexOffset: number): void {
+    onSelect(photos.at((index + indexOffset) % photos.length)?.id ?? null);
+  }
+
+  return (
+    <Overlay label="Photo viewer" position="center" onClose={() => onSelect(null)}>
+      <View
+        style={[
+          StyleSheet.absoluteFill,
+          styles.viewer,
+          { paddingTop: insets.top, paddingBottom: insets.bottom },
+        ]}
+      >
+        <Row style={styles.bar}>
+          <IconButton icon="x" label="Close photo" onPress={() => onSelect(null)} />
+          <Text variant="section" role="heading" isFlexible>
+            {photos.length > 1 ? `${index + 1} of ${photos.length}` : 'Photo'}
+          </Text>
+          {photos.length > 1 && (
+            <Row gap="sm">
+              <IconButton
+                icon="chevron-left"
+                label="Previous photo"
+                onPress={() => selectAdjacentPhoto(-1)}
+              />
+              <IconButton
+                icon="chevron-right"
+                label="Next photo"
+                onPress={() => selectAdjacentPhoto(1)}
+              />
+            </Row>
+          )}
+        </Row>
+        <Column key={photo.id} gap="none" isFlexible>
+          <ZoomView onSwipe={selectAdjacentPhoto}>
+            <MediaImage media={photo.media} variant="full" label={photo.caption ?? 'Photo'} />
+          </ZoomView>
+          <Column style={styles.bar}>
+            {photo.caption !== null && <Text>{photo.caption}</Text>}
+            {renderControls?.(photo)}
+          </Column>
+        </Column>
+      </View>
+    </Overlay>
+  );
+}
+
+const styles = StyleSheet.create({
+  viewer: { backgroundColor: colors.background },
+  bar: { ...readableWidth, padding: spacing.lg },
+});

@@ -1,0 +1,46 @@
+import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import type { PhotoGateway } from './app-services';
+import { pickPhoto } from './photo-picker';
+
+/** Resolved on each use, because iOS moves the app's container during an update. */
+function getPhotoDirectory(): Directory {
+  return new Directory(Paths.document, 'pending-photos');
+}
+
+function getPhotoFile(fileName: string): File {
+  return new File(getPhotoDirectory(), fileName);
+}
+
+export const photoGateway: PhotoGateway = {
+  pickPhoto,
+
+  async storePhoto(fileName, temporaryUri) {
+    getPhotoDirectory().create({ idempotent: true });
+    await new File(temporaryUri).copy(getPhotoFile(fileName));
+  },
+
+  async findPhotoUri(fileName) {
+    const file = getPhotoFile(fileName);
+    return file.exists ? file.uri : null;
+  },
+
+  async deletePhoto(fileName) {
+    const file = getPhotoFile(fileName);
+    if (file.exists) {
+      file.delete();
+    }
+  },
+
+  uploadPhoto: (fileName, { url, authorization, signal, onProgress }) =>
+    getPhotoFile(fileName).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: 'file',
+      mimeType: 'image/jpeg',
+      headers: { Authorization: authorization },
+      // A background session on iOS waits for connectivity, but retries belong to the queue.
+      sessionType: 'foreground',
+      signal,
+      onProgress: ({ bytesSent, totalBytes }) =>
+        onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
+    }),
+};

@@ -1,0 +1,40 @@
+import { ImageManipulator, SaveFormat } from 'expo-image-manipulator';
+import * as ImagePicker from 'expo-image-picker';
+import type { PhotoSource, PickResult } from './app-services';
+
+const MAX_EDGE_PIXELS = 2048;
+const JPEG_QUALITY = 0.8;
+
+/** Converts to JPEG, because the server does not read HEIC. Returns a temporary URI. */
+async function convertToJpeg({
+  uri,
+  width,
+  height,
+}: ImagePicker.ImagePickerAsset): Promise<string> {
+  const context = ImageManipulator.manipulate(uri);
+  if (Math.max(width, height) > MAX_EDGE_PIXELS) {
+    context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
+  }
+  const image = await context.renderAsync();
+  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  context.release();
+  image.release();
+  return result.uri;
+}
+
+/** The system's library picker needs no permission. */
+export async function pickPhoto(source: PhotoSource): Promise<PickResult> {
+  if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
+    return { status: 'denied' };
+  }
+  const launchPicker =
+    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
+  const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
+  if (!asset) {
+    return { status: 'cancelled' };
+  }
+  return convertToJpeg(asset).then(
+    (uri) => ({ status: 'picked', uri }),
+    () => ({ status: 'unreadable' }),
+  );
+}

@@ -1,0 +1,177 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createLogEntry } from '../../../server/test/factories/history';
+import { createJob, getTrackingToken, reloadJob } from '../../../server/test/factories/jobs';
+import { addJobPhoto, listJobPhotos, uploadMedia } from '../../../server/test/factories/media';
+import { signUpUser } from '../../../server/test/factories/users';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  toggleSwitch,
+  waitUntilAbsent,
+} from '../support/interactions';
+import { storedPhotos } from '../support/photo-gateway';
+import { renderApp, server, terminateApp } from '../support/render-app';
+
+describe('a job photo', () => {
+  let admin;
+  let job;
+
+  beforeEach(async () => {
+    admin = await createGarage(server);
+    job = await createJob(admin);
+  });
+
+  async function openPhotosTab() {
+    const app = await renderApp({ account: admin, path: `jobs/${job.id}` });
+    await selectChip(/^Photos/);
+    return app;
+  }
+
+  async function takePhoto() {
+    await pressButton('Add photo');
+    await pressButton(/Take a photo/);
+    await pressButton('Save photo');
+    await waitUntilAbsent('Save photo');
+  }
+
+  it('uploads after an offline restart', async () => {
+    const { network } = await openPhotosTab();
+    network.setOnline(false);
+    await takePhoto();
+    await screen.findAllByText('Pending sync');
+    await terminateApp();
+
+    await openPhotosTab();
+
+    expect(await screen.findByText('Staff only')).toBeVisible();
+  });
+
+  it.each(['/media', '/photos'])('is saved once when the response of %s is lost', async (path) => {
+    const { network } = await openPhotosTab();
+    network.dropNextResponse('POST', path);
+
+    await takePhoto();
+
+    await waitFor(() => expect(storedPhotos.size).toBe(0));
+    expect(await listJobPhotos(admin, job)).toHaveLength(1);
+  });
+
+  it('does not block a stage move while it uploads', async () => {
+    const { network } = await openPhotosTab();
+    let resumeUpload;
+    const uploadDelay = new Promise((resolve) => (resumeUpload = resolve));
+    network.sendRequest.mockImplementation(async (request, options) => {
+      if (request.url.endsWith('/media')) {
+        await uploadDelay;
+      }
+      return fetch(request, options);
+    });
+    await takePhoto();
+    await screen.findByRole('progressbar', { name: 'Uploading photo' });
+
+    await pressButton(/inspection/i);
+
+    await waitFor(async () => expect((await reloadJob(admin, job)).stage).toBe('inspection'));
+    resumeUpload();
+    await screen.findByText('Staff only');
+  });
+
+  it('is reported when the server refuses it', async () => {
+    const { network } = await openPhotosTab();
+    network.setOnline(false);
+    await takePhoto();
+    storedPhotos.forEach((content) => content.fill(0));
+
+    network.setOnline(true);
+
+    expect(await screen.findByText(/Your photo was not saved/)).toBeVisible();
+  });
+
+  it('offers Settings when the camera is denied', async () => {
+    const { services } = await openPhotosTab();
+    services.photoGateway.pickPhoto.mockResolvedValue({ status: 'denied' });
+    await pressButton('Add photo');
+
+    await pressButton(/Take a photo/);
+
+    expect(await screen.findByText('Open Settings')).toBeVisible();
+  });
+
+  it('is shared from the viewer', async () => {
+    await addJobPhoto(admin, job);
+    await openPhotosTab();
+    await pressButton(/Staff only/);
+
+    await toggleSwitch('Share with customer');
+
+    expect(await screen.findByText('Noor Haddad can see it.')).toBeVisible();
+  });
+
+  it('is deleted after confirmation', async () => {
+    await addJobPhoto(admin, job);
+    await openPhotosTab();
+    await pressButton(/Staff only/);
+    await pressButton('Delete photo');
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No photos yet')).toBeVisible();
+  });
+
+  it('appears on an open tracking page once it is shared', async () => {
+    await renderApp({ path: `t/${getTrackingToken(job)}` });
+
+    await addJobPhoto(admin, job, { caption: 'Worn pads', isShared: true });
+
+    expect(await screen.findByText('Worn pads')).toBeVisible();
+  });
+});
+
+describe('a receipt', () => {
+  let owner;
+  let vehicle;
+
+  beforeEach(async () => {
+    owner = await signUpUser(server);
+    vehicle = await createOwnVehicle(owner);
+    await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
+  });
+
+  async function saveWithReceipt() {
+    await pressButton('Add receipt');
+    await pressButton(/Choose from library/);
+    await screen.findByText('Added when you save');
+    await pressButton('Save entry');
+  }
+
+  it('is saved with a new log entry', async () => {
+    await pressButton('Add own log entry');
+    await fillFields({ 'What was done': 'Cabin filter', Cost: '20' });
+
+    await saveWithReceipt();
+
+    expect(await screen.findByText(/with receipt/)).toBeVisible();
+  });
+
+  it('is added to an existing log entry', async () => {
+    await createLogEntry(owner, vehicle);
+    await pressButton(/Wiper blades/);
+
+    await saveWithReceipt();
+
+    expect(await screen.findByText(/with receipt/)).toBeVisible();
+  });
+
+  it('is removed from a log entry', async () => {
+    await createLogEntry(owner, vehicle, { receiptMediaId: (await uploadMedia(owner)).id });
+    await pressButton(/with receipt/);
+    await pressButton('Remove receipt');
+
+    await pressButton('Save entry');
+
+    expect(await screen.findByText(/added by you$/)).toBeVisible();
+  });
+});
