@@ -24,8 +24,8 @@ describe('a job photo', () => {
     job = await createJob(admin);
   });
 
-  async function openPhotosTab() {
-    const app = await renderApp({ account: admin, path: `jobs/${job.id}` });
+  async function openPhotosTab(network?) {
+    const app = await renderApp({ account: admin, path: `jobs/${job.id}`, network });
     await selectChip(/^Photos/);
     return app;
   }
@@ -43,8 +43,9 @@ describe('a job photo', () => {
     await takePhoto();
     await screen.findAllByText('Pending sync');
     await terminateApp();
+    await openPhotosTab(network);
 
-    await openPhotosTab();
+    network.setOnline(true);
 
     expect(await screen.findByText('Staff only')).toBeVisible();
   });
