@@ -59,6 +59,12 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   INVALID_IMAGE: 'That file isn’t a complete photo. Choose another one.',
   IMAGE_TOO_LARGE: 'A photo can be at most 15 MB and 50 megapixels.',
+
+  INVALID_INVITE: 'That code doesn’t work. It may have expired, or be for another email.',
+  WRONG_PASSWORD: 'That isn’t your current password.',
+  LAST_ADMIN: 'A garage needs an admin. Make someone else an admin first, or close the garage.',
+  DUPLICATE_INVITE: 'This person is already on your team or invited.',
+  INVITE_LIMIT: 'That is a lot of invites. Try again in an hour.',
 };
 
 /** Returns the wording that users see for any thrown value. */

@@ -25,6 +25,7 @@ import { settingsRoutes } from './routes/settings-routes';
 import { directoryRoutes } from './routes/directory-routes';
 import { bookingRoutes } from './routes/booking-routes';
 import { appointmentRoutes } from './routes/appointment-routes';
+import { staffRoutes } from './routes/staff-routes';
 import { trackingRoutes } from './routes/tracking-routes';
 import { vehicleRoutes } from './routes/vehicle-routes';
 
@@ -56,6 +57,7 @@ const RootStack = createNativeStackNavigator({
       if: useIsStaff,
       screens: {
         ...jobRoutes,
+        ...staffRoutes,
         ...appointmentRoutes,
         ...customerRoutes,
         ...settingsRoutes,

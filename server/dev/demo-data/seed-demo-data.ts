@@ -8,6 +8,7 @@ import { seedDirectory } from './directory.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
 import { seedDueServices, seedOwnerHistory } from './history.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
+import { seedMessages } from './messages.js';
 import { seedPhotos } from './photos.js';
 
 /** Makes the seeded notifications part of the past: all sent, and read unless they are recent. */
@@ -30,6 +31,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   await seedOwnerHistory(devApp);
   await seedDueServices(devApp, garage.advisor);
   await seedBookings(devApp, { garage, customers, repairs });
+  await seedMessages(devApp);
 }
 
 /** Fills an empty database through the application's services, so the data obeys every rule. */

@@ -1,0 +1,1 @@
+ALTER TABLE garages ADD closed_at timestamptz(3);
