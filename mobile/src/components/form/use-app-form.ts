@@ -78,7 +78,24 @@ export function useAppForm<Values extends FieldValues, Result>({
     }
   }
 
-  const { runAction, isPending } = useAsyncAction(() => handleSubmit(submitValues)());
+  /** `handleSubmit` calls neither callback if `serverValues` reset the form during validation. */
+  async function validateAndSubmitForm(): Promise<void> {
+    const validation = { isComplete: false };
+    const runSubmission = handleSubmit(
+      (values) => {
+        validation.isComplete = true;
+        return submitValues(values);
+      },
+      () => {
+        validation.isComplete = true;
+      },
+    );
+    while (!validation.isComplete) {
+      await runSubmission();
+    }
+  }
+
+  const { runAction, isPending } = useAsyncAction(validateAndSubmitForm);
 
   const reportSuccess = useEffectEvent((result: Result) => onSuccess?.(result));
   useEffect(() => {
