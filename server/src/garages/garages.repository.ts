@@ -2,7 +2,7 @@ import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { Garage, GarageInput } from './garages.schemas.js';
 
-type GarageRow = Omit<Garage, 'locations'>;
+export type GarageRow = Omit<Garage, 'locations' | 'logo'> & { logoMediaId: string | null };
 
 const SELECT_GARAGE = 'SELECT * FROM garages WHERE id = $1 AND id = $2';
 
@@ -43,7 +43,8 @@ export async function lockGarageForShare(client: DatabaseClient, garageId: strin
 export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise<GarageRow> {
   return client.queryRow(
     `UPDATE garages
-     SET name = $2, currency = $3, tax_rate_pct = $4, tax_id = $5, payment_terms_days = $6
+     SET name = $2, currency = $3, tax_rate_pct = $4, tax_id = $5, payment_terms_days = $6,
+       logo_media_id = $7
      WHERE id = $1
      RETURNING *`,
     [
@@ -53,6 +54,7 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
       garage.taxRatePct,
       garage.taxId,
       garage.paymentTermsDays,
+      garage.logoMediaId,
     ],
   );
 }

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { allowBlank, createTextSchema, idSchema, nameSchema } from '../common/schemas.js';
 import { locationInputSchema, locationSchema } from '../locations/locations.schemas.js';
+import { mediaSchema } from '../media/media.schemas.js';
 import { serviceInputSchema } from '../services/services.schemas.js';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
@@ -23,7 +24,11 @@ export const garageInputSchema = garageFieldsSchema
 export type GarageInput = z.output<typeof garageInputSchema>;
 
 export const garageUpdateSchema = garageFieldsSchema
-  .extend({ taxId: allowBlank(createTextSchema(64)), paymentTermsDays: z.int().min(0).max(365) })
+  .extend({
+    taxId: allowBlank(createTextSchema(64)),
+    paymentTermsDays: z.int().min(0).max(365),
+    logoMediaId: idSchema.nullable().describe('An upload of the caller. Null removes the logo.'),
+  })
   .partial()
   .meta({ id: 'GarageUpdate' });
 export type GarageUpdate = z.output<typeof garageUpdateSchema>;
@@ -37,6 +42,7 @@ export const garageSchema = z
     taxRatePct: z.number(),
     taxId: z.string().nullable(),
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
+    logo: mediaSchema.nullable(),
     locations: z.array(locationSchema).describe("The locations in the caller's scope"),
   })
   .meta({ id: 'Garage' });

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
@@ -7,11 +8,14 @@ import { IdempotencyService } from '../common/idempotency/idempotency.service.js
 import { disconnectSubscribers, publishChange } from '../live/live.repository.js';
 import { listLocationsById } from '../locations/locations.repository.js';
 import { LocationsService } from '../locations/locations.service.js';
+import { MediaSigner } from '../media/media-signer.service.js';
+import { MediaService } from '../media/media.service.js';
 import { insertService } from '../services/services.repository.js';
 import { insertStaffMember } from '../staff/staff.repository.js';
 import { getUser } from '../users/users.repository.js';
 import {
   findGarage,
+  type GarageRow,
   hasEstimates,
   insertGarage,
   lockGarage,
@@ -25,6 +29,8 @@ export class GaragesService {
     private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
     private readonly locationsService: LocationsService,
+    private readonly mediaService: MediaService,
+    private readonly mediaSigner: MediaSigner,
   ) {}
 
   createGarage(
@@ -49,18 +55,21 @@ export class GaragesService {
         await insertService(client, garage.id, service);
       }
       await disconnectSubscribers(client, [userId]);
-      return { ...garage, locations: [location] };
+      return { ...garage, logo: null, locations: [location] };
     });
   }
 
   async getGarage(staff: Staff, garageId: string): Promise<Garage> {
     const garage = requireFound(await findGarage(this.database, staff, garageId), 'Garage');
-    return { ...garage, locations: await listLocationsById(this.database, staff.locationIds) };
+    return this.loadGarage(this.database, staff, garage);
   }
 
   updateGarage(staff: Staff, garageId: string, update: GarageUpdate): Promise<Garage> {
     return this.database.runTransaction(async (client) => {
       const previousGarage = requireFound(await lockGarage(client, staff, garageId), 'Garage');
+      if (update.logoMediaId && update.logoMediaId !== previousGarage.logoMediaId) {
+        await this.mediaService.requireOwnMedia(client, staff.userId, update.logoMediaId);
+      }
       const garage = await updateGarage(client, { ...previousGarage, ...update });
       const isCurrencyChanged = garage.currency !== previousGarage.currency;
       if (isCurrencyChanged && (await hasEstimates(client, garageId))) {
@@ -72,7 +81,19 @@ export class GaragesService {
         // This changes the totals of every job without an estimate. Reconnecting refetches them.
         await disconnectSubscribers(client, [garageId]);
       }
-      return { ...garage, locations: await listLocationsById(client, staff.locationIds) };
+      return this.loadGarage(client, staff, garage);
     });
+  }
+
+  private async loadGarage(
+    client: DatabaseClient,
+    staff: Staff,
+    garage: GarageRow,
+  ): Promise<Garage> {
+    return {
+      ...garage,
+      logo: garage.logoMediaId ? this.mediaSigner.signMedia(garage.logoMediaId) : null,
+      locations: await listLocationsById(client, staff.locationIds),
+    };
   }
 }

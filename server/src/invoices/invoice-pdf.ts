@@ -11,6 +11,8 @@ const STATUS_LABELS = { unpaid: 'Unpaid', partial: 'Partly paid', paid: 'Paid', 
 const METHOD_LABELS = { cash: 'Cash', card: 'Card', transfer: 'Transfer' };
 const TITLE_BY_LINE_KIND = { labour: 'LABOUR', part: 'PARTS', discount: 'DISCOUNTS' };
 
+const LOGO_WIDTH = 150;
+const LOGO_HEIGHT = 52;
 const HEADER_COLUMNS: Column[] = [{ widthRatio: 0.62 }, { widthRatio: 0.38, align: 'right' }];
 const PARTY_COLUMNS: Column[] = [{ widthRatio: 0.5 }, { widthRatio: 0.5 }];
 const PAYMENT_COLUMNS: TableColumn[] = [
@@ -28,6 +30,15 @@ const TOTALS_COLUMNS: Column[] = [
 
 function joinLines(...lines: (string | null)[]): string {
   return lines.filter(Boolean).join('\n');
+}
+
+function drawLogo(document: PDFKit.PDFDocument, logo: Buffer): void {
+  const top = document.y;
+  document.image(logo, document.page.margins.left, top, {
+    fit: [LOGO_WIDTH, LOGO_HEIGHT],
+    valign: 'bottom',
+  });
+  document.y = top + LOGO_HEIGHT + SECTION_GAP / 2;
 }
 
 function writeHeader(document: PDFKit.PDFDocument, invoice: Invoice, formats: PdfFormats): void {
@@ -105,7 +116,7 @@ function writeTotals(document: PDFKit.PDFDocument, invoice: Invoice, formats: Pd
 }
 
 /** Customers receive this file, so it omits payment notes and the void reason. */
-export function renderInvoicePdf(invoice: Invoice): Promise<StreamableFile> {
+export function renderInvoicePdf(invoice: Invoice, logo?: Buffer): Promise<StreamableFile> {
   const { countryCode } = invoice.seller;
   const formats = createPdfFormats(countryCode, invoice.currency);
   const paymentRows = invoice.payments.map(({ kind, method, date, amount }) => [
@@ -116,6 +127,9 @@ export function renderInvoicePdf(invoice: Invoice): Promise<StreamableFile> {
   return renderPdf(
     { title: `Invoice ${invoice.number}`, fileName: `${invoice.number}.pdf`, countryCode },
     (document) => {
+      if (logo) {
+        drawLogo(document, logo);
+      }
       writeHeader(document, invoice, formats);
       writeParties(document, invoice, formats);
       writeLines(document, invoice.lines, formats);

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { EstimatesModule } from '../estimates/estimates.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
+import { MediaModule } from '../media/media.module.js';
 import { TrackingModule } from '../tracking/tracking.module.js';
 import { InvoicesController } from './invoices.controller.js';
 import { InvoicesService } from './invoices.service.js';
@@ -8,7 +9,7 @@ import { InvoicingController } from './invoicing.controller.js';
 import { InvoicingService } from './invoicing.service.js';
 
 @Module({
-  imports: [EstimatesModule, JobsModule, TrackingModule],
+  imports: [EstimatesModule, JobsModule, MediaModule, TrackingModule],
   controllers: [InvoicesController, InvoicingController],
   providers: [InvoicesService, InvoicingService],
 })

@@ -9,6 +9,10 @@ import type {
   UnpaidTotal,
 } from './invoices.schemas.js';
 
+export interface InvoiceRow extends Invoice {
+  logoMediaId: string | null;
+}
+
 interface NewInvoice {
   jobId: string;
   sequenceNumber: number;
@@ -39,7 +43,7 @@ export function findInvoice(
   client: DatabaseClient,
   locationIds: string[],
   invoiceId: string,
-): Promise<Invoice | undefined> {
+): Promise<InvoiceRow | undefined> {
   return client.queryOptionalRow(`${SELECT_INVOICES} WHERE id = $2 AND location_id = ANY ($1)`, [
     locationIds,
     invoiceId,
@@ -50,7 +54,7 @@ export function findInvoice(
 export function findNonVoidInvoice(
   client: DatabaseClient,
   jobId: string,
-): Promise<Invoice | undefined> {
+): Promise<InvoiceRow | undefined> {
   return client.queryOptionalRow(`${SELECT_INVOICES} WHERE job_id = $1 AND voided_at IS NULL`, [
     jobId,
   ]);
@@ -92,7 +96,7 @@ export function getUnpaidTotal(
   );
 }
 
-/** Copies the seller, customer and vehicle as they are now. Returns the invoice's ID. */
+/** Copies the logo, seller, customer and vehicle as they are now. Returns the invoice's ID. */
 export async function insertInvoice(
   client: DatabaseClient,
   { jobId, sequenceNumber, lines, totals }: NewInvoice,
@@ -102,11 +106,12 @@ export async function insertInvoice(
   const { id } = await client.queryRow<{ id: string }>(
     `INSERT INTO invoices (job_id, sequence_number, issued_at, lines, subtotal, tax_rate_pct, tax,
        total, garage_id, location_id, currency, time_zone, issue_date, due_date,
-       seller, customer, vehicle)
+       logo_media_id, seller, customer, vehicle)
      SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
        jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
        timezone(locations.time_zone, $3::timestamptz)::date,
        timezone(locations.time_zone, $3::timestamptz)::date + garages.payment_terms_days,
+       garages.logo_media_id,
        jsonb_build_object('name', garages.name, 'taxId', garages.tax_id,
          'address', locations.address, 'town', locations.town, 'postcode', locations.postcode,
          'countryCode', locations.country_code, 'phone', locations.phone),

@@ -4,15 +4,16 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
+import { MediaService } from '../media/media.service.js';
 import { renderInvoicePdf } from './invoice-pdf.js';
 import {
   findInvoice,
   findNonVoidInvoice,
   getUnpaidTotal,
+  type InvoiceRow,
   listInvoices,
 } from './invoices.repository.js';
 import type {
-  Invoice,
   InvoiceQuery,
   InvoiceSummary,
   UnpaidTotal,
@@ -22,7 +23,10 @@ import type {
 /** Reads invoices, as JSON and as PDF. `InvoicingService` writes them. */
 @Injectable()
 export class InvoicesService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly mediaService: MediaService,
+  ) {}
 
   async listInvoices(staff: Staff, query: InvoiceQuery): Promise<Page<InvoiceSummary>> {
     const locationIds = selectLocationIds(staff, query.locationId);
@@ -34,12 +38,12 @@ export class InvoicesService {
     return getUnpaidTotal(this.database, selectLocationIds(staff, query.locationId));
   }
 
-  async getInvoice(staff: Staff, invoiceId: string): Promise<Invoice> {
+  async getInvoice(staff: Staff, invoiceId: string): Promise<InvoiceRow> {
     return requireFound(await findInvoice(this.database, staff.locationIds, invoiceId), 'Invoice');
   }
 
   async getInvoicePdf(staff: Staff, invoiceId: string): Promise<StreamableFile> {
-    return renderInvoicePdf(await this.getInvoice(staff, invoiceId));
+    return this.renderPdf(await this.getInvoice(staff, invoiceId));
   }
 
   async getOwnInvoicePdf(userId: string, jobId: string): Promise<StreamableFile> {
@@ -50,6 +54,14 @@ export class InvoicesService {
   /** The caller has already established access to `jobId`. */
   async getJobInvoicePdf(jobId: string): Promise<StreamableFile> {
     const invoice = requireFound(await findNonVoidInvoice(this.database, jobId), 'Invoice');
-    return renderInvoicePdf(invoice);
+    return this.renderPdf(invoice);
+  }
+
+  private async renderPdf(invoice: InvoiceRow): Promise<StreamableFile> {
+    const { logoMediaId } = invoice;
+    const logo = logoMediaId
+      ? await this.mediaService.findFile(logoMediaId, 'thumbnail')
+      : undefined;
+    return renderInvoicePdf(invoice, logo);
   }
 }

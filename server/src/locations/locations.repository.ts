@@ -1,30 +1,62 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { Location } from './locations.schemas.js';
+import type { Location, TimeZone } from './locations.schemas.js';
+
+export type LocationFields = Omit<Location, 'id' | 'garageId'>;
+
+const FIELD_COLUMNS = `name, address, town, postcode, country_code, phone, time_zone, lat, lng,
+  hours, closure_dates, slot_minutes, bays`;
+const FIELD_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14';
+
+function listFieldValues(location: LocationFields): unknown[] {
+  return [
+    location.name,
+    location.address,
+    location.town,
+    location.postcode,
+    location.countryCode,
+    location.phone,
+    location.timeZone,
+    location.lat,
+    location.lng,
+    JSON.stringify(location.hours),
+    location.closureDates,
+    location.slotMinutes,
+    location.bays,
+  ];
+}
 
 export function insertLocation(
   client: DatabaseClient,
-  location: Omit<Location, 'id'>,
+  garageId: string,
+  fields: LocationFields,
 ): Promise<Location> {
   return client.queryRow(
-    `INSERT INTO locations (garage_id, name, address, town, postcode, country_code, phone,
-       time_zone, lat, lng, hours, slot_minutes, bays)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+    `INSERT INTO locations (garage_id, ${FIELD_COLUMNS}) VALUES ($1, ${FIELD_PARAMETERS})
      RETURNING *`,
-    [
-      location.garageId,
-      location.name,
-      location.address,
-      location.town,
-      location.postcode,
-      location.countryCode,
-      location.phone,
-      location.timeZone,
-      location.lat,
-      location.lng,
-      JSON.stringify(location.hours),
-      location.slotMinutes,
-      location.bays,
-    ],
+    [garageId, ...listFieldValues(fields)],
+  );
+}
+
+export function updateLocation(
+  client: DatabaseClient,
+  locationId: string,
+  fields: LocationFields,
+): Promise<Location> {
+  return client.queryRow(
+    `UPDATE locations SET (${FIELD_COLUMNS}) = (${FIELD_PARAMETERS}) WHERE id = $1 RETURNING *`,
+    [locationId, ...listFieldValues(fields)],
+  );
+}
+
+/** Booking writes take the same row lock, so none is validated against an outdated schedule. */
+export function lockLocation(
+  client: DatabaseClient,
+  garageId: string,
+  locationId: string,
+): Promise<Location | undefined> {
+  return client.queryOptionalRow(
+    'SELECT * FROM locations WHERE garage_id = $1 AND id = $2 FOR NO KEY UPDATE',
+    [garageId, locationId],
   );
 }
 
@@ -35,4 +67,13 @@ export function listLocationsById(
   return client.queryRows('SELECT * FROM locations WHERE id = ANY ($1) ORDER BY sequence_number', [
     locationIds,
   ]);
+}
+
+export function listTimeZones(client: DatabaseClient, countryCode: string): Promise<TimeZone[]> {
+  return client.queryRows(
+    `SELECT DISTINCT time_zone AS id FROM localities
+     WHERE country_code = $1 AND time_zone IS NOT NULL
+     ORDER BY time_zone`,
+    [countryCode],
+  );
 }

@@ -1,5 +1,6 @@
 import { isSupportedCountry } from 'libphonenumber-js';
 import { z } from 'zod';
+import { calendarDateSchema } from '../common/calendar.js';
 import {
   allowBlank,
   createTextSchema,
@@ -53,9 +54,13 @@ export const locationInputSchema = z
       .min(1)
       .max(28, { abort: true })
       .refine((periods) => !hasOverlappingPeriods(periods), 'Periods of one weekday overlap'),
+    closureDates: z.array(calendarDateSchema).max(366).optional(),
   })
   .meta({ id: 'LocationInput' });
 export type LocationInput = z.output<typeof locationInputSchema>;
+
+export const locationUpdateSchema = locationInputSchema.partial().meta({ id: 'LocationUpdate' });
+export type LocationUpdate = z.output<typeof locationUpdateSchema>;
 
 export const locationSchema = z
   .object({
@@ -73,6 +78,22 @@ export const locationSchema = z
     slotMinutes: z.number(),
     bays: z.number(),
     hours: z.array(openingPeriodSchema),
+    closureDates: z.array(z.string()).describe('Sorted YYYY-MM-DD dates without opening hours'),
   })
   .meta({ id: 'Location' });
 export type Location = z.output<typeof locationSchema>;
+
+export const updatedLocationSchema = locationSchema
+  .extend({
+    conflictCount: z.number().describe('Upcoming bookings that the schedule does not allow'),
+  })
+  .meta({ id: 'UpdatedLocation' });
+export type UpdatedLocation = z.output<typeof updatedLocationSchema>;
+
+export const timeZoneQuerySchema = locationInputSchema.pick({ countryCode: true });
+export type TimeZoneQuery = z.output<typeof timeZoneQuerySchema>;
+
+export const timeZoneSchema = z
+  .object({ id: z.string().describe('The IANA name') })
+  .meta({ id: 'TimeZone' });
+export type TimeZone = z.output<typeof timeZoneSchema>;

@@ -1,6 +1,12 @@
 import { Injectable } from '@nestjs/common';
+import { requireLocationInScope, type Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { FieldError } from '../common/errors/api-error.js';
+import { Database } from '../common/database/database.js';
+import { FieldError, requireFound } from '../common/errors/api-error.js';
+import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createPage, createSinglePage, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
 import {
   type Coordinates,
@@ -8,25 +14,107 @@ import {
   findTown,
   getNearestTimeZone,
 } from '../geocoding/localities.repository.js';
-import { insertLocation } from './locations.repository.js';
-import type { Location, LocationInput } from './locations.schemas.js';
+import { disconnectSubscribers } from '../live/live.repository.js';
+import { mergeLocationUpdate } from './location-rules.js';
+import {
+  insertLocation,
+  listTimeZones,
+  type LocationFields,
+  lockLocation,
+  updateLocation,
+} from './locations.repository.js';
+import type {
+  Location,
+  LocationInput,
+  LocationUpdate,
+  TimeZone,
+  UpdatedLocation,
+} from './locations.schemas.js';
+import { countScheduleConflicts, listScheduleConflicts } from './schedule-conflicts.repository.js';
+import type { ScheduleConflict, ScheduleConflictQuery } from './schedule-conflicts.schemas.js';
 
 @Injectable()
 export class LocationsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly idempotencyService: IdempotencyService,
+  ) {}
+
+  createLocation(
+    staff: Staff,
+    input: LocationInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Location> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const location = await this.addLocation(client, staff.garageId, input);
+      // A socket's topics are fixed when it connects, so admins reconnect to gain the location.
+      await disconnectSubscribers(client, [staff.garageId]);
+      return location;
+    });
+  }
+
   async addLocation(
     client: DatabaseClient,
     garageId: string,
     input: LocationInput,
   ): Promise<Location> {
+    return insertLocation(client, garageId, await this.resolveFields(client, input));
+  }
+
+  updateLocation(
+    staff: Staff,
+    locationId: string,
+    update: LocationUpdate,
+  ): Promise<UpdatedLocation> {
+    return this.database.runTransaction(async (client) => {
+      const previousLocation = requireFound(
+        await lockLocation(client, staff.garageId, locationId),
+        'Location',
+      );
+      const fields = await this.resolveFields(
+        client,
+        mergeLocationUpdate(previousLocation, update),
+      );
+      const location = await updateLocation(client, locationId, fields);
+      // Jobs, bookings, slots and parts include fields of the location. Reconnecting refetches them.
+      await disconnectSubscribers(client, [locationId]);
+      const now = this.clock.getCurrentTime();
+      return { ...location, conflictCount: await countScheduleConflicts(client, locationId, now) };
+    });
+  }
+
+  async listScheduleConflicts(
+    staff: Staff,
+    locationId: string,
+    query: ScheduleConflictQuery,
+  ): Promise<Page<ScheduleConflict>> {
+    const conflicts = await listScheduleConflicts(
+      this.database,
+      requireLocationInScope(staff, locationId),
+      query,
+      this.clock.getCurrentTime(),
+    );
+    return createPage(conflicts, query.limit, ({ start, id }) => ({ start, id }));
+  }
+
+  async listTimeZones(countryCode: string): Promise<Page<TimeZone>> {
+    return createSinglePage(await listTimeZones(this.database, countryCode));
+  }
+
+  private async resolveFields(
+    client: DatabaseClient,
+    input: LocationInput,
+  ): Promise<LocationFields> {
     const coordinates = await this.resolveCoordinates(client, input);
-    return insertLocation(client, {
+    return {
       ...input,
       ...coordinates,
-      garageId,
       postcode: input.postcode ?? null,
       phone: input.phone ? parsePhone(input.phone, 'phone', input.countryCode) : null,
       timeZone: input.timeZone ?? (await getNearestTimeZone(client, coordinates)),
-    });
+      closureDates: [...new Set(input.closureDates)].sort(),
+    };
   }
 
   private async resolveCoordinates(
@@ -35,6 +123,10 @@ export class LocationsService {
   ): Promise<Coordinates> {
     if (lat !== undefined && lng !== undefined) {
       return { lat, lng };
+    }
+    if (lat !== undefined || lng !== undefined) {
+      const fieldName = lat === undefined ? 'lat' : 'lng';
+      throw new FieldError('VALIDATION_FAILED', fieldName, 'lat and lng are required together');
     }
     const coordinates =
       (await findPostcode(client, postcode ?? '', countryCode)) ??

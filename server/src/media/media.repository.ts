@@ -55,6 +55,8 @@ export function deleteUnreferencedMedia(
      WHERE id = ANY ($1) AND uploaded_at < $2
        AND NOT EXISTS (SELECT FROM job_photos WHERE media_id = media.id)
        AND NOT EXISTS (SELECT FROM service_records WHERE receipt_media_id = media.id)
+       AND NOT EXISTS (SELECT FROM garages WHERE logo_media_id = media.id)
+       AND NOT EXISTS (SELECT FROM invoices WHERE logo_media_id = media.id)
      RETURNING id`,
     [mediaIds, uploadedBefore],
   );

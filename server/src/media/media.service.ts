@@ -66,7 +66,12 @@ export class MediaService implements OnModuleInit {
 
   async readSignedFile(id: string, variant: MediaVariant, query: SignedQuery): Promise<Buffer> {
     this.mediaSigner.verifySignature(id, variant, query);
-    return requireFound(await this.mediaStorage.readFile(createFileKey(id, variant)), 'Media');
+    return requireFound(await this.findFile(id, variant), 'Media');
+  }
+
+  /** The caller has established access to `id`. */
+  findFile(id: string, variant: MediaVariant): Promise<Buffer | undefined> {
+    return this.mediaStorage.readFile(createFileKey(id, variant));
   }
 
   /** Call it in the transaction that stores a reference to `mediaId`. */

@@ -1,0 +1,27 @@
+import { buildLocationInput } from '../factories/garages.js';
+
+export const cases = {
+  createLocation: {
+    audience: 'admin',
+    scope: 'none',
+    arrange: () => ({ body: buildLocationInput() }),
+  },
+  updateLocation: {
+    audience: 'admin',
+    scope: 'garage',
+    arrange: ({ admin }) => ({
+      params: { id: admin.locationId },
+      body: { name: 'Annex', bays: 3, timeZone: 'America/Winnipeg', closureDates: ['2027-12-25'] },
+    }),
+  },
+  listScheduleConflicts: {
+    audience: 'admin',
+    scope: 'garage',
+    arrange: ({ admin }) => ({ params: { id: admin.locationId } }),
+  },
+  listTimeZones: {
+    audience: 'user',
+    scope: 'none',
+    arrange: () => ({ query: { countryCode: 'CA' } }),
+  },
+};
