@@ -54,7 +54,8 @@ export const SELECT_JOB_ROWS = `
        'staff', count(*) FILTER (WHERE sender = 'customer'),
        'customer', count(*) FILTER (WHERE sender = 'staff'))
      FROM messages WHERE job_id = jobs.id AND NOT is_read) AS unread_message_count,
-    (SELECT name FROM staff_scopes WHERE id = jobs.mechanic_id) AS mechanic_name,
+    (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
+     FROM staff_members WHERE id = jobs.mechanic_id) AS mechanic_name,
     (SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)
   FROM jobs
   JOIN vehicles ON vehicles.id = jobs.vehicle_id
@@ -139,7 +140,10 @@ export async function fixJobTaxRate(client: DatabaseClient, job: JobRow): Promis
   ]);
 }
 
-/** A job that is ready or closed no longer waits for parts. */
+/**
+ * A job that is ready or closed no longer waits for parts. A reopened job keeps its mechanic only
+ * if that member still works at its location.
+ */
 export async function updateJobStage(
   client: DatabaseClient,
   jobId: string,
@@ -148,7 +152,10 @@ export async function updateJobStage(
 ): Promise<void> {
   await client.executeStatement(
     `UPDATE jobs SET stage = $2, stage_changed_at = $3,
-       is_waiting_for_parts = is_waiting_for_parts AND $2::job_stage < 'ready'
+       is_waiting_for_parts = is_waiting_for_parts AND $2::job_stage < 'ready',
+       mechanic_id = CASE WHEN is_open THEN mechanic_id ELSE (
+         SELECT id FROM staff_scopes WHERE id = mechanic_id AND location_id = ANY (location_ids)
+       ) END
      WHERE id = $1`,
     [jobId, stage, now],
   );

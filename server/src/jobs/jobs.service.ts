@@ -13,7 +13,7 @@ import {
 } from '../estimates/estimate-rules.js';
 import { getJobPricing, listEstimates } from '../estimates/estimates.repository.js';
 import { listLineItems } from '../estimates/line-items.repository.js';
-import { listStaffAtLocations } from '../staff/staff.repository.js';
+import { listStaffAtLocations, lockStaffMemberForShare } from '../staff/staff.repository.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
@@ -130,6 +130,7 @@ export class JobsService {
     job: JobRow,
     mechanicId: string,
   ): Promise<Staff> {
+    await lockStaffMemberForShare(client, job.garageId, mechanicId);
     const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
     const mechanic = staffMembers.find((member) => member.id === mechanicId);
     if (!mechanic) {

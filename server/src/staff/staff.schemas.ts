@@ -12,3 +12,17 @@ export const staffMemberSchema = z
     locationIds: z.array(idSchema),
   })
   .meta({ id: 'StaffMember' });
+
+export const staffListItemSchema = staffMemberSchema
+  .extend({ email: z.string().optional().describe('Sent to admins only') })
+  .meta({ id: 'StaffListItem' });
+export type StaffListItem = z.output<typeof staffListItemSchema>;
+
+export const staffAccessSchema = z.object({
+  role: z.enum(STAFF_ROLES),
+  locationIds: z.array(idSchema).describe('Unused for an admin, who has every location'),
+});
+export type StaffAccess = z.output<typeof staffAccessSchema>;
+
+export const staffUpdateSchema = staffAccessSchema.partial().meta({ id: 'StaffUpdate' });
+export type StaffUpdate = z.output<typeof staffUpdateSchema>;

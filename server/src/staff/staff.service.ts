@@ -2,13 +2,34 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
 import { Database } from '../common/database/database.js';
 import { createSinglePage, type Page } from '../common/pagination.js';
-import { listStaffAtLocations } from './staff.repository.js';
+import { MembershipService } from './membership.service.js';
+import { listStaffAtLocations, listStaffMembers } from './staff.repository.js';
+import type { StaffListItem, StaffUpdate } from './staff.schemas.js';
 
 @Injectable()
 export class StaffService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly membershipService: MembershipService,
+  ) {}
 
-  async listStaff({ garageId, locationIds }: Staff): Promise<Page<Staff>> {
-    return createSinglePage(await listStaffAtLocations(this.database, garageId, locationIds));
+  async listStaff({ garageId, role, locationIds }: Staff): Promise<Page<StaffListItem>> {
+    return createSinglePage(
+      role === 'admin'
+        ? await listStaffMembers(this.database, garageId)
+        : await listStaffAtLocations(this.database, garageId, locationIds),
+    );
+  }
+
+  updateStaffMember(admin: Staff, staffId: string, update: StaffUpdate): Promise<Staff> {
+    return this.database.runTransaction((client) =>
+      this.membershipService.updateMember(client, admin, staffId, update),
+    );
+  }
+
+  removeStaffMember(garageId: string, staffId: string): Promise<void> {
+    return this.database.runTransaction((client) =>
+      this.membershipService.removeMember(client, garageId, staffId),
+    );
   }
 }

@@ -7,6 +7,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { GarageContext, LiveStatusContext, UserContext } from '@/context/account-context';
 import { useSession } from '@/context/app-runtime';
+import { useAccessRevocation } from '@/hooks/use-access-revocation';
 
 /** Loads the session's user and garage before `children` render, and keeps them current. */
 export function AccountLoader({ children }: { children: ReactNode }): ReactElement {
@@ -14,6 +15,7 @@ export function AccountLoader({ children }: { children: ReactNode }): ReactEleme
   const profileQuery = useProfile(session?.userId);
   const garageQuery = useGarage(profileQuery.data?.staff?.garageId);
   const isLive = useLiveUpdates('sessionToken', session?.token);
+  useAccessRevocation(profileQuery.data);
 
   const pendingQuery = [profileQuery, garageQuery].find((query) => query.isEnabled && !query.data);
   if (pendingQuery) {
@@ -28,7 +30,10 @@ export function AccountLoader({ children }: { children: ReactNode }): ReactEleme
   return (
     <UserContext value={profileQuery.data ?? null}>
       <GarageContext value={garageQuery.data ?? null}>
-        <LiveStatusContext value={isLive}>{children}</LiveStatusContext>
+        {/* The key rebuilds the navigation stack, whose home route depends on the membership. */}
+        <LiveStatusContext key={profileQuery.data?.staff?.id} value={isLive}>
+          {children}
+        </LiveStatusContext>
       </GarageContext>
     </UserContext>
   );

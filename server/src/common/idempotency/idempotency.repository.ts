@@ -45,3 +45,14 @@ export async function storeResponse(
 export async function deleteKeysCreatedBefore(client: DatabaseClient, cutoff: Date): Promise<void> {
   await client.executeStatement('DELETE FROM idempotency_keys WHERE created_at < $1', [cutoff]);
 }
+
+/** The keys stay, so a repeated request answers IDEMPOTENCY_KEY_REUSED and writes no duplicate. */
+export async function eraseStoredResponses(
+  client: DatabaseClient,
+  callerId: string,
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE idempotency_keys SET response = NULL, request_hash = '' WHERE caller_id = $1`,
+    [callerId],
+  );
+}

@@ -13,6 +13,8 @@ import {
 import { AddressFields, ScheduleFields } from '@/components/locations/location-fields';
 import { locationSchema } from '@/components/locations/location-schema';
 import { createDefaultPeriod } from '@/components/locations/opening-hours-field';
+import { JoinGarageRow } from '@/components/staff/join-garage-row';
+import { ListCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
 import { getDeviceCountryCode } from '@/lib/locale';
@@ -60,6 +62,9 @@ export function GarageSetupScreen(): ReactElement {
   return (
     <Screen header={<TabHeader title="Set up your garage" subtitle="It takes about a minute" />}>
       <FormContent form={form} submitLabel="Open my garage">
+        <ListCard>
+          <JoinGarageRow />
+        </ListCard>
         <BusinessNameField />
         <Section title="First location">
           <AddressFields />
