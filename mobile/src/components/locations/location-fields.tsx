@@ -8,6 +8,7 @@ import { TextField } from '@/components/form/text-fields';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
+import type { Coordinates } from '@/platform/app-services';
 import type { LocationValues } from './location-schema';
 import { OpeningHoursField } from './opening-hours-field';
 
@@ -16,7 +17,7 @@ const COUNTRY_OPTIONS = getCountryDataList()
   .map((country) => ({ value: country.iso2, label: country.name }))
   .sort((first, second) => (first.label < second.label ? -1 : 1));
 
-export function AddressFields(): ReactElement {
+export function AddressFields({ savedCoordinates }: { savedCoordinates?: Coordinates }): ReactElement {
   const { control } = useFormContext<LocationValues>();
   const [areCoordinatesVisible, setAreCoordinatesVisible] = useState(false);
   return (
@@ -53,20 +54,22 @@ export function AddressFields(): ReactElement {
             name="lat"
             label="Latitude"
             kind="signedDecimal"
-            placeholder="43.6756"
+            placeholder={savedCoordinates ? undefined : '43.6756'}
+ hint={savedCoordinates && `Now ${savedCoordinates.lat}`}
           />
           <TextField
             control={control}
             name="lng"
             label="Longitude"
             kind="signedDecimal"
-            placeholder="-79.4046"
+            placeholder={savedCoordinates ? undefined : '-79.4046'}
+ hint={savedCoordinates && `Now ${savedCoordinates.lng}`}
           />
         </FieldRow>
       ) : (
         <Row>
           <Button
-            label="Add coordinates"
+            label={savedCoordinates ? 'Correct coordinates' : 'Add coordinates'}
             icon="crosshair"
             variant="link"
             isCompact

@@ -1,12 +1,21 @@
 import * as yup from 'yup';
 import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
+import { hasOverlappingPeriods } from './opening-hours-rules';
 
 const openingPeriodSchema = yup.object({
   weekday: yup.number().required(),
   opensAt: yup.string().defined(),
   closesAt: yup.string().defined(),
 });
-export type OpeningPeriod = yup.InferType<typeof openingPeriodSchema>;
+
+/** Optional, but required once the field `otherName` has a value. */
+function createCoordinateSchema(maxDegrees: number, otherName: string): yup.NumberSchema {
+  return createNumberSchema({ min: -maxDegrees, max: maxDegrees, decimalCount: 15 }).test(
+    'pair',
+    'Enter both coordinates',
+    (value, { parent }) => value !== undefined || parent[otherName] === undefined,
+  );
+}
 
 export const locationSchema = yup.object({
   address: shortTextSchema.required('Enter the street address'),
@@ -14,8 +23,8 @@ export const locationSchema = yup.object({
   postcode: shortTextSchema.max(20, 'Use at most 20 characters'),
   countryCode: yup.string().required(),
   phone: shortTextSchema,
-  lat: createNumberSchema({ min: -90, max: 90, decimalCount: 15 }),
-  lng: createNumberSchema({ min: -180, max: 180, decimalCount: 15 }),
+  lat: createCoordinateSchema(90, 'lng'),
+  lng: createCoordinateSchema(180, 'lat'),
   slotMinutes: createNumberSchema({ min: 5, max: 480 }).required('Enter the slot length'),
   bays: createNumberSchema({ min: 1, max: 100 }).required('Enter the number of bays'),
   hours: yup
@@ -24,6 +33,6 @@ export const locationSchema = yup.object({
     .min(1, 'Open on at least one day')
     .test('order', 'Each day must close after it opens', (periods) =>
       periods.every(({ opensAt, closesAt }) => opensAt !== '' && opensAt < closesAt),
-    ),
+    ).test('breaks', 'Each break must end after it starts', (periods) => !hasOverlappingPeriods(periods)),
 });
 export type LocationValues = yup.InferType<typeof locationSchema>;

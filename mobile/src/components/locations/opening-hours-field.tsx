@@ -1,22 +1,15 @@
 import type { ReactElement } from 'react';
 import { type Control, useController } from 'react-hook-form';
-import { StyleSheet, View } from 'react-native';
-import { FieldFrame, FieldRow } from '@/components/form/field-frame';
+import { View } from 'react-native';
+import { FieldFrame } from '@/components/form/field-frame';
 import { ListCard } from '@/components/ui/card';
-import { DateTimeInput } from '@/components/ui/date-time-input';
 import { SwitchRow } from '@/components/ui/switch-row';
-import { spacing } from '@/constants/theme';
-import type { LocationValues, OpeningPeriod } from './location-schema';
+import { showSuccessToast } from '@/lib/toasts';
+import { DayPeriods } from './day-periods';
+import type { LocationValues } from './location-schema';
+import { copyDayPeriods, hasUniformHours, listDayPeriods, type OpeningPeriod } from './opening-hours-rules';
 
-const WEEKDAY_NAMES = [
-  'Monday',
-  'Tuesday',
-  'Wednesday',
-  'Thursday',
-  'Friday',
-  'Saturday',
-  'Sunday',
-];
+const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
 
 export function createDefaultPeriod(weekday: number): OpeningPeriod {
   return { weekday, opensAt: '09:00', closesAt: '17:00' };
@@ -24,9 +17,15 @@ export function createDefaultPeriod(weekday: number): OpeningPeriod {
 
 export function OpeningHoursField({ control }: { control: Control<LocationValues> }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'hours' });
+  const canCopy = !hasUniformHours(field.value);
 
   function replacePeriods(weekday: number, periods: OpeningPeriod[]): void {
     field.onChange([...field.value.filter((period) => period.weekday !== weekday), ...periods]);
+  }
+
+  function copyPeriods(weekday: number, dayName: string): void {
+    field.onChange(copyDayPeriods(field.value, weekday));
+    showSuccessToast(`All open days now have ${dayName}’s hours`);
   }
 
   return (
@@ -34,34 +33,23 @@ export function OpeningHoursField({ control }: { control: Control<LocationValues
       <ListCard>
         {WEEKDAY_NAMES.map((dayName, index) => {
           const weekday = index + 1;
-          const period = field.value.find((candidate) => candidate.weekday === weekday);
+          const periods = listDayPeriods(field.value, weekday);
+          const isOpen = periods.length > 0;
           return (
             <View key={dayName}>
               <SwitchRow
                 title={dayName}
-                subtitle={period ? undefined : 'Closed'}
-                value={period !== undefined}
-                onChange={(isOpen) =>
-                  replacePeriods(weekday, isOpen ? [createDefaultPeriod(weekday)] : [])
-                }
+                subtitle={isOpen ? undefined : 'Closed'}
+                value={isOpen}
+                onChange={() => replacePeriods(weekday, isOpen ? [] : [createDefaultPeriod(weekday)])}
               />
-              {period && (
-                <View style={styles.times}>
-                  <FieldRow>
-                    <DateTimeInput
-                      label={`${dayName} opens`}
-                      mode="time"
-                      value={period.opensAt}
-                      onChange={(opensAt) => replacePeriods(weekday, [{ ...period, opensAt }])}
-                    />
-                    <DateTimeInput
-                      label={`${dayName} closes`}
-                      mode="time"
-                      value={period.closesAt}
-                      onChange={(closesAt) => replacePeriods(weekday, [{ ...period, closesAt }])}
-                    />
-                  </FieldRow>
-                </View>
+              {isOpen && (
+                <DayPeriods
+                  dayName={dayName}
+                  periods={periods}
+                  onChange={(newPeriods) => replacePeriods(weekday, newPeriods)}
+                  onCopy={canCopy ? () => copyPeriods(weekday, dayName) : undefined}
+                />
               )}
             </View>
           );
@@ -70,7 +58,3 @@ export function OpeningHoursField({ control }: { control: Control<LocationValues
     </FieldFrame>
   );
 }
-
-const styles = StyleSheet.create({
-  times: { paddingBottom: spacing.md },
-});

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { GarageLogo } from '@/components/locations/garage-logo';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -13,7 +14,7 @@ import { formatCount, joinDetails } from '@/lib/text';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { name, currency, taxRatePct, paymentTermsDays } = useCurrentGarage();
+  const { name, logo, locations, currency, taxRatePct, paymentTermsDays } = useCurrentGarage();
   const paymentTerms =
     paymentTermsDays === 0 ? 'due on receipt' : `due in ${formatCount(paymentTermsDays, 'day')}`;
   return (
@@ -27,10 +28,24 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('BusinessDetails')}
           />
           <ListRow
+            title="Logo"
+            subtitle="On your garage page and invoices"
+            leading={<GarageLogo name={name} logo={logo} />}
+            onPress={() => navigation.navigate('Logo')}
+          />
+          <ListRow
             title="Services and prices"
             subtitle="The work that you offer, with its rates"
             leading={<IconTile icon="wrench" />}
             onPress={() => navigation.navigate('Services')}
+          />
+        </ListCard>
+        <ListCard>
+          <ListRow
+            title="Locations"
+            subtitle={joinDetails(formatCount(locations.length, 'location'), 'hours, closures and bays')}
+            leading={<IconTile icon="location-dot" color={colors.success} />}
+            onPress={() => navigation.navigate('Locations')}
           />
         </ListCard>
       </ScrollContent>

@@ -1,0 +1,28 @@
+import { createListKey } from './query-keys';
+import type { Location, LocationInput, LocationUpdate, ScheduleConflict, TimeZone, UpdatedLocation } from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
+import { type PagedQuery, usePagedQuery } from './use-api-query';
+
+export function useCreateLocation(): ApiMutation<LocationInput, Location> {
+  return useApiMutation(['garage'], (api, body, header) => api.POST('/locations', { body, params: { header } }));
+}
+
+export function useUpdateLocation(id: string): ApiMutation<LocationUpdate, UpdatedLocation> {
+  return useApiMutation(['garage', 'booking'], (api, body) =>
+    api.PATCH('/locations/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+export function useScheduleConflicts(id: string): PagedQuery<ScheduleConflict> {
+  return usePagedQuery(createListKey('booking', 'schedule-conflicts', { id }), (api, cursor) =>
+    api.GET('/locations/{id}/schedule-conflicts', { params: { path: { id }, query: { cursor } } }),
+  );
+}
+
+/** The server supplies the list, because Hermes has no `Intl.supportedValuesOf`. */
+export function useTimeZones(countryCode: string): PagedQuery<TimeZone> {
+  const query = { countryCode };
+  return usePagedQuery(createListKey('garage', 'time-zones', query), (api) =>
+    api.GET('/time-zones', { params: { query } }),
+  );
+}

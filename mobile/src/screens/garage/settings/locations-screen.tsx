@@ -1,0 +1,66 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Location } from '@/api/schema.generated';
+import { formatClosurePeriod, groupClosureDates, listUpcomingClosureDates } from '@/components/locations/closure-periods';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useCurrentGarage } from '@/context/account-context';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCount } from '@/lib/text';
+
+function LocationCard({ location }: { location: Location }): ReactElement {
+  const navigation = useNavigation();
+  const [nextClosure] = groupClosureDates(listUpcomingClosureDates(location, useCurrentTime()));
+  const openDayCount = new Set(location.hours.map(({ weekday }) => weekday)).size;
+  return (
+    <Card onPress={() => navigation.navigate('EditLocation', { locationId: location.id })}>
+      <Row>
+        <IconTile icon="location-dot" />
+        <Column gap="none" isFlexible>
+          <Text variant="label">{location.name}</Text>
+          <Text variant="caption">
+            {location.address}, {location.town}
+          </Text>
+        </Column>
+        <Icon name="chevron-right" color={colors.textMuted} />
+      </Row>
+      <Row gap="sm" isWrapping>
+        <Badge label={`${formatCount(openDayCount, 'day')} a week`} color={colors.success} />
+        <Badge label={formatCount(location.bays, 'bay')} color={colors.cyan} />
+        <Badge label={`${location.slotMinutes} min slots`} color={colors.violet} />
+      </Row>
+      {nextClosure && (
+        <Text variant="caption" color={colors.warning}>
+          Closed {formatClosurePeriod(nextClosure)}
+        </Text>
+      )}
+    </Card>
+  );
+}
+
+export function LocationsScreen(): ReactElement {
+  const navigation = useNavigation();
+  const { name, locations } = useCurrentGarage();
+  return (
+    <Screen header={<ScreenHeader title="Locations" subtitle={name} />}>
+      <ScrollContent>
+        {locations.map((location) => (
+          <LocationCard key={location.id} location={location} />
+        ))}
+      </ScrollContent>
+      <ActionBar>
+        <Button label="Add location" icon="plus" isFlexible onPress={() => navigation.navigate('NewLocation')} />
+      </ActionBar>
+    </Screen>
+  );
+}

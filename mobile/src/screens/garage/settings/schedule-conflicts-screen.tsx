@@ -1,0 +1,77 @@
+import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useScheduleConflicts } from '@/api/locations';
+import type { ScheduleConflict } from '@/api/schema.generated';
+import { Banner } from '@/components/ui/banner';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { PagedList } from '@/components/ui/paged-list';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useCurrentGarage } from '@/context/account-context';
+import { formatDateAtTime } from '@/lib/dates';
+
+const REASON_LABELS: Record<ScheduleConflict['reason'], string> = {
+  closure_date: 'You’re closed that day',
+  outside_hours: 'Outside your opening hours',
+  over_capacity: 'More bookings than bays',
+};
+
+const NO_CONFLICTS = {
+  icon: 'calendar-check',
+  color: colors.success,
+  title: 'Every booking fits',
+  message: 'No upcoming booking falls outside your schedule.',
+};
+
+/** Renders only while the location has conflicts. */
+export function ScheduleConflictsButton({ locationId }: { locationId: string }): ReactElement | null {
+  const navigation = useNavigation();
+  const { data: conflicts = [] } = useScheduleConflicts(locationId);
+  return conflicts.length === 0 ? null : (
+    <Button
+      label="Review bookings that no longer fit"
+      icon="alert-triangle"
+      variant="tinted"
+      isCompact
+      onPress={() => navigation.navigate('ScheduleConflicts', { locationId })}
+    />
+  );
+}
+
+export function ScheduleConflictsScreen({ route }: StaticScreenProps<{ locationId: string }>): ReactElement {
+  const { locationId } = route.params;
+  const navigation = useNavigation();
+  const location = useCurrentGarage().locations.find(({ id }) => id === locationId);
+  const query = useScheduleConflicts(locationId);
+  return (
+    <Screen header={<ScreenHeader title="Bookings to review" subtitle={location?.name} />}>
+      <PagedList
+        query={query}
+        header={
+          Boolean(query.data?.length) && (
+            <Banner
+              icon="alert-triangle"
+              color={colors.warning}
+              message="These bookings no longer fit your schedule. Customers still expect to come, until you move or cancel them."
+            />
+          )
+        }
+        emptyState={NO_CONFLICTS}
+        renderItem={({ id, customerName, start, timeZone, reason }) => (
+          <ListCard>
+            <ListRow
+              title={customerName}
+              subtitle={`${formatDateAtTime(start, timeZone)}\n${REASON_LABELS[reason]}`}
+              leading={<IconTile icon="calendar-xmark" color={colors.warning} />}
+              onPress={() => navigation.navigate('Appointment', { bookingId: id })}
+            />
+          </ListCard>
+        )}
+      />
+    </Screen>
+  );
+}

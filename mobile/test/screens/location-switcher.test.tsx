@@ -1,0 +1,56 @@
+import { screen } from '@testing-library/react-native';
+import { buildLocationInput, createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import { readBody } from '../../../server/test/support/api-client';
+import { openTab, pressButton } from '../support/interactions';
+import { renderApp, server, terminateApp } from '../support/render-app';
+
+let admin;
+let secondLocation;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  secondLocation = await readBody(admin.post('/locations').send(buildLocationInput({ name: 'Queen East' })));
+  await renderApp({ account: admin });
+});
+
+async function selectLocation(name) {
+  await pressButton(/^Location:/);
+  await pressButton(new RegExp(name));
+  await screen.findByRole('button', { name: `Location: ${name}` });
+}
+
+async function restartApp(account) {
+  await terminateApp();
+  await renderApp({ account });
+}
+
+it('remembers the selection per user', async () => {
+  await selectLocation('Queen East');
+  await restartApp(await createGarage(server));
+  await selectLocation('Dupont Street');
+
+  await restartApp(admin);
+
+  expect(await screen.findByRole('button', { name: 'Location: Queen East' })).toBeVisible();
+});
+
+it('names the location of each job under All locations', async () => {
+  await createJob(admin);
+  await createJob(admin, { locationId: secondLocation.id });
+
+  await selectLocation('All locations');
+  await openTab('Jobs');
+
+  expect(await screen.findAllByText(/JC-000001.*Dupont Street|JC-000002.*Queen East/)).toHaveLength(2);
+});
+
+it('asks for the location of a new part under All locations', async () => {
+  await selectLocation('All locations');
+  await openTab('Inventory');
+  await pressButton('Add part');
+
+  await pressButton('Save part');
+
+  expect(await screen.findByText('Choose a location')).toBeVisible();
+});

@@ -1,0 +1,109 @@
+import { screen } from '@testing-library/react-native';
+import { BOOKING_DATE, createBooking } from '../../../server/test/factories/bookings';
+import { createGarage } from '../../../server/test/factories/garages';
+import { readBody } from '../../../server/test/support/api-client';
+import { fillFields, pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+import { selectDate } from '../support/select-date';
+import { selectPickerValue } from '../support/select-picker-value';
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createGarage(server, { location: { lat: 43.6756, lng: -79.4046 } });
+});
+
+it('lists an added location', async () => {
+  await renderApp({ account: admin, path: 'settings' });
+  await pressButton(/Locations/);
+  await pressButton('Add location');
+
+  await fillFields({ 'Location name': 'Queen East', 'Street address': '900 Queen St E', Town: 'Toronto' });
+  await pressButton('Save location');
+
+  expect(await screen.findByRole('button', { name: /Queen East/ })).toBeVisible();
+});
+
+describe('the edit form', () => {
+  beforeEach(() => renderApp({ account: admin, path: `settings/locations/${admin.locationId}` }));
+
+  async function saveLocation() {
+    await pressButton('Save location');
+    await screen.findByText('Location saved');
+    return (await readBody(admin.get(`/garages/${admin.garage.id}`))).locations[0];
+  }
+
+  it('copies a break to the other open days', async () => {
+    await pressButton('Add break on Monday');
+
+    await pressButton('Copy to open days from Monday');
+
+    const { hours } = await saveLocation();
+    expect(hours.filter(({ weekday }) => weekday === 5)).toMatchObject([{ closesAt: '12:00' }, { opensAt: '13:00' }]);
+  });
+
+  it('moves the coordinates and the time zone with the town', async () => {
+    await fillFields({ Town: 'Vancouver' });
+
+    expect(await saveLocation()).toMatchObject({ timeZone: 'America/Vancouver', lat: expect.closeTo(49.25, 0) });
+  });
+
+  it('saves corrected coordinates', async () => {
+    await pressButton('Correct coordinates');
+
+    await fillFields({ Latitude: '43,7', Longitude: '-79.5' });
+
+    expect(await saveLocation()).toMatchObject({ lat: 43.7, lng: -79.5 });
+  });
+
+  it('saves a chosen time zone', async () => {
+    await selectPickerValue('Time zone', 'America/Winnipeg');
+
+    expect(await saveLocation()).toMatchObject({ timeZone: 'America/Winnipeg' });
+  });
+
+  it('lists the bookings on a new closure date', async () => {
+    await createBooking(admin);
+    await pressButton('Add closure');
+    await selectDate('First day closed', BOOKING_DATE);
+    await pressButton('Add these dates');
+    await screen.findByText('1 day');
+
+    await pressButton('Save location');
+
+    expect(await screen.findByRole('button', { name: /Noor Haddad/ })).toHaveTextContent(/closed that day/);
+  });
+});
+
+describe('the logo', () => {
+  let network;
+
+  beforeEach(async () => {
+    ({ network } = await renderApp({ account: admin, path: 'settings/logo' }));
+  });
+
+  async function pickLogo() {
+    await pressButton('Add logo');
+    await pressButton(/Choose from library/);
+  }
+
+  it('uploads on Retry after a failure', async () => {
+    network.failRequests('/media');
+    await pickLogo();
+    await screen.findByText('Your logo wasn’t saved');
+
+    network.restoreRequests();
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText('Your logo')).toBeVisible();
+  });
+
+  it('is removed after confirmation', async () => {
+    await pickLogo();
+
+    await pressButton('Remove logo');
+    await pressButton('Remove');
+
+    expect(await screen.findByText('No logo yet')).toBeVisible();
+  });
+});
