@@ -32,22 +32,33 @@ it("reconnects an admin's socket to the events of a new location", async () => {
 });
 
 it("lists a country's time zones", async () => {
-  expect(await listAllItems(admin, '/time-zones', { countryCode: 'pt' })).toContainEqual({ id: 'Atlantic/Azores' });
+  expect(await listAllItems(admin, '/time-zones', { countryCode: 'pt' })).toContainEqual({
+    id: 'Atlantic/Azores',
+  });
 });
 
 describe('an update', () => {
   it('keeps the omitted fields', async () => {
-    expect(await readBody(requestUpdate({ bays: 4 }))).toMatchObject({ ...admin.garage.locations[0], bays: 4 });
+    expect(await readBody(requestUpdate({ bays: 4 }))).toMatchObject({
+      ...admin.garage.locations[0],
+      bays: 4,
+    });
   });
 
   it.each([
     [{ town: 'TORONTO', address: '214 Dupont St.' }, COORDINATES],
     [{ town: 'Vancouver' }, { lat: expect.closeTo(49.25, 0), timeZone: 'America/Vancouver' }],
-    [{ town: 'Vancouver', lat: 49.3, lng: -123 }, { lat: 49.3, lng: -123 }],
+    [
+      { town: 'Vancouver', lat: 49.3, lng: -123 },
+      { lat: 49.3, lng: -123 },
+    ],
     [{ town: 'Vancouver', timeZone: 'America/Edmonton' }, { timeZone: 'America/Edmonton' }],
     [{ phone: '(416) 555-0199' }, { phone: '+14165550199' }],
     [{ phone: ' ' }, { phone: null }],
-    [{ closureDates: ['2027-12-26', '2027-12-25', '2027-12-26'] }, { closureDates: ['2027-12-25', '2027-12-26'] }],
+    [
+      { closureDates: ['2027-12-26', '2027-12-25', '2027-12-26'] },
+      { closureDates: ['2027-12-25', '2027-12-26'] },
+    ],
   ])('applies %o', async (update, expectedFields) => {
     expect(await readBody(requestUpdate(update))).toMatchObject(expectedFields);
   });

@@ -54,7 +54,9 @@ it('deletes only the replaced logo in the media cleanup', async () => {
 
   await cleanUpMedia();
 
-  const rows = await server.database.queryRows('SELECT id FROM media WHERE uploader_user_id = $1', [admin.user.id]);
+  const rows = await server.database.queryRows('SELECT id FROM media WHERE uploader_user_id = $1', [
+    admin.user.id,
+  ]);
   expect(rows).toHaveLength(2);
 });
 

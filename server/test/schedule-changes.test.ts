@@ -1,5 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { BOOKING_DATE, buildBookingInput, buildOwnBookingInput, createBooking, getSlotStart, requestBookingStatus } from './factories/bookings.js';
+import {
+  BOOKING_DATE,
+  buildBookingInput,
+  buildOwnBookingInput,
+  createBooking,
+  getSlotStart,
+  requestBookingStatus,
+} from './factories/bookings.js';
 import { createGarage } from './factories/garages.js';
 import { signUpUser } from './factories/users.js';
 import { listAllItems, readBody } from './support/api-client.js';
@@ -101,7 +108,9 @@ describe('a closed garage', () => {
 
   beforeEach(async () => {
     owner = await signUpUser(server);
-    await server.database.executeStatement('UPDATE garages SET closed_at = now() WHERE id = $1', [admin.garage.id]);
+    await server.database.executeStatement('UPDATE garages SET closed_at = now() WHERE id = $1', [
+      admin.garage.id,
+    ]);
   });
 
   it('is absent from the directory', async () => {

@@ -1,10 +1,19 @@
 import { createListKey } from './query-keys';
-import type { Location, LocationInput, LocationUpdate, ScheduleConflict, TimeZone, UpdatedLocation } from './schema.generated';
+import type {
+  Location,
+  LocationInput,
+  LocationUpdate,
+  ScheduleConflict,
+  TimeZone,
+  UpdatedLocation,
+} from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type PagedQuery, usePagedQuery } from './use-api-query';
 
 export function useCreateLocation(): ApiMutation<LocationInput, Location> {
-  return useApiMutation(['garage'], (api, body, header) => api.POST('/locations', { body, params: { header } }));
+  return useApiMutation(['garage'], (api, body, header) =>
+    api.POST('/locations', { body, params: { header } }),
+  );
 }
 
 export function useUpdateLocation(id: string): ApiMutation<LocationUpdate, UpdatedLocation> {

@@ -10,7 +10,9 @@ let secondLocation;
 
 beforeEach(async () => {
   admin = await createGarage(server);
-  secondLocation = await readBody(admin.post('/locations').send(buildLocationInput({ name: 'Queen East' })));
+  secondLocation = await readBody(
+    admin.post('/locations').send(buildLocationInput({ name: 'Queen East' })),
+  );
   await renderApp({ account: admin });
 });
 
@@ -42,7 +44,9 @@ it('names the location of each job under All locations', async () => {
   await selectLocation('All locations');
   await openTab('Jobs');
 
-  expect(await screen.findAllByText(/JC-000001.*Dupont Street|JC-000002.*Queen East/)).toHaveLength(2);
+  expect(await screen.findAllByText(/JC-000001.*Dupont Street|JC-000002.*Queen East/)).toHaveLength(
+    2,
+  );
 });
 
 it('asks for the location of a new part under All locations', async () => {

@@ -18,7 +18,11 @@ it('lists an added location', async () => {
   await pressButton(/Locations/);
   await pressButton('Add location');
 
-  await fillFields({ 'Location name': 'Queen East', 'Street address': '900 Queen St E', Town: 'Toronto' });
+  await fillFields({
+    'Location name': 'Queen East',
+    'Street address': '900 Queen St E',
+    Town: 'Toronto',
+  });
   await pressButton('Save location');
 
   expect(await screen.findByRole('button', { name: /Queen East/ })).toBeVisible();
@@ -39,13 +43,19 @@ describe('the edit form', () => {
     await pressButton('Copy to open days from Monday');
 
     const { hours } = await saveLocation();
-    expect(hours.filter(({ weekday }) => weekday === 5)).toMatchObject([{ closesAt: '12:00' }, { opensAt: '13:00' }]);
+    expect(hours.filter(({ weekday }) => weekday === 5)).toMatchObject([
+      { closesAt: '12:00' },
+      { opensAt: '13:00' },
+    ]);
   });
 
   it('moves the coordinates and the time zone with the town', async () => {
     await fillFields({ Town: 'Vancouver' });
 
-    expect(await saveLocation()).toMatchObject({ timeZone: 'America/Vancouver', lat: expect.closeTo(49.25, 0) });
+    expect(await saveLocation()).toMatchObject({
+      timeZone: 'America/Vancouver',
+      lat: expect.closeTo(49.25, 0),
+    });
   });
 
   it('saves corrected coordinates', async () => {
@@ -71,7 +81,9 @@ describe('the edit form', () => {
 
     await pressButton('Save location');
 
-    expect(await screen.findByRole('button', { name: /Noor Haddad/ })).toHaveTextContent(/closed that day/);
+    expect(await screen.findByRole('button', { name: /Noor Haddad/ })).toHaveTextContent(
+      /closed that day/,
+    );
   });
 });
 

@@ -3,21 +3,29 @@ import type { Location } from '../locations/locations.schemas.js';
 import { BAY_HOLDING_STATUSES } from './booking-rules.js';
 import type { Interval } from './slot-rules.js';
 
-const SELECT_SCHEDULE = 'SELECT * FROM locations WHERE id = $1';
-
+/** Returns undefined for a location of a closed garage. */
 export function findSchedule(
   client: DatabaseClient,
   locationId: string,
 ): Promise<Location | undefined> {
-  return client.queryOptionalRow(SELECT_SCHEDULE, [locationId]);
+  return client.queryOptionalRow(
+    `SELECT locations.* FROM locations
+     JOIN garages ON garages.id = locations.garage_id
+     WHERE locations.id = $1 AND garages.closed_at IS NULL`,
+    [locationId],
+  );
 }
 
 /** Every booking write takes this lock first. Capacity must be counted by a later statement. */
-export function lockSchedule(
+export async function lockSchedule(
   client: DatabaseClient,
   locationId: string,
 ): Promise<Location | undefined> {
-  return client.queryOptionalRow(`${SELECT_SCHEDULE} FOR NO KEY UPDATE`, [locationId]);
+  await client.executeStatement('SELECT FROM locations WHERE id = $1 FOR NO KEY UPDATE', [
+    locationId,
+  ]);
+  // A second statement, whose snapshot includes a `closed_at` set by the previous lock holder.
+  return findSchedule(client, locationId);
 }
 
 /** Locks the schedules of every garage that has a row linked to `ownerVehicleId`, in ID order. */

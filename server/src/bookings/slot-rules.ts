@@ -1,8 +1,14 @@
-import { addMinutes, getISODay, parseISO } from 'date-fns';
-import { getInstant } from '../common/calendar.js';
-import type { Location } from '../locations/locations.schemas.js';
+import { addMinutes, differenceInMinutes, max } from 'date-fns';
+import { getCalendarDate, getInstant } from '../common/calendar.js';
+import {
+  findClosingTime,
+  listOpeningPeriods,
+  type OpeningSchedule,
+} from '../locations/opening-hours-rules.js';
 
-type Schedule = Pick<Location, 'hours' | 'slotMinutes' | 'timeZone'>;
+interface Schedule extends OpeningSchedule {
+  slotMinutes: number;
+}
 
 /** UTC instants from `toISOString`, which compare correctly as text. */
 export interface Interval {
@@ -16,9 +22,10 @@ interface Slot extends Interval {
 }
 
 /** Every slot of a calendar date, in order, regardless of bookings and the current time. */
-export function listDaySlots({ hours, slotMinutes, timeZone }: Schedule, date: string): Slot[] {
+export function listDaySlots(schedule: Schedule, date: string): Slot[] {
+  const { slotMinutes, timeZone } = schedule;
   const slots: Slot[] = [];
-  for (const period of hours.filter(({ weekday }) => weekday === getISODay(parseISO(date)))) {
+  for (const period of listOpeningPeriods(schedule, date)) {
     const periodEnd = getInstant(date, period.closesAt, timeZone);
     let start = getInstant(date, period.opensAt, timeZone);
     while (addMinutes(start, slotMinutes) <= periodEnd) {
@@ -32,6 +39,27 @@ export function listDaySlots({ hours, slotMinutes, timeZone }: Schedule, date: s
     }
   }
   return slots.sort((first, second) => first.start.localeCompare(second.start));
+}
+
+/**
+ * Returns the slot at `start`, whose `end` is the earliest permitted end. An existing `booking` may
+ * keep its start and its duration, which a changed schedule might no longer offer.
+ */
+export function findSlot(schedule: Schedule, start: string, booking?: Interval): Slot | undefined {
+  const { slotMinutes, timeZone } = schedule;
+  const date = getCalendarDate(start, timeZone);
+  const slot = listDaySlots(schedule, date).find((candidate) => candidate.start === start);
+  if (!booking) {
+    return slot;
+  }
+  const minuteCount = Math.min(slotMinutes, differenceInMinutes(booking.end, booking.start));
+  const end = addMinutes(start, minuteCount).toISOString();
+  if (start !== booking.start) {
+    return slot && { ...slot, end };
+  }
+  const closingTime = findClosingTime(schedule, new Date(start));
+  const periodEnd = closingTime ? getInstant(date, closingTime, timeZone) : booking.end;
+  return { start, end, periodEnd: max([periodEnd, booking.end]).toISOString() };
 }
 
 /** The number of bays that `bookings` leave free during the whole of `interval`. */

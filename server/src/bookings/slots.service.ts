@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
-import { addCalendarDays, getCalendarDate } from '../common/calendar.js';
+import { addMinutes } from 'date-fns';
+import { addCalendarDays } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
@@ -7,7 +8,7 @@ import { ApiError, requireFound } from '../common/errors/api-error.js';
 import { createSinglePage } from '../common/pagination.js';
 import type { Location } from '../locations/locations.schemas.js';
 import { findSchedule, listBayHoldingIntervals } from './schedule.repository.js';
-import { countFreeBays, type Interval, listDaySlots } from './slot-rules.js';
+import { countFreeBays, findSlot, type Interval, listDaySlots } from './slot-rules.js';
 import type { SlotList, SlotQuery } from './slots.schemas.js';
 
 const LOOKAHEAD_DAY_COUNT = 60;
@@ -34,14 +35,13 @@ export class SlotsService {
     client: DatabaseClient,
     location: Location,
     { start, end }: { start: string; end?: string },
-    booking?: { id: string; start: string },
+    booking?: Interval & { id: string },
   ): Promise<Interval> {
-    const slots = listDaySlots(location, getCalendarDate(start, location.timeZone));
-    const slot = slots.find((candidate) => candidate.start === start);
+    const slot = findSlot(location, start, booking);
     if (!slot || (this.hasPassed(start) && start !== booking?.start)) {
       throw new ApiError('SLOT_UNAVAILABLE', `start ${start} is not the start of a future slot`);
     }
-    const interval = { start, end: end ?? slot.end };
+    const interval = { start, end: end ?? addMinutes(start, location.slotMinutes).toISOString() };
     if (interval.end < slot.end || interval.end > slot.periodEnd) {
       throw new ApiError('SLOT_UNAVAILABLE', `end must be from ${slot.end} to ${slot.periodEnd}`);
     }

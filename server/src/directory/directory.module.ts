@@ -1,6 +1,11 @@
 import { Module } from '@nestjs/common';
+import { MediaModule } from '../media/media.module.js';
 import { DirectoryController } from './directory.controller.js';
 import { DirectoryService } from './directory.service.js';
 
-@Module({ controllers: [DirectoryController], providers: [DirectoryService] })
+@Module({
+  imports: [MediaModule],
+  controllers: [DirectoryController],
+  providers: [DirectoryService],
+})
 export class DirectoryModule {}

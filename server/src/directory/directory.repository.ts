@@ -8,14 +8,17 @@ import type {
 
 const LOCALITY_RADIUS_KM = 50;
 
-export type DirectoryRow = Omit<DirectoryLocationSummary, 'openUntil'>;
+export type DirectoryRow = Omit<DirectoryLocationSummary, 'openUntil' | 'logo'> & {
+  logoMediaId: string | null;
+};
 
 const DIRECTORY_COLUMNS = `locations.*, garages.name AS garage_name, garages.currency,
+  garages.logo_media_id,
   round(star_total::numeric / review_count, 1) AS rating,
   coalesce(review_count, 0) AS review_count`;
 
 const DIRECTORY_TABLES = `locations
-  JOIN garages ON garages.id = locations.garage_id
+  JOIN garages ON garages.id = locations.garage_id AND garages.closed_at IS NULL
   LEFT JOIN location_ratings ON location_ratings.location_id = locations.id`;
 
 /** A location matches if it contains every word of `search`, or lies near `locality`. */

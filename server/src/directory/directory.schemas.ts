@@ -3,6 +3,7 @@ import { createPageQuerySchema } from '../common/pagination.js';
 import { createTextSchema, idSchema } from '../common/schemas.js';
 import { latitudeTextSchema, longitudeTextSchema } from '../geocoding/geocoding.schemas.js';
 import { locationSchema } from '../locations/locations.schemas.js';
+import { mediaSchema } from '../media/media.schemas.js';
 import { serviceSchema } from '../services/services.schemas.js';
 
 export const directoryQuerySchema = createPageQuerySchema(
@@ -18,6 +19,7 @@ export const directoryLocationSummarySchema = locationSchema
   .omit({ bays: true, slotMinutes: true })
   .extend({
     garageName: z.string(),
+    logo: mediaSchema.nullable(),
     currency: z.string(),
     distanceKm: z.number().nullable().describe('From lat and lng, or from the searched locality'),
     rating: z.number().nullable().describe('The mean of the reviews, to one decimal'),

@@ -5,6 +5,7 @@ import { FieldError, requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { searchLocalities } from '../geocoding/suggestions.repository.js';
 import { findClosingTime } from '../locations/opening-hours-rules.js';
+import { MediaSigner } from '../media/media-signer.service.js';
 import {
   type DirectoryRow,
   listGarageLocations,
@@ -22,6 +23,7 @@ export class DirectoryService {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly mediaSigner: MediaSigner,
   ) {}
 
   async listLocations(query: DirectoryQuery): Promise<Page<DirectoryLocationSummary>> {
@@ -61,7 +63,8 @@ export class DirectoryService {
   private createSummary(row: DirectoryRow): DirectoryLocationSummary {
     return {
       ...row,
-      openUntil: findClosingTime(row.hours, row.timeZone, this.clock.getCurrentTime()),
+      logo: row.logoMediaId ? this.mediaSigner.signMedia(row.logoMediaId) : null,
+      openUntil: findClosingTime(row, this.clock.getCurrentTime()),
     };
   }
 }

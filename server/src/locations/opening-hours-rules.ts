@@ -1,10 +1,25 @@
 import { TZDate } from '@date-fns/tz';
-import { format, getISODay } from 'date-fns';
+import { format, getISODay, parseISO } from 'date-fns';
+import { getCalendarDate } from '../common/calendar.js';
 
 interface OpeningPeriod {
   weekday: number;
   opensAt: string;
   closesAt: string;
+}
+
+export interface OpeningSchedule {
+  hours: OpeningPeriod[];
+  closureDates?: string[];
+  timeZone: string;
+}
+
+export function listOpeningPeriods(
+  { hours, closureDates }: OpeningSchedule,
+  date: string,
+): OpeningPeriod[] {
+  const weekday = getISODay(parseISO(date));
+  return closureDates?.includes(date) ? [] : hours.filter((period) => period.weekday === weekday);
 }
 
 function isOverlapping(first: OpeningPeriod, second: OpeningPeriod): boolean {
@@ -21,15 +36,10 @@ function findPeriodEnd(periods: OpeningPeriod[], time: string): string | null {
   return period ? (findPeriodEnd(periods, period.closesAt) ?? period.closesAt) : null;
 }
 
-/** Returns the `HH:mm` closing time in `timeZone`, or null if the location is closed at `now`. */
-export function findClosingTime(
-  periods: OpeningPeriod[],
-  timeZone: string,
-  now: Date,
-): string | null {
-  const localTime = new TZDate(now, timeZone);
-  const dayPeriods = periods.filter((period) => period.weekday === getISODay(localTime));
-  return findPeriodEnd(dayPeriods, format(localTime, 'HH:mm'));
+/** Returns the local `HH:mm` closing time, or null if the location is closed at `now`. */
+export function findClosingTime(schedule: OpeningSchedule, now: Date): string | null {
+  const periods = listOpeningPeriods(schedule, getCalendarDate(now, schedule.timeZone));
+  return findPeriodEnd(periods, format(new TZDate(now, schedule.timeZone), 'HH:mm'));
 }
 
 export function hasOverlappingPeriods(periods: OpeningPeriod[]): boolean {

@@ -22,7 +22,9 @@ export function DayPeriods({ dayName, periods, onChange, onCopy }: DayPeriodsPro
   const splitPeriods = insertBreak(periods);
 
   function updatePeriod(targetIndex: number, update: Partial<OpeningPeriod>): void {
-    onChange(periods.map((period, index) => (index === targetIndex ? { ...period, ...update } : period)));
+    onChange(
+      periods.map((period, index) => (index === targetIndex ? { ...period, ...update } : period)),
+    );
   }
 
   return (
@@ -48,7 +50,9 @@ export function DayPeriods({ dayName, periods, onChange, onCopy }: DayPeriodsPro
             {hasBreak && (
               <Row gap="sm">
                 <Icon name="coffee" size={16} color={colors.textMuted} />
-                <Text variant="caption" isFlexible>Break</Text>
+                <Text variant="caption" isFlexible>
+                  Break
+                </Text>
                 <Button
                   label="Remove"
                   accessibilityLabel={`Remove ${dayName} break ${index + 1}`}
@@ -63,10 +67,22 @@ export function DayPeriods({ dayName, periods, onChange, onCopy }: DayPeriodsPro
       })}
       <Row gap="none" justify="space-between" isWrapping style={styles.actions}>
         {splitPeriods && (
-          <Button label="Add break" accessibilityLabel={`Add break on ${dayName}`} variant="link" isCompact onPress={() => onChange(splitPeriods)} />
+          <Button
+            label="Add break"
+            accessibilityLabel={`Add break on ${dayName}`}
+            variant="link"
+            isCompact
+            onPress={() => onChange(splitPeriods)}
+          />
         )}
         {onCopy && (
-          <Button label="Copy to open days" accessibilityLabel={`Copy to open days from ${dayName}`} variant="link" isCompact onPress={onCopy} />
+          <Button
+            label="Copy to open days"
+            accessibilityLabel={`Copy to open days from ${dayName}`}
+            variant="link"
+            isCompact
+            onPress={onCopy}
+          />
         )}
       </Row>
     </Column>

@@ -26,5 +26,10 @@ export function GarageLogo({ name, logo }: { name: string; logo: Media | null })
 }
 
 const styles = StyleSheet.create({
-  tile: { width: sizes.tile, height: sizes.tile, borderRadius: radii.control, backgroundColor: colors.surfaceElevated },
+  tile: {
+    width: sizes.tile,
+    height: sizes.tile,
+    borderRadius: radii.control,
+    backgroundColor: colors.surfaceElevated,
+  },
 });

@@ -17,7 +17,11 @@ const COUNTRY_OPTIONS = getCountryDataList()
   .map((country) => ({ value: country.iso2, label: country.name }))
   .sort((first, second) => (first.label < second.label ? -1 : 1));
 
-export function AddressFields({ savedCoordinates }: { savedCoordinates?: Coordinates }): ReactElement {
+export function AddressFields({
+  savedCoordinates,
+}: {
+  savedCoordinates?: Coordinates;
+}): ReactElement {
   const { control } = useFormContext<LocationValues>();
   const [areCoordinatesVisible, setAreCoordinatesVisible] = useState(false);
   return (
@@ -55,7 +59,7 @@ export function AddressFields({ savedCoordinates }: { savedCoordinates?: Coordin
             label="Latitude"
             kind="signedDecimal"
             placeholder={savedCoordinates ? undefined : '43.6756'}
- hint={savedCoordinates && `Now ${savedCoordinates.lat}`}
+            hint={savedCoordinates && `Now ${savedCoordinates.lat}`}
           />
           <TextField
             control={control}
@@ -63,7 +67,7 @@ export function AddressFields({ savedCoordinates }: { savedCoordinates?: Coordin
             label="Longitude"
             kind="signedDecimal"
             placeholder={savedCoordinates ? undefined : '-79.4046'}
- hint={savedCoordinates && `Now ${savedCoordinates.lng}`}
+            hint={savedCoordinates && `Now ${savedCoordinates.lng}`}
           />
         </FieldRow>
       ) : (

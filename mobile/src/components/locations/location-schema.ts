@@ -33,6 +33,11 @@ export const locationSchema = yup.object({
     .min(1, 'Open on at least one day')
     .test('order', 'Each day must close after it opens', (periods) =>
       periods.every(({ opensAt, closesAt }) => opensAt !== '' && opensAt < closesAt),
-    ).test('breaks', 'Each break must end after it starts', (periods) => !hasOverlappingPeriods(periods)),
+    )
+    .test(
+      'breaks',
+      'Each break must end after it starts',
+      (periods) => !hasOverlappingPeriods(periods),
+    ),
 });
 export type LocationValues = yup.InferType<typeof locationSchema>;

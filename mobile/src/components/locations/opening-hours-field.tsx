@@ -7,9 +7,22 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { showSuccessToast } from '@/lib/toasts';
 import { DayPeriods } from './day-periods';
 import type { LocationValues } from './location-schema';
-import { copyDayPeriods, hasUniformHours, listDayPeriods, type OpeningPeriod } from './opening-hours-rules';
+import {
+  copyDayPeriods,
+  hasUniformHours,
+  listDayPeriods,
+  type OpeningPeriod,
+} from './opening-hours-rules';
 
-const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'];
+const WEEKDAY_NAMES = [
+  'Monday',
+  'Tuesday',
+  'Wednesday',
+  'Thursday',
+  'Friday',
+  'Saturday',
+  'Sunday',
+];
 
 export function createDefaultPeriod(weekday: number): OpeningPeriod {
   return { weekday, opensAt: '09:00', closesAt: '17:00' };
@@ -41,7 +54,9 @@ export function OpeningHoursField({ control }: { control: Control<LocationValues
                 title={dayName}
                 subtitle={isOpen ? undefined : 'Closed'}
                 value={isOpen}
-                onChange={() => replacePeriods(weekday, isOpen ? [] : [createDefaultPeriod(weekday)])}
+                onChange={() =>
+                  replacePeriods(weekday, isOpen ? [] : [createDefaultPeriod(weekday)])
+                }
               />
               {isOpen && (
                 <DayPeriods

@@ -17,7 +17,9 @@ it.each([
 });
 
 it('merges the periods around a removed break', () => {
-  expect(removeBreak(buildPeriods('09:00-12:00', '13:00-17:00'), 0)).toEqual(buildPeriods('09:00-17:00'));
+  expect(removeBreak(buildPeriods('09:00-12:00', '13:00-17:00'), 0)).toEqual(
+    buildPeriods('09:00-17:00'),
+  );
 });
 
 it.each([

@@ -17,7 +17,9 @@ export function listDayPeriods(hours: OpeningPeriod[], weekday: number): Opening
 export function hasOverlappingPeriods(hours: OpeningPeriod[]): boolean {
   return hours.some(
     ({ weekday, opensAt }) =>
-      listDayPeriods(hours, weekday).filter((period) => period.opensAt <= opensAt && opensAt < period.closesAt).length > 1,
+      listDayPeriods(hours, weekday).filter(
+        (period) => period.opensAt <= opensAt && opensAt < period.closesAt,
+      ).length > 1,
   );
 }
 
@@ -33,14 +35,22 @@ export function insertBreak(dayPeriods: OpeningPeriod[]): OpeningPeriod[] | unde
   if (!breakStart) {
     return undefined;
   }
-  return [...dayPeriods.slice(0, -1), { ...period, closesAt: breakStart }, { ...period, opensAt: addHour(breakStart) }];
+  return [
+    ...dayPeriods.slice(0, -1),
+    { ...period, closesAt: breakStart },
+    { ...period, opensAt: addHour(breakStart) },
+  ];
 }
 
 /** Merges the period at `index` with the next one. */
 export function removeBreak(dayPeriods: OpeningPeriod[], index: number): OpeningPeriod[] {
   const [first, second] = dayPeriods.slice(index);
   return first && second
-    ? [...dayPeriods.slice(0, index), { ...first, closesAt: second.closesAt }, ...dayPeriods.slice(index + 2)]
+    ? [
+        ...dayPeriods.slice(0, index),
+        { ...first, closesAt: second.closesAt },
+        ...dayPeriods.slice(index + 2),
+      ]
     : dayPeriods;
 }
 
@@ -54,7 +64,9 @@ export function copyDayPeriods(hours: OpeningPeriod[], sourceWeekday: number): O
 
 export function hasUniformHours(hours: OpeningPeriod[]): boolean {
   const dayKeys = hours.map(({ weekday }) =>
-    listDayPeriods(hours, weekday).map(({ opensAt, closesAt }) => opensAt + closesAt).join(),
+    listDayPeriods(hours, weekday)
+      .map(({ opensAt, closesAt }) => opensAt + closesAt)
+      .join(),
   );
   return new Set(dayKeys).size <= 1;
 }

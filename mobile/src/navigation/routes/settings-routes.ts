@@ -1,7 +1,10 @@
 import { use } from 'react';
 import { UserContext } from '@/context/account-context';
 import { BusinessDetailsScreen } from '@/screens/garage/settings/business-details-screen';
-import { EditLocationScreen, NewLocationScreen } from '@/screens/garage/settings/location-form-screens';
+import {
+  EditLocationScreen,
+  NewLocationScreen,
+} from '@/screens/garage/settings/location-form-screens';
 import { LocationsScreen } from '@/screens/garage/settings/locations-screen';
 import { LogoScreen } from '@/screens/garage/settings/logo-screen';
 import { ScheduleConflictsScreen } from '@/screens/garage/settings/schedule-conflicts-screen';
@@ -22,8 +25,20 @@ export const settingsRoutes = {
   },
   Logo: { if: useHasAdminSession, screen: LogoScreen, linking: 'settings/logo' },
   Locations: { if: useHasAdminSession, screen: LocationsScreen, linking: 'settings/locations' },
-  NewLocation: { if: useHasAdminSession, screen: NewLocationScreen, linking: 'settings/locations/new' },
-  EditLocation: { if: useHasAdminSession, screen: EditLocationScreen, linking: 'settings/locations/:locationId' },
-  ScheduleConflicts: { if: useHasAdminSession, screen: ScheduleConflictsScreen, linking: 'settings/locations/:locationId/conflicts' },
+  NewLocation: {
+    if: useHasAdminSession,
+    screen: NewLocationScreen,
+    linking: 'settings/locations/new',
+  },
+  EditLocation: {
+    if: useHasAdminSession,
+    screen: EditLocationScreen,
+    linking: 'settings/locations/:locationId',
+  },
+  ScheduleConflicts: {
+    if: useHasAdminSession,
+    screen: ScheduleConflictsScreen,
+    linking: 'settings/locations/:locationId/conflicts',
+  },
   Services: { if: useHasAdminSession, screen: ServicesScreen, linking: 'settings/services' },
 };

@@ -5,7 +5,11 @@ import * as yup from 'yup';
 import { DateTimeField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { type ClosurePeriod, formatClosurePeriod, groupClosureDates } from '@/components/locations/closure-periods';
+import {
+  type ClosurePeriod,
+  formatClosurePeriod,
+  groupClosureDates,
+} from '@/components/locations/closure-periods';
 import { ListCard } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
@@ -22,7 +26,10 @@ function countDays({ firstDate, lastDate }: ClosurePeriod): number {
   return lastDate ? differenceInCalendarDays(parseISO(lastDate), parseISO(firstDate)) + 1 : 1;
 }
 
-function createClosureSchema(today: string, remainingDateCount: number): yup.ObjectSchema<ClosurePeriod> {
+function createClosureSchema(
+  today: string,
+  remainingDateCount: number,
+): yup.ObjectSchema<ClosurePeriod> {
   return yup.object({
     firstDate: yup
       .string()
@@ -31,8 +38,16 @@ function createClosureSchema(today: string, remainingDateCount: number): yup.Obj
     lastDate: yup
       .string()
       .defined()
-      .test('order', 'The last day can’t be before the first', (date, { parent }) => !date || date >= parent.firstDate)
-      .test('limit', `A location can have at most ${MAX_DATE_COUNT} closure dates`, (_date, { parent }) => !parent.firstDate || countDays(parent) <= remainingDateCount),
+      .test(
+        'order',
+        'The last day can’t be before the first',
+        (date, { parent }) => !date || date >= parent.firstDate,
+      )
+      .test(
+        'limit',
+        `A location can have at most ${MAX_DATE_COUNT} closure dates`,
+        (_date, { parent }) => !parent.firstDate || countDays(parent) <= remainingDateCount,
+      ),
   });
 }
 
@@ -49,16 +64,30 @@ function ClosureSheet({ today, dates, onChange, onClose }: ClosureSheetProps): R
     defaultValues: { firstDate: '', lastDate: '' },
     onSubmit: (period) => Promise.resolve(period),
     onSuccess(period) {
-      const newDates = Array.from({ length: countDays(period) }, (_, index) => addCalendarDays(period.firstDate, index));
+      const newDates = Array.from({ length: countDays(period) }, (_, index) =>
+        addCalendarDays(period.firstDate, index),
+      );
       onChange([...new Set([...dates, ...newDates])].sort());
       onClose();
     },
   });
   const { control } = form;
   return (
-    <FormSheet title="Add a closure" subtitle="Nobody can book on these days." form={form} submitLabel="Add these dates" onClose={onClose}>
+    <FormSheet
+      title="Add a closure"
+      subtitle="Nobody can book on these days."
+      form={form}
+      submitLabel="Add these dates"
+      onClose={onClose}
+    >
       <DateTimeField control={control} name="firstDate" label="First day closed" mode="date" />
-      <DateTimeField control={control} name="lastDate" label="Last day closed" mode="date" hint="Leave it empty for a single day." />
+      <DateTimeField
+        control={control}
+        name="lastDate"
+        label="Last day closed"
+        mode="date"
+        hint="Leave it empty for a single day."
+      />
     </FormSheet>
   );
 }
@@ -78,14 +107,23 @@ export function ClosureDatesSection({ control, today }: ClosureDatesSectionProps
   }
 
   return (
-    <Section title="Closure dates" action={{ label: 'Add closure', onPress: () => setIsSheetOpen(true) }}>
+    <Section
+      title="Closure dates"
+      action={{ label: 'Add closure', onPress: () => setIsSheetOpen(true) }}
+    >
       <ListCard>
         {groupClosureDates(dates).map((period) => (
           <ListRow
             key={period.firstDate}
             title={formatClosurePeriod(period)}
             subtitle={formatCount(countDays(period), 'day')}
-            control={<IconButton icon="trash-2" label={`Remove ${formatClosurePeriod(period)}`} onPress={() => removePeriod(period)} />}
+            control={
+              <IconButton
+                icon="trash-2"
+                label={`Remove ${formatClosurePeriod(period)}`}
+                onPress={() => removePeriod(period)}
+              />
+            }
           />
         ))}
         {dates.length === 0 && (
@@ -96,7 +134,14 @@ export function ClosureDatesSection({ control, today }: ClosureDatesSectionProps
           />
         )}
       </ListCard>
-      {isSheetOpen && <ClosureSheet today={today} dates={dates} onChange={onChange} onClose={() => setIsSheetOpen(false)} />}
+      {isSheetOpen && (
+        <ClosureSheet
+          today={today}
+          dates={dates}
+          onChange={onChange}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </Section>
   );
 }

@@ -59,14 +59,18 @@ function EditLocationForm({ location }: { location: Location }): ReactElement {
     onSuccess({ id, conflictCount }) {
       showSuccessToast('Location saved');
       navigation.dispatch(
-        conflictCount > 0 ? StackActions.replace('ScheduleConflicts', { locationId: id }) : StackActions.pop(),
+        conflictCount > 0
+          ? StackActions.replace('ScheduleConflicts', { locationId: id })
+          : StackActions.pop(),
       );
     },
   });
   return <LocationForm form={form} location={location} />;
 }
 
-export function EditLocationScreen({ route }: StaticScreenProps<{ locationId: string }>): ReactElement {
+export function EditLocationScreen({
+  route,
+}: StaticScreenProps<{ locationId: string }>): ReactElement {
   const navigation = useNavigation();
   const location = useCurrentGarage().locations.find(({ id }) => id === route.params.locationId);
   const header = (

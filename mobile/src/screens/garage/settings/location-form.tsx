@@ -49,7 +49,13 @@ export function LocationForm({ form, location }: LocationFormProps): ReactElemen
   const today = location ? getCalendarDate(now, location.timeZone) : lightFormat(now, 'yyyy-MM-dd');
   return (
     <FormContent form={form} submitLabel="Save location">
-      <TextField control={form.control} name="name" label="Location name" kind="name" hint="Such as the street or the district." />
+      <TextField
+        control={form.control}
+        name="name"
+        label="Location name"
+        kind="name"
+        hint="Such as the street or the district."
+      />
       <AddressFields savedCoordinates={location} />
       <TimeZoneField form={form} location={location} />
       <ClosureDatesSection control={form.control} today={today} />

@@ -1,7 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Location } from '@/api/schema.generated';
-import { formatClosurePeriod, groupClosureDates, listUpcomingClosureDates } from '@/components/locations/closure-periods';
+import {
+  formatClosurePeriod,
+  groupClosureDates,
+  listUpcomingClosureDates,
+} from '@/components/locations/closure-periods';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -59,7 +63,12 @@ export function LocationsScreen(): ReactElement {
         ))}
       </ScrollContent>
       <ActionBar>
-        <Button label="Add location" icon="plus" isFlexible onPress={() => navigation.navigate('NewLocation')} />
+        <Button
+          label="Add location"
+          icon="plus"
+          isFlexible
+          onPress={() => navigation.navigate('NewLocation')}
+        />
       </ActionBar>
     </Screen>
   );

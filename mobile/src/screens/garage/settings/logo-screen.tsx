@@ -22,7 +22,8 @@ import { useCurrentGarage } from '@/context/account-context';
 import { showSuccessToast } from '@/lib/toasts';
 import { useLogoUpload } from './use-logo-upload';
 
-const LOGO_EXPLANATION = 'Customers see it when they look for a garage, and on new invoices. A square picture works best.';
+const LOGO_EXPLANATION =
+  'Customers see it when they look for a garage, and on new invoices. A square picture works best.';
 
 export function LogoScreen(): ReactElement {
   const { id, name, logo } = useCurrentGarage();
@@ -46,8 +47,19 @@ export function LogoScreen(): ReactElement {
     <Screen header={<ScreenHeader title="Logo" subtitle={name} />}>
       <ScrollContent>
         {failure && (
-          <PromptCard icon="triangle-exclamation" color={colors.danger} title="Your logo wasn’t saved" message={getErrorMessage(failure.error)}>
-            <Button label="Retry" variant="secondary" isCompact isFlexible onPress={() => uploadLogo(failure.temporaryUri)} />
+          <PromptCard
+            icon="triangle-exclamation"
+            color={colors.danger}
+            title="Your logo wasn’t saved"
+            message={getErrorMessage(failure.error)}
+          >
+            <Button
+              label="Retry"
+              variant="secondary"
+              isCompact
+              isFlexible
+              onPress={() => uploadLogo(failure.temporaryUri)}
+            />
           </PromptCard>
         )}
         {logo ? (
@@ -55,7 +67,9 @@ export function LogoScreen(): ReactElement {
             <View style={styles.preview}>
               <MediaImage media={logo} variant="full" label="Your logo" />
             </View>
-            <Text variant="caption" isCentered>{LOGO_EXPLANATION}</Text>
+            <Text variant="caption" isCentered>
+              {LOGO_EXPLANATION}
+            </Text>
           </Card>
         ) : (
           <StateMessage icon="image" title="No logo yet" message={LOGO_EXPLANATION} />
@@ -63,7 +77,9 @@ export function LogoScreen(): ReactElement {
       </ScrollContent>
       {progress === null ? (
         <ActionBar>
-          {logo && <IconButton icon="trash-2" label="Remove logo" shape="square" onPress={removeLogo} />}
+          {logo && (
+            <IconButton icon="trash-2" label="Remove logo" shape="square" onPress={removeLogo} />
+          )}
           <Column isFlexible>
             <AddPhotoButton
               label={logo ? 'Change logo' : 'Add logo'}

@@ -28,7 +28,11 @@ const NO_CONFLICTS = {
 };
 
 /** Renders only while the location has conflicts. */
-export function ScheduleConflictsButton({ locationId }: { locationId: string }): ReactElement | null {
+export function ScheduleConflictsButton({
+  locationId,
+}: {
+  locationId: string;
+}): ReactElement | null {
   const navigation = useNavigation();
   const { data: conflicts = [] } = useScheduleConflicts(locationId);
   return conflicts.length === 0 ? null : (
@@ -42,7 +46,9 @@ export function ScheduleConflictsButton({ locationId }: { locationId: string }):
   );
 }
 
-export function ScheduleConflictsScreen({ route }: StaticScreenProps<{ locationId: string }>): ReactElement {
+export function ScheduleConflictsScreen({
+  route,
+}: StaticScreenProps<{ locationId: string }>): ReactElement {
   const { locationId } = route.params;
   const navigation = useNavigation();
   const location = useCurrentGarage().locations.find(({ id }) => id === locationId);

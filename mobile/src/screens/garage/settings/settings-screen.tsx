@@ -43,7 +43,10 @@ export function SettingsScreen(): ReactElement {
         <ListCard>
           <ListRow
             title="Locations"
-            subtitle={joinDetails(formatCount(locations.length, 'location'), 'hours, closures and bays')}
+            subtitle={joinDetails(
+              formatCount(locations.length, 'location'),
+              'hours, closures and bays',
+            )}
             leading={<IconTile icon="location-dot" color={colors.success} />}
             onPress={() => navigation.navigate('Locations')}
           />

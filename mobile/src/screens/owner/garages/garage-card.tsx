@@ -1,12 +1,12 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DirectoryLocationSummary } from '@/api/schema.generated';
+import { GarageLogo } from '@/components/locations/garage-logo';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { SolidIcon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { InitialsTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatTimeOfDay } from '@/lib/dates';
 import { formatCount, joinDetails } from '@/lib/text';
@@ -43,7 +43,7 @@ export function GarageCard({ location }: { location: DirectoryLocationSummary })
   return (
     <Card onPress={() => navigation.dispatch(openAction)}>
       <Row>
-        <InitialsTile name={location.garageName} />
+        <GarageLogo name={location.garageName} logo={location.logo} />
         <Column gap="none" isFlexible>
           <Text variant="label" numberOfLines={2}>
             {location.garageName}

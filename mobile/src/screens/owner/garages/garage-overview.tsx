@@ -2,13 +2,14 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
 import { formatServicePrice } from '@/components/bookings/service-price';
+import { GarageLogo } from '@/components/locations/garage-logo';
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { IconTile, InitialsTile } from '@/components/ui/tiles';
+import { IconTile } from '@/components/ui/tiles';
 import { formatPhone } from '@/lib/phone';
 import { openDirections } from '@/platform/directions';
 import { startPhoneCall } from '@/platform/phone-call';
@@ -26,7 +27,7 @@ function ContactCard({ location }: LocationProps): ReactElement {
   return (
     <Card>
       <Row align="flex-start">
-        <InitialsTile name={location.garageName} />
+        <GarageLogo name={location.garageName} logo={location.logo} />
         <Column gap="none" isFlexible>
           <Text variant="label" selectable>
             {address}

@@ -1,6 +1,12 @@
 import { formatInTimeZone } from 'date-fns-tz';
 import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
+import {
+  formatClosurePeriod,
+  groupClosureDates,
+  listUpcomingClosureDates,
+} from '@/components/locations/closure-periods';
+import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
@@ -9,6 +15,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatTimeOfDay } from '@/lib/dates';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
+const MAX_CLOSURE_COUNT = 3;
 
 /** 2024-01-01 was a Monday. */
 function formatWeekday(weekday: number): string {
@@ -24,7 +31,9 @@ function listPeriodLabels(hours: DirectoryLocation['hours'], weekday: number): s
 }
 
 export function OpeningHoursCard({ location }: { location: DirectoryLocation }): ReactElement {
-  const currentWeekday = Number(formatInTimeZone(useCurrentTime(), location.timeZone, 'i'));
+  const now = useCurrentTime();
+  const closures = groupClosureDates(listUpcomingClosureDates(location, now));
+  const currentWeekday = Number(formatInTimeZone(now, location.timeZone, 'i'));
   return (
     <Card>
       {WEEKDAYS.map((weekday) => {
@@ -52,6 +61,14 @@ export function OpeningHoursCard({ location }: { location: DirectoryLocation }):
           </Row>
         );
       })}
+      {closures.slice(0, MAX_CLOSURE_COUNT).map((period) => (
+        <Banner
+          key={period.firstDate}
+          icon="calendar"
+          color={colors.warning}
+          message={`Closed ${formatClosurePeriod(period)}`}
+        />
+      ))}
     </Card>
   );
 }
