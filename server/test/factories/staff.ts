@@ -1,12 +1,11 @@
 import { randomUUID } from 'node:crypto';
-import { LocationsService } from '../../src/locations/locations.service.js';
 import { readBody } from '../support/api-client.js';
 import { buildLocationInput } from './garages.js';
 import { captureCode, signUpUser } from './users.js';
 
-export function createLocation({ server, garage }, overrides = {}) {
+export function createLocation(admin, overrides = {}) {
   const input = buildLocationInput({ name: 'Queen East', ...overrides });
-  return server.app.get(LocationsService).addLocation(server.database, garage.id, input);
+  return readBody(admin.post('/locations').send(input));
 }
 
 export function buildInviteInput(admin, overrides = {}) {

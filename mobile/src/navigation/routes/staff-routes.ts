@@ -1,1 +1,15 @@
-export const staffRoutes = {};
+import { use } from 'react';
+import { UserContext } from '@/context/account-context';
+import { InviteStaffScreen } from '@/screens/garage/staff/invite-staff-screen';
+import { StaffMemberScreen } from '@/screens/garage/staff/staff-member-screen';
+import { StaffScreen } from '@/screens/garage/staff/staff-screen';
+
+function useHasAdminSession(): boolean {
+  return use(UserContext)?.staff?.role === 'admin';
+}
+
+export const staffRoutes = {
+  Staff: { if: useHasAdminSession, screen: StaffScreen, linking: 'staff' },
+  InviteStaff: { if: useHasAdminSession, screen: InviteStaffScreen, linking: 'staff/invite' },
+  StaffMember: { if: useHasAdminSession, screen: StaffMemberScreen, linking: 'staff/:staffId' },
+};

@@ -1,0 +1,70 @@
+import type { ReactElement } from 'react';
+import { useController, useFormContext, useWatch } from 'react-hook-form';
+import * as yup from 'yup';
+import { SelectField } from '@/components/form/choice-fields';
+import { FieldFrame } from '@/components/form/field-frame';
+import { ListCard } from '@/components/ui/card';
+import { SwitchRow } from '@/components/ui/switch-row';
+import { IconTile } from '@/components/ui/tiles';
+import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
+import { useCurrentGarage } from '@/context/account-context';
+
+const ROLES = ['mechanic', 'advisor', 'admin'] as const;
+const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: STAFF_ROLE_LABELS[value] }));
+
+export const accessSchema = yup.object({
+  role: yup.string().oneOf(ROLES).required(),
+  locationIds: yup
+    .array(yup.string().required())
+    .required()
+    .when('role', ([role], schema) =>
+      role === 'admin' ? schema : schema.min(1, 'Choose at least one location'),
+    ),
+});
+type AccessValues = yup.InferType<typeof accessSchema>;
+
+function LocationsField(): ReactElement {
+  const { locations } = useCurrentGarage();
+  const { field, fieldState } = useController<AccessValues, 'locationIds'>({ name: 'locationIds' });
+
+  function toggleLocation(locationId: string, isSelected: boolean): void {
+    const otherIds = field.value.filter((id) => id !== locationId);
+    field.onChange(isSelected ? [...otherIds, locationId] : otherIds);
+  }
+
+  return (
+    <FieldFrame
+      label="Works at"
+      hint="They see jobs, appointments, invoices and stock for these locations only."
+      errorMessage={fieldState.error?.message}
+    >
+      <ListCard>
+        {locations.map(({ id, name, address, town }) => (
+          <SwitchRow
+            key={id}
+            title={name}
+            subtitle={`${address}, ${town}`}
+            leading={<IconTile icon="location-dot" />}
+            value={field.value.includes(id)}
+            onChange={(isSelected) => toggleLocation(id, isSelected)}
+          />
+        ))}
+      </ListCard>
+    </FieldFrame>
+  );
+}
+
+export function AccessFields(): ReactElement {
+  const { locations } = useCurrentGarage();
+  const { control } = useFormContext<AccessValues>();
+  const isAdmin = useWatch({ control, name: 'role' }) === 'admin';
+  const hint = isAdmin
+    ? 'Full access at every location, including settings, staff, refunds and Insights.'
+    : 'Handles jobs, appointments, estimates, invoices and stock.';
+  return (
+    <>
+      <SelectField control={control} name="role" label="Role" options={ROLE_OPTIONS} hint={hint} />
+      {!isAdmin && locations.length > 1 && <LocationsField />}
+    </>
+  );
+}

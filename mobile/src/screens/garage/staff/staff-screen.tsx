@@ -1,0 +1,95 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { StaffListItem } from '@/api/schema.generated';
+import { useStaff, useStaffInvites } from '@/api/staff';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { IconTile, InitialsTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
+import { formatCount, joinDetails } from '@/lib/text';
+import { InviteRow } from './invite-row';
+import { formatAccess } from './staff-wording';
+
+function MemberRow({ member }: { member: StaffListItem }): ReactElement {
+  const navigation = useNavigation();
+  const { locations } = useCurrentGarage();
+  const isCurrentUser = useCurrentUser().id === member.userId;
+  return (
+    <ListRow
+      title={member.name}
+      subtitle={formatAccess(member, locations)}
+      leading={<InitialsTile name={member.name} />}
+      trailing={isCurrentUser ? <Badge label="You" color={colors.accent} /> : undefined}
+      onPress={() => navigation.navigate('StaffMember', { staffId: member.id })}
+    />
+  );
+}
+
+function InvitesSection(): ReactElement {
+  const query = useStaffInvites();
+  return (
+    <Section title="Pending invites">
+      <QueryState query={query} isInline>
+        {(invites) => (
+          <ListCard>
+            {invites.map((invite) => (
+              <InviteRow key={invite.id} invite={invite} />
+            ))}
+            {invites.length === 0 && (
+              <ListRow
+                title="No invites waiting"
+                subtitle="Invite someone by email and they join with a code."
+                leading={<IconTile icon="envelope" color={colors.textMuted} />}
+              />
+            )}
+          </ListCard>
+        )}
+      </QueryState>
+    </Section>
+  );
+}
+
+export function StaffScreen(): ReactElement {
+  const navigation = useNavigation();
+  const garage = useCurrentGarage();
+  const query = useStaff();
+  const subtitle = joinDetails(
+    garage.name,
+    query.data && formatCount(query.data.length, 'person', 'people'),
+  );
+  return (
+    <Screen header={<ScreenHeader title="Staff" subtitle={subtitle} />}>
+      <QueryState query={query}>
+        {(members) => (
+          <>
+            <ScrollContent>
+              <ListCard>
+                {members.map((member) => (
+                  <MemberRow key={member.id} member={member} />
+                ))}
+              </ListCard>
+              <InvitesSection />
+            </ScrollContent>
+            <ActionBar>
+              <Button
+                label="Invite someone"
+                icon="user-plus"
+                isFlexible
+                onPress={() => navigation.navigate('InviteStaff')}
+              />
+            </ActionBar>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}

@@ -1,0 +1,161 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import {
+  captureInviteCode,
+  createInvite,
+  createLocation,
+  createStaffMember,
+} from '../../../server/test/factories/staff';
+import { signUpUser } from '../../../server/test/factories/users';
+import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+import { selectPickerValue } from '../support/select-picker-value';
+
+let admin;
+let secondLocation;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  secondLocation = await createLocation(admin);
+});
+
+describe('an admin', () => {
+  beforeEach(() => renderApp({ account: admin, path: 'staff' }));
+
+  it('invites with a role and locations', async () => {
+    await pressButton('Invite someone');
+    await fillFields({ Email: ' Lena@Example.com ' });
+    await selectPickerValue('Role', 'advisor');
+    await toggleSwitch('Queen East');
+    await pressButton('Send invite');
+
+    expect(await screen.findByRole('button', { name: /lena@example.com/ })).toHaveTextContent(
+      /Service advisor · All locations/,
+    );
+  });
+
+  it('must choose a location for a mechanic', async () => {
+    await pressButton('Invite someone');
+    await toggleSwitch('Dupont Street');
+    await pressButton('Send invite');
+
+    expect(await screen.findByText('Choose at least one location')).toBeVisible();
+  });
+
+  it('resends an invite', async () => {
+    const invite = await createInvite(admin);
+    await pressButton(new RegExp(invite.email));
+
+    const code = await captureInviteCode(server, invite.email, () => pressButton(/Resend invite/));
+
+    expect(code).not.toBe(invite.code);
+  });
+
+  it('revokes an invite', async () => {
+    const invite = await createInvite(admin);
+
+    await pressButton(new RegExp(invite.email));
+    await pressButton(/Revoke invite/);
+    await pressButton('Revoke');
+
+    expect(await screen.findByText('No invites waiting')).toBeVisible();
+  });
+
+  it('moves a member to another location', async () => {
+    await createStaffMember(admin);
+
+    await pressButton(/Sam Okafor/);
+    await toggleSwitch('Queen East');
+    await toggleSwitch('Dupont Street');
+    await pressButton('Save changes');
+
+    expect(await screen.findByText('Mechanic · Queen East')).toBeVisible();
+  });
+
+  it('removes a member', async () => {
+    await createStaffMember(admin);
+
+    await pressButton(/Sam Okafor/);
+    await pressButton(/Remove from staff/);
+    await pressButton('Remove');
+
+    expect(await screen.findByText('Northside Auto · 1 person')).toBeVisible();
+  });
+
+  it('is told why the only admin cannot leave', async () => {
+    await pressButton(/Amira Malik/);
+    await pressButton(/Leave this garage/);
+    await pressButton('Leave');
+
+    expect(await screen.findByText(/A garage needs an admin/)).toBeOnTheScreen();
+  });
+});
+
+describe('joining', () => {
+  async function submitCode(code) {
+    await pressButton(/I have an invite code/);
+    await fillFields({ 'Invite code': code });
+    await pressButton('Join garage');
+  }
+
+  it.each(['garage', 'owner'])('opens the garage for an account with the role %s', async (role) => {
+    const account = await signUpUser(server, { role });
+    const { code } = await createInvite(admin, { email: account.user.email });
+    await renderApp({ account });
+    if (role === 'owner') {
+      await pressButton('Profile');
+    }
+
+    await submitCode(code);
+
+    expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+  });
+
+  it('explains a wrong code', async () => {
+    await renderApp({ account: await signUpUser(server, { role: 'garage' }) });
+
+    await submitCode('AAAA-AAAA');
+
+    expect(await screen.findByText(/That code doesn’t work/)).toBeVisible();
+  });
+});
+
+describe('a member who loses access', () => {
+  let memberPath;
+  let job;
+
+  async function readDeviceStorage() {
+    return String(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()));
+  }
+
+  beforeEach(async () => {
+    const mechanic = await createStaffMember(admin);
+    memberPath = `/staff/${mechanic.user.staff.id}`;
+    job = await createJob(admin);
+    await renderApp({ account: mechanic });
+  });
+
+  it('leaves the garage area, also from a screen above it', async () => {
+    await pressButton('Profile');
+
+    await admin.delete(memberPath);
+
+    expect(await screen.findByRole('heading', { name: 'Set up your garage' })).toBeVisible();
+  });
+
+  it.each([
+    ['removal', () => admin.delete(memberPath)],
+    [
+      'a change of location',
+      () => admin.patch(memberPath).send({ locationIds: [secondLocation.id] }),
+    ],
+  ])('has no cached job after %s', async (_name, revokeAccess) => {
+    await waitFor(async () => expect(await readDeviceStorage()).toContain(job.customerName));
+
+    await revokeAccess();
+
+    await waitFor(async () => expect(await readDeviceStorage()).not.toContain(job.customerName));
+  });
+});
