@@ -2,13 +2,14 @@ import { z } from 'zod';
 import { createTextSchema, emailSchema, nameSchema, phoneInputSchema } from '../common/schemas.js';
 import { userSchema } from '../users/users.schemas.js';
 
-const MAX_PASSWORD_LENGTH = 200;
+export const currentPasswordSchema = z.string().min(1).max(200);
+export const newPasswordSchema = currentPasswordSchema.min(8);
 
 export const signUpInputSchema = z
   .object({
     name: nameSchema,
     email: emailSchema,
-    password: z.string().min(8).max(MAX_PASSWORD_LENGTH),
+    password: newPasswordSchema,
     phone: phoneInputSchema,
     role: userSchema.shape.role,
   })
@@ -16,7 +17,7 @@ export const signUpInputSchema = z
 export type SignUpInput = z.output<typeof signUpInputSchema>;
 
 export const signInInputSchema = z
-  .object({ email: emailSchema, password: z.string().min(1).max(MAX_PASSWORD_LENGTH) })
+  .object({ email: emailSchema, password: currentPasswordSchema })
   .meta({ id: 'SignInInput' });
 export type SignInInput = z.output<typeof signInInputSchema>;
 

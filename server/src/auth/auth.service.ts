@@ -4,22 +4,34 @@ import type { Session } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { ApiError } from '../common/errors/api-error.js';
+import { ApiError, FieldError } from '../common/errors/api-error.js';
 import { parsePhone } from '../common/phone.js';
 import { type RateLimit, RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
 import { generateToken, hashText } from '../common/tokens.js';
 import { disconnectSubscribers } from '../live/live.repository.js';
-import { findCredentialsByEmail, getUser, insertUser } from '../users/users.repository.js';
+import {
+  findCredentialsByEmail,
+  findCredentialsById,
+  lockCredentials,
+  type UserCredentials,
+} from '../users/credentials.repository.js';
+import { getUser, insertUser } from '../users/users.repository.js';
 import type { AuthResult, SignInInput, SignUpInput } from './auth.schemas.js';
 import {
   assignPushToken,
   deleteSession,
+  deleteUserSessions,
   findSessionByTokenHash,
   insertSession,
 } from './sessions.repository.js';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'sign-ups', maxHitCount: 30, windowMinutes: 1 };
 const SIGN_IN_LIMIT: RateLimit = { name: 'failed sign-ins', maxHitCount: 10, windowMinutes: 15 };
+const PASSWORD_LIMIT: RateLimit = { ...SIGN_IN_LIMIT, name: 'wrong passwords' };
+
+function createCredentialsError(): ApiError {
+  return new ApiError('INVALID_CREDENTIALS', 'email and password do not match an account');
+}
 
 @Injectable()
 export class AuthService {
@@ -50,10 +62,42 @@ export class AuthService {
     const passwordHash = credentials?.passwordHash ?? (await this.dummyPasswordHash);
     const isPasswordValid = await verifyPassword(passwordHash, input.password);
     if (!credentials || !isPasswordValid) {
-      throw new ApiError('INVALID_CREDENTIALS', 'email and password do not match an account');
+      throw createCredentialsError();
     }
     await this.rateLimitsService.resetLimit(SIGN_IN_LIMIT, limitSubject);
-    return this.createSession(this.database, credentials.id);
+    return this.database.runTransaction(async (client) => {
+      if (!(await lockCredentials(client, credentials))) {
+        throw createCredentialsError();
+      }
+      return this.createSession(client, credentials.id);
+    });
+  }
+
+  /** Verifies a signed-in user's password. Call it outside a transaction: it counts failures. */
+  async requirePassword(
+    userId: string,
+    password: string,
+    fieldName: string,
+  ): Promise<UserCredentials> {
+    await this.rateLimitsService.enforceLimit(PASSWORD_LIMIT, userId, 'SIGN_IN_LIMIT');
+    const credentials = await findCredentialsById(this.database, userId);
+    if (!credentials || !(await verifyPassword(credentials.passwordHash, password))) {
+      throw new FieldError('WRONG_PASSWORD', fieldName, "Does not match the account's password");
+    }
+    await this.rateLimitsService.resetLimit(PASSWORD_LIMIT, userId);
+    return credentials;
+  }
+
+  /** Also closes the sockets of the ended sessions. */
+  async endSessions(
+    client: DatabaseClient,
+    userId: string,
+    excludedSessionId?: string,
+  ): Promise<void> {
+    await disconnectSubscribers(
+      client,
+      await deleteUserSessions(client, userId, excludedSessionId),
+    );
   }
 
   signOut(sessionId: string): Promise<void> {
@@ -71,7 +115,7 @@ export class AuthService {
     return this.database.runTransaction((client) => assignPushToken(client, sessionId, pushToken));
   }
 
-  private async createSession(client: DatabaseClient, userId: string): Promise<AuthResult> {
+  async createSession(client: DatabaseClient, userId: string): Promise<AuthResult> {
     const token = generateToken();
     await insertSession(client, userId, hashText(token), this.clock.getCurrentTime());
     return { token, user: await getUser(client, userId) };

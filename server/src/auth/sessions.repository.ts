@@ -31,6 +31,19 @@ export async function deleteSession(client: DatabaseClient, sessionId: string): 
   await client.executeStatement('DELETE FROM sessions WHERE id = $1', [sessionId]);
 }
 
+/** Returns the IDs of the deleted sessions. */
+export async function deleteUserSessions(
+  client: DatabaseClient,
+  userId: string,
+  excludedSessionId?: string,
+): Promise<string[]> {
+  const sessions = await client.queryRows<{ id: string }>(
+    'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 RETURNING id',
+    [userId, excludedSessionId],
+  );
+  return sessions.map((session) => session.id);
+}
+
 /** A device receives the pushes of its latest session only. */
 export async function assignPushToken(
   client: DatabaseClient,

@@ -10,7 +10,9 @@ import {
   type BookingRow,
   type BookingState,
   findBooking,
+  listFutureGarageBookings,
   listFutureVehicleBookings,
+  lockFutureOwnBookings,
   updateBooking,
 } from './bookings.repository.js';
 import type { BookingUpdate } from './bookings.schemas.js';
@@ -116,8 +118,26 @@ export class BookingStatusService {
       ownerVehicleId,
       this.clock.getCurrentTime(),
     );
+    await this.cancelBookings(client, bookings, 'owner');
+  }
+
+  async cancelOwnerBookings(client: DatabaseClient, userId: string): Promise<void> {
+    const bookings = await lockFutureOwnBookings(client, userId, this.clock.getCurrentTime());
+    await this.cancelBookings(client, bookings, 'owner');
+  }
+
+  async cancelGarageBookings(client: DatabaseClient, garageId: string): Promise<void> {
+    const bookings = await listFutureGarageBookings(client, garageId, this.clock.getCurrentTime());
+    await this.cancelBookings(client, bookings, 'garage');
+  }
+
+  private async cancelBookings(
+    client: DatabaseClient,
+    bookings: BookingRow[],
+    actor: Party,
+  ): Promise<void> {
     for (const booking of bookings.filter(({ status }) => isBeforeCheckIn(status))) {
-      await this.changeStatus(client, booking, 'cancelled', 'owner');
+      await this.changeStatus(client, booking, 'cancelled', actor);
     }
   }
 

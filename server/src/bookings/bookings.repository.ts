@@ -172,3 +172,30 @@ export function listFutureVehicleBookings(
     [ownerVehicleId, now],
   );
 }
+
+/** Locks the schedules of the user's garages in ID order, then lists the user's future bookings. */
+export async function lockFutureOwnBookings(
+  client: DatabaseClient,
+  userId: string,
+  now: Date,
+): Promise<BookingRow[]> {
+  await client.executeStatement(
+    `SELECT FROM locations
+     WHERE garage_id IN (SELECT garage_id FROM customers WHERE linked_user_id = $1)
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [userId],
+  );
+  return client.queryRows(`${SELECT_OWN_BOOKINGS} AND starts_at > $2`, [userId, now]);
+}
+
+export function listFutureGarageBookings(
+  client: DatabaseClient,
+  garageId: string,
+  now: Date,
+): Promise<BookingRow[]> {
+  return client.queryRows(
+    `${SELECT_BOOKING_ROWS} WHERE locations.garage_id = $1 AND starts_at > $2`,
+    [garageId, now],
+  );
+}

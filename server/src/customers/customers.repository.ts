@@ -170,3 +170,16 @@ export async function clearCustomerLink(client: DatabaseClient, customerId: stri
     customerId,
   ]);
 }
+
+/** Also clears `is_created_by_booking`, because a later link can only come from the phone. */
+export function clearAccountLinks(
+  client: DatabaseClient,
+  userId: string,
+): Promise<CustomerFields[]> {
+  return client.queryRows(
+    `UPDATE customers SET linked_user_id = NULL, is_created_by_booking = false
+     WHERE linked_user_id = $1
+     RETURNING *`,
+    [userId],
+  );
+}

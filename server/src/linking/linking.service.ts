@@ -1,10 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { clearCustomerLink, linkCustomersToUsers } from '../customers/customers.repository.js';
+import {
+  clearAccountLinks,
+  clearCustomerLink,
+  linkCustomersToUsers,
+} from '../customers/customers.repository.js';
 import { disconnectSubscribers, publishChange } from '../live/live.repository.js';
 import { deleteAccountNotifications } from '../notifications/notifications.repository.js';
 import { lockUsersByPhone } from '../users/users.repository.js';
 import {
+  clearOwnerVehicleLinks,
   deleteVehicleLinks,
   linkVehiclesByPlate,
   publishLinkChange,
@@ -37,6 +42,14 @@ export class LinkingService {
   ): Promise<void> {
     await deleteVehicleLinks(client, [vehicleId]);
     await this.linkVehicles(client, [customerId]);
+  }
+
+  /** Detaches every garage's customer and vehicle rows from the account `userId`. */
+  async unlinkAccount(client: DatabaseClient, userId: string): Promise<void> {
+    for (const customer of await clearAccountLinks(client, userId)) {
+      await publishChange(client, 'customer', customer.id, [customer.garageId]);
+    }
+    await clearOwnerVehicleLinks(client, userId);
   }
 
   /** Removes the link and everything of the garage's that it put into the account `userId`. */

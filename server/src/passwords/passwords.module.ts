@@ -1,4 +1,11 @@
 import { Module } from '@nestjs/common';
+import { AuthModule } from '../auth/auth.module.js';
+import { PasswordsController } from './passwords.controller.js';
+import { PasswordsService } from './passwords.service.js';
 
-@Module({})
+@Module({
+  imports: [AuthModule],
+  controllers: [PasswordsController],
+  providers: [PasswordsService],
+})
 export class PasswordsModule {}

@@ -50,3 +50,14 @@ export function listReviews(
     [locationId, cursor, limit + 1],
   );
 }
+
+/** Removes the name from the reviews of the customers that are linked to `userId`. */
+export async function anonymizeReviews(client: DatabaseClient, userId: string): Promise<void> {
+  await client.executeStatement(
+    `UPDATE reviews SET reviewer_first_name = 'Anonymous'
+     FROM jobs
+     JOIN customers ON customers.id = jobs.customer_id
+     WHERE jobs.id = reviews.job_id AND customers.linked_user_id = $1`,
+    [userId],
+  );
+}

@@ -36,13 +36,6 @@ export function getUser(client: DatabaseClient, userId: string): Promise<User> {
   );
 }
 
-export function findCredentialsByEmail(
-  client: DatabaseClient,
-  email: string,
-): Promise<{ id: string; passwordHash: string } | undefined> {
-  return client.queryOptionalRow('SELECT id, password_hash FROM users WHERE email = $1', [email]);
-}
-
 /** Makes a concurrent confirmation of one of `phones` commit before or after this transaction. */
 export async function lockUsersByPhone(client: DatabaseClient, phones: string[]): Promise<void> {
   await client.executeStatement('SELECT FROM users WHERE phone = ANY ($1) FOR SHARE', [phones]);

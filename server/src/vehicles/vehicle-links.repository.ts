@@ -60,6 +60,17 @@ export async function deleteVehicleLinks(
   );
 }
 
+export async function clearOwnerVehicleLinks(
+  client: DatabaseClient,
+  userId: string,
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE vehicles SET linked_vehicle_id = NULL
+     WHERE linked_vehicle_id IN (SELECT id FROM vehicles WHERE owner_user_id = $1)`,
+    [userId],
+  );
+}
+
 /** Returns the IDs of the customers linked to `userId`. Staff cannot change them until commit. */
 export async function lockLinkedCustomers(
   client: DatabaseClient,
