@@ -1,8 +1,15 @@
 import { useAppRuntime } from '@/context/app-runtime';
 import { type ApiClient, type ApiResponse, readData } from './client';
 import { createDetailKey } from './query-keys';
-import type { AuthResult, SignInInput, SignUpInput } from './schema.generated';
-import type { ApiMutation } from './use-api-mutation';
+import type {
+  AuthResult,
+  PasswordChangeInput,
+  PasswordResetInput,
+  ResetCodeInput,
+  SignInInput,
+  SignUpInput,
+} from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
 
 function useStartSession<Input>(
   sendRequest: (api: ApiClient, input: Input) => ApiResponse<AuthResult>,
@@ -21,6 +28,18 @@ export function useSignIn(): ApiMutation<SignInInput, void> {
 
 export function useSignUp(): ApiMutation<SignUpInput, void> {
   return useStartSession((api, body) => api.POST('/auth/signup', { body }));
+}
+
+export function useRequestResetCode(): ApiMutation<ResetCodeInput, void> {
+  return useApiMutation([], (api, body) => api.POST('/auth/password-reset/code', { body }));
+}
+
+export function useResetPassword(): ApiMutation<PasswordResetInput, void> {
+  return useStartSession((api, body) => api.POST('/auth/password-reset', { body }));
+}
+
+export function useChangePassword(): ApiMutation<PasswordChangeInput, void> {
+  return useApiMutation([], (api, body) => api.POST('/me/password', { body }));
 }
 
 /** Removes the session from the device even when the server cannot be reached. */

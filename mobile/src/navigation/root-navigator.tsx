@@ -1,7 +1,12 @@
-import { createStaticNavigation, DarkTheme, type Theme } from '@react-navigation/native';
+import {
+  createStaticNavigation,
+  DarkTheme,
+  type Theme,
+  useNavigationContainerRef,
+} from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
-import type { ReactElement } from 'react';
+import { type ReactElement, useEffect } from 'react';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
@@ -92,8 +97,22 @@ const NAVIGATION_THEME: Theme = {
 export function RootNavigator(): ReactElement {
   // A deep link opens above the home route, so that Back has a destination.
   const initialRouteName = useHomeRouteName();
+  const navigationRef = useNavigationContainerRef();
+
+  // A change of area removes the previous home route, and would leave Profile as the only route.
+  useEffect(() => {
+    if (
+      initialRouteName !== 'SignIn' &&
+      navigationRef.isReady() &&
+      navigationRef.getRootState()?.routes[0]?.name !== initialRouteName
+    ) {
+      navigationRef.resetRoot({ routes: [{ name: initialRouteName }] });
+    }
+  }, [initialRouteName, navigationRef]);
+
   return (
     <Navigation
+      ref={navigationRef}
       theme={NAVIGATION_THEME}
       linking={{ prefixes: [createURL('/')], config: { initialRouteName } }}
       documentTitle={{ formatter: () => 'Baylight' }}

@@ -1,13 +1,23 @@
 import { use } from 'react';
+import { useStore } from 'zustand';
 import { GarageContext, UserContext } from '@/context/account-context';
+import { useAppRuntime } from '@/context/app-runtime';
 
 type HomeRouteName = 'SignIn' | 'GarageSetup' | 'GarageTabs' | 'OwnerTabs';
 
 /** The route at the bottom of the stack. */
 export function useHomeRouteName(): HomeRouteName {
   const user = use(UserContext);
+  const { preferencesStore } = useAppRuntime();
+  const isInOwnerArea = useStore(
+    preferencesStore,
+    (state) => user && state[user.id]?.isInOwnerArea,
+  );
   if (!user) {
     return 'SignIn';
+  }
+  if (isInOwnerArea) {
+    return 'OwnerTabs';
   }
   if (user.staff) {
     return 'GarageTabs';

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import type { PhotoGateway } from '@/platform/app-services';
 import type { QueueContent } from './commands';
 
 const FORMAT_VERSION = 1;
@@ -25,4 +26,15 @@ export function writeQueue(userId: string, content: QueueContent): Promise<void>
     getStorageKey(userId),
     JSON.stringify({ version: FORMAT_VERSION, ...content }),
   );
+}
+
+/** Also deletes the photos that the queued commands were to upload. */
+export async function deleteQueue(userId: string, photoGateway: PhotoGateway): Promise<void> {
+  const { commands } = await readQueue(userId);
+  await AsyncStorage.removeItem(getStorageKey(userId));
+  for (const command of commands) {
+    if ('fileName' in command && command.fileName) {
+      await photoGateway.deletePhoto(command.fileName);
+    }
+  }
 }

@@ -7,6 +7,8 @@ export interface Preferences {
   selectedLocationId?: string | null;
   /** True after the user has asked for push notifications on this device. */
   isPushRequested?: boolean;
+  /** True while a garage account shows its owner area. */
+  isInOwnerArea?: boolean;
 }
 
 type PreferencesByUserId = Record<string, Preferences | undefined>;

@@ -1,13 +1,19 @@
+import { ChangePasswordScreen } from '@/screens/account/change-password-screen';
 import { ConfirmPhoneScreen } from '@/screens/account/confirm-phone-screen';
+import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
 import { EditProfileScreen } from '@/screens/account/edit-profile-screen';
 import { NotificationsScreen } from '@/screens/account/notifications-screen';
 import { ProfileScreen } from '@/screens/account/profile-screen';
+import { ForgotPasswordScreen } from '@/screens/auth/forgot-password-screen';
+import { ResetPasswordScreen } from '@/screens/auth/reset-password-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { SignUpScreen } from '@/screens/auth/sign-up-screen';
 
 export const authRoutes = {
   SignIn: { screen: SignInScreen, linking: 'sign-in' },
   SignUp: { screen: SignUpScreen, linking: 'sign-up' },
+  ForgotPassword: { screen: ForgotPasswordScreen, linking: 'forgot-password' },
+  ResetPassword: { screen: ResetPasswordScreen, linking: 'reset-password/:email' },
 };
 
 export const accountRoutes = {
@@ -15,4 +21,6 @@ export const accountRoutes = {
   Profile: { screen: ProfileScreen, linking: 'profile' },
   EditProfile: { screen: EditProfileScreen, linking: 'profile/edit' },
   ConfirmPhone: { screen: ConfirmPhoneScreen, linking: 'profile/confirm-phone' },
+  ChangePassword: { screen: ChangePasswordScreen, linking: 'profile/password' },
+  DeleteAccount: { screen: DeleteAccountScreen, linking: 'profile/delete' },
 };

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useConfirmPhone, useRequestPhoneCode } from '@/api/profile';
+import { createCodeSchema } from '@/components/account/password-schemas';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -11,13 +12,7 @@ import { useCurrentUser } from '@/context/account-context';
 import { formatPhone } from '@/lib/phone';
 import { showSuccessToast } from '@/lib/toasts';
 
-const codeSchema = yup.object({
-  code: yup
-    .string()
-    .defined()
-    .transform((text: string) => text.replace(/\s/g, ''))
-    .matches(/^\d{6}$/, 'Enter the six digits from the text'),
-});
+const codeSchema = yup.object({ code: createCodeSchema('text') });
 
 export function ConfirmPhoneScreen(): ReactElement {
   const navigation = useNavigation();

@@ -17,6 +17,7 @@ import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
 import { colors } from '@/constants/theme';
 import { GarageContext, useCurrentUser } from '@/context/account-context';
 import { formatPhone } from '@/lib/phone';
+import { AreaSwitchCard } from './area-switch-card';
 
 export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
@@ -54,6 +55,7 @@ export function ProfileScreen(): ReactElement {
           />
         </ListCard>
         <ConfirmPhonePrompt />
+        <AreaSwitchCard />
         {garage && user.staff && (
           <Section title="Your garage">
             <ListCard>
@@ -65,7 +67,7 @@ export function ProfileScreen(): ReactElement {
               {user.staff.role === 'admin' && (
                 <ListRow
                   title="Settings"
-                  subtitle="Business details, services and prices"
+                  subtitle="Business, locations, staff and services"
                   leading={<IconTile icon="sliders" color={colors.blue} />}
                   onPress={() => navigation.navigate('Settings')}
                 />
@@ -73,6 +75,20 @@ export function ProfileScreen(): ReactElement {
             </ListCard>
           </Section>
         )}
+        <Section title="Account">
+          <ListCard>
+            <ListRow
+              title="Change password"
+              leading={<IconTile icon="key" color={colors.success} />}
+              onPress={() => navigation.navigate('ChangePassword')}
+            />
+            <ListRow
+              title="Delete account"
+              leading={<IconTile icon="trash-can" color={colors.danger} />}
+              onPress={() => navigation.navigate('DeleteAccount')}
+            />
+          </ListCard>
+        </Section>
         <SignOutButton />
       </ScrollContent>
     </Screen>

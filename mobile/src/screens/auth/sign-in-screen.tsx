@@ -5,6 +5,7 @@ import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import * as yup from 'yup';
 import { useSignIn } from '@/api/auth';
+import { currentPasswordSchema } from '@/components/account/password-schemas';
 import { SubmitButton } from '@/components/form/submit-button';
 import { PasswordField, TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -18,7 +19,7 @@ import { emailSchema } from '@/lib/field-schemas';
 
 const signInSchema = yup.object({
   email: emailSchema.required('Enter your email'),
-  password: yup.string().required('Enter your password'),
+  password: currentPasswordSchema,
 });
 
 export function SignInScreen(): ReactElement {
@@ -61,7 +62,17 @@ export function SignInScreen(): ReactElement {
             enterKeyHint="done"
             onSubmitEditing={form.submitForm}
           />
-          <SubmitButton form={form} submitLabel="Sign in" />
+          <Column gap="sm">
+            <SubmitButton form={form} submitLabel="Sign in" />
+            <Button
+              label="Forgot password?"
+              variant="link"
+              isCompact
+              onPress={() =>
+                navigation.navigate('ForgotPassword', { email: form.getValues('email') })
+              }
+            />
+          </Column>
         </Card>
         <Row gap="sm" justify="center" isWrapping>
           <Text color={colors.textMuted}>New to Baylight?</Text>

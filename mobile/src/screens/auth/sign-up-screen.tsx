@@ -2,8 +2,10 @@ import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useSignUp } from '@/api/auth';
 import type { SignUpInput } from '@/api/schema.generated';
+import { NewPasswordField } from '@/components/account/new-password-field';
+import { newPasswordSchema } from '@/components/account/password-schemas';
 import { FormScreen } from '@/components/form/form-screen';
-import { PasswordField, TextField } from '@/components/form/text-fields';
+import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { createPhoneSchema, emailSchema, shortTextSchema } from '@/lib/field-schemas';
 import { getDeviceCountryCode } from '@/lib/locale';
@@ -14,11 +16,7 @@ const signUpSchema = yup.object({
   name: shortTextSchema.required('Enter your name'),
   phone: createPhoneSchema(getDeviceCountryCode()),
   email: emailSchema.required('Enter your email'),
-  password: yup
-    .string()
-    .defined()
-    .min(8, 'Use at least 8 characters')
-    .max(200, 'Use at most 200 characters'),
+  password: newPasswordSchema,
 });
 
 export function SignUpScreen(): ReactElement {
@@ -41,13 +39,10 @@ export function SignUpScreen(): ReactElement {
         autoComplete="tel"
       />
       <TextField control={control} name="email" label="Email" kind="email" autoComplete="email" />
-      <PasswordField
+      <NewPasswordField
         control={control}
         name="password"
         label="Password"
-        hint="At least 8 characters"
-        autoComplete="new-password"
-        enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
     </FormScreen>

@@ -1,0 +1,58 @@
+import { type ReactElement, useState } from 'react';
+import { useCloseGarage } from '@/api/account-closure';
+import { useJobCounts } from '@/api/jobs';
+import { Banner } from '@/components/ui/banner';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useCurrentGarage } from '@/context/account-context';
+import { formatCount } from '@/lib/text';
+import { PasswordConfirmationSheet } from './password-confirmation-sheet';
+
+function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
+  const { id, name } = useCurrentGarage();
+  const closeGarage = useCloseGarage(id);
+  const openJobCount = useJobCounts({}).data?.openCount ?? 0;
+  return (
+    <PasswordConfirmationSheet
+      title={`Close ${name}?`}
+      submitLabel="Close garage for good"
+      successMessage={`${name} is closed`}
+      onConfirm={closeGarage}
+      onClose={onClose}
+    >
+      <Text>
+        Every location leaves the directory. Upcoming bookings are cancelled, and those customers
+        are told.
+      </Text>
+      <Text>
+        You and your team lose access to all jobs, customers and invoices. Owners keep their service
+        history.
+      </Text>
+      {openJobCount > 0 && (
+        <Banner
+          icon="alert-triangle"
+          color={colors.warning}
+          message={`${formatCount(openJobCount, 'job is', 'jobs are')} still open. Nobody can finish a job after closing.`}
+        />
+      )}
+    </PasswordConfirmationSheet>
+  );
+}
+
+/** For an admin. */
+export function CloseGarageRow(): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  return (
+    <>
+      <ListRow
+        title="Close the garage"
+        subtitle="Take the business off Baylight"
+        leading={<IconTile icon="store-slash" color={colors.danger} />}
+        onPress={() => setIsSheetOpen(true)}
+      />
+      {isSheetOpen && <CloseGarageSheet onClose={() => setIsSheetOpen(false)} />}
+    </>
+  );
+}
