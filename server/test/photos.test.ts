@@ -35,6 +35,17 @@ describe('a job photo', () => {
     photoPath = `/jobs/${job.id}/photos/${photo.id}`;
   });
 
+  it('is refused when the job has 100 photos', async () => {
+    await server.database.executeStatement(
+      `INSERT INTO job_photos (job_id, media_id, is_shared, created_at)
+       SELECT $1, $2, false, now() FROM generate_series(1, 98)`,
+      [job.id, photo.media.id],
+    );
+    await addJobPhoto(admin, job);
+
+    await expect(addJobPhoto(admin, job)).rejects.toThrow('PHOTO_LIMIT');
+  });
+
   it('is hidden from the customer by default', async () => {
     expect((await readBody(owner.get(`/me/jobs/${job.id}`))).photos).toEqual([]);
   });

@@ -59,6 +59,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   INVALID_IMAGE: 'That file isn’t a complete photo. Choose another one.',
   IMAGE_TOO_LARGE: 'A photo can be at most 15 MB and 50 megapixels.',
+  PHOTO_LIMIT: 'A job can have at most 100 photos. Delete one to add another.',
 
   INVALID_INVITE: 'That code doesn’t work. It may have expired, or be for another email.',
   WRONG_PASSWORD: 'That isn’t your current password.',

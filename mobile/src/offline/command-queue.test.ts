@@ -5,7 +5,9 @@ import { createStore } from 'zustand';
 import { ApiError } from '@/api/api-error';
 import { createApiClient } from '@/api/client';
 import { createGarage } from '../../../server/test/factories/garages';
-import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
+import { buildImage } from '../../../server/test/factories/media';
+import { createPhotoGateway, storedPhotos } from '../../test/support/photo-gateway';
 import { TestNetwork } from '../../test/support/test-network';
 import { CommandQueue } from './command-queue';
 
@@ -20,7 +22,11 @@ let queue;
 async function openQueue({ token, user }) {
   queue?.close();
   const session = { token, userId: user.id };
-  const services = { apiUrl: server.url, fetch: network.fetch };
+  const services = {
+    apiUrl: server.url,
+    fetch: network.fetch,
+    photoGateway: createPhotoGateway(network.fetch),
+  };
   api = createApiClient(
     services,
     createStore(() => ({ session })),
@@ -137,6 +143,49 @@ it('refuses to open a queue of an unknown format version', async () => {
   await AsyncStorage.setItem(`baylight.queue.${admin.user.id}`, '{"version":2}');
 
   await expect(openQueue(admin)).rejects.toThrow('version is 2');
+});
+
+it('repeats a saved photo without a notice when its command could not be removed', async () => {
+  storedPhotos.set('photo.jpg', buildImage());
+  await queue.enqueueCommand({
+    type: 'add_job_photo',
+    subject: job.number,
+    jobId: job.id,
+    body: {},
+    fileName: 'photo.jpg',
+  });
+
+  AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
+
+  expect((await getActivityAfterSync()).notices).toEqual([]);
+});
+
+describe('while the server fails on one job', () => {
+  beforeEach(async () => {
+    network.injectServerError(`${job.id}/stage`);
+    await enqueueMove('received', 'inspection');
+    await enqueueMove('inspection', 'in_progress');
+  });
+
+  it('continues with other jobs', async () => {
+    const otherJob = await createJob(admin);
+
+    await enqueueMove('received', 'inspection', { jobId: otherJob.id });
+
+    await waitFor(async () => expect((await reloadJob(admin, otherJob)).stage).toBe('inspection'));
+  });
+
+  it("keeps that job's moves in order until the server recovers", async () => {
+    await waitFor(() => expect(queue.store.getState().failedCommandIds.size).toBe(1));
+
+    network.restoreRequests();
+
+    expect((await getActivityAfterSync()).stages).toEqual([
+      'received',
+      'inspection',
+      'in_progress',
+    ]);
+  });
 });
 
 describe('after a conflict', () => {

@@ -4,8 +4,9 @@ import { createStore } from 'zustand';
 import { hasErrorCode, isRejection } from '@/api/api-error';
 import { type CommandContext, type Lane, LANES, type Rejection } from './command-handler';
 import { getCommandHandler } from './command-handlers';
-import type { Command, NewCommand, QueueContent } from './commands';
+import { type Command, getRecordId, type NewCommand, type QueueContent } from './commands';
 import { readQueue, writeQueue } from './queue-storage';
+import { removeCommand } from './remove-command';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
@@ -13,6 +14,8 @@ const MAX_RETRY_DELAY_MS = 15_000;
 export interface QueueState extends QueueContent {
   /** True while the last attempt got no usable answer. A timeout therefore counts as offline. */
   isStalled: boolean;
+  /** Commands that the server has answered with `INTERNAL_ERROR`. They are still retried. */
+  failedCommandIds: ReadonlySet<string>;
   progressByCommandId: Record<string, number>;
 }
 
@@ -20,6 +23,7 @@ export const EMPTY_QUEUE_STATE: QueueState = {
   commands: [],
   notices: [],
   isStalled: false,
+  failedCommandIds: new Set(),
   progressByCommandId: {},
 };
 
@@ -27,6 +31,7 @@ export const EMPTY_QUEUE_STATE: QueueState = {
 export class CommandQueue {
   readonly store = createStore(() => EMPTY_QUEUE_STATE);
   private readonly activeLanes = new Set<Lane>();
+  private readonly discardedCommandIds = new Set<string>();
   private readonly unsubscribeFromNetwork = onlineManager.subscribe(() => this.startLanes());
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -60,6 +65,12 @@ export class CommandQueue {
     }));
   }
 
+  /** Makes the next `INTERNAL_ERROR` final. Removal at once could race with an attempt that succeeds. */
+  discardFailedCommand(commandId: string): void {
+    this.discardedCommandIds.add(commandId);
+    this.startLanes();
+  }
+
   /** Updates run one at a time, and start from storage, which another browser tab may have changed. */
   private updateContent(
     getChanges: (content: QueueContent) => Partial<QueueContent>,
@@ -81,29 +92,53 @@ export class CommandQueue {
     );
   }
 
-  private findNextCommand(lane: Lane): Command | undefined {
-    const canSend = !this.isClosed && onlineManager.isOnline();
-    return canSend
-      ? this.store.getState().commands.find((command) => getCommandHandler(command).lane === lane)
-      : undefined;
+  private findNextCommand(lane: Lane, skippedRecordIds: Set<string>): Command | undefined {
+    if (this.isClosed || !onlineManager.isOnline()) {
+      return undefined;
+    }
+    const { commands } = this.store.getState();
+    return commands.find(
+      (command) =>
+        getCommandHandler(command).lane === lane && !skippedRecordIds.has(getRecordId(command)),
+    );
   }
 
+  /** A server error delays only the commands of the same record. Any other failure stops the lane. */
   private async drainLane(lane: Lane): Promise<void> {
+    const skippedRecordIds = new Set<string>();
     this.activeLanes.add(lane);
     try {
-      for (
-        let command = this.findNextCommand(lane);
-        command;
-        command = this.findNextCommand(lane)
-      ) {
-        await this.completeCommand(command, await this.sendCommand(command));
-        this.retryDelayMs = MIN_RETRY_DELAY_MS;
+      let command = this.findNextCommand(lane, skippedRecordIds);
+      while (command) {
+        if (!(await this.attemptCommand(command))) {
+          skippedRecordIds.add(getRecordId(command));
+        }
         this.store.setState({ isStalled: false });
+        command = this.findNextCommand(lane, skippedRecordIds);
       }
     } catch {
+      this.store.setState({ isStalled: true });
       this.scheduleRetry();
     } finally {
       this.activeLanes.delete(lane);
+    }
+  }
+
+  /** Returns false after `INTERNAL_ERROR`, and true when the command has left the queue. */
+  private async attemptCommand(command: Command): Promise<boolean> {
+    try {
+      await this.completeCommand(command, await this.sendCommand(command));
+      this.retryDelayMs = MIN_RETRY_DELAY_MS;
+      return true;
+    } catch (error) {
+      if (!hasErrorCode(error, 'INTERNAL_ERROR')) {
+        throw error;
+      }
+      this.store.setState((state) => ({
+        failedCommandIds: new Set(state.failedCommandIds).add(command.id),
+      }));
+      this.scheduleRetry();
+      return false;
     }
   }
 
@@ -120,25 +155,28 @@ export class CommandQueue {
       return null;
     } catch (error) {
       // SERVICE_UNAVAILABLE with a 4xx status comes from a proxy or a Wi-Fi portal, not the server.
-      if (!isRejection(error) || hasErrorCode(error, 'UNAUTHENTICATED', 'SERVICE_UNAVAILABLE')) {
+      const isRefused =
+        isRejection(error) && !hasErrorCode(error, 'UNAUTHENTICATED', 'SERVICE_UNAVAILABLE');
+      const isDiscarded =
+        hasErrorCode(error, 'INTERNAL_ERROR') && this.discardedCommandIds.has(command.id);
+      if (!isRefused && !isDiscarded) {
         throw error;
       }
       return handler.handleRejection(command, error, context);
     }
   }
 
-  private completeCommand({ id, subject }: Command, rejection: Rejection | null): Promise<void> {
-    return this.updateContent(({ commands, notices }) => ({
-      commands: commands
-        .flatMap((command) => rejection?.replaceCommand?.(command) ?? [command])
-        .filter((command) => command.id !== id),
-      notices: rejection ? [...notices, { id, subject, message: rejection.message }] : notices,
-    }));
+  private async completeCommand(command: Command, rejection: Rejection | null): Promise<void> {
+    await this.updateContent((content) => removeCommand(content, command, rejection));
+    // Only after the removal, because a stored command needs its file in order to be repeated.
+    if ('fileName' in command && command.fileName) {
+      await this.context.services.photoGateway.deletePhoto(command.fileName).catch(console.error);
+    }
   }
 
   private scheduleRetry(): void {
     clearTimeout(this.retryTimer);
-    this.store.setState({ isStalled: true, progressByCommandId: {} });
+    this.store.setState({ progressByCommandId: {} });
     if (!this.isClosed) {
       this.retryTimer = setTimeout(() => this.startLanes(), this.retryDelayMs);
       this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);

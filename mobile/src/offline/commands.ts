@@ -26,6 +26,14 @@ export type Command<Type extends CommandType = CommandType> = {
   } & PayloadByCommandType[Key];
 }[Type];
 
+/** Returns the ID of the record that `command` changes. */
+export function getRecordId(command: Command): string {
+  if ('jobId' in command) {
+    return command.jobId;
+  }
+  return 'vehicleId' in command ? command.vehicleId : command.recordId;
+}
+
 /** Reports a command that the server refused. It stays until the user dismisses it. */
 export interface SyncNotice {
   id: string;

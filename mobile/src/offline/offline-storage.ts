@@ -1,4 +1,5 @@
 import type { QueryClient } from '@tanstack/react-query';
+import { Image } from 'expo-image';
 import { createStore } from 'zustand';
 import { createApiClient } from '@/api/client';
 import type { AppServices } from '@/platform/app-services';
@@ -54,9 +55,9 @@ export class OfflineStorage {
     await Promise.all([restoreCache(queryClient, session.userId), queue.open()]);
   }
 
-  private clearCache(): Promise<void> {
+  private async clearCache(): Promise<void> {
     this.queryClient.clear();
-    return deleteCache();
+    await Promise.all([deleteCache(), Image.clearDiskCache(), Image.clearMemoryCache()]);
   }
 
   private scheduleSave(userId: string): void {

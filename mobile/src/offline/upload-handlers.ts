@@ -1,26 +1,10 @@
 import { readData } from '@/api/client';
 import { getErrorMessage } from '@/api/error-messages';
 import { createDetailKey, invalidateKey } from '@/api/query-keys';
-import type { CommandContext, CommandHandler, Rejection } from './command-handler';
+import type { CommandHandler, Rejection } from './command-handler';
 import { MissingPhotoError, uploadStoredPhoto } from './photo-upload';
 
-async function deleteStoredPhoto(
-  fileName: string | undefined,
-  { services }: CommandContext,
-): Promise<void> {
-  if (fileName) {
-    await services.photoGateway.deletePhoto(fileName);
-  }
-}
-
-async function discardUpload(
-  itemName: string,
-  fileName: string | undefined,
-  error: unknown,
-  context: CommandContext,
-): Promise<Rejection> {
-  await deleteStoredPhoto(fileName, context);
-  // The file is also missing when the app ended between a success and the command's removal.
+function describeFailedUpload(itemName: string, error: unknown): Rejection {
   const message =
     error instanceof MissingPhotoError
       ? `Check whether your ${itemName} was saved. Its picture is no longer on this device.`
@@ -35,10 +19,8 @@ export const jobPhotoHandler: CommandHandler<'add_job_photo'> = {
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
     await readData(context.api.POST('/jobs/{id}/photos', { body: { ...body, mediaId }, params }));
     await invalidateKey(context.queryClient, createDetailKey('job', jobId, 'photos'));
-    await deleteStoredPhoto(fileName, context);
   },
-  handleRejection: ({ fileName }, error, context) =>
-    discardUpload('photo', fileName, error, context),
+  handleRejection: (_command, error) => describeFailedUpload('photo', error),
 };
 
 export const logEntryHandler: CommandHandler<'add_log_entry'> = {
@@ -58,10 +40,9 @@ export const logEntryHandler: CommandHandler<'add_log_entry'> = {
         invalidateKey(context.queryClient, [resource]),
       ),
     );
-    await deleteStoredPhoto(fileName, context);
   },
-  handleRejection: ({ body, fileName }, error, context) =>
-    discardUpload(`log entry “${body.description}”`, fileName, error, context),
+  handleRejection: ({ body }, error) =>
+    describeFailedUpload(`log entry “${body.description}”`, error),
 };
 
 export const receiptHandler: CommandHandler<'add_receipt'> = {
@@ -71,8 +52,6 @@ export const receiptHandler: CommandHandler<'add_receipt'> = {
     const params = { path: { id: recordId } };
     await readData(context.api.PATCH('/me/service-records/{id}', { body, params }));
     await invalidateKey(context.queryClient, ['service_record']);
-    await deleteStoredPhoto(fileName, context);
   },
-  handleRejection: ({ fileName }, error, context) =>
-    discardUpload('receipt', fileName, error, context),
+  handleRejection: (_command, error) => describeFailedUpload('receipt', error),
 };

@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, waitFor } from '@testing-library/react-native';
+import { Image } from 'expo-image';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
@@ -97,6 +98,17 @@ it('says that sending an estimate needs a connection', async () => {
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
 });
 
+it('lets the user discard a move that the server keeps failing on', async () => {
+  const { network } = await renderApp({ account: admin, path: `jobs/${job.id}` });
+  network.injectServerError('/stage');
+  await pressButton('Move to inspection');
+
+  await pressButton('Stop trying');
+  await pressButton('Discard change');
+
+  expect(await screen.findByText(`${job.number}: change not saved`)).toBeVisible();
+});
+
 describe('signing out', () => {
   it('warns about pending changes', async () => {
     await openJobOffline();
@@ -107,6 +119,15 @@ describe('signing out', () => {
     await pressButton('Sign out');
 
     expect(await screen.findByText('1 change not synced yet')).toBeVisible();
+  });
+
+  it('deletes the cached photos', async () => {
+    await renderApp({ account: admin, path: 'profile' });
+    const clearDiskCache = jest.spyOn(Image, 'clearDiskCache').mockClear();
+
+    await pressButton('Sign out');
+
+    await waitFor(() => expect(clearDiskCache).toHaveBeenCalled());
   });
 
   it('clears the cache', async () => {

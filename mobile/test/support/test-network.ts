@@ -27,6 +27,15 @@ export class TestNetwork {
     );
   }
 
+  /** Answers the requests whose URL contains `path` with a 500, until `restoreRequests` is called. */
+  injectServerError(path) {
+    this.sendRequest.mockImplementation(async (request, options) =>
+      request.url.includes(path)
+        ? Response.json({ code: 'INTERNAL_ERROR' }, { status: 500 })
+        : fetch(request, options),
+    );
+  }
+
   /** Lets the next matching request reach the server, and then loses its response. */
   dropNextResponse(method, path) {
     this.sendRequest.mockImplementation(async (request, options) => {

@@ -3,7 +3,7 @@ import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createSinglePage, type Page } from '../common/pagination.js';
@@ -18,6 +18,8 @@ import {
   updateJobPhoto,
 } from './job-photos.repository.js';
 import type { JobPhoto, JobPhotoInput, JobPhotoUpdate } from './job-photos.schemas.js';
+
+const MAX_PHOTOS_PER_JOB = 100;
 
 /** Locks the job within the scope of `staff`. Its subscribers refetch if the transaction commits. */
 async function beginJobChange(client: DatabaseClient, staff: Staff, jobId: string): Promise<void> {
@@ -56,6 +58,9 @@ export class JobPhotosService {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       await beginJobChange(client, staff, jobId);
       await this.mediaService.requireOwnMedia(client, staff.userId, input.mediaId);
+      if ((await listJobPhotos(client, jobId)).length >= MAX_PHOTOS_PER_JOB) {
+        throw new ApiError('PHOTO_LIMIT', `A job has at most ${MAX_PHOTOS_PER_JOB} photos`);
+      }
       return this.signPhoto(
         await insertJobPhoto(client, jobId, input, this.clock.getCurrentTime()),
       );

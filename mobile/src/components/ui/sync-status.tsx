@@ -1,13 +1,16 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-device-state';
 import { formatCount } from '@/lib/text';
+import type { Command } from '@/offline/commands';
 import { useCommandQueue, useQueueState } from '@/offline/use-command-queue';
 import { Badge } from './badge';
 import { Banner } from './banner';
 import { Button } from './button';
 import { Column, Row } from './layout';
+import { useConfirmDialog } from './overlay-host';
+import { OverlayStackContext } from './overlay-stack';
 import { PromptCard } from './prompt-card';
 
 export function PendingSyncBadge(): ReactElement {
@@ -24,7 +27,40 @@ function formatOfflineMessage(commandCount: number): string {
     : `You’re offline. ${formatCount(commandCount, 'change')} will sync when you’re back.`;
 }
 
-/** The offline banner, and the oldest notice about a change that the server refused. */
+function FailedCommandCard({ command }: { command: Command }): ReactElement {
+  const queue = useCommandQueue();
+  const requestConfirmation = useConfirmDialog();
+
+  async function discardIfConfirmed(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: 'Stop trying to save this change?',
+      message: 'Baylight tries once more. If that fails, the change is removed from this device.',
+      confirmLabel: 'Discard change',
+    });
+    if (isConfirmed) {
+      queue?.discardFailedCommand(command.id);
+    }
+  }
+
+  return (
+    <PromptCard
+      icon="rotate"
+      color={colors.warning}
+      title={`${command.subject}: change not synced yet`}
+      message="Something went wrong on our side. Your change is safe on this device, and we keep trying."
+    >
+      <Button
+        label="Stop trying"
+        variant="secondary"
+        isCompact
+        isFlexible
+        onPress={discardIfConfirmed}
+      />
+    </PromptCard>
+  );
+}
+
+/** The offline banner, and the oldest change that the server refused or failed to save. */
 export function SyncStatus(): ReactElement | null {
   const queue = useCommandQueue();
   const isOnline = useIsOnline();
@@ -32,7 +68,12 @@ export function SyncStatus(): ReactElement | null {
   const commandCount = useQueueState((state) => state.commands.length);
   const notice = useQueueState((state) => state.notices[0]);
   const isOffline = !isOnline || isStalled;
-  if (!isOffline && !notice) {
+  const failedCommand = useQueueState((state) =>
+    state.commands.find(({ id }) => state.failedCommandIds.has(id)),
+  );
+  // The account's loading screen is outside the navigator, and has no host for the card's dialog.
+  const isFailureVisible = use(OverlayStackContext) !== null && failedCommand !== undefined;
+  if (!isOffline && !notice && !isFailureVisible) {
     return null;
   }
   return (
@@ -44,6 +85,7 @@ export function SyncStatus(): ReactElement | null {
           message={formatOfflineMessage(commandCount)}
         />
       )}
+      {isFailureVisible && !isOffline && !notice && <FailedCommandCard command={failedCommand} />}
       {notice && (
         <PromptCard
           icon="triangle-exclamation"

@@ -1,10 +1,13 @@
 import { type ReactElement, useState } from 'react';
+import { ApiError } from '@/api/api-error';
+import { getErrorMessage } from '@/api/error-messages';
 import { useJobPhotos } from '@/api/job-photos';
 import type { Job } from '@/api/schema.generated';
 import { AddPhotoButton } from '@/components/photos/add-photo-button';
 import { PendingPhotoTile, PhotoGrid, PhotoTile } from '@/components/photos/photo-grid';
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Badge } from '@/components/ui/badge';
+import { Banner } from '@/components/ui/banner';
 import { Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { StateMessage } from '@/components/ui/state-message';
@@ -13,6 +16,9 @@ import type { Command } from '@/offline/commands';
 import { usePendingCommands } from '@/offline/use-command-queue';
 import { PhotoControls } from './photo-controls';
 import { NewPhotoSheet } from './photo-sheets';
+
+/** The server's limit. It is checked before the camera opens, because a refused photo is deleted. */
+const MAX_PHOTOS_PER_JOB = 100;
 
 const SHARED_BADGE = { label: 'Shared', icon: 'eye', color: colors.success };
 const INTERNAL_BADGE = { label: 'Staff only', icon: 'lock', color: colors.textMuted };
@@ -36,14 +42,23 @@ export function PhotosTab({ job }: { job: Job }): ReactElement {
   const [pickedUri, setPickedUri] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const photos = query.data?.items ?? [];
-  const hasPhotos = photos.length + commands.length > 0;
+  const photoCount = photos.length + commands.length;
+  const hasPhotos = photoCount > 0;
   return (
     <>
-      <AddPhotoButton
-        label="Add photo"
-        purpose="Baylight uses the camera to record the vehicle’s condition."
-        onPick={setPickedUri}
-      />
+      {photoCount < MAX_PHOTOS_PER_JOB ? (
+        <AddPhotoButton
+          label="Add photo"
+          purpose="Baylight uses the camera to record the vehicle’s condition."
+          onPick={setPickedUri}
+        />
+      ) : (
+        <Banner
+          icon="image"
+          color={colors.warning}
+          message={getErrorMessage(new ApiError('PHOTO_LIMIT'))}
+        />
+      )}
       {hasPhotos && (
         <PhotoGrid>
           {commands.map((command) => (
