@@ -1,9 +1,11 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useIsAdmin } from '@/context/account-context';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { useOpenJobSync } from '@/offline/open-jobs';
 import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
+import { InsightsScreen } from '@/screens/garage/insights/insights-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
 import { TodayScreen } from '@/screens/garage/today/today-screen';
@@ -14,6 +16,7 @@ type GarageTabParams = {
   Jobs: JobsParams;
   Customers: undefined;
   Inventory: InventoryParams;
+  Insights: undefined;
 };
 
 export const GARAGE_TAB_PATHS: Record<keyof GarageTabParams, string> = {
@@ -21,6 +24,7 @@ export const GARAGE_TAB_PATHS: Record<keyof GarageTabParams, string> = {
   Jobs: 'jobs',
   Customers: 'customers',
   Inventory: 'inventory',
+  Insights: 'insights',
 };
 
 /** Loads a tab's list before it is opened, so that it is cached for offline use. */
@@ -32,6 +36,7 @@ export function GarageTabs(
   _props: StaticScreenProps<NavigatorScreenParams<GarageTabParams>>,
 ): ReactElement {
   const screenOptions = useTabNavigatorOptions();
+  const isAdmin = useIsAdmin();
   usePushNotifications();
   useOpenJobSync();
   return (
@@ -52,6 +57,13 @@ export function GarageTabs(
         component={InventoryScreen}
         options={{ ...createTabOptions('Inventory', 'boxes-stacked'), ...PRELOAD_OPTIONS }}
       />
+      {isAdmin && (
+        <Tab.Screen
+          name="Insights"
+          component={InsightsScreen}
+          options={createTabOptions('Insights', 'chart-simple')}
+        />
+      )}
     </Tab.Navigator>
   );
 }

@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { InsightsController } from './insights.controller.js';
+import { InsightsService } from './insights.service.js';
 
-@Module({})
+@Module({ controllers: [InsightsController], providers: [InsightsService] })
 export class InsightsModule {}

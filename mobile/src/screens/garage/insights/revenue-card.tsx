@@ -1,0 +1,108 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { BarChart } from 'react-native-chart-kit/v2';
+import { useReducedMotion } from 'react-native-reanimated';
+import type { Insights, WeeklyRevenue } from '@/api/schema.generated';
+import { Card } from '@/components/ui/card';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { colors, fonts } from '@/constants/theme';
+import { useCurrentGarage } from '@/context/account-context';
+import { formatCalendarDate } from '@/lib/dates';
+import { ChangeBadge } from './change-badge';
+import { formatWholeMoney } from './insights-wording';
+
+const CHART_HEIGHT = 180;
+
+const CHART_THEME = {
+  background: colors.surface,
+  plotBackground: colors.surface,
+  grid: colors.border,
+  axis: colors.border,
+  text: colors.text,
+  mutedText: colors.textMuted,
+  series: [colors.accent],
+  typography: { fontFamily: fonts.regular, axisLabelSize: 12 },
+  tooltip: {
+    background: colors.background,
+    border: colors.textMuted,
+    text: colors.text,
+    mutedText: colors.textMuted,
+    fontSize: 13,
+    labelFontSize: 12,
+  },
+};
+
+function formatWeekLabel(startDate: string): string {
+  return formatCalendarDate(startDate, { month: 'short', day: 'numeric' });
+}
+
+/** `weeks` is not empty. */
+function summarizeWeeks(weeks: WeeklyRevenue[], currency: string): string {
+  const bestWeek = weeks.reduce((best, week) => (week.revenue > best.revenue ? week : best));
+  return [
+    'Revenue by week.',
+    `Best: ${formatWholeMoney(bestWeek.revenue, currency)} in the week of ${formatWeekLabel(bestWeek.startDate)}.`,
+    `This week so far: ${formatWholeMoney(weeks.at(-1)?.revenue ?? 0, currency)}.`,
+  ].join(' ');
+}
+
+function RevenueChart({ weeks }: Pick<Insights, 'weeks'>): ReactElement {
+  const { currency } = useCurrentGarage();
+  const isMotionReduced = useReducedMotion();
+  const [width, setWidth] = useState(0);
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={summarizeWeeks(weeks, currency)}
+      onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
+      style={styles.chart}
+    >
+      {width > 0 && (
+        <View aria-hidden>
+          <BarChart
+            data={weeks}
+            xKey="startDate"
+            series={[{ yKey: 'revenue', label: 'Revenue' }]}
+            width={width}
+            height={CHART_HEIGHT}
+            theme={CHART_THEME}
+            yTickCount={3}
+            formatXLabel={(startDate) => formatWeekLabel(String(startDate))}
+            formatYLabel={(amount) => formatWholeMoney(amount, currency)}
+            interaction={{ mode: 'tap', deselectOnOutsidePress: true }}
+            tooltip={{ width: 164, fontFamily: fonts.regular, positionAnimationDuration: 0 }}
+            selectionAnimation={!isMotionReduced}
+          />
+        </View>
+      )}
+    </View>
+  );
+}
+
+export function RevenueCard({ revenue, weeks }: Pick<Insights, 'revenue' | 'weeks'>): ReactElement {
+  const { currency } = useCurrentGarage();
+  return (
+    <Card>
+      <Row>
+        <Column gap="none" isFlexible>
+          <Text variant="caption" role="heading">
+            Revenue before tax
+          </Text>
+          <Text variant="display">{formatWholeMoney(revenue.value ?? 0, currency)}</Text>
+        </Column>
+        <ChangeBadge changePct={revenue.changePct} />
+      </Row>
+      {revenue.value ? (
+        <RevenueChart weeks={weeks} />
+      ) : (
+        <Text variant="caption">Nothing was invoiced in this period.</Text>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  chart: { height: CHART_HEIGHT },
+});

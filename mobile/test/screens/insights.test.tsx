@@ -1,0 +1,62 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { deliverJob } from '../../../server/test/factories/history';
+import { createInvoice } from '../../../server/test/factories/invoices';
+import { createJob } from '../../../server/test/factories/jobs';
+import { createService } from '../../../server/test/factories/services';
+import { openTab, pressButton, selectChip } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+});
+
+async function openInsights() {
+  const app = await renderApp({ account: admin });
+  await openTab('Insights');
+  return app;
+}
+
+it('shows an empty state for a new garage', async () => {
+  await openInsights();
+
+  expect(await screen.findByText('No work in this period')).toBeVisible();
+});
+
+describe('with a delivered and invoiced job', () => {
+  let network;
+
+  beforeEach(async () => {
+    const [job, service] = await Promise.all([createJob(admin), createService(admin)]);
+    await createInvoice(admin, { job, lines: [{ serviceId: service.id }] });
+    await deliverJob(admin, job);
+    ({ network } = await openInsights());
+  });
+
+  it('summarizes the chart for screen readers', async () => {
+    const chart = await screen.findByRole('img', { name: /^Revenue by week/ });
+
+    fireEvent(chart, 'layout', { nativeEvent: { layout: { width: 320 } } });
+
+    expect(chart).toHaveAccessibleName(/This week so far: \D*90\./);
+  });
+
+  it('opens Invoices from the unpaid balance', async () => {
+    await pressButton(/Unpaid/);
+
+    expect(await screen.findByText('To collect on 1 invoice')).toBeVisible();
+  });
+
+  it('loads another period on Retry after a failure', async () => {
+    network.failRequests('weekCount=52');
+    await selectChip('12 months');
+    await screen.findByText('Couldn’t load this');
+    network.restoreRequests();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByLabelText(/^Brake service: 1,/)).toBeVisible();
+  });
+});
