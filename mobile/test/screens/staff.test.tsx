@@ -152,10 +152,10 @@ describe('a member who loses access', () => {
       () => admin.patch(memberPath).send({ locationIds: [secondLocation.id] }),
     ],
   ])('has no cached job after %s', async (_name, revokeAccess) => {
-    await waitFor(async () => expect(await readDeviceStorage()).toContain(job.customerName));
+    await waitFor(async () => expect(await readDeviceStorage()).toContain(job.complaint));
 
     await revokeAccess();
 
-    await waitFor(async () => expect(await readDeviceStorage()).not.toContain(job.customerName));
+    await waitFor(async () => expect(await readDeviceStorage()).not.toContain(job.complaint));
   });
 });
