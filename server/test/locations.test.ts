@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeAll, beforeEach, describe, expect, it } from 'vitest';
+import { insertLocalities } from '../src/geocoding/localities.repository.js';
 import { buildLocationInput, createGarage } from './factories/garages.js';
 import { createJob } from './factories/jobs.js';
 import { listAllItems, readBody } from './support/api-client.js';
@@ -7,9 +8,21 @@ import { subscribeToChanges } from './support/live-client.js';
 import { useTestServer } from './support/test-server.js';
 
 const COORDINATES = { lat: 43.6756, lng: -79.4046 };
+const VANCOUVER = {
+  town: 'Vancouver',
+  postcode: null,
+  region: 'British Columbia',
+  countryCode: 'CA',
+  lat: 49.25,
+  lng: -123.12,
+  timeZone: 'America/Vancouver',
+  population: 600_000,
+};
 
 const server = useTestServer();
 let admin;
+
+beforeAll(() => insertLocalities(server.database, [VANCOUVER]));
 
 beforeEach(async () => {
   admin = await createGarage(server, { location: COORDINATES });
@@ -32,9 +45,10 @@ it("reconnects an admin's socket to the events of a new location", async () => {
 });
 
 it("lists a country's time zones", async () => {
-  expect(await listAllItems(admin, '/time-zones', { countryCode: 'pt' })).toContainEqual({
-    id: 'Atlantic/Azores',
-  });
+  expect(await listAllItems(admin, '/time-zones', { countryCode: 'ca' })).toEqual([
+    { id: 'America/Toronto' },
+    { id: 'America/Vancouver' },
+  ]);
 });
 
 describe('an update', () => {
@@ -47,7 +61,7 @@ describe('an update', () => {
 
   it.each([
     [{ town: 'TORONTO', address: '214 Dupont St.' }, COORDINATES],
-    [{ town: 'Vancouver' }, { lat: expect.closeTo(49.25, 0), timeZone: 'America/Vancouver' }],
+    [{ town: 'Vancouver' }, { lat: 49.25, timeZone: 'America/Vancouver' }],
     [
       { town: 'Vancouver', lat: 49.3, lng: -123 },
       { lat: 49.3, lng: -123 },
