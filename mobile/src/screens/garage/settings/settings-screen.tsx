@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { CloseGarageRow } from '@/components/account/close-garage-row';
 import { GarageLogo } from '@/components/locations/garage-logo';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -50,6 +51,15 @@ export function SettingsScreen(): ReactElement {
             leading={<IconTile icon="location-dot" color={colors.success} />}
             onPress={() => navigation.navigate('Locations')}
           />
+          <ListRow
+            title="Staff"
+            subtitle="Invites, roles and access"
+            leading={<IconTile icon="user-group" color={colors.violet} />}
+            onPress={() => navigation.navigate('Staff')}
+          />
+        </ListCard>
+        <ListCard>
+          <CloseGarageRow />
         </ListCard>
       </ScrollContent>
     </Screen>
