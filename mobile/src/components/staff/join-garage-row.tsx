@@ -8,6 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
+import { usePreferences } from '@/hooks/use-preferences';
 import { showSuccessToast } from '@/lib/toasts';
 
 const inviteCodeSchema = yup.object({
@@ -21,12 +22,14 @@ const inviteCodeSchema = yup.object({
 function JoinGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { email } = useCurrentUser();
   const joinGarage = useJoinGarage();
+  const [, updatePreferences] = usePreferences();
   const form = useAppForm({
     schema: inviteCodeSchema,
     defaultValues: { code: '' },
     // Joining remounts the navigator, so `onSuccess` would never run.
     async onSubmit(values) {
       await joinGarage(values);
+      updatePreferences({ isInOwnerArea: false });
       showSuccessToast('Welcome to the team');
     },
   });
