@@ -92,7 +92,9 @@ describe('Delete account', () => {
   });
 
   it('opens Garage Setup after the garage is closed', async () => {
-    await renderApp({ account: await createGarage(server), path: 'profile/delete' });
+    await renderApp({ account: await createGarage(server) });
+    await pressButton('Profile');
+    await pressButton('Delete account');
 
     await pressButton(/Close the garage/);
     await fillFields({ 'Your password': PASSWORD });

@@ -3,6 +3,8 @@ import { type ReactElement, use } from 'react';
 import { useUpdateProfile } from '@/api/profile';
 import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
 import { SignOutButton } from '@/components/account/sign-out-button';
+import { JoinGarageRow } from '@/components/staff/join-garage-row';
+import { LeaveGarageRow } from '@/components/staff/leave-garage-row';
 import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
@@ -72,11 +74,13 @@ export function ProfileScreen(): ReactElement {
                   onPress={() => navigation.navigate('Settings')}
                 />
               )}
+              <LeaveGarageRow />
             </ListCard>
           </Section>
         )}
         <Section title="Account">
           <ListCard>
+            {!garage && <JoinGarageRow />}
             <ListRow
               title="Change password"
               leading={<IconTile icon="key" color={colors.success} />}
