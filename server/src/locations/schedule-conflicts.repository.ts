@@ -3,6 +3,14 @@ import type { ScheduleConflict, ScheduleConflictQuery } from './schedule-conflic
 
 /** The requested and confirmed bookings of location $1 after $2 that its schedule does not allow. */
 const SELECT_CONFLICTS = `
+  WITH occupancy AS (
+    SELECT instant, sum(delta) OVER (ORDER BY instant) AS booking_count
+    FROM bookings, LATERAL (VALUES (starts_at, 1), (ends_at, -1)) AS event (instant, delta)
+    WHERE location_id = $1 AND starts_at > $2::timestamptz - interval '1 day'
+      AND status IN ('confirmed', 'checked_in')
+  ), overbooked_instants AS (
+    SELECT instant FROM occupancy WHERE booking_count > (SELECT bays FROM locations WHERE id = $1)
+  )
   SELECT bookings.id, starts_at AS start, time_zone, reason,
     (SELECT name FROM customers WHERE id = bookings.customer_id) AS customer_name
   FROM bookings
@@ -16,12 +24,8 @@ const SELECT_CONFLICTS = `
         WHERE weekday = extract(isodow FROM local_start) AND "opensAt" <= local_start::time
           AND timezone(time_zone, ends_at) <= local_start::date + "closesAt"
       ) THEN 'outside_hours'
-      WHEN status = 'confirmed' AND bays < (
-        SELECT count(*) FROM bookings AS other
-        WHERE other.location_id = $1 AND other.status IN ('confirmed', 'checked_in')
-          AND other.starts_at BETWEEN bookings.starts_at - interval '1 day' AND bookings.starts_at
-          AND other.ends_at > bookings.starts_at
-      ) THEN 'over_capacity'
+      WHEN status = 'confirmed' AND starts_at IN (SELECT instant FROM overbooked_instants)
+        THEN 'over_capacity'
     END AS reason
   ) AS conflict
   WHERE location_id = $1 AND starts_at > $2 AND status IN ('requested', 'confirmed')
