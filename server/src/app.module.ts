@@ -7,10 +7,13 @@ import { CustomerJobsModule } from './customer-jobs/customer-jobs.module.js';
 import { CustomersModule } from './customers/customers.module.js';
 import { DirectoryModule } from './directory/directory.module.js';
 import { EstimatesModule } from './estimates/estimates.module.js';
+import { ExportsModule } from './exports/exports.module.js';
 import { GaragesModule } from './garages/garages.module.js';
 import { GeocodingModule } from './geocoding/geocoding.module.js';
 import { HealthModule } from './health/health.module.js';
+import { ImportsModule } from './imports/imports.module.js';
 import { InsightsModule } from './insights/insights.module.js';
+import { InspectionsModule } from './inspections/inspections.module.js';
 import { InventoryModule } from './inventory/inventory.module.js';
 import { InvoicesModule } from './invoices/invoices.module.js';
 import { JobActivityModule } from './job-activity/job-activity.module.js';
@@ -43,10 +46,13 @@ import { VehiclesModule } from './vehicles/vehicles.module.js';
     CustomersModule,
     DirectoryModule,
     EstimatesModule,
+    ExportsModule,
     GaragesModule,
     GeocodingModule,
     HealthModule,
+    ImportsModule,
     InsightsModule,
+    InspectionsModule,
     InventoryModule,
     InvoicesModule,
     JobActivityModule,

@@ -17,7 +17,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INVALID_PHONE: 'Enter a full phone number, with its area code.',
   INVALID_CODE: 'That code isn’t right. Check the message and try again.',
   CODE_EXPIRED: 'That code no longer works. Send a new one.',
-  SIGN_IN_LIMIT: 'Sign-in is paused after 10 failed attempts. Try again in 15 minutes.',
+  SIGN_IN_LIMIT: 'That was 10 wrong passwords. Try again in 15 minutes.',
   SIGN_UP_LIMIT: 'Too many sign-ups from this network. Try again in a minute.',
   CODE_REQUEST_LIMIT: 'You can ask for 5 codes an hour. Try again later.',
 
@@ -66,6 +66,12 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   LAST_ADMIN: 'A garage needs an admin. Make someone else an admin first, or close the garage.',
   DUPLICATE_INVITE: 'This person is already on your team or invited.',
   INVITE_LIMIT: 'That is a lot of invites. Try again in an hour.',
+
+  UNREADABLE_FILE: 'We can’t read that file. Save it as CSV or XLSX and try again.',
+  MISSING_COLUMNS: 'We couldn’t find the required columns in that file.',
+  AMBIGUOUS_IMPORT: 'Some values can be read in two ways. Choose how to read them first.',
+  IMPORT_TOO_LARGE: 'A file can have at most 10 MB and 50,000 rows. Split it and import each part.',
+  FINDING_ALREADY_QUOTED: 'This finding is already on the estimate.',
 };
 
 /** Returns the wording that users see for any thrown value. */

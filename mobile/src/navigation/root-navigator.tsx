@@ -31,6 +31,8 @@ import { directoryRoutes } from './routes/directory-routes';
 import { bookingRoutes } from './routes/booking-routes';
 import { appointmentRoutes } from './routes/appointment-routes';
 import { staffRoutes } from './routes/staff-routes';
+import { importRoutes } from './routes/import-routes';
+import { inspectionRoutes } from './routes/inspection-routes';
 import { trackingRoutes } from './routes/tracking-routes';
 import { vehicleRoutes } from './routes/vehicle-routes';
 
@@ -56,12 +58,19 @@ const RootStack = createNativeStackNavigator({
     },
     SignedIn: {
       if: useIsSignedIn,
-      screens: { ...accountRoutes, ...vehicleRoutes, ...bookingRoutes, ...directoryRoutes },
+      screens: {
+        ...accountRoutes,
+        ...vehicleRoutes,
+        ...importRoutes,
+        ...bookingRoutes,
+        ...directoryRoutes,
+      },
     },
     Staff: {
       if: useIsStaff,
       screens: {
         ...jobRoutes,
+        ...inspectionRoutes,
         ...staffRoutes,
         ...appointmentRoutes,
         ...customerRoutes,

@@ -49,7 +49,7 @@ export function QueryState<Data>({
       <StateMessage
         icon="wifi"
         color={colors.warning}
-        title="Not saved on this phone yet"
+        title="Not downloaded yet"
         message="It will load as soon as you’re back online."
       />
     );
