@@ -20,6 +20,6 @@ import { PartUsageService } from './part-usage.service.js';
     LineItemsService,
     PartUsageService,
   ],
-  exports: [BillingService, PartUsageService],
+  exports: [BillingService, LineItemsService, PartUsageService],
 })
 export class EstimatesModule {}

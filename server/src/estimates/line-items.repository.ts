@@ -14,34 +14,48 @@ function getInitialStatus(kind: LineItem['kind']): LineItem['status'] {
 export function insertLineItem(
   client: DatabaseClient,
   jobId: string,
-  { kind, description, qty, unitPrice, taxable = true, partId, serviceId }: LineItemInput,
+  { taxable = true, isOptional = false, ...input }: LineItemInput,
 ): Promise<LineItem | undefined> {
+  const { kind, description, qty, unitPrice, partId, serviceId } = input;
   const total = calculateLineTotal(qty, unitPrice);
   const status = getInitialStatus(kind);
   return client.queryOptionalRow(
-    `INSERT INTO line_items
-       (job_id, kind, description, qty, unit_price, total, taxable, status, part_id, service_id)
-     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid
+    `INSERT INTO line_items (job_id, kind, description, qty, unit_price, total, taxable, status,
+       part_id, service_id, is_optional)
+     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid, $11
      FROM jobs
      WHERE id = $1
        AND ($9 IS NULL OR EXISTS (SELECT FROM parts WHERE id = $9 AND location_id = jobs.location_id))
        AND ($10 IS NULL OR EXISTS (SELECT FROM services WHERE id = $10 AND garage_id = jobs.garage_id))
      RETURNING ${LINE_ITEM_COLUMNS}`,
-    [jobId, kind, description, qty, unitPrice, total, taxable, status, partId, serviceId],
+    [
+      jobId,
+      kind,
+      description,
+      qty,
+      unitPrice,
+      total,
+      taxable,
+      status,
+      partId,
+      serviceId,
+      isOptional,
+    ],
   );
 }
 
 export function updateLineItem(
   client: DatabaseClient,
-  { id, kind, description, qty, unitPrice, taxable }: LineItem,
+  { id, kind, description, qty, unitPrice, taxable, isOptional }: LineItem,
 ): Promise<LineItem> {
   const total = calculateLineTotal(qty, unitPrice);
   return client.queryRow(
     `UPDATE line_items
-     SET description = $2, qty = $3, unit_price = $4, total = $5, taxable = $6, status = $7
+     SET description = $2, qty = $3, unit_price = $4, total = $5, taxable = $6, status = $7,
+       is_optional = $8, is_offer_closed = false
      WHERE id = $1
      RETURNING ${LINE_ITEM_COLUMNS}`,
-    [id, description, qty, unitPrice, total, taxable, getInitialStatus(kind)],
+    [id, description, qty, unitPrice, total, taxable, getInitialStatus(kind), isOptional],
   );
 }
 

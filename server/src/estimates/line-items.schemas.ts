@@ -17,6 +17,7 @@ const editableFieldsSchema = stockConfirmationSchema.extend({
   qty: quantitySchema,
   unitPrice: createDecimalSchema(-MAX_PRICE, MAX_PRICE, 2).describe('Negative only for a discount'),
   taxable: z.boolean().optional().describe('True by default'),
+  isOptional: z.boolean().optional().describe('The customer may approve an estimate without it'),
 });
 
 export const lineItemInputSchema = editableFieldsSchema
@@ -47,6 +48,7 @@ export const lineItemSchema = pricedLineSchema
     serviceId: idSchema.nullable(),
     status: z.enum(['draft', 'sent', 'approved', 'declined']),
     approved: z.boolean(),
+    isOptional: z.boolean(),
     isUsed: z.boolean(),
     stockQty: z.number().nullable().describe("The part's quantity in stock"),
   })

@@ -28,7 +28,14 @@ import { PartUsageService } from './part-usage.service.js';
 
 const MAX_LINE_COUNT = 200;
 
-function validatePriceSign({ kind, unitPrice }: Pick<LineItem, 'kind' | 'unitPrice'>): void {
+function validateLineKind({
+  kind,
+  unitPrice,
+  isOptional,
+}: Pick<LineItemInput, 'kind' | 'unitPrice' | 'isOptional'>): void {
+  if (isOptional && kind === 'discount') {
+    throw new FieldError('VALIDATION_FAILED', 'isOptional', 'Not allowed for a discount');
+  }
   const isNegative = unitPrice < 0;
   if (isNegative !== (kind === 'discount')) {
     throw new FieldError(
@@ -55,12 +62,22 @@ export class LineItemsService {
   ): Promise<LineItem> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
-      rejectInvoicedJob(job);
-      validatePriceSign(input);
-      const line = requireFound(await insertLineItem(client, jobId, input), 'Part or service');
-      await this.completeChange(client, job);
-      return this.partUsageService.setLineUsage(client, staff, line, { isUsed: false, ...input });
+      return this.addLineItem(client, staff, job, input);
     });
+  }
+
+  /** The caller holds the lock of `job`. */
+  async addLineItem(
+    client: DatabaseClient,
+    staff: Staff,
+    job: JobRow,
+    input: LineItemInput,
+  ): Promise<LineItem> {
+    rejectInvoicedJob(job);
+    validateLineKind(input);
+    const line = requireFound(await insertLineItem(client, job.id, input), 'Part or service');
+    await this.completeChange(client, job);
+    return this.partUsageService.setLineUsage(client, staff, line, { isUsed: false, ...input });
   }
 
   updateLineItem(
@@ -75,7 +92,7 @@ export class LineItemsService {
       if (line.status !== 'declined' && isDeepStrictEqual(values, line)) {
         return line;
       }
-      validatePriceSign(values);
+      validateLineKind(values);
       const delta = sumDecimals([line.qty, -values.qty]);
       if (line.isUsed && delta !== 0) {
         await this.partUsageService.moveLineStock(client, staff, line, {
