@@ -1,0 +1,22 @@
+/** A spreadsheet that splits on another delimiter also starts a cell after these characters. */
+const CELL_START = String.raw`(?<=^|[;\t\r\n])`;
+/** Includes the apostrophe itself, which makes escaping reversible. */
+const FORMULA = String.raw`(?=[ "]*['=+\-@＝＋－＠])`;
+const MONTH_NAME =
+  'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
+  'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?';
+/** A whole cell that a spreadsheet converts to a boolean, number, date or time. */
+const TYPED_VALUE = String.raw`(?=(?:true|false|(?=\D*\d)(?:\P{L}|${MONTH_NAME}|e)+(?:[ap]m?)?)$)`;
+
+const UNESCAPED_PATTERN = new RegExp(`${CELL_START}${FORMULA}|^${TYPED_VALUE}`, 'giu');
+const ESCAPED_PATTERN = new RegExp(`${CELL_START}'${FORMULA}|^'${TYPED_VALUE}`, 'giu');
+
+/** Puts an apostrophe before `text` that a spreadsheet would evaluate or convert. */
+export function escapeCell(text: string): string {
+  return text.replace(UNESCAPED_PATTERN, "'");
+}
+
+/** The inverse of `escapeCell`. An apostrophe that `escapeCell` cannot have added is kept. */
+export function unescapeCell(cell: string): string {
+  return cell.replace(ESCAPED_PATTERN, '');
+}
