@@ -1,32 +1,8 @@
-import { systemClock } from './common/clock.js';
 import { parseEnvironment } from './common/config.js';
-import { HttpPushSender, HttpSmsSender } from './common/senders/http-senders.js';
-import { SmtpMailSender } from './common/senders/smtp-mail-sender.js';
 import { createApp } from './create-app.js';
+import { createProductionDependencies } from './production-dependencies.js';
 
 const environment = parseEnvironment(process.env);
-
-const app = await createApp({
-  config: {
-    databaseUrl: environment.DATABASE_URL,
-    webAppUrl: environment.WEB_APP_URL,
-    corsOrigin: new URL(environment.WEB_APP_URL).origin,
-    mediaDirectory: environment.MEDIA_DIRECTORY,
-    signingSecret: environment.SIGNING_SECRET,
-    dailySmsLimit: environment.DAILY_SMS_LIMIT,
-    trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
-    logLevel: environment.LOG_LEVEL,
-  },
-  clock: systemClock,
-  smsSender: new HttpSmsSender({
-    url: environment.SMS_GATEWAY_URL,
-    bearerToken: environment.SMS_GATEWAY_TOKEN,
-  }),
-  pushSender: new HttpPushSender({
-    url: environment.PUSH_GATEWAY_URL,
-    bearerToken: environment.PUSH_GATEWAY_TOKEN,
-  }),
-  mailSender: new SmtpMailSender(environment.SMTP_URL, environment.MAIL_FROM),
-});
+const app = await createApp(createProductionDependencies(environment));
 app.enableShutdownHooks();
 await app.listen(environment.PORT);

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_SPARSE_MATCH_COUNT } from '../src/jobs/job-lists.repository.js';
 import { createGarage } from './factories/garages.js';
 import { advanceJob, buildJobInput, createJob } from './factories/jobs.js';
 import { createLocation, createStaffMember } from './factories/staff.js';
@@ -106,6 +107,18 @@ describe('listing jobs', () => {
     await createJob(admin);
 
     expect(await listJobNumbers(query)).toEqual([expectedNumber]);
+  });
+
+  it('finds a job by a name that very many customers share', async () => {
+    await server.database.executeStatement(
+      `INSERT INTO customers (garage_id, name, phone, search_text)
+       SELECT $1, 'Renee', n, 'renee' FROM generate_series(1, $2) AS n`,
+      [admin.garage.id, MAX_SPARSE_MATCH_COUNT],
+    );
+    await createJob(admin, { customer: { name: 'Renée Dubois' } });
+    await createJob(admin);
+
+    expect(await listJobNumbers({ search: 'renee' })).toEqual(['JC-000001']);
   });
 
   it('filters by mechanic', async () => {

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createGarage } from './factories/garages.js';
 import { advanceJob, createJob } from './factories/jobs.js';
+import { createStaffMember } from './factories/staff.js';
 import { generatePhone } from './factories/users.js';
 import { readBody } from './support/api-client.js';
 import {
@@ -30,6 +31,20 @@ async function createJobWithFailedSms() {
   const [delivery] = await listDeliveries(job);
   return { job, delivery, resendPath: `/jobs/${job.id}/notifications/${delivery.id}/resend` };
 }
+
+it('does not retry a push to a staff member who was removed', async () => {
+  const mechanic = await createStaffMember(admin);
+  await mechanic.put('/me/push-token').send({ pushToken: mechanic.user.id });
+  const sendPush = vi
+    .spyOn(server.outbox.fakeSenders.pushSender, 'send')
+    .mockRejectedValue(new Error('Gateway timeout'));
+  await createJob(admin, { mechanicId: mechanic.user.staff.id });
+
+  await readBody(admin.delete(`/staff/${mechanic.user.staff.id}`));
+  sendPush.mockRestore();
+
+  expect(await listSentMessages(server, mechanic.user.id)).toEqual([]);
+});
 
 it('retries a failed send', async () => {
   sendSms.mockRejectedValueOnce(new Error('Gateway responded with status 500'));

@@ -22,7 +22,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
-type Environment = z.output<typeof environmentSchema>;
+export type Environment = z.output<typeof environmentSchema>;
 
 /** The settings that the application reads. An abstract class, so that it is an injection token. */
 export abstract class Config {

@@ -77,20 +77,25 @@ export function listCustomers(
   { search, isServiceDue, cursor, limit }: CustomerQuery,
 ): Promise<(CustomerSummary & { searchText: string })[]> {
   return client.queryRows(
-    `SELECT *,
+    `WITH candidates AS NOT MATERIALIZED (
+       SELECT id, search_text FROM customers
+       WHERE garage_id = $1 AND ($3::text IS NULL OR (search_text, id) > ($3, $4))
+         ${isServiceDue ? 'AND id IN (SELECT customer_id FROM due_customer_vehicles WHERE garage_id = $1)' : ''}
+     ), matches AS (
+       (SELECT id FROM candidates WHERE $2::text IS NULL OR search_text LIKE $2
+        ORDER BY search_text, id LIMIT $5)
+       UNION
+       (SELECT id FROM candidates WHERE id IN (
+          SELECT garage_customer_id FROM vehicles WHERE garage_id = $1 AND search_text LIKE $2)
+        ORDER BY search_text, id LIMIT $5)
+     )
+     SELECT *,
        ARRAY(SELECT plate FROM vehicles WHERE garage_customer_id = customers.id ORDER BY plate) AS plates
      FROM customers
-     WHERE garage_id = $1
-       AND ($2::text IS NULL OR search_text LIKE $2 OR id = ANY (ARRAY(
-         SELECT garage_customer_id FROM vehicles WHERE garage_id = $1 AND search_text LIKE $2
-       )))
-       AND ($3::text IS NULL OR (search_text, id) > ($3, $4))
-       AND ($6::boolean IS NOT TRUE OR id = ANY (ARRAY(
-         SELECT customer_id FROM due_customer_vehicles WHERE garage_id = $1
-       )))
+     JOIN matches USING (id)
      ORDER BY search_text, id
      LIMIT $5`,
-    [garageId, search && `%${search}%`, cursor?.searchText, cursor?.id, limit + 1, isServiceDue],
+    [garageId, search && `%${search}%`, cursor?.searchText, cursor?.id, limit + 1],
   );
 }
 

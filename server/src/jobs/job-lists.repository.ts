@@ -6,50 +6,82 @@ import type { Stage } from './stage-rules.js';
 /** Matches the normalized forms of "JC-000123" and "123". */
 const JOB_NUMBER_PATTERN = /^(?:jc)?(\d{1,9})$/;
 
+/** Above this many matching customers and vehicles, the newest jobs fill a page sooner. */
+export const MAX_SPARSE_MATCH_COUNT = 700;
+
+/** Parameters $1 to $7 of every list query. */
+const FILTER_CONDITIONS = `location_id = ANY ($1)
+  AND ($2::uuid IS NULL OR customer_id = $2)
+  AND ($3::uuid IS NULL OR mechanic_id = $3)
+  AND ($4::job_stage IS NULL OR stage = $4)
+  AND ($5::boolean IS NULL OR is_open = $5)
+  AND ($6::integer IS NULL OR sequence_number < $6)`;
+const PAGE_ORDER = 'ORDER BY sequence_number DESC LIMIT $7';
+
 /** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
-export function listJobs(
+const NEWEST_JOBS = `
+  SELECT page.*
+  FROM unnest($1::uuid[]) AS scope (id), LATERAL (
+    SELECT * FROM jobs WHERE location_id = scope.id AND ${FILTER_CONDITIONS} ${PAGE_ORDER}
+  ) AS page`;
+
+/** `OFFSET 0` makes the planner start from the matches, not from the filter's indexes. */
+const JOBS_OF_MATCHES = `
+  SELECT * FROM (
+    SELECT * FROM jobs
+    WHERE (garage_id = $8 AND sequence_number = $9) OR customer_id = ANY ($10) OR vehicle_id = ANY ($11)
+    OFFSET 0
+  ) AS jobs
+  WHERE ${FILTER_CONDITIONS}`;
+
+const NEWEST_MATCHING_JOBS = `
+  SELECT * FROM jobs
+  WHERE garage_id = $8 AND ${FILTER_CONDITIONS} AND (sequence_number = $9
+    OR (SELECT search_text LIKE $10 FROM customers WHERE id = customer_id)
+    OR (SELECT search_text LIKE $10 FROM vehicles WHERE id = vehicle_id))`;
+
+async function listMatchingIds(
+  client: DatabaseClient,
+  tableName: 'customers' | 'vehicles',
+  garageId: string,
+  pattern: string,
+): Promise<string[]> {
+  const rows = await client.queryRows<{ id: string }>(
+    `SELECT id FROM ${tableName} WHERE garage_id = $1 AND search_text LIKE $2 LIMIT $3`,
+    [garageId, pattern, MAX_SPARSE_MATCH_COUNT + 1],
+  );
+  return rows.map((row) => row.id);
+}
+
+export async function listJobs(
   client: DatabaseClient,
   garageId: string,
   locationIds: string[],
-  query: JobQuery,
+  { customerId, mechanicId, stage, isOpen, search, cursor, limit }: JobQuery,
 ): Promise<JobRow[]> {
-  return client.queryRows(
-    `WITH jobs AS (
-       SELECT page.*
-       FROM unnest($2::uuid[]) AS scope (location_id), LATERAL (
-         SELECT * FROM jobs
-         WHERE location_id = scope.location_id
-           AND ($3::uuid IS NULL OR customer_id = $3)
-           AND ($4::uuid IS NULL OR mechanic_id = $4)
-           AND ($5::job_stage IS NULL OR stage = $5)
-           AND ($6::boolean IS NULL OR is_open = $6)
-           AND ($7::text IS NULL OR sequence_number = $8
-             OR customer_id = ANY (ARRAY(
-               SELECT id FROM customers WHERE garage_id = $1 AND search_text LIKE $7))
-             OR vehicle_id = ANY (ARRAY(
-               SELECT id FROM vehicles WHERE garage_id = $1 AND search_text LIKE $7)))
-           AND ($9::integer IS NULL OR sequence_number < $9)
-         ORDER BY sequence_number DESC
-         LIMIT $10
-       ) AS page
-       ORDER BY sequence_number DESC
-       LIMIT $10
-     )
-     ${SELECT_JOB_ROWS}
-     ORDER BY jobs.sequence_number DESC`,
-    [
-      garageId,
-      locationIds,
-      query.customerId,
-      query.mechanicId,
-      query.stage,
-      query.isOpen,
-      query.search && `%${query.search}%`,
-      query.search?.match(JOB_NUMBER_PATTERN)?.[1],
-      query.cursor,
-      query.limit + 1,
-    ],
-  );
+  function queryPage(candidatesSql: string, values: unknown[]): Promise<JobRow[]> {
+    return client.queryRows(
+      `WITH jobs AS (${candidatesSql} ${PAGE_ORDER})
+       ${SELECT_JOB_ROWS}
+       ORDER BY jobs.sequence_number DESC`,
+      [locationIds, customerId, mechanicId, stage, isOpen, cursor, limit + 1, ...values],
+    );
+  }
+
+  if (!search) {
+    return customerId
+      ? queryPage(JOBS_OF_MATCHES, [garageId, null, [customerId], []])
+      : queryPage(NEWEST_JOBS, []);
+  }
+  const pattern = `%${search}%`;
+  const jobNumber = search.match(JOB_NUMBER_PATTERN)?.[1];
+  const [customerIds, vehicleIds] = await Promise.all([
+    listMatchingIds(client, 'customers', garageId, pattern),
+    listMatchingIds(client, 'vehicles', garageId, pattern),
+  ]);
+  return customerIds.length + vehicleIds.length > MAX_SPARSE_MATCH_COUNT
+    ? queryPage(NEWEST_MATCHING_JOBS, [garageId, jobNumber, pattern])
+    : queryPage(JOBS_OF_MATCHES, [garageId, jobNumber, customerIds, vehicleIds]);
 }
 
 export function countOpenJobsByStage(

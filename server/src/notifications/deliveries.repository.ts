@@ -15,6 +15,9 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
 const IS_DESTINATION_CURRENT = `CASE channel
   WHEN 'push' THEN EXISTS (
     SELECT FROM sessions WHERE push_token = destination AND user_id = notifications.user_id)
+    AND (staff_location_id IS NULL OR EXISTS (
+      SELECT FROM staff_scopes
+      WHERE user_id = notifications.user_id AND staff_location_id = ANY (location_ids)))
   ELSE EXISTS (
     SELECT FROM customers
     LEFT JOIN users ON users.id = linked_user_id AND users.is_phone_confirmed AND users.sms_opt_in

@@ -1,0 +1,30 @@
+import { systemClock } from './common/clock.js';
+import type { AppDependencies } from './common/common.module.js';
+import type { Environment } from './common/config.js';
+import { HttpPushSender, HttpSmsSender } from './common/senders/http-senders.js';
+import { SmtpMailSender } from './common/senders/smtp-mail-sender.js';
+
+export function createProductionDependencies(environment: Environment): AppDependencies {
+  return {
+    config: {
+      databaseUrl: environment.DATABASE_URL,
+      webAppUrl: environment.WEB_APP_URL,
+      corsOrigin: new URL(environment.WEB_APP_URL).origin,
+      mediaDirectory: environment.MEDIA_DIRECTORY,
+      signingSecret: environment.SIGNING_SECRET,
+      dailySmsLimit: environment.DAILY_SMS_LIMIT,
+      trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
+      logLevel: environment.LOG_LEVEL,
+    },
+    clock: systemClock,
+    smsSender: new HttpSmsSender({
+      url: environment.SMS_GATEWAY_URL,
+      bearerToken: environment.SMS_GATEWAY_TOKEN,
+    }),
+    pushSender: new HttpPushSender({
+      url: environment.PUSH_GATEWAY_URL,
+      bearerToken: environment.PUSH_GATEWAY_TOKEN,
+    }),
+    mailSender: new SmtpMailSender(environment.SMTP_URL, environment.MAIL_FROM),
+  };
+}
