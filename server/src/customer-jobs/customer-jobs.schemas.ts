@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../common/schemas.js';
 import { estimateSchema } from '../estimates/estimates.schemas.js';
+import { inspectionReportSchema } from '../inspections/inspections.schemas.js';
 import { jobPhotoSchema } from '../job-photos/job-photos.schemas.js';
 import { jobProgressSchema, stageSchema } from '../jobs/jobs.schemas.js';
 import { reviewSchema } from '../reviews/reviews.schemas.js';
@@ -27,6 +28,7 @@ export const customerJobSchema = customerJobSummarySchema
     mechanicFirstName: z.string().nullable(),
     estimates: z.array(estimateSchema).describe('Newest first'),
     photos: z.array(jobPhotoSchema).describe('Shared photos, newest first'),
+    inspection: inspectionReportSchema,
     review: reviewSchema.nullable(),
     timeline: z.array(timelineEventSchema).describe('Newest first'),
   })

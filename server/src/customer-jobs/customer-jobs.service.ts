@@ -4,6 +4,8 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { listEstimates } from '../estimates/estimates.repository.js';
+import { createInspectionReport } from '../inspections/inspection-rules.js';
+import { getInspection } from '../inspections/inspections.repository.js';
 import { JobPhotosService } from '../job-photos/job-photos.service.js';
 import { getJob, type JobRow } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
@@ -35,11 +37,14 @@ export class CustomerJobsService {
 
   private async loadCustomerJob(client: DatabaseClient, job: JobRow): Promise<CustomerJob> {
     const events = await listStageEvents(client, job.id);
+    const estimates = await listEstimates(client, job.id);
+    const photos = await this.jobPhotosService.loadPhotos(client, job.id);
     return {
       ...job,
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
-      estimates: await listEstimates(client, job.id),
-      photos: await this.jobPhotosService.listSharedPhotos(client, job.id),
+      estimates,
+      photos: photos.filter((photo) => photo.isShared && photo.inspectionItemName === null),
+      inspection: createInspectionReport(await getInspection(client, job.id), photos, estimates),
       review: (await findJobReview(client, job.id)) ?? null,
       timeline: events.map((event) => ({
         ...event,

@@ -6,6 +6,11 @@ export const jobPhotoUpdateSchema = z
   .object({
     caption: allowBlank(nameSchema),
     isShared: z.boolean().optional().describe('Whether the customer sees it; initially false'),
+    inspectionItemName: nameSchema
+      .optional()
+      .describe(
+        'The customer then sees the photo exactly when they see that item, whatever isShared is',
+      ),
   })
   .meta({ id: 'JobPhotoUpdate' });
 export type JobPhotoUpdate = z.output<typeof jobPhotoUpdateSchema>;
@@ -21,6 +26,7 @@ export const jobPhotoSchema = z
     media: mediaSchema,
     caption: z.string().nullable(),
     isShared: z.boolean(),
+    inspectionItemName: z.string().nullable(),
     createdAt: instantSchema,
   })
   .meta({ id: 'JobPhoto' });

@@ -39,14 +39,13 @@ export class JobPhotosService {
 
   async listPhotos(staff: Staff, jobId: string): Promise<Page<JobPhoto>> {
     requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
-    const rows = await listJobPhotos(this.database, jobId);
-    return createSinglePage(rows.map((row) => this.signPhoto(row)));
+    return createSinglePage(await this.loadPhotos(this.database, jobId));
   }
 
-  /** The caller has established the customer's access to `jobId`. */
-  async listSharedPhotos(client: DatabaseClient, jobId: string): Promise<JobPhoto[]> {
+  /** Includes unshared photos. The caller has established access to `jobId`. */
+  async loadPhotos(client: DatabaseClient, jobId: string): Promise<JobPhoto[]> {
     const rows = await listJobPhotos(client, jobId);
-    return rows.filter((row) => row.isShared).map((row) => this.signPhoto(row));
+    return rows.map((row) => this.signPhoto(row));
   }
 
   addPhoto(

@@ -1,0 +1,22 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
+import { Database } from '../common/database/database.js';
+import { publishChange } from '../live/live.repository.js';
+import { getChecklist, upsertChecklist } from './checklists.repository.js';
+import type { Checklist } from './inspections.schemas.js';
+
+@Injectable()
+export class ChecklistsService {
+  constructor(private readonly database: Database) {}
+
+  getChecklist({ garageId }: Staff): Promise<Checklist> {
+    return getChecklist(this.database, garageId);
+  }
+
+  replaceChecklist({ garageId }: Staff, checklist: Checklist): Promise<Checklist> {
+    return this.database.runTransaction(async (client) => {
+      await publishChange(client, 'garage', garageId, [garageId]);
+      return upsertChecklist(client, garageId, checklist);
+    });
+  }
+}
