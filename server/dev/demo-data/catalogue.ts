@@ -1,4 +1,3 @@
-import type { LineItemInput } from '../../src/estimates/line-items.schemas.js';
 import { GaragesService } from '../../src/garages/garages.service.js';
 import { PartsService } from '../../src/inventory/parts.service.js';
 import { ServicesService } from '../../src/services/services.service.js';
@@ -68,7 +67,6 @@ const SHELF_PARTS = [
 export interface DemoRepair {
   complaint: string;
   serviceId: string;
-  linesByLocationId: Record<string, LineItemInput[]>;
 }
 
 export async function seedCatalogue({ app }: DevApp, { admin }: DemoGarage): Promise<DemoRepair[]> {
@@ -84,23 +82,23 @@ export async function seedCatalogue({ app }: DevApp, { admin }: DemoGarage): Pro
 
   const repairs: DemoRepair[] = [];
   for (const { complaint, service, hours, qty, part } of REPAIRS) {
-    const serviceInput = { name: service, defaultLabourHours: hours, labourRate: LABOUR_RATE };
+    const serviceInput = {
+      name: service,
+      defaultLabourHours: hours,
+      labourRate: LABOUR_RATE,
+      parts: [{ sku: part.sku, name: part.name, qty }],
+    };
     const { id: serviceId } = await app
       .get(ServicesService)
       .createService(admin, serviceInput, null);
-    const linesByLocationId: DemoRepair['linesByLocationId'] = {};
     for (const locationId of admin.locationIds) {
-      const { id: partId } = await partsService.createPart(
+      await partsService.createPart(
         admin,
         { ...part, locationId, qty: qty * 30, minQty: qty * 2 },
         null,
       );
-      linesByLocationId[locationId] = [
-        { kind: 'labour', serviceId, description: service, qty: hours, unitPrice: LABOUR_RATE },
-        { kind: 'part', partId, description: part.name, qty, unitPrice: part.price },
-      ];
     }
-    repairs.push({ complaint, serviceId, linesByLocationId });
+    repairs.push({ complaint, serviceId });
   }
   return repairs;
 }

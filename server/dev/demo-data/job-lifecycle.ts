@@ -3,6 +3,7 @@ import type { Staff } from '../../src/common/access/session.js';
 import { EstimateResponsesService } from '../../src/estimates/estimate-responses.service.js';
 import { EstimatesService } from '../../src/estimates/estimates.service.js';
 import { LineItemsService } from '../../src/estimates/line-items.service.js';
+import { ServicePackagesService } from '../../src/estimates/service-packages.service.js';
 import { InvoicingService } from '../../src/invoices/invoicing.service.js';
 import { JobCreationService } from '../../src/job-workflow/job-creation.service.js';
 import { JobStagesService } from '../../src/job-workflow/job-stages.service.js';
@@ -13,6 +14,14 @@ import type { DevApp } from '../create-dev-app.js';
 import type { DemoRepair } from './catalogue.js';
 import type { DemoVehicle } from './customers.js';
 import type { DemoLocation } from './garages.js';
+
+const OPTIONAL_LINE = {
+  kind: 'part',
+  description: 'Cabin air filter',
+  qty: 1,
+  unitPrice: 32,
+  isOptional: true,
+} as const;
 
 export interface JobPlan {
   advisor: Staff;
@@ -29,8 +38,13 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
   const { advisor, location } = plan;
   const [estimate] = job.estimates;
   if (stage === 'awaiting_approval') {
-    for (const line of plan.repair.linesByLocationId[location.id] ?? []) {
-      await app.get(LineItemsService).createLineItem(location.mechanic, job.id, line, null);
+    await app
+      .get(ServicePackagesService)
+      .addJobService(location.mechanic, job.id, plan.repair.serviceId, null);
+    if (plan.finalStage === stage) {
+      await app
+        .get(LineItemsService)
+        .createLineItem(location.mechanic, job.id, OPTIONAL_LINE, null);
     }
     await app.get(EstimatesService).sendEstimate(advisor, job.id, {}, null);
   } else if (estimate?.status === 'sent') {

@@ -11,17 +11,19 @@ import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import type { Stage } from '../jobs/stage-rules.js';
 import { listStaffAtLocations } from '../staff/staff.repository.js';
-import { listExcessDiscounts } from './estimate-rules.js';
-import { findEstimate, getJobPricing, storeEstimateResponse } from './estimates.repository.js';
+import { listActiveLines, listExcessDiscounts } from './estimate-rules.js';
+import { findEstimate, listEstimates, storeEstimateResponse } from './estimates.repository.js';
 import type { Estimate, EstimateResponse, RecordedResponse } from './estimates.schemas.js';
-import { declineLineItems, replaceLineStatus } from './line-items.repository.js';
+import { type EstimateScope, requireEstimateAccess } from './job-guards.js';
+import { declineLineItems, listLineItems, replaceLineStatus } from './line-items.repository.js';
+import { createPartialApproval } from './partial-approval-rules.js';
 
 interface Responder {
   channel: Estimate['responseChannel'];
   userId: string | null;
   /** Absent when the customer answers. */
   staffName?: string;
-  canAccessJob(job: JobRow): boolean;
+  scope: EstimateScope;
 }
 
 @Injectable()
@@ -43,7 +45,7 @@ export class EstimateResponsesService {
       channel: response.responseChannel,
       userId: staff.userId,
       staffName: staff.name,
-      canAccessJob: (job) => staff.locationIds.includes(job.locationId),
+      scope: staff,
     });
   }
 
@@ -56,7 +58,7 @@ export class EstimateResponsesService {
     return this.recordResponse(estimateId, response, idempotencyKey, {
       channel: 'app',
       userId,
-      canAccessJob: (job) => job.ownerUserId === userId,
+      scope: { ownerUserId: userId },
     });
   }
 
@@ -69,28 +71,38 @@ export class EstimateResponsesService {
     return this.recordResponse(estimateId, response, idempotencyKey, {
       channel: 'link',
       userId: null,
-      canAccessJob: (job) => job.id === trackedJobId,
+      scope: { trackedJobId },
     });
   }
 
   private recordResponse(
     estimateId: string,
-    { status }: EstimateResponse,
+    { status, ...selection }: EstimateResponse,
     idempotencyKey: IdempotencyKey,
     responder: Responder,
   ): Promise<Estimate> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
-      const job = await this.lockJobOfPendingEstimate(client, estimateId, responder);
+      const { job, sentEstimate } = await this.lockPendingEstimate(client, estimateId, responder);
+      const partialApproval =
+        status === 'approved' ? createPartialApproval(sentEstimate, selection) : null;
       const byName = responder.staffName ?? job.customerName;
-      const response = { status, responseChannel: responder.channel, respondedByName: byName };
+      const response = {
+        status,
+        responseChannel: responder.channel,
+        respondedByName: byName,
+        partialApproval,
+      };
       const estimate = await storeEstimateResponse(
         client,
         estimateId,
         response,
         this.clock.getCurrentTime(),
       );
+      await declineLineItems(client, partialApproval?.declinedLineIds ?? []);
       await replaceLineStatus(client, job.id, 'sent', status);
-      const stage = status === 'approved' ? 'in_progress' : await this.applyDecline(client, job);
+      await this.declineExcessDiscounts(client, job);
+      const stage =
+        status === 'approved' ? 'in_progress' : await this.findResumedStage(client, job);
       if (stage && job.stage === 'awaiting_approval') {
         await this.stageRecorder.recordStageChange(client, job, {
           stage,
@@ -98,37 +110,42 @@ export class EstimateResponsesService {
           byName,
         });
       }
-      await this.notifyStaff(client, job, status, responder);
+      await this.notifyStaff(client, job, estimate, responder);
       await publishJobChange(client, job);
       return estimate;
     });
   }
 
-  private async lockJobOfPendingEstimate(
+  private async lockPendingEstimate(
     client: DatabaseClient,
     estimateId: string,
     responder: Responder,
-  ): Promise<JobRow> {
+  ): Promise<{ job: JobRow; sentEstimate: Estimate }> {
     const { jobId, version } = requireFound(await findEstimate(client, estimateId), 'Estimate');
     const job = await lockJobById(client, jobId);
-    if (!responder.canAccessJob(job)) {
-      throw new ApiError('NOT_FOUND', 'Estimate not found');
-    }
+    requireEstimateAccess(job, responder.scope);
     // Read again, because the estimate may have changed while this transaction waited for the lock.
-    const { status } = requireFound(await findEstimate(client, estimateId), 'Estimate');
-    if (status !== 'sent') {
-      throw new ApiError('ESTIMATE_NOT_PENDING', `Estimate version ${version} is ${status}`);
+    const sentEstimate = requireFound(await findEstimate(client, estimateId), 'Estimate');
+    if (sentEstimate.status !== 'sent') {
+      throw new ApiError(
+        'ESTIMATE_NOT_PENDING',
+        `Estimate version ${version} is ${sentEstimate.status}`,
+      );
     }
-    return job;
+    return { job, sentEstimate };
+  }
+
+  private async declineExcessDiscounts(client: DatabaseClient, job: JobRow): Promise<void> {
+    const discounts = listExcessDiscounts(listActiveLines(await listLineItems(client, job.id)));
+    await declineLineItems(
+      client,
+      discounts.map((line) => line.id),
+    );
   }
 
   /** Returns the stage to resume after declined extra work. A declined first estimate has none. */
-  private async applyDecline(client: DatabaseClient, job: JobRow): Promise<Stage | undefined> {
-    const { lineItems, estimates } = await getJobPricing(client, job);
-    await declineLineItems(
-      client,
-      listExcessDiscounts(lineItems).map((line) => line.id),
-    );
+  private async findResumedStage(client: DatabaseClient, job: JobRow): Promise<Stage | undefined> {
+    const estimates = await listEstimates(client, job.id);
     if (!estimates.some((estimate) => estimate.status === 'approved')) {
       return undefined;
     }
@@ -139,7 +156,7 @@ export class EstimateResponsesService {
   private async notifyStaff(
     client: DatabaseClient,
     job: JobRow,
-    status: EstimateResponse['status'],
+    { status, partialApproval }: Estimate,
     responder: Responder,
   ): Promise<void> {
     const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
@@ -148,7 +165,7 @@ export class EstimateResponsesService {
       .filter((id) => id !== responder.userId);
     await this.jobNotifier.notifyStaff(client, job, userIds, {
       kind: `estimate_${status}`,
-      text: `${job.customerName} ${status} the estimate.`,
+      text: `${job.customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,
     });
   }
 }

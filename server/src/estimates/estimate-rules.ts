@@ -1,4 +1,10 @@
-import { calculateTotals, pricedLineSchema, sumDecimals, type Totals } from '../common/money.js';
+import {
+  calculateTotals,
+  type PricedLine,
+  pricedLineSchema,
+  sumDecimals,
+  type Totals,
+} from '../common/money.js';
 import type { Estimate } from './estimates.schemas.js';
 import type { LineItem } from './line-items.schemas.js';
 
@@ -16,7 +22,7 @@ function isApprovedWork(line: LineItem): boolean {
   return line.approved && line.kind !== 'discount';
 }
 
-function listActiveLines(lines: LineItem[]): LineItem[] {
+export function listActiveLines(lines: LineItem[]): LineItem[] {
   return lines.filter((line) => line.status !== 'declined');
 }
 
@@ -31,7 +37,8 @@ export function listBillableLines(lines: LineItem[]): LineItem[] {
 
 /** True after a discount was reduced or removed, which raises the total without changing the work. */
 export function exceedsApprovedTotal({ lineItems, estimates, taxRatePct }: JobPricing): boolean {
-  const approvedTotal = estimates.find((estimate) => estimate.status === 'approved')?.total ?? 0;
+  const estimate = estimates.find(({ status }) => status === 'approved');
+  const approvedTotal = (estimate?.partialApproval ?? estimate)?.total ?? 0;
   return calculateTotals(listBillableLines(lineItems), taxRatePct).total > approvedTotal;
 }
 
@@ -53,15 +60,16 @@ export function createEstimateContent(pricing: JobPricing): EstimateContent {
     lines: lines.map((line) => ({
       ...pricedLineSchema.parse(line),
       isPreviouslyApproved: approvedLines.includes(line),
+      isOptional: line.isOptional && !line.approved,
     })),
     previouslyApprovedTotal: Math.max(0, calculateTotals(approvedLines, taxRatePct).total),
   };
 }
 
-/** The newest discounts, as many as exceed the work that remains after a decline. */
-export function listExcessDiscounts(lines: LineItem[]): LineItem[] {
-  const discount = listActiveLines(lines).findLast((line) => line.kind === 'discount');
-  if (!discount || calculateActiveSubtotal(lines) >= 0) {
+/** The newest discounts, as many as exceed the work in `lines`. */
+export function listExcessDiscounts(lines: PricedLine[]): PricedLine[] {
+  const discount = lines.findLast((line) => line.kind === 'discount');
+  if (!discount || sumDecimals(lines.map((line) => line.total)) >= 0) {
     return [];
   }
   return [discount, ...listExcessDiscounts(lines.filter((line) => line !== discount))];

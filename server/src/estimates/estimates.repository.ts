@@ -36,14 +36,22 @@ export function insertEstimate(
 export function storeEstimateResponse(
   client: DatabaseClient,
   estimateId: string,
-  response: Pick<Estimate, 'status' | 'responseChannel' | 'respondedByName'>,
+  response: Pick<Estimate, 'status' | 'responseChannel' | 'respondedByName' | 'partialApproval'>,
   now: Date,
 ): Promise<Estimate> {
   return client.queryRow(
-    `UPDATE estimates SET status = $2, response_channel = $3, responded_by_name = $4, responded_at = $5
+    `UPDATE estimates SET status = $2, response_channel = $3, responded_by_name = $4, responded_at = $5,
+       partial_approval = $6
      WHERE id = $1
      RETURNING ${ESTIMATE_COLUMNS}`,
-    [estimateId, response.status, response.responseChannel, response.respondedByName, now],
+    [
+      estimateId,
+      response.status,
+      response.responseChannel,
+      response.respondedByName,
+      now,
+      response.partialApproval,
+    ],
   );
 }
 

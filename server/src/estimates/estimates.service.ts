@@ -2,23 +2,42 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { lockGarageForShare } from '../garages/garages.repository.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
-import { fixJobTaxRate, type JobRow, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
+import {
+  fixJobTaxRate,
+  getJob,
+  type JobRow,
+  lockJob,
+  publishJobChange,
+} from '../jobs/jobs.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import { canSendEstimate, createEstimateContent } from './estimate-rules.js';
-import { getJobPricing, insertEstimate, retractPendingEstimate } from './estimates.repository.js';
-import type { Estimate, EstimateInput } from './estimates.schemas.js';
-import { rejectInvoicedJob } from './job-guards.js';
+import {
+  findEstimate,
+  getJobPricing,
+  insertEstimate,
+  retractPendingEstimate,
+} from './estimates.repository.js';
+import type {
+  ApprovalPreview,
+  Estimate,
+  EstimateInput,
+  LineSelection,
+} from './estimates.schemas.js';
+import { type EstimateScope, rejectInvoicedJob, requireEstimateAccess } from './job-guards.js';
 import { replaceLineStatus } from './line-items.repository.js';
+import { calculateApproval } from './partial-approval-rules.js';
 
 @Injectable()
 export class EstimatesService {
   constructor(
     private readonly clock: Clock,
+    private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
     private readonly jobNotifier: JobNotifier,
     private readonly stageRecorder: StageRecorder,
@@ -45,6 +64,16 @@ export class EstimatesService {
       const estimate = { ...createEstimateContent(pricing), jobId, note, sentByName: staff.name };
       return insertEstimate(client, estimate, this.clock.getCurrentTime());
     });
+  }
+
+  async previewApproval(
+    scope: EstimateScope,
+    estimateId: string,
+    selection: LineSelection,
+  ): Promise<ApprovalPreview> {
+    const estimate = requireFound(await findEstimate(this.database, estimateId), 'Estimate');
+    requireEstimateAccess(await getJob(this.database, estimate.jobId), scope);
+    return calculateApproval(estimate, selection);
   }
 
   private async requestApproval(client: DatabaseClient, staff: Staff, job: JobRow): Promise<void> {

@@ -3,7 +3,10 @@ import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../common/decorators.js';
 import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { createPageSchema, type Page } from '../common/pagination.js';
 import {
+  type JobServiceInput,
+  jobServiceInputSchema,
   type LineItem,
   type LineItemInput,
   lineItemInputSchema,
@@ -14,10 +17,14 @@ import {
   stockConfirmationSchema,
 } from './line-items.schemas.js';
 import { LineItemsService } from './line-items.service.js';
+import { ServicePackagesService } from './service-packages.service.js';
 
 @Controller()
 export class LineItemsController {
-  constructor(private readonly lineItemsService: LineItemsService) {}
+  constructor(
+    private readonly lineItemsService: LineItemsService,
+    private readonly packagesService: ServicePackagesService,
+  ) {}
 
   @Post('jobs/:id/line-items')
   @Audience('staff')
@@ -29,6 +36,18 @@ export class LineItemsController {
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<LineItem> {
     return this.lineItemsService.createLineItem(staff, jobId, input, idempotencyKey);
+  }
+
+  @Post('jobs/:id/services')
+  @Audience('staff')
+  @ReturnsCreated(createPageSchema(lineItemSchema))
+  addJobService(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: jobServiceInputSchema }) { serviceId }: JobServiceInput,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Page<LineItem>> {
+    return this.packagesService.addJobService(staff, jobId, serviceId, idempotencyKey);
   }
 
   @Patch('line-items/:id')

@@ -7,6 +7,11 @@ import {
 } from '../common/money.js';
 import { createTextSchema, idSchema } from '../common/schemas.js';
 
+export const MAX_LINE_COUNT = 200;
+
+export const jobServiceInputSchema = z.object({ serviceId: idSchema });
+export type JobServiceInput = z.output<typeof jobServiceInputSchema>;
+
 export const stockConfirmationSchema = z.object({
   confirmNegativeStock: z.boolean().optional().describe('Lets an admin take stock below zero'),
 });

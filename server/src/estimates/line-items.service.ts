@@ -18,15 +18,14 @@ import {
   listLineItems,
   updateLineItem,
 } from './line-items.repository.js';
-import type {
-  LineItem,
-  LineItemInput,
-  LineItemUpdate,
-  StockConfirmation,
+import {
+  type LineItem,
+  type LineItemInput,
+  type LineItemUpdate,
+  MAX_LINE_COUNT,
+  type StockConfirmation,
 } from './line-items.schemas.js';
 import { PartUsageService } from './part-usage.service.js';
-
-const MAX_LINE_COUNT = 200;
 
 function validateLineKind({
   kind,

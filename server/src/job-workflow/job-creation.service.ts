@@ -6,11 +6,13 @@ import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { generateToken } from '../common/tokens.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
+import { ServicePackagesService } from '../estimates/service-packages.service.js';
 import { incrementCounter } from '../garages/counters.repository.js';
 import { insertJob } from '../jobs/jobs.repository.js';
 import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
+import { findBookedService } from '../services/services.repository.js';
 import { VehiclesService } from '../vehicles/vehicles.service.js';
 import type { JobInput } from './job-creation.schemas.js';
 
@@ -23,6 +25,7 @@ export class JobCreationService {
     private readonly vehicleSelectionService: VehicleSelectionService,
     private readonly vehiclesService: VehiclesService,
     private readonly jobsService: JobsService,
+    private readonly packagesService: ServicePackagesService,
     private readonly stageRecorder: StageRecorder,
   ) {}
 
@@ -56,6 +59,10 @@ export class JobCreationService {
         byUserId: staff.userId,
         byName: staff.name,
       });
+      const service = input.bookingId && (await findBookedService(client, input.bookingId));
+      if (service) {
+        await this.packagesService.addServiceLines(client, staff, job, service);
+      }
       return this.jobsService.loadJob(client, staff, job.id);
     });
   }

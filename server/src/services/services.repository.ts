@@ -8,6 +8,48 @@ const mapDuplicateName = mapUniqueViolation(
   new FieldError('DUPLICATE_SERVICE_NAME', 'name', 'An active service already has this name'),
 );
 
+function serializeParts(parts: ServiceInput['parts']): string | undefined {
+  return parts && JSON.stringify(parts.map(({ sku, name = sku, qty }) => ({ sku, name, qty })));
+}
+
+export function findService(
+  client: DatabaseClient,
+  garageId: string,
+  serviceId: string,
+): Promise<Service | undefined> {
+  return client.queryOptionalRow('SELECT * FROM services WHERE garage_id = $1 AND id = $2', [
+    garageId,
+    serviceId,
+  ]);
+}
+
+/** Has no scope filter: the caller has already established access to `bookingId`. */
+export function findBookedService(
+  client: DatabaseClient,
+  bookingId: string,
+): Promise<Service | undefined> {
+  return client.queryOptionalRow(
+    'SELECT * FROM services WHERE id = (SELECT service_id FROM bookings WHERE id = $1)',
+    [bookingId],
+  );
+}
+
+/** Resolves each SKU to the location's part. A SKU that is absent or archived there has no row. */
+export function listStockedServiceParts(
+  client: DatabaseClient,
+  parts: Service['parts'],
+  locationId: string,
+): Promise<{ partId: string; description: string; qty: number; unitPrice: number }[]> {
+  return client.queryRows(
+    `SELECT parts.id AS part_id, name AS description, service_part.qty, price AS unit_price
+     FROM unnest($2::text[], $3::numeric[]) WITH ORDINALITY AS service_part (sku, qty, ordinal)
+     JOIN parts ON location_id = $1 AND lower(parts.sku) = lower(service_part.sku)
+     WHERE NOT is_archived
+     ORDER BY ordinal`,
+    [locationId, parts.map(({ sku }) => sku), parts.map(({ qty }) => qty)],
+  );
+}
+
 export function listServices(
   client: DatabaseClient,
   garageId: string,
@@ -30,10 +72,16 @@ export function insertService(
 ): Promise<Service> {
   return client
     .queryRow<Service>(
-      `INSERT INTO services (garage_id, name, default_labour_hours, labour_rate)
-       VALUES ($1, $2, $3, $4)
+      `INSERT INTO services (garage_id, name, default_labour_hours, labour_rate, parts)
+       VALUES ($1, $2, $3, $4, $5)
        RETURNING *`,
-      [garageId, input.name, input.defaultLabourHours, input.labourRate],
+      [
+        garageId,
+        input.name,
+        input.defaultLabourHours,
+        input.labourRate,
+        serializeParts(input.parts ?? []),
+      ],
     )
     .catch(mapDuplicateName);
 }
@@ -42,7 +90,7 @@ export function updateService(
   client: DatabaseClient,
   garageId: string,
   serviceId: string,
-  { name, defaultLabourHours, labourRate, isArchived }: ServiceUpdate,
+  { name, defaultLabourHours, labourRate, isArchived, parts }: ServiceUpdate,
 ): Promise<Service | undefined> {
   return client
     .queryOptionalRow<Service>(
@@ -50,10 +98,19 @@ export function updateService(
        SET name = coalesce($3, name),
          default_labour_hours = coalesce($4, default_labour_hours),
          labour_rate = coalesce($5, labour_rate),
-         is_archived = coalesce($6, is_archived)
+         is_archived = coalesce($6, is_archived),
+         parts = coalesce($7, parts)
        WHERE garage_id = $1 AND id = $2
        RETURNING *`,
-      [garageId, serviceId, name, defaultLabourHours, labourRate, isArchived],
+      [
+        garageId,
+        serviceId,
+        name,
+        defaultLabourHours,
+        labourRate,
+        isArchived,
+        serializeParts(parts),
+      ],
     )
     .catch(mapDuplicateName);
 }

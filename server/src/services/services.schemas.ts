@@ -1,13 +1,36 @@
 import { z } from 'zod';
-import { createDecimalSchema, priceSchema } from '../common/money.js';
+import { createDecimalSchema, priceSchema, quantitySchema } from '../common/money.js';
 import { createPageQuerySchema } from '../common/pagination.js';
-import { idSchema, nameSchema } from '../common/schemas.js';
+import { createTextSchema, idSchema, nameSchema } from '../common/schemas.js';
+
+const MAX_PART_COUNT = 30;
+
+const partsInputSchema = z
+  .array(
+    z.object({
+      sku: createTextSchema(64).min(1),
+      name: nameSchema
+        .optional()
+        .describe('Names the part where it is missing. The SKU by default.'),
+      qty: quantitySchema,
+    }),
+  )
+  .max(MAX_PART_COUNT)
+  .refine(
+    (parts) => new Set(parts.map(({ sku }) => sku.toLowerCase())).size === parts.length,
+    'Each sku may appear only once',
+  );
+
+export const servicePartSchema = z
+  .object({ sku: z.string(), name: z.string(), qty: z.number() })
+  .meta({ id: 'ServicePart' });
 
 export const serviceInputSchema = z
   .object({
     name: nameSchema,
     defaultLabourHours: createDecimalSchema(0.001, 999, 3),
     labourRate: priceSchema,
+    parts: partsInputSchema.optional(),
   })
   .meta({ id: 'ServiceInput' });
 export type ServiceInput = z.output<typeof serviceInputSchema>;
@@ -31,6 +54,7 @@ export const serviceSchema = z
     defaultLabourHours: z.number(),
     labourRate: z.number(),
     price: z.number().describe('defaultLabourHours times labourRate, before tax'),
+    parts: z.array(servicePartSchema),
     isArchived: z.boolean(),
   })
   .meta({ id: 'Service' });

@@ -1,0 +1,83 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import type { JobRow } from '../jobs/jobs.repository.js';
+import type { LineItem } from './line-items.schemas.js';
+import type { DeclinedLine, WorkSuggestions } from './work-suggestions.schemas.js';
+
+const MAX_OFFER_COUNT = 100;
+
+type DeclinedLineRow = Omit<DeclinedLine, 'total'> &
+  Pick<LineItem, 'partId' | 'serviceId' | 'isOptional'>;
+
+/**
+ * Newest job first. A line keeps its quoted price only when it has no offered service, and no part
+ * of its SKU at the location of `job`. A later line with the same description replaces the offer.
+ */
+export function listDeclinedLines(
+  client: DatabaseClient,
+  locationIds: string[],
+  job: JobRow,
+): Promise<DeclinedLineRow[]> {
+  return client.queryRows(
+    `WITH vehicle_lines AS (
+       SELECT line_items.*, jobs.number AS job_number, jobs.sequence_number AS job_sequence_number,
+         jobs.stage
+       FROM jobs
+       JOIN line_items ON line_items.job_id = jobs.id
+       WHERE jobs.vehicle_id = $2 AND jobs.location_id = ANY ($1) AND kind <> 'discount'
+     )
+     SELECT line.id, line.kind, line.description, line.qty, line.taxable, line.is_optional,
+       line.job_number, line.service_id, local_part.id AS part_id,
+       coalesce(services.labour_rate, local_part.price, line.unit_price) AS unit_price
+     FROM vehicle_lines AS line
+     LEFT JOIN services ON services.id = line.service_id AND NOT services.is_archived
+     LEFT JOIN parts AS quoted_part ON quoted_part.id = line.part_id
+     LEFT JOIN parts AS local_part ON local_part.location_id = $4
+       AND lower(local_part.sku) = lower(quoted_part.sku) AND NOT local_part.is_archived
+     WHERE line.status = 'declined' AND NOT line.is_offer_closed AND line.job_sequence_number < $3
+       AND NOT EXISTS (
+         SELECT FROM vehicle_lines AS later
+         WHERE later.job_sequence_number > line.job_sequence_number AND later.stage <> 'cancelled'
+           AND later.kind = line.kind AND lower(later.description) = lower(line.description)
+       )
+     ORDER BY line.job_sequence_number DESC, line.sequence_number
+     LIMIT $5`,
+    [locationIds, job.vehicleId, job.sequenceNumber, job.locationId, MAX_OFFER_COUNT],
+  );
+}
+
+/** Returns undefined when a concurrent request closed the offer first. */
+export function closeLineOffer(
+  client: DatabaseClient,
+  lineItemId: string,
+): Promise<{ id: string } | undefined> {
+  return client.queryOptionalRow(
+    `UPDATE line_items SET is_offer_closed = true
+     WHERE id = $1 AND status = 'declined' AND NOT is_offer_closed
+     RETURNING id`,
+    [lineItemId],
+  );
+}
+
+/** Omits a part once the job has a line with its name. */
+export function listMissingParts(
+  client: DatabaseClient,
+  job: JobRow,
+): Promise<WorkSuggestions['missingParts']> {
+  return client.queryRows(
+    `SELECT DISTINCT service_part.name, service_part.sku
+     FROM line_items
+     JOIN services ON services.id = line_items.service_id
+     CROSS JOIN jsonb_to_recordset(services.parts) AS service_part (sku text, name text)
+     WHERE line_items.job_id = $1 AND line_items.status = 'draft'
+       AND NOT EXISTS (
+         SELECT FROM parts
+         WHERE location_id = $2 AND lower(parts.sku) = lower(service_part.sku) AND NOT is_archived
+       )
+       AND NOT EXISTS (
+         SELECT FROM line_items
+         WHERE job_id = $1 AND kind = 'part' AND lower(description) = lower(service_part.name)
+       )
+     ORDER BY service_part.name, service_part.sku`,
+    [job.id, job.locationId],
+  );
+}
