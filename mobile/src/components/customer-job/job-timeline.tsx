@@ -31,7 +31,7 @@ function describeResponse({ responseChannel, respondedByName }: Estimate): strin
 }
 
 export function listEstimateEvents(estimate: Estimate, currency: string): JobEvent[] {
-  const { id, status, respondedAt } = estimate;
+  const { id, status, respondedAt, partialApproval } = estimate;
   const sentEvent = {
     id,
     at: estimate.sentAt,
@@ -45,12 +45,16 @@ export function listEstimateEvents(estimate: Estimate, currency: string): JobEve
   if (respondedAt === null) {
     return [sentEvent];
   }
+  const approvalTitle = partialApproval ? 'Estimate approved in part' : 'Estimate approved';
   const responseEvent = {
     id: `${id}-response`,
     at: respondedAt,
     color: status === 'approved' ? colors.success : colors.danger,
-    title: status === 'approved' ? 'Estimate approved' : 'Estimate declined',
-    detail: describeResponse(estimate),
+    title: status === 'approved' ? approvalTitle : 'Estimate declined',
+    detail: joinDetails(
+      partialApproval && formatMoney(partialApproval.total, currency),
+      describeResponse(estimate),
+    ),
   };
   return [responseEvent, sentEvent];
 }

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useCreateLineItem } from '@/api/line-items';
-import type { Job, LineItem, LineItemInput, Part, Service } from '@/api/schema.generated';
+import type { Job, LineItem, Part, Service } from '@/api/schema.generated';
+import { useAddJobService } from '@/api/service-packages';
 import { PricedLineRow, TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
@@ -9,7 +10,7 @@ import { colors } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
-import { formatLineCalculation } from '@/components/money/line-calculation';
+import { formatServiceContent } from '@/components/money/line-calculation';
 
 export interface CatalogProps {
   job: Job;
@@ -17,20 +18,23 @@ export interface CatalogProps {
 }
 
 interface CatalogRowProps extends CatalogProps {
-  input: LineItemInput;
+  kind: LineItem['kind'];
+  title: string;
   subtitle: string;
   isMatchingLine: (line: LineItem) => boolean;
+  onAdd: () => Promise<unknown>;
 }
 
-/** A press adds `input` to the job. Once it is in the draft, a press edits that line. */
+/** A press adds the item to the job. Once it is in the draft, a press edits that line. */
 function CatalogRow({
   job,
-  input,
+  kind,
+  title,
   subtitle,
   isMatchingLine,
+  onAdd,
   onEditLine,
 }: CatalogRowProps): ReactElement {
-  const createLineItem = useStockConfirmation(useCreateLineItem(job.id));
   const draftLine = job.lineItems.find((line) => line.status === 'draft' && isMatchingLine(line));
   return draftLine ? (
     <PricedLineRow
@@ -42,11 +46,11 @@ function CatalogRow({
     />
   ) : (
     <ListRow
-      title={input.description}
+      title={title}
       subtitle={subtitle}
-      leading={<IconTile {...TILE_BY_LINE_KIND[input.kind]} />}
+      leading={<IconTile {...TILE_BY_LINE_KIND[kind]} />}
       trailing={<Icon name="plus-circle" size={22} color={colors.accent} />}
-      onPress={() => createLineItem(input)}
+      onPress={onAdd}
     />
   );
 }
@@ -55,19 +59,15 @@ export function ServiceCatalogRow({
   service,
   ...props
 }: CatalogProps & { service: Service }): ReactElement {
-  const { id, name, defaultLabourHours, labourRate } = service;
-  const input: LineItemInput = {
-    kind: 'labour',
-    serviceId: id,
-    description: name,
-    qty: defaultLabourHours,
-    unitPrice: labourRate,
-  };
+  const { id, name } = service;
+  const addJobService = useAddJobService(props.job.id, id);
   return (
     <CatalogRow
       {...props}
-      input={input}
-      subtitle={formatLineCalculation(input, props.job.currency)}
+      kind="labour"
+      title={name}
+      onAdd={addJobService}
+      subtitle={formatServiceContent(service, props.job.currency)}
       isMatchingLine={(line) => line.serviceId === id}
     />
   );
@@ -79,10 +79,22 @@ export function PartCatalogRow({
   ...props
 }: CatalogProps & { part: Part; isUsed: boolean }): ReactElement {
   const { id, name, sku, price, qty } = part;
+  const createLineItem = useStockConfirmation(useCreateLineItem(props.job.id));
   return (
     <CatalogRow
       {...props}
-      input={{ kind: 'part', partId: id, description: name, qty: 1, unitPrice: price, isUsed }}
+      kind="part"
+      title={name}
+      onAdd={() =>
+        createLineItem({
+          kind: 'part',
+          partId: id,
+          description: name,
+          qty: 1,
+          unitPrice: price,
+          isUsed,
+        })
+      }
       subtitle={joinDetails(
         sku,
         formatMoney(price, props.job.currency),

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { Estimate, Job } from '@/api/schema.generated';
-import { PricedLineRow } from '@/components/money/priced-line-row';
-import { TotalsSummary } from '@/components/money/totals-summary';
+import { EstimateLineRow } from '@/components/money/estimate-line-row';
+import { EstimateTotals } from '@/components/money/estimate-totals';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -13,13 +13,13 @@ import { formatDayAndTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { ESTIMATE_APPEARANCE, formatEstimateStatus, formatEstimateTitle } from './estimate-wording';
 
-/** A press shows the version's lines as they were sent. */
+/** A press shows the version's lines as they were sent, and marks the declined ones. */
 function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate }): ReactElement {
   const now = useCurrentTime();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = formatEstimateTitle(estimate, job.currency);
   const subtitle = joinDetails(
-    formatEstimateStatus(estimate),
+    formatEstimateStatus(estimate, job.currency),
     formatDayAndTime(estimate.respondedAt ?? estimate.sentAt, job.timeZone, now),
   );
   return (
@@ -35,9 +35,14 @@ function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate })
           {Boolean(estimate.note) && <Text>{estimate.note}</Text>}
           <ListCard>
             {estimate.lines.map((line) => (
-              <PricedLineRow key={line.id} line={line} currency={job.currency} />
+              <EstimateLineRow
+                key={line.id}
+                estimate={estimate}
+                line={line}
+                currency={job.currency}
+              />
             ))}
-            <TotalsSummary totals={estimate} currency={job.currency} />
+            <EstimateTotals estimate={estimate} currency={job.currency} />
           </ListCard>
         </BottomSheet>
       )}

@@ -26,12 +26,13 @@ export function formatEstimateTitle({ version, total }: Estimate, currency: stri
 }
 
 /** The status, followed by how and by whom the answer was given. */
-export function formatEstimateStatus({
-  status,
-  responseChannel,
-  respondedByName,
-}: Estimate): string {
-  const { label } = ESTIMATE_APPEARANCE[status];
+export function formatEstimateStatus(
+  { status, responseChannel, respondedByName, partialApproval }: Estimate,
+  currency: string,
+): string {
+  const label = partialApproval
+    ? `Approved in part (${formatMoney(partialApproval.total, currency)})`
+    : ESTIMATE_APPEARANCE[status].label;
   return responseChannel
     ? `${label} ${PHRASE_BY_CHANNEL[responseChannel]} ${respondedByName ?? 'the customer'}`
     : label;

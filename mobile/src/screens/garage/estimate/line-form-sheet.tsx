@@ -21,6 +21,7 @@ const lineSchema = yup.object({
   qty: quantitySchema.required('Enter how many'),
   unitPrice: priceSchema.required('Enter a price'),
   taxable: yup.boolean().required(),
+  isOptional: yup.boolean().required(),
 });
 
 const discountSchema = lineSchema.shape({
@@ -56,6 +57,7 @@ export function LineFormSheet({
     qty: line.qty,
     unitPrice: Math.abs(line.unitPrice),
     taxable: line.taxable,
+    isOptional: line.isOptional,
   };
   const form = useAppForm({
     schema: isDiscount ? discountSchema : lineSchema,
@@ -64,6 +66,7 @@ export function LineFormSheet({
       qty: 1,
       unitPrice: undefined,
       taxable: true,
+      isOptional: false,
     },
     serverValues,
     onSubmit: (values) =>
@@ -109,6 +112,14 @@ export function LineFormSheet({
         name="taxable"
         label={isDiscount ? 'Take off before tax' : 'Taxable'}
       />
+      {!isDiscount && (
+        <SwitchField
+          control={control}
+          name="isOptional"
+          label="Optional"
+          hint="The customer can leave it out and approve the rest."
+        />
+      )}
       {children}
     </FormSheet>
   );

@@ -48,7 +48,8 @@ export function LineItemRow({ job, line }: { job: Job; line: LineItem }): ReactE
   const [isEditing, setIsEditing] = useState(false);
   const hasStockButton =
     line.partId !== null && (line.status === 'declined' ? line.isUsed : !line.isUsed);
-  const detail = formatLineDetail(line);
+  const isUnanswered = line.status === 'draft' || line.status === 'sent';
+  const detail = joinDetails(line.isOptional && isUnanswered && 'optional', formatLineDetail(line));
   const openEditor = job.invoice ? undefined : () => setIsEditing(true);
   return (
     <>

@@ -6,7 +6,11 @@ import type { Estimate, Job } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
+import { EstimateLineRow } from '@/components/money/estimate-line-row';
+import { EstimateTotals } from '@/components/money/estimate-totals';
+import { useLineSelection } from '@/components/money/use-line-selection';
 import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatEstimateTitle } from './estimate-wording';
 
@@ -36,14 +40,25 @@ function ResponseSheet({
   onClose,
 }: RecordResponseProps & { onClose: () => void }): ReactElement {
   const recordResponse = useRecordEstimateResponse(estimate.id);
+  const selection = useLineSelection('staff', estimate);
+  const { declinedLineIds } = selection;
+  const hasSelectedWork = selection.status !== 'empty';
+  const optionalLines = estimate.lines.filter((line) => line.isOptional);
+  const selectionProps = { estimate, selection, currency: job.currency };
   const form = useAppForm({
     schema: responseSchema,
     defaultValues: { status: 'approved' },
     // An answered estimate unmounts this sheet, so `onSuccess` would not run.
-    onSubmit: (values) => recordResponse(values).then(() => showSuccessToast('Answer recorded')),
+    onSubmit: ({ status, responseChannel }) =>
+      recordResponse({
+        status: hasSelectedWork ? status : 'declined',
+        responseChannel,
+        declinedLineIds,
+      }).then(() => showSuccessToast('Answer recorded')),
   });
   const { control } = form;
-  const isApproved = useWatch({ control, name: 'status' }) === 'approved';
+  const isApprovalChosen = useWatch({ control, name: 'status' }) === 'approved';
+  const isApproved = isApprovalChosen && hasSelectedWork;
   return (
     <FormSheet
       title={`Answer from ${job.customerName}`}
@@ -54,6 +69,14 @@ function ResponseSheet({
       onClose={onClose}
     >
       <ChipsField control={control} name="status" label="Their answer" options={STATUS_OPTIONS} />
+      {isApprovalChosen && optionalLines.length > 0 && (
+        <ListCard>
+          {optionalLines.map((line) => (
+            <EstimateLineRow key={line.id} line={line} {...selectionProps} />
+          ))}
+          <EstimateTotals {...selectionProps} />
+        </ListCard>
+      )}
       <ChipsField
         control={control}
         name="responseChannel"

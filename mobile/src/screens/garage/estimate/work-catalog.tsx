@@ -12,6 +12,7 @@ import { PartCatalogRow } from './catalog-rows';
 import { LineItemRow } from './line-item-row';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { ServiceCatalog } from './service-catalog';
+import { MissingPartsBanner } from './work-suggestions';
 
 const LINE_KIND_OPTIONS: Option<LineItem['kind']>[] = [
   { value: 'labour', label: 'Labour' },
@@ -59,6 +60,7 @@ export function WorkCatalog({ job, search }: { job: Job; search?: string }): Rea
         </ListCard>
       )}
       <ServiceCatalog job={job} search={search} onEditLine={setEditedLineId} />
+      <MissingPartsBanner job={job} />
       <Section title="Parts in stock">
         {Boolean(partsQuery.data?.length) && (
           <Chips

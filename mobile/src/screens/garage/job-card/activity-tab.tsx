@@ -76,7 +76,7 @@ function createEstimateEntries(estimate: Estimate, currency: string): ActivityEn
     title,
     at: respondedAt,
     color: ESTIMATE_APPEARANCE[status].color,
-    detail: formatEstimateStatus(estimate),
+    detail: formatEstimateStatus(estimate, currency),
   };
   return [responseEntry, sentEntry];
 }

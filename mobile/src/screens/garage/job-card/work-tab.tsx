@@ -12,6 +12,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { EstimateHistory } from '../estimate/estimate-history';
 import { LineItemRow } from '../estimate/line-item-row';
+import { DeclinedWorkOffers, MissingPartsBanner } from '../estimate/work-suggestions';
 import { CreateInvoiceButton, JobInvoiceCard } from './job-invoice';
 import { getNextAction } from './next-action';
 
@@ -25,6 +26,7 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
     variant: 'tinted',
     onPress: () => navigation.navigate('AddWork', { jobId: job.id }),
   };
+  const offers = job.isOpen && !job.invoice && <DeclinedWorkOffers job={job} />;
 
   function renderLine(line: LineItem): ReactElement {
     return <LineItemRow key={line.id} job={job} line={line} />;
@@ -32,12 +34,15 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
 
   if (job.lineItems.length === 0 && job.estimates.length === 0) {
     return (
-      <StateMessage
-        icon="screwdriver-wrench"
-        title="No work added yet"
-        message={`The customer reported: ${job.complaint}`}
-        action={addWorkAction}
-      />
+      <>
+        {offers}
+        <StateMessage
+          icon="screwdriver-wrench"
+          title="No work added yet"
+          message={`The customer reported: ${job.complaint}`}
+          action={addWorkAction}
+        />
+      </>
     );
   }
   return (
@@ -49,6 +54,7 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
           <TotalsSummary totals={job.totals} currency={job.currency} />
         </ListCard>
       )}
+      {job.canSendEstimate && <MissingPartsBanner job={job} />}
       {job.invoice ? (
         <Text variant="caption" isCentered>
           To change this work, the invoice has to be voided first.
@@ -61,6 +67,7 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
           )}
         </Row>
       )}
+      {offers}
       {declinedLines.length > 0 && (
         <Section title="Declined work">
           {declinedLines.some((line) => line.isUsed) && (

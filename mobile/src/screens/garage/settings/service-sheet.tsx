@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import * as yup from 'yup';
 import type { Service } from '@/api/schema.generated';
 import { useCreateService, useUpdateService } from '@/api/services';
 import { FieldRow } from '@/components/form/field-frame';
@@ -8,16 +7,9 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
 import { useCurrentGarage } from '@/context/account-context';
-import { createNumberSchema, priceSchema, shortTextSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
-
-const serviceSchema = yup.object({
-  name: shortTextSchema.required('Enter the service’s name'),
-  defaultLabourHours: createNumberSchema({ min: 0.001, max: 999, decimalCount: 3 }).required(
-    'Enter the hours',
-  ),
-  labourRate: priceSchema.required('Enter the hourly rate'),
-});
+import { ServicePartsField } from './service-parts-field';
+import { serviceSchema } from './service-schema';
 
 interface ServiceSheetProps {
   /** Absent for a new service. */
@@ -39,6 +31,7 @@ export function ServiceSheet({
     name: service.name,
     defaultLabourHours: service.defaultLabourHours,
     labourRate: service.labourRate,
+    parts: service.parts,
   };
   const form = useAppForm({
     schema: serviceSchema,
@@ -46,6 +39,7 @@ export function ServiceSheet({
       name: '',
       defaultLabourHours: 1,
       labourRate: defaultLabourRate,
+      parts: [],
     },
     serverValues,
     onSubmit: (values) =>
@@ -87,6 +81,7 @@ export function ServiceSheet({
           unit={currency}
         />
       </FieldRow>
+      <ServicePartsField control={control} />
       {id !== undefined && !isArchived && (
         <Button
           label="Archive service"

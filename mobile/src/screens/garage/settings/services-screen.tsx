@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { Service } from '@/api/schema.generated';
 import { useServices } from '@/api/services';
-import { formatLineCalculation } from '@/components/money/line-calculation';
+import { formatServiceContent } from '@/components/money/line-calculation';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -57,10 +57,7 @@ export function ServicesScreen(): ReactElement {
           <ListCard>
             <ListRow
               title={service.name}
-              subtitle={formatLineCalculation(
-                { kind: 'labour', qty: service.defaultLabourHours, unitPrice: service.labourRate },
-                currency,
-              )}
+              subtitle={formatServiceContent(service, currency)}
               leading={<IconTile icon="wrench" color={isArchived ? colors.textMuted : undefined} />}
               trailing={<Text variant="label">{formatMoney(service.price, currency)}</Text>}
               onPress={() => setSheet({ service })}

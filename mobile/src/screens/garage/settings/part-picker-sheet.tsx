@@ -1,0 +1,65 @@
+import { type ReactElement, useState } from 'react';
+import { useParts } from '@/api/parts';
+import type { Part } from '@/api/schema.generated';
+import { TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { MenuItems } from '@/components/ui/menu-sheet';
+import { NO_MATCHES } from '@/components/ui/paged-list';
+import { QueryState } from '@/components/ui/query-state';
+import { SearchField } from '@/components/ui/search-field';
+import { StateMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+
+const NO_PARTS = {
+  icon: 'boxes-stacked',
+  title: 'No parts to add',
+  message: 'Add the part in Inventory first.',
+};
+
+interface PartPickerSheetProps {
+  excludedSkus: string[];
+  onSelect: (part: Part) => void;
+  onClose: () => void;
+}
+
+/** Lists each SKU of the garage once, whichever locations have it. */
+export function PartPickerSheet({
+  excludedSkus,
+  onSelect,
+  onClose,
+}: PartPickerSheetProps): ReactElement {
+  const [searchText, setSearchText] = useState('');
+  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const query = useParts({ search });
+
+  function renderParts(parts: Part[]): ReactElement {
+    const partBySku = new Map(parts.map((part) => [part.sku.toLowerCase(), part]));
+    excludedSkus.forEach((sku) => partBySku.delete(sku.toLowerCase()));
+    const items = [...partBySku.values()].map((part) => ({
+      ...TILE_BY_LINE_KIND.part,
+      title: part.name,
+      subtitle: part.sku,
+      onPress: () => onSelect(part),
+    }));
+    return items.length > 0 ? (
+      <MenuItems items={items} onClose={onClose} />
+    ) : (
+      <StateMessage {...(search ? NO_MATCHES : NO_PARTS)} />
+    );
+  }
+
+  return (
+    <BottomSheet title="Choose a part" onClose={onClose}>
+      <SearchField placeholder="Part or SKU" value={searchText} onChange={setSearchText} />
+      <QueryState query={query} isInline>
+        {renderParts}
+      </QueryState>
+      {query.hasNextPage && (
+        <Text variant="caption" isCentered>
+          Search to find more parts.
+        </Text>
+      )}
+    </BottomSheet>
+  );
+}
