@@ -1,6 +1,5 @@
-import { use } from 'react';
-import { UserContext } from '@/context/account-context';
 import { BusinessDetailsScreen } from '@/screens/garage/settings/business-details-screen';
+import { ExportScreen } from '@/screens/garage/settings/export-screen';
 import {
   EditLocationScreen,
   NewLocationScreen,
@@ -10,11 +9,7 @@ import { LogoScreen } from '@/screens/garage/settings/logo-screen';
 import { ScheduleConflictsScreen } from '@/screens/garage/settings/schedule-conflicts-screen';
 import { ServicesScreen } from '@/screens/garage/settings/services-screen';
 import { SettingsScreen } from '@/screens/garage/settings/settings-screen';
-
-/** Unlike `useIsAdmin`, a route condition also runs while the user is signed out. */
-function useHasAdminSession(): boolean {
-  return use(UserContext)?.staff?.role === 'admin';
-}
+import { useHasAdminSession } from '../use-has-admin-session';
 
 export const settingsRoutes = {
   Settings: { if: useHasAdminSession, screen: SettingsScreen, linking: 'settings' },
@@ -40,5 +35,6 @@ export const settingsRoutes = {
     screen: ScheduleConflictsScreen,
     linking: 'settings/locations/:locationId/conflicts',
   },
+  Export: { if: useHasAdminSession, screen: ExportScreen, linking: 'settings/export' },
   Services: { if: useHasAdminSession, screen: ServicesScreen, linking: 'settings/services' },
 };

@@ -1,12 +1,7 @@
-import { use } from 'react';
-import { UserContext } from '@/context/account-context';
 import { InviteStaffScreen } from '@/screens/garage/staff/invite-staff-screen';
 import { StaffMemberScreen } from '@/screens/garage/staff/staff-member-screen';
 import { StaffScreen } from '@/screens/garage/staff/staff-screen';
-
-function useHasAdminSession(): boolean {
-  return use(UserContext)?.staff?.role === 'admin';
-}
+import { useHasAdminSession } from '../use-has-admin-session';
 
 export const staffRoutes = {
   Staff: { if: useHasAdminSession, screen: StaffScreen, linking: 'staff' },

@@ -59,6 +59,14 @@ export function SettingsScreen(): ReactElement {
           />
         </ListCard>
         <ListCard>
+          <ListRow
+            title="Export"
+            subtitle="Your records as spreadsheet files"
+            leading={<IconTile icon="file-export" color={colors.warning} />}
+            onPress={() => navigation.navigate('Export')}
+          />
+        </ListCard>
+        <ListCard>
           <CloseGarageRow />
         </ListCard>
       </ScrollContent>

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useHistoryPdf } from '@/api/exports';
 import type { ServiceRecord, Vehicle } from '@/api/schema.generated';
 import { useHistorySummary, useServiceRecords } from '@/api/service-records';
 import { UploadStatus } from '@/components/photos/upload-status';
@@ -50,6 +51,12 @@ export function HistoryStatistics({ vehicleId }: { vehicleId: string }): ReactEl
 export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
   const query = useServiceRecords(vehicle.id);
+  const { shareFile } = useHistoryPdf(vehicle);
+  const shareAction = {
+    label: 'Share',
+    accessibilityLabel: 'Share service history',
+    onPress: shareFile,
+  };
   const [editedRecord, setEditedRecord] = useState<ServiceRecord | null>(null);
   const commands = usePendingCommands();
   const pendingEntries = commands
@@ -85,7 +92,7 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
   }
 
   return (
-    <Section title="Service history">
+    <Section title="Service history" action={query.data?.length ? shareAction : undefined}>
       {pendingEntries.length > 0 && <Timeline entries={pendingEntries} />}
       <QueryState query={query} isInline>
         {(records) =>

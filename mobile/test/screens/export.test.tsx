@@ -1,0 +1,53 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createLogEntry } from '../../../server/test/factories/history';
+import { createPart } from '../../../server/test/factories/parts';
+import { createLocation } from '../../../server/test/factories/staff';
+import { signUpUser } from '../../../server/test/factories/users';
+import { pressButton, selectChip } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+async function readSharedText({ fileGateway }) {
+  await waitFor(() => expect(fileGateway.shareFile).toHaveBeenCalled());
+  return Buffer.from(fileGateway.shareFile.mock.calls[0][0].bytes).toString();
+}
+
+it('shares the parts of the selected location', async () => {
+  const admin = await createGarage(server);
+  await createPart(admin);
+  await createPart(admin, { sku: 'QE-1', locationId: (await createLocation(admin)).id });
+  const { services } = await renderApp({ account: admin, path: 'settings/export' });
+
+  await selectChip('Queen East');
+  await pressButton(/Stock, cost and price/);
+
+  const rows = (await readSharedText(services)).trim().split('\r\n').slice(1);
+  expect(rows).toEqual(['QE-1,Oil filter,10,18,30,2,Queen East']);
+});
+
+it('shares nothing when the transfer fails midway', async () => {
+  const admin = await createGarage(server);
+  const { network, services } = await renderApp({ account: admin, path: 'settings/export' });
+  network.sendRequest.mockImplementation(async (request, options) =>
+    request.url.includes('/exports/')
+      ? { ok: true, arrayBuffer: () => Promise.reject(new TypeError('terminated')) }
+      : fetch(request, options),
+  );
+
+  await pressButton(/Stock, cost and price/);
+
+  await screen.findByText(/needs a connection/);
+  expect(services.fileGateway.shareFile).not.toHaveBeenCalled();
+});
+
+it("shares a vehicle's service history as a PDF", async () => {
+  const owner = await signUpUser(server);
+  const vehicle = await createOwnVehicle(owner);
+  await createLogEntry(owner, vehicle);
+  const { services } = await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
+
+  await pressButton('Share service history');
+
+  expect(await readSharedText(services)).toMatch(/^%PDF/);
+});

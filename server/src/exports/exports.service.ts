@@ -1,0 +1,49 @@
+import { Readable } from 'node:stream';
+import { Injectable, StreamableFile } from '@nestjs/common';
+import { selectLocationIds, type Staff } from '../common/access/session.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import { countVehicleRecords, listVehicleRecords } from '../service-records/history.repository.js';
+import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
+import { generateCsv } from './export-csv.js';
+import { EXPORT_TABLES } from './exports.repository.js';
+import type { ExportKind, ExportQuery, HistoryPdfQuery } from './exports.schemas.js';
+import { renderHistoryPdf } from './history-pdf.js';
+
+/** Layout is synchronous, so this bounds the time for which it blocks the event loop. */
+const MAX_PDF_RECORD_COUNT = 1000;
+
+@Injectable()
+export class ExportsService {
+  constructor(private readonly database: Database) {}
+
+  /** If a query fails, `StreamableFile` destroys the response, so the client sees a failed transfer. */
+  exportRecords(staff: Staff, kind: ExportKind, query: ExportQuery): StreamableFile {
+    const table = EXPORT_TABLES[kind];
+    const locationIds = selectLocationIds(staff, query.locationId);
+    const scopeIds = table.scope === 'garage' ? [staff.garageId] : locationIds;
+    const stream = Readable.from(generateCsv(this.database, table, scopeIds), {
+      objectMode: false,
+    });
+    return new StreamableFile(stream, {
+      type: 'text/csv; charset=utf-8',
+      disposition: `attachment; filename="${kind}.csv"`,
+    });
+  }
+
+  async getHistoryPdf(
+    userId: string,
+    vehicleId: string,
+    query: HistoryPdfQuery,
+  ): Promise<StreamableFile> {
+    const vehicle = requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+    const records = await listVehicleRecords(this.database, vehicleId, {
+      limit: MAX_PDF_RECORD_COUNT,
+    });
+    const { recordCount } = await countVehicleRecords(this.database, vehicleId);
+    return renderHistoryPdf(
+      { vehicle, records: records.slice(0, MAX_PDF_RECORD_COUNT), recordCount },
+      query.countryCode,
+    );
+  }
+}
