@@ -226,3 +226,15 @@ it.each([
     );
   },
 );
+
+it('refuses to accept a request that the owner has moved from expectedStart', async () => {
+  await readBody(
+    owner.patch(`/me/bookings/${booking.id}`).send({ start: getSlotStart(admin, '14:00') }),
+  );
+
+  const response = await admin
+    .post(`/bookings/${booking.id}/status`)
+    .send({ status: 'confirmed', expectedStart: booking.start });
+
+  expect(response.body.code).toBe('BOOKING_RESCHEDULED');
+});

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { requestGarageClosure } from './factories/account-lifecycle.js';
 import { buildOwnBookingInput, createBooking, createBookingRequest } from './factories/bookings.js';
+import { sendLines } from './factories/estimates.js';
 import { buildGarageInput, createGarage } from './factories/garages.js';
 import { deliverJob, getFirstOwnVehicle } from './factories/history.js';
 import { createOwnerJob } from './factories/jobs.js';
@@ -71,4 +72,25 @@ it('lets the former admin create another garage', async () => {
   await readBody(requestGarageClosure(admin));
 
   expect((await admin.post('/garages').send(buildGarageInput())).status).toBe(201);
+});
+
+it('cancels an open job with its unanswered estimate', async () => {
+  const job = await createOwnerJob(admin, owner);
+  await sendLines(admin, job);
+
+  await readBody(requestGarageClosure(admin));
+
+  expect(await readBody(owner.get(`/me/jobs/${job.id}`))).toMatchObject({
+    stage: 'cancelled',
+    estimateStatus: 'withdrawn',
+  });
+});
+
+it("refuses a customer's message", async () => {
+  const job = await createOwnerJob(admin, owner);
+  await readBody(requestGarageClosure(admin));
+
+  const response = await owner.post(`/me/jobs/${job.id}/messages`).send({ text: 'Hello?' });
+
+  expect(response.body.code).toBe('GARAGE_CLOSED');
 });

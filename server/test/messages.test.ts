@@ -169,3 +169,13 @@ describe('the share link', () => {
     expect(sharedJob).not.toHaveProperty('unreadMessageCount');
   });
 });
+
+it("refuses a customer's 31st message in an hour", async () => {
+  await Promise.all(Array.from({ length: 30 }, () => sendOwnerMessage(owner, job)));
+
+  const response = await createApiClient(server)
+    .post(`/tracking/${getTrackingToken(job)}/messages`)
+    .send({ text: 'Hello?' });
+
+  expect(response.body.code).toBe('MESSAGE_LIMIT');
+});

@@ -52,8 +52,14 @@ export function useRescheduleBooking(id: string): ApiMutation<BookingUpdate, Boo
   );
 }
 
-export function useChangeBookingStatus(id: string): ApiMutation<BookingStatus, Booking> {
+export function useChangeBookingStatus({
+  id,
+  start,
+}: Booking): ApiMutation<BookingStatus, Booking> {
   return useApiMutation(['booking'], (api, status) =>
-    api.POST('/bookings/{id}/status', { body: { status }, params: { path: { id } } }),
+    api.POST('/bookings/{id}/status', {
+      body: { status, expectedStart: start },
+      params: { path: { id } },
+    }),
   );
 }

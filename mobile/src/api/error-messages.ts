@@ -53,6 +53,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   SLOT_FULL: 'Every bay is taken at that time. Choose another time.',
   SLOT_UNAVAILABLE: 'That time has passed or is outside opening hours. Choose another time.',
   INVALID_BOOKING_CHANGE: 'This booking has changed since you opened it. Check its status.',
+  BOOKING_RESCHEDULED: 'This booking has just been moved. Check its new time first.',
   BOOKING_HAS_JOB: 'This booking already has a job card.',
   ALREADY_REVIEWED: 'You have already rated this job.',
   JOB_NOT_DELIVERED: 'You can rate a job once the vehicle is back with you.',
@@ -63,6 +64,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   INVALID_INVITE: 'That code doesn’t work. It may have expired, or be for another email.',
   WRONG_PASSWORD: 'That isn’t your current password.',
+  GARAGE_CLOSED: 'This garage is no longer on Baylight. Call them instead.',
+  MESSAGE_LIMIT: 'You can send 30 messages an hour. Try again later, or call the garage.',
   LAST_ADMIN: 'A garage needs an admin. Make someone else an admin first, or close the garage.',
   DUPLICATE_INVITE: 'This person is already on your team or invited.',
   INVITE_LIMIT: 'That is a lot of invites. Try again in an hour.',

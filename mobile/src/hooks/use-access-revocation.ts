@@ -1,7 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { useEffect, useRef } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import type { StaffMember, User } from '@/api/schema.generated';
-import { showErrorToast } from '@/lib/toasts';
 
 function isAccessReduced(previousStaff: StaffMember, staff: StaffMember | null): boolean {
   const isDemoted = previousStaff.role === 'admin' && staff?.role !== 'admin';
@@ -9,9 +8,10 @@ function isAccessReduced(previousStaff: StaffMember, staff: StaffMember | null):
 }
 
 /** Empties the query cache when `user` loses a location, the admin role or the membership. */
-export function useAccessRevocation(user: User | undefined): void {
+export function useAccessRevocation(user: User | undefined, onMembershipEnd: () => void): void {
   const queryClient = useQueryClient();
   const previousUserRef = useRef(user);
+  const reportMembershipEnd = useEffectEvent(onMembershipEnd);
 
   useEffect(() => {
     const previousStaff = previousUserRef.current?.staff;
@@ -25,7 +25,7 @@ export function useAccessRevocation(user: User | undefined): void {
       predicate: ({ queryKey: [, id] }) => !retainedIds.includes(id),
     });
     if (!user.staff) {
-      showErrorToast('You no longer have access to the garage.');
+      reportMembershipEnd();
     }
   }, [queryClient, user]);
 }

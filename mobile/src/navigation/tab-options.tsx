@@ -7,18 +7,22 @@ import { colors, fonts } from '@/constants/theme';
 const SIDEBAR_MIN_WINDOW_WIDTH = 900;
 const SIDEBAR_WIDTH = 220;
 const TAB_BAR_HEIGHT = 58;
+/** Below this width, five labels fit only at the smaller font size. */
+const COMPACT_WINDOW_WIDTH = 360;
 
 /** Tabs are at the bottom of a phone, and at the side of a wide window. */
 export function useTabNavigatorOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
-  const isWide = useWindowDimensions().width >= SIDEBAR_MIN_WINDOW_WIDTH;
+  const { width } = useWindowDimensions();
+  const isWide = width >= SIDEBAR_MIN_WINDOW_WIDTH;
+  const bottomLabelSize = width < COMPACT_WINDOW_WIDTH ? 10 : 11;
   return {
     headerShown: false,
     tabBarPosition: isWide ? 'left' : 'bottom',
     tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
     tabBarActiveTintColor: colors.accent,
     tabBarInactiveTintColor: colors.textMuted,
-    tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: isWide ? 15 : 11 },
+    tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: isWide ? 15 : bottomLabelSize },
     tabBarStyle: isWide ? { minWidth: SIDEBAR_WIDTH } : { height: TAB_BAR_HEIGHT + insets.bottom },
   };
 }

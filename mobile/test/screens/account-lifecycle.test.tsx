@@ -91,7 +91,7 @@ describe('Delete account', () => {
     expect(await screen.findByText(/A garage needs an admin/)).toBeVisible();
   });
 
-  it('opens Garage Setup after the garage is closed', async () => {
+  async function closeGarage() {
     await renderApp({ account: await createGarage(server) });
     await pressButton('Profile');
     await pressButton('Delete account');
@@ -99,7 +99,17 @@ describe('Delete account', () => {
     await pressButton(/Close the garage/);
     await fillFields({ 'Your password': PASSWORD });
     await pressButton('Close garage for good');
+  }
+
+  it('opens Garage Setup after the garage is closed', async () => {
+    await closeGarage();
 
     expect(await screen.findByRole('heading', { name: 'Set up your garage' })).toBeVisible();
+  });
+
+  it('confirms the closure to the admin who requested it', async () => {
+    await closeGarage();
+
+    expect(await screen.findByText('Northside Auto is closed')).toBeVisible();
   });
 });

@@ -3,10 +3,16 @@ import { AuthService } from '../auth/auth.service.js';
 import { BookingStatusService } from '../bookings/booking-status.service.js';
 import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { ApiError } from '../common/errors/api-error.js';
+import { retractPendingEstimate } from '../estimates/estimates.repository.js';
 import { lockGarageSchedules, markGarageClosed } from '../garages/garage-closure.repository.js';
+import { getJob } from '../jobs/jobs.repository.js';
+import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import { MembershipService } from '../staff/membership.service.js';
+import { lockMemberships } from '../staff/staff.repository.js';
+import { lockOpenJobs } from './open-jobs.repository.js';
 
 @Injectable()
 export class GarageClosureService {
@@ -16,6 +22,7 @@ export class GarageClosureService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly membershipService: MembershipService,
+    private readonly stageRecorder: StageRecorder,
   ) {}
 
   async closeGarage(staff: Staff, garageId: string, password: string): Promise<void> {
@@ -24,10 +31,25 @@ export class GarageClosureService {
     }
     await this.authService.requirePassword(staff.userId, password, 'password');
     await this.database.runTransaction(async (client) => {
+      // Jobs are locked before staff rows, in the order that assigning a mechanic uses.
+      await lockMemberships(client, garageId);
+      await this.cancelOpenJobs(client, staff);
       await this.membershipService.removeAllMembers(client, garageId);
       await lockGarageSchedules(client, garageId);
       await this.bookingStatusService.cancelGarageBookings(client, garageId);
       await markGarageClosed(client, garageId, this.clock.getCurrentTime());
     });
+  }
+
+  private async cancelOpenJobs(client: DatabaseClient, admin: Staff): Promise<void> {
+    for (const { id } of await lockOpenJobs(client, admin.locationIds)) {
+      await this.stageRecorder.recordStageChange(client, await getJob(client, id), {
+        stage: 'cancelled',
+        byUserId: admin.userId,
+        byName: admin.name,
+        note: 'The garage is no longer on Baylight. Call them about your vehicle.',
+      });
+      await retractPendingEstimate(client, id, 'withdrawn');
+    }
   }
 }

@@ -42,8 +42,15 @@ export class BookingStatusService {
     key: BookingKey,
     status: BookingStatus,
     actor: Party,
+    expectedStart?: string,
   ): Promise<BookingRow> {
     const { booking, location } = await this.lockBooking(client, key);
+    if (expectedStart && expectedStart !== booking.start) {
+      throw new ApiError(
+        'BOOKING_RESCHEDULED',
+        `expectedStart is ${expectedStart}, but start is ${booking.start}`,
+      );
+    }
     if (booking.status === status) {
       return booking;
     }

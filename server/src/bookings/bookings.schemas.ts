@@ -43,7 +43,12 @@ export const bookingInputSchema = requestFieldsSchema
   .meta({ id: 'BookingInput' });
 export type BookingInput = z.output<typeof bookingInputSchema>;
 
-export const statusInputSchema = z.object({ status: statusSchema });
+export const statusInputSchema = z.object({
+  status: statusSchema,
+  expectedStart: utcInstantSchema
+    .optional()
+    .describe('The change answers 409 if the booking has another start'),
+});
 export type StatusInput = z.output<typeof statusInputSchema>;
 
 export const ownStatusInputSchema = z.object({ status: z.enum(['cancelled']) });

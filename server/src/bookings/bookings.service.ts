@@ -102,13 +102,18 @@ export class BookingsService {
     });
   }
 
-  changeStatus(staff: Staff, bookingId: string, status: BookingStatus): Promise<Booking> {
+  changeStatus(
+    staff: Staff,
+    bookingId: string,
+    status: BookingStatus,
+    expectedStart?: string,
+  ): Promise<Booking> {
     return this.database.runTransaction(async (client) => {
       const booking = requireFound(
         await findBooking(client, staff.locationIds, bookingId),
         'Booking',
       );
-      return this.statusService.changeStatus(client, booking, status, 'garage');
+      return this.statusService.changeStatus(client, booking, status, 'garage', expectedStart);
     });
   }
 }

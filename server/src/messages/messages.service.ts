@@ -3,15 +3,17 @@ import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
+import { type RateLimit, RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
 import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
 import { findJob, getJob, type JobRow, lockJobById } from '../jobs/jobs.repository.js';
 import { MessageNotifier } from './message-notifier.service.js';
 import {
   insertMessage,
+  isGarageClosed,
   listMessages,
   markMessagesRead,
   publishThreadChange,
@@ -23,6 +25,8 @@ import type {
   ThreadMessage,
   ThreadParty,
 } from './messages.schemas.js';
+
+const CUSTOMER_LIMIT: RateLimit = { name: 'customer messages', maxHitCount: 30, windowMinutes: 60 };
 
 /** A staff member, a signed-in owner, or the holder of an already resolved tracking token. */
 type ThreadAccess =
@@ -51,6 +55,7 @@ export class MessagesService {
     private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
     private readonly messageNotifier: MessageNotifier,
+    private readonly rateLimitsService: RateLimitsService,
   ) {}
 
   async listMessages(access: ThreadAccess, query: MessageQuery): Promise<Page<ThreadMessage>> {
@@ -59,15 +64,21 @@ export class MessagesService {
     return createPage(messages, query.limit, (message) => message.sequenceNumber);
   }
 
-  sendMessage(
+  async sendMessage(
     access: ThreadAccess,
     { text }: MessageInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<ThreadMessage> {
+    const { id: jobId } = await requireJob(this.database, access);
+    const sender = getParty(access);
+    if (sender === 'customer') {
+      await this.rateLimitsService.enforceLimit(CUSTOMER_LIMIT, jobId, 'MESSAGE_LIMIT');
+    }
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
-      const { id: jobId } = await requireJob(client, access);
       const job = await lockJobById(client, jobId);
-      const sender = getParty(access);
+      if (await isGarageClosed(client, job.garageId)) {
+        throw new ApiError('GARAGE_CLOSED', 'A closed garage has no staff to receive the message');
+      }
       const staffName = 'staff' in access ? access.staff.name : null;
       const now = this.clock.getCurrentTime();
       const message = await insertMessage(client, { jobId, sender, staffName, text }, now);

@@ -8,18 +8,21 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { formatCount } from '@/lib/text';
+import { useRunDeparture } from './departure-notice';
 import { PasswordConfirmationSheet } from './password-confirmation-sheet';
 
 function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { id, name } = useCurrentGarage();
   const closeGarage = useCloseGarage(id);
+  const runDeparture = useRunDeparture();
+  const successMessage = `${name} is closed`;
   const openJobCount = useJobCounts({}).data?.openCount ?? 0;
   return (
     <PasswordConfirmationSheet
       title={`Close ${name}?`}
       submitLabel="Close garage for good"
-      successMessage={`${name} is closed`}
-      onConfirm={closeGarage}
+      successMessage={successMessage}
+      onConfirm={(confirmation) => runDeparture(successMessage, () => closeGarage(confirmation))}
       onClose={onClose}
     >
       <Text>
@@ -27,14 +30,14 @@ function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
         are told.
       </Text>
       <Text>
-        You and your team lose access to all jobs, customers and invoices. Owners keep their service
-        history.
+        You and your team lose access to all jobs, customers and invoices, so export what you need
+        from Settings first. Owners keep their service history.
       </Text>
       {openJobCount > 0 && (
         <Banner
           icon="alert-triangle"
           color={colors.warning}
-          message={`${formatCount(openJobCount, 'job is', 'jobs are')} still open. Nobody can finish a job after closing.`}
+          message={`${formatCount(openJobCount, 'job is', 'jobs are')} still open. Closing cancels open jobs and tells their customers.`}
         />
       )}
     </PasswordConfirmationSheet>

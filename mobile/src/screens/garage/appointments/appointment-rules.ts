@@ -1,4 +1,4 @@
-import { addMinutes, getISODay, isAfter, parseISO } from 'date-fns';
+import { addMinutes, differenceInMinutes, getISODay, isAfter, parseISO } from 'date-fns';
 import type { Booking, Location } from '@/api/schema.generated';
 import { getCalendarDate } from '@/lib/dates';
 import { getMinuteInterval, type MinuteInterval, parseMinuteOfDay } from './calendar-layout';
@@ -15,7 +15,13 @@ export function isOnCurrentDay({ start, timeZone }: Booking, now: Date): boolean
   return getCalendarDate(start, timeZone) === getCalendarDate(now, timeZone);
 }
 
-export function listOpeningIntervals({ hours }: Location, date: string): MinuteInterval[] {
+export function listOpeningIntervals(
+  { hours, closureDates }: Location,
+  date: string,
+): MinuteInterval[] {
+  if (closureDates.includes(date)) {
+    return [];
+  }
   return hours
     .filter(({ weekday }) => weekday === getISODay(parseISO(date)))
     .map(({ opensAt, closesAt }) => ({
@@ -24,16 +30,19 @@ export function listOpeningIntervals({ hours }: Location, date: string): MinuteI
     }));
 }
 
-/** Lists the end of each slot from the booking's start to the end of its opening period. */
+/** Lists the booking's end, and each slot end up to it or up to the end of its opening period. */
 export function listEndInstants({ start, end, timeZone }: Booking, location: Location): string[] {
   const { startMinute } = getMinuteInterval(start, end, timeZone);
   const period = listOpeningIntervals(location, getCalendarDate(start, timeZone)).find(
     (interval) => interval.startMinute <= startMinute && startMinute < interval.endMinute,
   );
-  const slotCount = period
-    ? Math.floor((period.endMinute - startMinute) / location.slotMinutes)
-    : 0;
-  return Array.from({ length: slotCount }, (_, index) =>
+  const minuteCount = Math.max(
+    differenceInMinutes(end, start),
+    period ? period.endMinute - startMinute : 0,
+  );
+  const slotCount = Math.floor(minuteCount / location.slotMinutes);
+  const slotEnds = Array.from({ length: slotCount }, (_, index) =>
     addMinutes(start, (index + 1) * location.slotMinutes).toISOString(),
   );
+  return [...new Set([...slotEnds, end])].sort();
 }

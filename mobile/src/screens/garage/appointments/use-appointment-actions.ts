@@ -38,7 +38,7 @@ interface AppointmentActions {
 export function useAppointmentActions(booking: Booking): AppointmentActions {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
-  const changeStatus = useChangeBookingStatus(booking.id);
+  const changeStatus = useChangeBookingStatus(booking);
   const summary = `${booking.customerName}, ${formatDateAtTime(booking.start, booking.timeZone)}`;
 
   function openJobForm(): void {
