@@ -40,6 +40,12 @@ export function SettingsScreen(): ReactElement {
             leading={<IconTile icon="wrench" />}
             onPress={() => navigation.navigate('Services')}
           />
+          <ListRow
+            title="Inspection checklist"
+            subtitle="What mechanics check on each vehicle"
+            leading={<IconTile icon="clipboard-check" color={colors.blue} />}
+            onPress={() => navigation.navigate('Checklist')}
+          />
         </ListCard>
         <ListCard>
           <ListRow
