@@ -3,6 +3,7 @@ import { getErrorMessage } from '@/api/error-messages';
 import { invalidateKey } from '@/api/query-keys';
 import type { CommandHandler } from './command-handler';
 import type { Command, CommandType } from './commands';
+import { inspectionResultHandler, remainingGoodHandler } from './inspection-handlers';
 import { stageMoveHandler } from './stage-move-handler';
 import { jobPhotoHandler, logEntryHandler, receiptHandler } from './upload-handlers';
 
@@ -24,6 +25,8 @@ const HANDLER_BY_COMMAND_TYPE: { [Type in CommandType]: CommandHandler<Type> } =
   add_log_entry: logEntryHandler,
   add_receipt: receiptHandler,
   add_job_photo: jobPhotoHandler,
+  record_inspection_result: inspectionResultHandler,
+  mark_remaining_good: remainingGoodHandler,
 };
 
 export function getCommandHandler<Type extends CommandType>(

@@ -1,4 +1,9 @@
-import type { JobPhotoUpdate, ServiceRecordInput, StageMoveInput } from '@/api/schema.generated';
+import type {
+  InspectionResult,
+  JobPhotoUpdate,
+  ServiceRecordInput,
+  StageMoveInput,
+} from '@/api/schema.generated';
 
 /** The payloads are stored on the device: a change needs a new version in `queue-storage.ts`. */
 interface PayloadByCommandType {
@@ -7,6 +12,8 @@ interface PayloadByCommandType {
   add_log_entry: { vehicleId: string; body: ServiceRecordInput; fileName?: string };
   add_receipt: { recordId: string; fileName: string };
   add_job_photo: { jobId: string; body: JobPhotoUpdate; fileName: string };
+  record_inspection_result: { jobId: string; body: InspectionResult };
+  mark_remaining_good: { jobId: string; itemNames: string[] };
 }
 
 export type CommandType = keyof PayloadByCommandType;

@@ -1,76 +1,114 @@
-import { type Query, type QueryClient, useQuery } from '@tanstack/react-query';
+import { type QueryClient, useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { type ApiClient, readData } from '@/api/client';
+import { useChecklist } from '@/api/inspections';
 import { createDetailKey, createListKey } from '@/api/query-keys';
-import type { Job } from '@/api/schema.generated';
+import type { Inspection, Job } from '@/api/schema.generated';
 import type { ListFilter } from '@/api/use-api-query';
-import { useAppRuntime } from '@/context/app-runtime';
+import { type AppRuntime, useAppRuntime } from '@/context/app-runtime';
 
-const JOB_DETAIL_QUERIES = {
-  queryKey: ['job'],
-  predicate: (query: Query) => query.queryKey[2] === 'detail',
+/** A kind of record that is cached for every open job. */
+interface JobResource<Data> {
+  /** The name in its detail key. */
+  name: string;
+  getJobId(data: Data): string;
+  fetchPage(
+    api: ApiClient,
+    query: { cursor?: string; limit: number },
+  ): Promise<{ items: Data[]; nextCursor: string | null }>;
+  fetchRecord(api: ApiClient, id: string): Promise<Data>;
+}
+
+const JOB_RESOURCE: JobResource<Job> = {
+  name: 'detail',
+  getJobId: (job) => job.id,
+  fetchPage: (api, query) => readData(api.GET('/jobs/open', { params: { query } })),
+  fetchRecord: (api, id) => readData(api.GET('/jobs/{id}', { params: { path: { id } } })),
 };
 
-function listCachedOpenJobs(queryClient: QueryClient): Job[] {
-  return queryClient
-    .getQueriesData<Job>(JOB_DETAIL_QUERIES)
-    .flatMap(([, job]) => (job?.isOpen ? job : []));
-}
+const INSPECTION_RESOURCE: JobResource<Inspection> = {
+  name: 'inspection',
+  getJobId: (inspection) => inspection.jobId,
+  fetchPage: (api, query) => readData(api.GET('/inspections/open', { params: { query } })),
+  fetchRecord: (api, id) =>
+    readData(api.GET('/jobs/{id}/inspection', { params: { path: { id } } })),
+};
 
-async function fetchOpenJobs(api: ApiClient, cursor?: string): Promise<Job[]> {
-  const { items, nextCursor } = await readData(
-    api.GET('/jobs/open', { params: { query: { cursor, limit: 50 } } }),
-  );
-  return nextCursor ? [...items, ...(await fetchOpenJobs(api, nextCursor))] : items;
-}
-
-/** Returns the number of open jobs. An entry that changed during the download is left alone. */
-async function downloadOpenJobs(
-  api: ApiClient,
+function listCachedRecords<Data extends { isOpen: boolean }>(
   queryClient: QueryClient,
+  { name }: JobResource<Data>,
+): Data[] {
+  return queryClient
+    .getQueriesData<Data>({ queryKey: ['job'], predicate: ({ queryKey }) => queryKey[2] === name })
+    .flatMap(([, record]) => (record?.isOpen ? [record] : []));
+}
+
+async function fetchOpenRecords<Data>(
+  api: ApiClient,
+  resource: JobResource<Data>,
+  cursor?: string,
+): Promise<Data[]> {
+  const { items, nextCursor } = await resource.fetchPage(api, { cursor, limit: 50 });
+  return nextCursor ? [...items, ...(await fetchOpenRecords(api, resource, nextCursor))] : items;
+}
+
+/** Returns the number of records. An entry that changed during the download is left alone. */
+async function downloadOpenRecords<Data extends { isOpen: boolean }>(
+  { api, queryClient }: AppRuntime,
+  resource: JobResource<Data>,
   signal: AbortSignal,
 ): Promise<number> {
   const startTime = Date.now();
-  const jobs = await fetchOpenJobs(api);
-  // A sign-out aborts the query, and its jobs must not reach the next user's cache.
+  const records = await fetchOpenRecords(api, resource);
+  // A sign-out aborts the query, and its records must not reach the next user's cache.
   if (signal.aborted) {
     return 0;
   }
-  const jobsById = new Map(jobs.map((job) => [job.id, job]));
-  for (const { id } of [...listCachedOpenJobs(queryClient), ...jobs]) {
-    const queryKey = createDetailKey('job', id);
+  const recordsByJobId = new Map(records.map((record) => [resource.getJobId(record), record]));
+  for (const record of [...listCachedRecords(queryClient, resource), ...records]) {
+    const jobId = resource.getJobId(record);
+    const queryKey = createDetailKey('job', jobId, resource.name);
     if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) >= startTime) {
       continue;
     }
-    if (jobsById.has(id)) {
-      queryClient.setQueryData(queryKey, jobsById.get(id));
+    if (recordsByJobId.has(jobId)) {
+      queryClient.setQueryData(queryKey, recordsByJobId.get(jobId));
     } else {
       queryClient.removeQueries({ queryKey, type: 'inactive' });
     }
   }
-  return jobs.length;
+  return records.length;
 }
 
-/** Keeps every open job of the user's locations cached: all at each connection, then each change. */
-export function useOpenJobSync(): void {
-  const { api, queryClient, liveEventStore } = useAppRuntime();
+function useResourceSync<Data extends { isOpen: boolean }>(resource: JobResource<Data>): void {
+  const runtime = useAppRuntime();
   useQuery({
-    queryKey: createListKey('garage', 'open-jobs'),
-    queryFn: ({ signal }) => downloadOpenJobs(api, queryClient, signal),
+    queryKey: createListKey('garage', 'open-jobs', { name: resource.name }),
+    queryFn: ({ signal }) => downloadOpenRecords(runtime, resource, signal),
     notifyOnChangeProps: [],
   });
   useEffect(
     () =>
-      liveEventStore.subscribe((event) => {
+      runtime.liveEventStore.subscribe((event) => {
         if (event?.resource === 'job') {
-          void queryClient.prefetchQuery({
-            queryKey: createDetailKey('job', event.id),
-            queryFn: () => readData(api.GET('/jobs/{id}', { params: { path: { id: event.id } } })),
+          void runtime.queryClient.prefetchQuery({
+            queryKey: createDetailKey('job', event.id, resource.name),
+            queryFn: () => resource.fetchRecord(runtime.api, event.id),
           });
         }
       }),
-    [api, queryClient, liveEventStore],
+    [runtime, resource],
   );
+}
+
+/**
+ * Keeps the checklist cached, and every open job of the user's locations with its inspection: all at
+ * each connection, then each change.
+ */
+export function useOpenJobSync(): void {
+  useResourceSync(JOB_RESOURCE);
+  useResourceSync(INSPECTION_RESOURCE);
+  useChecklist();
 }
 
 function normalizeSearchText(text: string): string {
@@ -94,7 +132,7 @@ export function searchCachedOpenJobs(
   queryClient: QueryClient,
   filter: ListFilter<'listJobs'>,
 ): Job[] {
-  return listCachedOpenJobs(queryClient)
+  return listCachedRecords(queryClient, JOB_RESOURCE)
     .filter((job) => matchesFilter(job, filter))
     .sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
 }

@@ -1,8 +1,9 @@
 import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
+import { useJobPhotos } from '@/api/job-photos';
 import { useAppRuntime } from '@/context/app-runtime';
-import type { NewCommand } from './commands';
-import { useEnqueueCommand } from './use-command-queue';
+import type { Command, NewCommand } from './commands';
+import { useEnqueueCommand, usePendingCommands } from './use-command-queue';
 
 type EnqueuePhoto = (
   temporaryUri: string,
@@ -18,6 +19,20 @@ export function useEnqueuePhoto(): EnqueuePhoto {
     await photoGateway.storePhoto(fileName, temporaryUri);
     await enqueueCommand(createCommand(fileName));
   };
+}
+
+/** Newest first. */
+export function usePhotoCommands(jobId: string): Command<'add_job_photo'>[] {
+  return usePendingCommands()
+    .filter((command) => command.type === 'add_job_photo')
+    .filter((command) => command.jobId === jobId)
+    .reverse();
+}
+
+/** Includes queued photos. */
+export function useJobPhotoCount(jobId: string): number {
+  const uploadedCount = useJobPhotos(jobId).data?.items.length ?? 0;
+  return uploadedCount + usePhotoCommands(jobId).length;
 }
 
 /** Null until the URI is resolved. */

@@ -5,18 +5,26 @@ import type { PhotoSource, PickResult } from './app-services';
 const MAX_EDGE_PIXELS = 2048;
 const JPEG_QUALITY = 0.8;
 
-/** Converts to JPEG, because the server does not read HEIC. Returns a temporary URI. */
-async function convertToJpeg({
+/**
+ * Returns a temporary URI. A PNG stays a PNG, because JPEG makes transparent pixels black. Any other
+ * format becomes JPEG, because the server does not read HEIC.
+ */
+async function encodeImage({
   uri,
   width,
   height,
+  mimeType,
 }: ImagePicker.ImagePickerAsset): Promise<string> {
   const context = ImageManipulator.manipulate(uri);
   if (Math.max(width, height) > MAX_EDGE_PIXELS) {
     context.resize(width > height ? { width: MAX_EDGE_PIXELS } : { height: MAX_EDGE_PIXELS });
   }
   const image = await context.renderAsync();
-  const result = await image.saveAsync({ format: SaveFormat.JPEG, compress: JPEG_QUALITY });
+  const result = await image.saveAsync(
+    mimeType === 'image/png'
+      ? { format: SaveFormat.PNG }
+      : { format: SaveFormat.JPEG, compress: JPEG_QUALITY },
+  );
   context.release();
   image.release();
   return result.uri;
@@ -33,7 +41,7 @@ export async function pickPhoto(source: PhotoSource): Promise<PickResult> {
   if (!asset) {
     return { status: 'cancelled' };
   }
-  return convertToJpeg(asset).then(
+  return encodeImage(asset).then(
     (uri) => ({ status: 'picked', uri }),
     () => ({ status: 'unreadable' }),
   );

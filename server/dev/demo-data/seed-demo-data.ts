@@ -7,6 +7,7 @@ import { seedCustomers } from './customers.js';
 import { seedDirectory } from './directory.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
 import { seedDueServices, seedOwnerHistory } from './history.js';
+import { seedInspection } from './inspections.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
 import { seedMessages } from './messages.js';
 import { seedPhotos } from './photos.js';
@@ -27,6 +28,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   const repairs = await seedCatalogue(devApp, garage);
   await seedJobs(devApp, { garage, customers, repairs });
   await seedPhotos(devApp, garage.advisor);
+  await seedInspection(devApp, garage.advisor);
   await seedDirectory(devApp);
   await seedOwnerHistory(devApp);
   await seedDueServices(devApp, garage.advisor);

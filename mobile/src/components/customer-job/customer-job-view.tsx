@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type JobAccess, useCustomerJob } from '@/api/customer-jobs';
 import type { CustomerJob } from '@/api/schema.generated';
+import { ReportSection } from '@/components/inspections/report-section';
 import { CustomerInvoiceSection } from '@/components/invoices/customer-invoice-section';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -48,6 +49,7 @@ function JobContent({
           <CustomerInvoiceSection access={access} invoice={invoice} currency={currency} />
         )}
         {estimate && <EstimateSection estimate={estimate} currency={currency} />}
+        {job.inspection.sharedAt !== null && <ReportSection findings={job.inspection.findings} />}
         {job.photos.length > 0 && <PhotosSection photos={job.photos} />}
         <JobTimeline events={events} timeZone={job.timeZone} />
         <VisitDetails job={job} />

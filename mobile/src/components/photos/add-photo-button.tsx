@@ -14,7 +14,7 @@ interface AddPhotoButtonProps {
   label: string;
   /** One sentence that says why the camera is needed. It precedes the system's permission dialog. */
   purpose: string;
-  onPick: (temporaryUri: string) => void;
+  onPick: (temporaryUri: string) => unknown;
 }
 
 function PhotoSourceSheet({
@@ -31,7 +31,7 @@ function PhotoSourceSheet({
     setStatus(result.status);
     if (result.status === 'picked') {
       onClose();
-      onPick(result.uri);
+      await onPick(result.uri);
     }
   }
 

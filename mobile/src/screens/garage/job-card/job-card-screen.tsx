@@ -1,11 +1,13 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { useJobActivity } from '@/api/job-activity';
 import { useJob } from '@/api/jobs';
 import { Chips, type Option } from '@/components/ui/chips';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { InspectionTab } from '../inspection/inspection-tab';
 import { ActivityTab } from './activity-tab';
 import { DetailsTab } from './details-tab';
 import { JobActionBar } from './job-action-bar';
@@ -14,13 +16,16 @@ import { JobSummaryCard } from './job-summary-card';
 import { PhotosTab, usePhotosTabLabel } from './photos-tab';
 import { WorkTab } from './work-tab';
 
-type TabName = 'work' | 'photos' | 'details' | 'activity';
+type TabName = 'work' | 'inspection' | 'photos' | 'details' | 'activity';
 
 export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactElement {
   const query = useJob(route.params.jobId);
+  // Caches the notes with the card, so that they are readable offline.
+  useJobActivity(route.params.jobId);
   const [tabName, setTabName] = useState<TabName>('work');
   const tabOptions: Option<TabName>[] = [
     { value: 'work', label: 'Work' },
+    { value: 'inspection', label: 'Inspection' },
     { value: 'photos', label: usePhotosTabLabel(route.params.jobId) },
     { value: 'details', label: 'Details' },
     { value: 'activity', label: 'Activity' },
@@ -46,6 +51,7 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
                 onChange={setTabName}
               />
               {tabName === 'work' && <WorkTab job={job} />}
+              {tabName === 'inspection' && <InspectionTab job={job} />}
               {tabName === 'photos' && <PhotosTab job={job} />}
               {tabName === 'details' && <DetailsTab job={job} />}
               {tabName === 'activity' && <ActivityTab job={job} />}

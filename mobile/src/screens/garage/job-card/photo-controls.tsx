@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { showSuccessToast } from '@/lib/toasts';
@@ -31,12 +32,19 @@ export function PhotoControls({ job, photo }: { job: Job; photo: JobPhoto }): Re
   return (
     <>
       <ListCard>
-        <SwitchRow
-          title="Share with customer"
-          subtitle={photo.isShared ? `${job.customerName} can see it.` : 'Only staff see it.'}
-          value={photo.isShared}
-          onChange={(isShared) => updatePhoto({ isShared })}
-        />
+        {photo.inspectionItemName ? (
+          <ListRow
+            title={`Inspection: ${photo.inspectionItemName}`}
+            subtitle="The customer sees it in the shared report and beside its estimate line."
+          />
+        ) : (
+          <SwitchRow
+            title="Share with customer"
+            subtitle={photo.isShared ? `${job.customerName} can see it.` : 'Only staff see it.'}
+            value={photo.isShared}
+            onChange={(isShared) => updatePhoto({ isShared })}
+          />
+        )}
       </ListCard>
       <Row gap="sm">
         <IconButton

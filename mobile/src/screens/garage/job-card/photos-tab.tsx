@@ -1,38 +1,33 @@
 import { type ReactElement, useState } from 'react';
-import { ApiError } from '@/api/api-error';
-import { getErrorMessage } from '@/api/error-messages';
 import { useJobPhotos } from '@/api/job-photos';
-import type { Job } from '@/api/schema.generated';
-import { AddPhotoButton } from '@/components/photos/add-photo-button';
+import type { Job, JobPhoto } from '@/api/schema.generated';
+import { AddJobPhotoButton } from '@/components/photos/add-job-photo-button';
 import { PendingPhotoTile, PhotoGrid, PhotoTile } from '@/components/photos/photo-grid';
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Badge } from '@/components/ui/badge';
-import { Banner } from '@/components/ui/banner';
 import { Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { StateMessage } from '@/components/ui/state-message';
 import { colors } from '@/constants/theme';
-import type { Command } from '@/offline/commands';
-import { usePendingCommands } from '@/offline/use-command-queue';
+import { useJobPhotoCount, usePhotoCommands } from '@/offline/use-pending-photos';
 import { PhotoControls } from './photo-controls';
 import { NewPhotoSheet } from './photo-sheets';
 
-/** The server's limit. It is checked before the camera opens, because a refused photo is deleted. */
-const MAX_PHOTOS_PER_JOB = 100;
-
 const SHARED_BADGE = { label: 'Shared', icon: 'eye', color: colors.success };
+const INSPECTION_BADGE = { label: 'Inspection', icon: 'clipboard-check', color: colors.violet };
 const INTERNAL_BADGE = { label: 'Staff only', icon: 'lock', color: colors.textMuted };
 
-function usePhotoCommands(jobId: string): Command<'add_job_photo'>[] {
-  return usePendingCommands()
-    .filter((command) => command.type === 'add_job_photo')
-    .filter((command) => command.jobId === jobId)
-    .reverse();
+function PhotoBadge({ photo }: { photo: JobPhoto }): ReactElement {
+  const sharingBadge = photo.isShared ? SHARED_BADGE : INTERNAL_BADGE;
+  return (
+    <Row>
+      <Badge {...(photo.inspectionItemName ? INSPECTION_BADGE : sharingBadge)} />
+    </Row>
+  );
 }
 
 export function usePhotosTabLabel(jobId: string): string {
-  const uploadedCount = useJobPhotos(jobId).data?.items.length ?? 0;
-  const photoCount = uploadedCount + usePhotoCommands(jobId).length;
+  const photoCount = useJobPhotoCount(jobId);
   return photoCount > 0 ? `Photos ${photoCount}` : 'Photos';
 }
 
@@ -42,23 +37,10 @@ export function PhotosTab({ job }: { job: Job }): ReactElement {
   const [pickedUri, setPickedUri] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const photos = query.data?.items ?? [];
-  const photoCount = photos.length + commands.length;
-  const hasPhotos = photoCount > 0;
+  const hasPhotos = photos.length + commands.length > 0;
   return (
     <>
-      {photoCount < MAX_PHOTOS_PER_JOB ? (
-        <AddPhotoButton
-          label="Add photo"
-          purpose="Baylight uses the camera to record the vehicle’s condition."
-          onPick={setPickedUri}
-        />
-      ) : (
-        <Banner
-          icon="image"
-          color={colors.warning}
-          message={getErrorMessage(new ApiError('PHOTO_LIMIT'))}
-        />
-      )}
+      <AddJobPhotoButton jobId={job.id} onPick={setPickedUri} />
       {hasPhotos && (
         <PhotoGrid>
           {commands.map((command) => (
@@ -68,11 +50,7 @@ export function PhotosTab({ job }: { job: Job }): ReactElement {
             <PhotoTile
               key={photo.id}
               photo={photo}
-              status={
-                <Row>
-                  <Badge {...(photo.isShared ? SHARED_BADGE : INTERNAL_BADGE)} />
-                </Row>
-              }
+              status={<PhotoBadge photo={photo} />}
               onPress={() => setSelectedId(photo.id)}
             />
           ))}

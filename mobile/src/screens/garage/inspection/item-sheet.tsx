@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import * as yup from 'yup';
+import type { InspectionItem, Job } from '@/api/schema.generated';
+import { FormSheet } from '@/components/form/form-sheet';
+import { TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { AddJobPhotoButton } from '@/components/photos/add-job-photo-button';
+import { longTextSchema } from '@/lib/field-schemas';
+import { useEnqueuePhoto } from '@/offline/use-pending-photos';
+import { ItemPhotos } from './item-photos';
+
+const noteSchema = yup.object({ note: longTextSchema });
+
+interface ItemSheetProps {
+  job: Job;
+  item: InspectionItem;
+  onSaveNote: (note: string) => Promise<void>;
+  onClose: () => void;
+}
+
+/** A photo is queued as soon as it is picked, so closing the sheet cannot lose it. */
+export function ItemSheet({ job, item, onSaveNote, onClose }: ItemSheetProps): ReactElement {
+  const enqueuePhoto = useEnqueuePhoto();
+  const serverValues = { note: item.note ?? '' };
+  const form = useAppForm({
+    schema: noteSchema,
+    defaultValues: serverValues,
+    serverValues,
+    async onSubmit({ note }) {
+      if (note !== serverValues.note) {
+        await onSaveNote(note);
+      }
+    },
+    onSuccess: onClose,
+  });
+
+  function addPhoto(temporaryUri: string): Promise<void> {
+    return enqueuePhoto(temporaryUri, (fileName) => ({
+      type: 'add_job_photo',
+      subject: job.number,
+      jobId: job.id,
+      fileName,
+      body: { inspectionItemName: item.name, caption: item.name },
+    }));
+  }
+
+  return (
+    <FormSheet
+      title={item.name}
+      subtitle="The customer sees the note and photos in the report."
+      form={form}
+      submitLabel="Done"
+      onClose={onClose}
+    >
+      <TextField control={form.control} name="note" label="Note (optional)" kind="multiline" />
+      <ItemPhotos jobId={job.id} itemName={item.name} />
+      <AddJobPhotoButton jobId={job.id} onPick={addPhoto} />
+    </FormSheet>
+  );
+}

@@ -1,0 +1,55 @@
+import { type ReactElement, useState } from 'react';
+import { useQuoteFinding } from '@/api/inspections';
+import type { InspectionItem, Job } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { EditLineSheet } from '../estimate/line-sheets';
+
+interface QuoteButtonProps {
+  job: Job;
+  item: InspectionItem;
+  /** True while the server does not yet have this device's results. */
+  isSyncPending: boolean;
+}
+
+/** Adds a finding to the estimate, and opens its line for pricing. */
+export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): ReactElement {
+  const quoteFinding = useQuoteFinding(job.id, item.name);
+  const [isEditing, setIsEditing] = useState(false);
+  const line = job.lineItems.find(({ id }) => id === item.lineItemId);
+
+  async function addLine(): Promise<void> {
+    await quoteFinding();
+    setIsEditing(true);
+  }
+
+  if (!line) {
+    return (
+      <Button
+        label="Add to estimate"
+        accessibilityLabel={`Add to estimate: ${item.name}`}
+        icon="plus"
+        variant="tinted"
+        isCompact
+        isDisabled={isSyncPending}
+        onPress={addLine}
+      />
+    );
+  }
+  return (
+    <>
+      <Button
+        label={joinDetails(
+          line.status === 'declined' ? 'Declined' : 'On the estimate',
+          formatMoney(line.total, job.currency),
+        )}
+        trailingIcon="chevron-right"
+        variant="secondary"
+        isCompact
+        onPress={() => setIsEditing(true)}
+      />
+      {isEditing && <EditLineSheet job={job} line={line} onClose={() => setIsEditing(false)} />}
+    </>
+  );
+}

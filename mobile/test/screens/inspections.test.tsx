@@ -1,0 +1,121 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, waitFor } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import {
+  listInspectionItems,
+  recordResult,
+  requestInspectionShare,
+  URGENT_RESULT,
+} from '../../../server/test/factories/inspections';
+import { createJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import { addJobPhoto } from '../../../server/test/factories/media';
+import { readBody } from '../../../server/test/support/api-client';
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  selectChip,
+  waitUntilAbsent,
+} from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+  await readBody(admin.put('/checklist').send({ itemNames: ['Horn', 'Rear brakes'] }));
+});
+
+async function openInspectionTab() {
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+  await selectChip('Inspection');
+}
+
+function waitUntilCached(queryName) {
+  return waitFor(async () =>
+    expect(await AsyncStorage.getItem(`baylight.cache.${admin.user.id}.0`)).toContain(queryName),
+  );
+}
+
+it('syncs an offline inspection of a job that was never viewed', async () => {
+  const { network } = await renderApp({ account: admin });
+  await waitUntilCached(`"${job.id}","inspection"`);
+  await waitUntilCached(`"${job.id}","detail"`);
+  await waitUntilCached('"checklist"');
+  network.setOnline(false);
+  await openTab('Jobs');
+  await pressButton(new RegExp(job.number));
+  await selectChip('Inspection');
+  await selectChip('Rear brakes: Urgent');
+  await pressButton('Note, photo: Rear brakes');
+  await fillFields({ 'Note (optional)': URGENT_RESULT.note });
+  await pressButton('Add photo');
+  await pressButton(/Take a photo/);
+  await pressButton('Done');
+  await pressButton('Mark the rest good');
+  await screen.findByText('2 of 2 checked');
+
+  network.setOnline(true);
+
+  await screen.findByRole('button', { name: 'Photo 1 of Rear brakes' });
+  await waitUntilAbsent('Pending sync');
+  expect(await listInspectionItems(admin, job)).toMatchObject([{ rating: 'good' }, URGENT_RESULT]);
+});
+
+it('adds a finding to the estimate and opens its line for pricing', async () => {
+  await recordResult(admin, job);
+  await openInspectionTab();
+
+  await pressButton('Add to estimate: Rear brakes');
+  await fillFields({ 'Hourly rate': '90' });
+  await pressButton('Save');
+
+  expect(await screen.findByText(/On the estimate.*90\.00/)).toBeVisible();
+});
+
+it('shares the report', async () => {
+  await recordResult(admin, job);
+  await openInspectionTab();
+
+  await pressButton('Share report');
+
+  expect(await screen.findByText('Shared')).toBeVisible();
+});
+
+it('shows the photo of a shared finding on the tracking link', async () => {
+  await recordResult(admin, job);
+  await addJobPhoto(admin, job, { inspectionItemName: URGENT_RESULT.name });
+  await readBody(requestInspectionShare(admin, job));
+
+  await renderApp({ path: `t/${getTrackingToken(job)}` });
+
+  expect(await screen.findByRole('button', { name: 'Photo 1 of Rear brakes' })).toBeVisible();
+});
+
+describe('the checklist editor', () => {
+  beforeEach(() => renderApp({ account: admin, path: 'settings/checklist' }));
+
+  it('saves the edited items in their order', async () => {
+    await pressButton('Add item');
+    await fillFields({ 'Item 3': 'Tow bar' });
+    await pressButton('Move item 3 up');
+    await pressButton('Remove item 1');
+
+    await pressButton('Save checklist');
+
+    await screen.findByText('Checklist saved');
+    expect(await readBody(admin.get('/checklist'))).toEqual({
+      itemNames: ['Tow bar', 'Rear brakes'],
+    });
+  });
+
+  it('reports a duplicate item', async () => {
+    await fillFields({ 'Item 2': ' horn' });
+
+    await pressButton('Save checklist');
+
+    expect(await screen.findByText('This item is already on the list')).toBeVisible();
+  });
+});
