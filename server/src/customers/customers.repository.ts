@@ -19,7 +19,7 @@ const rejectDuplicatePhone = mapUniqueViolation(
 );
 
 /** Includes the national form, whose trunk prefix (the 0 of 07700) is not part of E.164. */
-function createSearchText(name: string, phone: string, isPhoneUnconfirmed = false): string {
+export function createSearchText(name: string, phone: string, isPhoneUnconfirmed = false): string {
   const parts = isPhoneUnconfirmed ? [name] : [name, phone, formatNationalPhone(phone)];
   return parts.map(normalizeSearchText).join('!');
 }

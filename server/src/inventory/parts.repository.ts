@@ -15,7 +15,7 @@ const MAX_SEARCH_FIELD_LENGTH = 900;
 const PART_COLUMNS = `parts.*,
   (SELECT name FROM locations WHERE id = parts.location_id) AS location_name`;
 
-function createSearchText({ name, sku }: Pick<Part, 'name' | 'sku'>): string {
+export function createSearchText({ name, sku }: Pick<Part, 'name' | 'sku'>): string {
   return [name, sku]
     .map((text) => normalizeSearchText(text).slice(0, MAX_SEARCH_FIELD_LENGTH))
     .join(' ')

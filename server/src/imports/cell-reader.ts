@@ -1,0 +1,96 @@
+import type { OdometerUnit } from '../vehicles/vehicles.schemas.js';
+import { findOdometerUnit, type Interpretation, interpretDate, interpretNumber } from './cell-rules.js';
+import type { ImportTable } from './import-table.js';
+import type { ImportField, ImportOptions, ImportQuestion } from './imports.schemas.js';
+import type { Cell, SheetRow } from './spreadsheet-reader.js';
+
+type FormatParameter = ImportQuestion['parameter'];
+
+const INTERPRETERS = { dateOrder: interpretDate, decimalSeparator: interpretNumber };
+const DECIMAL_FIELDS: ImportField[] = ['qty', 'cost', 'price', 'minQty'];
+
+/** Converts cells to values. A blank cell is undefined, and unreadable text stays text. */
+export class CellReader {
+  /** The first value for each parameter that neither the file nor the options decide. */
+  readonly questions = new Map<FormatParameter, ImportQuestion>();
+  private readonly formatsByField = new Map<ImportField, string[]>();
+
+  constructor(
+    private readonly table: ImportTable,
+    private readonly options: ImportOptions,
+  ) {}
+
+  readText(row: SheetRow, field: ImportField): string | undefined {
+    return this.getCell(row, field)?.toString();
+  }
+
+  /** In a whole number, a separator before three digits can only group thousands. */
+  readInteger(row: SheetRow, field: ImportField): Cell | undefined {
+    const cell = this.getCell(row, field);
+    const results = typeof cell === 'string' ? interpretNumber(cell).map(({ result }) => Number(result)) : [];
+    return results.length > 0 ? Math.max(...results) : cell;
+  }
+
+  readDecimal(row: SheetRow, field: ImportField): Cell | undefined {
+    return this.readFormattedValue(row, field, 'decimalSeparator');
+  }
+
+  readDate(row: SheetRow): Cell | undefined {
+    return this.readFormattedValue(row, 'date', 'dateOrder');
+  }
+
+  /** Takes the unit from its own column, the odometer cell or the odometer header. */
+  readOdometerUnit(row: SheetRow, defaultUnit: OdometerUnit): string {
+    const unitText = this.readText(row, 'odometerUnit');
+    if (unitText) {
+      return findOdometerUnit(unitText) ?? unitText;
+    }
+    const [index = -1] = this.table.indexesByField.get('odometer') ?? [];
+    return findOdometerUnit(this.readText(row, 'odometer') ?? '') ?? findOdometerUnit(this.table.headers[index] ?? '') ?? defaultUnit;
+  }
+
+  private getCell({ cells }: SheetRow, field: ImportField): Cell | undefined {
+    return this.table.indexesByField.get(field)?.map((index) => cells[index] ?? '').find((cell) => cell !== '');
+  }
+
+  private readFormattedValue(row: SheetRow, field: ImportField, parameter: FormatParameter): Cell | undefined {
+    const cell = this.getCell(row, field);
+    if (typeof cell !== 'string') {
+      return cell;
+    }
+    const options = INTERPRETERS[parameter](cell);
+    const [first, second] = options;
+    if (!first || !second || first.result === second.result) {
+      return first?.result ?? cell;
+    }
+    const format = this.detectFormat(field, parameter) ?? this.options[parameter];
+    if (!format && !this.questions.has(parameter)) {
+      this.questions.set(parameter, { parameter, line: row.line, value: cell, options });
+    }
+    return format === second.answer ? second.result : first.result;
+  }
+
+  /** A number column that has no decisive value follows the other number columns. */
+  private detectFormat(field: ImportField, parameter: FormatParameter): string | undefined {
+    const columnFormats = this.listEvidentFormats(field, INTERPRETERS[parameter]);
+    const formats = columnFormats.length === 0 && parameter === 'decimalSeparator'
+      ? DECIMAL_FIELDS.flatMap((otherField) => this.listEvidentFormats(otherField, interpretNumber))
+      : columnFormats;
+    return new Set(formats).size === 1 ? formats[0] : undefined;
+  }
+
+  /** Returns the formats of the column's values that are valid in only one format. */
+  private listEvidentFormats(field: ImportField, interpretText: (text: string) => Interpretation[]): string[] {
+    let formats = this.formatsByField.get(field);
+    if (!formats) {
+      const answers = this.table.rows.flatMap((row) => {
+        const cell = this.getCell(row, field);
+        const options = typeof cell === 'string' ? interpretText(cell) : [];
+        return options.length === 1 ? options.map(({ answer }) => answer) : [];
+      });
+      formats = [...new Set(answers)];
+      this.formatsByField.set(field, formats);
+    }
+    return formats;
+  }
+}

@@ -1,0 +1,94 @@
+import { z } from 'zod';
+import { parsePhone } from '../common/phone.js';
+import { phoneInputSchema } from '../common/schemas.js';
+import { normalizeSearchText } from '../common/search-text.js';
+import { type CustomerInput, customerInputSchema } from '../customers/customers.schemas.js';
+import type { ImportedVehicle } from '../vehicles/vehicle-imports.repository.js';
+import { getMaxModelYear } from '../vehicles/vehicle-rules.js';
+import { vehicleInputSchema } from '../vehicles/vehicles.schemas.js';
+import type { CellReader } from './cell-reader.js';
+import { readTable } from './import-table.js';
+import type { ImportOptions } from './imports.schemas.js';
+import { type FileReport, parseRecords } from './record-parser.js';
+import type { SheetRow } from './spreadsheet-reader.js';
+import { CUSTOMER_LAYOUT } from './table-layouts.js';
+
+const MILE_COUNTRY_CODES = ['US', 'GB'];
+const NAME_PART_FIELDS = ['firstName', 'middleName', 'lastName'] as const;
+
+/** Google Contacts joins several values with ":::". */
+function getFirstValue(text: string | undefined): string | undefined {
+  return text?.split(/:::|[;,\n]/, 1)[0];
+}
+
+function findPhone(text: string, countryCode: string): string | undefined {
+  try {
+    return parsePhone(text, 'phone', countryCode);
+  } catch {
+    return undefined;
+  }
+}
+
+function readName(reader: CellReader, row: SheetRow): string | undefined {
+  const name = reader.readText(row, 'name');
+  const [firstName, middleName, lastName] = NAME_PART_FIELDS.map((field) => reader.readText(row, field));
+  // Beside a "Surname" column, "Name" can hold only the first name.
+  if (name && (firstName || !lastName || name.includes(lastName))) {
+    return name;
+  }
+  return [name ?? firstName, middleName, lastName].filter(Boolean).join(' ') || reader.readText(row, 'company');
+}
+
+function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): object | undefined {
+  const values = {
+    plate: reader.readText(row, 'plate'),
+    make: reader.readText(row, 'make'),
+    model: reader.readText(row, 'model'),
+    year: reader.readInteger(row, 'year'),
+    vin: reader.readText(row, 'vin'),
+    odometer: reader.readInteger(row, 'odometer'),
+  };
+  const defaultUnit = MILE_COUNTRY_CODES.includes(countryCode) ? 'mi' : 'km';
+  return Object.values(values).some(Boolean) ? { ...values, odometerUnit: reader.readOdometerUnit(row, defaultUnit) } : undefined;
+}
+
+/** Rows with the same phone number and name describe one customer with several vehicles. */
+export async function parseCustomers(content: Buffer, options: ImportOptions, countryCode: string, now: Date): Promise<{ report: FileReport; customers: CustomerInput[]; vehicles: ImportedVehicle[] }> {
+  const customersByPhone = new Map<string, CustomerInput>();
+  const vehiclesByKey = new Map<string, ImportedVehicle>();
+  const report = await parseRecords(await readTable(content, CUSTOMER_LAYOUT), options, {
+    schema: customerInputSchema.extend({
+      phone: phoneInputSchema.transform((text) => findPhone(text, countryCode)).pipe(z.string()),
+      isSmsRefused: z.stringbool().default(false),
+      vehicle: vehicleInputSchema.extend({ year: vehicleInputSchema.shape.year.max(getMaxModelYear(now)) }).partial({ odometer: true }).optional(),
+    }),
+    readValues: (reader, row) => ({
+      name: readName(reader, row)?.replace(/\s+/g, ' '),
+      phone: getFirstValue(reader.readText(row, 'phone')),
+      email: getFirstValue(reader.readText(row, 'email')),
+      address: reader.readText(row, 'address'),
+      isSmsRefused: reader.readText(row, 'isSmsRefused'),
+      vehicle: readVehicle(reader, row, countryCode),
+    }),
+    collectRecord({ vehicle, ...values }) {
+      const { phone } = values;
+      const customer = customersByPhone.get(phone) ?? values;
+      if (customer.name !== values.name && normalizeSearchText(customer.name) !== normalizeSearchText(values.name)) {
+        return 'phone';
+      }
+      if (vehicle) {
+        const key = `${phone} ${vehicle.plate}`;
+        if (vehiclesByKey.has(key)) {
+          return 'plate';
+        }
+        vehiclesByKey.set(key, { phone, ...vehicle });
+      }
+      customer.email ??= values.email;
+      customer.address ??= values.address;
+      customer.isSmsRefused ||= values.isSmsRefused;
+      customersByPhone.set(phone, customer);
+      return undefined;
+    },
+  });
+  return { report, customers: [...customersByPhone.values()], vehicles: [...vehiclesByKey.values()] };
+}

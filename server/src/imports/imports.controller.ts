@@ -1,0 +1,37 @@
+import { Controller, Post, Query } from '@nestjs/common';
+import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorators.js';
+import type { Staff } from '../common/access/session.js';
+import { IdParam, Returns } from '../common/decorators.js';
+import { AcceptsFile, FileContent } from '../common/file-upload.js';
+import { MAX_FILE_MEGABYTES } from './import-limits.js';
+import { type GarageImportQuery, garageImportQuerySchema, type ImportResult, importResultSchema, type LogImportQuery, logImportQuerySchema } from './imports.schemas.js';
+import { ImportsService } from './imports.service.js';
+
+@Controller()
+export class ImportsController {
+  constructor(private readonly importsService: ImportsService) {}
+
+  @Post('imports/customers')
+  @Audience('admin')
+  @AcceptsFile(MAX_FILE_MEGABYTES, 'IMPORT_TOO_LARGE')
+  @Returns(importResultSchema)
+  importCustomers(@CurrentStaff() staff: Staff, @FileContent() content: Buffer, @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery): Promise<ImportResult> {
+    return this.importsService.importCustomers(staff, content, query);
+  }
+
+  @Post('imports/parts')
+  @Audience('admin')
+  @AcceptsFile(MAX_FILE_MEGABYTES, 'IMPORT_TOO_LARGE')
+  @Returns(importResultSchema)
+  importParts(@CurrentStaff() staff: Staff, @FileContent() content: Buffer, @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery): Promise<ImportResult> {
+    return this.importsService.importParts(staff, content, query);
+  }
+
+  @Post('me/vehicles/:id/imports')
+  @Audience('user')
+  @AcceptsFile(MAX_FILE_MEGABYTES, 'IMPORT_TOO_LARGE')
+  @Returns(importResultSchema)
+  importLogEntries(@CurrentUserId() userId: string, @IdParam() vehicleId: string, @FileContent() content: Buffer, @Query({ schema: logImportQuerySchema }) query: LogImportQuery): Promise<ImportResult> {
+    return this.importsService.importLogEntries(userId, vehicleId, content, query);
+  }
+}

@@ -1,0 +1,37 @@
+import { min } from 'date-fns';
+import { calendarDateSchema, getCalendarDate, getInstant } from '../common/calendar.js';
+import type { ImportedLogEntry } from '../service-records/log-entry-imports.repository.js';
+import { serviceRecordInputSchema } from '../service-records/service-records.schemas.js';
+import { type OdometerUnit, odometerUnitSchema } from '../vehicles/vehicles.schemas.js';
+import { readTable } from './import-table.js';
+import type { LogImportQuery } from './imports.schemas.js';
+import { type FileReport, parseRecords } from './record-parser.js';
+import { LOG_ENTRY_LAYOUT } from './table-layouts.js';
+
+export async function parseLogEntries(content: Buffer, query: LogImportQuery, defaultUnit: OdometerUnit, now: Date): Promise<{ report: FileReport; entries: ImportedLogEntry[] }> {
+  const { timeZone = 'UTC' } = query;
+  const today = getCalendarDate(now, timeZone);
+  const entriesByKey = new Map<string, ImportedLogEntry>();
+  const report = await parseRecords(await readTable(content, LOG_ENTRY_LAYOUT), query, {
+    schema: serviceRecordInputSchema.pick({ odometer: true, description: true, cost: true }).extend({
+      date: calendarDateSchema.refine((date) => date <= today, { params: { isFutureDate: true } }),
+      odometerUnit: odometerUnitSchema,
+    }),
+    readValues: (reader, row) => ({
+      date: reader.readDate(row),
+      description: [reader.readText(row, 'description'), reader.readText(row, 'notes')].join('\n'),
+      cost: reader.readDecimal(row, 'cost') ?? 0,
+      odometer: reader.readInteger(row, 'odometer'),
+      odometerUnit: reader.readOdometerUnit(row, defaultUnit),
+    }),
+    collectRecord(entry) {
+      const key = JSON.stringify(entry);
+      if (entriesByKey.has(key)) {
+        return 'description';
+      }
+      entriesByKey.set(key, { ...entry, readAt: min([now, getInstant(entry.date, '23:59', timeZone)]) });
+      return undefined;
+    },
+  });
+  return { report, entries: [...entriesByKey.values()] };
+}

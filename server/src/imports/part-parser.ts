@@ -1,0 +1,52 @@
+import { z } from 'zod';
+import { createDecimalSchema, MAX_QUANTITY } from '../common/money.js';
+import { normalizeSearchText } from '../common/search-text.js';
+import { type PartInput, partInputSchema } from '../inventory/parts.schemas.js';
+import type { Location } from '../locations/locations.schemas.js';
+import { type ImportTable, readTable } from './import-table.js';
+import type { GarageImportQuery } from './imports.schemas.js';
+import { type FileReport, parseRecords } from './record-parser.js';
+import { PART_LAYOUT } from './table-layouts.js';
+
+/** False for the list of one location, and for a "Location" column that holds shelf names. */
+function coversSeveralLocations(table: ImportTable, idsByName: Map<string, string>): boolean {
+  const [index = -1] = table.indexesByField.get('location') ?? [];
+  const names = new Set(table.rows.map(({ cells }) => normalizeSearchText(String(cells[index] ?? ''))));
+  return names.size > 1 && [...names].some((name) => idsByName.has(name));
+}
+
+export async function parseParts(content: Buffer, query: GarageImportQuery, locations: Location[]): Promise<{ report: FileReport; parts: PartInput[] }> {
+  const table = await readTable(content, PART_LAYOUT);
+  const idsByName = new Map(locations.map(({ id, name }) => [normalizeSearchText(name), id]));
+  if (!coversSeveralLocations(table, idsByName)) {
+    table.indexesByField.delete('location');
+  }
+  const partsByKey = new Map<string, PartInput>();
+  const report = await parseRecords(table, query, {
+    schema: partInputSchema.omit({ locationId: true }).extend({
+      location: z.string(),
+      qty: createDecimalSchema(-MAX_QUANTITY, MAX_QUANTITY, 3),
+    }),
+    readValues(reader, row) {
+      const locationName = reader.readText(row, 'location');
+      return {
+        location: locationName ? idsByName.get(normalizeSearchText(locationName)) : query.locationId,
+        sku: reader.readText(row, 'sku'),
+        name: reader.readText(row, 'name'),
+        qty: reader.readDecimal(row, 'qty') ?? 0,
+        cost: reader.readDecimal(row, 'cost') ?? 0,
+        price: reader.readDecimal(row, 'price') ?? 0,
+        minQty: reader.readDecimal(row, 'minQty') ?? 0,
+      };
+    },
+    collectRecord({ location: locationId, ...part }) {
+      const key = `${locationId} ${part.sku.toLowerCase()}`;
+      if (partsByKey.has(key)) {
+        return 'sku';
+      }
+      partsByKey.set(key, { locationId, ...part });
+      return undefined;
+    },
+  });
+  return { report, parts: [...partsByKey.values()] };
+}

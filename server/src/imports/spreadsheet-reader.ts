@@ -1,0 +1,81 @@
+import chardet from 'chardet';
+import iconv from 'iconv-lite';
+import Papa from 'papaparse';
+import readXlsxFile from 'read-excel-file/universal';
+import { ApiError } from '../common/errors/api-error.js';
+import { unescapeCell } from '../common/spreadsheet-text.js';
+import { enforceLimit, enforceWorkbookLimits, MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT } from './import-limits.js';
+
+const ZIP_SIGNATURE = 'PK\x03\x04';
+/** The precision of a spreadsheet program. Further digits are binary rounding error. */
+const SIGNIFICANT_DIGIT_COUNT = 15;
+
+/** Trimmed text, or the value of a numeric XLSX cell. */
+export type Cell = string | number;
+
+export interface SheetRow {
+  line: number;
+  cells: Cell[];
+  hasUnclosedQuote?: boolean;
+}
+
+function hasContent({ cells }: SheetRow): boolean {
+  return cells.some((cell) => cell !== '');
+}
+
+function normalizeText(text: string): string {
+  return text.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').replace(/[\u200b\ufeff]/g, '').normalize().trim();
+}
+
+function convertWorkbookCell(value: unknown): Cell {
+  if (typeof value === 'number') {
+    return Number(value.toPrecision(SIGNIFICANT_DIGIT_COUNT));
+  }
+  if (value instanceof Date) {
+    return value.toISOString().slice(0, 10);
+  }
+  return typeof value === 'string' || typeof value === 'boolean' ? normalizeText(String(value)) : '';
+}
+
+async function readWorkbook(content: Buffer): Promise<SheetRow[][]> {
+  enforceWorkbookLimits(content);
+  const sheets = await readXlsxFile(new Uint8Array(content).buffer);
+  return sheets.map(({ data }) =>
+    data.map((values, index) => ({ line: index + 1, cells: values.map(convertWorkbookCell) })).filter(hasContent),
+  );
+}
+
+function readCsv(content: Buffer): SheetRow[] {
+  const text = iconv.decode(content, chardet.detect(content) ?? 'utf8').replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) {
+    throw new Error('The content is binary');
+  }
+  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy', fastMode: false }).meta;
+  const rows: SheetRow[] = [];
+  let line = 0;
+  Papa.parse<string[]>(text, {
+    delimiter,
+    // Fast mode splits the whole text before the first step, which would delay the row limit.
+    fastMode: false,
+    step({ data, errors }) {
+      line += 1;
+      const cells = data.map((cell) => normalizeText(unescapeCell(cell)));
+      const row = { line, cells, hasUnclosedQuote: errors.length > 0 };
+      if (hasContent(row)) {
+        rows.push(row);
+        enforceLimit(rows.length - MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT, 'rows');
+      }
+    },
+  });
+  return rows;
+}
+
+/** Returns the non-empty rows of each sheet. A CSV file has one sheet. */
+export async function readSheets(content: Buffer): Promise<SheetRow[][]> {
+  try {
+    const isWorkbook = content.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
+    return isWorkbook ? await readWorkbook(content) : [readCsv(content)];
+  } catch (error) {
+    throw error instanceof ApiError ? error : new ApiError('UNREADABLE_FILE', `file is not valid CSV or XLSX: ${String(error)}`);
+  }
+}

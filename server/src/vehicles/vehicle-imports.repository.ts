@@ -1,0 +1,64 @@
+import { runInBatches } from '../common/database/batches.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { normalizeSearchText } from '../common/search-text.js';
+import type { NewVehicle } from './vehicles.schemas.js';
+
+/** `phone` identifies the garage's customer. */
+export type ImportedVehicle = NewVehicle & { phone: string };
+
+/** LIMIT forces one index lookup per row, because the statistics predate the imported customers. */
+const FROM_INPUT = `
+  FROM json_to_recordset($2) AS input (phone text, plate text, "searchText" text, make text,
+    model text, year integer, vin text, odometer integer, "odometerUnit" text)
+  CROSS JOIN LATERAL (
+    SELECT id AS customer_id FROM customers
+    WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed
+    LIMIT 1
+  ) AS customer`;
+
+export function countExistingVehicles(client: DatabaseClient, garageId: string, vehicles: ImportedVehicle[]): Promise<number> {
+  return runInBatches(vehicles, (batch) =>
+    client.executeStatement(
+      `SELECT ${FROM_INPUT}
+       JOIN vehicles ON garage_customer_id = customer_id AND vehicles.plate = input.plate`,
+      [garageId, JSON.stringify(batch)],
+    ),
+  );
+}
+
+/** Also records each new vehicle's odometer reading. Returns the number of inserted vehicles. */
+export function insertMissingVehicles(client: DatabaseClient, garageId: string, vehicles: ImportedVehicle[], now: Date): Promise<number> {
+  return runInBatches(vehicles, (batch) =>
+    client.executeStatement(
+      `WITH candidates AS (SELECT gen_random_uuid() AS id, * ${FROM_INPUT}),
+       inserted AS (
+         INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
+           year, vin, odometer_unit)
+         SELECT id, $1, customer_id, plate, "searchText", make, model, year, vin, "odometerUnit"
+         FROM candidates
+         ON CONFLICT (garage_customer_id, plate) DO NOTHING
+         RETURNING id
+       ),
+       readings AS (
+         INSERT INTO odometer_readings (vehicle_id, read_at, value, unit)
+         SELECT id, $3, odometer, "odometerUnit"
+         FROM inserted JOIN candidates USING (id)
+         WHERE odometer IS NOT NULL
+       )
+       SELECT FROM inserted`,
+      [garageId, JSON.stringify(batch.map((vehicle) => ({ ...vehicle, searchText: normalizeSearchText(vehicle.plate) }))), now],
+    ),
+  );
+}
+
+/** Each `id` is that of a service record. Among the readings of one day, the highest is the latest. */
+export async function insertRecordReadings(client: DatabaseClient, records: { id: string; readAt?: Date }[]): Promise<void> {
+  await client.executeStatement(
+    `INSERT INTO odometer_readings (vehicle_id, read_at, value, unit, service_record_id)
+     SELECT vehicle_id, "readAt", odometer, odometer_unit, id
+     FROM json_to_recordset($1) AS input (id uuid, "readAt" timestamptz)
+     JOIN service_records USING (id)
+     ORDER BY date, odometer`,
+    [JSON.stringify(records)],
+  );
+}

@@ -1,0 +1,22 @@
+import { createOwnVehicle } from '../factories/customers.js';
+
+function buildFile(text) {
+  return { name: 'import.csv', buffer: Buffer.from(text) };
+}
+
+function createGarageImportCase(text) {
+  return { audience: 'admin', scope: 'garage', arrange: ({ admin }) => ({ query: { locationId: admin.locationId }, file: buildFile(text) }) };
+}
+
+export const cases = {
+  importCustomers: createGarageImportCase('Name,Phone\nMei Tanaka,647-555-0121'),
+  importParts: createGarageImportCase('SKU,Name\nAF-1,Air filter'),
+  importLogEntries: {
+    audience: 'user',
+    scope: 'owner',
+    arrange: async ({ owner }) => ({
+      params: { id: (await createOwnVehicle(owner, { plate: 'IMPORT1' })).id },
+      file: buildFile('Date,Description,Odometer\n2025-05-06,Battery,30000'),
+    }),
+  },
+};
