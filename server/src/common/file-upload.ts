@@ -1,4 +1,12 @@
-import { applyDecorators, type CallHandler, createParamDecorator, type ExecutionContext, Injectable, PayloadTooLargeException, UseInterceptors } from '@nestjs/common';
+import {
+  applyDecorators,
+  type CallHandler,
+  createParamDecorator,
+  type ExecutionContext,
+  Injectable,
+  PayloadTooLargeException,
+  UseInterceptors,
+} from '@nestjs/common';
 import { FileInterceptor } from '@nestjs/platform-express';
 import { ApiBody, ApiConsumes } from '@nestjs/swagger';
 import type { Observable } from 'rxjs';
@@ -11,13 +19,19 @@ export function AcceptsFile(maxMegabytes: number, limitErrorCode: ErrorCode): Me
   class UploadInterceptor extends FileInterceptor('file', {
     limits: { fileSize: maxMegabytes * 1024 * 1024, files: 1, fields: 10 },
   }) {
-    override async intercept(context: ExecutionContext, next: CallHandler): Promise<Observable<unknown>> {
+    override async intercept(
+      context: ExecutionContext,
+      next: CallHandler,
+    ): Promise<Observable<unknown>> {
       try {
         return await super.intercept(context, next);
       } catch (error) {
         throw error instanceof PayloadTooLargeException
           ? new ApiError(limitErrorCode, `file exceeds the limit of ${maxMegabytes} MB`)
-          : new ApiError('VALIDATION_FAILED', 'Expected a complete multipart body with one file in the field "file"');
+          : new ApiError(
+              'VALIDATION_FAILED',
+              'Expected a complete multipart body with one file in the field "file"',
+            );
       }
     }
   }
@@ -25,7 +39,13 @@ export function AcceptsFile(maxMegabytes: number, limitErrorCode: ErrorCode): Me
   return applyDecorators(
     UseInterceptors(UploadInterceptor),
     ApiConsumes('multipart/form-data'),
-    ApiBody({ schema: { type: 'object', required: ['file'], properties: { file: { type: 'string', format: 'binary' } } } }),
+    ApiBody({
+      schema: {
+        type: 'object',
+        required: ['file'],
+        properties: { file: { type: 'string', format: 'binary' } },
+      },
+    }),
   );
 }
 

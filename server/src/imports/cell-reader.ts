@@ -1,5 +1,10 @@
 import type { OdometerUnit } from '../vehicles/vehicles.schemas.js';
-import { findOdometerUnit, type Interpretation, interpretDate, interpretNumber } from './cell-rules.js';
+import {
+  findOdometerUnit,
+  type Interpretation,
+  interpretDate,
+  interpretNumber,
+} from './cell-rules.js';
 import type { ImportTable } from './import-table.js';
 import type { ImportField, ImportOptions, ImportQuestion } from './imports.schemas.js';
 import type { Cell, SheetRow } from './spreadsheet-reader.js';
@@ -27,7 +32,8 @@ export class CellReader {
   /** In a whole number, a separator before three digits can only group thousands. */
   readInteger(row: SheetRow, field: ImportField): Cell | undefined {
     const cell = this.getCell(row, field);
-    const results = typeof cell === 'string' ? interpretNumber(cell).map(({ result }) => Number(result)) : [];
+    const results =
+      typeof cell === 'string' ? interpretNumber(cell).map(({ result }) => Number(result)) : [];
     return results.length > 0 ? Math.max(...results) : cell;
   }
 
@@ -46,14 +52,25 @@ export class CellReader {
       return findOdometerUnit(unitText) ?? unitText;
     }
     const [index = -1] = this.table.indexesByField.get('odometer') ?? [];
-    return findOdometerUnit(this.readText(row, 'odometer') ?? '') ?? findOdometerUnit(this.table.headers[index] ?? '') ?? defaultUnit;
+    return (
+      findOdometerUnit(this.readText(row, 'odometer') ?? '') ??
+      findOdometerUnit(this.table.headers[index] ?? '') ??
+      defaultUnit
+    );
   }
 
   private getCell({ cells }: SheetRow, field: ImportField): Cell | undefined {
-    return this.table.indexesByField.get(field)?.map((index) => cells[index] ?? '').find((cell) => cell !== '');
+    return this.table.indexesByField
+      .get(field)
+      ?.map((index) => cells[index] ?? '')
+      .find((cell) => cell !== '');
   }
 
-  private readFormattedValue(row: SheetRow, field: ImportField, parameter: FormatParameter): Cell | undefined {
+  private readFormattedValue(
+    row: SheetRow,
+    field: ImportField,
+    parameter: FormatParameter,
+  ): Cell | undefined {
     const cell = this.getCell(row, field);
     if (typeof cell !== 'string') {
       return cell;
@@ -73,14 +90,20 @@ export class CellReader {
   /** A number column that has no decisive value follows the other number columns. */
   private detectFormat(field: ImportField, parameter: FormatParameter): string | undefined {
     const columnFormats = this.listEvidentFormats(field, INTERPRETERS[parameter]);
-    const formats = columnFormats.length === 0 && parameter === 'decimalSeparator'
-      ? DECIMAL_FIELDS.flatMap((otherField) => this.listEvidentFormats(otherField, interpretNumber))
-      : columnFormats;
+    const formats =
+      columnFormats.length === 0 && parameter === 'decimalSeparator'
+        ? DECIMAL_FIELDS.flatMap((otherField) =>
+            this.listEvidentFormats(otherField, interpretNumber),
+          )
+        : columnFormats;
     return new Set(formats).size === 1 ? formats[0] : undefined;
   }
 
   /** Returns the formats of the column's values that are valid in only one format. */
-  private listEvidentFormats(field: ImportField, interpretText: (text: string) => Interpretation[]): string[] {
+  private listEvidentFormats(
+    field: ImportField,
+    interpretText: (text: string) => Interpretation[],
+  ): string[] {
     let formats = this.formatsByField.get(field);
     if (!formats) {
       const answers = this.table.rows.flatMap((row) => {

@@ -7,10 +7,21 @@ export type Interpretation = ImportQuestion['options'][number];
 
 const MAX_VALUE_LENGTH = 60;
 const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|');
-const UNIT_PATTERN = new RegExp(`[a-z]{0,2}\\p{Sc}|^(${CURRENCY_CODES})|(${CURRENCY_CODES}|kms?|mi|miles|pcs)$`, 'giu');
+const UNIT_PATTERN = new RegExp(
+  `[a-z]{0,2}\\p{Sc}|^(${CURRENCY_CODES})|(${CURRENCY_CODES}|kms?|mi|miles|pcs)$`,
+  'giu',
+);
 const NUMBER_FORMATS = [
-  { answer: 'point', groupSeparator: /[, ']/g, pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(,\d\d)*([, ']\d{3})+)(\.\d+)?$/ },
-  { answer: 'comma', groupSeparator: /[. ']/g, pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}([. ']\d{3})+)(,\d+)?$/ },
+  {
+    answer: 'point',
+    groupSeparator: /[, ']/g,
+    pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(,\d\d)*([, ']\d{3})+)(\.\d+)?$/,
+  },
+  {
+    answer: 'comma',
+    groupSeparator: /[. ']/g,
+    pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}([. ']\d{3})+)(,\d+)?$/,
+  },
 ];
 
 const TIME_PATTERN = /(t|,?\s+(at )?)\d{1,2}:\d\d.*$/;
@@ -22,11 +33,18 @@ export function interpretNumber(text: string): Interpretation[] {
   if (text.length > MAX_VALUE_LENGTH) {
     return [];
   }
-  const numeral = text.replace(UNIT_PATTERN, '').trim().replace(/[\s’]/g, ' ').replace('−', '-');
-  return NUMBER_FORMATS.filter(({ pattern }) => pattern.test(numeral)).map(({ answer, groupSeparator }) => ({
-    answer,
-    result: Number(numeral.replace(groupSeparator, '').replace(',', '.')),
-  }));
+  const numeral = text
+    .normalize('NFKC')
+    .replace(UNIT_PATTERN, '')
+    .trim()
+    .replace(/[\s’]/g, ' ')
+    .replace('−', '-');
+  return NUMBER_FORMATS.filter(({ pattern }) => pattern.test(numeral)).map(
+    ({ answer, groupSeparator }) => ({
+      answer,
+      result: Number(numeral.replace(groupSeparator, '').replace(',', '.')),
+    }),
+  );
 }
 
 function listDatePatterns(dateText: string, numericPattern: string): string[] {
@@ -48,12 +66,14 @@ export function interpretDate(text: string): Interpretation[] {
     .replace(/(?<=\d)(st|nd|rd|th)( of)?|(?<=sep)t\b/g, '')
     .replace(/[\s,./-]+/g, ' ')
     .trim();
-  return Object.entries({ day_first: 'd M', month_first: 'M d' }).flatMap(([answer, numericPattern]) => {
-    const date = listDatePatterns(dateText, numericPattern)
-      .map((pattern) => parse(dateText, pattern, REFERENCE_DATE))
-      .find(isValid);
-    return date ? [{ answer, result: lightFormat(date, 'yyyy-MM-dd') }] : [];
-  });
+  return Object.entries({ day_first: 'd M', month_first: 'M d' }).flatMap(
+    ([answer, numericPattern]) => {
+      const date = listDatePatterns(dateText, numericPattern)
+        .map((pattern) => parse(dateText, pattern, REFERENCE_DATE))
+        .find(isValid);
+      return date ? [{ answer, result: lightFormat(date, 'yyyy-MM-dd') }] : [];
+    },
+  );
 }
 
 /** Finds a unit in text such as "miles", "82,140 km" or "Odometer (mi)". */

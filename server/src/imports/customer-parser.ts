@@ -31,12 +31,17 @@ function findPhone(text: string, countryCode: string): string | undefined {
 
 function readName(reader: CellReader, row: SheetRow): string | undefined {
   const name = reader.readText(row, 'name');
-  const [firstName, middleName, lastName] = NAME_PART_FIELDS.map((field) => reader.readText(row, field));
+  const [firstName, middleName, lastName] = NAME_PART_FIELDS.map((field) =>
+    reader.readText(row, field),
+  );
   // Beside a "Surname" column, "Name" can hold only the first name.
   if (name && (firstName || !lastName || name.includes(lastName))) {
     return name;
   }
-  return [name ?? firstName, middleName, lastName].filter(Boolean).join(' ') || reader.readText(row, 'company');
+  return (
+    [name ?? firstName, middleName, lastName].filter(Boolean).join(' ') ||
+    reader.readText(row, 'company')
+  );
 }
 
 function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): object | undefined {
@@ -49,18 +54,28 @@ function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): ob
     odometer: reader.readInteger(row, 'odometer'),
   };
   const defaultUnit = MILE_COUNTRY_CODES.includes(countryCode) ? 'mi' : 'km';
-  return Object.values(values).some(Boolean) ? { ...values, odometerUnit: reader.readOdometerUnit(row, defaultUnit) } : undefined;
+  return Object.values(values).some(Boolean)
+    ? { ...values, odometerUnit: reader.readOdometerUnit(row, defaultUnit) }
+    : undefined;
 }
 
 /** Rows with the same phone number and name describe one customer with several vehicles. */
-export async function parseCustomers(content: Buffer, options: ImportOptions, countryCode: string, now: Date): Promise<{ report: FileReport; customers: CustomerInput[]; vehicles: ImportedVehicle[] }> {
+export async function parseCustomers(
+  content: Buffer,
+  options: ImportOptions,
+  countryCode: string,
+  now: Date,
+): Promise<{ report: FileReport; customers: CustomerInput[]; vehicles: ImportedVehicle[] }> {
   const customersByPhone = new Map<string, CustomerInput>();
   const vehiclesByKey = new Map<string, ImportedVehicle>();
   const report = await parseRecords(await readTable(content, CUSTOMER_LAYOUT), options, {
     schema: customerInputSchema.extend({
       phone: phoneInputSchema.transform((text) => findPhone(text, countryCode)).pipe(z.string()),
       isSmsRefused: z.stringbool().default(false),
-      vehicle: vehicleInputSchema.extend({ year: vehicleInputSchema.shape.year.max(getMaxModelYear(now)) }).partial({ odometer: true }).optional(),
+      vehicle: vehicleInputSchema
+        .extend({ year: vehicleInputSchema.shape.year.max(getMaxModelYear(now)) })
+        .partial({ odometer: true })
+        .optional(),
     }),
     readValues: (reader, row) => ({
       name: readName(reader, row)?.replace(/\s+/g, ' '),
@@ -73,7 +88,10 @@ export async function parseCustomers(content: Buffer, options: ImportOptions, co
     collectRecord({ vehicle, ...values }) {
       const { phone } = values;
       const customer = customersByPhone.get(phone) ?? values;
-      if (customer.name !== values.name && normalizeSearchText(customer.name) !== normalizeSearchText(values.name)) {
+      if (
+        customer.name !== values.name &&
+        normalizeSearchText(customer.name) !== normalizeSearchText(values.name)
+      ) {
         return 'phone';
       }
       if (vehicle) {
@@ -90,5 +108,9 @@ export async function parseCustomers(content: Buffer, options: ImportOptions, co
       return undefined;
     },
   });
-  return { report, customers: [...customersByPhone.values()], vehicles: [...vehiclesByKey.values()] };
+  return {
+    report,
+    customers: [...customersByPhone.values()],
+    vehicles: [...vehiclesByKey.values()],
+  };
 }

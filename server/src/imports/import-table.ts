@@ -1,6 +1,11 @@
 import { ApiError } from '../common/errors/api-error.js';
 import { normalizeSearchText } from '../common/search-text.js';
-import { enforceLimit, MAX_COLUMN_COUNT, MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT } from './import-limits.js';
+import {
+  enforceLimit,
+  MAX_COLUMN_COUNT,
+  MAX_HEADING_ROW_COUNT,
+  MAX_ROW_COUNT,
+} from './import-limits.js';
 import { type ImportField, importFieldSchema } from './imports.schemas.js';
 import { readSheets, type SheetRow } from './spreadsheet-reader.js';
 
@@ -23,14 +28,19 @@ export interface ImportTable {
 
 function mapColumns(headers: string[], layout: TableLayout): ImportTable['indexesByField'] {
   // A unit or currency, as in "Cost (CAD)", is not part of the name.
-  const keys = headers.map((header) => normalizeSearchText(header.replace(/\(.*\)|\[.*\]|\p{Sc}/gu, '')));
+  const keys = headers.map((header) =>
+    normalizeSearchText(header.replace(/\(.*\)|\[.*\]|\p{Sc}/gu, '')),
+  );
   const indexesByField = new Map<ImportField, number[]>();
   for (const field of importFieldSchema.options) {
     const indexes = (layout.headersByField[field] ?? [])
       .map((header) => keys.indexOf(normalizeSearchText(header)))
       .filter((index) => index >= 0);
     if (indexes.length > 0) {
-      indexesByField.set(field, MULTI_COLUMN_FIELDS.includes(field) ? indexes : indexes.slice(0, 1));
+      indexesByField.set(
+        field,
+        MULTI_COLUMN_FIELDS.includes(field) ? indexes : indexes.slice(0, 1),
+      );
     }
   }
   return indexesByField;
@@ -44,9 +54,13 @@ export async function readTable(content: Buffer, layout: TableLayout): Promise<I
       enforceLimit(cells.length, MAX_COLUMN_COUNT, 'columns');
       const headers = cells.map((cell) => String(cell).slice(0, MAX_HEADER_LENGTH));
       const indexesByField = mapColumns(headers, layout);
-      const missingGroups = layout.requiredFieldGroups.filter((fields) => !fields.some((field) => indexesByField.has(field)));
+      const missingGroups = layout.requiredFieldGroups.filter(
+        (fields) => !fields.some((field) => indexesByField.has(field)),
+      );
       if (missingGroups.length === 0) {
-        const rows = sheetRows.slice(index + 1).filter((row) => cells.some((header, columnIndex) => row.cells[columnIndex] !== header));
+        const rows = sheetRows
+          .slice(index + 1)
+          .filter((row) => cells.some((header, columnIndex) => row.cells[columnIndex] !== header));
         enforceLimit(rows.length, MAX_ROW_COUNT, 'rows');
         return { headers, indexesByField, rows };
       }

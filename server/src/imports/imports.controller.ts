@@ -4,7 +4,14 @@ import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns } from '../common/decorators.js';
 import { AcceptsFile, FileContent } from '../common/file-upload.js';
 import { MAX_FILE_MEGABYTES } from './import-limits.js';
-import { type GarageImportQuery, garageImportQuerySchema, type ImportResult, importResultSchema, type LogImportQuery, logImportQuerySchema } from './imports.schemas.js';
+import {
+  type GarageImportQuery,
+  garageImportQuerySchema,
+  type ImportResult,
+  importResultSchema,
+  type LogImportQuery,
+  logImportQuerySchema,
+} from './imports.schemas.js';
 import { ImportsService } from './imports.service.js';
 
 @Controller()
@@ -15,7 +22,11 @@ export class ImportsController {
   @Audience('admin')
   @AcceptsFile(MAX_FILE_MEGABYTES, 'IMPORT_TOO_LARGE')
   @Returns(importResultSchema)
-  importCustomers(@CurrentStaff() staff: Staff, @FileContent() content: Buffer, @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery): Promise<ImportResult> {
+  importCustomers(
+    @CurrentStaff() staff: Staff,
+    @FileContent() content: Buffer,
+    @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery,
+  ): Promise<ImportResult> {
     return this.importsService.importCustomers(staff, content, query);
   }
 
@@ -23,7 +34,11 @@ export class ImportsController {
   @Audience('admin')
   @AcceptsFile(MAX_FILE_MEGABYTES, 'IMPORT_TOO_LARGE')
   @Returns(importResultSchema)
-  importParts(@CurrentStaff() staff: Staff, @FileContent() content: Buffer, @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery): Promise<ImportResult> {
+  importParts(
+    @CurrentStaff() staff: Staff,
+    @FileContent() content: Buffer,
+    @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery,
+  ): Promise<ImportResult> {
     return this.importsService.importParts(staff, content, query);
   }
 
@@ -31,7 +46,12 @@ export class ImportsController {
   @Audience('user')
   @AcceptsFile(MAX_FILE_MEGABYTES, 'IMPORT_TOO_LARGE')
   @Returns(importResultSchema)
-  importLogEntries(@CurrentUserId() userId: string, @IdParam() vehicleId: string, @FileContent() content: Buffer, @Query({ schema: logImportQuerySchema }) query: LogImportQuery): Promise<ImportResult> {
+  importLogEntries(
+    @CurrentUserId() userId: string,
+    @IdParam() vehicleId: string,
+    @FileContent() content: Buffer,
+    @Query({ schema: logImportQuerySchema }) query: LogImportQuery,
+  ): Promise<ImportResult> {
     return this.importsService.importLogEntries(userId, vehicleId, content, query);
   }
 }

@@ -4,5 +4,9 @@ import { RemindersModule } from '../reminders/reminders.module.js';
 import { ImportsController } from './imports.controller.js';
 import { ImportsService } from './imports.service.js';
 
-@Module({ imports: [LinkingModule, RemindersModule], controllers: [ImportsController], providers: [ImportsService] })
+@Module({
+  imports: [LinkingModule, RemindersModule],
+  controllers: [ImportsController],
+  providers: [ImportsService],
+})
 export class ImportsModule {}

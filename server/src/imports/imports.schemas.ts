@@ -5,7 +5,33 @@ import { serviceRecordInputSchema } from '../service-records/service-records.sch
 export const MAX_PROBLEM_COUNT = 1000;
 
 export const importFieldSchema = z
-  .enum(['name', 'firstName', 'middleName', 'lastName', 'company', 'phone', 'email', 'address', 'isSmsRefused', 'plate', 'make', 'model', 'year', 'vin', 'odometer', 'odometerUnit', 'sku', 'qty', 'cost', 'price', 'minQty', 'location', 'date', 'description', 'notes'])
+  .enum([
+    'name',
+    'firstName',
+    'middleName',
+    'lastName',
+    'company',
+    'phone',
+    'email',
+    'address',
+    'isSmsRefused',
+    'plate',
+    'make',
+    'model',
+    'year',
+    'vin',
+    'odometer',
+    'odometerUnit',
+    'sku',
+    'qty',
+    'cost',
+    'price',
+    'minQty',
+    'location',
+    'date',
+    'description',
+    'notes',
+  ])
   .meta({ id: 'ImportField' });
 export type ImportField = z.output<typeof importFieldSchema>;
 
@@ -21,7 +47,9 @@ export type GarageImportQuery = z.output<typeof garageImportQuerySchema>;
 
 export const logImportQuerySchema = importOptionsSchema.extend({
   timeZone: serviceRecordInputSchema.shape.timeZone,
-  currency: serviceRecordInputSchema.shape.currency.describe('Applies when the vehicle has no record yet. Defaults to USD.'),
+  currency: serviceRecordInputSchema.shape.currency.describe(
+    'Applies when the vehicle has no record yet. Defaults to USD.',
+  ),
 });
 export type LogImportQuery = z.output<typeof logImportQuerySchema>;
 
@@ -36,7 +64,17 @@ const importColumnSchema = z
 const importProblemSchema = z
   .object({
     line: z.number().describe('The row number that a spreadsheet program shows'),
-    cause: z.enum(['missing', 'invalid', 'too_long', 'out_of_range', 'too_many_decimals', 'future_date', 'duplicate', 'extra_cells', 'unclosed_quote']),
+    cause: z.enum([
+      'missing',
+      'invalid',
+      'too_long',
+      'out_of_range',
+      'too_many_decimals',
+      'future_date',
+      'duplicate',
+      'extra_cells',
+      'unclosed_quote',
+    ]),
     field: importFieldSchema.optional().describe('Absent for a problem of the whole row'),
     value: z.string(),
   })

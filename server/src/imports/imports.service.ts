@@ -3,7 +3,11 @@ import { requireLocationInScope, type Staff } from '../common/access/session.js'
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import { countExistingCustomers, insertMissingCustomers, lockLinkedCustomersByPhone } from '../customers/customer-imports.repository.js';
+import {
+  countExistingCustomers,
+  insertMissingCustomers,
+  lockLinkedCustomersByPhone,
+} from '../customers/customer-imports.repository.js';
 import { countExistingParts, insertMissingParts } from '../inventory/part-imports.repository.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { publishChange } from '../live/live.repository.js';
@@ -11,8 +15,15 @@ import { listLocationsById } from '../locations/locations.repository.js';
 import { lockVehicleHistory } from '../reminders/due-check.repository.js';
 import { DueCheckService } from '../reminders/due-check.service.js';
 import { listVehicleRecords } from '../service-records/history.repository.js';
-import { countMissingLogEntries, insertMissingLogEntries } from '../service-records/log-entry-imports.repository.js';
-import { countExistingVehicles, insertMissingVehicles, insertRecordReadings } from '../vehicles/vehicle-imports.repository.js';
+import {
+  countMissingLogEntries,
+  insertMissingLogEntries,
+} from '../service-records/log-entry-imports.repository.js';
+import {
+  countExistingVehicles,
+  insertMissingVehicles,
+  insertRecordReadings,
+} from '../vehicles/vehicle-imports.repository.js';
 import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
 import { parseCustomers } from './customer-parser.js';
 import type { GarageImportQuery, ImportResult, LogImportQuery } from './imports.schemas.js';
@@ -29,45 +40,72 @@ export class ImportsService {
     private readonly linkingService: LinkingService,
   ) {}
 
-  async importCustomers(staff: Staff, content: Buffer, query: GarageImportQuery): Promise<ImportResult> {
+  async importCustomers(
+    staff: Staff,
+    content: Buffer,
+    query: GarageImportQuery,
+  ): Promise<ImportResult> {
     const { garageId } = staff;
-    const [location] = await listLocationsById(this.database, [requireLocationInScope(staff, query.locationId)]);
+    const [location] = await listLocationsById(this.database, [
+      requireLocationInScope(staff, query.locationId),
+    ]);
     const { countryCode } = requireFound(location, 'Location');
     const now = this.clock.getCurrentTime();
     const { report, customers, vehicles } = await parseCustomers(content, query, countryCode, now);
     const phones = customers.map((customer) => customer.phone);
     const counts = query.dryRun
       ? {
-          createdCount: customers.length - (await countExistingCustomers(this.database, garageId, phones)),
-          createdVehicleCount: vehicles.length - (await countExistingVehicles(this.database, garageId, vehicles)),
+          createdCount:
+            customers.length - (await countExistingCustomers(this.database, garageId, phones)),
+          createdVehicleCount:
+            vehicles.length - (await countExistingVehicles(this.database, garageId, vehicles)),
         }
       : await this.database.runTransaction(async (client) => {
           const createdCount = await insertMissingCustomers(client, garageId, customers);
           const createdVehicleCount = await insertMissingVehicles(client, garageId, vehicles, now);
           await this.linkingService.linkCustomersByPhone(client, phones);
-          await this.linkingService.linkVehicles(client, await lockLinkedCustomersByPhone(client, garageId, phones));
+          await this.linkingService.linkVehicles(
+            client,
+            await lockLinkedCustomersByPhone(client, garageId, phones),
+          );
           await publishChange(client, 'customer', garageId, [garageId]);
           return { createdCount, createdVehicleCount };
         });
     return { ...report, ...counts, existingCount: customers.length - counts.createdCount };
   }
 
-  async importParts(staff: Staff, content: Buffer, query: GarageImportQuery): Promise<ImportResult> {
+  async importParts(
+    staff: Staff,
+    content: Buffer,
+    query: GarageImportQuery,
+  ): Promise<ImportResult> {
     requireLocationInScope(staff, query.locationId);
     const locations = await listLocationsById(this.database, staff.locationIds);
     const { report, parts } = await parseParts(content, query, locations);
     const createdCount = query.dryRun
       ? parts.length - (await countExistingParts(this.database, parts))
       : await this.database.runTransaction(async (client) => {
-          await publishChange(client, 'part', query.locationId, [...new Set(parts.map((part) => part.locationId))]);
+          await publishChange(client, 'part', query.locationId, [
+            ...new Set(parts.map((part) => part.locationId)),
+          ]);
           return insertMissingParts(client, parts, staff.name, this.clock.getCurrentTime());
         });
     return { ...report, createdCount, existingCount: parts.length - createdCount };
   }
 
-  async importLogEntries(userId: string, vehicleId: string, content: Buffer, query: LogImportQuery): Promise<ImportResult> {
+  async importLogEntries(
+    userId: string,
+    vehicleId: string,
+    content: Buffer,
+    query: LogImportQuery,
+  ): Promise<ImportResult> {
     const vehicle = requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
-    const { report, entries } = await parseLogEntries(content, query, vehicle.odometerUnit, this.clock.getCurrentTime());
+    const { report, entries } = await parseLogEntries(
+      content,
+      query,
+      vehicle.odometerUnit,
+      this.clock.getCurrentTime(),
+    );
     const createdCount = query.dryRun
       ? await countMissingLogEntries(this.database, vehicleId, entries)
       : await this.database.runTransaction(async (client) => {
@@ -76,7 +114,10 @@ export class ImportsService {
           const currency = newestRecord?.currency ?? query.currency ?? 'USD';
           const records = await insertMissingLogEntries(client, vehicleId, entries, currency);
           const readTimesByDate = new Map(entries.map(({ date, readAt }) => [date, readAt]));
-          await insertRecordReadings(client, records.map(({ id, date }) => ({ id, readAt: readTimesByDate.get(date) })));
+          await insertRecordReadings(
+            client,
+            records.map(({ id, date }) => ({ id, readAt: readTimesByDate.get(date) })),
+          );
           await this.dueCheckService.checkVehicle(client, vehicleId);
           return records.length;
         });

@@ -8,15 +8,24 @@ import type { LogImportQuery } from './imports.schemas.js';
 import { type FileReport, parseRecords } from './record-parser.js';
 import { LOG_ENTRY_LAYOUT } from './table-layouts.js';
 
-export async function parseLogEntries(content: Buffer, query: LogImportQuery, defaultUnit: OdometerUnit, now: Date): Promise<{ report: FileReport; entries: ImportedLogEntry[] }> {
+export async function parseLogEntries(
+  content: Buffer,
+  query: LogImportQuery,
+  defaultUnit: OdometerUnit,
+  now: Date,
+): Promise<{ report: FileReport; entries: ImportedLogEntry[] }> {
   const { timeZone = 'UTC' } = query;
   const today = getCalendarDate(now, timeZone);
   const entriesByKey = new Map<string, ImportedLogEntry>();
   const report = await parseRecords(await readTable(content, LOG_ENTRY_LAYOUT), query, {
-    schema: serviceRecordInputSchema.pick({ odometer: true, description: true, cost: true }).extend({
-      date: calendarDateSchema.refine((date) => date <= today, { params: { isFutureDate: true } }),
-      odometerUnit: odometerUnitSchema,
-    }),
+    schema: serviceRecordInputSchema
+      .pick({ odometer: true, description: true, cost: true })
+      .extend({
+        date: calendarDateSchema.refine((date) => date <= today, {
+          params: { isFutureDate: true },
+        }),
+        odometerUnit: odometerUnitSchema,
+      }),
     readValues: (reader, row) => ({
       date: reader.readDate(row),
       description: [reader.readText(row, 'description'), reader.readText(row, 'notes')].join('\n'),
@@ -29,7 +38,10 @@ export async function parseLogEntries(content: Buffer, query: LogImportQuery, de
       if (entriesByKey.has(key)) {
         return 'description';
       }
-      entriesByKey.set(key, { ...entry, readAt: min([now, getInstant(entry.date, '23:59', timeZone)]) });
+      entriesByKey.set(key, {
+        ...entry,
+        readAt: min([now, getInstant(entry.date, '23:59', timeZone)]),
+      });
       return undefined;
     },
   });

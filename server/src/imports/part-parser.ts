@@ -11,11 +11,17 @@ import { PART_LAYOUT } from './table-layouts.js';
 /** False for the list of one location, and for a "Location" column that holds shelf names. */
 function coversSeveralLocations(table: ImportTable, idsByName: Map<string, string>): boolean {
   const [index = -1] = table.indexesByField.get('location') ?? [];
-  const names = new Set(table.rows.map(({ cells }) => normalizeSearchText(String(cells[index] ?? ''))));
+  const names = new Set(
+    table.rows.map(({ cells }) => normalizeSearchText(String(cells[index] ?? ''))),
+  );
   return names.size > 1 && [...names].some((name) => idsByName.has(name));
 }
 
-export async function parseParts(content: Buffer, query: GarageImportQuery, locations: Location[]): Promise<{ report: FileReport; parts: PartInput[] }> {
+export async function parseParts(
+  content: Buffer,
+  query: GarageImportQuery,
+  locations: Location[],
+): Promise<{ report: FileReport; parts: PartInput[] }> {
   const table = await readTable(content, PART_LAYOUT);
   const idsByName = new Map(locations.map(({ id, name }) => [normalizeSearchText(name), id]));
   if (!coversSeveralLocations(table, idsByName)) {
@@ -30,7 +36,9 @@ export async function parseParts(content: Buffer, query: GarageImportQuery, loca
     readValues(reader, row) {
       const locationName = reader.readText(row, 'location');
       return {
-        location: locationName ? idsByName.get(normalizeSearchText(locationName)) : query.locationId,
+        location: locationName
+          ? idsByName.get(normalizeSearchText(locationName))
+          : query.locationId,
         sku: reader.readText(row, 'sku'),
         name: reader.readText(row, 'name'),
         qty: reader.readDecimal(row, 'qty') ?? 0,

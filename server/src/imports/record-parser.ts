@@ -3,14 +3,24 @@ import type { z } from 'zod';
 import { FieldError } from '../common/errors/api-error.js';
 import { CellReader } from './cell-reader.js';
 import type { ImportTable } from './import-table.js';
-import { type ImportField, importFieldSchema, type ImportOptions, type ImportProblem, type ImportResult, MAX_PROBLEM_COUNT } from './imports.schemas.js';
+import {
+  type ImportField,
+  importFieldSchema,
+  type ImportOptions,
+  type ImportProblem,
+  type ImportResult,
+  MAX_PROBLEM_COUNT,
+} from './imports.schemas.js';
 import type { SheetRow } from './spreadsheet-reader.js';
 
 /** Other requests run between two batches. */
 const BATCH_ROW_COUNT = 250;
 const MAX_EXCERPT_LENGTH = 60;
 
-export type FileReport = Omit<ImportResult, 'createdCount' | 'createdVehicleCount' | 'existingCount'>;
+export type FileReport = Omit<
+  ImportResult,
+  'createdCount' | 'createdVehicleCount' | 'existingCount'
+>;
 
 interface RecordHandler<Values> {
   /** The keys of its leaves are `ImportField`s. */
@@ -27,10 +37,17 @@ function getProblemCause(issue: z.core.$ZodIssue): ImportProblem['cause'] {
   if (issue.code === 'custom' && issue.params?.isFutureDate) {
     return 'future_date';
   }
-  return typeof issue.input === 'number' && !Number.isInteger(issue.input) ? 'too_many_decimals' : 'invalid';
+  return typeof issue.input === 'number' && !Number.isInteger(issue.input)
+    ? 'too_many_decimals'
+    : 'invalid';
 }
 
-function parseRow<Values>(table: ImportTable, reader: CellReader, row: SheetRow, handler: RecordHandler<Values>): Pick<ImportProblem, 'cause' | 'field'>[] {
+function parseRow<Values>(
+  table: ImportTable,
+  reader: CellReader,
+  row: SheetRow,
+  handler: RecordHandler<Values>,
+): Pick<ImportProblem, 'cause' | 'field'>[] {
   if (row.hasUnclosedQuote) {
     return [{ cause: 'unclosed_quote' }];
   }
@@ -52,8 +69,14 @@ function parseRow<Values>(table: ImportTable, reader: CellReader, row: SheetRow,
   return [...causesByField].map(([field, cause]) => ({ field, cause }));
 }
 
-function describeColumns({ headers, indexesByField, rows }: ImportTable): Pick<FileReport, 'columns' | 'ignoredColumns'> {
-  const fieldsByIndex = new Map([...indexesByField].flatMap(([field, indexes]) => indexes.map((index) => [index, field])));
+function describeColumns({
+  headers,
+  indexesByField,
+  rows,
+}: ImportTable): Pick<FileReport, 'columns' | 'ignoredColumns'> {
+  const fieldsByIndex = new Map(
+    [...indexesByField].flatMap(([field, indexes]) => indexes.map((index) => [index, field])),
+  );
   return {
     columns: headers.flatMap((header, index) => {
       const field = fieldsByIndex.get(index);
@@ -68,7 +91,11 @@ function describeColumns({ headers, indexesByField, rows }: ImportTable): Pick<F
 }
 
 /** Passes each valid row to `handler`. An unanswered question is an error unless `dryRun` is set. */
-export async function parseRecords<Values>(table: ImportTable, options: ImportOptions, handler: RecordHandler<Values>): Promise<FileReport> {
+export async function parseRecords<Values>(
+  table: ImportTable,
+  options: ImportOptions,
+  handler: RecordHandler<Values>,
+): Promise<FileReport> {
   const reader = new CellReader(table, options);
   const problems: ImportProblem[] = [];
   let rejectedRowCount = 0;
@@ -86,7 +113,11 @@ export async function parseRecords<Values>(table: ImportTable, options: ImportOp
   const questions = [...reader.questions.values()];
   if (questions[0] && !options.dryRun) {
     const { parameter, value, line } = questions[0];
-    throw new FieldError('AMBIGUOUS_IMPORT', parameter, `Required, because "${value}" on line ${line} is ambiguous`);
+    throw new FieldError(
+      'AMBIGUOUS_IMPORT',
+      parameter,
+      `Required, because "${value}" on line ${line} is ambiguous`,
+    );
   }
   return { ...describeColumns(table), questions, problems, rejectedRowCount };
 }

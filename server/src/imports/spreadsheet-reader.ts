@@ -4,8 +4,14 @@ import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
 import { ApiError } from '../common/errors/api-error.js';
 import { unescapeCell } from '../common/spreadsheet-text.js';
-import { enforceLimit, enforceWorkbookLimits, MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT } from './import-limits.js';
+import {
+  enforceLimit,
+  enforceWorkbookLimits,
+  MAX_HEADING_ROW_COUNT,
+  MAX_ROW_COUNT,
+} from './import-limits.js';
 
+const SAMPLE_BYTES = 32 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** The precision of a spreadsheet program. Further digits are binary rounding error. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
@@ -24,7 +30,12 @@ function hasContent({ cells }: SheetRow): boolean {
 }
 
 function normalizeText(text: string): string {
-  return text.replace(/\r\n?/g, '\n').replaceAll('\u00a0', ' ').replace(/[\u200b\ufeff]/g, '').normalize().trim();
+  return text
+    .replace(/\r\n?/g, '\n')
+    .replaceAll('\u00a0', ' ')
+    .replace(/[\u200b\ufeff]/g, '')
+    .normalize()
+    .trim();
 }
 
 function convertWorkbookCell(value: unknown): Cell {
@@ -34,23 +45,38 @@ function convertWorkbookCell(value: unknown): Cell {
   if (value instanceof Date) {
     return value.toISOString().slice(0, 10);
   }
-  return typeof value === 'string' || typeof value === 'boolean' ? normalizeText(String(value)) : '';
+  return typeof value === 'string' || typeof value === 'boolean'
+    ? normalizeText(String(value))
+    : '';
 }
 
 async function readWorkbook(content: Buffer): Promise<SheetRow[][]> {
   enforceWorkbookLimits(content);
   const sheets = await readXlsxFile(new Uint8Array(content).buffer);
   return sheets.map(({ data }) =>
-    data.map((values, index) => ({ line: index + 1, cells: values.map(convertWorkbookCell) })).filter(hasContent),
+    data
+      .map((values, index) => ({ line: index + 1, cells: values.map(convertWorkbookCell) }))
+      .filter(hasContent),
   );
 }
 
+/** Detection is slow, so it reads only a sample around the first byte that is not ASCII. */
+function decodeText(content: Buffer): string {
+  const index = content.findIndex((byte) => byte > 0x7f);
+  const sample = content.subarray(Math.max(0, index - SAMPLE_BYTES), index + SAMPLE_BYTES);
+  return iconv.decode(content, chardet.detect(sample) ?? 'utf8');
+}
+
 function readCsv(content: Buffer): SheetRow[] {
-  const text = iconv.decode(content, chardet.detect(content) ?? 'utf8').replace(/\r\n?/g, '\n');
+  const text = decodeText(content).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) {
     throw new Error('The content is binary');
   }
-  const { delimiter } = Papa.parse(text, { preview: 1, skipEmptyLines: 'greedy', fastMode: false }).meta;
+  const { delimiter } = Papa.parse(text, {
+    preview: 1,
+    skipEmptyLines: 'greedy',
+    fastMode: false,
+  }).meta;
   const rows: SheetRow[] = [];
   let line = 0;
   Papa.parse<string[]>(text, {
@@ -76,6 +102,8 @@ export async function readSheets(content: Buffer): Promise<SheetRow[][]> {
     const isWorkbook = content.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
     return isWorkbook ? await readWorkbook(content) : [readCsv(content)];
   } catch (error) {
-    throw error instanceof ApiError ? error : new ApiError('UNREADABLE_FILE', `file is not valid CSV or XLSX: ${String(error)}`);
+    throw error instanceof ApiError
+      ? error
+      : new ApiError('UNREADABLE_FILE', `file is not valid CSV or XLSX: ${String(error)}`);
   }
 }

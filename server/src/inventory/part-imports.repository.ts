@@ -11,7 +11,12 @@ export function countExistingParts(client: DatabaseClient, parts: PartInput[]): 
 }
 
 /** Writes each new part's `qty` together with its stock move. Returns the number of inserted parts. */
-export function insertMissingParts(client: DatabaseClient, parts: PartInput[], byName: string, now: Date): Promise<number> {
+export function insertMissingParts(
+  client: DatabaseClient,
+  parts: PartInput[],
+  byName: string,
+  now: Date,
+): Promise<number> {
   return client.executeStatement(
     `WITH inserted AS (
        INSERT INTO parts (location_id, sku, name, qty, cost, price, min_qty, search_text)
@@ -26,6 +31,10 @@ export function insertMissingParts(client: DatabaseClient, parts: PartInput[], b
        SELECT id, qty, 'adjust', 'Imported stock', $2, $3 FROM inserted WHERE qty <> 0
      )
      SELECT FROM inserted`,
-    [JSON.stringify(parts.map((part) => ({ ...part, searchText: createSearchText(part) }))), byName, now],
+    [
+      JSON.stringify(parts.map((part) => ({ ...part, searchText: createSearchText(part) }))),
+      byName,
+      now,
+    ],
   );
 }

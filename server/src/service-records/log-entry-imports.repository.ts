@@ -1,7 +1,10 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { ServiceRecord } from './service-records.schemas.js';
 
-export interface ImportedLogEntry extends Pick<ServiceRecord, 'date' | 'odometer' | 'odometerUnit' | 'description' | 'cost'> {
+export interface ImportedLogEntry extends Pick<
+  ServiceRecord,
+  'date' | 'odometer' | 'odometerUnit' | 'description' | 'cost'
+> {
   /** The time of the entry's odometer reading. */
   readAt: Date;
 }
@@ -12,12 +15,21 @@ const SELECT_MISSING_ENTRIES = `
   EXCEPT
   SELECT date, odometer, odometer_unit, description, cost FROM service_records WHERE vehicle_id = $1`;
 
-export function countMissingLogEntries(client: DatabaseClient, vehicleId: string, entries: ImportedLogEntry[]): Promise<number> {
+export function countMissingLogEntries(
+  client: DatabaseClient,
+  vehicleId: string,
+  entries: ImportedLogEntry[],
+): Promise<number> {
   return client.executeStatement(SELECT_MISSING_ENTRIES, [vehicleId, JSON.stringify(entries)]);
 }
 
 /** The caller holds the lock of the vehicle's history. */
-export function insertMissingLogEntries(client: DatabaseClient, vehicleId: string, entries: ImportedLogEntry[], currency: string): Promise<Pick<ServiceRecord, 'id' | 'date'>[]> {
+export function insertMissingLogEntries(
+  client: DatabaseClient,
+  vehicleId: string,
+  entries: ImportedLogEntry[],
+  currency: string,
+): Promise<Pick<ServiceRecord, 'id' | 'date'>[]> {
   return client.queryRows(
     `INSERT INTO service_records
        (vehicle_id, currency, date, odometer, odometer_unit, description, cost)

@@ -6,7 +6,7 @@ import type { NewVehicle } from './vehicles.schemas.js';
 /** `phone` identifies the garage's customer. */
 export type ImportedVehicle = NewVehicle & { phone: string };
 
-/** LIMIT forces one index lookup per row, because the statistics predate the imported customers. */
+/** LIMIT forces one index lookup per row, in place of a scan of the garage for each batch. */
 const FROM_INPUT = `
   FROM json_to_recordset($2) AS input (phone text, plate text, "searchText" text, make text,
     model text, year integer, vin text, odometer integer, "odometerUnit" text)
@@ -16,21 +16,36 @@ const FROM_INPUT = `
     LIMIT 1
   ) AS customer`;
 
-export function countExistingVehicles(client: DatabaseClient, garageId: string, vehicles: ImportedVehicle[]): Promise<number> {
-  return runInBatches(vehicles, (batch) =>
-    client.executeStatement(
-      `SELECT ${FROM_INPUT}
+export function countExistingVehicles(
+  client: DatabaseClient,
+  garageId: string,
+  vehicles: ImportedVehicle[],
+): Promise<number> {
+  return runInBatches(
+    vehicles,
+    ({ phone, plate }) => ({ phone, plate }),
+    (json) =>
+      client.executeStatement(
+        `SELECT ${FROM_INPUT}
        JOIN vehicles ON garage_customer_id = customer_id AND vehicles.plate = input.plate`,
-      [garageId, JSON.stringify(batch)],
-    ),
+        [garageId, json],
+      ),
   );
 }
 
 /** Also records each new vehicle's odometer reading. Returns the number of inserted vehicles. */
-export function insertMissingVehicles(client: DatabaseClient, garageId: string, vehicles: ImportedVehicle[], now: Date): Promise<number> {
-  return runInBatches(vehicles, (batch) =>
-    client.executeStatement(
-      `WITH candidates AS (SELECT gen_random_uuid() AS id, * ${FROM_INPUT}),
+export function insertMissingVehicles(
+  client: DatabaseClient,
+  garageId: string,
+  vehicles: ImportedVehicle[],
+  now: Date,
+): Promise<number> {
+  return runInBatches(
+    vehicles,
+    (vehicle) => ({ ...vehicle, searchText: normalizeSearchText(vehicle.plate) }),
+    (json) =>
+      client.executeStatement(
+        `WITH candidates AS (SELECT gen_random_uuid() AS id, * ${FROM_INPUT}),
        inserted AS (
          INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
            year, vin, odometer_unit)
@@ -46,13 +61,16 @@ export function insertMissingVehicles(client: DatabaseClient, garageId: string, 
          WHERE odometer IS NOT NULL
        )
        SELECT FROM inserted`,
-      [garageId, JSON.stringify(batch.map((vehicle) => ({ ...vehicle, searchText: normalizeSearchText(vehicle.plate) }))), now],
-    ),
+        [garageId, json, now],
+      ),
   );
 }
 
 /** Each `id` is that of a service record. Among the readings of one day, the highest is the latest. */
-export async function insertRecordReadings(client: DatabaseClient, records: { id: string; readAt?: Date }[]): Promise<void> {
+export async function insertRecordReadings(
+  client: DatabaseClient,
+  records: { id: string; readAt?: Date }[],
+): Promise<void> {
   await client.executeStatement(
     `INSERT INTO odometer_readings (vehicle_id, read_at, value, unit, service_record_id)
      SELECT vehicle_id, "readAt", odometer, odometer_unit, id

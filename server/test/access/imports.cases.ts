@@ -5,7 +5,11 @@ function buildFile(text) {
 }
 
 function createGarageImportCase(text) {
-  return { audience: 'admin', scope: 'garage', arrange: ({ admin }) => ({ query: { locationId: admin.locationId }, file: buildFile(text) }) };
+  return {
+    audience: 'admin',
+    scope: 'garage',
+    arrange: ({ admin }) => ({ query: { locationId: admin.locationId }, file: buildFile(text) }),
+  };
 }
 
 export const cases = {
