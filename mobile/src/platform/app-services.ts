@@ -69,9 +69,25 @@ export interface PhotoGateway {
   uploadPhoto(fileName: string, request: UploadRequest): Promise<UploadResponse>;
 }
 
+export interface PickedDocument {
+  name: string;
+  /** A temporary copy of the file. */
+  uri: string;
+  /** In bytes. */
+  size?: number;
+}
+
+export interface DocumentGateway {
+  /** Returns null when the user cancels. */
+  pickDocument(): Promise<PickedDocument | null>;
+  /** Posts the multipart field `file`. Rejects when no response arrives. */
+  uploadDocument(uri: string, request: UploadRequest): Promise<UploadResponse>;
+}
+
 /** Everything that differs between production, development and tests. An entry point passes it in. */
 export interface AppServices {
   apiUrl: string;
+  documentGateway: DocumentGateway;
   fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
   fileGateway: FileGateway;
   locationGateway: LocationGateway;

@@ -1,4 +1,5 @@
 import type { AppServices } from './app-services';
+import { documentGateway } from './document-gateway';
 import { fileGateway } from './file-gateway';
 import { locationGateway } from './location-gateway';
 import { photoGateway } from './photo-gateway';
@@ -6,6 +7,7 @@ import { tokenStorage } from './token-storage';
 
 /** The real services that the production and development entry points share. */
 export const deviceServices: Omit<AppServices, 'apiUrl' | 'pushGateway'> = {
+  documentGateway,
   fetch: (request, options) => fetch(request, options),
   fileGateway,
   locationGateway,

@@ -1,5 +1,6 @@
-import { Directory, File, Paths, UploadType } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoGateway } from './app-services';
+import { uploadFile } from './file-upload';
 import { pickPhoto } from './photo-picker';
 
 /** Resolved on each use, because iOS moves the app's container during an update. */
@@ -31,16 +32,5 @@ export const photoGateway: PhotoGateway = {
     }
   },
 
-  uploadPhoto: (fileName, { url, authorization, signal, onProgress }) =>
-    getPhotoFile(fileName).upload(url, {
-      uploadType: UploadType.MULTIPART,
-      fieldName: 'file',
-      mimeType: 'image/jpeg',
-      headers: { Authorization: authorization },
-      // A background session on iOS waits for connectivity, but retries belong to the queue.
-      sessionType: 'foreground',
-      signal,
-      onProgress: ({ bytesSent, totalBytes }) =>
-        onProgress(totalBytes > 0 ? bytesSent / totalBytes : 0),
-    }),
+  uploadPhoto: (fileName, request) => uploadFile(getPhotoFile(fileName).uri, request),
 };

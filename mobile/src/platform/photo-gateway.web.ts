@@ -1,25 +1,7 @@
 import * as keyValueStore from 'idb-keyval';
-import type { PhotoGateway, UploadRequest, UploadResponse } from './app-services';
+import type { PhotoGateway } from './app-services';
+import { uploadFile } from './file-upload';
 import { pickPhoto } from './photo-picker';
-
-/** Uses XMLHttpRequest, because `fetch` reports no upload progress. */
-function sendForm(
-  form: FormData,
-  { url, authorization, signal, onProgress }: UploadRequest,
-): Promise<UploadResponse> {
-  return new Promise((resolve, reject) => {
-    const request = new XMLHttpRequest();
-    request.open('POST', url);
-    request.setRequestHeader('Authorization', authorization);
-    request.upload.onprogress = ({ loaded, total }) => onProgress(total > 0 ? loaded / total : 0);
-    request.onloadend = () =>
-      request.status === 0
-        ? reject(new Error(`POST ${url} received no response`))
-        : resolve({ status: request.status, body: request.responseText });
-    signal.addEventListener('abort', () => request.abort());
-    request.send(form);
-  });
-}
 
 export const photoGateway: PhotoGateway = {
   pickPhoto,
@@ -41,8 +23,7 @@ export const photoGateway: PhotoGateway = {
     if (!blob) {
       throw new Error(`IndexedDB has no entry for ${fileName}`);
     }
-    const form = new FormData();
-    form.append('file', blob, fileName);
-    return sendForm(form, request);
+    const uri = URL.createObjectURL(blob);
+    return uploadFile(uri, request).finally(() => URL.revokeObjectURL(uri));
   },
 };

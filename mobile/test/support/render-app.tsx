@@ -3,6 +3,7 @@ import { Linking } from 'react-native';
 import { App } from '@/app';
 import { createAppRuntime } from '@/context/app-runtime';
 import { FakePushGateway } from '../../dev/fake-push-gateway';
+import { createDocumentGateway } from './document-gateway';
 import { createLocationGateway } from './location-gateway';
 import { createPhotoGateway } from './photo-gateway';
 import { TestNetwork } from './test-network';
@@ -45,6 +46,7 @@ export async function renderApp({
 } = {}) {
   const runtime = createAppRuntime({
     apiUrl: server.url,
+    documentGateway: createDocumentGateway(network.fetch),
     fetch: network.fetch,
     fileGateway: { shareFile: jest.fn(), printFile: jest.fn() },
     locationGateway: createLocationGateway(),

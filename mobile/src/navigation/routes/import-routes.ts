@@ -1,1 +1,5 @@
-export const importRoutes = {};
+import { ImportScreen } from '@/screens/import/import-screen';
+
+export const importRoutes = {
+  Import: { screen: ImportScreen, linking: 'import/:kind(customers|parts|log_entries)' },
+};

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useCustomers } from '@/api/customers';
 import { CustomerRow } from '@/components/customers/customer-row';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
+import { useImportAction } from '@/components/garage/use-import-action';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -13,9 +14,16 @@ import { SearchField } from '@/components/ui/search-field';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { startPhoneCall } from '@/platform/phone-call';
 
-const FILTER_OPTIONS = [{ value: false, label: 'All' }, { value: true, label: 'Service due' }];
+const FILTER_OPTIONS = [
+  { value: false, label: 'All' },
+  { value: true, label: 'Service due' },
+];
 
-const NO_SERVICE_DUE = { icon: 'oil-can', title: 'Nobody is due', message: 'Customers appear here two weeks before their next service.' };
+const NO_SERVICE_DUE = {
+  icon: 'oil-can',
+  title: 'Nobody is due',
+  message: 'Customers appear here two weeks before their next service.',
+};
 
 const NO_CUSTOMERS = {
   icon: 'user-group',
@@ -29,7 +37,8 @@ export function CustomersScreen(): ReactElement {
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const [isServiceDue, setIsServiceDue] = useState(false);
   const query = useCustomers({ search, isServiceDue: String(isServiceDue) });
-  const emptyListState = isServiceDue ? NO_SERVICE_DUE : NO_CUSTOMERS;
+  const importAction = useImportAction('customers');
+  const emptyListState = isServiceDue ? NO_SERVICE_DUE : { ...NO_CUSTOMERS, action: importAction };
   const header = (
     <GarageTabHeader title="Customers">
       <SearchField placeholder="Name, phone or plate" value={searchText} onChange={setSearchText} />
@@ -39,13 +48,30 @@ export function CustomersScreen(): ReactElement {
     <Screen header={header}>
       <PagedList
         query={query}
-        toolbar={<Chips label="Filter customers" options={FILTER_OPTIONS} value={isServiceDue} onChange={setIsServiceDue} />}
-emptyState={search ? NO_MATCHES : emptyListState}
+        toolbar={
+          <Chips
+            label="Filter customers"
+            options={FILTER_OPTIONS}
+            value={isServiceDue}
+            onChange={setIsServiceDue}
+          />
+        }
+        emptyState={search ? NO_MATCHES : emptyListState}
         renderItem={(customer) => (
           <ListCard>
             <CustomerRow
               customer={customer}
-control={isServiceDue && <Button label="Call" accessibilityLabel={`Call ${customer.name}`} variant="tinted" isCompact onPress={() => startPhoneCall(customer.phone)} />}
+              control={
+                isServiceDue && (
+                  <Button
+                    label="Call"
+                    accessibilityLabel={`Call ${customer.name}`}
+                    variant="tinted"
+                    isCompact
+                    onPress={() => startPhoneCall(customer.phone)}
+                  />
+                )
+              }
               onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
             />
           </ListCard>

@@ -2,6 +2,7 @@ import { CommonActions, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useParts } from '@/api/parts';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
+import { useImportAction } from '@/components/garage/use-import-action';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
@@ -22,6 +23,11 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
   const [searchText, setSearchText] = useState('');
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = useParts({ ...filter.query, locationId, search });
+  const importAction = useImportAction('parts');
+  const emptyListState = {
+    ...filter.emptyState,
+    action: filter.value === 'all' ? importAction : undefined,
+  };
 
   const header = (
     <GarageTabHeader title="Inventory">
@@ -41,7 +47,7 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
       <PagedList
         query={query}
         toolbar={filterChips}
-        emptyState={search ? NO_MATCHES : filter.emptyState}
+        emptyState={search ? NO_MATCHES : emptyListState}
         renderItem={(part) => <PartListCard part={part} isLocationVisible={!locationId} />}
       />
       <ActionBar>

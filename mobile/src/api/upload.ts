@@ -1,0 +1,64 @@
+import type { AppServices, UploadRequest, UploadResponse } from '@/platform/app-services';
+import type { Session } from '@/stores/session-store';
+import { ApiError, type ErrorCode } from './api-error';
+import type { ApiClient } from './client';
+import type { ErrorResponse } from './schema.generated';
+
+/** Counts from the last progress event, so that a slow upload can still finish. */
+const STALL_TIMEOUT_MS = 30_000;
+
+interface Upload {
+  path: string;
+  sendFile: (request: UploadRequest) => Promise<UploadResponse>;
+  /** The code for status 413. */
+  sizeErrorCode: ErrorCode;
+}
+
+interface UploadContext {
+  api: ApiClient;
+  services: AppServices;
+  session: Session;
+  reportProgress(progress: number): void;
+}
+
+async function sendWithTimeout(
+  { path, sendFile }: Upload,
+  { services, session, reportProgress }: UploadContext,
+): Promise<UploadResponse> {
+  const controller = new AbortController();
+  const startTimer = (): ReturnType<typeof setTimeout> =>
+    setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
+  let timer = startTimer();
+  try {
+    return await sendFile({
+      url: `${services.apiUrl}${path}`,
+      authorization: `Bearer ${session.token}`,
+      signal: controller.signal,
+      onProgress(progress) {
+        clearTimeout(timer);
+        timer = startTimer();
+        reportProgress(progress);
+      },
+    });
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+/** Returns the body of a successful response, and throws `ApiError` for an error response. */
+export async function sendUpload<Data>(upload: Upload, context: UploadContext): Promise<Data> {
+  const { status, body } = await sendWithTimeout(upload, context);
+  if (status === 200 || status === 201) {
+    return JSON.parse(body) as Data;
+  }
+  if (status === 401) {
+    // The upload bypasses the API client, which ends the session when it receives a 401.
+    await context.api.GET('/me');
+  }
+  if (status === 413) {
+    // A proxy's size limit answers without JSON.
+    throw new ApiError(upload.sizeErrorCode, status);
+  }
+  const { code = 'SERVICE_UNAVAILABLE', fieldErrors }: Partial<ErrorResponse> = JSON.parse(body);
+  throw new ApiError(code, status, fieldErrors);
+}

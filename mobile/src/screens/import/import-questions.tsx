@@ -1,0 +1,45 @@
+import type { ReactElement } from 'react';
+import { Card } from '@/components/ui/card';
+import { Chips } from '@/components/ui/chips';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { formatCalendarDate } from '@/lib/dates';
+import type { ImportFlow } from './use-import';
+
+function formatOption(result: string | number, results: (string | number)[]): string {
+  if (typeof result === 'string') {
+    return formatCalendarDate(result, { year: 'numeric', month: 'long', day: 'numeric' });
+  }
+  const isSmaller = results.some((otherResult) => Math.abs(Number(otherResult)) > Math.abs(result));
+  return isSmaller ? `About ${Math.round(result)}, with decimals` : String(result);
+}
+
+export function ImportQuestions({ flow }: { flow: ImportFlow }): ReactElement[] {
+  const answers = flow.request?.answers;
+  return flow.questions.map(({ parameter, line, value, options }) => {
+    const title = `Which ${parameter === 'dateOrder' ? 'date' : 'number'} is “${value}”?`;
+    const results = options.map(({ result }) => result);
+    return (
+      <Card key={parameter}>
+        <Column gap="none">
+          <Text variant="label">{title}</Text>
+          <Text variant="caption">
+            It is on line {line}. Your answer applies to every value like it.
+          </Text>
+        </Column>
+        <Chips
+          label={title}
+          options={options.map(({ answer, result }) => ({
+            value: answer,
+            label: formatOption(result, results),
+          }))}
+          value={answers?.[parameter]}
+          onChange={(answer) =>
+            flow.resendFile({ answers: { ...answers, [parameter]: answer }, dryRun: true })
+          }
+          isWrapping
+        />
+      </Card>
+    );
+  });
+}

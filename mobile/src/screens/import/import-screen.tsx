@@ -1,0 +1,102 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useOwnVehicle } from '@/api/vehicles';
+import { FieldFrame } from '@/components/form/field-frame';
+import { CURRENCY_BY_COUNTRY_CODE } from '@/components/garage/business-fields';
+import { Chips } from '@/components/ui/chips';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { StateMessage } from '@/components/ui/state-message';
+import { colors } from '@/constants/theme';
+import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { getDeviceCountryCode } from '@/lib/locale';
+import { formatVehicleName } from '@/lib/vehicles';
+import { getDeviceTimeZone } from '@/screens/owner/vehicles/device-time-zone';
+import { ImportSteps } from './import-steps';
+import { type ImportKind, WORDING_BY_KIND } from './import-wording';
+
+type ImportParams = { kind: ImportKind; vehicleId?: string };
+
+function GarageImport({ kind }: { kind: 'customers' | 'parts' }): ReactElement {
+  const { name: garageName, locations } = useCurrentGarage();
+  const selectedLocation = useSelectedLocation();
+  const [locationId, setLocationId] = useState((selectedLocation ?? locations[0])?.id);
+  const partsLocation =
+    kind === 'parts' ? locations.find(({ id }) => id === locationId) : undefined;
+  return (
+    <ImportSteps
+      target={{ path: `/imports/${kind}`, query: { locationId } }}
+      targetName={partsLocation?.name ?? garageName}
+      wording={WORDING_BY_KIND[kind]}
+      targetSelector={
+        partsLocation &&
+        locations.length > 1 && (
+          <FieldFrame label="Location">
+            <Chips
+              label="Location"
+              options={locations.map(({ id, name }) => ({ value: id, label: name }))}
+              value={locationId}
+              onChange={setLocationId}
+              isWrapping
+            />
+          </FieldFrame>
+        )
+      }
+    />
+  );
+}
+
+function LogEntryImport({ vehicleId }: { vehicleId: string }): ReactElement {
+  const vehicleQuery = useOwnVehicle(vehicleId);
+  const query = {
+    timeZone: getDeviceTimeZone(),
+    currency: CURRENCY_BY_COUNTRY_CODE.get(getDeviceCountryCode() ?? 'US'),
+  };
+  return (
+    <QueryState query={vehicleQuery}>
+      {(vehicle) => (
+        <ImportSteps
+          target={{ path: `/me/vehicles/${vehicle.id}/imports`, query }}
+          targetName={formatVehicleName(vehicle)}
+          wording={WORDING_BY_KIND.log_entries}
+        />
+      )}
+    </QueryState>
+  );
+}
+
+function ImportContent({ kind, vehicleId }: ImportParams): ReactElement {
+  const isAdmin = useIsAdmin();
+  if (kind === 'log_entries') {
+    return vehicleId ? (
+      <LogEntryImport vehicleId={vehicleId} />
+    ) : (
+      <StateMessage
+        icon="car"
+        title="Choose a vehicle first"
+        message="Open a vehicle, then import its log entries from there."
+      />
+    );
+  }
+  return isAdmin ? (
+    <GarageImport kind={kind} />
+  ) : (
+    <StateMessage
+      icon="lock"
+      color={colors.textMuted}
+      title="Admins only"
+      message={`Ask an admin of your garage to import ${kind}.`}
+    />
+  );
+}
+
+export function ImportScreen({ route }: StaticScreenProps<ImportParams>): ReactElement {
+  const { kind, vehicleId } = route.params;
+  return (
+    <Screen header={<ScreenHeader title={`Import ${WORDING_BY_KIND[kind].plural}`} />}>
+      <ImportContent key={vehicleId ?? kind} kind={kind} vehicleId={vehicleId} />
+    </Screen>
+  );
+}
