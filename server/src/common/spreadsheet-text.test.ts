@@ -52,3 +52,9 @@ it('restores every escaped text', () => {
     { seed: 1, numRuns: 5000 },
   );
 });
+
+it('leaves many repeated month names before a word unchanged', () => {
+  const text = `1 ${'June '.repeat(500)}visit`;
+
+  expect(escapeCell(text)).toBe(text);
+});

@@ -2,8 +2,9 @@
 const CELL_START = String.raw`(?<=^|[;\t\r\n])`;
 /** Includes the apostrophe itself, which makes escaping reversible. */
 const FORMULA = String.raw`(?=[ "]*['=+\-@＝＋－＠])`;
+/** Omits `june`, which `jun` and `e` match. A second way to match it backtracks exponentially. */
 const MONTH_NAME =
-  'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|june?|july?|aug(?:ust)?|' +
+  'jan(?:uary)?|feb(?:ruary)?|mar(?:ch)?|apr(?:il)?|may|jun|july?|aug(?:ust)?|' +
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?';
 /** A whole cell that a spreadsheet converts to a boolean, number, date or time. */
 const TYPED_VALUE = String.raw`(?=(?:true|false|(?=\D*\d)(?:\P{L}|${MONTH_NAME}|e)+(?:[ap]m?)?)$)`;
