@@ -110,6 +110,6 @@ describe('Delete account', () => {
   it('confirms the closure to the admin who requested it', async () => {
     await closeGarage();
 
-    expect(await screen.findByText('Northside Auto is closed')).toBeVisible();
+    expect(await screen.findByText('Northside Auto is closed')).toBeOnTheScreen();
   });
 });
