@@ -66,6 +66,18 @@ export function SettingsScreen(): ReactElement {
         </ListCard>
         <ListCard>
           <ListRow
+            title="Import customers"
+            subtitle="With their vehicles, from a spreadsheet"
+            leading={<IconTile icon="address-book" color={colors.blue} />}
+            onPress={() => navigation.navigate('Import', { kind: 'customers' })}
+          />
+          <ListRow
+            title="Import parts"
+            subtitle="Stock and prices, from a spreadsheet"
+            leading={<IconTile icon="boxes-stacked" color={colors.cyan} />}
+            onPress={() => navigation.navigate('Import', { kind: 'parts' })}
+          />
+          <ListRow
             title="Export"
             subtitle="Your records as spreadsheet files"
             leading={<IconTile icon="file-export" color={colors.warning} />}

@@ -118,6 +118,16 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
           onPress={() => query.fetchNextPage()}
         />
       )}
+      <ListCard>
+        <ListRow
+          title="Import log entries"
+          subtitle="From a spreadsheet or another app"
+          leading={<IconTile icon="file-import" color={colors.blue} />}
+          onPress={() =>
+            navigation.navigate('Import', { kind: 'log_entries', vehicleId: vehicle.id })
+          }
+        />
+      </ListCard>
       {editedRecord && (
         <LogEntrySheet
           vehicle={vehicle}
