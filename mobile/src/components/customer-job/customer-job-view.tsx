@@ -3,6 +3,7 @@ import { type JobAccess, useCustomerJob } from '@/api/customer-jobs';
 import type { CustomerJob } from '@/api/schema.generated';
 import { ReportSection } from '@/components/inspections/report-section';
 import { CustomerInvoiceSection } from '@/components/invoices/customer-invoice-section';
+import { useLineSelection } from '@/components/money/use-line-selection';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -32,6 +33,7 @@ function JobContent({
 }: CustomerJobViewProps & { job: CustomerJob }): ReactElement {
   const { currency, estimates, invoice } = job;
   const estimate = selectCurrentEstimate(estimates);
+  const selection = useLineSelection(access, estimate);
   // "Estimate sent" replaces the move to `awaiting_approval` that it causes.
   const stageEvents = job.timeline.filter(
     ({ stage, note }) => stage !== 'awaiting_approval' || note !== null || !estimate,
@@ -48,7 +50,7 @@ function JobContent({
         {invoice && (
           <CustomerInvoiceSection access={access} invoice={invoice} currency={currency} />
         )}
-        {estimate && <EstimateSection estimate={estimate} currency={currency} />}
+        {estimate && <EstimateSection job={job} estimate={estimate} selection={selection} />}
         {job.inspection.sharedAt !== null && <ReportSection findings={job.inspection.findings} />}
         {job.photos.length > 0 && <PhotosSection photos={job.photos} />}
         <JobTimeline events={events} timeZone={job.timeZone} />
@@ -60,6 +62,7 @@ function JobContent({
           access={access}
           estimate={estimate}
           currency={currency}
+          selection={selection}
         />
       )}
     </>

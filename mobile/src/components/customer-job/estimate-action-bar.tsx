@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { type JobAccess, useRespondToEstimate } from '@/api/customer-jobs';
 import type { Estimate } from '@/api/schema.generated';
+import type { LineSelectionState } from '@/components/money/use-line-selection';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
@@ -14,19 +15,23 @@ interface EstimateActionBarProps {
   access: JobAccess;
   estimate: Estimate;
   currency: string;
+  selection: LineSelectionState;
 }
 
 export function EstimateActionBar({
   access,
   estimate,
   currency,
+  selection,
 }: EstimateActionBarProps): ReactElement {
   const isOnline = useIsOnline();
   const requestConfirmation = useConfirmDialog();
   const respondToEstimate = useRespondToEstimate(access, estimate.id);
+  const isReady = selection.status === 'ready';
+  const { total } = selection.preview ?? estimate;
 
   async function approveEstimate(): Promise<void> {
-    await respondToEstimate({ status: 'approved' });
+    await respondToEstimate({ status: 'approved', declinedLineIds: selection.declinedLineIds });
     showSuccessToast('Approved. We’ve told the garage.');
   }
 
@@ -62,9 +67,9 @@ export function EstimateActionBar({
         onPress={declineEstimate}
       />
       <Button
-        label={`Approve ${formatMoney(estimate.total, currency)}`}
+        label={isReady ? `Approve ${formatMoney(total, currency)}` : 'Approve'}
         isFlexible
-        isDisabled={!isOnline}
+        isDisabled={!isOnline || !isReady}
         onPress={approveEstimate}
       />
     </ActionBar>

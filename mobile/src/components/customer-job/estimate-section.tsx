@@ -1,11 +1,16 @@
 import type { ReactElement } from 'react';
-import type { Estimate, EstimateStatus } from '@/api/schema.generated';
+import type { CustomerJob, Estimate, EstimateStatus } from '@/api/schema.generated';
+import { LineEvidence } from '@/components/inspections/line-evidence';
+import { EstimateLineRow } from '@/components/money/estimate-line-row';
+import { EstimateTotals } from '@/components/money/estimate-totals';
 import { PricedLineRow } from '@/components/money/priced-line-row';
-import { AmountRow, TotalsSummary } from '@/components/money/totals-summary';
+import { AmountRow } from '@/components/money/totals-summary';
+import type { LineSelectionState } from '@/components/money/use-line-selection';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { isExtraWork } from './estimate-rules';
@@ -38,7 +43,18 @@ function PriceChangeCard({ estimate, currency }: EstimateProps): ReactElement {
   );
 }
 
-export function EstimateSection({ estimate, currency }: EstimateProps): ReactElement | null {
+interface EstimateSectionProps {
+  job: CustomerJob;
+  estimate: Estimate;
+  selection: LineSelectionState;
+}
+
+export function EstimateSection({
+  job,
+  estimate,
+  selection,
+}: EstimateSectionProps): ReactElement | null {
+  const { currency } = job;
   const title = TITLE_BY_STATUS[estimate.status];
   if (!title) {
     return null;
@@ -49,7 +65,12 @@ export function EstimateSection({ estimate, currency }: EstimateProps): ReactEle
   const approvedLines = estimate.lines.filter((line) => !newLines.includes(line));
   return (
     <Section title={isPriceChange ? 'Updated estimate' : title}>
-      {isPriceChange && <PriceChangeCard estimate={estimate} currency={currency} />}
+      {isPriceChange && (
+        <PriceChangeCard estimate={{ ...estimate, ...selection.preview }} currency={currency} />
+      )}
+      {isPending && newLines.some((line) => line.isOptional) && (
+        <Text variant="caption">Untick any optional work that you don’t want.</Text>
+      )}
       <ListCard>
         {isPending && estimate.note !== null && (
           <ListRow
@@ -59,12 +80,16 @@ export function EstimateSection({ estimate, currency }: EstimateProps): ReactEle
           />
         )}
         {newLines.map((line) => (
-          <PricedLineRow
-            key={line.id}
-            line={line}
-            currency={currency}
-            detail={isPriceChange ? 'extra work' : undefined}
-          />
+          <Column key={line.id} gap="none">
+            <EstimateLineRow
+              estimate={estimate}
+              line={line}
+              currency={currency}
+              detail={isPriceChange ? 'extra work' : undefined}
+              selection={isPending ? selection : undefined}
+            />
+            <LineEvidence job={job} lineId={line.id} />
+          </Column>
         ))}
         {approvedLines.map((line) => (
           <PricedLineRow
@@ -75,7 +100,7 @@ export function EstimateSection({ estimate, currency }: EstimateProps): ReactEle
             leading={<IconTile icon="check" color={colors.textMuted} />}
           />
         ))}
-        <TotalsSummary totals={estimate} currency={currency} />
+        <EstimateTotals estimate={estimate} currency={currency} selection={selection} />
       </ListCard>
     </Section>
   );

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useLeaveGarage } from '@/api/staff';
+import { useRunDeparture } from '@/components/account/departure-notice';
 import { ListRow } from '@/components/ui/list-row';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { IconTile } from '@/components/ui/tiles';
@@ -9,6 +10,7 @@ import { useCurrentGarage } from '@/context/account-context';
 export function LeaveGarageRow(): ReactElement {
   const garage = useCurrentGarage();
   const leaveGarage = useLeaveGarage();
+  const runDeparture = useRunDeparture();
   const requestConfirmation = useConfirmDialog();
 
   async function leaveIfConfirmed(): Promise<void> {
@@ -19,7 +21,7 @@ export function LeaveGarageRow(): ReactElement {
       confirmLabel: 'Leave',
     });
     if (isConfirmed) {
-      await leaveGarage();
+      await runDeparture(`You left ${garage.name}`, () => leaveGarage());
     }
   }
 
