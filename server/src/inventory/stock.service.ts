@@ -27,7 +27,8 @@ export class StockService {
   ) {}
 
   /**
-   * The only writer of a part's `qty`, which therefore equals the sum of its moves.
+   * The only writer of an existing part's `qty`. An import inserts a new part together with its
+   * opening move (`insertMissingParts`), so `qty` always equals the sum of the moves.
    * A `delta` of 0 writes nothing. Returns the part after the move.
    */
   async moveStock(

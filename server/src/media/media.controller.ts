@@ -1,21 +1,9 @@
-import {
-  Controller,
-  Get,
-  Param,
-  Post,
-  Query,
-  Res,
-  StreamableFile,
-  UploadedFile,
-  UseInterceptors,
-} from '@nestjs/common';
-import { ApiBody, ApiConsumes } from '@nestjs/swagger';
+import { Controller, Get, Param, Post, Query, Res, StreamableFile } from '@nestjs/common';
 import { secondsInDay } from 'date-fns/constants';
 import type { Response } from 'express';
 import { Audience, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, ReturnsCreated, ReturnsFile } from '../common/decorators.js';
-import { FieldError } from '../common/errors/api-error.js';
-import { ImageUploadInterceptor } from './image-upload.interceptor.js';
+import { AcceptsFile, FileContent } from '../common/file-upload.js';
 import {
   type Media,
   mediaSchema,
@@ -26,30 +14,18 @@ import {
 } from './media.schemas.js';
 import { MediaService } from './media.service.js';
 
+const MAX_FILE_MEGABYTES = 15;
+
 @Controller('media')
 export class MediaController {
   constructor(private readonly mediaService: MediaService) {}
 
   @Post()
   @Audience('user')
-  @UseInterceptors(ImageUploadInterceptor)
-  @ApiConsumes('multipart/form-data')
-  @ApiBody({
-    schema: {
-      type: 'object',
-      required: ['file'],
-      properties: { file: { type: 'string', format: 'binary' } },
-    },
-  })
+  @AcceptsFile(MAX_FILE_MEGABYTES, 'IMAGE_TOO_LARGE')
   @ReturnsCreated(mediaSchema)
-  uploadMedia(
-    @CurrentUserId() userId: string,
-    @UploadedFile() file?: { buffer: Buffer },
-  ): Promise<Media> {
-    if (!file) {
-      throw new FieldError('VALIDATION_FAILED', 'file', 'Expected a multipart file');
-    }
-    return this.mediaService.uploadImage(userId, file.buffer);
+  uploadMedia(@CurrentUserId() userId: string, @FileContent() content: Buffer): Promise<Media> {
+    return this.mediaService.uploadImage(userId, content);
   }
 
   @Get(':id/:variant')
