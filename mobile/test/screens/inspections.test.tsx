@@ -5,9 +5,10 @@ import {
   listInspectionItems,
   recordResult,
   requestInspectionShare,
+  requestQuote,
   URGENT_RESULT,
 } from '../../../server/test/factories/inspections';
-import { createJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import { createJob, getTrackingToken, reloadJob } from '../../../server/test/factories/jobs';
 import { addJobPhoto } from '../../../server/test/factories/media';
 import { readBody } from '../../../server/test/support/api-client';
 import {
@@ -73,6 +74,44 @@ it('adds a finding to the estimate and opens its line for pricing', async () => 
   await pressButton('Save');
 
   expect(await screen.findByText(/On the estimate.*90\.00/)).toBeVisible();
+});
+
+describe('an unpriced line of a finding', () => {
+  beforeEach(async () => {
+    await recordResult(admin, job);
+    await readBody(requestQuote(admin, job));
+    await renderApp({ account: admin, path: `jobs/${job.id}` });
+  });
+
+  it.each(['Send estimate', 'Send with a note'])(
+    'requires confirmation for "%s"',
+    async (label) => {
+      await pressButton(label);
+
+      expect(await screen.findByText(/“Rear brakes” has no price/)).toBeOnTheScreen();
+      expect((await reloadJob(admin, job)).estimates).toEqual([]);
+    },
+  );
+
+  it('is sent after confirmation', async () => {
+    await pressButton('Send estimate');
+
+    await pressButton('Send as free');
+
+    expect(await screen.findByText(/^Estimate sent to/)).toBeOnTheScreen();
+  });
+});
+
+it('shows the note and photo of an unshared finding with its sent line', async () => {
+  await recordResult(admin, job);
+  await addJobPhoto(admin, job, { inspectionItemName: URGENT_RESULT.name });
+  await readBody(requestQuote(admin, job));
+  await readBody(admin.post(`/jobs/${job.id}/estimate/send`));
+
+  await renderApp({ path: `t/${getTrackingToken(job)}` });
+
+  expect(await screen.findByRole('button', { name: 'Photo 1 of Rear brakes' })).toBeVisible();
+  expect(screen.getByText(URGENT_RESULT.note)).toBeVisible();
 });
 
 it('shares the report', async () => {

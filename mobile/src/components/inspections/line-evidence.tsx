@@ -25,7 +25,7 @@ export function LineEvidence({
       <Row gap="sm" align="flex-start">
         <Badge {...RATING_APPEARANCE[finding.rating]} />
         <Text variant="caption" isFlexible>
-          {finding.note ?? finding.name}
+          {finding.note ?? 'Found during the inspection.'}
         </Text>
       </Row>
       <PhotoThumbnails photos={finding.photos} subject={finding.name} />

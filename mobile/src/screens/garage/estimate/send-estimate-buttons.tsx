@@ -7,6 +7,7 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
+import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
@@ -57,11 +58,36 @@ export function SendEstimateButtons({
   onSent?: () => void;
 }): ReactElement {
   const sendEstimate = useSendEstimate(job.id);
+  const requestConfirmation = useConfirmDialog();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  /** Resolves to false when a draft line has a `unitPrice` of 0 and the user cancels. */
+  async function confirmUnpricedLines(): Promise<boolean> {
+    const [line, ...otherLines] = job.lineItems.filter(
+      ({ status, unitPrice }) => status === 'draft' && unitPrice === 0,
+    );
+    if (!line) {
+      return true;
+    }
+    const predicate = otherLines.length > 0 ? `and ${otherLines.length} more have` : 'has';
+    return requestConfirmation({
+      title: 'Send without a price?',
+      message: `“${line.description}” ${predicate} no price. ${job.customerName} will see that work as free.`,
+      confirmLabel: 'Send as free',
+      cancelLabel: 'Not yet',
+    });
+  }
 
   async function sendToCustomer(note?: string): Promise<void> {
     await sendEstimate({ note });
     showSuccessToast(`Estimate sent to ${job.customerName}`);
+  }
+
+  async function sendWithoutNote(): Promise<void> {
+    if (await confirmUnpricedLines()) {
+      await sendToCustomer();
+      onSent?.();
+    }
   }
 
   return (
@@ -72,14 +98,9 @@ export function SendEstimateButtons({
             icon="message-square"
             label="Send with a note"
             shape="square"
-            onPress={() => setIsSheetOpen(true)}
+            onPress={() => confirmUnpricedLines().then(setIsSheetOpen)}
           />
-          <Button
-            label="Send estimate"
-
-            isFlexible
-            onPress={() => sendToCustomer().then(onSent)}
-          />
+          <Button label="Send estimate" isFlexible onPress={sendWithoutNote} />
         </>
       )}
       {isSheetOpen && (

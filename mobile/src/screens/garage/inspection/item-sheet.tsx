@@ -47,7 +47,7 @@ export function ItemSheet({ job, item, onSaveNote, onClose }: ItemSheetProps): R
   return (
     <FormSheet
       title={item.name}
-      subtitle="The customer sees the note and photos in the report."
+      subtitle="The customer sees these once you share the report or send an estimate for this item."
       form={form}
       submitLabel="Done"
       onClose={onClose}
