@@ -8,6 +8,7 @@ import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
 import { InsightsScreen } from '@/screens/garage/insights/insights-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
+import { usePendingLocationForm } from '@/screens/garage/setup/use-pending-location-form';
 import { TodayScreen } from '@/screens/garage/today/today-screen';
 import { createTabOptions, useTabNavigatorOptions } from './tab-options';
 
@@ -39,6 +40,7 @@ export function GarageTabs(
   const isAdmin = useIsAdmin();
   usePushNotifications();
   useOpenJobSync();
+  usePendingLocationForm();
   return (
     <Tab.Navigator screenOptions={screenOptions}>
       <Tab.Screen

@@ -9,6 +9,8 @@ export interface Preferences {
   isPushRequested?: boolean;
   /** True while a garage account shows its owner area. */
   isInOwnerArea?: boolean;
+  /** True from submitting Garage Setup until the form for a further location has opened. */
+  isLocationFormPending?: boolean;
 }
 
 type PreferencesByUserId = Record<string, Preferences | undefined>;

@@ -41,6 +41,21 @@ it('creates the selected starter services at the hourly rate', async () => {
   );
 });
 
+it('adds a further location after setup', async () => {
+  await toggleSwitch('I have another location');
+  await submitSetup({});
+
+  await fillFields({
+    'Location name': 'East End',
+    'Street address': '9 Queen St',
+    Town: 'Toronto',
+  });
+  await pressButton('Save location');
+
+  await pressButton(/^Location: /);
+  expect(await screen.findByText('East End')).toBeOnTheScreen();
+});
+
 it('rejects a tax rate that is not a number', async () => {
   await submitSetup({ 'Tax rate': '4x' });
 

@@ -1,7 +1,9 @@
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
+import * as yup from 'yup';
 import { useCreateGarage } from '@/api/garages';
 import { TabHeader } from '@/components/account/tab-header';
+import { SwitchField } from '@/components/form/choice-fields';
 import { FormContent } from '@/components/form/form-screen';
 import { useAppForm } from '@/components/form/use-app-form';
 import {
@@ -17,6 +19,7 @@ import { JoinGarageRow } from '@/components/staff/join-garage-row';
 import { ListCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
 import { Section } from '@/components/ui/section';
+import { usePreferences } from '@/hooks/use-preferences';
 import { getDeviceCountryCode } from '@/lib/locale';
 import {
   DEFAULT_SERVICE_SELECTION,
@@ -25,10 +28,14 @@ import {
   starterServicesSchema,
 } from './starter-services';
 
-const setupSchema = locationSchema.concat(businessSchema).concat(starterServicesSchema);
+const setupSchema = locationSchema
+  .concat(businessSchema)
+  .concat(starterServicesSchema)
+  .shape({ hasFurtherLocation: yup.boolean().required() });
 
 export function GarageSetupScreen(): ReactElement {
   const createGarage = useCreateGarage();
+  const [, updatePreferences] = usePreferences();
   const form = useAppForm({
     schema: setupSchema,
     defaultValues: {
@@ -42,15 +49,19 @@ export function GarageSetupScreen(): ReactElement {
       bays: 2,
       hours: [1, 2, 3, 4, 5].map(createDefaultPeriod),
       serviceSelection: DEFAULT_SERVICE_SELECTION,
+      hasFurtherLocation: false,
     },
-    onSubmit: ({ name, currency, taxRatePct, labourRate, serviceSelection, ...location }) =>
-      createGarage({
+    onSubmit({ hasFurtherLocation, ...values }) {
+      const { name, currency, taxRatePct, labourRate, serviceSelection, ...location } = values;
+      updatePreferences({ isLocationFormPending: hasFurtherLocation });
+      return createGarage({
         name,
         currency,
         taxRatePct,
         location: { ...location, name: location.address },
         services: listSelectedServices({ labourRate, serviceSelection }),
-      }),
+      });
+    },
   });
   const { control, setValue } = form;
 
@@ -74,6 +85,14 @@ export function GarageSetupScreen(): ReactElement {
           <StarterServiceFields />
         </Section>
         <ScheduleFields />
+        <ListCard>
+          <SwitchField
+            control={control}
+            name="hasFurtherLocation"
+            label="I have another location"
+            hint="You’ll add it next. Add any others in Settings."
+          />
+        </ListCard>
       </FormContent>
     </Screen>
   );
