@@ -33,7 +33,12 @@ export const emailSchema = createTextSchema(254).toLowerCase().check(z.email());
 export const phoneInputSchema = createTextSchema(40).min(1);
 export const instantInputSchema = z.iso
   .datetime({ offset: true })
-  .regex(/^2\d{3}-/, 'Expected a year from 2000 to 2999');
+  .regex(/^2\d{3}-/, 'Expected a year from 2000 to 2999')
+  // PostgreSQL rejects a larger offset.
+  .refine(
+    (instant) => !/[+-](1[6-9]|2\d):\d\d$/.test(instant),
+    'Expected an offset below 16 hours',
+  );
 
 /** An instant in a response. The database produced it, so its format is not checked again. */
 export const instantSchema = z.string().meta({ format: 'date-time' });

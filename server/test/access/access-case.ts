@@ -16,7 +16,7 @@ export const accessCases = Object.assign(
   ...Object.values(import.meta.glob('./*.cases.ts', { eager: true, import: 'cases' })),
 );
 
-const openApiDocument = JSON.parse(readFileSync('openapi.json', 'utf8'));
+export const openApiDocument = JSON.parse(readFileSync('openapi.json', 'utf8'));
 
 export const operations = Object.entries(openApiDocument.paths).flatMap(([path, pathItem]) =>
   Object.entries(pathItem).map(([method, operation]) => ({ ...operation, method, path })),

@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { useTestServer } from '../support/test-server.js';
 import { accessCases, arrangeRequest, operations, sendRequest } from './access-case.js';
+import { listFuzzRequests } from './schema-variants.js';
 
 const server = useTestServer();
 
@@ -54,15 +55,15 @@ describe.each(
     (operation) => accessCases[operation.operationId] && hasJsonOrUrlInput(operation),
   ),
 )('$operationId', (operation) => {
-  let invalidRequests;
+  let validRequest;
 
   beforeAll(async () => {
-    invalidRequests = listInvalidRequests(operation, await arrangeRequest(server, operation));
+    validRequest = await arrangeRequest(server, operation);
   });
 
   it('answers 400 and names the field for each invalid value', async () => {
     expect.hasAssertions();
-    for (const request of invalidRequests) {
+    for (const request of listInvalidRequests(operation, validRequest)) {
       const { status, body } = await sendRequest(request.caller, operation, request);
 
       expect({ status, fieldNames: Object.keys(body.fieldErrors ?? {}) }).toEqual({
@@ -70,5 +71,17 @@ describe.each(
         fieldNames: expect.arrayContaining([request.fieldName]),
       });
     }
+  });
+
+  it('answers no invalid or boundary value with a server error', async () => {
+    const failedLabels = [];
+    for (const request of listFuzzRequests(operation, validRequest)) {
+      const { serverError } = await sendRequest(request.caller, operation, request);
+      if (serverError) {
+        failedLabels.push(request.label);
+      }
+    }
+
+    expect(failedLabels).toEqual([]);
   });
 });
