@@ -42,7 +42,12 @@ it('rejects the 201st line', async () => {
     await addLineItem(admin, job);
   }
 
-  expect((await requestLineItem(admin, job)).body.code).toBe('LINE_LIMIT');
+  const expectedJob = await reloadJob(admin, job);
+
+  const response = await requestLineItem(admin, job);
+
+  expect(response.body).toEqual({ code: 'LINE_LIMIT', message: 'A job has at most 200 lines' });
+  expect(await reloadJob(admin, job)).toEqual(expectedJob);
 });
 
 it('rejects a part of another location', async () => {

@@ -68,26 +68,30 @@ describe.each([
 
 describe('an upload', () => {
   it.each([
-    ['text', 'INVALID_IMAGE', () => Buffer.from('not an image')],
-    ['an empty file', 'INVALID_IMAGE', () => Buffer.alloc(0)],
-    ['an SVG', 'INVALID_IMAGE', () => SVG],
-    ['a truncated JPEG', 'INVALID_IMAGE', () => createTruncatedImage('jpeg')],
-    ['a truncated PNG', 'INVALID_IMAGE', () => createTruncatedImage('png')],
-    ['over 15 MB', 'IMAGE_TOO_LARGE', () => Buffer.alloc(15 * 1024 * 1024 + 1)],
+    ['text', { code: 'INVALID_IMAGE' }, () => Buffer.from('not an image')],
+    ['an empty file', { code: 'INVALID_IMAGE' }, () => Buffer.alloc(0)],
+    ['an SVG', { code: 'INVALID_IMAGE' }, () => SVG],
+    ['a truncated JPEG', { code: 'INVALID_IMAGE' }, () => createTruncatedImage('jpeg')],
+    ['a truncated PNG', { code: 'INVALID_IMAGE' }, () => createTruncatedImage('png')],
+    [
+      'over 15 MB',
+      { code: 'IMAGE_TOO_LARGE', message: expect.stringContaining('15 MB') },
+      () => Buffer.alloc(15 * 1024 * 1024 + 1),
+    ],
     [
       'over 50 megapixels',
-      'IMAGE_TOO_LARGE',
+      { code: 'IMAGE_TOO_LARGE', message: expect.stringContaining('50 megapixels') },
       () =>
         sharp({ create: { width: 10_000, height: 5001, channels: 3, background: 'red' } })
           .jpeg()
           .toBuffer(),
     ],
-  ])('of %s answers %s and leaves no file', async (_name, expectedCode, createContent) => {
+  ])('of %s is refused and leaves no file', async (_name, expectedError, createContent) => {
     const initialFileCount = await countStoredFiles();
 
     const response = await requestUpload(user, await createContent());
 
-    expect(response.body.code).toBe(expectedCode);
+    expect(response.body).toMatchObject(expectedError);
     expect(await countStoredFiles()).toBe(initialFileCount);
   });
 

@@ -33,6 +33,12 @@ it.each([
       ),
     );
 
-    expect(responses.filter(({ status }) => status === 429)).toHaveLength(2);
+    const expectedResponse = {
+      body: { message: expect.stringContaining(`Limit exceeded: ${maxRequestCount} `) },
+    };
+    expect(responses.filter(({ status }) => status === 429)).toMatchObject([
+      expectedResponse,
+      expectedResponse,
+    ]);
   },
 );
