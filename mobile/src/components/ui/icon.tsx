@@ -1,7 +1,15 @@
+import createIconSet from '@expo/vector-icons/createIconSet';
 import Feather from '@expo/vector-icons/Feather';
-import FontAwesome6 from '@expo/vector-icons/FontAwesome6';
 import type { ReactElement } from 'react';
 import { colors } from '@/constants/theme';
+import solidGlyphMap from '../../../assets/fonts/font-awesome-solid.json';
+
+// A custom icon set, because the package's FontAwesome6 also bundles the brands and regular fonts.
+const FontAwesomeSolid = createIconSet<string, string>(
+  solidGlyphMap,
+  'FontAwesomeSolid',
+  require('../../../assets/fonts/font-awesome-solid.ttf'),
+);
 
 export type IconName = keyof typeof Feather.glyphMap;
 
@@ -22,5 +30,5 @@ export function SolidIcon({
   size = 16,
   color = colors.text,
 }: IconProps<string>): ReactElement {
-  return <FontAwesome6 name={name} size={size} color={color} solid aria-hidden />;
+  return <FontAwesomeSolid name={name} size={size} color={color} aria-hidden />;
 }
