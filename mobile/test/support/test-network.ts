@@ -1,6 +1,15 @@
 import { onlineManager } from '@tanstack/react-query';
 import { act } from '@testing-library/react-native';
 
+const stalledRequests = [];
+
+// A pending request keeps the client's timeout timer, and so the test process, alive.
+afterEach(() => {
+  for (const { reject } of stalledRequests.splice(0)) {
+    reject(new TypeError('Network request failed'));
+  }
+});
+
 /** The app's connection to the real server, which a test can interrupt. */
 export class TestNetwork {
   isOnline = true;
@@ -46,6 +55,13 @@ export class TestNetwork {
       }
       return response;
     });
+  }
+
+  /** Leaves every request pending until the test ends. */
+  stallRequests() {
+    this.sendRequest.mockImplementation(
+      () => new Promise((_resolve, reject) => stalledRequests.push({ reject })),
+    );
   }
 
   restoreRequests() {
