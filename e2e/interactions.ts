@@ -1,6 +1,14 @@
 import { AxeBuilder } from '@axe-core/playwright';
 import { PASSWORD } from '../server/test/factories/users';
 
+/** The staff's button for each move from Received to Ready, and the owner's headline after it. */
+export const STAGE_MOVES = [
+  { buttonName: 'Move to inspection', expectedHeadline: 'Being inspected' },
+  { buttonName: 'Move to in progress', expectedHeadline: 'Repair in progress' },
+  { buttonName: 'Move to quality check', expectedHeadline: 'Final checks' },
+  { buttonName: 'Move to ready', expectedHeadline: 'Ready for pickup' },
+];
+
 export function pressButton(page, name) {
   return page.getByRole('button', { name, exact: true }).click();
 }

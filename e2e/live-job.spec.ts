@@ -3,7 +3,13 @@ import { createGarage } from '../server/test/factories/garages';
 import { advanceJob, createJob } from '../server/test/factories/jobs';
 import { buildSignUpInput, captureCode } from '../server/test/factories/users';
 import { server } from './environment';
-import { fillFields, listSeriousViolations, pressButton, signIn } from './interactions';
+import {
+  fillFields,
+  listSeriousViolations,
+  pressButton,
+  signIn,
+  STAGE_MOVES,
+} from './interactions';
 
 async function signUp(page, roleName) {
   const { name, phone, email, password } = buildSignUpInput();
@@ -54,13 +60,8 @@ test("the owner's screen follows a new garage's job through every stage", async 
   await pressButton(garagePage, 'Open job card');
   await pressButton(ownerPage, /CKTR482/);
 
-  for (const [stageName, expectedHeadline] of [
-    ['inspection', 'Being inspected'],
-    ['in progress', 'Repair in progress'],
-    ['quality check', 'Final checks'],
-    ['ready', 'Ready for pickup'],
-  ]) {
-    await pressButton(garagePage, `Move to ${stageName}`);
+  for (const { buttonName, expectedHeadline } of STAGE_MOVES) {
+    await pressButton(garagePage, buttonName);
     await expect(ownerPage.getByText(expectedHeadline, { exact: true })).toBeVisible();
   }
 });

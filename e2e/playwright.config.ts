@@ -23,8 +23,9 @@ export default defineConfig({
       gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
     },
     {
-      // The production entry point, built and served as it is deployed.
-      command: `npx expo export --platform web --output-dir dist/e2e && npx sirv dist/e2e --single --quiet --port ${WEB_PORT}`,
+      // The production entry point, built and served as it is deployed. `--clear` discards Metro's
+      // cache, which can hold the EXPO_PUBLIC_API_URL that an earlier build inlined.
+      command: `npx expo export --clear --platform web --output-dir dist/e2e && npx sirv dist/e2e --single --quiet --port ${WEB_PORT}`,
       cwd: '../mobile',
       env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
       url: WEB_URL,
