@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString, PhoneNumber } from 'libphonenumber-js';
 import { FieldError } from './errors/api-error.js';
 
 /** Converts a number as people type it to E.164. A national number needs `countryCode`. */
@@ -13,6 +13,7 @@ export function parsePhone(text: string, fieldName: string, countryCode = ''): s
   return phoneNumber.number;
 }
 
+/** `phone` is in E.164. */
 export function formatNationalPhone(phone: string): string {
-  return parsePhoneNumberFromString(phone)?.formatNational() ?? phone;
+  return new PhoneNumber(phone).formatNational();
 }
