@@ -43,6 +43,24 @@ it('takes the odometer unit from the header', async () => {
   expect(await listVehicles()).toMatchObject([{ odometer: 500, odometerUnit: 'mi' }]);
 });
 
+it('reads UTF-8 with a single accented letter', async () => {
+  await importCustomers('Name,Phone\nPeña,4165550777');
+
+  expect(await listAllItems(admin, '/customers')).toMatchObject([{ name: 'Peña' }]);
+});
+
+it('uses the second of two phone columns when the first is empty', async () => {
+  await importCustomers('Name,Phone (home),Phone (mobile)\nTom Berg,,4165550777');
+
+  expect(await listAllItems(admin, '/customers')).toMatchObject([{ phone: '+14165550777' }]);
+});
+
+it('reports a row whose cells are shifted into an empty last column', async () => {
+  const result = await importCustomers('Phone,Name,Address\n4165550777,Berg, Tom,');
+
+  expect(result.problems).toMatchObject([{ line: 2, cause: 'extra_cells' }]);
+});
+
 it('writes nothing in a dry run', async () => {
   const result = await importCustomers(CUSTOMERS_CSV, { dryRun: true });
 

@@ -33,9 +33,9 @@ function mapColumns(headers: string[], layout: TableLayout): ImportTable['indexe
   );
   const indexesByField = new Map<ImportField, number[]>();
   for (const field of importFieldSchema.options) {
-    const indexes = (layout.headersByField[field] ?? [])
-      .map((header) => keys.indexOf(normalizeSearchText(header)))
-      .filter((index) => index >= 0);
+    const indexes = (layout.headersByField[field] ?? []).flatMap((header) =>
+      keys.flatMap((key, index) => (key === normalizeSearchText(header) ? [index] : [])),
+    );
     if (indexes.length > 0) {
       indexesByField.set(
         field,

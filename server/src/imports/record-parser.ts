@@ -51,7 +51,8 @@ function parseRow<Values>(
   if (row.hasUnclosedQuote) {
     return [{ cause: 'unclosed_quote' }];
   }
-  if (row.cells.slice(table.headers.length).some((cell) => cell !== '')) {
+  // Even an empty extra cell can mean that an unquoted decimal comma has shifted the columns.
+  if (row.cells.length > table.headers.length) {
     return [{ cause: 'extra_cells' }];
   }
   const result = handler.schema.safeParse(handler.readValues(reader, row), { reportInput: true });

@@ -1,3 +1,4 @@
+import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
 import Papa from 'papaparse';
@@ -60,11 +61,14 @@ async function readWorkbook(content: Buffer): Promise<SheetRow[][]> {
   );
 }
 
-/** Detection is slow, so it reads only a sample around the first byte that is not ASCII. */
+/**
+ * chardet is slow, so it reads only a sample around the first byte that is not ASCII. It also ranks
+ * Latin-1 above valid UTF-8 that has few accented letters.
+ */
 function decodeText(content: Buffer): string {
   const index = content.findIndex((byte) => byte > 0x7f);
   const sample = content.subarray(Math.max(0, index - SAMPLE_BYTES), index + SAMPLE_BYTES);
-  return iconv.decode(content, chardet.detect(sample) ?? 'utf8');
+  return iconv.decode(content, isUtf8(content) ? 'utf8' : (chardet.detect(sample) ?? 'utf8'));
 }
 
 function readCsv(content: Buffer): SheetRow[] {
