@@ -18,6 +18,8 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
   const app = await NestFactory.create<NestExpressApplication>(AppModule.forRoot(dependencies), {
     bodyParser: false,
     abortOnError: false,
+    // Otherwise a busy keep-alive connection delays the shutdown indefinitely.
+    return503OnClosing: true,
     logger: createNestLogger(logger),
   });
   app.set('trust proxy', config.trustedProxyCount);

@@ -2,6 +2,7 @@ import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
 import { AuthService } from '../auth/auth.service.js';
 import { requireFound } from '../common/errors/api-error.js';
+import { isConnectionError } from '../common/errors/error.filter.js';
 import { getThreadTopic } from '../messages/messages.repository.js';
 import { ShareLinksService } from '../share-links/share-links.service.js';
 import { TrackingService } from '../tracking/tracking.service.js';
@@ -11,6 +12,7 @@ import { SubscriptionRegistry } from './subscription-registry.js';
 const CREDENTIALS_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 25_000;
 const SUBSCRIPTION_REFUSED_CLOSE_CODE = 4401;
+const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 
 /** A client sends its credentials as the first message, so that no URL or log holds a token. */
 @WebSocketGateway({ path: '/live', maxPayload: 1024 })
@@ -31,8 +33,10 @@ export class LiveGateway implements OnGatewayConnection {
     );
     socket.once('message', (message: Buffer) => {
       clearTimeout(credentialsTimer);
-      this.subscribeSocket(socket, message).catch(() =>
-        socket.close(SUBSCRIPTION_REFUSED_CLOSE_CODE),
+      this.subscribeSocket(socket, message).catch((error: unknown) =>
+        socket.close(
+          isConnectionError(error) ? TRY_AGAIN_LATER_CLOSE_CODE : SUBSCRIPTION_REFUSED_CLOSE_CODE,
+        ),
       );
     });
     socket.once('close', () => {

@@ -1,6 +1,8 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { Delivery } from './notifications.schemas.js';
 
+export type PendingDelivery = Pick<Delivery, 'id' | 'channel'>;
+
 export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text'> {
   destination: string;
   title: string;
@@ -64,31 +66,31 @@ export async function storeDeliveryResult(
   );
 }
 
-export async function resetDelivery(
+export function resetDelivery(
   client: DatabaseClient,
   notificationId: string,
   now: Date,
-): Promise<void> {
-  await client.executeStatement(
+): Promise<PendingDelivery[]> {
+  return client.queryRows(
     `UPDATE notifications
      SET status = 'pending', failure_reason = NULL, attempt_count = 0, enqueued_at = $2
-     WHERE id = $1`,
+     WHERE id = $1
+     RETURNING id, channel`,
     [notificationId, now],
   );
 }
 
-export async function claimStalledDeliveries(
+export function claimStalledDeliveries(
   client: DatabaseClient,
   cutoff: Date,
   now: Date,
-): Promise<string[]> {
-  const rows = await client.queryRows<{ id: string }>(
+): Promise<PendingDelivery[]> {
+  return client.queryRows(
     `UPDATE notifications SET enqueued_at = $2
      WHERE status = 'pending' AND enqueued_at < $1
-     RETURNING id`,
+     RETURNING id, channel`,
     [cutoff, now],
   );
-  return rows.map((row) => row.id);
 }
 
 /** The messages to the customer, newest first. */

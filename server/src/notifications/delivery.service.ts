@@ -14,13 +14,13 @@ import {
   claimStalledDeliveries,
   deleteDeliveryIfObsolete,
   type DeliveryAttempt,
+  type PendingDelivery,
   resetDelivery,
   startDeliveryAttempt,
   storeDeliveryResult,
 } from './deliveries.repository.js';
 import type { Delivery } from './notifications.schemas.js';
 
-const DELIVERY_TASK_NAME = 'deliver_notification';
 const STALL_TIMEOUT_MINUTES = 1;
 
 /** Sends pending push and SMS notifications from the task queue. */
@@ -37,27 +37,35 @@ export class DeliveryService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.taskRunner.registerTask(DELIVERY_TASK_NAME, (id) => this.deliverNotification(id));
+    this.taskRunner.registerTask('deliver_push', (id) => this.deliverNotification(id));
+    this.taskRunner.registerSmsTask('deliver_sms', (id) => this.deliverNotification(id));
     this.taskRunner.scheduleTask('enqueue_stalled_deliveries', '* * * * *', () =>
       this.enqueueStalledDeliveries(),
     );
   }
 
-  enqueueDeliveries(client: DatabaseClient, notificationIds: string[]): Promise<void> {
-    return enqueueTasks(client, DELIVERY_TASK_NAME, notificationIds);
+  async enqueueDeliveries(client: DatabaseClient, deliveries: PendingDelivery[]): Promise<void> {
+    for (const channel of new Set(deliveries.map((delivery) => delivery.channel))) {
+      const ids = deliveries.filter((delivery) => delivery.channel === channel).map(({ id }) => id);
+      await enqueueTasks(client, `deliver_${channel}`, ids);
+    }
   }
 
   async resendNotification(client: DatabaseClient, notificationId: string): Promise<void> {
-    await resetDelivery(client, notificationId, this.clock.getCurrentTime());
-    await this.enqueueDeliveries(client, [notificationId]);
+    const deliveries = await resetDelivery(client, notificationId, this.clock.getCurrentTime());
+    await this.enqueueDeliveries(client, deliveries);
   }
 
   /** The queue keeps the task of a killed process locked for four hours, so it needs a new one. */
   private enqueueStalledDeliveries(): Promise<void> {
     const now = this.clock.getCurrentTime();
     return this.database.runTransaction(async (client) => {
-      const ids = await claimStalledDeliveries(client, subMinutes(now, STALL_TIMEOUT_MINUTES), now);
-      await this.enqueueDeliveries(client, ids);
+      const deliveries = await claimStalledDeliveries(
+        client,
+        subMinutes(now, STALL_TIMEOUT_MINUTES),
+        now,
+      );
+      await this.enqueueDeliveries(client, deliveries);
     });
   }
 

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import type { PendingDelivery } from './deliveries.repository.js';
 import type { Notification } from './notifications.schemas.js';
 
 export interface Message extends Pick<
@@ -17,14 +18,14 @@ export interface Recipient {
   destination: string | null;
 }
 
-/** Inserts one row per recipient, and returns the IDs of those that a sender must deliver. */
+/** Inserts one row per recipient, and returns those that a sender must deliver. */
 export async function insertNotifications(
   client: DatabaseClient,
   recipients: Recipient[],
   message: Message,
   now: Date,
-): Promise<string[]> {
-  const rows = await client.queryRows<{ id: string; status: string }>(
+): Promise<PendingDelivery[]> {
+  const rows = await client.queryRows<PendingDelivery & { status: string }>(
     `INSERT INTO notifications (user_id, channel, destination, status, sent_at,
        kind, ref_type, ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at)
      SELECT "userId", channel, destination,
@@ -32,7 +33,7 @@ export async function insertNotifications(
        CASE channel WHEN 'inapp' THEN $9::timestamptz END,
        $2, $3, $4, $5, $6, $7, $8, $9, $9
      FROM json_to_recordset($1) AS ("userId" uuid, channel text, destination text)
-     RETURNING id, status`,
+     RETURNING id, channel, status`,
     [
       JSON.stringify(recipients),
       message.kind,
@@ -45,7 +46,7 @@ export async function insertNotifications(
       now,
     ],
   );
-  return rows.filter((row) => row.status === 'pending').map((row) => row.id);
+  return rows.filter((row) => row.status === 'pending');
 }
 
 export function listPushRecipients(

@@ -52,12 +52,12 @@ export class Notifier {
     recipients: Recipient[],
     message: Message,
   ): Promise<void> {
-    const pendingIds = await insertNotifications(
+    const deliveries = await insertNotifications(
       client,
       recipients,
       message,
       this.clock.getCurrentTime(),
     );
-    await this.deliveryService.enqueueDeliveries(client, pendingIds);
+    await this.deliveryService.enqueueDeliveries(client, deliveries);
   }
 }

@@ -24,6 +24,10 @@ const connectionErrorSchema = z.union([
   z.object({ message: z.string().regex(/Connection terminated|not queryable|trying to connect/) }),
 ]);
 
+export function isConnectionError(error: unknown): boolean {
+  return connectionErrorSchema.safeParse(error).success;
+}
+
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
     return error;
@@ -33,7 +37,7 @@ function convertToApiError(error: unknown): ApiError {
     const code = ERROR_CODE_BY_STATUS[httpError.status] ?? 'VALIDATION_FAILED';
     return new ApiError(code, httpError.message);
   }
-  if (connectionErrorSchema.safeParse(error).success) {
+  if (isConnectionError(error)) {
     return new ApiError('SERVICE_UNAVAILABLE', 'The database is unreachable');
   }
   return new ApiError('INTERNAL_ERROR', 'Internal server error');

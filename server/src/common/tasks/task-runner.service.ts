@@ -3,27 +3,39 @@ import {
   Injectable,
   type OnApplicationBootstrap,
 } from '@nestjs/common';
-import { type CronItem, parseCronItems, run, type Runner, type TaskList } from 'graphile-worker';
+import { type CronItem, parseCronItems, type Task, type TaskList } from 'graphile-worker';
 import { z } from 'zod';
 import { Database } from '../database/database.js';
-import { workerLogger } from './worker-logger.js';
+import { WorkerPool } from './worker-pool.js';
 
 const CONCURRENT_TASK_COUNT = 8;
 
 const payloadSchema = z.object({ id: z.string() });
 
+type RecordHandler = (recordId: string) => Promise<void>;
+
+function createTask(handler: RecordHandler): Task {
+  return (payload) => handler(payloadSchema.parse(payload).id);
+}
+
 /** Runs background tasks from the PostgreSQL queue. Services register theirs in `onModuleInit`. */
 @Injectable()
 export class TaskRunner implements OnApplicationBootstrap, BeforeApplicationShutdown {
   private readonly taskList: TaskList = {};
+  private readonly smsTaskList: TaskList = {};
   private readonly cronItems: CronItem[] = [];
-  private runner?: Runner;
+  private readonly workerPools: WorkerPool[] = [];
 
   constructor(private readonly database: Database) {}
 
   /** `handler` receives a record ID from `enqueueTasks`, and is retried when it throws. */
-  registerTask(taskName: string, handler: (recordId: string) => Promise<void>): void {
-    this.taskList[taskName] = (payload) => handler(payloadSchema.parse(payload).id);
+  registerTask(taskName: string, handler: RecordHandler): void {
+    this.taskList[taskName] = createTask(handler);
+  }
+
+  /** Like `registerTask`, on separate workers, so that a slow SMS gateway delays no other task. */
+  registerSmsTask(taskName: string, handler: RecordHandler): void {
+    this.smsTaskList[taskName] = createTask(handler);
   }
 
   /** Each occurrence of `cronPattern` (UTC) runs on one process. */
@@ -33,17 +45,22 @@ export class TaskRunner implements OnApplicationBootstrap, BeforeApplicationShut
   }
 
   async onApplicationBootstrap(): Promise<void> {
-    this.runner = await run({
-      pgPool: this.database.pool,
-      taskList: this.taskList,
-      parsedCronItems: parseCronItems(this.cronItems),
-      concurrency: CONCURRENT_TASK_COUNT,
-      noHandleSignals: true,
-      logger: workerLogger,
-    });
+    await this.startWorkerPool(this.taskList, this.cronItems);
+    await this.startWorkerPool(this.smsTaskList, []);
   }
 
   async beforeApplicationShutdown(): Promise<void> {
-    await this.runner?.stop();
+    await Promise.all(this.workerPools.map((workerPool) => workerPool.stopRunner()));
+  }
+
+  private startWorkerPool(taskList: TaskList, cronItems: CronItem[]): Promise<void> {
+    const workerPool = new WorkerPool({
+      pgPool: this.database.pool,
+      taskList,
+      parsedCronItems: parseCronItems(cronItems),
+      concurrency: CONCURRENT_TASK_COUNT,
+    });
+    this.workerPools.push(workerPool);
+    return workerPool.startRunner();
   }
 }
