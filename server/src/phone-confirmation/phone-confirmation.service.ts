@@ -39,7 +39,7 @@ export class PhoneConfirmationService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.taskRunner.registerTask(SEND_TASK_NAME, (codeId) => this.sendPhoneCode(codeId));
+    this.taskRunner.registerSmsTask(SEND_TASK_NAME, (codeId) => this.sendPhoneCode(codeId));
   }
 
   async requestPhoneCode(userId: string): Promise<void> {
