@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addDays, lightFormat, parseISO } from 'date-fns';
 import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
 import { createGarage } from '../../../server/test/factories/garages';
@@ -23,6 +23,8 @@ describe('check 10: a job is delivered at 50,000 km', () => {
     await screen.findByText('At 60,000 km');
     await pressButton('Mark as delivered');
     await waitUntilAbsent('Mark as delivered');
+    // The sheet closes when the move is queued, which is before the server has stored it.
+    await waitFor(async () => expect((await reloadJob(admin, job)).stage).toBe('delivered'));
     screen.unmount();
     job = await reloadJob(admin, job);
     await renderApp({ account: owner });
