@@ -1,5 +1,5 @@
 import { TZDate } from '@date-fns/tz';
-import { isSunday, setHours, subDays, subMinutes } from 'date-fns';
+import { differenceInDays, isSunday, setHours, subDays, subMinutes } from 'date-fns';
 import { requireFound } from '../../src/common/errors/api-error.js';
 import type { Stage } from '../../src/jobs/stage-rules.js';
 import type { DevApp } from '../create-dev-app.js';
@@ -9,6 +9,7 @@ import type { DemoGarage } from './garages.js';
 import { type JobPlan, seedJob } from './job-lifecycle.js';
 
 export const HISTORY_DAY_COUNT = 112;
+const UNPAID_DAY_COUNT = 3;
 
 const CURRENT_STAGES: Stage[] = [
   'in_progress',
@@ -22,8 +23,8 @@ const CURRENT_STAGES: Stage[] = [
   'awaiting_approval',
 ];
 
-/** Indexes into the repairs, with the common ones repeated. */
-const REPAIR_INDEXES = [3, 1, 0, 4, 0, 2, 6, 1, 0, 3, 5];
+/** Indexes into the repairs, with the common ones repeated. A vehicle's consecutive jobs differ. */
+const REPAIR_INDEXES = [3, 1, 0, 4, 0, 2, 6, 1, 5, 3, 0];
 
 export interface DemoRecords {
   garage: DemoGarage;
@@ -52,7 +53,7 @@ export async function seedJobs(
       createdAt,
       minutesPerStage: 35 + (index % 40),
       finalStage,
-      isPaid: finalStage === 'delivered' && index > 3,
+      isPaid: differenceInDays(now, createdAt) > UNPAID_DAY_COUNT,
     };
   }
 
@@ -60,7 +61,8 @@ export async function seedJobs(
     const morning = setHours(subDays(new TZDate(now, 'America/Toronto'), dayOffset), 8);
     const isQuietDay = dayOffset > HISTORY_DAY_COUNT / 2 && dayOffset % 4 === 0;
     if (!isSunday(morning) && !isQuietDay) {
-      await seedJob(devApp, createPlan(dayOffset, new Date(morning), 'delivered'));
+      const index = CURRENT_STAGES.length + dayOffset;
+      await seedJob(devApp, createPlan(index, new Date(morning), 'delivered'));
     }
   }
   for (const [index, stage] of CURRENT_STAGES.entries()) {
