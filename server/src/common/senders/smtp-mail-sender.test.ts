@@ -26,7 +26,7 @@ async function startSmtpServer(options = {}) {
   await once(listener, 'listening');
   onTestFinished(() => new Promise((resolve) => server.close(resolve)));
   const url = `smtp://127.0.0.1:${listener.address().port}`;
-  return { mailSender: new SmtpMailSender(url, 'Baylight <mail@example.com>'), messages };
+  return { mailSender: new SmtpMailSender(url, 'Baylight <mail@example.com>'), messages, url };
 }
 
 it('delivers a message', async () => {
@@ -74,3 +74,15 @@ it('rejects when the server refuses the recipient', async () => {
     'Unknown mailbox',
   );
 });
+
+it.each(['onConnect', 'onRcptTo'])(
+  'rejects after the timeout when %s never responds',
+  async (handlerName) => {
+    const { url } = await startSmtpServer({ [handlerName]: () => undefined, closeTimeout: 1 });
+    const mailSender = new SmtpMailSender(url, 'mail@example.com', 500);
+
+    await expect(mailSender.send('sam@example.com', 'Invite', 'Hello')).rejects.toMatchObject({
+      code: 'ETIMEDOUT',
+    });
+  },
+);
