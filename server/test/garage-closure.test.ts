@@ -1,13 +1,14 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { requestGarageClosure } from './factories/account-lifecycle.js';
 import { buildOwnBookingInput, createBooking, createBookingRequest } from './factories/bookings.js';
-import { sendLines } from './factories/estimates.js';
+import { addLineItem, sendLines } from './factories/estimates.js';
 import { buildGarageInput, createGarage } from './factories/garages.js';
 import { deliverJob, getFirstOwnVehicle } from './factories/history.js';
-import { createOwnerJob } from './factories/jobs.js';
+import { buildJobInput, createJob, createOwnerJob, requestStageMove } from './factories/jobs.js';
 import { createStaffMember } from './factories/staff.js';
 import { createOwner } from './factories/users.js';
 import { readBody } from './support/api-client.js';
+import { overlapRequests } from './support/concurrent-requests.js';
 import { listSentMessages, useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -93,4 +94,45 @@ it("refuses a customer's message", async () => {
   const response = await owner.post(`/me/jobs/${job.id}/messages`).send({ text: 'Hello?' });
 
   expect(response.body.code).toBe('GARAGE_CLOSED');
+});
+
+it('cancels a job whose creation was in progress', async () => {
+  const input = buildJobInput(admin, { customer: { phone: owner.user.phone } });
+
+  await overlapRequests(server, admin.post('/jobs').send(input), requestGarageClosure(admin));
+
+  expect((await readBody(owner.get('/me/jobs'))).items).toMatchObject([{ stage: 'cancelled' }]);
+});
+
+describe('a closure in progress', () => {
+  const EXPECTED_RESPONSES = [{ status: 204 }, { body: { code: 'GARAGE_CLOSED' } }];
+  let openJob;
+
+  beforeEach(async () => {
+    openJob = await createJob(admin);
+  });
+
+  function sendDuringClosure(request) {
+    return overlapRequests(server, requestGarageClosure(admin), request);
+  }
+
+  it('refuses a new job', async () => {
+    const request = admin.post('/jobs').send(buildJobInput(admin));
+
+    expect(await sendDuringClosure(request)).toMatchObject(EXPECTED_RESPONSES);
+  });
+
+  it('refuses to reopen a delivered job', async () => {
+    const job = await deliverJob(admin, await createJob(admin));
+    const request = requestStageMove(admin, job, 'ready', { note: 'Wrong job' });
+
+    expect(await sendDuringClosure(request)).toMatchObject(EXPECTED_RESPONSES);
+  });
+
+  it('refuses an estimate without a deadlock', async () => {
+    await addLineItem(admin, openJob);
+    const request = admin.post(`/jobs/${openJob.id}/estimate/send`);
+
+    expect(await sendDuringClosure(request)).toMatchObject(EXPECTED_RESPONSES);
+  });
 });

@@ -41,12 +41,19 @@ it("adds labour and parts at the prices of the job's location", async () => {
   ]);
 });
 
-it('omits and reports a part that the location lacks', async () => {
+it('omits a part that the location lacks', async () => {
   const job = await createJob(admin, { locationId: (await createLocation(admin)).id });
 
   const { items } = await readBody(requestService(job));
 
   expect(items).toMatchObject([{ kind: 'labour' }]);
+});
+
+it('reports a part that the location lacks', async () => {
+  const job = await createJob(admin, { locationId: (await createLocation(admin)).id });
+
+  await readBody(requestService(job));
+
   expect(await getWorkSuggestions(admin, job)).toMatchObject({ missingParts: [{ sku: 'of-1' }] });
 });
 

@@ -1,9 +1,9 @@
 import { minutesInDay } from 'date-fns/constants';
 import { beforeEach, expect, it } from 'vitest';
 import { createGarage } from './factories/garages.js';
-import { advanceJob, createJob, requestStageMove } from './factories/jobs.js';
+import { advanceJob, createJob, createOwnerJob, requestStageMove } from './factories/jobs.js';
 import { createShareToken } from './factories/share-links.js';
-import { generatePhone } from './factories/users.js';
+import { createOwner, generatePhone } from './factories/users.js';
 import { createApiClient } from './support/api-client.js';
 import { subscribeToChanges } from './support/live-client.js';
 import { useTestServer } from './support/test-server.js';
@@ -65,6 +65,16 @@ it('expires 90 days after the job closes', async () => {
   server.clock.advanceMinutes(91 * minutesInDay);
 
   expect((await requestSharedJob()).body.code).toBe('TRACKING_LINK_EXPIRED');
+});
+
+it('is not created for a job that closed over 90 days ago', async () => {
+  const owner = await createOwner(server);
+  const { id } = await advanceJob(admin, await createOwnerJob(admin, owner), 'delivered');
+  server.clock.advanceMinutes(91 * minutesInDay);
+
+  const response = await owner.post(`/me/jobs/${id}/share-link`);
+
+  expect(response.body.code).toBe('TRACKING_LINK_EXPIRED');
 });
 
 it("is revoked when staff correct the customer's phone", async () => {

@@ -4,7 +4,7 @@ import { AuthService } from '../auth/auth.service.js';
 import { BookingStatusService } from '../bookings/booking-status.service.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
-import { deleteCallerKeys } from '../common/idempotency/caller-keys.repository.js';
+import { deleteCallerKeys } from '../common/idempotency/idempotency.repository.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { anonymizeReviews } from '../reviews/reviews.repository.js';

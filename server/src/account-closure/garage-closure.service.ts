@@ -1,13 +1,14 @@
 import { Injectable } from '@nestjs/common';
 import { AuthService } from '../auth/auth.service.js';
 import { BookingStatusService } from '../bookings/booking-status.service.js';
+import { lockGarageSchedules } from '../bookings/schedule.repository.js';
 import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { retractPendingEstimate } from '../estimates/estimates.repository.js';
-import { lockGarageSchedules, markGarageClosed } from '../garages/garage-closure.repository.js';
+import { lockGarage, markGarageClosed } from '../garages/garages.repository.js';
 import { getJob } from '../jobs/jobs.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import { MembershipService } from '../staff/membership.service.js';
@@ -31,8 +32,9 @@ export class GarageClosureService {
     }
     await this.authService.requirePassword(staff.userId, password, 'password');
     await this.database.runTransaction(async (client) => {
-      // Jobs are locked before staff rows, in the order that assigning a mechanic uses.
       await lockMemberships(client, garageId);
+      // Job writes use the same lock order: the garage, then jobs, then staff members.
+      await lockGarage(client, staff, garageId);
       await this.cancelOpenJobs(client, staff);
       await this.membershipService.removeAllMembers(client, garageId);
       await lockGarageSchedules(client, garageId);

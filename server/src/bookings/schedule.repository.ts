@@ -28,6 +28,14 @@ export async function lockSchedule(
   return findSchedule(client, locationId);
 }
 
+/** Locks the garage's schedules in ID order, which blocks every booking write. */
+export async function lockGarageSchedules(client: DatabaseClient, garageId: string): Promise<void> {
+  await client.executeStatement(
+    'SELECT FROM locations WHERE garage_id = $1 ORDER BY id FOR NO KEY UPDATE',
+    [garageId],
+  );
+}
+
 /** Locks the schedules of every garage that has a row linked to `ownerVehicleId`, in ID order. */
 export async function lockVehicleSchedules(
   client: DatabaseClient,

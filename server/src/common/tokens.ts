@@ -1,6 +1,6 @@
 import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
 
-/** Returns 128 random bits as 22 URL-safe characters. */
+/** Returns 128 random bits as 22 URL-safe characters. The last one is always A, Q, g or w. */
 export function generateToken(): string {
   return randomBytes(16).toString('base64url');
 }

@@ -6,7 +6,7 @@ import { Database } from '../common/database/database.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
-import { lockGarageForShare } from '../garages/garages.repository.js';
+import { lockOpenGarage } from '../garages/garages.repository.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import {
   fixJobTaxRate,
@@ -50,7 +50,7 @@ export class EstimatesService {
     idempotencyKey: IdempotencyKey,
   ): Promise<Estimate> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
-      await lockGarageForShare(client, staff.garageId);
+      await lockOpenGarage(client, staff.garageId);
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
       rejectInvoicedJob(job);
       const pricing = await getJobPricing(client, job);

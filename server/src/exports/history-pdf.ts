@@ -4,6 +4,7 @@ import { createPdfFormats, type PdfFormats } from '../common/pdf/pdf-formats.js'
 import { SECTION_GAP, type TableColumn, writeTable } from '../common/pdf/pdf-table.js';
 import { type Column, writeRow } from '../common/pdf/pdf-text.js';
 import type { ServiceRecordRow } from '../service-records/service-records.schemas.js';
+import { formatVehicleName } from '../vehicles/vehicle-rules.js';
 import type { Vehicle } from '../vehicles/vehicles.schemas.js';
 
 const FULL_WIDTH: Column[] = [{ widthRatio: 1 }];
@@ -33,7 +34,7 @@ function writeHeader(document: PDFKit.PDFDocument, vehicle: Vehicle, formats: Pd
   const reading =
     odometer === null ? 'Not recorded' : `${formats.formatNumber(odometer)} ${odometerUnit}`;
   writeRow(document, FULL_WIDTH, ['SERVICE HISTORY'], 'label');
-  writeRow(document, FULL_WIDTH, [`${vehicle.year} ${vehicle.make} ${vehicle.model}`], 'title');
+  writeRow(document, FULL_WIDTH, [formatVehicleName(vehicle)], 'title');
   document.y += SECTION_GAP;
   writeRow(document, VEHICLE_COLUMNS, ['PLATE', vin ? 'VIN' : '', 'LATEST ODOMETER'], 'label');
   writeRow(document, VEHICLE_COLUMNS, [plate, vin ?? '', reading], 'heading');

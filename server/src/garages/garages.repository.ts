@@ -1,5 +1,6 @@
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { ApiError } from '../common/errors/api-error.js';
 import type { Garage, GarageInput } from './garages.schemas.js';
 
 export type GarageRow = Omit<Garage, 'locations' | 'logo'> & { logoMediaId: string | null };
@@ -35,9 +36,18 @@ export function lockGarage(
   return client.queryOptionalRow(`${SELECT_GARAGE} FOR NO KEY UPDATE`, [garageId, staff.garageId]);
 }
 
-/** Blocks `lockGarage` until commit, so the currency and tax rate stay as they are. */
-export async function lockGarageForShare(client: DatabaseClient, garageId: string): Promise<void> {
-  await client.executeStatement('SELECT FROM garages WHERE id = $1 FOR SHARE', [garageId]);
+/**
+ * Blocks `lockGarage` until commit, so the garage stays open and keeps its currency and tax rate.
+ * Call it before locking a job.
+ */
+export async function lockOpenGarage(client: DatabaseClient, garageId: string): Promise<void> {
+  const rowCount = await client.executeStatement(
+    'SELECT FROM garages WHERE id = $1 AND closed_at IS NULL FOR SHARE',
+    [garageId],
+  );
+  if (rowCount === 0) {
+    throw new ApiError('GARAGE_CLOSED', `Garage ${garageId} is closed`);
+  }
 }
 
 export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise<GarageRow> {
@@ -70,4 +80,12 @@ export async function hasEstimates(client: DatabaseClient, garageId: string): Pr
     [garageId],
   );
   return job !== undefined;
+}
+
+export async function markGarageClosed(
+  client: DatabaseClient,
+  garageId: string,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement('UPDATE garages SET closed_at = $2 WHERE id = $1', [garageId, now]);
 }

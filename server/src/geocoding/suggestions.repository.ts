@@ -31,10 +31,10 @@ export async function searchLocalities(
        LIMIT $5
      )
      SELECT matches.*, CASE WHEN postcode IS NULL AND EXISTS (
-       SELECT FROM localities AS namesake
-       WHERE namesake.search_key = matches.search_key AND namesake.id <> matches.id
-         AND namesake.country_code = matches.country_code
-         AND namesake.region IS NOT DISTINCT FROM matches.region
+       SELECT FROM localities AS duplicate
+       WHERE duplicate.search_key = matches.search_key AND duplicate.id <> matches.id
+         AND duplicate.country_code = matches.country_code
+         AND duplicate.region IS NOT DISTINCT FROM matches.region
      ) THEN (
        SELECT nullif(city.town, matches.town) FROM localities AS city
        WHERE city.population >= 50000

@@ -5,6 +5,7 @@ import { createPdfFormats, type PdfFormats } from '../common/pdf/pdf-formats.js'
 import { drawRule, SECTION_GAP, type TableColumn, writeTable } from '../common/pdf/pdf-table.js';
 import { type Column, reserveHeight, type TextStyle, writeRow } from '../common/pdf/pdf-text.js';
 import { formatNationalPhone } from '../common/phone.js';
+import { formatVehicleName } from '../vehicles/vehicle-rules.js';
 import type { Invoice } from './invoices.schemas.js';
 
 const STATUS_LABELS = { unpaid: 'Unpaid', partial: 'Partly paid', paid: 'Paid', void: 'Void' };
@@ -67,7 +68,7 @@ function writeParties(
   { customer, vehicle }: Invoice,
   formats: PdfFormats,
 ): void {
-  const vehicleName = `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
+  const vehicleName = formatVehicleName(vehicle);
   const vehicleDetails = joinLines(
     `Plate ${vehicle.plate}`,
     vehicle.vin && `VIN ${vehicle.vin}`,

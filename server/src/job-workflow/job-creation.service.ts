@@ -8,6 +8,7 @@ import { generateToken } from '../common/tokens.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
 import { ServicePackagesService } from '../estimates/service-packages.service.js';
 import { incrementCounter } from '../garages/counters.repository.js';
+import { lockOpenGarage } from '../garages/garages.repository.js';
 import { insertJob } from '../jobs/jobs.repository.js';
 import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
@@ -32,6 +33,7 @@ export class JobCreationService {
   createJob(staff: Staff, input: JobInput, idempotencyKey: IdempotencyKey): Promise<Job> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       requireLocationInScope(staff, input.locationId);
+      await lockOpenGarage(client, staff.garageId);
       if (input.bookingId) {
         const bookingKey = { id: input.bookingId, locationId: input.locationId };
         await this.bookingStatusService.claimForJob(client, bookingKey, input.customerId);

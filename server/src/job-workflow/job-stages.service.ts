@@ -6,6 +6,7 @@ import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { retractPendingEstimate } from '../estimates/estimates.repository.js';
 import { PartUsageService } from '../estimates/part-usage.service.js';
+import { lockOpenGarage } from '../garages/garages.repository.js';
 import { type JobRow, lockJob } from '../jobs/jobs.repository.js';
 import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
@@ -32,6 +33,10 @@ export class JobStagesService {
   ): Promise<Job> {
     const { stage, expectedStage, note } = input;
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      if (expectedStage === 'delivered') {
+        // This move reopens the job, and a concurrent closure locks only the jobs that are open.
+        await lockOpenGarage(client, staff.garageId);
+      }
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
       if (job.stage !== expectedStage) {
         throw new ApiError(

@@ -3,15 +3,12 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
 import { TrackingService } from '../tracking/tracking.service.js';
+import { formatVehicleName } from '../vehicles/vehicle-rules.js';
 import type { JobRow } from './jobs.repository.js';
 
 interface JobMessage {
   kind: string;
   text: string;
-}
-
-function formatVehicleName({ vehicle }: JobRow): string {
-  return `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
 }
 
 /** Addresses and titles the notifications that are about a job. */
@@ -36,7 +33,7 @@ export class JobNotifier {
         ...message,
         refType: 'owner_job',
         refId: job.id,
-        title: `${formatVehicleName(job)} · ${job.garageName}`,
+        title: `${formatVehicleName(job.vehicle)} · ${job.garageName}`,
       },
       composeSms(job.garageName, `${smsText} ${trackingUrl}`),
     );
@@ -52,7 +49,7 @@ export class JobNotifier {
       ...message,
       refType: 'garage_job',
       refId: job.id,
-      title: `${job.number} · ${formatVehicleName(job)}`,
+      title: `${job.number} · ${formatVehicleName(job.vehicle)}`,
       staffLocationId: job.locationId,
     });
   }

@@ -1,11 +1,15 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 
+/** `lastActivityAt` is the later of the job's last stage change and its last SMS. */
 export function findJobByTrackingToken(
   client: DatabaseClient,
   token: string,
-): Promise<{ id: string; isOpen: boolean; stageChangedAt: string } | undefined> {
+): Promise<{ id: string; isOpen: boolean; lastActivityAt: string } | undefined> {
   return client.queryOptionalRow(
-    'SELECT id, is_open, stage_changed_at FROM jobs WHERE tracking_token = $1',
+    `SELECT id, is_open, greatest(stage_changed_at, (
+       SELECT max(created_at) FROM notifications WHERE ref_id = jobs.id AND channel = 'sms'
+     )) AS last_activity_at
+     FROM jobs WHERE tracking_token = $1`,
     [token],
   );
 }

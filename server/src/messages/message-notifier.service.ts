@@ -3,7 +3,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
-import { markMatchingNotificationsRead } from '../notifications/read-state.repository.js';
+import { markMatchingNotificationsRead } from '../notifications/inbox.repository.js';
 import { listStaffAtLocations } from '../staff/staff.repository.js';
 import type { ThreadMessage, ThreadParty } from './messages.schemas.js';
 

@@ -64,11 +64,3 @@ export async function publishThreadChange(client: DatabaseClient, job: JobRow): 
   await publishChange(client, 'message', job.id, topics);
   await publishChange(client, 'job', job.id, topics);
 }
-
-export async function isGarageClosed(client: DatabaseClient, garageId: string): Promise<boolean> {
-  const rowCount = await client.executeStatement(
-    'SELECT FROM garages WHERE id = $1 AND closed_at IS NOT NULL',
-    [garageId],
-  );
-  return rowCount === 1;
-}

@@ -3,17 +3,17 @@ import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { type RateLimit, RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
 import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
+import { lockOpenGarage } from '../garages/garages.repository.js';
 import { findJob, getJob, type JobRow, lockJobById } from '../jobs/jobs.repository.js';
 import { MessageNotifier } from './message-notifier.service.js';
 import {
   insertMessage,
-  isGarageClosed,
   listMessages,
   markMessagesRead,
   publishThreadChange,
@@ -69,16 +69,14 @@ export class MessagesService {
     { text }: MessageInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<ThreadMessage> {
-    const { id: jobId } = await requireJob(this.database, access);
+    const { id: jobId, garageId } = await requireJob(this.database, access);
     const sender = getParty(access);
     if (sender === 'customer') {
       await this.rateLimitsService.enforceLimit(CUSTOMER_LIMIT, jobId, 'MESSAGE_LIMIT');
     }
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      await lockOpenGarage(client, garageId);
       const job = await lockJobById(client, jobId);
-      if (await isGarageClosed(client, job.garageId)) {
-        throw new ApiError('GARAGE_CLOSED', 'A closed garage has no staff to receive the message');
-      }
       const staffName = 'staff' in access ? access.staff.name : null;
       const now = this.clock.getCurrentTime();
       const message = await insertMessage(client, { jobId, sender, staffName, text }, now);

@@ -7,6 +7,7 @@ import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { publishChange } from '../live/live.repository.js';
 import type { Message } from '../notifications/notifications.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
+import { formatVehicleName } from '../vehicles/vehicle-rules.js';
 import { publishVehicleChange } from '../vehicles/vehicles.repository.js';
 import {
   listUncheckedVehicles,
@@ -30,7 +31,7 @@ function createDueMessage(reminder: ReminderRow): Message {
     refType: 'owner_vehicle',
     refId: reminder.vehicleId,
     customerId: reminder.customerId ?? undefined,
-    title: `${vehicle.year} ${vehicle.make} ${vehicle.model}`,
+    title: formatVehicleName(vehicle),
     text: `${reminder.title}: due ${limits.filter(Boolean).join(' or ')}.`,
   };
 }

@@ -4,7 +4,7 @@ import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
 import type { Review, ReviewInput, ReviewQuery } from './reviews.schemas.js';
 
-const mapDuplicateReview = mapUniqueViolation(
+const rejectDuplicateReview = mapUniqueViolation(
   'reviews_job_key',
   new ApiError('ALREADY_REVIEWED', 'The job already has a review'),
 );
@@ -30,7 +30,7 @@ export function insertReview(
        RETURNING *`,
       [job.id, job.locationId, stars, text, reviewerFirstName, now],
     )
-    .catch(mapDuplicateReview);
+    .catch(rejectDuplicateReview);
 }
 
 export function findJobReview(client: DatabaseClient, jobId: string): Promise<Review | undefined> {

@@ -3,7 +3,7 @@ import { FieldError } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import type { Service, ServiceInput, ServiceQuery, ServiceUpdate } from './services.schemas.js';
 
-const mapDuplicateName = mapUniqueViolation(
+const rejectDuplicateName = mapUniqueViolation(
   'services_name_key',
   new FieldError('DUPLICATE_SERVICE_NAME', 'name', 'An active service already has this name'),
 );
@@ -83,7 +83,7 @@ export function insertService(
         serializeParts(input.parts ?? []),
       ],
     )
-    .catch(mapDuplicateName);
+    .catch(rejectDuplicateName);
 }
 
 export function updateService(
@@ -112,5 +112,5 @@ export function updateService(
         serializeParts(parts),
       ],
     )
-    .catch(mapDuplicateName);
+    .catch(rejectDuplicateName);
 }

@@ -4,7 +4,7 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { generateToken } from '../common/tokens.js';
 import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
-import type { JobRow } from '../jobs/jobs.repository.js';
+import { getJob, type JobRow } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { findJobByShareToken, upsertShareToken } from './share-links.repository.js';
@@ -20,6 +20,8 @@ export class ShareLinksService {
   ) {}
 
   async createShareLink(jobId: string): Promise<ShareLink> {
+    const job = await getJob(this.database, jobId);
+    this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
     const token = await upsertShareToken(this.database, jobId, generateToken());
     return { url: new URL(`/s/${token}`, this.config.webAppUrl).href };
   }
@@ -31,7 +33,7 @@ export class ShareLinksService {
 
   async resolveJob(token: string): Promise<JobRow> {
     const job = requireFound(await findJobByShareToken(this.database, token), 'Share link');
-    this.trackingService.rejectExpiredLink(job);
+    this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
     return job;
   }
 

@@ -53,10 +53,7 @@ export function listStaffMembers(
   );
 }
 
-/**
- * Serializes the membership changes of a garage. A lock on the garage row would deadlock with
- * sending an estimate, which locks the job first.
- */
+/** Serializes the membership changes of a garage, without blocking its job writes. */
 export async function lockMemberships(client: DatabaseClient, garageId: string): Promise<void> {
   await client.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
     `memberships:${garageId}`,

@@ -6,7 +6,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import { generateToken } from '../common/tokens.js';
-import { getJob, type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
+import { getJob, publishJobChange } from '../jobs/jobs.repository.js';
 import {
   findJobByTrackingToken,
   listCustomerJobIds,
@@ -29,16 +29,17 @@ export class TrackingService {
     return new URL(`/t/${token}`, this.config.webAppUrl).href;
   }
 
+  /** Each SMS restarts the lifetime, so a late estimate or invoice never carries an expired link. */
   async resolveJobId(token: string): Promise<string> {
     const job = requireFound(await findJobByTrackingToken(this.database, token), 'Tracking link');
-    this.rejectExpiredLink(job);
+    this.rejectExpiredLink(job.isOpen, job.lastActivityAt);
     return job.id;
   }
 
   /** Applies to the job's tracking link and to its share link. */
-  rejectExpiredLink(job: Pick<JobRow, 'isOpen' | 'stageChangedAt'>): void {
-    const expiresAt = addDays(job.stageChangedAt, LINK_LIFETIME_AFTER_CLOSE_DAYS);
-    if (!job.isOpen && expiresAt < this.clock.getCurrentTime()) {
+  rejectExpiredLink(isJobOpen: boolean, lifetimeStart: string): void {
+    const expiresAt = addDays(lifetimeStart, LINK_LIFETIME_AFTER_CLOSE_DAYS);
+    if (!isJobOpen && expiresAt < this.clock.getCurrentTime()) {
       throw new ApiError('TRACKING_LINK_EXPIRED', `The link expired at ${expiresAt.toISOString()}`);
     }
   }

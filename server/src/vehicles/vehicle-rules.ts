@@ -7,3 +7,7 @@ export function getMaxModelYear(now: Date): number {
 export function normalizePlate(plate: string): string {
   return plate.replace(/\s/g, '').toUpperCase();
 }
+
+export function formatVehicleName(vehicle: { year: number; make: string; model: string }): string {
+  return `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
+}

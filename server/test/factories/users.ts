@@ -7,8 +7,13 @@ export const PASSWORD = 'correct-horse';
 const POLL_INTERVAL_MS = 25;
 const MAX_POLL_COUNT = 400;
 
+/** An area code and a line number. The random start separates test files that share a database. */
+let phoneCounter = randomInt(5_000_000, 9_900_000);
+
 export function generatePhone() {
-  return `+1${randomInt(200, 1000)}555${randomInt(1000, 10_000)}`;
+  phoneCounter += 1;
+  const digits = String(phoneCounter);
+  return `+1${digits.slice(0, 3)}555${digits.slice(3)}`;
 }
 
 export function buildSignUpInput(overrides = {}) {

@@ -7,12 +7,12 @@ import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
 import { buildJobInput, createJob, getTrackingToken, requestStageMove } from '../factories/jobs.js';
 import { buildSignUpInput, PASSWORD, signUpUser } from '../factories/users.js';
 import { createApiClient, readBody } from '../support/api-client.js';
+import { interruptRequest } from '../support/concurrent-requests.js';
 import { openSocket, subscribeToChanges } from '../support/live-client.js';
 import { drainTaskQueue } from '../support/test-server.js';
 import {
   countTasks,
   GATEWAY_TOKEN,
-  interruptRequest,
   listSmsStatuses,
   NODE_ARGUMENTS,
   useServerProcesses,

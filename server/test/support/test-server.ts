@@ -4,12 +4,20 @@ import { afterAll, afterEach, beforeAll, inject, vi } from 'vitest';
 import { createDevApp } from '../../dev/create-dev-app.js';
 import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { Database } from '../../src/common/database/database.js';
+import { TaskRunner } from '../../src/common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
 import { createMediaDirectory } from './media-directory.js';
+
+/** Makes a scheduled task run only through `runScheduledTask`, and never by wall-clock time. */
+function disableCronSchedules(taskRunner) {
+  taskRunner.scheduleTask = (taskName, _cronPattern, handler) =>
+    taskRunner.registerTask(taskName, handler);
+}
 
 /** Starts one more application instance on an existing database. */
 export async function startServer(databaseUrl, configOverrides = {}) {
   const { app, clock, outbox } = await createDevApp(databaseUrl, configOverrides);
+  disableCronSchedules(app.get(TaskRunner));
   await app.listen(0, '127.0.0.1');
   return { app, clock, outbox, databaseUrl, database: app.get(Database), url: await app.getUrl() };
 }

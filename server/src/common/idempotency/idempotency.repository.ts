@@ -56,3 +56,7 @@ export async function eraseStoredResponses(
     [callerId],
   );
 }
+
+export async function deleteCallerKeys(client: DatabaseClient, callerId: string): Promise<void> {
+  await client.executeStatement('DELETE FROM idempotency_keys WHERE caller_id = $1', [callerId]);
+}

@@ -12,6 +12,13 @@ function loadFont(variant: string): Font {
 /** Parsed once per process, because parsing takes longer than rendering a document. */
 export const FONTS = { regular: loadFont('400Regular'), bold: loadFont('700Bold') };
 
+/** fontkit decodes a font's tables on first use, which would otherwise delay the first PDF request. */
+export function preloadFontTables(): void {
+  for (const font of Object.values(FONTS)) {
+    font.layout('Invoice 0123456789');
+  }
+}
+
 /** Replaces each character that `font` cannot draw with its ASCII transliteration. */
 export function transliterateMissingGlyphs(text: string, font: Font): string {
   return text

@@ -1,0 +1,36 @@
+import { vi } from 'vitest';
+
+function waitForBlockedQueries(database, expectedCount) {
+  return vi.waitUntil(
+    async () => {
+      const queryCount = await database.executeStatement(
+        `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
+           AND query NOT LIKE '%graphile_worker%'`,
+      );
+      return queryCount >= expectedCount;
+    },
+    { timeout: 15_000 },
+  );
+}
+
+/** Runs `action` while `request` is blocked on writing a stage event, and returns the response. */
+export async function interruptRequest({ database }, request, action) {
+  let responsePromise;
+  await database.runTransaction(async (client) => {
+    await client.executeStatement('LOCK stage_events IN EXCLUSIVE MODE');
+    responsePromise = Promise.resolve(request);
+    await waitForBlockedQueries(database, 1);
+    await action();
+  });
+  return responsePromise;
+}
+
+/** Starts `secondRequest` during the transaction of `firstRequest`, and returns both responses. */
+export async function overlapRequests(server, firstRequest, secondRequest) {
+  let secondResponsePromise;
+  const firstResponse = await interruptRequest(server, firstRequest, () => {
+    secondResponsePromise = Promise.resolve(secondRequest);
+    return waitForBlockedQueries(server.database, 2);
+  });
+  return Promise.all([firstResponse, secondResponsePromise]);
+}
