@@ -2,6 +2,7 @@ import type { PushGateway, PushListener } from '@/platform/app-services';
 
 export class FakePushGateway implements PushGateway {
   private readonly listeners = new Set<PushListener>();
+  private pendingRefId: string | null = null;
 
   /** A null `token` simulates a denied permission. */
   constructor(private readonly token: string | null) {}
@@ -12,10 +13,14 @@ export class FakePushGateway implements PushGateway {
 
   onReceive(listener: PushListener): () => void {
     this.listeners.add(listener);
+    if (this.pendingRefId !== null) {
+      this.simulateTap(this.pendingRefId);
+    }
     return () => this.listeners.delete(listener);
   }
 
   simulateTap(refId: string): void {
+    this.pendingRefId = this.listeners.size === 0 ? refId : null;
     this.listeners.forEach((listener) => listener({ refId }));
   }
 }

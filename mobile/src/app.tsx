@@ -2,7 +2,7 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
 import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
@@ -20,6 +20,8 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isSessionRestored = useStore(runtime.offlineStorage.store, (state) => state.isRestored);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  // Held above `AccountLoader`, which remounts the navigator when the account changes.
+  const [isLaunchUrlHandled, setIsLaunchUrlHandled] = useState(false);
 
   useEffect(() => observeDeviceState(), []);
   useEffect(() => {
@@ -37,7 +39,10 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
               <StatusBar style="light" />
               {isReady && (
                 <AccountLoader>
-                  <RootNavigator />
+                  <RootNavigator
+                    isLaunchUrlHandled={isLaunchUrlHandled}
+                    onReady={() => setIsLaunchUrlHandled(true)}
+                  />
                 </AccountLoader>
               )}
               <ToastHost />

@@ -6,7 +6,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
   SERVICE_UNAVAILABLE: 'Baylight is unavailable right now. Try again in a moment.',
   VALIDATION_FAILED: 'Check what you entered and try again.',
-  PAYLOAD_TOO_LARGE: 'That is too large to send.',
+  PAYLOAD_TOO_LARGE:
+    'That is more than 256 KB, too much to send at once. Shorten it and try again.',
   UNAUTHENTICATED: 'You have been signed out. Sign in again.',
   FORBIDDEN: 'Your account is not allowed to do this.',
   NOT_FOUND: 'It may have been removed, or you no longer have access to it.',
@@ -18,7 +19,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INVALID_CODE: 'That code isn’t right. Check the message and try again.',
   CODE_EXPIRED: 'That code no longer works. Send a new one.',
   SIGN_IN_LIMIT: 'That was 10 wrong passwords. Try again in 15 minutes.',
-  SIGN_UP_LIMIT: 'Too many sign-ups from this network. Try again in a minute.',
+  SIGN_UP_LIMIT: 'One network can create 30 accounts a minute. Try again in a minute.',
   CODE_REQUEST_LIMIT: 'You can ask for 5 codes an hour. Try again later.',
 
   UNKNOWN_TOWN: 'We don’t know this town. Check the spelling, or add its coordinates below.',
@@ -68,20 +69,20 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   MESSAGE_LIMIT: 'You can send 30 messages an hour. Try again later, or call the garage.',
   LAST_ADMIN: 'A garage needs an admin. Make someone else an admin first, or close the garage.',
   DUPLICATE_INVITE: 'This person is already on your team or invited.',
-  INVITE_LIMIT: 'That is a lot of invites. Try again in an hour.',
+  INVITE_LIMIT:
+    'Each hour you can try 10 invite codes, or send 100 invites and 5 per person. Try again later.',
 
   UNREADABLE_FILE: 'We can’t read that file. Save it as CSV or XLSX and try again.',
   MISSING_COLUMNS: 'We couldn’t find the required columns in that file.',
   AMBIGUOUS_IMPORT: 'Some values can be read in two ways. Choose how to read them first.',
-  IMPORT_TOO_LARGE: 'A file can have at most 10 MB and 50,000 rows. Split it and import each part.',
+  IMPORT_TOO_LARGE:
+    'A file can have at most 10 MB (100 MB unzipped) and 50,000 rows. Split it and import each part.',
   FINDING_ALREADY_QUOTED: 'This finding is already on the estimate.',
 };
 
 /** Returns the wording that users see for any thrown value. */
 export function getErrorMessage(error: unknown): string {
   // A newer server can send a code that this build does not know.
-  return (
-    (error instanceof ApiError && ERROR_MESSAGES[error.code]) ||
-    'That didn’t work. Please try again.'
-  );
+  const message = error instanceof ApiError ? ERROR_MESSAGES[error.code] : undefined;
+  return message ?? 'That didn’t work. Please try again.';
 }

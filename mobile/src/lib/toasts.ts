@@ -9,7 +9,8 @@ function showToast(
 ): void {
   Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
-  void Haptics.notificationAsync(type);
+  // A rejection means that haptics are unavailable, which needs no message.
+  Haptics.notificationAsync(type).catch(() => undefined);
 }
 
 export function showSuccessToast(message: string): void {

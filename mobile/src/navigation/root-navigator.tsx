@@ -9,6 +9,7 @@ import { createURL } from 'expo-linking';
 import { type ReactElement, useEffect } from 'react';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
+import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
 import { GARAGE_TAB_PATHS, GarageTabs } from './garage-tabs';
 import { OWNER_TAB_PATHS, OwnerTabs } from './owner-tabs';
@@ -36,6 +37,12 @@ import { inspectionRoutes } from './routes/inspection-routes';
 import { trackingRoutes } from './routes/tracking-routes';
 import { vehicleRoutes } from './routes/vehicle-routes';
 
+/** Handles push as the tabs do, because an account without a garage can own vehicles. */
+function GarageSetupRoute(): ReactElement {
+  usePushNotifications();
+  return <GarageSetupScreen />;
+}
+
 const RootStack = createNativeStackNavigator({
   screenOptions: { headerShown: false },
   screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
@@ -43,7 +50,7 @@ const RootStack = createNativeStackNavigator({
     SignedOut: { if: useIsSignedOut, screens: authRoutes },
     Home: {
       screens: {
-        GarageSetup: { if: useIsInGarageSetup, screen: GarageSetupScreen, linking: 'setup' },
+        GarageSetup: { if: useIsInGarageSetup, screen: GarageSetupRoute, linking: 'setup' },
         GarageTabs: {
           if: useIsInGarageArea,
           screen: GarageTabs,
@@ -103,7 +110,13 @@ const NAVIGATION_THEME: Theme = {
   },
 };
 
-export function RootNavigator(): ReactElement {
+interface RootNavigatorProps {
+  /** When true, `Linking.getInitialURL` is ignored. It returns the same URL until the app exits. */
+  isLaunchUrlHandled: boolean;
+  onReady: () => void;
+}
+
+export function RootNavigator({ isLaunchUrlHandled, onReady }: RootNavigatorProps): ReactElement {
   // A deep link opens above the home route, so that Back has a destination.
   const initialRouteName = useHomeRouteName();
   const navigationRef = useNavigationContainerRef();
@@ -123,7 +136,12 @@ export function RootNavigator(): ReactElement {
     <Navigation
       ref={navigationRef}
       theme={NAVIGATION_THEME}
-      linking={{ prefixes: [createURL('/')], config: { initialRouteName } }}
+      linking={{
+        prefixes: [createURL('/')],
+        config: { initialRouteName },
+        getInitialURL: isLaunchUrlHandled ? () => null : undefined,
+      }}
+      onReady={onReady}
       documentTitle={{ formatter: () => 'Baylight' }}
     />
   );

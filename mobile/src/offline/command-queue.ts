@@ -87,9 +87,11 @@ export class CommandQueue {
   }
 
   private startLanes(): void {
-    LANES.filter((lane) => !this.activeLanes.has(lane)).forEach(
-      (lane) => void this.drainLane(lane),
-    );
+    for (const lane of LANES) {
+      if (!this.activeLanes.has(lane)) {
+        void this.drainLane(lane);
+      }
+    }
   }
 
   private findNextCommand(lane: Lane, skippedRecordIds: Set<string>): Command | undefined {

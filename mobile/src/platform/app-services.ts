@@ -3,7 +3,7 @@ export type PushListener = (message: { refId: string }) => void;
 export interface PushGateway {
   /** Asks for permission if necessary. Returns the device token, or null when it is denied. */
   register(): Promise<string | null>;
-  /** Reports each push that the user taps, including the one that started the app. */
+  /** Reports each push that the user taps, starting with the last one that no listener received. */
   onReceive(listener: PushListener): () => void;
 }
 

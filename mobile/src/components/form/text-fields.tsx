@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { Platform } from 'react-native';
 import { KeyboardController } from 'react-native-keyboard-controller';
 import { Icon } from '@/components/ui/icon';
 import { Input, type InputProps } from '@/components/ui/input';
@@ -19,7 +20,11 @@ const INPUT_PROPS_BY_KIND = {
   phone: { inputMode: 'tel' },
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
-  signedDecimal: { keyboardType: 'numbers-and-punctuation', autoCorrect: false },
+  signedDecimal: {
+    // `numeric` has a minus key only on Android.
+    keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',
+    autoCorrect: false,
+  },
   multiline: {
     multiline: true,
     enterKeyHint: undefined,

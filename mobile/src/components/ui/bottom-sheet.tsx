@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import Animated, { FadeInDown } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, readableWidth, spacing } from '@/constants/theme';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Overlay } from './overlay';
+import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 
 export interface BottomSheetProps {
@@ -41,9 +42,7 @@ export function BottomSheet({
           </Column>
           <IconButton icon="x" label="Close" onPress={onClose} />
         </Row>
-        <ScrollView contentContainerStyle={styles.section} keyboardShouldPersistTaps="handled">
-          {children}
-        </ScrollView>
+        <SheetScrollView contentStyle={styles.section}>{children}</SheetScrollView>
         {Boolean(footer) && <Column style={styles.section}>{footer}</Column>}
       </Animated.View>
     </Overlay>

@@ -1,6 +1,6 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { DateTimePickerAndroid } from '@react-native-community/datetimepicker';
 import { lightFormat, parseISO } from 'date-fns';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { Platform } from 'react-native';
 import { colors } from '@/constants/theme';
 import { BottomSheet } from './bottom-sheet';
@@ -8,59 +8,85 @@ import { Button } from './button';
 import type { DateTimeDialogProps } from './date-time-input-props';
 import { Column } from './layout';
 
-const MODES = {
-  date: { pattern: 'yyyy-MM-dd', isoPrefix: '', display: 'inline' },
-  time: { pattern: 'HH:mm', isoPrefix: '2000-01-01T', display: 'spinner' },
-} as const;
+const PATTERN_BY_MODE = { date: 'yyyy-MM-dd', time: 'HH:mm' };
 
-/** The system dialog on Android, and a sheet with the system picker on iOS. Open while mounted. */
-export function DateTimeDialog({
+interface PickerDialogProps {
+  label: string;
+  pickerProps: { mode: DateTimeDialogProps['mode']; value: Date; minimumDate?: Date };
+  onCommit: (date: Date) => void;
+  onClose: () => void;
+}
+
+/** Uses the imperative API, because the component resets the selection when a handler changes. */
+function AndroidPickerDialog({ pickerProps, onCommit, onClose }: PickerDialogProps): null {
+  const [initialProps] = useState(pickerProps);
+  const commitDate = useEffectEvent(onCommit);
+  const closeDialog = useEffectEvent(onClose);
+
+  useEffect(() => {
+    DateTimePickerAndroid.open({
+      ...initialProps,
+      onValueChange: (_event, date) => commitDate(date),
+      onDismiss: () => closeDialog(),
+    });
+    return () => void DateTimePickerAndroid.dismiss(initialProps.mode);
+  }, [initialProps]);
+
+  return null;
+}
+
+function IosPickerDialog({
   label,
-  mode,
-  value,
-  minimumDate,
-  onChange,
+  pickerProps,
+  onCommit,
   onClose,
-}: DateTimeDialogProps): ReactElement {
-  const { pattern, isoPrefix, display } = MODES[mode];
-  const [pickerValue, setPickerValue] = useState(() =>
-    value ? parseISO(isoPrefix + value) : new Date(),
-  );
-  const pickerProps = {
-    mode,
-    value: pickerValue,
-    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
-  };
-
-  function commitValue(date: Date): void {
-    onClose();
-    onChange(lightFormat(date, pattern));
-  }
-
-  if (Platform.OS === 'android') {
-    return (
-      <DateTimePicker
-        {...pickerProps}
-        onValueChange={(_event, date) => commitValue(date)}
-        onDismiss={onClose}
-      />
-    );
-  }
+}: PickerDialogProps): ReactElement {
+  const [selectedDate, setSelectedDate] = useState(pickerProps.value);
   return (
     <BottomSheet
       title={label}
       onClose={onClose}
-      footer={<Button label="Done" onPress={() => commitValue(pickerValue)} />}
+      footer={<Button label="Done" onPress={() => onCommit(selectedDate)} />}
     >
       <Column align="center">
         <DateTimePicker
           {...pickerProps}
-          display={display}
+          value={selectedDate}
+          display={pickerProps.mode === 'date' ? 'inline' : 'spinner'}
           themeVariant="dark"
           accentColor={colors.accent}
-          onValueChange={(_event, date) => setPickerValue(date)}
+          onValueChange={(_event, date) => setSelectedDate(date)}
         />
       </Column>
     </BottomSheet>
+  );
+}
+
+/** A time gets today's date, because Hermes and the system can disagree on a past UTC offset. */
+function parseValue({ mode, value }: DateTimeDialogProps): Date {
+  const now = new Date();
+  if (value === '') {
+    return now;
+  }
+  return parseISO(mode === 'date' ? value : `${lightFormat(now, PATTERN_BY_MODE.date)}T${value}`);
+}
+
+/** The system dialog on Android, and a sheet with the system picker on iOS. Open while mounted. */
+export function DateTimeDialog(props: DateTimeDialogProps): ReactElement {
+  const { label, mode, minimumDate, onChange, onClose } = props;
+  const PickerDialog = Platform.OS === 'android' ? AndroidPickerDialog : IosPickerDialog;
+  const pickerProps = {
+    mode,
+    value: parseValue(props),
+    minimumDate: minimumDate ? parseISO(minimumDate) : undefined,
+  };
+
+  function commitDate(date: Date): void {
+    onClose();
+    onChange(lightFormat(date, PATTERN_BY_MODE[mode]));
+  }
+
+  return (
+    <PickerDialog label={label} pickerProps={pickerProps} onCommit={commitDate} onClose={onClose} />
   );
 }

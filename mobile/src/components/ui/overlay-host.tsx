@@ -1,5 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
-import { createContext, type ReactElement, type ReactNode, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '@/context/required-context';
 import {
@@ -22,6 +23,17 @@ export function useConfirmDialog(): RequestConfirmation {
 export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
   const [dialogProps, setDialogProps] = useState<ConfirmDialogProps | null>(null);
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const navigation = useNavigation();
+  const hasOverlay = overlayIds.length > 0;
+
+  // From iOS 26, a swipe anywhere goes back, which includes a swipe on a sheet or a photo.
+  useEffect(() => {
+    if (!hasOverlay) {
+      return undefined;
+    }
+    navigation.setOptions({ gestureEnabled: false });
+    return () => navigation.setOptions({ gestureEnabled: true });
+  }, [navigation, hasOverlay]);
 
   async function requestConfirmation(options: ConfirmDialogOptions): Promise<boolean> {
     const isConfirmed = await new Promise<boolean>((onResult) =>
@@ -38,7 +50,7 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
           {/* Android ignores aria-modal, so TalkBack would read the screen behind an overlay. */}
           <View
             collapsable={false}
-            importantForAccessibility={overlayIds.length > 0 ? 'no-hide-descendants' : 'auto'}
+            importantForAccessibility={hasOverlay ? 'no-hide-descendants' : 'auto'}
             style={styles.screen}
           >
             {children}

@@ -17,6 +17,7 @@ interface OverlayProps {
 /**
  * Covers the current screen. It uses a portal, because iOS cannot present one native modal while
  * another is closing. Its children do not receive context that is provided inside the screen.
+ * They receive props one render late, so the state of a text input belongs in a child component.
  */
 export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
@@ -43,6 +44,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         aria-modal={isTopOverlay}
         aria-label={label}
         importantForAccessibility={isTopOverlay ? 'auto' : 'no-hide-descendants'}
+        onAccessibilityEscape={onClose}
         style={StyleSheet.absoluteFill}
       >
         <Pressable
@@ -53,6 +55,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         />
         <KeyboardAvoidingView
           behavior="padding"
+          keyboardVerticalOffset={-insets.bottom}
           style={[
             styles.content,
             { justifyContent: position, paddingTop: insets.top + spacing.xl },

@@ -50,7 +50,7 @@ export function PagedList<Item extends { id: string }>({
   }
 
   const footer = query.isFetchingNextPage ? (
-    <ActivityIndicator color={colors.accent} aria-label="Loading more" />
+    <ActivityIndicator color={colors.accent} accessibilityLabel="Loading more" />
   ) : (
     <Button label="Load more" variant="secondary" onPress={loadNextPage} />
   );

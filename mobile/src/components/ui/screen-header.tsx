@@ -28,7 +28,7 @@ export function ScreenHeader({
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
   return (
-    <View style={[styles.band, { paddingTop: insets.top }]}>
+    <View style={[styles.container, { paddingTop: insets.top }]}>
       <Column style={styles.content}>
         <Row style={styles.titleRow}>
           {!isRoot && (
@@ -59,7 +59,11 @@ export function ScreenHeader({
 }
 
 const styles = StyleSheet.create({
-  band: { borderBottomWidth: 1, borderBottomColor: colors.border, backgroundColor: colors.surface },
+  container: {
+    borderBottomWidth: 1,
+    borderBottomColor: colors.border,
+    backgroundColor: colors.surface,
+  },
   content: { ...readableWidth, paddingHorizontal: spacing.lg, paddingVertical: 14 },
   titleRow: { minHeight: sizes.touchTarget },
 });

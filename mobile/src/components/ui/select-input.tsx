@@ -85,6 +85,7 @@ const styles = StyleSheet.create({
     left: 0,
     width: '100%',
     height: '100%',
-    opacity: 0,
+    // TalkBack skips a view whose opacity is 0.
+    opacity: Platform.OS === 'android' ? 0.01 : 0,
   },
 });

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Switch } from 'react-native';
+import { StyleSheet, Switch } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { ListRow } from './list-row';
@@ -28,12 +28,19 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
       {...rowProps}
       control={
         <Switch
-          aria-label={rowProps.title}
+          // The native Switch ignores `aria-label`.
+          accessibilityLabel={rowProps.title}
           value={isPending ? !value : value}
           onValueChange={runAction}
+          style={styles.switch}
           {...SWITCH_COLORS}
         />
       }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  // The default on iOS is `flex-start`, which aligns the switch with the top of its row.
+  switch: { alignSelf: 'center' },
+});

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radii, spacing } from '@/constants/theme';
@@ -26,12 +27,15 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
 /** Lets touches through, so that a toast never blocks the control beneath it. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  // The toast's own `avoidKeyboard` works only on iOS.
+  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
       <Toast
         config={{ success: renderToast, error: renderToast }}
         position="bottom"
-        bottomOffset={insets.bottom + BOTTOM_OFFSET}
+        bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
+        avoidKeyboard={false}
         swipeable={false}
       />
     </View>
