@@ -7,8 +7,6 @@ import type { PushGateway, PushListener } from './app-services';
 const ANDROID_CHANNEL_ID = 'updates';
 const PERMISSION_REQUESTED_KEY = 'baylight.push-permission-requested';
 
-const isPushSupported = Platform.OS !== 'web';
-
 /** Shows the system prompt once per installation. Returns whether the permission is granted. */
 async function requestPermissionOnce(): Promise<boolean> {
   const permission = await Notifications.getPermissionsAsync();
@@ -22,9 +20,6 @@ async function requestPermissionOnce(): Promise<boolean> {
 }
 
 async function registerDevice(): Promise<string | null> {
-  if (!isPushSupported) {
-    return null;
-  }
   if (Platform.OS === 'android') {
     // Android 13 shows the permission prompt only after a channel exists.
     await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
@@ -37,10 +32,6 @@ async function registerDevice(): Promise<string | null> {
 }
 
 function addTapListener(listener: PushListener): () => void {
-  if (!isPushSupported) {
-    return () => undefined;
-  }
-
   function handleResponse(response: Notifications.NotificationResponse | null): void {
     const refId = response?.notification.request.content.data?.refId;
     if (typeof refId === 'string') {
