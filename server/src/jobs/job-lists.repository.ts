@@ -7,7 +7,7 @@ import type { Stage } from './stage-rules.js';
 const JOB_NUMBER_PATTERN = /^(?:jc)?(\d{1,9})$/;
 
 /** Above this many matching customers and vehicles, the newest jobs fill a page sooner. */
-export const MAX_SPARSE_MATCH_COUNT = 700;
+export const MAX_SPARSE_MATCH_COUNT = 1500;
 
 /** Parameters $1 to $7 of every list query. */
 const FILTER_CONDITIONS = `location_id = ANY ($1)
@@ -23,22 +23,30 @@ const NEWEST_JOBS = `
   SELECT page.*
   FROM unnest($1::uuid[]) AS scope (id), LATERAL (
     SELECT * FROM jobs WHERE location_id = scope.id AND ${FILTER_CONDITIONS} ${PAGE_ORDER}
-  ) AS page`;
+  ) AS page
+  ${PAGE_ORDER}`;
 
-/** `OFFSET 0` makes the planner start from the matches, not from the filter's indexes. */
+/** `OFFSET 0` keeps the join order, so only the newest matches are read from the table. */
 const JOBS_OF_MATCHES = `
-  SELECT * FROM (
+  SELECT jobs.*
+  FROM (
+    SELECT sequence_number FROM jobs WHERE customer_id = ANY ($10) AND location_id = ANY ($1)
+    UNION SELECT sequence_number FROM jobs WHERE vehicle_id = ANY ($11) AND location_id = ANY ($1)
+    UNION SELECT $9::integer
+    ORDER BY 1 DESC
+  ) AS matches (job_number), LATERAL (
     SELECT * FROM jobs
-    WHERE (garage_id = $8 AND sequence_number = $9) OR customer_id = ANY ($10) OR vehicle_id = ANY ($11)
+    WHERE garage_id = $8 AND sequence_number = job_number AND ${FILTER_CONDITIONS}
     OFFSET 0
   ) AS jobs
-  WHERE ${FILTER_CONDITIONS}`;
+  ORDER BY job_number DESC LIMIT $7`;
 
 const NEWEST_MATCHING_JOBS = `
   SELECT * FROM jobs
   WHERE garage_id = $8 AND ${FILTER_CONDITIONS} AND (sequence_number = $9
     OR (SELECT search_text LIKE $10 FROM customers WHERE id = customer_id)
-    OR (SELECT search_text LIKE $10 FROM vehicles WHERE id = vehicle_id))`;
+    OR (SELECT search_text LIKE $10 FROM vehicles WHERE id = vehicle_id))
+  ${PAGE_ORDER}`;
 
 async function listMatchingIds(
   client: DatabaseClient,
@@ -61,7 +69,7 @@ export async function listJobs(
 ): Promise<JobRow[]> {
   function queryPage(candidatesSql: string, values: unknown[]): Promise<JobRow[]> {
     return client.queryRows(
-      `WITH jobs AS (${candidatesSql} ${PAGE_ORDER})
+      `WITH jobs AS (${candidatesSql})
        ${SELECT_JOB_ROWS}
        ORDER BY jobs.sequence_number DESC`,
       [locationIds, customerId, mechanicId, stage, isOpen, cursor, limit + 1, ...values],
