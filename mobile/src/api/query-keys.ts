@@ -21,11 +21,12 @@ export async function invalidateKey(queryClient: QueryClient, queryKey: QueryKey
   await queryClient.invalidateQueries({ queryKey });
 }
 
-export function invalidateRecord(
+/** Lists wait for the record's own queries, so that hidden tabs do not delay an open detail screen. */
+export async function invalidateRecord(
   queryClient: QueryClient,
   resource: LiveResource,
   id: string,
-): void {
-  void invalidateKey(queryClient, [resource, id]);
-  void invalidateKey(queryClient, [resource, 'list']);
+): Promise<void> {
+  await invalidateKey(queryClient, [resource, id]);
+  await invalidateKey(queryClient, [resource, 'list']);
 }

@@ -31,7 +31,7 @@ export function useLiveUpdates(
         // The responses reveal the cause, such as an ended session.
         onRefusal: () => void queryClient.invalidateQueries(),
         onChange(resource, id) {
-          invalidateRecord(queryClient, resource, id);
+          void invalidateRecord(queryClient, resource, id);
           liveEventStore.setState({ resource, id });
         },
       },

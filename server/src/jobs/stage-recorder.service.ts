@@ -29,6 +29,7 @@ export class StageRecorder {
     const now = this.clock.getCurrentTime();
     await updateJobStage(client, job.id, change.stage, now);
     await insertStageEvent(client, job.id, change, now);
+    await publishJobChange(client, job);
     const summary = `Job ${job.number} ${STAGE_DESCRIPTIONS[change.stage]}.`;
     const hasCustomerNote = change.note && !change.isNoteInternal;
     await this.jobNotifier.notifyCustomer(client, job, {
@@ -36,6 +37,5 @@ export class StageRecorder {
       text: hasCustomerNote ? `${summary} ${change.note}` : summary,
       smsText: summary,
     });
-    await publishJobChange(client, job);
   }
 }
