@@ -27,7 +27,11 @@ export async function signIn(page, { user }) {
 }
 
 export async function listSeriousViolations(page) {
-  const { violations } = await new AxeBuilder({ page }).analyze();
+  // The app has no frames, so the legacy mode gives the same result without opening a second page.
+  const { violations } = await new AxeBuilder({ page })
+    .setLegacyMode()
+    .options({ resultTypes: ['violations'] })
+    .analyze();
   return violations
     .filter(({ impact }) => impact === 'serious' || impact === 'critical')
     .map(({ id, nodes }) => ({ id, elements: nodes.map((node) => node.html) }));

@@ -1,5 +1,6 @@
 import { defineConfig } from '@playwright/test';
-import { API_PORT, API_URL, findChromium, WEB_PORT, WEB_URL } from './environment';
+import { API_URL, findChromium, WEB_URL } from './environment';
+import { createWebServers } from './web-servers';
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -13,23 +14,5 @@ export default defineConfig({
     locale: 'en-CA',
     launchOptions: { executablePath: findChromium() },
   },
-  webServer: [
-    {
-      command: 'node --import @swc-node/register/esm-register test/support/serve.ts',
-      cwd: '../server',
-      env: { PORT: String(API_PORT), WEB_APP_URL: WEB_URL },
-      url: `${API_URL}/health`,
-      timeout: 180_000,
-      gracefulShutdown: { signal: 'SIGTERM', timeout: 20_000 },
-    },
-    {
-      // The production entry point, built and served as it is deployed. `--clear` discards Metro's
-      // cache, which can hold the EXPO_PUBLIC_API_URL that an earlier build inlined.
-      command: `npx expo export --clear --platform web --output-dir dist/e2e && npx sirv dist/e2e --single --quiet --port ${WEB_PORT}`,
-      cwd: '../mobile',
-      env: { EXPO_PUBLIC_API_URL: API_URL, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
-      url: WEB_URL,
-      timeout: 600_000,
-    },
-  ],
+  webServer: createWebServers({ apiUrl: API_URL, webUrl: WEB_URL, buildName: 'e2e' }),
 });

@@ -1,18 +1,32 @@
 // Serves the API on a temporary database, for the app's tests and the browser tests.
+// `--demo-data` seeds the database, and serves the demo logins at /dev/logins.
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { createDevApp } from '../../dev/create-dev-app.js';
 import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demo-data/accounts.js';
+import { seedDemoData } from '../../dev/demo-data/seed-demo-data.js';
 import { migrateDatabase } from '../../src/migrate-database.js';
 import { createMediaDirectory } from './media-directory.js';
 
+const hasDemoData = process.argv.includes('--demo-data');
 const databaseName = `baylight_test_${randomUUID()}`;
+const databaseUrl = createDatabaseUrl(databaseName);
 await createDatabase(databaseName);
 const mediaDirectory = await createMediaDirectory();
 try {
-  await migrateDatabase(createDatabaseUrl(databaseName));
-  const { app } = await createDevApp(createDatabaseUrl(databaseName), { mediaDirectory });
+  await migrateDatabase(databaseUrl);
+  if (hasDemoData) {
+    await seedDemoData(databaseUrl);
+  }
+  // seedDemoData stores its photos in the default media directory.
+  const { app } = await createDevApp(databaseUrl, hasDemoData ? {} : { mediaDirectory });
+  if (hasDemoData) {
+    app.use('/dev/logins', (_request, response) =>
+      response.json({ accounts: DEMO_ACCOUNTS, password: DEMO_PASSWORD }),
+    );
+  }
   await app.listen(Number(process.env.PORT ?? 0), '127.0.0.1');
   console.log(await app.getUrl());
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);

@@ -1,0 +1,60 @@
+import { API_URL } from './environment';
+
+/** No screen renders before the user and the garage have loaded. */
+const ACCOUNT_PATH_PATTERN = /^\/(me|garages\/[^/]+)$/;
+const NAME_KEY_PATTERN =
+  /^(name|model|description|complaint|(customer|garage|location|mechanic|service)Name)$/;
+const AMOUNT_KEY_PATTERN = /^(amount|balance|cost|paid|tax)$|price$|total$|revenue$/i;
+const NAME_SUFFIX = 'Featherstonehaugh-Wolfeschlegelstein of Upper Northumberland';
+const AMOUNT_MULTIPLIER = 9001;
+
+function isApiUrl(url) {
+  return url.origin === API_URL && !url.pathname.startsWith('/media/');
+}
+
+/** Passes every JSON response through `reviver`, as `JSON.parse` does. */
+function rewriteResponses(page, reviver) {
+  return page.route(isApiUrl, async (route) => {
+    const response = await route.fetch();
+    const text = await response.text();
+    await route.fulfill({
+      status: response.status(),
+      contentType: 'application/json',
+      body: text && JSON.stringify(JSON.parse(text, reviver)),
+    });
+  });
+}
+
+export function clearLists(page) {
+  return rewriteResponses(page, (_key, value) =>
+    value?.items ? { ...value, items: [], nextCursor: null } : value,
+  );
+}
+
+export function enlargeValues(page) {
+  return rewriteResponses(page, (key, value) => {
+    if (typeof value === 'string' && NAME_KEY_PATTERN.test(key)) {
+      return `${value} ${NAME_SUFFIX}`;
+    }
+    const isAmount = typeof value === 'number' && AMOUNT_KEY_PATTERN.test(key);
+    return isAmount ? Math.round(value * AMOUNT_MULTIPLIER * 100) / 100 : value;
+  });
+}
+
+/** Leaves data requests pending. The returned function fails them, and all later ones, with 503. */
+export async function suspendRequests(page) {
+  let failRequests;
+  const failureSignal = new Promise((resolve) => {
+    failRequests = resolve;
+  });
+  await page.route(
+    (url) => isApiUrl(url) && !ACCOUNT_PATH_PATTERN.test(url.pathname),
+    (route) => failureSignal.then(() => route.fulfill({ status: 503, json: {} })),
+  );
+  return failRequests;
+}
+
+export async function failAllRequests(page) {
+  const failRequests = await suspendRequests(page);
+  failRequests();
+}

@@ -1,0 +1,155 @@
+interface Screen {
+  /** global-setup.ts provides the value of each `:parameter`. */
+  path: string;
+  /** An account of global-setup.ts. Defaults to that of the area. */
+  account?: string;
+  /** The names of the buttons or chips to press, in order. */
+  taps?: (string | RegExp)[];
+  /** The content of the file to select after the taps. */
+  csv?: string;
+  /** Adds the states `long`, `loading`, `error` and `offline`. */
+  hasQuery?: boolean;
+  hasEmptyState?: boolean;
+  /** Keys of `VIEWPORTS` to capture in addition to `phone` and `narrow`. */
+  viewports?: string[];
+  expectedConsolePattern?: RegExp;
+}
+
+const DETAIL = { hasQuery: true };
+const TALL_DETAIL = { ...DETAIL, viewports: ['tall'] };
+const LIST = { ...DETAIL, hasEmptyState: true };
+const TAB = { ...LIST, viewports: ['wide'] };
+
+function defineArea(area: string, account: string | null, screens: Record<string, Screen>) {
+  return Object.entries(screens).map(([name, screen]) => ({
+    name: `${area}/${name}`,
+    account,
+    ...screen,
+  }));
+}
+
+export const SCREENS = [
+  ...defineArea('garage', 'admin', {
+    today: { path: '/garage/today', ...TAB },
+    'location-sheet': { path: '/garage/today', taps: [/^Location:/] },
+    jobs: { path: '/garage/jobs', ...TAB },
+    customers: { path: '/garage/customers', ...TAB },
+    inventory: { path: '/garage/inventory', ...TAB },
+    insights: { path: '/garage/insights', ...TAB },
+    'new-job': { path: '/jobs/new' },
+    'job-card': { path: '/jobs/:jobId', ...TALL_DETAIL },
+    'job-card-received': { path: '/jobs/:receivedJobId' },
+    'job-card-approved': { path: '/jobs/:approvedJobId' },
+    'job-card-ready': { path: '/jobs/:readyJobId' },
+    'job-inspection': { path: '/jobs/:jobId', taps: ['Inspection'] },
+    'job-photos': { path: '/jobs/:jobId', taps: [/^Photos/], hasEmptyState: true },
+    'job-details': { path: '/jobs/:jobId', taps: ['Details'] },
+    'job-activity': { path: '/jobs/:jobId', taps: ['Activity'] },
+    'job-menu': { path: '/jobs/:jobId', taps: ['More actions'] },
+    'qr-sheet': { path: '/jobs/:jobId', taps: ['More actions', /QR code/] },
+    'cancel-sheet': { path: '/jobs/:jobId', taps: ['More actions', /Cancel this job/] },
+    'answer-sheet': { path: '/jobs/:jobId', taps: ['Record answer'] },
+    'delivery-sheet': { path: '/jobs/:readyJobId', taps: ['Move to delivered'] },
+    'job-messages': { path: '/jobs/:jobId/messages', ...LIST },
+    'add-work': { path: '/jobs/:receivedJobId/add-work', ...LIST },
+    appointments: { path: '/appointments', ...LIST },
+    requests: { path: '/appointments/requests', ...LIST },
+    'new-appointment': { path: '/appointments/new' },
+    appointment: { path: '/appointments/:bookingId', ...DETAIL },
+    reschedule: { path: '/appointments/:bookingId/reschedule', ...DETAIL },
+    'new-customer': { path: '/customers/new' },
+    customer: { path: '/customers/:customerId', ...LIST },
+    'edit-customer': { path: '/customers/:customerId/edit', ...DETAIL },
+    'customer-vehicle': { path: '/customers/:customerId/vehicle', ...DETAIL },
+    'new-part': { path: '/parts/new' },
+    part: { path: '/parts/:partId', ...LIST },
+    'edit-part': { path: '/parts/:partId/edit', ...DETAIL },
+    'adjust-stock': { path: '/parts/:partId/adjust', ...DETAIL },
+    invoices: { path: '/invoices', ...LIST },
+    invoice: { path: '/invoices/:invoiceId', ...DETAIL },
+    'payment-sheet': { path: '/invoices/:invoiceId', taps: ['Record payment'] },
+    settings: { path: '/settings' },
+    'business-details': { path: '/settings/business' },
+    logo: { path: '/settings/logo' },
+    locations: { path: '/settings/locations' },
+    'new-location': { path: '/settings/locations/new' },
+    'edit-location': { path: '/settings/locations/:locationId', viewports: ['tall'] },
+    'schedule-conflicts': { path: '/settings/locations/:locationId/conflicts', ...DETAIL },
+    export: { path: '/settings/export' },
+    services: { path: '/settings/services', ...LIST },
+    'service-sheet': { path: '/settings/services', taps: ['Add service'] },
+    checklist: { path: '/settings/checklist', ...DETAIL },
+    staff: { path: '/staff', ...DETAIL },
+    'invite-staff': { path: '/staff/invite' },
+    'staff-member': { path: '/staff/:staffId', ...DETAIL },
+    setup: { path: '/setup', account: 'userWithoutGarage', viewports: ['tall'] },
+  }),
+  ...defineArea('import', 'admin', {
+    customers: { path: '/import/customers' },
+    parts: { path: '/import/parts' },
+    preview: {
+      path: '/import/parts',
+      taps: ['Choose a file'],
+      csv: 'SKU,Name,Qty,Bin\nAF-100,Air filter,4,A1\nCF-200,Cabin filter,many,A2',
+    },
+    'log-entries': {
+      path: '/import/log_entries?vehicleId=:vehicleId',
+      account: 'owner',
+      ...DETAIL,
+    },
+    question: {
+      path: '/import/log_entries?vehicleId=:vehicleId',
+      account: 'owner',
+      taps: ['Choose a file'],
+      csv: 'Date,Description,Odometer\n03/04/2024,Oil change,90000',
+    },
+  }),
+  ...defineArea('owner', 'owner', {
+    home: { path: '/owner/home', ...TAB },
+    vehicles: { path: '/owner/vehicles', ...TAB },
+    garages: { path: '/owner/garages', ...TAB },
+    'near-me': { path: '/owner/garages', taps: ['Near me'] },
+    bookings: { path: '/owner/bookings', ...TAB },
+    job: { path: '/repairs/:jobId', ...TALL_DETAIL },
+    'decline-dialog': { path: '/repairs/:jobId', taps: ['Decline'] },
+    'job-delivered': { path: '/repairs/:deliveredJobId', ...TALL_DETAIL },
+    'job-not-found': { path: '/repairs/:readyJobId', expectedConsolePattern: /status of 404/ },
+    'review-sheet': { path: '/repairs/:deliveredJobId', taps: [/^4 stars/] },
+    messages: { path: '/repairs/:jobId/messages', ...LIST },
+    'new-vehicle': { path: '/vehicles/new' },
+    vehicle: { path: '/vehicles/:vehicleId', ...LIST, viewports: ['tall'] },
+    'log-entry-sheet': { path: '/vehicles/:vehicleId', taps: ['Add own log entry'] },
+    'reminder-sheet': { path: '/vehicles/:vehicleId', taps: ['Add reminder'] },
+    'odometer-sheet': { path: '/vehicles/:vehicleId', taps: [/^Update odometer/] },
+    'edit-vehicle': { path: '/vehicles/:vehicleId/edit', ...DETAIL },
+    reminders: { path: '/reminders', ...LIST },
+    garage: { path: '/garages/:locationId', ...TALL_DETAIL },
+    'garage-search': { path: '/bookings/new', ...LIST },
+    'new-booking': { path: '/bookings/new?locationId=:locationId&vehicleId=:vehicleId', ...LIST },
+    booking: { path: '/bookings/:bookingId', ...DETAIL },
+    reschedule: { path: '/bookings/:bookingId/reschedule', ...DETAIL },
+  }),
+  ...defineArea('account', 'owner', {
+    notifications: { path: '/notifications', ...LIST },
+    profile: { path: '/profile' },
+    'edit-profile': { path: '/profile/edit' },
+    'confirm-phone': { path: '/profile/confirm-phone' },
+    'change-password': { path: '/profile/password' },
+    'delete-account': { path: '/profile/delete' },
+    'delete-sheet': { path: '/profile/delete', taps: ['Delete my account'] },
+    'admin-profile': { path: '/profile', account: 'admin' },
+    'close-garage-sheet': { path: '/profile/delete', account: 'admin', taps: [/Close the garage/] },
+  }),
+  ...defineArea('auth', null, {
+    'sign-in': { path: '/sign-in' },
+    'sign-up': { path: '/sign-up' },
+    'sign-up-invalid': { path: '/sign-up', taps: ['Sign up'] },
+    'forgot-password': { path: '/forgot-password' },
+    'reset-password': { path: '/reset-password/alex@example.com' },
+  }),
+  ...defineArea('tracking', null, {
+    job: { path: '/t/:trackingToken', ...DETAIL },
+    messages: { path: '/t/:trackingToken/messages', ...LIST },
+    'shared-job': { path: '/s/:shareToken', ...DETAIL },
+  }),
+];
