@@ -1,8 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import type { OwnBooking } from '@/api/schema.generated';
-import { ListRow } from '@/components/ui/list-row';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
+import { Touchable } from '@/components/ui/touchable';
+import { spacing } from '@/constants/theme';
 import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { BOOKING_STATUSES, BookingStatusBadge } from './booking-status-badge';
@@ -11,17 +15,31 @@ export function getBookingTitle({ serviceName }: OwnBooking): string {
   return serviceName ?? 'Garage visit';
 }
 
+/** Unlike in a `ListRow`, the badge shares only the title's line, so the date fits at 320 points. */
 export function OwnBookingRow({ booking }: { booking: OwnBooking }): ReactElement {
   const navigation = useNavigation();
   const { icon, color } = BOOKING_STATUSES[booking.status];
-  const details = joinDetails(booking.garageName, booking.vehicle.plate);
   return (
-    <ListRow
-      title={getBookingTitle(booking)}
-      subtitle={`${formatDateAtTime(booking.start, booking.timeZone)}\n${details}`}
-      leading={<IconTile icon={icon} color={color} />}
-      trailing={<BookingStatusBadge status={booking.status} />}
-      onPress={() => navigation.navigate('OwnerBooking', { bookingId: booking.id })}
-    />
+    <Touchable onPress={() => navigation.navigate('OwnerBooking', { bookingId: booking.id })}>
+      <Row style={styles.row}>
+        <IconTile icon={icon} color={color} />
+        <Column gap="none" isFlexible>
+          <Row gap="sm" align="flex-start">
+            <Text variant="label" numberOfLines={2} isFlexible>
+              {getBookingTitle(booking)}
+            </Text>
+            <BookingStatusBadge status={booking.status} />
+          </Row>
+          <Text variant="caption">{formatDateAtTime(booking.start, booking.timeZone)}</Text>
+          <Text variant="caption" numberOfLines={2}>
+            {joinDetails(booking.vehicle.plate, booking.garageName)}
+          </Text>
+        </Column>
+      </Row>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
+});

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/layout';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
-import { formatPromise } from './format-promise';
+import { formatPromisedTime } from './promised-time';
 import { StageCard } from './stage-card';
 
 /** A job stays at `awaiting_approval` when its estimate is declined or edited. */
@@ -32,7 +32,7 @@ export function JobStatusCard({
     <StageCard
       stage={job.stage}
       title={getHeadline(job)}
-      subtitle={joinDetails(workshopText, formatPromise(job, now))}
+      subtitle={joinDetails(workshopText, formatPromisedTime(job, now))}
       isLive={job.isOpen && isLive}
     >
       {job.isWaitingForParts && (

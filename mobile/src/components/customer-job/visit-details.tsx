@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { CustomerJob } from '@/api/schema.generated';
-import { Button } from '@/components/ui/button';
+import { CallButton } from '@/components/locations/call-button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -8,10 +8,8 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
-import { startPhoneCall } from '@/platform/phone-call';
 
 export function VisitDetails({ job }: { job: CustomerJob }): ReactElement {
-  const { locationPhone } = job;
   return (
     <Section title="This visit">
       <ListCard>
@@ -27,17 +25,7 @@ export function VisitDetails({ job }: { job: CustomerJob }): ReactElement {
           title={job.garageName}
           subtitle={job.locationAddress}
           leading={<IconTile icon="warehouse" />}
-          control={
-            locationPhone !== null && (
-              <Button
-                label="Call"
-                icon="phone"
-                variant="secondary"
-                isCompact
-                onPress={() => startPhoneCall(locationPhone)}
-              />
-            )
-          }
+          control={<CallButton phone={job.locationPhone} />}
         />
       </ListCard>
     </Section>

@@ -1,40 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
 import type { Vehicle, VehicleInput } from '@/api/schema.generated';
 import type { ApiMutation } from '@/api/use-api-mutation';
-import { ChipsField } from '@/components/form/choice-fields';
-import { FieldRow } from '@/components/form/field-frame';
 import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { showSuccessToast } from '@/lib/toasts';
-import { BLANK_VEHICLE, vehicleSchema, type VehicleValues } from './vehicle-schema';
-
-const UNIT_OPTIONS = [
-  { value: 'km', label: 'km' },
-  { value: 'mi', label: 'miles' },
-];
-
-export function VehicleFields(): ReactElement {
-  const { control } = useFormContext<VehicleValues>();
-  return (
-    <>
-      <FieldRow>
-        <TextField control={control} name="plate" label="Plate" kind="code" />
-        <TextField control={control} name="year" label="Year" kind="integer" maxLength={4} />
-      </FieldRow>
-      <FieldRow>
-        <TextField control={control} name="make" label="Make" kind="name" />
-        <TextField control={control} name="model" label="Model" kind="name" />
-      </FieldRow>
-      <FieldRow>
-        <TextField control={control} name="odometer" label="Odometer" kind="integer" />
-        <ChipsField control={control} name="odometerUnit" label="Unit" options={UNIT_OPTIONS} />
-      </FieldRow>
-    </>
-  );
-}
+import { VehicleFields } from './vehicle-fields';
+import { BLANK_VEHICLE, vehicleSchema } from './vehicle-schema';
 
 interface VehicleFormProps {
   /** Absent for a new vehicle. */
@@ -59,7 +32,7 @@ export function VehicleForm({ vehicle, onSubmit }: VehicleFormProps): ReactEleme
   });
   return (
     <FormContent form={form} submitLabel="Save vehicle">
-      <VehicleFields />
+      <VehicleFields hasOdometer />
       <TextField
         control={form.control}
         name="vin"

@@ -24,7 +24,7 @@ const ICON_BY_REF_TYPE: Record<Notification['refType'], string> = {
   owner_vehicle: 'oil-can',
 };
 
-function InboxItem({ notification }: { notification: Notification }): ReactElement {
+function NotificationCard({ notification }: { notification: Notification }): ReactElement {
   const openNotification = useOpenNotification();
   const now = useCurrentTime();
   const { title, text, read, refType, sentAt } = notification;
@@ -82,7 +82,7 @@ export function NotificationsScreen(): ReactElement {
           title: 'Nothing here yet',
           message: 'Updates about your jobs and bookings will appear here.',
         }}
-        renderItem={(notification) => <InboxItem notification={notification} />}
+        renderItem={(notification) => <NotificationCard notification={notification} />}
       />
     </Screen>
   );

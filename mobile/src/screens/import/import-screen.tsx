@@ -2,18 +2,16 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useOwnVehicle } from '@/api/vehicles';
 import { FieldFrame } from '@/components/form/field-frame';
-import { CURRENCY_BY_COUNTRY_CODE } from '@/components/garage/business-fields';
 import { Chips } from '@/components/ui/chips';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { StateMessage } from '@/components/ui/state-message';
+import { getDeviceCurrency, getDeviceTimeZone } from '@/components/vehicles/device-defaults';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { getDeviceCountryCode } from '@/lib/locale';
 import { formatVehicleName } from '@/lib/vehicles';
-import { getDeviceTimeZone } from '@/screens/owner/vehicles/device-time-zone';
 import { ImportSteps } from './import-steps';
 import { type ImportKind, WORDING_BY_KIND } from './import-wording';
 
@@ -52,7 +50,7 @@ function LogEntryImport({ vehicleId }: { vehicleId: string }): ReactElement {
   const vehicleQuery = useOwnVehicle(vehicleId);
   const query = {
     timeZone: getDeviceTimeZone(),
-    currency: CURRENCY_BY_COUNTRY_CODE.get(getDeviceCountryCode() ?? 'US'),
+    currency: getDeviceCurrency(),
   };
   return (
     <QueryState query={vehicleQuery}>

@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import type { OwnBooking } from '@/api/schema.generated';
 import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
 import { getBookingTitle } from '@/components/bookings/own-booking-row';
-import { Button } from '@/components/ui/button';
+import { CallButton } from '@/components/locations/call-button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -15,7 +15,6 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatTime, getCalendarDate, hasDeviceUtcOffset } from '@/lib/dates';
 import { formatVehicleName } from '@/lib/vehicles';
-import { startPhoneCall } from '@/platform/phone-call';
 import { getStatusExplanation } from './booking-wording';
 
 const DATE_FORMAT = { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' } as const;
@@ -59,17 +58,7 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           subtitle={booking.locationAddress}
           leading={<IconTile icon="location-dot" />}
           onPress={() => navigation.navigate('GarageDetail', { locationId })}
-          control={
-            locationPhone !== null && (
-              <Button
-                label="Call"
-                icon="phone"
-                variant="secondary"
-                isCompact
-                onPress={() => startPhoneCall(locationPhone)}
-              />
-            )
-          }
+          control={<CallButton phone={locationPhone} />}
         />
       </ListCard>
     </ScrollContent>

@@ -9,12 +9,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { InitialsTile } from '@/components/ui/tiles';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
-
-const NO_GARAGES = {
-  icon: 'warehouse',
-  title: 'No garages yet',
-  message: 'Garages appear here once they join Baylight.',
-};
+import { NO_GARAGES } from '../garages/directory-wording';
 
 interface GarageSearchProps {
   hasUnsavedChanges: boolean;

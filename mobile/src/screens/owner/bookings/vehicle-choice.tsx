@@ -4,7 +4,7 @@ import { useAllPages } from '@/api/use-all-pages';
 import { useCreateOwnVehicle, useOwnVehicles } from '@/api/vehicles';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { VehicleFields } from '@/components/vehicles/vehicle-form';
+import { VehicleFields } from '@/components/vehicles/vehicle-fields';
 import { BLANK_VEHICLE, vehicleSchema } from '@/components/vehicles/vehicle-schema';
 import { formatVehicleName } from '@/lib/vehicles';
 import type { BookingValues } from './booking-schema';
@@ -29,7 +29,7 @@ function NewVehicleSheet({ onCreate, onClose }: NewVehicleSheetProps): ReactElem
   return (
     <FormSheet title="Add a vehicle" form={form} submitLabel="Save vehicle" onClose={onClose}>
       <FormProvider {...form}>
-        <VehicleFields />
+        <VehicleFields hasOdometer />
       </FormProvider>
     </FormSheet>
   );

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
 import { formatServicePrice } from '@/components/bookings/service-price';
+import { CallButton } from '@/components/locations/call-button';
 import { GarageLogo } from '@/components/locations/garage-logo';
 import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
@@ -12,7 +13,6 @@ import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { formatPhone } from '@/lib/phone';
 import { openDirections } from '@/platform/directions';
-import { startPhoneCall } from '@/platform/phone-call';
 import { formatAddress } from './directory-wording';
 import { GarageCard, GarageStatusRow } from './garage-card';
 import { OpeningHoursCard } from './opening-hours-card';
@@ -41,16 +41,7 @@ function ContactCard({ location }: LocationProps): ReactElement {
       </Row>
       <GarageStatusRow location={location} />
       <Row gap="sm">
-        {phone !== null && (
-          <Button
-            label="Call"
-            icon="phone"
-            variant="secondary"
-            isCompact
-            isFlexible
-            onPress={() => startPhoneCall(phone)}
-          />
-        )}
+        <CallButton phone={phone} isFlexible />
         <Button
           label="Directions"
           icon="navigation"

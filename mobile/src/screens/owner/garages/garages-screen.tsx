@@ -11,6 +11,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import type { Coordinates } from '@/platform/app-services';
+import { NO_GARAGES } from './directory-wording';
 import { GarageCard } from './garage-card';
 import { GarageMap } from './garage-map';
 import { LocalitySuggestions } from './locality-suggestions';
@@ -21,12 +22,6 @@ const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },
   { value: 'map', label: 'Map' },
 ];
-
-const NO_GARAGES = {
-  icon: 'warehouse',
-  title: 'No garages yet',
-  message: 'Garages appear here as soon as they join Baylight.',
-};
 
 const NO_MATCHING_GARAGES = {
   ...NO_MATCHES,
@@ -70,7 +65,7 @@ export function GaragesScreen(): ReactElement {
       <Row gap="sm" align="stretch">
         <Column isFlexible>
           <SearchField
-            placeholder={isTownRequired ? 'Town or postcode' : 'Name, town, postcode'}
+            placeholder={isTownRequired ? 'Town or postcode' : 'Name or town'}
             value={searchText}
             onChange={changeSearchText}
           />

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { CustomerJobSummary } from '@/api/schema.generated';
-import { formatPromise } from '@/components/customer-job/format-promise';
+import { formatPromisedTime } from '@/components/customer-job/promised-time';
 import { formatStep, StageBadge, StageProgressBar } from '@/components/jobs/stage-indicators';
 import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
 import { Badge } from '@/components/ui/badge';
@@ -45,7 +45,7 @@ export function ActiveJobCard({ job }: { job: CustomerJobSummary }): ReactElemen
       </Row>
       <Column gap="none">
         <Text variant="section">{formatVehicleName(job.vehicle)}</Text>
-        <Text variant="caption">{joinDetails(job.garageName, formatPromise(job, now))}</Text>
+        <Text variant="caption">{joinDetails(job.garageName, formatPromisedTime(job, now))}</Text>
       </Column>
       <StageProgressBar stage={job.stage} />
       <Row justify="space-between" gap="xs" isWrapping>

@@ -1,17 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { useHistoryPdf } from '@/api/exports';
 import type { ServiceRecord, Vehicle } from '@/api/schema.generated';
-import { useHistorySummary, useServiceRecords } from '@/api/service-records';
+import { useServiceRecords } from '@/api/service-records';
 import { UploadStatus } from '@/components/photos/upload-status';
 import { Button } from '@/components/ui/button';
-import { Card, ListCard } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
+import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
 import { colors } from '@/constants/theme';
@@ -21,32 +18,6 @@ import { joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
 import { usePendingCommands } from '@/offline/use-command-queue';
 import { LogEntrySheet } from './log-entry-sheet';
-
-function Statistic({ value, label }: { value: string; label: string }): ReactElement {
-  return (
-    <Card style={styles.statistic}>
-      <Text variant="section">{value}</Text>
-      <Text variant="caption">{label}</Text>
-    </Card>
-  );
-}
-
-export function HistoryStatistics({ vehicleId }: { vehicleId: string }): ReactElement | null {
-  const { data: summary } = useHistorySummary(vehicleId);
-  if (!summary?.recordCount) {
-    return null;
-  }
-  const costs = summary.annualCosts.map(({ amount, currency }) => formatMoney(amount, currency));
-  return (
-    <Row gap="sm" align="stretch">
-      <Statistic
-        value={summary.recordCount.toLocaleString()}
-        label={summary.recordCount === 1 ? 'History entry' : 'History entries'}
-      />
-      <Statistic value={costs.join(' + ') || 'Nothing'} label="Spent in 12 months" />
-    </Row>
-  );
-}
 
 export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const navigation = useNavigation();
@@ -138,7 +109,3 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
     </Section>
   );
 }
-
-const styles = StyleSheet.create({
-  statistic: { flex: 1, gap: 0 },
-});

@@ -8,14 +8,12 @@ import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { CURRENCY_BY_COUNTRY_CODE } from '@/components/garage/business-fields';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
+import { getDeviceCurrency, getDeviceTimeZone } from '@/components/vehicles/device-defaults';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
 import { longTextSchema, priceSchema } from '@/lib/field-schemas';
-import { getDeviceCountryCode } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
-import { getDeviceTimeZone } from './device-time-zone';
 import { ReceiptField } from './receipt-field';
 
 const logEntrySchema = yup.object({
@@ -41,9 +39,7 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
   const deleteLogEntry = useDeleteLogEntry();
   const requestConfirmation = useConfirmDialog();
   const newestRecord = useServiceRecords(vehicle.id).data?.[0];
-  const currency =
-    (record ?? newestRecord)?.currency ??
-    CURRENCY_BY_COUNTRY_CODE.get(getDeviceCountryCode() ?? 'US');
+  const currency = (record ?? newestRecord)?.currency ?? getDeviceCurrency();
   const form = useAppForm({
     schema: logEntrySchema,
     defaultValues: {

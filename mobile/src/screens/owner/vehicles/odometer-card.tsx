@@ -60,7 +60,9 @@ function OdometerSheet({
 export function OdometerCard({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const now = useCurrentTime();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const reminder = useOpenReminders(vehicle.id).data?.[0];
+  const { data: reminders = [] } = useOpenReminders(vehicle.id);
+  // Only a garage's next-service reminder has an interval for the progress bar.
+  const reminder = reminders.find(({ locationId }) => locationId !== null) ?? reminders[0];
   const { odometer, odometerUnit } = vehicle;
   const reading = odometer === null ? 'Not recorded' : formatDistance(odometer, odometerUnit);
   return (

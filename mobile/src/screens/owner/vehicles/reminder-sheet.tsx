@@ -8,10 +8,10 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
+import { getDeviceTimeZone } from '@/components/vehicles/device-defaults';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
 import { shortTextSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
-import { getDeviceTimeZone } from './device-time-zone';
 
 const reminderSchema = yup.object({
   title: shortTextSchema.required('Say what it is for'),

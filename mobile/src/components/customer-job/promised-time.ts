@@ -1,8 +1,8 @@
 import type { CustomerJobSummary } from '@/api/schema.generated';
 import { formatDay, formatTime } from '@/lib/dates';
 
-/** Returns null when no time is promised, or the work is already over. */
-export function formatPromise(job: CustomerJobSummary, now: Date): string | null {
+/** Returns null when `promisedAt` is null, or the job is ready or closed. */
+export function formatPromisedTime(job: CustomerJobSummary, now: Date): string | null {
   if (!job.promisedAt || !job.isOpen || job.stage === 'ready') {
     return null;
   }

@@ -1,0 +1,37 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useHistorySummary } from '@/api/service-records';
+import { Card } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { formatMoney } from '@/lib/money';
+
+function Statistic({ value, label }: { value: string; label: string }): ReactElement {
+  return (
+    <Card style={styles.statistic}>
+      <Text variant="section">{value}</Text>
+      <Text variant="caption">{label}</Text>
+    </Card>
+  );
+}
+
+export function HistoryStatistics({ vehicleId }: { vehicleId: string }): ReactElement | null {
+  const { data: summary } = useHistorySummary(vehicleId);
+  if (!summary?.recordCount) {
+    return null;
+  }
+  const costs = summary.annualCosts.map(({ amount, currency }) => formatMoney(amount, currency));
+  return (
+    <Row gap="sm" align="stretch">
+      <Statistic
+        value={summary.recordCount.toLocaleString()}
+        label={summary.recordCount === 1 ? 'History entry' : 'History entries'}
+      />
+      <Statistic value={costs.join(' + ') || 'Nothing'} label="Spent in 12 months" />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  statistic: { flex: 1, gap: 0 },
+});
