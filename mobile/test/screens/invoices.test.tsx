@@ -1,6 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice, recordPayment } from '../../../server/test/factories/invoices';
+import { advanceJob, reloadJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
@@ -104,4 +105,14 @@ it('says that the PDF needs a connection while offline', async () => {
   await pressButton('Share PDF');
 
   expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+});
+
+it('collects the balance on the card of a delivered job', async () => {
+  await advanceJob(admin, await reloadJob(admin, { id: invoice.jobId }), 'delivered');
+  await renderApp({ account: admin, path: `jobs/${invoice.jobId}` });
+
+  await pressButton(/^Collect .*50\.58$/);
+  await pressButton('Confirm payment');
+
+  expect(await screen.findByText('Paid')).toBeVisible();
 });

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { createStaffMember } from '../../../server/test/factories/staff';
 import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -57,7 +58,7 @@ describe('the job card form', () => {
   });
 
   it("preselects an existing customer's vehicle", async () => {
-    await fillFields({ 'Been here before? Name, phone or plate': 'noor' });
+    await fillFields({ 'Find by name, phone or plate': 'noor' });
     await pressButton(/Noor Haddad/);
     await screen.findByText('Last reading: 50,000 km');
     await fillFields({ Odometer: '51000', 'What the customer reported': 'Oil change' });
@@ -142,4 +143,13 @@ it("shows the not-found state for another garage's job", async () => {
   await renderApp({ account: await createGarage(server), path: `jobs/${job.id}` });
 
   expect(await screen.findByText('We can’t find that')).toBeVisible();
+});
+
+it('assigns an unassigned job to the signed-in mechanic', async () => {
+  const mechanic = await createStaffMember(admin, { role: 'mechanic' });
+  await renderApp({ account: mechanic, path: `jobs/${job.id}` });
+
+  await pressButton('Assign to me');
+
+  expect(await screen.findByText(/km · Sam$/)).toBeVisible();
 });

@@ -58,3 +58,11 @@ it('asks for the location of a new part under All locations', async () => {
 
   expect(await screen.findByText('Choose a location')).toBeVisible();
 });
+
+it('links an admin to the location settings', async () => {
+  await pressButton(/^Location:/);
+
+  await pressButton(/Manage locations/);
+
+  expect(await screen.findByRole('button', { name: 'Add location' })).toBeVisible();
+});

@@ -1,16 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { ChipsField } from '@/components/form/choice-fields';
-import { useCurrentGarage } from '@/context/account-context';
-import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { LocationField } from '@/components/garage/location-field';
 import { ExistingCustomerSections } from './existing-customer-sections';
 import type { IntakeValues } from './intake-schema';
 import { NewCustomerSections } from './new-customer-sections';
 
 /** The location, customer and vehicle of a new job or booking. */
 export function IntakeFields({ hasOdometer }: { hasOdometer: boolean }): ReactElement {
-  const { locations } = useCurrentGarage();
-  const selectedLocation = useSelectedLocation();
   const { control, setValue } = useFormContext<IntakeValues>();
   const customerId = useWatch({ control, name: 'customerId' });
   const [customerSearchText, setCustomerSearchText] = useState('');
@@ -23,14 +19,7 @@ export function IntakeFields({ hasOdometer }: { hasOdometer: boolean }): ReactEl
 
   return (
     <>
-      {!selectedLocation && (
-        <ChipsField
-          control={control}
-          name="locationId"
-          label="Location"
-          options={locations.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
+      <LocationField />
       {customerId ? (
         <ExistingCustomerSections
           customerId={customerId}

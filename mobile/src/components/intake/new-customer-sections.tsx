@@ -1,14 +1,14 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useCustomers } from '@/api/customers';
 import { CustomerFields } from '@/components/customers/customer-fields';
 import { CustomerRow } from '@/components/customers/customer-row';
+import { useSearch } from '@/components/garage/use-search';
 import { ListCard } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 const MAX_SUGGESTION_COUNT = 4;
 
@@ -20,17 +20,16 @@ export function NewCustomerSections({
   hasOdometer: boolean;
   onSelectCustomer: (customerId: string, searchText?: string) => void;
 }): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
-  const query = useCustomers({ search }, { enabled: search !== '' });
+  const { searchText, setSearchText, search } = useSearch();
+  const query = useCustomers({ search }, { enabled: search !== undefined });
   return (
     <>
       <SearchField
-        placeholder="Been here before? Name, phone or plate"
+        placeholder="Find by name, phone or plate"
         value={searchText}
         onChange={setSearchText}
       />
-      {search !== '' && (
+      {search !== undefined && (
         <QueryState query={query} isInline>
           {(customers) =>
             customers.length === 0 ? (

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { JobSummary } from '@/api/schema.generated';
+import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-badge';
 import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -11,7 +12,8 @@ import { formatDay, formatDayAndTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { JobFlagBadges, StageBadge, StageProgressBar } from './stage-indicators';
+import { JobFlagBadges } from './job-flag-badges';
+import { StageBadge, StageProgressBar } from './stage-indicators';
 
 /** The mechanic, then the promised time of an open job or the day on which a job closed. */
 export function formatAssignment(job: JobSummary, now: Date): string {
@@ -21,8 +23,6 @@ export function formatAssignment(job: JobSummary, now: Date): string {
     job.isOpen ? dueText : formatDay(job.stageChangedAt, job.timeZone, now),
   );
 }
-
-const PAYMENT_LABEL_BY_STATUS = { unpaid: 'unpaid', partial: 'part paid', paid: 'paid' };
 
 export function JobListCard({
   job,
@@ -54,7 +54,7 @@ export function JobListCard({
             job.number,
             isLocationVisible && job.locationName,
             formatAssignment(job, now),
-            job.invoice && PAYMENT_LABEL_BY_STATUS[job.invoice.status],
+            job.invoice && INVOICE_STATUS_APPEARANCE[job.invoice.status].label.toLowerCase(),
           )}
         </Text>
         {job.total > 0 && <Text variant="label">{formatMoney(job.total, job.currency)}</Text>}

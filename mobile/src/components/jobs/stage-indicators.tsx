@@ -1,15 +1,12 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { JobSummary, Stage } from '@/api/schema.generated';
+import type { Stage } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
-import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { colors, getTint, radii } from '@/constants/theme';
-import { hasPendingChanges } from '@/offline/pending-changes';
-import { usePendingCommands } from '@/offline/use-command-queue';
 
 /** Starts at 1. A cancelled job is at 0. */
 function getStepNumber(stage: Stage): number {
@@ -27,27 +24,6 @@ export function StageBadge({ stage }: { stage: Stage }): ReactElement {
 
 export function WaitingForPartsBadge(): ReactElement {
   return <Badge label="Waiting for parts" icon="truck" color={colors.warning} />;
-}
-
-export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
-  const isDeclined = job.isOpen && job.estimateStatus === 'declined';
-  const isPending = hasPendingChanges(job.id, usePendingCommands());
-  if (!isPending && !isDeclined && !job.isWaitingForParts) {
-    return null;
-  }
-  return (
-    <Row gap="sm" isWrapping>
-      {isDeclined && (
-        <Badge
-          label={job.stage === 'awaiting_approval' ? 'Declined' : 'Extra work declined'}
-          icon="xmark"
-          color={colors.danger}
-        />
-      )}
-      {job.isWaitingForParts && <WaitingForPartsBadge />}
-      {isPending && <PendingSyncBadge />}
-    </Row>
-  );
 }
 
 export function StageProgressBar({ stage }: { stage: Stage }): ReactElement {

@@ -1,3 +1,4 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
 import type { Location } from '@/api/schema.generated';
 import { addCalendarDays, formatCalendarDate, getCalendarDate } from '@/lib/dates';
 
@@ -30,4 +31,8 @@ export function groupClosureDates(sortedDates: string[]): ClosurePeriod[] {
 
 export function formatClosurePeriod({ firstDate, lastDate }: ClosurePeriod): string {
   return [...new Set([firstDate, lastDate])].map((date) => formatCalendarDate(date)).join(' – ');
+}
+
+export function countClosureDays({ firstDate, lastDate }: ClosurePeriod): number {
+  return lastDate ? differenceInCalendarDays(parseISO(lastDate), parseISO(firstDate)) + 1 : 1;
 }

@@ -21,6 +21,7 @@ interface PricedLineRowProps {
   detail?: string;
   /** Replaces the tile of the line's kind. */
   leading?: ReactNode;
+  /** Replaces the line's total. */
   control?: ReactNode;
   onPress?: () => void;
 }
@@ -37,7 +38,9 @@ export function PricedLineRow({
       title={line.description}
       subtitle={joinDetails(calculation, !line.taxable && 'no tax', detail)}
       leading={<IconTile {...TILE_BY_LINE_KIND[line.kind]} />}
-      trailing={<Text variant="label">{formatMoney(line.total, currency)}</Text>}
+      trailing={
+        !rowProps.control && <Text variant="label">{formatMoney(line.total, currency)}</Text>
+      }
       {...rowProps}
     />
   );

@@ -2,7 +2,7 @@ import { openSettings } from 'expo-linking';
 import { type ReactElement, useState } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
@@ -14,6 +14,7 @@ interface AddPhotoButtonProps {
   label: string;
   /** One sentence that says why the camera is needed. It precedes the system's permission dialog. */
   purpose: string;
+  variant?: ButtonProps['variant'];
   onPick: (temporaryUri: string) => unknown;
 }
 
@@ -81,7 +82,7 @@ export function AddPhotoButton(props: AddPhotoButtonProps): ReactElement {
       <Button
         label={props.label}
         icon="camera"
-        variant="tinted"
+        variant={props.variant ?? 'tinted'}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <PhotoSourceSheet {...props} onClose={() => setIsSheetOpen(false)} />}

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useBookingRequests, useDayBookings } from '@/api/bookings';
 import { WeekStrip } from '@/components/bookings/week-strip';
-import { LocationSwitcher } from '@/components/garage/garage-tab-header';
+import { LocationSwitcher } from '@/components/garage/location-switcher';
 import { Banner } from '@/components/ui/banner';
 import { DateTimeDialog } from '@/components/ui/date-time-dialog';
 import { IconButton } from '@/components/ui/icon-button';

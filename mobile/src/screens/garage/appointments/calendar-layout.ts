@@ -27,30 +27,42 @@ export function getMinuteInterval(start: string, end: string, timeZone: string):
   return { startMinute, endMinute };
 }
 
+/** Splits `intervals` into groups of transitively overlapping intervals, sorted by start. */
+function groupOverlappingIntervals<Interval extends MinuteInterval>(
+  intervals: Interval[],
+): Interval[][] {
+  const sortedIntervals = [...intervals].sort(
+    (first, second) => first.startMinute - second.startMinute || second.endMinute - first.endMinute,
+  );
+  const groups: Interval[][] = [];
+  for (const interval of sortedIntervals) {
+    const lastGroup = groups.at(-1);
+    if (lastGroup?.some(({ endMinute }) => endMinute > interval.startMinute)) {
+      lastGroup.push(interval);
+    } else {
+      groups.push([interval]);
+    }
+  }
+  return groups;
+}
+
 /** Gives each interval the first free column of its overlap group. The result is sorted by start. */
 export function assignColumns<Interval extends MinuteInterval>(
   intervals: Interval[],
 ): (Interval & ColumnPosition)[] {
-  const sortedIntervals = [...intervals].sort(
-    (first, second) => first.startMinute - second.startMinute || second.endMinute - first.endMinute,
-  );
-  // All intervals of a group share this array, so its final length is their column count.
-  let columnEndMinutes: number[] = [];
-  const assignments = sortedIntervals.map((interval) => {
-    const isColumnFree = (endMinute: number): boolean => endMinute <= interval.startMinute;
-    if (columnEndMinutes.every(isColumnFree)) {
-      columnEndMinutes = [];
-    }
-    const freeIndex = columnEndMinutes.findIndex(isColumnFree);
-    const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
-    columnEndMinutes[columnIndex] = interval.endMinute;
-    return { interval, columnIndex, groupColumns: columnEndMinutes };
+  return groupOverlappingIntervals(intervals).flatMap((group) => {
+    const columnEndMinutes: number[] = [];
+    const assignments = group.map((interval) => {
+      const freeIndex = columnEndMinutes.findIndex((minute) => minute <= interval.startMinute);
+      const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
+      columnEndMinutes[columnIndex] = interval.endMinute;
+      return { ...interval, columnIndex };
+    });
+    return assignments.map((assignment) => ({
+      ...assignment,
+      columnCount: columnEndMinutes.length,
+    }));
   });
-  return assignments.map(({ interval, columnIndex, groupColumns }) => ({
-    ...interval,
-    columnIndex,
-    columnCount: groupColumns.length,
-  }));
 }
 
 /** Lists the whole hours from the earliest start to the latest end of `intervals`. */

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useBookingRequests } from '@/api/bookings';
-import { LocationSwitcher } from '@/components/garage/garage-tab-header';
+import { LocationSwitcher } from '@/components/garage/location-switcher';
 import { ListCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';

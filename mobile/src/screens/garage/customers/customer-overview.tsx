@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Customer } from '@/api/schema.generated';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
+import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
@@ -32,15 +32,7 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactEle
           title={formatPhone(phone)}
           subtitle={describeUpdateChannel(customer)}
           leading={<IconTile icon="mobile-screen" color={colors.cyan} />}
-          control={
-            <Button
-              label="Call"
-              icon="phone"
-              variant="secondary"
-              isCompact
-              onPress={() => startPhoneCall(phone)}
-            />
-          }
+          control={<IconButton icon="phone" label="Call" onPress={() => startPhoneCall(phone)} />}
         />
         {email !== null && (
           <ListRow title={email} leading={<IconTile icon="envelope" color={colors.violet} />} />

@@ -4,6 +4,7 @@ import { useCustomers } from '@/api/customers';
 import { CustomerRow } from '@/components/customers/customer-row';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
 import { useImportAction } from '@/components/garage/use-import-action';
+import { useSearch } from '@/components/garage/use-search';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -11,7 +12,6 @@ import { Chips } from '@/components/ui/chips';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { startPhoneCall } from '@/platform/phone-call';
 
 const FILTER_OPTIONS = [
@@ -33,8 +33,7 @@ const NO_CUSTOMERS = {
 
 export function CustomersScreen(): ReactElement {
   const navigation = useNavigation();
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { searchText, setSearchText, search } = useSearch();
   const [isServiceDue, setIsServiceDue] = useState(false);
   const query = useCustomers({ search, isServiceDue: String(isServiceDue) });
   const importAction = useImportAction('customers');

@@ -1,6 +1,7 @@
 import { type StaticScreenProps, StackActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useJob } from '@/api/jobs';
+import { useSearch } from '@/components/garage/use-search';
 import { AmountRow } from '@/components/money/totals-summary';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -8,7 +9,6 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { SendEstimateButtons } from './send-estimate-buttons';
@@ -18,8 +18,7 @@ export function AddWorkScreen({ route }: StaticScreenProps<{ jobId: string }>): 
   const { jobId } = route.params;
   const navigation = useNavigation();
   const query = useJob(jobId);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { searchText, setSearchText, search } = useSearch();
 
   function openJobCard(): void {
     navigation.dispatch(StackActions.popTo('JobCard', { jobId }));

@@ -1,15 +1,12 @@
 import { type ReactElement, useState } from 'react';
 import { useDeductLineStock, useReturnLineStock } from '@/api/line-items';
 import type { Job, LineItem } from '@/api/schema.generated';
-import { PricedLineRow, TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
-import { ListRow } from '@/components/ui/list-row';
-import { IconTile } from '@/components/ui/tiles';
 import { formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { EditLineSheet } from './line-sheets';
-import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
-import { formatLineCalculation } from '@/components/money/line-calculation';
 
 const LABEL_BY_STATUS: Record<LineItem['status'], string> = {
   draft: 'not sent',
@@ -53,21 +50,13 @@ export function LineItemRow({ job, line }: { job: Job; line: LineItem }): ReactE
   const openEditor = job.invoice ? undefined : () => setIsEditing(true);
   return (
     <>
-      {hasStockButton ? (
-        <ListRow
-          title={line.description}
-          subtitle={joinDetails(
-            formatLineCalculation(line, job.currency),
-            !line.taxable && 'no tax',
-            detail,
-          )}
-          leading={<IconTile {...TILE_BY_LINE_KIND.part} />}
-          control={<StockButton line={line} />}
-          onPress={openEditor}
-        />
-      ) : (
-        <PricedLineRow line={line} currency={job.currency} detail={detail} onPress={openEditor} />
-      )}
+      <PricedLineRow
+        line={line}
+        currency={job.currency}
+        detail={detail}
+        control={hasStockButton && <StockButton line={line} />}
+        onPress={openEditor}
+      />
       {isEditing && <EditLineSheet job={job} line={line} onClose={() => setIsEditing(false)} />}
     </>
   );

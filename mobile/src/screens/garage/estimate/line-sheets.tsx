@@ -35,7 +35,7 @@ export function NewLineSheet({
   );
 }
 
-/** An unanswered estimate also holds the job's discounts and its previously approved lines. */
+/** An unanswered estimate also contains the job's discounts and its previously approved lines. */
 function isInPendingEstimate(job: Job, { status }: LineItem): boolean {
   return job.estimateStatus === 'sent' && (status === 'sent' || status === 'approved');
 }

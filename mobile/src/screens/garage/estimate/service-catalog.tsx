@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useServices } from '@/api/services';
+import { useAllPages } from '@/api/use-all-pages';
 import { ListCard } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
@@ -12,17 +13,10 @@ export function ServiceCatalog({
   search = '',
   ...props
 }: CatalogProps & { search?: string }): ReactElement {
-  const query = useServices();
+  // The search runs on the device, so it needs every page.
+  const query = useAllPages(useServices());
   const [isExpanded, setIsExpanded] = useState(false);
   const searchTerms = search.toLowerCase().split(/\s+/);
-  const { hasNextPage, isFetching, isError, fetchNextPage } = query;
-
-  // The search runs on the device, so it needs every page.
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) {
-      void fetchNextPage();
-    }
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
 
   return (
     <QueryState query={query} isInline>

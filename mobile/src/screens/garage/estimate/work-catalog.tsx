@@ -25,14 +25,14 @@ const STOCK_USE_OPTIONS: Option<boolean>[] = [
   { value: true, label: 'Use now' },
 ];
 
-/** Typed lines, then the garage's services, then the stock parts of the job's location. */
+/** Custom lines, then the garage's services, then the stock parts of the job's location. */
 export function WorkCatalog({ job, search }: { job: Job; search?: string }): ReactElement {
   const partsQuery = useParts({ locationId: job.locationId, search });
   const [isUsed, setIsUsed] = useState(false);
   const [newLineKind, setNewLineKind] = useState<LineItem['kind'] | null>(null);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const editedLine = job.lineItems.find((line) => line.id === editedLineId);
-  const typedLines = job.lineItems.filter(
+  const customLines = job.lineItems.filter(
     (line) =>
       line.kind === 'discount' || (line.status === 'draft' && !line.partId && !line.serviceId),
   );
@@ -52,9 +52,9 @@ export function WorkCatalog({ job, search }: { job: Job; search?: string }): Rea
           />
         ))}
       </Row>
-      {typedLines.length > 0 && !search && (
+      {customLines.length > 0 && !search && (
         <ListCard>
-          {typedLines.map((line) => (
+          {customLines.map((line) => (
             <LineItemRow key={line.id} job={job} line={line} />
           ))}
         </ListCard>

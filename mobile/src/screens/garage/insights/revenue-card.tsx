@@ -39,10 +39,12 @@ function formatWeekLabel(startDate: string): string {
 
 /** `weeks` is not empty. */
 function summarizeWeeks(weeks: WeeklyRevenue[], currency: string): string {
-  const bestWeek = weeks.reduce((best, week) => (week.revenue > best.revenue ? week : best));
+  const maxRevenueWeek = weeks.reduce((maxWeek, week) =>
+    week.revenue > maxWeek.revenue ? week : maxWeek,
+  );
   return [
     'Revenue by week.',
-    `Best: ${formatWholeMoney(bestWeek.revenue, currency)} in the week of ${formatWeekLabel(bestWeek.startDate)}.`,
+    `Best: ${formatWholeMoney(maxRevenueWeek.revenue, currency)} in the week of ${formatWeekLabel(maxRevenueWeek.startDate)}.`,
     `This week so far: ${formatWholeMoney(weeks.at(-1)?.revenue ?? 0, currency)}.`,
   ].join(' ');
 }

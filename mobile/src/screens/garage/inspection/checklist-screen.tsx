@@ -52,7 +52,7 @@ function ChecklistForm({ checklist }: { checklist: Checklist }): ReactElement {
   });
   const { control } = form;
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'items' });
-  const isFull = fields.length >= MAX_ITEM_COUNT;
+  const isAtLimit = fields.length >= MAX_ITEM_COUNT;
   return (
     <FormContent form={form} submitLabel="Save checklist">
       <Text variant="caption">
@@ -82,10 +82,10 @@ function ChecklistForm({ checklist }: { checklist: Checklist }): ReactElement {
         </Row>
       ))}
       <Button
-        label={isFull ? `${MAX_ITEM_COUNT} items at most` : 'Add item'}
+        label={isAtLimit ? `${MAX_ITEM_COUNT} items at most` : 'Add item'}
         icon="plus"
         variant="tinted"
-        isDisabled={isFull}
+        isDisabled={isAtLimit}
         onPress={() => append({ name: '' })}
       />
     </FormContent>

@@ -1,15 +1,15 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useParts } from '@/api/parts';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
 import { useImportAction } from '@/components/garage/use-import-action';
+import { useListFilter } from '@/components/garage/use-list-filter';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getPartFilter, PART_FILTERS, type PartFilterName } from './part-filters';
 import { PartListCard } from './part-list-card';
@@ -19,14 +19,16 @@ export type InventoryParams = { filter?: PartFilterName } | undefined;
 export function InventoryScreen({ route }: { route: { params?: InventoryParams } }): ReactElement {
   const navigation = useNavigation();
   const locationId = useSelectedLocation()?.id;
-  const filter = getPartFilter(route.params?.filter);
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const query = useParts({ ...filter.query, locationId, search });
+  const { filter, setFilter, searchText, setSearchText, search } = useListFilter(
+    route.params,
+    'all',
+  );
+  const partFilter = getPartFilter(filter);
+  const query = useParts({ ...partFilter.query, locationId, search });
   const importAction = useImportAction('parts');
   const emptyListState = {
-    ...filter.emptyState,
-    action: filter.value === 'all' ? importAction : undefined,
+    ...partFilter.emptyState,
+    action: filter === 'all' ? importAction : undefined,
   };
 
   const header = (
@@ -35,12 +37,7 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
     </GarageTabHeader>
   );
   const filterChips = (
-    <Chips
-      label="Filter parts"
-      options={PART_FILTERS}
-      value={filter.value}
-      onChange={(value) => navigation.dispatch(CommonActions.setParams({ filter: value }))}
-    />
+    <Chips label="Filter parts" options={PART_FILTERS} value={filter} onChange={setFilter} />
   );
   return (
     <Screen header={header}>

@@ -3,11 +3,11 @@ import type { ReactElement } from 'react';
 import { useCreatePart, usePart, useUpdatePart } from '@/api/parts';
 import type { Part, PartInput } from '@/api/schema.generated';
 import type { ApiMutation } from '@/api/use-api-mutation';
-import { ChipsField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { LocationField } from '@/components/garage/location-field';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -24,7 +24,7 @@ interface PartFormProps {
 
 function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
   const navigation = useNavigation();
-  const { currency, locations } = useCurrentGarage();
+  const { currency } = useCurrentGarage();
   const selectedLocation = useSelectedLocation();
   const serverValues = part && {
     locationId: part.locationId,
@@ -47,14 +47,7 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
   const { control } = form;
   return (
     <FormContent form={form} submitLabel="Save part">
-      {!part && !selectedLocation && (
-        <ChipsField
-          control={control}
-          name="locationId"
-          label="Location"
-          options={locations.map(({ id, name }) => ({ value: id, label: name }))}
-        />
-      )}
+      {!part && <LocationField />}
       <TextField control={control} name="name" label="Name" />
       <TextField
         control={control}

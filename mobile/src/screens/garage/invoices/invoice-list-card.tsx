@@ -16,7 +16,7 @@ export function InvoiceListCard({ invoice }: { invoice: InvoiceSummary }): React
   const navigation = useNavigation();
   const date = describeInvoiceDate(invoice, useCurrentTime());
   const { status, currency } = invoice;
-  const balanceText = status === 'partial' && `${formatMoney(invoice.balance, currency)} left`;
+  const balanceText = status === 'partial' && `${formatMoney(invoice.balance, currency)} to pay`;
   return (
     <Card onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}>
       <Column gap="none">

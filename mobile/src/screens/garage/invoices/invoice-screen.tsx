@@ -92,7 +92,12 @@ export function InvoiceScreen({ route }: StaticScreenProps<{ invoiceId: string }
             )}
             {sheetName === 'void' && <VoidSheet invoice={invoice} onClose={closeSheet} />}
             {(sheetName === 'payment' || sheetName === 'refund') && (
-              <PaymentSheet invoice={invoice} kind={sheetName} onClose={closeSheet} />
+              <PaymentSheet
+                invoice={invoice}
+                kind={sheetName}
+                defaultMethod={invoice.payments.at(-1)?.method}
+                onClose={closeSheet}
+              />
             )}
           </>
         )}

@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useInvoices, useUnpaidTotal } from '@/api/invoices';
 import type { Invoice, UnpaidTotal } from '@/api/schema.generated';
-import { LocationSwitcher } from '@/components/garage/garage-tab-header';
+import { LocationSwitcher } from '@/components/garage/location-switcher';
 import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-badge';
 import { Card } from '@/components/ui/card';
 import { Chips, type Option } from '@/components/ui/chips';

@@ -54,12 +54,18 @@ function formatAmountInput(value: number | string): string {
 }
 
 interface PaymentSheetProps {
-  invoice: Invoice;
+  invoice: Pick<Invoice, 'id' | 'currency' | 'paid' | 'balance'>;
   kind: Payment['kind'];
+  defaultMethod?: PaymentMethod;
   onClose: () => void;
 }
 
-export function PaymentSheet({ invoice, kind, onClose }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({
+  invoice,
+  kind,
+  defaultMethod = 'card',
+  onClose,
+}: PaymentSheetProps): ReactElement {
   const { title, limitLabel, submitLabel, successMessage } = WORDING_BY_KIND[kind];
   const isRefund = kind === 'refund';
   const maxAmount = isRefund ? invoice.paid : invoice.balance;
@@ -68,14 +74,15 @@ export function PaymentSheet({ invoice, kind, onClose }: PaymentSheetProps): Rea
     schema: paymentSchema,
     defaultValues: {
       amount: maxAmount,
-      method: invoice.payments.at(-1)?.method ?? 'card',
+      method: defaultMethod,
       note: '',
     },
-    onSubmit: recordPayment,
-    onSuccess() {
+    // A payment that settles the invoice can unmount this sheet before `onSuccess` runs.
+    async onSubmit(values) {
+      await recordPayment(values);
       showSuccessToast(successMessage);
-      onClose();
     },
+    onSuccess: onClose,
   });
   const { control } = form;
   const amount = useWatch({ control, name: 'amount' });

@@ -8,8 +8,8 @@ import { useStaff } from '@/api/staff';
 import { DateTimeField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
-import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { TextSheet } from '@/components/garage/text-sheet';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { MenuItems } from '@/components/ui/menu-sheet';
@@ -24,10 +24,6 @@ interface DetailSheetProps {
   onClose: () => void;
 }
 
-const complaintSchema = yup.object({
-  complaint: longTextSchema.required('Describe what the customer reported'),
-});
-
 const promisedTimeSchema = yup.object({
   date: yup.string().required('Choose a day'),
   time: yup.string().required('Choose a time'),
@@ -35,23 +31,17 @@ const promisedTimeSchema = yup.object({
 
 export function ComplaintSheet({ job, onClose }: DetailSheetProps): ReactElement {
   const updateJob = useUpdateJob(job.id);
-  const form = useAppForm({
-    schema: complaintSchema,
-    defaultValues: { complaint: job.complaint },
-    onSubmit: updateJob,
-    onSuccess: onClose,
-  });
   return (
-    <FormSheet title="Customer reported" form={form} submitLabel="Save" onClose={onClose}>
-      <TextField
-        control={form.control}
-        name="complaint"
-        label="In their words"
-        kind="multiline"
-        hint="The customer sees this too."
-        autoFocus
-      />
-    </FormSheet>
+    <TextSheet
+      title="Customer reported"
+      label="In their words"
+      hint="The customer sees this too."
+      schema={longTextSchema.required('Describe what the customer reported')}
+      defaultValue={job.complaint}
+      submitLabel="Save"
+      onSubmit={(complaint) => updateJob({ complaint })}
+      onClose={onClose}
+    />
   );
 }
 

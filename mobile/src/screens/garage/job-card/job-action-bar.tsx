@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { formatMoney } from '@/lib/money';
 import { RecordResponseButton } from '../estimate/record-response-button';
 import { SendEstimateButtons } from '../estimate/send-estimate-buttons';
-import { CreateInvoiceButton } from './job-invoice';
+import { CollectPaymentButton } from './collect-payment-button';
+import { CreateInvoiceButton } from './create-invoice-button';
 import { getNextAction } from './next-action';
 import { StageButtons } from './stage-buttons';
 
@@ -35,12 +35,7 @@ export function JobActionBar({ job }: { job: Job }): ReactElement | null {
       )}
       {action === 'createInvoice' && <CreateInvoiceButton jobId={job.id} variant="primary" />}
       {action === 'collectPayment' && invoice && (
-        <Button
-          label={`Collect ${formatMoney(invoice.balance, job.currency)}`}
-          icon="credit-card"
-          isFlexible
-          onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
-        />
+        <CollectPaymentButton invoice={invoice} currency={job.currency} />
       )}
     </ActionBar>
   );

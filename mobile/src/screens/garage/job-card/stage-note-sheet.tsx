@@ -29,7 +29,7 @@ const noteSchema = yup.object({
 });
 
 /** `expectedStage` is the stage at the time the sheet opened. */
-export interface NotedMove {
+export interface StageMoveDraft {
   kind: keyof typeof WORDING_BY_KIND;
   stage: Stage;
   expectedStage: Stage;
@@ -37,7 +37,7 @@ export interface NotedMove {
 
 export interface StageSheetProps {
   job: Job;
-  move: NotedMove;
+  move: StageMoveDraft;
   onSubmit: (values: Omit<StageMoveInput, 'stage' | 'expectedStage'>) => Promise<void>;
   onClose: () => void;
 }

@@ -6,32 +6,32 @@ import { showSuccessToast } from '@/lib/toasts';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { DeliverJobSheet } from './deliver-job-sheet';
-import { type NotedMove, StageNoteSheet } from './stage-note-sheet';
+import { type StageMoveDraft, StageNoteSheet } from './stage-note-sheet';
 
 /** The button stays busy this long, so that a double tap cannot move two stages. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
 interface StageActions {
-  /** Moves at once, except to `delivered`, which opens its sheet. */
+  /** Moves immediately, except to `delivered`, which opens its sheet. */
   moveForward: (stage: Stage) => Promise<void> | void;
-  openMoveSheet: (kind: NotedMove['kind'], stage: Stage) => void;
+  openMoveSheet: (kind: StageMoveDraft['kind'], stage: Stage) => void;
   /** The open sheet, for the caller to render. */
   moveSheet: ReactElement | null;
 }
 
 /** Checks the cached stock, so that the delivery sheet can report a shortage before it closes. */
 function rejectStockShortage({ lineItems }: Job, input: StageMoveInput): void {
-  const isShort = lineItems.some(
+  const hasShortage = lineItems.some(
     (line) => line.approved && !line.isUsed && line.qty > (line.stockQty ?? Infinity),
   );
-  if (isShort && input.shouldUseRemainingParts && !input.confirmNegativeStock) {
+  if (hasShortage && input.shouldUseRemainingParts && !input.confirmNegativeStock) {
     throw new ApiError('INSUFFICIENT_STOCK', 409);
   }
 }
 
 export function useStageActions(job: Job): StageActions {
   const enqueueCommand = useEnqueueCommand();
-  const [move, setMove] = useState<NotedMove | null>(null);
+  const [move, setMove] = useState<StageMoveDraft | null>(null);
   const Sheet = move?.stage === 'delivered' ? DeliverJobSheet : StageNoteSheet;
 
   const submitMove = useStockConfirmation(async (body: StageMoveInput) => {
@@ -40,18 +40,18 @@ export function useStageActions(job: Job): StageActions {
     showSuccessToast(`${job.number}: ${STAGE_APPEARANCE[body.stage].label}`);
   });
 
-  async function moveAtOnce(stage: Stage): Promise<void> {
+  async function moveImmediately(stage: Stage): Promise<void> {
     await submitMove({ stage, expectedStage: job.stage });
     await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
   }
 
-  function openMoveSheet(kind: NotedMove['kind'], stage: Stage): void {
+  function openMoveSheet(kind: StageMoveDraft['kind'], stage: Stage): void {
     setMove({ kind, stage, expectedStage: job.stage });
   }
 
   return {
     moveForward: (stage) =>
-      stage === 'delivered' ? openMoveSheet('forward', stage) : moveAtOnce(stage),
+      stage === 'delivered' ? openMoveSheet('forward', stage) : moveImmediately(stage),
     openMoveSheet,
     moveSheet: move && (
       <Sheet

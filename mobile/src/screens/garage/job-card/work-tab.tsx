@@ -13,7 +13,8 @@ import { colors } from '@/constants/theme';
 import { EstimateHistory } from '../estimate/estimate-history';
 import { LineItemRow } from '../estimate/line-item-row';
 import { DeclinedWorkOffers, MissingPartsBanner } from '../estimate/work-suggestions';
-import { CreateInvoiceButton, JobInvoiceCard } from './job-invoice';
+import { CreateInvoiceButton } from './create-invoice-button';
+import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction } from './next-action';
 
 export function WorkTab({ job }: { job: Job }): ReactElement {

@@ -1,7 +1,8 @@
-import { CommonActions, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import { useJobCounts, useJobs } from '@/api/jobs';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
+import { useListFilter } from '@/components/garage/use-list-filter';
 import { JobListCard } from '@/components/jobs/job-list-card';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -9,44 +10,20 @@ import { Chips } from '@/components/ui/chips';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
-import type { StateMessageProps } from '@/components/ui/state-message';
 import { useCurrentUser } from '@/context/account-context';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { getFilterQuery, type JobFilter, listFilterOptions } from './job-filters';
+import { getEmptyState, getFilterQuery, type JobFilter, listFilterOptions } from './job-filters';
 
 export type JobsParams = { filter?: JobFilter } | undefined;
-
-function getEmptyState(filter: JobFilter): StateMessageProps {
-  switch (filter) {
-    case 'open':
-      return {
-        icon: 'wrench',
-        title: 'No open jobs',
-        message: 'Open a job card when a vehicle comes in.',
-      };
-    case 'mine':
-      return {
-        icon: 'user-gear',
-        title: 'Nothing assigned to you',
-        message: 'Pick a job under Open and choose yourself as its mechanic.',
-      };
-    default:
-      return {
-        icon: 'filter',
-        title: 'No jobs at this stage',
-        message: 'Choose another stage above.',
-      };
-  }
-}
 
 export function JobsScreen({ route }: { route: { params?: JobsParams } }): ReactElement {
   const navigation = useNavigation();
   const { staff } = useCurrentUser();
   const locationId = useSelectedLocation()?.id;
-  const filter = route.params?.filter ?? 'open';
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim());
+  const { filter, setFilter, searchText, setSearchText, search } = useListFilter(
+    route.params,
+    'open',
+  );
   // A search covers every stage, closed jobs included.
   const jobsQuery = useJobs({
     locationId,
@@ -68,7 +45,7 @@ export function JobsScreen({ route }: { route: { params?: JobsParams } }): React
       label="Filter jobs"
       options={listFilterOptions(counts)}
       value={filter}
-      onChange={(value) => navigation.dispatch(CommonActions.setParams({ filter: value }))}
+      onChange={setFilter}
     />
   );
   return (

@@ -12,7 +12,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { showSuccessToast } from '@/lib/toasts';
 import { LocationForm } from './location-form';
 import { createLocationValues, locationFormSchema } from './location-form-schema';
-import { ScheduleConflictsButton } from './schedule-conflicts-screen';
+import { ScheduleConflictsButton } from './schedule-conflicts-button';
 
 /** Starts with the country and the schedule of the first location. */
 export function NewLocationScreen(): ReactElement {

@@ -84,6 +84,7 @@ export function LogoScreen(): ReactElement {
             <AddPhotoButton
               label={logo ? 'Change logo' : 'Add logo'}
               purpose="Choose your logo, or take a photo of your sign."
+              variant="primary"
               onPick={uploadLogo}
             />
           </Column>

@@ -1,6 +1,7 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useParts } from '@/api/parts';
 import type { Part } from '@/api/schema.generated';
+import { useSearch } from '@/components/garage/use-search';
 import { TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { MenuItems } from '@/components/ui/menu-sheet';
@@ -9,7 +10,6 @@ import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
 
 const NO_PARTS = {
   icon: 'boxes-stacked',
@@ -29,8 +29,7 @@ export function PartPickerSheet({
   onSelect,
   onClose,
 }: PartPickerSheetProps): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
+  const { searchText, setSearchText, search } = useSearch();
   const query = useParts({ search });
 
   function renderParts(parts: Part[]): ReactElement {

@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useScheduleConflicts } from '@/api/locations';
 import type { ScheduleConflict } from '@/api/schema.generated';
 import { Banner } from '@/components/ui/banner';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
@@ -26,25 +25,6 @@ const NO_CONFLICTS = {
   title: 'Every booking fits',
   message: 'No upcoming booking falls outside your schedule.',
 };
-
-/** Renders only while the location has conflicts. */
-export function ScheduleConflictsButton({
-  locationId,
-}: {
-  locationId: string;
-}): ReactElement | null {
-  const navigation = useNavigation();
-  const { data: conflicts = [] } = useScheduleConflicts(locationId);
-  return conflicts.length === 0 ? null : (
-    <Button
-      label="Review bookings that no longer fit"
-      icon="alert-triangle"
-      variant="tinted"
-      isCompact
-      onPress={() => navigation.navigate('ScheduleConflicts', { locationId })}
-    />
-  );
-}
 
 export function ScheduleConflictsScreen({
   route,

@@ -16,11 +16,11 @@ const MAX_PART_COUNT = 30;
 export function ServicePartsField({ control }: { control: Control<ServiceValues> }): ReactElement {
   const { fields, append, remove } = useFieldArray({ control, name: 'parts' });
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const isFull = fields.length >= MAX_PART_COUNT;
+  const isAtLimit = fields.length >= MAX_PART_COUNT;
   return (
     <Section
       title="Usual parts"
-      action={isFull ? undefined : { label: 'Add part', onPress: () => setIsPickerOpen(true) }}
+      action={isAtLimit ? undefined : { label: 'Add part', onPress: () => setIsPickerOpen(true) }}
     >
       {fields.map(({ id, name, sku }, index) => (
         <TextField
@@ -43,7 +43,7 @@ export function ServicePartsField({ control }: { control: Control<ServiceValues>
         />
       ))}
       <Text variant="caption">
-        {isFull
+        {isAtLimit
           ? `A service can have up to ${MAX_PART_COUNT} parts.`
           : 'Added to a job with the labour, at that location’s prices.'}
       </Text>

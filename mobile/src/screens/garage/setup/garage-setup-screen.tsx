@@ -12,9 +12,10 @@ import {
   CURRENCY_BY_COUNTRY_CODE,
   CurrencyAndTaxFields,
 } from '@/components/garage/business-fields';
-import { AddressFields, ScheduleFields } from '@/components/locations/location-fields';
+import { AddressFields } from '@/components/locations/address-fields';
 import { locationSchema } from '@/components/locations/location-schema';
 import { createDefaultPeriod } from '@/components/locations/opening-hours-field';
+import { ScheduleFields } from '@/components/locations/schedule-fields';
 import { JoinGarageRow } from '@/components/staff/join-garage-row';
 import { ListCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';

@@ -8,6 +8,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatCount } from '@/lib/text';
+import { getStageJobCount } from '../jobs/job-filters';
 
 const OPEN_STAGES = PROGRESS_STAGES.filter((stage) => stage !== 'delivered');
 
@@ -17,7 +18,7 @@ export function StageCounts({ counts }: { counts: JobCounts }): ReactElement {
     <Row gap="sm" align="stretch" isWrapping>
       {OPEN_STAGES.map((stage) => {
         const { label, color } = STAGE_APPEARANCE[stage];
-        const jobCount = counts.stages.find((entry) => entry.stage === stage)?.jobCount ?? 0;
+        const jobCount = getStageJobCount(counts, stage);
         return (
           <Touchable
             key={stage}

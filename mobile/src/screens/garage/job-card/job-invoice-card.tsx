@@ -1,42 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useCreateInvoice } from '@/api/invoices';
 import type { JobInvoice } from '@/api/schema.generated';
 import { InvoiceStatusBadge } from '@/components/invoices/invoice-status-badge';
-import { Button, type ButtonProps } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-
-export function CreateInvoiceButton({
-  jobId,
-  variant,
-}: {
-  jobId: string;
-  variant: ButtonProps['variant'];
-}): ReactElement {
-  const navigation = useNavigation();
-  const createInvoice = useCreateInvoice(jobId);
-
-  async function openNewInvoice(): Promise<void> {
-    const { id } = await createInvoice();
-    navigation.navigate('Invoice', { invoiceId: id });
-  }
-
-  return (
-    <Button
-      label="Create invoice"
-      icon="file-text"
-      variant={variant}
-      isCompact={variant !== 'primary'}
-      isFlexible
-      onPress={openNewInvoice}
-    />
-  );
-}
 
 export function JobInvoiceCard({
   invoice,

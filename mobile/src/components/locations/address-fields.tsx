@@ -7,10 +7,8 @@ import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import { Section } from '@/components/ui/section';
 import type { Coordinates } from '@/platform/app-services';
 import type { LocationValues } from './location-schema';
-import { OpeningHoursField } from './opening-hours-field';
 
 const COUNTRY_OPTIONS = getCountryDataList()
   .filter((country) => isSupportedCountry(country.iso2))
@@ -82,31 +80,5 @@ export function AddressFields({
         </Row>
       )}
     </>
-  );
-}
-
-export function ScheduleFields(): ReactElement {
-  const { control } = useFormContext<LocationValues>();
-  return (
-    <Section title="Hours and capacity">
-      <OpeningHoursField control={control} />
-      <FieldRow>
-        <TextField
-          control={control}
-          name="slotMinutes"
-          label="Slot length"
-          kind="integer"
-          unit="min"
-          hint="Time per booking"
-        />
-        <TextField
-          control={control}
-          name="bays"
-          label="Bays"
-          kind="integer"
-          hint="Bookings at once"
-        />
-      </FieldRow>
-    </Section>
   );
 }

@@ -1,0 +1,30 @@
+import type { ReactElement } from 'react';
+import type { JobSummary } from '@/api/schema.generated';
+import { Badge } from '@/components/ui/badge';
+import { Row } from '@/components/ui/layout';
+import { PendingSyncBadge } from '@/components/ui/sync-status';
+import { colors } from '@/constants/theme';
+import { hasPendingChanges } from '@/offline/pending-changes';
+import { usePendingCommands } from '@/offline/use-command-queue';
+import { WaitingForPartsBadge } from './stage-indicators';
+
+export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
+  const isDeclined = job.isOpen && job.estimateStatus === 'declined';
+  const isPending = hasPendingChanges(job.id, usePendingCommands());
+  if (!isPending && !isDeclined && !job.isWaitingForParts) {
+    return null;
+  }
+  return (
+    <Row gap="sm" isWrapping>
+      {isDeclined && (
+        <Badge
+          label={job.stage === 'awaiting_approval' ? 'Declined' : 'Extra work declined'}
+          icon="xmark"
+          color={colors.danger}
+        />
+      )}
+      {job.isWaitingForParts && <WaitingForPartsBadge />}
+      {isPending && <PendingSyncBadge />}
+    </Row>
+  );
+}

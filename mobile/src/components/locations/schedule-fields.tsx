@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useFormContext } from 'react-hook-form';
+import { FieldRow } from '@/components/form/field-frame';
+import { TextField } from '@/components/form/text-fields';
+import { Section } from '@/components/ui/section';
+import type { LocationValues } from './location-schema';
+import { OpeningHoursField } from './opening-hours-field';
+
+export function ScheduleFields(): ReactElement {
+  const { control } = useFormContext<LocationValues>();
+  return (
+    <Section title="Hours and capacity">
+      <OpeningHoursField control={control} />
+      <FieldRow>
+        <TextField
+          control={control}
+          name="slotMinutes"
+          label="Slot length"
+          kind="integer"
+          unit="min"
+          hint="Time per booking"
+        />
+        <TextField
+          control={control}
+          name="bays"
+          label="Bays"
+          kind="integer"
+          hint="Bookings at once"
+        />
+      </FieldRow>
+    </Section>
+  );
+}
