@@ -11,6 +11,8 @@ export interface Preferences {
   isInOwnerArea?: boolean;
   /** True from submitting Garage Setup until the form for a further location has opened. */
   isLocationFormPending?: boolean;
+  /** The garage whose setup checklist is dismissed or complete. */
+  dismissedSetupGarageId?: string;
 }
 
 type PreferencesByUserId = Record<string, Preferences | undefined>;

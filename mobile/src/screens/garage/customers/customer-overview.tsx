@@ -11,10 +11,14 @@ import { colors } from '@/constants/theme';
 import { formatPhone } from '@/lib/phone';
 import { startPhoneCall } from '@/platform/phone-call';
 
-function describeUpdateChannel({ linkedUserId, isSmsRefused, isPhoneUnconfirmed }: Customer): string {
+function describeUpdateChannel({
+  linkedUserId,
+  isSmsRefused,
+  isPhoneUnconfirmed,
+}: Customer): string {
   if (isPhoneUnconfirmed) {
- return 'Number not confirmed';
- }
+    return 'Number not confirmed';
+  }
   if (linkedUserId) {
     return 'Follows jobs in the app';
   }

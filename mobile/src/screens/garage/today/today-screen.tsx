@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { AppointmentsSection } from './appointments-section';
 import { LowStockSection } from './low-stock-section';
+import { SetupSection } from './setup-section';
 import { StageCounts } from './stage-counts';
 
 export function TodayScreen(): ReactElement {
@@ -22,6 +23,7 @@ export function TodayScreen(): ReactElement {
         </QueryState>
         <Button label="New job card" icon="plus" onPress={() => navigation.navigate('NewJob')} />
         <AppointmentsSection />
+        <SetupSection />
         <LowStockSection />
       </ScrollContent>
     </Screen>

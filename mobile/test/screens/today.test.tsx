@@ -1,0 +1,130 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createCustomer } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import { uploadMedia } from '../../../server/test/factories/media';
+import { createPart } from '../../../server/test/factories/parts';
+import { createService } from '../../../server/test/factories/services';
+import { createStaffMember, requestInvite } from '../../../server/test/factories/staff';
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  selectChip,
+  waitUntilAbsent,
+} from '../support/interactions';
+import { renderApp, server, terminateApp } from '../support/render-app';
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+});
+
+async function renderLoadedApp(account) {
+  const { queryClient } = await renderApp({ account });
+  await screen.findByText('No low-stock alerts');
+  await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+}
+
+async function setLogo(account) {
+  const { id } = await uploadMedia(account);
+  await account.patch(`/garages/${account.garage.id}`).send({ logoMediaId: id });
+}
+
+describe('the setup checklist', () => {
+  const STEPS = [
+    { title: 'List your services', expectedText: 'No services yet', completeStep: createService },
+    { title: 'Stock your parts', expectedText: 'No parts yet', completeStep: createPart },
+    { title: 'Invite your staff', expectedText: 'Send invite', completeStep: requestInvite },
+    {
+      title: 'Import your customers',
+      expectedText: 'Import customers',
+      completeStep: createCustomer,
+    },
+    { title: 'Add your logo', expectedText: 'No logo yet', completeStep: setLogo },
+  ];
+
+  it.each(STEPS)('opens the screen of $title', async ({ title, expectedText }) => {
+    await renderApp({ account: admin });
+
+    await pressButton(title);
+
+    expect(await screen.findByText(expectedText)).toBeVisible();
+  });
+
+  it.each(STEPS)(
+    'marks only $title as done when its record exists',
+    async ({ title, completeStep }) => {
+      await completeStep(admin);
+
+      await renderApp({ account: admin });
+
+      expect(await screen.findByLabelText(/, done$/)).toHaveAccessibleName(`${title}, done`);
+    },
+  );
+
+  it('disappears when every step is complete', async () => {
+    await renderApp({ account: admin });
+    await screen.findByText('Finish setting up');
+
+    await Promise.all(STEPS.map(({ completeStep }) => completeStep(admin)));
+
+    await waitUntilAbsent('Finish setting up');
+    expect(screen.getByText('Low stock')).toBeVisible();
+  });
+
+  it('stays dismissed after a restart', async () => {
+    await renderApp({ account: admin });
+    await pressButton('Hide setup steps');
+
+    await terminateApp();
+    await renderLoadedApp(admin);
+
+    expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen();
+  });
+
+  it('is absent for a mechanic', async () => {
+    await renderLoadedApp(await createStaffMember(admin, { role: 'mechanic' }));
+
+    expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a link to a filtered tab', () => {
+  it('clears the search of Jobs, also when the filter is unchanged', async () => {
+    await createJob(admin);
+    await renderApp({ account: admin });
+    await pressButton('Received: 1 job');
+    await fillFields({ 'Plate, customer or job number': 'zzz' });
+    await screen.findByText('No matches');
+    await openTab('Today');
+
+    await pressButton('Received: 1 job');
+
+    expect(await screen.findByText(/JC-000001/)).toBeVisible();
+  });
+
+  it('clears the search of Inventory', async () => {
+    await createPart(admin, { sku: 'OF-2041', qty: 1, minQty: 2 });
+    await renderApp({ account: admin, path: 'garage/inventory' });
+    await fillFields({ 'Part name or SKU': 'zzz' });
+    await screen.findByText('No matches');
+    await openTab('Today');
+
+    await pressButton('Open inventory');
+
+    expect(await screen.findByText('OF-2041')).toBeVisible();
+  });
+
+  it('is not applied again when the tab is reopened', async () => {
+    await renderApp({ account: admin });
+    await pressButton('Received: 0 jobs');
+    await selectChip('Mine');
+    await openTab('Today');
+
+    await openTab('Jobs');
+
+    expect(await screen.findByRole('radio', { name: 'Mine' })).toBeChecked();
+  });
+});
