@@ -7,7 +7,8 @@ import { FINDINGS_PATH, OUTPUT_DIRECTORY, VIEWPORTS } from './environment';
 const ACTION_TIMEOUT_MS = 15_000;
 const NETWORK_IDLE_MS = 150;
 /** Chromium's own messages for the failed requests of the error and offline states. */
-const INJECTED_FAILURE_PATTERN = /status of 503|ERR_INTERNET_DISCONNECTED/;
+const INJECTED_FAILURE_PATTERN =
+  /status of 503|ERR_INTERNET_DISCONNECTED|WebSocket is closed before the connection/;
 
 function storeSession(session) {
   localStorage.setItem('baylight.session', JSON.stringify({ state: { session }, version: 1 }));
@@ -89,12 +90,15 @@ export class AppDriver {
   }
 
   async waitUntilIdle() {
-    await this.page.evaluate(waitForPaint);
+    const startTime = Date.now();
+    const measureIdleTime = async () => {
+      // Rendering a response can start further requests, such as those for fonts and photos.
+      await this.page.evaluate(waitForPaint);
+      const idleStartTime = Math.max(startTime, this.#lastResponseTime);
+      return this.#pendingRequests.size > 0 ? 0 : Date.now() - idleStartTime;
+    };
     await expect
-      .poll(() => (this.#pendingRequests.size > 0 ? 0 : Date.now() - this.#lastResponseTime), {
-        intervals: [50],
-        timeout: ACTION_TIMEOUT_MS,
-      })
+      .poll(measureIdleTime, { intervals: [50], timeout: ACTION_TIMEOUT_MS })
       .toBeGreaterThan(NETWORK_IDLE_MS);
   }
 

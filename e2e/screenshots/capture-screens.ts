@@ -1,4 +1,4 @@
-import { test as baseTest } from '@playwright/test';
+import { expect, test as baseTest } from '@playwright/test';
 import { clearLists, enlargeValues, failAllRequests, suspendRequests } from './api-overrides';
 import { AppDriver } from './app-driver';
 import { SCREENS } from './screens';
@@ -67,6 +67,8 @@ for (const screen of dataScreens) {
 for (const screen of dataScreens) {
   test(`${screen.name}.offline`, async ({ driver }) => {
     await driver.openScreen(screen);
+    await expect(driver.page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
+    await driver.waitUntilIdle();
     await driver.page.context().setOffline(true);
     await driver.page.getByRole('alert').filter({ hasText: 'offline' }).first().waitFor();
     await driver.captureState('offline');
