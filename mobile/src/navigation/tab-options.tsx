@@ -2,7 +2,7 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SolidIcon } from '@/components/ui/icon';
-import { colors, fonts } from '@/constants/theme';
+import { colors, fonts, getTint } from '@/constants/theme';
 
 const SIDEBAR_MIN_WINDOW_WIDTH = 900;
 const SIDEBAR_WIDTH = 220;
@@ -21,6 +21,7 @@ export function useTabNavigatorOptions(): BottomTabNavigationOptions {
     tabBarPosition: isWide ? 'left' : 'bottom',
     tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
     tabBarActiveTintColor: colors.accent,
+    tabBarActiveBackgroundColor: isWide ? getTint(colors.accent) : undefined,
     tabBarInactiveTintColor: colors.textMuted,
     tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: isWide ? 15 : bottomLabelSize },
     tabBarStyle: isWide ? { minWidth: SIDEBAR_WIDTH } : { height: TAB_BAR_HEIGHT + insets.bottom },
