@@ -40,8 +40,13 @@ export type VehicleSelection = z.output<typeof vehicleSelectionSchema>;
 
 export const customerQuerySchema = createPageQuerySchema(
   z.object({ searchText: noteSchema, id: idSchema }),
-).extend({ search: searchSchema.describe('Part of a name, phone number or plate'),
- isServiceDue: z.stringbool().optional().describe('true keeps the customers with a due next-service reminder') });
+).extend({
+  search: searchSchema.describe('Part of a name, phone number or plate'),
+  isServiceDue: z
+    .stringbool()
+    .optional()
+    .describe('true keeps the customers with a due next-service reminder'),
+});
 export type CustomerQuery = z.output<typeof customerQuerySchema>;
 
 const customerFieldsSchema = z.object({

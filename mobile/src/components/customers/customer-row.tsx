@@ -22,9 +22,13 @@ export function CustomerRow({
   return (
     <ListRow
       title={name}
-      subtitle={joinDetails(customer.isPhoneUnconfirmed ? 'Number not confirmed' : formatPhone(phone), vehicleText)}
+      subtitle={joinDetails(
+        customer.isPhoneUnconfirmed ? 'Number not confirmed' : formatPhone(phone),
+        vehicleText,
+      )}
       leading={<InitialsTile name={name} />}
-      control={control} onPress={onPress}
+      control={control}
+      onPress={onPress}
     />
   );
 }
