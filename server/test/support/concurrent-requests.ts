@@ -27,10 +27,10 @@ export async function interruptRequest({ database }, request, action) {
 
 /** Starts `secondRequest` during the transaction of `firstRequest`, and returns both responses. */
 export async function overlapRequests(server, firstRequest, secondRequest) {
-  let secondResponsePromise;
+  let secondResponsePromise = Promise.resolve();
   const firstResponse = await interruptRequest(server, firstRequest, () => {
     secondResponsePromise = Promise.resolve(secondRequest);
     return waitForBlockedQueries(server.database, 2);
   });
-  return Promise.all([firstResponse, secondResponsePromise]);
+  return [firstResponse, await secondResponsePromise];
 }
