@@ -9,8 +9,10 @@ export const STAGE_MOVES = [
   { buttonName: 'Move to ready', expectedHeadline: 'Ready for pickup' },
 ];
 
+/** Waits until the button is idle, because a busy button ignores taps. */
 export function pressButton(page, name) {
-  return page.getByRole('button', { name, exact: true }).click();
+  const idleElements = page.locator(':not([aria-busy="true"])');
+  return page.getByRole('button', { name, exact: true }).and(idleElements).click();
 }
 
 export async function fillFields(page, textByLabel) {
