@@ -32,9 +32,6 @@ export class CellReader {
   /** In a whole number, a separator before three digits can only group thousands. */
   readInteger(row: SheetRow, field: ImportField): Cell | undefined {
     const cell = this.getCell(row, field);
-    if (typeof cell === 'string' && /^\d{1,15}$/.test(cell)) {
-      return Number(cell);
-    }
     const results =
       typeof cell === 'string' ? interpretNumber(cell).map(({ result }) => Number(result)) : [];
     return results.length > 0 ? Math.max(...results) : cell;
