@@ -4,12 +4,12 @@ import { createPart } from '../factories/parts.js';
 import { createJobCase } from './jobs.cases.js';
 
 function createLineItemCase(body?) {
-  async function arrange({ admin, job }) {
+  async function arrangeLineItemRequest({ admin, job }) {
     const part = await createPart(admin, { qty: 5 });
     const line = await addLineItem(admin, job, { ...PART_LINE, partId: part.id });
     return { params: { id: line.id }, body };
   }
-  return { audience: 'staff', scope: 'location', arrange };
+  return { audience: 'staff', scope: 'location', arrange: arrangeLineItemRequest };
 }
 
 async function arrangeResponse({ admin, job }, body = {}, params = {}) {

@@ -6,10 +6,10 @@ const PAYMENT_BODY = { amount: 10, method: 'card', note: 'Terminal 2' };
 
 /** Invoices the fixture's job, and passes the fixture with its `invoice` to `buildRequest`. */
 function createInvoiceCase(buildRequest, audience = 'staff', scope = 'location') {
-  async function arrange({ admin, job }) {
+  async function arrangeInvoiceRequest({ admin, job }) {
     return buildRequest({ admin, job, invoice: await createInvoice(admin, { job }) });
   }
-  return { audience, scope, arrange };
+  return { audience, scope, arrange: arrangeInvoiceRequest };
 }
 
 function addressInvoice(body?) {
