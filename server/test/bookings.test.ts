@@ -136,6 +136,16 @@ describe('rescheduling', () => {
     expect(response.body).toMatchObject({ status: 'requested', end: getSlotStart(admin, '15:00') });
   });
 
+  it('by the owner keeps the length of an extended booking', async () => {
+    await admin.patch(`/bookings/${booking.id}`).send({ end: getSlotStart(admin, '12:00') });
+
+    const response = await owner
+      .patch(`/me/bookings/${booking.id}`)
+      .send({ start: getSlotStart(admin, '14:00') });
+
+    expect(response.body.end).toBe(getSlotStart(admin, '16:00'));
+  });
+
   it('to the same start keeps the confirmation', async () => {
     const { start } = await acceptBooking();
 

@@ -1,4 +1,4 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { addCalendarDays } from '../src/common/calendar.js';
 import {
   BOOKING_DATE,
@@ -67,6 +67,25 @@ it('offers the slot of the booking that is being rescheduled', async () => {
   const booking = await createBooking(admin);
 
   expect(await listOpenTimes({ excludedBookingId: booking.id })).toContain('10:00');
+});
+
+describe('a two-hour booking that is being rescheduled', () => {
+  let excludedBookingId;
+
+  beforeEach(async () => {
+    const interval = { start: getSlotStart(admin, '09:00'), end: getSlotStart(admin, '11:00') };
+    excludedBookingId = (await createBooking(admin, interval)).id;
+  });
+
+  it('is offered no start that ends after closing', async () => {
+    expect(await listOpenTimes({ excludedBookingId })).toEqual(['09:00', '10:00']);
+  });
+
+  it('is offered no start that overlaps a full slot', async () => {
+    await createBooking(admin, { start: getSlotStart(admin, '11:00') });
+
+    expect(await listOpenTimes({ excludedBookingId })).toEqual(['09:00']);
+  });
 });
 
 it('offers no slot in the past', async () => {

@@ -81,12 +81,11 @@ export class BookingStatusService {
     if (!isBeforeCheckIn(booking.status) && !(booking.status === 'checked_in' && isExtension)) {
       throw createChangeError(booking, 'rescheduled');
     }
-    const defaultEnd =
-      actor === 'garage' ? addMilliseconds(booking.end, offsetMs).toISOString() : undefined;
+    const end = update.end ?? addMilliseconds(booking.end, offsetMs).toISOString();
     const interval = await this.slotsService.resolveInterval(
       client,
       location,
-      { start, end: update.end ?? defaultEnd },
+      { start, end },
       booking,
     );
     const status = actor === 'garage' ? booking.status : 'requested';

@@ -41,6 +41,17 @@ export function listDaySlots(schedule: Schedule, date: string): Slot[] {
   return slots.sort((first, second) => first.start.localeCompare(second.start));
 }
 
+/** The intervals of `minuteCount` that begin at a slot of `date` and end within its opening period. */
+export function listDayIntervals(
+  schedule: Schedule,
+  date: string,
+  minuteCount: number,
+): Interval[] {
+  return listDaySlots(schedule, date)
+    .map((slot) => ({ ...slot, end: addMinutes(slot.start, minuteCount).toISOString() }))
+    .filter(({ end, periodEnd }) => end <= periodEnd);
+}
+
 /**
  * Returns the slot at `start`, whose `end` is the earliest permitted end. An existing `booking` may
  * keep its start and its duration, which a changed schedule might no longer offer.

@@ -4,7 +4,9 @@ import { idSchema, instantSchema } from '../common/schemas.js';
 
 export const slotQuerySchema = z.object({
   date: calendarDateSchema.describe("In the location's time zone"),
-  excludedBookingId: idSchema.optional().describe('A booking that is being rescheduled'),
+  excludedBookingId: idSchema
+    .optional()
+    .describe('A booking that is being rescheduled. Each item then has its length.'),
 });
 export type SlotQuery = z.output<typeof slotQuerySchema>;
 

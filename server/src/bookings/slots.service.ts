@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { addMinutes } from 'date-fns';
+import { addMinutes, differenceInMinutes } from 'date-fns';
 import { addCalendarDays } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
@@ -7,11 +7,16 @@ import { Database } from '../common/database/database.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import { createSinglePage } from '../common/pagination.js';
 import type { Location } from '../locations/locations.schemas.js';
+import { findBooking } from './bookings.repository.js';
 import { findSchedule, listBayHoldingIntervals } from './schedule.repository.js';
-import { countFreeBays, findSlot, type Interval, listDaySlots } from './slot-rules.js';
+import { countFreeBays, findSlot, type Interval, listDayIntervals } from './slot-rules.js';
 import type { SlotList, SlotQuery } from './slots.schemas.js';
 
 const LOOKAHEAD_DAY_COUNT = 60;
+
+interface SlotSearch extends SlotQuery {
+  minuteCount: number;
+}
 
 @Injectable()
 export class SlotsService {
@@ -22,8 +27,15 @@ export class SlotsService {
 
   async listOpenSlots(locationId: string, query: SlotQuery): Promise<SlotList> {
     const location = requireFound(await findSchedule(this.database, locationId), 'Location');
-    const slots = await this.listOpenSlotsOfDay(location, query);
-    const nextOpenDate = slots.length === 0 ? await this.findNextOpenDate(location, query) : null;
+    const booking =
+      query.excludedBookingId &&
+      (await findBooking(this.database, [locationId], query.excludedBookingId));
+    const minuteCount = booking
+      ? differenceInMinutes(booking.end, booking.start, { roundingMethod: 'ceil' })
+      : location.slotMinutes;
+    const search = { ...query, minuteCount };
+    const slots = await this.listOpenSlotsOfDay(location, search);
+    const nextOpenDate = slots.length === 0 ? await this.findNextOpenDate(location, search) : null;
     return { ...createSinglePage(slots), nextOpenDate };
   }
 
@@ -71,9 +83,11 @@ export class SlotsService {
 
   private async listOpenSlotsOfDay(
     location: Location,
-    query: SlotQuery,
+    { date, minuteCount, excludedBookingId }: SlotSearch,
   ): Promise<SlotList['items']> {
-    const slots = listDaySlots(location, query.date).filter((slot) => !this.hasPassed(slot.start));
+    const slots = listDayIntervals(location, date, minuteCount).filter(
+      (slot) => !this.hasPassed(slot.start),
+    );
     const [start, end] = [slots.at(0)?.start, slots.at(-1)?.end];
     if (!start || !end) {
       return [];
@@ -82,17 +96,17 @@ export class SlotsService {
       this.database,
       location.id,
       { start, end },
-      query.excludedBookingId,
+      excludedBookingId,
     );
     return slots
       .map((slot) => ({ ...slot, freeBayCount: countFreeBays(location.bays, bookings, slot) }))
       .filter((slot) => slot.freeBayCount > 0);
   }
 
-  private async findNextOpenDate(location: Location, query: SlotQuery): Promise<string | null> {
+  private async findNextOpenDate(location: Location, search: SlotSearch): Promise<string | null> {
     for (let dayCount = 1; dayCount <= LOOKAHEAD_DAY_COUNT; dayCount += 1) {
-      const date = addCalendarDays(query.date, dayCount);
-      if ((await this.listOpenSlotsOfDay(location, { ...query, date })).length > 0) {
+      const date = addCalendarDays(search.date, dayCount);
+      if ((await this.listOpenSlotsOfDay(location, { ...search, date })).length > 0) {
         return date;
       }
     }
