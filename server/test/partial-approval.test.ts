@@ -1,5 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
-import { approveLines, PART_LINE, sendLines } from './factories/estimates.js';
+import { approveLines, buildDiscount, PART_LINE, sendLines } from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import { requestInvoice } from './factories/invoices.js';
 import { createJob, getTrackingToken, reloadJob } from './factories/jobs.js';
@@ -20,10 +20,6 @@ beforeEach(async () => {
   admin = await createGarage(server);
   job = await createJob(admin);
 });
-
-function buildDiscount(amount) {
-  return { kind: 'discount', description: 'Discount', qty: 1, unitPrice: -amount };
-}
 
 function requestByLink(trackedJob, estimate, action) {
   return createApiClient(server)

@@ -15,7 +15,7 @@ import { listActiveLines, listExcessDiscounts } from './estimate-rules.js';
 import { findEstimate, listEstimates, storeEstimateResponse } from './estimates.repository.js';
 import type { Estimate, EstimateResponse, RecordedResponse } from './estimates.schemas.js';
 import { type EstimateScope, requireEstimateAccess } from './job-guards.js';
-import { declineLineItems, listLineItems, replaceLineStatus } from './line-items.repository.js';
+import { listLineItems, replaceLineStatus, updateLineStatus } from './line-items.repository.js';
 import { createPartialApproval } from './partial-approval-rules.js';
 
 interface Responder {
@@ -98,7 +98,7 @@ export class EstimateResponsesService {
         response,
         this.clock.getCurrentTime(),
       );
-      await declineLineItems(client, partialApproval?.declinedLineIds ?? []);
+      await updateLineStatus(client, partialApproval?.declinedLineIds ?? [], 'declined');
       await replaceLineStatus(client, job.id, 'sent', status);
       await this.declineExcessDiscounts(client, job);
       const stage =
@@ -137,10 +137,8 @@ export class EstimateResponsesService {
 
   private async declineExcessDiscounts(client: DatabaseClient, job: JobRow): Promise<void> {
     const discounts = listExcessDiscounts(listActiveLines(await listLineItems(client, job.id)));
-    await declineLineItems(
-      client,
-      discounts.map((line) => line.id),
-    );
+    const discountIds = discounts.map((line) => line.id);
+    await updateLineStatus(client, discountIds, 'declined');
   }
 
   /** Returns the stage to resume after declined extra work. A declined first estimate has none. */

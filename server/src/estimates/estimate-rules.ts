@@ -22,6 +22,10 @@ function isApprovedWork(line: LineItem): boolean {
   return line.approved && line.kind !== 'discount';
 }
 
+function findApprovedVersion(estimates: Estimate[]): Estimate | undefined {
+  return estimates.find(({ status }) => status === 'approved');
+}
+
 export function listActiveLines(lines: LineItem[]): LineItem[] {
   return lines.filter((line) => line.status !== 'declined');
 }
@@ -37,7 +41,7 @@ export function listBillableLines(lines: LineItem[]): LineItem[] {
 
 /** True after a discount was reduced or removed, which raises the total without changing the work. */
 export function exceedsApprovedTotal({ lineItems, estimates, taxRatePct }: JobPricing): boolean {
-  const estimate = estimates.find(({ status }) => status === 'approved');
+  const estimate = findApprovedVersion(estimates);
   const approvedTotal = (estimate?.partialApproval ?? estimate)?.total ?? 0;
   return calculateTotals(listBillableLines(lineItems), taxRatePct).total > approvedTotal;
 }
@@ -48,6 +52,16 @@ export function canSendEstimate(pricing: JobPricing): boolean {
     pricing.lineItems.some((line) => line.status === 'draft') ||
     (!isPending && exceedsApprovedTotal(pricing))
   );
+}
+
+/** The draft, and each discount that was added after new work and so shares that work's answer. */
+export function listLinesToSend({ lineItems, estimates }: JobPricing): LineItem[] {
+  const approvedVersionIds = findApprovedVersion(estimates)?.lines.map((line) => line.id) ?? [];
+  const lines = listActiveLines(lineItems);
+  const newLines = lines.filter((line) => !approvedVersionIds.includes(line.id));
+  const firstWorkIndex = newLines.findIndex((line) => line.kind !== 'discount');
+  const offeredLines = firstWorkIndex === -1 ? [] : newLines.slice(firstWorkIndex);
+  return lines.filter((line) => !line.approved || offeredLines.includes(line));
 }
 
 export function createEstimateContent(pricing: JobPricing): EstimateContent {

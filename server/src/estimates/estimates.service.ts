@@ -16,7 +16,7 @@ import {
   publishJobChange,
 } from '../jobs/jobs.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
-import { canSendEstimate, createEstimateContent } from './estimate-rules.js';
+import { canSendEstimate, createEstimateContent, listLinesToSend } from './estimate-rules.js';
 import {
   findEstimate,
   getJobPricing,
@@ -30,7 +30,7 @@ import type {
   LineSelection,
 } from './estimates.schemas.js';
 import { type EstimateScope, rejectInvoicedJob, requireEstimateAccess } from './job-guards.js';
-import { replaceLineStatus } from './line-items.repository.js';
+import { updateLineStatus } from './line-items.repository.js';
 import { calculateApproval } from './partial-approval-rules.js';
 
 @Injectable()
@@ -58,10 +58,12 @@ export class EstimatesService {
         throw new ApiError('NOTHING_TO_SEND', `Job ${job.number} has no draft line`);
       }
       await retractPendingEstimate(client, jobId, 'superseded');
-      await replaceLineStatus(client, jobId, 'draft', 'sent');
+      const lineIds = listLinesToSend(pricing).map((line) => line.id);
+      await updateLineStatus(client, lineIds, 'sent');
       await fixJobTaxRate(client, job);
       await this.requestApproval(client, staff, job);
-      const estimate = { ...createEstimateContent(pricing), jobId, note, sentByName: staff.name };
+      const content = createEstimateContent(await getJobPricing(client, job));
+      const estimate = { ...content, jobId, note, sentByName: staff.name };
       return insertEstimate(client, estimate, this.clock.getCurrentTime());
     });
   }

@@ -82,12 +82,14 @@ export async function replaceLineStatus(
   );
 }
 
-export async function declineLineItems(
+export async function updateLineStatus(
   client: DatabaseClient,
   lineItemIds: string[],
+  status: LineItem['status'],
 ): Promise<void> {
-  await client.executeStatement(`UPDATE line_items SET status = 'declined' WHERE id = ANY ($1)`, [
+  await client.executeStatement('UPDATE line_items SET status = $2 WHERE id = ANY ($1)', [
     lineItemIds,
+    status,
   ]);
 }
 

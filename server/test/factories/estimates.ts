@@ -8,6 +8,10 @@ export const LABOUR_LINE = {
 };
 export const PART_LINE = { kind: 'part', description: 'Brake pad set', qty: 1, unitPrice: 30 };
 
+export function buildDiscount(amount) {
+  return { kind: 'discount', description: 'Discount', qty: 1, unitPrice: -amount };
+}
+
 export function requestLineItem(staff, job, overrides = {}) {
   return staff.post(`/jobs/${job.id}/line-items`).send({ ...LABOUR_LINE, ...overrides });
 }

@@ -17,7 +17,7 @@ const LABEL_BY_STATUS: Record<LineItem['status'], string> = {
 
 function formatLineDetail({ kind, status, isUsed, stockQty }: LineItem): string {
   if (stockQty === null) {
-    return kind === 'discount' ? '' : LABEL_BY_STATUS[status];
+    return kind === 'discount' && status === 'approved' ? '' : LABEL_BY_STATUS[status];
   }
   return joinDetails(
     status !== 'approved' && LABEL_BY_STATUS[status],
