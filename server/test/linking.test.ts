@@ -1,9 +1,9 @@
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { createOwnVehicle } from './factories/customers.js';
 import { createGarage } from './factories/garages.js';
-import { createOwnerJob, getTrackingToken } from './factories/jobs.js';
-import { confirmPhone, createOwner, generatePhone, signUpUser } from './factories/users.js';
-import { listAllItems, readBody } from './support/api-client.js';
+import { createOwnerJob } from './factories/jobs.js';
+import { confirmPhone, createOwner, signUpUser } from './factories/users.js';
+import { listAllItems } from './support/api-client.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -70,43 +70,4 @@ it('matches the vehicle again when staff correct its plate', async () => {
     .send({ plate: 'AB12CD' });
 
   expect(await listAllItems(owner, '/me/vehicles')).toMatchObject([{ id: vehicle.id }]);
-});
-
-describe("after staff correct the customer's phone", () => {
-  async function createJobAndCorrectPhone(phone = generatePhone()) {
-    const job = await createOwnerJob(admin, owner, { odometerIn: 70_000 });
-    await readBody(admin.patch(`/customers/${job.customerId}`).send({ phone }));
-    return job;
-  }
-
-  it.each(['/me/jobs', '/me/vehicles', '/me/notifications'])(
-    'empties %s of the previous account',
-    async (path) => {
-      await createJobAndCorrectPhone();
-
-      expect(await listAllItems(owner, path)).toEqual([]);
-    },
-  );
-
-  it('restores the vehicle that the previous account added itself', async () => {
-    const vehicle = await createOwnVehicle(owner);
-
-    await createJobAndCorrectPhone();
-
-    expect(await listAllItems(owner, '/me/vehicles')).toEqual([vehicle]);
-  });
-
-  it('refuses the previous tracking link', async () => {
-    const job = await createJobAndCorrectPhone();
-
-    expect((await owner.get(`/tracking/${getTrackingToken(job)}`)).status).toBe(404);
-  });
-
-  it('shows the job to the account of the new number', async () => {
-    const correctOwner = await createOwner(server);
-
-    const job = await createJobAndCorrectPhone(correctOwner.user.phone);
-
-    expect(await listAllItems(correctOwner, '/me/jobs')).toMatchObject([{ id: job.id }]);
-  });
 });

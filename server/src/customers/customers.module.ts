@@ -1,6 +1,5 @@
 import { Module } from '@nestjs/common';
 import { LinkingModule } from '../linking/linking.module.js';
-import { TrackingModule } from '../tracking/tracking.module.js';
 import { VehiclesModule } from '../vehicles/vehicles.module.js';
 import { CustomerVehiclesController } from './customer-vehicles.controller.js';
 import { CustomerVehiclesService } from './customer-vehicles.service.js';
@@ -9,7 +8,7 @@ import { CustomersService } from './customers.service.js';
 import { VehicleSelectionService } from './vehicle-selection.service.js';
 
 @Module({
-  imports: [LinkingModule, TrackingModule, VehiclesModule],
+  imports: [LinkingModule, VehiclesModule],
   controllers: [CustomersController, CustomerVehiclesController],
   providers: [CustomersService, CustomerVehiclesService, VehicleSelectionService],
   exports: [VehicleSelectionService],

@@ -11,6 +11,10 @@ import type {
   CustomerSummary,
 } from './customers.schemas.js';
 
+export interface CustomerRow extends CustomerFields {
+  isCreatedByBooking: boolean;
+}
+
 const SELECT_CUSTOMER = 'SELECT * FROM customers WHERE garage_id = $1 AND id = $2';
 
 const rejectDuplicatePhone = mapUniqueViolation(
@@ -67,7 +71,7 @@ export function lockCustomer(
   client: DatabaseClient,
   garageId: string,
   customerId: string,
-): Promise<(CustomerFields & { isCreatedByBooking: boolean }) | undefined> {
+): Promise<CustomerRow | undefined> {
   return client.queryOptionalRow(`${SELECT_CUSTOMER} FOR NO KEY UPDATE`, [garageId, customerId]);
 }
 

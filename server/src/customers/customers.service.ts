@@ -8,9 +8,9 @@ import { IdempotencyService } from '../common/idempotency/idempotency.service.js
 import { createPage, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
 import { LinkingService } from '../linking/linking.service.js';
+import { PhoneCorrectionService } from '../linking/phone-correction.service.js';
 import { publishChange } from '../live/live.repository.js';
 import { listLocationsById } from '../locations/locations.repository.js';
-import { TrackingService } from '../tracking/tracking.service.js';
 import { listCustomerVehicles } from '../vehicles/vehicles.repository.js';
 import {
   findCustomer,
@@ -33,7 +33,7 @@ export class CustomersService {
     private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
     private readonly linkingService: LinkingService,
-    private readonly trackingService: TrackingService,
+    private readonly phoneCorrectionService: PhoneCorrectionService,
   ) {}
 
   async listCustomers(staff: Staff, query: CustomerQuery): Promise<Page<CustomerSummary>> {
@@ -81,14 +81,10 @@ export class CustomersService {
         staff.locationIds,
         update.phone ?? customer.phone,
       );
-      await updateCustomer(client, { ...customer, ...update, phone });
+      const updatedCustomer = { ...customer, ...update, phone };
+      await updateCustomer(client, updatedCustomer);
       if (phone !== customer.phone) {
-        // The holder of the previous number may be another person, who must lose all access.
-        if (customer.linkedUserId && !customer.isCreatedByBooking) {
-          await this.linkingService.unlinkCustomer(client, customerId, customer.linkedUserId);
-        }
-        await this.trackingService.replaceTrackingTokens(client, customerId);
-        await this.linkingService.linkCustomersByPhone(client, [phone]);
+        await this.phoneCorrectionService.transferAccess(client, updatedCustomer);
       }
       await publishChange(client, 'customer', customerId, [staff.garageId]);
       return this.loadCustomer(client, staff, customerId);

@@ -1,12 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import {
-  clearAccountLinks,
-  clearCustomerLink,
-  linkCustomersToUsers,
-} from '../customers/customers.repository.js';
-import { disconnectSubscribers, publishChange } from '../live/live.repository.js';
-import { deleteAccountNotifications } from '../notifications/notifications.repository.js';
+import { clearAccountLinks, linkCustomersToUsers } from '../customers/customers.repository.js';
+import { publishChange } from '../live/live.repository.js';
 import { lockUsersByPhone } from '../users/users.repository.js';
 import {
   clearOwnerVehicleLinks,
@@ -14,7 +9,6 @@ import {
   linkVehiclesByPlate,
   publishLinkChange,
 } from '../vehicles/vehicle-links.repository.js';
-import { listCustomerVehicles } from '../vehicles/vehicles.repository.js';
 
 /** Connects a garage's customers and vehicles to owners' accounts. */
 @Injectable()
@@ -50,17 +44,5 @@ export class LinkingService {
       await publishChange(client, 'customer', customer.id, [customer.garageId]);
     }
     await clearOwnerVehicleLinks(client, userId);
-  }
-
-  /** Removes the link and everything of the garage's that it put into the account `userId`. */
-  async unlinkCustomer(client: DatabaseClient, customerId: string, userId: string): Promise<void> {
-    const vehicles = await listCustomerVehicles(client, customerId);
-    await deleteVehicleLinks(
-      client,
-      vehicles.map((vehicle) => vehicle.id),
-    );
-    await deleteAccountNotifications(client, customerId);
-    await clearCustomerLink(client, customerId);
-    await disconnectSubscribers(client, [userId]);
   }
 }

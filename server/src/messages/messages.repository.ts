@@ -8,20 +8,22 @@ interface NewMessage extends Pick<ThreadMessage, 'sender' | 'text'> {
   staffName: string | null;
 }
 
-const MESSAGE_COLUMNS = `id, sequence_number, sender, text, sent_at, is_read,
+const MESSAGE_COLUMNS = `id, sequence_number, sender, text, sent_at, is_read, is_staff_only,
   split_part(staff_name, ' ', 1) AS staff_first_name`;
 
 export function listMessages(
   client: DatabaseClient,
   jobId: string,
+  reader: ThreadParty,
   { cursor, limit }: MessageQuery,
 ): Promise<(ThreadMessage & { sequenceNumber: number })[]> {
   return client.queryRows(
     `SELECT ${MESSAGE_COLUMNS} FROM messages
      WHERE job_id = $1 AND ($2::bigint IS NULL OR sequence_number < $2)
+       AND ($4 = 'staff' OR NOT is_staff_only)
      ORDER BY sequence_number DESC
      LIMIT $3`,
-    [jobId, cursor, limit + 1],
+    [jobId, cursor, limit + 1, reader],
   );
 }
 
@@ -50,6 +52,23 @@ export function markMessagesRead(
      WHERE job_id = $1 AND sender <> $2 AND NOT is_read
        AND sequence_number <= (SELECT sequence_number FROM messages WHERE id = $3 AND job_id = $1)`,
     [jobId, reader, lastMessageId],
+  );
+}
+
+/** Also removes the messages from the customer's unread count. Returns the jobs that changed. */
+export function hideMessagesFromCustomer(
+  client: DatabaseClient,
+  customerId: string,
+): Promise<Pick<JobRow, 'id' | 'locationId'>[]> {
+  return client.queryRows(
+    `WITH changed_jobs AS (
+       UPDATE messages SET is_staff_only = true, is_read = is_read OR sender = 'staff'
+       FROM jobs
+       WHERE jobs.id = job_id AND customer_id = $1 AND NOT is_staff_only
+       RETURNING jobs.id, location_id
+     )
+     SELECT DISTINCT * FROM changed_jobs`,
+    [customerId],
   );
 }
 

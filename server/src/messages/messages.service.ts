@@ -60,7 +60,7 @@ export class MessagesService {
 
   async listMessages(access: ThreadAccess, query: MessageQuery): Promise<Page<ThreadMessage>> {
     const job = await requireJob(this.database, access);
-    const messages = await listMessages(this.database, job.id, query);
+    const messages = await listMessages(this.database, job.id, getParty(access), query);
     return createPage(messages, query.limit, (message) => message.sequenceNumber);
   }
 

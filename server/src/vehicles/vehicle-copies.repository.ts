@@ -14,9 +14,9 @@ export async function copyVehicleToCustomer(
   return (
     linkedVehicle ??
     client.queryRow(
-      `INSERT INTO vehicles (garage_id, garage_customer_id, linked_vehicle_id,
+      `INSERT INTO vehicles (garage_id, garage_customer_id, is_created_by_booking, linked_vehicle_id,
          plate, search_text, make, model, year, vin, odometer_unit)
-       SELECT $2, $3, id, plate, search_text, make, model, year, vin, odometer_unit
+       SELECT $2, $3, true, id, plate, search_text, make, model, year, vin, odometer_unit
        FROM vehicles
        WHERE id = $1
        ON CONFLICT (garage_customer_id, plate) DO UPDATE SET linked_vehicle_id = $1
@@ -24,4 +24,28 @@ export async function copyVehicleToCustomer(
       [ownerVehicleId, garageId, customerId],
     )
   );
+}
+
+/** Returns the IDs of the customer's rows that `copyVehicleToCustomer` created. */
+export async function listBookingVehicleIds(
+  client: DatabaseClient,
+  customerId: string,
+): Promise<string[]> {
+  const vehicles = await client.queryRows<{ id: string }>(
+    'SELECT id FROM vehicles WHERE garage_customer_id = $1 AND is_created_by_booking',
+    [customerId],
+  );
+  return vehicles.map((vehicle) => vehicle.id);
+}
+
+/** Foreign keys move the vehicles' jobs and bookings as well. */
+export async function moveVehiclesToCustomer(
+  client: DatabaseClient,
+  vehicleIds: string[],
+  customerId: string,
+): Promise<void> {
+  await client.executeStatement('UPDATE vehicles SET garage_customer_id = $2 WHERE id = ANY ($1)', [
+    vehicleIds,
+    customerId,
+  ]);
 }

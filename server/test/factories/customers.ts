@@ -20,6 +20,10 @@ export function createCustomer(staff, overrides = {}) {
   return readBody(staff.post('/customers').send(buildCustomerInput(overrides)));
 }
 
+export function correctCustomerPhone(staff, { customerId }, phone = generatePhone()) {
+  return readBody(staff.patch(`/customers/${customerId}`).send({ phone }));
+}
+
 export function createCustomerVehicle(staff, customerId, overrides = {}) {
   return readBody(
     staff.post(`/customers/${customerId}/vehicles`).send(buildVehicleInput(overrides)),

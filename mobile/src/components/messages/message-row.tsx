@@ -32,11 +32,12 @@ export function MessageRow({
   isStatusVisible,
   timeZone,
 }: MessageRowProps): ReactElement {
-  const { text, sentAt, staffFirstName, isRead } = message;
+  const { text, sentAt, staffFirstName, isRead, isStaffOnly } = message;
   const isFirstOfDay =
     !previousMessage ||
     getCalendarDate(previousMessage.sentAt, timeZone) !== getCalendarDate(sentAt, timeZone);
-  const status = isRead ? 'Read' : 'Sent';
+  const readStatus = isStatusVisible && (isRead ? 'Read' : 'Sent');
+  const status = isStaffOnly ? 'Previous number, staff only' : readStatus;
   return (
     <Column gap="xs" align={isOutgoing ? 'flex-end' : 'flex-start'} style={styles.row}>
       {isFirstOfDay && <DaySeparator instant={sentAt} timeZone={timeZone} />}
@@ -46,7 +47,7 @@ export function MessageRow({
         </Text>
       </View>
       <Text variant="caption">
-        {joinDetails(staffFirstName, formatTime(sentAt, timeZone), isStatusVisible && status)}
+        {joinDetails(staffFirstName, formatTime(sentAt, timeZone), status)}
       </Text>
     </Column>
   );
