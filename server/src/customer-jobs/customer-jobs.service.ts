@@ -6,7 +6,8 @@ import { createPage, type Page } from '../common/pagination.js';
 import { listEstimates } from '../estimates/estimates.repository.js';
 import { createInspectionReport } from '../inspections/inspection-rules.js';
 import { getInspection } from '../inspections/inspections.repository.js';
-import { JobPhotosService } from '../job-photos/job-photos.service.js';
+import { listJobPhotos } from '../job-photos/job-photos.repository.js';
+import { PhotoFilesService } from '../job-photos/photo-files.service.js';
 import { getJob, type JobRow } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { findJobReview } from '../reviews/reviews.repository.js';
@@ -18,7 +19,7 @@ import type { CustomerJob, CustomerJobSummary, OwnJobQuery } from './customer-jo
 export class CustomerJobsService {
   constructor(
     private readonly database: Database,
-    private readonly jobPhotosService: JobPhotosService,
+    private readonly photoFilesService: PhotoFilesService,
   ) {}
 
   async listOwnJobs(userId: string, query: OwnJobQuery): Promise<Page<CustomerJobSummary>> {
@@ -38,7 +39,9 @@ export class CustomerJobsService {
   private async loadCustomerJob(client: DatabaseClient, job: JobRow): Promise<CustomerJob> {
     const events = await listStageEvents(client, job.id);
     const estimates = await listEstimates(client, job.id);
-    const photos = await this.jobPhotosService.loadPhotos(client, job.id);
+    const photos = (await listJobPhotos(client, job.id)).map((photo) =>
+      this.photoFilesService.signCustomerPhoto(job.trackingToken, photo),
+    );
     return {
       ...job,
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,

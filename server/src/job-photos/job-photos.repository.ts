@@ -1,12 +1,37 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { JobPhoto, JobPhotoInput, JobPhotoUpdate } from './job-photos.schemas.js';
 
-export type JobPhotoRow = Omit<JobPhoto, 'media'> & { mediaId: string };
+export type JobPhotoRow = Omit<JobPhoto, 'media'> & { jobId: string; mediaId: string };
 
 export function listJobPhotos(client: DatabaseClient, jobId: string): Promise<JobPhotoRow[]> {
   return client.queryRows(
     'SELECT * FROM job_photos WHERE job_id = $1 ORDER BY sequence_number DESC',
     [jobId],
+  );
+}
+
+export function findPhotoInStaffScope(
+  client: DatabaseClient,
+  staffId: string,
+  photoId: string,
+): Promise<JobPhotoRow | undefined> {
+  return client.queryOptionalRow(
+    `SELECT job_photos.* FROM job_photos
+     JOIN jobs ON jobs.id = job_id
+     JOIN staff_scopes ON staff_scopes.id = $1 AND location_id = ANY (location_ids)
+     WHERE job_photos.id = $2`,
+    [staffId, photoId],
+  );
+}
+
+/** Has no scope filter: the caller checks a signature that covers `trackingToken`. */
+export function findTrackedPhoto(
+  client: DatabaseClient,
+  photoId: string,
+): Promise<(JobPhotoRow & { trackingToken: string }) | undefined> {
+  return client.queryOptionalRow(
+    `SELECT *, (SELECT tracking_token FROM jobs WHERE id = job_id) FROM job_photos WHERE id = $1`,
+    [photoId],
   );
 }
 

@@ -8,16 +8,15 @@ import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createSinglePage, type Page } from '../common/pagination.js';
 import { findJob, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
-import { MediaSigner } from '../media/media-signer.service.js';
 import { MediaService } from '../media/media.service.js';
 import {
   deleteJobPhoto,
   insertJobPhoto,
-  type JobPhotoRow,
   listJobPhotos,
   updateJobPhoto,
 } from './job-photos.repository.js';
 import type { JobPhoto, JobPhotoInput, JobPhotoUpdate } from './job-photos.schemas.js';
+import { PhotoFilesService } from './photo-files.service.js';
 
 const MAX_PHOTOS_PER_JOB = 100;
 
@@ -34,18 +33,15 @@ export class JobPhotosService {
     private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
     private readonly mediaService: MediaService,
-    private readonly mediaSigner: MediaSigner,
+    private readonly photoFilesService: PhotoFilesService,
   ) {}
 
   async listPhotos(staff: Staff, jobId: string): Promise<Page<JobPhoto>> {
     requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
-    return createSinglePage(await this.loadPhotos(this.database, jobId));
-  }
-
-  /** Includes unshared photos. The caller has established access to `jobId`. */
-  async loadPhotos(client: DatabaseClient, jobId: string): Promise<JobPhoto[]> {
-    const rows = await listJobPhotos(client, jobId);
-    return rows.map((row) => this.signPhoto(row));
+    const rows = await listJobPhotos(this.database, jobId);
+    return createSinglePage(
+      rows.map((row) => this.photoFilesService.signStaffPhoto(staff.id, row)),
+    );
   }
 
   addPhoto(
@@ -60,9 +56,8 @@ export class JobPhotosService {
       if ((await listJobPhotos(client, jobId)).length >= MAX_PHOTOS_PER_JOB) {
         throw new ApiError('PHOTO_LIMIT', `A job has at most ${MAX_PHOTOS_PER_JOB} photos`);
       }
-      return this.signPhoto(
-        await insertJobPhoto(client, jobId, input, this.clock.getCurrentTime()),
-      );
+      const row = await insertJobPhoto(client, jobId, input, this.clock.getCurrentTime());
+      return this.photoFilesService.signStaffPhoto(staff.id, row);
     });
   }
 
@@ -75,7 +70,7 @@ export class JobPhotosService {
     return this.database.runTransaction(async (client) => {
       await beginJobChange(client, staff, jobId);
       const row = await updateJobPhoto(client, jobId, photoId, update);
-      return this.signPhoto(requireFound(row, 'Photo'));
+      return this.photoFilesService.signStaffPhoto(staff.id, requireFound(row, 'Photo'));
     });
   }
 
@@ -84,9 +79,5 @@ export class JobPhotosService {
       await beginJobChange(client, staff, jobId);
       requireFound(await deleteJobPhoto(client, jobId, photoId), 'Photo');
     });
-  }
-
-  private signPhoto(row: JobPhotoRow): JobPhoto {
-    return { ...row, media: this.mediaSigner.signMedia(row.mediaId) };
   }
 }

@@ -6,7 +6,19 @@ import { Clock } from '../common/clock.js';
 import { Config } from '../common/config.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { hashCode } from '../common/tokens.js';
-import type { Media, MediaVariant, SignedQuery } from './media.schemas.js';
+import type { Media, MediaVariant, SignedRequest } from './media.schemas.js';
+
+/** What a signature covers, besides the variant and the expiry time. */
+export interface SignedResource {
+  /** The URL path, without the variant. */
+  path: string;
+  /** Not part of the URL. A change of its value invalidates the signature. */
+  revocationKey?: string;
+}
+
+export function getMediaResource(mediaId: string): SignedResource {
+  return { path: `/media/${mediaId}` };
+}
 
 @Injectable()
 export class MediaSigner {
@@ -16,12 +28,16 @@ export class MediaSigner {
   ) {}
 
   /** The caller has established access to `id`. */
-  signMedia(id: string): Media {
-    return { id, url: this.createUrl(id, 'full'), thumbnailUrl: this.createUrl(id, 'thumbnail') };
+  signMedia(id: string, resource = getMediaResource(id)): Media {
+    return {
+      id,
+      url: this.createUrl(resource, 'full'),
+      thumbnailUrl: this.createUrl(resource, 'thumbnail'),
+    };
   }
 
-  verifySignature(id: string, variant: MediaVariant, { expires, signature }: SignedQuery): void {
-    const expected = Buffer.from(this.createSignature(id, variant, expires));
+  verifySignature(resource: SignedResource, { variant, expires, signature }: SignedRequest): void {
+    const expected = Buffer.from(this.createSignature(resource, variant, expires));
     const actual = Buffer.from(signature);
     const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
     if (!isAuthentic || expires <= getUnixTime(this.clock.getCurrentTime())) {
@@ -30,14 +46,18 @@ export class MediaSigner {
   }
 
   /** Expires at the end of the next UTC day, so the URL is constant and cacheable within a day. */
-  private createUrl(id: string, variant: MediaVariant): string {
+  private createUrl(resource: SignedResource, variant: MediaVariant): string {
     const dayIndex = Math.floor(getUnixTime(this.clock.getCurrentTime()) / secondsInDay);
     const expires = (dayIndex + 2) * secondsInDay;
-    const signature = this.createSignature(id, variant, expires);
-    return `/media/${id}/${variant}?expires=${expires}&signature=${signature}`;
+    const signature = this.createSignature(resource, variant, expires);
+    return `${resource.path}/${variant}?expires=${expires}&signature=${signature}`;
   }
 
-  private createSignature(id: string, variant: MediaVariant, expires: number): string {
-    return hashCode(`media:${id}:${variant}:${expires}`, this.config.signingSecret);
+  private createSignature(
+    { path, revocationKey = '' }: SignedResource,
+    variant: MediaVariant,
+    expires: number,
+  ): string {
+    return hashCode(`${path}:${variant}:${expires}:${revocationKey}`, this.config.signingSecret);
   }
 }

@@ -1,9 +1,9 @@
-import { Controller, Get, Param, Post, Query, Res, StreamableFile } from '@nestjs/common';
-import { secondsInDay } from 'date-fns/constants';
+import { Controller, Get, Param, Post, Query, Res, type StreamableFile } from '@nestjs/common';
 import type { Response } from 'express';
 import { Audience, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, ReturnsCreated, ReturnsFile } from '../common/decorators.js';
 import { AcceptsFile, FileContent } from '../common/file-upload.js';
+import { createImageResponse, IMAGE_MEDIA_TYPE } from './image-response.js';
 import {
   type Media,
   mediaSchema,
@@ -30,19 +30,14 @@ export class MediaController {
 
   @Get(':id/:variant')
   @Audience('public')
-  @ReturnsFile('image/jpeg')
+  @ReturnsFile(IMAGE_MEDIA_TYPE)
   async getMediaFile(
     @IdParam() id: string,
     @Param('variant', { schema: mediaVariantSchema }) variant: MediaVariant,
     @Query({ schema: signedQuerySchema }) query: SignedQuery,
     @Res({ passthrough: true }) response: Response,
   ): Promise<StreamableFile> {
-    const content = await this.mediaService.readSignedFile(id, variant, query);
-    response.set({
-      'Cache-Control': `private, max-age=${secondsInDay}, immutable`,
-      // The web client is on another origin, and loads an image without CORS.
-      'Cross-Origin-Resource-Policy': 'cross-origin',
-    });
-    return new StreamableFile(content, { type: 'image/jpeg' });
+    const content = await this.mediaService.readSignedFile(id, { ...query, variant });
+    return createImageResponse(response, content);
   }
 }

@@ -9,10 +9,11 @@ export const signedQuerySchema = z.object({
   signature: createTextSchema(100),
 });
 export type SignedQuery = z.output<typeof signedQuerySchema>;
+export type SignedRequest = SignedQuery & { variant: MediaVariant };
 
 const signedUrlSchema = z
   .string()
-  .describe("Relative to the API's address; valid for 24 to 48 hours");
+  .describe("Relative to the API's address; valid for at most 48 hours");
 
 export const mediaSchema = z
   .object({ id: idSchema, url: signedUrlSchema, thumbnailUrl: signedUrlSchema })

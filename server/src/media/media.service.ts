@@ -7,7 +7,7 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { createImageVariants } from './image-variants.js';
-import { MediaSigner } from './media-signer.service.js';
+import { getMediaResource, MediaSigner } from './media-signer.service.js';
 import { MediaStorage } from './media-storage.js';
 import {
   deleteUnreferencedMedia,
@@ -19,7 +19,7 @@ import {
   type Media,
   type MediaVariant,
   mediaVariantSchema,
-  type SignedQuery,
+  type SignedRequest,
 } from './media.schemas.js';
 
 /** The time that an uploader has to attach a file. */
@@ -64,8 +64,13 @@ export class MediaService implements OnModuleInit {
     }
   }
 
-  async readSignedFile(id: string, variant: MediaVariant, query: SignedQuery): Promise<Buffer> {
-    this.mediaSigner.verifySignature(id, variant, query);
+  readSignedFile(id: string, request: SignedRequest): Promise<Buffer> {
+    this.mediaSigner.verifySignature(getMediaResource(id), request);
+    return this.getFile(id, request.variant);
+  }
+
+  /** The caller has established access to `id`. */
+  async getFile(id: string, variant: MediaVariant): Promise<Buffer> {
     return requireFound(await this.findFile(id, variant), 'Media');
   }
 

@@ -1,4 +1,5 @@
 import { addJobPhoto, buildImage, uploadMedia } from '../factories/media.js';
+import { readBody } from '../support/api-client.js';
 import { createJobCase } from './jobs.cases.js';
 
 const PHOTO_UPDATE = { caption: 'Worn pads', isShared: true };
@@ -14,6 +15,10 @@ function createPhotoCase(body?) {
   };
 }
 
+function getSignedQuery(url) {
+  return Object.fromEntries(new URLSearchParams(url.split('?')[1]));
+}
+
 export const cases = {
   uploadMedia: {
     audience: 'user',
@@ -23,10 +28,27 @@ export const cases = {
   getMediaFile: {
     audience: 'public',
     scope: 'none',
-    async arrange({ server, owner }) {
+    async arrange({ owner }) {
       const { id, url } = await uploadMedia(owner);
-      const query = Object.fromEntries(new URL(url, server.url).searchParams);
-      return { params: { id, variant: 'full' }, query };
+      return { params: { id, variant: 'full' }, query: getSignedQuery(url) };
+    },
+  },
+  getStaffPhotoFile: {
+    audience: 'public',
+    scope: 'none',
+    async arrange({ admin, job }) {
+      const { id, media } = await addJobPhoto(admin, job);
+      const params = { staffId: admin.user.staff.id, id, variant: 'full' };
+      return { params, query: getSignedQuery(media.url) };
+    },
+  },
+  getCustomerPhotoFile: {
+    audience: 'public',
+    scope: 'none',
+    async arrange({ admin, owner, job }) {
+      const { id } = await addJobPhoto(admin, job, { isShared: true });
+      const { photos } = await readBody(owner.get(`/me/jobs/${job.id}`));
+      return { params: { id, variant: 'full' }, query: getSignedQuery(photos[0].media.url) };
     },
   },
   listJobPhotos: createJobCase(),
