@@ -28,6 +28,12 @@ export const radii = { badge: 6, control: 12, card: 16, chip: 18, sheet: 20, rou
 
 export const sizes = { touchTarget: 44, control: 50, tile: 40, maxContentWidth: 720 } as const;
 
+/** Window widths in points. */
+export const breakpoints = { narrow: 360, wide: 900 } as const;
+
+/** Limits of the system's text size, for `maxFontSizeMultiplier`. */
+export const maxFontScales = { content: 1.6, header: 1.15, tile: 1.1 } as const;
+
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 
 export const fonts = {
@@ -41,6 +47,7 @@ export const fonts = {
 export const typography = {
   display: { fontFamily: fonts.bold, fontSize: 28, lineHeight: 34, letterSpacing: -0.4 },
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
+  headline: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   section: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },

@@ -2,20 +2,17 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SolidIcon } from '@/components/ui/icon';
-import { colors, fonts, getTint } from '@/constants/theme';
+import { breakpoints, colors, fonts, getTint } from '@/constants/theme';
 
-const SIDEBAR_MIN_WINDOW_WIDTH = 900;
 const SIDEBAR_WIDTH = 220;
 const TAB_BAR_HEIGHT = 58;
-/** Below this width, five labels fit only at the smaller font size. */
-const COMPACT_WINDOW_WIDTH = 360;
 
 /** Tabs are at the bottom of a phone, and at the side of a wide window. */
 export function useTabNavigatorOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const isWide = width >= SIDEBAR_MIN_WINDOW_WIDTH;
-  const bottomLabelSize = width < COMPACT_WINDOW_WIDTH ? 10 : 11;
+  const isWide = width >= breakpoints.wide;
+  const bottomLabelSize = width < breakpoints.narrow ? 10 : 11;
   return {
     headerShown: false,
     tabBarPosition: isWide ? 'left' : 'bottom',
@@ -23,6 +20,8 @@ export function useTabNavigatorOptions(): BottomTabNavigationOptions {
     tabBarActiveTintColor: colors.accent,
     tabBarActiveBackgroundColor: isWide ? getTint(colors.accent) : undefined,
     tabBarInactiveTintColor: colors.textMuted,
+    // Five scaled labels do not fit the width of a phone.
+    tabBarAllowFontScaling: isWide,
     tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: isWide ? 15 : bottomLabelSize },
     tabBarStyle: isWide ? { minWidth: SIDEBAR_WIDTH } : { height: TAB_BAR_HEIGHT + insets.bottom },
   };

@@ -4,6 +4,7 @@ import { useUnreadCount } from '@/api/notifications';
 import { IconButton } from '@/components/ui/icon-button';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
+import { maxFontScales } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { getInitials } from '@/lib/text';
 
@@ -15,7 +16,7 @@ export function TabHeader(
   const { name } = useCurrentUser();
   const unreadCount = useUnreadCount();
   const initials = (
-    <Text variant="label" maxFontSizeMultiplier={1.1}>
+    <Text variant="label" maxFontSizeMultiplier={maxFontScales.tile}>
       {getInitials(name)}
     </Text>
   );

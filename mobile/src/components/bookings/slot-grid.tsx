@@ -1,16 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { SlotList } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatShortDate, formatTime } from '@/lib/dates';
 import { ChoiceTile } from './choice-tile';
-
-/** Below this window width, "11:00 a.m." does not fit a quarter of the row. */
-const FOUR_COLUMN_MIN_WIDTH = 360;
 
 interface SlotGridProps {
   slots: SlotList;
@@ -28,15 +26,12 @@ export function SlotGrid({
   onChange,
   onDateChange,
 }: SlotGridProps): ReactElement {
-  const { width, fontScale } = useWindowDimensions();
-  const cellWidth = width / fontScale < FOUR_COLUMN_MIN_WIDTH ? '33.33%' : '25%';
+  const cellWidth = useIsNarrowWindow() ? '33.33%' : '25%';
   if (items.length === 0) {
     return (
       <Card>
         <Text color={colors.textMuted} isCentered>
-          {nextOpenDate
-            ? 'No open times on this day.'
-            : 'No open times on this day or in the weeks after it.'}
+          {nextOpenDate ? 'No open times on this day.' : 'No open times in the coming weeks.'}
         </Text>
         {nextOpenDate !== null && (
           <Button

@@ -1,12 +1,11 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { useSlots } from '@/api/slots';
-import type { FieldProps } from '@/components/form/field-frame';
+import { FieldError, type FieldProps } from '@/components/form/field-frame';
 import { DateTimeDialog } from '@/components/ui/date-time-dialog';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, getCalendarDate, hasDeviceUtcOffset } from '@/lib/dates';
 import { SlotGrid } from './slot-grid';
@@ -50,7 +49,7 @@ function SlotPicker({
     { date: today, excludedBookingId },
     { enabled: !hasSelectedDate },
   );
-  const firstOpenDate = (todaySlots?.items.length === 0 && todaySlots.nextOpenDate) || today;
+  const firstOpenDate = todaySlots?.items.length === 0 ? (todaySlots.nextOpenDate ?? today) : today;
   const date = hasSelectedDate ? selectedDate : firstOpenDate;
   const query = useSlots(locationId, { date, excludedBookingId });
   const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
@@ -95,11 +94,7 @@ function SlotPicker({
             />
           )}
         </QueryState>
-        {Boolean(errorMessage) && (
-          <Text variant="caption" color={colors.danger} role="alert">
-            {errorMessage}
-          </Text>
-        )}
+        <FieldError message={errorMessage} />
         {!hasDeviceUtcOffset(timeZone, now) && (
           <Text variant="caption">Times are in the garage’s time zone.</Text>
         )}

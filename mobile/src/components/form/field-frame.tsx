@@ -18,18 +18,24 @@ interface FieldFrameProps {
   children: ReactNode;
 }
 
+export function FieldError({ message }: { message?: string }): ReactElement | null {
+  if (!message) {
+    return null;
+  }
+  return (
+    <Text variant="caption" color={colors.danger} role="alert">
+      {message}
+    </Text>
+  );
+}
+
 export function FieldFrame({ label, hint, errorMessage, children }: FieldFrameProps): ReactElement {
   return (
     <Column gap="xs">
       <Text variant="captionStrong">{label}</Text>
       {children}
-      {errorMessage ? (
-        <Text variant="caption" color={colors.danger} role="alert">
-          {errorMessage}
-        </Text>
-      ) : (
-        hint !== undefined && <Text variant="caption">{hint}</Text>
-      )}
+      <FieldError message={errorMessage} />
+      {hint !== undefined && !errorMessage && <Text variant="caption">{hint}</Text>}
     </Column>
   );
 }

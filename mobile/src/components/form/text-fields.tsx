@@ -20,6 +20,7 @@ const INPUT_PROPS_BY_KIND = {
   phone: { inputMode: 'tel' },
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },
+  money: { inputMode: 'decimal' },
   signedDecimal: {
     // `numeric` has a minus key only on Android.
     keyboardType: Platform.OS === 'android' ? 'numeric' : 'numbers-and-punctuation',
@@ -33,17 +34,21 @@ const INPUT_PROPS_BY_KIND = {
   },
 } satisfies Record<string, InputProps>;
 
+type FieldKind = keyof typeof INPUT_PROPS_BY_KIND;
+
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
-  kind?: keyof typeof INPUT_PROPS_BY_KIND;
+  kind?: FieldKind;
   /** Shown at the end of the input, such as "km" or "%". */
   unit?: string;
 }
 
 /** A number field holds a number until it is edited, and the typed text afterwards. */
-function formatFieldValue(value: string | number | null | undefined): string {
-  return typeof value === 'number'
-    ? String(value).replace('.', getDecimalSeparator())
-    : (value ?? '');
+function formatFieldValue(value: string | number | null | undefined, kind: FieldKind): string {
+  if (typeof value !== 'number') {
+    return value ?? '';
+  }
+  const text = kind === 'money' ? value.toFixed(2) : String(value);
+  return text.replace('.', getDecimalSeparator());
 }
 
 export function TextField<Values extends FieldValues>({
@@ -62,7 +67,7 @@ export function TextField<Values extends FieldValues>({
       <Input
         ref={ref}
         aria-label={label}
-        value={formatFieldValue(value)}
+        value={formatFieldValue(value, kind)}
         onChangeText={onChange}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}

@@ -19,3 +19,17 @@ it('submits once when serverValues arrive during validation', async () => {
   await waitFor(() => expect(result.current.isSubmitting).toBe(false));
   expect(onSubmit.mock.calls).toEqual([[{ name: 'Loaded' }]]);
 });
+
+it('reports an invalid field that cannot take the focus in errorMessage', async () => {
+  const { result } = renderHook(() =>
+    useAppForm({
+      schema: yup.object({ start: yup.string().required() }),
+      defaultValues: { start: '' },
+      onSubmit: jest.fn(),
+    }),
+  );
+
+  act(() => result.current.submitForm());
+
+  await waitFor(() => expect(result.current.errorMessage).toMatch(/needs your attention/));
+});

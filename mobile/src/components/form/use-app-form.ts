@@ -4,6 +4,8 @@ import {
   type DefaultValues,
   type FieldPath,
   type FieldValues,
+  type FormState,
+  get,
   type Resolver,
   useForm,
   type UseFormReturn,
@@ -27,7 +29,7 @@ export interface FormSubmission {
   submitForm: () => void;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
-  /** The wording of a failure that belongs to no field. */
+  /** The wording of a failure that belongs to no field, or to one that may be off screen. */
   errorMessage: string | null;
   /** True when the last attempt got no answer, so the same input may succeed. */
   canRetry: boolean;
@@ -44,6 +46,12 @@ function listInvalidFieldNames<Values extends FieldValues>(
   return paths
     .map((path) => path.slice(path.lastIndexOf('.') + 1))
     .filter((name): name is FieldPath<Values> => name in values);
+}
+
+/** True when no invalid field is a text input, whose focus would scroll its error into view. */
+function hasOnlyUnfocusableErrors({ errors }: FormState<FieldValues>): boolean {
+  const fieldErrors = Object.values(errors);
+  return fieldErrors.length > 0 && !fieldErrors.some((error) => get(error, 'ref.focus'));
 }
 
 /** A validated form whose server errors appear at their fields. Pass it to `FormScreen` or `FormSheet`. */
@@ -104,12 +112,15 @@ export function useAppForm<Values extends FieldValues, Result>({
     }
   }, [success]);
 
+  const validationMessage = hasOnlyUnfocusableErrors(formState)
+    ? 'Something above still needs your attention.'
+    : null;
   return {
     ...methods,
     submitForm: runAction,
     isSubmitting: isPending,
     hasUnsavedChanges: formState.isDirty && !success,
-    errorMessage: failure && getErrorMessage(failure.error),
+    errorMessage: failure ? getErrorMessage(failure.error) : validationMessage,
     canRetry: failure !== null && !isRejection(failure.error),
   };
 }

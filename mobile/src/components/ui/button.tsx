@@ -12,7 +12,8 @@ const VARIANTS = {
   secondary: { color: colors.text, backgroundColor: colors.surfaceElevated, borderWidth: 1 },
   tinted: { color: colors.accent, backgroundColor: getTint(colors.accent) },
   danger: { color: colors.danger, backgroundColor: getTint(colors.danger) },
-  link: { color: colors.accent, paddingHorizontal: 0 },
+  // The margin cancels the padding, so that the label aligns with the content around it.
+  link: { color: colors.accent, paddingHorizontal: spacing.md, marginHorizontal: -spacing.md },
 };
 
 export interface ButtonProps {
@@ -83,7 +84,7 @@ const styles = StyleSheet.create({
     borderColor: colors.border,
   },
   compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
-  flexible: { flex: 1 },
+  flexible: { flex: 1, paddingHorizontal: spacing.xs },
   hidden: { opacity: 0 },
   label: { flexShrink: 1, fontSize: 16 },
   compactLabel: { flexShrink: 1, fontSize: 14 },

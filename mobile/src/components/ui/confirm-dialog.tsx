@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet } from 'react-native';
 import { colors, radii, spacing } from '@/constants/theme';
 import { Button } from './button';
 import { Card } from './card';
@@ -28,12 +28,14 @@ export function ConfirmDialog({
   return (
     <Overlay label={title} position="center" onClose={() => onResult(false)}>
       <Card style={styles.dialog}>
-        <StateMessage
-          icon="triangle-exclamation"
-          color={colors.danger}
-          title={title}
-          message={message}
-        />
+        <ScrollView alwaysBounceVertical={false}>
+          <StateMessage
+            icon="triangle-exclamation"
+            color={colors.danger}
+            title={title}
+            message={message}
+          />
+        </ScrollView>
         <Button label={confirmLabel} variant="danger" onPress={() => onResult(true)} />
         <Button label={cancelLabel} variant="secondary" onPress={() => onResult(false)} />
       </Card>
@@ -43,6 +45,7 @@ export function ConfirmDialog({
 
 const styles = StyleSheet.create({
   dialog: {
+    flexShrink: 1,
     width: '88%',
     maxWidth: 380,
     alignSelf: 'center',

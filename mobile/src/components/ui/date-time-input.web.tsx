@@ -1,12 +1,16 @@
 import type { CSSProperties, ReactElement } from 'react';
 import { View } from 'react-native';
-import { colors, fonts, sizes } from '@/constants/theme';
+import { colors, fonts, sizes, spacing } from '@/constants/theme';
 import type { DateTimeInputProps } from './date-time-input-props';
 import { inputStyles } from './input-styles';
 
 const INPUT_STYLE: CSSProperties = {
-  width: '100%',
+  flex: 1,
+  minWidth: 0,
   height: sizes.touchTarget,
+  // Uses part of the box's padding, so that a date fits half the width of a small phone.
+  marginLeft: -2,
+  marginRight: -spacing.md,
   padding: 0,
   border: 0,
   background: 'none',

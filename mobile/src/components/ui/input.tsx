@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
 import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
-import { colors } from '@/constants/theme';
+import { colors, maxFontScales } from '@/constants/theme';
 import { inputStyles } from './input-styles';
 
 export interface InputProps extends TextInputProps {
@@ -29,6 +29,7 @@ export function Input({
       {leading}
       <TextInput
         keyboardAppearance="dark"
+        maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         style={[inputStyles.text, props.multiline && styles.multiline]}

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { type Action, useAsyncAction } from '@/hooks/use-async-action';
@@ -8,8 +8,9 @@ import { Text } from './text';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
+  /** Limited to two lines in a pressable row, whose destination shows all of it. */
   title: string;
-  subtitle?: string | null;
+  subtitle?: string | ReactElement | null;
   /** Usually an `IconTile` or `InitialsTile`. */
   leading?: ReactNode;
   /** Static content such as an amount or a badge. A pressable row defaults to a chevron. */
@@ -33,8 +34,12 @@ export function ListRow({
     <>
       {leading}
       <Column gap="none" isFlexible>
-        <Text variant="label">{title}</Text>
-        {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
+        <Text variant="label" numberOfLines={onPress ? 2 : undefined}>
+          {title}
+        </Text>
+        {isValidElement(subtitle)
+          ? subtitle
+          : Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
       </Column>
       {isPending ? <ActivityIndicator color={colors.accent} aria-hidden /> : trailing}
       {hasChevron && !isPending && <Icon name="chevron-right" color={colors.textMuted} />}

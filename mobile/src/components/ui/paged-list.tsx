@@ -40,6 +40,7 @@ export function PagedList<Item extends { id: string }>({
   shape,
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl();
+  const paddingTop = toolbar ? spacing.md : spacing.lg;
   const paddingBottom = spacing.md + useBottomInset();
 
   function loadNextPage(): void {
@@ -77,7 +78,7 @@ export function PagedList<Item extends { id: string }>({
             keyboardDismissMode="on-drag"
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
-            contentContainerStyle={[styles.content, { paddingBottom }]}
+            contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
           />
         )
       }
@@ -101,6 +102,6 @@ export function PagedList<Item extends { id: string }>({
 
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
-  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  content: { paddingHorizontal: spacing.lg },
   item: { paddingBottom: spacing.md },
 });

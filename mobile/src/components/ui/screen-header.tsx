@@ -2,10 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, readableWidth, sizes, spacing } from '@/constants/theme';
+import { colors, maxFontScales, readableWidth, sizes, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
 import { Text } from './text';
+
+const LAYOUTS = {
+  regular: { rootVariant: 'title', variant: 'section', titleGap: 'md', actionGap: 'sm' },
+  narrow: { rootVariant: 'headline', variant: 'label', titleGap: 'sm', actionGap: 'xs' },
+} as const;
 
 export interface ScreenHeaderProps {
   title: string;
@@ -27,30 +33,36 @@ export function ScreenHeader({
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const layout = useIsNarrowWindow() ? LAYOUTS.narrow : LAYOUTS.regular;
   return (
     <View style={[styles.container, { paddingTop: insets.top }]}>
       <Column style={styles.content}>
-        <Row style={styles.titleRow}>
+        <Row gap={layout.titleGap} style={styles.titleRow}>
           {!isRoot && (
             <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
           )}
           <Column gap="none" isFlexible>
             <Text
-              variant={isRoot ? 'title' : 'section'}
+              variant={isRoot ? layout.rootVariant : layout.variant}
               role="heading"
-              numberOfLines={isRoot ? 2 : 1}
+              numberOfLines={2}
+              maxFontSizeMultiplier={maxFontScales.header}
             >
               {title}
             </Text>
             {typeof subtitle === 'string' ? (
-              <Text variant="caption" numberOfLines={1}>
+              <Text
+                variant="caption"
+                numberOfLines={1}
+                maxFontSizeMultiplier={maxFontScales.header}
+              >
                 {subtitle}
               </Text>
             ) : (
               subtitle
             )}
           </Column>
-          <Row gap="sm">{actions}</Row>
+          <Row gap={layout.actionGap}>{actions}</Row>
         </Row>
         {children}
       </Column>

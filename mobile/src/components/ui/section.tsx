@@ -7,17 +7,21 @@ import { Text } from './text';
 
 interface SectionProps {
   title: string;
+  subtitle?: string;
   action?: Pick<ButtonProps, 'label' | 'accessibilityLabel' | 'onPress'>;
   children?: ReactNode;
 }
 
-export function Section({ title, action, children }: SectionProps): ReactElement {
+export function Section({ title, subtitle, action, children }: SectionProps): ReactElement {
   return (
     <Column style={styles.section}>
       <Row>
-        <Text variant="section" role="heading" isFlexible>
-          {title}
-        </Text>
+        <Column gap="none" isFlexible>
+          <Text variant="section" role="heading">
+            {title}
+          </Text>
+          {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
+        </Column>
         {action && (
           <View style={styles.action}>
             <Button variant="link" isCompact {...action} />

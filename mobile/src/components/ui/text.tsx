@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
-import { colors, typography } from '@/constants/theme';
+import { colors, maxFontScales, typography } from '@/constants/theme';
 
 interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
@@ -21,7 +21,7 @@ export function Text({
 }: TextProps): ReactElement {
   return (
     <NativeText
-      maxFontSizeMultiplier={1.6}
+      maxFontSizeMultiplier={maxFontScales.content}
       style={[
         typography[variant],
         { color },

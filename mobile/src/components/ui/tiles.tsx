@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, getTint, radii, sizes } from '@/constants/theme';
+import { colors, getTint, maxFontScales, radii, sizes } from '@/constants/theme';
 import { getInitials } from '@/lib/text';
 import { SolidIcon } from './icon';
 import { Text } from './text';
@@ -27,7 +27,7 @@ export function InitialsTile({ name }: { name: string }): ReactElement {
     INITIALS_COLORS[(name.charCodeAt(0) + name.length) % INITIALS_COLORS.length] ?? colors.accent;
   return (
     <View style={[styles.tile, { backgroundColor: getTint(color) }]} aria-hidden>
-      <Text variant="label" color={color} maxFontSizeMultiplier={1.1}>
+      <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScales.tile}>
         {getInitials(name)}
       </Text>
     </View>

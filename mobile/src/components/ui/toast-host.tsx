@@ -1,15 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useKeyboardState } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radii, spacing } from '@/constants/theme';
 import { Icon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
-
-/** Clears an action bar or the tab bar. */
-const BOTTOM_OFFSET = 88;
 
 function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
   const isSuccess = type === 'success';
@@ -24,18 +20,14 @@ function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): Re
   );
 }
 
-/** Lets touches through, so that a toast never blocks the control beneath it. */
+/** Shows toasts over the header, clear of the keyboard and the action bar. Touches pass through. */
 export function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
-  // The toast's own `avoidKeyboard` works only on iOS.
-  const keyboardHeight = useKeyboardState((state) => (state.isVisible ? state.height : 0));
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
       <Toast
         config={{ success: renderToast, error: renderToast }}
-        position="bottom"
-        bottomOffset={Math.max(insets.bottom, keyboardHeight) + BOTTOM_OFFSET}
-        avoidKeyboard={false}
+        topOffset={insets.top + spacing.sm}
         swipeable={false}
       />
     </View>
@@ -45,7 +37,9 @@ export function ToastHost(): ReactElement {
 const styles = StyleSheet.create({
   host: { pointerEvents: 'none', overflow: 'hidden' },
   toast: {
-    maxWidth: '90%',
+    width: '94%',
+    maxWidth: 420,
+    minHeight: 58,
     pointerEvents: 'none',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,

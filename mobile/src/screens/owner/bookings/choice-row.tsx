@@ -1,10 +1,9 @@
 import { type ReactElement, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { FieldError } from '@/components/form/field-frame';
 import { ListRow } from '@/components/ui/list-row';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
-import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
-import { colors, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 
 interface ChoiceRowProps {
   /** The sheet's title, and the row's while no item is selected. */
@@ -30,22 +29,13 @@ export function ChoiceRow({
     <>
       <ListRow
         title={selectedItem?.title ?? prompt}
-        subtitle={selectedItem?.subtitle}
+        subtitle={errorMessage ? <FieldError message={errorMessage} /> : selectedItem?.subtitle}
         leading={<IconTile icon={icon} color={errorMessage ? colors.danger : colors.accent} />}
         onPress={onPress ?? (() => setIsSheetOpen(true))}
       />
-      {Boolean(errorMessage) && (
-        <Text variant="caption" color={colors.danger} role="alert" style={styles.error}>
-          {errorMessage}
-        </Text>
-      )}
       {isSheetOpen && (
         <MenuSheet title={prompt} items={items} onClose={() => setIsSheetOpen(false)} />
       )}
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  error: { paddingBottom: spacing.md },
-});
