@@ -1,4 +1,5 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
+import { BATCH_ROW_COUNT } from '../src/imports/record-parser.js';
 import { createCustomer } from './factories/customers.js';
 import { createGarage } from './factories/garages.js';
 import { importFile } from './factories/imports.js';
@@ -35,6 +36,34 @@ it('merges the rows of one phone number into a customer with several vehicles', 
     { plate: 'KLPT554', odometer: null },
     { plate: 'ZX98YW', odometer: 101_250, odometerUnit: 'km' },
   ]);
+});
+
+describe("an email in a customer's later row", () => {
+  const otherRows = Array.from(
+    { length: BATCH_ROW_COUNT },
+    (_, index) => `Ann,${4_162_000_000 + index},`,
+  );
+  const content = [
+    'Name,Phone,Email',
+    'Mei,6475550121,',
+    ...otherRows,
+    'Mei,6475550121,mei@example.com',
+  ].join('\n');
+
+  async function importEmail() {
+    await importCustomers(content);
+    return (await listAllItems(admin, '/customers', { search: 'mei' }))[0].email;
+  }
+
+  it('is added to a new customer', async () => {
+    expect(await importEmail()).toBe('mei@example.com');
+  });
+
+  it('leaves an existing customer unchanged', async () => {
+    await createCustomer(admin, { name: 'Mei', phone: '6475550121' });
+
+    expect(await importEmail()).toBeNull();
+  });
 });
 
 it('takes the odometer unit from the header', async () => {

@@ -1,4 +1,4 @@
-import { strToU8, zipSync } from 'fflate';
+import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
 import { beforeEach, expect, it } from 'vitest';
 import writeXlsxFile from 'write-excel-file/node';
 import { createGarage } from './factories/garages.js';
@@ -52,6 +52,20 @@ it('reads the first header after a byte order mark', async () => {
   const parts = await importParts('\ufeffsku,name,qty\n00417,"Pad set, front",4');
 
   expect(parts).toMatchObject([{ sku: '00417', name: 'Pad set, front', qty: 4 }]);
+});
+
+it('reports a formula error in a workbook cell', async () => {
+  const rows = [
+    ['SKU', 'Name', 'Price'],
+    ['A', 'Bulb', 77],
+  ];
+  const entries = unzipSync(await writeXlsxFile(rows).toBuffer());
+  const sheetPath = 'xl/worksheets/sheet1.xml';
+  entries[sheetPath] = strToU8(strFromU8(entries[sheetPath]).replace('><v>77<', ' t="e"><v>#N/A<'));
+
+  const { problems } = await importFile(admin, 'parts', zipSync(entries));
+
+  expect(problems).toEqual([{ line: 2, field: 'price', cause: 'invalid', value: '#N/A' }]);
 });
 
 it('records one stock move for a file that is imported twice', async () => {

@@ -1,9 +1,10 @@
-import { runInBatches } from '../common/database/batches.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { createSearchText } from './customers.repository.js';
 import type { CustomerInput } from './customers.schemas.js';
 
-const MIN_ANALYZE_ROW_COUNT = 1000;
+export type ImportedCustomer = CustomerInput & { searchText: string };
+
+const INPUT = `json_to_recordset($2) AS input (name text, phone text, email text, address text,
+  "isSmsRefused" boolean, "searchText" text)`;
 
 const SELECT_BY_PHONE = `SELECT id FROM customers
   WHERE garage_id = $1 AND phone = ANY ($2) AND NOT is_phone_unconfirmed`;
@@ -29,32 +30,46 @@ export async function lockLinkedCustomersByPhone(
   return customers.map((customer) => customer.id);
 }
 
-/** Returns the number of inserted customers. */
-export async function insertMissingCustomers(
-  client: DatabaseClient,
-  garageId: string,
-  customers: CustomerInput[],
-): Promise<number> {
-  // Two imports that insert the same phone numbers in a different order would deadlock.
+/** Serializes a garage's imports, which would deadlock on the same phones in a different order. */
+export async function lockCustomerImport(client: DatabaseClient, garageId: string): Promise<void> {
   await client.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
     `customer-import:${garageId}`,
   ]);
-  const insertedCount = await runInBatches(
-    customers,
-    (customer) => ({ ...customer, searchText: createSearchText(customer.name, customer.phone) }),
-    (json) =>
-      client.executeStatement(
-        `INSERT INTO customers (garage_id, name, phone, email, address, is_sms_refused, search_text)
-       SELECT $1, * FROM json_to_recordset($2) AS input (name text, phone text, email text,
-         address text, "isSmsRefused" boolean, "searchText" text)
-       ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING`,
-        [garageId, json],
-      ),
+}
+
+/** Returns the inserted customers. */
+export function insertMissingCustomers(
+  client: DatabaseClient,
+  garageId: string,
+  customers: ImportedCustomer[],
+): Promise<{ phone: string }[]> {
+  return client.queryRows(
+    `INSERT INTO customers (garage_id, name, phone, email, address, is_sms_refused, search_text)
+     SELECT $1, * FROM ${INPUT}
+     ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING
+     RETURNING phone`,
+    [garageId, JSON.stringify(customers)],
   );
-  if (insertedCount >= MIN_ANALYZE_ROW_COUNT) {
-    // With statistics that show an empty garage, each vehicle's foreign key check scans all of
-    // the garage's customers.
-    await client.executeStatement('ANALYZE customers (garage_id)');
-  }
-  return insertedCount;
+}
+
+export async function updateContactDetails(
+  client: DatabaseClient,
+  garageId: string,
+  customers: ImportedCustomer[],
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE customers
+     SET email = input.email, address = input.address, is_sms_refused = "isSmsRefused"
+     FROM ${INPUT}
+     WHERE customers.id = (
+       SELECT id FROM customers
+       WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed
+     )`,
+    [garageId, JSON.stringify(customers)],
+  );
+}
+
+/** With statistics that show an empty garage or table, each foreign key check scans its rows. */
+export async function refreshPlannerStatistics(client: DatabaseClient): Promise<void> {
+  await client.executeStatement('ANALYZE customers (garage_id), vehicles (garage_id)');
 }

@@ -15,12 +15,12 @@ const NUMBER_FORMATS = [
   {
     answer: 'point',
     groupSeparator: /[, ']/g,
-    pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(,\d\d)*([, ']\d{3})+)(\.\d+)?$/,
+    pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}(,\d\d)*([, ']\d{3})+)(\.\d+)?(E[+-]\d\d)?$/i,
   },
   {
     answer: 'comma',
     groupSeparator: /[. ']/g,
-    pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}([. ']\d{3})+)(,\d+)?$/,
+    pattern: /^[+-]?(?=.*\d)(\d*|[1-9]\d{0,2}([. ']\d{3})+)(,\d+)?(E[+-]\d\d)?$/i,
   },
 ];
 

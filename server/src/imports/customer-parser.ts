@@ -2,19 +2,34 @@ import { z } from 'zod';
 import { parsePhone } from '../common/phone.js';
 import { phoneInputSchema } from '../common/schemas.js';
 import { normalizeSearchText } from '../common/search-text.js';
-import { type CustomerInput, customerInputSchema } from '../customers/customers.schemas.js';
+import type { ImportedCustomer } from '../customers/customer-imports.repository.js';
+import { createSearchText } from '../customers/customers.repository.js';
+import { customerInputSchema } from '../customers/customers.schemas.js';
 import type { ImportedVehicle } from '../vehicles/vehicle-imports.repository.js';
 import { getMaxModelYear } from '../vehicles/vehicle-rules.js';
 import { vehicleInputSchema } from '../vehicles/vehicles.schemas.js';
 import type { CellReader } from './cell-reader.js';
 import { readTable } from './import-table.js';
 import type { ImportOptions } from './imports.schemas.js';
-import { type FileReport, parseRecords } from './record-parser.js';
+import { RecordParser } from './record-parser.js';
 import type { SheetRow } from './spreadsheet-reader.js';
 import { CUSTOMER_LAYOUT } from './table-layouts.js';
 
 const MILE_COUNTRY_CODES = ['US', 'GB'];
 const NAME_PART_FIELDS = ['firstName', 'middleName', 'lastName'] as const;
+
+export interface CustomerRecord {
+  customer: ImportedCustomer;
+  vehicle?: ImportedVehicle;
+}
+
+/** `parser` fills the two collections as it parses the rows. */
+export interface CustomerFile {
+  parser: RecordParser<CustomerRecord>;
+  customersByPhone: Map<string, ImportedCustomer>;
+  /** The customers with several rows. A later row supplies the details that earlier ones lack. */
+  mergedCustomers: Set<ImportedCustomer>;
+}
 
 /** Google Contacts joins several values with ":::". */
 function getFirstValue(text: string | undefined): string | undefined {
@@ -60,15 +75,16 @@ function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): ob
 }
 
 /** Rows with the same phone number and name describe one customer with several vehicles. */
-export async function parseCustomers(
+export async function openCustomerFile(
   content: Buffer,
   options: ImportOptions,
   countryCode: string,
   now: Date,
-): Promise<{ report: FileReport; customers: CustomerInput[]; vehicles: ImportedVehicle[] }> {
-  const customersByPhone = new Map<string, CustomerInput>();
-  const vehiclesByKey = new Map<string, ImportedVehicle>();
-  const report = await parseRecords(await readTable(content, CUSTOMER_LAYOUT), options, {
+): Promise<CustomerFile> {
+  const customersByPhone = new Map<string, ImportedCustomer>();
+  const mergedCustomers = new Set<ImportedCustomer>();
+  const vehicleKeys = new Set<string>();
+  const parser = new RecordParser(await readTable(content, CUSTOMER_LAYOUT), options, {
     schema: customerInputSchema.extend({
       phone: phoneInputSchema.transform((text) => findPhone(text, countryCode)).pipe(z.string()),
       isSmsRefused: z.stringbool().default(false),
@@ -85,32 +101,30 @@ export async function parseCustomers(
       isSmsRefused: reader.readText(row, 'isSmsRefused'),
       vehicle: readVehicle(reader, row, countryCode),
     }),
-    collectRecord({ vehicle, ...values }) {
-      const { phone } = values;
-      const customer = customersByPhone.get(phone) ?? values;
-      if (
-        customer.name !== values.name &&
-        normalizeSearchText(customer.name) !== normalizeSearchText(values.name)
-      ) {
-        return 'phone';
+    createRecord({ name, phone, email, address, isSmsRefused, vehicle }) {
+      let customer = customersByPhone.get(phone);
+      if (customer && normalizeSearchText(customer.name) !== normalizeSearchText(name)) {
+        return { duplicateField: 'phone' };
       }
       if (vehicle) {
         const key = `${phone} ${vehicle.plate}`;
-        if (vehiclesByKey.has(key)) {
-          return 'plate';
+        if (vehicleKeys.has(key)) {
+          return { duplicateField: 'plate' };
         }
-        vehiclesByKey.set(key, { phone, ...vehicle });
+        vehicleKeys.add(key);
       }
-      customer.email ??= values.email;
-      customer.address ??= values.address;
-      customer.isSmsRefused ||= values.isSmsRefused;
-      customersByPhone.set(phone, customer);
-      return undefined;
+      if (customer) {
+        customer.email ??= email;
+        customer.address ??= address;
+        customer.isSmsRefused ||= isSmsRefused;
+        mergedCustomers.add(customer);
+      } else {
+        const searchText = createSearchText(name, phone);
+        customer = { name, phone, email, address, isSmsRefused, searchText };
+        customersByPhone.set(phone, customer);
+      }
+      return { record: { customer, vehicle: vehicle && { phone, ...vehicle } } };
     },
   });
-  return {
-    report,
-    customers: [...customersByPhone.values()],
-    vehicles: [...vehiclesByKey.values()],
-  };
+  return { parser, customersByPhone, mergedCustomers };
 }

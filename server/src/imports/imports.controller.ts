@@ -3,6 +3,7 @@ import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorato
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns } from '../common/decorators.js';
 import { AcceptsFile, FileContent } from '../common/file-upload.js';
+import { CustomerImportsService } from './customer-imports.service.js';
 import { MAX_FILE_MEGABYTES } from './import-limits.js';
 import {
   type GarageImportQuery,
@@ -16,7 +17,10 @@ import { ImportsService } from './imports.service.js';
 
 @Controller()
 export class ImportsController {
-  constructor(private readonly importsService: ImportsService) {}
+  constructor(
+    private readonly customerImportsService: CustomerImportsService,
+    private readonly importsService: ImportsService,
+  ) {}
 
   @Post('imports/customers')
   @Audience('admin')
@@ -27,7 +31,7 @@ export class ImportsController {
     @FileContent() content: Buffer,
     @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery,
   ): Promise<ImportResult> {
-    return this.importsService.importCustomers(staff, content, query);
+    return this.customerImportsService.importCustomers(staff, content, query);
   }
 
   @Post('imports/parts')

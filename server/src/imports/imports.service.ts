@@ -3,13 +3,7 @@ import { requireLocationInScope, type Staff } from '../common/access/session.js'
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import {
-  countExistingCustomers,
-  insertMissingCustomers,
-  lockLinkedCustomersByPhone,
-} from '../customers/customer-imports.repository.js';
 import { countExistingParts, insertMissingParts } from '../inventory/part-imports.repository.js';
-import { LinkingService } from '../linking/linking.service.js';
 import { publishChange } from '../live/live.repository.js';
 import { listLocationsById } from '../locations/locations.repository.js';
 import { lockVehicleHistory } from '../reminders/due-check.repository.js';
@@ -19,13 +13,8 @@ import {
   countMissingLogEntries,
   insertMissingLogEntries,
 } from '../service-records/log-entry-imports.repository.js';
-import {
-  countExistingVehicles,
-  insertMissingVehicles,
-  insertRecordReadings,
-} from '../vehicles/vehicle-imports.repository.js';
+import { insertRecordReadings } from '../vehicles/vehicle-imports.repository.js';
 import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
-import { parseCustomers } from './customer-parser.js';
 import type { GarageImportQuery, ImportResult, LogImportQuery } from './imports.schemas.js';
 import { parseLogEntries } from './log-entry-parser.js';
 import { parseParts } from './part-parser.js';
@@ -37,42 +26,7 @@ export class ImportsService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly dueCheckService: DueCheckService,
-    private readonly linkingService: LinkingService,
   ) {}
-
-  async importCustomers(
-    staff: Staff,
-    content: Buffer,
-    query: GarageImportQuery,
-  ): Promise<ImportResult> {
-    const { garageId } = staff;
-    const [location] = await listLocationsById(this.database, [
-      requireLocationInScope(staff, query.locationId),
-    ]);
-    const { countryCode } = requireFound(location, 'Location');
-    const now = this.clock.getCurrentTime();
-    const { report, customers, vehicles } = await parseCustomers(content, query, countryCode, now);
-    const phones = customers.map((customer) => customer.phone);
-    const counts = query.dryRun
-      ? {
-          createdCount:
-            customers.length - (await countExistingCustomers(this.database, garageId, phones)),
-          createdVehicleCount:
-            vehicles.length - (await countExistingVehicles(this.database, garageId, vehicles)),
-        }
-      : await this.database.runTransaction(async (client) => {
-          const createdCount = await insertMissingCustomers(client, garageId, customers);
-          const createdVehicleCount = await insertMissingVehicles(client, garageId, vehicles, now);
-          await this.linkingService.linkCustomersByPhone(client, phones);
-          await this.linkingService.linkVehicles(
-            client,
-            await lockLinkedCustomersByPhone(client, garageId, phones),
-          );
-          await publishChange(client, 'customer', garageId, [garageId]);
-          return { createdCount, createdVehicleCount };
-        });
-    return { ...report, ...counts, existingCount: customers.length - counts.createdCount };
-  }
 
   async importParts(
     staff: Staff,

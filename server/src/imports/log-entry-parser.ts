@@ -5,7 +5,7 @@ import { serviceRecordInputSchema } from '../service-records/service-records.sch
 import { type OdometerUnit, odometerUnitSchema } from '../vehicles/vehicles.schemas.js';
 import { readTable } from './import-table.js';
 import type { LogImportQuery } from './imports.schemas.js';
-import { type FileReport, parseRecords } from './record-parser.js';
+import { type FileReport, RecordParser } from './record-parser.js';
 import { LOG_ENTRY_LAYOUT } from './table-layouts.js';
 
 export async function parseLogEntries(
@@ -16,8 +16,8 @@ export async function parseLogEntries(
 ): Promise<{ report: FileReport; entries: ImportedLogEntry[] }> {
   const { timeZone = 'UTC' } = query;
   const today = getCalendarDate(now, timeZone);
-  const entriesByKey = new Map<string, ImportedLogEntry>();
-  const report = await parseRecords(await readTable(content, LOG_ENTRY_LAYOUT), query, {
+  const entryKeys = new Set<string>();
+  const parser = new RecordParser(await readTable(content, LOG_ENTRY_LAYOUT), query, {
     schema: serviceRecordInputSchema
       .pick({ odometer: true, description: true, cost: true })
       .extend({
@@ -33,17 +33,17 @@ export async function parseLogEntries(
       odometer: reader.readInteger(row, 'odometer'),
       odometerUnit: reader.readOdometerUnit(row, defaultUnit),
     }),
-    collectRecord(entry) {
+    createRecord(entry) {
       const key = JSON.stringify(entry);
-      if (entriesByKey.has(key)) {
-        return 'description';
+      if (entryKeys.has(key)) {
+        return { duplicateField: 'description' };
       }
-      entriesByKey.set(key, {
-        ...entry,
-        readAt: min([now, getInstant(entry.date, '23:59', timeZone)]),
-      });
-      return undefined;
+      entryKeys.add(key);
+      return {
+        record: { ...entry, readAt: min([now, getInstant(entry.date, '23:59', timeZone)]) },
+      };
     },
   });
-  return { report, entries: [...entriesByKey.values()] };
+  const entries = await parser.parseAllRows();
+  return { report: parser.createReport(), entries };
 }

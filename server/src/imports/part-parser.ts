@@ -5,7 +5,7 @@ import { type PartInput, partInputSchema } from '../inventory/parts.schemas.js';
 import type { Location } from '../locations/locations.schemas.js';
 import { type ImportTable, readTable } from './import-table.js';
 import type { GarageImportQuery } from './imports.schemas.js';
-import { type FileReport, parseRecords } from './record-parser.js';
+import { type FileReport, RecordParser } from './record-parser.js';
 import { PART_LAYOUT } from './table-layouts.js';
 
 /** False for the list of one location, and for a "Location" column that holds shelf names. */
@@ -27,8 +27,8 @@ export async function parseParts(
   if (!coversSeveralLocations(table, idsByName)) {
     table.indexesByField.delete('location');
   }
-  const partsByKey = new Map<string, PartInput>();
-  const report = await parseRecords(table, query, {
+  const partKeys = new Set<string>();
+  const parser = new RecordParser(table, query, {
     schema: partInputSchema.omit({ locationId: true }).extend({
       location: z.string(),
       qty: createDecimalSchema(-MAX_QUANTITY, MAX_QUANTITY, 3),
@@ -47,14 +47,15 @@ export async function parseParts(
         minQty: reader.readDecimal(row, 'minQty') ?? 0,
       };
     },
-    collectRecord({ location: locationId, ...part }) {
+    createRecord({ location: locationId, ...part }) {
       const key = `${locationId} ${part.sku.toLowerCase()}`;
-      if (partsByKey.has(key)) {
-        return 'sku';
+      if (partKeys.has(key)) {
+        return { duplicateField: 'sku' };
       }
-      partsByKey.set(key, { locationId, ...part });
-      return undefined;
+      partKeys.add(key);
+      return { record: { locationId, ...part } };
     },
   });
-  return { report, parts: [...partsByKey.values()] };
+  const parts = await parser.parseAllRows();
+  return { report: parser.createReport(), parts };
 }

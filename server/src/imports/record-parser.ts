@@ -11,10 +11,12 @@ import {
   type ImportResult,
   MAX_PROBLEM_COUNT,
 } from './imports.schemas.js';
+import { findShiftedRows } from './row-alignment.js';
 import type { SheetRow } from './spreadsheet-reader.js';
 
-/** Other requests run between two batches. */
-const BATCH_ROW_COUNT = 250;
+export const BATCH_ROW_COUNT = 1000;
+/** The event loop runs after this many rows, so that other requests and queries proceed. */
+const YIELD_ROW_COUNT = 25;
 const MAX_EXCERPT_LENGTH = 60;
 
 export type FileReport = Omit<
@@ -22,12 +24,14 @@ export type FileReport = Omit<
   'createdCount' | 'createdVehicleCount' | 'existingCount'
 >;
 
-interface RecordHandler<Values> {
+type RowProblem = Pick<ImportProblem, 'cause' | 'field'>;
+
+interface RowHandler<Values, ParsedRecord> {
   /** The keys of its leaves are `ImportField`s. */
   schema: z.ZodType<Values>;
   readValues(reader: CellReader, row: SheetRow): unknown;
-  /** Keeps a valid row, or returns the field that an earlier, different row already uses. */
-  collectRecord(values: Values): ImportField | undefined;
+  /** Returns only `duplicateField` when an earlier row already uses that field's value. */
+  createRecord(values: Values): { record?: ParsedRecord; duplicateField?: ImportField };
 }
 
 function getProblemCause(issue: z.core.$ZodIssue): ImportProblem['cause'] {
@@ -42,26 +46,10 @@ function getProblemCause(issue: z.core.$ZodIssue): ImportProblem['cause'] {
     : 'invalid';
 }
 
-function parseRow<Values>(
-  table: ImportTable,
-  reader: CellReader,
-  row: SheetRow,
-  handler: RecordHandler<Values>,
-): Pick<ImportProblem, 'cause' | 'field'>[] {
-  if (row.hasUnclosedQuote) {
-    return [{ cause: 'unclosed_quote' }];
-  }
-  // Even an empty extra cell can mean that an unquoted decimal comma has shifted the columns.
-  if (row.cells.length > table.headers.length) {
-    return [{ cause: 'extra_cells' }];
-  }
-  const result = handler.schema.safeParse(handler.readValues(reader, row), { reportInput: true });
-  if (result.success) {
-    const field = handler.collectRecord(result.data);
-    return field ? [{ cause: 'duplicate', field }] : [];
-  }
+/** Returns one problem per invalid field. */
+function listFieldProblems(reader: CellReader, row: SheetRow, error: z.ZodError): RowProblem[] {
   const causesByField = new Map<ImportField, ImportProblem['cause']>();
-  for (const issue of result.error.issues) {
+  for (const issue of error.issues) {
     const field = importFieldSchema.parse(issue.path.at(-1));
     if (!causesByField.has(field)) {
       causesByField.set(field, reader.readText(row, field) ? getProblemCause(issue) : 'missing');
@@ -91,34 +79,88 @@ function describeColumns({
   };
 }
 
-/** Passes each valid row to `handler`. An unanswered question is an error unless `dryRun` is set. */
-export async function parseRecords<Values>(
-  table: ImportTable,
-  options: ImportOptions,
-  handler: RecordHandler<Values>,
-): Promise<FileReport> {
-  const reader = new CellReader(table, options);
-  const problems: ImportProblem[] = [];
-  let rejectedRowCount = 0;
-  for (const [index, row] of table.rows.entries()) {
-    const rowProblems = parseRow(table, reader, row, handler);
-    rejectedRowCount += rowProblems.length > 0 ? 1 : 0;
-    for (const { cause, field } of rowProblems.slice(0, MAX_PROBLEM_COUNT - problems.length)) {
-      const text = (field && reader.readText(row, field)) ?? '';
-      problems.push({ line: row.line, cause, field, value: text.slice(0, MAX_EXCERPT_LENGTH) });
-    }
-    if (index % BATCH_ROW_COUNT === 0) {
-      await setImmediate();
+/** Converts the valid rows of a table to records, and collects the problems of the others. */
+export class RecordParser<ParsedRecord, Values = unknown> {
+  private readonly reader: CellReader;
+  private readonly shiftedRows: Set<SheetRow>;
+  private readonly problems: ImportProblem[] = [];
+  private rejectedRowCount = 0;
+
+  constructor(
+    private readonly table: ImportTable,
+    private readonly options: ImportOptions,
+    private readonly handler: RowHandler<Values, ParsedRecord>,
+  ) {
+    this.reader = new CellReader(table, options);
+    this.shiftedRows = findShiftedRows(table);
+  }
+
+  async *parseBatches(): AsyncGenerator<ParsedRecord[]> {
+    const { rows } = this.table;
+    for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
+      yield await this.parseRows(rows.slice(index, index + BATCH_ROW_COUNT));
     }
   }
-  const questions = [...reader.questions.values()];
-  if (questions[0] && !options.dryRun) {
-    const { parameter, value, line } = questions[0];
-    throw new FieldError(
-      'AMBIGUOUS_IMPORT',
-      parameter,
-      `Required, because "${value}" on line ${line} is ambiguous`,
-    );
+
+  parseAllRows(): Promise<ParsedRecord[]> {
+    return this.parseRows(this.table.rows);
   }
-  return { ...describeColumns(table), questions, problems, rejectedRowCount };
+
+  /** Covers the rows that have been parsed. */
+  createReport(): FileReport {
+    const { problems, rejectedRowCount } = this;
+    const questions = [...this.reader.questions.values()];
+    return { ...describeColumns(this.table), questions, problems, rejectedRowCount };
+  }
+
+  /** An unanswered question is an error unless `dryRun` is set. */
+  private async parseRows(rows: SheetRow[]): Promise<ParsedRecord[]> {
+    const records: ParsedRecord[] = [];
+    for (const [index, row] of rows.entries()) {
+      const result = this.parseRow(row);
+      if ('record' in result) {
+        records.push(result.record);
+      } else {
+        this.rejectRow(row, result.problems);
+      }
+      if (index % YIELD_ROW_COUNT === 0) {
+        await setImmediate();
+      }
+    }
+    const [question] = this.reader.questions.values();
+    if (question && !this.options.dryRun) {
+      const message = `Required, because "${question.value}" on line ${question.line} is ambiguous`;
+      throw new FieldError('AMBIGUOUS_IMPORT', question.parameter, message);
+    }
+    return records;
+  }
+
+  private parseRow(row: SheetRow): { record: ParsedRecord } | { problems: RowProblem[] } {
+    if (row.hasUnclosedQuote) {
+      return { problems: [{ cause: 'unclosed_quote' }] };
+    }
+    if (this.shiftedRows.has(row)) {
+      return { problems: [{ cause: 'extra_cells' }] };
+    }
+    const values = this.handler.readValues(this.reader, row);
+    const validation = this.handler.schema.safeParse(values, { reportInput: true });
+    if (!validation.success) {
+      return { problems: listFieldProblems(this.reader, row, validation.error) };
+    }
+    const { record, duplicateField } = this.handler.createRecord(validation.data);
+    return record ? { record } : { problems: [{ cause: 'duplicate', field: duplicateField }] };
+  }
+
+  private rejectRow(row: SheetRow, problems: RowProblem[]): void {
+    this.rejectedRowCount += 1;
+    for (const { cause, field } of problems.slice(0, MAX_PROBLEM_COUNT - this.problems.length)) {
+      const text = (field && this.reader.readText(row, field)) ?? '';
+      this.problems.push({
+        line: row.line,
+        cause,
+        field,
+        value: text.slice(0, MAX_EXCERPT_LENGTH),
+      });
+    }
+  }
 }

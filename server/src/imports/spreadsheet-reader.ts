@@ -5,12 +5,8 @@ import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
 import { ApiError } from '../common/errors/api-error.js';
 import { unescapeCell } from '../common/spreadsheet-text.js';
-import {
-  enforceLimit,
-  enforceWorkbookLimits,
-  MAX_HEADING_ROW_COUNT,
-  MAX_ROW_COUNT,
-} from './import-limits.js';
+import { enforceLimit, MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT } from './import-limits.js';
+import { prepareWorkbook } from './workbook-archive.js';
 
 const SAMPLE_BYTES = 32 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -23,6 +19,9 @@ export type Cell = string | number;
 export interface SheetRow {
   line: number;
   cells: Cell[];
+  /** This and the following properties exist only in a CSV file. */
+  delimiter?: string;
+  hasSpaceAfterDelimiter?: boolean;
   hasUnclosedQuote?: boolean;
 }
 
@@ -52,8 +51,7 @@ function convertWorkbookCell(value: unknown): Cell {
 }
 
 async function readWorkbook(content: Buffer): Promise<SheetRow[][]> {
-  enforceWorkbookLimits(content);
-  const sheets = await readXlsxFile(new Uint8Array(content).buffer);
+  const sheets = await readXlsxFile(new Uint8Array(prepareWorkbook(content)).buffer);
   return sheets.map(({ data }) =>
     data
       .map((values, index) => ({ line: index + 1, cells: values.map(convertWorkbookCell) }))
@@ -89,8 +87,13 @@ function readCsv(content: Buffer): SheetRow[] {
     fastMode: false,
     step({ data, errors }) {
       line += 1;
-      const cells = data.map((cell) => normalizeText(unescapeCell(cell)));
-      const row = { line, cells, hasUnclosedQuote: errors.length > 0 };
+      const row = {
+        line,
+        cells: data.map((cell) => normalizeText(unescapeCell(cell))),
+        delimiter,
+        hasSpaceAfterDelimiter: data.some((cell, index) => index > 0 && /^ +\S/.test(cell)),
+        hasUnclosedQuote: errors.length > 0,
+      };
       if (hasContent(row)) {
         rows.push(row);
         enforceLimit(rows.length - MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT, 'rows');

@@ -1,4 +1,3 @@
-import { runInBatches } from '../common/database/batches.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { normalizeSearchText } from '../common/search-text.js';
 import type { NewVehicle } from './vehicles.schemas.js';
@@ -21,15 +20,10 @@ export function countExistingVehicles(
   garageId: string,
   vehicles: ImportedVehicle[],
 ): Promise<number> {
-  return runInBatches(
-    vehicles,
-    ({ phone, plate }) => ({ phone, plate }),
-    (json) =>
-      client.executeStatement(
-        `SELECT ${FROM_INPUT}
-       JOIN vehicles ON garage_customer_id = customer_id AND vehicles.plate = input.plate`,
-        [garageId, json],
-      ),
+  return client.executeStatement(
+    `SELECT ${FROM_INPUT}
+     JOIN vehicles ON garage_customer_id = customer_id AND vehicles.plate = input.plate`,
+    [garageId, JSON.stringify(vehicles.map(({ phone, plate }) => ({ phone, plate })))],
   );
 }
 
@@ -40,29 +34,28 @@ export function insertMissingVehicles(
   vehicles: ImportedVehicle[],
   now: Date,
 ): Promise<number> {
-  return runInBatches(
-    vehicles,
-    (vehicle) => ({ ...vehicle, searchText: normalizeSearchText(vehicle.plate) }),
-    (json) =>
-      client.executeStatement(
-        `WITH candidates AS (SELECT gen_random_uuid() AS id, * ${FROM_INPUT}),
-       inserted AS (
-         INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
-           year, vin, odometer_unit)
-         SELECT id, $1, customer_id, plate, "searchText", make, model, year, vin, "odometerUnit"
-         FROM candidates
-         ON CONFLICT (garage_customer_id, plate) DO NOTHING
-         RETURNING id
-       ),
-       readings AS (
-         INSERT INTO odometer_readings (vehicle_id, read_at, value, unit)
-         SELECT id, $3, odometer, "odometerUnit"
-         FROM inserted JOIN candidates USING (id)
-         WHERE odometer IS NOT NULL
-       )
-       SELECT FROM inserted`,
-        [garageId, json, now],
-      ),
+  const rows = vehicles.map((vehicle) => ({
+    searchText: normalizeSearchText(vehicle.plate),
+    ...vehicle,
+  }));
+  return client.executeStatement(
+    `WITH candidates AS (SELECT gen_random_uuid() AS id, * ${FROM_INPUT}),
+     inserted AS (
+       INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
+         year, vin, odometer_unit)
+       SELECT id, $1, customer_id, plate, "searchText", make, model, year, vin, "odometerUnit"
+       FROM candidates
+       ON CONFLICT (garage_customer_id, plate) DO NOTHING
+       RETURNING id
+     ),
+     readings AS (
+       INSERT INTO odometer_readings (vehicle_id, read_at, value, unit)
+       SELECT id, $3, odometer, "odometerUnit"
+       FROM inserted JOIN candidates USING (id)
+       WHERE odometer IS NOT NULL
+     )
+     SELECT FROM inserted`,
+    [garageId, JSON.stringify(rows), now],
   );
 }
 
