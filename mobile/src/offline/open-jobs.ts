@@ -68,7 +68,7 @@ async function downloadOpenRecords<Data extends { isOpen: boolean }>(
   for (const record of [...listCachedRecords(queryClient, resource), ...records]) {
     const jobId = resource.getJobId(record);
     const queryKey = createDetailKey('job', jobId, resource.name);
-    if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) >= startTime) {
+    if ((queryClient.getQueryState(queryKey)?.dataUpdatedAt ?? 0) > startTime) {
       continue;
     }
     if (recordsByJobId.has(jobId)) {
@@ -78,6 +78,17 @@ async function downloadOpenRecords<Data extends { isOpen: boolean }>(
     }
   }
   return records.length;
+}
+
+async function downloadRecord<Data>(
+  { api, queryClient }: AppRuntime,
+  resource: JobResource<Data>,
+  jobId: string,
+): Promise<void> {
+  const queryKey = createDetailKey('job', jobId, resource.name);
+  // `prefetchQuery` would reuse a pending request, whose response may predate the change.
+  await queryClient.cancelQueries({ queryKey, type: 'inactive' });
+  await queryClient.prefetchQuery({ queryKey, queryFn: () => resource.fetchRecord(api, jobId) });
 }
 
 function useResourceSync<Data extends { isOpen: boolean }>(resource: JobResource<Data>): void {
@@ -91,10 +102,7 @@ function useResourceSync<Data extends { isOpen: boolean }>(resource: JobResource
     () =>
       runtime.liveEventStore.subscribe((event) => {
         if (event?.resource === 'job') {
-          void runtime.queryClient.prefetchQuery({
-            queryKey: createDetailKey('job', event.id, resource.name),
-            queryFn: () => resource.fetchRecord(runtime.api, event.id),
-          });
+          void downloadRecord(runtime, resource, event.id);
         }
       }),
     [runtime, resource],

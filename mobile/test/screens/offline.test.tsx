@@ -32,19 +32,37 @@ async function openJobOffline() {
 }
 
 it('opens a job that was never viewed after an offline cold start', async () => {
+  await addLineItem(admin, job, { description: 'Replace thermostat' });
   const { network } = await renderApp({ account: admin });
-  await waitUntilStored(job.trackingUrl);
-  const laterJob = await createJob(admin);
-  await addLineItem(admin, laterJob, { description: 'Replace thermostat' });
   await waitUntilStored('Replace thermostat');
   await terminateApp();
   network.setOnline(false);
 
   await renderApp({ account: admin, network });
   await openTab('Jobs');
-  await pressButton(/JC-000002/);
+  await pressButton(/JC-000001/);
 
   expect(await screen.findByText('Replace thermostat')).toBeVisible();
+});
+
+it('caches a job that is created while the app is open', async () => {
+  await renderApp({ account: admin });
+  await waitUntilStored(job.trackingUrl);
+
+  const laterJob = await createJob(admin);
+
+  await waitUntilStored(laterJob.trackingUrl);
+});
+
+it('caches a change that is reported during the download of the previous change', async () => {
+  const { network, liveEventStore } = await renderApp({ account: admin });
+  await waitUntilStored(job.trackingUrl);
+  network.stallNextRequest(`/jobs/${job.id}`);
+  liveEventStore.setState({ resource: 'job', id: job.id });
+
+  await addLineItem(admin, job, { description: 'Replace thermostat' });
+
+  await waitUntilStored('Replace thermostat');
 });
 
 it('counts chained moves in the offline banner', async () => {

@@ -61,5 +61,5 @@ export async function renderApp({
   Linking.getInitialURL.mockReturnValue(path && `baylight://${path}`);
   render(<App runtime={runtime} />);
   await waitFor(() => expect(screen.queryAllByRole('heading')).not.toHaveLength(0));
-  return { network, services: runtime.services, queryClient: runtime.queryClient };
+  return { ...runtime, network };
 }

@@ -10,6 +10,10 @@ afterEach(() => {
   }
 });
 
+function stallRequest() {
+  return new Promise((_resolve, reject) => stalledRequests.push({ reject }));
+}
+
 /** The app's connection to the real server, which a test can interrupt. */
 export class TestNetwork {
   isOnline = true;
@@ -57,11 +61,20 @@ export class TestNetwork {
     });
   }
 
+  /** Leaves the next request whose URL ends with `path` pending until the test ends. */
+  stallNextRequest(path) {
+    this.sendRequest.mockImplementation((request, options) => {
+      if (!request.url.endsWith(path)) {
+        return fetch(request, options);
+      }
+      this.restoreRequests();
+      return stallRequest();
+    });
+  }
+
   /** Leaves every request pending until the test ends. */
   stallRequests() {
-    this.sendRequest.mockImplementation(
-      () => new Promise((_resolve, reject) => stalledRequests.push({ reject })),
-    );
+    this.sendRequest.mockImplementation(stallRequest);
   }
 
   restoreRequests() {
