@@ -7,6 +7,8 @@ export default defineConfig({
     env: { TZ: 'Asia/Tokyo' },
     // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
     maxWorkers: 2,
+    // No module holds state, so a worker imports the application once for all its files.
+    isolate: false,
     restoreMocks: true,
     testTimeout: 30_000,
     hookTimeout: 60_000,

@@ -38,6 +38,12 @@ jest.mock('expo-localization', () => ({
 
 Object.assign(globalThis, globalThis.nodeNetworking);
 
+// React calls this for every rendered component, and the preset's mock retains every call.
+performance.now = Date.now;
+
+// React captures a stack trace for every element. Jest raises Node's limit of 10 frames to 100.
+Error.stackTraceLimit = 10;
+
 configure({ asyncUtilTimeout: 20_000 });
 
 // Responses and WebSocket events of the real server arrive at any time, so they cannot be wrapped
