@@ -37,7 +37,7 @@ it('rejects a second customer with the same phone number', async () => {
   expect(response.body.code).toBe('DUPLICATE_CUSTOMER_PHONE');
 });
 
-it.each(['renee', 'DUBOIS', '(416) 555-0142', 'ab 12'])(
+it.each(['renee', 'DUBOIS', '(416) 555-0142', 'ab 12', 'du', 'ab', '41', 'bois'])(
   'finds a customer by "%s"',
   async (search) => {
     const customer = await createCustomer(admin, { name: 'Renée Dubois', phone: '+14165550142' });
@@ -47,6 +47,13 @@ it.each(['renee', 'DUBOIS', '(416) 555-0142', 'ab 12'])(
     expect(await listCustomerNames({ search })).toEqual(['Renée Dubois']);
   },
 );
+
+it('does not match a two-character term inside a word', async () => {
+  await createCustomer(admin, { name: 'Mei Li' });
+  await createCustomer(admin, { name: 'Olivia Collins' });
+
+  expect(await listCustomerNames({ search: 'li' })).toEqual(['Mei Li']);
+});
 
 it('pages the list by name, regardless of case and accents', async () => {
   await Promise.all(['Zoe', 'émile', 'Ann', 'Ann'].map((name) => createCustomer(admin, { name })));

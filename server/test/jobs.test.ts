@@ -92,7 +92,7 @@ describe('listing jobs', () => {
     expect(await listJobNumbers({ limit: 2 })).toEqual(['JC-000003', 'JC-000002', 'JC-000001']);
   });
 
-  it.each(['jc-000001', 'ab 12', 'renee'])('finds a job by "%s"', async (search) => {
+  it.each(['jc-000001', 'ab 12', 'renee', 'du'])('finds a job by "%s"', async (search) => {
     await createJob(admin, { customer: { name: 'Renée Dubois' }, vehicle: { plate: 'AB12CD' } });
     await createJob(admin);
 

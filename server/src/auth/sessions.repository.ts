@@ -7,10 +7,13 @@ export function findSessionByTokenHash(
   tokenHash: string,
 ): Promise<Session | undefined> {
   return client.queryOptionalRow(
-    `SELECT id, user_id,
+    {
+      name: 'find_session',
+      text: `SELECT id, user_id,
        (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = sessions.user_id) AS staff
      FROM sessions
      WHERE token_hash = $1`,
+    },
     [tokenHash],
   );
 }

@@ -2,7 +2,11 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { FieldError } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import { formatNationalPhone } from '../common/phone.js';
-import { normalizeSearchText } from '../common/search-text.js';
+import {
+  createSearchPatterns,
+  MAX_SEARCH_TEXT_LENGTH,
+  normalizeSearchText,
+} from '../common/search-text.js';
 import type { User } from '../users/users.schemas.js';
 import type {
   CustomerFields,
@@ -22,10 +26,16 @@ const rejectDuplicatePhone = mapUniqueViolation(
   new FieldError('DUPLICATE_CUSTOMER_PHONE', 'phone', 'The garage has a customer with this number'),
 );
 
-/** Includes the national form, whose trunk prefix (the 0 of 07700) is not part of E.164. */
+/**
+ * Starts with the name, by which customers are sorted. Includes the phone's national form, whose
+ * trunk prefix (the 0 of 07700) is not part of E.164, and each word of the name for short terms.
+ */
 export function createSearchText(name: string, phone: string, isPhoneUnconfirmed = false): string {
-  const parts = isPhoneUnconfirmed ? [name] : [name, phone, formatNationalPhone(phone)];
-  return parts.map(normalizeSearchText).join('!');
+  const phones = isPhoneUnconfirmed ? [] : [phone, formatNationalPhone(phone)];
+  return [name, ...phones, ...name.split(/[\s-]+/)]
+    .map(normalizeSearchText)
+    .join('!')
+    .slice(0, MAX_SEARCH_TEXT_LENGTH);
 }
 
 export async function insertCustomer(
@@ -80,6 +90,7 @@ export function listCustomers(
   garageId: string,
   { search, isServiceDue, cursor, limit }: CustomerQuery,
 ): Promise<(CustomerSummary & { searchText: string })[]> {
+  const patterns = search ? createSearchPatterns(search) : undefined;
   return client.queryRows(
     `WITH candidates AS NOT MATERIALIZED (
        SELECT id, search_text FROM customers
@@ -90,7 +101,7 @@ export function listCustomers(
         ORDER BY search_text, id LIMIT $5)
        UNION
        (SELECT id FROM candidates WHERE id IN (
-          SELECT garage_customer_id FROM vehicles WHERE garage_id = $1 AND search_text LIKE $2)
+          SELECT garage_customer_id FROM vehicles WHERE garage_id = $1 AND search_text LIKE $6)
         ORDER BY search_text, id LIMIT $5)
      )
      SELECT *,
@@ -99,7 +110,7 @@ export function listCustomers(
      JOIN matches USING (id)
      ORDER BY search_text, id
      LIMIT $5`,
-    [garageId, search && `%${search}%`, cursor?.searchText, cursor?.id, limit + 1],
+    [garageId, patterns?.customer, cursor?.searchText, cursor?.id, limit + 1, patterns?.plate],
   );
 }
 

@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { FieldError } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
-import { normalizeSearchText } from '../common/search-text.js';
+import { MAX_SEARCH_TEXT_LENGTH, normalizeSearchText } from '../common/search-text.js';
 import { publishChange } from '../live/live.repository.js';
 import type { Part, PartInput, PartQuery } from './parts.schemas.js';
 
@@ -9,15 +9,12 @@ interface PartRow extends Part {
   searchText: string;
 }
 
-/** Transliteration can lengthen text, and a B-tree entry holds about 2,700 bytes. */
-const MAX_SEARCH_FIELD_LENGTH = 900;
-
 const PART_COLUMNS = `parts.*,
   (SELECT name FROM locations WHERE id = parts.location_id) AS location_name`;
 
 export function createSearchText({ name, sku }: Pick<Part, 'name' | 'sku'>): string {
   return [name, sku]
-    .map((text) => normalizeSearchText(text).slice(0, MAX_SEARCH_FIELD_LENGTH))
+    .map((text) => normalizeSearchText(text).slice(0, MAX_SEARCH_TEXT_LENGTH / 2))
     .join(' ')
     .trim();
 }

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { createSearchPatterns } from '../common/search-text.js';
 import { type JobRow, SELECT_JOB_ROWS } from './jobs.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
 import type { Stage } from './stage-rules.js';
@@ -45,7 +46,7 @@ const NEWEST_MATCHING_JOBS = `
   SELECT * FROM jobs
   WHERE garage_id = $8 AND ${FILTER_CONDITIONS} AND (sequence_number = $9
     OR (SELECT search_text LIKE $10 FROM customers WHERE id = customer_id)
-    OR (SELECT search_text LIKE $10 FROM vehicles WHERE id = vehicle_id))
+    OR (SELECT search_text LIKE $11 FROM vehicles WHERE id = vehicle_id))
   ${PAGE_ORDER}`;
 
 async function listMatchingIds(
@@ -81,14 +82,14 @@ export async function listJobs(
       ? queryPage(JOBS_OF_MATCHES, [garageId, null, [customerId], []])
       : queryPage(NEWEST_JOBS, []);
   }
-  const pattern = `%${search}%`;
+  const patterns = createSearchPatterns(search);
   const jobNumber = search.match(JOB_NUMBER_PATTERN)?.[1];
   const [customerIds, vehicleIds] = await Promise.all([
-    listMatchingIds(client, 'customers', garageId, pattern),
-    listMatchingIds(client, 'vehicles', garageId, pattern),
+    listMatchingIds(client, 'customers', garageId, patterns.customer),
+    listMatchingIds(client, 'vehicles', garageId, patterns.plate),
   ]);
   return customerIds.length + vehicleIds.length > MAX_SPARSE_MATCH_COUNT
-    ? queryPage(NEWEST_MATCHING_JOBS, [garageId, jobNumber, pattern])
+    ? queryPage(NEWEST_MATCHING_JOBS, [garageId, jobNumber, patterns.customer, patterns.plate])
     : queryPage(JOBS_OF_MATCHES, [garageId, jobNumber, customerIds, vehicleIds]);
 }
 

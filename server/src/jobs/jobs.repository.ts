@@ -35,7 +35,11 @@ type NewJob = Pick<
 
 /** Selects `JobRow`s from `jobs`, which is the table or a common table expression of that name. */
 export const SELECT_JOB_ROWS = `
-  SELECT jobs.*, ${VEHICLE_SUMMARY_JSON} AS vehicle,
+  SELECT jobs.id, jobs.garage_id, jobs.sequence_number, jobs.number, jobs.location_id,
+    jobs.customer_id, jobs.vehicle_id, jobs.booking_id, jobs.mechanic_id, jobs.odometer_in,
+    jobs.odometer_unit, jobs.complaint, jobs.stage, jobs.is_open, jobs.is_waiting_for_parts,
+    jobs.tracking_token, jobs.promised_at, jobs.created_at, jobs.stage_changed_at, jobs.delivered_at,
+    ${VEHICLE_SUMMARY_JSON} AS vehicle,
     customers.name AS customer_name, customers.phone AS customer_phone,
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
@@ -65,7 +69,9 @@ export const SELECT_JOB_ROWS = `
 
 /** Has no scope filter: the caller has already established access to `jobId`. */
 export function getJob(client: DatabaseClient, jobId: string): Promise<JobRow> {
-  return client.queryRow(`${SELECT_JOB_ROWS} WHERE jobs.id = $1`, [jobId]);
+  return client.queryRow({ name: 'get_job', text: `${SELECT_JOB_ROWS} WHERE jobs.id = $1` }, [
+    jobId,
+  ]);
 }
 
 export function findJob(
@@ -74,7 +80,10 @@ export function findJob(
   jobId: string,
 ): Promise<JobRow | undefined> {
   return client.queryOptionalRow(
-    `${SELECT_JOB_ROWS} WHERE jobs.id = $2 AND jobs.location_id = ANY ($1)`,
+    {
+      name: 'find_job',
+      text: `${SELECT_JOB_ROWS} WHERE jobs.id = $2 AND jobs.location_id = ANY ($1)`,
+    },
     [locationIds, jobId],
   );
 }

@@ -1,5 +1,12 @@
 import type pg from 'pg';
 
+/**
+ * A named statement is planned once per connection. Name only frequent lookups by key, because the
+ * best plan of a list depends on its parameters. It must list its columns: with `*`, it fails
+ * after a migration has added one.
+ */
+type Statement = string | { name: string; text: string };
+
 function convertToCamelCase(columnName: string): string {
   return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
 }
@@ -8,24 +15,28 @@ function convertToCamelCase(columnName: string): string {
 export class DatabaseClient {
   constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
 
-  async queryRows<Row>(sql: string, values: unknown[] = []): Promise<Row[]> {
-    const result = await this.connection.query<unknown[]>({ text: sql, values, rowMode: 'array' });
+  async queryRows<Row>(statement: Statement, values: unknown[] = []): Promise<Row[]> {
+    const query = typeof statement === 'string' ? { text: statement } : statement;
+    const result = await this.connection.query<unknown[]>({ ...query, values, rowMode: 'array' });
     const keys = result.fields.map((field) => convertToCamelCase(field.name));
     return result.rows.map(
       (row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row,
     );
   }
 
-  async queryOptionalRow<Row>(sql: string, values: unknown[] = []): Promise<Row | undefined> {
-    const [row] = await this.queryRows<Row>(sql, values);
+  async queryOptionalRow<Row>(
+    statement: Statement,
+    values: unknown[] = [],
+  ): Promise<Row | undefined> {
+    const [row] = await this.queryRows<Row>(statement, values);
     return row;
   }
 
   /** For a statement that always returns a row, such as an aggregate or `INSERT ... RETURNING`. */
-  async queryRow<Row>(sql: string, values: unknown[] = []): Promise<Row> {
-    const row = await this.queryOptionalRow<Row>(sql, values);
+  async queryRow<Row>(statement: Statement, values: unknown[] = []): Promise<Row> {
+    const row = await this.queryOptionalRow<Row>(statement, values);
     if (row === undefined) {
-      throw new Error(`Expected one row, received none: ${sql}`);
+      throw new Error(`Expected one row, received none: ${JSON.stringify(statement)}`);
     }
     return row;
   }
