@@ -15,8 +15,12 @@ import {
 export class LinkingService {
   /** Links every unlinked customer with one of `phones` to the account that confirmed the number. */
   async linkCustomersByPhone(client: DatabaseClient, phones: string[]): Promise<void> {
-    await lockUsersByPhone(client, phones);
-    for (const customer of await linkCustomersToUsers(client, phones)) {
+    const users = await lockUsersByPhone(client, phones);
+    const confirmedPhones = users.filter((user) => user.isPhoneConfirmed).map((user) => user.phone);
+    if (confirmedPhones.length === 0) {
+      return;
+    }
+    for (const customer of await linkCustomersToUsers(client, confirmedPhones)) {
       await this.linkVehicles(client, [customer.id]);
       await publishChange(client, 'customer', customer.id, [customer.garageId]);
     }

@@ -37,8 +37,14 @@ export function getUser(client: DatabaseClient, userId: string): Promise<User> {
 }
 
 /** Makes a concurrent confirmation of one of `phones` commit before or after this transaction. */
-export async function lockUsersByPhone(client: DatabaseClient, phones: string[]): Promise<void> {
-  await client.executeStatement('SELECT FROM users WHERE phone = ANY ($1) FOR SHARE', [phones]);
+export function lockUsersByPhone(
+  client: DatabaseClient,
+  phones: string[],
+): Promise<Pick<User, 'phone' | 'isPhoneConfirmed'>[]> {
+  return client.queryRows(
+    'SELECT phone, is_phone_confirmed FROM users WHERE phone = ANY ($1) FOR SHARE',
+    [phones],
+  );
 }
 
 /** A changed phone number becomes unconfirmed. */

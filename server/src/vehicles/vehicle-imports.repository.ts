@@ -39,7 +39,7 @@ export function insertMissingVehicles(
     ...vehicle,
   }));
   return client.executeStatement(
-    `WITH candidates AS (SELECT gen_random_uuid() AS id, * ${FROM_INPUT}),
+    `WITH candidates AS (SELECT generate_uuid_v7() AS id, * ${FROM_INPUT}),
      inserted AS (
        INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
          year, vin, odometer_unit)

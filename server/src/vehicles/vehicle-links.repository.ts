@@ -22,7 +22,7 @@ export async function linkVehiclesByPlate(
          WHERE tombstones.owner_user_id = linked_user_id
            AND (tombstones.plate = vehicles.plate OR tombstones.vehicle_id = vehicles.id)
        )
-     ON CONFLICT (owner_user_id, plate) DO NOTHING`,
+     ON CONFLICT (owner_user_id, plate) WHERE owner_user_id IS NOT NULL DO NOTHING`,
     [customerIds],
   );
   return client.queryRows(
