@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { createOwnVehicle } from './factories/customers.js';
 import { addLineItem, approveLines } from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import {
@@ -37,10 +38,15 @@ async function getOdometer() {
 }
 
 describe('delivery', () => {
-  it("dates the record and the reminder in the location's time zone", async () => {
+  it("dates the record in the location's time zone", async () => {
     await deliverJob(admin, job);
 
     expect(await listRecords()).toMatchObject([{ date: '2027-03-01', odometer: 82_000 }]);
+  });
+
+  it("dates the reminder in the location's time zone", async () => {
+    await deliverJob(admin, job);
+
     expect(await listAllItems(owner, '/me/reminders')).toMatchObject([{ dueDate: '2027-08-28' }]);
   });
 
@@ -146,6 +152,17 @@ describe('a log entry', () => {
 
     expect(await getOdometer()).toBe(expectedOdometer);
   });
+});
+
+it('lists the records of all own vehicles, newest first', async () => {
+  const otherVehicle = await createOwnVehicle(owner, { plate: 'OTHER1' });
+  await deliverJob(admin, job);
+  await createLogEntry(owner, otherVehicle);
+
+  expect(await listAllItems(owner, '/me/service-records', { limit: 1 })).toMatchObject([
+    { source: 'job', vehicleId: vehicle.id },
+    { source: 'owner', vehicleId: otherVehicle.id },
+  ]);
 });
 
 it('sums the last 12 months per currency', async () => {

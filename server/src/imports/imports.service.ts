@@ -8,11 +8,12 @@ import { publishChange } from '../live/live.repository.js';
 import { listLocationsById } from '../locations/locations.repository.js';
 import { lockVehicleHistory } from '../reminders/due-check.repository.js';
 import { DueCheckService } from '../reminders/due-check.service.js';
-import { listVehicleRecords } from '../service-records/history.repository.js';
+import { findNewestCurrency } from '../service-records/history.repository.js';
 import {
   countMissingLogEntries,
   insertMissingLogEntries,
 } from '../service-records/log-entry-imports.repository.js';
+import { DEFAULT_CURRENCY } from '../service-records/log-entry-rules.js';
 import { insertRecordReadings } from '../vehicles/vehicle-imports.repository.js';
 import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
 import type { GarageImportQuery, ImportResult, LogImportQuery } from './imports.schemas.js';
@@ -64,8 +65,8 @@ export class ImportsService {
       ? await countMissingLogEntries(this.database, vehicleId, entries)
       : await this.database.runTransaction(async (client) => {
           requireFound(await lockVehicleHistory(client, vehicleId), 'Vehicle');
-          const [newestRecord] = await listVehicleRecords(client, vehicleId, { limit: 1 });
-          const currency = newestRecord?.currency ?? query.currency ?? 'USD';
+          const currency =
+            (await findNewestCurrency(client, vehicleId)) ?? query.currency ?? DEFAULT_CURRENCY;
           const records = await insertMissingLogEntries(client, vehicleId, entries, currency);
           const readTimesByDate = new Map(entries.map(({ date, readAt }) => [date, readAt]));
           await insertRecordReadings(

@@ -1,6 +1,6 @@
-import { min } from 'date-fns';
-import { calendarDateSchema, getCalendarDate, getInstant } from '../common/calendar.js';
+import { calendarDateSchema, getCalendarDate } from '../common/calendar.js';
 import type { ImportedLogEntry } from '../service-records/log-entry-imports.repository.js';
+import { calculateReadingTime } from '../service-records/log-entry-rules.js';
 import { serviceRecordInputSchema } from '../service-records/service-records.schemas.js';
 import { type OdometerUnit, odometerUnitSchema } from '../vehicles/vehicles.schemas.js';
 import { readTable } from './import-table.js';
@@ -40,7 +40,7 @@ export async function parseLogEntries(
       }
       entryKeys.add(key);
       return {
-        record: { ...entry, readAt: min([now, getInstant(entry.date, '23:59', timeZone)]) },
+        record: { ...entry, readAt: calculateReadingTime(entry.date, timeZone, now) },
       };
     },
   });

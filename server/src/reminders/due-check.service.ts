@@ -23,7 +23,7 @@ const NOTIFICATION_DELAY_HOURS = 8;
 function createDueMessage(reminder: ReminderRow): Message {
   const { vehicle, dueDate, dueOdometer } = reminder;
   const limits = [
-    dueDate !== null && `on ${format(parseISO(dueDate), 'MMM d, yyyy')}`,
+    dueDate !== null && `on ${format(parseISO(dueDate), 'd MMM yyyy')}`,
     dueOdometer !== null && `at ${dueOdometer.toLocaleString('en')} ${reminder.odometerUnit}`,
   ];
   return {

@@ -46,19 +46,44 @@ async function queryHistory(
   }));
 }
 
-export function listVehicleRecords(
+function queryPage(
   client: DatabaseClient,
-  vehicleId: string,
+  columnName: 'id' | 'owner_user_id',
+  id: string,
   { cursor, limit }: ServiceRecordQuery,
 ): Promise<HistoryRecord[]> {
   return queryHistory(
     client,
-    `WHERE vehicles.id = $1
+    `WHERE vehicles.${columnName} = $1
        AND ($2::date IS NULL OR (records.date, records.sequence_number) < ($2, $3))
      ORDER BY records.date DESC, records.sequence_number DESC
      LIMIT $4`,
-    [vehicleId, cursor?.date, cursor?.sequenceNumber, limit + 1],
+    [id, cursor?.date, cursor?.sequenceNumber, limit + 1],
   );
+}
+
+export function listOwnRecords(
+  client: DatabaseClient,
+  userId: string,
+  query: ServiceRecordQuery,
+): Promise<HistoryRecord[]> {
+  return queryPage(client, 'owner_user_id', userId, query);
+}
+
+export function listVehicleRecords(
+  client: DatabaseClient,
+  vehicleId: string,
+  query: ServiceRecordQuery,
+): Promise<HistoryRecord[]> {
+  return queryPage(client, 'id', vehicleId, query);
+}
+
+export async function findNewestCurrency(
+  client: DatabaseClient,
+  vehicleId: string,
+): Promise<string | undefined> {
+  const [record] = await listVehicleRecords(client, vehicleId, { limit: 1 });
+  return record?.currency;
 }
 
 export function listRecordsAfter(

@@ -1,16 +1,11 @@
-import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
+import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
 import { Audience, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../common/decorators.js';
 import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
-import { createPageSchema, type Page } from '../common/pagination.js';
 import {
-  type HistorySummary,
-  historySummarySchema,
   type ServiceRecord,
   type ServiceRecordInput,
   serviceRecordInputSchema,
-  type ServiceRecordQuery,
-  serviceRecordQuerySchema,
   serviceRecordSchema,
   type ServiceRecordUpdate,
   serviceRecordUpdateSchema,
@@ -20,27 +15,6 @@ import { ServiceRecordsService } from './service-records.service.js';
 @Controller('me')
 export class ServiceRecordsController {
   constructor(private readonly serviceRecordsService: ServiceRecordsService) {}
-
-  @Get('vehicles/:id/service-records')
-  @Audience('user')
-  @Returns(createPageSchema(serviceRecordSchema))
-  listServiceRecords(
-    @CurrentUserId() userId: string,
-    @IdParam() vehicleId: string,
-    @Query({ schema: serviceRecordQuerySchema }) query: ServiceRecordQuery,
-  ): Promise<Page<ServiceRecord>> {
-    return this.serviceRecordsService.listRecords(userId, vehicleId, query);
-  }
-
-  @Get('vehicles/:id/history-summary')
-  @Audience('user')
-  @Returns(historySummarySchema)
-  getHistorySummary(
-    @CurrentUserId() userId: string,
-    @IdParam() vehicleId: string,
-  ): Promise<HistorySummary> {
-    return this.serviceRecordsService.getSummary(userId, vehicleId);
-  }
 
   @Post('vehicles/:id/service-records')
   @Audience('user')

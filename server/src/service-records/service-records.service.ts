@@ -1,15 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { min, subYears } from 'date-fns';
-import { getCalendarDate, getInstant } from '../common/calendar.js';
+import { getCalendarDate } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
-import { sumDecimals } from '../common/money.js';
-import { createPage, type Page } from '../common/pagination.js';
-import { MediaSigner } from '../media/media-signer.service.js';
 import { MediaService } from '../media/media.service.js';
 import { lockVehicleHistory } from '../reminders/due-check.repository.js';
 import { DueCheckService } from '../reminders/due-check.service.js';
@@ -18,22 +14,17 @@ import {
   updateRecordReading,
 } from '../vehicles/odometer-readings.repository.js';
 import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
-import {
-  countVehicleRecords,
-  findLogEntry,
-  listRecordsAfter,
-  listVehicleRecords,
-} from './history.repository.js';
+import { findLogEntry, findNewestCurrency } from './history.repository.js';
+import { HistoryService } from './history.service.js';
+import { calculateReadingTime, DEFAULT_CURRENCY } from './log-entry-rules.js';
 import {
   deleteServiceRecord,
   insertServiceRecord,
   updateServiceRecord,
 } from './service-records.repository.js';
 import type {
-  HistorySummary,
   ServiceRecord,
   ServiceRecordInput,
-  ServiceRecordQuery,
   ServiceRecordRow,
   ServiceRecordUpdate,
 } from './service-records.schemas.js';
@@ -41,47 +32,17 @@ import type {
 /** The zone in which each date begins first. */
 const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
 
-/** A vehicle's history as its owner sees it, and the owner's own log entries. */
+/** Writes an owner's log entries. `HistoryService` reads them. */
 @Injectable()
 export class ServiceRecordsService {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly dueCheckService: DueCheckService,
+    private readonly historyService: HistoryService,
     private readonly idempotencyService: IdempotencyService,
     private readonly mediaService: MediaService,
-    private readonly mediaSigner: MediaSigner,
   ) {}
-
-  async listRecords(
-    userId: string,
-    vehicleId: string,
-    query: ServiceRecordQuery,
-  ): Promise<Page<ServiceRecord>> {
-    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
-    const records = await listVehicleRecords(this.database, vehicleId, query);
-    const page = createPage(records, query.limit, ({ date, sequenceNumber }) => ({
-      date,
-      sequenceNumber,
-    }));
-    return { ...page, items: page.items.map((record) => this.signReceipt(record)) };
-  }
-
-  async getSummary(userId: string, vehicleId: string): Promise<HistorySummary> {
-    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
-    const startDate = getCalendarDate(subYears(this.clock.getCurrentTime(), 1), 'UTC');
-    const records = await listRecordsAfter(this.database, vehicleId, startDate);
-    const currencies = [...new Set(records.map((record) => record.currency))].toSorted();
-    return {
-      ...(await countVehicleRecords(this.database, vehicleId)),
-      annualCosts: currencies.map((currency) => ({
-        currency,
-        amount: sumDecimals(
-          records.map((record) => (record.currency === currency ? record.cost : 0)),
-        ),
-      })),
-    };
-  }
 
   createLogEntry(
     userId: string,
@@ -92,16 +53,16 @@ export class ServiceRecordsService {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const vehicle = requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
       await this.requireOwnReceipt(client, userId, input);
-      const [newestRecord] = await listVehicleRecords(client, vehicleId, { limit: 1 });
       const record = await insertServiceRecord(client, {
         ...input,
         vehicleId,
         odometerUnit: vehicle.odometerUnit,
-        currency: input.currency ?? newestRecord?.currency ?? 'USD',
+        currency:
+          input.currency ?? (await findNewestCurrency(client, vehicleId)) ?? DEFAULT_CURRENCY,
       });
       await insertRecordReading(client, record, this.getReadingTime(input));
       await this.dueCheckService.checkVehicle(client, vehicleId);
-      return this.signReceipt(await this.getLogEntry(client, userId, record.id));
+      return this.historyService.signReceipt(await this.getLogEntry(client, userId, record.id));
     });
   }
 
@@ -120,7 +81,7 @@ export class ServiceRecordsService {
       await updateServiceRecord(client, record);
       await updateRecordReading(client, record, readAt);
       await this.dueCheckService.checkVehicle(client, vehicleId);
-      return this.signReceipt(record);
+      return this.historyService.signReceipt(record);
     });
   }
 
@@ -151,18 +112,13 @@ export class ServiceRecordsService {
     }
   }
 
-  private signReceipt({ receiptMediaId, ...record }: ServiceRecordRow): ServiceRecord {
-    const receipt = receiptMediaId ? this.mediaSigner.signMedia(receiptMediaId) : null;
-    return { ...record, receipt };
-  }
-
-  /** An entry of an earlier day counts as read at the end of that day, and one of today as now. */
+  /** Rejects a future `date`. */
   private getReadingTime({ date, timeZone }: Pick<ServiceRecordInput, 'date' | 'timeZone'>): Date {
     const now = this.clock.getCurrentTime();
     const today = getCalendarDate(now, timeZone ?? EARLIEST_TIME_ZONE);
     if (date > today) {
       throw new FieldError('VALIDATION_FAILED', 'date', `Expected ${today} or earlier`);
     }
-    return min([now, getInstant(date, '23:59', timeZone ?? 'UTC')]);
+    return calculateReadingTime(date, timeZone ?? 'UTC', now);
   }
 }

@@ -32,6 +32,9 @@ function createChildCase(createChild, body?) {
 
 export const cases = {
   deleteOwnVehicle: createVehicleCase(),
+  listOwnServiceRecords: createOwnerCase(async (owner, vehicle) => ({
+    marker: (await createLogEntry(owner, vehicle)).id,
+  })),
   listServiceRecords: createVehicleCase(),
   getHistorySummary: createVehicleCase(),
   createLogEntry: createVehicleCase({ ...LOG_ENTRY, currency: 'CAD', timeZone: 'Asia/Tokyo' }),
