@@ -1,8 +1,8 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { createGarage } from './factories/garages.js';
-import { advanceJob, createJob } from './factories/jobs.js';
+import { advanceJob, createJob, createOwnerJob, requestStageMove } from './factories/jobs.js';
 import { createStaffMember } from './factories/staff.js';
-import { generatePhone } from './factories/users.js';
+import { createOwner, generatePhone } from './factories/users.js';
 import { readBody } from './support/api-client.js';
 import {
   drainTaskQueue,
@@ -31,6 +31,17 @@ async function createJobWithFailedSms() {
   const [delivery] = await listDeliveries(job);
   return { job, delivery, resendPath: `/jobs/${job.id}/notifications/${delivery.id}/resend` };
 }
+
+it('keeps a push with the longest stage note under 4 KB', async () => {
+  const owner = await createOwner(server);
+  const job = await createOwnerJob(admin, owner);
+  await readBody(owner.put('/me/push-token').send({ pushToken: owner.user.id }));
+
+  await readBody(requestStageMove(admin, job, 'inspection', { note: '車'.repeat(4000) }));
+
+  const [push] = await listSentMessages(server, owner.user.id);
+  expect(Buffer.byteLength(push.text)).toBeLessThan(4096);
+});
 
 it('does not retry a push to a staff member who was removed', async () => {
   const mechanic = await createStaffMember(admin);

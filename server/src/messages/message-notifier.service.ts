@@ -2,20 +2,19 @@ import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
-import { Notifier } from '../notifications/notifier.service.js';
 import { markMatchingNotificationsRead } from '../notifications/inbox.repository.js';
-import { listStaffAtLocations } from '../staff/staff.repository.js';
+import { Notifier } from '../notifications/notifier.service.js';
+import { truncateText } from '../notifications/push-rules.js';
+import { listLocationUserIds } from '../staff/staff.repository.js';
 import type { ThreadMessage, ThreadParty } from './messages.schemas.js';
 
 /** The app opens the thread for this kind, and the job for every other one. */
 const NOTIFICATION_KIND = 'message_received';
 
-/** Keeps a push under the 4 KB payload that iOS and Android accept. */
 const MAX_PREVIEW_CODE_POINTS = 200;
 
 function formatPreview(job: JobRow, { staffFirstName, text }: ThreadMessage): string {
-  const excerpt = Array.from(text).slice(0, MAX_PREVIEW_CODE_POINTS).join('');
-  return `${staffFirstName ?? job.customerName}: ${excerpt}${excerpt === text ? '' : '…'}`;
+  return `${staffFirstName ?? job.customerName}: ${truncateText(text, MAX_PREVIEW_CODE_POINTS)}`;
 }
 
 @Injectable()
@@ -26,8 +25,7 @@ export class MessageNotifier {
   ) {}
 
   async notifyStaff(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
-    const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
-    const userIds = staffMembers.map((member) => member.userId);
+    const userIds = await listLocationUserIds(client, job);
     await this.jobNotifier.notifyStaff(client, job, userIds, {
       kind: NOTIFICATION_KIND,
       text: formatPreview(job, message),

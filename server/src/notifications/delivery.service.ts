@@ -20,6 +20,11 @@ import {
   storeDeliveryResult,
 } from './deliveries.repository.js';
 import type { Delivery } from './notifications.schemas.js';
+import {
+  MAX_PUSH_TEXT_CODE_POINTS,
+  MAX_PUSH_TITLE_CODE_POINTS,
+  truncateText,
+} from './push-rules.js';
 
 const STALL_TIMEOUT_MINUTES = 1;
 
@@ -98,7 +103,9 @@ export class DeliveryService implements OnModuleInit {
       if (attempt.channel === 'sms') {
         await this.smsSender.send(attempt.destination, attempt.text);
       } else {
-        await this.pushSender.send(attempt.destination, attempt.title, attempt.text, attempt.refId);
+        const title = truncateText(attempt.title, MAX_PUSH_TITLE_CODE_POINTS);
+        const text = truncateText(attempt.text, MAX_PUSH_TEXT_CODE_POINTS);
+        await this.pushSender.send(attempt.destination, title, text, attempt.refId);
       }
       return null;
     } catch (error) {

@@ -40,6 +40,15 @@ export function listStaffAtLocations(
   );
 }
 
+/** Returns the user IDs of the staff who work at the location of a job or booking. */
+export async function listLocationUserIds(
+  client: DatabaseClient,
+  { garageId, locationId }: { garageId: string; locationId: string },
+): Promise<string[]> {
+  const members = await listStaffAtLocations(client, garageId, [locationId]);
+  return members.map((member) => member.userId);
+}
+
 export function listStaffMembers(
   client: DatabaseClient,
   garageId: string,
