@@ -73,8 +73,11 @@ describe('an archived part', () => {
     expect(part.isLowStock).toBe(false);
   });
 
-  it('is listed only with isArchived', async () => {
+  it('is absent from the default list', async () => {
     expect(await listPartNames()).toEqual([]);
+  });
+
+  it('is listed with isArchived', async () => {
     expect(await listPartNames({ isArchived: true })).toEqual([part.name]);
   });
 });

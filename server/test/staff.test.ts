@@ -46,8 +46,11 @@ function transferMechanic() {
   return readBody(requestUpdate(mechanic, { locationIds: [secondLocation.id] }));
 }
 
-it('shows emails to admins only', async () => {
+it('shows emails to an admin', async () => {
   expect((await admin.get('/staff')).text).toContain(mechanic.user.email);
+});
+
+it('hides emails from a mechanic', async () => {
   expect((await mechanic.get('/staff')).text).not.toContain('@');
 });
 

@@ -8,7 +8,7 @@ import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { publishChange } from '../live/live.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
-import { listStaffAtLocations } from '../staff/staff.repository.js';
+import { listLocationUserIds } from '../staff/staff.repository.js';
 import {
   type BookingRow,
   claimDueReminders,
@@ -114,8 +114,7 @@ export class BookingNotifier implements OnModuleInit {
     booking: BookingRow,
     event: BookingEvent,
   ): Promise<void> {
-    const staffMembers = await listStaffAtLocations(client, booking.garageId, [booking.locationId]);
-    const userIds = staffMembers.map((member) => member.userId);
+    const userIds = await listLocationUserIds(client, booking);
     await this.notifier.notifyUsers(client, userIds, {
       kind: `booking_${event}`,
       refType: 'garage_booking',

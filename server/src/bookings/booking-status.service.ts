@@ -11,11 +11,10 @@ import {
   type BookingState,
   findBooking,
   listFutureGarageBookings,
-  listFutureVehicleBookings,
-  lockFutureOwnBookings,
   updateBooking,
 } from './bookings.repository.js';
 import type { BookingUpdate } from './bookings.schemas.js';
+import { listFutureVehicleBookings, lockFutureOwnBookings } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
 import { SlotsService } from './slots.service.js';
 

@@ -9,13 +9,14 @@ import { VehicleSelectionService } from '../customers/vehicle-selection.service.
 import { BookingNotifier } from './booking-notifier.service.js';
 import type { BookingStatus } from './booking-rules.js';
 import { BookingStatusService } from './booking-status.service.js';
-import { findOwnBooking, insertBooking, listOwnBookings } from './bookings.repository.js';
+import { insertBooking } from './bookings.repository.js';
 import type {
   OwnBooking,
   OwnBookingInput,
   OwnBookingQuery,
   OwnBookingUpdate,
 } from './bookings.schemas.js';
+import { findOwnBooking, listOwnBookings } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
 import { SlotsService } from './slots.service.js';
 

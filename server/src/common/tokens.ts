@@ -1,4 +1,4 @@
-import { createHash, createHmac, randomBytes, randomInt } from 'node:crypto';
+import { createHash, createHmac, randomBytes } from 'node:crypto';
 
 /** Returns 128 random bits as 22 URL-safe characters. The last one is always A, Q, g or w. */
 export function generateToken(): string {
@@ -7,10 +7,6 @@ export function generateToken(): string {
 
 export function hashText(text: string): string {
   return createHash('sha256').update(text).digest('base64url');
-}
-
-export function generateSixDigitCode(): string {
-  return String(randomInt(1_000_000)).padStart(6, '0');
 }
 
 /** A short code needs a keyed hash, because all of its values can be enumerated. */

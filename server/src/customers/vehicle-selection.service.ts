@@ -6,8 +6,9 @@ import { getUser } from '../users/users.repository.js';
 import { copyVehicleToCustomer } from '../vehicles/vehicle-copies.repository.js';
 import { findCustomerVehicle, findOwnVehicle } from '../vehicles/vehicles.repository.js';
 import type { Vehicle } from '../vehicles/vehicles.schemas.js';
+import { insertBookingCustomer, lockLinkedCustomer } from './customer-links.repository.js';
 import { CustomerVehiclesService } from './customer-vehicles.service.js';
-import { insertBookingCustomer, lockCustomer, lockLinkedCustomer } from './customers.repository.js';
+import { lockCustomer } from './customers.repository.js';
 import type { VehicleSelection } from './customers.schemas.js';
 import { CustomersService } from './customers.service.js';
 

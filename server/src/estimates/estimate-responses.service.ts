@@ -10,7 +10,7 @@ import { type JobRow, lockJobById, publishJobChange } from '../jobs/jobs.reposit
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import type { Stage } from '../jobs/stage-rules.js';
-import { listStaffAtLocations } from '../staff/staff.repository.js';
+import { listLocationUserIds } from '../staff/staff.repository.js';
 import { listActiveLines, listExcessDiscounts } from './estimate-rules.js';
 import { findEstimate, listEstimates, storeEstimateResponse } from './estimates.repository.js';
 import type { Estimate, EstimateResponse, RecordedResponse } from './estimates.schemas.js';
@@ -157,10 +157,9 @@ export class EstimateResponsesService {
     { status, partialApproval }: Estimate,
     responder: Responder,
   ): Promise<void> {
-    const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
-    const userIds = staffMembers
-      .map((member) => member.userId)
-      .filter((id) => id !== responder.userId);
+    const userIds = (await listLocationUserIds(client, job)).filter(
+      (id) => id !== responder.userId,
+    );
     await this.jobNotifier.notifyStaff(client, job, userIds, {
       kind: `estimate_${status}`,
       text: `${job.customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,

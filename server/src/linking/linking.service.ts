@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { clearAccountLinks, linkCustomersToUsers } from '../customers/customers.repository.js';
+import { clearAccountLinks, linkCustomersToUsers } from '../customers/customer-links.repository.js';
 import { publishChange } from '../live/live.repository.js';
 import { lockUsersByPhone } from '../users/users.repository.js';
 import {

@@ -2,9 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import {
   clearCustomerLink,
-  type CustomerRow,
   insertBookingCustomer,
-} from '../customers/customers.repository.js';
+} from '../customers/customer-links.repository.js';
+import type { CustomerRow } from '../customers/customers.repository.js';
 import { disconnectSubscribers, publishChange } from '../live/live.repository.js';
 import { hideMessagesFromCustomer } from '../messages/messages.repository.js';
 import { deleteAccountNotifications } from '../notifications/notifications.repository.js';

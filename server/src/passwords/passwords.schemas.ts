@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { currentPasswordSchema, newPasswordSchema } from '../auth/auth.schemas.js';
+import { sixDigitCodeSchema } from '../common/one-time-codes.js';
 import { emailSchema } from '../common/schemas.js';
-import { phoneConfirmationInputSchema } from '../phone-confirmation/phone-confirmation.schemas.js';
 
 export const resetCodeInputSchema = z.object({ email: emailSchema }).meta({ id: 'ResetCodeInput' });
 export type ResetCodeInput = z.output<typeof resetCodeInputSchema>;
@@ -9,7 +9,7 @@ export type ResetCodeInput = z.output<typeof resetCodeInputSchema>;
 export const passwordResetInputSchema = z
   .object({
     email: emailSchema,
-    code: phoneConfirmationInputSchema.shape.code,
+    code: sixDigitCodeSchema,
     newPassword: newPasswordSchema,
   })
   .meta({ id: 'PasswordResetInput' });

@@ -8,11 +8,12 @@ import { Clock } from '../common/clock.js';
 import { Config } from '../common/config.js';
 import { Database } from '../common/database/database.js';
 import { FieldError } from '../common/errors/api-error.js';
+import { generateSixDigitCode, requireMatchingCode } from '../common/one-time-codes.js';
 import { type RateLimit, RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
 import { MailSender } from '../common/senders/senders.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../common/tasks/tasks.repository.js';
-import { generateSixDigitCode, hashCode } from '../common/tokens.js';
+import { hashCode } from '../common/tokens.js';
 import { lockCredentials, updatePasswordHash } from '../users/credentials.repository.js';
 import type { PasswordChangeInput, PasswordResetInput } from './passwords.schemas.js';
 import {
@@ -25,7 +26,6 @@ import {
 
 const SEND_TASK_NAME = 'send_reset_code';
 const CODE_LIFETIME_MINUTES = 15;
-const MAX_ATTEMPT_COUNT = 5;
 const RESET_EMAIL_LIMIT: RateLimit = { name: 'reset emails', maxHitCount: 5, windowMinutes: 60 };
 
 function composeResetEmail(code: string): string {
@@ -67,10 +67,12 @@ export class PasswordsService implements OnModuleInit {
 
   /** Replaces all of the user's sessions with a new one. */
   async resetPassword({ email, code, newPassword }: PasswordResetInput): Promise<AuthResult> {
-    const userId = await this.verifyResetCode(email, code);
+    // Outside the transaction, so that a failed attempt still counts.
+    const storedCode = await recordResetAttempt(this.database, email, this.clock.getCurrentTime());
+    const { userId } = requireMatchingCode(storedCode, hashCode(code, this.config.signingSecret));
     const passwordHash = await hashPassword(newPassword);
     return this.database.runTransaction(async (client) => {
-      const isUpdated = await updatePasswordHash(client, userId, passwordHash);
+      const isUpdated = userId !== null && (await updatePasswordHash(client, userId, passwordHash));
       if (!isUpdated || !(await deleteResetCode(client, userId))) {
         throw new FieldError('CODE_EXPIRED', 'code', 'The code was used or its account is deleted');
       }
@@ -95,18 +97,6 @@ export class PasswordsService implements OnModuleInit {
       await deleteResetCode(client, userId);
       await this.authService.endSessions(client, userId, session.id);
     });
-  }
-
-  /** Returns the code's user ID. It runs outside a transaction, so a failed attempt still counts. */
-  private async verifyResetCode(email: string, code: string): Promise<string> {
-    const resetCode = await recordResetAttempt(this.database, email, this.clock.getCurrentTime());
-    if (!resetCode || resetCode.attemptCount > MAX_ATTEMPT_COUNT) {
-      throw new FieldError('CODE_EXPIRED', 'code', 'The code is expired or has no attempts left');
-    }
-    if (resetCode.codeHash !== hashCode(code, this.config.signingSecret) || !resetCode.userId) {
-      throw new FieldError('INVALID_CODE', 'code', 'The code does not match');
-    }
-    return resetCode.userId;
   }
 
   /** The task generates the code, so that the queue never stores it as plain text. */

@@ -1,10 +1,9 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import type { StoredCode } from '../common/one-time-codes.js';
 import { hashText } from '../common/tokens.js';
 
-interface ResetCode {
+interface ResetCode extends StoredCode {
   userId: string | null;
-  codeHash: string | null;
-  attemptCount: number;
 }
 
 /** The row gets a new ID, so that a pending send task for the previous code finds nothing. */

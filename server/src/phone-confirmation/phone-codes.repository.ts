@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import type { StoredCode } from '../common/one-time-codes.js';
 
 /** The row gets a new ID, so that a pending send task for the previous code finds nothing. */
 export async function replacePhoneCode(
@@ -32,7 +33,7 @@ export function recordCodeAttempt(
   client: DatabaseClient,
   userId: string,
   now: Date,
-): Promise<{ phone: string; codeHash: string | null; attemptCount: number } | undefined> {
+): Promise<(StoredCode & { phone: string }) | undefined> {
   return client.queryOptionalRow(
     `UPDATE phone_codes SET attempt_count = attempt_count + 1
      WHERE user_id = $1 AND expires_at > $2

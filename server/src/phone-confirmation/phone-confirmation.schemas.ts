@@ -1,9 +1,5 @@
 import { z } from 'zod';
+import { sixDigitCodeSchema } from '../common/one-time-codes.js';
 
-export const phoneConfirmationInputSchema = z.object({
-  code: z
-    .string()
-    .trim()
-    .regex(/^\d{6}$/, 'Expected six digits'),
-});
+export const phoneConfirmationInputSchema = z.object({ code: sixDigitCodeSchema });
 export type PhoneConfirmationInput = z.output<typeof phoneConfirmationInputSchema>;

@@ -4,11 +4,12 @@ import { Clock } from '../common/clock.js';
 import { Config } from '../common/config.js';
 import { Database } from '../common/database/database.js';
 import { FieldError } from '../common/errors/api-error.js';
+import { generateSixDigitCode, requireMatchingCode } from '../common/one-time-codes.js';
 import { type RateLimit, RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
 import { SmsSender } from '../common/senders/senders.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../common/tasks/tasks.repository.js';
-import { generateSixDigitCode, hashCode } from '../common/tokens.js';
+import { hashCode } from '../common/tokens.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { publishChange } from '../live/live.repository.js';
 import { getUser, markPhoneConfirmed } from '../users/users.repository.js';
@@ -22,7 +23,6 @@ import {
 
 const SEND_TASK_NAME = 'send_phone_code';
 const CODE_LIFETIME_MINUTES = 10;
-const MAX_ATTEMPT_COUNT = 5;
 const CODE_LIMIT_PER_PHONE: RateLimit = { name: 'phone codes', maxHitCount: 5, windowMinutes: 60 };
 const CODE_LIMIT_PER_USER: RateLimit = { ...CODE_LIMIT_PER_PHONE, name: 'phone codes per user' };
 
@@ -55,19 +55,14 @@ export class PhoneConfirmationService implements OnModuleInit {
 
   async confirmPhone(userId: string, code: string): Promise<User> {
     // Outside the transaction, so that a failed attempt still counts.
-    const phoneCode = await recordCodeAttempt(this.database, userId, this.clock.getCurrentTime());
-    if (!phoneCode || phoneCode.attemptCount > MAX_ATTEMPT_COUNT) {
-      throw new FieldError('CODE_EXPIRED', 'code', 'The code is expired or has no attempts left');
-    }
-    if (phoneCode.codeHash !== hashCode(code, this.config.signingSecret)) {
-      throw new FieldError('INVALID_CODE', 'code', 'The code does not match');
-    }
+    const storedCode = await recordCodeAttempt(this.database, userId, this.clock.getCurrentTime());
+    const { phone } = requireMatchingCode(storedCode, hashCode(code, this.config.signingSecret));
     return this.database.runTransaction(async (client) => {
-      if (!(await markPhoneConfirmed(client, userId, phoneCode.phone))) {
+      if (!(await markPhoneConfirmed(client, userId, phone))) {
         throw new FieldError('CODE_EXPIRED', 'code', 'The code belongs to a previous phone number');
       }
       await deletePhoneCode(client, userId);
-      await this.linkingService.linkCustomersByPhone(client, [phoneCode.phone]);
+      await this.linkingService.linkCustomersByPhone(client, [phone]);
       await publishChange(client, 'profile', userId, [userId]);
       return getUser(client, userId);
     });

@@ -1,0 +1,64 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { type BookingRow, SELECT_BOOKING_ROWS } from './bookings.repository.js';
+import type { OwnBookingQuery } from './bookings.schemas.js';
+
+const SELECT_OWN_BOOKINGS = `${SELECT_BOOKING_ROWS}
+  WHERE vehicles.linked_vehicle_id IN (SELECT id FROM vehicles WHERE owner_user_id = $1)`;
+
+export function findOwnBooking(
+  client: DatabaseClient,
+  userId: string,
+  bookingId: string,
+): Promise<BookingRow | undefined> {
+  return client.queryOptionalRow(`${SELECT_OWN_BOOKINGS} AND bookings.id = $2`, [
+    userId,
+    bookingId,
+  ]);
+}
+
+export function listOwnBookings(
+  client: DatabaseClient,
+  userId: string,
+  { period, cursor, limit }: OwnBookingQuery,
+  now: Date,
+): Promise<BookingRow[]> {
+  const [comparison, direction] = period === 'past' ? ['<', 'DESC'] : ['>', 'ASC'];
+  return client.queryRows(
+    `${SELECT_OWN_BOOKINGS}
+       AND ($2::boolean IS NULL
+         OR $2 = (ends_at > $3 AND bookings.status IN ('requested', 'confirmed', 'checked_in')
+           AND NOT EXISTS (SELECT FROM jobs WHERE booking_id = bookings.id)))
+       AND ($4::timestamptz IS NULL OR (starts_at, bookings.id) ${comparison} ($4, $5))
+     ORDER BY starts_at ${direction}, bookings.id ${direction}
+     LIMIT $6`,
+    [userId, period && period === 'upcoming', now, cursor?.start, cursor?.id, limit + 1],
+  );
+}
+
+export function listFutureVehicleBookings(
+  client: DatabaseClient,
+  ownerVehicleId: string,
+  now: Date,
+): Promise<BookingRow[]> {
+  return client.queryRows(
+    `${SELECT_BOOKING_ROWS}
+     WHERE vehicles.linked_vehicle_id = $1 AND starts_at > $2`,
+    [ownerVehicleId, now],
+  );
+}
+
+/** Locks the schedules of the user's garages in ID order, then lists the user's future bookings. */
+export async function lockFutureOwnBookings(
+  client: DatabaseClient,
+  userId: string,
+  now: Date,
+): Promise<BookingRow[]> {
+  await client.executeStatement(
+    `SELECT FROM locations
+     WHERE garage_id IN (SELECT garage_id FROM customers WHERE linked_user_id = $1)
+     ORDER BY id
+     FOR NO KEY UPDATE`,
+    [userId],
+  );
+  return client.queryRows(`${SELECT_OWN_BOOKINGS} AND starts_at > $2`, [userId, now]);
+}

@@ -1,0 +1,34 @@
+import { randomInt } from 'node:crypto';
+import { z } from 'zod';
+import { FieldError } from './errors/api-error.js';
+
+const MAX_ATTEMPT_COUNT = 5;
+
+export const sixDigitCodeSchema = z
+  .string()
+  .trim()
+  .regex(/^\d{6}$/, 'Expected six digits');
+
+export interface StoredCode {
+  codeHash: string | null;
+  /** Includes the current attempt. */
+  attemptCount: number;
+}
+
+export function generateSixDigitCode(): string {
+  return String(randomInt(1_000_000)).padStart(6, '0');
+}
+
+/** `storedCode` is undefined when no unexpired code exists. */
+export function requireMatchingCode<Code extends StoredCode>(
+  storedCode: Code | undefined,
+  codeHash: string,
+): Code {
+  if (!storedCode || storedCode.attemptCount > MAX_ATTEMPT_COUNT) {
+    throw new FieldError('CODE_EXPIRED', 'code', 'The code is expired or has no attempts left');
+  }
+  if (storedCode.codeHash !== codeHash) {
+    throw new FieldError('INVALID_CODE', 'code', 'The code does not match');
+  }
+  return storedCode;
+}
