@@ -20,6 +20,8 @@ module.exports = {
   globalSetup: './test/support/start-server.js',
   globalTeardown: './test/support/stop-server.js',
   maxWorkers: 2,
+  // Jest gives a worker 500 ms to exit, and releasing a heap above 1 GB takes longer.
+  workerIdleMemoryLimit: '500MB',
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
