@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import QRCode from 'react-native-qrcode-svg';
+import { SvgXml } from 'react-native-svg';
+import { renderSVG } from 'uqr';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
@@ -15,6 +16,12 @@ interface TrackingQrSheetProps {
 }
 
 export function TrackingQrSheet({ trackingUrl, onClose }: TrackingQrSheetProps): ReactElement {
+  const qrCodeSvg = renderSVG(trackingUrl, {
+    ecc: 'M',
+    border: 0,
+    blackColor: colors.background,
+    whiteColor: colors.text,
+  });
   return (
     <BottomSheet
       title="Tracking link"
@@ -35,12 +42,7 @@ export function TrackingQrSheet({ trackingUrl, onClose }: TrackingQrSheetProps):
         aria-label="QR code of the tracking link"
         style={styles.quietZone}
       >
-        <QRCode
-          value={trackingUrl}
-          size={QR_CODE_SIZE}
-          color={colors.background}
-          backgroundColor={colors.text}
-        />
+        <SvgXml xml={qrCodeSvg} width={QR_CODE_SIZE} height={QR_CODE_SIZE} />
       </View>
       <Text variant="caption" isCentered>
         No app or account needed. Anyone with this link can approve the job’s estimates.
