@@ -5,6 +5,7 @@ import {
   type ApiQuery,
   type ListFilter,
   type PagedQuery,
+  replaceQueryData,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
@@ -15,10 +16,14 @@ export function useOwnBookings(filter: ListFilter<'listOwnBookings'>): PagedQuer
   );
 }
 
+/** Falls back to the list's entry, so that a booking opens offline before its first download. */
 export function useOwnBooking(id: string): ApiQuery<OwnBooking> {
-  return useApiQuery(createDetailKey('booking', id, 'own'), (api) =>
+  const { data: upcomingBookings } = useOwnBookings({ period: 'upcoming' });
+  const listedBooking = upcomingBookings?.find((booking) => booking.id === id);
+  const query = useApiQuery(createDetailKey('booking', id, 'own'), (api) =>
     api.GET('/me/bookings/{id}', { params: { path: { id } } }),
   );
+  return replaceQueryData(query, query.data ?? listedBooking);
 }
 
 export function useRequestBooking(): ApiMutation<OwnBookingInput, OwnBooking> {

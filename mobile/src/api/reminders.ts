@@ -6,12 +6,28 @@ import type {
   ServicePlan,
   ServicePlanUpdate,
 } from './schema.generated';
+import { useAllPages } from './use-all-pages';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
-import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
+import {
+  type ApiQuery,
+  type PagedQuery,
+  replaceQueryData,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
 
-export function useOpenReminders(vehicleId?: string): PagedQuery<Reminder> {
-  return usePagedQuery(createListKey('reminder', 'open', { vehicleId }), (api, cursor) =>
-    api.GET('/me/reminders', { params: { query: { isOpen: 'true', vehicleId, cursor } } }),
+export function useOpenReminders(): PagedQuery<Reminder> {
+  return usePagedQuery(createListKey('reminder', 'open'), (api, cursor) =>
+    api.GET('/me/reminders', { params: { query: { isOpen: 'true', cursor } } }),
+  );
+}
+
+/** Filters the list that Home loads, so that it is available offline for every vehicle. */
+export function useVehicleReminders(vehicleId: string): PagedQuery<Reminder> {
+  const query = useAllPages(useOpenReminders());
+  return replaceQueryData(
+    query,
+    query.data?.filter((reminder) => reminder.vehicleId === vehicleId),
   );
 }
 

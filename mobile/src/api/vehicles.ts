@@ -1,7 +1,13 @@
 import { createDetailKey, createListKey } from './query-keys';
 import type { Vehicle, VehicleInput, VehicleUpdate } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
-import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
+import {
+  type ApiQuery,
+  type PagedQuery,
+  replaceQueryData,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
 
 export function useOwnVehicles(): PagedQuery<Vehicle> {
   return usePagedQuery(createListKey('vehicle', 'own'), (api, cursor) =>
@@ -9,10 +15,13 @@ export function useOwnVehicles(): PagedQuery<Vehicle> {
   );
 }
 
+/** Falls back to the list's entry, so that a vehicle opens offline before its first download. */
 export function useOwnVehicle(id: string): ApiQuery<Vehicle> {
-  return useApiQuery(createDetailKey('vehicle', id), (api) =>
+  const listedVehicle = useOwnVehicles().data?.find((vehicle) => vehicle.id === id);
+  const query = useApiQuery(createDetailKey('vehicle', id), (api) =>
     api.GET('/me/vehicles/{id}', { params: { path: { id } } }),
   );
+  return replaceQueryData(query, query.data ?? listedVehicle);
 }
 
 export function useCreateOwnVehicle(): ApiMutation<VehicleInput, Vehicle> {

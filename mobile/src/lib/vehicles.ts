@@ -1,4 +1,4 @@
-import type { OdometerUnit, VehicleSummary } from '@/api/schema.generated';
+import type { OdometerUnit, Vehicle, VehicleSummary } from '@/api/schema.generated';
 
 export function formatVehicleName({
   year,
@@ -10,4 +10,9 @@ export function formatVehicleName({
 
 export function formatDistance(distance: number, unit: OdometerUnit): string {
   return `${distance.toLocaleString()} ${unit}`;
+}
+
+/** Returns null for a vehicle without a reading. */
+export function formatOdometer({ odometer, odometerUnit }: Vehicle): string | null {
+  return odometer === null ? null : formatDistance(odometer, odometerUnit);
 }

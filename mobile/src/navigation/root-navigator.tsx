@@ -23,19 +23,17 @@ import {
   useIsStaff,
 } from './route-conditions';
 import { accountRoutes, authRoutes } from './routes/account-routes';
-import { customerRoutes } from './routes/customer-routes';
-import { jobRoutes } from './routes/job-routes';
-import { inventoryRoutes } from './routes/inventory-routes';
-import { invoiceRoutes } from './routes/invoice-routes';
-import { settingsRoutes } from './routes/settings-routes';
-import { directoryRoutes } from './routes/directory-routes';
-import { bookingRoutes } from './routes/booking-routes';
 import { appointmentRoutes } from './routes/appointment-routes';
-import { staffRoutes } from './routes/staff-routes';
+import { customerRoutes } from './routes/customer-routes';
 import { importRoutes } from './routes/import-routes';
 import { inspectionRoutes } from './routes/inspection-routes';
+import { inventoryRoutes } from './routes/inventory-routes';
+import { invoiceRoutes } from './routes/invoice-routes';
+import { jobRoutes } from './routes/job-routes';
+import { ownerRoutes } from './routes/owner-routes';
+import { settingsRoutes } from './routes/settings-routes';
+import { staffRoutes } from './routes/staff-routes';
 import { trackingRoutes } from './routes/tracking-routes';
-import { vehicleRoutes } from './routes/vehicle-routes';
 
 /** Handles push as the tabs do, because an account without a garage can own vehicles. */
 function GarageSetupRoute(): ReactElement {
@@ -67,10 +65,8 @@ const RootStack = createNativeStackNavigator({
       if: useIsSignedIn,
       screens: {
         ...accountRoutes,
-        ...vehicleRoutes,
+        ...ownerRoutes,
         ...importRoutes,
-        ...bookingRoutes,
-        ...directoryRoutes,
       },
     },
     Staff: {

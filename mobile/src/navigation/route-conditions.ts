@@ -48,3 +48,8 @@ export function useIsSignedIn(): boolean {
 export function useIsStaff(): boolean {
   return use(GarageContext) !== null;
 }
+
+/** Unlike `useIsAdmin`, a route condition also runs while the user is signed out. */
+export function useHasAdminSession(): boolean {
+  return use(UserContext)?.staff?.role === 'admin';
+}

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { Coordinates } from '@/platform/app-services';
 
 export interface Preferences {
   /** Null selects all locations. */
@@ -9,6 +10,8 @@ export interface Preferences {
   isPushRequested?: boolean;
   /** True while a garage account shows its owner area. */
   isInOwnerArea?: boolean;
+  /** The point from which the directory measures distances. `name` is null for the device's position. */
+  searchOrigin?: { name: string | null; position: Coordinates };
   /** True from submitting Garage Setup until the form for a further location has opened. */
   isLocationFormPending?: boolean;
   /** The garage whose setup checklist is dismissed or complete. */

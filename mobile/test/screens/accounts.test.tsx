@@ -79,7 +79,6 @@ it("shows a garage's job after the phone is confirmed", async () => {
   );
 
   await fillFields({ Code: code });
-  await pressButton('Confirm');
 
   expect(await screen.findByText('1 repair in progress')).toBeVisible();
 });

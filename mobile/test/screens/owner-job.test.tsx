@@ -61,6 +61,23 @@ it('opens the job from its notification', async () => {
   expect(await screen.findByText('JC-000001 · Northside Auto')).toBeVisible();
 });
 
+it('marks the notifications of a job read while it is on screen', async () => {
+  await renderApp({ account: owner, path: `repairs/${job.id}` });
+
+  await waitFor(async () =>
+    expect((await owner.get('/me/notifications')).body.items).toMatchObject([{ read: true }]),
+  );
+});
+
+it('leads from the tracking link to Sign up', async () => {
+  await renderApp({ path: `t/${getTrackingToken(job)}` });
+  await screen.findByText('This visit');
+
+  await pressButton('Create an account');
+
+  expect(await screen.findByRole('button', { name: 'Sign up' })).toBeVisible();
+});
+
 it('opens the job from a tapped push', async () => {
   const { services } = await renderApp({ account: owner });
 

@@ -4,6 +4,7 @@ import type { CustomerJob } from '@/api/schema.generated';
 import { ReportSection } from '@/components/inspections/report-section';
 import { CustomerInvoiceSection } from '@/components/invoices/customer-invoice-section';
 import { useLineSelection } from '@/components/money/use-line-selection';
+import { GuestFooter } from '@/components/tracking/guest-footer';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -15,8 +16,9 @@ import { CustomerHeaderActions } from './customer-header-actions';
 import { EstimateActionBar } from './estimate-action-bar';
 import { selectCurrentEstimate } from './estimate-rules';
 import { EstimateSection } from './estimate-section';
+import { listJobEvents } from './job-events';
 import { JobStatusCard } from './job-status-card';
-import { convertStageEvent, JobTimeline, listEstimateEvents } from './job-timeline';
+import { JobTimeline } from './job-timeline';
 import { PhotosSection } from './photos-section';
 import { RatingSection } from './rating-section';
 import { VisitDetails } from './visit-details';
@@ -34,14 +36,6 @@ function JobContent({
   const { currency, estimates, invoice } = job;
   const estimate = selectCurrentEstimate(estimates);
   const selection = useLineSelection(access, estimate);
-  // "Estimate sent" replaces the move to `awaiting_approval` that it causes.
-  const stageEvents = job.timeline.filter(
-    ({ stage, note }) => stage !== 'awaiting_approval' || note !== null || !estimate,
-  );
-  const events = [
-    ...stageEvents.map(convertStageEvent),
-    ...estimates.flatMap((version) => listEstimateEvents(version, currency)),
-  ];
   return (
     <>
       <ScrollContent>
@@ -53,8 +47,9 @@ function JobContent({
         {estimate && <EstimateSection job={job} estimate={estimate} selection={selection} />}
         {job.inspection.sharedAt !== null && <ReportSection findings={job.inspection.findings} />}
         {job.photos.length > 0 && <PhotosSection photos={job.photos} />}
-        <JobTimeline events={events} timeZone={job.timeZone} />
+        <JobTimeline events={listJobEvents(job)} timeZone={job.timeZone} />
         <VisitDetails job={job} />
+        <GuestFooter />
       </ScrollContent>
       {estimate?.status === 'sent' && (
         <EstimateActionBar

@@ -10,7 +10,6 @@ import { Card, ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { isExtraWork } from './estimate-rules';
@@ -63,13 +62,14 @@ export function EstimateSection({
   const isPriceChange = isPending && isExtraWork(estimate);
   const newLines = estimate.lines.filter((line) => !isPriceChange || !line.isPreviouslyApproved);
   const approvedLines = estimate.lines.filter((line) => !newLines.includes(line));
+  const hasOptionalWork = isPending && newLines.some((line) => line.isOptional);
   return (
-    <Section title={isPriceChange ? 'Updated estimate' : title}>
+    <Section
+      title={isPriceChange ? 'Updated estimate' : title}
+      subtitle={hasOptionalWork ? 'Untick any optional work that you don’t want.' : undefined}
+    >
       {isPriceChange && (
         <PriceChangeCard estimate={{ ...estimate, ...selection.preview }} currency={currency} />
-      )}
-      {isPending && newLines.some((line) => line.isOptional) && (
-        <Text variant="caption">Untick any optional work that you don’t want.</Text>
       )}
       <ListCard>
         {isPending && estimate.note !== null && (

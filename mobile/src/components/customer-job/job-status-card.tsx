@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/layout';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
-import { formatPromisedTime } from './promised-time';
+import { formatClosingDay, formatPromisedTime } from './job-wording';
 import { StageCard } from './stage-card';
 
 /** A job stays at `awaiting_approval` when its estimate is declined or edited. */
@@ -18,6 +18,19 @@ function getHeadline({ stage, estimates: [estimate] }: CustomerJob): string {
     : 'The garage is preparing your estimate';
 }
 
+function formatSubtitle(job: CustomerJob, now: Date): string {
+  if (!job.isOpen) {
+    return joinDetails(formatClosingDay(job, now), job.locationName);
+  }
+  if (job.stage === 'ready') {
+    return `Waiting for you at ${job.locationAddress}`;
+  }
+  const workshopText = job.mechanicFirstName
+    ? `${job.mechanicFirstName} is on it`
+    : job.locationName;
+  return joinDetails(workshopText, formatPromisedTime(job, now));
+}
+
 export function JobStatusCard({
   job,
   isLive,
@@ -26,13 +39,11 @@ export function JobStatusCard({
   isLive: boolean;
 }): ReactElement {
   const now = useCurrentTime();
-  const isMechanicWorking = job.mechanicFirstName !== null && job.isOpen && job.stage !== 'ready';
-  const workshopText = isMechanicWorking ? `${job.mechanicFirstName} is on it` : job.locationName;
   return (
     <StageCard
       stage={job.stage}
       title={getHeadline(job)}
-      subtitle={joinDetails(workshopText, formatPromisedTime(job, now))}
+      subtitle={formatSubtitle(job, now)}
       isLive={job.isOpen && isLive}
     >
       {job.isWaitingForParts && (

@@ -24,15 +24,15 @@ export function StageCard({
 }: StageCardProps): ReactElement {
   return (
     <Card>
-      <Row>
-        <Column gap="none" isFlexible>
-          <Text variant="label" aria-live="polite">
+      <Column gap="xs">
+        <Row align="flex-start">
+          <Text variant="section" aria-live="polite" isFlexible>
             {title}
           </Text>
-          <Text variant="caption">{subtitle}</Text>
-        </Column>
-        {isLive && <Badge label="Live" icon="circle" color={colors.success} />}
-      </Row>
+          {isLive && <Badge label="Live" icon="circle" color={colors.success} />}
+        </Row>
+        <Text variant="caption">{subtitle}</Text>
+      </Column>
       {stage !== 'cancelled' && <StageStepper stage={stage} />}
       {children}
     </Card>

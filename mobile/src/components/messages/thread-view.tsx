@@ -2,17 +2,17 @@ import { type ReactElement, useRef } from 'react';
 import { type FlatList, StyleSheet } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { type ThreadAccess, useMessages } from '@/api/messages';
+import { type ThreadAccess, useMarkMessagesRead, useMessages } from '@/api/messages';
 import type { CustomerJob, Job, ThreadMessage } from '@/api/schema.generated';
 import type { ApiQuery } from '@/api/use-api-query';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { useReadReceipt } from '@/hooks/use-read-receipt';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
-import { useReadReceipt } from './use-read-receipt';
 
 interface ThreadViewProps {
   access: ThreadAccess;
@@ -31,7 +31,9 @@ function ThreadContent({
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const query = useMessages(access);
   const party = access.isStaff ? 'staff' : 'customer';
-  useReadReceipt(access, query.data?.find(({ sender, isRead }) => sender !== party && !isRead)?.id);
+  const markMessagesRead = useMarkMessagesRead(access);
+  const newestUnreadMessage = query.data?.find(({ sender, isRead }) => sender !== party && !isRead);
+  useReadReceipt(newestUnreadMessage?.id, (lastMessageId) => markMessagesRead({ lastMessageId }));
   return (
     <QueryState query={query}>
       {(messages) => (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { SolidIcon } from '@/components/ui/icon';
+import { Icon, SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes } from '@/constants/theme';
@@ -9,8 +9,10 @@ import { formatCount } from '@/lib/text';
 const STAR_VALUES = [1, 2, 3, 4, 5];
 
 function Star({ isFilled, size }: { isFilled: boolean; size: number }): ReactElement {
-  return (
-    <SolidIcon name="star" size={size} color={isFilled ? colors.warning : colors.switchTrack} />
+  return isFilled ? (
+    <SolidIcon name="star" size={size} color={colors.warning} />
+  ) : (
+    <Icon name="star" size={size} color={colors.textMuted} />
   );
 }
 

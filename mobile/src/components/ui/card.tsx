@@ -21,6 +21,10 @@ export function Card({ children, onPress, style }: CardProps): ReactElement {
   );
 }
 
+export function Divider(): ReactElement {
+  return <View style={styles.divider} />;
+}
+
 /** A card of `ListRow`s, with a divider between them. */
 export function ListCard({ children }: { children: ReactNode }): ReactElement {
   const rows = Children.toArray(children).filter(isValidElement);

@@ -9,7 +9,7 @@ interface PromptCardProps {
   color?: string;
   title: string;
   message: string;
-  /** Compact, flexible buttons. */
+  /** Buttons. The main one has `isFlexible`. */
   children: ReactNode;
 }
 

@@ -15,12 +15,31 @@ export function VehicleFields({ hasOdometer }: { hasOdometer: boolean }): ReactE
   return (
     <>
       <FieldRow>
-        <TextField control={control} name="plate" label="Plate" kind="code" />
-        <TextField control={control} name="year" label="Year" kind="integer" maxLength={4} />
+        <TextField
+          control={control}
+          name="plate"
+          label="Plate"
+          placeholder="e.g. AB123"
+          kind="code"
+        />
+        <TextField
+          control={control}
+          name="year"
+          label="Year"
+          placeholder="e.g. 2020"
+          kind="integer"
+          maxLength={4}
+        />
       </FieldRow>
       <FieldRow>
-        <TextField control={control} name="make" label="Make" kind="name" />
-        <TextField control={control} name="model" label="Model" kind="name" />
+        <TextField control={control} name="make" label="Make" placeholder="e.g. Ford" kind="name" />
+        <TextField
+          control={control}
+          name="model"
+          label="Model"
+          placeholder="e.g. Focus"
+          kind="name"
+        />
       </FieldRow>
       <FieldRow>
         {hasOdometer && (

@@ -37,6 +37,7 @@ export function VehicleForm({ vehicle, onSubmit }: VehicleFormProps): ReactEleme
         control={form.control}
         name="vin"
         label="VIN (optional)"
+        hint="On the registration or the driver’s door frame"
         kind="code"
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}

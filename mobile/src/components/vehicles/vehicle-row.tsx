@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import type { Vehicle } from '@/api/schema.generated';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
-import { formatDistance, formatVehicleName } from '@/lib/vehicles';
+import { formatOdometer, formatVehicleName } from '@/lib/vehicles';
 import { Plate } from './plate';
 
 export function VehicleRow({
@@ -15,9 +15,7 @@ export function VehicleRow({
   return (
     <ListRow
       title={formatVehicleName(vehicle)}
-      subtitle={
-        vehicle.odometer === null ? null : formatDistance(vehicle.odometer, vehicle.odometerUnit)
-      }
+      subtitle={formatOdometer(vehicle)}
       leading={<IconTile icon="car" />}
       trailing={<Plate plate={vehicle.plate} />}
       onPress={onPress}

@@ -9,7 +9,7 @@ import { LogoScreen } from '@/screens/garage/settings/logo-screen';
 import { ScheduleConflictsScreen } from '@/screens/garage/settings/schedule-conflicts-screen';
 import { ServicesScreen } from '@/screens/garage/settings/services-screen';
 import { SettingsScreen } from '@/screens/garage/settings/settings-screen';
-import { useHasAdminSession } from '../use-has-admin-session';
+import { useHasAdminSession } from '../route-conditions';
 
 export const settingsRoutes = {
   Settings: { if: useHasAdminSession, screen: SettingsScreen, linking: 'settings' },

@@ -1,7 +1,7 @@
 import { InviteStaffScreen } from '@/screens/garage/staff/invite-staff-screen';
 import { StaffMemberScreen } from '@/screens/garage/staff/staff-member-screen';
 import { StaffScreen } from '@/screens/garage/staff/staff-screen';
-import { useHasAdminSession } from '../use-has-admin-session';
+import { useHasAdminSession } from '../route-conditions';
 
 export const staffRoutes = {
   Staff: { if: useHasAdminSession, screen: StaffScreen, linking: 'staff' },

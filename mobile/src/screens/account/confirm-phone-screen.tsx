@@ -1,18 +1,18 @@
-import { useNavigation } from '@react-navigation/native';
+import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useConfirmPhone, useRequestPhoneCode } from '@/api/profile';
-import { createCodeSchema } from '@/components/account/password-schemas';
+import { CodeField, codeSchema } from '@/components/account/code-field';
 import { FormScreen } from '@/components/form/form-screen';
-import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
-import { Text } from '@/components/ui/text';
+import { Row } from '@/components/ui/layout';
+import { StateMessage } from '@/components/ui/state-message';
 import { useCurrentUser } from '@/context/account-context';
 import { formatPhone } from '@/lib/phone';
 import { showSuccessToast } from '@/lib/toasts';
 
-const codeSchema = yup.object({ code: createCodeSchema('text') });
+const confirmationSchema = yup.object({ code: codeSchema });
 
 export function ConfirmPhoneScreen(): ReactElement {
   const navigation = useNavigation();
@@ -20,7 +20,7 @@ export function ConfirmPhoneScreen(): ReactElement {
   const requestPhoneCode = useRequestPhoneCode();
   const confirmPhone = useConfirmPhone();
   const form = useAppForm({
-    schema: codeSchema,
+    schema: confirmationSchema,
     defaultValues: { code: '' },
     onSubmit: confirmPhone,
     onSuccess() {
@@ -35,19 +35,27 @@ export function ConfirmPhoneScreen(): ReactElement {
   }
 
   return (
-    <FormScreen title="Confirm your phone" form={form} submitLabel="Confirm">
-      <Text>We sent a six-digit code to {formatPhone(phone)}. It works for 10 minutes.</Text>
-      <TextField
-        control={form.control}
-        name="code"
-        label="Code"
-        kind="integer"
-        autoComplete="one-time-code"
-        autoFocus
-        enterKeyHint="done"
-        onSubmitEditing={form.submitForm}
+    <FormScreen
+      title="Confirm your phone"
+      subtitle={formatPhone(phone)}
+      form={form}
+      submitLabel="Confirm"
+    >
+      <StateMessage
+        icon="comment-sms"
+        title="Check your texts"
+        message="We’ve sent you a six-digit code. It works for 10 minutes."
       />
-      <Button label="Send a new code" variant="link" isCompact onPress={resendCode} />
+      <CodeField onComplete={form.submitForm} />
+      <Row gap="none" justify="space-around" isWrapping>
+        <Button label="Send a new code" variant="link" isCompact onPress={resendCode} />
+        <Button
+          label="Change number"
+          variant="link"
+          isCompact
+          onPress={() => navigation.dispatch(StackActions.replace('EditProfile'))}
+        />
+      </Row>
     </FormScreen>
   );
 }

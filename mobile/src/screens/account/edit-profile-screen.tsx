@@ -45,6 +45,8 @@ export function EditProfileScreen(): ReactElement {
         kind="phone"
         autoComplete="tel"
         hint="A new number has to be confirmed with a code."
+        enterKeyHint="done"
+        onSubmitEditing={form.submitForm}
       />
     </FormScreen>
   );

@@ -2,16 +2,16 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useRequestResetCode, useResetPassword } from '@/api/auth';
+import { CodeField, codeSchema } from '@/components/account/code-field';
 import { NewPasswordField } from '@/components/account/new-password-field';
-import { createCodeSchema, newPasswordSchema } from '@/components/account/password-schemas';
+import { newPasswordSchema } from '@/components/account/password-schemas';
 import { FormScreen } from '@/components/form/form-screen';
-import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
 import { StateMessage } from '@/components/ui/state-message';
 import { showSuccessToast } from '@/lib/toasts';
 
-const resetSchema = yup.object({ code: createCodeSchema('email'), newPassword: newPasswordSchema });
+const resetSchema = yup.object({ code: codeSchema, newPassword: newPasswordSchema });
 
 export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string }>): ReactElement {
   const { email } = route.params;
@@ -38,13 +38,7 @@ export function ResetPasswordScreen({ route }: StaticScreenProps<{ email: string
         title="Check your email"
         message={`If ${email} has an account, we’ve sent it a six-digit code. It works for 15 minutes.`}
       />
-      <TextField
-        control={form.control}
-        name="code"
-        label="Code"
-        kind="integer"
-        autoComplete="one-time-code"
-      />
+      <CodeField onComplete={() => form.setFocus('newPassword')} />
       <NewPasswordField
         control={form.control}
         name="newPassword"

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { Image, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import * as yup from 'yup';
@@ -9,6 +9,7 @@ import { currentPasswordSchema } from '@/components/account/password-schemas';
 import { SubmitButton } from '@/components/form/submit-button';
 import { PasswordField, TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -38,7 +39,7 @@ export function SignInScreen(): ReactElement {
         contentContainerStyle={styles.content}
       >
         <Column gap="sm" align="center">
-          <Image source={require('../../../assets/mark.png')} aria-hidden style={styles.mark} />
+          <BrandMark size={88} />
           <Text variant="display" role="heading">
             Baylight
           </Text>
@@ -84,6 +85,7 @@ export function SignInScreen(): ReactElement {
           />
         </Row>
       </KeyboardAwareScrollView>
+      <SafeAreaView edges={['bottom']} />
     </Screen>
   );
 }
@@ -98,6 +100,5 @@ const styles = StyleSheet.create({
     padding: spacing.lg,
     gap: spacing.xl,
   },
-  mark: { width: 88, height: 88 },
   card: { gap: spacing.lg },
 });

@@ -37,6 +37,7 @@ export function SignUpScreen(): ReactElement {
         label="Mobile phone"
         kind="phone"
         autoComplete="tel"
+        hint="Repair updates can reach you here by SMS."
       />
       <TextField control={control} name="email" label="Email" kind="email" autoComplete="email" />
       <NewPasswordField

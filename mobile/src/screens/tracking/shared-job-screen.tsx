@@ -2,8 +2,10 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useSharedJob } from '@/api/customer-jobs';
 import { useLiveUpdates } from '@/api/use-live-updates';
-import { convertStageEvent, JobTimeline } from '@/components/customer-job/job-timeline';
+import { convertStageEvent } from '@/components/customer-job/job-events';
+import { JobTimeline } from '@/components/customer-job/job-timeline';
 import { StageCard } from '@/components/customer-job/stage-card';
+import { GuestFooter } from '@/components/tracking/guest-footer';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -37,6 +39,7 @@ export function SharedJobScreen({ route }: StaticScreenProps<{ token: string }>)
               isLive={job.isOpen && isLive}
             />
             <JobTimeline events={job.timeline.map(convertStageEvent)} timeZone={job.timeZone} />
+            <GuestFooter />
           </ScrollContent>
         )}
       </QueryState>

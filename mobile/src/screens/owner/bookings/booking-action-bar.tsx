@@ -40,7 +40,7 @@ export function BookingActionBar({ booking }: { booking: OwnBooking }): ReactEle
   if (isBookingChangeable(booking)) {
     return (
       <ActionBar>
-        <Button label="Cancel booking" variant="secondary" onPress={cancelIfConfirmed} />
+        <Button label="Cancel booking" variant="secondary" isFlexible onPress={cancelIfConfirmed} />
         <Button
           label="Reschedule"
           isFlexible

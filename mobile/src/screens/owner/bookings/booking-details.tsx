@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useDirectoryLocation } from '@/api/directory';
 import type { OwnBooking } from '@/api/schema.generated';
+import { PushPrompt } from '@/components/account/push-prompt';
 import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
 import { getBookingTitle } from '@/components/bookings/own-booking-row';
 import { CallButton } from '@/components/locations/call-button';
@@ -15,6 +17,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatTime, getCalendarDate, hasDeviceUtcOffset } from '@/lib/dates';
 import { formatVehicleName } from '@/lib/vehicles';
+import { DirectionsButton } from '../garages/directions-button';
 import { getStatusExplanation } from './booking-wording';
 
 const DATE_FORMAT = { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' } as const;
@@ -23,14 +26,14 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
   const navigation = useNavigation();
   const now = useCurrentTime();
   const { start, timeZone, vehicle, locationId, locationPhone } = booking;
+  // Directions need the town and postcode, which a booking does not have.
+  const { data: location } = useDirectoryLocation(locationId);
   return (
     <ScrollContent>
       <Card>
         <Column gap="xs">
-          <Row>
-            <Text variant="display" isFlexible>
-              {formatTime(start, timeZone)}
-            </Text>
+          <Row gap="xs" justify="space-between" isWrapping>
+            <Text variant="display">{formatTime(start, timeZone)}</Text>
             <BookingStatusBadge status={booking.status} />
           </Row>
           <Text variant="label">
@@ -41,12 +44,18 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           )}
         </Column>
         <Text color={colors.textMuted}>{getStatusExplanation(booking, now)}</Text>
+        {(locationPhone !== null || location) && (
+          <Row gap="sm">
+            <CallButton phone={locationPhone} isFlexible />
+            {location && <DirectionsButton location={location} />}
+          </Row>
+        )}
       </Card>
       <ListCard>
         <ListRow
           title={getBookingTitle(booking)}
           subtitle={booking.note}
-          leading={<IconTile icon="oil-can" />}
+          leading={<IconTile icon="wrench" />}
         />
         <ListRow
           title={formatVehicleName(vehicle)}
@@ -58,9 +67,9 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           subtitle={booking.locationAddress}
           leading={<IconTile icon="location-dot" />}
           onPress={() => navigation.navigate('GarageDetail', { locationId })}
-          control={<CallButton phone={locationPhone} />}
         />
       </ListCard>
+      {booking.status === 'requested' && <PushPrompt />}
     </ScrollContent>
   );
 }

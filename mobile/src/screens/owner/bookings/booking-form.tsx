@@ -28,7 +28,10 @@ export function BookingForm({ form, locationId }: BookingFormProps): ReactElemen
     <Screen header={<ScreenHeader title="Book a visit" subtitle={query.data?.garageName} />}>
       <QueryState query={query}>
         {(location) => (
-          <FormContent form={form} submitLabel={formatRequestLabel(start, location.timeZone)}>
+          <FormContent
+            form={form}
+            submitLabel={start ? formatRequestLabel(start, location.timeZone) : 'Request booking'}
+          >
             <ListCard>
               <VehicleChoice />
               <LocationChoice location={location} />

@@ -2,7 +2,7 @@ import type { OwnBooking } from '@/api/schema.generated';
 import { formatDateAtTime } from '@/lib/dates';
 
 export function formatRequestLabel(start: string, timeZone: string): string {
-  return start ? `Request ${formatDateAtTime(start, timeZone)}` : 'Request booking';
+  return `Request ${formatDateAtTime(start, timeZone)}`;
 }
 
 const EXPLANATION_BY_STATUS: Record<OwnBooking['status'], string> = {

@@ -35,7 +35,7 @@ export function BookingsScreen(): ReactElement {
   const [period, setPeriod] = useState<Period>('upcoming');
   const query = useOwnBookings({ period });
   return (
-    <Screen header={<TabHeader title="Bookings" />}>
+    <Screen header={<TabHeader title="Bookings" subtitle="Your garage visits" />}>
       <PagedList
         query={query}
         toolbar={

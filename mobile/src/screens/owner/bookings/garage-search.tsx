@@ -1,15 +1,15 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useDirectoryLocations } from '@/api/directory';
 import { useDiscardGuard } from '@/components/form/use-discard-guard';
-import { ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { useSearch } from '@/components/garage/use-search';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
-import { InitialsTile } from '@/components/ui/tiles';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { usePreferences } from '@/hooks/use-preferences';
 import { NO_GARAGES } from '../garages/directory-wording';
+import { GarageCard } from '../garages/garage-card';
+import { RecentGaragesSection } from './recent-garages-section';
 
 interface GarageSearchProps {
   hasUnsavedChanges: boolean;
@@ -17,9 +17,9 @@ interface GarageSearchProps {
 }
 
 export function GarageSearch({ hasUnsavedChanges, onSelect }: GarageSearchProps): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const search = useDebouncedValue(searchText.trim()) || undefined;
-  const query = useDirectoryLocations({ search });
+  const { searchText, setSearchText, search } = useSearch();
+  const [{ searchOrigin }] = usePreferences();
+  const query = useDirectoryLocations({ search, ...searchOrigin?.position });
   useDiscardGuard(hasUnsavedChanges);
   const header = (
     <ScreenHeader title="Book a visit" subtitle="Choose a garage">
@@ -34,17 +34,10 @@ export function GarageSearch({ hasUnsavedChanges, onSelect }: GarageSearchProps)
     <Screen header={header}>
       <PagedList
         query={query}
+        shape="cards"
+        header={!search && <RecentGaragesSection onSelect={onSelect} />}
         emptyState={search ? NO_MATCHES : NO_GARAGES}
-        renderItem={(location) => (
-          <ListCard>
-            <ListRow
-              title={location.garageName}
-              subtitle={`${location.address}, ${location.town}`}
-              leading={<InitialsTile name={location.garageName} />}
-              onPress={() => onSelect(location.id)}
-            />
-          </ListCard>
-        )}
+        renderItem={(location) => <GarageCard location={location} onSelect={onSelect} />}
       />
     </Screen>
   );

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { DirectoryLocation } from '@/api/schema.generated';
+import { formatStreetAndTown } from '../garages/directory-wording';
 import type { BookingValues } from './booking-schema';
 import { ChoiceRow } from './choice-row';
 
@@ -22,7 +23,7 @@ export function LocationChoice({ location }: { location: DirectoryLocation }): R
   const locationItems = [location, ...location.otherLocations].map(
     ({ id, name, address, town }) => ({
       title: name,
-      subtitle: `${address}, ${town}`,
+      subtitle: formatStreetAndTown({ address, town }),
       icon: 'location-dot',
       isSelected: id === location.id,
       onPress: () => selectLocation(id),

@@ -28,7 +28,7 @@ function BookingSteps({
     defaultValues: {
       locationId,
       vehicleId: defaultVehicleId ?? '',
-      serviceId: prefill.serviceId ?? (note && UNLISTED_SERVICE_ID),
+      serviceId: prefill.serviceId ?? (note === '' ? '' : UNLISTED_SERVICE_ID),
       start: '',
       note,
     },

@@ -35,11 +35,14 @@ function RescheduleForm({ booking }: { booking: OwnBooking }): ReactElement {
   });
   const start = useWatch({ control: form.control, name: 'start' });
   return (
-    <FormContent form={form} submitLabel={formatRequestLabel(start, timeZone)}>
+    <FormContent
+      form={form}
+      submitLabel={start ? formatRequestLabel(start, timeZone) : 'Request new time'}
+    >
       <ListCard>
         <ListRow
-          title={`Now ${formatDateAtTime(booking.start, timeZone)}`}
-          subtitle="You give up this time, and the garage has to confirm the new one."
+          title={formatDateAtTime(booking.start, timeZone)}
+          subtitle="Your current time. A new one replaces it, and the garage has to confirm it."
           leading={<IconTile icon="calendar-day" />}
         />
       </ListCard>

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect } from 'react';
 import { useController } from 'react-hook-form';
 import type { DirectoryLocation } from '@/api/schema.generated';
-import { formatServicePrice } from '@/components/bookings/service-price';
+import { formatMoney } from '@/lib/money';
 import { type BookingValues, UNLISTED_SERVICE_ID } from './booking-schema';
 import { ChoiceRow } from './choice-row';
 
@@ -27,13 +27,13 @@ export function ServiceChoice({ location }: { location: DirectoryLocation }): Re
   const serviceOptions = location.services.map(({ id, name, price }) => ({
     id,
     title: name,
-    subtitle: formatServicePrice(price, location.currency),
+    subtitle: `From ${formatMoney(price, location.currency)} plus parts and tax`,
     icon: 'wrench',
   }));
   return (
     <ChoiceRow
       prompt="Choose a service"
-      icon="oil-can"
+      icon="wrench"
       items={[...serviceOptions, UNLISTED_OPTION].map(({ id, ...option }) => ({
         ...option,
         isSelected: id === value,

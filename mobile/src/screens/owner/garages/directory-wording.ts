@@ -22,6 +22,13 @@ export function formatGarageDistance(distanceKm: number): string {
   return formatDistance(Number(distance.toFixed(distance < 10 ? 1 : 0)), unit);
 }
 
+export function formatStreetAndTown({
+  address,
+  town,
+}: Pick<DirectoryLocation, 'address' | 'town'>): string {
+  return joinAddressParts(address, town);
+}
+
 export function formatAddress({ address, town, postcode }: DirectoryLocation): string {
   return joinAddressParts(address, town, postcode);
 }

@@ -1,4 +1,3 @@
-import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DirectoryLocationSummary } from '@/api/schema.generated';
 import { GarageLogo } from '@/components/locations/garage-logo';
@@ -8,48 +7,51 @@ import { SolidIcon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
-import { formatTimeOfDay } from '@/lib/dates';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCount, joinDetails } from '@/lib/text';
-import { formatGarageDistance } from './directory-wording';
+import { formatGarageDistance, formatStreetAndTown } from './directory-wording';
+import { getOpeningStatus } from './opening-status';
 
 export function GarageStatusRow({
-  location: { rating, reviewCount, openUntil },
+  location,
 }: {
-  location: Pick<DirectoryLocationSummary, 'rating' | 'reviewCount' | 'openUntil'>;
+  location: Omit<DirectoryLocationSummary, 'distanceKm'>;
 }): ReactElement {
-  const ratingText = rating?.toLocaleString(undefined, { minimumFractionDigits: 1 });
+  const { isOpen, label } = getOpeningStatus(location, useCurrentTime());
+  const ratingText = location.rating?.toLocaleString(undefined, { minimumFractionDigits: 1 });
   return (
     <Row gap="sm" justify="space-between" isWrapping>
       <Row gap="sm">
         <SolidIcon name="star" size={13} color={ratingText ? colors.warning : colors.textMuted} />
         <Text variant="caption">
           {ratingText
-            ? joinDetails(ratingText, formatCount(reviewCount, 'review'))
+            ? joinDetails(ratingText, formatCount(location.reviewCount, 'review'))
             : 'No ratings yet'}
         </Text>
       </Row>
-      <Badge
-        label={openUntil ? `Open until ${formatTimeOfDay(openUntil)}` : 'Closed now'}
-        color={openUntil ? colors.success : colors.textMuted}
-      />
+      <Badge label={label} color={isOpen ? colors.success : colors.textMuted} />
     </Row>
   );
 }
 
-export function GarageCard({ location }: { location: DirectoryLocationSummary }): ReactElement {
-  const navigation = useNavigation();
-  // `push` keeps the current Garage detail in the stack when another location is opened from it.
-  const openAction = StackActions.push('GarageDetail', { locationId: location.id });
+interface GarageCardProps {
+  location: DirectoryLocationSummary;
+  /** Replaces the garage's name. */
+  title?: string;
+  onSelect: (locationId: string) => void;
+}
+
+export function GarageCard({ location, title, onSelect }: GarageCardProps): ReactElement {
   return (
-    <Card onPress={() => navigation.dispatch(openAction)}>
+    <Card onPress={() => onSelect(location.id)}>
       <Row>
         <GarageLogo name={location.garageName} logo={location.logo} />
         <Column gap="none" isFlexible>
           <Text variant="label" numberOfLines={2}>
-            {location.garageName}
+            {title ?? location.garageName}
           </Text>
           <Text variant="caption" numberOfLines={2}>
-            {location.address}, {location.town}
+            {formatStreetAndTown(location)}
           </Text>
         </Column>
         {location.distanceKm !== null && (

@@ -1,74 +1,78 @@
 import Constants from 'expo-constants';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import MapView, { Marker, type Region } from 'react-native-maps';
+import { Platform, ScrollView, StyleSheet, View } from 'react-native';
+import MapView, { Marker } from 'react-native-maps';
 import type { DirectoryLocationSummary } from '@/api/schema.generated';
 import type { PagedQuery } from '@/api/use-api-query';
-import { Button } from '@/components/ui/button';
 import { Column } from '@/components/ui/layout';
+import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { colors, spacing } from '@/constants/theme';
+import { formatCount } from '@/lib/text';
+import type { Coordinates } from '@/platform/app-services';
 import { GarageCard } from './garage-card';
+import { calculateRegion, isSamePosition } from './map-geometry';
 
-const FRAMED_LOCATION_COUNT = 8;
-const MIN_SPAN_DEGREES = 0.04;
-const MAX_SPAN_DEGREES = 2;
-
-/** Centres on `center`, with a margin around the first results. */
-function calculateRegion(
-  center: DirectoryLocationSummary,
-  locations: DirectoryLocationSummary[],
-): Region {
-  const spans = locations
-    .slice(0, FRAMED_LOCATION_COUNT)
-    .map(({ lat, lng }) => 2.5 * Math.hypot(lat - center.lat, lng - center.lng));
-  const span = Math.max(MIN_SPAN_DEGREES, ...spans.filter((value) => value <= MAX_SPAN_DEGREES));
-  return { latitude: center.lat, longitude: center.lng, latitudeDelta: span, longitudeDelta: span };
+interface GarageMapProps {
+  query: PagedQuery<DirectoryLocationSummary>;
+  onSelect: (locationId: string) => void;
 }
 
-function NativeGarageMap({
-  query,
-}: {
-  query: PagedQuery<DirectoryLocationSummary>;
-}): ReactElement | null {
+/** Locations that were geocoded to the same town or postcode share one marker. */
+function NativeGarageMap({ query, onSelect }: GarageMapProps): ReactElement | null {
   const [selectedId, setSelectedId] = useState<string>();
   const locations = query.data ?? [];
   const [firstLocation] = locations;
   if (!firstLocation) {
     return null;
   }
+  const selectedLocation = locations.find(({ id }) => id === selectedId) ?? firstLocation;
+
+  function listLocationsAt(position: Coordinates): DirectoryLocationSummary[] {
+    return locations.filter((location) => isSamePosition(location, position));
+  }
+
+  function renderMarker(location: DirectoryLocationSummary): ReactElement {
+    const locationCount = listLocationsAt(location).length;
+    const title = locationCount === 1 ? location.garageName : formatCount(locationCount, 'garage');
+    return (
+      <Marker
+        key={location.id}
+        title={title}
+        accessibilityLabel={`${title} on the map`}
+        coordinate={{ latitude: location.lat, longitude: location.lng }}
+        pinColor={colors.accent}
+        onPress={() => setSelectedId(location.id)}
+        onCalloutPress={locationCount === 1 ? () => onSelect(location.id) : undefined}
+      />
+    );
+  }
+
   return (
-    <Column isFlexible justify="flex-end" style={styles.container}>
-      <MapView
-        key={firstLocation.id}
-        initialRegion={calculateRegion(firstLocation, locations)}
-        userInterfaceStyle="dark"
-        toolbarEnabled={false}
-        style={styles.map}
-      >
-        {locations.map(({ id, garageName, lat, lng }) => (
-          <Marker
-            key={id}
-            title={garageName}
-            accessibilityLabel={`${garageName} on the map`}
-            coordinate={{ latitude: lat, longitude: lng }}
-            pinColor={colors.accent}
-            onPress={() => setSelectedId(id)}
-          />
-        ))}
-      </MapView>
-      {query.hasNextPage && (
+    <Column gap="none" isFlexible style={styles.container}>
+      <View style={styles.map}>
+        <MapView
+          // `initialRegion` applies once, so other results need a new map.
+          key={firstLocation.id}
+          initialRegion={calculateRegion(firstLocation, locations)}
+          userInterfaceStyle="dark"
+          toolbarEnabled={false}
+          style={styles.map}
+        >
+          {locations
+            .filter((location) => listLocationsAt(location)[0] === location)
+            .map(renderMarker)}
+        </MapView>
         <View style={styles.loadButton}>
-          <Button
-            label="Show more garages"
-            variant="secondary"
-            isCompact
-            onPress={() => query.fetchNextPage()}
-          />
+          <LoadMoreButton query={query} label="Show more garages" />
         </View>
-      )}
-      <View style={styles.card}>
-        <GarageCard location={locations.find(({ id }) => id === selectedId) ?? firstLocation} />
       </View>
+      <ScrollView key={selectedLocation.id} alwaysBounceVertical={false} style={styles.cardList}>
+        <Column style={styles.cards}>
+          {listLocationsAt(selectedLocation).map((location) => (
+            <GarageCard key={location.id} location={location} onSelect={onSelect} />
+          ))}
+        </Column>
+      </ScrollView>
     </Column>
   );
 }
@@ -78,8 +82,9 @@ export const GarageMap =
   Platform.OS === 'ios' || Constants.expoConfig?.extra?.hasAndroidMapsKey ? NativeGarageMap : null;
 
 const styles = StyleSheet.create({
-  container: { paddingVertical: spacing.md },
+  container: { paddingTop: spacing.md },
   map: { flex: 1 },
-  loadButton: { position: 'absolute', top: spacing.xl, alignSelf: 'center' },
-  card: { paddingHorizontal: spacing.lg },
+  loadButton: { position: 'absolute', top: spacing.md, alignSelf: 'center' },
+  cardList: { flexGrow: 0, maxHeight: '42%' },
+  cards: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
 });

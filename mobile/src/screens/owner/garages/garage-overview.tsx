@@ -1,21 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
-import { formatServicePrice } from '@/components/bookings/service-price';
 import { CallButton } from '@/components/locations/call-button';
 import { GarageLogo } from '@/components/locations/garage-logo';
-import { Button } from '@/components/ui/button';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
+import { formatMoney } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
-import { openDirections } from '@/platform/directions';
+import { DirectionsButton } from './directions-button';
 import { formatAddress } from './directory-wording';
 import { GarageCard, GarageStatusRow } from './garage-card';
 import { OpeningHoursCard } from './opening-hours-card';
+import { useOpenGarage } from './use-open-garage';
 
 interface LocationProps {
   location: DirectoryLocation;
@@ -23,14 +23,13 @@ interface LocationProps {
 
 function ContactCard({ location }: LocationProps): ReactElement {
   const { phone } = location;
-  const address = formatAddress(location);
   return (
     <Card>
       <Row align="flex-start">
         <GarageLogo name={location.garageName} logo={location.logo} />
         <Column gap="none" isFlexible>
           <Text variant="label" selectable>
-            {address}
+            {formatAddress(location)}
           </Text>
           {phone !== null && (
             <Text variant="caption" selectable>
@@ -42,14 +41,7 @@ function ContactCard({ location }: LocationProps): ReactElement {
       <GarageStatusRow location={location} />
       <Row gap="sm">
         <CallButton phone={phone} isFlexible />
-        <Button
-          label="Directions"
-          icon="navigation"
-          variant="secondary"
-          isCompact
-          isFlexible
-          onPress={() => openDirections(address)}
-        />
+        <DirectionsButton location={location} />
       </Row>
     </Card>
   );
@@ -63,7 +55,7 @@ function ServicesCard({ location }: LocationProps): ReactElement {
         <ListRow
           key={service.id}
           title={service.name}
-          subtitle={formatServicePrice(service.price, location.currency)}
+          subtitle={`From ${formatMoney(service.price, location.currency)}`}
           leading={<IconTile icon="wrench" />}
           onPress={() =>
             navigation.navigate('NewBooking', { locationId: location.id, serviceId: service.id })
@@ -78,10 +70,11 @@ function ServicesCard({ location }: LocationProps): ReactElement {
 }
 
 export function GarageOverview({ location }: LocationProps): ReactElement {
+  const openGarage = useOpenGarage();
   return (
     <>
       <ContactCard location={location} />
-      <Section title="Services">
+      <Section title="Services" subtitle="Labour prices. Parts and tax are extra.">
         <ServicesCard location={location} />
       </Section>
       <Section title="Opening hours">
@@ -91,7 +84,12 @@ export function GarageOverview({ location }: LocationProps): ReactElement {
         <Section title="Other locations">
           {location.otherLocations.map((otherLocation) => (
             // On a card, a distance would read as the distance from the user.
-            <GarageCard key={otherLocation.id} location={{ ...otherLocation, distanceKm: null }} />
+            <GarageCard
+              key={otherLocation.id}
+              location={{ ...otherLocation, distanceKm: null }}
+              title={otherLocation.name}
+              onSelect={openGarage}
+            />
           ))}
         </Section>
       )}

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { Keyboard, StyleSheet, View } from 'react-native';
 import { useDirectoryLocations } from '@/api/directory';
 import { TabHeader } from '@/components/account/tab-header';
+import { useSearch } from '@/components/garage/use-search';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { Column, Row } from '@/components/ui/layout';
@@ -9,7 +10,7 @@ import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { usePreferences } from '@/hooks/use-preferences';
 import type { Coordinates } from '@/platform/app-services';
 import { NO_GARAGES } from './directory-wording';
 import { GarageCard } from './garage-card';
@@ -17,6 +18,7 @@ import { GarageMap } from './garage-map';
 import { LocalitySuggestions } from './locality-suggestions';
 import { NearMeNotice } from './near-me-notice';
 import { useNearMe } from './use-near-me';
+import { useOpenGarage } from './use-open-garage';
 
 const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },
@@ -30,20 +32,19 @@ const NO_MATCHING_GARAGES = {
 };
 
 export function GaragesScreen(): ReactElement {
-  const [searchText, setSearchText] = useState('');
-  const [origin, setOrigin] = useState<{ name: string; position: Coordinates }>();
+  const openGarage = useOpenGarage();
+  const { searchText, setSearchText, search } = useSearch();
+  const [{ searchOrigin: origin }, updatePreferences] = usePreferences();
   const [view, setView] = useState('list');
-  const debouncedText = useDebouncedValue(searchText.trim());
-  const search = (searchText && debouncedText) || undefined;
   const query = useDirectoryLocations({ search, ...origin?.position });
 
-  function selectOrigin(name: string, { lat, lng }: Coordinates): void {
+  function selectOrigin(name: string | null, { lat, lng }: Coordinates): void {
     Keyboard.dismiss();
     setSearchText('');
-    setOrigin({ name, position: { lat, lng } });
+    updatePreferences({ searchOrigin: { name, position: { lat, lng } } });
   }
 
-  const nearMe = useNearMe((position) => selectOrigin('you', position));
+  const nearMe = useNearMe((position) => selectOrigin(null, position));
   const isTownRequired = nearMe.notice === 'denied' || nearMe.notice === 'unavailable';
 
   function changeSearchText(text: string): void {
@@ -60,7 +61,7 @@ export function GaragesScreen(): ReactElement {
   const header = (
     <TabHeader
       title="Garages"
-      subtitle={origin ? `Nearest to ${origin.name}` : 'Find one near you'}
+      subtitle={origin ? `Nearest to ${origin.name ?? 'your last position'}` : 'Find one near you'}
     >
       <Row gap="sm" align="stretch">
         <Column isFlexible>
@@ -97,7 +98,7 @@ export function GaragesScreen(): ReactElement {
         </View>
       )}
       {GarageMap && visibleView === 'map' ? (
-        <GarageMap query={query} />
+        <GarageMap query={query} onSelect={openGarage} />
       ) : (
         <PagedList
           // A new origin or notice starts at the top of the list.
@@ -106,7 +107,7 @@ export function GaragesScreen(): ReactElement {
           shape="cards"
           header={nearMe.notice ? <NearMeNotice {...nearMe} /> : suggestions}
           emptyState={search ? NO_MATCHING_GARAGES : NO_GARAGES}
-          renderItem={(location) => <GarageCard location={location} />}
+          renderItem={(location) => <GarageCard location={location} onSelect={openGarage} />}
         />
       )}
     </Screen>
@@ -114,5 +115,5 @@ export function GaragesScreen(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingTop: spacing.md },
+  toolbar: { paddingTop: spacing.lg, paddingHorizontal: spacing.lg },
 });

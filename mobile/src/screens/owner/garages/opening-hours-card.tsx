@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatTimeOfDay } from '@/lib/dates';
+import { listSortedPeriods } from './opening-status';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_CLOSURE_COUNT = 3;
@@ -23,10 +24,9 @@ function formatWeekday(weekday: number): string {
 }
 
 function listPeriodLabels(hours: DirectoryLocation['hours'], weekday: number): string[] {
-  const labels = hours
-    .filter((period) => period.weekday === weekday)
-    .sort((left, right) => left.opensAt.localeCompare(right.opensAt))
-    .map((period) => `${formatTimeOfDay(period.opensAt)} – ${formatTimeOfDay(period.closesAt)}`);
+  const labels = listSortedPeriods(hours, weekday).map(
+    (period) => `${formatTimeOfDay(period.opensAt)} – ${formatTimeOfDay(period.closesAt)}`,
+  );
   return labels.length > 0 ? labels : ['Closed'];
 }
 

@@ -6,7 +6,7 @@ import { useOwnVehicles } from '@/api/vehicles';
 import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
 import { PushPrompt } from '@/components/account/push-prompt';
 import { TabHeader } from '@/components/account/tab-header';
-import { Button } from '@/components/ui/button';
+import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -15,7 +15,9 @@ import { useCurrentUser } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCount, getFirstName } from '@/lib/text';
 import { ActiveJobCard } from './active-job-card';
+import { BookingPrompt } from './booking-prompt';
 import { NextServiceSection } from './next-service-section';
+import { RecentRepairsSection } from './recent-repairs-section';
 import { UpcomingBookingSection } from './upcoming-booking-section';
 
 function getGreeting(now: Date): string {
@@ -60,13 +62,7 @@ export function HomeScreen(): ReactElement {
             {closedJobs.filter(hasPendingEstimate).map(renderJobCard)}
             <ConfirmPhonePrompt />
             {jobs.filter((job) => !hasPendingEstimate(job)).map(renderJobCard)}
-            {jobsQuery.hasNextPage && (
-              <Button
-                label="Show more repairs"
-                variant="secondary"
-                onPress={() => jobsQuery.fetchNextPage()}
-              />
-            )}
+            <LoadMoreButton query={jobsQuery} label="Show more repairs" />
             {vehicles?.length === 0 ? (
               <StateMessage
                 icon="car"
@@ -80,8 +76,12 @@ export function HomeScreen(): ReactElement {
               />
             ) : (
               <>
-                <NextServiceSection />
+                {jobs.length === 0 && <BookingPrompt />}
                 <UpcomingBookingSection />
+                <NextServiceSection />
+                <RecentRepairsSection
+                  closedJobs={closedJobs.filter((job) => !hasPendingEstimate(job))}
+                />
                 <PushPrompt />
               </>
             )}

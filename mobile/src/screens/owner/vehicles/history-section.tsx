@@ -4,9 +4,9 @@ import { useHistoryPdf } from '@/api/exports';
 import type { ServiceRecord, Vehicle } from '@/api/schema.generated';
 import { useServiceRecords } from '@/api/service-records';
 import { UploadStatus } from '@/components/photos/upload-status';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
+import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
@@ -37,7 +37,10 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
       id,
       color: colors.warning,
       title: body.description,
-      detail: formatCalendarDate(body.date),
+      detail: joinDetails(
+        formatCalendarDate(body.date),
+        formatDistance(body.odometer, vehicle.odometerUnit),
+      ),
       footer: <UploadStatus commandId={id} />,
     }));
 
@@ -74,7 +77,7 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
               <ListCard>
                 <ListRow
                   title="No history yet"
-                  subtitle="Garage visits appear here. Add your own work below."
+                  subtitle="Garage visits and your own work appear here."
                   leading={<IconTile icon="clock-rotate-left" color={colors.textMuted} />}
                 />
               </ListCard>
@@ -82,23 +85,7 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
           )
         }
       </QueryState>
-      {query.hasNextPage && (
-        <Button
-          label="Show older entries"
-          variant="secondary"
-          onPress={() => query.fetchNextPage()}
-        />
-      )}
-      <ListCard>
-        <ListRow
-          title="Import log entries"
-          subtitle="From a spreadsheet or another app"
-          leading={<IconTile icon="file-import" color={colors.blue} />}
-          onPress={() =>
-            navigation.navigate('Import', { kind: 'log_entries', vehicleId: vehicle.id })
-          }
-        />
-      </ListCard>
+      <LoadMoreButton query={query} label="Show older entries" />
       {editedRecord && (
         <LogEntrySheet
           vehicle={vehicle}

@@ -4,12 +4,13 @@ import { useHistorySummary } from '@/api/service-records';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
   return (
     <Card style={styles.statistic}>
-      <Text variant="section">{value}</Text>
+      <Text variant="headline">{value}</Text>
       <Text variant="caption">{label}</Text>
     </Card>
   );
@@ -22,7 +23,7 @@ export function HistoryStatistics({ vehicleId }: { vehicleId: string }): ReactEl
   }
   const costs = summary.annualCosts.map(({ amount, currency }) => formatMoney(amount, currency));
   return (
-    <Row gap="sm" align="stretch">
+    <Row gap="sm" align="stretch" isWrapping>
       <Statistic
         value={summary.recordCount.toLocaleString()}
         label={summary.recordCount === 1 ? 'History entry' : 'History entries'}
@@ -33,5 +34,5 @@ export function HistoryStatistics({ vehicleId }: { vehicleId: string }): ReactEl
 }
 
 const styles = StyleSheet.create({
-  statistic: { flex: 1, gap: 0 },
+  statistic: { flexGrow: 1, minWidth: '40%', gap: 0, paddingVertical: spacing.md },
 });

@@ -77,7 +77,12 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
       submitLabel="Save entry"
       onClose={onClose}
     >
-      <TextField control={control} name="description" label="What was done" />
+      <TextField
+        control={control}
+        name="description"
+        label="What was done"
+        placeholder="e.g. New wiper blades"
+      />
       <DateTimeField control={control} name="date" label="Date" mode="date" />
       <FieldRow>
         <TextField
@@ -87,7 +92,7 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
           kind="integer"
           unit={vehicle.odometerUnit}
         />
-        <TextField control={control} name="cost" label="Cost" kind="decimal" unit={currency} />
+        <TextField control={control} name="cost" label="Cost" kind="money" unit={currency} />
       </FieldRow>
       <ReceiptField
         control={control}

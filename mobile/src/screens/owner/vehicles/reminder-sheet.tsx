@@ -66,7 +66,7 @@ export function ReminderSheet({ vehicle, reminder, onClose }: ReminderSheetProps
         control={control}
         name="title"
         label="Remind me about"
-        placeholder="Winter tyres"
+        placeholder="e.g. Winter tyres"
       />
       <DateTimeField control={control} name="dueDate" label="Due on" mode="date" />
       {dueDate !== '' && (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useOpenReminders } from '@/api/reminders';
 import { ReminderRow } from '@/components/reminders/reminder-row';
@@ -7,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 
 export function RemindersScreen(): ReactElement {
+  const navigation = useNavigation();
   const query = useOpenReminders();
   return (
     <Screen header={<ScreenHeader title="Reminders" subtitle="All your vehicles" />}>
@@ -16,6 +18,10 @@ export function RemindersScreen(): ReactElement {
           icon: 'bell',
           title: 'Nothing coming up',
           message: 'Open a vehicle to add a reminder.',
+          action: {
+            label: 'Choose a vehicle',
+            onPress: () => navigation.navigate('OwnerTabs', { screen: 'Vehicles' }, { pop: true }),
+          },
         }}
         renderItem={(reminder) => (
           <ListCard>

@@ -22,7 +22,7 @@ export function EditVehicleScreen({
   const updateVehicle = useUpdateOwnVehicle(route.params.vehicleId);
   return (
     <Screen header={<ScreenHeader title="Edit vehicle" />}>
-      <QueryState query={query}>
+      <QueryState query={query} shape="form">
         {(vehicle) => <VehicleForm vehicle={vehicle} onSubmit={updateVehicle} />}
       </QueryState>
     </Screen>

@@ -9,12 +9,13 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { formatVehicleName } from '@/lib/vehicles';
-import { DeleteVehicleButton } from './delete-vehicle-button';
 import { HistorySection } from './history-section';
 import { HistoryStatistics } from './history-statistics';
 import { LogEntrySheet } from './log-entry-sheet';
 import { OdometerCard } from './odometer-card';
+import { OpenJobsCard } from './open-jobs-card';
 import { RemindersSection } from './reminders-section';
+import { VehicleActionsSection } from './vehicle-actions-section';
 
 export function VehicleScreen({ route }: StaticScreenProps<{ vehicleId: string }>): ReactElement {
   const { vehicleId } = route.params;
@@ -23,8 +24,8 @@ export function VehicleScreen({ route }: StaticScreenProps<{ vehicleId: string }
   const [isAddingEntry, setIsAddingEntry] = useState(false);
   const header = (
     <ScreenHeader
-      title={query.data ? formatVehicleName(query.data) : 'Vehicle'}
-      subtitle="Your vehicle"
+      title={query.data ? formatVehicleName(query.data) : 'Your vehicle'}
+      subtitle={query.data?.vin ? `VIN ${query.data.vin}` : undefined}
       actions={
         query.data && (
           <IconButton
@@ -42,11 +43,12 @@ export function VehicleScreen({ route }: StaticScreenProps<{ vehicleId: string }
         {(vehicle) => (
           <>
             <ScrollContent>
+              <OpenJobsCard vehicle={vehicle} />
               <OdometerCard vehicle={vehicle} />
               <HistoryStatistics vehicleId={vehicleId} />
               <RemindersSection vehicle={vehicle} />
               <HistorySection vehicle={vehicle} />
-              <DeleteVehicleButton vehicle={vehicle} />
+              <VehicleActionsSection vehicle={vehicle} />
             </ScrollContent>
             <ActionBar>
               <Button

@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useOwnJobs } from '@/api/customer-jobs';
+import { useOpenReminders } from '@/api/reminders';
+import { useAllPages } from '@/api/use-all-pages';
 import { useOwnVehicles } from '@/api/vehicles';
 import { TabHeader } from '@/components/account/tab-header';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
-import { VehicleRow } from '@/components/vehicles/vehicle-row';
+import { VehicleCard } from './vehicle-card';
 
 export function VehiclesScreen(): ReactElement {
   const navigation = useNavigation();
   const query = useOwnVehicles();
+  const { data: openJobs } = useOwnJobs({ isOpen: 'true' });
+  const { data: reminders } = useAllPages(useOpenReminders());
   return (
     <Screen header={<TabHeader title="Vehicles" subtitle="Everything you drive" />}>
       <PagedList
@@ -22,12 +26,11 @@ export function VehiclesScreen(): ReactElement {
           message: 'Add one to follow its repairs and keep its history.',
         }}
         renderItem={(vehicle) => (
-          <ListCard>
-            <VehicleRow
-              vehicle={vehicle}
-              onPress={() => navigation.navigate('Vehicle', { vehicleId: vehicle.id })}
-            />
-          </ListCard>
+          <VehicleCard
+            vehicle={vehicle}
+            openJob={openJobs?.find((job) => job.vehicle.plate === vehicle.plate)}
+            nextReminder={reminders?.find((reminder) => reminder.vehicleId === vehicle.id)}
+          />
         )}
       />
       <ActionBar>

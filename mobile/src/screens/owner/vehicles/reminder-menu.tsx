@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { useResolveReminder } from '@/api/reminders';
+import type { Reminder } from '@/api/schema.generated';
+import { MenuSheet } from '@/components/ui/menu-sheet';
+import { colors } from '@/constants/theme';
+import { showSuccessToast } from '@/lib/toasts';
+
+interface ReminderMenuProps {
+  reminder: Reminder;
+  onEdit: () => void;
+  onClose: () => void;
+}
+
+export function ReminderMenu({ reminder, onEdit, onClose }: ReminderMenuProps): ReactElement {
+  const resolveReminder = useResolveReminder(reminder.id);
+  const items = [
+    {
+      title: 'Mark as done',
+      icon: 'check',
+      color: colors.success,
+      onPress: () => resolveReminder('done').then(() => showSuccessToast('Marked as done')),
+    },
+    !reminder.locationId && { title: 'Edit reminder', icon: 'pen', onPress: onEdit },
+    {
+      title: 'Dismiss',
+      icon: 'bell-slash',
+      color: colors.textMuted,
+      onPress: () =>
+        resolveReminder('dismissed').then(() => showSuccessToast('Reminder dismissed')),
+    },
+  ];
+  return <MenuSheet title={reminder.title} items={items} onClose={onClose} />;
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Vehicle } from '@/api/schema.generated';
+import { useDeleteOwnVehicle } from '@/api/vehicles';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { useConfirmDialog } from '@/components/ui/overlay-host';
+import { Section } from '@/components/ui/section';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { showSuccessToast } from '@/lib/toasts';
+import { formatVehicleName } from '@/lib/vehicles';
+
+export function VehicleActionsSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
+  const vehicleId = vehicle.id;
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const deleteVehicle = useDeleteOwnVehicle(vehicleId);
+
+  async function deleteIfConfirmed(): Promise<void> {
+    const isConfirmed = await requestConfirmation({
+      title: `Delete your ${formatVehicleName(vehicle)}?`,
+      message:
+        'Its history and reminders leave your account, and its upcoming bookings are cancelled. Garages keep their own records.',
+      confirmLabel: 'Delete',
+    });
+    if (isConfirmed) {
+      await deleteVehicle();
+      showSuccessToast('Vehicle deleted');
+      navigation.goBack();
+    }
+  }
+
+  return (
+    <Section title="More">
+      <ListCard>
+        <ListRow
+          title="Book a visit"
+          leading={<IconTile icon="calendar-plus" />}
+          onPress={() => navigation.navigate('NewBooking', { vehicleId })}
+        />
+        <ListRow
+          title="Import log entries"
+          subtitle="From a spreadsheet or another app"
+          leading={<IconTile icon="file-import" color={colors.blue} />}
+          onPress={() => navigation.navigate('Import', { kind: 'log_entries', vehicleId })}
+        />
+        <ListRow
+          title="Delete vehicle"
+          leading={<IconTile icon="trash-can" color={colors.danger} />}
+          onPress={deleteIfConfirmed}
+        />
+      </ListCard>
+    </Section>
+  );
+}

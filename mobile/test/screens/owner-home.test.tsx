@@ -1,0 +1,79 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { createBookingRequest } from '../../../server/test/factories/bookings';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createReminder } from '../../../server/test/factories/history';
+import { createInvoice } from '../../../server/test/factories/invoices';
+import { advanceJob, createOwnerJob } from '../../../server/test/factories/jobs';
+import { createOwner } from '../../../server/test/factories/users';
+import { openTab, pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let owner;
+
+beforeEach(async () => {
+  [admin, owner] = await Promise.all([createGarage(server), createOwner(server)]);
+});
+
+describe('Home after a delivery', () => {
+  beforeEach(async () => {
+    const job = await createOwnerJob(admin, owner);
+    await createInvoice(admin, { job });
+    await advanceJob(admin, job, 'delivered');
+    await renderApp({ account: owner });
+  });
+
+  it('opens the invoice from its unpaid balance', async () => {
+    await pressButton(/144\.00 to pay/);
+
+    expect(await screen.findByText('INV-000001')).toBeVisible();
+  });
+
+  it('offers the same garage for the next booking', async () => {
+    await pressButton('Book a visit');
+
+    await pressButton(admin.garage.locations[0].name);
+
+    expect(await screen.findByRole('button', { name: 'Request booking' })).toBeVisible();
+  });
+});
+
+it("shows the stage of an open job on its vehicle's card", async () => {
+  await createOwnerJob(admin, owner);
+  await renderApp({ account: owner });
+
+  await openTab('Vehicles');
+
+  await waitFor(() =>
+    expect(screen.getByRole('button', { name: '50,000 km' })).toHaveTextContent(/Received/),
+  );
+});
+
+describe('offline after only Home has loaded', () => {
+  async function loadHomeAndDisconnect(expectedText) {
+    const { network, queryClient } = await renderApp({ account: owner });
+    await screen.findByText(expectedText);
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    network.setOnline(false);
+  }
+
+  it('opens a vehicle', async () => {
+    const vehicle = await createOwnVehicle(owner);
+    await createReminder(owner, vehicle);
+    await loadHomeAndDisconnect(/Timing belt/);
+
+    await pressButton(/Timing belt/);
+
+    expect(await screen.findByRole('button', { name: 'Add own log entry' })).toBeVisible();
+  });
+
+  it('opens an upcoming booking', async () => {
+    await createBookingRequest(owner, admin);
+    await loadHomeAndDisconnect('Garage visit');
+
+    await pressButton('Garage visit');
+
+    expect(await screen.findByText('214 Dupont St')).toBeVisible();
+  });
+});
