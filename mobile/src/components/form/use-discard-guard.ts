@@ -25,5 +25,11 @@ export function useDiscardGuard(hasUnsavedChanges: boolean): (closeForm: () => v
     void closeIfConfirmed(() => navigation.dispatch(data.action));
   });
 
-  return (closeForm) => (hasUnsavedChanges ? void closeIfConfirmed(closeForm) : closeForm());
+  return (closeForm) => {
+    if (hasUnsavedChanges) {
+      void closeIfConfirmed(closeForm);
+    } else {
+      closeForm();
+    }
+  };
 }

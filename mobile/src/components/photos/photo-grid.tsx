@@ -31,18 +31,19 @@ function TileFooter({
 }: {
   caption?: string | null;
   status?: ReactNode;
-}): ReactNode {
+}): ReactElement | null {
+  if (!caption && !status) {
+    return null;
+  }
   return (
-    Boolean(caption || status) && (
-      <Column gap="xs" style={styles.footer}>
-        {status}
-        {Boolean(caption) && (
-          <Text variant="caption" color={colors.text} numberOfLines={2}>
-            {caption}
-          </Text>
-        )}
-      </Column>
-    )
+    <Column gap="xs" style={styles.footer}>
+      {status}
+      {Boolean(caption) && (
+        <Text variant="caption" color={colors.text} numberOfLines={2}>
+          {caption}
+        </Text>
+      )}
+    </Column>
   );
 }
 

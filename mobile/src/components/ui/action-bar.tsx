@@ -16,7 +16,9 @@ export function ActionBar({ summary, children }: ActionBarProps): ReactElement {
   return (
     <Column style={[styles.bar, { paddingBottom }]}>
       {summary}
-      <Row gap="sm">{children}</Row>
+      <Row gap="sm" align="stretch">
+        {children}
+      </Row>
     </Column>
   );
 }

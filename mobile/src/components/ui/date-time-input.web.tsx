@@ -10,7 +10,7 @@ const INPUT_STYLE: CSSProperties = {
   height: sizes.touchTarget,
   // Uses part of the box's padding, so that a date fits half the width of a small phone.
   marginLeft: -2,
-  marginRight: -spacing.md,
+  marginRight: -spacing.sm,
   padding: 0,
   border: 0,
   background: 'none',

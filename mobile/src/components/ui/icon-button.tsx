@@ -53,7 +53,7 @@ const styles = StyleSheet.create({
   round: { width: sizes.touchTarget, height: sizes.touchTarget, borderRadius: radii.round },
   square: {
     width: sizes.control + spacing.xs,
-    height: sizes.control,
+    minHeight: sizes.control,
     borderRadius: radii.control,
     borderWidth: 1,
     borderColor: colors.border,

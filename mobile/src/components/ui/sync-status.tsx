@@ -3,13 +3,12 @@ import { StyleSheet } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-device-state';
 import { formatCount } from '@/lib/text';
-import type { Command } from '@/offline/commands';
 import { useCommandQueue, useQueueState } from '@/offline/use-command-queue';
 import { Badge } from './badge';
 import { Banner } from './banner';
 import { Button } from './button';
+import { FailedCommandCard } from './failed-command-card';
 import { Column, Row } from './layout';
-import { useConfirmDialog } from './overlay-host';
 import { OverlayStackContext } from './overlay-stack';
 import { PromptCard } from './prompt-card';
 
@@ -25,39 +24,6 @@ function formatOfflineMessage(commandCount: number): string {
   return commandCount === 0
     ? 'You’re offline.'
     : `You’re offline. ${formatCount(commandCount, 'change')} will sync when you’re back.`;
-}
-
-function FailedCommandCard({ command }: { command: Command }): ReactElement {
-  const queue = useCommandQueue();
-  const requestConfirmation = useConfirmDialog();
-
-  async function discardIfConfirmed(): Promise<void> {
-    const isConfirmed = await requestConfirmation({
-      title: 'Stop trying to save this change?',
-      message: 'Baylight tries once more. If that fails, the change is removed from this device.',
-      confirmLabel: 'Discard change',
-    });
-    if (isConfirmed) {
-      queue?.discardFailedCommand(command.id);
-    }
-  }
-
-  return (
-    <PromptCard
-      icon="rotate"
-      color={colors.warning}
-      title={`${command.subject}: change not synced yet`}
-      message="Something went wrong on our side. Your change is safe on this device, and we keep trying."
-    >
-      <Button
-        label="Stop trying"
-        variant="secondary"
-        isCompact
-        isFlexible
-        onPress={discardIfConfirmed}
-      />
-    </PromptCard>
-  );
 }
 
 /** The offline banner, and the oldest change that the server refused or failed to save. */

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { Card } from './card';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -34,7 +34,11 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElemen
             </Column>
             <Container
               onPress={entry.onPress}
-              style={[styles.content, !isLast && styles.spacedEntry]}
+              style={[
+                styles.content,
+                entry.onPress && styles.touchTarget,
+                !isLast && styles.spacedEntry,
+              ]}
             >
               <Row align="flex-start">
                 <Text variant="label" isFlexible>
@@ -59,5 +63,6 @@ const styles = StyleSheet.create({
   dot: { width: 12, height: 12, marginTop: spacing.xs, borderRadius: radii.round },
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   content: { flex: 1 },
+  touchTarget: { minHeight: sizes.touchTarget },
   spacedEntry: { paddingBottom: spacing.lg },
 });

@@ -6,7 +6,7 @@ import { CodeField, codeSchema } from '@/components/account/code-field';
 import { FormScreen } from '@/components/form/form-screen';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
-import { Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { StateMessage } from '@/components/ui/state-message';
 import { useCurrentUser } from '@/context/account-context';
 import { formatPhone } from '@/lib/phone';
@@ -47,7 +47,7 @@ export function ConfirmPhoneScreen(): ReactElement {
         message="We’ve sent you a six-digit code. It works for 10 minutes."
       />
       <CodeField onComplete={form.submitForm} />
-      <Row gap="none" justify="space-around" isWrapping>
+      <Column gap="none" align="center">
         <Button label="Send a new code" variant="link" isCompact onPress={resendCode} />
         <Button
           label="Change number"
@@ -55,7 +55,7 @@ export function ConfirmPhoneScreen(): ReactElement {
           isCompact
           onPress={() => navigation.dispatch(StackActions.replace('EditProfile'))}
         />
-      </Row>
+      </Column>
     </FormScreen>
   );
 }

@@ -10,6 +10,7 @@ import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { usePreferences } from '@/hooks/use-preferences';
 import type { Coordinates } from '@/platform/app-services';
 import { NO_GARAGES } from './directory-wording';
@@ -33,6 +34,7 @@ const NO_MATCHING_GARAGES = {
 
 export function GaragesScreen(): ReactElement {
   const openGarage = useOpenGarage();
+  const isNarrowWindow = useIsNarrowWindow();
   const { searchText, setSearchText, search } = useSearch();
   const [{ searchOrigin: origin }, updatePreferences] = usePreferences();
   const [view, setView] = useState('list');
@@ -73,7 +75,7 @@ export function GaragesScreen(): ReactElement {
         </Column>
         <Button
           label="Near me"
-          icon="crosshair"
+          icon={isNarrowWindow ? undefined : 'crosshair'}
           variant="tinted"
           isCompact
           onPress={nearMe.startSearch}

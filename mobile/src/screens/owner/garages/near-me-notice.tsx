@@ -27,10 +27,13 @@ export function NearMeNotice({ notice, locateDevice, dismissNotice }: NearMe): R
   if (!notice) {
     return null;
   }
-  const action =
-    notice === 'denied'
-      ? Platform.OS !== 'web' && { label: 'Open Settings', onPress: openSettings }
-      : { label: notice === 'explanation' ? 'Continue' : 'Try again', onPress: locateDevice };
+  const actionByNotice = {
+    explanation: { label: 'Continue', onPress: locateDevice },
+    // A browser has no link to its settings.
+    denied: Platform.OS === 'web' ? null : { label: 'Open Settings', onPress: openSettings },
+    unavailable: { label: 'Try again', onPress: locateDevice },
+  };
+  const action = actionByNotice[notice];
   return (
     <PromptCard icon="location-crosshairs" {...CONTENT_BY_NOTICE[notice]}>
       {action && <Button {...action} variant="tinted" isCompact isFlexible />}
