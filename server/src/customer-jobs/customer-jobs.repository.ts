@@ -10,10 +10,7 @@ export function findOwnJob(
   userId: string,
   jobId: string,
 ): Promise<JobRow | undefined> {
-  return client.queryOptionalRow(
-    { name: 'find_own_job', text: `${SELECT_OWN_JOBS} AND jobs.id = $2` },
-    [userId, jobId],
-  );
+  return client.queryOptionalRow(`${SELECT_OWN_JOBS} AND jobs.id = $2`, [userId, jobId]);
 }
 
 export function listOwnJobs(
