@@ -24,7 +24,7 @@ interface PartPickerSheetProps {
 }
 
 /** Lists each SKU of the garage once, whichever locations have it. */
-export function PartPickerSheet({
+function PartSearch({
   excludedSkus,
   onSelect,
   onClose,
@@ -49,7 +49,7 @@ export function PartPickerSheet({
   }
 
   return (
-    <BottomSheet title="Choose a part" onClose={onClose}>
+    <>
       <SearchField placeholder="Part or SKU" value={searchText} onChange={setSearchText} />
       <QueryState query={query} isInline>
         {renderParts}
@@ -59,6 +59,14 @@ export function PartPickerSheet({
           Search to find more parts.
         </Text>
       )}
+    </>
+  );
+}
+
+export function PartPickerSheet(props: PartPickerSheetProps): ReactElement {
+  return (
+    <BottomSheet title="Choose a part" onClose={props.onClose}>
+      <PartSearch {...props} />
     </BottomSheet>
   );
 }
