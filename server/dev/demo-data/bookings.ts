@@ -2,13 +2,13 @@ import { subDays } from 'date-fns';
 import { BookingsService } from '../../src/bookings/bookings.service.js';
 import { OwnBookingsService } from '../../src/bookings/own-bookings.service.js';
 import { SlotsService } from '../../src/bookings/slots.service.js';
-import { addCalendarDays, getCalendarDate } from '../../src/common/calendar.js';
 import { OwnVehiclesService } from '../../src/vehicles/own-vehicles.service.js';
 import type { DevApp } from '../create-dev-app.js';
+import { getDemoDate } from './calendar.js';
 import { type DemoRecords, getCyclicItem } from './jobs.js';
 
 const BOOKED_DAY_COUNT = 5;
-const WALK_IN_SLOT_INDEXES = [0, 1, 1, 4];
+const WALK_IN_SLOT_INDEXES = [1, 1, 3];
 const OWNER_SLOT_INDEX = 2;
 
 async function listSlotStarts(
@@ -16,7 +16,7 @@ async function listSlotStarts(
   locationId: string,
   dayOffset: number,
 ): Promise<string[]> {
-  const date = addCalendarDays(getCalendarDate(new Date(), 'America/Toronto'), dayOffset);
+  const date = getDemoDate(dayOffset);
   const { items } = await app.get(SlotsService).listOpenSlots(locationId, { date });
   return items.map((slot) => slot.start);
 }
@@ -29,7 +29,7 @@ async function seedWalkIns(
   for (let dayOffset = 0; dayOffset < BOOKED_DAY_COUNT; dayOffset += 1) {
     const starts = await listSlotStarts(devApp, locationId, dayOffset);
     const bookedStarts = WALK_IN_SLOT_INDEXES.flatMap((slotIndex) => starts[slotIndex] ?? []);
-    for (const [index, start] of bookedStarts.slice(dayOffset % 3).entries()) {
+    for (const [index, start] of bookedStarts.slice(dayOffset % 2).entries()) {
       const vehicle = getCyclicItem(customers.walkInVehicles.toReversed(), dayOffset * 3 + index);
       const { serviceId } = getCyclicItem(repairs, dayOffset + index);
       await devApp.app

@@ -34,44 +34,60 @@ const WALK_INS: [name: string, plate: string, year: number, make: string, model:
   ['Marcus Bell', 'BJRE642', 2015, 'BMW', '328i'],
   ['Sofia Romano', 'CAXW917', 2019, 'Nissan', 'Rogue'],
   ['Daniel Cho', 'BZPN386', 2018, 'Honda', 'CR-V'],
+  ['Ravi Menon', 'CDNL408', 2020, 'Toyota', 'Camry'],
+  ['Claire Dufour', 'BWSA726', 2016, 'Mini', 'Cooper'],
+  ['Jamal Carter', 'CHBE152', 2019, 'Audi', 'A4'],
+  ['Ingrid Berg', 'CPTM847', 2021, 'Volvo', 'XC60'],
+  ['Luis Moreno', 'AZ31659', 2017, 'Ram', '1500'],
+  ['Aisha Bello', 'CLRV305', 2022, 'Hyundai', 'Tucson'],
   ['Fatima Rahman', 'CRSY120', 2021, 'Chevrolet', 'Equinox'],
   ['Owen Price', 'BEHV854', 2013, 'Jeep', 'Wrangler'],
   ['Lakeshore Couriers', 'BA90476', 2020, 'Ford', 'Transit'],
   ['Mei Tanaka', 'CJUB593', 2022, 'Lexus', 'NX 350'],
 ];
 
+async function addVehicle(
+  { app }: DevApp,
+  staff: Staff,
+  customerId: string,
+  input: VehicleInput,
+): Promise<DemoVehicle> {
+  const vehicle = await app
+    .get(CustomerVehiclesService)
+    .createVehicle(staff, customerId, input, null);
+  return { vehicleId: vehicle.id, customerId, odometer: input.odometer };
+}
+
+/** Creates `customerCount` customers without an account, each with one vehicle. */
+export async function seedWalkInCustomers(
+  devApp: DevApp,
+  staff: Staff,
+  customerCount = WALK_INS.length,
+): Promise<DemoVehicle[]> {
+  const vehicles: DemoVehicle[] = [];
+  for (const [index, walkIn] of WALK_INS.slice(-customerCount).entries()) {
+    const [name, plate, year, make, model] = walkIn;
+    const { id } = await devApp.app
+      .get(CustomersService)
+      .createCustomer(staff, { name, phone: `+14165550${120 + index}` }, null);
+    const odometer = (2025 - year) * 14_310 + index * 137;
+    vehicles.push(await addVehicle(devApp, staff, id, { plate, year, make, model, odometer }));
+  }
+  return vehicles;
+}
+
 export async function seedCustomers(devApp: DevApp, staff: Staff): Promise<DemoCustomers> {
   const { app } = devApp;
-  const customersService = app.get(CustomersService);
-
-  async function addVehicle(customerId: string, input: VehicleInput): Promise<DemoVehicle> {
-    const vehicle = await app
-      .get(CustomerVehiclesService)
-      .createVehicle(staff, customerId, input, null);
-    return { vehicleId: vehicle.id, customerId, odometer: input.odometer };
-  }
-
   const ownerUserId = await createAccount(devApp, DEMO_ACCOUNTS.owner, 'owner');
   await app.get(OwnVehiclesService).createVehicle(ownerUserId, CIVIC, null);
   await app.get(OwnVehiclesService).createVehicle(ownerUserId, RAV4, null);
   const ownerInput = { ...DEMO_ACCOUNTS.owner, address: '58 Brunswick Ave, Toronto' };
-  const owner = await customersService.createCustomer(staff, ownerInput, null);
-
-  const walkInVehicles: DemoVehicle[] = [];
-  for (const [index, [name, plate, year, make, model]] of WALK_INS.entries()) {
-    const customer = await customersService.createCustomer(
-      staff,
-      { name, phone: `+14165550${120 + index}` },
-      null,
-    );
-    const odometer = (2025 - year) * 14_310 + index * 137;
-    walkInVehicles.push(await addVehicle(customer.id, { plate, year, make, model, odometer }));
-  }
+  const owner = await app.get(CustomersService).createCustomer(staff, ownerInput, null);
 
   return {
     ownerUserId,
-    ownerCivic: await addVehicle(owner.id, CIVIC),
-    ownerRav4: await addVehicle(owner.id, RAV4),
-    walkInVehicles,
+    ownerCivic: await addVehicle(devApp, staff, owner.id, CIVIC),
+    ownerRav4: await addVehicle(devApp, staff, owner.id, RAV4),
+    walkInVehicles: await seedWalkInCustomers(devApp, staff),
   };
 }

@@ -1,13 +1,17 @@
-import { addHours, min } from 'date-fns';
+import { addHours, min, subDays } from 'date-fns';
 import type { Staff } from '../../src/common/access/session.js';
 import { Database } from '../../src/common/database/database.js';
+import { requireFound } from '../../src/common/errors/api-error.js';
 import type { ReviewInput } from '../../src/reviews/reviews.schemas.js';
 import { ReviewsService } from '../../src/reviews/reviews.service.js';
 import { ServicesService } from '../../src/services/services.service.js';
 import type { DevApp } from '../create-dev-app.js';
+import { seedWalkInCustomers } from './customers.js';
+import { seedJob } from './job-lifecycle.js';
 import { getCyclicItem } from './jobs.js';
 
-const REVIEW_COUNT = 14;
+const REVIEW_COUNT = 30;
+const NEARBY_JOB_COUNT = 4;
 
 const SERVICES = [
   { name: 'Oil and filter change', defaultLabourHours: 0.5 },
@@ -26,18 +30,35 @@ const REVIEWS: ReviewInput[] = [
   { stars: 5 },
 ];
 
-async function seedServices({ app }: DevApp): Promise<void> {
-  const admins = await app.get(Database).queryRows<Staff>(
-    `SELECT * FROM staff_scopes
-     WHERE role = 'admin' AND garage_id NOT IN (SELECT garage_id FROM services)
-     ORDER BY name`,
-  );
-  for (const [index, admin] of admins.entries()) {
-    for (const service of SERVICES) {
-      await app
-        .get(ServicesService)
-        .createService(admin, { ...service, labourRate: 96 + index * 12 }, null);
-    }
+/** Returns the IDs of the services. */
+async function seedServices({ app }: DevApp, admin: Staff, labourRate: number): Promise<string[]> {
+  const serviceIds: string[] = [];
+  for (const service of SERVICES) {
+    const { id } = await app
+      .get(ServicesService)
+      .createService(admin, { ...service, labourRate }, null);
+    serviceIds.push(id);
+  }
+  return serviceIds;
+}
+
+async function seedDeliveredJobs(
+  devApp: DevApp,
+  admin: Staff,
+  serviceIds: string[],
+): Promise<void> {
+  const vehicles = await seedWalkInCustomers(devApp, admin, NEARBY_JOB_COUNT);
+  for (const [index, vehicle] of vehicles.entries()) {
+    await seedJob(devApp, {
+      advisor: admin,
+      vehicle,
+      location: { id: requireFound(admin.locationIds[0], 'Location'), mechanic: admin },
+      repair: { complaint: 'Routine maintenance', serviceId: getCyclicItem(serviceIds, index) },
+      createdAt: subDays(new Date(), vehicles.length - index),
+      minutesPerStage: 30,
+      finalStage: 'delivered',
+      isPaid: true,
+    });
   }
 }
 
@@ -57,8 +78,11 @@ async function seedReviews({ app, clock }: DevApp): Promise<void> {
   }
 }
 
-/** Adds services to the garages that have none, and reviews to recently delivered jobs. */
-export async function seedDirectory(devApp: DevApp): Promise<void> {
-  await seedServices(devApp);
+/** Adds services and jobs to the garages of `nearbyAdmins`, and reviews to every garage. */
+export async function seedDirectory(devApp: DevApp, nearbyAdmins: Staff[]): Promise<void> {
+  for (const [index, admin] of nearbyAdmins.entries()) {
+    const serviceIds = await seedServices(devApp, admin, 96 + index * 12);
+    await seedDeliveredJobs(devApp, admin, serviceIds);
+  }
   await seedReviews(devApp);
 }

@@ -152,13 +152,16 @@ export async function seedMainGarage(devApp: DevApp): Promise<DemoGarage> {
   };
 }
 
-export async function seedNearbyGarages(devApp: DevApp): Promise<void> {
+/** Returns the admin of each garage. */
+export async function seedNearbyGarages(devApp: DevApp): Promise<Staff[]> {
+  const admins: Staff[] = [];
   for (const [index, { garageName, adminName, address }] of NEARBY_GARAGES.entries()) {
     const account = {
       name: adminName,
       email: `garage${index + 2}@baylight.test`,
       phone: `+1416555011${index + 5}`,
     };
-    await createGarage(devApp, garageName, account, address);
+    admins.push(await createGarage(devApp, garageName, account, address));
   }
+  return admins;
 }

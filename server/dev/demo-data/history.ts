@@ -1,13 +1,11 @@
 import type { Staff } from '../../src/common/access/session.js';
-import { addCalendarDays, getCalendarDate } from '../../src/common/calendar.js';
 import { Database } from '../../src/common/database/database.js';
 import { RemindersService } from '../../src/reminders/reminders.service.js';
 import { JobRecordsService } from '../../src/service-records/job-records.service.js';
 import { ServiceRecordsService } from '../../src/service-records/service-records.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
-
-const TIME_ZONE = 'America/Toronto';
+import { DEMO_TIME_ZONE, getDemoDate } from './calendar.js';
 
 const DUE_SERVICE_COUNT = 3;
 
@@ -33,7 +31,6 @@ const HISTORIES = [
 /** Advances the next service of a few walk-in customers, for the "Service due" filter. */
 export async function seedDueServices({ app, clock }: DevApp, advisor: Staff): Promise<void> {
   clock.resetTime();
-  const today = getCalendarDate(clock.getCurrentTime(), TIME_ZONE);
   const jobs = await app.get(Database).queryRows<{ id: string }>(
     `SELECT job_id AS id
      FROM reminders
@@ -45,7 +42,7 @@ export async function seedDueServices({ app, clock }: DevApp, advisor: Staff): P
     [DUE_SERVICE_COUNT],
   );
   for (const [index, job] of jobs.entries()) {
-    const nextService = { dueDate: addCalendarDays(today, 2 + index * 4) };
+    const nextService = { dueDate: getDemoDate(2 + index * 4) };
     await app.get(JobRecordsService).updateServicePlan(advisor, job.id, { nextService });
   }
 }
@@ -53,7 +50,6 @@ export async function seedDueServices({ app, clock }: DevApp, advisor: Staff): P
 /** The demo owner's own log entries and reminders, one of which is due. */
 export async function seedOwnerHistory({ app, clock }: DevApp): Promise<void> {
   clock.resetTime();
-  const today = getCalendarDate(clock.getCurrentTime(), TIME_ZONE);
   for (const { model, reminder, logEntries } of HISTORIES) {
     const { vehicleId, userId } = await app
       .get(Database)
@@ -64,11 +60,11 @@ export async function seedOwnerHistory({ app, clock }: DevApp): Promise<void> {
         [DEMO_ACCOUNTS.owner.email, model],
       );
     for (const { dayOffset, ...entry } of logEntries) {
-      const input = { ...entry, date: addCalendarDays(today, dayOffset), currency: 'CAD' };
+      const input = { ...entry, date: getDemoDate(dayOffset), currency: 'CAD' };
       await app.get(ServiceRecordsService).createLogEntry(userId, vehicleId, input, null);
     }
-    const dueDate = addCalendarDays(today, reminder.dayOffset);
-    const input = { vehicleId, title: reminder.title, dueDate, timeZone: TIME_ZONE };
+    const dueDate = getDemoDate(reminder.dayOffset);
+    const input = { vehicleId, title: reminder.title, dueDate, timeZone: DEMO_TIME_ZONE };
     await app.get(RemindersService).createReminder(userId, input, null);
   }
 }

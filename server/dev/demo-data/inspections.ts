@@ -1,6 +1,6 @@
 import type { Staff } from '../../src/common/access/session.js';
-import { requireFound } from '../../src/common/errors/api-error.js';
 import { Database } from '../../src/common/database/database.js';
+import { requireFound } from '../../src/common/errors/api-error.js';
 import { DEFAULT_ITEM_NAMES } from '../../src/inspections/inspection-rules.js';
 import { linkLineItem } from '../../src/inspections/inspections.repository.js';
 import type { InspectionResult } from '../../src/inspections/inspections.schemas.js';
@@ -25,13 +25,15 @@ const RESULTS: InspectionResult[] = [
   { name: 'Wipers and glass', rating: 'advisory', note: 'The driver’s blade leaves streaks.' },
 ];
 
-/** Shares an inspection of the newest job, which is the demo owner's open one. */
-export async function seedInspection({ app }: DevApp, advisor: Staff): Promise<void> {
+/** A shared report, whose urgent finding has the job's shared photos and its first line. */
+export async function seedInspection(
+  { app }: DevApp,
+  advisor: Staff,
+  jobId: string,
+): Promise<void> {
   const inspectionsService = app.get(InspectionsService);
-  const jobsService = app.get(JobsService);
   const photosService = app.get(JobPhotosService);
-  const { items: jobs } = await jobsService.listJobs(advisor, { limit: 1 });
-  const job = await jobsService.getJob(advisor, requireFound(jobs[0], 'Job').id);
+  const job = await app.get(JobsService).getJob(advisor, jobId);
   for (const result of RESULTS) {
     await inspectionsService.recordResult(advisor, job.id, result, null);
   }

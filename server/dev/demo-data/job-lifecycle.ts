@@ -11,7 +11,7 @@ import type { Job } from '../../src/jobs/jobs.schemas.js';
 import { JobsService } from '../../src/jobs/jobs.service.js';
 import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
 import type { DevApp } from '../create-dev-app.js';
-import type { DemoRepair } from './catalogue.js';
+import type { DemoRepair } from './catalog.js';
 import type { DemoVehicle } from './customers.js';
 import type { DemoLocation } from './garages.js';
 
@@ -57,7 +57,7 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
   }
 }
 
-async function billJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
+async function invoiceJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
   const invoicingService = app.get(InvoicingService);
   const invoice = await invoicingService.createInvoice(advisor, job.id, null);
   if (isPaid) {
@@ -88,7 +88,7 @@ export async function seedJob(devApp: DevApp, plan: JobPlan): Promise<string> {
     clock.advanceMinutes(plan.minutesPerStage);
     await enterStage(devApp, plan, job, stage);
     if (stage === 'ready') {
-      await billJob(devApp, plan, job);
+      await invoiceJob(devApp, plan, job);
     }
     job = await app.get(JobsService).getJob(advisor, job.id);
   }

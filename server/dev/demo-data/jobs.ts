@@ -3,7 +3,8 @@ import { differenceInDays, isSunday, setHours, subDays, subMinutes } from 'date-
 import { requireFound } from '../../src/common/errors/api-error.js';
 import type { Stage } from '../../src/jobs/stage-rules.js';
 import type { DevApp } from '../create-dev-app.js';
-import type { DemoRepair } from './catalogue.js';
+import { DEMO_TIME_ZONE } from './calendar.js';
+import type { DemoRepair } from './catalog.js';
 import type { DemoCustomers } from './customers.js';
 import type { DemoGarage } from './garages.js';
 import { type JobPlan, seedJob } from './job-lifecycle.js';
@@ -18,9 +19,16 @@ const CURRENT_STAGES: Stage[] = [
   'inspection',
   'quality_check',
   'in_progress',
-  'received',
+  'in_progress',
   'cancelled',
   'awaiting_approval',
+  'ready',
+  'awaiting_approval',
+  'inspection',
+  'received',
+  'received',
+  'received',
+  'in_progress',
 ];
 
 /** Indexes into the repairs, with the common ones repeated. A vehicle's consecutive jobs differ. */
@@ -36,10 +44,11 @@ export function getCyclicItem<Item>(items: Item[], index: number): Item {
   return requireFound(items[index % items.length], 'Item');
 }
 
+/** Returns the ID of the demo owner's open job. */
 export async function seedJobs(
   devApp: DevApp,
   { garage, customers, repairs }: DemoRecords,
-): Promise<void> {
+): Promise<string> {
   const now = new Date();
   const locations = [garage.mainLocation, garage.mainLocation, garage.secondLocation];
   const vehicles = [...customers.walkInVehicles, customers.ownerRav4];
@@ -51,24 +60,25 @@ export async function seedJobs(
       location: getCyclicItem(locations, index),
       repair: getCyclicItem(repairs, getCyclicItem(REPAIR_INDEXES, index)),
       createdAt,
-      minutesPerStage: 35 + (index % 40),
+      minutesPerStage: 35 + Math.floor(index / 8),
       finalStage,
       isPaid: differenceInDays(now, createdAt) > UNPAID_DAY_COUNT,
     };
   }
 
   for (let dayOffset = HISTORY_DAY_COUNT; dayOffset > 0; dayOffset -= 1) {
-    const morning = setHours(subDays(new TZDate(now, 'America/Toronto'), dayOffset), 8);
-    const isQuietDay = dayOffset > HISTORY_DAY_COUNT / 2 && dayOffset % 4 === 0;
-    if (!isSunday(morning) && !isQuietDay) {
+    const openingTime = setHours(subDays(new TZDate(now, DEMO_TIME_ZONE), dayOffset), 8);
+    // The earlier half has fewer jobs, so that Insights shows growth.
+    const isSkippedDay = dayOffset > HISTORY_DAY_COUNT / 2 && dayOffset % 4 === 0;
+    if (!isSunday(openingTime) && !isSkippedDay) {
       const index = CURRENT_STAGES.length + dayOffset;
-      await seedJob(devApp, createPlan(index, new Date(morning), 'delivered'));
+      await seedJob(devApp, createPlan(index, new Date(openingTime), 'delivered'));
     }
   }
   for (const [index, stage] of CURRENT_STAGES.entries()) {
-    await seedJob(devApp, createPlan(index, subMinutes(now, 260 - index * 10), stage));
+    await seedJob(devApp, createPlan(index, subMinutes(now, 340 - index * 10), stage));
   }
-  await seedJob(devApp, {
+  return seedJob(devApp, {
     ...createPlan(1, subMinutes(now, 75), 'awaiting_approval'),
     vehicle: customers.ownerCivic,
   });

@@ -1,6 +1,5 @@
 import sharp from 'sharp';
 import type { Staff } from '../../src/common/access/session.js';
-import { Database } from '../../src/common/database/database.js';
 import { JobPhotosService } from '../../src/job-photos/job-photos.service.js';
 import { MediaService } from '../../src/media/media.service.js';
 import type { DevApp } from '../create-dev-app.js';
@@ -48,20 +47,13 @@ function renderPhoto(shapes: string): Promise<Buffer> {
   return sharp(Buffer.from(svg)).png().toBuffer();
 }
 
-/** Adds photos to the newest job, which is the demo owner's open one. */
-export async function seedPhotos({ app }: DevApp, advisor: Staff): Promise<void> {
-  const job = await app
-    .get(Database)
-    .queryRow<{ id: string }>(
-      'SELECT id FROM jobs WHERE garage_id = $1 ORDER BY sequence_number DESC LIMIT 1',
-      [advisor.garageId],
-    );
+export async function seedPhotos({ app }: DevApp, advisor: Staff, jobId: string): Promise<void> {
   for (const { shapes, ...details } of PHOTOS) {
     const media = await app
       .get(MediaService)
       .uploadImage(advisor.userId, await renderPhoto(shapes));
     await app
       .get(JobPhotosService)
-      .addPhoto(advisor, job.id, { ...details, mediaId: media.id }, null);
+      .addPhoto(advisor, jobId, { ...details, mediaId: media.id }, null);
   }
 }

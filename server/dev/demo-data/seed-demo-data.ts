@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import { Database } from '../../src/common/database/database.js';
 import { createDevApp, type DevApp } from '../create-dev-app.js';
 import { seedBookings } from './bookings.js';
-import { seedCatalogue } from './catalogue.js';
+import { seedCatalog } from './catalog.js';
 import { seedCustomers } from './customers.js';
 import { seedDirectory } from './directory.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
@@ -11,6 +11,7 @@ import { seedInspection } from './inspections.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
 import { seedMessages } from './messages.js';
 import { seedPhotos } from './photos.js';
+import { seedPendingInvite, seedSettings } from './settings.js';
 
 /** Makes the seeded notifications part of the past: all sent, and read unless they are recent. */
 async function archiveNotifications(database: Database): Promise<void> {
@@ -20,20 +21,32 @@ async function archiveNotifications(database: Database): Promise<void> {
   );
 }
 
+/** The seed runs out of time order. Reinsertion assigns each `sequence_number` by `created_at`. */
+async function renumberNotifications(database: Database): Promise<void> {
+  await database.executeStatement(
+    `WITH deleted_rows AS (DELETE FROM notifications RETURNING *)
+     INSERT INTO notifications OVERRIDING USER VALUE
+     SELECT * FROM deleted_rows ORDER BY created_at, sequence_number`,
+  );
+}
+
 async function seedRecords(devApp: DevApp): Promise<void> {
   devApp.clock.setTime(subDays(new Date(), HISTORY_DAY_COUNT + 1));
   const garage = await seedMainGarage(devApp);
-  await seedNearbyGarages(devApp);
+  await seedSettings(devApp, garage);
+  const nearbyAdmins = await seedNearbyGarages(devApp);
   const customers = await seedCustomers(devApp, garage.advisor);
-  const repairs = await seedCatalogue(devApp, garage);
-  await seedJobs(devApp, { garage, customers, repairs });
-  await seedPhotos(devApp, garage.advisor);
-  await seedInspection(devApp, garage.advisor);
-  await seedDirectory(devApp);
+  const repairs = await seedCatalog(devApp, garage);
+  const records = { garage, customers, repairs };
+  const ownerJobId = await seedJobs(devApp, records);
+  await seedPhotos(devApp, garage.advisor, ownerJobId);
+  await seedInspection(devApp, garage.advisor, ownerJobId);
+  await seedDirectory(devApp, nearbyAdmins);
   await seedOwnerHistory(devApp);
   await seedDueServices(devApp, garage.advisor);
-  await seedBookings(devApp, { garage, customers, repairs });
-  await seedMessages(devApp);
+  await seedBookings(devApp, records);
+  await seedMessages(devApp, records, ownerJobId);
+  await seedPendingInvite(devApp, garage);
 }
 
 /** Fills an empty database through the application's services, so the data obeys every rule. */
@@ -44,6 +57,7 @@ export async function seedDemoData(databaseUrl: string): Promise<void> {
     if (!(await database.queryOptionalRow('SELECT 1 FROM users LIMIT 1'))) {
       await seedRecords(devApp);
       await archiveNotifications(database);
+      await renumberNotifications(database);
     }
   } finally {
     await devApp.app.close();

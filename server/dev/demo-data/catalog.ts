@@ -1,4 +1,3 @@
-import { GaragesService } from '../../src/garages/garages.service.js';
 import { PartsService } from '../../src/inventory/parts.service.js';
 import { ServicesService } from '../../src/services/services.service.js';
 import type { DevApp } from '../create-dev-app.js';
@@ -58,7 +57,7 @@ const REPAIRS = [
   },
 ];
 
-const SHELF_PARTS = [
+const STANDALONE_PARTS = [
   { sku: 'OF-2041', name: 'Oil filter', cost: 5.2, price: 13.5, qty: 2, minQty: 2 },
   { sku: 'WB-22', name: 'Wiper blade 22 in', cost: 9.8, price: 19, qty: 12, minQty: 4 },
   { sku: 'BP-0417', name: 'Brake pad set, front', cost: 31.2, price: 58, qty: 6, minQty: 2 },
@@ -69,13 +68,11 @@ export interface DemoRepair {
   serviceId: string;
 }
 
-export async function seedCatalogue({ app }: DevApp, { admin }: DemoGarage): Promise<DemoRepair[]> {
+export async function seedCatalog({ app }: DevApp, { admin }: DemoGarage): Promise<DemoRepair[]> {
   const partsService = app.get(PartsService);
-  await app
-    .get(GaragesService)
-    .updateGarage(admin, admin.garageId, { taxId: '81234 5678 RT0001', paymentTermsDays: 14 });
+
   for (const locationId of admin.locationIds) {
-    for (const part of SHELF_PARTS) {
+    for (const part of STANDALONE_PARTS) {
       await partsService.createPart(admin, { ...part, locationId }, null);
     }
   }
