@@ -11,6 +11,15 @@ export function useServices(filter: ListFilter<'listServices'> = {}): PagedQuery
   );
 }
 
+/** The most frequent `labourRate` of the offered services. Undefined while there is none. */
+export function useDefaultLabourRate(): number | undefined {
+  const rates = useServices().data?.map(({ labourRate }) => labourRate) ?? [];
+  const countServices = (rate: number): number => rates.filter((value) => value === rate).length;
+  return [...new Set(rates)].sort(
+    (first, second) => countServices(second) - countServices(first),
+  )[0];
+}
+
 export function useCreateService(): ApiMutation<ServiceInput, Service> {
   return useApiMutation(['service'], (api, body, header) =>
     api.POST('/services', { body, params: { header } }),

@@ -22,6 +22,14 @@ it('shows the contact details when the jobs fail to load', async () => {
   expect(screen.getByRole('button', { name: 'Call' })).toBeVisible();
 });
 
+it('opens the booking form with the customer selected', async () => {
+  await renderApp({ account: admin, path: `customers/${customer.id}` });
+
+  await pressButton('Book an appointment');
+
+  expect(await screen.findByRole('button', { name: 'Change customer' })).toBeVisible();
+});
+
 describe('when a colleague changes the customer during an edit', () => {
   beforeEach(async () => {
     await renderApp({ account: admin, path: `customers/${customer.id}/edit` });

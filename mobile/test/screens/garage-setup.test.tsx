@@ -41,7 +41,7 @@ it('creates the selected starter services at the hourly rate', async () => {
   );
 });
 
-it('adds a further location after setup', async () => {
+it('adds a second location after setup', async () => {
   await toggleSwitch('I have another location');
   await submitSetup({});
 

@@ -10,6 +10,7 @@ import {
 } from '../../../server/test/factories/inspections';
 import { createJob, getTrackingToken, reloadJob } from '../../../server/test/factories/jobs';
 import { addJobPhoto } from '../../../server/test/factories/media';
+import { createService } from '../../../server/test/factories/services';
 import { readBody } from '../../../server/test/support/api-client';
 import {
   fillFields,
@@ -50,7 +51,7 @@ it('syncs an offline inspection of a job that was never viewed', async () => {
   await pressButton(new RegExp(job.number));
   await selectChip('Inspection');
   await selectChip('Rear brakes: Urgent');
-  await pressButton('Note, photo: Rear brakes');
+  await pressButton('Note or photo: Rear brakes');
   await fillFields({ 'Note (optional)': URGENT_RESULT.note });
   await pressButton('Add photo');
   await pressButton(/Take a photo/);
@@ -65,12 +66,13 @@ it('syncs an offline inspection of a job that was never viewed', async () => {
   expect(await listInspectionItems(admin, job)).toMatchObject([{ rating: 'good' }, URGENT_RESULT]);
 });
 
-it('adds a finding to the estimate and opens its line for pricing', async () => {
+it("adds a finding to the estimate at the garage's usual hourly rate", async () => {
+  await createService(admin, { labourRate: 90 });
   await recordResult(admin, job);
   await openInspectionTab();
 
   await pressButton('Add to estimate: Rear brakes');
-  await fillFields({ 'Hourly rate': '90' });
+  await screen.findByDisplayValue('90.00');
   await pressButton('Save');
 
   expect(await screen.findByText(/On the estimate.*90\.00/)).toBeVisible();
@@ -136,18 +138,29 @@ it('shows the photo of a shared finding on the tracking link', async () => {
 describe('the checklist editor', () => {
   beforeEach(() => renderApp({ account: admin, path: 'settings/checklist' }));
 
-  it('saves the edited items in their order', async () => {
+  async function saveChecklist() {
+    await pressButton('Save checklist');
+    await screen.findByText('Checklist saved');
+    return (await readBody(admin.get('/checklist'))).itemNames;
+  }
+
+  it('adds an item', async () => {
     await pressButton('Add item');
     await fillFields({ 'Item 3': 'Tow bar' });
-    await pressButton('Move item 3 up');
+
+    expect(await saveChecklist()).toEqual(['Horn', 'Rear brakes', 'Tow bar']);
+  });
+
+  it('moves an item up', async () => {
+    await pressButton('Move item 2 up');
+
+    expect(await saveChecklist()).toEqual(['Rear brakes', 'Horn']);
+  });
+
+  it('removes an item', async () => {
     await pressButton('Remove item 1');
 
-    await pressButton('Save checklist');
-
-    await screen.findByText('Checklist saved');
-    expect(await readBody(admin.get('/checklist'))).toEqual({
-      itemNames: ['Tow bar', 'Rear brakes'],
-    });
+    expect(await saveChecklist()).toEqual(['Rear brakes']);
   });
 
   it('reports a duplicate item', async () => {

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { createStaffMember } from '../../../server/test/factories/staff';
@@ -23,6 +24,14 @@ describe('Jobs', () => {
 
     await waitUntilAbsent(/JC-000001/);
     expect(screen.getByText(/JC-000002/)).toBeVisible();
+  });
+
+  it('marks a job that is past its promised time', async () => {
+    await createJob(admin, { promisedAt: '2020-01-06T12:00:00Z' });
+
+    await renderApp({ account: admin, path: 'garage/jobs' });
+
+    expect(await screen.findByText('Overdue')).toBeVisible();
   });
 
   it('finds a closed job by plate', async () => {
@@ -79,6 +88,16 @@ describe('the job card', () => {
   beforeEach(() => renderApp({ account: admin, path: `jobs/${job.id}` }));
 
   it('passes over awaiting approval with one tap', async () => {
+    await pressButton('Move to in progress');
+
+    expect(await screen.findByLabelText('Stage: In progress')).toBeVisible();
+  });
+
+  it('moves on with one tap while an estimate is unsent', async () => {
+    await screen.findByText('No work added yet');
+    await addLineItem(admin, job);
+    await screen.findByText('Send estimate');
+
     await pressButton('Move to in progress');
 
     expect(await screen.findByLabelText('Stage: In progress')).toBeVisible();

@@ -44,9 +44,10 @@ it('names the location of each job under All locations', async () => {
   await selectLocation('All locations');
   await openTab('Jobs');
 
-  expect(await screen.findAllByText(/JC-000001.*Dupont Street|JC-000002.*Queen East/)).toHaveLength(
-    2,
+  expect(await screen.findByRole('button', { name: /JC-000001/ })).toHaveTextContent(
+    /Dupont Street/,
   );
+  expect(screen.getByRole('button', { name: /JC-000002/ })).toHaveTextContent(/Queen East/);
 });
 
 it('asks for the location of a new part under All locations', async () => {

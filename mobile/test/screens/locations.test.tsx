@@ -38,6 +38,7 @@ describe('the edit form', () => {
   }
 
   it('copies a break to the other open days', async () => {
+    await pressButton(/^Monday/);
     await pressButton('Add break on Monday');
 
     await pressButton('Copy to open days from Monday');
@@ -56,7 +57,7 @@ describe('the edit form', () => {
   });
 
   it('saves corrected coordinates', async () => {
-    await pressButton('Correct coordinates');
+    await pressButton('Edit coordinates');
 
     await fillFields({ Latitude: '43,7', Longitude: '-79.5' });
 

@@ -14,6 +14,7 @@ import {
   waitUntilAbsent,
 } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
+import { TestNetwork } from '../support/test-network';
 
 let admin;
 
@@ -89,6 +90,16 @@ describe('the setup checklist', () => {
 
     expect(screen.queryByText('Finish setting up')).not.toBeOnTheScreen();
   });
+});
+
+it('shows one error in place of the sections when none loads', async () => {
+  const network = new TestNetwork();
+  network.failRequests('locationId=');
+
+  await renderApp({ account: admin, network });
+
+  await waitUntilAbsent('Low stock');
+  expect(await screen.findAllByText('Couldn’t load this')).toHaveLength(1);
 });
 
 describe('a link to a filtered tab', () => {

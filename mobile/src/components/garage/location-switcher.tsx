@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Icon, SolidIcon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -42,6 +43,19 @@ export function LocationSwitcher(): ReactElement {
     onPress: () => navigation.navigate('Locations'),
   };
 
+  const content = (
+    <>
+      <SolidIcon name="location-dot" size={12} color={colors.accent} />
+      <Text variant="captionStrong" color={colors.accent} numberOfLines={1} style={styles.label}>
+        {label}
+      </Text>
+    </>
+  );
+
+  if (!isAdmin && locations.length === 1) {
+    return <Row gap="xs">{content}</Row>;
+  }
+
   return (
     <>
       <Touchable
@@ -49,10 +63,7 @@ export function LocationSwitcher(): ReactElement {
         onPress={() => setIsSheetOpen(true)}
         style={styles.switcher}
       >
-        <SolidIcon name="location-dot" size={12} color={colors.accent} />
-        <Text variant="captionStrong" color={colors.accent} numberOfLines={1} style={styles.label}>
-          {label}
-        </Text>
+        {content}
         <Icon name="chevron-down" size={14} color={colors.accent} />
       </Touchable>
       {isSheetOpen && (

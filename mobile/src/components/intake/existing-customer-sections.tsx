@@ -11,9 +11,9 @@ import { InitialsTile } from '@/components/ui/tiles';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
 import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
+import { findDefaultVehicle } from './find-default-vehicle';
 import type { IntakeValues } from './intake-schema';
 import { OdometerField } from './odometer-field';
-import { selectVehicle } from './select-vehicle';
 
 function VehicleChoice({
   vehicles,
@@ -27,13 +27,13 @@ function VehicleChoice({
   const { control, setValue, getValues } = useFormContext<IntakeValues>();
   const vehicleId = useWatch({ control, name: 'vehicleId' });
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
-  const options = vehicles.map(({ id, model, plate }) => ({
+  const options = vehicles.map(({ id, make, model, plate }) => ({
     value: id,
-    label: joinDetails(model, plate),
+    label: joinDetails(`${make} ${model}`, plate),
   }));
 
   const preselectVehicle = useEffectEvent(() => {
-    const match = selectVehicle(vehicles, getValues('plate'), searchText);
+    const match = findDefaultVehicle(vehicles, getValues('plate'), searchText);
     setValue('vehicleId', vehicleId ?? match?.id ?? null);
   });
   useEffect(() => preselectVehicle(), []);

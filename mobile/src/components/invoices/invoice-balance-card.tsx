@@ -103,7 +103,9 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     minWidth: '30%',
-    padding: spacing.md,
+    alignItems: 'center',
+    paddingVertical: spacing.md,
+    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
     backgroundColor: colors.background,
   },

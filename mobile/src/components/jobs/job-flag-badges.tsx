@@ -1,17 +1,24 @@
+import { isAfter } from 'date-fns';
 import type { ReactElement } from 'react';
 import type { JobSummary } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';
 import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { hasPendingChanges } from '@/offline/pending-changes';
 import { usePendingCommands } from '@/offline/use-command-queue';
 import { WaitingForPartsBadge } from './stage-indicators';
 
+function isPastPromisedTime({ isOpen, stage, promisedAt }: JobSummary, now: Date): boolean {
+  return isOpen && stage !== 'ready' && promisedAt !== null && isAfter(now, promisedAt);
+}
+
 export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
+  const isOverdue = isPastPromisedTime(job, useCurrentTime());
   const isDeclined = job.isOpen && job.estimateStatus === 'declined';
   const isPending = hasPendingChanges(job.id, usePendingCommands());
-  if (!isPending && !isDeclined && !job.isWaitingForParts) {
+  if (!isPending && !isDeclined && !isOverdue && !job.isWaitingForParts) {
     return null;
   }
   return (
@@ -23,6 +30,7 @@ export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null
           color={colors.danger}
         />
       )}
+      {isOverdue && <Badge label="Overdue" icon="clock" color={colors.danger} />}
       {job.isWaitingForParts && <WaitingForPartsBadge />}
       {isPending && <PendingSyncBadge />}
     </Row>

@@ -4,25 +4,18 @@ import type { JobSummary } from '@/api/schema.generated';
 import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-badge';
 import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
 import { Card } from '@/components/ui/card';
+import { SolidIcon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Plate } from '@/components/vehicles/plate';
+import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatDay, formatDayAndTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
-import { getFirstName, joinDetails } from '@/lib/text';
+import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { JobFlagBadges } from './job-flag-badges';
+import { formatAssignment } from './job-wording';
 import { StageBadge, StageProgressBar } from './stage-indicators';
-
-/** The mechanic, then the promised time of an open job or the day on which a job closed. */
-export function formatAssignment(job: JobSummary, now: Date): string {
-  const dueText = job.promisedAt && `due ${formatDayAndTime(job.promisedAt, job.timeZone, now)}`;
-  return joinDetails(
-    job.mechanicName && getFirstName(job.mechanicName),
-    job.isOpen ? dueText : formatDay(job.stageChangedAt, job.timeZone, now),
-  );
-}
 
 export function JobListCard({
   job,
@@ -46,13 +39,21 @@ export function JobListCard({
         <Text variant="caption" numberOfLines={1}>
           {joinDetails(job.customerName, job.complaint)}
         </Text>
+        {isLocationVisible && (
+          <Row gap="xs">
+            <SolidIcon name="location-dot" size={11} color={colors.textMuted} />
+            <Text variant="caption" numberOfLines={1} isFlexible>
+              {job.locationName}
+            </Text>
+          </Row>
+        )}
       </Column>
       {job.isOpen && <StageProgressBar key={job.id} stage={job.stage} />}
       <Row>
         <Text variant="caption" isFlexible>
           {joinDetails(
             job.number,
-            isLocationVisible && job.locationName,
+
             formatAssignment(job, now),
             job.invoice && INVOICE_STATUS_APPEARANCE[job.invoice.status].label.toLowerCase(),
           )}

@@ -25,13 +25,7 @@ export function AddressFields({
   return (
     <>
       <SelectField control={control} name="countryCode" label="Country" options={COUNTRY_OPTIONS} />
-      <TextField
-        control={control}
-        name="phone"
-        label="Garage phone (optional)"
-        kind="phone"
-        hint="Customers can call it from their repair page."
-      />
+
       <TextField
         control={control}
         name="address"
@@ -71,7 +65,7 @@ export function AddressFields({
       ) : (
         <Row>
           <Button
-            label={savedCoordinates ? 'Correct coordinates' : 'Add coordinates'}
+            label={savedCoordinates ? 'Edit coordinates' : 'Add coordinates'}
             icon="crosshair"
             variant="link"
             isCompact
@@ -79,6 +73,13 @@ export function AddressFields({
           />
         </Row>
       )}
+      <TextField
+        control={control}
+        name="phone"
+        label="Garage phone (optional)"
+        kind="phone"
+        hint="Customers can call it from their repair page."
+      />
     </>
   );
 }

@@ -1,9 +1,13 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import { View } from 'react-native';
 import { FieldFrame } from '@/components/form/field-frame';
 import { ListCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
+import { colors } from '@/constants/theme';
+import { formatTimeOfDay } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
 import { DayPeriods } from './day-periods';
 import type { LocationValues } from './location-schema';
@@ -28,8 +32,16 @@ export function createDefaultPeriod(weekday: number): OpeningPeriod {
   return { weekday, opensAt: '09:00', closesAt: '17:00' };
 }
 
+function formatPeriod({ opensAt, closesAt }: OpeningPeriod): string {
+  return opensAt && closesAt
+    ? `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`
+    : 'Time missing';
+}
+
+/** One row per weekday. A press expands the row's editor. */
 export function OpeningHoursField({ control }: { control: Control<LocationValues> }): ReactElement {
   const { field, fieldState } = useController({ control, name: 'hours' });
+  const [expandedWeekday, setExpandedWeekday] = useState<number | null>(null);
   const canCopy = !hasUniformHours(field.value);
 
   function replacePeriods(weekday: number, periods: OpeningPeriod[]): void {
@@ -48,17 +60,30 @@ export function OpeningHoursField({ control }: { control: Control<LocationValues
           const weekday = index + 1;
           const periods = listDayPeriods(field.value, weekday);
           const isOpen = periods.length > 0;
+          const isExpanded = weekday === expandedWeekday;
           return (
             <View key={dayName}>
-              <SwitchRow
+              <ListRow
                 title={dayName}
-                subtitle={isOpen ? undefined : 'Closed'}
-                value={isOpen}
-                onChange={() =>
-                  replacePeriods(weekday, isOpen ? [] : [createDefaultPeriod(weekday)])
+                subtitle={isOpen ? periods.map(formatPeriod).join('\n') : 'Closed'}
+                trailing={
+                  <Icon
+                    name={isExpanded ? 'chevron-up' : 'chevron-down'}
+                    color={colors.textMuted}
+                  />
                 }
+                onPress={() => setExpandedWeekday(isExpanded ? null : weekday)}
               />
-              {isOpen && (
+              {isExpanded && (
+                <SwitchRow
+                  title={`Open on ${dayName}s`}
+                  value={isOpen}
+                  onChange={() =>
+                    replacePeriods(weekday, isOpen ? [] : [createDefaultPeriod(weekday)])
+                  }
+                />
+              )}
+              {isExpanded && isOpen && (
                 <DayPeriods
                   dayName={dayName}
                   periods={periods}

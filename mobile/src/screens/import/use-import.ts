@@ -1,10 +1,10 @@
-import { useMutation } from '@tanstack/react-query';
 import { createQuerySerializer } from 'openapi-fetch';
 import { useState } from 'react';
 import { ApiError } from '@/api/api-error';
 import type { ImportQuestion, ImportResult } from '@/api/schema.generated';
 import { sendUpload } from '@/api/upload';
-import { useAppRuntime, useSession } from '@/context/app-runtime';
+import { type UploadMutationContext, useUploadMutation } from '@/api/use-upload-mutation';
+import { useAppRuntime } from '@/context/app-runtime';
 import type { PickedDocument } from '@/platform/app-services';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
@@ -37,56 +37,39 @@ export interface ImportFlow {
 }
 
 export function useImport({ path, query }: ImportTarget): ImportFlow {
-  const runtime = useAppRuntime();
-  const { documentGateway } = runtime.services;
-  const session = useSession();
-  const [progress, reportProgress] = useState(0);
+  const { services, queryClient } = useAppRuntime();
+  const { documentGateway } = services;
   const [results, setResults] = useState<ImportResult[]>([]);
 
-  async function sendRequest({ file, answers, dryRun }: ImportRequest): Promise<ImportResult> {
-    if (!session) {
-      throw new ApiError('UNAUTHENTICATED', 401);
-    }
+  async function sendRequest(
+    { file, answers, dryRun }: ImportRequest,
+    context: UploadMutationContext,
+  ): Promise<void> {
     if ((file.size ?? 0) > MAX_FILE_BYTES) {
       throw new ApiError('IMPORT_TOO_LARGE', 413);
     }
-    reportProgress(0);
-    return sendUpload<ImportResult>(
+    const result = await sendUpload<ImportResult>(
       {
         path: `${path}?${createQuerySerializer()({ ...query, ...answers, dryRun })}`,
         sendFile: (request) => documentGateway.uploadDocument(file.uri, request),
         sizeErrorCode: 'IMPORT_TOO_LARGE',
       },
-      { ...runtime, session, reportProgress },
-    ).catch((error: unknown) => {
-      throw error instanceof ApiError ? error : new ApiError('NETWORK_ERROR');
-    });
+      context,
+    );
+    setResults((previousResults) => [...previousResults, result]);
+    if (!dryRun) {
+      void queryClient.invalidateQueries();
+    }
   }
 
-  const {
-    mutate,
-    variables: request,
-    error,
-    isPending,
-    isSuccess,
-  } = useMutation({
-    // Without a connection the upload fails immediately. The default mode would pause it.
-    networkMode: 'always',
-    gcTime: 0,
-    mutationFn: sendRequest,
-    onSuccess(result, { dryRun }) {
-      setResults((previousResults) => [...previousResults, result]);
-      if (!dryRun) {
-        void runtime.queryClient.invalidateQueries();
-      }
-    },
-  });
+  const { mutation, progress } = useUploadMutation(sendRequest);
+  const { mutate, variables: request, error, isSuccess } = mutation;
 
   return {
     request,
     result: results.at(-1),
     questions: results[0]?.questions ?? [],
-    progress: isPending ? progress : null,
+    progress,
     error,
     isComplete: isSuccess && !request.dryRun,
     async selectFile() {

@@ -17,7 +17,7 @@ export function AppointmentOptions({ booking }: { booking: Booking }): ReactElem
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isConfirmed = booking.status === 'confirmed';
   return (
-    <Section title="Change">
+    <Section title="Manage booking">
       <ListCard>
         {booking.status !== 'checked_in' && (
           <ListRow

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { IconTile, InitialsTile } from '@/components/ui/tiles';
 import { Plate } from '@/components/vehicles/plate';
 import { colors } from '@/constants/theme';
-import { formatLongDate, formatTime, getCalendarDate } from '@/lib/dates';
+import { formatShortDate, formatTime, getCalendarDate } from '@/lib/dates';
 import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
@@ -32,7 +32,7 @@ export function AppointmentSummary({ booking }: { booking: BookingDetail }): Rea
           <BookingStatusBadge status={status} />
         </Row>
         <Column gap="xs">
-          <Text variant="title">{formatLongDate(getCalendarDate(start, timeZone))}</Text>
+          <Text variant="title">{formatShortDate(getCalendarDate(start, timeZone))}</Text>
           <Text variant="section" color={colors.textMuted}>
             {`${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`}
           </Text>

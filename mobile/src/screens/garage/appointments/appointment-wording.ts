@@ -1,8 +1,8 @@
 import type { Booking } from '@/api/schema.generated';
-import { formatCount, joinDetails } from '@/lib/text';
+import { formatCount } from '@/lib/text';
 
-export function formatBookedWork({ vehicle, serviceName }: Booking): string {
-  return joinDetails(`${vehicle.make} ${vehicle.model}`, serviceName);
+export function formatBookedVehicle({ vehicle }: Booking): string {
+  return `${vehicle.make} ${vehicle.model}`;
 }
 
 export function formatFreeBays(freeBayCount: number): string {

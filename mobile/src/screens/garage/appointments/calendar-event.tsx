@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import type { Booking } from '@/api/schema.generated';
 import { BOOKING_STATUSES } from '@/components/bookings/booking-status-badge';
 import { Text } from '@/components/ui/text';
@@ -9,7 +9,8 @@ import { getTint, radii, spacing } from '@/constants/theme';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { formatBookedWork } from './appointment-wording';
+import { formatBookedVehicle } from './appointment-wording';
+import { CaptionLines } from './caption-lines';
 
 export function CalendarEvent({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
@@ -26,15 +27,17 @@ export function CalendarEvent({ booking }: { booking: Booking }): ReactElement {
         { borderColor: color, backgroundColor: getTint(color) },
       ]}
     >
-      <Text variant="captionStrong" numberOfLines={1} style={styles.line}>
-        {customerName}
-      </Text>
-      <Text variant="caption" color={color} numberOfLines={1} style={styles.line}>
-        {label}
-      </Text>
-      <Text variant="caption" numberOfLines={1} style={styles.line}>
-        {joinDetails(locationLabel, formatBookedWork(booking))}
-      </Text>
+      <View>
+        <Text variant="captionStrong" numberOfLines={1}>
+          {customerName}
+        </Text>
+        {status !== 'confirmed' && (
+          <Text variant="caption" color={color} numberOfLines={1}>
+            {label}
+          </Text>
+        )}
+        <CaptionLines lines={[locationLabel, booking.serviceName, formatBookedVehicle(booking)]} />
+      </View>
     </Touchable>
   );
 }
@@ -50,5 +53,4 @@ const styles = StyleSheet.create({
   },
   dashedBorder: { borderWidth: 1, borderStyle: 'dashed' },
   leftBorder: { borderLeftWidth: 3 },
-  line: { flexShrink: 0 },
 });

@@ -20,9 +20,13 @@ export function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
 }
 
+export function getMinuteOfDay(instant: Date | string, timeZone: string): number {
+  return parseMinuteOfDay(formatInTimeZone(instant, timeZone, 'HH:mm'));
+}
+
 /** Clips the interval at the end of the day on which it starts. */
 export function getMinuteInterval(start: string, end: string, timeZone: string): MinuteInterval {
-  const startMinute = parseMinuteOfDay(formatInTimeZone(start, timeZone, 'HH:mm'));
+  const startMinute = getMinuteOfDay(start, timeZone);
   const endMinute = Math.min(startMinute + differenceInMinutes(end, start), MINUTES_PER_DAY);
   return { startMinute, endMinute };
 }

@@ -20,10 +20,16 @@ const MIN_COLUMN_WIDTH = 96;
 interface DayCalendarProps {
   bookings: Booking[];
   openingIntervals: MinuteInterval[];
+  /** Minutes after midnight. Undefined unless the calendar shows the current day. */
+  currentMinute?: number;
 }
 
 /** An hour grid that scales to its shortest booking, and scrolls sideways when columns do not fit. */
-export function DayCalendar({ bookings, openingIntervals }: DayCalendarProps): ReactElement {
+export function DayCalendar({
+  bookings,
+  openingIntervals,
+  currentMinute,
+}: DayCalendarProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   const events = assignColumns(
     bookings.map((booking) => ({
@@ -55,6 +61,14 @@ export function DayCalendar({ bookings, openingIntervals }: DayCalendarProps): R
           {hours.map((hour) => (
             <View key={hour} style={[styles.hourRow, hourStyle]} />
           ))}
+          {currentMinute !== undefined && hours.includes(Math.floor(currentMinute / 60)) && (
+            <View
+              style={[
+                styles.currentTimeLine,
+                { top: (currentMinute - firstMinute) * minuteHeight },
+              ]}
+            />
+          )}
           {events.map(({ booking, startMinute, endMinute, columnIndex, columnCount }) => (
             <View
               key={booking.id}
@@ -77,7 +91,13 @@ export function DayCalendar({ bookings, openingIntervals }: DayCalendarProps): R
 
 const styles = StyleSheet.create({
   calendar: { paddingTop: spacing.sm },
-  hourLabels: { marginTop: -typography.caption.lineHeight / 2 },
+  hourLabels: { alignItems: 'flex-end', marginTop: -typography.caption.lineHeight / 2 },
   grid: { flexGrow: 1 },
   hourRow: { borderTopWidth: 1, borderColor: colors.border },
+  currentTimeLine: {
+    position: 'absolute',
+    width: '100%',
+    height: 2,
+    backgroundColor: colors.accent,
+  },
 });

@@ -5,7 +5,7 @@ import type { Booking } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { useCurrentGarage } from '@/context/account-context';
+import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import { formatTime } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
 import { listEndInstants } from './appointment-rules';
@@ -19,7 +19,7 @@ export function ExtendSheet({
   booking: Booking;
   onClose: () => void;
 }): ReactElement {
-  const location = useCurrentGarage().locations.find(({ id }) => id === booking.locationId);
+  const location = useGarageLocation(booking.locationId);
   const rescheduleBooking = useRescheduleBooking(booking.id);
   const form = useAppForm({
     schema: extensionSchema,

@@ -8,6 +8,7 @@ import { SelectField } from '@/components/form/choice-fields';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import { IntakeFields } from '@/components/intake/intake-fields';
 import {
   BLANK_INTAKE,
@@ -15,7 +16,6 @@ import {
   createIntakeSchema,
 } from '@/components/intake/intake-schema';
 import { Section } from '@/components/ui/section';
-import { useCurrentGarage } from '@/context/account-context';
 import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
 import { appointmentSchema } from './appointment-schemas';
@@ -24,7 +24,7 @@ export function NewAppointmentScreen({
   route,
 }: StaticScreenProps<{ date?: string; customerId?: string } | undefined>): ReactElement {
   const navigation = useNavigation();
-  const { locations } = useCurrentGarage();
+
   const selectedLocation = useSelectedLocation();
   const countryCode = useGarageCountryCode();
   const { data: services = [] } = useServices();
@@ -49,7 +49,7 @@ export function NewAppointmentScreen({
   });
   const { control, setValue } = form;
   const locationId = useWatch({ control, name: 'locationId' });
-  const location = locations.find(({ id }) => id === locationId);
+  const location = useGarageLocation(locationId);
   // A slot belongs to one location.
   useEffect(() => setValue('start', ''), [locationId, setValue]);
 
@@ -69,13 +69,6 @@ export function NewAppointmentScreen({
           label="Service"
           options={[{ value: '', label: 'Decide later' }, ...serviceOptions]}
         />
-        <TextField
-          control={control}
-          name="note"
-          label="Note (optional)"
-          hint="The customer can see this."
-          kind="multiline"
-        />
       </Section>
       {location && (
         <SlotField
@@ -86,6 +79,13 @@ export function NewAppointmentScreen({
           initialDate={route.params?.date}
         />
       )}
+      <TextField
+        control={control}
+        name="note"
+        label="Note (optional)"
+        hint="The customer can see this."
+        kind="multiline"
+      />
     </FormScreen>
   );
 }

@@ -7,7 +7,8 @@ import { IconTile } from '@/components/ui/tiles';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { formatBookedWork, formatFreeBays } from './appointment-wording';
+import { formatBookedVehicle, formatFreeBays } from './appointment-wording';
+import { CaptionLines } from './caption-lines';
 
 interface RequestRowProps {
   booking: Booking;
@@ -18,16 +19,19 @@ interface RequestRowProps {
 export function RequestRow({ booking, freeBayCount, control }: RequestRowProps): ReactElement {
   const navigation = useNavigation();
   const locationLabel = useLocationLabel(booking.locationId);
-  const details = joinDetails(
-    formatBookedWork(booking),
+  const lines = [
+    `Asks for ${formatDateAtTime(booking.start, booking.timeZone)}`,
+    joinDetails(formatBookedVehicle(booking), booking.serviceName),
+    joinDetails(
+      freeBayCount !== undefined && formatFreeBays(freeBayCount),
+      booking.isPhoneUnconfirmed && 'Number not confirmed',
+    ),
     locationLabel,
-    freeBayCount !== undefined && formatFreeBays(freeBayCount),
-    booking.isPhoneUnconfirmed && 'Number not confirmed',
-  );
+  ];
   return (
     <ListRow
       title={booking.customerName}
-      subtitle={`Asks for ${formatDateAtTime(booking.start, booking.timeZone)}\n${details}`}
+      subtitle={<CaptionLines lines={lines} />}
       leading={<IconTile {...BOOKING_STATUSES.requested} />}
       control={control}
       onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}

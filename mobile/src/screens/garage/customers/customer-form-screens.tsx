@@ -88,7 +88,7 @@ export function EditCustomerScreen({
   const updateCustomer = useUpdateCustomer(route.params.customerId);
   return (
     <Screen header={<ScreenHeader title="Edit customer" />}>
-      <QueryState query={query}>
+      <QueryState query={query} shape="form">
         {(customer) => <CustomerForm customer={customer} onSubmit={updateCustomer} />}
       </QueryState>
     </Screen>

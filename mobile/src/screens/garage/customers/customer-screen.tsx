@@ -58,6 +58,13 @@ export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string
             />
             <ActionBar>
               <Button
+                label="Book"
+                accessibilityLabel="Book an appointment"
+                icon="calendar"
+                variant="secondary"
+                onPress={() => navigation.navigate('NewAppointment', { customerId })}
+              />
+              <Button
                 label="New job card"
                 icon="plus"
                 isFlexible

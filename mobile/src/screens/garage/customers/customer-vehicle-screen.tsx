@@ -21,7 +21,7 @@ export function CustomerVehicleScreen({
         />
       }
     >
-      <QueryState query={query}>
+      <QueryState query={query} shape="form">
         {({ vehicles }) => (
           <VehicleForm
             vehicle={vehicles.find(({ id }) => id === vehicleId)}

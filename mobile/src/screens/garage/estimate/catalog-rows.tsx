@@ -2,15 +2,16 @@ import type { ReactElement } from 'react';
 import { useCreateLineItem } from '@/api/line-items';
 import type { Job, LineItem, Part, Service } from '@/api/schema.generated';
 import { useAddJobService } from '@/api/service-packages';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { formatServiceContent } from '@/components/money/line-calculation';
 import { PricedLineRow, TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
-import { formatMoney, formatQuantity } from '@/lib/money';
+import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
-import { formatServiceContent } from '@/components/money/line-calculation';
+import { formatStockLevel } from './estimate-wording';
 
 export interface CatalogProps {
   job: Job;
@@ -95,11 +96,7 @@ export function PartCatalogRow({
           isUsed,
         })
       }
-      subtitle={joinDetails(
-        sku,
-        formatMoney(price, props.job.currency),
-        `${formatQuantity(qty)} in stock`,
-      )}
+      subtitle={joinDetails(sku, formatMoney(price, props.job.currency), formatStockLevel(qty))}
       isMatchingLine={(line) => line.partId === id}
     />
   );

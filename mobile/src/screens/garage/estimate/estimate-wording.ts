@@ -1,6 +1,6 @@
 import type { Estimate } from '@/api/schema.generated';
 import { colors } from '@/constants/theme';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
 export const ESTIMATE_APPEARANCE: Record<
@@ -20,6 +20,11 @@ const PHRASE_BY_CHANNEL: Record<NonNullable<Estimate['responseChannel']>, string
   phone: 'by phone, recorded by',
   in_person: 'in person, recorded by',
 };
+
+/** Uses no-break spaces, so that the number wraps together with its label. */
+export function formatStockLevel(stockQty: number): string {
+  return `${formatQuantity(stockQty)}\u00A0in\u00A0stock`;
+}
 
 export function formatEstimateTitle({ version, total }: Estimate, currency: string): string {
   return joinDetails(`Estimate ${version}`, formatMoney(total, currency));

@@ -35,6 +35,8 @@ interface LineFormSheetProps {
   currency: string;
   /** Absent for a new line. */
   line?: LineItem;
+  /** Prefills a new line, or one whose `unitPrice` is 0. */
+  defaultUnitPrice?: number;
   /** A discount is typed as a positive amount, and submitted with a negative `unitPrice`. */
   onSubmit: (values: LineValues) => Promise<unknown>;
   onClose: () => void;
@@ -46,6 +48,7 @@ export function LineFormSheet({
   kind,
   currency,
   line,
+  defaultUnitPrice,
   onSubmit,
   onClose,
   children,
@@ -55,7 +58,7 @@ export function LineFormSheet({
   const serverValues = line && {
     description: line.description,
     qty: line.qty,
-    unitPrice: Math.abs(line.unitPrice),
+    unitPrice: Math.abs(line.unitPrice) || (defaultUnitPrice ?? 0),
     taxable: line.taxable,
     isOptional: line.isOptional,
   };
@@ -64,7 +67,7 @@ export function LineFormSheet({
     defaultValues: serverValues ?? {
       description: isDiscount ? 'Discount' : '',
       qty: 1,
-      unitPrice: undefined,
+      unitPrice: defaultUnitPrice,
       taxable: true,
       isOptional: false,
     },
@@ -101,7 +104,7 @@ export function LineFormSheet({
           control={control}
           name="unitPrice"
           label={priceLabel}
-          kind="decimal"
+          kind="money"
           unit={currency}
           autoFocus={!line && isDiscount}
           selectTextOnFocus

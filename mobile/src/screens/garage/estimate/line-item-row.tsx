@@ -4,8 +4,8 @@ import type { Job, LineItem } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
-import { formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
+import { formatStockLevel } from './estimate-wording';
 import { EditLineSheet } from './line-sheets';
 
 const LABEL_BY_STATUS: Record<LineItem['status'], string> = {
@@ -21,7 +21,7 @@ function formatLineDetail({ kind, status, isUsed, stockQty }: LineItem): string 
   }
   return joinDetails(
     status !== 'approved' && LABEL_BY_STATUS[status],
-    isUsed ? 'used' : `${formatQuantity(stockQty)} in stock`,
+    isUsed ? 'used' : formatStockLevel(stockQty),
   );
 }
 

@@ -6,13 +6,14 @@ import {
   useUpdateLineItem,
 } from '@/api/line-items';
 import type { Job, LineItem } from '@/api/schema.generated';
+import { useDefaultLabourRate } from '@/api/services';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { LineFormSheet } from './line-form-sheet';
-import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 
 interface LineSheetProps {
   job: Job;
@@ -25,10 +26,12 @@ export function NewLineSheet({
   onClose,
 }: LineSheetProps & { kind: LineItem['kind'] }): ReactElement {
   const createLineItem = useCreateLineItem(job.id);
+  const labourRate = useDefaultLabourRate();
   return (
     <LineFormSheet
       kind={kind}
       currency={job.currency}
+      defaultUnitPrice={kind === 'labour' ? labourRate : undefined}
       onSubmit={(values) => createLineItem({ ...values, kind })}
       onClose={onClose}
     />
@@ -61,8 +64,9 @@ function getEditWarning(job: Job, line: LineItem): string | null {
 export function EditLineSheet({
   job,
   line,
+  defaultUnitPrice,
   onClose,
-}: LineSheetProps & { line: LineItem }): ReactElement {
+}: LineSheetProps & { line: LineItem; defaultUnitPrice?: number }): ReactElement {
   const requestConfirmation = useConfirmDialog();
   const updateLineItem = useStockConfirmation(useUpdateLineItem(line.id));
   const deleteLineItem = useDeleteLineItem(line.id);
@@ -91,6 +95,7 @@ export function EditLineSheet({
       kind={line.kind}
       currency={job.currency}
       line={line}
+      defaultUnitPrice={defaultUnitPrice}
       onSubmit={updateLineItem}
       onClose={onClose}
     >

@@ -4,6 +4,7 @@ import * as yup from 'yup';
 import { useRecordEstimateResponse } from '@/api/estimates';
 import type { Estimate, Job } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
+import { FieldFrame } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { EstimateLineRow } from '@/components/money/estimate-line-row';
@@ -69,14 +70,6 @@ function ResponseSheet({
       onClose={onClose}
     >
       <ChipsField control={control} name="status" label="Their answer" options={STATUS_OPTIONS} />
-      {isApprovalChosen && optionalLines.length > 0 && (
-        <ListCard>
-          {optionalLines.map((line) => (
-            <EstimateLineRow key={line.id} line={line} {...selectionProps} />
-          ))}
-          <EstimateTotals {...selectionProps} />
-        </ListCard>
-      )}
       <ChipsField
         control={control}
         name="responseChannel"
@@ -84,6 +77,16 @@ function ResponseSheet({
         hint="Saved with your name and the time."
         options={CHANNEL_OPTIONS}
       />
+      {isApprovalChosen && optionalLines.length > 0 && (
+        <FieldFrame label="Optional work" hint="The total covers the whole estimate.">
+          <ListCard>
+            {optionalLines.map((line) => (
+              <EstimateLineRow key={line.id} line={line} {...selectionProps} />
+            ))}
+            <EstimateTotals {...selectionProps} />
+          </ListCard>
+        </FieldFrame>
+      )}
     </FormSheet>
   );
 }

@@ -1,24 +1,17 @@
 import { type ReactElement, useState } from 'react';
 import { useParts } from '@/api/parts';
 import type { Job, LineItem } from '@/api/schema.generated';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Chips, type Option } from '@/components/ui/chips';
-import { Row } from '@/components/ui/layout';
 import { PagedList } from '@/components/ui/paged-list';
 import { Section } from '@/components/ui/section';
 import { colors } from '@/constants/theme';
 import { PartCatalogRow } from './catalog-rows';
 import { LineItemRow } from './line-item-row';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
+import { NewLineButtons } from './new-line-buttons';
 import { ServiceCatalog } from './service-catalog';
 import { MissingPartsBanner } from './work-suggestions';
-
-const LINE_KIND_OPTIONS: Option<LineItem['kind']>[] = [
-  { value: 'labour', label: 'Labour' },
-  { value: 'part', label: 'Part' },
-  { value: 'discount', label: 'Discount' },
-];
 
 const STOCK_USE_OPTIONS: Option<boolean>[] = [
   { value: false, label: 'Add to estimate only' },
@@ -39,19 +32,7 @@ export function WorkCatalog({ job, search }: { job: Job; search?: string }): Rea
 
   const header = (
     <>
-      <Row gap="sm" isWrapping>
-        {LINE_KIND_OPTIONS.map(({ value, label }) => (
-          <Button
-            key={value}
-            label={label}
-            accessibilityLabel={`Add ${label.toLowerCase()}`}
-            icon="plus"
-            variant="secondary"
-            isCompact
-            onPress={() => setNewLineKind(value)}
-          />
-        ))}
-      </Row>
+      <NewLineButtons onSelect={setNewLineKind} />
       {customLines.length > 0 && !search && (
         <ListCard>
           {customLines.map((line) => (
@@ -82,7 +63,7 @@ export function WorkCatalog({ job, search }: { job: Job; search?: string }): Rea
           icon: 'boxes-stacked',
           color: colors.textMuted,
           title: search ? 'No matching parts' : 'No parts at this location yet',
-          message: 'Tap Part above to type one that you don’t stock.',
+          message: 'Use Add part for one that you don’t stock.',
         }}
         renderItem={(part) => (
           <ListCard>

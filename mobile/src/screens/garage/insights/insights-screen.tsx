@@ -97,7 +97,6 @@ export function InsightsScreen(): ReactElement {
           options={WEEK_COUNT_OPTIONS}
           value={weekCount}
           onChange={setWeekCount}
-          isWrapping
         />
         <QueryState query={query} shape="cards" isInline>
           {(insights) => <InsightsReport key={weekCount} insights={insights} />}

@@ -67,5 +67,11 @@ export function MetricTiles({
 }
 
 const styles = StyleSheet.create({
-  tile: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm, padding: spacing.md },
+  tile: {
+    flexGrow: 1,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    padding: spacing.md,
+    paddingRight: spacing.xs,
+  },
 });

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { BarChart } from 'react-native-chart-kit/v2';
+import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { useReducedMotion } from 'react-native-reanimated';
+import { Rect } from 'react-native-svg';
 import type { Insights, WeeklyRevenue } from '@/api/schema.generated';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -13,6 +14,7 @@ import { ChangeBadge } from './change-badge';
 import { formatWholeMoney } from './insights-wording';
 
 const CHART_HEIGHT = 180;
+const PAST_WEEK_OPACITY = 0.55;
 
 const CHART_THEME = {
   background: colors.surface,
@@ -53,6 +55,27 @@ function RevenueChart({ weeks }: Pick<Insights, 'weeks'>): ReactElement {
   const { currency } = useCurrentGarage();
   const isMotionReduced = useReducedMotion();
   const [width, setWidth] = useState(0);
+
+  function renderBar({
+    bar,
+    fill,
+    radius,
+    selected,
+  }: BarChartRenderBarProps<WeeklyRevenue>): ReactElement {
+    const isHighlighted = selected || bar.dataIndex === weeks.length - 1;
+    return (
+      <Rect
+        x={bar.x}
+        y={bar.y}
+        width={bar.width}
+        height={bar.height}
+        rx={radius}
+        fill={fill}
+        fillOpacity={isHighlighted ? 1 : PAST_WEEK_OPACITY}
+      />
+    );
+  }
+
   return (
     <View
       accessible
@@ -71,6 +94,7 @@ function RevenueChart({ weeks }: Pick<Insights, 'weeks'>): ReactElement {
             height={CHART_HEIGHT}
             theme={CHART_THEME}
             yTickCount={3}
+            renderBar={renderBar}
             formatXLabel={(startDate) => formatWeekLabel(String(startDate))}
             formatYLabel={(amount) => formatWholeMoney(amount, currency)}
             interaction={{ mode: 'tap', deselectOnOutsidePress: true }}

@@ -1,23 +1,20 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useFieldArray } from 'react-hook-form';
-import { StyleSheet } from 'react-native';
 import * as yup from 'yup';
 import { useChecklist, useReplaceChecklist } from '@/api/inspections';
 import type { Checklist } from '@/api/schema.generated';
 import { FormContent } from '@/components/form/form-screen';
-import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
-import { spacing } from '@/constants/theme';
 import { shortTextSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
+import { ChecklistItemField } from './checklist-item-field';
 
 const MAX_ITEM_COUNT = 100;
 
@@ -58,29 +55,16 @@ function ChecklistForm({ checklist }: { checklist: Checklist }): ReactElement {
       <Text variant="caption">
         Mechanics check these items in this order. Inspections already started keep their own list.
       </Text>
-      {fields.map(({ id }, index) => (
-        <Row key={id} gap="sm" align="flex-start">
-          <Column isFlexible>
-            <TextField control={control} name={`items.${index}.name`} label={`Item ${index + 1}`} />
-          </Column>
-          <Row gap="xs" style={styles.controls}>
-            {index > 0 && (
-              <IconButton
-                icon="arrow-up"
-                label={`Move item ${index + 1} up`}
-                onPress={() => swap(index, index - 1)}
-              />
-            )}
-            {fields.length > 1 && (
-              <IconButton
-                icon="trash-2"
-                label={`Remove item ${index + 1}`}
-                onPress={() => remove(index)}
-              />
-            )}
-          </Row>
-        </Row>
-      ))}
+      <Column gap="sm">
+        {fields.map(({ id }, index) => (
+          <ChecklistItemField
+            key={id}
+            index={index}
+            onMoveUp={() => swap(index, index - 1)}
+            onRemove={fields.length > 1 ? () => remove(index) : undefined}
+          />
+        ))}
+      </Column>
       <Button
         label={isAtLimit ? `${MAX_ITEM_COUNT} items at most` : 'Add item'}
         icon="plus"
@@ -96,14 +80,9 @@ export function ChecklistScreen(): ReactElement {
   const query = useChecklist();
   return (
     <Screen header={<ScreenHeader title="Inspection checklist" />}>
-      <QueryState query={query}>
+      <QueryState query={query} shape="form">
         {(checklist) => <ChecklistForm checklist={checklist} />}
       </QueryState>
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({
-  // Aligns the buttons with the input, below the field's label.
-  controls: { paddingTop: spacing.xl },
-});

@@ -40,8 +40,8 @@ export function ItemCard({ job, item, isSyncPending }: ItemCardProps): ReactElem
         </Text>
         {item.rating !== null && (
           <Button
-            label="Note, photo"
-            accessibilityLabel={`Note, photo: ${item.name}`}
+            label="Note or photo"
+            accessibilityLabel={`Note or photo: ${item.name}`}
             icon="camera"
             variant="link"
             isCompact

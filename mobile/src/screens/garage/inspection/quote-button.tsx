@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useQuoteFinding } from '@/api/inspections';
 import type { InspectionItem, Job } from '@/api/schema.generated';
+import { useDefaultLabourRate } from '@/api/services';
 import { Button } from '@/components/ui/button';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
@@ -16,12 +17,13 @@ interface QuoteButtonProps {
 /** Adds a finding to the estimate, and opens its line for pricing. */
 export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): ReactElement {
   const quoteFinding = useQuoteFinding(job.id, item.name);
-  const [isEditing, setIsEditing] = useState(false);
+  const labourRate = useDefaultLabourRate();
+  const [sheetProps, setSheetProps] = useState<{ defaultUnitPrice?: number } | null>(null);
   const line = job.lineItems.find(({ id }) => id === item.lineItemId);
 
   async function addLine(): Promise<void> {
     await quoteFinding();
-    setIsEditing(true);
+    setSheetProps({ defaultUnitPrice: labourRate });
   }
 
   if (!line) {
@@ -47,9 +49,11 @@ export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): Rea
         trailingIcon="chevron-right"
         variant="secondary"
         isCompact
-        onPress={() => setIsEditing(true)}
+        onPress={() => setSheetProps({})}
       />
-      {isEditing && <EditLineSheet job={job} line={line} onClose={() => setIsEditing(false)} />}
+      {sheetProps && (
+        <EditLineSheet {...sheetProps} job={job} line={line} onClose={() => setSheetProps(null)} />
+      )}
     </>
   );
 }

@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RATING_APPEARANCE, RATINGS } from '@/constants/inspection-ratings';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { colors, getTint, radii, sizes, spacing } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 
 interface RatingSelectorProps {
@@ -28,10 +28,10 @@ function RatingOption({
       aria-label={`${item.name}: ${label}`}
       aria-checked={isSelected}
       onPress={runAction}
-      style={[styles.option, isSelected && { backgroundColor: color }]}
+      style={[styles.option, isSelected && { borderColor: color, backgroundColor: getTint(color) }]}
     >
-      <SolidIcon name={icon} size={12} color={isSelected ? colors.textOnAccent : color} />
-      <Text variant="captionStrong" color={isSelected ? colors.textOnAccent : colors.text}>
+      <SolidIcon name={icon} size={12} color={isSelected ? color : colors.textMuted} />
+      <Text variant="captionStrong" color={isSelected ? color : colors.text}>
         {label}
       </Text>
     </Touchable>
@@ -51,6 +51,7 @@ export function RatingSelector(props: RatingSelectorProps): ReactElement {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
+    minWidth: '30%',
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',
@@ -58,6 +59,8 @@ const styles = StyleSheet.create({
     gap: spacing.xs,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
+    borderWidth: 1.5,
+    borderColor: colors.surfaceElevated,
     backgroundColor: colors.surfaceElevated,
   },
 });

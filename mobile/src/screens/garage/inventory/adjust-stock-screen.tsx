@@ -91,7 +91,9 @@ export function AdjustStockScreen({ route }: StaticScreenProps<{ partId: string 
   const query = usePart(route.params.partId);
   return (
     <Screen header={<ScreenHeader title="Adjust stock" subtitle={query.data?.name} />}>
-      <QueryState query={query}>{(part) => <AdjustStockForm part={part} />}</QueryState>
+      <QueryState query={query} shape="form">
+        {(part) => <AdjustStockForm part={part} />}
+      </QueryState>
     </Screen>
   );
 }

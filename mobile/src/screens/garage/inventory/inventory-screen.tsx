@@ -45,7 +45,7 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
         query={query}
         toolbar={filterChips}
         emptyState={search ? NO_MATCHES : emptyListState}
-        renderItem={(part) => <PartListCard part={part} isLocationVisible={!locationId} />}
+        renderItem={(part) => <PartListCard part={part} />}
       />
       <ActionBar>
         <Button

@@ -57,12 +57,12 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
         hint="Your own code, or the maker’s part number."
       />
       <FieldRow>
-        <TextField control={control} name="cost" label="Your cost" kind="decimal" unit={currency} />
+        <TextField control={control} name="cost" label="Your cost" kind="money" unit={currency} />
         <TextField
           control={control}
           name="price"
           label="Selling price"
-          kind="decimal"
+          kind="money"
           unit={currency}
           hint="Before tax."
         />
@@ -105,7 +105,7 @@ export function EditPartScreen({ route }: StaticScreenProps<{ partId: string }>)
   const updatePart = useUpdatePart(route.params.partId);
   return (
     <Screen header={<ScreenHeader title="Edit part" subtitle={query.data?.locationName} />}>
-      <QueryState query={query}>
+      <QueryState query={query} shape="form">
         {(part) => <PartForm part={part} onSubmit={updatePart} />}
       </QueryState>
     </Screen>

@@ -45,22 +45,15 @@ function getEmptyState(status: StatusFilter): StateMessageProps {
 
 function UnpaidTotalCard({ balance, invoiceCount }: UnpaidTotal): ReactElement {
   const { currency } = useCurrentGarage();
-  const isSettled = invoiceCount === 0;
+
   return (
     <Card>
       <Row>
         <Column gap="none" isFlexible>
-          <Text variant="caption">
-            {isSettled
-              ? 'Nothing to collect'
-              : `To collect on ${formatCount(invoiceCount, 'invoice')}`}
-          </Text>
+          <Text variant="caption">{`To collect on ${formatCount(invoiceCount, 'invoice')}`}</Text>
           <Text variant="display">{formatMoney(balance, currency)}</Text>
         </Column>
-        <IconTile
-          icon={isSettled ? 'check' : 'coins'}
-          color={isSettled ? colors.success : colors.warning}
-        />
+        <IconTile icon="coins" color={colors.warning} />
       </Row>
     </Card>
   );
@@ -83,7 +76,7 @@ export function InvoicesScreen(): ReactElement {
             onChange={setStatus}
           />
         }
-        header={unpaidTotal && <UnpaidTotalCard {...unpaidTotal} />}
+        header={unpaidTotal && unpaidTotal.invoiceCount > 0 && <UnpaidTotalCard {...unpaidTotal} />}
         emptyState={getEmptyState(status)}
         renderItem={(invoice) => <InvoiceListCard invoice={invoice} />}
       />

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 import { useRecordPayment } from '@/api/invoices';
 import type { Invoice, Payment, PaymentMethod } from '@/api/schema.generated';
@@ -11,7 +10,6 @@ import { useDiscardGuard } from '@/components/form/use-discard-guard';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { createNumberSchema, longTextSchema } from '@/lib/field-schemas';
-import { getDecimalSeparator } from '@/lib/locale';
 import { formatMoney } from '@/lib/money';
 import { showSuccessToast } from '@/lib/toasts';
 import { PAYMENT_METHOD_APPEARANCE } from './invoice-wording';
@@ -48,11 +46,6 @@ const paymentSchema = yup.object({
   note: longTextSchema,
 });
 
-/** The field holds a number until it is edited, and the typed text afterwards. */
-function formatAmountInput(value: number | string): string {
-  return typeof value === 'number' ? value.toFixed(2).replace('.', getDecimalSeparator()) : value;
-}
-
 interface PaymentSheetProps {
   invoice: Pick<Invoice, 'id' | 'currency' | 'paid' | 'balance'>;
   kind: Payment['kind'];
@@ -85,7 +78,6 @@ export function PaymentSheet({
     onSuccess: onClose,
   });
   const { control } = form;
-  const amount = useWatch({ control, name: 'amount' });
   const closeWithGuard = useDiscardGuard(form.hasUnsavedChanges);
 
   // Cancel covers the button that opened the sheet, so a double tap cannot submit the defaults.
@@ -110,8 +102,7 @@ export function PaymentSheet({
         control={control}
         name="amount"
         label="Amount"
-        kind="decimal"
-        value={formatAmountInput(amount)}
+        kind="money"
         unit={invoice.currency}
         selectTextOnFocus
       />

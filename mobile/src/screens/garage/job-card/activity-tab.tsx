@@ -10,14 +10,16 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
+import { usePendingCommands } from '@/offline/use-command-queue';
 import {
   ESTIMATE_APPEARANCE,
   formatEstimateStatus,
   formatEstimateTitle,
 } from '../estimate/estimate-wording';
-import { usePendingCommands } from '@/offline/use-command-queue';
 import { AddNoteButton } from './add-note-button';
-import { DeliveryStatus } from './delivery-status';
+import { NotificationStatus } from './notification-status';
+
+const TRACKING_URL_PATTERN = / https?:\S+$/;
 
 interface ActivityEntry extends Omit<TimelineEntry, 'timeLabel'> {
   at: string;
@@ -46,14 +48,14 @@ function createNoteEntry({ id, at, text, byName }: JobNote): ActivityEntry {
   return { id, at, color: colors.text, title: `Note by ${byName}`, detail: text };
 }
 
-function createDeliveryEntry(jobId: string, delivery: Delivery): ActivityEntry {
+function createNotificationEntry(jobId: string, delivery: Delivery): ActivityEntry {
   return {
     id: delivery.id,
     at: delivery.createdAt,
     color: colors.switchTrack,
     title: delivery.channel === 'sms' ? 'SMS to customer' : 'Push to customer',
-    detail: delivery.text,
-    footer: <DeliveryStatus jobId={jobId} delivery={delivery} />,
+    detail: delivery.text.replace(TRACKING_URL_PATTERN, ''),
+    footer: <NotificationStatus jobId={jobId} delivery={delivery} />,
   };
 }
 
@@ -101,7 +103,7 @@ export function ActivityTab({ job }: { job: Job }): ReactElement {
       <QueryState query={query} isInline>
         {({ stageEvents, notes, deliveries }) => {
           const entries = [
-            ...deliveries.map((delivery) => createDeliveryEntry(job.id, delivery)),
+            ...deliveries.map((delivery) => createNotificationEntry(job.id, delivery)),
             ...notes.map(createNoteEntry),
             ...stageEvents.map(createStageEntry),
             ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),

@@ -1,5 +1,4 @@
 import type { Job, Stage } from '@/api/schema.generated';
-import { STAGE_APPEARANCE } from '@/constants/stages';
 
 export function getAdjacentStages({ stage, stageSequence }: Job): {
   previousStage?: Stage;
@@ -9,8 +8,4 @@ export function getAdjacentStages({ stage, stageSequence }: Job): {
   return index === -1
     ? {}
     : { previousStage: stageSequence[index - 1], nextStage: stageSequence[index + 1] };
-}
-
-export function formatMoveLabel(stage: Stage): string {
-  return `Move to ${STAGE_APPEARANCE[stage].label.toLowerCase()}`;
 }

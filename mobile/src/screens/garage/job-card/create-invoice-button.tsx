@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useCreateInvoice } from '@/api/invoices';
 import { Button, type ButtonProps } from '@/components/ui/button';
+import { showSuccessToast } from '@/lib/toasts';
 
 export function CreateInvoiceButton({
   jobId,
@@ -10,12 +10,11 @@ export function CreateInvoiceButton({
   jobId: string;
   variant: ButtonProps['variant'];
 }): ReactElement {
-  const navigation = useNavigation();
   const createInvoice = useCreateInvoice(jobId);
 
-  async function openNewInvoice(): Promise<void> {
-    const { id } = await createInvoice();
-    navigation.navigate('Invoice', { invoiceId: id });
+  async function issueInvoice(): Promise<void> {
+    const { number } = await createInvoice();
+    showSuccessToast(`${number} issued`);
   }
 
   return (
@@ -25,7 +24,7 @@ export function CreateInvoiceButton({
       variant={variant}
       isCompact={variant !== 'primary'}
       isFlexible
-      onPress={openNewInvoice}
+      onPress={issueInvoice}
     />
   );
 }

@@ -7,6 +7,7 @@ import { SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { formatPartList } from '@/components/jobs/job-wording';
 import { Banner } from '@/components/ui/banner';
 import { colors } from '@/constants/theme';
 import { longTextSchema } from '@/lib/field-schemas';
@@ -19,7 +20,7 @@ import {
   NextServiceFields,
   nextServiceSchema,
 } from './next-service-fields';
-import { formatPartList, type StageSheetProps } from './stage-note-sheet';
+import type { StageSheetProps } from './stage-note-sheet';
 
 const deliverySchema = nextServiceSchema.shape({
   note: longTextSchema,

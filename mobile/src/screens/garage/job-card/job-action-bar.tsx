@@ -1,42 +1,64 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { RecordResponseButton } from '../estimate/record-response-button';
 import { SendEstimateButtons } from '../estimate/send-estimate-buttons';
-import { CollectPaymentButton } from './collect-payment-button';
 import { CreateInvoiceButton } from './create-invoice-button';
-import { getNextAction } from './next-action';
+import { getNextAction, type NextAction } from './next-action';
+import { RecordPaymentButton } from './record-payment-button';
 import { StageButtons } from './stage-buttons';
+import { type StageActions, useStageActions } from './use-stage-actions';
 
-export function JobActionBar({ job }: { job: Job }): ReactElement | null {
+interface ActionButtonsProps {
+  job: Job;
+  action: NextAction;
+  stageActions: StageActions;
+}
+
+function ActionButtons({ job, action, stageActions }: ActionButtonsProps): ReactNode {
   const navigation = useNavigation();
-  const action = getNextAction(job);
-  const { invoice } = job;
+  const { invoice, currency } = job;
   const [estimate] = job.estimates;
-  if (!action) {
-    return null;
-  }
-  return (
-    <ActionBar>
-      {action === 'moveStage' && <StageButtons job={job} />}
-      {action === 'sendEstimate' && <SendEstimateButtons job={job} />}
-      {action === 'recordResponse' && estimate && (
-        <RecordResponseButton key={estimate.id} job={job} estimate={estimate} />
-      )}
-      {action === 'reviseEstimate' && (
+
+  switch (action) {
+    case 'moveStage':
+      return <StageButtons job={job} actions={stageActions} />;
+    case 'sendEstimate':
+      return <SendEstimateButtons job={job} />;
+    case 'recordResponse':
+      return estimate && <RecordResponseButton key={estimate.id} job={job} estimate={estimate} />;
+    case 'reviseEstimate':
+      return (
         <Button
           label="Revise estimate"
           icon="edit-2"
           isFlexible
           onPress={() => navigation.navigate('AddWork', { jobId: job.id })}
         />
+      );
+    case 'createInvoice':
+      return <CreateInvoiceButton jobId={job.id} variant="primary" />;
+    case 'recordPayment':
+      return (
+        invoice && <RecordPaymentButton invoice={invoice} currency={currency} variant="primary" />
+      );
+  }
+}
+
+export function JobActionBar({ job }: { job: Job }): ReactElement {
+  const stageActions = useStageActions(job);
+  const action = stageActions.isMoving ? 'moveStage' : getNextAction(job);
+
+  return (
+    <>
+      {action && (
+        <ActionBar>
+          <ActionButtons job={job} action={action} stageActions={stageActions} />
+        </ActionBar>
       )}
-      {action === 'createInvoice' && <CreateInvoiceButton jobId={job.id} variant="primary" />}
-      {action === 'collectPayment' && invoice && (
-        <CollectPaymentButton invoice={invoice} currency={job.currency} />
-      )}
-    </ActionBar>
+      {stageActions.moveSheet}
+    </>
   );
 }

@@ -2,7 +2,6 @@ import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useJobActivity } from '@/api/job-activity';
 import { useJob } from '@/api/jobs';
-import { Chips, type Option } from '@/components/ui/chips';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -13,23 +12,16 @@ import { DetailsTab } from './details-tab';
 import { JobActionBar } from './job-action-bar';
 import { JobHeaderActions } from './job-header-actions';
 import { JobSummaryCard } from './job-summary-card';
-import { PhotosTab, usePhotosTabLabel } from './photos-tab';
+import { JobTabBar, type JobTabName } from './job-tab-bar';
+import { PhotosTab } from './photos-tab';
 import { WorkTab } from './work-tab';
-
-type TabName = 'work' | 'inspection' | 'photos' | 'details' | 'activity';
 
 export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactElement {
   const query = useJob(route.params.jobId);
   // Caches the notes with the card, so that they are readable offline.
   useJobActivity(route.params.jobId);
-  const [tabName, setTabName] = useState<TabName>('work');
-  const tabOptions: Option<TabName>[] = [
-    { value: 'work', label: 'Work' },
-    { value: 'inspection', label: 'Inspection' },
-    { value: 'photos', label: usePhotosTabLabel(route.params.jobId) },
-    { value: 'details', label: 'Details' },
-    { value: 'activity', label: 'Activity' },
-  ];
+  const [tabName, setTabName] = useState<JobTabName>('work');
+
   const header = (
     <ScreenHeader
       title={query.data?.number ?? 'Job card'}
@@ -44,12 +36,7 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
           <>
             <ScrollContent>
               <JobSummaryCard job={job} />
-              <Chips
-                label="Job card sections"
-                options={tabOptions}
-                value={tabName}
-                onChange={setTabName}
-              />
+              <JobTabBar jobId={job.id} value={tabName} onChange={setTabName} />
               {tabName === 'work' && <WorkTab job={job} />}
               {tabName === 'inspection' && <InspectionTab job={job} />}
               {tabName === 'photos' && <PhotosTab job={job} />}

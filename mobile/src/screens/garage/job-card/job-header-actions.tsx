@@ -1,29 +1,33 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Job } from '@/api/schema.generated';
+import { formatMoveLabel } from '@/components/jobs/job-wording';
 import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/menu-sheet';
-import { colors, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { startPhoneCall } from '@/platform/phone-call';
-import { formatMoveLabel, getAdjacentStages } from './adjacent-stages';
+import { getAdjacentStages } from './adjacent-stages';
 import { getNextAction } from './next-action';
 import { useStageActions } from './use-stage-actions';
 
-/** Below this window width, three buttons at the regular spacing truncate the job number. */
-const MIN_REGULAR_WIDTH = 350;
-
 export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
-  const isNarrow = useWindowDimensions().width < MIN_REGULAR_WIDTH;
+  // On a narrow window a third button would truncate the job number.
+  const isNarrow = useIsNarrowWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
 
   const menuItems = [
+    isNarrow && {
+      title: 'Call customer',
+      icon: 'phone',
+      color: colors.success,
+      onPress: () => startPhoneCall(job.customerPhone),
+    },
     {
       title: 'View customer',
       icon: 'user',
@@ -63,24 +67,21 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
 
   return (
     <>
-      <Row gap="sm" style={isNarrow && styles.narrowButtons}>
-        <IconButton
-          icon="message-circle"
-          label="Messages"
-          unreadCount={job.unreadMessageCount.staff}
-          onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
-        />
+      <IconButton
+        icon="message-circle"
+        label="Messages"
+        unreadCount={job.unreadMessageCount.staff}
+        onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
+      />
+      {!isNarrow && (
         <IconButton
           icon="phone"
           label="Call customer"
           onPress={() => startPhoneCall(job.customerPhone)}
         />
-        <IconButton
-          icon="more-horizontal"
-          label="More actions"
-          onPress={() => setIsMenuOpen(true)}
-        />
-      </Row>
+      )}
+      <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
+
       {isMenuOpen && (
         <MenuSheet title={job.number} items={menuItems} onClose={() => setIsMenuOpen(false)} />
       )}
@@ -91,7 +92,3 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
     </>
   );
 }
-
-const styles = StyleSheet.create({
-  narrowButtons: { gap: 0, marginHorizontal: -spacing.sm },
-});

@@ -3,6 +3,8 @@ import type { ReactElement } from 'react';
 import type { JobInvoice } from '@/api/schema.generated';
 import { InvoiceStatusBadge } from '@/components/invoices/invoice-status-badge';
 import { ListCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
@@ -27,7 +29,12 @@ export function JobInvoiceCard({
           status === 'partial' && `${formatMoney(balance, currency)} to pay`,
         )}
         leading={<IconTile icon="file-invoice" color={colors.blue} />}
-        trailing={<InvoiceStatusBadge status={status} />}
+        trailing={
+          <Row gap="xs">
+            <InvoiceStatusBadge status={status} />
+            <Icon name="chevron-right" color={colors.textMuted} />
+          </Row>
+        }
         onPress={() => navigation.navigate('Invoice', { invoiceId: id })}
       />
     </ListCard>

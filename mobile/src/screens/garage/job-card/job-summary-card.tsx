@@ -1,30 +1,64 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Job } from '@/api/schema.generated';
 import { JobFlagBadges } from '@/components/jobs/job-flag-badges';
-import { formatAssignment } from '@/components/jobs/job-list-card';
+import { formatAssignment, formatMoveLabel } from '@/components/jobs/job-wording';
 import { StageStepper } from '@/components/jobs/stage-indicators';
+import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Plate } from '@/components/vehicles/plate';
 import { STAGE_APPEARANCE } from '@/constants/stages';
+import { spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
 import { formatDistance, formatVehicleName } from '@/lib/vehicles';
+import { getAdjacentStages } from './adjacent-stages';
+import { getNextAction } from './next-action';
 import { SelfAssignButton } from './self-assign-button';
+import { useStageActions } from './use-stage-actions';
+
+function StageRow({ job }: { job: Job }): ReactElement {
+  const { moveForward, moveSheet } = useStageActions(job);
+  const { nextStage } = getAdjacentStages(job);
+  const { label } = STAGE_APPEARANCE[job.stage];
+  const hasMoveButton = getNextAction(job) !== 'moveStage' && job.stage !== 'awaiting_approval';
+
+  return (
+    <Row justify="space-between" isWrapping>
+      <Text variant="label" role="heading" aria-label={`Stage: ${label}`} aria-live="polite">
+        {label}
+      </Text>
+      {nextStage && hasMoveButton && (
+        <View style={styles.moveButton}>
+          <Button
+            label={formatMoveLabel(nextStage)}
+            trailingIcon="arrow-right"
+            variant="link"
+            isCompact
+            onPress={() => moveForward(nextStage)}
+          />
+        </View>
+      )}
+      <JobFlagBadges job={job} />
+      {moveSheet}
+    </Row>
+  );
+}
 
 export function JobSummaryCard({ job }: { job: Job }): ReactElement {
   const now = useCurrentTime();
-  const { label } = STAGE_APPEARANCE[job.stage];
   return (
     <Card>
-      <Column gap="none">
+      <Column gap="xs">
         <Row>
-          <Text variant="label" isFlexible>
+          <Text variant="section" numberOfLines={2} isFlexible>
             {formatVehicleName(job.vehicle)}
           </Text>
           <Plate plate={job.vehicle.plate} />
         </Row>
+        <Text numberOfLines={3}>{job.complaint}</Text>
         <Text variant="caption">
           {joinDetails(
             formatDistance(job.odometerIn, job.odometerUnit),
@@ -33,13 +67,13 @@ export function JobSummaryCard({ job }: { job: Job }): ReactElement {
         </Text>
       </Column>
       {job.stage !== 'cancelled' && <StageStepper stage={job.stage} />}
-      <Row justify="space-between" gap="sm" isWrapping>
-        <Text variant="label" role="heading" aria-label={`Stage: ${label}`} aria-live="polite">
-          {label}
-        </Text>
-        <JobFlagBadges job={job} />
-      </Row>
+      <StageRow job={job} />
       <SelfAssignButton job={job} />
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  // The negative margin keeps a full touch target within the height of the stage label.
+  moveButton: { marginVertical: -spacing.md },
+});

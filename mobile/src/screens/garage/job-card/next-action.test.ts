@@ -12,7 +12,10 @@ it.each([
     'createInvoice',
     { stage: 'cancelled', isOpen: false, canSendEstimate: true, canCreateInvoice: true },
   ],
-  ['collectPayment', { stage: 'delivered', isOpen: false, invoice: { balance: 44 } }],
+  ['moveStage', { invoice: { balance: 44 } }],
+  ['recordPayment', { stage: 'ready', invoice: { balance: 44 } }],
+  ['moveStage', { stage: 'ready', invoice: { balance: 0 } }],
+  ['recordPayment', { stage: 'delivered', isOpen: false, invoice: { balance: 44 } }],
   [null, { stage: 'delivered', isOpen: false, invoice: { balance: 0 } }],
 ])('returns %s for %j', (expected, overrides) => {
   expect(getNextAction({ ...OPEN_JOB, ...overrides })).toBe(expected);

@@ -1,11 +1,11 @@
 import type { Job } from '@/api/schema.generated';
 
-type NextAction =
+export type NextAction =
   | 'sendEstimate'
   | 'recordResponse'
   | 'reviseEstimate'
   | 'createInvoice'
-  | 'collectPayment'
+  | 'recordPayment'
   | 'moveStage';
 
 /** Selects the primary action of the job card. Returns null for a closed job with nothing due. */
@@ -20,11 +20,12 @@ export function getNextAction(job: Job): NextAction | null {
   if (job.estimateStatus === 'declined' && job.stage === 'awaiting_approval') {
     return 'reviseEstimate';
   }
-  if (job.canCreateInvoice && (job.stage === 'ready' || !job.isOpen)) {
+  const isWorkFinished = job.stage === 'ready' || !job.isOpen;
+  if (isWorkFinished && job.canCreateInvoice) {
     return 'createInvoice';
   }
-  if (job.isOpen) {
-    return 'moveStage';
+  if (isWorkFinished && job.invoice && job.invoice.balance > 0) {
+    return 'recordPayment';
   }
-  return job.invoice && job.invoice.balance > 0 ? 'collectPayment' : null;
+  return job.isOpen ? 'moveStage' : null;
 }

@@ -9,7 +9,7 @@ import { Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { StateMessage } from '@/components/ui/state-message';
 import { colors } from '@/constants/theme';
-import { useJobPhotoCount, usePhotoCommands } from '@/offline/use-pending-photos';
+import { usePhotoCommands } from '@/offline/use-pending-photos';
 import { PhotoControls } from './photo-controls';
 import { NewPhotoSheet } from './photo-sheets';
 
@@ -24,11 +24,6 @@ function PhotoBadge({ photo }: { photo: JobPhoto }): ReactElement {
       <Badge {...(photo.inspectionItemName ? INSPECTION_BADGE : sharingBadge)} />
     </Row>
   );
-}
-
-export function usePhotosTabLabel(jobId: string): string {
-  const photoCount = useJobPhotoCount(jobId);
-  return photoCount > 0 ? `Photos ${photoCount}` : 'Photos';
 }
 
 export function PhotosTab({ job }: { job: Job }): ReactElement {

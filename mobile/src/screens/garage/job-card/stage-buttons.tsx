@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
 import type { Job } from '@/api/schema.generated';
+import { formatMoveLabel } from '@/components/jobs/job-wording';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
-import { formatMoveLabel, getAdjacentStages } from './adjacent-stages';
-import { useStageActions } from './use-stage-actions';
+import { getAdjacentStages } from './adjacent-stages';
+import type { StageActions } from './use-stage-actions';
 
-export function StageButtons({ job }: { job: Job }): ReactElement {
-  const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
+export function StageButtons({ job, actions }: { job: Job; actions: StageActions }): ReactElement {
+  const { moveForward, openMoveSheet } = actions;
   const { previousStage, nextStage } = getAdjacentStages(job);
   return (
     <>
@@ -26,7 +27,6 @@ export function StageButtons({ job }: { job: Job }): ReactElement {
           onPress={() => moveForward(nextStage)}
         />
       )}
-      {moveSheet}
     </>
   );
 }

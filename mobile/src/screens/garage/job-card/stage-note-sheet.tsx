@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
-import type { Job, LineItem, Stage, StageMoveInput } from '@/api/schema.generated';
+import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
 import { SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { formatMoveLabel, formatPartList } from '@/components/jobs/job-wording';
 import { longTextSchema } from '@/lib/field-schemas';
-import { formatQuantity } from '@/lib/money';
-import { formatMoveLabel } from './adjacent-stages';
 
 const WORDING_BY_KIND = {
   forward: {
@@ -40,10 +39,6 @@ export interface StageSheetProps {
   move: StageMoveDraft;
   onSubmit: (values: Omit<StageMoveInput, 'stage' | 'expectedStage'>) => Promise<void>;
   onClose: () => void;
-}
-
-export function formatPartList(lines: LineItem[]): string {
-  return lines.map((line) => `${formatQuantity(line.qty)} × ${line.description}`).join(', ');
 }
 
 export function StageNoteSheet({ job, move, onSubmit, onClose }: StageSheetProps): ReactElement {

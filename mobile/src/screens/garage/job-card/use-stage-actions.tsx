@@ -1,17 +1,19 @@
 import { type ReactElement, useState } from 'react';
 import { ApiError } from '@/api/api-error';
 import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
+import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { showSuccessToast } from '@/lib/toasts';
-import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { DeliverJobSheet } from './deliver-job-sheet';
 import { type StageMoveDraft, StageNoteSheet } from './stage-note-sheet';
 
-/** The button stays busy this long, so that a double tap cannot move two stages. */
+/** The button stays busy this long, so that a double tap cannot start the next action. */
 const DOUBLE_TAP_INTERVAL_MS = 400;
 
-interface StageActions {
+export interface StageActions {
+  /** True from an immediate move until `DOUBLE_TAP_INTERVAL_MS` after it. */
+  isMoving: boolean;
   /** Moves immediately, except to `delivered`, which opens its sheet. */
   moveForward: (stage: Stage) => Promise<void> | void;
   openMoveSheet: (kind: StageMoveDraft['kind'], stage: Stage) => void;
@@ -32,6 +34,7 @@ function rejectStockShortage({ lineItems }: Job, input: StageMoveInput): void {
 export function useStageActions(job: Job): StageActions {
   const enqueueCommand = useEnqueueCommand();
   const [move, setMove] = useState<StageMoveDraft | null>(null);
+  const [isMoving, setIsMoving] = useState(false);
   const Sheet = move?.stage === 'delivered' ? DeliverJobSheet : StageNoteSheet;
 
   const submitMove = useStockConfirmation(async (body: StageMoveInput) => {
@@ -49,9 +52,17 @@ export function useStageActions(job: Job): StageActions {
     setMove({ kind, stage, expectedStage: job.stage });
   }
 
+  function moveForward(stage: Stage): Promise<void> | void {
+    if (stage === 'delivered') {
+      return openMoveSheet('forward', stage);
+    }
+    setIsMoving(true);
+    return moveImmediately(stage).finally(() => setIsMoving(false));
+  }
+
   return {
-    moveForward: (stage) =>
-      stage === 'delivered' ? openMoveSheet('forward', stage) : moveImmediately(stage),
+    isMoving,
+    moveForward,
     openMoveSheet,
     moveSheet: move && (
       <Sheet

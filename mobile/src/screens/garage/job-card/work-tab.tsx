@@ -16,9 +16,11 @@ import { DeclinedWorkOffers, MissingPartsBanner } from '../estimate/work-suggest
 import { CreateInvoiceButton } from './create-invoice-button';
 import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction } from './next-action';
+import { RecordPaymentButton } from './record-payment-button';
 
 export function WorkTab({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
+  const nextAction = getNextAction(job);
   const activeLines = job.lineItems.filter((line) => line.status !== 'declined');
   const declinedLines = job.lineItems.filter((line) => line.status === 'declined');
   const addWorkAction: ButtonProps = {
@@ -40,7 +42,7 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
         <StateMessage
           icon="screwdriver-wrench"
           title="No work added yet"
-          message={`The customer reported: ${job.complaint}`}
+          message="Add labour and parts to build the estimate."
           action={addWorkAction}
         />
       </>
@@ -49,6 +51,11 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
   return (
     <>
       {job.invoice && <JobInvoiceCard invoice={job.invoice} currency={job.currency} />}
+      {job.invoice && job.invoice.balance > 0 && nextAction !== 'recordPayment' && (
+        <Row>
+          <RecordPaymentButton invoice={job.invoice} currency={job.currency} variant="tinted" />
+        </Row>
+      )}
       {activeLines.length > 0 && (
         <ListCard>
           {activeLines.map(renderLine)}
@@ -58,12 +65,12 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
       {job.canSendEstimate && <MissingPartsBanner job={job} />}
       {job.invoice ? (
         <Text variant="caption" isCentered>
-          To change this work, the invoice has to be voided first.
+          Locked until an admin voids the invoice.
         </Text>
       ) : (
         <Row gap="sm">
           <Button {...addWorkAction} isCompact isFlexible />
-          {job.canCreateInvoice && getNextAction(job) !== 'createInvoice' && (
+          {job.canCreateInvoice && nextAction !== 'createInvoice' && (
             <CreateInvoiceButton jobId={job.id} variant="secondary" />
           )}
         </Row>

@@ -116,7 +116,9 @@ function BookingJobScreen({ bookingId }: { bookingId: string }): ReactElement {
   const query = useBooking(bookingId);
   return (
     <Screen header={<ScreenHeader title="New job card" subtitle={query.data?.locationName} />}>
-      <QueryState query={query}>{(booking) => <JobForm booking={booking} />}</QueryState>
+      <QueryState query={query} shape="form">
+        {(booking) => <JobForm booking={booking} />}
+      </QueryState>
     </Screen>
   );
 }

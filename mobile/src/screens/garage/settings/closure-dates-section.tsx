@@ -41,6 +41,7 @@ export function ClosureDatesSection({ control, today }: ClosureDatesSectionProps
             key={period.firstDate}
             title={formatClosurePeriod(period)}
             subtitle={formatCount(countClosureDays(period), 'day')}
+            leading={<IconTile icon="calendar-xmark" color={colors.warning} />}
             control={
               <IconButton
                 icon="trash-2"

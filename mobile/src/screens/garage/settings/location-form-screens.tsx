@@ -3,10 +3,10 @@ import type { ReactElement } from 'react';
 import { useCreateLocation, useUpdateLocation } from '@/api/locations';
 import type { Location } from '@/api/schema.generated';
 import { useAppForm } from '@/components/form/use-app-form';
+import { MissingRecordMessage } from '@/components/garage/missing-record-message';
+import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { StateMessage } from '@/components/ui/state-message';
-import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { showSuccessToast } from '@/lib/toasts';
@@ -71,8 +71,7 @@ function EditLocationForm({ location }: { location: Location }): ReactElement {
 export function EditLocationScreen({
   route,
 }: StaticScreenProps<{ locationId: string }>): ReactElement {
-  const navigation = useNavigation();
-  const location = useCurrentGarage().locations.find(({ id }) => id === route.params.locationId);
+  const location = useGarageLocation(route.params.locationId);
   const header = (
     <ScreenHeader title="Edit location" subtitle={location?.name}>
       {location && <ScheduleConflictsButton locationId={location.id} />}
@@ -83,12 +82,10 @@ export function EditLocationScreen({
       {location ? (
         <EditLocationForm location={location} />
       ) : (
-        <StateMessage
+        <MissingRecordMessage
           icon="magnifying-glass"
-          color={colors.textMuted}
           title="We can’t find that"
           message="This location isn’t part of your garage."
-          action={{ label: 'Go back', variant: 'secondary', onPress: () => navigation.goBack() }}
         />
       )}
     </Screen>

@@ -59,8 +59,8 @@ export function LocationForm({ form, location }: LocationFormProps): ReactElemen
       />
       <AddressFields savedCoordinates={location} />
       <TimeZoneField form={form} location={location} />
-      <ClosureDatesSection control={form.control} today={today} />
       <ScheduleFields />
+      <ClosureDatesSection control={form.control} today={today} />
     </FormContent>
   );
 }

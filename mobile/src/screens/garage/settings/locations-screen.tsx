@@ -39,9 +39,9 @@ function LocationCard({ location }: { location: Location }): ReactElement {
         <Icon name="chevron-right" color={colors.textMuted} />
       </Row>
       <Row gap="sm" isWrapping>
-        <Badge label={`${formatCount(openDayCount, 'day')} a week`} color={colors.success} />
-        <Badge label={formatCount(location.bays, 'bay')} color={colors.cyan} />
-        <Badge label={`${location.slotMinutes} min slots`} color={colors.violet} />
+        <Badge label={`${formatCount(openDayCount, 'day')} a week`} color={colors.textMuted} />
+        <Badge label={formatCount(location.bays, 'bay')} color={colors.textMuted} />
+        <Badge label={`${location.slotMinutes} min slots`} color={colors.textMuted} />
       </Row>
       {nextClosure && (
         <Text variant="caption" color={colors.warning}>

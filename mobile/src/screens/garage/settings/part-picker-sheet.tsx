@@ -1,9 +1,11 @@
+import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useParts } from '@/api/parts';
 import type { Part } from '@/api/schema.generated';
 import { useSearch } from '@/components/garage/use-search';
 import { TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
+import type { ButtonProps } from '@/components/ui/button';
 import { MenuItems } from '@/components/ui/menu-sheet';
 import { NO_MATCHES } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
@@ -14,7 +16,7 @@ import { Text } from '@/components/ui/text';
 const NO_PARTS = {
   icon: 'boxes-stacked',
   title: 'No parts to add',
-  message: 'Add the part in Inventory first.',
+  message: 'A service uses parts from your inventory.',
 };
 
 interface PartPickerSheetProps {
@@ -24,13 +26,16 @@ interface PartPickerSheetProps {
 }
 
 /** Lists each SKU of the garage once, whichever locations have it. */
-function PartSearch({
-  excludedSkus,
-  onSelect,
-  onClose,
-}: PartPickerSheetProps): ReactElement {
+function PartSearch({ excludedSkus, onSelect, onClose }: PartPickerSheetProps): ReactElement {
+  const navigation = useNavigation();
   const { searchText, setSearchText, search } = useSearch();
   const query = useParts({ search });
+  const newPartAction: ButtonProps = {
+    label: 'New part',
+    icon: 'plus',
+    variant: 'tinted',
+    onPress: () => navigation.navigate('NewPart'),
+  };
 
   function renderParts(parts: Part[]): ReactElement {
     const partBySku = new Map(parts.map((part) => [part.sku.toLowerCase(), part]));
@@ -44,7 +49,7 @@ function PartSearch({
     return items.length > 0 ? (
       <MenuItems items={items} onClose={onClose} />
     ) : (
-      <StateMessage {...(search ? NO_MATCHES : NO_PARTS)} />
+      <StateMessage {...(search ? NO_MATCHES : NO_PARTS)} action={newPartAction} />
     );
   }
 

@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useScheduleConflicts } from '@/api/locations';
 import type { ScheduleConflict } from '@/api/schema.generated';
+import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import { Banner } from '@/components/ui/banner';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -10,7 +11,6 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
-import { useCurrentGarage } from '@/context/account-context';
 import { formatDateAtTime } from '@/lib/dates';
 
 const REASON_LABELS: Record<ScheduleConflict['reason'], string> = {
@@ -31,7 +31,7 @@ export function ScheduleConflictsScreen({
 }: StaticScreenProps<{ locationId: string }>): ReactElement {
   const { locationId } = route.params;
   const navigation = useNavigation();
-  const location = useCurrentGarage().locations.find(({ id }) => id === locationId);
+  const location = useGarageLocation(locationId);
   const query = useScheduleConflicts(locationId);
   return (
     <Screen header={<ScreenHeader title="Bookings to review" subtitle={location?.name} />}>

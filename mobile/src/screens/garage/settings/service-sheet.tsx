@@ -77,7 +77,7 @@ export function ServiceSheet({
           control={control}
           name="labourRate"
           label="Hourly rate"
-          kind="decimal"
+          kind="money"
           unit={currency}
         />
       </FieldRow>

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import type { Service } from '@/api/schema.generated';
-import { useServices } from '@/api/services';
+import { useDefaultLabourRate, useServices } from '@/api/services';
 import { formatServiceContent } from '@/components/money/line-calculation';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -40,6 +40,7 @@ export function ServicesScreen(): ReactElement {
   const [isArchived, setIsArchived] = useState(false);
   const [sheet, setSheet] = useState<{ service?: Service } | null>(null);
   const query = useServices({ isArchived: String(isArchived) });
+  const defaultLabourRate = useDefaultLabourRate();
   return (
     <Screen header={<ScreenHeader title="Services and prices" subtitle="Labour, before tax" />}>
       <PagedList
@@ -73,7 +74,7 @@ export function ServicesScreen(): ReactElement {
       {sheet && (
         <ServiceSheet
           service={query.data?.find(({ id }) => id === sheet.service?.id) ?? sheet.service}
-          defaultLabourRate={query.data?.[0]?.labourRate}
+          defaultLabourRate={defaultLabourRate}
           onClose={() => setSheet(null)}
         />
       )}

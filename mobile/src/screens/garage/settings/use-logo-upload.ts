@@ -1,9 +1,6 @@
-import { useMutation } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
-import { useState } from 'react';
-import { ApiError } from '@/api/api-error';
 import { useUpdateGarage } from '@/api/garages';
-import { useAppRuntime, useSession } from '@/context/app-runtime';
+import { useUploadMutation } from '@/api/use-upload-mutation';
 import { showSuccessToast } from '@/lib/toasts';
 import type { CommandContext } from '@/offline/command-handler';
 import { uploadStoredPhoto } from '@/offline/photo-upload';
@@ -22,35 +19,21 @@ async function uploadImage(temporaryUri: string, context: CommandContext): Promi
   await photoGateway.storePhoto(fileName, temporaryUri);
   try {
     return await uploadStoredPhoto(fileName, context);
-  } catch (error) {
-    throw error instanceof ApiError ? error : new ApiError('NETWORK_ERROR');
   } finally {
     await photoGateway.deletePhoto(fileName);
   }
 }
 
 export function useLogoUpload(garageId: string): LogoUpload {
-  const runtime = useAppRuntime();
-  const session = useSession();
   const updateGarage = useUpdateGarage(garageId);
-  const [progress, reportProgress] = useState(0);
-  const mutation = useMutation({
-    // Without a connection the upload fails immediately. The default mode would pause it.
-    networkMode: 'always',
-    gcTime: 0,
-    async mutationFn(temporaryUri: string) {
-      if (!session) {
-        throw new ApiError('UNAUTHENTICATED', 401);
-      }
-      reportProgress(0);
-      const logoMediaId = await uploadImage(temporaryUri, { ...runtime, session, reportProgress });
-      await updateGarage({ logoMediaId });
-      showSuccessToast('Logo saved');
-    },
+  const { mutation, progress } = useUploadMutation(async (temporaryUri: string, context) => {
+    await updateGarage({ logoMediaId: await uploadImage(temporaryUri, context) });
+    showSuccessToast('Logo saved');
   });
+
   return {
     uploadLogo: mutation.mutate,
-    progress: mutation.isPending ? progress : null,
+    progress,
     failure: mutation.isError ? { error: mutation.error, temporaryUri: mutation.variables } : null,
   };
 }

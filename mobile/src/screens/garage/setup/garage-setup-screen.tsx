@@ -32,7 +32,7 @@ import {
 const setupSchema = locationSchema
   .concat(businessSchema)
   .concat(starterServicesSchema)
-  .shape({ hasFurtherLocation: yup.boolean().required() });
+  .shape({ hasSecondLocation: yup.boolean().required() });
 
 export function GarageSetupScreen(): ReactElement {
   const createGarage = useCreateGarage();
@@ -50,11 +50,11 @@ export function GarageSetupScreen(): ReactElement {
       bays: 2,
       hours: [1, 2, 3, 4, 5].map(createDefaultPeriod),
       serviceSelection: DEFAULT_SERVICE_SELECTION,
-      hasFurtherLocation: false,
+      hasSecondLocation: false,
     },
-    onSubmit({ hasFurtherLocation, ...values }) {
+    onSubmit({ hasSecondLocation, ...values }) {
       const { name, currency, taxRatePct, labourRate, serviceSelection, ...location } = values;
-      updatePreferences({ isLocationFormPending: hasFurtherLocation });
+      updatePreferences({ isLocationFormPending: hasSecondLocation });
       return createGarage({
         name,
         currency,
@@ -89,7 +89,7 @@ export function GarageSetupScreen(): ReactElement {
         <ListCard>
           <SwitchField
             control={control}
-            name="hasFurtherLocation"
+            name="hasSecondLocation"
             label="I have another location"
             hint="You’ll add it next. Add any others in Settings."
           />

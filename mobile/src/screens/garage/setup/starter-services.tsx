@@ -46,7 +46,7 @@ export function StarterServiceFields(): ReactElement {
         control={control}
         name="labourRate"
         label="Hourly rate (optional)"
-        kind="decimal"
+        kind="money"
         unit={currency}
         hint="Enter it to start with a few common services. You can change them in Settings."
       />

@@ -4,6 +4,7 @@ import type { StaffListItem } from '@/api/schema.generated';
 import { useRemoveStaffMember, useStaff, useUpdateStaffMember } from '@/api/staff';
 import { FormContent } from '@/components/form/form-screen';
 import { useAppForm } from '@/components/form/use-app-form';
+import { MissingRecordMessage } from '@/components/garage/missing-record-message';
 import { LeaveGarageRow } from '@/components/staff/leave-garage-row';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -11,7 +12,6 @@ import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { StateMessage } from '@/components/ui/state-message';
 import { IconTile, InitialsTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
@@ -79,7 +79,6 @@ function MemberForm({ member }: { member: StaffListItem }): ReactElement {
 }
 
 export function StaffMemberScreen({ route }: StaticScreenProps<{ staffId: string }>): ReactElement {
-  const navigation = useNavigation();
   const query = useStaff();
   return (
     <Screen header={<ScreenHeader title="Staff member" />}>
@@ -89,16 +88,10 @@ export function StaffMemberScreen({ route }: StaticScreenProps<{ staffId: string
           return member ? (
             <MemberForm member={member} />
           ) : (
-            <StateMessage
+            <MissingRecordMessage
               icon="user-slash"
-              color={colors.textMuted}
               title="Not on your staff"
               message="This person has left or was removed."
-              action={{
-                label: 'Go back',
-                variant: 'secondary',
-                onPress: () => navigation.goBack(),
-              }}
             />
           );
         }}

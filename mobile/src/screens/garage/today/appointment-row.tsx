@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import type { Booking } from '@/api/schema.generated';
 import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
 import { Button, type ButtonProps } from '@/components/ui/button';
@@ -8,9 +8,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
 import { hasEnded } from '../appointments/appointment-rules';
-import { formatBookedWork } from '../appointments/appointment-wording';
+import { formatBookedVehicle } from '../appointments/appointment-wording';
+import { CaptionLines } from '../appointments/caption-lines';
 import { useAppointmentActions } from '../appointments/use-appointment-actions';
 
 const TIME_COLUMN_WIDTH = 44;
@@ -31,23 +31,39 @@ function useNextAction(booking: Booking, now: Date): ButtonProps | undefined {
   return undefined;
 }
 
+/** A 12-hour time shows its day period on a second line. */
+function StartTime({ booking }: { booking: Booking }): ReactElement {
+  const { fontScale } = useWindowDimensions();
+  const [time, ...dayPeriodWords] = formatTime(booking.start, booking.timeZone).split(/\s/);
+  return (
+    <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
+      <Text variant="label">{time}</Text>
+      {dayPeriodWords.length > 0 && <Text variant="caption">{dayPeriodWords.join(' ')}</Text>}
+    </View>
+  );
+}
+
 export function AppointmentRow({ booking, now }: { booking: Booking; now: Date }): ReactElement {
   const navigation = useNavigation();
-  const { fontScale } = useWindowDimensions();
+
   const locationLabel = useLocationLabel(booking.locationId);
   const action = useNextAction(booking, now);
+
+  function openJobOrAppointment(): void {
+    if (booking.jobId) {
+      navigation.navigate('JobCard', { jobId: booking.jobId });
+    } else {
+      navigation.navigate('Appointment', { bookingId: booking.id });
+    }
+  }
+
   return (
     <ListRow
       title={booking.customerName}
-      subtitle={joinDetails(formatBookedWork(booking), locationLabel)}
-      leading={
-        <Text
-          variant="captionStrong"
-          style={[styles.time, { minWidth: TIME_COLUMN_WIDTH * fontScale }]}
-        >
-          {formatTime(booking.start, booking.timeZone).replace(/\s/, '\n')}
-        </Text>
+      subtitle={
+        <CaptionLines lines={[formatBookedVehicle(booking), booking.serviceName, locationLabel]} />
       }
+      leading={<StartTime booking={booking} />}
       trailing={!action && <BookingStatusBadge status={booking.status} />}
       control={
         action && (
@@ -58,11 +74,7 @@ export function AppointmentRow({ booking, now }: { booking: Booking; now: Date }
           />
         )
       }
-      onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}
+      onPress={openJobOrAppointment}
     />
   );
 }
-
-const styles = StyleSheet.create({
-  time: { fontSize: 14, fontVariant: ['tabular-nums'] },
-});

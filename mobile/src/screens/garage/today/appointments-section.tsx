@@ -2,18 +2,19 @@ import { useNavigation } from '@react-navigation/native';
 import { Fragment, type ReactElement } from 'react';
 import { useBookingRequests, useDayBookings } from '@/api/bookings';
 import { BOOKING_STATUSES } from '@/components/bookings/booking-status-badge';
+import { useVisibleLocations } from '@/components/garage/use-garage-locations';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
-import { useCurrentGarage } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatLongDate, getCalendarDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { isOnCurrentDay, isScheduled } from '../appointments/appointment-rules';
+import { EmptyDayRow } from '../appointments/empty-day-row';
 import { AppointmentRow } from './appointment-row';
 
 function PendingRequestsCard(): ReactElement | null {
@@ -36,7 +37,6 @@ function PendingRequestsCard(): ReactElement | null {
 
 /** The bookings of those selected locations whose current date is `date`. */
 function AppointmentList({ date, now }: { date: string; now: Date }): ReactElement {
-  const navigation = useNavigation();
   const query = useDayBookings(useSelectedLocation()?.id, date);
   return (
     <QueryState query={query} isInline>
@@ -49,14 +49,7 @@ function AppointmentList({ date, now }: { date: string; now: Date }): ReactEleme
             {bookings.map((booking) => (
               <AppointmentRow key={booking.id} booking={booking} now={now} />
             ))}
-            {bookings.length === 0 && (
-              <ListRow
-                title="Nothing booked today"
-                subtitle="Add a booking for a caller or a walk-in."
-                leading={<IconTile icon="calendar-day" />}
-                onPress={() => navigation.navigate('NewAppointment')}
-              />
-            )}
+            {bookings.length === 0 && <EmptyDayRow title="Nothing booked today" />}
           </ListCard>
         );
       }}
@@ -67,12 +60,9 @@ function AppointmentList({ date, now }: { date: string; now: Date }): ReactEleme
 export function AppointmentsSection(): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
-  const { locations } = useCurrentGarage();
-  const selectedLocation = useSelectedLocation();
+
   // Locations in different time zones can be on different dates.
-  const localDates = (selectedLocation ? [selectedLocation] : locations).map(({ timeZone }) =>
-    getCalendarDate(now, timeZone),
-  );
+  const localDates = useVisibleLocations().map(({ timeZone }) => getCalendarDate(now, timeZone));
   const dates = [...new Set(localDates)].sort();
   return (
     <Section

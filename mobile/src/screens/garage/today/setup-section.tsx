@@ -2,6 +2,8 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { StyleSheet } from 'react-native';
 import { ListCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { Column } from '@/components/ui/layout';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -44,12 +46,21 @@ function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactElement 
   if (!steps || isComplete) {
     return null;
   }
+  const completedCount = steps.filter((step) => step.isComplete).length;
   return (
     <Section
       title="Finish setting up"
       action={{ label: 'Hide', accessibilityLabel: 'Hide setup steps', onPress: onDismiss }}
     >
       <ListCard>
+        <Column gap="sm" style={styles.progress}>
+          <Text variant="caption">{`${completedCount} of ${steps.length} done`}</Text>
+          <ProgressBar
+            label="Setup progress"
+            progress={completedCount / steps.length}
+            color={colors.success}
+          />
+        </Column>
         {steps.map((step) => (
           <SetupStepRow key={step.title} {...step} />
         ))}
@@ -73,6 +84,7 @@ export function SetupSection(): ReactElement | null {
 }
 
 const styles = StyleSheet.create({
+  progress: { paddingVertical: spacing.md },
   row: {
     minHeight: sizes.touchTarget,
     flexDirection: 'row',

@@ -15,17 +15,22 @@ import { StageCounts } from './stage-counts';
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const countsQuery = useJobCounts({ locationId: useSelectedLocation()?.id });
+  // One message replaces the sections, which would each report the same connection failure.
+  const isUnavailable = !countsQuery.data && (countsQuery.isError || countsQuery.isPaused);
+
   return (
     <Screen header={<GarageTabHeader title="Today" />}>
-      <ScrollContent>
-        <QueryState query={countsQuery} shape="cards" isInline>
-          {(counts) => <StageCounts counts={counts} />}
-        </QueryState>
-        <Button label="New job card" icon="plus" onPress={() => navigation.navigate('NewJob')} />
-        <AppointmentsSection />
-        <SetupSection />
-        <LowStockSection />
-      </ScrollContent>
+      {isUnavailable ? (
+        <QueryState query={countsQuery}>{() => null}</QueryState>
+      ) : (
+        <ScrollContent>
+          <StageCounts counts={countsQuery.data} />
+          <Button label="New job card" icon="plus" onPress={() => navigation.navigate('NewJob')} />
+          <AppointmentsSection />
+          <SetupSection />
+          <LowStockSection />
+        </ScrollContent>
+      )}
     </Screen>
   );
 }

@@ -1,24 +1,27 @@
 import { type ReactElement, useState } from 'react';
 import type { JobInvoice } from '@/api/schema.generated';
-import { Button } from '@/components/ui/button';
-import { formatMoney } from '@/lib/money';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { PaymentSheet } from '../invoices/payment-sheet';
 
-interface CollectPaymentButtonProps {
+interface RecordPaymentButtonProps {
   invoice: JobInvoice;
   currency: string;
+  variant: ButtonProps['variant'];
 }
 
-export function CollectPaymentButton({
+export function RecordPaymentButton({
   invoice,
   currency,
-}: CollectPaymentButtonProps): ReactElement {
+  variant,
+}: RecordPaymentButtonProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
     <>
       <Button
-        label={`Collect ${formatMoney(invoice.balance, currency)}`}
+        label="Record payment"
         icon="credit-card"
+        variant={variant}
+        isCompact={variant !== 'primary'}
         isFlexible
         onPress={() => setIsSheetOpen(true)}
       />

@@ -13,7 +13,7 @@ const BADGE_BY_STATUS: Record<Delivery['status'], { label: string; color: string
   failed: { label: 'Not sent', color: colors.danger },
 };
 
-export function DeliveryStatus({
+export function NotificationStatus({
   jobId,
   delivery,
 }: {

@@ -5,7 +5,7 @@ function normalizePlate(text: string): string {
 }
 
 /** The vehicle to preselect for a returning customer. Undefined when `typedPlate` is a new one. */
-export function selectVehicle(
+export function findDefaultVehicle(
   vehicles: Vehicle[],
   typedPlate: string,
   searchText: string,

@@ -1,0 +1,14 @@
+import type { Location } from '@/api/schema.generated';
+import { useCurrentGarage } from '@/context/account-context';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
+
+export function useGarageLocation(locationId: string | undefined): Location | undefined {
+  return useCurrentGarage().locations.find(({ id }) => id === locationId);
+}
+
+/** The location of the location switcher, or every location while all are selected. */
+export function useVisibleLocations(): Location[] {
+  const { locations } = useCurrentGarage();
+  const selectedLocation = useSelectedLocation();
+  return selectedLocation ? [selectedLocation] : locations;
+}
