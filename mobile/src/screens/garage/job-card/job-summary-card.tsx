@@ -26,10 +26,13 @@ function StageRow({ job }: { job: Job }): ReactElement {
   const hasMoveButton = getNextAction(job) !== 'moveStage' && job.stage !== 'awaiting_approval';
 
   return (
-    <Row justify="space-between" isWrapping>
-      <Text variant="label" role="heading" aria-label={`Stage: ${label}`} aria-live="polite">
-        {label}
-      </Text>
+    <Row gap="sm" align="flex-start">
+      <Row gap="sm" isFlexible isWrapping>
+        <Text variant="label" role="heading" aria-label={`Stage: ${label}`} aria-live="polite">
+          {label}
+        </Text>
+        <JobFlagBadges job={job} />
+      </Row>
       {nextStage && hasMoveButton && (
         <View style={styles.moveButton}>
           <Button
@@ -41,7 +44,7 @@ function StageRow({ job }: { job: Job }): ReactElement {
           />
         </View>
       )}
-      <JobFlagBadges job={job} />
+
       {moveSheet}
     </Row>
   );

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useJobCounts, useJobs } from '@/api/jobs';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
 import { useListFilter } from '@/components/garage/use-list-filter';
@@ -10,6 +11,7 @@ import { Chips } from '@/components/ui/chips';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { breakpoints } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getEmptyState, getFilterQuery, type JobFilter, listFilterOptions } from './job-filters';
@@ -30,6 +32,8 @@ export function JobsScreen({ route }: { route: { params?: JobsParams } }): React
     ...(search ? { search } : getFilterQuery(filter, staff?.id)),
   });
   const { data: counts } = useJobCounts({ locationId });
+  // A mouse cannot drag the chips sideways, so they wrap in a wide window.
+  const isWide = useWindowDimensions().width >= breakpoints.wide;
 
   const header = (
     <GarageTabHeader title="Jobs">
@@ -46,6 +50,7 @@ export function JobsScreen({ route }: { route: { params?: JobsParams } }): React
       options={listFilterOptions(counts)}
       value={filter}
       onChange={setFilter}
+      isWrapping={isWide}
     />
   );
   return (
