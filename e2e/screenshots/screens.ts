@@ -118,6 +118,7 @@ export const SCREENS = [
     messages: { path: '/repairs/:jobId/messages', ...LIST },
     'new-vehicle': { path: '/vehicles/new' },
     vehicle: { path: '/vehicles/:vehicleId', ...LIST, viewports: ['tall'] },
+    'vehicle-in-garage': { path: '/owner/vehicles', taps: [/Needs your approval/] },
     'log-entry-sheet': { path: '/vehicles/:vehicleId', taps: ['Add own log entry'] },
     'reminder-sheet': { path: '/vehicles/:vehicleId', taps: ['Add reminder'] },
     'odometer-sheet': { path: '/vehicles/:vehicleId', taps: [/^Update odometer/] },

@@ -1,16 +1,41 @@
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { useEnqueuePhoto } from '@/offline/use-pending-photos';
-import { createDetailKey } from './query-keys';
+import { createDetailKey, createListKey } from './query-keys';
 import type { HistorySummary, ServiceRecord, ServiceRecordInput } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
-import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
+import {
+  type ApiQuery,
+  type PagedQuery,
+  type QueryOptions,
+  replaceQueryData,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
 
-export function useServiceRecords(vehicleId: string): PagedQuery<ServiceRecord> {
-  return usePagedQuery(createDetailKey('service_record', vehicleId, 'history'), (api, cursor) =>
-    api.GET('/me/vehicles/{id}/service-records', {
-      params: { path: { id: vehicleId }, query: { cursor } },
-    }),
+const RECENT_RECORD_COUNT = 100;
+
+/** The newest records of all the user's vehicles, in one request. */
+export function useRecentServiceRecords(options?: QueryOptions): PagedQuery<ServiceRecord> {
+  return usePagedQuery(
+    createListKey('service_record', 'recent'),
+    (api) => api.GET('/me/service-records', { params: { query: { limit: RECENT_RECORD_COUNT } } }),
+    options,
   );
+}
+
+/** Falls back to the cached recent records, so that a history opens offline before its download. */
+export function useServiceRecords(vehicleId: string): PagedQuery<ServiceRecord> {
+  const recentQuery = useRecentServiceRecords({ enabled: false });
+  const query = usePagedQuery(
+    createDetailKey('service_record', vehicleId, 'history'),
+    (api, cursor) =>
+      api.GET('/me/vehicles/{id}/service-records', {
+        params: { path: { id: vehicleId }, query: { cursor } },
+      }),
+  );
+  const recentRecords = recentQuery.data?.filter((record) => record.vehicleId === vehicleId);
+  const mayHaveOnlyOlderRecords = recentQuery.hasNextPage && recentRecords?.length === 0;
+  return mayHaveOnlyOlderRecords ? query : replaceQueryData(query, query.data ?? recentRecords);
 }
 
 export function useHistorySummary(vehicleId: string): ApiQuery<HistorySummary> {

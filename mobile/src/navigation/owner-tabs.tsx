@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useRecentServiceRecords } from '@/api/service-records';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { BookingsScreen } from '@/screens/owner/bookings/bookings-screen';
 import { GaragesScreen } from '@/screens/owner/garages/garages-screen';
@@ -29,6 +30,8 @@ export function OwnerTabs(
 ): ReactElement {
   const screenOptions = useTabNavigatorOptions();
   usePushNotifications();
+  // Keeps the histories cached for offline use.
+  useRecentServiceRecords();
   return (
     <Tab.Navigator screenOptions={screenOptions}>
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'house')} />
