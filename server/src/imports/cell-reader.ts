@@ -32,8 +32,13 @@ export class CellReader {
   /** In a whole number, a separator before three digits can only group thousands. */
   readInteger(row: SheetRow, field: ImportField): Cell | undefined {
     const cell = this.getCell(row, field);
-    const results =
-      typeof cell === 'string' ? interpretNumber(cell).map(({ result }) => Number(result)) : [];
+    if (typeof cell !== 'string') {
+      return cell;
+    }
+    if (/^\d+$/.test(cell)) {
+      return Number(cell);
+    }
+    const results = interpretNumber(cell).map(({ result }) => Number(result));
     return results.length > 0 ? Math.max(...results) : cell;
   }
 
