@@ -157,7 +157,7 @@ describe('the customer', () => {
     await readBody(requestInspectionShare(admin, job));
 
     expect((await getTrackedJob()).inspection.findings).toMatchObject([
-      { ...URGENT_RESULT, photos: [{ media: photo.media }] },
+      { ...URGENT_RESULT, photos: [{ id: photo.id }] },
       { name: 'Front brakes', photos: [] },
     ]);
   });
