@@ -8,8 +8,9 @@ export function formatVehicleName({
   return `${year} ${make} ${model}`;
 }
 
+/** A no-break space keeps `unit` on the line of the number. */
 export function formatDistance(distance: number, unit: OdometerUnit): string {
-  return `${distance.toLocaleString()} ${unit}`;
+  return `${distance.toLocaleString()}\u00A0${unit}`;
 }
 
 /** Returns null for a vehicle without a reading. */
