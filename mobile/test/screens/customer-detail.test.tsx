@@ -30,6 +30,14 @@ it('opens the booking form with the customer selected', async () => {
   expect(await screen.findByRole('button', { name: 'Change customer' })).toBeVisible();
 });
 
+it('names the consequence of a changed phone number', async () => {
+  await renderApp({ account: admin, path: `customers/${customer.id}/edit` });
+
+  await fillFields({ 'Mobile phone': '+44 20 7946 0000' });
+
+  expect(await screen.findByText(/^Links sent to the old number stop working/)).toBeVisible();
+});
+
 describe('when a colleague changes the customer during an edit', () => {
   beforeEach(async () => {
     await renderApp({ account: admin, path: `customers/${customer.id}/edit` });

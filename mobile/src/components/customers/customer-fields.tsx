@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 import { useCustomers } from '@/api/customers';
+import type { Customer } from '@/api/schema.generated';
 import { FieldFrame } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
 import { ListCard } from '@/components/ui/card';
@@ -9,6 +10,9 @@ import { useGarageCountryCode } from '@/hooks/use-selected-location';
 import { createPhoneSchema, shortTextSchema } from '@/lib/field-schemas';
 import { parsePhone } from '@/lib/phone';
 import { CustomerRow } from './customer-row';
+
+const PHONE_CHANGE_HINT =
+  'Links sent to the old number stop working, and only staff will see earlier messages.';
 
 export interface CustomerValues {
   name: string;
@@ -26,25 +30,29 @@ export function createCustomerSchema(
 
 interface CustomerFieldsProps {
   /** The customer being edited, who is not offered as a match. */
-  customerId?: string;
+  customer?: Customer;
   onSelectExisting: (customerId: string) => void;
 }
 
 /** Name and phone. Offers the existing customer as soon as a known number is typed. */
-export function CustomerFields({
-  customerId,
-  onSelectExisting,
-}: CustomerFieldsProps): ReactElement {
+export function CustomerFields({ customer, onSelectExisting }: CustomerFieldsProps): ReactElement {
   const { control } = useFormContext<CustomerValues>();
   const phone = parsePhone(useWatch({ control, name: 'phone' }), useGarageCountryCode());
   const { data: matches } = useCustomers({ search: phone }, { enabled: phone !== undefined });
   const existingCustomer = matches?.find(
-    (match) => match.phone === phone && match.id !== customerId,
+    (match) => match.phone === phone && match.id !== customer?.id,
   );
+  const isPhoneChanged = customer && phone && phone !== customer.phone;
   return (
     <>
       <TextField control={control} name="name" label="Name" kind="name" />
-      <TextField control={control} name="phone" label="Mobile phone" kind="phone" />
+      <TextField
+        control={control}
+        name="phone"
+        label="Mobile phone"
+        kind="phone"
+        hint={isPhoneChanged ? PHONE_CHANGE_HINT : undefined}
+      />
       {existingCustomer && (
         <FieldFrame label="You already have this customer">
           <ListCard>

@@ -1,22 +1,39 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { Booking } from '@/api/schema.generated';
 import { BOOKING_STATUSES } from '@/components/bookings/booking-status-badge';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { getTint, radii, spacing } from '@/constants/theme';
+import { getTint, radii, spacing, typography } from '@/constants/theme';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { formatBookedVehicle } from './appointment-wording';
 import { CaptionLines } from './caption-lines';
 
-export function CalendarEvent({ booking }: { booking: Booking }): ReactElement {
+const MARGIN = 2;
+const TOP_PADDING = 6;
+
+/** Shows as many whole lines as fit in `height`. */
+export function CalendarEvent({
+  booking,
+  height,
+}: {
+  booking: Booking;
+  height: number;
+}): ReactElement {
   const navigation = useNavigation();
   const locationLabel = useLocationLabel(booking.locationId);
   const { customerName, status, start, timeZone } = booking;
   const { label, color } = BOOKING_STATUSES[status];
+  const lineHeight = typography.caption.lineHeight * useWindowDimensions().fontScale;
+  const lineCount = Math.floor((height - 2 * MARGIN - TOP_PADDING) / lineHeight);
+  const hasStatusLine = status !== 'confirmed';
+  const details = [locationLabel, booking.serviceName, formatBookedVehicle(booking)]
+    .filter(Boolean)
+    .slice(0, lineCount - (hasStatusLine ? 2 : 1));
+
   return (
     <Touchable
       aria-label={joinDetails(formatTime(start, timeZone), customerName, label, locationLabel)}
@@ -27,17 +44,15 @@ export function CalendarEvent({ booking }: { booking: Booking }): ReactElement {
         { borderColor: color, backgroundColor: getTint(color) },
       ]}
     >
-      <View>
-        <Text variant="captionStrong" numberOfLines={1}>
-          {customerName}
+      <Text variant="captionStrong" numberOfLines={1}>
+        {customerName}
+      </Text>
+      {hasStatusLine && (
+        <Text variant="caption" color={color} numberOfLines={1}>
+          {label}
         </Text>
-        {status !== 'confirmed' && (
-          <Text variant="caption" color={color} numberOfLines={1}>
-            {label}
-          </Text>
-        )}
-        <CaptionLines lines={[locationLabel, booking.serviceName, formatBookedVehicle(booking)]} />
-      </View>
+      )}
+      <CaptionLines lines={details} />
     </Touchable>
   );
 }
@@ -45,9 +60,9 @@ export function CalendarEvent({ booking }: { booking: Booking }): ReactElement {
 const styles = StyleSheet.create({
   event: {
     flex: 1,
-    margin: 2,
+    margin: MARGIN,
     paddingHorizontal: spacing.sm,
-    paddingVertical: 6,
+    paddingTop: TOP_PADDING,
     borderRadius: radii.badge,
     overflow: 'hidden',
   },

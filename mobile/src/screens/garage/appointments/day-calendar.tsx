@@ -80,7 +80,7 @@ export function DayCalendar({
                 width: `${100 / columnCount}%`,
               }}
             >
-              <CalendarEvent booking={booking} />
+              <CalendarEvent booking={booking} height={(endMinute - startMinute) * minuteHeight} />
             </View>
           ))}
         </View>

@@ -22,11 +22,8 @@ export function RequestRow({ booking, freeBayCount, control }: RequestRowProps):
   const lines = [
     `Asks for ${formatDateAtTime(booking.start, booking.timeZone)}`,
     joinDetails(formatBookedVehicle(booking), booking.serviceName),
-    joinDetails(
-      freeBayCount !== undefined && formatFreeBays(freeBayCount),
-      booking.isPhoneUnconfirmed && 'Number not confirmed',
-    ),
-    locationLabel,
+    joinDetails(locationLabel, freeBayCount !== undefined && formatFreeBays(freeBayCount)),
+    booking.isPhoneUnconfirmed ? 'Number not confirmed' : null,
   ];
   return (
     <ListRow

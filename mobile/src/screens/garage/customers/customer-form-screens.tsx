@@ -57,7 +57,7 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
   const { control } = form;
   return (
     <FormContent form={form} submitLabel="Save customer">
-      <CustomerFields customerId={customer?.id} onSelectExisting={openCustomer} />
+      <CustomerFields customer={customer} onSelectExisting={openCustomer} />
       <TextField control={control} name="email" label="Email (optional)" kind="email" />
       <TextField control={control} name="address" label="Address (optional)" kind="name" />
       <ListCard>

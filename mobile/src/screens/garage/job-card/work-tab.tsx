@@ -42,7 +42,11 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
         <StateMessage
           icon="screwdriver-wrench"
           title="No work added yet"
-          message="Add labour and parts to build the estimate."
+          message={
+            job.isOpen
+              ? 'Add labour and parts to build the estimate.'
+              : 'You can still add work to bill for this visit.'
+          }
           action={addWorkAction}
         />
       </>
