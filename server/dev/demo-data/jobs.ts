@@ -60,7 +60,8 @@ export async function seedJobs(
       location: getCyclicItem(locations, index),
       repair: getCyclicItem(repairs, getCyclicItem(REPAIR_INDEXES, index)),
       createdAt,
-      minutesPerStage: 35 + Math.floor(index / 8),
+      // Older jobs take longer, so that Insights shows a falling turnaround.
+minutesPerStage: 35 + Math.floor(index / 8),
       finalStage,
       isPaid: differenceInDays(now, createdAt) > UNPAID_DAY_COUNT,
     };

@@ -11,7 +11,8 @@ const CLOSURE_DAY_OFFSETS = [23, 24];
 
 const LOGO_SVG = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 512 512">
   <rect width="512" height="512" fill="#1d4ed8"/>
-  <path d="M256 72l160 92v184l-160 92-160-92V164z" fill="none" stroke="#fff" stroke-width="28" stroke-linejoin="round"/>
+  <circle cx="256" cy="256" r="156" fill="none" stroke="#fff" stroke-width="28"/>
+  <circle cx="256" cy="256" r="180" fill="none" stroke="#fff" stroke-width="32" stroke-dasharray="47.12"/>
   <path d="M196 330V182l120 148V182" fill="none" stroke="#fff" stroke-width="38" stroke-linecap="round" stroke-linejoin="round"/>
 </svg>`;
 
