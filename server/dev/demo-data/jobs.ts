@@ -61,7 +61,7 @@ export async function seedJobs(
       repair: getCyclicItem(repairs, getCyclicItem(REPAIR_INDEXES, index)),
       createdAt,
       // Older jobs take longer, so that Insights shows a falling turnaround.
-minutesPerStage: 35 + Math.floor(index / 8),
+      minutesPerStage: 35 + Math.floor(index / 8),
       finalStage,
       isPaid: differenceInDays(now, createdAt) > UNPAID_DAY_COUNT,
     };

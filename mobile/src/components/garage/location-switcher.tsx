@@ -6,7 +6,7 @@ import { Row } from '@/components/ui/layout';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, maxFontScales, sizes, spacing } from '@/constants/theme';
 import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
@@ -46,7 +46,13 @@ export function LocationSwitcher(): ReactElement {
   const content = (
     <>
       <SolidIcon name="location-dot" size={12} color={colors.accent} />
-      <Text variant="captionStrong" color={colors.accent} numberOfLines={1} style={styles.label}>
+      <Text
+        variant="captionStrong"
+        color={colors.accent}
+        numberOfLines={1}
+        maxFontSizeMultiplier={maxFontScales.header}
+        style={styles.label}
+      >
         {label}
       </Text>
     </>

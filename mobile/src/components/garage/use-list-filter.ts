@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { type SearchState, useSearch } from './use-search';
+import { type SearchState, useSearch } from '@/hooks/use-search';
 
 interface ListFilterState<Filter> extends SearchState {
   filter: Filter;

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { useCustomers } from '@/api/customers';
 import { CustomerFields } from '@/components/customers/customer-fields';
 import { CustomerRow } from '@/components/customers/customer-row';
-import { useSearch } from '@/components/garage/use-search';
 import { ListCard } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
+import { useSearch } from '@/hooks/use-search';
 
 const MAX_SUGGESTION_COUNT = 4;
 

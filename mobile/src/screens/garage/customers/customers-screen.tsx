@@ -4,7 +4,6 @@ import { useCustomers } from '@/api/customers';
 import { CustomerRow } from '@/components/customers/customer-row';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
 import { useImportAction } from '@/components/garage/use-import-action';
-import { useSearch } from '@/components/garage/use-search';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -12,6 +11,7 @@ import { Chips } from '@/components/ui/chips';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
+import { useSearch } from '@/hooks/use-search';
 import { startPhoneCall } from '@/platform/phone-call';
 
 const FILTER_OPTIONS = [

@@ -1,7 +1,6 @@
-import { type StaticScreenProps, StackActions, useNavigation } from '@react-navigation/native';
+import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useJob } from '@/api/jobs';
-import { useSearch } from '@/components/garage/use-search';
 import { AmountRow } from '@/components/money/totals-summary';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -9,6 +8,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
+import { useSearch } from '@/hooks/use-search';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { SendEstimateButtons } from './send-estimate-buttons';

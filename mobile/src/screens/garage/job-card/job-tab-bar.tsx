@@ -4,7 +4,7 @@ import type { Option } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, sizes, spacing } from '@/constants/theme';
+import { colors, maxFontScales, sizes, spacing } from '@/constants/theme';
 import { useJobPhotoCount } from '@/offline/use-pending-photos';
 
 export type JobTabName = 'work' | 'inspection' | 'photos' | 'details' | 'activity';
@@ -45,7 +45,11 @@ export function JobTabBar({ jobId, value, onChange }: JobTabBarProps): ReactElem
               onPress={() => onChange(option.value)}
               style={[styles.segment, isSelected && styles.selectedSegment]}
             >
-              <Text variant="captionStrong" color={isSelected ? colors.accent : colors.textMuted}>
+              <Text
+                variant="captionStrong"
+                maxFontSizeMultiplier={maxFontScales.tile}
+                color={isSelected ? colors.accent : colors.textMuted}
+              >
                 {option.label}
               </Text>
             </Touchable>
@@ -65,7 +69,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: spacing.xs,
     borderBottomWidth: 2,
     borderColor: colors.border,
   },

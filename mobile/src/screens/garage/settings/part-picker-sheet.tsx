@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useParts } from '@/api/parts';
 import type { Part } from '@/api/schema.generated';
-import { useSearch } from '@/components/garage/use-search';
 import { TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import type { ButtonProps } from '@/components/ui/button';
@@ -12,6 +11,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { SearchField } from '@/components/ui/search-field';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
+import { useSearch } from '@/hooks/use-search';
 
 const NO_PARTS = {
   icon: 'boxes-stacked',

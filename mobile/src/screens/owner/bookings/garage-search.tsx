@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useDirectoryLocations } from '@/api/directory';
 import { useDiscardGuard } from '@/components/form/use-discard-guard';
-import { useSearch } from '@/components/garage/use-search';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { usePreferences } from '@/hooks/use-preferences';
+import { useSearch } from '@/hooks/use-search';
 import { NO_GARAGES } from '../garages/directory-wording';
 import { GarageCard } from '../garages/garage-card';
 import { RecentGaragesSection } from './recent-garages-section';

@@ -1,5 +1,5 @@
 import { useState } from 'react';
-import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { useDebouncedValue } from './use-debounced-value';
 
 export interface SearchState {
   searchText: string;
