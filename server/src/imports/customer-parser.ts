@@ -123,7 +123,12 @@ export async function openCustomerFile(
         customer = { name, phone, email, address, isSmsRefused, searchText };
         customersByPhone.set(phone, customer);
       }
-      return { record: { customer, vehicle: vehicle && { phone, ...vehicle } } };
+      const importedVehicle = vehicle && {
+        phone,
+        searchText: normalizeSearchText(vehicle.plate),
+        ...vehicle,
+      };
+      return { record: { customer, vehicle: importedVehicle } };
     },
   });
   return { parser, customersByPhone, mergedCustomers };

@@ -51,7 +51,7 @@ function convertWorkbookCell(value: unknown): Cell {
 }
 
 async function readWorkbook(content: Buffer): Promise<SheetRow[][]> {
-  const sheets = await readXlsxFile(new Uint8Array(prepareWorkbook(content)).buffer);
+  const sheets = await readXlsxFile(prepareWorkbook(content));
   return sheets.map(({ data }) =>
     data
       .map((values, index) => ({ line: index + 1, cells: values.map(convertWorkbookCell) }))

@@ -51,7 +51,7 @@ function enforceSheetLimits(entries: Unzipped): void {
  * Refuses an oversized XLSX file before its XML is parsed. In the returned archive a formula error
  * such as `#N/A` is a text cell, because the XLSX parser reads an error cell as an empty one.
  */
-export function prepareWorkbook(content: Buffer): Uint8Array {
+export function prepareWorkbook(content: Buffer): ArrayBuffer {
   const entries = unzipXmlEntries(content);
   enforceSheetLimits(entries);
   const sheetsWithErrors = Object.entries(entries).filter(
@@ -62,5 +62,6 @@ export function prepareWorkbook(content: Buffer): Uint8Array {
     const xml = wrapInBuffer(bytes).toString();
     entries[name] = Buffer.from(xml.replaceAll(ERROR_TYPE_ATTRIBUTE, ' t="str"'));
   }
-  return sheetsWithErrors.length > 0 ? zipSync(entries, { level: 1 }) : content;
+  // Uncompressed, so that the parser does not inflate the entries a second time.
+  return zipSync(entries, { level: 0 }).buffer;
 }

@@ -1,9 +1,8 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { normalizeSearchText } from '../common/search-text.js';
 import type { NewVehicle } from './vehicles.schemas.js';
 
 /** `phone` identifies the garage's customer. */
-export type ImportedVehicle = NewVehicle & { phone: string };
+export type ImportedVehicle = NewVehicle & { phone: string; searchText: string };
 
 /** LIMIT forces one index lookup per row, in place of a scan of the garage for each batch. */
 const FROM_INPUT = `
@@ -34,10 +33,6 @@ export function insertMissingVehicles(
   vehicles: ImportedVehicle[],
   now: Date,
 ): Promise<number> {
-  const rows = vehicles.map((vehicle) => ({
-    searchText: normalizeSearchText(vehicle.plate),
-    ...vehicle,
-  }));
   return client.executeStatement(
     `WITH candidates AS (SELECT generate_uuid_v7() AS id, * ${FROM_INPUT}),
      inserted AS (
@@ -55,7 +50,7 @@ export function insertMissingVehicles(
        WHERE odometer IS NOT NULL
      )
      SELECT FROM inserted`,
-    [garageId, JSON.stringify(rows), now],
+    [garageId, JSON.stringify(vehicles), now],
   );
 }
 
