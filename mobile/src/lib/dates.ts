@@ -51,12 +51,15 @@ export function hasDeviceUtcOffset(timeZone: string, now: Date): boolean {
   return formatInTimeZone(now, timeZone, pattern) === lightFormat(now, pattern);
 }
 
+/** Uses no-break spaces, so that "3:00 p.m." stays on one line. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return new Date(instant).toLocaleTimeString(undefined, {
-    hour: 'numeric',
-    minute: '2-digit',
-    timeZone,
-  });
+  return new Date(instant)
+    .toLocaleTimeString(undefined, {
+      hour: 'numeric',
+      minute: '2-digit',
+      timeZone,
+    })
+    .replace(/\s/g, '\u00A0');
 }
 
 /** Formats `instant` like "Wed, Jan 13 at 11:00". */
