@@ -56,16 +56,6 @@ it.each(['lat=43', 'lat=43&lng='])('names lng as invalid in %s', async (query) =
   expect(response.body.fieldErrors).toHaveProperty('lng');
 });
 
-it.each([
-  ['2027-07-05T12:59:00Z', null],
-  ['2027-07-05T13:00:00Z', '17:00'],
-  ['2027-07-05T21:00:00Z', null],
-])('at %s gives a 09:00-17:00 Toronto location openUntil %s', async (instant, expectedTime) => {
-  server.clock.setTime(new Date(instant));
-
-  expect((await getLocation()).openUntil).toBe(expectedTime);
-});
-
 it('offers only active services, with their prices', async () => {
   await createService(admin, { name: 'Brakes' });
   const { id } = await createService(admin, { name: 'Carburettor' });

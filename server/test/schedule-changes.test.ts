@@ -44,10 +44,8 @@ describe('a closure date', () => {
     expect(response.body.code).toBe('SLOT_UNAVAILABLE');
   });
 
-  it('is closed in the directory', async () => {
-    server.clock.setTime(getSlotStart(admin));
-
-    expect((await readBody(admin.get(locationPath))).openUntil).toBeNull();
+  it('is listed in the directory', async () => {
+    expect((await readBody(admin.get(locationPath))).closureDates).toEqual([BOOKING_DATE]);
   });
 });
 

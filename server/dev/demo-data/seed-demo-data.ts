@@ -1,4 +1,5 @@
 import { subDays } from 'date-fns';
+import type { Config } from '../../src/common/config.js';
 import { Database } from '../../src/common/database/database.js';
 import { createDevApp, type DevApp } from '../create-dev-app.js';
 import { seedBookings } from './bookings.js';
@@ -50,8 +51,11 @@ async function seedRecords(devApp: DevApp): Promise<void> {
 }
 
 /** Fills an empty database through the application's services, so the data obeys every rule. */
-export async function seedDemoData(databaseUrl: string): Promise<void> {
-  const devApp = await createDevApp(databaseUrl);
+export async function seedDemoData(
+  databaseUrl: string,
+  overrides: Partial<Config> = {},
+): Promise<void> {
+  const devApp = await createDevApp(databaseUrl, overrides);
   const database = devApp.app.get(Database);
   try {
     if (!(await database.queryOptionalRow('SELECT 1 FROM users LIMIT 1'))) {

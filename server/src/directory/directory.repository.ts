@@ -8,7 +8,7 @@ import type {
 
 const LOCALITY_RADIUS_KM = 50;
 
-export type DirectoryRow = Omit<DirectoryLocationSummary, 'openUntil' | 'logo'> & {
+export type DirectoryRow = Omit<DirectoryLocationSummary, 'logo'> & {
   logoMediaId: string | null;
 };
 

@@ -24,7 +24,6 @@ export const directoryLocationSummarySchema = locationSchema
     distanceKm: z.number().nullable().describe('From lat and lng, or from the searched locality'),
     rating: z.number().nullable().describe('The mean of the reviews, to one decimal'),
     reviewCount: z.number(),
-    openUntil: z.string().nullable().describe('The local HH:mm closing time. Null while closed.'),
   })
   .meta({ id: 'DirectoryLocationSummary' });
 export type DirectoryLocationSummary = z.output<typeof directoryLocationSummarySchema>;

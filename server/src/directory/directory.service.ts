@@ -1,10 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { searchLocalities } from '../geocoding/suggestions.repository.js';
-import { findClosingTime } from '../locations/opening-hours-rules.js';
 import { MediaSigner } from '../media/media-signer.service.js';
 import {
   type DirectoryRow,
@@ -21,7 +19,6 @@ import type {
 @Injectable()
 export class DirectoryService {
   constructor(
-    private readonly clock: Clock,
     private readonly database: Database,
     private readonly mediaSigner: MediaSigner,
   ) {}
@@ -64,7 +61,6 @@ export class DirectoryService {
     return {
       ...row,
       logo: row.logoMediaId ? this.mediaSigner.signMedia(row.logoMediaId) : null,
-      openUntil: findClosingTime(row, this.clock.getCurrentTime()),
     };
   }
 }

@@ -18,10 +18,9 @@ const mediaDirectory = await createMediaDirectory();
 try {
   await migrateDatabase(databaseUrl);
   if (hasDemoData) {
-    await seedDemoData(databaseUrl);
+    await seedDemoData(databaseUrl, { mediaDirectory });
   }
-  // seedDemoData stores its photos in the default media directory.
-  const { app } = await createDevApp(databaseUrl, hasDemoData ? {} : { mediaDirectory });
+  const { app } = await createDevApp(databaseUrl, { mediaDirectory });
   if (hasDemoData) {
     app.use('/dev/logins', (_request, response) =>
       response.json({ accounts: DEMO_ACCOUNTS, password: DEMO_PASSWORD }),
