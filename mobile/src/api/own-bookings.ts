@@ -3,9 +3,9 @@ import type { OwnBooking, OwnBookingInput } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
+  applyListFallback,
   type ListFilter,
   type PagedQuery,
-  replaceQueryData,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
@@ -16,14 +16,14 @@ export function useOwnBookings(filter: ListFilter<'listOwnBookings'>): PagedQuer
   );
 }
 
-/** Falls back to the list's entry, so that a booking opens offline before its first download. */
+/** Falls back to the list's entry, so that offline a booking agrees with Home. */
 export function useOwnBooking(id: string): ApiQuery<OwnBooking> {
-  const { data: upcomingBookings } = useOwnBookings({ period: 'upcoming' });
-  const listedBooking = upcomingBookings?.find((booking) => booking.id === id);
+  const listQuery = useOwnBookings({ period: 'upcoming' });
+  const listedBooking = listQuery.data?.find((booking) => booking.id === id);
   const query = useApiQuery(createDetailKey('booking', id, 'own'), (api) =>
     api.GET('/me/bookings/{id}', { params: { path: { id } } }),
   );
-  return replaceQueryData(query, query.data ?? listedBooking);
+  return applyListFallback(query, listQuery, listedBooking);
 }
 
 export function useRequestBooking(): ApiMutation<OwnBookingInput, OwnBooking> {

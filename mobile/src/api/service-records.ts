@@ -5,9 +5,9 @@ import type { HistorySummary, ServiceRecord, ServiceRecordInput } from './schema
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
+  applyListFallback,
   type PagedQuery,
   type QueryOptions,
-  replaceQueryData,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
@@ -23,7 +23,7 @@ export function useRecentServiceRecords(options?: QueryOptions): PagedQuery<Serv
   );
 }
 
-/** Falls back to the cached recent records, so that a history opens offline before its download. */
+/** Falls back to the cached recent records, so that a history is current offline. */
 export function useServiceRecords(vehicleId: string): PagedQuery<ServiceRecord> {
   const recentQuery = useRecentServiceRecords({ enabled: false });
   const query = usePagedQuery(
@@ -34,8 +34,11 @@ export function useServiceRecords(vehicleId: string): PagedQuery<ServiceRecord> 
       }),
   );
   const recentRecords = recentQuery.data?.filter((record) => record.vehicleId === vehicleId);
-  const mayHaveOnlyOlderRecords = recentQuery.hasNextPage && recentRecords?.length === 0;
-  return mayHaveOnlyOlderRecords ? query : replaceQueryData(query, query.data ?? recentRecords);
+  // A truncated `recentQuery` would hide downloaded records, or report a history as empty.
+  if (recentQuery.hasNextPage && (query.data || recentRecords?.length === 0)) {
+    return query;
+  }
+  return applyListFallback(query, recentQuery, recentRecords);
 }
 
 export function useHistorySummary(vehicleId: string): ApiQuery<HistorySummary> {

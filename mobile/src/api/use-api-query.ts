@@ -1,6 +1,7 @@
 import {
   keepPreviousData,
   type QueryKey,
+  type QueryObserverBaseResult,
   useInfiniteQuery,
   type UseInfiniteQueryResult,
   useQuery,
@@ -61,4 +62,18 @@ export function replaceQueryData<Query extends { data: unknown }>(
   data: Query['data'],
 ): Query {
   return { ...query, data, isPlaceholderData: false };
+}
+
+/**
+ * Returns `query` with `listedData`, its entry in `listQuery`, if that is newer than its cached data.
+ * A successful fetch of the mounted `query` ends the substitution.
+ */
+export function applyListFallback<Query extends QueryObserverBaseResult>(
+  query: Query,
+  listQuery: QueryObserverBaseResult,
+  listedData: Query['data'],
+): Query {
+  const isCurrent = query.isFetchedAfterMount && !query.isError;
+  const isListNewer = listedData !== undefined && listQuery.dataUpdatedAt > query.dataUpdatedAt;
+  return isListNewer && !isCurrent ? replaceQueryData(query, listedData) : query;
 }

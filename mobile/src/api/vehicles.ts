@@ -3,8 +3,8 @@ import type { Vehicle, VehicleInput, VehicleUpdate } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
+  applyListFallback,
   type PagedQuery,
-  replaceQueryData,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
@@ -15,13 +15,14 @@ export function useOwnVehicles(): PagedQuery<Vehicle> {
   );
 }
 
-/** Falls back to the list's entry, so that a vehicle opens offline before its first download. */
+/** Falls back to the list's entry, so that offline a vehicle agrees with the Vehicles tab. */
 export function useOwnVehicle(id: string): ApiQuery<Vehicle> {
-  const listedVehicle = useOwnVehicles().data?.find((vehicle) => vehicle.id === id);
+  const listQuery = useOwnVehicles();
+  const listedVehicle = listQuery.data?.find((vehicle) => vehicle.id === id);
   const query = useApiQuery(createDetailKey('vehicle', id), (api) =>
     api.GET('/me/vehicles/{id}', { params: { path: { id } } }),
   );
-  return replaceQueryData(query, query.data ?? listedVehicle);
+  return applyListFallback(query, listQuery, listedVehicle);
 }
 
 export function useCreateOwnVehicle(): ApiMutation<VehicleInput, Vehicle> {

@@ -1,5 +1,8 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createBookingRequest } from '../../../server/test/factories/bookings';
+import {
+  createBookingRequest,
+  requestBookingStatus,
+} from '../../../server/test/factories/bookings';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry, createReminder } from '../../../server/test/factories/history';
@@ -50,11 +53,15 @@ it("shows the stage of an open job on its vehicle's card", async () => {
   );
 });
 
+function waitUntilIdle(queryClient) {
+  return waitFor(() => expect(queryClient.isFetching()).toBe(0));
+}
+
 describe('offline after only Home has loaded', () => {
   async function loadHomeAndDisconnect(expectedText) {
     const { network, queryClient } = await renderApp({ account: owner });
     await screen.findByText(expectedText);
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await waitUntilIdle(queryClient);
     network.setOnline(false);
   }
 
@@ -76,5 +83,48 @@ describe('offline after only Home has loaded', () => {
     await pressButton('Garage visit');
 
     expect(await screen.findByText('214 Dupont St')).toBeVisible();
+  });
+});
+
+describe('offline after a change to a record that was opened earlier', () => {
+  it("shows the booking's new status", async () => {
+    const booking = await createBookingRequest(owner, admin);
+    const { network, queryClient } = await renderApp({
+      account: owner,
+      path: `bookings/${booking.id}`,
+    });
+    await screen.findByText('214 Dupont St');
+    await pressButton('Back');
+    await waitUntilIdle(queryClient);
+    await requestBookingStatus(admin, booking, 'confirmed');
+    await screen.findByText('Confirmed');
+    network.setOnline(false);
+
+    await pressButton('Garage visit');
+
+    await screen.findByText('214 Dupont St');
+    expect(screen.getByText('Confirmed')).toBeVisible();
+  });
+
+  it("shows the vehicle's new history entry", async () => {
+    const vehicle = await createOwnVehicle(owner);
+    await createReminder(owner, vehicle);
+    const { network, queryClient } = await renderApp({
+      account: owner,
+      path: `vehicles/${vehicle.id}`,
+    });
+    await screen.findByText('No history yet');
+    await pressButton('Back');
+    await screen.findByText(/Timing belt/);
+    await waitUntilIdle(queryClient);
+    await createLogEntry(owner, vehicle);
+    await waitFor(() =>
+      expect(JSON.stringify(queryClient.getQueriesData({}))).toContain('Wiper blades'),
+    );
+    network.setOnline(false);
+
+    await pressButton(/Timing belt/);
+
+    expect(await screen.findByText('Wiper blades')).toBeVisible();
   });
 });
