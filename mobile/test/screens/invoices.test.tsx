@@ -119,3 +119,14 @@ it.each(['quality_check', 'ready'])(
     expect(await screen.findByText('Paid')).toBeVisible();
   },
 );
+
+it('keeps a typed payment on the job card when a colleague moves the job to ready', async () => {
+  await renderApp({ account: admin, path: `jobs/${invoice.jobId}` });
+  await pressButton('Record payment');
+  await fillFields({ Amount: '20' });
+
+  await advanceJob(admin, await reloadJob(admin, { id: invoice.jobId }), 'ready');
+
+  await screen.findByLabelText('Stage: Ready', { includeHiddenElements: true });
+  expect(screen.getByLabelText('Amount')).toHaveDisplayValue('20');
+});

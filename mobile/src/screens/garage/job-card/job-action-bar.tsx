@@ -11,15 +11,23 @@ import { RecordPaymentButton } from './record-payment-button';
 import { StageButtons } from './stage-buttons';
 import { type StageActions, useStageActions } from './use-stage-actions';
 
-interface ActionButtonsProps {
+interface JobActionBarProps {
   job: Job;
+  onRecordPayment: () => void;
+}
+
+interface ActionButtonsProps extends JobActionBarProps {
   action: NextAction;
   stageActions: StageActions;
 }
 
-function ActionButtons({ job, action, stageActions }: ActionButtonsProps): ReactNode {
+function ActionButtons({
+  job,
+  action,
+  stageActions,
+  onRecordPayment,
+}: ActionButtonsProps): ReactNode {
   const navigation = useNavigation();
-  const { invoice, currency } = job;
   const [estimate] = job.estimates;
 
   switch (action) {
@@ -41,21 +49,19 @@ function ActionButtons({ job, action, stageActions }: ActionButtonsProps): React
     case 'createInvoice':
       return <CreateInvoiceButton jobId={job.id} variant="primary" />;
     case 'recordPayment':
-      return (
-        invoice && <RecordPaymentButton invoice={invoice} currency={currency} variant="primary" />
-      );
+      return <RecordPaymentButton variant="primary" onPress={onRecordPayment} />;
   }
 }
 
-export function JobActionBar({ job }: { job: Job }): ReactElement {
-  const stageActions = useStageActions(job);
-  const action = stageActions.isMoving ? 'moveStage' : getNextAction(job);
+export function JobActionBar(props: JobActionBarProps): ReactElement {
+  const stageActions = useStageActions(props.job);
+  const action = stageActions.isMoving ? 'moveStage' : getNextAction(props.job);
 
   return (
     <>
       {action && (
         <ActionBar>
-          <ActionButtons job={job} action={action} stageActions={stageActions} />
+          <ActionButtons {...props} action={action} stageActions={stageActions} />
         </ActionBar>
       )}
       {stageActions.moveSheet}

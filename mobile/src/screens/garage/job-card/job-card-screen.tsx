@@ -7,6 +7,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { InspectionTab } from '../inspection/inspection-tab';
+import { PaymentSheet } from '../invoices/payment-sheet';
 import { ActivityTab } from './activity-tab';
 import { DetailsTab } from './details-tab';
 import { JobActionBar } from './job-action-bar';
@@ -21,6 +22,12 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
   // Caches the notes with the card, so that they are readable offline.
   useJobActivity(route.params.jobId);
   const [tabName, setTabName] = useState<JobTabName>('work');
+  // The screen owns the payment sheet, because a live stage change can unmount its button.
+  const [paymentInvoiceId, setPaymentInvoiceId] = useState<string>();
+
+  function openPaymentSheet(): void {
+    setPaymentInvoiceId(query.data?.invoice?.id);
+  }
 
   const header = (
     <ScreenHeader
@@ -37,13 +44,20 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
             <ScrollContent>
               <JobSummaryCard job={job} />
               <JobTabBar jobId={job.id} value={tabName} onChange={setTabName} />
-              {tabName === 'work' && <WorkTab job={job} />}
+              {tabName === 'work' && <WorkTab job={job} onRecordPayment={openPaymentSheet} />}
               {tabName === 'inspection' && <InspectionTab job={job} />}
               {tabName === 'photos' && <PhotosTab job={job} />}
               {tabName === 'details' && <DetailsTab job={job} />}
               {tabName === 'activity' && <ActivityTab job={job} />}
             </ScrollContent>
-            <JobActionBar job={job} />
+            <JobActionBar job={job} onRecordPayment={openPaymentSheet} />
+            {job.invoice && job.invoice.id === paymentInvoiceId && (
+              <PaymentSheet
+                invoice={{ ...job.invoice, currency: job.currency }}
+                kind="payment"
+                onClose={() => setPaymentInvoiceId(undefined)}
+              />
+            )}
           </>
         )}
       </QueryState>

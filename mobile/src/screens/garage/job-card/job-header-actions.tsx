@@ -81,7 +81,6 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
         />
       )}
       <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
-
       {isMenuOpen && (
         <MenuSheet title={job.number} items={menuItems} onClose={() => setIsMenuOpen(false)} />
       )}

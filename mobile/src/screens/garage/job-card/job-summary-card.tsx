@@ -44,7 +44,6 @@ function StageRow({ job }: { job: Job }): ReactElement {
           />
         </View>
       )}
-
       {moveSheet}
     </Row>
   );

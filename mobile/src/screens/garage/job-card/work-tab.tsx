@@ -18,7 +18,12 @@ import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction } from './next-action';
 import { RecordPaymentButton } from './record-payment-button';
 
-export function WorkTab({ job }: { job: Job }): ReactElement {
+interface WorkTabProps {
+  job: Job;
+  onRecordPayment: () => void;
+}
+
+export function WorkTab({ job, onRecordPayment }: WorkTabProps): ReactElement {
   const navigation = useNavigation();
   const nextAction = getNextAction(job);
   const activeLines = job.lineItems.filter((line) => line.status !== 'declined');
@@ -57,7 +62,7 @@ export function WorkTab({ job }: { job: Job }): ReactElement {
       {job.invoice && <JobInvoiceCard invoice={job.invoice} currency={job.currency} />}
       {job.invoice && job.invoice.balance > 0 && nextAction !== 'recordPayment' && (
         <Row>
-          <RecordPaymentButton invoice={job.invoice} currency={job.currency} variant="tinted" />
+          <RecordPaymentButton variant="tinted" onPress={onRecordPayment} />
         </Row>
       )}
       {activeLines.length > 0 && (
