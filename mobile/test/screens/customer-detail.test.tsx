@@ -75,7 +75,7 @@ it('selects the vehicle whose plate found the customer on a new job card', async
   await createCustomerVehicle(admin, customer.id, { plate: 'AAA111' });
   await createCustomerVehicle(admin, customer.id, { plate: 'ZZZ999' });
   await renderApp({ account: admin, path: 'jobs/new' });
-  await fillFields({ 'Find by name, phone or plate': 'zzz' });
+  await fillFields({ 'Find name, phone, plate': 'zzz' });
 
   await pressButton(/Noor Haddad/);
 

@@ -38,7 +38,7 @@ describe('Jobs', () => {
     await advanceJob(admin, job, 'delivered');
     await renderApp({ account: admin, path: 'garage/jobs' });
 
-    await fillFields({ 'Plate, customer or job number': 'cktr 482' });
+    await fillFields({ 'Plate, customer or job': 'cktr 482' });
 
     expect(await screen.findByText(/JC-000001/)).toBeVisible();
   });
@@ -67,7 +67,7 @@ describe('the job card form', () => {
   });
 
   it("preselects an existing customer's vehicle", async () => {
-    await fillFields({ 'Find by name, phone or plate': 'noor' });
+    await fillFields({ 'Find name, phone, plate': 'noor' });
     await pressButton(/Noor Haddad/);
     await screen.findByText('Last reading: 50,000 km');
     await fillFields({ Odometer: '51000', 'What the customer reported': 'Oil change' });

@@ -107,7 +107,7 @@ describe('a link to a filtered tab', () => {
     await createJob(admin);
     await renderApp({ account: admin });
     await pressButton('Received: 1 job');
-    await fillFields({ 'Plate, customer or job number': 'zzz' });
+    await fillFields({ 'Plate, customer or job': 'zzz' });
     await screen.findByText('No matches');
     await openTab('Today');
 

@@ -25,7 +25,7 @@ export function NewCustomerSections({
   return (
     <>
       <SearchField
-        placeholder="Find by name, phone or plate"
+        placeholder="Find name, phone, plate"
         value={searchText}
         onChange={setSearchText}
       />

@@ -38,7 +38,7 @@ export function JobsScreen({ route }: { route: { params?: JobsParams } }): React
   const header = (
     <GarageTabHeader title="Jobs">
       <SearchField
-        placeholder="Plate, customer or job number"
+        placeholder="Plate, customer or job"
         value={searchText}
         onChange={setSearchText}
       />
