@@ -8,6 +8,10 @@ export function formatVehicleName({
   return `${year} ${make} ${model}`;
 }
 
+export function formatMakeAndModel({ make, model }: VehicleSummary): string {
+  return `${make} ${model}`;
+}
+
 /** A no-break space keeps `unit` on the line of the number. */
 export function formatDistance(distance: number, unit: OdometerUnit): string {
   return `${distance.toLocaleString()}\u00A0${unit}`;

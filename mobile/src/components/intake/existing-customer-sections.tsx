@@ -11,6 +11,7 @@ import { InitialsTile } from '@/components/ui/tiles';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
 import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
+import { formatMakeAndModel } from '@/lib/vehicles';
 import { findDefaultVehicle } from './find-default-vehicle';
 import type { IntakeValues } from './intake-schema';
 import { OdometerField } from './odometer-field';
@@ -27,9 +28,9 @@ function VehicleChoice({
   const { control, setValue, getValues } = useFormContext<IntakeValues>();
   const vehicleId = useWatch({ control, name: 'vehicleId' });
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
-  const options = vehicles.map(({ id, make, model, plate }) => ({
-    value: id,
-    label: joinDetails(`${make} ${model}`, plate),
+  const options = vehicles.map((option) => ({
+    value: option.id,
+    label: joinDetails(formatMakeAndModel(option), option.plate),
   }));
 
   const preselectVehicle = useEffectEvent(() => {

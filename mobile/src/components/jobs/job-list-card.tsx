@@ -53,7 +53,6 @@ export function JobListCard({
         <Text variant="caption" isFlexible>
           {joinDetails(
             job.number,
-
             formatAssignment(job, now),
             job.invoice && INVOICE_STATUS_APPEARANCE[job.invoice.status].label.toLowerCase(),
           )}

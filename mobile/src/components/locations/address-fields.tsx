@@ -25,7 +25,6 @@ export function AddressFields({
   return (
     <>
       <SelectField control={control} name="countryCode" label="Country" options={COUNTRY_OPTIONS} />
-
       <TextField
         control={control}
         name="address"

@@ -7,12 +7,12 @@ import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { colors } from '@/constants/theme';
-import { formatTimeOfDay } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
 import { DayPeriods } from './day-periods';
 import type { LocationValues } from './location-schema';
 import {
   copyDayPeriods,
+  formatOpeningPeriod,
   hasUniformHours,
   listDayPeriods,
   type OpeningPeriod,
@@ -32,10 +32,8 @@ export function createDefaultPeriod(weekday: number): OpeningPeriod {
   return { weekday, opensAt: '09:00', closesAt: '17:00' };
 }
 
-function formatPeriod({ opensAt, closesAt }: OpeningPeriod): string {
-  return opensAt && closesAt
-    ? `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`
-    : 'Time missing';
+function formatEditedPeriod(period: OpeningPeriod): string {
+  return period.opensAt && period.closesAt ? formatOpeningPeriod(period) : 'Time missing';
 }
 
 /** One row per weekday. A press expands the row's editor. */
@@ -65,7 +63,7 @@ export function OpeningHoursField({ control }: { control: Control<LocationValues
             <View key={dayName}>
               <ListRow
                 title={dayName}
-                subtitle={isOpen ? periods.map(formatPeriod).join('\n') : 'Closed'}
+                subtitle={isOpen ? periods.map(formatEditedPeriod).join('\n') : 'Closed'}
                 trailing={
                   <Icon
                     name={isExpanded ? 'chevron-up' : 'chevron-down'}

@@ -1,5 +1,6 @@
-import { addHours, lightFormat, parseISO } from 'date-fns';
+import { addHours, getISODay, lightFormat, parseISO } from 'date-fns';
 import type { Location } from '@/api/schema.generated';
+import { formatTimeOfDay } from '@/lib/dates';
 
 export type OpeningPeriod = Location['hours'][number];
 
@@ -12,6 +13,24 @@ function addHour(time: string): string {
 
 export function listDayPeriods(hours: OpeningPeriod[], weekday: number): OpeningPeriod[] {
   return hours.filter((period) => period.weekday === weekday);
+}
+
+export function listSortedPeriods(hours: OpeningPeriod[], weekday: number): OpeningPeriod[] {
+  return listDayPeriods(hours, weekday).sort((first, second) =>
+    first.opensAt.localeCompare(second.opensAt),
+  );
+}
+
+/** Returns the periods of a `YYYY-MM-DD` date, in ascending order. */
+export function listDatePeriods(
+  { hours, closureDates }: Pick<Location, 'hours' | 'closureDates'>,
+  date: string,
+): OpeningPeriod[] {
+  return closureDates.includes(date) ? [] : listSortedPeriods(hours, getISODay(parseISO(date)));
+}
+
+export function formatOpeningPeriod({ opensAt, closesAt }: OpeningPeriod): string {
+  return `${formatTimeOfDay(opensAt)} – ${formatTimeOfDay(closesAt)}`;
 }
 
 export function hasOverlappingPeriods(hours: OpeningPeriod[]): boolean {

@@ -1,5 +1,6 @@
-import { addMinutes, differenceInMinutes, getISODay, isAfter, parseISO } from 'date-fns';
+import { addMinutes, differenceInMinutes, isAfter } from 'date-fns';
 import type { Booking, Location } from '@/api/schema.generated';
+import { listDatePeriods } from '@/components/locations/opening-hours-rules';
 import { getCalendarDate } from '@/lib/dates';
 import { getMinuteInterval, type MinuteInterval, parseMinuteOfDay } from './calendar-layout';
 
@@ -15,19 +16,11 @@ export function isOnCurrentDay({ start, timeZone }: Booking, now: Date): boolean
   return getCalendarDate(start, timeZone) === getCalendarDate(now, timeZone);
 }
 
-export function listOpeningIntervals(
-  { hours, closureDates }: Location,
-  date: string,
-): MinuteInterval[] {
-  if (closureDates.includes(date)) {
-    return [];
-  }
-  return hours
-    .filter(({ weekday }) => weekday === getISODay(parseISO(date)))
-    .map(({ opensAt, closesAt }) => ({
-      startMinute: parseMinuteOfDay(opensAt),
-      endMinute: parseMinuteOfDay(closesAt),
-    }));
+export function listOpeningIntervals(location: Location, date: string): MinuteInterval[] {
+  return listDatePeriods(location, date).map(({ opensAt, closesAt }) => ({
+    startMinute: parseMinuteOfDay(opensAt),
+    endMinute: parseMinuteOfDay(closesAt),
+  }));
 }
 
 /** Lists the booking's end, and each slot end up to it or up to the end of its opening period. */

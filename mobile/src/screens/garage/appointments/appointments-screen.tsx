@@ -17,7 +17,6 @@ import { RequestBar } from './request-bar';
 
 export function AppointmentsScreen(): ReactElement {
   const navigation = useNavigation();
-
   const selectedLocation = useSelectedLocation();
   const now = useCurrentTime();
   const timeZone = useVisibleLocations()[0]?.timeZone ?? 'UTC';

@@ -9,7 +9,7 @@ import { getTint, radii, spacing, typography } from '@/constants/theme';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { formatBookedVehicle } from './appointment-wording';
+import { formatMakeAndModel } from '@/lib/vehicles';
 import { CaptionLines } from './caption-lines';
 
 const MARGIN = 2;
@@ -30,9 +30,9 @@ export function CalendarEvent({
   const lineHeight = typography.caption.lineHeight * useWindowDimensions().fontScale;
   const lineCount = Math.floor((height - 2 * MARGIN - TOP_PADDING) / lineHeight);
   const hasStatusLine = status !== 'confirmed';
-  const details = [locationLabel, booking.serviceName, formatBookedVehicle(booking)]
+  const details = [locationLabel, booking.serviceName, formatMakeAndModel(booking.vehicle)]
     .filter(Boolean)
-    .slice(0, lineCount - (hasStatusLine ? 2 : 1));
+    .slice(0, Math.max(0, lineCount - (hasStatusLine ? 2 : 1)));
 
   return (
     <Touchable

@@ -24,7 +24,6 @@ export function NewAppointmentScreen({
   route,
 }: StaticScreenProps<{ date?: string; customerId?: string } | undefined>): ReactElement {
   const navigation = useNavigation();
-
   const selectedLocation = useSelectedLocation();
   const countryCode = useGarageCountryCode();
   const { data: services = [] } = useServices();

@@ -7,7 +7,8 @@ import { IconTile } from '@/components/ui/tiles';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { formatBookedVehicle, formatFreeBays } from './appointment-wording';
+import { formatMakeAndModel } from '@/lib/vehicles';
+import { formatFreeBays } from './appointment-wording';
 import { CaptionLines } from './caption-lines';
 
 interface RequestRowProps {
@@ -21,7 +22,7 @@ export function RequestRow({ booking, freeBayCount, control }: RequestRowProps):
   const locationLabel = useLocationLabel(booking.locationId);
   const lines = [
     `Asks for ${formatDateAtTime(booking.start, booking.timeZone)}`,
-    joinDetails(formatBookedVehicle(booking), booking.serviceName),
+    joinDetails(formatMakeAndModel(booking.vehicle), booking.serviceName),
     joinDetails(locationLabel, freeBayCount !== undefined && formatFreeBays(freeBayCount)),
     booking.isPhoneUnconfirmed ? 'Number not confirmed' : null,
   ];

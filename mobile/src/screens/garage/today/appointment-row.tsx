@@ -8,8 +8,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
+import { formatMakeAndModel } from '@/lib/vehicles';
 import { hasEnded } from '../appointments/appointment-rules';
-import { formatBookedVehicle } from '../appointments/appointment-wording';
+import { splitDayPeriod } from '../appointments/appointment-wording';
 import { CaptionLines } from '../appointments/caption-lines';
 import { useAppointmentActions } from '../appointments/use-appointment-actions';
 
@@ -34,18 +35,17 @@ function useNextAction(booking: Booking, now: Date): ButtonProps | undefined {
 /** A 12-hour time shows its day period on a second line. */
 function StartTime({ booking }: { booking: Booking }): ReactElement {
   const { fontScale } = useWindowDimensions();
-  const [time, ...dayPeriodWords] = formatTime(booking.start, booking.timeZone).split(/\s/);
+  const { time, dayPeriod } = splitDayPeriod(formatTime(booking.start, booking.timeZone));
   return (
     <View style={{ minWidth: TIME_COLUMN_WIDTH * fontScale }}>
       <Text variant="label">{time}</Text>
-      {dayPeriodWords.length > 0 && <Text variant="caption">{dayPeriodWords.join(' ')}</Text>}
+      {dayPeriod !== '' && <Text variant="caption">{dayPeriod}</Text>}
     </View>
   );
 }
 
 export function AppointmentRow({ booking, now }: { booking: Booking; now: Date }): ReactElement {
   const navigation = useNavigation();
-
   const locationLabel = useLocationLabel(booking.locationId);
   const action = useNextAction(booking, now);
 
@@ -61,7 +61,9 @@ export function AppointmentRow({ booking, now }: { booking: Booking; now: Date }
     <ListRow
       title={booking.customerName}
       subtitle={
-        <CaptionLines lines={[formatBookedVehicle(booking), booking.serviceName, locationLabel]} />
+        <CaptionLines
+          lines={[formatMakeAndModel(booking.vehicle), booking.serviceName, locationLabel]}
+        />
       }
       leading={<StartTime booking={booking} />}
       trailing={!action && <BookingStatusBadge status={booking.status} />}

@@ -6,14 +6,14 @@ import {
   groupClosureDates,
   listUpcomingClosureDates,
 } from '@/components/locations/closure-periods';
+import { formatOpeningPeriod, listSortedPeriods } from '@/components/locations/opening-hours-rules';
 import { Banner } from '@/components/ui/banner';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatCalendarDate, formatTimeOfDay } from '@/lib/dates';
-import { listSortedPeriods } from './opening-status';
+import { formatCalendarDate } from '@/lib/dates';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_CLOSURE_COUNT = 3;
@@ -24,9 +24,7 @@ function formatWeekday(weekday: number): string {
 }
 
 function listPeriodLabels(hours: DirectoryLocation['hours'], weekday: number): string[] {
-  const labels = listSortedPeriods(hours, weekday).map(
-    (period) => `${formatTimeOfDay(period.opensAt)} – ${formatTimeOfDay(period.closesAt)}`,
-  );
+  const labels = listSortedPeriods(hours, weekday).map(formatOpeningPeriod);
   return labels.length > 0 ? labels : ['Closed'];
 }
 

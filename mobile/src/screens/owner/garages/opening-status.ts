@@ -1,22 +1,16 @@
-import { getISODay, parseISO } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
 import type { DirectoryLocationSummary } from '@/api/schema.generated';
-import { listDayPeriods, type OpeningPeriod } from '@/components/locations/opening-hours-rules';
+import { listDatePeriods, type OpeningPeriod } from '@/components/locations/opening-hours-rules';
 import { addCalendarDays, formatCalendarDate, formatTimeOfDay, getCalendarDate } from '@/lib/dates';
 
 const DAYS_PER_WEEK = 7;
 
 type Schedule = Pick<DirectoryLocationSummary, 'hours' | 'closureDates' | 'timeZone'>;
 
-export function listSortedPeriods(hours: OpeningPeriod[], weekday: number): OpeningPeriod[] {
-  return listDayPeriods(hours, weekday).sort((first, second) =>
-    first.opensAt.localeCompare(second.opensAt),
-  );
-}
-
-/** Returns the periods of a `YYYY-MM-DD` date, in ascending order. */
-function listDatePeriods({ hours, closureDates }: Schedule, date: string): OpeningPeriod[] {
-  return closureDates.includes(date) ? [] : listSortedPeriods(hours, getISODay(parseISO(date)));
+/** Follows adjoining periods, so 09:00-12:00 and 12:00-17:00 close at 17:00. */
+function findClosingTime({ closesAt }: OpeningPeriod, periods: OpeningPeriod[]): string {
+  const nextPeriod = periods.find(({ opensAt }) => opensAt === closesAt);
+  return nextPeriod ? findClosingTime(nextPeriod, periods) : closesAt;
 }
 
 function formatNextOpeningDay(schedule: Schedule, today: string): string {
@@ -37,11 +31,12 @@ export function getOpeningStatus(
 ): { isOpen: boolean; label: string } {
   const today = getCalendarDate(now, schedule.timeZone);
   const time = formatInTimeZone(now, schedule.timeZone, 'HH:mm');
-  const period = listDatePeriods(schedule, today).find(({ closesAt }) => time < closesAt);
+  const periods = listDatePeriods(schedule, today);
+  const period = periods.find(({ closesAt }) => time < closesAt);
   if (!period) {
     return { isOpen: false, label: formatNextOpeningDay(schedule, today) };
   }
   return period.opensAt <= time
-    ? { isOpen: true, label: `Open until ${formatTimeOfDay(period.closesAt)}` }
+    ? { isOpen: true, label: `Open until ${formatTimeOfDay(findClosingTime(period, periods))}` }
     : { isOpen: false, label: `Opens ${formatTimeOfDay(period.opensAt)}` };
 }
