@@ -18,12 +18,12 @@ interface QuoteButtonProps {
 export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): ReactElement {
   const quoteFinding = useQuoteFinding(job.id, item.name);
   const labourRate = useDefaultLabourRate();
-  const [sheetProps, setSheetProps] = useState<{ defaultUnitPrice?: number } | null>(null);
+  const [sheet, setSheet] = useState<{ isNewLine: boolean } | null>(null);
   const line = job.lineItems.find(({ id }) => id === item.lineItemId);
 
   async function addLine(): Promise<void> {
     await quoteFinding();
-    setSheetProps({ defaultUnitPrice: labourRate });
+    setSheet({ isNewLine: true });
   }
 
   if (!line) {
@@ -49,10 +49,15 @@ export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): Rea
         trailingIcon="chevron-right"
         variant="secondary"
         isCompact
-        onPress={() => setSheetProps({})}
+        onPress={() => setSheet({ isNewLine: false })}
       />
-      {sheetProps && (
-        <EditLineSheet {...sheetProps} job={job} line={line} onClose={() => setSheetProps(null)} />
+      {sheet && (
+        <EditLineSheet
+          job={job}
+          line={line}
+          defaultUnitPrice={sheet.isNewLine ? labourRate : undefined}
+          onClose={() => setSheet(null)}
+        />
       )}
     </>
   );
