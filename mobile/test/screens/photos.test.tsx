@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { saveCache } from '@/offline/cache-storage';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry } from '../../../server/test/factories/history';
@@ -38,10 +39,11 @@ describe('a job photo', () => {
   }
 
   it('uploads after an offline restart', async () => {
-    const { network } = await openPhotosTab();
+    const { network, queryClient } = await openPhotosTab();
     network.setOnline(false);
     await takePhoto();
     await screen.findAllByText('Pending sync');
+    await saveCache(queryClient, admin.user.id);
     await terminateApp();
     await openPhotosTab(network);
 
