@@ -70,12 +70,11 @@ export function PaymentSheet({
       method: defaultMethod,
       note: '',
     },
-    // A payment that settles the invoice can unmount this sheet before `onSuccess` runs.
-    async onSubmit(values) {
-      await recordPayment(values);
+    onSubmit: recordPayment,
+    onSuccess() {
       showSuccessToast(successMessage);
+      onClose();
     },
-    onSuccess: onClose,
   });
   const { control } = form;
   const closeWithGuard = useDiscardGuard(form.hasUnsavedChanges);
