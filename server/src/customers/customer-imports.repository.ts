@@ -1,10 +1,10 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { CustomerInput } from './customers.schemas.js';
 
-export type ImportedCustomer = CustomerInput & { searchText: string };
+export type ImportedCustomer = CustomerInput & { id: string; searchText: string };
 
-const INPUT = `json_to_recordset($2) AS input (name text, phone text, email text, address text,
-  "isSmsRefused" boolean, "searchText" text)`;
+const INPUT = `json_to_recordset($2) AS input (id uuid, name text, phone text, email text,
+  address text, "isSmsRefused" boolean, "searchText" text)`;
 
 const SELECT_BY_PHONE = `SELECT id FROM customers
   WHERE garage_id = $1 AND phone = ANY ($2) AND NOT is_phone_unconfirmed`;
@@ -44,7 +44,7 @@ export function insertMissingCustomers(
   customers: ImportedCustomer[],
 ): Promise<{ phone: string }[]> {
   return client.queryRows(
-    `INSERT INTO customers (garage_id, name, phone, email, address, is_sms_refused, search_text)
+    `INSERT INTO customers (garage_id, id, name, phone, email, address, is_sms_refused, search_text)
      SELECT $1, * FROM ${INPUT}
      ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING
      RETURNING phone`,

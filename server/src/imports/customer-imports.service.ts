@@ -24,7 +24,7 @@ import {
 import { type CustomerFile, type CustomerRecord, openCustomerFile } from './customer-parser.js';
 import type { GarageImportQuery, ImportResult } from './imports.schemas.js';
 
-const READ_AHEAD_BATCH_COUNT = 4;
+const READ_AHEAD_BATCH_COUNT = 2;
 const MIN_ANALYZE_ROW_COUNT = 1000;
 
 type CreatedCounts = Pick<ImportResult, 'createdCount' | 'createdVehicleCount'>;
@@ -65,12 +65,10 @@ async function insertMissingRecords(
     for (const { phone } of await insertMissingCustomers(client, garageId, customers)) {
       createdPhones.add(phone);
     }
-    createdVehicleCount += await insertMissingVehicles(
-      client,
-      garageId,
-      listVehicles(records),
-      now,
+    const vehicles = listVehicles(records).map((vehicle) =>
+      createdPhones.has(vehicle.phone) ? vehicle : { ...vehicle, customerId: null },
     );
+    createdVehicleCount += await insertMissingVehicles(client, garageId, vehicles, now);
     if (!hasRefreshedStatistics && createdVehicleCount >= MIN_ANALYZE_ROW_COUNT) {
       await refreshPlannerStatistics(client);
       hasRefreshedStatistics = true;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { parsePhone } from '../common/phone.js';
 import { phoneInputSchema } from '../common/schemas.js';
 import { normalizeSearchText } from '../common/search-text.js';
+import { generateUuidV7 } from '../common/uuid-v7.js';
 import type { ImportedCustomer } from '../customers/customer-imports.repository.js';
 import { createSearchText } from '../customers/customers.repository.js';
 import { customerInputSchema } from '../customers/customers.schemas.js';
@@ -120,10 +121,12 @@ export async function openCustomerFile(
         mergedCustomers.add(customer);
       } else {
         const searchText = createSearchText(name, phone);
-        customer = { name, phone, email, address, isSmsRefused, searchText };
+        customer = { id: generateUuidV7(), name, phone, email, address, isSmsRefused, searchText };
         customersByPhone.set(phone, customer);
       }
       const importedVehicle = vehicle && {
+        id: generateUuidV7(),
+        customerId: customer.id,
         phone,
         searchText: normalizeSearchText(vehicle.plate),
         ...vehicle,

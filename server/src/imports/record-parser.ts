@@ -14,9 +14,9 @@ import {
 import { findShiftedRows } from './row-alignment.js';
 import type { SheetRow } from './spreadsheet-reader.js';
 
-export const BATCH_ROW_COUNT = 2000;
+export const BATCH_ROW_COUNT = 1000;
 /** The event loop runs after this many rows, so that other requests and queries proceed. */
-const YIELD_ROW_COUNT = 25;
+const YIELD_ROW_COUNT = 10;
 const MAX_EXCERPT_LENGTH = 60;
 
 export type FileReport = Omit<

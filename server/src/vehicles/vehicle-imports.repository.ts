@@ -1,18 +1,17 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { NewVehicle } from './vehicles.schemas.js';
 
-/** `phone` identifies the garage's customer. */
-export type ImportedVehicle = NewVehicle & { phone: string; searchText: string };
+export interface ImportedVehicle extends NewVehicle {
+  id: string;
+  /** Null selects the garage's existing customer with `phone`. */
+  customerId: string | null;
+  phone: string;
+  searchText: string;
+}
 
-/** LIMIT forces one index lookup per row, in place of a scan of the garage for each batch. */
-const FROM_INPUT = `
-  FROM json_to_recordset($2) AS input (phone text, plate text, "searchText" text, make text,
-    model text, year integer, vin text, odometer integer, "odometerUnit" text)
-  CROSS JOIN LATERAL (
-    SELECT id AS customer_id FROM customers
-    WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed
-    LIMIT 1
-  ) AS customer`;
+/** One index lookup per input row. A join would scan the garage for each batch. */
+const CUSTOMER_ID_BY_PHONE = `(SELECT id FROM customers
+  WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed)`;
 
 export function countExistingVehicles(
   client: DatabaseClient,
@@ -20,8 +19,11 @@ export function countExistingVehicles(
   vehicles: ImportedVehicle[],
 ): Promise<number> {
   return client.executeStatement(
-    `SELECT ${FROM_INPUT}
-     JOIN vehicles ON garage_customer_id = customer_id AND vehicles.plate = input.plate`,
+    `SELECT FROM json_to_recordset($2) AS input (phone text, plate text), LATERAL (
+       SELECT FROM vehicles
+       WHERE garage_customer_id = ${CUSTOMER_ID_BY_PHONE} AND plate = input.plate
+       LIMIT 1
+     ) AS vehicle`,
     [garageId, JSON.stringify(vehicles.map(({ phone, plate }) => ({ phone, plate })))],
   );
 }
@@ -34,19 +36,24 @@ export function insertMissingVehicles(
   now: Date,
 ): Promise<number> {
   return client.executeStatement(
-    `WITH candidates AS (SELECT generate_uuid_v7() AS id, * ${FROM_INPUT}),
+    `WITH input AS (
+       SELECT * FROM json_to_recordset($2) AS (id uuid, "customerId" uuid, phone text, plate text,
+         "searchText" text, make text, model text, year integer, vin text, odometer integer,
+         "odometerUnit" text)
+     ),
      inserted AS (
        INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
          year, vin, odometer_unit)
-       SELECT id, $1, customer_id, plate, "searchText", make, model, year, vin, "odometerUnit"
-       FROM candidates
+       SELECT id, $1::uuid, coalesce("customerId", ${CUSTOMER_ID_BY_PHONE}), plate, "searchText",
+         make, model, year, vin, "odometerUnit"
+       FROM input
        ON CONFLICT (garage_customer_id, plate) DO NOTHING
        RETURNING id
      ),
      readings AS (
        INSERT INTO odometer_readings (vehicle_id, read_at, value, unit)
        SELECT id, $3, odometer, "odometerUnit"
-       FROM inserted JOIN candidates USING (id)
+       FROM inserted JOIN input USING (id)
        WHERE odometer IS NOT NULL
      )
      SELECT FROM inserted`,
