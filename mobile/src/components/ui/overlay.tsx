@@ -1,9 +1,10 @@
 import { Portal } from '@gorhom/portal';
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { colors, spacing } from '@/constants/theme';
 import { useIsTopOverlay } from './overlay-stack';
 
@@ -12,6 +13,16 @@ interface OverlayProps {
   position: 'center' | 'flex-end';
   onClose: () => void;
   children: ReactNode;
+}
+
+/** Absorbs the second tap of a double tap, which would otherwise close or confirm the overlay. */
+function DoubleTapGuard(): ReactElement | null {
+  const [isActive, setIsActive] = useState(true);
+  useEffect(() => {
+    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
+    return () => clearTimeout(timer);
+  }, []);
+  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 /**
@@ -63,6 +74,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         >
           {children}
         </KeyboardAvoidingView>
+        <DoubleTapGuard />
       </View>
     </Portal>
   );

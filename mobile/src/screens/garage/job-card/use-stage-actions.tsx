@@ -2,14 +2,12 @@ import { type ReactElement, useState } from 'react';
 import { ApiError } from '@/api/api-error';
 import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { showSuccessToast } from '@/lib/toasts';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { DeliverJobSheet } from './deliver-job-sheet';
 import { type StageMoveDraft, StageNoteSheet } from './stage-note-sheet';
-
-/** The button stays busy this long, so that a double tap cannot start the next action. */
-const DOUBLE_TAP_INTERVAL_MS = 400;
 
 export interface StageActions {
   /** True from an immediate move until `DOUBLE_TAP_INTERVAL_MS` after it. */
