@@ -37,6 +37,15 @@ it('shows a job to the owner who confirms the phone afterwards', async () => {
   expect(await listAllItems(newUser, '/me/jobs')).toMatchObject([{ id: job.id }]);
 });
 
+it("identifies a job's vehicle after the owner has changed its plate", async () => {
+  const vehicle = await createOwnVehicle(owner);
+  await createOwnerJob(admin, owner);
+
+  await owner.patch(`/me/vehicles/${vehicle.id}`).send({ plate: 'NEW123' });
+
+  expect(await listAllItems(owner, '/me/jobs')).toMatchObject([{ ownerVehicleId: vehicle.id }]);
+});
+
 it("matches the owner's vehicle by plate", async () => {
   const vehicle = await createOwnVehicle(owner, { plate: 'AB12CD' });
 

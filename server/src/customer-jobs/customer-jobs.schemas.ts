@@ -13,7 +13,11 @@ export const ownJobQuerySchema = createPageQuerySchema(
 export type OwnJobQuery = z.output<typeof ownJobQuerySchema>;
 
 export const customerJobSummarySchema = jobProgressSchema
-  .extend({ garageName: z.string(), pendingEstimateTotal: z.number().nullable() })
+  .extend({
+    garageName: z.string(),
+    pendingEstimateTotal: z.number().nullable(),
+    ownerVehicleId: idSchema.nullable(),
+  })
   .meta({ id: 'CustomerJobSummary' });
 export type CustomerJobSummary = z.output<typeof customerJobSummarySchema>;
 

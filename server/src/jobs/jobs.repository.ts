@@ -17,6 +17,7 @@ export interface JobRow extends Omit<JobSummary, 'total'> {
   customerPhone: string;
   /** The account that follows the job through its linked vehicle. */
   ownerUserId: string | null;
+  ownerVehicleId: string | null;
   trackingToken: string;
 }
 
@@ -39,7 +40,7 @@ export const SELECT_JOB_ROWS = `
     jobs.customer_id, jobs.vehicle_id, jobs.booking_id, jobs.mechanic_id, jobs.odometer_in,
     jobs.odometer_unit, jobs.complaint, jobs.stage, jobs.is_open, jobs.is_waiting_for_parts,
     jobs.tracking_token, jobs.promised_at, jobs.created_at, jobs.stage_changed_at, jobs.delivered_at,
-    ${VEHICLE_SUMMARY_JSON} AS vehicle,
+    ${VEHICLE_SUMMARY_JSON} AS vehicle, vehicles.linked_vehicle_id AS owner_vehicle_id,
     customers.name AS customer_name, customers.phone AS customer_phone,
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,

@@ -13,7 +13,7 @@ import { STAGE_APPEARANCE } from '@/constants/stages';
 export function OpenJobsCard({ vehicle }: { vehicle: Vehicle }): ReactElement | null {
   const navigation = useNavigation();
   const { data: openJobs = [] } = useOwnJobs({ isOpen: 'true' });
-  const jobs = openJobs.filter((job) => job.vehicle.plate === vehicle.plate);
+  const jobs = openJobs.filter((job) => job.ownerVehicleId === vehicle.id);
   if (jobs.length === 0) {
     return null;
   }

@@ -28,7 +28,7 @@ export function VehiclesScreen(): ReactElement {
         renderItem={(vehicle) => (
           <VehicleCard
             vehicle={vehicle}
-            openJob={openJobs?.find((job) => job.vehicle.plate === vehicle.plate)}
+            openJob={openJobs?.find((job) => job.ownerVehicleId === vehicle.id)}
             nextReminder={reminders?.find((reminder) => reminder.vehicleId === vehicle.id)}
           />
         )}
