@@ -6,6 +6,7 @@ import { createOwnerJob, getTrackingToken, reloadJob } from './factories/jobs.js
 import { sendOwnerMessage, sendStaffMessage } from './factories/messages.js';
 import { confirmPhone, createOwner, generatePhone } from './factories/users.js';
 import { listAllItems, readBody } from './support/api-client.js';
+import { interruptRequest } from './support/concurrent-requests.js';
 import { useTestServer } from './support/test-server.js';
 
 const server = useTestServer();
@@ -55,6 +56,14 @@ it('shows the job to the account of the new number', async () => {
   await correctPhone();
 
   expect(await listAllItems(newOwner, '/me/jobs')).toMatchObject([{ id: job.id }]);
+});
+
+it('refuses a message that the previous account sends during the correction', async () => {
+  const request = previousOwner.post(`/me/jobs/${job.id}/messages`).send({ text: 'Not my car' });
+
+  const response = await interruptRequest(server, request, correctPhone, 'rate_limits');
+
+  expect(response.status).toBe(404);
 });
 
 describe('the earlier messages', () => {

@@ -3,7 +3,7 @@ import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
@@ -69,7 +69,7 @@ export class MessagesService {
     { text }: MessageInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<ThreadMessage> {
-    const { id: jobId, garageId } = await requireJob(this.database, access);
+    const { id: jobId, garageId, trackingToken } = await requireJob(this.database, access);
     const sender = getParty(access);
     if (sender === 'customer') {
       await this.rateLimitsService.enforceLimit(CUSTOMER_LIMIT, jobId, 'MESSAGE_LIMIT');
@@ -77,6 +77,10 @@ export class MessagesService {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       await lockOpenGarage(client, garageId);
       const job = await lockJobById(client, jobId);
+      // A phone correction replaces the token, and may have ended the sender's access.
+      if (sender === 'customer' && job.trackingToken !== trackingToken) {
+        throw new ApiError('NOT_FOUND', 'Job not found');
+      }
       const staffName = 'staff' in access ? access.staff.name : null;
       const now = this.clock.getCurrentTime();
       const message = await insertMessage(client, { jobId, sender, staffName, text }, now);

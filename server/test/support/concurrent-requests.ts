@@ -13,11 +13,11 @@ function waitForBlockedQueries(database, expectedCount) {
   );
 }
 
-/** Runs `action` while `request` is blocked on writing a stage event, and returns the response. */
-export async function interruptRequest({ database }, request, action) {
+/** Runs `action` while `request` is blocked on writing to `tableName`, and returns the response. */
+export async function interruptRequest({ database }, request, action, tableName = 'stage_events') {
   let responsePromise;
   await database.runTransaction(async (client) => {
-    await client.executeStatement('LOCK stage_events IN EXCLUSIVE MODE');
+    await client.executeStatement(`LOCK ${tableName} IN EXCLUSIVE MODE`);
     responsePromise = Promise.resolve(request);
     await waitForBlockedQueries(database, 1);
     await action();
