@@ -10,13 +10,13 @@ function rejectInvalidImage(): never {
   throw new ApiError('INVALID_IMAGE', 'file is not a complete JPEG, PNG or WebP image');
 }
 
-/** sharp omits all metadata, EXIF included, from its output. */
+/** sharp omits all metadata, EXIF included. Optimised Huffman tables would double the duration. */
 function encodeVariant(content: Buffer, variant: MediaVariant): Promise<Buffer> {
   const edgePixels = MAX_EDGE_PIXELS_BY_VARIANT[variant];
   return sharp(content, { autoOrient: true })
     .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
     .flatten({ background: 'white' })
-    .jpeg()
+    .jpeg({ optimiseCoding: false })
     .toBuffer()
     .catch(rejectInvalidImage);
 }
@@ -39,6 +39,9 @@ export async function createImageVariants(content: Buffer): Promise<Record<Media
       `file has ${width} x ${height} pixels; the limit is 50 megapixels`,
     );
   }
-  const full = await encodeVariant(content, 'full');
-  return { full, thumbnail: await encodeVariant(full, 'thumbnail') };
+  const [full, thumbnail] = await Promise.all([
+    encodeVariant(content, 'full'),
+    encodeVariant(content, 'thumbnail'),
+  ]);
+  return { full, thumbnail };
 }

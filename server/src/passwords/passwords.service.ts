@@ -83,12 +83,10 @@ export class PasswordsService implements OnModuleInit {
 
   async changePassword(session: Session, input: PasswordChangeInput): Promise<void> {
     const { userId } = session;
-    const credentials = await this.authService.requirePassword(
-      userId,
-      input.currentPassword,
-      'currentPassword',
-    );
-    const passwordHash = await hashPassword(input.newPassword);
+    const [credentials, passwordHash] = await Promise.all([
+      this.authService.requirePassword(userId, input.currentPassword, 'currentPassword'),
+      hashPassword(input.newPassword),
+    ]);
     await this.database.runTransaction(async (client) => {
       if (!(await lockCredentials(client, credentials))) {
         throw new FieldError('WRONG_PASSWORD', 'currentPassword', 'The password has changed');
