@@ -62,6 +62,7 @@ export function prepareWorkbook(content: Buffer): ArrayBuffer {
     const xml = wrapInBuffer(bytes).toString();
     entries[name] = Buffer.from(xml.replaceAll(ERROR_TYPE_ATTRIBUTE, ' t="str"'));
   }
-  // Uncompressed, so that the parser does not inflate the entries a second time.
-  return zipSync(entries, { level: 0 }).buffer;
+  const archive =
+    sheetsWithErrors.length > 0 ? zipSync(entries, { level: 0 }) : new Uint8Array(content);
+  return archive.buffer;
 }
