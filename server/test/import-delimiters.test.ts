@@ -37,8 +37,9 @@ it.each([
   expect((await previewLines(lines)).problems).toMatchObject([{ line: 2, cause: 'extra_cells' }]);
 });
 
-it('rejects every row when a decimal comma can have shifted each', async () => {
-  const result = await previewLines([HEADER, 'A,Bulb,,4,2,50,', 'B,Fuse,,1,0,40,']);
-
-  expect(result.rejectedRowCount).toBe(2);
+it.each([
+  ['a decimal comma', [HEADER, 'A,Bulb,,4,2,50,', 'B,Fuse,,1,0,40,']],
+  ['a comma in text', ['SKU,Name,Bin', 'A,Pad set,front,', 'B,Pad set,rear,']],
+])('rejects every row when %s can have shifted each', async (_description, lines) => {
+  expect((await previewLines(lines)).rejectedRowCount).toBe(2);
 });

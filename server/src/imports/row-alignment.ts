@@ -30,25 +30,32 @@ function hasSplitValue(row: SheetRow): boolean {
   return row.hasSpaceAfterDelimiter || hasSplitNumber(row);
 }
 
-/** True when two cells could be one text, such as `Berg,Tom`. */
-function hasAdjacentWords({ indexesByField }: ImportTable, row: SheetRow): boolean {
+/** Returns the index of the last two cells that could be one text, such as `Berg,Tom`, or -1. */
+function findLastWordPair({ indexesByField }: ImportTable, row: SheetRow): number {
   const identifierIndexes = IDENTIFIER_FIELDS.flatMap((field) => indexesByField.get(field) ?? []);
-  return listAdjacentPairs(row).some(
+  return listAdjacentPairs(row).findLastIndex(
     (pair, index) =>
       !identifierIndexes.includes(index) &&
       pair.every((text) => /\p{L}/u.test(text) && !text.includes('@')),
   );
 }
 
+/** No later cell of such a row can reveal a shift by being invalid for its column. */
+function endsWithWordPair(table: ImportTable, row: SheetRow): boolean {
+  return findLastWordPair(table, row) === getUsedCellCount(row.cells) - 2;
+}
+
 /**
  * Returns the cell count that the file's writer gives each row, including trailing delimiters. A
- * count above the header's needs several rows, of which one has no split value.
+ * count above the header's needs several rows, of which one shows no sign of a split value.
  */
-function findRegularCellCount({ headers }: ImportTable, rows: SheetRow[]): number | undefined {
+function findRegularCellCount(table: ImportTable, rows: SheetRow[]): number | undefined {
   const cellCount = rows.reduce((minimum, { cells }) => Math.min(minimum, cells.length), Infinity);
   const shortestRows = rows.filter(({ cells }) => cells.length === cellCount);
   const isRegular =
-    cellCount <= headers.length || (shortestRows.length > 1 && !shortestRows.every(hasSplitValue));
+    cellCount <= table.headers.length ||
+    (shortestRows.length > 1 &&
+      !shortestRows.every((row) => hasSplitValue(row) || endsWithWordPair(table, row)));
   return isRegular ? cellCount : undefined;
 }
 
@@ -67,7 +74,8 @@ export function findShiftedRows(table: ImportTable): Set<SheetRow> {
       return usedCellCount > table.headers.length || hasSplitValue(row);
     }
     return (
-      row.cells.length !== regularCellCount && (hasSplitValue(row) || hasAdjacentWords(table, row))
+      row.cells.length !== regularCellCount &&
+      (hasSplitValue(row) || findLastWordPair(table, row) >= 0)
     );
   }
 
