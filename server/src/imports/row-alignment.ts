@@ -31,7 +31,7 @@ function hasSplitValue(row: SheetRow): boolean {
 }
 
 /** Returns the index of the last two cells that could be one text, such as `Berg,Tom`, or -1. */
-function findLastWordPair({ indexesByField }: ImportTable, row: SheetRow): number {
+function findLastWordPairIndex({ indexesByField }: ImportTable, row: SheetRow): number {
   const identifierIndexes = IDENTIFIER_FIELDS.flatMap((field) => indexesByField.get(field) ?? []);
   return listAdjacentPairs(row).findLastIndex(
     (pair, index) =>
@@ -42,7 +42,7 @@ function findLastWordPair({ indexesByField }: ImportTable, row: SheetRow): numbe
 
 /** No later cell of such a row can reveal a shift by being invalid for its column. */
 function endsWithWordPair(table: ImportTable, row: SheetRow): boolean {
-  return findLastWordPair(table, row) === getUsedCellCount(row.cells) - 2;
+  return findLastWordPairIndex(table, row) === getUsedCellCount(row.cells) - 2;
 }
 
 /**
@@ -75,7 +75,7 @@ export function findShiftedRows(table: ImportTable): Set<SheetRow> {
     }
     return (
       row.cells.length !== regularCellCount &&
-      (hasSplitValue(row) || findLastWordPair(table, row) >= 0)
+      (hasSplitValue(row) || findLastWordPairIndex(table, row) >= 0)
     );
   }
 
