@@ -5,13 +5,14 @@ import { workerLogger } from '../tasks/worker-logger.js';
 
 const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
 
-/** Applies the pending migrations of the task queue and of the application. */
-export async function migrateSchema(databaseUrl: string): Promise<void> {
+/** Applies the task queue's pending migrations, and at most `maxCount` of the application's. */
+export async function migrateSchema(databaseUrl: string, maxCount = Infinity): Promise<void> {
   await runMigrations({ connectionString: databaseUrl, logger: workerLogger });
   await runner({
     databaseUrl,
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
+    count: maxCount,
     migrationsTable: 'migrations',
     singleTransaction: true,
     logger: { info: () => undefined, warn: console.warn, error: console.error },
