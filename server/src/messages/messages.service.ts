@@ -3,14 +3,18 @@ import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { type RateLimit, RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
-import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
 import { lockOpenGarage } from '../garages/garages.repository.js';
-import { findJob, getJob, type JobRow, lockJobById } from '../jobs/jobs.repository.js';
+import { findJob, type JobRow, lockJob } from '../jobs/jobs.repository.js';
+import {
+  type CustomerAccess,
+  lockCustomerJob,
+  requireCustomerJob,
+} from '../tracking/customer-access.js';
 import { MessageNotifier } from './message-notifier.service.js';
 import {
   insertMessage,
@@ -28,24 +32,22 @@ import type {
 
 const CUSTOMER_LIMIT: RateLimit = { name: 'customer messages', maxHitCount: 30, windowMinutes: 60 };
 
-/** A staff member, a signed-in owner, or the holder of an already resolved tracking token. */
-type ThreadAccess =
-  | { jobId: string; staff: Staff }
-  | { jobId: string; ownerUserId: string }
-  | { trackedJobId: string };
+type ThreadAccess = { jobId: string; staff: Staff } | CustomerAccess;
 
 function getParty(access: ThreadAccess): ThreadParty {
   return 'staff' in access ? 'staff' : 'customer';
 }
 
 async function requireJob(client: DatabaseClient, access: ThreadAccess): Promise<JobRow> {
-  if ('staff' in access) {
-    return requireFound(await findJob(client, access.staff.locationIds, access.jobId), 'Job');
-  }
-  if ('ownerUserId' in access) {
-    return requireFound(await findOwnJob(client, access.ownerUserId, access.jobId), 'Job');
-  }
-  return getJob(client, access.trackedJobId);
+  return 'staff' in access
+    ? requireFound(await findJob(client, access.staff.locationIds, access.jobId), 'Job')
+    : requireCustomerJob(client, access);
+}
+
+async function lockThreadJob(client: DatabaseClient, access: ThreadAccess): Promise<JobRow> {
+  return 'staff' in access
+    ? requireFound(await lockJob(client, access.staff.locationIds, access.jobId), 'Job')
+    : lockCustomerJob(client, access);
 }
 
 @Injectable()
@@ -69,18 +71,14 @@ export class MessagesService {
     { text }: MessageInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<ThreadMessage> {
-    const { id: jobId, garageId, trackingToken } = await requireJob(this.database, access);
+    const { id: jobId, garageId } = await requireJob(this.database, access);
     const sender = getParty(access);
     if (sender === 'customer') {
       await this.rateLimitsService.enforceLimit(CUSTOMER_LIMIT, jobId, 'MESSAGE_LIMIT');
     }
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       await lockOpenGarage(client, garageId);
-      const job = await lockJobById(client, jobId);
-      // A phone correction replaces the token, and may have ended the sender's access.
-      if (sender === 'customer' && job.trackingToken !== trackingToken) {
-        throw new ApiError('NOT_FOUND', 'Job not found');
-      }
+      const job = await lockThreadJob(client, access);
       const staffName = 'staff' in access ? access.staff.name : null;
       const now = this.clock.getCurrentTime();
       const message = await insertMessage(client, { jobId, sender, staffName, text }, now);
@@ -96,11 +94,10 @@ export class MessagesService {
 
   markMessagesRead(access: ThreadAccess, { lastMessageId }: MessageReceipt): Promise<void> {
     return this.database.runTransaction(async (client) => {
-      const { id: jobId } = await requireJob(client, access);
-      const job = await lockJobById(client, jobId);
+      const job = await lockThreadJob(client, access);
       const reader = getParty(access);
-      if ((await markMessagesRead(client, jobId, reader, lastMessageId)) > 0) {
-        await this.messageNotifier.markNotificationsRead(client, jobId, reader);
+      if ((await markMessagesRead(client, job.id, reader, lastMessageId)) > 0) {
+        await this.messageNotifier.markNotificationsRead(client, job.id, reader);
         await publishThreadChange(client, job);
       }
     });

@@ -3,7 +3,8 @@ import { Audience } from '../common/access/decorators.js';
 import { Returns, ReturnsCreated, ReturnsNoContent } from '../common/decorators.js';
 import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import type { Page } from '../common/pagination.js';
-import { TrackedJobId } from '../tracking/tracked-job-id.js';
+import type { TrackingAccess } from '../tracking/customer-access.js';
+import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
 import {
   type MessageInput,
   messageInputSchema,
@@ -25,30 +26,30 @@ export class TrackedMessagesController {
   @Audience('public')
   @Returns(messagePageSchema)
   listTrackedMessages(
-    @TrackedJobId() trackedJobId: string,
+    @TrackedJobAccess() access: TrackingAccess,
     @Query({ schema: messageQuerySchema }) query: MessageQuery,
   ): Promise<Page<ThreadMessage>> {
-    return this.messagesService.listMessages({ trackedJobId }, query);
+    return this.messagesService.listMessages(access, query);
   }
 
   @Post()
   @Audience('public')
   @ReturnsCreated(messageSchema)
   sendTrackedMessage(
-    @TrackedJobId() trackedJobId: string,
+    @TrackedJobAccess() access: TrackingAccess,
     @Body({ schema: messageInputSchema }) input: MessageInput,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<ThreadMessage> {
-    return this.messagesService.sendMessage({ trackedJobId }, input, idempotencyKey);
+    return this.messagesService.sendMessage(access, input, idempotencyKey);
   }
 
   @Post('read')
   @Audience('public')
   @ReturnsNoContent()
   markTrackedMessagesRead(
-    @TrackedJobId() trackedJobId: string,
+    @TrackedJobAccess() access: TrackingAccess,
     @Body({ schema: messageReceiptSchema }) receipt: MessageReceipt,
   ): Promise<void> {
-    return this.messagesService.markMessagesRead({ trackedJobId }, receipt);
+    return this.messagesService.markMessagesRead(access, receipt);
   }
 }

@@ -3,7 +3,8 @@ import { Audience, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
-import { TrackedJobId } from '../tracking/tracked-job-id.js';
+import type { TrackingAccess } from '../tracking/customer-access.js';
+import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
 import {
   type Review,
   type ReviewInput,
@@ -32,22 +33,22 @@ export class ReviewsController {
   @Audience('user')
   @ReturnsCreated(reviewSchema)
   reviewOwnJob(
-    @CurrentUserId() userId: string,
+    @CurrentUserId() ownerUserId: string,
     @IdParam() jobId: string,
     @Body({ schema: reviewInputSchema }) input: ReviewInput,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Review> {
-    return this.reviewsService.reviewOwnJob(userId, jobId, input, idempotencyKey);
+    return this.reviewsService.reviewJob({ jobId, ownerUserId }, input, idempotencyKey);
   }
 
   @Post('tracking/:token/review')
   @Audience('public')
   @ReturnsCreated(reviewSchema)
   reviewTrackedJob(
-    @TrackedJobId() jobId: string,
+    @TrackedJobAccess() access: TrackingAccess,
     @Body({ schema: reviewInputSchema }) input: ReviewInput,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Review> {
-    return this.reviewsService.reviewJob(jobId, input, idempotencyKey);
+    return this.reviewsService.reviewJob(access, input, idempotencyKey);
   }
 }

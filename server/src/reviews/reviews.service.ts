@@ -5,9 +5,9 @@ import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
-import { lockJobById, publishJobChange } from '../jobs/jobs.repository.js';
+import { publishJobChange } from '../jobs/jobs.repository.js';
 import { listLocationsById } from '../locations/locations.repository.js';
+import { type CustomerAccess, lockCustomerJob } from '../tracking/customer-access.js';
 import { insertReview, listReviews } from './reviews.repository.js';
 import type { Review, ReviewInput, ReviewQuery } from './reviews.schemas.js';
 
@@ -25,20 +25,13 @@ export class ReviewsService {
     return createPage(reviews, query.limit, (review) => review.sequenceNumber);
   }
 
-  async reviewOwnJob(
-    userId: string,
-    jobId: string,
+  reviewJob(
+    access: CustomerAccess,
     input: ReviewInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<Review> {
-    const job = requireFound(await findOwnJob(this.database, userId, jobId), 'Job');
-    return this.reviewJob(job.id, input, idempotencyKey);
-  }
-
-  /** The caller has established that the job's customer sent the request. */
-  reviewJob(jobId: string, input: ReviewInput, idempotencyKey: IdempotencyKey): Promise<Review> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
-      const job = await lockJobById(client, jobId);
+      const job = await lockCustomerJob(client, access);
       if (job.stage !== 'delivered') {
         throw new ApiError('JOB_NOT_DELIVERED', `Expected stage delivered, but it is ${job.stage}`);
       }

@@ -1,7 +1,8 @@
 import { Controller, Get, Param, Post } from '@nestjs/common';
 import { Audience, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, Returns } from '../common/decorators.js';
-import { TrackedJobId } from '../tracking/tracked-job-id.js';
+import type { TrackingAccess } from '../tracking/customer-access.js';
+import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
 import {
   type SharedJob,
   sharedJobSchema,
@@ -19,17 +20,17 @@ export class ShareLinksController {
   @Audience('user')
   @Returns(shareLinkSchema)
   createOwnShareLink(
-    @CurrentUserId() userId: string,
+    @CurrentUserId() ownerUserId: string,
     @IdParam() jobId: string,
   ): Promise<ShareLink> {
-    return this.shareLinksService.createOwnShareLink(userId, jobId);
+    return this.shareLinksService.createShareLink({ jobId, ownerUserId });
   }
 
   @Post('tracking/:token/share-link')
   @Audience('public')
   @Returns(shareLinkSchema)
-  createTrackedShareLink(@TrackedJobId() jobId: string): Promise<ShareLink> {
-    return this.shareLinksService.createShareLink(jobId);
+  createTrackedShareLink(@TrackedJobAccess() access: TrackingAccess): Promise<ShareLink> {
+    return this.shareLinksService.createShareLink(access);
   }
 
   @Get('shared-jobs/:token')

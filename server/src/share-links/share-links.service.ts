@@ -3,9 +3,9 @@ import { Config } from '../common/config.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { generateToken } from '../common/tokens.js';
-import { findOwnJob } from '../customer-jobs/customer-jobs.repository.js';
-import { getJob, type JobRow } from '../jobs/jobs.repository.js';
+import type { JobRow } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
+import { type CustomerAccess, lockCustomerJob } from '../tracking/customer-access.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { findJobByShareToken, upsertShareToken } from './share-links.repository.js';
 import type { SharedJob, ShareLink } from './share-links.schemas.js';
@@ -19,16 +19,13 @@ export class ShareLinksService {
     private readonly trackingService: TrackingService,
   ) {}
 
-  async createShareLink(jobId: string): Promise<ShareLink> {
-    const job = await getJob(this.database, jobId);
-    this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
-    const token = await upsertShareToken(this.database, jobId, generateToken());
-    return { url: new URL(`/s/${token}`, this.config.webAppUrl).href };
-  }
-
-  async createOwnShareLink(userId: string, jobId: string): Promise<ShareLink> {
-    requireFound(await findOwnJob(this.database, userId, jobId), 'Job');
-    return this.createShareLink(jobId);
+  createShareLink(access: CustomerAccess): Promise<ShareLink> {
+    return this.database.runTransaction(async (client) => {
+      const job = await lockCustomerJob(client, access);
+      this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
+      const token = await upsertShareToken(client, job.id, generateToken());
+      return { url: new URL(`/s/${token}`, this.config.webAppUrl).href };
+    });
   }
 
   async resolveJob(token: string): Promise<JobRow> {
