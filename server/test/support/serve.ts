@@ -1,5 +1,6 @@
 // Serves the API on a temporary database, for the app's tests and the browser tests.
 // `--demo-data` seeds the database, and serves the demo logins at /dev/logins.
+// `--released-data` migrates the fixture of release 1.0.0, and sets the clock to its recording time.
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
@@ -8,19 +9,27 @@ import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/datab
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demo-data/accounts.js';
 import { seedDemoData } from '../../dev/demo-data/seed-demo-data.js';
 import { migrateDatabase } from '../../src/migrate-database.js';
+import { RELEASED_RECORDS, restoreReleasedData } from '../released-format/restore-released-data.js';
 import { createMediaDirectory } from './media-directory.js';
 
 const hasDemoData = process.argv.includes('--demo-data');
+const hasReleasedData = process.argv.includes('--released-data');
 const databaseName = `baylight_test_${randomUUID()}`;
 const databaseUrl = createDatabaseUrl(databaseName);
 await createDatabase(databaseName);
 const mediaDirectory = await createMediaDirectory();
 try {
+  if (hasReleasedData) {
+    await restoreReleasedData(databaseUrl, mediaDirectory);
+  }
   await migrateDatabase(databaseUrl);
   if (hasDemoData) {
     await seedDemoData(databaseUrl, { mediaDirectory });
   }
-  const { app } = await createDevApp(databaseUrl, { mediaDirectory });
+  const { app, clock } = await createDevApp(databaseUrl, { mediaDirectory });
+  if (hasReleasedData) {
+    clock.setTime(RELEASED_RECORDS.recordedAt);
+  }
   if (hasDemoData) {
     app.use('/dev/logins', (_request, response) =>
       response.json({ accounts: DEMO_ACCOUNTS, password: DEMO_PASSWORD }),
