@@ -40,7 +40,7 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
   if (stage === 'awaiting_approval') {
     await app
       .get(ServicePackagesService)
-      .addJobService(location.mechanic, job.id, plan.repair.serviceId, null);
+      .addJobService(location.mechanic, job.id, plan.repair, null);
     if (plan.finalStage === stage) {
       await app
         .get(LineItemsService)
@@ -49,7 +49,7 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
     await app.get(EstimatesService).sendEstimate(advisor, job.id, {}, null);
   } else if (estimate?.status === 'sent') {
     const response = { status: 'approved', responseChannel: 'phone' } as const;
-    await app.get(EstimateResponsesService).respondAsStaff(advisor, estimate.id, response, null);
+    await app.get(EstimateResponsesService).respondToEstimate(advisor, estimate.id, response, null);
   } else {
     const note = stage === 'cancelled' ? 'Customer will come back next month' : null;
     const move = { stage, expectedStage: job.stage, note, shouldUseRemainingParts: true };
@@ -59,7 +59,7 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
 
 async function invoiceJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
   const invoicingService = app.get(InvoicingService);
-  const invoice = await invoicingService.createInvoice(advisor, job.id, null);
+  const invoice = await invoicingService.createInvoice(advisor, job.id, {}, null);
   if (isPaid) {
     const payment = { kind: 'payment', method: 'card', amount: invoice.total } as const;
     await invoicingService.recordPayment(advisor, invoice.id, payment, null);

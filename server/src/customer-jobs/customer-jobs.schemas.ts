@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../common/schemas.js';
-import { estimateSchema } from '../estimates/estimates.schemas.js';
+import { estimateSchema, pricedWorkSchema } from '../estimates/estimates.schemas.js';
 import { inspectionReportSchema } from '../inspections/inspections.schemas.js';
 import { jobPhotoSchema } from '../job-photos/job-photos.schemas.js';
 import { jobProgressSchema, stageSchema } from '../jobs/jobs.schemas.js';
@@ -30,6 +30,7 @@ export const customerJobSchema = customerJobSummarySchema
     locationAddress: z.string(),
     locationPhone: z.string().nullable(),
     mechanicFirstName: z.string().nullable(),
+    approvedWork: pricedWorkSchema.nullable().describe('The work that is approved now'),
     estimates: z.array(estimateSchema).describe('Newest first'),
     photos: z.array(jobPhotoSchema).describe('Shared photos, newest first'),
     inspection: inspectionReportSchema,

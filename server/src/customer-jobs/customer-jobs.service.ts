@@ -3,7 +3,8 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { listEstimates } from '../estimates/estimates.repository.js';
+import { priceApprovedWork } from '../estimates/estimate-rules.js';
+import { getJobWork } from '../estimates/job-work.repository.js';
 import { createInspectionReport } from '../inspections/inspection-rules.js';
 import { getInspection } from '../inspections/inspections.repository.js';
 import { listJobPhotos } from '../job-photos/job-photos.repository.js';
@@ -38,13 +39,15 @@ export class CustomerJobsService {
 
   private async loadCustomerJob(client: DatabaseClient, job: JobRow): Promise<CustomerJob> {
     const events = await listStageEvents(client, job.id);
-    const estimates = await listEstimates(client, job.id);
+    const work = await getJobWork(client, job);
+    const { estimates } = work;
     const photos = (await listJobPhotos(client, job.id)).map((photo) =>
       this.photoFilesService.signCustomerPhoto(job.trackingToken, photo),
     );
     return {
       ...job,
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
+      approvedWork: priceApprovedWork(work),
       estimates,
       photos: photos.filter((photo) => photo.isShared && photo.inspectionItemName === null),
       inspection: createInspectionReport(await getInspection(client, job.id), photos, estimates),

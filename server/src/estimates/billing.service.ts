@@ -1,41 +1,65 @@
 import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError } from '../common/errors/api-error.js';
 import {
-  calculateTotals,
+  calculateLineTotal,
   type PricedLine,
   pricedLineSchema,
   type Totals,
 } from '../common/money.js';
+import type { InvoiceInput } from '../invoices/invoices.schemas.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
-import { exceedsApprovedTotal, listBillableLines } from './estimate-rules.js';
-import { getJobPricing, retractPendingEstimate } from './estimates.repository.js';
+import { listUnapprovedLines } from './approval-rules.js';
+import { priceApprovedWork, priceWork } from './estimate-rules.js';
+import { retractPendingEstimate } from './estimates.repository.js';
 import { rejectInvoicedJob } from './job-guards.js';
+import { getJobWork } from './job-work.repository.js';
+import { validateExpectedTotal } from './limit-rules.js';
+import { declineLine, isUnapproved, transformLines } from './line-rules.js';
+import { WorkWriter } from './work-writer.service.js';
+
+/** A capped discount is billed as one amount, so that `qty` times `unitPrice` is always `total`. */
+function createInvoiceLine(line: PricedLine): PricedLine {
+  const isCapped = line.total !== calculateLineTotal(line.qty, line.unitPrice);
+  return pricedLineSchema.parse(isCapped ? { ...line, qty: 1, unitPrice: line.total } : line);
+}
 
 @Injectable()
 export class BillingService {
-  /** Returns what an invoice may bill, and withdraws an unanswered estimate. `job` must be locked. */
+  constructor(private readonly workWriter: WorkWriter) {}
+
+  /** Returns what an invoice bills, and declines the work that it omits. `job` must be locked. */
   async prepareBilling(
     client: DatabaseClient,
+    staff: Staff,
     job: JobRow,
+    { shouldOmitUnapprovedLines, expectedJobTotal }: InvoiceInput,
   ): Promise<{ lines: PricedLine[]; totals: Totals }> {
     rejectInvoicedJob(job);
-    const pricing = await getJobPricing(client, job);
-    const lines = listBillableLines(pricing.lineItems).map((line) => pricedLineSchema.parse(line));
-    const totals = calculateTotals(lines, job.taxRatePct);
-    if (lines.length === 0) {
-      throw new ApiError('NO_APPROVED_LINES', `Job ${job.number} has no approved line`);
-    }
-    if (totals.subtotal < 0) {
-      throw new ApiError('NEGATIVE_TOTAL', `The approved subtotal ${totals.subtotal} is negative`);
-    }
-    if (exceedsApprovedTotal(pricing)) {
+    const work = await getJobWork(client, job);
+    const unapprovedCount = listUnapprovedLines(work.lines).length;
+    if (unapprovedCount > 0 && !shouldOmitUnapprovedLines) {
       throw new ApiError(
-        'EXCEEDS_APPROVED_TOTAL',
-        `The total ${totals.total} is above the last approved total`,
+        'UNAPPROVED_LINES',
+        `Job ${job.number} has ${unapprovedCount} unapproved lines. Approve them or set shouldOmitUnapprovedLines.`,
       );
     }
-    await retractPendingEstimate(client, job.id, 'withdrawn');
-    return { lines, totals };
+    validateExpectedTotal(
+      'expectedJobTotal',
+      expectedJobTotal,
+      priceWork(work, isUnapproved).total,
+    );
+    const approvedWork = priceApprovedWork(work);
+    if (!approvedWork) {
+      throw new ApiError('NO_APPROVED_LINES', `Job ${job.number} has no approved line`);
+    }
+    if (unapprovedCount > 0) {
+      const newLines = transformLines(work.lines, isUnapproved, declineLine);
+      await this.workWriter.saveLines(client, staff, work.lines, newLines);
+      await retractPendingEstimate(client, job.id, 'withdrawn');
+      await this.workWriter.resumeStage(client, staff, job, work);
+    }
+    return { lines: approvedWork.lines.map(createInvoiceLine), totals: approvedWork };
   }
 }

@@ -2,19 +2,35 @@ import { Body, Controller, Post } from '@nestjs/common';
 import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns } from '../common/decorators.js';
-import { TrackedJobId } from '../tracking/tracked-job-id.js';
+import type { TrackingAccess } from '../tracking/customer-access.js';
+import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
+import { EstimatePreviewsService } from './estimate-previews.service.js';
 import {
   type ApprovalPreview,
   approvalPreviewSchema,
+  type GroupSelection,
+  groupSelectionSchema,
   type LineSelection,
   lineSelectionSchema,
+  type PricedWork,
+  pricedWorkSchema,
 } from './estimates.schemas.js';
-import { EstimatesService } from './estimates.service.js';
 
 /** These routes change nothing. They use POST because 200 line IDs do not fit in a URL. */
 @Controller()
 export class EstimatePreviewsController {
-  constructor(private readonly estimatesService: EstimatesService) {}
+  constructor(private readonly previewsService: EstimatePreviewsService) {}
+
+  @Post('jobs/:id/estimate/preview')
+  @Audience('staff')
+  @Returns(pricedWorkSchema)
+  previewDirectApproval(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: groupSelectionSchema }) selection: GroupSelection,
+  ): Promise<PricedWork> {
+    return this.previewsService.previewDirectApproval(staff, jobId, selection);
+  }
 
   @Post('estimates/:id/preview')
   @Audience('staff')
@@ -24,7 +40,7 @@ export class EstimatePreviewsController {
     @IdParam() estimateId: string,
     @Body({ schema: lineSelectionSchema }) selection: LineSelection,
   ): Promise<ApprovalPreview> {
-    return this.estimatesService.previewApproval(staff, estimateId, selection);
+    return this.previewsService.previewApproval(staff, estimateId, selection);
   }
 
   @Post('me/estimates/:id/preview')
@@ -35,17 +51,17 @@ export class EstimatePreviewsController {
     @IdParam() estimateId: string,
     @Body({ schema: lineSelectionSchema }) selection: LineSelection,
   ): Promise<ApprovalPreview> {
-    return this.estimatesService.previewApproval({ ownerUserId }, estimateId, selection);
+    return this.previewsService.previewApproval({ ownerUserId }, estimateId, selection);
   }
 
   @Post('tracking/:token/estimates/:id/preview')
   @Audience('public')
   @Returns(approvalPreviewSchema)
   previewTrackedApproval(
-    @TrackedJobId() trackedJobId: string,
+    @TrackedJobAccess() access: TrackingAccess,
     @IdParam() estimateId: string,
     @Body({ schema: lineSelectionSchema }) selection: LineSelection,
   ): Promise<ApprovalPreview> {
-    return this.estimatesService.previewApproval({ trackedJobId }, estimateId, selection);
+    return this.previewsService.previewApproval(access, estimateId, selection);
   }
 }

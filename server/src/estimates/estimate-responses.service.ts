@@ -6,26 +6,42 @@ import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
-import { type JobRow, lockJobById, publishJobChange } from '../jobs/jobs.repository.js';
-import { listStageEvents } from '../jobs/stage-events.repository.js';
+import {
+  fixJobTaxRate,
+  type JobRow,
+  lockJobById,
+  publishJobChange,
+} from '../jobs/jobs.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
-import type { Stage } from '../jobs/stage-rules.js';
+import { isBeforeStage } from '../jobs/stage-rules.js';
 import { listLocationUserIds } from '../staff/staff.repository.js';
-import { listActiveLines, listExcessDiscounts } from './estimate-rules.js';
-import { findEstimate, listEstimates, storeEstimateResponse } from './estimates.repository.js';
-import type { Estimate, EstimateResponse, RecordedResponse } from './estimates.schemas.js';
-import { type EstimateScope, requireEstimateAccess } from './job-guards.js';
-import { listLineItems, replaceLineStatus, updateLineStatus } from './line-items.repository.js';
-import { createPartialApproval } from './partial-approval-rules.js';
+import { answerSentLines, createGroupFilter, createPartialApproval } from './answer-rules.js';
+import { approveLines } from './approval-rules.js';
+import {
+  findPendingEstimate,
+  hasNewWork,
+  priceWork,
+  requirePendingEstimate,
+} from './estimate-rules.js';
+import { findEstimate, insertEstimate, storeEstimateResponse } from './estimates.repository.js';
+import type { DirectApproval, Estimate, EstimateResponse } from './estimates.schemas.js';
+import type { JobWork } from './group-rules.js';
+import { type EstimateScope, lockEditableJob, requireEstimateAccess } from './job-guards.js';
+import { getJobWork } from './job-work.repository.js';
+import { validateExpectedTotal } from './limit-rules.js';
+import { isSent } from './line-rules.js';
+import { type Author, WorkWriter } from './work-writer.service.js';
 
-interface Responder {
-  channel: Estimate['responseChannel'];
-  userId: string | null;
-  /** Absent when the customer answers. */
-  staffName?: string;
-  scope: EstimateScope;
+type Answer = Pick<Estimate, 'status' | 'responseChannel' | 'partialApproval'>;
+
+function getResponseAuthor(job: JobRow, scope: EstimateScope): Author {
+  if ('locationIds' in scope) {
+    return scope;
+  }
+  return { userId: 'ownerUserId' in scope ? scope.ownerUserId : null, name: job.customerName };
 }
 
+/** Records the customer's answers. */
 @Injectable()
 export class EstimateResponsesService {
   constructor(
@@ -33,136 +49,100 @@ export class EstimateResponsesService {
     private readonly idempotencyService: IdempotencyService,
     private readonly jobNotifier: JobNotifier,
     private readonly stageRecorder: StageRecorder,
+    private readonly workWriter: WorkWriter,
   ) {}
 
-  respondAsStaff(
-    staff: Staff,
+  respondToEstimate(
+    scope: EstimateScope,
     estimateId: string,
-    response: RecordedResponse,
+    response: EstimateResponse & Pick<Estimate, 'responseChannel'>,
     idempotencyKey: IdempotencyKey,
-  ): Promise<Estimate> {
-    return this.recordResponse(estimateId, response, idempotencyKey, {
-      channel: response.responseChannel,
-      userId: staff.userId,
-      staffName: staff.name,
-      scope: staff,
-    });
-  }
-
-  respondAsOwner(
-    userId: string,
-    estimateId: string,
-    response: EstimateResponse,
-    idempotencyKey: IdempotencyKey,
-  ): Promise<Estimate> {
-    return this.recordResponse(estimateId, response, idempotencyKey, {
-      channel: 'app',
-      userId,
-      scope: { ownerUserId: userId },
-    });
-  }
-
-  respondByLink(
-    trackedJobId: string,
-    estimateId: string,
-    response: EstimateResponse,
-    idempotencyKey: IdempotencyKey,
-  ): Promise<Estimate> {
-    return this.recordResponse(estimateId, response, idempotencyKey, {
-      channel: 'link',
-      userId: null,
-      scope: { trackedJobId },
-    });
-  }
-
-  private recordResponse(
-    estimateId: string,
-    { status, ...selection }: EstimateResponse,
-    idempotencyKey: IdempotencyKey,
-    responder: Responder,
   ): Promise<Estimate> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
-      const { job, sentEstimate } = await this.lockPendingEstimate(client, estimateId, responder);
-      const partialApproval =
-        status === 'approved' ? createPartialApproval(sentEstimate, selection) : null;
-      const byName = responder.staffName ?? job.customerName;
-      const response = {
-        status,
-        responseChannel: responder.channel,
-        respondedByName: byName,
-        partialApproval,
-      };
-      const estimate = await storeEstimateResponse(
+      const { jobId } = requireFound(await findEstimate(client, estimateId), 'Estimate');
+      const job = await lockJobById(client, jobId);
+      requireEstimateAccess(job, scope);
+      const work = await getJobWork(client, job);
+      const estimate = requirePendingEstimate(work, estimateId);
+      const isApproved = response.status === 'approved';
+      const partialApproval = isApproved ? createPartialApproval(work, estimate, response) : null;
+      const answer = { ...response, partialApproval };
+      const author = getResponseAuthor(job, scope);
+      await this.workWriter.saveLines(
         client,
-        estimateId,
-        response,
-        this.clock.getCurrentTime(),
+        author,
+        work.lines,
+        answerSentLines(work.lines, answer),
       );
-      await updateLineStatus(client, partialApproval?.declinedLineIds ?? [], 'declined');
-      await replaceLineStatus(client, job.id, 'sent', status);
-      await this.declineExcessDiscounts(client, job);
-      const stage =
-        status === 'approved' ? 'in_progress' : await this.findResumedStage(client, job);
-      if (stage && job.stage === 'awaiting_approval') {
-        await this.stageRecorder.recordStageChange(client, job, {
-          stage,
-          byUserId: responder.userId,
-          byName,
-        });
+      if (!isApproved) {
+        await this.workWriter.resumeStage(client, author, job, work);
       }
-      await this.notifyStaff(client, job, estimate, responder);
-      await publishJobChange(client, job);
+      return this.storeAnswer(client, author, job, estimateId, answer);
+    });
+  }
+
+  /** Stores a version together with its approval, and sends the customer no request. */
+  recordDirectApproval(
+    staff: Staff,
+    jobId: string,
+    { responseChannel, expectedTotal, ...selection }: DirectApproval,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Estimate> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const job = await lockEditableJob(client, staff, jobId);
+      const work = await getJobWork(client, job);
+      const isSelected = createGroupFilter(work, selection);
+      const content = priceWork(work, isSelected);
+      validateExpectedTotal('expectedTotal', expectedTotal, content.total);
+      if (!hasNewWork(content)) {
+        throw new ApiError(
+          'NOTHING_TO_APPROVE',
+          `groupIds has no unapproved line of job ${job.number}`,
+        );
+      }
+      const version = { ...content, jobId, note: null, sentByName: staff.name, isNotified: false };
+      const { id } = await insertEstimate(client, version, this.clock.getCurrentTime());
+      const lines = approveLines(work.lines, isSelected);
+      await this.workWriter.saveLines(client, staff, work.lines, lines);
+      await fixJobTaxRate(client, job);
+      const answer = { status: 'approved', responseChannel, partialApproval: null } as const;
+      const estimate = await this.storeAnswer(client, staff, job, id, answer);
+      await this.keepRemainderWaiting(client, { ...work, lines });
       return estimate;
     });
   }
 
-  private async lockPendingEstimate(
-    client: DatabaseClient,
-    estimateId: string,
-    responder: Responder,
-  ): Promise<{ job: JobRow; sentEstimate: Estimate }> {
-    const { jobId, version } = requireFound(await findEstimate(client, estimateId), 'Estimate');
-    const job = await lockJobById(client, jobId);
-    requireEstimateAccess(job, responder.scope);
-    // Read again, because the estimate may have changed while this transaction waited for the lock.
-    const sentEstimate = requireFound(await findEstimate(client, estimateId), 'Estimate');
-    if (sentEstimate.status !== 'sent') {
-      throw new ApiError(
-        'ESTIMATE_NOT_PENDING',
-        `Estimate version ${version} is ${sentEstimate.status}`,
-      );
+  /** The groups of a waiting version that were not approved wait in a new version. */
+  private async keepRemainderWaiting(client: DatabaseClient, work: JobWork): Promise<void> {
+    const estimate = findPendingEstimate(work);
+    const content = priceWork(work, isSent);
+    if (estimate && hasNewWork(content)) {
+      const version = { ...estimate, ...content, isNotified: false };
+      await insertEstimate(client, version, this.clock.getCurrentTime());
     }
-    return { job, sentEstimate };
   }
 
-  private async declineExcessDiscounts(client: DatabaseClient, job: JobRow): Promise<void> {
-    const discounts = listExcessDiscounts(listActiveLines(await listLineItems(client, job.id)));
-    const discountIds = discounts.map((line) => line.id);
-    await updateLineStatus(client, discountIds, 'declined');
-  }
-
-  /** Returns the stage to resume after declined extra work. A declined first estimate has none. */
-  private async findResumedStage(client: DatabaseClient, job: JobRow): Promise<Stage | undefined> {
-    const estimates = await listEstimates(client, job.id);
-    if (!estimates.some((estimate) => estimate.status === 'approved')) {
-      return undefined;
-    }
-    const events = await listStageEvents(client, job.id);
-    return events.find((event) => event.stage !== 'awaiting_approval')?.stage;
-  }
-
-  private async notifyStaff(
+  private async storeAnswer(
     client: DatabaseClient,
+    { userId, name }: Author,
     job: JobRow,
-    { status, partialApproval }: Estimate,
-    responder: Responder,
-  ): Promise<void> {
-    const userIds = (await listLocationUserIds(client, job)).filter(
-      (id) => id !== responder.userId,
-    );
-    await this.jobNotifier.notifyStaff(client, job, userIds, {
+    estimateId: string,
+    answer: Answer,
+  ): Promise<Estimate> {
+    const { status, partialApproval } = answer;
+    const response = { ...answer, respondedByName: name };
+    const now = this.clock.getCurrentTime();
+    const estimate = await storeEstimateResponse(client, estimateId, response, now);
+    if (status === 'approved' && isBeforeStage(job.stage, 'in_progress')) {
+      const change = { stage: 'in_progress', byUserId: userId, byName: name } as const;
+      await this.stageRecorder.recordStageChange(client, job, change);
+    }
+    const staffUserIds = (await listLocationUserIds(client, job)).filter((id) => id !== userId);
+    await this.jobNotifier.notifyStaff(client, job, staffUserIds, {
       kind: `estimate_${status}`,
       text: `${job.customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,
     });
+    await publishJobChange(client, job);
+    return estimate;
   }
 }

@@ -1,90 +1,76 @@
+import { ApiError } from '../common/errors/api-error.js';
+import { calculateTotals, capDiscounts, sumDecimals, sumTotals } from '../common/money.js';
+import { listApprovedLines, listCountedLines, listUnapprovedLines } from './approval-rules.js';
 import {
-  calculateTotals,
-  type PricedLine,
-  pricedLineSchema,
-  sumDecimals,
-  type Totals,
-} from '../common/money.js';
-import type { Estimate } from './estimates.schemas.js';
-import type { LineItem } from './line-items.schemas.js';
+  type Estimate,
+  type EstimateLine,
+  type PricedWork,
+  pricedWorkSchema,
+} from './estimates.schemas.js';
+import { getGroupTitle, type JobWork, listGroupLines } from './group-rules.js';
+import { isUnapproved, type LineRow } from './line-rules.js';
 
-/** A job's lines and estimate versions, the newest version first. */
-export interface JobPricing {
-  lineItems: LineItem[];
-  estimates: Estimate[];
-  taxRatePct: number;
+export function findPendingEstimate({ estimates }: JobWork): Estimate | undefined {
+  return estimates.find(({ status }) => status === 'sent');
 }
 
-export type EstimateContent = Totals &
-  Pick<Estimate, 'version' | 'lines' | 'previouslyApprovedTotal'>;
-
-function isApprovedWork(line: LineItem): boolean {
-  return line.approved && line.kind !== 'discount';
-}
-
-function findApprovedVersion(estimates: Estimate[]): Estimate | undefined {
-  return estimates.find(({ status }) => status === 'approved');
-}
-
-export function listActiveLines(lines: LineItem[]): LineItem[] {
-  return lines.filter((line) => line.status !== 'declined');
-}
-
-export function calculateActiveSubtotal(lines: LineItem[]): number {
-  return sumDecimals(listActiveLines(lines).map((line) => line.total));
-}
-
-/** The approved work with its discounts. Discounts alone are not billable. */
-export function listBillableLines(lines: LineItem[]): LineItem[] {
-  return lines.some(isApprovedWork) ? lines.filter((line) => line.approved) : [];
-}
-
-/** True after a discount was reduced or removed, which raises the total without changing the work. */
-export function exceedsApprovedTotal({ lineItems, estimates, taxRatePct }: JobPricing): boolean {
-  const estimate = findApprovedVersion(estimates);
-  const approvedTotal = (estimate?.partialApproval ?? estimate)?.total ?? 0;
-  return calculateTotals(listBillableLines(lineItems), taxRatePct).total > approvedTotal;
-}
-
-export function canSendEstimate(pricing: JobPricing): boolean {
-  const isPending = pricing.estimates[0]?.status === 'sent';
-  return (
-    pricing.lineItems.some((line) => line.status === 'draft') ||
-    (!isPending && exceedsApprovedTotal(pricing))
-  );
-}
-
-/** The draft, and each discount that was added after new work and so shares that work's answer. */
-export function listLinesToSend({ lineItems, estimates }: JobPricing): LineItem[] {
-  const approvedVersionIds = findApprovedVersion(estimates)?.lines.map((line) => line.id) ?? [];
-  const lines = listActiveLines(lineItems);
-  const newLines = lines.filter((line) => !approvedVersionIds.includes(line.id));
-  const firstWorkIndex = newLines.findIndex((line) => line.kind !== 'discount');
-  const offeredLines = firstWorkIndex === -1 ? [] : newLines.slice(firstWorkIndex);
-  return lines.filter((line) => !line.approved || offeredLines.includes(line));
-}
-
-export function createEstimateContent(pricing: JobPricing): EstimateContent {
-  const { lineItems, estimates, taxRatePct } = pricing;
-  const lines = listActiveLines(lineItems);
-  const approvedLines = exceedsApprovedTotal(pricing) ? [] : listBillableLines(lineItems);
-  return {
-    ...calculateTotals(lines, taxRatePct),
-    version: estimates.length + 1,
-    lines: lines.map((line) => ({
-      ...pricedLineSchema.parse(line),
-      isPreviouslyApproved: approvedLines.includes(line),
-      isOptional: line.isOptional && !line.approved,
-    })),
-    previouslyApprovedTotal: Math.max(0, calculateTotals(approvedLines, taxRatePct).total),
-  };
-}
-
-/** The newest discounts, as many as exceed the work in `lines`. */
-export function listExcessDiscounts(lines: PricedLine[]): PricedLine[] {
-  const discount = lines.findLast((line) => line.kind === 'discount');
-  if (!discount || sumDecimals(lines.map((line) => line.total)) >= 0) {
-    return [];
+export function requirePendingEstimate(work: JobWork, estimateId: string): Estimate {
+  const estimate = findPendingEstimate(work);
+  if (estimate?.id !== estimateId) {
+    throw new ApiError('ESTIMATE_NOT_PENDING', `Estimate ${estimateId} does not have status sent`);
   }
-  return [discount, ...listExcessDiscounts(lines.filter((line) => line !== discount))];
+  return estimate;
+}
+
+export function hasNewWork({ lines }: PricedWork): boolean {
+  return lines.some((line) => !line.isPreviouslyApproved);
+}
+
+/** Prices the approved work together with the unapproved lines that `isIncluded` accepts. */
+export function priceWork(work: JobWork, isIncluded: (line: LineRow) => boolean): PricedWork {
+  const countedLines = listCountedLines(work.lines, isIncluded);
+  const approvedLines = listApprovedLines(work.lines);
+  const lines = capDiscounts(countedLines).map((line): EstimateLine => {
+    const isNew = isUnapproved(line) || !approvedLines.some(({ id }) => id === line.id);
+    const isGroupOptional = work.groups.some(
+      ({ id, isOptional }) => id === line.groupId && isOptional,
+    );
+    return { ...line, isPreviouslyApproved: !isNew, isOptional: isNew && isGroupOptional };
+  });
+  const groups = work.groups
+    .filter(({ id }) => lines.some((line) => line.groupId === id))
+    .map(({ id, title }) => {
+      const groupLines = listGroupLines(lines, id);
+      const subtotal = sumTotals(groupLines);
+      const approvedSubtotal = sumTotals(capDiscounts(listGroupLines(approvedLines, id)));
+      return {
+        id,
+        title: getGroupTitle(title, groupLines),
+        isOptional: groupLines.some((line) => line.isOptional),
+        isPreviouslyApproved: groupLines.every((line) => line.isPreviouslyApproved),
+        subtotal,
+        additionalSubtotal: sumDecimals([subtotal, -approvedSubtotal]),
+      };
+    });
+  const totals = calculateTotals(countedLines, work.taxRatePct);
+  const previouslyApprovedTotal = calculateTotals(approvedLines, work.taxRatePct).total;
+  const additionalTotal = sumDecimals([totals.total, -previouslyApprovedTotal]);
+  // Parsing removes the staff-only fields of the lines.
+  return pricedWorkSchema.parse({
+    ...totals,
+    groups,
+    lines,
+    previouslyApprovedTotal,
+    additionalTotal,
+  });
+}
+
+export function priceApprovedWork(work: JobWork): PricedWork | null {
+  const approvedWork = priceWork(work, () => false);
+  return approvedWork.lines.length > 0 ? approvedWork : null;
+}
+
+export function canSendEstimate(work: JobWork): boolean {
+  const hasDraft = listUnapprovedLines(work.lines).some((line) => line.status === 'draft');
+  return hasDraft || findPendingEstimate(work)?.isNotified === false;
 }

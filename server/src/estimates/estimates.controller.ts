@@ -3,9 +3,13 @@ import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorato
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
-import { TrackedJobId } from '../tracking/tracked-job-id.js';
+import { type Job, jobSchema } from '../jobs/jobs.schemas.js';
+import type { TrackingAccess } from '../tracking/customer-access.js';
+import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
 import { EstimateResponsesService } from './estimate-responses.service.js';
 import {
+  type DirectApproval,
+  directApprovalSchema,
   type Estimate,
   type EstimateInput,
   estimateInputSchema,
@@ -36,6 +40,29 @@ export class EstimatesController {
     return this.estimatesService.sendEstimate(staff, jobId, input, idempotencyKey);
   }
 
+  @Post('jobs/:id/estimate/approval')
+  @Audience('staff')
+  @ReturnsCreated(estimateSchema)
+  recordDirectApproval(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: directApprovalSchema }) approval: DirectApproval,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Estimate> {
+    return this.responsesService.recordDirectApproval(staff, jobId, approval, idempotencyKey);
+  }
+
+  @Post('jobs/:id/estimate/revision')
+  @Audience('staff')
+  @Returns(jobSchema)
+  reviseEstimate(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
+  ): Promise<Job> {
+    return this.estimatesService.reviseEstimate(staff, jobId, idempotencyKey);
+  }
+
   @Post('estimates/:id/response')
   @Audience('staff')
   @Returns(estimateSchema)
@@ -45,30 +72,37 @@ export class EstimatesController {
     @Body({ schema: recordedResponseSchema }) response: RecordedResponse,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Estimate> {
-    return this.responsesService.respondAsStaff(staff, estimateId, response, idempotencyKey);
+    return this.responsesService.respondToEstimate(staff, estimateId, response, idempotencyKey);
   }
 
   @Post('me/estimates/:id/response')
   @Audience('user')
   @Returns(estimateSchema)
   respondToOwnEstimate(
-    @CurrentUserId() userId: string,
+    @CurrentUserId() ownerUserId: string,
     @IdParam() estimateId: string,
     @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Estimate> {
-    return this.responsesService.respondAsOwner(userId, estimateId, response, idempotencyKey);
+    const answer = { ...response, responseChannel: 'app' } as const;
+    return this.responsesService.respondToEstimate(
+      { ownerUserId },
+      estimateId,
+      answer,
+      idempotencyKey,
+    );
   }
 
   @Post('tracking/:token/estimates/:id/response')
   @Audience('public')
   @Returns(estimateSchema)
   respondToTrackedEstimate(
-    @TrackedJobId() jobId: string,
+    @TrackedJobAccess() access: TrackingAccess,
     @IdParam() estimateId: string,
     @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Estimate> {
-    return this.responsesService.respondByLink(jobId, estimateId, response, idempotencyKey);
+    const answer = { ...response, responseChannel: 'link' } as const;
+    return this.responsesService.respondToEstimate(access, estimateId, answer, idempotencyKey);
   }
 }

@@ -1,25 +1,38 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { EstimateContent, JobPricing } from './estimate-rules.js';
-import type { Estimate } from './estimates.schemas.js';
-import { listLineItems, replaceLineStatus } from './line-items.repository.js';
+import type { Estimate, PricedWork } from './estimates.schemas.js';
+import { returnSentLinesToDraft } from './line-items.repository.js';
 
 const ESTIMATE_COLUMNS = '*, total - previously_approved_total AS additional_total';
 
-type NewEstimate = EstimateContent & Pick<Estimate, 'jobId' | 'note' | 'sentByName'>;
+type NewEstimate = PricedWork & Pick<Estimate, 'jobId' | 'note' | 'sentByName' | 'isNotified'>;
 
-export function insertEstimate(
+async function endPendingEstimate(
+  client: DatabaseClient,
+  jobId: string,
+  status: 'superseded' | 'withdrawn',
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE estimates SET status = $2 WHERE job_id = $1 AND status = 'sent'`,
+    [jobId, status],
+  );
+}
+
+/** Stores the job's next version with status `sent`. It supersedes a waiting version. */
+export async function insertEstimate(
   client: DatabaseClient,
   estimate: NewEstimate,
   now: Date,
 ): Promise<Estimate> {
+  await endPendingEstimate(client, estimate.jobId, 'superseded');
   return client.queryRow(
-    `INSERT INTO estimates (job_id, version, lines, tax_rate_pct, subtotal, tax, total,
-       previously_approved_total, note, sent_by_name, sent_at, status)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, 'sent')
+    `INSERT INTO estimates (job_id, groups, lines, tax_rate_pct, subtotal, tax, total,
+       previously_approved_total, note, sent_by_name, is_notified, sent_at, status, version)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, 'sent',
+       (SELECT count(*) + 1 FROM estimates WHERE job_id = $1))
      RETURNING ${ESTIMATE_COLUMNS}`,
     [
       estimate.jobId,
-      estimate.version,
+      JSON.stringify(estimate.groups),
       JSON.stringify(estimate.lines),
       estimate.taxRatePct,
       estimate.subtotal,
@@ -28,6 +41,7 @@ export function insertEstimate(
       estimate.previouslyApprovedTotal,
       estimate.note,
       estimate.sentByName,
+      estimate.isNotified,
       now,
     ],
   );
@@ -61,11 +75,8 @@ export async function retractPendingEstimate(
   jobId: string,
   status: 'superseded' | 'withdrawn',
 ): Promise<void> {
-  await client.executeStatement(
-    `UPDATE estimates SET status = $2 WHERE job_id = $1 AND status = 'sent'`,
-    [jobId, status],
-  );
-  await replaceLineStatus(client, jobId, 'sent', 'draft');
+  await endPendingEstimate(client, jobId, status);
+  await returnSentLinesToDraft(client, jobId);
 }
 
 /** Has no scope filter: the caller checks access to the estimate's job. */
@@ -84,15 +95,4 @@ export function listEstimates(client: DatabaseClient, ...jobIds: string[]): Prom
     `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = ANY ($1) ORDER BY version DESC`,
     [jobIds],
   );
-}
-
-export async function getJobPricing(
-  client: DatabaseClient,
-  job: { id: string; taxRatePct: number },
-): Promise<JobPricing> {
-  return {
-    lineItems: await listLineItems(client, job.id),
-    estimates: await listEstimates(client, job.id),
-    taxRatePct: job.taxRatePct,
-  };
 }

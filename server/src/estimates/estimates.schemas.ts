@@ -1,7 +1,7 @@
 import { z } from 'zod';
-import { pricedLineSchema, totalsSchema } from '../common/money.js';
+import { totalsSchema } from '../common/money.js';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../common/schemas.js';
-import { MAX_LINE_COUNT } from './line-items.schemas.js';
+import { groupedLineSchema, MAX_LINE_COUNT } from './line-items.schemas.js';
 
 export const estimateStatusSchema = z
   .enum(['sent', 'approved', 'declined', 'superseded', 'withdrawn'])
@@ -18,15 +18,15 @@ export const lineSelectionSchema = z
       .array(idSchema)
       .max(MAX_LINE_COUNT)
       .optional()
-      .describe('Optional lines to leave out of an approval'),
+      .describe('Optional lines. Each declines all the new lines of its group.'),
   })
   .meta({ id: 'LineSelection' });
 export type LineSelection = z.output<typeof lineSelectionSchema>;
 
-const partialApprovalSchema = totalsSchema
+export const partialApprovalSchema = totalsSchema
   .extend({
     additionalTotal: z.number(),
-    declinedLineIds: z.array(idSchema).describe('Includes discounts above the remaining work'),
+    declinedLineIds: z.array(idSchema).describe('All the new lines of the declined groups'),
   })
   .meta({ id: 'PartialApproval' });
 export type PartialApproval = z.output<typeof partialApprovalSchema>;
@@ -41,26 +41,78 @@ export const estimateResponseSchema = lineSelectionSchema
   .meta({ id: 'EstimateResponse' });
 export type EstimateResponse = z.output<typeof estimateResponseSchema>;
 
+const recordedChannelSchema = z.enum(['phone', 'in_person']);
+
 export const recordedResponseSchema = estimateResponseSchema
-  .extend({ responseChannel: z.enum(['phone', 'in_person']) })
+  .extend({ responseChannel: recordedChannelSchema })
   .meta({ id: 'RecordedResponse' });
 export type RecordedResponse = z.output<typeof recordedResponseSchema>;
 
-const estimateLineSchema = pricedLineSchema
-  .extend({ isPreviouslyApproved: z.boolean(), isOptional: z.boolean().default(false) })
-  .meta({ id: 'EstimateLine' });
+export const groupSelectionSchema = z
+  .object({
+    groupIds: z
+      .array(idSchema)
+      .max(MAX_LINE_COUNT)
+      .optional()
+      .describe("IDs from the job's unapprovedWork. By default, all of it."),
+  })
+  .meta({ id: 'GroupSelection' });
+export type GroupSelection = z.output<typeof groupSelectionSchema>;
 
-export const estimateSchema = totalsSchema
+export const directApprovalSchema = groupSelectionSchema
   .extend({
+    responseChannel: recordedChannelSchema,
+    expectedTotal: z
+      .number()
+      .optional()
+      .describe('The total of the previously approved and the selected work, with tax'),
+  })
+  .meta({ id: 'DirectApproval' });
+export type DirectApproval = z.output<typeof directApprovalSchema>;
+
+export const responseChannelSchema = z
+  .enum(['app', 'link', ...recordedChannelSchema.options])
+  .meta({ id: 'ResponseChannel' });
+
+const estimateLineSchema = groupedLineSchema
+  .extend({ isPreviouslyApproved: z.boolean(), isOptional: z.boolean() })
+  .meta({ id: 'EstimateLine' });
+export type EstimateLine = z.output<typeof estimateLineSchema>;
+
+const estimateGroupSchema = z
+  .object({
     id: idSchema,
-    jobId: idSchema,
-    version: z.number(),
-    status: estimateStatusSchema,
+    title: z.string(),
+    isOptional: z.boolean().describe('Its new lines can be left out of an approval'),
+    isPreviouslyApproved: z.boolean().describe('It has no new line and no increase'),
+    subtotal: z.number(),
+    additionalSubtotal: z.number().describe('The part of subtotal that is not yet approved'),
+  })
+  .meta({ id: 'EstimateGroup' });
+
+export const pricedWorkSchema = totalsSchema
+  .extend({
+    groups: z.array(estimateGroupSchema),
     lines: z
       .array(estimateLineSchema)
       .describe('Previously approved and new work. The totals cover both.'),
     previouslyApprovedTotal: z.number(),
     additionalTotal: z.number().describe('total minus previouslyApprovedTotal'),
+  })
+  .meta({ id: 'PricedWork' });
+export type PricedWork = z.output<typeof pricedWorkSchema>;
+
+export const estimateSchema = pricedWorkSchema
+  .extend({
+    id: idSchema,
+    jobId: idSchema,
+    version: z.number(),
+    status: estimateStatusSchema,
+    isNotified: z
+      .boolean()
+      .describe(
+        'False for a corrected waiting version, and for an approval recorded without sending',
+      ),
     partialApproval: partialApprovalSchema
       .nullable()
       .describe('Set when only some lines were approved'),
@@ -72,7 +124,7 @@ export const estimateSchema = totalsSchema
       .string()
       .nullable()
       .describe('The customer, or the staff member who recorded it'),
-    responseChannel: z.enum(['app', 'link', 'phone', 'in_person']).nullable(),
+    responseChannel: responseChannelSchema.nullable(),
   })
   .meta({ id: 'Estimate' });
 export type Estimate = z.output<typeof estimateSchema>;

@@ -2,45 +2,35 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { Database } from '../common/database/database.js';
-import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { ApiError } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { lockOpenGarage } from '../garages/garages.repository.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
-import {
-  fixJobTaxRate,
-  getJob,
-  type JobRow,
-  lockJob,
-  publishJobChange,
-} from '../jobs/jobs.repository.js';
+import { fixJobTaxRate, type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
+import type { Job } from '../jobs/jobs.schemas.js';
+import { JobsService } from '../jobs/jobs.service.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
-import { canSendEstimate, createEstimateContent, listLinesToSend } from './estimate-rules.js';
-import {
-  findEstimate,
-  getJobPricing,
-  insertEstimate,
-  retractPendingEstimate,
-} from './estimates.repository.js';
-import type {
-  ApprovalPreview,
-  Estimate,
-  EstimateInput,
-  LineSelection,
-} from './estimates.schemas.js';
-import { type EstimateScope, rejectInvoicedJob, requireEstimateAccess } from './job-guards.js';
-import { updateLineStatus } from './line-items.repository.js';
-import { calculateApproval } from './partial-approval-rules.js';
+import { listRevisedLines } from './answer-rules.js';
+import { canSendEstimate, priceWork } from './estimate-rules.js';
+import { insertEstimate } from './estimates.repository.js';
+import type { Estimate, EstimateInput } from './estimates.schemas.js';
+import { lockEditableJob } from './job-guards.js';
+import { getJobWork } from './job-work.repository.js';
+import { updateLineItems } from './line-items.repository.js';
+import { isUnapproved, type LineRow } from './line-rules.js';
+import { WorkWriter } from './work-writer.service.js';
 
+/** Sends and revises estimates. */
 @Injectable()
 export class EstimatesService {
   constructor(
     private readonly clock: Clock,
-    private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
     private readonly jobNotifier: JobNotifier,
+    private readonly jobsService: JobsService,
     private readonly stageRecorder: StageRecorder,
+    private readonly workWriter: WorkWriter,
   ) {}
 
   sendEstimate(
@@ -51,31 +41,39 @@ export class EstimatesService {
   ): Promise<Estimate> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       await lockOpenGarage(client, staff.garageId);
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
-      rejectInvoicedJob(job);
-      const pricing = await getJobPricing(client, job);
-      if (!canSendEstimate(pricing)) {
-        throw new ApiError('NOTHING_TO_SEND', `Job ${job.number} has no draft line`);
+      const job = await lockEditableJob(client, staff, jobId);
+      const work = await getJobWork(client, job);
+      if (!canSendEstimate(work)) {
+        throw new ApiError('NOTHING_TO_SEND', `Job ${job.number} has no unsent change`);
       }
-      await retractPendingEstimate(client, jobId, 'superseded');
-      const lineIds = listLinesToSend(pricing).map((line) => line.id);
-      await updateLineStatus(client, lineIds, 'sent');
+      const sentLines = work.lines
+        .filter(isUnapproved)
+        .map((line): LineRow => ({ ...line, status: 'sent' }));
+      await updateLineItems(client, sentLines);
       await fixJobTaxRate(client, job);
       await this.requestApproval(client, staff, job);
-      const content = createEstimateContent(await getJobPricing(client, job));
-      const estimate = { ...content, jobId, note, sentByName: staff.name };
+      const content = priceWork(work, isUnapproved);
+      const estimate = { ...content, jobId, note, sentByName: staff.name, isNotified: true };
       return insertEstimate(client, estimate, this.clock.getCurrentTime());
     });
   }
 
-  async previewApproval(
-    scope: EstimateScope,
-    estimateId: string,
-    selection: LineSelection,
-  ): Promise<ApprovalPreview> {
-    const estimate = requireFound(await findEstimate(this.database, estimateId), 'Estimate');
-    requireEstimateAccess(await getJob(this.database, estimate.jobId), scope);
-    return calculateApproval(estimate, selection);
+  reviseEstimate(staff: Staff, jobId: string, idempotencyKey: IdempotencyKey): Promise<Job> {
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      const job = await lockEditableJob(client, staff, jobId);
+      const work = await getJobWork(client, job);
+      const revisedLines = listRevisedLines(work);
+      if (revisedLines.length === 0) {
+        const message = `The newest estimate of job ${job.number} has no declined line`;
+        throw new ApiError('NOTHING_TO_REVISE', message);
+      }
+      const newLines = work.lines.map(
+        (line) => revisedLines.find(({ id }) => id === line.id) ?? line,
+      );
+      await this.workWriter.saveLines(client, staff, work.lines, newLines);
+      await this.workWriter.publishWork(client, staff, job);
+      return this.jobsService.loadJob(client, staff, jobId);
+    });
   }
 
   private async requestApproval(client: DatabaseClient, staff: Staff, job: JobRow): Promise<void> {

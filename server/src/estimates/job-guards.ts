@@ -1,5 +1,7 @@
-import { ApiError } from '../common/errors/api-error.js';
-import type { JobRow } from '../jobs/jobs.repository.js';
+import type { Staff } from '../common/access/session.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { type JobRow, lockJob } from '../jobs/jobs.repository.js';
 
 /** A non-void invoice locks the job's lines and estimates. */
 export function rejectInvoicedJob({ number, invoice }: JobRow): void {
@@ -8,9 +10,18 @@ export function rejectInvoicedJob({ number, invoice }: JobRow): void {
   }
 }
 
+export async function lockEditableJob(
+  client: DatabaseClient,
+  staff: Staff,
+  jobId: string,
+): Promise<JobRow> {
+  const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+  rejectInvoicedJob(job);
+  return job;
+}
+
 /** The jobs whose estimates a staff member, an owner or a tracking link can answer. */
-export type EstimateScope =
-  { locationIds: string[] } | { ownerUserId: string } | { trackedJobId: string };
+export type EstimateScope = Staff | { ownerUserId: string } | { trackingToken: string };
 
 function isJobInScope(job: JobRow, scope: EstimateScope): boolean {
   if ('locationIds' in scope) {
@@ -18,7 +29,7 @@ function isJobInScope(job: JobRow, scope: EstimateScope): boolean {
   }
   return 'ownerUserId' in scope
     ? job.ownerUserId === scope.ownerUserId
-    : job.id === scope.trackedJobId;
+    : job.trackingToken === scope.trackingToken;
 }
 
 export function requireEstimateAccess(job: JobRow, scope: EstimateScope): void {

@@ -44,10 +44,10 @@ export class LineItemsController {
   addJobService(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: jobServiceInputSchema }) { serviceId }: JobServiceInput,
+    @Body({ schema: jobServiceInputSchema }) input: JobServiceInput,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Page<LineItem>> {
-    return this.packagesService.addJobService(staff, jobId, serviceId, idempotencyKey);
+    return this.packagesService.addJobService(staff, jobId, input, idempotencyKey);
   }
 
   @Patch('line-items/:id')

@@ -1,28 +1,26 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { calculateLineTotal } from '../common/money.js';
-import type { LineItem, LineItemInput } from './line-items.schemas.js';
+import type { LineItemInput } from './line-items.schemas.js';
+import type { LineRow } from './line-rules.js';
 
-const LINE_ITEM_COLUMNS = `*, status = 'approved' AS approved,
-  (SELECT qty FROM parts WHERE id = line_items.part_id) AS stock_qty`;
+const LINE_ITEM_COLUMNS = '*, (SELECT qty FROM parts WHERE id = line_items.part_id) AS stock_qty';
 
-/** The status of a new or edited line. A discount needs no approval. */
-function getInitialStatus(kind: LineItem['kind']): LineItem['status'] {
-  return kind === 'discount' ? 'approved' : 'draft';
-}
+/** Aggregates `line_items` into an array of `CountableLine`. */
+export const COUNTABLE_LINES_JSON = `coalesce(json_agg(json_build_object(
+  'kind', kind, 'groupId', group_id, 'total', total, 'taxable', taxable, 'status', status,
+  'previousValues', previous_values)), '[]')`;
+
+type NewLine = LineItemInput & Pick<LineRow, 'id' | 'groupId' | 'total' | 'status'>;
 
 /** Returns undefined when the part is not at the job's location, or the service not its garage's. */
 export function insertLineItem(
   client: DatabaseClient,
   jobId: string,
-  { taxable = true, isOptional = false, ...input }: LineItemInput,
-): Promise<LineItem | undefined> {
-  const { kind, description, qty, unitPrice, partId, serviceId } = input;
-  const total = calculateLineTotal(qty, unitPrice);
-  const status = getInitialStatus(kind);
+  line: NewLine,
+): Promise<LineRow | undefined> {
   return client.queryOptionalRow(
     `INSERT INTO line_items (job_id, kind, description, qty, unit_price, total, taxable, status,
-       part_id, service_id, is_optional)
-     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid, $11
+       part_id, service_id, group_id, id)
+     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid, $11, $12
      FROM jobs
      WHERE id = $1
        AND ($9 IS NULL OR EXISTS (SELECT FROM parts WHERE id = $9 AND location_id = jobs.location_id))
@@ -30,84 +28,71 @@ export function insertLineItem(
      RETURNING ${LINE_ITEM_COLUMNS}`,
     [
       jobId,
-      kind,
-      description,
-      qty,
-      unitPrice,
-      total,
-      taxable,
-      status,
-      partId,
-      serviceId,
-      isOptional,
+      line.kind,
+      line.description,
+      line.qty,
+      line.unitPrice,
+      line.total,
+      line.taxable ?? true,
+      line.status,
+      line.partId,
+      line.serviceId,
+      line.groupId,
+      line.id,
     ],
   );
 }
 
-export function updateLineItem(
-  client: DatabaseClient,
-  { id, kind, description, qty, unitPrice, taxable, isOptional }: LineItem,
-): Promise<LineItem> {
-  const total = calculateLineTotal(qty, unitPrice);
-  return client.queryRow(
+export async function updateLineItems(client: DatabaseClient, lines: LineRow[]): Promise<void> {
+  await client.executeStatement(
     `UPDATE line_items
-     SET description = $2, qty = $3, unit_price = $4, total = $5, taxable = $6, status = $7,
-       is_optional = $8, is_offer_closed = false
-     WHERE id = $1
-     RETURNING ${LINE_ITEM_COLUMNS}`,
-    [id, description, qty, unitPrice, total, taxable, getInitialStatus(kind), isOptional],
+     SET description = line.description, qty = line.qty, unit_price = line."unitPrice",
+       total = line.total, taxable = line.taxable, status = line.status, group_id = line."groupId",
+       approved_values = line."approvedValues", previous_values = line."previousValues",
+       is_offer_closed = false
+     FROM jsonb_to_recordset($2) AS line (id uuid, description text, qty numeric, "unitPrice" numeric,
+       total numeric, taxable boolean, status text, "groupId" uuid, "approvedValues" jsonb,
+       "previousValues" jsonb)
+     WHERE line_items.id = ANY ($1) AND line_items.id = line.id`,
+    [lines.map((line) => line.id), JSON.stringify(lines)],
   );
 }
 
-export function updateLineUsage(
+export async function updateLineUsage(
   client: DatabaseClient,
   lineItemId: string,
   isUsed: boolean,
-): Promise<LineItem> {
-  return client.queryRow(
-    `UPDATE line_items SET is_used = $2 WHERE id = $1 RETURNING ${LINE_ITEM_COLUMNS}`,
-    [lineItemId, isUsed],
-  );
-}
-
-export async function replaceLineStatus(
-  client: DatabaseClient,
-  jobId: string,
-  currentStatus: LineItem['status'],
-  newStatus: LineItem['status'],
 ): Promise<void> {
-  await client.executeStatement(
-    'UPDATE line_items SET status = $3 WHERE job_id = $1 AND status = $2',
-    [jobId, currentStatus, newStatus],
-  );
-}
-
-export async function updateLineStatus(
-  client: DatabaseClient,
-  lineItemIds: string[],
-  status: LineItem['status'],
-): Promise<void> {
-  await client.executeStatement('UPDATE line_items SET status = $2 WHERE id = ANY ($1)', [
-    lineItemIds,
-    status,
+  await client.executeStatement('UPDATE line_items SET is_used = $2 WHERE id = $1', [
+    lineItemId,
+    isUsed,
   ]);
 }
 
-export async function deleteLineItem(client: DatabaseClient, lineItemId: string): Promise<void> {
-  await client.executeStatement('DELETE FROM line_items WHERE id = $1', [lineItemId]);
+export async function returnSentLinesToDraft(client: DatabaseClient, jobId: string): Promise<void> {
+  await client.executeStatement(
+    `UPDATE line_items SET status = 'draft' WHERE job_id = $1 AND status = 'sent'`,
+    [jobId],
+  );
+}
+
+export async function deleteLineItems(client: DatabaseClient, lines: LineRow[]): Promise<void> {
+  await client.executeStatement('DELETE FROM line_items WHERE id = ANY ($1)', [
+    lines.map((line) => line.id),
+  ]);
 }
 
 /** Has no scope filter: the caller checks access by locking the line's job. */
 export function findLineItem(
   client: DatabaseClient,
   lineItemId: string,
-): Promise<LineItem | undefined> {
+): Promise<LineRow | undefined> {
   return client.queryOptionalRow(`SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE id = $1`, [
     lineItemId,
   ]);
 }
 
-export function listLineItems(client: DatabaseClient, ...jobIds: string[]): Promise<LineItem[]> {
+export function listLineItems(client: DatabaseClient, ...jobIds: string[]): Promise<LineRow[]> {
   return client.queryRows(
     `SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE job_id = ANY ($1) ORDER BY sequence_number`,
     [jobIds],

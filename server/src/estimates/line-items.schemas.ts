@@ -9,7 +9,10 @@ import { createTextSchema, idSchema } from '../common/schemas.js';
 
 export const MAX_LINE_COUNT = 200;
 
-export const jobServiceInputSchema = z.object({ serviceId: idSchema });
+export const jobServiceInputSchema = z.object({
+  serviceId: idSchema,
+  groupId: idSchema.optional().describe('By default the service gets its own group'),
+});
 export type JobServiceInput = z.output<typeof jobServiceInputSchema>;
 
 export const stockConfirmationSchema = z.object({
@@ -22,7 +25,10 @@ const editableFieldsSchema = stockConfirmationSchema.extend({
   qty: quantitySchema,
   unitPrice: createDecimalSchema(-MAX_PRICE, MAX_PRICE, 2).describe('Negative only for a discount'),
   taxable: z.boolean().optional().describe('True by default'),
-  isOptional: z.boolean().optional().describe('The customer may approve an estimate without it'),
+  isOptional: z.boolean().optional().describe("Sets isOptional of the line's group"),
+  groupId: idSchema
+    .nullish()
+    .describe('Without a group, work gets its own, and a discount applies to the whole job'),
 });
 
 export const lineItemInputSchema = editableFieldsSchema
@@ -46,12 +52,30 @@ export type LineItemInput = z.output<typeof lineItemInputSchema>;
 export const lineItemUpdateSchema = editableFieldsSchema.partial().meta({ id: 'LineItemUpdate' });
 export type LineItemUpdate = z.output<typeof lineItemUpdateSchema>;
 
-export const lineItemSchema = pricedLineSchema
+export const lineStatusSchema = z
+  .enum(['draft', 'sent', 'approved', 'declined'])
+  .meta({ id: 'LineStatus' });
+export type LineStatus = z.output<typeof lineStatusSchema>;
+
+export const lineValuesSchema = pricedLineSchema
+  .omit({ id: true, kind: true })
+  .meta({ id: 'LineValues' });
+export type LineValues = z.output<typeof lineValuesSchema>;
+
+export const groupedLineSchema = pricedLineSchema.extend({
+  total: z.number().describe("A discount's total is capped at its work"),
+  groupId: idSchema.nullable().describe('Null for a discount on the whole job'),
+  previousValues: lineValuesSchema
+    .nullable()
+    .describe('Set for an unanswered increase: the approved values that a decline restores'),
+});
+
+export const lineItemSchema = groupedLineSchema
   .extend({
     jobId: idSchema,
     partId: idSchema.nullable(),
     serviceId: idSchema.nullable(),
-    status: z.enum(['draft', 'sent', 'approved', 'declined']),
+    status: lineStatusSchema,
     approved: z.boolean(),
     isOptional: z.boolean(),
     isUsed: z.boolean(),

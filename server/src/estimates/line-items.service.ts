@@ -1,48 +1,68 @@
-import { isDeepStrictEqual } from 'node:util';
+import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
+import { requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
-import { MAX_TOTAL, sumDecimals } from '../common/money.js';
+import { calculateLineTotal, isDiscount } from '../common/money.js';
+import { createStockMover } from '../inventory/stock-rules.js';
 import { type JobRow, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
-import { calculateActiveSubtotal } from './estimate-rules.js';
-import { retractPendingEstimate } from './estimates.repository.js';
+import { removeLine } from './approval-rules.js';
+import type { JobWork } from './group-rules.js';
 import { rejectInvoicedJob } from './job-guards.js';
-import {
-  deleteLineItem,
-  findLineItem,
-  insertLineItem,
-  listLineItems,
-  updateLineItem,
-} from './line-items.repository.js';
-import {
-  type LineItem,
-  type LineItemInput,
-  type LineItemUpdate,
-  MAX_LINE_COUNT,
-  type StockConfirmation,
+import { getJobWork } from './job-work.repository.js';
+import { validateLineKind, validateRegrouping } from './limit-rules.js';
+import { insertLineGroup, updateLineGroup } from './line-groups.repository.js';
+import { findLineItem, insertLineItem } from './line-items.repository.js';
+import type {
+  LineItem,
+  LineItemInput,
+  LineItemUpdate,
+  StockConfirmation,
 } from './line-items.schemas.js';
+import { applyLineEdit, type LineRow } from './line-rules.js';
 import { PartUsageService } from './part-usage.service.js';
+import { listJobCardLines } from './work-summary-rules.js';
+import { WorkWriter } from './work-writer.service.js';
 
-function validateLineKind({
-  kind,
-  unitPrice,
-  isOptional,
-}: Pick<LineItemInput, 'kind' | 'unitPrice' | 'isOptional'>): void {
-  if (isOptional && kind === 'discount') {
-    throw new FieldError('VALIDATION_FAILED', 'isOptional', 'Not allowed for a discount');
+function getLineById<Line extends { id: string }>(lines: Line[], lineItemId: string): Line {
+  return requireFound(
+    lines.find(({ id }) => id === lineItemId),
+    'Line item',
+  );
+}
+
+/** Returns the ID of the line's group, which it creates for work that names none. */
+async function resolveGroupId(
+  client: DatabaseClient,
+  jobId: string,
+  { kind, groupId, isOptional }: Pick<LineItemInput, 'kind' | 'groupId' | 'isOptional'>,
+): Promise<string | null> {
+  if (!groupId) {
+    return isDiscount({ kind }) ? null : (await insertLineGroup(client, jobId, { isOptional })).id;
   }
-  const isNegative = unitPrice < 0;
-  if (isNegative !== (kind === 'discount')) {
-    throw new FieldError(
-      'VALIDATION_FAILED',
-      'unitPrice',
-      'Must be negative exactly for a discount',
-    );
-  }
+  const update = isDiscount({ kind }) ? {} : { isOptional };
+  return requireFound(await updateLineGroup(client, jobId, groupId, update), 'Line group').id;
+}
+
+async function insertGroupedLine(
+  client: DatabaseClient,
+  jobId: string,
+  input: LineItemInput,
+): Promise<LineRow> {
+  validateLineKind(input.kind, input);
+  const groupId = await resolveGroupId(client, jobId, input);
+  const isLoneLine = groupId !== null && !input.groupId;
+  const line = await insertLineItem(client, jobId, {
+    ...input,
+    id: isLoneLine ? groupId : randomUUID(),
+    groupId,
+    total: calculateLineTotal(input.qty, input.unitPrice),
+    status: isDiscount(input) ? 'approved' : 'draft',
+  });
+  return requireFound(line, 'Part or service');
 }
 
 @Injectable()
@@ -51,6 +71,7 @@ export class LineItemsService {
     private readonly database: Database,
     private readonly idempotencyService: IdempotencyService,
     private readonly partUsageService: PartUsageService,
+    private readonly workWriter: WorkWriter,
   ) {}
 
   createLineItem(
@@ -72,48 +93,50 @@ export class LineItemsService {
     job: JobRow,
     input: LineItemInput,
   ): Promise<LineItem> {
-    rejectInvoicedJob(job);
-    validateLineKind(input);
-    const line = requireFound(await insertLineItem(client, job.id, input), 'Part or service');
-    await this.completeChange(client, job);
-    return this.partUsageService.setLineUsage(client, staff, line, { isUsed: false, ...input });
+    const [line] = await this.addLineItems(client, staff, job, [input]);
+    return requireFound(line, 'Line item');
   }
 
-  updateLineItem(
+  /** The caller holds the lock of `job`. */
+  async addLineItems(
+    client: DatabaseClient,
     staff: Staff,
-    lineItemId: string,
-    { confirmNegativeStock, ...update }: LineItemUpdate,
-  ): Promise<LineItem> {
+    job: JobRow,
+    inputs: LineItemInput[],
+  ): Promise<LineItem[]> {
+    rejectInvoicedJob(job);
+    for (const input of inputs) {
+      const line = await insertGroupedLine(client, job.id, input);
+      const mover = createStockMover(staff, input);
+      await this.partUsageService.setLineUsage(client, mover, [line], input.isUsed ?? false);
+    }
+    const work = await this.workWriter.publishWork(client, staff, job);
+    return listJobCardLines(work).slice(-inputs.length);
+  }
+
+  updateLineItem(staff: Staff, lineItemId: string, update: LineItemUpdate): Promise<LineItem> {
     return this.database.runTransaction(async (client) => {
-      const { job, line } = await this.lockLineItem(client, staff, lineItemId);
+      const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
       rejectInvoicedJob(job);
-      const values = { ...line, ...update };
-      if (line.status !== 'declined' && isDeepStrictEqual(values, line)) {
-        return line;
+      validateLineKind(line.kind, update);
+      const groupId = await resolveGroupId(client, job.id, { ...line, ...update });
+      const newLines = applyLineEdit(work.lines, line, { ...update, groupId });
+      if (groupId !== line.groupId) {
+        validateRegrouping(work, newLines);
       }
-      validateLineKind(values);
-      const delta = sumDecimals([line.qty, -values.qty]);
-      if (line.isUsed && delta !== 0) {
-        await this.partUsageService.moveLineStock(client, staff, line, {
-          delta,
-          confirmNegativeStock,
-        });
-      }
-      await this.supersedeEstimateOf(client, line);
-      const updatedLine = await updateLineItem(client, values);
-      await this.completeChange(client, job);
-      return updatedLine;
+      const { isShortageAllowed } = createStockMover(staff, update);
+      await this.workWriter.saveLines(client, staff, work.lines, newLines, isShortageAllowed);
+      const newWork = await this.workWriter.publishWork(client, staff, job);
+      return getLineById(listJobCardLines(newWork), lineItemId);
     });
   }
 
   deleteLineItem(staff: Staff, lineItemId: string): Promise<void> {
     return this.database.runTransaction(async (client) => {
-      const { job, line } = await this.lockLineItem(client, staff, lineItemId);
+      const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
       rejectInvoicedJob(job);
-      await this.partUsageService.setLineUsage(client, staff, line, { isUsed: false });
-      await this.supersedeEstimateOf(client, line);
-      await deleteLineItem(client, lineItemId);
-      await this.completeChange(client, job);
+      await this.workWriter.saveLines(client, staff, work.lines, removeLine(work.lines, line));
+      await this.workWriter.publishWork(client, staff, job);
     });
   }
 
@@ -124,8 +147,10 @@ export class LineItemsService {
   ): Promise<LineItem> {
     return this.database.runTransaction(async (client) => {
       const { job, line } = await this.lockLineItem(client, staff, lineItemId);
+      const mover = createStockMover(staff, usage);
+      await this.partUsageService.setLineUsage(client, mover, [line], usage.isUsed);
       await publishJobChange(client, job);
-      return this.partUsageService.setLineUsage(client, staff, line, usage);
+      return getLineById(listJobCardLines(await getJobWork(client, job)), lineItemId);
     });
   }
 
@@ -134,31 +159,10 @@ export class LineItemsService {
     client: DatabaseClient,
     staff: Staff,
     lineItemId: string,
-  ): Promise<{ job: JobRow; line: LineItem }> {
+  ): Promise<{ job: JobRow; work: JobWork; line: LineRow }> {
     const { jobId } = requireFound(await findLineItem(client, lineItemId), 'Line item');
     const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Line item');
-    return { job, line: requireFound(await findLineItem(client, lineItemId), 'Line item') };
-  }
-
-  private async supersedeEstimateOf(client: DatabaseClient, line: LineItem): Promise<void> {
-    if (line.status === 'sent' || line.status === 'approved') {
-      await retractPendingEstimate(client, line.jobId, 'superseded');
-    }
-  }
-
-  /** Checks the limits that apply to a job's lines as a whole. A failure rolls the change back. */
-  private async completeChange(client: DatabaseClient, job: JobRow): Promise<void> {
-    const lines = await listLineItems(client, job.id);
-    const subtotal = calculateActiveSubtotal(lines);
-    if (lines.length > MAX_LINE_COUNT) {
-      throw new ApiError('LINE_LIMIT', `A job has at most ${MAX_LINE_COUNT} lines`);
-    }
-    if (subtotal < 0) {
-      throw new ApiError('NEGATIVE_TOTAL', `The subtotal would be ${subtotal}`);
-    }
-    if (subtotal > MAX_TOTAL) {
-      throw new ApiError('TOTAL_LIMIT', `The subtotal would be above ${MAX_TOTAL}`);
-    }
-    await publishJobChange(client, job);
+    const work = await getJobWork(client, job);
+    return { job, work, line: getLineById(work.lines, lineItemId) };
   }
 }

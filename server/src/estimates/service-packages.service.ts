@@ -8,7 +8,8 @@ import { createSinglePage, type Page } from '../common/pagination.js';
 import { type JobRow, lockJob } from '../jobs/jobs.repository.js';
 import { findService, listStockedServiceParts } from '../services/services.repository.js';
 import type { Service } from '../services/services.schemas.js';
-import type { LineItem } from './line-items.schemas.js';
+import { insertLineGroup } from './line-groups.repository.js';
+import type { JobServiceInput, LineItem, LineItemInput } from './line-items.schemas.js';
 import { LineItemsService } from './line-items.service.js';
 
 @Injectable()
@@ -21,13 +22,13 @@ export class ServicePackagesService {
   addJobService(
     staff: Staff,
     jobId: string,
-    serviceId: string,
+    { serviceId, groupId }: JobServiceInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<Page<LineItem>> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
       const service = requireFound(await findService(client, staff.garageId, serviceId), 'Service');
-      return createSinglePage(await this.addServiceLines(client, staff, job, service));
+      return createSinglePage(await this.addServiceLines(client, staff, job, service, groupId));
     });
   }
 
@@ -37,21 +38,21 @@ export class ServicePackagesService {
     staff: Staff,
     job: JobRow,
     service: Service,
+    existingGroupId?: string,
   ): Promise<LineItem[]> {
-    const lines = [
-      await this.lineItemsService.addLineItem(client, staff, job, {
+    const groupId =
+      existingGroupId ?? (await insertLineGroup(client, job.id, { title: service.name })).id;
+    const parts = await listStockedServiceParts(client, service.parts, job.locationId);
+    return this.lineItemsService.addLineItems(client, staff, job, [
+      {
         kind: 'labour',
+        groupId,
         serviceId: service.id,
         description: service.name,
         qty: service.defaultLabourHours,
         unitPrice: service.labourRate,
-      }),
-    ];
-    for (const part of await listStockedServiceParts(client, service.parts, job.locationId)) {
-      lines.push(
-        await this.lineItemsService.addLineItem(client, staff, job, { ...part, kind: 'part' }),
-      );
-    }
-    return lines;
+      },
+      ...parts.map((part): LineItemInput => ({ ...part, kind: 'part', groupId })),
+    ]);
   }
 }

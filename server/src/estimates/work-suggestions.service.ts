@@ -5,12 +5,15 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
-import { calculateLineTotal } from '../common/money.js';
+import { calculateLineTotal, sumTotals } from '../common/money.js';
 import { findJob, type JobRow, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
-import type { LineItem, LineItemInput } from './line-items.schemas.js';
+import { listGroupLines } from './group-rules.js';
+import { insertLineGroup } from './line-groups.repository.js';
+import type { LineItem } from './line-items.schemas.js';
 import { LineItemsService } from './line-items.service.js';
 import {
-  closeLineOffer,
+  closeLineOffers,
+  type DeclinedLineRow,
   listDeclinedLines,
   listMissingParts,
 } from './work-suggestions.repository.js';
@@ -26,16 +29,26 @@ export class WorkSuggestionsService {
 
   async getWorkSuggestions(staff: Staff, jobId: string): Promise<WorkSuggestions> {
     const job = requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
-    const lines = await listDeclinedLines(this.database, staff.locationIds, job);
+    const declinedLines = (await listDeclinedLines(this.database, staff.locationIds, job)).map(
+      (line) => ({ ...line, total: calculateLineTotal(line.qty, line.unitPrice) }),
+    );
+    const declinedGroups = declinedLines
+      .filter((line) => line.isFirstOfGroup)
+      .map(({ id, groupId, groupTitle, description, jobNumber }) => ({
+        id: groupId,
+        firstLineId: id,
+        title: groupTitle ?? description,
+        jobNumber,
+        subtotal: sumTotals(listGroupLines(declinedLines, groupId)),
+      }));
     return {
-      declinedLines: lines.map((line) => ({
-        ...line,
-        total: calculateLineTotal(line.qty, line.unitPrice),
-      })),
+      declinedGroups,
+      declinedLines,
       missingParts: await listMissingParts(this.database, job),
     };
   }
 
+  /** Copies the declined lines of the group of `lineId`, and returns that line's copy. */
   addDeclinedLine(
     staff: Staff,
     jobId: string,
@@ -43,8 +56,17 @@ export class WorkSuggestionsService {
     idempotencyKey: IdempotencyKey,
   ): Promise<LineItem> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
-      const { job, input } = await this.closeOffer(client, staff, jobId, lineId);
-      return this.lineItemsService.addLineItem(client, staff, job, input);
+      const { job, line, groupLines } = await this.closeOffer(client, staff, jobId, lineId);
+      const title = line.groupTitle ?? undefined;
+      const { id: groupId } = await insertLineGroup(client, jobId, { ...line, title });
+      const inputs = groupLines.map(({ partId, serviceId, ...values }) => ({
+        ...values,
+        groupId,
+        partId: partId ?? undefined,
+        serviceId: serviceId ?? undefined,
+      }));
+      const copies = await this.lineItemsService.addLineItems(client, staff, job, inputs);
+      return requireFound(copies[groupLines.indexOf(line)], 'Declined line');
     });
   }
 
@@ -55,23 +77,21 @@ export class WorkSuggestionsService {
     });
   }
 
-  /** Locks the job, and returns the offered line as the input of a new line. */
+  /** Locks the job, and ends the offer of the group of `lineId`. */
   private async closeOffer(
     client: DatabaseClient,
     staff: Staff,
     jobId: string,
     lineId: string,
-  ): Promise<{ job: JobRow; input: LineItemInput }> {
+  ): Promise<{ job: JobRow; line: DeclinedLineRow; groupLines: DeclinedLineRow[] }> {
     const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
     const lines = await listDeclinedLines(client, staff.locationIds, job);
-    const { partId, serviceId, ...line } = requireFound(
+    const line = requireFound(
       lines.find(({ id }) => id === lineId),
       'Declined line',
     );
-    requireFound(await closeLineOffer(client, lineId), 'Declined line');
-    return {
-      job,
-      input: { ...line, partId: partId ?? undefined, serviceId: serviceId ?? undefined },
-    };
+    const groupLines = listGroupLines(lines, line.groupId);
+    requireFound(await closeLineOffers(client, groupLines), 'Declined line');
+    return { job, line, groupLines };
   }
 }

@@ -94,7 +94,8 @@ export function listWorkloads(
   return client.queryRows(
     `WITH open_jobs AS (
        SELECT id, mechanic_id,
-         (SELECT sum(qty) FROM line_items WHERE job_id = jobs.id AND ${IS_APPROVED_LABOUR}) AS hours
+         (SELECT sum(CASE status WHEN 'approved' THEN qty ELSE (previous_values -> 'qty')::numeric END)
+          FROM line_items WHERE job_id = jobs.id AND kind = 'labour') AS hours
        FROM jobs WHERE location_id = ANY ($2) AND is_open
      ), staff AS (
        SELECT id, name, role = 'mechanic' AND location_ids && $2 AS is_local_mechanic

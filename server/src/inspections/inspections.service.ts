@@ -7,6 +7,7 @@ import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import type { Page } from '../common/pagination.js';
+import { insertLineGroup } from '../estimates/line-groups.repository.js';
 import type { LineItem } from '../estimates/line-items.schemas.js';
 import { LineItemsService } from '../estimates/line-items.service.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
@@ -136,12 +137,14 @@ export class InspectionsService {
       if (finding.lineItemId) {
         throw new ApiError('FINDING_ALREADY_QUOTED', `lineItemId is ${finding.lineItemId}`);
       }
+      const isOptional = finding.rating === 'advisory';
+      const group = await insertLineGroup(client, jobId, { title: itemName, isOptional });
       const line = await this.lineItemsService.addLineItem(client, staff, job, {
         kind: 'labour',
         description: itemName,
         qty: 1,
         unitPrice: 0,
-        isOptional: finding.rating === 'advisory',
+        groupId: group.id,
       });
       await linkLineItem(client, jobId, itemName, line.id);
       return line;

@@ -87,6 +87,13 @@ export function lockPart(
   return client.queryOptionalRow(`${SELECT_PART} FOR NO KEY UPDATE`, [locationIds, partId]);
 }
 
+/** `lockPart` for a caller that checks access itself. */
+export function lockPartById(client: DatabaseClient, partId: string): Promise<Part> {
+  return client.queryRow(`SELECT ${PART_COLUMNS} FROM parts WHERE id = $1 FOR NO KEY UPDATE`, [
+    partId,
+  ]);
+}
+
 /** The new part's `qty` is 0 until its first stock move. */
 export function insertPart(client: DatabaseClient, part: Omit<PartInput, 'qty'>): Promise<Part> {
   return client

@@ -14,6 +14,7 @@ import {
   updatePart,
 } from './parts.repository.js';
 import type { Part, PartInput, PartQuery, PartUpdate } from './parts.schemas.js';
+import { createStockMover } from './stock-rules.js';
 import { StockService } from './stock.service.js';
 
 @Injectable()
@@ -38,7 +39,7 @@ export class PartsService {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const part = await insertPart(client, input);
       await publishPartChange(client, part);
-      return this.stockService.moveStock(client, staff, {
+      return this.stockService.moveStock(client, createStockMover(staff), {
         partId: part.id,
         delta: input.qty,
         reason: 'adjust',

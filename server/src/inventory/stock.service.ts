@@ -8,9 +8,16 @@ import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { sumDecimals } from '../common/money.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { findPart, incrementPartQty, lockPart, publishPartChange } from './parts.repository.js';
+import {
+  findPart,
+  incrementPartQty,
+  lockPart,
+  lockPartById,
+  publishPartChange,
+} from './parts.repository.js';
 import type { Part } from './parts.schemas.js';
 import { insertStockMove, listStockMoves, type NewStockMove } from './stock-moves.repository.js';
+import { createStockMover, type StockMover } from './stock-rules.js';
 import type {
   StockCountInput,
   StockMove,
@@ -29,25 +36,25 @@ export class StockService {
   /**
    * The only writer of an existing part's `qty`. An import inserts a new part together with its
    * opening move (`insertMissingParts`), so `qty` always equals the sum of the moves.
-   * A `delta` of 0 writes nothing. Returns the part after the move.
+   * A `delta` of 0 writes nothing. Returns the part after the move. The caller checks access to it.
    */
   async moveStock(
     client: DatabaseClient,
-    staff: Staff,
-    { confirmNegativeStock, ...move }: NewStockMove & { confirmNegativeStock?: boolean },
+    { byName, isShortageAllowed }: StockMover,
+    move: NewStockMove,
   ): Promise<Part> {
-    const part = requireFound(await lockPart(client, staff.locationIds, move.partId), 'Part');
+    const part = await lockPartById(client, move.partId);
     if (move.delta === 0) {
       return part;
     }
     const isInsufficient = move.delta < 0 && part.qty < -move.delta;
-    if (isInsufficient && !(confirmNegativeStock && staff.role === 'admin')) {
+    if (isInsufficient && !isShortageAllowed) {
       throw new ApiError(
         'INSUFFICIENT_STOCK',
         `delta ${move.delta} takes qty ${part.qty} of SKU ${part.sku} below 0, which requires confirmNegativeStock from an admin`,
       );
     }
-    await insertStockMove(client, move, staff.name, this.clock.getCurrentTime());
+    await insertStockMove(client, move, byName, this.clock.getCurrentTime());
     await publishPartChange(client, part);
     return incrementPartQty(client, part.id, move.delta);
   }
@@ -58,9 +65,10 @@ export class StockService {
     input: StockMoveInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<Part> {
-    return this.idempotencyService.runTransaction(idempotencyKey, (client) =>
-      this.moveStock(client, staff, { ...input, partId }),
-    );
+    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+      requireFound(await findPart(client, staff.locationIds, partId), 'Part');
+      return this.moveStock(client, createStockMover(staff, input), { ...input, partId });
+    });
   }
 
   /** Computes the difference under the part's lock, so the result is always the counted `qty`. */
@@ -73,7 +81,12 @@ export class StockService {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const part = requireFound(await lockPart(client, staff.locationIds, partId), 'Part');
       const delta = sumDecimals([qty, -part.qty]);
-      return this.moveStock(client, staff, { partId, delta, reason: 'adjust', note });
+      return this.moveStock(client, createStockMover(staff), {
+        partId,
+        delta,
+        reason: 'adjust',
+        note,
+      });
     });
   }
 

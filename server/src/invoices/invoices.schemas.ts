@@ -21,6 +21,18 @@ export const unpaidTotalSchema = z
   .meta({ id: 'UnpaidTotal', description: 'Covers the statuses unpaid and partial' });
 export type UnpaidTotal = z.output<typeof unpaidTotalSchema>;
 
+export const invoiceInputSchema = z.object({
+  shouldOmitUnapprovedLines: z
+    .boolean()
+    .optional()
+    .describe('Declines the additions and increases that are not approved'),
+  expectedJobTotal: z
+    .number()
+    .optional()
+    .describe("The job's total when its work was reviewed, unapproved work included"),
+});
+export type InvoiceInput = z.output<typeof invoiceInputSchema>;
+
 export const paymentInputSchema = z
   .object({
     amount: createDecimalSchema(0.01, MAX_TOTAL, 2),

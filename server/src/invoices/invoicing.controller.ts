@@ -5,6 +5,8 @@ import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import {
   type Invoice,
+  type InvoiceInput,
+  invoiceInputSchema,
   invoiceSchema,
   type PaymentInput,
   paymentInputSchema,
@@ -23,9 +25,10 @@ export class InvoicingController {
   createInvoice(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
+    @Body({ schema: invoiceInputSchema.default({}) }) input: InvoiceInput,
     @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Invoice> {
-    return this.invoicingService.createInvoice(staff, jobId, idempotencyKey);
+    return this.invoicingService.createInvoice(staff, jobId, input, idempotencyKey);
   }
 
   @Post('invoices/:id/payments')

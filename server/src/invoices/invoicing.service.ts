@@ -17,7 +17,13 @@ import {
   insertPayment,
   markInvoiceVoid,
 } from './invoices.repository.js';
-import type { Invoice, Payment, PaymentInput, VoidInput } from './invoices.schemas.js';
+import type {
+  Invoice,
+  InvoiceInput,
+  Payment,
+  PaymentInput,
+  VoidInput,
+} from './invoices.schemas.js';
 
 /** Issues and voids invoices, and records their payments and refunds. */
 @Injectable()
@@ -29,10 +35,15 @@ export class InvoicingService {
     private readonly jobNotifier: JobNotifier,
   ) {}
 
-  createInvoice(staff: Staff, jobId: string, idempotencyKey: IdempotencyKey): Promise<Invoice> {
+  createInvoice(
+    staff: Staff,
+    jobId: string,
+    input: InvoiceInput,
+    idempotencyKey: IdempotencyKey,
+  ): Promise<Invoice> {
     return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
-      const billing = await this.billingService.prepareBilling(client, job);
+      const billing = await this.billingService.prepareBilling(client, staff, job, input);
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
       const now = this.clock.getCurrentTime();
       const invoiceId = await insertInvoice(client, { ...billing, jobId, sequenceNumber }, now);

@@ -7,6 +7,7 @@ import { IdempotencyService } from '../common/idempotency/idempotency.service.js
 import { retractPendingEstimate } from '../estimates/estimates.repository.js';
 import { PartUsageService } from '../estimates/part-usage.service.js';
 import { lockOpenGarage } from '../garages/garages.repository.js';
+import { createStockMover } from '../inventory/stock-rules.js';
 import { type JobRow, lockJob } from '../jobs/jobs.repository.js';
 import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
@@ -25,14 +26,15 @@ export class JobStagesService {
     private readonly stageRecorder: StageRecorder,
   ) {}
 
-  moveJobStage(
+  /** Stores no response with the key: a queued move may be repeated after the `Job` schema changed. */
+  async moveJobStage(
     staff: Staff,
     jobId: string,
     input: StageMoveInput,
     idempotencyKey: IdempotencyKey,
   ): Promise<Job> {
     const { stage, expectedStage, note } = input;
-    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+    await this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
       if (expectedStage === 'delivered') {
         // This move reopens the job, and a concurrent closure locks only the jobs that are open.
         await lockOpenGarage(client, staff.garageId);
@@ -59,8 +61,8 @@ export class JobStagesService {
         isNoteInternal: move !== 'forward',
       });
       await this.applySideEffects(client, staff, job, input);
-      return this.jobsService.loadJob(client, staff, jobId);
     });
+    return this.jobsService.getJob(staff, jobId);
   }
 
   private async applySideEffects(
@@ -70,7 +72,7 @@ export class JobStagesService {
     input: StageMoveInput,
   ): Promise<void> {
     if (input.stage === 'delivered' && input.shouldUseRemainingParts) {
-      await this.partUsageService.useApprovedParts(client, staff, job.id, input);
+      await this.partUsageService.useApprovedParts(client, createStockMover(staff, input), job.id);
     }
     if (input.stage === 'delivered') {
       await this.jobRecordsService.recordDelivery(client, job, input);
@@ -82,7 +84,7 @@ export class JobStagesService {
       await retractPendingEstimate(client, job.id, 'withdrawn');
     }
     if (input.stage === 'cancelled' && input.shouldReturnUsedParts) {
-      await this.partUsageService.returnUsedParts(client, staff, job.id);
+      await this.partUsageService.returnUsedParts(client, createStockMover(staff), job.id);
     }
   }
 }

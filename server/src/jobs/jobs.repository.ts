@@ -1,4 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import type { Totals } from '../common/money.js';
+import type { CountableLine } from '../estimates/approval-rules.js';
+import { COUNTABLE_LINES_JSON } from '../estimates/line-items.repository.js';
 import { publishChange } from '../live/live.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
@@ -6,8 +9,8 @@ import type { Stage } from './stage-rules.js';
 
 export interface JobRow extends Omit<JobSummary, 'total'> {
   taxRatePct: number;
-  /** The lines that are not declined. */
-  lineAmounts: { total: number; taxable: boolean }[];
+  lineAmounts: CountableLine[];
+  invoice: (JobSummary['invoice'] & Totals) | null;
   pendingEstimateTotal: number | null;
   sequenceNumber: number;
   garageId: string;
@@ -46,14 +49,14 @@ export const SELECT_JOB_ROWS = `
     locations.phone AS location_phone, locations.time_zone,
     garages.name AS garage_name, garages.currency,
     coalesce(jobs.fixed_tax_rate_pct, garages.tax_rate_pct) AS tax_rate_pct,
-    (SELECT coalesce(json_agg(json_build_object('total', total, 'taxable', taxable)), '[]')
-     FROM line_items WHERE job_id = jobs.id AND status <> 'declined') AS line_amounts,
+    (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS line_amounts,
     (SELECT status FROM estimates WHERE job_id = jobs.id ORDER BY version DESC LIMIT 1)
       AS estimate_status,
     (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
       AS pending_estimate_total,
     (SELECT json_build_object(
-       'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance)
+       'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance,
+       'subtotal', subtotal, 'taxRatePct', tax_rate_pct, 'tax', tax)
      FROM invoices WHERE job_id = jobs.id AND voided_at IS NULL) AS invoice,
     (SELECT json_build_object(
        'staff', count(*) FILTER (WHERE sender = 'customer'),

@@ -4,6 +4,7 @@ import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema, noteSchema } from '../common/schemas.js';
 import { searchSchema } from '../common/search-text.js';
 import { estimateSchema, estimateStatusSchema } from '../estimates/estimates.schemas.js';
+import { lineGroupSchema, unapprovedWorkSchema } from '../estimates/line-groups.schemas.js';
 import { lineItemSchema } from '../estimates/line-items.schemas.js';
 import { odometerUnitSchema, vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
 import { STAGES } from './stage-rules.js';
@@ -101,11 +102,15 @@ export const jobSchema = jobSummarySchema
   .extend({
     customerPhone: z.string(),
     trackingUrl: z.string(),
+    groups: z.array(lineGroupSchema),
     lineItems: z.array(lineItemSchema),
+    unapprovedWork: z.array(unapprovedWorkSchema),
     totals: totalsSchema,
+    approvedTotal: z.number().describe('What an invoice would bill, with tax'),
     estimates: z.array(estimateSchema).describe('Newest first'),
     canSendEstimate: z.boolean(),
-    canCreateInvoice: z.boolean(),
+    canReviseEstimate: z.boolean(),
+    canCreateInvoice: z.boolean().describe('The job has approved work and no invoice'),
     stageSequence: z.array(stageSchema).describe('The stages that next and back step through'),
   })
   .meta({ id: 'Job' });

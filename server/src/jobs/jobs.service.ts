@@ -3,16 +3,15 @@ import { selectLocationIds, type Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
-import { calculateTotals } from '../common/money.js';
+import { calculateTotals, type Totals } from '../common/money.js';
 import { createPage, type Page } from '../common/pagination.js';
-import {
-  canSendEstimate,
-  exceedsApprovedTotal,
-  type JobPricing,
-  listBillableLines,
-} from '../estimates/estimate-rules.js';
-import { getJobPricing, listEstimates } from '../estimates/estimates.repository.js';
+import { listActiveLines } from '../estimates/approval-rules.js';
+import { listEstimates } from '../estimates/estimates.repository.js';
+import type { JobWork } from '../estimates/group-rules.js';
+import { getJobWork } from '../estimates/job-work.repository.js';
+import { listLineGroups } from '../estimates/line-groups.repository.js';
 import { listLineItems } from '../estimates/line-items.repository.js';
+import { summarizeWork } from '../estimates/work-summary-rules.js';
 import { listStaffAtLocations, lockStaffMemberForShare } from '../staff/staff.repository.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
@@ -28,8 +27,12 @@ import type {
 } from './jobs.schemas.js';
 import { listStageSequence } from './stage-rules.js';
 
+function calculateJobTotals(job: JobRow): Totals {
+  return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), job.taxRatePct);
+}
+
 function createJobSummary(job: JobRow): JobRow & JobSummary {
-  return { ...job, total: (job.invoice ?? calculateTotals(job.lineAmounts, job.taxRatePct)).total };
+  return { ...job, total: calculateJobTotals(job).total };
 }
 
 @Injectable()
@@ -62,7 +65,7 @@ export class JobsService {
 
   async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
     const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
-    return this.createJobDetail(job, await getJobPricing(client, job));
+    return this.createJobDetail(job, await getJobWork(client, job));
   }
 
   /** For the app's offline cache. */
@@ -73,11 +76,13 @@ export class JobsService {
     });
     const page = createPage(jobs, query.limit, (job) => job.sequenceNumber);
     const jobIds = page.items.map((job) => job.id);
-    const lineItems = await listLineItems(this.database, ...jobIds);
+    const lines = await listLineItems(this.database, ...jobIds);
+    const groups = await listLineGroups(this.database, ...jobIds);
     const estimates = await listEstimates(this.database, ...jobIds);
     const items = page.items.map((job) =>
       this.createJobDetail(job, {
-        lineItems: lineItems.filter(({ jobId }) => jobId === job.id),
+        groups: groups.filter(({ jobId }) => jobId === job.id),
+        lines: lines.filter(({ jobId }) => jobId === job.id),
         estimates: estimates.filter(({ jobId }) => jobId === job.id),
         taxRatePct: job.taxRatePct,
       }),
@@ -112,14 +117,11 @@ export class JobsService {
     await publishJobChange(client, job);
   }
 
-  private createJobDetail(job: JobRow, pricing: JobPricing): Job {
-    const hasBillableLines = listBillableLines(pricing.lineItems).length > 0;
+  private createJobDetail(job: JobRow, work: JobWork): Job {
     return {
       ...createJobSummary(job),
-      ...pricing,
-      totals: calculateTotals(job.lineAmounts, job.taxRatePct),
-      canSendEstimate: !job.invoice && canSendEstimate(pricing),
-      canCreateInvoice: !job.invoice && hasBillableLines && !exceedsApprovedTotal(pricing),
+      ...summarizeWork(work, job.invoice !== null),
+      totals: calculateJobTotals(job),
       trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
       stageSequence: listStageSequence(job.stage, job.estimateStatus === 'sent'),
     };

@@ -13,6 +13,10 @@ export type Stage = (typeof STAGES)[number];
 
 type StageMove = 'forward' | 'backward' | 'cancel';
 
+export function isBeforeStage(stage: Stage, otherStage: Stage): boolean {
+  return STAGES.indexOf(stage) < STAGES.indexOf(otherStage);
+}
+
 /** The stages that the app's next and back buttons step through, starting from `currentStage`. */
 export function listStageSequence(currentStage: Stage, isEstimatePending: boolean): Stage[] {
   const includesApproval = isEstimatePending || currentStage === 'awaiting_approval';

@@ -1,5 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { calculateTotals, type PricedLine } from '../common/money.js';
+import { calculateTotals } from '../common/money.js';
+import { type CountableLine, listApprovedLines } from '../estimates/approval-rules.js';
+import { COUNTABLE_LINES_JSON } from '../estimates/line-items.repository.js';
 import type { ServiceRecordQuery, ServiceRecordRow } from './service-records.schemas.js';
 
 type HistoryRecord = ServiceRecordRow & { sequenceNumber: number };
@@ -7,7 +9,7 @@ type HistoryRecord = ServiceRecordRow & { sequenceNumber: number };
 interface HistoryRow extends Omit<HistoryRecord, 'cost'> {
   /** Null for a job without a non-void invoice. */
   cost: number | null;
-  approvedLines: Pick<PricedLine, 'total' | 'taxable'>[] | null;
+  lines: CountableLine[];
   taxRatePct: number;
 }
 
@@ -18,7 +20,8 @@ const SELECT_HISTORY = `
     convert_distance(records.odometer, records.odometer_unit, vehicles.odometer_unit) AS odometer,
     CASE WHEN records.job_id IS NULL THEN 'owner' ELSE 'job' END AS source,
     coalesce(records.description, work.labour, work.parts, jobs.complaint) AS description,
-    coalesce(records.cost, invoices.total) AS cost, work.approved_lines,
+    coalesce(records.cost, invoices.total) AS cost,
+    (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS lines,
     coalesce(records.currency, garages.currency) AS currency,
     coalesce(jobs.fixed_tax_rate_pct, 0) AS tax_rate_pct
   FROM vehicles
@@ -27,11 +30,10 @@ const SELECT_HISTORY = `
   LEFT JOIN garages ON garages.id = jobs.garage_id
   LEFT JOIN invoices ON invoices.job_id = jobs.id AND invoices.voided_at IS NULL
   CROSS JOIN LATERAL (
-    SELECT json_agg(json_build_object('total', total, 'taxable', taxable)) AS approved_lines,
-      string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'labour') AS labour,
+    SELECT string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'labour') AS labour,
       string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'part') AS parts
     FROM line_items
-    WHERE job_id = jobs.id AND status = 'approved'
+    WHERE job_id = jobs.id AND (status = 'approved' OR previous_values IS NOT NULL)
   ) AS work`;
 
 async function queryHistory(
@@ -40,9 +42,9 @@ async function queryHistory(
   values: unknown[],
 ): Promise<HistoryRecord[]> {
   const rows = await client.queryRows<HistoryRow>(`${SELECT_HISTORY} ${clauses}`, values);
-  return rows.map(({ approvedLines, taxRatePct, ...record }) => ({
+  return rows.map(({ lines, taxRatePct, ...record }) => ({
     ...record,
-    cost: record.cost ?? Math.max(0, calculateTotals(approvedLines ?? [], taxRatePct).total),
+    cost: record.cost ?? calculateTotals(listApprovedLines(lines), taxRatePct).total,
   }));
 }
 

@@ -1,0 +1,105 @@
+import { isDeepStrictEqual } from 'node:util';
+import { Injectable } from '@nestjs/common';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
+import { listStageEvents } from '../jobs/stage-events.repository.js';
+import { StageRecorder } from '../jobs/stage-recorder.service.js';
+import { listApprovedLines } from './approval-rules.js';
+import { findPendingEstimate, priceWork } from './estimate-rules.js';
+import { insertEstimate, retractPendingEstimate } from './estimates.repository.js';
+import { pricedWorkSchema } from './estimates.schemas.js';
+import { type JobWork, listEmptiedGroupIds } from './group-rules.js';
+import { getJobWork } from './job-work.repository.js';
+import { validateLineLimits } from './limit-rules.js';
+import { deleteLineGroups } from './line-groups.repository.js';
+import { deleteLineItems, updateLineItems } from './line-items.repository.js';
+import { isSent, type LineRow } from './line-rules.js';
+import { PartUsageService } from './part-usage.service.js';
+
+/** The staff member or customer who causes a change. A tracking link has no `userId`. */
+export interface Author {
+  userId: string | null;
+  name: string;
+}
+
+/** Stores changes to a job's work with their effects. The caller holds the job's lock. */
+@Injectable()
+export class WorkWriter {
+  constructor(
+    private readonly clock: Clock,
+    private readonly partUsageService: PartUsageService,
+    private readonly stageRecorder: StageRecorder,
+  ) {}
+
+  /** Stores the difference between `oldLines` and `newLines`, and deletes the groups that it empties. */
+  async saveLines(
+    client: DatabaseClient,
+    author: Author,
+    oldLines: LineRow[],
+    newLines: LineRow[],
+    isShortageAllowed = true,
+  ): Promise<void> {
+    const mover = { byName: author.name, isShortageAllowed };
+    await this.partUsageService.moveChangedStock(client, mover, oldLines, newLines);
+    const changedLines = newLines.filter((line) => !oldLines.includes(line));
+    const removedLines = oldLines.filter((line) => !newLines.some(({ id }) => id === line.id));
+    await updateLineItems(client, changedLines);
+    await deleteLineItems(client, removedLines);
+    await deleteLineGroups(client, listEmptiedGroupIds(oldLines, newLines));
+  }
+
+  /** Ends every edit: checks the limits, updates the waiting version and publishes the change. */
+  async publishWork(client: DatabaseClient, author: Author, job: JobRow): Promise<JobWork> {
+    const work = await getJobWork(client, job);
+    validateLineLimits(work);
+    await this.updatePendingEstimate(client, author, job, work);
+    await publishJobChange(client, job);
+    return work;
+  }
+
+  /** Returns a job with approved work from awaiting approval to the stage that it had before. */
+  async resumeStage(
+    client: DatabaseClient,
+    { userId, name }: Author,
+    job: JobRow,
+    { lines }: JobWork,
+  ): Promise<void> {
+    if (job.stage !== 'awaiting_approval' || listApprovedLines(lines).length === 0) {
+      return;
+    }
+    const events = await listStageEvents(client, job.id);
+    const stage = events.find((event) => event.stage !== job.stage)?.stage ?? 'in_progress';
+    await this.stageRecorder.recordStageChange(client, job, {
+      stage,
+      byUserId: userId,
+      byName: name,
+    });
+  }
+
+  /**
+   * A correction that does not raise the total replaces the waiting version without a message. A
+   * higher total returns its lines to the draft, so that staff send it.
+   */
+  private async updatePendingEstimate(
+    client: DatabaseClient,
+    author: Author,
+    job: JobRow,
+    work: JobWork,
+  ): Promise<void> {
+    const estimate = findPendingEstimate(work);
+    if (!estimate) {
+      return;
+    }
+    const content = priceWork(work, isSent);
+    if (content.lines.every((line) => line.isPreviouslyApproved)) {
+      await retractPendingEstimate(client, job.id, 'withdrawn');
+      await this.resumeStage(client, author, job, work);
+    } else if (content.total > estimate.total) {
+      await retractPendingEstimate(client, job.id, 'superseded');
+    } else if (!isDeepStrictEqual(content, pricedWorkSchema.parse(estimate))) {
+      const version = { ...estimate, ...content, sentByName: author.name, isNotified: false };
+      await insertEstimate(client, version, this.clock.getCurrentTime());
+    }
+  }
+}
