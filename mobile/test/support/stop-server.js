@@ -1,6 +1,3 @@
-const { once } = require('node:events');
-
-module.exports = async function stopServer() {
-  globalThis.serverProcess.kill();
-  await once(globalThis.serverProcess, 'exit');
+module.exports = function stopServer() {
+  return globalThis.sharedServer.stopServer();
 };

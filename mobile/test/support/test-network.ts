@@ -33,8 +33,17 @@ export class TestNetwork {
 
   /** Fails the requests whose URL contains `path`, until `restoreRequests` is called. */
   failRequests(path) {
+    this.failMatchingRequests((request) => request.url.includes(path));
+  }
+
+  /** Fails the requests whose method is not GET, until `restoreRequests` is called. */
+  failWriteRequests() {
+    this.failMatchingRequests((request) => request.method !== 'GET');
+  }
+
+  private failMatchingRequests(isMatch) {
     this.sendRequest.mockImplementation((request, options) =>
-      request.url.includes(path)
+      isMatch(request)
         ? Promise.reject(new TypeError('Network request failed'))
         : fetch(request, options),
     );
