@@ -39,13 +39,16 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   LINE_LIMIT: 'A job can have at most 200 lines.',
   TOTAL_LIMIT: 'That makes the total larger than Baylight can bill.',
-  NEGATIVE_TOTAL: 'Discounts can’t be larger than the work. Reduce the discount first.',
   NOTHING_TO_SEND: 'There is no new work to send. Add a line first.',
+  NOTHING_TO_APPROVE: 'This work has already been answered.',
+  NOTHING_TO_REVISE: 'There is no declined work left to revise.',
+  TOTAL_CHANGED: 'The work has just changed. Check the new total first.',
   ESTIMATE_NOT_PENDING: 'This estimate has changed or was already answered. Check the latest one.',
   JOB_INVOICED: 'This job already has an invoice. Void it first to change the work.',
 
   NO_APPROVED_LINES: 'The customer has to approve some work before you can invoice it.',
-  EXCEEDS_APPROVED_TOTAL: 'The total is above what the customer approved. Send the estimate again.',
+  UNAPPROVED_LINES: 'Some work isn’t approved yet. Decide on it before you invoice.',
+  EXCEEDS_APPROVED_TOTAL: 'That move would take away a discount that the customer approved.',
   OVERPAYMENT: 'That is more than the balance of this invoice.',
   REFUND_EXCEEDS_PAID: 'You can’t refund more than has been paid.',
   INVOICE_VOID: 'This invoice has been voided.',
