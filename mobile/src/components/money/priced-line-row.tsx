@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { PricedLine } from '@/api/schema.generated';
-import { ListRow } from '@/components/ui/list-row';
+import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
-import { formatMoney } from '@/lib/money';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
+import { AmountText } from './amount-text';
 import { formatLineCalculation } from './line-calculation';
 
 export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: string; color: string }> = {
@@ -17,11 +18,15 @@ export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: string; color
 interface PricedLineRowProps {
   line: PricedLine;
   currency: string;
-  /** Follows the quantity and price, such as "approved". */
+  /** Follows the quantity and price, such as "6 in stock". */
   detail?: string;
-  /** Replaces the tile of the line's kind. */
+  /** A labour line that repeats it is titled "Labour". */
+  groupTitle?: string;
+  /** Strikes the line's total through. */
+  isExcluded?: boolean;
+  /** A tile, for a line among `ListRow`s. */
   leading?: ReactNode;
-  /** Replaces the line's total. */
+  /** Follows the line's total, outside the press area. */
   control?: ReactNode;
   onPress?: () => void;
 }
@@ -30,18 +35,42 @@ export function PricedLineRow({
   line,
   currency,
   detail,
-  ...rowProps
+  groupTitle,
+  isExcluded,
+  leading,
+  control,
+  onPress,
 }: PricedLineRowProps): ReactElement {
   const calculation = line.kind !== 'discount' && formatLineCalculation(line, currency);
+  const subtitle = joinDetails(calculation, !line.taxable && 'no tax', detail);
+  const isTitleRepeated = line.kind === 'labour' && line.description === groupTitle;
+  const hasTile = leading !== undefined;
+  const Container = onPress ? Touchable : View;
   return (
-    <ListRow
-      title={line.description}
-      subtitle={joinDetails(calculation, !line.taxable && 'no tax', detail)}
-      leading={<IconTile {...TILE_BY_LINE_KIND[line.kind]} />}
-      trailing={
-        !rowProps.control && <Text variant="label">{formatMoney(line.total, currency)}</Text>
-      }
-      {...rowProps}
-    />
+    <Row>
+      <Container onPress={onPress} style={[styles.content, hasTile && styles.listRow]}>
+        {leading}
+        <Column gap="none" isFlexible>
+          <Text variant={hasTile ? 'label' : 'body'} numberOfLines={onPress ? 2 : undefined}>
+            {isTitleRepeated ? 'Labour' : line.description}
+          </Text>
+          {subtitle !== '' && <Text variant="caption">{subtitle}</Text>}
+        </Column>
+        <AmountText amount={line.total} currency={currency} isExcluded={isExcluded} />
+      </Container>
+      {control}
+    </Row>
   );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  listRow: { paddingVertical: spacing.md },
+});

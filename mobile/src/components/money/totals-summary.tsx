@@ -5,6 +5,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
+import { AmountText } from './amount-text';
 
 interface AmountRowProps {
   label: string;
@@ -15,13 +16,12 @@ interface AmountRowProps {
 
 export function AmountRow({ label, amount, currency, isEmphasized }: AmountRowProps): ReactElement {
   const variant = isEmphasized ? 'section' : 'caption';
-  const amountText = formatMoney(amount, currency);
   return (
-    <Row accessible role="group" aria-label={`${label} ${amountText}`}>
+    <Row accessible role="group" aria-label={`${label} ${formatMoney(amount, currency)}`}>
       <Text variant={variant} isFlexible>
         {label}
       </Text>
-      <Text variant={variant}>{amountText}</Text>
+      <AmountText amount={amount} currency={currency} variant={variant} />
     </Row>
   );
 }

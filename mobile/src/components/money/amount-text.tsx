@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { Text } from '@/components/ui/text';
+import { colors, type typography } from '@/constants/theme';
+import { formatMoney } from '@/lib/money';
+
+interface AmountTextProps {
+  amount: number;
+  currency: string;
+  variant?: keyof typeof typography;
+  /** Strikes the amount through. */
+  isExcluded?: boolean;
+}
+
+export function AmountText({
+  amount,
+  currency,
+  variant,
+  isExcluded,
+}: AmountTextProps): ReactElement {
+  return (
+    <Text
+      variant={isExcluded ? 'body' : variant}
+      style={[styles.amount, isExcluded && styles.excluded]}
+    >
+      {formatMoney(amount, currency)}
+    </Text>
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontVariant: ['tabular-nums'] },
+  excluded: { color: colors.textMuted, textDecorationLine: 'line-through' },
+});
