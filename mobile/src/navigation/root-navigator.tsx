@@ -13,6 +13,7 @@ import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
 import { GARAGE_TAB_PATHS, GarageTabs } from './garage-tabs';
 import { OWNER_TAB_PATHS, OwnerTabs } from './owner-tabs';
+import { createRecordRouter } from './record-router';
 import {
   useHomeRouteName,
   useIsInGarageArea,
@@ -42,6 +43,7 @@ function GarageSetupRoute(): ReactElement {
 }
 
 const RootStack = createNativeStackNavigator({
+  UNSTABLE_router: createRecordRouter,
   screenOptions: { headerShown: false },
   screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
   groups: {

@@ -72,7 +72,7 @@ export function ThreadView({
     >
       <Screen header={<ScreenHeader title={title} subtitle={subtitle} />}>
         <QueryState query={jobQuery}>
-          {(job) => <ThreadContent key={job.id} access={access} timeZone={job.timeZone} />}
+          {(job) => <ThreadContent access={access} timeZone={job.timeZone} />}
         </QueryState>
       </Screen>
     </KeyboardAvoidingView>

@@ -94,7 +94,7 @@ export function ImportScreen({ route }: StaticScreenProps<ImportParams>): ReactE
   const { kind, vehicleId } = route.params;
   return (
     <Screen header={<ScreenHeader title={`Import ${WORDING_BY_KIND[kind].plural}`} />}>
-      <ImportContent key={vehicleId ?? kind} kind={kind} vehicleId={vehicleId} />
+      <ImportContent kind={kind} vehicleId={vehicleId} />
     </Screen>
   );
 }
