@@ -9,6 +9,7 @@ import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { AccountLoader } from '@/components/account/account-loader';
+import { DoubleTapProvider } from '@/components/ui/double-tap-guard';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONT_SOURCES } from '@/constants/font-sources';
 import { colors } from '@/constants/theme';
@@ -38,12 +39,14 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
             <KeyboardProvider>
               <StatusBar style="light" />
               {isReady && (
-                <AccountLoader>
-                  <RootNavigator
-                    isLaunchUrlHandled={isLaunchUrlHandled}
-                    onReady={() => setIsLaunchUrlHandled(true)}
-                  />
-                </AccountLoader>
+                <DoubleTapProvider>
+                  <AccountLoader>
+                    <RootNavigator
+                      isLaunchUrlHandled={isLaunchUrlHandled}
+                      onReady={() => setIsLaunchUrlHandled(true)}
+                    />
+                  </AccountLoader>
+                </DoubleTapProvider>
               )}
               <ToastHost />
             </KeyboardProvider>

@@ -95,6 +95,7 @@ export function PasswordField<Values extends FieldValues>(
       trailing={
         <Touchable
           aria-label={isVisible ? 'Hide characters' : 'Show characters'}
+          isRepeatable
           onPress={() => setIsVisible(!isVisible)}
           style={inputStyles.accessory}
         >

@@ -56,11 +56,13 @@ export function PhotoViewer<Photo extends ViewerPhoto>({
               <IconButton
                 icon="chevron-left"
                 label="Previous photo"
+                isRepeatable
                 onPress={() => selectAdjacentPhoto(-1)}
               />
               <IconButton
                 icon="chevron-right"
                 label="Next photo"
+                isRepeatable
                 onPress={() => selectAdjacentPhoto(1)}
               />
             </Row>

@@ -4,9 +4,9 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { type Action, useAsyncAction } from '@/hooks/use-async-action';
 import { Icon, type IconName } from './icon';
 import { Text } from './text';
-import { Touchable } from './touchable';
+import { Touchable, type TouchableProps } from './touchable';
 
-interface IconButtonProps {
+interface IconButtonProps extends Pick<TouchableProps, 'isRepeatable'> {
   /** An icon's name, or other content such as initials. */
   icon: IconName | ReactElement;
   label: string;
@@ -22,6 +22,7 @@ export function IconButton({
   onPress,
   shape = 'round',
   unreadCount = 0,
+  isRepeatable,
 }: IconButtonProps): ReactElement {
   const { runAction, isPending } = useAsyncAction(onPress);
   const content = typeof icon === 'string' ? <Icon name={icon} /> : icon;
@@ -29,6 +30,7 @@ export function IconButton({
     <Touchable
       aria-label={unreadCount > 0 ? `${label}, ${unreadCount} unread` : label}
       aria-busy={isPending}
+      isRepeatable={isRepeatable}
       onPress={runAction}
       style={[styles.button, styles[shape]]}
     >

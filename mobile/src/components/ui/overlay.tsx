@@ -1,11 +1,11 @@
 import { Portal } from '@gorhom/portal';
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useEffect, useState } from 'react';
+import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
 import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { colors, spacing } from '@/constants/theme';
+import { useDoubleTapGuard } from './double-tap-guard';
 import { useIsTopOverlay } from './overlay-stack';
 
 interface OverlayProps {
@@ -13,16 +13,6 @@ interface OverlayProps {
   position: 'center' | 'flex-end';
   onClose: () => void;
   children: ReactNode;
-}
-
-/** Absorbs the second tap of a double tap, which would otherwise close or confirm the overlay. */
-function DoubleTapGuard(): ReactElement | null {
-  const [isActive, setIsActive] = useState(true);
-  useEffect(() => {
-    const timer = setTimeout(() => setIsActive(false), DOUBLE_TAP_INTERVAL_MS);
-    return () => clearTimeout(timer);
-  }, []);
-  return isActive ? <View collapsable={false} style={StyleSheet.absoluteFill} /> : null;
 }
 
 /**
@@ -33,6 +23,7 @@ function DoubleTapGuard(): ReactElement | null {
 export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
   const insets = useSafeAreaInsets();
   const isTopOverlay = useIsTopOverlay();
+  const handleBackdropPress = useDoubleTapGuard(onClose);
 
   useEffect(() => Keyboard.dismiss(), []);
   useFocusEffect(
@@ -61,7 +52,7 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         <Pressable
           aria-hidden
           tabIndex={-1}
-          onPress={onClose}
+          onPress={handleBackdropPress}
           style={[StyleSheet.absoluteFill, styles.backdrop]}
         />
         <KeyboardAvoidingView
@@ -74,7 +65,6 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         >
           {children}
         </KeyboardAvoidingView>
-        <DoubleTapGuard />
       </View>
     </Portal>
   );

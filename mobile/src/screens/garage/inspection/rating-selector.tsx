@@ -27,6 +27,7 @@ function RatingOption({
       role="radio"
       aria-label={`${item.name}: ${label}`}
       aria-checked={isSelected}
+      isRepeatable
       onPress={runAction}
       style={[styles.option, isSelected && { borderColor: color, backgroundColor: getTint(color) }]}
     >

@@ -3,12 +3,9 @@ import * as yup from 'yup';
 import { useRecordPayment } from '@/api/invoices';
 import type { Invoice, Payment, PaymentMethod } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
-import { SubmitButton } from '@/components/form/submit-button';
+import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { useDiscardGuard } from '@/components/form/use-discard-guard';
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
 import { createNumberSchema, longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { showSuccessToast } from '@/lib/toasts';
@@ -77,25 +74,15 @@ export function PaymentSheet({
     },
   });
   const { control } = form;
-  const closeWithGuard = useDiscardGuard(form.hasUnsavedChanges);
 
-  // Cancel covers the button that opened the sheet, so a double tap cannot submit the defaults.
-  const footer = (
-    <>
-      <SubmitButton
-        form={form}
-        submitLabel={submitLabel}
-        submitVariant={isRefund ? 'danger' : 'primary'}
-      />
-      <Button label="Cancel" variant="secondary" onPress={() => closeWithGuard(onClose)} />
-    </>
-  );
   return (
-    <BottomSheet
+    <FormSheet
       title={title}
       subtitle={`${formatMoney(maxAmount, invoice.currency)} ${limitLabel}`}
-      footer={footer}
-      onClose={() => closeWithGuard(onClose)}
+      form={form}
+      submitLabel={submitLabel}
+      submitVariant={isRefund ? 'danger' : 'primary'}
+      onClose={onClose}
     >
       <TextField
         control={control}
@@ -114,6 +101,6 @@ export function PaymentSheet({
           hint="Only staff see the reason."
         />
       )}
-    </BottomSheet>
+    </FormSheet>
   );
 }

@@ -2,7 +2,6 @@ import { type ReactElement, useState } from 'react';
 import { ApiError } from '@/api/api-error';
 import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
-import { DOUBLE_TAP_INTERVAL_MS } from '@/constants/gestures';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { showSuccessToast } from '@/lib/toasts';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
@@ -10,7 +9,7 @@ import { DeliverJobSheet } from './deliver-job-sheet';
 import { type StageMoveDraft, StageNoteSheet } from './stage-note-sheet';
 
 export interface StageActions {
-  /** True from an immediate move until `DOUBLE_TAP_INTERVAL_MS` after it. */
+  /** True while an immediate move is being stored. */
   isMoving: boolean;
   /** Moves immediately, except to `delivered`, which opens its sheet. */
   moveForward: (stage: Stage) => Promise<void> | void;
@@ -41,11 +40,6 @@ export function useStageActions(job: Job): StageActions {
     showSuccessToast(`${job.number}: ${STAGE_APPEARANCE[body.stage].label}`);
   });
 
-  async function moveImmediately(stage: Stage): Promise<void> {
-    await submitMove({ stage, expectedStage: job.stage });
-    await new Promise((resolve) => setTimeout(resolve, DOUBLE_TAP_INTERVAL_MS));
-  }
-
   function openMoveSheet(kind: StageMoveDraft['kind'], stage: Stage): void {
     setMove({ kind, stage, expectedStage: job.stage });
   }
@@ -55,7 +49,7 @@ export function useStageActions(job: Job): StageActions {
       return openMoveSheet('forward', stage);
     }
     setIsMoving(true);
-    return moveImmediately(stage).finally(() => setIsMoving(false));
+    return submitMove({ stage, expectedStage: job.stage }).finally(() => setIsMoving(false));
   }
 
   return {
