@@ -113,6 +113,8 @@ export const SCREENS = [
     job: { path: '/repairs/:jobId', ...TALL_DETAIL },
     'decline-dialog': { path: '/repairs/:jobId', taps: ['Decline'] },
     'job-delivered': { path: '/repairs/:deliveredJobId', ...TALL_DETAIL },
+    'approved-work-sheet': { path: '/repairs/:deliveredJobId', taps: [/^Approved work/] },
+    'estimate-version-sheet': { path: '/repairs/:deliveredJobId', taps: [/^You approved/] },
     'job-not-found': { path: '/repairs/:readyJobId', expectedConsolePattern: /status of 404/ },
     'review-sheet': { path: '/repairs/:deliveredJobId', taps: [/^4 stars/] },
     messages: { path: '/repairs/:jobId/messages', ...LIST },

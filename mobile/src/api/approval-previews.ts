@@ -1,8 +1,9 @@
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useAppRuntime } from '@/context/app-runtime';
+import { hasErrorCode } from './api-error';
 import { type ApiResponse, readData } from './client';
 import type { JobAccess } from './customer-jobs';
-import { createDetailKey } from './query-keys';
+import { invalidateKey } from './query-keys';
 import type { ApprovalPreview } from './schema.generated';
 import type { ApiQuery } from './use-api-query';
 
@@ -14,7 +15,7 @@ export function useApprovalPreview(
   id: string,
   declinedLineIds: string[],
 ): ApiQuery<ApprovalPreview> {
-  const { api } = useAppRuntime();
+  const { api, queryClient } = useAppRuntime();
 
   function requestPreview(): ApiResponse<ApprovalPreview> {
     const body = { declinedLineIds };
@@ -29,9 +30,22 @@ export function useApprovalPreview(
         });
   }
 
+  async function loadPreview(): Promise<ApprovalPreview> {
+    try {
+      return await readData(requestPreview());
+    } catch (error) {
+      if (hasErrorCode(error, 'ESTIMATE_NOT_PENDING')) {
+        // The refetched job replaces `id` before this query reports its error.
+        await invalidateKey(queryClient, ['job']);
+      }
+      throw error;
+    }
+  }
+
   return useQuery({
-    queryKey: [...createDetailKey('job', id, 'approval-preview'), declinedLineIds],
-    queryFn: () => readData(requestPreview()),
+    // A version is immutable, so the key is outside the job's and no job event refetches it.
+    queryKey: ['approval-preview', id, declinedLineIds],
+    queryFn: loadPreview,
     enabled: declinedLineIds.length > 0,
     placeholderData: keepPreviousData,
   });

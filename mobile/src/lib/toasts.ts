@@ -17,6 +17,10 @@ export function showSuccessToast(message: string): void {
   showToast(Haptics.NotificationFeedbackType.Success, message, 2000);
 }
 
+export function showWarningToast(message: string): void {
+  showToast(Haptics.NotificationFeedbackType.Warning, message, 5000);
+}
+
 export function showErrorToast(message: string): void {
   showToast(Haptics.NotificationFeedbackType.Error, message, 5000);
 }

@@ -28,11 +28,11 @@ describe('check 6: the owner approves a sent estimate', () => {
   });
 
   it('shows both events in the timeline, newest first', () => {
-    const titles = screen.getAllByText(/^(In progress|Estimate \w+|Received)$/);
+    const titles = screen.getAllByText(/^(In progress|You approved .*|Estimate sent|Received)$/);
 
     expect(titles.map((title) => title.props.children)).toEqual([
       'In progress',
-      'Estimate approved',
+      expect.stringMatching(/^You approved .*144\.00$/),
       'Estimate sent',
       'Received',
     ]);

@@ -42,7 +42,7 @@ it('splits the total of a later version into approved and extra work', async () 
   await openTrackingLink();
 
   expect(await screen.findByLabelText(/^Already approved .*144\.00/)).toBeVisible();
-  expect(screen.getByLabelText(/^Extra work .*36\.00/)).toBeVisible();
+  expect(screen.getByLabelText(/^Extra with tax .*36\.00/)).toBeVisible();
   expect(screen.getByLabelText(/^New total .*180\.00/)).toBeVisible();
 });
 

@@ -32,7 +32,8 @@ export function calculateApproval(
     .map((line) => line.id);
   const isApproved = (line: LineRow): boolean => isSent(line) && !declinedLineIds.includes(line.id);
   const approvedWork = priceWork(work, isApproved);
-  return { ...approvedWork, declinedLineIds, canApprove: hasNewWork(approvedWork) };
+  const jobDiscounts = approvedWork.lines.filter((line) => line.groupId === null);
+  return { ...approvedWork, declinedLineIds, jobDiscounts, canApprove: hasNewWork(approvedWork) };
 }
 
 /** Returns null when `selection` approves every line. */

@@ -27,6 +27,12 @@ export const partialApprovalSchema = totalsSchema
   .extend({
     additionalTotal: z.number(),
     declinedLineIds: z.array(idSchema).describe('All the new lines of the declined groups'),
+    jobDiscounts: z
+      .array(groupedLineSchema)
+      .optional()
+      .describe(
+        'The discounts on the whole job, capped at the approved work. Absent in approvals of release 1.0.0.',
+      ),
   })
   .meta({ id: 'PartialApproval' });
 export type PartialApproval = z.output<typeof partialApprovalSchema>;

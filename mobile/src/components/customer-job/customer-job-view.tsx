@@ -3,7 +3,7 @@ import { type JobAccess, useCustomerJob } from '@/api/customer-jobs';
 import type { CustomerJob } from '@/api/schema.generated';
 import { ReportSection } from '@/components/inspections/report-section';
 import { CustomerInvoiceSection } from '@/components/invoices/customer-invoice-section';
-import { useLineSelection } from '@/components/money/use-line-selection';
+import { useGroupSelection } from '@/components/money/use-group-selection';
 import { GuestFooter } from '@/components/tracking/guest-footer';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -12,13 +12,12 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { useSession } from '@/context/app-runtime';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
+import { ApprovedWorkCard } from './approved-work-card';
 import { CustomerHeaderActions } from './customer-header-actions';
+import { CustomerTimeline } from './customer-timeline';
 import { EstimateActionBar } from './estimate-action-bar';
-import { selectCurrentEstimate } from './estimate-rules';
 import { EstimateSection } from './estimate-section';
-import { listJobEvents } from './job-events';
 import { JobStatusCard } from './job-status-card';
-import { JobTimeline } from './job-timeline';
 import { PhotosSection } from './photos-section';
 import { RatingSection } from './rating-section';
 import { VisitDetails } from './visit-details';
@@ -33,9 +32,9 @@ function JobContent({
   isLive,
   job,
 }: CustomerJobViewProps & { job: CustomerJob }): ReactElement {
-  const { currency, estimates, invoice } = job;
-  const estimate = selectCurrentEstimate(estimates);
-  const selection = useLineSelection(access, estimate);
+  const { approvedWork, currency, estimates, invoice } = job;
+  const estimate = estimates.find(({ status }) => status === 'sent');
+  const selection = useGroupSelection(access, estimate);
   return (
     <>
       <ScrollContent>
@@ -45,15 +44,15 @@ function JobContent({
           <CustomerInvoiceSection access={access} invoice={invoice} currency={currency} />
         )}
         {estimate && <EstimateSection job={job} estimate={estimate} selection={selection} />}
+        {approvedWork && <ApprovedWorkCard job={job} work={approvedWork} />}
         {job.inspection.sharedAt !== null && <ReportSection findings={job.inspection.findings} />}
         {job.photos.length > 0 && <PhotosSection photos={job.photos} />}
-        <JobTimeline events={listJobEvents(job)} timeZone={job.timeZone} />
+        <CustomerTimeline job={job} />
         <VisitDetails job={job} />
         <GuestFooter />
       </ScrollContent>
       {estimate?.status === 'sent' && (
         <EstimateActionBar
-          key={estimate.id}
           access={access}
           estimate={estimate}
           currency={currency}

@@ -1,4 +1,5 @@
 import type { CustomerJob, Estimate, TimelineEvent } from '@/api/schema.generated';
+import { isExtraWork } from '@/components/money/work-rules';
 import type { TimelineEntry } from '@/components/ui/timeline';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { colors } from '@/constants/theme';
@@ -26,42 +27,65 @@ function describeResponse({ responseChannel, respondedByName }: Estimate): strin
   return responseChannel && textByChannel[responseChannel];
 }
 
-function listEstimateEvents(estimate: Estimate, currency: string): JobEvent[] {
-  const { id, status, respondedAt, partialApproval } = estimate;
-  const sentEvent = {
-    id,
-    at: estimate.sentAt,
-    color: colors.warning,
-    title: estimate.version === 1 ? 'Estimate sent' : 'Updated estimate sent',
-    detail: joinDetails(
-      formatMoney(estimate.total, currency),
-      status === 'superseded' || status === 'withdrawn' ? 'no longer applies' : estimate.note,
-    ),
+function createResponseEvent(estimate: Estimate, at: string, currency: string): JobEvent {
+  const { total, additionalTotal } = estimate.partialApproval ?? estimate;
+  const amountText = isExtraWork(estimate.lines)
+    ? `${formatMoney(additionalTotal, currency)} extra`
+    : formatMoney(total, currency);
+  const isApproved = estimate.status === 'approved';
+  return {
+    id: `${estimate.id}-response`,
+    at,
+    color: isApproved ? colors.success : colors.danger,
+    title: `You ${isApproved ? 'approved' : 'declined'} ${amountText}`,
+    detail: describeResponse(estimate),
   };
-  if (respondedAt === null) {
-    return [sentEvent];
-  }
-  const approvalTitle = partialApproval ? 'Estimate approved in part' : 'Estimate approved';
-  const responseEvent = {
-    id: `${id}-response`,
-    at: respondedAt,
-    color: status === 'approved' ? colors.success : colors.danger,
-    title: status === 'approved' ? approvalTitle : 'Estimate declined',
-    detail: joinDetails(
-      partialApproval && formatMoney(partialApproval.total, currency),
-      describeResponse(estimate),
-    ),
-  };
-  return [responseEvent, sentEvent];
 }
 
-export function listJobEvents({ timeline, estimates, currency }: CustomerJob): JobEvent[] {
+function createVersionEvent(estimate: Estimate, currency: string): JobEvent {
+  const sentTitle = estimate.version === 1 ? 'Estimate sent' : 'Updated estimate sent';
+  return {
+    id: estimate.id,
+    at: estimate.sentAt,
+    color: colors.warning,
+    title: estimate.isNotified ? sentTitle : 'Estimate corrected',
+    detail: joinDetails(
+      formatMoney(estimate.total, currency),
+      estimate.status === 'superseded' && 'changed later',
+      estimate.status === 'withdrawn' && 'withdrawn',
+    ),
+  };
+}
+
+/** Consecutive unsent versions yield one event: the answer to the last one, or else that version. */
+function listEstimateEvents(
+  estimate: Estimate,
+  nextVersion: Estimate | undefined,
+  currency: string,
+): JobEvent[] {
+  const { isNotified, respondedAt } = estimate;
+  const isLastCorrection = respondedAt === null && nextVersion?.isNotified !== false;
+  return [
+    ...(respondedAt === null ? [] : [createResponseEvent(estimate, respondedAt, currency)]),
+    ...(isNotified || isLastCorrection ? [createVersionEvent(estimate, currency)] : []),
+  ];
+}
+
+export function listJobEvents(
+  { timeline, estimates, currency }: CustomerJob,
+  onOpenEstimate: (estimateId: string) => void,
+): JobEvent[] {
   // "Estimate sent" replaces the move to `awaiting_approval` that it causes.
   const stageEvents = timeline.filter(
     ({ stage, note }) => stage !== 'awaiting_approval' || note !== null || estimates.length === 0,
   );
   return [
     ...stageEvents.map(convertStageEvent),
-    ...estimates.flatMap((estimate) => listEstimateEvents(estimate, currency)),
+    ...estimates.flatMap((estimate, index) =>
+      listEstimateEvents(estimate, estimates[index - 1], currency).map((event) => ({
+        ...event,
+        onPress: () => onOpenEstimate(estimate.id),
+      })),
+    ),
   ];
 }

@@ -13,9 +13,10 @@ function getHeadline({ stage, estimates: [estimate] }: CustomerJob): string {
   if (stage !== 'awaiting_approval' || estimate?.status === 'sent') {
     return STAGE_APPEARANCE[stage].headline;
   }
-  return estimate?.status === 'declined'
-    ? 'You declined the estimate'
-    : 'The garage is preparing your estimate';
+  if (estimate?.status === 'declined') {
+    return 'You declined the estimate';
+  }
+  return `The garage is ${estimate ? 'updating' : 'preparing'} your estimate`;
 }
 
 function formatSubtitle(job: CustomerJob, now: Date): string {

@@ -4,7 +4,7 @@ import { Text } from '@/components/ui/text';
 import { colors, type typography } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 
-interface AmountTextProps {
+export interface AmountTextProps {
   amount: number;
   currency: string;
   variant?: keyof typeof typography;

@@ -11,6 +11,16 @@ export function formatLineCalculation(
   return `${formatQuantity(qty)}${unit} × ${formatMoney(unitPrice, currency)}`;
 }
 
+export function formatLineTitle({ kind, description }: PricedLine, groupTitle?: string): string {
+  return kind === 'labour' && description === groupTitle ? 'Labour' : description;
+}
+
+/** Formats the calculation, which a discount does not have, and the tax exemption. */
+export function formatLineDetail(line: Omit<PricedLine, 'id'>, currency: string): string {
+  const calculation = line.kind !== 'discount' && formatLineCalculation(line, currency);
+  return joinDetails(calculation, !line.taxable && 'no tax');
+}
+
 /** Formats the labour and the part count, such as "2 h × $45.00 · plus 2 parts". */
 export function formatServiceContent(
   { defaultLabourHours, labourRate, parts }: Service,

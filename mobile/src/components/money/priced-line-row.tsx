@@ -7,7 +7,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { AmountText } from './amount-text';
-import { formatLineCalculation } from './line-calculation';
+import { formatLineDetail, formatLineTitle } from './line-calculation';
 
 export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: string; color: string }> = {
   labour: { icon: 'wrench', color: colors.accent },
@@ -24,8 +24,9 @@ interface PricedLineRowProps {
   groupTitle?: string;
   /** Strikes the line's total through. */
   isExcluded?: boolean;
-  /** A tile, for a line among `ListRow`s. */
   leading?: ReactNode;
+  /** Matches the spacing and title of a `ListRow`. The default for a line with `leading`. */
+  isListRow?: boolean;
   /** Follows the line's total, outside the press area. */
   control?: ReactNode;
   onPress?: () => void;
@@ -38,21 +39,19 @@ export function PricedLineRow({
   groupTitle,
   isExcluded,
   leading,
+  isListRow = leading !== undefined,
   control,
   onPress,
 }: PricedLineRowProps): ReactElement {
-  const calculation = line.kind !== 'discount' && formatLineCalculation(line, currency);
-  const subtitle = joinDetails(calculation, !line.taxable && 'no tax', detail);
-  const isTitleRepeated = line.kind === 'labour' && line.description === groupTitle;
-  const hasTile = leading !== undefined;
+  const subtitle = joinDetails(formatLineDetail(line, currency), detail);
   const Container = onPress ? Touchable : View;
   return (
     <Row>
-      <Container onPress={onPress} style={[styles.content, hasTile && styles.listRow]}>
+      <Container onPress={onPress} style={[styles.content, isListRow && styles.listRow]}>
         {leading}
         <Column gap="none" isFlexible>
-          <Text variant={hasTile ? 'label' : 'body'} numberOfLines={onPress ? 2 : undefined}>
-            {isTitleRepeated ? 'Labour' : line.description}
+          <Text variant={isListRow ? 'label' : 'body'} numberOfLines={onPress ? 2 : undefined}>
+            {formatLineTitle(line, groupTitle)}
           </Text>
           {subtitle !== '' && <Text variant="caption">{subtitle}</Text>}
         </Column>

@@ -1,39 +1,52 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Totals } from '@/api/schema.generated';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
-import { AmountText } from './amount-text';
+import { AmountText, type AmountTextProps } from './amount-text';
 
-interface AmountRowProps {
+interface AmountRowProps extends Omit<AmountTextProps, 'variant'> {
   label: string;
-  amount: number;
-  currency: string;
+  /** Defaults to the variant of `label`. */
+  amountVariant?: AmountTextProps['variant'];
   isEmphasized?: boolean;
 }
 
-export function AmountRow({ label, amount, currency, isEmphasized }: AmountRowProps): ReactElement {
+export function AmountRow({
+  label,
+  amountVariant,
+  isEmphasized,
+  ...amountProps
+}: AmountRowProps): ReactElement {
+  const { amount, currency } = amountProps;
   const variant = isEmphasized ? 'section' : 'caption';
   return (
     <Row accessible role="group" aria-label={`${label} ${formatMoney(amount, currency)}`}>
       <Text variant={variant} isFlexible>
         {label}
       </Text>
-      <AmountText amount={amount} currency={currency} variant={variant} />
+      <AmountText {...amountProps} variant={amountVariant ?? variant} />
     </Row>
   );
+}
+
+interface TotalsSummaryProps {
+  totals: Totals;
+  currency: string;
+  totalLabel?: string;
+  /** Rows between the tax and the total. */
+  children?: ReactNode;
 }
 
 /** The last row of a `ListCard` of priced lines. */
 export function TotalsSummary({
   totals,
   currency,
-}: {
-  totals: Totals;
-  currency: string;
-}): ReactElement {
+  totalLabel = 'Total',
+  children,
+}: TotalsSummaryProps): ReactElement {
   return (
     <Column gap="xs" style={styles.summary}>
       <AmountRow label="Subtotal" amount={totals.subtotal} currency={currency} />
@@ -42,7 +55,8 @@ export function TotalsSummary({
         amount={totals.tax}
         currency={currency}
       />
-      <AmountRow label="Total" amount={totals.total} currency={currency} isEmphasized />
+      {children}
+      <AmountRow label={totalLabel} amount={totals.total} currency={currency} isEmphasized />
     </Column>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { Card } from './card';
+import { Icon } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { Touchable } from './touchable';
@@ -48,7 +49,16 @@ export function Timeline({ entries }: { entries: TimelineEntry[] }): ReactElemen
                   {entry.amountLabel ?? entry.timeLabel}
                 </Text>
               </Row>
-              {Boolean(entry.detail) && <Text variant="caption">{entry.detail}</Text>}
+              {Boolean(entry.detail) && (
+                <Row>
+                  <Text variant="caption" isFlexible>
+                    {entry.detail}
+                  </Text>
+                  {entry.onPress && (
+                    <Icon name="chevron-right" size={16} color={colors.textMuted} />
+                  )}
+                </Row>
+              )}
               {entry.footer}
             </Container>
           </Row>

@@ -3,18 +3,18 @@ import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, radii, spacing } from '@/constants/theme';
-import { Icon } from './icon';
+import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 
-function renderToast({ type, text1, isVisible }: ToastConfigParams<unknown>): ReactElement {
-  const isSuccess = type === 'success';
+function renderToast(
+  { text1, isVisible }: ToastConfigParams<unknown>,
+  icon: IconName,
+  color: string,
+): ReactElement {
   return (
     <Row gap="sm" role="status" aria-hidden={!isVisible} style={styles.toast}>
-      <Icon
-        name={isSuccess ? 'check-circle' : 'alert-circle'}
-        color={isSuccess ? colors.success : colors.danger}
-      />
+      <Icon name={icon} color={color} />
       <Text style={styles.message}>{text1}</Text>
     </Row>
   );
@@ -26,7 +26,11 @@ export function ToastHost(): ReactElement {
   return (
     <View style={[StyleSheet.absoluteFill, styles.host]}>
       <Toast
-        config={{ success: renderToast, error: renderToast }}
+        config={{
+          success: (toast) => renderToast(toast, 'check-circle', colors.success),
+          warning: (toast) => renderToast(toast, 'info', colors.blue),
+          error: (toast) => renderToast(toast, 'alert-circle', colors.danger),
+        }}
         topOffset={insets.top + spacing.sm}
         swipeable={false}
       />

@@ -1,12 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import type { Estimate, Job } from '@/api/schema.generated';
-import { EstimateLineRow } from '@/components/money/estimate-line-row';
-import { EstimateTotals } from '@/components/money/estimate-totals';
-import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { EstimateSheet } from '@/components/money/estimate-sheet';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
@@ -31,20 +28,13 @@ function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate })
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (
-        <BottomSheet title={title} subtitle={subtitle} onClose={() => setIsSheetOpen(false)}>
-          {Boolean(estimate.note) && <Text>{estimate.note}</Text>}
-          <ListCard>
-            {estimate.lines.map((line) => (
-              <EstimateLineRow
-                key={line.id}
-                estimate={estimate}
-                line={line}
-                currency={job.currency}
-              />
-            ))}
-            <EstimateTotals estimate={estimate} currency={job.currency} />
-          </ListCard>
-        </BottomSheet>
+        <EstimateSheet
+          title={title}
+          subtitle={subtitle}
+          estimate={estimate}
+          currency={job.currency}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -4,14 +4,14 @@ import * as yup from 'yup';
 import { useRecordEstimateResponse } from '@/api/estimates';
 import type { Estimate, Job } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
-import { FieldFrame } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { EstimateLineRow } from '@/components/money/estimate-line-row';
-import { EstimateTotals } from '@/components/money/estimate-totals';
-import { useLineSelection } from '@/components/money/use-line-selection';
+import {
+  type GroupSelectionState,
+  useGroupSelection,
+} from '@/components/money/use-group-selection';
+import { WorkBreakdown } from '@/components/money/work-breakdown';
 import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatEstimateTitle } from './estimate-wording';
 
@@ -38,14 +38,13 @@ interface RecordResponseProps {
 function ResponseSheet({
   job,
   estimate,
+  selection,
   onClose,
-}: RecordResponseProps & { onClose: () => void }): ReactElement {
+}: RecordResponseProps & { selection: GroupSelectionState; onClose: () => void }): ReactElement {
   const recordResponse = useRecordEstimateResponse(estimate.id);
-  const selection = useLineSelection('staff', estimate);
   const { declinedLineIds } = selection;
   const hasSelectedWork = selection.status !== 'empty';
-  const optionalLines = estimate.lines.filter((line) => line.isOptional);
-  const selectionProps = { estimate, selection, currency: job.currency };
+  const hasOptionalWork = estimate.groups.some((group) => group.isOptional);
   const form = useAppForm({
     schema: responseSchema,
     defaultValues: { status: 'approved' },
@@ -77,15 +76,8 @@ function ResponseSheet({
         hint="Saved with your name and the time."
         options={CHANNEL_OPTIONS}
       />
-      {isApprovalChosen && optionalLines.length > 0 && (
-        <FieldFrame label="Optional work" hint="The total covers the whole estimate.">
-          <ListCard>
-            {optionalLines.map((line) => (
-              <EstimateLineRow key={line.id} line={line} {...selectionProps} />
-            ))}
-            <EstimateTotals {...selectionProps} />
-          </ListCard>
-        </FieldFrame>
+      {isApprovalChosen && hasOptionalWork && (
+        <WorkBreakdown work={estimate} currency={job.currency} selection={selection} isCollapsed />
       )}
     </FormSheet>
   );
@@ -93,6 +85,7 @@ function ResponseSheet({
 
 export function RecordResponseButton(props: RecordResponseProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const selection = useGroupSelection('staff', props.estimate);
   return (
     <>
       <Button
@@ -101,7 +94,15 @@ export function RecordResponseButton(props: RecordResponseProps): ReactElement {
         isFlexible
         onPress={() => setIsSheetOpen(true)}
       />
-      {isSheetOpen && <ResponseSheet {...props} onClose={() => setIsSheetOpen(false)} />}
+      {/* A new version resets the form, so that the answer is not recorded for it unseen. */}
+      {isSheetOpen && (
+        <ResponseSheet
+          key={props.estimate.id}
+          {...props}
+          selection={selection}
+          onClose={() => setIsSheetOpen(false)}
+        />
+      )}
     </>
   );
 }

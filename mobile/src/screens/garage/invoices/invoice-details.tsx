@@ -63,7 +63,7 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
       <Section title="Work and parts">
         <ListCard>
           {invoice.lines.map((line) => (
-            <PricedLineRow key={line.id} line={line} currency={currency} />
+            <PricedLineRow key={line.id} line={line} currency={currency} isListRow />
           ))}
           <TotalsSummary totals={invoice} currency={currency} />
         </ListCard>

@@ -2,27 +2,30 @@ import { useState } from 'react';
 import { type EstimateAccess, useApprovalPreview } from '@/api/approval-previews';
 import type { Estimate, PartialApproval } from '@/api/schema.generated';
 
-export interface LineSelectionState {
-  /** The optional lines that the user has unchecked. */
+export interface GroupSelectionState {
+  /** The optional lines of the groups that the user has unchecked. */
   declinedLineIds: string[];
-  /** The server's result for these lines. Absent while every line is checked. */
+  /** The server's result for these lines. Absent while every group is checked. */
   preview?: PartialApproval;
   /** Only a `ready` selection can be approved. An `empty` one has no new work. */
   status: 'ready' | 'loading' | 'offline' | 'error' | 'empty';
-  toggleLine: (lineId: string) => void;
+  toggleGroup: (groupId: string) => void;
   retryPreview: () => Promise<unknown>;
 }
 
-/** `estimate` is the version that awaits an answer, if there is one. */
-export function useLineSelection(access: EstimateAccess, estimate?: Estimate): LineSelectionState {
+/** `estimate` is the pending version, if there is one. A group stays unchecked across versions. */
+export function useGroupSelection(
+  access: EstimateAccess,
+  estimate?: Estimate,
+): GroupSelectionState {
   const [isUncheckedById, setIsUncheckedById] = useState<Record<string, boolean>>({});
-  const declinedLineIds = (estimate?.status === 'sent' ? estimate.lines : [])
-    .filter((line) => line.isOptional && isUncheckedById[line.id])
+  const declinedLineIds = (estimate?.lines ?? [])
+    .filter(({ isOptional, groupId }) => isOptional && groupId !== null && isUncheckedById[groupId])
     .map((line) => line.id);
   const query = useApprovalPreview(access, estimate?.id ?? '', declinedLineIds);
   const isPartial = declinedLineIds.length > 0;
 
-  function getStatus(): LineSelectionState['status'] {
+  function getStatus(): GroupSelectionState['status'] {
     if (!isPartial) {
       return 'ready';
     }
@@ -39,7 +42,8 @@ export function useLineSelection(access: EstimateAccess, estimate?: Estimate): L
     declinedLineIds,
     preview: isPartial ? query.data : undefined,
     status: getStatus(),
-    toggleLine: (lineId) => setIsUncheckedById((state) => ({ ...state, [lineId]: !state[lineId] })),
+    toggleGroup: (groupId) =>
+      setIsUncheckedById((state) => ({ ...state, [groupId]: !state[groupId] })),
     retryPreview: () => query.refetch(),
   };
 }

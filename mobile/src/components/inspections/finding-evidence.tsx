@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { CustomerJob } from '@/api/schema.generated';
+import type { Finding } from '@/api/schema.generated';
 import { PhotoThumbnails } from '@/components/photos/photo-thumbnails';
 import { Badge } from '@/components/ui/badge';
 import { Column, Row } from '@/components/ui/layout';
@@ -8,22 +8,13 @@ import { Text } from '@/components/ui/text';
 import { RATING_APPEARANCE } from '@/constants/inspection-ratings';
 import { spacing } from '@/constants/theme';
 
-/** The finding and photos that justify an estimate line, if it has any. */
-export function LineEvidence({
-  job,
-  lineId,
-}: {
-  job: CustomerJob;
-  lineId: string;
-}): ReactElement | null {
-  const finding = job.inspection.findings.find(({ lineItemId }) => lineItemId === lineId);
-  if (!finding) {
-    return null;
-  }
+/** The rating, note and photos that justify a repair. */
+export function FindingEvidence({ finding }: { finding: Finding }): ReactElement {
+  const { label, color } = RATING_APPEARANCE[finding.rating];
   return (
     <Column gap="sm" style={styles.evidence}>
-      <Row gap="sm" align="flex-start">
-        <Badge {...RATING_APPEARANCE[finding.rating]} />
+      <Row gap="sm">
+        <Badge label={label} color={color} />
         <Text variant="caption" isFlexible>
           {finding.note ?? 'Found during the inspection.'}
         </Text>
@@ -34,5 +25,5 @@ export function LineEvidence({
 }
 
 const styles = StyleSheet.create({
-  evidence: { paddingBottom: spacing.md },
+  evidence: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
 });

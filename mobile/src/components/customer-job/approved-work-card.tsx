@@ -1,0 +1,52 @@
+import { type ReactElement, useState } from 'react';
+import type { CustomerJob, PricedWork } from '@/api/schema.generated';
+import { AmountText } from '@/components/money/amount-text';
+import { WorkBreakdown } from '@/components/money/work-breakdown';
+import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { ListCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+
+export function ApprovedWorkCard({
+  job,
+  work,
+}: {
+  job: CustomerJob;
+  work: PricedWork;
+}): ReactElement {
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const isNarrowWindow = useIsNarrowWindow();
+  const { currency } = job;
+  return (
+    <>
+      <ListCard>
+        <ListRow
+          title="Approved work"
+          subtitle={
+            <Text variant="caption" numberOfLines={1}>
+              {work.groups.map((group) => group.title).join(', ')}
+            </Text>
+          }
+          leading={!isNarrowWindow && <IconTile icon="file-signature" color={colors.success} />}
+          trailing={
+            <Row gap="sm">
+              <AmountText amount={work.total} currency={currency} variant="label" />
+              <Icon name="chevron-right" color={colors.textMuted} />
+            </Row>
+          }
+          onPress={() => setIsSheetOpen(true)}
+        />
+      </ListCard>
+      {isSheetOpen && (
+        <BottomSheet title="Approved work" onClose={() => setIsSheetOpen(false)}>
+          <WorkBreakdown work={work} currency={currency} findings={job.inspection.findings} />
+        </BottomSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,34 @@
+import { type ReactElement, useState } from 'react';
+import type { CustomerJob, EstimateStatus } from '@/api/schema.generated';
+import { EstimateSheet } from '@/components/money/estimate-sheet';
+import { formatDateAtTime } from '@/lib/dates';
+import { listJobEvents } from './job-events';
+import { JobTimeline } from './job-timeline';
+
+const TITLE_BY_STATUS: Record<EstimateStatus, string> = {
+  sent: 'Current estimate',
+  approved: 'Estimate you approved',
+  declined: 'Estimate you declined',
+  superseded: 'Earlier estimate',
+  withdrawn: 'Withdrawn estimate',
+};
+
+/** The job's timeline, whose estimate events open their version. */
+export function CustomerTimeline({ job }: { job: CustomerJob }): ReactElement {
+  const [selectedId, setSelectedId] = useState<string | null>(null);
+  const estimate = job.estimates.find(({ id }) => id === selectedId);
+  return (
+    <>
+      <JobTimeline events={listJobEvents(job, setSelectedId)} timeZone={job.timeZone} />
+      {estimate && (
+        <EstimateSheet
+          title={TITLE_BY_STATUS[estimate.status]}
+          subtitle={formatDateAtTime(estimate.respondedAt ?? estimate.sentAt, job.timeZone)}
+          estimate={estimate}
+          currency={job.currency}
+          onClose={() => setSelectedId(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import type { Estimate } from '@/api/schema.generated';
+import { BottomSheet, type BottomSheetProps } from '@/components/ui/bottom-sheet';
+import { Text } from '@/components/ui/text';
+import { WorkBreakdown } from './work-breakdown';
+
+interface EstimateSheetProps extends Pick<BottomSheetProps, 'title' | 'subtitle' | 'onClose'> {
+  estimate: Estimate;
+  currency: string;
+}
+
+/** A read-only version, with the work that an approval left out struck through. */
+export function EstimateSheet({
+  estimate,
+  currency,
+  ...sheetProps
+}: EstimateSheetProps): ReactElement {
+  return (
+    <BottomSheet {...sheetProps}>
+      {estimate.note !== null && <Text>{estimate.note}</Text>}
+      <WorkBreakdown work={estimate} currency={currency} />
+    </BottomSheet>
+  );
+}

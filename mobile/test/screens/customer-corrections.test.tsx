@@ -1,0 +1,173 @@
+import { screen } from '@testing-library/react-native';
+import {
+  addLineItem,
+  approveLines,
+  buildDiscount,
+  LABOUR_LINE,
+  PART_LINE,
+  sendLines,
+} from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import { readBody } from '../../../server/test/support/api-client';
+import { pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+/** The total is 378.88 at 8.25% tax. */
+const LINES = [
+  { ...LABOUR_LINE, qty: 3, unitPrice: 100 },
+  { ...PART_LINE, unitPrice: 50 },
+];
+
+let admin;
+let job;
+let labourLine;
+let partLine;
+
+beforeEach(async () => {
+  admin = await createGarage(server, { taxRatePct: 8.25 });
+  job = await createJob(admin);
+});
+
+function openTrackingLink() {
+  return renderApp({ path: `t/${getTrackingToken(job)}` });
+}
+
+function updateLine(line, update) {
+  return readBody(admin.patch(`/line-items/${line.id}`).send(update));
+}
+
+function deleteLine(line) {
+  return readBody(admin.delete(`/line-items/${line.id}`));
+}
+
+function findApprovedWorkRow() {
+  return screen.findByRole('button', { name: /^Approved work/ });
+}
+
+describe('approved work', () => {
+  beforeEach(async () => {
+    [labourLine, partLine] = (await approveLines(admin, job, LINES)).lines;
+  });
+
+  it.each([
+    ['a corrected description', () => updateLine(labourLine, { description: 'Brakes' }), /378\.88/],
+    ['reduced hours', () => updateLine(labourLine, { qty: 2 }), /270\.63/],
+    ['a removed line', () => deleteLine(partLine), /324\.75/],
+  ])('shows the current total after %s', async (_editName, applyEdit, expectedTotal) => {
+    await applyEdit();
+
+    await openTrackingLink();
+
+    expect(await findApprovedWorkRow()).toHaveTextContent(expectedTotal);
+  });
+
+  it('opens the current lines from its row', async () => {
+    await updateLine(labourLine, { qty: 2 });
+    await openTrackingLink();
+
+    await pressButton(/^Approved work/);
+
+    expect(await screen.findByText(/^2 h × /)).toBeOnTheScreen();
+  });
+
+  it('opens the approved version from the timeline', async () => {
+    await updateLine(labourLine, { qty: 2 });
+    await openTrackingLink();
+
+    await pressButton(/^You approved .*378\.88/);
+
+    expect(await screen.findByText(/^3 h × /)).toBeOnTheScreen();
+  });
+
+  it('stays ready after a price correction', async () => {
+    await advanceJob(admin, await readBody(admin.get(`/jobs/${job.id}`)), 'ready');
+    await updateLine(partLine, { unitPrice: 45 });
+
+    await openTrackingLink();
+
+    expect(await screen.findByText('Ready for pickup')).toBeVisible();
+  });
+
+  describe('with a pending increase', () => {
+    beforeEach(async () => {
+      await updateLine(labourLine, { qty: 3.5 });
+      await sendLines(admin, job, []);
+      await openTrackingLink();
+    });
+
+    it('shows the previous, the new and the extra amount', async () => {
+      expect(await screen.findByLabelText(/^Was · 3 h .*300\.00$/)).toBeVisible();
+      expect(screen.getByLabelText(/^Now · 3\.5 h .*350\.00$/)).toBeVisible();
+      expect(screen.getByLabelText(/^Extra with tax .*54\.12$/)).toBeVisible();
+    });
+
+    it('keeps the approved total after a decline', async () => {
+      await pressButton('Decline');
+
+      await pressButton('Yes, decline');
+
+      await screen.findByText(/^You declined .*54\.12 extra$/);
+      expect(await findApprovedWorkRow()).toHaveTextContent(/378\.88/);
+    });
+  });
+});
+
+it('shows the removal of an approved discount as an increase', async () => {
+  const { lines } = await approveLines(admin, job, [...LINES, buildDiscount(20)]);
+  await deleteLine(lines[2]);
+  await sendLines(admin, job, []);
+
+  await openTrackingLink();
+
+  expect(await screen.findByText('Now · discount removed')).toBeVisible();
+});
+
+it('lists an approval at the counter without a sent estimate', async () => {
+  await addLineItem(admin, job, LINES[0]);
+  await readBody(
+    admin.post(`/jobs/${job.id}/estimate/approval`).send({ responseChannel: 'in_person' }),
+  );
+
+  await openTrackingLink();
+
+  await screen.findByText(/^You approved .*324\.75$/);
+  expect(screen.queryByText(/^Estimate (sent|corrected)$/)).not.toBeOnTheScreen();
+});
+
+describe('a pending estimate', () => {
+  beforeEach(async () => {
+    [labourLine, partLine] = (await sendLines(admin, job, LINES)).lines;
+  });
+
+  it('shows the current total after a discount', async () => {
+    await openTrackingLink();
+    await screen.findByText('Live');
+
+    await addLineItem(admin, job, buildDiscount(50));
+
+    expect(await screen.findByRole('button', { name: /^Approve .*324\.75$/ })).toBeVisible();
+  });
+
+  it('lists consecutive corrections as one event', async () => {
+    for (const unitPrice of [48, 46, 44]) {
+      await updateLine(partLine, { unitPrice });
+    }
+
+    await openTrackingLink();
+
+    expect(await screen.findAllByText('Estimate corrected')).toHaveLength(1);
+  });
+
+  it.each([
+    ['superseded', () => updateLine(labourLine, { qty: 4 })],
+    ['withdrawn', () => Promise.all([labourLine, partLine].map(deleteLine))],
+  ])('asks for no answer once it is %s', async (_status, applyEdit) => {
+    await applyEdit();
+
+    await openTrackingLink();
+
+    await screen.findByText('The garage is updating your estimate');
+    expect(screen.queryByRole('button', { name: /^Approve/ })).not.toBeOnTheScreen();
+  });
+});
