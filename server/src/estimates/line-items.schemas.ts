@@ -78,6 +78,7 @@ export const lineItemSchema = groupedLineSchema
     status: lineStatusSchema,
     approved: z.boolean(),
     isOptional: z.boolean(),
+    isCapped: z.boolean().describe('True for a discount that exceeds its work'),
     isUsed: z.boolean(),
     stockQty: z.number().nullable().describe("The part's quantity in stock"),
   })

@@ -1,7 +1,7 @@
 import { calculateLineTotal, isDiscount } from '../common/money.js';
 import { type LineItem, type LineValues, lineValuesSchema } from './line-items.schemas.js';
 
-export interface LineRow extends Omit<LineItem, 'approved' | 'isOptional'> {
+export interface LineRow extends Omit<LineItem, 'approved' | 'isOptional' | 'isCapped'> {
   /** The values of the newest approval. An edit within them keeps the approval. */
   approvedValues: LineValues | null;
 }

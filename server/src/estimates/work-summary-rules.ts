@@ -1,4 +1,4 @@
-import { calculateTotals, capDiscounts } from '../common/money.js';
+import { calculateTotals, capDiscounts, sumDecimals } from '../common/money.js';
 import type { Job } from '../jobs/jobs.schemas.js';
 import { listRevisedLines } from './answer-rules.js';
 import { listActiveLines, listApprovedLines } from './approval-rules.js';
@@ -12,6 +12,7 @@ type WorkSummary = Pick<
   | 'lineItems'
   | 'unapprovedWork'
   | 'approvedTotal'
+  | 'additionalTotal'
   | 'estimates'
   | 'canSendEstimate'
   | 'canReviseEstimate'
@@ -25,6 +26,7 @@ export function listJobCardLines({ groups, lines }: JobWork): LineItem[] {
   return lines.map((line) => ({
     ...line,
     total: cappedTotals.get(line.id) ?? line.total,
+    isCapped: (cappedTotals.get(line.id) ?? line.total) !== line.total,
     approved: line.status === 'approved',
     isOptional: groups.some((group) => group.id === line.groupId && group.isOptional),
   }));
@@ -33,11 +35,14 @@ export function listJobCardLines({ groups, lines }: JobWork): LineItem[] {
 /** The job card's view of its work. */
 export function summarizeWork(work: JobWork, isInvoiced: boolean): WorkSummary {
   const approvedLines = listApprovedLines(work.lines);
+  const approvedTotal = calculateTotals(approvedLines, work.taxRatePct).total;
+  const { total } = calculateTotals(listActiveLines(work.lines), work.taxRatePct);
   return {
     groups: work.groups.map((group) => summarizeGroup(work, group)),
     lineItems: listJobCardLines(work),
     unapprovedWork: listUnapprovedWork(work),
-    approvedTotal: calculateTotals(approvedLines, work.taxRatePct).total,
+    approvedTotal,
+    additionalTotal: sumDecimals([total, -approvedTotal]),
     estimates: work.estimates,
     canSendEstimate: !isInvoiced && canSendEstimate(work),
     canReviseEstimate: !isInvoiced && listRevisedLines(work).length > 0,

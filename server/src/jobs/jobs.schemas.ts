@@ -106,6 +106,7 @@ export const jobSchema = jobSummarySchema
     lineItems: z.array(lineItemSchema),
     unapprovedWork: z.array(unapprovedWorkSchema),
     totals: totalsSchema,
+    additionalTotal: z.number().describe('totals.total minus approvedTotal'),
     approvedTotal: z.number().describe('What an invoice would bill, with tax'),
     estimates: z.array(estimateSchema).describe('Newest first'),
     canSendEstimate: z.boolean(),
