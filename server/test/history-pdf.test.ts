@@ -25,6 +25,14 @@ function readHistoryText() {
   );
 }
 
+function insertLogEntries(entryCount, description) {
+  return server.database.executeStatement(
+    `INSERT INTO service_records (vehicle_id, date, odometer, odometer_unit, description, cost, currency)
+     SELECT $1, '2026-01-01', n, 'km', $2, 9, 'CAD' FROM generate_series(1, $3) AS n`,
+    [vehicle.id, description, entryCount],
+  );
+}
+
 it('lists a delivered job with its garage and cost', async () => {
   await createInvoice(admin, { job });
   await deliverJob(admin, job);
@@ -41,11 +49,19 @@ it("lists a log entry as the owner's, in its own currency", async () => {
 });
 
 it('states that older entries are omitted', async () => {
-  await server.database.executeStatement(
-    `INSERT INTO service_records (vehicle_id, date, odometer, odometer_unit, description, cost, currency)
-     SELECT $1, '2026-01-01', n, 'km', 'Wash', 9, 'CAD' FROM generate_series(1, 1001) AS n`,
-    [vehicle.id],
-  );
+  await insertLogEntries(1001, 'Wash');
 
   expect(await readHistoryText()).toContain('The newest 1,000 of 1,001 entries.');
+});
+
+it('omits the entries beyond 100,000 characters', async () => {
+  await insertLogEntries(26, 'Wash '.repeat(800));
+
+  expect(await readHistoryText()).toContain('The newest 25 of 26 entries.');
+});
+
+it('prints every character of entries without a space', async () => {
+  await insertLogEntries(10, 'ж'.repeat(3980));
+
+  expect((await readHistoryText()).match(/ж/g)).toHaveLength(39_800);
 });

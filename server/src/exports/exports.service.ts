@@ -4,14 +4,24 @@ import { selectLocationIds, type Staff } from '../common/access/session.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { countVehicleRecords, listVehicleRecords } from '../service-records/history.repository.js';
+import type { ServiceRecordRow } from '../service-records/service-records.schemas.js';
 import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
 import { generateCsv } from './export-csv.js';
 import { EXPORT_TABLES } from './exports.repository.js';
 import type { ExportKind, ExportQuery, HistoryPdfQuery } from './exports.schemas.js';
 import { renderHistoryPdf } from './history-pdf.js';
 
-/** Layout is synchronous, so this bounds the time for which it blocks the event loop. */
+// Layout is synchronous and caches every word, so these limits bound its time and memory.
 const MAX_PDF_RECORD_COUNT = 1000;
+const MAX_PDF_TEXT_LENGTH = 100_000;
+
+function limitPdfRecords(records: ServiceRecordRow[]): ServiceRecordRow[] {
+  let textLength = 0;
+  return records.slice(0, MAX_PDF_RECORD_COUNT).filter(({ description }) => {
+    textLength += description.length;
+    return textLength <= MAX_PDF_TEXT_LENGTH;
+  });
+}
 
 @Injectable()
 export class ExportsService {
@@ -42,7 +52,7 @@ export class ExportsService {
     });
     const { recordCount } = await countVehicleRecords(this.database, vehicleId);
     return renderHistoryPdf(
-      { vehicle, records: records.slice(0, MAX_PDF_RECORD_COUNT), recordCount },
+      { vehicle, records: limitPdfRecords(records), recordCount },
       query.countryCode,
     );
   }

@@ -1,4 +1,5 @@
 import { FONTS, transliterateMissingGlyphs } from './pdf-fonts.js';
+import { breakLongWords } from './pdf-line-breaks.js';
 
 const BLACK = '#000000';
 const GREY = '#555555';
@@ -44,8 +45,9 @@ export function prepareRow(
   let columnStart = document.page.margins.left;
   const cells = columns.map(({ widthRatio, align }, index) => {
     const columnWidth = widthRatio * getContentWidth(document);
-    const text = transliterateMissingGlyphs(texts[index] ?? '', font);
+    const drawableText = transliterateMissingGlyphs(texts[index] ?? '', font);
     const options = { width: columnWidth - COLUMN_GAP, align };
+    const text = breakLongWords(document, drawableText, options.width);
     const x = align === 'right' ? columnStart + COLUMN_GAP : columnStart;
     columnStart += columnWidth;
     return { text, x, options, height: document.heightOfString(text, options) };
