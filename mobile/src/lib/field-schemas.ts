@@ -1,5 +1,6 @@
 import * as yup from 'yup';
-import { parseNumber } from './numbers';
+import { getDecimalSeparator } from './locale';
+import { parseNumberCandidates } from './numbers';
 import { parsePhone } from './phone';
 
 export const shortTextSchema = yup.string().trim().max(200, 'Use at most 200 characters').defined();
@@ -43,19 +44,29 @@ export function createNumberSchema({
   decimalCount = 0,
   rangeMessage = `Enter a number from ${min.toLocaleString()} to ${max.toLocaleString()}`,
 }: NumberRules): yup.NumberSchema {
+  function getTypeErrorMessage({ originalValue }: { originalValue: unknown }): string {
+    const candidates = parseNumberCandidates(String(originalValue), decimalCount, max);
+    if (candidates.length > 1) {
+      return `Enter ${candidates.join(' or ').replace('.', getDecimalSeparator())}`;
+    }
+    return decimalCount === 0
+      ? 'Enter a whole number'
+      : `Enter a number with up to ${decimalCount} decimals`;
+  }
+
   return yup
     .number()
     .transform((value: number, text: unknown) => {
       if (typeof text !== 'string') {
         return value;
       }
-      return text.trim() === '' ? undefined : parseNumber(text, decimalCount);
+      if (text.trim() === '') {
+        return undefined;
+      }
+      const candidates = parseNumberCandidates(text, decimalCount, max);
+      return candidates.length === 1 ? candidates[0] : NaN;
     })
-    .typeError(
-      decimalCount === 0
-        ? 'Enter a whole number'
-        : `Enter a number with up to ${decimalCount} decimals`,
-    )
+    .typeError(getTypeErrorMessage)
     .min(min, rangeMessage)
     .max(max, rangeMessage);
 }
