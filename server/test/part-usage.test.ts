@@ -99,3 +99,14 @@ it('deducts only the approved parts on delivery when asked', async () => {
 
   expect(await getStockQty()).toBe(1);
 });
+
+it('refuses a delivery whose lines of one part together exceed its stock', async () => {
+  await approveLines(admin, job, [quotedLine, quotedLine]);
+  const readyJob = await advanceJob(admin, job, 'ready');
+
+  const response = await requestStageMove(admin, readyJob, 'delivered', {
+    shouldUseRemainingParts: true,
+  });
+
+  expect(response.body.code).toBe('INSUFFICIENT_STOCK');
+});

@@ -1,5 +1,4 @@
 import { type ReactElement, useState } from 'react';
-import { ApiError } from '@/api/api-error';
 import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { STAGE_APPEARANCE } from '@/constants/stages';
@@ -7,6 +6,7 @@ import { showSuccessToast } from '@/lib/toasts';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { DeliverJobSheet } from './deliver-job-sheet';
 import { type StageMoveDraft, StageNoteSheet } from './stage-note-sheet';
+import { rejectStockShortage } from './stock-shortage';
 
 export interface StageActions {
   /** True while an immediate move is being stored. */
@@ -16,16 +16,6 @@ export interface StageActions {
   openMoveSheet: (kind: StageMoveDraft['kind'], stage: Stage) => void;
   /** The open sheet, for the caller to render. */
   moveSheet: ReactElement | null;
-}
-
-/** Checks the cached stock, so that the delivery sheet can report a shortage before it closes. */
-function rejectStockShortage({ lineItems }: Job, input: StageMoveInput): void {
-  const hasShortage = lineItems.some(
-    (line) => line.approved && !line.isUsed && line.qty > (line.stockQty ?? Infinity),
-  );
-  if (hasShortage && input.shouldUseRemainingParts && !input.confirmNegativeStock) {
-    throw new ApiError('INSUFFICIENT_STOCK', 409);
-  }
 }
 
 export function useStageActions(job: Job): StageActions {
