@@ -8,6 +8,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
+import { useSessionRevocation } from '@/api/use-session-revocation';
 import { AccountLoader } from '@/components/account/account-loader';
 import { DoubleTapProvider } from '@/components/ui/double-tap-guard';
 import { ToastHost } from '@/components/ui/toast-host';
@@ -24,6 +25,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   // Held above `AccountLoader`, which remounts the navigator when the account changes.
   const [isLaunchUrlHandled, setIsLaunchUrlHandled] = useState(false);
 
+  useSessionRevocation(runtime);
   useEffect(() => observeDeviceState(), []);
   useEffect(() => {
     if (isReady) {

@@ -42,11 +42,13 @@ export function useChangePassword(): ApiMutation<PasswordChangeInput, void> {
   return useApiMutation([], (api, body) => api.POST('/me/password', { body }));
 }
 
-/** Removes the session from the device even when the server cannot be reached. */
-export function useSignOut(): () => Promise<void> {
-  const { api, sessionStore } = useAppRuntime();
-  return async () => {
-    await api.POST('/auth/logout').catch(() => undefined);
-    sessionStore.setState({ session: null });
+/** Needs no connection: `useSessionRevocation` ends the session on the server. */
+export function useSignOut(): () => void {
+  const { sessionStore } = useAppRuntime();
+  return () => {
+    const { session, signedOutSessions } = sessionStore.getState();
+    if (session) {
+      sessionStore.setState({ session: null, signedOutSessions: [...signedOutSessions, session] });
+    }
   };
 }

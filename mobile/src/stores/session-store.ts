@@ -9,6 +9,8 @@ export interface Session {
 
 interface SessionState {
   session: Session | null;
+  /** Sessions that have ended on the device, and that the server has yet to revoke. */
+  signedOutSessions: Session[];
   /** False until the stored session has been read. */
   isRestored: boolean;
 }
@@ -17,11 +19,11 @@ export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
   const store: SessionStore = createStore<SessionState>()(
-    persist((): SessionState => ({ session: null, isRestored: false }), {
+    persist((): SessionState => ({ session: null, signedOutSessions: [], isRestored: false }), {
       name: 'baylight.session',
       version: 1,
       storage: createJSONStorage(() => tokenStorage),
-      partialize: ({ session }) => ({ session }),
+      partialize: ({ session, signedOutSessions }) => ({ session, signedOutSessions }),
       onRehydrateStorage: () => () => store.setState({ isRestored: true }),
     }),
   );

@@ -20,7 +20,7 @@ export function SignOutButton(): ReactElement {
         confirmLabel: 'Sign out anyway',
       }));
     if (isConfirmed) {
-      await signOut();
+      signOut();
     }
   }
 
