@@ -64,17 +64,19 @@ async function seedDeliveredJobs(
 
 /** Leaves the demo owner's jobs unrated, so that the rating card can be tried. */
 async function seedReviews({ app, clock }: DevApp): Promise<void> {
-  const jobs = await app.get(Database).queryRows<{ id: string; deliveredAt: string }>(
-    `SELECT jobs.id, delivered_at FROM jobs
+  const jobs = await app
+    .get(Database)
+    .queryRows<{ jobId: string; trackingToken: string; deliveredAt: string }>(
+      `SELECT jobs.id AS job_id, tracking_token, delivered_at FROM jobs
      JOIN customers ON customers.id = jobs.customer_id
      WHERE stage = 'delivered' AND linked_user_id IS NULL
      ORDER BY delivered_at DESC
      LIMIT $1`,
-    [REVIEW_COUNT],
-  );
+      [REVIEW_COUNT],
+    );
   for (const [index, job] of jobs.reverse().entries()) {
     clock.setTime(min([addHours(job.deliveredAt, 3), new Date()]));
-    await app.get(ReviewsService).reviewJob(job.id, getCyclicItem(REVIEWS, index), null);
+    await app.get(ReviewsService).reviewJob(job, getCyclicItem(REVIEWS, index), null);
   }
 }
 
