@@ -5,10 +5,12 @@ const MAX_UNBROKEN_WORD_LENGTH = 40;
 const CHARACTER_PATTERN = /.\p{Mark}{0,4}/gu;
 
 function breakWord(document: PDFKit.PDFDocument, word: string, maxWidth: number): string {
+  // pdfkit counts the newline's glyph in the width of the line that it ends.
+  const availableWidth = maxWidth - document.widthOfString('\n');
   let lineWidth = 0;
   return word.replace(CHARACTER_PATTERN, (character) => {
     const width = document.widthOfString(character);
-    const isOverflowing = lineWidth + width > maxWidth;
+    const isOverflowing = lineWidth + width > availableWidth;
     lineWidth = isOverflowing ? width : lineWidth + width;
     return isOverflowing ? `\n${character}` : character;
   });

@@ -1,6 +1,6 @@
 import PDFDocument from 'pdfkit';
 import { expect, it, vi } from 'vitest';
-import { writeRow } from './pdf-text.js';
+import { prepareRow, writeRow } from './pdf-text.js';
 
 const TEXT_LENGTH = 3980;
 
@@ -17,3 +17,11 @@ it.each(['W', 'Я', 'a\u00A0', '( a', '! '])(
     expect(measuredLength).toBeLessThan(20 * TEXT_LENGTH);
   },
 );
+
+it('leaves no blank line within a broken word', () => {
+  const document = new PDFDocument();
+
+  const { height } = prepareRow(document, [{ widthRatio: 1 }], ['n'.repeat(100)]);
+
+  expect(height / document.currentLineHeight(true)).toBeCloseTo(2);
+});
