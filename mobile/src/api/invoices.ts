@@ -3,6 +3,7 @@ import { createDetailKey, createListKey } from './query-keys';
 import type {
   Invoice,
   InvoiceSummary,
+  operations,
   Payment,
   PaymentInput,
   UnpaidTotal,
@@ -17,6 +18,9 @@ import {
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
+
+export type InvoiceInput =
+  operations['createInvoice']['requestBody']['content']['application/json'];
 
 export function useInvoices(filter: ListFilter<'listInvoices'>): PagedQuery<InvoiceSummary> {
   return usePagedQuery(createListKey('invoice', 'invoices', filter), (api, cursor) =>
@@ -36,9 +40,9 @@ export function useInvoice(id: string): ApiQuery<Invoice> {
   );
 }
 
-export function useCreateInvoice(jobId: string): ApiMutation<void, Invoice> {
-  return useApiMutation(['invoice', 'job'], (api, _input, header) =>
-    api.POST('/jobs/{id}/invoice', { params: { path: { id: jobId }, header } }),
+export function useCreateInvoice(jobId: string): ApiMutation<InvoiceInput, Invoice> {
+  return useApiMutation(['invoice', 'job', 'part'], (api, body, header) =>
+    api.POST('/jobs/{id}/invoice', { body, params: { path: { id: jobId }, header } }),
   );
 }
 

@@ -13,6 +13,13 @@ export function useUpdateLineItem(id: string): ApiMutation<LineItemUpdate, LineI
   );
 }
 
+/** An empty update returns the declined lines of the line's group to the draft. */
+export function useRestoreDeclinedLine(): ApiMutation<string, LineItem> {
+  return useApiMutation(['job'], (api, id) =>
+    api.PATCH('/line-items/{id}', { body: {}, params: { path: { id } } }),
+  );
+}
+
 export function useDeleteLineItem(id: string): ApiMutation<void, void> {
   return useApiMutation(['job', 'part'], (api) =>
     api.DELETE('/line-items/{id}', { params: { path: { id } } }),

@@ -11,6 +11,8 @@ export const colors = {
   textOnAccent: '#111214',
   success: '#34C759',
   warning: '#FFD60A',
+  warningSurface: '#28271D',
+  warningBorder: '#736418',
   danger: '#FF6B61',
   cyan: '#00B8D9',
   violet: '#C98BF0',

@@ -8,6 +8,7 @@ export interface SubmitButtonProps {
   form: FormSubmission;
   submitLabel: string;
   submitVariant?: ButtonProps['variant'];
+  isSubmitDisabled?: boolean;
 }
 
 /** The form's primary button, below the error of its last attempt. */
@@ -15,6 +16,7 @@ export function SubmitButton({
   form,
   submitLabel,
   submitVariant,
+  isSubmitDisabled,
 }: SubmitButtonProps): ReactElement {
   return (
     <>
@@ -24,6 +26,7 @@ export function SubmitButton({
       <Button
         label={form.canRetry ? 'Retry' : submitLabel}
         variant={submitVariant}
+        isDisabled={isSubmitDisabled}
         isBusy={form.isSubmitting}
         onPress={form.submitForm}
       />

@@ -1,9 +1,11 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useJob } from '@/api/jobs';
+import type { Job } from '@/api/schema.generated';
 import { AmountRow } from '@/components/money/totals-summary';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
+import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -11,11 +13,43 @@ import { SearchField } from '@/components/ui/search-field';
 import { useSearch } from '@/hooks/use-search';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { SendEstimateButtons } from './send-estimate-buttons';
+import { useEstimateSending } from './use-estimate-sending';
 import { WorkCatalog } from './work-catalog';
 
-export function AddWorkScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactElement {
-  const { jobId } = route.params;
+function AddWorkActionBar({ job, onDone }: { job: Job; onDone: () => void }): ReactElement {
+  const { sendWithoutNote, openNoteSheet, noteSheet } = useEstimateSending(job, onDone);
+  return (
+    <ActionBar
+      summary={
+        <AmountRow
+          label="Total with tax"
+          amount={job.totals.total}
+          currency={job.currency}
+          isEmphasized
+        />
+      }
+    >
+      <Button label="Done" variant="secondary" isFlexible={!job.canSendEstimate} onPress={onDone} />
+      {job.canSendEstimate && (
+        <>
+          <IconButton
+            icon="message-square"
+            label="Send with a note"
+            shape="square"
+            onPress={openNoteSheet}
+          />
+          <Button label="Send estimate" isFlexible onPress={sendWithoutNote} />
+        </>
+      )}
+      {noteSheet}
+    </ActionBar>
+  );
+}
+
+export function AddWorkScreen({
+  route,
+}: StaticScreenProps<{ jobId: string; groupId?: string }>): ReactElement {
+  const { jobId, groupId } = route.params;
   const navigation = useNavigation();
   const query = useJob(jobId);
   const { searchText, setSearchText, search } = useSearch();
@@ -37,25 +71,8 @@ export function AddWorkScreen({ route }: StaticScreenProps<{ jobId: string }>): 
       <QueryState query={query}>
         {(job) => (
           <>
-            <WorkCatalog job={job} search={search} />
-            <ActionBar
-              summary={
-                <AmountRow
-                  label="Total with tax"
-                  amount={job.totals.total}
-                  currency={job.currency}
-                  isEmphasized
-                />
-              }
-            >
-              <Button
-                label="Done"
-                variant="secondary"
-                isFlexible={!job.canSendEstimate}
-                onPress={openJobCard}
-              />
-              <SendEstimateButtons job={job} onSent={openJobCard} />
-            </ActionBar>
+            <WorkCatalog job={job} search={search} initialGroupId={groupId} />
+            <AddWorkActionBar job={job} onDone={openJobCard} />
           </>
         )}
       </QueryState>

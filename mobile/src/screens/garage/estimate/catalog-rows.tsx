@@ -15,6 +15,8 @@ import { formatStockLevel } from './estimate-wording';
 
 export interface CatalogProps {
   job: Job;
+  /** The group that receives the item. */
+  groupId?: string;
   onEditLine: (lineId: string) => void;
 }
 
@@ -29,6 +31,7 @@ interface CatalogRowProps extends CatalogProps {
 /** A press adds the item to the job. Once it is in the draft, a press edits that line. */
 function CatalogRow({
   job,
+  groupId,
   kind,
   title,
   subtitle,
@@ -36,7 +39,10 @@ function CatalogRow({
   onAdd,
   onEditLine,
 }: CatalogRowProps): ReactElement {
-  const draftLine = job.lineItems.find((line) => line.status === 'draft' && isMatchingLine(line));
+  const draftLine = job.lineItems.find(
+    (line) =>
+      line.status === 'draft' && (!groupId || line.groupId === groupId) && isMatchingLine(line),
+  );
   return draftLine ? (
     <PricedLineRow
       line={draftLine}
@@ -61,13 +67,13 @@ export function ServiceCatalogRow({
   ...props
 }: CatalogProps & { service: Service }): ReactElement {
   const { id, name } = service;
-  const addJobService = useAddJobService(props.job.id, id);
+  const addJobService = useAddJobService(props.job.id);
   return (
     <CatalogRow
       {...props}
       kind="labour"
       title={name}
-      onAdd={addJobService}
+      onAdd={() => addJobService({ serviceId: id, groupId: props.groupId })}
       subtitle={formatServiceContent(service, props.job.currency)}
       isMatchingLine={(line) => line.serviceId === id}
     />
@@ -90,6 +96,7 @@ export function PartCatalogRow({
         createLineItem({
           kind: 'part',
           partId: id,
+          groupId: props.groupId,
           description: name,
           qty: 1,
           unitPrice: price,

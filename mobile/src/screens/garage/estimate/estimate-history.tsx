@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { useReviseEstimate } from '@/api/estimates';
 import type { Estimate, Job } from '@/api/schema.generated';
 import { EstimateSheet } from '@/components/money/estimate-sheet';
 import { ListCard } from '@/components/ui/card';
@@ -40,9 +41,19 @@ function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate })
   );
 }
 
-export function EstimateHistory({ job }: { job: Job }): ReactElement {
+export function EstimateHistory({
+  job,
+  hasReviseAction,
+}: {
+  job: Job;
+  hasReviseAction: boolean;
+}): ReactElement {
+  const reviseEstimate = useReviseEstimate(job.id);
   return (
-    <Section title="Estimates">
+    <Section
+      title="Estimates"
+      action={hasReviseAction ? { label: 'Revise estimate', onPress: reviseEstimate } : undefined}
+    >
       <ListCard>
         {job.estimates.map((estimate) => (
           <EstimateVersionRow key={estimate.id} job={job} estimate={estimate} />

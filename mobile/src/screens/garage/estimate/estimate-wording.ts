@@ -10,16 +10,25 @@ export const ESTIMATE_APPEARANCE: Record<
   sent: { label: 'Awaiting answer', icon: 'paper-plane', color: colors.warning },
   approved: { label: 'Approved', icon: 'check', color: colors.success },
   declined: { label: 'Declined', icon: 'xmark', color: colors.danger },
-  superseded: { label: 'Changed since sending', icon: 'pen', color: colors.textMuted },
+  superseded: { label: 'Sent, then replaced', icon: 'pen', color: colors.textMuted },
   withdrawn: { label: 'Withdrawn', icon: 'ban', color: colors.textMuted },
 };
 
-const PHRASE_BY_CHANNEL: Record<NonNullable<Estimate['responseChannel']>, string> = {
-  app: 'in the app by',
-  link: 'through the link by',
-  phone: 'by phone, recorded by',
-  in_person: 'in person, recorded by',
+export const PHRASE_BY_CHANNEL: Record<NonNullable<Estimate['responseChannel']>, string> = {
+  app: 'in the app',
+  link: 'through the link',
+  phone: 'by phone',
+  in_person: 'in person',
 };
+
+/** For a version whose `isNotified` is false. */
+const UNSENT_LABEL_BY_STATUS: Partial<Record<Estimate['status'], string>> = {
+  sent: 'Updated on the customer’s page, not sent',
+  superseded: 'Replaced, never sent',
+  withdrawn: 'Withdrawn, never sent',
+};
+
+export const OPTIONAL_WORK_HINT = 'The customer can leave it out and approve the rest.';
 
 /** Uses no-break spaces, so that the number wraps together with its label. */
 export function formatStockLevel(stockQty: number): string {
@@ -32,13 +41,17 @@ export function formatEstimateTitle({ version, total }: Estimate, currency: stri
 
 /** The status, followed by how and by whom the answer was given. */
 export function formatEstimateStatus(
-  { status, responseChannel, respondedByName, partialApproval }: Estimate,
+  { status, isNotified, responseChannel, respondedByName, partialApproval }: Estimate,
   currency: string,
 ): string {
+  const unsentLabel = isNotified ? undefined : UNSENT_LABEL_BY_STATUS[status];
   const label = partialApproval
     ? `Approved in part (${formatMoney(partialApproval.total, currency)})`
-    : ESTIMATE_APPEARANCE[status].label;
-  return responseChannel
-    ? `${label} ${PHRASE_BY_CHANNEL[responseChannel]} ${respondedByName ?? 'the customer'}`
-    : label;
+    : (unsentLabel ?? ESTIMATE_APPEARANCE[status].label);
+  if (!responseChannel) {
+    return label;
+  }
+  const isRecordedByStaff = responseChannel === 'phone' || responseChannel === 'in_person';
+  const answer = `${label} ${PHRASE_BY_CHANNEL[responseChannel]}`;
+  return `${answer}${isRecordedByStaff ? ', recorded' : ''} by ${respondedByName ?? 'the customer'}`;
 }

@@ -1,12 +1,15 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
-import type { LineItem } from '@/api/schema.generated';
-import { SwitchField } from '@/components/form/choice-fields';
+import type { Job, LineItem, LineItemInput } from '@/api/schema.generated';
+import { SelectField, SwitchField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { priceSchema, quantitySchema, shortTextSchema } from '@/lib/field-schemas';
+import { OPTIONAL_WORK_HINT } from './estimate-wording';
+import { listGroupOptions, NO_GROUP } from './work-groups';
 
 const WORDING_BY_KIND = {
   labour: { noun: 'labour', quantityLabel: 'Hours', priceLabel: 'Hourly rate' },
@@ -22,23 +25,23 @@ const lineSchema = yup.object({
   unitPrice: priceSchema.required('Enter a price'),
   taxable: yup.boolean().required(),
   isOptional: yup.boolean().required(),
+  groupId: yup.string().required(),
 });
 
 const discountSchema = lineSchema.shape({
   unitPrice: priceSchema.required('Enter an amount').positive('Enter an amount above zero'),
 });
 
-type LineValues = yup.InferType<typeof lineSchema>;
-
 interface LineFormSheetProps {
   kind: LineItem['kind'];
-  currency: string;
+  job: Job;
   /** Absent for a new line. */
   line?: LineItem;
   /** Prefills a new line, or one whose `unitPrice` is 0. */
   defaultUnitPrice?: number;
+  defaultGroupId?: string;
   /** A discount is typed as a positive amount, and submitted with a negative `unitPrice`. */
-  onSubmit: (values: LineValues) => Promise<unknown>;
+  onSubmit: (values: Omit<LineItemInput, 'kind'>) => Promise<unknown>;
   onClose: () => void;
   /** Content below the fields. */
   children?: ReactNode;
@@ -46,21 +49,27 @@ interface LineFormSheetProps {
 
 export function LineFormSheet({
   kind,
-  currency,
+  job,
   line,
   defaultUnitPrice,
+  defaultGroupId = NO_GROUP,
   onSubmit,
   onClose,
   children,
 }: LineFormSheetProps): ReactElement {
   const { noun, quantityLabel, priceLabel } = WORDING_BY_KIND[kind];
   const isDiscount = kind === 'discount';
+  const groupOptions = listGroupOptions(job, kind, line);
+  const [{ value: ungroupedValue }] = groupOptions;
   const serverValues = line && {
     description: line.description,
     qty: line.qty,
-    unitPrice: Math.abs(line.unitPrice) || (defaultUnitPrice ?? 0),
+    unitPrice: Math.abs(
+      line.unitPrice || (line.previousValues?.unitPrice ?? defaultUnitPrice ?? 0),
+    ),
     taxable: line.taxable,
     isOptional: line.isOptional,
+    groupId: line.groupId ?? NO_GROUP,
   };
   const form = useAppForm({
     schema: isDiscount ? discountSchema : lineSchema,
@@ -70,13 +79,21 @@ export function LineFormSheet({
       unitPrice: defaultUnitPrice,
       taxable: true,
       isOptional: false,
+      groupId: defaultGroupId,
     },
     serverValues,
-    onSubmit: (values) =>
-      onSubmit({ ...values, unitPrice: isDiscount ? -values.unitPrice : values.unitPrice }),
+    onSubmit: ({ unitPrice, groupId, isOptional, ...values }) =>
+      onSubmit({
+        ...values,
+        unitPrice: isDiscount ? -unitPrice : unitPrice,
+        groupId: groupId === NO_GROUP ? null : groupId,
+        // `isOptional` applies to the whole group, so only a lone line sets it.
+        isOptional: !isDiscount && groupId === ungroupedValue ? isOptional : undefined,
+      }),
     onSuccess: onClose,
   });
   const { control } = form;
+  const isUngrouped = useWatch({ control, name: 'groupId' }) === ungroupedValue;
   return (
     <FormSheet
       title={`${line ? 'Edit' : 'Add'} ${noun}`}
@@ -105,22 +122,30 @@ export function LineFormSheet({
           name="unitPrice"
           label={priceLabel}
           kind="money"
-          unit={currency}
+          unit={job.currency}
           autoFocus={!line && isDiscount}
           selectTextOnFocus
         />
       </FieldRow>
+      {groupOptions.length > 1 && (
+        <SelectField
+          control={control}
+          name="groupId"
+          label={isDiscount ? 'Applies to' : 'Group'}
+          options={groupOptions}
+        />
+      )}
       <SwitchField
         control={control}
         name="taxable"
         label={isDiscount ? 'Take off before tax' : 'Taxable'}
       />
-      {!isDiscount && (
+      {!isDiscount && isUngrouped && (
         <SwitchField
           control={control}
           name="isOptional"
           label="Optional"
-          hint="The customer can leave it out and approve the rest."
+          hint={OPTIONAL_WORK_HINT}
         />
       )}
       {children}

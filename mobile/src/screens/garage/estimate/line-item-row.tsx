@@ -1,28 +1,22 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useDeductLineStock, useReturnLineStock } from '@/api/line-items';
-import type { Job, LineItem } from '@/api/schema.generated';
+import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
-import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
-import { joinDetails } from '@/lib/text';
-import { formatStockLevel } from './estimate-wording';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { formatMoney } from '@/lib/money';
 import { EditLineSheet } from './line-sheets';
+import { formatLineChange, formatLineDetail, formatLineTitle } from './line-wording';
 
-const LABEL_BY_STATUS: Record<LineItem['status'], string> = {
-  draft: 'not sent',
-  sent: 'sent',
-  approved: 'approved',
-  declined: 'declined',
-};
-
-function formatLineDetail({ kind, status, isUsed, stockQty }: LineItem): string {
-  if (stockQty === null) {
-    return kind === 'discount' && status === 'approved' ? '' : LABEL_BY_STATUS[status];
-  }
-  return joinDetails(
-    status !== 'approved' && LABEL_BY_STATUS[status],
-    isUsed ? 'used' : formatStockLevel(stockQty),
-  );
+interface LineItemRowProps {
+  job: Job;
+  line: LineItem;
+  /** The group whose title is displayed above the row. */
+  group?: LineGroup;
 }
 
 function StockButton({ line }: { line: LineItem }): ReactElement {
@@ -33,31 +27,70 @@ function StockButton({ line }: { line: LineItem }): ReactElement {
     <Button
       label={label}
       accessibilityLabel={`${label} ${line.description}`}
-      variant="tinted"
+      variant="link"
       isCompact
       onPress={() => (line.isUsed ? returnLineStock() : deductLineStock({}))}
     />
   );
 }
 
-/** A quoted stock part has "Use" in place of its total, and a used, declined one has "Return". */
-export function LineItemRow({ job, line }: { job: Job; line: LineItem }): ReactElement {
+/** A quoted stock part has "Use" beside its amount, and a used, declined one has "Return". */
+export function LineItemRow({ job, line, group }: LineItemRowProps): ReactElement {
   const [isEditing, setIsEditing] = useState(false);
-  const hasStockButton =
-    line.partId !== null && (line.status === 'declined' ? line.isUsed : !line.isUsed);
-  const isUnanswered = line.status === 'draft' || line.status === 'sent';
-  const detail = joinDetails(line.isOptional && isUnanswered && 'optional', formatLineDetail(line));
-  const openEditor = job.invoice ? undefined : () => setIsEditing(true);
-  return (
+  const isDeclined = line.status === 'declined' || group?.status === 'declined';
+  const hasStockButton = line.partId !== null && (isDeclined ? line.isUsed : !line.isUsed);
+  const color = isDeclined ? colors.textMuted : colors.text;
+  const detail = formatLineDetail(line, job.currency);
+  const change = formatLineChange(job, line);
+
+  const amount = (
+    <Text color={color} style={[styles.amount, isDeclined && styles.declinedAmount]}>
+      {formatMoney(line.total, job.currency)}
+    </Text>
+  );
+  const content = (
     <>
-      <PricedLineRow
-        line={line}
-        currency={job.currency}
-        detail={detail}
-        control={hasStockButton && <StockButton line={line} />}
-        onPress={openEditor}
-      />
-      {isEditing && <EditLineSheet job={job} line={line} onClose={() => setIsEditing(false)} />}
+      <Column gap="none" isFlexible>
+        <Text color={color}>{formatLineTitle(line, group)}</Text>
+        {detail !== '' && <Text variant="caption">{detail}</Text>}
+        {change !== null && (
+          <Text variant="caption" color={colors.warning}>
+            {change}
+          </Text>
+        )}
+      </Column>
+      {!hasStockButton && amount}
     </>
   );
+  return (
+    <Row>
+      {job.invoice ? (
+        <View style={styles.content}>{content}</View>
+      ) : (
+        <Touchable onPress={() => setIsEditing(true)} style={styles.content}>
+          {content}
+        </Touchable>
+      )}
+      {hasStockButton && (
+        <>
+          <StockButton line={line} />
+          {amount}
+        </>
+      )}
+      {isEditing && <EditLineSheet job={job} line={line} onClose={() => setIsEditing(false)} />}
+    </Row>
+  );
 }
+
+const styles = StyleSheet.create({
+  content: {
+    flex: 1,
+    minHeight: sizes.touchTarget,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.xs,
+  },
+  amount: { fontVariant: ['tabular-nums'] },
+  declinedAmount: { textDecorationLine: 'line-through' },
+});

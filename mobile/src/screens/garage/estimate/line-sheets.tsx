@@ -14,6 +14,7 @@ import { Row } from '@/components/ui/layout';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { LineFormSheet } from './line-form-sheet';
+import { getEditNotice, isPendingRemoval } from './line-wording';
 
 interface LineSheetProps {
   job: Job;
@@ -23,42 +24,21 @@ interface LineSheetProps {
 export function NewLineSheet({
   job,
   kind,
+  groupId,
   onClose,
-}: LineSheetProps & { kind: LineItem['kind'] }): ReactElement {
+}: LineSheetProps & { kind: LineItem['kind']; groupId?: string }): ReactElement {
   const createLineItem = useCreateLineItem(job.id);
   const labourRate = useDefaultLabourRate();
   return (
     <LineFormSheet
       kind={kind}
-      currency={job.currency}
+      job={job}
+      defaultGroupId={groupId}
       defaultUnitPrice={kind === 'labour' ? labourRate : undefined}
       onSubmit={(values) => createLineItem({ ...values, kind })}
       onClose={onClose}
     />
   );
-}
-
-/** An unanswered estimate also contains the job's discounts and its previously approved lines. */
-function isInPendingEstimate(job: Job, { status }: LineItem): boolean {
-  return job.estimateStatus === 'sent' && (status === 'sent' || status === 'approved');
-}
-
-function getEditWarning(job: Job, line: LineItem): string | null {
-  const { kind, status } = line;
-  if (isInPendingEstimate(job, line)) {
-    return 'If you change this line, you have to send the estimate again.';
-  }
-  if (status === 'declined') {
-    return 'The customer declined this line. Save it to offer it again.';
-  }
-  if (kind === 'discount') {
-    return job.estimates.length > 0
-      ? 'If the total goes above the estimate, the customer has to approve it again.'
-      : null;
-  }
-  return status === 'draft'
-    ? null
-    : 'If you change this line, the customer has to approve it again.';
 }
 
 export function EditLineSheet({
@@ -71,13 +51,12 @@ export function EditLineSheet({
   const updateLineItem = useStockConfirmation(useUpdateLineItem(line.id));
   const deleteLineItem = useDeleteLineItem(line.id);
   const returnLineStock = useReturnLineStock(line.id);
-  const warning = getEditWarning(job, line);
+  const notice = getEditNotice(job, line);
 
   async function removeLine(): Promise<void> {
     const consequences = [
       `“${line.description}” comes off the job.`,
       line.isUsed && 'Its parts go back into stock.',
-      isInPendingEstimate(job, line) && 'The estimate you sent can no longer be approved.',
     ];
     const isConfirmed = await requestConfirmation({
       title: 'Remove this line?',
@@ -93,15 +72,13 @@ export function EditLineSheet({
   return (
     <LineFormSheet
       kind={line.kind}
-      currency={job.currency}
+      job={job}
       line={line}
       defaultUnitPrice={defaultUnitPrice}
       onSubmit={updateLineItem}
       onClose={onClose}
     >
-      {warning !== null && (
-        <Banner icon="alert-triangle" color={colors.warning} message={warning} />
-      )}
+      {notice !== null && <Banner icon="info" color={colors.blue} message={notice} />}
       <Row gap="sm">
         {line.isUsed && (
           <Button
@@ -112,14 +89,16 @@ export function EditLineSheet({
             onPress={returnLineStock}
           />
         )}
-        <Button
-          label="Remove line"
-          icon="trash-2"
-          variant="danger"
-          isCompact
-          isFlexible
-          onPress={removeLine}
-        />
+        {!isPendingRemoval(line) && (
+          <Button
+            label="Remove line"
+            icon="trash-2"
+            variant="danger"
+            isCompact
+            isFlexible
+            onPress={removeLine}
+          />
+        )}
       </Row>
     </LineFormSheet>
   );

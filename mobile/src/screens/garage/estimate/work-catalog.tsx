@@ -11,6 +11,8 @@ import { LineItemRow } from './line-item-row';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { NewLineButtons } from './new-line-buttons';
 import { ServiceCatalog } from './service-catalog';
+import { TargetGroupRow } from './target-group-row';
+import { listGroupLines } from './work-groups';
 import { MissingPartsBanner } from './work-suggestions';
 
 const STOCK_USE_OPTIONS: Option<boolean>[] = [
@@ -18,20 +20,33 @@ const STOCK_USE_OPTIONS: Option<boolean>[] = [
   { value: true, label: 'Use now' },
 ];
 
+interface WorkCatalogProps {
+  job: Job;
+  search?: string;
+  /** The group that receives new lines until the user finishes it. */
+  initialGroupId?: string;
+}
+
 /** Custom lines, then the garage's services, then the stock parts of the job's location. */
-export function WorkCatalog({ job, search }: { job: Job; search?: string }): ReactElement {
+export function WorkCatalog({ job, search, initialGroupId }: WorkCatalogProps): ReactElement {
   const partsQuery = useParts({ locationId: job.locationId, search });
   const [isUsed, setIsUsed] = useState(false);
   const [newLineKind, setNewLineKind] = useState<LineItem['kind'] | null>(null);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const editedLine = job.lineItems.find((line) => line.id === editedLineId);
-  const customLines = job.lineItems.filter(
+  const [groupId, setGroupId] = useState(initialGroupId);
+  const group = job.groups.find(({ id }) => id === groupId);
+  const catalogProps = { job, groupId: group?.id, onEditLine: setEditedLineId };
+  const customLines = (group ? listGroupLines(job, group.id) : job.lineItems).filter(
     (line) =>
       line.kind === 'discount' || (line.status === 'draft' && !line.partId && !line.serviceId),
   );
 
   const header = (
     <>
+      {(group !== undefined || !search) && (
+        <TargetGroupRow job={job} group={group} onChange={setGroupId} />
+      )}
       <NewLineButtons onSelect={setNewLineKind} />
       {customLines.length > 0 && !search && (
         <ListCard>
@@ -40,7 +55,7 @@ export function WorkCatalog({ job, search }: { job: Job; search?: string }): Rea
           ))}
         </ListCard>
       )}
-      <ServiceCatalog job={job} search={search} onEditLine={setEditedLineId} />
+      <ServiceCatalog {...catalogProps} search={search} />
       <MissingPartsBanner job={job} />
       <Section title="Parts in stock">
         {Boolean(partsQuery.data?.length) && (
@@ -67,18 +82,17 @@ export function WorkCatalog({ job, search }: { job: Job; search?: string }): Rea
         }}
         renderItem={(part) => (
           <ListCard>
-            <PartCatalogRow
-              key={part.id}
-              job={job}
-              part={part}
-              isUsed={isUsed}
-              onEditLine={setEditedLineId}
-            />
+            <PartCatalogRow key={part.id} {...catalogProps} part={part} isUsed={isUsed} />
           </ListCard>
         )}
       />
       {newLineKind && (
-        <NewLineSheet job={job} kind={newLineKind} onClose={() => setNewLineKind(null)} />
+        <NewLineSheet
+          job={job}
+          kind={newLineKind}
+          groupId={group?.id}
+          onClose={() => setNewLineKind(null)}
+        />
       )}
       {editedLine && (
         <EditLineSheet job={job} line={editedLine} onClose={() => setEditedLineId(null)} />

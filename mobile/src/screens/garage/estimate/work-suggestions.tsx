@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import type { DeclinedLine, Job } from '@/api/schema.generated';
+import type { DeclinedGroup, Job } from '@/api/schema.generated';
 import {
   useAddDeclinedLine,
   useDismissDeclinedLine,
@@ -17,15 +17,15 @@ import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
-function DeclinedLineRow({ job, line }: { job: Job; line: DeclinedLine }): ReactElement {
+function DeclinedGroupRow({ job, group }: { job: Job; group: DeclinedGroup }): ReactElement {
   const requestConfirmation = useConfirmDialog();
-  const addDeclinedLine = useAddDeclinedLine(job.id, line.id);
-  const dismissDeclinedLine = useDismissDeclinedLine(job.id, line.id);
+  const addDeclinedLine = useAddDeclinedLine(job.id, group.firstLineId);
+  const dismissDeclinedLine = useDismissDeclinedLine(job.id, group.firstLineId);
 
   async function dismissIfConfirmed(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Stop offering this work?',
-      message: `“${line.description}” won’t come up on this vehicle’s job cards again.`,
+      message: `“${group.title}” won’t come up on this vehicle’s job cards again.`,
       confirmLabel: 'Stop offering',
     });
     if (isConfirmed) {
@@ -35,18 +35,18 @@ function DeclinedLineRow({ job, line }: { job: Job; line: DeclinedLine }): React
 
   return (
     <ListRow
-      title={line.description}
-      subtitle={joinDetails(formatMoney(line.total, job.currency), line.jobNumber)}
+      title={group.title}
+      subtitle={joinDetails(formatMoney(group.subtotal, job.currency), group.jobNumber)}
       control={
         <Row gap="sm">
           <Button
             label="Add"
-            accessibilityLabel={`Add ${line.description}`}
+            accessibilityLabel={`Add ${group.title}`}
             variant="tinted"
             isCompact
             onPress={addDeclinedLine}
           />
-          <IconButton icon="x" label={`Dismiss ${line.description}`} onPress={dismissIfConfirmed} />
+          <IconButton icon="x" label={`Dismiss ${group.title}`} onPress={dismissIfConfirmed} />
         </Row>
       }
     />
@@ -55,11 +55,11 @@ function DeclinedLineRow({ job, line }: { job: Job; line: DeclinedLine }): React
 
 export function DeclinedWorkOffers({ job }: { job: Job }): ReactElement | null {
   const { data } = useWorkSuggestions(job.id);
-  return data?.declinedLines.length ? (
+  return data?.declinedGroups.length ? (
     <Section title="Declined on earlier visits">
       <ListCard>
-        {data.declinedLines.map((line) => (
-          <DeclinedLineRow key={line.id} job={job} line={line} />
+        {data.declinedGroups.map((group) => (
+          <DeclinedGroupRow key={group.id} job={job} group={group} />
         ))}
       </ListCard>
     </Section>

@@ -20,13 +20,14 @@ export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): Rea
   const labourRate = useDefaultLabourRate();
   const [sheet, setSheet] = useState<{ isNewLine: boolean } | null>(null);
   const line = job.lineItems.find(({ id }) => id === item.lineItemId);
+  const group = job.groups.find(({ id }) => id === line?.groupId);
 
   async function addLine(): Promise<void> {
     await quoteFinding();
     setSheet({ isNewLine: true });
   }
 
-  if (!line) {
+  if (!line || !group) {
     return (
       <Button
         label="Add to estimate"
@@ -43,8 +44,8 @@ export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): Rea
     <>
       <Button
         label={joinDetails(
-          line.status === 'declined' ? 'Declined' : 'On the estimate',
-          formatMoney(line.total, job.currency),
+          group.status === 'declined' ? 'Declined' : 'On the estimate',
+          formatMoney(group.subtotal, job.currency),
         )}
         trailingIcon="chevron-right"
         variant="secondary"

@@ -1,25 +1,18 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useCreateInvoice } from '@/api/invoices';
 import type { Invoice } from '@/api/schema.generated';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { showSuccessToast } from '@/lib/toasts';
+import { useInvoiceCreation } from './use-invoice-creation';
 
 /** The next steps after a void. */
 export function ReissueActionBar({ invoice }: { invoice: Invoice }): ReactElement {
   const { jobId, replacementId } = invoice;
   const navigation = useNavigation();
-  const createInvoice = useCreateInvoice(jobId);
+  const { startInvoice, reviewSheet } = useInvoiceCreation(jobId, openInvoice);
 
   function openInvoice(invoiceId: string): void {
     navigation.dispatch(StackActions.replace('Invoice', { invoiceId }));
-  }
-
-  async function reissueInvoice(): Promise<void> {
-    const { id, number } = await createInvoice();
-    showSuccessToast(`${number} issued`);
-    openInvoice(id);
   }
 
   if (replacementId) {
@@ -41,7 +34,8 @@ export function ReissueActionBar({ invoice }: { invoice: Invoice }): ReactElemen
         variant="secondary"
         onPress={() => navigation.navigate('JobCard', { jobId }, { pop: true })}
       />
-      <Button label="Reissue invoice" isFlexible onPress={reissueInvoice} />
+      <Button label="Reissue invoice" isFlexible onPress={() => startInvoice()} />
+      {reviewSheet}
     </ActionBar>
   );
 }

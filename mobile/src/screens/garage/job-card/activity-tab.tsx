@@ -61,14 +61,16 @@ function createNotificationEntry(jobId: string, delivery: Delivery): ActivityEnt
 
 /** The answer, if there is one, then the sending. */
 function createEstimateEntries(estimate: Estimate, currency: string): ActivityEntry[] {
-  const { id, status, sentAt, sentByName, respondedAt, note } = estimate;
+  const { id, status, sentAt, sentByName, respondedAt, note, isNotified } = estimate;
   const title = formatEstimateTitle(estimate, currency);
   const sentEntry = {
     id,
     title,
     at: sentAt,
-    color: ESTIMATE_APPEARANCE.sent.color,
-    detail: joinDetails(`Sent by ${sentByName}`, note),
+    color: isNotified ? ESTIMATE_APPEARANCE.sent.color : colors.textMuted,
+    detail: isNotified
+      ? joinDetails(`Sent by ${sentByName}`, note)
+      : `Saved by ${sentByName}, not sent`,
   };
   if (respondedAt === null) {
     return [sentEntry];

@@ -1,18 +1,22 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { RecordResponseButton } from '../estimate/record-response-button';
-import { SendEstimateButtons } from '../estimate/send-estimate-buttons';
-import { CreateInvoiceButton } from './create-invoice-button';
-import { getNextAction, type NextAction } from './next-action';
+import {
+  AddWorkButton,
+  DraftEstimateButtons,
+  PendingEstimateButtons,
+  ReviseEstimateButton,
+} from '../estimate/estimate-buttons';
+import { getNextAction, isEstimateAction, type NextAction } from './next-action';
 import { RecordPaymentButton } from './record-payment-button';
 import { StageButtons } from './stage-buttons';
 import { type StageActions, useStageActions } from './use-stage-actions';
 
 interface JobActionBarProps {
   job: Job;
+  onRevised: () => void;
+  onCreateInvoice: () => Promise<void>;
   onRecordPayment: () => void;
 }
 
@@ -25,29 +29,23 @@ function ActionButtons({
   job,
   action,
   stageActions,
+  onRevised,
+  onCreateInvoice,
   onRecordPayment,
 }: ActionButtonsProps): ReactNode {
-  const navigation = useNavigation();
-  const [estimate] = job.estimates;
-
   switch (action) {
     case 'moveStage':
       return <StageButtons job={job} actions={stageActions} />;
     case 'sendEstimate':
-      return <SendEstimateButtons job={job} />;
+      return <DraftEstimateButtons job={job} />;
     case 'recordResponse':
-      return estimate && <RecordResponseButton key={estimate.id} job={job} estimate={estimate} />;
+      return <PendingEstimateButtons job={job} />;
     case 'reviseEstimate':
-      return (
-        <Button
-          label="Revise estimate"
-          icon="edit-2"
-          isFlexible
-          onPress={() => navigation.navigate('AddWork', { jobId: job.id })}
-        />
-      );
+      return <ReviseEstimateButton job={job} onRevised={onRevised} />;
     case 'createInvoice':
-      return <CreateInvoiceButton jobId={job.id} variant="primary" />;
+      return (
+        <Button label="Create invoice" icon="file-text" isFlexible onPress={onCreateInvoice} />
+      );
     case 'recordPayment':
       return <RecordPaymentButton variant="primary" onPress={onRecordPayment} />;
   }
@@ -61,6 +59,7 @@ export function JobActionBar(props: JobActionBarProps): ReactElement {
     <>
       {action && (
         <ActionBar>
+          {isEstimateAction(action) && <AddWorkButton job={props.job} />}
           <ActionButtons {...props} action={action} stageActions={stageActions} />
         </ActionBar>
       )}

@@ -8,6 +8,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { InspectionTab } from '../inspection/inspection-tab';
 import { PaymentSheet } from '../invoices/payment-sheet';
+import { useInvoiceCreation } from '../invoices/use-invoice-creation';
 import { ActivityTab } from './activity-tab';
 import { DetailsTab } from './details-tab';
 import { JobActionBar } from './job-action-bar';
@@ -22,12 +23,13 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
   // Caches the notes with the card, so that they are readable offline.
   useJobActivity(route.params.jobId);
   const [tabName, setTabName] = useState<JobTabName>('work');
-  // The screen owns the payment sheet, because a live stage change can unmount its button.
+  // The screen owns these sheets, because a change to the job can unmount their buttons.
   const [paymentInvoiceId, setPaymentInvoiceId] = useState<string>();
-
-  function openPaymentSheet(): void {
-    setPaymentInvoiceId(query.data?.invoice?.id);
-  }
+  const { startInvoice, reviewSheet } = useInvoiceCreation(route.params.jobId);
+  const billingHandlers = {
+    onCreateInvoice: () => startInvoice(query.data?.totals.total),
+    onRecordPayment: () => setPaymentInvoiceId(query.data?.invoice?.id),
+  };
 
   const header = (
     <ScreenHeader
@@ -44,13 +46,14 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
             <ScrollContent>
               <JobSummaryCard job={job} />
               <JobTabBar jobId={job.id} value={tabName} onChange={setTabName} />
-              {tabName === 'work' && <WorkTab job={job} onRecordPayment={openPaymentSheet} />}
+              {tabName === 'work' && <WorkTab job={job} {...billingHandlers} />}
               {tabName === 'inspection' && <InspectionTab job={job} />}
               {tabName === 'photos' && <PhotosTab job={job} />}
               {tabName === 'details' && <DetailsTab job={job} />}
               {tabName === 'activity' && <ActivityTab job={job} />}
             </ScrollContent>
-            <JobActionBar job={job} onRecordPayment={openPaymentSheet} />
+            <JobActionBar job={job} {...billingHandlers} onRevised={() => setTabName('work')} />
+            {reviewSheet}
             {job.invoice && job.invoice.id === paymentInvoiceId && (
               <PaymentSheet
                 invoice={{ ...job.invoice, currency: job.currency }}

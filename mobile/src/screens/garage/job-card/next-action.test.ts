@@ -1,16 +1,35 @@
 import { getNextAction } from './next-action';
 
-const OPEN_JOB = { stage: 'in_progress', isOpen: true, estimateStatus: null, invoice: null };
+const OPEN_JOB = {
+  stage: 'in_progress',
+  isOpen: true,
+  estimateStatus: null,
+  invoice: null,
+  unapprovedWork: [],
+};
 
 it.each([
-  ['sendEstimate', { canSendEstimate: true, estimateStatus: 'sent' }],
+  [
+    'sendEstimate',
+    { canSendEstimate: true, estimateStatus: 'sent', unapprovedWork: [{ status: 'draft' }] },
+  ],
+  [
+    'recordResponse',
+    { canSendEstimate: true, estimateStatus: 'sent', unapprovedWork: [{ status: 'sent' }] },
+  ],
   ['recordResponse', { stage: 'awaiting_approval', estimateStatus: 'sent' }],
-  ['reviseEstimate', { stage: 'awaiting_approval', estimateStatus: 'declined' }],
-  ['moveStage', { estimateStatus: 'declined', canCreateInvoice: true }],
+  ['reviseEstimate', { stage: 'awaiting_approval', canReviseEstimate: true }],
+  ['moveStage', { canReviseEstimate: true, canCreateInvoice: true }],
   ['createInvoice', { stage: 'ready', canCreateInvoice: true }],
   [
     'createInvoice',
-    { stage: 'cancelled', isOpen: false, canSendEstimate: true, canCreateInvoice: true },
+    {
+      stage: 'cancelled',
+      isOpen: false,
+      canSendEstimate: true,
+      canCreateInvoice: true,
+      unapprovedWork: [{ status: 'draft' }],
+    },
   ],
   ['moveStage', { invoice: { balance: 44 } }],
   ['recordPayment', { stage: 'ready', invoice: { balance: 44 } }],

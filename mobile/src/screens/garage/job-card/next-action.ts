@@ -8,16 +8,22 @@ export type NextAction =
   | 'recordPayment'
   | 'moveStage';
 
+/** The action bar of these actions also has "Add work". */
+export function isEstimateAction(action: NextAction | null): boolean {
+  return action === 'sendEstimate' || action === 'recordResponse' || action === 'reviseEstimate';
+}
+
 /** Selects the primary action of the job card. Returns null for a closed job with nothing due. */
 export function getNextAction(job: Job): NextAction | null {
+  const hasDraft = job.unapprovedWork.some(({ status }) => status === 'draft');
   // The unanswered lines of a cancelled job are not work to quote again.
-  if (job.canSendEstimate && job.stage !== 'cancelled') {
+  if (hasDraft && job.canSendEstimate && job.stage !== 'cancelled') {
     return 'sendEstimate';
   }
   if (job.estimateStatus === 'sent') {
     return 'recordResponse';
   }
-  if (job.estimateStatus === 'declined' && job.stage === 'awaiting_approval') {
+  if (job.canReviseEstimate && job.stage === 'awaiting_approval') {
     return 'reviseEstimate';
   }
   const isWorkFinished = job.stage === 'ready' || !job.isOpen;

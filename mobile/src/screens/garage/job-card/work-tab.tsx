@@ -1,46 +1,55 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Job, LineItem } from '@/api/schema.generated';
-import { TotalsSummary } from '@/components/money/totals-summary';
+import type { Job, LineGroup } from '@/api/schema.generated';
 import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { EstimateHistory } from '../estimate/estimate-history';
-import { LineItemRow } from '../estimate/line-item-row';
+import { useEstimateSending } from '../estimate/use-estimate-sending';
+import { WorkGroupCard } from '../estimate/work-group-card';
 import { DeclinedWorkOffers, MissingPartsBanner } from '../estimate/work-suggestions';
-import { CreateInvoiceButton } from './create-invoice-button';
+import { WorkTotalsCard } from '../estimate/work-totals-card';
 import { JobInvoiceCard } from './job-invoice-card';
-import { getNextAction } from './next-action';
+import { getNextAction, isEstimateAction } from './next-action';
 import { RecordPaymentButton } from './record-payment-button';
 
 interface WorkTabProps {
   job: Job;
+  onCreateInvoice: () => Promise<void>;
   onRecordPayment: () => void;
 }
 
-export function WorkTab({ job, onRecordPayment }: WorkTabProps): ReactElement {
+export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps): ReactElement {
   const navigation = useNavigation();
   const nextAction = getNextAction(job);
-  const activeLines = job.lineItems.filter((line) => line.status !== 'declined');
-  const declinedLines = job.lineItems.filter((line) => line.status === 'declined');
+  const { openNoteSheet, noteSheet } = useEstimateSending(job);
+  const activeGroups = job.groups.filter((group) => group.status !== 'declined');
+  const declinedGroups = job.groups.filter((group) => group.status === 'declined');
+  const hasTotals = activeGroups.length > 0 || job.lineItems.some((line) => line.groupId === null);
   const addWorkAction: ButtonProps = {
     label: 'Add work',
     icon: 'plus',
     variant: 'tinted',
     onPress: () => navigation.navigate('AddWork', { jobId: job.id }),
   };
+  const secondaryActions = [
+    !job.invoice && !isEstimateAction(nextAction) && addWorkAction,
+    job.canSendEstimate &&
+      isEstimateAction(nextAction) && { label: 'Send with a note', onPress: openNoteSheet },
+    job.canCreateInvoice &&
+      nextAction !== 'createInvoice' && { label: 'Create invoice', onPress: onCreateInvoice },
+  ].filter((action) => action !== false);
   const offers = job.isOpen && !job.invoice && <DeclinedWorkOffers job={job} />;
 
-  function renderLine(line: LineItem): ReactElement {
-    return <LineItemRow key={line.id} job={job} line={line} />;
+  function renderGroup(group: LineGroup): ReactElement {
+    return <WorkGroupCard key={group.id} job={job} group={group} />;
   }
 
-  if (job.lineItems.length === 0 && job.estimates.length === 0) {
+  if (!hasTotals && declinedGroups.length === 0 && job.estimates.length === 0) {
     return (
       <>
         {offers}
@@ -65,39 +74,39 @@ export function WorkTab({ job, onRecordPayment }: WorkTabProps): ReactElement {
           <RecordPaymentButton variant="tinted" onPress={onRecordPayment} />
         </Row>
       )}
-      {activeLines.length > 0 && (
-        <ListCard>
-          {activeLines.map(renderLine)}
-          <TotalsSummary totals={job.totals} currency={job.currency} />
-        </ListCard>
-      )}
+      {activeGroups.map(renderGroup)}
+      {hasTotals && <WorkTotalsCard job={job} />}
       {job.canSendEstimate && <MissingPartsBanner job={job} />}
-      {job.invoice ? (
+      {job.invoice && (
         <Text variant="caption" isCentered>
           Locked until an admin voids the invoice.
         </Text>
-      ) : (
+      )}
+      {secondaryActions.length > 0 && (
         <Row gap="sm">
-          <Button {...addWorkAction} isCompact isFlexible />
-          {job.canCreateInvoice && nextAction !== 'createInvoice' && (
-            <CreateInvoiceButton jobId={job.id} variant="secondary" />
-          )}
+          {secondaryActions.map((action) => (
+            <Button key={action.label} variant="secondary" {...action} isCompact isFlexible />
+          ))}
         </Row>
       )}
       {offers}
-      {declinedLines.length > 0 && (
-        <Section title="Declined work">
-          {declinedLines.some((line) => line.isUsed) && (
-            <Banner
-              icon="package"
-              color={colors.warning}
-              message="Parts were taken for this work. Return the ones that go back on the shelf."
-            />
-          )}
-          <ListCard>{declinedLines.map(renderLine)}</ListCard>
-        </Section>
+      {job.lineItems.some((line) => line.status === 'declined' && line.isUsed) && (
+        <Banner
+          icon="package"
+          color={colors.warning}
+          message="Parts were taken for declined work. Return the ones that go back on the shelf."
+        />
       )}
-      {job.estimates.length > 0 && <EstimateHistory job={job} />}
+      {declinedGroups.length > 0 && (
+        <Section title="Declined work">{declinedGroups.map(renderGroup)}</Section>
+      )}
+      {job.estimates.length > 0 && (
+        <EstimateHistory
+          job={job}
+          hasReviseAction={job.canReviseEstimate && job.isOpen && nextAction !== 'reviseEstimate'}
+        />
+      )}
+      {noteSheet}
     </>
   );
 }

@@ -1,23 +1,21 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactNode, useState } from 'react';
 import { useSendEstimate } from '@/api/estimates';
 import type { Job } from '@/api/schema.generated';
 import { TextSheet } from '@/components/garage/text-sheet';
-import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 
-/** For an `ActionBar`. It shows no button while the job has nothing to send. */
-export function SendEstimateButtons({
-  job,
-  onSent,
-}: {
-  job: Job;
-  onSent?: () => void;
-}): ReactElement {
+interface EstimateSending {
+  sendWithoutNote: () => Promise<void>;
+  openNoteSheet: () => Promise<void>;
+  /** The open sheet, for the caller to render. */
+  noteSheet: ReactNode;
+}
+
+export function useEstimateSending(job: Job, onSent?: () => void): EstimateSending {
   const sendEstimate = useSendEstimate(job.id);
   const requestConfirmation = useConfirmDialog();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -25,7 +23,7 @@ export function SendEstimateButtons({
   /** Resolves to false when a draft line has a `unitPrice` of 0 and the user cancels. */
   async function confirmUnpricedLines(): Promise<boolean> {
     const [line, ...otherLines] = job.lineItems.filter(
-      ({ status, unitPrice }) => status === 'draft' && unitPrice === 0,
+      ({ kind, status, unitPrice }) => kind !== 'discount' && status === 'draft' && unitPrice === 0,
     );
     if (!line) {
       return true;
@@ -60,32 +58,21 @@ export function SendEstimateButtons({
     }
   }
 
-  return (
-    <>
-      {job.canSendEstimate && (
-        <>
-          <IconButton
-            icon="message-square"
-            label="Send with a note"
-            shape="square"
-            onPress={openNoteSheet}
-          />
-          <Button label="Send estimate" isFlexible onPress={sendWithoutNote} />
-        </>
-      )}
-      {isSheetOpen && (
-        <TextSheet
-          title="Send with a note"
-          subtitle={joinDetails(job.customerName, formatMoney(job.totals.total, job.currency))}
-          label="Note for the customer"
-          hint="They read it with the estimate."
-          schema={longTextSchema}
-          submitLabel="Send"
-          onSubmit={sendToCustomer}
-          onSuccess={onSent}
-          onClose={() => setIsSheetOpen(false)}
-        />
-      )}
-    </>
-  );
+  return {
+    sendWithoutNote,
+    openNoteSheet,
+    noteSheet: isSheetOpen && (
+      <TextSheet
+        title="Send with a note"
+        subtitle={joinDetails(job.customerName, formatMoney(job.totals.total, job.currency))}
+        label="Note for the customer"
+        hint="They read it with the estimate."
+        schema={longTextSchema}
+        submitLabel="Send"
+        onSubmit={sendToCustomer}
+        onSuccess={onSent}
+        onClose={() => setIsSheetOpen(false)}
+      />
+    ),
+  };
 }

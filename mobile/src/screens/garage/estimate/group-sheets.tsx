@@ -1,0 +1,106 @@
+import { useNavigation } from '@react-navigation/native';
+import type { Dispatch, ReactElement, SetStateAction } from 'react';
+import { useDeleteLineGroup, useUpdateLineGroup } from '@/api/line-groups';
+import { useRestoreDeclinedLine } from '@/api/line-items';
+import type { Job, LineGroup } from '@/api/schema.generated';
+import { MenuSheet } from '@/components/ui/menu-sheet';
+import { useConfirmDialog } from '@/components/ui/overlay-host';
+import { colors } from '@/constants/theme';
+import { GroupFormSheet } from './group-form-sheet';
+import { EditLineSheet, NewLineSheet } from './line-sheets';
+import { OPTIONAL_WORK_HINT } from './estimate-wording';
+import { findLoneLine, isUnanswered, listGroupLines } from './work-groups';
+
+export type GroupSheetName = 'menu' | 'labour' | 'discount' | 'rename';
+
+interface GroupSheetsProps {
+  job: Job;
+  group: LineGroup;
+  sheetName: GroupSheetName;
+  onChange: Dispatch<SetStateAction<GroupSheetName | null>>;
+}
+
+function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElement {
+  const navigation = useNavigation();
+  const requestConfirmation = useConfirmDialog();
+  const updateLineGroup = useUpdateLineGroup(group.id);
+  const deleteLineGroup = useDeleteLineGroup(group.id);
+  const restoreDeclinedLine = useRestoreDeclinedLine();
+  const lines = listGroupLines(job, group.id);
+  const declinedLine = lines.find((line) => line.status === 'declined');
+  const isDeclined = group.status === 'declined';
+
+  async function removeGroup(): Promise<void> {
+    const stockNotice = lines.some((line) => line.isUsed) ? ' Its parts go back into stock.' : '';
+    const isConfirmed = await requestConfirmation({
+      title: 'Remove this work?',
+      message: `“${group.title}” comes off the job with all its lines.${stockNotice}`,
+      confirmLabel: 'Remove',
+    });
+    if (isConfirmed) {
+      await deleteLineGroup();
+    }
+  }
+
+  const editItems = [
+    { title: 'Add labour', icon: 'wrench', onPress: () => onChange('labour') },
+    {
+      title: 'Add a part or service',
+      icon: 'gear',
+      color: colors.cyan,
+      onPress: () => navigation.navigate('AddWork', { jobId: job.id, groupId: group.id }),
+    },
+    {
+      title: 'Add discount',
+      icon: 'tag',
+      color: colors.success,
+      onPress: () => onChange('discount'),
+    },
+    { title: 'Rename', icon: 'pen', color: colors.textMuted, onPress: () => onChange('rename') },
+    isUnanswered(group) && {
+      title: group.isOptional ? 'Mark as required' : 'Mark as optional',
+      subtitle: group.isOptional ? undefined : OPTIONAL_WORK_HINT,
+      icon: 'list-check',
+      color: colors.textMuted,
+      onPress: () => updateLineGroup({ isOptional: !group.isOptional }),
+    },
+  ];
+  const items = [
+    declinedLine && {
+      title: isDeclined ? 'Offer again' : 'Offer the declined lines again',
+      icon: 'rotate-left',
+      onPress: () => restoreDeclinedLine(declinedLine.id),
+    },
+    ...(isDeclined ? [] : editItems),
+    { title: 'Remove from the job', icon: 'trash', color: colors.danger, onPress: removeGroup },
+  ];
+  return (
+    <MenuSheet
+      title={group.title}
+      items={items}
+      // An item that opens another sheet has already replaced the menu.
+      onClose={() => onChange((name) => (name === 'menu' ? null : name))}
+    />
+  );
+}
+
+/** The group's menu, or the form that one of its items opened. */
+export function GroupSheets(props: GroupSheetsProps): ReactElement {
+  const { job, group, sheetName, onChange } = props;
+  const updateLineGroup = useUpdateLineGroup(group.id);
+  const closeSheet = (): void => onChange(null);
+
+  if (sheetName === 'menu') {
+    return <GroupMenuSheet {...props} />;
+  }
+  if (sheetName !== 'rename') {
+    return <NewLineSheet job={job} kind={sheetName} groupId={group.id} onClose={closeSheet} />;
+  }
+  // An invoice lists descriptions, so a lone line is renamed in its own form.
+  const loneLine = findLoneLine(job, group);
+  return loneLine?.id === group.id ? (
+    <EditLineSheet job={job} line={loneLine} onClose={closeSheet} />
+  ) : (
+    <GroupFormSheet group={group} onSubmit={updateLineGroup} onClose={closeSheet} />
+  );
+}

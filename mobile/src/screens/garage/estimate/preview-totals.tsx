@@ -1,0 +1,65 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { PricedWork } from '@/api/schema.generated';
+import type { ApiQuery } from '@/api/use-api-query';
+import { TotalsSummary } from '@/components/money/totals-summary';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryState } from '@/components/ui/query-state';
+import { Text } from '@/components/ui/text';
+import { opacities } from '@/constants/theme';
+import { formatMoney } from '@/lib/money';
+
+interface AmountEntry {
+  id: string;
+  title: string;
+  subtitle?: string;
+  amount: number;
+}
+
+interface PreviewTotalsProps {
+  query: ApiQuery<PricedWork>;
+  currency: string;
+  /** Returns the rows above the discounts on the whole job. */
+  listEntries?: (work: PricedWork) => AmountEntry[];
+}
+
+/** Returns undefined while `query` still holds the result of another selection. */
+export function getCurrentPreview(query: ApiQuery<PricedWork>): PricedWork | undefined {
+  return query.isPlaceholderData ? undefined : query.data;
+}
+
+function listDiscountEntries({ lines }: PricedWork): AmountEntry[] {
+  return lines
+    .filter((line) => line.groupId === null)
+    .map(({ id, description, total }) => ({ id, title: description, amount: total }));
+}
+
+/** The server's totals for the selected work. */
+export function PreviewTotals({ query, currency, listEntries }: PreviewTotalsProps): ReactElement {
+  const isLoading = query.isPlaceholderData;
+  return (
+    <QueryState query={query} isInline>
+      {(work) => (
+        <View aria-busy={isLoading} aria-live="polite" style={isLoading && styles.loading}>
+          <ListCard>
+            {[...(listEntries?.(work) ?? []), ...listDiscountEntries(work)].map(
+              ({ id, amount, ...row }) => (
+                <ListRow
+                  key={id}
+                  {...row}
+                  trailing={<Text variant="label">{formatMoney(amount, currency)}</Text>}
+                />
+              ),
+            )}
+            <TotalsSummary totals={work} currency={currency} />
+          </ListCard>
+        </View>
+      )}
+    </QueryState>
+  );
+}
+
+const styles = StyleSheet.create({
+  loading: { opacity: opacities.disabled },
+});

@@ -1,0 +1,100 @@
+import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Job, LineGroup } from '@/api/schema.generated';
+import { AmountRow } from '@/components/money/totals-summary';
+import { Badge } from '@/components/ui/badge';
+import { Card, Divider } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
+import { Column, Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
+import { colors, sizes, spacing } from '@/constants/theme';
+import { formatMoney } from '@/lib/money';
+import { type GroupSheetName, GroupSheets } from './group-sheets';
+import { LineItemRow } from './line-item-row';
+import { isUnanswered, listGroupLines } from './work-groups';
+
+const BADGE_BY_STATUS = {
+  draft: { label: 'Not sent', color: colors.warning },
+  sent: { label: 'Sent', color: colors.blue },
+  approved: { label: 'Approved', color: colors.success },
+  declined: { label: 'Declined', color: colors.textMuted },
+};
+
+export function WorkGroupCard({ job, group }: { job: Job; group: LineGroup }): ReactElement {
+  const [sheetName, setSheetName] = useState<GroupSheetName | null>(null);
+  const lines = listGroupLines(job, group.id);
+  const increase = job.unapprovedWork.find(({ id, isIncrease }) => id === group.id && isIncrease);
+  const isDeclined = group.status === 'declined';
+  const textColor = isDeclined ? colors.textMuted : colors.text;
+  const { label, color } = BADGE_BY_STATUS[group.status];
+
+  const header = (
+    <Row gap="sm" align="flex-start" style={styles.header}>
+      <Row gap="xs" justify="space-between" isFlexible isWrapping>
+        <Row gap="xs" style={styles.shrinking}>
+          <Text variant="label" color={textColor} style={styles.shrinking}>
+            {group.title}
+          </Text>
+          {!job.invoice && <Icon name="chevron-down" size={16} color={colors.textMuted} />}
+        </Row>
+        <Row gap="xs">
+          {group.isOptional && isUnanswered(group) && (
+            <Badge label="Optional" color={colors.textMuted} />
+          )}
+          <Badge label={increase ? `Extra ${label.toLowerCase()}` : label} color={color} />
+        </Row>
+      </Row>
+      <Text variant="section" color={textColor} style={styles.subtotal}>
+        {formatMoney(group.subtotal, job.currency)}
+      </Text>
+    </Row>
+  );
+  return (
+    <Card style={[styles.card, isDeclined && styles.declinedCard]}>
+      {job.invoice ? (
+        header
+      ) : (
+        <Touchable
+          accessibilityHint="Opens the actions for this work"
+          onPress={() => setSheetName('menu')}
+        >
+          {header}
+        </Touchable>
+      )}
+      <View style={styles.lines}>
+        {lines.map((line) => (
+          <LineItemRow key={line.id} job={job} line={line} group={group} />
+        ))}
+      </View>
+      {lines.length === 0 && (
+        <Text variant="caption" style={styles.footer}>
+          {job.invoice ? 'Nothing was added.' : 'Tap the title to add labour and parts.'}
+        </Text>
+      )}
+      {increase && (
+        <Column gap="sm" style={styles.footer}>
+          <Divider />
+          <AmountRow
+            label="Extra before tax"
+            amount={increase.additionalSubtotal}
+            currency={job.currency}
+          />
+        </Column>
+      )}
+      {sheetName && (
+        <GroupSheets job={job} group={group} sheetName={sheetName} onChange={setSheetName} />
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: 0, paddingBottom: spacing.sm, gap: 0 },
+  declinedCard: { backgroundColor: colors.background },
+  header: { minHeight: sizes.touchTarget, paddingTop: 14, paddingBottom: spacing.sm },
+  shrinking: { flexShrink: 1 },
+  subtotal: { fontSize: 16, fontVariant: ['tabular-nums'] },
+  lines: { marginTop: -spacing.xs },
+  footer: { paddingVertical: spacing.xs },
+});

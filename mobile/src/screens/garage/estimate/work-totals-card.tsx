@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Job } from '@/api/schema.generated';
+import { AmountRow, TotalsSummary } from '@/components/money/totals-summary';
+import { ListCard } from '@/components/ui/card';
+import { Column } from '@/components/ui/layout';
+import { spacing } from '@/constants/theme';
+import { LineItemRow } from './line-item-row';
+import { listGroupLines } from './work-groups';
+
+/** The discounts on the whole job, the totals, and the part of the total that is approved. */
+export function WorkTotalsCard({ job }: { job: Job }): ReactElement {
+  const { currency } = job;
+  const discountLines = listGroupLines(job, null);
+  return (
+    <ListCard>
+      {discountLines.length > 0 && (
+        <Column gap="none" style={styles.discounts}>
+          {discountLines.map((line) => (
+            <LineItemRow key={line.id} job={job} line={line} />
+          ))}
+        </Column>
+      )}
+      <TotalsSummary totals={job.totals} currency={currency} />
+      {job.canCreateInvoice && job.unapprovedWork.length > 0 && (
+        <Column gap="xs" style={styles.approval}>
+          <AmountRow label="Approved so far" amount={job.approvedTotal} currency={currency} />
+          <AmountRow label="Extra to approve" amount={job.additionalTotal} currency={currency} />
+        </Column>
+      )}
+    </ListCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  discounts: { paddingVertical: spacing.xs },
+  approval: { paddingVertical: spacing.md },
+});

@@ -1,0 +1,52 @@
+import { type ReactNode, useState } from 'react';
+import { hasErrorCode } from '@/api/api-error';
+import { type InvoiceInput, useCreateInvoice } from '@/api/invoices';
+import { useJob } from '@/api/jobs';
+import { showSuccessToast } from '@/lib/toasts';
+import { InvoiceReviewSheet } from './invoice-review-sheet';
+
+interface InvoiceCreation {
+  /** Issues the invoice, or opens the review sheet if the job has unapproved work. */
+  startInvoice: (expectedJobTotal?: number) => Promise<void>;
+  /** The open sheet, for the caller to render. */
+  reviewSheet: ReactNode;
+}
+
+export function useInvoiceCreation(
+  jobId: string,
+  onIssued?: (invoiceId: string) => void,
+): InvoiceCreation {
+  const { data: job, refetch } = useJob(jobId);
+  const createInvoice = useCreateInvoice(jobId);
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+
+  async function issueInvoice(input: InvoiceInput): Promise<void> {
+    const { id, number } = await createInvoice(input);
+    setIsSheetOpen(false);
+    showSuccessToast(`${number} issued`);
+    onIssued?.(id);
+  }
+
+  async function startInvoice(expectedJobTotal?: number): Promise<void> {
+    if (job?.unapprovedWork.length) {
+      setIsSheetOpen(true);
+      return;
+    }
+    try {
+      await issueInvoice({ expectedJobTotal });
+    } catch (error) {
+      if (!hasErrorCode(error, 'UNAPPROVED_LINES')) {
+        throw error;
+      }
+      await refetch({ throwOnError: true });
+      setIsSheetOpen(true);
+    }
+  }
+
+  return {
+    startInvoice,
+    reviewSheet: isSheetOpen && job && (
+      <InvoiceReviewSheet job={job} onSubmit={issueInvoice} onClose={() => setIsSheetOpen(false)} />
+    ),
+  };
+}
