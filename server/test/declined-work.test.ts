@@ -1,8 +1,15 @@
-import { beforeEach, expect, it } from 'vitest';
-import { addLineItem, LABOUR_LINE, PART_LINE } from './factories/estimates.js';
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  addLineGroup,
+  addLineItem,
+  approveLines,
+  declineLines,
+  LABOUR_LINE,
+  PART_LINE,
+} from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import { createRepeatJob } from './factories/history.js';
-import { createJob } from './factories/jobs.js';
+import { createJob, reloadJob } from './factories/jobs.js';
 import { createDeclinedOffer, getWorkSuggestions } from './factories/optional-work.js';
 import { createPart } from './factories/parts.js';
 import { createService } from './factories/services.js';
@@ -90,4 +97,46 @@ it("does not offer work from outside the caller's locations", async () => {
   await createDeclinedOffer(admin, job);
 
   expect(await listOffers(await createRepeatJob(mechanic, job), mechanic)).toEqual([]);
+});
+
+it('does not offer work that was added to the same job again', async () => {
+  const { nextJob } = await createDeclinedOffer(admin, job);
+
+  await approveLines(admin, job, [PART_LINE]);
+
+  expect(await listOffers(nextJob)).toEqual([]);
+});
+
+it('offers a declined addition under its own description', async () => {
+  const group = await addLineGroup(admin, job, { lines: [LABOUR_LINE] });
+  await approveLines(admin, job, []);
+  await declineLines(admin, job, [{ ...PART_LINE, groupId: group.id }]);
+
+  const { declinedGroups } = await getWorkSuggestions(admin, await createRepeatJob(admin, job));
+
+  expect(declinedGroups).toMatchObject([{ title: PART_LINE.description, subtotal: 30 }]);
+});
+
+describe('a declined group', () => {
+  let group;
+  let nextJob;
+
+  beforeEach(async () => {
+    group = await addLineGroup(admin, job, { lines: [LABOUR_LINE, PART_LINE] });
+    await declineLines(admin, job, []);
+    nextJob = await createRepeatJob(admin, job);
+  });
+
+  it('is offered once, with its subtotal', async () => {
+    const { declinedGroups } = await getWorkSuggestions(admin, nextJob);
+
+    expect(declinedGroups).toMatchObject([{ title: 'Front brakes', subtotal: 120 }]);
+  });
+
+  it('is added whole through any of its lines', async () => {
+    await readBody(requestOffer(nextJob, group.lines[1].id));
+
+    const { groups } = await reloadJob(admin, nextJob);
+    expect(groups).toMatchObject([{ title: 'Front brakes', subtotal: 120, status: 'draft' }]);
+  });
 });

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import {
   addLineItem,
   approveLines,
+  declineLines,
   PART_LINE,
   requestResponse,
   sendLines,
@@ -179,18 +180,18 @@ describe('approval', () => {
       admin.patch(`/line-items/${estimate.lines[0].id}`).send({ unitPrice: 999 }),
     ]);
 
-    expect((await admin.post(`/jobs/${job.id}/invoice`)).body.code).toBe('NO_APPROVED_LINES');
+    expect((await admin.post(`/jobs/${job.id}/invoice`)).body.code).toBe('UNAPPROVED_LINES');
   });
 });
 
 describe('a decline', () => {
-  async function declineLines(lines?) {
-    await requestResponse(admin, await sendLines(admin, job, lines), 'declined');
+  async function getJobAfterDecline() {
+    await declineLines(admin, job);
     return reloadJob(admin, job);
   }
 
   it('of the first estimate leaves the job at awaiting_approval', async () => {
-    expect(await declineLines()).toMatchObject({
+    expect(await getJobAfterDecline()).toMatchObject({
       stage: 'awaiting_approval',
       estimateStatus: 'declined',
     });
@@ -200,12 +201,12 @@ describe('a decline', () => {
     await approveLines(admin, job);
     await advanceJob(admin, job, 'quality_check');
 
-    expect((await declineLines()).stage).toBe('quality_check');
+    expect((await getJobAfterDecline()).stage).toBe('quality_check');
   });
 
   it('removes only the declined lines from the total', async () => {
     await approveLines(admin, job);
 
-    expect((await declineLines()).total).toBe(144);
+    expect((await getJobAfterDecline()).total).toBe(144);
   });
 });

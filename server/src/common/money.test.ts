@@ -7,34 +7,50 @@ function divideHalfUp(dividend: bigint, divisor: bigint) {
   return (2n * dividend + divisor) / (2n * divisor);
 }
 
+function buildLine(total, taxable = true, groupId = total < 0 ? null : 'brakes') {
+  return { kind: total < 0 ? 'discount' : 'part', total, taxable, groupId };
+}
+
 it('rounds a line total half up', () => {
   expect(calculateLineTotal(1.5, 0.67)).toBe(1.01);
 });
 
 describe('calculateTotals', () => {
   it('rounds the tax of 42.50 at 19% to 8.08', () => {
-    expect(calculateTotals([{ total: 42.5, taxable: true }], 19)).toMatchObject({
+    expect(calculateTotals([buildLine(42.5)], 19)).toMatchObject({
       tax: 8.08,
       total: 50.58,
     });
   });
 
   it('taxes only the taxable lines', () => {
-    const lines = [
-      { total: 100, taxable: false },
-      { total: 80, taxable: true },
-    ];
+    const lines = [buildLine(100, false), buildLine(80)];
 
     expect(calculateTotals(lines, 6)).toMatchObject({ tax: 4.8, total: 184.8 });
   });
 
   it('has no negative tax when a discount exceeds the taxable lines', () => {
-    const lines = [
-      { total: 100, taxable: false },
-      { total: -20, taxable: true },
-    ];
+    const lines = [buildLine(100, false), buildLine(-20)];
 
     expect(calculateTotals(lines, 20)).toMatchObject({ tax: 0, total: 80 });
+  });
+
+  it("caps a group's discount at that group's work", () => {
+    const lines = [buildLine(100), buildLine(30, true, 'oil'), buildLine(-50, true, 'oil')];
+
+    expect(calculateTotals(lines, 0).total).toBe(100);
+  });
+
+  it("caps the job's discount at what the groups' discounts leave", () => {
+    const lines = [buildLine(-80), buildLine(100), buildLine(-50, true, 'brakes')];
+
+    expect(calculateTotals(lines, 20).total).toBe(0);
+  });
+
+  it("does not deduct a group's discount from another group's taxed amount", () => {
+    const lines = [buildLine(100), buildLine(50, false, 'test'), buildLine(-50, true, 'test')];
+
+    expect(calculateTotals(lines, 20).tax).toBe(20);
   });
 
   it('equals integer arithmetic for any lines and rate', () => {
@@ -56,10 +72,9 @@ describe('calculateTotals', () => {
           sumCents(lines.filter((line) => line.taxable)) * milliRate,
           100_000n,
         );
-        const amounts = lines.map(({ milliQty, priceCents, taxable }) => ({
-          total: calculateLineTotal(Number(milliQty) / 1000, Number(priceCents) / 100),
-          taxable,
-        }));
+        const amounts = lines.map(({ milliQty, priceCents, taxable }) =>
+          buildLine(calculateLineTotal(Number(milliQty) / 1000, Number(priceCents) / 100), taxable),
+        );
 
         const { total } = calculateTotals(amounts, Number(milliRate) / 1000);
 

@@ -6,9 +6,9 @@ import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import { listApprovedLines } from './approval-rules.js';
-import { findPendingEstimate, priceWork } from './estimate-rules.js';
+import { findPendingEstimate, hasNewWork, priceWork } from './estimate-rules.js';
 import { insertEstimate, retractPendingEstimate } from './estimates.repository.js';
-import { pricedWorkSchema } from './estimates.schemas.js';
+import { type Estimate, pricedWorkSchema } from './estimates.schemas.js';
 import { type JobWork, listEmptiedGroupIds } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateLineLimits } from './limit-rules.js';
@@ -53,9 +53,13 @@ export class WorkWriter {
   async publishWork(client: DatabaseClient, author: Author, job: JobRow): Promise<JobWork> {
     const work = await getJobWork(client, job);
     validateLineLimits(work);
-    await this.updatePendingEstimate(client, author, job, work);
     await publishJobChange(client, job);
-    return work;
+    const estimate = findPendingEstimate(work);
+    if (!estimate) {
+      return work;
+    }
+    await this.updatePendingEstimate(client, author, job, work, estimate);
+    return getJobWork(client, job);
   }
 
   /** Returns a job with approved work from awaiting approval to the stage that it had before. */
@@ -86,13 +90,10 @@ export class WorkWriter {
     author: Author,
     job: JobRow,
     work: JobWork,
+    estimate: Estimate,
   ): Promise<void> {
-    const estimate = findPendingEstimate(work);
-    if (!estimate) {
-      return;
-    }
     const content = priceWork(work, isSent);
-    if (content.lines.every((line) => line.isPreviouslyApproved)) {
+    if (!hasNewWork(content)) {
       await retractPendingEstimate(client, job.id, 'withdrawn');
       await this.resumeStage(client, author, job, work);
     } else if (content.total > estimate.total) {

@@ -37,3 +37,29 @@ export function requestResponse(staff, estimate, status) {
 export async function approveLines(staff, job, lines?) {
   return readBody(requestResponse(staff, await sendLines(staff, job, lines), 'approved'));
 }
+
+export async function declineLines(staff, job, lines?) {
+  return readBody(requestResponse(staff, await sendLines(staff, job, lines), 'declined'));
+}
+
+export function updateLineItem(staff, line, update) {
+  return readBody(staff.patch(`/line-items/${line.id}`).send(update));
+}
+
+/** Adds a titled group with `lines`, and returns it with the stored lines. */
+export async function addLineGroup(staff, job, { lines = [], ...overrides } = {}) {
+  const group = await readBody(
+    staff.post(`/jobs/${job.id}/line-groups`).send({ title: 'Front brakes', ...overrides }),
+  );
+  const storedLines = [];
+  for (const line of lines) {
+    storedLines.push(await addLineItem(staff, job, { ...line, groupId: group.id }));
+  }
+  return { ...group, lines: storedLines };
+}
+
+export function requestDirectApproval(staff, job, overrides = {}) {
+  return staff
+    .post(`/jobs/${job.id}/estimate/approval`)
+    .send({ responseChannel: 'in_person', ...overrides });
+}

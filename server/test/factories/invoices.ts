@@ -2,15 +2,19 @@ import { readBody } from '../support/api-client.js';
 import { approveLines } from './estimates.js';
 import { createJob } from './jobs.js';
 
-export function requestInvoice(staff, job) {
-  return staff.post(`/jobs/${job.id}/invoice`);
+export function requestInvoice(staff, job, input?) {
+  return staff.post(`/jobs/${job.id}/invoice`).send(input);
+}
+
+export function issueInvoice(staff, job, input?) {
+  return readBody(requestInvoice(staff, job, input));
 }
 
 /** Approves `lines` on `job` and invoices them. The defaults are a new job and a total of 144.00. */
 export async function createInvoice(staff, { job, lines } = {}) {
   const invoicedJob = job ?? (await createJob(staff));
   await approveLines(staff, invoicedJob, lines);
-  return readBody(requestInvoice(staff, invoicedJob));
+  return issueInvoice(staff, invoicedJob);
 }
 
 export function requestPayment(staff, invoice, amount) {

@@ -45,3 +45,7 @@ export async function advanceJob(staff, initialJob, targetStage) {
 export function getTrackingToken(job) {
   return job.trackingUrl.split('/').at(-1);
 }
+
+export function getTrackedJob(client, job) {
+  return readBody(client.get(`/tracking/${getTrackingToken(job)}`));
+}

@@ -1,7 +1,7 @@
 // Each test changes a different job of the fixture, so the tests are independent.
 import { expect, it } from 'vitest';
 import { requestResponse } from '../factories/estimates.js';
-import { requestInvoice } from '../factories/invoices.js';
+import { issueInvoice } from '../factories/invoices.js';
 import { createJob, reloadJob } from '../factories/jobs.js';
 import { requestPartialApproval } from '../factories/optional-work.js';
 import { readBody } from '../support/api-client.js';
@@ -15,8 +15,8 @@ async function getLatestEstimate(job) {
   return (await reloadJob(clients.admin, job)).estimates[0];
 }
 
-function invoiceJob(job) {
-  return readBody(requestInvoice(clients.admin, job));
+function invoiceJob(job, input?) {
+  return issueInvoice(clients.admin, job, input);
 }
 
 it('invoices released discounts on taxed and untaxed work', async () => {
@@ -49,6 +49,22 @@ it('invoices a released increase once it is approved', async () => {
   await readBody(requestResponse(clients.admin, estimate, 'approved'));
 
   expect((await invoiceJob(jobs.waitingIncrease)).total).toBe(433);
+});
+
+it('invoices a released line whose description was edited after its approval', async () => {
+  expect((await invoiceJob(jobs.editedSameTotal)).total).toBe(378.88);
+});
+
+it('invoices the approved values of a released increase that is omitted', async () => {
+  const invoice = await invoiceJob(jobs.editedHigherTotal, { shouldOmitUnapprovedLines: true });
+
+  expect(invoice.total).toBe(378.88);
+});
+
+it('revises a released declined estimate', async () => {
+  const path = `/jobs/${jobs.declinedEstimate.id}/estimate/revision`;
+
+  expect((await readBody(clients.admin.post(path))).total).toBe(378.88);
 });
 
 it('returns a released used part to stock', async () => {
