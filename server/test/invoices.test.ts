@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addLineItem, approveLines } from './factories/estimates.js';
+import { approveLines } from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import {
   createInvoice,

@@ -2,7 +2,7 @@ import { beforeEach, expect, it } from 'vitest';
 import { approveLines, PART_LINE, sendLines } from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import { requestInvoice } from './factories/invoices.js';
-import { createJob, getTrackingToken, reloadJob } from './factories/jobs.js';
+import { createJob, getTrackingToken } from './factories/jobs.js';
 import {
   buildRequiredSelection,
   OPTIONAL_LINE,

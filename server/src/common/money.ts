@@ -19,6 +19,8 @@ export const MAX_PRICE = 99_999_999;
 export const MAX_QUANTITY = 99_999;
 
 export const priceSchema = createDecimalSchema(0, MAX_PRICE, 2);
+/** A total that the caller displayed. Tax can double the largest subtotal. */
+export const expectedTotalSchema = createDecimalSchema(0, 2 * MAX_TOTAL, 2);
 export const quantitySchema = createDecimalSchema(0.001, MAX_QUANTITY, 3);
 
 export const totalsSchema = z

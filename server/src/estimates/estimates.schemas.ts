@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { totalsSchema } from '../common/money.js';
+import { expectedTotalSchema, totalsSchema } from '../common/money.js';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../common/schemas.js';
 import { groupedLineSchema, MAX_LINE_COUNT } from './line-items.schemas.js';
 
@@ -68,8 +68,7 @@ export type GroupSelection = z.output<typeof groupSelectionSchema>;
 export const directApprovalSchema = groupSelectionSchema
   .extend({
     responseChannel: recordedChannelSchema,
-    expectedTotal: z
-      .number()
+    expectedTotal: expectedTotalSchema
       .optional()
       .describe('The total of the previously approved and the selected work, with tax'),
   })

@@ -1,5 +1,11 @@
 import { z } from 'zod';
-import { createDecimalSchema, MAX_TOTAL, pricedLineSchema, totalsSchema } from '../common/money.js';
+import {
+  createDecimalSchema,
+  expectedTotalSchema,
+  MAX_TOTAL,
+  pricedLineSchema,
+  totalsSchema,
+} from '../common/money.js';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../common/schemas.js';
 import { odometerUnitSchema, vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
@@ -26,8 +32,7 @@ export const invoiceInputSchema = z.object({
     .boolean()
     .optional()
     .describe('Declines the additions and increases that are not approved'),
-  expectedJobTotal: z
-    .number()
+  expectedJobTotal: expectedTotalSchema
     .optional()
     .describe("The job's total when its work was reviewed, unapproved work included"),
 });

@@ -69,6 +69,10 @@ describe('a released job', () => {
     expect(estimates.map((estimate) => estimate.status)).toEqual(expectedStatuses);
   });
 
+  it("has its invoice's totals, although it has draft lines", async () => {
+    expect((await getJob('invoicedWithDraft')).totals.total).toBe(378.88);
+  });
+
   it('deducts only the taxable discount from the taxed amount', async () => {
     const { totals } = await getJob('mixedTaxDiscounts');
 
