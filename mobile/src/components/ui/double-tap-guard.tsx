@@ -93,5 +93,7 @@ const styles = StyleSheet.create({
     width: 2 * DOUBLE_TAP_DISTANCE,
     height: 2 * DOUBLE_TAP_DISTANCE,
     margin: -DOUBLE_TAP_DISTANCE,
+    // In a browser, a double click would select the nearest word.
+    userSelect: 'none',
   },
 });
