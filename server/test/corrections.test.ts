@@ -202,6 +202,17 @@ describe('waiting extra work', () => {
     });
   });
 
+  it('is also withdrawn when it is removed after a raise returned it to the draft', async () => {
+    await updateLineItem(admin, extraLine, { unitPrice: 60 });
+
+    await readBody(admin.delete(`/line-items/${extraLine.id}`));
+
+    expect(await reloadJob(admin, job)).toMatchObject({
+      estimateStatus: 'withdrawn',
+      stage: 'ready',
+    });
+  });
+
   it('blocks the invoice and stays waiting', async () => {
     const response = await requestInvoice(admin, job);
 

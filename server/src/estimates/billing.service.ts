@@ -12,7 +12,6 @@ import type { InvoiceInput } from '../invoices/invoices.schemas.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
 import { listUnapprovedLines } from './approval-rules.js';
 import { priceApprovedWork, priceWork } from './estimate-rules.js';
-import { retractPendingEstimate } from './estimates.repository.js';
 import { rejectInvoicedJob } from './job-guards.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateExpectedTotal } from './limit-rules.js';
@@ -57,8 +56,7 @@ export class BillingService {
     if (unapprovedCount > 0) {
       const newLines = transformLines(work.lines, isUnapproved, declineLine);
       await this.workWriter.saveLines(client, staff, work.lines, newLines);
-      await retractPendingEstimate(client, job.id, 'withdrawn');
-      await this.workWriter.resumeStage(client, staff, job, work);
+      await this.workWriter.publishWork(client, staff, job);
     }
     return { lines: approvedWork.lines.map(createInvoiceLine), totals: approvedWork };
   }

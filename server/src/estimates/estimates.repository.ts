@@ -79,6 +79,12 @@ export async function retractPendingEstimate(
   await returnSentLinesToDraft(client, jobId);
 }
 
+export async function withdrawEstimate(client: DatabaseClient, estimateId: string): Promise<void> {
+  await client.executeStatement(`UPDATE estimates SET status = 'withdrawn' WHERE id = $1`, [
+    estimateId,
+  ]);
+}
+
 /** Has no scope filter: the caller checks access to the estimate's job. */
 export function findEstimate(
   client: DatabaseClient,

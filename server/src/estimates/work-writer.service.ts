@@ -5,9 +5,13 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
-import { listApprovedLines } from './approval-rules.js';
-import { findPendingEstimate, hasNewWork, priceWork } from './estimate-rules.js';
-import { insertEstimate, retractPendingEstimate } from './estimates.repository.js';
+import { listApprovedLines, listUnapprovedLines } from './approval-rules.js';
+import { hasNewWork, priceWork } from './estimate-rules.js';
+import {
+  insertEstimate,
+  retractPendingEstimate,
+  withdrawEstimate,
+} from './estimates.repository.js';
 import { type Estimate, pricedWorkSchema } from './estimates.schemas.js';
 import { type JobWork, listEmptiedGroupIds } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
@@ -54,11 +58,15 @@ export class WorkWriter {
     const work = await getJobWork(client, job);
     validateLineLimits(work);
     await publishJobChange(client, job);
-    const estimate = findPendingEstimate(work);
-    if (!estimate) {
+    const [estimate] = work.estimates;
+    if (estimate?.status === 'sent') {
+      await this.updatePendingEstimate(client, author, job, work, estimate);
+    } else if (estimate?.status === 'superseded' && listUnapprovedLines(work.lines).length === 0) {
+      await withdrawEstimate(client, estimate.id);
+      await this.resumeStage(client, author, job, work);
+    } else {
       return work;
     }
-    await this.updatePendingEstimate(client, author, job, work, estimate);
     return getJobWork(client, job);
   }
 
