@@ -153,6 +153,15 @@ describe.each([
   });
 });
 
+it('keeps a job ready when a raised price is sent and approved', async () => {
+  await advanceJob(admin, job, 'ready');
+  await updateLineItem(admin, part, { unitPrice: 55 });
+
+  await approveLines(admin, job, []);
+
+  expect((await reloadJob(admin, job)).stage).toBe('ready');
+});
+
 it('shows the customer the total without approved work that is removed', async () => {
   await readBody(admin.delete(`/line-items/${part.id}`));
 

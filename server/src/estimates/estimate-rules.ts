@@ -1,5 +1,6 @@
 import { ApiError } from '../common/errors/api-error.js';
 import { calculateTotals, capDiscounts, sumDecimals, sumTotals } from '../common/money.js';
+import { isBeforeStage, type Stage } from '../jobs/stage-rules.js';
 import { listApprovedLines, listCountedLines, listUnapprovedLines } from './approval-rules.js';
 import {
   type Estimate,
@@ -73,4 +74,11 @@ export function priceApprovedWork(work: JobWork): PricedWork | null {
 export function canSendEstimate(work: JobWork): boolean {
   const hasDraft = listUnapprovedLines(work.lines).some((line) => line.status === 'draft');
   return hasDraft || findPendingEstimate(work)?.isNotified === false;
+}
+
+/** An increase alone corrects the price of finished work, so a job after in_progress keeps its stage. */
+export function shouldAwaitApproval(stage: Stage, { lines }: PricedWork): boolean {
+  const hasAddition = lines.some((line) => !line.isPreviouslyApproved && !line.previousValues);
+  const firstKeptStage = hasAddition ? 'delivered' : 'quality_check';
+  return stage !== 'awaiting_approval' && isBeforeStage(stage, firstKeptStage);
 }

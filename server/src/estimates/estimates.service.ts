@@ -12,9 +12,9 @@ import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
 import { listRevisedLines } from './answer-rules.js';
-import { canSendEstimate, priceWork } from './estimate-rules.js';
+import { canSendEstimate, priceWork, shouldAwaitApproval } from './estimate-rules.js';
 import { insertEstimate } from './estimates.repository.js';
-import type { Estimate, EstimateInput } from './estimates.schemas.js';
+import type { Estimate, EstimateInput, PricedWork } from './estimates.schemas.js';
 import { lockEditableJob } from './job-guards.js';
 import { getJobWork } from './job-work.repository.js';
 import { updateLineItems } from './line-items.repository.js';
@@ -51,8 +51,8 @@ export class EstimatesService {
         .map((line): LineRow => ({ ...line, status: 'sent' }));
       await updateLineItems(client, sentLines);
       await fixJobTaxRate(client, job);
-      await this.requestApproval(client, staff, job);
       const content = priceWork(work, isUnapproved);
+      await this.requestApproval(client, staff, job, content);
       const estimate = { ...content, jobId, note, sentByName: staff.name, isNotified: true };
       return insertEstimate(client, estimate, this.clock.getCurrentTime());
     });
@@ -76,8 +76,13 @@ export class EstimatesService {
     });
   }
 
-  private async requestApproval(client: DatabaseClient, staff: Staff, job: JobRow): Promise<void> {
-    if (job.isOpen && job.stage !== 'awaiting_approval') {
+  private async requestApproval(
+    client: DatabaseClient,
+    staff: Staff,
+    job: JobRow,
+    content: PricedWork,
+  ): Promise<void> {
+    if (shouldAwaitApproval(job.stage, content)) {
       const author = { byUserId: staff.userId, byName: staff.name };
       return this.stageRecorder.recordStageChange(client, job, {
         ...author,
