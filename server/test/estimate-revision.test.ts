@@ -1,7 +1,14 @@
 import { beforeEach, expect, it } from 'vitest';
-import { approveLines, declineLines, PART_LINE, updateLineItem } from './factories/estimates.js';
+import {
+  addLineItem,
+  approveLines,
+  declineLines,
+  PART_LINE,
+  updateLineItem,
+} from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import { createJob } from './factories/jobs.js';
+import { createPart } from './factories/parts.js';
 import { readBody } from './support/api-client.js';
 import { useTestServer } from './support/test-server.js';
 
@@ -50,4 +57,14 @@ it('is refused when nothing was declined', async () => {
   await approveLines(admin, job);
 
   expect((await requestRevision()).body.code).toBe('NOTHING_TO_REVISE');
+});
+
+it('does not take stock below 0 for the increase of a used part', async () => {
+  const usedLine = { ...PART_LINE, partId: (await createPart(admin, { qty: 2 })).id, isUsed: true };
+  const { lines } = await approveLines(admin, job, [usedLine]);
+  await updateLineItem(admin, lines[0], { qty: 2 });
+  await declineLines(admin, job, []);
+  await addLineItem(admin, await createJob(admin), usedLine);
+
+  expect((await requestRevision()).body.code).toBe('INSUFFICIENT_STOCK');
 });

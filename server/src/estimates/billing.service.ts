@@ -16,7 +16,7 @@ import { rejectInvoicedJob } from './job-guards.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateExpectedTotal } from './limit-rules.js';
 import { declineLine, isUnapproved, transformLines } from './line-rules.js';
-import { WorkWriter } from './work-writer.service.js';
+import { createDeclineMover, WorkWriter } from './work-writer.service.js';
 
 /** A capped discount is billed as one amount, so that `qty` times `unitPrice` is always `total`. */
 function createInvoiceLine(line: PricedLine): PricedLine {
@@ -55,7 +55,7 @@ export class BillingService {
     }
     if (unapprovedCount > 0) {
       const newLines = transformLines(work.lines, isUnapproved, declineLine);
-      await this.workWriter.saveLines(client, staff, work.lines, newLines);
+      await this.workWriter.saveLines(client, createDeclineMover(staff), work.lines, newLines);
       await this.workWriter.publishWork(client, staff, job);
     }
     return { lines: approvedWork.lines.map(createInvoiceLine), totals: approvedWork };

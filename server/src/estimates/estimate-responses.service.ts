@@ -5,6 +5,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createStockMover } from '../inventory/stock-rules.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import {
   fixJobTaxRate,
@@ -30,7 +31,7 @@ import { type EstimateScope, lockEditableJob, requireEstimateAccess } from './jo
 import { getJobWork } from './job-work.repository.js';
 import { validateExpectedTotal } from './limit-rules.js';
 import { isSent } from './line-rules.js';
-import { type Author, WorkWriter } from './work-writer.service.js';
+import { type Author, createDeclineMover, WorkWriter } from './work-writer.service.js';
 
 type Answer = Pick<Estimate, 'status' | 'responseChannel' | 'partialApproval'>;
 
@@ -68,12 +69,8 @@ export class EstimateResponsesService {
       const partialApproval = isApproved ? createPartialApproval(work, estimate, response) : null;
       const answer = { ...response, partialApproval };
       const author = getResponseAuthor(job, scope);
-      await this.workWriter.saveLines(
-        client,
-        author,
-        work.lines,
-        answerSentLines(work.lines, answer),
-      );
+      const lines = answerSentLines(work.lines, answer);
+      await this.workWriter.saveLines(client, createDeclineMover(author), work.lines, lines);
       if (!isApproved) {
         await this.workWriter.resumeStage(client, author, job, work);
       }
@@ -103,7 +100,7 @@ export class EstimateResponsesService {
       const version = { ...content, jobId, note: null, sentByName: staff.name, isNotified: false };
       const { id } = await insertEstimate(client, version, this.clock.getCurrentTime());
       const lines = approveLines(work.lines, isSelected);
-      await this.workWriter.saveLines(client, staff, work.lines, lines);
+      await this.workWriter.saveLines(client, createStockMover(staff), work.lines, lines);
       await fixJobTaxRate(client, job);
       const answer = { status: 'approved', responseChannel, partialApproval: null } as const;
       const estimate = await this.storeAnswer(client, staff, job, id, answer);

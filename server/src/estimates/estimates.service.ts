@@ -6,6 +6,7 @@ import { ApiError } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { lockOpenGarage } from '../garages/garages.repository.js';
+import { createStockMover } from '../inventory/stock-rules.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import { fixJobTaxRate, type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import type { Job } from '../jobs/jobs.schemas.js';
@@ -70,7 +71,7 @@ export class EstimatesService {
       const newLines = work.lines.map(
         (line) => revisedLines.find(({ id }) => id === line.id) ?? line,
       );
-      await this.workWriter.saveLines(client, staff, work.lines, newLines);
+      await this.workWriter.saveLines(client, createStockMover(staff), work.lines, newLines);
       await this.workWriter.publishWork(client, staff, job);
       return this.jobsService.loadJob(client, staff, jobId);
     });

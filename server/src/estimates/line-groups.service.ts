@@ -5,6 +5,7 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
 import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { createStockMover } from '../inventory/stock-rules.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
 import { summarizeGroup } from './group-rules.js';
 import { lockEditableJob } from './job-guards.js';
@@ -64,7 +65,7 @@ export class LineGroupsService {
       const job = await lockGroupJob(client, staff, groupId);
       const lines = await listLineItems(client, job.id);
       const remainingLines = lines.filter((line) => line.groupId !== groupId);
-      await this.workWriter.saveLines(client, staff, lines, remainingLines);
+      await this.workWriter.saveLines(client, createStockMover(staff), lines, remainingLines);
       await deleteLineGroups(client, [groupId]);
       await this.workWriter.publishWork(client, staff, job);
     });

@@ -124,8 +124,8 @@ export class LineItemsService {
       if (groupId !== line.groupId) {
         validateRegrouping(work, newLines);
       }
-      const { isShortageAllowed } = createStockMover(staff, update);
-      await this.workWriter.saveLines(client, staff, work.lines, newLines, isShortageAllowed);
+      const mover = createStockMover(staff, update);
+      await this.workWriter.saveLines(client, mover, work.lines, newLines);
       const newWork = await this.workWriter.publishWork(client, staff, job);
       return getLineById(listJobCardLines(newWork), lineItemId);
     });
@@ -135,7 +135,8 @@ export class LineItemsService {
     return this.database.runTransaction(async (client) => {
       const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
       rejectInvoicedJob(job);
-      await this.workWriter.saveLines(client, staff, work.lines, removeLine(work.lines, line));
+      const newLines = removeLine(work.lines, line);
+      await this.workWriter.saveLines(client, createStockMover(staff), work.lines, newLines);
       await this.workWriter.publishWork(client, staff, job);
     });
   }

@@ -2,6 +2,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
+import type { StockMover } from '../inventory/stock-rules.js';
 import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import { listStageEvents } from '../jobs/stage-events.repository.js';
 import { StageRecorder } from '../jobs/stage-recorder.service.js';
@@ -27,6 +28,11 @@ export interface Author {
   name: string;
 }
 
+/** A decline can restore a higher `qty` of a used line, and must not fail for lack of stock. */
+export function createDeclineMover({ name }: Author): StockMover {
+  return { byName: name, isShortageAllowed: true };
+}
+
 /** Stores changes to a job's work with their effects. The caller holds the job's lock. */
 @Injectable()
 export class WorkWriter {
@@ -39,12 +45,10 @@ export class WorkWriter {
   /** Stores the difference between `oldLines` and `newLines`, and deletes the groups that it empties. */
   async saveLines(
     client: DatabaseClient,
-    author: Author,
+    mover: StockMover,
     oldLines: LineRow[],
     newLines: LineRow[],
-    isShortageAllowed = true,
   ): Promise<void> {
-    const mover = { byName: author.name, isShortageAllowed };
     await this.partUsageService.moveChangedStock(client, mover, oldLines, newLines);
     const changedLines = newLines.filter((line) => !oldLines.includes(line));
     const removedLines = oldLines.filter((line) => !newLines.some(({ id }) => id === line.id));
