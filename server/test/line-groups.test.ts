@@ -92,6 +92,15 @@ it('deletes the group of a lone line that moves to another group', async () => {
   expect(await listGroups()).toMatchObject([{ id: group.id, subtotal: 125 }]);
 });
 
+it("moves a group's discount with its last work line", async () => {
+  const group = await addLineGroup(admin, job, { lines: [LABOUR_LINE] });
+  const { lines } = await addLineGroup(admin, job, { lines: [PART_LINE, buildDiscount(20)] });
+
+  await updateLineItem(admin, lines[0], { groupId: group.id });
+
+  expect(await listGroups()).toMatchObject([{ id: group.id, subtotal: 100 }]);
+});
+
 it('deletes a group and its discount with its last work line', async () => {
   const { lines } = await addLineGroup(admin, job, { lines: [LABOUR_LINE, buildDiscount(20)] });
 

@@ -60,10 +60,26 @@ export function transformLines<Line>(
   return lines.map((line) => (isSelected(line) ? transformLine(line) : line));
 }
 
+/** The discounts of a group that has no work left move to `targetGroupId`. */
+function moveRemainingDiscounts(
+  lines: LineRow[],
+  sourceGroupId: string | null,
+  targetGroupId: string | null,
+): LineRow[] {
+  const isInSourceGroup = (line: LineRow): boolean => line.groupId === sourceGroupId;
+  return lines.filter(isInSourceGroup).every(isDiscount)
+    ? transformLines(lines, isInSourceGroup, (line) => ({ ...line, groupId: targetGroupId }))
+    : lines;
+}
+
 /** Editing a declined line returns all the declined lines of its group to the draft. */
 export function applyLineEdit(lines: LineRow[], line: LineRow, edit: LineEdit): LineRow[] {
   const isDeclinedWithLine = ({ status, groupId }: LineRow): boolean =>
     line.status === 'declined' && status === 'declined' && groupId === line.groupId;
-  const newLines = transformLines(lines, isDeclinedWithLine, (other) => editLine(other, {}));
-  return newLines.with(lines.indexOf(line), editLine(line, edit));
+  const editedLine = editLine(line, edit);
+  const revisedLines = transformLines(lines, isDeclinedWithLine, (other) => editLine(other, {}));
+  const newLines = revisedLines.with(lines.indexOf(line), editedLine);
+  return isDiscount(line)
+    ? newLines
+    : moveRemainingDiscounts(newLines, line.groupId, editedLine.groupId);
 }
