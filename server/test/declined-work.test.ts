@@ -133,6 +133,14 @@ describe('a declined group', () => {
     expect(declinedGroups).toMatchObject([{ title: 'Front brakes', subtotal: 120 }]);
   });
 
+  it('is still offered when another repair has a line with the same description', async () => {
+    await addLineGroup(admin, nextJob, { title: 'Exhaust', lines: [LABOUR_LINE] });
+
+    const { declinedGroups } = await getWorkSuggestions(admin, nextJob);
+
+    expect(declinedGroups).toMatchObject([{ title: 'Front brakes' }]);
+  });
+
   it('is added whole through any of its lines', async () => {
     await readBody(requestOffer(nextJob, group.lines[1].id));
 

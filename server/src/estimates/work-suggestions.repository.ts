@@ -15,7 +15,8 @@ export interface DeclinedLineRow
 /**
  * Newest job first. A line keeps its quoted price only when it has no offered service, and no part
  * of its SKU at the location of `job`. A group is no longer offered once a later line, on any job of
- * the vehicle, has the description of its first declined line.
+ * the vehicle, has the description of its first declined line, unless their groups' titles name
+ * different work.
  */
 export function listDeclinedLines(
   client: DatabaseClient,
@@ -25,11 +26,13 @@ export function listDeclinedLines(
   return client.queryRows(
     `WITH vehicle_lines AS (
        SELECT line_items.*, jobs.number AS job_number, jobs.sequence_number AS job_sequence_number,
-         jobs.stage, bool_and(status = 'declined') OVER (PARTITION BY group_id) AS is_group_declined,
+         jobs.stage, line_groups.title, line_groups.is_optional,
+         bool_and(status = 'declined') OVER (PARTITION BY group_id) AS is_group_declined,
          row_number() OVER (PARTITION BY group_id, status, is_offer_closed
            ORDER BY line_items.sequence_number) = 1 AS is_first_of_group
        FROM jobs
        JOIN line_items ON line_items.job_id = jobs.id
+       JOIN line_groups ON line_groups.id = line_items.group_id
        WHERE jobs.vehicle_id = $2 AND jobs.location_id = ANY ($1) AND kind <> 'discount'
      ), declined_lines AS (
        SELECT * FROM vehicle_lines
@@ -43,18 +46,19 @@ export function listDeclinedLines(
            AND (later.stage <> 'cancelled' OR later.status = 'declined')
            AND (later.group_id <> line.group_id OR later.status <> 'declined')
            AND later.kind = line.kind AND lower(later.description) = lower(line.description)
+           AND (line.title IS NULL OR later.title IS NULL
+             OR lower(line.title) IN (lower(later.title), lower(later.description)))
        )
        ORDER BY job_sequence_number DESC, sequence_number
        LIMIT $5
      )
      SELECT line.id, line.kind, line.description, line.qty, line.taxable, line.job_number,
-       line.service_id, line.group_id, line.is_first_of_group, line_groups.is_optional,
-       CASE WHEN line.is_group_declined THEN line_groups.title END AS group_title,
+       line.service_id, line.group_id, line.is_first_of_group, line.is_optional,
+       CASE WHEN line.is_group_declined THEN line.title END AS group_title,
        local_part.id AS part_id,
        coalesce(services.labour_rate, local_part.price, line.unit_price) AS unit_price
      FROM declined_lines AS line
      JOIN offers USING (group_id)
-     JOIN line_groups ON line_groups.id = line.group_id
      LEFT JOIN services ON services.id = line.service_id AND NOT services.is_archived
      LEFT JOIN parts AS quoted_part ON quoted_part.id = line.part_id
      LEFT JOIN parts AS local_part ON local_part.location_id = $4
