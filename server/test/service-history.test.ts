@@ -1,6 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createOwnVehicle } from './factories/customers.js';
-import { addLineItem, approveLines } from './factories/estimates.js';
+import { addLineItem, approveLines, updateLineItem } from './factories/estimates.js';
 import { createGarage } from './factories/garages.js';
 import {
   createLogEntry,
@@ -58,6 +58,14 @@ describe('delivery', () => {
     expect(await listRecords()).toMatchObject([
       { description: 'Replace front brake pads', cost: 144 },
     ]);
+  });
+
+  it('omits the description of an unapproved increase', async () => {
+    const { lines } = await approveLines(admin, job);
+    await updateLineItem(admin, lines[0], { description: 'Replace pads and discs', qty: 3 });
+    await deliverJob(admin, job);
+
+    expect(await listRecords()).toMatchObject([{ description: 'Replace front brake pads' }]);
   });
 
   it('follows an invoice that is issued later', async () => {

@@ -32,8 +32,11 @@ const SELECT_HISTORY = `
   CROSS JOIN LATERAL (
     SELECT string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'labour') AS labour,
       string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'part') AS parts
-    FROM line_items
-    WHERE job_id = jobs.id AND (status = 'approved' OR previous_values IS NOT NULL)
+    FROM (
+      SELECT kind, sequence_number, coalesce(previous_values ->> 'description', description) AS description
+      FROM line_items
+      WHERE job_id = jobs.id AND (status = 'approved' OR previous_values IS NOT NULL)
+    ) AS approved_lines
   ) AS work`;
 
 async function queryHistory(
