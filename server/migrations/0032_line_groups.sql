@@ -61,6 +61,12 @@ UPDATE line_items AS line SET status = 'approved'
 FROM approved_lines AS approved
 WHERE line.id = approved.id AND status = 'draft' AND previous_values IS NULL AND NOT is_invoiced;
 
+-- One that was sent again keeps waiting, and stays approved if it is declined or left off the invoice.
+UPDATE line_items
+SET previous_values = jsonb_build_object('description', description, 'qty', qty,
+  'unitPrice', unit_price, 'total', total, 'taxable', taxable)
+WHERE status = 'sent' AND approved_values IS NOT NULL AND previous_values IS NULL;
+
 -- A discount that was deleted after its approval becomes a removal that awaits an answer.
 INSERT INTO line_items (id, job_id, kind, description, qty, unit_price, total, taxable, status,
   approved_values, previous_values)
@@ -90,3 +96,8 @@ UPDATE estimates SET (lines, groups) = (
 );
 
 ALTER TABLE estimates ALTER groups SET NOT NULL;
+
+-- Stored line and estimate responses lack the new fields. A repeat answers IDEMPOTENCY_KEY_REUSED.
+UPDATE idempotency_keys SET response = NULL, request_hash = ''
+WHERE coalesce(response -> 'isUsed', response #> '{items,0,isUsed}',
+  response -> 'previouslyApprovedTotal') IS NOT NULL;

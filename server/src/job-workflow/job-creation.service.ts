@@ -30,42 +30,47 @@ export class JobCreationService {
     private readonly stageRecorder: StageRecorder,
   ) {}
 
-  createJob(staff: Staff, input: JobInput, idempotencyKey: IdempotencyKey): Promise<Job> {
-    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
-      requireLocationInScope(staff, input.locationId);
-      await lockOpenGarage(client, staff.garageId);
-      if (input.bookingId) {
-        const bookingKey = { id: input.bookingId, locationId: input.locationId };
-        await this.bookingStatusService.claimForJob(client, bookingKey, input.customerId);
-      }
-      const { customerId, vehicle } = await this.vehicleSelectionService.resolveSelection(
-        client,
-        staff.garageId,
-        input,
-      );
-      await this.vehiclesService.recordOdometer(client, vehicle, input.odometerIn);
-      const newJob = {
-        ...input,
-        garageId: staff.garageId,
-        sequenceNumber: await incrementCounter(client, staff.garageId, 'job'),
-        customerId,
-        vehicleId: vehicle.id,
-        odometerUnit: vehicle.odometerUnit,
-        trackingToken: generateToken(),
-      };
-      const job = await insertJob(client, newJob, this.clock.getCurrentTime());
-      const { mechanicId, promisedAt } = input;
-      await this.jobsService.applyUpdate(client, staff, job, { mechanicId, promisedAt });
-      await this.stageRecorder.recordStageChange(client, job, {
-        stage: 'received',
-        byUserId: staff.userId,
-        byName: staff.name,
-      });
-      const service = input.bookingId && (await findBookedService(client, input.bookingId));
-      if (service) {
-        await this.packagesService.addServiceLines(client, staff, job, service);
-      }
-      return this.jobsService.loadJob(client, staff, job.id);
-    });
+  /** Stores only the job's `id` with the key, so that a repeat survives a change of the `Job` schema. */
+  async createJob(staff: Staff, input: JobInput, idempotencyKey: IdempotencyKey): Promise<Job> {
+    const { id: jobId } = await this.idempotencyService.runTransaction(
+      idempotencyKey,
+      async (client) => {
+        requireLocationInScope(staff, input.locationId);
+        await lockOpenGarage(client, staff.garageId);
+        if (input.bookingId) {
+          const bookingKey = { id: input.bookingId, locationId: input.locationId };
+          await this.bookingStatusService.claimForJob(client, bookingKey, input.customerId);
+        }
+        const { customerId, vehicle } = await this.vehicleSelectionService.resolveSelection(
+          client,
+          staff.garageId,
+          input,
+        );
+        await this.vehiclesService.recordOdometer(client, vehicle, input.odometerIn);
+        const newJob = {
+          ...input,
+          garageId: staff.garageId,
+          sequenceNumber: await incrementCounter(client, staff.garageId, 'job'),
+          customerId,
+          vehicleId: vehicle.id,
+          odometerUnit: vehicle.odometerUnit,
+          trackingToken: generateToken(),
+        };
+        const job = await insertJob(client, newJob, this.clock.getCurrentTime());
+        const { mechanicId, promisedAt } = input;
+        await this.jobsService.applyUpdate(client, staff, job, { mechanicId, promisedAt });
+        await this.stageRecorder.recordStageChange(client, job, {
+          stage: 'received',
+          byUserId: staff.userId,
+          byName: staff.name,
+        });
+        const service = input.bookingId && (await findBookedService(client, input.bookingId));
+        if (service) {
+          await this.packagesService.addServiceLines(client, staff, job, service);
+        }
+        return { id: job.id };
+      },
+    );
+    return this.jobsService.getJob(staff, jobId);
   }
 }

@@ -11,8 +11,9 @@ import { RELEASED_RECORDS, restoreReleasedData } from './restore-released-data.j
 /**
  * Gives the test file a server on the migrated fixture, with its clock at the recording time.
  * Returns API clients that use the recorded sessions. The properties are set in `beforeAll`.
+ * `setupSql` runs before the migration, for a released state that the fixture does not have.
  */
-export function useReleasedServer() {
+export function useReleasedServer(setupSql?) {
   const databaseName = `baylight_test_${randomUUID()}`;
   const databaseUrl = createDatabaseUrl(databaseName);
   const clients = {};
@@ -21,7 +22,7 @@ export function useReleasedServer() {
   beforeAll(async () => {
     await createDatabase(databaseName);
     mediaDirectory = await createMediaDirectory();
-    await restoreReleasedData(databaseUrl, mediaDirectory);
+    await restoreReleasedData(databaseUrl, mediaDirectory, setupSql);
     await migrateSchema(databaseUrl);
     server = await startServer(databaseUrl, { mediaDirectory });
     server.clock.setTime(RELEASED_RECORDS.recordedAt);

@@ -12,11 +12,12 @@ function readFixtureFile(fileName) {
 export const RELEASED_RECORDS = JSON.parse(await readFixtureFile('records.json'));
 
 /** Gives an empty database the schema and rows of release 1.0.0, and copies its media files. */
-export async function restoreReleasedData(databaseUrl, mediaDirectory) {
+export async function restoreReleasedData(databaseUrl, mediaDirectory, setupSql = '') {
   await migrateSchema(databaseUrl, RELEASED_MIGRATION_COUNT);
   const { pool } = connectDatabase(databaseUrl);
   try {
     await pool.query(await readFixtureFile('database.sql'));
+    await pool.query(setupSql);
   } finally {
     await pool.end();
   }
