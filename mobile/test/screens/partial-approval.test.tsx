@@ -27,6 +27,7 @@ function openTrackingLink() {
 
 /** Sends required labour of 108.00 with tax, and an optional group of labour and one part. */
 async function sendOptionalGroup(extraLines = []) {
+  await addLineItem(admin, job);
   const group = await readBody(
     admin.post(`/jobs/${job.id}/line-groups`).send({ title: 'Oil change', isOptional: true }),
   );
@@ -35,10 +36,11 @@ async function sendOptionalGroup(extraLines = []) {
     { ...PART_LINE, description: 'Oil filter' },
     ...extraLines,
   ];
-  await sendLines(admin, job, [
-    LABOUR_LINE,
-    ...groupLines.map((line) => ({ ...line, groupId: group.id })),
-  ]);
+  await sendLines(
+    admin,
+    job,
+    groupLines.map((line) => ({ ...line, groupId: group.id })),
+  );
 }
 
 it('declines the labour and the parts of a group with one checkbox', async () => {

@@ -7,10 +7,10 @@ import { ListCard } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
-import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { formatCount } from '@/lib/text';
 
 export function ApprovedWorkCard({
   job,
@@ -27,11 +27,7 @@ export function ApprovedWorkCard({
       <ListCard>
         <ListRow
           title="Approved work"
-          subtitle={
-            <Text variant="caption" numberOfLines={1}>
-              {work.groups.map((group) => group.title).join(', ')}
-            </Text>
-          }
+          subtitle={formatCount(work.groups.length, 'item')}
           leading={!isNarrowWindow && <IconTile icon="file-signature" color={colors.success} />}
           trailing={
             <Row gap="sm">

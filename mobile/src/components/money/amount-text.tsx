@@ -8,6 +8,7 @@ export interface AmountTextProps {
   amount: number;
   currency: string;
   variant?: keyof typeof typography;
+  prefix?: string;
   /** Strikes the amount through. */
   isExcluded?: boolean;
 }
@@ -16,6 +17,7 @@ export function AmountText({
   amount,
   currency,
   variant,
+  prefix = '',
   isExcluded,
 }: AmountTextProps): ReactElement {
   return (
@@ -23,7 +25,7 @@ export function AmountText({
       variant={isExcluded ? 'body' : variant}
       style={[styles.amount, isExcluded && styles.excluded]}
     >
-      {formatMoney(amount, currency)}
+      {prefix + formatMoney(amount, currency)}
     </Text>
   );
 }

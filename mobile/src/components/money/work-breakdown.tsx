@@ -32,6 +32,8 @@ export function WorkBreakdown({
         .filter((group) => !summarizedGroups.includes(group))
         .map((group, index) => {
           const lines = listGroupLines(work, group.id);
+          const hasLineDetails = lines.length > 1 || lines.some((line) => line.qty !== 1);
+          const isExpanded = isExtraWork(lines) || (hasLineDetails && (!selection || index === 0));
           return (
             <WorkGroupCard
               key={group.id}
@@ -40,9 +42,7 @@ export function WorkBreakdown({
               currency={currency}
               findings={findings}
               declinedLineIds={declinedLineIds}
-              isInitiallyExpanded={
-                !isCollapsed && (!selection || index === 0 || isExtraWork(lines))
-              }
+              isInitiallyExpanded={!isCollapsed && isExpanded}
               onToggle={selection?.toggleGroup}
             />
           );

@@ -39,6 +39,7 @@ export function WorkGroupCard({
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
   const isExcluded = lines.some((line) => declinedLineIds.includes(line.id));
   const isExtra = isExtraWork(lines);
+  const declinedLabel = isExtra ? 'Extra declined' : 'Declined';
   const amountProps = {
     amount: isExtra ? group.additionalSubtotal : group.subtotal,
     currency,
@@ -61,9 +62,17 @@ export function WorkGroupCard({
         >
           <Column gap="none" isFlexible>
             <Text variant="label">{group.title}</Text>
-            <Text variant="caption">{formatGroupContent(lines, group.isOptional)}</Text>
+            <Text variant="caption">
+              {isExcluded && !onToggle
+                ? declinedLabel
+                : formatGroupContent(lines, group.isOptional)}
+            </Text>
           </Column>
-          <AmountText {...amountProps} variant="label" />
+          <AmountText
+            {...amountProps}
+            variant="label"
+            prefix={isExtra && group.additionalSubtotal > 0 ? '+' : ''}
+          />
           <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.textMuted} />
         </Touchable>
       </Row>
