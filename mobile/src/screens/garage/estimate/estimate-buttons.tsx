@@ -53,7 +53,7 @@ export function PendingEstimateButtons({ job }: { job: Job }): ReactElement {
   return (
     <>
       {job.canSendEstimate && resendButton}
-      {estimate && <RecordResponseButton key={estimate.id} job={job} estimate={estimate} />}
+      {estimate && <RecordResponseButton job={job} estimate={estimate} />}
     </>
   );
 }
