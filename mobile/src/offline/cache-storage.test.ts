@@ -1,4 +1,4 @@
-import { serializeQueries } from './cache-storage';
+import { deserializeQueries, serializeQueries } from './cache-storage';
 
 function createQuery(resource, dataUpdatedAt, data = {}) {
   return {
@@ -17,6 +17,12 @@ it('keeps each stored value under 2 MB', () => {
   const byteCounts = serializeQueries(QUERIES).map((value) => Buffer.byteLength(value));
 
   expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
+});
+
+it('discards only the job queries of a cache without jobFormatVersion', () => {
+  const json = JSON.stringify([{ queryKey: ['profile'] }, { queryKey: ['job'] }]);
+
+  expect(deserializeQueries(json)).toEqual([{ queryKey: ['profile'] }]);
 });
 
 it('drops the oldest other queries before the account and open jobs', () => {

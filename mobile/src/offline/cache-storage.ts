@@ -4,11 +4,14 @@ import { isRejection } from '@/api/api-error';
 
 const KEY_PREFIX = 'baylight.cache.';
 
+/** Increment it when screens require a field that cached job queries lack. */
+const JOB_FORMAT_VERSION = 2;
+
 // On Android, AsyncStorage holds 6 MB in total and cannot read a value above 2 MB.
 const MAX_CACHE_BYTES = 3_000_000;
 const MAX_VALUE_BYTES = 1_000_000;
 
-type CachedQuery = DehydratedState['queries'][number];
+type CachedQuery = DehydratedState['queries'][number] & { jobFormatVersion?: number };
 
 /** The app cannot start without the account. Open jobs come next, then everything else. */
 function getPriority({ queryKey: [resource], state: { data } }: CachedQuery): number {
@@ -33,6 +36,7 @@ export function serializeQueries(queries: CachedQuery[]): string[] {
     // A failed refetch must not hide the data after a restart.
     const json = JSON.stringify({
       ...query,
+      jobFormatVersion: JOB_FORMAT_VERSION,
       state: { ...query.state, status: 'success', error: null },
     });
     const byteCount = encoder.encode(json).length;
@@ -49,6 +53,13 @@ export function serializeQueries(queries: CachedQuery[]): string[] {
     }
   }
   return chunks.map(({ items }) => `[${items.join()}]`);
+}
+
+export function deserializeQueries(json: string): CachedQuery[] {
+  return (JSON.parse(json) as CachedQuery[]).filter(
+    ({ queryKey: [resource], jobFormatVersion }) =>
+      resource !== 'job' || jobFormatVersion === JOB_FORMAT_VERSION,
+  );
 }
 
 async function listKeys(prefix: string): Promise<string[]> {
@@ -74,7 +85,7 @@ export async function saveCache(queryClient: QueryClient, userId: string): Promi
 
 export async function restoreCache(queryClient: QueryClient, userId: string): Promise<void> {
   for (const [, value] of await AsyncStorage.multiGet(await listKeys(KEY_PREFIX + userId))) {
-    hydrate(queryClient, { queries: JSON.parse(value ?? '[]') });
+    hydrate(queryClient, { queries: deserializeQueries(value ?? '[]') });
   }
 }
 

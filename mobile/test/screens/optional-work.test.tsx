@@ -37,12 +37,12 @@ function openJobCard({ id }) {
 it('marks a line optional', async () => {
   await addLineItem(admin, job, PART_LINE);
   await openJobCard(job);
-  await pressButton(/Brake pad set/);
+  await pressButton(/^Part/);
 
   await toggleSwitch('Optional');
   await pressButton('Save');
 
-  expect(await screen.findByText(/· optional · not sent$/)).toBeVisible();
+  expect(await screen.findByRole('button', { name: /^Brake pad set.*Optional/ })).toBeVisible();
 });
 
 it('records a partial approval given by phone', async () => {

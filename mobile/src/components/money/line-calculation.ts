@@ -2,6 +2,8 @@ import type { PricedLine, Service } from '@/api/schema.generated';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 
+const LABEL_BY_KIND = { labour: 'Labour', part: 'Part', discount: 'Discount' };
+
 /** Formats `qty` and `unitPrice`, such as "2 h × $45.00". */
 export function formatLineCalculation(
   { kind, qty, unitPrice }: Pick<PricedLine, 'kind' | 'qty' | 'unitPrice'>,
@@ -12,7 +14,7 @@ export function formatLineCalculation(
 }
 
 export function formatLineTitle({ kind, description }: PricedLine, groupTitle?: string): string {
-  return kind === 'labour' && description === groupTitle ? 'Labour' : description;
+  return description === groupTitle ? LABEL_BY_KIND[kind] : description;
 }
 
 /** Formats the calculation, which a discount does not have, and the tax exemption. */

@@ -3,14 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { useDeductLineStock, useReturnLineStock } from '@/api/line-items';
 import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { AmountText } from '@/components/money/amount-text';
+import { formatLineTitle } from '@/components/money/line-calculation';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
-import { formatMoney } from '@/lib/money';
 import { EditLineSheet } from './line-sheets';
-import { formatLineChange, formatLineDetail, formatLineTitle } from './line-wording';
+import { formatLineChange, formatStaffLineDetail } from './line-wording';
 
 interface LineItemRowProps {
   job: Job;
@@ -40,18 +41,14 @@ export function LineItemRow({ job, line, group }: LineItemRowProps): ReactElemen
   const isDeclined = line.status === 'declined' || group?.status === 'declined';
   const hasStockButton = line.partId !== null && (isDeclined ? line.isUsed : !line.isUsed);
   const color = isDeclined ? colors.textMuted : colors.text;
-  const detail = formatLineDetail(line, job.currency);
+  const detail = formatStaffLineDetail(line, job.currency);
   const change = formatLineChange(job, line);
 
-  const amount = (
-    <Text color={color} style={[styles.amount, isDeclined && styles.declinedAmount]}>
-      {formatMoney(line.total, job.currency)}
-    </Text>
-  );
+  const amount = <AmountText amount={line.total} currency={job.currency} isExcluded={isDeclined} />;
   const content = (
     <>
       <Column gap="none" isFlexible>
-        <Text color={color}>{formatLineTitle(line, group)}</Text>
+        <Text color={color}>{formatLineTitle(line, group?.title)}</Text>
         {detail !== '' && <Text variant="caption">{detail}</Text>}
         {change !== null && (
           <Text variant="caption" color={colors.warning}>
@@ -91,6 +88,4 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingVertical: spacing.xs,
   },
-  amount: { fontVariant: ['tabular-nums'] },
-  declinedAmount: { textDecorationLine: 'line-through' },
 });

@@ -1,27 +1,20 @@
-import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
-import { formatLineCalculation } from '@/components/money/line-calculation';
+import type { Job, LineItem } from '@/api/schema.generated';
+import { formatLineDetail } from '@/components/money/line-calculation';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatStockLevel } from './estimate-wording';
 import { isUnanswered } from './work-groups';
-
-const LABEL_BY_KIND = { labour: 'Labour', part: 'Part', discount: 'Discount' };
 
 /** True for an approved discount whose removal has no answer. */
 export function isPendingRemoval({ kind, unitPrice, previousValues }: LineItem): boolean {
   return kind === 'discount' && unitPrice === 0 && previousValues !== null;
 }
 
-export function formatLineTitle({ kind, description }: LineItem, group?: LineGroup): string {
-  return description === group?.title ? LABEL_BY_KIND[kind] : description;
-}
-
-export function formatLineDetail(line: LineItem, currency: string): string {
-  const { kind, taxable, status, stockQty, isUsed, isCapped, unitPrice } = line;
+export function formatStaffLineDetail(line: LineItem, currency: string): string {
+  const { status, stockQty, isUsed, isCapped, unitPrice } = line;
   return joinDetails(
-    kind !== 'discount' && formatLineCalculation(line, currency),
+    formatLineDetail(line, currency),
     isCapped && `${formatMoney(Math.abs(unitPrice), currency)} off, capped at the work’s price`,
-    !taxable && (kind === 'discount' ? 'after tax' : 'no tax'),
     status === 'declined' && 'declined',
     stockQty !== null && (isUsed ? 'used' : formatStockLevel(stockQty)),
   );

@@ -2,13 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PricedWork } from '@/api/schema.generated';
 import type { ApiQuery } from '@/api/use-api-query';
+import { AmountText } from '@/components/money/amount-text';
 import { TotalsSummary } from '@/components/money/totals-summary';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
-import { Text } from '@/components/ui/text';
 import { opacities } from '@/constants/theme';
-import { formatMoney } from '@/lib/money';
 
 interface AmountEntry {
   id: string;
@@ -48,7 +47,7 @@ export function PreviewTotals({ query, currency, listEntries }: PreviewTotalsPro
                 <ListRow
                   key={id}
                   {...row}
-                  trailing={<Text variant="label">{formatMoney(amount, currency)}</Text>}
+                  trailing={<AmountText variant="label" amount={amount} currency={currency} />}
                 />
               ),
             )}

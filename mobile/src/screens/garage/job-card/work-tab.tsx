@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { EstimateHistory } from '../estimate/estimate-history';
 import { useEstimateSending } from '../estimate/use-estimate-sending';
-import { WorkGroupCard } from '../estimate/work-group-card';
+import { LineGroupCard } from '../estimate/line-group-card';
 import { DeclinedWorkOffers, MissingPartsBanner } from '../estimate/work-suggestions';
 import { WorkTotalsCard } from '../estimate/work-totals-card';
 import { JobInvoiceCard } from './job-invoice-card';
@@ -46,7 +46,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
   const offers = job.isOpen && !job.invoice && <DeclinedWorkOffers job={job} />;
 
   function renderGroup(group: LineGroup): ReactElement {
-    return <WorkGroupCard key={group.id} job={job} group={group} />;
+    return <LineGroupCard key={group.id} job={job} group={group} />;
   }
 
   if (!hasTotals && declinedGroups.length === 0 && job.estimates.length === 0) {

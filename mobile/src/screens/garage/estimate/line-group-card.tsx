@@ -21,7 +21,7 @@ const BADGE_BY_STATUS = {
   declined: { label: 'Declined', color: colors.textMuted },
 };
 
-export function WorkGroupCard({ job, group }: { job: Job; group: LineGroup }): ReactElement {
+export function LineGroupCard({ job, group }: { job: Job; group: LineGroup }): ReactElement {
   const [sheetName, setSheetName] = useState<GroupSheetName | null>(null);
   const lines = listGroupLines(job, group.id);
   const increase = job.unapprovedWork.find(({ id, isIncrease }) => id === group.id && isIncrease);

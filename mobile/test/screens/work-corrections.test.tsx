@@ -1,0 +1,100 @@
+import { screen } from '@testing-library/react-native';
+import { approveLines, requestResponse, sendLines } from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import { BRAKE_LINES, editLabourLine, findAmount, TAX_RATE_PCT } from '../support/job-work';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server, { taxRatePct: TAX_RATE_PCT });
+  job = await createJob(admin);
+});
+
+function openJobCard() {
+  return renderApp({ account: admin, path: `jobs/${job.id}` });
+}
+
+describe('approved work', () => {
+  beforeEach(() => approveLines(admin, job, BRAKE_LINES));
+
+  it.each([
+    ['378.88', { Description: 'Replace front pads' }],
+    ['270.63', { Hours: '2' }],
+  ])('is invoiced at %s after the correction %j', async (expectedTotal, textByLabel) => {
+    await openJobCard();
+    await editLabourLine(textByLabel);
+
+    await pressButton('Create invoice');
+
+    await screen.findByText('INV-000001');
+    expect(await findAmount('Total', expectedTotal)).toBeVisible();
+  });
+
+  it('shows the previous, new and additional amounts of an increase', async () => {
+    await openJobCard();
+
+    await editLabourLine({ Hours: '3.5' });
+
+    expect(screen.getByText(/^Was .*300\.00, now .*350\.00$/)).toBeVisible();
+    expect(await findAmount('Extra to approve', '54.12')).toBeVisible();
+  });
+
+  it('is restored when the customer declines an increase', async () => {
+    await openJobCard();
+    await editLabourLine({ Hours: '3.5' });
+
+    await requestResponse(admin, await sendLines(admin, job, []), 'declined');
+
+    expect(await screen.findByText(/^3 h × .*100\.00$/)).toBeVisible();
+    expect(await findAmount('Total', '378.88')).toBeVisible();
+  });
+
+  it('keeps the stage ready after a price correction', async () => {
+    await advanceJob(admin, job, 'ready');
+    await openJobCard();
+
+    await editLabourLine({ 'Hourly rate': '95' });
+
+    expect(screen.getByLabelText('Stage: Ready')).toBeVisible();
+    expect(screen.queryByText('Send estimate')).not.toBeOnTheScreen();
+  });
+});
+
+describe('a corrected waiting estimate', () => {
+  beforeEach(async () => {
+    await sendLines(admin, job, BRAKE_LINES);
+    await openJobCard();
+    await pressButton(/^Brake pad set/);
+    await pressButton('Add discount');
+    await fillFields({ 'Amount off': '10' });
+    await pressButton('Add to job');
+    await waitUntilAbsent('Add to job');
+  });
+
+  it('still awaits an answer, as a version that was not sent', async () => {
+    expect(await screen.findByRole('button', { name: /^Estimate 2/ })).toHaveTextContent(
+      /368\.05.*not sent/,
+    );
+    expect(screen.getByText('Record answer')).toBeVisible();
+  });
+
+  it('can be sent again', async () => {
+    await pressButton('Send again');
+
+    expect(await screen.findByText(/^Awaiting answer/)).toBeVisible();
+  });
+});
+
+it('returns a declined estimate to the draft on revision', async () => {
+  await requestResponse(admin, await sendLines(admin, job, BRAKE_LINES), 'declined');
+  await openJobCard();
+
+  await pressButton('Revise estimate');
+
+  expect(await screen.findAllByText('Not sent')).toHaveLength(2);
+  expect(await findAmount('Total', '378.88')).toBeVisible();
+});
