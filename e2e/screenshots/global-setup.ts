@@ -1,4 +1,5 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { addLineItem } from '../../server/test/factories/estimates';
 import { createGarage } from '../../server/test/factories/garages';
 import { getTrackingToken } from '../../server/test/factories/jobs';
 import { createShareToken } from '../../server/test/factories/share-links';
@@ -27,8 +28,11 @@ async function loadPathParameters(owner, admin) {
   const jobId = await getItemId(owner, '/me/jobs?isOpen=true');
   const job = await readBody(admin.get(`/jobs/${jobId}`));
   const { items: reminders } = await readBody(owner.get('/me/reminders?isOpen=true'));
+  const draftJobId = await getItemId(admin, '/jobs?stage=in_progress', 1);
+  await addLineItem(admin, { id: draftJobId });
   return {
     jobId,
+    draftJobId,
     customerId: job.customerId,
     locationId: job.locationId,
     trackingToken: getTrackingToken(job),

@@ -1,5 +1,5 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useJob } from '@/api/jobs';
 import type { Job } from '@/api/schema.generated';
 import { AmountRow } from '@/components/money/totals-summary';
@@ -49,20 +49,21 @@ function AddWorkActionBar({ job, onDone }: { job: Job; onDone: () => void }): Re
 export function AddWorkScreen({
   route,
 }: StaticScreenProps<{ jobId: string; groupId?: string }>): ReactElement {
-  const { jobId, groupId } = route.params;
+  const { jobId } = route.params;
   const navigation = useNavigation();
   const query = useJob(jobId);
   const { searchText, setSearchText, search } = useSearch();
+  const [groupId, setGroupId] = useState(route.params.groupId);
+  const group = query.data?.groups.find(({ id }) => id === groupId);
+  const jobLabel =
+    query.data && joinDetails(query.data.number, formatVehicleName(query.data.vehicle));
 
   function openJobCard(): void {
     navigation.dispatch(StackActions.popTo('JobCard', { jobId }));
   }
 
   const header = (
-    <ScreenHeader
-      title="Add work"
-      subtitle={query.data && joinDetails(query.data.number, formatVehicleName(query.data.vehicle))}
-    >
+    <ScreenHeader title="Add work" subtitle={group ? `To ${group.title}` : jobLabel}>
       <SearchField placeholder="Service, part or SKU" value={searchText} onChange={setSearchText} />
     </ScreenHeader>
   );
@@ -71,7 +72,7 @@ export function AddWorkScreen({
       <QueryState query={query}>
         {(job) => (
           <>
-            <WorkCatalog job={job} search={search} initialGroupId={groupId} />
+            <WorkCatalog job={job} search={search} group={group} onGroupChange={setGroupId} />
             <AddWorkActionBar job={job} onDone={openJobCard} />
           </>
         )}

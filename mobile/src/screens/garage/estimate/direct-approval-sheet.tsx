@@ -87,7 +87,7 @@ export function DirectApprovalSheet({
   return (
     <BottomSheet
       title="Approved now"
-      subtitle={`${getFirstName(job.customerName)} has said yes, so no estimate is sent.`}
+      subtitle={`${getFirstName(job.customerName)} has already said yes.`}
       onClose={onClose}
       footer={
         <SubmitButton

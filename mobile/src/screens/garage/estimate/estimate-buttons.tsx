@@ -48,7 +48,7 @@ export function PendingEstimateButtons({ job }: { job: Job }): ReactElement {
   const resendButton = isNarrow ? (
     <IconButton icon="send" label="Send again" shape="square" onPress={sendWithoutNote} />
   ) : (
-    <Button label="Send again" variant="secondary" onPress={sendWithoutNote} />
+    <Button label="Send again" variant="secondary" isCompact onPress={sendWithoutNote} />
   );
   return (
     <>

@@ -2,13 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { useReviseEstimate } from '@/api/estimates';
 import type { Estimate, Job } from '@/api/schema.generated';
 import { EstimateSheet } from '@/components/money/estimate-sheet';
+import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
+import { formatCount, joinDetails } from '@/lib/text';
 import { ESTIMATE_APPEARANCE, formatEstimateStatus, formatEstimateTitle } from './estimate-wording';
 
 /** A press shows the version's lines as they were sent, and marks the declined ones. */
@@ -49,16 +50,27 @@ export function EstimateHistory({
   hasReviseAction: boolean;
 }): ReactElement {
   const reviseEstimate = useReviseEstimate(job.id);
+  const [isExpanded, setIsExpanded] = useState(false);
+  const visibleEstimates = job.estimates.slice(0, isExpanded ? undefined : 1);
+  const hiddenCount = job.estimates.length - visibleEstimates.length;
   return (
     <Section
       title="Estimates"
       action={hasReviseAction ? { label: 'Revise estimate', onPress: reviseEstimate } : undefined}
     >
       <ListCard>
-        {job.estimates.map((estimate) => (
+        {visibleEstimates.map((estimate) => (
           <EstimateVersionRow key={estimate.id} job={job} estimate={estimate} />
         ))}
       </ListCard>
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${formatCount(hiddenCount, 'earlier version')}`}
+          variant="link"
+          isCompact
+          onPress={() => setIsExpanded(true)}
+        />
+      )}
     </Section>
   );
 }

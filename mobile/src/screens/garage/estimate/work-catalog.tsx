@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useParts } from '@/api/parts';
-import type { Job, LineItem } from '@/api/schema.generated';
+import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
 import { ListCard } from '@/components/ui/card';
 import { Chips, type Option } from '@/components/ui/chips';
 import { PagedList } from '@/components/ui/paged-list';
@@ -23,19 +23,18 @@ const STOCK_USE_OPTIONS: Option<boolean>[] = [
 interface WorkCatalogProps {
   job: Job;
   search?: string;
-  /** The group that receives new lines until the user finishes it. */
-  initialGroupId?: string;
+  /** The group that receives new lines. */
+  group?: LineGroup;
+  onGroupChange: (groupId?: string) => void;
 }
 
 /** Custom lines, then the garage's services, then the stock parts of the job's location. */
-export function WorkCatalog({ job, search, initialGroupId }: WorkCatalogProps): ReactElement {
+export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogProps): ReactElement {
   const partsQuery = useParts({ locationId: job.locationId, search });
   const [isUsed, setIsUsed] = useState(false);
   const [newLineKind, setNewLineKind] = useState<LineItem['kind'] | null>(null);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const editedLine = job.lineItems.find((line) => line.id === editedLineId);
-  const [groupId, setGroupId] = useState(initialGroupId);
-  const group = job.groups.find(({ id }) => id === groupId);
   const catalogProps = { job, groupId: group?.id, onEditLine: setEditedLineId };
   const customLines = (group ? listGroupLines(job, group.id) : job.lineItems).filter(
     (line) =>
@@ -44,9 +43,7 @@ export function WorkCatalog({ job, search, initialGroupId }: WorkCatalogProps): 
 
   const header = (
     <>
-      {(group !== undefined || !search) && (
-        <TargetGroupRow job={job} group={group} onChange={setGroupId} />
-      )}
+      {!search && <TargetGroupRow job={job} group={group} onChange={onGroupChange} />}
       <NewLineButtons onSelect={setNewLineKind} />
       {customLines.length > 0 && !search && (
         <ListCard>

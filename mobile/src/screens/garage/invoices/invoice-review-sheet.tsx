@@ -6,6 +6,7 @@ import type { EstimateGroup, Job, UnapprovedWork } from '@/api/schema.generated'
 import { SubmitButton } from '@/components/form/submit-button';
 import { useAppForm } from '@/components/form/use-app-form';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
+import { Divider } from '@/components/ui/card';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
@@ -91,7 +92,10 @@ export function InvoiceReviewSheet({
       footer={
         <>
           {hasApproval && undecidedCount === 0 && (
-            <ResponseChannelField control={form.control} name="responseChannel" />
+            <>
+              <Divider />
+              <ResponseChannelField control={form.control} name="responseChannel" />
+            </>
           )}
           <SubmitButton
             form={form}
