@@ -42,7 +42,9 @@ it('marks a line optional', async () => {
   await toggleSwitch('Optional');
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: /^Brake pad set.*Optional/ })).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Optional' })).toHaveTextContent(
+    /^Brake pad set/,
+  );
 });
 
 it('records a partial approval given by phone', async () => {

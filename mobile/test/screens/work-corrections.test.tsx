@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { approveLines, requestResponse, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
-import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
 import { BRAKE_LINES, editLabourLine, findAmount, TAX_RATE_PCT } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
 

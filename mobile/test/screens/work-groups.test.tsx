@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   addLineItem,
   approveLines,
@@ -29,8 +29,10 @@ function openJobCard() {
   return renderApp({ account: admin, path: `jobs/${job.id}` });
 }
 
-function findGroupHeader(name) {
-  return screen.findByRole('button', { name });
+function expectButtonText(name, expectedText) {
+  return waitFor(() =>
+    expect(screen.getByRole('button', { name })).toHaveTextContent(expectedText),
+  );
 }
 
 describe('a titled group', () => {
@@ -55,7 +57,7 @@ describe('a titled group', () => {
 
     await pressButton('Add to job');
 
-    expect(await findGroupHeader(/^Front brakes.*160\.00$/)).toBeVisible();
+    await expectButtonText('Front brakes', /160\.00$/);
   });
 
   it('is renamed', async () => {
@@ -64,13 +66,13 @@ describe('a titled group', () => {
 
     await pressButton('Save');
 
-    expect(await findGroupHeader(/^Rear brakes/)).toBeVisible();
+    expect(await screen.findByText('Rear brakes')).toBeVisible();
   });
 
   it('is marked optional', async () => {
     await selectGroupAction(/^Mark as optional/);
 
-    expect(await findGroupHeader(/^Front brakes.*Optional/)).toBeVisible();
+    await expectButtonText('Front brakes', /Optional/);
   });
 
   it('is removed with its lines', async () => {
@@ -97,7 +99,8 @@ describe('a titled group', () => {
 
     await pressButton('Save');
 
-    expect(await findGroupHeader(/^Front brakes.*140\.00$/)).not.toHaveTextContent(/Optional/);
+    await expectButtonText('Front brakes', /140\.00$/);
+    expect(screen.queryByText('Optional')).not.toBeOnTheScreen();
   });
 
   it('labels a discount that exceeds its work as capped', async () => {
@@ -105,7 +108,7 @@ describe('a titled group', () => {
 
     await openJobCard();
 
-    expect(await screen.findByRole('button', { name: /capped.*120\.00$/ })).toBeVisible();
+    await expectButtonText('Discount', /capped.*120\.00$/);
   });
 });
 
