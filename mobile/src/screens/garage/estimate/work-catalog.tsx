@@ -1,11 +1,12 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { useParts } from '@/api/parts';
 import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
 import { ListCard } from '@/components/ui/card';
 import { Chips, type Option } from '@/components/ui/chips';
 import { PagedList } from '@/components/ui/paged-list';
 import { Section } from '@/components/ui/section';
-import { colors } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { PartCatalogRow } from './catalog-rows';
 import { LineItemRow } from './line-item-row';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
@@ -48,7 +49,9 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
       {customLines.length > 0 && !search && (
         <ListCard>
           {customLines.map((line) => (
-            <LineItemRow key={line.id} job={job} line={line} />
+            <View key={line.id} style={styles.customLine}>
+              <LineItemRow job={job} line={line} />
+            </View>
           ))}
         </ListCard>
       )}
@@ -97,3 +100,7 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  customLine: { paddingVertical: spacing.sm },
+});

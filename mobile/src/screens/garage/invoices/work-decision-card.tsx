@@ -28,7 +28,7 @@ function formatDecision({ job, work, decision }: WorkDecisionCardProps): string 
     return 'Goes on the invoice';
   }
   if (decision === 'omit') {
-    return work.isIncrease ? 'Billed as approved earlier' : 'Kept as declined work';
+    return work.isIncrease ? 'This extra is not billed' : 'Kept as declined work';
   }
   const verb = work.status === 'sent' ? 'answered' : 'approved';
   const subject = work.isIncrease ? 'this extra' : 'this';
