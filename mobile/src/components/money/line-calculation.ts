@@ -5,7 +5,7 @@ import { formatCount, joinDetails } from '@/lib/text';
 const LABEL_BY_KIND = { labour: 'Labour', part: 'Part', discount: 'Discount' };
 
 /** Formats `qty` and `unitPrice`, such as "2 h × $45.00". */
-export function formatLineCalculation(
+function formatLineCalculation(
   { kind, qty, unitPrice }: Pick<PricedLine, 'kind' | 'qty' | 'unitPrice'>,
   currency: string,
 ): string {
