@@ -51,7 +51,7 @@ function JobContent({
         <VisitDetails job={job} />
         <GuestFooter />
       </ScrollContent>
-      {estimate?.status === 'sent' && (
+      {estimate && (
         <EstimateActionBar
           access={access}
           estimate={estimate}

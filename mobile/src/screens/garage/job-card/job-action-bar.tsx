@@ -53,7 +53,7 @@ function ActionButtons({
 
 export function JobActionBar(props: JobActionBarProps): ReactElement {
   const stageActions = useStageActions(props.job);
-  const action = stageActions.isMoving ? 'moveStage' : getNextAction(props.job);
+  const action = getNextAction(props.job);
 
   return (
     <>

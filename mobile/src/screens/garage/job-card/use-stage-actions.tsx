@@ -9,8 +9,6 @@ import { type StageMoveDraft, StageNoteSheet } from './stage-note-sheet';
 import { rejectStockShortage } from './stock-shortage';
 
 export interface StageActions {
-  /** True while an immediate move is being stored. */
-  isMoving: boolean;
   /** Moves immediately, except to `delivered`, which opens its sheet. */
   moveForward: (stage: Stage) => Promise<void> | void;
   openMoveSheet: (kind: StageMoveDraft['kind'], stage: Stage) => void;
@@ -21,7 +19,6 @@ export interface StageActions {
 export function useStageActions(job: Job): StageActions {
   const enqueueCommand = useEnqueueCommand();
   const [move, setMove] = useState<StageMoveDraft | null>(null);
-  const [isMoving, setIsMoving] = useState(false);
   const Sheet = move?.stage === 'delivered' ? DeliverJobSheet : StageNoteSheet;
 
   const submitMove = useStockConfirmation(async (body: StageMoveInput) => {
@@ -38,12 +35,10 @@ export function useStageActions(job: Job): StageActions {
     if (stage === 'delivered') {
       return openMoveSheet('forward', stage);
     }
-    setIsMoving(true);
-    return submitMove({ stage, expectedStage: job.stage }).finally(() => setIsMoving(false));
+    return submitMove({ stage, expectedStage: job.stage });
   }
 
   return {
-    isMoving,
     moveForward,
     openMoveSheet,
     moveSheet: move && (
