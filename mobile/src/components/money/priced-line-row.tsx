@@ -20,15 +20,17 @@ interface PricedLineRowProps {
   currency: string;
   /** Follows the quantity and price, such as "6 in stock". */
   detail?: string;
+  /** A highlighted caption below the detail. */
+  warning?: string | null;
   /** A labour line that repeats it is titled "Labour". */
   groupTitle?: string;
-  /** Strikes the line's total through. */
+  /** Mutes the title and strikes the line's total through. */
   isExcluded?: boolean;
   leading?: ReactNode;
   /** Matches the spacing and title of a `ListRow`. The default for a line with `leading`. */
   isListRow?: boolean;
-  /** Follows the line's total, outside the press area. */
-  control?: ReactNode;
+  /** Precedes the line's total. Both are then outside the press area. */
+  control?: ReactElement;
   onPress?: () => void;
 }
 
@@ -36,6 +38,7 @@ export function PricedLineRow({
   line,
   currency,
   detail,
+  warning = null,
   groupTitle,
   isExcluded,
   leading,
@@ -45,19 +48,30 @@ export function PricedLineRow({
 }: PricedLineRowProps): ReactElement {
   const subtitle = joinDetails(formatLineDetail(line, currency), detail);
   const Container = onPress ? Touchable : View;
+  const amount = <AmountText amount={line.total} currency={currency} isExcluded={isExcluded} />;
   return (
     <Row>
       <Container onPress={onPress} style={[styles.content, isListRow && styles.listRow]}>
         {leading}
         <Column gap="none" isFlexible>
-          <Text variant={isListRow ? 'label' : 'body'} numberOfLines={onPress ? 2 : undefined}>
+          <Text
+            variant={isListRow ? 'label' : 'body'}
+            color={isExcluded ? colors.textMuted : colors.text}
+            numberOfLines={isListRow && onPress ? 2 : undefined}
+          >
             {formatLineTitle(line, groupTitle)}
           </Text>
           {subtitle !== '' && <Text variant="caption">{subtitle}</Text>}
+          {warning !== null && (
+            <Text variant="caption" color={colors.warning}>
+              {warning}
+            </Text>
+          )}
         </Column>
-        <AmountText amount={line.total} currency={currency} isExcluded={isExcluded} />
+        {!control && amount}
       </Container>
       {control}
+      {control && amount}
     </Row>
   );
 }

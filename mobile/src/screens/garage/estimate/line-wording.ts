@@ -1,5 +1,4 @@
 import type { Job, LineItem } from '@/api/schema.generated';
-import { formatLineDetail } from '@/components/money/line-calculation';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatStockLevel } from './estimate-wording';
@@ -13,7 +12,6 @@ export function isPendingRemoval({ kind, unitPrice, previousValues }: LineItem):
 export function formatStaffLineDetail(line: LineItem, currency: string): string {
   const { status, stockQty, isUsed, isCapped, unitPrice } = line;
   return joinDetails(
-    formatLineDetail(line, currency),
     isCapped && `${formatMoney(Math.abs(unitPrice), currency)} off, capped at the work’s price`,
     status === 'declined' && 'declined',
     stockQty !== null && (isUsed ? 'used' : formatStockLevel(stockQty)),
