@@ -31,7 +31,7 @@ export function WorkBreakdown({
       {work.groups
         .filter((group) => !summarizedGroups.includes(group))
         .map((group, index) => {
-          const lines = listGroupLines(work, group.id);
+          const lines = listGroupLines(work.lines, group.id);
           const hasLineDetails = lines.length > 1 || lines.some((line) => line.qty !== 1);
           const isExpanded = isExtraWork(lines) || (hasLineDetails && (!selection || index === 0));
           return (

@@ -1,8 +1,11 @@
-import type { EstimateLine, PricedWork } from '@/api/schema.generated';
+import type { EstimateLine } from '@/api/schema.generated';
 import { formatCount } from '@/lib/text';
 
 /** A null `groupId` selects the discounts on the whole job. */
-export function listGroupLines({ lines }: PricedWork, groupId: string | null): EstimateLine[] {
+export function listGroupLines<Line extends { groupId: string | null }>(
+  lines: Line[],
+  groupId: string | null,
+): Line[] {
   return lines.filter((line) => line.groupId === groupId);
 }
 

@@ -41,7 +41,7 @@ export function WorkTotals({ work, currency, selection }: WorkTotalsProps): Reac
   }
   const approval = selection?.preview ?? work.partialApproval;
   const totals = approval ?? work;
-  const jobDiscounts = approval?.jobDiscounts ?? listGroupLines(work, null);
+  const jobDiscounts = approval?.jobDiscounts ?? listGroupLines(work.lines, null);
   const isExtra = isExtraWork(work.lines);
   const isLoading = selection?.status === 'loading';
   return (

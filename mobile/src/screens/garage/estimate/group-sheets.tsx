@@ -3,13 +3,14 @@ import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useDeleteLineGroup, useUpdateLineGroup } from '@/api/line-groups';
 import { useRestoreDeclinedLine } from '@/api/line-items';
 import type { Job, LineGroup } from '@/api/schema.generated';
+import { listGroupLines } from '@/components/money/work-rules';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { GroupFormSheet } from './group-form-sheet';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { OPTIONAL_WORK_HINT } from './estimate-wording';
-import { findLoneLine, isUnanswered, listGroupLines } from './work-groups';
+import { findLoneLine, isUnanswered } from './work-groups';
 
 export type GroupSheetName = 'menu' | 'labour' | 'discount' | 'rename';
 
@@ -26,7 +27,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
   const updateLineGroup = useUpdateLineGroup(group.id);
   const deleteLineGroup = useDeleteLineGroup(group.id);
   const restoreDeclinedLine = useRestoreDeclinedLine();
-  const lines = listGroupLines(job, group.id);
+  const lines = listGroupLines(job.lineItems, group.id);
   const declinedLine = lines.find((line) => line.status === 'declined');
   const isDeclined = group.status === 'declined';
 

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Job, LineGroup } from '@/api/schema.generated';
 import { AmountRow } from '@/components/money/totals-summary';
+import { listGroupLines } from '@/components/money/work-rules';
 import { Badge } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -12,7 +13,7 @@ import { colors, sizes, spacing } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { type GroupSheetName, GroupSheets } from './group-sheets';
 import { LineItemRow } from './line-item-row';
-import { isUnanswered, listGroupLines } from './work-groups';
+import { isUnanswered } from './work-groups';
 
 const BADGE_BY_STATUS = {
   draft: { label: 'Not sent', color: colors.warning },
@@ -23,7 +24,7 @@ const BADGE_BY_STATUS = {
 
 export function LineGroupCard({ job, group }: { job: Job; group: LineGroup }): ReactElement {
   const [sheetName, setSheetName] = useState<GroupSheetName | null>(null);
-  const lines = listGroupLines(job, group.id);
+  const lines = listGroupLines(job.lineItems, group.id);
   const increase = job.unapprovedWork.find(({ id, isIncrease }) => id === group.id && isIncrease);
   const isDeclined = group.status === 'declined';
   const textColor = isDeclined ? colors.textMuted : colors.text;

@@ -2,6 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useParts } from '@/api/parts';
 import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
+import { listGroupLines } from '@/components/money/work-rules';
 import { ListCard } from '@/components/ui/card';
 import { Chips, type Option } from '@/components/ui/chips';
 import { PagedList } from '@/components/ui/paged-list';
@@ -13,7 +14,6 @@ import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { NewLineButtons } from './new-line-buttons';
 import { ServiceCatalog } from './service-catalog';
 import { TargetGroupRow } from './target-group-row';
-import { listGroupLines } from './work-groups';
 import { MissingPartsBanner } from './work-suggestions';
 
 const STOCK_USE_OPTIONS: Option<boolean>[] = [
@@ -37,7 +37,7 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const editedLine = job.lineItems.find((line) => line.id === editedLineId);
   const catalogProps = { job, groupId: group?.id, onEditLine: setEditedLineId };
-  const customLines = (group ? listGroupLines(job, group.id) : job.lineItems).filter(
+  const customLines = (group ? listGroupLines(job.lineItems, group.id) : job.lineItems).filter(
     (line) =>
       line.kind === 'discount' || (line.status === 'draft' && !line.partId && !line.serviceId),
   );

@@ -1,17 +1,15 @@
 import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
+import { listGroupLines } from '@/components/money/work-rules';
 import type { Option } from '@/components/ui/chips';
 
 /** The form value for a `groupId` of null. */
 export const NO_GROUP = 'none';
 
-/** A `groupId` of null selects the discounts on the whole job. */
-export function listGroupLines(job: Job, groupId: string | null): LineItem[] {
-  return job.lineItems.filter((line) => line.groupId === groupId);
-}
-
 /** Returns the group's only labour or part line, if its description is the group's title. */
 export function findLoneLine(job: Job, group: LineGroup): LineItem | undefined {
-  const workLines = listGroupLines(job, group.id).filter((line) => line.kind !== 'discount');
+  const workLines = listGroupLines(job.lineItems, group.id).filter(
+    (line) => line.kind !== 'discount',
+  );
   return workLines.length === 1
     ? workLines.find((line) => line.description === group.title)
     : undefined;

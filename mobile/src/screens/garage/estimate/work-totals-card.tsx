@@ -2,16 +2,16 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Job } from '@/api/schema.generated';
 import { AmountRow, TotalsSummary } from '@/components/money/totals-summary';
+import { listGroupLines } from '@/components/money/work-rules';
 import { ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { spacing } from '@/constants/theme';
 import { LineItemRow } from './line-item-row';
-import { listGroupLines } from './work-groups';
 
 /** The discounts on the whole job, the totals, and the part of the total that is approved. */
 export function WorkTotalsCard({ job }: { job: Job }): ReactElement {
   const { currency } = job;
-  const discountLines = listGroupLines(job, null);
+  const discountLines = listGroupLines(job.lineItems, null);
   return (
     <ListCard>
       {discountLines.length > 0 && (
