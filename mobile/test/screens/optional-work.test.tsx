@@ -60,6 +60,19 @@ it('records a partial approval given by phone', async () => {
   expect(await screen.findByText(/^Approved in part \(.*108\.00\) by phone/)).toBeVisible();
 });
 
+it('disables a partial approval whose total failed to load', async () => {
+  await sendOptionalEstimate(admin, job);
+  const { network } = await openJobCard(job);
+  await pressButton('Record answer');
+  network.failRequests('/preview');
+
+  await pressControl('checkbox', /Brake pad set/);
+
+  expect(
+    await screen.findByRole('button', { name: 'Record approval', disabled: true }),
+  ).toBeOnTheScreen();
+});
+
 it("adds declined work to the vehicle's next job in one tap", async () => {
   await openJobCard((await createDeclinedOffer(admin, job)).nextJob);
 

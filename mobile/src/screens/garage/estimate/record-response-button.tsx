@@ -14,20 +14,16 @@ import { WorkBreakdown } from '@/components/money/work-breakdown';
 import { Button } from '@/components/ui/button';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatEstimateTitle } from './estimate-wording';
+import { ResponseChannelField, responseChannelSchema } from './response-channel-field';
 
 const STATUS_OPTIONS = [
   { value: 'approved', label: 'Approved' },
   { value: 'declined', label: 'Declined' },
 ];
 
-const CHANNEL_OPTIONS = [
-  { value: 'phone', label: 'By phone' },
-  { value: 'in_person', label: 'In person' },
-];
-
 const responseSchema = yup.object({
   status: yup.string<'approved' | 'declined'>().required(),
-  responseChannel: yup.string<'phone' | 'in_person'>().required('Choose how they told you'),
+  responseChannel: responseChannelSchema,
 });
 
 interface RecordResponseProps {
@@ -66,16 +62,11 @@ function ResponseSheet({
       form={form}
       submitLabel={isApproved ? 'Record approval' : 'Record as declined'}
       submitVariant={isApproved ? 'primary' : 'danger'}
+      isSubmitDisabled={isApproved && selection.status !== 'ready'}
       onClose={onClose}
     >
       <ChipsField control={control} name="status" label="Their answer" options={STATUS_OPTIONS} />
-      <ChipsField
-        control={control}
-        name="responseChannel"
-        label="How they told you"
-        hint="Saved with your name and the time."
-        options={CHANNEL_OPTIONS}
-      />
+      <ResponseChannelField control={control} name="responseChannel" />
       {isApprovalChosen && hasOptionalWork && (
         <WorkBreakdown work={estimate} currency={job.currency} selection={selection} isCollapsed />
       )}
