@@ -80,6 +80,15 @@ describe('with work that awaits an answer', () => {
     expect(await waitForInvoiceTotal()).toBe(400.53);
   });
 
+  it('closes when a colleague issues the invoice', async () => {
+    await screen.findByText(UNDECIDED_LABEL);
+
+    await readBody(admin.post(`/jobs/${job.id}/invoice`).send({ shouldOmitUnapprovedLines: true }));
+
+    await screen.findByText('Locked until an admin voids the invoice.');
+    expect(screen.queryByText(/^Issue invoice/)).not.toBeOnTheScreen();
+  });
+
   it('resets a decision when a colleague changes the price', async () => {
     await selectChip('Approved now: Wiper blades');
 

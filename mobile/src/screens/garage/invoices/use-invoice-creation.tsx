@@ -19,6 +19,10 @@ export function useInvoiceCreation(
   const { data: job, refetch } = useJob(jobId);
   const createInvoice = useCreateInvoice(jobId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  // Another device can issue the invoice during the review.
+  if (isSheetOpen && job?.invoice) {
+    setIsSheetOpen(false);
+  }
 
   async function issueInvoice(input: InvoiceInput): Promise<void> {
     const { id, number } = await createInvoice(input);
