@@ -1,3 +1,25 @@
+/** The directories of server/src. Each imports only those before it. */
+const SERVER_DIRECTORIES = [
+  'common',
+  'pricing',
+  'accounts',
+  'garages',
+  'notifications',
+  'catalog',
+  'customers',
+  'bookings',
+  'jobs',
+  'billing',
+  'service-history',
+  'job-content',
+  'customer-portal',
+  'workflows',
+  'reports',
+  'imports',
+  'live',
+  'commands',
+];
+
 function forbidImports(name, fromPath, toPath) {
   return {
     name,
@@ -6,6 +28,14 @@ function forbidImports(name, fromPath, toPath) {
     to: { path: toPath },
   };
 }
+
+const serverOrderRules = SERVER_DIRECTORIES.map((directory, index) =>
+  forbidImports(
+    `server-order-${directory}`,
+    `^server/src/${directory}/`,
+    `^server/src/(?!(${SERVER_DIRECTORIES.slice(0, index + 1).join('|')})/)[^/]+/`,
+  ),
+);
 
 module.exports = {
   forbidden: [
@@ -30,6 +60,12 @@ module.exports = {
       'lib-below-state',
       '^mobile/src/(lib|constants)/',
       '^mobile/src/(?!lib/|constants/|api/schema\\.generated)',
+    ),
+    ...serverOrderRules,
+    forbidImports(
+      'server-directory-is-listed',
+      `^server/src/(?!(${SERVER_DIRECTORIES.join('|')})/)[^/]+/`,
+      '.',
     ),
     forbidImports('controllers-call-services', '\\.controller\\.ts$', '\\.repository\\.ts$'),
     forbidImports(

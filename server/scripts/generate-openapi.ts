@@ -2,7 +2,7 @@ import { writeFile } from 'node:fs/promises';
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../src/app.module.js';
-import { LIVE_RESOURCES } from '../src/live/live.schemas.js';
+import { LIVE_RESOURCES } from '../src/common/live-events/live-events.schemas.js';
 
 const app = await NestFactory.create(AppModule.forRoot(), { preview: true, logger: ['error'] });
 const document = SwaggerModule.createDocument(

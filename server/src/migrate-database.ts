@@ -1,12 +1,13 @@
+import { SYSTEM_ACTOR } from './common/access/actor.js';
 import { connectDatabase } from './common/database/database.js';
 import { migrateSchema } from './common/database/migrate-schema.js';
-import { loadBundledLocalities } from './geocoding/bundled-localities.js';
+import { loadBundledLocalities } from './common/geocoding/bundled-localities.js';
 
 export async function migrateDatabase(databaseUrl: string): Promise<void> {
   await migrateSchema(databaseUrl);
   const database = connectDatabase(databaseUrl);
   try {
-    await database.runTransaction(loadBundledLocalities);
+    await database.runTransaction(SYSTEM_ACTOR, loadBundledLocalities);
   } finally {
     await database.pool.end();
   }

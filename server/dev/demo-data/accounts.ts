@@ -1,9 +1,9 @@
-import { AuthService } from '../../src/auth/auth.service.js';
+import { AuthService } from '../../src/accounts/auth/auth.service.js';
+import { getUser, markPhoneConfirmed } from '../../src/accounts/users/users.repository.js';
+import type { User } from '../../src/accounts/users/users.schemas.js';
 import type { Staff } from '../../src/common/access/session.js';
 import { Database } from '../../src/common/database/database.js';
 import { requireFound } from '../../src/common/errors/api-error.js';
-import { getUser, markPhoneConfirmed } from '../../src/users/users.repository.js';
-import type { User } from '../../src/users/users.schemas.js';
 import type { DevApp } from '../create-dev-app.js';
 
 export type DemoAccount = Pick<User, 'name' | 'email' | 'phone'>;

@@ -2,7 +2,7 @@ import { subDays } from 'date-fns';
 import { BookingsService } from '../../src/bookings/bookings.service.js';
 import { OwnBookingsService } from '../../src/bookings/own-bookings.service.js';
 import { SlotsService } from '../../src/bookings/slots.service.js';
-import { OwnVehiclesService } from '../../src/vehicles/own-vehicles.service.js';
+import { OwnVehiclesService } from '../../src/customers/vehicles/own-vehicles.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { getDemoDate } from './calendar.js';
 import { type DemoRecords, getCyclicItem } from './jobs.js';
@@ -34,7 +34,7 @@ async function seedWalkIns(
       const { serviceId } = getCyclicItem(repairs, dayOffset + index);
       await devApp.app
         .get(BookingsService)
-        .createBooking(garage.advisor, { ...vehicle, locationId, serviceId, start }, null);
+        .createBooking(garage.advisor, { ...vehicle, locationId, serviceId, start });
     }
   }
 }
@@ -62,7 +62,9 @@ async function seedOwnerBookings(
       vehicleId: vehicle.id,
       start: getCyclicItem(starts, index),
     };
-    const booking = await app.get(OwnBookingsService).requestBooking(ownerUserId, input, null);
+    const booking = await app
+      .get(OwnBookingsService)
+      .requestBooking({ userId: ownerUserId }, input);
     if (index === 0) {
       await app.get(BookingsService).changeStatus(garage.advisor, booking.id, 'confirmed');
     }

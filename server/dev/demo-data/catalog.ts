@@ -1,5 +1,5 @@
-import { PartsService } from '../../src/inventory/parts.service.js';
-import { ServicesService } from '../../src/services/services.service.js';
+import { PartsService } from '../../src/catalog/inventory/parts.service.js';
+import { ServicesService } from '../../src/catalog/services/services.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import type { DemoGarage } from './garages.js';
 
@@ -73,7 +73,7 @@ export async function seedCatalog({ app }: DevApp, { admin }: DemoGarage): Promi
 
   for (const locationId of admin.locationIds) {
     for (const part of STANDALONE_PARTS) {
-      await partsService.createPart(admin, { ...part, locationId }, null);
+      await partsService.createPart(admin, { ...part, locationId });
     }
   }
 
@@ -85,15 +85,9 @@ export async function seedCatalog({ app }: DevApp, { admin }: DemoGarage): Promi
       labourRate: LABOUR_RATE,
       parts: [{ sku: part.sku, name: part.name, qty }],
     };
-    const { id: serviceId } = await app
-      .get(ServicesService)
-      .createService(admin, serviceInput, null);
+    const { id: serviceId } = await app.get(ServicesService).createService(admin, serviceInput);
     for (const locationId of admin.locationIds) {
-      await partsService.createPart(
-        admin,
-        { ...part, locationId, qty: qty * 30, minQty: qty * 2 },
-        null,
-      );
+      await partsService.createPart(admin, { ...part, locationId, qty: qty * 30, minQty: qty * 2 });
     }
     repairs.push({ complaint, serviceId });
   }

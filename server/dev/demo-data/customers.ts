@@ -1,8 +1,8 @@
 import type { Staff } from '../../src/common/access/session.js';
 import { CustomerVehiclesService } from '../../src/customers/customer-vehicles.service.js';
 import { CustomersService } from '../../src/customers/customers.service.js';
-import { OwnVehiclesService } from '../../src/vehicles/own-vehicles.service.js';
-import type { VehicleInput } from '../../src/vehicles/vehicles.schemas.js';
+import { OwnVehiclesService } from '../../src/customers/vehicles/own-vehicles.service.js';
+import type { VehicleInput } from '../../src/customers/vehicles/vehicles.schemas.js';
 import type { DevApp } from '../create-dev-app.js';
 import { createAccount, DEMO_ACCOUNTS } from './accounts.js';
 
@@ -52,9 +52,7 @@ async function addVehicle(
   customerId: string,
   input: VehicleInput,
 ): Promise<DemoVehicle> {
-  const vehicle = await app
-    .get(CustomerVehiclesService)
-    .createVehicle(staff, customerId, input, null);
+  const vehicle = await app.get(CustomerVehiclesService).createVehicle(staff, customerId, input);
   return { vehicleId: vehicle.id, customerId, odometer: input.odometer };
 }
 
@@ -69,7 +67,7 @@ export async function seedWalkInCustomers(
     const [name, plate, year, make, model] = walkIn;
     const { id } = await devApp.app
       .get(CustomersService)
-      .createCustomer(staff, { name, phone: `+14165550${120 + index}` }, null);
+      .createCustomer(staff, { name, phone: `+14165550${120 + index}` });
     const odometer = (2025 - year) * 14_310 + index * 137;
     vehicles.push(await addVehicle(devApp, staff, id, { plate, year, make, model, odometer }));
   }
@@ -79,10 +77,10 @@ export async function seedWalkInCustomers(
 export async function seedCustomers(devApp: DevApp, staff: Staff): Promise<DemoCustomers> {
   const { app } = devApp;
   const ownerUserId = await createAccount(devApp, DEMO_ACCOUNTS.owner, 'owner');
-  await app.get(OwnVehiclesService).createVehicle(ownerUserId, CIVIC, null);
-  await app.get(OwnVehiclesService).createVehicle(ownerUserId, RAV4, null);
+  await app.get(OwnVehiclesService).createVehicle({ userId: ownerUserId }, CIVIC);
+  await app.get(OwnVehiclesService).createVehicle({ userId: ownerUserId }, RAV4);
   const ownerInput = { ...DEMO_ACCOUNTS.owner, address: '58 Brunswick Ave, Toronto' };
-  const owner = await app.get(CustomersService).createCustomer(staff, ownerInput, null);
+  const owner = await app.get(CustomersService).createCustomer(staff, ownerInput);
 
   return {
     ownerUserId,

@@ -1,10 +1,11 @@
 import { addHours, min, subDays } from 'date-fns';
+import { ServicesService } from '../../src/catalog/services/services.service.js';
+import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import type { Staff } from '../../src/common/access/session.js';
 import { Database } from '../../src/common/database/database.js';
 import { requireFound } from '../../src/common/errors/api-error.js';
-import type { ReviewInput } from '../../src/reviews/reviews.schemas.js';
-import { ReviewsService } from '../../src/reviews/reviews.service.js';
-import { ServicesService } from '../../src/services/services.service.js';
+import type { ReviewInput } from '../../src/customer-portal/reviews/reviews.schemas.js';
+import { ReviewsService } from '../../src/customer-portal/reviews/reviews.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { seedWalkInCustomers } from './customers.js';
 import { seedJob } from './job-lifecycle.js';
@@ -34,9 +35,7 @@ const REVIEWS: ReviewInput[] = [
 async function seedServices({ app }: DevApp, admin: Staff, labourRate: number): Promise<string[]> {
   const serviceIds: string[] = [];
   for (const service of SERVICES) {
-    const { id } = await app
-      .get(ServicesService)
-      .createService(admin, { ...service, labourRate }, null);
+    const { id } = await app.get(ServicesService).createService(admin, { ...service, labourRate });
     serviceIds.push(id);
   }
   return serviceIds;
@@ -76,7 +75,7 @@ async function seedReviews({ app, clock }: DevApp): Promise<void> {
     );
   for (const [index, job] of jobs.reverse().entries()) {
     clock.setTime(min([addHours(job.deliveredAt, 3), new Date()]));
-    await app.get(ReviewsService).reviewJob(job, getCyclicItem(REVIEWS, index), null);
+    await app.get(ReviewsService).reviewJob(job, getCyclicItem(REVIEWS, index), SYSTEM_ACTOR);
   }
 }
 

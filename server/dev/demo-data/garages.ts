@@ -1,10 +1,10 @@
 import type { Staff } from '../../src/common/access/session.js';
 import { Database } from '../../src/common/database/database.js';
 import { requireFound } from '../../src/common/errors/api-error.js';
-import { GaragesService } from '../../src/garages/garages.service.js';
-import type { LocationInput } from '../../src/locations/locations.schemas.js';
-import { LocationsService } from '../../src/locations/locations.service.js';
-import { insertStaffMember } from '../../src/staff/staff.repository.js';
+import type { LocationInput } from '../../src/garages/locations/locations.schemas.js';
+import { LocationsService } from '../../src/garages/locations/locations.service.js';
+import { insertStaffMember } from '../../src/garages/staff/staff.repository.js';
+import { GarageSetupService } from '../../src/workflows/garage-setup/garage-setup.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { createAccount, DEMO_ACCOUNTS, type DemoAccount, getStaff } from './accounts.js';
 
@@ -103,7 +103,7 @@ async function createGarage(
 ): Promise<Staff> {
   const userId = await createAccount(devApp, account, 'garage');
   const input = { name, currency: 'CAD', taxRatePct: 13, location: createLocationInput(address) };
-  await devApp.app.get(GaragesService).createGarage(userId, input, null);
+  await devApp.app.get(GarageSetupService).createGarage({ userId }, input);
   return getStaff(devApp, userId);
 }
 

@@ -1,8 +1,8 @@
 import type { Staff } from '../../src/common/access/session.js';
 import { Database } from '../../src/common/database/database.js';
-import { RemindersService } from '../../src/reminders/reminders.service.js';
-import { JobRecordsService } from '../../src/service-records/job-records.service.js';
-import { ServiceRecordsService } from '../../src/service-records/service-records.service.js';
+import { RemindersService } from '../../src/customers/reminders/reminders.service.js';
+import { JobRecordsService } from '../../src/service-history/job-records.service.js';
+import { ServiceRecordsService } from '../../src/service-history/service-records.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { DEMO_ACCOUNTS } from './accounts.js';
 import { DEMO_TIME_ZONE, getDemoDate } from './calendar.js';
@@ -61,10 +61,10 @@ export async function seedOwnerHistory({ app, clock }: DevApp): Promise<void> {
       );
     for (const { dayOffset, ...entry } of logEntries) {
       const input = { ...entry, date: getDemoDate(dayOffset), currency: 'CAD' };
-      await app.get(ServiceRecordsService).createLogEntry(userId, vehicleId, input, null);
+      await app.get(ServiceRecordsService).createLogEntry({ userId }, vehicleId, input);
     }
     const dueDate = getDemoDate(reminder.dayOffset);
     const input = { vehicleId, title: reminder.title, dueDate, timeZone: DEMO_TIME_ZONE };
-    await app.get(RemindersService).createReminder(userId, input, null);
+    await app.get(RemindersService).createReminder({ userId }, input);
   }
 }

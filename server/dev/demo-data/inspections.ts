@@ -1,11 +1,11 @@
 import type { Staff } from '../../src/common/access/session.js';
 import { Database } from '../../src/common/database/database.js';
 import { requireFound } from '../../src/common/errors/api-error.js';
-import { DEFAULT_ITEM_NAMES } from '../../src/inspections/inspection-rules.js';
-import { linkLineItem } from '../../src/inspections/inspections.repository.js';
-import type { InspectionResult } from '../../src/inspections/inspections.schemas.js';
-import { InspectionsService } from '../../src/inspections/inspections.service.js';
-import { JobPhotosService } from '../../src/job-photos/job-photos.service.js';
+import { DEFAULT_ITEM_NAMES } from '../../src/job-content/inspections/inspection-rules.js';
+import { linkLineItem } from '../../src/job-content/inspections/inspections.repository.js';
+import type { InspectionResult } from '../../src/job-content/inspections/inspections.schemas.js';
+import { InspectionsService } from '../../src/job-content/inspections/inspections.service.js';
+import { JobPhotosService } from '../../src/job-content/photos/job-photos.service.js';
 import { JobsService } from '../../src/jobs/jobs.service.js';
 import type { DevApp } from '../create-dev-app.js';
 
@@ -35,7 +35,7 @@ export async function seedInspection(
   const photosService = app.get(JobPhotosService);
   const job = await app.get(JobsService).getJob(advisor, jobId);
   for (const result of RESULTS) {
-    await inspectionsService.recordResult(advisor, job.id, result, null);
+    await inspectionsService.recordResult(advisor, job.id, result);
   }
   const { items: photos } = await photosService.listPhotos(advisor, job.id);
   for (const { id } of photos.filter((photo) => photo.isShared)) {
@@ -43,6 +43,6 @@ export async function seedInspection(
   }
   const line = requireFound(job.lineItems[0], 'Line item');
   await linkLineItem(app.get(Database), job.id, URGENT_ITEM_NAME, line.id);
-  await inspectionsService.markRemainingGood(advisor, job.id, DEFAULT_ITEM_NAMES, null);
+  await inspectionsService.markRemainingGood(advisor, job.id, DEFAULT_ITEM_NAMES);
   await inspectionsService.shareInspection(advisor, job.id);
 }

@@ -1,15 +1,16 @@
 import { addHours, startOfHour } from 'date-fns';
+import { InvoicingService } from '../../src/billing/invoicing.service.js';
+import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import type { Staff } from '../../src/common/access/session.js';
-import { EstimateResponsesService } from '../../src/estimates/estimate-responses.service.js';
-import { EstimatesService } from '../../src/estimates/estimates.service.js';
-import { LineItemsService } from '../../src/estimates/line-items.service.js';
-import { ServicePackagesService } from '../../src/estimates/service-packages.service.js';
-import { InvoicingService } from '../../src/invoices/invoicing.service.js';
-import { JobCreationService } from '../../src/job-workflow/job-creation.service.js';
-import { JobStagesService } from '../../src/job-workflow/job-stages.service.js';
+import { EstimateResponsesService } from '../../src/jobs/estimates/estimate-responses.service.js';
+import { EstimatesService } from '../../src/jobs/estimates/estimates.service.js';
 import type { Job } from '../../src/jobs/jobs.schemas.js';
 import { JobsService } from '../../src/jobs/jobs.service.js';
 import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
+import { LineItemsService } from '../../src/jobs/work/line-items.service.js';
+import { ServicePackagesService } from '../../src/jobs/work/service-packages.service.js';
+import { JobCreationService } from '../../src/workflows/jobs/job-creation.service.js';
+import { JobStagesService } from '../../src/workflows/jobs/job-stages.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import type { DemoRepair } from './catalog.js';
 import type { DemoVehicle } from './customers.js';
@@ -38,31 +39,29 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
   const { advisor, location } = plan;
   const [estimate] = job.estimates;
   if (stage === 'awaiting_approval') {
-    await app
-      .get(ServicePackagesService)
-      .addJobService(location.mechanic, job.id, plan.repair, null);
+    await app.get(ServicePackagesService).addJobService(location.mechanic, job.id, plan.repair);
     if (plan.finalStage === stage) {
-      await app
-        .get(LineItemsService)
-        .createLineItem(location.mechanic, job.id, OPTIONAL_LINE, null);
+      await app.get(LineItemsService).createLineItem(location.mechanic, job.id, OPTIONAL_LINE);
     }
-    await app.get(EstimatesService).sendEstimate(advisor, job.id, {}, null);
+    await app.get(EstimatesService).sendEstimate(advisor, job.id, {});
   } else if (estimate?.status === 'sent') {
     const response = { status: 'approved', responseChannel: 'phone' } as const;
-    await app.get(EstimateResponsesService).respondToEstimate(advisor, estimate.id, response, null);
+    await app
+      .get(EstimateResponsesService)
+      .respondToEstimate(advisor, estimate.id, response, SYSTEM_ACTOR);
   } else {
     const note = stage === 'cancelled' ? 'Customer will come back next month' : null;
     const move = { stage, expectedStage: job.stage, note, shouldUseRemainingParts: true };
-    await app.get(JobStagesService).moveJobStage(location.mechanic, job.id, move, null);
+    await app.get(JobStagesService).moveJobStage(location.mechanic, job.id, move);
   }
 }
 
 async function invoiceJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
   const invoicingService = app.get(InvoicingService);
-  const invoice = await invoicingService.createInvoice(advisor, job.id, {}, null);
+  const invoice = await invoicingService.createInvoice(advisor, job.id, {});
   if (isPaid) {
     const payment = { kind: 'payment', method: 'card', amount: invoice.total } as const;
-    await invoicingService.recordPayment(advisor, invoice.id, payment, null);
+    await invoicingService.recordPayment(advisor, invoice.id, payment);
   }
 }
 
@@ -80,7 +79,7 @@ export async function seedJob(devApp: DevApp, plan: JobPlan): Promise<string> {
     mechanicId: location.mechanic.id,
     promisedAt: startOfHour(addHours(plan.createdAt, 8)).toISOString(),
   };
-  let job = await app.get(JobCreationService).createJob(advisor, input, null);
+  let job = await app.get(JobCreationService).createJob(advisor, input);
 
   const stages =
     finalStage === 'cancelled' ? [finalStage] : STAGES.slice(1, STAGES.indexOf(finalStage) + 1);

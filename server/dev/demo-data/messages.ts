@@ -1,5 +1,6 @@
 import { subMinutes } from 'date-fns';
-import { MessagesService } from '../../src/messages/messages.service.js';
+import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
+import { MessagesService } from '../../src/job-content/messages/messages.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import type { DemoRecords } from './jobs.js';
 
@@ -25,7 +26,7 @@ export async function seedMessages(
   for (const { sender, ageMinutes, text } of MESSAGES) {
     clock.setTime(subMinutes(new Date(), ageMinutes));
     const access = sender === 'staff' ? { jobId, staff: garage.advisor } : { jobId, ownerUserId };
-    const message = await messagesService.sendMessage(access, { text }, null);
+    const message = await messagesService.sendMessage(access, { text }, SYSTEM_ACTOR);
     await messagesService.markMessagesRead(access, { lastMessageId: message.id });
   }
   clock.resetTime();

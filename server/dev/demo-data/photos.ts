@@ -1,7 +1,7 @@
 import sharp from 'sharp';
 import type { Staff } from '../../src/common/access/session.js';
-import { JobPhotosService } from '../../src/job-photos/job-photos.service.js';
-import { MediaService } from '../../src/media/media.service.js';
+import { MediaService } from '../../src/common/media/media.service.js';
+import { JobPhotosService } from '../../src/job-content/photos/job-photos.service.js';
 import type { DevApp } from '../create-dev-app.js';
 
 function repeatShape(count: number, drawShape: (index: number) => string): string {
@@ -52,8 +52,6 @@ export async function seedPhotos({ app }: DevApp, advisor: Staff, jobId: string)
     const media = await app
       .get(MediaService)
       .uploadImage(advisor.userId, await renderPhoto(shapes));
-    await app
-      .get(JobPhotosService)
-      .addPhoto(advisor, jobId, { ...details, mediaId: media.id }, null);
+    await app.get(JobPhotosService).addPhoto(advisor, jobId, { ...details, mediaId: media.id });
   }
 }

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
+import { MediaService } from '../../src/common/media/media.service.js';
 import { GaragesService } from '../../src/garages/garages.service.js';
-import { LocationsService } from '../../src/locations/locations.service.js';
-import { MediaService } from '../../src/media/media.service.js';
-import { StaffInvitesService } from '../../src/staff-invites/staff-invites.service.js';
+import { StaffInvitesService } from '../../src/garages/invites/staff-invites.service.js';
+import { LocationsService } from '../../src/garages/locations/locations.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { getDemoDate } from './calendar.js';
 import type { DemoGarage } from './garages.js';
@@ -39,9 +39,9 @@ export async function seedPendingInvite(
   clock.resetTime();
   await app
     .get(StaffInvitesService)
-    .createInvite(
-      admin,
-      { email: 'robin@baylight.test', role: 'advisor', locationIds: [secondLocation.id] },
-      null,
-    );
+    .createInvite(admin, {
+      email: 'robin@baylight.test',
+      role: 'advisor',
+      locationIds: [secondLocation.id],
+    });
 }

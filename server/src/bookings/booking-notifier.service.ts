@@ -1,14 +1,15 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { tz } from '@date-fns/tz';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { format } from 'date-fns';
+import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
-import { publishChange } from '../live/live.repository.js';
+import { listLocationUserIds } from '../garages/staff/staff.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
-import { listLocationUserIds } from '../staff/staff.repository.js';
 import {
   type BookingRow,
   claimDueReminders,
@@ -74,7 +75,7 @@ export class BookingNotifier implements OnModuleInit {
   }
 
   private sendReminders(): Promise<void> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       for (const booking of await claimDueReminders(client, this.clock.getCurrentTime())) {
         await this.notifyCustomer(client, booking, 'reminder');
       }
@@ -82,7 +83,7 @@ export class BookingNotifier implements OnModuleInit {
   }
 
   private expireRequests(): Promise<void> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       for (const booking of await declineExpiredRequests(client, this.clock.getCurrentTime())) {
         await this.announceEvent(client, booking, 'expired', 'garage');
       }

@@ -3,7 +3,7 @@ import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
-import type { Location } from '../locations/locations.schemas.js';
+import type { Location } from '../garages/locations/locations.schemas.js';
 import { BookingNotifier, type Party } from './booking-notifier.service.js';
 import { type BookingStatus, isBeforeCheckIn, isStatusChangeAllowed } from './booking-rules.js';
 import {

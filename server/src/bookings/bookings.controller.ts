@@ -2,7 +2,7 @@ import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
-import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
 import {
   type Booking,
@@ -36,13 +36,13 @@ export class BookingsController {
 
   @Post()
   @Audience('staff')
+  @Idempotent()
   @ReturnsCreated(bookingSchema)
   createBooking(
     @CurrentStaff() staff: Staff,
     @Body({ schema: bookingInputSchema }) input: BookingInput,
-    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Booking> {
-    return this.bookingsService.createBooking(staff, input, idempotencyKey);
+    return this.bookingsService.createBooking(staff, input);
   }
 
   @Get(':id')

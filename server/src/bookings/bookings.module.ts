@@ -15,8 +15,8 @@ import { SlotsService } from './slots.service.js';
   controllers: [BookingsController, OwnBookingsController, SlotsController],
   providers: [
     BookingNotifier,
-    BookingsService,
     BookingStatusService,
+    BookingsService,
     OwnBookingsService,
     SlotsService,
   ],

@@ -1,6 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { requireFound } from '../common/errors/api-error.js';
-import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
+import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
 import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
 
 export interface BookingRow extends Booking, OwnBooking {

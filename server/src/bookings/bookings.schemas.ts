@@ -9,7 +9,7 @@ import {
   noteSchema,
 } from '../common/schemas.js';
 import { vehicleSelectionSchema } from '../customers/customers.schemas.js';
-import { vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
+import { vehicleSummarySchema } from '../customers/vehicles/vehicles.schemas.js';
 import { BOOKING_STATUSES } from './booking-rules.js';
 
 const statusSchema = z.enum(BOOKING_STATUSES).meta({ id: 'BookingStatus' });

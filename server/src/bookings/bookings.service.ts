@@ -3,8 +3,6 @@ import { requireLocationInScope, selectLocationIds, type Staff } from '../common
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
-import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
 import { BookingNotifier } from './booking-notifier.service.js';
@@ -27,7 +25,6 @@ export class BookingsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly idempotencyService: IdempotencyService,
     private readonly vehicleSelectionService: VehicleSelectionService,
     private readonly slotsService: SlotsService,
     private readonly statusService: BookingStatusService,
@@ -61,12 +58,8 @@ export class BookingsService {
     return { ...booking, freeBayCount: countFreeBays(location.bays, otherBookings, booking) };
   }
 
-  createBooking(
-    staff: Staff,
-    input: BookingInput,
-    idempotencyKey: IdempotencyKey,
-  ): Promise<Booking> {
-    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+  createBooking(staff: Staff, input: BookingInput): Promise<Booking> {
+    return this.database.runTransaction(staff, async (client) => {
       const locationId = requireLocationInScope(staff, input.locationId);
       const location = requireFound(await lockSchedule(client, locationId), 'Location');
       const interval = await this.slotsService.resolveInterval(client, location, input);
@@ -93,7 +86,7 @@ export class BookingsService {
   }
 
   rescheduleBooking(staff: Staff, bookingId: string, update: BookingUpdate): Promise<Booking> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction(staff, async (client) => {
       const booking = requireFound(
         await findBooking(client, staff.locationIds, bookingId),
         'Booking',
@@ -108,7 +101,7 @@ export class BookingsService {
     status: BookingStatus,
     expectedStart?: string,
   ): Promise<Booking> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction(staff, async (client) => {
       const booking = requireFound(
         await findBooking(client, staff.locationIds, bookingId),
         'Booking',

@@ -1,7 +1,8 @@
 import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
-import { Audience, CurrentUserId } from '../common/access/decorators.js';
+import type { UserActor } from '../common/access/actor.js';
+import { Audience, CurrentActor, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
-import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
 import {
   type OwnBooking,
@@ -33,13 +34,13 @@ export class OwnBookingsController {
 
   @Post()
   @Audience('user')
+  @Idempotent()
   @ReturnsCreated(ownBookingSchema)
   requestBooking(
-    @CurrentUserId() userId: string,
+    @CurrentActor() actor: UserActor,
     @Body({ schema: ownBookingInputSchema }) input: OwnBookingInput,
-    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<OwnBooking> {
-    return this.ownBookingsService.requestBooking(userId, input, idempotencyKey);
+    return this.ownBookingsService.requestBooking(actor, input);
   }
 
   @Get(':id')

@@ -1,9 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import type { UserActor } from '../common/access/actor.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
-import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
 import { BookingNotifier } from './booking-notifier.service.js';
@@ -25,7 +24,6 @@ export class OwnBookingsService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly idempotencyService: IdempotencyService,
     private readonly vehicleSelectionService: VehicleSelectionService,
     private readonly slotsService: SlotsService,
     private readonly statusService: BookingStatusService,
@@ -46,12 +44,9 @@ export class OwnBookingsService {
     return requireFound(await findOwnBooking(this.database, userId, bookingId), 'Booking');
   }
 
-  requestBooking(
-    userId: string,
-    input: OwnBookingInput,
-    idempotencyKey: IdempotencyKey,
-  ): Promise<OwnBooking> {
-    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+  requestBooking(actor: UserActor, input: OwnBookingInput): Promise<OwnBooking> {
+    const { userId } = actor;
+    return this.database.runTransaction(actor, async (client) => {
       const location = requireFound(await lockSchedule(client, input.locationId), 'Location');
       const { garageId } = location;
       const garageRecordIds = await this.vehicleSelectionService.resolveOwnVehicle(
@@ -76,14 +71,14 @@ export class OwnBookingsService {
     bookingId: string,
     update: OwnBookingUpdate,
   ): Promise<OwnBooking> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction({ userId }, async (client) => {
       const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'Booking');
       return this.statusService.rescheduleBooking(client, booking, update, 'owner');
     });
   }
 
   changeStatus(userId: string, bookingId: string, status: BookingStatus): Promise<OwnBooking> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction({ userId }, async (client) => {
       const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'Booking');
       return this.statusService.changeStatus(client, booking, status, 'owner');
     });

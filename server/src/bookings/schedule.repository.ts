@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { Location } from '../locations/locations.schemas.js';
+import type { Location } from '../garages/locations/locations.schemas.js';
 import { BAY_HOLDING_STATUSES } from './booking-rules.js';
 import type { Interval } from './slot-rules.js';
 

@@ -4,7 +4,7 @@ import {
   findClosingTime,
   listOpeningPeriods,
   type OpeningSchedule,
-} from '../locations/opening-hours-rules.js';
+} from '../garages/locations/opening-hours-rules.js';
 
 interface Schedule extends OpeningSchedule {
   slotMinutes: number;

@@ -6,7 +6,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import { createSinglePage } from '../common/pagination.js';
-import type { Location } from '../locations/locations.schemas.js';
+import type { Location } from '../garages/locations/locations.schemas.js';
 import { findBooking } from './bookings.repository.js';
 import { findSchedule, listBayHoldingIntervals } from './schedule.repository.js';
 import { countFreeBays, findSlot, type Interval, listDayIntervals } from './slot-rules.js';

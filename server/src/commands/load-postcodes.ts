@@ -1,7 +1,8 @@
 import { readFile } from 'node:fs/promises';
+import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { parseDatabaseUrl } from '../common/config.js';
 import { connectDatabase } from '../common/database/database.js';
-import { loadPostalFile } from '../geocoding/postal-file.js';
+import { loadPostalFile } from '../common/geocoding/postal-file.js';
 
 const [filePath] = process.argv.slice(2);
 if (filePath === undefined) {
@@ -12,7 +13,9 @@ if (filePath === undefined) {
 const fileText = await readFile(filePath, 'utf8');
 const database = connectDatabase(parseDatabaseUrl(process.env));
 try {
-  const rowCount = await database.runTransaction((client) => loadPostalFile(client, fileText));
+  const rowCount = await database.runTransaction(SYSTEM_ACTOR, (client) =>
+    loadPostalFile(client, fileText),
+  );
   console.log(`Loaded ${rowCount} postcodes.`);
 } finally {
   await database.pool.end();

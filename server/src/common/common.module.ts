@@ -1,8 +1,17 @@
 import { type DynamicModule, Module } from '@nestjs/common';
+import { MulterModule } from '@nestjs/platform-express';
 import { Clock } from './clock.js';
 import { Config } from './config.js';
 import { connectDatabase, Database } from './database/database.js';
-import { IdempotencyService } from './idempotency/idempotency.service.js';
+import { GeocodingController } from './geocoding/geocoding.controller.js';
+import { GeocodingService } from './geocoding/geocoding.service.js';
+import { HealthController } from './health/health.controller.js';
+import { KeyExpiryService } from './idempotency/key-expiry.service.js';
+import { DirectoryMediaStorage } from './media/directory-media-storage.js';
+import { MediaSigner } from './media/media-signer.service.js';
+import { MediaStorage } from './media/media-storage.js';
+import { MediaController } from './media/media.controller.js';
+import { MediaService } from './media/media.service.js';
 import { RateLimitsService } from './rate-limits/rate-limits.service.js';
 import { MailSender, PushSender, SmsSender } from './senders/senders.js';
 import { TaskRunner } from './tasks/task-runner.service.js';
@@ -15,7 +24,15 @@ export interface AppDependencies {
   mailSender: MailSender;
 }
 
-@Module({})
+@Module({
+  imports: [MulterModule.register()],
+  controllers: [GeocodingController, HealthController, MediaController],
+  providers: [
+    GeocodingService,
+    KeyExpiryService,
+    { provide: MediaStorage, useClass: DirectoryMediaStorage },
+  ],
+})
 export class CommonModule {
   /** `dependencies` is absent in preview mode, which instantiates no provider. */
   static forRoot(dependencies?: AppDependencies): DynamicModule {
@@ -31,7 +48,8 @@ export class CommonModule {
         inject: [Config],
       },
       TaskRunner,
-      IdempotencyService,
+      MediaService,
+      MediaSigner,
       RateLimitsService,
     ];
     return { module: CommonModule, global: true, providers, exports: providers };

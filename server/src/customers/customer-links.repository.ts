@@ -1,5 +1,5 @@
+import type { User } from '../accounts/users/users.schemas.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { User } from '../users/users.schemas.js';
 import { createSearchText, updateCustomer } from './customers.repository.js';
 import type { CustomerFields } from './customers.schemas.js';
 

@@ -2,8 +2,9 @@ import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
-import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
+import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import {
   type Vehicle,
   type VehicleInput,
@@ -11,8 +12,7 @@ import {
   vehicleSchema,
   type VehicleUpdate,
   vehicleUpdateSchema,
-} from '../vehicles/vehicles.schemas.js';
-import { CustomerVehiclesService } from './customer-vehicles.service.js';
+} from './vehicles/vehicles.schemas.js';
 
 @Controller('customers/:id/vehicles')
 export class CustomerVehiclesController {
@@ -30,14 +30,14 @@ export class CustomerVehiclesController {
 
   @Post()
   @Audience('staff')
+  @Idempotent()
   @ReturnsCreated(vehicleSchema)
   createCustomerVehicle(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
     @Body({ schema: vehicleInputSchema }) input: VehicleInput,
-    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Vehicle> {
-    return this.customerVehiclesService.createVehicle(staff, customerId, input, idempotencyKey);
+    return this.customerVehiclesService.createVehicle(staff, customerId, input);
   }
 
   @Patch(':vehicleId')

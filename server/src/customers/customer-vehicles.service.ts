@@ -3,26 +3,23 @@ import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
-import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createSinglePage, type Page } from '../common/pagination.js';
-import { LinkingService } from '../linking/linking.service.js';
-import { publishChange } from '../live/live.repository.js';
-import { findCustomerVehicle, listCustomerVehicles } from '../vehicles/vehicles.repository.js';
+import { findCustomer, lockCustomer } from './customers.repository.js';
+import { LinkingService } from './linking/linking.service.js';
+import { findCustomerVehicle, listCustomerVehicles } from './vehicles/vehicles.repository.js';
 import type {
   NewVehicle,
   Vehicle,
   VehicleInput,
   VehicleUpdate,
-} from '../vehicles/vehicles.schemas.js';
-import { VehiclesService } from '../vehicles/vehicles.service.js';
-import { findCustomer, lockCustomer } from './customers.repository.js';
+} from './vehicles/vehicles.schemas.js';
+import { VehiclesService } from './vehicles/vehicles.service.js';
 
 @Injectable()
 export class CustomerVehiclesService {
   constructor(
     private readonly database: Database,
-    private readonly idempotencyService: IdempotencyService,
     private readonly linkingService: LinkingService,
     private readonly vehiclesService: VehiclesService,
   ) {}
@@ -32,13 +29,9 @@ export class CustomerVehiclesService {
     return createSinglePage(await listCustomerVehicles(this.database, customerId));
   }
 
-  createVehicle(
-    { garageId }: Staff,
-    customerId: string,
-    input: VehicleInput,
-    idempotencyKey: IdempotencyKey,
-  ): Promise<Vehicle> {
-    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+  createVehicle(staff: Staff, customerId: string, input: VehicleInput): Promise<Vehicle> {
+    const { garageId } = staff;
+    return this.database.runTransaction(staff, async (client) => {
       requireFound(await lockCustomer(client, garageId, customerId), 'Customer');
       return this.addVehicle(client, garageId, customerId, input);
     });
@@ -59,12 +52,13 @@ export class CustomerVehiclesService {
   }
 
   updateVehicle(
-    { garageId }: Staff,
+    staff: Staff,
     customerId: string,
     vehicleId: string,
     update: VehicleUpdate,
   ): Promise<Vehicle> {
-    return this.database.runTransaction(async (client) => {
+    const { garageId } = staff;
+    return this.database.runTransaction(staff, async (client) => {
       requireFound(await lockCustomer(client, garageId, customerId), 'Customer');
       const { plate } = requireFound(
         await findCustomerVehicle(client, customerId, vehicleId),

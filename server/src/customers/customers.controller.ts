@@ -1,8 +1,8 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
-import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
 import {
   type Customer,
@@ -13,8 +13,6 @@ import {
   customerSchema,
   type CustomerSummary,
   customerSummarySchema,
-  type CustomerUpdate,
-  customerUpdateSchema,
 } from './customers.schemas.js';
 import { CustomersService } from './customers.service.js';
 
@@ -34,13 +32,13 @@ export class CustomersController {
 
   @Post()
   @Audience('staff')
+  @Idempotent()
   @ReturnsCreated(customerSchema)
   createCustomer(
     @CurrentStaff() staff: Staff,
     @Body({ schema: customerInputSchema }) input: CustomerInput,
-    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
   ): Promise<Customer> {
-    return this.customersService.createCustomer(staff, input, idempotencyKey);
+    return this.customersService.createCustomer(staff, input);
   }
 
   @Get(':id')
@@ -48,16 +46,5 @@ export class CustomersController {
   @Returns(customerSchema)
   getCustomer(@CurrentStaff() staff: Staff, @IdParam() customerId: string): Promise<Customer> {
     return this.customersService.getCustomer(staff, customerId);
-  }
-
-  @Patch(':id')
-  @Audience('staff')
-  @Returns(customerSchema)
-  updateCustomer(
-    @CurrentStaff() staff: Staff,
-    @IdParam() customerId: string,
-    @Body({ schema: customerUpdateSchema }) update: CustomerUpdate,
-  ): Promise<Customer> {
-    return this.customersService.updateCustomer(staff, customerId, update);
   }
 }

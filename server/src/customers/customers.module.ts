@@ -1,16 +1,42 @@
 import { Module } from '@nestjs/common';
-import { LinkingModule } from '../linking/linking.module.js';
-import { VehiclesModule } from '../vehicles/vehicles.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { CustomerVehiclesController } from './customer-vehicles.controller.js';
 import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import { CustomersController } from './customers.controller.js';
 import { CustomersService } from './customers.service.js';
+import { LinkingService } from './linking/linking.service.js';
+import { DueCheckService } from './reminders/due-check.service.js';
+import { RemindersController } from './reminders/reminders.controller.js';
+import { RemindersService } from './reminders/reminders.service.js';
 import { VehicleSelectionService } from './vehicle-selection.service.js';
+import { OwnVehiclesController } from './vehicles/own-vehicles.controller.js';
+import { OwnVehiclesService } from './vehicles/own-vehicles.service.js';
+import { VehiclesService } from './vehicles/vehicles.service.js';
 
 @Module({
-  imports: [LinkingModule, VehiclesModule],
-  controllers: [CustomersController, CustomerVehiclesController],
-  providers: [CustomersService, CustomerVehiclesService, VehicleSelectionService],
-  exports: [VehicleSelectionService],
+  imports: [NotificationsModule],
+  controllers: [
+    CustomerVehiclesController,
+    CustomersController,
+    OwnVehiclesController,
+    RemindersController,
+  ],
+  providers: [
+    CustomerVehiclesService,
+    CustomersService,
+    DueCheckService,
+    LinkingService,
+    OwnVehiclesService,
+    RemindersService,
+    VehicleSelectionService,
+    VehiclesService,
+  ],
+  exports: [
+    CustomersService,
+    DueCheckService,
+    LinkingService,
+    VehicleSelectionService,
+    VehiclesService,
+  ],
 })
 export class CustomersModule {}

@@ -9,7 +9,7 @@ import {
   phoneInputSchema,
 } from '../common/schemas.js';
 import { searchSchema } from '../common/search-text.js';
-import { vehicleInputSchema, vehicleSchema } from '../vehicles/vehicles.schemas.js';
+import { vehicleInputSchema, vehicleSchema } from './vehicles/vehicles.schemas.js';
 
 export const customerInputSchema = z
   .object({

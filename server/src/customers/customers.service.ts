@@ -3,37 +3,25 @@ import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import type { IdempotencyKey } from '../common/idempotency/idempotency-key.js';
-import { IdempotencyService } from '../common/idempotency/idempotency.service.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
-import { LinkingService } from '../linking/linking.service.js';
-import { PhoneCorrectionService } from '../linking/phone-correction.service.js';
-import { publishChange } from '../live/live.repository.js';
-import { listLocationsById } from '../locations/locations.repository.js';
-import { listCustomerVehicles } from '../vehicles/vehicles.repository.js';
-import {
-  findCustomer,
-  insertCustomer,
-  listCustomers,
-  lockCustomer,
-  updateCustomer,
-} from './customers.repository.js';
+import { listLocationsById } from '../garages/locations/locations.repository.js';
+import { findCustomer, insertCustomer, listCustomers } from './customers.repository.js';
 import type {
   Customer,
   CustomerInput,
   CustomerQuery,
   CustomerSummary,
-  CustomerUpdate,
 } from './customers.schemas.js';
+import { LinkingService } from './linking/linking.service.js';
+import { listCustomerVehicles } from './vehicles/vehicles.repository.js';
 
 @Injectable()
 export class CustomersService {
   constructor(
     private readonly database: Database,
-    private readonly idempotencyService: IdempotencyService,
     private readonly linkingService: LinkingService,
-    private readonly phoneCorrectionService: PhoneCorrectionService,
   ) {}
 
   async listCustomers(staff: Staff, query: CustomerQuery): Promise<Page<CustomerSummary>> {
@@ -45,12 +33,8 @@ export class CustomersService {
     return this.loadCustomer(this.database, staff, customerId);
   }
 
-  createCustomer(
-    staff: Staff,
-    input: CustomerInput,
-    idempotencyKey: IdempotencyKey,
-  ): Promise<Customer> {
-    return this.idempotencyService.runTransaction(idempotencyKey, async (client) => {
+  createCustomer(staff: Staff, input: CustomerInput): Promise<Customer> {
+    return this.database.runTransaction(staff, async (client) => {
       const customerId = await this.addCustomer(client, staff.garageId, staff.locationIds, input);
       return this.loadCustomer(client, staff, customerId);
     });
@@ -70,32 +54,7 @@ export class CustomersService {
     return customerId;
   }
 
-  updateCustomer(staff: Staff, customerId: string, update: CustomerUpdate): Promise<Customer> {
-    return this.database.runTransaction(async (client) => {
-      const customer = requireFound(
-        await lockCustomer(client, staff.garageId, customerId),
-        'Customer',
-      );
-      const phone = await this.parseLocalPhone(
-        client,
-        staff.locationIds,
-        update.phone ?? customer.phone,
-      );
-      const updatedCustomer = { ...customer, ...update, phone };
-      await updateCustomer(client, updatedCustomer);
-      if (phone !== customer.phone) {
-        await this.phoneCorrectionService.transferAccess(client, updatedCustomer);
-      }
-      await publishChange(client, 'customer', customerId, [staff.garageId]);
-      return this.loadCustomer(client, staff, customerId);
-    });
-  }
-
-  private async loadCustomer(
-    client: DatabaseClient,
-    staff: Staff,
-    customerId: string,
-  ): Promise<Customer> {
+  async loadCustomer(client: DatabaseClient, staff: Staff, customerId: string): Promise<Customer> {
     const customer = requireFound(
       await findCustomer(client, staff.garageId, customerId),
       'Customer',
@@ -103,7 +62,7 @@ export class CustomersService {
     return { ...customer, vehicles: await listCustomerVehicles(client, customerId) };
   }
 
-  private async parseLocalPhone(
+  async parseLocalPhone(
     client: DatabaseClient,
     locationIds: string[],
     text: string,

@@ -1,16 +1,16 @@
 import { Injectable } from '@nestjs/common';
+import { getUser } from '../accounts/users/users.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
-import { publishChange } from '../live/live.repository.js';
-import { getUser } from '../users/users.repository.js';
-import { copyVehicleToCustomer } from '../vehicles/vehicle-copies.repository.js';
-import { findCustomerVehicle, findOwnVehicle } from '../vehicles/vehicles.repository.js';
-import type { Vehicle } from '../vehicles/vehicles.schemas.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import { insertBookingCustomer, lockLinkedCustomer } from './customer-links.repository.js';
 import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import { lockCustomer } from './customers.repository.js';
 import type { VehicleSelection } from './customers.schemas.js';
 import { CustomersService } from './customers.service.js';
+import { copyVehicleToCustomer } from './vehicles/vehicle-copies.repository.js';
+import { findCustomerVehicle, findOwnVehicle } from './vehicles/vehicles.repository.js';
+import type { Vehicle } from './vehicles/vehicles.schemas.js';
 
 /** Finds or creates the garage's customer and vehicle that a new job or booking is for. */
 @Injectable()

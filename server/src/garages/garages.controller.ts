@@ -1,12 +1,9 @@
-import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
-import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorators.js';
+import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
-import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
-import { IdempotencyHeader, type IdempotencyKey } from '../common/idempotency/idempotency-key.js';
+import { IdParam, Returns } from '../common/decorators.js';
 import {
   type Garage,
-  type GarageInput,
-  garageInputSchema,
   garageSchema,
   type GarageUpdate,
   garageUpdateSchema,
@@ -16,17 +13,6 @@ import { GaragesService } from './garages.service.js';
 @Controller('garages')
 export class GaragesController {
   constructor(private readonly garagesService: GaragesService) {}
-
-  @Post()
-  @Audience('user')
-  @ReturnsCreated(garageSchema)
-  createGarage(
-    @CurrentUserId() userId: string,
-    @Body({ schema: garageInputSchema }) input: GarageInput,
-    @IdempotencyHeader() idempotencyKey: IdempotencyKey,
-  ): Promise<Garage> {
-    return this.garagesService.createGarage(userId, input, idempotencyKey);
-  }
 
   @Get(':id')
   @Audience('staff')

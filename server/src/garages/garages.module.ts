@@ -1,12 +1,15 @@
 import { Module } from '@nestjs/common';
-import { LocationsModule } from '../locations/locations.module.js';
-import { MediaModule } from '../media/media.module.js';
 import { GaragesController } from './garages.controller.js';
 import { GaragesService } from './garages.service.js';
+import { InviteMailer } from './invites/invite-mailer.service.js';
+import { StaffInvitesController } from './invites/staff-invites.controller.js';
+import { StaffInvitesService } from './invites/staff-invites.service.js';
+import { LocationsController } from './locations/locations.controller.js';
+import { LocationsService } from './locations/locations.service.js';
 
 @Module({
-  imports: [LocationsModule, MediaModule],
-  controllers: [GaragesController],
-  providers: [GaragesService],
+  controllers: [GaragesController, LocationsController, StaffInvitesController],
+  providers: [GaragesService, InviteMailer, LocationsService, StaffInvitesService],
+  exports: [LocationsService],
 })
 export class GaragesModule {}

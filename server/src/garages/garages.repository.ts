@@ -1,7 +1,8 @@
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError } from '../common/errors/api-error.js';
-import type { Garage, GarageInput } from './garages.schemas.js';
+import type { GarageInput } from '../workflows/garage-setup/garage-setup.schemas.js';
+import type { Garage } from './garages.schemas.js';
 
 export type GarageRow = Omit<Garage, 'locations' | 'logo'> & { logoMediaId: string | null };
 

@@ -1,12 +1,11 @@
 import { z } from 'zod';
+import { mediaSchema } from '../common/media/media.schemas.js';
 import { allowBlank, createTextSchema, idSchema, nameSchema } from '../common/schemas.js';
-import { locationInputSchema, locationSchema } from '../locations/locations.schemas.js';
-import { mediaSchema } from '../media/media.schemas.js';
-import { serviceInputSchema } from '../services/services.schemas.js';
+import { locationSchema } from './locations/locations.schemas.js';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
 
-const garageFieldsSchema = z.object({
+export const garageFieldsSchema = z.object({
   name: nameSchema,
   currency: z
     .string()
@@ -14,14 +13,6 @@ const garageFieldsSchema = z.object({
     .refine((code) => CURRENCY_CODES.includes(code), 'Expected an ISO 4217 code'),
   taxRatePct: z.number().min(0).max(100).multipleOf(0.001),
 });
-
-export const garageInputSchema = garageFieldsSchema
-  .extend({
-    location: locationInputSchema,
-    services: z.array(serviceInputSchema).max(50).optional(),
-  })
-  .meta({ id: 'GarageInput' });
-export type GarageInput = z.output<typeof garageInputSchema>;
 
 export const garageUpdateSchema = garageFieldsSchema
   .extend({

@@ -1,4 +1,4 @@
-import type { OdometerUnit } from '../vehicles/vehicles.schemas.js';
+import type { OdometerUnit } from '../customers/vehicles/vehicles.schemas.js';
 import {
   findOdometerUnit,
   type Interpretation,

@@ -1,5 +1,5 @@
 import { isValid, lightFormat, parse } from 'date-fns';
-import type { OdometerUnit } from '../vehicles/vehicles.schemas.js';
+import type { OdometerUnit } from '../customers/vehicles/vehicles.schemas.js';
 import type { ImportQuestion } from './imports.schemas.js';
 
 /** The result of reading a text in one format. `answer` names the format. */

@@ -1,10 +1,12 @@
 import { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
+import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { requireLocationInScope, type Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import {
   countExistingCustomers,
   insertMissingCustomers,
@@ -13,14 +15,13 @@ import {
   refreshPlannerStatistics,
   updateContactDetails,
 } from '../customers/customer-imports.repository.js';
-import { LinkingService } from '../linking/linking.service.js';
-import { publishChange } from '../live/live.repository.js';
-import { listLocationsById } from '../locations/locations.repository.js';
+import { LinkingService } from '../customers/linking/linking.service.js';
 import {
   countExistingVehicles,
   type ImportedVehicle,
   insertMissingVehicles,
-} from '../vehicles/vehicle-imports.repository.js';
+} from '../customers/vehicles/vehicle-imports.repository.js';
+import { listLocationsById } from '../garages/locations/locations.repository.js';
 import { type CustomerFile, type CustomerRecord, openCustomerFile } from './customer-parser.js';
 import type { GarageImportQuery, ImportResult } from './imports.schemas.js';
 
@@ -105,7 +106,7 @@ export class CustomerImportsService {
   }
 
   private storeFile(garageId: string, file: CustomerFile): Promise<CreatedCounts> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       await lockCustomerImport(client, garageId);
       const counts = await insertMissingRecords(
         client,

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { idSchema } from '../common/schemas.js';
-import { serviceRecordInputSchema } from '../service-records/service-records.schemas.js';
+import { serviceRecordInputSchema } from '../service-history/service-records.schemas.js';
 
 export const MAX_PROBLEM_COUNT = 1000;
 

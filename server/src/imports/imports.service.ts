@@ -1,21 +1,24 @@
 import { Injectable } from '@nestjs/common';
+import {
+  countExistingParts,
+  insertMissingParts,
+} from '../catalog/inventory/part-imports.repository.js';
 import { requireLocationInScope, type Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import { countExistingParts, insertMissingParts } from '../inventory/part-imports.repository.js';
-import { publishChange } from '../live/live.repository.js';
-import { listLocationsById } from '../locations/locations.repository.js';
-import { lockVehicleHistory } from '../reminders/due-check.repository.js';
-import { DueCheckService } from '../reminders/due-check.service.js';
-import { findNewestCurrency } from '../service-records/history.repository.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
+import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
+import { DueCheckService } from '../customers/reminders/due-check.service.js';
+import { insertRecordReadings } from '../customers/vehicles/vehicle-imports.repository.js';
+import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
+import { listLocationsById } from '../garages/locations/locations.repository.js';
+import { findNewestCurrency } from '../service-history/history.repository.js';
 import {
   countMissingLogEntries,
   insertMissingLogEntries,
-} from '../service-records/log-entry-imports.repository.js';
-import { DEFAULT_CURRENCY } from '../service-records/log-entry-rules.js';
-import { insertRecordReadings } from '../vehicles/vehicle-imports.repository.js';
-import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
+} from '../service-history/log-entry-imports.repository.js';
+import { DEFAULT_CURRENCY } from '../service-history/log-entry-rules.js';
 import type { GarageImportQuery, ImportResult, LogImportQuery } from './imports.schemas.js';
 import { parseLogEntries } from './log-entry-parser.js';
 import { parseParts } from './part-parser.js';
@@ -39,7 +42,7 @@ export class ImportsService {
     const { report, parts } = await parseParts(content, query, locations);
     const createdCount = query.dryRun
       ? parts.length - (await countExistingParts(this.database, parts))
-      : await this.database.runTransaction(async (client) => {
+      : await this.database.runTransaction(staff, async (client) => {
           await publishChange(client, 'part', query.locationId, [
             ...new Set(parts.map((part) => part.locationId)),
           ]);
@@ -63,7 +66,7 @@ export class ImportsService {
     );
     const createdCount = query.dryRun
       ? await countMissingLogEntries(this.database, vehicleId, entries)
-      : await this.database.runTransaction(async (client) => {
+      : await this.database.runTransaction({ userId }, async (client) => {
           requireFound(await lockVehicleHistory(client, vehicleId), 'Vehicle');
           const currency =
             (await findNewestCurrency(client, vehicleId)) ?? query.currency ?? DEFAULT_CURRENCY;

@@ -1,8 +1,8 @@
 import { calendarDateSchema, getCalendarDate } from '../common/calendar.js';
-import type { ImportedLogEntry } from '../service-records/log-entry-imports.repository.js';
-import { calculateReadingTime } from '../service-records/log-entry-rules.js';
-import { serviceRecordInputSchema } from '../service-records/service-records.schemas.js';
-import { type OdometerUnit, odometerUnitSchema } from '../vehicles/vehicles.schemas.js';
+import { type OdometerUnit, odometerUnitSchema } from '../customers/vehicles/vehicles.schemas.js';
+import type { ImportedLogEntry } from '../service-history/log-entry-imports.repository.js';
+import { calculateReadingTime } from '../service-history/log-entry-rules.js';
+import { serviceRecordInputSchema } from '../service-history/service-records.schemas.js';
 import { readTable } from './import-table.js';
 import type { LogImportQuery } from './imports.schemas.js';
 import { type FileReport, RecordParser } from './record-parser.js';

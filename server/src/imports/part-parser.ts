@@ -1,8 +1,8 @@
 import { z } from 'zod';
-import { createDecimalSchema, MAX_QUANTITY } from '../common/money.js';
+import { type PartInput, partInputSchema } from '../catalog/inventory/parts.schemas.js';
 import { normalizeSearchText } from '../common/search-text.js';
-import { type PartInput, partInputSchema } from '../inventory/parts.schemas.js';
-import type { Location } from '../locations/locations.schemas.js';
+import type { Location } from '../garages/locations/locations.schemas.js';
+import { createDecimalSchema, MAX_QUANTITY } from '../pricing/money.js';
 import { type ImportTable, readTable } from './import-table.js';
 import type { GarageImportQuery } from './imports.schemas.js';
 import { type FileReport, RecordParser } from './record-parser.js';

@@ -1,4 +1,4 @@
-import { unzipSync, type Unzipped, zipSync } from 'fflate';
+import { type Unzipped, unzipSync, zipSync } from 'fflate';
 import { enforceLimit, MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT } from './import-limits.js';
 
 const MAX_UNZIPPED_BYTES = 100 * 1024 * 1024;

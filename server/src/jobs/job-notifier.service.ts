@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
-import { TrackingService } from '../tracking/tracking.service.js';
-import { formatVehicleName } from '../vehicles/vehicle-rules.js';
 import type { JobRow } from './jobs.repository.js';
+import { TrackingService } from './tracking/tracking.service.js';
 
 interface JobMessage {
   kind: string;

@@ -1,15 +1,65 @@
 import { Module } from '@nestjs/common';
+import { CatalogModule } from '../catalog/catalog.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
-import { TrackingModule } from '../tracking/tracking.module.js';
+import { EstimatePreviewsController } from './estimates/estimate-previews.controller.js';
+import { EstimatePreviewsService } from './estimates/estimate-previews.service.js';
+import { EstimateResponsesService } from './estimates/estimate-responses.service.js';
+import { EstimatesController } from './estimates/estimates.controller.js';
+import { EstimatesService } from './estimates/estimates.service.js';
 import { JobNotifier } from './job-notifier.service.js';
 import { JobsController } from './jobs.controller.js';
 import { JobsService } from './jobs.service.js';
+import { ShareLinksController } from './share-links/share-links.controller.js';
+import { ShareLinksService } from './share-links/share-links.service.js';
 import { StageRecorder } from './stage-recorder.service.js';
+import { TrackingService } from './tracking/tracking.service.js';
+import { LineGroupsController } from './work/line-groups.controller.js';
+import { LineGroupsService } from './work/line-groups.service.js';
+import { LineItemsController } from './work/line-items.controller.js';
+import { LineItemsService } from './work/line-items.service.js';
+import { PartUsageService } from './work/part-usage.service.js';
+import { ServicePackagesService } from './work/service-packages.service.js';
+import { WorkSuggestionsController } from './work/work-suggestions.controller.js';
+import { WorkSuggestionsService } from './work/work-suggestions.service.js';
+import { WorkWriter } from './work/work-writer.service.js';
 
 @Module({
-  imports: [NotificationsModule, TrackingModule],
-  controllers: [JobsController],
-  providers: [JobsService, JobNotifier, StageRecorder],
-  exports: [JobsService, JobNotifier, StageRecorder],
+  imports: [CatalogModule, NotificationsModule],
+  controllers: [
+    EstimatePreviewsController,
+    EstimatesController,
+    JobsController,
+    LineGroupsController,
+    LineItemsController,
+    ShareLinksController,
+    WorkSuggestionsController,
+  ],
+  providers: [
+    EstimatePreviewsService,
+    EstimateResponsesService,
+    EstimatesService,
+    JobNotifier,
+    JobsService,
+    LineGroupsService,
+    LineItemsService,
+    PartUsageService,
+    ServicePackagesService,
+    ShareLinksService,
+    StageRecorder,
+    TrackingService,
+    WorkSuggestionsService,
+    WorkWriter,
+  ],
+  exports: [
+    JobNotifier,
+    JobsService,
+    LineItemsService,
+    PartUsageService,
+    ServicePackagesService,
+    ShareLinksService,
+    StageRecorder,
+    TrackingService,
+    WorkWriter,
+  ],
 })
 export class JobsModule {}

@@ -1,11 +1,11 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { Totals } from '../common/money.js';
-import type { CountableLine } from '../estimates/approval-rules.js';
-import { COUNTABLE_LINES_JSON } from '../estimates/line-items.repository.js';
-import { publishChange } from '../live/live.repository.js';
-import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
+import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
+import type { Totals } from '../pricing/money.js';
 import type { JobSummary } from './jobs.schemas.js';
 import type { Stage } from './stage-rules.js';
+import type { CountableLine } from './work/approval-rules.js';
+import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
 
 export interface JobRow extends Omit<JobSummary, 'total'> {
   taxRatePct: number;

@@ -1,13 +1,16 @@
 import { z } from 'zod';
-import { totalsSchema } from '../common/money.js';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema, noteSchema } from '../common/schemas.js';
 import { searchSchema } from '../common/search-text.js';
-import { estimateSchema, estimateStatusSchema } from '../estimates/estimates.schemas.js';
-import { lineGroupSchema, unapprovedWorkSchema } from '../estimates/line-groups.schemas.js';
-import { lineItemSchema } from '../estimates/line-items.schemas.js';
-import { odometerUnitSchema, vehicleSummarySchema } from '../vehicles/vehicles.schemas.js';
+import {
+  odometerUnitSchema,
+  vehicleSummarySchema,
+} from '../customers/vehicles/vehicles.schemas.js';
+import { totalsSchema } from '../pricing/money.js';
+import { estimateSchema, estimateStatusSchema } from './estimates/estimates.schemas.js';
 import { STAGES } from './stage-rules.js';
+import { lineGroupSchema, unapprovedWorkSchema } from './work/line-groups.schemas.js';
+import { lineItemSchema } from './work/line-items.schemas.js';
 
 export const stageSchema = z.enum(STAGES).meta({ id: 'Stage' });
 

@@ -3,17 +3,13 @@ import { selectLocationIds, type Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
-import { calculateTotals, type Totals } from '../common/money.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { listActiveLines } from '../estimates/approval-rules.js';
-import { listEstimates } from '../estimates/estimates.repository.js';
-import type { JobWork } from '../estimates/group-rules.js';
-import { getJobWork } from '../estimates/job-work.repository.js';
-import { listLineGroups } from '../estimates/line-groups.repository.js';
-import { listLineItems } from '../estimates/line-items.repository.js';
-import { summarizeWork } from '../estimates/work-summary-rules.js';
-import { listStaffAtLocations, lockStaffMemberForShare } from '../staff/staff.repository.js';
-import { TrackingService } from '../tracking/tracking.service.js';
+import {
+  listStaffAtLocations,
+  lockStaffMemberForShare,
+} from '../garages/staff/staff.repository.js';
+import { calculateTotals, type Totals } from '../pricing/money.js';
+import { listEstimates } from './estimates/estimates.repository.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
 import { findJob, type JobRow, lockJob, publishJobChange, updateJob } from './jobs.repository.js';
@@ -26,6 +22,13 @@ import type {
   JobUpdate,
 } from './jobs.schemas.js';
 import { listStageSequence } from './stage-rules.js';
+import { TrackingService } from './tracking/tracking.service.js';
+import { listActiveLines } from './work/approval-rules.js';
+import type { JobWork } from './work/group-rules.js';
+import { getJobWork } from './work/job-work.repository.js';
+import { listLineGroups } from './work/line-groups.repository.js';
+import { listLineItems } from './work/line-items.repository.js';
+import { summarizeWork } from './work/work-summary-rules.js';
 
 function calculateJobTotals(job: JobRow): Totals {
   return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), job.taxRatePct);
@@ -91,7 +94,7 @@ export class JobsService {
   }
 
   updateJob(staff: Staff, jobId: string, update: JobUpdate): Promise<Job> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction(staff, async (client) => {
       const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
       await this.applyUpdate(client, staff, job, update);
       return this.loadJob(client, staff, jobId);

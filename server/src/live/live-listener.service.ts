@@ -1,7 +1,7 @@
 import { Injectable, Logger, type OnModuleDestroy, type OnModuleInit } from '@nestjs/common';
 import pg from 'pg';
 import { Config } from '../common/config.js';
-import { LIVE_CHANNEL, liveMessageSchema } from './live.schemas.js';
+import { LIVE_CHANNEL, liveMessageSchema } from '../common/live-events/live-events.schemas.js';
 import { SubscriptionRegistry } from './subscription-registry.js';
 
 const RECONNECT_DELAY_MS = 1000;

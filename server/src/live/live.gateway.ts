@@ -1,12 +1,12 @@
 import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
-import { AuthService } from '../auth/auth.service.js';
+import { AuthService } from '../accounts/auth/auth.service.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { isConnectionError } from '../common/errors/error.filter.js';
-import { getThreadTopic } from '../messages/messages.repository.js';
-import { ShareLinksService } from '../share-links/share-links.service.js';
-import { TrackingService } from '../tracking/tracking.service.js';
-import { type Credentials, credentialsSchema } from './live.schemas.js';
+import { type Credentials, credentialsSchema } from '../common/live-events/live-events.schemas.js';
+import { getThreadTopic } from '../job-content/messages/messages.repository.js';
+import { ShareLinksService } from '../jobs/share-links/share-links.service.js';
+import { TrackingService } from '../jobs/tracking/tracking.service.js';
 import { SubscriptionRegistry } from './subscription-registry.js';
 
 const CREDENTIALS_TIMEOUT_MS = 10_000;

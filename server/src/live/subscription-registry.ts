@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { WebSocket } from 'ws';
-import type { LiveMessage } from './live.schemas.js';
+import type { LiveMessage } from '../common/live-events/live-events.schemas.js';
 
 /** The sockets of this process, by topic. */
 @Injectable()

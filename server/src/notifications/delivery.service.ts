@@ -1,15 +1,16 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subMinutes } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
+import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { Clock } from '../common/clock.js';
 import { Config } from '../common/config.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import { RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
 import { PushSender, SmsSender } from '../common/senders/senders.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { enqueueTasks, MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/tasks.repository.js';
-import { publishChange } from '../live/live.repository.js';
 import {
   claimStalledDeliveries,
   deleteDeliveryIfObsolete,
@@ -64,7 +65,7 @@ export class DeliveryService implements OnModuleInit {
   /** The queue keeps the task of a killed process locked for four hours, so it needs a new one. */
   private enqueueStalledDeliveries(): Promise<void> {
     const now = this.clock.getCurrentTime();
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       const deliveries = await claimStalledDeliveries(
         client,
         subMinutes(now, STALL_TIMEOUT_MINUTES),

@@ -1,6 +1,6 @@
 import type { Session } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { publishChange } from '../live/live.repository.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import type { Notification, NotificationQuery, UnreadCount } from './notifications.schemas.js';
 
 const FROM_INBOX = `FROM notifications

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { Session } from '../common/access/session.js';
 import { Database } from '../common/database/database.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { publishChange } from '../live/live.repository.js';
 import {
   countUnreadNotifications,
   listNotifications,
@@ -24,7 +24,7 @@ export class InboxService {
   }
 
   markNotificationsRead(userId: string, refId: string | undefined): Promise<void> {
-    return this.database.runTransaction(async (client) => {
+    return this.database.runTransaction({ userId }, async (client) => {
       if ((await markNotificationsRead(client, userId, refId)) > 0) {
         await publishChange(client, 'notification', refId ?? userId, [userId]);
       }

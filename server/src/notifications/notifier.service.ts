@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { publishChange } from '../live/live.repository.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
 import { DeliveryService } from './delivery.service.js';
 import {
   findSmsRecipient,

@@ -1,4 +1,5 @@
 import { vi } from 'vitest';
+import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 
 function waitForBlockedQueries(database, expectedCount) {
   return vi.waitUntil(
@@ -16,7 +17,7 @@ function waitForBlockedQueries(database, expectedCount) {
 /** Runs `action` while `request` is blocked on writing to `tableName`, and returns the response. */
 export async function interruptRequest({ database }, request, action, tableName = 'stage_events') {
   let responsePromise;
-  await database.runTransaction(async (client) => {
+  await database.runTransaction(SYSTEM_ACTOR, async (client) => {
     await client.executeStatement(`LOCK ${tableName} IN EXCLUSIVE MODE`);
     responsePromise = Promise.resolve(request);
     await waitForBlockedQueries(database, 1);

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { connectDatabase } from '../../src/common/database/database.js';
 import { migrateSchema } from '../../src/common/database/migrate-schema.js';
-import { insertLocalities } from '../../src/geocoding/localities.repository.js';
+import { insertLocalities } from '../../src/common/geocoding/localities.repository.js';
 
 const TORONTO = {
   town: 'Toronto',

@@ -5,7 +5,7 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { ApiBearerAuth } from '@nestjs/swagger';
-import type { Session, SessionRequest } from './session.js';
+import type { SessionRequest } from './session.js';
 
 export const AUDIENCE_KEY = 'audience';
 
@@ -17,13 +17,20 @@ export function Audience(audience: AudienceName): MethodDecorator {
   return audience === 'public' ? metadata : applyDecorators(metadata, ApiBearerAuth());
 }
 
-function getSession(context: ExecutionContext): Session | undefined {
-  return context.switchToHttp().getRequest<SessionRequest>().session;
+function getRequest(context: ExecutionContext): SessionRequest {
+  return context.switchToHttp().getRequest<SessionRequest>();
 }
 
-export const CurrentSession = createParamDecorator((_data, context) => getSession(context));
+export const CurrentActor = createParamDecorator((_data, context) => getRequest(context).actor);
 
-export const CurrentUserId = createParamDecorator((_data, context) => getSession(context)?.userId);
+export const CurrentSession = createParamDecorator((_data, context) => getRequest(context).session);
+
+export const CurrentUserId = createParamDecorator(
+  (_data, context) => getRequest(context).session?.userId,
+);
 
 /** For the `staff` and `admin` audiences. */
-export const CurrentStaff = createParamDecorator((_data, context) => getSession(context)?.staff);
+export const CurrentStaff = createParamDecorator((_data, context) => {
+  const { actor, session } = getRequest(context);
+  return { ...actor, ...session?.staff };
+});

@@ -1,26 +1,26 @@
 import type { Request } from 'express';
 import { requireFound } from '../errors/api-error.js';
+import type { Actor, UserActor } from './actor.js';
 
 export const STAFF_ROLES = ['admin', 'advisor', 'mechanic'] as const;
 
 /** The caller's membership of a garage. Queries filter by `garageId` or `locationIds`. */
-export interface Staff {
+export interface Staff extends UserActor {
   id: string;
-  userId: string;
   name: string;
   garageId: string;
   role: (typeof STAFF_ROLES)[number];
   locationIds: string[];
 }
 
-export interface Session {
+export interface Session extends UserActor {
   id: string;
-  userId: string;
   staff: Staff | null;
 }
 
 export interface SessionRequest extends Request {
   session?: Session;
+  actor?: Actor;
 }
 
 /** Answers 404 for a location outside the caller's scope. */

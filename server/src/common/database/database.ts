@@ -1,5 +1,7 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
+import type { Actor } from '../access/actor.js';
+import { runOnce } from '../idempotency/run-once.js';
 import { DatabaseClient } from './database-client.js';
 
 const POOL_SIZE = 16;
@@ -22,18 +24,32 @@ function logConnectionError(error: Error): void {
   logger.warn(`Database connection lost: ${error.message}`);
 }
 
+class Transaction extends DatabaseClient {
+  constructor(
+    connection: pg.PoolClient,
+    readonly actor: Actor,
+  ) {
+    super(connection);
+  }
+}
+
 export class Database extends DatabaseClient implements OnApplicationShutdown {
   constructor(readonly pool: pg.Pool) {
     super(pool);
   }
 
+  /** Starts every use case's transaction. An actor's repeated request gets the stored result. */
   async runTransaction<Result>(
-    operation: (client: DatabaseClient) => Promise<Result>,
+    actor: Actor,
+    operation: (client: Transaction) => Promise<Result>,
   ): Promise<Result> {
     const connection = await this.pool.connect();
     try {
       await connection.query('BEGIN');
-      const result = await operation(new DatabaseClient(connection));
+      const client = new Transaction(connection, actor);
+      const result = actor.idempotentRequest
+        ? await runOnce(client, actor.idempotentRequest, () => operation(client))
+        : await operation(client);
       await connection.query('COMMIT');
       return result;
     } catch (error) {

@@ -1,22 +1,16 @@
+import type { IdempotentRequest } from '../access/actor.js';
 import type { DatabaseClient } from '../database/database-client.js';
-
-export interface IdempotentRequest {
-  callerId: string;
-  key: string;
-  requestHash: string;
-}
 
 /** Returns false when the key exists. Waits for a concurrent transaction that holds the same key. */
 export async function insertIdempotencyKey(
   client: DatabaseClient,
   request: IdempotentRequest,
-  now: Date,
 ): Promise<boolean> {
   const rowCount = await client.executeStatement(
     `INSERT INTO idempotency_keys (caller_id, key, request_hash, created_at)
      VALUES ($1, $2, $3, $4)
      ON CONFLICT DO NOTHING`,
-    [request.callerId, request.key, request.requestHash, now],
+    [request.callerId, request.key, request.requestHash, request.receivedAt],
   );
   return rowCount === 1;
 }

@@ -1,0 +1,63 @@
+import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
+import { Reflector } from '@nestjs/core';
+import { AUDIENCE_KEY, type AudienceName } from '../../common/access/decorators.js';
+import type { Session, SessionRequest } from '../../common/access/session.js';
+import { Clock } from '../../common/clock.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import {
+  IDEMPOTENT_KEY,
+  readIdempotentRequest,
+} from '../../common/idempotency/idempotent.decorator.js';
+import { AuthService } from './auth.service.js';
+
+function isInAudience(session: Session, audience: AudienceName | undefined): boolean {
+  switch (audience) {
+    case 'user':
+      return true;
+    case 'staff':
+      return session.staff !== null;
+    case 'admin':
+      return session.staff?.role === 'admin';
+    default:
+      return false;
+  }
+}
+
+@Injectable()
+export class AccessGuard implements CanActivate {
+  constructor(
+    private readonly reflector: Reflector,
+    private readonly clock: Clock,
+    private readonly authService: AuthService,
+  ) {}
+
+  async canActivate(context: ExecutionContext): Promise<boolean> {
+    const handler = context.getHandler();
+    const request = context.switchToHttp().getRequest<SessionRequest>();
+    const audience = this.reflector.get<AudienceName | undefined>(AUDIENCE_KEY, handler);
+    if (audience !== 'public') {
+      request.session = await this.requireSession(request, audience);
+    }
+    const userId = request.session?.userId ?? null;
+    const idempotentRequest = this.reflector.get<boolean | undefined>(IDEMPOTENT_KEY, handler)
+      ? readIdempotentRequest(request, userId, this.clock.getCurrentTime())
+      : undefined;
+    request.actor = { userId, idempotentRequest };
+    return true;
+  }
+
+  private async requireSession(
+    request: SessionRequest,
+    audience: AudienceName | undefined,
+  ): Promise<Session> {
+    const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
+    const session = token && (await this.authService.findSession(token));
+    if (!session) {
+      throw new ApiError('UNAUTHENTICATED', 'The Authorization header has no valid bearer token');
+    }
+    if (!isInAudience(session, audience)) {
+      throw new ApiError('FORBIDDEN', `The caller is not in the route's audience (${audience})`);
+    }
+    return session;
+  }
+}

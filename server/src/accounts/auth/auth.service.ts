@@ -1,0 +1,126 @@
+import { Injectable } from '@nestjs/common';
+import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
+import { SYSTEM_ACTOR } from '../../common/access/actor.js';
+import type { Session } from '../../common/access/session.js';
+import { Clock } from '../../common/clock.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { ApiError, FieldError } from '../../common/errors/api-error.js';
+import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
+import { parsePhone } from '../../common/phone.js';
+import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
+import { generateToken, hashText } from '../../common/tokens.js';
+import {
+  findCredentialsByEmail,
+  findCredentialsById,
+  lockCredentials,
+  type UserCredentials,
+} from '../users/credentials.repository.js';
+import { getUser, insertUser } from '../users/users.repository.js';
+import type { AuthResult, SignInInput, SignUpInput } from './auth.schemas.js';
+import {
+  assignPushToken,
+  deleteSession,
+  deleteUserSessions,
+  findSessionByTokenHash,
+  insertSession,
+} from './sessions.repository.js';
+
+const SIGN_UP_LIMIT: RateLimit = { name: 'sign-ups', maxHitCount: 30, windowMinutes: 1 };
+const SIGN_IN_LIMIT: RateLimit = { name: 'failed sign-ins', maxHitCount: 10, windowMinutes: 15 };
+const PASSWORD_LIMIT: RateLimit = { ...SIGN_IN_LIMIT, name: 'wrong passwords' };
+
+function createCredentialsError(): ApiError {
+  return new ApiError('INVALID_CREDENTIALS', 'email and password do not match an account');
+}
+
+@Injectable()
+export class AuthService {
+  /** Verified for an unknown email, so that response time does not reveal registered addresses. */
+  private readonly dummyPasswordHash = hashPassword(generateToken());
+
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly rateLimitsService: RateLimitsService,
+  ) {}
+
+  async signUp(input: SignUpInput, clientAddress: string): Promise<AuthResult> {
+    const phone = parsePhone(input.phone, 'phone');
+    await this.rateLimitsService.enforceLimit(SIGN_UP_LIMIT, clientAddress, 'SIGN_UP_LIMIT');
+    const passwordHash = await hashPassword(input.password);
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+      const createdAt = this.clock.getCurrentTime();
+      const userId = await insertUser(client, { ...input, phone, passwordHash, createdAt });
+      return this.createSession(client, userId);
+    });
+  }
+
+  async signIn(input: SignInInput, clientAddress: string): Promise<AuthResult> {
+    const limitSubject = `${input.email} ${clientAddress}`;
+    await this.rateLimitsService.enforceLimit(SIGN_IN_LIMIT, limitSubject, 'SIGN_IN_LIMIT');
+    const credentials = await findCredentialsByEmail(this.database, input.email);
+    const passwordHash = credentials?.passwordHash ?? (await this.dummyPasswordHash);
+    const isPasswordValid = await verifyPassword(passwordHash, input.password);
+    if (!credentials || !isPasswordValid) {
+      throw createCredentialsError();
+    }
+    await this.rateLimitsService.resetLimit(SIGN_IN_LIMIT, limitSubject);
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+      if (!(await lockCredentials(client, credentials))) {
+        throw createCredentialsError();
+      }
+      return this.createSession(client, credentials.id);
+    });
+  }
+
+  /** Verifies a signed-in user's password. Call it outside a transaction: it counts failures. */
+  async requirePassword(
+    userId: string,
+    password: string,
+    fieldName: string,
+  ): Promise<UserCredentials> {
+    await this.rateLimitsService.enforceLimit(PASSWORD_LIMIT, userId, 'SIGN_IN_LIMIT');
+    const credentials = await findCredentialsById(this.database, userId);
+    if (!credentials || !(await verifyPassword(credentials.passwordHash, password))) {
+      throw new FieldError('WRONG_PASSWORD', fieldName, "Does not match the account's password");
+    }
+    await this.rateLimitsService.resetLimit(PASSWORD_LIMIT, userId);
+    return credentials;
+  }
+
+  /** Also closes the sockets of the ended sessions. */
+  async endSessions(
+    client: DatabaseClient,
+    userId: string,
+    excludedSessionId?: string,
+  ): Promise<void> {
+    await disconnectSubscribers(
+      client,
+      await deleteUserSessions(client, userId, excludedSessionId),
+    );
+  }
+
+  signOut(sessionId: string): Promise<void> {
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+      await deleteSession(client, sessionId);
+      await disconnectSubscribers(client, [sessionId]);
+    });
+  }
+
+  findSession(token: string): Promise<Session | undefined> {
+    return findSessionByTokenHash(this.database, hashText(token));
+  }
+
+  registerPushToken(sessionId: string, pushToken: string): Promise<void> {
+    return this.database.runTransaction(SYSTEM_ACTOR, (client) =>
+      assignPushToken(client, sessionId, pushToken),
+    );
+  }
+
+  async createSession(client: DatabaseClient, userId: string): Promise<AuthResult> {
+    const token = generateToken();
+    await insertSession(client, userId, hashText(token), this.clock.getCurrentTime());
+    return { token, user: await getUser(client, userId) };
+  }
+}

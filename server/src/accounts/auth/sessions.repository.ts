@@ -1,0 +1,63 @@
+import type { Session } from '../../common/access/session.js';
+import { STAFF_JSON } from '../../common/access/staff-scopes.repository.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+
+export function findSessionByTokenHash(
+  client: DatabaseClient,
+  tokenHash: string,
+): Promise<Session | undefined> {
+  return client.queryOptionalRow(
+    {
+      name: 'find_session',
+      text: `SELECT id, user_id,
+       (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = sessions.user_id) AS staff
+     FROM sessions
+     WHERE token_hash = $1`,
+    },
+    [tokenHash],
+  );
+}
+
+export async function insertSession(
+  client: DatabaseClient,
+  userId: string,
+  tokenHash: string,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement(
+    'INSERT INTO sessions (user_id, token_hash, created_at) VALUES ($1, $2, $3)',
+    [userId, tokenHash, now],
+  );
+}
+
+export async function deleteSession(client: DatabaseClient, sessionId: string): Promise<void> {
+  await client.executeStatement('DELETE FROM sessions WHERE id = $1', [sessionId]);
+}
+
+/** Returns the IDs of the deleted sessions. */
+export async function deleteUserSessions(
+  client: DatabaseClient,
+  userId: string,
+  excludedSessionId?: string,
+): Promise<string[]> {
+  const sessions = await client.queryRows<{ id: string }>(
+    'DELETE FROM sessions WHERE user_id = $1 AND id IS DISTINCT FROM $2 RETURNING id',
+    [userId, excludedSessionId],
+  );
+  return sessions.map((session) => session.id);
+}
+
+/** A device receives the pushes of its latest session only. */
+export async function assignPushToken(
+  client: DatabaseClient,
+  sessionId: string,
+  pushToken: string,
+): Promise<void> {
+  await client.executeStatement('UPDATE sessions SET push_token = NULL WHERE push_token = $1', [
+    pushToken,
+  ]);
+  await client.executeStatement('UPDATE sessions SET push_token = $2 WHERE id = $1', [
+    sessionId,
+    pushToken,
+  ]);
+}

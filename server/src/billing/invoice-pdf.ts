@@ -1,0 +1,141 @@
+import type { StreamableFile } from '@nestjs/common';
+import { renderPdf } from '../common/pdf/pdf-document.js';
+import { createPdfFormats, type PdfFormats } from '../common/pdf/pdf-formats.js';
+import { drawRule, SECTION_GAP, type TableColumn, writeTable } from '../common/pdf/pdf-table.js';
+import { type Column, reserveHeight, type TextStyle, writeRow } from '../common/pdf/pdf-text.js';
+import { formatNationalPhone } from '../common/phone.js';
+import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
+import type { PricedLine } from '../pricing/money.js';
+import type { Invoice } from './invoices.schemas.js';
+
+const STATUS_LABELS = { unpaid: 'Unpaid', partial: 'Partly paid', paid: 'Paid', void: 'Void' };
+const METHOD_LABELS = { cash: 'Cash', card: 'Card', transfer: 'Transfer' };
+const TITLE_BY_LINE_KIND = { labour: 'LABOUR', part: 'PARTS', discount: 'DISCOUNTS' };
+
+const LOGO_WIDTH = 150;
+const LOGO_HEIGHT = 52;
+const HEADER_COLUMNS: Column[] = [{ widthRatio: 0.62 }, { widthRatio: 0.38, align: 'right' }];
+const PARTY_COLUMNS: Column[] = [{ widthRatio: 0.5 }, { widthRatio: 0.5 }];
+const PAYMENT_COLUMNS: TableColumn[] = [
+  { title: 'PAYMENTS', widthRatio: 0.5 },
+  { title: 'DATE', widthRatio: 0.29, align: 'right' },
+  { title: 'AMOUNT', widthRatio: 0.21, align: 'right' },
+];
+const TOTALS_START_RATIO = 0.5;
+const TOTALS_HEIGHT = 110;
+const TOTALS_COLUMNS: Column[] = [
+  { widthRatio: TOTALS_START_RATIO },
+  { widthRatio: 0.2 },
+  { widthRatio: 0.3, align: 'right' },
+];
+
+function joinLines(...lines: (string | null)[]): string {
+  return lines.filter(Boolean).join('\n');
+}
+
+function drawLogo(document: PDFKit.PDFDocument, logo: Buffer): void {
+  const top = document.y;
+  document.image(logo, document.page.margins.left, top, {
+    fit: [LOGO_WIDTH, LOGO_HEIGHT],
+    valign: 'bottom',
+  });
+  document.y = top + LOGO_HEIGHT + SECTION_GAP / 2;
+}
+
+function writeHeader(document: PDFKit.PDFDocument, invoice: Invoice, formats: PdfFormats): void {
+  const { seller, status } = invoice;
+  const sellerDetails = joinLines(
+    seller.address,
+    `${seller.town} ${seller.postcode ?? ''}`,
+    seller.phone && formatNationalPhone(seller.phone),
+    seller.taxId && `Tax ID ${seller.taxId}`,
+  );
+  const invoiceDetails = joinLines(
+    `${invoice.number} · ${STATUS_LABELS[status]}`,
+    `Issued ${formats.formatDate(invoice.issueDate)}`,
+    `Due ${formats.formatDate(invoice.dueDate)}`,
+    `Job ${invoice.jobNumber}`,
+  );
+  const title = status === 'void' ? 'VOID INVOICE' : 'INVOICE';
+  writeRow(document, HEADER_COLUMNS, [seller.name, title], 'title');
+  writeRow(document, HEADER_COLUMNS, [sellerDetails, invoiceDetails]);
+  document.y += SECTION_GAP / 2;
+  drawRule(document, 'light');
+}
+
+function writeParties(
+  document: PDFKit.PDFDocument,
+  { customer, vehicle }: Invoice,
+  formats: PdfFormats,
+): void {
+  const vehicleName = formatVehicleName(vehicle);
+  const vehicleDetails = joinLines(
+    `Plate ${vehicle.plate}`,
+    vehicle.vin && `VIN ${vehicle.vin}`,
+    `Odometer ${formats.formatNumber(vehicle.odometer)} ${vehicle.odometerUnit}`,
+  );
+  document.y += SECTION_GAP / 2;
+  writeRow(document, PARTY_COLUMNS, ['BILLED TO', 'VEHICLE'], 'label');
+  writeRow(document, PARTY_COLUMNS, [customer.name, vehicleName], 'heading');
+  writeRow(document, PARTY_COLUMNS, [customer.address ?? '', vehicleDetails]);
+}
+
+function writeLines(document: PDFKit.PDFDocument, lines: PricedLine[], formats: PdfFormats): void {
+  for (const [kind, title] of Object.entries(TITLE_BY_LINE_KIND)) {
+    const columns: TableColumn[] = [
+      { title, widthRatio: 0.5 },
+      { title: kind === 'labour' ? 'HOURS' : 'QTY', widthRatio: 0.12, align: 'right' },
+      { title: kind === 'labour' ? 'RATE' : 'UNIT PRICE', widthRatio: 0.17, align: 'right' },
+      { title: 'AMOUNT', widthRatio: 0.21, align: 'right' },
+    ];
+    const rows = lines
+      .filter((line) => line.kind === kind)
+      .map((line) => [
+        line.taxable ? line.description : `${line.description} (no tax)`,
+        formats.formatNumber(line.qty),
+        formats.formatMoney(line.unitPrice),
+        formats.formatMoney(line.total),
+      ]);
+    writeTable(document, columns, rows);
+  }
+}
+
+function writeTotals(document: PDFKit.PDFDocument, invoice: Invoice, formats: PdfFormats): void {
+  function writeAmount(label: string, amount: number, style?: TextStyle): void {
+    writeRow(document, TOTALS_COLUMNS, ['', label, formats.formatMoney(amount)], style);
+  }
+
+  document.y += SECTION_GAP / 2;
+  reserveHeight(document, TOTALS_HEIGHT);
+  writeAmount('Subtotal', invoice.subtotal);
+  writeAmount(`Tax ${formats.formatNumber(invoice.taxRatePct)}%`, invoice.tax);
+  drawRule(document, 'light', TOTALS_START_RATIO);
+  writeAmount(`Total (${invoice.currency})`, invoice.total, 'strong');
+  writeAmount('Paid', invoice.paid);
+  drawRule(document, 'dark', TOTALS_START_RATIO);
+  writeAmount('Balance due', invoice.balance, 'heading');
+}
+
+/** Customers receive this file, so it omits payment notes and the void reason. */
+export function renderInvoicePdf(invoice: Invoice, logo?: Buffer): Promise<StreamableFile> {
+  const { countryCode } = invoice.seller;
+  const formats = createPdfFormats(countryCode, invoice.currency);
+  const paymentRows = invoice.payments.map(({ kind, method, date, amount }) => [
+    `${METHOD_LABELS[method]} ${kind}`,
+    formats.formatDate(date),
+    formats.formatMoney(kind === 'refund' ? -amount : amount),
+  ]);
+  return renderPdf(
+    { title: `Invoice ${invoice.number}`, fileName: `${invoice.number}.pdf`, countryCode },
+    (document) => {
+      if (logo) {
+        drawLogo(document, logo);
+      }
+      writeHeader(document, invoice, formats);
+      writeParties(document, invoice, formats);
+      writeLines(document, invoice.lines, formats);
+      writeTotals(document, invoice, formats);
+      writeTable(document, PAYMENT_COLUMNS, paymentRows);
+    },
+  );
+}

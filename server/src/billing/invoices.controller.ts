@@ -1,0 +1,79 @@
+import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
+import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorators.js';
+import type { Staff } from '../common/access/session.js';
+import { IdParam, Returns, ReturnsFile } from '../common/decorators.js';
+import { createPageSchema, type Page } from '../common/pagination.js';
+import { PDF_MEDIA_TYPE } from '../common/pdf/pdf-document.js';
+import { TrackedJobId } from '../jobs/tracking/tracked-job-id.js';
+import {
+  type Invoice,
+  type InvoiceQuery,
+  invoiceQuerySchema,
+  invoiceSchema,
+  type InvoiceSummary,
+  invoiceSummarySchema,
+  type UnpaidTotal,
+  type UnpaidTotalQuery,
+  unpaidTotalQuerySchema,
+  unpaidTotalSchema,
+} from './invoices.schemas.js';
+import { InvoicesService } from './invoices.service.js';
+
+@Controller()
+export class InvoicesController {
+  constructor(private readonly invoicesService: InvoicesService) {}
+
+  @Get('invoices')
+  @Audience('staff')
+  @Returns(createPageSchema(invoiceSummarySchema))
+  listInvoices(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: invoiceQuerySchema }) query: InvoiceQuery,
+  ): Promise<Page<InvoiceSummary>> {
+    return this.invoicesService.listInvoices(staff, query);
+  }
+
+  @Get('invoices/unpaid-total')
+  @Audience('staff')
+  @Returns(unpaidTotalSchema)
+  getUnpaidTotal(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: unpaidTotalQuerySchema }) query: UnpaidTotalQuery,
+  ): Promise<UnpaidTotal> {
+    return this.invoicesService.getUnpaidTotal(staff, query);
+  }
+
+  @Get('invoices/:id')
+  @Audience('staff')
+  @Returns(invoiceSchema)
+  getInvoice(@CurrentStaff() staff: Staff, @IdParam() invoiceId: string): Promise<Invoice> {
+    return this.invoicesService.getInvoice(staff, invoiceId);
+  }
+
+  @Get('invoices/:id/pdf')
+  @Audience('staff')
+  @ReturnsFile(PDF_MEDIA_TYPE)
+  getInvoicePdf(
+    @CurrentStaff() staff: Staff,
+    @IdParam() invoiceId: string,
+  ): Promise<StreamableFile> {
+    return this.invoicesService.getInvoicePdf(staff, invoiceId);
+  }
+
+  @Get('me/jobs/:id/invoice/pdf')
+  @Audience('user')
+  @ReturnsFile(PDF_MEDIA_TYPE)
+  getOwnInvoicePdf(
+    @CurrentUserId() userId: string,
+    @IdParam() jobId: string,
+  ): Promise<StreamableFile> {
+    return this.invoicesService.getOwnInvoicePdf(userId, jobId);
+  }
+
+  @Get('tracking/:token/invoice/pdf')
+  @Audience('public')
+  @ReturnsFile(PDF_MEDIA_TYPE)
+  getTrackedInvoicePdf(@TrackedJobId() jobId: string): Promise<StreamableFile> {
+    return this.invoicesService.getJobInvoicePdf(jobId);
+  }
+}

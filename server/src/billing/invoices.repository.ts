@@ -1,0 +1,162 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import type { PricedLine, Totals } from '../pricing/money.js';
+import type {
+  Invoice,
+  InvoiceQuery,
+  InvoiceSummary,
+  Payment,
+  PaymentInput,
+  UnpaidTotal,
+} from './invoices.schemas.js';
+
+export interface InvoiceRow extends Invoice {
+  logoMediaId: string | null;
+}
+
+interface NewInvoice {
+  jobId: string;
+  sequenceNumber: number;
+  lines: PricedLine[];
+  totals: Totals;
+}
+
+/** One statement, so that `paid` and `payments` come from the same database snapshot. */
+const SELECT_INVOICES = `
+  SELECT invoices.*,
+    (SELECT number FROM jobs WHERE id = invoices.job_id) AS job_number,
+    (SELECT id FROM invoices AS replacement
+     WHERE job_id = invoices.job_id AND voided_at IS NULL AND id <> invoices.id) AS replacement_id,
+    (SELECT coalesce(json_agg(json_build_object(
+       'id', id, 'kind', kind, 'amount', amount, 'method', method, 'note', note, 'byName', by_name,
+       'at', to_char(at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+       'date', timezone(invoices.time_zone, at)::date
+     ) ORDER BY sequence_number), '[]')
+     FROM payments WHERE invoice_id = invoices.id) AS payments
+  FROM invoices`;
+
+/** Has no scope filter: the caller has already established access to `invoiceId`. */
+export function getInvoice(client: DatabaseClient, invoiceId: string): Promise<Invoice> {
+  return client.queryRow(`${SELECT_INVOICES} WHERE id = $1`, [invoiceId]);
+}
+
+export function findInvoice(
+  client: DatabaseClient,
+  locationIds: string[],
+  invoiceId: string,
+): Promise<InvoiceRow | undefined> {
+  return client.queryOptionalRow(`${SELECT_INVOICES} WHERE id = $2 AND location_id = ANY ($1)`, [
+    locationIds,
+    invoiceId,
+  ]);
+}
+
+/** Has no scope filter: the caller has already established access to `jobId`. */
+export function findNonVoidInvoice(
+  client: DatabaseClient,
+  jobId: string,
+): Promise<InvoiceRow | undefined> {
+  return client.queryOptionalRow(`${SELECT_INVOICES} WHERE job_id = $1 AND voided_at IS NULL`, [
+    jobId,
+  ]);
+}
+
+export function listInvoices(
+  client: DatabaseClient,
+  locationIds: string[],
+  { status, cursor, limit }: InvoiceQuery,
+): Promise<(InvoiceSummary & { sequenceNumber: number })[]> {
+  return client.queryRows(
+    `SELECT page.*
+     FROM unnest($1::uuid[]) AS scope (location_id)
+     CROSS JOIN LATERAL (
+       SELECT id, sequence_number, number, status, job_id, location_id, issued_at, issue_date,
+         due_date, time_zone, currency, subtotal, tax_rate_pct, tax, total, paid, balance,
+         customer, vehicle
+       FROM invoices
+       WHERE location_id = scope.location_id
+         AND ($2::text IS NULL OR status = $2)
+         AND ($3::integer IS NULL OR sequence_number < $3)
+       ORDER BY sequence_number DESC
+       LIMIT $4
+     ) AS page
+     ORDER BY sequence_number DESC
+     LIMIT $4`,
+    [locationIds, status, cursor, limit + 1],
+  );
+}
+
+export function getUnpaidTotal(
+  client: DatabaseClient,
+  locationIds: string[],
+): Promise<UnpaidTotal> {
+  return client.queryRow(
+    `SELECT coalesce(sum(balance), 0) AS balance, count(*) AS invoice_count
+     FROM invoices WHERE location_id = ANY ($1) AND balance > 0`,
+    [locationIds],
+  );
+}
+
+/** Copies the logo, seller, customer and vehicle as they are now. Returns the invoice's ID. */
+export async function insertInvoice(
+  client: DatabaseClient,
+  { jobId, sequenceNumber, lines, totals }: NewInvoice,
+  now: Date,
+): Promise<string> {
+  const { subtotal, taxRatePct, tax, total } = totals;
+  const { id } = await client.queryRow<{ id: string }>(
+    `INSERT INTO invoices (job_id, sequence_number, issued_at, lines, subtotal, tax_rate_pct, tax,
+       total, garage_id, location_id, currency, time_zone, issue_date, due_date,
+       logo_media_id, seller, customer, vehicle)
+     SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
+       jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
+       timezone(locations.time_zone, $3::timestamptz)::date,
+       timezone(locations.time_zone, $3::timestamptz)::date + garages.payment_terms_days,
+       garages.logo_media_id,
+       jsonb_build_object('name', garages.name, 'taxId', garages.tax_id,
+         'address', locations.address, 'town', locations.town, 'postcode', locations.postcode,
+         'countryCode', locations.country_code, 'phone', locations.phone),
+       jsonb_build_object('name', customers.name, 'address', customers.address),
+       jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
+         'year', vehicles.year, 'vin', vehicles.vin,
+         'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit)
+     FROM jobs
+     JOIN garages ON garages.id = jobs.garage_id
+     JOIN locations ON locations.id = jobs.location_id
+     JOIN customers ON customers.id = jobs.customer_id
+     JOIN vehicles ON vehicles.id = jobs.vehicle_id
+     WHERE jobs.id = $1
+     RETURNING id`,
+    [jobId, sequenceNumber, now, JSON.stringify(lines), subtotal, taxRatePct, tax, total],
+  );
+  return id;
+}
+
+/** Stores a payment or refund, and applies it to `invoices.paid` in the same statement. */
+export async function insertPayment(
+  client: DatabaseClient,
+  invoiceId: string,
+  payment: PaymentInput & Pick<Payment, 'kind' | 'byName'>,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement(
+    `WITH payment AS (
+       INSERT INTO payments (invoice_id, kind, amount, method, note, by_name, at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)
+       RETURNING CASE kind WHEN 'refund' THEN -amount ELSE amount END AS delta
+     )
+     UPDATE invoices SET paid = paid + payment.delta FROM payment WHERE id = $1`,
+    [invoiceId, payment.kind, payment.amount, payment.method, payment.note, payment.byName, now],
+  );
+}
+
+export async function markInvoiceVoid(
+  client: DatabaseClient,
+  invoiceId: string,
+  { reason, byName }: { reason: string; byName: string },
+  now: Date,
+): Promise<void> {
+  await client.executeStatement(
+    'UPDATE invoices SET void_reason = $2, voided_by_name = $3, voided_at = $4 WHERE id = $1',
+    [invoiceId, reason, byName, now],
+  );
+}

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+import { createPageQuerySchema } from '../common/pagination.js';
+import { allowBlank, idSchema, instantSchema, noteSchema } from '../common/schemas.js';
+import {
+  odometerUnitSchema,
+  vehicleSummarySchema,
+} from '../customers/vehicles/vehicles.schemas.js';
+import {
+  createDecimalSchema,
+  expectedTotalSchema,
+  MAX_TOTAL,
+  pricedLineSchema,
+  totalsSchema,
+} from '../pricing/money.js';
+
+const invoiceStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'void']);
+const paymentMethodSchema = z.enum(['cash', 'card', 'transfer']).meta({ id: 'PaymentMethod' });
+
+export const invoiceQuerySchema = createPageQuerySchema(z.int32()).extend({
+  locationId: idSchema.optional(),
+  status: invoiceStatusSchema.optional(),
+});
+export type InvoiceQuery = z.output<typeof invoiceQuerySchema>;
+
+export const unpaidTotalQuerySchema = invoiceQuerySchema.pick({ locationId: true });
+export type UnpaidTotalQuery = z.output<typeof unpaidTotalQuerySchema>;
+
+export const unpaidTotalSchema = z
+  .object({ balance: z.number(), invoiceCount: z.number() })
+  .meta({ id: 'UnpaidTotal', description: 'Covers the statuses unpaid and partial' });
+export type UnpaidTotal = z.output<typeof unpaidTotalSchema>;
+
+export const invoiceInputSchema = z.object({
+  shouldOmitUnapprovedLines: z
+    .boolean()
+    .optional()
+    .describe('Declines the additions and increases that are not approved'),
+  expectedJobTotal: expectedTotalSchema
+    .optional()
+    .describe("The job's total when its work was reviewed, unapproved work included"),
+});
+export type InvoiceInput = z.output<typeof invoiceInputSchema>;
+
+export const paymentInputSchema = z
+  .object({
+    amount: createDecimalSchema(0.01, MAX_TOTAL, 2),
+    method: paymentMethodSchema,
+    note: allowBlank(noteSchema),
+  })
+  .meta({ id: 'PaymentInput' });
+export type PaymentInput = z.output<typeof paymentInputSchema>;
+
+export const voidInputSchema = z.object({ reason: noteSchema }).meta({ id: 'VoidInput' });
+export type VoidInput = z.output<typeof voidInputSchema>;
+
+const paymentSchema = z
+  .object({
+    id: idSchema,
+    kind: z.enum(['payment', 'refund']),
+    amount: z.number().describe('Positive for both kinds'),
+    method: paymentMethodSchema,
+    note: z.string().nullable(),
+    byName: z.string(),
+    at: instantSchema,
+    date: z.iso.date().describe("The date of `at` in the invoice's time zone"),
+  })
+  .meta({ id: 'Payment' });
+export type Payment = z.output<typeof paymentSchema>;
+
+export const invoiceSummarySchema = totalsSchema
+  .extend({
+    id: idSchema,
+    number: z.string(),
+    status: invoiceStatusSchema,
+    jobId: idSchema,
+    locationId: idSchema,
+    issuedAt: instantSchema,
+    issueDate: z.iso.date(),
+    dueDate: z.iso.date(),
+    timeZone: z.string(),
+    currency: z.string(),
+    paid: z.number().describe('Payments minus refunds'),
+    balance: z.number(),
+    customer: z.object({ name: z.string(), address: z.string().nullable() }),
+    vehicle: vehicleSummarySchema.extend({
+      vin: z.string().nullable(),
+      odometer: z.number(),
+      odometerUnit: odometerUnitSchema,
+    }),
+  })
+  .meta({ id: 'InvoiceSummary' });
+export type InvoiceSummary = z.output<typeof invoiceSummarySchema>;
+
+export const invoiceSchema = invoiceSummarySchema
+  .extend({
+    jobNumber: z.string(),
+    seller: z.object({
+      name: z.string(),
+      taxId: z.string().nullable(),
+      address: z.string(),
+      town: z.string(),
+      postcode: z.string().nullable(),
+      countryCode: z.string(),
+      phone: z.string().nullable(),
+    }),
+    lines: z.array(pricedLineSchema),
+    payments: z.array(paymentSchema).describe('Payments and refunds, oldest first'),
+    voidedAt: instantSchema.nullable(),
+    voidReason: z.string().nullable(),
+    voidedByName: z.string().nullable(),
+    replacementId: idSchema.nullable().describe("On a void invoice: the job's non-void invoice"),
+  })
+  .meta({ id: 'Invoice' });
+export type Invoice = z.output<typeof invoiceSchema>;

@@ -1,0 +1,67 @@
+import { Injectable, type StreamableFile } from '@nestjs/common';
+import { selectLocationIds, type Staff } from '../common/access/session.js';
+import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
+import { MediaService } from '../common/media/media.service.js';
+import { createPage, type Page } from '../common/pagination.js';
+import { findOwnJob } from '../customer-portal/jobs/customer-jobs.repository.js';
+import { renderInvoicePdf } from './invoice-pdf.js';
+import {
+  findInvoice,
+  findNonVoidInvoice,
+  getUnpaidTotal,
+  type InvoiceRow,
+  listInvoices,
+} from './invoices.repository.js';
+import type {
+  InvoiceQuery,
+  InvoiceSummary,
+  UnpaidTotal,
+  UnpaidTotalQuery,
+} from './invoices.schemas.js';
+
+/** Reads invoices, as JSON and as PDF. `InvoicingService` writes them. */
+@Injectable()
+export class InvoicesService {
+  constructor(
+    private readonly database: Database,
+    private readonly mediaService: MediaService,
+  ) {}
+
+  async listInvoices(staff: Staff, query: InvoiceQuery): Promise<Page<InvoiceSummary>> {
+    const locationIds = selectLocationIds(staff, query.locationId);
+    const invoices = await listInvoices(this.database, locationIds, query);
+    return createPage(invoices, query.limit, (invoice) => invoice.sequenceNumber);
+  }
+
+  getUnpaidTotal(staff: Staff, query: UnpaidTotalQuery): Promise<UnpaidTotal> {
+    return getUnpaidTotal(this.database, selectLocationIds(staff, query.locationId));
+  }
+
+  async getInvoice(staff: Staff, invoiceId: string): Promise<InvoiceRow> {
+    return requireFound(await findInvoice(this.database, staff.locationIds, invoiceId), 'Invoice');
+  }
+
+  async getInvoicePdf(staff: Staff, invoiceId: string): Promise<StreamableFile> {
+    return this.renderPdf(await this.getInvoice(staff, invoiceId));
+  }
+
+  async getOwnInvoicePdf(userId: string, jobId: string): Promise<StreamableFile> {
+    const job = requireFound(await findOwnJob(this.database, userId, jobId), 'Job');
+    return this.getJobInvoicePdf(job.id);
+  }
+
+  /** The caller has already established access to `jobId`. */
+  async getJobInvoicePdf(jobId: string): Promise<StreamableFile> {
+    const invoice = requireFound(await findNonVoidInvoice(this.database, jobId), 'Invoice');
+    return this.renderPdf(invoice);
+  }
+
+  private async renderPdf(invoice: InvoiceRow): Promise<StreamableFile> {
+    const { logoMediaId } = invoice;
+    const logo = logoMediaId
+      ? await this.mediaService.findFile(logoMediaId, 'thumbnail')
+      : undefined;
+    return renderInvoicePdf(invoice, logo);
+  }
+}

@@ -1,0 +1,71 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../common/access/decorators.js';
+import type { Staff } from '../common/access/session.js';
+import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
+import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
+import {
+  type Invoice,
+  type InvoiceInput,
+  invoiceInputSchema,
+  invoiceSchema,
+  type PaymentInput,
+  paymentInputSchema,
+  type VoidInput,
+  voidInputSchema,
+} from './invoices.schemas.js';
+import { InvoicingService } from './invoicing.service.js';
+
+@Controller()
+export class InvoicingController {
+  constructor(private readonly invoicingService: InvoicingService) {}
+
+  @Post('jobs/:id/invoice')
+  @Audience('staff')
+  @Idempotent()
+  @ReturnsCreated(invoiceSchema)
+  createInvoice(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: invoiceInputSchema.default({}) }) input: InvoiceInput,
+  ): Promise<Invoice> {
+    return this.invoicingService.createInvoice(staff, jobId, input);
+  }
+
+  @Post('invoices/:id/payments')
+  @Audience('staff')
+  @Idempotent()
+  @ReturnsCreated(invoiceSchema)
+  recordPayment(
+    @CurrentStaff() staff: Staff,
+    @IdParam() invoiceId: string,
+    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+  ): Promise<Invoice> {
+    const payment = { ...input, kind: 'payment' as const };
+    return this.invoicingService.recordPayment(staff, invoiceId, payment);
+  }
+
+  @Post('invoices/:id/refunds')
+  @Audience('admin')
+  @Idempotent()
+  @ReturnsCreated(invoiceSchema)
+  recordRefund(
+    @CurrentStaff() staff: Staff,
+    @IdParam() invoiceId: string,
+    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+  ): Promise<Invoice> {
+    const refund = { ...input, kind: 'refund' as const };
+    return this.invoicingService.recordPayment(staff, invoiceId, refund);
+  }
+
+  @Post('invoices/:id/void')
+  @Audience('admin')
+  @Idempotent()
+  @Returns(invoiceSchema)
+  voidInvoice(
+    @CurrentStaff() staff: Staff,
+    @IdParam() invoiceId: string,
+    @Body({ schema: voidInputSchema }) input: VoidInput,
+  ): Promise<Invoice> {
+    return this.invoicingService.voidInvoice(staff, invoiceId, input);
+  }
+}

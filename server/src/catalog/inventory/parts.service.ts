@@ -1,0 +1,59 @@
+import { Injectable } from '@nestjs/common';
+import {
+  requireLocationInScope,
+  selectLocationIds,
+  type Staff,
+} from '../../common/access/session.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { createPage, type Page } from '../../common/pagination.js';
+import {
+  findPart,
+  insertPart,
+  listParts,
+  lockPart,
+  publishPartChange,
+  updatePart,
+} from './parts.repository.js';
+import type { Part, PartInput, PartQuery, PartUpdate } from './parts.schemas.js';
+import { createStockMover } from './stock-rules.js';
+import { StockService } from './stock.service.js';
+
+@Injectable()
+export class PartsService {
+  constructor(
+    private readonly database: Database,
+    private readonly stockService: StockService,
+  ) {}
+
+  async listParts(staff: Staff, query: PartQuery): Promise<Page<Part>> {
+    const parts = await listParts(this.database, selectLocationIds(staff, query.locationId), query);
+    return createPage(parts, query.limit, ({ searchText, id }) => ({ searchText, id }));
+  }
+
+  async getPart(staff: Staff, partId: string): Promise<Part> {
+    return requireFound(await findPart(this.database, staff.locationIds, partId), 'Part');
+  }
+
+  createPart(staff: Staff, input: PartInput): Promise<Part> {
+    requireLocationInScope(staff, input.locationId);
+    return this.database.runTransaction(staff, async (client) => {
+      const part = await insertPart(client, input);
+      await publishPartChange(client, part);
+      return this.stockService.moveStock(client, createStockMover(staff), {
+        partId: part.id,
+        delta: input.qty,
+        reason: 'adjust',
+        note: 'Opening stock',
+      });
+    });
+  }
+
+  updatePart(staff: Staff, partId: string, update: PartUpdate): Promise<Part> {
+    return this.database.runTransaction(staff, async (client) => {
+      const part = requireFound(await lockPart(client, staff.locationIds, partId), 'Part');
+      await publishPartChange(client, part);
+      return updatePart(client, { ...part, ...update });
+    });
+  }
+}

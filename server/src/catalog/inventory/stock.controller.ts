@@ -1,0 +1,58 @@
+import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../../common/access/decorators.js';
+import type { Staff } from '../../common/access/session.js';
+import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
+import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { createPageSchema, type Page } from '../../common/pagination.js';
+import { type Part, partSchema } from './parts.schemas.js';
+import {
+  type StockCountInput,
+  stockCountInputSchema,
+  type StockMove,
+  type StockMoveInput,
+  stockMoveInputSchema,
+  type StockMoveQuery,
+  stockMoveQuerySchema,
+  stockMoveSchema,
+} from './stock.schemas.js';
+import { StockService } from './stock.service.js';
+
+@Controller('parts/:id')
+export class StockController {
+  constructor(private readonly stockService: StockService) {}
+
+  @Get('stock-moves')
+  @Audience('staff')
+  @Returns(createPageSchema(stockMoveSchema))
+  listStockMoves(
+    @CurrentStaff() staff: Staff,
+    @IdParam() partId: string,
+    @Query({ schema: stockMoveQuerySchema }) query: StockMoveQuery,
+  ): Promise<Page<StockMove>> {
+    return this.stockService.listStockMoves(staff, partId, query);
+  }
+
+  @Post('stock-moves')
+  @Audience('staff')
+  @Idempotent()
+  @ReturnsCreated(partSchema)
+  createStockMove(
+    @CurrentStaff() staff: Staff,
+    @IdParam() partId: string,
+    @Body({ schema: stockMoveInputSchema }) input: StockMoveInput,
+  ): Promise<Part> {
+    return this.stockService.createStockMove(staff, partId, input);
+  }
+
+  @Post('stock-counts')
+  @Audience('staff')
+  @Idempotent()
+  @ReturnsCreated(partSchema)
+  recordStockCount(
+    @CurrentStaff() staff: Staff,
+    @IdParam() partId: string,
+    @Body({ schema: stockCountInputSchema }) input: StockCountInput,
+  ): Promise<Part> {
+    return this.stockService.recordStockCount(staff, partId, input);
+  }
+}

@@ -1,0 +1,21 @@
+export interface IdempotentRequest {
+  callerId: string;
+  key: string;
+  requestHash: string;
+  receivedAt: Date;
+}
+
+/** Who runs a use case. `Staff` and `Session` are actors. */
+export interface Actor {
+  /** Null for a caller without a session, and for the server's own tasks. */
+  userId: string | null;
+  /** Set when a request to an `@Idempotent` route has the `Idempotency-Key` header. */
+  idempotentRequest?: IdempotentRequest;
+}
+
+export interface UserActor extends Actor {
+  userId: string;
+}
+
+/** A task, a command, or a caller who has no session yet. */
+export const SYSTEM_ACTOR: Actor = { userId: null };

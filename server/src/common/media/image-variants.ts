@@ -1,0 +1,47 @@
+import sharp from 'sharp';
+import { ApiError } from '../errors/api-error.js';
+import type { MediaVariant } from './media.schemas.js';
+
+const MAX_PIXEL_COUNT = 50_000_000;
+const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
+const MAX_EDGE_PIXELS_BY_VARIANT: Record<MediaVariant, number> = { full: 2048, thumbnail: 512 };
+
+function rejectInvalidImage(): never {
+  throw new ApiError('INVALID_IMAGE', 'file is not a complete JPEG, PNG or WebP image');
+}
+
+/** sharp omits all metadata, EXIF included. Optimised Huffman tables would double the duration. */
+function encodeVariant(content: Buffer, variant: MediaVariant): Promise<Buffer> {
+  const edgePixels = MAX_EDGE_PIXELS_BY_VARIANT[variant];
+  return sharp(content, { autoOrient: true })
+    .resize(edgePixels, edgePixels, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: 'white' })
+    .jpeg({ optimiseCoding: false })
+    .toBuffer()
+    .catch(rejectInvalidImage);
+}
+
+/** Validates `content` by its bytes, and returns an upright JPEG per variant. */
+export async function createImageVariants(content: Buffer): Promise<Record<MediaVariant, Buffer>> {
+  if (content.length === 0) {
+    rejectInvalidImage();
+  }
+  // Reads only the header, so the pixel limit applies before any pixel is decoded.
+  const { format, width, height } = await sharp(content, { limitInputPixels: false })
+    .metadata()
+    .catch(rejectInvalidImage);
+  if (!SUPPORTED_FORMATS.includes(format)) {
+    rejectInvalidImage();
+  }
+  if (width * height > MAX_PIXEL_COUNT) {
+    throw new ApiError(
+      'IMAGE_TOO_LARGE',
+      `file has ${width} x ${height} pixels; the limit is 50 megapixels`,
+    );
+  }
+  const [full, thumbnail] = await Promise.all([
+    encodeVariant(content, 'full'),
+    encodeVariant(content, 'thumbnail'),
+  ]);
+  return { full, thumbnail };
+}

@@ -1,0 +1,111 @@
+import { createHash, randomUUID } from 'node:crypto';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { subHours } from 'date-fns';
+import { SYSTEM_ACTOR } from '../access/actor.js';
+import { Clock } from '../clock.js';
+import type { DatabaseClient } from '../database/database-client.js';
+import { Database } from '../database/database.js';
+import { requireFound } from '../errors/api-error.js';
+import { TaskRunner } from '../tasks/task-runner.service.js';
+import { createImageVariants } from './image-variants.js';
+import { getMediaResource, MediaSigner } from './media-signer.service.js';
+import { MediaStorage } from './media-storage.js';
+import {
+  deleteUnreferencedMedia,
+  listMediaIds,
+  lockOwnMedia,
+  upsertMedia,
+} from './media.repository.js';
+import {
+  type Media,
+  type MediaVariant,
+  mediaVariantSchema,
+  type SignedRequest,
+} from './media.schemas.js';
+
+/** The time that an uploader has to attach a file. */
+const GRACE_PERIOD_HOURS = 24;
+const CLEANUP_BATCH_SIZE = 500;
+
+function createFileKey(id: string, variant: MediaVariant): string {
+  return `${id}-${variant}.jpg`;
+}
+
+@Injectable()
+export class MediaService implements OnModuleInit {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly mediaSigner: MediaSigner,
+    private readonly mediaStorage: MediaStorage,
+    private readonly taskRunner: TaskRunner,
+  ) {}
+
+  onModuleInit(): void {
+    this.taskRunner.scheduleTask('delete_unreferenced_media', '40 3 * * *', () =>
+      this.cleanUpMedia(),
+    );
+  }
+
+  async uploadImage(uploaderUserId: string, content: Buffer): Promise<Media> {
+    const contentByVariant = await createImageVariants(content);
+    const contentHash = createHash('sha256').update(content).digest('base64url');
+    const newMedia = { id: randomUUID(), uploaderUserId, contentHash };
+    try {
+      return await this.database.runTransaction({ userId: uploaderUserId }, async (client) => {
+        const { id } = await upsertMedia(client, newMedia, this.clock.getCurrentTime());
+        for (const variant of mediaVariantSchema.options) {
+          await this.mediaStorage.writeFile(createFileKey(id, variant), contentByVariant[variant]);
+        }
+        return this.mediaSigner.signMedia(id);
+      });
+    } catch (error) {
+      await this.deleteFiles(newMedia.id);
+      throw error;
+    }
+  }
+
+  readSignedFile(id: string, request: SignedRequest): Promise<Buffer> {
+    this.mediaSigner.verifySignature(getMediaResource(id), request);
+    return this.getFile(id, request.variant);
+  }
+
+  /** The caller has established access to `id`. */
+  async getFile(id: string, variant: MediaVariant): Promise<Buffer> {
+    return requireFound(await this.findFile(id, variant), 'Media');
+  }
+
+  /** The caller has established access to `id`. */
+  findFile(id: string, variant: MediaVariant): Promise<Buffer | undefined> {
+    return this.mediaStorage.readFile(createFileKey(id, variant));
+  }
+
+  /** Call it in the transaction that stores a reference to `mediaId`. */
+  async requireOwnMedia(client: DatabaseClient, userId: string, mediaId: string): Promise<void> {
+    requireFound(await lockOwnMedia(client, userId, mediaId), 'Media');
+  }
+
+  private async cleanUpMedia(): Promise<void> {
+    let mediaIds: string[] = [];
+    do {
+      mediaIds = await listMediaIds(this.database, mediaIds.at(-1), CLEANUP_BATCH_SIZE);
+      await this.cleanUpBatch(mediaIds);
+    } while (mediaIds.length === CLEANUP_BATCH_SIZE);
+  }
+
+  /** A storage failure rolls the rows back, so the next run deletes their files. */
+  private cleanUpBatch(mediaIds: string[]): Promise<void> {
+    const cutoff = subHours(this.clock.getCurrentTime(), GRACE_PERIOD_HOURS);
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+      for (const { id } of await deleteUnreferencedMedia(client, mediaIds, cutoff)) {
+        await this.deleteFiles(id);
+      }
+    });
+  }
+
+  private async deleteFiles(id: string): Promise<void> {
+    for (const variant of mediaVariantSchema.options) {
+      await this.mediaStorage.deleteFile(createFileKey(id, variant));
+    }
+  }
+}

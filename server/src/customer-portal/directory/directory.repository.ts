@@ -1,0 +1,94 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { Coordinates } from '../../common/geocoding/localities.repository.js';
+import type {
+  DirectoryLocationSummary,
+  DirectoryQuery,
+  OfferedService,
+} from './directory.schemas.js';
+
+const LOCALITY_RADIUS_KM = 50;
+
+export type DirectoryRow = Omit<DirectoryLocationSummary, 'logo'> & {
+  logoMediaId: string | null;
+};
+
+const DIRECTORY_COLUMNS = `locations.*, garages.name AS garage_name, garages.currency,
+  garages.logo_media_id,
+  round(star_total::numeric / review_count, 1) AS rating,
+  coalesce(review_count, 0) AS review_count`;
+
+const DIRECTORY_TABLES = `locations
+  JOIN garages ON garages.id = locations.garage_id AND garages.closed_at IS NULL
+  LEFT JOIN location_ratings ON location_ratings.location_id = locations.id`;
+
+/** A location matches if it contains every word of `search`, or lies near `locality`. */
+export function searchDirectory(
+  client: DatabaseClient,
+  { search = '', lat, lng, cursor, limit }: DirectoryQuery,
+  locality: Coordinates | undefined,
+): Promise<(DirectoryRow & NonNullable<DirectoryQuery['cursor']>)[]> {
+  return client.queryRows(
+    `WITH candidates AS (
+       SELECT locations.id, garages.search_key AS sort_name,
+         garages.search_key || locations.search_key AS combined_key,
+         calculate_distance_km(lat, lng, $2, $3) AS position_distance,
+         calculate_distance_km(lat, lng, $4, $5) AS locality_distance
+       FROM ${DIRECTORY_TABLES}
+     ), matches AS (
+       SELECT *, coalesce(position_distance, locality_distance, 0) AS sort_distance
+       FROM candidates
+       WHERE locality_distance <= $6 OR combined_key LIKE ALL (ARRAY(
+         SELECT '%' || create_search_key(word) || '%' FROM unnest($1::text[]) AS word))
+     ), page AS (
+       SELECT id, sort_distance, sort_name,
+         CASE WHEN $2 IS NOT NULL OR sort_distance <= $6 AND $4 IS NOT NULL
+           THEN sort_distance END AS distance_km
+       FROM matches
+       WHERE $7::float8 IS NULL OR (sort_distance, sort_name, id) > ($7, $8, $9)
+       ORDER BY sort_distance, sort_name, id
+       LIMIT $10
+     )
+     SELECT ${DIRECTORY_COLUMNS}, sort_distance, sort_name, distance_km
+     FROM ${DIRECTORY_TABLES}
+     JOIN page ON page.id = locations.id
+     ORDER BY sort_distance, sort_name, page.id`,
+    [
+      search.split(/\s+/),
+      lat,
+      lng,
+      locality?.lat,
+      locality?.lng,
+      LOCALITY_RADIUS_KM,
+      cursor?.sortDistance,
+      cursor?.sortName,
+      cursor?.id,
+      limit + 1,
+    ],
+  );
+}
+
+/** Returns every location of the garage that has `locationId`, nearest to that location first. */
+export function listGarageLocations(
+  client: DatabaseClient,
+  locationId: string,
+): Promise<DirectoryRow[]> {
+  return client.queryRows(
+    `SELECT ${DIRECTORY_COLUMNS},
+       calculate_distance_km(locations.lat, locations.lng, origin.lat, origin.lng) AS distance_km
+     FROM ${DIRECTORY_TABLES}
+     JOIN locations AS origin ON origin.garage_id = garages.id
+     WHERE origin.id = $1
+     ORDER BY distance_km, locations.sequence_number`,
+    [locationId],
+  );
+}
+
+export function listOfferedServices(
+  client: DatabaseClient,
+  garageId: string,
+): Promise<OfferedService[]> {
+  return client.queryRows(
+    'SELECT * FROM services WHERE garage_id = $1 AND NOT is_archived ORDER BY lower(name)',
+    [garageId],
+  );
+}

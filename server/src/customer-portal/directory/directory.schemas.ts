@@ -1,0 +1,46 @@
+import { z } from 'zod';
+import { serviceSchema } from '../../catalog/services/services.schemas.js';
+import {
+  latitudeTextSchema,
+  longitudeTextSchema,
+} from '../../common/geocoding/geocoding.schemas.js';
+import { mediaSchema } from '../../common/media/media.schemas.js';
+import { createPageQuerySchema } from '../../common/pagination.js';
+import { createTextSchema, idSchema } from '../../common/schemas.js';
+import { locationSchema } from '../../garages/locations/locations.schemas.js';
+
+export const directoryQuerySchema = createPageQuerySchema(
+  z.object({ sortDistance: z.number(), sortName: createTextSchema(1000), id: idSchema }),
+).extend({
+  search: createTextSchema(200).optional().describe('A garage name, town or postcode'),
+  lat: latitudeTextSchema.optional(),
+  lng: longitudeTextSchema.optional(),
+});
+export type DirectoryQuery = z.output<typeof directoryQuerySchema>;
+
+export const directoryLocationSummarySchema = locationSchema
+  .omit({ bays: true, slotMinutes: true })
+  .extend({
+    garageName: z.string(),
+    logo: mediaSchema.nullable(),
+    currency: z.string(),
+    distanceKm: z.number().nullable().describe('From lat and lng, or from the searched locality'),
+    rating: z.number().nullable().describe('The mean of the reviews, to one decimal'),
+    reviewCount: z.number(),
+  })
+  .meta({ id: 'DirectoryLocationSummary' });
+export type DirectoryLocationSummary = z.output<typeof directoryLocationSummarySchema>;
+
+const offeredServiceSchema = serviceSchema
+  .pick({ id: true, name: true, price: true, defaultLabourHours: true })
+  .meta({ id: 'OfferedService' });
+export type OfferedService = z.output<typeof offeredServiceSchema>;
+
+export const directoryLocationSchema = directoryLocationSummarySchema
+  .omit({ distanceKm: true })
+  .extend({
+    services: z.array(offeredServiceSchema),
+    otherLocations: z.array(directoryLocationSummarySchema).describe('Nearest to this one first'),
+  })
+  .meta({ id: 'DirectoryLocation' });
+export type DirectoryLocation = z.output<typeof directoryLocationSchema>;

@@ -1,0 +1,66 @@
+import { Injectable } from '@nestjs/common';
+import { Database } from '../../common/database/database.js';
+import { FieldError, requireFound } from '../../common/errors/api-error.js';
+import { searchLocalities } from '../../common/geocoding/suggestions.repository.js';
+import { MediaSigner } from '../../common/media/media-signer.service.js';
+import { createPage, type Page } from '../../common/pagination.js';
+import {
+  type DirectoryRow,
+  listGarageLocations,
+  listOfferedServices,
+  searchDirectory,
+} from './directory.repository.js';
+import type {
+  DirectoryLocation,
+  DirectoryLocationSummary,
+  DirectoryQuery,
+} from './directory.schemas.js';
+
+@Injectable()
+export class DirectoryService {
+  constructor(
+    private readonly database: Database,
+    private readonly mediaSigner: MediaSigner,
+  ) {}
+
+  async listLocations(query: DirectoryQuery): Promise<Page<DirectoryLocationSummary>> {
+    const { search = '', lat, lng, limit } = query;
+    if ((lat === undefined) !== (lng === undefined)) {
+      const fieldName = lat === undefined ? 'lat' : 'lng';
+      throw new FieldError('VALIDATION_FAILED', fieldName, 'lat and lng are required together');
+    }
+    const [locality] = await searchLocalities(this.database, { search }, 1);
+    const rows = await searchDirectory(
+      this.database,
+      query,
+      locality?.isComplete ? locality : undefined,
+    );
+    const page = createPage(rows, limit, ({ sortDistance, sortName, id }) => ({
+      sortDistance,
+      sortName,
+      id,
+    }));
+    return { ...page, items: page.items.map((row) => this.createSummary(row)) };
+  }
+
+  async getLocation(locationId: string): Promise<DirectoryLocation> {
+    const rows = await listGarageLocations(this.database, locationId);
+    const locations = rows.map((row) => this.createSummary(row));
+    const location = requireFound(
+      locations.find(({ id }) => id === locationId),
+      'Location',
+    );
+    return {
+      ...location,
+      services: await listOfferedServices(this.database, location.garageId),
+      otherLocations: locations.filter(({ id }) => id !== locationId),
+    };
+  }
+
+  private createSummary(row: DirectoryRow): DirectoryLocationSummary {
+    return {
+      ...row,
+      logo: row.logoMediaId ? this.mediaSigner.signMedia(row.logoMediaId) : null,
+    };
+  }
+}

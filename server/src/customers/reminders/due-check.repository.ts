@@ -1,0 +1,85 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+
+/** The owner's row for a vehicle, or the garage's row while it has no link. */
+interface RootVehicle {
+  id: string;
+  ownerUserId: string | null;
+}
+
+interface CustomerReference {
+  customerId: string;
+  garageId: string;
+}
+
+/**
+ * Serializes writes to the records and reminders of a vehicle, across its linked rows. The lock is
+ * advisory, so it has no order relative to the row locks of those vehicles.
+ */
+export function lockVehicleHistory(
+  client: DatabaseClient,
+  vehicleId: string,
+): Promise<RootVehicle | undefined> {
+  return client.queryOptionalRow(
+    `SELECT id, owner_user_id, pg_advisory_xact_lock(hashtextextended(id::text, 0))
+     FROM vehicles
+     WHERE id = (SELECT coalesce(linked_vehicle_id, id) FROM vehicles WHERE id = $1)`,
+    [vehicleId],
+  );
+}
+
+/** Updates what each garage knows from its own row. Returns the customers whose state changed. */
+export function updateGarageStates(
+  client: DatabaseClient,
+  rootVehicleId: string,
+  now: Date,
+): Promise<CustomerReference[]> {
+  return client.queryRows(
+    `WITH states AS (
+       SELECT reminders.id, is_reminder_due(reminders, reminders.vehicle_id, $2) AS is_due,
+         (sequence_number < max(sequence_number) OVER (PARTITION BY reminders.vehicle_id)) IS TRUE
+           AS has_successor
+       FROM reminders
+       LEFT JOIN service_records ON service_records.id = reminders.service_record_id
+       WHERE reminders.vehicle_id = ANY (list_vehicle_row_ids($1))
+     ), changed AS (
+       UPDATE reminders SET is_due_for_garage = is_due, is_superseded = has_successor
+       FROM states
+       WHERE states.id = reminders.id
+         AND (is_due_for_garage, is_superseded) <> (is_due, has_successor)
+       RETURNING vehicle_id
+     )
+     SELECT garage_id, garage_customer_id AS customer_id
+     FROM vehicles
+     WHERE id IN (SELECT vehicle_id FROM changed) AND garage_id IS NOT NULL`,
+    [rootVehicleId, now],
+  );
+}
+
+/** Returns the reminders whose state changed. */
+export function updateOwnerStates(
+  client: DatabaseClient,
+  rootVehicleId: string,
+  now: Date,
+): Promise<{ id: string }[]> {
+  return client.queryRows(
+    `UPDATE reminders SET is_due_for_owner = NOT is_due_for_owner
+     WHERE vehicle_id = ANY (list_vehicle_row_ids($1))
+       AND NOT is_superseded
+       AND is_due_for_owner <> is_reminder_due(reminders, $1, $2)
+     RETURNING id`,
+    [rootVehicleId, now],
+  );
+}
+
+/** The vehicles with a reminder that is due by date at `instant` and not yet marked. */
+export function listUncheckedVehicles(
+  client: DatabaseClient,
+  instant: Date,
+): Promise<{ id: string }[]> {
+  return client.queryRows(
+    `SELECT DISTINCT vehicle_id AS id
+     FROM reminders
+     WHERE due_from <= $1 AND NOT is_superseded AND NOT (is_due_for_garage AND is_due_for_owner)`,
+    [instant],
+  );
+}

@@ -1,0 +1,145 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
+import type { ReminderSchedule } from './reminder-rules.js';
+import type { Reminder, ReminderQuery, ReminderUpdate } from './reminders.schemas.js';
+
+export interface ReminderRow extends Reminder {
+  customerId: string | null;
+  dueFrom: string | null;
+  /** Orders due reminders first, then by date. */
+  sortKey: string;
+}
+
+type ReminderValues = ReminderSchedule & Pick<Reminder, 'title' | 'odometerUnit'>;
+
+/** The reminders of user $1 at instant $2. The newest delivery of any garage ends the earlier ones. */
+const SELECT_OWN_REMINDERS = `
+  SELECT * FROM (
+    SELECT reminders.id, title, due_date, due_from, state.status, jobs.location_id, jobs.customer_id,
+      garages.name AS garage_name, vehicles.id AS vehicle_id, vehicles.odometer_unit,
+      ${VEHICLE_SUMMARY_JSON} AS vehicle, state.due_odometer,
+      state.due_odometer - get_odometer(vehicles.id, vehicles.odometer_unit) AS remaining_distance,
+      least(1, greatest(0,
+        ($2::timestamptz::date - records.date)::float / nullif(due_date - records.date, 0),
+        (get_odometer(vehicles.id, records.odometer_unit) - records.odometer)::float
+          / nullif(reminders.due_odometer - records.odometer, 0))) AS progress,
+      concat(state.status <> 'due', coalesce(due_date::text, 'none'), reminders.id) COLLATE "C"
+        AS sort_key
+    FROM vehicles
+    JOIN reminders ON reminders.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
+    LEFT JOIN service_records AS records ON records.id = reminders.service_record_id
+    LEFT JOIN jobs ON jobs.id = records.job_id
+    LEFT JOIN garages ON garages.id = jobs.garage_id
+    CROSS JOIN LATERAL (
+      SELECT convert_distance(due_odometer, reminders.odometer_unit, vehicles.odometer_unit)
+          AS due_odometer,
+        CASE
+          WHEN resolution IS NOT NULL THEN resolution
+          WHEN is_superseded OR EXISTS (
+            SELECT FROM reminders AS newer
+            JOIN service_records ON service_records.id = newer.service_record_id
+            WHERE newer.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
+              AND service_records.sequence_number > records.sequence_number
+          ) THEN 'done'
+          WHEN is_reminder_due(reminders, vehicles.id, $2) THEN 'due'
+          ELSE 'upcoming'
+        END AS status
+    ) AS state
+    WHERE vehicles.owner_user_id = $1
+  ) AS own_reminders`;
+
+export function listOwnReminders(
+  client: DatabaseClient,
+  userId: string,
+  now: Date,
+  query: ReminderQuery,
+): Promise<ReminderRow[]> {
+  return client.queryRows(
+    `${SELECT_OWN_REMINDERS}
+     WHERE ($3::uuid IS NULL OR vehicle_id = $3)
+       AND ($4::boolean IS NULL OR (status IN ('upcoming', 'due')) = $4)
+       AND ($5::text IS NULL OR sort_key > $5)
+     ORDER BY sort_key
+     LIMIT $6`,
+    [userId, now, query.vehicleId, query.isOpen, query.cursor, query.limit + 1],
+  );
+}
+
+export function findOwnReminder(
+  client: DatabaseClient,
+  userId: string,
+  now: Date,
+  reminderId: string,
+): Promise<ReminderRow | undefined> {
+  return client.queryOptionalRow(`${SELECT_OWN_REMINDERS} WHERE id = $3`, [
+    userId,
+    now,
+    reminderId,
+  ]);
+}
+
+/** Replaces the schedule if `serviceRecordId` already has a reminder. */
+export function upsertReminder(
+  client: DatabaseClient,
+  reminder: ReminderValues & { vehicleId: string; serviceRecordId?: string },
+): Promise<{ id: string }> {
+  return client.queryRow(
+    `INSERT INTO reminders
+       (vehicle_id, service_record_id, title, due_date, due_from, due_odometer, odometer_unit)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
+     ON CONFLICT (service_record_id) DO UPDATE SET due_date = $4, due_from = $5, due_odometer = $6
+     RETURNING id`,
+    [
+      reminder.vehicleId,
+      reminder.serviceRecordId,
+      reminder.title,
+      reminder.dueDate,
+      reminder.dueFrom,
+      reminder.dueOdometer,
+      reminder.odometerUnit,
+    ],
+  );
+}
+
+export async function updateReminder(
+  client: DatabaseClient,
+  id: string,
+  { title, dueDate, dueFrom, dueOdometer, odometerUnit }: ReminderValues,
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE reminders
+     SET title = $2, due_date = $3, due_from = $4, due_odometer = $5, odometer_unit = $6
+     WHERE id = $1`,
+    [id, title, dueDate, dueFrom, dueOdometer, odometerUnit],
+  );
+}
+
+export async function resolveReminder(
+  client: DatabaseClient,
+  id: string,
+  resolution: ReminderUpdate['status'],
+): Promise<void> {
+  await client.executeStatement('UPDATE reminders SET resolution = $2 WHERE id = $1', [
+    id,
+    resolution,
+  ]);
+}
+
+export function findRecordReminder(
+  client: DatabaseClient,
+  serviceRecordId: string,
+): Promise<ReminderSchedule | undefined> {
+  return client.queryOptionalRow(
+    'SELECT due_date, due_from, due_odometer FROM reminders WHERE service_record_id = $1',
+    [serviceRecordId],
+  );
+}
+
+export async function deleteRecordReminder(
+  client: DatabaseClient,
+  serviceRecordId: string,
+): Promise<void> {
+  await client.executeStatement('DELETE FROM reminders WHERE service_record_id = $1', [
+    serviceRecordId,
+  ]);
+}

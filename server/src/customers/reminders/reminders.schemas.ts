@@ -1,0 +1,73 @@
+import { z } from 'zod';
+import { calendarDateSchema } from '../../common/calendar.js';
+import { createPageQuerySchema } from '../../common/pagination.js';
+import { idSchema, nameSchema } from '../../common/schemas.js';
+import {
+  deviceTimeZoneSchema,
+  odometerSchema,
+  odometerUnitSchema,
+  vehicleSummarySchema,
+} from '../vehicles/vehicles.schemas.js';
+
+export const nextServiceInputSchema = z
+  .object({ dueDate: calendarDateSchema.nullish(), dueOdometer: odometerSchema.nullish() })
+  .meta({ id: 'NextServiceInput', description: 'An absent limit takes its default' });
+export type NextServiceInput = z.output<typeof nextServiceInputSchema>;
+
+export const servicePlanUpdateSchema = z
+  .object({ nextService: nextServiceInputSchema.nullable() })
+  .meta({ id: 'ServicePlanUpdate' });
+export type ServicePlanUpdate = z.output<typeof servicePlanUpdateSchema>;
+
+const dueLimitsSchema = z
+  .object({ dueDate: z.string().nullable(), dueOdometer: z.number().nullable() })
+  .meta({ id: 'DueLimits' });
+
+export const servicePlanSchema = z
+  .object({
+    odometer: z.number().describe('The reading at delivery, or odometerIn before it'),
+    defaultDueDate: z.string(),
+    defaultDistance: z.number().describe("The service interval, in the job's unit"),
+    nextService: dueLimitsSchema.nullable(),
+  })
+  .meta({ id: 'ServicePlan' });
+export type ServicePlan = z.output<typeof servicePlanSchema>;
+
+export const reminderInputSchema = z
+  .object({
+    ...nextServiceInputSchema.shape,
+    vehicleId: idSchema,
+    title: nameSchema,
+    timeZone: deviceTimeZoneSchema,
+  })
+  .meta({ id: 'ReminderInput' });
+export type ReminderInput = z.output<typeof reminderInputSchema>;
+
+export const reminderUpdateSchema = reminderInputSchema
+  .omit({ vehicleId: true })
+  .extend({ status: z.enum(['done', 'dismissed']) })
+  .partial()
+  .meta({ id: 'ReminderUpdate', description: "A garage's reminder accepts only status" });
+export type ReminderUpdate = z.output<typeof reminderUpdateSchema>;
+
+export const reminderQuerySchema = createPageQuerySchema(nameSchema).extend({
+  vehicleId: idSchema.optional(),
+  isOpen: z.stringbool().optional().describe('True selects upcoming and due reminders'),
+});
+export type ReminderQuery = z.output<typeof reminderQuerySchema>;
+
+export const reminderSchema = dueLimitsSchema
+  .extend({
+    id: idSchema,
+    vehicleId: idSchema,
+    vehicle: vehicleSummarySchema,
+    title: z.string(),
+    status: z.enum(['upcoming', 'due', 'done', 'dismissed']),
+    odometerUnit: odometerUnitSchema,
+    remainingDistance: z.number().nullable(),
+    progress: z.number().describe("The elapsed share of a garage's service interval, 0 to 1"),
+    garageName: z.string().nullable().describe("Null on the owner's own reminder"),
+    locationId: idSchema.nullable(),
+  })
+  .meta({ id: 'Reminder' });
+export type Reminder = z.output<typeof reminderSchema>;

@@ -1,0 +1,61 @@
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import type { UserActor } from '../../common/access/actor.js';
+import { Audience, CurrentActor, CurrentUserId } from '../../common/access/decorators.js';
+import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
+import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { createPageSchema, type Page } from '../../common/pagination.js';
+import { OwnVehiclesService } from './own-vehicles.service.js';
+import {
+  type Vehicle,
+  type VehicleInput,
+  vehicleInputSchema,
+  type VehicleQuery,
+  vehicleQuerySchema,
+  vehicleSchema,
+  type VehicleUpdate,
+  vehicleUpdateSchema,
+} from './vehicles.schemas.js';
+
+@Controller('me/vehicles')
+export class OwnVehiclesController {
+  constructor(private readonly ownVehiclesService: OwnVehiclesService) {}
+
+  @Get()
+  @Audience('user')
+  @Returns(createPageSchema(vehicleSchema))
+  listOwnVehicles(
+    @CurrentUserId() userId: string,
+    @Query({ schema: vehicleQuerySchema }) query: VehicleQuery,
+  ): Promise<Page<Vehicle>> {
+    return this.ownVehiclesService.listVehicles(userId, query);
+  }
+
+  @Post()
+  @Audience('user')
+  @Idempotent()
+  @ReturnsCreated(vehicleSchema)
+  createOwnVehicle(
+    @CurrentActor() actor: UserActor,
+    @Body({ schema: vehicleInputSchema }) input: VehicleInput,
+  ): Promise<Vehicle> {
+    return this.ownVehiclesService.createVehicle(actor, input);
+  }
+
+  @Get(':id')
+  @Audience('user')
+  @Returns(vehicleSchema)
+  getOwnVehicle(@CurrentUserId() userId: string, @IdParam() vehicleId: string): Promise<Vehicle> {
+    return this.ownVehiclesService.getVehicle(userId, vehicleId);
+  }
+
+  @Patch(':id')
+  @Audience('user')
+  @Returns(vehicleSchema)
+  updateOwnVehicle(
+    @CurrentUserId() userId: string,
+    @IdParam() vehicleId: string,
+    @Body({ schema: vehicleUpdateSchema }) update: VehicleUpdate,
+  ): Promise<Vehicle> {
+    return this.ownVehiclesService.updateVehicle(userId, vehicleId, update);
+  }
+}

@@ -1,0 +1,47 @@
+import { Injectable } from '@nestjs/common';
+import type { UserActor } from '../../common/access/actor.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { createPage, type Page } from '../../common/pagination.js';
+import { LinkingService } from '../linking/linking.service.js';
+import { deleteTombstones, lockLinkedCustomers } from './vehicle-links.repository.js';
+import { findOwnVehicle, listOwnVehicles, publishVehicleChange } from './vehicles.repository.js';
+import type { Vehicle, VehicleInput, VehicleQuery, VehicleUpdate } from './vehicles.schemas.js';
+import { VehiclesService } from './vehicles.service.js';
+
+@Injectable()
+export class OwnVehiclesService {
+  constructor(
+    private readonly database: Database,
+    private readonly linkingService: LinkingService,
+    private readonly vehiclesService: VehiclesService,
+  ) {}
+
+  async listVehicles(userId: string, query: VehicleQuery): Promise<Page<Vehicle>> {
+    const vehicles = await listOwnVehicles(this.database, userId, query);
+    return createPage(vehicles, query.limit, (vehicle) => vehicle.plate);
+  }
+
+  async getVehicle(userId: string, vehicleId: string): Promise<Vehicle> {
+    return requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+  }
+
+  createVehicle(actor: UserActor, input: VehicleInput): Promise<Vehicle> {
+    const { userId } = actor;
+    return this.database.runTransaction(actor, async (client) => {
+      const customerIds = await lockLinkedCustomers(client, userId);
+      const vehicle = await this.vehiclesService.addVehicle(client, { ownerUserId: userId }, input);
+      await deleteTombstones(client, userId, vehicle.plate);
+      await this.linkingService.linkVehicles(client, customerIds);
+      return vehicle;
+    });
+  }
+
+  updateVehicle(userId: string, vehicleId: string, update: VehicleUpdate): Promise<Vehicle> {
+    return this.database.runTransaction({ userId }, async (client) => {
+      requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
+      await publishVehicleChange(client, vehicleId, userId);
+      return this.vehiclesService.applyUpdate(client, vehicleId, update);
+    });
+  }
+}

@@ -1,0 +1,145 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { FieldError } from '../../common/errors/api-error.js';
+import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
+import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { normalizeSearchText } from '../../common/search-text.js';
+import type { NewVehicle, Vehicle, VehicleQuery } from './vehicles.schemas.js';
+
+/** Either `ownerUserId`, or `garageId` with `garageCustomerId`. */
+export interface VehicleParent {
+  ownerUserId?: string;
+  garageId?: string;
+  garageCustomerId?: string;
+}
+
+/** A joined `vehicles` row as a `VehicleSummary` object. */
+export const VEHICLE_SUMMARY_JSON = `json_build_object(
+  'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model, 'year', vehicles.year)`;
+
+const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
+  odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
+
+const duplicatePlateError = new FieldError('DUPLICATE_PLATE', 'plate', 'The plate already exists');
+const rejectDuplicateOwnerPlate = mapUniqueViolation(
+  'vehicles_owner_plate_key',
+  duplicatePlateError,
+);
+const rejectDuplicateCustomerPlate = mapUniqueViolation(
+  'vehicles_customer_plate_key',
+  duplicatePlateError,
+);
+
+export function insertVehicle(
+  client: DatabaseClient,
+  parent: VehicleParent,
+  input: NewVehicle,
+): Promise<Vehicle> {
+  return client
+    .queryRow<Vehicle>(
+      `INSERT INTO vehicles (owner_user_id, garage_id, garage_customer_id,
+         plate, search_text, make, model, year, vin, odometer_unit)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+       RETURNING ${VEHICLE_COLUMNS}`,
+      [
+        parent.ownerUserId,
+        parent.garageId,
+        parent.garageCustomerId,
+        input.plate,
+        normalizeSearchText(input.plate),
+        input.make,
+        input.model,
+        input.year,
+        input.vin,
+        input.odometerUnit ?? 'km',
+      ],
+    )
+    .catch(rejectDuplicateOwnerPlate)
+    .catch(rejectDuplicateCustomerPlate);
+}
+
+export function updateVehicle(client: DatabaseClient, vehicle: Vehicle): Promise<Vehicle> {
+  return client
+    .queryRow<Vehicle>(
+      `UPDATE vehicles SET
+         plate = $2, search_text = $3, make = $4, model = $5, year = $6, vin = $7, odometer_unit = $8
+       WHERE id = $1
+       RETURNING ${VEHICLE_COLUMNS}`,
+      [
+        vehicle.id,
+        vehicle.plate,
+        normalizeSearchText(vehicle.plate),
+        vehicle.make,
+        vehicle.model,
+        vehicle.year,
+        vehicle.vin,
+        vehicle.odometerUnit,
+      ],
+    )
+    .catch(rejectDuplicateOwnerPlate)
+    .catch(rejectDuplicateCustomerPlate);
+}
+
+export function lockVehicle(client: DatabaseClient, vehicleId: string): Promise<Vehicle> {
+  return client.queryRow(
+    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE id = $1 FOR NO KEY UPDATE`,
+    [vehicleId],
+  );
+}
+
+export function findOwnVehicle(
+  client: DatabaseClient,
+  userId: string,
+  vehicleId: string,
+): Promise<Vehicle | undefined> {
+  return client.queryOptionalRow(
+    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE owner_user_id = $1 AND id = $2`,
+    [userId, vehicleId],
+  );
+}
+
+export function listOwnVehicles(
+  client: DatabaseClient,
+  userId: string,
+  query: VehicleQuery,
+): Promise<Vehicle[]> {
+  return client.queryRows(
+    `SELECT ${VEHICLE_COLUMNS}
+     FROM vehicles
+     WHERE owner_user_id = $1 AND ($2::text IS NULL OR plate > $2)
+     ORDER BY plate
+     LIMIT $3`,
+    [userId, query.cursor, query.limit + 1],
+  );
+}
+
+export function findCustomerVehicle(
+  client: DatabaseClient,
+  customerId: string,
+  vehicleId: string,
+): Promise<Vehicle | undefined> {
+  return client.queryOptionalRow(
+    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE garage_customer_id = $1 AND id = $2`,
+    [customerId, vehicleId],
+  );
+}
+
+export function listCustomerVehicles(
+  client: DatabaseClient,
+  customerId: string,
+): Promise<Vehicle[]> {
+  return client.queryRows(
+    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE garage_customer_id = $1 ORDER BY plate`,
+    [customerId],
+  );
+}
+
+/** Tells the owner to refetch the vehicle with its history and reminders. */
+export async function publishVehicleChange(
+  client: DatabaseClient,
+  vehicleId: string,
+  userId: string,
+): Promise<void> {
+  for (const resource of ['vehicle', 'service_record', 'reminder'] as const) {
+    await publishChange(client, resource, vehicleId, [userId]);
+  }
+}

@@ -1,0 +1,52 @@
+import { tzOffset } from '@date-fns/tz';
+import { z } from 'zod';
+import { createPageQuerySchema } from '../../common/pagination.js';
+import { allowBlank, createTextSchema, idSchema, nameSchema } from '../../common/schemas.js';
+import { MIN_MODEL_YEAR, normalizePlate } from './vehicle-rules.js';
+
+export const odometerSchema = z.int().min(0).max(9_999_999);
+export const odometerUnitSchema = z.enum(['km', 'mi']).meta({ id: 'OdometerUnit' });
+export type OdometerUnit = z.output<typeof odometerUnitSchema>;
+
+export const deviceTimeZoneSchema = nameSchema
+  .refine((timeZone) => !Number.isNaN(tzOffset(timeZone, new Date(0))), 'Expected a time zone')
+  .optional()
+  .describe("The zone in which the request's date applies. Defaults to UTC.");
+
+export const vehicleInputSchema = z
+  .object({
+    plate: createTextSchema(20).min(1).overwrite(normalizePlate),
+    make: nameSchema,
+    model: nameSchema,
+    year: z.int().min(MIN_MODEL_YEAR).describe('At most the current year + 1'),
+    vin: allowBlank(createTextSchema(17).toUpperCase()),
+    odometer: odometerSchema,
+    odometerUnit: odometerUnitSchema.optional(),
+  })
+  .meta({ id: 'VehicleInput' });
+export type VehicleInput = z.output<typeof vehicleInputSchema>;
+
+/** A vehicle that is created for a booking has no reading yet. */
+export type NewVehicle = Omit<VehicleInput, 'odometer'> & { odometer?: number };
+
+export const vehicleUpdateSchema = vehicleInputSchema.partial().meta({ id: 'VehicleUpdate' });
+export type VehicleUpdate = z.output<typeof vehicleUpdateSchema>;
+
+export const vehicleSummarySchema = z
+  .object({ plate: z.string(), make: z.string(), model: z.string(), year: z.number() })
+  .meta({ id: 'VehicleSummary' });
+
+export const vehicleSchema = vehicleSummarySchema
+  .extend({
+    id: idSchema,
+    ownerUserId: idSchema.nullable(),
+    garageCustomerId: idSchema.nullable(),
+    vin: z.string().nullable(),
+    odometer: z.number().nullable(),
+    odometerUnit: odometerUnitSchema,
+  })
+  .meta({ id: 'Vehicle' });
+export type Vehicle = z.output<typeof vehicleSchema>;
+
+export const vehicleQuerySchema = createPageQuerySchema(nameSchema);
+export type VehicleQuery = z.output<typeof vehicleQuerySchema>;

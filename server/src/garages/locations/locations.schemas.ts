@@ -1,0 +1,99 @@
+import { isSupportedCountry } from 'libphonenumber-js';
+import { z } from 'zod';
+import { calendarDateSchema } from '../../common/calendar.js';
+import {
+  allowBlank,
+  createTextSchema,
+  idSchema,
+  nameSchema,
+  phoneInputSchema,
+} from '../../common/schemas.js';
+import { hasOverlappingPeriods } from './opening-hours-rules.js';
+
+/** Abbreviations such as PST are refused, because PostgreSQL reads them as fixed offsets. */
+function isIanaTimeZone(timeZone: string): boolean {
+  try {
+    Intl.DateTimeFormat('en', { timeZone });
+    return timeZone === 'UTC' || timeZone.includes('/');
+  } catch {
+    return false;
+  }
+}
+
+const timeOfDaySchema = z.iso.time({ precision: z.TimePrecision.Minute });
+
+const openingPeriodSchema = z
+  .object({
+    weekday: z.int().min(1).max(7).describe('1 is Monday'),
+    opensAt: timeOfDaySchema,
+    closesAt: timeOfDaySchema,
+  })
+  .refine((period) => period.opensAt < period.closesAt, {
+    path: ['closesAt'],
+    message: 'Must be after opensAt',
+  });
+
+export const locationInputSchema = z
+  .object({
+    name: nameSchema,
+    address: nameSchema,
+    town: nameSchema,
+    postcode: allowBlank(createTextSchema(20)),
+    countryCode: z
+      .string()
+      .toUpperCase()
+      .refine((code): boolean => isSupportedCountry(code), 'Expected an ISO 3166-1 alpha-2 code'),
+    phone: allowBlank(phoneInputSchema),
+    timeZone: nameSchema.refine(isIanaTimeZone, 'Expected an IANA time zone').optional(),
+    lat: z.number().min(-90).max(90).optional(),
+    lng: z.number().min(-180).max(180).optional(),
+    slotMinutes: z.int().min(5).max(480),
+    bays: z.int().min(1).max(100),
+    hours: z
+      .array(openingPeriodSchema)
+      .min(1)
+      .max(28, { abort: true })
+      .refine((periods) => !hasOverlappingPeriods(periods), 'Periods of one weekday overlap'),
+    closureDates: z.array(calendarDateSchema).max(366).optional(),
+  })
+  .meta({ id: 'LocationInput' });
+export type LocationInput = z.output<typeof locationInputSchema>;
+
+export const locationUpdateSchema = locationInputSchema.partial().meta({ id: 'LocationUpdate' });
+export type LocationUpdate = z.output<typeof locationUpdateSchema>;
+
+export const locationSchema = z
+  .object({
+    id: idSchema,
+    garageId: idSchema,
+    name: z.string(),
+    address: z.string(),
+    town: z.string(),
+    postcode: z.string().nullable(),
+    countryCode: z.string(),
+    phone: z.string().nullable(),
+    timeZone: z.string(),
+    lat: z.number(),
+    lng: z.number(),
+    slotMinutes: z.number(),
+    bays: z.number(),
+    hours: z.array(openingPeriodSchema),
+    closureDates: z.array(z.string()).describe('Sorted YYYY-MM-DD dates without opening hours'),
+  })
+  .meta({ id: 'Location' });
+export type Location = z.output<typeof locationSchema>;
+
+export const updatedLocationSchema = locationSchema
+  .extend({
+    conflictCount: z.number().describe('Upcoming bookings that the schedule does not allow'),
+  })
+  .meta({ id: 'UpdatedLocation' });
+export type UpdatedLocation = z.output<typeof updatedLocationSchema>;
+
+export const timeZoneQuerySchema = locationInputSchema.pick({ countryCode: true });
+export type TimeZoneQuery = z.output<typeof timeZoneQuerySchema>;
+
+export const timeZoneSchema = z
+  .object({ id: z.string().describe('The IANA name') })
+  .meta({ id: 'TimeZone' });
+export type TimeZone = z.output<typeof timeZoneSchema>;

@@ -1,0 +1,106 @@
+import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
+
+const rejectSecondMembership = mapUniqueViolation(
+  'staff_members_user_id_key',
+  new ApiError('ALREADY_STAFF', 'The user is already a staff member of a garage'),
+);
+
+export async function insertStaffMember(
+  client: DatabaseClient,
+  member: Pick<Staff, 'garageId' | 'userId' | 'role' | 'locationIds'>,
+): Promise<void> {
+  await client
+    .executeStatement(
+      `WITH member AS (
+         INSERT INTO staff_members (garage_id, user_id, role) VALUES ($1, $2, $3) RETURNING id
+       )
+       INSERT INTO staff_locations (garage_id, staff_member_id, location_id)
+       SELECT $1, member.id, unnest($4::uuid[]) FROM member`,
+      [member.garageId, member.userId, member.role, member.locationIds],
+    )
+    .catch(rejectSecondMembership);
+}
+
+export function listStaffAtLocations(
+  client: DatabaseClient,
+  garageId: string,
+  locationIds: string[],
+): Promise<Staff[]> {
+  return client.queryRows(
+    'SELECT * FROM staff_scopes WHERE garage_id = $1 AND location_ids && $2 ORDER BY name, id',
+    [garageId, locationIds],
+  );
+}
+
+/** Returns the user IDs of the staff who work at the location of a job or booking. */
+export async function listLocationUserIds(
+  client: DatabaseClient,
+  { garageId, locationId }: { garageId: string; locationId: string },
+): Promise<string[]> {
+  const members = await listStaffAtLocations(client, garageId, [locationId]);
+  return members.map((member) => member.userId);
+}
+
+export function listStaffMembers(
+  client: DatabaseClient,
+  garageId: string,
+): Promise<(Staff & { email: string })[]> {
+  return client.queryRows(
+    `SELECT *, (SELECT email FROM users WHERE id = user_id)
+     FROM staff_scopes
+     WHERE garage_id = $1
+     ORDER BY name, id`,
+    [garageId],
+  );
+}
+
+/** Serializes the membership changes of a garage, without blocking its job writes. */
+export async function lockMemberships(client: DatabaseClient, garageId: string): Promise<void> {
+  await client.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
+    `memberships:${garageId}`,
+  ]);
+}
+
+/** Blocks an edit or removal of the member until commit. */
+export async function lockStaffMemberForShare(
+  client: DatabaseClient,
+  garageId: string,
+  staffId: string,
+): Promise<void> {
+  await client.executeStatement(
+    'SELECT FROM staff_members WHERE garage_id = $1 AND id = $2 FOR SHARE',
+    [garageId, staffId],
+  );
+}
+
+async function replaceStaffLocations(client: DatabaseClient, member: Staff): Promise<void> {
+  await client.executeStatement('DELETE FROM staff_locations WHERE staff_member_id = $1', [
+    member.id,
+  ]);
+  await client.executeStatement(
+    `INSERT INTO staff_locations (garage_id, staff_member_id, location_id)
+     SELECT $1, $2, unnest($3::uuid[])`,
+    [member.garageId, member.id, member.locationIds],
+  );
+}
+
+export async function updateStaffAccess(client: DatabaseClient, member: Staff): Promise<Staff> {
+  await client.executeStatement('UPDATE staff_members SET role = $2 WHERE id = $1', [
+    member.id,
+    member.role,
+  ]);
+  await replaceStaffLocations(client, member);
+  return client.queryRow('SELECT * FROM staff_scopes WHERE id = $1', [member.id]);
+}
+
+/** Detaches the row from its user. Closed jobs still reference it. */
+export async function deactivateStaffMember(client: DatabaseClient, member: Staff): Promise<void> {
+  await client.executeStatement(
+    'UPDATE staff_members SET user_id = NULL, former_name = $2 WHERE id = $1',
+    [member.id, member.name],
+  );
+  await replaceStaffLocations(client, { ...member, locationIds: [] });
+}

@@ -1,0 +1,55 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
+import { Clock } from '../../common/clock.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { findJob, lockJob } from '../../jobs/jobs.repository.js';
+import { listStageEvents } from '../../jobs/stage-events.repository.js';
+import { listDeliveries } from '../../notifications/deliveries.repository.js';
+import { DeliveryService } from '../../notifications/delivery.service.js';
+import type { JobActivity, JobNote } from './job-activity.schemas.js';
+import { insertJobNote, listJobNotes } from './job-notes.repository.js';
+
+@Injectable()
+export class JobActivityService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly deliveryService: DeliveryService,
+  ) {}
+
+  async getActivity(staff: Staff, jobId: string): Promise<JobActivity> {
+    requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    return {
+      stageEvents: await listStageEvents(this.database, jobId),
+      notes: await listJobNotes(this.database, jobId),
+      deliveries: await listDeliveries(this.database, jobId),
+    };
+  }
+
+  createNote(staff: Staff, jobId: string, text: string): Promise<JobNote> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
+      await publishChange(client, 'job', jobId, [job.locationId]);
+      return insertJobNote(
+        client,
+        jobId,
+        { text, byName: staff.name },
+        this.clock.getCurrentTime(),
+      );
+    });
+  }
+
+  resendNotification(staff: Staff, jobId: string, notificationId: string): Promise<void> {
+    return this.database.runTransaction(staff, async (client) => {
+      requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const deliveries = await listDeliveries(client, jobId);
+      const delivery = deliveries.find(({ id, canResend }) => id === notificationId && canResend);
+      await this.deliveryService.resendNotification(
+        client,
+        requireFound(delivery, 'Failed notification').id,
+      );
+    });
+  }
+}

@@ -1,0 +1,57 @@
+import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
+import type { JobPhoto } from '../photos/job-photos.schemas.js';
+import {
+  type Inspection,
+  type InspectionItem,
+  type InspectionReport,
+  RATINGS,
+} from './inspections.schemas.js';
+
+export const DEFAULT_ITEM_NAMES = [
+  'Front brakes',
+  'Rear brakes',
+  'Front tyres',
+  'Rear tyres',
+  'Steering and suspension',
+  'Exhaust',
+  'Engine oil',
+  'Coolant',
+  'Brake fluid',
+  'Belts and hoses',
+  'Battery',
+  'Air and cabin filters',
+  'Lights and horn',
+  'Wipers and glass',
+  'Dashboard warnings',
+];
+
+/** Returns the part of an inspection that its customer may see. */
+export function createInspectionReport(
+  { sharedAt, items }: Inspection,
+  photos: JobPhoto[],
+  estimates: Estimate[],
+): InspectionReport {
+  const sentLineIds = estimates.flatMap(({ lines }) => lines.map(({ id }) => id));
+  const findings = RATINGS.flatMap((rating) =>
+    items
+      .filter((item) => item.rating === rating)
+      .map((item) => ({
+        ...item,
+        rating,
+        lineItemId: sentLineIds.find((id) => id === item.lineItemId) ?? null,
+        photos: photos.filter((photo) => photo.inspectionItemName === item.name),
+      })),
+  );
+  return {
+    sharedAt,
+    findings: sharedAt ? findings : findings.filter(({ lineItemId }) => lineItemId !== null),
+  };
+}
+
+/** Formats the counts like "1 urgent, 14 good". */
+export function formatRatingCounts(items: InspectionItem[]): string {
+  return RATINGS.flatMap((rating) => {
+    const itemCount = items.filter((item) => item.rating === rating).length;
+    return itemCount > 0 ? `${itemCount} ${rating}` : [];
+  }).join(', ');
+}

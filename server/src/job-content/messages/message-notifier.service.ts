@@ -1,0 +1,60 @@
+import { Injectable } from '@nestjs/common';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { listLocationUserIds } from '../../garages/staff/staff.repository.js';
+import { JobNotifier } from '../../jobs/job-notifier.service.js';
+import type { JobRow } from '../../jobs/jobs.repository.js';
+import { markMatchingNotificationsRead } from '../../notifications/inbox.repository.js';
+import { Notifier } from '../../notifications/notifier.service.js';
+import { truncateText } from '../../notifications/push-rules.js';
+import type { ThreadMessage, ThreadParty } from './messages.schemas.js';
+
+/** The app opens the thread for this kind, and the job for every other one. */
+const NOTIFICATION_KIND = 'message_received';
+
+const MAX_PREVIEW_CODE_POINTS = 200;
+
+function formatPreview(job: JobRow, { staffFirstName, text }: ThreadMessage): string {
+  return `${staffFirstName ?? job.customerName}: ${truncateText(text, MAX_PREVIEW_CODE_POINTS)}`;
+}
+
+@Injectable()
+export class MessageNotifier {
+  constructor(
+    private readonly jobNotifier: JobNotifier,
+    private readonly notifier: Notifier,
+  ) {}
+
+  async notifyStaff(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
+    const userIds = await listLocationUserIds(client, job);
+    await this.jobNotifier.notifyStaff(client, job, userIds, {
+      kind: NOTIFICATION_KIND,
+      text: formatPreview(job, message),
+    });
+  }
+
+  /** `job` was read before `message` was inserted. Only the first unread message causes an SMS. */
+  async notifyCustomer(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
+    const notification = { kind: NOTIFICATION_KIND, text: formatPreview(job, message) };
+    if (job.unreadMessageCount.customer === 0) {
+      const smsText = `New message about job ${job.number}.`;
+      await this.jobNotifier.notifyCustomer(client, job, { ...notification, smsText });
+    } else if (job.ownerUserId) {
+      await this.notifier.notifyUsers(client, [job.ownerUserId], {
+        ...notification,
+        refType: 'owner_job',
+        refId: job.id,
+        title: job.garageName,
+        customerId: job.customerId,
+      });
+    }
+  }
+
+  markNotificationsRead(client: DatabaseClient, jobId: string, reader: ThreadParty): Promise<void> {
+    const refType = reader === 'staff' ? 'garage_job' : 'owner_job';
+    return markMatchingNotificationsRead(client, {
+      refId: jobId,
+      refType,
+      kind: NOTIFICATION_KIND,
+    });
+  }
+}

@@ -1,0 +1,91 @@
+import { FieldError } from '../../common/errors/api-error.js';
+import { approveLines } from '../work/approval-rules.js';
+import { getAnswerId, type JobWork, listGroupLines } from '../work/group-rules.js';
+import { declineLine, editLine, isSent, type LineRow, transformLines } from '../work/line-rules.js';
+import { hasNewWork, priceWork } from './estimate-rules.js';
+import {
+  type ApprovalPreview,
+  type Estimate,
+  type GroupSelection,
+  type LineSelection,
+  type PartialApproval,
+  partialApprovalSchema,
+} from './estimates.schemas.js';
+
+/** Prices the waiting `estimate` without the new lines of each group that `selection` names. */
+export function calculateApproval(
+  work: JobWork,
+  estimate: Estimate,
+  selection: LineSelection,
+): ApprovalPreview {
+  const optionalLines = estimate.lines.filter((line) => line.isOptional);
+  const declinedGroupIds = (selection.declinedLineIds ?? []).map((lineId) => {
+    const line = optionalLines.find(({ id }) => id === lineId);
+    if (!line) {
+      const message = `${lineId} is not an optional line of estimate ${estimate.id}`;
+      throw new FieldError('VALIDATION_FAILED', 'declinedLineIds', message);
+    }
+    return line.groupId;
+  });
+  const declinedLineIds = optionalLines
+    .filter((line) => declinedGroupIds.includes(line.groupId))
+    .map((line) => line.id);
+  const isApproved = (line: LineRow): boolean => isSent(line) && !declinedLineIds.includes(line.id);
+  const approvedWork = priceWork(work, isApproved);
+  const jobDiscounts = approvedWork.lines.filter((line) => line.groupId === null);
+  return { ...approvedWork, declinedLineIds, jobDiscounts, canApprove: hasNewWork(approvedWork) };
+}
+
+/** Returns null when `selection` approves every line. */
+export function createPartialApproval(
+  work: JobWork,
+  estimate: Estimate,
+  selection: LineSelection,
+): PartialApproval | null {
+  const approval = calculateApproval(work, estimate, selection);
+  if (!approval.canApprove) {
+    const message = 'Leaves no new line to approve. Use status declined.';
+    throw new FieldError('VALIDATION_FAILED', 'declinedLineIds', message);
+  }
+  return approval.declinedLineIds.length > 0 ? partialApprovalSchema.parse(approval) : null;
+}
+
+export function answerSentLines(
+  lines: LineRow[],
+  { status, partialApproval }: Pick<Estimate, 'status' | 'partialApproval'>,
+): LineRow[] {
+  if (status === 'declined') {
+    return transformLines(lines, isSent, declineLine);
+  }
+  const isDeclined = (line: LineRow): boolean =>
+    isSent(line) && (partialApproval?.declinedLineIds.includes(line.id) ?? false);
+  return approveLines(transformLines(lines, isDeclined, declineLine), isSent);
+}
+
+/** Returns the predicate for the lines of `groupIds`, which by default accepts every line. */
+export function createGroupFilter(
+  { lines }: JobWork,
+  { groupIds }: GroupSelection,
+): (line: LineRow) => boolean {
+  const unknownId = groupIds?.find((groupId) => listGroupLines(lines, groupId).length === 0);
+  if (unknownId) {
+    throw new FieldError('VALIDATION_FAILED', 'groupIds', `${unknownId} has no line on this job`);
+  }
+  return (line) => groupIds?.includes(getAnswerId(line)) ?? true;
+}
+
+/** The draft lines that result from revising what the newest version's answer declined. */
+export function listRevisedLines({ lines, estimates: [estimate] }: JobWork): LineRow[] {
+  const declinedLines = (estimate?.lines ?? []).filter(
+    ({ id }) =>
+      estimate?.status === 'declined' || estimate?.partialApproval?.declinedLineIds.includes(id),
+  );
+  return declinedLines.flatMap(({ id, previousValues, description, qty, unitPrice, taxable }) => {
+    const line = lines.find((candidate) => candidate.id === id);
+    if (line?.status === 'declined') {
+      return editLine(line, {});
+    }
+    const isRestoredIncrease = line?.status === 'approved' && line.total === previousValues?.total;
+    return isRestoredIncrease ? editLine(line, { description, qty, unitPrice, taxable }) : [];
+  });
+}

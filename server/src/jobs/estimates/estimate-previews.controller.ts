@@ -1,0 +1,67 @@
+import { Body, Controller, Post } from '@nestjs/common';
+import { Audience, CurrentStaff, CurrentUserId } from '../../common/access/decorators.js';
+import type { Staff } from '../../common/access/session.js';
+import { IdParam, Returns } from '../../common/decorators.js';
+import type { TrackingAccess } from '../tracking/customer-access.js';
+import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
+import { EstimatePreviewsService } from './estimate-previews.service.js';
+import {
+  type ApprovalPreview,
+  approvalPreviewSchema,
+  type GroupSelection,
+  groupSelectionSchema,
+  type LineSelection,
+  lineSelectionSchema,
+  type PricedWork,
+  pricedWorkSchema,
+} from './estimates.schemas.js';
+
+/** These routes change nothing. They use POST because 200 line IDs do not fit in a URL. */
+@Controller()
+export class EstimatePreviewsController {
+  constructor(private readonly previewsService: EstimatePreviewsService) {}
+
+  @Post('jobs/:id/estimate/preview')
+  @Audience('staff')
+  @Returns(pricedWorkSchema)
+  previewDirectApproval(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: groupSelectionSchema }) selection: GroupSelection,
+  ): Promise<PricedWork> {
+    return this.previewsService.previewDirectApproval(staff, jobId, selection);
+  }
+
+  @Post('estimates/:id/preview')
+  @Audience('staff')
+  @Returns(approvalPreviewSchema)
+  previewApproval(
+    @CurrentStaff() staff: Staff,
+    @IdParam() estimateId: string,
+    @Body({ schema: lineSelectionSchema }) selection: LineSelection,
+  ): Promise<ApprovalPreview> {
+    return this.previewsService.previewApproval(staff, estimateId, selection);
+  }
+
+  @Post('me/estimates/:id/preview')
+  @Audience('user')
+  @Returns(approvalPreviewSchema)
+  previewOwnApproval(
+    @CurrentUserId() ownerUserId: string,
+    @IdParam() estimateId: string,
+    @Body({ schema: lineSelectionSchema }) selection: LineSelection,
+  ): Promise<ApprovalPreview> {
+    return this.previewsService.previewApproval({ ownerUserId }, estimateId, selection);
+  }
+
+  @Post('tracking/:token/estimates/:id/preview')
+  @Audience('public')
+  @Returns(approvalPreviewSchema)
+  previewTrackedApproval(
+    @TrackedJobAccess() access: TrackingAccess,
+    @IdParam() estimateId: string,
+    @Body({ schema: lineSelectionSchema }) selection: LineSelection,
+  ): Promise<ApprovalPreview> {
+    return this.previewsService.previewApproval(access, estimateId, selection);
+  }
+}

@@ -1,0 +1,139 @@
+import { Injectable } from '@nestjs/common';
+import { createStockMover } from '../../catalog/inventory/stock-rules.js';
+import type { Actor } from '../../common/access/actor.js';
+import type { Staff } from '../../common/access/session.js';
+import { Clock } from '../../common/clock.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { listLocationUserIds } from '../../garages/staff/staff.repository.js';
+import { type EstimateScope, lockEditableJob, requireEstimateAccess } from '../job-access.js';
+import { JobNotifier } from '../job-notifier.service.js';
+import { fixJobTaxRate, type JobRow, lockJobById, publishJobChange } from '../jobs.repository.js';
+import { StageRecorder } from '../stage-recorder.service.js';
+import { isBeforeStage } from '../stage-rules.js';
+import { approveLines } from '../work/approval-rules.js';
+import type { JobWork } from '../work/group-rules.js';
+import { getJobWork } from '../work/job-work.repository.js';
+import { validateExpectedTotal } from '../work/limit-rules.js';
+import { isSent } from '../work/line-rules.js';
+import { type Author, createDeclineMover, WorkWriter } from '../work/work-writer.service.js';
+import { answerSentLines, createGroupFilter, createPartialApproval } from './answer-rules.js';
+import {
+  findPendingEstimate,
+  hasNewWork,
+  priceWork,
+  requirePendingEstimate,
+} from './estimate-rules.js';
+import { findEstimate, insertEstimate, storeEstimateResponse } from './estimates.repository.js';
+import type { DirectApproval, Estimate, EstimateResponse } from './estimates.schemas.js';
+
+type Answer = Pick<Estimate, 'status' | 'responseChannel' | 'partialApproval'>;
+
+function getResponseAuthor(job: JobRow, scope: EstimateScope): Author {
+  if ('locationIds' in scope) {
+    return scope;
+  }
+  return { userId: 'ownerUserId' in scope ? scope.ownerUserId : null, name: job.customerName };
+}
+
+/** Records the customer's answers. */
+@Injectable()
+export class EstimateResponsesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly jobNotifier: JobNotifier,
+    private readonly stageRecorder: StageRecorder,
+    private readonly workWriter: WorkWriter,
+  ) {}
+
+  respondToEstimate(
+    scope: EstimateScope,
+    estimateId: string,
+    response: EstimateResponse & Pick<Estimate, 'responseChannel'>,
+    actor: Actor,
+  ): Promise<Estimate> {
+    return this.database.runTransaction(actor, async (client) => {
+      const { jobId } = requireFound(await findEstimate(client, estimateId), 'Estimate');
+      const job = await lockJobById(client, jobId);
+      requireEstimateAccess(job, scope);
+      const work = await getJobWork(client, job);
+      const estimate = requirePendingEstimate(work, estimateId);
+      const isApproved = response.status === 'approved';
+      const partialApproval = isApproved ? createPartialApproval(work, estimate, response) : null;
+      const answer = { ...response, partialApproval };
+      const author = getResponseAuthor(job, scope);
+      const lines = answerSentLines(work.lines, answer);
+      await this.workWriter.saveLines(client, createDeclineMover(author), work.lines, lines);
+      if (!isApproved) {
+        await this.workWriter.resumeStage(client, author, job, work);
+      }
+      return this.storeAnswer(client, author, job, estimateId, answer);
+    });
+  }
+
+  /** Stores a version together with its approval, and sends the customer no request. */
+  recordDirectApproval(
+    staff: Staff,
+    jobId: string,
+    { responseChannel, expectedTotal, ...selection }: DirectApproval,
+  ): Promise<Estimate> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = await lockEditableJob(client, staff, jobId);
+      const work = await getJobWork(client, job);
+      const isSelected = createGroupFilter(work, selection);
+      const content = priceWork(work, isSelected);
+      validateExpectedTotal('expectedTotal', expectedTotal, content.total);
+      if (!hasNewWork(content)) {
+        throw new ApiError(
+          'NOTHING_TO_APPROVE',
+          `groupIds has no unapproved line of job ${job.number}`,
+        );
+      }
+      const version = { ...content, jobId, note: null, sentByName: staff.name, isNotified: false };
+      const { id } = await insertEstimate(client, version, this.clock.getCurrentTime());
+      const lines = approveLines(work.lines, isSelected);
+      await this.workWriter.saveLines(client, createStockMover(staff), work.lines, lines);
+      await fixJobTaxRate(client, job);
+      const answer = { status: 'approved', responseChannel, partialApproval: null } as const;
+      const estimate = await this.storeAnswer(client, staff, job, id, answer);
+      await this.keepRemainderWaiting(client, { ...work, lines });
+      return estimate;
+    });
+  }
+
+  /** The groups of a waiting version that were not approved wait in a new version. */
+  private async keepRemainderWaiting(client: DatabaseClient, work: JobWork): Promise<void> {
+    const estimate = findPendingEstimate(work);
+    const content = priceWork(work, isSent);
+    if (estimate && hasNewWork(content)) {
+      const version = { ...estimate, ...content, isNotified: false };
+      await insertEstimate(client, version, this.clock.getCurrentTime());
+    }
+  }
+
+  private async storeAnswer(
+    client: DatabaseClient,
+    { userId, name }: Author,
+    job: JobRow,
+    estimateId: string,
+    answer: Answer,
+  ): Promise<Estimate> {
+    const { status, partialApproval } = answer;
+    const response = { ...answer, respondedByName: name };
+    const now = this.clock.getCurrentTime();
+    const estimate = await storeEstimateResponse(client, estimateId, response, now);
+    if (status === 'approved' && isBeforeStage(job.stage, 'in_progress')) {
+      const change = { stage: 'in_progress', byUserId: userId, byName: name } as const;
+      await this.stageRecorder.recordStageChange(client, job, change);
+    }
+    const staffUserIds = (await listLocationUserIds(client, job)).filter((id) => id !== userId);
+    await this.jobNotifier.notifyStaff(client, job, staffUserIds, {
+      kind: `estimate_${status}`,
+      text: `${job.customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,
+    });
+    await publishJobChange(client, job);
+    return estimate;
+  }
+}

@@ -1,0 +1,88 @@
+import { ApiError } from '../../common/errors/api-error.js';
+import { calculateTotals, capDiscounts, sumDecimals, sumTotals } from '../../pricing/money.js';
+import { isBeforeStage, type Stage } from '../stage-rules.js';
+import {
+  listApprovedLines,
+  listCountedLines,
+  listUnapprovedLines,
+} from '../work/approval-rules.js';
+import { getGroupTitle, type JobWork, listGroupLines } from '../work/group-rules.js';
+import { isUnapproved, type LineRow } from '../work/line-rules.js';
+import {
+  type Estimate,
+  type EstimateLine,
+  type PricedWork,
+  pricedWorkSchema,
+} from './estimates.schemas.js';
+
+export function findPendingEstimate({ estimates }: JobWork): Estimate | undefined {
+  return estimates.find(({ status }) => status === 'sent');
+}
+
+export function requirePendingEstimate(work: JobWork, estimateId: string): Estimate {
+  const estimate = findPendingEstimate(work);
+  if (estimate?.id !== estimateId) {
+    throw new ApiError('ESTIMATE_NOT_PENDING', `Estimate ${estimateId} does not have status sent`);
+  }
+  return estimate;
+}
+
+export function hasNewWork({ lines }: PricedWork): boolean {
+  return lines.some((line) => !line.isPreviouslyApproved);
+}
+
+/** Prices the approved work together with the unapproved lines that `isIncluded` accepts. */
+export function priceWork(work: JobWork, isIncluded: (line: LineRow) => boolean): PricedWork {
+  const countedLines = listCountedLines(work.lines, isIncluded);
+  const approvedLines = listApprovedLines(work.lines);
+  const lines = capDiscounts(countedLines).map((line): EstimateLine => {
+    const isNew = isUnapproved(line) || !approvedLines.some(({ id }) => id === line.id);
+    const isGroupOptional = work.groups.some(
+      ({ id, isOptional }) => id === line.groupId && isOptional,
+    );
+    return { ...line, isPreviouslyApproved: !isNew, isOptional: isNew && isGroupOptional };
+  });
+  const groups = work.groups
+    .filter(({ id }) => lines.some((line) => line.groupId === id))
+    .map(({ id, title }) => {
+      const groupLines = listGroupLines(lines, id);
+      const subtotal = sumTotals(groupLines);
+      const approvedSubtotal = sumTotals(capDiscounts(listGroupLines(approvedLines, id)));
+      return {
+        id,
+        title: getGroupTitle(title, groupLines),
+        isOptional: groupLines.some((line) => line.isOptional),
+        isPreviouslyApproved: groupLines.every((line) => line.isPreviouslyApproved),
+        subtotal,
+        additionalSubtotal: sumDecimals([subtotal, -approvedSubtotal]),
+      };
+    });
+  const totals = calculateTotals(countedLines, work.taxRatePct);
+  const previouslyApprovedTotal = calculateTotals(approvedLines, work.taxRatePct).total;
+  const additionalTotal = sumDecimals([totals.total, -previouslyApprovedTotal]);
+  // Parsing removes the staff-only fields of the lines.
+  return pricedWorkSchema.parse({
+    ...totals,
+    groups,
+    lines,
+    previouslyApprovedTotal,
+    additionalTotal,
+  });
+}
+
+export function priceApprovedWork(work: JobWork): PricedWork | null {
+  const approvedWork = priceWork(work, () => false);
+  return approvedWork.lines.length > 0 ? approvedWork : null;
+}
+
+export function canSendEstimate(work: JobWork): boolean {
+  const hasDraft = listUnapprovedLines(work.lines).some((line) => line.status === 'draft');
+  return hasDraft || findPendingEstimate(work)?.isNotified === false;
+}
+
+/** An increase alone corrects the price of finished work, so a job after in_progress keeps its stage. */
+export function shouldAwaitApproval(stage: Stage, { lines }: PricedWork): boolean {
+  const hasAddition = lines.some((line) => !line.isPreviouslyApproved && !line.previousValues);
+  const firstKeptStage = hasAddition ? 'delivered' : 'quality_check';
+  return stage !== 'awaiting_approval' && isBeforeStage(stage, firstKeptStage);
+}

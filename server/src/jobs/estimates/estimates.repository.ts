@@ -1,0 +1,104 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { returnSentLinesToDraft } from '../work/line-items.repository.js';
+import type { Estimate, PricedWork } from './estimates.schemas.js';
+
+const ESTIMATE_COLUMNS = '*, total - previously_approved_total AS additional_total';
+
+type NewEstimate = PricedWork & Pick<Estimate, 'jobId' | 'note' | 'sentByName' | 'isNotified'>;
+
+async function endPendingEstimate(
+  client: DatabaseClient,
+  jobId: string,
+  status: 'superseded' | 'withdrawn',
+): Promise<void> {
+  await client.executeStatement(
+    `UPDATE estimates SET status = $2 WHERE job_id = $1 AND status = 'sent'`,
+    [jobId, status],
+  );
+}
+
+/** Stores the job's next version with status `sent`. It supersedes a waiting version. */
+export async function insertEstimate(
+  client: DatabaseClient,
+  estimate: NewEstimate,
+  now: Date,
+): Promise<Estimate> {
+  await endPendingEstimate(client, estimate.jobId, 'superseded');
+  return client.queryRow(
+    `INSERT INTO estimates (job_id, groups, lines, tax_rate_pct, subtotal, tax, total,
+       previously_approved_total, note, sent_by_name, is_notified, sent_at, status, version)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, 'sent',
+       (SELECT count(*) + 1 FROM estimates WHERE job_id = $1))
+     RETURNING ${ESTIMATE_COLUMNS}`,
+    [
+      estimate.jobId,
+      JSON.stringify(estimate.groups),
+      JSON.stringify(estimate.lines),
+      estimate.taxRatePct,
+      estimate.subtotal,
+      estimate.tax,
+      estimate.total,
+      estimate.previouslyApprovedTotal,
+      estimate.note,
+      estimate.sentByName,
+      estimate.isNotified,
+      now,
+    ],
+  );
+}
+
+export function storeEstimateResponse(
+  client: DatabaseClient,
+  estimateId: string,
+  response: Pick<Estimate, 'status' | 'responseChannel' | 'respondedByName' | 'partialApproval'>,
+  now: Date,
+): Promise<Estimate> {
+  return client.queryRow(
+    `UPDATE estimates SET status = $2, response_channel = $3, responded_by_name = $4, responded_at = $5,
+       partial_approval = $6
+     WHERE id = $1
+     RETURNING ${ESTIMATE_COLUMNS}`,
+    [
+      estimateId,
+      response.status,
+      response.responseChannel,
+      response.respondedByName,
+      now,
+      response.partialApproval,
+    ],
+  );
+}
+
+/** Ends the job's unanswered version, if it has one, and returns its lines to the draft. */
+export async function retractPendingEstimate(
+  client: DatabaseClient,
+  jobId: string,
+  status: 'superseded' | 'withdrawn',
+): Promise<void> {
+  await endPendingEstimate(client, jobId, status);
+  await returnSentLinesToDraft(client, jobId);
+}
+
+export async function withdrawEstimate(client: DatabaseClient, estimateId: string): Promise<void> {
+  await client.executeStatement(`UPDATE estimates SET status = 'withdrawn' WHERE id = $1`, [
+    estimateId,
+  ]);
+}
+
+/** Has no scope filter: the caller checks access to the estimate's job. */
+export function findEstimate(
+  client: DatabaseClient,
+  estimateId: string,
+): Promise<Estimate | undefined> {
+  return client.queryOptionalRow(`SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE id = $1`, [
+    estimateId,
+  ]);
+}
+
+/** Newest first. */
+export function listEstimates(client: DatabaseClient, ...jobIds: string[]): Promise<Estimate[]> {
+  return client.queryRows(
+    `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = ANY ($1) ORDER BY version DESC`,
+    [jobIds],
+  );
+}

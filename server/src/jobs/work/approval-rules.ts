@@ -1,0 +1,82 @@
+import {
+  calculateTotals,
+  isDiscount,
+  isInDiscountScope,
+  type LineAmount,
+} from '../../pricing/money.js';
+import { lineValuesSchema } from './line-items.schemas.js';
+import { declineLine, editLine, isUnapproved, type LineRow, transformLines } from './line-rules.js';
+
+/** The fields that decide whether a line counts in a total, and with which amount. */
+export type CountableLine = LineAmount & Pick<LineRow, 'status' | 'previousValues'>;
+
+/**
+ * The lines that count if the unapproved lines that `isIncluded` accepts are approved and the others
+ * declined. A discount counts wherever its work counts.
+ */
+export function listCountedLines<Line extends CountableLine>(
+  lines: Line[],
+  isIncluded: (line: Line) => boolean,
+): Line[] {
+  const remainingLines = transformLines(
+    lines,
+    (line) => isUnapproved(line) && !isIncluded(line),
+    declineLine,
+  ).filter((line) => line.status !== 'declined');
+  const workLines = remainingLines.filter((line) => !isDiscount(line));
+  return remainingLines.filter(
+    (line) => !isDiscount(line) || workLines.some((workLine) => isInDiscountScope(line, workLine)),
+  );
+}
+
+/** The lines of the job card's total: approved, waiting and draft. */
+export function listActiveLines<Line extends CountableLine>(lines: Line[]): Line[] {
+  return listCountedLines(lines, () => true);
+}
+
+/** The lines that an invoice bills. An unanswered increase has its previous values. */
+export function listApprovedLines<Line extends CountableLine>(lines: Line[]): Line[] {
+  return listCountedLines(lines, () => false);
+}
+
+export function listUnapprovedLines(lines: LineRow[]): LineRow[] {
+  return listActiveLines(lines).filter(isUnapproved);
+}
+
+/** Every line of the approved version stores its values, which replace those of earlier approvals. */
+export function approveLines(lines: LineRow[], isApproved: (line: LineRow) => boolean): LineRow[] {
+  const versionLines = listCountedLines(lines, isApproved);
+  return lines
+    .map((line): LineRow => {
+      const versionLine = versionLines.find(({ id }) => id === line.id);
+      if (!versionLine) {
+        return line;
+      }
+      const approvedValues = lineValuesSchema.parse(versionLine);
+      return isUnapproved(versionLine)
+        ? { ...line, approvedValues, status: 'approved', previousValues: null }
+        : { ...line, approvedValues };
+    })
+    .filter((line) => !isRemovedDiscount(line) || isUnapproved(line));
+}
+
+function isRemovedDiscount(line: LineRow): boolean {
+  return isDiscount(line) && line.unitPrice === 0;
+}
+
+/** Removing a discount of an approval is an increase, so it stays at 0 until that is answered. */
+export function removeLine(lines: LineRow[], line: LineRow): LineRow[] {
+  const isCounted = listApprovedLines(lines).some(({ id }) => id === line.id);
+  const zeroLine = editLine(line, { unitPrice: 0 });
+  return isDiscount(line) && isCounted && isUnapproved(zeroLine)
+    ? lines.with(lines.indexOf(line), zeroLine)
+    : lines.filter(({ id }) => id !== line.id);
+}
+
+/** The highest total that edits can reach without another approval. */
+export function calculateApprovalLimit(lines: LineRow[], taxRatePct: number): number {
+  const approvedLines = listApprovedLines(lines)
+    .filter((line) => line.approvedValues)
+    .map((line) => ({ ...line, ...line.approvedValues }));
+  return calculateTotals(approvedLines, taxRatePct).total;
+}

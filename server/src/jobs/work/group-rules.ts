@@ -1,0 +1,102 @@
+import { capDiscounts, isDiscount, sumDecimals, sumTotals } from '../../pricing/money.js';
+import type { Estimate } from '../estimates/estimates.schemas.js';
+import { listActiveLines, listApprovedLines, listUnapprovedLines } from './approval-rules.js';
+import type { LineGroup, UnapprovedWork } from './line-groups.schemas.js';
+import { type LineStatus, lineStatusSchema } from './line-items.schemas.js';
+import { isUnapproved, type LineRow } from './line-rules.js';
+
+export interface GroupRow {
+  id: string;
+  jobId: string;
+  /** Null for the group of a lone line. */
+  title: string | null;
+  isOptional: boolean;
+}
+
+/** A job's groups, lines and estimate versions, the newest version first. */
+export interface JobWork {
+  groups: GroupRow[];
+  lines: LineRow[];
+  estimates: Estimate[];
+  taxRatePct: number;
+}
+
+/** Lines with the same answer ID are answered together. A discount on the whole job has its own. */
+export function getAnswerId(line: Pick<LineRow, 'id' | 'groupId'>): string {
+  return line.groupId ?? line.id;
+}
+
+export function listGroupLines<Line extends Pick<LineRow, 'id' | 'groupId'>>(
+  lines: Line[],
+  answerId: string,
+): Line[] {
+  return lines.filter((line) => getAnswerId(line) === answerId);
+}
+
+/** An untitled group shows the description of its first labour or part line. */
+export function getGroupTitle(
+  title: string | null | undefined,
+  groupLines: Pick<LineRow, 'kind' | 'description'>[],
+): string {
+  const titleLine = groupLines.find((line) => !isDiscount(line)) ?? groupLines[0];
+  return title ?? titleLine?.description ?? '';
+}
+
+/** The IDs of the groups whose last labour or part line is not in `newLines`. */
+export function listEmptiedGroupIds(oldLines: LineRow[], newLines: LineRow[]): string[] {
+  const listWorkGroupIds = (lines: LineRow[]): string[] =>
+    lines.filter((line) => !isDiscount(line)).map(getAnswerId);
+  const remainingIds = listWorkGroupIds(newLines);
+  return listWorkGroupIds(oldLines).filter((groupId) => !remainingIds.includes(groupId));
+}
+
+function getGroupStatus(groupLines: LineRow[]): LineStatus {
+  const statuses = groupLines
+    .filter((line) => !isDiscount(line) || isUnapproved(line))
+    .map((line) => line.status);
+  return lineStatusSchema.options.find((status) => statuses.includes(status)) ?? 'draft';
+}
+
+function findGroupApproval(estimates: Estimate[], groupId: string): LineGroup['approval'] {
+  const { respondedAt, responseChannel } =
+    estimates.find(
+      ({ status, lines, partialApproval }) =>
+        status === 'approved' &&
+        listGroupLines(lines, groupId).some(
+          (line) =>
+            !line.isPreviouslyApproved && !partialApproval?.declinedLineIds.includes(line.id),
+        ),
+    ) ?? {};
+  return respondedAt && responseChannel ? { at: respondedAt, channel: responseChannel } : null;
+}
+
+export function summarizeGroup({ lines, estimates }: JobWork, group: GroupRow): LineGroup {
+  const groupLines = listGroupLines(lines, group.id);
+  const status = getGroupStatus(groupLines);
+  const displayedLines = status === 'declined' ? groupLines : listActiveLines(groupLines);
+  return {
+    ...group,
+    title: getGroupTitle(group.title, displayedLines),
+    status,
+    subtotal: sumTotals(capDiscounts(displayedLines)),
+    approval: findGroupApproval(estimates, group.id),
+  };
+}
+
+/** One entry for each decision that an invoice needs first. */
+export function listUnapprovedWork({ groups, lines }: JobWork): UnapprovedWork[] {
+  const activeLines = capDiscounts(listActiveLines(lines));
+  const approvedLines = capDiscounts(listApprovedLines(lines));
+  const answerIds = new Set(listUnapprovedLines(lines).map(getAnswerId));
+  return [...answerIds].map((id) => {
+    const groupLines = listGroupLines(activeLines, id);
+    const approvedGroupLines = listGroupLines(approvedLines, id);
+    return {
+      id,
+      title: getGroupTitle(groups.find((group) => group.id === id)?.title, groupLines),
+      status: getGroupStatus(groupLines),
+      isIncrease: approvedGroupLines.length > 0,
+      additionalSubtotal: sumDecimals([sumTotals(groupLines), -sumTotals(approvedGroupLines)]),
+    };
+  });
+}

@@ -1,0 +1,53 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { GroupRow } from './group-rules.js';
+import type { LineGroupUpdate } from './line-groups.schemas.js';
+
+export function insertLineGroup(
+  client: DatabaseClient,
+  jobId: string,
+  { title, isOptional = false }: LineGroupUpdate,
+): Promise<GroupRow> {
+  return client.queryRow(
+    'INSERT INTO line_groups (job_id, title, is_optional) VALUES ($1, $2, $3) RETURNING *',
+    [jobId, title, isOptional],
+  );
+}
+
+/** Returns undefined when the job has no group with `groupId`. */
+export function updateLineGroup(
+  client: DatabaseClient,
+  jobId: string,
+  groupId: string,
+  { title, isOptional }: LineGroupUpdate,
+): Promise<GroupRow | undefined> {
+  return client.queryOptionalRow(
+    `UPDATE line_groups SET title = coalesce($3, title), is_optional = coalesce($4, is_optional)
+     WHERE job_id = $1 AND id = $2
+     RETURNING *`,
+    [jobId, groupId, title, isOptional],
+  );
+}
+
+/** Also deletes the groups' discounts. The groups must have no other line. */
+export async function deleteLineGroups(client: DatabaseClient, groupIds: string[]): Promise<void> {
+  await client.executeStatement(
+    `WITH deleted_groups AS (DELETE FROM line_groups WHERE id = ANY ($1) RETURNING job_id, id)
+     DELETE FROM line_items WHERE kind = 'discount' AND (job_id, group_id) IN (TABLE deleted_groups)`,
+    [groupIds],
+  );
+}
+
+/** Has no scope filter: the caller checks access by locking the group's job. */
+export function findLineGroup(
+  client: DatabaseClient,
+  groupId: string,
+): Promise<GroupRow | undefined> {
+  return client.queryOptionalRow('SELECT * FROM line_groups WHERE id = $1', [groupId]);
+}
+
+export function listLineGroups(client: DatabaseClient, ...jobIds: string[]): Promise<GroupRow[]> {
+  return client.queryRows(
+    'SELECT * FROM line_groups WHERE job_id = ANY ($1) ORDER BY sequence_number',
+    [jobIds],
+  );
+}

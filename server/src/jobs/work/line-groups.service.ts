@@ -1,0 +1,65 @@
+import { Injectable } from '@nestjs/common';
+import { createStockMover } from '../../catalog/inventory/stock-rules.js';
+import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { lockEditableJob } from '../job-access.js';
+import type { JobRow } from '../jobs.repository.js';
+import { summarizeGroup } from './group-rules.js';
+import {
+  deleteLineGroups,
+  findLineGroup,
+  insertLineGroup,
+  updateLineGroup,
+} from './line-groups.repository.js';
+import type { LineGroup, LineGroupInput, LineGroupUpdate } from './line-groups.schemas.js';
+import { listLineItems } from './line-items.repository.js';
+import { WorkWriter } from './work-writer.service.js';
+
+async function lockGroupJob(
+  client: DatabaseClient,
+  staff: Staff,
+  groupId: string,
+): Promise<JobRow> {
+  const { jobId } = requireFound(await findLineGroup(client, groupId), 'Line group');
+  return lockEditableJob(client, staff, jobId);
+}
+
+@Injectable()
+export class LineGroupsService {
+  constructor(
+    private readonly database: Database,
+    private readonly workWriter: WorkWriter,
+  ) {}
+
+  createLineGroup(staff: Staff, jobId: string, input: LineGroupInput): Promise<LineGroup> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = await lockEditableJob(client, staff, jobId);
+      const group = await insertLineGroup(client, jobId, input);
+      return summarizeGroup(await this.workWriter.publishWork(client, staff, job), group);
+    });
+  }
+
+  updateLineGroup(staff: Staff, groupId: string, update: LineGroupUpdate): Promise<LineGroup> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = await lockGroupJob(client, staff, groupId);
+      const group = requireFound(
+        await updateLineGroup(client, job.id, groupId, update),
+        'Line group',
+      );
+      return summarizeGroup(await this.workWriter.publishWork(client, staff, job), group);
+    });
+  }
+
+  deleteLineGroup(staff: Staff, groupId: string): Promise<void> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = await lockGroupJob(client, staff, groupId);
+      const lines = await listLineItems(client, job.id);
+      const remainingLines = lines.filter((line) => line.groupId !== groupId);
+      await this.workWriter.saveLines(client, createStockMover(staff), lines, remainingLines);
+      await deleteLineGroups(client, [groupId]);
+      await this.workWriter.publishWork(client, staff, job);
+    });
+  }
+}

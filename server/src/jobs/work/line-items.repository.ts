@@ -1,0 +1,100 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { LineItemInput } from './line-items.schemas.js';
+import type { LineRow } from './line-rules.js';
+
+const LINE_ITEM_COLUMNS = '*, (SELECT qty FROM parts WHERE id = line_items.part_id) AS stock_qty';
+
+/** Aggregates `line_items` into an array of `CountableLine`. */
+export const COUNTABLE_LINES_JSON = `coalesce(json_agg(json_build_object(
+  'kind', kind, 'groupId', group_id, 'total', total, 'taxable', taxable, 'status', status,
+  'previousValues', previous_values)), '[]')`;
+
+type NewLine = LineItemInput & Pick<LineRow, 'id' | 'groupId' | 'total' | 'status'>;
+
+/** Returns undefined when the part is not at the job's location, or the service not its garage's. */
+export function insertLineItem(
+  client: DatabaseClient,
+  jobId: string,
+  line: NewLine,
+): Promise<LineRow | undefined> {
+  return client.queryOptionalRow(
+    `INSERT INTO line_items (job_id, kind, description, qty, unit_price, total, taxable, status,
+       part_id, service_id, group_id, id)
+     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid, $11, $12
+     FROM jobs
+     WHERE id = $1
+       AND ($9 IS NULL OR EXISTS (SELECT FROM parts WHERE id = $9 AND location_id = jobs.location_id))
+       AND ($10 IS NULL OR EXISTS (SELECT FROM services WHERE id = $10 AND garage_id = jobs.garage_id))
+     RETURNING ${LINE_ITEM_COLUMNS}`,
+    [
+      jobId,
+      line.kind,
+      line.description,
+      line.qty,
+      line.unitPrice,
+      line.total,
+      line.taxable ?? true,
+      line.status,
+      line.partId,
+      line.serviceId,
+      line.groupId,
+      line.id,
+    ],
+  );
+}
+
+export async function updateLineItems(client: DatabaseClient, lines: LineRow[]): Promise<void> {
+  await client.executeStatement(
+    `UPDATE line_items
+     SET description = line.description, qty = line.qty, unit_price = line."unitPrice",
+       total = line.total, taxable = line.taxable, status = line.status, group_id = line."groupId",
+       approved_values = line."approvedValues", previous_values = line."previousValues",
+       is_offer_closed = false
+     FROM jsonb_to_recordset($2) AS line (id uuid, description text, qty numeric, "unitPrice" numeric,
+       total numeric, taxable boolean, status text, "groupId" uuid, "approvedValues" jsonb,
+       "previousValues" jsonb)
+     WHERE line_items.id = ANY ($1) AND line_items.id = line.id`,
+    [lines.map((line) => line.id), JSON.stringify(lines)],
+  );
+}
+
+export async function updateLineUsage(
+  client: DatabaseClient,
+  lineItemId: string,
+  isUsed: boolean,
+): Promise<void> {
+  await client.executeStatement('UPDATE line_items SET is_used = $2 WHERE id = $1', [
+    lineItemId,
+    isUsed,
+  ]);
+}
+
+export async function returnSentLinesToDraft(client: DatabaseClient, jobId: string): Promise<void> {
+  await client.executeStatement(
+    `UPDATE line_items SET status = 'draft' WHERE job_id = $1 AND status = 'sent'`,
+    [jobId],
+  );
+}
+
+export async function deleteLineItems(client: DatabaseClient, lines: LineRow[]): Promise<void> {
+  await client.executeStatement('DELETE FROM line_items WHERE id = ANY ($1)', [
+    lines.map((line) => line.id),
+  ]);
+}
+
+/** Has no scope filter: the caller checks access by locking the line's job. */
+export function findLineItem(
+  client: DatabaseClient,
+  lineItemId: string,
+): Promise<LineRow | undefined> {
+  return client.queryOptionalRow(`SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE id = $1`, [
+    lineItemId,
+  ]);
+}
+
+export function listLineItems(client: DatabaseClient, ...jobIds: string[]): Promise<LineRow[]> {
+  return client.queryRows(
+    `SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE job_id = ANY ($1) ORDER BY sequence_number`,
+    [jobIds],
+  );
+}

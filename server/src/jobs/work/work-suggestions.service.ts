@@ -1,0 +1,89 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { calculateLineTotal, sumTotals } from '../../pricing/money.js';
+import { findJob, type JobRow, lockJob, publishJobChange } from '../jobs.repository.js';
+import { listGroupLines } from './group-rules.js';
+import { insertLineGroup } from './line-groups.repository.js';
+import type { LineItem } from './line-items.schemas.js';
+import { LineItemsService } from './line-items.service.js';
+import {
+  closeLineOffers,
+  type DeclinedLineRow,
+  listDeclinedLines,
+  listMissingParts,
+} from './work-suggestions.repository.js';
+import type { WorkSuggestions } from './work-suggestions.schemas.js';
+
+@Injectable()
+export class WorkSuggestionsService {
+  constructor(
+    private readonly database: Database,
+    private readonly lineItemsService: LineItemsService,
+  ) {}
+
+  async getWorkSuggestions(staff: Staff, jobId: string): Promise<WorkSuggestions> {
+    const job = requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    const declinedLines = (await listDeclinedLines(this.database, staff.locationIds, job)).map(
+      (line) => ({ ...line, total: calculateLineTotal(line.qty, line.unitPrice) }),
+    );
+    const declinedGroups = declinedLines
+      .filter((line) => line.isFirstOfGroup)
+      .map(({ id, groupId, groupTitle, description, jobNumber }) => ({
+        id: groupId,
+        firstLineId: id,
+        title: groupTitle ?? description,
+        jobNumber,
+        subtotal: sumTotals(listGroupLines(declinedLines, groupId)),
+      }));
+    return {
+      declinedGroups,
+      declinedLines,
+      missingParts: await listMissingParts(this.database, job),
+    };
+  }
+
+  /** Copies the declined lines of the group of `lineId`, and returns that line's copy. */
+  addDeclinedLine(staff: Staff, jobId: string, lineId: string): Promise<LineItem> {
+    return this.database.runTransaction(staff, async (client) => {
+      const { job, line, groupLines } = await this.closeOffer(client, staff, jobId, lineId);
+      const title = line.groupTitle ?? undefined;
+      const { id: groupId } = await insertLineGroup(client, jobId, { ...line, title });
+      const inputs = groupLines.map(({ partId, serviceId, ...values }) => ({
+        ...values,
+        groupId,
+        partId: partId ?? undefined,
+        serviceId: serviceId ?? undefined,
+      }));
+      const copies = await this.lineItemsService.addLineItems(client, staff, job, inputs);
+      return requireFound(copies[groupLines.indexOf(line)], 'Declined line');
+    });
+  }
+
+  dismissDeclinedLine(staff: Staff, jobId: string, lineId: string): Promise<void> {
+    return this.database.runTransaction(staff, async (client) => {
+      const { job } = await this.closeOffer(client, staff, jobId, lineId);
+      await publishJobChange(client, job);
+    });
+  }
+
+  /** Locks the job, and ends the offer of the group of `lineId`. */
+  private async closeOffer(
+    client: DatabaseClient,
+    staff: Staff,
+    jobId: string,
+    lineId: string,
+  ): Promise<{ job: JobRow; line: DeclinedLineRow; groupLines: DeclinedLineRow[] }> {
+    const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+    const lines = await listDeclinedLines(client, staff.locationIds, job);
+    const line = requireFound(
+      lines.find(({ id }) => id === lineId),
+      'Declined line',
+    );
+    const groupLines = listGroupLines(lines, line.groupId);
+    requireFound(await closeLineOffers(client, groupLines), 'Declined line');
+    return { job, line, groupLines };
+  }
+}

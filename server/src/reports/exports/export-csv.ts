@@ -1,0 +1,36 @@
+import Papa from 'papaparse';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { escapeCell } from '../../common/spreadsheet-text.js';
+import { type Cell, type ExportTable, readBatches } from './exports.repository.js';
+
+/** Without it, Excel decodes the file in the system's legacy code page. */
+const BYTE_ORDER_MARK = '\uFEFF';
+
+function formatRows(rows: Cell[][]): string {
+  return `${Papa.unparse(rows, { newline: '\r\n' })}\r\n`;
+}
+
+/** Yields the header line, and then one chunk per batch of each of `scopeIds`. */
+export async function* generateCsv(
+  client: DatabaseClient,
+  table: ExportTable,
+  scopeIds: string[],
+): AsyncGenerator<string> {
+  // The database formats the date columns, and a spreadsheet should convert them.
+  const isDateColumn = table.headers.map((header) => header.endsWith('Date'));
+
+  function escapeRow(cells: Cell[]): Cell[] {
+    return cells.map((cell, index) =>
+      typeof cell === 'string' && !isDateColumn[index] ? escapeCell(cell) : cell,
+    );
+  }
+
+  yield BYTE_ORDER_MARK + formatRows([table.headers]);
+  for (const scopeId of scopeIds) {
+    for await (const rows of readBatches(client, table, scopeId)) {
+      if (rows.length > 0) {
+        yield formatRows(rows.map(escapeRow));
+      }
+    }
+  }
+}

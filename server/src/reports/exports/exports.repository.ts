@@ -1,0 +1,189 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { ExportKind } from './exports.schemas.js';
+
+const BATCH_SIZE = 500;
+
+export type Cell = string | number | null;
+
+export interface ExportTable {
+  scope: 'garage' | 'location';
+  headers: string[];
+  /**
+   * Selects `cursor` and `cells` for the $3 records of garage or location $1 that follow cursor $2.
+   * Every record yields at least one row, with NULL `cells` if it has nothing to export.
+   */
+  sql: string;
+}
+
+const CUSTOMER_BATCH = `
+  (SELECT * FROM customers WHERE garage_id = $1 AND ($2::uuid IS NULL OR id > $2)
+   ORDER BY id LIMIT $3) AS customers
+  LEFT JOIN LATERAL (
+    SELECT *, get_odometer(id, odometer_unit) AS odometer
+    FROM vehicles WHERE garage_customer_id = customers.id ORDER BY plate
+  ) AS vehicles ON true`;
+const CONFIRMED_PHONE = 'CASE WHEN NOT is_phone_unconfirmed THEN phone END';
+const VEHICLE_HEADERS = ['Plate', 'Make', 'Model', 'Year', 'VIN', 'Odometer', 'Odometer Unit'];
+const VEHICLE_CELLS = 'plate, make, model, year, vin, odometer, odometer_unit';
+
+const SEQUENCE_BATCH = `WHERE location_id = $1 AND sequence_number > coalesce($2, 0)
+  ORDER BY sequence_number LIMIT $3`;
+const LOCATION_NAME = '(SELECT name FROM locations WHERE id = $1)';
+
+function formatLocalTime(columnName: string): string {
+  return `to_char(${columnName} AT TIME ZONE time_zone, 'YYYY-MM-DD HH24:MI')`;
+}
+
+export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
+  // An unconfirmed number has its own column, because an import treats Phone as confirmed.
+  customers: {
+    scope: 'garage',
+    headers: [
+      'Name',
+      'Phone',
+      'Email',
+      'Address',
+      'No SMS',
+      ...VEHICLE_HEADERS,
+      'Unconfirmed Number',
+    ],
+    sql: `SELECT customers.id AS cursor, json_build_array(
+        name, ${CONFIRMED_PHONE}, email, address, CASE WHEN is_sms_refused THEN 'Yes' ELSE 'No' END,
+        ${VEHICLE_CELLS}, CASE WHEN is_phone_unconfirmed THEN phone END) AS cells
+      FROM ${CUSTOMER_BATCH}
+      ORDER BY customers.id, plate`,
+  },
+  vehicles: {
+    scope: 'garage',
+    headers: [...VEHICLE_HEADERS, 'Customer', 'Phone'],
+    sql: `SELECT customers.id AS cursor, CASE WHEN vehicles.id IS NOT NULL
+        THEN json_build_array(${VEHICLE_CELLS}, name, ${CONFIRMED_PHONE}) END AS cells
+      FROM ${CUSTOMER_BATCH}
+      ORDER BY customers.id, plate`,
+  },
+  jobs: {
+    scope: 'location',
+    headers: [
+      'Job',
+      'Location',
+      'Stage',
+      'Opened Date',
+      'Delivered Date',
+      'Customer',
+      'Phone',
+      'Plate',
+      'Make',
+      'Model',
+      'Year',
+      'Odometer In',
+      'Odometer Unit',
+      'Complaint',
+      'Mechanic',
+      'Invoice',
+      'Invoice Total',
+    ],
+    sql: `SELECT jobs.sequence_number AS cursor, json_build_array(
+        jobs.number, locations.name, initcap(replace(stage::text, '_', ' ')),
+        ${formatLocalTime('jobs.created_at')}, ${formatLocalTime('delivered_at')},
+        customers.name, ${CONFIRMED_PHONE}, plate, make, model, year, odometer_in,
+        jobs.odometer_unit, complaint,
+        (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
+         FROM staff_members WHERE id = jobs.mechanic_id),
+        invoice.number, invoice.total) AS cells
+      FROM (SELECT * FROM jobs ${SEQUENCE_BATCH}) AS jobs
+      CROSS JOIN (SELECT name, time_zone FROM locations WHERE id = $1) AS locations
+      JOIN customers ON customers.id = jobs.customer_id
+      JOIN vehicles ON vehicles.id = jobs.vehicle_id
+      LEFT JOIN (SELECT job_id, number, total FROM invoices WHERE voided_at IS NULL) AS invoice
+        ON invoice.job_id = jobs.id
+      ORDER BY jobs.sequence_number`,
+  },
+  // An invoice's amounts are on its first line only, so that a column sum counts them once.
+  invoices: {
+    scope: 'location',
+    headers: [
+      'Invoice',
+      'Location',
+      'Status',
+      'Issue Date',
+      'Due Date',
+      'Job',
+      'Customer',
+      'Plate',
+      'Line Type',
+      'Description',
+      'Quantity',
+      'Unit Price',
+      'Line Total',
+      'Taxable',
+      'Currency',
+      'Tax Rate',
+      'Subtotal',
+      'Tax',
+      'Total',
+      'Paid',
+      'Balance',
+    ],
+    sql: `SELECT sequence_number AS cursor, json_build_array(
+        number, ${LOCATION_NAME}, initcap(status), issue_date, due_date,
+        (SELECT number FROM jobs WHERE id = job_id), customer -> 'name', vehicle -> 'plate',
+        initcap(item ->> 'kind'), item -> 'description', item -> 'qty', item -> 'unitPrice',
+        item -> 'total', CASE WHEN (item -> 'taxable')::boolean THEN 'Yes' ELSE 'No' END,
+        currency, tax_rate_pct,
+        amounts.subtotal, amounts.tax, amounts.total, amounts.paid, amounts.balance) AS cells
+      FROM (SELECT * FROM invoices ${SEQUENCE_BATCH}) AS invoices
+      CROSS JOIN jsonb_array_elements(lines) WITH ORDINALITY AS items (item, line_number)
+      LEFT JOIN LATERAL (SELECT subtotal, tax, total, paid, balance) AS amounts ON line_number = 1
+      ORDER BY sequence_number, line_number`,
+  },
+  payments: {
+    scope: 'location',
+    headers: [
+      'Date',
+      'Invoice',
+      'Location',
+      'Customer',
+      'Type',
+      'Method',
+      'Amount',
+      'Currency',
+      'Recorded By',
+      'Note',
+    ],
+    sql: `SELECT invoices.sequence_number AS cursor, CASE WHEN payments.id IS NOT NULL
+        THEN json_build_array(
+          ${formatLocalTime('payments.at')}, number, ${LOCATION_NAME}, customer -> 'name',
+          initcap(kind), initcap(method), CASE WHEN kind = 'refund' THEN -amount ELSE amount END,
+          currency, by_name, note) END AS cells
+      FROM (SELECT * FROM invoices ${SEQUENCE_BATCH}) AS invoices
+      LEFT JOIN payments ON payments.invoice_id = invoices.id
+      ORDER BY invoices.sequence_number, payments.sequence_number`,
+  },
+  parts: {
+    scope: 'location',
+    headers: ['SKU', 'Name', 'Quantity', 'Cost', 'Price', 'Min Quantity', 'Location'],
+    sql: `SELECT lower(sku) AS cursor,
+        json_build_array(sku, name, qty, cost, price, min_qty, ${LOCATION_NAME}) AS cells
+      FROM parts
+      WHERE location_id = $1 AND NOT is_archived AND ($2::text IS NULL OR lower(sku) > $2)
+      ORDER BY lower(sku) LIMIT $3`,
+  },
+};
+
+/** Runs one pooled query per batch, so no connection is held while the consumer is paused. */
+export async function* readBatches(
+  client: DatabaseClient,
+  { sql }: ExportTable,
+  scopeId: string,
+): AsyncGenerator<Cell[][]> {
+  let cursor: Cell = null;
+  do {
+    const rows: { cursor: Cell; cells: Cell[] | null }[] = await client.queryRows(sql, [
+      scopeId,
+      cursor,
+      BATCH_SIZE,
+    ]);
+    yield rows.map((row) => row.cells).filter((cells) => cells !== null);
+    cursor = rows.at(-1)?.cursor ?? null;
+  } while (cursor !== null);
+}

@@ -1,0 +1,62 @@
+import { Readable } from 'node:stream';
+import { Injectable, StreamableFile } from '@nestjs/common';
+import { selectLocationIds, type Staff } from '../../common/access/session.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { findOwnVehicle } from '../../customers/vehicles/vehicles.repository.js';
+import {
+  countVehicleRecords,
+  listVehicleRecords,
+} from '../../service-history/history.repository.js';
+import type { ServiceRecordRow } from '../../service-history/service-records.schemas.js';
+import { generateCsv } from './export-csv.js';
+import { EXPORT_TABLES } from './exports.repository.js';
+import type { ExportKind, ExportQuery, HistoryPdfQuery } from './exports.schemas.js';
+import { renderHistoryPdf } from './history-pdf.js';
+
+// Layout is synchronous and caches every word, so these limits bound its time and memory.
+const MAX_PDF_RECORD_COUNT = 1000;
+const MAX_PDF_TEXT_LENGTH = 100_000;
+
+function limitPdfRecords(records: ServiceRecordRow[]): ServiceRecordRow[] {
+  let textLength = 0;
+  return records.slice(0, MAX_PDF_RECORD_COUNT).filter(({ description }) => {
+    textLength += description.length;
+    return textLength <= MAX_PDF_TEXT_LENGTH;
+  });
+}
+
+@Injectable()
+export class ExportsService {
+  constructor(private readonly database: Database) {}
+
+  /** If a query fails, `StreamableFile` destroys the response, so the client sees a failed transfer. */
+  exportRecords(staff: Staff, kind: ExportKind, query: ExportQuery): StreamableFile {
+    const table = EXPORT_TABLES[kind];
+    const locationIds = selectLocationIds(staff, query.locationId);
+    const scopeIds = table.scope === 'garage' ? [staff.garageId] : locationIds;
+    const stream = Readable.from(generateCsv(this.database, table, scopeIds), {
+      objectMode: false,
+    });
+    return new StreamableFile(stream, {
+      type: 'text/csv; charset=utf-8',
+      disposition: `attachment; filename="${kind}.csv"`,
+    });
+  }
+
+  async getHistoryPdf(
+    userId: string,
+    vehicleId: string,
+    query: HistoryPdfQuery,
+  ): Promise<StreamableFile> {
+    const vehicle = requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+    const records = await listVehicleRecords(this.database, vehicleId, {
+      limit: MAX_PDF_RECORD_COUNT,
+    });
+    const { recordCount } = await countVehicleRecords(this.database, vehicleId);
+    return renderHistoryPdf(
+      { vehicle, records: limitPdfRecords(records), recordCount },
+      query.countryCode,
+    );
+  }
+}

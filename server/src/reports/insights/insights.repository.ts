@@ -1,0 +1,113 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { Period } from './insights-rules.js';
+import type { MechanicWorkload, TopService, WeeklyRevenue } from './insights.schemas.js';
+
+const TOP_SERVICE_COUNT = 5;
+
+/**
+ * The jobs of locations $1 that were delivered from local date $2 to $3. `OFFSET 0` prevents the
+ * planner from flattening the subquery, so each location is one index range scan.
+ */
+const DELIVERED_JOBS = `
+  (SELECT id, time_zone FROM locations WHERE id = ANY ($1)) AS locations
+  CROSS JOIN LATERAL (
+    SELECT id, created_at, delivered_at FROM jobs
+    WHERE location_id = locations.id
+      AND delivered_at >= $2::date::timestamp AT TIME ZONE locations.time_zone
+      AND delivered_at < ($3::date + 1)::timestamp AT TIME ZONE locations.time_zone
+    OFFSET 0
+  ) AS jobs`;
+
+const IS_APPROVED_LABOUR = `line_items.kind = 'labour' AND line_items.status = 'approved'`;
+
+/** Returns the latest of the locations' dates at `now`, so that a period omits no recent record. */
+export async function getLatestLocalDate(
+  client: DatabaseClient,
+  locationIds: string[],
+  now: Date,
+): Promise<string> {
+  const { date } = await client.queryRow<{ date: string }>(
+    `SELECT max(($2::timestamptz AT TIME ZONE time_zone)::date) AS date
+     FROM locations WHERE id = ANY ($1)`,
+    [locationIds, now],
+  );
+  return date;
+}
+
+export function listWeeklyRevenue(
+  client: DatabaseClient,
+  locationIds: string[],
+  period: Period,
+): Promise<WeeklyRevenue[]> {
+  return client.queryRows(
+    `SELECT $2::date + day_offset AS start_date,
+       (SELECT coalesce(sum(subtotal), 0) FROM invoices
+        WHERE location_id = ANY ($1) AND voided_at IS NULL
+          AND issue_date BETWEEN $2::date + day_offset AND least($2::date + day_offset + 6, $3::date)
+       ) AS revenue
+     FROM generate_series(0, $3::date - $2::date, 7) AS day_offset
+     ORDER BY day_offset`,
+    [locationIds, period.firstDate, period.lastDate],
+  );
+}
+
+export function summarizeDeliveries(
+  client: DatabaseClient,
+  locationIds: string[],
+  period: Period,
+): Promise<{ jobCount: number; turnaroundHours: number | null }> {
+  return client.queryRow(
+    `SELECT count(*) AS job_count,
+       round(extract(epoch FROM avg(delivered_at - created_at)) / 3600, 2) AS turnaround_hours
+     FROM ${DELIVERED_JOBS}`,
+    [locationIds, period.firstDate, period.lastDate],
+  );
+}
+
+/** PostgreSQL probes the index for an array in sorted order, which is faster than a join's order. */
+export function listTopServices(
+  client: DatabaseClient,
+  locationIds: string[],
+  period: Period,
+): Promise<TopService[]> {
+  return client.queryRows(
+    `SELECT services.id, services.name, line_count, labour_total
+     FROM (
+       SELECT service_id, count(*) AS line_count, sum(total) AS labour_total
+       FROM line_items
+       WHERE job_id = ANY (ARRAY(SELECT jobs.id FROM ${DELIVERED_JOBS})) AND ${IS_APPROVED_LABOUR}
+       GROUP BY service_id
+     ) AS totals
+     JOIN services ON services.id = totals.service_id
+     ORDER BY line_count DESC, labour_total DESC, services.name
+     LIMIT $4`,
+    [locationIds, period.firstDate, period.lastDate, TOP_SERVICE_COUNT],
+  );
+}
+
+/** Includes mechanics without an open job. A former staff member's jobs count as unassigned. */
+export function listWorkloads(
+  client: DatabaseClient,
+  garageId: string,
+  locationIds: string[],
+): Promise<MechanicWorkload[]> {
+  return client.queryRows(
+    `WITH open_jobs AS (
+       SELECT id, mechanic_id,
+         (SELECT sum(CASE status WHEN 'approved' THEN qty ELSE (previous_values -> 'qty')::numeric END)
+          FROM line_items WHERE job_id = jobs.id AND kind = 'labour') AS hours
+       FROM jobs WHERE location_id = ANY ($2) AND is_open
+     ), staff AS (
+       SELECT id, name, role = 'mechanic' AND location_ids && $2 AS is_local_mechanic
+       FROM staff_scopes WHERE garage_id = $1
+     )
+     SELECT staff.id AS mechanic_id, staff.name AS mechanic_name,
+       count(open_jobs.id) AS open_job_count, coalesce(sum(hours), 0) AS labour_hours
+     FROM open_jobs
+     FULL JOIN staff ON staff.id = open_jobs.mechanic_id
+     WHERE open_jobs.id IS NOT NULL OR staff.is_local_mechanic
+     GROUP BY staff.id, staff.name
+     ORDER BY staff.id IS NULL, open_job_count DESC, labour_hours DESC, staff.name`,
+    [garageId, locationIds],
+  );
+}

@@ -1,0 +1,124 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { type CountableLine, listApprovedLines } from '../jobs/work/approval-rules.js';
+import { COUNTABLE_LINES_JSON } from '../jobs/work/line-items.repository.js';
+import { calculateTotals } from '../pricing/money.js';
+import type { ServiceRecordQuery, ServiceRecordRow } from './service-records.schemas.js';
+
+type HistoryRecord = ServiceRecordRow & { sequenceNumber: number };
+
+interface HistoryRow extends Omit<HistoryRecord, 'cost'> {
+  /** Null for a job without a non-void invoice. */
+  cost: number | null;
+  lines: CountableLine[];
+  taxRatePct: number;
+}
+
+/** Records as their owner sees them: `vehicles` is the owner's row, and distances are in its unit. */
+const SELECT_HISTORY = `
+  SELECT records.id, records.sequence_number, records.job_id, records.date, records.receipt_media_id,
+    vehicles.id AS vehicle_id, vehicles.odometer_unit, garages.name AS garage_name,
+    convert_distance(records.odometer, records.odometer_unit, vehicles.odometer_unit) AS odometer,
+    CASE WHEN records.job_id IS NULL THEN 'owner' ELSE 'job' END AS source,
+    coalesce(records.description, work.labour, work.parts, jobs.complaint) AS description,
+    coalesce(records.cost, invoices.total) AS cost,
+    (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS lines,
+    coalesce(records.currency, garages.currency) AS currency,
+    coalesce(jobs.fixed_tax_rate_pct, 0) AS tax_rate_pct
+  FROM vehicles
+  JOIN service_records AS records ON records.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
+  LEFT JOIN jobs ON jobs.id = records.job_id
+  LEFT JOIN garages ON garages.id = jobs.garage_id
+  LEFT JOIN invoices ON invoices.job_id = jobs.id AND invoices.voided_at IS NULL
+  CROSS JOIN LATERAL (
+    SELECT string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'labour') AS labour,
+      string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'part') AS parts
+    FROM (
+      SELECT kind, sequence_number, coalesce(previous_values ->> 'description', description) AS description
+      FROM line_items
+      WHERE job_id = jobs.id AND (status = 'approved' OR previous_values IS NOT NULL)
+    ) AS approved_lines
+  ) AS work`;
+
+async function queryHistory(
+  client: DatabaseClient,
+  clauses: string,
+  values: unknown[],
+): Promise<HistoryRecord[]> {
+  const rows = await client.queryRows<HistoryRow>(`${SELECT_HISTORY} ${clauses}`, values);
+  return rows.map(({ lines, taxRatePct, ...record }) => ({
+    ...record,
+    cost: record.cost ?? calculateTotals(listApprovedLines(lines), taxRatePct).total,
+  }));
+}
+
+function queryPage(
+  client: DatabaseClient,
+  columnName: 'id' | 'owner_user_id',
+  id: string,
+  { cursor, limit }: ServiceRecordQuery,
+): Promise<HistoryRecord[]> {
+  return queryHistory(
+    client,
+    `WHERE vehicles.${columnName} = $1
+       AND ($2::date IS NULL OR (records.date, records.sequence_number) < ($2, $3))
+     ORDER BY records.date DESC, records.sequence_number DESC
+     LIMIT $4`,
+    [id, cursor?.date, cursor?.sequenceNumber, limit + 1],
+  );
+}
+
+export function listOwnRecords(
+  client: DatabaseClient,
+  userId: string,
+  query: ServiceRecordQuery,
+): Promise<HistoryRecord[]> {
+  return queryPage(client, 'owner_user_id', userId, query);
+}
+
+export function listVehicleRecords(
+  client: DatabaseClient,
+  vehicleId: string,
+  query: ServiceRecordQuery,
+): Promise<HistoryRecord[]> {
+  return queryPage(client, 'id', vehicleId, query);
+}
+
+export async function findNewestCurrency(
+  client: DatabaseClient,
+  vehicleId: string,
+): Promise<string | undefined> {
+  const [record] = await listVehicleRecords(client, vehicleId, { limit: 1 });
+  return record?.currency;
+}
+
+export function listRecordsAfter(
+  client: DatabaseClient,
+  vehicleId: string,
+  date: string,
+): Promise<ServiceRecordRow[]> {
+  return queryHistory(client, 'WHERE vehicles.id = $1 AND records.date > $2', [vehicleId, date]);
+}
+
+export async function findLogEntry(
+  client: DatabaseClient,
+  userId: string,
+  recordId: string,
+): Promise<ServiceRecordRow | undefined> {
+  const [record] = await queryHistory(
+    client,
+    'WHERE vehicles.owner_user_id = $1 AND records.id = $2 AND records.job_id IS NULL',
+    [userId, recordId],
+  );
+  return record;
+}
+
+export function countVehicleRecords(
+  client: DatabaseClient,
+  vehicleId: string,
+): Promise<{ recordCount: number }> {
+  return client.queryRow(
+    `SELECT count(*) AS record_count
+     FROM service_records WHERE vehicle_id = ANY (list_vehicle_row_ids($1))`,
+    [vehicleId],
+  );
+}

@@ -1,0 +1,135 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
+import { addCalendarDays, getCalendarDate } from '../common/calendar.js';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
+import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
+import { DueCheckService } from '../customers/reminders/due-check.service.js';
+import {
+  createSchedule,
+  SERVICE_INTERVAL_BY_UNIT,
+  SERVICE_INTERVAL_DAYS,
+} from '../customers/reminders/reminder-rules.js';
+import {
+  deleteRecordReminder,
+  findRecordReminder,
+  upsertReminder,
+} from '../customers/reminders/reminders.repository.js';
+import type {
+  NextServiceInput,
+  ServicePlan,
+  ServicePlanUpdate,
+} from '../customers/reminders/reminders.schemas.js';
+import { insertRecordReading } from '../customers/vehicles/odometer-readings.repository.js';
+import { findJob, type JobRow, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
+import {
+  deleteServiceRecord,
+  findJobRecord,
+  insertServiceRecord,
+  type StoredRecord,
+} from './service-records.repository.js';
+
+interface DeliveryInput extends Partial<ServicePlanUpdate> {
+  odometer?: number;
+}
+
+/** The service record and next-service reminder of a delivered job. */
+@Injectable()
+export class JobRecordsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly dueCheckService: DueCheckService,
+  ) {}
+
+  /** `job` must be locked. */
+  async recordDelivery(
+    client: DatabaseClient,
+    job: JobRow,
+    { odometer = job.odometerIn, nextService = {} }: DeliveryInput,
+  ): Promise<void> {
+    await lockVehicleHistory(client, job.vehicleId);
+    const now = this.clock.getCurrentTime();
+    const record = await insertServiceRecord(client, {
+      vehicleId: job.vehicleId,
+      jobId: job.id,
+      date: getCalendarDate(now, job.timeZone),
+      odometer,
+      odometerUnit: job.odometerUnit,
+    });
+    await insertRecordReading(client, record, now);
+    await this.saveNextService(client, job, record, nextService);
+  }
+
+  /** `job` must be locked. The due check makes the previous reminder current again. */
+  async revertDelivery(client: DatabaseClient, job: JobRow): Promise<void> {
+    await lockVehicleHistory(client, job.vehicleId);
+    const record = await findJobRecord(client, job.id);
+    if (record) {
+      await deleteServiceRecord(client, record.id);
+      await this.checkJobVehicle(client, job);
+    }
+  }
+
+  async getServicePlan(staff: Staff, jobId: string): Promise<ServicePlan> {
+    const job = requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    return this.loadServicePlan(this.database, job);
+  }
+
+  updateServicePlan(staff: Staff, jobId: string, update: ServicePlanUpdate): Promise<ServicePlan> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const record = await findJobRecord(client, jobId);
+      if (!record) {
+        throw new ApiError('JOB_NOT_DELIVERED', `Job ${job.number} has no service record`);
+      }
+      await lockVehicleHistory(client, job.vehicleId);
+      await this.saveNextService(client, job, record, update.nextService);
+      await publishJobChange(client, job);
+      return this.loadServicePlan(client, job);
+    });
+  }
+
+  private async loadServicePlan(client: DatabaseClient, job: JobRow): Promise<ServicePlan> {
+    const record = await findJobRecord(client, job.id);
+    const date = record?.date ?? getCalendarDate(this.clock.getCurrentTime(), job.timeZone);
+    return {
+      odometer: record?.odometer ?? job.odometerIn,
+      defaultDueDate: addCalendarDays(date, SERVICE_INTERVAL_DAYS),
+      defaultDistance: SERVICE_INTERVAL_BY_UNIT[job.odometerUnit],
+      nextService: (record && (await findRecordReminder(client, record.id))) ?? null,
+    };
+  }
+
+  private async saveNextService(
+    client: DatabaseClient,
+    job: JobRow,
+    record: StoredRecord,
+    nextService: NextServiceInput | null,
+  ): Promise<void> {
+    if (nextService) {
+      const plan = await this.loadServicePlan(client, job);
+      const { dueDate = plan.defaultDueDate, dueOdometer = plan.odometer + plan.defaultDistance } =
+        nextService;
+      await upsertReminder(client, {
+        ...createSchedule({ dueDate, dueOdometer }, job.timeZone),
+        vehicleId: job.vehicleId,
+        serviceRecordId: record.id,
+        title: 'Next service',
+        odometerUnit: job.odometerUnit,
+      });
+    } else {
+      await deleteRecordReminder(client, record.id);
+    }
+    await this.checkJobVehicle(client, job);
+  }
+
+  private async checkJobVehicle(client: DatabaseClient, job: JobRow): Promise<void> {
+    await this.dueCheckService.checkVehicle(client, job.vehicleId);
+    // The due check cannot report a customer whose due reminder was deleted.
+    await publishChange(client, 'customer', job.customerId, [job.garageId]);
+  }
+}

@@ -1,0 +1,43 @@
+import { Injectable } from '@nestjs/common';
+import { getUser } from '../../accounts/users/users.repository.js';
+import { insertService } from '../../catalog/services/services.repository.js';
+import type { UserActor } from '../../common/access/actor.js';
+import { Database } from '../../common/database/database.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
+import { insertGarage } from '../../garages/garages.repository.js';
+import type { Garage } from '../../garages/garages.schemas.js';
+import { LocationsService } from '../../garages/locations/locations.service.js';
+import { insertStaffMember } from '../../garages/staff/staff.repository.js';
+import type { GarageInput } from './garage-setup.schemas.js';
+
+@Injectable()
+export class GarageSetupService {
+  constructor(
+    private readonly database: Database,
+    private readonly locationsService: LocationsService,
+  ) {}
+
+  createGarage(actor: UserActor, input: GarageInput): Promise<Garage> {
+    const { userId } = actor;
+    return this.database.runTransaction(actor, async (client) => {
+      const { role } = await getUser(client, userId);
+      if (role !== 'garage') {
+        throw new ApiError('FORBIDDEN', `A user with role ${role} cannot create a garage`);
+      }
+      const garage = await insertGarage(client, userId, input);
+      await insertStaffMember(client, {
+        garageId: garage.id,
+        userId,
+        role: 'admin',
+        locationIds: [],
+      });
+      const location = await this.locationsService.addLocation(client, garage.id, input.location);
+      for (const service of input.services ?? []) {
+        await insertService(client, garage.id, service);
+      }
+      await disconnectSubscribers(client, [userId]);
+      return { ...garage, logo: null, locations: [location] };
+    });
+  }
+}

@@ -1,0 +1,72 @@
+import { Injectable } from '@nestjs/common';
+import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { findBookedService } from '../../catalog/services/services.repository.js';
+import { requireLocationInScope, type Staff } from '../../common/access/session.js';
+import { Clock } from '../../common/clock.js';
+import { Database } from '../../common/database/database.js';
+import { generateToken } from '../../common/tokens.js';
+import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
+import { VehiclesService } from '../../customers/vehicles/vehicles.service.js';
+import { incrementCounter } from '../../garages/counters.repository.js';
+import { lockOpenGarage } from '../../garages/garages.repository.js';
+import { insertJob } from '../../jobs/jobs.repository.js';
+import type { Job } from '../../jobs/jobs.schemas.js';
+import { JobsService } from '../../jobs/jobs.service.js';
+import { StageRecorder } from '../../jobs/stage-recorder.service.js';
+import { ServicePackagesService } from '../../jobs/work/service-packages.service.js';
+import type { JobInput } from './job-creation.schemas.js';
+
+@Injectable()
+export class JobCreationService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly bookingStatusService: BookingStatusService,
+    private readonly vehicleSelectionService: VehicleSelectionService,
+    private readonly vehiclesService: VehiclesService,
+    private readonly jobsService: JobsService,
+    private readonly packagesService: ServicePackagesService,
+    private readonly stageRecorder: StageRecorder,
+  ) {}
+
+  /** Stores only the job's `id` with the key, so that a repeat survives a change of the `Job` schema. */
+  async createJob(staff: Staff, input: JobInput): Promise<Job> {
+    const { id: jobId } = await this.database.runTransaction(staff, async (client) => {
+      requireLocationInScope(staff, input.locationId);
+      await lockOpenGarage(client, staff.garageId);
+      if (input.bookingId) {
+        const bookingKey = { id: input.bookingId, locationId: input.locationId };
+        await this.bookingStatusService.claimForJob(client, bookingKey, input.customerId);
+      }
+      const { customerId, vehicle } = await this.vehicleSelectionService.resolveSelection(
+        client,
+        staff.garageId,
+        input,
+      );
+      await this.vehiclesService.recordOdometer(client, vehicle, input.odometerIn);
+      const newJob = {
+        ...input,
+        garageId: staff.garageId,
+        sequenceNumber: await incrementCounter(client, staff.garageId, 'job'),
+        customerId,
+        vehicleId: vehicle.id,
+        odometerUnit: vehicle.odometerUnit,
+        trackingToken: generateToken(),
+      };
+      const job = await insertJob(client, newJob, this.clock.getCurrentTime());
+      const { mechanicId, promisedAt } = input;
+      await this.jobsService.applyUpdate(client, staff, job, { mechanicId, promisedAt });
+      await this.stageRecorder.recordStageChange(client, job, {
+        stage: 'received',
+        byUserId: staff.userId,
+        byName: staff.name,
+      });
+      const service = input.bookingId && (await findBookedService(client, input.bookingId));
+      if (service) {
+        await this.packagesService.addServiceLines(client, staff, job, service);
+      }
+      return { id: job.id };
+    });
+    return this.jobsService.getJob(staff, jobId);
+  }
+}

@@ -1,0 +1,84 @@
+import { Injectable } from '@nestjs/common';
+import { createStockMover } from '../../catalog/inventory/stock-rules.js';
+import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { ApiError, FieldError, requireFound } from '../../common/errors/api-error.js';
+import { lockOpenGarage } from '../../garages/garages.repository.js';
+import { retractPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
+import { type JobRow, lockJob } from '../../jobs/jobs.repository.js';
+import type { Job } from '../../jobs/jobs.schemas.js';
+import { JobsService } from '../../jobs/jobs.service.js';
+import { StageRecorder } from '../../jobs/stage-recorder.service.js';
+import { classifyStageMove } from '../../jobs/stage-rules.js';
+import { PartUsageService } from '../../jobs/work/part-usage.service.js';
+import { JobRecordsService } from '../../service-history/job-records.service.js';
+import type { StageMoveInput } from './job-stages.schemas.js';
+
+@Injectable()
+export class JobStagesService {
+  constructor(
+    private readonly database: Database,
+    private readonly jobRecordsService: JobRecordsService,
+    private readonly jobsService: JobsService,
+    private readonly partUsageService: PartUsageService,
+    private readonly stageRecorder: StageRecorder,
+  ) {}
+
+  /** Stores no response with the key: a queued move may be repeated after the `Job` schema changed. */
+  async moveJobStage(staff: Staff, jobId: string, input: StageMoveInput): Promise<Job> {
+    const { stage, expectedStage, note } = input;
+    await this.database.runTransaction(staff, async (client) => {
+      if (expectedStage === 'delivered') {
+        // This move reopens the job, and a concurrent closure locks only the jobs that are open.
+        await lockOpenGarage(client, staff.garageId);
+      }
+      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      if (job.stage !== expectedStage) {
+        throw new ApiError(
+          'STAGE_CONFLICT',
+          `expectedStage is ${expectedStage}, but stage is ${job.stage}`,
+        );
+      }
+      const move = classifyStageMove(job.stage, stage, job.estimateStatus === 'sent');
+      if (!move) {
+        throw new ApiError('INVALID_STAGE_MOVE', `A job cannot move from ${job.stage} to ${stage}`);
+      }
+      if (move !== 'forward' && !note) {
+        throw new FieldError('VALIDATION_FAILED', 'note', `Required for a ${move} move`);
+      }
+      await this.stageRecorder.recordStageChange(client, job, {
+        stage,
+        byUserId: staff.userId,
+        byName: staff.name,
+        note,
+        isNoteInternal: move !== 'forward',
+      });
+      await this.applySideEffects(client, staff, job, input);
+    });
+    return this.jobsService.getJob(staff, jobId);
+  }
+
+  private async applySideEffects(
+    client: DatabaseClient,
+    staff: Staff,
+    job: JobRow,
+    input: StageMoveInput,
+  ): Promise<void> {
+    if (input.stage === 'delivered' && input.shouldUseRemainingParts) {
+      await this.partUsageService.useApprovedParts(client, createStockMover(staff, input), job.id);
+    }
+    if (input.stage === 'delivered') {
+      await this.jobRecordsService.recordDelivery(client, job, input);
+    }
+    if (job.stage === 'delivered') {
+      await this.jobRecordsService.revertDelivery(client, job);
+    }
+    if (input.stage === 'cancelled') {
+      await retractPendingEstimate(client, job.id, 'withdrawn');
+    }
+    if (input.stage === 'cancelled' && input.shouldReturnUsedParts) {
+      await this.partUsageService.returnUsedParts(client, createStockMover(staff), job.id);
+    }
+  }
+}

@@ -1,0 +1,94 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { eraseStoredResponses } from '../../common/idempotency/idempotency.repository.js';
+import {
+  disconnectSubscribers,
+  publishChange,
+} from '../../common/live-events/live-events.repository.js';
+import { deleteGarageInvites } from '../../garages/invites/staff-invites.repository.js';
+import { resolveStaffAccess } from '../../garages/staff/staff-rules.js';
+import {
+  deactivateStaffMember,
+  listStaffMembers,
+  lockMemberships,
+  updateStaffAccess,
+} from '../../garages/staff/staff.repository.js';
+import type { StaffUpdate } from '../../garages/staff/staff.schemas.js';
+import { unassignOpenJobs } from '../../jobs/job-assignments.repository.js';
+
+function requireOtherAdmin(members: Staff[], staffId: string): void {
+  if (!members.some(({ id, role }) => role === 'admin' && id !== staffId)) {
+    throw new ApiError('LAST_ADMIN', `Staff member ${staffId} is the garage's only admin`);
+  }
+}
+
+/** Changes memberships inside the caller's transaction. Each change takes effect at commit. */
+@Injectable()
+export class MembershipService {
+  async updateMember(
+    client: DatabaseClient,
+    admin: Staff,
+    staffId: string,
+    update: StaffUpdate,
+  ): Promise<Staff> {
+    const members = await this.lockMembers(client, admin.garageId);
+    const previousMember = requireFound(
+      members.find(({ id }) => id === staffId),
+      'Staff member',
+    );
+    const access = resolveStaffAccess({ ...previousMember, ...update }, admin.locationIds);
+    if (access.role !== 'admin') {
+      requireOtherAdmin(members, staffId);
+    }
+    const member = await updateStaffAccess(client, { ...previousMember, ...access });
+    const revokedLocationIds = previousMember.locationIds.filter(
+      (id) => !member.locationIds.includes(id),
+    );
+    await this.applyAccessChange(client, member, revokedLocationIds);
+    return member;
+  }
+
+  async removeMember(client: DatabaseClient, garageId: string, staffId: string): Promise<void> {
+    const members = await this.lockMembers(client, garageId);
+    const member = requireFound(
+      members.find(({ id }) => id === staffId),
+      'Staff member',
+    );
+    requireOtherAdmin(members, staffId);
+    await this.deactivateMember(client, member);
+  }
+
+  /** For closing a garage. It also revokes the pending invites. */
+  async removeAllMembers(client: DatabaseClient, garageId: string): Promise<void> {
+    for (const member of await this.lockMembers(client, garageId)) {
+      await this.deactivateMember(client, member);
+    }
+    await deleteGarageInvites(client, garageId);
+  }
+
+  private async lockMembers(client: DatabaseClient, garageId: string): Promise<Staff[]> {
+    await lockMemberships(client, garageId);
+    return listStaffMembers(client, garageId);
+  }
+
+  private async deactivateMember(client: DatabaseClient, member: Staff): Promise<void> {
+    await deactivateStaffMember(client, member);
+    await this.applyAccessChange(client, member, member.locationIds);
+  }
+
+  private async applyAccessChange(
+    client: DatabaseClient,
+    member: Staff,
+    revokedLocationIds: string[],
+  ): Promise<void> {
+    // First, so that the member's sockets receive none of the following events.
+    await disconnectSubscribers(client, [member.userId]);
+    if (revokedLocationIds.length > 0) {
+      await unassignOpenJobs(client, member.id, revokedLocationIds);
+      await eraseStoredResponses(client, member.userId);
+    }
+    await publishChange(client, 'staff', member.id, [member.garageId]);
+  }
+}

@@ -1,0 +1,39 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { lockCustomer, updateCustomer } from '../../customers/customers.repository.js';
+import type { Customer, CustomerUpdate } from '../../customers/customers.schemas.js';
+import { CustomersService } from '../../customers/customers.service.js';
+import { PhoneCorrectionService } from './phone-correction.service.js';
+
+@Injectable()
+export class CustomerUpdatesService {
+  constructor(
+    private readonly database: Database,
+    private readonly customersService: CustomersService,
+    private readonly phoneCorrectionService: PhoneCorrectionService,
+  ) {}
+
+  updateCustomer(staff: Staff, customerId: string, update: CustomerUpdate): Promise<Customer> {
+    return this.database.runTransaction(staff, async (client) => {
+      const customer = requireFound(
+        await lockCustomer(client, staff.garageId, customerId),
+        'Customer',
+      );
+      const phone = await this.customersService.parseLocalPhone(
+        client,
+        staff.locationIds,
+        update.phone ?? customer.phone,
+      );
+      const updatedCustomer = { ...customer, ...update, phone };
+      await updateCustomer(client, updatedCustomer);
+      if (phone !== customer.phone) {
+        await this.phoneCorrectionService.transferAccess(client, updatedCustomer);
+      }
+      await publishChange(client, 'customer', customerId, [staff.garageId]);
+      return this.customersService.loadCustomer(client, staff, customerId);
+    });
+  }
+}

@@ -1,0 +1,81 @@
+import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { addMinutes } from 'date-fns';
+import { getUser, markPhoneConfirmed } from '../../accounts/users/users.repository.js';
+import type { User } from '../../accounts/users/users.schemas.js';
+import { Clock } from '../../common/clock.js';
+import { Config } from '../../common/config.js';
+import { Database } from '../../common/database/database.js';
+import { FieldError } from '../../common/errors/api-error.js';
+import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { generateSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
+import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
+import { SmsSender } from '../../common/senders/senders.js';
+import { TaskRunner } from '../../common/tasks/task-runner.service.js';
+import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
+import { hashCode } from '../../common/tokens.js';
+import { LinkingService } from '../../customers/linking/linking.service.js';
+import {
+  deletePhoneCode,
+  recordCodeAttempt,
+  replacePhoneCode,
+  setCodeHash,
+} from './phone-codes.repository.js';
+
+const SEND_TASK_NAME = 'send_phone_code';
+const CODE_LIFETIME_MINUTES = 10;
+const CODE_LIMIT_PER_PHONE: RateLimit = { name: 'phone codes', maxHitCount: 5, windowMinutes: 60 };
+const CODE_LIMIT_PER_USER: RateLimit = { ...CODE_LIMIT_PER_PHONE, name: 'phone codes per user' };
+
+@Injectable()
+export class PhoneConfirmationService implements OnModuleInit {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly config: Config,
+    private readonly smsSender: SmsSender,
+    private readonly taskRunner: TaskRunner,
+    private readonly rateLimitsService: RateLimitsService,
+    private readonly linkingService: LinkingService,
+  ) {}
+
+  onModuleInit(): void {
+    this.taskRunner.registerSmsTask(SEND_TASK_NAME, (codeId) => this.sendPhoneCode(codeId));
+  }
+
+  async requestPhoneCode(userId: string): Promise<void> {
+    const { phone } = await getUser(this.database, userId);
+    await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_USER, userId, 'CODE_REQUEST_LIMIT');
+    await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_PHONE, phone, 'CODE_REQUEST_LIMIT');
+    const expiresAt = addMinutes(this.clock.getCurrentTime(), CODE_LIFETIME_MINUTES);
+    await this.database.runTransaction({ userId }, async (client) => {
+      const codeId = await replacePhoneCode(client, userId, phone, expiresAt);
+      await enqueueTasks(client, SEND_TASK_NAME, [codeId]);
+    });
+  }
+
+  async confirmPhone(userId: string, code: string): Promise<User> {
+    // Outside the transaction, so that a failed attempt still counts.
+    const storedCode = await recordCodeAttempt(this.database, userId, this.clock.getCurrentTime());
+    const { phone } = requireMatchingCode(storedCode, hashCode(code, this.config.signingSecret));
+    return this.database.runTransaction({ userId }, async (client) => {
+      if (!(await markPhoneConfirmed(client, userId, phone))) {
+        throw new FieldError('CODE_EXPIRED', 'code', 'The code belongs to a previous phone number');
+      }
+      await deletePhoneCode(client, userId);
+      await this.linkingService.linkCustomersByPhone(client, [phone]);
+      await publishChange(client, 'profile', userId, [userId]);
+      return getUser(client, userId);
+    });
+  }
+
+  /** The task generates the code, so that the queue never stores it as plain text. */
+  private async sendPhoneCode(codeId: string): Promise<void> {
+    const code = generateSixDigitCode();
+    const codeHash = hashCode(code, this.config.signingSecret);
+    const phoneCode = await setCodeHash(this.database, codeId, codeHash);
+    if (phoneCode) {
+      const text = `${code} is your Baylight code. It works for ${CODE_LIFETIME_MINUTES} minutes.`;
+      await this.smsSender.send(phoneCode.phone, text);
+    }
+  }
+}

@@ -1,0 +1,31 @@
+import { Injectable } from '@nestjs/common';
+import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { lockVehicleSchedules } from '../../bookings/schedule.repository.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import {
+  deleteOwnVehicle,
+  lockLinkedCustomers,
+  publishLinkChange,
+} from '../../customers/vehicles/vehicle-links.repository.js';
+import { findOwnVehicle } from '../../customers/vehicles/vehicles.repository.js';
+
+@Injectable()
+export class VehicleRemovalService {
+  constructor(
+    private readonly bookingStatusService: BookingStatusService,
+    private readonly database: Database,
+  ) {}
+
+  deleteVehicle(userId: string, vehicleId: string): Promise<void> {
+    return this.database.runTransaction({ userId }, async (client) => {
+      requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
+      // Schedules before customers is the lock order of every booking write.
+      await lockVehicleSchedules(client, vehicleId);
+      await lockLinkedCustomers(client, userId);
+      await this.bookingStatusService.cancelOwnVehicleBookings(client, vehicleId);
+      await deleteOwnVehicle(client, userId, vehicleId);
+      await publishLinkChange(client, vehicleId, userId);
+    });
+  }
+}

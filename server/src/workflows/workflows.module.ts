@@ -1,0 +1,59 @@
+import { Module } from '@nestjs/common';
+import { AccountsModule } from '../accounts/accounts.module.js';
+import { BookingsModule } from '../bookings/bookings.module.js';
+import { CustomersModule } from '../customers/customers.module.js';
+import { GaragesModule } from '../garages/garages.module.js';
+import { JobsModule } from '../jobs/jobs.module.js';
+import { ServiceHistoryModule } from '../service-history/service-history.module.js';
+import { AccountClosureController } from './closures/account-closure.controller.js';
+import { AccountDeletionService } from './closures/account-deletion.service.js';
+import { GarageClosureService } from './closures/garage-closure.service.js';
+import { GarageSetupController } from './garage-setup/garage-setup.controller.js';
+import { GarageSetupService } from './garage-setup/garage-setup.service.js';
+import { JobCreationService } from './jobs/job-creation.service.js';
+import { JobStagesService } from './jobs/job-stages.service.js';
+import { JobWorkflowController } from './jobs/job-workflow.controller.js';
+import { MembershipService } from './memberships/membership.service.js';
+import { StaffController } from './memberships/staff.controller.js';
+import { StaffService } from './memberships/staff.service.js';
+import { CustomerUpdatesController } from './phone-changes/customer-updates.controller.js';
+import { CustomerUpdatesService } from './phone-changes/customer-updates.service.js';
+import { PhoneConfirmationController } from './phone-changes/phone-confirmation.controller.js';
+import { PhoneConfirmationService } from './phone-changes/phone-confirmation.service.js';
+import { PhoneCorrectionService } from './phone-changes/phone-correction.service.js';
+import { VehicleRemovalController } from './vehicle-removal/vehicle-removal.controller.js';
+import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service.js';
+
+@Module({
+  imports: [
+    AccountsModule,
+    BookingsModule,
+    CustomersModule,
+    GaragesModule,
+    JobsModule,
+    ServiceHistoryModule,
+  ],
+  controllers: [
+    AccountClosureController,
+    CustomerUpdatesController,
+    GarageSetupController,
+    JobWorkflowController,
+    PhoneConfirmationController,
+    StaffController,
+    VehicleRemovalController,
+  ],
+  providers: [
+    AccountDeletionService,
+    CustomerUpdatesService,
+    GarageClosureService,
+    GarageSetupService,
+    JobCreationService,
+    JobStagesService,
+    MembershipService,
+    PhoneConfirmationService,
+    PhoneCorrectionService,
+    StaffService,
+    VehicleRemovalService,
+  ],
+})
+export class WorkflowsModule {}

@@ -1,0 +1,120 @@
+import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
+import { addLineItem, sendLines } from '../factories/estimates.js';
+import { createGarage } from '../factories/garages.js';
+import { createJob } from '../factories/jobs.js';
+import { buildServiceInput, createService } from '../factories/services.js';
+import { listAllItems, readBody } from '../support/api-client.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+let admin;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+});
+
+function waitForBlockedQueries(expectedCount) {
+  return vi.waitUntil(
+    async () => {
+      const blockedQueries = await server.database.queryRows(
+        `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+      );
+      return blockedQueries.length >= expectedCount;
+    },
+    { timeout: 10_000 },
+  );
+}
+
+describe('business details', () => {
+  function requestUpdate(update) {
+    return admin.patch(`/garages/${admin.garage.id}`).send(update);
+  }
+
+  it('changes only the given fields', async () => {
+    await requestUpdate({ taxId: '81234 5678' });
+
+    const response = await requestUpdate({ taxRatePct: 14.975 });
+
+    expect(response.body).toEqual({ ...admin.garage, taxId: '81234 5678', taxRatePct: 14.975 });
+  });
+
+  it('clears taxId with blank text', async () => {
+    await readBody(requestUpdate({ taxId: '81234 5678' }));
+
+    expect((await requestUpdate({ taxId: ' ' })).body.taxId).toBeNull();
+  });
+
+  it('changes the currency before the first estimate', async () => {
+    expect((await requestUpdate({ currency: 'eur' })).body.currency).toBe('EUR');
+  });
+
+  it.each([
+    ['EUR', { code: 'CURRENCY_LOCKED' }],
+    ['CAD', { currency: 'CAD' }],
+  ])('answers currency %s after an estimate in CAD with %o', async (currency, expectedBody) => {
+    await sendLines(admin, await createJob(admin));
+
+    expect((await requestUpdate({ currency })).body).toMatchObject(expectedBody);
+  });
+
+  it('refuses a currency change while the first estimate is being sent', async () => {
+    const job = await createJob(admin);
+    await addLineItem(admin, job);
+
+    const pendingResponses = await server.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+      await client.executeStatement('SELECT FROM jobs WHERE id = $1 FOR UPDATE', [job.id]);
+      const pendingEstimate = readBody(admin.post(`/jobs/${job.id}/estimate/send`));
+      await waitForBlockedQueries(1);
+      const pendingUpdate = requestUpdate({ currency: 'EUR' }).then((response) => response.body);
+      await waitForBlockedQueries(2);
+      return [pendingUpdate, pendingEstimate];
+    });
+
+    const [updateBody] = await Promise.all(pendingResponses);
+    expect(updateBody.code).toBe('CURRENCY_LOCKED');
+  });
+});
+
+describe('services', () => {
+  function requestArchivedState(service, isArchived) {
+    return admin.patch(`/services/${service.id}`).send({ isArchived });
+  }
+
+  it('creates the starter services with the garage', async () => {
+    const services = [buildServiceInput({ name: 'Brakes' }), buildServiceInput({ name: 'Tyres' })];
+
+    const newAdmin = await createGarage(server, { services });
+
+    expect(await listAllItems(newAdmin, '/services', { limit: 1 })).toMatchObject(services);
+  });
+
+  it('rounds the price half up', async () => {
+    const service = await createService(admin, { defaultLabourHours: 0.5, labourRate: 80.05 });
+
+    expect(service.price).toBe(40.03);
+  });
+
+  it('rejects a name that differs only in case', async () => {
+    await createService(admin, { name: 'Brakes' });
+
+    const response = await admin.post('/services').send(buildServiceInput({ name: 'BRAKES' }));
+
+    expect(response.body.code).toBe('DUPLICATE_SERVICE_NAME');
+  });
+
+  it('lists an archived service only with isArchived', async () => {
+    await requestArchivedState(await createService(admin), true);
+
+    expect(await listAllItems(admin, '/services')).toEqual([]);
+    expect(await listAllItems(admin, '/services', { isArchived: true })).toHaveLength(1);
+  });
+
+  it('refuses to restore a service whose name was reused', async () => {
+    const service = await createService(admin);
+    await requestArchivedState(service, true);
+    await createService(admin, { name: service.name });
+
+    expect((await requestArchivedState(service, false)).body.code).toBe('DUPLICATE_SERVICE_NAME');
+  });
+});

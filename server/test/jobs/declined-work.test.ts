@@ -1,0 +1,150 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import {
+  addLineGroup,
+  addLineItem,
+  approveLines,
+  declineLines,
+  LABOUR_LINE,
+  PART_LINE,
+} from '../factories/estimates.js';
+import { createGarage } from '../factories/garages.js';
+import { createRepeatJob } from '../factories/history.js';
+import { createJob, reloadJob } from '../factories/jobs.js';
+import { createDeclinedOffer, getWorkSuggestions } from '../factories/optional-work.js';
+import { createPart } from '../factories/parts.js';
+import { createService } from '../factories/services.js';
+import { createLocation, createStaffMember } from '../factories/staff.js';
+import { readBody } from '../support/api-client.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+});
+
+async function listOffers(targetJob, staff = admin) {
+  return (await getWorkSuggestions(staff, targetJob)).declinedLines;
+}
+
+function requestOffer(targetJob, lineId, method = 'post') {
+  return admin[method](`/jobs/${targetJob.id}/declined-lines/${lineId}`);
+}
+
+async function createBranchMechanic() {
+  return createStaffMember(admin, { locationId: (await createLocation(admin)).id });
+}
+
+it('offers declined labour at the current rate of its service', async () => {
+  const service = await createService(admin);
+  const { nextJob } = await createDeclinedOffer(admin, job, {
+    ...LABOUR_LINE,
+    serviceId: service.id,
+  });
+
+  await readBody(admin.patch(`/services/${service.id}`).send({ labourRate: 50 }));
+
+  expect(await listOffers(nextJob)).toMatchObject([{ jobNumber: job.number, total: 100 }]);
+});
+
+it("adds a declined part from the stock of the new job's location", async () => {
+  const mechanic = await createBranchMechanic();
+  const part = await createPart(admin);
+  const branchPart = await createPart(mechanic, { sku: part.sku, price: 35 });
+  const { lineId } = await createDeclinedOffer(admin, job, { ...PART_LINE, partId: part.id });
+
+  const line = await readBody(requestOffer(await createRepeatJob(mechanic, job), lineId));
+
+  expect(line).toMatchObject({ partId: branchPart.id, unitPrice: 35, status: 'draft' });
+});
+
+it.each(['post', 'delete'])('does not offer a line again after %s', async (method) => {
+  const { nextJob, lineId } = await createDeclinedOffer(admin, job);
+
+  await readBody(requestOffer(nextJob, lineId, method));
+
+  expect(await listOffers(await createRepeatJob(admin, job))).toEqual([]);
+});
+
+it('adds a line once when two jobs take it concurrently', async () => {
+  const { nextJob, lineId } = await createDeclinedOffer(admin, job);
+  const jobs = [nextJob, await createRepeatJob(admin, job)];
+
+  const responses = await Promise.all(jobs.map((targetJob) => requestOffer(targetJob, lineId)));
+
+  expect(responses.filter((response) => response.ok)).toHaveLength(1);
+});
+
+it('does not offer work that a later job already has', async () => {
+  const { nextJob } = await createDeclinedOffer(admin, job);
+
+  await addLineItem(admin, nextJob, PART_LINE);
+
+  expect(await listOffers(nextJob)).toEqual([]);
+});
+
+it('does not offer the work of another vehicle', async () => {
+  await createDeclinedOffer(admin, job);
+
+  expect(await listOffers(await createJob(admin))).toEqual([]);
+});
+
+it("does not offer work from outside the caller's locations", async () => {
+  const mechanic = await createBranchMechanic();
+  await createDeclinedOffer(admin, job);
+
+  expect(await listOffers(await createRepeatJob(mechanic, job), mechanic)).toEqual([]);
+});
+
+it('does not offer work that was added to the same job again', async () => {
+  const { nextJob } = await createDeclinedOffer(admin, job);
+
+  await approveLines(admin, job, [PART_LINE]);
+
+  expect(await listOffers(nextJob)).toEqual([]);
+});
+
+it('offers a declined addition under its own description', async () => {
+  const group = await addLineGroup(admin, job, { lines: [LABOUR_LINE] });
+  await approveLines(admin, job, []);
+  await declineLines(admin, job, [{ ...PART_LINE, groupId: group.id }]);
+
+  const { declinedGroups } = await getWorkSuggestions(admin, await createRepeatJob(admin, job));
+
+  expect(declinedGroups).toMatchObject([{ title: PART_LINE.description, subtotal: 30 }]);
+});
+
+describe('a declined group', () => {
+  let group;
+  let nextJob;
+
+  beforeEach(async () => {
+    group = await addLineGroup(admin, job, { lines: [LABOUR_LINE, PART_LINE] });
+    await declineLines(admin, job, []);
+    nextJob = await createRepeatJob(admin, job);
+  });
+
+  it('is offered once, with its subtotal', async () => {
+    const { declinedGroups } = await getWorkSuggestions(admin, nextJob);
+
+    expect(declinedGroups).toMatchObject([{ title: 'Front brakes', subtotal: 120 }]);
+  });
+
+  it('is still offered when another repair has a line with the same description', async () => {
+    await addLineGroup(admin, nextJob, { title: 'Exhaust', lines: [LABOUR_LINE] });
+
+    const { declinedGroups } = await getWorkSuggestions(admin, nextJob);
+
+    expect(declinedGroups).toMatchObject([{ title: 'Front brakes' }]);
+  });
+
+  it('is added whole through any of its lines', async () => {
+    await readBody(requestOffer(nextJob, group.lines[1].id));
+
+    const { groups } = await reloadJob(admin, nextJob);
+    expect(groups).toMatchObject([{ title: 'Front brakes', subtotal: 120, status: 'draft' }]);
+  });
+});

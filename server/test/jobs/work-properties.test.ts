@@ -1,0 +1,63 @@
+import fc from 'fast-check';
+import { expect, it } from 'vitest';
+import { sumDecimals, sumTotals } from '../../src/pricing/money.js';
+import { createGarage } from '../factories/garages.js';
+import { createJob, getTrackedJob, reloadJob } from '../factories/jobs.js';
+import { createPart } from '../factories/parts.js';
+import { listAllItems, readBody } from '../support/api-client.js';
+import { useTestServer } from '../support/test-server.js';
+import { requestWorkAction, workActionArbitrary } from '../support/work-actions.js';
+
+const INITIAL_STOCK_QTY = 1000;
+
+const server = useTestServer();
+
+function assertViewsAgree(job, customerJob) {
+  const hasDraft = job.unapprovedWork.some(({ status }) => status === 'draft');
+  expect(customerJob.approvedWork?.total ?? 0).toBe(job.approvedTotal);
+  if (!hasDraft) {
+    expect(customerJob.pendingEstimateTotal ?? job.approvedTotal).toBe(job.total);
+  }
+}
+
+function assertWithinApproval({ estimates, approvedTotal }) {
+  const estimate = estimates.find(({ status }) => status === 'approved');
+  expect(approvedTotal).toBeLessThanOrEqual((estimate?.partialApproval ?? estimate)?.total ?? 0);
+}
+
+async function assertInvoiceMatches(admin, job) {
+  const invoice = await readBody(admin.get(`/invoices/${job.invoice.id}`));
+  expect(invoice).toMatchObject({ total: job.approvedTotal, subtotal: sumTotals(invoice.lines) });
+  expect(job.unapprovedWork).toEqual([]);
+}
+
+async function assertStockMatches(admin, job, partId) {
+  const { qty } = await readBody(admin.get(`/parts/${partId}`));
+  const moves = await listAllItems(admin, `/parts/${partId}/stock-moves`);
+  const usedLines = job.lineItems.filter((line) => line.isUsed);
+  expect(qty).toBe(sumDecimals(moves.map((move) => move.delta)));
+  expect(qty).toBe(sumDecimals([INITIAL_STOCK_QTY, ...usedLines.map((line) => -line.qty)]));
+}
+
+it('keeps its invariants through any sequence of corrections', { timeout: 120_000 }, async () => {
+  const admin = await createGarage(server, { taxRatePct: 8.25 });
+  const actionsArbitrary = fc.array(workActionArbitrary, { maxLength: 50, size: 'max' });
+  const property = fc.asyncProperty(actionsArbitrary, async (actions) => {
+    const { id: partId } = await createPart(admin, { qty: INITIAL_STOCK_QTY });
+    let job = await createJob(admin);
+    for (const action of actions) {
+      const response = await requestWorkAction({ admin, job, partId }, action);
+      expect(response?.serverError).not.toBe(true);
+      if (response?.ok) {
+        job = await reloadJob(admin, job);
+        assertViewsAgree(job, await getTrackedJob(admin, job));
+        assertWithinApproval(job);
+      }
+      if (job.invoice) {
+        await assertInvoiceMatches(admin, job);
+      }
+    }
+    await assertStockMatches(admin, job, partId);
+  });
+  await fc.assert(property, { seed: 12, numRuns: 25, unbiased: true });
+});
