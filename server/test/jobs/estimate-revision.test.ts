@@ -53,6 +53,17 @@ it('returns a declined increase to the draft', async () => {
   expect(lineItems).toMatchObject([{ status: 'draft', qty: 2, previousValues: { qty: 1 } }]);
 });
 
+it('keeps a description that was corrected after the decline', async () => {
+  const { lines } = await approveLines(admin, job, [PART_LINE]);
+  await updateLineItem(admin, lines[0], { qty: 2 });
+  await declineLines(admin, job, []);
+  await updateLineItem(admin, lines[0], { description: 'Front pad set' });
+
+  const { lineItems } = await readBody(requestRevision());
+
+  expect(lineItems).toMatchObject([{ description: 'Front pad set', qty: 2 }]);
+});
+
 it('is refused when nothing was declined', async () => {
   await approveLines(admin, job);
 

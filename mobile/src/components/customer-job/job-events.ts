@@ -57,14 +57,18 @@ function createVersionEvent(estimate: Estimate, currency: string): JobEvent {
   };
 }
 
-/** Consecutive unsent versions yield one event: the answer to the last one, or else that version. */
+/**
+ * Consecutive unsent versions yield one event: the answer to the last one, or else that version. A
+ * withdrawn one yields none.
+ */
 function listEstimateEvents(
   estimate: Estimate,
   nextVersion: Estimate | undefined,
   currency: string,
 ): JobEvent[] {
-  const { isNotified, respondedAt } = estimate;
-  const isLastCorrection = respondedAt === null && nextVersion?.isNotified !== false;
+  const { isNotified, respondedAt, status } = estimate;
+  const isLastCorrection =
+    respondedAt === null && status !== 'withdrawn' && nextVersion?.isNotified !== false;
   return [
     ...(respondedAt === null ? [] : [createResponseEvent(estimate, respondedAt, currency)]),
     ...(isNotified || isLastCorrection ? [createVersionEvent(estimate, currency)] : []),

@@ -85,7 +85,15 @@ export function listRevisedLines({ lines, estimates: [estimate] }: JobWork): Lin
     if (line?.status === 'declined') {
       return editLine(line, {});
     }
-    const isRestoredIncrease = line?.status === 'approved' && line.total === previousValues?.total;
-    return isRestoredIncrease ? editLine(line, { description, qty, unitPrice, taxable }) : [];
+    if (line?.status !== 'approved' || line.total !== previousValues?.total) {
+      return [];
+    }
+    const isRenamed = line.description !== previousValues.description;
+    return editLine(line, {
+      qty,
+      unitPrice,
+      taxable,
+      description: isRenamed ? line.description : description,
+    });
   });
 }

@@ -66,10 +66,11 @@ export class EstimateResponsesService {
       const author = getResponseAuthor(job, scope);
       const lines = answerSentLines(work.lines, answer);
       await this.workWriter.saveLines(client, createDeclineMover(author), work.lines, lines);
+      const answeredEstimate = await this.storeAnswer(client, author, job, estimateId, answer);
       if (!isApproved) {
         await this.workWriter.resumeStage(client, author, job, work);
       }
-      return this.storeAnswer(client, author, job, estimateId, answer);
+      return answeredEstimate;
     });
   }
 

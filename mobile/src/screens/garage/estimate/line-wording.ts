@@ -46,7 +46,7 @@ export function getEditNotice(job: Job, line: LineItem): string | null {
     return 'This discount stands until the customer approves its removal. Save it to keep it.';
   }
   if (line.status === 'sent' || (line.kind === 'discount' && job.estimateStatus === 'sent')) {
-    return 'The customer sees a correction at once. If the total goes up, send the estimate again.';
+    return 'The customer sees a correction at once. A higher total takes their estimate back until you send it again.';
   }
   if (line.kind === 'discount') {
     return job.canCreateInvoice ? 'Reducing an approved discount needs a new approval.' : null;
