@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/layout';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
-import { formatClosingDay, formatPromisedTime } from './job-wording';
+import { formatClosingDay, formatPromisedTime } from './job-messages';
 import { StageCard } from './stage-card';
 
 /** A job stays at `awaiting_approval` when its estimate is declined or edited. */

@@ -14,7 +14,7 @@ import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { JobFlagBadges } from './job-flag-badges';
-import { formatAssignment } from './job-wording';
+import { formatAssignment } from './job-messages';
 import { StageBadge, StageProgressBar } from './stage-indicators';
 
 export function JobListCard({

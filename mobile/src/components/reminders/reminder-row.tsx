@@ -8,7 +8,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { formatDueText } from './reminder-wording';
+import { formatDueText } from './reminder-messages';
 
 export function getReminderColor(reminder: Reminder): string {
   return reminder.status === 'due' ? colors.danger : colors.cyan;

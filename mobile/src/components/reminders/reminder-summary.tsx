@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { getReminderColor } from './reminder-row';
-import { formatDueText } from './reminder-wording';
+import { formatDueText } from './reminder-messages';
 
 /** A divider for an owner's own reminder, because only a garage's has a service interval. */
 export function ReminderProgress({ reminder }: { reminder: Reminder }): ReactElement {

@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
-import { FIELD_LABELS, type KindWording } from './import-wording';
+import { FIELD_LABELS, type KindWording } from './import-messages';
 
 export function ImportIntroduction({ wording }: { wording: KindWording }): ReactElement {
   return (

@@ -10,7 +10,7 @@ import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatCount } from '@/lib/text';
-import { FIELD_LABELS, formatNewRecords, formatProblem, type KindWording } from './import-wording';
+import { FIELD_LABELS, formatNewRecords, formatProblem, type KindWording } from './import-messages';
 
 const INITIAL_PROBLEM_COUNT = 5;
 const PROBLEM_PAGE_SIZE = 50;

@@ -13,7 +13,7 @@ import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatVehicleName } from '@/lib/vehicles';
 import { ImportSteps } from './import-steps';
-import { type ImportKind, WORDING_BY_KIND } from './import-wording';
+import { type ImportKind, WORDING_BY_KIND } from './import-messages';
 
 type ImportParams = { kind: ImportKind; vehicleId?: string };
 

@@ -15,7 +15,7 @@ import { colors } from '@/constants/theme';
 import { ImportIntroduction } from './import-introduction';
 import { ImportQuestions } from './import-questions';
 import { ImportOutcome, ImportPreview } from './import-report';
-import { formatImportError, formatNewRecords, type KindWording } from './import-wording';
+import { formatImportError, formatNewRecords, type KindWording } from './import-messages';
 import { type ImportFlow, type ImportTarget, useImport } from './use-import';
 
 interface ImportStepsProps {

@@ -1,6 +1,9 @@
 import { z } from 'zod';
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
 
+/** Stands for a secret or personal value in an error message. */
+export const REDACTED = '[redacted]';
+
 export const errorResponseSchema = z
   .object({
     code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)),
@@ -26,10 +29,18 @@ export class FieldError extends ApiError {
   }
 }
 
-/** Answers 404 for a row that is absent or outside the caller's scope. */
-export function requireFound<Row>(row: Row | undefined, resourceName: string): Row {
+/**
+ * Answers 404 for a row that is absent or outside the caller's scope. `lookup` holds the parameters
+ * that the message names, so it must not hold a secret or personal data.
+ */
+export function requireFound<Row>(
+  row: Row | undefined,
+  resourceName: string,
+  lookup: Record<string, string> = {},
+): Row {
   if (row === undefined) {
-    throw new ApiError('NOT_FOUND', `${resourceName} not found`);
+    const parameters = Object.entries(lookup).map(([name, value]) => `${name} ${value}`);
+    throw new ApiError('NOT_FOUND', `No ${resourceName} with ${parameters.join(' and ')}`);
   }
   return row;
 }

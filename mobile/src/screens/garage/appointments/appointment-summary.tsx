@@ -14,7 +14,7 @@ import { formatShortDate, formatTime, getCalendarDate } from '@/lib/dates';
 import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { formatFreeBays } from './appointment-wording';
+import { formatFreeBays } from './appointment-messages';
 
 export function AppointmentSummary({ booking }: { booking: BookingDetail }): ReactElement {
   const navigation = useNavigation();

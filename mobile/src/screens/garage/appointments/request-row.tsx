@@ -8,7 +8,7 @@ import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { formatMakeAndModel } from '@/lib/vehicles';
-import { formatFreeBays } from './appointment-wording';
+import { formatFreeBays } from './appointment-messages';
 import { CaptionLines } from './caption-lines';
 
 interface RequestRowProps {

@@ -11,7 +11,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { formatStockLevel } from './estimate-wording';
+import { formatStockLevel } from './estimate-messages';
 
 export interface CatalogProps {
   job: Job;

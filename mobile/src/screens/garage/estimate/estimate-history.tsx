@@ -10,7 +10,11 @@ import { IconTile } from '@/components/ui/tiles';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { formatCount, joinDetails } from '@/lib/text';
-import { ESTIMATE_APPEARANCE, formatEstimateStatus, formatEstimateTitle } from './estimate-wording';
+import {
+  ESTIMATE_APPEARANCE,
+  formatEstimateStatus,
+  formatEstimateTitle,
+} from './estimate-messages';
 
 /** A press shows the version's lines as they were sent, and marks the declined ones. */
 function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate }): ReactElement {

@@ -6,7 +6,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { shortTextSchema } from '@/lib/field-schemas';
-import { OPTIONAL_WORK_HINT } from './estimate-wording';
+import { OPTIONAL_WORK_HINT } from './estimate-messages';
 
 const groupSchema = yup.object({
   title: shortTextSchema.required('Name the work for the customer'),

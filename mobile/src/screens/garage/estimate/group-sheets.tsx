@@ -9,7 +9,7 @@ import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { GroupFormSheet } from './group-form-sheet';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
-import { OPTIONAL_WORK_HINT } from './estimate-wording';
+import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { findLoneLine, isUnanswered } from './work-groups';
 
 export type GroupSheetName = 'menu' | 'labour' | 'discount' | 'rename';

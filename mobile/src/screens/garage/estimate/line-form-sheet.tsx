@@ -8,7 +8,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { priceSchema, quantitySchema, shortTextSchema } from '@/lib/field-schemas';
-import { OPTIONAL_WORK_HINT } from './estimate-wording';
+import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { listGroupOptions, NO_GROUP } from './work-groups';
 
 const WORDING_BY_KIND = {

@@ -5,7 +5,7 @@ import { useStockConfirmation } from '@/components/inventory/use-stock-confirmat
 import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
 import { EditLineSheet } from './line-sheets';
-import { formatLineChange, formatStaffLineDetail } from './line-wording';
+import { formatLineChange, formatStaffLineDetail } from './line-messages';
 
 interface LineItemRowProps {
   job: Job;

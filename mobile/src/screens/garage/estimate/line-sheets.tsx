@@ -14,7 +14,7 @@ import { Row } from '@/components/ui/layout';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { LineFormSheet } from './line-form-sheet';
-import { getEditNotice, isPendingRemoval } from './line-wording';
+import { getEditNotice, isPendingRemoval } from './line-messages';
 
 interface LineSheetProps {
   job: Job;

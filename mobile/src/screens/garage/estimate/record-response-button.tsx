@@ -13,7 +13,7 @@ import {
 import { WorkBreakdown } from '@/components/money/work-breakdown';
 import { Button } from '@/components/ui/button';
 import { showSuccessToast } from '@/lib/toasts';
-import { formatEstimateTitle } from './estimate-wording';
+import { formatEstimateTitle } from './estimate-messages';
 import { ResponseChannelField, responseChannelSchema } from './response-channel-field';
 
 const STATUS_OPTIONS = [

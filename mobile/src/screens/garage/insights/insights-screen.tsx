@@ -12,7 +12,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { formatHours, formatWholeMoney } from './insights-wording';
+import { formatHours, formatWholeMoney } from './insights-messages';
 import { MetricTiles } from './metric-tiles';
 import { RankingCard } from './ranking-card';
 import { RevenueCard } from './revenue-card';

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { ChangeBadge } from './change-badge';
-import { formatHours, formatWholeMoney } from './insights-wording';
+import { formatHours, formatWholeMoney } from './insights-messages';
 
 interface MetricTileProps {
   label: string;

@@ -11,7 +11,7 @@ import { colors, fonts } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { formatCalendarDate } from '@/lib/dates';
 import { ChangeBadge } from './change-badge';
-import { formatWholeMoney } from './insights-wording';
+import { formatWholeMoney } from './insights-messages';
 
 const CHART_HEIGHT = 180;
 const PAST_WEEK_OPACITY = 0.55;

@@ -17,7 +17,7 @@ import { formatCalendarDate, formatDayAndTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { describeInvoiceDate, PAYMENT_METHOD_APPEARANCE } from './invoice-wording';
+import { describeInvoiceDate, PAYMENT_METHOD_APPEARANCE } from './invoice-messages';
 
 function PaymentRow({ payment, invoice }: { payment: Payment; invoice: Invoice }): ReactElement {
   const { label, icon } = PAYMENT_METHOD_APPEARANCE[payment.method];

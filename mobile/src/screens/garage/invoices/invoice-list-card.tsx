@@ -10,7 +10,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { describeInvoiceDate } from './invoice-wording';
+import { describeInvoiceDate } from './invoice-messages';
 
 export function InvoiceListCard({ invoice }: { invoice: InvoiceSummary }): ReactElement {
   const navigation = useNavigation();

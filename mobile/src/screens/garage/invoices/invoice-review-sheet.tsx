@@ -11,7 +11,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
-import { PHRASE_BY_CHANNEL } from '../estimate/estimate-wording';
+import { PHRASE_BY_CHANNEL } from '../estimate/estimate-messages';
 import { getCurrentPreview, PreviewTotals } from '../estimate/preview-totals';
 import { ResponseChannelField, responseChannelSchema } from '../estimate/response-channel-field';
 import { type WorkDecision, WorkDecisionCard } from './work-decision-card';

@@ -9,7 +9,7 @@ import { useAppForm } from '@/components/form/use-app-form';
 import { createNumberSchema, longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { showSuccessToast } from '@/lib/toasts';
-import { PAYMENT_METHOD_APPEARANCE } from './invoice-wording';
+import { PAYMENT_METHOD_APPEARANCE } from './invoice-messages';
 
 const METHODS: PaymentMethod[] = ['card', 'cash', 'transfer'];
 const METHOD_OPTIONS = METHODS.map((value) => ({

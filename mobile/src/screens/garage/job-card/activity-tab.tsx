@@ -15,7 +15,7 @@ import {
   ESTIMATE_APPEARANCE,
   formatEstimateStatus,
   formatEstimateTitle,
-} from '../estimate/estimate-wording';
+} from '../estimate/estimate-messages';
 import { AddNoteButton } from './add-note-button';
 import { NotificationStatus } from './notification-status';
 

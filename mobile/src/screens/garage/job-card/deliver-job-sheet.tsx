@@ -7,7 +7,7 @@ import { SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { formatPartList } from '@/components/jobs/job-wording';
+import { formatPartList } from '@/components/jobs/job-messages';
 import { Banner } from '@/components/ui/banner';
 import { colors } from '@/constants/theme';
 import { longTextSchema } from '@/lib/field-schemas';

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Job } from '@/api/schema.generated';
-import { formatMoveLabel } from '@/components/jobs/job-wording';
+import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Job } from '@/api/schema.generated';
 import { JobFlagBadges } from '@/components/jobs/job-flag-badges';
-import { formatAssignment, formatMoveLabel } from '@/components/jobs/job-wording';
+import { formatAssignment, formatMoveLabel } from '@/components/jobs/job-messages';
 import { StageStepper } from '@/components/jobs/stage-indicators';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

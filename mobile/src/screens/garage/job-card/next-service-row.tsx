@@ -4,7 +4,7 @@ import { useServicePlan, useUpdateServicePlan } from '@/api/reminders';
 import type { Job, ServicePlan } from '@/api/schema.generated';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { formatDueLimits } from '@/components/reminders/reminder-wording';
+import { formatDueLimits } from '@/components/reminders/reminder-messages';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Job } from '@/api/schema.generated';
-import { formatMoveLabel } from '@/components/jobs/job-wording';
+import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { getAdjacentStages } from './adjacent-stages';

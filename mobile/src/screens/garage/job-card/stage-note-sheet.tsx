@@ -5,7 +5,7 @@ import { SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { formatMoveLabel, formatPartList } from '@/components/jobs/job-wording';
+import { formatMoveLabel, formatPartList } from '@/components/jobs/job-messages';
 import { longTextSchema } from '@/lib/field-schemas';
 
 const WORDING_BY_KIND = {

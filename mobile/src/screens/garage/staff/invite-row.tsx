@@ -11,7 +11,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { showSuccessToast } from '@/lib/toasts';
-import { formatAccess } from './staff-wording';
+import { formatAccess } from './staff-messages';
 
 export function InviteRow({ invite }: { invite: StaffInvite }): ReactElement {
   const { locations } = useCurrentGarage();

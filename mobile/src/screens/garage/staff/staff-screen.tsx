@@ -17,7 +17,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
 import { formatCount, joinDetails } from '@/lib/text';
 import { InviteRow } from './invite-row';
-import { formatAccess } from './staff-wording';
+import { formatAccess } from './staff-messages';
 
 function MemberRow({ member }: { member: StaffListItem }): ReactElement {
   const navigation = useNavigation();

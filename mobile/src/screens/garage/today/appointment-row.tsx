@@ -10,7 +10,7 @@ import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
 import { formatMakeAndModel } from '@/lib/vehicles';
 import { hasEnded } from '../appointments/appointment-rules';
-import { splitDayPeriod } from '../appointments/appointment-wording';
+import { splitDayPeriod } from '../appointments/appointment-messages';
 import { CaptionLines } from '../appointments/caption-lines';
 import { useAppointmentActions } from '../appointments/use-appointment-actions';
 

@@ -7,7 +7,7 @@ import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { formatDateAtTime } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
-import { isBookingChangeable } from './booking-wording';
+import { isBookingChangeable } from './booking-messages';
 
 export function BookingActionBar({ booking }: { booking: OwnBooking }): ReactElement {
   const { id: bookingId, jobId, garageName } = booking;

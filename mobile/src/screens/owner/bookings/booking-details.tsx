@@ -18,7 +18,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatTime, getCalendarDate, hasDeviceUtcOffset } from '@/lib/dates';
 import { formatVehicleName } from '@/lib/vehicles';
 import { DirectionsButton } from '../garages/directions-button';
-import { getStatusExplanation } from './booking-wording';
+import { getStatusExplanation } from './booking-messages';
 
 const DATE_FORMAT = { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' } as const;
 

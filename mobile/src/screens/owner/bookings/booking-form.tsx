@@ -10,7 +10,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import type { BookingValues } from './booking-schema';
-import { formatRequestLabel } from './booking-wording';
+import { formatRequestLabel } from './booking-messages';
 import { LocationChoice } from './location-choice';
 import { ServiceChoice } from './service-choice';
 import { VehicleChoice } from './vehicle-choice';

@@ -7,7 +7,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSearch } from '@/hooks/use-search';
-import { NO_GARAGES } from '../garages/directory-wording';
+import { NO_GARAGES } from '../garages/directory-messages';
 import { GarageCard } from '../garages/garage-card';
 import { RecentGaragesSection } from './recent-garages-section';
 

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { DirectoryLocation } from '@/api/schema.generated';
-import { formatStreetAndTown } from '../garages/directory-wording';
+import { formatStreetAndTown } from '../garages/directory-messages';
 import type { BookingValues } from './booking-schema';
 import { ChoiceRow } from './choice-row';
 

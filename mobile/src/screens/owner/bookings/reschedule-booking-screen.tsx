@@ -16,7 +16,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { formatDateAtTime, getCalendarDate } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
 import { startSchema } from './booking-schema';
-import { formatRequestLabel } from './booking-wording';
+import { formatRequestLabel } from './booking-messages';
 
 function RescheduleForm({ booking }: { booking: OwnBooking }): ReactElement {
   const { id, locationId, timeZone } = booking;

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCount, joinDetails } from '@/lib/text';
-import { formatGarageDistance, formatStreetAndTown } from './directory-wording';
+import { formatGarageDistance, formatStreetAndTown } from './directory-messages';
 import { getOpeningStatus } from './opening-status';
 
 export function GarageStatusRow({

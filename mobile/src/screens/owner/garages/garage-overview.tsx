@@ -12,7 +12,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { formatMoney } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
 import { DirectionsButton } from './directions-button';
-import { formatAddress } from './directory-wording';
+import { formatAddress } from './directory-messages';
 import { GarageCard, GarageStatusRow } from './garage-card';
 import { OpeningHoursCard } from './opening-hours-card';
 import { useOpenGarage } from './use-open-garage';

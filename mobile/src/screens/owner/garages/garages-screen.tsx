@@ -13,7 +13,7 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSearch } from '@/hooks/use-search';
 import type { Coordinates } from '@/platform/app-services';
-import { NO_GARAGES } from './directory-wording';
+import { NO_GARAGES } from './directory-messages';
 import { GarageCard } from './garage-card';
 import { GarageMap } from './garage-map';
 import { LocalitySuggestions } from './locality-suggestions';

@@ -6,7 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
-import { formatLocalityArea } from './directory-wording';
+import { formatLocalityArea } from './directory-messages';
 
 const COLLAPSED_ROW_COUNT = 3;
 

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { CustomerJobSummary } from '@/api/schema.generated';
 import { JobStatusBadge } from '@/components/customer-job/job-status-badge';
-import { formatPromisedTime } from '@/components/customer-job/job-wording';
+import { formatPromisedTime } from '@/components/customer-job/job-messages';
 import { formatStep, StageProgressBar } from '@/components/jobs/stage-indicators';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { differenceInDays } from 'date-fns';
 import type { ReactElement } from 'react';
 import type { CustomerJobSummary } from '@/api/schema.generated';
-import { formatClosingDay } from '@/components/customer-job/job-wording';
+import { formatClosingDay } from '@/components/customer-job/job-messages';
 import { ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';

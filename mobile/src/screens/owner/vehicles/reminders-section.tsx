@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { useVehicleReminders } from '@/api/reminders';
 import type { Reminder, Vehicle } from '@/api/schema.generated';
 import { ReminderTile } from '@/components/reminders/reminder-row';
-import { formatDueLimits } from '@/components/reminders/reminder-wording';
+import { formatDueLimits } from '@/components/reminders/reminder-messages';
 import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';

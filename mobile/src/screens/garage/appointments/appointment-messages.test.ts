@@ -1,4 +1,4 @@
-import { splitDayPeriod } from './appointment-wording';
+import { splitDayPeriod } from './appointment-messages';
 
 it.each([
   ['en-US', '10:30\u202FAM', { time: '10:30', dayPeriod: 'AM' }],

@@ -1,7 +1,7 @@
 import type { Job, LineItem } from '@/api/schema.generated';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { formatStockLevel } from './estimate-wording';
+import { formatStockLevel } from './estimate-messages';
 import { isUnanswered } from './work-groups';
 
 /** True for an approved discount whose removal has no answer. */

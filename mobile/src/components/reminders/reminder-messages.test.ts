@@ -1,4 +1,4 @@
-import { formatDueText } from './reminder-wording';
+import { formatDueText } from './reminder-messages';
 
 it.each([
   ['2027-03-10', 420, 'Due in 9 days or 420\u00A0km'],
