@@ -25,6 +25,8 @@ export async function createDevApp(
     corsOrigin: true,
     mediaDirectory: fileURLToPath(new URL('../.dev/media', import.meta.url)),
     signingSecret: 'development-signing-secret',
+    // The minimum that Argon2id accepts, because fixtures create thousands of accounts.
+    passwordHashCost: { memoryCost: 8, timeCost: 1 },
     dailySmsLimit: 2000,
     // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.
     trustedProxyCount: 1,

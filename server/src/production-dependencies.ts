@@ -12,6 +12,8 @@ export function createProductionDependencies(environment: Environment): AppDepen
       corsOrigin: new URL(environment.WEB_APP_URL).origin,
       mediaDirectory: environment.MEDIA_DIRECTORY,
       signingSecret: environment.SIGNING_SECRET,
+      // OWASP's recommended Argon2id parameters.
+      passwordHashCost: { memoryCost: 19_456, timeCost: 2 },
       dailySmsLimit: environment.DAILY_SMS_LIMIT,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       logLevel: environment.LOG_LEVEL,

@@ -32,6 +32,8 @@ export abstract class Config {
   abstract readonly corsOrigin: string | true;
   abstract readonly mediaDirectory: string;
   abstract readonly signingSecret: string;
+  /** Argon2id parameters of new password hashes: memory in KiB, and iteration count. */
+  abstract readonly passwordHashCost: { memoryCost: number; timeCost: number };
   abstract readonly dailySmsLimit: number;
   abstract readonly trustedProxyCount: number;
   abstract readonly logLevel: Environment['LOG_LEVEL'];

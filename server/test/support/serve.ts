@@ -8,9 +8,9 @@ import { createDevApp } from '../../dev/create-dev-app.js';
 import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demo-data/accounts.js';
 import { seedDemoData } from '../../dev/demo-data/seed-demo-data.js';
-import { migrateDatabase } from '../../src/migrate-database.js';
 import { RELEASED_RECORDS, restoreReleasedData } from '../released-format/restore-released-data.js';
 import { createMediaDirectory } from './media-directory.js';
+import { migrateTestDatabase } from './test-database.js';
 
 const hasDemoData = process.argv.includes('--demo-data');
 const hasReleasedData = process.argv.includes('--released-data');
@@ -22,7 +22,7 @@ try {
   if (hasReleasedData) {
     await restoreReleasedData(databaseUrl, mediaDirectory);
   }
-  await migrateDatabase(databaseUrl);
+  await migrateTestDatabase(databaseUrl);
   if (hasDemoData) {
     await seedDemoData(databaseUrl, { mediaDirectory });
   }

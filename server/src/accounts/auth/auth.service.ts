@@ -1,8 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { hash as hashPassword, verify as verifyPassword } from '@node-rs/argon2';
+import { hash, verify as verifyPassword } from '@node-rs/argon2';
 import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import type { Session } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
+import { Config } from '../../common/config.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError } from '../../common/errors/api-error.js';
@@ -37,18 +38,25 @@ function createCredentialsError(): ApiError {
 @Injectable()
 export class AuthService {
   /** Verified for an unknown email, so that response time does not reveal registered addresses. */
-  private readonly dummyPasswordHash = hashPassword(generateToken());
+  private readonly dummyPasswordHash: Promise<string>;
 
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
+    private readonly config: Config,
     private readonly rateLimitsService: RateLimitsService,
-  ) {}
+  ) {
+    this.dummyPasswordHash = this.hashPassword(generateToken());
+  }
+
+  hashPassword(password: string): Promise<string> {
+    return hash(password, this.config.passwordHashCost);
+  }
 
   async signUp(input: SignUpInput, clientAddress: string): Promise<AuthResult> {
     const phone = parsePhone(input.phone, 'phone');
     await this.rateLimitsService.enforceLimit(SIGN_UP_LIMIT, clientAddress, 'SIGN_UP_LIMIT');
-    const passwordHash = await hashPassword(input.password);
+    const passwordHash = await this.hashPassword(input.password);
     return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       const createdAt = this.clock.getCurrentTime();
       const userId = await insertUser(client, { ...input, phone, passwordHash, createdAt });

@@ -1,5 +1,4 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { hash as hashPassword } from '@node-rs/argon2';
 import { addMinutes } from 'date-fns';
 import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import type { Session } from '../../common/access/session.js';
@@ -71,7 +70,7 @@ export class PasswordsService implements OnModuleInit {
     // Outside the transaction, so that a failed attempt still counts.
     const storedCode = await recordResetAttempt(this.database, email, this.clock.getCurrentTime());
     const { userId } = requireMatchingCode(storedCode, hashCode(code, this.config.signingSecret));
-    const passwordHash = await hashPassword(newPassword);
+    const passwordHash = await this.authService.hashPassword(newPassword);
     return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       const isUpdated = userId !== null && (await updatePasswordHash(client, userId, passwordHash));
       if (!isUpdated || !(await deleteResetCode(client, userId))) {
@@ -86,7 +85,7 @@ export class PasswordsService implements OnModuleInit {
     const { userId } = session;
     const [credentials, passwordHash] = await Promise.all([
       this.authService.requirePassword(userId, input.currentPassword, 'currentPassword'),
-      hashPassword(input.newPassword),
+      this.authService.hashPassword(input.newPassword),
     ]);
     await this.database.runTransaction(session, async (client) => {
       if (!(await lockCredentials(client, credentials))) {

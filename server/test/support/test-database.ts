@@ -1,0 +1,22 @@
+import { connectDatabase } from '../../src/common/database/database.js';
+import { migrateSchema } from '../../src/common/database/migrate-schema.js';
+import { insertLocalities } from '../../src/common/geocoding/localities.repository.js';
+
+const TORONTO = {
+  town: 'Toronto',
+  postcode: null,
+  region: 'Ontario',
+  countryCode: 'CA',
+  lat: 43.7,
+  lng: -79.42,
+  timeZone: 'America/Toronto',
+  population: 2_600_000,
+};
+
+/** Like `migrateDatabase`, with one town instead of the 244,000 bundled localities. */
+export async function migrateTestDatabase(databaseUrl) {
+  await migrateSchema(databaseUrl);
+  const database = connectDatabase(databaseUrl);
+  await insertLocalities(database, [TORONTO]);
+  await database.pool.end();
+}
