@@ -34,7 +34,7 @@ export function useDayBookings(locationId: string | undefined, date: string): Pa
 }
 
 export function useBooking(id: string): ApiQuery<BookingDetail> {
-  // `freeBayCount` depends on other bookings, so the query follows every booking event.
+  // `freeBayCount` depends on other bookings, so every booking event invalidates the query.
   return useApiQuery(createListKey('booking', 'detail', { id }), (api) =>
     api.GET('/bookings/{id}', { params: { path: { id } } }),
   );

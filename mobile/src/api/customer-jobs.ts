@@ -16,7 +16,7 @@ import {
   usePagedQuery,
 } from './use-api-query';
 
-/** How a customer reaches a job: as its signed-in owner, or with the token of a tracking link. */
+/** Identifies a customer's job: by `id` for its signed-in owner, or by a tracking `token`. */
 export type JobAccess = { id: string } | { token: string };
 
 export function useOwnJobs(filter: ListFilter<'listOwnJobs'>): PagedQuery<CustomerJobSummary> {
@@ -26,7 +26,7 @@ export function useOwnJobs(filter: ListFilter<'listOwnJobs'>): PagedQuery<Custom
 }
 
 export function useCustomerJob(access: JobAccess): ApiQuery<CustomerJob> {
-  // A token does not reveal the job's ID, so its query follows every job event.
+  // `token` does not contain the job ID, so every job event invalidates its query.
   const queryKey =
     'id' in access
       ? createDetailKey('job', access.id, 'own')

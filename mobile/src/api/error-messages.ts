@@ -83,7 +83,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   FINDING_ALREADY_QUOTED: 'This finding is already on the estimate.',
 };
 
-/** Returns the wording that users see for any thrown value. */
+/** Returns the user-facing message for any thrown `error`. */
 export function getErrorMessage(error: unknown): string {
   // A newer server can send a code that this build does not know.
   const message = error instanceof ApiError ? ERROR_MESSAGES[error.code] : undefined;

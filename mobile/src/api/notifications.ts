@@ -37,7 +37,7 @@ export function useFindLatestNotification(): (refId: string) => Promise<Notifica
 
 /**
  * Registers this device for push. `data` is false when the permission is denied.
- * As a query it runs again in the foreground, which picks up a change made in Settings.
+ * The query refetches on app focus, which detects a permission change in the system settings.
  */
 export function usePushRegistration(enabled: boolean): ApiQuery<boolean> {
   const { api, services } = useAppRuntime();

@@ -16,7 +16,7 @@ export function useOwnBookings(filter: ListFilter<'listOwnBookings'>): PagedQuer
   );
 }
 
-/** Falls back to the list's entry, so that offline a booking agrees with Home. */
+/** Falls back to the cached list item, so the detail and Home are consistent offline. */
 export function useOwnBooking(id: string): ApiQuery<OwnBooking> {
   const listQuery = useOwnBookings({ period: 'upcoming' });
   const listedBooking = listQuery.data?.find((booking) => booking.id === id);

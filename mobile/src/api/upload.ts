@@ -4,7 +4,7 @@ import { ApiError, type ErrorCode } from './api-error';
 import type { ApiClient } from './client';
 import type { ErrorResponse } from './schema.generated';
 
-/** Counts from the last progress event, so that a slow upload can still finish. */
+/** Each progress event restarts this timeout, so a slow upload is not aborted. */
 const STALL_TIMEOUT_MS = 30_000;
 
 interface Upload {

@@ -28,7 +28,7 @@ export function useLiveUpdates(
           void invalidateKey(queryClient, []);
         },
         onDisconnect: () => setIsSubscribed(false),
-        // The responses reveal the cause, such as an ended session.
+        // The refetches return the cause as an HTTP status, such as 401 for an ended session.
         onRefusal: () => void queryClient.invalidateQueries(),
         onChange(resource, id) {
           void invalidateRecord(queryClient, resource, id);

@@ -15,7 +15,7 @@ export function useOwnVehicles(): PagedQuery<Vehicle> {
   );
 }
 
-/** Falls back to the list's entry, so that offline a vehicle agrees with the Vehicles tab. */
+/** Falls back to the cached list item, so the detail and the list are consistent offline. */
 export function useOwnVehicle(id: string): ApiQuery<Vehicle> {
   const listQuery = useOwnVehicles();
   const listedVehicle = listQuery.data?.find((vehicle) => vehicle.id === id);

@@ -3,7 +3,7 @@ import { colors } from './theme';
 
 interface StageAppearance {
   label: string;
-  /** The wording for the customer. */
+  /** The customer-facing label. */
   headline: string;
   color: string;
   icon: string;

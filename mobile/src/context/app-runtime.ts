@@ -9,7 +9,7 @@ import { createPreferencesStore, type PreferencesStore } from '@/stores/preferen
 import { createSessionStore, type Session, type SessionStore } from '@/stores/session-store';
 import { useRequiredContext } from './required-context';
 
-/** How long data that no screen shows stays available offline. */
+/** The `gcTime` of inactive queries, which limits their offline availability. */
 const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 type LiveEvent = { resource: LiveResource; id: string } | null;

@@ -8,7 +8,7 @@ export type Action = () => unknown;
 /** Ignores a second call while `action` is pending, and reports its failure in a toast. */
 export function useAsyncAction(action: Action): { runAction: () => void; isPending: boolean } {
   const [isPending, setIsPending] = useState(false);
-  // State alone would let through a second tap that arrives before the next render.
+  // `isPending` is stale until the next render, so a ref blocks a second call before it.
   const isPendingRef = useRef(false);
 
   function setPending(value: boolean): void {

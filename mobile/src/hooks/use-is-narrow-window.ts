@@ -1,7 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 import { breakpoints } from '@/constants/theme';
 
-/** True on a small phone, and on a larger one whose text size leaves as little room. */
+/** True when the window width, relative to the font scale, is below the narrow breakpoint. */
 export function useIsNarrowWindow(): boolean {
   const { width, fontScale } = useWindowDimensions();
   return width / fontScale < breakpoints.narrow;

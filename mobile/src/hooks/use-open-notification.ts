@@ -29,7 +29,7 @@ export function useOpenNotification(): (notification: Notification) => void {
       return;
     }
     navigateByRefType[refType](refId);
-    // On failure the notifications stay unread, which needs no message.
+    // The error is ignored: the notifications stay unread.
     markNotificationsRead({ refId }).catch(() => undefined);
   };
 }

@@ -14,7 +14,7 @@ export function usePushNotifications(): void {
   const openNotification = useOpenNotification();
   usePushRegistration(isPushRequested);
 
-  // A push carries only `refId`. The in-app notification says which screen it belongs to.
+  // A push carries only `refId`. The stored notification's `refType` selects the screen.
   const handleTap = useEffectEvent(async (refId: string) => {
     const notification = await findLatestNotification(refId).catch(() => undefined);
     if (notification) {

@@ -69,7 +69,7 @@ describe.each([
     expect(quantitySchema.validateSync(`0${groupSeparator}250`)).toBe(0.25);
   });
 
-  it('offers both readings of an ambiguous quantity', () => {
+  it('lists both interpretations of an ambiguous quantity', () => {
     expect(() => quantitySchema.validateSync(`1${groupSeparator}250`)).toThrow(
       `Enter 1250 or 1${decimalSeparator}25`,
     );

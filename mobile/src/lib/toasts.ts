@@ -9,7 +9,7 @@ function showToast(
 ): void {
   Toast.show({ type, text1: message, visibilityTime });
   AccessibilityInfo.announceForAccessibility(message);
-  // A rejection means that haptics are unavailable, which needs no message.
+  // The promise rejects when haptics are unavailable. The error is ignored.
   Haptics.notificationAsync(type).catch(() => undefined);
 }
 

@@ -13,7 +13,7 @@ const MAX_VALUE_BYTES = 1_000_000;
 
 type CachedQuery = DehydratedState['queries'][number] & { jobFormatVersion?: number };
 
-/** The app cannot start without the account. Open jobs come next, then everything else. */
+/** Returns the eviction priority: 2 for `REQUIRED_RESOURCES`, 1 for open jobs, otherwise 0. */
 function getPriority({ queryKey: [resource], state: { data } }: CachedQuery): number {
   if (resource === 'profile' || resource === 'garage') {
     return 2;
@@ -22,7 +22,7 @@ function getPriority({ queryKey: [resource], state: { data } }: CachedQuery): nu
   return isOpenJob ? 1 : 0;
 }
 
-/** Returns JSON arrays within the size limits. What does not fit is the oldest of the lowest priority. */
+/** Returns `CacheChunk` JSON within the size limits. Evicts by lowest priority, then by age. */
 export function serializeQueries(queries: CachedQuery[]): string[] {
   const encoder = new TextEncoder();
   const chunks: { items: string[]; byteCount: number }[] = [];

@@ -4,9 +4,9 @@ import type { AppServices } from '@/platform/app-services';
 import type { Session } from '@/stores/session-store';
 import type { Command, CommandType } from './commands';
 
-/** Each lane sends its commands in order, independently of the other. */
-export const LANES = ['data', 'upload'] as const;
-export type Lane = (typeof LANES)[number];
+/** Each partition sends its commands in order, independently of the other. */
+export const QUEUE_PARTITIONS = ['data', 'upload'] as const;
+export type QueuePartition = (typeof QUEUE_PARTITIONS)[number];
 
 export interface CommandContext {
   /** Bound to `session`, so a command is never sent as another user. */
@@ -19,14 +19,14 @@ export interface CommandContext {
 }
 
 export interface Rejection {
-  /** The wording of the notice. */
+  /** The `message` of the `SyncNotice`. */
   message: string;
   /** Returns what replaces a queued command, the refused one included. By default only that one is removed. */
   replaceCommand?(command: Command): Command[];
 }
 
 export interface CommandHandler<Type extends CommandType> {
-  lane: Lane;
+  partition: QueuePartition;
   /** Resolves after the cache shows the result. It must be safe to repeat. */
   sendCommand(command: Command<Type>, context: CommandContext): Promise<void>;
   /** If it throws, the command stays queued. */

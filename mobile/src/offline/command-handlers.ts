@@ -8,7 +8,7 @@ import { stageMoveHandler } from './stage-move-handler';
 import { jobPhotoHandler, logEntryHandler, receiptHandler } from './upload-handlers';
 
 const jobNoteHandler: CommandHandler<'add_job_note'> = {
-  lane: 'data',
+  partition: 'data',
   async sendCommand({ id, jobId, text }, { api, queryClient }) {
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
     await readData(api.POST('/jobs/{id}/notes', { body: { text }, params }));

@@ -2,7 +2,12 @@ import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { hasErrorCode, isRejection } from '@/api/api-error';
-import { type CommandContext, type Lane, LANES, type Rejection } from './command-handler';
+import {
+  type CommandContext,
+  type QueuePartition,
+  QUEUE_PARTITIONS,
+  type Rejection,
+} from './command-handler';
 import { getCommandHandler } from './command-handlers';
 import { type Command, getRecordId, type NewCommand, type QueueContent } from './commands';
 import { readQueue, writeQueue } from './queue-storage';
@@ -12,7 +17,7 @@ const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
 
 export interface QueueState extends QueueContent {
-  /** True while the last attempt got no usable answer. A timeout therefore counts as offline. */
+  /** True after an attempt without a usable response, including a timeout. Shown as offline. */
   isStalled: boolean;
   /** Commands that the server has answered with `INTERNAL_ERROR`. They are still retried. */
   failedCommandIds: ReadonlySet<string>;
@@ -27,12 +32,12 @@ export const EMPTY_QUEUE_STATE: QueueState = {
   progressByCommandId: {},
 };
 
-/** One user's writes. Each is stored before it is sent, and removed only after the server answered. */
+/** A persistent queue of one user's commands. A command is removed only after its response. */
 export class CommandQueue {
   readonly store = createStore(() => EMPTY_QUEUE_STATE);
-  private readonly activeLanes = new Set<Lane>();
+  private readonly activePartitions = new Set<QueuePartition>();
   private readonly discardedCommandIds = new Set<string>();
-  private readonly unsubscribeFromNetwork = onlineManager.subscribe(() => this.startLanes());
+  private readonly unsubscribeFromNetwork = onlineManager.subscribe(() => this.startPartitions());
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
@@ -42,10 +47,10 @@ export class CommandQueue {
 
   async open(): Promise<void> {
     await this.updateContent((content) => content);
-    this.startLanes();
+    this.startPartitions();
   }
 
-  /** Stops sending. The stored commands wait for this user's next session. */
+  /** Stops sending. The commands remain in storage until this user's next session. */
   close(): void {
     this.isClosed = true;
     this.unsubscribeFromNetwork();
@@ -56,7 +61,7 @@ export class CommandQueue {
   async enqueueCommand(newCommand: NewCommand): Promise<void> {
     const command = { ...newCommand, id: randomUUID(), createdAt: new Date().toISOString() };
     await this.updateContent(({ commands }) => ({ commands: [...commands, command] }));
-    this.startLanes();
+    this.startPartitions();
   }
 
   dismissNotice(noticeId: string): Promise<void> {
@@ -65,10 +70,10 @@ export class CommandQueue {
     }));
   }
 
-  /** Makes the next `INTERNAL_ERROR` final. Removal at once could race with an attempt that succeeds. */
+  /** Removes `commandId` at its next `INTERNAL_ERROR`. Immediate removal could race with a success. */
   discardFailedCommand(commandId: string): void {
     this.discardedCommandIds.add(commandId);
-    this.startLanes();
+    this.startPartitions();
   }
 
   /** Updates run one at a time, and start from storage, which another browser tab may have changed. */
@@ -86,43 +91,47 @@ export class CommandQueue {
     return update;
   }
 
-  private startLanes(): void {
-    for (const lane of LANES) {
-      if (!this.activeLanes.has(lane)) {
-        void this.drainLane(lane);
+  private startPartitions(): void {
+    for (const partition of QUEUE_PARTITIONS) {
+      if (!this.activePartitions.has(partition)) {
+        void this.drainPartition(partition);
       }
     }
   }
 
-  private findNextCommand(lane: Lane, skippedRecordIds: Set<string>): Command | undefined {
+  private findNextCommand(
+    partition: QueuePartition,
+    skippedRecordIds: Set<string>,
+  ): Command | undefined {
     if (this.isClosed || !onlineManager.isOnline()) {
       return undefined;
     }
     const { commands } = this.store.getState();
     return commands.find(
       (command) =>
-        getCommandHandler(command).lane === lane && !skippedRecordIds.has(getRecordId(command)),
+        getCommandHandler(command).partition === partition &&
+        !skippedRecordIds.has(getRecordId(command)),
     );
   }
 
-  /** A server error delays only the commands of the same record. Any other failure stops the lane. */
-  private async drainLane(lane: Lane): Promise<void> {
+  /** A server error delays only the commands of the same record. Any other failure stops the partition. */
+  private async drainPartition(partition: QueuePartition): Promise<void> {
     const skippedRecordIds = new Set<string>();
-    this.activeLanes.add(lane);
+    this.activePartitions.add(partition);
     try {
-      let command = this.findNextCommand(lane, skippedRecordIds);
+      let command = this.findNextCommand(partition, skippedRecordIds);
       while (command) {
         if (!(await this.attemptCommand(command))) {
           skippedRecordIds.add(getRecordId(command));
         }
         this.store.setState({ isStalled: false });
-        command = this.findNextCommand(lane, skippedRecordIds);
+        command = this.findNextCommand(partition, skippedRecordIds);
       }
     } catch {
       this.store.setState({ isStalled: true });
       this.scheduleRetry();
     } finally {
-      this.activeLanes.delete(lane);
+      this.activePartitions.delete(partition);
     }
   }
 
@@ -180,7 +189,7 @@ export class CommandQueue {
     clearTimeout(this.retryTimer);
     this.store.setState({ progressByCommandId: {} });
     if (!this.isClosed) {
-      this.retryTimer = setTimeout(() => this.startLanes(), this.retryDelayMs);
+      this.retryTimer = setTimeout(() => this.startPartitions(), this.retryDelayMs);
       this.retryDelayMs = Math.min(this.retryDelayMs * 2, MAX_RETRY_DELAY_MS);
     }
   }

@@ -13,7 +13,7 @@ async function cacheInspection(queryClient: QueryClient, inspection: Inspection)
 }
 
 export const inspectionResultHandler: CommandHandler<'record_inspection_result'> = {
-  lane: 'data',
+  partition: 'data',
   async sendCommand({ id, jobId, body }, { api, queryClient }) {
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
     const response = api.POST('/jobs/{id}/inspection/results', { body, params });
@@ -26,7 +26,7 @@ export const inspectionResultHandler: CommandHandler<'record_inspection_result'>
 };
 
 export const remainingGoodHandler: CommandHandler<'mark_remaining_good'> = {
-  lane: 'data',
+  partition: 'data',
   async sendCommand({ id, jobId, itemNames }, { api, queryClient }) {
     const response = api.POST('/jobs/{id}/inspection/remaining-good', {
       body: { itemNames },

@@ -52,7 +52,7 @@ async function fetchOpenRecords<Data>(
   return nextCursor ? [...items, ...(await fetchOpenRecords(api, resource, nextCursor))] : items;
 }
 
-/** Returns the number of records. An entry that changed during the download is left alone. */
+/** Returns the number of records. Skips a query that was updated after `startTime`. */
 async function downloadOpenRecords<Data extends { isOpen: boolean }>(
   { api, queryClient }: AppRuntime,
   resource: JobResource<Data>,
@@ -135,7 +135,7 @@ function matchesFilter(job: Job, { search = '', ...filter }: ListFilter<'listJob
   );
 }
 
-/** Answers a job list from the cached open jobs, for use without a connection. */
+/** Returns the cached open jobs that match `filter`, for offline use. */
 export function searchCachedOpenJobs(
   queryClient: QueryClient,
   filter: ListFilter<'listJobs'>,

@@ -27,7 +27,7 @@ function convertToNote({ id, subject, createdAt, jobId, body }: Command<'move_st
 }
 
 export const stageMoveHandler: CommandHandler<'move_stage'> = {
-  lane: 'data',
+  partition: 'data',
 
   async sendCommand({ id, jobId, body }, { api, queryClient }) {
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };

@@ -13,7 +13,7 @@ function describeFailedUpload(itemName: string, error: unknown): Rejection {
 }
 
 export const jobPhotoHandler: CommandHandler<'add_job_photo'> = {
-  lane: 'upload',
+  partition: 'upload',
   async sendCommand({ id, jobId, body, fileName }, context) {
     const mediaId = await uploadStoredPhoto(fileName, context);
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
@@ -25,7 +25,7 @@ export const jobPhotoHandler: CommandHandler<'add_job_photo'> = {
 
 export const logEntryHandler: CommandHandler<'add_log_entry'> = {
   // Also without a receipt, so that all entries stay in order.
-  lane: 'upload',
+  partition: 'upload',
   async sendCommand({ id, vehicleId, body, fileName }, context) {
     const receiptMediaId = fileName && (await uploadStoredPhoto(fileName, context));
     const params = { path: { id: vehicleId }, header: { 'Idempotency-Key': id } };
@@ -46,7 +46,7 @@ export const logEntryHandler: CommandHandler<'add_log_entry'> = {
 };
 
 export const receiptHandler: CommandHandler<'add_receipt'> = {
-  lane: 'upload',
+  partition: 'upload',
   async sendCommand({ recordId, fileName }, context) {
     const body = { receiptMediaId: await uploadStoredPhoto(fileName, context) };
     const params = { path: { id: recordId } };

@@ -1,7 +1,7 @@
 export type PushListener = (message: { refId: string }) => void;
 
 export interface PushGateway {
-  /** Asks for permission if necessary. Returns the device token, or null when it is denied. */
+  /** Requests the permission if necessary. Returns the device token, or null when it is denied. */
   register(): Promise<string | null>;
   /** Reports each push that the user taps, starting with the last one that no listener received. */
   onReceive(listener: PushListener): () => void;
@@ -34,7 +34,7 @@ export interface Coordinates {
 export interface LocationGateway {
   /** True until the user has answered the system's permission dialog. */
   isPermissionUndetermined(): Promise<boolean>;
-  /** Asks for permission if necessary. Null means denied; a rejection means no position. */
+  /** Requests the permission if necessary. Null means denied; a rejection means no position. */
   requestPosition(): Promise<Coordinates | null>;
 }
 
@@ -58,7 +58,7 @@ export interface UploadResponse {
 }
 
 export interface PhotoGateway {
-  /** Asks for the camera permission if necessary. */
+  /** Requests the camera permission if necessary. */
   pickPhoto(source: PhotoSource): Promise<PickResult>;
   /** Makes a copy that survives a restart. */
   storePhoto(fileName: string, temporaryUri: string): Promise<void>;

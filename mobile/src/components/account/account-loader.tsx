@@ -8,7 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { GarageContext, LiveStatusContext, UserContext } from '@/context/account-context';
 import { useSession } from '@/context/app-runtime';
 import { useAccessRevocation } from '@/hooks/use-access-revocation';
-import { DepartureContext, useDepartureNotice } from './departure-notice';
+import { MembershipRemovalContext, useMembershipRemovalNotice } from './membership-removal';
 
 /** Loads the session's user and garage before `children` render, and keeps them current. */
 export function AccountLoader({ children }: { children: ReactNode }): ReactElement {
@@ -16,7 +16,7 @@ export function AccountLoader({ children }: { children: ReactNode }): ReactEleme
   const profileQuery = useProfile(session?.userId);
   const garageQuery = useGarage(profileQuery.data?.staff?.garageId);
   const isLive = useLiveUpdates('sessionToken', session?.token);
-  const { runDeparture, showNotice } = useDepartureNotice();
+  const { runMembershipRemoval, showNotice } = useMembershipRemovalNotice();
   useAccessRevocation(profileQuery.data, showNotice);
 
   const pendingQuery = [profileQuery, garageQuery].find((query) => query.isEnabled && !query.data);
@@ -34,7 +34,9 @@ export function AccountLoader({ children }: { children: ReactNode }): ReactEleme
       <GarageContext value={garageQuery.data ?? null}>
         {/* The key rebuilds the navigation stack, whose home route depends on the membership. */}
         <LiveStatusContext key={profileQuery.data?.staff?.id} value={isLive}>
-          <DepartureContext value={runDeparture}>{children}</DepartureContext>
+          <MembershipRemovalContext value={runMembershipRemoval}>
+            {children}
+          </MembershipRemovalContext>
         </LiveStatusContext>
       </GarageContext>
     </UserContext>

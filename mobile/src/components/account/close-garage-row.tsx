@@ -8,13 +8,13 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { formatCount } from '@/lib/text';
-import { useRunDeparture } from './departure-notice';
+import { useRunMembershipRemoval } from './membership-removal';
 import { PasswordConfirmationSheet } from './password-confirmation-sheet';
 
 function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const { id, name } = useCurrentGarage();
   const closeGarage = useCloseGarage(id);
-  const runDeparture = useRunDeparture();
+  const runMembershipRemoval = useRunMembershipRemoval();
   const successMessage = `${name} is closed`;
   const openJobCount = useJobCounts({}).data?.openCount ?? 0;
   return (
@@ -22,7 +22,9 @@ function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
       title={`Close ${name}?`}
       submitLabel="Close garage for good"
       successMessage={successMessage}
-      onConfirm={(confirmation) => runDeparture(successMessage, () => closeGarage(confirmation))}
+      onConfirm={(confirmation) =>
+        runMembershipRemoval(successMessage, () => closeGarage(confirmation))
+      }
       onClose={onClose}
     >
       <Text>
@@ -44,7 +46,7 @@ function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-/** For an admin. */
+/** Requires the admin role. */
 export function CloseGarageRow(): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (

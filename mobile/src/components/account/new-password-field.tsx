@@ -3,7 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { FieldProps } from '@/components/form/field-frame';
 import { PasswordField } from '@/components/form/text-fields';
 
-/** The last field of its form. */
+/** Must be the last field of its form. */
 export function NewPasswordField<Values extends FieldValues>(
   props: FieldProps<Values> & { onSubmitEditing: () => void },
 ): ReactElement {

@@ -20,7 +20,7 @@ interface PasswordConfirmationSheetProps extends Pick<
   onConfirm: ApiMutation<PasswordConfirmation, void>;
 }
 
-/** Asks for the password before an irreversible action whose success unmounts the sheet. */
+/** Requires the password before an irreversible action whose success unmounts the sheet. */
 export function PasswordConfirmationSheet({
   submitLabel,
   successMessage,

@@ -10,7 +10,7 @@ import { useCurrentUser } from '@/context/account-context';
 import { usePreferences } from '@/hooks/use-preferences';
 import { showSuccessToast } from '@/lib/toasts';
 
-/** Explains push before the system asks, and suggests SMS when the permission is denied. */
+/** Renders the rationale before the push permission dialog, and an SMS prompt after a denial. */
 export function PushPrompt(): ReactElement | null {
   const { smsOptIn } = useCurrentUser();
   const [{ isPushRequested = false }, updatePreferences] = usePreferences();

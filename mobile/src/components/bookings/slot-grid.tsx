@@ -18,7 +18,7 @@ interface SlotGridProps {
   onDateChange: (date: string) => void;
 }
 
-/** One day's open times, or the way to the next day that has one. */
+/** Renders one date's open slots, or a button that selects the next date with a slot. */
 export function SlotGrid({
   slots: { items, nextOpenDate },
   timeZone,

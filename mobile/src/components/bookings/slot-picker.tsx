@@ -18,7 +18,7 @@ interface SlotSourceProps {
   excludedBookingId?: string;
   /** `YYYY-MM-DD`. Defaults to the first day that has an open slot. */
   initialDate?: string;
-  /** Clears a selection that is no longer offered. Not for a form whose own write fills the slot. */
+  /** Clears `value` when its slot is no longer open. Not for a form whose write fills the slot. */
   isClearedWhenTaken?: boolean;
 }
 

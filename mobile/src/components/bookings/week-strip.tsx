@@ -17,7 +17,7 @@ interface WeekStripProps {
   minimumDate?: string;
 }
 
-/** Day tiles that scroll sideways around `value`. It extends over its parent's 16-point gutter. */
+/** Day tiles that scroll horizontally around `value`. It extends over its parent's 16-point gutter. */
 export function WeekStrip({
   value,
   onChange,

@@ -14,7 +14,7 @@ interface RatingSectionProps {
   job: CustomerJob;
 }
 
-/** Asks for a rating after delivery, and then shows it. */
+/** Renders the rating input of a delivered job, or its stored review. */
 export function RatingSection({ access, job }: RatingSectionProps): ReactElement {
   // 0 while the sheet is closed.
   const [selectedStars, setSelectedStars] = useState(0);

@@ -29,12 +29,12 @@ export function createCustomerSchema(
 }
 
 interface CustomerFieldsProps {
-  /** The customer being edited, who is not offered as a match. */
+  /** The customer being edited, who is excluded from the phone match. */
   customer?: Customer;
   onSelectExisting: (customerId: string) => void;
 }
 
-/** Name and phone. Offers the existing customer as soon as a known number is typed. */
+/** The name and phone fields. Renders the existing customer whose phone matches the input. */
 export function CustomerFields({ customer, onSelectExisting }: CustomerFieldsProps): ReactElement {
   const { control } = useFormContext<CustomerValues>();
   const phone = parsePhone(useWatch({ control, name: 'phone' }), useGarageCountryCode());

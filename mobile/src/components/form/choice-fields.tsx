@@ -6,7 +6,7 @@ import { SelectInput } from '@/components/ui/select-input';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { FieldFrame, type FieldProps } from './field-frame';
 
-/** For a few options, each one tap away. */
+/** A single-choice field that renders every option inline. */
 export function ChipsField<Values extends FieldValues>(
   props: FieldProps<Values> & { options: Option<unknown>[] },
 ): ReactElement {

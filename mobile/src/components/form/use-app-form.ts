@@ -18,10 +18,10 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 interface AppFormOptions<Values extends FieldValues, Result> {
   schema: ISchema<Values>;
   defaultValues: NoInfer<DefaultValues<Values>>;
-  /** The record being edited. Unedited fields follow it, so that saving reverts no other change. */
+  /** The current record. It overwrites non-dirty fields, so a save reverts no concurrent update. */
   serverValues?: NoInfer<Values>;
   onSubmit: (values: NoInfer<Values>) => Promise<Result>;
-  /** Runs after the form has rendered as saved, so leaving the screen here asks no question. */
+  /** Runs after `hasUnsavedChanges` is false, so navigation skips the unsaved-changes dialog. */
   onSuccess?: (result: Result) => void;
 }
 
@@ -29,9 +29,9 @@ export interface FormSubmission {
   submitForm: () => void;
   isSubmitting: boolean;
   hasUnsavedChanges: boolean;
-  /** The wording of a failure that belongs to no field, or to one that may be off screen. */
+  /** The message of a form-level error, or of a field error that may be outside the viewport. */
   errorMessage: string | null;
-  /** True when the last attempt got no answer, so the same input may succeed. */
+  /** True when the last submission failed without a rejection, so the same values may succeed. */
   canRetry: boolean;
 }
 

@@ -2,8 +2,8 @@ import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 
 /**
- * Asks before the screen is left with unsaved input.
- * Returns a function that applies the same question to another way of closing the form.
+ * Shows the unsaved-changes dialog before navigation removes the screen.
+ * Returns a function that guards any other close action with the same dialog.
  */
 export function useDiscardGuard(hasUnsavedChanges: boolean): (closeForm: () => void) => void {
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ interface EstimateSheetProps extends Pick<BottomSheetProps, 'title' | 'subtitle'
   currency: string;
 }
 
-/** A read-only version, with the work that an approval left out struck through. */
+/** A read-only estimate version. Lines excluded from the approval are struck through. */
 export function EstimateSheet({
   estimate,
   currency,

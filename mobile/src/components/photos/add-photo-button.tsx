@@ -12,7 +12,7 @@ import type { PhotoSource, PickResult } from '@/platform/app-services';
 
 interface AddPhotoButtonProps {
   label: string;
-  /** One sentence that says why the camera is needed. It precedes the system's permission dialog. */
+  /** The one-sentence camera rationale, shown before the system's permission dialog. */
   purpose: string;
   variant?: ButtonProps['variant'];
   onPick: (temporaryUri: string) => unknown;

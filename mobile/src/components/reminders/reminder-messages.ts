@@ -15,7 +15,7 @@ export function formatDueLimits({ dueDate, dueOdometer }: DueLimits, unit: Odome
   )}`;
 }
 
-/** Counts down once the reminder is due, and otherwise states its limits. */
+/** Formats the remaining time or distance of a due reminder, and otherwise its due values. */
 export function formatDueText(reminder: Reminder, now: Date): string {
   const { dueDate, remainingDistance, odometerUnit } = reminder;
   if (reminder.status !== 'due') {

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useLeaveGarage } from '@/api/staff';
-import { useRunDeparture } from '@/components/account/departure-notice';
+import { useRunMembershipRemoval } from '@/components/account/membership-removal';
 import { ListRow } from '@/components/ui/list-row';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { IconTile } from '@/components/ui/tiles';
@@ -10,7 +10,7 @@ import { useCurrentGarage } from '@/context/account-context';
 export function LeaveGarageRow(): ReactElement {
   const garage = useCurrentGarage();
   const leaveGarage = useLeaveGarage();
-  const runDeparture = useRunDeparture();
+  const runMembershipRemoval = useRunMembershipRemoval();
   const requestConfirmation = useConfirmDialog();
 
   async function leaveIfConfirmed(): Promise<void> {
@@ -21,7 +21,7 @@ export function LeaveGarageRow(): ReactElement {
       confirmLabel: 'Leave',
     });
     if (isConfirmed) {
-      await runDeparture(`You left ${garage.name}`, () => leaveGarage());
+      await runMembershipRemoval(`You left ${garage.name}`, () => leaveGarage());
     }
   }
 

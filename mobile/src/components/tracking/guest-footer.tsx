@@ -8,7 +8,7 @@ import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useSession } from '@/context/app-runtime';
 
-/** Introduces Baylight at the end of a linked page. Renders nothing for a signed-in user. */
+/** The product footer of a public page. Renders nothing for a signed-in user. */
 export function GuestFooter(): ReactElement | null {
   const navigation = useNavigation();
   const session = useSession();

@@ -15,7 +15,7 @@ interface ChipsProps<Value> {
   options: Option<Value>[];
   value: Value;
   onChange: (value: Value) => void;
-  /** Wraps onto further lines, as in a form. The default scrolls sideways. */
+  /** Wraps onto further lines, as in a form. The default scrolls horizontally. */
   isWrapping?: boolean;
 }
 

@@ -8,7 +8,7 @@ import { StateMessage } from './state-message';
 
 export interface ConfirmDialogOptions {
   title: string;
-  /** Names the consequence. */
+  /** The text that states the effect of confirming. */
   message: string;
   confirmLabel: string;
   cancelLabel?: string;

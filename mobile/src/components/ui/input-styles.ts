@@ -1,7 +1,7 @@
 import { StyleSheet } from 'react-native';
 import { colors, fonts, radii, sizes, spacing } from '@/constants/theme';
 
-/** The look shared by every text input and picker. */
+/** The styles shared by every text input and picker. */
 export const inputStyles = StyleSheet.create({
   box: {
     minHeight: sizes.control,
@@ -23,7 +23,7 @@ export const inputStyles = StyleSheet.create({
     color: colors.text,
     fontFamily: fonts.regular,
     fontSize: 16,
-    // The box shows the focus, in place of the browser's outline.
+    // The container's border is the focus indicator, and replaces the browser's outline.
     outlineStyle: 'solid',
     outlineWidth: 0,
   },

@@ -13,7 +13,7 @@ interface PromptCardProps {
   children: ReactNode;
 }
 
-/** Explains a step that the user should take, and offers it. */
+/** A call-to-action card with `title`, `message` and the buttons in `children`. */
 export function PromptCard({
   icon,
   color,

@@ -14,7 +14,7 @@ export interface StateMessageProps {
   action?: ButtonProps;
 }
 
-/** An empty, error or not-found state: what happened, and what to do next. */
+/** Renders an empty, error or not-found state, with an optional `action` button. */
 export function StateMessage({
   icon,
   color = colors.accent,

@@ -6,15 +6,19 @@ import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
-import { FIELD_LABELS, type KindWording } from './import-messages';
+import { FIELD_LABELS, type ImportMessages } from './import-messages';
 
-export function ImportIntroduction({ wording }: { wording: KindWording }): ReactElement {
+export function ImportIntroduction({ messages }: { messages: ImportMessages }): ReactElement {
   return (
     <>
-      <StateMessage icon={wording.icon} title={wording.headline} message={wording.introduction} />
+      <StateMessage
+        icon={messages.icon}
+        title={messages.headline}
+        message={messages.introduction}
+      />
       <Section title="Columns we look for">
         <Card>
-          {wording.columnGroups.map(({ title, fields }, index) => (
+          {messages.columnGroups.map(({ title, fields }, index) => (
             <Column key={title} gap="sm">
               <Text variant="captionStrong">{title}</Text>
               <Row gap="sm" isWrapping>

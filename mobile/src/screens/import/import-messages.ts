@@ -5,7 +5,7 @@ import { formatCount } from '@/lib/text';
 
 export type ImportKind = 'customers' | 'parts' | 'log_entries';
 
-export interface KindWording {
+export interface ImportMessages {
   icon: string;
   singular: string;
   plural: string;
@@ -14,7 +14,7 @@ export interface KindWording {
   columnGroups: { title: string; fields: ImportField[] }[];
 }
 
-export const WORDING_BY_KIND: Record<ImportKind, KindWording> = {
+export const MESSAGES_BY_KIND: Record<ImportKind, ImportMessages> = {
   customers: {
     icon: 'user-group',
     singular: 'customer',
@@ -128,7 +128,7 @@ export function formatImportError(error: Error): string {
 /** Returns text like "2 customers and 3 vehicles", or empty text when nothing is new. */
 export function formatNewRecords(
   { createdCount, createdVehicleCount = 0 }: ImportResult,
-  { singular, plural }: KindWording,
+  { singular, plural }: ImportMessages,
 ): string {
   return [
     createdCount > 0 && formatCount(createdCount, singular, plural),

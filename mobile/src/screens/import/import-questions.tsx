@@ -4,7 +4,7 @@ import { Chips } from '@/components/ui/chips';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { formatCalendarDate } from '@/lib/dates';
-import type { ImportFlow } from './use-import';
+import type { ImportState } from './use-import';
 
 function formatOption(result: string | number, results: (string | number)[]): string {
   if (typeof result === 'string') {
@@ -14,9 +14,9 @@ function formatOption(result: string | number, results: (string | number)[]): st
   return isSmaller ? `About ${Math.round(result)}, with decimals` : String(result);
 }
 
-export function ImportQuestions({ flow }: { flow: ImportFlow }): ReactElement[] {
-  const answers = flow.request?.answers;
-  return flow.questions.map(({ parameter, line, value, options }) => {
+export function ImportQuestions({ importState }: { importState: ImportState }): ReactElement[] {
+  const answers = importState.request?.answers;
+  return importState.questions.map(({ parameter, line, value, options }) => {
     const title = `Which ${parameter === 'dateOrder' ? 'date' : 'number'} is “${value}”?`;
     const results = options.map(({ result }) => result);
     return (
@@ -35,7 +35,7 @@ export function ImportQuestions({ flow }: { flow: ImportFlow }): ReactElement[] 
           }))}
           value={answers?.[parameter]}
           onChange={(answer) =>
-            flow.resendFile({ answers: { ...answers, [parameter]: answer }, dryRun: true })
+            importState.resendFile({ answers: { ...answers, [parameter]: answer }, dryRun: true })
           }
           isWrapping
         />

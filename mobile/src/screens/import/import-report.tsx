@@ -10,14 +10,19 @@ import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatCount } from '@/lib/text';
-import { FIELD_LABELS, formatNewRecords, formatProblem, type KindWording } from './import-messages';
+import {
+  FIELD_LABELS,
+  formatNewRecords,
+  formatProblem,
+  type ImportMessages,
+} from './import-messages';
 
 const INITIAL_PROBLEM_COUNT = 5;
 const PROBLEM_PAGE_SIZE = 50;
 
 interface ReportProps {
   result: ImportResult;
-  wording: KindWording;
+  messages: ImportMessages;
 }
 
 function ProblemList({
@@ -58,9 +63,9 @@ function ProblemList({
   );
 }
 
-export function ImportPreview({ result, wording }: ReportProps): ReactElement {
+export function ImportPreview({ result, messages }: ReportProps): ReactElement {
   const { existingCount, rejectedRowCount, columns, ignoredColumns } = result;
-  const newRecords = formatNewRecords(result, wording);
+  const newRecords = formatNewRecords(result, messages);
   return (
     <>
       <ListCard>
@@ -68,12 +73,12 @@ export function ImportPreview({ result, wording }: ReportProps): ReactElement {
           title={newRecords || 'Nothing new to import'}
           subtitle={newRecords && 'Ready to import'}
           leading={
-            <IconTile icon={wording.icon} color={newRecords ? colors.success : colors.textMuted} />
+            <IconTile icon={messages.icon} color={newRecords ? colors.success : colors.textMuted} />
           }
         />
         {existingCount > 0 && (
           <ListRow
-            title={`${formatCount(existingCount, wording.singular, wording.plural)} already here`}
+            title={`${formatCount(existingCount, messages.singular, messages.plural)} already here`}
             subtitle="Your saved details stay as they are"
             leading={<IconTile icon="clone" color={colors.cyan} />}
           />
@@ -106,8 +111,8 @@ export function ImportPreview({ result, wording }: ReportProps): ReactElement {
   );
 }
 
-export function ImportOutcome({ result, wording }: ReportProps): ReactElement {
-  const newRecords = formatNewRecords(result, wording);
+export function ImportOutcome({ result, messages }: ReportProps): ReactElement {
+  const newRecords = formatNewRecords(result, messages);
   return (
     <>
       <StateMessage
@@ -115,7 +120,7 @@ export function ImportOutcome({ result, wording }: ReportProps): ReactElement {
         color={colors.success}
         title="Import complete"
         message={
-          newRecords ? `Added ${newRecords}.` : `These ${wording.plural} were already saved.`
+          newRecords ? `Added ${newRecords}.` : `These ${messages.plural} were already saved.`
         }
       />
       <ProblemList

@@ -13,7 +13,7 @@ import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatVehicleName } from '@/lib/vehicles';
 import { ImportSteps } from './import-steps';
-import { type ImportKind, WORDING_BY_KIND } from './import-messages';
+import { type ImportKind, MESSAGES_BY_KIND } from './import-messages';
 
 type ImportParams = { kind: ImportKind; vehicleId?: string };
 
@@ -27,7 +27,7 @@ function GarageImport({ kind }: { kind: 'customers' | 'parts' }): ReactElement {
     <ImportSteps
       target={{ path: `/imports/${kind}`, query: { locationId } }}
       targetName={partsLocation?.name ?? garageName}
-      wording={WORDING_BY_KIND[kind]}
+      messages={MESSAGES_BY_KIND[kind]}
       targetSelector={
         partsLocation &&
         locations.length > 1 && (
@@ -58,7 +58,7 @@ function LogEntryImport({ vehicleId }: { vehicleId: string }): ReactElement {
         <ImportSteps
           target={{ path: `/me/vehicles/${vehicle.id}/imports`, query }}
           targetName={formatVehicleName(vehicle)}
-          wording={WORDING_BY_KIND.log_entries}
+          messages={MESSAGES_BY_KIND.log_entries}
         />
       )}
     </QueryState>
@@ -93,7 +93,7 @@ function ImportContent({ kind, vehicleId }: ImportParams): ReactElement {
 export function ImportScreen({ route }: StaticScreenProps<ImportParams>): ReactElement {
   const { kind, vehicleId } = route.params;
   return (
-    <Screen header={<ScreenHeader title={`Import ${WORDING_BY_KIND[kind].plural}`} />}>
+    <Screen header={<ScreenHeader title={`Import ${MESSAGES_BY_KIND[kind].plural}`} />}>
       <ImportContent kind={kind} vehicleId={vehicleId} />
     </Screen>
   );

@@ -15,56 +15,56 @@ import { colors } from '@/constants/theme';
 import { ImportIntroduction } from './import-introduction';
 import { ImportQuestions } from './import-questions';
 import { ImportOutcome, ImportPreview } from './import-report';
-import { formatImportError, formatNewRecords, type KindWording } from './import-messages';
-import { type ImportFlow, type ImportTarget, useImport } from './use-import';
+import { formatImportError, formatNewRecords, type ImportMessages } from './import-messages';
+import { type ImportState, type ImportTarget, useImport } from './use-import';
 
 interface ImportStepsProps {
   target: ImportTarget;
   /** Names the location or vehicle that receives the records. */
   targetName: string;
-  wording: KindWording;
+  messages: ImportMessages;
   /** Shown until a file has a preview. */
   targetSelector?: ReactNode;
 }
 
 function getPrimaryAction(
-  flow: ImportFlow,
-  wording: KindWording,
+  importState: ImportState,
+  messages: ImportMessages,
   closeScreen: () => void,
 ): ButtonProps {
-  const { result, error } = flow;
-  if (flow.isComplete) {
+  const { result, error } = importState;
+  if (importState.isComplete) {
     return { label: 'Done', onPress: closeScreen };
   }
   if (error && !isRejection(error)) {
-    return { label: 'Retry', icon: 'refresh-cw', onPress: () => flow.resendFile() };
+    return { label: 'Retry', icon: 'refresh-cw', onPress: () => importState.resendFile() };
   }
-  const newRecords = result && formatNewRecords(result, wording);
+  const newRecords = result && formatNewRecords(result, messages);
   const hasQuestion = Boolean(result?.questions.length);
   if (newRecords || hasQuestion) {
     return {
       label: hasQuestion ? 'Answer to continue' : `Import ${newRecords}`,
       isDisabled: hasQuestion,
-      onPress: () => flow.resendFile({ dryRun: false }),
+      onPress: () => importState.resendFile({ dryRun: false }),
     };
   }
   return {
-    label: flow.request ? 'Choose another file' : 'Choose a file',
+    label: importState.request ? 'Choose another file' : 'Choose a file',
     icon: 'upload',
-    onPress: flow.selectFile,
+    onPress: importState.selectFile,
   };
 }
 
 function StepContent({
-  flow,
-  wording,
+  importState,
+  messages,
   targetSelector,
-}: ImportStepsProps & { flow: ImportFlow }): ReactElement {
-  const { result, progress } = flow;
+}: ImportStepsProps & { importState: ImportState }): ReactElement {
+  const { result, progress } = importState;
   if (progress !== null) {
-    const serverActivity = flow.request?.dryRun
+    const serverActivity = importState.request?.dryRun
       ? 'Checking every line…'
-      : `Saving your ${wording.plural}…`;
+      : `Saving your ${messages.plural}…`;
     const label = progress < 1 ? 'Sending your file…' : serverActivity;
     return (
       <>
@@ -80,32 +80,32 @@ function StepContent({
     return (
       <>
         {targetSelector}
-        <ImportIntroduction wording={wording} />
+        <ImportIntroduction messages={messages} />
       </>
     );
   }
-  if (flow.isComplete) {
-    return <ImportOutcome result={result} wording={wording} />;
+  if (importState.isComplete) {
+    return <ImportOutcome result={result} messages={messages} />;
   }
   return (
     <>
-      <ImportQuestions flow={flow} />
-      {result.questions.length === 0 && <ImportPreview result={result} wording={wording} />}
+      <ImportQuestions importState={importState} />
+      {result.questions.length === 0 && <ImportPreview result={result} messages={messages} />}
     </>
   );
 }
 
 export function ImportSteps(props: ImportStepsProps): ReactElement {
   const navigation = useNavigation();
-  const flow = useImport(props.target);
-  const isIdle = flow.progress === null;
+  const importState = useImport(props.target);
+  const isIdle = importState.progress === null;
   return (
     <>
       <ScrollContent>
-        {flow.request && !flow.isComplete && (
+        {importState.request && !importState.isComplete && (
           <ListCard>
             <ListRow
-              title={flow.request.file.name}
+              title={importState.request.file.name}
               subtitle={`Into ${props.targetName}`}
               leading={<IconTile icon="file-lines" />}
               control={
@@ -115,30 +115,30 @@ export function ImportSteps(props: ImportStepsProps): ReactElement {
                     accessibilityLabel="Change file"
                     variant="secondary"
                     isCompact
-                    onPress={flow.selectFile}
+                    onPress={importState.selectFile}
                   />
                 )
               }
             />
           </ListCard>
         )}
-        <StepContent {...props} flow={flow} />
+        <StepContent {...props} importState={importState} />
       </ScrollContent>
       {isIdle && (
         <ActionBar
           summary={
-            flow.error && (
+            importState.error && (
               <Banner
                 icon="alert-circle"
                 color={colors.danger}
-                message={formatImportError(flow.error)}
+                message={formatImportError(importState.error)}
               />
             )
           }
         >
           <Button
             isFlexible
-            {...getPrimaryAction(flow, props.wording, () => navigation.goBack())}
+            {...getPrimaryAction(importState, props.messages, () => navigation.goBack())}
           />
         </ActionBar>
       )}

@@ -20,7 +20,7 @@ interface ImportRequest {
   dryRun: boolean;
 }
 
-export interface ImportFlow {
+export interface ImportState {
   /** The latest request. */
   request: ImportRequest | undefined;
   /** The latest response for the selected file. */
@@ -36,7 +36,7 @@ export interface ImportFlow {
   resendFile: (changes?: Partial<ImportRequest>) => void;
 }
 
-export function useImport({ path, query }: ImportTarget): ImportFlow {
+export function useImport({ path, query }: ImportTarget): ImportState {
   const { services, queryClient } = useAppRuntime();
   const { documentGateway } = services;
   const [results, setResults] = useState<ImportResult[]>([]);

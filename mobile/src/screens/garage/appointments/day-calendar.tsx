@@ -24,7 +24,7 @@ interface DayCalendarProps {
   currentMinute?: number;
 }
 
-/** An hour grid that scales to its shortest booking, and scrolls sideways when columns do not fit. */
+/** An hour grid that scales to its shortest booking, and scrolls horizontally when columns do not fit. */
 export function DayCalendar({
   bookings,
   openingIntervals,

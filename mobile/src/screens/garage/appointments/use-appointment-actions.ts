@@ -6,7 +6,7 @@ import { formatDateAtTime } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
 import { isOnCurrentDay } from './appointment-rules';
 
-const WORDING_BY_CLOSED_STATUS = {
+const MESSAGES_BY_CLOSED_STATUS = {
   declined: {
     title: 'Decline this request?',
     consequence: 'They will need to book another time.',
@@ -30,7 +30,7 @@ const WORDING_BY_CLOSED_STATUS = {
 interface AppointmentActions {
   acceptRequest: () => Promise<void>;
   checkInVehicle: () => Promise<void>;
-  closeBooking: (status: keyof typeof WORDING_BY_CLOSED_STATUS) => Promise<void>;
+  closeBooking: (status: keyof typeof MESSAGES_BY_CLOSED_STATUS) => Promise<void>;
   openJobForm: () => void;
   openRescheduleForm: () => void;
 }
@@ -67,7 +67,7 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
       }
     },
     async closeBooking(status) {
-      const { consequence, toastMessage, ...labels } = WORDING_BY_CLOSED_STATUS[status];
+      const { consequence, toastMessage, ...labels } = MESSAGES_BY_CLOSED_STATUS[status];
       const message = `${summary}\n${consequence}`;
       if (await requestConfirmation({ ...labels, message, cancelLabel: 'Keep it' })) {
         await changeStatus(status);

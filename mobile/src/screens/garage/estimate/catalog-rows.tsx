@@ -28,7 +28,7 @@ interface CatalogRowProps extends CatalogProps {
   onAdd: () => Promise<unknown>;
 }
 
-/** A press adds the item to the job. Once it is in the draft, a press edits that line. */
+/** `onPress` adds the item to the job, or edits its draft line if one exists. */
 function CatalogRow({
   job,
   groupId,

@@ -97,7 +97,7 @@ export function GroupSheets(props: GroupSheetsProps): ReactElement {
   if (sheetName !== 'rename') {
     return <NewLineSheet job={job} kind={sheetName} groupId={group.id} onClose={closeSheet} />;
   }
-  // An invoice lists descriptions, so a lone line is renamed in its own form.
+  // An invoice lists descriptions, so a single-line group is renamed in the line form.
   const loneLine = findLoneLine(job, group);
   return loneLine?.id === group.id ? (
     <EditLineSheet job={job} line={loneLine} onClose={closeSheet} />

@@ -11,7 +11,7 @@ import { priceSchema, quantitySchema, shortTextSchema } from '@/lib/field-schema
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { listGroupOptions, NO_GROUP } from './work-groups';
 
-const WORDING_BY_KIND = {
+const MESSAGES_BY_KIND = {
   labour: { noun: 'labour', quantityLabel: 'Hours', priceLabel: 'Hourly rate' },
   part: { noun: 'part', quantityLabel: 'Quantity', priceLabel: 'Price each' },
   discount: { noun: 'discount', quantityLabel: null, priceLabel: 'Amount off' },
@@ -57,7 +57,7 @@ export function LineFormSheet({
   onClose,
   children,
 }: LineFormSheetProps): ReactElement {
-  const { noun, quantityLabel, priceLabel } = WORDING_BY_KIND[kind];
+  const { noun, quantityLabel, priceLabel } = MESSAGES_BY_KIND[kind];
   const isDiscount = kind === 'discount';
   const groupOptions = listGroupOptions(job, kind, line);
   const [{ value: ungroupedValue }] = groupOptions;
@@ -87,7 +87,7 @@ export function LineFormSheet({
         ...values,
         unitPrice: isDiscount ? -unitPrice : unitPrice,
         groupId: groupId === NO_GROUP ? null : groupId,
-        // `isOptional` applies to the whole group, so only a lone line sets it.
+        // `isOptional` applies to the whole group, so only a group's single line sets it.
         isOptional: !isDiscount && groupId === ungroupedValue ? isOptional : undefined,
       }),
     onSuccess: onClose,

@@ -85,7 +85,7 @@ export function RecordResponseButton(props: RecordResponseProps): ReactElement {
         isFlexible
         onPress={() => setIsSheetOpen(true)}
       />
-      {/* A new version resets the form, so that the answer is not recorded for it unseen. */}
+      {/* A new version resets the form, so an answer never applies to another version. */}
       {isSheetOpen && (
         <ResponseSheet
           key={props.estimate.id}

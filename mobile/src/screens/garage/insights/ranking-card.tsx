@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 
 interface RankingCardProps {
   title: string;
-  /** Says what the figures are. */
+  /** The label of the values. */
   subtitle: string;
   emptyMessage: string;
   color: string;

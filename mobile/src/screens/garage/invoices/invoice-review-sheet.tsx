@@ -27,7 +27,7 @@ function getDecisionKey({ id, additionalSubtotal }: UnapprovedWork): string {
   return `${id}:${additionalSubtotal}`;
 }
 
-/** Asks for a decision on each unapproved item. Nothing is stored before the submission. */
+/** Requires a decision for each unapproved item. Nothing is stored before the submission. */
 export function InvoiceReviewSheet({
   job,
   onSubmit,

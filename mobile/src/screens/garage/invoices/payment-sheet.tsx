@@ -17,7 +17,7 @@ const METHOD_OPTIONS = METHODS.map((value) => ({
   label: PAYMENT_METHOD_APPEARANCE[value].label,
 }));
 
-const WORDING_BY_KIND = {
+const MESSAGES_BY_KIND = {
   payment: {
     title: 'Record a payment',
     limitLabel: 'left to pay',
@@ -56,7 +56,7 @@ export function PaymentSheet({
   defaultMethod = 'card',
   onClose,
 }: PaymentSheetProps): ReactElement {
-  const { title, limitLabel, submitLabel, successMessage } = WORDING_BY_KIND[kind];
+  const { title, limitLabel, submitLabel, successMessage } = MESSAGES_BY_KIND[kind];
   const isRefund = kind === 'refund';
   const maxAmount = isRefund ? invoice.paid : invoice.balance;
   const recordPayment = useRecordPayment(invoice.id, kind);

@@ -5,7 +5,7 @@ import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { useInvoiceCreation } from './use-invoice-creation';
 
-/** The next steps after a void. */
+/** The actions that are available after an invoice is voided. */
 export function ReissueActionBar({ invoice }: { invoice: Invoice }): ReactElement {
   const { jobId, replacementId } = invoice;
   const navigation = useNavigation();

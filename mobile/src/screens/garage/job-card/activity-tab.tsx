@@ -59,7 +59,7 @@ function createNotificationEntry(jobId: string, delivery: Delivery): ActivityEnt
   };
 }
 
-/** The answer, if there is one, then the sending. */
+/** Lists the answer event, if any, before the send event. */
 function createEstimateEntries(estimate: Estimate, currency: string): ActivityEntry[] {
   const { id, status, sentAt, sentByName, respondedAt, note, isNotified } = estimate;
   const title = formatEstimateTitle(estimate, currency);

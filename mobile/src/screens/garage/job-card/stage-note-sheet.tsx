@@ -8,7 +8,7 @@ import { useAppForm } from '@/components/form/use-app-form';
 import { formatMoveLabel, formatPartList } from '@/components/jobs/job-messages';
 import { longTextSchema } from '@/lib/field-schemas';
 
-const WORDING_BY_KIND = {
+const MESSAGES_BY_KIND = {
   forward: {
     title: 'Move on with a message',
     label: 'Message for the customer',
@@ -29,7 +29,7 @@ const noteSchema = yup.object({
 
 /** `expectedStage` is the stage at the time the sheet opened. */
 export interface StageMoveDraft {
-  kind: keyof typeof WORDING_BY_KIND;
+  kind: keyof typeof MESSAGES_BY_KIND;
   stage: Stage;
   expectedStage: Stage;
 }
@@ -43,7 +43,7 @@ export interface StageSheetProps {
 
 export function StageNoteSheet({ job, move, onSubmit, onClose }: StageSheetProps): ReactElement {
   const { kind, stage } = move;
-  const { title, label, hint } = WORDING_BY_KIND[kind];
+  const { title, label, hint } = MESSAGES_BY_KIND[kind];
   const returnableLines = kind === 'cancel' ? job.lineItems.filter((line) => line.isUsed) : [];
   const form = useAppForm({
     schema: noteSchema,

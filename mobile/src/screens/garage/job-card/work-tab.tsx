@@ -43,7 +43,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
     job.canCreateInvoice &&
       nextAction !== 'createInvoice' && { label: 'Create invoice', onPress: onCreateInvoice },
   ].filter((action) => action !== false);
-  const offers = job.isOpen && !job.invoice && <DeclinedWorkOffers job={job} />;
+  const declinedWorkSection = job.isOpen && !job.invoice && <DeclinedWorkOffers job={job} />;
 
   function renderGroup(group: LineGroup): ReactElement {
     return <LineGroupCard key={group.id} job={job} group={group} />;
@@ -52,7 +52,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
   if (!hasTotals && declinedGroups.length === 0 && job.estimates.length === 0) {
     return (
       <>
-        {offers}
+        {declinedWorkSection}
         <StateMessage
           icon="screwdriver-wrench"
           title="No work added yet"
@@ -89,7 +89,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
           ))}
         </Row>
       )}
-      {offers}
+      {declinedWorkSection}
       {job.lineItems.some((line) => line.status === 'declined' && line.isUsed) && (
         <Banner
           icon="package"

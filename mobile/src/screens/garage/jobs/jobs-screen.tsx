@@ -32,7 +32,7 @@ export function JobsScreen({ route }: { route: { params?: JobsParams } }): React
     ...(search ? { search } : getFilterQuery(filter, staff?.id)),
   });
   const { data: counts } = useJobCounts({ locationId });
-  // A mouse cannot drag the chips sideways, so they wrap in a wide window.
+  // A mouse cannot drag the chips horizontally, so they wrap in a wide window.
   const isWide = useWindowDimensions().width >= breakpoints.wide;
 
   const header = (

@@ -77,7 +77,7 @@ function JobForm({
     .filter((member) => member.locationIds.includes(locationId))
     .map((member) => ({ value: member.id, label: member.name }));
 
-  // Choosing another location hides the selected mechanic's chip if they do not work there.
+  // The selected mechanic has no chip unless assigned to the selected location.
   const isMechanicUnavailable = staffMembers.some(
     (member) => member.id === mechanicId && !member.locationIds.includes(locationId),
   );

@@ -20,7 +20,7 @@ interface LocationFormProps {
   location?: Location;
 }
 
-/** Formats `America/New_York` as "New York time". Empty text lets the server choose. */
+/** Formats `America/New_York` as "New York time". An empty string selects the server's default. */
 function formatTimeZone(timeZone: string): string {
   const cityName = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
   return timeZone ? `${cityName} time` : 'Same as the town';

@@ -15,7 +15,7 @@ function joinAddressParts(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(', ');
 }
 
-/** Uses the unit of the road signs in the device's country. */
+/** Uses the road distance unit of the device's region. */
 export function formatGarageDistance(distanceKm: number): string {
   const unit = MILE_COUNTRY_CODES.includes(getDeviceCountryCode() ?? '') ? 'mi' : 'km';
   const distance = unit === 'mi' ? distanceKm / KM_PER_MILE : distanceKm;

@@ -1,2 +1,2 @@
-/** react-native-maps does not support browsers, so the web client offers the list alone. */
+/** react-native-maps does not support browsers, so the web build renders only the list. */
 export const GarageMap = null;

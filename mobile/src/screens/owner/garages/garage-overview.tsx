@@ -83,7 +83,7 @@ export function GarageOverview({ location }: LocationProps): ReactElement {
       {location.otherLocations.length > 0 && (
         <Section title="Other locations">
           {location.otherLocations.map((otherLocation) => (
-            // On a card, a distance would read as the distance from the user.
+            // Omits the distance, because a card labels it as relative to the user's position.
             <GarageCard
               key={otherLocation.id}
               location={{ ...otherLocation, distanceKm: null }}

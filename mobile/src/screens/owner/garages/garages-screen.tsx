@@ -89,7 +89,7 @@ export function GaragesScreen(): ReactElement {
       onSelect={(locality) => selectOrigin(locality.postcode ?? locality.town, locality)}
     />
   );
-  // Notices and the empty, loading and error states belong to the list.
+  // Only the list view renders notices and the empty, loading and error states.
   const visibleView = nearMe.notice || !query.data?.length ? 'list' : view;
 
   return (

@@ -29,7 +29,7 @@ export function NearMeNotice({ notice, locateDevice, dismissNotice }: NearMe): R
   }
   const actionByNotice = {
     explanation: { label: 'Continue', onPress: locateDevice },
-    // A browser has no link to its settings.
+    // `openSettings` is unavailable on the web.
     denied: Platform.OS === 'web' ? null : { label: 'Open Settings', onPress: openSettings },
     unavailable: { label: 'Try again', onPress: locateDevice },
   };

@@ -4,7 +4,7 @@ import type { Coordinates } from '@/platform/app-services';
 
 export interface NearMe {
   notice: 'explanation' | 'denied' | 'unavailable' | null;
-  /** Shows the explanation if the system has not yet asked for permission, and otherwise locates. */
+  /** Shows the rationale while the permission is undetermined, and otherwise requests the position. */
   startSearch: () => Promise<void>;
   locateDevice: () => Promise<void>;
   dismissNotice: () => void;

@@ -3,19 +3,25 @@ import { useRequiredContext } from '@/context/required-context';
 import { showErrorToast, showSuccessToast } from '@/lib/toasts';
 
 /** Runs `sendRequest`, which ends the user's membership. `successMessage` shows when it has ended. */
-type RunDeparture = (successMessage: string, sendRequest: () => Promise<unknown>) => Promise<void>;
+type RunMembershipRemoval = (
+  successMessage: string,
+  sendRequest: () => Promise<unknown>,
+) => Promise<void>;
 
-export const DepartureContext = createContext<RunDeparture | null>(null);
+export const MembershipRemovalContext = createContext<RunMembershipRemoval | null>(null);
 
-export function useRunDeparture(): RunDeparture {
-  return useRequiredContext(DepartureContext, 'DepartureContext');
+export function useRunMembershipRemoval(): RunMembershipRemoval {
+  return useRequiredContext(MembershipRemovalContext, 'MembershipRemovalContext');
 }
 
 /** For a component above the navigator, whose screens unmount when the membership ends. */
-export function useDepartureNotice(): { runDeparture: RunDeparture; showNotice: () => void } {
+export function useMembershipRemovalNotice(): {
+  runMembershipRemoval: RunMembershipRemoval;
+  showNotice: () => void;
+} {
   const successMessageRef = useRef<string | null>(null);
   return {
-    async runDeparture(successMessage, sendRequest) {
+    async runMembershipRemoval(successMessage, sendRequest) {
       // Set first, because the live update can arrive before the response.
       successMessageRef.current = successMessage;
       await sendRequest().catch((error: unknown) => {
