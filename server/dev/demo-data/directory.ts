@@ -1,6 +1,5 @@
 import { addHours, min, subDays } from 'date-fns';
 import { ServicesService } from '../../src/catalog/services/services.service.js';
-import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import type { Staff } from '../../src/common/access/session.js';
 import { Database } from '../../src/common/database/database.js';
 import { requireFound } from '../../src/common/errors/api-error.js';
@@ -75,7 +74,9 @@ async function seedReviews({ app, clock }: DevApp): Promise<void> {
     );
   for (const [index, job] of jobs.reverse().entries()) {
     clock.setTime(min([addHours(job.deliveredAt, 3), new Date()]));
-    await app.get(ReviewsService).reviewJob(job, getCyclicItem(REVIEWS, index), SYSTEM_ACTOR);
+    await app
+      .get(ReviewsService)
+      .reviewJob({ ...job, userId: null }, job.jobId, getCyclicItem(REVIEWS, index));
   }
 }
 

@@ -1,6 +1,5 @@
 import { addHours, startOfHour } from 'date-fns';
 import { InvoicingService } from '../../src/billing/invoicing.service.js';
-import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import type { Staff } from '../../src/common/access/session.js';
 import { EstimateResponsesService } from '../../src/jobs/estimates/estimate-responses.service.js';
 import { EstimatesService } from '../../src/jobs/estimates/estimates.service.js';
@@ -46,9 +45,7 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
     await app.get(EstimatesService).sendEstimate(advisor, job.id, {});
   } else if (estimate?.status === 'sent') {
     const response = { status: 'approved', responseChannel: 'phone' } as const;
-    await app
-      .get(EstimateResponsesService)
-      .respondToEstimate(advisor, estimate.id, response, SYSTEM_ACTOR);
+    await app.get(EstimateResponsesService).respondToEstimate(advisor, estimate.id, response);
   } else {
     const note = stage === 'cancelled' ? 'Customer will come back next month' : null;
     const move = { stage, expectedStage: job.stage, note, shouldUseRemainingParts: true };

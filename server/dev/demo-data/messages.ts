@@ -1,5 +1,4 @@
 import { subMinutes } from 'date-fns';
-import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import { MessagesService } from '../../src/job-content/messages/messages.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import type { DemoRecords } from './jobs.js';
@@ -25,9 +24,9 @@ export async function seedMessages(
   const { ownerUserId } = customers;
   for (const { sender, ageMinutes, text } of MESSAGES) {
     clock.setTime(subMinutes(new Date(), ageMinutes));
-    const access = sender === 'staff' ? { jobId, staff: garage.advisor } : { jobId, ownerUserId };
-    const message = await messagesService.sendMessage(access, { text }, SYSTEM_ACTOR);
-    await messagesService.markMessagesRead(access, { lastMessageId: message.id });
+    const actor = sender === 'staff' ? garage.advisor : { userId: ownerUserId };
+    const message = await messagesService.sendMessage(actor, jobId, { text });
+    await messagesService.markMessagesRead(actor, jobId, { lastMessageId: message.id });
   }
   clock.resetTime();
 }

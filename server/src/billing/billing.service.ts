@@ -10,12 +10,8 @@ import { getJobWork } from '../jobs/work/job-work.repository.js';
 import { validateExpectedTotal } from '../jobs/work/limit-rules.js';
 import { declineLine, isUnapproved, transformLines } from '../jobs/work/line-rules.js';
 import { createDeclineMover, WorkWriter } from '../jobs/work/work-writer.service.js';
-import {
-  calculateLineTotal,
-  type PricedLine,
-  pricedLineSchema,
-  type Totals,
-} from '../pricing/money.js';
+import { type PricedLine, pricedLineSchema, type Totals } from '../pricing/pricing.schemas.js';
+import { calculateLineTotal } from '../pricing/total-rules.js';
 import type { InvoiceInput } from './invoices.schemas.js';
 
 /** A capped discount is billed as one amount, so that `qty` times `unitPrice` is always `total`. */
@@ -35,7 +31,7 @@ export class BillingService {
     job: JobRow,
     { shouldOmitUnapprovedLines, expectedJobTotal }: InvoiceInput,
   ): Promise<{ lines: PricedLine[]; totals: Totals }> {
-    rejectInvoicedJob(job);
+    await rejectInvoicedJob(client, job);
     const work = await getJobWork(client, job);
     const unapprovedCount = listUnapprovedLines(work.lines).length;
     if (unapprovedCount > 0 && !shouldOmitUnapprovedLines) {

@@ -5,7 +5,7 @@ import { drawRule, SECTION_GAP, type TableColumn, writeTable } from '../common/p
 import { type Column, reserveHeight, type TextStyle, writeRow } from '../common/pdf/pdf-text.js';
 import { formatNationalPhone } from '../common/phone.js';
 import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
-import type { PricedLine } from '../pricing/money.js';
+import type { PricedLine } from '../pricing/pricing.schemas.js';
 import type { Invoice } from './invoices.schemas.js';
 
 const STATUS_LABELS = { unpaid: 'Unpaid', partial: 'Partly paid', paid: 'Paid', void: 'Void' };

@@ -1,10 +1,12 @@
 import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
-import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorators.js';
+import type { UserActor } from '../common/access/actor.js';
+import { Audience, CurrentActor, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsFile } from '../common/decorators.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
 import { PDF_MEDIA_TYPE } from '../common/pdf/pdf-document.js';
-import { TrackedJobId } from '../jobs/tracking/tracked-job-id.js';
+import type { TrackingActor } from '../jobs/job-access.js';
+import { CurrentTrackingActor, TrackingRoute } from '../jobs/tracking/tracking.decorators.js';
 import {
   type Invoice,
   type InvoiceQuery,
@@ -64,16 +66,16 @@ export class InvoicesController {
   @Audience('user')
   @ReturnsFile(PDF_MEDIA_TYPE)
   getOwnInvoicePdf(
-    @CurrentUserId() userId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
   ): Promise<StreamableFile> {
-    return this.invoicesService.getOwnInvoicePdf(userId, jobId);
+    return this.invoicesService.getJobInvoicePdf(owner, jobId);
   }
 
   @Get('tracking/:token/invoice/pdf')
-  @Audience('public')
+  @TrackingRoute()
   @ReturnsFile(PDF_MEDIA_TYPE)
-  getTrackedInvoicePdf(@TrackedJobId() jobId: string): Promise<StreamableFile> {
-    return this.invoicesService.getJobInvoicePdf(jobId);
+  getTrackedInvoicePdf(@CurrentTrackingActor() actor: TrackingActor): Promise<StreamableFile> {
+    return this.invoicesService.getJobInvoicePdf(actor, actor.jobId);
   }
 }

@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { PricedLine, Totals } from '../pricing/money.js';
+import type { PricedLine, Totals } from '../pricing/pricing.schemas.js';
 import type {
   Invoice,
   InvoiceQuery,

@@ -11,7 +11,7 @@ import {
   MAX_TOTAL,
   pricedLineSchema,
   totalsSchema,
-} from '../pricing/money.js';
+} from '../pricing/pricing.schemas.js';
 
 const invoiceStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'void']);
 const paymentMethodSchema = z.enum(['cash', 'card', 'transfer']).meta({ id: 'PaymentMethod' });

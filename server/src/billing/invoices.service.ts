@@ -4,7 +4,7 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { MediaService } from '../common/media/media.service.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { findOwnJob } from '../customer-portal/jobs/customer-jobs.repository.js';
+import { type CustomerActor, requireJob } from '../jobs/job-access.js';
 import { renderInvoicePdf } from './invoice-pdf.js';
 import {
   findInvoice,
@@ -46,13 +46,8 @@ export class InvoicesService {
     return this.renderPdf(await this.getInvoice(staff, invoiceId));
   }
 
-  async getOwnInvoicePdf(userId: string, jobId: string): Promise<StreamableFile> {
-    const job = requireFound(await findOwnJob(this.database, userId, jobId), 'Job');
-    return this.getJobInvoicePdf(job.id);
-  }
-
-  /** The caller has already established access to `jobId`. */
-  async getJobInvoicePdf(jobId: string): Promise<StreamableFile> {
+  async getJobInvoicePdf(actor: CustomerActor, jobId: string): Promise<StreamableFile> {
+    await requireJob(this.database, actor, jobId);
     const invoice = requireFound(await findNonVoidInvoice(this.database, jobId), 'Invoice');
     return this.renderPdf(invoice);
   }

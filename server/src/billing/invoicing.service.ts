@@ -6,8 +6,9 @@ import { Database } from '../common/database/database.js';
 import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { incrementCounter } from '../garages/counters.repository.js';
+import { lockJob } from '../jobs/job-access.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
-import { type JobRow, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
+import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import { BillingService } from './billing.service.js';
 import {
   findInvoice,
@@ -36,7 +37,7 @@ export class InvoicingService {
 
   createInvoice(staff: Staff, jobId: string, input: InvoiceInput): Promise<Invoice> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       const billing = await this.billingService.prepareBilling(client, staff, job, input);
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
       const now = this.clock.getCurrentTime();
@@ -89,7 +90,7 @@ export class InvoicingService {
     return this.database.runTransaction(staff, async (client) => {
       const { locationIds } = staff;
       const { jobId } = requireFound(await findInvoice(client, locationIds, invoiceId), 'Invoice');
-      const job = requireFound(await lockJob(client, locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       // The previous holder of the lock may have changed the invoice since the first read.
       const invoice = await getInvoice(client, invoiceId);
       if (invoice.status === 'void') {

@@ -2,7 +2,7 @@ import { z } from 'zod';
 import { type PartInput, partInputSchema } from '../catalog/inventory/parts.schemas.js';
 import { normalizeSearchText } from '../common/search-text.js';
 import type { Location } from '../garages/locations/locations.schemas.js';
-import { createDecimalSchema, MAX_QUANTITY } from '../pricing/money.js';
+import { createDecimalSchema, MAX_QUANTITY } from '../pricing/pricing.schemas.js';
 import { type ImportTable, readTable } from './import-table.js';
 import type { GarageImportQuery } from './imports.schemas.js';
 import { type FileReport, RecordParser } from './record-parser.js';

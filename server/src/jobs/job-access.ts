@@ -1,12 +1,77 @@
+import type { Actor, UserActor } from '../common/access/actor.js';
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
-import { type JobRow, lockJob } from './jobs.repository.js';
+import { findJobInvoice } from './job-views.repository.js';
+import { findJobInScope, type JobRow, type JobScope } from './jobs.repository.js';
 
-/** A non-void invoice locks the job's lines and estimates. */
-export function rejectInvoicedJob({ number, invoice }: JobRow): void {
+/** The holder of a tracking link. `jobId` is the job that `trackingToken` resolved to. */
+export interface TrackingActor extends Actor {
+  userId: null;
+  jobId: string;
+  trackingToken: string;
+}
+
+export type CustomerActor = UserActor | TrackingActor;
+export type JobActor = Staff | CustomerActor;
+
+interface AccessOptions {
+  shouldLock?: boolean;
+  /** For a request that names a child row, so that the 404 does not disclose `jobId`. */
+  resourceName?: string;
+  lookup?: Record<string, string>;
+}
+
+export function isStaffActor(actor: JobActor): actor is Staff {
+  return 'locationIds' in actor;
+}
+
+function getJobScope(actor: JobActor): JobScope {
+  if (isStaffActor(actor)) {
+    return { locationIds: actor.locationIds };
+  }
+  return actor.userId === null
+    ? { trackingToken: actor.trackingToken }
+    : { ownerUserId: actor.userId };
+}
+
+/** The access check for staff, owners and tracking links. Answers 404 outside the scope of `actor`. */
+export async function requireJob(
+  client: DatabaseClient,
+  actor: JobActor,
+  jobId: string,
+  { shouldLock = false, resourceName = 'job', lookup = { jobId } }: AccessOptions = {},
+): Promise<JobRow> {
+  const scope = getJobScope(actor);
+  const job = requireFound(
+    await findJobInScope(client, scope, jobId, shouldLock),
+    resourceName,
+    lookup,
+  );
+  // After a lock wait, PostgreSQL rereads only the `jobs` row. Ownership is stored in `vehicles`.
+  return shouldLock && scope.ownerUserId
+    ? requireJob(client, actor, jobId, { resourceName, lookup })
+    : job;
+}
+
+/** Every write to a job or its child rows takes this lock first, which serializes them. */
+export function lockJob(
+  client: DatabaseClient,
+  actor: JobActor,
+  jobId: string,
+  options?: AccessOptions,
+): Promise<JobRow> {
+  return requireJob(client, actor, jobId, { ...options, shouldLock: true });
+}
+
+/** A non-void invoice makes the lines and estimates of `job` read-only. */
+export async function rejectInvoicedJob(client: DatabaseClient, job: JobRow): Promise<void> {
+  const invoice = await findJobInvoice(client, job.id);
   if (invoice) {
-    throw new ApiError('JOB_INVOICED', `Job ${number} has the non-void invoice ${invoice.number}`);
+    throw new ApiError(
+      'JOB_INVOICED',
+      `jobId ${job.id} has the non-void invoice ${invoice.number}`,
+    );
   }
 }
 
@@ -14,26 +79,9 @@ export async function lockEditableJob(
   client: DatabaseClient,
   staff: Staff,
   jobId: string,
+  options?: AccessOptions,
 ): Promise<JobRow> {
-  const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
-  rejectInvoicedJob(job);
+  const job = await lockJob(client, staff, jobId, options);
+  await rejectInvoicedJob(client, job);
   return job;
-}
-
-/** The jobs whose estimates a staff member, an owner or a tracking link can answer. */
-export type EstimateScope = Staff | { ownerUserId: string } | { trackingToken: string };
-
-function isJobInScope(job: JobRow, scope: EstimateScope): boolean {
-  if ('locationIds' in scope) {
-    return scope.locationIds.includes(job.locationId);
-  }
-  return 'ownerUserId' in scope
-    ? job.ownerUserId === scope.ownerUserId
-    : job.trackingToken === scope.trackingToken;
-}
-
-export function requireEstimateAccess(job: JobRow, scope: EstimateScope): void {
-  if (!isJobInScope(job, scope)) {
-    throw new ApiError('NOT_FOUND', 'Estimate not found');
-  }
 }

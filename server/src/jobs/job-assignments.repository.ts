@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { type JobRow, publishJobChange, SELECT_JOB_ROWS } from './jobs.repository.js';
+import { JOB_ROW_COLUMNS, type JobRow, publishJobChange } from './jobs.repository.js';
 
 /** Removes `mechanicId` from the open jobs of `locationIds`, and publishes each change. */
 export async function unassignOpenJobs(
@@ -8,12 +8,9 @@ export async function unassignOpenJobs(
   locationIds: string[],
 ): Promise<void> {
   const jobs = await client.queryRows<JobRow>(
-    `WITH jobs AS (
-       UPDATE jobs SET mechanic_id = NULL
-       WHERE mechanic_id = $1 AND location_id = ANY ($2) AND is_open
-       RETURNING *
-     )
-     ${SELECT_JOB_ROWS}`,
+    `UPDATE jobs SET mechanic_id = NULL
+     WHERE mechanic_id = $1 AND location_id = ANY ($2) AND is_open
+     RETURNING ${JOB_ROW_COLUMNS}`,
     [mechanicId, locationIds],
   );
   for (const job of jobs) {

@@ -1,6 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { createSearchPatterns } from '../common/search-text.js';
-import { type JobRow, SELECT_JOB_ROWS } from './jobs.repository.js';
+import { type JobView, SELECT_JOB_VIEWS } from './job-views.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
 import type { Stage } from './stage-rules.js';
 
@@ -67,11 +67,11 @@ export async function listJobs(
   garageId: string,
   locationIds: string[],
   { customerId, mechanicId, stage, isOpen, search, cursor, limit }: JobQuery,
-): Promise<JobRow[]> {
-  function queryPage(candidatesSql: string, values: unknown[]): Promise<JobRow[]> {
+): Promise<JobView[]> {
+  function queryPage(candidatesSql: string, values: unknown[]): Promise<JobView[]> {
     return client.queryRows(
       `WITH jobs AS (${candidatesSql})
-       ${SELECT_JOB_ROWS}
+       ${SELECT_JOB_VIEWS}
        ORDER BY jobs.sequence_number DESC`,
       [locationIds, customerId, mechanicId, stage, isOpen, cursor, limit + 1, ...values],
     );

@@ -3,6 +3,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
+import { getJobParties } from './job-views.repository.js';
 import type { JobRow } from './jobs.repository.js';
 import { TrackingService } from './tracking/tracking.service.js';
 
@@ -11,7 +12,7 @@ interface JobMessage {
   text: string;
 }
 
-/** Addresses and titles the notifications that are about a job. */
+/** Sets the recipient, title and reference of a job's notifications. */
 @Injectable()
 export class JobNotifier {
   constructor(
@@ -20,36 +21,38 @@ export class JobNotifier {
   ) {}
 
   /** `smsText` is one short sentence with the job number. The SMS adds the tracking link. */
-  notifyCustomer(
+  async notifyCustomer(
     client: DatabaseClient,
     job: JobRow,
     { smsText, ...message }: JobMessage & { smsText: string },
   ): Promise<void> {
+    const { garageName, ownerUserId, vehicle } = await getJobParties(client, job.id);
     const trackingUrl = this.trackingService.createTrackingUrl(job.trackingToken);
     return this.notifier.notifyCustomer(
       client,
-      { customerId: job.customerId, userId: job.ownerUserId },
+      { customerId: job.customerId, userId: ownerUserId },
       {
         ...message,
         refType: 'owner_job',
         refId: job.id,
-        title: `${formatVehicleName(job.vehicle)} · ${job.garageName}`,
+        title: `${formatVehicleName(vehicle)} · ${garageName}`,
       },
-      composeSms(job.garageName, `${smsText} ${trackingUrl}`),
+      composeSms(garageName, `${smsText} ${trackingUrl}`),
     );
   }
 
-  notifyStaff(
+  async notifyStaff(
     client: DatabaseClient,
     job: JobRow,
     userIds: string[],
     message: JobMessage,
   ): Promise<void> {
+    const { vehicle } = await getJobParties(client, job.id);
     return this.notifier.notifyUsers(client, userIds, {
       ...message,
       refType: 'garage_job',
       refId: job.id,
-      title: `${job.number} · ${formatVehicleName(job.vehicle)}`,
+      title: `${job.number} · ${formatVehicleName(vehicle)}`,
       staffLocationId: job.locationId,
     });
   }

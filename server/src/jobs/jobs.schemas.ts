@@ -6,7 +6,7 @@ import {
   odometerUnitSchema,
   vehicleSummarySchema,
 } from '../customers/vehicles/vehicles.schemas.js';
-import { totalsSchema } from '../pricing/money.js';
+import { totalsSchema } from '../pricing/pricing.schemas.js';
 import { estimateSchema, estimateStatusSchema } from './estimates/estimates.schemas.js';
 import { STAGES } from './stage-rules.js';
 import { lineGroupSchema, unapprovedWorkSchema } from './work/line-groups.schemas.js';

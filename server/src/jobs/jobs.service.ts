@@ -2,17 +2,20 @@ import { Injectable } from '@nestjs/common';
 import { selectLocationIds, type Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { FieldError, requireFound } from '../common/errors/api-error.js';
+import { FieldError } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import {
   listStaffAtLocations,
   lockStaffMemberForShare,
 } from '../garages/staff/staff.repository.js';
-import { calculateTotals, type Totals } from '../pricing/money.js';
+import type { Totals } from '../pricing/pricing.schemas.js';
+import { calculateTotals } from '../pricing/total-rules.js';
 import { listEstimates } from './estimates/estimates.repository.js';
+import { lockJob, requireJob } from './job-access.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
-import { findJob, type JobRow, lockJob, publishJobChange, updateJob } from './jobs.repository.js';
+import { getJobView, type JobView } from './job-views.repository.js';
+import { type JobRow, publishJobChange, updateJob } from './jobs.repository.js';
 import type {
   Job,
   JobCounts,
@@ -30,11 +33,11 @@ import { listLineGroups } from './work/line-groups.repository.js';
 import { listLineItems } from './work/line-items.repository.js';
 import { summarizeWork } from './work/work-summary-rules.js';
 
-function calculateJobTotals(job: JobRow): Totals {
+function calculateJobTotals(job: JobView): Totals {
   return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), job.taxRatePct);
 }
 
-function createJobSummary(job: JobRow): JobRow & JobSummary {
+function createJobSummary(job: JobView): JobView & JobSummary {
   return { ...job, total: calculateJobTotals(job).total };
 }
 
@@ -67,7 +70,8 @@ export class JobsService {
   }
 
   async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
-    const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
+    await requireJob(client, staff, jobId);
+    const job = await getJobView(client, jobId);
     return this.createJobDetail(job, await getJobWork(client, job));
   }
 
@@ -95,7 +99,7 @@ export class JobsService {
 
   updateJob(staff: Staff, jobId: string, update: JobUpdate): Promise<Job> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       await this.applyUpdate(client, staff, job, update);
       return this.loadJob(client, staff, jobId);
     });
@@ -120,7 +124,7 @@ export class JobsService {
     await publishJobChange(client, job);
   }
 
-  private createJobDetail(job: JobRow, work: JobWork): Job {
+  private createJobDetail(job: JobView, work: JobWork): Job {
     return {
       ...createJobSummary(job),
       ...summarizeWork(work, job.invoice !== null),

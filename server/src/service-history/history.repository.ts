@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { type CountableLine, listApprovedLines } from '../jobs/work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from '../jobs/work/line-items.repository.js';
-import { calculateTotals } from '../pricing/money.js';
+import { calculateTotals } from '../pricing/total-rules.js';
 import type { ServiceRecordQuery, ServiceRecordRow } from './service-records.schemas.js';
 
 type HistoryRecord = ServiceRecordRow & { sequenceNumber: number };

@@ -7,7 +7,7 @@ import { requireFound } from '../common/errors/api-error.js';
 import { MediaSigner } from '../common/media/media-signer.service.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
-import { sumDecimals } from '../pricing/money.js';
+import { sumDecimals } from '../pricing/decimals.js';
 import {
   countVehicleRecords,
   listOwnRecords,

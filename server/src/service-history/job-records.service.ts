@@ -4,7 +4,7 @@ import { addCalendarDays, getCalendarDate } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { ApiError } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
@@ -24,7 +24,9 @@ import type {
   ServicePlanUpdate,
 } from '../customers/reminders/reminders.schemas.js';
 import { insertRecordReading } from '../customers/vehicles/odometer-readings.repository.js';
-import { findJob, type JobRow, lockJob, publishJobChange } from '../jobs/jobs.repository.js';
+import { lockJob, requireJob } from '../jobs/job-access.js';
+import { getJobTimeZone } from '../jobs/job-views.repository.js';
+import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import {
   deleteServiceRecord,
   findJobRecord,
@@ -56,7 +58,7 @@ export class JobRecordsService {
     const record = await insertServiceRecord(client, {
       vehicleId: job.vehicleId,
       jobId: job.id,
-      date: getCalendarDate(now, job.timeZone),
+      date: getCalendarDate(now, await getJobTimeZone(client, job)),
       odometer,
       odometerUnit: job.odometerUnit,
     });
@@ -75,13 +77,13 @@ export class JobRecordsService {
   }
 
   async getServicePlan(staff: Staff, jobId: string): Promise<ServicePlan> {
-    const job = requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    const job = await requireJob(this.database, staff, jobId);
     return this.loadServicePlan(this.database, job);
   }
 
   updateServicePlan(staff: Staff, jobId: string, update: ServicePlanUpdate): Promise<ServicePlan> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       const record = await findJobRecord(client, jobId);
       if (!record) {
         throw new ApiError('JOB_NOT_DELIVERED', `Job ${job.number} has no service record`);
@@ -95,7 +97,9 @@ export class JobRecordsService {
 
   private async loadServicePlan(client: DatabaseClient, job: JobRow): Promise<ServicePlan> {
     const record = await findJobRecord(client, job.id);
-    const date = record?.date ?? getCalendarDate(this.clock.getCurrentTime(), job.timeZone);
+    const date =
+      record?.date ??
+      getCalendarDate(this.clock.getCurrentTime(), await getJobTimeZone(client, job));
     return {
       odometer: record?.odometer ?? job.odometerIn,
       defaultDueDate: addCalendarDays(date, SERVICE_INTERVAL_DAYS),
@@ -115,7 +119,7 @@ export class JobRecordsService {
       const { dueDate = plan.defaultDueDate, dueOdometer = plan.odometer + plan.defaultDistance } =
         nextService;
       await upsertReminder(client, {
-        ...createSchedule({ dueDate, dueOdometer }, job.timeZone),
+        ...createSchedule({ dueDate, dueOdometer }, await getJobTimeZone(client, job)),
         vehicleId: job.vehicleId,
         serviceRecordId: record.id,
         title: 'Next service',

@@ -8,7 +8,7 @@ import {
   odometerSchema,
   odometerUnitSchema,
 } from '../customers/vehicles/vehicles.schemas.js';
-import { priceSchema } from '../pricing/money.js';
+import { priceSchema } from '../pricing/pricing.schemas.js';
 import { garageInputSchema } from '../workflows/garage-setup/garage-setup.schemas.js';
 
 export const serviceRecordInputSchema = z

@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
-import { sumDecimals, sumTotals } from '../../src/pricing/money.js';
+import { sumDecimals } from '../../src/pricing/decimals.js';
+import { sumTotals } from '../../src/pricing/total-rules.js';
 import { createGarage } from '../factories/garages.js';
 import { createJob, getTrackedJob, reloadJob } from '../factories/jobs.js';
 import { createPart } from '../factories/parts.js';

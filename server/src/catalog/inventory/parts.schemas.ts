@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { createTextSchema, idSchema, nameSchema } from '../../common/schemas.js';
-import { createDecimalSchema, MAX_QUANTITY, priceSchema } from '../../pricing/money.js';
+import { createDecimalSchema, MAX_QUANTITY, priceSchema } from '../../pricing/pricing.schemas.js';
 
 export const stockLevelSchema = createDecimalSchema(0, MAX_QUANTITY, 3);
 

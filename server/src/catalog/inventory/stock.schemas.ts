@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../../common/schemas.js';
-import { createDecimalSchema, MAX_QUANTITY } from '../../pricing/money.js';
+import { createDecimalSchema, MAX_QUANTITY } from '../../pricing/pricing.schemas.js';
 import { stockLevelSchema } from './parts.schemas.js';
 
 export const stockMoveInputSchema = z

@@ -5,7 +5,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
-import { sumDecimals } from '../../pricing/money.js';
+import { sumDecimals } from '../../pricing/decimals.js';
 import {
   findPart,
   incrementPartQty,

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { createTextSchema, idSchema, nameSchema } from '../../common/schemas.js';
-import { createDecimalSchema, priceSchema, quantitySchema } from '../../pricing/money.js';
+import { createDecimalSchema, priceSchema, quantitySchema } from '../../pricing/pricing.schemas.js';
 
 const MAX_PART_COUNT = 30;
 

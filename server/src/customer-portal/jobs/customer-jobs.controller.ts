@@ -1,8 +1,10 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { Audience, CurrentUserId } from '../../common/access/decorators.js';
+import type { UserActor } from '../../common/access/actor.js';
+import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { IdParam, Returns } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
-import { TrackedJobId } from '../../jobs/tracking/tracked-job-id.js';
+import type { TrackingActor } from '../../jobs/job-access.js';
+import { CurrentTrackingActor, TrackingRoute } from '../../jobs/tracking/tracking.decorators.js';
 import {
   type CustomerJob,
   customerJobSchema,
@@ -21,23 +23,23 @@ export class CustomerJobsController {
   @Audience('user')
   @Returns(createPageSchema(customerJobSummarySchema))
   listOwnJobs(
-    @CurrentUserId() userId: string,
+    @CurrentActor() owner: UserActor,
     @Query({ schema: ownJobQuerySchema }) query: OwnJobQuery,
   ): Promise<Page<CustomerJobSummary>> {
-    return this.customerJobsService.listOwnJobs(userId, query);
+    return this.customerJobsService.listOwnJobs(owner.userId, query);
   }
 
   @Get('me/jobs/:id')
   @Audience('user')
   @Returns(customerJobSchema)
-  getOwnJob(@CurrentUserId() userId: string, @IdParam() jobId: string): Promise<CustomerJob> {
-    return this.customerJobsService.getOwnJob(userId, jobId);
+  getOwnJob(@CurrentActor() owner: UserActor, @IdParam() jobId: string): Promise<CustomerJob> {
+    return this.customerJobsService.getCustomerJob(owner, jobId);
   }
 
   @Get('tracking/:token')
-  @Audience('public')
+  @TrackingRoute()
   @Returns(customerJobSchema)
-  getTrackedJob(@TrackedJobId() jobId: string): Promise<CustomerJob> {
-    return this.customerJobsService.getTrackedJob(jobId);
+  getTrackedJob(@CurrentTrackingActor() actor: TrackingActor): Promise<CustomerJob> {
+    return this.customerJobsService.getCustomerJob(actor, actor.jobId);
   }
 }

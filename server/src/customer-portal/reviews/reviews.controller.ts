@@ -1,11 +1,11 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import type { Actor } from '../../common/access/actor.js';
-import { Audience, CurrentActor, CurrentUserId } from '../../common/access/decorators.js';
+import type { UserActor } from '../../common/access/actor.js';
+import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
-import type { TrackingAccess } from '../../jobs/tracking/customer-access.js';
-import { TrackedJobAccess } from '../../jobs/tracking/tracked-job-id.js';
+import type { TrackingActor } from '../../jobs/job-access.js';
+import { CurrentTrackingActor, TrackingRoute } from '../../jobs/tracking/tracking.decorators.js';
 import {
   type Review,
   type ReviewInput,
@@ -35,23 +35,21 @@ export class ReviewsController {
   @Idempotent()
   @ReturnsCreated(reviewSchema)
   reviewOwnJob(
-    @CurrentUserId() ownerUserId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
     @Body({ schema: reviewInputSchema }) input: ReviewInput,
-    @CurrentActor() actor: Actor,
   ): Promise<Review> {
-    return this.reviewsService.reviewJob({ jobId, ownerUserId }, input, actor);
+    return this.reviewsService.reviewJob(owner, jobId, input);
   }
 
   @Post('tracking/:token/review')
-  @Audience('public')
+  @TrackingRoute()
   @Idempotent()
   @ReturnsCreated(reviewSchema)
   reviewTrackedJob(
-    @TrackedJobAccess() access: TrackingAccess,
+    @CurrentTrackingActor() actor: TrackingActor,
     @Body({ schema: reviewInputSchema }) input: ReviewInput,
-    @CurrentActor() actor: Actor,
   ): Promise<Review> {
-    return this.reviewsService.reviewJob(access, input, actor);
+    return this.reviewsService.reviewJob(actor, actor.jobId, input);
   }
 }

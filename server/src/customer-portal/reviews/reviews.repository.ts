@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
-import type { JobRow } from '../../jobs/jobs.repository.js';
+import type { JobView } from '../../jobs/job-views.repository.js';
 import type { Review, ReviewInput, ReviewQuery } from './reviews.schemas.js';
 
 const rejectDuplicateReview = mapUniqueViolation(
@@ -12,7 +12,7 @@ const rejectDuplicateReview = mapUniqueViolation(
 /** Also adds the review to its location's rating. */
 export function insertReview(
   client: DatabaseClient,
-  job: JobRow,
+  job: Pick<JobView, 'id' | 'locationId' | 'customerName'>,
   { stars, text }: ReviewInput,
   now: Date,
 ): Promise<Review> {

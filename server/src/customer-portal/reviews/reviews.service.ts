@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import type { Actor } from '../../common/access/actor.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { listLocationsById } from '../../garages/locations/locations.repository.js';
+import { type CustomerActor, lockJob } from '../../jobs/job-access.js';
+import { getJobParties } from '../../jobs/job-views.repository.js';
 import { publishJobChange } from '../../jobs/jobs.repository.js';
-import { type CustomerAccess, lockCustomerJob } from '../../jobs/tracking/customer-access.js';
 import { insertReview, listReviews } from './reviews.repository.js';
 import type { Review, ReviewInput, ReviewQuery } from './reviews.schemas.js';
 
@@ -23,13 +23,15 @@ export class ReviewsService {
     return createPage(reviews, query.limit, (review) => review.sequenceNumber);
   }
 
-  reviewJob(access: CustomerAccess, input: ReviewInput, actor: Actor): Promise<Review> {
+  reviewJob(actor: CustomerActor, jobId: string, input: ReviewInput): Promise<Review> {
     return this.database.runTransaction(actor, async (client) => {
-      const job = await lockCustomerJob(client, access);
+      const job = await lockJob(client, actor, jobId);
       if (job.stage !== 'delivered') {
         throw new ApiError('JOB_NOT_DELIVERED', `Expected stage delivered, but it is ${job.stage}`);
       }
-      const review = await insertReview(client, job, input, this.clock.getCurrentTime());
+      const { customerName } = await getJobParties(client, jobId);
+      const now = this.clock.getCurrentTime();
+      const review = await insertReview(client, { ...job, customerName }, input, now);
       await publishJobChange(client, job);
       return review;
     });

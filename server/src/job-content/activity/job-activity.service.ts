@@ -4,7 +4,7 @@ import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { findJob, lockJob } from '../../jobs/jobs.repository.js';
+import { lockJob, requireJob } from '../../jobs/job-access.js';
 import { listStageEvents } from '../../jobs/stage-events.repository.js';
 import { listDeliveries } from '../../notifications/deliveries.repository.js';
 import { DeliveryService } from '../../notifications/delivery.service.js';
@@ -20,7 +20,7 @@ export class JobActivityService {
   ) {}
 
   async getActivity(staff: Staff, jobId: string): Promise<JobActivity> {
-    requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    await requireJob(this.database, staff, jobId);
     return {
       stageEvents: await listStageEvents(this.database, jobId),
       notes: await listJobNotes(this.database, jobId),
@@ -30,7 +30,7 @@ export class JobActivityService {
 
   createNote(staff: Staff, jobId: string, text: string): Promise<JobNote> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await findJob(client, staff.locationIds, jobId), 'Job');
+      const job = await requireJob(client, staff, jobId);
       await publishChange(client, 'job', jobId, [job.locationId]);
       return insertJobNote(
         client,
@@ -43,7 +43,7 @@ export class JobActivityService {
 
   resendNotification(staff: Staff, jobId: string, notificationId: string): Promise<void> {
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      await lockJob(client, staff, jobId);
       const deliveries = await listDeliveries(client, jobId);
       const delivery = deliveries.find(({ id, canResend }) => id === notificationId && canResend);
       await this.deliveryService.resendNotification(

@@ -5,8 +5,9 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import type { Page } from '../../common/pagination.js';
+import { lockJob, requireJob } from '../../jobs/job-access.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
-import { findJob, lockJob, publishJobChange } from '../../jobs/jobs.repository.js';
+import { publishJobChange } from '../../jobs/jobs.repository.js';
 import type { JobQuery } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
 import { insertLineGroup } from '../../jobs/work/line-groups.repository.js';
@@ -37,7 +38,7 @@ async function beginItemChange(
   jobId: string,
   itemNames: string[],
 ): Promise<void> {
-  const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+  const job = await lockJob(client, staff, jobId);
   const { items } = await getInspection(client, jobId);
   const initialNames = items.length > 0 ? [] : (await getChecklist(client, job.garageId)).itemNames;
   const insertedCount = await insertInspectionItems(client, jobId, [...initialNames, ...itemNames]);
@@ -58,7 +59,7 @@ export class InspectionsService {
   ) {}
 
   async getInspection(staff: Staff, jobId: string): Promise<Inspection> {
-    requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    await requireJob(this.database, staff, jobId);
     return getInspection(this.database, jobId);
   }
 
@@ -88,7 +89,7 @@ export class InspectionsService {
   /** A repeated call does not notify the customer again. */
   shareInspection(staff: Staff, jobId: string): Promise<Inspection> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       const { items, sharedAt } = await getInspection(client, jobId);
       if (items.every(({ rating }) => rating === null)) {
         throw new ApiError('VALIDATION_FAILED', 'Expected at least one item with a rating');
@@ -110,7 +111,7 @@ export class InspectionsService {
   /** Adds an unpriced draft labour line for an advisory or urgent item. */
   quoteFinding(staff: Staff, jobId: string, itemName: string): Promise<LineItem> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       const { items } = await getInspection(client, jobId);
       const finding = requireFound(
         items.find(({ name, rating }) => name === itemName && rating !== null && rating !== 'good'),

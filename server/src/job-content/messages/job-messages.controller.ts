@@ -1,6 +1,5 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import type { Actor } from '../../common/access/actor.js';
-import { Audience, CurrentActor, CurrentStaff } from '../../common/access/decorators.js';
+import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
@@ -30,7 +29,7 @@ export class JobMessagesController {
     @IdParam() jobId: string,
     @Query({ schema: messageQuerySchema }) query: MessageQuery,
   ): Promise<Page<ThreadMessage>> {
-    return this.messagesService.listMessages({ jobId, staff }, query);
+    return this.messagesService.listMessages(staff, jobId, query);
   }
 
   @Post()
@@ -41,9 +40,8 @@ export class JobMessagesController {
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
     @Body({ schema: messageInputSchema }) input: MessageInput,
-    @CurrentActor() actor: Actor,
   ): Promise<ThreadMessage> {
-    return this.messagesService.sendMessage({ jobId, staff }, input, actor);
+    return this.messagesService.sendMessage(staff, jobId, input);
   }
 
   @Post('read')
@@ -54,6 +52,6 @@ export class JobMessagesController {
     @IdParam() jobId: string,
     @Body({ schema: messageReceiptSchema }) receipt: MessageReceipt,
   ): Promise<void> {
-    return this.messagesService.markMessagesRead({ jobId, staff }, receipt);
+    return this.messagesService.markMessagesRead(staff, jobId, receipt);
   }
 }

@@ -2,10 +2,12 @@ import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { listLocationUserIds } from '../../garages/staff/staff.repository.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
+import { getJobParties } from '../../jobs/job-views.repository.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 import { markMatchingNotificationsRead } from '../../notifications/inbox.repository.js';
 import { Notifier } from '../../notifications/notifier.service.js';
 import { truncateText } from '../../notifications/push-rules.js';
+import { countUnreadStaffMessages } from './messages.repository.js';
 import type { ThreadMessage, ThreadParty } from './messages.schemas.js';
 
 /** The app opens the thread for this kind, and the job for every other one. */
@@ -13,8 +15,8 @@ const NOTIFICATION_KIND = 'message_received';
 
 const MAX_PREVIEW_CODE_POINTS = 200;
 
-function formatPreview(job: JobRow, { staffFirstName, text }: ThreadMessage): string {
-  return `${staffFirstName ?? job.customerName}: ${truncateText(text, MAX_PREVIEW_CODE_POINTS)}`;
+function formatPreview(customerName: string, { staffFirstName, text }: ThreadMessage): string {
+  return `${staffFirstName ?? customerName}: ${truncateText(text, MAX_PREVIEW_CODE_POINTS)}`;
 }
 
 @Injectable()
@@ -25,25 +27,27 @@ export class MessageNotifier {
   ) {}
 
   async notifyStaff(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
+    const { customerName } = await getJobParties(client, job.id);
     const userIds = await listLocationUserIds(client, job);
     await this.jobNotifier.notifyStaff(client, job, userIds, {
       kind: NOTIFICATION_KIND,
-      text: formatPreview(job, message),
+      text: formatPreview(customerName, message),
     });
   }
 
-  /** `job` was read before `message` was inserted. Only the first unread message causes an SMS. */
+  /** `message` is already stored. Only the first unread message causes an SMS. */
   async notifyCustomer(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
-    const notification = { kind: NOTIFICATION_KIND, text: formatPreview(job, message) };
-    if (job.unreadMessageCount.customer === 0) {
+    const { customerName, garageName, ownerUserId } = await getJobParties(client, job.id);
+    const notification = { kind: NOTIFICATION_KIND, text: formatPreview(customerName, message) };
+    if ((await countUnreadStaffMessages(client, job.id)) === 1) {
       const smsText = `New message about job ${job.number}.`;
       await this.jobNotifier.notifyCustomer(client, job, { ...notification, smsText });
-    } else if (job.ownerUserId) {
-      await this.notifier.notifyUsers(client, [job.ownerUserId], {
+    } else if (ownerUserId) {
+      await this.notifier.notifyUsers(client, [ownerUserId], {
         ...notification,
         refType: 'owner_job',
         refId: job.id,
-        title: job.garageName,
+        title: garageName,
         customerId: job.customerId,
       });
     }

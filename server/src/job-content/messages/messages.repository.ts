@@ -40,6 +40,17 @@ export function insertMessage(
   );
 }
 
+export async function countUnreadStaffMessages(
+  client: DatabaseClient,
+  jobId: string,
+): Promise<number> {
+  const { count } = await client.queryRow<{ count: number }>(
+    `SELECT count(*) FROM messages WHERE job_id = $1 AND sender = 'staff' AND NOT is_read`,
+    [jobId],
+  );
+  return count;
+}
+
 /** Marks the other party's messages up to `lastMessageId`. Returns the number that changed. */
 export function markMessagesRead(
   client: DatabaseClient,

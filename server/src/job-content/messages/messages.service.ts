@@ -1,19 +1,10 @@
 import { Injectable } from '@nestjs/common';
-import { type Actor, SYSTEM_ACTOR } from '../../common/access/actor.js';
-import type { Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
-import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
-import { findJob, type JobRow, lockJob } from '../../jobs/jobs.repository.js';
-import {
-  type CustomerAccess,
-  lockCustomerJob,
-  requireCustomerJob,
-} from '../../jobs/tracking/customer-access.js';
+import { isStaffActor, type JobActor, lockJob, requireJob } from '../../jobs/job-access.js';
 import { MessageNotifier } from './message-notifier.service.js';
 import {
   insertMessage,
@@ -31,22 +22,8 @@ import type {
 
 const CUSTOMER_LIMIT: RateLimit = { name: 'customer messages', maxHitCount: 30, windowMinutes: 60 };
 
-type ThreadAccess = { jobId: string; staff: Staff } | CustomerAccess;
-
-function getParty(access: ThreadAccess): ThreadParty {
-  return 'staff' in access ? 'staff' : 'customer';
-}
-
-async function requireJob(client: DatabaseClient, access: ThreadAccess): Promise<JobRow> {
-  return 'staff' in access
-    ? requireFound(await findJob(client, access.staff.locationIds, access.jobId), 'Job')
-    : requireCustomerJob(client, access);
-}
-
-async function lockThreadJob(client: DatabaseClient, access: ThreadAccess): Promise<JobRow> {
-  return 'staff' in access
-    ? requireFound(await lockJob(client, access.staff.locationIds, access.jobId), 'Job')
-    : lockCustomerJob(client, access);
+function getParty(actor: JobActor): ThreadParty {
+  return isStaffActor(actor) ? 'staff' : 'customer';
 }
 
 @Injectable()
@@ -58,26 +35,30 @@ export class MessagesService {
     private readonly rateLimitsService: RateLimitsService,
   ) {}
 
-  async listMessages(access: ThreadAccess, query: MessageQuery): Promise<Page<ThreadMessage>> {
-    const job = await requireJob(this.database, access);
-    const messages = await listMessages(this.database, job.id, getParty(access), query);
+  async listMessages(
+    actor: JobActor,
+    jobId: string,
+    query: MessageQuery,
+  ): Promise<Page<ThreadMessage>> {
+    const job = await requireJob(this.database, actor, jobId);
+    const messages = await listMessages(this.database, job.id, getParty(actor), query);
     return createPage(messages, query.limit, (message) => message.sequenceNumber);
   }
 
   async sendMessage(
-    access: ThreadAccess,
+    actor: JobActor,
+    jobId: string,
     { text }: MessageInput,
-    actor: Actor,
   ): Promise<ThreadMessage> {
-    const { id: jobId, garageId } = await requireJob(this.database, access);
-    const sender = getParty(access);
+    const { garageId } = await requireJob(this.database, actor, jobId);
+    const sender = getParty(actor);
     if (sender === 'customer') {
       await this.rateLimitsService.enforceLimit(CUSTOMER_LIMIT, jobId, 'MESSAGE_LIMIT');
     }
     return this.database.runTransaction(actor, async (client) => {
       await lockOpenGarage(client, garageId);
-      const job = await lockThreadJob(client, access);
-      const staffName = 'staff' in access ? access.staff.name : null;
+      const job = await lockJob(client, actor, jobId);
+      const staffName = isStaffActor(actor) ? actor.name : null;
       const now = this.clock.getCurrentTime();
       const message = await insertMessage(client, { jobId, sender, staffName, text }, now);
       if (sender === 'staff') {
@@ -90,10 +71,14 @@ export class MessagesService {
     });
   }
 
-  markMessagesRead(access: ThreadAccess, { lastMessageId }: MessageReceipt): Promise<void> {
-    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
-      const job = await lockThreadJob(client, access);
-      const reader = getParty(access);
+  markMessagesRead(
+    actor: JobActor,
+    jobId: string,
+    { lastMessageId }: MessageReceipt,
+  ): Promise<void> {
+    return this.database.runTransaction(actor, async (client) => {
+      const job = await lockJob(client, actor, jobId);
+      const reader = getParty(actor);
       if ((await markMessagesRead(client, job.id, reader, lastMessageId)) > 0) {
         await this.messageNotifier.markNotificationsRead(client, job.id, reader);
         await publishThreadChange(client, job);

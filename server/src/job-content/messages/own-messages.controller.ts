@@ -1,6 +1,6 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import type { Actor } from '../../common/access/actor.js';
-import { Audience, CurrentActor, CurrentUserId } from '../../common/access/decorators.js';
+import type { UserActor } from '../../common/access/actor.js';
+import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import type { Page } from '../../common/pagination.js';
@@ -25,11 +25,11 @@ export class OwnMessagesController {
   @Audience('user')
   @Returns(messagePageSchema)
   listOwnMessages(
-    @CurrentUserId() ownerUserId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
     @Query({ schema: messageQuerySchema }) query: MessageQuery,
   ): Promise<Page<ThreadMessage>> {
-    return this.messagesService.listMessages({ jobId, ownerUserId }, query);
+    return this.messagesService.listMessages(owner, jobId, query);
   }
 
   @Post()
@@ -37,22 +37,21 @@ export class OwnMessagesController {
   @Idempotent()
   @ReturnsCreated(messageSchema)
   sendOwnMessage(
-    @CurrentUserId() ownerUserId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
     @Body({ schema: messageInputSchema }) input: MessageInput,
-    @CurrentActor() actor: Actor,
   ): Promise<ThreadMessage> {
-    return this.messagesService.sendMessage({ jobId, ownerUserId }, input, actor);
+    return this.messagesService.sendMessage(owner, jobId, input);
   }
 
   @Post('read')
   @Audience('user')
   @ReturnsNoContent()
   markOwnMessagesRead(
-    @CurrentUserId() ownerUserId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
     @Body({ schema: messageReceiptSchema }) receipt: MessageReceipt,
   ): Promise<void> {
-    return this.messagesService.markMessagesRead({ jobId, ownerUserId }, receipt);
+    return this.messagesService.markMessagesRead(owner, jobId, receipt);
   }
 }

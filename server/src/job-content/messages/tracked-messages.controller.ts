@@ -1,11 +1,9 @@
 import { Body, Controller, Get, Post, Query } from '@nestjs/common';
-import type { Actor } from '../../common/access/actor.js';
-import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import type { Page } from '../../common/pagination.js';
-import type { TrackingAccess } from '../../jobs/tracking/customer-access.js';
-import { TrackedJobAccess } from '../../jobs/tracking/tracked-job-id.js';
+import type { TrackingActor } from '../../jobs/job-access.js';
+import { CurrentTrackingActor, TrackingRoute } from '../../jobs/tracking/tracking.decorators.js';
 import {
   type MessageInput,
   messageInputSchema,
@@ -24,34 +22,33 @@ export class TrackedMessagesController {
   constructor(private readonly messagesService: MessagesService) {}
 
   @Get()
-  @Audience('public')
+  @TrackingRoute()
   @Returns(messagePageSchema)
   listTrackedMessages(
-    @TrackedJobAccess() access: TrackingAccess,
+    @CurrentTrackingActor() actor: TrackingActor,
     @Query({ schema: messageQuerySchema }) query: MessageQuery,
   ): Promise<Page<ThreadMessage>> {
-    return this.messagesService.listMessages(access, query);
+    return this.messagesService.listMessages(actor, actor.jobId, query);
   }
 
   @Post()
-  @Audience('public')
+  @TrackingRoute()
   @Idempotent()
   @ReturnsCreated(messageSchema)
   sendTrackedMessage(
-    @TrackedJobAccess() access: TrackingAccess,
+    @CurrentTrackingActor() actor: TrackingActor,
     @Body({ schema: messageInputSchema }) input: MessageInput,
-    @CurrentActor() actor: Actor,
   ): Promise<ThreadMessage> {
-    return this.messagesService.sendMessage(access, input, actor);
+    return this.messagesService.sendMessage(actor, actor.jobId, input);
   }
 
   @Post('read')
-  @Audience('public')
+  @TrackingRoute()
   @ReturnsNoContent()
   markTrackedMessagesRead(
-    @TrackedJobAccess() access: TrackingAccess,
+    @CurrentTrackingActor() actor: TrackingActor,
     @Body({ schema: messageReceiptSchema }) receipt: MessageReceipt,
   ): Promise<void> {
-    return this.messagesService.markMessagesRead(access, receipt);
+    return this.messagesService.markMessagesRead(actor, actor.jobId, receipt);
   }
 }

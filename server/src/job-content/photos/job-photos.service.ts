@@ -6,7 +6,8 @@ import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { MediaService } from '../../common/media/media.service.js';
 import { createSinglePage, type Page } from '../../common/pagination.js';
-import { findJob, lockJob, publishJobChange } from '../../jobs/jobs.repository.js';
+import { lockJob, requireJob } from '../../jobs/job-access.js';
+import { publishJobChange } from '../../jobs/jobs.repository.js';
 import {
   deleteJobPhoto,
   insertJobPhoto,
@@ -20,7 +21,7 @@ const MAX_PHOTOS_PER_JOB = 100;
 
 /** Locks the job within the scope of `staff`. Its subscribers refetch if the transaction commits. */
 async function beginJobChange(client: DatabaseClient, staff: Staff, jobId: string): Promise<void> {
-  const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+  const job = await lockJob(client, staff, jobId);
   await publishJobChange(client, job);
 }
 
@@ -34,7 +35,7 @@ export class JobPhotosService {
   ) {}
 
   async listPhotos(staff: Staff, jobId: string): Promise<Page<JobPhoto>> {
-    requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    await requireJob(this.database, staff, jobId);
     const rows = await listJobPhotos(this.database, jobId);
     return createSinglePage(
       rows.map((row) => this.photoFilesService.signStaffPhoto(staff.id, row)),

@@ -1,9 +1,10 @@
 import { Body, Controller, Post } from '@nestjs/common';
-import { Audience, CurrentStaff, CurrentUserId } from '../../common/access/decorators.js';
+import type { UserActor } from '../../common/access/actor.js';
+import { Audience, CurrentActor, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
-import type { TrackingAccess } from '../tracking/customer-access.js';
-import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
+import type { TrackingActor } from '../job-access.js';
+import { CurrentTrackingActor, TrackingRoute } from '../tracking/tracking.decorators.js';
 import { EstimatePreviewsService } from './estimate-previews.service.js';
 import {
   type ApprovalPreview,
@@ -47,21 +48,21 @@ export class EstimatePreviewsController {
   @Audience('user')
   @Returns(approvalPreviewSchema)
   previewOwnApproval(
-    @CurrentUserId() ownerUserId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() estimateId: string,
     @Body({ schema: lineSelectionSchema }) selection: LineSelection,
   ): Promise<ApprovalPreview> {
-    return this.previewsService.previewApproval({ ownerUserId }, estimateId, selection);
+    return this.previewsService.previewApproval(owner, estimateId, selection);
   }
 
   @Post('tracking/:token/estimates/:id/preview')
-  @Audience('public')
+  @TrackingRoute()
   @Returns(approvalPreviewSchema)
   previewTrackedApproval(
-    @TrackedJobAccess() access: TrackingAccess,
+    @CurrentTrackingActor() actor: TrackingActor,
     @IdParam() estimateId: string,
     @Body({ schema: lineSelectionSchema }) selection: LineSelection,
   ): Promise<ApprovalPreview> {
-    return this.previewsService.previewApproval(access, estimateId, selection);
+    return this.previewsService.previewApproval(actor, estimateId, selection);
   }
 }

@@ -2,8 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { type EstimateScope, requireEstimateAccess } from '../job-access.js';
-import { findJob, getJob } from '../jobs.repository.js';
+import { type JobActor, requireJob } from '../job-access.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { calculateApproval, createGroupFilter } from './answer-rules.js';
 import { priceWork, requirePendingEstimate } from './estimate-rules.js';
@@ -21,13 +20,15 @@ export class EstimatePreviewsService {
   constructor(private readonly database: Database) {}
 
   async previewApproval(
-    scope: EstimateScope,
+    actor: JobActor,
     estimateId: string,
     selection: LineSelection,
   ): Promise<ApprovalPreview> {
     const { jobId } = requireFound(await findEstimate(this.database, estimateId), 'Estimate');
-    const job = await getJob(this.database, jobId);
-    requireEstimateAccess(job, scope);
+    const job = await requireJob(this.database, actor, jobId, {
+      resourceName: 'estimate',
+      lookup: { estimateId },
+    });
     const work = await getJobWork(this.database, job);
     return calculateApproval(work, requirePendingEstimate(work, estimateId), selection);
   }
@@ -37,7 +38,7 @@ export class EstimatePreviewsService {
     jobId: string,
     selection: GroupSelection,
   ): Promise<PricedWork> {
-    const job = requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    const job = await requireJob(this.database, staff, jobId);
     const work = await getJobWork(this.database, job);
     return priceWork(work, createGroupFilter(work, selection));
   }

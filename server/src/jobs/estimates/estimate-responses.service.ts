@@ -1,15 +1,15 @@
 import { Injectable } from '@nestjs/common';
 import { createStockMover } from '../../catalog/inventory/stock-rules.js';
-import type { Actor } from '../../common/access/actor.js';
 import type { Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { listLocationUserIds } from '../../garages/staff/staff.repository.js';
-import { type EstimateScope, lockEditableJob, requireEstimateAccess } from '../job-access.js';
+import { isStaffActor, type JobActor, lockEditableJob, lockJob } from '../job-access.js';
 import { JobNotifier } from '../job-notifier.service.js';
-import { fixJobTaxRate, type JobRow, lockJobById, publishJobChange } from '../jobs.repository.js';
+import { getJobParties } from '../job-views.repository.js';
+import { type JobRow, publishJobChange, snapshotJobTaxes } from '../jobs.repository.js';
 import { StageRecorder } from '../stage-recorder.service.js';
 import { isBeforeStage } from '../stage-rules.js';
 import { approveLines } from '../work/approval-rules.js';
@@ -30,11 +30,13 @@ import type { DirectApproval, Estimate, EstimateResponse } from './estimates.sch
 
 type Answer = Pick<Estimate, 'status' | 'responseChannel' | 'partialApproval'>;
 
-function getResponseAuthor(job: JobRow, scope: EstimateScope): Author {
-  if ('locationIds' in scope) {
-    return scope;
-  }
-  return { userId: 'ownerUserId' in scope ? scope.ownerUserId : null, name: job.customerName };
+async function getResponseAuthor(
+  client: DatabaseClient,
+  actor: JobActor,
+  jobId: string,
+): Promise<Author> {
+  const name = isStaffActor(actor) ? actor.name : (await getJobParties(client, jobId)).customerName;
+  return { userId: actor.userId, name };
 }
 
 /** Records the customer's answers. */
@@ -49,21 +51,22 @@ export class EstimateResponsesService {
   ) {}
 
   respondToEstimate(
-    scope: EstimateScope,
+    actor: JobActor,
     estimateId: string,
     response: EstimateResponse & Pick<Estimate, 'responseChannel'>,
-    actor: Actor,
   ): Promise<Estimate> {
     return this.database.runTransaction(actor, async (client) => {
       const { jobId } = requireFound(await findEstimate(client, estimateId), 'Estimate');
-      const job = await lockJobById(client, jobId);
-      requireEstimateAccess(job, scope);
+      const job = await lockJob(client, actor, jobId, {
+        resourceName: 'estimate',
+        lookup: { estimateId },
+      });
       const work = await getJobWork(client, job);
       const estimate = requirePendingEstimate(work, estimateId);
       const isApproved = response.status === 'approved';
       const partialApproval = isApproved ? createPartialApproval(work, estimate, response) : null;
       const answer = { ...response, partialApproval };
-      const author = getResponseAuthor(job, scope);
+      const author = await getResponseAuthor(client, actor, jobId);
       const lines = answerSentLines(work.lines, answer);
       await this.workWriter.saveLines(client, createDeclineMover(author), work.lines, lines);
       const answeredEstimate = await this.storeAnswer(client, author, job, estimateId, answer);
@@ -96,7 +99,7 @@ export class EstimateResponsesService {
       const { id } = await insertEstimate(client, version, this.clock.getCurrentTime());
       const lines = approveLines(work.lines, isSelected);
       await this.workWriter.saveLines(client, createStockMover(staff), work.lines, lines);
-      await fixJobTaxRate(client, job);
+      await snapshotJobTaxes(client, jobId, work.taxRatePct);
       const answer = { status: 'approved', responseChannel, partialApproval: null } as const;
       const estimate = await this.storeAnswer(client, staff, job, id, answer);
       await this.keepRemainderWaiting(client, { ...work, lines });
@@ -129,10 +132,11 @@ export class EstimateResponsesService {
       const change = { stage: 'in_progress', byUserId: userId, byName: name } as const;
       await this.stageRecorder.recordStageChange(client, job, change);
     }
+    const { customerName } = await getJobParties(client, job.id);
     const staffUserIds = (await listLocationUserIds(client, job)).filter((id) => id !== userId);
     await this.jobNotifier.notifyStaff(client, job, staffUserIds, {
       kind: `estimate_${status}`,
-      text: `${job.customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,
+      text: `${customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,
     });
     await publishJobChange(client, job);
     return estimate;

@@ -1,5 +1,6 @@
 import { ApiError } from '../../common/errors/api-error.js';
-import { calculateTotals, capDiscounts, sumDecimals, sumTotals } from '../../pricing/money.js';
+import { sumDecimals } from '../../pricing/decimals.js';
+import { calculateTotals, capDiscounts, sumTotals } from '../../pricing/total-rules.js';
 import { isBeforeStage, type Stage } from '../stage-rules.js';
 import {
   listApprovedLines,

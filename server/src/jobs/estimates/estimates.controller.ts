@@ -1,17 +1,12 @@
 import { Body, Controller, Post } from '@nestjs/common';
-import type { Actor } from '../../common/access/actor.js';
-import {
-  Audience,
-  CurrentActor,
-  CurrentStaff,
-  CurrentUserId,
-} from '../../common/access/decorators.js';
+import type { UserActor } from '../../common/access/actor.js';
+import { Audience, CurrentActor, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import type { TrackingActor } from '../job-access.js';
 import { type Job, jobSchema } from '../jobs.schemas.js';
-import type { TrackingAccess } from '../tracking/customer-access.js';
-import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
+import { CurrentTrackingActor, TrackingRoute } from '../tracking/tracking.decorators.js';
 import { EstimateResponsesService } from './estimate-responses.service.js';
 import {
   type DirectApproval,
@@ -74,9 +69,8 @@ export class EstimatesController {
     @CurrentStaff() staff: Staff,
     @IdParam() estimateId: string,
     @Body({ schema: recordedResponseSchema }) response: RecordedResponse,
-    @CurrentActor() actor: Actor,
   ): Promise<Estimate> {
-    return this.responsesService.respondToEstimate(staff, estimateId, response, actor);
+    return this.responsesService.respondToEstimate(staff, estimateId, response);
   }
 
   @Post('me/estimates/:id/response')
@@ -84,26 +78,24 @@ export class EstimatesController {
   @Idempotent()
   @Returns(estimateSchema)
   respondToOwnEstimate(
-    @CurrentUserId() ownerUserId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() estimateId: string,
     @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
-    @CurrentActor() actor: Actor,
   ): Promise<Estimate> {
     const answer = { ...response, responseChannel: 'app' } as const;
-    return this.responsesService.respondToEstimate({ ownerUserId }, estimateId, answer, actor);
+    return this.responsesService.respondToEstimate(owner, estimateId, answer);
   }
 
   @Post('tracking/:token/estimates/:id/response')
-  @Audience('public')
+  @TrackingRoute()
   @Idempotent()
   @Returns(estimateSchema)
   respondToTrackedEstimate(
-    @TrackedJobAccess() access: TrackingAccess,
+    @CurrentTrackingActor() actor: TrackingActor,
     @IdParam() estimateId: string,
     @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
-    @CurrentActor() actor: Actor,
   ): Promise<Estimate> {
     const answer = { ...response, responseChannel: 'link' } as const;
-    return this.responsesService.respondToEstimate(access, estimateId, answer, actor);
+    return this.responsesService.respondToEstimate(actor, estimateId, answer);
   }
 }

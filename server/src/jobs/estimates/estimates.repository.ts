@@ -102,3 +102,11 @@ export function listEstimates(client: DatabaseClient, ...jobIds: string[]): Prom
     [jobIds],
   );
 }
+
+export async function hasPendingEstimate(client: DatabaseClient, jobId: string): Promise<boolean> {
+  const rowCount = await client.executeStatement(
+    `SELECT FROM estimates WHERE job_id = $1 AND status = 'sent'`,
+    [jobId],
+  );
+  return rowCount > 0;
+}

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../../common/schemas.js';
-import { expectedTotalSchema, totalsSchema } from '../../pricing/money.js';
+import { expectedTotalSchema, totalsSchema } from '../../pricing/pricing.schemas.js';
 import { groupedLineSchema, MAX_LINE_COUNT } from '../work/line-items.schemas.js';
 
 export const estimateStatusSchema = z

@@ -8,7 +8,7 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { lockEditableJob } from '../job-access.js';
 import { JobNotifier } from '../job-notifier.service.js';
-import { fixJobTaxRate, type JobRow, publishJobChange } from '../jobs.repository.js';
+import { type JobRow, publishJobChange, snapshotJobTaxes } from '../jobs.repository.js';
 import type { Job } from '../jobs.schemas.js';
 import { JobsService } from '../jobs.service.js';
 import { StageRecorder } from '../stage-recorder.service.js';
@@ -45,7 +45,7 @@ export class EstimatesService {
         .filter(isUnapproved)
         .map((line): LineRow => ({ ...line, status: 'sent' }));
       await updateLineItems(client, sentLines);
-      await fixJobTaxRate(client, job);
+      await snapshotJobTaxes(client, jobId, work.taxRatePct);
       const content = priceWork(work, isUnapproved);
       await this.requestApproval(client, staff, job, content);
       const estimate = { ...content, jobId, note, sentByName: staff.name, isNotified: true };

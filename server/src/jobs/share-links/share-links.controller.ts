@@ -1,8 +1,9 @@
 import { Controller, Get, Param, Post } from '@nestjs/common';
-import { Audience, CurrentUserId } from '../../common/access/decorators.js';
+import type { UserActor } from '../../common/access/actor.js';
+import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { IdParam, Returns } from '../../common/decorators.js';
-import type { TrackingAccess } from '../tracking/customer-access.js';
-import { TrackedJobAccess } from '../tracking/tracked-job-id.js';
+import type { TrackingActor } from '../job-access.js';
+import { CurrentTrackingActor, TrackingRoute } from '../tracking/tracking.decorators.js';
 import {
   type SharedJob,
   sharedJobSchema,
@@ -20,17 +21,17 @@ export class ShareLinksController {
   @Audience('user')
   @Returns(shareLinkSchema)
   createOwnShareLink(
-    @CurrentUserId() ownerUserId: string,
+    @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
   ): Promise<ShareLink> {
-    return this.shareLinksService.createShareLink({ jobId, ownerUserId });
+    return this.shareLinksService.createShareLink(owner, jobId);
   }
 
   @Post('tracking/:token/share-link')
-  @Audience('public')
+  @TrackingRoute()
   @Returns(shareLinkSchema)
-  createTrackedShareLink(@TrackedJobAccess() access: TrackingAccess): Promise<ShareLink> {
-    return this.shareLinksService.createShareLink(access);
+  createTrackedShareLink(@CurrentTrackingActor() actor: TrackingActor): Promise<ShareLink> {
+    return this.shareLinksService.createShareLink(actor, actor.jobId);
   }
 
   @Get('shared-jobs/:token')

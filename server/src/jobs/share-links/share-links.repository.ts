@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { type JobRow, SELECT_JOB_ROWS } from '../jobs.repository.js';
+import { type JobView, SELECT_JOB_VIEWS } from '../job-views.repository.js';
 
 /** Returns the job's existing token, or stores and returns `newToken` when it has none. */
 export async function upsertShareToken(
@@ -19,9 +19,9 @@ export async function upsertShareToken(
 export function findJobByShareToken(
   client: DatabaseClient,
   token: string,
-): Promise<JobRow | undefined> {
+): Promise<JobView | undefined> {
   return client.queryOptionalRow(
-    `${SELECT_JOB_ROWS} WHERE jobs.id = (SELECT job_id FROM share_links WHERE token = $1)`,
+    `${SELECT_JOB_VIEWS} WHERE jobs.id = (SELECT job_id FROM share_links WHERE token = $1)`,
     [token],
   );
 }

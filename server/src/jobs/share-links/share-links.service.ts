@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { generateToken } from '../../common/tokens.js';
-import type { JobRow } from '../jobs.repository.js';
+import { type CustomerActor, lockJob } from '../job-access.js';
+import type { JobView } from '../job-views.repository.js';
 import { listStageEvents } from '../stage-events.repository.js';
-import { type CustomerAccess, lockCustomerJob } from '../tracking/customer-access.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { findJobByShareToken, upsertShareToken } from './share-links.repository.js';
 import type { SharedJob, ShareLink } from './share-links.schemas.js';
@@ -20,16 +19,16 @@ export class ShareLinksService {
     private readonly trackingService: TrackingService,
   ) {}
 
-  createShareLink(access: CustomerAccess): Promise<ShareLink> {
-    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
-      const job = await lockCustomerJob(client, access);
+  createShareLink(actor: CustomerActor, jobId: string): Promise<ShareLink> {
+    return this.database.runTransaction(actor, async (client) => {
+      const job = await lockJob(client, actor, jobId);
       this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
       const token = await upsertShareToken(client, job.id, generateToken());
       return { url: new URL(`/s/${token}`, this.config.webAppUrl).href };
     });
   }
 
-  async resolveJob(token: string): Promise<JobRow> {
+  async resolveJob(token: string): Promise<JobView> {
     const job = requireFound(await findJobByShareToken(this.database, token), 'Share link');
     this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
     return job;

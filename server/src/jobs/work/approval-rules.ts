@@ -3,7 +3,7 @@ import {
   isDiscount,
   isInDiscountScope,
   type LineAmount,
-} from '../../pricing/money.js';
+} from '../../pricing/total-rules.js';
 import { lineValuesSchema } from './line-items.schemas.js';
 import { declineLine, editLine, isUnapproved, type LineRow, transformLines } from './line-rules.js';
 

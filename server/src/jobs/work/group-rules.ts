@@ -1,4 +1,5 @@
-import { capDiscounts, isDiscount, sumDecimals, sumTotals } from '../../pricing/money.js';
+import { sumDecimals } from '../../pricing/decimals.js';
+import { capDiscounts, isDiscount, sumTotals } from '../../pricing/total-rules.js';
 import type { Estimate } from '../estimates/estimates.schemas.js';
 import { listActiveLines, listApprovedLines, listUnapprovedLines } from './approval-rules.js';
 import type { LineGroup, UnapprovedWork } from './line-groups.schemas.js';

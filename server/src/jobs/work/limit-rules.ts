@@ -1,5 +1,7 @@
 import { ApiError, FieldError } from '../../common/errors/api-error.js';
-import { isDiscount, MAX_TOTAL, sumDecimals } from '../../pricing/money.js';
+import { sumDecimals } from '../../pricing/decimals.js';
+import { MAX_TOTAL } from '../../pricing/pricing.schemas.js';
+import { isDiscount } from '../../pricing/total-rules.js';
 import { calculateApprovalLimit } from './approval-rules.js';
 import type { JobWork } from './group-rules.js';
 import { type LineItemUpdate, MAX_LINE_COUNT } from './line-items.schemas.js';

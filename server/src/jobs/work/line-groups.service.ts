@@ -23,7 +23,7 @@ async function lockGroupJob(
   groupId: string,
 ): Promise<JobRow> {
   const { jobId } = requireFound(await findLineGroup(client, groupId), 'Line group');
-  return lockEditableJob(client, staff, jobId);
+  return lockEditableJob(client, staff, jobId, { resourceName: 'line group', lookup: { groupId } });
 }
 
 @Injectable()

@@ -5,7 +5,7 @@ import {
   MAX_PRICE,
   pricedLineSchema,
   quantitySchema,
-} from '../../pricing/money.js';
+} from '../../pricing/pricing.schemas.js';
 
 export const MAX_LINE_COUNT = 200;
 

@@ -5,9 +5,9 @@ import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { calculateLineTotal, isDiscount } from '../../pricing/money.js';
-import { rejectInvoicedJob } from '../job-access.js';
-import { type JobRow, lockJob, publishJobChange } from '../jobs.repository.js';
+import { calculateLineTotal, isDiscount } from '../../pricing/total-rules.js';
+import { lockJob, rejectInvoicedJob } from '../job-access.js';
+import { type JobRow, publishJobChange } from '../jobs.repository.js';
 import { removeLine } from './approval-rules.js';
 import type { JobWork } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
@@ -73,7 +73,7 @@ export class LineItemsService {
 
   createLineItem(staff: Staff, jobId: string, input: LineItemInput): Promise<LineItem> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       return this.addLineItem(client, staff, job, input);
     });
   }
@@ -96,7 +96,7 @@ export class LineItemsService {
     job: JobRow,
     inputs: LineItemInput[],
   ): Promise<LineItem[]> {
-    rejectInvoicedJob(job);
+    await rejectInvoicedJob(client, job);
     for (const input of inputs) {
       const line = await insertGroupedLine(client, job.id, input);
       const mover = createStockMover(staff, input);
@@ -109,7 +109,7 @@ export class LineItemsService {
   updateLineItem(staff: Staff, lineItemId: string, update: LineItemUpdate): Promise<LineItem> {
     return this.database.runTransaction(staff, async (client) => {
       const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
-      rejectInvoicedJob(job);
+      await rejectInvoicedJob(client, job);
       validateLineKind(line.kind, update);
       const groupId = await resolveGroupId(client, job.id, { ...line, ...update });
       const newLines = applyLineEdit(work.lines, line, { ...update, groupId });
@@ -126,7 +126,7 @@ export class LineItemsService {
   deleteLineItem(staff: Staff, lineItemId: string): Promise<void> {
     return this.database.runTransaction(staff, async (client) => {
       const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
-      rejectInvoicedJob(job);
+      await rejectInvoicedJob(client, job);
       const newLines = removeLine(work.lines, line);
       await this.workWriter.saveLines(client, createStockMover(staff), work.lines, newLines);
       await this.workWriter.publishWork(client, staff, job);
@@ -154,7 +154,10 @@ export class LineItemsService {
     lineItemId: string,
   ): Promise<{ job: JobRow; work: JobWork; line: LineRow }> {
     const { jobId } = requireFound(await findLineItem(client, lineItemId), 'Line item');
-    const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Line item');
+    const job = await lockJob(client, staff, jobId, {
+      resourceName: 'line item',
+      lookup: { lineItemId },
+    });
     const work = await getJobWork(client, job);
     return { job, work, line: getLineById(work.lines, lineItemId) };
   }

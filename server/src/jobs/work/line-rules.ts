@@ -1,4 +1,4 @@
-import { calculateLineTotal, isDiscount } from '../../pricing/money.js';
+import { calculateLineTotal, isDiscount } from '../../pricing/total-rules.js';
 import { type LineItem, type LineValues, lineValuesSchema } from './line-items.schemas.js';
 
 export interface LineRow extends Omit<LineItem, 'approved' | 'isOptional' | 'isCapped'> {

@@ -3,7 +3,7 @@ import type { StockMover } from '../../catalog/inventory/stock-rules.js';
 import { StockService } from '../../catalog/inventory/stock.service.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { FieldError } from '../../common/errors/api-error.js';
-import { sumDecimals } from '../../pricing/money.js';
+import { sumDecimals } from '../../pricing/decimals.js';
 import { listLineItems, updateLineUsage } from './line-items.repository.js';
 import type { LineRow } from './line-rules.js';
 

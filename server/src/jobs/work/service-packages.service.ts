@@ -9,7 +9,8 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createSinglePage, type Page } from '../../common/pagination.js';
-import { type JobRow, lockJob } from '../jobs.repository.js';
+import { lockJob } from '../job-access.js';
+import type { JobRow } from '../jobs.repository.js';
 import { insertLineGroup } from './line-groups.repository.js';
 import type { JobServiceInput, LineItem, LineItemInput } from './line-items.schemas.js';
 import { LineItemsService } from './line-items.service.js';
@@ -27,7 +28,7 @@ export class ServicePackagesService {
     { serviceId, groupId }: JobServiceInput,
   ): Promise<Page<LineItem>> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       const service = requireFound(await findService(client, staff.garageId, serviceId), 'Service');
       return createSinglePage(await this.addServiceLines(client, staff, job, service, groupId));
     });

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { servicePartSchema } from '../../catalog/services/services.schemas.js';
 import { idSchema } from '../../common/schemas.js';
-import { pricedLineSchema } from '../../pricing/money.js';
+import { pricedLineSchema } from '../../pricing/pricing.schemas.js';
 
 const jobNumberSchema = z.string().describe('The job on which it was declined');
 

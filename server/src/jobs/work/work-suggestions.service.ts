@@ -3,8 +3,9 @@ import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { calculateLineTotal, sumTotals } from '../../pricing/money.js';
-import { findJob, type JobRow, lockJob, publishJobChange } from '../jobs.repository.js';
+import { calculateLineTotal, sumTotals } from '../../pricing/total-rules.js';
+import { lockJob, requireJob } from '../job-access.js';
+import { type JobRow, publishJobChange } from '../jobs.repository.js';
 import { listGroupLines } from './group-rules.js';
 import { insertLineGroup } from './line-groups.repository.js';
 import type { LineItem } from './line-items.schemas.js';
@@ -25,7 +26,7 @@ export class WorkSuggestionsService {
   ) {}
 
   async getWorkSuggestions(staff: Staff, jobId: string): Promise<WorkSuggestions> {
-    const job = requireFound(await findJob(this.database, staff.locationIds, jobId), 'Job');
+    const job = await requireJob(this.database, staff, jobId);
     const declinedLines = (await listDeclinedLines(this.database, staff.locationIds, job)).map(
       (line) => ({ ...line, total: calculateLineTotal(line.qty, line.unitPrice) }),
     );
@@ -76,7 +77,7 @@ export class WorkSuggestionsService {
     jobId: string,
     lineId: string,
   ): Promise<{ job: JobRow; line: DeclinedLineRow; groupLines: DeclinedLineRow[] }> {
-    const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+    const job = await lockJob(client, staff, jobId);
     const lines = await listDeclinedLines(client, staff.locationIds, job);
     const line = requireFound(
       lines.find(({ id }) => id === lineId),

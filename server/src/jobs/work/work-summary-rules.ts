@@ -1,4 +1,5 @@
-import { calculateTotals, capDiscounts, sumDecimals } from '../../pricing/money.js';
+import { sumDecimals } from '../../pricing/decimals.js';
+import { calculateTotals, capDiscounts } from '../../pricing/total-rules.js';
 import { listRevisedLines } from '../estimates/answer-rules.js';
 import { canSendEstimate } from '../estimates/estimate-rules.js';
 import type { Job } from '../jobs.schemas.js';

@@ -3,7 +3,7 @@ import { getUnpaidTotal } from '../../billing/invoices.repository.js';
 import { selectLocationIds, type Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
-import { sumDecimals } from '../../pricing/money.js';
+import { sumDecimals } from '../../pricing/decimals.js';
 import { createMetric, createPeriod, createPreviousPeriod } from './insights-rules.js';
 import {
   getLatestLocalDate,

@@ -3,10 +3,14 @@ import { createStockMover } from '../../catalog/inventory/stock-rules.js';
 import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, FieldError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError, FieldError } from '../../common/errors/api-error.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
-import { retractPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
-import { type JobRow, lockJob } from '../../jobs/jobs.repository.js';
+import {
+  hasPendingEstimate,
+  retractPendingEstimate,
+} from '../../jobs/estimates/estimates.repository.js';
+import { lockJob } from '../../jobs/job-access.js';
+import type { JobRow } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
 import { StageRecorder } from '../../jobs/stage-recorder.service.js';
@@ -33,14 +37,14 @@ export class JobStagesService {
         // This move reopens the job, and a concurrent closure locks only the jobs that are open.
         await lockOpenGarage(client, staff.garageId);
       }
-      const job = requireFound(await lockJob(client, staff.locationIds, jobId), 'Job');
+      const job = await lockJob(client, staff, jobId);
       if (job.stage !== expectedStage) {
         throw new ApiError(
           'STAGE_CONFLICT',
           `expectedStage is ${expectedStage}, but stage is ${job.stage}`,
         );
       }
-      const move = classifyStageMove(job.stage, stage, job.estimateStatus === 'sent');
+      const move = classifyStageMove(job.stage, stage, await hasPendingEstimate(client, jobId));
       if (!move) {
         throw new ApiError('INVALID_STAGE_MOVE', `A job cannot move from ${job.stage} to ${stage}`);
       }

@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { calculateLineTotal, calculateTotals } from './money.js';
+import { calculateLineTotal, calculateTotals } from './total-rules.js';
 
 /** Integer division that rounds half up: a reference that shares no code with decimal.js. */
 function divideHalfUp(dividend: bigint, divisor: bigint) {

@@ -1,0 +1,101 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
+import type { Totals } from '../pricing/pricing.schemas.js';
+import { JOB_COLUMNS, type JobRow, VEHICLE_OWNER_ID } from './jobs.repository.js';
+import type { JobSummary } from './jobs.schemas.js';
+import type { CountableLine } from './work/approval-rules.js';
+import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
+
+/** A job with the related data that responses contain. */
+export interface JobView extends JobRow, Omit<JobSummary, 'total'> {
+  taxRatePct: number;
+  lineAmounts: CountableLine[];
+  invoice: (JobSummary['invoice'] & Totals) | null;
+  pendingEstimateTotal: number | null;
+  garageName: string;
+  locationAddress: string;
+  locationPhone: string | null;
+  customerPhone: string;
+  ownerVehicleId: string | null;
+}
+
+type JobParties = Pick<JobView, 'garageName' | 'customerName' | 'vehicle' | 'ownerUserId'>;
+
+export const JOB_TAX_RATE =
+  'coalesce(jobs.fixed_tax_rate_pct, garages.tax_rate_pct) AS tax_rate_pct';
+
+/** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
+export const SELECT_JOB_VIEWS = `
+  SELECT ${JOB_COLUMNS},
+    ${VEHICLE_SUMMARY_JSON} AS vehicle, vehicles.linked_vehicle_id AS owner_vehicle_id,
+    customers.name AS customer_name, customers.phone AS customer_phone,
+    locations.name AS location_name, locations.address AS location_address,
+    locations.phone AS location_phone, locations.time_zone,
+    garages.name AS garage_name, garages.currency,
+    ${JOB_TAX_RATE},
+    (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS line_amounts,
+    (SELECT status FROM estimates WHERE job_id = jobs.id ORDER BY version DESC LIMIT 1)
+      AS estimate_status,
+    (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
+      AS pending_estimate_total,
+    (SELECT json_build_object(
+       'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance,
+       'subtotal', subtotal, 'taxRatePct', tax_rate_pct, 'tax', tax)
+     FROM invoices WHERE job_id = jobs.id AND voided_at IS NULL) AS invoice,
+    (SELECT json_build_object(
+       'staff', count(*) FILTER (WHERE sender = 'customer'),
+       'customer', count(*) FILTER (WHERE sender = 'staff'))
+     FROM messages WHERE job_id = jobs.id AND NOT is_read) AS unread_message_count,
+    (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
+     FROM staff_members WHERE id = jobs.mechanic_id) AS mechanic_name,
+    ${VEHICLE_OWNER_ID} AS owner_user_id
+  FROM jobs
+  JOIN vehicles ON vehicles.id = jobs.vehicle_id
+  JOIN garages ON garages.id = jobs.garage_id
+  JOIN customers ON customers.id = jobs.customer_id
+  JOIN locations ON locations.id = jobs.location_id`;
+
+/** Has no scope filter: the caller has already established access to `jobId`. */
+export function getJobView(client: DatabaseClient, jobId: string): Promise<JobView> {
+  return client.queryRow({ name: 'get_job_view', text: `${SELECT_JOB_VIEWS} WHERE jobs.id = $1` }, [
+    jobId,
+  ]);
+}
+
+/** Returns the names and the recipient account for a notification about `jobId`. */
+export function getJobParties(client: DatabaseClient, jobId: string): Promise<JobParties> {
+  return client.queryRow(
+    {
+      name: 'get_job_parties',
+      text: `SELECT garages.name AS garage_name, customers.name AS customer_name,
+          ${VEHICLE_SUMMARY_JSON} AS vehicle, ${VEHICLE_OWNER_ID} AS owner_user_id
+        FROM jobs
+        JOIN vehicles ON vehicles.id = jobs.vehicle_id
+        JOIN garages ON garages.id = jobs.garage_id
+        JOIN customers ON customers.id = jobs.customer_id
+        WHERE jobs.id = $1`,
+    },
+    [jobId],
+  );
+}
+
+export async function getJobTimeZone(client: DatabaseClient, job: JobRow): Promise<string> {
+  const { timeZone } = await client.queryRow<{ timeZone: string }>(
+    'SELECT time_zone FROM locations WHERE id = $1',
+    [job.locationId],
+  );
+  return timeZone;
+}
+
+export function findJobInvoice(
+  client: DatabaseClient,
+  jobId: string,
+): Promise<{ number: string } | undefined> {
+  return client.queryOptionalRow(
+    {
+      name: 'find_job_invoice',
+      text: 'SELECT number FROM invoices WHERE job_id = $1 AND voided_at IS NULL',
+    },
+    [jobId],
+  );
+}
