@@ -1,7 +1,7 @@
 import { subDays } from 'date-fns';
 import { BookingsService } from '../../src/bookings/bookings.service.js';
 import { OwnBookingsService } from '../../src/bookings/own-bookings.service.js';
-import { SlotsService } from '../../src/bookings/slots.service.js';
+import { SlotsService } from '../../src/bookings/slots/slots.service.js';
 import { OwnVehiclesService } from '../../src/customers/vehicles/own-vehicles.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { getDemoDate } from './calendar.js';

@@ -1,6 +1,6 @@
 import type { Staff } from '../../src/common/access/session.js';
-import { CustomerVehiclesService } from '../../src/customers/customer-vehicles.service.js';
 import { CustomersService } from '../../src/customers/customers.service.js';
+import { CustomerVehiclesService } from '../../src/customers/vehicles/customer-vehicles.service.js';
 import { OwnVehiclesService } from '../../src/customers/vehicles/own-vehicles.service.js';
 import type { VehicleInput } from '../../src/customers/vehicles/vehicles.schemas.js';
 import type { DevApp } from '../create-dev-app.js';

@@ -1,8 +1,8 @@
 import sharp from 'sharp';
+import { ScheduleChangesService } from '../../src/bookings/schedule-changes/schedule-changes.service.js';
 import { MediaService } from '../../src/common/media/media.service.js';
 import { GaragesService } from '../../src/garages/garages.service.js';
 import { StaffInvitesService } from '../../src/garages/invites/staff-invites.service.js';
-import { LocationsService } from '../../src/garages/locations/locations.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { getDemoDate } from './calendar.js';
 import type { DemoGarage } from './garages.js';
@@ -29,7 +29,7 @@ export async function seedSettings(
     logoMediaId: logo.id,
   });
   const closureDates = CLOSURE_DAY_OFFSETS.map(getDemoDate);
-  await app.get(LocationsService).updateLocation(admin, mainLocation.id, { closureDates });
+  await app.get(ScheduleChangesService).updateLocation(admin, mainLocation.id, { closureDates });
 }
 
 export async function seedPendingInvite(
@@ -37,11 +37,9 @@ export async function seedPendingInvite(
   { admin, secondLocation }: DemoGarage,
 ): Promise<void> {
   clock.resetTime();
-  await app
-    .get(StaffInvitesService)
-    .createInvite(admin, {
-      email: 'robin@baylight.test',
-      role: 'advisor',
-      locationIds: [secondLocation.id],
-    });
+  await app.get(StaffInvitesService).createInvite(admin, {
+    email: 'robin@baylight.test',
+    role: 'advisor',
+    locationIds: [secondLocation.id],
+  });
 }

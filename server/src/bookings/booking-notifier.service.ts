@@ -10,6 +10,7 @@ import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { listLocationUserIds } from '../garages/staff/staff.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
+import { calculateExpiryCutoff } from './booking-rules.js';
 import {
   type BookingRow,
   claimDueReminders,
@@ -55,14 +56,14 @@ export class BookingNotifier implements OnModuleInit {
     );
   }
 
-  /** Notifies the party other than `actor`, and updates the open screens of both. */
-  async announceEvent(
+  /** Notifies the party other than `actingParty`, and publishes the change to both. */
+  async notifyBookingEvent(
     client: DatabaseClient,
     booking: BookingRow,
     event: BookingEvent,
-    actor: Party,
+    actingParty: Party,
   ): Promise<void> {
-    if (actor === 'garage') {
+    if (actingParty === 'garage') {
       await this.notifyCustomer(client, booking, event);
     } else {
       await this.notifyStaff(client, booking, event);
@@ -84,8 +85,9 @@ export class BookingNotifier implements OnModuleInit {
 
   private expireRequests(): Promise<void> {
     return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
-      for (const booking of await declineExpiredRequests(client, this.clock.getCurrentTime())) {
-        await this.announceEvent(client, booking, 'expired', 'garage');
+      const cutoff = calculateExpiryCutoff(this.clock.getCurrentTime());
+      for (const booking of await declineExpiredRequests(client, cutoff)) {
+        await this.notifyBookingEvent(client, booking, 'expired', 'garage');
       }
     });
   }

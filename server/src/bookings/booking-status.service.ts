@@ -5,7 +5,12 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
 import type { Location } from '../garages/locations/locations.schemas.js';
 import { BookingNotifier, type Party } from './booking-notifier.service.js';
-import { type BookingStatus, isBeforeCheckIn, isStatusChangeAllowed } from './booking-rules.js';
+import {
+  type BookingStatus,
+  calculateReminderTime,
+  isBeforeCheckIn,
+  isStatusChangeAllowed,
+} from './booking-rules.js';
 import {
   type BookingRow,
   type BookingState,
@@ -16,18 +21,18 @@ import {
 import type { BookingUpdate } from './bookings.schemas.js';
 import { listFutureVehicleBookings, lockFutureOwnBookings } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
-import { SlotsService } from './slots.service.js';
+import { SlotsService } from './slots/slots.service.js';
 
 type BookingKey = Pick<BookingRow, 'id' | 'locationId'>;
 
-function createChangeError({ status }: BookingRow, change: string): ApiError {
+function createChangeError({ id, status }: BookingRow, change: string): ApiError {
   return new ApiError(
     'INVALID_BOOKING_CHANGE',
-    `A booking with status ${status} cannot be ${change}`,
+    `bookingId ${id} with status ${status} cannot be ${change}`,
   );
 }
 
-/** The changes to an existing booking. Callers check the scope. */
+/** Updates existing bookings. Callers check the scope. */
 @Injectable()
 export class BookingStatusService {
   constructor(
@@ -40,7 +45,7 @@ export class BookingStatusService {
     client: DatabaseClient,
     key: BookingKey,
     status: BookingStatus,
-    actor: Party,
+    actingParty: Party,
     expectedStart?: string,
   ): Promise<BookingRow> {
     const { booking, location } = await this.lockBooking(client, key);
@@ -59,16 +64,16 @@ export class BookingStatusService {
     if (status === 'confirmed') {
       await this.slotsService.requireFreeBay(client, location, booking);
     }
-    await this.bookingNotifier.announceEvent(client, booking, status, actor);
+    await this.bookingNotifier.notifyBookingEvent(client, booking, status, actingParty);
     return this.storeState(client, booking, { status });
   }
 
-  /** A new start from the owner is a request again. A checked-in booking can only change its end. */
+  /** An owner's new `start` resets `status` to `requested`. `checked_in` allows only a new `end`. */
   async rescheduleBooking(
     client: DatabaseClient,
     key: BookingKey,
     update: BookingUpdate,
-    actor: Party,
+    actingParty: Party,
   ): Promise<BookingRow> {
     const { booking, location } = await this.lockBooking(client, key);
     const start = update.start ?? booking.start;
@@ -87,17 +92,22 @@ export class BookingStatusService {
       { start, end },
       booking,
     );
-    const status = actor === 'garage' ? booking.status : 'requested';
+    const status = actingParty === 'garage' ? booking.status : 'requested';
     const updatedBooking = await this.storeState(client, booking, { ...interval, status });
     if (isExtension) {
       await this.bookingNotifier.publishBookingChange(client, booking);
     } else {
-      await this.bookingNotifier.announceEvent(client, updatedBooking, 'rescheduled', actor);
+      await this.bookingNotifier.notifyBookingEvent(
+        client,
+        updatedBooking,
+        'rescheduled',
+        actingParty,
+      );
     }
     return updatedBooking;
   }
 
-  /** Checks a booking in for the job that is being created from it, which notifies the customer. */
+  /** Sets `checked_in` without a notification: the creation of the job sends one. */
   async claimForJob(
     client: DatabaseClient,
     key: BookingKey,
@@ -105,13 +115,17 @@ export class BookingStatusService {
   ): Promise<void> {
     const { booking } = await this.lockBooking(client, key);
     if (booking.jobId) {
-      throw new ApiError('BOOKING_HAS_JOB', `The booking already has job ${booking.jobId}`);
+      throw new ApiError(
+        'BOOKING_HAS_JOB',
+        `bookingId ${booking.id} already has jobId ${booking.jobId}`,
+      );
     }
     if (booking.status !== 'confirmed' && booking.status !== 'checked_in') {
       throw createChangeError(booking, 'checked_in');
     }
     if (booking.customerId !== customerId) {
-      throw new FieldError('VALIDATION_FAILED', 'customerId', "Must be the booking's customer");
+      const message = `Expected ${booking.customerId} for bookingId ${booking.id}, received ${customerId}`;
+      throw new FieldError('VALIDATION_FAILED', 'customerId', message);
     }
     await this.storeState(client, booking, { status: 'checked_in' });
     await this.bookingNotifier.publishBookingChange(client, booking);
@@ -139,10 +153,10 @@ export class BookingStatusService {
   private async cancelBookings(
     client: DatabaseClient,
     bookings: BookingRow[],
-    actor: Party,
+    actingParty: Party,
   ): Promise<void> {
     for (const booking of bookings.filter(({ status }) => isBeforeCheckIn(status))) {
-      await this.changeStatus(client, booking, 'cancelled', actor);
+      await this.changeStatus(client, booking, 'cancelled', actingParty);
     }
   }
 
@@ -150,10 +164,15 @@ export class BookingStatusService {
     client: DatabaseClient,
     { id, locationId }: BookingKey,
   ): Promise<{ booking: BookingRow; location: Location }> {
-    const location = requireFound(await lockSchedule(client, locationId), 'Location');
+    const location = requireFound(await lockSchedule(client, locationId), 'location', {
+      locationId,
+    });
     return {
       location,
-      booking: requireFound(await findBooking(client, [locationId], id), 'Booking'),
+      booking: requireFound(await findBooking(client, [locationId], id), 'booking', {
+        bookingId: id,
+        locationId,
+      }),
     };
   }
 
@@ -163,7 +182,8 @@ export class BookingStatusService {
     state: Partial<BookingState>,
   ): Promise<BookingRow> {
     const updatedBooking = { ...booking, ...state };
-    await updateBooking(client, updatedBooking, this.clock.getCurrentTime());
+    const remindAt = calculateReminderTime(updatedBooking, this.clock.getCurrentTime());
+    await updateBooking(client, updatedBooking, remindAt);
     return updatedBooking;
   }
 }

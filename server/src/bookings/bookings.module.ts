@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { CustomersModule } from '../customers/customers.module.js';
+import { GaragesModule } from '../garages/garages.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { BookingNotifier } from './booking-notifier.service.js';
 import { BookingStatusService } from './booking-status.service.js';
@@ -7,17 +8,25 @@ import { BookingsController } from './bookings.controller.js';
 import { BookingsService } from './bookings.service.js';
 import { OwnBookingsController } from './own-bookings.controller.js';
 import { OwnBookingsService } from './own-bookings.service.js';
-import { SlotsController } from './slots.controller.js';
-import { SlotsService } from './slots.service.js';
+import { ScheduleChangesController } from './schedule-changes/schedule-changes.controller.js';
+import { ScheduleChangesService } from './schedule-changes/schedule-changes.service.js';
+import { SlotsController } from './slots/slots.controller.js';
+import { SlotsService } from './slots/slots.service.js';
 
 @Module({
-  imports: [CustomersModule, NotificationsModule],
-  controllers: [BookingsController, OwnBookingsController, SlotsController],
+  imports: [CustomersModule, GaragesModule, NotificationsModule],
+  controllers: [
+    BookingsController,
+    OwnBookingsController,
+    ScheduleChangesController,
+    SlotsController,
+  ],
   providers: [
     BookingNotifier,
     BookingStatusService,
     BookingsService,
     OwnBookingsService,
+    ScheduleChangesService,
     SlotsService,
   ],
   exports: [BookingStatusService],

@@ -5,7 +5,7 @@ import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
 
 export interface BookingRow extends Booking, OwnBooking {
   garageId: string;
-  /** The account that follows the booking through its linked vehicle. */
+  /** The owner of the linked vehicle. Null for a vehicle without a link. */
   ownerUserId: string | null;
 }
 
@@ -30,62 +30,68 @@ export const SELECT_BOOKING_ROWS = `
   JOIN customers ON customers.id = bookings.customer_id
   JOIN locations ON locations.id = bookings.location_id`;
 
-/** A booking that is confirmed less than a day ahead needs no reminder. */
-const REMIND_AT = `CASE WHEN $1 = 'confirmed' AND $2::timestamptz - interval '1 day' > $4
-  THEN $2::timestamptz - interval '1 day' END`;
-
 export async function insertBooking(
   client: DatabaseClient,
   booking: NewBooking,
-  now: Date,
+  remindAt: Date | null,
 ): Promise<BookingRow> {
   const { status, start, end, garageId, locationId, customerId, vehicleId, serviceId, note } =
     booking;
   const row = await client.queryOptionalRow<{ id: string }>(
     `INSERT INTO bookings (status, starts_at, ends_at, remind_at,
        garage_id, location_id, customer_id, vehicle_id, service_id, note)
-     SELECT $1::text, $2::timestamptz, $3, ${REMIND_AT}, $5::uuid, $6, $7, $8, $9::uuid, $10
+     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10
      WHERE $9 IS NULL
        OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5 AND NOT is_archived)
      RETURNING id`,
-    [status, start, end, now, garageId, locationId, customerId, vehicleId, serviceId, note],
+    [status, start, end, remindAt, garageId, locationId, customerId, vehicleId, serviceId, note],
   );
-  const { id } = requireFound(row, 'Service');
+  const { id } = requireFound(row, 'service', { serviceId: String(serviceId) });
   return client.queryRow(`${SELECT_BOOKING_ROWS} WHERE bookings.id = $1`, [id]);
 }
 
 export async function updateBooking(
   client: DatabaseClient,
   { id, status, start, end }: BookingRow,
-  now: Date,
+  remindAt: Date | null,
 ): Promise<void> {
   await client.executeStatement(
-    `UPDATE bookings SET status = $1, starts_at = $2, ends_at = $3, remind_at = ${REMIND_AT}
+    `UPDATE bookings SET status = $1, starts_at = $2, ends_at = $3, remind_at = $4
      WHERE id = $5`,
-    [status, start, end, now, id],
+    [status, start, end, remindAt, id],
   );
 }
 
 /** Clears and returns the due reminders in one statement, so only one process receives each. */
 export async function claimDueReminders(client: DatabaseClient, now: Date): Promise<BookingRow[]> {
   return client.queryRows(
-    `WITH bookings AS (UPDATE bookings SET remind_at = NULL WHERE remind_at <= $1 RETURNING *)
+    `WITH bookings AS (
+       UPDATE bookings SET remind_at = NULL
+       WHERE id = ANY (ARRAY(
+         SELECT id FROM bookings WHERE remind_at <= $1 FOR NO KEY UPDATE SKIP LOCKED))
+       RETURNING *
+     )
      ${SELECT_BOOKING_ROWS}
      WHERE starts_at > $1`,
     [now],
   );
 }
 
-/** Declines and returns the requests that are unanswered a day after their start. */
-export function declineExpiredRequests(client: DatabaseClient, now: Date): Promise<BookingRow[]> {
+/** Declines and returns the requests whose `start` is at or before `cutoff`. */
+export function declineExpiredRequests(
+  client: DatabaseClient,
+  cutoff: Date,
+): Promise<BookingRow[]> {
   return client.queryRows(
     `WITH bookings AS (
        UPDATE bookings SET status = 'declined'
-       WHERE status = 'requested' AND starts_at <= $1::timestamptz - interval '1 day'
+       WHERE id = ANY (ARRAY(
+         SELECT id FROM bookings WHERE status = 'requested' AND starts_at <= $1
+         FOR NO KEY UPDATE SKIP LOCKED))
        RETURNING *
      )
      ${SELECT_BOOKING_ROWS}`,
-    [now],
+    [cutoff],
   );
 }
 

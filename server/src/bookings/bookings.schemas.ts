@@ -111,6 +111,9 @@ export type Booking = z.output<typeof bookingSchema>;
 export const bookingDetailSchema = bookingSchema
   .extend({
     freeBayCount: z.number().describe('During the booking, not counting the booking itself'),
+    permittedEnds: z
+      .array(instantSchema)
+      .describe('The current end and each slot end until closing, regardless of free bays'),
   })
   .meta({ id: 'BookingDetail' });
 export type BookingDetail = z.output<typeof bookingDetailSchema>;

@@ -6,7 +6,7 @@ import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
 import { BookingNotifier } from './booking-notifier.service.js';
-import type { BookingStatus } from './booking-rules.js';
+import { type BookingStatus, calculateReminderTime } from './booking-rules.js';
 import { BookingStatusService } from './booking-status.service.js';
 import { findBooking, insertBooking, listBookings } from './bookings.repository.js';
 import type {
@@ -17,8 +17,9 @@ import type {
   BookingUpdate,
 } from './bookings.schemas.js';
 import { findSchedule, listBayHoldingIntervals, lockSchedule } from './schedule.repository.js';
-import { countFreeBays } from './slot-rules.js';
-import { SlotsService } from './slots.service.js';
+import { countFreeBays } from './slots/capacity-rules.js';
+import { listPermittedEnds } from './slots/slot-rules.js';
+import { SlotsService } from './slots/slots.service.js';
 
 @Injectable()
 export class BookingsService {
@@ -43,11 +44,13 @@ export class BookingsService {
   async getBooking(staff: Staff, bookingId: string): Promise<BookingDetail> {
     const booking = requireFound(
       await findBooking(this.database, staff.locationIds, bookingId),
-      'Booking',
+      'booking',
+      { bookingId },
     );
     const location = requireFound(
       await findSchedule(this.database, booking.locationId),
-      'Location',
+      'location',
+      { locationId: booking.locationId },
     );
     const otherBookings = await listBayHoldingIntervals(
       this.database,
@@ -55,32 +58,32 @@ export class BookingsService {
       booking,
       bookingId,
     );
-    return { ...booking, freeBayCount: countFreeBays(location.bays, otherBookings, booking) };
+    return {
+      ...booking,
+      freeBayCount: countFreeBays(location.bays, otherBookings, booking),
+      permittedEnds: listPermittedEnds(location, booking),
+    };
   }
 
   createBooking(staff: Staff, input: BookingInput): Promise<Booking> {
     return this.database.runTransaction(staff, async (client) => {
       const locationId = requireLocationInScope(staff, input.locationId);
-      const location = requireFound(await lockSchedule(client, locationId), 'Location');
+      const location = requireFound(await lockSchedule(client, locationId), 'location', {
+        locationId,
+      });
       const interval = await this.slotsService.resolveInterval(client, location, input);
       const { customerId, vehicle } = await this.vehicleSelectionService.resolveSelection(
         client,
         staff.garageId,
         input,
       );
+      const state = { ...interval, status: 'confirmed' } as const;
       const booking = await insertBooking(
         client,
-        {
-          ...input,
-          ...interval,
-          garageId: staff.garageId,
-          customerId,
-          vehicleId: vehicle.id,
-          status: 'confirmed',
-        },
-        this.clock.getCurrentTime(),
+        { ...input, ...state, garageId: staff.garageId, customerId, vehicleId: vehicle.id },
+        calculateReminderTime(state, this.clock.getCurrentTime()),
       );
-      await this.bookingNotifier.announceEvent(client, booking, 'confirmed', 'garage');
+      await this.bookingNotifier.notifyBookingEvent(client, booking, 'confirmed', 'garage');
       return booking;
     });
   }
@@ -89,7 +92,8 @@ export class BookingsService {
     return this.database.runTransaction(staff, async (client) => {
       const booking = requireFound(
         await findBooking(client, staff.locationIds, bookingId),
-        'Booking',
+        'booking',
+        { bookingId },
       );
       return this.statusService.rescheduleBooking(client, booking, update, 'garage');
     });
@@ -104,7 +108,8 @@ export class BookingsService {
     return this.database.runTransaction(staff, async (client) => {
       const booking = requireFound(
         await findBooking(client, staff.locationIds, bookingId),
-        'Booking',
+        'booking',
+        { bookingId },
       );
       return this.statusService.changeStatus(client, booking, status, 'garage', expectedStart);
     });

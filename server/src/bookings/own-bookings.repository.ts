@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { ACTIVE_STATUSES } from './booking-rules.js';
 import { type BookingRow, SELECT_BOOKING_ROWS } from './bookings.repository.js';
 import type { OwnBookingQuery } from './bookings.schemas.js';
 
@@ -22,16 +23,17 @@ export function listOwnBookings(
   { period, cursor, limit }: OwnBookingQuery,
   now: Date,
 ): Promise<BookingRow[]> {
+  const isUpcoming = period && period === 'upcoming';
   const [comparison, direction] = period === 'past' ? ['<', 'DESC'] : ['>', 'ASC'];
   return client.queryRows(
     `${SELECT_OWN_BOOKINGS}
        AND ($2::boolean IS NULL
-         OR $2 = (ends_at > $3 AND bookings.status IN ('requested', 'confirmed', 'checked_in')
+         OR $2 = (ends_at > $3 AND bookings.status = ANY ($7)
            AND NOT EXISTS (SELECT FROM jobs WHERE booking_id = bookings.id)))
        AND ($4::timestamptz IS NULL OR (starts_at, bookings.id) ${comparison} ($4, $5))
      ORDER BY starts_at ${direction}, bookings.id ${direction}
      LIMIT $6`,
-    [userId, period && period === 'upcoming', now, cursor?.start, cursor?.id, limit + 1],
+    [userId, isUpcoming, now, cursor?.start, cursor?.id, limit + 1, ACTIVE_STATUSES],
   );
 }
 

@@ -6,7 +6,7 @@ import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
 import { BookingNotifier } from './booking-notifier.service.js';
-import type { BookingStatus } from './booking-rules.js';
+import { type BookingStatus, calculateReminderTime } from './booking-rules.js';
 import { BookingStatusService } from './booking-status.service.js';
 import { insertBooking } from './bookings.repository.js';
 import type {
@@ -17,7 +17,7 @@ import type {
 } from './bookings.schemas.js';
 import { findOwnBooking, listOwnBookings } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
-import { SlotsService } from './slots.service.js';
+import { SlotsService } from './slots/slots.service.js';
 
 @Injectable()
 export class OwnBookingsService {
@@ -41,13 +41,17 @@ export class OwnBookingsService {
   }
 
   async getBooking(userId: string, bookingId: string): Promise<OwnBooking> {
-    return requireFound(await findOwnBooking(this.database, userId, bookingId), 'Booking');
+    return requireFound(await findOwnBooking(this.database, userId, bookingId), 'booking', {
+      bookingId,
+    });
   }
 
   requestBooking(actor: UserActor, input: OwnBookingInput): Promise<OwnBooking> {
     const { userId } = actor;
     return this.database.runTransaction(actor, async (client) => {
-      const location = requireFound(await lockSchedule(client, input.locationId), 'Location');
+      const location = requireFound(await lockSchedule(client, input.locationId), 'location', {
+        locationId: input.locationId,
+      });
       const { garageId } = location;
       const garageRecordIds = await this.vehicleSelectionService.resolveOwnVehicle(
         client,
@@ -56,12 +60,13 @@ export class OwnBookingsService {
         input.vehicleId,
       );
       const interval = await this.slotsService.resolveInterval(client, location, input);
+      const state = { ...interval, status: 'requested' } as const;
       const booking = await insertBooking(
         client,
-        { ...input, ...interval, ...garageRecordIds, garageId, status: 'requested' },
-        this.clock.getCurrentTime(),
+        { ...input, ...state, ...garageRecordIds, garageId },
+        calculateReminderTime(state, this.clock.getCurrentTime()),
       );
-      await this.bookingNotifier.announceEvent(client, booking, 'requested', 'owner');
+      await this.bookingNotifier.notifyBookingEvent(client, booking, 'requested', 'owner');
       return booking;
     });
   }
@@ -72,14 +77,18 @@ export class OwnBookingsService {
     update: OwnBookingUpdate,
   ): Promise<OwnBooking> {
     return this.database.runTransaction({ userId }, async (client) => {
-      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'Booking');
+      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'booking', {
+        bookingId,
+      });
       return this.statusService.rescheduleBooking(client, booking, update, 'owner');
     });
   }
 
   changeStatus(userId: string, bookingId: string, status: BookingStatus): Promise<OwnBooking> {
     return this.database.runTransaction({ userId }, async (client) => {
-      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'Booking');
+      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'booking', {
+        bookingId,
+      });
       return this.statusService.changeStatus(client, booking, status, 'owner');
     });
   }

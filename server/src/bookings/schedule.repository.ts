@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { Location } from '../garages/locations/locations.schemas.js';
 import { BAY_HOLDING_STATUSES } from './booking-rules.js';
-import type { Interval } from './slot-rules.js';
+import type { Interval } from './slots/slot-rules.js';
 
 /** Returns undefined for a location of a closed garage. */
 export function findSchedule(

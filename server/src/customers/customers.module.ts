@@ -1,7 +1,5 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '../notifications/notifications.module.js';
-import { CustomerVehiclesController } from './customer-vehicles.controller.js';
-import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import { CustomersController } from './customers.controller.js';
 import { CustomersService } from './customers.service.js';
 import { LinkingService } from './linking/linking.service.js';
@@ -9,6 +7,8 @@ import { DueCheckService } from './reminders/due-check.service.js';
 import { RemindersController } from './reminders/reminders.controller.js';
 import { RemindersService } from './reminders/reminders.service.js';
 import { VehicleSelectionService } from './vehicle-selection.service.js';
+import { CustomerVehiclesController } from './vehicles/customer-vehicles.controller.js';
+import { CustomerVehiclesService } from './vehicles/customer-vehicles.service.js';
 import { OwnVehiclesController } from './vehicles/own-vehicles.controller.js';
 import { OwnVehiclesService } from './vehicles/own-vehicles.service.js';
 import { VehiclesService } from './vehicles/vehicles.service.js';

@@ -1,12 +1,8 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { FieldError } from '../common/errors/api-error.js';
+import { FieldError, REDACTED } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
-import { formatNationalPhone } from '../common/phone.js';
-import {
-  createSearchPatterns,
-  MAX_SEARCH_TEXT_LENGTH,
-  normalizeSearchText,
-} from '../common/search-text.js';
+import { createSearchPatterns } from '../common/search-text.js';
+import { createSearchText } from './customer-rules.js';
 import type {
   CustomerFields,
   CustomerInput,
@@ -22,20 +18,12 @@ const SELECT_CUSTOMER = 'SELECT * FROM customers WHERE garage_id = $1 AND id = $
 
 const rejectDuplicatePhone = mapUniqueViolation(
   'customers_phone_key',
-  new FieldError('DUPLICATE_CUSTOMER_PHONE', 'phone', 'The garage has a customer with this number'),
+  new FieldError(
+    'DUPLICATE_CUSTOMER_PHONE',
+    'phone',
+    `Another customer of the garage has phone ${REDACTED}`,
+  ),
 );
-
-/**
- * Starts with the name, by which customers are sorted. Includes the phone's national form, whose
- * trunk prefix (the 0 of 07700) is not part of E.164, and each word of the name for short terms.
- */
-export function createSearchText(name: string, phone: string, isPhoneUnconfirmed = false): string {
-  const phones = isPhoneUnconfirmed ? [] : [phone, formatNationalPhone(phone)];
-  return [name, ...phones, ...name.split(/[\s-]+/)]
-    .map(normalizeSearchText)
-    .join('!')
-    .slice(0, MAX_SEARCH_TEXT_LENGTH);
-}
 
 export async function insertCustomer(
   client: DatabaseClient,

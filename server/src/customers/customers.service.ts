@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { lockUsersByPhone } from '../accounts/users/users.repository.js';
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
@@ -48,6 +49,7 @@ export class CustomersService {
     input: CustomerInput,
   ): Promise<string> {
     const phone = await this.parseLocalPhone(client, locationIds, input.phone);
+    await lockUsersByPhone(client, [phone]);
     const customerId = await insertCustomer(client, garageId, { ...input, phone });
     await this.linkingService.linkCustomersByPhone(client, [phone]);
     await publishChange(client, 'customer', customerId, [garageId]);
@@ -57,7 +59,8 @@ export class CustomersService {
   async loadCustomer(client: DatabaseClient, staff: Staff, customerId: string): Promise<Customer> {
     const customer = requireFound(
       await findCustomer(client, staff.garageId, customerId),
-      'Customer',
+      'customer',
+      { customerId },
     );
     return { ...customer, vehicles: await listCustomerVehicles(client, customerId) };
   }

@@ -3,16 +3,16 @@ import { getUser } from '../accounts/users/users.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
-import { insertBookingCustomer, lockLinkedCustomer } from './customer-links.repository.js';
-import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import { lockCustomer } from './customers.repository.js';
 import type { VehicleSelection } from './customers.schemas.js';
 import { CustomersService } from './customers.service.js';
-import { copyVehicleToCustomer } from './vehicles/vehicle-copies.repository.js';
+import { insertBookingCustomer, lockLinkedCustomer } from './linking/customer-links.repository.js';
+import { copyVehicleToCustomer } from './linking/vehicle-copies.repository.js';
+import { CustomerVehiclesService } from './vehicles/customer-vehicles.service.js';
 import { findCustomerVehicle, findOwnVehicle } from './vehicles/vehicles.repository.js';
 import type { Vehicle } from './vehicles/vehicles.schemas.js';
 
-/** Finds or creates the garage's customer and vehicle that a new job or booking is for. */
+/** Finds or creates the garage's customer and vehicle for a new job or booking. */
 @Injectable()
 export class VehicleSelectionService {
   constructor(
@@ -39,7 +39,9 @@ export class VehicleSelectionService {
     userId: string,
     ownerVehicleId: string,
   ): Promise<{ customerId: string; vehicleId: string }> {
-    requireFound(await findOwnVehicle(client, userId, ownerVehicleId), 'Vehicle');
+    requireFound(await findOwnVehicle(client, userId, ownerVehicleId), 'vehicle', {
+      vehicleId: ownerVehicleId,
+    });
     const customer =
       (await lockLinkedCustomer(client, garageId, userId)) ??
       (await insertBookingCustomer(client, garageId, await getUser(client, userId)));
@@ -54,10 +56,16 @@ export class VehicleSelectionService {
     { customerId, newCustomer, locationId }: VehicleSelection,
   ): Promise<string> {
     if (customerId) {
-      return requireFound(await lockCustomer(client, garageId, customerId), 'Customer').id;
+      return requireFound(await lockCustomer(client, garageId, customerId), 'customer', {
+        customerId,
+      }).id;
     }
     if (!newCustomer) {
-      throw new FieldError('VALIDATION_FAILED', 'customerId', 'Required without newCustomer');
+      throw new FieldError(
+        'VALIDATION_FAILED',
+        'customerId',
+        'Required when newCustomer is undefined',
+      );
     }
     return this.customersService.addCustomer(client, garageId, [locationId], newCustomer);
   }
@@ -69,10 +77,17 @@ export class VehicleSelectionService {
     { vehicleId, newVehicle }: VehicleSelection,
   ): Promise<Vehicle> {
     if (vehicleId) {
-      return requireFound(await findCustomerVehicle(client, customerId, vehicleId), 'Vehicle');
+      return requireFound(await findCustomerVehicle(client, customerId, vehicleId), 'vehicle', {
+        vehicleId,
+        customerId,
+      });
     }
     if (!newVehicle) {
-      throw new FieldError('VALIDATION_FAILED', 'vehicleId', 'Required without newVehicle');
+      throw new FieldError(
+        'VALIDATION_FAILED',
+        'vehicleId',
+        'Required when newVehicle is undefined',
+      );
     }
     return this.customerVehiclesService.addVehicle(client, garageId, customerId, newVehicle);
   }

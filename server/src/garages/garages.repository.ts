@@ -1,7 +1,6 @@
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError } from '../common/errors/api-error.js';
-import type { GarageInput } from '../workflows/garage-setup/garage-setup.schemas.js';
 import type { Garage } from './garages.schemas.js';
 
 export type GarageRow = Omit<Garage, 'locations' | 'logo'> & { logoMediaId: string | null };
@@ -11,7 +10,7 @@ const SELECT_GARAGE = 'SELECT * FROM garages WHERE id = $1 AND id = $2';
 export function insertGarage(
   client: DatabaseClient,
   ownerUserId: string,
-  input: GarageInput,
+  input: Pick<Garage, 'name' | 'currency' | 'taxRatePct'>,
 ): Promise<GarageRow> {
   return client.queryRow(
     `INSERT INTO garages (owner_user_id, name, currency, tax_rate_pct)
@@ -37,17 +36,14 @@ export function lockGarage(
   return client.queryOptionalRow(`${SELECT_GARAGE} FOR NO KEY UPDATE`, [garageId, staff.garageId]);
 }
 
-/**
- * Blocks `lockGarage` until commit, so the garage stays open and keeps its currency and tax rate.
- * Call it before locking a job.
- */
+/** Blocks `lockGarage` until commit, so `closed_at`, `currency` and `tax_rate_pct` cannot change. */
 export async function lockOpenGarage(client: DatabaseClient, garageId: string): Promise<void> {
   const rowCount = await client.executeStatement(
     'SELECT FROM garages WHERE id = $1 AND closed_at IS NULL FOR SHARE',
     [garageId],
   );
   if (rowCount === 0) {
-    throw new ApiError('GARAGE_CLOSED', `Garage ${garageId} is closed`);
+    throw new ApiError('GARAGE_CLOSED', `garageId ${garageId} is closed`);
   }
 }
 

@@ -28,20 +28,24 @@ export class GaragesService {
   ) {}
 
   async getGarage(staff: Staff, garageId: string): Promise<Garage> {
-    const garage = requireFound(await findGarage(this.database, staff, garageId), 'Garage');
+    const garage = requireFound(await findGarage(this.database, staff, garageId), 'garage', {
+      garageId,
+    });
     return this.loadGarage(this.database, staff, garage);
   }
 
   updateGarage(staff: Staff, garageId: string, update: GarageUpdate): Promise<Garage> {
     return this.database.runTransaction(staff, async (client) => {
-      const previousGarage = requireFound(await lockGarage(client, staff, garageId), 'Garage');
+      const previousGarage = requireFound(await lockGarage(client, staff, garageId), 'garage', {
+        garageId,
+      });
       if (update.logoMediaId && update.logoMediaId !== previousGarage.logoMediaId) {
         await this.mediaService.requireOwnMedia(client, staff.userId, update.logoMediaId);
       }
       const garage = await updateGarage(client, { ...previousGarage, ...update });
       const isCurrencyChanged = garage.currency !== previousGarage.currency;
       if (isCurrencyChanged && (await hasEstimates(client, garageId))) {
-        const message = `Fixed at ${previousGarage.currency} since the first estimate`;
+        const message = `Expected ${previousGarage.currency} after the first estimate, received ${garage.currency}`;
         throw new FieldError('CURRENCY_LOCKED', 'currency', message);
       }
       await publishChange(client, 'garage', garageId, [garageId]);

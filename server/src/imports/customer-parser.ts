@@ -4,7 +4,7 @@ import { phoneInputSchema } from '../common/schemas.js';
 import { normalizeSearchText } from '../common/search-text.js';
 import { generateUuidV7 } from '../common/uuid-v7.js';
 import type { ImportedCustomer } from '../customers/customer-imports.repository.js';
-import { createSearchText } from '../customers/customers.repository.js';
+import { createSearchText } from '../customers/customer-rules.js';
 import { customerInputSchema } from '../customers/customers.schemas.js';
 import type { ImportedVehicle } from '../customers/vehicles/vehicle-imports.repository.js';
 import { getMaxModelYear } from '../customers/vehicles/vehicle-rules.js';

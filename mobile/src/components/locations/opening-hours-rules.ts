@@ -11,21 +11,27 @@ function addHour(time: string): string {
   return lightFormat(addHours(parseISO(`2000-01-01T${time}`), 1), 'HH:mm');
 }
 
-export function listDayPeriods(hours: OpeningPeriod[], weekday: number): OpeningPeriod[] {
+export function listDayPeriods<Period extends OpeningPeriod>(
+  hours: Period[],
+  weekday: number,
+): Period[] {
   return hours.filter((period) => period.weekday === weekday);
 }
 
-export function listSortedPeriods(hours: OpeningPeriod[], weekday: number): OpeningPeriod[] {
+export function listSortedPeriods<Period extends OpeningPeriod>(
+  hours: Period[],
+  weekday: number,
+): Period[] {
   return listDayPeriods(hours, weekday).sort((first, second) =>
     first.opensAt.localeCompare(second.opensAt),
   );
 }
 
 /** Returns the periods of a `YYYY-MM-DD` date, in ascending order. */
-export function listDatePeriods(
-  { hours, closureDates }: Pick<Location, 'hours' | 'closureDates'>,
+export function listDatePeriods<Period extends OpeningPeriod>(
+  { hours, closureDates }: { hours: Period[]; closureDates: string[] },
   date: string,
-): OpeningPeriod[] {
+): Period[] {
   return closureDates.includes(date) ? [] : listSortedPeriods(hours, getISODay(parseISO(date)));
 }
 

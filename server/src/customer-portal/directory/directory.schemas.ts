@@ -7,7 +7,7 @@ import {
 import { mediaSchema } from '../../common/media/media.schemas.js';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { createTextSchema, idSchema } from '../../common/schemas.js';
-import { locationSchema } from '../../garages/locations/locations.schemas.js';
+import { locationSchema, resolvedPeriodSchema } from '../../garages/locations/locations.schemas.js';
 
 export const directoryQuerySchema = createPageQuerySchema(
   z.object({ sortDistance: z.number(), sortName: createTextSchema(1000), id: idSchema }),
@@ -21,6 +21,7 @@ export type DirectoryQuery = z.output<typeof directoryQuerySchema>;
 export const directoryLocationSummarySchema = locationSchema
   .omit({ bays: true, slotMinutes: true })
   .extend({
+    hours: z.array(resolvedPeriodSchema),
     garageName: z.string(),
     logo: mediaSchema.nullable(),
     currency: z.string(),

@@ -4,6 +4,7 @@ import { FieldError, requireFound } from '../../common/errors/api-error.js';
 import { searchLocalities } from '../../common/geocoding/suggestions.repository.js';
 import { MediaSigner } from '../../common/media/media-signer.service.js';
 import { createPage, type Page } from '../../common/pagination.js';
+import { resolveClosingTimes } from '../../garages/locations/opening-hours-rules.js';
 import {
   type DirectoryRow,
   listGarageLocations,
@@ -60,6 +61,7 @@ export class DirectoryService {
   private createSummary(row: DirectoryRow): DirectoryLocationSummary {
     return {
       ...row,
+      hours: resolveClosingTimes(row.hours),
       logo: row.logoMediaId ? this.mediaSigner.signMedia(row.logoMediaId) : null,
     };
   }

@@ -2,15 +2,15 @@ import { Injectable } from '@nestjs/common';
 import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { clearAccountLinks, linkCustomersToUsers } from '../customer-links.repository.js';
+import { clearAccountLinks, linkCustomersToUsers } from './customer-links.repository.js';
 import {
   clearOwnerVehicleLinks,
   deleteVehicleLinks,
   linkVehiclesByPlate,
   publishLinkChange,
-} from '../vehicles/vehicle-links.repository.js';
+} from './vehicle-links.repository.js';
 
-/** Connects a garage's customers and vehicles to owners' accounts. */
+/** Links a garage's customers and vehicles to owners' accounts. */
 @Injectable()
 export class LinkingService {
   /** Links every unlinked customer with one of `phones` to the account that confirmed the number. */

@@ -11,10 +11,7 @@ interface CustomerReference {
   garageId: string;
 }
 
-/**
- * Serializes writes to the records and reminders of a vehicle, across its linked rows. The lock is
- * advisory, so it has no order relative to the row locks of those vehicles.
- */
+/** Serializes writes to the records and reminders of a vehicle, across its linked rows. */
 export function lockVehicleHistory(
   client: DatabaseClient,
   vehicleId: string,
@@ -27,7 +24,7 @@ export function lockVehicleHistory(
   );
 }
 
-/** Updates what each garage knows from its own row. Returns the customers whose state changed. */
+/** Recomputes `is_due_for_garage` and `is_superseded`. Returns the affected customers. */
 export function updateGarageStates(
   client: DatabaseClient,
   rootVehicleId: string,
@@ -71,7 +68,7 @@ export function updateOwnerStates(
   );
 }
 
-/** The vehicles with a reminder that is due by date at `instant` and not yet marked. */
+/** Lists the vehicles with a reminder whose `due_from` is by `instant` and whose due flag is unset. */
 export function listUncheckedVehicles(
   client: DatabaseClient,
   instant: Date,

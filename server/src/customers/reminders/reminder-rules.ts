@@ -17,7 +17,7 @@ export function createSchedule(
   timeZone = 'UTC',
 ): ReminderSchedule {
   if (dueDate === null && dueOdometer === null) {
-    throw new FieldError('VALIDATION_FAILED', 'dueDate', 'Required without dueOdometer');
+    throw new FieldError('VALIDATION_FAILED', 'dueDate', 'Required when dueOdometer is null');
   }
   const noticeDate = dueDate && addCalendarDays(dueDate, -ADVANCE_NOTICE_DAYS);
   const dueFrom = noticeDate && getInstant(noticeDate, '00:00', timeZone).toISOString();

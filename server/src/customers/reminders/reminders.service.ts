@@ -43,7 +43,8 @@ export class RemindersService {
     return this.database.runTransaction(actor, async (client) => {
       const vehicle = requireFound(
         await findOwnVehicle(client, userId, input.vehicleId),
-        'Vehicle',
+        'vehicle',
+        { vehicleId: input.vehicleId },
       );
       const { id } = await upsertReminder(client, {
         ...input,
@@ -66,7 +67,11 @@ export class RemindersService {
       if (Object.keys(changes).length > 0) {
         const reminder = { ...(await this.getReminder(client, userId, reminderId)), ...changes };
         if (reminder.locationId) {
-          throw new ApiError('FORBIDDEN', "A garage's reminder accepts only status");
+          const fieldNames = Object.keys(changes).join(', ');
+          throw new ApiError(
+            'FORBIDDEN',
+            `reminderId ${reminderId} belongs to a garage and accepts only status, received ${fieldNames}`,
+          );
         }
         const schedule = createSchedule(reminder, timeZone);
         const { dueFrom } = changes.dueDate === undefined ? reminder : schedule;
@@ -86,6 +91,8 @@ export class RemindersService {
     reminderId: string,
   ): Promise<ReminderRow> {
     const now = this.clock.getCurrentTime();
-    return requireFound(await findOwnReminder(client, userId, now, reminderId), 'Reminder');
+    return requireFound(await findOwnReminder(client, userId, now, reminderId), 'reminder', {
+      reminderId,
+    });
   }
 }

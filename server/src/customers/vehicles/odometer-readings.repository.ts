@@ -42,7 +42,7 @@ export function insertRecordReading(
   });
 }
 
-/** A null `readAt` keeps the reading's time, and with it the order among that day's readings. */
+/** A null `readAt` keeps `read_at`, which orders the readings of one date. */
 export async function updateRecordReading(
   client: DatabaseClient,
   record: RecordReading,

@@ -4,7 +4,7 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { LinkingService } from '../linking/linking.service.js';
-import { deleteTombstones, lockLinkedCustomers } from './vehicle-links.repository.js';
+import { deleteTombstones, lockLinkedCustomers } from '../linking/vehicle-links.repository.js';
 import { findOwnVehicle, listOwnVehicles, publishVehicleChange } from './vehicles.repository.js';
 import type { Vehicle, VehicleInput, VehicleQuery, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
@@ -23,7 +23,9 @@ export class OwnVehiclesService {
   }
 
   async getVehicle(userId: string, vehicleId: string): Promise<Vehicle> {
-    return requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+    return requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'vehicle', {
+      vehicleId,
+    });
   }
 
   createVehicle(actor: UserActor, input: VehicleInput): Promise<Vehicle> {
@@ -39,7 +41,7 @@ export class OwnVehiclesService {
 
   updateVehicle(userId: string, vehicleId: string, update: VehicleUpdate): Promise<Vehicle> {
     return this.database.runTransaction({ userId }, async (client) => {
-      requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
+      requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', { vehicleId });
       await publishVehicleChange(client, vehicleId, userId);
       return this.vehiclesService.applyUpdate(client, vehicleId, update);
     });

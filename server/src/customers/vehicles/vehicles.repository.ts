@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { FieldError } from '../../common/errors/api-error.js';
+import { FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { normalizeSearchText } from '../../common/search-text.js';
@@ -19,7 +19,11 @@ export const VEHICLE_SUMMARY_JSON = `json_build_object(
 const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
   odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
 
-const duplicatePlateError = new FieldError('DUPLICATE_PLATE', 'plate', 'The plate already exists');
+const duplicatePlateError = new FieldError(
+  'DUPLICATE_PLATE',
+  'plate',
+  `Another vehicle has plate ${REDACTED}`,
+);
 const rejectDuplicateOwnerPlate = mapUniqueViolation(
   'vehicles_owner_plate_key',
   duplicatePlateError,
@@ -133,7 +137,7 @@ export function listCustomerVehicles(
   );
 }
 
-/** Tells the owner to refetch the vehicle with its history and reminders. */
+/** Publishes a change of the vehicle, its service records and its reminders to `userId`. */
 export async function publishVehicleChange(
   client: DatabaseClient,
   vehicleId: string,

@@ -13,7 +13,7 @@ import {
 } from './vehicles.repository.js';
 import type { NewVehicle, Vehicle, VehicleUpdate } from './vehicles.schemas.js';
 
-/** The writes that an owner's and a garage's vehicle rows share. Callers check the scope. */
+/** Writes both owners' and garages' vehicle rows. Callers check the scope. */
 @Injectable()
 export class VehiclesService {
   constructor(
@@ -65,7 +65,11 @@ export class VehiclesService {
   private validateYear(year: number): void {
     const maxYear = getMaxModelYear(this.clock.getCurrentTime());
     if (year > maxYear) {
-      throw new FieldError('VALIDATION_FAILED', 'year', `Expected at most ${maxYear}`);
+      throw new FieldError(
+        'VALIDATION_FAILED',
+        'year',
+        `Expected at most ${maxYear}, received ${year}`,
+      );
     }
   }
 }

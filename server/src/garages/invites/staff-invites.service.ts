@@ -8,7 +8,7 @@ import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, FieldError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError, FieldError, REDACTED, requireFound } from '../../common/errors/api-error.js';
 import {
   disconnectSubscribers,
   publishChange,
@@ -58,14 +58,18 @@ export class StaffInvitesService {
       await lockMemberships(client, admin.garageId);
       const members = await listStaffMembers(client, admin.garageId);
       if (!members.some(({ id, role }) => id === admin.id && role === 'admin')) {
-        throw new ApiError('FORBIDDEN', 'The caller lost the admin role during the request');
+        throw new ApiError('FORBIDDEN', `staffId ${admin.id} no longer has role admin`);
       }
       const values = { ...access, email, expiresAt: this.calculateExpiry() };
       const isMember = members.some((member) => member.email === email);
       const invite =
         !isMember && (await insertInvite(client, admin, values, this.clock.getCurrentTime()));
       if (!invite) {
-        throw new FieldError('DUPLICATE_INVITE', 'email', 'Already a staff member or invited');
+        throw new FieldError(
+          'DUPLICATE_INVITE',
+          'email',
+          `A staff member or a valid invite has email ${REDACTED}`,
+        );
       }
       return this.dispatchInvite(client, invite);
     });
@@ -74,19 +78,20 @@ export class StaffInvitesService {
   async resendInvite(admin: Staff, inviteId: string): Promise<StaffInvite> {
     const { email } = requireFound(
       await findInvite(this.database, admin.garageId, inviteId),
-      'Invite',
+      'invite',
+      { inviteId },
     );
     await this.enforceSendLimits(admin.garageId, email);
     return this.database.runTransaction(admin, async (client) => {
       const invite = await renewInvite(client, inviteId, admin.name, this.calculateExpiry());
-      return this.dispatchInvite(client, requireFound(invite, 'Invite'));
+      return this.dispatchInvite(client, requireFound(invite, 'invite', { inviteId }));
     });
   }
 
   revokeInvite(staff: Staff, inviteId: string): Promise<void> {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await deleteInvite(client, garageId, inviteId), 'Invite');
+      requireFound(await deleteInvite(client, garageId, inviteId), 'invite', { inviteId });
       await publishChange(client, 'staff', inviteId, [garageId]);
     });
   }
@@ -99,7 +104,11 @@ export class StaffInvitesService {
       const { email } = await getUser(client, userId);
       const invite = await this.consumeInvite(client, email, codeHash);
       if (!invite) {
-        throw new FieldError('INVALID_INVITE', 'code', "No valid invite for the caller's email");
+        throw new FieldError(
+          'INVALID_INVITE',
+          'code',
+          `No valid invite with code ${REDACTED} for userId ${userId}`,
+        );
       }
       await insertStaffMember(client, { ...invite, userId });
       await disconnectSubscribers(client, [userId]);

@@ -33,6 +33,13 @@ const openingPeriodSchema = z
     message: 'Must be after opensAt',
   });
 
+export const resolvedPeriodSchema = z
+  .object({
+    ...openingPeriodSchema.shape,
+    openUntil: timeOfDaySchema.describe('The closesAt of the last adjoining period'),
+  })
+  .meta({ id: 'ResolvedPeriod' });
+
 export const locationInputSchema = z
   .object({
     name: nameSchema,
@@ -82,13 +89,6 @@ export const locationSchema = z
   })
   .meta({ id: 'Location' });
 export type Location = z.output<typeof locationSchema>;
-
-export const updatedLocationSchema = locationSchema
-  .extend({
-    conflictCount: z.number().describe('Upcoming bookings that the schedule does not allow'),
-  })
-  .meta({ id: 'UpdatedLocation' });
-export type UpdatedLocation = z.output<typeof updatedLocationSchema>;
 
 export const timeZoneQuerySchema = locationInputSchema.pick({ countryCode: true });
 export type TimeZoneQuery = z.output<typeof timeZoneQuerySchema>;

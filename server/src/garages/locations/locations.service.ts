@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { requireLocationInScope, type Staff } from '../../common/access/session.js';
-import { Clock } from '../../common/clock.js';
+import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError, requireFound } from '../../common/errors/api-error.js';
@@ -11,7 +10,7 @@ import {
   getNearestTimeZone,
 } from '../../common/geocoding/localities.repository.js';
 import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
-import { createPage, createSinglePage, type Page } from '../../common/pagination.js';
+import { createSinglePage, type Page } from '../../common/pagination.js';
 import { parsePhone } from '../../common/phone.js';
 import { mergeLocationUpdate } from './location-rules.js';
 import {
@@ -21,27 +20,16 @@ import {
   lockLocation,
   updateLocation,
 } from './locations.repository.js';
-import type {
-  Location,
-  LocationInput,
-  LocationUpdate,
-  TimeZone,
-  UpdatedLocation,
-} from './locations.schemas.js';
-import { countScheduleConflicts, listScheduleConflicts } from './schedule-conflicts.repository.js';
-import type { ScheduleConflict, ScheduleConflictQuery } from './schedule-conflicts.schemas.js';
+import type { Location, LocationInput, LocationUpdate, TimeZone } from './locations.schemas.js';
 
 @Injectable()
 export class LocationsService {
-  constructor(
-    private readonly clock: Clock,
-    private readonly database: Database,
-  ) {}
+  constructor(private readonly database: Database) {}
 
   createLocation(staff: Staff, input: LocationInput): Promise<Location> {
     return this.database.runTransaction(staff, async (client) => {
       const location = await this.addLocation(client, staff.garageId, input);
-      // A socket's topics are fixed when it connects, so admins reconnect to gain the location.
+      // A socket's topics are fixed when it connects, so a new location requires a reconnection.
       await disconnectSubscribers(client, [staff.garageId]);
       return location;
     });
@@ -55,40 +43,19 @@ export class LocationsService {
     return insertLocation(client, garageId, await this.resolveFields(client, input));
   }
 
-  updateLocation(
-    staff: Staff,
+  async applyUpdate(
+    client: DatabaseClient,
+    { garageId }: Staff,
     locationId: string,
     update: LocationUpdate,
-  ): Promise<UpdatedLocation> {
-    return this.database.runTransaction(staff, async (client) => {
-      const previousLocation = requireFound(
-        await lockLocation(client, staff.garageId, locationId),
-        'Location',
-      );
-      const fields = await this.resolveFields(
-        client,
-        mergeLocationUpdate(previousLocation, update),
-      );
-      const location = await updateLocation(client, locationId, fields);
-      // Jobs, bookings, slots and parts include fields of the location. Reconnecting refetches them.
-      await disconnectSubscribers(client, [locationId]);
-      const now = this.clock.getCurrentTime();
-      return { ...location, conflictCount: await countScheduleConflicts(client, locationId, now) };
+  ): Promise<Location> {
+    const location = requireFound(await lockLocation(client, garageId, locationId), 'location', {
+      locationId,
     });
-  }
-
-  async listScheduleConflicts(
-    staff: Staff,
-    locationId: string,
-    query: ScheduleConflictQuery,
-  ): Promise<Page<ScheduleConflict>> {
-    const conflicts = await listScheduleConflicts(
-      this.database,
-      requireLocationInScope(staff, locationId),
-      query,
-      this.clock.getCurrentTime(),
-    );
-    return createPage(conflicts, query.limit, ({ start, id }) => ({ start, id }));
+    const fields = await this.resolveFields(client, mergeLocationUpdate(location, update));
+    // Jobs, bookings, slots and parts include fields of the location. Reconnecting refetches them.
+    await disconnectSubscribers(client, [locationId]);
+    return updateLocation(client, locationId, fields);
   }
 
   async listTimeZones(countryCode: string): Promise<Page<TimeZone>> {
@@ -119,7 +86,8 @@ export class LocationsService {
     }
     if (lat !== undefined || lng !== undefined) {
       const fieldName = lat === undefined ? 'lat' : 'lng';
-      throw new FieldError('VALIDATION_FAILED', fieldName, 'lat and lng are required together');
+      const message = `Expected both coordinates, received lat ${lat} and lng ${lng}`;
+      throw new FieldError('VALIDATION_FAILED', fieldName, message);
     }
     const coordinates =
       (await findPostcode(client, postcode ?? '', countryCode)) ??

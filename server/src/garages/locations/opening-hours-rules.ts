@@ -1,6 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { format, getISODay, parseISO } from 'date-fns';
-import { getCalendarDate } from '../../common/calendar.js';
+import { getISODay, parseISO } from 'date-fns';
 
 interface OpeningPeriod {
   weekday: number;
@@ -14,12 +12,32 @@ export interface OpeningSchedule {
   timeZone: string;
 }
 
-export function listOpeningPeriods(
-  { hours, closureDates }: OpeningSchedule,
-  date: string,
-): OpeningPeriod[] {
+interface ResolvedPeriod extends OpeningPeriod {
+  openUntil: string;
+}
+
+function getClosingTime({ weekday, closesAt }: OpeningPeriod, hours: OpeningPeriod[]): string {
+  const nextPeriod = hours.find(
+    (period) => period.weekday === weekday && period.opensAt === closesAt,
+  );
+  return nextPeriod ? getClosingTime(nextPeriod, hours) : closesAt;
+}
+
+/** `openUntil` spans adjoining periods: it is 17:00 for both 09:00-12:00 and 12:00-17:00. */
+export function resolveClosingTimes(hours: OpeningPeriod[]): ResolvedPeriod[] {
+  return hours.map((period) => ({ ...period, openUntil: getClosingTime(period, hours) }));
+}
+
+export function isClosureDate({ closureDates = [] }: OpeningSchedule, date: string): boolean {
+  return closureDates.includes(date);
+}
+
+export function listOpeningPeriods(schedule: OpeningSchedule, date: string): ResolvedPeriod[] {
+  if (isClosureDate(schedule, date)) {
+    return [];
+  }
   const weekday = getISODay(parseISO(date));
-  return closureDates?.includes(date) ? [] : hours.filter((period) => period.weekday === weekday);
+  return resolveClosingTimes(schedule.hours.filter((period) => period.weekday === weekday));
 }
 
 function isOverlapping(first: OpeningPeriod, second: OpeningPeriod): boolean {
@@ -28,18 +46,6 @@ function isOverlapping(first: OpeningPeriod, second: OpeningPeriod): boolean {
     first.opensAt < second.closesAt &&
     second.opensAt < first.closesAt
   );
-}
-
-/** Follows adjoining periods, so 09:00-12:00 and 12:00-17:00 end at 17:00. */
-function findPeriodEnd(periods: OpeningPeriod[], time: string): string | null {
-  const period = periods.find(({ opensAt, closesAt }) => opensAt <= time && time < closesAt);
-  return period ? (findPeriodEnd(periods, period.closesAt) ?? period.closesAt) : null;
-}
-
-/** Returns the local `HH:mm` closing time, or null if the location is closed at `now`. */
-export function findClosingTime(schedule: OpeningSchedule, now: Date): string | null {
-  const periods = listOpeningPeriods(schedule, getCalendarDate(now, schedule.timeZone));
-  return findPeriodEnd(periods, format(new TZDate(now, schedule.timeZone), 'HH:mm'));
 }
 
 export function hasOverlappingPeriods(periods: OpeningPeriod[]): boolean {

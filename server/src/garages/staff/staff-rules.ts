@@ -10,10 +10,15 @@ export function resolveStaffAccess(
     return { role, locationIds: [] };
   }
   if (locationIds.length === 0) {
-    throw new FieldError('VALIDATION_FAILED', 'locationIds', `Required for the role ${role}`);
+    throw new FieldError(
+      'VALIDATION_FAILED',
+      'locationIds',
+      `Expected at least one ID for role ${role}, received none`,
+    );
   }
-  if (locationIds.some((id) => !garageLocationIds.includes(id))) {
-    throw new FieldError('NOT_FOUND', 'locationIds', 'Not a location of the garage');
+  const unknownId = locationIds.find((id) => !garageLocationIds.includes(id));
+  if (unknownId) {
+    throw new FieldError('NOT_FOUND', 'locationIds', `No location with locationId ${unknownId}`);
   }
   return { role, locationIds: [...new Set(locationIds)] };
 }

@@ -3,15 +3,14 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 
-const rejectSecondMembership = mapUniqueViolation(
-  'staff_members_user_id_key',
-  new ApiError('ALREADY_STAFF', 'The user is already a staff member of a garage'),
-);
-
 export async function insertStaffMember(
   client: DatabaseClient,
   member: Pick<Staff, 'garageId' | 'userId' | 'role' | 'locationIds'>,
 ): Promise<void> {
+  const duplicateError = new ApiError(
+    'ALREADY_STAFF',
+    `userId ${member.userId} is already a staff member of a garage`,
+  );
   await client
     .executeStatement(
       `WITH member AS (
@@ -21,7 +20,7 @@ export async function insertStaffMember(
        SELECT $1, member.id, unnest($4::uuid[]) FROM member`,
       [member.garageId, member.userId, member.role, member.locationIds],
     )
-    .catch(rejectSecondMembership);
+    .catch(mapUniqueViolation('staff_members_user_id_key', duplicateError));
 }
 
 export function listStaffAtLocations(

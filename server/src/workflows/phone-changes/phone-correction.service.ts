@@ -6,17 +6,17 @@ import {
   disconnectSubscribers,
   publishChange,
 } from '../../common/live-events/live-events.repository.js';
+import type { CustomerRow } from '../../customers/customers.repository.js';
 import {
   clearCustomerLink,
   insertBookingCustomer,
-} from '../../customers/customer-links.repository.js';
-import type { CustomerRow } from '../../customers/customers.repository.js';
+} from '../../customers/linking/customer-links.repository.js';
 import { LinkingService } from '../../customers/linking/linking.service.js';
 import {
   listBookingVehicleIds,
   moveVehiclesToCustomer,
-} from '../../customers/vehicles/vehicle-copies.repository.js';
-import { deleteVehicleLinks } from '../../customers/vehicles/vehicle-links.repository.js';
+} from '../../customers/linking/vehicle-copies.repository.js';
+import { deleteVehicleLinks } from '../../customers/linking/vehicle-links.repository.js';
 import { listCustomerVehicles } from '../../customers/vehicles/vehicles.repository.js';
 import { hideMessagesFromCustomer } from '../../job-content/messages/messages.repository.js';
 import { TrackingService } from '../../jobs/tracking/tracking.service.js';

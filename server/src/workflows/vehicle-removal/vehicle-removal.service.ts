@@ -7,7 +7,7 @@ import {
   deleteOwnVehicle,
   lockLinkedCustomers,
   publishLinkChange,
-} from '../../customers/vehicles/vehicle-links.repository.js';
+} from '../../customers/linking/vehicle-links.repository.js';
 import { findOwnVehicle } from '../../customers/vehicles/vehicles.repository.js';
 
 @Injectable()

@@ -1,6 +1,6 @@
 import { isAfter } from 'date-fns';
 import { type ReactElement, useState } from 'react';
-import type { Booking } from '@/api/schema.generated';
+import type { BookingDetail } from '@/api/schema.generated';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -11,7 +11,7 @@ import { ExtendSheet } from './extend-sheet';
 import { useAppointmentActions } from './use-appointment-actions';
 
 /** The secondary actions of a requested, confirmed or checked-in booking. */
-export function AppointmentOptions({ booking }: { booking: Booking }): ReactElement {
+export function AppointmentOptions({ booking }: { booking: BookingDetail }): ReactElement {
   const now = useCurrentTime();
   const { closeBooking, openRescheduleForm } = useAppointmentActions(booking);
   const [isSheetOpen, setIsSheetOpen] = useState(false);

@@ -1,14 +1,12 @@
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useRescheduleBooking } from '@/api/bookings';
-import type { Booking } from '@/api/schema.generated';
+import type { BookingDetail } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import { formatTime } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
-import { listEndInstants } from './appointment-rules';
 
 const extensionSchema = yup.object({ end: yup.string().required('Choose an end time') });
 
@@ -16,10 +14,9 @@ export function ExtendSheet({
   booking,
   onClose,
 }: {
-  booking: Booking;
+  booking: BookingDetail;
   onClose: () => void;
 }): ReactElement {
-  const location = useGarageLocation(booking.locationId);
   const rescheduleBooking = useRescheduleBooking(booking.id);
   const form = useAppForm({
     schema: extensionSchema,
@@ -30,7 +27,7 @@ export function ExtendSheet({
       onClose();
     },
   });
-  const options = (location ? listEndInstants(booking, location) : []).map((end) => ({
+  const options = booking.permittedEnds.map((end) => ({
     value: end,
     label: formatTime(end, booking.timeZone),
   }));

@@ -4,10 +4,10 @@ const SCHEDULE = {
   timeZone: 'America/Toronto',
   closureDates: ['2027-03-08'],
   hours: [
-    { weekday: 1, opensAt: '13:00', closesAt: '17:00' },
-    { weekday: 1, opensAt: '09:00', closesAt: '11:00' },
-    { weekday: 2, opensAt: '10:00', closesAt: '12:00' },
-    { weekday: 2, opensAt: '12:00', closesAt: '16:30' },
+    { weekday: 1, opensAt: '13:00', closesAt: '17:00', openUntil: '17:00' },
+    { weekday: 1, opensAt: '09:00', closesAt: '11:00', openUntil: '11:00' },
+    { weekday: 2, opensAt: '10:00', closesAt: '12:00', openUntil: '16:30' },
+    { weekday: 2, opensAt: '12:00', closesAt: '16:30', openUntil: '16:30' },
   ],
 };
 

@@ -1,6 +1,6 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { publishVehicleChange } from './vehicles.repository.js';
+import { publishVehicleChange } from '../vehicles/vehicles.repository.js';
 
 /**
  * Links each vehicle of the linked customers to the owner's row with the same plate, which is
@@ -71,7 +71,7 @@ export async function clearOwnerVehicleLinks(
   );
 }
 
-/** Returns the IDs of the customers linked to `userId`. Staff cannot change them until commit. */
+/** Locks the customers linked to `userId` in share mode, and returns their IDs. */
 export async function lockLinkedCustomers(
   client: DatabaseClient,
   userId: string,

@@ -1,9 +1,10 @@
-import type { User } from '../accounts/users/users.schemas.js';
-import type { DatabaseClient } from '../common/database/database-client.js';
-import { createSearchText, updateCustomer } from './customers.repository.js';
-import type { CustomerFields } from './customers.schemas.js';
+import type { User } from '../../accounts/users/users.schemas.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createSearchText } from '../customer-rules.js';
+import { updateCustomer } from '../customers.repository.js';
+import type { CustomerFields } from '../customers.schemas.js';
 
-/** Confirms the number on the customers that the bookings of its holder created. */
+/** Clears `isPhoneUnconfirmed` on the customers linked to a user who confirmed one of `phones`. */
 async function confirmBookingCustomers(
   client: DatabaseClient,
   phones: string[],
@@ -53,7 +54,7 @@ export function lockLinkedCustomer(
   );
 }
 
-/** The number also counts as unconfirmed when the garage knows it as another account's customer. */
+/** Also sets `isPhoneUnconfirmed` if `user.phone` would violate `customers_phone_key`. */
 export async function insertBookingCustomer(
   client: DatabaseClient,
   garageId: string,

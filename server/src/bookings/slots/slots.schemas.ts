@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { calendarDateSchema } from '../common/calendar.js';
-import { idSchema, instantSchema } from '../common/schemas.js';
+import { calendarDateSchema } from '../../common/calendar.js';
+import { idSchema, instantSchema } from '../../common/schemas.js';
 
 export const slotQuerySchema = z.object({
   date: calendarDateSchema.describe("In the location's time zone"),

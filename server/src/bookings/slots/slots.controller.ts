@@ -1,6 +1,6 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { Audience } from '../common/access/decorators.js';
-import { IdParam, Returns } from '../common/decorators.js';
+import { Audience } from '../../common/access/decorators.js';
+import { IdParam, Returns } from '../../common/decorators.js';
 import { type SlotList, slotListSchema, type SlotQuery, slotQuerySchema } from './slots.schemas.js';
 import { SlotsService } from './slots.service.js';
 

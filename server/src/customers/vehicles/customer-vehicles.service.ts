@@ -1,20 +1,15 @@
 import { Injectable } from '@nestjs/common';
-import type { Staff } from '../common/access/session.js';
-import type { DatabaseClient } from '../common/database/database-client.js';
-import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
-import { publishChange } from '../common/live-events/live-events.repository.js';
-import { createSinglePage, type Page } from '../common/pagination.js';
-import { findCustomer, lockCustomer } from './customers.repository.js';
-import { LinkingService } from './linking/linking.service.js';
-import { findCustomerVehicle, listCustomerVehicles } from './vehicles/vehicles.repository.js';
-import type {
-  NewVehicle,
-  Vehicle,
-  VehicleInput,
-  VehicleUpdate,
-} from './vehicles/vehicles.schemas.js';
-import { VehiclesService } from './vehicles/vehicles.service.js';
+import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { createSinglePage, type Page } from '../../common/pagination.js';
+import { findCustomer, lockCustomer } from '../customers.repository.js';
+import { LinkingService } from '../linking/linking.service.js';
+import { findCustomerVehicle, listCustomerVehicles } from './vehicles.repository.js';
+import type { NewVehicle, Vehicle, VehicleInput, VehicleUpdate } from './vehicles.schemas.js';
+import { VehiclesService } from './vehicles.service.js';
 
 @Injectable()
 export class CustomerVehiclesService {
@@ -25,14 +20,16 @@ export class CustomerVehiclesService {
   ) {}
 
   async listVehicles({ garageId }: Staff, customerId: string): Promise<Page<Vehicle>> {
-    requireFound(await findCustomer(this.database, garageId, customerId), 'Customer');
+    requireFound(await findCustomer(this.database, garageId, customerId), 'customer', {
+      customerId,
+    });
     return createSinglePage(await listCustomerVehicles(this.database, customerId));
   }
 
   createVehicle(staff: Staff, customerId: string, input: VehicleInput): Promise<Vehicle> {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await lockCustomer(client, garageId, customerId), 'Customer');
+      requireFound(await lockCustomer(client, garageId, customerId), 'customer', { customerId });
       return this.addVehicle(client, garageId, customerId, input);
     });
   }
@@ -59,10 +56,11 @@ export class CustomerVehiclesService {
   ): Promise<Vehicle> {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await lockCustomer(client, garageId, customerId), 'Customer');
+      requireFound(await lockCustomer(client, garageId, customerId), 'customer', { customerId });
       const { plate } = requireFound(
         await findCustomerVehicle(client, customerId, vehicleId),
-        'Vehicle',
+        'vehicle',
+        { vehicleId, customerId },
       );
       const vehicle = await this.vehiclesService.applyUpdate(client, vehicleId, update);
       if (vehicle.plate !== plate) {

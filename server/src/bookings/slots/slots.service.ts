@@ -1,15 +1,16 @@
 import { Injectable } from '@nestjs/common';
 import { addMinutes, differenceInMinutes } from 'date-fns';
-import { addCalendarDays } from '../common/calendar.js';
-import { Clock } from '../common/clock.js';
-import type { DatabaseClient } from '../common/database/database-client.js';
-import { Database } from '../common/database/database.js';
-import { ApiError, requireFound } from '../common/errors/api-error.js';
-import { createSinglePage } from '../common/pagination.js';
-import type { Location } from '../garages/locations/locations.schemas.js';
-import { findBooking } from './bookings.repository.js';
-import { findSchedule, listBayHoldingIntervals } from './schedule.repository.js';
-import { countFreeBays, findSlot, type Interval, listDayIntervals } from './slot-rules.js';
+import { addCalendarDays } from '../../common/calendar.js';
+import { Clock } from '../../common/clock.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { createSinglePage } from '../../common/pagination.js';
+import type { Location } from '../../garages/locations/locations.schemas.js';
+import { findBooking } from '../bookings.repository.js';
+import { findSchedule, listBayHoldingIntervals } from '../schedule.repository.js';
+import { countFreeBays } from './capacity-rules.js';
+import { findSlot, type Interval, listDayIntervals } from './slot-rules.js';
 import type { SlotList, SlotQuery } from './slots.schemas.js';
 
 const LOOKAHEAD_DAY_COUNT = 60;
@@ -26,7 +27,9 @@ export class SlotsService {
   ) {}
 
   async listOpenSlots(locationId: string, query: SlotQuery): Promise<SlotList> {
-    const location = requireFound(await findSchedule(this.database, locationId), 'Location');
+    const location = requireFound(await findSchedule(this.database, locationId), 'location', {
+      locationId,
+    });
     const booking =
       query.excludedBookingId &&
       (await findBooking(this.database, [locationId], query.excludedBookingId));
@@ -41,7 +44,7 @@ export class SlotsService {
 
   /**
    * Returns the bookable interval that begins at `start`. `end` defaults to the end of that slot.
-   * `booking` is the one being moved; it may keep a start that has passed. `location` must be locked.
+   * A past `start` is accepted only if it equals `booking.start`. `location` must be locked.
    */
   async resolveInterval(
     client: DatabaseClient,
@@ -54,8 +57,11 @@ export class SlotsService {
       throw new ApiError('SLOT_UNAVAILABLE', `start ${start} is not the start of a future slot`);
     }
     const interval = { start, end: end ?? addMinutes(start, location.slotMinutes).toISOString() };
-    if (interval.end < slot.end || interval.end > slot.periodEnd) {
-      throw new ApiError('SLOT_UNAVAILABLE', `end must be from ${slot.end} to ${slot.periodEnd}`);
+    if (interval.end < slot.end || interval.end > slot.latestEnd) {
+      throw new ApiError(
+        'SLOT_UNAVAILABLE',
+        `end ${interval.end} must be from ${slot.end} to ${slot.latestEnd}`,
+      );
     }
     await this.requireFreeBay(client, location, interval, booking?.id);
     return interval;
@@ -68,7 +74,7 @@ export class SlotsService {
     excludedBookingId?: string,
   ): Promise<void> {
     if (this.hasPassed(interval.end)) {
-      throw new ApiError('SLOT_UNAVAILABLE', `The interval ended at ${interval.end}`);
+      throw new ApiError('SLOT_UNAVAILABLE', `end ${interval.end} is in the past`);
     }
     const bookings = await listBayHoldingIntervals(
       client,
@@ -77,7 +83,10 @@ export class SlotsService {
       excludedBookingId,
     );
     if (countFreeBays(location.bays, bookings, interval) === 0) {
-      throw new ApiError('SLOT_FULL', `No bay is free from ${interval.start} to ${interval.end}`);
+      throw new ApiError(
+        'SLOT_FULL',
+        `No free bay at locationId ${location.id} from start ${interval.start} to end ${interval.end}`,
+      );
     }
   }
 

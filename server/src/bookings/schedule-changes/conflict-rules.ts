@@ -1,0 +1,41 @@
+import { getCalendarDate } from '../../common/calendar.js';
+import {
+  isClosureDate,
+  type OpeningSchedule,
+} from '../../garages/locations/opening-hours-rules.js';
+import { BAY_HOLDING_STATUSES, type BookingStatus, isBeforeCheckIn } from '../booking-rules.js';
+import { countOccupiedBays } from '../slots/capacity-rules.js';
+import {
+  type ExtensibleInterval,
+  findOpeningInterval,
+  type Interval,
+  listOpeningIntervals,
+} from '../slots/slot-rules.js';
+import type { ScheduleConflict } from './schedule-changes.schemas.js';
+
+type Conflict<Booking> = Booking & Pick<ScheduleConflict, 'reason'>;
+
+/** Returns the requested and confirmed `bookings` after `now` that `schedule` does not allow. */
+export function listConflicts<Booking extends Interval & { status: BookingStatus }>(
+  schedule: OpeningSchedule & { bays: number },
+  bookings: Booking[],
+  now: Date,
+): Conflict<Booking>[] {
+  const bayHolders = bookings.filter(({ status }) => BAY_HOLDING_STATUSES.includes(status));
+  const intervalsByDate = new Map<string, ExtensibleInterval[]>();
+  return bookings
+    .filter(({ start, status }) => isBeforeCheckIn(status) && new Date(start) > now)
+    .flatMap((booking): Conflict<Booking>[] => {
+      const date = getCalendarDate(booking.start, schedule.timeZone);
+      const openingIntervals = intervalsByDate.get(date) ?? listOpeningIntervals(schedule, date);
+      intervalsByDate.set(date, openingIntervals);
+      if (!findOpeningInterval(openingIntervals, booking)) {
+        const reason = isClosureDate(schedule, date) ? 'closure_date' : 'outside_hours';
+        return [{ ...booking, reason }];
+      }
+      const isOverCapacity =
+        booking.status === 'confirmed' &&
+        countOccupiedBays(bayHolders, booking.start) > schedule.bays;
+      return isOverCapacity ? [{ ...booking, reason: 'over_capacity' }] : [];
+    });
+}

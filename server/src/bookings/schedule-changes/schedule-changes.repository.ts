@@ -1,0 +1,20 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { ACTIVE_STATUSES } from '../booking-rules.js';
+import type { Booking } from '../bookings.schemas.js';
+
+/** Lists the bookings that end after `now`. A booking lasts under a day, which bounds the index scan. */
+export function listActiveBookings(
+  client: DatabaseClient,
+  locationId: string,
+  now: Date,
+): Promise<Pick<Booking, 'id' | 'status' | 'start' | 'end' | 'customerName'>[]> {
+  return client.queryRows(
+    `SELECT id, status, starts_at AS start, ends_at AS end,
+       (SELECT name FROM customers WHERE id = bookings.customer_id) AS customer_name
+     FROM bookings
+     WHERE location_id = $1 AND status = ANY ($2)
+       AND starts_at > $3::timestamptz - interval '1 day' AND ends_at > $3
+     ORDER BY starts_at, id`,
+    [locationId, ACTIVE_STATUSES, now],
+  );
+}
