@@ -1,9 +1,9 @@
 const { defineConfig } = require('eslint/config');
 const expoConfig = require('eslint-config-expo/flat');
 
-// The server has its own linter configuration.
+// The server has its own linter, which lacks the no-restricted-syntax rule that its tests need.
 module.exports = defineConfig([
-  { ignores: ['server', '**/dist', '**/.expo', '**/*.generated.ts'] },
+  { ignores: ['server/*', '!server/test', '**/dist', '**/.expo', '**/*.generated.ts'] },
   expoConfig,
   {
     settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
@@ -23,6 +23,29 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+    },
+  },
+  {
+    files: ['{server/test,mobile/test,e2e}/**/*.{ts,tsx}'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector:
+            'ExpressionStatement > AwaitExpression > CallExpression:matches(' +
+            '[callee.property.name=/^(get|post|put|patch|delete|send|set|attach)$/], ' +
+            '[callee.name=/^request[A-Z]/])',
+          message: 'Unchecked response status. Use readBody(request) or request.expect(status).',
+        },
+      ],
+    },
+  },
+  {
+    files: ['server/test/**'],
+    rules: {
+      // These files import TypeScript by its .js name, and useTestServer is not a React hook.
+      'import/no-unresolved': 'off',
+      'react-hooks/rules-of-hooks': 'off',
     },
   },
 ]);

@@ -8,6 +8,7 @@ import {
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createOwner } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
@@ -39,7 +40,7 @@ describe('check 3: staff accept a requested booking', () => {
     await renderApp({ account: owner });
     await screen.findByText('Requested');
 
-    await requestBookingStatus(admin, booking, 'confirmed');
+    await readBody(requestBookingStatus(admin, booking, 'confirmed'));
     await pressButton('Notifications, 1 unread');
     await pressButton(/confirmed/i);
 

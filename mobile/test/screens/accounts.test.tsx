@@ -7,6 +7,7 @@ import {
   PASSWORD,
   signUpUser,
 } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
@@ -47,7 +48,7 @@ describe('Sign in', () => {
 
   it('appears when the server refuses the stored token', async () => {
     const owner = await signUpUser(server);
-    await owner.post('/auth/logout');
+    await readBody(owner.post('/auth/logout'));
 
     await renderApp({ account: owner });
 

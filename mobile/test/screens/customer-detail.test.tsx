@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createCustomer, createCustomerVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -42,7 +43,7 @@ describe('when a colleague changes the customer during an edit', () => {
   beforeEach(async () => {
     await renderApp({ account: admin, path: `customers/${customer.id}/edit` });
     await fillFields({ Name: 'Noor Saleh' });
-    await admin.patch(`/customers/${customer.id}`).send({ address: '9 Cherry St' });
+    await readBody(admin.patch(`/customers/${customer.id}`).send({ address: '9 Cherry St' }));
     await screen.findByDisplayValue('9 Cherry St');
   });
 

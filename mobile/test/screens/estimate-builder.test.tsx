@@ -122,7 +122,7 @@ describe('estimates', () => {
   });
 
   it('marks a declined job in the list', async () => {
-    await requestResponse(admin, await sendLines(admin, job), 'declined');
+    await readBody(requestResponse(admin, await sendLines(admin, job), 'declined'));
 
     await renderApp({ account: admin, path: 'garage/jobs' });
 
@@ -155,7 +155,7 @@ describe('stock', () => {
 
   it('returns the used part of a declined line', async () => {
     const estimate = await sendLines(admin, job, [buildStockLine({ isUsed: true })]);
-    await requestResponse(admin, estimate, 'declined');
+    await readBody(requestResponse(admin, estimate, 'declined'));
     await openJobCard();
 
     await pressButton('Return Brake pad set');

@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createPart } from '../../../server/test/factories/parts';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectPickerValue } from '../support/select-picker-value';
@@ -78,7 +79,7 @@ describe('the part screen', () => {
   it('keeps a concurrent change to a field that was not edited', async () => {
     await pressButton('Edit part');
     await fillFields({ 'Selling price': '35' });
-    await admin.patch(`/parts/${part.id}`).send({ name: 'Long-life oil filter' });
+    await readBody(admin.patch(`/parts/${part.id}`).send({ name: 'Long-life oil filter' }));
     await screen.findByDisplayValue('Long-life oil filter');
 
     await pressButton('Save part');

@@ -11,6 +11,7 @@ import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createService } from '../../../server/test/factories/services';
 import { createOwner } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
@@ -63,7 +64,7 @@ describe('the booking form', () => {
 
   it('asks for another service when the prefilled one is archived', async () => {
     const service = await createService(admin);
-    await admin.patch(`/services/${service.id}`).send({ isArchived: true });
+    await readBody(admin.patch(`/services/${service.id}`).send({ isArchived: true }));
     await openForm({ serviceId: service.id });
 
     await pressButton('Request booking');
@@ -137,7 +138,9 @@ it('selects a vehicle that is added from the booking form', async () => {
 
 describe('a confirmed booking', () => {
   beforeEach(async () => {
-    await requestBookingStatus(admin, await createBookingRequest(owner, admin), 'confirmed');
+    await readBody(
+      requestBookingStatus(admin, await createBookingRequest(owner, admin), 'confirmed'),
+    );
     await renderApp({ account: owner, path: 'owner/bookings' });
     await pressButton(/Garage visit/);
   });

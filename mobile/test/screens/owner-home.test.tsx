@@ -9,6 +9,7 @@ import { createLogEntry, createReminder } from '../../../server/test/factories/h
 import { createInvoice } from '../../../server/test/factories/invoices';
 import { advanceJob, createOwnerJob } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { openTab, pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -96,7 +97,7 @@ describe('offline after a change to a record that was opened earlier', () => {
     await screen.findByText('214 Dupont St');
     await pressButton('Back');
     await waitUntilIdle(queryClient);
-    await requestBookingStatus(admin, booking, 'confirmed');
+    await readBody(requestBookingStatus(admin, booking, 'confirmed'));
     await screen.findByText('Confirmed');
     network.setOnline(false);
 

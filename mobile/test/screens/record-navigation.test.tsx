@@ -5,6 +5,7 @@ import { createJob, createOwnerJob } from '../../../server/test/factories/jobs';
 import { sendOwnerMessage } from '../../../server/test/factories/messages';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { createOwner } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -28,7 +29,9 @@ describe('with "Cancel this job?" open', () => {
   beforeEach(async () => {
     const mechanic = await createStaffMember(admin, { role: 'mechanic' });
     secondJob = await createJob(admin);
-    await admin.patch(`/jobs/${secondJob.id}`).send({ mechanicId: mechanic.user.staff.id });
+    await readBody(
+      admin.patch(`/jobs/${secondJob.id}`).send({ mechanicId: mechanic.user.staff.id }),
+    );
     ({ services } = await renderApp({ account: mechanic, path: `jobs/${firstJob.id}` }));
     await pressButton('More actions');
     await pressButton('Cancel this job');

@@ -1,5 +1,6 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOwner, PASSWORD } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
@@ -65,7 +66,7 @@ it('ends only the previous session when another user has signed in', async () =>
 it('deletes the stored token of a session that has already ended', async () => {
   app.network.setOnline(false);
   await signOut();
-  await owner.post('/auth/logout');
+  await readBody(owner.post('/auth/logout'));
 
   app.network.setOnline(true);
 

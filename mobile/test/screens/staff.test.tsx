@@ -9,6 +9,7 @@ import {
   createStaffMember,
 } from '../../../server/test/factories/staff';
 import { signUpUser } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectPickerValue } from '../support/select-picker-value';
@@ -140,7 +141,7 @@ describe('a member who loses access', () => {
   it('leaves the garage area, also from a screen above it', async () => {
     await pressButton('Profile');
 
-    await admin.delete(memberPath);
+    await readBody(admin.delete(memberPath));
 
     expect(await screen.findByRole('heading', { name: 'Set up your garage' })).toBeVisible();
   });

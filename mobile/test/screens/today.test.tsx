@@ -6,6 +6,7 @@ import { uploadMedia } from '../../../server/test/factories/media';
 import { createPart } from '../../../server/test/factories/parts';
 import { createService } from '../../../server/test/factories/services';
 import { createStaffMember, requestInvite } from '../../../server/test/factories/staff';
+import { readBody } from '../../../server/test/support/api-client';
 import {
   fillFields,
   openTab,
@@ -30,7 +31,7 @@ async function renderLoadedApp(account) {
 
 async function setLogo(account) {
   const { id } = await uploadMedia(account);
-  await account.patch(`/garages/${account.garage.id}`).send({ logoMediaId: id });
+  await readBody(account.patch(`/garages/${account.garage.id}`).send({ logoMediaId: id }));
 }
 
 describe('the setup checklist', () => {

@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createLogEntry, createReminder } from '../../../server/test/factories/history';
 import { signUpUser } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -65,7 +66,7 @@ it('shows a newer reading in the open vehicle form', async () => {
   await pressButton('Edit vehicle');
   await fillFields({ Model: 'Civic Si' });
 
-  await owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometer: 52_000 });
+  await readBody(owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometer: 52_000 }));
 
   expect(await screen.findByDisplayValue('52000')).toBeVisible();
 });

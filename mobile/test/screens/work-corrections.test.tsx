@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { approveLines, requestResponse, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
 import { BRAKE_LINES, editLabourLine, findAmount, TAX_RATE_PCT } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
@@ -47,7 +48,7 @@ describe('approved work', () => {
     await openJobCard();
     await editLabourLine({ Hours: '3.5' });
 
-    await requestResponse(admin, await sendLines(admin, job, []), 'declined');
+    await readBody(requestResponse(admin, await sendLines(admin, job, []), 'declined'));
 
     expect(await screen.findByText(/^3 h × .*100\.00$/)).toBeVisible();
     expect(await findAmount('Total', '378.88')).toBeVisible();
@@ -90,7 +91,7 @@ describe('a corrected waiting estimate', () => {
 });
 
 it('returns a declined estimate to the draft on revision', async () => {
-  await requestResponse(admin, await sendLines(admin, job, BRAKE_LINES), 'declined');
+  await readBody(requestResponse(admin, await sendLines(admin, job, BRAKE_LINES), 'declined'));
   await openJobCard();
 
   await pressButton('Revise estimate');

@@ -84,7 +84,7 @@ describe('a titled group', () => {
   });
 
   it('is offered again as a whole after a decline', async () => {
-    await requestResponse(admin, await sendLines(admin, job, []), 'declined');
+    await readBody(requestResponse(admin, await sendLines(admin, job, []), 'declined'));
 
     await selectGroupAction('Offer again');
 

@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { buildSignUpInput, PASSWORD, signUpUser } from '../factories/users.js';
-import { createApiClient } from '../support/api-client.js';
+import { createApiClient, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -73,7 +73,9 @@ describe('sign-in', () => {
   async function exhaustSignInLimit() {
     const client = await signUpUser(server);
     await Promise.all(
-      Array.from({ length: 10 }, () => requestSignIn(client.user.email, 'wrong', client)),
+      Array.from({ length: 10 }, () =>
+        requestSignIn(client.user.email, 'wrong', client).expect(401),
+      ),
     );
     return client;
   }
@@ -116,7 +118,7 @@ describe('sign-in', () => {
 it('refuses a token after sign-out', async () => {
   const client = await signUpUser(server);
 
-  await client.post('/auth/logout');
+  await readBody(client.post('/auth/logout'));
 
   expect((await client.get('/me')).status).toBe(401);
 });

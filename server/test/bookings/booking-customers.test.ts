@@ -3,7 +3,7 @@ import { createBookingRequest, requestBookingStatus } from '../factories/booking
 import { createGarage } from '../factories/garages.js';
 import { createOwnerJob } from '../factories/jobs.js';
 import { confirmPhone, createOwner, signUpUser } from '../factories/users.js';
-import { listAllItems } from '../support/api-client.js';
+import { listAllItems, readBody } from '../support/api-client.js';
 import { listSentMessages, useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -44,9 +44,11 @@ describe('an owner whose number is unconfirmed', () => {
   });
 
   it('gets no SMS', async () => {
-    await owner.patch('/me').send({ smsOptIn: true });
+    await readBody(owner.patch('/me').send({ smsOptIn: true }));
 
-    await requestBookingStatus(admin, await createBookingRequest(owner, admin), 'confirmed');
+    await readBody(
+      requestBookingStatus(admin, await createBookingRequest(owner, admin), 'confirmed'),
+    );
 
     expect(await listSentMessages(server, owner.user.phone)).toEqual([]);
   });

@@ -137,7 +137,9 @@ describe('rescheduling', () => {
   });
 
   it('by the owner keeps the length of an extended booking', async () => {
-    await admin.patch(`/bookings/${booking.id}`).send({ end: getSlotStart(admin, '12:00') });
+    await readBody(
+      admin.patch(`/bookings/${booking.id}`).send({ end: getSlotStart(admin, '12:00') }),
+    );
 
     const response = await owner
       .patch(`/me/bookings/${booking.id}`)
@@ -177,7 +179,7 @@ describe('rescheduling', () => {
 });
 
 it('does not let the owner cancel after check-in', async () => {
-  await requestBookingStatus(admin, await acceptBooking(), 'checked_in');
+  await readBody(requestBookingStatus(admin, await acceptBooking(), 'checked_in'));
 
   const response = await owner
     .post(`/me/bookings/${booking.id}/status`)
@@ -225,7 +227,7 @@ it.each([
   'reminds the customer of a %s booking %i hours ahead %i times',
   async (status, hourCount, expectedCount) => {
     const walkIn = await createBooking(admin);
-    await requestBookingStatus(admin, walkIn, status);
+    await readBody(requestBookingStatus(admin, walkIn, status));
     server.clock.setTime(subHours(walkIn.start, hourCount));
 
     await Promise.all([1, 2, 3].map(() => runScheduledTask(server, 'send_booking_reminders')));

@@ -44,7 +44,7 @@ it.each([
   ['checked_in', ['09:00', '11:00']],
   ['cancelled', ['09:00', '10:00', '11:00']],
 ])('with a %s booking at 10:00 offers %j', async (status, expectedTimes) => {
-  await requestBookingStatus(admin, await createBooking(admin), status);
+  await readBody(requestBookingStatus(admin, await createBooking(admin), status));
 
   expect(await listOpenTimes()).toEqual(expectedTimes);
 });
@@ -58,7 +58,9 @@ it('offers a slot that is only requested', async () => {
 it('offers none of the slots of an extended booking', async () => {
   const booking = await createBooking(admin);
 
-  await admin.patch(`/bookings/${booking.id}`).send({ end: getSlotStart(admin, '12:00') });
+  await readBody(
+    admin.patch(`/bookings/${booking.id}`).send({ end: getSlotStart(admin, '12:00') }),
+  );
 
   expect(await listOpenTimes()).toEqual(['09:00']);
 });

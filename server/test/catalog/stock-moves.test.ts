@@ -38,7 +38,7 @@ function listMoves() {
 it('records who moved stock and why, newest first', async () => {
   const mechanic = await createStaffMember(admin);
 
-  await requestMove(mechanic, 5, { reason: 'purchase', note: 'Order 4471' });
+  await readBody(requestMove(mechanic, 5, { reason: 'purchase', note: 'Order 4471' }));
 
   expect(await listMoves()).toMatchObject([
     { delta: 5, reason: 'purchase', note: 'Order 4471', byName: mechanic.user.name },
@@ -71,13 +71,13 @@ it.each([
 );
 
 it('accepts a purchase that leaves the stock negative', async () => {
-  await requestMove(admin, -8, { confirmNegativeStock: true });
+  await readBody(requestMove(admin, -8, { confirmNegativeStock: true }));
 
   expect((await requestMove(admin, 2, { reason: 'purchase' })).body.qty).toBe(-3);
 });
 
 it('records a count as its difference from qty', async () => {
-  await requestCount(2.9);
+  await readBody(requestCount(2.9));
 
   expect(await listMoves()).toMatchObject([{ delta: -0.1 }, { delta: 3 }]);
 });
@@ -91,8 +91,8 @@ it('writes no move for a count that equals qty', async () => {
 it('applies a move once when its idempotency key is repeated', async () => {
   const idempotencyKey = randomUUID();
 
-  await requestMove(admin, 5).set('Idempotency-Key', idempotencyKey);
-  await requestMove(admin, 5).set('Idempotency-Key', idempotencyKey);
+  await readBody(requestMove(admin, 5).set('Idempotency-Key', idempotencyKey));
+  await readBody(requestMove(admin, 5).set('Idempotency-Key', idempotencyKey));
 
   expect(await getQty()).toBe(8);
 });
@@ -105,7 +105,7 @@ it('accepts only as many of 50 concurrent deductions as there is stock', async (
 });
 
 it('loses none of 50 concurrent additions', async () => {
-  await Promise.all(Array.from({ length: 50 }, () => requestMove(admin, 0.1)));
+  await Promise.all(Array.from({ length: 50 }, () => readBody(requestMove(admin, 0.1))));
 
   expect(await getQty()).toBe(8);
 });
@@ -113,7 +113,7 @@ it('loses none of 50 concurrent additions', async () => {
 it('publishes a move to the staff of the location', async () => {
   const { changes } = await subscribeToChanges(server, { sessionToken: admin.token });
 
-  await requestMove(admin, 1);
+  await readBody(requestMove(admin, 1));
 
   await expect.poll(() => changes).toContainEqual({ resource: 'part', id: part.id });
 });

@@ -1,6 +1,7 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createGarage } from '../factories/garages.js';
 import { buildJobInput, createJob, requestStageMove } from '../factories/jobs.js';
+import { readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -33,7 +34,7 @@ it('returns the stored response before the conflict check', async () => {
 });
 
 it('rejects a key that was used for a different request', async () => {
-  await requestJob(admin, buildJobInput(admin));
+  await readBody(requestJob(admin, buildJobInput(admin)));
 
   const response = await requestJob(admin, buildJobInput(admin, { complaint: 'Oil change' }));
 
@@ -41,14 +42,14 @@ it('rejects a key that was used for a different request', async () => {
 });
 
 it('accepts a key again after its request failed', async () => {
-  await requestJob(admin, buildJobInput(admin, { vehicle: { year: 2999 } }));
+  await requestJob(admin, buildJobInput(admin, { vehicle: { year: 2999 } })).expect(400);
 
   expect((await requestJob(admin, buildJobInput(admin))).status).toBe(201);
 });
 
 it("does not return another user's stored response", async () => {
   const input = buildJobInput(admin);
-  await requestJob(admin, input);
+  await readBody(requestJob(admin, input));
 
   expect((await requestJob(await createGarage(server), input)).status).toBe(404);
 });

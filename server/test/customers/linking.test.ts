@@ -3,7 +3,7 @@ import { createOwnVehicle } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { createOwnerJob } from '../factories/jobs.js';
 import { confirmPhone, createOwner, signUpUser } from '../factories/users.js';
-import { listAllItems } from '../support/api-client.js';
+import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -41,7 +41,7 @@ it("identifies a job's vehicle after the owner has changed its plate", async () 
   const vehicle = await createOwnVehicle(owner);
   await createOwnerJob(admin, owner);
 
-  await owner.patch(`/me/vehicles/${vehicle.id}`).send({ plate: 'NEW123' });
+  await readBody(owner.patch(`/me/vehicles/${vehicle.id}`).send({ plate: 'NEW123' }));
 
   expect(await listAllItems(owner, '/me/jobs')).toMatchObject([{ ownerVehicleId: vehicle.id }]);
 });
@@ -74,9 +74,9 @@ it('matches the vehicle again when staff correct its plate', async () => {
   const vehicle = await createOwnVehicle(owner, { plate: 'AB12CD' });
   const job = await createOwnerJob(admin, owner, { vehicle: { plate: 'AB12CO' } });
 
-  await admin
-    .patch(`/customers/${job.customerId}/vehicles/${job.vehicleId}`)
-    .send({ plate: 'AB12CD' });
+  await readBody(
+    admin.patch(`/customers/${job.customerId}/vehicles/${job.vehicleId}`).send({ plate: 'AB12CD' }),
+  );
 
   expect(await listAllItems(owner, '/me/vehicles')).toMatchObject([{ id: vehicle.id }]);
 });

@@ -58,10 +58,12 @@ async function deliverAtOtherGarage() {
 
 describe('delivery', () => {
   it('sets an interval of 6,214 for a vehicle in miles', async () => {
-    await admin
-      .patch(`/customers/${job.customerId}/vehicles/${job.vehicleId}`)
-      .send({ odometerUnit: 'mi' });
-    await owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometerUnit: 'mi' });
+    await readBody(
+      admin
+        .patch(`/customers/${job.customerId}/vehicles/${job.vehicleId}`)
+        .send({ odometerUnit: 'mi' }),
+    );
+    await readBody(owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometerUnit: 'mi' }));
 
     await deliverJob(admin, await createRepeatJob(admin, job, 50_000));
 
@@ -92,7 +94,7 @@ describe('delivery', () => {
     await deliverJob(admin, job);
     const secondJob = await deliverJob(admin, await createRepeatJob(admin, job));
 
-    await requestStageMove(admin, secondJob, 'ready', { note: 'Wrong job' });
+    await readBody(requestStageMove(admin, secondJob, 'ready', { note: 'Wrong job' }));
 
     expect(await listOpenReminders()).toMatchObject([{ dueOdometer: 60_000 }]);
   });
@@ -122,7 +124,7 @@ describe('a reminder for 2027-08-28 or 60,000 km', () => {
   });
 
   it('sends one push when the task runs 96 times on two processes', async () => {
-    await owner.put('/me/push-token').send({ pushToken: job.id });
+    await readBody(owner.put('/me/push-token').send({ pushToken: job.id }));
     const secondServer = await startServer(server.databaseUrl);
     onTestFinished(() => secondServer.app.close());
     server.clock.setTime('2027-08-14T15:00:00Z');
@@ -155,7 +157,7 @@ describe('a reminder for 2027-08-28 or 60,000 km', () => {
   });
 
   it('can be edited by staff', async () => {
-    await admin.patch(`/jobs/${job.id}/service-plan`).send(DUE_DELIVERY);
+    await readBody(admin.patch(`/jobs/${job.id}/service-plan`).send(DUE_DELIVERY));
 
     expect(await listOpenReminders()).toMatchObject([{ dueDate: '2027-03-05', status: 'due' }]);
   });
@@ -168,7 +170,7 @@ describe('a reminder for 2027-08-28 or 60,000 km', () => {
 
   it.each(['done', 'dismissed'])('sends nothing once it is %s', async (status) => {
     const [{ id }] = await listOpenReminders();
-    await owner.patch(`/me/reminders/${id}`).send({ status });
+    await readBody(owner.patch(`/me/reminders/${id}`).send({ status }));
 
     await recordOdometer(60_000);
 
@@ -178,7 +180,7 @@ describe('a reminder for 2027-08-28 or 60,000 km', () => {
   it("leaves with an unlinked customer, while the owner's own stays", async () => {
     await createReminder(owner, vehicle);
 
-    await admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() });
+    await readBody(admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() }));
 
     expect(await listOpenReminders()).toMatchObject([{ title: 'Timing belt' }]);
   });
@@ -186,7 +188,7 @@ describe('a reminder for 2027-08-28 or 60,000 km', () => {
   it('is listed after a reminder that an edit made due', async () => {
     const { id } = await createReminder(owner, vehicle);
 
-    await owner.patch(`/me/reminders/${id}`).send({ dueOdometer: 50_100 });
+    await readBody(owner.patch(`/me/reminders/${id}`).send({ dueOdometer: 50_100 }));
 
     expect(await listOpenReminders()).toMatchObject([
       { id, status: 'due' },

@@ -208,13 +208,13 @@ describe('a faulty SMS gateway', () => {
     await drainTaskQueue(fixture);
     const [code] = gateway.messages.at(-1).text.match(/^\d{6}/);
     const trackingToken = getTrackingToken(await createJob(admin));
-    await admin.get(`/unknown/${trackingToken}`);
-    await admin.post('/auth/login').type('json').send(`{"password":${PASSWORD}}`);
+    await readBody(admin.get(`/unknown/${trackingToken}`));
+    await readBody(admin.post('/auth/login').type('json').send(`{"password":${PASSWORD}}`));
     await drainTaskQueue(fixture);
     await database.executeStatement(
       'ALTER TABLE users ADD CONSTRAINT fault CHECK (false) NOT VALID',
     );
-    await admin.post('/auth/signup').send(buildSignUpInput());
+    await readBody(admin.post('/auth/signup').send(buildSignUpInput()));
 
     await expect.poll(() => fixture.log).toContain('"statusCode":500');
     for (const secret of [PASSWORD, owner.token, admin.token, trackingToken, GATEWAY_TOKEN]) {

@@ -118,7 +118,7 @@ it('sends no WebSocket event about a record of another location', async () => {
 
   await createRecords();
   // Events arrive in commit order, so this one is the last.
-  await mechanic.patch('/me').send({ name: 'Sam O' });
+  await readBody(mechanic.patch('/me').send({ name: 'Sam O' }));
 
   const garageWideResources = ['customer', 'vehicle'];
   await expect

@@ -32,7 +32,7 @@ describe('business details', () => {
   }
 
   it('changes only the given fields', async () => {
-    await requestUpdate({ taxId: '81234 5678' });
+    await readBody(requestUpdate({ taxId: '81234 5678' }));
 
     const response = await requestUpdate({ taxRatePct: 14.975 });
 
@@ -104,7 +104,7 @@ describe('services', () => {
   });
 
   it('lists an archived service only with isArchived', async () => {
-    await requestArchivedState(await createService(admin), true);
+    await readBody(requestArchivedState(await createService(admin), true));
 
     expect(await listAllItems(admin, '/services')).toEqual([]);
     expect(await listAllItems(admin, '/services', { isArchived: true })).toHaveLength(1);
@@ -112,7 +112,7 @@ describe('services', () => {
 
   it('refuses to restore a service whose name was reused', async () => {
     const service = await createService(admin);
-    await requestArchivedState(service, true);
+    await readBody(requestArchivedState(service, true));
     await createService(admin, { name: service.name });
 
     expect((await requestArchivedState(service, false)).body.code).toBe('DUPLICATE_SERVICE_NAME');

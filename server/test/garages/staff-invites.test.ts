@@ -85,7 +85,9 @@ describe('accepting', () => {
   });
 
   it('refuses the right code after 10 wrong ones', async () => {
-    await Promise.all(Array.from({ length: 10 }, () => requestMembership(invitee, 'wrong')));
+    await Promise.all(
+      Array.from({ length: 10 }, () => requestMembership(invitee, 'wrong').expect(400)),
+    );
 
     const response = await requestMembership(invitee, invite.code);
 

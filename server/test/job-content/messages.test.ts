@@ -62,9 +62,9 @@ describe('the thread', () => {
 
   it('stores one message for a repeated idempotency key', async () => {
     const path = `/jobs/${job.id}/messages`;
-    await admin.post(path).set('Idempotency-Key', 'key').send({ text: 'Hello' });
+    await readBody(admin.post(path).set('Idempotency-Key', 'key').send({ text: 'Hello' }));
 
-    await admin.post(path).set('Idempotency-Key', 'key').send({ text: 'Hello' });
+    await readBody(admin.post(path).set('Idempotency-Key', 'key').send({ text: 'Hello' }));
 
     expect(await listAllItems(admin, path)).toHaveLength(1);
   });

@@ -15,7 +15,7 @@ import {
   reloadJob,
   requestStageMove,
 } from '../factories/jobs.js';
-import { listAllItems } from '../support/api-client.js';
+import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -55,7 +55,7 @@ describe('sending', () => {
 
   it("fixes the job's tax rate", async () => {
     await sendLines(admin, job);
-    await admin.patch(`/garages/${admin.garage.id}`).send({ taxRatePct: 5 });
+    await readBody(admin.patch(`/garages/${admin.garage.id}`).send({ taxRatePct: 5 }));
 
     expect((await sendLines(admin, job)).taxRatePct).toBe(20);
   });
@@ -99,7 +99,7 @@ describe('approval', () => {
     const estimate = await sendLines(admin, job, [PART_LINE]);
     await addLineItem(admin, job);
 
-    await approveByLink(estimate);
+    await readBody(approveByLink(estimate));
 
     expect((await reloadJob(admin, job)).lineItems).toMatchObject([
       { approved: true },
@@ -119,7 +119,7 @@ describe('approval', () => {
     const estimate = await sendLines(admin, job);
     await advanceJob(admin, job, 'ready');
 
-    await approveByLink(estimate);
+    await readBody(approveByLink(estimate));
 
     expect((await reloadJob(admin, job)).stage).toBe('ready');
   });
@@ -144,7 +144,7 @@ describe('approval', () => {
   });
 
   it('notifies staff', async () => {
-    await approveByLink(await sendLines(admin, job));
+    await readBody(approveByLink(await sendLines(admin, job)));
 
     expect(await listAllItems(admin, '/me/notifications')).toMatchObject([
       { kind: 'estimate_approved' },

@@ -38,13 +38,13 @@ describe('creating a job', () => {
   });
 
   it('leaves no gap after a rejected request', async () => {
-    await requestJob({ mechanicId: admin.locationId });
+    await requestJob({ mechanicId: admin.locationId }).expect(400);
 
     expect((await createJob(admin)).number).toBe('JC-000001');
   });
 
   it('creates no customer when the vehicle is rejected', async () => {
-    await requestJob({ vehicle: { year: 2999 } });
+    await requestJob({ vehicle: { year: 2999 } }).expect(400);
 
     expect(await listAllItems(admin, '/customers')).toEqual([]);
   });

@@ -12,6 +12,7 @@ import { createJob, reloadJob } from '../factories/jobs.js';
 import { createPart } from '../factories/parts.js';
 import { createService } from '../factories/services.js';
 import { createLocation } from '../factories/staff.js';
+import { readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -74,7 +75,7 @@ it.each([
 
 it('returns a declined line to the draft when it is saved unchanged', async () => {
   const estimate = await sendLines(admin, job);
-  await requestResponse(admin, estimate, 'declined');
+  await readBody(requestResponse(admin, estimate, 'declined'));
 
   const response = await admin.patch(`/line-items/${estimate.lines[0].id}`).send({});
 
@@ -83,7 +84,7 @@ it('returns a declined line to the draft when it is saved unchanged', async () =
 
 it('locks the lines of an invoiced job', async () => {
   await approveLines(admin, job);
-  await admin.post(`/jobs/${job.id}/invoice`);
+  await readBody(admin.post(`/jobs/${job.id}/invoice`));
 
   expect((await requestLineItem(admin, job)).body.code).toBe('JOB_INVOICED');
 });

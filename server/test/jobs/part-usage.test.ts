@@ -32,7 +32,9 @@ it('does not move stock for a quoted part', async () => {
 it('deducts a line once, however often it is used', async () => {
   const line = await addLineItem(admin, job, { ...quotedLine, qty: 1 });
 
-  await Promise.all([1, 2, 3].map(() => admin.post(`/line-items/${line.id}/stock-moves`)));
+  await Promise.all(
+    [1, 2, 3].map(() => readBody(admin.post(`/line-items/${line.id}/stock-moves`))),
+  );
 
   expect(await getStockQty()).toBe(2);
 });
@@ -48,7 +50,7 @@ it('gives the last part to one of ten concurrent jobs', async () => {
 });
 
 it('adds no line when its part is out of stock', async () => {
-  await requestLineItem(admin, job, { ...usedLine, qty: 4 });
+  await readBody(requestLineItem(admin, job, { ...usedLine, qty: 4 }));
 
   expect((await reloadJob(admin, job)).lineItems).toEqual([]);
 });
@@ -65,7 +67,7 @@ it.each([
 ])('changing a used line to qty %d leaves %d in stock', async (qty, expectedStockQty) => {
   const line = await addLineItem(admin, job, usedLine);
 
-  await admin.patch(`/line-items/${line.id}`).send({ qty });
+  await readBody(admin.patch(`/line-items/${line.id}`).send({ qty }));
 
   expect(await getStockQty()).toBe(expectedStockQty);
 });
@@ -73,7 +75,7 @@ it.each([
 it('restocks a used line that is removed', async () => {
   const line = await addLineItem(admin, job, usedLine);
 
-  await admin.delete(`/line-items/${line.id}`);
+  await readBody(admin.delete(`/line-items/${line.id}`));
 
   expect(await getStockQty()).toBe(3);
 });
@@ -81,10 +83,12 @@ it('restocks a used line that is removed', async () => {
 it('restocks used parts on cancellation when asked', async () => {
   await addLineItem(admin, job, usedLine);
 
-  await requestStageMove(admin, job, 'cancelled', {
-    note: 'Sold the car',
-    shouldReturnUsedParts: true,
-  });
+  await readBody(
+    requestStageMove(admin, job, 'cancelled', {
+      note: 'Sold the car',
+      shouldReturnUsedParts: true,
+    }),
+  );
 
   expect(await getStockQty()).toBe(3);
 });
@@ -93,9 +97,11 @@ it('deducts only the approved parts on delivery when asked', async () => {
   await approveLines(admin, job, [quotedLine]);
   await addLineItem(admin, job, quotedLine);
 
-  await requestStageMove(admin, await advanceJob(admin, job, 'ready'), 'delivered', {
-    shouldUseRemainingParts: true,
-  });
+  await readBody(
+    requestStageMove(admin, await advanceJob(admin, job, 'ready'), 'delivered', {
+      shouldUseRemainingParts: true,
+    }),
+  );
 
   expect(await getStockQty()).toBe(1);
 });

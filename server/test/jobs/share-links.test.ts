@@ -4,7 +4,7 @@ import { createGarage } from '../factories/garages.js';
 import { advanceJob, createJob, createOwnerJob, requestStageMove } from '../factories/jobs.js';
 import { createShareToken } from '../factories/share-links.js';
 import { createOwner, generatePhone } from '../factories/users.js';
-import { createApiClient } from '../support/api-client.js';
+import { createApiClient, readBody } from '../support/api-client.js';
 import { subscribeToChanges } from '../support/live-client.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -24,7 +24,7 @@ function requestSharedJob() {
 }
 
 it('shows only the stages, the vehicle model and the garage name', async () => {
-  await requestStageMove(admin, job, 'inspection', { note: 'About $400' });
+  await readBody(requestStageMove(admin, job, 'inspection', { note: 'About $400' }));
 
   const { body } = await requestSharedJob();
 
@@ -78,7 +78,7 @@ it('is not created for a job that closed over 90 days ago', async () => {
 });
 
 it("is revoked when staff correct the customer's phone", async () => {
-  await admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() });
+  await readBody(admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() }));
 
   expect((await requestSharedJob()).status).toBe(404);
 });

@@ -5,6 +5,7 @@ import { createGarage } from '../factories/garages.js';
 import { advanceJob, createOwnerJob, getTrackingToken } from '../factories/jobs.js';
 import { createLocation, createStaffMember } from '../factories/staff.js';
 import { createOwner } from '../factories/users.js';
+import { readBody } from '../support/api-client.js';
 import { openSocket, subscribeToChanges } from '../support/live-client.js';
 import { startServer, useTestServer } from '../support/test-server.js';
 
@@ -41,7 +42,7 @@ it('tells staff of another location nothing', async () => {
 
   await advanceJob(admin, job, 'inspection');
   // Events arrive in commit order, so a job event would arrive before this one.
-  await mechanic.patch('/me').send({ name: 'Sam O' });
+  await readBody(mechanic.patch('/me').send({ name: 'Sam O' }));
 
   await expect.poll(() => changes).toEqual([{ resource: 'profile', id: mechanic.user.id }]);
 });
@@ -60,7 +61,7 @@ it.each([{ sessionToken: 'unknown' }, { trackingToken: 'unknown' }, 'text'])(
 it('closes the socket on sign-out', async () => {
   const { socket } = await subscribeToChanges(server, { sessionToken: owner.token });
 
-  await owner.post('/auth/logout');
+  await readBody(owner.post('/auth/logout'));
 
   await expect.poll(() => socket.readyState).toBe(WebSocket.CLOSED);
 });

@@ -45,7 +45,7 @@ it('keeps a push with the longest stage note under 4 KB', async () => {
 
 it('does not retry a push to a staff member who was removed', async () => {
   const mechanic = await createStaffMember(admin);
-  await mechanic.put('/me/push-token').send({ pushToken: mechanic.user.id });
+  await readBody(mechanic.put('/me/push-token').send({ pushToken: mechanic.user.id }));
   const sendPush = vi
     .spyOn(server.outbox.fakeSenders.pushSender, 'send')
     .mockRejectedValue(new Error('Gateway timeout'));
@@ -75,14 +75,14 @@ it('resends a failed SMS on request', async () => {
   const { job, resendPath } = await createJobWithFailedSms();
   sendSms.mockRestore();
 
-  await admin.post(resendPath);
+  await readBody(admin.post(resendPath));
 
   expect(await listSentMessages(server, job.customerPhone)).toHaveLength(1);
 });
 
 it('does not resend an SMS to a number that staff have corrected', async () => {
   const { job, resendPath } = await createJobWithFailedSms();
-  await admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() });
+  await readBody(admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() }));
 
   expect((await admin.post(resendPath)).status).toBe(404);
 });

@@ -26,7 +26,7 @@ it.each([
   const job = await createJob(admin);
   const expectedMessages = await listJobSms(job.customerPhone);
   vi.spyOn(server.outbox.fakeSenders.smsSender, 'send').mockImplementationOnce(async () => {
-    await admin.patch(`/customers/${job.customerId}`).send(update);
+    await readBody(admin.patch(`/customers/${job.customerId}`).send(update));
     throw GATEWAY_ERROR;
   });
 
@@ -37,12 +37,12 @@ it.each([
 
 it('does not offer to resend a push to a device that has signed out', async () => {
   const owner = await createOwner(server);
-  await owner.put('/me/push-token').send({ pushToken: 'shared-device' });
+  await readBody(owner.put('/me/push-token').send({ pushToken: 'shared-device' }));
   vi.spyOn(server.outbox.fakeSenders.pushSender, 'send').mockRejectedValue(GATEWAY_ERROR);
   const job = await createOwnerJob(admin, owner);
   await drainTaskQueue(server);
 
-  await owner.post('/auth/logout');
+  await readBody(owner.post('/auth/logout'));
 
   const { deliveries } = await readBody(admin.get(`/jobs/${job.id}/activity`));
   expect(deliveries).toMatchObject([{ status: 'failed', canResend: false }]);
@@ -57,7 +57,7 @@ describe('after an owner who chose SMS changes their number', () => {
     owner = await createOwner(server);
     job = await createOwnerJob(admin, owner);
     newPhone = generatePhone();
-    await owner.patch('/me').send({ phone: newPhone, smsOptIn: true });
+    await readBody(owner.patch('/me').send({ phone: newPhone, smsOptIn: true }));
   });
 
   it.each([

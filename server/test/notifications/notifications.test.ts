@@ -38,7 +38,7 @@ describe('a linked owner', () => {
   beforeEach(async () => {
     owner = await createOwner(server);
     pushToken = randomUUID();
-    await owner.put('/me/push-token').send({ pushToken });
+    await readBody(owner.put('/me/push-token').send({ pushToken }));
   });
 
   it('receives each stage in the app, newest first', async () => {
@@ -57,7 +57,7 @@ describe('a linked owner', () => {
   });
 
   it('receives no push after signing out', async () => {
-    await owner.post('/auth/logout');
+    await readBody(owner.post('/auth/logout'));
 
     await createOwnerJob(admin, owner);
 
@@ -65,7 +65,7 @@ describe('a linked owner', () => {
   });
 
   it('receives no push on a device that another user now uses', async () => {
-    await admin.put('/me/push-token').send({ pushToken });
+    await readBody(admin.put('/me/push-token').send({ pushToken }));
 
     await createOwnerJob(admin, owner);
 
@@ -76,7 +76,7 @@ describe('a linked owner', () => {
     [false, 0],
     [true, 1],
   ])('with smsOptIn %s receives %i SMS', async (smsOptIn, expectedCount) => {
-    await owner.patch('/me').send({ smsOptIn });
+    await readBody(owner.patch('/me').send({ smsOptIn }));
 
     const job = await createOwnerJob(admin, owner);
 
@@ -90,7 +90,7 @@ describe('a linked owner', () => {
     const { id, customerId, vehicleId } = await createOwnerJob(admin, owner);
     await createJob(admin, { customerId, vehicleId });
 
-    await owner.post('/me/notifications/read').send({ refId: id });
+    await readBody(owner.post('/me/notifications/read').send({ refId: id }));
 
     expect(await readBody(owner.get('/me/notifications/unread-count'))).toEqual({ unreadCount: 1 });
   });

@@ -80,7 +80,7 @@ describe('delivery', () => {
   it('loses its record and reading on a step back', async () => {
     const deliveredJob = await deliverJob(admin, job, { odometer: 820_000 });
 
-    await requestStageMove(admin, deliveredJob, 'ready', { note: 'Wrong reading' });
+    await readBody(requestStageMove(admin, deliveredJob, 'ready', { note: 'Wrong reading' }));
 
     expect([await listRecords(), await getOdometer()]).toEqual([[], 82_000]);
   });
@@ -98,7 +98,7 @@ describe('delivery', () => {
     await deliverJob(admin, job);
     await createLogEntry(owner, vehicle);
 
-    await admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() });
+    await readBody(admin.patch(`/customers/${job.customerId}`).send({ phone: generatePhone() }));
 
     expect(await listRecords()).toMatchObject([{ source: 'owner' }]);
   });
@@ -127,7 +127,9 @@ describe('a log entry', () => {
 
     for (const cost of [1, 2, 3]) {
       const [{ id, date }] = await listRecords();
-      await owner.patch(`/me/service-records/${id}`).send({ date, cost, timeZone: TIME_ZONE });
+      await readBody(
+        owner.patch(`/me/service-records/${id}`).send({ date, cost, timeZone: TIME_ZONE }),
+      );
     }
 
     expect(await listRecords()).toMatchObject([{ date: '2027-03-01', cost: 3 }]);
@@ -143,8 +145,8 @@ describe('a log entry', () => {
   });
 
   it('is stored once per idempotency key', async () => {
-    await requestLogEntry(owner, vehicle).set('Idempotency-Key', job.id);
-    await requestLogEntry(owner, vehicle).set('Idempotency-Key', job.id);
+    await readBody(requestLogEntry(owner, vehicle).set('Idempotency-Key', job.id));
+    await readBody(requestLogEntry(owner, vehicle).set('Idempotency-Key', job.id));
 
     expect(await listRecords()).toHaveLength(1);
   });

@@ -19,7 +19,7 @@ async function getLatestTimelineEvent() {
 }
 
 it('writes one event per stage, with its author', async () => {
-  await requestStageMove(admin, job, 'inspection');
+  await readBody(requestStageMove(admin, job, 'inspection'));
 
   const { stageEvents } = await readBody(admin.get(`/jobs/${job.id}/activity`));
 
@@ -63,22 +63,24 @@ it.each(['received', 'cancelled'])(
 it.each(['received', 'cancelled'])(
   'hides the note of a move from inspection to %s from the customer',
   async (stage) => {
-    await requestStageMove(admin, await advanceJob(admin, job, 'inspection'), stage, {
-      note: 'Wrong car',
-    });
+    await readBody(
+      requestStageMove(admin, await advanceJob(admin, job, 'inspection'), stage, {
+        note: 'Wrong car',
+      }),
+    );
 
     expect(await getLatestTimelineEvent()).toMatchObject({ stage, note: null });
   },
 );
 
 it('shows the note of a forward move to the customer', async () => {
-  await requestStageMove(admin, job, 'inspection', { note: 'On the lift now' });
+  await readBody(requestStageMove(admin, job, 'inspection', { note: 'On the lift now' }));
 
   expect((await getLatestTimelineEvent()).note).toBe('On the lift now');
 });
 
 it('clears "waiting for parts" when the job is ready', async () => {
-  await admin.patch(`/jobs/${job.id}`).send({ isWaitingForParts: true });
+  await readBody(admin.patch(`/jobs/${job.id}`).send({ isWaitingForParts: true }));
 
   expect((await advanceJob(admin, job, 'ready')).isWaitingForParts).toBe(false);
 });

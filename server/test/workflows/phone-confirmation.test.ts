@@ -1,5 +1,6 @@
 import { expect, it } from 'vitest';
 import { createOwner, generatePhone, requestPhoneCode, signUpUser } from '../factories/users.js';
+import { readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -28,7 +29,7 @@ it('rejects a wrong code', async () => {
 
 it('rejects the correct code after five wrong attempts', async () => {
   const { client, code, wrongCode } = await arrangePendingCode();
-  await Promise.all(Array.from({ length: 5 }, () => submitCode(client, wrongCode)));
+  await Promise.all(Array.from({ length: 5 }, () => submitCode(client, wrongCode).expect(400)));
 
   expect((await submitCode(client, code)).body.code).toBe('CODE_EXPIRED');
 });
@@ -42,14 +43,14 @@ it('rejects the code after ten minutes', async () => {
 
 it('rejects a code that was sent to the previous number', async () => {
   const { client, code } = await arrangePendingCode();
-  await client.patch('/me').send({ phone: generatePhone() });
+  await readBody(client.patch('/me').send({ phone: generatePhone() }));
 
   expect((await submitCode(client, code)).body.code).toBe('CODE_EXPIRED');
 });
 
 it('allows five codes per number per hour', async () => {
   const client = await signUpUser(server);
-  await Promise.all(Array.from({ length: 5 }, () => client.post('/me/phone/code')));
+  await Promise.all(Array.from({ length: 5 }, () => readBody(client.post('/me/phone/code'))));
   const otherClient = await signUpUser(server, { phone: client.user.phone });
 
   expect((await otherClient.post('/me/phone/code')).body.code).toBe('CODE_REQUEST_LIMIT');
@@ -57,7 +58,7 @@ it('allows five codes per number per hour', async () => {
 
 it('allows five codes per account per hour, also after a change of number', async () => {
   const client = await signUpUser(server);
-  await Promise.all(Array.from({ length: 5 }, () => client.post('/me/phone/code')));
+  await Promise.all(Array.from({ length: 5 }, () => readBody(client.post('/me/phone/code'))));
   await client.patch('/me').send({ phone: generatePhone() }).expect(200);
 
   expect((await client.post('/me/phone/code')).body.code).toBe('CODE_REQUEST_LIMIT');
