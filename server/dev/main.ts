@@ -1,3 +1,5 @@
+import { readFile } from 'node:fs/promises';
+import { SwaggerModule } from '@nestjs/swagger';
 import { Config } from '../src/common/config.js';
 import { createDevApp } from './create-dev-app.js';
 import { DEV_DATABASE_URL } from './databases.js';
@@ -9,6 +11,8 @@ const { app, outbox } = await createDevApp(DEV_DATABASE_URL);
 outbox.on('message', ({ channel, recipient, text }) => {
   console.log(`[${channel} to ${recipient}] ${text}`);
 });
+const openApiText = await readFile(new URL('../openapi.json', import.meta.url), 'utf8');
+SwaggerModule.setup('dev/api', app, JSON.parse(openApiText));
 app.enableShutdownHooks();
 await app.listen(port);
 
@@ -19,6 +23,7 @@ console.log(`
 Baylight is running.
   Web app         ${app.get(Config).webAppUrl}
   API             http://localhost:${port}
+  API reference   http://localhost:${port}/dev/api
   Outbox          http://localhost:${port}/dev/outbox
 
 Demo logins, all with the password ${DEMO_PASSWORD}:

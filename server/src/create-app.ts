@@ -7,7 +7,7 @@ import { AppModule } from './app.module.js';
 import type { AppDependencies } from './common/common.module.js';
 import { ErrorFilter } from './common/errors/error.filter.js';
 import { ValidationPipe } from './common/errors/validation.pipe.js';
-import { createNestLogger, createRequestLogger } from './common/logging.js';
+import { createNestLogger, createRequestLogger, REQUEST_ID_HEADER } from './common/logging.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
 
@@ -26,7 +26,11 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
   app.set('etag', false);
   app.use(createRequestLogger(logger));
   app.useSecurityHeaders();
-  app.enableCors({ origin: config.corsOrigin, maxAge: PREFLIGHT_CACHE_SECONDS });
+  app.enableCors({
+    origin: config.corsOrigin,
+    exposedHeaders: [REQUEST_ID_HEADER],
+    maxAge: PREFLIGHT_CACHE_SECONDS,
+  });
   app.useBodyParser('json', { limit: '256kb' });
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));

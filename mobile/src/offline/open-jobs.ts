@@ -6,6 +6,7 @@ import { createDetailKey, createListKey } from '@/api/query-keys';
 import type { Inspection, Job } from '@/api/schema.generated';
 import type { ListFilter } from '@/api/use-api-query';
 import { type AppRuntime, useAppRuntime } from '@/context/app-runtime';
+import { normalizeSearchText } from '@/lib/search-text';
 
 /** A kind of record that is cached for every open job. */
 interface JobResource<Data> {
@@ -119,19 +120,12 @@ export function useOpenJobSync(): void {
   useChecklist();
 }
 
-function normalizeSearchText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f\s().+-]/g, '')
-    .toLowerCase();
-}
-
 function matchesFilter(job: Job, { search = '', ...filter }: ListFilter<'listJobs'>): boolean {
   const fieldNames = ['locationId', 'customerId', 'mechanicId', 'stage'] as const;
-  const searchText = [job.number, job.vehicle.plate, job.customerName, job.customerPhone].join();
+  const searchableTexts = [job.number, job.vehicle.plate, job.customerName, job.customerPhone];
   return (
     fieldNames.every((name) => filter[name] === undefined || filter[name] === job[name]) &&
-    normalizeSearchText(searchText).includes(normalizeSearchText(search))
+    searchableTexts.some((text) => normalizeSearchText(text).includes(normalizeSearchText(search)))
   );
 }
 

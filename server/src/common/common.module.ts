@@ -1,4 +1,4 @@
-import { type DynamicModule, Module } from '@nestjs/common';
+import { type DynamicModule, Global, Module } from '@nestjs/common';
 import { MulterModule } from '@nestjs/platform-express';
 import { Clock } from './clock.js';
 import { Config } from './config.js';
@@ -24,14 +24,25 @@ export interface AppDependencies {
   mailSender: MailSender;
 }
 
+@Global()
 @Module({
   imports: [MulterModule.register()],
   controllers: [GeocodingController, HealthController, MediaController],
   providers: [
+    {
+      provide: Database,
+      useFactory: (config: Config) => connectDatabase(config.databaseUrl),
+      inject: [Config],
+    },
+    { provide: MediaStorage, useClass: DirectoryMediaStorage },
     GeocodingService,
     KeyExpiryService,
-    { provide: MediaStorage, useClass: DirectoryMediaStorage },
+    MediaService,
+    MediaSigner,
+    RateLimitsService,
+    TaskRunner,
   ],
+  exports: [Database, MediaService, MediaSigner, RateLimitsService, TaskRunner],
 })
 export class CommonModule {
   /** `dependencies` is absent in preview mode, which instantiates no provider. */
@@ -42,16 +53,7 @@ export class CommonModule {
       { provide: SmsSender, useFactory: () => dependencies?.smsSender },
       { provide: PushSender, useFactory: () => dependencies?.pushSender },
       { provide: MailSender, useFactory: () => dependencies?.mailSender },
-      {
-        provide: Database,
-        useFactory: (config: Config) => connectDatabase(config.databaseUrl),
-        inject: [Config],
-      },
-      TaskRunner,
-      MediaService,
-      MediaSigner,
-      RateLimitsService,
     ];
-    return { module: CommonModule, global: true, providers, exports: providers };
+    return { module: CommonModule, providers, exports: providers };
   }
 }

@@ -1,12 +1,25 @@
+import { randomUUID } from 'node:crypto';
 import type { LoggerService } from '@nestjs/common';
 import type { Request, RequestHandler, Response } from 'express';
 import type { Logger } from 'pino';
 import { pinoHttp } from 'pino-http';
 
-/** Logs the route pattern of each request. URLs, headers and bodies can hold tokens and codes. */
+export const REQUEST_ID_HEADER = 'X-Request-Id';
+
+function assignRequestId(_request: Request, response: Response): string {
+  const requestId = randomUUID();
+  response.setHeader(REQUEST_ID_HEADER, requestId);
+  return requestId;
+}
+
+/** Logs each request's ID and route pattern. Omits URLs, headers and bodies, which hold secrets. */
 export function createRequestLogger(logger: Logger): RequestHandler {
   return pinoHttp<Request, Response>({
     logger,
+    genReqId: assignRequestId,
+    // Adds `requestId` to every entry of `request.log`.
+    quietReqLogger: true,
+    customAttributeKeys: { reqId: 'requestId' },
     wrapSerializers: false,
     serializers: {
       req: (request: Request) => ({ method: request.method }),
@@ -20,7 +33,7 @@ export function createRequestLogger(logger: Logger): RequestHandler {
 }
 
 /** Logs only an error's stack, because the other properties of a pg error hold column values. */
-function formatLogMessage(message: unknown): unknown {
+export function formatLogMessage(message: unknown): unknown {
   return message instanceof Error ? message.stack : message;
 }
 

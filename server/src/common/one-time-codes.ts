@@ -1,6 +1,6 @@
 import { randomInt } from 'node:crypto';
 import { z } from 'zod';
-import { FieldError } from './errors/api-error.js';
+import { FieldError, REDACTED } from './errors/api-error.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -25,10 +25,14 @@ export function requireMatchingCode<Code extends StoredCode>(
   codeHash: string,
 ): Code {
   if (!storedCode || storedCode.attemptCount > MAX_ATTEMPT_COUNT) {
-    throw new FieldError('CODE_EXPIRED', 'code', 'The code is expired or has no attempts left');
+    throw new FieldError(
+      'CODE_EXPIRED',
+      'code',
+      `${REDACTED} is expired or exceeded ${MAX_ATTEMPT_COUNT} attempts`,
+    );
   }
   if (storedCode.codeHash !== codeHash) {
-    throw new FieldError('INVALID_CODE', 'code', 'The code does not match');
+    throw new FieldError('INVALID_CODE', 'code', `${REDACTED} does not match the stored code`);
   }
   return storedCode;
 }

@@ -46,7 +46,7 @@ export function createPage<Row>(
   return { items, nextCursor };
 }
 
-/** For a list that is short by nature, such as a garage's staff. */
+/** Wraps an unpaginated list: `nextCursor` is null. */
 export function createSinglePage<Row>(items: Row[]): Page<Row> {
   return { items, nextCursor: null };
 }

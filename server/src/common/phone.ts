@@ -1,14 +1,18 @@
 import { isSupportedCountry, parsePhoneNumberFromString, PhoneNumber } from 'libphonenumber-js';
-import { FieldError } from './errors/api-error.js';
+import { FieldError, REDACTED } from './errors/api-error.js';
 
-/** Converts a number as people type it to E.164. A national number needs `countryCode`. */
+/** Parses free-form `text` to E.164. A national number needs `countryCode`. */
 export function parsePhone(text: string, fieldName: string, countryCode = ''): string {
   const phoneNumber = parsePhoneNumberFromString(
     text.replace(/^00/, '+'),
     isSupportedCountry(countryCode) ? countryCode : undefined,
   );
   if (!phoneNumber?.isPossible()) {
-    throw new FieldError('INVALID_PHONE', fieldName, 'Expected a number such as +14165550142');
+    throw new FieldError(
+      'INVALID_PHONE',
+      fieldName,
+      `Expected a number such as +14165550142, received ${REDACTED}`,
+    );
   }
   return phoneNumber.number;
 }

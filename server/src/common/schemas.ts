@@ -29,7 +29,7 @@ export const idSchema = z.uuid().toLowerCase();
 export const nameSchema = createTextSchema(200).min(1);
 export const noteSchema = createTextSchema(4000).min(1);
 export const emailSchema = createTextSchema(254).toLowerCase().check(z.email());
-/** A number as people type it. `parsePhone` converts it to E.164. */
+/** A free-form phone number. `parsePhone` converts it to E.164. */
 export const phoneInputSchema = createTextSchema(40).min(1);
 export const instantInputSchema = z.iso
   .datetime({ offset: true })

@@ -94,18 +94,18 @@ export class CellReader {
 
   /** A number column that has no decisive value follows the other number columns. */
   private detectFormat(field: ImportField, parameter: FormatParameter): string | undefined {
-    const columnFormats = this.listEvidentFormats(field, INTERPRETERS[parameter]);
+    const columnFormats = this.listUnambiguousFormats(field, INTERPRETERS[parameter]);
     const formats =
       columnFormats.length === 0 && parameter === 'decimalSeparator'
         ? DECIMAL_FIELDS.flatMap((otherField) =>
-            this.listEvidentFormats(otherField, interpretNumber),
+            this.listUnambiguousFormats(otherField, interpretNumber),
           )
         : columnFormats;
     return new Set(formats).size === 1 ? formats[0] : undefined;
   }
 
   /** Returns the formats of the column's values that are valid in only one format. */
-  private listEvidentFormats(
+  private listUnambiguousFormats(
     field: ImportField,
     interpretText: (text: string) => Interpretation[],
   ): string[] {

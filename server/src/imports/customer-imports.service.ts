@@ -1,6 +1,5 @@
 import { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
-import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { requireLocationInScope, type Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
@@ -80,7 +79,7 @@ async function insertMissingRecords(
   return { createdCount: createdPhones.size, createdVehicleCount };
 }
 
-/** An import only adds records that do not exist yet, so it is safe to repeat. */
+/** Idempotent: inserts missing records, and leaves existing ones unchanged. */
 @Injectable()
 export class CustomerImportsService {
   constructor(
@@ -96,17 +95,18 @@ export class CustomerImportsService {
   ): Promise<ImportResult> {
     const locationId = requireLocationInScope(staff, query.locationId);
     const [location] = await listLocationsById(this.database, [locationId]);
-    const { countryCode } = requireFound(location, 'Location');
+    const { countryCode } = requireFound(location, 'location', { locationId });
     const file = await openCustomerFile(content, query, countryCode, this.clock.getCurrentTime());
     const counts = query.dryRun
       ? await countMissingRecords(this.database, staff.garageId, file)
-      : await this.storeFile(staff.garageId, file);
+      : await this.storeFile(staff, file);
     const existingCount = file.customersByPhone.size - counts.createdCount;
     return { ...file.parser.createReport(), ...counts, existingCount };
   }
 
-  private storeFile(garageId: string, file: CustomerFile): Promise<CreatedCounts> {
-    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+  private storeFile(staff: Staff, file: CustomerFile): Promise<CreatedCounts> {
+    const { garageId } = staff;
+    return this.database.runTransaction(staff, async (client) => {
       await lockCustomerImport(client, garageId);
       const counts = await insertMissingRecords(
         client,

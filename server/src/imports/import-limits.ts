@@ -8,6 +8,9 @@ export const MAX_COLUMN_COUNT = 1000;
 
 export function enforceLimit(count: number, limit: number, unit: string): void {
   if (count > limit) {
-    throw new ApiError('IMPORT_TOO_LARGE', `file exceeds the limit of ${limit} ${unit}`);
+    throw new ApiError(
+      'IMPORT_TOO_LARGE',
+      `file exceeds the limit of ${limit} ${unit}: counted ${count}`,
+    );
   }
 }

@@ -23,7 +23,7 @@ import type { GarageImportQuery, ImportResult, LogImportQuery } from './imports.
 import { parseLogEntries } from './log-entry-parser.js';
 import { parseParts } from './part-parser.js';
 
-/** An import only adds records that do not exist yet, so it is safe to repeat. */
+/** Idempotent: inserts missing records, and leaves existing ones unchanged. */
 @Injectable()
 export class ImportsService {
   constructor(
@@ -57,7 +57,11 @@ export class ImportsService {
     content: Buffer,
     query: LogImportQuery,
   ): Promise<ImportResult> {
-    const vehicle = requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+    const vehicle = requireFound(
+      await findOwnVehicle(this.database, userId, vehicleId),
+      'vehicle',
+      { vehicleId },
+    );
     const { report, entries } = await parseLogEntries(
       content,
       query,
@@ -67,7 +71,7 @@ export class ImportsService {
     const createdCount = query.dryRun
       ? await countMissingLogEntries(this.database, vehicleId, entries)
       : await this.database.runTransaction({ userId }, async (client) => {
-          requireFound(await lockVehicleHistory(client, vehicleId), 'Vehicle');
+          requireFound(await lockVehicleHistory(client, vehicleId), 'vehicle', { vehicleId });
           const currency =
             (await findNewestCurrency(client, vehicleId)) ?? query.currency ?? DEFAULT_CURRENCY;
           const records = await insertMissingLogEntries(client, vehicleId, entries, currency);

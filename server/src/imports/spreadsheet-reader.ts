@@ -72,7 +72,7 @@ function decodeText(content: Buffer): string {
 function readCsv(content: Buffer): SheetRow[] {
   const text = decodeText(content).replace(/\r\n?/g, '\n');
   if (text.includes('\0')) {
-    throw new Error('The content is binary');
+    throw new Error(`content has a NUL character at index ${text.indexOf('\0')}`);
   }
   const { delimiter } = Papa.parse(text, {
     preview: 1,

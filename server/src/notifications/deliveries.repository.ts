@@ -1,5 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { Delivery } from './notifications.schemas.js';
+import { isSmsPermitted, type SmsConsent } from './sms-consent-rules.js';
+import { SMS_CONSENT_JSON } from './sms-consent.repository.js';
 
 export type PendingDelivery = Pick<Delivery, 'id' | 'channel'>;
 
@@ -13,28 +15,46 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
   jobLocationId: string | null;
 }
 
-/** False after the device signed out, or after the customer's number or consent changed. */
-const IS_DESTINATION_CURRENT = `CASE channel
-  WHEN 'push' THEN EXISTS (
+interface DestinationState {
+  destination: string;
+  isPushRegistered: boolean;
+  /** Null for a push. */
+  smsConsent: SmsConsent | null;
+}
+
+const DESTINATION_STATE_COLUMNS = `
+  channel = 'push' AND EXISTS (
     SELECT FROM sessions WHERE push_token = destination AND user_id = notifications.user_id)
     AND (staff_location_id IS NULL OR EXISTS (
       SELECT FROM staff_scopes
-      WHERE user_id = notifications.user_id AND staff_location_id = ANY (location_ids)))
-  ELSE EXISTS (
-    SELECT FROM customers
-    LEFT JOIN users ON users.id = linked_user_id AND users.is_phone_confirmed AND users.sms_opt_in
-    WHERE customers.id = customer_id AND NOT is_sms_refused
-      AND destination IN (customers.phone, users.phone))
-  END`;
+      WHERE user_id = notifications.user_id AND staff_location_id = ANY (location_ids))
+  ) AS is_push_registered,
+  (SELECT ${SMS_CONSENT_JSON}
+   FROM customers
+   LEFT JOIN users ON users.id = linked_user_id
+   WHERE customers.id = customer_id AND channel = 'sms') AS sms_consent`;
+
+/** False after the device signed out, or after the customer's number or consent changed. */
+function isDestinationCurrent({
+  destination,
+  isPushRegistered,
+  smsConsent,
+}: DestinationState): boolean {
+  return smsConsent ? isSmsPermitted(destination, smsConsent) : isPushRegistered;
+}
 
 export async function deleteDeliveryIfObsolete(
   client: DatabaseClient,
   notificationId: string,
 ): Promise<void> {
-  await client.executeStatement(
-    `DELETE FROM notifications WHERE id = $1 AND status = 'pending' AND NOT ${IS_DESTINATION_CURRENT}`,
+  const fromPending = `FROM notifications WHERE id = $1 AND status = 'pending'`;
+  const state = await client.queryOptionalRow<DestinationState>(
+    `SELECT destination, ${DESTINATION_STATE_COLUMNS} ${fromPending}`,
     [notificationId],
   );
+  if (state && !isDestinationCurrent(state)) {
+    await client.executeStatement(`DELETE ${fromPending}`, [notificationId]);
+  }
 }
 
 /** Counts an attempt. Returns undefined for a notification that is no longer pending. */
@@ -94,12 +114,16 @@ export function claimStalledDeliveries(
 }
 
 /** The messages to the customer, newest first. */
-export function listDeliveries(client: DatabaseClient, refId: string): Promise<Delivery[]> {
-  return client.queryRows(
-    `SELECT *, status = 'failed' AND ${IS_DESTINATION_CURRENT} AS can_resend
+export async function listDeliveries(client: DatabaseClient, refId: string): Promise<Delivery[]> {
+  const rows = await client.queryRows<Omit<Delivery, 'canResend'> & DestinationState>(
+    `SELECT *, ${DESTINATION_STATE_COLUMNS}
      FROM notifications
      WHERE ref_id = $1 AND customer_id IS NOT NULL AND channel <> 'inapp'
      ORDER BY sequence_number DESC`,
     [refId],
   );
+  return rows.map((row) => ({
+    ...row,
+    canResend: row.status === 'failed' && isDestinationCurrent(row),
+  }));
 }

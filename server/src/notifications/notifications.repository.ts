@@ -61,25 +61,6 @@ export function listPushRecipients(
   );
 }
 
-/**
- * A customer with an account (`userId`) must have opted in, and is addressed at the account's
- * confirmed number, because the garage's record may hold a previous one. Any customer can refuse.
- */
-export function findSmsRecipient(
-  client: DatabaseClient,
-  customerId: string,
-  userId: string | null,
-): Promise<Recipient | undefined> {
-  return client.queryOptionalRow(
-    `SELECT 'sms' AS channel, NULL AS user_id, coalesce(users.phone, customers.phone) AS destination
-     FROM customers
-     LEFT JOIN users ON users.id = $2
-     WHERE customers.id = $1 AND NOT is_sms_refused
-       AND coalesce(users.sms_opt_in AND users.is_phone_confirmed, NOT is_phone_unconfirmed)`,
-    [customerId, userId],
-  );
-}
-
 /** Deletes the in-app and push messages that a garage sent to a customer's account. */
 export async function deleteAccountNotifications(
   client: DatabaseClient,

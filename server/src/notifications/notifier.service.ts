@@ -2,24 +2,25 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
-import { DeliveryService } from './delivery.service.js';
+import { NotificationDispatcher } from './notification-dispatcher.service.js';
 import {
-  findSmsRecipient,
   insertNotifications,
   listPushRecipients,
   type Message,
   type Recipient,
 } from './notifications.repository.js';
+import { selectSmsPhone } from './sms-consent-rules.js';
+import { findSmsConsent } from './sms-consent.repository.js';
 
-/** Writes notifications in the transaction of their cause. They are sent after it commits. */
+/** Stores notifications in the caller's transaction. They are sent after it commits. */
 @Injectable()
 export class Notifier {
   constructor(
     private readonly clock: Clock,
-    private readonly deliveryService: DeliveryService,
+    private readonly notificationDispatcher: NotificationDispatcher,
   ) {}
 
-  /** In-app, and by push to each signed-in device. */
+  /** Stores an in-app notification for each of `userIds`, and a push for each of their sessions. */
   async notifyUsers(client: DatabaseClient, userIds: string[], message: Message): Promise<void> {
     const inboxes = userIds.map((userId): Recipient => ({
       channel: 'inapp',
@@ -31,7 +32,7 @@ export class Notifier {
     await publishChange(client, 'notification', message.refId, userIds);
   }
 
-  /** `userId` is the customer's account, if one follows the subject. `smsText` is from `composeSms`. */
+  /** `userId` is the account with access to `message.refId`, or null. `smsText` is from `composeSms`. */
   async notifyCustomer(
     client: DatabaseClient,
     { customerId, userId }: { customerId: string; userId: string | null },
@@ -41,8 +42,10 @@ export class Notifier {
     if (userId) {
       await this.notifyUsers(client, [userId], { ...message, customerId });
     }
-    const smsRecipient = await findSmsRecipient(client, customerId, userId);
-    if (smsRecipient) {
+    const consent = await findSmsConsent(client, customerId, userId);
+    const destination = consent && selectSmsPhone(consent);
+    if (destination) {
+      const smsRecipient: Recipient = { channel: 'sms', userId: null, destination };
       await this.storeMessage(client, [smsRecipient], { ...message, customerId, text: smsText });
     }
   }
@@ -58,6 +61,6 @@ export class Notifier {
       message,
       this.clock.getCurrentTime(),
     );
-    await this.deliveryService.enqueueDeliveries(client, deliveries);
+    await this.notificationDispatcher.enqueueDeliveries(client, deliveries);
   }
 }

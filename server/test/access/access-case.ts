@@ -9,7 +9,7 @@ import { createOwner } from '../factories/users.js';
  * - `scope`: whose record the request addresses ('garage', 'location' or 'owner'), or 'none'.
  * - `arrange({ server, admin, owner, job })` returns a request that succeeds for the permitted caller:
  *   `params`, `query`, `body`, `file` (`{ buffer, name }`), and `caller` in place of the default.
- *   For a list it also returns `marker`, text that only the permitted caller's response contains.
+ *   For a list it also returns `protectedText`, text that only the permitted caller's response contains.
  */
 export const accessCases = Object.assign(
   {},

@@ -81,8 +81,8 @@ describe.each(operations.filter(({ operationId }) => accessCases[operationId]))(
     it.each(listOutOfScopeCallers(accessCase))('hides the record from %s', async (callerName) => {
       const response = await sendRequestAs(callerName);
 
-      if (request.marker && response.ok) {
-        expect(response.text).not.toContain(request.marker);
+      if (request.protectedText && response.ok) {
+        expect(response.text).not.toContain(request.protectedText);
       } else {
         expect(response.status).toBe(404);
       }
@@ -94,8 +94,8 @@ describe.each(operations.filter(({ operationId }) => accessCases[operationId]))(
       const response = await sendRequest(caller, operation, request);
 
       expect(response.ok, response.text).toBe(true);
-      if (request.marker) {
-        expect(response.text).toContain(request.marker);
+      if (request.protectedText) {
+        expect(response.text).toContain(request.protectedText);
       }
     });
   },

@@ -17,12 +17,15 @@ export const cases = {
   getProfile: {
     audience: 'user',
     scope: 'owner',
-    arrange: ({ owner }) => ({ marker: owner.user.id }),
+    arrange: ({ owner }) => ({ protectedText: owner.user.id }),
   },
   updateProfile: {
     audience: 'user',
     scope: 'owner',
-    arrange: ({ owner }) => ({ body: { name: 'Alex M', smsOptIn: true }, marker: owner.user.id }),
+    arrange: ({ owner }) => ({
+      body: { name: 'Alex M', smsOptIn: true },
+      protectedText: owner.user.id,
+    }),
   },
   requestPhoneCode: { audience: 'user', scope: 'none' },
   confirmPhone: {

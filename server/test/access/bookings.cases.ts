@@ -10,7 +10,7 @@ const STAFF_ACCESS = { audience: 'staff', scope: 'location' };
 const OWNER_ACCESS = { audience: 'user', scope: 'owner' };
 
 async function arrangeList({ admin, owner }) {
-  return { marker: (await createBookingRequest(owner, admin)).id };
+  return { protectedText: (await createBookingRequest(owner, admin)).id };
 }
 
 async function arrangeBooking({ admin, owner }, body?) {

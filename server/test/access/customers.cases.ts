@@ -12,7 +12,7 @@ export const cases = {
   listCustomers: {
     audience: 'staff',
     scope: 'garage',
-    arrange: ({ job }) => ({ marker: job.customerId }),
+    arrange: ({ job }) => ({ protectedText: job.customerId }),
   },
   createCustomer: {
     audience: 'staff',

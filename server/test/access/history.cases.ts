@@ -33,7 +33,7 @@ function createChildCase(createChild, body?) {
 export const cases = {
   deleteOwnVehicle: createVehicleCase(),
   listOwnServiceRecords: createOwnerCase(async (owner, vehicle) => ({
-    marker: (await createLogEntry(owner, vehicle)).id,
+    protectedText: (await createLogEntry(owner, vehicle)).id,
   })),
   listServiceRecords: createVehicleCase(),
   getHistorySummary: createVehicleCase(),
@@ -41,7 +41,7 @@ export const cases = {
   updateLogEntry: createChildCase(createLogEntry, LOG_ENTRY),
   deleteLogEntry: createChildCase(createLogEntry),
   listReminders: createOwnerCase(async (owner, vehicle) => ({
-    marker: (await createReminder(owner, vehicle)).id,
+    protectedText: (await createReminder(owner, vehicle)).id,
   })),
   createReminder: createOwnerCase((_owner, { id }) => ({
     body: { ...REMINDER_INPUT, vehicleId: id },

@@ -20,14 +20,14 @@ export const cases = {
     scope: 'garage',
     async arrange({ admin }) {
       await readBody(admin.put('/checklist').send(CHECKLIST));
-      return { marker: 'Tow bar' };
+      return { protectedText: 'Tow bar' };
     },
   },
   replaceChecklist: { audience: 'admin', scope: 'none', arrange: () => ({ body: CHECKLIST }) },
   listOpenInspections: {
     audience: 'staff',
     scope: 'location',
-    arrange: ({ job }) => ({ marker: job.id }),
+    arrange: ({ job }) => ({ protectedText: job.id }),
   },
   getInspection: createJobCase(),
   recordInspectionResult: createJobCase(URGENT_RESULT),

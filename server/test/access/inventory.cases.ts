@@ -12,7 +12,7 @@ export const cases = {
   listParts: {
     audience: 'staff',
     scope: 'location',
-    arrange: async ({ admin }) => ({ marker: (await createPart(admin)).id }),
+    arrange: async ({ admin }) => ({ protectedText: (await createPart(admin)).id }),
   },
   createPart: {
     audience: 'staff',

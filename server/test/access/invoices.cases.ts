@@ -28,8 +28,8 @@ async function arrangeRefund({ admin, invoice }) {
 
 export const cases = {
   createInvoice: { audience: 'staff', scope: 'location', arrange: arrangeApprovedJob },
-  listInvoices: createInvoiceCase(({ invoice }) => ({ marker: invoice.id })),
-  getUnpaidTotal: createInvoiceCase(() => ({ marker: '"balance":144' })),
+  listInvoices: createInvoiceCase(({ invoice }) => ({ protectedText: invoice.id })),
+  getUnpaidTotal: createInvoiceCase(() => ({ protectedText: '"balance":144' })),
   getInvoice: createInvoiceCase(addressInvoice()),
   getInvoicePdf: createInvoiceCase(addressInvoice()),
   recordPayment: createInvoiceCase(addressInvoice(PAYMENT_BODY)),

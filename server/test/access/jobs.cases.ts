@@ -21,11 +21,15 @@ async function arrangeFailedSms({ server, admin }) {
 }
 
 export const cases = {
-  listJobs: { audience: 'staff', scope: 'location', arrange: ({ job }) => ({ marker: job.id }) },
+  listJobs: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: ({ job }) => ({ protectedText: job.id }),
+  },
   countOpenJobs: {
     audience: 'staff',
     scope: 'location',
-    arrange: () => ({ marker: '"openCount":1' }),
+    arrange: () => ({ protectedText: '"openCount":1' }),
   },
   createJob: {
     audience: 'staff',
@@ -44,12 +48,16 @@ export const cases = {
   listOpenJobDetails: {
     audience: 'staff',
     scope: 'location',
-    arrange: ({ job }) => ({ marker: job.id }),
+    arrange: ({ job }) => ({ protectedText: job.id }),
   },
   createJobNote: createJobCase({ text: 'Locking nut is in the glovebox' }),
   getJobActivity: createJobCase(),
   resendNotification: { audience: 'staff', scope: 'location', arrange: arrangeFailedSms },
-  listOwnJobs: { audience: 'user', scope: 'owner', arrange: ({ job }) => ({ marker: job.id }) },
+  listOwnJobs: {
+    audience: 'user',
+    scope: 'owner',
+    arrange: ({ job }) => ({ protectedText: job.id }),
+  },
   getOwnJob: {
     audience: 'user',
     scope: 'owner',

@@ -2,12 +2,12 @@ export const cases = {
   listNotifications: {
     audience: 'user',
     scope: 'owner',
-    arrange: ({ job }) => ({ marker: job.id }),
+    arrange: ({ job }) => ({ protectedText: job.id }),
   },
   countUnreadNotifications: {
     audience: 'user',
     scope: 'owner',
-    arrange: () => ({ marker: '"unreadCount":1' }),
+    arrange: () => ({ protectedText: '"unreadCount":1' }),
   },
   markNotificationsRead: {
     audience: 'user',

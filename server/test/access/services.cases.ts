@@ -4,7 +4,7 @@ export const cases = {
   listServices: {
     audience: 'staff',
     scope: 'garage',
-    arrange: async ({ admin }) => ({ marker: (await createService(admin)).id }),
+    arrange: async ({ admin }) => ({ protectedText: (await createService(admin)).id }),
   },
   createService: {
     audience: 'admin',

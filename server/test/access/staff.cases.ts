@@ -12,7 +12,7 @@ export const cases = {
   listStaff: {
     audience: 'staff',
     scope: 'garage',
-    arrange: ({ admin }) => ({ marker: admin.user.id }),
+    arrange: ({ admin }) => ({ protectedText: admin.user.id }),
   },
   updateStaffMember: {
     audience: 'admin',
@@ -31,7 +31,7 @@ export const cases = {
   listStaffInvites: {
     audience: 'admin',
     scope: 'garage',
-    arrange: async ({ admin }) => ({ marker: (await createInvite(admin)).email }),
+    arrange: async ({ admin }) => ({ protectedText: (await createInvite(admin)).email }),
   },
   createStaffInvite: {
     audience: 'admin',

@@ -10,7 +10,7 @@ export const cases = {
   listOwnVehicles: {
     audience: 'user',
     scope: 'owner',
-    arrange: ({ owner }) => ({ marker: owner.user.id }),
+    arrange: ({ owner }) => ({ protectedText: owner.user.id }),
   },
   createOwnVehicle: { audience: 'user', scope: 'none', arrange: () => ({ body: VEHICLE_INPUT }) },
   getOwnVehicle: {

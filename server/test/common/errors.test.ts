@@ -20,3 +20,18 @@ it.each([
 
   expect(response.body.code).toBe(expectedCode);
 });
+
+it('repeats the X-Request-Id header as the requestId of an error', async () => {
+  const response = await createApiClient(server).get('/me').expect(401).expect('X-Request-Id', /./);
+
+  expect(response.body.requestId).toBe(response.headers['x-request-id']);
+});
+
+it('gives each request a different ID', async () => {
+  const client = createApiClient(server);
+
+  const firstResponse = await client.get('/health').expect(200);
+  const secondResponse = await client.get('/health').expect(200);
+
+  expect(firstResponse.headers['x-request-id']).not.toBe(secondResponse.headers['x-request-id']);
+});

@@ -3,7 +3,7 @@ import { Reflector } from '@nestjs/core';
 import { AUDIENCE_KEY, type AudienceName } from '../../common/access/decorators.js';
 import type { Session, SessionRequest } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
-import { ApiError } from '../../common/errors/api-error.js';
+import { ApiError, REDACTED } from '../../common/errors/api-error.js';
 import {
   IDEMPOTENT_KEY,
   readIdempotentRequest,
@@ -53,10 +53,13 @@ export class AccessGuard implements CanActivate {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
     const session = token && (await this.authService.findSession(token));
     if (!session) {
-      throw new ApiError('UNAUTHENTICATED', 'The Authorization header has no valid bearer token');
+      throw new ApiError(
+        'UNAUTHENTICATED',
+        `Authorization ${REDACTED} is absent or has no valid bearer token`,
+      );
     }
     if (!isInAudience(session, audience)) {
-      throw new ApiError('FORBIDDEN', `The caller is not in the route's audience (${audience})`);
+      throw new ApiError('FORBIDDEN', `userId ${session.userId} is not in audience ${audience}`);
     }
     return session;
   }

@@ -42,7 +42,7 @@ export class AuthController {
   @Audience('user')
   @ReturnsNoContent()
   signOut(@CurrentSession() session: Session): Promise<void> {
-    return this.authService.signOut(session.id);
+    return this.authService.signOut(session);
   }
 
   @Put('me/push-token')
@@ -52,6 +52,6 @@ export class AuthController {
     @CurrentSession() session: Session,
     @Body({ schema: pushTokenInputSchema }) input: PushTokenInput,
   ): Promise<void> {
-    return this.authService.registerPushToken(session.id, input.pushToken);
+    return this.authService.registerPushToken(session, input.pushToken);
   }
 }

@@ -6,7 +6,7 @@ import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, FieldError } from '../../common/errors/api-error.js';
+import { ApiError, FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
 import { parsePhone } from '../../common/phone.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
@@ -32,7 +32,10 @@ const SIGN_IN_LIMIT: RateLimit = { name: 'failed sign-ins', maxHitCount: 10, win
 const PASSWORD_LIMIT: RateLimit = { ...SIGN_IN_LIMIT, name: 'wrong passwords' };
 
 function createCredentialsError(): ApiError {
-  return new ApiError('INVALID_CREDENTIALS', 'email and password do not match an account');
+  return new ApiError(
+    'INVALID_CREDENTIALS',
+    `No account with email ${REDACTED} and password ${REDACTED}`,
+  );
 }
 
 @Injectable()
@@ -91,7 +94,11 @@ export class AuthService {
     await this.rateLimitsService.enforceLimit(PASSWORD_LIMIT, userId, 'SIGN_IN_LIMIT');
     const credentials = await findCredentialsById(this.database, userId);
     if (!credentials || !(await verifyPassword(credentials.passwordHash, password))) {
-      throw new FieldError('WRONG_PASSWORD', fieldName, "Does not match the account's password");
+      throw new FieldError(
+        'WRONG_PASSWORD',
+        fieldName,
+        `${REDACTED} does not match the password of userId ${userId}`,
+      );
     }
     await this.rateLimitsService.resetLimit(PASSWORD_LIMIT, userId);
     return credentials;
@@ -109,10 +116,10 @@ export class AuthService {
     );
   }
 
-  signOut(sessionId: string): Promise<void> {
-    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
-      await deleteSession(client, sessionId);
-      await disconnectSubscribers(client, [sessionId]);
+  signOut(session: Session): Promise<void> {
+    return this.database.runTransaction(session, async (client) => {
+      await deleteSession(client, session.id);
+      await disconnectSubscribers(client, [session.id]);
     });
   }
 
@@ -120,9 +127,9 @@ export class AuthService {
     return findSessionByTokenHash(this.database, hashText(token));
   }
 
-  registerPushToken(sessionId: string, pushToken: string): Promise<void> {
-    return this.database.runTransaction(SYSTEM_ACTOR, (client) =>
-      assignPushToken(client, sessionId, pushToken),
+  registerPushToken(session: Session, pushToken: string): Promise<void> {
+    return this.database.runTransaction(session, (client) =>
+      assignPushToken(client, session.id, pushToken),
     );
   }
 

@@ -5,7 +5,7 @@ import type { Session } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
-import { FieldError } from '../../common/errors/api-error.js';
+import { FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { generateSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { MailSender } from '../../common/senders/senders.js';
@@ -74,7 +74,11 @@ export class PasswordsService implements OnModuleInit {
     return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       const isUpdated = userId !== null && (await updatePasswordHash(client, userId, passwordHash));
       if (!isUpdated || !(await deleteResetCode(client, userId))) {
-        throw new FieldError('CODE_EXPIRED', 'code', 'The code was used or its account is deleted');
+        throw new FieldError(
+          'CODE_EXPIRED',
+          'code',
+          `${REDACTED} was already used, or its account is deleted`,
+        );
       }
       await this.authService.endSessions(client, userId);
       return this.authService.createSession(client, userId);
@@ -89,7 +93,11 @@ export class PasswordsService implements OnModuleInit {
     ]);
     await this.database.runTransaction(session, async (client) => {
       if (!(await lockCredentials(client, credentials))) {
-        throw new FieldError('WRONG_PASSWORD', 'currentPassword', 'The password has changed');
+        throw new FieldError(
+          'WRONG_PASSWORD',
+          'currentPassword',
+          `${REDACTED} is no longer the password of userId ${userId}`,
+        );
       }
       await updatePasswordHash(client, userId, passwordHash);
       await deleteResetCode(client, userId);

@@ -1,6 +1,6 @@
 import { STAFF_JSON } from '../../common/access/staff-scopes.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { FieldError } from '../../common/errors/api-error.js';
+import { FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 import type { ProfileUpdate, User } from './users.schemas.js';
 
@@ -11,7 +11,7 @@ interface NewUser extends Pick<User, 'name' | 'email' | 'phone' | 'role'> {
 
 const rejectDuplicateEmail = mapUniqueViolation(
   'users_email_key',
-  new FieldError('EMAIL_TAKEN', 'email', 'An account with this email exists'),
+  new FieldError('EMAIL_TAKEN', 'email', `An account with email ${REDACTED} exists`),
 );
 
 export async function insertUser(client: DatabaseClient, user: NewUser): Promise<string> {

@@ -32,7 +32,9 @@ export class PartsService {
   }
 
   async getPart(staff: Staff, partId: string): Promise<Part> {
-    return requireFound(await findPart(this.database, staff.locationIds, partId), 'Part');
+    return requireFound(await findPart(this.database, staff.locationIds, partId), 'part', {
+      partId,
+    });
   }
 
   createPart(staff: Staff, input: PartInput): Promise<Part> {
@@ -51,7 +53,9 @@ export class PartsService {
 
   updatePart(staff: Staff, partId: string, update: PartUpdate): Promise<Part> {
     return this.database.runTransaction(staff, async (client) => {
-      const part = requireFound(await lockPart(client, staff.locationIds, partId), 'Part');
+      const part = requireFound(await lockPart(client, staff.locationIds, partId), 'part', {
+        partId,
+      });
       await publishPartChange(client, part);
       return updatePart(client, { ...part, ...update });
     });

@@ -58,7 +58,7 @@ export class StockService {
 
   createStockMove(staff: Staff, partId: string, input: StockMoveInput): Promise<Part> {
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await findPart(client, staff.locationIds, partId), 'Part');
+      requireFound(await findPart(client, staff.locationIds, partId), 'part', { partId });
       return this.moveStock(client, createStockMover(staff, input), { ...input, partId });
     });
   }
@@ -66,7 +66,9 @@ export class StockService {
   /** Computes the difference under the part's lock, so the result is always the counted `qty`. */
   recordStockCount(staff: Staff, partId: string, { qty, note }: StockCountInput): Promise<Part> {
     return this.database.runTransaction(staff, async (client) => {
-      const part = requireFound(await lockPart(client, staff.locationIds, partId), 'Part');
+      const part = requireFound(await lockPart(client, staff.locationIds, partId), 'part', {
+        partId,
+      });
       const delta = sumDecimals([qty, -part.qty]);
       return this.moveStock(client, createStockMover(staff), {
         partId,
@@ -82,7 +84,7 @@ export class StockService {
     partId: string,
     query: StockMoveQuery,
   ): Promise<Page<StockMove>> {
-    requireFound(await findPart(this.database, staff.locationIds, partId), 'Part');
+    requireFound(await findPart(this.database, staff.locationIds, partId), 'part', { partId });
     const moves = await listStockMoves(this.database, partId, query);
     return createPage(moves, query.limit, (move) => move.sequenceNumber);
   }

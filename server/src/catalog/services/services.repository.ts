@@ -3,10 +3,13 @@ import { FieldError } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 import type { Service, ServiceInput, ServiceQuery, ServiceUpdate } from './services.schemas.js';
 
-const rejectDuplicateName = mapUniqueViolation(
-  'services_name_key',
-  new FieldError('DUPLICATE_SERVICE_NAME', 'name', 'An active service already has this name'),
-);
+function mapDuplicateName(nameDescription: string): (error: unknown) => never {
+  const message = `An active service already has ${nameDescription}`;
+  return mapUniqueViolation(
+    'services_name_key',
+    new FieldError('DUPLICATE_SERVICE_NAME', 'name', message),
+  );
+}
 
 function serializeParts(parts: ServiceInput['parts']): string | undefined {
   return parts && JSON.stringify(parts.map(({ sku, name = sku, qty }) => ({ sku, name, qty })));
@@ -83,7 +86,7 @@ export function insertService(
         serializeParts(input.parts ?? []),
       ],
     )
-    .catch(rejectDuplicateName);
+    .catch(mapDuplicateName(`name ${input.name}`));
 }
 
 export function updateService(
@@ -112,5 +115,5 @@ export function updateService(
         serializeParts(parts),
       ],
     )
-    .catch(rejectDuplicateName);
+    .catch(mapDuplicateName(name ? `name ${name}` : `the name of serviceId ${serviceId}`));
 }

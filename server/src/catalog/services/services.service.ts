@@ -30,7 +30,8 @@ export class ServicesService {
     return this.database.runTransaction(staff, async (client) => {
       const service = requireFound(
         await updateService(client, garageId, serviceId, update),
-        'Service',
+        'service',
+        { serviceId },
       );
       await publishChange(client, 'service', serviceId, [garageId]);
       return service;

@@ -5,7 +5,7 @@ export interface IdempotentRequest {
   receivedAt: Date;
 }
 
-/** Who runs a use case. `Staff` and `Session` are actors. */
+/** The caller of a use case. `Staff` and `Session` extend it. */
 export interface Actor {
   /** Null for a caller without a session, and for the server's own tasks. */
   userId: string | null;

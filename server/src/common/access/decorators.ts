@@ -11,7 +11,7 @@ export const AUDIENCE_KEY = 'audience';
 
 export type AudienceName = 'public' | 'user' | 'staff' | 'admin';
 
-/** Declares who may call a route. `AccessGuard` denies a route without it. */
+/** Sets the route's `audience`. `AccessGuard` denies a route without it. */
 export function Audience(audience: AudienceName): MethodDecorator {
   const metadata = SetMetadata(AUDIENCE_KEY, audience);
   return audience === 'public' ? metadata : applyDecorators(metadata, ApiBearerAuth());

@@ -23,11 +23,12 @@ export interface SessionRequest extends Request {
   actor?: Actor;
 }
 
-/** Answers 404 for a location outside the caller's scope. */
+/** Throws NOT_FOUND unless `staff.locationIds` includes `locationId`. */
 export function requireLocationInScope(staff: Staff, locationId: string): string {
   return requireFound(
     staff.locationIds.find((id) => id === locationId),
-    'Location',
+    'location',
+    { locationId },
   );
 }
 

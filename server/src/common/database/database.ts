@@ -9,7 +9,7 @@ const CONNECTION_TIMEOUT_MS = 5000;
 
 const logger = new Logger('Database');
 
-/** Makes each column arrive in the form that the API sends. */
+/** Parses dates, instants and numbers to their JSON types in the API. */
 function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
   const typeParsers = new pg.TypeOverrides();

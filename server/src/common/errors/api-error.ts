@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
 
-/** Stands for a secret or personal value in an error message. */
+/** Replaces a secret or personal value in an error message. */
 export const REDACTED = '[redacted]';
 
 export const errorResponseSchema = z
@@ -9,10 +9,11 @@ export const errorResponseSchema = z
     code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)),
     message: z.string(),
     fieldErrors: z.record(z.string(), z.string()).optional(),
+    requestId: z.string().describe('Equals the X-Request-Id header and `requestId` in the log'),
   })
   .meta({ id: 'ErrorResponse' });
 
-/** `message` is for programmers. The app selects the user's wording by `code`. */
+/** `message` is diagnostic. The app maps `code` to the text that it displays. */
 export class ApiError extends Error {
   constructor(
     readonly code: ErrorCode,

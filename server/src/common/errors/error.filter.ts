@@ -1,12 +1,7 @@
-import {
-  type ArgumentsHost,
-  Catch,
-  type ExceptionFilter,
-  HttpStatus,
-  Logger,
-} from '@nestjs/common';
+import { type ArgumentsHost, Catch, type ExceptionFilter, HttpStatus } from '@nestjs/common';
 import type { Response } from 'express';
 import { z } from 'zod';
+import { formatLogMessage } from '../logging.js';
 import { ApiError } from './api-error.js';
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
 
@@ -45,14 +40,13 @@ function convertToApiError(error: unknown): ApiError {
 
 @Catch()
 export class ErrorFilter implements ExceptionFilter {
-  private readonly logger = new Logger(ErrorFilter.name);
-
   catch(error: unknown, host: ArgumentsHost): void {
+    const response = host.switchToHttp().getResponse<Response>();
+    const { id: requestId, log } = response.req;
     const { code, message, fieldErrors } = convertToApiError(error);
     if (code === 'INTERNAL_ERROR') {
-      this.logger.error(error);
+      log.error(formatLogMessage(error));
     }
-    const response = host.switchToHttp().getResponse<Response>();
-    response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, fieldErrors });
+    response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, fieldErrors, requestId });
   }
 }

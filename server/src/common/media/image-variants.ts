@@ -6,8 +6,11 @@ const MAX_PIXEL_COUNT = 50_000_000;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_EDGE_PIXELS_BY_VARIANT: Record<MediaVariant, number> = { full: 2048, thumbnail: 512 };
 
-function rejectInvalidImage(): never {
-  throw new ApiError('INVALID_IMAGE', 'file is not a complete JPEG, PNG or WebP image');
+function rejectInvalidImage(content: Buffer): never {
+  throw new ApiError(
+    'INVALID_IMAGE',
+    `file of ${content.length} bytes is not a complete JPEG, PNG or WebP image`,
+  );
 }
 
 /** sharp omits all metadata, EXIF included. Optimised Huffman tables would double the duration. */
@@ -18,20 +21,20 @@ function encodeVariant(content: Buffer, variant: MediaVariant): Promise<Buffer> 
     .flatten({ background: 'white' })
     .jpeg({ optimiseCoding: false })
     .toBuffer()
-    .catch(rejectInvalidImage);
+    .catch(() => rejectInvalidImage(content));
 }
 
 /** Validates `content` by its bytes, and returns an upright JPEG per variant. */
 export async function createImageVariants(content: Buffer): Promise<Record<MediaVariant, Buffer>> {
   if (content.length === 0) {
-    rejectInvalidImage();
+    rejectInvalidImage(content);
   }
   // Reads only the header, so the pixel limit applies before any pixel is decoded.
   const { format, width, height } = await sharp(content, { limitInputPixels: false })
     .metadata()
-    .catch(rejectInvalidImage);
+    .catch(() => rejectInvalidImage(content));
   if (!SUPPORTED_FORMATS.includes(format)) {
-    rejectInvalidImage();
+    rejectInvalidImage(content);
   }
   if (width * height > MAX_PIXEL_COUNT) {
     throw new ApiError(

@@ -4,11 +4,11 @@ import { getUnixTime } from 'date-fns';
 import { secondsInDay } from 'date-fns/constants';
 import { Clock } from '../clock.js';
 import { Config } from '../config.js';
-import { ApiError } from '../errors/api-error.js';
+import { ApiError, REDACTED } from '../errors/api-error.js';
 import { hashCode } from '../tokens.js';
 import type { Media, MediaVariant, SignedRequest } from './media.schemas.js';
 
-/** What a signature covers, besides the variant and the expiry time. */
+/** The inputs of a signature, besides `variant` and `expiresAtSeconds`. */
 export interface SignedResource {
   /** The URL path, without the variant. */
   path: string;
@@ -27,7 +27,7 @@ export class MediaSigner {
     private readonly config: Config,
   ) {}
 
-  /** The caller has established access to `id`. */
+  /** Does not check access to `id`. */
   signMedia(id: string, resource = getMediaResource(id)): Media {
     return {
       id,
@@ -36,28 +36,37 @@ export class MediaSigner {
     };
   }
 
-  verifySignature(resource: SignedResource, { variant, expires, signature }: SignedRequest): void {
-    const expected = Buffer.from(this.createSignature(resource, variant, expires));
+  verifySignature(
+    resource: SignedResource,
+    { variant, expires: expiresAtSeconds, signature }: SignedRequest,
+  ): void {
+    const expected = Buffer.from(this.createSignature(resource, variant, expiresAtSeconds));
     const actual = Buffer.from(signature);
     const isAuthentic = actual.length === expected.length && timingSafeEqual(actual, expected);
-    if (!isAuthentic || expires <= getUnixTime(this.clock.getCurrentTime())) {
-      throw new ApiError('NOT_FOUND', 'signature is invalid or has expired');
+    if (!isAuthentic || expiresAtSeconds <= getUnixTime(this.clock.getCurrentTime())) {
+      throw new ApiError(
+        'NOT_FOUND',
+        `signature ${REDACTED} is invalid, or expires ${expiresAtSeconds} is in the past`,
+      );
     }
   }
 
   /** Expires at the end of the next UTC day, so the URL is constant and cacheable within a day. */
   private createUrl(resource: SignedResource, variant: MediaVariant): string {
     const dayIndex = Math.floor(getUnixTime(this.clock.getCurrentTime()) / secondsInDay);
-    const expires = (dayIndex + 2) * secondsInDay;
-    const signature = this.createSignature(resource, variant, expires);
-    return `${resource.path}/${variant}?expires=${expires}&signature=${signature}`;
+    const expiresAtSeconds = (dayIndex + 2) * secondsInDay;
+    const signature = this.createSignature(resource, variant, expiresAtSeconds);
+    return `${resource.path}/${variant}?expires=${expiresAtSeconds}&signature=${signature}`;
   }
 
   private createSignature(
     { path, revocationKey = '' }: SignedResource,
     variant: MediaVariant,
-    expires: number,
+    expiresAtSeconds: number,
   ): string {
-    return hashCode(`${path}:${variant}:${expires}:${revocationKey}`, this.config.signingSecret);
+    return hashCode(
+      `${path}:${variant}:${expiresAtSeconds}:${revocationKey}`,
+      this.config.signingSecret,
+    );
   }
 }

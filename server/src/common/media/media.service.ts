@@ -23,7 +23,7 @@ import {
   type SignedRequest,
 } from './media.schemas.js';
 
-/** The time that an uploader has to attach a file. */
+/** The minimum age at which unreferenced media is deleted. */
 const GRACE_PERIOD_HOURS = 24;
 const CLEANUP_BATCH_SIZE = 500;
 
@@ -70,19 +70,19 @@ export class MediaService implements OnModuleInit {
     return this.getFile(id, request.variant);
   }
 
-  /** The caller has established access to `id`. */
+  /** Does not check access to `id`. */
   async getFile(id: string, variant: MediaVariant): Promise<Buffer> {
-    return requireFound(await this.findFile(id, variant), 'Media');
+    return requireFound(await this.findFile(id, variant), 'media', { mediaId: id, variant });
   }
 
-  /** The caller has established access to `id`. */
+  /** Does not check access to `id`. */
   findFile(id: string, variant: MediaVariant): Promise<Buffer | undefined> {
     return this.mediaStorage.readFile(createFileKey(id, variant));
   }
 
   /** Call it in the transaction that stores a reference to `mediaId`. */
   async requireOwnMedia(client: DatabaseClient, userId: string, mediaId: string): Promise<void> {
-    requireFound(await lockOwnMedia(client, userId, mediaId), 'Media');
+    requireFound(await lockOwnMedia(client, userId, mediaId), 'media', { mediaId });
   }
 
   private async cleanUpMedia(): Promise<void> {

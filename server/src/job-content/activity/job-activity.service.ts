@@ -7,7 +7,7 @@ import { publishChange } from '../../common/live-events/live-events.repository.j
 import { lockJob, requireJob } from '../../jobs/job-access.js';
 import { listStageEvents } from '../../jobs/stage-events.repository.js';
 import { listDeliveries } from '../../notifications/deliveries.repository.js';
-import { DeliveryService } from '../../notifications/delivery.service.js';
+import { NotificationDispatcher } from '../../notifications/notification-dispatcher.service.js';
 import type { JobActivity, JobNote } from './job-activity.schemas.js';
 import { insertJobNote, listJobNotes } from './job-notes.repository.js';
 
@@ -16,7 +16,7 @@ export class JobActivityService {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly deliveryService: DeliveryService,
+    private readonly notificationDispatcher: NotificationDispatcher,
   ) {}
 
   async getActivity(staff: Staff, jobId: string): Promise<JobActivity> {
@@ -46,7 +46,7 @@ export class JobActivityService {
       await lockJob(client, staff, jobId);
       const deliveries = await listDeliveries(client, jobId);
       const delivery = deliveries.find(({ id, canResend }) => id === notificationId && canResend);
-      await this.deliveryService.resendNotification(
+      await this.notificationDispatcher.resendNotification(
         client,
         requireFound(delivery, 'Failed notification').id,
       );

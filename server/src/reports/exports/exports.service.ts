@@ -49,7 +49,11 @@ export class ExportsService {
     vehicleId: string,
     query: HistoryPdfQuery,
   ): Promise<StreamableFile> {
-    const vehicle = requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+    const vehicle = requireFound(
+      await findOwnVehicle(this.database, userId, vehicleId),
+      'vehicle',
+      { vehicleId },
+    );
     const records = await listVehicleRecords(this.database, vehicleId, {
       limit: MAX_PDF_RECORD_COUNT,
     });

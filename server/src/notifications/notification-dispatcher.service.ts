@@ -31,7 +31,7 @@ const STALL_TIMEOUT_MINUTES = 1;
 
 /** Sends pending push and SMS notifications from the task queue. */
 @Injectable()
-export class DeliveryService implements OnModuleInit {
+export class NotificationDispatcher implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,

@@ -1,0 +1,23 @@
+export interface SmsConsent {
+  customer: { phone: string; isSmsRefused: boolean; isPhoneUnconfirmed: boolean };
+  account: { phone: string; smsOptIn: boolean; isPhoneConfirmed: boolean } | null;
+}
+
+/**
+ * Returns the number that may receive an SMS, or null without consent.
+ * `account.phone` takes precedence, because `customer.phone` can be a previous number.
+ */
+export function selectSmsPhone({ customer, account }: SmsConsent): string | null {
+  if (customer.isSmsRefused) {
+    return null;
+  }
+  if (account) {
+    return account.smsOptIn && account.isPhoneConfirmed ? account.phone : null;
+  }
+  return customer.isPhoneUnconfirmed ? null : customer.phone;
+}
+
+/** A stored SMS does not record whether it addressed `account`, so both cases are evaluated. */
+export function isSmsPermitted(destination: string, consent: SmsConsent): boolean {
+  return [consent, { ...consent, account: null }].map(selectSmsPhone).includes(destination);
+}
