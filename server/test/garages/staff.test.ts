@@ -79,11 +79,12 @@ it('leaves no job assigned to a member who is removed concurrently', async () =>
   const input = { mechanicId: mechanic.user.staff.id };
   const jobs = await Promise.all(Array.from({ length: 8 }, () => createJob(admin)));
 
-  await Promise.all([
+  const [, ...responses] = await Promise.all([
     removeMechanic(),
     ...jobs.map(({ id }) => admin.patch(`/jobs/${id}`).send(input)),
   ]);
 
+  expect(responses.map(({ status }) => status)).toEqual(jobs.map(() => expect.toBeOneOf([200, 400])));
   expect(await listAllItems(admin, '/jobs', input)).toEqual([]);
 });
 

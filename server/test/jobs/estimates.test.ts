@@ -175,11 +175,12 @@ describe('approval', () => {
 
   it('never bills a price that staff set concurrently', { repeats: 9 }, async () => {
     const estimate = await sendLines(admin, job, [PART_LINE]);
-    await Promise.all([
+    const [approval] = await Promise.all([
       approveByLink(estimate),
-      admin.patch(`/line-items/${estimate.lines[0].id}`).send({ unitPrice: 999 }),
+      readBody(admin.patch(`/line-items/${estimate.lines[0].id}`).send({ unitPrice: 999 })),
     ]);
 
+    expect(approval.status).toBeOneOf([200, 409]);
     expect((await admin.post(`/jobs/${job.id}/invoice`)).body.code).toBe('UNAPPROVED_LINES');
   });
 });

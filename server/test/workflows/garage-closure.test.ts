@@ -103,7 +103,7 @@ it("refuses a customer's message", async () => {
 it('cancels a job whose creation was in progress', async () => {
   const input = buildJobInput(admin, { customer: { phone: owner.user.phone } });
 
-  await overlapRequests(server, admin.post('/jobs').send(input), requestGarageClosure(admin));
+  await overlapRequests(server, admin.post('/jobs').send(input).expect(201), requestGarageClosure(admin).expect(204));
 
   expect((await readBody(owner.get('/me/jobs'))).items).toMatchObject([{ stage: 'cancelled' }]);
 });
