@@ -46,6 +46,8 @@ module.exports = defineConfig([
       // These files import TypeScript by its .js name, and useTestServer is not a React hook.
       'import/no-unresolved': 'off',
       'react-hooks/rules-of-hooks': 'off',
+      // fast-check documents its default export.
+      'import/no-named-as-default-member': 'off',
     },
   },
 ]);

@@ -16,7 +16,7 @@ const DECIMAL_FIELDS: ImportField[] = ['qty', 'cost', 'price', 'minQty'];
 
 /** Converts cells to values. A blank cell is undefined, and unreadable text stays text. */
 export class CellReader {
-  /** The first value for each parameter that neither the file nor the options decide. */
+  /** The first ambiguous value of each format parameter that has no option set. */
   readonly questions = new Map<FormatParameter, ImportQuestion>();
   private readonly formatsByField = new Map<ImportField, string[]>();
 
@@ -92,7 +92,7 @@ export class CellReader {
     return format === second.answer ? second.result : first.result;
   }
 
-  /** A number column that has no decisive value follows the other number columns. */
+  /** A number column without an unambiguous value uses the formats of the other number columns. */
   private detectFormat(field: ImportField, parameter: FormatParameter): string | undefined {
     const columnFormats = this.listUnambiguousFormats(field, INTERPRETERS[parameter]);
     const formats =

@@ -10,7 +10,7 @@ import { type ImportField, importFieldSchema } from './imports.schemas.js';
 import { readSheets, type SheetRow } from './spreadsheet-reader.js';
 
 const MAX_HEADER_LENGTH = 100;
-/** A contact list spreads these over several columns, of which the first filled one applies. */
+/** Fields that can map to several columns. The first non-empty cell is used. */
 const MULTI_COLUMN_FIELDS: ImportField[] = ['phone', 'email', 'address'];
 
 export interface TableLayout {

@@ -3,7 +3,7 @@ import type { ImportTable } from './import-table.js';
 import type { ImportField } from './imports.schemas.js';
 import type { Cell, SheetRow } from './spreadsheet-reader.js';
 
-/** Their values hold letters, but never a delimiter. */
+/** Values of these fields can contain letters, but no delimiter. */
 const IDENTIFIER_FIELDS: ImportField[] = ['sku', 'plate', 'vin', 'make', 'email', 'odometerUnit'];
 
 function getUsedCellCount(cells: Cell[]): number {

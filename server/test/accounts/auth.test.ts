@@ -94,7 +94,10 @@ describe('sign-in', () => {
     const wrongPassword = await requestSignIn(user.email, 'wrong-password');
     const unknownEmail = await requestSignIn('unknown@example.com', PASSWORD);
 
-    expect([wrongPassword.status, wrongPassword.body]).toEqual([401, unknownEmail.body]);
+    expect([wrongPassword.status, wrongPassword.body]).toEqual([
+      401,
+      { ...unknownEmail.body, requestId: expect.any(String) },
+    ]);
   });
 
   it('answers 429 after 10 failed attempts from one address', async () => {

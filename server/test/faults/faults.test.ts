@@ -200,6 +200,19 @@ describe('a faulty SMS gateway', () => {
     expect(gateway.messages.filter(({ text }) => text.includes(job.number))).toHaveLength(4);
   });
 
+  it('logs the cause of an internal error with the requestId of its response', async () => {
+    const { admin, database } = fixture;
+    await database.executeStatement(
+      `ALTER TABLE users ADD CONSTRAINT name_fault CHECK (name <> 'Rejected')`,
+    );
+
+    const { body } = await admin.patch('/me').send({ name: 'Rejected' }).expect(500);
+
+    await expect
+      .poll(() => fixture.log)
+      .toMatch(new RegExp(`"requestId":"${body.requestId}".*name_fault`));
+  });
+
   it('logs failed tasks and requests without a password, token or code', async () => {
     const { admin, database, gateway } = fixture;
     gateway.setStatus(500);
@@ -208,13 +221,13 @@ describe('a faulty SMS gateway', () => {
     await drainTaskQueue(fixture);
     const [code] = gateway.messages.at(-1).text.match(/^\d{6}/);
     const trackingToken = getTrackingToken(await createJob(admin));
-    await readBody(admin.get(`/unknown/${trackingToken}`));
-    await readBody(admin.post('/auth/login').type('json').send(`{"password":${PASSWORD}}`));
+    await admin.get(`/unknown/${trackingToken}`).expect(404);
+    await admin.post('/auth/login').type('json').send(`{"password":${PASSWORD}}`).expect(400);
     await drainTaskQueue(fixture);
     await database.executeStatement(
       'ALTER TABLE users ADD CONSTRAINT fault CHECK (false) NOT VALID',
     );
-    await readBody(admin.post('/auth/signup').send(buildSignUpInput()));
+    await admin.post('/auth/signup').send(buildSignUpInput()).expect(500);
 
     await expect.poll(() => fixture.log).toContain('"statusCode":500');
     for (const secret of [PASSWORD, owner.token, admin.token, trackingToken, GATEWAY_TOKEN]) {

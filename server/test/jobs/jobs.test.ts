@@ -38,7 +38,7 @@ describe('creating a job', () => {
   });
 
   it('leaves no gap after a rejected request', async () => {
-    await requestJob({ mechanicId: admin.locationId }).expect(400);
+    await requestJob({ mechanicId: admin.locationId }).expect(404);
 
     expect((await createJob(admin)).number).toBe('JC-000001');
   });

@@ -50,7 +50,7 @@ it('gives the last part to one of ten concurrent jobs', async () => {
 });
 
 it('adds no line when its part is out of stock', async () => {
-  await readBody(requestLineItem(admin, job, { ...usedLine, qty: 4 }));
+  await requestLineItem(admin, job, { ...usedLine, qty: 4 }).expect(409);
 
   expect((await reloadJob(admin, job)).lineItems).toEqual([]);
 });

@@ -158,7 +158,7 @@ describe('a log entry', () => {
     const input = { date: '2027-03-01', odometer: 830_000, timeZone: TIME_ZONE };
     const { id } = await createLogEntry(owner, vehicle, input);
 
-    await owner[method](`/me/service-records/${id}`).send({ odometer: 83_000 });
+    await readBody(owner[method](`/me/service-records/${id}`).send({ odometer: 83_000 }));
 
     expect(await getOdometer()).toBe(expectedOdometer);
   });

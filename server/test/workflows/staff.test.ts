@@ -84,7 +84,9 @@ it('leaves no job assigned to a member who is removed concurrently', async () =>
     ...jobs.map(({ id }) => admin.patch(`/jobs/${id}`).send(input)),
   ]);
 
-  expect(responses.map(({ status }) => status)).toEqual(jobs.map(() => expect.toBeOneOf([200, 400])));
+  expect(responses.map(({ status }) => status)).toEqual(
+    jobs.map(() => expect.toBeOneOf([200, 404])),
+  );
   expect(await listAllItems(admin, '/jobs', input)).toEqual([]);
 });
 
