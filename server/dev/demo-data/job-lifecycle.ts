@@ -1,5 +1,6 @@
 import { addHours, startOfHour } from 'date-fns';
-import { InvoicingService } from '../../src/billing/invoicing.service.js';
+import { InvoiceIssuer } from '../../src/billing/invoice-issuer.service.js';
+import { PaymentRecorder } from '../../src/billing/payment-recorder.service.js';
 import type { Staff } from '../../src/common/access/session.js';
 import { EstimateResponsesService } from '../../src/jobs/estimates/estimate-responses.service.js';
 import { EstimatesService } from '../../src/jobs/estimates/estimates.service.js';
@@ -54,11 +55,10 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
 }
 
 async function invoiceJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
-  const invoicingService = app.get(InvoicingService);
-  const invoice = await invoicingService.createInvoice(advisor, job.id, {});
+  const invoice = await app.get(InvoiceIssuer).createInvoice(advisor, job.id, {});
   if (isPaid) {
     const payment = { kind: 'payment', method: 'card', amount: invoice.total } as const;
-    await invoicingService.recordPayment(advisor, invoice.id, payment);
+    await app.get(PaymentRecorder).recordPayment(advisor, invoice.id, payment);
   }
 }
 

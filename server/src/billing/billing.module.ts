@@ -1,14 +1,14 @@
 import { Module } from '@nestjs/common';
 import { JobsModule } from '../jobs/jobs.module.js';
-import { BillingService } from './billing.service.js';
+import { InvoiceIssuer } from './invoice-issuer.service.js';
+import { InvoiceReader } from './invoice-reader.service.js';
 import { InvoicesController } from './invoices.controller.js';
-import { InvoicesService } from './invoices.service.js';
 import { InvoicingController } from './invoicing.controller.js';
-import { InvoicingService } from './invoicing.service.js';
+import { PaymentRecorder } from './payment-recorder.service.js';
 
 @Module({
   imports: [JobsModule],
   controllers: [InvoicesController, InvoicingController],
-  providers: [BillingService, InvoicesService, InvoicingService],
+  providers: [InvoiceIssuer, InvoiceReader, PaymentRecorder],
 })
 export class BillingModule {}

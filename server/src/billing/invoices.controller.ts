@@ -7,6 +7,7 @@ import { createPageSchema, type Page } from '../common/pagination.js';
 import { PDF_MEDIA_TYPE } from '../common/pdf/pdf-document.js';
 import type { TrackingActor } from '../jobs/job-access.js';
 import { CurrentTrackingActor, TrackingRoute } from '../jobs/tracking/tracking.decorators.js';
+import { InvoiceReader } from './invoice-reader.service.js';
 import {
   type Invoice,
   type InvoiceQuery,
@@ -19,11 +20,10 @@ import {
   unpaidTotalQuerySchema,
   unpaidTotalSchema,
 } from './invoices.schemas.js';
-import { InvoicesService } from './invoices.service.js';
 
 @Controller()
 export class InvoicesController {
-  constructor(private readonly invoicesService: InvoicesService) {}
+  constructor(private readonly invoiceReader: InvoiceReader) {}
 
   @Get('invoices')
   @Audience('staff')
@@ -32,7 +32,7 @@ export class InvoicesController {
     @CurrentStaff() staff: Staff,
     @Query({ schema: invoiceQuerySchema }) query: InvoiceQuery,
   ): Promise<Page<InvoiceSummary>> {
-    return this.invoicesService.listInvoices(staff, query);
+    return this.invoiceReader.listInvoices(staff, query);
   }
 
   @Get('invoices/unpaid-total')
@@ -42,14 +42,14 @@ export class InvoicesController {
     @CurrentStaff() staff: Staff,
     @Query({ schema: unpaidTotalQuerySchema }) query: UnpaidTotalQuery,
   ): Promise<UnpaidTotal> {
-    return this.invoicesService.getUnpaidTotal(staff, query);
+    return this.invoiceReader.getUnpaidTotal(staff, query);
   }
 
   @Get('invoices/:id')
   @Audience('staff')
   @Returns(invoiceSchema)
   getInvoice(@CurrentStaff() staff: Staff, @IdParam() invoiceId: string): Promise<Invoice> {
-    return this.invoicesService.getInvoice(staff, invoiceId);
+    return this.invoiceReader.getInvoice(staff, invoiceId);
   }
 
   @Get('invoices/:id/pdf')
@@ -59,7 +59,7 @@ export class InvoicesController {
     @CurrentStaff() staff: Staff,
     @IdParam() invoiceId: string,
   ): Promise<StreamableFile> {
-    return this.invoicesService.getInvoicePdf(staff, invoiceId);
+    return this.invoiceReader.getInvoicePdf(staff, invoiceId);
   }
 
   @Get('me/jobs/:id/invoice/pdf')
@@ -69,13 +69,13 @@ export class InvoicesController {
     @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
   ): Promise<StreamableFile> {
-    return this.invoicesService.getJobInvoicePdf(owner, jobId);
+    return this.invoiceReader.getJobInvoicePdf(owner, jobId);
   }
 
   @Get('tracking/:token/invoice/pdf')
   @TrackingRoute()
   @ReturnsFile(PDF_MEDIA_TYPE)
   getTrackedInvoicePdf(@CurrentTrackingActor() actor: TrackingActor): Promise<StreamableFile> {
-    return this.invoicesService.getJobInvoicePdf(actor, actor.jobId);
+    return this.invoiceReader.getJobInvoicePdf(actor, actor.jobId);
   }
 }

@@ -1,19 +1,15 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { publishChange } from '../common/live-events/live-events.repository.js';
+import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import type { PricedLine, Totals } from '../pricing/pricing.schemas.js';
-import type {
-  Invoice,
-  InvoiceQuery,
-  InvoiceSummary,
-  Payment,
-  PaymentInput,
-  UnpaidTotal,
-} from './invoices.schemas.js';
+import type { InvoiceTerms } from './invoice-rules.js';
+import type { Invoice, InvoiceQuery, InvoiceSummary, UnpaidTotal } from './invoices.schemas.js';
 
 export interface InvoiceRow extends Invoice {
   logoMediaId: string | null;
 }
 
-interface NewInvoice {
+interface NewInvoice extends Pick<Invoice, 'issueDate' | 'dueDate'> {
   jobId: string;
   sequenceNumber: number;
   lines: PricedLine[];
@@ -96,10 +92,18 @@ export function getUnpaidTotal(
   );
 }
 
-/** Copies the logo, seller, customer and vehicle as they are now. Returns the invoice's ID. */
+export function getInvoiceTerms(client: DatabaseClient, locationId: string): Promise<InvoiceTerms> {
+  return client.queryRow(
+    `SELECT locations.time_zone, garages.payment_terms_days
+     FROM locations JOIN garages ON garages.id = garage_id WHERE locations.id = $1`,
+    [locationId],
+  );
+}
+
+/** Snapshots the logo, seller, customer and vehicle. Returns the invoice's ID. */
 export async function insertInvoice(
   client: DatabaseClient,
-  { jobId, sequenceNumber, lines, totals }: NewInvoice,
+  { jobId, sequenceNumber, lines, totals, issueDate, dueDate }: NewInvoice,
   now: Date,
 ): Promise<string> {
   const { subtotal, taxRatePct, tax, total } = totals;
@@ -109,9 +113,7 @@ export async function insertInvoice(
        logo_media_id, seller, customer, vehicle)
      SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
        jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
-       timezone(locations.time_zone, $3::timestamptz)::date,
-       timezone(locations.time_zone, $3::timestamptz)::date + garages.payment_terms_days,
-       garages.logo_media_id,
+       $9, $10, garages.logo_media_id,
        jsonb_build_object('name', garages.name, 'taxId', garages.tax_id,
          'address', locations.address, 'town', locations.town, 'postcode', locations.postcode,
          'countryCode', locations.country_code, 'phone', locations.phone),
@@ -126,27 +128,20 @@ export async function insertInvoice(
      JOIN vehicles ON vehicles.id = jobs.vehicle_id
      WHERE jobs.id = $1
      RETURNING id`,
-    [jobId, sequenceNumber, now, JSON.stringify(lines), subtotal, taxRatePct, tax, total],
+    [
+      jobId,
+      sequenceNumber,
+      now,
+      JSON.stringify(lines),
+      subtotal,
+      taxRatePct,
+      tax,
+      total,
+      issueDate,
+      dueDate,
+    ],
   );
   return id;
-}
-
-/** Stores a payment or refund, and applies it to `invoices.paid` in the same statement. */
-export async function insertPayment(
-  client: DatabaseClient,
-  invoiceId: string,
-  payment: PaymentInput & Pick<Payment, 'kind' | 'byName'>,
-  now: Date,
-): Promise<void> {
-  await client.executeStatement(
-    `WITH payment AS (
-       INSERT INTO payments (invoice_id, kind, amount, method, note, by_name, at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7)
-       RETURNING CASE kind WHEN 'refund' THEN -amount ELSE amount END AS delta
-     )
-     UPDATE invoices SET paid = paid + payment.delta FROM payment WHERE id = $1`,
-    [invoiceId, payment.kind, payment.amount, payment.method, payment.note, payment.byName, now],
-  );
 }
 
 export async function markInvoiceVoid(
@@ -159,4 +154,13 @@ export async function markInvoiceVoid(
     'UPDATE invoices SET void_reason = $2, voided_by_name = $3, voided_at = $4 WHERE id = $1',
     [invoiceId, reason, byName, now],
   );
+}
+
+export async function publishInvoiceChange(
+  client: DatabaseClient,
+  job: JobRow,
+  invoiceId: string,
+): Promise<void> {
+  await publishChange(client, 'invoice', invoiceId, [job.locationId]);
+  await publishJobChange(client, job);
 }

@@ -3,6 +3,7 @@ import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
+import { InvoiceIssuer } from './invoice-issuer.service.js';
 import {
   type Invoice,
   type InvoiceInput,
@@ -13,11 +14,14 @@ import {
   type VoidInput,
   voidInputSchema,
 } from './invoices.schemas.js';
-import { InvoicingService } from './invoicing.service.js';
+import { PaymentRecorder } from './payment-recorder.service.js';
 
 @Controller()
 export class InvoicingController {
-  constructor(private readonly invoicingService: InvoicingService) {}
+  constructor(
+    private readonly invoiceIssuer: InvoiceIssuer,
+    private readonly paymentRecorder: PaymentRecorder,
+  ) {}
 
   @Post('jobs/:id/invoice')
   @Audience('staff')
@@ -28,7 +32,7 @@ export class InvoicingController {
     @IdParam() jobId: string,
     @Body({ schema: invoiceInputSchema.default({}) }) input: InvoiceInput,
   ): Promise<Invoice> {
-    return this.invoicingService.createInvoice(staff, jobId, input);
+    return this.invoiceIssuer.createInvoice(staff, jobId, input);
   }
 
   @Post('invoices/:id/payments')
@@ -41,7 +45,7 @@ export class InvoicingController {
     @Body({ schema: paymentInputSchema }) input: PaymentInput,
   ): Promise<Invoice> {
     const payment = { ...input, kind: 'payment' as const };
-    return this.invoicingService.recordPayment(staff, invoiceId, payment);
+    return this.paymentRecorder.recordPayment(staff, invoiceId, payment);
   }
 
   @Post('invoices/:id/refunds')
@@ -54,7 +58,7 @@ export class InvoicingController {
     @Body({ schema: paymentInputSchema }) input: PaymentInput,
   ): Promise<Invoice> {
     const refund = { ...input, kind: 'refund' as const };
-    return this.invoicingService.recordPayment(staff, invoiceId, refund);
+    return this.paymentRecorder.recordPayment(staff, invoiceId, refund);
   }
 
   @Post('invoices/:id/void')
@@ -66,6 +70,6 @@ export class InvoicingController {
     @IdParam() invoiceId: string,
     @Body({ schema: voidInputSchema }) input: VoidInput,
   ): Promise<Invoice> {
-    return this.invoicingService.voidInvoice(staff, invoiceId, input);
+    return this.invoiceIssuer.voidInvoice(staff, invoiceId, input);
   }
 }

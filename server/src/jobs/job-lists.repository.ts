@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { bindParameters } from '../common/database/named-parameters.js';
 import { createSearchPatterns } from '../common/search-text.js';
 import { type JobView, SELECT_JOB_VIEWS } from './job-views.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
@@ -7,22 +8,21 @@ import type { Stage } from './stage-rules.js';
 /** Matches the normalized forms of "JC-000123" and "123". */
 const JOB_NUMBER_PATTERN = /^(?:jc)?(\d{1,9})$/;
 
-/** Above this many matching customers and vehicles, the newest jobs fill a page sooner. */
+/** Above this many matching customers and vehicles, `NEWEST_MATCHING_JOBS` is the faster query. */
 export const MAX_SPARSE_MATCH_COUNT = 1500;
 
-/** Parameters $1 to $7 of every list query. */
-const FILTER_CONDITIONS = `location_id = ANY ($1)
-  AND ($2::uuid IS NULL OR customer_id = $2)
-  AND ($3::uuid IS NULL OR mechanic_id = $3)
-  AND ($4::job_stage IS NULL OR stage = $4)
-  AND ($5::boolean IS NULL OR is_open = $5)
-  AND ($6::integer IS NULL OR sequence_number < $6)`;
-const PAGE_ORDER = 'ORDER BY sequence_number DESC LIMIT $7';
+const FILTER_CONDITIONS = `location_id = ANY ($locationIds)
+  AND ($customerId::uuid IS NULL OR customer_id = $customerId)
+  AND ($mechanicId::uuid IS NULL OR mechanic_id = $mechanicId)
+  AND ($stage::job_stage IS NULL OR stage = $stage)
+  AND ($isOpen::boolean IS NULL OR is_open = $isOpen)
+  AND ($cursor::integer IS NULL OR sequence_number < $cursor)`;
+const PAGE_ORDER = 'ORDER BY sequence_number DESC LIMIT $rowLimit';
 
 /** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
 const NEWEST_JOBS = `
   SELECT page.*
-  FROM unnest($1::uuid[]) AS scope (id), LATERAL (
+  FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
     SELECT * FROM jobs WHERE location_id = scope.id AND ${FILTER_CONDITIONS} ${PAGE_ORDER}
   ) AS page
   ${PAGE_ORDER}`;
@@ -31,22 +31,24 @@ const NEWEST_JOBS = `
 const JOBS_OF_MATCHES = `
   SELECT jobs.*
   FROM (
-    SELECT sequence_number FROM jobs WHERE customer_id = ANY ($10) AND location_id = ANY ($1)
-    UNION SELECT sequence_number FROM jobs WHERE vehicle_id = ANY ($11) AND location_id = ANY ($1)
-    UNION SELECT $9::integer
+    SELECT sequence_number FROM jobs
+    WHERE customer_id = ANY ($customerIds) AND location_id = ANY ($locationIds)
+    UNION SELECT sequence_number FROM jobs
+    WHERE vehicle_id = ANY ($vehicleIds) AND location_id = ANY ($locationIds)
+    UNION SELECT $jobNumber::integer
     ORDER BY 1 DESC
   ) AS matches (job_number), LATERAL (
     SELECT * FROM jobs
-    WHERE garage_id = $8 AND sequence_number = job_number AND ${FILTER_CONDITIONS}
+    WHERE garage_id = $garageId AND sequence_number = job_number AND ${FILTER_CONDITIONS}
     OFFSET 0
   ) AS jobs
-  ORDER BY job_number DESC LIMIT $7`;
+  ORDER BY job_number DESC LIMIT $rowLimit`;
 
 const NEWEST_MATCHING_JOBS = `
   SELECT * FROM jobs
-  WHERE garage_id = $8 AND ${FILTER_CONDITIONS} AND (sequence_number = $9
-    OR (SELECT search_text LIKE $10 FROM customers WHERE id = customer_id)
-    OR (SELECT search_text LIKE $11 FROM vehicles WHERE id = vehicle_id))
+  WHERE garage_id = $garageId AND ${FILTER_CONDITIONS} AND (sequence_number = $jobNumber
+    OR (SELECT search_text LIKE $customerPattern FROM customers WHERE id = customer_id)
+    OR (SELECT search_text LIKE $platePattern FROM vehicles WHERE id = vehicle_id))
   ${PAGE_ORDER}`;
 
 async function listMatchingIds(
@@ -68,19 +70,22 @@ export async function listJobs(
   locationIds: string[],
   { customerId, mechanicId, stage, isOpen, search, cursor, limit }: JobQuery,
 ): Promise<JobView[]> {
-  function queryPage(candidatesSql: string, values: unknown[]): Promise<JobView[]> {
+  const filters = { garageId, locationIds, customerId, mechanicId, stage, isOpen, cursor };
+
+  function queryPage(
+    candidatesSql: string,
+    matches: Record<string, unknown> = {},
+  ): Promise<JobView[]> {
+    const sql = `WITH jobs AS (${candidatesSql}) ${SELECT_JOB_VIEWS} ORDER BY jobs.sequence_number DESC`;
     return client.queryRows(
-      `WITH jobs AS (${candidatesSql})
-       ${SELECT_JOB_VIEWS}
-       ORDER BY jobs.sequence_number DESC`,
-      [locationIds, customerId, mechanicId, stage, isOpen, cursor, limit + 1, ...values],
+      ...bindParameters(sql, { ...filters, ...matches, rowLimit: limit + 1 }),
     );
   }
 
   if (!search) {
     return customerId
-      ? queryPage(JOBS_OF_MATCHES, [garageId, null, [customerId], []])
-      : queryPage(NEWEST_JOBS, []);
+      ? queryPage(JOBS_OF_MATCHES, { jobNumber: null, customerIds: [customerId], vehicleIds: [] })
+      : queryPage(NEWEST_JOBS);
   }
   const patterns = createSearchPatterns(search);
   const jobNumber = search.match(JOB_NUMBER_PATTERN)?.[1];
@@ -89,8 +94,12 @@ export async function listJobs(
     listMatchingIds(client, 'vehicles', garageId, patterns.plate),
   ]);
   return customerIds.length + vehicleIds.length > MAX_SPARSE_MATCH_COUNT
-    ? queryPage(NEWEST_MATCHING_JOBS, [garageId, jobNumber, patterns.customer, patterns.plate])
-    : queryPage(JOBS_OF_MATCHES, [garageId, jobNumber, customerIds, vehicleIds]);
+    ? queryPage(NEWEST_MATCHING_JOBS, {
+        jobNumber,
+        customerPattern: patterns.customer,
+        platePattern: patterns.plate,
+      })
+    : queryPage(JOBS_OF_MATCHES, { jobNumber, customerIds, vehicleIds });
 }
 
 export function countOpenJobsByStage(

@@ -128,24 +128,21 @@ export async function snapshotJobTaxes(
   ]);
 }
 
-/**
- * A job that is ready or closed no longer waits for parts. A reopened job keeps its mechanic only
- * if that member still works at its location.
- */
+/** Reopening clears `mechanic_id` if the job's location is no longer in that member's scope. */
 export async function updateJobStage(
   client: DatabaseClient,
   jobId: string,
-  stage: Stage,
+  { stage, isWaitingCleared }: { stage: Stage; isWaitingCleared: boolean },
   now: Date,
 ): Promise<void> {
   await client.executeStatement(
     `UPDATE jobs SET stage = $2, stage_changed_at = $3,
-       is_waiting_for_parts = is_waiting_for_parts AND $2::job_stage < 'ready',
+       is_waiting_for_parts = is_waiting_for_parts AND NOT $4,
        mechanic_id = CASE WHEN is_open THEN mechanic_id ELSE (
          SELECT id FROM staff_scopes WHERE id = mechanic_id AND location_id = ANY (location_ids)
        ) END
      WHERE id = $1`,
-    [jobId, stage, now],
+    [jobId, stage, now, isWaitingCleared],
   );
 }
 

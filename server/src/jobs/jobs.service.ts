@@ -143,7 +143,11 @@ export class JobsService {
     const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
     const mechanic = staffMembers.find((member) => member.id === mechanicId);
     if (!mechanic) {
-      throw new FieldError('NOT_FOUND', 'mechanicId', "Not a staff member of the job's location");
+      throw new FieldError(
+        'NOT_FOUND',
+        'mechanicId',
+        `No staff member with ID ${mechanicId} at locationId ${job.locationId}`,
+      );
     }
     return mechanic;
   }

@@ -4,7 +4,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { JobNotifier } from './job-notifier.service.js';
 import { type JobRow, publishJobChange, updateJobStage } from './jobs.repository.js';
 import { insertStageEvent, type StageChange } from './stage-events.repository.js';
-import type { Stage } from './stage-rules.js';
+import { shouldClearWaitingForParts, type Stage } from './stage-rules.js';
 
 const STAGE_DESCRIPTIONS: Record<Stage, string> = {
   received: 'has been received',
@@ -17,7 +17,7 @@ const STAGE_DESCRIPTIONS: Record<Stage, string> = {
   cancelled: 'has been cancelled',
 };
 
-/** The effects of every stage change. The caller holds the job's lock and has validated the move. */
+/** Stores and publishes a stage change. The caller locks the job and validates the move. */
 @Injectable()
 export class StageRecorder {
   constructor(
@@ -27,7 +27,8 @@ export class StageRecorder {
 
   async recordStageChange(client: DatabaseClient, job: JobRow, change: StageChange): Promise<void> {
     const now = this.clock.getCurrentTime();
-    await updateJobStage(client, job.id, change.stage, now);
+    const isWaitingCleared = shouldClearWaitingForParts(change.stage);
+    await updateJobStage(client, job.id, { stage: change.stage, isWaitingCleared }, now);
     await insertStageEvent(client, job.id, change, now);
     await publishJobChange(client, job);
     const summary = `Job ${job.number} ${STAGE_DESCRIPTIONS[change.stage]}.`;

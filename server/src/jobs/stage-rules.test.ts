@@ -1,5 +1,10 @@
 import { describe, expect, it } from 'vitest';
-import { classifyStageMove, listStageSequence, STAGES } from './stage-rules.js';
+import {
+  classifyStageMove,
+  listStageSequence,
+  shouldClearWaitingForParts,
+  STAGES,
+} from './stage-rules.js';
 
 describe('classifyStageMove', () => {
   it.each([
@@ -49,4 +54,8 @@ describe('listStageSequence', () => {
   it('includes awaiting_approval when it is the current stage', () => {
     expect(listStageSequence('awaiting_approval', false)).toContain('awaiting_approval');
   });
+});
+
+it('clears isWaitingForParts for ready and the closed stages', () => {
+  expect(STAGES.filter(shouldClearWaitingForParts)).toEqual(['ready', 'delivered', 'cancelled']);
 });

@@ -43,3 +43,8 @@ export function classifyStageMove(
   }
   return offsets.includes(-1) ? 'backward' : null;
 }
+
+/** A move to `ready` or to a closed stage resets `isWaitingForParts`. */
+export function shouldClearWaitingForParts(targetStage: Stage): boolean {
+  return ['ready', 'delivered', 'cancelled'].includes(targetStage);
+}

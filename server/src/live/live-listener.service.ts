@@ -42,7 +42,7 @@ export class LiveListener implements OnModuleInit, OnModuleDestroy {
     connection.once('end', () => this.scheduleReconnect());
     await connection.connect();
     await connection.query(`LISTEN ${LIVE_CHANNEL}`);
-    // Messages sent while there was no connection are lost. Reconnecting makes clients refetch.
+    // NOTIFY is not buffered for a disconnected listener. Clients refetch when they reconnect.
     this.registry.disconnectAllSockets();
   }
 

@@ -1,7 +1,7 @@
 import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
 import { AuthService } from '../accounts/auth/auth.service.js';
-import { requireFound } from '../common/errors/api-error.js';
+import { REDACTED, requireFound } from '../common/errors/api-error.js';
 import { isConnectionError } from '../common/errors/error.filter.js';
 import { type Credentials, credentialsSchema } from '../common/live-events/live-events.schemas.js';
 import { getThreadTopic } from '../job-content/messages/messages.repository.js';
@@ -68,7 +68,7 @@ export class LiveGateway implements OnGatewayConnection {
       return [jobId, getThreadTopic(jobId)];
     }
     const session = await this.authService.findSession(credentials.sessionToken);
-    const { id, userId, staff } = requireFound(session, 'Session');
+    const { id, userId, staff } = requireFound(session, 'session', { sessionToken: REDACTED });
     return staff ? [id, userId, staff.garageId, ...staff.locationIds] : [id, userId];
   }
 }

@@ -12,3 +12,8 @@ export function createStockMover(
 ): StockMover {
   return { byName: staff.name, isShortageAllowed: confirmNegativeStock && staff.role === 'admin' };
 }
+
+/** True when a negative `delta` exceeds `stockQty`. */
+export function isStockShortage(stockQty: number, delta: number): boolean {
+  return delta < 0 && stockQty < -delta;
+}

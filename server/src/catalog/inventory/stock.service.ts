@@ -15,7 +15,7 @@ import {
 } from './parts.repository.js';
 import type { Part } from './parts.schemas.js';
 import { insertStockMove, listStockMoves, type NewStockMove } from './stock-moves.repository.js';
-import { createStockMover, type StockMover } from './stock-rules.js';
+import { createStockMover, isStockShortage, type StockMover } from './stock-rules.js';
 import type {
   StockCountInput,
   StockMove,
@@ -44,8 +44,7 @@ export class StockService {
     if (move.delta === 0) {
       return part;
     }
-    const isInsufficient = move.delta < 0 && part.qty < -move.delta;
-    if (isInsufficient && !isShortageAllowed) {
+    if (isStockShortage(part.qty, move.delta) && !isShortageAllowed) {
       throw new ApiError(
         'INSUFFICIENT_STOCK',
         `delta ${move.delta} takes qty ${part.qty} of SKU ${part.sku} below 0, which requires confirmNegativeStock from an admin`,

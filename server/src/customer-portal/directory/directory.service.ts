@@ -28,7 +28,11 @@ export class DirectoryService {
     const { search = '', lat, lng, limit } = query;
     if ((lat === undefined) !== (lng === undefined)) {
       const fieldName = lat === undefined ? 'lat' : 'lng';
-      throw new FieldError('VALIDATION_FAILED', fieldName, 'lat and lng are required together');
+      throw new FieldError(
+        'VALIDATION_FAILED',
+        fieldName,
+        'Required with the other coordinate, received undefined',
+      );
     }
     const [locality] = await searchLocalities(this.database, { search }, 1);
     const rows = await searchDirectory(
@@ -49,7 +53,8 @@ export class DirectoryService {
     const locations = rows.map((row) => this.createSummary(row));
     const location = requireFound(
       locations.find(({ id }) => id === locationId),
-      'Location',
+      'location',
+      { locationId },
     );
     return {
       ...location,

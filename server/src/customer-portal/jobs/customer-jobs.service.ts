@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../common/database/database.js';
 import { createPage, type Page } from '../../common/pagination.js';
-import { createInspectionReport } from '../../job-content/inspections/inspection-rules.js';
 import { getInspection } from '../../job-content/inspections/inspections.repository.js';
 import { listJobPhotos } from '../../job-content/photos/job-photos.repository.js';
 import { PhotoFilesService } from '../../job-content/photos/photo-files.service.js';
+import { selectCustomerContent } from '../../job-content/photos/photo-visibility-rules.js';
 import { priceApprovedWork } from '../../jobs/estimates/estimate-rules.js';
 import { type CustomerActor, requireJob } from '../../jobs/job-access.js';
 import { getJobView } from '../../jobs/job-views.repository.js';
@@ -14,7 +14,7 @@ import { findJobReview } from '../reviews/reviews.repository.js';
 import { listOwnJobs } from './customer-jobs.repository.js';
 import type { CustomerJob, CustomerJobSummary, OwnJobQuery } from './customer-jobs.schemas.js';
 
-/** A job as its customer sees it, in the app or through the tracking link. */
+/** Reads jobs for owners and tracking links. */
 @Injectable()
 export class CustomerJobsService {
   constructor(
@@ -41,12 +41,7 @@ export class CustomerJobsService {
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
       approvedWork: priceApprovedWork(work),
       estimates,
-      photos: photos.filter((photo) => photo.isShared && photo.inspectionItemName === null),
-      inspection: createInspectionReport(
-        await getInspection(this.database, job.id),
-        photos,
-        estimates,
-      ),
+      ...selectCustomerContent(photos, await getInspection(this.database, job.id), estimates),
       review: (await findJobReview(this.database, job.id)) ?? null,
       timeline: events.map((event) => ({
         ...event,

@@ -4,11 +4,6 @@ import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 import type { JobView } from '../../jobs/job-views.repository.js';
 import type { Review, ReviewInput, ReviewQuery } from './reviews.schemas.js';
 
-const rejectDuplicateReview = mapUniqueViolation(
-  'reviews_job_key',
-  new ApiError('ALREADY_REVIEWED', 'The job already has a review'),
-);
-
 /** Also adds the review to its location's rating. */
 export function insertReview(
   client: DatabaseClient,
@@ -30,7 +25,12 @@ export function insertReview(
        RETURNING *`,
       [job.id, job.locationId, stars, text, reviewerFirstName, now],
     )
-    .catch(rejectDuplicateReview);
+    .catch(
+      mapUniqueViolation(
+        'reviews_job_key',
+        new ApiError('ALREADY_REVIEWED', `jobId ${job.id} already has a review`),
+      ),
+    );
 }
 
 export function findJobReview(client: DatabaseClient, jobId: string): Promise<Review | undefined> {

@@ -19,7 +19,8 @@ export class ReviewsService {
 
   async listReviews(locationId: string, query: ReviewQuery): Promise<Page<Review>> {
     const [location] = await listLocationsById(this.database, [locationId]);
-    const reviews = await listReviews(this.database, requireFound(location, 'Location').id, query);
+    requireFound(location, 'location', { locationId });
+    const reviews = await listReviews(this.database, locationId, query);
     return createPage(reviews, query.limit, (review) => review.sequenceNumber);
   }
 
@@ -27,7 +28,10 @@ export class ReviewsService {
     return this.database.runTransaction(actor, async (client) => {
       const job = await lockJob(client, actor, jobId);
       if (job.stage !== 'delivered') {
-        throw new ApiError('JOB_NOT_DELIVERED', `Expected stage delivered, but it is ${job.stage}`);
+        throw new ApiError(
+          'JOB_NOT_DELIVERED',
+          `jobId ${jobId} has stage ${job.stage}, expected delivered`,
+        );
       }
       const { customerName } = await getJobParties(client, jobId);
       const now = this.clock.getCurrentTime();

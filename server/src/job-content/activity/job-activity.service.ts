@@ -48,7 +48,7 @@ export class JobActivityService {
       const delivery = deliveries.find(({ id, canResend }) => id === notificationId && canResend);
       await this.notificationDispatcher.resendNotification(
         client,
-        requireFound(delivery, 'Failed notification').id,
+        requireFound(delivery, 'failed notification', { notificationId }).id,
       );
     });
   }

@@ -42,8 +42,9 @@ async function beginItemChange(
   const { items } = await getInspection(client, jobId);
   const initialNames = items.length > 0 ? [] : (await getChecklist(client, job.garageId)).itemNames;
   const insertedCount = await insertInspectionItems(client, jobId, [...initialNames, ...itemNames]);
-  if (items.length + insertedCount > MAX_ITEMS_PER_JOB) {
-    throw new ApiError('VALIDATION_FAILED', `An inspection has at most ${MAX_ITEMS_PER_JOB} items`);
+  const itemCount = items.length + insertedCount;
+  if (itemCount > MAX_ITEMS_PER_JOB) {
+    throw new ApiError('VALIDATION_FAILED', `itemCount ${itemCount} exceeds ${MAX_ITEMS_PER_JOB}`);
   }
   await publishJobChange(client, job);
 }
@@ -92,7 +93,7 @@ export class InspectionsService {
       const job = await lockJob(client, staff, jobId);
       const { items, sharedAt } = await getInspection(client, jobId);
       if (items.every(({ rating }) => rating === null)) {
-        throw new ApiError('VALIDATION_FAILED', 'Expected at least one item with a rating');
+        throw new ApiError('VALIDATION_FAILED', `jobId ${jobId} has no item with a rating`);
       }
       if (!sharedAt) {
         const summary = `Job ${job.number}: your inspection report is ready.`;
@@ -115,10 +116,14 @@ export class InspectionsService {
       const { items } = await getInspection(client, jobId);
       const finding = requireFound(
         items.find(({ name, rating }) => name === itemName && rating !== null && rating !== 'good'),
-        'Advisory or urgent item',
+        'advisory or urgent item',
+        { itemName, jobId },
       );
       if (finding.lineItemId) {
-        throw new ApiError('FINDING_ALREADY_QUOTED', `lineItemId is ${finding.lineItemId}`);
+        throw new ApiError(
+          'FINDING_ALREADY_QUOTED',
+          `itemName ${itemName} already has lineItemId ${finding.lineItemId}`,
+        );
       }
       const isOptional = finding.rating === 'advisory';
       const group = await insertLineGroup(client, jobId, { title: itemName, isOptional });

@@ -47,7 +47,10 @@ export class JobPhotosService {
       await beginJobChange(client, staff, jobId);
       await this.mediaService.requireOwnMedia(client, staff.userId, input.mediaId);
       if ((await listJobPhotos(client, jobId)).length >= MAX_PHOTOS_PER_JOB) {
-        throw new ApiError('PHOTO_LIMIT', `A job has at most ${MAX_PHOTOS_PER_JOB} photos`);
+        throw new ApiError(
+          'PHOTO_LIMIT',
+          `jobId ${jobId} has the maximum of ${MAX_PHOTOS_PER_JOB} photos`,
+        );
       }
       const row = await insertJobPhoto(client, jobId, input, this.clock.getCurrentTime());
       return this.photoFilesService.signStaffPhoto(staff.id, row);
@@ -63,14 +66,17 @@ export class JobPhotosService {
     return this.database.runTransaction(staff, async (client) => {
       await beginJobChange(client, staff, jobId);
       const row = await updateJobPhoto(client, jobId, photoId, update);
-      return this.photoFilesService.signStaffPhoto(staff.id, requireFound(row, 'Photo'));
+      return this.photoFilesService.signStaffPhoto(
+        staff.id,
+        requireFound(row, 'photo', { photoId }),
+      );
     });
   }
 
   deletePhoto(staff: Staff, jobId: string, photoId: string): Promise<void> {
     return this.database.runTransaction(staff, async (client) => {
       await beginJobChange(client, staff, jobId);
-      requireFound(await deleteJobPhoto(client, jobId, photoId), 'Photo');
+      requireFound(await deleteJobPhoto(client, jobId, photoId), 'photo', { photoId });
     });
   }
 }

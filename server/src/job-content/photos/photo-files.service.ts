@@ -5,7 +5,6 @@ import { MediaSigner, type SignedResource } from '../../common/media/media-signe
 import type { SignedRequest } from '../../common/media/media.schemas.js';
 import { MediaService } from '../../common/media/media.service.js';
 import { listEstimates } from '../../jobs/estimates/estimates.repository.js';
-import { createInspectionReport } from '../inspections/inspection-rules.js';
 import { getInspection } from '../inspections/inspections.repository.js';
 import {
   findPhotoInStaffScope,
@@ -13,6 +12,7 @@ import {
   type JobPhotoRow,
 } from './job-photos.repository.js';
 import type { JobPhoto } from './job-photos.schemas.js';
+import { isPhotoVisibleToCustomer } from './photo-visibility-rules.js';
 
 function getStaffResource(staffId: string, photoId: string): SignedResource {
   return { path: `/media/staff/${staffId}/job-photos/${photoId}` };
@@ -22,7 +22,7 @@ function getCustomerResource(trackingToken: string, photoId: string): SignedReso
   return { path: `/media/job-photos/${photoId}`, revocationKey: trackingToken };
 }
 
-/** Signs the URLs of job photos. Each download checks again that its viewer may see the photo. */
+/** Signs the URLs of job photos. Each download repeats the access check. */
 @Injectable()
 export class PhotoFilesService {
   constructor(
@@ -44,25 +44,23 @@ export class PhotoFilesService {
   async readStaffFile(staffId: string, photoId: string, request: SignedRequest): Promise<Buffer> {
     this.mediaSigner.verifySignature(getStaffResource(staffId, photoId), request);
     const photo = await findPhotoInStaffScope(this.database, staffId, photoId);
-    return this.mediaService.getFile(requireFound(photo, 'Photo').mediaId, request.variant);
+    return this.mediaService.getFile(
+      requireFound(photo, 'photo', { photoId }).mediaId,
+      request.variant,
+    );
   }
 
   async readCustomerFile(photoId: string, request: SignedRequest): Promise<Buffer> {
-    const photo = requireFound(await findTrackedPhoto(this.database, photoId), 'Photo');
+    const photo = requireFound(await findTrackedPhoto(this.database, photoId), 'photo', {
+      photoId,
+    });
     this.mediaSigner.verifySignature(getCustomerResource(photo.trackingToken, photoId), request);
-    if (!(await this.isVisibleToCustomer(photo))) {
-      throw new ApiError('NOT_FOUND', 'Photo not found');
-    }
-    return this.mediaService.getFile(photo.mediaId, request.variant);
-  }
-
-  private async isVisibleToCustomer(photo: JobPhotoRow): Promise<boolean> {
-    if (photo.inspectionItemName === null) {
-      return photo.isShared;
-    }
+    const signedPhoto = this.signCustomerPhoto(photo.trackingToken, photo);
     const inspection = await getInspection(this.database, photo.jobId);
     const estimates = await listEstimates(this.database, photo.jobId);
-    const { findings } = createInspectionReport(inspection, [], estimates);
-    return findings.some(({ name }) => name === photo.inspectionItemName);
+    if (!isPhotoVisibleToCustomer(signedPhoto, inspection, estimates)) {
+      throw new ApiError('NOT_FOUND', `No photo with photoId ${photoId}`);
+    }
+    return this.mediaService.getFile(photo.mediaId, request.variant);
   }
 }

@@ -12,7 +12,7 @@ import {
   partialApprovalSchema,
 } from './estimates.schemas.js';
 
-/** Prices the waiting `estimate` without the new lines of each group that `selection` names. */
+/** Prices the pending `estimate` without the new lines of each group that `selection` names. */
 export function calculateApproval(
   work: JobWork,
   estimate: Estimate,
@@ -22,7 +22,7 @@ export function calculateApproval(
   const declinedGroupIds = (selection.declinedLineIds ?? []).map((lineId) => {
     const line = optionalLines.find(({ id }) => id === lineId);
     if (!line) {
-      const message = `${lineId} is not an optional line of estimate ${estimate.id}`;
+      const message = `${lineId} is not an optional line of estimateId ${estimate.id}`;
       throw new FieldError('VALIDATION_FAILED', 'declinedLineIds', message);
     }
     return line.groupId;
@@ -44,7 +44,7 @@ export function createPartialApproval(
 ): PartialApproval | null {
   const approval = calculateApproval(work, estimate, selection);
   if (!approval.canApprove) {
-    const message = 'Leaves no new line to approve. Use status declined.';
+    const message = `${approval.declinedLineIds.join()} includes every new line, which requires status declined`;
     throw new FieldError('VALIDATION_FAILED', 'declinedLineIds', message);
   }
   return approval.declinedLineIds.length > 0 ? partialApprovalSchema.parse(approval) : null;
@@ -74,7 +74,7 @@ export function createGroupFilter(
   return (line) => groupIds?.includes(getAnswerId(line)) ?? true;
 }
 
-/** The draft lines that result from revising what the newest version's answer declined. */
+/** Returns the declined lines of the newest version as drafts. */
 export function listRevisedLines({ lines, estimates: [estimate] }: JobWork): LineRow[] {
   const declinedLines = (estimate?.lines ?? []).filter(
     ({ id }) =>

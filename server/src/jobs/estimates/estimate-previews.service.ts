@@ -24,7 +24,9 @@ export class EstimatePreviewsService {
     estimateId: string,
     selection: LineSelection,
   ): Promise<ApprovalPreview> {
-    const { jobId } = requireFound(await findEstimate(this.database, estimateId), 'Estimate');
+    const { jobId } = requireFound(await findEstimate(this.database, estimateId), 'estimate', {
+      estimateId,
+    });
     const job = await requireJob(this.database, actor, jobId, {
       resourceName: 'estimate',
       lookup: { estimateId },

@@ -39,7 +39,7 @@ async function getResponseAuthor(
   return { userId: actor.userId, name };
 }
 
-/** Records the customer's answers. */
+/** Records estimate approvals and declines. */
 @Injectable()
 export class EstimateResponsesService {
   constructor(
@@ -56,7 +56,9 @@ export class EstimateResponsesService {
     response: EstimateResponse & Pick<Estimate, 'responseChannel'>,
   ): Promise<Estimate> {
     return this.database.runTransaction(actor, async (client) => {
-      const { jobId } = requireFound(await findEstimate(client, estimateId), 'Estimate');
+      const { jobId } = requireFound(await findEstimate(client, estimateId), 'estimate', {
+        estimateId,
+      });
       const job = await lockJob(client, actor, jobId, {
         resourceName: 'estimate',
         lookup: { estimateId },
@@ -77,7 +79,7 @@ export class EstimateResponsesService {
     });
   }
 
-  /** Stores a version together with its approval, and sends the customer no request. */
+  /** Inserts a version with status `approved`, without an approval request. */
   recordDirectApproval(
     staff: Staff,
     jobId: string,
@@ -92,7 +94,7 @@ export class EstimateResponsesService {
       if (!hasNewWork(content)) {
         throw new ApiError(
           'NOTHING_TO_APPROVE',
-          `groupIds has no unapproved line of job ${job.number}`,
+          `jobId ${jobId} has no unapproved line in groupIds ${selection.groupIds?.join() ?? '(all)'}`,
         );
       }
       const version = { ...content, jobId, note: null, sentByName: staff.name, isNotified: false };
@@ -102,13 +104,13 @@ export class EstimateResponsesService {
       await snapshotJobTaxes(client, jobId, work.taxRatePct);
       const answer = { status: 'approved', responseChannel, partialApproval: null } as const;
       const estimate = await this.storeAnswer(client, staff, job, id, answer);
-      await this.keepRemainderWaiting(client, { ...work, lines });
+      await this.insertRemainderVersion(client, { ...work, lines });
       return estimate;
     });
   }
 
-  /** The groups of a waiting version that were not approved wait in a new version. */
-  private async keepRemainderWaiting(client: DatabaseClient, work: JobWork): Promise<void> {
+  /** Inserts a pending version with the lines that still have status `sent`. */
+  private async insertRemainderVersion(client: DatabaseClient, work: JobWork): Promise<void> {
     const estimate = findPendingEstimate(work);
     const content = priceWork(work, isSent);
     if (estimate && hasNewWork(content)) {

@@ -23,7 +23,10 @@ export function findPendingEstimate({ estimates }: JobWork): Estimate | undefine
 export function requirePendingEstimate(work: JobWork, estimateId: string): Estimate {
   const estimate = findPendingEstimate(work);
   if (estimate?.id !== estimateId) {
-    throw new ApiError('ESTIMATE_NOT_PENDING', `Estimate ${estimateId} does not have status sent`);
+    throw new ApiError(
+      'ESTIMATE_NOT_PENDING',
+      `estimateId ${estimateId} does not have status sent`,
+    );
   }
   return estimate;
 }
@@ -81,7 +84,7 @@ export function canSendEstimate(work: JobWork): boolean {
   return hasDraft || findPendingEstimate(work)?.isNotified === false;
 }
 
-/** An increase alone corrects the price of finished work, so a job after in_progress keeps its stage. */
+/** A version with only increases leaves a `stage` after `in_progress` unchanged. */
 export function shouldAwaitApproval(stage: Stage, { lines }: PricedWork): boolean {
   const hasAddition = lines.some((line) => !line.isPreviouslyApproved && !line.previousValues);
   const firstKeptStage = hasAddition ? 'delivered' : 'quality_check';

@@ -17,7 +17,7 @@ async function endPendingEstimate(
   );
 }
 
-/** Stores the job's next version with status `sent`. It supersedes a waiting version. */
+/** Stores the job's next version with status `sent`. It supersedes a pending version. */
 export async function insertEstimate(
   client: DatabaseClient,
   estimate: NewEstimate,
@@ -69,7 +69,7 @@ export function storeEstimateResponse(
   );
 }
 
-/** Ends the job's unanswered version, if it has one, and returns its lines to the draft. */
+/** Sets `status` on the job's pending version, if any, and resets its lines to `draft`. */
 export async function retractPendingEstimate(
   client: DatabaseClient,
   jobId: string,

@@ -39,7 +39,7 @@ export class EstimatesService {
       const job = await lockEditableJob(client, staff, jobId);
       const work = await getJobWork(client, job);
       if (!canSendEstimate(work)) {
-        throw new ApiError('NOTHING_TO_SEND', `Job ${job.number} has no unsent change`);
+        throw new ApiError('NOTHING_TO_SEND', `jobId ${jobId} has no unsent change`);
       }
       const sentLines = work.lines
         .filter(isUnapproved)
@@ -59,7 +59,7 @@ export class EstimatesService {
       const work = await getJobWork(client, job);
       const revisedLines = listRevisedLines(work);
       if (revisedLines.length === 0) {
-        const message = `The newest estimate of job ${job.number} has no declined line`;
+        const message = `The newest estimate of jobId ${jobId} has no declined line`;
         throw new ApiError('NOTHING_TO_REVISE', message);
       }
       const newLines = work.lines.map(

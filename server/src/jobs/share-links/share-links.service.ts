@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
+import { REDACTED, requireFound } from '../../common/errors/api-error.js';
 import { generateToken } from '../../common/tokens.js';
 import { type CustomerActor, lockJob } from '../job-access.js';
 import type { JobView } from '../job-views.repository.js';
@@ -10,7 +10,7 @@ import { TrackingService } from '../tracking/tracking.service.js';
 import { findJobByShareToken, upsertShareToken } from './share-links.repository.js';
 import type { SharedJob, ShareLink } from './share-links.schemas.js';
 
-/** The read-only link that a customer gives to someone else. */
+/** Creates and resolves read-only job links. */
 @Injectable()
 export class ShareLinksService {
   constructor(
@@ -29,7 +29,9 @@ export class ShareLinksService {
   }
 
   async resolveJob(token: string): Promise<JobView> {
-    const job = requireFound(await findJobByShareToken(this.database, token), 'Share link');
+    const job = requireFound(await findJobByShareToken(this.database, token), 'share link', {
+      token: REDACTED,
+    });
     this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
     return job;
   }

@@ -4,7 +4,7 @@ import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError, REDACTED, requireFound } from '../../common/errors/api-error.js';
 import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
 import { generateToken } from '../../common/tokens.js';
 import { getJob, publishJobChange } from '../jobs.repository.js';
@@ -29,9 +29,11 @@ export class TrackingService {
     return new URL(`/t/${token}`, this.config.webAppUrl).href;
   }
 
-  /** Each SMS restarts the lifetime, so a late estimate or invoice never carries an expired link. */
+  /** Each SMS resets the expiry, so that its link is valid even for a long-closed job. */
   async resolveJobId(token: string): Promise<string> {
-    const job = requireFound(await findJobByTrackingToken(this.database, token), 'Tracking link');
+    const job = requireFound(await findJobByTrackingToken(this.database, token), 'tracking link', {
+      token: REDACTED,
+    });
     this.rejectExpiredLink(job.isOpen, job.lastActivityAt);
     return job.id;
   }

@@ -12,7 +12,7 @@ export type CountableLine = LineAmount & Pick<LineRow, 'status' | 'previousValue
 
 /**
  * The lines that count if the unapproved lines that `isIncluded` accepts are approved and the others
- * declined. A discount counts wherever its work counts.
+ * declined. A discount counts if a line in its scope counts.
  */
 export function listCountedLines<Line extends CountableLine>(
   lines: Line[],
@@ -29,7 +29,7 @@ export function listCountedLines<Line extends CountableLine>(
   );
 }
 
-/** The lines of the job card's total: approved, waiting and draft. */
+/** The lines of `Job.totals`: those with status `approved`, `sent` or `draft`. */
 export function listActiveLines<Line extends CountableLine>(lines: Line[]): Line[] {
   return listCountedLines(lines, () => true);
 }
@@ -64,7 +64,7 @@ function isRemovedDiscount(line: LineRow): boolean {
   return isDiscount(line) && line.unitPrice === 0;
 }
 
-/** Removing a discount of an approval is an increase, so it stays at 0 until that is answered. */
+/** Removing an approved discount is an increase: the line remains, unapproved, with `unitPrice` 0. */
 export function removeLine(lines: LineRow[], line: LineRow): LineRow[] {
   const isCounted = listApprovedLines(lines).some(({ id }) => id === line.id);
   const zeroLine = editLine(line, { unitPrice: 0 });

@@ -9,7 +9,7 @@ import { isUnapproved, type LineRow } from './line-rules.js';
 export interface GroupRow {
   id: string;
   jobId: string;
-  /** Null for the group of a lone line. */
+  /** Null for a group that was created implicitly for one line. */
   title: string | null;
   isOptional: boolean;
 }
@@ -84,7 +84,7 @@ export function summarizeGroup({ lines, estimates }: JobWork, group: GroupRow): 
   };
 }
 
-/** One entry for each decision that an invoice needs first. */
+/** Returns one entry per answer ID that has unapproved lines. */
 export function listUnapprovedWork({ groups, lines }: JobWork): UnapprovedWork[] {
   const activeLines = capDiscounts(listActiveLines(lines));
   const approvedLines = capDiscounts(listApprovedLines(lines));

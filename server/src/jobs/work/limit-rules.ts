@@ -12,7 +12,11 @@ export function validateLineKind(
   { unitPrice, isOptional }: LineItemUpdate,
 ): void {
   if (isOptional && isDiscount({ kind })) {
-    throw new FieldError('VALIDATION_FAILED', 'isOptional', 'Must be false for kind discount');
+    throw new FieldError(
+      'VALIDATION_FAILED',
+      'isOptional',
+      'Must be false for kind discount, but is true',
+    );
   }
   if (unitPrice !== undefined && unitPrice < 0 !== isDiscount({ kind })) {
     const message = `Must be negative exactly for a discount, but is ${unitPrice} for kind ${kind}`;
@@ -23,20 +27,25 @@ export function validateLineKind(
 /** Checks the limits that apply to a job's lines as a whole. */
 export function validateLineLimits({ groups, lines }: JobWork): void {
   if (Math.max(lines.length, groups.length) > MAX_LINE_COUNT) {
-    throw new ApiError('LINE_LIMIT', `A job has at most ${MAX_LINE_COUNT} lines`);
+    const message = `lineCount ${lines.length} or groupCount ${groups.length} exceeds ${MAX_LINE_COUNT}`;
+    throw new ApiError('LINE_LIMIT', message);
   }
   const amountSum = sumDecimals(lines.map((line) => Math.abs(line.total)));
   if (amountSum > MAX_TOTAL) {
-    throw new ApiError('TOTAL_LIMIT', `The line amounts sum to ${amountSum}, above ${MAX_TOTAL}`);
+    throw new ApiError('TOTAL_LIMIT', `amountSum ${amountSum} exceeds ${MAX_TOTAL}`);
   }
 }
 
 /** Moving a line to another group can separate approved work from its approved discount. */
-export function validateRegrouping({ lines, taxRatePct }: JobWork, newLines: LineRow[]): void {
+export function validateRegrouping(
+  { lines, taxRatePct }: JobWork,
+  newLines: LineRow[],
+  groupId: string | null,
+): void {
   const oldLimit = calculateApprovalLimit(lines, taxRatePct);
   const newLimit = calculateApprovalLimit(newLines, taxRatePct);
   if (newLimit > oldLimit) {
-    const message = `Raises the approved total from ${oldLimit} to ${newLimit}`;
+    const message = `${groupId} raises the approved total from ${oldLimit} to ${newLimit}`;
     throw new FieldError('EXCEEDS_APPROVED_TOTAL', 'groupId', message);
   }
 }

@@ -22,7 +22,7 @@ async function lockGroupJob(
   staff: Staff,
   groupId: string,
 ): Promise<JobRow> {
-  const { jobId } = requireFound(await findLineGroup(client, groupId), 'Line group');
+  const { jobId } = requireFound(await findLineGroup(client, groupId), 'line group', { groupId });
   return lockEditableJob(client, staff, jobId, { resourceName: 'line group', lookup: { groupId } });
 }
 
@@ -46,7 +46,8 @@ export class LineGroupsService {
       const job = await lockGroupJob(client, staff, groupId);
       const group = requireFound(
         await updateLineGroup(client, job.id, groupId, update),
-        'Line group',
+        'line group',
+        { groupId },
       );
       return summarizeGroup(await this.workWriter.publishWork(client, staff, job), group);
     });

@@ -28,11 +28,12 @@ import { WorkWriter } from './work-writer.service.js';
 function getLineById<Line extends { id: string }>(lines: Line[], lineItemId: string): Line {
   return requireFound(
     lines.find(({ id }) => id === lineItemId),
-    'Line item',
+    'line item',
+    { lineItemId },
   );
 }
 
-/** Returns the ID of the line's group, which it creates for work that names none. */
+/** Returns the ID of the line's group, which it inserts for labour or a part without `groupId`. */
 async function resolveGroupId(
   client: DatabaseClient,
   jobId: string,
@@ -42,12 +43,15 @@ async function resolveGroupId(
     return isDiscount({ kind }) ? null : (await insertLineGroup(client, jobId, { isOptional })).id;
   }
   const update = isDiscount({ kind }) ? {} : { isOptional };
-  return requireFound(await updateLineGroup(client, jobId, groupId, update), 'Line group').id;
+  return requireFound(await updateLineGroup(client, jobId, groupId, update), 'line group', {
+    groupId,
+    jobId,
+  }).id;
 }
 
 async function insertGroupedLine(
   client: DatabaseClient,
-  jobId: string,
+  { id: jobId, locationId }: JobRow,
   input: LineItemInput,
 ): Promise<LineRow> {
   validateLineKind(input.kind, input);
@@ -60,7 +64,12 @@ async function insertGroupedLine(
     total: calculateLineTotal(input.qty, input.unitPrice),
     status: isDiscount(input) ? 'approved' : 'draft',
   });
-  return requireFound(line, 'Part or service');
+  const { partId, serviceId } = input;
+  return requireFound(line, 'part or service', {
+    ...(partId && { partId }),
+    ...(serviceId && { serviceId }),
+    locationId,
+  });
 }
 
 @Injectable()
@@ -86,7 +95,7 @@ export class LineItemsService {
     input: LineItemInput,
   ): Promise<LineItem> {
     const [line] = await this.addLineItems(client, staff, job, [input]);
-    return requireFound(line, 'Line item');
+    return requireFound(line, 'inserted line item', { jobId: job.id });
   }
 
   /** The caller holds the lock of `job`. */
@@ -98,7 +107,7 @@ export class LineItemsService {
   ): Promise<LineItem[]> {
     await rejectInvoicedJob(client, job);
     for (const input of inputs) {
-      const line = await insertGroupedLine(client, job.id, input);
+      const line = await insertGroupedLine(client, job, input);
       const mover = createStockMover(staff, input);
       await this.partUsageService.setLineUsage(client, mover, [line], input.isUsed ?? false);
     }
@@ -114,7 +123,7 @@ export class LineItemsService {
       const groupId = await resolveGroupId(client, job.id, { ...line, ...update });
       const newLines = applyLineEdit(work.lines, line, { ...update, groupId });
       if (groupId !== line.groupId) {
-        validateRegrouping(work, newLines);
+        validateRegrouping(work, newLines, groupId);
       }
       const mover = createStockMover(staff, update);
       await this.workWriter.saveLines(client, mover, work.lines, newLines);
@@ -147,13 +156,15 @@ export class LineItemsService {
     });
   }
 
-  /** Locks the line's job, then reads the line again, because it may have changed while waiting. */
+  /** Locks the line's job, then rereads the line, which may have changed during the lock wait. */
   private async lockLineItem(
     client: DatabaseClient,
     staff: Staff,
     lineItemId: string,
   ): Promise<{ job: JobRow; work: JobWork; line: LineRow }> {
-    const { jobId } = requireFound(await findLineItem(client, lineItemId), 'Line item');
+    const { jobId } = requireFound(await findLineItem(client, lineItemId), 'line item', {
+      lineItemId,
+    });
     const job = await lockJob(client, staff, jobId, {
       resourceName: 'line item',
       lookup: { lineItemId },

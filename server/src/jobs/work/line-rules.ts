@@ -8,7 +8,7 @@ export interface LineRow extends Omit<LineItem, 'approved' | 'isOptional' | 'isC
 
 type LineEdit = Partial<Omit<LineValues, 'total'> & Pick<LineRow, 'groupId'>>;
 
-/** True for an addition or an increase that has no answer. */
+/** True for an addition or an increase that is neither approved nor declined. */
 export function isUnapproved({ status }: Pick<LineRow, 'status'>): boolean {
   return status === 'draft' || status === 'sent';
 }
@@ -72,7 +72,7 @@ function moveRemainingDiscounts(
     : lines;
 }
 
-/** Editing a declined line returns all the declined lines of its group to the draft. */
+/** Editing a declined line resets every declined line of its group to status `draft`. */
 export function applyLineEdit(lines: LineRow[], line: LineRow, edit: LineEdit): LineRow[] {
   const isDeclinedWithLine = ({ status, groupId }: LineRow): boolean =>
     line.status === 'declined' && status === 'declined' && groupId === line.groupId;

@@ -6,6 +6,7 @@ import { FieldError } from '../../common/errors/api-error.js';
 import { sumDecimals } from '../../pricing/decimals.js';
 import { listLineItems, updateLineUsage } from './line-items.repository.js';
 import type { LineRow } from './line-rules.js';
+import { listRemainingPartLines } from './part-usage-rules.js';
 
 /** Concurrent jobs must lock their parts in the same order. */
 function sortByPart(lines: LineRow[]): LineRow[] {
@@ -14,7 +15,7 @@ function sortByPart(lines: LineRow[]): LineRow[] {
   );
 }
 
-/** Keeps stock equal to the used lines. The caller holds the job's lock. */
+/** Writes the stock moves of lines with `isUsed`. The caller holds the job's lock. */
 @Injectable()
 export class PartUsageService {
   constructor(private readonly stockService: StockService) {}
@@ -48,9 +49,7 @@ export class PartUsageService {
   }
 
   async useApprovedParts(client: DatabaseClient, mover: StockMover, jobId: string): Promise<void> {
-    const lines = (await listLineItems(client, jobId)).filter(
-      ({ partId, status, previousValues }) => partId && (status === 'approved' || previousValues),
-    );
+    const lines = listRemainingPartLines(await listLineItems(client, jobId));
     await this.setLineUsage(client, mover, lines, true);
   }
 
@@ -65,7 +64,11 @@ export class PartUsageService {
     delta: number,
   ): Promise<void> {
     if (!partId) {
-      throw new FieldError('VALIDATION_FAILED', 'partId', `Line ${id} has no part from stock`);
+      throw new FieldError(
+        'VALIDATION_FAILED',
+        'partId',
+        `Expected a part for lineItemId ${id}, received null`,
+      );
     }
     await this.stockService.moveStock(client, mover, { partId, jobId, delta, reason: 'job' });
   }

@@ -29,7 +29,11 @@ export class ServicePackagesService {
   ): Promise<Page<LineItem>> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJob(client, staff, jobId);
-      const service = requireFound(await findService(client, staff.garageId, serviceId), 'Service');
+      const service = requireFound(
+        await findService(client, staff.garageId, serviceId),
+        'service',
+        { serviceId },
+      );
       return createSinglePage(await this.addServiceLines(client, staff, job, service, groupId));
     });
   }

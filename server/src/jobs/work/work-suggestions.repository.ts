@@ -3,7 +3,7 @@ import type { JobRow } from '../jobs.repository.js';
 import type { LineItem } from './line-items.schemas.js';
 import type { DeclinedLine, WorkSuggestions } from './work-suggestions.schemas.js';
 
-const MAX_OFFER_COUNT = 100;
+const MAX_SUGGESTED_GROUP_COUNT = 100;
 
 export interface DeclinedLineRow
   extends Omit<DeclinedLine, 'total'>, Pick<LineItem, 'partId' | 'serviceId' | 'isOptional'> {
@@ -13,10 +13,9 @@ export interface DeclinedLineRow
 }
 
 /**
- * Newest job first. A line keeps its quoted price only when it has no offered service, and no part
- * of its SKU at the location of `job`. A group is no longer offered once a later line, on any job of
- * the vehicle, has the description of its first declined line, unless their groups' titles name
- * different work.
+ * Newest job first. `unitPrice` is the active service's rate, else the local part's price, else the
+ * quoted price. Excludes a group when a later line of the vehicle has the `kind` and `description`
+ * of its first declined line, unless both groups have titles that do not match.
  */
 export function listDeclinedLines(
   client: DatabaseClient,
@@ -37,7 +36,7 @@ export function listDeclinedLines(
      ), declined_lines AS (
        SELECT * FROM vehicle_lines
        WHERE status = 'declined' AND NOT is_offer_closed AND job_sequence_number < $3
-     ), offers AS (
+     ), suggested_groups AS (
        SELECT group_id FROM declined_lines AS line
        WHERE is_first_of_group AND NOT EXISTS (
          SELECT FROM vehicle_lines AS later
@@ -58,18 +57,18 @@ export function listDeclinedLines(
        local_part.id AS part_id,
        coalesce(services.labour_rate, local_part.price, line.unit_price) AS unit_price
      FROM declined_lines AS line
-     JOIN offers USING (group_id)
+     JOIN suggested_groups USING (group_id)
      LEFT JOIN services ON services.id = line.service_id AND NOT services.is_archived
      LEFT JOIN parts AS quoted_part ON quoted_part.id = line.part_id
      LEFT JOIN parts AS local_part ON local_part.location_id = $4
        AND lower(local_part.sku) = lower(quoted_part.sku) AND NOT local_part.is_archived
      ORDER BY line.job_sequence_number DESC, line.sequence_number`,
-    [locationIds, job.vehicleId, job.sequenceNumber, job.locationId, MAX_OFFER_COUNT],
+    [locationIds, job.vehicleId, job.sequenceNumber, job.locationId, MAX_SUGGESTED_GROUP_COUNT],
   );
 }
 
-/** Returns undefined when a concurrent request closed the offer first. */
-export function closeLineOffers(
+/** Returns undefined when a concurrent request closed the suggestion first. */
+export function closeLineSuggestions(
   client: DatabaseClient,
   lines: DeclinedLineRow[],
 ): Promise<{ id: string } | undefined> {

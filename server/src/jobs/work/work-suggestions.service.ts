@@ -11,7 +11,7 @@ import { insertLineGroup } from './line-groups.repository.js';
 import type { LineItem } from './line-items.schemas.js';
 import { LineItemsService } from './line-items.service.js';
 import {
-  closeLineOffers,
+  closeLineSuggestions,
   type DeclinedLineRow,
   listDeclinedLines,
   listMissingParts,
@@ -49,7 +49,7 @@ export class WorkSuggestionsService {
   /** Copies the declined lines of the group of `lineId`, and returns that line's copy. */
   addDeclinedLine(staff: Staff, jobId: string, lineId: string): Promise<LineItem> {
     return this.database.runTransaction(staff, async (client) => {
-      const { job, line, groupLines } = await this.closeOffer(client, staff, jobId, lineId);
+      const { job, line, groupLines } = await this.closeSuggestion(client, staff, jobId, lineId);
       const title = line.groupTitle ?? undefined;
       const { id: groupId } = await insertLineGroup(client, jobId, { ...line, title });
       const inputs = groupLines.map(({ partId, serviceId, ...values }) => ({
@@ -59,19 +59,19 @@ export class WorkSuggestionsService {
         serviceId: serviceId ?? undefined,
       }));
       const copies = await this.lineItemsService.addLineItems(client, staff, job, inputs);
-      return requireFound(copies[groupLines.indexOf(line)], 'Declined line');
+      return requireFound(copies[groupLines.indexOf(line)], 'declined line', { lineId });
     });
   }
 
   dismissDeclinedLine(staff: Staff, jobId: string, lineId: string): Promise<void> {
     return this.database.runTransaction(staff, async (client) => {
-      const { job } = await this.closeOffer(client, staff, jobId, lineId);
+      const { job } = await this.closeSuggestion(client, staff, jobId, lineId);
       await publishJobChange(client, job);
     });
   }
 
-  /** Locks the job, and ends the offer of the group of `lineId`. */
-  private async closeOffer(
+  /** Locks the job, and closes the suggestion for the group of `lineId`. */
+  private async closeSuggestion(
     client: DatabaseClient,
     staff: Staff,
     jobId: string,
@@ -81,10 +81,11 @@ export class WorkSuggestionsService {
     const lines = await listDeclinedLines(client, staff.locationIds, job);
     const line = requireFound(
       lines.find(({ id }) => id === lineId),
-      'Declined line',
+      'declined line',
+      { lineId },
     );
     const groupLines = listGroupLines(lines, line.groupId);
-    requireFound(await closeLineOffers(client, groupLines), 'Declined line');
+    requireFound(await closeLineSuggestions(client, groupLines), 'declined line', { lineId });
     return { job, line, groupLines };
   }
 }

@@ -6,6 +6,7 @@ import type { Job } from '../jobs.schemas.js';
 import { listActiveLines, listApprovedLines } from './approval-rules.js';
 import { type JobWork, listUnapprovedWork, summarizeGroup } from './group-rules.js';
 import type { LineItem } from './line-items.schemas.js';
+import { hasStockShortage } from './part-usage-rules.js';
 
 type WorkSummary = Pick<
   Job,
@@ -18,6 +19,7 @@ type WorkSummary = Pick<
   | 'canSendEstimate'
   | 'canReviseEstimate'
   | 'canCreateInvoice'
+  | 'hasStockShortage'
 >;
 
 export function listJobCardLines({ groups, lines }: JobWork): LineItem[] {
@@ -33,7 +35,7 @@ export function listJobCardLines({ groups, lines }: JobWork): LineItem[] {
   }));
 }
 
-/** The job card's view of its work. */
+/** Returns the fields of `Job` that derive from `work`. */
 export function summarizeWork(work: JobWork, isInvoiced: boolean): WorkSummary {
   const approvedLines = listApprovedLines(work.lines);
   const approvedTotal = calculateTotals(approvedLines, work.taxRatePct).total;
@@ -48,5 +50,6 @@ export function summarizeWork(work: JobWork, isInvoiced: boolean): WorkSummary {
     canSendEstimate: !isInvoiced && canSendEstimate(work),
     canReviseEstimate: !isInvoiced && listRevisedLines(work).length > 0,
     canCreateInvoice: !isInvoiced && approvedLines.length > 0,
+    hasStockShortage: hasStockShortage(work.lines),
   };
 }

@@ -57,7 +57,7 @@ export class WorkWriter {
     await deleteLineGroups(client, listEmptiedGroupIds(oldLines, newLines));
   }
 
-  /** Ends every edit: checks the limits, updates the waiting version and publishes the change. */
+  /** Call after every edit. Validates the limits, updates the pending version and publishes the change. */
   async publishWork(client: DatabaseClient, author: Author, job: JobRow): Promise<JobWork> {
     const work = await getJobWork(client, job);
     validateLineLimits(work);
@@ -74,7 +74,7 @@ export class WorkWriter {
     return getJobWork(client, job);
   }
 
-  /** Returns a job with approved work from awaiting approval to the stage that it had before. */
+  /** Restores the stage before `awaiting_approval` if the job has approved lines. */
   async resumeStage(
     client: DatabaseClient,
     { userId, name }: Author,
@@ -94,8 +94,8 @@ export class WorkWriter {
   }
 
   /**
-   * A correction that does not raise the total replaces the waiting version without a message. A
-   * higher total returns its lines to the draft, so that staff send it.
+   * Replaces `estimate` without a notification if the new total is at most `estimate.total`.
+   * Otherwise, supersedes it and resets its lines to status `draft`.
    */
   private async updatePendingEstimate(
     client: DatabaseClient,

@@ -1,20 +1,9 @@
 import { ApiError } from '@/api/api-error';
 import type { Job, StageMoveInput } from '@/api/schema.generated';
 
-function hasStockShortage({ lineItems }: Job): boolean {
-  const unusedLines = lineItems.filter((line) => line.approved && !line.isUsed);
-  return unusedLines.some(({ partId, stockQty }) => {
-    const requiredQty = unusedLines
-      .filter((line) => line.partId === partId)
-      .reduce((sum, line) => sum + line.qty, 0);
-    // Quantities have 3 decimals. Rounding removes the floating-point error of their sum.
-    return Number(requiredQty.toFixed(3)) > (stockQty ?? Infinity);
-  });
-}
-
-/** Checks the cached stock, so that the delivery sheet can report a shortage before it closes. */
+/** Reads the cached `job`, so that a shortage is reported before the move is queued. */
 export function rejectStockShortage(job: Job, input: StageMoveInput): void {
-  if (input.shouldUseRemainingParts && !input.confirmNegativeStock && hasStockShortage(job)) {
+  if (input.shouldUseRemainingParts && !input.confirmNegativeStock && job.hasStockShortage) {
     throw new ApiError('INSUFFICIENT_STOCK', 409);
   }
 }

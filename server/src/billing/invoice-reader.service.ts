@@ -20,9 +20,9 @@ import type {
   UnpaidTotalQuery,
 } from './invoices.schemas.js';
 
-/** Reads invoices, as JSON and as PDF. `InvoicingService` writes them. */
+/** Reads invoices, as JSON and as PDF. */
 @Injectable()
-export class InvoicesService {
+export class InvoiceReader {
   constructor(
     private readonly database: Database,
     private readonly mediaService: MediaService,
@@ -39,7 +39,9 @@ export class InvoicesService {
   }
 
   async getInvoice(staff: Staff, invoiceId: string): Promise<InvoiceRow> {
-    return requireFound(await findInvoice(this.database, staff.locationIds, invoiceId), 'Invoice');
+    return requireFound(await findInvoice(this.database, staff.locationIds, invoiceId), 'invoice', {
+      invoiceId,
+    });
   }
 
   async getInvoicePdf(staff: Staff, invoiceId: string): Promise<StreamableFile> {
@@ -48,7 +50,11 @@ export class InvoicesService {
 
   async getJobInvoicePdf(actor: CustomerActor, jobId: string): Promise<StreamableFile> {
     await requireJob(this.database, actor, jobId);
-    const invoice = requireFound(await findNonVoidInvoice(this.database, jobId), 'Invoice');
+    const invoice = requireFound(
+      await findNonVoidInvoice(this.database, jobId),
+      'non-void invoice',
+      { jobId },
+    );
     return this.renderPdf(invoice);
   }
 

@@ -1,0 +1,103 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { Database } from '../common/database/database.js';
+import { ApiError } from '../common/errors/api-error.js';
+import { incrementCounter } from '../garages/counters.repository.js';
+import { priceApprovedWork, priceWork } from '../jobs/estimates/estimate-rules.js';
+import { lockJob, rejectInvoicedJob } from '../jobs/job-access.js';
+import { JobNotifier } from '../jobs/job-notifier.service.js';
+import type { JobRow } from '../jobs/jobs.repository.js';
+import { listUnapprovedLines } from '../jobs/work/approval-rules.js';
+import { getJobWork } from '../jobs/work/job-work.repository.js';
+import { validateExpectedTotal } from '../jobs/work/limit-rules.js';
+import { declineLine, isUnapproved, transformLines } from '../jobs/work/line-rules.js';
+import { createDeclineMover, WorkWriter } from '../jobs/work/work-writer.service.js';
+import type { PricedLine, Totals } from '../pricing/pricing.schemas.js';
+import { lockInvoice } from './invoice-access.js';
+import { calculateInvoiceDates, createInvoiceLine, validateVoid } from './invoice-rules.js';
+import {
+  getInvoice,
+  getInvoiceTerms,
+  insertInvoice,
+  markInvoiceVoid,
+  publishInvoiceChange,
+} from './invoices.repository.js';
+import type { Invoice, InvoiceInput, VoidInput } from './invoices.schemas.js';
+
+/** Issues and voids invoices. */
+@Injectable()
+export class InvoiceIssuer {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly workWriter: WorkWriter,
+    private readonly jobNotifier: JobNotifier,
+  ) {}
+
+  createInvoice(staff: Staff, jobId: string, input: InvoiceInput): Promise<Invoice> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = await lockJob(client, staff, jobId);
+      const billing = await this.prepareBilling(client, staff, job, input);
+      const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
+      const now = this.clock.getCurrentTime();
+      const dates = calculateInvoiceDates(now, await getInvoiceTerms(client, job.locationId));
+      const newInvoice = { ...billing, ...dates, jobId, sequenceNumber };
+      const invoiceId = await insertInvoice(client, newInvoice, now);
+      const invoice = await getInvoice(client, invoiceId);
+      const text = `Invoice ${invoice.number} was issued for job ${job.number}.`;
+      await this.jobNotifier.notifyCustomer(client, job, {
+        kind: 'invoice_issued',
+        text,
+        smsText: text,
+      });
+      await publishInvoiceChange(client, job, invoiceId);
+      return invoice;
+    });
+  }
+
+  voidInvoice(staff: Staff, invoiceId: string, { reason }: VoidInput): Promise<Invoice> {
+    return this.database.runTransaction(staff, async (client) => {
+      const { job, invoice } = await lockInvoice(client, staff, invoiceId);
+      validateVoid(invoice);
+      const now = this.clock.getCurrentTime();
+      await markInvoiceVoid(client, invoiceId, { reason, byName: staff.name }, now);
+      await publishInvoiceChange(client, job, invoiceId);
+      return getInvoice(client, invoiceId);
+    });
+  }
+
+  /** Returns the approved lines and totals, and declines the other lines. `job` must be locked. */
+  private async prepareBilling(
+    client: DatabaseClient,
+    staff: Staff,
+    job: JobRow,
+    { shouldOmitUnapprovedLines, expectedJobTotal }: InvoiceInput,
+  ): Promise<{ lines: PricedLine[]; totals: Totals }> {
+    await rejectInvoicedJob(client, job);
+    const work = await getJobWork(client, job);
+    const unapprovedCount = listUnapprovedLines(work.lines).length;
+    if (unapprovedCount > 0 && !shouldOmitUnapprovedLines) {
+      throw new ApiError(
+        'UNAPPROVED_LINES',
+        `jobId ${job.id} has ${unapprovedCount} unapproved lines. Approve them or set shouldOmitUnapprovedLines.`,
+      );
+    }
+    validateExpectedTotal(
+      'expectedJobTotal',
+      expectedJobTotal,
+      priceWork(work, isUnapproved).total,
+    );
+    const approvedWork = priceApprovedWork(work);
+    if (!approvedWork) {
+      throw new ApiError('NO_APPROVED_LINES', `jobId ${job.id} has no approved line`);
+    }
+    if (unapprovedCount > 0) {
+      const newLines = transformLines(work.lines, isUnapproved, declineLine);
+      await this.workWriter.saveLines(client, createDeclineMover(staff), work.lines, newLines);
+      await this.workWriter.publishWork(client, staff, job);
+    }
+    return { lines: approvedWork.lines.map(createInvoiceLine), totals: approvedWork };
+  }
+}
