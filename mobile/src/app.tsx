@@ -17,11 +17,13 @@ import { colors } from '@/constants/theme';
 import { type AppRuntime, AppRuntimeContext } from '@/context/app-runtime';
 import { RootNavigator } from '@/navigation/root-navigator';
 import { observeDeviceState } from '@/platform/device-state';
+import { UpdateScreen } from '@/screens/account/update-screen';
 
 export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isSessionRestored = useStore(runtime.offlineStorage.store, (state) => state.isRestored);
   const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  const isUpdateRequired = useStore(runtime.sessionStore, (state) => state.isUpdateRequired);
   // Held above `AccountLoader`, which remounts the navigator when the account changes.
   const [isLaunchUrlHandled, setIsLaunchUrlHandled] = useState(false);
 
@@ -42,12 +44,16 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
               <StatusBar style="light" />
               {isReady && (
                 <DoubleTapProvider>
-                  <AccountLoader>
-                    <RootNavigator
-                      isLaunchUrlHandled={isLaunchUrlHandled}
-                      onReady={() => setIsLaunchUrlHandled(true)}
-                    />
-                  </AccountLoader>
+                  {isUpdateRequired ? (
+                    <UpdateScreen />
+                  ) : (
+                    <AccountLoader>
+                      <RootNavigator
+                        isLaunchUrlHandled={isLaunchUrlHandled}
+                        onReady={() => setIsLaunchUrlHandled(true)}
+                      />
+                    </AccountLoader>
+                  )}
                 </DoubleTapProvider>
               )}
               <ToastHost />

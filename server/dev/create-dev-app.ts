@@ -1,5 +1,6 @@
 import { fileURLToPath } from 'node:url';
 import type { NestExpressApplication } from '@nestjs/platform-express';
+import { DEFAULT_MIN_APP_VERSION } from '../src/common/app-version.js';
 import type { Config } from '../src/common/config.js';
 import { createApp } from '../src/create-app.js';
 import { AdjustableClock } from './adjustable-clock.js';
@@ -29,6 +30,7 @@ export async function createDevApp(
     passwordHashCost: { memoryCost: 8, timeCost: 1 },
     dailySmsLimit: 2000,
     // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.
+    minAppVersion: DEFAULT_MIN_APP_VERSION,
     trustedProxyCount: 1,
     logLevel: 'error',
     ...overrides,

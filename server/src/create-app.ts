@@ -4,6 +4,7 @@ import type { NestExpressApplication } from '@nestjs/platform-express';
 import { WsAdapter } from '@nestjs/platform-ws';
 import { pino } from 'pino';
 import { AppModule } from './app.module.js';
+import { createAppVersionCheck } from './common/app-version.js';
 import type { AppDependencies } from './common/common.module.js';
 import { ErrorFilter } from './common/errors/error.filter.js';
 import { ValidationPipe } from './common/errors/validation.pipe.js';
@@ -31,6 +32,7 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
     exposedHeaders: [REQUEST_ID_HEADER],
     maxAge: PREFLIGHT_CACHE_SECONDS,
   });
+  app.use(createAppVersionCheck(config.minAppVersion));
   app.useBodyParser('json', { limit: '256kb' });
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));

@@ -15,6 +15,7 @@ export function createProductionDependencies(environment: Environment): AppDepen
       // OWASP's recommended Argon2id parameters.
       passwordHashCost: { memoryCost: 19_456, timeCost: 2 },
       dailySmsLimit: environment.DAILY_SMS_LIMIT,
+      minAppVersion: environment.MIN_APP_VERSION,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       logLevel: environment.LOG_LEVEL,
     },

@@ -17,7 +17,11 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
-/** True when the server refused the request, so nothing was written and a repeat cannot succeed. */
+/**
+ * True for a 4xx response: nothing was written, and a retry cannot succeed.
+ * False for `APP_UPDATE_REQUIRED`, because the same request can succeed after an update.
+ */
 export function isRejection(error: unknown): boolean {
-  return error instanceof ApiError && error.status !== null && error.status < 500;
+  const isClientError = error instanceof ApiError && error.status !== null && error.status < 500;
+  return isClientError && error.code !== 'APP_UPDATE_REQUIRED';
 }

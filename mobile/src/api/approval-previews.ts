@@ -3,7 +3,7 @@ import { useAppRuntime } from '@/context/app-runtime';
 import { hasErrorCode } from './api-error';
 import { type ApiResponse, readData } from './client';
 import type { JobAccess } from './customer-jobs';
-import { invalidateKey } from './query-keys';
+import { invalidateResource } from './query-keys';
 import type { ApprovalPreview } from './schema.generated';
 import type { ApiQuery } from './use-api-query';
 
@@ -36,7 +36,7 @@ export function useApprovalPreview(
     } catch (error) {
       if (hasErrorCode(error, 'ESTIMATE_NOT_PENDING')) {
         // The refetched job replaces `id` before this query reports its error.
-        await invalidateKey(queryClient, ['job']);
+        await invalidateResource(queryClient, 'job');
       }
       throw error;
     }

@@ -4,7 +4,7 @@ import type { Session, SessionStore } from '@/stores/session-store';
 import { ApiError } from './api-error';
 import type { ErrorResponse, paths } from './schema.generated';
 
-const REQUEST_TIMEOUT_MS = 15_000;
+export const REQUEST_TIMEOUT_MS = 15_000;
 
 export type ApiClient = Client<paths>;
 
@@ -24,24 +24,52 @@ async function fetchWithTimeout(services: AppServices, request: Request): Promis
   }
 }
 
-/**
- * A client for the JSON operations. It sends the token of `fixedSession`, or else of the current
- * session, and a 401 ends that session.
- */
+export function createRequestHeaders(
+  { appVersion }: AppServices,
+  session: Session | null,
+): Record<string, string> {
+  return {
+    'App-Version': appVersion,
+    ...(session && { Authorization: `Bearer ${session.token}` }),
+  };
+}
+
+/** Status 401 ends `session` if it is still current, and status 426 sets `isUpdateRequired`. */
+export function applyResponseStatus(
+  sessionStore: SessionStore,
+  session: Session | null,
+  status: number,
+): void {
+  if (status === 401 && session === sessionStore.getState().session) {
+    sessionStore.setState({ session: null });
+  }
+  if (status === 426) {
+    sessionStore.setState({ isUpdateRequired: true });
+  }
+}
+
+interface ApiClientOptions {
+  /** Defaults to the session that is current at each request. */
+  fixedSession?: Session;
+  /** Defaults to `fetchWithTimeout`, which supports only text bodies. */
+  fetchResponse?: (request: Request) => Promise<Response>;
+}
+
 export function createApiClient(
   services: AppServices,
   sessionStore: SessionStore,
-  fixedSession?: Session,
+  {
+    fixedSession,
+    fetchResponse = (request) => fetchWithTimeout(services, request),
+  }: ApiClientOptions = {},
 ): ApiClient {
   async function fetchWithSession(request: Request): Promise<Response> {
     const session = fixedSession ?? sessionStore.getState().session;
-    if (session) {
-      request.headers.set('Authorization', `Bearer ${session.token}`);
+    for (const [name, value] of Object.entries(createRequestHeaders(services, session))) {
+      request.headers.set(name, value);
     }
-    const response = await fetchWithTimeout(services, request);
-    if (response.status === 401 && session === sessionStore.getState().session) {
-      sessionStore.setState({ session: null });
-    }
+    const response = await fetchResponse(request);
+    applyResponseStatus(sessionStore, session, response.status);
     return response;
   }
 

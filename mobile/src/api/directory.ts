@@ -20,26 +20,26 @@ import {
 export function useDirectoryLocations(
   filter: ListFilter<'listDirectoryLocations'>,
 ): PagedQuery<DirectoryLocationSummary> {
-  return usePagedQuery(createListKey('garage', 'directory', filter), (api, cursor) =>
+  return usePagedQuery(createListKey('directory', 'locations', filter), (api, cursor) =>
     api.GET('/locations', { params: { query: { ...filter, cursor } } }),
   );
 }
 
 export function useDirectoryLocation(id: string): ApiQuery<DirectoryLocation> {
-  return useApiQuery(createListKey('garage', 'directory-location', { id }), (api) =>
+  return useApiQuery(createListKey('directory', 'location', { id }), (api) =>
     api.GET('/locations/{id}', { params: { path: { id } } }),
   );
 }
 
 export function useLocalitySuggestions(search: string): PagedQuery<LocalitySuggestion> {
   const query = { search, countryCode: getDeviceCountryCode() };
-  return usePagedQuery(createListKey('garage', 'localities', query), (api) =>
+  return usePagedQuery(createListKey('locality', 'suggestions', query), (api) =>
     api.GET('/geocoding', { params: { query } }),
   );
 }
 
 export function useReviews(id: string): PagedQuery<Review> {
-  return usePagedQuery(createListKey('garage', 'reviews', { id }), (api, cursor) =>
+  return usePagedQuery(createListKey('review', 'location', { id }), (api, cursor) =>
     api.GET('/locations/{id}/reviews', { params: { path: { id }, query: { cursor } } }),
   );
 }

@@ -5,6 +5,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   TIMEOUT: 'That took too long. Check your signal and try again.',
   INTERNAL_ERROR: 'Something went wrong on our side. Please try again.',
   SERVICE_UNAVAILABLE: 'Baylight is unavailable right now. Try again in a moment.',
+  APP_UPDATE_REQUIRED: 'This version of Baylight is too old. Update it to continue.',
   VALIDATION_FAILED: 'Check what you entered and try again.',
   PAYLOAD_TOO_LARGE:
     'That is more than 256 KB, too much to send at once. Shorten it and try again.',

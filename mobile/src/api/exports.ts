@@ -12,7 +12,11 @@ export function useExportFile(kind: ExportKind, locationId: string | undefined):
   const date = lightFormat(useCurrentTime(), 'yyyy-MM-dd');
   return useApiFile(
     { name: `${kind}-${date}.csv`, mimeType: 'text/csv' },
-    (api) => api.GET('/exports/{kind}', { params: { path: { kind }, query: { locationId } } }),
+    (api) =>
+      api.GET('/exports/{kind}', {
+        params: { path: { kind }, query: { locationId } },
+        parseAs: 'arrayBuffer',
+      }),
     EXPORT_BODY_TIMEOUT_MS,
   );
 }
@@ -22,6 +26,7 @@ export function useHistoryPdf({ id, plate }: Vehicle): ApiFile {
   return useApiFile({ name, mimeType: 'application/pdf' }, (api) =>
     api.GET('/me/vehicles/{id}/history/pdf', {
       params: { path: { id }, query: { countryCode: getDeviceCountryCode() } },
+      parseAs: 'arrayBuffer',
     }),
   );
 }

@@ -7,7 +7,7 @@ export function useInsights(
   options: QueryOptions,
 ): ApiQuery<Insights> {
   return useApiQuery(
-    createListKey('job', 'insights', query),
+    createListKey('insights', 'summary', query),
     (api) => api.GET('/insights', { params: { query } }),
     options,
   );

@@ -4,7 +4,7 @@ import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type ApiQuery, useApiQuery } from './use-api-query';
 
 export function useChecklist(): ApiQuery<Checklist> {
-  return useApiQuery(createListKey('garage', 'checklist'), (api) => api.GET('/checklist'));
+  return useApiQuery(createListKey('checklist', 'items'), (api) => api.GET('/checklist'));
 }
 
 export function useReplaceChecklist(): ApiMutation<Checklist, Checklist> {

@@ -69,10 +69,13 @@ export function useInvoicePdf(
 ): ApiFile {
   return useApiFile({ name: `${number}.pdf`, mimeType: 'application/pdf' }, (api) => {
     if (!access) {
-      return api.GET('/invoices/{id}/pdf', { params: { path: { id } } });
+      return api.GET('/invoices/{id}/pdf', { params: { path: { id } }, parseAs: 'arrayBuffer' });
     }
     return 'id' in access
-      ? api.GET('/me/jobs/{id}/invoice/pdf', { params: { path: access } })
-      : api.GET('/tracking/{token}/invoice/pdf', { params: { path: access } });
+      ? api.GET('/me/jobs/{id}/invoice/pdf', { params: { path: access }, parseAs: 'arrayBuffer' })
+      : api.GET('/tracking/{token}/invoice/pdf', {
+          params: { path: access },
+          parseAs: 'arrayBuffer',
+        });
   });
 }

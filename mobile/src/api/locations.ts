@@ -23,7 +23,7 @@ export function useUpdateLocation(id: string): ApiMutation<LocationUpdate, Updat
 }
 
 export function useScheduleConflicts(id: string): PagedQuery<ScheduleConflict> {
-  return usePagedQuery(createListKey('booking', 'schedule-conflicts', { id }), (api, cursor) =>
+  return usePagedQuery(createListKey('schedule_conflict', 'location', { id }), (api, cursor) =>
     api.GET('/locations/{id}/schedule-conflicts', { params: { path: { id }, query: { cursor } } }),
   );
 }
@@ -31,7 +31,7 @@ export function useScheduleConflicts(id: string): PagedQuery<ScheduleConflict> {
 /** The server supplies the list, because Hermes has no `Intl.supportedValuesOf`. */
 export function useTimeZones(countryCode: string): PagedQuery<TimeZone> {
   const query = { countryCode };
-  return usePagedQuery(createListKey('garage', 'time-zones', query), (api) =>
+  return usePagedQuery(createListKey('time_zone', 'country', query), (api) =>
     api.GET('/time-zones', { params: { query } }),
   );
 }

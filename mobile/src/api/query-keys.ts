@@ -1,8 +1,32 @@
 import type { Query, QueryClient, QueryKey } from '@tanstack/react-query';
 import type { LiveResource } from './schema.generated';
 
+/** Resources that have no live event of their own. */
+type DerivedResource =
+  | 'checklist'
+  | 'directory'
+  | 'insights'
+  | 'open_job_sync'
+  | 'review'
+  | 'schedule_conflict'
+  | 'slot';
+
+/** Reference data, which no live event invalidates. */
+type StaticResource = 'locality' | 'time_zone';
+
+/** The resources that are invalidated together with each live resource. */
+const DERIVED_RESOURCES: Partial<Record<LiveResource, DerivedResource[]>> = {
+  booking: ['schedule_conflict', 'slot'],
+  garage: ['checklist', 'directory', 'open_job_sync', 'review'],
+  job: ['insights'],
+};
+
 /** For a query over many records. A change to any record of `resource` refetches it. */
-export function createListKey(resource: LiveResource, name: string, filter: object = {}): QueryKey {
+export function createListKey(
+  resource: LiveResource | DerivedResource | StaticResource,
+  name: string,
+  filter: object = {},
+): QueryKey {
   return [resource, 'list', name, filter];
 }
 
@@ -21,12 +45,34 @@ export async function invalidateKey(queryClient: QueryClient, queryKey: QueryKey
   await queryClient.invalidateQueries({ queryKey });
 }
 
-/** Lists wait for the record's own queries, so that hidden tabs do not delay an open detail screen. */
+async function invalidateDerivedResources(
+  queryClient: QueryClient,
+  resource: LiveResource,
+): Promise<void> {
+  const derivedResources = DERIVED_RESOURCES[resource] ?? [];
+  await Promise.all(derivedResources.map((name) => invalidateKey(queryClient, [name])));
+}
+
+/** Invalidates every query of `resource` and of its derived resources. */
+export async function invalidateResource(
+  queryClient: QueryClient,
+  resource: LiveResource,
+): Promise<void> {
+  await Promise.all([
+    invalidateKey(queryClient, [resource]),
+    invalidateDerivedResources(queryClient, resource),
+  ]);
+}
+
+/** Refetches the queries of `id` before the lists, so hidden tabs do not delay a detail screen. */
 export async function invalidateRecord(
   queryClient: QueryClient,
   resource: LiveResource,
   id: string,
 ): Promise<void> {
   await invalidateKey(queryClient, [resource, id]);
-  await invalidateKey(queryClient, [resource, 'list']);
+  await Promise.all([
+    invalidateKey(queryClient, [resource, 'list']),
+    invalidateDerivedResources(queryClient, resource),
+  ]);
 }

@@ -8,7 +8,7 @@ export function useSlots(
   options?: QueryOptions,
 ): ApiQuery<SlotList> {
   return useApiQuery(
-    createListKey('booking', 'slots', { id, ...query }),
+    createListKey('slot', 'open', { id, ...query }),
     (api) => api.GET('/locations/{id}/slots', { params: { path: { id }, query } }),
     options,
   );

@@ -1,7 +1,7 @@
 import type { AppServices, UploadRequest, UploadResponse } from '@/platform/app-services';
-import type { Session } from '@/stores/session-store';
+import type { Session, SessionStore } from '@/stores/session-store';
 import { ApiError, type ErrorCode } from './api-error';
-import type { ApiClient } from './client';
+import { applyResponseStatus, createRequestHeaders } from './client';
 import type { ErrorResponse } from './schema.generated';
 
 /** Each progress event restarts this timeout, so a slow upload is not aborted. */
@@ -15,9 +15,9 @@ interface Upload {
 }
 
 interface UploadContext {
-  api: ApiClient;
   services: AppServices;
   session: Session;
+  sessionStore: SessionStore;
   reportProgress(progress: number): void;
 }
 
@@ -32,7 +32,7 @@ async function sendWithTimeout(
   try {
     return await sendFile({
       url: `${services.apiUrl}${path}`,
-      authorization: `Bearer ${session.token}`,
+      headers: createRequestHeaders(services, session),
       signal: controller.signal,
       onProgress(progress) {
         clearTimeout(timer);
@@ -48,12 +48,9 @@ async function sendWithTimeout(
 /** Returns the body of a successful response, and throws `ApiError` for an error response. */
 export async function sendUpload<Data>(upload: Upload, context: UploadContext): Promise<Data> {
   const { status, body } = await sendWithTimeout(upload, context);
+  applyResponseStatus(context.sessionStore, context.session, status);
   if (status === 200 || status === 201) {
     return JSON.parse(body) as Data;
-  }
-  if (status === 401) {
-    // The upload bypasses the API client, which ends the session when it receives a 401.
-    await context.api.GET('/me');
   }
   if (status === 413) {
     // A proxy's size limit answers without JSON.

@@ -1,12 +1,20 @@
 import { type AppRuntime, useAppRuntime } from '@/context/app-runtime';
-import type { AppServices, DownloadedFile } from '@/platform/app-services';
+import type { DownloadedFile } from '@/platform/app-services';
 import { ApiError } from './api-error';
-import { type ApiClient, type ApiResponse, createApiClient, readData } from './client';
+import {
+  type ApiClient,
+  type ApiResponse,
+  createApiClient,
+  readData,
+  REQUEST_TIMEOUT_MS,
+} from './client';
 
 const DEFAULT_BODY_TIMEOUT_MS = 15_000;
 
 type FileMetadata = Omit<DownloadedFile, 'bytes'>;
-type FileRequest = (api: ApiClient) => ApiResponse<unknown>;
+
+/** A request with `parseAs: 'arrayBuffer'`. */
+type FileRequest = (api: ApiClient) => ApiResponse<ArrayBuffer>;
 
 /** Each action downloads the current file first, and throws `ApiError` when that fails. */
 export interface ApiFile {
@@ -14,38 +22,28 @@ export interface ApiFile {
   printFile: () => Promise<void>;
 }
 
-/**
- * Returns a successful response with its body unread, because the API client would decode it as
- * text. The client still provides the session, the error handling and the timeout for the headers.
- */
-async function requestFile(
-  { services, sessionStore }: AppRuntime,
-  sendRequest: FileRequest,
-  controller: AbortController,
-): Promise<Response> {
-  const emptyResponse = new Response(null, { status: 204 });
-  let response = emptyResponse;
-  const fetchHeaders: AppServices['fetch'] = async (request, { signal }) => {
-    signal.addEventListener('abort', () => controller.abort());
-    response = await services.fetch(request, { signal: controller.signal });
-    return response.ok ? emptyResponse : response;
-  };
-  await readData(sendRequest(createApiClient({ ...services, fetch: fetchHeaders }, sessionStore)));
-  return response;
-}
-
+/** `REQUEST_TIMEOUT_MS` applies until the headers arrive, and `bodyTimeoutMs` after that. */
 async function downloadBytes(
-  runtime: AppRuntime,
+  { services, sessionStore }: AppRuntime,
   sendRequest: FileRequest,
   bodyTimeoutMs: number,
 ): Promise<DownloadedFile['bytes']> {
   const controller = new AbortController();
-  const response = await requestFile(runtime, sendRequest, controller);
-  const timer = setTimeout(() => controller.abort(), bodyTimeoutMs);
+  let timer = setTimeout(() => controller.abort(), REQUEST_TIMEOUT_MS);
+
+  async function fetchResponse(request: Request): Promise<Response> {
+    const response = await services.fetch(request, { signal: controller.signal });
+    clearTimeout(timer);
+    timer = setTimeout(() => controller.abort(), bodyTimeoutMs);
+    return response;
+  }
+
   try {
-    return new Uint8Array(await response.arrayBuffer());
-  } catch {
-    throw new ApiError(controller.signal.aborted ? 'TIMEOUT' : 'NETWORK_ERROR');
+    const api = createApiClient(services, sessionStore, { fetchResponse });
+    return new Uint8Array(await readData(sendRequest(api)));
+  } catch (error) {
+    const code = controller.signal.aborted ? 'TIMEOUT' : 'NETWORK_ERROR';
+    throw error instanceof ApiError ? error : new ApiError(code);
   } finally {
     clearTimeout(timer);
   }

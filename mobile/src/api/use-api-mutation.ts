@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useAppRuntime } from '@/context/app-runtime';
 import { isRejection } from './api-error';
 import { type ApiClient, type ApiResponse, readData } from './client';
-import { invalidateKey } from './query-keys';
+import { invalidateResource } from './query-keys';
 import type { LiveResource } from './schema.generated';
 
 /** Throws `ApiError`. `Button` and `FormScreen` show its progress and its error. */
@@ -26,7 +26,9 @@ export function useApiMutation<Input, Output>(
 
   async function completeAction(): Promise<void> {
     idempotencyKeyRef.current = null;
-    await Promise.all(changedResources.map((resource) => invalidateKey(queryClient, [resource])));
+    await Promise.all(
+      changedResources.map((resource) => invalidateResource(queryClient, resource)),
+    );
   }
 
   return async (input) => {

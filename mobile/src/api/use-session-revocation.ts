@@ -11,7 +11,7 @@ async function revokeSession(
   { services, sessionStore }: AppRuntime,
   session: Session,
 ): Promise<void> {
-  const api = createApiClient(services, sessionStore, session);
+  const api = createApiClient(services, sessionStore, { fixedSession: session });
   const result = await api.POST('/auth/logout').catch(() => undefined);
   // Any other response, such as a captive portal's page, leaves the session valid.
   if (result?.response.status === 204 || result?.error?.code === 'UNAUTHENTICATED') {

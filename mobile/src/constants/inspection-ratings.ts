@@ -1,4 +1,5 @@
 import type { InspectionRating } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { colors } from './theme';
 
 /** In ascending severity. */
@@ -6,7 +7,7 @@ export const RATINGS: InspectionRating[] = ['good', 'advisory', 'urgent'];
 
 export const RATING_APPEARANCE: Record<
   InspectionRating,
-  { label: string; icon: string; color: string }
+  { label: string; icon: SolidIconName; color: string }
 > = {
   good: { label: 'Good', icon: 'check', color: colors.success },
   advisory: { label: 'Advisory', icon: 'clock', color: colors.warning },

@@ -1,4 +1,5 @@
 import type { Stage } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { colors } from './theme';
 
 interface StageAppearance {
@@ -6,7 +7,7 @@ interface StageAppearance {
   /** The customer-facing label. */
   headline: string;
   color: string;
-  icon: string;
+  icon: SolidIconName;
 }
 
 export const STAGE_APPEARANCE: Record<Stage, StageAppearance> = {

@@ -10,7 +10,7 @@ import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventor
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
 import { usePendingLocationForm } from '@/screens/garage/setup/use-pending-location-form';
 import { TodayScreen } from '@/screens/garage/today/today-screen';
-import { createTabOptions, useTabNavigatorOptions } from './tab-options';
+import { createTabOptions, renderTabLayout, useTabNavigatorOptions } from './tab-options';
 
 type GarageTabParams = {
   Today: undefined;
@@ -42,7 +42,7 @@ export function GarageTabs(
   useOpenJobSync();
   usePendingLocationForm();
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={renderTabLayout}>
       <Tab.Screen
         name="Today"
         component={TodayScreen}

@@ -7,7 +7,7 @@ import { BookingsScreen } from '@/screens/owner/bookings/bookings-screen';
 import { GaragesScreen } from '@/screens/owner/garages/garages-screen';
 import { HomeScreen } from '@/screens/owner/home/home-screen';
 import { VehiclesScreen } from '@/screens/owner/vehicles/vehicles-screen';
-import { createTabOptions, useTabNavigatorOptions } from './tab-options';
+import { createTabOptions, renderTabLayout, useTabNavigatorOptions } from './tab-options';
 
 type OwnerTabParams = {
   Home: undefined;
@@ -33,7 +33,7 @@ export function OwnerTabs(
   // Keeps the histories cached for offline use.
   useRecentServiceRecords();
   return (
-    <Tab.Navigator screenOptions={screenOptions}>
+    <Tab.Navigator screenOptions={screenOptions} screenLayout={renderTabLayout}>
       <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'house')} />
       <Tab.Screen
         name="Vehicles"

@@ -8,6 +8,7 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { type ReactElement, useEffect } from 'react';
 import { OverlayHost } from '@/components/ui/overlay-host';
+import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
 import { colors } from '@/constants/theme';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
@@ -45,7 +46,11 @@ function GarageSetupRoute(): ReactElement {
 const RootStack = createNativeStackNavigator({
   UNSTABLE_router: createRecordRouter,
   screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => <OverlayHost>{children}</OverlayHost>,
+  screenLayout: ({ children }) => (
+    <ScreenErrorBoundary>
+      <OverlayHost>{children}</OverlayHost>
+    </ScreenErrorBoundary>
+  ),
   groups: {
     SignedOut: { if: useIsSignedOut, screens: authRoutes },
     Home: {

@@ -1,7 +1,9 @@
 import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SolidIcon } from '@/components/ui/icon';
+import { SolidIcon, type SolidIconName } from '@/components/ui/icon';
+import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
 import { breakpoints, colors, fonts, getTint } from '@/constants/theme';
 
 const SIDEBAR_WIDTH = 220;
@@ -27,10 +29,14 @@ export function useTabNavigatorOptions(): BottomTabNavigationOptions {
   };
 }
 
-export function createTabOptions(title: string, icon: string): BottomTabNavigationOptions {
+export function createTabOptions(title: string, icon: SolidIconName): BottomTabNavigationOptions {
   return {
     title,
     tabBarAccessibilityLabel: title,
     tabBarIcon: ({ color }) => <SolidIcon name={icon} size={19} color={color} />,
   };
+}
+
+export function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
+  return <ScreenErrorBoundary isTab>{children}</ScreenErrorBoundary>;
 }

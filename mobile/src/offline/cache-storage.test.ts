@@ -14,19 +14,25 @@ const QUERIES = [
 ];
 
 it('keeps each stored value under 2 MB', () => {
-  const byteCounts = serializeQueries(QUERIES).map((value) => Buffer.byteLength(value));
+  const byteCounts = serializeQueries(QUERIES, 'current').map((value) => Buffer.byteLength(value));
 
   expect(Math.max(...byteCounts)).toBeLessThan(2_000_000);
 });
 
-it('discards only the job queries of a cache without jobFormatVersion', () => {
-  const json = JSON.stringify([{ queryKey: ['profile'] }, { queryKey: ['job'] }]);
+it('discards a cache with another version', () => {
+  const [json] = serializeQueries(QUERIES, 'previous');
 
-  expect(deserializeQueries(json)).toEqual([{ queryKey: ['profile'] }]);
+  expect(deserializeQueries(json, 'current')).toEqual([]);
+});
+
+it('discards a cache without a version', () => {
+  expect(deserializeQueries(JSON.stringify([{ queryKey: ['profile'] }]), 'current')).toEqual([]);
 });
 
 it('drops the oldest other queries before the account and open jobs', () => {
-  const queries = serializeQueries(QUERIES).flatMap((value) => JSON.parse(value));
+  const queries = serializeQueries(QUERIES, 'current').flatMap((json) =>
+    deserializeQueries(json, 'current'),
+  );
 
   expect(queries.map((query) => query.state.dataUpdatedAt)).toEqual([1, 2, 6, 5]);
 });

@@ -4,18 +4,23 @@ import { isRejection } from '@/api/api-error';
 
 const KEY_PREFIX = 'baylight.cache.';
 
-/** Increment it when screens require a field that cached job queries lack. */
-const JOB_FORMAT_VERSION = 2;
+/** The queries that the app needs to start, and to record an inspection, while offline. */
+const REQUIRED_RESOURCES: unknown[] = ['profile', 'garage', 'checklist'];
 
 // On Android, AsyncStorage holds 6 MB in total and cannot read a value above 2 MB.
 const MAX_CACHE_BYTES = 3_000_000;
 const MAX_VALUE_BYTES = 1_000_000;
 
-type CachedQuery = DehydratedState['queries'][number] & { jobFormatVersion?: number };
+type CachedQuery = DehydratedState['queries'][number];
+
+interface CacheChunk {
+  version: string;
+  queries: CachedQuery[];
+}
 
 /** Returns the eviction priority: 2 for `REQUIRED_RESOURCES`, 1 for open jobs, otherwise 0. */
 function getPriority({ queryKey: [resource], state: { data } }: CachedQuery): number {
-  if (resource === 'profile' || resource === 'garage') {
+  if (REQUIRED_RESOURCES.includes(resource)) {
     return 2;
   }
   const isOpenJob = typeof data === 'object' && data !== null && 'isOpen' in data && data.isOpen;
@@ -23,7 +28,7 @@ function getPriority({ queryKey: [resource], state: { data } }: CachedQuery): nu
 }
 
 /** Returns `CacheChunk` JSON within the size limits. Evicts by lowest priority, then by age. */
-export function serializeQueries(queries: CachedQuery[]): string[] {
+export function serializeQueries(queries: CachedQuery[], version: string): string[] {
   const encoder = new TextEncoder();
   const chunks: { items: string[]; byteCount: number }[] = [];
   let totalByteCount = 0;
@@ -36,7 +41,6 @@ export function serializeQueries(queries: CachedQuery[]): string[] {
     // A failed refetch must not hide the data after a restart.
     const json = JSON.stringify({
       ...query,
-      jobFormatVersion: JOB_FORMAT_VERSION,
       state: { ...query.state, status: 'success', error: null },
     });
     const byteCount = encoder.encode(json).length;
@@ -52,25 +56,30 @@ export function serializeQueries(queries: CachedQuery[]): string[] {
       chunks.push({ items: [json], byteCount });
     }
   }
-  return chunks.map(({ items }) => `[${items.join()}]`);
+  return chunks.map(
+    ({ items }) => `{"version":${JSON.stringify(version)},"queries":[${items.join()}]}`,
+  );
 }
 
-export function deserializeQueries(json: string): CachedQuery[] {
-  return (JSON.parse(json) as CachedQuery[]).filter(
-    ({ queryKey: [resource], jobFormatVersion }) =>
-      resource !== 'job' || jobFormatVersion === JOB_FORMAT_VERSION,
-  );
+/** Returns no queries unless `json` was stored with `expectedVersion`. */
+export function deserializeQueries(json: string, expectedVersion: string): CachedQuery[] {
+  const { version, queries }: CacheChunk = JSON.parse(json);
+  return version === expectedVersion ? queries : [];
 }
 
 async function listKeys(prefix: string): Promise<string[]> {
   return (await AsyncStorage.getAllKeys()).filter((key) => key.startsWith(prefix));
 }
 
-export async function saveCache(queryClient: QueryClient, userId: string): Promise<void> {
+export async function saveCache(
+  queryClient: QueryClient,
+  userId: string,
+  version: string,
+): Promise<void> {
   const { queries } = dehydrate(queryClient, {
     shouldDehydrateQuery: ({ state }) => state.data !== undefined && !isRejection(state.error),
   });
-  const entries = serializeQueries(queries).map((value, index): [string, string] => [
+  const entries = serializeQueries(queries, version).map((value, index): [string, string] => [
     `${KEY_PREFIX}${userId}.${index}`,
     value,
   ]);
@@ -83,9 +92,13 @@ export async function saveCache(queryClient: QueryClient, userId: string): Promi
   );
 }
 
-export async function restoreCache(queryClient: QueryClient, userId: string): Promise<void> {
+export async function restoreCache(
+  queryClient: QueryClient,
+  userId: string,
+  version: string,
+): Promise<void> {
   for (const [, value] of await AsyncStorage.multiGet(await listKeys(KEY_PREFIX + userId))) {
-    hydrate(queryClient, { queries: deserializeQueries(value ?? '[]') });
+    hydrate(queryClient, { queries: deserializeQueries(value ?? '{}', version) });
   }
 }
 

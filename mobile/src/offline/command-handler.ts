@@ -1,7 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { ApiClient } from '@/api/client';
 import type { AppServices } from '@/platform/app-services';
-import type { Session } from '@/stores/session-store';
+import type { Session, SessionStore } from '@/stores/session-store';
 import type { Command, CommandType } from './commands';
 
 /** Each partition sends its commands in order, independently of the other. */
@@ -12,6 +12,7 @@ export interface CommandContext {
   /** Bound to `session`, so a command is never sent as another user. */
   api: ApiClient;
   session: Session;
+  sessionStore: SessionStore;
   services: AppServices;
   queryClient: QueryClient;
   /** Takes a fraction from 0 to 1. */

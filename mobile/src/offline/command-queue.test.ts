@@ -17,22 +17,27 @@ let job;
 let network;
 let api;
 let queue;
+let sessionStore;
 
 /** Closes the current queue and opens one for `account`, as a restart or a new sign-in does. */
-async function openQueue({ token, user }) {
+async function openQueue({ token, user }, appVersion = '1.0.0') {
   queue?.close();
   const session = { token, userId: user.id };
   const services = {
     apiUrl: server.url,
+    appVersion,
     fetch: network.fetch,
     photoGateway: createPhotoGateway(network.fetch),
   };
-  api = createApiClient(
-    services,
-    createStore(() => ({ session })),
+  sessionStore = createStore(() => ({ session }));
+  api = createApiClient(services, sessionStore, { fixedSession: session });
+  queue = new CommandQueue({
+    api,
     session,
-  );
-  queue = new CommandQueue({ api, session, services, queryClient: new QueryClient() });
+    sessionStore,
+    services,
+    queryClient: new QueryClient(),
+  });
   await queue.open();
 }
 
@@ -227,5 +232,36 @@ describe('after a conflict', () => {
     await queue.dismissNotice(notices[0].id);
 
     expect(queue.store.getState().notices).toEqual([]);
+  });
+});
+
+describe('a response to an upload', () => {
+  async function enqueueUpload() {
+    storedPhotos.set('upload.jpg', await buildImage());
+    await queue.enqueueCommand({
+      type: 'add_job_photo',
+      subject: 'JC-000001',
+      jobId: job.id,
+      body: {},
+      fileName: 'upload.jpg',
+    });
+    await waitUntilStalled();
+  }
+
+  it('ends the session with status 401', async () => {
+    await openQueue({ token: 'expired', user: admin.user });
+
+    await enqueueUpload();
+
+    expect(sessionStore.getState().session).toBeNull();
+  });
+
+  it('keeps the command and its file with status 426', async () => {
+    await openQueue(admin, '0.9.0');
+
+    await enqueueUpload();
+
+    expect(queue.store.getState().commands).toMatchObject([{ fileName: 'upload.jpg' }]);
+    expect(storedPhotos.has('upload.jpg')).toBe(true);
   });
 });

@@ -1,20 +1,4 @@
-import type {
-  InspectionResult,
-  JobPhotoUpdate,
-  ServiceRecordInput,
-  StageMoveInput,
-} from '@/api/schema.generated';
-
-/** The payloads are stored on the device: a change needs a new version in `queue-storage.ts`. */
-interface PayloadByCommandType {
-  move_stage: { jobId: string; body: StageMoveInput };
-  add_job_note: { jobId: string; text: string };
-  add_log_entry: { vehicleId: string; body: ServiceRecordInput; fileName?: string };
-  add_receipt: { recordId: string; fileName: string };
-  add_job_photo: { jobId: string; body: JobPhotoUpdate; fileName: string };
-  record_inspection_result: { jobId: string; body: InspectionResult };
-  mark_remaining_good: { jobId: string; itemNames: string[] };
-}
+import type { PayloadByCommandType } from './stored-payloads';
 
 export type CommandType = keyof PayloadByCommandType;
 

@@ -43,16 +43,19 @@ export class OfflineStorage {
   }
 
   private async openSession(session: Session): Promise<void> {
-    const { services, queryClient } = this;
-    const api = createApiClient(services, this.sessionStore, session);
-    const queue = new CommandQueue({ api, session, services, queryClient });
+    const { services, queryClient, sessionStore } = this;
+    const api = createApiClient(services, sessionStore, { fixedSession: session });
+    const queue = new CommandQueue({ api, session, sessionStore, services, queryClient });
     this.store.setState({ queue });
     this.unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated') {
         this.scheduleSave(session.userId);
       }
     });
-    await Promise.all([restoreCache(queryClient, session.userId), queue.open()]);
+    await Promise.all([
+      restoreCache(queryClient, session.userId, services.cacheVersion),
+      queue.open(),
+    ]);
   }
 
   private async clearCache(): Promise<void> {
@@ -63,7 +66,7 @@ export class OfflineStorage {
   private scheduleSave(userId: string): void {
     this.saveTimer ??= setTimeout(() => {
       this.saveTimer = undefined;
-      saveCache(this.queryClient, userId).catch(console.error);
+      saveCache(this.queryClient, userId, this.services.cacheVersion).catch(console.error);
     }, SAVE_DELAY_MS);
   }
 }

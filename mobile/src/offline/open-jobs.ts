@@ -95,7 +95,7 @@ async function downloadRecord<Data>(
 function useResourceSync<Data extends { isOpen: boolean }>(resource: JobResource<Data>): void {
   const runtime = useAppRuntime();
   useQuery({
-    queryKey: createListKey('garage', 'open-jobs', { name: resource.name }),
+    queryKey: createListKey('open_job_sync', resource.name),
     queryFn: ({ signal }) => downloadOpenRecords(runtime, resource, signal),
     notifyOnChangeProps: [],
   });

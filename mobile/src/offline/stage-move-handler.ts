@@ -1,7 +1,7 @@
 import { hasErrorCode } from '@/api/api-error';
 import { type ApiClient, readData } from '@/api/client';
 import { getErrorMessage } from '@/api/error-messages';
-import { createDetailKey, invalidateKey } from '@/api/query-keys';
+import { createDetailKey, invalidateResource } from '@/api/query-keys';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import type { CommandHandler } from './command-handler';
 import type { Command } from './commands';
@@ -34,12 +34,12 @@ export const stageMoveHandler: CommandHandler<'move_stage'> = {
     const job = await readData(api.POST('/jobs/{id}/stage', { body, params }));
     // Only an existing entry is replaced: after a sign-out the cache must stay empty.
     queryClient.setQueriesData({ queryKey: createDetailKey('job', jobId) }, job);
-    await invalidateKey(queryClient, ['job']);
+    await invalidateResource(queryClient, 'job');
   },
 
   async handleRejection({ jobId, body }, error, { api, queryClient }) {
     const cause = await describeCause(api, jobId, error);
-    await invalidateKey(queryClient, ['job']);
+    await invalidateResource(queryClient, 'job');
     const { label } = STAGE_APPEARANCE[body.stage];
     return {
       message: `${cause} Your move to ${label} and any after it were not saved. Notes you typed are kept in Activity.`,

@@ -1,6 +1,6 @@
 import { readData } from '@/api/client';
 import { getErrorMessage } from '@/api/error-messages';
-import { createDetailKey, invalidateKey } from '@/api/query-keys';
+import { createDetailKey, invalidateKey, invalidateResource } from '@/api/query-keys';
 import type { CommandHandler, Rejection } from './command-handler';
 import { MissingPhotoError, uploadStoredPhoto } from './photo-upload';
 
@@ -36,8 +36,8 @@ export const logEntryHandler: CommandHandler<'add_log_entry'> = {
       }),
     );
     await Promise.all(
-      ['service_record', 'vehicle', 'reminder'].map((resource) =>
-        invalidateKey(context.queryClient, [resource]),
+      (['service_record', 'vehicle', 'reminder'] as const).map((resource) =>
+        invalidateResource(context.queryClient, resource),
       ),
     );
   },
@@ -51,7 +51,7 @@ export const receiptHandler: CommandHandler<'add_receipt'> = {
     const body = { receiptMediaId: await uploadStoredPhoto(fileName, context) };
     const params = { path: { id: recordId } };
     await readData(context.api.PATCH('/me/service-records/{id}', { body, params }));
-    await invalidateKey(context.queryClient, ['service_record']);
+    await invalidateResource(context.queryClient, 'service_record');
   },
   handleRejection: (_command, error) => describeFailedUpload('receipt', error),
 };

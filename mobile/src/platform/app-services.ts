@@ -46,7 +46,7 @@ export type PickResult =
 
 export interface UploadRequest {
   url: string;
-  authorization: string;
+  headers: Record<string, string>;
   signal: AbortSignal;
   /** Receives a fraction from 0 to 1. */
   onProgress: (progress: number) => void;
@@ -87,6 +87,10 @@ export interface DocumentGateway {
 /** Everything that differs between production, development and tests. An entry point passes it in. */
 export interface AppServices {
   apiUrl: string;
+  /** `major.minor.patch`, sent as the `App-Version` header. */
+  appVersion: string;
+  /** A stored query cache with another version is discarded. */
+  cacheVersion: string;
   documentGateway: DocumentGateway;
   fetch: (request: Request, options: { signal: AbortSignal }) => Promise<Response>;
   fileGateway: FileGateway;

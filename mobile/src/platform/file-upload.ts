@@ -3,14 +3,14 @@ import type { UploadRequest, UploadResponse } from './app-services';
 
 export function uploadFile(
   uri: string,
-  { url, authorization, signal, onProgress }: UploadRequest,
+  { url, headers, signal, onProgress }: UploadRequest,
 ): Promise<UploadResponse> {
   return new File(uri).upload(url, {
     uploadType: UploadType.MULTIPART,
     fieldName: 'file',
     // The server identifies the format from the content.
     mimeType: 'application/octet-stream',
-    headers: { Authorization: authorization },
+    headers,
     // A background session on iOS waits for connectivity, but retries belong to the caller.
     sessionType: 'foreground',
     signal,

@@ -13,19 +13,29 @@ interface SessionState {
   signedOutSessions: Session[];
   /** False until the stored session has been read. */
   isRestored: boolean;
+  /** True after the server has rejected this build's `App-Version`. Not persisted. */
+  isUpdateRequired: boolean;
 }
 
 export type SessionStore = StoreApi<SessionState>;
 
 export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
   const store: SessionStore = createStore<SessionState>()(
-    persist((): SessionState => ({ session: null, signedOutSessions: [], isRestored: false }), {
-      name: 'baylight.session',
-      version: 1,
-      storage: createJSONStorage(() => tokenStorage),
-      partialize: ({ session, signedOutSessions }) => ({ session, signedOutSessions }),
-      onRehydrateStorage: () => () => store.setState({ isRestored: true }),
-    }),
+    persist(
+      (): SessionState => ({
+        session: null,
+        signedOutSessions: [],
+        isRestored: false,
+        isUpdateRequired: false,
+      }),
+      {
+        name: 'baylight.session',
+        version: 1,
+        storage: createJSONStorage(() => tokenStorage),
+        partialize: ({ session, signedOutSessions }) => ({ session, signedOutSessions }),
+        onRehydrateStorage: () => () => store.setState({ isRestored: true }),
+      },
+    ),
   );
   return store;
 }

@@ -31,7 +31,11 @@ it('shares nothing when the transfer fails midway', async () => {
   const { network, services } = await renderApp({ account: admin, path: 'settings/export' });
   network.sendRequest.mockImplementation(async (request, options) =>
     request.url.includes('/exports/')
-      ? { ok: true, arrayBuffer: () => Promise.reject(new TypeError('terminated')) }
+      ? {
+          ok: true,
+          headers: new Headers(),
+          arrayBuffer: () => Promise.reject(new TypeError('terminated')),
+        }
       : fetch(request, options),
   );
 

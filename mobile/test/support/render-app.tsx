@@ -46,6 +46,8 @@ export async function renderApp({
 } = {}) {
   const runtime = createAppRuntime({
     apiUrl: server.url,
+    appVersion: '1.0.0',
+    cacheVersion: 'test',
     documentGateway: createDocumentGateway(network.fetch),
     fetch: network.fetch,
     fileGateway: { shareFile: jest.fn(), printFile: jest.fn() },

@@ -16,6 +16,10 @@ it('applies the defaults of optional variables', () => {
   expect(parseEnvironment(VARIABLES)).toMatchObject({ PORT: 3000, TRUSTED_PROXY_COUNT: 0 });
 });
 
+it('rejects a MIN_APP_VERSION without three numbers', () => {
+  expect(() => parseEnvironment({ ...VARIABLES, MIN_APP_VERSION: '2' })).toThrow('MIN_APP_VERSION');
+});
+
 it.each(Object.keys(VARIABLES))('names %s when it is invalid', (variableName) => {
   expect(() => parseEnvironment({ ...VARIABLES, [variableName]: '' })).toThrow(variableName);
 });

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { APP_VERSION_PATTERN, DEFAULT_MIN_APP_VERSION } from './app-version.js';
 
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
@@ -20,6 +21,10 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PUSH_GATEWAY_TOKEN: z.string().optional(),
   DAILY_SMS_LIMIT: z.coerce.number().int().positive().default(2000),
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
+  MIN_APP_VERSION: z
+    .string()
+    .regex(APP_VERSION_PATTERN, 'Expected major.minor.patch')
+    .default(DEFAULT_MIN_APP_VERSION),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Environment = z.output<typeof environmentSchema>;
@@ -35,6 +40,7 @@ export abstract class Config {
   /** Argon2id parameters of new password hashes: memory in KiB, and iteration count. */
   abstract readonly passwordHashCost: { memoryCost: number; timeCost: number };
   abstract readonly dailySmsLimit: number;
+  abstract readonly minAppVersion: string;
   abstract readonly trustedProxyCount: number;
   abstract readonly logLevel: Environment['LOG_LEVEL'];
 }

@@ -5,6 +5,8 @@ import { useProfile } from '@/api/profile';
 import { useLiveUpdates } from '@/api/use-live-updates';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
+import { StateMessage } from '@/components/ui/state-message';
+import { colors } from '@/constants/theme';
 import { GarageContext, LiveStatusContext, UserContext } from '@/context/account-context';
 import { useSession } from '@/context/app-runtime';
 import { useAccessRevocation } from '@/hooks/use-access-revocation';
@@ -23,9 +25,18 @@ export function AccountLoader({ children }: { children: ReactNode }): ReactEleme
   if (pendingQuery) {
     return (
       <Screen header={<SafeAreaView edges={['top']} />}>
-        <QueryState<unknown> query={pendingQuery} shape="cards">
-          {() => null}
-        </QueryState>
+        {pendingQuery.isPaused ? (
+          <StateMessage
+            icon="wifi"
+            color={colors.warning}
+            title="Connect to continue"
+            message="Go online once so Baylight can download your data again. You’re still signed in, and any changes waiting to sync are safe."
+          />
+        ) : (
+          <QueryState<unknown> query={pendingQuery} shape="cards">
+            {() => null}
+          </QueryState>
+        )}
       </Screen>
     );
   }

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import type { BookingStatus } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
+import type { SolidIconName } from '@/components/ui/icon';
 import { colors } from '@/constants/theme';
 
 export const BOOKING_STATUSES: Record<
   BookingStatus,
-  { label: string; color: string; icon: string }
+  { label: string; color: string; icon: SolidIconName }
 > = {
   requested: { label: 'Requested', color: colors.warning, icon: 'calendar-plus' },
   confirmed: { label: 'Confirmed', color: colors.success, icon: 'calendar-check' },

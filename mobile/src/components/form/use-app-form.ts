@@ -86,20 +86,24 @@ export function useAppForm<Values extends FieldValues, Result>({
     }
   }
 
-  /** `handleSubmit` calls neither callback if `serverValues` reset the form during validation. */
-  async function validateAndSubmitForm(): Promise<void> {
-    const validation = { isComplete: false };
-    const runSubmission = handleSubmit(
+  /** Returns false if `serverValues` reset the form during validation, which cancels the submission. */
+  async function attemptSubmission(): Promise<boolean> {
+    let isValidated = false;
+    await handleSubmit(
       (values) => {
-        validation.isComplete = true;
+        isValidated = true;
         return submitValues(values);
       },
       () => {
-        validation.isComplete = true;
+        isValidated = true;
       },
-    );
-    while (!validation.isComplete) {
-      await runSubmission();
+    )();
+    return isValidated;
+  }
+
+  async function validateAndSubmitForm(): Promise<void> {
+    if (!(await attemptSubmission())) {
+      await attemptSubmission();
     }
   }
 

@@ -2,7 +2,7 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Stage } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
-import { SolidIcon } from '@/components/ui/icon';
+import { SolidIcon, type SolidIconName } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
@@ -43,7 +43,7 @@ export function StageStepper({ stage }: { stage: Stage }): ReactElement {
   function getStepAppearance(
     step: Stage,
     index: number,
-  ): { icon: string; iconColor: string; backgroundColor: string } {
+  ): { icon: SolidIconName; iconColor: string; backgroundColor: string } {
     const { icon } = STAGE_APPEARANCE[step];
     if (index < currentIndex) {
       return { icon: 'check', iconColor: color, backgroundColor: getTint(color) };

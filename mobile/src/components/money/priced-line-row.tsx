@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PricedLine } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -9,11 +10,12 @@ import { joinDetails } from '@/lib/text';
 import { AmountText } from './amount-text';
 import { formatLineDetail, formatLineTitle } from './line-calculation';
 
-export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: string; color: string }> = {
-  labour: { icon: 'wrench', color: colors.accent },
-  part: { icon: 'gear', color: colors.cyan },
-  discount: { icon: 'tag', color: colors.success },
-};
+export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: SolidIconName; color: string }> =
+  {
+    labour: { icon: 'wrench', color: colors.accent },
+    part: { icon: 'gear', color: colors.cyan },
+    discount: { icon: 'tag', color: colors.success },
+  };
 
 interface PricedLineRowProps {
   line: PricedLine;

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getTint, radii, spacing } from '@/constants/theme';
-import { SolidIcon } from './icon';
+import { SolidIcon, type SolidIconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 
@@ -12,7 +12,7 @@ export function Badge({
 }: {
   label: string;
   color: string;
-  icon?: string;
+  icon?: SolidIconName;
 }): ReactElement {
   return (
     <Row gap="xs" style={[styles.badge, { backgroundColor: getTint(color) }]}>

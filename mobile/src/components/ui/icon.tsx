@@ -4,8 +4,10 @@ import type { ReactElement } from 'react';
 import { colors } from '@/constants/theme';
 import solidGlyphMap from '../../../assets/fonts/font-awesome-solid.json';
 
+export type SolidIconName = keyof typeof solidGlyphMap;
+
 // A custom icon set, because the package's FontAwesome6 also bundles the brands and regular fonts.
-const FontAwesomeSolid = createIconSet<string, string>(
+const FontAwesomeSolid = createIconSet<SolidIconName, string>(
   solidGlyphMap,
   'FontAwesomeSolid',
   require('../../../assets/fonts/font-awesome-solid.ttf'),
@@ -29,6 +31,6 @@ export function SolidIcon({
   name,
   size = 16,
   color = colors.text,
-}: IconProps<string>): ReactElement {
+}: IconProps<SolidIconName>): ReactElement {
   return <FontAwesomeSolid name={name} size={size} color={color} aria-hidden />;
 }

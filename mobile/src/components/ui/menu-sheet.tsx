@@ -3,6 +3,7 @@ import { colors } from '@/constants/theme';
 import type { Action } from '@/hooks/use-async-action';
 import { Badge } from './badge';
 import { BottomSheet } from './bottom-sheet';
+import type { SolidIconName } from './icon';
 import { Column } from './layout';
 import { ListRow } from './list-row';
 import { IconTile } from './tiles';
@@ -10,15 +11,17 @@ import { IconTile } from './tiles';
 export interface MenuItem {
   title: string;
   subtitle?: string;
-  icon: string;
+  icon: SolidIconName;
   color?: string;
   isSelected?: boolean;
   onPress: Action;
 }
 
+export type MenuEntry = MenuItem | false | undefined;
+
 interface MenuItemsProps {
   /** A false or undefined entry is skipped, so an item can be conditional. */
-  items: (MenuItem | false | undefined)[];
+  items: MenuEntry[];
   /** Called after an item's action has succeeded. */
   onClose: () => void;
 }

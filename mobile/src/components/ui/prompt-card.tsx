@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { Card } from './card';
+import type { SolidIconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { IconTile } from './tiles';
 
 interface PromptCardProps {
-  icon: string;
+  icon: SolidIconName;
   color?: string;
   title: string;
   message: string;

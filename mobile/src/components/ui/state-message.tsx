@@ -2,12 +2,12 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, getTint, radii, spacing } from '@/constants/theme';
 import { Button, type ButtonProps } from './button';
-import { SolidIcon } from './icon';
+import { SolidIcon, type SolidIconName } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 
 export interface StateMessageProps {
-  icon: string;
+  icon: SolidIconName;
   color?: string;
   title: string;
   message: string;

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, getTint, maxFontScales, radii, sizes } from '@/constants/theme';
 import { getInitials } from '@/lib/text';
-import { SolidIcon } from './icon';
+import { SolidIcon, type SolidIconName } from './icon';
 import { Text } from './text';
 
 const INITIALS_COLORS = [colors.accent, colors.cyan, colors.violet, colors.blue, colors.success];
@@ -11,7 +11,7 @@ export function IconTile({
   icon,
   color = colors.accent,
 }: {
-  icon: string;
+  icon: SolidIconName;
   color?: string;
 }): ReactElement {
   return (

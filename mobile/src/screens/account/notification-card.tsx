@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Notification } from '@/api/schema.generated';
 import { Card } from '@/components/ui/card';
+import type { SolidIconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
@@ -10,9 +11,9 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { isMessageNotification, useOpenNotification } from '@/hooks/use-open-notification';
 import { formatElapsedTime } from '@/lib/dates';
 
-const MESSAGE_TILE = { icon: 'comment', color: colors.violet };
+const MESSAGE_TILE = { icon: 'comment', color: colors.violet } as const;
 
-const TILE_BY_REF_TYPE: Record<Notification['refType'], { icon: string; color: string }> = {
+const TILE_BY_REF_TYPE: Record<Notification['refType'], { icon: SolidIconName; color: string }> = {
   owner_job: { icon: 'car', color: colors.accent },
   garage_job: { icon: 'wrench', color: colors.accent },
   owner_booking: { icon: 'calendar', color: colors.blue },

@@ -17,7 +17,7 @@ const ROLE_OPTIONS = [
     title: 'I work at a garage',
     description: 'Run jobs without paper',
   },
-];
+] as const;
 
 export function RoleField(): ReactElement {
   const { field } = useController<SignUpInput>({ name: 'role' });

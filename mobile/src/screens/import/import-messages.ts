@@ -1,12 +1,13 @@
 import { ApiError } from '@/api/api-error';
 import { getErrorMessage } from '@/api/error-messages';
 import type { ImportField, ImportProblem, ImportResult } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { formatCount } from '@/lib/text';
 
 export type ImportKind = 'customers' | 'parts' | 'log_entries';
 
 export interface ImportMessages {
-  icon: string;
+  icon: SolidIconName;
   singular: string;
   plural: string;
   headline: string;

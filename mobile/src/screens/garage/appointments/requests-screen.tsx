@@ -17,7 +17,7 @@ const NO_REQUESTS = {
   color: colors.success,
   title: 'No requests waiting',
   message: 'When a customer asks for a time, you can answer here.',
-};
+} as const;
 
 export function RequestsScreen(): ReactElement {
   const query = useBookingRequests(useSelectedLocation()?.id);

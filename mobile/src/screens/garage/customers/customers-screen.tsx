@@ -23,13 +23,13 @@ const NO_SERVICE_DUE = {
   icon: 'oil-can',
   title: 'Nobody is due',
   message: 'Customers appear here two weeks before their next service.',
-};
+} as const;
 
 const NO_CUSTOMERS = {
   icon: 'user-group',
   title: 'No customers yet',
   message: 'Add one here, or while you open a job card.',
-};
+} as const;
 
 export function CustomersScreen(): ReactElement {
   const navigation = useNavigation();

@@ -1,11 +1,12 @@
 import type { Estimate } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { colors } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
 export const ESTIMATE_APPEARANCE: Record<
   Estimate['status'],
-  { label: string; icon: string; color: string }
+  { label: string; icon: SolidIconName; color: string }
 > = {
   sent: { label: 'Awaiting answer', icon: 'paper-plane', color: colors.warning },
   approved: { label: 'Approved', icon: 'check', color: colors.success },

@@ -4,7 +4,7 @@ import { useDeleteLineGroup, useUpdateLineGroup } from '@/api/line-groups';
 import { useRestoreDeclinedLine } from '@/api/line-items';
 import type { Job, LineGroup } from '@/api/schema.generated';
 import { listGroupLines } from '@/components/money/work-rules';
-import { MenuSheet } from '@/components/ui/menu-sheet';
+import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { GroupFormSheet } from './group-form-sheet';
@@ -43,7 +43,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
     }
   }
 
-  const editItems = [
+  const editItems: MenuEntry[] = [
     { title: 'Add labour', icon: 'wrench', onPress: () => onChange('labour') },
     {
       title: 'Add a part or service',
@@ -66,7 +66,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
       onPress: () => updateLineGroup({ isOptional: !group.isOptional }),
     },
   ];
-  const items = [
+  const items: MenuEntry[] = [
     declinedLine && {
       title: isDeclined ? 'Offer again' : 'Offer the declined lines again',
       icon: 'rotate-left',

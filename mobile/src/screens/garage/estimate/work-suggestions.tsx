@@ -53,7 +53,7 @@ function DeclinedGroupRow({ job, group }: { job: Job; group: DeclinedGroup }): R
   );
 }
 
-export function DeclinedWorkOffers({ job }: { job: Job }): ReactElement | null {
+export function DeclinedWorkSuggestions({ job }: { job: Job }): ReactElement | null {
   const { data } = useWorkSuggestions(job.id);
   return data?.declinedGroups.length ? (
     <Section title="Declined on earlier visits">

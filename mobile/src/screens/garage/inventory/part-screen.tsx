@@ -17,7 +17,7 @@ const NO_MOVES = {
   icon: 'clock-rotate-left',
   title: 'No stock changes yet',
   message: 'Deliveries, counts and use on jobs appear here.',
-};
+} as const;
 
 export function PartScreen({ route }: StaticScreenProps<{ partId: string }>): ReactElement {
   const { partId } = route.params;

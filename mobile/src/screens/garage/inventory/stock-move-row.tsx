@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StockMove } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
@@ -9,7 +10,7 @@ import { formatDayAndTime } from '@/lib/dates';
 import { formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
-const TILE_BY_REASON: Record<StockMove['reason'], { icon: string; color: string }> = {
+const TILE_BY_REASON: Record<StockMove['reason'], { icon: SolidIconName; color: string }> = {
   job: { icon: 'wrench', color: colors.accent },
   purchase: { icon: 'truck', color: colors.success },
   adjust: { icon: 'sliders', color: colors.violet },

@@ -1,7 +1,8 @@
 import type { Part } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { colors } from '@/constants/theme';
 
-export function getStockStatus(part: Part): { label: string; icon: string; color: string } {
+export function getStockStatus(part: Part): { label: string; icon: SolidIconName; color: string } {
   if (part.isArchived) {
     return { label: 'Archived', icon: 'box-archive', color: colors.textMuted };
   }

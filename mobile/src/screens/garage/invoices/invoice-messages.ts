@@ -1,7 +1,11 @@
 import type { InvoiceSummary, PaymentMethod } from '@/api/schema.generated';
+import type { SolidIconName } from '@/components/ui/icon';
 import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
 
-export const PAYMENT_METHOD_APPEARANCE: Record<PaymentMethod, { label: string; icon: string }> = {
+export const PAYMENT_METHOD_APPEARANCE: Record<
+  PaymentMethod,
+  { label: string; icon: SolidIconName }
+> = {
   card: { label: 'Card', icon: 'credit-card' },
   cash: { label: 'Cash', icon: 'money-bill' },
   transfer: { label: 'Transfer', icon: 'building-columns' },

@@ -50,7 +50,7 @@ export function MechanicSheet({ job, onClose }: DetailSheetProps): ReactElement 
   const updateJob = useUpdateJob(job.id);
   const unassignItem = job.mechanicId !== null && {
     title: 'Nobody for now',
-    icon: 'user-slash',
+    icon: 'user-slash' as const,
     color: colors.textMuted,
     onPress: () => updateJob({ mechanicId: null }),
   };
@@ -63,7 +63,7 @@ export function MechanicSheet({ job, onClose }: DetailSheetProps): ReactElement 
             .map((member) => ({
               title: member.name,
               subtitle: STAFF_ROLE_LABELS[member.role],
-              icon: 'user-gear',
+              icon: 'user-gear' as const,
               isSelected: member.id === job.mechanicId,
               onPress: () => updateJob({ mechanicId: member.id }),
             }));

@@ -4,7 +4,7 @@ import type { Job } from '@/api/schema.generated';
 import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
-import { MenuSheet } from '@/components/ui/menu-sheet';
+import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { colors } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { startPhoneCall } from '@/platform/phone-call';
@@ -21,7 +21,7 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
 
-  const menuItems = [
+  const menuItems: MenuEntry[] = [
     isNarrow && {
       title: 'Call customer',
       icon: 'phone',

@@ -16,7 +16,7 @@ export function isEstimateAction(action: NextAction | null): boolean {
 /** Selects the primary action of the job card. Returns null for a closed job with nothing due. */
 export function getNextAction(job: Job): NextAction | null {
   const hasDraft = job.unapprovedWork.some(({ status }) => status === 'draft');
-  // The unanswered lines of a cancelled job do not count as declined work.
+  // The draft lines of a cancelled job do not select `sendEstimate`.
   if (hasDraft && job.canSendEstimate && job.stage !== 'cancelled') {
     return 'sendEstimate';
   }

@@ -13,9 +13,13 @@ import { usePhotoCommands } from '@/offline/use-pending-photos';
 import { PhotoControls } from './photo-controls';
 import { NewPhotoSheet } from './photo-sheets';
 
-const SHARED_BADGE = { label: 'Shared', icon: 'eye', color: colors.success };
-const INSPECTION_BADGE = { label: 'Inspection', icon: 'clipboard-check', color: colors.violet };
-const INTERNAL_BADGE = { label: 'Staff only', icon: 'lock', color: colors.textMuted };
+const SHARED_BADGE = { label: 'Shared', icon: 'eye', color: colors.success } as const;
+const INSPECTION_BADGE = {
+  label: 'Inspection',
+  icon: 'clipboard-check',
+  color: colors.violet,
+} as const;
+const INTERNAL_BADGE = { label: 'Staff only', icon: 'lock', color: colors.textMuted } as const;
 
 function PhotoBadge({ photo }: { photo: JobPhoto }): ReactElement {
   const sharingBadge = photo.isShared ? SHARED_BADGE : INTERNAL_BADGE;

@@ -11,7 +11,7 @@ import { colors } from '@/constants/theme';
 import { EstimateHistory } from '../estimate/estimate-history';
 import { useEstimateSending } from '../estimate/use-estimate-sending';
 import { LineGroupCard } from '../estimate/line-group-card';
-import { DeclinedWorkOffers, MissingPartsBanner } from '../estimate/work-suggestions';
+import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-suggestions';
 import { WorkTotalsCard } from '../estimate/work-totals-card';
 import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction, isEstimateAction } from './next-action';
@@ -43,7 +43,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
     job.canCreateInvoice &&
       nextAction !== 'createInvoice' && { label: 'Create invoice', onPress: onCreateInvoice },
   ].filter((action) => action !== false);
-  const declinedWorkSection = job.isOpen && !job.invoice && <DeclinedWorkOffers job={job} />;
+  const declinedWorkSection = job.isOpen && !job.invoice && <DeclinedWorkSuggestions job={job} />;
 
   function renderGroup(group: LineGroup): ReactElement {
     return <LineGroupCard key={group.id} job={job} group={group} />;

@@ -2,7 +2,7 @@ import { type ReactElement, useState } from 'react';
 import { type ExportKind, useExportFile } from '@/api/exports';
 import { ListCard } from '@/components/ui/card';
 import { Chips } from '@/components/ui/chips';
-import { Icon } from '@/components/ui/icon';
+import { Icon, type SolidIconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -14,7 +14,7 @@ import { useCurrentGarage } from '@/context/account-context';
 
 const ROW_BY_KIND: Record<
   ExportKind,
-  { title: string; subtitle: string; icon: string; color: string }
+  { title: string; subtitle: string; icon: SolidIconName; color: string }
 > = {
   customers: {
     title: 'Customers',

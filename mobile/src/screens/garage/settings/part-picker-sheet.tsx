@@ -17,7 +17,7 @@ const NO_PARTS = {
   icon: 'boxes-stacked',
   title: 'No parts to add',
   message: 'A service uses parts from your inventory.',
-};
+} as const;
 
 interface PartPickerSheetProps {
   excludedSkus: string[];

@@ -24,7 +24,7 @@ const NO_CONFLICTS = {
   color: colors.success,
   title: 'Every booking fits',
   message: 'No upcoming booking falls outside your schedule.',
-};
+} as const;
 
 export function ScheduleConflictsScreen({
   route,

@@ -26,14 +26,14 @@ const NO_SERVICES = {
   icon: 'wrench',
   title: 'No services yet',
   message: 'Add the work that you do often, to put it on estimates without typing.',
-};
+} as const;
 
 const NO_ARCHIVED_SERVICES = {
   icon: 'box-archive',
   color: colors.textMuted,
   title: 'No archived services',
   message: 'Archive a service that you no longer offer. Past jobs keep it.',
-};
+} as const;
 
 export function ServicesScreen(): ReactElement {
   const { currency } = useCurrentGarage();

@@ -21,7 +21,7 @@ const EMPTY_STATE_BY_PERIOD = {
     title: 'No past bookings',
     message: 'Earlier and cancelled visits will appear here.',
   },
-};
+} as const;
 
 type Period = keyof typeof EMPTY_STATE_BY_PERIOD;
 

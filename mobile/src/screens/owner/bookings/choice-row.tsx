@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { FieldError } from '@/components/form/field-frame';
+import type { SolidIconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { IconTile } from '@/components/ui/tiles';
@@ -8,7 +9,7 @@ import { colors } from '@/constants/theme';
 interface ChoiceRowProps {
   /** The sheet's title, and the row's while no item is selected. */
   prompt: string;
-  icon: string;
+  icon: SolidIconName;
   items: MenuItem[];
   errorMessage?: string;
   /** Replaces opening the sheet. */

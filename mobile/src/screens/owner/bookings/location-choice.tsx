@@ -24,7 +24,7 @@ export function LocationChoice({ location }: { location: DirectoryLocation }): R
     ({ id, name, address, town }) => ({
       title: name,
       subtitle: formatStreetAndTown({ address, town }),
-      icon: 'location-dot',
+      icon: 'location-dot' as const,
       isSelected: id === location.id,
       onPress: () => selectLocation(id),
     }),

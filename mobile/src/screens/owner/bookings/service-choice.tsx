@@ -10,7 +10,7 @@ const UNLISTED_OPTION = {
   title: 'Something else',
   subtitle: 'Describe it in the note',
   icon: 'comment-dots',
-};
+} as const;
 
 export function ServiceChoice({ location }: { location: DirectoryLocation }): ReactElement {
   const { field, fieldState } = useController<BookingValues>({ name: 'serviceId' });
@@ -28,7 +28,7 @@ export function ServiceChoice({ location }: { location: DirectoryLocation }): Re
     id,
     title: name,
     subtitle: `From ${formatMoney(price, location.currency)} plus parts and tax`,
-    icon: 'wrench',
+    icon: 'wrench' as const,
   }));
   return (
     <ChoiceRow

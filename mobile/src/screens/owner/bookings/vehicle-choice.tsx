@@ -41,13 +41,13 @@ export function VehicleChoice(): ReactElement {
   const [isAddingVehicle, setIsAddingVehicle] = useState(false);
   const newVehicleItem = {
     title: 'Add a vehicle',
-    icon: 'plus',
+    icon: 'plus' as const,
     onPress: () => setIsAddingVehicle(true),
   };
   const vehicleItems = vehicles.map((vehicle) => ({
     title: formatVehicleName(vehicle),
     subtitle: vehicle.plate,
-    icon: 'car',
+    icon: 'car' as const,
     isSelected: vehicle.id === field.value,
     onPress: () => field.onChange(vehicle.id),
   }));

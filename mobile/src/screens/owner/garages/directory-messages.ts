@@ -9,7 +9,7 @@ export const NO_GARAGES = {
   icon: 'warehouse',
   title: 'No garages yet',
   message: 'Garages appear here as soon as they join Baylight.',
-};
+} as const;
 
 function joinAddressParts(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(', ');

@@ -17,7 +17,7 @@ const NO_REVIEWS = {
   color: colors.warning,
   title: 'No reviews yet',
   message: 'Customers can rate a job once they have their vehicle back.',
-};
+} as const;
 
 export function GarageDetailScreen({
   route,

@@ -30,7 +30,7 @@ const NO_MATCHING_GARAGES = {
   ...NO_MATCHES,
   title: 'No garages match',
   message: 'Try another name, or search near a town or postcode.',
-};
+} as const;
 
 export function GaragesScreen(): ReactElement {
   const openGarage = useOpenGarage();

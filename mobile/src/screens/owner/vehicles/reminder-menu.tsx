@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useResolveReminder } from '@/api/reminders';
 import type { Reminder } from '@/api/schema.generated';
-import { MenuSheet } from '@/components/ui/menu-sheet';
+import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { colors } from '@/constants/theme';
 import { showSuccessToast } from '@/lib/toasts';
 
@@ -13,7 +13,7 @@ interface ReminderMenuProps {
 
 export function ReminderMenu({ reminder, onEdit, onClose }: ReminderMenuProps): ReactElement {
   const resolveReminder = useResolveReminder(reminder.id);
-  const items = [
+  const items: MenuEntry[] = [
     {
       title: 'Mark as done',
       icon: 'check',

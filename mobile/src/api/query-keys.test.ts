@@ -1,0 +1,26 @@
+import { QueryClient } from '@tanstack/react-query';
+import { createListKey, invalidateRecord, invalidateResource } from './query-keys';
+
+describe.each([
+  ['invalidateRecord', invalidateRecord],
+  ['invalidateResource', invalidateResource],
+])('%s', (_name, invalidateQueries) => {
+  it.each([
+    ['booking', 'slot', true],
+    ['booking', 'schedule_conflict', true],
+    ['garage', 'checklist', true],
+    ['garage', 'directory', true],
+    ['garage', 'open_job_sync', true],
+    ['garage', 'review', true],
+    ['job', 'insights', true],
+    ['job', 'open_job_sync', false],
+  ])('for %s sets isInvalidated of %s to %s', async (changedResource, resource, expected) => {
+    const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+    const queryKey = createListKey(resource, 'all');
+    queryClient.setQueryData(queryKey, []);
+
+    await invalidateQueries(queryClient, changedResource, 'record-id');
+
+    expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(expected);
+  });
+});

@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import { openTab, pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+import { TestNetwork } from '../support/test-network';
+
+let admin;
+let job;
+let consoleError;
+
+beforeAll(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+  // React logs each error that a boundary catches.
+  consoleError = jest.spyOn(console, 'error').mockImplementation(() => undefined);
+});
+
+afterAll(() => consoleError.mockRestore());
+
+/** Opens the screen at `path`, with an empty object as the response of `apiPath`. */
+async function renderFailingScreen(path, apiPath) {
+  const network = new TestNetwork();
+  network.sendRequest.mockImplementation(async (request, options) =>
+    new URL(request.url).pathname === apiPath ? Response.json({}) : fetch(request, options),
+  );
+  await renderApp({ account: admin, path, network });
+  await screen.findByRole('heading', { name: 'Something went wrong' });
+  return network;
+}
+
+function renderFailingCustomer() {
+  return renderFailingScreen(`customers/${job.customerId}`, `/customers/${job.customerId}`);
+}
+
+it('renders the screen with refetched data after Retry', async () => {
+  const network = await renderFailingCustomer();
+  network.restoreRequests();
+
+  await pressButton('Retry');
+
+  expect(await screen.findByRole('heading', { name: job.customerName })).toBeVisible();
+});
+
+it('navigates back from a failed screen', async () => {
+  await renderFailingCustomer();
+
+  await pressButton('Back');
+
+  expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+});
+
+it('keeps the other tabs usable when a tab fails', async () => {
+  await renderFailingScreen('garage/insights', '/insights');
+
+  await openTab('Jobs');
+
+  expect(await screen.findByRole('heading', { name: 'Jobs' })).toBeVisible();
+});
