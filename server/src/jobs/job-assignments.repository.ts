@@ -9,7 +9,9 @@ export async function unassignOpenJobs(
 ): Promise<void> {
   const jobs = await client.queryRows<JobRow>(
     `UPDATE jobs SET mechanic_id = NULL
-     WHERE mechanic_id = $1 AND location_id = ANY ($2) AND is_open
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM jobs WHERE mechanic_id = $1 AND location_id = ANY ($2) AND is_open
+       ORDER BY id FOR NO KEY UPDATE))
      RETURNING ${JOB_ROW_COLUMNS}`,
     [mechanicId, locationIds],
   );

@@ -99,12 +99,16 @@ export class JobsService {
 
   updateJob(staff: Staff, jobId: string, update: JobUpdate): Promise<Job> {
     return this.database.runTransaction(staff, async (client) => {
+      if (update.mechanicId) {
+        await lockStaffMemberForShare(client, staff.garageId, update.mechanicId);
+      }
       const job = await lockJob(client, staff, jobId);
       await this.applyUpdate(client, staff, job, update);
       return this.loadJob(client, staff, jobId);
     });
   }
 
+  /** The caller has locked the staff member `update.mechanicId`, then `job`. */
   async applyUpdate(
     client: DatabaseClient,
     staff: Staff,
@@ -139,7 +143,6 @@ export class JobsService {
     job: JobRow,
     mechanicId: string,
   ): Promise<Staff> {
-    await lockStaffMemberForShare(client, job.garageId, mechanicId);
     const staffMembers = await listStaffAtLocations(client, job.garageId, [job.locationId]);
     const mechanic = staffMembers.find((member) => member.id === mechanicId);
     if (!mechanic) {

@@ -21,7 +21,7 @@ import type {
   ServiceRecordRow,
 } from './service-records.schemas.js';
 
-/** Service records as their owner sees them: own log entries, and the jobs of every garage. */
+/** Reads an owner's service records: log entries, and the delivered jobs of every garage. */
 @Injectable()
 export class HistoryService {
   constructor(
@@ -39,13 +39,13 @@ export class HistoryService {
     vehicleId: string,
     query: ServiceRecordQuery,
   ): Promise<Page<ServiceRecord>> {
-    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'vehicle', { vehicleId });
     const records = await listVehicleRecords(this.database, vehicleId, query);
     return this.createRecordPage(records, query.limit);
   }
 
   async getSummary(userId: string, vehicleId: string): Promise<HistorySummary> {
-    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'Vehicle');
+    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'vehicle', { vehicleId });
     const startDate = getCalendarDate(subYears(this.clock.getCurrentTime(), 1), 'UTC');
     const records = await listRecordsAfter(this.database, vehicleId, startDate);
     const currencies = [...new Set(records.map((record) => record.currency))].toSorted();

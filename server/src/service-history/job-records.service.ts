@@ -66,7 +66,7 @@ export class JobRecordsService {
     await this.saveNextService(client, job, record, nextService);
   }
 
-  /** `job` must be locked. The due check makes the previous reminder current again. */
+  /** `job` must be locked. The due check clears `is_superseded` on the previous reminder. */
   async revertDelivery(client: DatabaseClient, job: JobRow): Promise<void> {
     await lockVehicleHistory(client, job.vehicleId);
     const record = await findJobRecord(client, job.id);
@@ -86,7 +86,10 @@ export class JobRecordsService {
       const job = await lockJob(client, staff, jobId);
       const record = await findJobRecord(client, jobId);
       if (!record) {
-        throw new ApiError('JOB_NOT_DELIVERED', `Job ${job.number} has no service record`);
+        throw new ApiError(
+          'JOB_NOT_DELIVERED',
+          `jobId ${jobId} at stage ${job.stage} has no service record`,
+        );
       }
       await lockVehicleHistory(client, job.vehicleId);
       await this.saveNextService(client, job, record, update.nextService);

@@ -3,7 +3,7 @@ import { getInstant } from '../common/calendar.js';
 
 export const DEFAULT_CURRENCY = 'USD';
 
-/** An entry of an earlier day counts as read at the end of that day, and one of today at `now`. */
+/** Returns the `readAt` of a log entry: 23:59 on `date` in `timeZone`, or `now` if that is earlier. */
 export function calculateReadingTime(date: string, timeZone: string, now: Date): Date {
   return min([now, getInstant(date, '23:59', timeZone)]);
 }

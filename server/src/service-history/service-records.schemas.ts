@@ -8,8 +8,8 @@ import {
   odometerSchema,
   odometerUnitSchema,
 } from '../customers/vehicles/vehicles.schemas.js';
+import { garageFieldsSchema } from '../garages/garages.schemas.js';
 import { priceSchema } from '../pricing/pricing.schemas.js';
-import { garageInputSchema } from '../workflows/garage-setup/garage-setup.schemas.js';
 
 export const serviceRecordInputSchema = z
   .object({
@@ -17,7 +17,7 @@ export const serviceRecordInputSchema = z
     odometer: odometerSchema,
     description: noteSchema,
     cost: priceSchema,
-    currency: garageInputSchema.shape.currency
+    currency: garageFieldsSchema.shape.currency
       .optional()
       .describe("Defaults to that of the vehicle's newest record, or USD"),
     timeZone: deviceTimeZoneSchema,

@@ -28,7 +28,7 @@ import type {
   ServiceRecordUpdate,
 } from './service-records.schemas.js';
 
-/** The zone in which each date begins first. */
+/** UTC+14, the largest offset. */
 const EARLIEST_TIME_ZONE = 'Pacific/Kiritimati';
 
 /** Writes an owner's log entries. `HistoryService` reads them. */
@@ -49,7 +49,9 @@ export class ServiceRecordsService {
   ): Promise<ServiceRecord> {
     const { userId } = actor;
     return this.database.runTransaction(actor, async (client) => {
-      const vehicle = requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
+      const vehicle = requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', {
+        vehicleId,
+      });
       await this.requireOwnReceipt(client, userId, input);
       const record = await insertServiceRecord(client, {
         ...input,
@@ -97,7 +99,7 @@ export class ServiceRecordsService {
     userId: string,
     recordId: string,
   ): Promise<ServiceRecordRow> {
-    return requireFound(await findLogEntry(client, userId, recordId), 'Log entry');
+    return requireFound(await findLogEntry(client, userId, recordId), 'log entry', { recordId });
   }
 
   private async requireOwnReceipt(
@@ -115,7 +117,11 @@ export class ServiceRecordsService {
     const now = this.clock.getCurrentTime();
     const today = getCalendarDate(now, timeZone ?? EARLIEST_TIME_ZONE);
     if (date > today) {
-      throw new FieldError('VALIDATION_FAILED', 'date', `Expected ${today} or earlier`);
+      throw new FieldError(
+        'VALIDATION_FAILED',
+        'date',
+        `Expected ${today} or earlier, received ${date}`,
+      );
     }
     return calculateReadingTime(date, timeZone ?? 'UTC', now);
   }

@@ -5,11 +5,12 @@ import { CustomersModule } from '../customers/customers.module.js';
 import { GaragesModule } from '../garages/garages.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
 import { ServiceHistoryModule } from '../service-history/service-history.module.js';
-import { AccountClosureController } from './closures/account-closure.controller.js';
 import { AccountDeletionService } from './closures/account-deletion.service.js';
+import { ClosuresController } from './closures/closures.controller.js';
 import { GarageClosureService } from './closures/garage-closure.service.js';
 import { GarageSetupController } from './garage-setup/garage-setup.controller.js';
 import { GarageSetupService } from './garage-setup/garage-setup.service.js';
+import { JobCancellationService } from './jobs/job-cancellation.service.js';
 import { JobCreationService } from './jobs/job-creation.service.js';
 import { JobStagesService } from './jobs/job-stages.service.js';
 import { JobWorkflowController } from './jobs/job-workflow.controller.js';
@@ -34,7 +35,7 @@ import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service
     ServiceHistoryModule,
   ],
   controllers: [
-    AccountClosureController,
+    ClosuresController,
     CustomerUpdatesController,
     GarageSetupController,
     JobWorkflowController,
@@ -47,6 +48,7 @@ import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service
     CustomerUpdatesService,
     GarageClosureService,
     GarageSetupService,
+    JobCancellationService,
     JobCreationService,
     JobStagesService,
     MembershipService,

@@ -27,11 +27,16 @@ export async function interruptRequest({ database }, request, action, tableName 
 }
 
 /** Starts `secondRequest` during the transaction of `firstRequest`, and returns both responses. */
-export async function overlapRequests(server, firstRequest, secondRequest) {
+export async function overlapRequests(server, firstRequest, secondRequest, tableName) {
   let secondResponsePromise = Promise.resolve();
-  const firstResponse = await interruptRequest(server, firstRequest, () => {
-    secondResponsePromise = Promise.resolve(secondRequest);
-    return waitForBlockedQueries(server.database, 2);
-  });
+  const firstResponse = await interruptRequest(
+    server,
+    firstRequest,
+    () => {
+      secondResponsePromise = Promise.resolve(secondRequest);
+      return waitForBlockedQueries(server.database, 2);
+    },
+    tableName,
+  );
   return [firstResponse, await secondResponsePromise];
 }

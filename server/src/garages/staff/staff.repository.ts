@@ -63,6 +63,14 @@ export async function lockMemberships(client: DatabaseClient, garageId: string):
   ]);
 }
 
+/** Blocks the assignment of a job to any member of the garage until commit. */
+export async function lockStaffMembers(client: DatabaseClient, garageId: string): Promise<void> {
+  await client.executeStatement(
+    'SELECT FROM staff_members WHERE garage_id = $1 ORDER BY id FOR NO KEY UPDATE',
+    [garageId],
+  );
+}
+
 /** Blocks an edit or removal of the member until commit. */
 export async function lockStaffMemberForShare(
   client: DatabaseClient,

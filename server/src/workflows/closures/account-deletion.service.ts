@@ -15,6 +15,7 @@ import { deleteCallerKeys } from '../../common/idempotency/idempotency.repositor
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { anonymizeReviews } from '../../customer-portal/reviews/reviews.repository.js';
 import { LinkingService } from '../../customers/linking/linking.service.js';
+import { lockMemberships, lockStaffMembers } from '../../garages/staff/staff.repository.js';
 import { MembershipService } from '../memberships/membership.service.js';
 
 /** Equals the grace period of uploads, so the media cleanup after the purge deletes every receipt. */
@@ -43,12 +44,17 @@ export class AccountDeletionService implements OnModuleInit {
     await this.database.runTransaction({ userId }, async (client) => {
       const { staff } = await getUser(client, userId);
       if (staff) {
-        await this.membershipService.removeMember(client, staff.garageId, staff.id);
+        await lockMemberships(client, staff.garageId);
+        await lockStaffMembers(client, staff.garageId);
       }
       await this.bookingStatusService.cancelOwnerBookings(client, userId);
       await markUserDeleted(client, userId, this.clock.getCurrentTime());
       await anonymizeReviews(client, userId);
       await this.linkingService.unlinkAccount(client, userId);
+      if (staff) {
+        // Updates jobs, which follow locations and customers in the lock order.
+        await this.membershipService.removeMember(client, staff.garageId, staff.id);
+      }
       await this.authService.endSessions(client, userId);
     });
   }

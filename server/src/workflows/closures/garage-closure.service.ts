@@ -8,12 +8,11 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { lockGarage, markGarageClosed } from '../../garages/garages.repository.js';
-import { lockMemberships } from '../../garages/staff/staff.repository.js';
-import { retractPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
+import { lockMemberships, lockStaffMembers } from '../../garages/staff/staff.repository.js';
 import { getJob } from '../../jobs/jobs.repository.js';
-import { StageRecorder } from '../../jobs/stage-recorder.service.js';
+import { JobCancellationService } from '../jobs/job-cancellation.service.js';
+import { lockOpenJobs } from '../jobs/job-locks.repository.js';
 import { MembershipService } from '../memberships/membership.service.js';
-import { lockOpenJobs } from './open-jobs.repository.js';
 
 @Injectable()
 export class GarageClosureService {
@@ -22,22 +21,22 @@ export class GarageClosureService {
     private readonly bookingStatusService: BookingStatusService,
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly jobCancellationService: JobCancellationService,
     private readonly membershipService: MembershipService,
-    private readonly stageRecorder: StageRecorder,
   ) {}
 
   async closeGarage(staff: Staff, garageId: string, password: string): Promise<void> {
     if (garageId !== staff.garageId) {
-      throw new ApiError('NOT_FOUND', 'Garage not found');
+      throw new ApiError('NOT_FOUND', `No garage with garageId ${garageId}`);
     }
     await this.authService.requirePassword(staff.userId, password, 'password');
     await this.database.runTransaction(staff, async (client) => {
       await lockMemberships(client, garageId);
-      // Job writes use the same lock order: the garage, then jobs, then staff members.
       await lockGarage(client, staff, garageId);
+      await lockStaffMembers(client, garageId);
+      await lockGarageSchedules(client, garageId);
       await this.cancelOpenJobs(client, staff);
       await this.membershipService.removeAllMembers(client, garageId);
-      await lockGarageSchedules(client, garageId);
       await this.bookingStatusService.cancelGarageBookings(client, garageId);
       await markGarageClosed(client, garageId, this.clock.getCurrentTime());
     });
@@ -45,13 +44,9 @@ export class GarageClosureService {
 
   private async cancelOpenJobs(client: DatabaseClient, admin: Staff): Promise<void> {
     for (const { id } of await lockOpenJobs(client, admin.locationIds)) {
-      await this.stageRecorder.recordStageChange(client, await getJob(client, id), {
-        stage: 'cancelled',
-        byUserId: admin.userId,
-        byName: admin.name,
+      await this.jobCancellationService.cancelJob(client, admin, await getJob(client, id), {
         note: 'The garage is no longer on Baylight. Call them about your vehicle.',
       });
-      await retractPendingEstimate(client, id, 'withdrawn');
     }
   }
 }

@@ -23,7 +23,10 @@ export class GarageSetupService {
     return this.database.runTransaction(actor, async (client) => {
       const { role } = await getUser(client, userId);
       if (role !== 'garage') {
-        throw new ApiError('FORBIDDEN', `A user with role ${role} cannot create a garage`);
+        throw new ApiError(
+          'FORBIDDEN',
+          `userId ${userId} with role ${role} cannot create a garage`,
+        );
       }
       const garage = await insertGarage(client, userId, input);
       await insertStaffMember(client, {

@@ -9,6 +9,7 @@ import { VehicleSelectionService } from '../../customers/vehicle-selection.servi
 import { VehiclesService } from '../../customers/vehicles/vehicles.service.js';
 import { incrementCounter } from '../../garages/counters.repository.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
+import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js';
 import { insertJob } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
@@ -29,11 +30,14 @@ export class JobCreationService {
     private readonly stageRecorder: StageRecorder,
   ) {}
 
-  /** Stores only the job's `id` with the key, so that a repeat survives a change of the `Job` schema. */
+  /** Stores only `id` with the idempotency key, so a replay is independent of the `Job` schema. */
   async createJob(staff: Staff, input: JobInput): Promise<Job> {
     const { id: jobId } = await this.database.runTransaction(staff, async (client) => {
       requireLocationInScope(staff, input.locationId);
       await lockOpenGarage(client, staff.garageId);
+      if (input.mechanicId) {
+        await lockStaffMemberForShare(client, staff.garageId, input.mechanicId);
+      }
       if (input.bookingId) {
         const bookingKey = { id: input.bookingId, locationId: input.locationId };
         await this.bookingStatusService.claimForJob(client, bookingKey, input.customerId);

@@ -5,10 +5,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError } from '../../common/errors/api-error.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
-import {
-  hasPendingEstimate,
-  retractPendingEstimate,
-} from '../../jobs/estimates/estimates.repository.js';
+import { hasPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
 import { lockJob } from '../../jobs/job-access.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
@@ -17,12 +14,14 @@ import { StageRecorder } from '../../jobs/stage-recorder.service.js';
 import { classifyStageMove } from '../../jobs/stage-rules.js';
 import { PartUsageService } from '../../jobs/work/part-usage.service.js';
 import { JobRecordsService } from '../../service-history/job-records.service.js';
+import { JobCancellationService } from './job-cancellation.service.js';
 import type { StageMoveInput } from './job-stages.schemas.js';
 
 @Injectable()
 export class JobStagesService {
   constructor(
     private readonly database: Database,
+    private readonly jobCancellationService: JobCancellationService,
     private readonly jobRecordsService: JobRecordsService,
     private readonly jobsService: JobsService,
     private readonly partUsageService: PartUsageService,
@@ -46,24 +45,38 @@ export class JobStagesService {
       }
       const move = classifyStageMove(job.stage, stage, await hasPendingEstimate(client, jobId));
       if (!move) {
-        throw new ApiError('INVALID_STAGE_MOVE', `A job cannot move from ${job.stage} to ${stage}`);
+        throw new ApiError(
+          'INVALID_STAGE_MOVE',
+          `jobId ${jobId} cannot move from stage ${job.stage} to ${stage}`,
+        );
       }
       if (move !== 'forward' && !note) {
-        throw new FieldError('VALIDATION_FAILED', 'note', `Required for a ${move} move`);
+        throw new FieldError(
+          'VALIDATION_FAILED',
+          'note',
+          `Required for a move from stage ${job.stage} to ${stage}`,
+        );
+      }
+      if (move === 'cancel') {
+        await this.jobCancellationService.cancelJob(client, staff, job, {
+          ...input,
+          isNoteInternal: true,
+        });
+        return;
       }
       await this.stageRecorder.recordStageChange(client, job, {
         stage,
         byUserId: staff.userId,
         byName: staff.name,
         note,
-        isNoteInternal: move !== 'forward',
+        isNoteInternal: move === 'backward',
       });
-      await this.applySideEffects(client, staff, job, input);
+      await this.applyDeliveryEffects(client, staff, job, input);
     });
     return this.jobsService.getJob(staff, jobId);
   }
 
-  private async applySideEffects(
+  private async applyDeliveryEffects(
     client: DatabaseClient,
     staff: Staff,
     job: JobRow,
@@ -77,12 +90,6 @@ export class JobStagesService {
     }
     if (job.stage === 'delivered') {
       await this.jobRecordsService.revertDelivery(client, job);
-    }
-    if (input.stage === 'cancelled') {
-      await retractPendingEstimate(client, job.id, 'withdrawn');
-    }
-    if (input.stage === 'cancelled' && input.shouldReturnUsedParts) {
-      await this.partUsageService.returnUsedParts(client, createStockMover(staff), job.id);
     }
   }
 }

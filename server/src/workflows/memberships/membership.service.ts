@@ -20,7 +20,7 @@ import { unassignOpenJobs } from '../../jobs/job-assignments.repository.js';
 
 function requireOtherAdmin(members: Staff[], staffId: string): void {
   if (!members.some(({ id, role }) => role === 'admin' && id !== staffId)) {
-    throw new ApiError('LAST_ADMIN', `Staff member ${staffId} is the garage's only admin`);
+    throw new ApiError('LAST_ADMIN', `staffId ${staffId} is the garage's only admin`);
   }
 }
 
@@ -36,7 +36,8 @@ export class MembershipService {
     const members = await this.lockMembers(client, admin.garageId);
     const previousMember = requireFound(
       members.find(({ id }) => id === staffId),
-      'Staff member',
+      'staff member',
+      { staffId },
     );
     const access = resolveStaffAccess({ ...previousMember, ...update }, admin.locationIds);
     if (access.role !== 'admin') {
@@ -54,13 +55,14 @@ export class MembershipService {
     const members = await this.lockMembers(client, garageId);
     const member = requireFound(
       members.find(({ id }) => id === staffId),
-      'Staff member',
+      'staff member',
+      { staffId },
     );
     requireOtherAdmin(members, staffId);
     await this.deactivateMember(client, member);
   }
 
-  /** For closing a garage. It also revokes the pending invites. */
+  /** Skips the `LAST_ADMIN` check, and also deletes the invites of `garageId`. */
   async removeAllMembers(client: DatabaseClient, garageId: string): Promise<void> {
     for (const member of await this.lockMembers(client, garageId)) {
       await this.deactivateMember(client, member);
@@ -83,7 +85,7 @@ export class MembershipService {
     member: Staff,
     revokedLocationIds: string[],
   ): Promise<void> {
-    // First, so that the member's sockets receive none of the following events.
+    // Precedes the other events, so that the member's sockets do not receive them.
     await disconnectSubscribers(client, [member.userId]);
     if (revokedLocationIds.length > 0) {
       await unassignOpenJobs(client, member.id, revokedLocationIds);

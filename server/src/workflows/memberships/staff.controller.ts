@@ -38,13 +38,13 @@ export class StaffController {
   @Audience('admin')
   @ReturnsNoContent()
   removeStaffMember(@CurrentStaff() admin: Staff, @IdParam() staffId: string): Promise<void> {
-    return this.staffService.removeStaffMember(admin.garageId, staffId);
+    return this.staffService.removeStaffMember(admin, staffId);
   }
 
   @Delete('me/membership')
   @Audience('staff')
   @ReturnsNoContent()
   leaveGarage(@CurrentStaff() staff: Staff): Promise<void> {
-    return this.staffService.removeStaffMember(staff.garageId, staff.id);
+    return this.staffService.removeStaffMember(staff, staff.id);
   }
 }

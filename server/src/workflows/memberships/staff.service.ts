@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { createSinglePage, type Page } from '../../common/pagination.js';
@@ -28,9 +27,9 @@ export class StaffService {
     );
   }
 
-  removeStaffMember(garageId: string, staffId: string): Promise<void> {
-    return this.database.runTransaction(SYSTEM_ACTOR, (client) =>
-      this.membershipService.removeMember(client, garageId, staffId),
+  removeStaffMember(actor: Staff, staffId: string): Promise<void> {
+    return this.database.runTransaction(actor, (client) =>
+      this.membershipService.removeMember(client, actor.garageId, staffId),
     );
   }
 }

@@ -1,4 +1,6 @@
 import { Injectable } from '@nestjs/common';
+import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
+import { lockGarageSchedules } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -18,18 +20,23 @@ export class CustomerUpdatesService {
 
   updateCustomer(staff: Staff, customerId: string, update: CustomerUpdate): Promise<Customer> {
     return this.database.runTransaction(staff, async (client) => {
+      const phone =
+        update.phone === undefined
+          ? null
+          : await this.customersService.parseLocalPhone(client, staff.locationIds, update.phone);
+      if (phone) {
+        // `transferAccess` can update bookings and link a user. Both precede customers in the lock order.
+        await lockGarageSchedules(client, staff.garageId);
+        await lockUsersByPhone(client, [phone]);
+      }
       const customer = requireFound(
         await lockCustomer(client, staff.garageId, customerId),
-        'Customer',
+        'customer',
+        { customerId },
       );
-      const phone = await this.customersService.parseLocalPhone(
-        client,
-        staff.locationIds,
-        update.phone ?? customer.phone,
-      );
-      const updatedCustomer = { ...customer, ...update, phone };
+      const updatedCustomer = { ...customer, ...update, phone: phone ?? customer.phone };
       await updateCustomer(client, updatedCustomer);
-      if (phone !== customer.phone) {
+      if (updatedCustomer.phone !== customer.phone) {
         await this.phoneCorrectionService.transferAccess(client, updatedCustomer);
       }
       await publishChange(client, 'customer', customerId, [staff.garageId]);

@@ -5,7 +5,7 @@ import type { User } from '../../accounts/users/users.schemas.js';
 import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
-import { FieldError } from '../../common/errors/api-error.js';
+import { FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { generateSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
@@ -59,7 +59,11 @@ export class PhoneConfirmationService implements OnModuleInit {
     const { phone } = requireMatchingCode(storedCode, hashCode(code, this.config.signingSecret));
     return this.database.runTransaction({ userId }, async (client) => {
       if (!(await markPhoneConfirmed(client, userId, phone))) {
-        throw new FieldError('CODE_EXPIRED', 'code', 'The code belongs to a previous phone number');
+        throw new FieldError(
+          'CODE_EXPIRED',
+          'code',
+          `${REDACTED} was issued for a previous phone of userId ${userId}`,
+        );
       }
       await deletePhoneCode(client, userId);
       await this.linkingService.linkCustomersByPhone(client, [phone]);

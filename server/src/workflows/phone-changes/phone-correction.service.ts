@@ -21,6 +21,7 @@ import { listCustomerVehicles } from '../../customers/vehicles/vehicles.reposito
 import { hideMessagesFromCustomer } from '../../job-content/messages/messages.repository.js';
 import { TrackingService } from '../../jobs/tracking/tracking.service.js';
 import { deleteAccountNotifications } from '../../notifications/notifications.repository.js';
+import { lockCustomerJobs } from '../jobs/job-locks.repository.js';
 
 /** Moves the vehicles that the bookings of `user` added to a separate customer of that account. */
 async function separateBookingVehicles(
@@ -36,7 +37,7 @@ async function separateBookingVehicles(
   }
 }
 
-/** Removes the link, and everything of the garage's that it put into the account of `user`. */
+/** Clears the link, and deletes the vehicle rows and notifications that it created for `user`. */
 async function unlinkCustomer(
   client: DatabaseClient,
   customer: CustomerRow,
@@ -53,7 +54,7 @@ async function unlinkCustomer(
   await disconnectSubscribers(client, [user.id]);
 }
 
-/** A customer's previous and new number may belong to two people, whose data must stay separate. */
+/** Revokes the access that a customer's previous `phone` granted, and links the new one. */
 @Injectable()
 export class PhoneCorrectionService {
   constructor(
@@ -63,13 +64,14 @@ export class PhoneCorrectionService {
 
   /** `customer` is locked, and its new `phone` is already stored. */
   async transferAccess(client: DatabaseClient, customer: CustomerRow): Promise<void> {
+    // Blocks new messages on these jobs until commit.
+    await lockCustomerJobs(client, customer.id);
     const user = customer.linkedUserId ? await getUser(client, customer.linkedUserId) : null;
     const isLinkKept =
       customer.isCreatedByBooking || (user?.isPhoneConfirmed && user.phone === customer.phone);
     if (user && !isLinkKept) {
       await unlinkCustomer(client, customer, user);
     }
-    // This locks the customer's jobs, so no message is inserted until the commit.
     await this.trackingService.replaceTrackingTokens(client, customer.id);
     if (!isLinkKept) {
       for (const job of await hideMessagesFromCustomer(client, customer.id)) {

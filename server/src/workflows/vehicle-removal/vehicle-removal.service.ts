@@ -19,8 +19,7 @@ export class VehicleRemovalService {
 
   deleteVehicle(userId: string, vehicleId: string): Promise<void> {
     return this.database.runTransaction({ userId }, async (client) => {
-      requireFound(await findOwnVehicle(client, userId, vehicleId), 'Vehicle');
-      // Schedules before customers is the lock order of every booking write.
+      requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', { vehicleId });
       await lockVehicleSchedules(client, vehicleId);
       await lockLinkedCustomers(client, userId);
       await this.bookingStatusService.cancelOwnVehicleBookings(client, vehicleId);

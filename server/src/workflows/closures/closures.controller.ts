@@ -2,15 +2,12 @@ import { Body, Controller, Post } from '@nestjs/common';
 import { Audience, CurrentStaff, CurrentUserId } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, ReturnsNoContent } from '../../common/decorators.js';
-import {
-  type PasswordConfirmation,
-  passwordConfirmationSchema,
-} from './account-closure.schemas.js';
 import { AccountDeletionService } from './account-deletion.service.js';
+import { type PasswordConfirmation, passwordConfirmationSchema } from './closures.schemas.js';
 import { GarageClosureService } from './garage-closure.service.js';
 
 @Controller()
-export class AccountClosureController {
+export class ClosuresController {
   constructor(
     private readonly accountDeletionService: AccountDeletionService,
     private readonly garageClosureService: GarageClosureService,

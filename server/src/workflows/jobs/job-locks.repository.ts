@@ -9,3 +9,10 @@ export function lockOpenJobs(
     [locationIds],
   );
 }
+
+export async function lockCustomerJobs(client: DatabaseClient, customerId: string): Promise<void> {
+  await client.executeStatement(
+    'SELECT FROM jobs WHERE customer_id = $1 ORDER BY id FOR NO KEY UPDATE',
+    [customerId],
+  );
+}
