@@ -21,7 +21,7 @@ beforeEach(async () => {
   owner = await createOwner(server);
 });
 
-describe('check 2: one bay with a confirmed 10:00 booking', () => {
+describe('one bay with a confirmed 10:00 booking', () => {
   it('offers 11:00 and not 10:00 in the booking form', async () => {
     await createBooking(admin);
     await createOwnVehicle(owner);
@@ -34,7 +34,7 @@ describe('check 2: one bay with a confirmed 10:00 booking', () => {
   });
 });
 
-describe('check 3: staff accept a requested booking', () => {
+describe('staff accept a requested booking', () => {
   it('sends the owner a notification that opens the confirmed booking', async () => {
     const booking = await createBookingRequest(owner, admin);
     await renderApp({ account: owner });

@@ -6,7 +6,7 @@ import { createOwner } from '../../../server/test/factories/users';
 import { pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
-describe('check 6: the owner approves a sent estimate', () => {
+describe('the owner approves a sent estimate', () => {
   let admin;
   let job;
 

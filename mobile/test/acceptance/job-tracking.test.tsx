@@ -5,7 +5,7 @@ import { buildSignUpInput, listOutboxMessages } from '../../../server/test/facto
 import { fillFields, openTab, pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
-describe('check 1: a new owner adds the plate "ab 12 cd"', () => {
+describe('a new owner adds the plate "ab 12 cd"', () => {
   beforeEach(async () => {
     const { name, email, password } = buildSignUpInput();
     await renderApp();
@@ -39,7 +39,7 @@ describe('check 1: a new owner adds the plate "ab 12 cd"', () => {
   });
 });
 
-it('check 8: moving the job of an unlinked customer to ready sends a short SMS with its number', async () => {
+it('sends an unlinked customer a short SMS with the job number when the job is ready', async () => {
   const admin = await createGarage(server);
   const job = await advanceJob(admin, await createJob(admin), 'quality_check');
   await renderApp({ account: admin });

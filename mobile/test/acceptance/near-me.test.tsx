@@ -5,7 +5,7 @@ import { fillFields, openTab, pressButton } from '../support/interactions';
 import { createLocationGateway } from '../support/location-gateway';
 import { renderApp, server } from '../support/render-app';
 
-describe('check 12: "Near me" is tapped with the location permission denied', () => {
+describe('"Near me" is tapped with the location permission denied', () => {
   beforeEach(async () => {
     await renderApp({
       account: await signUpUser(server),

@@ -5,7 +5,7 @@ import { createOwner } from '../../../server/test/factories/users';
 import { pressButton, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
-describe('check 11: a stage move on an offline device', () => {
+describe('a stage move on an offline device', () => {
   let owner;
   let network;
 

@@ -4,7 +4,7 @@ import { createInvoice, recordPayment } from '../../../server/test/factories/inv
 import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
-describe('check 9: 100.00 is recorded on an invoice of 144.00', () => {
+describe('100.00 is recorded on an invoice of 144.00', () => {
   let admin;
   let invoice;
 

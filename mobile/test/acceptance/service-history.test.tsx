@@ -7,7 +7,7 @@ import { createOwner } from '../../../server/test/factories/users';
 import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
-describe('check 10: a job is delivered at 50,000 km', () => {
+describe('a job is delivered at 50,000 km', () => {
   let job;
 
   beforeEach(async () => {

@@ -15,7 +15,7 @@ beforeEach(async () => {
   admin = await createMorningGarage();
 });
 
-it('check 3: accepting a request confirms it and notifies the owner', async () => {
+it('confirms an accepted request and notifies the owner', async () => {
   const owner = await signUpUser(server);
   const { id } = await createBookingRequest(owner, admin, { start: admin.getTodayStart('10:00') });
   await renderApp({ account: admin });
@@ -28,7 +28,7 @@ it('check 3: accepting a request confirms it and notifies the owner', async () =
   expect(items[0]).toMatchObject({ refId: id, text: expect.stringContaining('confirmed') });
 });
 
-it('check 4: a checked-in booking becomes the next job card, at stage received', async () => {
+it('opens the next job card, at stage received, for a checked-in booking', async () => {
   await createJob(admin);
   const booking = await createBooking(admin, {
     start: admin.getTodayStart('10:00'),
@@ -49,7 +49,7 @@ it('check 4: a checked-in booking becomes the next job card, at stage received',
   });
 });
 
-it('check 7: using 1 of 3 parts with a minimum of 2 raises an alert on Today', async () => {
+it('raises an alert on Today when 1 of 3 parts with a minimum of 2 is used', async () => {
   const job = await createJob(admin);
   const part = await createPart(admin, { name: 'Brake pad set', qty: 3, minQty: 2 });
   await addLineItem(admin, job, { ...PART_LINE, partId: part.id });
