@@ -25,12 +25,15 @@ function renderPage(messages: OutboxMessage[]): string {
     </table>`;
 }
 
-/** Serves the outbox as a page, or as JSON to a client that accepts only JSON. */
+/** Serves the outbox as a page, or the messages to `?recipient=` to a client that accepts only JSON. */
 export function createOutboxHandler(outbox: Outbox): RequestHandler {
-  return (_request, response) => {
+  return (request, response) => {
     response.format({
       html: () => response.send(renderPage(outbox.messages)),
-      json: () => response.json(outbox.messages),
+      json: () =>
+        response.json(
+          outbox.messages.filter(({ recipient }) => recipient === request.query.recipient),
+        ),
     });
   };
 }

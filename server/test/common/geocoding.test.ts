@@ -1,6 +1,7 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { loadBundledLocalities } from '../../src/common/geocoding/bundled-localities.js';
 import { loadPostalFile } from '../../src/common/geocoding/postal-file.js';
+import { migrateDatabase } from '../../src/migrate-database.js';
+import { createGarage } from '../factories/garages.js';
 import { signUpUser } from '../factories/users.js';
 import { listAllItems } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
@@ -10,9 +11,10 @@ const LOAD_TIMEOUT_MS = 120_000;
 const server = useTestServer();
 let owner;
 
+// Loading the bundled localities takes seconds, so every test that needs them is in this file.
 beforeAll(async () => {
   await server.database.executeStatement('TRUNCATE localities');
-  await loadBundledLocalities(server.database);
+  await migrateDatabase(server.databaseUrl);
   owner = await signUpUser(server);
 }, LOAD_TIMEOUT_MS);
 
@@ -44,6 +46,33 @@ it('tells towns without a region name apart by a nearby city', async () => {
   const suggestions = await listSuggestions('Münster', 'DE');
 
   expect(suggestions.map((suggestion) => suggestion.nearbyCity)).toContain('Celle');
+});
+
+describe('garage setup', () => {
+  it.each([
+    [{ town: 'montreal' }, { lat: 45.50884, timeZone: 'America/Toronto' }],
+    [
+      { town: 'London', countryCode: 'GB' },
+      { lat: 51.50853, timeZone: 'Europe/London' },
+    ],
+    [{ postcode: 'm5v 2t6' }, { lat: 43.6525, timeZone: 'America/Toronto' }],
+    [
+      { postcode: '90210-1234', countryCode: 'US' },
+      { lat: 34.0901, timeZone: 'America/Los_Angeles' },
+    ],
+  ])('geocodes %o', async (location, expectedLocation) => {
+    const { garage } = await createGarage(server, { location });
+
+    expect(garage.locations[0]).toMatchObject(expectedLocation);
+  });
+
+  it('accepts an unknown town with coordinates', async () => {
+    const location = { town: 'Nonexistentville', lat: 49.3, lng: -123.1 };
+
+    const { garage } = await createGarage(server, { location });
+
+    expect(garage.locations[0]).toMatchObject({ lat: 49.3, timeZone: 'America/Vancouver' });
+  });
 });
 
 describe('a postal file', () => {

@@ -54,7 +54,10 @@ export async function drainTaskQueue({ database }) {
     await database.executeStatement(`SELECT pg_notify('jobs:insert', '')`);
     return tasks.length;
   }
-  await vi.waitUntil(async () => (await rescheduleTasks()) === 0, { timeout: 15_000 });
+  await vi.waitUntil(async () => (await rescheduleTasks()) === 0, {
+    timeout: 15_000,
+    interval: 20,
+  });
 }
 
 export async function runScheduledTask(server, taskName) {
