@@ -1,3 +1,5 @@
+const { availableParallelism } = require('node:os');
+
 // Neither the server's time zone nor a test location's, so that a dependency on it fails a test.
 process.env.TZ = 'Pacific/Auckland';
 
@@ -19,9 +21,13 @@ function createProject(platform, testMatch) {
 module.exports = {
   globalSetup: './test/support/start-server.js',
   globalTeardown: './test/support/stop-server.js',
-  maxWorkers: 2,
+  // `npm test` runs the server's tests on the other half of the cores.
+  maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   // Jest gives a worker 500 ms to exit, and releasing a heap above 1 GB takes longer.
-  workerIdleMemoryLimit: '500MB',
+  workerIdleMemoryLimit: '900MB',
+  // With `--expose-gc`, this collects garbage after each file, so that only retained memory counts
+  // toward the limit. A restarted worker resolves and compiles every module again.
+  logHeapUsage: true,
   testTimeout: 120_000,
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),

@@ -1,3 +1,4 @@
+import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
@@ -5,8 +6,9 @@ export default defineConfig({
     globalSetup: './test/support/global-setup.ts',
     // Neither UTC nor the zone of any test location, so that a dependency on it fails a test.
     env: { TZ: 'Asia/Tokyo' },
-    // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 2,
+    // `npm test` runs the app's tests on the other half of the cores. They and each worker open up
+    // to 32 connections, and PostgreSQL allows 100 by default.
+    maxWorkers: Math.min(2, Math.ceil(availableParallelism() / 2)),
     // No module holds state, so a worker imports the application once for all its files.
     isolate: false,
     restoreMocks: true,
