@@ -1,12 +1,19 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { type CountableLine, listApprovedLines } from '../jobs/work/approval-rules.js';
+import {
+  type CountableLine,
+  describeApprovedWork,
+  listApprovedLines,
+} from '../jobs/work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from '../jobs/work/line-items.repository.js';
 import { calculateTotals } from '../pricing/total-rules.js';
 import type { ServiceRecordQuery, ServiceRecordRow } from './service-records.schemas.js';
 
 type HistoryRecord = ServiceRecordRow & { sequenceNumber: number };
 
-interface HistoryRow extends Omit<HistoryRecord, 'cost'> {
+interface HistoryRow extends Omit<HistoryRecord, 'cost' | 'description'> {
+  /** Null for a job's record. */
+  description: string | null;
+  complaint: string;
   /** Null for a job without a non-void invoice. */
   cost: number | null;
   lines: CountableLine[];
@@ -19,7 +26,7 @@ const SELECT_HISTORY = `
     vehicles.id AS vehicle_id, vehicles.odometer_unit, garages.name AS garage_name,
     convert_distance(records.odometer, records.odometer_unit, vehicles.odometer_unit) AS odometer,
     CASE WHEN records.job_id IS NULL THEN 'owner' ELSE 'job' END AS source,
-    coalesce(records.description, work.labour, work.parts, jobs.complaint) AS description,
+    records.description, jobs.complaint,
     coalesce(records.cost, invoices.total) AS cost,
     (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS lines,
     coalesce(records.currency, garages.currency) AS currency,
@@ -28,16 +35,7 @@ const SELECT_HISTORY = `
   JOIN service_records AS records ON records.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
   LEFT JOIN jobs ON jobs.id = records.job_id
   LEFT JOIN garages ON garages.id = jobs.garage_id
-  LEFT JOIN invoices ON invoices.job_id = jobs.id AND invoices.voided_at IS NULL
-  CROSS JOIN LATERAL (
-    SELECT string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'labour') AS labour,
-      string_agg(description, ', ' ORDER BY sequence_number) FILTER (WHERE kind = 'part') AS parts
-    FROM (
-      SELECT kind, sequence_number, coalesce(previous_values ->> 'description', description) AS description
-      FROM line_items
-      WHERE job_id = jobs.id AND (status = 'approved' OR previous_values IS NOT NULL)
-    ) AS approved_lines
-  ) AS work`;
+  LEFT JOIN invoices ON invoices.job_id = jobs.id AND invoices.voided_at IS NULL`;
 
 async function queryHistory(
   client: DatabaseClient,
@@ -45,8 +43,9 @@ async function queryHistory(
   values: unknown[],
 ): Promise<HistoryRecord[]> {
   const rows = await client.queryRows<HistoryRow>(`${SELECT_HISTORY} ${clauses}`, values);
-  return rows.map(({ lines, taxRatePct, ...record }) => ({
+  return rows.map(({ lines, taxRatePct, complaint, ...record }) => ({
     ...record,
+    description: record.description ?? describeApprovedWork(lines) ?? complaint,
     cost: record.cost ?? calculateTotals(listApprovedLines(lines), taxRatePct).total,
   }));
 }

@@ -21,8 +21,8 @@ class TrackingActorPipe implements PipeTransform {
 
   async transform({ actor, params }: SessionRequest): Promise<TrackingActor> {
     const { data: trackingToken } = tokenSchema.safeParse(params.token);
-    if (!trackingToken) {
-      const message = `Expected 1 to ${MAX_TOKEN_LENGTH} printable characters, received ${REDACTED}`;
+    if (trackingToken === undefined) {
+      const message = `Expected at most ${MAX_TOKEN_LENGTH} printable characters, received ${REDACTED}`;
       throw new FieldError('VALIDATION_FAILED', 'token', message);
     }
     const jobId = await this.trackingService.resolveJobId(trackingToken);
@@ -40,7 +40,7 @@ export function TrackingRoute(): MethodDecorator {
     Audience('public'),
     ApiParam({
       name: 'token',
-      schema: { type: 'string', minLength: 1, maxLength: MAX_TOKEN_LENGTH },
+      schema: { type: 'string', maxLength: MAX_TOKEN_LENGTH },
     }),
   );
 }

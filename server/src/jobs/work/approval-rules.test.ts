@@ -3,6 +3,7 @@ import { buildLine } from '../../../test/factories/job-work.js';
 import {
   approveLines,
   calculateApprovalLimit,
+  describeApprovedWork,
   listActiveLines,
   listApprovedLines,
   removeLine,
@@ -50,4 +51,13 @@ it('keeps the approval limit after a reduction', () => {
   const line = editLine(buildLine('approved', 100), { unitPrice: 60 });
 
   expect(calculateApprovalLimit([line], 10)).toBe(110);
+});
+
+it.each([
+  ['approved', 'Fitting'],
+  ['declined', 'Brake pads'],
+])('describes a part with %s labour as %s', (status, expected) => {
+  const labour = buildLine(status, 50, { kind: 'labour', description: 'Fitting' });
+
+  expect(describeApprovedWork([buildLine('approved', 100), labour])).toBe(expected);
 });

@@ -7,8 +7,8 @@ import {
 import { lineValuesSchema } from './line-items.schemas.js';
 import { declineLine, editLine, isUnapproved, type LineRow, transformLines } from './line-rules.js';
 
-/** The fields that decide whether a line counts in a total, and with which amount. */
-export type CountableLine = LineAmount & Pick<LineRow, 'status' | 'previousValues'>;
+/** The subset of a line that job lists and the service history load. */
+export type CountableLine = LineAmount & Pick<LineRow, 'status' | 'previousValues' | 'description'>;
 
 /**
  * The lines that count if the unapproved lines that `isIncluded` accepts are approved and the others
@@ -79,4 +79,13 @@ export function calculateApprovalLimit(lines: LineRow[], taxRatePct: number): nu
     .filter((line) => line.approvedValues)
     .map((line) => ({ ...line, ...line.approvedValues }));
   return calculateTotals(approvedLines, taxRatePct).total;
+}
+
+/** Joins the descriptions of the approved labour, or else of the approved parts. */
+export function describeApprovedWork(lines: CountableLine[]): string | undefined {
+  const approvedLines = listApprovedLines(lines);
+  const describedLines = ['labour', 'part']
+    .map((kind) => approvedLines.filter((line) => line.kind === kind))
+    .find((kindLines) => kindLines.length > 0);
+  return describedLines?.map((line) => line.description).join(', ');
 }
