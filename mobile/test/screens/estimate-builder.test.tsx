@@ -79,7 +79,7 @@ describe('lines', () => {
 
     await pressButton(/Loyalty/);
 
-    expect(await screen.findByText(/send the estimate again/)).toBeOnTheScreen();
+    expect(await screen.findByText(/until you send it again/)).toBeOnTheScreen();
   });
 
   it('removes a line after a confirmation', async () => {

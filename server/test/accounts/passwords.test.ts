@@ -37,7 +37,7 @@ async function repeatRequest(requestCount, sendRequest) {
   const responses = [];
   for (let index = 0; index < requestCount; index += 1) {
     const { status, body } = await sendRequest();
-    responses.push({ status, body });
+    responses.push({ status, body: { ...body, requestId: undefined } });
   }
   return responses;
 }
