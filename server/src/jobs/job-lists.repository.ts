@@ -3,7 +3,7 @@ import { bindParameters } from '../common/database/named-parameters.js';
 import { createSearchPatterns } from '../common/search-text.js';
 import { type JobView, SELECT_JOB_VIEWS } from './job-views.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
-import type { Stage } from './stage-rules.js';
+import { type Stage, STAGES } from './stage-rules.js';
 
 /** Matches the normalized forms of "JC-000123" and "123". */
 const JOB_NUMBER_PATTERN = /^(?:jc)?(\d{1,9})$/;
@@ -112,7 +112,7 @@ export function countOpenJobsByStage(
      FROM jobs
      WHERE location_id = ANY ($1) AND is_open
      GROUP BY stage
-     ORDER BY stage`,
-    [locationIds, mechanicId],
+     ORDER BY array_position($3::job_stage[], stage)`,
+    [locationIds, mechanicId, STAGES],
   );
 }
