@@ -32,5 +32,5 @@ export async function createAccount(
 
 export async function getStaff({ app }: DevApp, userId: string): Promise<Staff> {
   const { staff } = await getUser(app.get(Database), userId);
-  return requireFound(staff ?? undefined, 'Staff member');
+  return requireFound(staff ?? undefined, 'staff member', { userId });
 }

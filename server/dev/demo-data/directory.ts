@@ -50,7 +50,10 @@ async function seedDeliveredJobs(
     await seedJob(devApp, {
       advisor: admin,
       vehicle,
-      location: { id: requireFound(admin.locationIds[0], 'Location'), mechanic: admin },
+      location: {
+        id: requireFound(admin.locationIds[0], 'location', { garageId: admin.garageId }),
+        mechanic: admin,
+      },
       repair: { complaint: 'Routine maintenance', serviceId: getCyclicItem(serviceIds, index) },
       createdAt: subDays(new Date(), vehicles.length - index),
       minutesPerStage: 30,

@@ -145,7 +145,7 @@ export async function seedMainGarage(devApp: DevApp): Promise<DemoGarage> {
     admin,
     advisor: await addStaffMember(devApp, DEMO_ACCOUNTS.advisor, { ...admin, role: 'advisor' }),
     mainLocation: await addMechanic(
-      requireFound(locationIds[0], 'Location'),
+      requireFound(locationIds[0], 'location', { garageId: admin.garageId }),
       DEMO_ACCOUNTS.mechanic,
     ),
     secondLocation: await addMechanic(secondLocation.id, DEMO_ACCOUNTS.secondMechanic),

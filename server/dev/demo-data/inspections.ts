@@ -41,7 +41,7 @@ export async function seedInspection(
   for (const { id } of photos.filter((photo) => photo.isShared)) {
     await photosService.updatePhoto(advisor, job.id, id, { inspectionItemName: URGENT_ITEM_NAME });
   }
-  const line = requireFound(job.lineItems[0], 'Line item');
+  const line = requireFound(job.lineItems[0], 'line item', { jobId: job.id });
   await linkLineItem(app.get(Database), job.id, URGENT_ITEM_NAME, line.id);
   await inspectionsService.markRemainingGood(advisor, job.id, DEFAULT_ITEM_NAMES);
   await inspectionsService.shareInspection(advisor, job.id);

@@ -41,7 +41,7 @@ export interface DemoRecords {
 }
 
 export function getCyclicItem<Item>(items: Item[], index: number): Item {
-  return requireFound(items[index % items.length], 'Item');
+  return requireFound(items[index % items.length], 'item', { index: String(index) });
 }
 
 /** Returns the ID of the demo owner's open job. */

@@ -37,7 +37,7 @@ export class FieldError extends ApiError {
 export function requireFound<Row>(
   row: Row | undefined,
   resourceName: string,
-  lookup: Record<string, string> = {},
+  lookup: Record<string, string>,
 ): Row {
   if (row === undefined) {
     const parameters = Object.entries(lookup).map(([name, value]) => `${name} ${value}`);
