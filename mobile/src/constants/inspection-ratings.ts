@@ -1,5 +1,5 @@
 import type { InspectionRating } from '@/api/schema.generated';
-import type { SolidIconName } from '@/components/ui/icon';
+import type { SolidIconName } from './icon-names';
 import { colors } from './theme';
 
 /** In ascending severity. */

@@ -2,8 +2,9 @@ import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { SolidIcon, type SolidIconName } from '@/components/ui/icon';
+import { SolidIcon } from '@/components/ui/icon';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
+import type { SolidIconName } from '@/constants/icon-names';
 import { breakpoints, colors, fonts, getTint } from '@/constants/theme';
 
 const SIDEBAR_WIDTH = 220;

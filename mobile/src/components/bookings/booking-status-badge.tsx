@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import type { BookingStatus } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
-import type { SolidIconName } from '@/components/ui/icon';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 
 export const BOOKING_STATUSES: Record<

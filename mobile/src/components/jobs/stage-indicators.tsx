@@ -2,9 +2,10 @@ import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Stage } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
-import { SolidIcon, type SolidIconName } from '@/components/ui/icon';
+import { SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
+import type { SolidIconName } from '@/constants/icon-names';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { colors, getTint, radii } from '@/constants/theme';
 

@@ -1,10 +1,10 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PricedLine } from '@/api/schema.generated';
-import type { SolidIconName } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { AmountText } from './amount-text';

@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import type { SolidIconName } from '@/constants/icon-names';
 import { getTint, radii, spacing } from '@/constants/theme';
-import { SolidIcon, type SolidIconName } from './icon';
+import { SolidIcon } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 

@@ -1,10 +1,9 @@
 import createIconSet from '@expo/vector-icons/createIconSet';
 import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import solidGlyphMap from '../../../assets/fonts/font-awesome-solid.json';
-
-export type SolidIconName = keyof typeof solidGlyphMap;
 
 // A custom icon set, because the package's FontAwesome6 also bundles the brands and regular fonts.
 const FontAwesomeSolid = createIconSet<SolidIconName, string>(

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import type { Action } from '@/hooks/use-async-action';
 import { Badge } from './badge';
 import { BottomSheet } from './bottom-sheet';
-import type { SolidIconName } from './icon';
 import { Column } from './layout';
 import { ListRow } from './list-row';
 import { IconTile } from './tiles';

@@ -1,6 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
+import type { SolidIconName } from '@/constants/icon-names';
 import { Card } from './card';
-import type { SolidIconName } from './icon';
 import { Column, Row } from './layout';
 import { Text } from './text';
 import { IconTile } from './tiles';

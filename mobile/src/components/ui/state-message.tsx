@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors, getTint, radii, spacing } from '@/constants/theme';
 import { Button, type ButtonProps } from './button';
-import { SolidIcon, type SolidIconName } from './icon';
+import { SolidIcon } from './icon';
 import { Column } from './layout';
 import { Text } from './text';
 

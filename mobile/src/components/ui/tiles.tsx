@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors, getTint, maxFontScales, radii, sizes } from '@/constants/theme';
 import { getInitials } from '@/lib/text';
-import { SolidIcon, type SolidIconName } from './icon';
+import { SolidIcon } from './icon';
 import { Text } from './text';
 
 const INITIALS_COLORS = [colors.accent, colors.cyan, colors.violet, colors.blue, colors.success];

@@ -1,7 +1,7 @@
 import { ApiError } from '@/api/api-error';
 import { getErrorMessage } from '@/api/error-messages';
 import type { ImportField, ImportProblem, ImportResult } from '@/api/schema.generated';
-import type { SolidIconName } from '@/components/ui/icon';
+import type { SolidIconName } from '@/constants/icon-names';
 import { formatCount } from '@/lib/text';
 
 export type ImportKind = 'customers' | 'parts' | 'log_entries';

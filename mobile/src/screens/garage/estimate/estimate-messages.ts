@@ -1,5 +1,5 @@
 import type { Estimate } from '@/api/schema.generated';
-import type { SolidIconName } from '@/components/ui/icon';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';

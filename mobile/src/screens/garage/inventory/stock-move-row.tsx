@@ -1,10 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StockMove } from '@/api/schema.generated';
-import type { SolidIconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import { formatDayAndTime } from '@/lib/dates';
 import { formatQuantity } from '@/lib/money';

@@ -1,5 +1,5 @@
 import type { Part } from '@/api/schema.generated';
-import type { SolidIconName } from '@/components/ui/icon';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 
 export function getStockStatus(part: Part): { label: string; icon: SolidIconName; color: string } {

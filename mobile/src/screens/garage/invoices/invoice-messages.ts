@@ -1,5 +1,5 @@
 import type { InvoiceSummary, PaymentMethod } from '@/api/schema.generated';
-import type { SolidIconName } from '@/components/ui/icon';
+import type { SolidIconName } from '@/constants/icon-names';
 import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
 
 export const PAYMENT_METHOD_APPEARANCE: Record<

@@ -2,13 +2,14 @@ import { type ReactElement, useState } from 'react';
 import { type ExportKind, useExportFile } from '@/api/exports';
 import { ListCard } from '@/components/ui/card';
 import { Chips } from '@/components/ui/chips';
-import { Icon, type SolidIconName } from '@/components/ui/icon';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 

@@ -1,9 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import { FieldError } from '@/components/form/field-frame';
-import type { SolidIconName } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { IconTile } from '@/components/ui/tiles';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 
 interface ChoiceRowProps {
