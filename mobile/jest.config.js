@@ -7,6 +7,14 @@ function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch,
+    transform: {
+      '\\.[jt]sx?$': [
+        'babel-jest',
+        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
+      ],
+    },
+    // Reading a global is slow in Jest's sandbox, and React reads these for every element.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
     testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
