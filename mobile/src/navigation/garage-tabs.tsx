@@ -9,11 +9,11 @@ import { InsightsScreen } from '@/screens/garage/insights/insights-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
 import { usePendingLocationForm } from '@/screens/garage/setup/use-pending-location-form';
-import { TodayScreen } from '@/screens/garage/today/today-screen';
+import { type TodayParams, TodayScreen } from '@/screens/garage/today/today-screen';
 import { createTabOptions, renderTabLayout, useTabNavigatorOptions } from './tab-options';
 
 type GarageTabParams = {
-  Today: undefined;
+  Today: TodayParams;
   Jobs: JobsParams;
   Customers: undefined;
   Inventory: InventoryParams;

@@ -1,4 +1,3 @@
-import { isAfter } from 'date-fns';
 import type { ReactElement } from 'react';
 import type { JobSummary } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
@@ -8,11 +7,8 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { hasPendingChanges } from '@/offline/pending-changes';
 import { usePendingCommands } from '@/offline/use-command-queue';
+import { isPastPromisedTime } from './job-rules';
 import { WaitingForPartsBadge } from './stage-indicators';
-
-function isPastPromisedTime({ isOpen, stage, promisedAt }: JobSummary, now: Date): boolean {
-  return isOpen && stage !== 'ready' && promisedAt !== null && isAfter(now, promisedAt);
-}
 
 export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
   const isOverdue = isPastPromisedTime(job, useCurrentTime());

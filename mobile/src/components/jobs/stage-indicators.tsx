@@ -1,5 +1,6 @@
 import { Fragment, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { Stage } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { SolidIcon } from '@/components/ui/icon';
@@ -8,6 +9,9 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import type { SolidIconName } from '@/constants/icon-names';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { colors, getTint, radii } from '@/constants/theme';
+import { getShortStageLabel } from './job-messages';
+
+const FILL_DURATION_MS = 400;
 
 /** Starts at 1. A cancelled job is at 0. */
 function getStepNumber(stage: Stage): number {
@@ -19,8 +23,7 @@ export function formatStep(stage: Stage): string {
 }
 
 export function StageBadge({ stage }: { stage: Stage }): ReactElement {
-  const { label, color } = STAGE_APPEARANCE[stage];
-  return <Badge label={label} color={color} />;
+  return <Badge label={getShortStageLabel(stage)} color={STAGE_APPEARANCE[stage].color} />;
 }
 
 export function WaitingForPartsBadge(): ReactElement {
@@ -34,6 +37,38 @@ export function StageProgressBar({ stage }: { stage: Stage }): ReactElement {
       color={STAGE_APPEARANCE[stage].color}
       label={formatStep(stage)}
     />
+  );
+}
+
+/** One segment per stage. A segment fills from the left when `stage` reaches it. */
+export function StageBar({ stage }: { stage: Stage }): ReactElement {
+  const transitionDuration = useReducedMotion() ? 0 : FILL_DURATION_MS;
+  const stepNumber = getStepNumber(stage);
+  return (
+    <Row
+      gap="xs"
+      accessible
+      role="progressbar"
+      aria-label={formatStep(stage)}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={Math.round((100 * stepNumber) / PROGRESS_STAGES.length)}
+    >
+      {PROGRESS_STAGES.map((step, index) => (
+        <View key={step} style={styles.segment}>
+          <Animated.View
+            style={{
+              flex: 1,
+              backgroundColor: STAGE_APPEARANCE[stage].color,
+              transformOrigin: 'left',
+              transform: [{ scaleX: index < stepNumber ? 1 : 0 }],
+              transitionProperty: 'transform',
+              transitionDuration,
+            }}
+          />
+        </View>
+      ))}
+    </Row>
   );
 }
 
@@ -82,6 +117,13 @@ export function StageStepper({ stage }: { stage: Stage }): ReactElement {
 }
 
 const styles = StyleSheet.create({
+  segment: {
+    flex: 1,
+    height: 6,
+    borderRadius: radii.round,
+    backgroundColor: colors.border,
+    overflow: 'hidden',
+  },
   step: {
     width: 32,
     height: 32,

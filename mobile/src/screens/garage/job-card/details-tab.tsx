@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useUpdateJob } from '@/api/jobs';
 import type { Job } from '@/api/schema.generated';
+import { AssignMechanicSheet } from '@/components/jobs/assign-mechanic-sheet';
+import { PromisedTimeSheet } from '@/components/jobs/promised-time-sheet';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { SwitchRow } from '@/components/ui/switch-row';
@@ -8,7 +10,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
-import { ComplaintSheet, MechanicSheet, PromisedTimeSheet } from './detail-sheets';
+import { ComplaintSheet } from './detail-sheets';
 import { NextServiceRow } from './next-service-row';
 
 export function DetailsTab({ job }: { job: Job }): ReactElement {
@@ -53,7 +55,7 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
       </ListCard>
       {job.stage === 'delivered' && <NextServiceRow job={job} />}
       {sheetName === 'complaint' && <ComplaintSheet {...sheetProps} />}
-      {sheetName === 'mechanic' && <MechanicSheet {...sheetProps} />}
+      {sheetName === 'mechanic' && <AssignMechanicSheet {...sheetProps} />}
       {sheetName === 'promisedTime' && <PromisedTimeSheet {...sheetProps} />}
     </>
   );

@@ -16,7 +16,8 @@ import { useCurrentUser } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getEmptyState, getFilterQuery, type JobFilter, listFilterOptions } from './job-filters';
 
-export type JobsParams = { filter?: JobFilter } | undefined;
+export type JobsParams =
+  { segment?: 'workshop' | 'invoices' | 'closed'; filter?: JobFilter } | undefined;
 
 export function JobsScreen({ route }: { route: { params?: JobsParams } }): ReactElement {
   const navigation = useNavigation();

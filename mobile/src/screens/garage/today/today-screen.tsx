@@ -12,6 +12,8 @@ import { LowStockSection } from './low-stock-section';
 import { SetupSection } from './setup-section';
 import { StageCounts } from './stage-counts';
 
+export type TodayParams = { segment?: 'overview' | 'calendar' } | undefined;
+
 export function TodayScreen(): ReactElement {
   const navigation = useNavigation();
   const countsQuery = useJobCounts({ locationId: useSelectedLocation()?.id });

@@ -1,0 +1,65 @@
+import { addHours, startOfHour } from 'date-fns';
+import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
+import type { ReactElement } from 'react';
+import * as yup from 'yup';
+import { useUpdateJob } from '@/api/jobs';
+import type { JobSummary } from '@/api/schema.generated';
+import { DateTimeField } from '@/components/form/choice-fields';
+import { FieldRow } from '@/components/form/field-frame';
+import { FormSheet } from '@/components/form/form-sheet';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Button } from '@/components/ui/button';
+import { getCalendarDate } from '@/lib/dates';
+import { isPastPromisedTime } from './job-rules';
+
+const promisedTimeSchema = yup.object({
+  date: yup.string().required('Choose a day'),
+  time: yup.string().required('Choose a time'),
+});
+
+export function PromisedTimeSheet({
+  job,
+  onClose,
+}: {
+  job: JobSummary;
+  onClose: () => void;
+}): ReactElement {
+  const updateJob = useUpdateJob(job.id);
+  const now = new Date();
+  const initialTime =
+    job.promisedAt && !isPastPromisedTime(job, now)
+      ? job.promisedAt
+      : startOfHour(addHours(now, 4));
+  const form = useAppForm({
+    schema: promisedTimeSchema,
+    defaultValues: {
+      date: getCalendarDate(initialTime, job.timeZone),
+      time: formatInTimeZone(initialTime, job.timeZone, 'HH:mm'),
+    },
+    onSubmit: ({ date, time }) =>
+      updateJob({ promisedAt: fromZonedTime(`${date}T${time}`, job.timeZone).toISOString() }),
+    onSuccess: onClose,
+  });
+  return (
+    <FormSheet
+      title="Promised time"
+      subtitle="The customer sees when to expect the vehicle."
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <FieldRow>
+        <DateTimeField control={form.control} name="date" label="Day" mode="date" />
+        <DateTimeField control={form.control} name="time" label="Time" mode="time" />
+      </FieldRow>
+      {job.promisedAt !== null && (
+        <Button
+          label="Remove promised time"
+          variant="link"
+          isCompact
+          onPress={() => updateJob({ promisedAt: null }).then(onClose)}
+        />
+      )}
+    </FormSheet>
+  );
+}
