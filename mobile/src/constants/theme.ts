@@ -28,7 +28,13 @@ export const spacing = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 
 export const radii = { badge: 6, control: 12, card: 16, chip: 18, sheet: 20, round: 999 } as const;
 
-export const sizes = { touchTarget: 44, control: 50, tile: 40, maxContentWidth: 720 } as const;
+export const sizes = {
+  touchTarget: 44,
+  control: 50,
+  floatingButton: 52,
+  tile: 40,
+  maxContentWidth: 720,
+} as const;
 
 /** Window widths in points. */
 export const breakpoints = { narrow: 360, wide: 900 } as const;
@@ -37,6 +43,11 @@ export const breakpoints = { narrow: 360, wide: 900 } as const;
 export const maxFontScales = { content: 1.6, header: 1.15, tile: 1.1 } as const;
 
 export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
+
+export const shadows = { floating: '0 6px 16px #00000080' } as const;
+
+/** Animation durations in milliseconds. */
+export const durations = { short: 200, medium: 360 } as const;
 
 export const fonts = {
   regular: 'Geist_400Regular',
@@ -51,8 +62,10 @@ export const typography = {
   title: { fontFamily: fonts.bold, fontSize: 24, lineHeight: 30, letterSpacing: -0.3 },
   headline: { fontFamily: fonts.bold, fontSize: 20, lineHeight: 26, letterSpacing: -0.3 },
   section: { fontFamily: fonts.semiBold, fontSize: 17, lineHeight: 22 },
+  button: { fontFamily: fonts.semiBold, fontSize: 16, lineHeight: 20 },
   body: { fontFamily: fonts.regular, fontSize: 15, lineHeight: 21 },
   label: { fontFamily: fonts.semiBold, fontSize: 15, lineHeight: 20 },
+  control: { fontFamily: fonts.semiBold, fontSize: 14, lineHeight: 18 },
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },

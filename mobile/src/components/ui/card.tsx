@@ -39,6 +39,24 @@ export function ListCard({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
+interface ListCardItemProps {
+  isFirst: boolean;
+  isLast: boolean;
+  children: ReactNode;
+}
+
+/** One row of a virtualized list, with its part of the border of a `ListCard`. */
+export function ListCardItem({ isFirst, isLast, children }: ListCardItemProps): ReactElement {
+  return (
+    <View
+      style={[styles.card, styles.list, !isFirst && styles.openTop, !isLast && styles.openBottom]}
+    >
+      {!isFirst && <Divider />}
+      {children}
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   card: {
     borderRadius: radii.card,
@@ -48,5 +66,7 @@ const styles = StyleSheet.create({
   },
   padded: { padding: spacing.lg, gap: spacing.md },
   list: { paddingHorizontal: spacing.lg },
+  openTop: { borderTopWidth: 0, borderTopLeftRadius: 0, borderTopRightRadius: 0 },
+  openBottom: { borderBottomWidth: 0, borderBottomLeftRadius: 0, borderBottomRightRadius: 0 },
   divider: { borderTopWidth: 1, borderTopColor: colors.border },
 });

@@ -1,15 +1,17 @@
-import { FlashList } from '@shopify/flash-list';
-import type { ReactElement, ReactNode } from 'react';
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/api/use-api-query';
 import { colors, spacing } from '@/constants/theme';
-import { useBottomInset } from '@/hooks/use-bottom-inset';
 import { Button } from './button';
+import { ListCardItem } from './card';
+import { useScrollBottomPadding } from './floating-button';
 import { Column } from './layout';
 import type { LoadingSkeletonProps } from './loading-skeleton';
 import { QueryState } from './query-state';
 import { ScrollContent } from './scroll-content';
 import { StateMessage, type StateMessageProps } from './state-message';
+import { TabScrollReset } from './tab-scroll-reset';
 import { useRefreshControl } from './use-refresh-control';
 
 /** The empty state of a search. */
@@ -24,8 +26,12 @@ interface PagedListProps<Item> extends Pick<LoadingSkeletonProps, 'shape'> {
   query: PagedQuery<Item>;
   renderItem: (item: Item) => ReactElement;
   emptyState: StateMessageProps;
-  /** Stays above the list in every state, such as filter `Chips`. */
+  /** Renders the items, which are `ListRow`s, in one card. */
+  isDivided?: boolean;
+  /** Stays above the list, such as filter `Chips`. */
   toolbar?: ReactNode;
+  /** Whether a search or filter is active. When false, an empty list hides `toolbar`. */
+  isFiltered?: boolean;
   /** Scrolls with the items. It also shows above the empty, error and offline states. */
   header?: ReactNode;
 }
@@ -35,13 +41,18 @@ export function PagedList<Item extends { id: string }>({
   query,
   renderItem,
   emptyState,
+  isDivided,
   toolbar,
+  isFiltered,
   header,
   shape,
 }: PagedListProps<Item>): ReactElement {
   const refreshControl = useRefreshControl();
-  const paddingTop = toolbar ? spacing.md : spacing.lg;
-  const paddingBottom = spacing.md + useBottomInset();
+  const paddingTop = toolbar ? spacing.sm : spacing.lg;
+  const paddingBottom = useScrollBottomPadding();
+  const listRef = useRef<FlashListRef<Item>>(null);
+  // Placeholder data belongs to the previous filter.
+  const hasNoRecords = isFiltered === false && query.data?.length === 0 && !query.isPlaceholderData;
 
   function loadNextPage(): void {
     // Fetching a page during a refetch would cancel the refetch and keep outdated items.
@@ -67,11 +78,21 @@ export function PagedList<Item extends { id: string }>({
           </ScrollContent>
         ) : (
           <FlashList
+            ref={listRef}
             data={items}
             keyExtractor={(item) => item.id}
-            renderItem={({ item }) => <View style={styles.item}>{renderItem(item)}</View>}
+            renderItem={({ item, index }) =>
+              isDivided ? (
+                <ListCardItem isFirst={index === 0} isLast={index === items.length - 1}>
+                  {renderItem(item)}
+                </ListCardItem>
+              ) : (
+                <View style={styles.item}>{renderItem(item)}</View>
+              )
+            }
             ListHeaderComponent={header ? <Column style={styles.item}>{header}</Column> : null}
             ListFooterComponent={query.hasNextPage ? footer : null}
+            ListFooterComponentStyle={isDivided ? styles.footer : undefined}
             onEndReached={loadNextPage}
             // A new first item must appear, not be inserted above the visible area.
             maintainVisibleContentPosition={{ disabled: true }}
@@ -87,7 +108,8 @@ export function PagedList<Item extends { id: string }>({
 
   return (
     <>
-      {Boolean(toolbar) && <Column style={styles.toolbar}>{toolbar}</Column>}
+      <TabScrollReset scrollRef={listRef} />
+      {Boolean(toolbar) && !hasNoRecords && <Column style={styles.toolbar}>{toolbar}</Column>}
       {isUnavailable ? (
         <ScrollContent>
           {header}
@@ -103,5 +125,6 @@ export function PagedList<Item extends { id: string }>({
 const styles = StyleSheet.create({
   toolbar: { paddingHorizontal: spacing.lg, paddingTop: spacing.lg, paddingBottom: spacing.xs },
   content: { paddingHorizontal: spacing.lg },
+  footer: { paddingTop: spacing.md },
   item: { paddingBottom: spacing.md },
 });

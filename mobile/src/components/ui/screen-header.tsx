@@ -16,10 +16,16 @@ const LAYOUTS = {
 export interface ScreenHeaderProps {
   title: string;
   subtitle?: ReactNode;
+  /** Precedes the title, such as a logo. */
+  leading?: ReactNode;
   /** `IconButton`s at the end of the title row. */
   actions?: ReactNode;
   /** A root screen has a large title and no back button. */
   isRoot?: boolean;
+  /** `Segments`, flush with the lower border. */
+  segments?: ReactNode;
+  /** Removes the readable-width limit, as on `Screen`. */
+  isFullWidth?: boolean;
   /** Content below the title row, such as a `SearchField`. */
   children?: ReactNode;
 }
@@ -27,8 +33,11 @@ export interface ScreenHeaderProps {
 export function ScreenHeader({
   title,
   subtitle,
+  leading,
   actions,
   isRoot,
+  segments,
+  isFullWidth,
   children,
 }: ScreenHeaderProps): ReactElement {
   const navigation = useNavigation();
@@ -36,11 +45,12 @@ export function ScreenHeader({
   const layout = useIsNarrowWindow() ? LAYOUTS.narrow : LAYOUTS.regular;
   return (
     <View style={[styles.container, { paddingTop: insets.top }]}>
-      <Column style={styles.content}>
+      <Column style={[styles.content, !isFullWidth && readableWidth]}>
         <Row gap={layout.titleGap} style={styles.titleRow}>
           {!isRoot && (
             <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
           )}
+          {leading}
           <Column gap="none" isFlexible>
             <Text
               variant={isRoot ? layout.rootVariant : layout.variant}
@@ -65,6 +75,7 @@ export function ScreenHeader({
           <Row gap={layout.actionGap}>{actions}</Row>
         </Row>
         {children}
+        {Boolean(segments) && <View style={styles.segments}>{segments}</View>}
       </Column>
     </View>
   );
@@ -76,6 +87,7 @@ const styles = StyleSheet.create({
     borderBottomColor: colors.border,
     backgroundColor: colors.surface,
   },
-  content: { ...readableWidth, paddingHorizontal: spacing.lg, paddingVertical: 14 },
+  content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  segments: { marginTop: -spacing.sm, marginBottom: -spacing.md - 1 },
   titleRow: { minHeight: sizes.touchTarget },
 });

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors, getTint, radii, spacing } from '@/constants/theme';
@@ -8,7 +8,9 @@ import { Column } from './layout';
 import { Text } from './text';
 
 export interface StateMessageProps {
-  icon: SolidIconName;
+  icon?: SolidIconName;
+  /** An illustration, in place of `icon`. */
+  drawing?: ReactNode;
   color?: string;
   title: string;
   message: string;
@@ -18,6 +20,7 @@ export interface StateMessageProps {
 /** Renders an empty, error or not-found state, with an optional `action` button. */
 export function StateMessage({
   icon,
+  drawing,
   color = colors.accent,
   title,
   message,
@@ -25,9 +28,12 @@ export function StateMessage({
 }: StateMessageProps): ReactElement {
   return (
     <Column gap="lg" align="center" justify="center" style={styles.container}>
-      <View style={[styles.circle, { backgroundColor: getTint(color) }]}>
-        <SolidIcon name={icon} size={28} color={color} />
-      </View>
+      {Boolean(drawing) && <View style={styles.drawing}>{drawing}</View>}
+      {!drawing && icon && (
+        <View style={[styles.circle, { backgroundColor: getTint(color) }]}>
+          <SolidIcon name={icon} size={28} color={color} />
+        </View>
+      )}
       <Column gap="xs" style={styles.text}>
         <Text variant="section" role="heading" isCentered>
           {title}
@@ -50,5 +56,6 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
   },
+  drawing: { width: '100%', maxWidth: 320, alignItems: 'center' },
   text: { maxWidth: 320 },
 });

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { colors, maxFontScales, typography } from '@/constants/theme';
 
-interface TextProps extends NativeTextProps {
+export interface TextProps extends NativeTextProps {
   variant?: keyof typeof typography;
   /** Defaults to the muted colour for a caption. */
   color?: string;
