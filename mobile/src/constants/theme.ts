@@ -19,6 +19,32 @@ export const colors = {
   blue: '#7FA8FF',
 } as const;
 
+export const paintColors = {
+  silver: '#B8BEC6',
+  white: '#F2F3F5',
+  gray: '#737A84',
+  black: '#2E3238',
+  blue: '#3D78E0',
+  green: '#2F8F63',
+  yellow: '#EDC233',
+  orange: '#E8742A',
+  red: '#C9303A',
+  brown: '#8F6847',
+} as const;
+
+/** The materials of the vehicle drawings and the bay scene. */
+export const drawingColors = {
+  highlight: '#FFFFFF',
+  shadow: '#000000',
+  rubber: '#08090A',
+  glass: '#14171B',
+  darkMetal: '#34373B',
+  metal: '#737A84',
+  lightMetal: '#C4C8CD',
+  headlight: '#FFF4D6',
+  taillight: '#E5484D',
+} as const;
+
 /** Returns a six-digit hex `color` at 13% opacity: the background of tiles and badges. */
 export function getTint(color: string): string {
   return `${color}21`;

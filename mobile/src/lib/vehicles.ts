@@ -8,7 +8,10 @@ export function formatVehicleName({
   return `${year} ${make} ${model}`;
 }
 
-export function formatMakeAndModel({ make, model }: VehicleSummary): string {
+export function formatMakeAndModel({
+  make,
+  model,
+}: Pick<VehicleSummary, 'make' | 'model'>): string {
   return `${make} ${model}`;
 }
 

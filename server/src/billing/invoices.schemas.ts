@@ -82,7 +82,7 @@ export const invoiceSummarySchema = totalsSchema
     paid: z.number().describe('Payments minus refunds'),
     balance: z.number(),
     customer: z.object({ name: z.string(), address: z.string().nullable() }),
-    vehicle: vehicleSummarySchema.extend({
+    vehicle: vehicleSummarySchema.omit({ bodyType: true, paintColor: true }).extend({
       vin: z.string().nullable(),
       odometer: z.number(),
       odometerUnit: odometerUnitSchema,

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import type { Vehicle } from '@/api/schema.generated';
 import { ListRow } from '@/components/ui/list-row';
-import { IconTile } from '@/components/ui/tiles';
 import { formatOdometer, formatVehicleName } from '@/lib/vehicles';
 import { Plate } from './plate';
+import { VehicleDrawing } from './vehicle-drawing';
 
 export function VehicleRow({
   vehicle,
@@ -16,7 +16,7 @@ export function VehicleRow({
     <ListRow
       title={formatVehicleName(vehicle)}
       subtitle={formatOdometer(vehicle)}
-      leading={<IconTile icon="car" />}
+      leading={<VehicleDrawing vehicle={vehicle} width={60} />}
       trailing={<Plate plate={vehicle.plate} />}
       onPress={onPress}
     />

@@ -15,8 +15,9 @@ export async function copyVehicleToCustomer(
     linkedVehicle ??
     client.queryRow(
       `INSERT INTO vehicles (garage_id, garage_customer_id, is_created_by_booking, linked_vehicle_id,
-         plate, search_text, make, model, year, vin, odometer_unit)
-       SELECT $2, $3, true, id, plate, search_text, make, model, year, vin, odometer_unit
+         plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color)
+       SELECT $2, $3, true, id, plate, search_text, make, model, year, vin, odometer_unit,
+         body_type, paint_color
        FROM vehicles
        WHERE id = $1
        ON CONFLICT (garage_customer_id, plate) DO UPDATE SET linked_vehicle_id = $1

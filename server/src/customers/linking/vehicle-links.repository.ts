@@ -11,9 +11,10 @@ export async function linkVehiclesByPlate(
   customerIds: string[],
 ): Promise<{ id: string; ownerUserId: string }[]> {
   await client.executeStatement(
-    `INSERT INTO vehicles
-       (owner_user_id, is_created_by_link, plate, search_text, make, model, year, vin, odometer_unit)
-     SELECT linked_user_id, true, plate, vehicles.search_text, make, model, year, vin, odometer_unit
+    `INSERT INTO vehicles (owner_user_id, is_created_by_link,
+       plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color)
+     SELECT linked_user_id, true, plate, vehicles.search_text, make, model, year, vin, odometer_unit,
+       body_type, paint_color
      FROM customers
      JOIN vehicles ON vehicles.garage_customer_id = customers.id
      WHERE customers.id = ANY ($1) AND linked_user_id IS NOT NULL AND linked_vehicle_id IS NULL

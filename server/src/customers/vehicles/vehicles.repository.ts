@@ -14,10 +14,11 @@ export interface VehicleParent {
 
 /** A joined `vehicles` row as a `VehicleSummary` object. */
 export const VEHICLE_SUMMARY_JSON = `json_build_object(
-  'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model, 'year', vehicles.year)`;
+  'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model, 'year', vehicles.year,
+  'bodyType', vehicles.body_type, 'paintColor', vehicles.paint_color)`;
 
 const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
-  odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
+  body_type, paint_color, odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
 
 const duplicatePlateError = new FieldError(
   'DUPLICATE_PLATE',
@@ -41,8 +42,8 @@ export function insertVehicle(
   return client
     .queryRow<Vehicle>(
       `INSERT INTO vehicles (owner_user_id, garage_id, garage_customer_id,
-         plate, search_text, make, model, year, vin, odometer_unit)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+         plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
        RETURNING ${VEHICLE_COLUMNS}`,
       [
         parent.ownerUserId,
@@ -55,6 +56,8 @@ export function insertVehicle(
         input.year,
         input.vin,
         input.odometerUnit ?? 'km',
+        input.bodyType,
+        input.paintColor,
       ],
     )
     .catch(rejectDuplicateOwnerPlate)
@@ -65,7 +68,8 @@ export function updateVehicle(client: DatabaseClient, vehicle: Vehicle): Promise
   return client
     .queryRow<Vehicle>(
       `UPDATE vehicles SET
-         plate = $2, search_text = $3, make = $4, model = $5, year = $6, vin = $7, odometer_unit = $8
+         plate = $2, search_text = $3, make = $4, model = $5, year = $6, vin = $7,
+         odometer_unit = $8, body_type = $9, paint_color = $10
        WHERE id = $1
        RETURNING ${VEHICLE_COLUMNS}`,
       [
@@ -77,6 +81,8 @@ export function updateVehicle(client: DatabaseClient, vehicle: Vehicle): Promise
         vehicle.year,
         vehicle.vin,
         vehicle.odometerUnit,
+        vehicle.bodyType,
+        vehicle.paintColor,
       ],
     )
     .catch(rejectDuplicateOwnerPlate)

@@ -8,6 +8,13 @@ export const odometerSchema = z.int().min(0).max(9_999_999);
 export const odometerUnitSchema = z.enum(['km', 'mi']).meta({ id: 'OdometerUnit' });
 export type OdometerUnit = z.output<typeof odometerUnitSchema>;
 
+const bodyTypeSchema = z
+  .enum(['sedan', 'hatchback', 'suv', 'pickup', 'van', 'motorcycle'])
+  .meta({ id: 'BodyType' });
+const paintColorSchema = z
+  .enum(['silver', 'white', 'gray', 'black', 'blue', 'green', 'yellow', 'orange', 'red', 'brown'])
+  .meta({ id: 'PaintColor' });
+
 export const deviceTimeZoneSchema = nameSchema
   .refine((timeZone) => !Number.isNaN(tzOffset(timeZone, new Date(0))), 'Expected a time zone')
   .optional()
@@ -22,6 +29,8 @@ export const vehicleInputSchema = z
     vin: allowBlank(createTextSchema(17).toUpperCase()),
     odometer: odometerSchema,
     odometerUnit: odometerUnitSchema.optional(),
+    bodyType: bodyTypeSchema.nullish(),
+    paintColor: paintColorSchema.nullish(),
   })
   .meta({ id: 'VehicleInput' });
 export type VehicleInput = z.output<typeof vehicleInputSchema>;
@@ -33,7 +42,14 @@ export const vehicleUpdateSchema = vehicleInputSchema.partial().meta({ id: 'Vehi
 export type VehicleUpdate = z.output<typeof vehicleUpdateSchema>;
 
 export const vehicleSummarySchema = z
-  .object({ plate: z.string(), make: z.string(), model: z.string(), year: z.number() })
+  .object({
+    plate: z.string(),
+    make: z.string(),
+    model: z.string(),
+    year: z.number(),
+    bodyType: bodyTypeSchema.nullable(),
+    paintColor: paintColorSchema.nullable(),
+  })
   .meta({ id: 'VehicleSummary' });
 
 export const vehicleSchema = vehicleSummarySchema

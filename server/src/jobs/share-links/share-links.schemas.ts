@@ -13,7 +13,13 @@ export const sharedJobSchema = jobProgressSchema
   .pick({ stage: true, isOpen: true, timeZone: true })
   .extend({
     garageName: z.string(),
-    vehicle: vehicleSummarySchema.pick({ year: true, make: true, model: true }),
+    vehicle: vehicleSummarySchema.pick({
+      year: true,
+      make: true,
+      model: true,
+      bodyType: true,
+      paintColor: true,
+    }),
     timeline: z
       .array(z.object({ id: idSchema, stage: stageSchema, at: instantSchema }))
       .describe('Newest first'),
