@@ -12,6 +12,9 @@ interface ChoiceTileProps {
   isSelected: boolean;
   /** Uses the accent colour for the text while the tile is not selected. */
   isHighlighted?: boolean;
+  /** Draws an outline without a fill, and strikes `label` through. */
+  isUnavailable?: boolean;
+  isDisabled?: boolean;
   onPress: () => void;
   style?: ViewStyle;
 }
@@ -21,24 +24,39 @@ export function ChoiceTile({
   label,
   caption,
   isSelected,
+  isUnavailable,
   ...props
 }: ChoiceTileProps): ReactElement {
-  const unselectedColor = props.isHighlighted ? colors.accent : undefined;
-  const color = isSelected ? colors.textOnAccent : unselectedColor;
+  const isFilled = isSelected && !isUnavailable;
+  const baseColor = isUnavailable ? colors.textMuted : undefined;
+  const unfilledColor = props.isHighlighted || isSelected ? colors.accent : baseColor;
+  const color = isFilled ? colors.textOnAccent : unfilledColor;
   return (
     <Touchable
       role="radio"
       aria-checked={isSelected}
       aria-label={props.accessibilityLabel}
       onPress={props.onPress}
-      style={[styles.tile, isSelected && styles.selectedTile, props.style]}
+      disabled={props.isDisabled}
+      style={[
+        styles.tile,
+        isUnavailable && styles.unavailableTile,
+        isSelected && styles.selectedTile,
+        isFilled && styles.filledTile,
+        props.style,
+      ]}
     >
       {caption !== undefined && (
         <Text variant="caption" color={color} maxFontSizeMultiplier={1.3} numberOfLines={1}>
           {caption}
         </Text>
       )}
-      <Text variant={caption === undefined ? 'captionStrong' : 'section'} color={color} isCentered>
+      <Text
+        variant={caption === undefined ? 'captionStrong' : 'section'}
+        color={color}
+        isCentered
+        style={isUnavailable && styles.unavailableLabel}
+      >
         {label}
       </Text>
     </Touchable>
@@ -52,7 +70,12 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
+    borderWidth: 1,
+    borderColor: colors.surfaceElevated,
     backgroundColor: colors.surfaceElevated,
   },
-  selectedTile: { backgroundColor: colors.accent },
+  unavailableTile: { borderColor: colors.border, backgroundColor: 'transparent' },
+  unavailableLabel: { textDecorationLine: 'line-through' },
+  selectedTile: { borderColor: colors.accent },
+  filledTile: { backgroundColor: colors.accent },
 });

@@ -1,5 +1,6 @@
 import { type ReactElement, useEffect, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
+import { useDirectoryLocation } from '@/api/directory';
 import { useSlots } from '@/api/slots';
 import { FieldError, type FieldProps } from '@/components/form/field-frame';
 import { DateTimeDialog } from '@/components/ui/date-time-dialog';
@@ -52,6 +53,7 @@ function SlotPicker({
   const firstOpenDate = todaySlots?.items.length === 0 ? (todaySlots.nextOpenDate ?? today) : today;
   const date = hasSelectedDate ? selectedDate : firstOpenDate;
   const query = useSlots(locationId, { date, excludedBookingId });
+  const { data: location } = useDirectoryLocation(locationId);
   const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
 
   const isTaken = value !== '' && query.data?.items.every(({ start }) => start !== value);
@@ -80,9 +82,14 @@ function SlotPicker({
         title={formatCalendarDate(date, { month: 'long', year })}
         action={{ label: 'Pick a date', onPress: () => setIsDialogOpen(true) }}
       >
-        <WeekStrip value={date} onChange={selectDate} today={today} minimumDate={today} />
-      </Section>
-      <Section title="Open times">
+        <WeekStrip
+          value={date}
+          onChange={selectDate}
+          today={today}
+          minimumDate={today}
+          schedules={location && [location]}
+          areClosedDatesDisabled
+        />
         <QueryState query={query} isInline>
           {(slots) => (
             <SlotGrid

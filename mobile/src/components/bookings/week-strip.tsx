@@ -1,5 +1,7 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
+import type { Location } from '@/api/schema.generated';
+import { listDatePeriods } from '@/components/locations/opening-hours-rules';
 import { Row } from '@/components/ui/layout';
 import { spacing } from '@/constants/theme';
 import { addCalendarDays, formatCalendarDate, formatLongDate } from '@/lib/dates';
@@ -15,6 +17,9 @@ interface WeekStripProps {
   onChange: (date: string) => void;
   today: string;
   minimumDate?: string;
+  /** A date is closed if none of these opens on it. Undefined marks no date as closed. */
+  schedules?: Pick<Location, 'hours' | 'closureDates'>[];
+  areClosedDatesDisabled?: boolean;
 }
 
 /** Day tiles that scroll horizontally around `value`. It extends over its parent's 16-point gutter. */
@@ -23,6 +28,8 @@ export function WeekStrip({
   onChange,
   today,
   minimumDate = '',
+  schedules,
+  areClosedDatesDisabled,
 }: WeekStripProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
@@ -47,18 +54,30 @@ export function WeekStrip({
       style={styles.scrollView}
     >
       <Row role="radiogroup" aria-label="Day" gap="sm" style={styles.content}>
-        {dates.map((date) => (
-          <ChoiceTile
-            key={date}
-            caption={formatCalendarDate(date, { weekday: 'short' })}
-            label={String(Number(date.slice(-2)))}
-            accessibilityLabel={`${date === today ? 'Today, ' : ''}${formatLongDate(date)}`}
-            isSelected={date === value}
-            isHighlighted={date === today}
-            onPress={() => onChange(date)}
-            style={styles.tile}
-          />
-        ))}
+        {dates.map((date) => {
+          const isClosed = schedules?.every(
+            (schedule) => listDatePeriods(schedule, date).length === 0,
+          );
+          const labelParts = [
+            date === today && 'Today',
+            formatLongDate(date),
+            isClosed && 'closed',
+          ];
+          return (
+            <ChoiceTile
+              key={date}
+              caption={formatCalendarDate(date, { weekday: 'short' })}
+              label={String(Number(date.slice(-2)))}
+              accessibilityLabel={labelParts.filter(Boolean).join(', ')}
+              isSelected={date === value}
+              isHighlighted={date === today}
+              isUnavailable={isClosed}
+              isDisabled={isClosed && areClosedDatesDisabled}
+              onPress={() => onChange(date)}
+              style={styles.tile}
+            />
+          );
+        })}
       </Row>
     </ScrollView>
   );
