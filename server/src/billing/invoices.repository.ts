@@ -16,6 +16,9 @@ interface NewInvoice extends Pick<Invoice, 'issueDate' | 'dueDate'> {
   totals: Totals;
 }
 
+/** Matches the normalized forms of "INV-000071" and "71". */
+const INVOICE_NUMBER_PATTERN = /^(?:inv)?(\d{1,9})$/;
+
 /** One statement, so that `paid` and `payments` come from the same database snapshot. */
 const SELECT_INVOICES = `
   SELECT invoices.*,
@@ -59,8 +62,12 @@ export function findNonVoidInvoice(
 export function listInvoices(
   client: DatabaseClient,
   locationIds: string[],
-  { status, cursor, limit }: InvoiceQuery,
+  { status, search, cursor, limit }: InvoiceQuery,
 ): Promise<(InvoiceSummary & { sequenceNumber: number })[]> {
+  const invoiceNumber = search?.match(INVOICE_NUMBER_PATTERN)?.[1];
+  if (search && !invoiceNumber) {
+    return Promise.resolve([]);
+  }
   return client.queryRows(
     `SELECT page.*
      FROM unnest($1::uuid[]) AS scope (location_id)
@@ -72,12 +79,13 @@ export function listInvoices(
        WHERE location_id = scope.location_id
          AND ($2::text IS NULL OR status = $2)
          AND ($3::integer IS NULL OR sequence_number < $3)
+         AND ($5::integer IS NULL OR sequence_number = $5)
        ORDER BY sequence_number DESC
        LIMIT $4
      ) AS page
      ORDER BY sequence_number DESC
      LIMIT $4`,
-    [locationIds, status, cursor, limit + 1],
+    [locationIds, status, cursor, limit + 1, invoiceNumber],
   );
 }
 

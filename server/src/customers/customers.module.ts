@@ -11,6 +11,7 @@ import { CustomerVehiclesController } from './vehicles/customer-vehicles.control
 import { CustomerVehiclesService } from './vehicles/customer-vehicles.service.js';
 import { OwnVehiclesController } from './vehicles/own-vehicles.controller.js';
 import { OwnVehiclesService } from './vehicles/own-vehicles.service.js';
+import { VehicleSearchController } from './vehicles/vehicle-search.controller.js';
 import { VehiclesService } from './vehicles/vehicles.service.js';
 
 @Module({
@@ -20,6 +21,7 @@ import { VehiclesService } from './vehicles/vehicles.service.js';
     CustomersController,
     OwnVehiclesController,
     RemindersController,
+    VehicleSearchController,
   ],
   providers: [
     CustomerVehiclesService,

@@ -9,12 +9,22 @@ import type {
   CustomerQuery,
   CustomerSummary,
 } from './customers.schemas.js';
+import { VEHICLE_SUMMARY_JSON } from './vehicles/vehicles.repository.js';
 
 export interface CustomerRow extends CustomerFields {
   isCreatedByBooking: boolean;
 }
 
 const SELECT_CUSTOMER = 'SELECT * FROM customers WHERE garage_id = $1 AND id = $2';
+
+const DUE_SERVICES_JSON = `
+  SELECT coalesce(json_agg(json_build_object(
+    'vehicle', ${VEHICLE_SUMMARY_JSON}, 'title', title, 'dueDate', due_date,
+    'dueOdometer', due_odometer, 'odometerUnit', due.odometer_unit,
+    'remainingDistance', due_odometer - get_odometer(vehicles.id, due.odometer_unit)
+  ) ORDER BY due_date, plate), '[]')
+  FROM due_customer_vehicles AS due JOIN vehicles ON vehicles.id = due.vehicle_id
+  WHERE due.customer_id = customers.id`;
 
 const rejectDuplicatePhone = mapUniqueViolation(
   'customers_phone_key',
@@ -92,7 +102,8 @@ export function listCustomers(
         ORDER BY search_text, id LIMIT $5)
      )
      SELECT *,
-       ARRAY(SELECT plate FROM vehicles WHERE garage_customer_id = customers.id ORDER BY plate) AS plates
+       ARRAY(SELECT plate FROM vehicles WHERE garage_customer_id = customers.id ORDER BY plate) AS plates,
+       (${DUE_SERVICES_JSON}) AS due_services
      FROM customers
      JOIN matches USING (id)
      ORDER BY search_text, id

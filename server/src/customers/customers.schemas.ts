@@ -9,6 +9,7 @@ import {
   phoneInputSchema,
 } from '../common/schemas.js';
 import { searchSchema } from '../common/search-text.js';
+import { dueServiceSchema } from './reminders/reminders.schemas.js';
 import { vehicleInputSchema, vehicleSchema } from './vehicles/vehicles.schemas.js';
 
 export const customerInputSchema = z
@@ -63,7 +64,10 @@ const customerFieldsSchema = z.object({
 export type CustomerFields = z.output<typeof customerFieldsSchema>;
 
 export const customerSummarySchema = customerFieldsSchema
-  .extend({ plates: z.array(z.string()) })
+  .extend({
+    plates: z.array(z.string()),
+    dueServices: z.array(dueServiceSchema).describe('Earliest first'),
+  })
   .meta({ id: 'CustomerSummary' });
 export type CustomerSummary = z.output<typeof customerSummarySchema>;
 

@@ -11,6 +11,8 @@ import { JobMessagesController } from './messages/job-messages.controller.js';
 import { MessageNotifier } from './messages/message-notifier.service.js';
 import { MessagesService } from './messages/messages.service.js';
 import { OwnMessagesController } from './messages/own-messages.controller.js';
+import { ThreadsController } from './messages/threads.controller.js';
+import { ThreadsService } from './messages/threads.service.js';
 import { TrackedMessagesController } from './messages/tracked-messages.controller.js';
 import { JobPhotosController } from './photos/job-photos.controller.js';
 import { JobPhotosService } from './photos/job-photos.service.js';
@@ -27,6 +29,7 @@ import { PhotoFilesService } from './photos/photo-files.service.js';
     JobPhotosController,
     OwnMessagesController,
     PhotoFilesController,
+    ThreadsController,
     TrackedMessagesController,
   ],
   providers: [
@@ -37,6 +40,7 @@ import { PhotoFilesService } from './photos/photo-files.service.js';
     MessageNotifier,
     MessagesService,
     PhotoFilesService,
+    ThreadsService,
   ],
   exports: [PhotoFilesService],
 })

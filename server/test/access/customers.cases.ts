@@ -14,6 +14,11 @@ export const cases = {
     scope: 'garage',
     arrange: ({ job }) => ({ protectedText: job.customerId }),
   },
+  searchVehicles: {
+    audience: 'staff',
+    scope: 'garage',
+    arrange: ({ job }) => ({ query: { search: job.vehicle.plate }, protectedText: job.customerId }),
+  },
   createCustomer: {
     audience: 'staff',
     scope: 'none',

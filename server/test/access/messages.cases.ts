@@ -1,5 +1,5 @@
 import { getTrackingToken } from '../factories/jobs.js';
-import { sendStaffMessage } from '../factories/messages.js';
+import { sendOwnerMessage, sendStaffMessage } from '../factories/messages.js';
 
 const STAFF_ACCESS = { audience: 'staff', scope: 'location' };
 const OWNER_ACCESS = { audience: 'user', scope: 'owner' };
@@ -23,7 +23,19 @@ async function buildReceipt(admin, job) {
   return { lastMessageId: (await sendStaffMessage(admin, job)).id };
 }
 
+function createInboxCase(getProtectedText) {
+  return {
+    ...STAFF_ACCESS,
+    arrange: async ({ owner, job }) => {
+      await sendOwnerMessage(owner, job);
+      return { protectedText: getProtectedText(job) };
+    },
+  };
+}
+
 export const cases = {
+  listMessageThreads: createInboxCase((job) => job.id),
+  countUnreadThreads: createInboxCase(() => '"threadCount":1'),
   listJobMessages: createThreadCase(STAFF_ACCESS),
   sendJobMessage: createThreadCase(STAFF_ACCESS, buildMessageInput),
   markJobMessagesRead: createThreadCase(STAFF_ACCESS, buildReceipt),

@@ -71,3 +71,14 @@ export const reminderSchema = dueLimitsSchema
   })
   .meta({ id: 'Reminder' });
 export type Reminder = z.output<typeof reminderSchema>;
+
+export const dueServiceSchema = reminderSchema
+  .pick({
+    vehicle: true,
+    title: true,
+    dueDate: true,
+    dueOdometer: true,
+    odometerUnit: true,
+    remainingDistance: true,
+  })
+  .meta({ id: 'DueService' });

@@ -4,9 +4,11 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { createSinglePage, type Page } from '../../common/pagination.js';
+import { createPage, createSinglePage, type Page } from '../../common/pagination.js';
 import { findCustomer, lockCustomer } from '../customers.repository.js';
 import { LinkingService } from '../linking/linking.service.js';
+import { searchVehicles } from './vehicle-search.repository.js';
+import type { VehicleMatch, VehicleSearch } from './vehicle-search.schemas.js';
 import { findCustomerVehicle, listCustomerVehicles } from './vehicles.repository.js';
 import type { NewVehicle, Vehicle, VehicleInput, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
@@ -24,6 +26,11 @@ export class CustomerVehiclesService {
       customerId,
     });
     return createSinglePage(await listCustomerVehicles(this.database, customerId));
+  }
+
+  async searchVehicles({ garageId }: Staff, query: VehicleSearch): Promise<Page<VehicleMatch>> {
+    const matches = await searchVehicles(this.database, garageId, query);
+    return createPage(matches, query.limit, ({ searchText, id }) => ({ searchText, id }));
   }
 
   createVehicle(staff: Staff, customerId: string, input: VehicleInput): Promise<Vehicle> {

@@ -19,6 +19,7 @@ import type {
   ThreadMessage,
   ThreadParty,
 } from './messages.schemas.js';
+import { updateThreadSummary } from './threads.repository.js';
 
 const CUSTOMER_LIMIT: RateLimit = { name: 'customer messages', maxHitCount: 30, windowMinutes: 60 };
 
@@ -66,6 +67,7 @@ export class MessagesService {
       } else {
         await this.messageNotifier.notifyStaff(client, job, message);
       }
+      await updateThreadSummary(client, job);
       await publishThreadChange(client, job);
       return message;
     });
@@ -81,6 +83,7 @@ export class MessagesService {
       const reader = getParty(actor);
       if ((await markMessagesRead(client, job.id, reader, lastMessageId)) > 0) {
         await this.messageNotifier.markNotificationsRead(client, job.id, reader);
+        await updateThreadSummary(client, job);
         await publishThreadChange(client, job);
       }
     });
