@@ -197,6 +197,17 @@ describe('a reminder for 2027-08-28 or 60,000 km', () => {
   });
 });
 
+it("lists a customer's due service with the distance from the garage's own reading", async () => {
+  await deliverJob(admin, job, DUE_DELIVERY);
+  await recordOdometer(59_500);
+
+  const [{ dueServices }] = await listAllItems(admin, '/customers', { isServiceDue: true });
+
+  expect(dueServices).toMatchObject([
+    { vehicle: { model: 'Civic' }, dueDate: '2027-03-05', remainingDistance: 10_000 },
+  ]);
+});
+
 it('does not reveal a delivery at another garage', async () => {
   await deliverJob(admin, job, DUE_DELIVERY);
 

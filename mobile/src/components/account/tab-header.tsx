@@ -10,7 +10,7 @@ import { getInitials } from '@/lib/text';
 
 /** The header of a tab, with the buttons for Notifications and Profile. */
 export function TabHeader(
-  props: Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'children'>,
+  props: Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'segments' | 'isFullWidth' | 'children'>,
 ): ReactElement {
   const navigation = useNavigation();
   const { name } = useCurrentUser();

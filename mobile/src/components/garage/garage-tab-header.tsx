@@ -4,7 +4,7 @@ import type { ScreenHeaderProps } from '@/components/ui/screen-header';
 import { LocationSwitcher } from './location-switcher';
 
 export function GarageTabHeader(
-  props: Pick<ScreenHeaderProps, 'title' | 'children'>,
+  props: Pick<ScreenHeaderProps, 'title' | 'segments' | 'isFullWidth' | 'children'>,
 ): ReactElement {
   return <TabHeader subtitle={<LocationSwitcher />} {...props} />;
 }
