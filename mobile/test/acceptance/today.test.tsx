@@ -40,7 +40,7 @@ it('opens the next job card, at stage received, for a checked-in booking', async
 
   await pressButton('Open job card');
 
-  expect(await screen.findByRole('heading', { name: 'JC-000002' })).toBeVisible();
+  expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
   const { jobId } = await readBody(admin.get(`/bookings/${booking.id}`));
   expect(await readBody(admin.get(`/jobs/${jobId}`))).toMatchObject({
     stage: 'received',

@@ -65,7 +65,7 @@ describe('a released queue that cannot be sent', () => {
     await openScreen('admin', `jobs/${jobs[jobKey].id}`);
 
     expect(await screen.findByLabelText(`Stage: ${stageLabel}`)).toBeVisible();
-    expect(screen.getByText('Pending sync')).toBeVisible();
+    expect(await screen.findByText('Pending sync')).toBeVisible();
   });
 
   it('shows the note', async () => {

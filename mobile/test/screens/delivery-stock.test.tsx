@@ -1,4 +1,4 @@
-import { waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { approveLines, PART_LINE } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
@@ -33,6 +33,12 @@ it('asks for confirmation when the lines of one part together exceed its stock',
   await pressButton('Go below zero');
 
   await expectStockQty(-1);
+});
+
+it('names the short part in the confirmation', async () => {
+  await submitDelivery(3, [4]);
+
+  expect(await screen.findByText(/^Brake pad set: 4 needed, 3 in stock\./)).toBeOnTheScreen();
 });
 
 it('delivers fractional lines that sum to the exact stock', async () => {

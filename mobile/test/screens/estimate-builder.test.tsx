@@ -61,6 +61,27 @@ describe('lines', () => {
     expect(await screen.findByText(/^3 h × .*50\.00/)).toBeVisible();
   });
 
+  it('keeps typed text when the customer declines the line that is being edited', async () => {
+    const estimate = await sendLines(admin, job);
+    await openJobCard();
+    await pressButton(/^Labour/);
+    await fillFields({ Description: 'Pads and discs' });
+
+    await readBody(requestResponse(admin, estimate, 'declined'));
+
+    await screen.findByText(/The customer declined this work/);
+    expect(screen.getByDisplayValue('Pads and discs')).toBeOnTheScreen();
+  });
+
+  it('shows the empty state after the only sent group is removed', async () => {
+    const estimate = await sendLines(admin, job, [PART_LINE]);
+    await admin.delete(`/line-groups/${estimate.groups[0].id}`);
+
+    await openJobCard();
+
+    expect(await screen.findByText('No work added yet')).toBeVisible();
+  });
+
   it('updates the draft total when another device changes the tax rate', async () => {
     await openJobCard();
     await screen.findByText('No work added yet');
@@ -95,6 +116,17 @@ describe('lines', () => {
 });
 
 describe('estimates', () => {
+  it('clears the declined badge when a revision starts', async () => {
+    await readBody(requestResponse(admin, await sendLines(admin, job), 'declined'));
+    await openJobCard();
+    await screen.findByText('Estimate declined');
+
+    await pressButton('Revise estimate');
+
+    await screen.findByText('Send estimate');
+    expect(screen.queryByText('Estimate declined')).not.toBeOnTheScreen();
+  });
+
   it('returns from the catalog to the job card after sending with a note', async () => {
     await addLineItem(admin, job);
     await openJobCard();

@@ -9,7 +9,7 @@ import {
   URGENT_RESULT,
 } from '../../../server/test/factories/inspections';
 import { createJob, getTrackingToken, reloadJob } from '../../../server/test/factories/jobs';
-import { addJobPhoto } from '../../../server/test/factories/media';
+import { addJobPhoto, listJobPhotos } from '../../../server/test/factories/media';
 import { createService } from '../../../server/test/factories/services';
 import { readBody } from '../../../server/test/support/api-client';
 import {
@@ -58,11 +58,12 @@ it('syncs an offline inspection of a job that was never viewed', async () => {
   await pressButton('Done');
   await pressButton('Mark the rest good');
   await screen.findByText('2 of 2 checked');
+  await screen.findByText('Pending sync');
 
   network.setOnline(true);
 
-  await screen.findByRole('button', { name: 'Photo 1 of Rear brakes' });
   await waitUntilAbsent('Pending sync');
+  expect(await listJobPhotos(admin, job)).toMatchObject([{ inspectionItemName: 'Rear brakes' }]);
   expect(await listInspectionItems(admin, job)).toMatchObject([{ rating: 'good' }, URGENT_RESULT]);
 });
 
@@ -71,11 +72,29 @@ it("adds a finding to the estimate at the garage's usual hourly rate", async () 
   await recordResult(admin, job);
   await openInspectionTab();
 
-  await pressButton('Add to estimate: Rear brakes');
+  await pressButton('Quote: Rear brakes');
   await screen.findByDisplayValue('90.00');
   await pressButton('Save');
 
-  expect(await screen.findByText(/On the estimate.*90\.00/)).toBeVisible();
+  expect(await screen.findByLabelText(/^Rear brakes: Not sent, .*90\.00/)).toBeVisible();
+});
+
+it('shows the note of a finding, and not that of a good item', async () => {
+  await recordResult(admin, job);
+  await recordResult(admin, job, { name: 'Horn', rating: 'good', note: 'Loud' });
+
+  await openInspectionTab();
+
+  expect(await screen.findByText(URGENT_RESULT.note)).toBeVisible();
+  expect(screen.queryByText('Loud')).not.toBeOnTheScreen();
+});
+
+it('replaces the actions of the Work tab', async () => {
+  await openInspectionTab();
+
+  await screen.findByText('Share report with Noor');
+
+  expect(screen.queryByText('Move to inspection')).not.toBeOnTheScreen();
 });
 
 describe('an unpriced line of a finding', () => {
@@ -120,7 +139,7 @@ it('shares the report', async () => {
   await recordResult(admin, job);
   await openInspectionTab();
 
-  await pressButton('Share report');
+  await pressButton('Share report with Noor');
 
   expect(await screen.findByText('Shared')).toBeVisible();
 });

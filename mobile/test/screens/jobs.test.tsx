@@ -74,7 +74,7 @@ describe('the job card form', () => {
 
     await pressButton('Open job card');
 
-    expect(await screen.findByRole('heading', { name: 'JC-000002' })).toBeVisible();
+    expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
   });
 
   it('names a missing field', async () => {
@@ -131,13 +131,12 @@ describe('the job card', () => {
     expect(await screen.findByLabelText('QR code of the tracking link')).toBeOnTheScreen();
   });
 
-  it('assigns a mechanic', async () => {
-    await selectChip('Details');
-    await pressButton(/Not assigned/);
+  it('assigns a mechanic with two taps', async () => {
+    await pressButton('Assign');
 
     await pressButton(/Amira Malik/);
 
-    expect(await screen.findByText('50,000 km · Amira')).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Amira' })).toBeVisible();
   });
 
   it('sets a promised time', async () => {
@@ -146,7 +145,7 @@ describe('the job card', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText(/50,000 km · due /)).toBeVisible();
+    expect(await screen.findByText(/^Assign · due /)).toBeVisible();
   });
 
   it("follows a colleague's stage move", async () => {
@@ -170,5 +169,5 @@ it('assigns an unassigned job to the signed-in mechanic', async () => {
 
   await pressButton('Assign to me');
 
-  expect(await screen.findByText(/km · Sam$/)).toBeVisible();
+  expect(await screen.findByRole('button', { name: 'Sam' })).toBeVisible();
 });

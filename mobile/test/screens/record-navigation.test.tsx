@@ -41,14 +41,14 @@ describe('with "Cancel this job?" open', () => {
   it("opens another job's push without the sheet", async () => {
     act(() => services.pushGateway.simulateTap(secondJob.id));
 
-    expect(await screen.findByRole('heading', { name: 'JC-000002' })).toBeVisible();
+    expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
     expect(screen.queryByText('Cancel this job?')).not.toBeOnTheScreen();
   });
 
   it("opens another job's deep link without the sheet", async () => {
     openDeepLink(`jobs/${secondJob.id}`);
 
-    expect(await screen.findByRole('heading', { name: 'JC-000002' })).toBeVisible();
+    expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
     expect(screen.queryByText('Cancel this job?')).not.toBeOnTheScreen();
   });
 

@@ -115,9 +115,9 @@ export const jobSchema = jobSummarySchema
     canSendEstimate: z.boolean(),
     canReviseEstimate: z.boolean(),
     canCreateInvoice: z.boolean().describe('The job has approved work and no invoice'),
-    hasStockShortage: z
-      .boolean()
-      .describe('A delivery with shouldUseRemainingParts needs confirmNegativeStock'),
+    stockShortages: z
+      .array(z.object({ description: z.string(), requiredQty: z.number(), stockQty: z.number() }))
+      .describe('The parts for which shouldUseRemainingParts needs confirmNegativeStock'),
     stageSequence: z.array(stageSchema).describe('The stages that next and back step through'),
   })
   .meta({ id: 'Job' });

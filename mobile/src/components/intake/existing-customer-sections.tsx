@@ -2,7 +2,6 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useCustomer } from '@/api/customers';
 import type { Vehicle } from '@/api/schema.generated';
-import { ChipsField } from '@/components/form/choice-fields';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -10,11 +9,10 @@ import { QueryState } from '@/components/ui/query-state';
 import { InitialsTile } from '@/components/ui/tiles';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
 import { formatPhone } from '@/lib/phone';
-import { joinDetails } from '@/lib/text';
-import { formatMakeAndModel } from '@/lib/vehicles';
 import { findDefaultVehicle } from './find-default-vehicle';
 import type { IntakeValues } from './intake-schema';
 import { OdometerField } from './odometer-field';
+import { VehicleOptions } from './vehicle-options';
 
 function VehicleChoice({
   vehicles,
@@ -28,10 +26,6 @@ function VehicleChoice({
   const { control, setValue, getValues } = useFormContext<IntakeValues>();
   const vehicleId = useWatch({ control, name: 'vehicleId' });
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
-  const options = vehicles.map((option) => ({
-    value: option.id,
-    label: joinDetails(formatMakeAndModel(option), option.plate),
-  }));
 
   const preselectVehicle = useEffectEvent(() => {
     const match = findDefaultVehicle(vehicles, getValues('plate'), searchText);
@@ -41,14 +35,7 @@ function VehicleChoice({
 
   return (
     <>
-      {vehicles.length > 0 && (
-        <ChipsField
-          control={control}
-          name="vehicleId"
-          label="Vehicle"
-          options={[...options, { value: null, label: 'Another vehicle' }]}
-        />
-      )}
+      {vehicles.length > 0 && <VehicleOptions vehicles={vehicles} />}
       {!vehicle && <VehicleFields hasOdometer={hasOdometer} />}
       {vehicle && hasOdometer && <OdometerField vehicle={vehicle} />}
     </>

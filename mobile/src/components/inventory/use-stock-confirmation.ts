@@ -6,6 +6,7 @@ import { useIsAdmin } from '@/context/account-context';
 /** Repeats `mutation` with `confirmNegativeStock` when stock is insufficient and an admin confirms. */
 export function useStockConfirmation<Input extends { confirmNegativeStock?: boolean }, Output>(
   mutation: ApiMutation<Input, Output>,
+  shortageText?: string,
 ): ApiMutation<Input, Output> {
   const isAdmin = useIsAdmin();
   const requestConfirmation = useConfirmDialog();
@@ -16,8 +17,7 @@ export function useStockConfirmation<Input extends { confirmNegativeStock?: bool
         hasErrorCode(error, 'INSUFFICIENT_STOCK') &&
         (await requestConfirmation({
           title: 'Take stock below zero?',
-          message:
-            'There isn’t enough on record. The count stays negative until you add a delivery or recount it.',
+          message: `${shortageText || 'There isn’t enough on record.'} The count stays negative until you add a delivery or recount it.`,
           confirmLabel: 'Go below zero',
         }));
       if (!isConfirmed) {

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ApiError } from '@/api/api-error';
 import { getErrorMessage } from '@/api/error-messages';
 import { Banner } from '@/components/ui/banner';
+import type { ButtonProps } from '@/components/ui/button';
 import { colors } from '@/constants/theme';
 import { useJobPhotoCount } from '@/offline/use-pending-photos';
 import { AddPhotoButton } from './add-photo-button';
@@ -11,15 +12,16 @@ const MAX_PHOTOS_PER_JOB = 100;
 
 interface AddJobPhotoButtonProps {
   jobId: string;
+  variant?: ButtonProps['variant'];
   onPick: (temporaryUri: string) => unknown;
 }
 
-export function AddJobPhotoButton({ jobId, onPick }: AddJobPhotoButtonProps): ReactElement {
+export function AddJobPhotoButton({ jobId, ...props }: AddJobPhotoButtonProps): ReactElement {
   return useJobPhotoCount(jobId) < MAX_PHOTOS_PER_JOB ? (
     <AddPhotoButton
       label="Add photo"
       purpose="Baylight uses the camera to record the vehicle’s condition."
-      onPick={onPick}
+      {...props}
     />
   ) : (
     <Banner

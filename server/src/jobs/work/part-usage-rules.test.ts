@@ -1,7 +1,7 @@
 import { expect, it } from 'vitest';
 import { buildLine } from '../../../test/factories/job-work.js';
 import { editLine } from './line-rules.js';
-import { hasStockShortage, listRemainingPartLines } from './part-usage-rules.js';
+import { listRemainingPartLines, listStockShortages } from './part-usage-rules.js';
 
 it('omits used, unapproved and non-stock lines', () => {
   const lines = [
@@ -19,7 +19,7 @@ it('sums the lines of one part', () => {
     buildLine('approved', 10, { partId: 'pads', stockQty: 3, qty }),
   );
 
-  expect(hasStockShortage(lines)).toBe(true);
+  expect(listStockShortages(lines)).toMatchObject([{ requiredQty: 4, stockQty: 3 }]);
 });
 
 it('accepts fractional quantities that sum to stockQty', () => {
@@ -27,11 +27,11 @@ it('accepts fractional quantities that sum to stockQty', () => {
     buildLine('approved', 10, { partId: 'oil', stockQty: 0.3, qty }),
   );
 
-  expect(hasStockShortage(lines)).toBe(false);
+  expect(listStockShortages(lines)).toEqual([]);
 });
 
 it('counts an unapproved increase with its new qty', () => {
   const line = buildLine('approved', 10, { partId: 'pads', stockQty: 1 });
 
-  expect(hasStockShortage([editLine(line, { qty: 2 })])).toBe(true);
+  expect(listStockShortages([editLine(line, { qty: 2 })])).toMatchObject([{ requiredQty: 2 }]);
 });

@@ -1,5 +1,6 @@
 import { isStockShortage } from '../../catalog/inventory/stock-rules.js';
 import { sumDecimals } from '../../pricing/decimals.js';
+import type { Job } from '../jobs.schemas.js';
 import { listApprovedLines } from './approval-rules.js';
 import type { LineRow } from './line-rules.js';
 
@@ -9,13 +10,16 @@ export function listRemainingPartLines(lines: LineRow[]): LineRow[] {
   return lines.filter(({ id, partId, isUsed }) => partId && !isUsed && approvedIds.includes(id));
 }
 
-/** True when using the remaining lines would make a part's `qty` negative. */
-export function hasStockShortage(lines: LineRow[]): boolean {
+/** Returns one entry for each part whose `qty` the remaining lines would make negative. */
+export function listStockShortages(lines: LineRow[]): Job['stockShortages'] {
   const remainingLines = listRemainingPartLines(lines);
-  return remainingLines.some(({ partId, stockQty }) => {
-    const quantities = remainingLines
-      .filter((line) => line.partId === partId)
-      .map(({ qty }) => qty);
-    return stockQty !== null && isStockShortage(stockQty, -sumDecimals(quantities));
+  const linesByPartId = new Map(remainingLines.map((line) => [line.partId, line]));
+  return [...linesByPartId.values()].flatMap(({ partId, description, stockQty }) => {
+    const requiredQty = sumDecimals(
+      remainingLines.filter((line) => line.partId === partId).map(({ qty }) => qty),
+    );
+    return stockQty !== null && isStockShortage(stockQty, -requiredQty)
+      ? { description, requiredQty, stockQty }
+      : [];
   });
 }

@@ -6,7 +6,7 @@ import type { Job } from '../jobs.schemas.js';
 import { listActiveLines, listApprovedLines } from './approval-rules.js';
 import { type JobWork, listUnapprovedWork, summarizeGroup } from './group-rules.js';
 import type { LineItem } from './line-items.schemas.js';
-import { hasStockShortage } from './part-usage-rules.js';
+import { listStockShortages } from './part-usage-rules.js';
 
 type WorkSummary = Pick<
   Job,
@@ -19,7 +19,7 @@ type WorkSummary = Pick<
   | 'canSendEstimate'
   | 'canReviseEstimate'
   | 'canCreateInvoice'
-  | 'hasStockShortage'
+  | 'stockShortages'
 >;
 
 export function listJobCardLines({ groups, lines }: JobWork): LineItem[] {
@@ -50,6 +50,6 @@ export function summarizeWork(work: JobWork, isInvoiced: boolean): WorkSummary {
     canSendEstimate: !isInvoiced && canSendEstimate(work),
     canReviseEstimate: !isInvoiced && listRevisedLines(work).length > 0,
     canCreateInvoice: !isInvoiced && approvedLines.length > 0,
-    hasStockShortage: hasStockShortage(work.lines),
+    stockShortages: listStockShortages(work.lines),
   };
 }

@@ -58,20 +58,7 @@ export function PendingEstimateButtons({ job }: { job: Job }): ReactElement {
   );
 }
 
-export function ReviseEstimateButton({
-  job,
-  onRevised,
-}: {
-  job: Job;
-  onRevised: () => void;
-}): ReactElement {
+export function ReviseEstimateButton({ job }: { job: Job }): ReactElement {
   const reviseEstimate = useReviseEstimate(job.id);
-  return (
-    <Button
-      label="Revise estimate"
-      icon="edit-2"
-      isFlexible
-      onPress={() => reviseEstimate().then(onRevised)}
-    />
-  );
+  return <Button label="Revise estimate" icon="edit-2" isFlexible onPress={reviseEstimate} />;
 }

@@ -15,6 +15,13 @@ export const ESTIMATE_APPEARANCE: Record<
   withdrawn: { label: 'Withdrawn', icon: 'ban', color: colors.textMuted },
 };
 
+export const GROUP_STATUS_APPEARANCE = {
+  draft: { label: 'Not sent', color: colors.warning },
+  sent: { label: 'Sent', color: colors.blue },
+  approved: { label: 'Approved', color: colors.success },
+  declined: { label: 'Declined', color: colors.textMuted },
+};
+
 export const PHRASE_BY_CHANNEL: Record<NonNullable<Estimate['responseChannel']>, string> = {
   app: 'in the app',
   link: 'through the link',

@@ -48,21 +48,18 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
     {
       title: 'Add a part or service',
       icon: 'gear',
-      color: colors.cyan,
       onPress: () => navigation.navigate('AddWork', { jobId: job.id, groupId: group.id }),
     },
     {
       title: 'Add discount',
       icon: 'tag',
-      color: colors.success,
       onPress: () => onChange('discount'),
     },
-    { title: 'Rename', icon: 'pen', color: colors.textMuted, onPress: () => onChange('rename') },
+    { title: 'Rename', icon: 'pen', onPress: () => onChange('rename') },
     isUnanswered(group) && {
       title: group.isOptional ? 'Mark as required' : 'Mark as optional',
       subtitle: group.isOptional ? undefined : OPTIONAL_WORK_HINT,
       icon: 'list-check',
-      color: colors.textMuted,
       onPress: () => updateLineGroup({ isOptional: !group.isOptional }),
     },
   ];

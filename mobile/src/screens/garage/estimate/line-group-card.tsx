@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Job, LineGroup } from '@/api/schema.generated';
 import { AmountRow } from '@/components/money/totals-summary';
@@ -11,24 +11,28 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
-import { type GroupSheetName, GroupSheets } from './group-sheets';
+import { GROUP_STATUS_APPEARANCE } from './estimate-messages';
 import { LineItemRow } from './line-item-row';
 import { isUnanswered } from './work-groups';
 
-const BADGE_BY_STATUS = {
-  draft: { label: 'Not sent', color: colors.warning },
-  sent: { label: 'Sent', color: colors.blue },
-  approved: { label: 'Approved', color: colors.success },
-  declined: { label: 'Declined', color: colors.textMuted },
-};
+interface LineGroupCardProps {
+  job: Job;
+  group: LineGroup;
+  onOpenMenu: (groupId: string) => void;
+  onEditLine: (lineId: string) => void;
+}
 
-export function LineGroupCard({ job, group }: { job: Job; group: LineGroup }): ReactElement {
-  const [sheetName, setSheetName] = useState<GroupSheetName | null>(null);
+export function LineGroupCard({
+  job,
+  group,
+  onOpenMenu,
+  onEditLine,
+}: LineGroupCardProps): ReactElement {
   const lines = listGroupLines(job.lineItems, group.id);
   const increase = job.unapprovedWork.find(({ id, isIncrease }) => id === group.id && isIncrease);
   const isDeclined = group.status === 'declined';
   const textColor = isDeclined ? colors.textMuted : colors.text;
-  const { label, color } = BADGE_BY_STATUS[group.status];
+  const { label, color } = GROUP_STATUS_APPEARANCE[group.status];
 
   const header = (
     <Row gap="sm" align="flex-start" style={styles.header}>
@@ -58,14 +62,14 @@ export function LineGroupCard({ job, group }: { job: Job; group: LineGroup }): R
       ) : (
         <Touchable
           accessibilityHint="Opens the actions for this work"
-          onPress={() => setSheetName('menu')}
+          onPress={() => onOpenMenu(group.id)}
         >
           {header}
         </Touchable>
       )}
       <View style={styles.lines}>
         {lines.map((line) => (
-          <LineItemRow key={line.id} job={job} line={line} group={group} />
+          <LineItemRow key={line.id} job={job} line={line} group={group} onEdit={onEditLine} />
         ))}
       </View>
       {lines.length === 0 && (
@@ -82,9 +86,6 @@ export function LineGroupCard({ job, group }: { job: Job; group: LineGroup }): R
             currency={job.currency}
           />
         </Column>
-      )}
-      {sheetName && (
-        <GroupSheets job={job} group={group} sheetName={sheetName} onChange={setSheetName} />
       )}
     </Card>
   );

@@ -1,10 +1,9 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import { useDeductLineStock, useReturnLineStock } from '@/api/line-items';
 import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
-import { EditLineSheet } from './line-sheets';
 import { formatLineChange, formatStaffLineDetail } from './line-messages';
 
 interface LineItemRowProps {
@@ -12,6 +11,7 @@ interface LineItemRowProps {
   line: LineItem;
   /** The group whose title is displayed above the row. */
   group?: LineGroup;
+  onEdit: (lineId: string) => void;
 }
 
 function StockButton({ line }: { line: LineItem }): ReactElement {
@@ -30,23 +30,19 @@ function StockButton({ line }: { line: LineItem }): ReactElement {
 }
 
 /** A quoted stock part has "Use" beside its amount, and a used, declined one has "Return". */
-export function LineItemRow({ job, line, group }: LineItemRowProps): ReactElement {
-  const [isEditing, setIsEditing] = useState(false);
+export function LineItemRow({ job, line, group, onEdit }: LineItemRowProps): ReactElement {
   const isDeclined = line.status === 'declined' || group?.status === 'declined';
   const hasStockButton = line.partId !== null && (isDeclined ? line.isUsed : !line.isUsed);
   return (
-    <>
-      <PricedLineRow
-        line={line}
-        currency={job.currency}
-        detail={formatStaffLineDetail(line, job.currency)}
-        warning={formatLineChange(job, line)}
-        groupTitle={group?.title}
-        isExcluded={isDeclined}
-        control={hasStockButton ? <StockButton line={line} /> : undefined}
-        onPress={job.invoice ? undefined : () => setIsEditing(true)}
-      />
-      {isEditing && <EditLineSheet job={job} line={line} onClose={() => setIsEditing(false)} />}
-    </>
+    <PricedLineRow
+      line={line}
+      currency={job.currency}
+      detail={formatStaffLineDetail(line, job.currency)}
+      warning={formatLineChange(job, line)}
+      groupTitle={group?.title}
+      isExcluded={isDeclined}
+      control={hasStockButton ? <StockButton line={line} /> : undefined}
+      onPress={job.invoice ? undefined : () => onEdit(line.id)}
+    />
   );
 }

@@ -50,7 +50,7 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
         <ListCard>
           {customLines.map((line) => (
             <View key={line.id} style={styles.customLine}>
-              <LineItemRow job={job} line={line} />
+              <LineItemRow job={job} line={line} onEdit={setEditedLineId} />
             </View>
           ))}
         </ListCard>

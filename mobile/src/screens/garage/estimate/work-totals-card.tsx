@@ -9,7 +9,13 @@ import { spacing } from '@/constants/theme';
 import { LineItemRow } from './line-item-row';
 
 /** The discounts on the whole job, the totals, and the part of the total that is approved. */
-export function WorkTotalsCard({ job }: { job: Job }): ReactElement {
+export function WorkTotalsCard({
+  job,
+  onEditLine,
+}: {
+  job: Job;
+  onEditLine: (lineId: string) => void;
+}): ReactElement {
   const { currency } = job;
   const discountLines = listGroupLines(job.lineItems, null);
   return (
@@ -17,7 +23,7 @@ export function WorkTotalsCard({ job }: { job: Job }): ReactElement {
       {discountLines.length > 0 && (
         <Column gap="none" style={styles.discounts}>
           {discountLines.map((line) => (
-            <LineItemRow key={line.id} job={job} line={line} />
+            <LineItemRow key={line.id} job={job} line={line} onEdit={onEditLine} />
           ))}
         </Column>
       )}

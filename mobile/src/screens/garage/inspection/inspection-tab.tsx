@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useChecklist, useInspection } from '@/api/inspections';
 import type { InspectionItem, Job } from '@/api/schema.generated';
+import { ListCard } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import {
   applyPendingResults,
@@ -8,31 +9,26 @@ import {
   listInspectionCommands,
 } from '@/offline/pending-inspection';
 import { usePendingCommands } from '@/offline/use-command-queue';
-import { InspectionActions, InspectionProgress } from './inspection-summary';
-import { ItemCard } from './item-card';
+import { InspectionProgress } from './inspection-progress';
+import { ItemRow } from './item-row';
 
 interface InspectionListProps {
   job: Job;
   serverItems: InspectionItem[];
-  isShared: boolean;
 }
 
-function InspectionList({ job, serverItems, isShared }: InspectionListProps): ReactElement {
+function InspectionList({ job, serverItems }: InspectionListProps): ReactElement {
   const commands = listInspectionCommands(job.id, usePendingCommands());
   const items = applyPendingResults(serverItems, commands);
   const isSyncPending = commands.length > 0;
   return (
     <>
-      <InspectionProgress items={items} isShared={isShared} />
-      {items.map((item) => (
-        <ItemCard key={item.name} job={job} item={item} isSyncPending={isSyncPending} />
-      ))}
-      <InspectionActions
-        job={job}
-        items={items}
-        isShared={isShared}
-        isSyncPending={isSyncPending}
-      />
+      <InspectionProgress job={job} items={items} />
+      <ListCard>
+        {items.map((item) => (
+          <ItemRow key={item.name} job={job} item={item} isSyncPending={isSyncPending} />
+        ))}
+      </ListCard>
     </>
   );
 }
@@ -42,13 +38,12 @@ export function InspectionTab({ job }: { job: Job }): ReactElement {
   const checklistQuery = useChecklist();
   return (
     <QueryState query={inspectionQuery} shape="cards" isInline>
-      {({ items, sharedAt }) => (
+      {({ items }) => (
         <QueryState query={checklistQuery} shape="cards" isInline>
           {({ itemNames }) => (
             <InspectionList
               job={job}
               serverItems={items.length > 0 ? items : itemNames.map(createUnratedItem)}
-              isShared={sharedAt !== null}
             />
           )}
         </QueryState>

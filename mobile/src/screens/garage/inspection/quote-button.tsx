@@ -1,10 +1,14 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { useQuoteFinding } from '@/api/inspections';
 import type { InspectionItem, Job } from '@/api/schema.generated';
 import { useDefaultLabourRate } from '@/api/services';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
+import { Touchable } from '@/components/ui/touchable';
+import { sizes } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
-import { joinDetails } from '@/lib/text';
+import { GROUP_STATUS_APPEARANCE } from '../estimate/estimate-messages';
 import { EditLineSheet } from '../estimate/line-sheets';
 
 interface QuoteButtonProps {
@@ -14,8 +18,8 @@ interface QuoteButtonProps {
   isSyncPending: boolean;
 }
 
-/** Adds a finding to the estimate, and opens its line for pricing. */
-export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): ReactElement {
+/** Adds a finding to the estimate, and opens its line for pricing. A quoted one shows its status. */
+export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): ReactElement | null {
   const quoteFinding = useQuoteFinding(job.id, item.name);
   const labourRate = useDefaultLabourRate();
   const [sheet, setSheet] = useState<{ isNewLine: boolean } | null>(null);
@@ -28,11 +32,10 @@ export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): Rea
   }
 
   if (!line || !group) {
-    return (
+    return job.invoice ? null : (
       <Button
-        label="Add to estimate"
-        accessibilityLabel={`Add to estimate: ${item.name}`}
-        icon="plus"
+        label="Quote"
+        accessibilityLabel={`Quote: ${item.name}`}
         variant="tinted"
         isCompact
         isDisabled={isSyncPending}
@@ -40,18 +43,21 @@ export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): Rea
       />
     );
   }
+  const appearance = GROUP_STATUS_APPEARANCE[group.status];
+  const badge = <Badge {...appearance} />;
   return (
     <>
-      <Button
-        label={joinDetails(
-          group.status === 'declined' ? 'Declined' : 'On the estimate',
-          formatMoney(group.subtotal, job.currency),
-        )}
-        trailingIcon="chevron-right"
-        variant="secondary"
-        isCompact
-        onPress={() => setSheet({ isNewLine: false })}
-      />
+      {job.invoice ? (
+        badge
+      ) : (
+        <Touchable
+          aria-label={`${item.name}: ${appearance.label}, ${formatMoney(group.subtotal, job.currency)}`}
+          onPress={() => setSheet({ isNewLine: false })}
+          style={styles.statusButton}
+        >
+          {badge}
+        </Touchable>
+      )}
       {sheet && (
         <EditLineSheet
           job={job}
@@ -63,3 +69,11 @@ export function QuoteButton({ job, item, isSyncPending }: QuoteButtonProps): Rea
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  statusButton: {
+    minWidth: sizes.touchTarget,
+    minHeight: sizes.touchTarget,
+    justifyContent: 'center',
+  },
+});

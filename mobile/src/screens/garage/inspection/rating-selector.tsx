@@ -3,10 +3,9 @@ import { StyleSheet } from 'react-native';
 import type { InspectionItem, InspectionRating } from '@/api/schema.generated';
 import { SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
-import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { RATING_APPEARANCE, RATINGS } from '@/constants/inspection-ratings';
-import { colors, getTint, radii, sizes, spacing } from '@/constants/theme';
+import { colors, radii, sizes } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 
 interface RatingSelectorProps {
@@ -29,19 +28,20 @@ function RatingOption({
       aria-checked={isSelected}
       isRepeatable
       onPress={runAction}
-      style={[styles.option, isSelected && { borderColor: color, backgroundColor: getTint(color) }]}
+      style={[styles.option, isSelected && { backgroundColor: color }]}
     >
-      <SolidIcon name={icon} size={12} color={isSelected ? color : colors.textMuted} />
-      <Text variant="captionStrong" color={isSelected ? color : colors.text}>
-        {label}
-      </Text>
+      <SolidIcon
+        name={icon}
+        size={14}
+        color={isSelected ? colors.textOnAccent : colors.textMuted}
+      />
     </Touchable>
   );
 }
 
 export function RatingSelector(props: RatingSelectorProps): ReactElement {
   return (
-    <Row gap="sm" role="radiogroup" aria-label={props.item.name} isWrapping>
+    <Row gap="xs" role="radiogroup" aria-label={props.item.name}>
       {RATINGS.map((rating) => (
         <RatingOption key={rating} rating={rating} {...props} />
       ))}
@@ -51,17 +51,11 @@ export function RatingSelector(props: RatingSelectorProps): ReactElement {
 
 const styles = StyleSheet.create({
   option: {
-    flexGrow: 1,
-    minWidth: '30%',
-    minHeight: sizes.control,
-    flexDirection: 'row',
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
     alignItems: 'center',
     justifyContent: 'center',
-    gap: spacing.xs,
-    paddingHorizontal: spacing.xs,
     borderRadius: radii.control,
-    borderWidth: 1.5,
-    borderColor: colors.surfaceElevated,
     backgroundColor: colors.surfaceElevated,
   },
 });

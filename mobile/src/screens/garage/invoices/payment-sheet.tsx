@@ -69,7 +69,7 @@ export function PaymentSheet({
     },
     onSubmit: recordPayment,
     onSuccess() {
-      showSuccessToast(successMessage);
+      showSuccessToast(successMessage, { hasTick: !isRefund });
       onClose();
     },
   });

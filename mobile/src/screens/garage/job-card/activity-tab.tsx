@@ -16,7 +16,6 @@ import {
   formatEstimateStatus,
   formatEstimateTitle,
 } from '../estimate/estimate-messages';
-import { AddNoteButton } from './add-note-button';
 import { NotificationStatus } from './notification-status';
 
 const TRACKING_URL_PATTERN = / https?:\S+$/;
@@ -100,7 +99,6 @@ export function ActivityTab({ job }: { job: Job }): ReactElement {
     }));
   return (
     <>
-      <AddNoteButton job={job} />
       {pendingEntries.length > 0 && <Timeline entries={pendingEntries} />}
       <QueryState query={query} isInline>
         {({ stageEvents, notes, deliveries }) => {

@@ -1,11 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { TextSheet } from '@/components/garage/text-sheet';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { longTextSchema } from '@/lib/field-schemas';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 
-export function AddNoteButton({ job }: { job: Job }): ReactElement {
+export function AddNoteButton({
+  job,
+  variant,
+}: { job: Job } & Pick<ButtonProps, 'variant'>): ReactElement {
   const enqueueCommand = useEnqueueCommand();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
@@ -13,7 +16,8 @@ export function AddNoteButton({ job }: { job: Job }): ReactElement {
       <Button
         label="Add a note"
         icon="edit-3"
-        variant="secondary"
+        variant={variant}
+        isFlexible
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && (

@@ -10,6 +10,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
+import { CustomerVehicleCard } from './customer-vehicle-card';
 import { ComplaintSheet } from './detail-sheets';
 import { NextServiceRow } from './next-service-row';
 
@@ -26,13 +27,13 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
         <ListRow
           title="Customer reported"
           subtitle={job.complaint}
-          leading={<IconTile icon="comment-dots" color={colors.violet} />}
+          leading={<IconTile icon="comment-dots" color={colors.textMuted} />}
           onPress={() => setSheetName('complaint')}
         />
         <ListRow
           title="Mechanic"
           subtitle={job.mechanicName ?? 'Not assigned'}
-          leading={<IconTile icon="user-gear" />}
+          leading={<IconTile icon="user-gear" color={colors.textMuted} />}
           onPress={() => setSheetName('mechanic')}
         />
         <ListRow
@@ -40,20 +41,26 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
           subtitle={
             job.promisedAt ? formatDayAndTime(job.promisedAt, job.timeZone, now) : 'Not set'
           }
-          leading={<IconTile icon="clock" color={colors.cyan} />}
+          leading={<IconTile icon="clock" color={colors.textMuted} />}
           onPress={() => setSheetName('promisedTime')}
         />
         {job.isOpen && (
           <SwitchRow
             title="Waiting for parts"
             subtitle="The customer sees this"
-            leading={<IconTile icon="truck" color={colors.warning} />}
+            leading={
+              <IconTile
+                icon="truck"
+                color={job.isWaitingForParts ? colors.warning : colors.textMuted}
+              />
+            }
             value={job.isWaitingForParts}
             onChange={(isWaitingForParts) => updateJob({ isWaitingForParts })}
           />
         )}
       </ListCard>
       {job.stage === 'delivered' && <NextServiceRow job={job} />}
+      <CustomerVehicleCard job={job} />
       {sheetName === 'complaint' && <ComplaintSheet {...sheetProps} />}
       {sheetName === 'mechanic' && <AssignMechanicSheet {...sheetProps} />}
       {sheetName === 'promisedTime' && <PromisedTimeSheet {...sheetProps} />}

@@ -1,28 +1,40 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import { hasErrorCode } from '@/api/api-error';
 import { useJobActivity } from '@/api/job-activity';
 import { useJob } from '@/api/jobs';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Column, Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useIsWideWindow } from '@/hooks/use-is-wide-window';
+import { joinDetails } from '@/lib/text';
+import { formatVehicleName } from '@/lib/vehicles';
+import { InspectionActionBar } from '../inspection/inspection-action-bar';
 import { InspectionTab } from '../inspection/inspection-tab';
 import { PaymentSheet } from '../invoices/payment-sheet';
 import { useInvoiceCreation } from '../invoices/use-invoice-creation';
 import { ActivityTab } from './activity-tab';
+import { AddNoteButton } from './add-note-button';
 import { DetailsTab } from './details-tab';
-import { JobActionBar } from './job-action-bar';
 import { JobHeaderActions } from './job-header-actions';
-import { JobSummaryCard } from './job-summary-card';
-import { JobTabBar, type JobTabName } from './job-tab-bar';
+import { JobSidePanel } from './job-side-panel';
+import { JobStatus } from './job-status';
+import { isSidePanelTab, type JobTabName, JobTabs } from './job-tabs';
+import { PhotosActionBar } from './photos-action-bar';
 import { PhotosTab } from './photos-tab';
+import { WorkActionBar } from './work-action-bar';
 import { WorkTab } from './work-tab';
 
 export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): ReactElement {
   const query = useJob(route.params.jobId);
   // Caches the notes with the card, so that they are readable offline.
   useJobActivity(route.params.jobId);
-  const [tabName, setTabName] = useState<JobTabName>('work');
+  const isWide = useIsWideWindow();
+  const [selectedTabName, setSelectedTabName] = useState<JobTabName>('work');
+  const tabName = isWide && isSidePanelTab(selectedTabName) ? 'work' : selectedTabName;
   // The screen owns these sheets, because a change to the job can unmount their buttons.
   const [paymentInvoiceId, setPaymentInvoiceId] = useState<string>();
   const { startInvoice, reviewSheet } = useInvoiceCreation(route.params.jobId);
@@ -31,28 +43,46 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
     onRecordPayment: () => setPaymentInvoiceId(query.data?.invoice?.id),
   };
 
-  const header = (
+  // The cache keeps the data of a job to which access was lost.
+  const headerJob = hasErrorCode(query.error, 'NOT_FOUND', 'FORBIDDEN') ? undefined : query.data;
+  const header = headerJob ? (
     <ScreenHeader
-      title={query.data?.number ?? 'Job card'}
-      subtitle={query.data?.customerName}
-      actions={query.data && <JobHeaderActions job={query.data} />}
-    />
+      title={formatVehicleName(headerJob.vehicle)}
+      subtitle={joinDetails(headerJob.number, headerJob.customerName)}
+      actions={<JobHeaderActions job={headerJob} />}
+      segments={<JobTabs jobId={headerJob.id} value={tabName} onChange={setSelectedTabName} />}
+      isFullWidth={isWide}
+    >
+      <JobStatus job={headerJob} />
+    </ScreenHeader>
+  ) : (
+    <ScreenHeader title="Job card" isFullWidth={isWide} />
   );
   return (
-    <Screen header={header}>
+    <Screen header={header} isFullWidth={isWide}>
       <QueryState query={query} shape="cards">
         {(job) => (
           <>
-            <ScrollContent>
-              <JobSummaryCard job={job} />
-              <JobTabBar jobId={job.id} value={tabName} onChange={setTabName} />
-              {tabName === 'work' && <WorkTab job={job} {...billingHandlers} />}
-              {tabName === 'inspection' && <InspectionTab job={job} />}
-              {tabName === 'photos' && <PhotosTab job={job} />}
-              {tabName === 'details' && <DetailsTab job={job} />}
-              {tabName === 'activity' && <ActivityTab job={job} />}
-            </ScrollContent>
-            <JobActionBar job={job} {...billingHandlers} onRevised={() => setTabName('work')} />
+            <Row gap="none" align="stretch" isFlexible>
+              <Column gap="none" isFlexible>
+                <ScrollContent key={tabName}>
+                  {tabName === 'work' && <WorkTab job={job} {...billingHandlers} />}
+                  {tabName === 'inspection' && <InspectionTab job={job} />}
+                  {tabName === 'photos' && <PhotosTab job={job} />}
+                  {tabName === 'details' && <DetailsTab job={job} />}
+                  {tabName === 'activity' && <ActivityTab job={job} />}
+                </ScrollContent>
+                {tabName === 'work' && <WorkActionBar job={job} {...billingHandlers} />}
+                {tabName === 'inspection' && <InspectionActionBar job={job} />}
+                {tabName === 'photos' && <PhotosActionBar job={job} />}
+                {tabName === 'activity' && (
+                  <ActionBar>
+                    <AddNoteButton job={job} />
+                  </ActionBar>
+                )}
+              </Column>
+              {isWide && <JobSidePanel job={job} />}
+            </Row>
             {reviewSheet}
             {job.invoice && job.invoice.id === paymentInvoiceId && (
               <PaymentSheet

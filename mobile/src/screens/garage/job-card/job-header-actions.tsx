@@ -6,46 +6,38 @@ import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { colors } from '@/constants/theme';
-import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { startPhoneCall } from '@/platform/phone-call';
 import { getAdjacentStages } from './adjacent-stages';
-import { getNextAction } from './next-action';
 import { useStageActions } from './use-stage-actions';
 
 export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
-  // On a narrow window a third button would truncate the job number.
-  const isNarrow = useIsNarrowWindow();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
 
   const menuItems: MenuEntry[] = [
-    isNarrow && {
+    {
       title: 'Call customer',
       icon: 'phone',
-      color: colors.success,
       onPress: () => startPhoneCall(job.customerPhone),
     },
     {
       title: 'View customer',
       icon: 'user',
-      color: colors.cyan,
       onPress: () => navigation.navigate('Customer', { customerId: job.customerId }),
     },
     {
       title: 'Show tracking QR code',
       icon: 'qrcode',
-      color: colors.violet,
       onPress: () => setIsQrSheetOpen(true),
     },
-    nextStage &&
-      getNextAction(job) !== 'moveStage' && {
-        title: formatMoveLabel(nextStage),
-        icon: 'arrow-right',
-        onPress: () => moveForward(nextStage),
-      },
+    nextStage && {
+      title: formatMoveLabel(nextStage),
+      icon: 'arrow-right',
+      onPress: () => moveForward(nextStage),
+    },
     nextStage && {
       title: 'Move on with a message',
       icon: 'comment',
@@ -54,7 +46,6 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
     previousStage && {
       title: 'Step back one stage',
       icon: 'rotate-left',
-      color: colors.blue,
       onPress: () => openMoveSheet('backward', previousStage),
     },
     job.isOpen && {
@@ -73,13 +64,6 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
         unreadCount={job.unreadMessageCount.staff}
         onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
       />
-      {!isNarrow && (
-        <IconButton
-          icon="phone"
-          label="Call customer"
-          onPress={() => startPhoneCall(job.customerPhone)}
-        />
-      )}
       <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && (
         <MenuSheet title={job.number} items={menuItems} onClose={() => setIsMenuOpen(false)} />

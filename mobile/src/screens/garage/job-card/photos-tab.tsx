@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useJobPhotos } from '@/api/job-photos';
 import type { Job, JobPhoto } from '@/api/schema.generated';
-import { AddJobPhotoButton } from '@/components/photos/add-job-photo-button';
 import { PendingPhotoTile, PhotoGrid, PhotoTile } from '@/components/photos/photo-grid';
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Badge } from '@/components/ui/badge';
@@ -11,7 +10,6 @@ import { StateMessage } from '@/components/ui/state-message';
 import { colors } from '@/constants/theme';
 import { usePhotoCommands } from '@/offline/use-pending-photos';
 import { PhotoControls } from './photo-controls';
-import { NewPhotoSheet } from './photo-sheets';
 
 const SHARED_BADGE = { label: 'Shared', icon: 'eye', color: colors.success } as const;
 const INSPECTION_BADGE = {
@@ -33,13 +31,11 @@ function PhotoBadge({ photo }: { photo: JobPhoto }): ReactElement {
 export function PhotosTab({ job }: { job: Job }): ReactElement {
   const query = useJobPhotos(job.id);
   const commands = usePhotoCommands(job.id);
-  const [pickedUri, setPickedUri] = useState<string | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const photos = query.data?.items ?? [];
   const hasPhotos = photos.length + commands.length > 0;
   return (
     <>
-      <AddJobPhotoButton jobId={job.id} onPick={setPickedUri} />
       {hasPhotos && (
         <PhotoGrid>
           {commands.map((command) => (
@@ -72,9 +68,6 @@ export function PhotosTab({ job }: { job: Job }): ReactElement {
         onSelect={setSelectedId}
         renderControls={(photo) => <PhotoControls job={job} photo={photo} />}
       />
-      {pickedUri !== null && (
-        <NewPhotoSheet job={job} temporaryUri={pickedUri} onClose={() => setPickedUri(null)} />
-      )}
     </>
   );
 }

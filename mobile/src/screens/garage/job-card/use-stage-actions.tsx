@@ -6,7 +6,7 @@ import { showSuccessToast } from '@/lib/toasts';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { DeliverJobSheet } from './deliver-job-sheet';
 import { type StageMoveDraft, StageNoteSheet } from './stage-note-sheet';
-import { rejectStockShortage } from './stock-shortage';
+import { formatStockShortages, rejectStockShortage } from './stock-shortage';
 
 export interface StageActions {
   /** Moves immediately, except to `delivered`, which opens its sheet. */
@@ -25,7 +25,7 @@ export function useStageActions(job: Job): StageActions {
     rejectStockShortage(job, body);
     await enqueueCommand({ type: 'move_stage', subject: job.number, jobId: job.id, body });
     showSuccessToast(`${job.number}: ${STAGE_APPEARANCE[body.stage].label}`);
-  });
+  }, formatStockShortages(job));
 
   function openMoveSheet(kind: StageMoveDraft['kind'], stage: Stage): void {
     setMove({ kind, stage, expectedStage: job.stage });

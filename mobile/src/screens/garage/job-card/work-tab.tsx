@@ -7,15 +7,18 @@ import { Row } from '@/components/ui/layout';
 import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { EstimateHistory } from '../estimate/estimate-history';
-import { useEstimateSending } from '../estimate/use-estimate-sending';
 import { LineGroupCard } from '../estimate/line-group-card';
+import { useEstimateSending } from '../estimate/use-estimate-sending';
+import { useWorkSheets } from '../estimate/use-work-sheets';
 import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-suggestions';
 import { WorkTotalsCard } from '../estimate/work-totals-card';
 import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction, isEstimateAction } from './next-action';
 import { RecordPaymentButton } from './record-payment-button';
+import { WorkOverview } from './work-overview';
 
 interface WorkTabProps {
   job: Job;
@@ -27,9 +30,11 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
   const navigation = useNavigation();
   const nextAction = getNextAction(job);
   const { openNoteSheet, noteSheet } = useEstimateSending(job);
+  const { openLineSheet, openGroupMenu, workSheets } = useWorkSheets(job);
   const activeGroups = job.groups.filter((group) => group.status !== 'declined');
   const declinedGroups = job.groups.filter((group) => group.status === 'declined');
   const hasTotals = activeGroups.length > 0 || job.lineItems.some((line) => line.groupId === null);
+  const isEmpty = !hasTotals && declinedGroups.length === 0;
   const addWorkAction: ButtonProps = {
     label: 'Add work',
     icon: 'plus',
@@ -43,18 +48,25 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
     job.canCreateInvoice &&
       nextAction !== 'createInvoice' && { label: 'Create invoice', onPress: onCreateInvoice },
   ].filter((action) => action !== false);
-  const declinedWorkSection = job.isOpen && !job.invoice && <DeclinedWorkSuggestions job={job} />;
 
   function renderGroup(group: LineGroup): ReactElement {
-    return <LineGroupCard key={group.id} job={job} group={group} />;
+    return (
+      <LineGroupCard
+        key={group.id}
+        job={job}
+        group={group}
+        onOpenMenu={openGroupMenu}
+        onEditLine={openLineSheet}
+      />
+    );
   }
 
-  if (!hasTotals && declinedGroups.length === 0 && job.estimates.length === 0) {
-    return (
-      <>
-        {declinedWorkSection}
+  return (
+    <>
+      <WorkOverview job={job} />
+      {isEmpty && (
         <StateMessage
-          icon="screwdriver-wrench"
+          drawing={<VehicleDrawing vehicle={job.vehicle} width={200} />}
           title="No work added yet"
           message={
             job.isOpen
@@ -63,11 +75,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
           }
           action={addWorkAction}
         />
-      </>
-    );
-  }
-  return (
-    <>
+      )}
       {job.invoice && <JobInvoiceCard invoice={job.invoice} currency={job.currency} />}
       {job.invoice && job.invoice.balance > 0 && nextAction !== 'recordPayment' && (
         <Row>
@@ -75,21 +83,21 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
         </Row>
       )}
       {activeGroups.map(renderGroup)}
-      {hasTotals && <WorkTotalsCard job={job} />}
+      {hasTotals && <WorkTotalsCard job={job} onEditLine={openLineSheet} />}
       {job.canSendEstimate && <MissingPartsBanner job={job} />}
       {job.invoice && (
         <Text variant="caption" isCentered>
           Locked until an admin voids the invoice.
         </Text>
       )}
-      {secondaryActions.length > 0 && (
+      {!isEmpty && secondaryActions.length > 0 && (
         <Row gap="sm">
           {secondaryActions.map((action) => (
             <Button key={action.label} variant="secondary" {...action} isCompact isFlexible />
           ))}
         </Row>
       )}
-      {declinedWorkSection}
+      {job.isOpen && !job.invoice && <DeclinedWorkSuggestions job={job} />}
       {job.lineItems.some((line) => line.status === 'declined' && line.isUsed) && (
         <Banner
           icon="package"
@@ -107,6 +115,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
         />
       )}
       {noteSheet}
+      {workSheets}
     </>
   );
 }

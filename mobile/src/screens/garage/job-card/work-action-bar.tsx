@@ -13,14 +13,13 @@ import { RecordPaymentButton } from './record-payment-button';
 import { StageButtons } from './stage-buttons';
 import { type StageActions, useStageActions } from './use-stage-actions';
 
-interface JobActionBarProps {
+interface WorkActionBarProps {
   job: Job;
-  onRevised: () => void;
   onCreateInvoice: () => Promise<void>;
   onRecordPayment: () => void;
 }
 
-interface ActionButtonsProps extends JobActionBarProps {
+interface ActionButtonsProps extends WorkActionBarProps {
   action: NextAction;
   stageActions: StageActions;
 }
@@ -29,7 +28,6 @@ function ActionButtons({
   job,
   action,
   stageActions,
-  onRevised,
   onCreateInvoice,
   onRecordPayment,
 }: ActionButtonsProps): ReactNode {
@@ -41,7 +39,7 @@ function ActionButtons({
     case 'recordResponse':
       return <PendingEstimateButtons job={job} />;
     case 'reviseEstimate':
-      return <ReviseEstimateButton job={job} onRevised={onRevised} />;
+      return <ReviseEstimateButton job={job} />;
     case 'createInvoice':
       return (
         <Button label="Create invoice" icon="file-text" isFlexible onPress={onCreateInvoice} />
@@ -51,7 +49,7 @@ function ActionButtons({
   }
 }
 
-export function JobActionBar(props: JobActionBarProps): ReactElement {
+export function WorkActionBar(props: WorkActionBarProps): ReactElement {
   const stageActions = useStageActions(props.job);
   const action = getNextAction(props.job);
 

@@ -1,0 +1,53 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Job } from '@/api/schema.generated';
+import { StageBadge, StageBar } from '@/components/jobs/stage-indicators';
+import { Column, Row } from '@/components/ui/layout';
+import { PendingSyncBadge } from '@/components/ui/sync-status';
+import { Plate } from '@/components/vehicles/plate';
+import { STAGE_APPEARANCE } from '@/constants/stages';
+import { spacing } from '@/constants/theme';
+import { useDebouncedValue } from '@/hooks/use-debounced-value';
+import { hasPendingChanges } from '@/offline/pending-changes';
+import { usePendingCommands } from '@/offline/use-command-queue';
+import { AssignmentButton } from './assignment-button';
+
+/** The header rows between the title and the tabs. */
+export function JobStatus({ job }: { job: Job }): ReactElement {
+  const isSyncPending = hasPendingChanges(job.id, usePendingCommands());
+  // The debounce keeps the badge from flashing for a command that syncs immediately.
+  const isSyncDelayed = useDebouncedValue(isSyncPending) && isSyncPending;
+  return (
+    <Column>
+      <Row gap="sm" justify="space-between" isWrapping>
+        <Row gap="sm">
+          <Plate plate={job.vehicle.plate} />
+          <View
+            accessible
+            role="group"
+            aria-label={`Stage: ${STAGE_APPEARANCE[job.stage].label}`}
+            aria-live="polite"
+          >
+            <StageBadge stage={job.stage} />
+          </View>
+        </Row>
+        <AssignmentButton job={job} />
+      </Row>
+      <Row gap="sm">
+        <Column isFlexible>
+          <StageBar stage={job.stage} />
+        </Column>
+        {isSyncDelayed && (
+          <View style={styles.syncBadge}>
+            <PendingSyncBadge />
+          </View>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Keeps the header's height constant, so that a queued rating does not move the checklist.
+  syncBadge: { marginVertical: -spacing.lg },
+});
