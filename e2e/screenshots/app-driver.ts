@@ -79,7 +79,12 @@ export class AppDriver {
     const fileChooser = screen.csv && page.waitForEvent('filechooser');
     for (const name of screen.taps ?? []) {
       const options = { name, exact: true };
-      await page.getByRole('button', options).or(page.getByRole('radio', options)).last().click();
+      await page
+        .getByRole('button', options)
+        .or(page.getByRole('radio', options))
+        .or(page.getByRole('tab', options))
+        .last()
+        .click();
       await this.waitUntilIdle();
     }
     if (fileChooser) {

@@ -5,7 +5,7 @@ import { reloadJob } from '../../../server/test/factories/jobs';
 import { buildImage, listJobPhotos } from '../../../server/test/factories/media';
 import records from '../../../server/test/released-format/records.json';
 import { createApiClient, listAllItems, readBody } from '../../../server/test/support/api-client';
-import { selectChip } from '../support/interactions';
+import { selectChip, selectSegment } from '../support/interactions';
 import { storedPhotos } from '../support/photo-gateway';
 import { renderApp } from '../support/render-app';
 import { spawnServer } from '../support/server-process';
@@ -88,7 +88,7 @@ describe('a released queue that cannot be sent', () => {
   it('shows the photo', async () => {
     await openScreen('admin', `jobs/${jobs.quotedFinding.id}`);
 
-    await selectChip(/^Photos/);
+    await selectSegment(/^Photos/);
 
     expect(await screen.findByLabelText('Photo')).toBeVisible();
   });

@@ -10,7 +10,13 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip, toggleSwitch } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  selectSegment,
+  toggleSwitch,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -148,7 +154,7 @@ describe('estimates', () => {
     await selectChip('In person');
     await pressButton('Record approval');
 
-    await selectChip('Activity');
+    await selectSegment('Activity');
 
     expect(await screen.findByText('Approved in person, recorded by Amira Malik')).toBeVisible();
   });

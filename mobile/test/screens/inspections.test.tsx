@@ -17,6 +17,7 @@ import {
   openTab,
   pressButton,
   selectChip,
+  selectSegment,
   waitUntilAbsent,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
@@ -32,7 +33,7 @@ beforeEach(async () => {
 
 async function openInspectionTab() {
   await renderApp({ account: admin, path: `jobs/${job.id}` });
-  await selectChip('Inspection');
+  await selectSegment('Inspection');
 }
 
 function waitUntilCached(queryName) {
@@ -49,7 +50,7 @@ it('syncs an offline inspection of a job that was never viewed', async () => {
   network.setOnline(false);
   await openTab('Jobs');
   await pressButton(new RegExp(job.number));
-  await selectChip('Inspection');
+  await selectSegment('Inspection');
   await selectChip('Rear brakes: Urgent');
   await pressButton('Note or photo: Rear brakes');
   await fillFields({ 'Note (optional)': URGENT_RESULT.note });

@@ -3,7 +3,13 @@ import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { createStaffMember } from '../../../server/test/factories/staff';
-import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  selectSegment,
+  waitUntilAbsent,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -108,7 +114,7 @@ describe('the job card', () => {
     await fillFields({ Reason: 'Wrong car' });
     await pressButton('Move to received');
 
-    await selectChip('Activity');
+    await selectSegment('Activity');
 
     expect(await screen.findByText(/Internal note: Wrong car/)).toBeVisible();
   });
@@ -140,7 +146,7 @@ describe('the job card', () => {
   });
 
   it('sets a promised time', async () => {
-    await selectChip('Details');
+    await selectSegment('Details');
     await pressButton(/Promised time/);
 
     await pressButton('Save');

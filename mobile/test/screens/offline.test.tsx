@@ -5,7 +5,7 @@ import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
-import { fillFields, openTab, pressButton, selectChip } from '../support/interactions';
+import { fillFields, openTab, pressButton, selectSegment } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
 let admin;
@@ -76,7 +76,7 @@ it('counts chained moves in the offline banner', async () => {
 
 it('shows a queued note at once', async () => {
   await openJobOffline();
-  await selectChip('Activity');
+  await selectSegment('Activity');
   await pressButton('Add a note');
   await fillFields({ Note: 'Locking nut is in the glovebox' });
 

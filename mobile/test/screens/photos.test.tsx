@@ -9,7 +9,7 @@ import { signUpUser } from '../../../server/test/factories/users';
 import {
   fillFields,
   pressButton,
-  selectChip,
+  selectSegment,
   toggleSwitch,
   waitUntilAbsent,
 } from '../support/interactions';
@@ -27,7 +27,7 @@ describe('a job photo', () => {
 
   async function openPhotosTab(network?) {
     const app = await renderApp({ account: admin, path: `jobs/${job.id}`, network });
-    await selectChip(/^Photos/);
+    await selectSegment(/^Photos/);
     return app;
   }
 

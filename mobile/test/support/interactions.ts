@@ -13,6 +13,10 @@ export function selectChip(name) {
   return pressControl('radio', name);
 }
 
+export function selectSegment(name) {
+  return pressControl('tab', name);
+}
+
 /** A tab has the role `button` on iOS and `tab` on Android. */
 export async function openTab(name) {
   fireEvent.press(await screen.findByLabelText(name));

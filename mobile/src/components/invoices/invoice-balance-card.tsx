@@ -3,12 +3,13 @@ import { StyleSheet } from 'react-native';
 import type { JobAccess } from '@/api/customer-jobs';
 import { useInvoicePdf } from '@/api/invoices';
 import type { Invoice, JobInvoice } from '@/api/schema.generated';
+import { AnimatedAmount } from '@/components/ui/animated-amount';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { colors, radii, spacing } from '@/constants/theme';
+import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { INVOICE_STATUS_APPEARANCE, InvoiceStatusBadge } from './invoice-status-badge';
 
@@ -17,34 +18,36 @@ const SHARE_BUTTON =
     ? ({ label: 'Save PDF', icon: 'download' } as const)
     : ({ label: 'Share PDF', icon: 'share' } as const);
 
-interface AmountTileProps {
+interface AmountFigureProps {
   label: string;
   amount: number;
   currency: string;
-  /** Applies to an amount above zero. */
-  color?: string;
+  variant?: 'label' | 'display';
 }
 
-function AmountTile({ label, amount, currency, color }: AmountTileProps): ReactElement {
-  const amountText = formatMoney(amount, currency);
+function AmountFigure({
+  label,
+  amount,
+  currency,
+  variant = 'label',
+}: AmountFigureProps): ReactElement {
   return (
     <Column
       gap="none"
       accessible
       role="group"
-      aria-label={`${label} ${amountText}`}
-      style={styles.tile}
+      aria-label={`${label} ${formatMoney(amount, currency)}`}
+      style={styles.figure}
     >
       <Text variant="caption">{label}</Text>
-      <Text variant="label" color={amount > 0 ? color : undefined}>
-        {amountText}
-      </Text>
+      <AnimatedAmount amount={amount} currency={currency} variant={variant} />
     </Column>
   );
 }
 
 interface InvoiceBalanceCardProps {
   title: string;
+  isOverdue?: boolean;
   invoice: Invoice | JobInvoice;
   currency: string;
   /** Absent for staff. */
@@ -54,6 +57,7 @@ interface InvoiceBalanceCardProps {
 /** An invoice's status and amounts, with the actions on its PDF. */
 export function InvoiceBalanceCard({
   title,
+  isOverdue,
   invoice,
   currency,
   access,
@@ -67,23 +71,23 @@ export function InvoiceBalanceCard({
         role="group"
         aria-label={`${title}, ${INVOICE_STATUS_APPEARANCE[status].label}`}
       >
-        <Text variant="label" isFlexible>
+        <Text variant="label" color={isOverdue ? colors.danger : colors.text} isFlexible>
           {title}
         </Text>
         <InvoiceStatusBadge status={status} />
       </Row>
-      <Row gap="sm" isWrapping>
-        <AmountTile label="Total" amount={total} currency={currency} />
-        <AmountTile label="Paid" amount={paid} currency={currency} color={colors.success} />
-        <AmountTile label="Balance" amount={balance} currency={currency} color={colors.warning} />
-      </Row>
-      {status === 'partial' && (
+      <AmountFigure label="Balance" amount={balance} currency={currency} variant="display" />
+      {status !== 'void' && total > 0 && (
         <ProgressBar
           label="Share of the total paid"
           progress={paid / total}
           color={colors.success}
         />
       )}
+      <Row isWrapping>
+        <AmountFigure label="Total" amount={total} currency={currency} />
+        <AmountFigure label="Paid" amount={paid} currency={currency} />
+      </Row>
       <Row gap="sm">
         <Button {...SHARE_BUTTON} variant="secondary" isCompact isFlexible onPress={shareFile} />
         <Button
@@ -100,13 +104,5 @@ export function InvoiceBalanceCard({
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexGrow: 1,
-    minWidth: '30%',
-    alignItems: 'center',
-    paddingVertical: spacing.md,
-    paddingHorizontal: spacing.xs,
-    borderRadius: radii.control,
-    backgroundColor: colors.background,
-  },
+  figure: { minWidth: '47%' },
 });

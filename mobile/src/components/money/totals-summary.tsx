@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Totals } from '@/api/schema.generated';
+import { AnimatedAmount } from '@/components/ui/animated-amount';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
@@ -11,6 +12,7 @@ interface AmountRowProps extends Omit<AmountTextProps, 'variant'> {
   label: string;
   /** Defaults to the variant of `label`. */
   amountVariant?: AmountTextProps['variant'];
+  /** Marks a total, which counts to each new `amount` and ignores `prefix` and `isExcluded`. */
   isEmphasized?: boolean;
 }
 
@@ -27,7 +29,11 @@ export function AmountRow({
       <Text variant={variant} isFlexible>
         {label}
       </Text>
-      <AmountText {...amountProps} variant={amountVariant ?? variant} />
+      {isEmphasized ? (
+        <AnimatedAmount amount={amount} currency={currency} variant={amountVariant ?? variant} />
+      ) : (
+        <AmountText {...amountProps} variant={amountVariant ?? variant} />
+      )}
     </Row>
   );
 }

@@ -1,7 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useJob } from '@/api/jobs';
 import type { Invoice, Payment } from '@/api/schema.generated';
 import { InvoiceBalanceCard } from '@/components/invoices/invoice-balance-card';
+import { AmountText } from '@/components/money/amount-text';
 import { PricedLineRow } from '@/components/money/priced-line-row';
 import { TotalsSummary } from '@/components/money/totals-summary';
 import { Banner } from '@/components/ui/banner';
@@ -9,12 +11,11 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatDayAndTime } from '@/lib/dates';
-import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { describeInvoiceDate, PAYMENT_METHOD_APPEARANCE } from './invoice-messages';
@@ -29,9 +30,11 @@ function PaymentRow({ payment, invoice }: { payment: Payment; invoice: Invoice }
       subtitle={joinDetails(getFirstName(payment.byName), time, payment.note)}
       leading={<IconTile icon={icon} color={isRefund ? colors.danger : colors.success} />}
       trailing={
-        <Text variant="label">
-          {formatMoney(isRefund ? -payment.amount : payment.amount, invoice.currency)}
-        </Text>
+        <AmountText
+          variant="label"
+          amount={isRefund ? -payment.amount : payment.amount}
+          currency={invoice.currency}
+        />
       }
     />
   );
@@ -41,6 +44,8 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
   const navigation = useNavigation();
   const date = describeInvoiceDate(invoice, useCurrentTime());
   const { currency, vehicle, jobId } = invoice;
+  // The invoice's snapshot of the vehicle has no `bodyType` or `paintColor`.
+  const { data: job } = useJob(jobId);
   return (
     <ScrollContent>
       {invoice.status === 'void' && (
@@ -50,7 +55,20 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
           message={`Voided by ${invoice.voidedByName}: ${invoice.voidReason}`}
         />
       )}
-      <InvoiceBalanceCard title={date.text} invoice={invoice} currency={currency} />
+      <InvoiceBalanceCard
+        title={date.text}
+        isOverdue={date.isOverdue}
+        invoice={invoice}
+        currency={currency}
+      />
+      <ListCard>
+        <ListRow
+          title={formatVehicleName(vehicle)}
+          subtitle={joinDetails(`Job ${invoice.jobNumber}`, vehicle.plate)}
+          leading={<VehicleDrawing vehicle={job?.vehicle} width={60} />}
+          onPress={() => navigation.navigate('JobCard', { jobId }, { pop: true })}
+        />
+      </ListCard>
       {invoice.payments.length > 0 && (
         <Section title="Payments">
           <ListCard>
@@ -71,20 +89,14 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
       <Section title="Details">
         <ListCard>
           <ListRow
-            title={`Job ${invoice.jobNumber}`}
-            subtitle={joinDetails(formatVehicleName(vehicle), vehicle.plate)}
-            leading={<IconTile icon="car" />}
-            onPress={() => navigation.navigate('JobCard', { jobId }, { pop: true })}
-          />
-          <ListRow
             title={`Billed to ${invoice.customer.name}`}
             subtitle={invoice.customer.address}
-            leading={<IconTile icon="user" color={colors.violet} />}
+            leading={<IconTile icon="user" color={colors.textMuted} />}
           />
           <ListRow
             title={`Issued on ${formatCalendarDate(invoice.issueDate)}`}
             subtitle={`Payable by ${formatCalendarDate(invoice.dueDate)}`}
-            leading={<IconTile icon="calendar" color={colors.blue} />}
+            leading={<IconTile icon="calendar" color={colors.textMuted} />}
           />
         </ListCard>
       </Section>

@@ -28,8 +28,7 @@ export function JobTabs({ jobId, value, onChange }: JobTabsProps): ReactElement 
   const isWide = useIsWideWindow();
   const photoCount = useJobPhotoCount(jobId);
   const options = TAB_OPTIONS.filter((option) => !isWide || !isSidePanelTab(option.value)).map(
-    (option) =>
-      option.value === 'photos' && photoCount > 0 ? { ...option, count: photoCount } : option,
+    (option) => (option.value === 'photos' ? { ...option, count: photoCount } : option),
   );
   return <Segments<JobTabName> options={options} value={value} onChange={onChange} />;
 }

@@ -4,7 +4,11 @@ import { formatQuantity } from '@/lib/money';
 
 /** Reads the cached `job`, so that a shortage is reported before the move is queued. */
 export function rejectStockShortage(job: Job, input: StageMoveInput): void {
-  if (input.shouldUseRemainingParts && !input.confirmNegativeStock && job.hasStockShortage) {
+  if (
+    input.shouldUseRemainingParts &&
+    !input.confirmNegativeStock &&
+    job.stockShortages.length > 0
+  ) {
     throw new ApiError('INSUFFICIENT_STOCK', 409);
   }
 }

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Job } from '@/api/schema.generated';
-import { isPastPromisedTime } from '@/components/jobs/job-flag-badges';
 import { formatMoveLabel } from '@/components/jobs/job-messages';
+import { isPastPromisedTime } from '@/components/jobs/job-rules';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
