@@ -1,8 +1,10 @@
 import { beforeAll, expect, it } from 'vitest';
 import { loadPostalFile } from '../../src/common/geocoding/postal-file.js';
 import { createGarage } from '../factories/garages.js';
+import { createOwnerJob } from '../factories/jobs.js';
 import { createService } from '../factories/services.js';
 import { createLocation } from '../factories/staff.js';
+import { createOwner } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -36,6 +38,25 @@ it.each([
   const locations = await listAllItems(admin, '/locations', { ...query, limit: 1 });
 
   expect(locations.map((location) => location.name)).toEqual(expectedNames);
+});
+
+it.each([
+  [true, ['Dupont', 'Queen']],
+  [false, ['Plateau']],
+])('filters by isCustomer %s', async (isCustomer, expectedNames) => {
+  const owner = await createOwner(server);
+  await createOwnerJob(admin, owner);
+
+  const locations = await listAllItems(owner, '/locations', { isCustomer });
+
+  expect(locations.map((location) => location.name).sort()).toEqual(expectedNames);
+});
+
+it("ignores another user's customer record for isCustomer", async () => {
+  await createOwnerJob(admin, await createOwner(server));
+  const otherOwner = await createOwner(server);
+
+  expect(await listAllItems(otherOwner, '/locations', { isCustomer: true })).toEqual([]);
 });
 
 it('lists every location without a distance when there is no origin', async () => {

@@ -1,5 +1,5 @@
 import { Controller, Get, Query } from '@nestjs/common';
-import { Audience } from '../../common/access/decorators.js';
+import { Audience, CurrentUserId } from '../../common/access/decorators.js';
 import { IdParam, Returns } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
 import {
@@ -20,9 +20,10 @@ export class DirectoryController {
   @Audience('user')
   @Returns(createPageSchema(directoryLocationSummarySchema))
   listDirectoryLocations(
+    @CurrentUserId() userId: string,
     @Query({ schema: directoryQuerySchema }) query: DirectoryQuery,
   ): Promise<Page<DirectoryLocationSummary>> {
-    return this.directoryService.listLocations(query);
+    return this.directoryService.listLocations(userId, query);
   }
 
   @Get(':id')

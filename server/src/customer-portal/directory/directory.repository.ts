@@ -24,7 +24,8 @@ const DIRECTORY_TABLES = `locations
 /** A location matches if it contains every word of `search`, or lies near `locality`. */
 export function searchDirectory(
   client: DatabaseClient,
-  { search = '', lat, lng, cursor, limit }: DirectoryQuery,
+  userId: string,
+  { search = '', lat, lng, isCustomer, cursor, limit }: DirectoryQuery,
   locality: Coordinates | undefined,
 ): Promise<(DirectoryRow & NonNullable<DirectoryQuery['cursor']>)[]> {
   return client.queryRows(
@@ -34,6 +35,8 @@ export function searchDirectory(
          calculate_distance_km(lat, lng, $2, $3) AS position_distance,
          calculate_distance_km(lat, lng, $4, $5) AS locality_distance
        FROM ${DIRECTORY_TABLES}
+       WHERE $11::boolean IS NULL OR $11 = (garages.id = ANY (ARRAY(
+         SELECT garage_id FROM customers WHERE linked_user_id = $12)))
      ), matches AS (
        SELECT *, coalesce(position_distance, locality_distance, 0) AS sort_distance
        FROM candidates
@@ -63,6 +66,8 @@ export function searchDirectory(
       cursor?.sortName,
       cursor?.id,
       limit + 1,
+      isCustomer,
+      userId,
     ],
   );
 }
@@ -83,12 +88,25 @@ export function listGarageLocations(
   );
 }
 
+/** `LIMIT 1` makes the planner look up each SKU in `parts_sku_key`, instead of scanning the stock. */
 export function listOfferedServices(
   client: DatabaseClient,
-  garageId: string,
+  location: Pick<DirectoryRow, 'id' | 'garageId'>,
 ): Promise<OfferedService[]> {
   return client.queryRows(
-    'SELECT * FROM services WHERE garage_id = $1 AND NOT is_archived ORDER BY lower(name)',
-    [garageId],
+    `SELECT id, name, default_labour_hours, price + parts_total AS price,
+       CASE part_count WHEN 0 THEN 'none' WHEN jsonb_array_length(services.parts) THEN 'all'
+         ELSE 'some' END AS parts_coverage
+     FROM services, LATERAL (
+       SELECT count(*) AS part_count, coalesce(sum(round(qty * part.price, 2)), 0) AS parts_total
+       FROM jsonb_to_recordset(services.parts) AS service_part (sku text, qty numeric), LATERAL (
+         SELECT price FROM parts
+         WHERE location_id = $2 AND lower(sku) = lower(service_part.sku) AND NOT is_archived
+         LIMIT 1
+       ) AS part
+     ) AS stocked_parts
+     WHERE garage_id = $1 AND NOT is_archived
+     ORDER BY lower(name)`,
+    [location.garageId, location.id],
   );
 }

@@ -15,6 +15,10 @@ export const directoryQuerySchema = createPageQuerySchema(
   search: createTextSchema(200).optional().describe('A garage name, town or postcode'),
   lat: latitudeTextSchema.optional(),
   lng: longitudeTextSchema.optional(),
+  isCustomer: z
+    .stringbool()
+    .optional()
+    .describe('Filters by whether the garage has a customer record that is linked to the caller'),
 });
 export type DirectoryQuery = z.output<typeof directoryQuerySchema>;
 
@@ -33,7 +37,13 @@ export const directoryLocationSummarySchema = locationSchema
 export type DirectoryLocationSummary = z.output<typeof directoryLocationSummarySchema>;
 
 const offeredServiceSchema = serviceSchema
-  .pick({ id: true, name: true, price: true, defaultLabourHours: true })
+  .pick({ id: true, name: true, defaultLabourHours: true })
+  .extend({
+    price: z.number().describe('The labour and the usual parts that this location has, before tax'),
+    partsCoverage: z
+      .enum(['none', 'some', 'all'])
+      .describe("How many of the service's usual parts price includes"),
+  })
   .meta({ id: 'OfferedService' });
 export type OfferedService = z.output<typeof offeredServiceSchema>;
 

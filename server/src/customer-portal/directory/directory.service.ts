@@ -24,7 +24,10 @@ export class DirectoryService {
     private readonly mediaSigner: MediaSigner,
   ) {}
 
-  async listLocations(query: DirectoryQuery): Promise<Page<DirectoryLocationSummary>> {
+  async listLocations(
+    userId: string,
+    query: DirectoryQuery,
+  ): Promise<Page<DirectoryLocationSummary>> {
     const { search = '', lat, lng, limit } = query;
     if ((lat === undefined) !== (lng === undefined)) {
       const fieldName = lat === undefined ? 'lat' : 'lng';
@@ -37,6 +40,7 @@ export class DirectoryService {
     const [locality] = await searchLocalities(this.database, { search }, 1);
     const rows = await searchDirectory(
       this.database,
+      userId,
       query,
       locality?.isComplete ? locality : undefined,
     );
@@ -58,7 +62,7 @@ export class DirectoryService {
     );
     return {
       ...location,
-      services: await listOfferedServices(this.database, location.garageId),
+      services: await listOfferedServices(this.database, location),
       otherLocations: locations.filter(({ id }) => id !== locationId),
     };
   }
