@@ -22,7 +22,7 @@ export async function fillFields(page, textByLabel) {
 }
 
 export async function signIn(page, { user }) {
-  await page.goto('/');
+  await page.goto('/sign-in');
   await fillFields(page, { Email: user.email, Password: PASSWORD });
   await pressButton(page, 'Sign in');
   await page.getByRole('button', { name: 'Profile' }).waitFor();

@@ -14,8 +14,7 @@ import {
 async function signUp(page, roleName) {
   const { name, phone, email, password } = buildSignUpInput();
   await page.goto('/');
-  await pressButton(page, 'Create an account');
-  await page.getByRole('radio', { name: roleName }).click();
+  await page.getByRole('button', { name: roleName }).click();
   await fillFields(page, {
     'Your name': name,
     'Mobile phone': phone,
@@ -37,13 +36,18 @@ test("the owner's screen follows a new garage's job through every stage", async 
   );
   await fillFields(ownerPage, { Code: code });
 
-  await signUp(garagePage, 'I work at a garage');
+  await signUp(garagePage, 'I run or work at a garage');
   await fillFields(garagePage, {
     'Business name': 'Northside Auto',
     'Street address': '214 Dupont St',
     Town: 'Toronto',
-    'Tax rate': '13',
   });
+  for (const expectedStep of ['Step 2 of 3', 'Step 3 of 3']) {
+    // A second click at the same position would count as a double tap.
+    await garagePage.getByRole('button', { name: 'Continue' }).press('Enter');
+    await expect(garagePage.getByText(expectedStep)).toBeVisible();
+  }
+  await fillFields(garagePage, { 'Tax rate': '13' });
   await pressButton(garagePage, 'Open my garage');
   await pressButton(garagePage, 'New job card');
   await fillFields(garagePage, {

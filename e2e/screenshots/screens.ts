@@ -150,6 +150,7 @@ export const SCREENS = [
     'close-garage-sheet': { path: '/profile/delete', account: 'admin', taps: [/Close the garage/] },
   }),
   ...defineArea('auth', null, {
+    welcome: { path: '/welcome' },
     'sign-in': { path: '/sign-in' },
     'sign-up': { path: '/sign-up' },
     'sign-up-invalid': { path: '/sign-up', taps: ['Sign up'] },

@@ -122,18 +122,19 @@ interface RootNavigatorProps {
 export function RootNavigator({ isLaunchUrlHandled, onReady }: RootNavigatorProps): ReactElement {
   // A deep link opens above the home route, so that Back has a destination.
   const initialRouteName = useHomeRouteName();
+  const isSignedIn = useIsSignedIn();
   const navigationRef = useNavigationContainerRef();
 
   // A change of area removes the previous home route, and would leave Profile as the only route.
   useEffect(() => {
     if (
-      initialRouteName !== 'SignIn' &&
+      isSignedIn &&
       navigationRef.isReady() &&
       navigationRef.getRootState()?.routes[0]?.name !== initialRouteName
     ) {
       navigationRef.resetRoot({ routes: [{ name: initialRouteName }] });
     }
-  }, [initialRouteName, navigationRef]);
+  }, [initialRouteName, isSignedIn, navigationRef]);
 
   return (
     <Navigation

@@ -3,18 +3,19 @@ import { useStore } from 'zustand';
 import { GarageContext, UserContext } from '@/context/account-context';
 import { useAppRuntime } from '@/context/app-runtime';
 
-type HomeRouteName = 'SignIn' | 'GarageSetup' | 'GarageTabs' | 'OwnerTabs';
+type HomeRouteName = 'Welcome' | 'SignIn' | 'GarageSetup' | 'GarageTabs' | 'OwnerTabs';
 
 /** The route at the bottom of the stack. */
 export function useHomeRouteName(): HomeRouteName {
   const user = use(UserContext);
-  const { preferencesStore } = useAppRuntime();
+  const { preferencesStore, sessionStore } = useAppRuntime();
+  const hasSignedIn = useStore(sessionStore, (state) => state.hasSignedIn);
   const isInOwnerArea = useStore(
     preferencesStore,
     (state) => user && state[user.id]?.isInOwnerArea,
   );
   if (!user) {
-    return 'SignIn';
+    return hasSignedIn ? 'SignIn' : 'Welcome';
   }
   if (isInOwnerArea) {
     return 'OwnerTabs';
@@ -26,7 +27,11 @@ export function useHomeRouteName(): HomeRouteName {
 }
 
 export function useIsSignedOut(): boolean {
-  return useHomeRouteName() === 'SignIn';
+  return !useIsSignedIn();
+}
+
+export function useIsFirstRun(): boolean {
+  return useHomeRouteName() === 'Welcome';
 }
 
 export function useIsInGarageSetup(): boolean {

@@ -11,6 +11,8 @@ interface SessionState {
   session: Session | null;
   /** Sessions that have ended on the device, and that the server has yet to revoke. */
   signedOutSessions: Session[];
+  /** False until this device has had a session. */
+  hasSignedIn: boolean;
   /** False until the stored session has been read. */
   isRestored: boolean;
   /** True after the server has rejected this build's `App-Version`. Not persisted. */
@@ -25,6 +27,7 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
       (): SessionState => ({
         session: null,
         signedOutSessions: [],
+        hasSignedIn: false,
         isRestored: false,
         isUpdateRequired: false,
       }),
@@ -32,8 +35,16 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
         name: 'baylight.session',
         version: 1,
         storage: createJSONStorage(() => tokenStorage),
-        partialize: ({ session, signedOutSessions }) => ({ session, signedOutSessions }),
-        onRehydrateStorage: () => () => store.setState({ isRestored: true }),
+        partialize: ({ session, signedOutSessions, hasSignedIn }) => ({
+          session,
+          signedOutSessions,
+          hasSignedIn,
+        }),
+        onRehydrateStorage: () => () =>
+          store.setState(({ session, hasSignedIn }) => ({
+            isRestored: true,
+            hasSignedIn: hasSignedIn || session !== null,
+          })),
       },
     ),
   );

@@ -9,7 +9,7 @@ describe('a new owner adds the plate "ab 12 cd"', () => {
   beforeEach(async () => {
     const { name, email, password } = buildSignUpInput();
     await renderApp();
-    await pressButton('Create an account');
+    await pressButton('I own a vehicle');
     await fillFields({
       'Your name': name,
       'Mobile phone': '(416) 555-0142',

@@ -9,7 +9,7 @@ import { renderApp, server, terminateApp } from '../support/render-app';
 describe('passwords', () => {
   it('signs in with an emailed code and a new password', async () => {
     const { user } = await signUpUser(server);
-    await renderApp();
+    await renderApp({ path: 'sign-in' });
     await fillFields({ Email: user.email });
     await pressButton('Forgot password?');
     const code = await captureCode(server, user.email, /^\d{6}/, () =>

@@ -19,7 +19,7 @@ describe('Sign in', () => {
 
   it('keeps the session across a restart', async () => {
     const { user } = await signUpUser(server);
-    const { services } = await renderApp();
+    const { services } = await renderApp({ path: 'sign-in' });
     await submitCredentials(user.email, PASSWORD);
     await screen.findByText('Add your first vehicle');
 
@@ -30,7 +30,7 @@ describe('Sign in', () => {
   });
 
   it('explains a wrong password', async () => {
-    await renderApp();
+    await renderApp({ path: 'sign-in' });
 
     await submitCredentials('unknown@example.com', PASSWORD);
 
@@ -38,7 +38,7 @@ describe('Sign in', () => {
   });
 
   it('is refused offline', async () => {
-    const { network } = await renderApp();
+    const { network } = await renderApp({ path: 'sign-in' });
     network.setOnline(false);
 
     await submitCredentials('unknown@example.com', PASSWORD);
@@ -52,13 +52,13 @@ describe('Sign in', () => {
 
     await renderApp({ account: owner });
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Forgot password?' })).toBeVisible();
   });
 });
 
 it("shows the server's error at its field", async () => {
   const { user } = await signUpUser(server);
-  await renderApp({ path: 'sign-up' });
+  await renderApp({ path: 'sign-up?role=owner' });
   await fillFields({
     'Your name': 'Alex',
     'Mobile phone': user.phone,
@@ -110,6 +110,6 @@ describe('Profile', () => {
   it('signs out', async () => {
     await pressButton('Sign out');
 
-    expect(await screen.findByRole('button', { name: 'Sign in' })).toBeVisible();
+    expect(await screen.findByRole('button', { name: 'Forgot password?' })).toBeVisible();
   });
 });

@@ -13,26 +13,61 @@ beforeEach(async () => {
     'Business name': 'Northside Auto',
     'Street address': '214 Dupont St',
     Town: 'Toronto',
-    'Tax rate': '13',
   });
 });
 
-async function submitSetup(fieldOverrides) {
-  await fillFields(fieldOverrides);
+async function advanceToPrices() {
+  await pressButton('Continue');
+  await screen.findByText('Step 2 of 3');
+  await pressButton('Continue');
+  await fillFields({ 'Tax rate': '13' });
+}
+
+async function submitSetup() {
+  await advanceToPrices();
   await pressButton('Open my garage');
 }
 
 it('opens the garage at its first location', async () => {
-  await submitSetup({});
+  await submitSetup();
 
   expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
 });
 
+it('stays on a step that has an invalid field', async () => {
+  await fillFields({ Town: '' });
+
+  await pressButton('Continue');
+
+  expect(await screen.findByText('Enter the town')).toBeVisible();
+});
+
+it('keeps the values of an earlier step on Back', async () => {
+  await pressButton('Add coordinates');
+  await fillFields({ Latitude: '43.6756', Longitude: '-79.4046' });
+  await pressButton('Continue');
+
+  await pressButton('Back');
+
+  expect(await screen.findByDisplayValue('Northside Auto')).toBeVisible();
+  expect(screen.getByDisplayValue('43.6756')).toBeVisible();
+});
+
+it('keeps the values of a later step on Back', async () => {
+  await advanceToPrices();
+
+  await pressButton('Back');
+  await pressButton('Continue');
+
+  expect(await screen.findByLabelText('Tax rate')).toHaveDisplayValue('13');
+});
+
 it('creates the selected starter services at the hourly rate', async () => {
+  await advanceToPrices();
   await fillFields({ 'Hourly rate (optional)': '110' });
   await toggleSwitch('Tyre swap');
 
-  await submitSetup({});
+  await pressButton('Open my garage');
   await screen.findByRole('button', { name: 'Location: 214 Dupont St' });
 
   const expectedNames = ['Brake service', 'Diagnostics', 'Full service', 'Oil change'];
@@ -42,8 +77,9 @@ it('creates the selected starter services at the hourly rate', async () => {
 });
 
 it('adds a second location after setup', async () => {
+  await advanceToPrices();
   await toggleSwitch('I have another location');
-  await submitSetup({});
+  await pressButton('Open my garage');
 
   await fillFields({
     'Location name': 'East End',
@@ -57,18 +93,31 @@ it('adds a second location after setup', async () => {
 });
 
 it('rejects a tax rate that is not a number', async () => {
-  await submitSetup({ 'Tax rate': '4x' });
+  await advanceToPrices();
+  await fillFields({ 'Tax rate': '4x' });
+
+  await pressButton('Open my garage');
 
   expect(await screen.findByText('Enter a number with up to 3 decimals')).toBeVisible();
 });
 
-it('accepts coordinates for an unknown town', async () => {
-  await submitSetup({ Town: 'Nonexistentville' });
-  await screen.findByText(/We don’t know this town/);
+describe('an unknown town', () => {
+  beforeEach(async () => {
+    await fillFields({ Town: 'Nonexistentville' });
+    await submitSetup();
+    await screen.findByText('Step 1 of 3');
+  });
 
-  await pressButton('Add coordinates');
-  await fillFields({ Latitude: '43,6756', Longitude: '-79.4046' });
-  await pressButton('Open my garage');
+  it("shows the server's error on the step of its field", async () => {
+    expect(await screen.findByText(/We don’t know this town/)).toBeVisible();
+  });
 
-  expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+  it('is accepted with coordinates', async () => {
+    await pressButton('Add coordinates');
+    await fillFields({ Latitude: '43,6756', Longitude: '-79.4046' });
+
+    await submitSetup();
+
+    expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+  });
 });

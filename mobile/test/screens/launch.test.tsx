@@ -39,7 +39,7 @@ it('opens the job of a push that is tapped during Garage Setup', async () => {
 it('opens the job of a push that was tapped before sign-in', async () => {
   const owner = await createOwner(server);
   const job = await createOwnerJob(admin, owner);
-  const { services } = await renderApp();
+  const { services } = await renderApp({ path: 'sign-in' });
   services.pushGateway.simulateTap(job.id);
 
   await signInAs(owner);

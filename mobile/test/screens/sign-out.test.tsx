@@ -28,6 +28,15 @@ it('ends the session on the server', async () => {
   await expectRevokedSession();
 });
 
+it('opens on Sign in after a restart', async () => {
+  await signOut();
+  await terminateApp();
+
+  await renderApp({ tokenStorage: app.services.tokenStorage });
+
+  expect(await screen.findByLabelText('Password')).toBeVisible();
+});
+
 it('ends the session on reconnect', async () => {
   app.network.setOnline(false);
   await signOut();

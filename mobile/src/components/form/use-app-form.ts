@@ -38,7 +38,7 @@ export interface FormSubmission {
 export type AppForm<Values extends FieldValues> = FormSubmission & UseFormReturn<Values>;
 
 /** Matches by the last path segment, so the server's `location.town` finds the field `town`. */
-function listInvalidFieldNames<Values extends FieldValues>(
+export function listInvalidFieldNames<Values extends FieldValues>(
   error: unknown,
   values: Values,
 ): FieldPath<Values>[] {

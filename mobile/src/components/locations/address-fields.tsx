@@ -20,8 +20,10 @@ export function AddressFields({
 }: {
   savedCoordinates?: Coordinates;
 }): ReactElement {
-  const { control } = useFormContext<LocationValues>();
-  const [areCoordinatesVisible, setAreCoordinatesVisible] = useState(false);
+  const { control, getValues } = useFormContext<LocationValues>();
+  const [areCoordinatesVisible, setAreCoordinatesVisible] = useState(() =>
+    getValues(['lat', 'lng']).some(Boolean),
+  );
   return (
     <>
       <SelectField control={control} name="countryCode" label="Country" options={COUNTRY_OPTIONS} />

@@ -2,14 +2,13 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
-import { Section } from '@/components/ui/section';
 import type { LocationValues } from './location-schema';
 import { OpeningHoursField } from './opening-hours-field';
 
 export function ScheduleFields(): ReactElement {
   const { control } = useFormContext<LocationValues>();
   return (
-    <Section title="Hours and capacity">
+    <>
       <OpeningHoursField control={control} />
       <FieldRow>
         <TextField
@@ -28,6 +27,6 @@ export function ScheduleFields(): ReactElement {
           hint="Bookings at once"
         />
       </FieldRow>
-    </Section>
+    </>
   );
 }

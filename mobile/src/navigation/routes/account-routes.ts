@@ -8,8 +8,11 @@ import { ForgotPasswordScreen } from '@/screens/auth/forgot-password-screen';
 import { ResetPasswordScreen } from '@/screens/auth/reset-password-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { SignUpScreen } from '@/screens/auth/sign-up-screen';
+import { WelcomeScreen } from '@/screens/auth/welcome-screen';
+import { useIsFirstRun } from '../route-conditions';
 
 export const authRoutes = {
+  Welcome: { if: useIsFirstRun, screen: WelcomeScreen, linking: 'welcome' },
   SignIn: { screen: SignInScreen, linking: 'sign-in' },
   SignUp: { screen: SignUpScreen, linking: 'sign-up' },
   ForgotPassword: { screen: ForgotPasswordScreen, linking: 'forgot-password' },

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
@@ -14,6 +14,7 @@ import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { emailSchema } from '@/lib/field-schemas';
@@ -25,6 +26,7 @@ const signInSchema = yup.object({
 
 export function SignInScreen(): ReactElement {
   const navigation = useNavigation();
+  const isRoot = useNavigationState((state) => state.routes[0]?.name === 'SignIn');
   const signIn = useSignIn();
   const form = useAppForm({
     schema: signInSchema,
@@ -32,7 +34,7 @@ export function SignInScreen(): ReactElement {
     onSubmit: signIn,
   });
   return (
-    <Screen header={<SafeAreaView edges={['top']} />}>
+    <Screen header={isRoot ? <SafeAreaView edges={['top']} /> : <ScreenHeader title="Sign in" />}>
       <KeyboardAwareScrollView
         bottomOffset={sizes.control * 2}
         keyboardShouldPersistTaps="handled"

@@ -1,3 +1,4 @@
+import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useSignUp } from '@/api/auth';
@@ -12,18 +13,20 @@ import { getDeviceCountryCode } from '@/lib/locale';
 import { RoleField } from './role-field';
 
 const signUpSchema = yup.object({
-  role: yup.string<SignUpInput['role']>().required(),
+  role: yup.string<SignUpInput['role']>().required('Choose how you’ll use Baylight'),
   name: shortTextSchema.required('Enter your name'),
   phone: createPhoneSchema(getDeviceCountryCode()),
   email: emailSchema.required('Enter your email'),
   password: newPasswordSchema,
 });
 
-export function SignUpScreen(): ReactElement {
+export function SignUpScreen({
+  route,
+}: StaticScreenProps<Pick<SignUpInput, 'role'> | undefined>): ReactElement {
   const signUp = useSignUp();
   const form = useAppForm({
     schema: signUpSchema,
-    defaultValues: { role: 'owner', name: '', phone: '', email: '', password: '' },
+    defaultValues: { role: route.params?.role, name: '', phone: '', email: '', password: '' },
     onSubmit: signUp,
   });
   const { control } = form;

@@ -9,6 +9,7 @@ import { TextField } from '@/components/form/text-fields';
 import type { AppForm } from '@/components/form/use-app-form';
 import { AddressFields } from '@/components/locations/address-fields';
 import { ScheduleFields } from '@/components/locations/schedule-fields';
+import { Section } from '@/components/ui/section';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { getCalendarDate } from '@/lib/dates';
 import { ClosureDatesSection } from './closure-dates-section';
@@ -59,7 +60,9 @@ export function LocationForm({ form, location }: LocationFormProps): ReactElemen
       />
       <AddressFields savedCoordinates={location} />
       <TimeZoneField form={form} location={location} />
-      <ScheduleFields />
+      <Section title="Hours and capacity">
+        <ScheduleFields />
+      </Section>
       <ClosureDatesSection control={form.control} today={today} />
     </FormContent>
   );

@@ -1,42 +1,40 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
-import * as yup from 'yup';
 import { useCreateGarage } from '@/api/garages';
-import { TabHeader } from '@/components/account/tab-header';
-import { SwitchField } from '@/components/form/choice-fields';
 import { FormContent } from '@/components/form/form-screen';
-import { useAppForm } from '@/components/form/use-app-form';
-import {
-  BusinessNameField,
-  businessSchema,
-  CURRENCY_BY_COUNTRY_CODE,
-  CurrencyAndTaxFields,
-} from '@/components/garage/business-fields';
-import { AddressFields } from '@/components/locations/address-fields';
-import { locationSchema } from '@/components/locations/location-schema';
+import { listInvalidFieldNames, useAppForm } from '@/components/form/use-app-form';
+import { CURRENCY_BY_COUNTRY_CODE } from '@/components/garage/business-fields';
 import { createDefaultPeriod } from '@/components/locations/opening-hours-field';
-import { ScheduleFields } from '@/components/locations/schedule-fields';
-import { JoinGarageRow } from '@/components/staff/join-garage-row';
-import { ListCard } from '@/components/ui/card';
 import { Screen } from '@/components/ui/screen';
-import { Section } from '@/components/ui/section';
 import { usePreferences } from '@/hooks/use-preferences';
 import { getDeviceCountryCode } from '@/lib/locale';
-import {
-  DEFAULT_SERVICE_SELECTION,
-  listSelectedServices,
-  StarterServiceFields,
-  starterServicesSchema,
-} from './starter-services';
-
-const setupSchema = locationSchema
-  .concat(businessSchema)
-  .concat(starterServicesSchema)
-  .shape({ hasSecondLocation: yup.boolean().required() });
+import { SetupHeader } from './setup-header';
+import { setupSchema, type SetupValues } from './setup-schema';
+import { findStep, SETUP_STEPS, type SetupStep } from './setup-steps';
+import { DEFAULT_SERVICE_SELECTION, listSelectedServices } from './starter-services';
 
 export function GarageSetupScreen(): ReactElement {
   const createGarage = useCreateGarage();
   const [, updatePreferences] = usePreferences();
+  const [step, setStep] = useState(SETUP_STEPS[0]);
+  const laterSteps = SETUP_STEPS.slice(SETUP_STEPS.indexOf(step) + 1);
+  const [nextStep] = laterSteps;
+
+  async function submitSetup({ hasSecondLocation, ...values }: SetupValues): Promise<void> {
+    const { name, currency, taxRatePct, labourRate, serviceSelection, ...location } = values;
+    updatePreferences({ isLocationFormPending: hasSecondLocation });
+    await createGarage({
+      name,
+      currency,
+      taxRatePct,
+      location: { ...location, name: location.address },
+      services: listSelectedServices({ labourRate, serviceSelection }),
+    }).catch((error: unknown) => {
+      setStep(findStep(listInvalidFieldNames(error, values)) ?? step);
+      throw error;
+    });
+  }
+
   const form = useAppForm({
     schema: setupSchema,
     defaultValues: {
@@ -52,17 +50,7 @@ export function GarageSetupScreen(): ReactElement {
       serviceSelection: DEFAULT_SERVICE_SELECTION,
       hasSecondLocation: false,
     },
-    onSubmit({ hasSecondLocation, ...values }) {
-      const { name, currency, taxRatePct, labourRate, serviceSelection, ...location } = values;
-      updatePreferences({ isLocationFormPending: hasSecondLocation });
-      return createGarage({
-        name,
-        currency,
-        taxRatePct,
-        location: { ...location, name: location.address },
-        services: listSelectedServices({ labourRate, serviceSelection }),
-      });
-    },
+    onSubmit: submitSetup,
   });
   const { control, setValue } = form;
 
@@ -71,29 +59,32 @@ export function GarageSetupScreen(): ReactElement {
     setValue('currency', CURRENCY_BY_COUNTRY_CODE.get(countryCode) ?? 'USD');
   }, [countryCode, setValue]);
 
+  /** Unlike `trigger`, `handleSubmit` makes an invalid field revalidate on each change. */
+  async function advanceIfValid(targetStep: SetupStep): Promise<void> {
+    await form.handleSubmit(() => undefined)();
+    form.clearErrors(laterSteps.flatMap(({ fieldNames }) => fieldNames));
+    if (!step.fieldNames.some((name) => form.getFieldState(name).invalid)) {
+      setStep(targetStep);
+    }
+  }
+
+  function returnToStep(previousStep: SetupStep): void {
+    form.clearErrors();
+    setStep(previousStep);
+  }
+
+  const stepForm = nextStep
+    ? { ...form, canRetry: false, submitForm: () => void advanceIfValid(nextStep) }
+    : form;
   return (
-    <Screen header={<TabHeader title="Set up your garage" subtitle="It takes about a minute" />}>
-      <FormContent form={form} submitLabel="Open my garage">
-        <ListCard>
-          <JoinGarageRow />
-        </ListCard>
-        <BusinessNameField />
-        <Section title="First location">
-          <AddressFields />
-        </Section>
-        <Section title="Prices">
-          <CurrencyAndTaxFields />
-          <StarterServiceFields />
-        </Section>
-        <ScheduleFields />
-        <ListCard>
-          <SwitchField
-            control={control}
-            name="hasSecondLocation"
-            label="I have another location"
-            hint="You’ll add it next. Add any others in Settings."
-          />
-        </ListCard>
+    <Screen header={<SetupHeader step={step} onBack={returnToStep} />}>
+      {/* The key resets the scroll position. `form` keeps the values of unmounted fields. */}
+      <FormContent
+        key={step.title}
+        form={stepForm}
+        submitLabel={nextStep ? 'Continue' : 'Open my garage'}
+      >
+        <step.Fields />
       </FormContent>
     </Screen>
   );
