@@ -27,7 +27,7 @@ export function useOwnBooking(id: string): ApiQuery<OwnBooking> {
 }
 
 export function useRequestBooking(): ApiMutation<OwnBookingInput, OwnBooking> {
-  return useApiMutation(['booking'], (api, body, header) =>
+  return useApiMutation(['booking', 'garage'], (api, body, header) =>
     api.POST('/me/bookings', { body, params: { header } }),
   );
 }

@@ -1,10 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { createGarage } from '../../../server/test/factories/garages';
-import { advanceJob, createJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import {
+  advanceJob,
+  createJob,
+  createOwnerJob,
+  getTrackingToken,
+} from '../../../server/test/factories/jobs';
 import { createReview } from '../../../server/test/factories/reviews';
 import { createService } from '../../../server/test/factories/services';
-import { signUpUser } from '../../../server/test/factories/users';
+import { createOwner, signUpUser } from '../../../server/test/factories/users';
 import {
   fillFields,
   openTab,
@@ -67,6 +72,24 @@ describe('Near me', () => {
   });
 });
 
+it("lists the owner's garage once, before a nearer one", async () => {
+  const customer = await createOwner(server);
+  const garage = await createGarage(server, {
+    name: 'Aurora Repairs',
+    location: { lat: 62.6, lng: -114.37 },
+  });
+  await createOwnerJob(garage, customer);
+  const locationGateway = createLocationGateway({ position: { lat: 62.45, lng: -114.37 } });
+  await renderApp({ account: customer, path: 'owner/garages', locationGateway });
+
+  await pressButton('Near me');
+  await screen.findByText('1.1 km');
+  await screen.findByText('Your garage');
+
+  const names = screen.getAllByText(/^(Aurora Repairs|Polar Motors)$/);
+  expect(names.map(({ props }) => props.children)).toEqual(['Aurora Repairs', 'Polar Motors']);
+});
+
 describe('Garage detail', () => {
   beforeAll(async () => {
     await createService(admin);
@@ -76,7 +99,8 @@ describe('Garage detail', () => {
   beforeEach(() => renderApp({ account: owner, path: `garages/${admin.locationId}` }));
 
   it.each([
-    ['the price of a service', /^From .*90\.00$/],
+    ['the price of a service', /90\.00$/],
+    ['the duration of a service', 'About 2 h · labour only'],
     ['the rating', '4.0 · 1 review'],
     ['a review', 'Quick and fair'],
   ])('shows %s', async (_contentName, expectedText) => {

@@ -12,7 +12,7 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createService } from '../../../server/test/factories/services';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, pressControl, selectChip } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
 
@@ -40,8 +40,7 @@ describe('the booking form', () => {
   it('requests the selected service and slot', async () => {
     const service = await createService(admin);
     await openForm();
-    await pressButton('Choose a service');
-    await pressButton(/Brake service/);
+    await selectChip(/Brake service/);
     await selectSlot(/^11:00/);
 
     await pressButton(/^Request .* at 11:00/);
@@ -52,10 +51,41 @@ describe('the booking form', () => {
     ]);
   });
 
+  it('returns to Home with Done after the request', async () => {
+    await openForm({ note: 'Rattle' });
+    await selectSlot(/^11:00/);
+    await pressButton(/^Request .* at 11:00/);
+
+    await pressButton('Done');
+
+    expect(await screen.findByRole('heading', { name: /^Upcoming booking/ })).toBeVisible();
+  });
+
+  it('lists the remaining services on request', async () => {
+    await Promise.all(
+      ['Alignment', 'Battery', 'Coolant'].map((name) => createService(admin, { name })),
+    );
+    await openForm();
+
+    await pressButton('All services');
+
+    expect(await screen.findByRole('radio', { name: /Coolant/ })).toBeVisible();
+  });
+
+  it('disables a closed day', async () => {
+    await readBody(
+      admin.patch(`/locations/${admin.locationId}`).send({ closureDates: [BOOKING_DATE] }),
+    );
+    await openForm();
+
+    await selectDate('Pick a date', BOOKING_DATE);
+
+    expect(await screen.findByRole('radio', { name: /, closed$/, checked: true })).toBeDisabled();
+  });
+
   it('requires a note for an unlisted service', async () => {
     await openForm();
-    await pressButton('Choose a service');
-    await pressButton(/Something else/);
+    await selectChip(/Something else/);
 
     await pressButton('Request booking');
 
@@ -171,9 +201,15 @@ describe('a confirmed booking', () => {
     await pressButton('Back');
     await screen.findByText('No upcoming bookings');
 
-    await selectChip('Past');
+    await pressControl('tab', 'Past');
 
     expect(await screen.findByText('Cancelled')).toBeVisible();
+  });
+
+  it('opens directions to the location', async () => {
+    await pressButton('Directions');
+
+    expect(openURL).toHaveBeenCalledWith(expect.stringContaining('214%20Dupont%20St'));
   });
 
   it('calls the location', async () => {

@@ -4,12 +4,12 @@ import { StyleSheet } from 'react-native';
 import type { OwnBooking } from '@/api/schema.generated';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { IconTile } from '@/components/ui/tiles';
 import { Touchable } from '@/components/ui/touchable';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { spacing } from '@/constants/theme';
 import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { BOOKING_STATUSES, BookingStatusBadge } from './booking-status-badge';
+import { BookingStatusBadge } from './booking-status-badge';
 
 export function getBookingTitle({ serviceName }: OwnBooking): string {
   return serviceName ?? 'Garage visit';
@@ -18,11 +18,10 @@ export function getBookingTitle({ serviceName }: OwnBooking): string {
 /** Unlike in a `ListRow`, the badge shares only the title's line, so the date fits at 320 points. */
 export function OwnBookingRow({ booking }: { booking: OwnBooking }): ReactElement {
   const navigation = useNavigation();
-  const { icon, color } = BOOKING_STATUSES[booking.status];
   return (
     <Touchable onPress={() => navigation.navigate('OwnerBooking', { bookingId: booking.id })}>
       <Row style={styles.row}>
-        <IconTile icon={icon} color={color} />
+        <VehicleDrawing vehicle={booking.vehicle} width={60} />
         <Column gap="none" isFlexible>
           <Row gap="sm" align="flex-start">
             <Text variant="label" numberOfLines={2} isFlexible>

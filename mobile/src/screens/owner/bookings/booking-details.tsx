@@ -1,33 +1,31 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useDirectoryLocation } from '@/api/directory';
 import type { OwnBooking } from '@/api/schema.generated';
 import { PushPrompt } from '@/components/account/push-prompt';
 import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
 import { getBookingTitle } from '@/components/bookings/own-booking-row';
-import { CallButton } from '@/components/locations/call-button';
-import { Card, ListCard } from '@/components/ui/card';
+import { Card, Divider, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { Plate } from '@/components/vehicles/plate';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatTime, getCalendarDate, hasDeviceUtcOffset } from '@/lib/dates';
 import { formatVehicleName } from '@/lib/vehicles';
-import { DirectionsButton } from '../garages/directions-button';
-import { getStatusExplanation } from './booking-messages';
+import { getWorkIcon } from '@/lib/work-icons';
+import { BookingChangeButtons } from './booking-change-buttons';
+import { getStatusExplanation, isBookingChangeable } from './booking-messages';
 
 const DATE_FORMAT = { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' } as const;
 
 export function BookingDetails({ booking }: { booking: OwnBooking }): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
-  const { start, timeZone, vehicle, locationId, locationPhone } = booking;
-  // Directions need the town and postcode, which a booking does not have.
-  const { data: location } = useDirectoryLocation(locationId);
+  const { start, timeZone, vehicle, locationId } = booking;
   return (
     <ScrollContent>
       <Card>
@@ -44,23 +42,20 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           )}
         </Column>
         <Text color={colors.textMuted}>{getStatusExplanation(booking, now)}</Text>
-        {(locationPhone !== null || location) && (
-          <Row gap="sm">
-            <CallButton phone={locationPhone} isFlexible />
-            {location && <DirectionsButton location={location} />}
-          </Row>
-        )}
+        <Divider />
+        <Row>
+          <VehicleDrawing vehicle={vehicle} width={112} />
+          <Column gap="xs" align="flex-start" isFlexible>
+            <Text variant="label">{formatVehicleName(vehicle)}</Text>
+            <Plate plate={vehicle.plate} />
+          </Column>
+        </Row>
       </Card>
       <ListCard>
         <ListRow
           title={getBookingTitle(booking)}
           subtitle={booking.note}
-          leading={<IconTile icon="wrench" />}
-        />
-        <ListRow
-          title={formatVehicleName(vehicle)}
-          leading={<IconTile icon="car" />}
-          trailing={<Plate plate={vehicle.plate} />}
+          leading={<IconTile icon={getWorkIcon(getBookingTitle(booking))} />}
         />
         <ListRow
           title={booking.locationName}
@@ -69,6 +64,7 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           onPress={() => navigation.navigate('GarageDetail', { locationId })}
         />
       </ListCard>
+      {isBookingChangeable(booking) && <BookingChangeButtons booking={booking} />}
       {booking.status === 'requested' && <PushPrompt />}
     </ScrollContent>
   );

@@ -35,8 +35,8 @@ export function BookingForm({ form, locationId }: BookingFormProps): ReactElemen
             <ListCard>
               <VehicleChoice />
               <LocationChoice location={location} />
-              <ServiceChoice location={location} />
             </ListCard>
+            <ServiceChoice location={location} />
             <SlotField
               control={control}
               name="start"

@@ -18,8 +18,12 @@ export function isBookingChangeable({ status }: OwnBooking): boolean {
   return status === 'requested' || status === 'confirmed';
 }
 
+export function isBookingOverdue(booking: OwnBooking, now: Date): boolean {
+  return isBookingChangeable(booking) && new Date(booking.end) <= now;
+}
+
 export function getStatusExplanation(booking: OwnBooking, now: Date): string {
-  return isBookingChangeable(booking) && new Date(booking.end) <= now
+  return isBookingOverdue(booking, now)
     ? 'This time has passed. Reschedule if you still need the visit.'
     : EXPLANATION_BY_STATUS[booking.status];
 }

@@ -1,4 +1,5 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { FieldError } from '@/components/form/field-frame';
 import { ListRow } from '@/components/ui/list-row';
 import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
@@ -6,10 +7,14 @@ import { IconTile } from '@/components/ui/tiles';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 
+export const DRAWING_WIDTH = 60;
+
 interface ChoiceRowProps {
   /** The sheet's title, and the row's while no item is selected. */
   prompt: string;
   icon: SolidIconName;
+  /** Replaces the tile of `icon`. */
+  drawing?: ReactElement;
   items: MenuItem[];
   errorMessage?: string;
   /** Replaces opening the sheet. */
@@ -20,6 +25,7 @@ interface ChoiceRowProps {
 export function ChoiceRow({
   prompt,
   icon,
+  drawing,
   items,
   errorMessage,
   onPress,
@@ -31,7 +37,13 @@ export function ChoiceRow({
       <ListRow
         title={selectedItem?.title ?? prompt}
         subtitle={errorMessage ? <FieldError message={errorMessage} /> : selectedItem?.subtitle}
-        leading={<IconTile icon={icon} color={errorMessage ? colors.danger : colors.accent} />}
+        leading={
+          <View style={styles.leading}>
+            {drawing ?? (
+              <IconTile icon={icon} color={errorMessage ? colors.danger : colors.textMuted} />
+            )}
+          </View>
+        }
         onPress={onPress ?? (() => setIsSheetOpen(true))}
       />
       {isSheetOpen && (
@@ -40,3 +52,7 @@ export function ChoiceRow({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  leading: { width: DRAWING_WIDTH, alignItems: 'center' },
+});

@@ -1,15 +1,12 @@
 import type { ReactElement } from 'react';
 import { useDirectoryLocations } from '@/api/directory';
 import { useDiscardGuard } from '@/components/form/use-discard-guard';
-import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSearch } from '@/hooks/use-search';
-import { NO_GARAGES } from '../garages/directory-messages';
-import { GarageCard } from '../garages/garage-card';
-import { RecentGaragesSection } from './recent-garages-section';
+import { GarageList } from '../garages/garage-list';
 
 interface GarageSearchProps {
   hasUnsavedChanges: boolean;
@@ -32,13 +29,7 @@ export function GarageSearch({ hasUnsavedChanges, onSelect }: GarageSearchProps)
   );
   return (
     <Screen header={header}>
-      <PagedList
-        query={query}
-        shape="cards"
-        header={!search && <RecentGaragesSection onSelect={onSelect} />}
-        emptyState={search ? NO_MATCHES : NO_GARAGES}
-        renderItem={(location) => <GarageCard location={location} onSelect={onSelect} />}
-      />
+      <GarageList query={query} isSearching={Boolean(search)} onSelect={onSelect} />
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ function BookingSteps({
         serviceId: serviceId === UNLISTED_SERVICE_ID ? undefined : serviceId,
       }),
     onSuccess({ id }) {
-      showSuccessToast('Request sent');
+      showSuccessToast('Request sent', { hasTick: true });
       navigation.dispatch(StackActions.replace('OwnerBooking', { bookingId: id }));
     },
   });

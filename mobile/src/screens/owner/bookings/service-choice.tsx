@@ -1,45 +1,78 @@
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useController } from 'react-hook-form';
+import { View } from 'react-native';
 import type { DirectoryLocation } from '@/api/schema.generated';
-import { formatMoney } from '@/lib/money';
+import { FieldError } from '@/components/form/field-frame';
+import { AmountText } from '@/components/money/amount-text';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { Row } from '@/components/ui/layout';
+import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
+import { sizes } from '@/constants/theme';
+import { formatServiceDetails } from '../garages/service-messages';
 import { type BookingValues, UNLISTED_SERVICE_ID } from './booking-schema';
-import { ChoiceRow } from './choice-row';
+import { RadioRow } from './radio-row';
 
-const UNLISTED_OPTION = {
-  id: UNLISTED_SERVICE_ID,
-  title: 'Something else',
-  subtitle: 'Describe it in the note',
-  icon: 'comment-dots',
-} as const;
+/** Leaves room for the day strip on the first screen. */
+const COLLAPSED_SERVICE_COUNT = 2;
 
 export function ServiceChoice({ location }: { location: DirectoryLocation }): ReactElement {
+  const { services, currency } = location;
   const { field, fieldState } = useController<BookingValues>({ name: 'serviceId' });
   const { value, onChange } = field;
+  const [prefilledId] = useState(value);
+  const [isExpanded, setIsExpanded] = useState(false);
+
   // "Book again" can prefill a service that the garage has since archived.
   const isArchived =
-    value !== '' && ![...location.services, UNLISTED_OPTION].some(({ id }) => id === value);
+    value !== '' && value !== UNLISTED_SERVICE_ID && !services.some(({ id }) => id === value);
   useEffect(() => {
     if (isArchived) {
       onChange('');
     }
   }, [isArchived, onChange]);
 
-  const serviceOptions = location.services.map(({ id, name, price }) => ({
-    id,
-    title: name,
-    subtitle: `From ${formatMoney(price, location.currency)} plus parts and tax`,
-    icon: 'wrench' as const,
-  }));
+  const visibleServices = [
+    ...services.filter(({ id }) => id === prefilledId),
+    ...services.filter(({ id }) => id !== prefilledId),
+  ].slice(0, isExpanded ? undefined : COLLAPSED_SERVICE_COUNT);
   return (
-    <ChoiceRow
-      prompt="Choose a service"
-      icon="wrench"
-      items={[...serviceOptions, UNLISTED_OPTION].map(({ id, ...option }) => ({
-        ...option,
-        isSelected: id === value,
-        onPress: () => onChange(id),
-      }))}
-      errorMessage={fieldState.error?.message}
-    />
+    <Section title="What do you need?">
+      <FieldError message={fieldState.error?.message} />
+      <View role="radiogroup" aria-label="Service">
+        <ListCard>
+          {visibleServices.map((service) => (
+            <RadioRow
+              key={service.id}
+              title={service.name}
+              subtitle={formatServiceDetails(service)}
+              trailing={<AmountText amount={service.price} currency={currency} variant="label" />}
+              isSelected={service.id === value}
+              onPress={() => onChange(service.id)}
+            />
+          ))}
+          <RadioRow
+            title="Something else"
+            subtitle="Describe it in the note"
+            isSelected={value === UNLISTED_SERVICE_ID}
+            onPress={() => onChange(UNLISTED_SERVICE_ID)}
+          />
+          {services.length > 0 && (
+            <Row justify="space-between" style={{ minHeight: sizes.touchTarget }}>
+              {visibleServices.length < services.length && (
+                <Button
+                  label="All services"
+                  variant="link"
+                  isCompact
+                  onPress={() => setIsExpanded(true)}
+                />
+              )}
+              <Text variant="caption">Prices before tax</Text>
+            </Row>
+          )}
+        </ListCard>
+      </View>
+    </Section>
   );
 }

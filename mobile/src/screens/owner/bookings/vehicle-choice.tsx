@@ -4,11 +4,12 @@ import { useAllPages } from '@/api/use-all-pages';
 import { useCreateOwnVehicle, useOwnVehicles } from '@/api/vehicles';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
 import { BLANK_VEHICLE, vehicleSchema } from '@/components/vehicles/vehicle-schema';
 import { formatVehicleName } from '@/lib/vehicles';
 import type { BookingValues } from './booking-schema';
-import { ChoiceRow } from './choice-row';
+import { ChoiceRow, DRAWING_WIDTH } from './choice-row';
 
 interface NewVehicleSheetProps {
   onCreate: (vehicleId: string) => void;
@@ -51,12 +52,16 @@ export function VehicleChoice(): ReactElement {
     isSelected: vehicle.id === field.value,
     onPress: () => field.onChange(vehicle.id),
   }));
+  const selectedVehicle = vehicles.find(({ id }) => id === field.value);
   const hasVehicles = vehicles.length > 0;
   return (
     <>
       <ChoiceRow
         prompt={hasVehicles ? 'Choose a vehicle' : newVehicleItem.title}
         icon="car"
+        drawing={
+          selectedVehicle && <VehicleDrawing vehicle={selectedVehicle} width={DRAWING_WIDTH} />
+        }
         items={[...vehicleItems, newVehicleItem]}
         errorMessage={fieldState.error?.message}
         onPress={hasVehicles ? undefined : newVehicleItem.onPress}

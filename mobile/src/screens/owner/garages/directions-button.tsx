@@ -1,16 +1,22 @@
 import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
-import { Button } from '@/components/ui/button';
+import { Button, type ButtonProps } from '@/components/ui/button';
 import { openDirections } from '@/platform/directions';
 import { formatAddress } from './directory-messages';
 
-export function DirectionsButton({ location }: { location: DirectoryLocation }): ReactElement {
+interface DirectionsButtonProps extends Pick<ButtonProps, 'variant' | 'isCompact'> {
+  location: DirectoryLocation;
+}
+
+export function DirectionsButton({
+  location,
+  ...buttonProps
+}: DirectionsButtonProps): ReactElement {
   return (
     <Button
       label="Directions"
       icon="navigation"
-      variant="secondary"
-      isCompact
+      {...buttonProps}
       isFlexible
       onPress={() => openDirections(formatAddress(location))}
     />

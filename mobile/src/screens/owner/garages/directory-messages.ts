@@ -5,12 +5,6 @@ import { formatDistance } from '@/lib/vehicles';
 const KM_PER_MILE = 1.609344;
 const MILE_COUNTRY_CODES = ['GB', 'US'];
 
-export const NO_GARAGES = {
-  icon: 'warehouse',
-  title: 'No garages yet',
-  message: 'Garages appear here as soon as they join Baylight.',
-} as const;
-
 function joinAddressParts(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(', ');
 }

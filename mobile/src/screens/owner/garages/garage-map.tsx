@@ -4,12 +4,13 @@ import { Platform, ScrollView, StyleSheet, View } from 'react-native';
 import MapView, { Marker } from 'react-native-maps';
 import type { DirectoryLocationSummary } from '@/api/schema.generated';
 import type { PagedQuery } from '@/api/use-api-query';
+import { ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { colors, spacing } from '@/constants/theme';
 import { formatCount } from '@/lib/text';
 import type { Coordinates } from '@/platform/app-services';
-import { GarageCard } from './garage-card';
+import { GarageRow } from './garage-row';
 import { calculateRegion, isSamePosition } from './map-geometry';
 
 interface GarageMapProps {
@@ -69,7 +70,9 @@ function NativeGarageMap({ query, onSelect }: GarageMapProps): ReactElement | nu
       <ScrollView key={selectedLocation.id} alwaysBounceVertical={false} style={styles.cardList}>
         <Column style={styles.cards}>
           {listLocationsAt(selectedLocation).map((location) => (
-            <GarageCard key={location.id} location={location} onSelect={onSelect} />
+            <ListCard key={location.id}>
+              <GarageRow location={location} onSelect={onSelect} />
+            </ListCard>
           ))}
         </Column>
       </ScrollView>

@@ -3,18 +3,20 @@ import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
 import { CallButton } from '@/components/locations/call-button';
 import { GarageLogo } from '@/components/locations/garage-logo';
+import { AmountText } from '@/components/money/amount-text';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
-import { formatMoney } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
+import { getWorkIcon } from '@/lib/work-icons';
 import { DirectionsButton } from './directions-button';
 import { formatAddress } from './directory-messages';
-import { GarageCard, GarageStatusRow } from './garage-card';
+import { GarageRow, GarageStatusRow } from './garage-row';
 import { OpeningHoursCard } from './opening-hours-card';
+import { formatServiceDetails } from './service-messages';
 import { useOpenGarage } from './use-open-garage';
 
 interface LocationProps {
@@ -41,7 +43,7 @@ function ContactCard({ location }: LocationProps): ReactElement {
       <GarageStatusRow location={location} />
       <Row gap="sm">
         <CallButton phone={phone} isFlexible />
-        <DirectionsButton location={location} />
+        <DirectionsButton location={location} variant="secondary" isCompact />
       </Row>
     </Card>
   );
@@ -55,8 +57,11 @@ function ServicesCard({ location }: LocationProps): ReactElement {
         <ListRow
           key={service.id}
           title={service.name}
-          subtitle={`From ${formatMoney(service.price, location.currency)}`}
-          leading={<IconTile icon="wrench" />}
+          subtitle={formatServiceDetails(service)}
+          leading={<IconTile icon={getWorkIcon(service.name)} />}
+          trailing={
+            <AmountText amount={service.price} currency={location.currency} variant="label" />
+          }
           onPress={() =>
             navigation.navigate('NewBooking', { locationId: location.id, serviceId: service.id })
           }
@@ -74,7 +79,7 @@ export function GarageOverview({ location }: LocationProps): ReactElement {
   return (
     <>
       <ContactCard location={location} />
-      <Section title="Services" subtitle="Labour prices. Parts and tax are extra.">
+      <Section title="Services" subtitle="Prices before tax">
         <ServicesCard location={location} />
       </Section>
       <Section title="Opening hours">
@@ -82,15 +87,17 @@ export function GarageOverview({ location }: LocationProps): ReactElement {
       </Section>
       {location.otherLocations.length > 0 && (
         <Section title="Other locations">
-          {location.otherLocations.map((otherLocation) => (
-            // Omits the distance, because a card labels it as relative to the user's position.
-            <GarageCard
-              key={otherLocation.id}
-              location={{ ...otherLocation, distanceKm: null }}
-              title={otherLocation.name}
-              onSelect={openGarage}
-            />
-          ))}
+          <ListCard>
+            {location.otherLocations.map((otherLocation) => (
+              // Omits the distance, because a row labels it as relative to the user's position.
+              <GarageRow
+                key={otherLocation.id}
+                location={{ ...otherLocation, distanceKm: null }}
+                title={otherLocation.name}
+                onSelect={openGarage}
+              />
+            ))}
+          </ListCard>
         </Section>
       )}
     </>

@@ -5,7 +5,6 @@ import { TabHeader } from '@/components/account/tab-header';
 import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { Column, Row } from '@/components/ui/layout';
-import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { spacing } from '@/constants/theme';
@@ -13,8 +12,7 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSearch } from '@/hooks/use-search';
 import type { Coordinates } from '@/platform/app-services';
-import { NO_GARAGES } from './directory-messages';
-import { GarageCard } from './garage-card';
+import { GarageList } from './garage-list';
 import { GarageMap } from './garage-map';
 import { LocalitySuggestions } from './locality-suggestions';
 import { NearMeNotice } from './near-me-notice';
@@ -25,12 +23,6 @@ const VIEW_OPTIONS = [
   { value: 'list', label: 'List' },
   { value: 'map', label: 'Map' },
 ];
-
-const NO_MATCHING_GARAGES = {
-  ...NO_MATCHES,
-  title: 'No garages match',
-  message: 'Try another name, or search near a town or postcode.',
-} as const;
 
 export function GaragesScreen(): ReactElement {
   const openGarage = useOpenGarage();
@@ -83,12 +75,12 @@ export function GaragesScreen(): ReactElement {
       </Row>
     </TabHeader>
   );
-  const suggestions = search && (
+  const suggestions = search ? (
     <LocalitySuggestions
       search={search}
       onSelect={(locality) => selectOrigin(locality.postcode ?? locality.town, locality)}
     />
-  );
+  ) : null;
   // Only the list view renders notices and the empty, loading and error states.
   const visibleView = nearMe.notice || !query.data?.length ? 'list' : view;
 
@@ -102,14 +94,13 @@ export function GaragesScreen(): ReactElement {
       {GarageMap && visibleView === 'map' ? (
         <GarageMap query={query} onSelect={openGarage} />
       ) : (
-        <PagedList
+        <GarageList
           // A new origin or notice starts at the top of the list.
           key={`${origin?.name}:${nearMe.notice}`}
           query={query}
-          shape="cards"
+          isSearching={Boolean(search)}
           header={nearMe.notice ? <NearMeNotice {...nearMe} /> : suggestions}
-          emptyState={search ? NO_MATCHING_GARAGES : NO_GARAGES}
-          renderItem={(location) => <GarageCard location={location} onSelect={openGarage} />}
+          onSelect={openGarage}
         />
       )}
     </Screen>

@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import type { DirectoryLocationSummary } from '@/api/schema.generated';
 import { GarageLogo } from '@/components/locations/garage-logo';
-import { Badge } from '@/components/ui/badge';
-import { Card } from '@/components/ui/card';
 import { SolidIcon } from '@/components/ui/icon';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
@@ -20,45 +19,49 @@ export function GarageStatusRow({
   const { isOpen, label } = getOpeningStatus(location, useCurrentTime());
   const ratingText = location.rating?.toLocaleString(undefined, { minimumFractionDigits: 1 });
   return (
-    <Row gap="sm" justify="space-between" isWrapping>
-      <Row gap="sm">
-        <SolidIcon name="star" size={13} color={ratingText ? colors.warning : colors.textMuted} />
+    <Row gap="xs" justify="space-between" isWrapping>
+      <Row gap="xs">
+        {ratingText !== undefined && <SolidIcon name="star" size={11} color={colors.warning} />}
         <Text variant="caption">
           {ratingText
             ? joinDetails(ratingText, formatCount(location.reviewCount, 'review'))
             : 'No ratings yet'}
         </Text>
       </Row>
-      <Badge label={label} color={isOpen ? colors.success : colors.textMuted} />
+      <Text variant="caption" color={isOpen ? colors.success : undefined}>
+        {label}
+      </Text>
     </Row>
   );
 }
 
-interface GarageCardProps {
+interface GarageRowProps {
   location: DirectoryLocationSummary;
   /** Replaces the garage's name. */
   title?: string;
   onSelect: (locationId: string) => void;
 }
 
-export function GarageCard({ location, title, onSelect }: GarageCardProps): ReactElement {
+export function GarageRow({ location, title, onSelect }: GarageRowProps): ReactElement {
   return (
-    <Card onPress={() => onSelect(location.id)}>
-      <Row>
-        <GarageLogo name={location.garageName} logo={location.logo} />
-        <Column gap="none" isFlexible>
-          <Text variant="label" numberOfLines={2}>
-            {title ?? location.garageName}
-          </Text>
-          <Text variant="caption" numberOfLines={2}>
-            {formatStreetAndTown(location)}
-          </Text>
-        </Column>
-        {location.distanceKm !== null && (
-          <Text variant="label">{formatGarageDistance(location.distanceKm)}</Text>
-        )}
-      </Row>
-      <GarageStatusRow location={location} />
-    </Card>
+    <ListRow
+      title={title ?? location.garageName}
+      subtitle={
+        <>
+          <Row gap="sm" align="flex-start">
+            <Text variant="caption" numberOfLines={2} isFlexible>
+              {formatStreetAndTown(location)}
+            </Text>
+            {location.distanceKm !== null && (
+              <Text variant="captionStrong">{formatGarageDistance(location.distanceKm)}</Text>
+            )}
+          </Row>
+          <GarageStatusRow location={location} />
+        </>
+      }
+      leading={<GarageLogo name={location.garageName} logo={location.logo} />}
+      trailing={null}
+      onPress={() => onSelect(location.id)}
+    />
   );
 }

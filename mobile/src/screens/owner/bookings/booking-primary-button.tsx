@@ -1,0 +1,57 @@
+import { StackActions, useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useDirectoryLocation } from '@/api/directory';
+import type { OwnBooking } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { DirectionsButton } from '../garages/directions-button';
+import { isBookingChangeable, isBookingOverdue } from './booking-messages';
+
+export function BookingPrimaryButton({ booking }: { booking: OwnBooking }): ReactElement {
+  const { id: bookingId, jobId } = booking;
+  const navigation = useNavigation();
+  const now = useCurrentTime();
+  // Directions need the town and postcode, which a booking does not have.
+  const { data: location } = useDirectoryLocation(booking.locationId);
+
+  function openPrefilledForm(): void {
+    navigation.navigate('NewBooking', {
+      locationId: booking.locationId,
+      vehicleId: booking.ownerVehicleId ?? undefined,
+      serviceId: booking.serviceId ?? undefined,
+      note: booking.note ?? undefined,
+    });
+  }
+
+  if (isBookingOverdue(booking, now)) {
+    return (
+      <Button
+        label="Choose a new time"
+        isFlexible
+        onPress={() => navigation.navigate('RescheduleOwnerBooking', { bookingId })}
+      />
+    );
+  }
+  if (booking.status === 'confirmed' && location) {
+    return <DirectionsButton location={location} />;
+  }
+  if (isBookingChangeable(booking)) {
+    return (
+      <Button
+        label="Done"
+        isFlexible
+        onPress={() => navigation.dispatch(StackActions.popToTop())}
+      />
+    );
+  }
+  return jobId ? (
+    <Button
+      label="View the repair"
+      trailingIcon="arrow-right"
+      isFlexible
+      onPress={() => navigation.navigate('OwnerJob', { jobId })}
+    />
+  ) : (
+    <Button label="Book again" isFlexible onPress={openPrefilledForm} />
+  );
+}

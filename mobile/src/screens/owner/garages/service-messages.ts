@@ -1,0 +1,22 @@
+import type { OfferedService } from '@/api/schema.generated';
+import { joinDetails } from '@/lib/text';
+
+const MINUTES_PER_HOUR = 60;
+
+const PARTS_COVERAGE_LABELS: Record<OfferedService['partsCoverage'], string> = {
+  none: 'labour only',
+  some: 'some parts extra',
+  all: 'parts included',
+};
+
+/** For example "About 1 h 30 min · parts included". */
+export function formatServiceDetails({
+  defaultLabourHours,
+  partsCoverage,
+}: OfferedService): string {
+  const totalMinutes = Math.max(1, Math.round(defaultLabourHours * MINUTES_PER_HOUR));
+  const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
+  const minutes = totalMinutes % MINUTES_PER_HOUR;
+  const duration = [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
+  return joinDetails(`About ${duration}`, PARTS_COVERAGE_LABELS[partsCoverage]);
+}
