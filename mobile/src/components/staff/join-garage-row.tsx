@@ -56,7 +56,7 @@ export function JoinGarageRow(): ReactElement {
       <ListRow
         title="I have an invite code"
         subtitle="Join the garage where you work"
-        leading={<IconTile icon="envelope-open-text" color={colors.cyan} />}
+        leading={<IconTile icon="envelope-open-text" color={colors.textMuted} />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <JoinGarageSheet onClose={() => setIsSheetOpen(false)} />}

@@ -51,18 +51,18 @@ export function DeleteAccountScreen(): ReactElement {
             <ListRow
               title="Their own records"
               subtitle="Your name, number and vehicle as their customer, with their jobs, messages and invoices. They can still text you about a repair."
-              leading={<IconTile icon="file-invoice" color={colors.blue} />}
+              leading={<IconTile icon="file-invoice" color={colors.textMuted} />}
             />
             <ListRow
               title="Your ratings"
               subtitle="They stay, without your name."
-              leading={<IconTile icon="star" />}
+              leading={<IconTile icon="star" color={colors.textMuted} />}
             />
             {staff && (
               <ListRow
                 title="Your work"
                 subtitle="The notes, photos and stage changes you added to job cards."
-                leading={<IconTile icon="wrench" color={colors.cyan} />}
+                leading={<IconTile icon="wrench" color={colors.textMuted} />}
               />
             )}
           </ListCard>

@@ -25,7 +25,7 @@ export function GarageSection({ staff }: { staff: StaffMember }): ReactElement {
           <ListRow
             title="Settings"
             subtitle="Business, locations, staff and services"
-            leading={<IconTile icon="sliders" color={colors.blue} />}
+            leading={<IconTile icon="sliders" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Settings')}
           />
         )}

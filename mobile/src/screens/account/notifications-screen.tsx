@@ -5,7 +5,7 @@ import { Button } from '@/components/ui/button';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { NotificationCard } from './notification-card';
+import { NotificationRow } from './notification-row';
 
 export function NotificationsScreen(): ReactElement {
   const query = useNotifications();
@@ -31,13 +31,14 @@ export function NotificationsScreen(): ReactElement {
     <Screen header={header}>
       <PagedList
         query={query}
+        isDivided
         header={<PushPrompt />}
         emptyState={{
           icon: 'bell',
           title: 'Nothing here yet',
           message: 'Updates about your jobs and bookings will appear here.',
         }}
-        renderItem={(notification) => <NotificationCard notification={notification} />}
+        renderItem={(notification) => <NotificationRow notification={notification} />}
       />
     </Screen>
   );

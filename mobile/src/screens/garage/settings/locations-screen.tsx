@@ -6,10 +6,9 @@ import {
   groupClosureDates,
   listUpcomingClosureDates,
 } from '@/components/locations/closure-periods';
-import { ActionBar } from '@/components/ui/action-bar';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { FloatingButton } from '@/components/ui/floating-button';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
@@ -29,7 +28,7 @@ function LocationCard({ location }: { location: Location }): ReactElement {
   return (
     <Card onPress={() => navigation.navigate('EditLocation', { locationId: location.id })}>
       <Row>
-        <IconTile icon="location-dot" />
+        <IconTile icon="location-dot" color={colors.textMuted} />
         <Column gap="none" isFlexible>
           <Text variant="label">{location.name}</Text>
           <Text variant="caption">
@@ -56,20 +55,17 @@ export function LocationsScreen(): ReactElement {
   const navigation = useNavigation();
   const { name, locations } = useCurrentGarage();
   return (
-    <Screen header={<ScreenHeader title="Locations" subtitle={name} />}>
+    <Screen
+      header={<ScreenHeader title="Locations" subtitle={name} />}
+      floatingButton={
+        <FloatingButton label="Add location" onPress={() => navigation.navigate('NewLocation')} />
+      }
+    >
       <ScrollContent>
         {locations.map((location) => (
           <LocationCard key={location.id} location={location} />
         ))}
       </ScrollContent>
-      <ActionBar>
-        <Button
-          label="Add location"
-          icon="plus"
-          isFlexible
-          onPress={() => navigation.navigate('NewLocation')}
-        />
-      </ActionBar>
     </Screen>
   );
 }

@@ -1,23 +1,21 @@
 import { type ReactElement, useState } from 'react';
 import type { Service } from '@/api/schema.generated';
 import { useDefaultLabourRate, useServices } from '@/api/services';
+import { AmountText } from '@/components/money/amount-text';
 import { formatServiceContent } from '@/components/money/line-calculation';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
-import { Chips } from '@/components/ui/chips';
+import { FloatingButton } from '@/components/ui/floating-button';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Text } from '@/components/ui/text';
+import { Segments } from '@/components/ui/segments';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
-import { formatMoney } from '@/lib/money';
+import { getWorkIcon } from '@/lib/work-icons';
 import { ServiceSheet } from './service-sheet';
 
-const FILTER_OPTIONS = [
+const SEGMENT_OPTIONS = [
   { value: false, label: 'Offered' },
   { value: true, label: 'Archived' },
 ];
@@ -41,36 +39,37 @@ export function ServicesScreen(): ReactElement {
   const [sheet, setSheet] = useState<{ service?: Service } | null>(null);
   const query = useServices({ isArchived: String(isArchived) });
   const defaultLabourRate = useDefaultLabourRate();
+  const segments = (
+    <Segments options={SEGMENT_OPTIONS} value={isArchived} onChange={setIsArchived} />
+  );
+  const addAction = { label: 'Add service', onPress: () => setSheet({}) };
   return (
-    <Screen header={<ScreenHeader title="Services and prices" subtitle="Labour, before tax" />}>
+    <Screen
+      header={
+        <ScreenHeader
+          title="Services and prices"
+          subtitle="Labour, before tax"
+          segments={segments}
+        />
+      }
+      floatingButton={
+        !isArchived && Boolean(query.data?.length) && <FloatingButton {...addAction} />
+      }
+    >
       <PagedList
         query={query}
-        toolbar={
-          <Chips
-            label="Filter services"
-            options={FILTER_OPTIONS}
-            value={isArchived}
-            onChange={setIsArchived}
-          />
-        }
-        emptyState={isArchived ? NO_ARCHIVED_SERVICES : NO_SERVICES}
+        isDivided
+        emptyState={isArchived ? NO_ARCHIVED_SERVICES : { ...NO_SERVICES, action: addAction }}
         renderItem={(service) => (
-          <ListCard>
-            <ListRow
-              title={service.name}
-              subtitle={formatServiceContent(service, currency)}
-              leading={<IconTile icon="wrench" color={isArchived ? colors.textMuted : undefined} />}
-              trailing={<Text variant="label">{formatMoney(service.price, currency)}</Text>}
-              onPress={() => setSheet({ service })}
-            />
-          </ListCard>
+          <ListRow
+            title={service.name}
+            subtitle={formatServiceContent(service, currency)}
+            leading={<IconTile icon={getWorkIcon(service.name)} color={colors.textMuted} />}
+            trailing={<AmountText amount={service.price} currency={currency} variant="label" />}
+            onPress={() => setSheet({ service })}
+          />
         )}
       />
-      {!isArchived && (
-        <ActionBar>
-          <Button label="Add service" icon="plus" isFlexible onPress={() => setSheet({})} />
-        </ActionBar>
-      )}
       {sheet && (
         <ServiceSheet
           service={query.data?.find(({ id }) => id === sheet.service?.id) ?? sheet.service}

@@ -25,7 +25,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title="Business details"
             subtitle={joinDetails(currency, `tax ${formatQuantity(taxRatePct)}%`, paymentTerms)}
-            leading={<IconTile icon="building" color={colors.cyan} />}
+            leading={<IconTile icon="building" color={colors.textMuted} />}
             onPress={() => navigation.navigate('BusinessDetails')}
           />
           <ListRow
@@ -37,13 +37,13 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title="Services and prices"
             subtitle="The work that you offer, with its rates"
-            leading={<IconTile icon="wrench" />}
+            leading={<IconTile icon="wrench" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Services')}
           />
           <ListRow
             title="Inspection checklist"
             subtitle="What mechanics check on each vehicle"
-            leading={<IconTile icon="clipboard-check" color={colors.blue} />}
+            leading={<IconTile icon="clipboard-check" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Checklist')}
           />
         </ListCard>
@@ -54,13 +54,13 @@ export function SettingsScreen(): ReactElement {
               formatCount(locations.length, 'location'),
               'hours, closures and bays',
             )}
-            leading={<IconTile icon="location-dot" color={colors.success} />}
+            leading={<IconTile icon="location-dot" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Locations')}
           />
           <ListRow
             title="Staff"
             subtitle="Invites, roles and access"
-            leading={<IconTile icon="user-group" color={colors.violet} />}
+            leading={<IconTile icon="user-group" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Staff')}
           />
         </ListCard>
@@ -68,19 +68,19 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title="Import customers"
             subtitle="With their vehicles, from a spreadsheet"
-            leading={<IconTile icon="address-book" color={colors.blue} />}
+            leading={<IconTile icon="address-book" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Import', { kind: 'customers' })}
           />
           <ListRow
             title="Import parts"
             subtitle="Stock and prices, from a spreadsheet"
-            leading={<IconTile icon="boxes-stacked" color={colors.cyan} />}
+            leading={<IconTile icon="boxes-stacked" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Import', { kind: 'parts' })}
           />
           <ListRow
             title="Export"
             subtitle="Your records as spreadsheet files"
-            leading={<IconTile icon="file-export" color={colors.warning} />}
+            leading={<IconTile icon="file-export" color={colors.textMuted} />}
             onPress={() => navigation.navigate('Export')}
           />
         </ListCard>

@@ -2,10 +2,9 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StaffListItem } from '@/api/schema.generated';
 import { useStaff, useStaffInvites } from '@/api/staff';
-import { ActionBar } from '@/components/ui/action-bar';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
+import { FloatingButton } from '@/components/ui/floating-button';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -28,7 +27,7 @@ function MemberRow({ member }: { member: StaffListItem }): ReactElement {
       title={member.name}
       subtitle={formatAccess(member, locations)}
       leading={<InitialsTile name={member.name} />}
-      trailing={isCurrentUser ? <Badge label="You" color={colors.accent} /> : undefined}
+      trailing={isCurrentUser ? <Badge label="You" color={colors.textMuted} /> : undefined}
       onPress={() => navigation.navigate('StaffMember', { staffId: member.id })}
     />
   );
@@ -67,27 +66,22 @@ export function StaffScreen(): ReactElement {
     query.data && formatCount(query.data.length, 'person', 'people'),
   );
   return (
-    <Screen header={<ScreenHeader title="Staff" subtitle={subtitle} />}>
+    <Screen
+      header={<ScreenHeader title="Staff" subtitle={subtitle} />}
+      floatingButton={
+        <FloatingButton label="Invite someone" onPress={() => navigation.navigate('InviteStaff')} />
+      }
+    >
       <QueryState query={query}>
         {(members) => (
-          <>
-            <ScrollContent>
-              <ListCard>
-                {members.map((member) => (
-                  <MemberRow key={member.id} member={member} />
-                ))}
-              </ListCard>
-              <InvitesSection />
-            </ScrollContent>
-            <ActionBar>
-              <Button
-                label="Invite someone"
-                icon="user-plus"
-                isFlexible
-                onPress={() => navigation.navigate('InviteStaff')}
-              />
-            </ActionBar>
-          </>
+          <ScrollContent>
+            <ListCard>
+              {members.map((member) => (
+                <MemberRow key={member.id} member={member} />
+              ))}
+            </ListCard>
+            <InvitesSection />
+          </ScrollContent>
         )}
       </QueryState>
     </Screen>

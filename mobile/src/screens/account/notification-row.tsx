@@ -1,35 +1,33 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Notification } from '@/api/schema.generated';
-import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
+import { Touchable } from '@/components/ui/touchable';
 import type { SolidIconName } from '@/constants/icon-names';
-import { colors, radii, sizes } from '@/constants/theme';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { isMessageNotification, useOpenNotification } from '@/hooks/use-open-notification';
 import { formatElapsedTime } from '@/lib/dates';
 
-const MESSAGE_TILE = { icon: 'comment', color: colors.violet } as const;
-
-const TILE_BY_REF_TYPE: Record<Notification['refType'], { icon: SolidIconName; color: string }> = {
-  owner_job: { icon: 'car', color: colors.accent },
-  garage_job: { icon: 'wrench', color: colors.accent },
-  owner_booking: { icon: 'calendar', color: colors.blue },
-  garage_booking: { icon: 'calendar', color: colors.blue },
-  owner_vehicle: { icon: 'oil-can', color: colors.cyan },
+const ICON_BY_REF_TYPE: Record<Notification['refType'], SolidIconName> = {
+  owner_job: 'car',
+  garage_job: 'wrench',
+  owner_booking: 'calendar',
+  garage_booking: 'calendar',
+  owner_vehicle: 'oil-can',
 };
 
-export function NotificationCard({ notification }: { notification: Notification }): ReactElement {
+export function NotificationRow({ notification }: { notification: Notification }): ReactElement {
   const openNotification = useOpenNotification();
   const now = useCurrentTime();
   const { title, text, read: isRead, refType, sentAt } = notification;
-  const tileProps = isMessageNotification(notification) ? MESSAGE_TILE : TILE_BY_REF_TYPE[refType];
+  const icon = isMessageNotification(notification) ? 'comment' : ICON_BY_REF_TYPE[refType];
   return (
-    <Card onPress={() => openNotification(notification)}>
+    <Touchable onPress={() => openNotification(notification)} style={styles.row}>
       <Row align="flex-start">
-        <IconTile {...tileProps} />
+        <IconTile icon={icon} color={isRead ? colors.textMuted : colors.accent} />
         <Column gap="none" isFlexible>
           <Row gap="sm">
             <Text variant="caption" numberOfLines={1} isFlexible>
@@ -45,11 +43,12 @@ export function NotificationCard({ notification }: { notification: Notification 
         </Column>
         {!isRead && <View role="img" aria-label="New" style={styles.unreadDot} />}
       </Row>
-    </Card>
+    </Touchable>
   );
 }
 
 const styles = StyleSheet.create({
+  row: { paddingVertical: spacing.md },
   unreadDot: {
     position: 'absolute',
     top: -3,
