@@ -1,6 +1,12 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { OpeningSchedule } from '../../garages/locations/opening-hours-rules.js';
 import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
-import type { OwnJobQuery } from './customer-jobs.schemas.js';
+import type { CustomerJob, OwnJobQuery } from './customer-jobs.schemas.js';
+
+interface VisitDetails
+  extends OpeningSchedule, Pick<CustomerJob, 'directionsAddress' | 'nextService'> {
+  logoMediaId: string | null;
+}
 
 export function listOwnJobs(
   client: DatabaseClient,
@@ -15,5 +21,27 @@ export function listOwnJobs(
      ORDER BY jobs.created_at DESC, jobs.id DESC
      LIMIT $5`,
     [userId, isOpen, cursor?.createdAt, cursor?.id, limit + 1],
+  );
+}
+
+/** Has no scope filter: the caller has already established access to `jobId`. */
+export function getVisitDetails(client: DatabaseClient, jobId: string): Promise<VisitDetails> {
+  return client.queryRow(
+    {
+      name: 'get_visit_details',
+      text: `SELECT garages.logo_media_id,
+          locations.hours, locations.closure_dates, locations.time_zone,
+          concat_ws(', ', locations.address, locations.town, locations.postcode)
+            AS directions_address,
+          (SELECT json_build_object('dueDate', due_date, 'dueOdometer', due_odometer)
+           FROM service_records
+           JOIN reminders ON reminders.service_record_id = service_records.id
+           WHERE service_records.job_id = jobs.id AND NOT is_superseded) AS next_service
+        FROM jobs
+        JOIN garages ON garages.id = jobs.garage_id
+        JOIN locations ON locations.id = jobs.location_id
+        WHERE jobs.id = $1`,
+    },
+    [jobId],
   );
 }

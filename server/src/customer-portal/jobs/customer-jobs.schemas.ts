@@ -1,6 +1,8 @@
 import { z } from 'zod';
+import { mediaSchema } from '../../common/media/media.schemas.js';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../../common/schemas.js';
+import { dueLimitsSchema } from '../../customers/reminders/reminders.schemas.js';
 import { inspectionReportSchema } from '../../job-content/inspections/inspections.schemas.js';
 import { jobPhotoSchema } from '../../job-content/photos/job-photos.schemas.js';
 import { estimateSchema, pricedWorkSchema } from '../../jobs/estimates/estimates.schemas.js';
@@ -12,11 +14,19 @@ export const ownJobQuerySchema = createPageQuerySchema(
 ).extend({ isOpen: z.stringbool().optional() });
 export type OwnJobQuery = z.output<typeof ownJobQuerySchema>;
 
+const pickupPeriodSchema = z
+  .object({ opensAt: instantSchema, closesAt: instantSchema })
+  .meta({ id: 'PickupPeriod' });
+export type PickupPeriod = z.output<typeof pickupPeriodSchema>;
+
 export const customerJobSummarySchema = jobProgressSchema
   .extend({
     garageName: z.string(),
     pendingEstimateTotal: z.number().nullable(),
     ownerVehicleId: idSchema.nullable(),
+    pickupPeriods: z
+      .array(pickupPeriodSchema)
+      .describe("The location's current and next opening periods. Empty unless stage is ready."),
   })
   .meta({ id: 'CustomerJobSummary' });
 export type CustomerJobSummary = z.output<typeof customerJobSummarySchema>;
@@ -27,13 +37,18 @@ const timelineEventSchema = z
 
 export const customerJobSchema = customerJobSummarySchema
   .extend({
+    garageLogo: mediaSchema.nullable(),
     locationAddress: z.string(),
+    directionsAddress: z.string().describe('locationAddress with the town and postcode'),
     locationPhone: z.string().nullable(),
     mechanicFirstName: z.string().nullable(),
     approvedWork: pricedWorkSchema.nullable().describe('The work that is approved now'),
     estimates: z.array(estimateSchema).describe('Newest first'),
     photos: z.array(jobPhotoSchema).describe('Shared photos, newest first'),
     inspection: inspectionReportSchema,
+    nextService: dueLimitsSchema
+      .nullable()
+      .describe('Set at delivery, in odometerUnit. Null once a later delivery supersedes it.'),
     review: reviewSchema.nullable(),
     timeline: z.array(timelineEventSchema).describe('Newest first'),
   })

@@ -1,30 +1,51 @@
 import { Injectable } from '@nestjs/common';
+import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
+import { MediaSigner } from '../../common/media/media-signer.service.js';
 import { createPage, type Page } from '../../common/pagination.js';
+import { listLocationsById } from '../../garages/locations/locations.repository.js';
+import type { OpeningSchedule } from '../../garages/locations/opening-hours-rules.js';
+import { listCompletedLineIds } from '../../job-content/inspections/inspection-rules.js';
 import { getInspection } from '../../job-content/inspections/inspections.repository.js';
 import { listJobPhotos } from '../../job-content/photos/job-photos.repository.js';
 import { PhotoFilesService } from '../../job-content/photos/photo-files.service.js';
 import { selectCustomerContent } from '../../job-content/photos/photo-visibility-rules.js';
 import { priceApprovedWork } from '../../jobs/estimates/estimate-rules.js';
 import { type CustomerActor, requireJob } from '../../jobs/job-access.js';
-import { getJobView } from '../../jobs/job-views.repository.js';
+import { getJobView, type JobView } from '../../jobs/job-views.repository.js';
 import { listStageEvents } from '../../jobs/stage-events.repository.js';
 import { getJobWork } from '../../jobs/work/job-work.repository.js';
 import { findJobReview } from '../reviews/reviews.repository.js';
-import { listOwnJobs } from './customer-jobs.repository.js';
-import type { CustomerJob, CustomerJobSummary, OwnJobQuery } from './customer-jobs.schemas.js';
+import { getVisitDetails, listOwnJobs } from './customer-jobs.repository.js';
+import type {
+  CustomerJob,
+  CustomerJobSummary,
+  OwnJobQuery,
+  PickupPeriod,
+} from './customer-jobs.schemas.js';
+import { listPickupPeriods } from './pickup-rules.js';
 
 /** Reads jobs for owners and tracking links. */
 @Injectable()
 export class CustomerJobsService {
   constructor(
+    private readonly clock: Clock,
     private readonly database: Database,
+    private readonly mediaSigner: MediaSigner,
     private readonly photoFilesService: PhotoFilesService,
   ) {}
 
   async listOwnJobs(userId: string, query: OwnJobQuery): Promise<Page<CustomerJobSummary>> {
     const jobs = await listOwnJobs(this.database, userId, query);
-    return createPage(jobs, query.limit, ({ createdAt, id }) => ({ createdAt, id }));
+    const locations = await listLocationsById(
+      this.database,
+      jobs.map((job) => job.locationId),
+    );
+    const summaries = jobs.map((job) => {
+      const location = locations.find(({ id }) => id === job.locationId);
+      return { ...job, pickupPeriods: location ? this.listJobPickupPeriods(job, location) : [] };
+    });
+    return createPage(summaries, query.limit, ({ createdAt, id }) => ({ createdAt, id }));
   }
 
   async getCustomerJob(actor: CustomerActor, jobId: string): Promise<CustomerJob> {
@@ -36,17 +57,28 @@ export class CustomerJobsService {
     const photos = (await listJobPhotos(this.database, job.id)).map((photo) =>
       this.photoFilesService.signCustomerPhoto(job.trackingToken, photo),
     );
+    const approvedWork = priceApprovedWork(work);
+    const completedLineIds = listCompletedLineIds(job.stage, approvedWork);
+    const inspection = await getInspection(this.database, job.id);
+    const details = await getVisitDetails(this.database, job.id);
     return {
       ...job,
+      ...details,
+      garageLogo: details.logoMediaId ? this.mediaSigner.signMedia(details.logoMediaId) : null,
+      pickupPeriods: this.listJobPickupPeriods(job, details),
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
-      approvedWork: priceApprovedWork(work),
+      approvedWork,
       estimates,
-      ...selectCustomerContent(photos, await getInspection(this.database, job.id), estimates),
+      ...selectCustomerContent(photos, inspection, estimates, completedLineIds),
       review: (await findJobReview(this.database, job.id)) ?? null,
       timeline: events.map((event) => ({
         ...event,
         note: event.isNoteInternal ? null : event.note,
       })),
     };
+  }
+
+  private listJobPickupPeriods({ stage }: JobView, schedule: OpeningSchedule): PickupPeriod[] {
+    return stage === 'ready' ? listPickupPeriods(schedule, this.clock.getCurrentTime()) : [];
   }
 }

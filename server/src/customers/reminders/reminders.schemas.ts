@@ -19,7 +19,7 @@ export const servicePlanUpdateSchema = z
   .meta({ id: 'ServicePlanUpdate' });
 export type ServicePlanUpdate = z.output<typeof servicePlanUpdateSchema>;
 
-const dueLimitsSchema = z
+export const dueLimitsSchema = z
   .object({ dueDate: z.string().nullable(), dueOdometer: z.number().nullable() })
   .meta({ id: 'DueLimits' });
 

@@ -1,4 +1,5 @@
-import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
+import type { Estimate, PricedWork } from '../../jobs/estimates/estimates.schemas.js';
+import type { Stage } from '../../jobs/stage-rules.js';
 import type { JobPhoto } from '../photos/job-photos.schemas.js';
 import {
   type Inspection,
@@ -25,11 +26,18 @@ export const DEFAULT_ITEM_NAMES = [
   'Dashboard warnings',
 ];
 
+/** The lines of `approvedWork` are complete while `stage` is `ready` or `delivered`. */
+export function listCompletedLineIds(stage: Stage, approvedWork: PricedWork | null): string[] {
+  const isComplete = stage === 'ready' || stage === 'delivered';
+  return isComplete && approvedWork ? approvedWork.lines.map(({ id }) => id) : [];
+}
+
 /** Returns the part of an inspection that its customer may see. */
 export function createInspectionReport(
   { sharedAt, items }: Inspection,
   photos: JobPhoto[],
   estimates: Estimate[],
+  completedLineIds: string[] = [],
 ): InspectionReport {
   const sentLineIds = estimates.flatMap(({ lines }) => lines.map(({ id }) => id));
   const findings = RATINGS.flatMap((rating) =>
@@ -39,6 +47,7 @@ export function createInspectionReport(
         ...item,
         rating,
         lineItemId: sentLineIds.find((id) => id === item.lineItemId) ?? null,
+        isRepaired: rating !== 'good' && completedLineIds.some((id) => id === item.lineItemId),
         photos: photos.filter((photo) => photo.inspectionItemName === item.name),
       })),
   );

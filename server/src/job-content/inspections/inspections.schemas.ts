@@ -63,7 +63,15 @@ export const inspectionSchema = z
 export type Inspection = z.output<typeof inspectionSchema>;
 
 const findingSchema = inspectionItemSchema
-  .extend({ rating: ratingSchema, photos: z.array(jobPhotoSchema) })
+  .extend({
+    rating: ratingSchema,
+    isRepaired: z
+      .boolean()
+      .describe(
+        'It is advisory or urgent, its line is approved, and the job is ready or delivered',
+      ),
+    photos: z.array(jobPhotoSchema),
+  })
   .meta({ id: 'Finding' });
 
 export const inspectionReportSchema = z

@@ -8,10 +8,11 @@ export function selectCustomerContent(
   photos: JobPhoto[],
   inspection: Inspection,
   estimates: Estimate[],
+  completedLineIds?: string[],
 ): { photos: JobPhoto[]; inspection: InspectionReport } {
   return {
     photos: photos.filter((photo) => photo.isShared && photo.inspectionItemName === null),
-    inspection: createInspectionReport(inspection, photos, estimates),
+    inspection: createInspectionReport(inspection, photos, estimates, completedLineIds),
   };
 }
 
