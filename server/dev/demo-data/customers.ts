@@ -20,30 +20,56 @@ export interface DemoCustomers {
   walkInVehicles: DemoVehicle[];
 }
 
-const CIVIC = { plate: 'CKTR482', year: 2019, make: 'Honda', model: 'Civic', odometer: 80_460 };
-const RAV4 = { plate: 'BXLM207', year: 2016, make: 'Toyota', model: 'RAV4', odometer: 130_000 };
+const CIVIC: VehicleInput = {
+  plate: 'CKTR482',
+  year: 2019,
+  make: 'Honda',
+  model: 'Civic',
+  odometer: 80_460,
+  bodyType: 'sedan',
+  paintColor: 'blue',
+};
+const RAV4: VehicleInput = {
+  plate: 'BXLM207',
+  year: 2016,
+  make: 'Toyota',
+  model: 'RAV4',
+  odometer: 130_000,
+  bodyType: 'suv',
+  paintColor: 'silver',
+};
 
-const WALK_INS: [name: string, plate: string, year: number, make: string, model: string][] = [
-  ['Noor Haddad', 'AYDP930', 2021, 'Subaru', 'Outback'],
-  ['Chris Lam', 'BRWN115', 2014, 'Volkswagen', 'Golf'],
-  ['Priya Nair', 'CFHT264', 2020, 'Mazda', 'CX-5'],
-  ['Tom Becker', 'AX48213', 2018, 'Ford', 'F-150'],
-  ['Lena Ortiz', 'CMZE771', 2022, 'Kia', 'Soul'],
-  ['Émile Gagnon', 'BTKA508', 2017, 'Hyundai', 'Elantra'],
-  ['Hannah Weiss', 'CVLD039', 2023, 'Toyota', 'Corolla'],
-  ['Marcus Bell', 'BJRE642', 2015, 'BMW', '328i'],
-  ['Sofia Romano', 'CAXW917', 2019, 'Nissan', 'Rogue'],
-  ['Daniel Cho', 'BZPN386', 2018, 'Honda', 'CR-V'],
-  ['Ravi Menon', 'CDNL408', 2020, 'Toyota', 'Camry'],
-  ['Claire Dufour', 'BWSA726', 2016, 'Mini', 'Cooper'],
-  ['Jamal Carter', 'CHBE152', 2019, 'Audi', 'A4'],
-  ['Ingrid Berg', 'CPTM847', 2021, 'Volvo', 'XC60'],
-  ['Luis Moreno', 'AZ31659', 2017, 'Ram', '1500'],
-  ['Aisha Bello', 'CLRV305', 2022, 'Hyundai', 'Tucson'],
-  ['Fatima Rahman', 'CRSY120', 2021, 'Chevrolet', 'Equinox'],
-  ['Owen Price', 'BEHV854', 2013, 'Jeep', 'Wrangler'],
-  ['Lakeshore Couriers', 'BA90476', 2020, 'Ford', 'Transit'],
-  ['Mei Tanaka', 'CJUB593', 2022, 'Lexus', 'NX 350'],
+type WalkIn = [
+  name: string,
+  plate: string,
+  year: number,
+  make: string,
+  model: string,
+  bodyType: VehicleInput['bodyType'],
+  paintColor: VehicleInput['paintColor'],
+];
+
+const WALK_INS: WalkIn[] = [
+  ['Noor Haddad', 'AYDP930', 2021, 'Subaru', 'Outback', 'suv', 'green'],
+  ['Chris Lam', 'BRWN115', 2014, 'Volkswagen', 'Golf', 'hatchback', 'yellow'],
+  ['Priya Nair', 'CFHT264', 2020, 'Mazda', 'CX-5', 'suv', 'red'],
+  ['Tom Becker', 'AX48213', 2018, 'Ford', 'F-150', 'pickup', 'red'],
+  ['Lena Ortiz', 'CMZE771', 2022, 'Kia', 'Soul', 'hatchback', 'orange'],
+  ['Émile Gagnon', 'BTKA508', 2017, 'Hyundai', 'Elantra', 'sedan', 'gray'],
+  ['Hannah Weiss', '7H4K2', 2023, 'Yamaha', 'MT-07', 'motorcycle', 'blue'],
+  ['Marcus Bell', 'BJRE642', 2015, 'BMW', '328i', 'sedan', 'black'],
+  ['Sofia Romano', 'CAXW917', 2019, 'Nissan', 'Rogue', 'suv', 'brown'],
+  ['Lakeshore Couriers', 'BA90476', 2020, 'Ford', 'Transit', 'van', 'white'],
+  ['Ravi Menon', 'CDNL408', 2020, 'Toyota', 'Camry', 'sedan', 'silver'],
+  ['Claire Dufour', 'BWSA726', 2016, 'Mini', 'Cooper', 'hatchback', 'green'],
+  ['Jamal Carter', 'CHBE152', 2019, 'Audi', 'A4', 'sedan', 'black'],
+  ['Ingrid Berg', 'CPTM847', 2021, 'Volvo', 'XC60', 'suv', 'blue'],
+  ['Luis Moreno', 'AZ31659', 2017, 'Ram', '1500', 'pickup', 'gray'],
+  ['Aisha Bello', 'CLRV305', 2022, 'Hyundai', 'Tucson', 'suv', 'brown'],
+  ['Fatima Rahman', 'CRSY120', 2021, 'Chevrolet', 'Equinox', 'suv', 'white'],
+  ['Owen Price', 'BEHV854', 2013, 'Jeep', 'Wrangler', 'suv', 'yellow'],
+  ['Daniel Cho', 'BZPN386', 2018, 'Honda', 'CR-V', 'suv', 'gray'],
+  ['Mei Tanaka', 'CJUB593', 2022, 'Lexus', 'NX 350', 'suv', 'silver'],
 ];
 
 async function addVehicle(
@@ -64,12 +90,13 @@ export async function seedWalkInCustomers(
 ): Promise<DemoVehicle[]> {
   const vehicles: DemoVehicle[] = [];
   for (const [index, walkIn] of WALK_INS.slice(-customerCount).entries()) {
-    const [name, plate, year, make, model] = walkIn;
+    const [name, plate, year, make, model, bodyType, paintColor] = walkIn;
     const { id } = await devApp.app
       .get(CustomersService)
       .createCustomer(staff, { name, phone: `+14165550${120 + index}` });
     const odometer = (2025 - year) * 14_310 + index * 137;
-    vehicles.push(await addVehicle(devApp, staff, id, { plate, year, make, model, odometer }));
+    const input = { plate, year, make, model, odometer, bodyType, paintColor };
+    vehicles.push(await addVehicle(devApp, staff, id, input));
   }
   return vehicles;
 }

@@ -10,7 +10,6 @@ import { seedWalkInCustomers } from './customers.js';
 import { seedJob } from './job-lifecycle.js';
 import { getCyclicItem } from './jobs.js';
 
-const REVIEW_COUNT = 30;
 const NEARBY_JOB_COUNT = 4;
 
 const SERVICES = [
@@ -28,6 +27,29 @@ const REVIEWS: ReviewInput[] = [
   { stars: 5, text: 'Found a noise that two other shops had missed.' },
   { stars: 3, text: 'The repair is fine, but it took longer than promised.' },
   { stars: 5 },
+  { stars: 5, text: 'The photos of the leak made the decision easy.' },
+  { stars: 4, text: 'Fair price for brakes and rotors. The waiting area is small.' },
+  { stars: 5, text: 'Fitted me in the day before a road trip.' },
+  { stars: 4 },
+  { stars: 5, text: 'Told me the battery had another year in it instead of selling me one.' },
+  { stars: 2, text: 'Had to go back because a warning light came on again.' },
+  { stars: 5, text: 'No more shaking on the highway.' },
+  { stars: 5 },
+  { stars: 4, text: 'Friendly at the desk, and they explained every line of the invoice.' },
+  { stars: 5, text: 'Our van was back on its route by lunchtime.' },
+  { stars: 5, text: 'They called before doing anything extra.' },
+  { stars: 3 },
+  { stars: 4, text: 'A little dearer than my last garage, but more thorough.' },
+  { stars: 5, text: 'I followed the whole repair on my phone and never had to call.' },
+  { stars: 5, text: 'Winter tyres on in under an hour.' },
+  { stars: 4, text: 'Solid work. I wish they opened on Sundays.' },
+  { stars: 5, text: 'Third car we have brought here. Always straight with us.' },
+  { stars: 3, text: 'Good mechanics, but hard to reach by phone.' },
+  { stars: 5, text: 'Starts first time now, even at minus twenty.' },
+  { stars: 4, text: 'Ready when they said it would be.' },
+  { stars: 5, text: 'They topped up the washer fluid and left the seats spotless.' },
+  { stars: 4 },
+  { stars: 5, text: 'Clear estimate, quick repair, no surprises.' },
 ];
 
 /** Returns the IDs of the services. */
@@ -73,7 +95,7 @@ async function seedReviews({ app, clock }: DevApp): Promise<void> {
      WHERE stage = 'delivered' AND linked_user_id IS NULL
      ORDER BY delivered_at DESC
      LIMIT $1`,
-      [REVIEW_COUNT],
+      [REVIEWS.length],
     );
   for (const [index, job] of jobs.reverse().entries()) {
     clock.setTime(min([addHours(job.deliveredAt, 3), new Date()]));

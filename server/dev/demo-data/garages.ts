@@ -7,6 +7,7 @@ import { insertStaffMember } from '../../src/garages/staff/staff.repository.js';
 import { GarageSetupService } from '../../src/workflows/garage-setup/garage-setup.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { createAccount, DEMO_ACCOUNTS, type DemoAccount, getStaff } from './accounts.js';
+import { DEMO_HOURS } from './calendar.js';
 
 export interface DemoLocation {
   id: string;
@@ -79,18 +80,13 @@ const NEARBY_GARAGES: { garageName: string; adminName: string; address: Address 
 ];
 
 function createLocationInput(address: Address): LocationInput {
-  const weekdayHours = [1, 2, 3, 4, 5].map((weekday) => ({
-    weekday,
-    opensAt: '08:00',
-    closesAt: '17:00',
-  }));
   return {
     ...address,
     town: 'Toronto',
     countryCode: 'CA',
     slotMinutes: 60,
     bays: 2,
-    hours: [...weekdayHours, { weekday: 6, opensAt: '09:00', closesAt: '15:00' }],
+    hours: DEMO_HOURS,
   };
 }
 
@@ -130,25 +126,25 @@ export async function seedMainGarage(devApp: DevApp): Promise<DemoGarage> {
     .addLocation(app.get(Database), garageId, createLocationInput(QUEEN_EAST));
   const admin = await getStaff(devApp, userId);
 
-  async function addMechanic(id: string, account: DemoAccount): Promise<DemoLocation> {
-    return {
-      id,
-      mechanic: await addStaffMember(devApp, account, {
-        garageId,
-        role: 'mechanic',
-        locationIds: [id],
-      }),
-    };
-  }
-
   return {
     admin,
     advisor: await addStaffMember(devApp, DEMO_ACCOUNTS.advisor, { ...admin, role: 'advisor' }),
-    mainLocation: await addMechanic(
-      requireFound(locationIds[0], 'location', { garageId: admin.garageId }),
-      DEMO_ACCOUNTS.mechanic,
-    ),
-    secondLocation: await addMechanic(secondLocation.id, DEMO_ACCOUNTS.secondMechanic),
+    mainLocation: {
+      id: requireFound(locationIds[0], 'location', { garageId }),
+      mechanic: await addStaffMember(devApp, DEMO_ACCOUNTS.mechanic, {
+        garageId,
+        role: 'mechanic',
+        locationIds,
+      }),
+    },
+    secondLocation: {
+      id: secondLocation.id,
+      // Has access to both locations.
+      mechanic: await addStaffMember(devApp, DEMO_ACCOUNTS.secondMechanic, {
+        ...admin,
+        role: 'mechanic',
+      }),
+    },
   };
 }
 

@@ -1,4 +1,3 @@
-import { addHours, startOfHour } from 'date-fns';
 import { InvoiceIssuer } from '../../src/billing/invoice-issuer.service.js';
 import { PaymentRecorder } from '../../src/billing/payment-recorder.service.js';
 import type { Staff } from '../../src/common/access/session.js';
@@ -12,6 +11,7 @@ import { ServicePackagesService } from '../../src/jobs/work/service-packages.ser
 import { JobCreationService } from '../../src/workflows/jobs/job-creation.service.js';
 import { JobStagesService } from '../../src/workflows/jobs/job-stages.service.js';
 import type { DevApp } from '../create-dev-app.js';
+import { addOpeningHours } from './calendar.js';
 import type { DemoRepair } from './catalog.js';
 import type { DemoVehicle } from './customers.js';
 import type { DemoLocation } from './garages.js';
@@ -30,6 +30,9 @@ export interface JobPlan {
   location: DemoLocation;
   repair: DemoRepair;
   createdAt: Date;
+  /** Defaults to six opening hours after `createdAt`. */
+  promisedAt?: Date;
+  isUnassigned?: boolean;
   minutesPerStage: number;
   finalStage: Stage;
   isPaid: boolean;
@@ -73,8 +76,8 @@ export async function seedJob(devApp: DevApp, plan: JobPlan): Promise<string> {
     locationId: location.id,
     odometerIn: vehicle.odometer,
     complaint: plan.repair.complaint,
-    mechanicId: location.mechanic.id,
-    promisedAt: startOfHour(addHours(plan.createdAt, 8)).toISOString(),
+    mechanicId: plan.isUnassigned ? undefined : location.mechanic.id,
+    promisedAt: (plan.promisedAt ?? addOpeningHours(plan.createdAt, 6)).toISOString(),
   };
   let job = await app.get(JobCreationService).createJob(advisor, input);
 

@@ -1,9 +1,9 @@
 import { TZDate } from '@date-fns/tz';
-import { differenceInDays, isSunday, setHours, subDays, subMinutes } from 'date-fns';
+import { differenceInDays, isSunday, setHours, subDays, subHours, subMinutes } from 'date-fns';
 import { requireFound } from '../../src/common/errors/api-error.js';
-import type { Stage } from '../../src/jobs/stage-rules.js';
+import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
 import type { DevApp } from '../create-dev-app.js';
-import { DEMO_TIME_ZONE } from './calendar.js';
+import { addOpeningHours, DEMO_TIME_ZONE } from './calendar.js';
 import type { DemoRepair } from './catalog.js';
 import type { DemoCustomers } from './customers.js';
 import type { DemoGarage } from './garages.js';
@@ -31,6 +31,10 @@ const CURRENT_STAGES: Stage[] = [
   'in_progress',
 ];
 
+/** Indexes into `CURRENT_STAGES`. */
+const OVERDUE_JOB_INDEX = 0;
+const UNASSIGNED_JOB_INDEX = 12;
+
 /** Indexes into the repairs, with the common ones repeated. A vehicle's consecutive jobs differ. */
 const REPAIR_INDEXES = [3, 1, 0, 4, 0, 2, 6, 1, 5, 3, 0];
 
@@ -50,7 +54,12 @@ export async function seedJobs(
   { garage, customers, repairs }: DemoRecords,
 ): Promise<string> {
   const now = new Date();
-  const locations = [garage.mainLocation, garage.mainLocation, garage.secondLocation];
+  const { mainLocation, secondLocation } = garage;
+  const locations = [
+    mainLocation,
+    { ...mainLocation, mechanic: secondLocation.mechanic },
+    secondLocation,
+  ];
   const vehicles = [...customers.walkInVehicles, customers.ownerRav4];
 
   function createPlan(index: number, createdAt: Date, finalStage: Stage): JobPlan {
@@ -77,10 +86,19 @@ export async function seedJobs(
     }
   }
   for (const [index, stage] of CURRENT_STAGES.entries()) {
-    await seedJob(devApp, createPlan(index, subMinutes(now, 340 - index * 10), stage));
+    const isOverdue = index === OVERDUE_JOB_INDEX;
+    const remainingStageCount = STAGES.indexOf('delivered') - STAGES.indexOf(stage);
+    const promisedAt = addOpeningHours(now, isOverdue ? -1 : remainingStageCount);
+    const createdAt = isOverdue ? subHours(promisedAt, 4) : subMinutes(now, 340 - index * 10);
+    await seedJob(devApp, {
+      ...createPlan(index, createdAt, stage),
+      promisedAt,
+      isUnassigned: index === UNASSIGNED_JOB_INDEX,
+    });
   }
   return seedJob(devApp, {
     ...createPlan(1, subMinutes(now, 75), 'awaiting_approval'),
     vehicle: customers.ownerCivic,
+    location: mainLocation,
   });
 }
