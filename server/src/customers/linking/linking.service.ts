@@ -3,6 +3,7 @@ import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { clearAccountLinks, linkCustomersToUsers } from './customer-links.repository.js';
+import { type Appearance, copyAppearance } from './vehicle-appearance.repository.js';
 import {
   clearOwnerVehicleLinks,
   deleteVehicleLinks,
@@ -28,7 +29,22 @@ export class LinkingService {
 
   async linkVehicles(client: DatabaseClient, customerIds: string[]): Promise<void> {
     for (const vehicle of await linkVehiclesByPlate(client, customerIds)) {
+      await copyAppearance(client, vehicle.id);
+      await copyAppearance(client, vehicle.garageVehicleId);
       await publishLinkChange(client, vehicle.id, vehicle.ownerUserId);
+    }
+  }
+
+  /** Runs `copyAppearance`, and publishes the change to each changed row's owner or garage. */
+  async shareAppearance(
+    client: DatabaseClient,
+    sourceId: string,
+    replacedValues?: Appearance,
+  ): Promise<void> {
+    for (const vehicle of await copyAppearance(client, sourceId, replacedValues)) {
+      for (const resource of ['vehicle', 'reminder', 'customer', 'job', 'booking'] as const) {
+        await publishChange(client, resource, vehicle.id, [vehicle.ownerUserId, vehicle.garageId]);
+      }
     }
   }
 

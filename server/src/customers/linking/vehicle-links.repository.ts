@@ -9,7 +9,7 @@ import { publishVehicleChange } from '../vehicles/vehicles.repository.js';
 export async function linkVehiclesByPlate(
   client: DatabaseClient,
   customerIds: string[],
-): Promise<{ id: string; ownerUserId: string }[]> {
+): Promise<{ id: string; ownerUserId: string; garageVehicleId: string }[]> {
   await client.executeStatement(
     `INSERT INTO vehicles (owner_user_id, is_created_by_link,
        plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color)
@@ -34,7 +34,7 @@ export async function linkVehiclesByPlate(
        AND vehicles.garage_customer_id = customers.id
        AND vehicles.plate = owner_vehicles.plate
        AND vehicles.linked_vehicle_id IS NULL
-     RETURNING owner_vehicles.id, owner_vehicles.owner_user_id`,
+     RETURNING owner_vehicles.id, owner_vehicles.owner_user_id, vehicles.id AS garage_vehicle_id`,
     [customerIds],
   );
 }

@@ -73,6 +73,7 @@ export class CustomerVehiclesService {
       if (vehicle.plate !== plate) {
         await this.linkingService.relinkVehicle(client, customerId, vehicleId);
       }
+      await this.linkingService.shareAppearance(client, vehicleId);
       await publishChange(client, 'customer', customerId, [garageId]);
       return vehicle;
     });

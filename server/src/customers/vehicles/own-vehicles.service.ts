@@ -4,8 +4,12 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { LinkingService } from '../linking/linking.service.js';
-import { deleteTombstones, lockLinkedCustomers } from '../linking/vehicle-links.repository.js';
-import { findOwnVehicle, listOwnVehicles, publishVehicleChange } from './vehicles.repository.js';
+import {
+  deleteTombstones,
+  lockLinkedCustomers,
+  publishLinkChange,
+} from '../linking/vehicle-links.repository.js';
+import { findOwnVehicle, listOwnVehicles } from './vehicles.repository.js';
 import type { Vehicle, VehicleInput, VehicleQuery, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
 
@@ -41,9 +45,16 @@ export class OwnVehiclesService {
 
   updateVehicle(userId: string, vehicleId: string, update: VehicleUpdate): Promise<Vehicle> {
     return this.database.runTransaction({ userId }, async (client) => {
-      requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', { vehicleId });
-      await publishVehicleChange(client, vehicleId, userId);
-      return this.vehiclesService.applyUpdate(client, vehicleId, update);
+      await lockLinkedCustomers(client, userId);
+      const previousVehicle = requireFound(
+        await findOwnVehicle(client, userId, vehicleId),
+        'vehicle',
+        { vehicleId },
+      );
+      const vehicle = await this.vehiclesService.applyUpdate(client, vehicleId, update);
+      await this.linkingService.shareAppearance(client, vehicleId, previousVehicle);
+      await publishLinkChange(client, vehicleId, userId);
+      return vehicle;
     });
   }
 }
