@@ -3,10 +3,10 @@ import { PASSWORD } from '../server/test/factories/users';
 
 /** The staff's button for each move from Received to Ready, and the owner's headline after it. */
 export const STAGE_MOVES = [
-  { buttonName: 'Move to inspection', expectedHeadline: 'Being inspected' },
-  { buttonName: 'Move to in progress', expectedHeadline: 'Repair in progress' },
-  { buttonName: 'Move to quality check', expectedHeadline: 'Final checks' },
-  { buttonName: 'Move to ready', expectedHeadline: 'Ready for pickup' },
+  { buttonName: 'Move to inspection', expectedHeadline: 'Your Civic is being inspected' },
+  { buttonName: 'Move to in progress', expectedHeadline: 'Your Civic is being repaired' },
+  { buttonName: 'Move to quality check', expectedHeadline: 'Your Civic is nearly ready' },
+  { buttonName: 'Move to ready', expectedHeadline: 'Your Civic is ready' },
 ];
 
 /** Waits until the button is idle, because a busy button ignores taps. */

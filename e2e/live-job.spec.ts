@@ -77,7 +77,7 @@ test('the tracking link follows the job without a sign-in', async ({ page }) => 
 
   await advanceJob(admin, job, 'ready');
 
-  await expect(page.getByText('Ready for pickup')).toBeVisible();
+  await expect(page.getByText('Your Civic is ready')).toBeVisible();
 });
 
 test('the job card has no serious accessibility violation', async ({ page }) => {

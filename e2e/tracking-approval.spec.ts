@@ -18,7 +18,7 @@ test.beforeEach(async ({ page }) => {
 test('a customer without an account approves the estimate', async ({ page }) => {
   await pressButton(page, 'Approve $144.00');
 
-  await expect(page.getByText('Repair in progress')).toBeVisible();
+  await expect(page.getByText('Your Civic is being repaired')).toBeVisible();
 });
 
 test('Share copies a link to a page without prices', async ({ page, context }) => {

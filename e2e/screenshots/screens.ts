@@ -120,6 +120,7 @@ export const SCREENS = [
     'decline-dialog': { path: '/repairs/:jobId', taps: ['Decline'] },
     'job-delivered': { path: '/repairs/:deliveredJobId', ...TALL_DETAIL },
     'approved-work-sheet': { path: '/repairs/:deliveredJobId', taps: [/^Approved work/] },
+    'invoice-sheet': { path: '/repairs/:deliveredJobId', taps: ['Invoice'] },
     'estimate-version-sheet': { path: '/repairs/:deliveredJobId', taps: [/^You approved/] },
     'job-not-found': { path: '/repairs/:readyJobId', expectedConsolePattern: /status of 404/ },
     'review-sheet': { path: '/repairs/:deliveredJobId', taps: [/^4 stars/] },
@@ -160,6 +161,7 @@ export const SCREENS = [
   ...defineArea('tracking', null, {
     job: { path: '/t/:trackingToken', ...DETAIL },
     messages: { path: '/t/:trackingToken/messages', ...LIST },
+    'invalid-link': { path: '/t/unknown', expectedConsolePattern: /status of 404/ },
     'shared-job': { path: '/s/:shareToken', ...DETAIL },
   }),
 ];

@@ -13,7 +13,7 @@ interface StageAppearance {
 export const STAGE_APPEARANCE: Record<Stage, StageAppearance> = {
   received: {
     label: 'Received',
-    headline: 'Checked in at the garage',
+    headline: 'Checked in',
     color: colors.cyan,
     icon: 'key',
   },
@@ -37,7 +37,7 @@ export const STAGE_APPEARANCE: Record<Stage, StageAppearance> = {
   },
   quality_check: {
     label: 'Quality check',
-    headline: 'Final checks',
+    headline: 'Nearly ready',
     color: colors.blue,
     icon: 'clipboard-check',
   },
@@ -55,7 +55,7 @@ export const STAGE_APPEARANCE: Record<Stage, StageAppearance> = {
   },
   cancelled: {
     label: 'Cancelled',
-    headline: 'This job was cancelled',
+    headline: 'This repair was cancelled',
     color: colors.danger,
     icon: 'ban',
   },

@@ -11,6 +11,7 @@ import { OverlayHost } from '@/components/ui/overlay-host';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
 import { colors } from '@/constants/theme';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
+import { joinDetails } from '@/lib/text';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
 import { GARAGE_TAB_PATHS, GarageTabs } from './garage-tabs';
 import { OWNER_TAB_PATHS, OwnerTabs } from './owner-tabs';
@@ -146,7 +147,7 @@ export function RootNavigator({ isLaunchUrlHandled, onReady }: RootNavigatorProp
         getInitialURL: isLaunchUrlHandled ? () => null : undefined,
       }}
       onReady={onReady}
-      documentTitle={{ formatter: () => 'Baylight' }}
+      documentTitle={{ formatter: (options) => joinDetails(options?.title, 'Baylight') }}
     />
   );
 }

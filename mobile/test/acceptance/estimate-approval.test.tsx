@@ -18,7 +18,7 @@ describe('the owner approves a sent estimate', () => {
     await renderApp({ account: owner });
     await pressButton(/^Review estimate · .*144\.00/);
     await pressButton(/^Approve .*144\.00/);
-    await screen.findByText('Repair in progress');
+    await screen.findByText('Your Civic is being repaired');
   });
 
   it('moves the job to in_progress', async () => {

@@ -86,7 +86,7 @@ describe('approved work', () => {
 
     await openTrackingLink();
 
-    expect(await screen.findByText('Ready for pickup')).toBeVisible();
+    expect(await screen.findByText('Your Civic is ready')).toBeVisible();
   });
 
   describe('with a pending increase', () => {

@@ -48,8 +48,9 @@ it('splits the total of a later version into approved and extra work', async () 
 
 it('shows the invoice through the tracking link', async () => {
   await createInvoice(admin, { job });
-
   await openTrackingLink();
+
+  await pressButton('Invoice');
 
   expect(await screen.findByText('INV-000001')).toBeVisible();
 });

@@ -30,6 +30,7 @@ describe('Home after a delivery', () => {
 
   it('opens the invoice from its unpaid balance', async () => {
     await pressButton(/144\.00 to pay/);
+    await pressButton('Invoice');
 
     expect(await screen.findByText('INV-000001')).toBeVisible();
   });
@@ -41,6 +42,20 @@ describe('Home after a delivery', () => {
 
     expect(await screen.findByRole('button', { name: 'Request booking' })).toBeVisible();
   });
+});
+
+it('offers a booking during a repair', async () => {
+  await createOwnerJob(admin, owner);
+  await renderApp({ account: owner });
+
+  expect(await screen.findByRole('button', { name: 'Book a visit' })).toBeVisible();
+});
+
+it('shows the pickup time of a ready job', async () => {
+  await advanceJob(admin, await createOwnerJob(admin, owner), 'ready');
+  await renderApp({ account: owner });
+
+  expect(await screen.findByText(/Collect it .*(5|17):00/)).toBeVisible();
 });
 
 it("shows the stage of an open job on its vehicle's card", async () => {

@@ -26,7 +26,7 @@ it.each([
 
   await advanceJob(admin, job, 'ready');
 
-  expect(await screen.findByText('Ready for pickup')).toBeVisible();
+  expect(await screen.findByText('Your Civic is ready')).toBeVisible();
 });
 
 it('passes the read-only link to the share sheet', async () => {

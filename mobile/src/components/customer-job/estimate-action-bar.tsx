@@ -41,9 +41,10 @@ function ResponseButtons({
   async function sendResponse(response: EstimateResponse): Promise<void> {
     try {
       await respondToEstimate(response);
-      showSuccessToast(
-        `${response.status === 'approved' ? 'Approved' : 'Declined'}. We’ve told the garage.`,
-      );
+      const isApproved = response.status === 'approved';
+      showSuccessToast(`${isApproved ? 'Approved' : 'Declined'}. We’ve told the garage.`, {
+        hasTick: isApproved,
+      });
     } catch (error) {
       if (!hasErrorCode(error, 'ESTIMATE_NOT_PENDING')) {
         throw error;

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
+import type { JobAccess } from '@/api/customer-jobs';
 import type { CustomerJob } from '@/api/schema.generated';
 import { CallButton } from '@/components/locations/call-button';
+import { GarageLogo } from '@/components/locations/garage-logo';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -8,8 +10,15 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
+import { ShareJobButton } from './share-job-button';
 
-export function VisitDetails({ job }: { job: CustomerJob }): ReactElement {
+export function VisitDetails({
+  access,
+  job,
+}: {
+  access: JobAccess;
+  job: CustomerJob;
+}): ReactElement {
   return (
     <Section title="This visit">
       <ListCard>
@@ -19,14 +28,22 @@ export function VisitDetails({ job }: { job: CustomerJob }): ReactElement {
             job.vehicle.plate,
             formatDistance(job.odometerIn, job.odometerUnit),
           )}
-          leading={<IconTile icon="car" color={colors.cyan} />}
+          leading={<IconTile icon="car" color={colors.textMuted} />}
         />
         <ListRow
           title={job.garageName}
           subtitle={job.locationAddress}
-          leading={<IconTile icon="warehouse" />}
+          leading={<GarageLogo name={job.garageName} logo={job.garageLogo} />}
           control={<CallButton phone={job.locationPhone} />}
         />
+        {'token' in access && (
+          <ListRow
+            title="Let someone follow along"
+            subtitle="They see only the progress."
+            leading={<IconTile icon="user-group" color={colors.textMuted} />}
+            control={<ShareJobButton access={access} job={job} />}
+          />
+        )}
       </ListCard>
     </Section>
   );

@@ -5,18 +5,17 @@ import { PhotoThumbnails } from '@/components/photos/photo-thumbnails';
 import { Badge } from '@/components/ui/badge';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { RATING_APPEARANCE } from '@/constants/inspection-ratings';
 import { spacing } from '@/constants/theme';
+import { formatFindingNote, getFindingBadge } from './finding-messages';
 
 /** The rating, note and photos that justify a repair. */
 export function FindingEvidence({ finding }: { finding: Finding }): ReactElement {
-  const { label, color } = RATING_APPEARANCE[finding.rating];
   return (
     <Column gap="sm" style={styles.evidence}>
       <Row gap="sm">
-        <Badge label={label} color={color} />
+        <Badge {...getFindingBadge(finding)} />
         <Text variant="caption" isFlexible>
-          {finding.note ?? 'Found during the inspection.'}
+          {formatFindingNote(finding) ?? 'Found during the inspection.'}
         </Text>
       </Row>
       <PhotoThumbnails photos={finding.photos} subject={finding.name} />

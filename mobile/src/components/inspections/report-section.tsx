@@ -1,44 +1,37 @@
 import { type ReactElement, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { Finding } from '@/api/schema.generated';
 import { PhotoThumbnails } from '@/components/photos/photo-thumbnails';
 import { Badge } from '@/components/ui/badge';
-import { Button } from '@/components/ui/button';
-import { Card, ListCard } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { ListCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { Text } from '@/components/ui/text';
-import { IconTile } from '@/components/ui/tiles';
-import { RATING_APPEARANCE } from '@/constants/inspection-ratings';
+import { colors, spacing } from '@/constants/theme';
 import { formatCount } from '@/lib/text';
-import { RatingCounts } from './rating-counts';
+import { formatFindingCounts, formatFindingNote, getFindingBadge } from './finding-messages';
 
 const ADVICE_BY_RATING = {
-  urgent: 'Urgent · needs attention now',
-  advisory: 'Advisory · plan for it soon',
-  good: 'Good · nothing to do',
+  urgent: 'Needs attention now',
+  advisory: 'Plan for it soon',
+  good: null,
 };
 
 function hasDetails({ rating, note, photos }: Finding): boolean {
   return rating !== 'good' || note !== null || photos.length > 0;
 }
 
-function FindingCard({ finding }: { finding: Finding }): ReactElement {
-  const { icon, color } = RATING_APPEARANCE[finding.rating];
+function renderFindingRow(finding: Finding): ReactElement {
+  const { name, photos, rating } = finding;
   return (
-    <Card>
-      <Row>
-        <IconTile icon={icon} color={color} />
-        <Column gap="none" isFlexible>
-          <Text variant="label">{finding.name}</Text>
-          <Text variant="caption" color={color}>
-            {ADVICE_BY_RATING[finding.rating]}
-          </Text>
-        </Column>
-      </Row>
-      {finding.note !== null && <Text>{finding.note}</Text>}
-      <PhotoThumbnails photos={finding.photos} subject={finding.name} />
-    </Card>
+    <View key={name} style={photos.length > 0 && styles.rowWithPhotos}>
+      <ListRow
+        title={name}
+        subtitle={formatFindingNote(finding) ?? ADVICE_BY_RATING[rating]}
+        trailing={<Badge {...getFindingBadge(finding)} />}
+      />
+      <PhotoThumbnails photos={photos} subject={name} />
+    </View>
   );
 }
 
@@ -47,28 +40,24 @@ export function ReportSection({ findings }: { findings: Finding[] }): ReactEleme
   const [isExpanded, setIsExpanded] = useState(false);
   const collapsedFindings = findings.filter((finding) => !hasDetails(finding));
   return (
-    <Section title="Inspection report">
-      <RatingCounts items={findings} />
-      {findings.filter(hasDetails).map((finding) => (
-        <FindingCard key={finding.name} finding={finding} />
-      ))}
-      {collapsedFindings.length > 0 && (
-        <>
-          <Button
-            label={`${isExpanded ? 'Hide' : 'Show'} ${formatCount(collapsedFindings.length, 'good item')}`}
-            trailingIcon={isExpanded ? 'chevron-up' : 'chevron-down'}
-            variant="secondary"
+    <Section title="Inspection report" subtitle={formatFindingCounts(findings)}>
+      <ListCard>
+        {findings.filter(hasDetails).map(renderFindingRow)}
+        {collapsedFindings.length > 0 && (
+          <ListRow
+            title={`${isExpanded ? 'Hide' : 'Show'} ${formatCount(collapsedFindings.length, 'good item')}`}
+            trailing={
+              <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} color={colors.textMuted} />
+            }
             onPress={() => setIsExpanded(!isExpanded)}
           />
-          {isExpanded && (
-            <ListCard>
-              {collapsedFindings.map(({ name }) => (
-                <ListRow key={name} title={name} trailing={<Badge {...RATING_APPEARANCE.good} />} />
-              ))}
-            </ListCard>
-          )}
-        </>
-      )}
+        )}
+        {isExpanded && collapsedFindings.map(renderFindingRow)}
+      </ListCard>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  rowWithPhotos: { paddingBottom: spacing.md },
+});

@@ -20,7 +20,7 @@ export interface ScreenHeaderProps {
   leading?: ReactNode;
   /** `IconButton`s at the end of the title row. */
   actions?: ReactNode;
-  /** A root screen has a large title and no back button. */
+  /** A root screen has no back button, and a large title unless it has `leading`. */
   isRoot?: boolean;
   /** `Segments`, flush with the lower border. */
   segments?: ReactNode;
@@ -53,7 +53,7 @@ export function ScreenHeader({
           {leading}
           <Column gap="none" isFlexible>
             <Text
-              variant={isRoot ? layout.rootVariant : layout.variant}
+              variant={isRoot && !leading ? layout.rootVariant : layout.variant}
               role="heading"
               numberOfLines={2}
               maxFontSizeMultiplier={maxFontScales.header}

@@ -2,6 +2,7 @@ import { StackActions, type StaticScreenProps, useNavigation } from '@react-navi
 import { type ReactElement, useEffect } from 'react';
 import { useCustomerJob } from '@/api/customer-jobs';
 import { ThreadView } from '@/components/messages/thread-view';
+import { isLinkError, LinkErrorScreen } from './link-error-screen';
 
 /** The `Tracking` screen below this one holds the live subscription and is the target of Back. */
 export function TrackingMessagesScreen({
@@ -19,5 +20,8 @@ export function TrackingMessagesScreen({
     }
   }, [navigation, token]);
 
+  if (isLinkError(jobQuery.error)) {
+    return <LinkErrorScreen error={jobQuery.error} sender="the garage" />;
+  }
   return <ThreadView access={{ token }} jobQuery={jobQuery} title={jobQuery.data?.garageName} />;
 }

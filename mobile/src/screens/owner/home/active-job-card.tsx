@@ -1,24 +1,45 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { CustomerJobSummary } from '@/api/schema.generated';
-import { JobStatusBadge } from '@/components/customer-job/job-status-badge';
-import { formatPromisedTime } from '@/components/customer-job/job-messages';
-import { formatStep, StageProgressBar } from '@/components/jobs/stage-indicators';
+import {
+  formatApprovalHeadline,
+  formatPickupTime,
+  formatPromisedTime,
+} from '@/components/customer-job/job-messages';
+import { StageCard } from '@/components/customer-job/stage-card';
 import { Button } from '@/components/ui/button';
-import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Plate } from '@/components/vehicles/plate';
+import { STAGE_APPEARANCE } from '@/constants/stages';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatElapsedTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { OpenItemBadges } from './open-item-badges';
 
+function formatTitle(job: CustomerJobSummary): string {
+  if (job.pendingEstimateTotal !== null) {
+    return 'Needs your approval';
+  }
+  if (job.stage === 'awaiting_approval') {
+    return formatApprovalHeadline(job);
+  }
+  return job.isWaitingForParts && job.stage !== 'ready'
+    ? 'Waiting for parts'
+    : STAGE_APPEARANCE[job.stage].headline;
+}
+
+/** Omits `promisedAt` at `awaiting_approval`, where it depends on the customer's answer. */
+function formatSchedule(job: CustomerJobSummary, now: Date): string | null {
+  if (!job.isOpen || job.stage === 'awaiting_approval') {
+    return null;
+  }
+  return job.stage === 'ready' ? formatPickupTime(job, now) : formatPromisedTime(job, now);
+}
+
 export function ActiveJobCard({ job }: { job: CustomerJobSummary }): ReactElement {
   const navigation = useNavigation();
-  const now = useCurrentTime();
+  const scheduleText = formatSchedule(job, useCurrentTime());
   const { pendingEstimateTotal } = job;
 
   function openJob(): void {
@@ -26,24 +47,15 @@ export function ActiveJobCard({ job }: { job: CustomerJobSummary }): ReactElemen
   }
 
   return (
-    <Card onPress={pendingEstimateTotal === null ? openJob : undefined}>
-      <Row justify="space-between" gap="sm" isWrapping>
-        <Plate plate={job.vehicle.plate} />
-        <JobStatusBadge job={job} />
-      </Row>
-      <Column gap="none">
-        <Text variant="headline" numberOfLines={2}>
-          {formatVehicleName(job.vehicle)}
-        </Text>
-        <Text variant="caption">{joinDetails(job.garageName, formatPromisedTime(job, now))}</Text>
-      </Column>
-      <StageProgressBar stage={job.stage} />
-      <Row justify="space-between" gap="xs" isWrapping>
-        <Text variant="caption">
-          {joinDetails(formatStep(job.stage), job.isWaitingForParts && 'waiting for parts')}
-        </Text>
-        <Text variant="caption">Updated {formatElapsedTime(job.stageChangedAt, now)}</Text>
-      </Row>
+    <StageCard
+      job={job}
+      title={formatTitle(job)}
+      subtitle={joinDetails(formatVehicleName(job.vehicle), job.garageName)}
+      trailing={<Plate plate={job.vehicle.plate} />}
+      isSceneLow={pendingEstimateTotal !== null}
+      onPress={pendingEstimateTotal === null ? openJob : undefined}
+    >
+      {scheduleText !== null && <Text variant="captionStrong">{scheduleText}</Text>}
       <OpenItemBadges job={job} />
       {pendingEstimateTotal !== null && (
         <Button
@@ -51,6 +63,6 @@ export function ActiveJobCard({ job }: { job: CustomerJobSummary }): ReactElemen
           onPress={openJob}
         />
       )}
-    </Card>
+    </StageCard>
   );
 }

@@ -1,28 +1,26 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useOwnBookings } from '@/api/own-bookings';
+import type { Vehicle } from '@/api/schema.generated';
+import { SceneCard } from '@/components/customer-job/scene-card';
 import { Button } from '@/components/ui/button';
-import { PromptCard } from '@/components/ui/prompt-card';
+import { Column } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { BayScene } from '@/components/vehicles/bay-scene';
 
-/** Renders nothing while the user has an upcoming booking. */
-export function BookingPrompt(): ReactElement | null {
+/** Replaces the job cards while the user has no open job. */
+export function BookingPrompt({ vehicle }: { vehicle?: Vehicle }): ReactElement {
   const navigation = useNavigation();
-  const { data: bookings } = useOwnBookings({ period: 'upcoming' });
-  if (bookings?.length !== 0) {
-    return null;
-  }
   return (
-    <PromptCard
-      icon="screwdriver-wrench"
-      title="Need a service or a repair?"
-      message="Pick a garage and a time, then follow the work live."
-    >
+    <SceneCard scene={<BayScene vehicle={vehicle} isLow />}>
+      <Column gap="none">
+        <Text variant="headline">Need a service or a repair?</Text>
+        <Text variant="caption">Pick a garage and a time, then follow the work live.</Text>
+      </Column>
       <Button
         label="Book a visit"
         icon="calendar"
-        isFlexible
         onPress={() => navigation.navigate('NewBooking')}
       />
-    </PromptCard>
+    </SceneCard>
   );
 }

@@ -11,21 +11,14 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StateMessage } from '@/components/ui/state-message';
+import { BayScene } from '@/components/vehicles/bay-scene';
 import { useCurrentUser } from '@/context/account-context';
-import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCount, getFirstName } from '@/lib/text';
 import { ActiveJobCard } from './active-job-card';
 import { BookingPrompt } from './booking-prompt';
 import { NextServiceSection } from './next-service-section';
 import { RecentRepairsSection } from './recent-repairs-section';
 import { UpcomingBookingSection } from './upcoming-booking-section';
-
-function getGreeting(now: Date): string {
-  if (now.getHours() < 12) {
-    return 'Good morning';
-  }
-  return now.getHours() < 18 ? 'Good afternoon' : 'Good evening';
-}
 
 function formatRepairCount(jobCount: number): string {
   return `${jobCount === 0 ? 'No repairs' : formatCount(jobCount, 'repair')} in progress`;
@@ -42,14 +35,13 @@ function renderJobCard(job: CustomerJobSummary): ReactElement {
 export function HomeScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
-  const now = useCurrentTime();
   const jobsQuery = useOwnJobs({ isOpen: 'true' });
   // A garage can also send an estimate for a delivered or cancelled job.
   const { data: closedJobs = [] } = useOwnJobs({ isOpen: 'false' });
   const { data: vehicles } = useOwnVehicles();
   const header = (
     <TabHeader
-      title={`${getGreeting(now)}, ${getFirstName(user.name)}`}
+      title={`Hi, ${getFirstName(user.name)}`}
       subtitle={jobsQuery.data && formatRepairCount(jobsQuery.data.length)}
     />
   );
@@ -65,7 +57,7 @@ export function HomeScreen(): ReactElement {
             <LoadMoreButton query={jobsQuery} label="Show more repairs" />
             {vehicles?.length === 0 ? (
               <StateMessage
-                icon="car"
+                drawing={<BayScene />}
                 title="Add your first vehicle"
                 message="Follow its repairs live and keep its service history in one place."
                 action={{
@@ -76,9 +68,9 @@ export function HomeScreen(): ReactElement {
               />
             ) : (
               <>
-                {jobs.length === 0 && <BookingPrompt />}
-                <UpcomingBookingSection />
+                {jobs.length === 0 && <BookingPrompt vehicle={vehicles?.[0]} />}
                 <NextServiceSection />
+                <UpcomingBookingSection hasBookAction={jobs.length > 0} />
                 <RecentRepairsSection
                   closedJobs={closedJobs.filter((job) => !hasPendingEstimate(job))}
                 />

@@ -9,7 +9,7 @@ import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 
-const MAX_VISIBLE_REMINDERS = 3;
+const MAX_VISIBLE_REMINDERS = 2;
 
 export function NextServiceSection(): ReactElement {
   const navigation = useNavigation();

@@ -8,8 +8,7 @@ import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
-import { IconTile } from '@/components/ui/tiles';
-import { STAGE_APPEARANCE } from '@/constants/stages';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
 import { hasOpenItems, OpenItemBadges } from './open-item-badges';
@@ -33,25 +32,22 @@ export function RecentRepairsSection({
   return (
     <Section title="Recent repairs">
       <ListCard>
-        {jobs.map((job) => {
-          const { icon, color } = STAGE_APPEARANCE[job.stage];
-          return (
-            <ListRow
-              key={job.id}
-              title={job.complaint}
-              subtitle={
-                <Column gap="xs">
-                  <Text variant="caption">
-                    {joinDetails(job.vehicle.plate, formatClosingDay(job, now))}
-                  </Text>
-                  <OpenItemBadges job={job} />
-                </Column>
-              }
-              leading={<IconTile icon={icon} color={color} />}
-              onPress={() => navigation.navigate('OwnerJob', { jobId: job.id })}
-            />
-          );
-        })}
+        {jobs.map((job) => (
+          <ListRow
+            key={job.id}
+            title={job.complaint}
+            subtitle={
+              <Column gap="xs">
+                <Text variant="caption">
+                  {joinDetails(job.vehicle.plate, formatClosingDay(job, now))}
+                </Text>
+                <OpenItemBadges job={job} />
+              </Column>
+            }
+            leading={<VehicleDrawing vehicle={job.vehicle} width={60} />}
+            onPress={() => navigation.navigate('OwnerJob', { jobId: job.id })}
+          />
+        ))}
       </ListCard>
     </Section>
   );

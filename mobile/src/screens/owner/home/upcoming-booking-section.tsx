@@ -3,25 +3,40 @@ import type { ReactElement } from 'react';
 import { useOwnBookings } from '@/api/own-bookings';
 import { OwnBookingRow } from '@/components/bookings/own-booking-row';
 import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
 
-export function UpcomingBookingSection(): ReactElement | null {
+/** `hasBookAction` is false while `BookingPrompt` offers the same action. */
+export function UpcomingBookingSection({
+  hasBookAction,
+}: {
+  hasBookAction: boolean;
+}): ReactElement | null {
   const navigation = useNavigation();
-  const { data: bookings = [] } = useOwnBookings({ period: 'upcoming' });
-  const [nextBooking] = bookings;
-  if (!nextBooking) {
+  const query = useOwnBookings({ period: 'upcoming' });
+  if (!hasBookAction && !query.data?.length) {
     return null;
   }
-  const listAction = {
-    label: 'See all',
-    accessibilityLabel: 'See all bookings',
-    onPress: () => navigation.navigate('OwnerTabs', { screen: 'Bookings' }),
-  };
+  const bookAction = { label: 'Book a visit', onPress: () => navigation.navigate('NewBooking') };
   return (
-    <Section title="Upcoming booking" action={bookings.length > 1 ? listAction : undefined}>
-      <ListCard>
-        <OwnBookingRow booking={nextBooking} />
-      </ListCard>
+    <Section title="Upcoming booking" action={hasBookAction ? bookAction : undefined}>
+      <QueryState query={query} isInline>
+        {([nextBooking]) => (
+          <ListCard>
+            {nextBooking ? (
+              <OwnBookingRow booking={nextBooking} />
+            ) : (
+              <ListRow
+                title="Nothing booked"
+                leading={<IconTile icon="calendar" color={colors.textMuted} />}
+              />
+            )}
+          </ListCard>
+        )}
+      </QueryState>
     </Section>
   );
 }

@@ -1,0 +1,49 @@
+import type { ReactElement } from 'react';
+import type { JobAccess } from '@/api/customer-jobs';
+import type { CustomerJob } from '@/api/schema.generated';
+import { formatDueLimits } from '@/components/reminders/reminder-messages';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { getWorkIcon } from '@/lib/work-icons';
+import { RatingSection } from './rating-section';
+
+/** The completed work, the next service and the rating of a delivered job. */
+export function DeliverySummary({
+  access,
+  job,
+}: {
+  access: JobAccess;
+  job: CustomerJob;
+}): ReactElement {
+  const { approvedWork, nextService } = job;
+  return (
+    <>
+      {approvedWork && (
+        <Section title="Work done">
+          <ListCard>
+            {approvedWork.groups.map(({ id, title }) => (
+              <ListRow
+                key={id}
+                title={title}
+                leading={<IconTile icon={getWorkIcon(title)} color={colors.success} />}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {nextService && (
+        <ListCard>
+          <ListRow
+            title="Next service"
+            subtitle={formatDueLimits(nextService, job.odometerUnit)}
+            leading={<IconTile icon="calendar-days" color={colors.cyan} />}
+          />
+        </ListCard>
+      )}
+      <RatingSection access={access} job={job} />
+    </>
+  );
+}
