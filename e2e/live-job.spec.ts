@@ -49,7 +49,7 @@ test("the owner's screen follows a new garage's job through every stage", async 
   }
   await fillFields(garagePage, { 'Tax rate': '13' });
   await pressButton(garagePage, 'Open my garage');
-  await pressButton(garagePage, 'New job card');
+  await pressButton(garagePage, 'New job');
   await fillFields(garagePage, {
     Name: 'Alex Morgan',
     'Mobile phone': ownerPhone,

@@ -16,11 +16,11 @@ import {
 } from './use-api-query';
 
 /** Includes queued stage moves. Without a connection it searches the cached open jobs. */
-export function useJobs(filter: ListFilter<'listJobs'>): PagedQuery<JobSummary> {
+export function useJobs(filter: ListFilter<'listJobs'>, pageSize?: number): PagedQuery<JobSummary> {
   const queryClient = useQueryClient();
   const commands = usePendingCommands();
   const query = usePagedQuery(createListKey('job', 'jobs', filter), (api, cursor) =>
-    api.GET('/jobs', { params: { query: { ...filter, cursor } } }),
+    api.GET('/jobs', { params: { query: { ...filter, cursor, limit: pageSize } } }),
   );
   const isUnreachable = query.isPaused || hasErrorCode(query.error, 'NETWORK_ERROR', 'TIMEOUT');
   const hasClosedJobs = !query.isPlaceholderData && query.data?.some((job) => !job.isOpen);

@@ -71,3 +71,5 @@ export const PROGRESS_STAGES: Stage[] = [
   'ready',
   'delivered',
 ];
+
+export const OPEN_STAGES = PROGRESS_STAGES.filter((stage) => stage !== 'delivered');

@@ -22,3 +22,7 @@ export function useCurrentGarage(): Garage {
 export function useIsAdmin(): boolean {
   return useCurrentUser().staff?.role === 'admin';
 }
+
+export function useIsMechanic(): boolean {
+  return useCurrentUser().staff?.role === 'mechanic';
+}

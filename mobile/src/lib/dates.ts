@@ -90,6 +90,12 @@ export function formatDayAndTime(instant: Instant, timeZone: string, now: Date):
   return day === 'today' ? time : `${day}, ${time}`;
 }
 
+/** Returns the time if `instant` is today, and otherwise the day. */
+export function formatDayOrTime(instant: Instant, timeZone: string, now: Date): string {
+  const day = formatDay(instant, timeZone, now);
+  return day === 'today' ? formatTime(instant, timeZone) : day;
+}
+
 export function formatElapsedTime(instant: Instant, now: Date): string {
   const minutes = differenceInMinutes(now, instant);
   if (minutes < 1) {

@@ -15,6 +15,11 @@ export function formatMakeAndModel({
   return `${make} ${model}`;
 }
 
+/** Adds the make to a model that consists only of digits, such as "3". */
+export function formatModel(vehicle: VehicleSummary): string {
+  return /^\d+$/.test(vehicle.model) ? formatMakeAndModel(vehicle) : vehicle.model;
+}
+
 /** A no-break space keeps `unit` on the line of the number. */
 export function formatDistance(distance: number, unit: OdometerUnit): string {
   return `${distance.toLocaleString()}\u00A0${unit}`;

@@ -1,5 +1,9 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
-import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
+import type {
+  NavigatorScreenParams,
+  PathConfigMap,
+  StaticScreenProps,
+} from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useIsAdmin } from '@/context/account-context';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
@@ -20,9 +24,12 @@ type GarageTabParams = {
   Insights: undefined;
 };
 
-export const GARAGE_TAB_PATHS: Record<keyof GarageTabParams, string> = {
-  Today: 'today',
-  Jobs: 'jobs',
+export const GARAGE_TAB_PATHS: Required<PathConfigMap<GarageTabParams>> = {
+  Today: {
+    path: 'today',
+    alias: [{ path: ':segment(appointments)', exact: true, parse: { segment: () => 'calendar' } }],
+  },
+  Jobs: { path: 'jobs', alias: [{ path: ':segment(invoices)', exact: true }] },
   Customers: 'customers',
   Inventory: 'inventory',
   Insights: 'insights',

@@ -124,6 +124,7 @@ function matchesFilter(job: Job, { search = '', ...filter }: ListFilter<'listJob
   const fieldNames = ['locationId', 'customerId', 'mechanicId', 'stage'] as const;
   const searchableTexts = [job.number, job.vehicle.plate, job.customerName, job.customerPhone];
   return (
+    filter.isOpen !== 'false' &&
     fieldNames.every((name) => filter[name] === undefined || filter[name] === job[name]) &&
     searchableTexts.some((text) => normalizeSearchText(text).includes(normalizeSearchText(search)))
   );

@@ -38,7 +38,7 @@ it('takes a walk-in to a sent estimate in 6 taps', async () => {
   await createPart(admin, { name: 'Brake pad set' });
   await renderApp({ account: admin });
 
-  await pressButton('New job card');
+  await pressButton('New job');
   await fillFields({
     Name: 'Priya Nair',
     'Mobile phone': '416 555 0134',

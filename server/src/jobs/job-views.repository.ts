@@ -7,7 +7,7 @@ import type { CountableLine } from './work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
 
 /** A job with the related data that responses contain. */
-export interface JobView extends JobRow, Omit<JobSummary, 'total'> {
+export interface JobView extends JobRow, Omit<JobSummary, 'total' | 'labourHours'> {
   taxRatePct: number;
   lineAmounts: CountableLine[];
   invoice: (JobSummary['invoice'] & Totals) | null;
@@ -38,6 +38,7 @@ export const SELECT_JOB_VIEWS = `
       AS estimate_status,
     (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
       AS pending_estimate_total,
+    (SELECT sent_at FROM estimates WHERE job_id = jobs.id AND status = 'sent') AS estimate_sent_at,
     (SELECT json_build_object(
        'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance,
        'subtotal', subtotal, 'taxRatePct', tax_rate_pct, 'tax', tax)

@@ -90,10 +90,13 @@ export const jobSummarySchema = jobProgressSchema
   .extend({
     customerId: idSchema,
     customerName: z.string(),
+    customerPhone: z.string(),
     vehicleId: idSchema,
     bookingId: idSchema.nullable(),
     mechanicId: idSchema.nullable(),
     mechanicName: z.string().nullable(),
+    estimateSentAt: instantSchema.nullable().describe('Null unless an estimate awaits an answer'),
+    labourHours: z.number().describe('The quantity of the labour lines that are not declined'),
     total: z
       .number()
       .describe('The invoice total, or else that of the lines that are not declined'),
@@ -103,7 +106,6 @@ export type JobSummary = z.output<typeof jobSummarySchema>;
 
 export const jobSchema = jobSummarySchema
   .extend({
-    customerPhone: z.string(),
     trackingUrl: z.string(),
     groups: z.array(lineGroupSchema),
     lineItems: z.array(lineItemSchema),

@@ -26,7 +26,7 @@ import type {
 } from './jobs.schemas.js';
 import { listStageSequence } from './stage-rules.js';
 import { TrackingService } from './tracking/tracking.service.js';
-import { listActiveLines } from './work/approval-rules.js';
+import { listActiveLines, sumLabourHours } from './work/approval-rules.js';
 import type { JobWork } from './work/group-rules.js';
 import { getJobWork } from './work/job-work.repository.js';
 import { listLineGroups } from './work/line-groups.repository.js';
@@ -38,7 +38,11 @@ function calculateJobTotals(job: JobView): Totals {
 }
 
 function createJobSummary(job: JobView): JobView & JobSummary {
-  return { ...job, total: calculateJobTotals(job).total };
+  return {
+    ...job,
+    total: calculateJobTotals(job).total,
+    labourHours: sumLabourHours(job.lineAmounts),
+  };
 }
 
 @Injectable()

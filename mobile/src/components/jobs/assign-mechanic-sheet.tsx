@@ -7,6 +7,10 @@ import { MenuItems } from '@/components/ui/menu-sheet';
 import { QueryState } from '@/components/ui/query-state';
 import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
 import { colors } from '@/constants/theme';
+import { joinDetails } from '@/lib/text';
+import { formatVehicleName } from '@/lib/vehicles';
+import { formatWorkload } from './job-messages';
+import { useOpenJobs } from './use-open-jobs';
 
 interface AssignMechanicSheetProps {
   job: JobSummary;
@@ -15,6 +19,7 @@ interface AssignMechanicSheetProps {
 
 export function AssignMechanicSheet({ job, onClose }: AssignMechanicSheetProps): ReactElement {
   const query = useStaff();
+  const { data: openJobs } = useOpenJobs(job.locationId);
   const updateJob = useUpdateJob(job.id);
   const unassignItem = job.mechanicId !== null && {
     title: 'Nobody for now',
@@ -23,14 +28,22 @@ export function AssignMechanicSheet({ job, onClose }: AssignMechanicSheetProps):
     onPress: () => updateJob({ mechanicId: null }),
   };
   return (
-    <BottomSheet title="Assign a mechanic" onClose={onClose}>
+    <BottomSheet
+      title="Assign a mechanic"
+      subtitle={joinDetails(formatVehicleName(job.vehicle), job.vehicle.plate)}
+      onClose={onClose}
+    >
       <QueryState query={query} isInline>
         {(staffMembers) => {
           const items = staffMembers
             .filter((member) => member.locationIds.includes(job.locationId))
             .map((member) => ({
               title: member.name,
-              subtitle: STAFF_ROLE_LABELS[member.role],
+              subtitle: joinDetails(
+                STAFF_ROLE_LABELS[member.role],
+                openJobs &&
+                  formatWorkload(openJobs.filter(({ mechanicId }) => mechanicId === member.id)),
+              ),
               icon: 'user-gear' as const,
               isSelected: member.id === job.mechanicId,
               onPress: () => updateJob({ mechanicId: member.id }),

@@ -7,25 +7,20 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { hasPendingChanges } from '@/offline/pending-changes';
 import { usePendingCommands } from '@/offline/use-command-queue';
+import { getDeclinedFlag } from './job-flags';
 import { isPastPromisedTime } from './job-rules';
 import { WaitingForPartsBadge } from './stage-indicators';
 
 export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
   const isOverdue = isPastPromisedTime(job, useCurrentTime());
-  const isDeclined = job.isOpen && job.estimateStatus === 'declined';
+  const declinedFlag = getDeclinedFlag(job);
   const isPending = hasPendingChanges(job.id, usePendingCommands());
-  if (!isPending && !isDeclined && !isOverdue && !job.isWaitingForParts) {
+  if (!isPending && !declinedFlag && !isOverdue && !job.isWaitingForParts) {
     return null;
   }
   return (
     <Row gap="sm" isWrapping>
-      {isDeclined && (
-        <Badge
-          label={job.stage === 'awaiting_approval' ? 'Declined' : 'Extra work declined'}
-          icon="xmark"
-          color={colors.danger}
-        />
-      )}
+      {declinedFlag && <Badge {...declinedFlag} icon="xmark" />}
       {isOverdue && <Badge label="Overdue" icon="clock" color={colors.danger} />}
       {job.isWaitingForParts && <WaitingForPartsBadge />}
       {isPending && <PendingSyncBadge />}

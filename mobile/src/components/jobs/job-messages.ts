@@ -1,18 +1,39 @@
 import type { JobSummary, LineItem, Stage } from '@/api/schema.generated';
 import { STAGE_APPEARANCE } from '@/constants/stages';
-import { formatDay, formatDayAndTime } from '@/lib/dates';
+import { formatDay, formatDayAndTime, formatDayOrTime } from '@/lib/dates';
 import { formatQuantity } from '@/lib/money';
-import { getFirstName, joinDetails } from '@/lib/text';
+import { formatCount, getFirstName, joinDetails } from '@/lib/text';
+import { sumRemainingHours } from './job-rules';
 
-/** The promised time of an open job, or the day on which a job closed. */
+/** The day on which `job` closed, the time since which it is ready, or else its promised time. */
 export function formatJobTime(job: JobSummary, now: Date): string | null {
-  return job.isOpen
-    ? job.promisedAt && `due ${formatDayAndTime(job.promisedAt, job.timeZone, now)}`
-    : formatDay(job.stageChangedAt, job.timeZone, now);
+  if (!job.isOpen) {
+    return formatDay(job.stageChangedAt, job.timeZone, now);
+  }
+  return job.stage === 'ready'
+    ? `since ${formatDayOrTime(job.stageChangedAt, job.timeZone, now)}`
+    : job.promisedAt && `due ${formatDayOrTime(job.promisedAt, job.timeZone, now)}`;
 }
 
+/** Returns null when no labour remains on `jobs`. */
+export function formatRemainingHours(jobs: JobSummary[]): string | null {
+  const hourCount = sumRemainingHours(jobs);
+  return hourCount > 0
+    ? `${hourCount.toLocaleString(undefined, { maximumFractionDigits: 1 })} h`
+    : null;
+}
+
+export function formatWorkload(jobs: JobSummary[]): string {
+  return joinDetails(formatCount(jobs.length, 'job'), formatRemainingHours(jobs));
+}
+
+/** The mechanic, then the promised time of an open job or the day on which a job closed. */
 export function formatAssignment(job: JobSummary, now: Date): string {
-  return joinDetails(job.mechanicName && getFirstName(job.mechanicName), formatJobTime(job, now));
+  const dueText = job.promisedAt && `due ${formatDayAndTime(job.promisedAt, job.timeZone, now)}`;
+  return joinDetails(
+    job.mechanicName && getFirstName(job.mechanicName),
+    job.isOpen ? dueText : formatJobTime(job, now),
+  );
 }
 
 export function getShortStageLabel(stage: Stage): string {

@@ -1,22 +1,84 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import type { JobSummary } from '@/api/schema.generated';
+import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { joinDetails } from '@/lib/text';
+import { formatModel } from '@/lib/vehicles';
+import { useJobFlags } from './job-flags';
 import { formatJobTime } from './job-messages';
+import { isPastPromisedTime } from './job-rules';
+import { JobThumbnail } from './job-thumbnail';
 import { StageBadge } from './stage-indicators';
 
-export function JobRow({ job, control }: { job: JobSummary; control?: ReactNode }): ReactElement {
+interface JobRowProps {
+  job: JobSummary;
+  /** Defaults to the complaint. A flag of `useJobFlags` replaces it. */
+  description?: string;
+  /** Defaults to the stage, unless the row has a `control`. */
+  trailing?: ReactNode;
+  control?: ReactNode;
+}
+
+export function JobRow({
+  job,
+  description = job.complaint,
+  trailing,
+  control,
+}: JobRowProps): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
+  const isNarrow = useIsNarrowWindow();
+  const isLocationVisible = useSelectedLocation()?.id !== job.locationId;
+  const [flag] = useJobFlags(job);
+  const timeText = formatJobTime(job, now);
+  const stageBadge = !control && trailing === undefined && <StageBadge stage={job.stage} />;
+  const DetailLayout = isNarrow ? Column : Row;
+
+  const subtitle = (
+    <>
+      <DetailLayout gap="none">
+        <Text variant="caption" color={flag?.color} numberOfLines={1} style={styles.description}>
+          {flag?.label ?? description}
+        </Text>
+        {timeText !== null && (
+          <Text
+            variant="caption"
+            color={isPastPromisedTime(job, now) ? colors.danger : undefined}
+            style={styles.time}
+          >
+            {!isNarrow && <Text variant="caption">{' · '}</Text>}
+            {timeText}
+          </Text>
+        )}
+      </DetailLayout>
+      {isLocationVisible && (
+        <Text variant="caption" numberOfLines={1}>
+          {job.locationName}
+        </Text>
+      )}
+      {isNarrow && stageBadge && <Row>{stageBadge}</Row>}
+    </>
+  );
   return (
     <ListRow
-      title={joinDetails(job.vehicle.model, job.vehicle.plate)}
-      subtitle={joinDetails(job.number, formatJobTime(job, now))}
-      trailing={!control && <StageBadge stage={job.stage} />}
+      title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
+      subtitle={subtitle}
+      leading={<JobThumbnail vehicle={job.vehicle} label={job.number} />}
+      trailing={trailing ?? (!isNarrow && stageBadge)}
       control={control}
       onPress={() => navigation.navigate('JobCard', { jobId: job.id })}
     />
   );
 }
+
+const styles = StyleSheet.create({
+  description: { flexShrink: 1 },
+  time: { flexShrink: 0 },
+});

@@ -22,10 +22,15 @@ export function IconTile({
   );
 }
 
+export function getInitialsColor(name: string): string {
+  return (
+    INITIALS_COLORS[(name.charCodeAt(0) + name.length) % INITIALS_COLORS.length] ?? colors.accent
+  );
+}
+
 /** The initials of `name`, in a colour that is stable for that name. */
 export function InitialsTile({ name }: { name: string }): ReactElement {
-  const color =
-    INITIALS_COLORS[(name.charCodeAt(0) + name.length) % INITIALS_COLORS.length] ?? colors.accent;
+  const color = getInitialsColor(name);
   return (
     <View style={[styles.tile, { backgroundColor: getTint(color) }]} aria-hidden>
       <Text variant="label" color={color} maxFontSizeMultiplier={maxFontScales.tile}>

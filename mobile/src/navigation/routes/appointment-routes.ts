@@ -1,11 +1,9 @@
 import { AppointmentScreen } from '@/screens/garage/appointments/appointment-screen';
-import { AppointmentsScreen } from '@/screens/garage/appointments/appointments-screen';
 import { NewAppointmentScreen } from '@/screens/garage/appointments/new-appointment-screen';
 import { RequestsScreen } from '@/screens/garage/appointments/requests-screen';
 import { RescheduleAppointmentScreen } from '@/screens/garage/appointments/reschedule-appointment-screen';
 
 export const appointmentRoutes = {
-  Appointments: { screen: AppointmentsScreen, linking: 'appointments' },
   AppointmentRequests: { screen: RequestsScreen, linking: 'appointments/requests' },
   NewAppointment: { screen: NewAppointmentScreen, linking: 'appointments/new' },
   Appointment: { screen: AppointmentScreen, linking: 'appointments/:bookingId' },

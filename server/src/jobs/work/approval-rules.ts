@@ -1,3 +1,4 @@
+import { sumDecimals } from '../../pricing/decimals.js';
 import {
   calculateTotals,
   isDiscount,
@@ -8,7 +9,8 @@ import { lineValuesSchema } from './line-items.schemas.js';
 import { declineLine, editLine, isUnapproved, type LineRow, transformLines } from './line-rules.js';
 
 /** The subset of a line that job lists and the service history load. */
-export type CountableLine = LineAmount & Pick<LineRow, 'status' | 'previousValues' | 'description'>;
+export type CountableLine = LineAmount &
+  Pick<LineRow, 'status' | 'previousValues' | 'description' | 'qty'>;
 
 /**
  * The lines that count if the unapproved lines that `isIncluded` accepts are approved and the others
@@ -32,6 +34,11 @@ export function listCountedLines<Line extends CountableLine>(
 /** The lines of `Job.totals`: those with status `approved`, `sent` or `draft`. */
 export function listActiveLines<Line extends CountableLine>(lines: Line[]): Line[] {
   return listCountedLines(lines, () => true);
+}
+
+export function sumLabourHours(lines: CountableLine[]): number {
+  const labourLines = listActiveLines(lines).filter((line) => line.kind === 'labour');
+  return sumDecimals(labourLines.map((line) => line.qty));
 }
 
 /** The lines that an invoice bills. An unanswered increase has its previous values. */

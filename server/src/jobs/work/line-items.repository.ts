@@ -7,7 +7,8 @@ const LINE_ITEM_COLUMNS = '*, (SELECT qty FROM parts WHERE id = line_items.part_
 /** Aggregates `line_items` into an array of `CountableLine`. */
 export const COUNTABLE_LINES_JSON = `coalesce(json_agg(json_build_object(
   'kind', kind, 'groupId', group_id, 'total', total, 'taxable', taxable, 'status', status,
-  'previousValues', previous_values, 'description', description) ORDER BY sequence_number), '[]')`;
+  'previousValues', previous_values, 'description', description, 'qty', qty)
+  ORDER BY sequence_number), '[]')`;
 
 type NewLine = LineItemInput & Pick<LineRow, 'id' | 'groupId' | 'total' | 'status'>;
 

@@ -7,13 +7,14 @@ import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { isOnLaterDay } from './appointment-rules';
 import { ExtendSheet } from './extend-sheet';
 import { useAppointmentActions } from './use-appointment-actions';
 
 /** The secondary actions of a requested, confirmed or checked-in booking. */
 export function AppointmentOptions({ booking }: { booking: BookingDetail }): ReactElement {
   const now = useCurrentTime();
-  const { closeBooking, openRescheduleForm } = useAppointmentActions(booking);
+  const { checkInVehicle, closeBooking, openRescheduleForm } = useAppointmentActions(booking);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isConfirmed = booking.status === 'confirmed';
   return (
@@ -22,15 +23,22 @@ export function AppointmentOptions({ booking }: { booking: BookingDetail }): Rea
         {booking.status !== 'checked_in' && (
           <ListRow
             title="Reschedule"
-            leading={<IconTile icon="calendar-days" color={colors.cyan} />}
+            leading={<IconTile icon="calendar-days" color={colors.textMuted} />}
             onPress={openRescheduleForm}
           />
         )}
         <ListRow
           title="Extend or shorten"
-          leading={<IconTile icon="clock" color={colors.violet} />}
+          leading={<IconTile icon="clock" color={colors.textMuted} />}
           onPress={() => setIsSheetOpen(true)}
         />
+        {isConfirmed && isOnLaterDay(booking, now) && (
+          <ListRow
+            title="Arrived early"
+            leading={<IconTile icon="key" color={colors.textMuted} />}
+            onPress={checkInVehicle}
+          />
+        )}
         {isConfirmed && isAfter(now, booking.start) && (
           <ListRow
             title="Didn’t show up"

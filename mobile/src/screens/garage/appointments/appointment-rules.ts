@@ -22,3 +22,7 @@ export function listOpeningIntervals(location: Location, date: string): MinuteIn
     endMinute: parseMinuteOfDay(closesAt),
   }));
 }
+
+export function isOnLaterDay({ start, timeZone }: Booking, now: Date): boolean {
+  return getCalendarDate(start, timeZone) > getCalendarDate(now, timeZone);
+}

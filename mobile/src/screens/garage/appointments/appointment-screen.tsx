@@ -9,9 +9,10 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { startPhoneCall } from '@/platform/phone-call';
 import { AppointmentOptions } from './appointment-options';
-import { isScheduled } from './appointment-rules';
+import { isOnLaterDay, isScheduled } from './appointment-rules';
 import { AppointmentSummary } from './appointment-summary';
 import { RequestButtons } from './request-buttons';
 import { useAppointmentActions } from './use-appointment-actions';
@@ -51,6 +52,7 @@ export function AppointmentScreen({
   route,
 }: StaticScreenProps<{ bookingId: string }>): ReactElement {
   const query = useBooking(route.params.bookingId);
+  const now = useCurrentTime();
   const phone = query.data?.customerPhone;
   const callButton = phone !== undefined && (
     <IconButton icon="phone" label="Call customer" onPress={() => startPhoneCall(phone)} />
@@ -66,9 +68,11 @@ export function AppointmentScreen({
                 <AppointmentOptions booking={booking} />
               )}
             </ScrollContent>
-            <ActionBar>
-              <PrimaryButtons booking={booking} />
-            </ActionBar>
+            {!(booking.status === 'confirmed' && isOnLaterDay(booking, now)) && (
+              <ActionBar>
+                <PrimaryButtons booking={booking} />
+              </ActionBar>
+            )}
           </>
         )}
       </QueryState>

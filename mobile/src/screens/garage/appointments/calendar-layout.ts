@@ -9,12 +9,6 @@ export interface MinuteInterval {
   endMinute: number;
 }
 
-export interface ColumnPosition {
-  columnIndex: number;
-  /** The number of columns in the interval's group of transitively overlapping intervals. */
-  columnCount: number;
-}
-
 /** Converts an `HH:mm` time to minutes after midnight. */
 export function parseMinuteOfDay(time: string): number {
   return Number(time.slice(0, 2)) * 60 + Number(time.slice(3, 5));
@@ -31,42 +25,25 @@ export function getMinuteInterval(start: string, end: string, timeZone: string):
   return { startMinute, endMinute };
 }
 
-/** Splits `intervals` into groups of transitively overlapping intervals, sorted by start. */
-function groupOverlappingIntervals<Interval extends MinuteInterval>(
+/** Gives each interval the first column that is free at its start. The result is sorted by start. */
+export function assignColumns<Interval extends MinuteInterval>(
   intervals: Interval[],
-): Interval[][] {
+): (Interval & { columnIndex: number })[] {
   const sortedIntervals = [...intervals].sort(
     (first, second) => first.startMinute - second.startMinute || second.endMinute - first.endMinute,
   );
-  const groups: Interval[][] = [];
-  for (const interval of sortedIntervals) {
-    const lastGroup = groups.at(-1);
-    if (lastGroup?.some(({ endMinute }) => endMinute > interval.startMinute)) {
-      lastGroup.push(interval);
-    } else {
-      groups.push([interval]);
-    }
-  }
-  return groups;
+  const columnEndMinutes: number[] = [];
+  return sortedIntervals.map((interval) => {
+    const freeIndex = columnEndMinutes.findIndex((minute) => minute <= interval.startMinute);
+    const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
+    columnEndMinutes[columnIndex] = interval.endMinute;
+    return { ...interval, columnIndex };
+  });
 }
 
-/** Gives each interval the first free column of its overlap group. The result is sorted by start. */
-export function assignColumns<Interval extends MinuteInterval>(
-  intervals: Interval[],
-): (Interval & ColumnPosition)[] {
-  return groupOverlappingIntervals(intervals).flatMap((group) => {
-    const columnEndMinutes: number[] = [];
-    const assignments = group.map((interval) => {
-      const freeIndex = columnEndMinutes.findIndex((minute) => minute <= interval.startMinute);
-      const columnIndex = freeIndex === -1 ? columnEndMinutes.length : freeIndex;
-      columnEndMinutes[columnIndex] = interval.endMinute;
-      return { ...interval, columnIndex };
-    });
-    return assignments.map((assignment) => ({
-      ...assignment,
-      columnCount: columnEndMinutes.length,
-    }));
-  });
+/** One column per bay, or more when requests, which hold no bay, exceed `bayCount`. */
+export function countColumns(events: { columnIndex: number }[], bayCount: number): number {
+  return Math.max(bayCount, ...events.map(({ columnIndex }) => columnIndex + 1));
 }
 
 /** Lists the whole hours from the earliest start to the latest end of `intervals`. */

@@ -8,6 +8,7 @@ import { formatTimeOfDay } from '@/lib/dates';
 import { CalendarEvent } from './calendar-event';
 import {
   assignColumns,
+  countColumns,
   getMinuteInterval,
   listCoveringHours,
   type MinuteInterval,
@@ -19,6 +20,7 @@ const MIN_COLUMN_WIDTH = 96;
 
 interface DayCalendarProps {
   bookings: Booking[];
+  bayCount: number;
   openingIntervals: MinuteInterval[];
   /** Minutes after midnight. Undefined unless the calendar shows the current day. */
   currentMinute?: number;
@@ -27,6 +29,7 @@ interface DayCalendarProps {
 /** An hour grid that scales to its shortest booking, and scrolls horizontally when columns do not fit. */
 export function DayCalendar({
   bookings,
+  bayCount,
   openingIntervals,
   currentMinute,
 }: DayCalendarProps): ReactElement {
@@ -45,7 +48,8 @@ export function DayCalendar({
   const minuteHeight =
     Math.max(1, fontScale) * Math.max(MIN_HOUR_HEIGHT / 60, ...requiredMinuteHeights);
   const hourStyle = { height: minuteHeight * 60 };
-  const minWidth = MIN_COLUMN_WIDTH * Math.max(1, ...events.map(({ columnCount }) => columnCount));
+  const columnCount = countColumns(events, bayCount);
+  const minWidth = MIN_COLUMN_WIDTH * columnCount;
 
   return (
     <Row gap="sm" align="flex-start" style={styles.calendar}>
@@ -59,7 +63,11 @@ export function DayCalendar({
       <ScrollView horizontal alwaysBounceHorizontal={false} contentContainerStyle={styles.grid}>
         <View style={[styles.grid, { minWidth }]}>
           {hours.map((hour) => (
-            <View key={hour} style={[styles.hourRow, hourStyle]} />
+            <Row key={hour} gap="none" align="stretch" style={hourStyle}>
+              {Array.from({ length: columnCount }, (_, index) => (
+                <View key={index} style={styles.cell} />
+              ))}
+            </Row>
           ))}
           {currentMinute !== undefined && hours.includes(Math.floor(currentMinute / 60)) && (
             <View
@@ -69,11 +77,13 @@ export function DayCalendar({
               ]}
             />
           )}
-          {events.map(({ booking, startMinute, endMinute, columnIndex, columnCount }) => (
+          {events.map(({ booking, startMinute, endMinute, columnIndex }) => (
             <View
               key={booking.id}
               style={{
                 position: 'absolute',
+                // Opaque, so that the grid and the current-time line do not show through the tint.
+                backgroundColor: colors.background,
                 top: (startMinute - firstMinute) * minuteHeight,
                 height: (endMinute - startMinute) * minuteHeight,
                 left: `${(100 * columnIndex) / columnCount}%`,
@@ -93,7 +103,7 @@ const styles = StyleSheet.create({
   calendar: { paddingTop: spacing.sm },
   hourLabels: { alignItems: 'flex-end', marginTop: -typography.caption.lineHeight / 2 },
   grid: { flexGrow: 1 },
-  hourRow: { borderTopWidth: 1, borderColor: colors.border },
+  cell: { flex: 1, borderTopWidth: 1, borderLeftWidth: 1, borderColor: colors.border },
   currentTimeLine: {
     position: 'absolute',
     width: '100%',

@@ -6,11 +6,10 @@ import { LoadingSkeleton } from '@/components/ui/loading-skeleton';
 import { QueryState } from '@/components/ui/query-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StateMessage } from '@/components/ui/state-message';
-import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { formatLongDate } from '@/lib/dates';
-import { formatCount, joinDetails } from '@/lib/text';
+import { AppointmentRow } from './appointment-row';
 import { isScheduled, listOpeningIntervals } from './appointment-rules';
 import { DayCalendar } from './day-calendar';
 import { EmptyDayRow } from './empty-day-row';
@@ -22,12 +21,12 @@ export function DaySchedule({
   date: string;
   currentMinute?: number;
 }): ReactElement {
-  const selectedLocation = useSelectedLocation();
-  const query = useDayBookings(selectedLocation?.id, date);
+  const now = useCurrentTime();
+  const locations = useVisibleLocations();
+  const query = useDayBookings(useSelectedLocation()?.id, date);
   const bookings = query.data?.filter(isScheduled) ?? [];
-  const openingIntervals = useVisibleLocations().flatMap((location) =>
-    listOpeningIntervals(location, date),
-  );
+  const requests = bookings.filter((booking) => booking.status === 'requested');
+  const openingIntervals = locations.flatMap((location) => listOpeningIntervals(location, date));
   const content =
     bookings.length === 0 && openingIntervals.length === 0 ? (
       <StateMessage
@@ -38,12 +37,13 @@ export function DaySchedule({
       />
     ) : (
       <>
-        <Text variant="label" role="heading">
-          {joinDetails(
-            formatLongDate(date),
-            selectedLocation && formatCount(selectedLocation.bays, 'bay'),
-          )}
-        </Text>
+        {requests.length > 0 && (
+          <ListCard>
+            {requests.map((booking) => (
+              <AppointmentRow key={booking.id} booking={booking} now={now} />
+            ))}
+          </ListCard>
+        )}
         {bookings.length === 0 && (
           <ListCard>
             <EmptyDayRow title="Nothing booked" date={date} />
@@ -51,6 +51,7 @@ export function DaySchedule({
         )}
         <DayCalendar
           bookings={bookings}
+          bayCount={locations.reduce((sum, { bays }) => sum + bays, 0)}
           openingIntervals={openingIntervals}
           currentMinute={currentMinute}
         />

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import type { Booking } from '@/api/schema.generated';
 import { BOOKING_STATUSES } from '@/components/bookings/booking-status-badge';
 import { ListRow } from '@/components/ui/list-row';
@@ -8,22 +8,15 @@ import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { formatMakeAndModel } from '@/lib/vehicles';
-import { formatFreeBays } from './appointment-messages';
 import { CaptionLines } from './caption-lines';
 
-interface RequestRowProps {
-  booking: Booking;
-  freeBayCount?: number;
-  control?: ReactNode;
-}
-
-export function RequestRow({ booking, freeBayCount, control }: RequestRowProps): ReactElement {
+export function RequestRow({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
   const locationLabel = useLocationLabel(booking.locationId);
   const lines = [
     `Asks for ${formatDateAtTime(booking.start, booking.timeZone)}`,
     joinDetails(formatMakeAndModel(booking.vehicle), booking.serviceName),
-    joinDetails(locationLabel, freeBayCount !== undefined && formatFreeBays(freeBayCount)),
+    locationLabel,
     booking.isPhoneUnconfirmed ? 'Number not confirmed' : null,
   ];
   return (
@@ -31,7 +24,6 @@ export function RequestRow({ booking, freeBayCount, control }: RequestRowProps):
       title={booking.customerName}
       subtitle={<CaptionLines lines={lines} />}
       leading={<IconTile {...BOOKING_STATUSES.requested} />}
-      control={control}
       onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}
     />
   );

@@ -55,7 +55,9 @@ export function MetricTiles({
         label="Unpaid"
         value={formatWholeMoney(unpaidBalance, currency)}
         color={unpaidBalance > 0 ? colors.warning : colors.text}
-        onPress={() => navigation.navigate('Invoices')}
+        onPress={() =>
+          navigation.navigate('GarageTabs', { screen: 'Jobs', params: { segment: 'invoices' } })
+        }
       >
         <Text variant="captionStrong" color={colors.accent}>
           Invoices

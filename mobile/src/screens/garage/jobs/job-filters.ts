@@ -1,63 +1,64 @@
-import type { JobCounts, Stage } from '@/api/schema.generated';
-import type { ListFilter } from '@/api/use-api-query';
+import type { JobSummary, Stage } from '@/api/schema.generated';
+import { isPastPromisedTime } from '@/components/jobs/job-rules';
 import type { Option } from '@/components/ui/chips';
-import type { StateMessageProps } from '@/components/ui/state-message';
-import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
+import { OPEN_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 
-export type JobFilter = 'open' | 'mine' | Stage;
+/** `by_stage` and `by_mechanic` match every job, and differ only in their grouping. */
+export type JobFilter =
+  'by_stage' | 'by_mechanic' | 'unassigned' | 'overdue' | 'waiting_for_parts' | 'mine' | Stage;
 
-export function getStageJobCount(counts: JobCounts, stage: Stage): number {
-  return counts.stages.find((entry) => entry.stage === stage)?.jobCount ?? 0;
+interface FilterContext {
+  now: Date;
+  staffId: string | undefined;
 }
 
-function createOption(value: JobFilter, label: string, jobCount?: number): Option<JobFilter> {
-  return { value, label: jobCount ? `${label} ${jobCount}` : label };
-}
+const GROUPING_OPTIONS: Option<JobFilter>[] = [
+  { value: 'by_stage', label: 'By stage' },
+  { value: 'by_mechanic', label: 'By mechanic' },
+];
 
-export function listFilterOptions(counts: JobCounts | undefined): Option<JobFilter>[] {
-  const stageOptions = [...PROGRESS_STAGES, 'cancelled' as const].map((stage) =>
-    createOption(stage, STAGE_APPEARANCE[stage].label, counts && getStageJobCount(counts, stage)),
-  );
-  return [
-    createOption('open', 'Open', counts?.openCount),
-    createOption('mine', 'Mine', counts?.assignedCount),
-    ...stageOptions,
-  ];
-}
+const SUBSET_OPTIONS: Option<JobFilter>[] = [
+  { value: 'unassigned', label: 'Unassigned' },
+  { value: 'overdue', label: 'Overdue' },
+  { value: 'waiting_for_parts', label: 'Waiting for parts' },
+  { value: 'mine', label: 'Mine' },
+];
 
-export function getFilterQuery(
+export function filterJobs(
+  jobs: JobSummary[],
   filter: JobFilter,
-  staffId: string | undefined,
-): ListFilter<'listJobs'> {
+  { now, staffId }: FilterContext,
+): JobSummary[] {
   switch (filter) {
-    case 'open':
-      return { isOpen: 'true' };
+    case 'by_stage':
+    case 'by_mechanic':
+      return jobs;
+    case 'unassigned':
+      return jobs.filter((job) => job.mechanicId === null);
+    case 'overdue':
+      return jobs.filter((job) => isPastPromisedTime(job, now));
+    case 'waiting_for_parts':
+      return jobs.filter((job) => job.isWaitingForParts);
     case 'mine':
-      return { isOpen: 'true', mechanicId: staffId };
+      return jobs.filter((job) => job.mechanicId === staffId);
     default:
-      return { stage: filter };
+      return jobs.filter((job) => job.stage === filter);
   }
 }
 
-export function getEmptyState(filter: JobFilter): StateMessageProps {
-  switch (filter) {
-    case 'open':
-      return {
-        icon: 'wrench',
-        title: 'No open jobs',
-        message: 'Open a job card when a vehicle comes in.',
-      };
-    case 'mine':
-      return {
-        icon: 'user-gear',
-        title: 'Nothing assigned to you',
-        message: 'Pick a job under Open and choose yourself as its mechanic.',
-      };
-    default:
-      return {
-        icon: 'filter',
-        title: 'No jobs at this stage',
-        message: 'Choose another stage above.',
-      };
-  }
+/** A stage has an option only while it is the `selectedFilter`. */
+export function listFilterOptions(
+  jobs: JobSummary[],
+  selectedFilter: JobFilter,
+  context: FilterContext,
+): Option<JobFilter>[] {
+  const stageOptions = OPEN_STAGES.filter((stage) => stage === selectedFilter).map((stage) => ({
+    value: stage,
+    label: STAGE_APPEARANCE[stage].label,
+  }));
+  const countedOptions = [...stageOptions, ...SUBSET_OPTIONS].map(({ value, label }) => {
+    const jobCount = filterJobs(jobs, value, context).length;
+    return { value, label: jobCount > 0 ? `${label} ${jobCount}` : label };
+  });
+  return [...GROUPING_OPTIONS, ...countedOptions];
 }

@@ -1,81 +1,60 @@
-import { useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
-import { useJobCounts, useJobs } from '@/api/jobs';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
-import { useListFilter } from '@/components/garage/use-list-filter';
-import { JobListCard } from '@/components/jobs/job-list-card';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
-import { Chips } from '@/components/ui/chips';
-import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
+import { NewJobButton } from '@/components/jobs/new-job-button';
+import { useOpenJobs } from '@/components/jobs/use-open-jobs';
+import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { breakpoints } from '@/constants/theme';
-import { useCurrentUser } from '@/context/account-context';
+import { Segments } from '@/components/ui/segments';
+import { useIsWideWindow } from '@/hooks/use-is-wide-window';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { getEmptyState, getFilterQuery, type JobFilter, listFilterOptions } from './job-filters';
+import { InvoicesSegment } from '../invoices/invoices-segment';
+import { ClosedSegment } from './closed-segment';
+import type { JobFilter } from './job-filters';
+import { WorkshopSegment } from './workshop-segment';
 
-export type JobsParams =
-  { segment?: 'workshop' | 'invoices' | 'closed'; filter?: JobFilter } | undefined;
+type JobsSegment = 'workshop' | 'invoices' | 'closed';
 
-export function JobsScreen({ route }: { route: { params?: JobsParams } }): ReactElement {
-  const navigation = useNavigation();
-  const { staff } = useCurrentUser();
-  const locationId = useSelectedLocation()?.id;
-  const { filter, setFilter, searchText, setSearchText, search } = useListFilter(
-    route.params,
-    'open',
-  );
-  // A search covers every stage, closed jobs included.
-  const jobsQuery = useJobs({
-    locationId,
-    ...(search ? { search } : getFilterQuery(filter, staff?.id)),
-  });
-  const { data: counts } = useJobCounts({ locationId });
-  // A mouse cannot drag the chips horizontally, so they wrap in a wide window.
-  const isWide = useWindowDimensions().width >= breakpoints.wide;
+export type JobsParams = { segment?: JobsSegment; filter?: JobFilter } | undefined;
 
-  const header = (
-    <GarageTabHeader title="Jobs">
-      <SearchField
-        placeholder="Plate, customer or job"
-        value={searchText}
-        onChange={setSearchText}
-      />
-    </GarageTabHeader>
-  );
-  const filterChips = (
-    <Chips
-      label="Filter jobs"
-      options={listFilterOptions(counts)}
-      value={filter}
-      onChange={setFilter}
-      isWrapping={isWide}
+export function JobsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<{ Jobs: JobsParams }, 'Jobs'>): ReactElement {
+  const { segment = 'workshop', filter = 'by_stage' } = route.params ?? {};
+  const query = useOpenJobs(useSelectedLocation()?.id);
+  const isWide = useIsWideWindow();
+
+  const segments = (
+    <Segments<JobsSegment>
+      options={[
+        { value: 'workshop', label: 'Workshop', count: query.data?.length },
+        { value: 'invoices', label: 'Invoices' },
+        { value: 'closed', label: 'Closed' },
+      ]}
+      value={segment}
+      onChange={(value) => navigation.setParams({ segment: value })}
     />
   );
   return (
-    <Screen header={header}>
-      <PagedList
-        query={jobsQuery}
-        shape="cards"
-        toolbar={!search && filterChips}
-        emptyState={search ? NO_MATCHES : getEmptyState(filter)}
-        renderItem={(job) => <JobListCard job={job} isLocationVisible={!locationId} />}
-      />
-      <ActionBar>
-        <Button
-          label="Invoices"
-          variant="secondary"
-          onPress={() => navigation.navigate('Invoices')}
-        />
-        <Button
-          label="New job card"
-          icon="plus"
-          isFlexible
-          onPress={() => navigation.navigate('NewJob')}
-        />
-      </ActionBar>
+    <Screen
+      header={<GarageTabHeader title="Jobs" segments={segments} isFullWidth={isWide} />}
+      isFullWidth={isWide}
+      floatingButton={segment === 'workshop' && <NewJobButton />}
+    >
+      {segment === 'workshop' && (
+        <QueryState query={query}>
+          {(jobs) => (
+            <WorkshopSegment
+              jobs={jobs}
+              filter={filter}
+              onFilterChange={(value) => navigation.setParams({ filter: value })}
+            />
+          )}
+        </QueryState>
+      )}
+      {segment === 'invoices' && <InvoicesSegment />}
+      {segment === 'closed' && <ClosedSegment />}
     </Screen>
   );
 }

@@ -1,63 +1,69 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import type { JobCounts, Stage } from '@/api/schema.generated';
-import { Row } from '@/components/ui/layout';
+import type { JobSummary, Stage } from '@/api/schema.generated';
+import { getShortStageLabel } from '@/components/jobs/job-messages';
+import { Card, ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
-import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
-import { colors, radii, spacing } from '@/constants/theme';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
+import { OPEN_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
+import { colors, spacing } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatCount } from '@/lib/text';
-import { getStageJobCount } from '../jobs/job-filters';
 
-const OPEN_STAGES = PROGRESS_STAGES.filter((stage) => stage !== 'delivered');
+const COMPACT_LABELS: Partial<Record<Stage, string>> = {
+  inspection: 'Inspect',
+  in_progress: 'Working',
+  quality_check: 'Check',
+};
 
-/** Shows dashes while `counts` is loading, so that the content below does not move. */
-export function StageCounts({ counts }: { counts: JobCounts | undefined }): ReactElement {
+export function StageCounts({ jobs }: { jobs: JobSummary[] }): ReactElement {
   const navigation = useNavigation();
-  const shortLabels: Partial<Record<Stage, string>> = {
-    awaiting_approval: 'Approval',
-    quality_check: useIsNarrowWindow() ? 'Quality' : undefined,
-  };
+  const flexBasis = useIsNarrowWindow() ? '33%' : '16%';
 
+  if (jobs.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          title="The workshop is empty"
+          subtitle="Open a job card when a vehicle comes in."
+          leading={<VehicleDrawing width={60} />}
+          onPress={() => navigation.navigate('NewJob')}
+        />
+      </ListCard>
+    );
+  }
   return (
-    <Row gap="sm" align="stretch" isWrapping>
+    <Card style={styles.card}>
       {OPEN_STAGES.map((stage) => {
         const { label, color } = STAGE_APPEARANCE[stage];
-        const jobCount = counts && getStageJobCount(counts, stage);
+        const jobCount = jobs.filter((job) => job.stage === stage).length;
         return (
           <Touchable
             key={stage}
-            aria-label={
-              jobCount === undefined ? label : `${label}: ${formatCount(jobCount, 'job')}`
-            }
+            aria-label={`${label}: ${formatCount(jobCount, 'job')}`}
             onPress={() =>
               navigation.navigate('GarageTabs', { screen: 'Jobs', params: { filter: stage } })
             }
-            style={styles.tile}
+            style={[styles.count, { flexBasis }]}
           >
-            <Text variant="title" color={jobCount ? color : colors.textMuted}>
-              {jobCount?.toLocaleString() ?? '–'}
+            <Text variant="title" color={jobCount > 0 ? color : colors.textMuted}>
+              {jobCount.toLocaleString()}
             </Text>
-            <Text variant="caption">{shortLabels[stage] ?? label}</Text>
+            <Text variant="caption" numberOfLines={1} style={styles.label}>
+              {COMPACT_LABELS[stage] ?? getShortStageLabel(stage)}
+            </Text>
           </Touchable>
         );
       })}
-    </Row>
+    </Card>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: {
-    flexBasis: '30%',
-    flexGrow: 1,
-    paddingVertical: spacing.sm,
-    paddingLeft: spacing.md,
-    paddingRight: spacing.xs,
-    borderRadius: radii.card,
-    borderWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
+  card: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: 2 },
+  count: { flexGrow: 1, alignItems: 'center', paddingVertical: spacing.sm },
+  label: { fontSize: 12 },
 });

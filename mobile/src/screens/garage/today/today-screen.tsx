@@ -1,37 +1,59 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
-import { useJobCounts } from '@/api/jobs';
+import { type ReactElement, useState } from 'react';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
-import { Button } from '@/components/ui/button';
-import { QueryState } from '@/components/ui/query-state';
+import { NewJobButton } from '@/components/jobs/new-job-button';
+import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
-import { ScrollContent } from '@/components/ui/scroll-content';
-import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { AppointmentsSection } from './appointments-section';
-import { LowStockSection } from './low-stock-section';
-import { SetupSection } from './setup-section';
-import { StageCounts } from './stage-counts';
+import { Segments } from '@/components/ui/segments';
+import { useIsMechanic } from '@/context/account-context';
+import { CalendarSegment } from '../appointments/calendar-segment';
+import { OverviewSegment } from './overview-segment';
 
-export type TodayParams = { segment?: 'overview' | 'calendar' } | undefined;
+type TodaySegment = 'overview' | 'calendar';
 
-export function TodayScreen(): ReactElement {
+export type TodayParams = { segment?: TodaySegment } | undefined;
+
+function NewBookingButton({ date }: { date: string | undefined }): ReactElement {
   const navigation = useNavigation();
-  const countsQuery = useJobCounts({ locationId: useSelectedLocation()?.id });
-  // One message replaces the sections, which would each report the same connection failure.
-  const isUnavailable = !countsQuery.data && (countsQuery.isError || countsQuery.isPaused);
-
   return (
-    <Screen header={<GarageTabHeader title="Today" />}>
-      {isUnavailable ? (
-        <QueryState query={countsQuery}>{() => null}</QueryState>
+    <FloatingButton
+      label="New booking"
+      onPress={() => navigation.navigate('NewAppointment', { date })}
+    />
+  );
+}
+
+export function TodayScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<{ Today: TodayParams }, 'Today'>): ReactElement {
+  const isCalendar = route.params?.segment === 'calendar';
+  const isMechanic = useIsMechanic();
+  const [selectedDate, setSelectedDate] = useState<string>();
+
+  const segments = (
+    <Segments<TodaySegment>
+      options={[
+        { value: 'overview', label: isMechanic ? 'My work' : 'Overview' },
+        { value: 'calendar', label: 'Calendar' },
+      ]}
+      value={isCalendar ? 'calendar' : 'overview'}
+      onChange={(segment) => {
+        setSelectedDate(undefined);
+        navigation.setParams({ segment });
+      }}
+    />
+  );
+  return (
+    <Screen
+      header={<GarageTabHeader title="Today" segments={segments} />}
+      floatingButton={isCalendar ? <NewBookingButton date={selectedDate} /> : <NewJobButton />}
+    >
+      {isCalendar ? (
+        <CalendarSegment selectedDate={selectedDate} onDateChange={setSelectedDate} />
       ) : (
-        <ScrollContent>
-          <StageCounts counts={countsQuery.data} />
-          <Button label="New job card" icon="plus" onPress={() => navigation.navigate('NewJob')} />
-          <AppointmentsSection />
-          <SetupSection />
-          <LowStockSection />
-        </ScrollContent>
+        <OverviewSegment />
       )}
     </Screen>
   );

@@ -8,11 +8,12 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
-import { formatMakeAndModel } from '@/lib/vehicles';
-import { hasEnded } from '../appointments/appointment-rules';
-import { splitDayPeriod } from '../appointments/appointment-messages';
-import { CaptionLines } from '../appointments/caption-lines';
-import { useAppointmentActions } from '../appointments/use-appointment-actions';
+import { joinDetails } from '@/lib/text';
+import { formatModel } from '@/lib/vehicles';
+import { hasEnded } from './appointment-rules';
+import { splitDayPeriod } from './appointment-messages';
+import { CaptionLines } from './caption-lines';
+import { useAppointmentActions } from './use-appointment-actions';
 
 const TIME_COLUMN_WIDTH = 44;
 
@@ -24,7 +25,7 @@ function useNextAction(booking: Booking, now: Date): ButtonProps | undefined {
       : { label: 'Accept', variant: 'tinted', onPress: actions.acceptRequest };
   }
   if (booking.status === 'confirmed') {
-    return { label: 'Check in', variant: 'secondary', onPress: actions.checkInVehicle };
+    return { label: 'Check in', variant: 'tinted', onPress: actions.checkInVehicle };
   }
   if (booking.status === 'checked_in' && !booking.jobId) {
     return { label: 'Start job', variant: 'tinted', onPress: actions.openJobForm };
@@ -62,7 +63,7 @@ export function AppointmentRow({ booking, now }: { booking: Booking; now: Date }
       title={booking.customerName}
       subtitle={
         <CaptionLines
-          lines={[formatMakeAndModel(booking.vehicle), booking.serviceName, locationLabel]}
+          lines={[joinDetails(formatModel(booking.vehicle), booking.serviceName), locationLabel]}
         />
       }
       leading={<StartTime booking={booking} />}

@@ -1,0 +1,49 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { InvoiceSummary } from '@/api/schema.generated';
+import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-badge';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCalendarDate } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { describeInvoiceDate } from './invoice-messages';
+
+export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactElement {
+  const navigation = useNavigation();
+  const { isOverdue } = describeInvoiceDate(invoice, useCurrentTime());
+  const { status, currency } = invoice;
+  const { label, color } = isOverdue
+    ? { label: 'Overdue', color: colors.danger }
+    : INVOICE_STATUS_APPEARANCE[status];
+  const balanceText = `${formatMoney(invoice.balance, currency)} ${isOverdue ? 'overdue' : 'to pay'}`;
+  return (
+    <ListRow
+      title={invoice.customer.name}
+      subtitle={joinDetails(invoice.number, formatCalendarDate(invoice.issueDate))}
+      trailing={
+        <Column gap="none" align="flex-end">
+          <Text
+            variant="label"
+            color={status === 'void' ? colors.textMuted : undefined}
+            style={styles.amount}
+          >
+            {formatMoney(invoice.total, currency)}
+          </Text>
+          <Text variant="captionStrong" color={color}>
+            {status === 'partial' ? balanceText : label}
+          </Text>
+        </Column>
+      }
+      onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  amount: { fontVariant: ['tabular-nums'] },
+});

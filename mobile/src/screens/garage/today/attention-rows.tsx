@@ -1,0 +1,105 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { Booking, VehicleSummary } from '@/api/schema.generated';
+import { JobThumbnail } from '@/components/jobs/job-thumbnail';
+import { Button } from '@/components/ui/button';
+import { ListRow } from '@/components/ui/list-row';
+import { Text } from '@/components/ui/text';
+import type { Action } from '@/hooks/use-async-action';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+import { formatModel } from '@/lib/vehicles';
+import { startPhoneCall } from '@/platform/phone-call';
+import {
+  type AttentionMessage,
+  describeAttentionItem,
+  describeLateArrival,
+} from './attention-messages';
+import type { AttentionItem } from './today-rules';
+
+interface AttentionRowProps extends AttentionMessage {
+  title: string;
+  vehicle: VehicleSummary;
+  onAction: Action;
+  onPress: () => void;
+}
+
+function AttentionRow({
+  title,
+  vehicle,
+  text,
+  color,
+  actionLabel,
+  onAction,
+  onPress,
+}: AttentionRowProps): ReactElement {
+  return (
+    <ListRow
+      title={title}
+      subtitle={
+        <Text variant="caption" color={color}>
+          {text}
+        </Text>
+      }
+      leading={<JobThumbnail vehicle={vehicle} label={vehicle.make} />}
+      control={
+        <Button
+          label={actionLabel}
+          accessibilityLabel={`${actionLabel} ${vehicle.plate}`}
+          variant="secondary"
+          isCompact
+          onPress={onAction}
+        />
+      }
+      onPress={onPress}
+    />
+  );
+}
+
+export function LateArrivalRow({ booking, now }: { booking: Booking; now: Date }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <AttentionRow
+      {...describeLateArrival(booking.start, now)}
+      title={booking.customerName}
+      vehicle={booking.vehicle}
+      onAction={() => startPhoneCall(booking.customerPhone)}
+      onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}
+    />
+  );
+}
+
+interface JobAttentionRowProps {
+  item: AttentionItem;
+  now: Date;
+  onOpenSheet: () => void;
+}
+
+export function JobAttentionRow({ item, now, onOpenSheet }: JobAttentionRowProps): ReactElement {
+  const navigation = useNavigation();
+  const { job, reason } = item;
+  const titleDetail =
+    reason === 'unanswered' ? formatMoney(job.total, job.currency) : job.vehicle.plate;
+
+  function openJobCard(): void {
+    navigation.navigate('JobCard', { jobId: job.id });
+  }
+
+  const actionsByReason: Record<AttentionItem['reason'], Action> = {
+    overdue: onOpenSheet,
+    unread: () => navigation.navigate('JobMessages', { jobId: job.id }),
+    unanswered: () => startPhoneCall(job.customerPhone),
+    unpaid: onOpenSheet,
+    uninvoiced: openJobCard,
+    unassigned: onOpenSheet,
+  };
+  return (
+    <AttentionRow
+      {...describeAttentionItem(item, now)}
+      title={joinDetails(formatModel(job.vehicle), titleDetail)}
+      vehicle={job.vehicle}
+      onAction={actionsByReason[reason]}
+      onPress={openJobCard}
+    />
+  );
+}

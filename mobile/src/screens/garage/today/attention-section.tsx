@@ -1,0 +1,90 @@
+import { type ReactElement, useState } from 'react';
+import { useDayBookings } from '@/api/bookings';
+import type { Booking, JobSummary } from '@/api/schema.generated';
+import { useStaff } from '@/api/staff';
+import { AssignMechanicSheet } from '@/components/jobs/assign-mechanic-sheet';
+import { PromisedTimeSheet } from '@/components/jobs/promised-time-sheet';
+import { ListCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { getCalendarDate } from '@/lib/dates';
+import { PaymentSheet } from '../invoices/payment-sheet';
+import { JobAttentionRow, LateArrivalRow } from './attention-rows';
+import { type AttentionItem, isLateArrival, listAttentionItems } from './today-rules';
+import { useLocalDates } from './use-local-dates';
+
+const INITIAL_ROW_COUNT = 5;
+const ROW_COUNT_INCREMENT = 20;
+
+function useLateArrivals(now: Date): Booking[] {
+  const locationId = useSelectedLocation()?.id;
+  const dates = useLocalDates(now);
+  const firstDate = dates[0] ?? getCalendarDate(now, 'UTC');
+  const { data: firstBookings = [] } = useDayBookings(locationId, firstDate);
+  const { data: secondBookings = [] } = useDayBookings(locationId, dates[1] ?? firstDate);
+  const bookings = dates.length > 1 ? [...firstBookings, ...secondBookings] : firstBookings;
+  return bookings.filter((booking) => isLateArrival(booking, now));
+}
+
+function AttentionSheet({
+  job,
+  reason,
+  onClose,
+}: AttentionItem & { onClose: () => void }): ReactElement {
+  if (reason === 'unpaid' && job.invoice) {
+    return (
+      <PaymentSheet
+        invoice={{ ...job.invoice, currency: job.currency }}
+        kind="payment"
+        onClose={onClose}
+      />
+    );
+  }
+  const Sheet = reason === 'overdue' ? PromisedTimeSheet : AssignMechanicSheet;
+  return <Sheet job={job} onClose={onClose} />;
+}
+
+export function AttentionSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
+  const now = useCurrentTime();
+  const lateArrivals = useLateArrivals(now);
+  const staffCount = useStaff().data?.length ?? 0;
+  const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
+  // The sheet is outside its row, so that it keeps its input when a live update removes the row.
+  const [sheetItem, setSheetItem] = useState<AttentionItem | null>(null);
+
+  const rows = [
+    ...lateArrivals.map((booking) => (
+      <LateArrivalRow key={booking.id} booking={booking} now={now} />
+    )),
+    ...listAttentionItems(jobs, now, staffCount).map((item) => (
+      <JobAttentionRow
+        key={item.job.id}
+        item={item}
+        now={now}
+        onOpenSheet={() => setSheetItem(item)}
+      />
+    )),
+  ];
+  const hiddenRowCount = rows.length - maxRowCount;
+  const expandAction = {
+    label: `${hiddenRowCount} more`,
+    onPress: () => setMaxRowCount(maxRowCount + ROW_COUNT_INCREMENT),
+  };
+  return (
+    <>
+      {rows.length > 0 && (
+        <Section title="Needs attention" action={hiddenRowCount > 0 ? expandAction : undefined}>
+          <ListCard>{rows.slice(0, maxRowCount)}</ListCard>
+        </Section>
+      )}
+      {sheetItem && (
+        <AttentionSheet
+          job={jobs.find(({ id }) => id === sheetItem.job.id) ?? sheetItem.job}
+          reason={sheetItem.reason}
+          onClose={() => setSheetItem(null)}
+        />
+      )}
+    </>
+  );
+}

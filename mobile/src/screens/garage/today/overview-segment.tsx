@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import type { JobSummary } from '@/api/schema.generated';
+import { useOpenJobs } from '@/components/jobs/use-open-jobs';
+import { QueryState } from '@/components/ui/query-state';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Section } from '@/components/ui/section';
+import { useIsMechanic } from '@/context/account-context';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { AppointmentsSection } from './appointments-section';
+import { AttentionSection } from './attention-section';
+import { LowStockSection } from './low-stock-section';
+import { OwnWorkSection } from './own-work-section';
+import { SetupSection } from './setup-section';
+import { StageCounts } from './stage-counts';
+
+function JobSections({ jobs }: { jobs: JobSummary[] }): ReactElement {
+  return useIsMechanic() ? (
+    <>
+      <OwnWorkSection jobs={jobs} />
+      <Section title="Workshop">
+        <StageCounts jobs={jobs} />
+      </Section>
+    </>
+  ) : (
+    <>
+      <StageCounts jobs={jobs} />
+      <AttentionSection jobs={jobs} />
+    </>
+  );
+}
+
+export function OverviewSegment(): ReactElement {
+  const query = useOpenJobs(useSelectedLocation()?.id);
+  // One state replaces all sections, which would each report the same connection failure.
+  return (
+    <QueryState query={query}>
+      {(jobs) => (
+        <ScrollContent>
+          {jobs.length === 0 && <SetupSection />}
+          <JobSections jobs={jobs} />
+          <AppointmentsSection />
+          <LowStockSection />
+          {jobs.length > 0 && <SetupSection />}
+        </ScrollContent>
+      )}
+    </QueryState>
+  );
+}

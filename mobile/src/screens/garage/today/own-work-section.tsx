@@ -1,0 +1,112 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { JobSummary } from '@/api/schema.generated';
+import { JobFlagBadges } from '@/components/jobs/job-flag-badges';
+import { formatJobTime } from '@/components/jobs/job-messages';
+import { JobRow } from '@/components/jobs/job-row';
+import { StageBar } from '@/components/jobs/stage-indicators';
+import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
+import { Card, ListCard } from '@/components/ui/card';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Section } from '@/components/ui/section';
+import { IconTile } from '@/components/ui/tiles';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
+import { STAGE_APPEARANCE } from '@/constants/stages';
+import { spacing } from '@/constants/theme';
+import { useCurrentUser } from '@/context/account-context';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { joinDetails } from '@/lib/text';
+import { formatModel } from '@/lib/vehicles';
+import { CaptionLines } from '../appointments/caption-lines';
+import type { JobFilter } from '../jobs/job-filters';
+import { NextStageButton } from './next-stage-button';
+import { findCurrentJob } from './today-rules';
+
+const MAX_ROW_COUNT = 5;
+
+function CurrentJobCard({ job }: { job: JobSummary }): ReactElement {
+  const navigation = useNavigation();
+  const statusText = joinDetails(
+    STAGE_APPEARANCE[job.stage].label,
+    formatJobTime(job, useCurrentTime()),
+  );
+  return (
+    <Card style={styles.card}>
+      <ListRow
+        title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
+        subtitle={<CaptionLines lines={[job.complaint, statusText]} />}
+        leading={<VehicleDrawing vehicle={job.vehicle} width={88} />}
+        onPress={() => navigation.navigate('JobCard', { jobId: job.id })}
+      />
+      <Column>
+        <JobFlagBadges job={job} />
+        <UnreadMessagesBadge unreadCount={job.unreadMessageCount.staff} />
+        <StageBar stage={job.stage} />
+        <NextStageButton job={job} trailingIcon="arrow-right" />
+      </Column>
+    </Card>
+  );
+}
+
+function NextJobRow({ job }: { job: JobSummary }): ReactElement {
+  const startButton = job.stage === 'received' && (
+    <NextStageButton
+      job={job}
+      label="Start"
+      accessibilityLabel={`Start ${job.vehicle.plate}`}
+      variant="tinted"
+      isCompact
+    />
+  );
+  return <JobRow job={job} control={startButton} />;
+}
+
+/** Shows those of `jobs` that are assigned to the signed-in mechanic. */
+export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
+  const navigation = useNavigation();
+  const staffId = useCurrentUser().staff?.id;
+  const ownJobs = jobs.filter((job) => job.mechanicId === staffId);
+  const currentJob = findCurrentJob(ownJobs);
+  const nextJobs = ownJobs.filter((job) => job !== currentJob);
+
+  function openJobs(filter: JobFilter): void {
+    navigation.navigate('GarageTabs', { screen: 'Jobs', params: { filter } });
+  }
+
+  if (ownJobs.length === 0) {
+    return (
+      <ListCard>
+        <ListRow
+          title="Nothing assigned to you"
+          subtitle="Pick up a job that has no mechanic."
+          leading={<IconTile icon="user-gear" />}
+          onPress={() => openJobs('unassigned')}
+        />
+      </ListCard>
+    );
+  }
+  const listAction = { label: `All ${ownJobs.length}`, onPress: () => openJobs('mine') };
+  return (
+    <>
+      {currentJob && <CurrentJobCard key={currentJob.id} job={currentJob} />}
+      {nextJobs.length > 0 && (
+        <Section
+          title="Your next jobs"
+          action={nextJobs.length > MAX_ROW_COUNT ? listAction : undefined}
+        >
+          <ListCard>
+            {nextJobs.slice(0, MAX_ROW_COUNT).map((job) => (
+              <NextJobRow key={job.id} job={job} />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { paddingTop: spacing.xs, gap: 0 },
+});
