@@ -8,7 +8,8 @@ import { signUpUser } from '../server/test/factories/users';
 import { server } from './environment';
 import { fillFields, pressButton, signIn } from './interactions';
 
-test.use({ hasTouch: true });
+// With reduced motion, a sheet is at its final position while the page's clock is paused.
+test.use({ hasTouch: true, contextOptions: { reducedMotion: 'reduce' } });
 
 let admin;
 

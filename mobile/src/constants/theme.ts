@@ -58,6 +58,7 @@ export const sizes = {
   touchTarget: 44,
   control: 50,
   floatingButton: 52,
+  row: 58,
   tile: 40,
   maxContentWidth: 720,
 } as const;
@@ -73,7 +74,7 @@ export const opacities = { pressed: 0.7, disabled: 0.45 } as const;
 export const shadows = { floating: '0 6px 16px #00000080' } as const;
 
 /** Animation durations in milliseconds. */
-export const durations = { short: 200, medium: 360 } as const;
+export const durations = { short: 240, medium: 360 } as const;
 
 export const fonts = {
   regular: 'Geist_400Regular',

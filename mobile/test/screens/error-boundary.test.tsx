@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { openTab, pressButton } from '../support/interactions';
@@ -18,11 +18,11 @@ beforeAll(async () => {
 
 afterAll(() => consoleError.mockRestore());
 
-/** Opens the screen at `path`, with an empty object as the response of `apiPath`. */
-async function renderFailingScreen(path, apiPath) {
+/** Opens the screen at `path`, with an empty object as the response of each of `apiPaths`. */
+async function renderFailingScreen(path, ...apiPaths) {
   const network = new TestNetwork();
   network.sendRequest.mockImplementation(async (request, options) =>
-    new URL(request.url).pathname === apiPath ? Response.json({}) : fetch(request, options),
+    apiPaths.includes(new URL(request.url).pathname) ? Response.json({}) : fetch(request, options),
   );
   await renderApp({ account: admin, path, network });
   await screen.findByRole('heading', { name: 'Something went wrong' });
@@ -56,4 +56,17 @@ it('keeps the other tabs usable when a tab fails', async () => {
   await openTab('Jobs');
 
   expect(await screen.findByRole('heading', { name: 'Jobs' })).toBeVisible();
+});
+
+it('recovers every failed tab after Retry on one of them', async () => {
+  const network = await renderFailingScreen('garage/insights', '/insights', '/parts');
+  await openTab('Inventory');
+  await waitFor(() => expect(screen.getAllByText('Something went wrong', { includeHiddenElements: true }).length).toBeGreaterThan(1));
+  network.restoreRequests();
+  await pressButton('Retry');
+  await screen.findByRole('heading', { name: 'Inventory' });
+
+  await openTab('Insights');
+
+  expect(await screen.findByRole('heading', { name: 'Insights' })).toBeVisible();
 });

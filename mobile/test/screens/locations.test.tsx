@@ -5,7 +5,6 @@ import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
-import { selectPickerValue } from '../support/select-picker-value';
 
 let admin;
 
@@ -65,7 +64,9 @@ describe('the edit form', () => {
   });
 
   it('saves a chosen time zone', async () => {
-    await selectPickerValue('Time zone', 'America/Winnipeg');
+    await pressButton('Time zone');
+await fillFields({ Search: 'winni' });
+await pressButton('Winnipeg time');
 
     expect(await saveLocation()).toMatchObject({ timeZone: 'America/Winnipeg' });
   });

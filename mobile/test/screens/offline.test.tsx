@@ -31,6 +31,12 @@ async function openJobOffline() {
   return network;
 }
 
+it('shows the age of the cached data in the offline banner', async () => {
+  await openJobOffline();
+
+  expect(await screen.findByRole('alert')).toHaveTextContent(/You’re offline.*Updated just now/);
+});
+
 it('opens a job that was never viewed after an offline cold start', async () => {
   await addLineItem(admin, job, { description: 'Replace thermostat' });
   const { network } = await renderApp({ account: admin });

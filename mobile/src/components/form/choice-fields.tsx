@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Chips, type Option } from '@/components/ui/chips';
 import { DateTimeInput } from '@/components/ui/date-time-input';
+import type { SelectOption } from '@/components/ui/option-search-list';
 import { SelectInput } from '@/components/ui/select-input';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { FieldFrame, type FieldProps } from './field-frame';
@@ -19,7 +20,7 @@ export function ChipsField<Values extends FieldValues>(
 }
 
 export function SelectField<Values extends FieldValues>(
-  props: FieldProps<Values> & { options: Option<string>[] },
+  props: FieldProps<Values> & { options: SelectOption[] },
 ): ReactElement {
   const { field, fieldState } = useController(props);
   return (

@@ -7,6 +7,7 @@ import { ActionBar } from '@/components/ui/action-bar';
 import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/screen-header';
+import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 import { spacing } from '@/constants/theme';
 import { SubmitButton, type SubmitButtonProps } from './submit-button';
 import type { AppForm } from './use-app-form';
@@ -30,6 +31,7 @@ export function FormContent<Values extends FieldValues>({
     <>
       <KeyboardAwareScrollView
         bottomOffset={actionBarHeight + spacing.xl}
+        keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >

@@ -1,4 +1,5 @@
 import { getCountryDataList } from 'countries-list';
+import { currencies } from 'countries-list/currencies';
 import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import * as yup from 'yup';
@@ -11,9 +12,11 @@ export const CURRENCY_BY_COUNTRY_CODE = new Map<string, string>(
   getCountryDataList().map((country) => [country.iso2, country.currency[0] ?? 'USD']),
 );
 
+const CURRENCY_DATA_BY_CODE = new Map(Object.entries(currencies));
+
 const CURRENCY_OPTIONS = [...new Set(CURRENCY_BY_COUNTRY_CODE.values())]
   .sort()
-  .map((code) => ({ value: code, label: code }));
+  .map((code) => ({ value: code, label: code, description: CURRENCY_DATA_BY_CODE.get(code)?.name }));
 
 export const businessSchema = yup.object({
   name: shortTextSchema.required('Enter the business name'),

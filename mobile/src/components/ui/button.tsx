@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { ActivityIndicator, StyleSheet } from 'react-native';
+import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, getTint, radii, sizes, spacing } from '@/constants/theme';
 import { type Action, useAsyncAction } from '@/hooks/use-async-action';
 import { Icon, type IconName } from './icon';
@@ -12,9 +12,10 @@ const VARIANTS = {
   secondary: { color: colors.text, backgroundColor: colors.surfaceElevated, borderWidth: 1 },
   tinted: { color: colors.accent, backgroundColor: getTint(colors.accent) },
   danger: { color: colors.danger, backgroundColor: getTint(colors.danger) },
-  // The margin cancels the padding, so that the label aligns with the content around it.
-  link: { color: colors.accent, paddingHorizontal: spacing.md, marginHorizontal: -spacing.md },
+  link: { color: colors.accent },
 };
+
+const DISABLED_VARIANT = { ...VARIANTS.secondary, color: colors.textMuted };
 
 export interface ButtonProps {
   label: string;
@@ -41,7 +42,8 @@ export function Button({
   ...props
 }: ButtonProps): ReactElement {
   const { runAction, isPending } = useAsyncAction(props.onPress);
-  const { color, ...variantStyle } = VARIANTS[variant];
+  const { color, ...backgroundStyle } = props.isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
+  const isLink = variant === 'link';
   const isBusy = isPending || props.isBusy;
   return (
     <Touchable
@@ -53,16 +55,26 @@ export function Button({
         styles.button,
         props.isCompact && styles.compact,
         props.isFlexible && styles.flexible,
-        variantStyle,
+        isLink && styles.link,
       ]}
     >
+      {!isLink && (
+        <View
+          style={[
+            StyleSheet.absoluteFill,
+            styles.background,
+            props.isCompact && styles.compactBackground,
+            backgroundStyle,
+          ]}
+        />
+      )}
       <Row gap="sm" justify="center" style={isBusy && styles.hidden}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text
-          variant="label"
+          variant={props.isCompact ? 'control' : 'button'}
           color={color}
           isCentered
-          style={props.isCompact ? styles.compactLabel : styles.label}
+          style={styles.label}
         >
           {label}
         </Text>
@@ -80,12 +92,20 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xs,
-    borderRadius: radii.control,
-    borderColor: colors.border,
+    // Overrides the disabled opacity of `Touchable`.
+    opacity: 1,
   },
-  compact: { minHeight: sizes.touchTarget, paddingHorizontal: spacing.md },
+  background: { borderRadius: radii.control, borderColor: colors.border },
+  // The visible height is 36 points, inside the full touch target.
+  compactBackground: { top: spacing.xs, bottom: spacing.xs },
+  compact: {
+    minHeight: sizes.touchTarget,
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   flexible: { flex: 1, paddingHorizontal: spacing.xs },
+  // The margin cancels the padding, so that the label aligns with the content around it.
+  link: { paddingHorizontal: spacing.md, marginHorizontal: -spacing.md },
   hidden: { opacity: 0 },
-  label: { flexShrink: 1, fontSize: 16 },
-  compactLabel: { flexShrink: 1, fontSize: 14 },
+  label: { flexShrink: 1 },
 });

@@ -1,24 +1,28 @@
-import type { CSSProperties, ReactElement } from 'react';
+import { type CSSProperties, type ReactElement, useState } from 'react';
 import { View } from 'react-native';
-import { colors, fonts, sizes, spacing } from '@/constants/theme';
+import { colors, radii, spacing, typography } from '@/constants/theme';
 import type { DateTimeInputProps } from './date-time-input-props';
+import { DateTimeValue } from './date-time-value';
 import { inputStyles } from './input-styles';
 
 const INPUT_STYLE: CSSProperties = {
-  flex: 1,
-  minWidth: 0,
-  height: sizes.touchTarget,
-  // Uses part of the box's padding, so that a date fits half the width of a small phone.
-  marginLeft: -2,
-  marginRight: -spacing.sm,
-  padding: 0,
+  position: 'absolute',
+  inset: 0,
+  boxSizing: 'border-box',
+  width: '100%',
+  height: '100%',
+  paddingLeft: 14,
+  paddingRight: spacing.sm,
   border: 0,
-  background: 'none',
+  borderRadius: radii.control,
+  outline: 0,
+  background: colors.surfaceElevated,
   color: colors.text,
   colorScheme: 'dark',
-  font: `16px ${fonts.regular}`,
+  font: `16px ${typography.body.fontFamily}`,
 };
 
+/** Shows the formatted `value`. The browser's input is transparent until it has the focus. */
 export function DateTimeInput({
   label,
   mode,
@@ -26,8 +30,10 @@ export function DateTimeInput({
   minimumDate,
   onChange,
 }: DateTimeInputProps): ReactElement {
+  const [isFocused, setIsFocused] = useState(false);
   return (
-    <View style={inputStyles.box}>
+    <View style={[inputStyles.box, isFocused && inputStyles.focusedBox]}>
+      <DateTimeValue mode={mode} value={value} />
       <input
         type={mode}
         aria-label={label}
@@ -36,7 +42,10 @@ export function DateTimeInput({
         // Limits the typed year to four digits.
         max={mode === 'date' ? '2999-12-31' : undefined}
         onChange={(event) => onChange(event.target.value)}
-        style={INPUT_STYLE}
+        onClick={(event) => event.currentTarget.showPicker()}
+        onFocus={() => setIsFocused(true)}
+        onBlur={() => setIsFocused(false)}
+        style={{ ...INPUT_STYLE, opacity: isFocused ? 1 : 0 }}
       />
     </View>
   );

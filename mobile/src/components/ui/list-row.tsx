@@ -1,6 +1,6 @@
 import { isValidElement, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '@/constants/theme';
+import { colors, sizes, spacing } from '@/constants/theme';
 import { type Action, useAsyncAction } from '@/hooks/use-async-action';
 import { Icon } from './icon';
 import { Column, Row } from './layout';
@@ -62,10 +62,10 @@ export function ListRow({
 const styles = StyleSheet.create({
   content: {
     flex: 1,
-    minHeight: 56,
+    minHeight: sizes.row,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.md,
+    paddingVertical: 10,
   },
 });

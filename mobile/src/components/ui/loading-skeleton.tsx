@@ -1,12 +1,10 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { type DimensionValue, StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
-import { Card } from './card';
+import { Card, ListCard } from './card';
 import { inputStyles } from './input-styles';
 import { Column, Row } from './layout';
-
-const SCREEN_ITEM_COUNT = 4;
 
 const PULSE_ANIMATION = {
   animationName: { from: { opacity: 1 }, to: { opacity: 0.45 } },
@@ -15,44 +13,90 @@ const PULSE_ANIMATION = {
   animationDirection: 'alternate',
 } as const;
 
-export interface LoadingSkeletonProps {
-  /** `rows` resembles `ListRow`s, `cards` cards with a progress bar, and `form` labelled fields. */
-  shape?: 'rows' | 'cards' | 'form';
-  /** For use inside `ScrollContent` or a sheet: one item, without the screen's gutter. */
-  isInline?: boolean;
+function Placeholder({
+  width,
+  height = 12,
+}: {
+  width: DimensionValue;
+  height?: number;
+}): ReactElement {
+  return <View style={[styles.placeholder, { width, height }]} />;
 }
 
-function SkeletonItem({ shape }: Pick<LoadingSkeletonProps, 'shape'>): ReactElement {
-  const captionLine = <View style={[styles.line, styles.captionLine]} />;
-  if (shape === 'form') {
-    return (
-      <Column gap="sm" style={styles.field}>
-        {captionLine}
-        <View style={inputStyles.box} />
+function SummarySkeleton(): ReactElement {
+  return (
+    <Row>
+      <Placeholder width={sizes.tile} height={sizes.tile} />
+      <Column gap="sm" isFlexible>
+        <Placeholder width="70%" />
+        <Placeholder width="45%" height={10} />
       </Column>
-    );
-  }
+      <Placeholder width={56} />
+    </Row>
+  );
+}
+
+function RowSkeleton(): ReactElement {
+  return (
+    <View style={styles.row}>
+      <SummarySkeleton />
+    </View>
+  );
+}
+
+function CardSkeleton(): ReactElement {
   return (
     <Card>
-      <Row>
-        <View style={styles.tile} />
-        <Column gap="sm" isFlexible>
-          <View style={[styles.line, styles.titleLine]} />
-          {captionLine}
-        </Column>
-      </Row>
-      {shape === 'cards' && (
-        <>
-          <View style={styles.line} />
-          {captionLine}
-        </>
-      )}
+      <SummarySkeleton />
+      <Placeholder width="100%" />
+      <Placeholder width="40%" />
     </Card>
   );
 }
 
-export function LoadingSkeleton({ shape, isInline }: LoadingSkeletonProps): ReactElement {
+function FieldSkeleton(): ReactElement {
+  return (
+    <Column gap="sm" style={styles.field}>
+      <Placeholder width="40%" />
+      <View style={inputStyles.box} />
+    </Column>
+  );
+}
+
+function SceneSkeleton(): ReactElement {
+  return (
+    <>
+      <Card>
+        <Placeholder width="100%" height={136} />
+        <Placeholder width="60%" height={20} />
+        <Placeholder width="45%" height={10} />
+        <Placeholder width="100%" height={6} />
+      </Card>
+      <ListCard>
+        <RowSkeleton />
+        <RowSkeleton />
+      </ListCard>
+    </>
+  );
+}
+
+const SHAPES = {
+  rows: { Container: ListCard, Item: RowSkeleton, itemCount: 8 },
+  cards: { Container: Column, Item: CardSkeleton, itemCount: 4 },
+  form: { Container: Column, Item: FieldSkeleton, itemCount: 4 },
+  scene: { Container: Column, Item: SceneSkeleton, itemCount: 1 },
+};
+
+export interface LoadingSkeletonProps {
+  /** The layout of the content. `scene` is a card with a vehicle drawing, above rows. */
+  shape?: keyof typeof SHAPES;
+  /** For use inside `ScrollContent` or a sheet: one item, without the screen's gutter. */
+  isInline?: boolean;
+}
+
+export function LoadingSkeleton({ shape = 'rows', isInline }: LoadingSkeletonProps): ReactElement {
   const isMotionReduced = useReducedMotion();
+  const { Container, Item, itemCount } = SHAPES[shape];
   return (
     <Animated.View
       accessible
@@ -60,23 +104,18 @@ export function LoadingSkeleton({ shape, isInline }: LoadingSkeletonProps): Reac
       aria-label="Loading"
       style={[!isInline && styles.screen, !isMotionReduced && PULSE_ANIMATION]}
     >
-      {Array.from({ length: isInline ? 1 : SCREEN_ITEM_COUNT }, (_, index) => (
-        <SkeletonItem key={index} shape={shape} />
-      ))}
+      <Container>
+        {Array.from({ length: isInline ? 1 : itemCount }, (_, index) => (
+          <Item key={index} />
+        ))}
+      </Container>
     </Animated.View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, padding: spacing.lg, gap: spacing.md, overflow: 'hidden' },
+  screen: { flex: 1, padding: spacing.lg, overflow: 'hidden' },
+  row: { minHeight: sizes.row, justifyContent: 'center' },
   field: { paddingTop: spacing.xs },
-  tile: {
-    width: sizes.tile,
-    height: sizes.tile,
-    borderRadius: radii.control,
-    backgroundColor: colors.border,
-  },
-  line: { height: 12, borderRadius: radii.badge, backgroundColor: colors.border },
-  titleLine: { width: '65%' },
-  captionLine: { width: '40%' },
+  placeholder: { borderRadius: radii.control, backgroundColor: colors.border },
 });

@@ -9,18 +9,24 @@ interface OverlayStack {
 
 export const OverlayStackContext = createContext<OverlayStack | null>(null);
 
-/** Keeps the calling overlay on the stack while it is mounted, and returns whether it is on top. */
-export function useIsTopOverlay(): boolean {
+function useOverlayStack(): OverlayStack {
+  return useRequiredContext(OverlayStackContext, 'OverlayStackContext');
+}
+
+/** Returns an ID that is on the stack while the calling overlay is mounted. */
+export function useOverlayId(): string {
   const overlayId = useId();
-  const { overlayIds, setOverlayIds } = useRequiredContext(
-    OverlayStackContext,
-    'OverlayStackContext',
-  );
+  const { setOverlayIds } = useOverlayStack();
 
   useEffect(() => {
     setOverlayIds((ids) => [...ids, overlayId]);
     return () => setOverlayIds((ids) => ids.filter((id) => id !== overlayId));
   }, [overlayId, setOverlayIds]);
 
-  return overlayIds.at(-1) === overlayId;
+  return overlayId;
+}
+
+export function useOverlayState(overlayId: string): { isOpen: boolean; isTop: boolean } {
+  const { overlayIds } = useOverlayStack();
+  return { isOpen: overlayIds.includes(overlayId), isTop: overlayIds.at(-1) === overlayId };
 }

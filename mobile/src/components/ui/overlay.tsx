@@ -1,18 +1,14 @@
 import { Portal } from '@gorhom/portal';
 import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, type ReactNode, useCallback, useEffect } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, spacing } from '@/constants/theme';
-import { useDoubleTapGuard } from './double-tap-guard';
-import { useIsTopOverlay } from './overlay-stack';
+import { type ReactElement, useCallback, useEffect } from 'react';
+import { BackHandler, Keyboard } from 'react-native';
+import { durations } from '@/constants/theme';
+import { OverlayLayer, type OverlayProps } from './overlay-layer';
+import { useOverlayId, useOverlayState } from './overlay-stack';
 
-interface OverlayProps {
-  label: string;
-  position: 'center' | 'flex-end';
-  onClose: () => void;
-  children: ReactNode;
+/** Keeps the portal's content mounted until the exit animation has ended. */
+function schedulePortalRemoval(removePortal: () => void): void {
+  setTimeout(removePortal, durations.medium);
 }
 
 /**
@@ -20,15 +16,18 @@ interface OverlayProps {
  * another is closing. Its children do not receive context that is provided inside the screen.
  * They receive props one render late, so the state of a text input belongs in a child component.
  */
-export function Overlay({ label, position, onClose, children }: OverlayProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const isTopOverlay = useIsTopOverlay();
-  const handleBackdropPress = useDoubleTapGuard(onClose);
+export function Overlay(props: OverlayProps): ReactElement {
+  const { onClose } = props;
+  const overlayId = useOverlayId();
+  const { isTop } = useOverlayState(overlayId);
 
-  useEffect(() => Keyboard.dismiss(), []);
+  useEffect(() => {
+Keyboard.dismiss();
+return () => Keyboard.dismiss();
+}, []);
   useFocusEffect(
     useCallback(() => {
-      if (process.env.EXPO_OS !== 'android' || !isTopOverlay) {
+      if (process.env.EXPO_OS !== 'android' || !isTop) {
         return undefined;
       }
       const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
@@ -36,41 +35,13 @@ export function Overlay({ label, position, onClose, children }: OverlayProps): R
         return true;
       });
       return () => subscription.remove();
-    }, [isTopOverlay, onClose]),
+    }, [isTop, onClose]),
   );
 
   return (
-    <Portal>
-      <View
-        role="dialog"
-        aria-modal={isTopOverlay}
-        aria-label={label}
-        importantForAccessibility={isTopOverlay ? 'auto' : 'no-hide-descendants'}
-        onAccessibilityEscape={onClose}
-        style={StyleSheet.absoluteFill}
-      >
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={handleBackdropPress}
-          style={[StyleSheet.absoluteFill, styles.backdrop]}
-        />
-        <KeyboardAvoidingView
-          behavior="padding"
-          keyboardVerticalOffset={-insets.bottom}
-          style={[
-            styles.content,
-            { justifyContent: position, paddingTop: insets.top + spacing.xl },
-          ]}
-        >
-          {children}
-        </KeyboardAvoidingView>
-      </View>
+    <Portal handleOnUnmount={schedulePortalRemoval}>
+      {/* The portal host renders an array of these elements, and adds no keys. */}
+      <OverlayLayer key={overlayId} overlayId={overlayId} {...props} />
     </Portal>
   );
 }
-
-const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.backdrop },
-  content: { flex: 1, pointerEvents: 'box-none' },
-});

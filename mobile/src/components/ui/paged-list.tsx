@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/api/use-api-query';
+import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 import { colors, spacing } from '@/constants/theme';
 import { Button } from './button';
 import { ListCardItem } from './card';
@@ -96,7 +97,7 @@ export function PagedList<Item extends { id: string }>({
             onEndReached={loadNextPage}
             // A new first item must appear, not be inserted above the visible area.
             maintainVisibleContentPosition={{ disabled: true }}
-            keyboardDismissMode="on-drag"
+            keyboardDismissMode={KEYBOARD_DISMISS_MODE}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}

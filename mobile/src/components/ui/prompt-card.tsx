@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { SolidIconName } from '@/constants/icon-names';
+import { colors } from '@/constants/theme';
 import { Card } from './card';
 import { Column, Row } from './layout';
 import { Text } from './text';
@@ -17,7 +18,7 @@ interface PromptCardProps {
 /** A call-to-action card with `title`, `message` and the buttons in `children`. */
 export function PromptCard({
   icon,
-  color,
+  color = colors.accent,
   title,
   message,
   children,

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement, ReactNode } from 'react';
 import { ErrorBoundary } from 'react-error-boundary';
@@ -42,8 +42,11 @@ function ErrorScreen({ isTab, onReset }: { isTab?: boolean; onReset: () => void 
 
 /** Replaces a screen that throws during rendering. For a navigator's `screenLayout`. */
 export function ScreenErrorBoundary({ isTab, children }: ScreenErrorBoundaryProps): ReactElement {
+  const isFocused = useIsFocused();
   return (
     <ErrorBoundary
+      // Retry on another screen refetches every query, so a failed screen renders again on focus.
+      resetKeys={[isFocused]}
       fallbackRender={({ resetErrorBoundary }) => (
         <ErrorScreen isTab={isTab} onReset={resetErrorBoundary} />
       )}

@@ -4,24 +4,39 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { BottomSheet } from './bottom-sheet';
 import { Button } from './button';
-import type { Option } from './chips';
 import { Icon } from './icon';
 import { inputStyles } from './input-styles';
+import { OptionSearchList, type SelectOption } from './option-search-list';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+const MAX_PICKER_OPTION_COUNT = 12;
+
 interface SelectInputProps {
   label: string;
-  options: Option<string>[];
+  options: SelectOption[];
   value: string;
   onChange: (value: string) => void;
 }
 
-/** The system picker: a wheel in a sheet on iOS, and elsewhere a transparent layer over the box. */
+/**
+ * Opens a searchable sheet above `MAX_PICKER_OPTION_COUNT` options. Otherwise it uses the system
+ * picker: a wheel in a sheet on iOS, and elsewhere a transparent layer over the box.
+ */
 export function SelectInput({ label, options, value, onChange }: SelectInputProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
+  const isSearchable = options.length > MAX_PICKER_OPTION_COUNT;
   const selectedLabel = options.find((option) => option.value === value)?.label;
+
+  function closeSheet(): void {
+    setIsSheetOpen(false);
+  }
+
+  function selectOption(selectedValue: string): void {
+    closeSheet();
+    onChange(selectedValue);
+  }
 
   const content = (
     <>
@@ -46,7 +61,7 @@ export function SelectInput({ label, options, value, onChange }: SelectInputProp
     </Picker>
   );
 
-  if (!isWheel) {
+  if (!isWheel && !isSearchable) {
     return (
       <View style={inputStyles.box}>
         {content}
@@ -67,10 +82,15 @@ export function SelectInput({ label, options, value, onChange }: SelectInputProp
       {isSheetOpen && (
         <BottomSheet
           title={label}
-          onClose={() => setIsSheetOpen(false)}
-          footer={<Button label="Done" onPress={() => setIsSheetOpen(false)} />}
+          isFullHeight={isSearchable}
+          onClose={closeSheet}
+          footer={!isSearchable && <Button label="Done" onPress={closeSheet} />}
         >
-          {picker}
+          {isSearchable ? (
+            <OptionSearchList options={options} value={value} onSelect={selectOption} />
+          ) : (
+            picker
+          )}
         </BottomSheet>
       )}
     </>

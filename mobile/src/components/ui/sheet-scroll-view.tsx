@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useEffect, useRef } from 'react';
 import { Keyboard, ScrollView, TextInput, View, type ViewStyle } from 'react-native';
+import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 
 /** Keeps the label above the focused input visible. */
 const INPUT_TOP_MARGIN = 48;
@@ -26,7 +27,11 @@ export function SheetScrollView({ contentStyle, children }: SheetScrollViewProps
   }, []);
 
   return (
-    <ScrollView ref={scrollViewRef} keyboardShouldPersistTaps="handled">
+    <ScrollView
+      ref={scrollViewRef}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
+      keyboardShouldPersistTaps="handled"
+    >
       <View ref={contentRef} collapsable={false} style={contentStyle}>
         {children}
       </View>

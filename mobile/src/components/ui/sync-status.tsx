@@ -5,10 +5,10 @@ import { useIsOnline } from '@/hooks/use-device-state';
 import { formatCount } from '@/lib/text';
 import { useCommandQueue, useQueueState } from '@/offline/use-command-queue';
 import { Badge } from './badge';
-import { Banner } from './banner';
 import { Button } from './button';
 import { FailedCommandCard } from './failed-command-card';
 import { Column, Row } from './layout';
+import { OfflineBanner } from './offline-banner';
 import { OverlayStackContext } from './overlay-stack';
 import { PromptCard } from './prompt-card';
 
@@ -20,14 +20,8 @@ export function PendingSyncBadge(): ReactElement {
   );
 }
 
-function formatOfflineMessage(commandCount: number): string {
-  return commandCount === 0
-    ? 'You’re offline.'
-    : `You’re offline. ${formatCount(commandCount, 'change')} will sync when you’re back.`;
-}
-
 /** The offline banner, and the oldest change that the server refused or failed to save. */
-export function SyncStatus(): ReactElement | null {
+export function SyncStatus(): ReactElement {
   const queue = useCommandQueue();
   const isOnline = useIsOnline();
   const isStalled = useQueueState((state) => state.isStalled);
@@ -39,36 +33,33 @@ export function SyncStatus(): ReactElement | null {
   );
   // The account's loading screen is outside the navigator, and has no host for the card's dialog.
   const isFailureVisible = use(OverlayStackContext) !== null && failedCommand !== undefined;
-  if (!isOffline && !notice && !isFailureVisible) {
-    return null;
-  }
   return (
-    <Column style={styles.container}>
-      {isOffline && (
-        <Banner
-          icon="cloud-off"
-          color={colors.warning}
-          message={formatOfflineMessage(commandCount)}
-        />
+    <>
+      {isOffline && <OfflineBanner commandCount={commandCount} />}
+      {isFailureVisible && !isOffline && !notice && (
+        <Column style={styles.container}>
+          <FailedCommandCard command={failedCommand} />
+        </Column>
       )}
-      {isFailureVisible && !isOffline && !notice && <FailedCommandCard command={failedCommand} />}
       {notice && (
-        <PromptCard
-          icon="triangle-exclamation"
-          color={colors.danger}
-          title={`${notice.subject}: change not saved`}
-          message={notice.message}
-        >
-          <Button
-            label="Dismiss"
-            variant="secondary"
-            isCompact
-            isFlexible
-            onPress={() => queue?.dismissNotice(notice.id)}
-          />
-        </PromptCard>
+        <Column style={styles.container}>
+          <PromptCard
+            icon="triangle-exclamation"
+            color={colors.danger}
+            title={`${notice.subject}: change not saved`}
+            message={notice.message}
+          >
+            <Button
+              label="Dismiss"
+              variant="secondary"
+              isCompact
+              isFlexible
+              onPress={() => queue?.dismissNotice(notice.id)}
+            />
+          </PromptCard>
+        </Column>
       )}
-    </Column>
+    </>
   );
 }
 

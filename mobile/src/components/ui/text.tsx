@@ -23,6 +23,7 @@ export function Text({
     <NativeText
       maxFontSizeMultiplier={maxFontScales.content}
       style={[
+        styles.text,
         typography[variant],
         { color },
         isCentered && styles.centered,
@@ -35,6 +36,7 @@ export function Text({
 }
 
 const styles = StyleSheet.create({
+  text: { fontVariant: ['tabular-nums'] },
   centered: { textAlign: 'center' },
   flexible: { flex: 1 },
 });

@@ -8,15 +8,10 @@ import { Text } from './text';
 
 const INITIALS_COLORS = [colors.accent, colors.cyan, colors.violet, colors.blue, colors.success];
 
-export function IconTile({
-  icon,
-  color = colors.accent,
-}: {
-  icon: SolidIconName;
-  color?: string;
-}): ReactElement {
+/** Neutral by default. `color` indicates a status. */
+export function IconTile({ icon, color }: { icon: SolidIconName; color?: string }): ReactElement {
   return (
-    <View style={[styles.tile, { backgroundColor: getTint(color) }]}>
+    <View style={[styles.tile, { backgroundColor: getTint(color ?? colors.textMuted) }]}>
       <SolidIcon name={icon} color={color} />
     </View>
   );

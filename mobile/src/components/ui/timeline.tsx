@@ -74,5 +74,5 @@ const styles = StyleSheet.create({
   connector: { flex: 1, width: 2, backgroundColor: colors.border },
   content: { flex: 1 },
   touchTarget: { minHeight: sizes.touchTarget },
-  spacedEntry: { paddingBottom: spacing.lg },
+  spacedEntry: { paddingBottom: spacing.md },
 });

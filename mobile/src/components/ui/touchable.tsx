@@ -28,7 +28,7 @@ export function Touchable({
     <Pressable
       role={role}
       onPress={isRepeatable ? onPress : handleGuardedPress}
-      style={({ pressed }) => [style, pressed && styles.pressed, props.disabled && styles.disabled]}
+      style={({ pressed }) => [props.disabled && styles.disabled, style, pressed && styles.pressed]}
       {...props}
     />
   );

@@ -1,0 +1,90 @@
+import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  Easing,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, durations, spacing } from '@/constants/theme';
+import { useDoubleTapGuard } from './double-tap-guard';
+import { useOverlayState } from './overlay-stack';
+
+export interface OverlayProps {
+  label: string;
+  /** Content at `flex-end` slides in and out. Content at `center` fades out. */
+  position: 'center' | 'flex-end';
+  onClose: () => void;
+  children: ReactNode;
+}
+
+/** The backdrop and content of an `Overlay`. It animates out once `overlayId` leaves the stack. */
+export function OverlayLayer({
+  overlayId,
+  label,
+  position,
+  onClose,
+  children,
+}: OverlayProps & { overlayId: string }): ReactElement {
+  const insets = useSafeAreaInsets();
+  const { height } = useWindowDimensions();
+  const { isOpen, isTop } = useOverlayState(overlayId);
+  const handleBackdropPress = useDoubleTapGuard(onClose);
+  const progress = useSharedValue(0);
+  const isSliding = position === 'flex-end';
+
+  // Under Reduce Motion, `withTiming` sets the final value at once.
+  useEffect(() => {
+    const easing = isOpen ? Easing.out(Easing.cubic) : Easing.in(Easing.quad);
+    progress.set(withTiming(isOpen ? 1 : 0, { duration: durations.short, easing }));
+  }, [isOpen, progress]);
+
+  const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
+  const contentStyle = useAnimatedStyle(() => ({
+    opacity: isSliding || isOpen ? 1 : progress.get(),
+    transform: [{ translateY: isSliding ? (1 - progress.get()) * height : 0 }],
+  }));
+
+  // react-native-web forwards `inert`, which blocks keyboard and pointer input during the exit.
+  const webProps = { inert: !isOpen };
+
+  return (
+    <View
+{...webProps}
+      role="dialog"
+      aria-modal={isTop}
+      aria-hidden={!isOpen}
+      aria-label={label}
+      importantForAccessibility={isTop ? 'auto' : 'no-hide-descendants'}
+      onAccessibilityEscape={onClose}
+      style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closingLayer]}
+    >
+      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={handleBackdropPress}
+          style={styles.backdrop}
+        />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-insets.bottom}
+        style={[styles.viewport, { paddingTop: insets.top + spacing.xl }]}
+      >
+        <Animated.View style={[styles.viewport, { justifyContent: position }, contentStyle]}>
+          {children}
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  layer: { overflow: 'hidden' },
+  closingLayer: { pointerEvents: 'none' },
+  backdrop: { flex: 1, backgroundColor: colors.backdrop },
+  viewport: { flex: 1, pointerEvents: 'box-none' },
+});
