@@ -61,7 +61,11 @@ it('keeps the other tabs usable when a tab fails', async () => {
 it('recovers every failed tab after Retry on one of them', async () => {
   const network = await renderFailingScreen('garage/insights', '/insights', '/parts');
   await openTab('Inventory');
-  await waitFor(() => expect(screen.getAllByText('Something went wrong', { includeHiddenElements: true }).length).toBeGreaterThan(1));
+  await waitFor(() =>
+    expect(
+      screen.getAllByText('Something went wrong', { includeHiddenElements: true }).length,
+    ).toBeGreaterThan(1),
+  );
   network.restoreRequests();
   await pressButton('Retry');
   await screen.findByRole('heading', { name: 'Inventory' });

@@ -65,8 +65,8 @@ describe('the edit form', () => {
 
   it('saves a chosen time zone', async () => {
     await pressButton('Time zone');
-await fillFields({ Search: 'winni' });
-await pressButton('Winnipeg time');
+    await fillFields({ Search: 'winni' });
+    await pressButton('Winnipeg time');
 
     expect(await saveLocation()).toMatchObject({ timeZone: 'America/Winnipeg' });
   });

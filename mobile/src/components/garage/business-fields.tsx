@@ -16,7 +16,11 @@ const CURRENCY_DATA_BY_CODE = new Map(Object.entries(currencies));
 
 const CURRENCY_OPTIONS = [...new Set(CURRENCY_BY_COUNTRY_CODE.values())]
   .sort()
-  .map((code) => ({ value: code, label: code, description: CURRENCY_DATA_BY_CODE.get(code)?.name }));
+  .map((code) => ({
+    value: code,
+    label: code,
+    description: CURRENCY_DATA_BY_CODE.get(code)?.name,
+  }));
 
 export const businessSchema = yup.object({
   name: shortTextSchema.required('Enter the business name'),

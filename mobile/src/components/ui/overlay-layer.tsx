@@ -52,7 +52,7 @@ export function OverlayLayer({
 
   return (
     <View
-{...webProps}
+      {...webProps}
       role="dialog"
       aria-modal={isTop}
       aria-hidden={!isOpen}
@@ -61,20 +61,25 @@ export function OverlayLayer({
       onAccessibilityEscape={onClose}
       style={[StyleSheet.absoluteFill, styles.layer, !isOpen && styles.closingLayer]}
     >
-      <Animated.View style={[StyleSheet.absoluteFill, backdropStyle]}>
-        <Pressable
-          aria-hidden
-          tabIndex={-1}
-          onPress={handleBackdropPress}
-          style={styles.backdrop}
-        />
-      </Animated.View>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, backdropStyle]} />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
-        style={[styles.viewport, { paddingTop: insets.top + spacing.xl }]}
+        style={styles.viewport}
       >
-        <Animated.View style={[styles.viewport, { justifyContent: position }, contentStyle]}>
+        <Animated.View
+          style={[
+            styles.viewport,
+            { justifyContent: position, paddingTop: insets.top + spacing.xl },
+            contentStyle,
+          ]}
+        >
+          <Pressable
+            aria-hidden
+            tabIndex={-1}
+            onPress={handleBackdropPress}
+            style={StyleSheet.absoluteFill}
+          />
           {children}
         </Animated.View>
       </KeyboardAvoidingView>
@@ -85,6 +90,6 @@ export function OverlayLayer({
 const styles = StyleSheet.create({
   layer: { overflow: 'hidden' },
   closingLayer: { pointerEvents: 'none' },
-  backdrop: { flex: 1, backgroundColor: colors.backdrop },
-  viewport: { flex: 1, pointerEvents: 'box-none' },
+  backdrop: { backgroundColor: colors.backdrop },
+  viewport: { flex: 1 },
 });

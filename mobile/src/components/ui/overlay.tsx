@@ -22,9 +22,9 @@ export function Overlay(props: OverlayProps): ReactElement {
   const { isTop } = useOverlayState(overlayId);
 
   useEffect(() => {
-Keyboard.dismiss();
-return () => Keyboard.dismiss();
-}, []);
+    Keyboard.dismiss();
+    return () => Keyboard.dismiss();
+  }, []);
   useFocusEffect(
     useCallback(() => {
       if (process.env.EXPO_OS !== 'android' || !isTop) {
