@@ -11,8 +11,10 @@ beforeAll(async () => {
   admin = await createGarage(server);
 });
 
-function dragSheet(translationY, velocityY = 0) {
-  return act(async () =>
+async function dragSheet(translationY, velocityY = 0) {
+  // Gesture Handler attaches the callbacks of the last render in a `setImmediate` callback.
+  await act(() => new Promise(setImmediate));
+  await act(async () =>
     fireGestureHandler(getByGestureTestId('sheet-drag'), [
       { state: State.BEGAN },
       { state: State.ACTIVE },

@@ -39,7 +39,6 @@ export function LocationSwitcher(): ReactElement {
     title: 'Manage locations',
     subtitle: 'Change hours and bays, or add another',
     icon: 'gear',
-    color: colors.textMuted,
     onPress: () => navigation.navigate('Locations'),
   };
 

@@ -6,7 +6,6 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { MenuItems } from '@/components/ui/menu-sheet';
 import { QueryState } from '@/components/ui/query-state';
 import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
-import { colors } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { formatWorkload } from './job-messages';
@@ -24,7 +23,6 @@ export function AssignMechanicSheet({ job, onClose }: AssignMechanicSheetProps):
   const unassignItem = job.mechanicId !== null && {
     title: 'Nobody for now',
     icon: 'user-slash' as const,
-    color: colors.textMuted,
     onPress: () => updateJob({ mechanicId: null }),
   };
   return (

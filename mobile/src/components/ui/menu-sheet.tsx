@@ -12,7 +12,7 @@ export interface MenuItem {
   title: string;
   subtitle?: string;
   icon: SolidIconName;
-  color?: string;
+  isDestructive?: boolean;
   isSelected?: boolean;
   onPress: Action;
 }
@@ -36,7 +36,9 @@ export function MenuItems({ items, onClose }: MenuItemsProps): ReactElement {
               key={index}
               title={item.title}
               subtitle={item.subtitle}
-              leading={<IconTile icon={item.icon} color={item.color} />}
+              leading={
+                <IconTile icon={item.icon} color={item.isDestructive ? colors.danger : undefined} />
+              }
               trailing={
                 item.isSelected ? (
                   <Badge label="Selected" icon="check" color={colors.accent} />

@@ -31,7 +31,7 @@ export function SharedJobScreen({ route }: StaticScreenProps<{ token: string }>)
   const header = <ScreenHeader title={title} subtitle={query.data?.garageName} isRoot={!session} />;
   return (
     <Screen header={header}>
-      <QueryState query={query} shape="cards">
+      <QueryState query={query} shape="scene">
         {(job) => (
           <ScrollContent>
             <StageCard

@@ -47,7 +47,7 @@ export function TrackingScreen({ route }: StaticScreenProps<{ token: string }>):
   );
   return (
     <Screen header={header}>
-      <QueryState query={query} shape="cards">
+      <QueryState query={query} shape="scene">
         {(loadedJob) => <CustomerJobView access={{ token }} job={loadedJob} isLive={isLive} />}
       </QueryState>
     </Screen>

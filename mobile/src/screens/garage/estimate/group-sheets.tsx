@@ -6,7 +6,6 @@ import type { Job, LineGroup } from '@/api/schema.generated';
 import { listGroupLines } from '@/components/money/work-rules';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
-import { colors } from '@/constants/theme';
 import { GroupFormSheet } from './group-form-sheet';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
@@ -70,7 +69,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
       onPress: () => restoreDeclinedLine(declinedLine.id),
     },
     ...(isDeclined ? [] : editItems),
-    { title: 'Remove from the job', icon: 'trash', color: colors.danger, onPress: removeGroup },
+    { title: 'Remove from the job', icon: 'trash', isDestructive: true, onPress: removeGroup },
   ];
   return (
     <MenuSheet

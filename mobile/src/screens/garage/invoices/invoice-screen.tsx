@@ -9,7 +9,6 @@ import { type MenuItem, MenuSheet } from '@/components/ui/menu-sheet';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { colors } from '@/constants/theme';
 import { useIsAdmin } from '@/context/account-context';
 import { InvoiceDetails } from './invoice-details';
 import { PaymentSheet } from './payment-sheet';
@@ -34,7 +33,7 @@ function listAdminItems(
       title: 'Void invoice',
       subtitle: hasPayments ? 'Refund the payments first' : 'Cancel it, or correct and reissue it',
       icon: 'ban',
-      color: colors.danger,
+      isDestructive: true,
       onPress: () => openSheet(hasPayments ? 'refund' : 'void'),
     },
   ];

@@ -5,7 +5,6 @@ import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
-import { colors } from '@/constants/theme';
 import { startPhoneCall } from '@/platform/phone-call';
 import { getAdjacentStages } from './adjacent-stages';
 import { useStageActions } from './use-stage-actions';
@@ -51,7 +50,7 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
     job.isOpen && {
       title: 'Cancel this job',
       icon: 'ban',
-      color: colors.danger,
+      isDestructive: true,
       onPress: () => openMoveSheet('cancel', 'cancelled'),
     },
   ];

@@ -65,7 +65,7 @@ export function InviteRow({ invite }: { invite: StaffInvite }): ReactElement {
             {
               title: 'Revoke invite',
               icon: 'ban',
-              color: colors.danger,
+              isDestructive: true,
               onPress: revokeIfConfirmed,
             },
           ]}

@@ -47,7 +47,7 @@ export function HomeScreen(): ReactElement {
   );
   return (
     <Screen header={header}>
-      <QueryState query={jobsQuery} shape="cards">
+      <QueryState query={jobsQuery} shape="scene">
         {(jobs) => (
           <ScrollContent>
             {jobs.filter(hasPendingEstimate).map(renderJobCard)}

@@ -39,7 +39,7 @@ export function OwnerJobScreen({ route }: StaticScreenProps<{ jobId: string }>):
   );
   return (
     <Screen header={header}>
-      <QueryState query={query} shape="cards">
+      <QueryState query={query} shape="scene">
         {(loadedJob) => <CustomerJobView access={access} job={loadedJob} isLive={isLive} />}
       </QueryState>
     </Screen>

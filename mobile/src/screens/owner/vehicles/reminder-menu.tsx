@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { useResolveReminder } from '@/api/reminders';
 import type { Reminder } from '@/api/schema.generated';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
-import { colors } from '@/constants/theme';
 import { showSuccessToast } from '@/lib/toasts';
 
 interface ReminderMenuProps {
@@ -17,14 +16,12 @@ export function ReminderMenu({ reminder, onEdit, onClose }: ReminderMenuProps): 
     {
       title: 'Mark as done',
       icon: 'check',
-      color: colors.success,
       onPress: () => resolveReminder('done').then(() => showSuccessToast('Marked as done')),
     },
     !reminder.locationId && { title: 'Edit reminder', icon: 'pen', onPress: onEdit },
     {
       title: 'Dismiss',
       icon: 'bell-slash',
-      color: colors.textMuted,
       onPress: () =>
         resolveReminder('dismissed').then(() => showSuccessToast('Reminder dismissed')),
     },

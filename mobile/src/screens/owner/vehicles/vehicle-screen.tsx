@@ -39,7 +39,7 @@ export function VehicleScreen({ route }: StaticScreenProps<{ vehicleId: string }
   );
   return (
     <Screen header={header}>
-      <QueryState query={query} shape="cards">
+      <QueryState query={query} shape="scene">
         {(vehicle) => (
           <>
             <ScrollContent>
