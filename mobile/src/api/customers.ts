@@ -1,3 +1,5 @@
+import { useQueryClient } from '@tanstack/react-query';
+import { searchCachedCustomers } from '@/offline/cached-customers';
 import { createDetailKey, createListKey } from './query-keys';
 import type {
   Customer,
@@ -6,25 +8,41 @@ import type {
   CustomerUpdate,
   Vehicle,
   VehicleInput,
+  VehicleMatch,
 } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
+  isServerUnreachable,
   type ListFilter,
   type PagedQuery,
   type QueryOptions,
+  replaceQueryData,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
 
+/** Without a connection it searches the cached customers. */
 export function useCustomers(
   filter: ListFilter<'listCustomers'>,
   options?: QueryOptions,
 ): PagedQuery<CustomerSummary> {
-  return usePagedQuery(
+  const queryClient = useQueryClient();
+  const query = usePagedQuery(
     createListKey('customer', 'customers', filter),
     (api, cursor) => api.GET('/customers', { params: { query: { ...filter, cursor } } }),
     options,
+  );
+  const cachedCustomers =
+    filter.search && isServerUnreachable(query)
+      ? searchCachedCustomers(queryClient, filter.search)
+      : [];
+  return cachedCustomers.length > 0 ? replaceQueryData(query, cachedCustomers) : query;
+}
+
+export function useVehicleSearch(search: string): PagedQuery<VehicleMatch> {
+  return usePagedQuery(createListKey('customer', 'vehicles', { search }), (api, cursor) =>
+    api.GET('/vehicles', { params: { query: { search, cursor } } }),
   );
 }
 

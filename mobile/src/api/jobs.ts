@@ -2,12 +2,12 @@ import { useQueryClient } from '@tanstack/react-query';
 import { searchCachedOpenJobs } from '@/offline/open-jobs';
 import { applyPendingMoves } from '@/offline/pending-changes';
 import { usePendingCommands } from '@/offline/use-command-queue';
-import { hasErrorCode } from './api-error';
 import { createDetailKey, createListKey } from './query-keys';
 import type { Job, JobCounts, JobInput, JobSummary, JobUpdate } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
+  isServerUnreachable,
   type ListFilter,
   type PagedQuery,
   replaceQueryData,
@@ -22,7 +22,7 @@ export function useJobs(filter: ListFilter<'listJobs'>, pageSize?: number): Page
   const query = usePagedQuery(createListKey('job', 'jobs', filter), (api, cursor) =>
     api.GET('/jobs', { params: { query: { ...filter, cursor, limit: pageSize } } }),
   );
-  const isUnreachable = query.isPaused || hasErrorCode(query.error, 'NETWORK_ERROR', 'TIMEOUT');
+  const isUnreachable = isServerUnreachable(query);
   const hasClosedJobs = !query.isPlaceholderData && query.data?.some((job) => !job.isOpen);
   const cachedJobs =
     isUnreachable && !hasClosedJobs ? searchCachedOpenJobs(queryClient, filter) : [];

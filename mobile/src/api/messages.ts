@@ -1,9 +1,14 @@
 import type { QueryKey } from '@tanstack/react-query';
 import type { JobAccess } from './customer-jobs';
 import { createDetailKey, createListKey } from './query-keys';
-import type { MessageInput, MessageReceipt, ThreadMessage } from './schema.generated';
+import type {
+  MessageInput,
+  MessageReceipt,
+  MessageThread,
+  ThreadMessage,
+} from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
-import { type PagedQuery, usePagedQuery } from './use-api-query';
+import { type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
 
 /** A customer's access to a job, or that of a staff member. */
 export type ThreadAccess = JobAccess & { isStaff?: boolean };
@@ -18,6 +23,20 @@ function createThreadKey(access: ThreadAccess): QueryKey {
   return 'id' in access
     ? createDetailKey('message', access.id, access.isStaff ? 'staff' : 'own')
     : createListKey('message', 'tracked', access);
+}
+
+/** Unread first, then newest first. */
+export function useMessageThreads(locationId: string | undefined): PagedQuery<MessageThread> {
+  return usePagedQuery(createListKey('message', 'threads', { locationId }), (api, cursor) =>
+    api.GET('/message-threads', { params: { query: { locationId, cursor } } }),
+  );
+}
+
+export function useUnreadThreadCount(locationId: string | undefined): number {
+  const { data } = useApiQuery(createListKey('message', 'unreadCount', { locationId }), (api) =>
+    api.GET('/message-threads/unread-count', { params: { query: { locationId } } }),
+  );
+  return data?.threadCount ?? 0;
 }
 
 /** Newest first. */

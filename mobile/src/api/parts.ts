@@ -12,13 +12,19 @@ import {
   type ApiQuery,
   type ListFilter,
   type PagedQuery,
+  type QueryOptions,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
 
-export function useParts(filter: ListFilter<'listParts'>): PagedQuery<Part> {
-  return usePagedQuery(createListKey('part', 'parts', filter), (api, cursor) =>
-    api.GET('/parts', { params: { query: { ...filter, cursor } } }),
+export function useParts(
+  filter: ListFilter<'listParts'>,
+  options?: QueryOptions,
+): PagedQuery<Part> {
+  return usePagedQuery(
+    createListKey('part', 'parts', filter),
+    (api, cursor) => api.GET('/parts', { params: { query: { ...filter, cursor } } }),
+    options,
   );
 }
 

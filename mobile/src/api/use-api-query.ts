@@ -8,6 +8,7 @@ import {
   type UseQueryResult,
 } from '@tanstack/react-query';
 import { useAppRuntime } from '@/context/app-runtime';
+import { hasErrorCode } from './api-error';
 import { type ApiClient, type ApiResponse, readData } from './client';
 import type { operations } from './schema.generated';
 
@@ -54,6 +55,13 @@ export function usePagedQuery<Item>(
     placeholderData: keepPreviousData,
     ...options,
   });
+}
+
+/** True while `query` waits for a connection, or after its request did not reach the server. */
+export function isServerUnreachable(
+  query: Pick<QueryObserverBaseResult, 'isPaused' | 'error'>,
+): boolean {
+  return query.isPaused || hasErrorCode(query.error, 'NETWORK_ERROR', 'TIMEOUT');
 }
 
 /** Returns `query` with data that is derived on the device. */

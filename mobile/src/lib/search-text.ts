@@ -20,3 +20,7 @@ export function normalizeSearchText(text: string): string {
       .match(/[\p{L}\p{N}]/gu) ?? [];
   return characters.map((character) => ASCII_BY_LETTER[character] ?? character).join('');
 }
+
+export function matchesSearch(texts: string[], search: string): boolean {
+  return texts.some((text) => normalizeSearchText(text).includes(normalizeSearchText(search)));
+}

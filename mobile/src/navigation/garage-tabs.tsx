@@ -14,7 +14,13 @@ import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventor
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
 import { usePendingLocationForm } from '@/screens/garage/setup/use-pending-location-form';
 import { type TodayParams, TodayScreen } from '@/screens/garage/today/today-screen';
-import { createTabOptions, renderTabLayout, useTabNavigatorOptions } from './tab-options';
+import { useGarageBadgeCounts } from './tab-badges';
+import {
+  createTabOptions,
+  renderTabBar,
+  renderTabLayout,
+  useTabNavigatorOptions,
+} from './tab-options';
 
 type GarageTabParams = {
   Today: TodayParams;
@@ -45,32 +51,41 @@ export function GarageTabs(
 ): ReactElement {
   const screenOptions = useTabNavigatorOptions();
   const isAdmin = useIsAdmin();
+  const badgeCounts = useGarageBadgeCounts();
   usePushNotifications();
   useOpenJobSync();
   usePendingLocationForm();
   return (
-    <Tab.Navigator screenOptions={screenOptions} screenLayout={renderTabLayout}>
+    <Tab.Navigator
+      screenOptions={screenOptions}
+      screenLayout={renderTabLayout}
+      tabBar={renderTabBar}
+    >
       <Tab.Screen
         name="Today"
         component={TodayScreen}
-        options={createTabOptions('Today', 'calendar-day')}
+        options={createTabOptions('Today', badgeCounts)}
       />
-      <Tab.Screen name="Jobs" component={JobsScreen} options={createTabOptions('Jobs', 'wrench')} />
+      <Tab.Screen
+        name="Jobs"
+        component={JobsScreen}
+        options={createTabOptions('Jobs', badgeCounts)}
+      />
       <Tab.Screen
         name="Customers"
         component={CustomersScreen}
-        options={{ ...createTabOptions('Customers', 'user-group'), ...PRELOAD_OPTIONS }}
+        options={{ ...createTabOptions('Customers', badgeCounts), ...PRELOAD_OPTIONS }}
       />
       <Tab.Screen
         name="Inventory"
         component={InventoryScreen}
-        options={{ ...createTabOptions('Inventory', 'boxes-stacked'), ...PRELOAD_OPTIONS }}
+        options={{ ...createTabOptions('Inventory', badgeCounts), ...PRELOAD_OPTIONS }}
       />
       {isAdmin && (
         <Tab.Screen
           name="Insights"
           component={InsightsScreen}
-          options={createTabOptions('Insights', 'chart-simple')}
+          options={createTabOptions('Insights', badgeCounts)}
         />
       )}
     </Tab.Navigator>

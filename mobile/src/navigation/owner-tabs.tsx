@@ -7,7 +7,13 @@ import { BookingsScreen } from '@/screens/owner/bookings/bookings-screen';
 import { GaragesScreen } from '@/screens/owner/garages/garages-screen';
 import { HomeScreen } from '@/screens/owner/home/home-screen';
 import { VehiclesScreen } from '@/screens/owner/vehicles/vehicles-screen';
-import { createTabOptions, renderTabLayout, useTabNavigatorOptions } from './tab-options';
+import { useOwnerBadgeCounts } from './tab-badges';
+import {
+  createTabOptions,
+  renderTabBar,
+  renderTabLayout,
+  useTabNavigatorOptions,
+} from './tab-options';
 
 type OwnerTabParams = {
   Home: undefined;
@@ -29,26 +35,35 @@ export function OwnerTabs(
   _props: StaticScreenProps<NavigatorScreenParams<OwnerTabParams>>,
 ): ReactElement {
   const screenOptions = useTabNavigatorOptions();
+  const badgeCounts = useOwnerBadgeCounts();
   usePushNotifications();
   // Keeps the histories cached for offline use.
   useRecentServiceRecords();
   return (
-    <Tab.Navigator screenOptions={screenOptions} screenLayout={renderTabLayout}>
-      <Tab.Screen name="Home" component={HomeScreen} options={createTabOptions('Home', 'house')} />
+    <Tab.Navigator
+      screenOptions={screenOptions}
+      screenLayout={renderTabLayout}
+      tabBar={renderTabBar}
+    >
+      <Tab.Screen
+        name="Home"
+        component={HomeScreen}
+        options={createTabOptions('Home', badgeCounts)}
+      />
       <Tab.Screen
         name="Vehicles"
         component={VehiclesScreen}
-        options={createTabOptions('Vehicles', 'car')}
+        options={createTabOptions('Vehicles', badgeCounts)}
       />
       <Tab.Screen
         name="Garages"
         component={GaragesScreen}
-        options={createTabOptions('Garages', 'warehouse')}
+        options={createTabOptions('Garages', badgeCounts)}
       />
       <Tab.Screen
         name="Bookings"
         component={BookingsScreen}
-        options={createTabOptions('Bookings', 'calendar')}
+        options={createTabOptions('Bookings', badgeCounts)}
       />
     </Tab.Navigator>
   );

@@ -7,9 +7,10 @@ import {
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { type ReactElement, useEffect } from 'react';
+import { Dimensions } from 'react-native';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
-import { colors } from '@/constants/theme';
+import { breakpoints, colors } from '@/constants/theme';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { joinDetails } from '@/lib/text';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
@@ -34,9 +35,11 @@ import { inventoryRoutes } from './routes/inventory-routes';
 import { invoiceRoutes } from './routes/invoice-routes';
 import { jobRoutes } from './routes/job-routes';
 import { ownerRoutes } from './routes/owner-routes';
+import { searchRoutes } from './routes/search-routes';
 import { settingsRoutes } from './routes/settings-routes';
 import { staffRoutes } from './routes/staff-routes';
 import { trackingRoutes } from './routes/tracking-routes';
+import { SideMenuLayout } from './side-menu/side-menu-layout';
 
 /** Handles push as the tabs do, because an account without a garage can own vehicles. */
 function GarageSetupRoute(): ReactElement {
@@ -44,12 +47,25 @@ function GarageSetupRoute(): ReactElement {
   return <GarageSetupScreen />;
 }
 
+/** The tab navigators render their own side menu, and a public page has none. */
+const ROUTES_WITHOUT_MENU_LAYOUT = ['GarageTabs', 'OwnerTabs', ...Object.keys(trackingRoutes)];
+
 const RootStack = createNativeStackNavigator({
   UNSTABLE_router: createRecordRouter,
-  screenOptions: { headerShown: false },
-  screenLayout: ({ children }) => (
+  screenOptions: () => ({
+    headerShown: false,
+    // A slide transition would move the side menu.
+    animation: Dimensions.get('window').width >= breakpoints.wide ? 'fade' : 'default',
+  }),
+  screenLayout: ({ route, children }) => (
     <ScreenErrorBoundary>
-      <OverlayHost>{children}</OverlayHost>
+      <OverlayHost>
+        {ROUTES_WITHOUT_MENU_LAYOUT.includes(route.name) ? (
+          children
+        ) : (
+          <SideMenuLayout>{children}</SideMenuLayout>
+        )}
+      </OverlayHost>
     </ScreenErrorBoundary>
   ),
   groups: {
@@ -88,6 +104,7 @@ const RootStack = createNativeStackNavigator({
         ...settingsRoutes,
         ...invoiceRoutes,
         ...inventoryRoutes,
+        ...searchRoutes,
       },
     },
     Public: { screens: trackingRoutes },

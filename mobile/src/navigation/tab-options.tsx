@@ -1,41 +1,71 @@
-import type { BottomTabNavigationOptions } from '@react-navigation/bottom-tabs';
+import {
+  BottomTabBar,
+  type BottomTabBarProps,
+  type BottomTabNavigationOptions,
+} from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SolidIcon } from '@/components/ui/icon';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
-import type { SolidIconName } from '@/constants/icon-names';
-import { breakpoints, colors, fonts, getTint } from '@/constants/theme';
+import { breakpoints, colors, fonts } from '@/constants/theme';
+import { useIsWideWindow } from '@/hooks/use-is-wide-window';
+import { AreaSideMenu } from './side-menu/area-side-menu';
+import { type BadgeCounts, formatBadge, formatTabLabel } from './tab-badges';
+import { TAB_ICONS, type TabName } from './tab-icons';
 
-const SIDEBAR_WIDTH = 220;
 const TAB_BAR_HEIGHT = 58;
 
-/** Tabs are at the bottom of a phone, and at the side of a wide window. */
 export function useTabNavigatorOptions(): BottomTabNavigationOptions {
   const insets = useSafeAreaInsets();
   const { width } = useWindowDimensions();
-  const isWide = width >= breakpoints.wide;
-  const bottomLabelSize = width < breakpoints.narrow ? 10 : 11;
+  const isWide = useIsWideWindow();
   return {
     headerShown: false,
     tabBarPosition: isWide ? 'left' : 'bottom',
-    tabBarLabelPosition: isWide ? 'beside-icon' : 'below-icon',
+    tabBarLabelPosition: 'below-icon',
     tabBarActiveTintColor: colors.accent,
-    tabBarActiveBackgroundColor: isWide ? getTint(colors.accent) : undefined,
     tabBarInactiveTintColor: colors.textMuted,
     // Five scaled labels do not fit the width of a phone.
-    tabBarAllowFontScaling: isWide,
-    tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: isWide ? 15 : bottomLabelSize },
-    tabBarStyle: isWide ? { minWidth: SIDEBAR_WIDTH } : { height: TAB_BAR_HEIGHT + insets.bottom },
+    tabBarAllowFontScaling: false,
+    tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: width < breakpoints.narrow ? 10 : 11 },
+    tabBarBadgeStyle: {
+      end: -8,
+      color: colors.textOnAccent,
+      fontFamily: fonts.semiBold,
+      fontSize: 11,
+    },
+    tabBarStyle: { height: TAB_BAR_HEIGHT + insets.bottom },
   };
 }
 
-export function createTabOptions(title: string, icon: SolidIconName): BottomTabNavigationOptions {
+export function createTabOptions(
+  name: TabName,
+  badgeCounts: BadgeCounts,
+): BottomTabNavigationOptions {
+  const badge = formatBadge(badgeCounts[name]);
   return {
-    title,
-    tabBarAccessibilityLabel: title,
-    tabBarIcon: ({ color }) => <SolidIcon name={icon} size={19} color={color} />,
+    tabBarBadge: badge,
+    tabBarAccessibilityLabel: formatTabLabel(name, badge),
+    tabBarIcon: ({ color }) => <SolidIcon name={TAB_ICONS[name]} size={19} color={color} />,
   };
+}
+
+/** Tabs are at the bottom of a phone, and in the side menu of a wide window. */
+function TabBar(props: BottomTabBarProps): ReactElement {
+  const route = props.state.routes[props.state.index];
+  function emitTabPress(): void {
+    props.navigation.emit({ type: 'tabPress', target: route?.key, canPreventDefault: true });
+  }
+  return useIsWideWindow() ? (
+    <AreaSideMenu activeRoute={route} onReselect={emitTabPress} />
+  ) : (
+    <BottomTabBar {...props} />
+  );
+}
+
+export function renderTabBar(props: BottomTabBarProps): ReactElement {
+  return <TabBar {...props} />;
 }
 
 export function renderTabLayout({ children }: { children: ReactElement }): ReactElement {

@@ -6,7 +6,7 @@ import { createDetailKey, createListKey } from '@/api/query-keys';
 import type { Inspection, Job } from '@/api/schema.generated';
 import type { ListFilter } from '@/api/use-api-query';
 import { type AppRuntime, useAppRuntime } from '@/context/app-runtime';
-import { normalizeSearchText } from '@/lib/search-text';
+import { matchesSearch } from '@/lib/search-text';
 
 /** A kind of record that is cached for every open job. */
 interface JobResource<Data> {
@@ -126,7 +126,7 @@ function matchesFilter(job: Job, { search = '', ...filter }: ListFilter<'listJob
   return (
     filter.isOpen !== 'false' &&
     fieldNames.every((name) => filter[name] === undefined || filter[name] === job[name]) &&
-    searchableTexts.some((text) => normalizeSearchText(text).includes(normalizeSearchText(search)))
+    matchesSearch(searchableTexts, search)
   );
 }
 

@@ -3,7 +3,7 @@ import { screen } from '@testing-library/react-native';
 import { NEW_PASSWORD } from '../../../server/test/factories/account-lifecycle';
 import { createGarage } from '../../../server/test/factories/garages';
 import { captureCode, PASSWORD, signUpUser } from '../../../server/test/factories/users';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, openAccountMenuItem, pressButton } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
 describe('passwords', () => {
@@ -93,7 +93,7 @@ describe('Delete account', () => {
 
   async function closeGarage() {
     await renderApp({ account: await createGarage(server) });
-    await pressButton('Profile');
+    await openAccountMenuItem('Profile');
     await pressButton('Delete account');
 
     await pressButton(/Close the garage/);

@@ -1,7 +1,12 @@
 import { screen } from '@testing-library/react-native';
+import { addDays, lightFormat } from 'date-fns';
 import { createCustomer } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
-import { fillFields, openTab, pressButton } from '../support/interactions';
+import { deliverJob } from '../../../server/test/factories/history';
+import { createJob, createOwnerJob } from '../../../server/test/factories/jobs';
+import { sendOwnerMessage } from '../../../server/test/factories/messages';
+import { createOwner } from '../../../server/test/factories/users';
+import { fillFields, openTab, pressButton, pressControl } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -12,18 +17,69 @@ beforeEach(async () => {
   ({ network } = await renderApp({ account: admin }));
 });
 
-describe('the list', () => {
-  it('tells an empty search result apart from an empty list', async () => {
-    await openTab('Customers');
-    await screen.findByText('No customers yet');
+it('has no search field while the list is empty', async () => {
+  await openTab('Customers');
 
+  await screen.findByText('No customers yet');
+
+  expect(screen.queryByLabelText('Name, phone or plate')).not.toBeOnTheScreen();
+});
+
+it('says which service is due and when', async () => {
+  const dueDate = lightFormat(addDays(new Date(), 9), 'yyyy-MM-dd');
+  await deliverJob(admin, await createJob(admin), { nextService: { dueDate } });
+  await openTab('Customers');
+
+  await pressControl('tab', 'Service due');
+
+  expect(await screen.findByRole('button', { name: /Civic · Next service/ })).toHaveTextContent(
+    /Due in 9 days/,
+  );
+});
+
+describe('the inbox', () => {
+  beforeEach(async () => {
+    const owner = await createOwner(server);
+    const job = await createOwnerJob(admin, owner);
+    await openTab('Customers');
+    await pressControl('tab', 'Messages');
+    await screen.findByText('No messages yet');
+    await sendOwnerMessage(owner, job, 'Is it ready?');
+  });
+
+  it('shows a new message without a refresh', async () => {
+    expect(await screen.findByRole('button', { name: /Is it ready/ })).toHaveTextContent(/1 new/);
+  });
+
+  it('counts the unread thread on the tab', async () => {
+    expect(await screen.findByLabelText('Customers, 1 to review')).toBeVisible();
+  });
+
+  it('shows the thread as read after it was opened', async () => {
+    await pressButton(/Is it ready/);
+    await screen.findByRole('button', { name: 'Back' });
+    await screen.findByText('Is it ready?');
+
+    await pressButton('Back');
+
+    expect(await screen.findByRole('tab', { name: 'Messages' })).toBeVisible();
+  });
+});
+
+describe('the list', () => {
+  beforeEach(async () => {
+    await createCustomer(admin);
+    await openTab('Customers');
+    await screen.findByText('Noor Haddad');
+  });
+
+  it('tells an empty search result apart from an empty list', async () => {
     await fillFields({ 'Name, phone or plate': 'zzz' });
 
     expect(await screen.findByText('No matches')).toBeVisible();
   });
 
   it('loads on Retry after a failure', async () => {
-    await openTab('Customers');
     network.failRequests('/customers');
     await fillFields({ 'Name, phone or plate': 'zzz' });
     await screen.findByText('Couldn’t load this');

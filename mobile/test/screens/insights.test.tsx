@@ -57,6 +57,6 @@ describe('with a delivered and invoiced job', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByLabelText(/^Brake service: 1,/)).toBeVisible();
+    expect(await screen.findByLabelText(/^Brake service. Times done: 1\./)).toBeVisible();
   });
 });

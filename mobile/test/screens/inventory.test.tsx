@@ -25,6 +25,16 @@ it('lists only parts at or below their minimum under Low stock', async () => {
   expect(screen.getByText('Spark plug')).toBeVisible();
 });
 
+it('keeps the filters when every part is archived', async () => {
+  await readBody(admin.patch(`/parts/${part.id}`).send({ isArchived: true }));
+  await renderApp({ account: admin, path: 'garage/inventory' });
+  await screen.findByText('No parts yet');
+
+  await selectChip('Archived');
+
+  expect(await screen.findByText('Oil filter')).toBeVisible();
+});
+
 describe('the part form', () => {
   async function submitPart(sku) {
     await renderApp({ account: admin, path: 'garage/inventory' });

@@ -5,7 +5,13 @@ import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
-import { fillFields, openTab, pressButton, selectSegment } from '../support/interactions';
+import {
+  fillFields,
+  openAccountMenuItem,
+  openTab,
+  pressButton,
+  selectSegment,
+} from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
 let admin;
@@ -138,7 +144,7 @@ describe('signing out', () => {
     await openJobOffline();
     await pressButton('Move to inspection');
     await pressButton('Back');
-    await pressButton('Profile');
+    await openAccountMenuItem('Profile');
 
     await pressButton('Sign out');
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createService } from '../../../server/test/factories/services';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, openAccountMenuItem, pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -12,8 +12,7 @@ beforeEach(async () => {
 
 it('shows the saved business details in Settings', async () => {
   await renderApp({ account: admin });
-  await pressButton('Profile');
-  await pressButton(/Settings/);
+  await openAccountMenuItem('Settings');
   await pressButton(/Business details/);
 
   await fillFields({ 'Tax rate': '8,25', 'Payment due after': '14' });

@@ -19,7 +19,13 @@ export function selectSegment(name) {
 
 /** A tab has the role `button` on iOS and `tab` on Android. */
 export async function openTab(name) {
-  fireEvent.press(await screen.findByLabelText(name));
+  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, .+ to review)?$`)));
+}
+
+/** Opens an item of an admin's avatar sheet. */
+export async function openAccountMenuItem(name) {
+  await pressButton('Profile and settings');
+  fireEvent.press(await screen.findByText(name));
 }
 
 export async function toggleSwitch(name) {

@@ -8,10 +8,13 @@ import { maxFontScales } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { getInitials } from '@/lib/text';
 
-/** The header of a tab, with the buttons for Notifications and Profile. */
-export function TabHeader(
-  props: Pick<ScreenHeaderProps, 'title' | 'subtitle' | 'segments' | 'isFullWidth' | 'children'>,
-): ReactElement {
+interface TabHeaderProps extends Omit<ScreenHeaderProps, 'isRoot'> {
+  /** Replaces the avatar's default action, which opens Profile. */
+  avatarAction?: { label: string; onPress: () => void };
+}
+
+/** The header of a tab. Its `actions` precede the Notifications button and the avatar. */
+export function TabHeader({ actions, avatarAction, ...props }: TabHeaderProps): ReactElement {
   const navigation = useNavigation();
   const { name } = useCurrentUser();
   const unreadCount = useUnreadCount();
@@ -25,6 +28,7 @@ export function TabHeader(
       isRoot
       actions={
         <>
+          {actions}
           <IconButton
             icon="bell"
             label="Notifications"
@@ -35,6 +39,7 @@ export function TabHeader(
             icon={initials}
             label="Profile"
             onPress={() => navigation.navigate('Profile')}
+            {...avatarAction}
           />
         </>
       }

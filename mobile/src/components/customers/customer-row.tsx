@@ -1,4 +1,5 @@
-import type { ReactElement, ReactNode } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
 import type { CustomerSummary } from '@/api/schema.generated';
 import { ListRow } from '@/components/ui/list-row';
 import { InitialsTile } from '@/components/ui/tiles';
@@ -7,15 +8,14 @@ import { joinDetails } from '@/lib/text';
 
 const MAX_VISIBLE_PLATE_COUNT = 2;
 
-export function CustomerRow({
-  customer,
-  control,
-  onPress,
-}: {
+interface CustomerRowProps {
   customer: CustomerSummary;
-  control?: ReactNode;
-  onPress: () => void;
-}): ReactElement {
+  /** Replaces the default action, which opens the customer. */
+  onPress?: () => void;
+}
+
+export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactElement {
+  const navigation = useNavigation();
   const { name, phone, plates } = customer;
   const vehicleText =
     plates.length > MAX_VISIBLE_PLATE_COUNT ? `${plates.length} vehicles` : plates.join(', ');
@@ -27,8 +27,7 @@ export function CustomerRow({
         vehicleText,
       )}
       leading={<InitialsTile name={name} />}
-      control={control}
-      onPress={onPress}
+      onPress={onPress ?? (() => navigation.navigate('Customer', { customerId: customer.id }))}
     />
   );
 }

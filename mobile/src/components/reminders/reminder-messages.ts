@@ -1,5 +1,5 @@
 import { differenceInCalendarDays, parseISO } from 'date-fns';
-import type { DueLimits, OdometerUnit, Reminder } from '@/api/schema.generated';
+import type { DueLimits, DueService, OdometerUnit, Reminder } from '@/api/schema.generated';
 import { formatCalendarDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
@@ -16,7 +16,7 @@ export function formatDueLimits({ dueDate, dueOdometer }: DueLimits, unit: Odome
 }
 
 /** Formats the remaining time or distance of a due reminder, and otherwise its due values. */
-export function formatDueText(reminder: Reminder, now: Date): string {
+export function formatDueText(reminder: DueService & Pick<Reminder, 'status'>, now: Date): string {
   const { dueDate, remainingDistance, odometerUnit } = reminder;
   if (reminder.status !== 'due') {
     return formatDueLimits(reminder, odometerUnit);

@@ -18,6 +18,8 @@ export interface ScreenHeaderProps {
   subtitle?: ReactNode;
   /** Precedes the title, such as a logo. */
   leading?: ReactNode;
+  /** Takes the free space between the title and `actions`, such as a search field. */
+  center?: ReactNode;
   /** `IconButton`s at the end of the title row. */
   actions?: ReactNode;
   /** A root screen has no back button, and a large title unless it has `leading`. */
@@ -34,6 +36,7 @@ export function ScreenHeader({
   title,
   subtitle,
   leading,
+  center,
   actions,
   isRoot,
   segments,
@@ -51,7 +54,7 @@ export function ScreenHeader({
             <IconButton icon="chevron-left" label="Back" onPress={() => navigation.goBack()} />
           )}
           {leading}
-          <Column gap="none" isFlexible>
+          <Column gap="none" isFlexible={!center}>
             <Text
               variant={isRoot && !leading ? layout.rootVariant : layout.variant}
               role="heading"
@@ -72,6 +75,7 @@ export function ScreenHeader({
               subtitle
             )}
           </Column>
+          {Boolean(center) && <View style={styles.center}>{center}</View>}
           <Row gap={layout.actionGap}>{actions}</Row>
         </Row>
         {children}
@@ -89,5 +93,6 @@ const styles = StyleSheet.create({
   },
   content: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   segments: { marginTop: -spacing.sm, marginBottom: -spacing.md - 1 },
+  center: { flex: 1, marginLeft: spacing.xl },
   titleRow: { minHeight: sizes.touchTarget },
 });

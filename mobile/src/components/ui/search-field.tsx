@@ -9,15 +9,22 @@ interface SearchFieldProps {
   placeholder: string;
   value: string;
   onChange: (text: string) => void;
+  autoFocus?: boolean;
 }
 
-export function SearchField({ placeholder, value, onChange }: SearchFieldProps): ReactElement {
+export function SearchField({
+  placeholder,
+  value,
+  onChange,
+  autoFocus,
+}: SearchFieldProps): ReactElement {
   return (
     <Input
       aria-label={placeholder}
       placeholder={placeholder}
       value={value}
       onChangeText={onChange}
+      autoFocus={autoFocus}
       maxLength={200}
       autoCapitalize="none"
       autoCorrect={false}

@@ -6,6 +6,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleRow } from '@/components/vehicles/vehicle-row';
 import { colors } from '@/constants/theme';
 import { formatPhone } from '@/lib/phone';
@@ -35,14 +36,17 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactEle
         <ListRow
           title={formatPhone(phone)}
           subtitle={describeUpdateChannel(customer)}
-          leading={<IconTile icon="mobile-screen" color={colors.cyan} />}
+          leading={<IconTile icon="mobile-screen" color={colors.textMuted} />}
           control={<IconButton icon="phone" label="Call" onPress={() => startPhoneCall(phone)} />}
         />
         {email !== null && (
-          <ListRow title={email} leading={<IconTile icon="envelope" color={colors.violet} />} />
+          <ListRow title={email} leading={<IconTile icon="envelope" color={colors.textMuted} />} />
         )}
         {address !== null && (
-          <ListRow title={address} leading={<IconTile icon="location-dot" color={colors.blue} />} />
+          <ListRow
+            title={address}
+            leading={<IconTile icon="location-dot" color={colors.textMuted} />}
+          />
         )}
       </ListCard>
       <Section
@@ -54,10 +58,7 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactEle
       >
         <ListCard>
           {vehicles.length === 0 && (
-            <ListRow
-              title="No vehicles yet"
-              leading={<IconTile icon="car" color={colors.textMuted} />}
-            />
+            <ListRow title="No vehicles yet" leading={<VehicleDrawing width={60} />} />
           )}
           {vehicles.map((vehicle) => (
             <VehicleRow

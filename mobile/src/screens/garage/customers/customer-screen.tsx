@@ -2,7 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useCustomer } from '@/api/customers';
 import { useJobs } from '@/api/jobs';
-import { JobListCard } from '@/components/jobs/job-list-card';
+import { JobRow } from '@/components/jobs/job-row';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -11,18 +11,18 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
-import { useCurrentGarage } from '@/context/account-context';
+import { formatCount } from '@/lib/text';
 import { CustomerOverview } from './customer-overview';
 
 export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactElement {
   const { customerId } = route.params;
   const navigation = useNavigation();
-  const { locations } = useCurrentGarage();
   const customerQuery = useCustomer(customerId);
   const jobsQuery = useJobs({ customerId });
   const header = (
     <ScreenHeader
       title={customerQuery.data?.name ?? 'Customer'}
+      subtitle={customerQuery.data && formatCount(customerQuery.data.vehicles.length, 'vehicle')}
       actions={
         customerQuery.data && (
           <IconButton
@@ -41,6 +41,7 @@ export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string
           <>
             <PagedList
               query={jobsQuery}
+              isDivided
               header={
                 <>
                   <CustomerOverview customer={customer} />
@@ -52,9 +53,7 @@ export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string
                 title: 'No jobs yet',
                 message: 'Open a job card when the vehicle comes in.',
               }}
-              renderItem={(job) => (
-                <JobListCard job={job} isLocationVisible={locations.length > 1} />
-              )}
+              renderItem={(job) => <JobRow job={job} />}
             />
             <ActionBar>
               <Button

@@ -1,89 +1,43 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useCustomers } from '@/api/customers';
-import { CustomerRow } from '@/components/customers/customer-row';
+import { useUnreadThreadCount } from '@/api/messages';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
-import { useImportAction } from '@/components/garage/use-import-action';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
-import { ListCard } from '@/components/ui/card';
-import { Chips } from '@/components/ui/chips';
-import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
+import { FloatingButton } from '@/components/ui/floating-button';
 import { Screen } from '@/components/ui/screen';
-import { SearchField } from '@/components/ui/search-field';
-import { useSearch } from '@/hooks/use-search';
-import { startPhoneCall } from '@/platform/phone-call';
+import { Segments } from '@/components/ui/segments';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { CustomerList } from './customer-list';
+import { MessageInbox } from './message-inbox';
+import { ServiceDueList } from './service-due-list';
 
-const FILTER_OPTIONS = [
-  { value: false, label: 'All' },
-  { value: true, label: 'Service due' },
-];
-
-const NO_SERVICE_DUE = {
-  icon: 'oil-can',
-  title: 'Nobody is due',
-  message: 'Customers appear here two weeks before their next service.',
-} as const;
-
-const NO_CUSTOMERS = {
-  icon: 'user-group',
-  title: 'No customers yet',
-  message: 'Add one here, or while you open a job card.',
-} as const;
+type CustomersSegment = 'customers' | 'service_due' | 'messages';
 
 export function CustomersScreen(): ReactElement {
   const navigation = useNavigation();
-  const { searchText, setSearchText, search } = useSearch();
-  const [isServiceDue, setIsServiceDue] = useState(false);
-  const query = useCustomers({ search, isServiceDue: String(isServiceDue) });
-  const importAction = useImportAction('customers');
-  const emptyListState = isServiceDue ? NO_SERVICE_DUE : { ...NO_CUSTOMERS, action: importAction };
-  const header = (
-    <GarageTabHeader title="Customers">
-      <SearchField placeholder="Name, phone or plate" value={searchText} onChange={setSearchText} />
-    </GarageTabHeader>
+  const [segment, setSegment] = useState<CustomersSegment>('customers');
+  const unreadThreadCount = useUnreadThreadCount(useSelectedLocation()?.id);
+  const segments = (
+    <Segments<CustomersSegment>
+      options={[
+        { value: 'customers', label: 'Customers' },
+        { value: 'service_due', label: 'Service due' },
+        { value: 'messages', label: 'Messages', count: unreadThreadCount },
+      ]}
+      value={segment}
+      onChange={setSegment}
+    />
+  );
+  const addButton = (
+    <FloatingButton label="Add customer" onPress={() => navigation.navigate('NewCustomer')} />
   );
   return (
-    <Screen header={header}>
-      <PagedList
-        query={query}
-        toolbar={
-          <Chips
-            label="Filter customers"
-            options={FILTER_OPTIONS}
-            value={isServiceDue}
-            onChange={setIsServiceDue}
-          />
-        }
-        emptyState={search ? NO_MATCHES : emptyListState}
-        renderItem={(customer) => (
-          <ListCard>
-            <CustomerRow
-              customer={customer}
-              control={
-                isServiceDue && (
-                  <Button
-                    label="Call"
-                    accessibilityLabel={`Call ${customer.name}`}
-                    variant="tinted"
-                    isCompact
-                    onPress={() => startPhoneCall(customer.phone)}
-                  />
-                )
-              }
-              onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
-            />
-          </ListCard>
-        )}
-      />
-      <ActionBar>
-        <Button
-          label="Add customer"
-          icon="plus"
-          isFlexible
-          onPress={() => navigation.navigate('NewCustomer')}
-        />
-      </ActionBar>
+    <Screen
+      header={<GarageTabHeader title="Customers" segments={segments} />}
+      floatingButton={segment === 'customers' && addButton}
+    >
+      {segment === 'customers' && <CustomerList />}
+      {segment === 'service_due' && <ServiceDueList />}
+      {segment === 'messages' && <MessageInbox />}
     </Screen>
   );
 }

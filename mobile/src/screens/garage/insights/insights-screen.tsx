@@ -9,7 +9,6 @@ import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
-import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatHours, formatWholeMoney } from './insights-messages';
@@ -55,9 +54,8 @@ function InsightsReport({ insights }: { insights: Insights }): ReactElement {
       <MetricTiles {...insights} />
       <RankingCard
         title="Top services"
-        subtitle="Labour value and times done"
+        columnHeadings={{ name: 'Service', count: 'Times done', detail: 'Labour' }}
         emptyMessage="No finished job in this period used a service from your list."
-        color={colors.accent}
         rows={insights.topServices.map(({ id, name, lineCount, labourTotal }) => ({
           id,
           name,
@@ -67,9 +65,8 @@ function InsightsReport({ insights }: { insights: Insights }): ReactElement {
       />
       <RankingCard
         title="Mechanic workload"
-        subtitle="Approved hours and open jobs right now"
+        columnHeadings={{ name: 'Mechanic', count: 'Open jobs', detail: 'Approved' }}
         emptyMessage="There are no open jobs right now."
-        color={colors.cyan}
         rows={insights.workloads.map((workload) => ({
           id: workload.mechanicId ?? 'unassigned',
           name: workload.mechanicName ?? 'Unassigned',

@@ -2,19 +2,19 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { useReducedMotion } from 'react-native-reanimated';
-import { Rect } from 'react-native-svg';
+import { G, Line, Rect } from 'react-native-svg';
 import type { Insights, WeeklyRevenue } from '@/api/schema.generated';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
-import { colors, fonts } from '@/constants/theme';
+import { colors, fonts, spacing } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { formatCalendarDate } from '@/lib/dates';
 import { ChangeBadge } from './change-badge';
 import { formatWholeMoney } from './insights-messages';
 
 const CHART_HEIGHT = 180;
-const PAST_WEEK_OPACITY = 0.55;
+const PAST_WEEK_OPACITY = 0.5;
 
 const CHART_THEME = {
   background: colors.surface,
@@ -62,17 +62,30 @@ function RevenueChart({ weeks }: Pick<Insights, 'weeks'>): ReactElement {
     radius,
     selected,
   }: BarChartRenderBarProps<WeeklyRevenue>): ReactElement {
-    const isHighlighted = selected || bar.dataIndex === weeks.length - 1;
+    const isCurrentWeek = bar.dataIndex === weeks.length - 1;
+    const centerX = bar.x + bar.width / 2;
     return (
-      <Rect
-        x={bar.x}
-        y={bar.y}
-        width={bar.width}
-        height={bar.height}
-        rx={radius}
-        fill={fill}
-        fillOpacity={isHighlighted ? 1 : PAST_WEEK_OPACITY}
-      />
+      <G>
+        {isCurrentWeek && (
+          <Line
+            x1={centerX}
+            x2={centerX}
+            y1={spacing.xs}
+            y2={bar.y}
+            stroke={fill}
+            strokeDasharray="2 3"
+          />
+        )}
+        <Rect
+          x={bar.x}
+          y={bar.y}
+          width={bar.width}
+          height={bar.height}
+          rx={radius}
+          fill={fill}
+          fillOpacity={selected || isCurrentWeek ? 1 : PAST_WEEK_OPACITY}
+        />
+      </G>
     );
   }
 
@@ -121,7 +134,16 @@ export function RevenueCard({ revenue, weeks }: Pick<Insights, 'revenue' | 'week
         <ChangeBadge changePct={revenue.changePct} />
       </Row>
       {revenue.value ? (
-        <RevenueChart weeks={weeks} />
+        <Column gap="none">
+          <Row gap="sm" justify="flex-end" aria-hidden>
+            <View style={styles.swatch} />
+            <Text variant="caption">This week so far</Text>
+            <Text variant="label" color={colors.accent}>
+              {formatWholeMoney(weeks.at(-1)?.revenue ?? 0, currency)}
+            </Text>
+          </Row>
+          <RevenueChart weeks={weeks} />
+        </Column>
       ) : (
         <Text variant="caption">Nothing was invoiced in this period.</Text>
       )}
@@ -130,5 +152,6 @@ export function RevenueCard({ revenue, weeks }: Pick<Insights, 'revenue' | 'week
 }
 
 const styles = StyleSheet.create({
+  swatch: { width: 10, height: 10, borderRadius: 3, backgroundColor: colors.accent },
   chart: { height: CHART_HEIGHT },
 });

@@ -4,15 +4,14 @@ import { useParts } from '@/api/parts';
 import { GarageTabHeader } from '@/components/garage/garage-tab-header';
 import { useImportAction } from '@/components/garage/use-import-action';
 import { useListFilter } from '@/components/garage/use-list-filter';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
+import { FloatingButton } from '@/components/ui/floating-button';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getPartFilter, PART_FILTERS, type PartFilterName } from './part-filters';
-import { PartListCard } from './part-list-card';
+import { PartListRow } from './part-list-row';
 
 export type InventoryParams = { filter?: PartFilterName } | undefined;
 
@@ -25,36 +24,38 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
   );
   const partFilter = getPartFilter(filter);
   const query = useParts({ ...partFilter.query, locationId, search });
+  // The default filter omits archived parts, which must stay reachable when no other part exists.
+  const { data: archivedParts = [] } = useParts(
+    { isArchived: 'true', locationId },
+    { enabled: query.data?.length === 0 },
+  );
   const importAction = useImportAction('parts');
   const emptyListState = {
     ...partFilter.emptyState,
     action: filter === 'all' ? importAction : undefined,
   };
 
-  const header = (
-    <GarageTabHeader title="Inventory">
+  const toolbar = (
+    <>
       <SearchField placeholder="Part name or SKU" value={searchText} onChange={setSearchText} />
-    </GarageTabHeader>
-  );
-  const filterChips = (
-    <Chips label="Filter parts" options={PART_FILTERS} value={filter} onChange={setFilter} />
+      <Chips label="Filter parts" options={PART_FILTERS} value={filter} onChange={setFilter} />
+    </>
   );
   return (
-    <Screen header={header}>
+    <Screen
+      header={<GarageTabHeader title="Inventory" />}
+      floatingButton={
+        <FloatingButton label="Add part" onPress={() => navigation.navigate('NewPart')} />
+      }
+    >
       <PagedList
         query={query}
-        toolbar={filterChips}
+        isDivided
+        isFiltered={searchText !== '' || filter !== 'all' || archivedParts.length > 0}
+        toolbar={toolbar}
         emptyState={search ? NO_MATCHES : emptyListState}
-        renderItem={(part) => <PartListCard part={part} />}
+        renderItem={(part) => <PartListRow part={part} />}
       />
-      <ActionBar>
-        <Button
-          label="Add part"
-          icon="plus"
-          isFlexible
-          onPress={() => navigation.navigate('NewPart')}
-        />
-      </ActionBar>
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import type { Part } from '@/api/schema.generated';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
+import { getWorkIcon } from '@/lib/work-icons';
 
 export function getStockStatus(part: Part): { label: string; icon: SolidIconName; color: string } {
   if (part.isArchived) {
@@ -12,5 +13,5 @@ export function getStockStatus(part: Part): { label: string; icon: SolidIconName
   if (part.isLowStock) {
     return { label: 'Low stock', icon: 'triangle-exclamation', color: colors.warning };
   }
-  return { label: 'In stock', icon: 'gear', color: colors.cyan };
+  return { label: 'In stock', icon: getWorkIcon(part.name, 'gear'), color: colors.textMuted };
 }

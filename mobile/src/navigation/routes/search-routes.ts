@@ -1,0 +1,5 @@
+import { SearchScreen } from '@/screens/garage/search/search-screen';
+
+export const searchRoutes = {
+  Search: { screen: SearchScreen, linking: 'search' },
+};

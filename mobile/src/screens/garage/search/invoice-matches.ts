@@ -1,0 +1,19 @@
+import type { InvoiceSummary, JobSummary } from '@/api/schema.generated';
+
+export interface InvoiceMatch extends Pick<
+  InvoiceSummary,
+  'id' | 'number' | 'status' | 'total' | 'currency'
+> {
+  customer: { name: string };
+  vehicle: { plate: string };
+}
+
+/** Returns the `invoices` that match by number, followed by the invoices of the matching `jobs`. */
+export function mergeInvoiceMatches(invoices: InvoiceMatch[], jobs: JobSummary[]): InvoiceMatch[] {
+  const jobInvoices = jobs.flatMap(({ invoice, currency, customerName, vehicle }) =>
+    invoice && !invoices.some(({ id }) => id === invoice.id)
+      ? [{ ...invoice, currency, vehicle, customer: { name: customerName } }]
+      : [],
+  );
+  return [...invoices, ...jobInvoices];
+}

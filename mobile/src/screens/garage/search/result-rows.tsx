@@ -1,0 +1,43 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import type { VehicleMatch } from '@/api/schema.generated';
+import { InvoiceStatusBadge } from '@/components/invoices/invoice-status-badge';
+import { AmountText } from '@/components/money/amount-text';
+import { Column } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
+import { Plate } from '@/components/vehicles/plate';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
+import { joinDetails } from '@/lib/text';
+import { formatVehicleName } from '@/lib/vehicles';
+import type { InvoiceMatch } from './invoice-matches';
+
+export function VehicleMatchRow({ match }: { match: VehicleMatch }): ReactElement {
+  const navigation = useNavigation();
+  const { vehicle, customerId, customerName } = match;
+  return (
+    <ListRow
+      title={formatVehicleName(vehicle)}
+      subtitle={customerName}
+      leading={<VehicleDrawing vehicle={vehicle} width={60} />}
+      trailing={<Plate plate={vehicle.plate} />}
+      onPress={() => navigation.navigate('Customer', { customerId })}
+    />
+  );
+}
+
+export function InvoiceMatchRow({ invoice }: { invoice: InvoiceMatch }): ReactElement {
+  const navigation = useNavigation();
+  return (
+    <ListRow
+      title={invoice.number}
+      subtitle={joinDetails(invoice.customer.name, invoice.vehicle.plate)}
+      trailing={
+        <Column gap="none" align="flex-end">
+          <AmountText amount={invoice.total} currency={invoice.currency} variant="label" />
+          <InvoiceStatusBadge status={invoice.status} />
+        </Column>
+      }
+      onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
+    />
+  );
+}
