@@ -1,16 +1,18 @@
 import { screen } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
-import { createLogEntry, createReminder } from '../../../server/test/factories/history';
-import { signUpUser } from '../../../server/test/factories/users';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createLogEntry, createReminder, deliverJob } from '../../../server/test/factories/history';
+import { createOwnerJob } from '../../../server/test/factories/jobs';
+import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, selectChip } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let owner;
 let vehicle;
 
 beforeEach(async () => {
-  owner = await signUpUser(server);
+  owner = await createOwner(server);
   vehicle = await createOwnVehicle(owner);
   await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
 });
@@ -44,6 +46,16 @@ it('counts down to a reminder after an odometer update', async () => {
   expect(await screen.findByText('Due in 420 km')).toBeVisible();
 });
 
+it("promotes a due reminder over a garage's later service", async () => {
+  const admin = await createGarage(server);
+  await deliverJob(admin, await createOwnerJob(admin, owner));
+  await screen.findByRole('button', { name: /^Book: / });
+
+  await createReminder(owner, vehicle, { dueOdometer: 50_100 });
+
+  expect(await screen.findByRole('button', { name: /^Book: Timing belt/ })).toBeVisible();
+});
+
 it('refuses a reminder without a date or a reading', async () => {
   await pressButton('Add reminder');
   await fillFields({ 'Remind me about': 'Tyres' });
@@ -69,6 +81,30 @@ it('shows a newer reading in the open vehicle form', async () => {
   await readBody(owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometer: 52_000 }));
 
   expect(await screen.findByDisplayValue('52000')).toBeVisible();
+});
+
+it('previews the body type that the model suggests', async () => {
+  await pressButton('Edit vehicle');
+
+  await fillFields({ Model: 'CR-V' });
+
+  expect(
+    screen.getByTestId('drawing-silver-suv', { includeHiddenElements: true }),
+  ).toBeOnTheScreen();
+});
+
+it('saves the chosen body type and colour', async () => {
+  await pressButton('Edit vehicle');
+  await selectChip('Hatchback');
+  await selectChip('Red');
+
+  await pressButton('Save vehicle');
+
+  await screen.findByText('Vehicle saved');
+  expect(await readBody(owner.get(`/me/vehicles/${vehicle.id}`))).toMatchObject({
+    bodyType: 'hatchback',
+    paintColor: 'red',
+  });
 });
 
 it('leaves the screen after deleting the vehicle', async () => {

@@ -46,10 +46,11 @@ export function createIntakeSchema<FormValues extends yup.AnyObject>(
 
 export function createIntakeInput(values: IntakeValues): IntakeInput {
   const { locationId, customerId, name, phone } = values;
-  const { vehicleId, plate, make, model, year, odometerUnit } = values;
+  const { vehicleId, plate, make, model, year, odometerUnit, bodyType, paintColor } = values;
+  const newVehicle = { plate, make, model, year, odometerUnit, bodyType, paintColor };
   return {
     locationId,
     ...(customerId ? { customerId } : { newCustomer: { name, phone } }),
-    ...(vehicleId ? { vehicleId } : { newVehicle: { plate, make, model, year, odometerUnit } }),
+    ...(vehicleId ? { vehicleId } : { newVehicle }),
   };
 }

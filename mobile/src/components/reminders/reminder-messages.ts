@@ -15,13 +15,21 @@ export function formatDueLimits({ dueDate, dueOdometer }: DueLimits, unit: Odome
   )}`;
 }
 
+function countRemainingDays({ dueDate }: DueLimits, now: Date): number | null {
+  return dueDate === null ? null : differenceInCalendarDays(parseISO(dueDate), now);
+}
+
+export function isReminderOverdue(reminder: Reminder, now: Date): boolean {
+  return (countRemainingDays(reminder, now) ?? 0) < 0 || (reminder.remainingDistance ?? 0) < 0;
+}
+
 /** Formats the remaining time or distance of a due reminder, and otherwise its due values. */
 export function formatDueText(reminder: DueService & Pick<Reminder, 'status'>, now: Date): string {
-  const { dueDate, remainingDistance, odometerUnit } = reminder;
+  const { remainingDistance, odometerUnit } = reminder;
   if (reminder.status !== 'due') {
     return formatDueLimits(reminder, odometerUnit);
   }
-  const dayCount = dueDate === null ? null : differenceInCalendarDays(parseISO(dueDate), now);
+  const dayCount = countRemainingDays(reminder, now);
   if (dayCount !== null && dayCount < 0) {
     return `Overdue by ${formatCount(-dayCount, 'day')}`;
   }

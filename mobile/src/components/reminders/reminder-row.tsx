@@ -3,22 +3,9 @@ import type { ReactElement } from 'react';
 import type { Reminder } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
-import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
-import { useCurrentTime } from '@/hooks/use-current-time';
-import { joinDetails } from '@/lib/text';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { formatVehicleName } from '@/lib/vehicles';
-import { formatDueText } from './reminder-messages';
-
-export function getReminderColor(reminder: Reminder): string {
-  return reminder.status === 'due' ? colors.danger : colors.cyan;
-}
-
-export function ReminderTile({ reminder }: { reminder: Reminder }): ReactElement {
-  return (
-    <IconTile icon={reminder.locationId ? 'oil-can' : 'bell'} color={getReminderColor(reminder)} />
-  );
-}
+import { ReminderDueText } from './reminder-status';
 
 export function BookReminderButton({ reminder }: { reminder: Reminder }): ReactElement {
   const navigation = useNavigation();
@@ -40,12 +27,11 @@ export function BookReminderButton({ reminder }: { reminder: Reminder }): ReactE
 /** For a list that spans vehicles. It opens the reminder's vehicle. */
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const navigation = useNavigation();
-  const now = useCurrentTime();
   return (
     <ListRow
       title={formatVehicleName(reminder.vehicle)}
-      subtitle={joinDetails(!reminder.locationId && reminder.title, formatDueText(reminder, now))}
-      leading={<ReminderTile reminder={reminder} />}
+      subtitle={<ReminderDueText reminder={reminder} hasTitle={!reminder.locationId} />}
+      leading={<VehicleDrawing vehicle={reminder.vehicle} width={60} />}
       control={reminder.status === 'due' && <BookReminderButton reminder={reminder} />}
       onPress={() => navigation.navigate('Vehicle', { vehicleId: reminder.vehicleId })}
     />

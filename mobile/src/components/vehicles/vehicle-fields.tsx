@@ -3,6 +3,7 @@ import { useFormContext } from 'react-hook-form';
 import { ChipsField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
+import { AppearanceFields, CollapsibleAppearanceFields } from './appearance-fields';
 import type { VehicleValues } from './vehicle-schema';
 
 const UNIT_OPTIONS = [
@@ -10,7 +11,15 @@ const UNIT_OPTIONS = [
   { value: 'mi', label: 'miles' },
 ];
 
-export function VehicleFields({ hasOdometer }: { hasOdometer: boolean }): ReactElement {
+interface VehicleFieldsProps {
+  hasOdometer: boolean;
+  isAppearanceExpanded?: boolean;
+}
+
+export function VehicleFields({
+  hasOdometer,
+  isAppearanceExpanded,
+}: VehicleFieldsProps): ReactElement {
   const { control } = useFormContext<VehicleValues>();
   return (
     <>
@@ -52,6 +61,7 @@ export function VehicleFields({ hasOdometer }: { hasOdometer: boolean }): ReactE
           options={UNIT_OPTIONS}
         />
       </FieldRow>
+      {isAppearanceExpanded ? <AppearanceFields /> : <CollapsibleAppearanceFields />}
     </>
   );
 }

@@ -6,6 +6,7 @@ import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { showSuccessToast } from '@/lib/toasts';
+import { VehiclePreview } from './appearance-fields';
 import { VehicleFields } from './vehicle-fields';
 import { BLANK_VEHICLE, vehicleSchema } from './vehicle-schema';
 
@@ -32,7 +33,8 @@ export function VehicleForm({ vehicle, onSubmit }: VehicleFormProps): ReactEleme
   });
   return (
     <FormContent form={form} submitLabel="Save vehicle">
-      <VehicleFields hasOdometer />
+      <VehiclePreview />
+      <VehicleFields hasOdometer isAppearanceExpanded />
       <TextField
         control={form.control}
         name="vin"

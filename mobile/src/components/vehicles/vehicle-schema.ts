@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import type { OdometerUnit } from '@/api/schema.generated';
+import type { BodyType, OdometerUnit, PaintColor } from '@/api/schema.generated';
 import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
 
 const MIN_MODEL_YEAR = 1950;
@@ -21,6 +21,8 @@ export const vehicleSchema = yup.object({
   vin: shortTextSchema.max(17, 'A VIN has at most 17 characters').nullable().optional(),
   odometer: odometerSchema,
   odometerUnit: yup.string<OdometerUnit>().required(),
+  bodyType: yup.string<BodyType>().nullable().optional(),
+  paintColor: yup.string<PaintColor>().nullable().optional(),
 });
 export type VehicleValues = yup.InferType<typeof vehicleSchema>;
 
@@ -29,4 +31,6 @@ export const BLANK_VEHICLE: Partial<VehicleValues> = {
   make: '',
   model: '',
   odometerUnit: 'km',
+  bodyType: null,
+  paintColor: null,
 };

@@ -2,10 +2,10 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useOpenReminders } from '@/api/reminders';
 import { ReminderRow } from '@/components/reminders/reminder-row';
-import { ListCard } from '@/components/ui/card';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { BayScene } from '@/components/vehicles/bay-scene';
 
 export function RemindersScreen(): ReactElement {
   const navigation = useNavigation();
@@ -15,7 +15,7 @@ export function RemindersScreen(): ReactElement {
       <PagedList
         query={query}
         emptyState={{
-          icon: 'bell',
+          drawing: <BayScene isLow />,
           title: 'Nothing coming up',
           message: 'Open a vehicle to add a reminder.',
           action: {
@@ -23,11 +23,8 @@ export function RemindersScreen(): ReactElement {
             onPress: () => navigation.navigate('OwnerTabs', { screen: 'Vehicles' }, { pop: true }),
           },
         }}
-        renderItem={(reminder) => (
-          <ListCard>
-            <ReminderRow reminder={reminder} />
-          </ListCard>
-        )}
+        isDivided
+        renderItem={(reminder) => <ReminderRow reminder={reminder} />}
       />
     </Screen>
   );

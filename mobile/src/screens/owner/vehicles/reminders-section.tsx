@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { useVehicleReminders } from '@/api/reminders';
 import type { Reminder, Vehicle } from '@/api/schema.generated';
-import { ReminderTile } from '@/components/reminders/reminder-row';
+import { ReminderTile } from '@/components/reminders/reminder-status';
 import { formatDueLimits } from '@/components/reminders/reminder-messages';
 import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/card';
@@ -34,7 +34,7 @@ export function RemindersSection({ vehicle }: { vehicle: Vehicle }): ReactElemen
                 leading={<ReminderTile reminder={reminder} />}
                 trailing={
                   reminder.status === 'due' ? (
-                    <Badge label="Due" color={colors.danger} />
+                    <Badge label="Due" color={colors.warning} />
                   ) : undefined
                 }
                 onPress={() => setSelectedReminder(reminder)}

@@ -12,6 +12,7 @@ import { formatVehicleName } from '@/lib/vehicles';
 import { HistorySection } from './history-section';
 import { HistoryStatistics } from './history-statistics';
 import { LogEntrySheet } from './log-entry-sheet';
+import { NextReminderCard } from './next-reminder-card';
 import { OdometerCard } from './odometer-card';
 import { OpenJobsCard } from './open-jobs-card';
 import { RemindersSection } from './reminders-section';
@@ -43,11 +44,12 @@ export function VehicleScreen({ route }: StaticScreenProps<{ vehicleId: string }
         {(vehicle) => (
           <>
             <ScrollContent>
-              <OpenJobsCard vehicle={vehicle} />
               <OdometerCard vehicle={vehicle} />
-              <HistoryStatistics vehicleId={vehicleId} />
+              <OpenJobsCard vehicle={vehicle} />
+              <NextReminderCard vehicleId={vehicleId} />
               <RemindersSection vehicle={vehicle} />
               <HistorySection vehicle={vehicle} />
+              <HistoryStatistics vehicleId={vehicleId} />
               <VehicleActionsSection vehicle={vehicle} />
             </ScrollContent>
             <ActionBar>

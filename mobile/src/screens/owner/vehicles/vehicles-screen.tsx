@@ -5,10 +5,10 @@ import { useOpenReminders } from '@/api/reminders';
 import { useAllPages } from '@/api/use-all-pages';
 import { useOwnVehicles } from '@/api/vehicles';
 import { TabHeader } from '@/components/account/tab-header';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
+import { FloatingButton } from '@/components/ui/floating-button';
 import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
+import { BayScene } from '@/components/vehicles/bay-scene';
 import { VehicleCard } from './vehicle-card';
 
 export function VehiclesScreen(): ReactElement {
@@ -16,14 +16,20 @@ export function VehiclesScreen(): ReactElement {
   const query = useOwnVehicles();
   const { data: openJobs } = useOwnJobs({ isOpen: 'true' });
   const { data: reminders } = useAllPages(useOpenReminders());
+  const addAction = { label: 'Add vehicle', onPress: () => navigation.navigate('NewVehicle') };
   return (
-    <Screen header={<TabHeader title="Vehicles" subtitle="Everything you drive" />}>
+    <Screen
+      header={<TabHeader title="Vehicles" subtitle="Everything you drive" />}
+      floatingButton={query.data?.length === 0 ? undefined : <FloatingButton {...addAction} />}
+    >
       <PagedList
         query={query}
+        shape="cards"
         emptyState={{
-          icon: 'car',
+          drawing: <BayScene />,
           title: 'No vehicles yet',
           message: 'Add one to follow its repairs and keep its history.',
+          action: { ...addAction, icon: 'plus' },
         }}
         renderItem={(vehicle) => (
           <VehicleCard
@@ -33,14 +39,6 @@ export function VehiclesScreen(): ReactElement {
           />
         )}
       />
-      <ActionBar>
-        <Button
-          label="Add vehicle"
-          icon="plus"
-          isFlexible
-          onPress={() => navigation.navigate('NewVehicle')}
-        />
-      </ActionBar>
     </Screen>
   );
 }
