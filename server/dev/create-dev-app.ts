@@ -29,8 +29,8 @@ export async function createDevApp(
     // The minimum that Argon2id accepts, because fixtures create thousands of accounts.
     passwordHashCost: { memoryCost: 8, timeCost: 1 },
     dailySmsLimit: 2000,
-    // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.
     minAppVersion: DEFAULT_MIN_APP_VERSION,
+    // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.
     trustedProxyCount: 1,
     logLevel: 'error',
     ...overrides,

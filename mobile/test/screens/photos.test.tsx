@@ -14,7 +14,7 @@ import {
   waitUntilAbsent,
 } from '../support/interactions';
 import { storedPhotos } from '../support/photo-gateway';
-import { renderApp, server, terminateApp } from '../support/render-app';
+import { CACHE_VERSION, renderApp, server, terminateApp } from '../support/render-app';
 
 describe('a job photo', () => {
   let admin;
@@ -43,7 +43,7 @@ describe('a job photo', () => {
     network.setOnline(false);
     await takePhoto();
     await screen.findAllByText('Pending sync');
-    await saveCache(queryClient, admin.user.id);
+    await saveCache(queryClient, admin.user.id, CACHE_VERSION);
     await terminateApp();
     await openPhotosTab(network);
 

@@ -8,7 +8,7 @@ import { createPart } from '../../../server/test/factories/parts';
 import { createOwner } from '../../../server/test/factories/users';
 import { openTab } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
-import { renderApp, server, terminateApp } from '../support/render-app';
+import { CACHE_VERSION, renderApp, server, terminateApp } from '../support/render-app';
 import { TestNetwork } from '../support/test-network';
 
 const UUID_PATTERN = /[\da-f]{8}(-[\da-f]{4}){3}-[\da-f]{12}/g;
@@ -52,7 +52,7 @@ describe.each([
   });
 
   it('shows cached content after a restart while requests never complete', async () => {
-    await saveCache(queryClient, accounts[role].user.id);
+    await saveCache(queryClient, accounts[role].user.id, CACHE_VERSION);
     await terminateApp();
     const stalledNetwork = new TestNetwork();
     stalledNetwork.stallRequests();

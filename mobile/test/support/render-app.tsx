@@ -11,6 +11,8 @@ import { TestNetwork } from './test-network';
 /** The real server, in the form that the server's test factories take. */
 export const server = { url: process.env.TEST_API_URL };
 
+export const CACHE_VERSION = 'test';
+
 const runtimes = [];
 
 /** Ends the app as the system would: its timers stop, and only stored data remains. */
@@ -47,7 +49,7 @@ export async function renderApp({
   const runtime = createAppRuntime({
     apiUrl: server.url,
     appVersion: '1.0.0',
-    cacheVersion: 'test',
+    cacheVersion: CACHE_VERSION,
     documentGateway: createDocumentGateway(network.fetch),
     fetch: network.fetch,
     fileGateway: { shareFile: jest.fn(), printFile: jest.fn() },

@@ -87,7 +87,7 @@ it('rejects an approval that declines every new line', async () => {
     await sendLines(admin, job, [OPTIONAL_LINE]),
   );
 
-  expect(response.body.fieldErrors.declinedLineIds).toMatch(/no new line/);
+  expect(response.body.fieldErrors.declinedLineIds).toMatch(/every new line/);
 });
 
 it('does not make an approved line optional in a later version', async () => {
