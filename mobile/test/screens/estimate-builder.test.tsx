@@ -125,12 +125,12 @@ describe('estimates', () => {
   it('clears the declined badge when a revision starts', async () => {
     await readBody(requestResponse(admin, await sendLines(admin, job), 'declined'));
     await openJobCard();
-    await screen.findByText('Estimate declined');
+    await screen.findAllByText('Declined');
 
     await pressButton('Revise estimate');
 
     await screen.findByText('Send estimate');
-    expect(screen.queryByText('Estimate declined')).not.toBeOnTheScreen();
+    expect(screen.queryByText('Declined')).not.toBeOnTheScreen();
   });
 
   it('returns from the catalog to the job card after sending with a note', async () => {

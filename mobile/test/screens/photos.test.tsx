@@ -75,7 +75,8 @@ describe('a job photo', () => {
     await takePhoto();
     await screen.findByRole('progressbar', { name: 'Uploading photo' });
 
-    await pressButton(/inspection/i);
+    await selectSegment('Work');
+    await pressButton('Move to inspection');
 
     await waitFor(async () => expect((await reloadJob(admin, job)).stage).toBe('inspection'));
     resumeUpload();

@@ -7,7 +7,8 @@ import type { CountableLine } from './work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
 
 /** A job with the related data that responses contain. */
-export interface JobView extends JobRow, Omit<JobSummary, 'total' | 'labourHours'> {
+export interface JobView
+  extends JobRow, Omit<JobSummary, 'total' | 'labourHours' | 'hasDraftLines'> {
   taxRatePct: number;
   lineAmounts: CountableLine[];
   invoice: (JobSummary['invoice'] & Totals) | null;

@@ -96,6 +96,7 @@ export const jobSummarySchema = jobProgressSchema
     mechanicId: idSchema.nullable(),
     mechanicName: z.string().nullable(),
     estimateSentAt: instantSchema.nullable().describe('Null unless an estimate awaits an answer'),
+    hasDraftLines: z.boolean().describe('The job has a line that is not sent'),
     labourHours: z.number().describe('The quantity of the labour lines that are not declined'),
     total: z
       .number()

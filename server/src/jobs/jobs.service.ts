@@ -41,6 +41,7 @@ function createJobSummary(job: JobView): JobView & JobSummary {
   return {
     ...job,
     total: calculateJobTotals(job).total,
+    hasDraftLines: job.lineAmounts.some(({ status }) => status === 'draft'),
     labourHours: sumLabourHours(job.lineAmounts),
   };
 }

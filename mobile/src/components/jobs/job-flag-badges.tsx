@@ -11,10 +11,16 @@ import { getDeclinedFlag } from './job-flags';
 import { isPastPromisedTime } from './job-rules';
 import { WaitingForPartsBadge } from './stage-indicators';
 
-export function JobFlagBadges({ job }: { job: JobSummary }): ReactElement | null {
+interface JobFlagBadgesProps {
+  job: JobSummary;
+  /** For a screen whose header shows the sync state. */
+  isSyncHidden?: boolean;
+}
+
+export function JobFlagBadges({ job, isSyncHidden }: JobFlagBadgesProps): ReactElement | null {
   const isOverdue = isPastPromisedTime(job, useCurrentTime());
   const declinedFlag = getDeclinedFlag(job);
-  const isPending = hasPendingChanges(job.id, usePendingCommands());
+  const isPending = hasPendingChanges(job.id, usePendingCommands()) && !isSyncHidden;
   if (!isPending && !declinedFlag && !isOverdue && !job.isWaitingForParts) {
     return null;
   }

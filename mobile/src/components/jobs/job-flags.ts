@@ -10,9 +10,17 @@ interface JobFlag {
   color: string;
 }
 
-export function getDeclinedFlag({ isOpen, estimateStatus, stage }: JobSummary): JobFlag | false {
+/** Returns false during a revision, when `estimateStatus` is still `declined`. */
+export function getDeclinedFlag({
+  isOpen,
+  estimateStatus,
+  hasDraftLines,
+  stage,
+}: JobSummary): JobFlag | false {
   const label = stage === 'awaiting_approval' ? 'Declined' : 'Extra work declined';
-  return isOpen && estimateStatus === 'declined' && { label, color: colors.danger };
+  return (
+    isOpen && estimateStatus === 'declined' && !hasDraftLines && { label, color: colors.danger }
+  );
 }
 
 /** The states that a list shows besides the stage, most important first. */

@@ -1,14 +1,11 @@
-import { Fragment, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { Stage } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
-import { SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/progress-bar';
-import type { SolidIconName } from '@/constants/icon-names';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
-import { colors, getTint, radii } from '@/constants/theme';
+import { colors, radii } from '@/constants/theme';
 import { getShortStageLabel } from './job-messages';
 
 const FILL_DURATION_MS = 400;
@@ -18,7 +15,7 @@ function getStepNumber(stage: Stage): number {
   return PROGRESS_STAGES.indexOf(stage) + 1;
 }
 
-export function formatStep(stage: Stage): string {
+function formatStep(stage: Stage): string {
   return `Step ${getStepNumber(stage)} of ${PROGRESS_STAGES.length}`;
 }
 
@@ -28,16 +25,6 @@ export function StageBadge({ stage }: { stage: Stage }): ReactElement {
 
 export function WaitingForPartsBadge(): ReactElement {
   return <Badge label="Waiting for parts" icon="truck" color={colors.warning} />;
-}
-
-export function StageProgressBar({ stage }: { stage: Stage }): ReactElement {
-  return (
-    <ProgressBar
-      progress={getStepNumber(stage) / PROGRESS_STAGES.length}
-      color={STAGE_APPEARANCE[stage].color}
-      label={formatStep(stage)}
-    />
-  );
 }
 
 /** One segment per stage. A segment fills from the left when `stage` reaches it. */
@@ -72,50 +59,6 @@ export function StageBar({ stage }: { stage: Stage }): ReactElement {
   );
 }
 
-export function StageStepper({ stage }: { stage: Stage }): ReactElement {
-  const currentIndex = PROGRESS_STAGES.indexOf(stage);
-  const { color } = STAGE_APPEARANCE[stage];
-
-  function getStepAppearance(
-    step: Stage,
-    index: number,
-  ): { icon: SolidIconName; iconColor: string; backgroundColor: string } {
-    const { icon } = STAGE_APPEARANCE[step];
-    if (index < currentIndex) {
-      return { icon: 'check', iconColor: color, backgroundColor: getTint(color) };
-    }
-    return index === currentIndex
-      ? { icon, iconColor: colors.textOnAccent, backgroundColor: color }
-      : { icon, iconColor: colors.textMuted, backgroundColor: colors.surfaceElevated };
-  }
-
-  return (
-    <Row gap="none" accessible role="img" aria-label={formatStep(stage)}>
-      {PROGRESS_STAGES.map((step, index) => {
-        const { icon, iconColor, backgroundColor } = getStepAppearance(step, index);
-        return (
-          <Fragment key={step}>
-            {index > 0 && (
-              <View
-                style={[styles.connector, index <= currentIndex && { backgroundColor: color }]}
-              />
-            )}
-            <View
-              style={[
-                styles.step,
-                { backgroundColor },
-                index === currentIndex && { boxShadow: `0 0 0 4px ${getTint(color)}` },
-              ]}
-            >
-              <SolidIcon name={icon} size={13} color={iconColor} />
-            </View>
-          </Fragment>
-        );
-      })}
-    </Row>
-  );
-}
-
 const styles = StyleSheet.create({
   segment: {
     flex: 1,
@@ -124,12 +67,4 @@ const styles = StyleSheet.create({
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  step: {
-    width: 32,
-    height: 32,
-    borderRadius: radii.round,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
-  connector: { flex: 1, height: 2, backgroundColor: colors.border },
 });

@@ -11,6 +11,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
+import { getWorkIcon } from '@/lib/work-icons';
 import { formatStockLevel } from './estimate-messages';
 
 export interface CatalogProps {
@@ -55,7 +56,7 @@ function CatalogRow({
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile {...TILE_BY_LINE_KIND[kind]} />}
+      leading={<IconTile icon={getWorkIcon(title, TILE_BY_LINE_KIND[kind].icon)} />}
       trailing={<Icon name="plus-circle" size={22} color={colors.accent} />}
       onPress={onAdd}
     />

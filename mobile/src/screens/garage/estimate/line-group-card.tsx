@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { Job, LineGroup } from '@/api/schema.generated';
 import { AmountRow } from '@/components/money/totals-summary';
 import { listGroupLines } from '@/components/money/work-rules';
+import { AnimatedAmount } from '@/components/ui/animated-amount';
 import { Badge } from '@/components/ui/badge';
 import { Card, Divider } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
@@ -10,7 +11,6 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
-import { formatMoney } from '@/lib/money';
 import { GROUP_STATUS_APPEARANCE } from './estimate-messages';
 import { LineItemRow } from './line-item-row';
 import { isUnanswered } from './work-groups';
@@ -50,9 +50,13 @@ export function LineGroupCard({
           <Badge label={increase ? `Extra ${label.toLowerCase()}` : label} color={color} />
         </Row>
       </Row>
-      <Text variant="section" color={textColor} style={styles.subtotal}>
-        {formatMoney(group.subtotal, job.currency)}
-      </Text>
+      <AnimatedAmount
+        amount={group.subtotal}
+        currency={job.currency}
+        variant="section"
+        color={textColor}
+        style={styles.subtotal}
+      />
     </Row>
   );
   return (

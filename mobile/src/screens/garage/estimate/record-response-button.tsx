@@ -50,7 +50,9 @@ function ResponseSheet({
         status: hasSelectedWork ? status : 'declined',
         responseChannel,
         declinedLineIds,
-      }).then(() => showSuccessToast('Answer recorded')),
+      }).then(() =>
+        showSuccessToast('Answer recorded', { hasTick: hasSelectedWork && status === 'approved' }),
+      ),
   });
   const { control } = form;
   const isApprovalChosen = useWatch({ control, name: 'status' }) === 'approved';

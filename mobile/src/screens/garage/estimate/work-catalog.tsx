@@ -74,6 +74,7 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
       <PagedList
         query={partsQuery}
         header={header}
+        isDivided
         emptyState={{
           icon: 'boxes-stacked',
           color: colors.textMuted,
@@ -81,9 +82,7 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
           message: 'Use Add part for one that you don’t stock.',
         }}
         renderItem={(part) => (
-          <ListCard>
-            <PartCatalogRow key={part.id} {...catalogProps} part={part} isUsed={isUsed} />
-          </ListCard>
+          <PartCatalogRow key={part.id} {...catalogProps} part={part} isUsed={isUsed} />
         )}
       />
       {newLineKind && (

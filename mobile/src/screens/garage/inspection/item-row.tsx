@@ -65,7 +65,7 @@ export function ItemRow({ job, item, isSyncPending }: ItemRowProps): ReactElemen
         <RatingSelector item={item} onSelect={(rating) => recordResult({ rating })} />
       </Row>
       {isFinding(item) && (
-        <Row gap="sm" style={styles.row}>
+        <Row gap="sm">
           <Touchable {...sheetButtonProps}>
             <Text variant="caption" numberOfLines={2} isFlexible>
               {summary || 'Add a note or photo'}
@@ -92,7 +92,7 @@ export function ItemRow({ job, item, isSyncPending }: ItemRowProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: spacing.xs },
+  row: { paddingVertical: 6, gap: 6 },
   sheetButton: {
     flex: 1,
     minHeight: sizes.touchTarget,

@@ -32,7 +32,7 @@ function RatingOption({
     >
       <SolidIcon
         name={icon}
-        size={14}
+        size={15}
         color={isSelected ? colors.textOnAccent : colors.textMuted}
       />
     </Touchable>

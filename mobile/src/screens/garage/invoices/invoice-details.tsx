@@ -91,12 +91,12 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
           <ListRow
             title={`Billed to ${invoice.customer.name}`}
             subtitle={invoice.customer.address}
-            leading={<IconTile icon="user" color={colors.textMuted} />}
+            leading={<IconTile icon="user" />}
           />
           <ListRow
             title={`Issued on ${formatCalendarDate(invoice.issueDate)}`}
             subtitle={`Payable by ${formatCalendarDate(invoice.dueDate)}`}
-            leading={<IconTile icon="calendar" color={colors.textMuted} />}
+            leading={<IconTile icon="calendar" />}
           />
         </ListCard>
       </Section>

@@ -27,13 +27,13 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
         <ListRow
           title="Customer reported"
           subtitle={job.complaint}
-          leading={<IconTile icon="comment-dots" color={colors.textMuted} />}
+          leading={<IconTile icon="comment-dots" />}
           onPress={() => setSheetName('complaint')}
         />
         <ListRow
           title="Mechanic"
           subtitle={job.mechanicName ?? 'Not assigned'}
-          leading={<IconTile icon="user-gear" color={colors.textMuted} />}
+          leading={<IconTile icon="user-gear" />}
           onPress={() => setSheetName('mechanic')}
         />
         <ListRow
@@ -41,7 +41,7 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
           subtitle={
             job.promisedAt ? formatDayAndTime(job.promisedAt, job.timeZone, now) : 'Not set'
           }
-          leading={<IconTile icon="clock" color={colors.textMuted} />}
+          leading={<IconTile icon="clock" />}
           onPress={() => setSheetName('promisedTime')}
         />
         {job.isOpen && (
@@ -49,10 +49,7 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
             title="Waiting for parts"
             subtitle="The customer sees this"
             leading={
-              <IconTile
-                icon="truck"
-                color={job.isWaitingForParts ? colors.warning : colors.textMuted}
-              />
+              <IconTile icon="truck" color={job.isWaitingForParts ? colors.warning : undefined} />
             }
             value={job.isWaitingForParts}
             onChange={(isWaitingForParts) => updateJob({ isWaitingForParts })}

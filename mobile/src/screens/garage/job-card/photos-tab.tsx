@@ -7,6 +7,7 @@ import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { StateMessage } from '@/components/ui/state-message';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { usePhotoCommands } from '@/offline/use-pending-photos';
 import { PhotoControls } from './photo-controls';
@@ -55,7 +56,7 @@ export function PhotosTab({ job }: { job: Job }): ReactElement {
         {() =>
           !hasPhotos && (
             <StateMessage
-              icon="camera"
+              drawing={<VehicleDrawing vehicle={job.vehicle} width={200} />}
               title="No photos yet"
               message="Photos stay with your team until you share them with the customer."
             />
