@@ -35,8 +35,11 @@ export function CustomerJobView({ access, job, isLive }: CustomerJobViewProps): 
         <JobStatusCard job={job} phone={phone} isLive={isLive} />
         {estimate && <EstimateSection job={job} estimate={estimate} selection={selection} />}
         <AmountDueCard access={access} job={job} />
-        {stage === 'delivered' && <DeliverySummary access={access} job={job} />}
-        {approvedWork && <ApprovedWorkCard job={job} work={approvedWork} />}
+        {stage === 'delivered' ? (
+          <DeliverySummary access={access} job={job} />
+        ) : (
+          approvedWork && <ApprovedWorkCard job={job} work={approvedWork} />
+        )}
         {inspection.sharedAt !== null && <ReportSection findings={inspection.findings} />}
         {job.photos.length > 0 && <PhotosSection photos={job.photos} />}
         <CustomerTimeline job={job} />

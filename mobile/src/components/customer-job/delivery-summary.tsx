@@ -8,9 +8,10 @@ import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { getWorkIcon } from '@/lib/work-icons';
+import { ApprovedWorkCard } from './approved-work-card';
 import { RatingSection } from './rating-section';
 
-/** The completed work, the next service and the rating of a delivered job. */
+/** The rating, completed work and next service of a delivered job. */
 export function DeliverySummary({
   access,
   job,
@@ -21,6 +22,7 @@ export function DeliverySummary({
   const { approvedWork, nextService } = job;
   return (
     <>
+      <RatingSection access={access} job={job} />
       {approvedWork && (
         <Section title="Work done">
           <ListCard>
@@ -32,18 +34,19 @@ export function DeliverySummary({
               />
             ))}
           </ListCard>
+          <ApprovedWorkCard job={job} work={approvedWork} />
         </Section>
       )}
       {nextService && (
-        <ListCard>
-          <ListRow
-            title="Next service"
-            subtitle={formatDueLimits(nextService, job.odometerUnit)}
-            leading={<IconTile icon="calendar-days" color={colors.cyan} />}
-          />
-        </ListCard>
+        <Section title="Next service">
+          <ListCard>
+            <ListRow
+              title={formatDueLimits(nextService, job.odometerUnit)}
+              leading={<IconTile icon="calendar-days" color={colors.cyan} />}
+            />
+          </ListCard>
+        </Section>
       )}
-      <RatingSection access={access} job={job} />
     </>
   );
 }
