@@ -1,4 +1,4 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import {
   createBookingRequest,
   requestBookingStatus,
@@ -37,8 +37,9 @@ describe('Home after a delivery', () => {
 
   it('offers the same garage for the next booking', async () => {
     await pressButton('Book a visit');
+    await screen.findByText('Your garage');
 
-    await pressButton(admin.garage.locations[0].name);
+    fireEvent.press(screen.getAllByRole('button', { name: /Northside Auto/ })[0]);
 
     expect(await screen.findByRole('button', { name: 'Request booking' })).toBeVisible();
   });
