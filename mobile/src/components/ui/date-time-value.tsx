@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { colors } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatCalendarDate, formatTimeOfDay } from '@/lib/dates';
 import type { DateTimeInputProps } from './date-time-input-props';
 import { Icon } from './icon';
@@ -18,12 +19,13 @@ export function formatDateTimeValue({ mode, value }: DateTimeValueProps): string
 
 /** The text and icon inside the box of a `DateTimeInput`. */
 export function DateTimeValue({ mode, value }: DateTimeValueProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <>
       <Text color={value ? colors.text : colors.textMuted} isFlexible>
         {formatDateTimeValue({ mode, value })}
       </Text>
-      <Icon name={MODES[mode].icon} size={18} color={colors.textMuted} />
+      {!isNarrow && <Icon name={MODES[mode].icon} size={18} color={colors.textMuted} />}
     </>
   );
 }

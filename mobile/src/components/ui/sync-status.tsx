@@ -2,7 +2,6 @@ import { type ReactElement, use } from 'react';
 import { StyleSheet } from 'react-native';
 import { colors, spacing } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-device-state';
-import { formatCount } from '@/lib/text';
 import { useCommandQueue, useQueueState } from '@/offline/use-command-queue';
 import { Badge } from './badge';
 import { Button } from './button';
