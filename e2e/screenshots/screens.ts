@@ -32,7 +32,10 @@ export const SCREENS = [
   ...defineArea('garage', 'admin', {
     today: { path: '/garage/today', ...TAB },
     'location-sheet': { path: '/garage/today', taps: [/^Location:/] },
+    'my-work': { path: '/garage/today', account: 'mechanic' },
     jobs: { path: '/garage/jobs', ...TAB },
+    'jobs-by-mechanic': { path: '/garage/jobs', taps: ['By mechanic'], viewports: ['wide'] },
+    'closed-jobs': { path: '/garage/jobs?segment=closed', ...LIST },
     customers: { path: '/garage/customers', ...TAB },
     inventory: { path: '/garage/inventory', ...TAB },
     insights: { path: '/garage/insights', ...TAB },

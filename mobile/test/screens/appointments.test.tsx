@@ -29,7 +29,7 @@ describe('Today', () => {
   it('leads to a request for a later day, which can be declined', async () => {
     await createBookingRequest(await signUpUser(server), admin);
     await renderApp({ account: admin });
-    await pressButton(/1 booking request/);
+    await pressButton('1 request');
 
     await pressButton('Decline Alex Morgan');
     await pressButton('Decline request');
@@ -39,7 +39,7 @@ describe('Today', () => {
 });
 
 describe('the calendar', () => {
-  it('accepts a request from the request bar', async () => {
+  it('accepts a request of the selected day', async () => {
     await createBookingRequest(await signUpUser(server), admin, {
       start: admin.getTodayStart('10:00'),
     });
@@ -48,6 +48,15 @@ describe('the calendar', () => {
     await pressButton('Accept Alex Morgan');
 
     expect(await screen.findByLabelText(/Alex Morgan · Confirmed/)).toBeVisible();
+  });
+
+  it('only links to a request of another day', async () => {
+    await createBookingRequest(await signUpUser(server), admin);
+    await renderApp({ account: admin, path: 'appointments' });
+
+    await screen.findByRole('button', { name: '1 request' });
+
+    expect(screen.queryByText('Alex Morgan')).not.toBeOnTheScreen();
   });
 
   it('books a new customer without an odometer reading', async () => {
@@ -84,6 +93,14 @@ describe('an appointment', () => {
     await createBooking(admin);
 
     expect(await screen.findByRole('button', { name: 'Reschedule Alex Morgan' })).toBeVisible();
+  });
+
+  it('offers no Check in before its day', async () => {
+    await openAppointment(await createBooking(admin));
+
+    await screen.findByText('Arrived early');
+
+    expect(screen.queryByText('Check in')).not.toBeOnTheScreen();
   });
 
   it('moves to another slot', async () => {

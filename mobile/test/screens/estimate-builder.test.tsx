@@ -223,12 +223,10 @@ describe('a ready job with an unpaid invoice', () => {
     await readBody(admin.post(`/jobs/${job.id}/invoice`));
   });
 
-  it('is listed as unpaid with its total', async () => {
+  it('is listed as unpaid', async () => {
     await renderApp({ account: admin, path: 'garage/jobs' });
 
-    expect(await screen.findByRole('button', { name: /JC-000001/ })).toHaveTextContent(
-      /unpaid.*36\.00/,
-    );
+    expect(await screen.findByRole('button', { name: /JC-000001/ })).toHaveTextContent(/Unpaid/);
   });
 
   it('warns of the balance before delivery', async () => {

@@ -21,8 +21,7 @@ function openInvoice() {
 describe('the list', () => {
   beforeEach(async () => {
     await recordPayment(admin, await createInvoice(admin), 100);
-    await renderApp({ account: admin, path: 'garage/jobs' });
-    await pressButton('Invoices');
+    await renderApp({ account: admin, path: 'invoices' });
   });
 
   it('shows the unpaid total', async () => {

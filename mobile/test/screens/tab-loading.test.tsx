@@ -32,7 +32,7 @@ beforeAll(async () => {
 
 describe.each([
   ['admin', 'Today', /Alex Morgan/],
-  ['admin', 'Jobs', /JC-000002/],
+  ['admin', 'Jobs', /JOB1/],
   ['admin', 'Customers', /Noor Haddad/],
   ['admin', 'Inventory', /Oil filter/],
   ['admin', 'Insights', /No work in this period|Revenue/],

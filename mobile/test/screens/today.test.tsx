@@ -12,6 +12,7 @@ import {
   openTab,
   pressButton,
   selectChip,
+  selectSegment,
   waitUntilAbsent,
 } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
@@ -76,6 +77,14 @@ describe('the setup checklist', () => {
     expect(screen.getByText('Low stock')).toBeVisible();
   });
 
+  it('replaces the stage counts in a new garage', async () => {
+    await renderApp({ account: admin });
+
+    await screen.findByText('Finish setting up');
+
+    expect(screen.queryByLabelText(/^Received:/)).not.toBeOnTheScreen();
+  });
+
   it('stays dismissed after a restart', async () => {
     await renderApp({ account: admin });
     await pressButton('Hide setup steps');
@@ -104,17 +113,17 @@ it('shows one error in place of the sections when none loads', async () => {
 });
 
 describe('a link to a filtered tab', () => {
-  it('clears the search of Jobs, also when the filter is unchanged', async () => {
+  it('reopens the Workshop segment, also when the filter is unchanged', async () => {
     await createJob(admin);
     await renderApp({ account: admin });
     await pressButton('Received: 1 job');
-    await fillFields({ 'Plate, customer or job': 'zzz' });
-    await screen.findByText('No matches');
+    await selectSegment('Closed');
+    await screen.findByText('No closed jobs');
     await openTab('Today');
 
     await pressButton('Received: 1 job');
 
-    expect(await screen.findByText(/JC-000001/)).toBeVisible();
+    expect(await screen.findByRole('radio', { name: 'Received 1' })).toBeChecked();
   });
 
   it('clears the search of Inventory', async () => {
@@ -130,8 +139,9 @@ describe('a link to a filtered tab', () => {
   });
 
   it('is not applied again when the tab is reopened', async () => {
+    await createJob(admin);
     await renderApp({ account: admin });
-    await pressButton('Received: 0 jobs');
+    await pressButton('Received: 1 job');
     await selectChip('Mine');
     await openTab('Today');
 

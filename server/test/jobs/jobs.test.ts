@@ -1,5 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { MAX_SPARSE_MATCH_COUNT } from '../../src/jobs/job-lists.repository.js';
+import { addLineItem, declineLines, PART_LINE, sendLines } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { advanceJob, buildJobInput, createJob } from '../factories/jobs.js';
 import { createLocation, createStaffMember } from '../factories/staff.js';
@@ -154,4 +155,21 @@ it('changes only the fields of an update', async () => {
   const response = await admin.patch(`/jobs/${job.id}`).send({ isWaitingForParts: true });
 
   expect(response.body).toEqual({ ...job, isWaitingForParts: true });
+});
+
+describe('a listed job', () => {
+  it('has the hours of the labour that is not declined', async () => {
+    const job = await createJob(admin);
+    await declineLines(admin, job);
+    await addLineItem(admin, job, { qty: 1.5 });
+    await addLineItem(admin, job, PART_LINE);
+
+    expect(await listAllItems(admin, '/jobs')).toMatchObject([{ labourHours: 1.5 }]);
+  });
+
+  it('has the time of the estimate that awaits an answer', async () => {
+    const { sentAt } = await sendLines(admin, await createJob(admin));
+
+    expect(await listAllItems(admin, '/jobs')).toMatchObject([{ estimateSentAt: sentAt }]);
+  });
 });
