@@ -63,6 +63,7 @@ export default async function prepareCapture() {
   const clients = {
     owner: await signInDemoAccount('owner'),
     admin: await signInDemoAccount('admin'),
+    mechanic: await signInDemoAccount('mechanic'),
     newOwner: await signUpUser(server),
     newAdmin: await createGarage(server, {
       name: 'Westgate Motors',

@@ -111,7 +111,7 @@ describe('My work', () => {
     await createJob(admin);
     await renderApp({ account: mechanic });
 
-    await pressButton(/Nothing assigned to you/);
+    await pressButton(/No work waiting for you/);
 
     expect(await screen.findByRole('radio', { name: 'Unassigned 1' })).toBeChecked();
   });

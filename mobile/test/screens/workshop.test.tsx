@@ -2,7 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
-import { pressButton, selectChip, selectSegment, waitUntilAbsent } from '../support/interactions';
+import { pressButton, selectChip, selectSegment } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -72,7 +72,7 @@ it('assigns a job with two taps', async () => {
 it('counts a job that starts to wait for parts while the list is open', async () => {
   await openJobs();
 
-  await admin.patch(`/jobs/${job.id}`).send({ isWaitingForParts: true });
+  await admin.patch(`/jobs/${job.id}`).send({ isWaitingForParts: true }).expect(200);
 
   expect(await screen.findByRole('radio', { name: 'Waiting for parts 1' })).toBeVisible();
 });

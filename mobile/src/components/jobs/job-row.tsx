@@ -39,39 +39,48 @@ export function JobRow({
   const [flag] = useJobFlags(job);
   const timeText = formatJobTime(job, now);
   const stageBadge = !control && trailing === undefined && <StageBadge stage={job.stage} />;
-  const DetailLayout = isNarrow ? Column : Row;
+  const timeColor = isPastPromisedTime(job, now) ? colors.danger : undefined;
+  const isTimeInline = !stageBadge && !isNarrow;
+  const time = timeText !== null && (
+    <Text variant="caption" color={timeColor} style={styles.time}>
+      {isTimeInline && <Text variant="caption">{' · '}</Text>}
+      {timeText}
+    </Text>
+  );
 
   const subtitle = (
     <>
-      <DetailLayout gap="none">
+      <Row gap="none">
         <Text variant="caption" color={flag?.color} numberOfLines={1} style={styles.description}>
           {flag?.label ?? description}
         </Text>
-        {timeText !== null && (
-          <Text
-            variant="caption"
-            color={isPastPromisedTime(job, now) ? colors.danger : undefined}
-            style={styles.time}
-          >
-            {!isNarrow && <Text variant="caption">{' · '}</Text>}
-            {timeText}
-          </Text>
-        )}
-      </DetailLayout>
+        {isTimeInline && time}
+      </Row>
       {isLocationVisible && (
         <Text variant="caption" numberOfLines={1}>
           {job.locationName}
         </Text>
       )}
-      {isNarrow && stageBadge && <Row>{stageBadge}</Row>}
+      {isNarrow && (
+        <Row gap="xs" isWrapping>
+          {stageBadge}
+          {time}
+        </Row>
+      )}
     </>
+  );
+  const stageColumn = stageBadge && !isNarrow && (
+    <Column gap="none" align="flex-end">
+      {stageBadge}
+      {time}
+    </Column>
   );
   return (
     <ListRow
       title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
       subtitle={subtitle}
       leading={<JobThumbnail vehicle={job.vehicle} label={job.number} />}
-      trailing={trailing ?? (!isNarrow && stageBadge)}
+      trailing={trailing ?? stageColumn}
       control={control}
       onPress={() => navigation.navigate('JobCard', { jobId: job.id })}
     />

@@ -63,7 +63,7 @@ export function BoardCard({ job, isStageVisible, onAssign }: BoardCardProps): Re
           ))}
         </Row>
       </Touchable>
-      <Row gap="xs" justify="space-between">
+      <Row gap="none" justify="space-between">
         <Touchable
           aria-label={`${mechanicName ? 'Reassign' : 'Assign'} ${vehicle.plate}`}
           onPress={onAssign}
@@ -93,5 +93,5 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     justifyContent: 'center',
   },
-  time: { flexShrink: 1, textAlign: 'right' },
+  time: { flexShrink: 1, fontSize: 12, textAlign: 'right' },
 });

@@ -54,9 +54,6 @@ export function AttentionSection({ jobs }: { jobs: JobSummary[] }): ReactElement
   const [sheetItem, setSheetItem] = useState<AttentionItem | null>(null);
 
   const rows = [
-    ...lateArrivals.map((booking) => (
-      <LateArrivalRow key={booking.id} booking={booking} now={now} />
-    )),
     ...listAttentionItems(jobs, now, staffCount).map((item) => (
       <JobAttentionRow
         key={item.job.id}
@@ -64,6 +61,9 @@ export function AttentionSection({ jobs }: { jobs: JobSummary[] }): ReactElement
         now={now}
         onOpenSheet={() => setSheetItem(item)}
       />
+    )),
+    ...lateArrivals.map((booking) => (
+      <LateArrivalRow key={booking.id} booking={booking} now={now} />
     )),
   ];
   const hiddenRowCount = rows.length - maxRowCount;

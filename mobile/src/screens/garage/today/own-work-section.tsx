@@ -17,6 +17,7 @@ import { STAGE_APPEARANCE } from '@/constants/stages';
 import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { joinDetails } from '@/lib/text';
 import { formatModel } from '@/lib/vehicles';
 import { CaptionLines } from '../appointments/caption-lines';
@@ -28,6 +29,7 @@ const MAX_ROW_COUNT = 5;
 
 function CurrentJobCard({ job }: { job: JobSummary }): ReactElement {
   const navigation = useNavigation();
+  const drawingWidth = useIsNarrowWindow() ? 52 : 88;
   const statusText = joinDetails(
     STAGE_APPEARANCE[job.stage].label,
     formatJobTime(job, useCurrentTime()),
@@ -37,7 +39,7 @@ function CurrentJobCard({ job }: { job: JobSummary }): ReactElement {
       <ListRow
         title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
         subtitle={<CaptionLines lines={[job.complaint, statusText]} />}
-        leading={<VehicleDrawing vehicle={job.vehicle} width={88} />}
+        leading={<VehicleDrawing vehicle={job.vehicle} width={drawingWidth} />}
         onPress={() => navigation.navigate('JobCard', { jobId: job.id })}
       />
       <Column>
@@ -63,11 +65,11 @@ function NextJobRow({ job }: { job: JobSummary }): ReactElement {
   return <JobRow job={job} control={startButton} />;
 }
 
-/** Shows those of `jobs` that are assigned to the signed-in mechanic. */
+/** Shows the unfinished `jobs` that are assigned to the signed-in mechanic. */
 export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
   const navigation = useNavigation();
   const staffId = useCurrentUser().staff?.id;
-  const ownJobs = jobs.filter((job) => job.mechanicId === staffId);
+  const ownJobs = jobs.filter((job) => job.mechanicId === staffId && job.stage !== 'ready');
   const currentJob = findCurrentJob(ownJobs);
   const nextJobs = ownJobs.filter((job) => job !== currentJob);
 
@@ -79,7 +81,7 @@ export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
     return (
       <ListCard>
         <ListRow
-          title="Nothing assigned to you"
+          title="No work waiting for you"
           subtitle="Pick up a job that has no mechanic."
           leading={<IconTile icon="user-gear" />}
           onPress={() => openJobs('unassigned')}
@@ -87,7 +89,7 @@ export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
       </ListCard>
     );
   }
-  const listAction = { label: `All ${ownJobs.length}`, onPress: () => openJobs('mine') };
+  const listAction = { label: 'See all', onPress: () => openJobs('mine') };
   return (
     <>
       {currentJob && <CurrentJobCard key={currentJob.id} job={currentJob} />}
