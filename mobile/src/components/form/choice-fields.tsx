@@ -20,7 +20,7 @@ export function ChipsField<Values extends FieldValues>(
 }
 
 export function SelectField<Values extends FieldValues>(
-  props: FieldProps<Values> & { options: SelectOption[] },
+  props: FieldProps<Values> & { options: SelectOption[]; isSearchable?: boolean },
 ): ReactElement {
   const { field, fieldState } = useController(props);
   return (

@@ -17,16 +17,23 @@ interface SelectInputProps {
   options: SelectOption[];
   value: string;
   onChange: (value: string) => void;
+  /** Defaults to true above `MAX_PICKER_OPTION_COUNT` options. */
+  isSearchable?: boolean;
 }
 
 /**
- * Opens a searchable sheet above `MAX_PICKER_OPTION_COUNT` options. Otherwise it uses the system
+ * With `isSearchable`, it opens a sheet with a search field. Otherwise it uses the system
  * picker: a wheel in a sheet on iOS, and elsewhere a transparent layer over the box.
  */
-export function SelectInput({ label, options, value, onChange }: SelectInputProps): ReactElement {
+export function SelectInput({
+  label,
+  options,
+  value,
+  onChange,
+  isSearchable = options.length > MAX_PICKER_OPTION_COUNT,
+}: SelectInputProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
-  const isSearchable = options.length > MAX_PICKER_OPTION_COUNT;
   const selectedLabel = options.find((option) => option.value === value)?.label;
 
   function closeSheet(): void {

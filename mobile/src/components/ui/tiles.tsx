@@ -9,9 +9,15 @@ import { Text } from './text';
 const INITIALS_COLORS = [colors.accent, colors.cyan, colors.violet, colors.blue, colors.success];
 
 /** Neutral by default. `color` indicates a status. */
-export function IconTile({ icon, color }: { icon: SolidIconName; color?: string }): ReactElement {
+export function IconTile({
+  icon,
+  color = colors.textMuted,
+}: {
+  icon: SolidIconName;
+  color?: string;
+}): ReactElement {
   return (
-    <View style={[styles.tile, { backgroundColor: getTint(color ?? colors.textMuted) }]}>
+    <View style={[styles.tile, { backgroundColor: getTint(color) }]}>
       <SolidIcon name={icon} color={color} />
     </View>
   );

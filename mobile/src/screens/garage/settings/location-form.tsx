@@ -36,6 +36,7 @@ function TimeZoneField({ form: { control }, location }: LocationFormProps): Reac
       control={control}
       name="timeZone"
       label="Time zone"
+      isSearchable
       options={[...timeZones].map((value) => ({ value, label: formatTimeZone(value) }))}
       hint={
         isError || isPaused
