@@ -10,7 +10,7 @@ import { seedMainGarage, seedNearbyGarages } from './garages.js';
 import { seedDueServices, seedOwnerHistory } from './history.js';
 import { seedInspection } from './inspections.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
-import { seedMessages } from './messages.js';
+import { seedMessages, seedWalkInThreads } from './messages.js';
 import { seedPhotos } from './photos.js';
 import { seedPendingInvite, seedSettings } from './settings.js';
 
@@ -47,6 +47,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   await seedDueServices(devApp, garage.advisor);
   await seedBookings(devApp, records);
   await seedMessages(devApp, records, ownerJobId);
+  await seedWalkInThreads(devApp, records, ownerJobId);
   await seedPendingInvite(devApp, garage);
 }
 

@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useCustomer } from '@/api/customers';
 import { useJobs } from '@/api/jobs';
+import { InvoiceAmount } from '@/components/invoices/invoice-amount';
 import { JobRow } from '@/components/jobs/job-row';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -53,7 +54,16 @@ export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string
                 title: 'No jobs yet',
                 message: 'Open a job card when the vehicle comes in.',
               }}
-              renderItem={(job) => <JobRow job={job} />}
+              renderItem={(job) => (
+                <JobRow
+                  job={job}
+                  trailing={
+                    !job.isOpen && job.invoice ? (
+                      <InvoiceAmount {...job.invoice} currency={job.currency} />
+                    ) : undefined
+                  }
+                />
+              )}
             />
             <ActionBar>
               <Button

@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { VehicleMatch } from '@/api/schema.generated';
-import { InvoiceStatusBadge } from '@/components/invoices/invoice-status-badge';
-import { AmountText } from '@/components/money/amount-text';
-import { Column } from '@/components/ui/layout';
+import { InvoiceAmount } from '@/components/invoices/invoice-amount';
 import { ListRow } from '@/components/ui/list-row';
 import { Plate } from '@/components/vehicles/plate';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
@@ -31,12 +29,7 @@ export function InvoiceMatchRow({ invoice }: { invoice: InvoiceMatch }): ReactEl
     <ListRow
       title={invoice.number}
       subtitle={joinDetails(invoice.customer.name, invoice.vehicle.plate)}
-      trailing={
-        <Column gap="none" align="flex-end">
-          <AmountText amount={invoice.total} currency={invoice.currency} variant="label" />
-          <InvoiceStatusBadge status={invoice.status} />
-        </Column>
-      }
+      trailing={<InvoiceAmount {...invoice} />}
       onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
     />
   );
