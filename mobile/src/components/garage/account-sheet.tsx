@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { MenuItems } from '@/components/ui/menu-sheet';
-import { colors } from '@/constants/theme';
 import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
 
 /** Each `title` is also a route name. */
@@ -20,7 +19,6 @@ export function AccountSheet({ onClose }: { onClose: () => void }): ReactElement
   const garage = useCurrentGarage();
   const items = DESTINATIONS.map((destination) => ({
     ...destination,
-    color: colors.textMuted,
     onPress: () => navigation.navigate(destination.title),
   }));
   return (

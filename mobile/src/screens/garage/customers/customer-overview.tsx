@@ -8,7 +8,6 @@ import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleRow } from '@/components/vehicles/vehicle-row';
-import { colors } from '@/constants/theme';
 import { formatPhone } from '@/lib/phone';
 import { startPhoneCall } from '@/platform/phone-call';
 
@@ -36,18 +35,11 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactEle
         <ListRow
           title={formatPhone(phone)}
           subtitle={describeUpdateChannel(customer)}
-          leading={<IconTile icon="mobile-screen" color={colors.textMuted} />}
+          leading={<IconTile icon="mobile-screen" />}
           control={<IconButton icon="phone" label="Call" onPress={() => startPhoneCall(phone)} />}
         />
-        {email !== null && (
-          <ListRow title={email} leading={<IconTile icon="envelope" color={colors.textMuted} />} />
-        )}
-        {address !== null && (
-          <ListRow
-            title={address}
-            leading={<IconTile icon="location-dot" color={colors.textMuted} />}
-          />
-        )}
+        {email !== null && <ListRow title={email} leading={<IconTile icon="envelope" />} />}
+        {address !== null && <ListRow title={address} leading={<IconTile icon="location-dot" />} />}
       </ListCard>
       <Section
         title="Vehicles"
