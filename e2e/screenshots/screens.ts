@@ -161,6 +161,7 @@ export const SCREENS = [
     welcome: { path: '/welcome' },
     'sign-in': { path: '/sign-in' },
     'sign-up': { path: '/sign-up' },
+    'sign-up-owner': { path: '/welcome', taps: [/I own a vehicle/] },
     'sign-up-invalid': { path: '/sign-up', taps: ['Sign up'] },
     'forgot-password': { path: '/forgot-password' },
     'reset-password': { path: '/reset-password/alex@example.com' },

@@ -70,5 +70,5 @@ const styles = StyleSheet.create({
     gap: spacing.sm,
   },
   introduction: { flexGrow: 1 },
-  headline: { fontSize: 34, lineHeight: 40, letterSpacing: -0.6 },
+  headline: { marginTop: spacing.sm, fontSize: 34, lineHeight: 40, letterSpacing: -0.6 },
 });

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useState } from 'react';
+import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCreateGarage } from '@/api/garages';
 import { FormContent } from '@/components/form/form-screen';
@@ -58,6 +58,16 @@ export function GarageSetupScreen(): ReactElement {
   useEffect(() => {
     setValue('currency', CURRENCY_BY_COUNTRY_CODE.get(countryCode) ?? 'USD');
   }, [countryCode, setValue]);
+
+  // A server error is set while its field is unmounted. Setting it again attaches and focuses the input.
+  const focusInvalidField = useEffectEvent(({ fieldNames }: SetupStep) => {
+    const name = fieldNames.find((fieldName) => form.getFieldState(fieldName).invalid);
+    if (name) {
+      const message = form.getFieldState(name).error?.message;
+      form.setError(name, { message }, { shouldFocus: true });
+    }
+  });
+  useEffect(() => focusInvalidField(step), [step]);
 
   /** Unlike `trigger`, `handleSubmit` makes an invalid field revalidate on each change. */
   async function advanceIfValid(targetStep: SetupStep): Promise<void> {
