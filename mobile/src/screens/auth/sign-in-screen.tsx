@@ -12,12 +12,13 @@ import { useAppForm } from '@/components/form/use-app-form';
 import { BrandMark } from '@/components/ui/brand-mark';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { emailSchema } from '@/lib/field-schemas';
+import { AuthFooter } from './auth-footer';
 
 const signInSchema = yup.object({
   email: emailSchema.required('Enter your email'),
@@ -77,15 +78,11 @@ export function SignInScreen(): ReactElement {
             />
           </Column>
         </Card>
-        <Row gap="sm" justify="center" isWrapping>
-          <Text color={colors.textMuted}>New to Baylight?</Text>
-          <Button
-            label="Create an account"
-            variant="link"
-            isCompact
-            onPress={() => navigation.navigate('SignUp')}
-          />
-        </Row>
+        <AuthFooter
+          question="New to Baylight?"
+          label="Create an account"
+          onPress={() => navigation.navigate('SignUp')}
+        />
       </KeyboardAwareScrollView>
       <SafeAreaView edges={['bottom']} />
     </Screen>

@@ -2,15 +2,15 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { BayScene } from '@/components/vehicles/bay-scene';
 import { colors, maxFontScales, spacing } from '@/constants/theme';
+import { AuthFooter } from './auth-footer';
 import { ROLE_OPTIONS } from './role-options';
 
 export function WelcomeScreen(): ReactElement {
@@ -44,15 +44,11 @@ export function WelcomeScreen(): ReactElement {
             ))}
           </Column>
         </Column>
-        <Row gap="xs" justify="center" isWrapping>
-          <Text color={colors.textMuted}>Have an account?</Text>
-          <Button
-            label="Sign in"
-            variant="link"
-            isCompact
-            onPress={() => navigation.navigate('SignIn')}
-          />
-        </Row>
+        <AuthFooter
+          question="Have an account?"
+          label="Sign in"
+          onPress={() => navigation.navigate('SignIn')}
+        />
       </ScrollView>
       <SafeAreaView edges={['bottom']} />
     </Screen>
