@@ -79,6 +79,7 @@ describe('a job photo', () => {
     await pressButton('Move to inspection');
 
     await waitFor(async () => expect((await reloadJob(admin, job)).stage).toBe('inspection'));
+    await selectSegment(/^Photos/);
     resumeUpload();
     await screen.findByText('Staff only');
   });
