@@ -6,7 +6,13 @@ import { deliverJob } from '../../../server/test/factories/history';
 import { createJob, createOwnerJob } from '../../../server/test/factories/jobs';
 import { sendOwnerMessage } from '../../../server/test/factories/messages';
 import { createOwner } from '../../../server/test/factories/users';
-import { fillFields, openTab, pressButton, pressControl } from '../support/interactions';
+import {
+  fillFields,
+  openTab,
+  pressButton,
+  pressControl,
+  toggleSwitch,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -102,6 +108,20 @@ describe('the form', () => {
     await pressButton('Save customer');
 
     expect(await screen.findByRole('heading', { name: 'Renée Dubois' })).toBeVisible();
+  });
+
+  it('enables SMS updates by default', async () => {
+    await pressButton('Save customer');
+
+    expect(await screen.findByText('Gets updates by SMS')).toBeVisible();
+  });
+
+  it('saves a disabled SMS switch', async () => {
+    await toggleSwitch('Send updates by SMS');
+
+    await pressButton('Save customer');
+
+    expect(await screen.findByText('Does not want SMS')).toBeVisible();
   });
 
   it('offers the existing customer for a known phone number', async () => {

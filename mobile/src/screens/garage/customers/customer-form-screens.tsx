@@ -38,17 +38,17 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
     phone: formatPhone(customer?.phone ?? ''),
     email: customer?.email ?? '',
     address: customer?.address ?? '',
-    isSmsRefused: customer?.isSmsRefused ?? false,
+    isSmsEnabled: !customer?.isSmsRefused,
   };
   const form = useAppForm({
     schema: createCustomerSchema(countryCode).shape({
       email: emailSchema,
       address: shortTextSchema,
-      isSmsRefused: yup.boolean().required(),
+      isSmsEnabled: yup.boolean().required(),
     }),
     defaultValues,
     serverValues: customer && defaultValues,
-    onSubmit,
+    onSubmit: ({ isSmsEnabled, ...values }) => onSubmit({ ...values, isSmsRefused: !isSmsEnabled }),
     onSuccess({ id }) {
       showSuccessToast('Customer saved');
       openCustomer(id);
@@ -61,12 +61,7 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
       <TextField control={control} name="email" label="Email (optional)" kind="email" />
       <TextField control={control} name="address" label="Address (optional)" kind="name" />
       <ListCard>
-        <SwitchField
-          control={control}
-          name="isSmsRefused"
-          label="Does not want SMS"
-          hint="No texts go to this customer."
-        />
+        <SwitchField control={control} name="isSmsEnabled" label="Send updates by SMS" />
       </ListCard>
     </FormContent>
   );
