@@ -30,3 +30,7 @@ export function useOverlayState(overlayId: string): { isOpen: boolean; isTop: bo
   const { overlayIds } = useOverlayStack();
   return { isOpen: overlayIds.includes(overlayId), isTop: overlayIds.at(-1) === overlayId };
 }
+
+export function useHasOverlay(): boolean {
+  return useOverlayStack().overlayIds.length > 0;
+}

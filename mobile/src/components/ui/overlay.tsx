@@ -1,8 +1,8 @@
 import { Portal } from '@gorhom/portal';
-import { useFocusEffect } from '@react-navigation/native';
-import { type ReactElement, useCallback, useEffect } from 'react';
-import { BackHandler, Keyboard } from 'react-native';
+import { type ReactElement, useEffect } from 'react';
+import { Keyboard } from 'react-native';
 import { durations } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { OverlayLayer, type OverlayProps } from './overlay-layer';
 import { useOverlayId, useOverlayState } from './overlay-stack';
 
@@ -17,7 +17,6 @@ function schedulePortalRemoval(removePortal: () => void): void {
  * They receive props one render late, so the state of a text input belongs in a child component.
  */
 export function Overlay(props: OverlayProps): ReactElement {
-  const { onClose } = props;
   const overlayId = useOverlayId();
   const { isTop } = useOverlayState(overlayId);
 
@@ -25,18 +24,7 @@ export function Overlay(props: OverlayProps): ReactElement {
     Keyboard.dismiss();
     return () => Keyboard.dismiss();
   }, []);
-  useFocusEffect(
-    useCallback(() => {
-      if (process.env.EXPO_OS !== 'android' || !isTop) {
-        return undefined;
-      }
-      const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-        onClose();
-        return true;
-      });
-      return () => subscription.remove();
-    }, [isTop, onClose]),
-  );
+  useHardwareBack(isTop ? props.onClose : undefined);
 
   return (
     <Portal handleOnUnmount={schedulePortalRemoval}>

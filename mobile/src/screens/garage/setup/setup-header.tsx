@@ -1,11 +1,11 @@
-import { useIsFocused } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
-import { BackHandler } from 'react-native';
+import type { ReactElement } from 'react';
 import { TabHeader } from '@/components/account/tab-header';
 import { IconButton } from '@/components/ui/icon-button';
+import { useHasOverlay } from '@/components/ui/overlay-stack';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { colors } from '@/constants/theme';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { SETUP_STEPS, type SetupStep } from './setup-steps';
 
 interface SetupHeaderProps {
@@ -15,20 +15,11 @@ interface SetupHeaderProps {
 }
 
 export function SetupHeader({ step, onBack }: SetupHeaderProps): ReactElement {
-  const isFocused = useIsFocused();
   const stepIndex = SETUP_STEPS.indexOf(step);
   const previousStep = SETUP_STEPS[stepIndex - 1];
-
-  useEffect(() => {
-    if (process.env.EXPO_OS !== 'android' || !isFocused || !previousStep) {
-      return undefined;
-    }
-    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
-      onBack(previousStep);
-      return true;
-    });
-    return () => subscription.remove();
-  }, [isFocused, previousStep, onBack]);
+  // The newest listener runs first, so this one must not exist while a sheet is open.
+  const hasOverlay = useHasOverlay();
+  useHardwareBack(previousStep && !hasOverlay ? () => onBack(previousStep) : undefined);
 
   const headerProps = {
     title: step.title,
