@@ -7,7 +7,6 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
 import { ShareJobButton } from './share-job-button';
@@ -28,7 +27,7 @@ export function VisitDetails({
             job.vehicle.plate,
             formatDistance(job.odometerIn, job.odometerUnit),
           )}
-          leading={<IconTile icon="car" color={colors.textMuted} />}
+          leading={<IconTile icon="car" />}
         />
         <ListRow
           title={job.garageName}
@@ -40,7 +39,7 @@ export function VisitDetails({
           <ListRow
             title="Let someone follow along"
             subtitle="They see only the progress."
-            leading={<IconTile icon="user-group" color={colors.textMuted} />}
+            leading={<IconTile icon="user-group" />}
             control={<ShareJobButton access={access} job={job} />}
           />
         )}

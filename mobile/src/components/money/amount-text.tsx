@@ -21,16 +21,12 @@ export function AmountText({
   isExcluded,
 }: AmountTextProps): ReactElement {
   return (
-    <Text
-      variant={isExcluded ? 'body' : variant}
-      style={[styles.amount, isExcluded && styles.excluded]}
-    >
+    <Text variant={isExcluded ? 'body' : variant} style={isExcluded && styles.excluded}>
       {prefix + formatMoney(amount, currency)}
     </Text>
   );
 }
 
 const styles = StyleSheet.create({
-  amount: { fontVariant: ['tabular-nums'] },
   excluded: { color: colors.textMuted, textDecorationLine: 'line-through' },
 });

@@ -66,7 +66,7 @@ function PhotoSourceSheet({
         {status === 'denied' && (
           <ListRow
             title="Open Settings"
-            leading={<IconTile icon="gear" color={colors.textMuted} />}
+            leading={<IconTile icon="gear" />}
             onPress={openSettings}
           />
         )}

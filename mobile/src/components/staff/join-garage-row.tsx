@@ -6,7 +6,6 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { usePreferences } from '@/hooks/use-preferences';
 import { showSuccessToast } from '@/lib/toasts';
@@ -56,7 +55,7 @@ export function JoinGarageRow(): ReactElement {
       <ListRow
         title="I have an invite code"
         subtitle="Join the garage where you work"
-        leading={<IconTile icon="envelope-open-text" color={colors.textMuted} />}
+        leading={<IconTile icon="envelope-open-text" />}
         onPress={() => setIsSheetOpen(true)}
       />
       {isSheetOpen && <JoinGarageSheet onClose={() => setIsSheetOpen(false)} />}

@@ -3,7 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 import { colors, spacing } from '@/constants/theme';
-import { normalizeSearchText } from '@/lib/search-text';
+import { matchesSearch, normalizeSearchText } from '@/lib/search-text';
 import { Badge } from './badge';
 import { Divider } from './card';
 import type { Option } from './chips';
@@ -33,7 +33,7 @@ function filterOptions(
   const firstValue = term === '' ? selectedValue : term.toUpperCase();
   return options
     .filter(({ label, value, description = '' }) =>
-      [label, value, description].some((text) => normalizeSearchText(text).includes(term)),
+      matchesSearch([label, value, description], searchText),
     )
     .sort(
       (first, second) => Number(second.value === firstValue) - Number(first.value === firstValue),

@@ -21,7 +21,7 @@ export function AreaSwitchCard(): ReactElement | null {
       <ListRow
         title={isInOwnerArea ? 'Switch to the garage' : 'Switch to my vehicles'}
         subtitle={isInOwnerArea ? garageSubtitle : 'Your own repairs and bookings'}
-        leading={<IconTile icon={isInOwnerArea ? 'warehouse' : 'car'} color={colors.textMuted} />}
+        leading={<IconTile icon={isInOwnerArea ? 'warehouse' : 'car'} />}
         trailing={<Icon name="repeat" color={colors.textMuted} />}
         onPress={() => updatePreferences({ isInOwnerArea: !isInOwnerArea })}
       />

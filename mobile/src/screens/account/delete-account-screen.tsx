@@ -51,18 +51,18 @@ export function DeleteAccountScreen(): ReactElement {
             <ListRow
               title="Their own records"
               subtitle="Your name, number and vehicle as their customer, with their jobs, messages and invoices. They can still text you about a repair."
-              leading={<IconTile icon="file-invoice" color={colors.textMuted} />}
+              leading={<IconTile icon="file-invoice" />}
             />
             <ListRow
               title="Your ratings"
               subtitle="They stay, without your name."
-              leading={<IconTile icon="star" color={colors.textMuted} />}
+              leading={<IconTile icon="star" />}
             />
             {staff && (
               <ListRow
                 title="Your work"
                 subtitle="The notes, photos and stage changes you added to job cards."
-                leading={<IconTile icon="wrench" color={colors.textMuted} />}
+                leading={<IconTile icon="wrench" />}
               />
             )}
           </ListCard>

@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
-import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 
 export function GarageSection({ staff }: { staff: StaffMember }): ReactElement {
@@ -25,7 +24,7 @@ export function GarageSection({ staff }: { staff: StaffMember }): ReactElement {
           <ListRow
             title="Settings"
             subtitle="Business, locations, staff and services"
-            leading={<IconTile icon="sliders" color={colors.textMuted} />}
+            leading={<IconTile icon="sliders" />}
             onPress={() => navigation.navigate('Settings')}
           />
         )}

@@ -43,13 +43,13 @@ export function ProfileScreen(): ReactElement {
             <SwitchRow
               title="Updates by SMS"
               subtitle="At each stage of your repairs"
-              leading={<IconTile icon="comment-sms" color={colors.textMuted} />}
+              leading={<IconTile icon="comment-sms" />}
               value={user.smsOptIn}
               onChange={(smsOptIn) => updateProfile({ smsOptIn })}
             />
             <ListRow
               title="Change password"
-              leading={<IconTile icon="key" color={colors.textMuted} />}
+              leading={<IconTile icon="key" />}
               onPress={() => navigation.navigate('ChangePassword')}
             />
             {user.staff ? <LeaveGarageRow /> : <JoinGarageRow />}

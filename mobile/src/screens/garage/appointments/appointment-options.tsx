@@ -23,19 +23,19 @@ export function AppointmentOptions({ booking }: { booking: BookingDetail }): Rea
         {booking.status !== 'checked_in' && (
           <ListRow
             title="Reschedule"
-            leading={<IconTile icon="calendar-days" color={colors.textMuted} />}
+            leading={<IconTile icon="calendar-days" />}
             onPress={openRescheduleForm}
           />
         )}
         <ListRow
           title="Extend or shorten"
-          leading={<IconTile icon="clock" color={colors.textMuted} />}
+          leading={<IconTile icon="clock" />}
           onPress={() => setIsSheetOpen(true)}
         />
         {isConfirmed && isOnLaterDay(booking, now) && (
           <ListRow
             title="Arrived early"
-            leading={<IconTile icon="key" color={colors.textMuted} />}
+            leading={<IconTile icon="key" />}
             onPress={checkInVehicle}
           />
         )}

@@ -100,7 +100,7 @@ const styles = StyleSheet.create({
   declinedCard: { backgroundColor: colors.background },
   header: { minHeight: sizes.touchTarget, paddingTop: 14, paddingBottom: spacing.sm },
   shrinking: { flexShrink: 1 },
-  subtotal: { fontSize: 16, fontVariant: ['tabular-nums'] },
+  subtotal: { fontSize: 16 },
   lines: { marginTop: -spacing.xs },
   footer: { paddingVertical: spacing.xs },
 });

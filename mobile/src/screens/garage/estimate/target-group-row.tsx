@@ -5,7 +5,6 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { GroupFormSheet } from './group-form-sheet';
@@ -42,7 +41,7 @@ export function TargetGroupRow({ job, group, onChange }: TargetGroupRowProps): R
           <ListRow
             title="Start a group"
             subtitle="One repair, one price"
-            leading={<IconTile icon="layer-group" color={colors.textMuted} />}
+            leading={<IconTile icon="layer-group" />}
             onPress={() => setIsSheetOpen(true)}
           />
         )}

@@ -68,6 +68,6 @@ export function RankingCard({
 }
 
 const styles = StyleSheet.create({
-  numericCell: { textAlign: 'right', fontVariant: ['tabular-nums'] },
+  numericCell: { textAlign: 'right' },
   detailCell: { minWidth: 84 },
 });

@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { InvoiceSummary } from '@/api/schema.generated';
 import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-badge';
 import { Column } from '@/components/ui/layout';
@@ -27,11 +26,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
       subtitle={joinDetails(invoice.number, formatCalendarDate(invoice.issueDate))}
       trailing={
         <Column gap="none" align="flex-end">
-          <Text
-            variant="label"
-            color={status === 'void' ? colors.textMuted : undefined}
-            style={styles.amount}
-          >
+          <Text variant="label" color={status === 'void' ? colors.textMuted : undefined}>
             {formatMoney(invoice.total, currency)}
           </Text>
           <Text variant="captionStrong" color={color}>
@@ -43,7 +38,3 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
     />
   );
 }
-
-const styles = StyleSheet.create({
-  amount: { fontVariant: ['tabular-nums'] },
-});

@@ -55,7 +55,7 @@ export function ClosureDatesSection({ control, today }: ClosureDatesSectionProps
           <ListRow
             title="No closures planned"
             subtitle="Add holidays, so that nobody books them."
-            leading={<IconTile icon="calendar-xmark" color={colors.textMuted} />}
+            leading={<IconTile icon="calendar-xmark" />}
           />
         )}
       </ListCard>

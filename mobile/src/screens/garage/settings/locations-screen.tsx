@@ -28,7 +28,7 @@ function LocationCard({ location }: { location: Location }): ReactElement {
   return (
     <Card onPress={() => navigation.navigate('EditLocation', { locationId: location.id })}>
       <Row>
-        <IconTile icon="location-dot" color={colors.textMuted} />
+        <IconTile icon="location-dot" />
         <Column gap="none" isFlexible>
           <Text variant="label">{location.name}</Text>
           <Text variant="caption">

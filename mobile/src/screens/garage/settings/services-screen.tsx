@@ -64,7 +64,7 @@ export function ServicesScreen(): ReactElement {
           <ListRow
             title={service.name}
             subtitle={formatServiceContent(service, currency)}
-            leading={<IconTile icon={getWorkIcon(service.name)} color={colors.textMuted} />}
+            leading={<IconTile icon={getWorkIcon(service.name)} />}
             trailing={<AmountText amount={service.price} currency={currency} variant="label" />}
             onPress={() => setSheet({ service })}
           />

@@ -8,7 +8,6 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
@@ -25,7 +24,7 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title="Business details"
             subtitle={joinDetails(currency, `tax ${formatQuantity(taxRatePct)}%`, paymentTerms)}
-            leading={<IconTile icon="building" color={colors.textMuted} />}
+            leading={<IconTile icon="building" />}
             onPress={() => navigation.navigate('BusinessDetails')}
           />
           <ListRow
@@ -37,13 +36,13 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title="Services and prices"
             subtitle="The work that you offer, with its rates"
-            leading={<IconTile icon="wrench" color={colors.textMuted} />}
+            leading={<IconTile icon="wrench" />}
             onPress={() => navigation.navigate('Services')}
           />
           <ListRow
             title="Inspection checklist"
             subtitle="What mechanics check on each vehicle"
-            leading={<IconTile icon="clipboard-check" color={colors.textMuted} />}
+            leading={<IconTile icon="clipboard-check" />}
             onPress={() => navigation.navigate('Checklist')}
           />
         </ListCard>
@@ -54,13 +53,13 @@ export function SettingsScreen(): ReactElement {
               formatCount(locations.length, 'location'),
               'hours, closures and bays',
             )}
-            leading={<IconTile icon="location-dot" color={colors.textMuted} />}
+            leading={<IconTile icon="location-dot" />}
             onPress={() => navigation.navigate('Locations')}
           />
           <ListRow
             title="Staff"
             subtitle="Invites, roles and access"
-            leading={<IconTile icon="user-group" color={colors.textMuted} />}
+            leading={<IconTile icon="user-group" />}
             onPress={() => navigation.navigate('Staff')}
           />
         </ListCard>
@@ -68,19 +67,19 @@ export function SettingsScreen(): ReactElement {
           <ListRow
             title="Import customers"
             subtitle="With their vehicles, from a spreadsheet"
-            leading={<IconTile icon="address-book" color={colors.textMuted} />}
+            leading={<IconTile icon="address-book" />}
             onPress={() => navigation.navigate('Import', { kind: 'customers' })}
           />
           <ListRow
             title="Import parts"
             subtitle="Stock and prices, from a spreadsheet"
-            leading={<IconTile icon="boxes-stacked" color={colors.textMuted} />}
+            leading={<IconTile icon="boxes-stacked" />}
             onPress={() => navigation.navigate('Import', { kind: 'parts' })}
           />
           <ListRow
             title="Export"
             subtitle="Your records as spreadsheet files"
-            leading={<IconTile icon="file-export" color={colors.textMuted} />}
+            leading={<IconTile icon="file-export" />}
             onPress={() => navigation.navigate('Export')}
           />
         </ListCard>

@@ -47,7 +47,7 @@ function InvitesSection(): ReactElement {
               <ListRow
                 title="No invites waiting"
                 subtitle="Invite someone by email and they join with a code."
-                leading={<IconTile icon="envelope" color={colors.textMuted} />}
+                leading={<IconTile icon="envelope" />}
               />
             )}
           </ListCard>

@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
 
 const MAX_VISIBLE_REMINDERS = 2;
 
@@ -31,7 +30,7 @@ export function NextServiceSection(): ReactElement {
               <ListRow
                 title="No reminders yet"
                 subtitle="One appears here after a garage services your vehicle."
-                leading={<IconTile icon="bell" color={colors.textMuted} />}
+                leading={<IconTile icon="bell" />}
               />
             )}
           </ListCard>

@@ -7,7 +7,6 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
 
 /** `hasBookAction` is false while `BookingPrompt` offers the same action. */
 export function UpcomingBookingSection({
@@ -29,10 +28,7 @@ export function UpcomingBookingSection({
             {nextBooking ? (
               <OwnBookingRow booking={nextBooking} />
             ) : (
-              <ListRow
-                title="Nothing booked"
-                leading={<IconTile icon="calendar" color={colors.textMuted} />}
-              />
+              <ListRow title="Nothing booked" leading={<IconTile icon="calendar" />} />
             )}
           </ListCard>
         )}

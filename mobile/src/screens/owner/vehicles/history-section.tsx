@@ -78,7 +78,7 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
                 <ListRow
                   title="No history yet"
                   subtitle="Garage visits and your own work appear here."
-                  leading={<IconTile icon="clock-rotate-left" color={colors.textMuted} />}
+                  leading={<IconTile icon="clock-rotate-left" />}
                 />
               </ListCard>
             )

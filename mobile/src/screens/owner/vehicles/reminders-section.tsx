@@ -44,7 +44,7 @@ export function RemindersSection({ vehicle }: { vehicle: Vehicle }): ReactElemen
               <ListRow
                 title="Nothing coming up"
                 subtitle="Add one for tyres, insurance or an inspection."
-                leading={<IconTile icon="bell" color={colors.textMuted} />}
+                leading={<IconTile icon="bell" />}
               />
             )}
           </ListCard>

@@ -36,13 +36,13 @@ export function VehicleActionsSection({ vehicle }: { vehicle: Vehicle }): ReactE
       <ListCard>
         <ListRow
           title="Book a visit"
-          leading={<IconTile icon="calendar-plus" color={colors.textMuted} />}
+          leading={<IconTile icon="calendar-plus" />}
           onPress={() => navigation.navigate('NewBooking', { vehicleId })}
         />
         <ListRow
           title="Import log entries"
           subtitle="From a spreadsheet or another app"
-          leading={<IconTile icon="file-import" color={colors.textMuted} />}
+          leading={<IconTile icon="file-import" />}
           onPress={() => navigation.navigate('Import', { kind: 'log_entries', vehicleId })}
         />
         <ListRow
