@@ -6,6 +6,7 @@ import { useOwnVehicles } from '@/api/vehicles';
 import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
 import { PushPrompt } from '@/components/account/push-prompt';
 import { TabHeader } from '@/components/account/tab-header';
+import { Button } from '@/components/ui/button';
 import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -56,16 +57,24 @@ export function HomeScreen(): ReactElement {
             {jobs.filter((job) => !hasPendingEstimate(job)).map(renderJobCard)}
             <LoadMoreButton query={jobsQuery} label="Show more repairs" />
             {vehicles?.length === 0 ? (
-              <StateMessage
-                drawing={<BayScene />}
-                title="Add your first vehicle"
-                message="Follow its repairs live and keep its service history in one place."
-                action={{
-                  label: 'Add vehicle',
-                  icon: 'plus',
-                  onPress: () => navigation.navigate('NewVehicle'),
-                }}
-              />
+              <>
+                <StateMessage
+                  drawing={<BayScene />}
+                  title="Add your first vehicle"
+                  message="Follow its repairs live and keep its service history in one place."
+                  action={{
+                    label: 'Add vehicle',
+                    icon: 'plus',
+                    onPress: () => navigation.navigate('NewVehicle'),
+                  }}
+                />
+                <Button
+                  label="Book a visit"
+                  icon="calendar"
+                  variant="secondary"
+                  onPress={() => navigation.navigate('NewBooking')}
+                />
+              </>
             ) : (
               <>
                 {jobs.length === 0 && <BookingPrompt vehicle={vehicles?.[0]} />}
