@@ -4,7 +4,7 @@ import Toast from 'react-native-toast-message';
 
 export interface ToastOptions {
   /** Draws a check mark, for an approval, a booking or a payment. */
-  hasTick?: boolean;
+  hasCheckmark?: boolean;
 }
 
 function showToast(

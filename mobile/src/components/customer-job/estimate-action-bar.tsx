@@ -43,7 +43,7 @@ function ResponseButtons({
       await respondToEstimate(response);
       const isApproved = response.status === 'approved';
       showSuccessToast(`${isApproved ? 'Approved' : 'Declined'}. We’ve told the garage.`, {
-        hasTick: isApproved,
+        hasCheckmark: isApproved,
       });
     } catch (error) {
       if (!hasErrorCode(error, 'ESTIMATE_NOT_PENDING')) {

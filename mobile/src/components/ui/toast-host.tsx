@@ -5,7 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
 import { colors, shadows, sizes, spacing } from '@/constants/theme';
 import type { ToastOptions } from '@/lib/toasts';
-import { AnimatedTick } from './animated-tick';
+import { AnimatedCheckmark } from './animated-checkmark';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
@@ -20,9 +20,9 @@ function renderToast(
 ): ReactElement {
   return (
     <Row gap="sm" role="status" aria-hidden={!isVisible} style={styles.toast}>
-      {props.hasTick ? (
+      {props.hasCheckmark ? (
         // A hidden toast stays mounted, so the key restarts the animation.
-        <AnimatedTick key={String(isVisible)} />
+        <AnimatedCheckmark key={String(isVisible)} />
       ) : (
         <Icon name={icon} size={18} color={color} />
       )}

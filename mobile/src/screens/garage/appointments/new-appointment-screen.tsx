@@ -42,7 +42,7 @@ export function NewAppointmentScreen({
     onSubmit: ({ start, serviceId, note, ...values }) =>
       createBooking({ ...createIntakeInput(values), start, note, serviceId: serviceId || null }),
     onSuccess({ id }) {
-      showSuccessToast('Booking confirmed', { hasTick: true });
+      showSuccessToast('Booking confirmed', { hasCheckmark: true });
       navigation.dispatch(StackActions.replace('Appointment', { bookingId: id }));
     },
   });

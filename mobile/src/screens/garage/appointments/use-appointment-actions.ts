@@ -51,7 +51,7 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
       navigation.navigate('RescheduleAppointment', { bookingId: booking.id }),
     async acceptRequest() {
       await changeStatus('confirmed');
-      showSuccessToast('Booking confirmed', { hasTick: true });
+      showSuccessToast('Booking confirmed', { hasCheckmark: true });
     },
     async checkInVehicle() {
       const isConfirmed =

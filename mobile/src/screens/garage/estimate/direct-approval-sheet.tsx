@@ -73,7 +73,7 @@ export function DirectApprovalSheet({
     defaultValues: {},
     onSubmit: async ({ responseChannel }) => {
       await recordDirectApproval({ responseChannel, groupIds, expectedTotal: preview?.total });
-      showSuccessToast('Approval recorded', { hasTick: true });
+      showSuccessToast('Approval recorded', { hasCheckmark: true });
     },
     onSuccess: onClose,
   });

@@ -51,7 +51,9 @@ function ResponseSheet({
         responseChannel,
         declinedLineIds,
       }).then(() =>
-        showSuccessToast('Answer recorded', { hasTick: hasSelectedWork && status === 'approved' }),
+        showSuccessToast('Answer recorded', {
+          hasCheckmark: hasSelectedWork && status === 'approved',
+        }),
       ),
   });
   const { control } = form;

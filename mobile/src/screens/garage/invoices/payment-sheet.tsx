@@ -69,7 +69,7 @@ export function PaymentSheet({
     },
     onSubmit: recordPayment,
     onSuccess() {
-      showSuccessToast(successMessage, { hasTick: !isRefund });
+      showSuccessToast(successMessage, { hasCheckmark: !isRefund });
       onClose();
     },
   });

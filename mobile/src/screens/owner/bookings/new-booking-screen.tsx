@@ -38,7 +38,7 @@ function BookingSteps({
         serviceId: serviceId === UNLISTED_SERVICE_ID ? undefined : serviceId,
       }),
     onSuccess({ id }) {
-      showSuccessToast('Request sent', { hasTick: true });
+      showSuccessToast('Request sent', { hasCheckmark: true });
       navigation.dispatch(StackActions.replace('OwnerBooking', { bookingId: id }));
     },
   });

@@ -29,7 +29,7 @@ function RescheduleForm({ booking }: { booking: OwnBooking }): ReactElement {
     defaultValues: { start: '' },
     onSubmit: rescheduleBooking,
     onSuccess() {
-      showSuccessToast('New time requested', { hasTick: true });
+      showSuccessToast('New time requested', { hasCheckmark: true });
       navigation.goBack();
     },
   });

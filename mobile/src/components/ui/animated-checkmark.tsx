@@ -12,7 +12,7 @@ const AnimatedPath = Animated.createAnimatedComponent(Path);
 const PATH_LENGTH = 18;
 
 /** A check mark whose stroke is drawn on mount. */
-export function AnimatedTick(): ReactElement {
+export function AnimatedCheckmark(): ReactElement {
   const dashOffset = useSharedValue(PATH_LENGTH);
   const animatedProps = useAnimatedProps(() => ({ strokeDashoffset: dashOffset.get() }));
 
