@@ -81,7 +81,7 @@ describe('lines', () => {
 
   it('shows the empty state after the only sent group is removed', async () => {
     const estimate = await sendLines(admin, job, [PART_LINE]);
-    await admin.delete(`/line-groups/${estimate.groups[0].id}`);
+    await readBody(admin.delete(`/line-groups/${estimate.groups[0].id}`));
 
     await openJobCard();
 
