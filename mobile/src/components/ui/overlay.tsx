@@ -2,7 +2,7 @@ import { Portal } from '@gorhom/portal';
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard } from 'react-native';
 import { durations } from '@/constants/theme';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { useCloseRequest } from '@/hooks/use-close-request';
 import { OverlayLayer, type OverlayProps } from './overlay-layer';
 import { useOverlayId, useOverlayState } from './overlay-stack';
 
@@ -24,7 +24,7 @@ export function Overlay(props: OverlayProps): ReactElement {
     Keyboard.dismiss();
     return () => Keyboard.dismiss();
   }, []);
-  useHardwareBack(isTop ? props.onClose : undefined);
+  useCloseRequest(isTop ? props.onClose : undefined);
 
   return (
     <Portal handleOnUnmount={schedulePortalRemoval}>

@@ -1,0 +1,1 @@
+export { useHardwareBack as useCloseRequest } from './use-hardware-back';
