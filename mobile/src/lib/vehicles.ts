@@ -16,7 +16,7 @@ export function formatMakeAndModel({
 }
 
 /** Adds the make to a model that consists only of digits, such as "3". */
-export function formatModel(vehicle: VehicleSummary): string {
+export function formatModel(vehicle: Pick<VehicleSummary, 'make' | 'model'>): string {
   return /^\d+$/.test(vehicle.model) ? formatMakeAndModel(vehicle) : vehicle.model;
 }
 

@@ -19,11 +19,12 @@ export function ConfirmPhonePrompt(): ReactElement | null {
   if (user.isPhoneConfirmed) {
     return null;
   }
+  const nonBreakingPhone = formatPhone(user.phone).replaceAll(' ', '\u00A0');
   return (
     <PromptCard
       icon="mobile-screen"
       title="Confirm your phone"
-      message={`Garages find you by ${formatPhone(user.phone)}. Confirm it to see their work on your vehicles.`}
+      message={`Garages find you by ${nonBreakingPhone}. Confirm it to see their work on your vehicles.`}
     >
       <Button
         label="Text me a code"

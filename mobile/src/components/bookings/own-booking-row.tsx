@@ -23,8 +23,8 @@ export function OwnBookingRow({ booking }: { booking: OwnBooking }): ReactElemen
       <Row style={styles.row}>
         <VehicleDrawing vehicle={booking.vehicle} width={60} />
         <Column gap="none" isFlexible>
-          <Row gap="sm" align="flex-start">
-            <Text variant="label" numberOfLines={2} isFlexible>
+          <Row gap="xs" align="flex-start" justify="space-between" isWrapping>
+            <Text variant="label" numberOfLines={2}>
               {getBookingTitle(booking)}
             </Text>
             <BookingStatusBadge status={booking.status} />

@@ -10,7 +10,7 @@ import { CallIconButton } from './contact-buttons';
 
 /** Has only the stages at which the garage works on the vehicle. */
 const ACTIVITY_BY_STAGE: Partial<Record<Stage, { predicate: string; label: string }>> = {
-  received: { predicate: 'will look after it', label: 'Checked in' },
+  received: { predicate: 'will look after it', label: 'At the garage' },
   inspection: { predicate: 'is checking it over', label: 'Being inspected' },
   in_progress: { predicate: 'is working on it', label: 'In progress' },
   quality_check: { predicate: 'has finished the work', label: 'Final checks' },

@@ -1,4 +1,4 @@
-import { formatPickupTime, formatPromisedTime } from './job-messages';
+import { formatPickupTime, formatPromisedTime, formatStageSentence } from './job-messages';
 
 const timeZone = 'UTC';
 const pickupPeriods = [
@@ -28,4 +28,10 @@ it.each([
   const job = { promisedAt: '2027-03-05T10:00:00Z', timeZone };
 
   expect(formatPromisedTime(job, new Date(now))).toMatch(expectedText);
+});
+
+it('adds the make to a numeric model in the stage sentence', () => {
+  const job = { stage: 'ready', vehicle: { year: 2020, make: 'Ram', model: '1500' } };
+
+  expect(formatStageSentence(job, 'Your')).toBe('Your Ram 1500 is ready');
 });

@@ -7,11 +7,12 @@ import {
   formatTime,
   getCalendarDate,
 } from '@/lib/dates';
+import { formatModel } from '@/lib/vehicles';
 
 const PREDICATE_BY_STAGE: Record<Exclude<Stage, 'cancelled'>, string> = {
   received: 'is checked in',
   inspection: 'is being inspected',
-  awaiting_approval: 'is waiting for a go-ahead',
+  awaiting_approval: 'is waiting for approval',
   in_progress: 'is being repaired',
   quality_check: 'is nearly ready',
   ready: 'is ready',
@@ -25,7 +26,7 @@ export function formatStageSentence(
 ): string {
   return stage === 'cancelled'
     ? STAGE_APPEARANCE.cancelled.headline
-    : `${determiner} ${vehicle.model} ${PREDICATE_BY_STAGE[stage]}`;
+    : `${determiner} ${formatModel(vehicle)} ${PREDICATE_BY_STAGE[stage]}`;
 }
 
 /** A job stays at `awaiting_approval` when its estimate is declined or edited. */

@@ -4,7 +4,8 @@ import type { Reminder } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
-import { formatVehicleName } from '@/lib/vehicles';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { formatMakeAndModel, formatVehicleName } from '@/lib/vehicles';
 import { ReminderDueText } from './reminder-status';
 
 export function BookReminderButton({ reminder }: { reminder: Reminder }): ReactElement {
@@ -27,9 +28,10 @@ export function BookReminderButton({ reminder }: { reminder: Reminder }): ReactE
 /** For a list that spans vehicles. It opens the reminder's vehicle. */
 export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement {
   const navigation = useNavigation();
+  const formatTitle = useIsNarrowWindow() ? formatMakeAndModel : formatVehicleName;
   return (
     <ListRow
-      title={formatVehicleName(reminder.vehicle)}
+      title={formatTitle(reminder.vehicle)}
       subtitle={<ReminderDueText reminder={reminder} hasTitle={!reminder.locationId} />}
       leading={<VehicleDrawing vehicle={reminder.vehicle} width={60} />}
       control={reminder.status === 'due' && <BookReminderButton reminder={reminder} />}

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatPhone } from '@/lib/phone';
 import { getWorkIcon } from '@/lib/work-icons';
 import { DirectionsButton } from './directions-button';
@@ -51,6 +52,7 @@ function ContactCard({ location }: LocationProps): ReactElement {
 
 function ServicesCard({ location }: LocationProps): ReactElement {
   const navigation = useNavigation();
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <ListCard>
       {location.services.map((service) => (
@@ -58,7 +60,7 @@ function ServicesCard({ location }: LocationProps): ReactElement {
           key={service.id}
           title={service.name}
           subtitle={formatServiceDetails(service)}
-          leading={<IconTile icon={getWorkIcon(service.name)} />}
+          leading={!isNarrowWindow && <IconTile icon={getWorkIcon(service.name)} />}
           trailing={
             <AmountText amount={service.price} currency={location.currency} variant="label" />
           }

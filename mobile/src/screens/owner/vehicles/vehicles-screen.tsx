@@ -24,7 +24,7 @@ export function VehiclesScreen(): ReactElement {
     >
       <PagedList
         query={query}
-        shape="cards"
+        shape="scene"
         emptyState={{
           drawing: <BayScene />,
           title: 'No vehicles yet',
