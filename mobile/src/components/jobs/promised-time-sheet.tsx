@@ -1,4 +1,3 @@
-import { addHours, startOfHour } from 'date-fns';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
@@ -9,8 +8,10 @@ import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
+import { useCurrentGarage } from '@/context/account-context';
 import { getCalendarDate } from '@/lib/dates';
 import { isPastPromisedTime } from './job-rules';
+import { suggestPromisedTime } from './promised-time-rules';
 
 const promisedTimeSchema = yup.object({
   date: yup.string().required('Choose a day'),
@@ -26,16 +27,17 @@ export function PromisedTimeSheet({
 }): ReactElement {
   const updateJob = useUpdateJob(job.id);
   const now = new Date();
-  const initialTime =
+  const location = useCurrentGarage().locations.find(({ id }) => id === job.locationId);
+  const initialValues =
     job.promisedAt && !isPastPromisedTime(job, now)
-      ? job.promisedAt
-      : startOfHour(addHours(now, 4));
+      ? {
+          date: getCalendarDate(job.promisedAt, job.timeZone),
+          time: formatInTimeZone(job.promisedAt, job.timeZone, 'HH:mm'),
+        }
+      : location && suggestPromisedTime(location, now);
   const form = useAppForm({
     schema: promisedTimeSchema,
-    defaultValues: {
-      date: getCalendarDate(initialTime, job.timeZone),
-      time: formatInTimeZone(initialTime, job.timeZone, 'HH:mm'),
-    },
+    defaultValues: initialValues ?? { date: '', time: '' },
     onSubmit: ({ date, time }) =>
       updateJob({ promisedAt: fromZonedTime(`${date}T${time}`, job.timeZone).toISOString() }),
     onSuccess: onClose,
