@@ -1,4 +1,4 @@
-import { formatDay, formatElapsedTime } from './dates';
+import { formatDay, formatDayOrTime, formatElapsedTime } from './dates';
 
 const NOW = new Date('2027-03-02T01:30:00Z');
 
@@ -15,4 +15,12 @@ it.each([
   ['2027-03-01T22:00:00Z', '3 h ago'],
 ])('describes %s as "%s"', (instant, expectedText) => {
   expect(formatElapsedTime(instant, NOW)).toBe(expectedText);
+});
+
+it.each([
+  ['2027-03-03T12:00:00Z', 'tomorrow'],
+  ['2027-03-04T12:00:00Z', 'Thu'],
+  ['2027-03-09T12:00:00Z', 'Mar 9'],
+])('abbreviates the future instant %s as "%s"', (instant, expectedText) => {
+  expect(formatDayOrTime(instant, 'UTC', NOW)).toBe(expectedText);
 });

@@ -90,10 +90,15 @@ export function formatDayAndTime(instant: Instant, timeZone: string, now: Date):
   return day === 'today' ? time : `${day}, ${time}`;
 }
 
-/** Returns the time if `instant` is today, and otherwise the day. */
+/** Returns the time if `instant` is today, the weekday 2 to 6 days ahead, and otherwise the day. */
 export function formatDayOrTime(instant: Instant, timeZone: string, now: Date): string {
-  const day = formatDay(instant, timeZone, now);
-  return day === 'today' ? formatTime(instant, timeZone) : day;
+  const date = getCalendarDate(instant, timeZone);
+  const today = getCalendarDate(now, timeZone);
+  const dayOffset = differenceInCalendarDays(parseISO(date), parseISO(today));
+  if (dayOffset > 1 && dayOffset < 7) {
+    return formatCalendarDate(date, { weekday: 'short' });
+  }
+  return dayOffset === 0 ? formatTime(instant, timeZone) : formatDay(instant, timeZone, now);
 }
 
 export function formatElapsedTime(instant: Instant, now: Date): string {

@@ -30,7 +30,8 @@ export function useTabNavigatorOptions(): BottomTabNavigationOptions {
     tabBarAllowFontScaling: false,
     tabBarLabelStyle: { fontFamily: fonts.regular, fontSize: width < breakpoints.narrow ? 10 : 11 },
     tabBarBadgeStyle: {
-      end: -8,
+      top: -4,
+      end: -11,
       color: colors.textOnAccent,
       fontFamily: fonts.semiBold,
       fontSize: 11,

@@ -35,6 +35,10 @@ export function AssignMechanicSheet({ job, onClose }: AssignMechanicSheetProps):
         {(staffMembers) => {
           const items = staffMembers
             .filter((member) => member.locationIds.includes(job.locationId))
+            .sort(
+              (first, second) =>
+                Number(second.role === 'mechanic') - Number(first.role === 'mechanic'),
+            )
             .map((member) => ({
               title: member.name,
               subtitle: joinDetails(

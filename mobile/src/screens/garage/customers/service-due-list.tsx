@@ -10,6 +10,7 @@ import { Text } from '@/components/ui/text';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { joinDetails } from '@/lib/text';
 import { formatModel } from '@/lib/vehicles';
 import { startPhoneCall } from '@/platform/phone-call';
@@ -23,6 +24,7 @@ const NO_SERVICE_DUE = {
 function ServiceDueRow({ customer }: { customer: CustomerSummary }): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
+  const isNarrow = useIsNarrowWindow();
   const [service, ...otherServices] = customer.dueServices;
   const subtitle = service && (
     <>
@@ -41,7 +43,7 @@ function ServiceDueRow({ customer }: { customer: CustomerSummary }): ReactElemen
     <ListRow
       title={customer.name}
       subtitle={subtitle}
-      leading={<VehicleDrawing vehicle={service?.vehicle} width={60} />}
+      leading={!isNarrow && <VehicleDrawing vehicle={service?.vehicle} width={60} />}
       control={
         <Button
           label="Call"

@@ -8,6 +8,7 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { createNumberSchema, longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { PAYMENT_METHOD_APPEARANCE } from './invoice-messages';
 
@@ -46,6 +47,8 @@ const paymentSchema = yup.object({
 interface PaymentSheetProps {
   invoice: Pick<Invoice, 'id' | 'currency' | 'paid' | 'balance'>;
   kind: Payment['kind'];
+  /** Identifies the payer where the screen behind the sheet does not. */
+  customerName?: string;
   defaultMethod?: PaymentMethod;
   onClose: () => void;
 }
@@ -53,6 +56,7 @@ interface PaymentSheetProps {
 export function PaymentSheet({
   invoice,
   kind,
+  customerName,
   defaultMethod = 'card',
   onClose,
 }: PaymentSheetProps): ReactElement {
@@ -78,7 +82,10 @@ export function PaymentSheet({
   return (
     <FormSheet
       title={title}
-      subtitle={`${formatMoney(maxAmount, invoice.currency)} ${limitLabel}`}
+      subtitle={joinDetails(
+        customerName,
+        `${formatMoney(maxAmount, invoice.currency)} ${limitLabel}`,
+      )}
       form={form}
       submitLabel={submitLabel}
       submitVariant={isRefund ? 'danger' : 'primary'}

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import type { Action } from '@/hooks/use-async-action';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatModel } from '@/lib/vehicles';
@@ -33,6 +34,7 @@ function AttentionRow({
   onAction,
   onPress,
 }: AttentionRowProps): ReactElement {
+  const isNarrow = useIsNarrowWindow();
   return (
     <ListRow
       title={title}
@@ -41,7 +43,7 @@ function AttentionRow({
           {text}
         </Text>
       }
-      leading={<JobThumbnail vehicle={vehicle} label={vehicle.make} />}
+      leading={!isNarrow && <JobThumbnail vehicle={vehicle} label={vehicle.make} />}
       control={
         <Button
           label={actionLabel}

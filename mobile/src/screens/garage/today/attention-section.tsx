@@ -37,6 +37,7 @@ function AttentionSheet({
       <PaymentSheet
         invoice={{ ...job.invoice, currency: job.currency }}
         kind="payment"
+        customerName={job.customerName}
         onClose={onClose}
       />
     );
