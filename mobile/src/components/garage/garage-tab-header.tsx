@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { TabHeader } from '@/components/account/tab-header';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
@@ -27,9 +27,12 @@ function SearchFieldButton({ onPress }: { onPress: () => void }): ReactElement {
   );
 }
 
-export function GarageTabHeader(
-  props: Pick<ScreenHeaderProps, 'title' | 'segments' | 'isFullWidth' | 'children'>,
-): ReactElement {
+interface GarageTabHeaderProps extends Pick<ScreenHeaderProps, 'title' | 'segments'> {
+  /** Follows the search field, which only a wide window has. */
+  wideActions?: ReactNode;
+}
+
+export function GarageTabHeader({ wideActions, ...props }: GarageTabHeaderProps): ReactElement {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const isWide = useIsWideWindow();
@@ -42,7 +45,10 @@ export function GarageTabHeader(
         // The side menu of a wide window has the location switcher.
         subtitle={!isWide && <LocationSwitcher />}
         center={isWide && <SearchFieldButton onPress={openSearch} />}
-        actions={!isWide && <IconButton icon="search" label="Search" onPress={openSearch} />}
+        isFullWidth={isWide}
+        actions={
+          isWide ? wideActions : <IconButton icon="search" label="Search" onPress={openSearch} />
+        }
         avatarAction={isAdmin ? sheetAction : undefined}
         {...props}
       />

@@ -15,7 +15,7 @@ export function useScrollBottomPadding(): number {
   return spacing.lg + buttonSpace + useBottomInset();
 }
 
-interface FloatingButtonProps {
+export interface FloatingButtonProps {
   label: string;
   onPress: () => void;
 }

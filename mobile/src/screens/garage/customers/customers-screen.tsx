@@ -1,9 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useUnreadThreadCount } from '@/api/messages';
-import { GarageTabHeader } from '@/components/garage/garage-tab-header';
-import { FloatingButton } from '@/components/ui/floating-button';
-import { Screen } from '@/components/ui/screen';
+import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
 import { Segments } from '@/components/ui/segments';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { CustomerList } from './customer-list';
@@ -27,17 +25,16 @@ export function CustomersScreen(): ReactElement {
       onChange={setSegment}
     />
   );
-  const addButton = (
-    <FloatingButton label="Add customer" onPress={() => navigation.navigate('NewCustomer')} />
-  );
+  const addAction = { label: 'Add customer', onPress: () => navigation.navigate('NewCustomer') };
   return (
-    <Screen
-      header={<GarageTabHeader title="Customers" segments={segments} />}
-      floatingButton={segment === 'customers' && addButton}
+    <GarageTabScreen
+      title="Customers"
+      segments={segments}
+      addAction={segment === 'customers' ? addAction : undefined}
     >
       {segment === 'customers' && <CustomerList />}
       {segment === 'service_due' && <ServiceDueList />}
       {segment === 'messages' && <MessageInbox />}
-    </Screen>
+    </GarageTabScreen>
   );
 }

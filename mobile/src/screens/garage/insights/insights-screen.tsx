@@ -2,10 +2,9 @@ import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useInsights } from '@/api/insights';
 import type { Insights } from '@/api/schema.generated';
-import { GarageTabHeader } from '@/components/garage/garage-tab-header';
+import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
 import { Chips } from '@/components/ui/chips';
 import { QueryState } from '@/components/ui/query-state';
-import { Screen } from '@/components/ui/screen';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
@@ -87,7 +86,7 @@ export function InsightsScreen(): ReactElement {
   // A tab stays mounted, and would otherwise repeat the aggregation after every job change.
   const query = useInsights({ locationId, weekCount }, { enabled: useIsFocused() });
   return (
-    <Screen header={<GarageTabHeader title="Insights" />}>
+    <GarageTabScreen title="Insights">
       <ScrollContent>
         <Chips
           label="Period"
@@ -99,6 +98,6 @@ export function InsightsScreen(): ReactElement {
           {(insights) => <InsightsReport key={weekCount} insights={insights} />}
         </QueryState>
       </ScrollContent>
-    </Screen>
+    </GarageTabScreen>
   );
 }

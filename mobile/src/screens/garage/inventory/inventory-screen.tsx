@@ -1,13 +1,11 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useParts } from '@/api/parts';
-import { GarageTabHeader } from '@/components/garage/garage-tab-header';
+import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
 import { useImportAction } from '@/components/garage/use-import-action';
 import { useListFilter } from '@/components/garage/use-list-filter';
 import { Chips } from '@/components/ui/chips';
-import { FloatingButton } from '@/components/ui/floating-button';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
-import { Screen } from '@/components/ui/screen';
 import { SearchField } from '@/components/ui/search-field';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getPartFilter, PART_FILTERS, type PartFilterName } from './part-filters';
@@ -42,11 +40,9 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
     </>
   );
   return (
-    <Screen
-      header={<GarageTabHeader title="Inventory" />}
-      floatingButton={
-        <FloatingButton label="Add part" onPress={() => navigation.navigate('NewPart')} />
-      }
+    <GarageTabScreen
+      title="Inventory"
+      addAction={{ label: 'Add part', onPress: () => navigation.navigate('NewPart') }}
     >
       <PagedList
         query={query}
@@ -56,6 +52,6 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
         emptyState={search ? NO_MATCHES : emptyListState}
         renderItem={(part) => <PartListRow part={part} />}
       />
-    </Screen>
+    </GarageTabScreen>
   );
 }

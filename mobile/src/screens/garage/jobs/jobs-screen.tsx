@@ -1,12 +1,10 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import type { ReactElement } from 'react';
-import { GarageTabHeader } from '@/components/garage/garage-tab-header';
-import { NewJobButton } from '@/components/jobs/new-job-button';
+import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
+import { useNewJobAction } from '@/components/jobs/use-new-job-action';
 import { useOpenJobs } from '@/components/jobs/use-open-jobs';
 import { QueryState } from '@/components/ui/query-state';
-import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
-import { useIsWideWindow } from '@/hooks/use-is-wide-window';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { InvoicesSegment } from '../invoices/invoices-segment';
 import { ClosedSegment } from './closed-segment';
@@ -23,7 +21,7 @@ export function JobsScreen({
 }: BottomTabScreenProps<{ Jobs: JobsParams }, 'Jobs'>): ReactElement {
   const { segment = 'workshop', filter = 'by_stage' } = route.params ?? {};
   const query = useOpenJobs(useSelectedLocation()?.id);
-  const isWide = useIsWideWindow();
+  const newJobAction = useNewJobAction();
 
   const segments = (
     <Segments<JobsSegment>
@@ -37,10 +35,10 @@ export function JobsScreen({
     />
   );
   return (
-    <Screen
-      header={<GarageTabHeader title="Jobs" segments={segments} isFullWidth={isWide} />}
-      isFullWidth={isWide}
-      floatingButton={segment === 'workshop' && <NewJobButton />}
+    <GarageTabScreen
+      title="Jobs"
+      segments={segments}
+      addAction={segment === 'workshop' ? newJobAction : undefined}
     >
       {segment === 'workshop' && (
         <QueryState query={query}>
@@ -55,6 +53,6 @@ export function JobsScreen({
       )}
       {segment === 'invoices' && <InvoicesSegment />}
       {segment === 'closed' && <ClosedSegment />}
-    </Screen>
+    </GarageTabScreen>
   );
 }

@@ -1,10 +1,12 @@
 import type { ReactElement } from 'react';
 import type { JobSummary } from '@/api/schema.generated';
 import { useOpenJobs } from '@/components/jobs/use-open-jobs';
+import { Column, Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { useIsMechanic } from '@/context/account-context';
+import { useIsWideWindow } from '@/hooks/use-is-wide-window';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { AppointmentsSection } from './appointments-section';
 import { AttentionSection } from './attention-section';
@@ -31,16 +33,24 @@ function JobSections({ jobs }: { jobs: JobSummary[] }): ReactElement {
 
 export function OverviewSegment(): ReactElement {
   const query = useOpenJobs(useSelectedLocation()?.id);
+  const isWide = useIsWideWindow();
+  const Layout = isWide ? Row : Column;
   // One state replaces all sections, which would each report the same connection failure.
   return (
     <QueryState query={query}>
       {(jobs) => (
         <ScrollContent>
-          {jobs.length === 0 && <SetupSection />}
-          <JobSections jobs={jobs} />
-          <AppointmentsSection />
-          <LowStockSection />
-          {jobs.length > 0 && <SetupSection />}
+          <Layout gap={isWide ? 'xl' : 'md'} align="stretch">
+            <Column isFlexible={isWide}>
+              {jobs.length === 0 && <SetupSection />}
+              <JobSections jobs={jobs} />
+            </Column>
+            <Column isFlexible={isWide}>
+              <AppointmentsSection />
+              <LowStockSection />
+              {jobs.length > 0 && <SetupSection />}
+            </Column>
+          </Layout>
         </ScrollContent>
       )}
     </QueryState>

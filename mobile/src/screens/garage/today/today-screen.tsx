@@ -1,10 +1,8 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { GarageTabHeader } from '@/components/garage/garage-tab-header';
-import { NewJobButton } from '@/components/jobs/new-job-button';
-import { FloatingButton } from '@/components/ui/floating-button';
-import { Screen } from '@/components/ui/screen';
+import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
+import { useNewJobAction } from '@/components/jobs/use-new-job-action';
 import { Segments } from '@/components/ui/segments';
 import { useIsMechanic } from '@/context/account-context';
 import { CalendarSegment } from '../appointments/calendar-segment';
@@ -14,16 +12,6 @@ type TodaySegment = 'overview' | 'calendar';
 
 export type TodayParams = { segment?: TodaySegment } | undefined;
 
-function NewBookingButton({ date }: { date: string | undefined }): ReactElement {
-  const navigation = useNavigation();
-  return (
-    <FloatingButton
-      label="New booking"
-      onPress={() => navigation.navigate('NewAppointment', { date })}
-    />
-  );
-}
-
 export function TodayScreen({
   navigation,
   route,
@@ -31,6 +19,14 @@ export function TodayScreen({
   const isCalendar = route.params?.segment === 'calendar';
   const isMechanic = useIsMechanic();
   const [selectedDate, setSelectedDate] = useState<string>();
+  const rootNavigation = useNavigation();
+  const newJobAction = useNewJobAction();
+  // The primary action of "My work" is the stage move of the current job.
+  const overviewAction = isMechanic ? undefined : newJobAction;
+  const newBookingAction = {
+    label: 'New booking',
+    onPress: () => rootNavigation.navigate('NewAppointment', { date: selectedDate }),
+  };
 
   const segments = (
     <Segments<TodaySegment>
@@ -46,15 +42,16 @@ export function TodayScreen({
     />
   );
   return (
-    <Screen
-      header={<GarageTabHeader title="Today" segments={segments} />}
-      floatingButton={isCalendar ? <NewBookingButton date={selectedDate} /> : <NewJobButton />}
+    <GarageTabScreen
+      title="Today"
+      segments={segments}
+      addAction={isCalendar ? newBookingAction : overviewAction}
     >
       {isCalendar ? (
         <CalendarSegment selectedDate={selectedDate} onDateChange={setSelectedDate} />
       ) : (
         <OverviewSegment />
       )}
-    </Screen>
+    </GarageTabScreen>
   );
 }
