@@ -135,7 +135,7 @@ describe('a link to a filtered tab', () => {
 
     await pressButton('Open inventory');
 
-    expect(await screen.findByText('OF-2041')).toBeVisible();
+    expect(await screen.findByText(/^OF-2041 · /)).toBeVisible();
   });
 
   it('is not applied again when the tab is reopened', async () => {
