@@ -39,7 +39,7 @@ export async function listBookingVehicleIds(
   return vehicles.map((vehicle) => vehicle.id);
 }
 
-/** Foreign keys move the vehicles' jobs and bookings as well. */
+/** Also moves the vehicles' jobs and bookings. */
 export async function moveVehiclesToCustomer(
   client: DatabaseClient,
   vehicleIds: string[],
@@ -49,4 +49,10 @@ export async function moveVehiclesToCustomer(
     vehicleIds,
     customerId,
   ]);
+  for (const table of ['bookings', 'jobs']) {
+    await client.executeStatement(
+      `UPDATE ${table} SET customer_id = $2 WHERE vehicle_id = ANY ($1)`,
+      [vehicleIds, customerId],
+    );
+  }
 }

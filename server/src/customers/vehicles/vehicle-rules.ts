@@ -1,11 +1,19 @@
 export const MIN_MODEL_YEAR = 1950;
 
+const PLATE_SEPARATOR_PATTERN = /[ -/:-@[-`{-\u00BF\u0640\u2000-\u2BFF\u3001-\u3004\u30FB\u30FC]/g;
+
 export function getMaxModelYear(now: Date): number {
   return now.getUTCFullYear() + 1;
 }
 
 export function normalizePlate(plate: string): string {
   return plate.replace(/\s/g, '').toUpperCase();
+}
+
+/** The letters and digits by which plates compare. Equals the SQL function `get_plate_key`. */
+export function getPlateKey(plate: string): string {
+  const storedPlate = normalizePlate(plate);
+  return storedPlate.normalize('NFKC').replace(PLATE_SEPARATOR_PATTERN, '') || storedPlate;
 }
 
 export function formatVehicleName(vehicle: { year: number; make: string; model: string }): string {
