@@ -1,0 +1,46 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import type { Customer } from '@/api/schema.generated';
+import { IconButton } from '@/components/ui/icon-button';
+import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
+import { formatVehicleName } from '@/lib/vehicles';
+
+interface VehicleHeaderActionsProps {
+  customer: Customer;
+  vehicle: Customer['vehicles'][number];
+}
+
+export function VehicleHeaderActions({
+  customer,
+  vehicle,
+}: VehicleHeaderActionsProps): ReactElement {
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const params = { customerId: customer.id, vehicleId: vehicle.id };
+
+  const menuItems: MenuEntry[] = [
+    {
+      title: 'View customer',
+      icon: 'user',
+      onPress: () => navigation.navigate('Customer', { customerId: customer.id }),
+    },
+  ];
+
+  return (
+    <>
+      <IconButton
+        icon="edit-2"
+        label="Edit vehicle"
+        onPress={() => navigation.navigate('CustomerVehicle', params)}
+      />
+      <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
+      {isMenuOpen && (
+        <MenuSheet
+          title={formatVehicleName(vehicle)}
+          items={menuItems}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}
