@@ -20,6 +20,10 @@ export function formatModel(vehicle: Pick<VehicleSummary, 'make' | 'model'>): st
   return /^\d+$/.test(vehicle.model) ? formatMakeAndModel(vehicle) : vehicle.model;
 }
 
+export function getDefaultOdometerUnit(countryCode: string | undefined): OdometerUnit {
+  return countryCode === 'US' || countryCode === 'GB' ? 'mi' : 'km';
+}
+
 /** A no-break space keeps `unit` on the line of the number. */
 export function formatDistance(distance: number, unit: OdometerUnit): string {
   return `${distance.toLocaleString()}\u00A0${unit}`;

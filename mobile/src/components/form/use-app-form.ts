@@ -20,6 +20,8 @@ interface AppFormOptions<Values extends FieldValues, Result> {
   defaultValues: NoInfer<DefaultValues<Values>>;
   /** The current record. It overwrites non-dirty fields, so a save reverts no concurrent update. */
   serverValues?: NoInfer<Values>;
+  /** Runs after validation. Resolving to false cancels the submission and keeps the values. */
+  confirmSubmission?: (values: NoInfer<Values>) => Promise<boolean>;
   onSubmit: (values: NoInfer<Values>) => Promise<Result>;
   /** Runs after `hasUnsavedChanges` is false, so navigation skips the unsaved-changes dialog. */
   onSuccess?: (result: Result) => void;
@@ -59,6 +61,7 @@ export function useAppForm<Values extends FieldValues, Result>({
   schema,
   defaultValues,
   serverValues,
+  confirmSubmission,
   onSubmit,
   onSuccess,
 }: AppFormOptions<Values, Result>): AppForm<Values> {
@@ -75,6 +78,9 @@ export function useAppForm<Values extends FieldValues, Result>({
 
   async function submitValues(values: Values): Promise<void> {
     setFailure(null);
+    if (confirmSubmission && !(await confirmSubmission(values))) {
+      return;
+    }
     try {
       setSuccess({ result: await onSubmit(values) });
     } catch (error) {

@@ -15,6 +15,7 @@ import {
   createIntakeInput,
   createIntakeSchema,
 } from '@/components/intake/intake-schema';
+import { useDefaultOdometerUnit } from '@/components/intake/use-intake-odometer';
 import { Section } from '@/components/ui/section';
 import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
@@ -49,6 +50,7 @@ export function NewAppointmentScreen({
   const { control, setValue } = form;
   const locationId = useWatch({ control, name: 'locationId' });
   const location = useGarageLocation(locationId);
+  useDefaultOdometerUnit(locationId, setValue);
   // A slot belongs to one location.
   useEffect(() => setValue('start', ''), [locationId, setValue]);
 

@@ -9,6 +9,7 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { formatPartList } from '@/components/jobs/job-messages';
 import { Banner } from '@/components/ui/banner';
+import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
 import { colors } from '@/constants/theme';
 import { longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
@@ -42,6 +43,7 @@ export function DeliverJobSheet({ job, onSubmit, onClose }: StageSheetProps): Re
     (line) => line.status === 'approved' && line.partId !== null && !line.isUsed,
   );
   const { data: plan } = useServicePlan(job.id);
+  const confirmReading = useOdometerCheck();
   const defaultValues = {
     odometer: job.odometerIn,
     hasNextService: true,
@@ -54,6 +56,8 @@ export function DeliverJobSheet({ job, onSubmit, onClose }: StageSheetProps): Re
     schema: deliverySchema,
     defaultValues,
     serverValues: plan && { ...defaultValues, ...createNextServiceValues(plan) },
+    confirmSubmission: ({ odometer }) =>
+      confirmReading(odometer, { odometer: job.odometerIn, odometerUnit: job.odometerUnit }),
     onSubmit: ({ note, shouldUseRemainingParts, ...values }) =>
       onSubmit({
         note,

@@ -17,6 +17,10 @@ import {
   createIntakeInput,
   createIntakeSchema,
 } from '@/components/intake/intake-schema';
+import {
+  useDefaultOdometerUnit,
+  useIntakeOdometerCheck,
+} from '@/components/intake/use-intake-odometer';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -46,6 +50,7 @@ function JobForm({
   const countryCode = useGarageCountryCode();
   const { data: staffMembers = [] } = useStaff();
   const createJob = useCreateJob();
+  const confirmReading = useIntakeOdometerCheck();
 
   const form = useAppForm({
     schema: createIntakeSchema(jobSchema, countryCode),
@@ -57,6 +62,7 @@ function JobForm({
       mechanicId: staff?.role === 'mechanic' ? staff.id : null,
       complaint: [booking?.serviceName, booking?.note].filter(Boolean).join(': '),
     },
+    confirmSubmission: confirmReading,
     onSubmit: (values) =>
       createJob({
         ...createIntakeInput(values),
@@ -72,6 +78,7 @@ function JobForm({
   });
   const { control, setValue } = form;
   const [locationId, mechanicId] = useWatch({ control, name: ['locationId', 'mechanicId'] });
+  useDefaultOdometerUnit(locationId, setValue);
 
   const mechanicOptions = staffMembers
     .filter((member) => member.locationIds.includes(locationId))

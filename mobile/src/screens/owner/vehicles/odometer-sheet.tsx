@@ -5,6 +5,7 @@ import { useUpdateOwnVehicle } from '@/api/vehicles';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
 import { showSuccessToast } from '@/lib/toasts';
 
@@ -18,9 +19,11 @@ export function OdometerSheet({
   onClose: () => void;
 }): ReactElement {
   const updateVehicle = useUpdateOwnVehicle(vehicle.id);
+  const confirmReading = useOdometerCheck();
   const form = useAppForm({
     schema: readingSchema,
     defaultValues: {},
+    confirmSubmission: ({ odometer }) => confirmReading(odometer, vehicle),
     onSubmit: updateVehicle,
     onSuccess() {
       showSuccessToast('Odometer updated');
