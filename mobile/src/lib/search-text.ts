@@ -21,6 +21,8 @@ export function normalizeSearchText(text: string): string {
   return characters.map((character) => ASCII_BY_LETTER[character] ?? character).join('');
 }
 
-export function matchesSearch(texts: string[], search: string): boolean {
-  return texts.some((text) => normalizeSearchText(text).includes(normalizeSearchText(search)));
+export function matchesSearch(texts: (string | null)[], search: string): boolean {
+  return texts.some((text) =>
+    normalizeSearchText(text ?? '').includes(normalizeSearchText(search)),
+  );
 }

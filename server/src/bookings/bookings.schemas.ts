@@ -10,6 +10,7 @@ import {
 } from '../common/schemas.js';
 import { vehicleSelectionSchema } from '../customers/customers.schemas.js';
 import { vehicleSummarySchema } from '../customers/vehicles/vehicles.schemas.js';
+import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
 import { BOOKING_STATUSES } from './booking-rules.js';
 
 const statusSchema = z.enum(BOOKING_STATUSES).meta({ id: 'BookingStatus' });
@@ -102,7 +103,9 @@ export const bookingSchema = sharedFieldsSchema
     vehicleId: idSchema,
     customerId: idSchema,
     customerName: z.string(),
-    customerPhone: z.string(),
+    customerPhone: z.string().nullable(),
+    customerAlternatePhone: z.string().nullable(),
+    unreachableReason: unreachableReasonSchema,
     isPhoneUnconfirmed: z.boolean(),
   })
   .meta({ id: 'Booking' });

@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { CustomerInput } from './customers.schemas.js';
 
-export type ImportedCustomer = CustomerInput & { id: string; searchText: string };
+export type ImportedCustomer = CustomerInput & { id: string; phone: string; searchText: string };
 
 const INPUT = `json_to_recordset($2) AS input (id uuid, name text, phone text, email text,
   address text, "isSmsRefused" boolean, "searchText" text)`;

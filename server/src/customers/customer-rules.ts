@@ -5,8 +5,15 @@ import { MAX_SEARCH_TEXT_LENGTH, normalizeSearchText } from '../common/search-te
  * Starts with the name, by which customers are sorted. Includes the phone's national form, whose
  * trunk prefix (the 0 of 07700) is not part of E.164, and each word of the name for short terms.
  */
-export function createSearchText(name: string, phone: string, isPhoneUnconfirmed = false): string {
-  const phones = isPhoneUnconfirmed ? [] : [phone, formatNationalPhone(phone)];
+export function createSearchText(
+  name: string,
+  phone?: string | null,
+  isPhoneUnconfirmed = false,
+  alternatePhone?: string | null,
+): string {
+  const phones = [!isPhoneUnconfirmed && phone, alternatePhone].flatMap((number) =>
+    number ? [number, formatNationalPhone(number)] : [],
+  );
   return [name, ...phones, ...name.split(/[\s-]+/)]
     .map(normalizeSearchText)
     .join('!')

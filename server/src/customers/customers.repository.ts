@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { bindParameters } from '../common/database/named-parameters.js';
 import { FieldError, REDACTED } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import { createSearchPatterns } from '../common/search-text.js';
@@ -38,14 +39,16 @@ const rejectDuplicatePhone = mapUniqueViolation(
 export async function insertCustomer(
   client: DatabaseClient,
   garageId: string,
-  { name, phone, email, address, isSmsRefused = false }: CustomerInput,
+  { name, phone, alternatePhone, email, address, note, isSmsRefused = false }: CustomerInput,
 ): Promise<string> {
+  const searchText = createSearchText(name, phone, false, alternatePhone);
   const { id } = await client
     .queryRow<{ id: string }>(
-      `INSERT INTO customers (garage_id, name, phone, email, address, is_sms_refused, search_text)
-       VALUES ($1, $2, $3, $4, $5, $6, $7)
+      `INSERT INTO customers (garage_id, name, phone, email, address, is_sms_refused, search_text,
+         alternate_phone, note)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
        RETURNING id`,
-      [garageId, name, phone, email, address, isSmsRefused, createSearchText(name, phone)],
+      [garageId, name, phone, email, address, isSmsRefused, searchText, alternatePhone, note],
     )
     .catch(rejectDuplicatePhone);
   return id;
@@ -53,16 +56,17 @@ export async function insertCustomer(
 
 export async function updateCustomer(
   client: DatabaseClient,
-  { id, name, phone, email, address, isSmsRefused, isPhoneUnconfirmed }: CustomerFields,
+  customer: CustomerFields,
 ): Promise<void> {
-  const searchText = createSearchText(name, phone, isPhoneUnconfirmed);
+  const { name, phone, isPhoneUnconfirmed, alternatePhone } = customer;
+  const searchText = createSearchText(name, phone, isPhoneUnconfirmed, alternatePhone);
+  const sql = `UPDATE customers SET name = $name, phone = $phone, alternate_phone = $alternatePhone,
+      email = $email, address = $address, note = $note, is_sms_refused = $isSmsRefused,
+      is_phone_unconfirmed = $isPhoneUnconfirmed, is_archived = $isArchived,
+      search_text = $searchText
+    WHERE id = $id`;
   await client
-    .executeStatement(
-      `UPDATE customers SET name = $2, phone = $3, email = $4, address = $5,
-         is_sms_refused = $6, is_phone_unconfirmed = $7, search_text = $8
-       WHERE id = $1`,
-      [id, name, phone, email, address, isSmsRefused, isPhoneUnconfirmed, searchText],
-    )
+    .executeStatement(...bindParameters(sql, { ...customer, searchText }))
     .catch(rejectDuplicatePhone);
 }
 

@@ -9,15 +9,18 @@ import {
   phoneInputSchema,
 } from '../common/schemas.js';
 import { searchSchema } from '../common/search-text.js';
+import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
 import { dueServiceSchema } from './reminders/reminders.schemas.js';
 import { vehicleInputSchema, vehicleSchema } from './vehicles/vehicles.schemas.js';
 
 export const customerInputSchema = z
   .object({
     name: nameSchema,
-    phone: phoneInputSchema,
+    phone: allowBlank(phoneInputSchema),
+    alternatePhone: allowBlank(phoneInputSchema).describe('Links no account and receives no SMS'),
     email: allowBlank(emailSchema),
     address: allowBlank(nameSchema),
+    note: allowBlank(noteSchema).describe('Visible only to staff'),
     isSmsRefused: z.boolean().optional(),
   })
   .meta({ id: 'CustomerInput' });
@@ -54,9 +57,12 @@ const customerFieldsSchema = z.object({
   id: idSchema,
   garageId: idSchema,
   name: z.string(),
-  phone: z.string(),
+  phone: z.string().nullable(),
+  alternatePhone: z.string().nullable(),
   email: z.string().nullable(),
   address: z.string().nullable(),
+  note: z.string().nullable(),
+  isArchived: z.boolean(),
   isSmsRefused: z.boolean(),
   isPhoneUnconfirmed: z.boolean(),
   linkedUserId: idSchema.nullable(),
@@ -72,6 +78,6 @@ export const customerSummarySchema = customerFieldsSchema
 export type CustomerSummary = z.output<typeof customerSummarySchema>;
 
 export const customerSchema = customerFieldsSchema
-  .extend({ vehicles: z.array(vehicleSchema) })
+  .extend({ unreachableReason: unreachableReasonSchema, vehicles: z.array(vehicleSchema) })
   .meta({ id: 'Customer' });
 export type Customer = z.output<typeof customerSchema>;

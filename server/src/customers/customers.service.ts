@@ -8,6 +8,7 @@ import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
+import { getUnreachableReason } from '../notifications/reachability.repository.js';
 import { findCustomer, insertCustomer, listCustomers } from './customers.repository.js';
 import type {
   Customer,
@@ -41,17 +42,17 @@ export class CustomersService {
     });
   }
 
-  /** A national phone number is read in the country of the first of `locationIds`. */
   async addCustomer(
     client: DatabaseClient,
     garageId: string,
     locationIds: string[],
     input: CustomerInput,
   ): Promise<string> {
-    const phone = await this.parseLocalPhone(client, locationIds, input.phone);
-    await lockUsersByPhone(client, [phone]);
-    const customerId = await insertCustomer(client, garageId, { ...input, phone });
-    await this.linkingService.linkCustomersByPhone(client, [phone]);
+    const values = await this.parseLocalPhones(client, locationIds, input);
+    const phones = values.phone ? [values.phone] : [];
+    await lockUsersByPhone(client, phones);
+    const customerId = await insertCustomer(client, garageId, values);
+    await this.linkingService.linkCustomersByPhone(client, phones);
     await publishChange(client, 'customer', customerId, [garageId]);
     return customerId;
   }
@@ -62,15 +63,26 @@ export class CustomersService {
       'customer',
       { customerId },
     );
-    return { ...customer, vehicles: await listCustomerVehicles(client, customerId) };
+    return {
+      ...customer,
+      unreachableReason: await getUnreachableReason(client, customerId),
+      vehicles: await listCustomerVehicles(client, customerId),
+    };
   }
 
-  async parseLocalPhone(
+  /** Converts the phones of `input` to E.164, in the country of the first of `locationIds`. */
+  async parseLocalPhones<Input extends Partial<CustomerInput>>(
     client: DatabaseClient,
     locationIds: string[],
-    text: string,
-  ): Promise<string> {
+    input: Input,
+  ): Promise<Input> {
     const [location] = await listLocationsById(client, locationIds);
-    return parsePhone(text, 'phone', location?.countryCode);
+    const values = { ...input };
+    for (const fieldName of ['phone', 'alternatePhone'] as const) {
+      if (input[fieldName]) {
+        values[fieldName] = parsePhone(input[fieldName], fieldName, location?.countryCode);
+      }
+    }
+    return values;
   }
 }

@@ -1,5 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
+import { UNREACHABLE_REASON } from '../notifications/reachability.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { JOB_COLUMNS, type JobRow, VEHICLE_OWNER_ID } from './jobs.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
@@ -16,7 +17,6 @@ export interface JobView
   garageName: string;
   locationAddress: string;
   locationPhone: string | null;
-  customerPhone: string;
   ownerVehicleId: string | null;
 }
 
@@ -30,6 +30,7 @@ export const SELECT_JOB_VIEWS = `
   SELECT ${JOB_COLUMNS},
     ${VEHICLE_SUMMARY_JSON} AS vehicle, vehicles.linked_vehicle_id AS owner_vehicle_id,
     customers.name AS customer_name, customers.phone AS customer_phone,
+    customers.alternate_phone AS customer_alternate_phone, ${UNREACHABLE_REASON},
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
     garages.name AS garage_name, garages.currency,

@@ -6,6 +6,7 @@ import {
   odometerUnitSchema,
   vehicleSummarySchema,
 } from '../customers/vehicles/vehicles.schemas.js';
+import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
 import { totalsSchema } from '../pricing/pricing.schemas.js';
 import { estimateSchema, estimateStatusSchema } from './estimates/estimates.schemas.js';
 import { STAGES } from './stage-rules.js';
@@ -90,7 +91,9 @@ export const jobSummarySchema = jobProgressSchema
   .extend({
     customerId: idSchema,
     customerName: z.string(),
-    customerPhone: z.string(),
+    customerPhone: z.string().nullable(),
+    customerAlternatePhone: z.string().nullable(),
+    unreachableReason: unreachableReasonSchema,
     vehicleId: idSchema,
     bookingId: idSchema.nullable(),
     mechanicId: idSchema.nullable(),

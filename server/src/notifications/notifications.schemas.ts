@@ -44,3 +44,10 @@ export const deliverySchema = z
   })
   .meta({ id: 'Delivery' });
 export type Delivery = z.output<typeof deliverySchema>;
+
+export const unreachableReasonSchema = z
+  .enum(['no_phone', 'sms_refused', 'phone_unconfirmed', 'sms_failed'])
+  .meta({ id: 'UnreachableReason' })
+  .nullable()
+  .describe('Null when the customer receives updates in the app or by SMS');
+export type UnreachableReason = NonNullable<z.output<typeof unreachableReasonSchema>>;

@@ -1,5 +1,5 @@
 export interface SmsConsent {
-  customer: { phone: string; isSmsRefused: boolean; isPhoneUnconfirmed: boolean };
+  customer: { phone: string | null; isSmsRefused: boolean; isPhoneUnconfirmed: boolean };
   account: { phone: string; smsOptIn: boolean; isPhoneConfirmed: boolean } | null;
 }
 

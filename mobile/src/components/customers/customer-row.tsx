@@ -3,8 +3,8 @@ import type { ReactElement } from 'react';
 import type { CustomerSummary } from '@/api/schema.generated';
 import { ListRow } from '@/components/ui/list-row';
 import { InitialsTile } from '@/components/ui/tiles';
-import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
+import { formatOptionalPhone } from './contact-rules';
 
 const MAX_VISIBLE_PLATE_COUNT = 2;
 
@@ -16,14 +16,16 @@ interface CustomerRowProps {
 
 export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactElement {
   const navigation = useNavigation();
-  const { name, phone, plates } = customer;
+  const { name, phone, alternatePhone, plates } = customer;
   const vehicleText =
     plates.length > MAX_VISIBLE_PLATE_COUNT ? `${plates.length} vehicles` : plates.join(', ');
   return (
     <ListRow
       title={name}
       subtitle={joinDetails(
-        customer.isPhoneUnconfirmed ? 'Number not confirmed' : formatPhone(phone),
+        customer.isPhoneUnconfirmed
+          ? 'Number not confirmed'
+          : formatOptionalPhone(phone ?? alternatePhone),
         vehicleText,
       )}
       leading={<InitialsTile name={name} />}

@@ -2,13 +2,13 @@ import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useCustomer } from '@/api/customers';
 import type { Vehicle } from '@/api/schema.generated';
+import { formatOptionalPhone } from '@/components/customers/contact-rules';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { InitialsTile } from '@/components/ui/tiles';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
-import { formatPhone } from '@/lib/phone';
 import { findDefaultVehicle } from './find-default-vehicle';
 import type { IntakeValues } from './intake-schema';
 import { OdometerField } from './odometer-field';
@@ -60,12 +60,12 @@ export function ExistingCustomerSections({
   const query = useCustomer(customerId);
   return (
     <QueryState query={query} isInline>
-      {({ name, phone, vehicles }) => (
+      {({ name, phone, alternatePhone, vehicles }) => (
         <>
           <ListCard>
             <ListRow
               title={name}
-              subtitle={formatPhone(phone)}
+              subtitle={formatOptionalPhone(phone ?? alternatePhone)}
               leading={<InitialsTile name={name} />}
               control={
                 onClearCustomer && (

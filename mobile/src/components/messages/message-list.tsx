@@ -22,6 +22,7 @@ interface MessageListProps {
   /** Newest first. */
   messages: ThreadMessage[];
   party: ThreadParty;
+  isRecipientReachable: boolean;
   timeZone: string;
 }
 
@@ -31,9 +32,11 @@ export function MessageList({
   query,
   messages,
   party,
+  isRecipientReachable,
   timeZone,
 }: MessageListProps): ReactElement {
   const newestOutgoingMessage = messages.find((message) => message.sender === party);
+  const unreadLabel = isRecipientReachable ? 'Sent' : 'Not read';
 
   function loadOlderMessages(): void {
     if (query.hasNextPage) {
@@ -62,7 +65,7 @@ export function MessageList({
           message={item}
           previousMessage={messages[index + 1]}
           isOutgoing={item.sender === party}
-          isStatusVisible={item === newestOutgoingMessage}
+          unreadLabel={item === newestOutgoingMessage ? unreadLabel : undefined}
           timeZone={timeZone}
         />
       )}

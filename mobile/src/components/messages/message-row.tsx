@@ -12,7 +12,8 @@ interface MessageRowProps {
   message: ThreadMessage;
   previousMessage: ThreadMessage | undefined;
   isOutgoing: boolean;
-  isStatusVisible: boolean;
+  /** The status of an unread message. Absent when the row shows no read status. */
+  unreadLabel?: string;
   timeZone: string;
 }
 
@@ -29,14 +30,15 @@ export function MessageRow({
   message,
   previousMessage,
   isOutgoing,
-  isStatusVisible,
+  unreadLabel,
   timeZone,
 }: MessageRowProps): ReactElement {
   const { text, sentAt, staffFirstName, isRead, isStaffOnly } = message;
   const isFirstOfDay =
     !previousMessage ||
     getCalendarDate(previousMessage.sentAt, timeZone) !== getCalendarDate(sentAt, timeZone);
-  const readStatus = isStatusVisible && (isRead ? 'Read' : 'Sent');
+  const readStatus = unreadLabel && isRead ? 'Read' : unreadLabel;
+  const isUndelivered = isOutgoing && message.isUndelivered && !isRead;
   const status = isStaffOnly ? 'Previous number, staff only' : readStatus;
   return (
     <Column gap="xs" align={isOutgoing ? 'flex-end' : 'flex-start'} style={styles.row}>
@@ -46,8 +48,12 @@ export function MessageRow({
           {text}
         </Text>
       </View>
-      <Text variant="caption">
-        {joinDetails(staffFirstName, formatTime(sentAt, timeZone), status)}
+      <Text variant="caption" color={isUndelivered ? colors.warning : undefined}>
+        {joinDetails(
+          staffFirstName,
+          formatTime(sentAt, timeZone),
+          isUndelivered ? 'Not delivered' : status,
+        )}
       </Text>
     </Column>
   );

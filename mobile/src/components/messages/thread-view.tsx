@@ -1,13 +1,15 @@
 import { type ReactElement, useRef } from 'react';
-import { type FlatList, StyleSheet } from 'react-native';
+import { type FlatList, StyleSheet, View } from 'react-native';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ThreadAccess, useMarkMessagesRead, useMessages } from '@/api/messages';
 import type { CustomerJob, Job, ThreadMessage } from '@/api/schema.generated';
 import type { ApiQuery } from '@/api/use-api-query';
+import { UnreachableBanner } from '@/components/customers/unreachable-banner';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { spacing } from '@/constants/theme';
 import { useReadReceipt } from '@/hooks/use-read-receipt';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
@@ -23,14 +25,15 @@ interface ThreadViewProps {
 
 function ThreadContent({
   access,
-  timeZone,
+  job,
 }: {
   access: ThreadAccess;
-  timeZone: string;
+  job: Job | CustomerJob;
 }): ReactElement {
   const listRef = useRef<FlatList<ThreadMessage>>(null);
   const query = useMessages(access);
   const party = access.isStaff ? 'staff' : 'customer';
+  const unreachableReason = 'unreachableReason' in job ? job.unreachableReason : null;
   const markMessagesRead = useMarkMessagesRead(access);
   const newestUnreadMessage = query.data?.find(({ sender, isRead }) => sender !== party && !isRead);
   useReadReceipt(newestUnreadMessage?.id, (lastMessageId) => markMessagesRead({ lastMessageId }));
@@ -38,12 +41,18 @@ function ThreadContent({
     <QueryState query={query}>
       {(messages) => (
         <>
+          {unreachableReason && (
+            <View style={styles.banner}>
+              <UnreachableBanner reason={unreachableReason} />
+            </View>
+          )}
           <MessageList
             ref={listRef}
             query={query}
             messages={messages}
             party={party}
-            timeZone={timeZone}
+            isRecipientReachable={!unreachableReason}
+            timeZone={job.timeZone}
           />
           <MessageComposer
             access={access}
@@ -72,7 +81,7 @@ export function ThreadView({
     >
       <Screen header={<ScreenHeader title={title} subtitle={subtitle} />}>
         <QueryState query={jobQuery}>
-          {(job) => <ThreadContent access={access} timeZone={job.timeZone} />}
+          {(job) => <ThreadContent access={access} job={job} />}
         </QueryState>
       </Screen>
     </KeyboardAvoidingView>
@@ -81,4 +90,5 @@ export function ThreadView({
 
 const styles = StyleSheet.create({
   container: { flex: 1 },
+  banner: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm },
 });

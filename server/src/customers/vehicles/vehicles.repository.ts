@@ -18,7 +18,7 @@ export const VEHICLE_SUMMARY_JSON = `json_build_object(
   'bodyType', vehicles.body_type, 'paintColor', vehicles.paint_color)`;
 
 const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
-  body_type, paint_color, odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
+  note, is_archived, body_type, paint_color, odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
 
 const duplicatePlateError = new FieldError(
   'DUPLICATE_PLATE',

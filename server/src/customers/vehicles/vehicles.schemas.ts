@@ -58,6 +58,8 @@ export const vehicleSchema = vehicleSummarySchema
     ownerUserId: idSchema.nullable(),
     garageCustomerId: idSchema.nullable(),
     vin: z.string().nullable(),
+    note: z.string().nullable().describe("Visible only to staff. Null on an owner's row."),
+    isArchived: z.boolean(),
     odometer: z.number().nullable(),
     odometerUnit: odometerUnitSchema,
   })

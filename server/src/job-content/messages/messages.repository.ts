@@ -3,13 +3,13 @@ import { publishChange } from '../../common/live-events/live-events.repository.j
 import type { JobRow } from '../../jobs/jobs.repository.js';
 import type { MessageQuery, ThreadMessage, ThreadParty } from './messages.schemas.js';
 
-interface NewMessage extends Pick<ThreadMessage, 'sender' | 'text'> {
+interface NewMessage extends Pick<ThreadMessage, 'sender' | 'text' | 'isUndelivered'> {
   jobId: string;
   staffName: string | null;
 }
 
 const MESSAGE_COLUMNS = `id, sequence_number, sender, text, sent_at, is_read, is_staff_only,
-  split_part(staff_name, ' ', 1) AS staff_first_name`;
+  is_undelivered, split_part(staff_name, ' ', 1) AS staff_first_name`;
 
 export function listMessages(
   client: DatabaseClient,
@@ -33,19 +33,21 @@ export function insertMessage(
   now: Date,
 ): Promise<ThreadMessage> {
   return client.queryRow(
-    `INSERT INTO messages (job_id, sender, staff_name, text, sent_at)
-     VALUES ($1, $2, $3, $4, $5)
+    `INSERT INTO messages (job_id, sender, staff_name, text, sent_at, is_undelivered)
+     VALUES ($1, $2, $3, $4, $5, $6)
      RETURNING ${MESSAGE_COLUMNS}`,
-    [message.jobId, message.sender, message.staffName, message.text, now],
+    [message.jobId, message.sender, message.staffName, message.text, now, message.isUndelivered],
   );
 }
 
+/** Excludes undelivered messages, of which the customer was not notified. */
 export async function countUnreadStaffMessages(
   client: DatabaseClient,
   jobId: string,
 ): Promise<number> {
   const { count } = await client.queryRow<{ count: number }>(
-    `SELECT count(*) FROM messages WHERE job_id = $1 AND sender = 'staff' AND NOT is_read`,
+    `SELECT count(*) FROM messages
+     WHERE job_id = $1 AND sender = 'staff' AND NOT is_read AND NOT is_undelivered`,
     [jobId],
   );
   return count;

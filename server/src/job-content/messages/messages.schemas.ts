@@ -13,6 +13,7 @@ export const messageSchema = z
     text: z.string(),
     sentAt: instantSchema,
     isRead: z.boolean().describe('Whether the other party has read the message'),
+    isUndelivered: z.boolean().describe('True when neither the app nor an SMS could announce it'),
     isStaffOnly: z.boolean().describe("True when it predates a change of the customer's phone"),
   })
   .meta({ id: 'ThreadMessage' });

@@ -5,6 +5,7 @@ import { createPage, type Page } from '../../common/pagination.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { isStaffActor, type JobActor, lockJob, requireJob } from '../../jobs/job-access.js';
+import { getUnreachableReason } from '../../notifications/reachability.repository.js';
 import { MessageNotifier } from './message-notifier.service.js';
 import {
   insertMessage,
@@ -61,7 +62,11 @@ export class MessagesService {
       const job = await lockJob(client, actor, jobId);
       const staffName = isStaffActor(actor) ? actor.name : null;
       const now = this.clock.getCurrentTime();
-      const message = await insertMessage(client, { jobId, sender, staffName, text }, now);
+      const reason = sender === 'staff' ? await getUnreachableReason(client, job.customerId) : null;
+      // An SMS is still attempted after an earlier one failed.
+      const isUndelivered = reason !== null && reason !== 'sms_failed';
+      const newMessage = { jobId, sender, staffName, text, isUndelivered };
+      const message = await insertMessage(client, newMessage, now);
       if (sender === 'staff') {
         await this.messageNotifier.notifyCustomer(client, job, message);
       } else {

@@ -20,21 +20,22 @@ export class CustomerUpdatesService {
 
   updateCustomer(staff: Staff, customerId: string, update: CustomerUpdate): Promise<Customer> {
     return this.database.runTransaction(staff, async (client) => {
-      const phone =
-        update.phone === undefined
-          ? null
-          : await this.customersService.parseLocalPhone(client, staff.locationIds, update.phone);
-      if (phone) {
+      const values = await this.customersService.parseLocalPhones(
+        client,
+        staff.locationIds,
+        update,
+      );
+      if (values.phone !== undefined) {
         // `transferAccess` can update bookings and link a user. Both precede customers in the lock order.
         await lockGarageSchedules(client, staff.garageId);
-        await lockUsersByPhone(client, [phone]);
+        await lockUsersByPhone(client, values.phone ? [values.phone] : []);
       }
       const customer = requireFound(
         await lockCustomer(client, staff.garageId, customerId),
         'customer',
         { customerId },
       );
-      const updatedCustomer = { ...customer, ...update, phone: phone ?? customer.phone };
+      const updatedCustomer = { ...customer, ...values };
       await updateCustomer(client, updatedCustomer);
       if (updatedCustomer.phone !== customer.phone) {
         await this.phoneCorrectionService.transferAccess(client, updatedCustomer);

@@ -78,6 +78,6 @@ export class PhoneCorrectionService {
         await publishChange(client, 'message', job.id, [job.locationId]);
       }
     }
-    await this.linkingService.linkCustomersByPhone(client, [customer.phone]);
+    await this.linkingService.linkCustomersByPhone(client, customer.phone ? [customer.phone] : []);
   }
 }

@@ -2,6 +2,7 @@ import { type StaticScreenProps, useNavigation } from '@react-navigation/native'
 import type { ReactElement } from 'react';
 import { useBooking } from '@/api/bookings';
 import type { BookingDetail } from '@/api/schema.generated';
+import { getCallNumber } from '@/components/customers/contact-rules';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -53,8 +54,8 @@ export function AppointmentScreen({
 }: StaticScreenProps<{ bookingId: string }>): ReactElement {
   const query = useBooking(route.params.bookingId);
   const now = useCurrentTime();
-  const phone = query.data?.customerPhone;
-  const callButton = phone !== undefined && (
+  const phone = query.data ? getCallNumber(query.data) : null;
+  const callButton = phone !== null && (
     <IconButton icon="phone" label="Call customer" onPress={() => startPhoneCall(phone)} />
   );
   return (

@@ -2,6 +2,8 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { BookingDetail } from '@/api/schema.generated';
 import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
+import { formatOptionalPhone, getCallNumber } from '@/components/customers/contact-rules';
+import { UnreachableBanner } from '@/components/customers/unreachable-banner';
 import { Banner } from '@/components/ui/banner';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -11,7 +13,6 @@ import { IconTile, InitialsTile } from '@/components/ui/tiles';
 import { Plate } from '@/components/vehicles/plate';
 import { colors } from '@/constants/theme';
 import { formatShortDate, formatTime, getCalendarDate } from '@/lib/dates';
-import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { formatFreeBays } from './appointment-messages';
@@ -38,7 +39,8 @@ export function AppointmentSummary({ booking }: { booking: BookingDetail }): Rea
           </Text>
         </Column>
       </Card>
-      {booking.isPhoneUnconfirmed && (
+      <UnreachableBanner reason={booking.unreachableReason} />
+      {booking.isPhoneUnconfirmed && !booking.unreachableReason && (
         <Banner
           icon="alert-triangle"
           color={colors.warning}
@@ -48,7 +50,7 @@ export function AppointmentSummary({ booking }: { booking: BookingDetail }): Rea
       <ListCard>
         <ListRow
           title={customerName}
-          subtitle={formatPhone(booking.customerPhone)}
+          subtitle={formatOptionalPhone(getCallNumber(booking))}
           leading={<InitialsTile name={customerName} />}
           onPress={() => navigation.navigate('Customer', { customerId })}
         />

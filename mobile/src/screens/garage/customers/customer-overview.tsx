@@ -1,46 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Customer } from '@/api/schema.generated';
+import { UnreachableBanner } from '@/components/customers/unreachable-banner';
 import { ListCard } from '@/components/ui/card';
-import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { IconTile } from '@/components/ui/tiles';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleRow } from '@/components/vehicles/vehicle-row';
-import { formatPhone } from '@/lib/phone';
-import { startPhoneCall } from '@/platform/phone-call';
-
-function describeUpdateChannel({
-  linkedUserId,
-  isSmsRefused,
-  isPhoneUnconfirmed,
-}: Customer): string {
-  if (isPhoneUnconfirmed) {
-    return 'Number not confirmed';
-  }
-  if (linkedUserId) {
-    return 'Follows jobs in the app';
-  }
-  return isSmsRefused ? 'Does not want SMS' : 'Gets updates by SMS';
-}
+import { ContactCard } from './contact-card';
 
 /** The customer's contact details and vehicles. */
 export function CustomerOverview({ customer }: { customer: Customer }): ReactElement {
   const navigation = useNavigation();
-  const { id: customerId, phone, email, address, vehicles } = customer;
+  const { id: customerId, vehicles } = customer;
   return (
     <>
-      <ListCard>
-        <ListRow
-          title={formatPhone(phone)}
-          subtitle={describeUpdateChannel(customer)}
-          leading={<IconTile icon="mobile-screen" />}
-          control={<IconButton icon="phone" label="Call" onPress={() => startPhoneCall(phone)} />}
-        />
-        {email !== null && <ListRow title={email} leading={<IconTile icon="envelope" />} />}
-        {address !== null && <ListRow title={address} leading={<IconTile icon="location-dot" />} />}
-      </ListCard>
+      <UnreachableBanner reason={customer.unreachableReason} />
+      <ContactCard customer={customer} />
       <Section
         title="Vehicles"
         action={{

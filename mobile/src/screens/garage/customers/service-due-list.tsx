@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { useCustomers } from '@/api/customers';
 import type { CustomerSummary } from '@/api/schema.generated';
 import { formatDueText } from '@/components/reminders/reminder-messages';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { PagedList } from '@/components/ui/paged-list';
@@ -25,6 +26,7 @@ function ServiceDueRow({ customer }: { customer: CustomerSummary }): ReactElemen
   const navigation = useNavigation();
   const now = useCurrentTime();
   const isNarrow = useIsNarrowWindow();
+  const phone = customer.phone ?? customer.alternatePhone;
   const [service, ...otherServices] = customer.dueServices;
   const subtitle = service && (
     <>
@@ -45,13 +47,17 @@ function ServiceDueRow({ customer }: { customer: CustomerSummary }): ReactElemen
       subtitle={subtitle}
       leading={!isNarrow && <VehicleDrawing vehicle={service?.vehicle} width={60} />}
       control={
-        <Button
-          label="Call"
-          accessibilityLabel={`Call ${customer.name}`}
-          variant="tinted"
-          isCompact
-          onPress={() => startPhoneCall(customer.phone)}
-        />
+        phone === null ? (
+          <Badge label="No phone" color={colors.textMuted} />
+        ) : (
+          <Button
+            label="Call"
+            accessibilityLabel={`Call ${customer.name}`}
+            variant="tinted"
+            isCompact
+            onPress={() => startPhoneCall(phone)}
+          />
+        )
       }
       onPress={() => navigation.navigate('Customer', { customerId: customer.id })}
     />

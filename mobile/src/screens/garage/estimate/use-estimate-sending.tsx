@@ -6,7 +6,7 @@ import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { showSuccessToast } from '@/lib/toasts';
+import { showSuccessToast, showWarningToast } from '@/lib/toasts';
 
 interface EstimateSending {
   sendWithoutNote: () => Promise<void>;
@@ -42,7 +42,11 @@ export function useEstimateSending(job: Job, onSent?: () => void): EstimateSendi
 
   async function sendToCustomer(note?: string): Promise<void> {
     await sendEstimate({ note });
-    showSuccessToast(`Estimate sent to ${job.customerName}`);
+    if (job.unreachableReason) {
+      showWarningToast(`We can’t reach ${job.customerName}. Call them or show the QR code.`);
+    } else {
+      showSuccessToast(`Estimate sent to ${job.customerName}`);
+    }
   }
 
   async function openNoteSheet(): Promise<void> {

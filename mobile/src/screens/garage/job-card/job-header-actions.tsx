@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Job } from '@/api/schema.generated';
+import { getCallNumber } from '@/components/customers/contact-rules';
 import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,12 +16,13 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
+  const phone = getCallNumber(job);
 
   const menuItems: MenuEntry[] = [
-    {
+    phone !== null && {
       title: 'Call customer',
       icon: 'phone',
-      onPress: () => startPhoneCall(job.customerPhone),
+      onPress: () => startPhoneCall(phone),
     },
     {
       title: 'View customer',

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Job } from '@/api/schema.generated';
+import { UnreachableBanner } from '@/components/customers/unreachable-banner';
 import { JobFlagBadges } from '@/components/jobs/job-flag-badges';
 import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { Button } from '@/components/ui/button';
@@ -33,6 +34,7 @@ export function WorkOverview({ job }: { job: Job }): ReactElement {
         )}
       </Row>
       <JobFlagBadges job={job} isSyncHidden />
+      {job.isOpen && <UnreachableBanner reason={job.unreachableReason} />}
       {moveSheet}
     </>
   );

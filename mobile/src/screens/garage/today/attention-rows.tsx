@@ -1,10 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Booking, VehicleSummary } from '@/api/schema.generated';
+import type { Booking, JobSummary, VehicleSummary } from '@/api/schema.generated';
+import { getCallNumber } from '@/components/customers/contact-rules';
 import { JobThumbnail } from '@/components/jobs/job-thumbnail';
+import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
 import type { Action } from '@/hooks/use-async-action';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatMoney } from '@/lib/money';
@@ -21,8 +24,14 @@ import type { AttentionItem } from './today-rules';
 interface AttentionRowProps extends AttentionMessage {
   title: string;
   vehicle: VehicleSummary;
-  onAction: Action;
+  /** Null for a call to a customer without a phone. */
+  onAction: Action | null;
   onPress: () => void;
+}
+
+function createCallAction(record: Booking | JobSummary): Action | null {
+  const phone = getCallNumber(record);
+  return phone === null ? null : () => startPhoneCall(phone);
 }
 
 function AttentionRow({
@@ -45,13 +54,17 @@ function AttentionRow({
       }
       leading={!isNarrow && <JobThumbnail vehicle={vehicle} label={vehicle.make} />}
       control={
-        <Button
-          label={actionLabel}
-          accessibilityLabel={`${actionLabel} ${vehicle.plate}`}
-          variant="secondary"
-          isCompact
-          onPress={onAction}
-        />
+        onAction === null ? (
+          <Badge label="No phone" color={colors.textMuted} />
+        ) : (
+          <Button
+            label={actionLabel}
+            accessibilityLabel={`${actionLabel} ${vehicle.plate}`}
+            variant="secondary"
+            isCompact
+            onPress={onAction}
+          />
+        )
       }
       onPress={onPress}
     />
@@ -65,7 +78,7 @@ export function LateArrivalRow({ booking, now }: { booking: Booking; now: Date }
       {...describeLateArrival(booking.start, now)}
       title={booking.customerName}
       vehicle={booking.vehicle}
-      onAction={() => startPhoneCall(booking.customerPhone)}
+      onAction={createCallAction(booking)}
       onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}
     />
   );
@@ -87,10 +100,10 @@ export function JobAttentionRow({ item, now, onOpenSheet }: JobAttentionRowProps
     navigation.navigate('JobCard', { jobId: job.id });
   }
 
-  const actionsByReason: Record<AttentionItem['reason'], Action> = {
+  const actionsByReason: Record<AttentionItem['reason'], Action | null> = {
     overdue: onOpenSheet,
     unread: () => navigation.navigate('JobMessages', { jobId: job.id }),
-    unanswered: () => startPhoneCall(job.customerPhone),
+    unanswered: createCallAction(job),
     unpaid: onOpenSheet,
     uninvoiced: openJobCard,
     unassigned: onOpenSheet,

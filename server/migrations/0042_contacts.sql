@@ -1,0 +1,23 @@
+-- True for a staff message that was sent while the customer had neither the app nor SMS.
+ALTER TABLE messages ADD is_undelivered boolean NOT NULL DEFAULT false;
+
+CREATE INDEX ON notifications (customer_id, sequence_number) WHERE channel = 'sms';
+CREATE INDEX ON customers (garage_id, search_text, id) WHERE is_archived;
+CREATE INDEX ON vehicles USING gin (lower(translate(vin, '- ', '')) gin_trgm_ops)
+  WHERE vin IS NOT NULL AND garage_id IS NOT NULL;
+
+CREATE OR REPLACE VIEW due_customer_vehicles AS
+SELECT vehicles.garage_id, vehicles.garage_customer_id AS customer_id, reminders.vehicle_id,
+  title, due_date, due_odometer, reminders.odometer_unit
+FROM reminders
+JOIN vehicles ON vehicles.id = reminders.vehicle_id
+WHERE is_due_for_garage AND NOT is_superseded AND service_record_id IS NOT NULL
+  AND NOT vehicles.is_archived;
+
+-- Adds the new fields to the stored responses for customers, vehicles, bookings and messages.
+-- Serialization removes those that a response's schema does not list.
+UPDATE idempotency_keys
+SET response = '{"note": null, "isArchived": false, "alternatePhone": null, "bodyType": null,
+  "paintColor": null, "customerAlternatePhone": null, "unreachableReason": null,
+  "isUndelivered": false}'::jsonb || response::jsonb
+WHERE response::jsonb ?| ARRAY['isSmsRefused', 'plate', 'customerPhone', 'sender'];
