@@ -5,7 +5,7 @@ import { reloadJob } from '../../../server/test/factories/jobs';
 import { buildImage, listJobPhotos } from '../../../server/test/factories/media';
 import records from '../../../server/test/released-format/records.json';
 import { createApiClient, listAllItems, readBody } from '../../../server/test/support/api-client';
-import { selectChip, selectSegment } from '../support/interactions';
+import { selectSegment } from '../support/interactions';
 import { storedPhotos } from '../support/photo-gateway';
 import { renderApp } from '../support/render-app';
 import { spawnServer } from '../support/server-process';
@@ -71,7 +71,7 @@ describe('a released queue that cannot be sent', () => {
   it('shows the note', async () => {
     await openScreen('admin', `jobs/${jobs.waitingEstimate.id}`);
 
-    await selectChip(/^Activity/);
+    await selectSegment(/^Activity/);
 
     expect(await screen.findByText('Call after 4 pm')).toBeVisible();
   });
@@ -79,7 +79,7 @@ describe('a released queue that cannot be sent', () => {
   it('shows the inspection results', async () => {
     await openScreen('admin', `jobs/${jobs.quotedFinding.id}`);
 
-    await selectChip(/^Inspection/);
+    await selectSegment(/^Inspection/);
 
     expect(await screen.findByText('15 of 15 checked')).toBeVisible();
     expect(screen.getByText('Corroded terminal')).toBeVisible();
