@@ -1,3 +1,5 @@
+import { useAppRuntime } from '@/context/app-runtime';
+import { readData } from './client';
 import { createDetailKey, createListKey } from './query-keys';
 import type {
   CustomerJob,
@@ -23,6 +25,16 @@ export function useOwnJobs(filter: ListFilter<'listOwnJobs'>): PagedQuery<Custom
   return usePagedQuery(createListKey('job', 'own', filter), (api, cursor) =>
     api.GET('/me/jobs', { params: { query: { ...filter, cursor } } }),
   );
+}
+
+/** Returns a function that fetches every job of the owner's vehicle, bypassing the cache. */
+export function useFetchOwnVehicleJobs(vehicleId: string): () => Promise<CustomerJobSummary[]> {
+  const { api } = useAppRuntime();
+  return async function fetchJobs(cursor?: string): Promise<CustomerJobSummary[]> {
+    const page = await readData(api.GET('/me/jobs', { params: { query: { cursor } } }));
+    const jobs = page.items.filter((job) => job.ownerVehicleId === vehicleId);
+    return page.nextCursor ? [...jobs, ...(await fetchJobs(page.nextCursor))] : jobs;
+  };
 }
 
 export function useCustomerJob(access: JobAccess): ApiQuery<CustomerJob> {

@@ -1,3 +1,4 @@
+import { getDeviceTimeZone } from '@/lib/locale';
 import { createDetailKey, createListKey } from './query-keys';
 import type {
   Reminder,
@@ -31,6 +32,14 @@ export function useVehicleReminders(vehicleId: string): PagedQuery<Reminder> {
   );
 }
 
+/** The vehicle's done and dismissed reminders that can be reopened. */
+export function useResolvedReminders(vehicleId: string): Reminder[] {
+  const query = usePagedQuery(createListKey('reminder', 'resolved', { vehicleId }), (api, cursor) =>
+    api.GET('/me/reminders', { params: { query: { vehicleId, isOpen: 'false', cursor } } }),
+  );
+  return useAllPages(query).data?.filter((reminder) => reminder.canReopen) ?? [];
+}
+
 /** Creates a reminder unless `id` is given. */
 export function useSaveReminder(id?: string): ApiMutation<ReminderInput, Reminder> {
   return useApiMutation(['reminder'], (api, body, header) =>
@@ -40,9 +49,12 @@ export function useSaveReminder(id?: string): ApiMutation<ReminderInput, Reminde
   );
 }
 
-export function useResolveReminder(id: string): ApiMutation<ReminderUpdate['status'], Reminder> {
+export function useSetReminderStatus(id: string): ApiMutation<ReminderUpdate['status'], Reminder> {
   return useApiMutation(['reminder'], (api, status) =>
-    api.PATCH('/me/reminders/{id}', { body: { status }, params: { path: { id } } }),
+    api.PATCH('/me/reminders/{id}', {
+      body: { status, timeZone: getDeviceTimeZone() },
+      params: { path: { id } },
+    }),
   );
 }
 

@@ -54,7 +54,10 @@ export type ReceiptChange = string | null | undefined;
 export function useSaveLogEntry(
   vehicleId: string,
   id?: string,
-): ApiMutation<ServiceRecordInput & { receiptChange?: ReceiptChange }, void> {
+): ApiMutation<
+  ServiceRecordInput & { odometer: number | null; receiptChange?: ReceiptChange },
+  void
+> {
   const enqueueCommand = useEnqueueCommand();
   const enqueuePhoto = useEnqueuePhoto();
   const updateLogEntry = useApiMutation(

@@ -7,3 +7,7 @@ export function getDeviceCountryCode(): string | undefined {
 export function getDecimalSeparator(): '.' | ',' {
   return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 }
+
+export function getDeviceTimeZone(): string {
+  return Intl.DateTimeFormat().resolvedOptions().timeZone;
+}

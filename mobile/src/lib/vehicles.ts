@@ -1,5 +1,7 @@
 import type { OdometerUnit, Vehicle, VehicleSummary } from '@/api/schema.generated';
 
+const KILOMETRES_BY_UNIT = { km: 1, mi: 1.609344 };
+
 export function formatVehicleName({
   year,
   make,
@@ -22,6 +24,14 @@ export function formatModel(vehicle: Pick<VehicleSummary, 'make' | 'model'>): st
 
 export function getDefaultOdometerUnit(countryCode: string | undefined): OdometerUnit {
   return countryCode === 'US' || countryCode === 'GB' ? 'mi' : 'km';
+}
+
+export function convertDistance(
+  distance: number,
+  sourceUnit: OdometerUnit,
+  targetUnit: OdometerUnit,
+): number {
+  return Math.round((distance * KILOMETRES_BY_UNIT[sourceUnit]) / KILOMETRES_BY_UNIT[targetUnit]);
 }
 
 /** A no-break space keeps `unit` on the line of the number. */

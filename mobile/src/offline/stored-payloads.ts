@@ -24,7 +24,7 @@ interface StoredStageMove {
 
 interface StoredLogEntry {
   date: string;
-  odometer: number;
+  odometer: number | null;
   description: string;
   cost: number;
   currency?: string;
@@ -43,7 +43,7 @@ interface StoredInspectionResult {
   note?: string | null;
 }
 
-/** Changing a field, or adding a required one, needs a new `FORMAT_VERSION` and a migration. */
+/** A change that invalidates a stored payload needs a new `FORMAT_VERSION` and a migration. */
 export interface PayloadByCommandType {
   move_stage: { jobId: string; body: StoredStageMove };
   add_job_note: { jobId: string; text: string };

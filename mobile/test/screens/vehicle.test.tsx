@@ -2,10 +2,11 @@ import { screen } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry, createReminder, deliverJob } from '../../../server/test/factories/history';
+import { createInvoice } from '../../../server/test/factories/invoices';
 import { createOwnerJob } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, selectChip, toggleSwitch } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let owner;
@@ -74,6 +75,33 @@ it('removes a completed reminder from the list', async () => {
   expect(await screen.findByText('Nothing coming up')).toBeVisible();
 });
 
+it('sets the next occurrence of a repeating reminder', async () => {
+  await pressButton('Add reminder');
+  await toggleSwitch('Repeat');
+  await fillFields({
+    'Remind me about': 'Oil',
+    'Or at odometer reading': '52000',
+    'Or every': '8000',
+  });
+  await pressButton('Save reminder');
+  await pressButton('Oil');
+
+  await pressButton('Mark as done');
+
+  expect(await screen.findByText('Due at 58,000 km')).toBeVisible();
+});
+
+it('restores a dismissed reminder', async () => {
+  await createReminder(owner, vehicle);
+  await pressButton('Timing belt');
+  await pressButton('Dismiss');
+  await pressButton('Done and dismissed');
+
+  await pressButton('Restore Timing belt');
+
+  expect(await screen.findAllByText('Due at 90,000 km')).toHaveLength(1);
+});
+
 it('shows a newer reading in the open vehicle form', async () => {
   await pressButton('Edit vehicle');
   await fillFields({ Model: 'Civic Si' });
@@ -113,4 +141,23 @@ it('leaves the screen after deleting the vehicle', async () => {
   await pressButton('Delete');
 
   expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+});
+
+it('names an open repair before deleting the vehicle', async () => {
+  await createOwnerJob(await createGarage(server), owner);
+
+  await pressButton('Delete vehicle');
+
+  expect(await screen.findByText(/JC-000001 at Northside Auto is still open/)).toBeVisible();
+});
+
+it('names an unpaid invoice before deleting the vehicle', async () => {
+  const admin = await createGarage(server);
+  const job = await createOwnerJob(admin, owner);
+  await createInvoice(admin, { job });
+  await deliverJob(admin, job);
+
+  await pressButton('Delete vehicle');
+
+  expect(await screen.findByText(/^You still owe Northside Auto .*144\.00/)).toBeVisible();
 });

@@ -1,5 +1,5 @@
 import { tz, TZDate } from '@date-fns/tz';
-import { addDays, format, parseISO } from 'date-fns';
+import { addDays, addMonths, format, parseISO } from 'date-fns';
 import { z } from 'zod';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
@@ -15,6 +15,10 @@ export function getCalendarDate(instant: Date | string, timeZone: string): strin
 
 export function addCalendarDays(date: string, dayCount: number): string {
   return format(addDays(parseISO(date), dayCount), DATE_PATTERN);
+}
+
+export function addCalendarMonths(date: string, monthCount: number): string {
+  return format(addMonths(parseISO(date), monthCount), DATE_PATTERN);
 }
 
 /** Returns the instant at which clocks in `timeZone` show the `HH:mm` time on `date`. */

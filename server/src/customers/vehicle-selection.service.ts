@@ -9,6 +9,7 @@ import { CustomersService } from './customers.service.js';
 import { insertBookingCustomer, lockLinkedCustomer } from './linking/customer-links.repository.js';
 import { copyVehicleToCustomer } from './linking/vehicle-copies.repository.js';
 import { CustomerVehiclesService } from './vehicles/customer-vehicles.service.js';
+import { getLocationOdometerUnit } from './vehicles/odometer-units.repository.js';
 import { findCustomerVehicle, findOwnVehicle } from './vehicles/vehicles.repository.js';
 import type { Vehicle } from './vehicles/vehicles.schemas.js';
 
@@ -74,7 +75,7 @@ export class VehicleSelectionService {
     client: DatabaseClient,
     garageId: string,
     customerId: string,
-    { vehicleId, newVehicle }: VehicleSelection,
+    { vehicleId, newVehicle, locationId }: VehicleSelection,
   ): Promise<Vehicle> {
     if (vehicleId) {
       return requireFound(await findCustomerVehicle(client, customerId, vehicleId), 'vehicle', {
@@ -89,6 +90,9 @@ export class VehicleSelectionService {
         'Required when newVehicle is undefined',
       );
     }
-    return this.customerVehiclesService.addVehicle(client, garageId, customerId, newVehicle);
+    const odometerUnit =
+      newVehicle.odometerUnit ?? (await getLocationOdometerUnit(client, [locationId]));
+    const input = { ...newVehicle, odometerUnit };
+    return this.customerVehiclesService.addVehicle(client, garageId, customerId, input);
   }
 }

@@ -7,7 +7,7 @@ import type { ImportedCustomer } from '../customers/customer-imports.repository.
 import { createSearchText } from '../customers/customer-rules.js';
 import { customerInputSchema } from '../customers/customers.schemas.js';
 import type { ImportedVehicle } from '../customers/vehicles/vehicle-imports.repository.js';
-import { getMaxModelYear } from '../customers/vehicles/vehicle-rules.js';
+import { getDefaultOdometerUnit, getMaxModelYear } from '../customers/vehicles/vehicle-rules.js';
 import { vehicleInputSchema } from '../customers/vehicles/vehicles.schemas.js';
 import type { CellReader } from './cell-reader.js';
 import { readTable } from './import-table.js';
@@ -16,7 +16,6 @@ import { RecordParser } from './record-parser.js';
 import type { SheetRow } from './spreadsheet-reader.js';
 import { CUSTOMER_LAYOUT } from './table-layouts.js';
 
-const MILE_COUNTRY_CODES = ['US', 'GB'];
 const NAME_PART_FIELDS = ['firstName', 'middleName', 'lastName'] as const;
 
 export interface CustomerRecord {
@@ -69,7 +68,7 @@ function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): ob
     vin: reader.readText(row, 'vin'),
     odometer: reader.readInteger(row, 'odometer'),
   };
-  const defaultUnit = MILE_COUNTRY_CODES.includes(countryCode) ? 'mi' : 'km';
+  const defaultUnit = getDefaultOdometerUnit(countryCode);
   return Object.values(values).some(Boolean)
     ? { ...values, odometerUnit: reader.readOdometerUnit(row, defaultUnit) }
     : undefined;

@@ -40,7 +40,11 @@ export async function parseLogEntries(
       }
       entryKeys.add(key);
       return {
-        record: { ...entry, readAt: calculateReadingTime(entry.date, timeZone, now) },
+        record: {
+          ...entry,
+          odometer: entry.odometer ?? null,
+          readAt: calculateReadingTime(entry.date, timeZone, now),
+        },
       };
     },
   });

@@ -136,7 +136,7 @@ export const PART_LAYOUT: TableLayout = {
 };
 
 export const LOG_ENTRY_LAYOUT: TableLayout = {
-  requiredFieldGroups: [['date'], ['description', 'notes'], ['odometer']],
+  requiredFieldGroups: [['date'], ['description', 'notes']],
   headersByField: {
     date: ['Date', 'Service Date'],
     description: ['Description', 'Service', 'Services', 'Work', 'Work Done', 'Title'],

@@ -14,7 +14,7 @@ import { priceSchema } from '../pricing/pricing.schemas.js';
 export const serviceRecordInputSchema = z
   .object({
     date: calendarDateSchema.describe('Not in the future'),
-    odometer: odometerSchema,
+    odometer: odometerSchema.nullish(),
     description: noteSchema,
     cost: priceSchema,
     currency: garageFieldsSchema.shape.currency
@@ -42,7 +42,7 @@ export const serviceRecordSchema = z
     vehicleId: idSchema,
     source: z.enum(['job', 'owner']),
     date: z.string(),
-    odometer: z.number(),
+    odometer: z.number().nullable(),
     odometerUnit: odometerUnitSchema,
     description: z.string(),
     cost: z.number(),

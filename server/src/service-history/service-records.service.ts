@@ -9,6 +9,7 @@ import { MediaService } from '../common/media/media.service.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
 import {
+  deleteRecordReading,
   insertRecordReading,
   updateRecordReading,
 } from '../customers/vehicles/odometer-readings.repository.js';
@@ -56,6 +57,7 @@ export class ServiceRecordsService {
       const record = await insertServiceRecord(client, {
         ...input,
         vehicleId,
+        odometer: input.odometer ?? null,
         odometerUnit: vehicle.odometerUnit,
         currency:
           input.currency ?? (await findNewestCurrency(client, vehicleId)) ?? DEFAULT_CURRENCY,
@@ -79,7 +81,13 @@ export class ServiceRecordsService {
       const record = { ...previousRecord, ...update };
       const readAt = record.date === previousRecord.date ? null : this.getReadingTime(record);
       await updateServiceRecord(client, record);
-      await updateRecordReading(client, record, readAt);
+      if (record.odometer === null) {
+        await deleteRecordReading(client, recordId);
+      } else if (previousRecord.odometer === null) {
+        await insertRecordReading(client, record, this.getReadingTime(record));
+      } else {
+        await updateRecordReading(client, record, readAt);
+      }
       await this.dueCheckService.checkVehicle(client, vehicleId);
       return this.historyService.signReceipt(record);
     });

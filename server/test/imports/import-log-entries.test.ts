@@ -73,3 +73,9 @@ it('rejects a future date', async () => {
 
   expect(problems).toMatchObject([{ line: 2, field: 'date', cause: 'future_date' }]);
 });
+
+it('imports an entry without an odometer', async () => {
+  await importEntries('Date,Description\n2025-05-06,Battery');
+
+  expect(await listRecords()).toMatchObject([{ description: 'Battery', odometer: null }]);
+});

@@ -14,7 +14,7 @@ export const CURRENCY_BY_COUNTRY_CODE = new Map<string, string>(
 
 const CURRENCY_DATA_BY_CODE = new Map(Object.entries(currencies));
 
-const CURRENCY_OPTIONS = [...new Set(CURRENCY_BY_COUNTRY_CODE.values())]
+export const CURRENCY_OPTIONS = [...new Set(CURRENCY_BY_COUNTRY_CODE.values())]
   .sort()
   .map((code) => ({
     value: code,

@@ -15,6 +15,19 @@ export function formatDueLimits({ dueDate, dueOdometer }: DueLimits, unit: Odome
   )}`;
 }
 
+/** Returns null for a reminder that does not repeat. */
+export function formatRepeatText({
+  repeatMonths,
+  repeatDistance,
+  odometerUnit,
+}: Reminder): string | null {
+  const intervals = joinAlternatives(
+    repeatMonths !== null && (repeatMonths === 1 ? 'month' : `${repeatMonths} months`),
+    repeatDistance !== null && formatDistance(repeatDistance, odometerUnit),
+  );
+  return intervals ? `Every ${intervals}` : null;
+}
+
 function countRemainingDays({ dueDate }: DueLimits, now: Date): number | null {
   return dueDate === null ? null : differenceInCalendarDays(parseISO(dueDate), now);
 }

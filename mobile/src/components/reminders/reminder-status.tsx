@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import type { Reminder } from '@/api/schema.generated';
+import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
@@ -8,7 +9,7 @@ import { joinDetails } from '@/lib/text';
 import { getWorkIcon } from '@/lib/work-icons';
 import { formatDueText, isReminderOverdue } from './reminder-messages';
 
-export function useReminderColor(reminder: Reminder): string {
+function useReminderColor(reminder: Reminder): string {
   const now = useCurrentTime();
   if (reminder.status !== 'due') {
     return colors.textMuted;
@@ -18,6 +19,14 @@ export function useReminderColor(reminder: Reminder): string {
 
 export function ReminderTile({ reminder }: { reminder: Reminder }): ReactElement {
   return <IconTile icon={getWorkIcon(reminder.title)} color={useReminderColor(reminder)} />;
+}
+
+/** Renders nothing for an owner's own reminder, which has no service interval. */
+export function ReminderProgress({ reminder }: { reminder: Reminder }): ReactElement | null {
+  const color = useReminderColor(reminder);
+  return reminder.locationId ? (
+    <ProgressBar label="Service interval used" progress={reminder.progress} color={color} />
+  ) : null;
 }
 
 export function ReminderDueText({

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import type { Reminder } from '@/api/schema.generated';
 import { Column, Row } from '@/components/ui/layout';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
-import { ReminderDueText, ReminderTile, useReminderColor } from './reminder-status';
+import { ReminderDueText, ReminderProgress, ReminderTile } from './reminder-status';
 
 export function ReminderSummary({
   reminder,
@@ -12,8 +11,6 @@ export function ReminderSummary({
   reminder: Reminder;
   control?: ReactNode;
 }): ReactElement {
-  const color = useReminderColor(reminder);
-  const hasServiceInterval = reminder.locationId !== null;
   return (
     <Column>
       <Row>
@@ -26,9 +23,7 @@ export function ReminderSummary({
         </Column>
         {control}
       </Row>
-      {hasServiceInterval && (
-        <ProgressBar label="Service interval used" progress={reminder.progress} color={color} />
-      )}
+      <ReminderProgress reminder={reminder} />
     </Column>
   );
 }

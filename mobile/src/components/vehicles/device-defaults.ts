@@ -1,10 +1,6 @@
 import { CURRENCY_BY_COUNTRY_CODE } from '@/components/garage/business-fields';
 import { getDeviceCountryCode } from '@/lib/locale';
 
-export function getDeviceTimeZone(): string {
-  return Intl.DateTimeFormat().resolvedOptions().timeZone;
-}
-
 export function getDeviceCurrency(): string | undefined {
   return CURRENCY_BY_COUNTRY_CODE.get(getDeviceCountryCode() ?? 'US');
 }

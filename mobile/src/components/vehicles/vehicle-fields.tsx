@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { useFormContext } from 'react-hook-form';
 import { ChipsField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
@@ -14,11 +14,14 @@ const UNIT_OPTIONS = [
 interface VehicleFieldsProps {
   hasOdometer: boolean;
   isAppearanceExpanded?: boolean;
+  /** Rendered below the unit. */
+  unitChangeField?: ReactNode;
 }
 
 export function VehicleFields({
   hasOdometer,
   isAppearanceExpanded,
+  unitChangeField,
 }: VehicleFieldsProps): ReactElement {
   const { control } = useFormContext<VehicleValues>();
   return (
@@ -61,6 +64,7 @@ export function VehicleFields({
           options={UNIT_OPTIONS}
         />
       </FieldRow>
+      {unitChangeField}
       {isAppearanceExpanded ? <AppearanceFields /> : <CollapsibleAppearanceFields />}
     </>
   );

@@ -1,30 +1,57 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Vehicle, VehicleInput } from '@/api/schema.generated';
+import * as yup from 'yup';
+import type { OdometerUnitChange, Vehicle, VehicleInput } from '@/api/schema.generated';
 import type { ApiMutation } from '@/api/use-api-mutation';
 import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { getDeviceCountryCode } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
+import { getDefaultOdometerUnit } from '@/lib/vehicles';
 import { VehiclePreview } from './appearance-fields';
+import { applyUnitChange, UnitChangeField } from './unit-change-field';
+import { useOdometerCheck } from './use-odometer-check';
 import { VehicleFields } from './vehicle-fields';
 import { BLANK_VEHICLE, vehicleSchema } from './vehicle-schema';
 
 interface VehicleFormProps {
   /** Absent for a new vehicle. */
   vehicle?: Vehicle;
+  /** Selects a new vehicle's unit. Defaults to the device's region. */
+  countryCode?: string;
   onSubmit: ApiMutation<VehicleInput, Vehicle>;
 }
 
-export function VehicleForm({ vehicle, onSubmit }: VehicleFormProps): ReactElement {
+export function VehicleForm({
+  vehicle,
+  countryCode = getDeviceCountryCode(),
+  onSubmit,
+}: VehicleFormProps): ReactElement {
   const navigation = useNavigation();
+  const confirmReading = useOdometerCheck();
   const form = useAppForm({
-    schema: vehicleSchema,
-    defaultValues: { ...BLANK_VEHICLE, ...vehicle, odometer: vehicle?.odometer ?? undefined },
+    schema: vehicleSchema.shape({
+      odometerUnitChange: yup
+        .string<OdometerUnitChange>()
+        .when('odometerUnit', ([unit], schema) =>
+          vehicle && unit !== vehicle.odometerUnit
+            ? schema.required('Choose Relabel to keep the numbers, or Convert to recalculate them')
+            : schema,
+        ),
+    }),
+    defaultValues: {
+      ...BLANK_VEHICLE,
+      odometerUnit: getDefaultOdometerUnit(countryCode),
+      ...vehicle,
+      odometer: vehicle?.odometer ?? undefined,
+    },
     serverValues:
       typeof vehicle?.odometer === 'number'
         ? { ...vehicle, odometer: vehicle.odometer }
         : undefined,
+    confirmSubmission: (values) =>
+      confirmReading(values.odometer, vehicle && applyUnitChange(vehicle, values)),
     onSubmit,
     onSuccess() {
       showSuccessToast('Vehicle saved');
@@ -34,7 +61,11 @@ export function VehicleForm({ vehicle, onSubmit }: VehicleFormProps): ReactEleme
   return (
     <FormContent form={form} submitLabel="Save vehicle">
       <VehiclePreview />
-      <VehicleFields hasOdometer isAppearanceExpanded />
+      <VehicleFields
+        hasOdometer
+        isAppearanceExpanded
+        unitChangeField={vehicle && <UnitChangeField vehicle={vehicle} />}
+      />
       <TextField
         control={form.control}
         name="vin"

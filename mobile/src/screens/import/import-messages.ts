@@ -51,8 +51,8 @@ export const MESSAGES_BY_KIND: Record<ImportKind, ImportMessages> = {
     headline: 'Keep your whole history here',
     introduction: 'Use your own spreadsheet, or an export from another maintenance app.',
     columnGroups: [
-      { title: 'Required', fields: ['date', 'description', 'odometer'] },
-      { title: 'Optional', fields: ['cost', 'notes'] },
+      { title: 'Required', fields: ['date', 'description'] },
+      { title: 'Optional', fields: ['odometer', 'cost', 'notes'] },
     ],
   },
 };

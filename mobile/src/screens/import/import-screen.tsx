@@ -7,11 +7,12 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { StateMessage } from '@/components/ui/state-message';
-import { getDeviceCurrency, getDeviceTimeZone } from '@/components/vehicles/device-defaults';
+import { getDeviceCurrency } from '@/components/vehicles/device-defaults';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatVehicleName } from '@/lib/vehicles';
+import { getDeviceTimeZone } from '@/lib/locale';
 import { ImportSteps } from './import-steps';
 import { type ImportKind, MESSAGES_BY_KIND } from './import-messages';
 

@@ -52,6 +52,7 @@ export async function deleteVehicleLinks(
          SELECT FROM vehicles WHERE linked_vehicle_id = owner_vehicles.id AND id <> ALL ($1)
        )
        AND NOT EXISTS (SELECT FROM odometer_readings WHERE vehicle_id = owner_vehicles.id)
+       AND NOT EXISTS (SELECT FROM service_records WHERE vehicle_id = owner_vehicles.id)
        AND NOT EXISTS (SELECT FROM reminders WHERE vehicle_id = owner_vehicles.id)`,
     [garageVehicleIds],
   );

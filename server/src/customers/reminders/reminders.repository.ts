@@ -1,24 +1,34 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
 import type { ReminderSchedule } from './reminder-rules.js';
-import type { Reminder, ReminderQuery, ReminderUpdate } from './reminders.schemas.js';
+import type { Reminder, ReminderQuery } from './reminders.schemas.js';
 
 export interface ReminderRow extends Reminder {
   customerId: string | null;
   dueFrom: string | null;
+  /** The vehicle's current reading. */
+  odometer: number | null;
   /** Orders due reminders first, then by date. */
   sortKey: string;
 }
 
-type ReminderValues = ReminderSchedule & Pick<Reminder, 'title' | 'odometerUnit'>;
+type ReminderValues = ReminderSchedule &
+  Pick<Reminder, 'title' | 'odometerUnit'> &
+  Partial<Pick<Reminder, 'repeatMonths' | 'repeatDistance'>>;
 
 /** The reminders of user $1 at instant $2. The newest delivery of any garage ends the earlier ones. */
 const SELECT_OWN_REMINDERS = `
   SELECT * FROM (
     SELECT reminders.id, title, due_date, due_from, state.status, jobs.location_id, jobs.customer_id,
       garages.name AS garage_name, vehicles.id AS vehicle_id, vehicles.odometer_unit,
-      ${VEHICLE_SUMMARY_JSON} AS vehicle, state.due_odometer,
-      state.due_odometer - get_odometer(vehicles.id, vehicles.odometer_unit) AS remaining_distance,
+      ${VEHICLE_SUMMARY_JSON} AS vehicle, state.due_odometer, reading.odometer,
+      state.due_odometer - reading.odometer AS remaining_distance, repeat_months,
+      convert_distance(repeat_distance, reminders.odometer_unit, vehicles.odometer_unit)
+        AS repeat_distance,
+      resolution IS NOT NULL AND NOT is_replaced AND NOT EXISTS (
+        SELECT FROM reminders AS successor
+        WHERE successor.previous_reminder_id = reminders.id AND successor.resolution IS NOT NULL
+      ) AS can_reopen,
       least(1, greatest(0,
         ($2::timestamptz::date - records.date)::float / nullif(due_date - records.date, 0),
         (get_odometer(vehicles.id, records.odometer_unit) - records.odometer)::float
@@ -30,17 +40,21 @@ const SELECT_OWN_REMINDERS = `
     LEFT JOIN service_records AS records ON records.id = reminders.service_record_id
     LEFT JOIN jobs ON jobs.id = records.job_id
     LEFT JOIN garages ON garages.id = jobs.garage_id
+    CROSS JOIN get_odometer(vehicles.id, vehicles.odometer_unit) AS reading (odometer)
+    CROSS JOIN LATERAL (
+      SELECT is_superseded OR EXISTS (
+        SELECT FROM reminders AS newer
+        JOIN service_records ON service_records.id = newer.service_record_id
+        WHERE newer.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
+          AND service_records.sequence_number > records.sequence_number
+      ) AS is_replaced
+    ) AS replacement
     CROSS JOIN LATERAL (
       SELECT convert_distance(due_odometer, reminders.odometer_unit, vehicles.odometer_unit)
           AS due_odometer,
         CASE
           WHEN resolution IS NOT NULL THEN resolution
-          WHEN is_superseded OR EXISTS (
-            SELECT FROM reminders AS newer
-            JOIN service_records ON service_records.id = newer.service_record_id
-            WHERE newer.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
-              AND service_records.sequence_number > records.sequence_number
-          ) THEN 'done'
+          WHEN is_replaced THEN 'done'
           WHEN is_reminder_due(reminders, vehicles.id, $2) THEN 'due'
           ELSE 'upcoming'
         END AS status
@@ -81,12 +95,17 @@ export function findOwnReminder(
 /** Replaces the schedule if `serviceRecordId` already has a reminder. */
 export function upsertReminder(
   client: DatabaseClient,
-  reminder: ReminderValues & { vehicleId: string; serviceRecordId?: string },
+  reminder: ReminderValues & {
+    vehicleId: string;
+    serviceRecordId?: string;
+    previousReminderId?: string;
+  },
 ): Promise<{ id: string }> {
   return client.queryRow(
     `INSERT INTO reminders
-       (vehicle_id, service_record_id, title, due_date, due_from, due_odometer, odometer_unit)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
+       (vehicle_id, service_record_id, title, due_date, due_from, due_odometer, odometer_unit,
+        repeat_months, repeat_distance, previous_reminder_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
      ON CONFLICT (service_record_id) DO UPDATE SET due_date = $4, due_from = $5, due_odometer = $6
      RETURNING id`,
     [
@@ -97,6 +116,9 @@ export function upsertReminder(
       reminder.dueFrom,
       reminder.dueOdometer,
       reminder.odometerUnit,
+      reminder.repeatMonths,
+      reminder.repeatDistance,
+      reminder.previousReminderId,
     ],
   );
 }
@@ -104,25 +126,36 @@ export function upsertReminder(
 export async function updateReminder(
   client: DatabaseClient,
   id: string,
-  { title, dueDate, dueFrom, dueOdometer, odometerUnit }: ReminderValues,
+  {
+    title,
+    dueDate,
+    dueFrom,
+    dueOdometer,
+    odometerUnit,
+    repeatMonths,
+    repeatDistance,
+  }: ReminderValues,
 ): Promise<void> {
   await client.executeStatement(
     `UPDATE reminders
-     SET title = $2, due_date = $3, due_from = $4, due_odometer = $5, odometer_unit = $6
+     SET title = $2, due_date = $3, due_from = $4, due_odometer = $5, odometer_unit = $6,
+       repeat_months = $7, repeat_distance = $8
      WHERE id = $1`,
-    [id, title, dueDate, dueFrom, dueOdometer, odometerUnit],
+    [id, title, dueDate, dueFrom, dueOdometer, odometerUnit, repeatMonths, repeatDistance],
   );
 }
 
-export async function resolveReminder(
+/** Also deletes the occurrence that an earlier completion created. A null `resolution` reopens. */
+export async function updateResolution(
   client: DatabaseClient,
   id: string,
-  resolution: ReminderUpdate['status'],
+  resolution: 'done' | 'dismissed' | null,
 ): Promise<void> {
-  await client.executeStatement('UPDATE reminders SET resolution = $2 WHERE id = $1', [
-    id,
-    resolution,
-  ]);
+  await client.executeStatement(
+    `WITH successor AS (DELETE FROM reminders WHERE previous_reminder_id = $1)
+     UPDATE reminders SET resolution = $2 WHERE id = $1`,
+    [id, resolution],
+  );
 }
 
 export function findRecordReminder(

@@ -38,6 +38,8 @@ export const reminderInputSchema = z
     ...nextServiceInputSchema.shape,
     vehicleId: idSchema,
     title: nameSchema,
+    repeatMonths: z.int().min(1).max(240).nullish(),
+    repeatDistance: odometerSchema.min(1).nullish().describe("In the vehicle's unit"),
     timeZone: deviceTimeZoneSchema,
   })
   .meta({ id: 'ReminderInput' });
@@ -45,7 +47,11 @@ export type ReminderInput = z.output<typeof reminderInputSchema>;
 
 export const reminderUpdateSchema = reminderInputSchema
   .omit({ vehicleId: true })
-  .extend({ status: z.enum(['done', 'dismissed']) })
+  .extend({
+    status: z
+      .enum(['done', 'dismissed', 'open'])
+      .describe('done creates the next occurrence of a repeating reminder. open reverts either.'),
+  })
   .partial()
   .meta({ id: 'ReminderUpdate', description: "A garage's reminder accepts only status" });
 export type ReminderUpdate = z.output<typeof reminderUpdateSchema>;
@@ -66,6 +72,9 @@ export const reminderSchema = dueLimitsSchema
     odometerUnit: odometerUnitSchema,
     remainingDistance: z.number().nullable(),
     progress: z.number().describe("The elapsed share of a garage's service interval, 0 to 1"),
+    repeatMonths: z.number().nullable(),
+    repeatDistance: z.number().nullable(),
+    canReopen: z.boolean().describe('The owner resolved it, and no later service replaces it'),
     garageName: z.string().nullable().describe("Null on the owner's own reminder"),
     locationId: idSchema.nullable(),
   })

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
+import { getCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -8,13 +9,13 @@ import { createPage, type Page } from '../../common/pagination.js';
 import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
 import { lockVehicleHistory } from './due-check.repository.js';
 import { DueCheckService } from './due-check.service.js';
-import { createSchedule } from './reminder-rules.js';
+import { calculateNextLimits, createSchedule } from './reminder-rules.js';
 import {
   findOwnReminder,
   listOwnReminders,
   type ReminderRow,
-  resolveReminder,
   updateReminder,
+  updateResolution,
   upsertReminder,
 } from './reminders.repository.js';
 import type {
@@ -78,11 +79,32 @@ export class RemindersService {
         await updateReminder(client, reminderId, { ...reminder, dueFrom });
       }
       if (status) {
-        await resolveReminder(client, reminderId, status);
+        const reminder = await this.getReminder(client, userId, reminderId);
+        await this.changeStatus(client, reminder, status, timeZone);
       }
       await this.dueCheckService.checkVehicle(client, vehicleId);
       return this.getReminder(client, userId, reminderId);
     });
+  }
+
+  /** Leaves a reminder unchanged if it has `status` already, or if a later service replaces it. */
+  private async changeStatus(
+    client: DatabaseClient,
+    reminder: ReminderRow,
+    status: NonNullable<ReminderUpdate['status']>,
+    timeZone = 'UTC',
+  ): Promise<void> {
+    const isOpen = reminder.status === 'upcoming' || reminder.status === 'due';
+    if (status === reminder.status || !(isOpen || reminder.canReopen)) {
+      return;
+    }
+    await updateResolution(client, reminder.id, status === 'open' ? null : status);
+    const today = getCalendarDate(this.clock.getCurrentTime(), timeZone);
+    const limits = status === 'done' && calculateNextLimits(reminder, today);
+    if (limits) {
+      const schedule = createSchedule(limits, timeZone);
+      await upsertReminder(client, { ...reminder, ...schedule, previousReminderId: reminder.id });
+    }
   }
 
   private async getReminder(

@@ -7,6 +7,7 @@ import { publishChange } from '../../common/live-events/live-events.repository.j
 import { createPage, createSinglePage, type Page } from '../../common/pagination.js';
 import { findCustomer, lockCustomer } from '../customers.repository.js';
 import { LinkingService } from '../linking/linking.service.js';
+import { getLocationOdometerUnit } from './odometer-units.repository.js';
 import { searchVehicles } from './vehicle-search.repository.js';
 import type { VehicleMatch, VehicleSearch } from './vehicle-search.schemas.js';
 import { findCustomerVehicle, listCustomerVehicles } from './vehicles.repository.js';
@@ -37,7 +38,9 @@ export class CustomerVehiclesService {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
       requireFound(await lockCustomer(client, garageId, customerId), 'customer', { customerId });
-      return this.addVehicle(client, garageId, customerId, input);
+      const odometerUnit =
+        input.odometerUnit ?? (await getLocationOdometerUnit(client, staff.locationIds));
+      return this.addVehicle(client, garageId, customerId, { ...input, odometerUnit });
     });
   }
 

@@ -24,16 +24,20 @@ interface RecordReading {
   /** The service record's ID. */
   id: string;
   vehicleId: string;
-  odometer: number;
+  /** Null for a log entry without a reading. */
+  odometer: number | null;
   odometerUnit: OdometerUnit;
 }
 
-export function insertRecordReading(
+export async function insertRecordReading(
   client: DatabaseClient,
   { id, vehicleId, odometer, odometerUnit }: RecordReading,
   readAt: Date,
 ): Promise<void> {
-  return insertOdometerReading(client, {
+  if (odometer === null) {
+    return;
+  }
+  await insertOdometerReading(client, {
     vehicleId,
     readAt,
     value: odometer,
@@ -53,4 +57,10 @@ export async function updateRecordReading(
      WHERE service_record_id = $1`,
     [record.id, record.odometer, record.odometerUnit, readAt],
   );
+}
+
+export async function deleteRecordReading(client: DatabaseClient, recordId: string): Promise<void> {
+  await client.executeStatement('DELETE FROM odometer_readings WHERE service_record_id = $1', [
+    recordId,
+  ]);
 }

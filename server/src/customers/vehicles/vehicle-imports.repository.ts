@@ -71,6 +71,7 @@ export async function insertRecordReadings(
      SELECT vehicle_id, "readAt", odometer, odometer_unit, id
      FROM json_to_recordset($1) AS input (id uuid, "readAt" timestamptz)
      JOIN service_records USING (id)
+     WHERE odometer IS NOT NULL
      ORDER BY date, odometer`,
     [JSON.stringify(records)],
   );

@@ -16,6 +16,10 @@ export function getPlateKey(plate: string): string {
   return storedPlate.normalize('NFKC').replace(PLATE_SEPARATOR_PATTERN, '') || storedPlate;
 }
 
+export function getDefaultOdometerUnit(countryCode: string | undefined): 'km' | 'mi' {
+  return countryCode === 'US' || countryCode === 'GB' ? 'mi' : 'km';
+}
+
 export function formatVehicleName(vehicle: { year: number; make: string; model: string }): string {
   return `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
 }

@@ -28,7 +28,9 @@ export const vehicleInputSchema = z
     year: z.int().min(MIN_MODEL_YEAR).describe('At most the current year + 1'),
     vin: allowBlank(createTextSchema(17).toUpperCase()),
     odometer: odometerSchema,
-    odometerUnit: odometerUnitSchema.optional(),
+    odometerUnit: odometerUnitSchema
+      .optional()
+      .describe('Defaults to mi for staff at a location in the US or GB, and otherwise to km'),
     bodyType: bodyTypeSchema.nullish(),
     paintColor: paintColorSchema.nullish(),
   })
@@ -38,7 +40,17 @@ export type VehicleInput = z.output<typeof vehicleInputSchema>;
 /** A vehicle that is created for a booking has no reading yet. */
 export type NewVehicle = Omit<VehicleInput, 'odometer'> & { odometer?: number };
 
-export const vehicleUpdateSchema = vehicleInputSchema.partial().meta({ id: 'VehicleUpdate' });
+const odometerUnitChangeSchema = z.enum(['relabel', 'convert']).meta({
+  id: 'OdometerUnitChange',
+  description:
+    "How a new odometerUnit applies to the caller's readings and reminders: relabel keeps their numbers, and convert (the default) their distances",
+});
+export type OdometerUnitChange = z.output<typeof odometerUnitChangeSchema>;
+
+export const vehicleUpdateSchema = vehicleInputSchema
+  .extend({ odometerUnitChange: odometerUnitChangeSchema })
+  .partial()
+  .meta({ id: 'VehicleUpdate' });
 export type VehicleUpdate = z.output<typeof vehicleUpdateSchema>;
 
 export const vehicleSummarySchema = z

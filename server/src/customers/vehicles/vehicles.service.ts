@@ -2,8 +2,14 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { FieldError } from '../../common/errors/api-error.js';
+import { lockVehicleHistory } from '../reminders/due-check.repository.js';
 import { DueCheckService } from '../reminders/due-check.service.js';
 import { insertOdometerReading } from './odometer-readings.repository.js';
+import {
+  changeJobUnits,
+  lockJobsForUnitChange,
+  relabelDistances,
+} from './odometer-units.repository.js';
 import { getMaxModelYear } from './vehicle-rules.js';
 import {
   insertVehicle,
@@ -38,13 +44,17 @@ export class VehiclesService {
     vehicleId: string,
     update: VehicleUpdate,
   ): Promise<Vehicle> {
+    const hasUnitChanged = await this.applyUnitChange(client, vehicleId, update);
     const values = { ...(await lockVehicle(client, vehicleId)), ...update };
     this.validateYear(values.year);
     const vehicle = await updateVehicle(client, values);
-    if (update.odometer === undefined || update.odometer === vehicle.odometer) {
-      return vehicle;
+    if (update.odometer !== undefined && update.odometer !== vehicle.odometer) {
+      return this.recordOdometer(client, vehicle, update.odometer);
     }
-    return this.recordOdometer(client, vehicle, update.odometer);
+    if (hasUnitChanged) {
+      await this.dueCheckService.checkVehicle(client, vehicleId);
+    }
+    return vehicle;
   }
 
   async recordOdometer(
@@ -60,6 +70,28 @@ export class VehiclesService {
     });
     await this.dueCheckService.checkVehicle(client, vehicle.id);
     return { ...vehicle, odometer };
+  }
+
+  /** Changes only the distances that belong to `vehicleId`. Returns whether its unit differs. */
+  private async applyUnitChange(
+    client: DatabaseClient,
+    vehicleId: string,
+    { odometerUnit: unit, odometerUnitChange = 'convert' }: VehicleUpdate,
+  ): Promise<boolean> {
+    if (!unit) {
+      return false;
+    }
+    await lockJobsForUnitChange(client, vehicleId, unit);
+    const { odometerUnit: previousUnit } = await lockVehicle(client, vehicleId);
+    if (unit === previousUnit) {
+      return false;
+    }
+    await lockVehicleHistory(client, vehicleId);
+    await changeJobUnits(client, vehicleId, unit, odometerUnitChange);
+    if (odometerUnitChange === 'relabel') {
+      await relabelDistances(client, vehicleId, previousUnit, unit);
+    }
+    return true;
   }
 
   private validateYear(year: number): void {

@@ -60,7 +60,9 @@ export function renderHistoryPdf(
     formats.formatDate(record.date),
     record.description,
     record.garageName ?? 'Owner',
-    `${formats.formatNumber(record.odometer)} ${record.odometerUnit}`,
+    record.odometer === null
+      ? ''
+      : `${formats.formatNumber(record.odometer)} ${record.odometerUnit}`,
     formats.formatMoney(record.cost, record.currency),
   ]);
   const title = `Service history of ${history.vehicle.plate}`;

@@ -5,12 +5,14 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { VehicleForm } from '@/components/vehicles/vehicle-form';
+import { useGarageCountryCode } from '@/hooks/use-selected-location';
 
 export function CustomerVehicleScreen({
   route,
 }: StaticScreenProps<{ customerId: string; vehicleId?: string }>): ReactElement {
   const { customerId, vehicleId } = route.params;
   const query = useCustomer(customerId);
+  const countryCode = useGarageCountryCode();
   const saveVehicle = useSaveCustomerVehicle(customerId, vehicleId);
   return (
     <Screen
@@ -25,6 +27,7 @@ export function CustomerVehicleScreen({
         {({ vehicles }) => (
           <VehicleForm
             vehicle={vehicles.find(({ id }) => id === vehicleId)}
+            countryCode={countryCode}
             onSubmit={saveVehicle}
           />
         )}

@@ -39,7 +39,7 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
       title: body.description,
       detail: joinDetails(
         formatCalendarDate(body.date),
-        formatDistance(body.odometer, vehicle.odometerUnit),
+        body.odometer !== null && formatDistance(body.odometer, vehicle.odometerUnit),
       ),
       footer: <UploadStatus commandId={id} />,
     }));
@@ -56,7 +56,7 @@ export function HistorySection({ vehicle }: { vehicle: Vehicle }): ReactElement 
       amountLabel: formatMoney(record.cost, record.currency),
       detail: joinDetails(
         formatCalendarDate(record.date),
-        formatDistance(record.odometer, record.odometerUnit),
+        record.odometer !== null && formatDistance(record.odometer, record.odometerUnit),
         record.garageName ?? 'added by you',
         record.receipt && 'with receipt',
       ),

@@ -1,18 +1,22 @@
-import { isFuture, lightFormat, parseISO } from 'date-fns';
-import type { ReactElement } from 'react';
+import { isFuture, isToday, lightFormat, parseISO } from 'date-fns';
+import { type ReactElement, useEffect } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 import type { ServiceRecord, Vehicle } from '@/api/schema.generated';
 import { useDeleteLogEntry, useSaveLogEntry, useServiceRecords } from '@/api/service-records';
-import { DateTimeField } from '@/components/form/choice-fields';
+import { DateTimeField, SelectField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { CURRENCY_OPTIONS } from '@/components/garage/business-fields';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
-import { getDeviceCurrency, getDeviceTimeZone } from '@/components/vehicles/device-defaults';
+import { getDeviceCurrency } from '@/components/vehicles/device-defaults';
+import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
 import { longTextSchema, priceSchema } from '@/lib/field-schemas';
+import { getDeviceTimeZone } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
 import { ReceiptField } from './receipt-field';
 
@@ -22,8 +26,9 @@ const logEntrySchema = yup.object({
     .string()
     .required('Choose a day')
     .test('date', 'Choose today or an earlier day', (date) => !isFuture(parseISO(date))),
-  odometer: odometerSchema,
+  odometer: odometerSchema.optional().nullable(),
   cost: priceSchema.required('Enter the cost, or 0'),
+  currency: yup.string().required('Choose a currency'),
   receiptChange: yup.string().nullable(),
 });
 
@@ -38,23 +43,49 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
   const saveLogEntry = useSaveLogEntry(vehicle.id, record?.id);
   const deleteLogEntry = useDeleteLogEntry();
   const requestConfirmation = useConfirmDialog();
-  const newestRecord = useServiceRecords(vehicle.id).data?.[0];
-  const currency = (record ?? newestRecord)?.currency ?? getDeviceCurrency();
+  const confirmReading = useOdometerCheck();
+  const { data: records = [] } = useServiceRecords(vehicle.id);
+
+  /** `records` is ordered by date, newest first. */
+  function findPreviousReading(date: string): Vehicle | ServiceRecord | undefined {
+    const isCurrentReading = record !== undefined && record.odometer === vehicle.odometer;
+    return isToday(parseISO(date)) && !isCurrentReading
+      ? vehicle
+      : records.find(
+          (other) => other.id !== record?.id && other.date < date && other.odometer !== null,
+        );
+  }
+
   const form = useAppForm({
     schema: logEntrySchema,
     defaultValues: {
       description: record?.description ?? '',
       date: record?.date ?? lightFormat(new Date(), 'yyyy-MM-dd'),
-      odometer: (record ?? vehicle).odometer ?? undefined,
+      odometer: (record ?? vehicle).odometer,
       cost: record?.cost,
+      currency: (record ?? records[0])?.currency ?? getDeviceCurrency(),
     },
-    onSubmit: (values) => saveLogEntry({ ...values, currency, timeZone: getDeviceTimeZone() }),
+    confirmSubmission: async ({ date, odometer }) =>
+      (date === record?.date && odometer === record.odometer) ||
+      confirmReading(odometer, findPreviousReading(date)),
+    onSubmit: ({ odometer = null, ...values }) =>
+      saveLogEntry({ ...values, odometer, timeZone: getDeviceTimeZone() }),
     onSuccess() {
       showSuccessToast('Log entry saved');
       onClose();
     },
   });
-  const { control } = form;
+  const { control, setValue } = form;
+  const [date, odometer] = useWatch({ control, name: ['date', 'odometer'] });
+
+  // An edited number field holds a string.
+  const shouldPrefill = !record && typeof odometer !== 'string';
+  const prefilledOdometer = isToday(parseISO(date)) ? vehicle.odometer : null;
+  useEffect(() => {
+    if (shouldPrefill) {
+      setValue('odometer', prefilledOdometer);
+    }
+  }, [shouldPrefill, prefilledOdometer, setValue]);
 
   async function deleteIfConfirmed(recordId: string): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -83,16 +114,25 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
         label="What was done"
         placeholder="e.g. New wiper blades"
       />
-      <DateTimeField control={control} name="date" label="Date" mode="date" />
       <FieldRow>
+        <DateTimeField control={control} name="date" label="Date" mode="date" />
         <TextField
           control={control}
           name="odometer"
           label="Odometer"
+          placeholder="Optional"
           kind="integer"
           unit={vehicle.odometerUnit}
         />
-        <TextField control={control} name="cost" label="Cost" kind="money" unit={currency} />
+      </FieldRow>
+      <FieldRow>
+        <TextField control={control} name="cost" label="Cost" kind="money" />
+        <SelectField
+          control={control}
+          name="currency"
+          label="Currency"
+          options={CURRENCY_OPTIONS}
+        />
       </FieldRow>
       <ReceiptField
         control={control}

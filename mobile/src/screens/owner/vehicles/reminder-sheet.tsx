@@ -3,15 +3,23 @@ import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 import { useSaveReminder } from '@/api/reminders';
 import type { Reminder, Vehicle } from '@/api/schema.generated';
-import { DateTimeField } from '@/components/form/choice-fields';
+import { DateTimeField, SwitchField } from '@/components/form/choice-fields';
+import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
-import { getDeviceTimeZone } from '@/components/vehicles/device-defaults';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
-import { shortTextSchema } from '@/lib/field-schemas';
+import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
+import { getDeviceTimeZone } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
+
+/** Outputs undefined while `isRepeating` is false. */
+function createIntervalSchema(max: number): yup.NumberSchema {
+  return createNumberSchema({ min: 1, max }).when('isRepeating', ([isRepeating], schema) =>
+    isRepeating ? schema : schema.transform(() => undefined),
+  );
+}
 
 const reminderSchema = yup.object({
   title: shortTextSchema.required('Say what it is for'),
@@ -21,6 +29,13 @@ const reminderSchema = yup.object({
     .when('dueDate', ([dueDate], schema) =>
       dueDate ? schema : schema.required('Choose a date or enter a reading'),
     ),
+  isRepeating: yup.boolean().required(),
+  repeatMonths: createIntervalSchema(240).when(
+    ['isRepeating', 'repeatDistance'],
+    ([isRepeating, repeatDistance], schema) =>
+      isRepeating && !repeatDistance ? schema.required('Enter months or a distance') : schema,
+  ),
+  repeatDistance: createIntervalSchema(999_999),
 });
 
 interface ReminderSheetProps {
@@ -38,13 +53,18 @@ export function ReminderSheet({ vehicle, reminder, onClose }: ReminderSheetProps
       title: reminder?.title ?? '',
       dueDate: reminder?.dueDate ?? '',
       dueOdometer: reminder?.dueOdometer ?? undefined,
+      isRepeating: Boolean(reminder?.repeatMonths ?? reminder?.repeatDistance),
+      repeatMonths: reminder?.repeatMonths ?? undefined,
+      repeatDistance: reminder?.repeatDistance ?? undefined,
     },
-    onSubmit: ({ title, dueDate, dueOdometer }) =>
+    onSubmit: ({ title, dueDate, dueOdometer, repeatMonths, repeatDistance }) =>
       saveReminder({
         vehicleId: vehicle.id,
         title,
         dueDate: dueDate || null,
         dueOdometer: dueOdometer ?? null,
+        repeatMonths: repeatMonths ?? null,
+        repeatDistance: repeatDistance ?? null,
         timeZone: getDeviceTimeZone(),
       }),
     onSuccess() {
@@ -53,7 +73,7 @@ export function ReminderSheet({ vehicle, reminder, onClose }: ReminderSheetProps
     },
   });
   const { control } = form;
-  const dueDate = useWatch({ control, name: 'dueDate' });
+  const [dueDate, isRepeating] = useWatch({ control, name: ['dueDate', 'isRepeating'] });
   return (
     <FormSheet
       title={reminder ? 'Edit reminder' : 'New reminder'}
@@ -84,6 +104,30 @@ export function ReminderSheet({ vehicle, reminder, onClose }: ReminderSheetProps
         kind="integer"
         unit={vehicle.odometerUnit}
       />
+      <SwitchField
+        control={control}
+        name="isRepeating"
+        label="Repeat"
+        hint="Marking it as done sets the next one."
+      />
+      {isRepeating && (
+        <FieldRow>
+          <TextField
+            control={control}
+            name="repeatMonths"
+            label="Every"
+            kind="integer"
+            unit="months"
+          />
+          <TextField
+            control={control}
+            name="repeatDistance"
+            label="Or every"
+            kind="integer"
+            unit={vehicle.odometerUnit}
+          />
+        </FieldRow>
+      )}
     </FormSheet>
   );
 }

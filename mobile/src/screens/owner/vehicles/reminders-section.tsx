@@ -1,21 +1,21 @@
 import { type ReactElement, useState } from 'react';
-import { useVehicleReminders } from '@/api/reminders';
+import { useResolvedReminders, useVehicleReminders } from '@/api/reminders';
 import type { Reminder, Vehicle } from '@/api/schema.generated';
-import { ReminderTile } from '@/components/reminders/reminder-status';
-import { formatDueLimits } from '@/components/reminders/reminder-messages';
-import { Badge } from '@/components/ui/badge';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
-import { joinDetails } from '@/lib/text';
+import { formatCount } from '@/lib/text';
 import { ReminderMenu } from './reminder-menu';
 import { ReminderSheet } from './reminder-sheet';
+import { ResolvedRemindersSheet } from './resolved-reminders-sheet';
+import { VehicleReminderRow } from './vehicle-reminder-row';
 
 export function RemindersSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const query = useVehicleReminders(vehicle.id);
+  const resolvedReminders = useResolvedReminders(vehicle.id);
+  const [isResolvedSheetOpen, setIsResolvedSheetOpen] = useState(false);
   const [selectedReminder, setSelectedReminder] = useState<Reminder | null>(null);
   const [formProps, setFormProps] = useState<{ reminder?: Reminder } | null>(null);
   return (
@@ -26,17 +26,12 @@ export function RemindersSection({ vehicle }: { vehicle: Vehicle }): ReactElemen
       <QueryState query={query} isInline>
         {(reminders) => (
           <ListCard>
-            {reminders.map((reminder) => (
-              <ListRow
+            {reminders.map((reminder, index) => (
+              <VehicleReminderRow
                 key={reminder.id}
-                title={joinDetails(reminder.title, reminder.garageName)}
-                subtitle={formatDueLimits(reminder, reminder.odometerUnit)}
-                leading={<ReminderTile reminder={reminder} />}
-                trailing={
-                  reminder.status === 'due' ? (
-                    <Badge label="Due" color={colors.warning} />
-                  ) : undefined
-                }
+                reminder={reminder}
+                // The server orders due reminders first, then by date.
+                isNext={index === 0}
                 onPress={() => setSelectedReminder(reminder)}
               />
             ))}
@@ -47,6 +42,14 @@ export function RemindersSection({ vehicle }: { vehicle: Vehicle }): ReactElemen
                 leading={<IconTile icon="bell" />}
               />
             )}
+            {resolvedReminders.length > 0 && (
+              <ListRow
+                title="Done and dismissed"
+                subtitle={`${formatCount(resolvedReminders.length, 'reminder')} you can restore`}
+                leading={<IconTile icon="clock-rotate-left" />}
+                onPress={() => setIsResolvedSheetOpen(true)}
+              />
+            )}
           </ListCard>
         )}
       </QueryState>
@@ -55,6 +58,12 @@ export function RemindersSection({ vehicle }: { vehicle: Vehicle }): ReactElemen
           reminder={selectedReminder}
           onEdit={() => setFormProps({ reminder: selectedReminder })}
           onClose={() => setSelectedReminder(null)}
+        />
+      )}
+      {isResolvedSheetOpen && (
+        <ResolvedRemindersSheet
+          reminders={resolvedReminders}
+          onClose={() => setIsResolvedSheetOpen(false)}
         />
       )}
       {formProps && (

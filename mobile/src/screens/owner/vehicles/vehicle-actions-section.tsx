@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Vehicle } from '@/api/schema.generated';
+import { useFetchOwnVehicleJobs } from '@/api/customer-jobs';
+import type { CustomerJobSummary, Vehicle } from '@/api/schema.generated';
 import { useDeleteOwnVehicle } from '@/api/vehicles';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -8,21 +9,36 @@ import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
+import { formatMoney } from '@/lib/money';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatVehicleName } from '@/lib/vehicles';
+
+function listDeletionWarnings(job: CustomerJobSummary): string[] {
+  const { invoice, garageName } = job;
+  const warnings = job.isOpen ? [`Repair ${job.number} at ${garageName} is still open.`] : [];
+  if (invoice && invoice.balance > 0) {
+    const balance = formatMoney(invoice.balance, job.currency);
+    warnings.push(`You still owe ${garageName} ${balance} on invoice ${invoice.number}.`);
+  }
+  return warnings;
+}
 
 export function VehicleActionsSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const vehicleId = vehicle.id;
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
   const deleteVehicle = useDeleteOwnVehicle(vehicleId);
+  const fetchJobs = useFetchOwnVehicleJobs(vehicleId);
 
   async function deleteIfConfirmed(): Promise<void> {
+    const warnings = (await fetchJobs()).flatMap(listDeletionWarnings);
     const isConfirmed = await requestConfirmation({
       title: `Delete your ${formatVehicleName(vehicle)}?`,
-      message:
-        'Its history and reminders leave your account, and its upcoming bookings are cancelled. Garages keep their own records.',
-      confirmLabel: 'Delete',
+      message: [
+        ...warnings,
+        'Its repairs, invoices, history and reminders leave your account, and its upcoming bookings are cancelled. Garages keep their own records.',
+      ].join('\n\n'),
+      confirmLabel: warnings.length > 0 ? 'Delete anyway' : 'Delete',
     });
     if (isConfirmed) {
       await deleteVehicle();

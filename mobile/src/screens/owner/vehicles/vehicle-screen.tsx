@@ -12,7 +12,6 @@ import { formatVehicleName } from '@/lib/vehicles';
 import { HistorySection } from './history-section';
 import { HistoryStatistics } from './history-statistics';
 import { LogEntrySheet } from './log-entry-sheet';
-import { NextReminderCard } from './next-reminder-card';
 import { OdometerCard } from './odometer-card';
 import { OpenJobsCard } from './open-jobs-card';
 import { RemindersSection } from './reminders-section';
@@ -46,7 +45,6 @@ export function VehicleScreen({ route }: StaticScreenProps<{ vehicleId: string }
             <ScrollContent>
               <OdometerCard vehicle={vehicle} />
               <OpenJobsCard vehicle={vehicle} />
-              <NextReminderCard vehicleId={vehicleId} />
               <RemindersSection vehicle={vehicle} />
               <HistorySection vehicle={vehicle} />
               <HistoryStatistics vehicleId={vehicleId} />

@@ -1,0 +1,111 @@
+import { screen } from '@testing-library/react-native';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createLogEntry, getFirstOwnVehicle } from '../../../server/test/factories/history';
+import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { createOwner } from '../../../server/test/factories/users';
+import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+import { selectDate } from '../support/select-date';
+
+describe("an owner's vehicle at 50,000 km", () => {
+  let owner;
+  let vehicle;
+
+  beforeEach(async () => {
+    owner = await createOwner(server);
+    vehicle = await createOwnVehicle(owner);
+    await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
+  });
+
+  it.each([
+    ['Use lower reading', /Update odometer.*8,051/, 8051],
+    ['Correct it', 'Save reading', 50_000],
+  ])('applies "%s" to a lower reading', async (answer, nextButtonName, expectedOdometer) => {
+    await pressButton(/Update odometer/);
+    await fillFields({ 'Today’s reading': '8051' });
+    await pressButton('Save reading');
+
+    await pressButton(answer);
+
+    await screen.findByRole('button', { name: nextButtonName, busy: false });
+    expect((await getFirstOwnVehicle(owner)).odometer).toBe(expectedOdometer);
+  });
+
+  it('requires a choice for a new unit', async () => {
+    await pressButton('Edit vehicle');
+    await selectChip('miles');
+
+    await pressButton('Save vehicle');
+
+    expect(await screen.findByText(/^Choose Relabel/)).toBeVisible();
+  });
+
+  it.each([
+    ['Relabel: 50,000 mi', 50_000],
+    ['Convert: 31,069 mi', 31_069],
+  ])('saves "%s"', async (choice, odometer) => {
+    await pressButton('Edit vehicle');
+    await selectChip('miles');
+    await selectChip(choice);
+
+    await pressButton('Save vehicle');
+
+    await screen.findByText('Vehicle saved');
+    expect(await getFirstOwnVehicle(owner)).toMatchObject({ odometer, odometerUnit: 'mi' });
+  });
+
+  it('saves a back-dated log entry without the current reading', async () => {
+    await pressButton('Add own log entry');
+    await fillFields({ 'What was done': 'Cabin filter', Cost: '20' });
+    await selectDate('Date', '2026-05-01');
+
+    await pressButton('Save entry');
+
+    expect(await screen.findByRole('button', { name: /Cabin filter/ })).not.toHaveTextContent(/km/);
+  });
+
+  it('compares a back-dated reading with the entry before it', async () => {
+    await createLogEntry(owner, vehicle);
+    await screen.findByText('Wiper blades');
+    await pressButton('Add own log entry');
+    await fillFields({ 'What was done': 'Cabin filter', Cost: '20', Odometer: '4200' });
+    await selectDate('Date', '2026-05-01');
+
+    await pressButton('Save entry');
+
+    expect(await screen.findByText(/previous reading, 41,000 km/)).toBeVisible();
+  });
+});
+
+it('asks about a lower reading at intake', async () => {
+  const admin = await createGarage(server);
+  const { customerId } = await createJob(admin);
+  await renderApp({ account: admin, path: `jobs/new?customerId=${customerId}` });
+  await screen.findByText('Last reading: 50,000 km');
+  await fillFields({ Odometer: '5100', 'What the customer reported': 'Oil change' });
+
+  await pressButton('Open job card');
+
+  expect(await screen.findByText('Is 5,100 km right?')).toBeVisible();
+});
+
+it('asks about a lower reading at handover', async () => {
+  const admin = await createGarage(server);
+  const job = await advanceJob(admin, await createJob(admin), 'ready');
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+  await pressButton('Move to delivered');
+  await fillFields({ Odometer: '5100' });
+
+  await pressButton('Mark as delivered');
+
+  expect(await screen.findByText('Is 5,100 km right?')).toBeVisible();
+});
+
+it('preselects miles at a location in the UK', async () => {
+  const admin = await createGarage(server, { location: { town: 'London', countryCode: 'GB' } });
+
+  await renderApp({ account: admin, path: 'jobs/new' });
+
+  expect(await screen.findByRole('radio', { name: 'miles', checked: true })).toBeVisible();
+});
