@@ -103,7 +103,9 @@ it('asks about a lower reading at handover', async () => {
 });
 
 it('preselects miles at a location in the UK', async () => {
-  const admin = await createGarage(server, { location: { town: 'London', countryCode: 'GB' } });
+  const admin = await createGarage(server, {
+    location: { countryCode: 'GB', lat: 51.51, lng: -0.13, timeZone: 'Europe/London' },
+  });
 
   await renderApp({ account: admin, path: 'jobs/new' });
 

@@ -15,14 +15,14 @@ import { useTestServer } from '../support/test-server.js';
 const server = useTestServer();
 
 describe.each([
-  ['US', 'Chicago', 'mi'],
-  ['GB', 'London', 'mi'],
-  ['CA', 'Toronto', 'km'],
-])('the default unit in %s', (countryCode, town, expectedUnit) => {
+  ['US', 41.88, -87.63, 'America/Chicago', 'mi'],
+  ['GB', 51.51, -0.13, 'Europe/London', 'mi'],
+  ['CA', 43.65, -79.38, 'America/Toronto', 'km'],
+])('the default unit in %s', (countryCode, lat, lng, timeZone, expectedUnit) => {
   let admin;
 
   beforeEach(async () => {
-    admin = await createGarage(server, { location: { countryCode, town } });
+    admin = await createGarage(server, { location: { countryCode, lat, lng, timeZone } });
   });
 
   it(`is ${expectedUnit} at intake`, async () => {
