@@ -151,6 +151,7 @@ export const SCREENS = [
     profile: { path: '/profile' },
     'edit-profile': { path: '/profile/edit' },
     'confirm-phone': { path: '/profile/confirm-phone' },
+    'change-email': { path: '/profile/email' },
     'change-password': { path: '/profile/password' },
     'delete-account': { path: '/profile/delete' },
     'delete-sheet': { path: '/profile/delete', taps: ['Delete my account'] },

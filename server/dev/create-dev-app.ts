@@ -1,7 +1,7 @@
 import { fileURLToPath } from 'node:url';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DEFAULT_MIN_APP_VERSION } from '../src/common/app-version.js';
-import type { Config } from '../src/common/config.js';
+import { type Config, SESSION_IDLE_TIMEOUT_DAYS } from '../src/common/config.js';
 import { createApp } from '../src/create-app.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { createOutboxHandler } from './outbox-page.js';
@@ -28,6 +28,7 @@ export async function createDevApp(
     signingSecret: 'development-signing-secret',
     // The minimum that Argon2id accepts, because fixtures create thousands of accounts.
     passwordHashCost: { memoryCost: 8, timeCost: 1 },
+    sessionIdleTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
     dailySmsLimit: 2000,
     minAppVersion: DEFAULT_MIN_APP_VERSION,
     // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.

@@ -1,6 +1,6 @@
 import { systemClock } from './common/clock.js';
 import type { AppDependencies } from './common/common.module.js';
-import type { Environment } from './common/config.js';
+import { type Environment, SESSION_IDLE_TIMEOUT_DAYS } from './common/config.js';
 import { HttpPushSender, HttpSmsSender } from './common/senders/http-senders.js';
 import { SmtpMailSender } from './common/senders/smtp-mail-sender.js';
 
@@ -14,6 +14,7 @@ export function createProductionDependencies(environment: Environment): AppDepen
       signingSecret: environment.SIGNING_SECRET,
       // OWASP's recommended Argon2id parameters.
       passwordHashCost: { memoryCost: 19_456, timeCost: 2 },
+      sessionIdleTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
       dailySmsLimit: environment.DAILY_SMS_LIMIT,
       minAppVersion: environment.MIN_APP_VERSION,
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,

@@ -15,7 +15,8 @@ export function useDeleteAccount(userId: string): ApiMutation<PasswordConfirmati
   const { api, preferencesStore, services, sessionStore } = useAppRuntime();
   return async (body) => {
     await readData(api.POST('/me/deletion', { body }));
-    sessionStore.setState({ session: null });
+    // A concurrent request may have received status 401 and set `signOutReason`.
+    sessionStore.setState({ session: null, signOutReason: null });
     preferencesStore.setState({ [userId]: undefined });
     await deleteQueue(userId, services.photoGateway);
   };

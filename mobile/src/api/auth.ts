@@ -18,7 +18,11 @@ function useStartSession<Input>(
   return async (input) => {
     const { token, user } = await readData(sendRequest(api, input));
     queryClient.setQueryData(createDetailKey('profile', user.id), user);
-    sessionStore.setState({ session: { token, userId: user.id }, hasSignedIn: true });
+    sessionStore.setState({
+      session: { token, userId: user.id },
+      signOutReason: null,
+      hasSignedIn: true,
+    });
   };
 }
 

@@ -37,3 +37,15 @@ it('keeps a new session when a request of the previous one gets a 401', async ()
 
   expect(sessionStore.getState().session).toEqual({ token: 'new' });
 });
+
+it.each([
+  ['expired', { code: 'UNAUTHENTICATED', isSessionExpired: true }],
+  ['revoked', { code: 'UNAUTHENTICATED' }],
+])('sets signOutReason to %s for a 401 with %j', async (signOutReason, body) => {
+  const sessionStore = createStore(() => ({ session: { token: 'current' } }));
+  const api = createClient(async () => Response.json(body, { status: 401 }), sessionStore);
+
+  await api.GET('/me');
+
+  expect(sessionStore.getState()).toEqual({ session: null, signOutReason });
+});

@@ -34,14 +34,24 @@ export function createRequestHeaders(
   };
 }
 
+function isSessionExpiredResponse(body: string): boolean {
+  try {
+    return (JSON.parse(body) as ErrorResponse).isSessionExpired === true;
+  } catch {
+    // A proxy's error page is not JSON.
+    return false;
+  }
+}
+
 /** Status 401 ends `session` if it is still current, and status 426 sets `isUpdateRequired`. */
 export function applyResponseStatus(
   sessionStore: SessionStore,
   session: Session | null,
-  status: number,
+  { status, body }: { status: number; body: string },
 ): void {
-  if (status === 401 && session === sessionStore.getState().session) {
-    sessionStore.setState({ session: null });
+  if (status === 401 && session && session === sessionStore.getState().session) {
+    const signOutReason = isSessionExpiredResponse(body) ? 'expired' : 'revoked';
+    sessionStore.setState({ session: null, signOutReason });
   }
   if (status === 426) {
     sessionStore.setState({ isUpdateRequired: true });
@@ -69,8 +79,10 @@ export function createApiClient(
       request.headers.set(name, value);
     }
     const response = await fetchResponse(request);
-    applyResponseStatus(sessionStore, session, response.status);
-    return response;
+    const { status } = response;
+    const body = status === 401 ? await response.text() : '';
+    applyResponseStatus(sessionStore, session, { status, body });
+    return status === 401 ? new Response(body, { status }) : response;
   }
 
   return createClient<paths>({ baseUrl: services.apiUrl, fetch: fetchWithSession });

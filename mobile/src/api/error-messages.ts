@@ -15,11 +15,11 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   IDEMPOTENCY_KEY_REUSED: 'Your earlier attempt was saved after all. Check it before saving again.',
 
   INVALID_CREDENTIALS: 'That email and password don’t match.',
-  EMAIL_TAKEN: 'This email already has an account. Sign in instead.',
+  EMAIL_TAKEN: 'This email already has an account. Sign in to it, or use another email.',
   INVALID_PHONE: 'Enter a full phone number, with its area code.',
   INVALID_CODE: 'That code isn’t right. Check the message and try again.',
   CODE_EXPIRED: 'That code no longer works. Send a new one.',
-  SIGN_IN_LIMIT: 'That was 10 wrong passwords. Try again in 15 minutes.',
+  SIGN_IN_LIMIT: 'That was 10 wrong passwords. Try again in 15 minutes, or reset your password.',
   SIGN_UP_LIMIT: 'One network can create 30 accounts a minute. Try again in a minute.',
   CODE_REQUEST_LIMIT: 'You can ask for 5 codes an hour. Try again later.',
 
@@ -72,6 +72,10 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   GARAGE_CLOSED: 'This garage is no longer on Baylight. Call them instead.',
   MESSAGE_LIMIT: 'You can send 30 messages an hour. Try again later, or call the garage.',
   LAST_ADMIN: 'A garage needs an admin. Make someone else an admin first, or close the garage.',
+  LAST_LOCATION: 'A garage needs a location. Add another one first, or close the garage.',
+  LOCATION_ARCHIVED: 'That location is no longer open. Choose another one.',
+  LOCATION_HAS_OPEN_JOBS: 'Deliver or cancel this location’s open jobs first.',
+  LOCATION_HAS_STAFF: 'Someone works only here, or is invited to. Change that under Staff first.',
   DUPLICATE_INVITE: 'This person is already on your team or invited.',
   INVITE_LIMIT:
     'Each hour you can try 10 invite codes, or send 100 invites and 5 per person. Try again later.',

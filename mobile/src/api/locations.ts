@@ -22,6 +22,18 @@ export function useUpdateLocation(id: string): ApiMutation<LocationUpdate, Updat
   );
 }
 
+export function useArchiveLocation(id: string): ApiMutation<void, Location> {
+  return useApiMutation(['garage', 'booking'], (api) =>
+    api.POST('/locations/{id}/archive', { params: { path: { id } } }),
+  );
+}
+
+export function useRestoreLocation(id: string): ApiMutation<void, Location> {
+  return useApiMutation(['garage'], (api) =>
+    api.POST('/locations/{id}/restore', { params: { path: { id } } }),
+  );
+}
+
 export function useScheduleConflicts(id: string): PagedQuery<ScheduleConflict> {
   return usePagedQuery(createListKey('schedule_conflict', 'location', { id }), (api, cursor) =>
     api.GET('/locations/{id}/schedule-conflicts', { params: { path: { id }, query: { cursor } } }),

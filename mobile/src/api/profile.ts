@@ -1,5 +1,5 @@
 import { createDetailKey } from './query-keys';
-import type { ProfileUpdate, User } from './schema.generated';
+import type { EmailCodeInput, EmailConfirmation, ProfileUpdate, User } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type ApiQuery, useApiQuery } from './use-api-query';
 
@@ -12,6 +12,16 @@ export function useProfile(userId = ''): ApiQuery<User> {
 
 export function useUpdateProfile(): ApiMutation<ProfileUpdate, User> {
   return useApiMutation(['profile'], (api, body) => api.PATCH('/me', { body }));
+}
+
+export function useRequestEmailCode(): ApiMutation<EmailCodeInput, void> {
+  return useApiMutation([], (api, body) => api.POST('/me/email/code', { body }));
+}
+
+export function useConfirmEmail(): ApiMutation<EmailConfirmation, User> {
+  return useApiMutation(['profile', 'staff'], (api, body) =>
+    api.POST('/me/email/confirmation', { body }),
+  );
 }
 
 export function useRequestPhoneCode(): ApiMutation<void, void> {

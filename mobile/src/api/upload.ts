@@ -48,7 +48,7 @@ async function sendWithTimeout(
 /** Returns the body of a successful response, and throws `ApiError` for an error response. */
 export async function sendUpload<Data>(upload: Upload, context: UploadContext): Promise<Data> {
   const { status, body } = await sendWithTimeout(upload, context);
-  applyResponseStatus(context.sessionStore, context.session, status);
+  applyResponseStatus(context.sessionStore, context.session, { status, body });
   if (status === 200 || status === 201) {
     return JSON.parse(body) as Data;
   }

@@ -1,5 +1,5 @@
 import { createContext } from 'react';
-import type { Garage, User } from '@/api/schema.generated';
+import type { Garage, Location, User } from '@/api/schema.generated';
 import { useRequiredContext } from './required-context';
 
 /** Null while signed out. */
@@ -17,6 +17,12 @@ export function useCurrentUser(): User {
 
 export function useCurrentGarage(): Garage {
   return useRequiredContext(GarageContext, 'GarageContext');
+}
+
+/** The active and archived locations in scope. A new record takes one of `Garage.locations`. */
+export function useAllLocations(): Location[] {
+  const { locations, archivedLocations } = useCurrentGarage();
+  return [...locations, ...archivedLocations];
 }
 
 export function useIsAdmin(): boolean {

@@ -1,13 +1,19 @@
 import type { Location } from '@/api/schema.generated';
-import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
+import { useAllLocations, useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { usePreferences } from './use-preferences';
+
+/** Counts archived locations, because only the selection of all locations lists their records. */
+export function useCanSelectAllLocations(): boolean {
+  const locationCount = useAllLocations().length;
+  return useIsAdmin() && locationCount > 1;
+}
 
 /** The location of the location switcher. Undefined means all locations. */
 export function useSelectedLocation(): Location | undefined {
   const { locations } = useCurrentGarage();
-  const isAdmin = useIsAdmin();
+  const canSelectAll = useCanSelectAllLocations();
   const [{ selectedLocationId }] = usePreferences();
-  if (selectedLocationId === null && isAdmin && locations.length > 1) {
+  if (selectedLocationId === null && canSelectAll) {
     return undefined;
   }
   return locations.find((location) => location.id === selectedLocationId) ?? locations[0];

@@ -46,6 +46,11 @@ export function useIsInOwnerArea(): boolean {
   return useHomeRouteName() === 'OwnerTabs';
 }
 
+export function useIsOwnerWithoutGarage(): boolean {
+  const user = use(UserContext);
+  return user?.role === 'owner' && !user.staff;
+}
+
 export function useIsSignedIn(): boolean {
   return use(UserContext) !== null;
 }

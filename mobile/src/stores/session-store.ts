@@ -11,6 +11,8 @@ interface SessionState {
   session: Session | null;
   /** Sessions that have ended on the device, and that the server has yet to revoke. */
   signedOutSessions: Session[];
+  /** Why the server ended the previous session. Null after a sign-in or the user's own sign-out. */
+  signOutReason: 'expired' | 'revoked' | null;
   /** False until this device has had a session. */
   hasSignedIn: boolean;
   /** False until the stored session has been read. */
@@ -27,6 +29,7 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
       (): SessionState => ({
         session: null,
         signedOutSessions: [],
+        signOutReason: null,
         hasSignedIn: false,
         isRestored: false,
         isUpdateRequired: false,
@@ -35,9 +38,10 @@ export function createSessionStore(tokenStorage: TokenStorage): SessionStore {
         name: 'baylight.session',
         version: 1,
         storage: createJSONStorage(() => tokenStorage),
-        partialize: ({ session, signedOutSessions, hasSignedIn }) => ({
+        partialize: ({ session, signedOutSessions, signOutReason, hasSignedIn }) => ({
           session,
           signedOutSessions,
+          signOutReason,
           hasSignedIn,
         }),
         onRehydrateStorage: () => () =>

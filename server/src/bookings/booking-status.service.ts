@@ -15,7 +15,7 @@ import {
   type BookingRow,
   type BookingState,
   findBooking,
-  listFutureGarageBookings,
+  listFutureLocationBookings,
   updateBooking,
 } from './bookings.repository.js';
 import type { BookingUpdate } from './bookings.schemas.js';
@@ -145,8 +145,12 @@ export class BookingStatusService {
     await this.cancelBookings(client, bookings, 'owner');
   }
 
-  async cancelGarageBookings(client: DatabaseClient, garageId: string): Promise<void> {
-    const bookings = await listFutureGarageBookings(client, garageId, this.clock.getCurrentTime());
+  async cancelLocationBookings(client: DatabaseClient, locationIds: string[]): Promise<void> {
+    const bookings = await listFutureLocationBookings(
+      client,
+      locationIds,
+      this.clock.getCurrentTime(),
+    );
     await this.cancelBookings(client, bookings, 'garage');
   }
 

@@ -24,6 +24,7 @@ export const SELECT_BOOKING_ROWS = `
     locations.phone AS location_phone, locations.time_zone,
     vehicles.linked_vehicle_id AS owner_vehicle_id,
     (SELECT name FROM garages WHERE id = bookings.garage_id) AS garage_name,
+    is_location_bookable(bookings.location_id),
     (SELECT name FROM services WHERE id = bookings.service_id) AS service_name,
     (SELECT id FROM jobs WHERE booking_id = bookings.id) AS job_id,
     (SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)
@@ -136,13 +137,13 @@ export function listBookings(
   );
 }
 
-export function listFutureGarageBookings(
+export function listFutureLocationBookings(
   client: DatabaseClient,
-  garageId: string,
+  locationIds: string[],
   now: Date,
 ): Promise<BookingRow[]> {
   return client.queryRows(
-    `${SELECT_BOOKING_ROWS} WHERE locations.garage_id = $1 AND starts_at > $2`,
-    [garageId, now],
+    `${SELECT_BOOKING_ROWS} WHERE bookings.location_id = ANY ($1) AND starts_at > $2`,
+    [locationIds, now],
   );
 }

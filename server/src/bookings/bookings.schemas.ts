@@ -11,6 +11,7 @@ import {
 import { vehicleSelectionSchema } from '../customers/customers.schemas.js';
 import { vehicleSummarySchema } from '../customers/vehicles/vehicles.schemas.js';
 import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
+import { isLocationBookableSchema } from '../garages/locations/locations.schemas.js';
 import { BOOKING_STATUSES } from './booking-rules.js';
 
 const statusSchema = z.enum(BOOKING_STATUSES).meta({ id: 'BookingStatus' });
@@ -94,6 +95,7 @@ export const ownBookingSchema = sharedFieldsSchema
     garageName: z.string(),
     locationAddress: z.string(),
     locationPhone: z.string().nullable(),
+    isLocationBookable: isLocationBookableSchema,
   })
   .meta({ id: 'OwnBooking' });
 export type OwnBooking = z.output<typeof ownBookingSchema>;

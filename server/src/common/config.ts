@@ -1,6 +1,8 @@
 import { z } from 'zod';
 import { APP_VERSION_PATTERN, DEFAULT_MIN_APP_VERSION } from './app-version.js';
 
+export const SESSION_IDLE_TIMEOUT_DAYS = 90;
+
 const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 const databaseEnvironmentSchema = z.object({
@@ -39,6 +41,7 @@ export abstract class Config {
   abstract readonly signingSecret: string;
   /** Argon2id parameters of new password hashes: memory in KiB, and iteration count. */
   abstract readonly passwordHashCost: { memoryCost: number; timeCost: number };
+  abstract readonly sessionIdleTimeoutDays: number;
   abstract readonly dailySmsLimit: number;
   abstract readonly minAppVersion: string;
   abstract readonly trustedProxyCount: number;

@@ -34,7 +34,8 @@ export const garageSchema = z
     taxId: z.string().nullable(),
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
     logo: mediaSchema.nullable(),
-    locations: z.array(locationSchema).describe("The locations in the caller's scope"),
+    locations: z.array(locationSchema).describe("The active locations in the caller's scope"),
+    archivedLocations: z.array(locationSchema).default([]),
   })
   .meta({ id: 'Garage' });
 export type Garage = z.output<typeof garageSchema>;

@@ -62,10 +62,12 @@ export class GaragesService {
     staff: Staff,
     garage: GarageRow,
   ): Promise<Garage> {
+    const locations = await listLocationsById(client, staff.locationIds);
     return {
       ...garage,
       logo: garage.logoMediaId ? this.mediaSigner.signMedia(garage.logoMediaId) : null,
-      locations: await listLocationsById(client, staff.locationIds),
+      locations: locations.filter(({ isArchived }) => !isArchived),
+      archivedLocations: locations.filter(({ isArchived }) => isArchived),
     };
   }
 }

@@ -1,7 +1,6 @@
 import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
-import { AuthService } from '../accounts/auth/auth.service.js';
-import { REDACTED, requireFound } from '../common/errors/api-error.js';
+import { SessionsService } from '../accounts/auth/sessions.service.js';
 import { isConnectionError } from '../common/errors/error.filter.js';
 import { type Credentials, credentialsSchema } from '../common/live-events/live-events.schemas.js';
 import { getThreadTopic } from '../job-content/messages/messages.repository.js';
@@ -18,7 +17,7 @@ const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 @WebSocketGateway({ path: '/live', maxPayload: 1024 })
 export class LiveGateway implements OnGatewayConnection {
   constructor(
-    private readonly authService: AuthService,
+    private readonly sessionsService: SessionsService,
     private readonly trackingService: TrackingService,
     private readonly shareLinksService: ShareLinksService,
     private readonly registry: SubscriptionRegistry,
@@ -67,8 +66,9 @@ export class LiveGateway implements OnGatewayConnection {
       const jobId = await this.trackingService.resolveJobId(credentials.trackingToken);
       return [jobId, getThreadTopic(jobId)];
     }
-    const session = await this.authService.findSession(credentials.sessionToken);
-    const { id, userId, staff } = requireFound(session, 'session', { sessionToken: REDACTED });
+    const { id, userId, staff } = await this.sessionsService.requireSession(
+      credentials.sessionToken,
+    );
     return staff ? [id, userId, staff.garageId, ...staff.locationIds] : [id, userId];
   }
 }

@@ -8,6 +8,7 @@ import { ServiceHistoryModule } from '../service-history/service-history.module.
 import { AccountDeletionService } from './closures/account-deletion.service.js';
 import { ClosuresController } from './closures/closures.controller.js';
 import { GarageClosureService } from './closures/garage-closure.service.js';
+import { LocationArchiveService } from './closures/location-archive.service.js';
 import { GarageSetupController } from './garage-setup/garage-setup.controller.js';
 import { GarageSetupService } from './garage-setup/garage-setup.service.js';
 import { JobCancellationService } from './jobs/job-cancellation.service.js';
@@ -51,6 +52,7 @@ import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service
     JobCancellationService,
     JobCreationService,
     JobStagesService,
+    LocationArchiveService,
     MembershipService,
     PhoneConfirmationService,
     PhoneCorrectionService,

@@ -1,4 +1,9 @@
-import { captureResetCode, NEW_PASSWORD } from '../factories/account-lifecycle.js';
+import { randomUUID } from 'node:crypto';
+import {
+  captureResetCode,
+  NEW_PASSWORD,
+  startEmailChange,
+} from '../factories/account-lifecycle.js';
 import { PASSWORD } from '../factories/users.js';
 
 export const cases = {
@@ -21,6 +26,16 @@ export const cases = {
     audience: 'user',
     scope: 'none',
     arrange: () => ({ body: { currentPassword: PASSWORD, newPassword: NEW_PASSWORD } }),
+  },
+  requestEmailCode: {
+    audience: 'user',
+    scope: 'none',
+    arrange: () => ({ body: { email: `${randomUUID()}@example.com`, password: PASSWORD } }),
+  },
+  confirmEmail: {
+    audience: 'user',
+    scope: 'none',
+    arrange: async ({ owner }) => ({ body: { code: (await startEmailChange(owner)).code } }),
   },
   closeGarage: {
     audience: 'admin',

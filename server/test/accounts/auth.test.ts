@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { captureResetCode } from '../factories/account-lifecycle.js';
 import { buildSignUpInput, PASSWORD, signUpUser } from '../factories/users.js';
 import { createApiClient, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
@@ -106,6 +107,17 @@ describe('sign-in', () => {
     const response = await requestSignIn(client.user.email, PASSWORD, client);
 
     expect(response.body.code).toBe('SIGN_IN_LIMIT');
+  });
+
+  it('accepts attempts again after a password reset from another address', async () => {
+    const client = await exhaustSignInLimit();
+    const { email } = client.user;
+    const reset = { email, code: await captureResetCode(server, email), newPassword: PASSWORD };
+    await readBody(createApiClient(server).post('/auth/password-reset').send(reset));
+
+    const response = await requestSignIn(email, PASSWORD, client);
+
+    expect(response.status).toBe(200);
   });
 
   it('accepts attempts again after 15 minutes', async () => {

@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { createApiClient, readBody } from '../support/api-client.js';
 import { captureCode, PASSWORD } from './users.js';
 
@@ -21,4 +22,21 @@ export function requestAccountDeletion(account, password = PASSWORD) {
 
 export function requestGarageClosure(admin, password = PASSWORD) {
   return admin.post(`/garages/${admin.garage.id}/closure`).send({ password });
+}
+
+export function requestEmailCode(account, email, password = PASSWORD) {
+  return account.post('/me/email/code').send({ email, password });
+}
+
+/** Requests a change to a new address, and returns that `email` with its `code`. */
+export async function startEmailChange(account) {
+  const email = `${randomUUID()}@example.com`;
+  const code = await captureCode(account.server, email, /^\d{6}/, () =>
+    readBody(requestEmailCode(account, email)),
+  );
+  return { email, code };
+}
+
+export function requestLocationArchive(admin, locationId = admin.locationId) {
+  return admin.post(`/locations/${locationId}/archive`);
 }

@@ -16,7 +16,11 @@ function disableCronSchedules(taskRunner) {
 
 /** Starts one more application instance on an existing database. */
 export async function startServer(databaseUrl, configOverrides = {}) {
-  const { app, clock, outbox } = await createDevApp(databaseUrl, configOverrides);
+  const { app, clock, outbox } = await createDevApp(databaseUrl, {
+    // Lets a test advance the clock by years and keep its sessions.
+    sessionIdleTimeoutDays: 36_500,
+    ...configOverrides,
+  });
   disableCronSchedules(app.get(TaskRunner));
   await app.listen(0, '127.0.0.1');
   return { app, clock, outbox, databaseUrl, database: app.get(Database), url: await app.getUrl() };

@@ -8,7 +8,13 @@ import {
 import { addLineItem, sendLines } from '../factories/estimates.js';
 import { buildGarageInput, createGarage } from '../factories/garages.js';
 import { deliverJob, getFirstOwnVehicle } from '../factories/history.js';
-import { buildJobInput, createJob, createOwnerJob, requestStageMove } from '../factories/jobs.js';
+import {
+  advanceJob,
+  buildJobInput,
+  createJob,
+  createOwnerJob,
+  requestStageMove,
+} from '../factories/jobs.js';
 import { createStaffMember } from '../factories/staff.js';
 import { createOwner } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
@@ -91,6 +97,41 @@ it('cancels an open job with its unanswered estimate', async () => {
   });
 });
 
+it("marks the location of an owner's booking as not bookable", async () => {
+  const booking = await createBookingRequest(owner, admin);
+
+  await readBody(requestGarageClosure(admin));
+
+  expect((await readBody(owner.get(`/me/bookings/${booking.id}`))).isLocationBookable).toBe(false);
+});
+
+describe('a job at stage ready', () => {
+  let job;
+
+  beforeEach(async () => {
+    job = await advanceJob(admin, await createOwnerJob(admin, owner), 'ready');
+    await readBody(requestGarageClosure(admin));
+  });
+
+  it('is delivered', async () => {
+    expect((await readBody(owner.get(`/me/jobs/${job.id}`))).stage).toBe('delivered');
+  });
+
+  it("enters the owner's service history", async () => {
+    const vehicle = await getFirstOwnVehicle(owner);
+
+    const { items } = await readBody(owner.get(`/me/vehicles/${vehicle.id}/service-records`));
+
+    expect(items).toMatchObject([{ jobId: job.id }]);
+  });
+
+  it('gets a reminder whose location is not bookable', async () => {
+    const { items } = await readBody(owner.get('/me/reminders'));
+
+    expect(items).toMatchObject([{ isLocationBookable: false }]);
+  });
+});
+
 it("refuses a customer's message", async () => {
   const job = await createOwnerJob(admin, owner);
   await readBody(requestGarageClosure(admin));
@@ -103,7 +144,11 @@ it("refuses a customer's message", async () => {
 it('cancels a job whose creation was in progress', async () => {
   const input = buildJobInput(admin, { customer: { phone: owner.user.phone } });
 
-  await overlapRequests(server, admin.post('/jobs').send(input).expect(201), requestGarageClosure(admin).expect(204));
+  await overlapRequests(
+    server,
+    admin.post('/jobs').send(input).expect(201),
+    requestGarageClosure(admin).expect(204),
+  );
 
   expect((await readBody(owner.get('/me/jobs'))).items).toMatchObject([{ stage: 'cancelled' }]);
 });

@@ -38,8 +38,8 @@ it('rejects overlapping periods', async () => {
   expect(Object.keys(response.body.fieldErrors)).toEqual(['location.hours']);
 });
 
-it('refuses an owner account', async () => {
-  expect((await requestSetup({}, 'owner')).status).toBe(403);
+it('accepts an owner account', async () => {
+  expect((await requestSetup({}, 'owner')).status).toBe(201);
 });
 
 it('refuses a second garage for one user', async () => {

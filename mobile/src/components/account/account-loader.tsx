@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import { useGarage } from '@/api/garages';
 import { useProfile } from '@/api/profile';
+import { isServerUnreachable } from '@/api/use-api-query';
 import { useLiveUpdates } from '@/api/use-live-updates';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -25,12 +26,18 @@ export function AccountLoader({ children }: { children: ReactNode }): ReactEleme
   if (pendingQuery) {
     return (
       <Screen header={<SafeAreaView edges={['top']} />}>
-        {pendingQuery.isPaused ? (
+        {isServerUnreachable(pendingQuery) ? (
           <StateMessage
             icon="wifi"
             color={colors.warning}
             title="Connect to continue"
             message="Go online once so Baylight can download your data again. You’re still signed in, and any changes waiting to sync are safe."
+            action={{
+              label: 'Retry',
+              icon: 'refresh-cw',
+              variant: 'secondary',
+              onPress: () => void pendingQuery.refetch(),
+            }}
           />
         ) : (
           <QueryState<unknown> query={pendingQuery} shape="cards">

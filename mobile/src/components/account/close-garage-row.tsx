@@ -16,7 +16,9 @@ function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const closeGarage = useCloseGarage(id);
   const runMembershipRemoval = useRunMembershipRemoval();
   const successMessage = `${name} is closed`;
-  const openJobCount = useJobCounts({}).data?.openCount ?? 0;
+  const { data: jobCounts } = useJobCounts({});
+  const readyJobCount = jobCounts?.stages.find(({ stage }) => stage === 'ready')?.jobCount ?? 0;
+  const unfinishedJobCount = (jobCounts?.openCount ?? 0) - readyJobCount;
   return (
     <PasswordConfirmationSheet
       title={`Close ${name}?`}
@@ -35,11 +37,18 @@ function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
         You and your team lose access to all jobs, customers and invoices, so export what you need
         from Settings first. Owners keep their service history.
       </Text>
-      {openJobCount > 0 && (
+      {readyJobCount > 0 && (
+        <Banner
+          icon="check-circle"
+          color={colors.blue}
+          message={`${formatCount(readyJobCount, 'job is', 'jobs are')} ready. Closing marks ready jobs as delivered, so create their invoices first.`}
+        />
+      )}
+      {unfinishedJobCount > 0 && (
         <Banner
           icon="alert-triangle"
           color={colors.warning}
-          message={`${formatCount(openJobCount, 'job is', 'jobs are')} still open. Closing cancels open jobs and tells their customers.`}
+          message={`${formatCount(unfinishedJobCount, 'job is', 'jobs are')} unfinished. Closing cancels unfinished jobs and tells their customers.`}
         />
       )}
     </PasswordConfirmationSheet>

@@ -9,13 +9,14 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, maxFontScales, sizes, spacing } from '@/constants/theme';
 import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { usePreferences } from '@/hooks/use-preferences';
-import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { useCanSelectAllLocations, useSelectedLocation } from '@/hooks/use-selected-location';
 
 const ALL_LOCATIONS_LABEL = 'All locations';
 
 export function LocationSwitcher(): ReactElement {
   const navigation = useNavigation();
-  const { locations } = useCurrentGarage();
+  const { locations, archivedLocations } = useCurrentGarage();
+  const canSelectAll = useCanSelectAllLocations();
   const isAdmin = useIsAdmin();
   const selectedLocation = useSelectedLocation();
   const [, updatePreferences] = usePreferences();
@@ -31,6 +32,7 @@ export function LocationSwitcher(): ReactElement {
   }));
   const allLocationsItem: MenuItem = {
     title: ALL_LOCATIONS_LABEL,
+    subtitle: archivedLocations.length > 0 ? 'With the records of archived ones' : undefined,
     icon: 'layer-group',
     isSelected: !selectedLocation,
     onPress: () => updatePreferences({ selectedLocationId: null }),
@@ -74,11 +76,7 @@ export function LocationSwitcher(): ReactElement {
       {isSheetOpen && (
         <MenuSheet
           title="Choose a location"
-          items={[
-            ...locationItems,
-            isAdmin && locations.length > 1 && allLocationsItem,
-            isAdmin && settingsItem,
-          ]}
+          items={[...locationItems, canSelectAll && allLocationsItem, isAdmin && settingsItem]}
           onClose={() => setIsSheetOpen(false)}
         />
       )}

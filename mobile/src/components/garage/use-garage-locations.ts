@@ -1,9 +1,9 @@
 import type { Location } from '@/api/schema.generated';
-import { useCurrentGarage } from '@/context/account-context';
+import { useAllLocations, useCurrentGarage } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 
 export function useGarageLocation(locationId: string | undefined): Location | undefined {
-  return useCurrentGarage().locations.find(({ id }) => id === locationId);
+  return useAllLocations().find(({ id }) => id === locationId);
 }
 
 /** The location of the location switcher, or every location while all are selected. */

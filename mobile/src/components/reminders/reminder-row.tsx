@@ -10,9 +10,9 @@ import { ReminderDueText } from './reminder-status';
 
 export function BookReminderButton({ reminder }: { reminder: Reminder }): ReactElement {
   const navigation = useNavigation();
-  const { vehicleId, locationId, title } = reminder;
+  const { vehicleId, locationId, isLocationBookable, title } = reminder;
   const params = locationId
-    ? { vehicleId, locationId, note: 'Scheduled service' }
+    ? { vehicleId, ...(isLocationBookable && { locationId }), note: 'Scheduled service' }
     : { vehicleId, note: title };
   return (
     <Button

@@ -1,3 +1,4 @@
+import { ChangeEmailScreen } from '@/screens/account/change-email-screen';
 import { ChangePasswordScreen } from '@/screens/account/change-password-screen';
 import { ConfirmPhoneScreen } from '@/screens/account/confirm-phone-screen';
 import { DeleteAccountScreen } from '@/screens/account/delete-account-screen';
@@ -9,7 +10,8 @@ import { ResetPasswordScreen } from '@/screens/auth/reset-password-screen';
 import { SignInScreen } from '@/screens/auth/sign-in-screen';
 import { SignUpScreen } from '@/screens/auth/sign-up-screen';
 import { WelcomeScreen } from '@/screens/auth/welcome-screen';
-import { useIsFirstRun } from '../route-conditions';
+import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
+import { useIsFirstRun, useIsOwnerWithoutGarage } from '../route-conditions';
 
 export const authRoutes = {
   Welcome: { if: useIsFirstRun, screen: WelcomeScreen, linking: 'welcome' },
@@ -24,6 +26,12 @@ export const accountRoutes = {
   Profile: { screen: ProfileScreen, linking: 'profile' },
   EditProfile: { screen: EditProfileScreen, linking: 'profile/edit' },
   ConfirmPhone: { screen: ConfirmPhoneScreen, linking: 'profile/confirm-phone' },
+  ChangeEmail: { screen: ChangeEmailScreen, linking: 'profile/email' },
+  NewGarage: {
+    if: useIsOwnerWithoutGarage,
+    screen: GarageSetupScreen,
+    linking: 'profile/new-garage',
+  },
   ChangePassword: { screen: ChangePasswordScreen, linking: 'profile/password' },
   DeleteAccount: { screen: DeleteAccountScreen, linking: 'profile/delete' },
 };

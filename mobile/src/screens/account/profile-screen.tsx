@@ -48,10 +48,23 @@ export function ProfileScreen(): ReactElement {
               onChange={(smsOptIn) => updateProfile({ smsOptIn })}
             />
             <ListRow
+              title="Change email"
+              leading={<IconTile icon="envelope" />}
+              onPress={() => navigation.navigate('ChangeEmail')}
+            />
+            <ListRow
               title="Change password"
               leading={<IconTile icon="key" />}
               onPress={() => navigation.navigate('ChangePassword')}
             />
+            {user.role === 'owner' && !user.staff && (
+              <ListRow
+                title="Set up a garage"
+                subtitle="Run your workshop from this account"
+                leading={<IconTile icon="warehouse" />}
+                onPress={() => navigation.navigate('NewGarage')}
+              />
+            )}
             {user.staff ? <LeaveGarageRow /> : <JoinGarageRow />}
             <ListRow
               title="Delete account"

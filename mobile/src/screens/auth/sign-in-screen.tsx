@@ -19,6 +19,7 @@ import { Text } from '@/components/ui/text';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { emailSchema } from '@/lib/field-schemas';
 import { AuthFooter } from './auth-footer';
+import { SignOutNotice } from './sign-out-notice';
 
 const signInSchema = yup.object({
   email: emailSchema.required('Enter your email'),
@@ -51,6 +52,7 @@ export function SignInScreen(): ReactElement {
           </Text>
         </Column>
         <Card style={styles.card}>
+          <SignOutNotice />
           <TextField
             control={form.control}
             name="email"

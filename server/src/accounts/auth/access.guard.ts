@@ -3,12 +3,12 @@ import { Reflector } from '@nestjs/core';
 import { AUDIENCE_KEY, type AudienceName } from '../../common/access/decorators.js';
 import type { Session, SessionRequest } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
-import { ApiError, REDACTED } from '../../common/errors/api-error.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import {
   IDEMPOTENT_KEY,
   readIdempotentRequest,
 } from '../../common/idempotency/idempotent.decorator.js';
-import { AuthService } from './auth.service.js';
+import { SessionsService } from './sessions.service.js';
 
 function isInAudience(session: Session, audience: AudienceName | undefined): boolean {
   switch (audience) {
@@ -28,7 +28,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly clock: Clock,
-    private readonly authService: AuthService,
+    private readonly sessionsService: SessionsService,
   ) {}
 
   async canActivate(context: ExecutionContext): Promise<boolean> {
@@ -51,13 +51,7 @@ export class AccessGuard implements CanActivate {
     audience: AudienceName | undefined,
   ): Promise<Session> {
     const token = request.headers.authorization?.match(/^Bearer (\S+)$/i)?.[1];
-    const session = token && (await this.authService.findSession(token));
-    if (!session) {
-      throw new ApiError(
-        'UNAUTHENTICATED',
-        `Authorization ${REDACTED} is absent or has no valid bearer token`,
-      );
-    }
+    const session = await this.sessionsService.requireSession(token);
     if (!isInAudience(session, audience)) {
       throw new ApiError('FORBIDDEN', `userId ${session.userId} is not in audience ${audience}`);
     }

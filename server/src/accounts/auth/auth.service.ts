@@ -23,13 +23,17 @@ import {
   assignPushToken,
   deleteSession,
   deleteUserSessions,
-  findSessionByTokenHash,
   insertSession,
 } from './sessions.repository.js';
 
 const SIGN_UP_LIMIT: RateLimit = { name: 'sign-ups', maxHitCount: 30, windowMinutes: 1 };
 const SIGN_IN_LIMIT: RateLimit = { name: 'failed sign-ins', maxHitCount: 10, windowMinutes: 15 };
 const PASSWORD_LIMIT: RateLimit = { ...SIGN_IN_LIMIT, name: 'wrong passwords' };
+
+/** Includes `passwordHash`, so that a new password restarts the count for every client address. */
+function createLimitSubject(caller: string, credentials: UserCredentials | undefined): string {
+  return `${caller} ${credentials?.passwordHash ?? ''}`;
+}
 
 function createCredentialsError(): ApiError {
   return new ApiError(
@@ -68,9 +72,9 @@ export class AuthService {
   }
 
   async signIn(input: SignInInput, clientAddress: string): Promise<AuthResult> {
-    const limitSubject = `${input.email} ${clientAddress}`;
-    await this.rateLimitsService.enforceLimit(SIGN_IN_LIMIT, limitSubject, 'SIGN_IN_LIMIT');
     const credentials = await findCredentialsByEmail(this.database, input.email);
+    const limitSubject = createLimitSubject(`${input.email} ${clientAddress}`, credentials);
+    await this.rateLimitsService.enforceLimit(SIGN_IN_LIMIT, limitSubject, 'SIGN_IN_LIMIT');
     const passwordHash = credentials?.passwordHash ?? (await this.dummyPasswordHash);
     const isPasswordValid = await verifyPassword(passwordHash, input.password);
     if (!credentials || !isPasswordValid) {
@@ -91,8 +95,9 @@ export class AuthService {
     password: string,
     fieldName: string,
   ): Promise<UserCredentials> {
-    await this.rateLimitsService.enforceLimit(PASSWORD_LIMIT, userId, 'SIGN_IN_LIMIT');
     const credentials = await findCredentialsById(this.database, userId);
+    const limitSubject = createLimitSubject(userId, credentials);
+    await this.rateLimitsService.enforceLimit(PASSWORD_LIMIT, limitSubject, 'SIGN_IN_LIMIT');
     if (!credentials || !(await verifyPassword(credentials.passwordHash, password))) {
       throw new FieldError(
         'WRONG_PASSWORD',
@@ -100,7 +105,7 @@ export class AuthService {
         `${REDACTED} does not match the password of userId ${userId}`,
       );
     }
-    await this.rateLimitsService.resetLimit(PASSWORD_LIMIT, userId);
+    await this.rateLimitsService.resetLimit(PASSWORD_LIMIT, limitSubject);
     return credentials;
   }
 
@@ -121,10 +126,6 @@ export class AuthService {
       await deleteSession(client, session.id);
       await disconnectSubscribers(client, [session.id]);
     });
-  }
-
-  findSession(token: string): Promise<Session | undefined> {
-    return findSessionByTokenHash(this.database, hashText(token));
   }
 
   registerPushToken(session: Session, pushToken: string): Promise<void> {

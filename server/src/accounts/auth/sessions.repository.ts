@@ -2,14 +2,19 @@ import type { Session } from '../../common/access/session.js';
 import { STAFF_JSON } from '../../common/access/staff-scopes.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 
+interface SessionRow extends Session {
+  lastUsedAt: string;
+  isExpired: boolean;
+}
+
 export function findSessionByTokenHash(
   client: DatabaseClient,
   tokenHash: string,
-): Promise<Session | undefined> {
+): Promise<SessionRow | undefined> {
   return client.queryOptionalRow(
     {
       name: 'find_session',
-      text: `SELECT id, user_id,
+      text: `SELECT id, user_id, last_used_at, is_expired,
        (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = sessions.user_id) AS staff
      FROM sessions
      WHERE token_hash = $1`,
@@ -25,9 +30,31 @@ export async function insertSession(
   now: Date,
 ): Promise<void> {
   await client.executeStatement(
-    'INSERT INTO sessions (user_id, token_hash, created_at) VALUES ($1, $2, $3)',
+    'INSERT INTO sessions (user_id, token_hash, created_at, last_used_at) VALUES ($1, $2, $3, $3)',
     [userId, tokenHash, now],
   );
+}
+
+export async function recordSessionUse(
+  client: DatabaseClient,
+  sessionId: string,
+  now: Date,
+): Promise<void> {
+  await client.executeStatement('UPDATE sessions SET last_used_at = $2 WHERE id = $1', [
+    sessionId,
+    now,
+  ]);
+}
+
+/** Marks the sessions last used by `cutoff`, removes their push tokens and returns their IDs. */
+export async function markSessionsExpired(client: DatabaseClient, cutoff: Date): Promise<string[]> {
+  const sessions = await client.queryRows<{ id: string }>(
+    `UPDATE sessions SET is_expired = true, push_token = NULL
+     WHERE NOT is_expired AND last_used_at <= $1
+     RETURNING id`,
+    [cutoff],
+  );
+  return sessions.map((session) => session.id);
 }
 
 export async function deleteSession(client: DatabaseClient, sessionId: string): Promise<void> {

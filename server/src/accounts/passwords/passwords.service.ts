@@ -14,6 +14,7 @@ import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
 import { hashCode } from '../../common/tokens.js';
 import type { AuthResult } from '../auth/auth.schemas.js';
 import { AuthService } from '../auth/auth.service.js';
+import { deleteEmailCode } from '../email-changes/email-changes.repository.js';
 import { lockCredentials, updatePasswordHash } from '../users/credentials.repository.js';
 import type { PasswordChangeInput, PasswordResetInput } from './passwords.schemas.js';
 import {
@@ -80,6 +81,7 @@ export class PasswordsService implements OnModuleInit {
           `${REDACTED} was already used, or its account is deleted`,
         );
       }
+      await deleteEmailCode(client, userId);
       await this.authService.endSessions(client, userId);
       return this.authService.createSession(client, userId);
     });
@@ -101,6 +103,7 @@ export class PasswordsService implements OnModuleInit {
       }
       await updatePasswordHash(client, userId, passwordHash);
       await deleteResetCode(client, userId);
+      await deleteEmailCode(client, userId);
       await this.authService.endSessions(client, userId, session.id);
     });
   }

@@ -9,10 +9,11 @@ interface NewUser extends Pick<User, 'name' | 'email' | 'phone' | 'role'> {
   createdAt: Date;
 }
 
-const rejectDuplicateEmail = mapUniqueViolation(
-  'users_email_key',
-  new FieldError('EMAIL_TAKEN', 'email', `An account with email ${REDACTED} exists`),
-);
+export function createEmailTakenError(): FieldError {
+  return new FieldError('EMAIL_TAKEN', 'email', `An account with email ${REDACTED} exists`);
+}
+
+const rejectDuplicateEmail = mapUniqueViolation('users_email_key', createEmailTakenError());
 
 export async function insertUser(client: DatabaseClient, user: NewUser): Promise<string> {
   const { id } = await client
@@ -24,6 +25,16 @@ export async function insertUser(client: DatabaseClient, user: NewUser): Promise
     )
     .catch(rejectDuplicateEmail);
   return id;
+}
+
+export async function updateUserEmail(
+  client: DatabaseClient,
+  userId: string,
+  email: string,
+): Promise<void> {
+  await client
+    .executeStatement('UPDATE users SET email = $2 WHERE id = $1', [userId, email])
+    .catch(rejectDuplicateEmail);
 }
 
 export function getUser(client: DatabaseClient, userId: string): Promise<User> {

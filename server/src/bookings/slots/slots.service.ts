@@ -6,6 +6,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { createSinglePage } from '../../common/pagination.js';
+import { createArchivedLocationError } from '../../garages/locations/location-rules.js';
 import type { Location } from '../../garages/locations/locations.schemas.js';
 import { findBooking } from '../bookings.repository.js';
 import { findSchedule, listBayHoldingIntervals } from '../schedule.repository.js';
@@ -30,6 +31,9 @@ export class SlotsService {
     const location = requireFound(await findSchedule(this.database, locationId), 'location', {
       locationId,
     });
+    if (location.isArchived) {
+      throw createArchivedLocationError([locationId]);
+    }
     const booking =
       query.excludedBookingId &&
       (await findBooking(this.database, [locationId], query.excludedBookingId));
@@ -73,6 +77,9 @@ export class SlotsService {
     interval: Interval,
     excludedBookingId?: string,
   ): Promise<void> {
+    if (location.isArchived) {
+      throw createArchivedLocationError([location.id]);
+    }
     if (this.hasPassed(interval.end)) {
       throw new ApiError('SLOT_UNAVAILABLE', `end ${interval.end} is in the past`);
     }

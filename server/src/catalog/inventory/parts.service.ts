@@ -7,6 +7,7 @@ import {
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
+import { listActiveLocationIds } from '../../garages/locations/locations.repository.js';
 import {
   findPart,
   insertPart,
@@ -27,7 +28,11 @@ export class PartsService {
   ) {}
 
   async listParts(staff: Staff, query: PartQuery): Promise<Page<Part>> {
-    const parts = await listParts(this.database, selectLocationIds(staff, query.locationId), query);
+    const scopeIds = selectLocationIds(staff, query.locationId);
+    const locationIds = query.isLowStock
+      ? await listActiveLocationIds(this.database, scopeIds)
+      : scopeIds;
+    const parts = await listParts(this.database, locationIds, query);
     return createPage(parts, query.limit, ({ searchText, id }) => ({ searchText, id }));
   }
 

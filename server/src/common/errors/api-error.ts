@@ -9,6 +9,10 @@ export const errorResponseSchema = z
     code: z.enum(Object.keys(STATUS_BY_ERROR_CODE)),
     message: z.string(),
     fieldErrors: z.record(z.string(), z.string()).optional(),
+    isSessionExpired: z
+      .boolean()
+      .optional()
+      .describe('True if UNAUTHENTICATED follows the idle timeout'),
     requestId: z.string().describe('Equals the X-Request-Id header and `requestId` in the log'),
   })
   .meta({ id: 'ErrorResponse' });
@@ -27,6 +31,13 @@ export class ApiError extends Error {
 export class FieldError extends ApiError {
   constructor(code: ErrorCode, fieldName: string, message: string) {
     super(code, `${fieldName}: ${message}`, { [fieldName]: message });
+  }
+}
+
+/** Has the code `UNAUTHENTICATED`, for which a client keeps its queued commands. */
+export class SessionExpiredError extends ApiError {
+  constructor(sessionId: string) {
+    super('UNAUTHENTICATED', `sessionId ${sessionId} exceeded the idle timeout`);
   }
 }
 

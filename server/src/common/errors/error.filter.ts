@@ -2,7 +2,7 @@ import { type ArgumentsHost, Catch, type ExceptionFilter, HttpStatus } from '@ne
 import type { Response } from 'express';
 import { z } from 'zod';
 import { formatLogMessage } from '../logging.js';
-import { ApiError } from './api-error.js';
+import { ApiError, SessionExpiredError } from './api-error.js';
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
 
 /** Nest and the body parser both throw errors of this shape. */
@@ -47,6 +47,12 @@ export class ErrorFilter implements ExceptionFilter {
     if (code === 'INTERNAL_ERROR') {
       log.error(formatLogMessage(error));
     }
-    response.status(STATUS_BY_ERROR_CODE[code]).json({ code, message, fieldErrors, requestId });
+    response.status(STATUS_BY_ERROR_CODE[code]).json({
+      code,
+      message,
+      fieldErrors,
+      requestId,
+      ...(error instanceof SessionExpiredError && { isSessionExpired: true }),
+    });
   }
 }

@@ -19,6 +19,7 @@ const DIRECTORY_COLUMNS = `locations.*, garages.name AS garage_name, garages.cur
 
 const DIRECTORY_TABLES = `locations
   JOIN garages ON garages.id = locations.garage_id AND garages.closed_at IS NULL
+    AND NOT locations.is_archived
   LEFT JOIN location_ratings ON location_ratings.location_id = locations.id`;
 
 /** A location matches if it contains every word of `search`, or lies near `locality`. */

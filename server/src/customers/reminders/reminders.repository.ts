@@ -33,6 +33,7 @@ const SELECT_OWN_REMINDERS = `
         ($2::timestamptz::date - records.date)::float / nullif(due_date - records.date, 0),
         (get_odometer(vehicles.id, records.odometer_unit) - records.odometer)::float
           / nullif(reminders.due_odometer - records.odometer, 0))) AS progress,
+      is_location_bookable(jobs.location_id),
       concat(state.status <> 'due', coalesce(due_date::text, 'none'), reminders.id) COLLATE "C"
         AS sort_key
     FROM vehicles

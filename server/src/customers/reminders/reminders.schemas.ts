@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { calendarDateSchema } from '../../common/calendar.js';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { idSchema, nameSchema } from '../../common/schemas.js';
+import { isLocationBookableSchema } from '../../garages/locations/locations.schemas.js';
 import {
   deviceTimeZoneSchema,
   odometerSchema,
@@ -77,6 +78,7 @@ export const reminderSchema = dueLimitsSchema
     canReopen: z.boolean().describe('The owner resolved it, and no later service replaces it'),
     garageName: z.string().nullable().describe("Null on the owner's own reminder"),
     locationId: idSchema.nullable(),
+    isLocationBookable: isLocationBookableSchema,
   })
   .meta({ id: 'Reminder' });
 export type Reminder = z.output<typeof reminderSchema>;

@@ -15,6 +15,7 @@ import {
 } from '../../common/live-events/live-events.repository.js';
 import { createSinglePage, type Page } from '../../common/pagination.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
+import { requireActiveLocation } from '../locations/locations.repository.js';
 import { resolveStaffAccess } from '../staff/staff-rules.js';
 import { insertStaffMember, listStaffMembers, lockMemberships } from '../staff/staff.repository.js';
 import { InviteMailer } from './invite-mailer.service.js';
@@ -59,6 +60,9 @@ export class StaffInvitesService {
       const members = await listStaffMembers(client, admin.garageId);
       if (!members.some(({ id, role }) => id === admin.id && role === 'admin')) {
         throw new ApiError('FORBIDDEN', `staffId ${admin.id} no longer has role admin`);
+      }
+      if (access.role !== 'admin') {
+        await requireActiveLocation(client, access.locationIds);
       }
       const values = { ...access, email, expiresAt: this.calculateExpiry() };
       const isMember = members.some((member) => member.email === email);

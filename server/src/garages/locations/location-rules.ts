@@ -1,3 +1,4 @@
+import { ApiError } from '../../common/errors/api-error.js';
 import { normalizeSearchText } from '../../common/search-text.js';
 import type { Location, LocationInput, LocationUpdate } from './locations.schemas.js';
 
@@ -25,4 +26,8 @@ export function mergeLocationUpdate(
     ...(!isLocalityChanged && { timeZone }),
     ...input,
   };
+}
+
+export function createArchivedLocationError(locationIds: string[]): ApiError {
+  return new ApiError('LOCATION_ARCHIVED', `locationId ${locationIds.join(', ')} is archived`);
 }

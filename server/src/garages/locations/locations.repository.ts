@@ -1,7 +1,8 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createArchivedLocationError } from './location-rules.js';
 import type { Location, TimeZone } from './locations.schemas.js';
 
-export type LocationFields = Omit<Location, 'id' | 'garageId'>;
+export type LocationFields = Omit<Location, 'id' | 'garageId' | 'isArchived'>;
 
 const FIELD_COLUMNS = `name, address, town, postcode, country_code, phone, time_zone, lat, lng,
   hours, closure_dates, slot_minutes, bays`;
@@ -60,13 +61,48 @@ export function lockLocation(
   );
 }
 
+export function setLocationArchived(
+  client: DatabaseClient,
+  locationId: string,
+  isArchived: boolean,
+): Promise<Location> {
+  return client.queryRow('UPDATE locations SET is_archived = $2 WHERE id = $1 RETURNING *', [
+    locationId,
+    isArchived,
+  ]);
+}
+
+/** Archived locations come last. */
 export function listLocationsById(
   client: DatabaseClient,
   locationIds: string[],
 ): Promise<Location[]> {
-  return client.queryRows('SELECT * FROM locations WHERE id = ANY ($1) ORDER BY sequence_number', [
-    locationIds,
-  ]);
+  return client.queryRows(
+    'SELECT * FROM locations WHERE id = ANY ($1) ORDER BY is_archived, sequence_number',
+    [locationIds],
+  );
+}
+
+export async function listActiveLocationIds(
+  client: DatabaseClient,
+  locationIds: string[],
+): Promise<string[]> {
+  const locations = await client.queryRows<{ id: string }>(
+    'SELECT id FROM locations WHERE id = ANY ($1) AND NOT is_archived',
+    [locationIds],
+  );
+  return locations.map(({ id }) => id);
+}
+
+/** Throws if all of `locationIds` are archived. The caller locks the garage or its memberships. */
+export async function requireActiveLocation(
+  client: DatabaseClient,
+  locationIds: string[],
+): Promise<void> {
+  const activeIds = await listActiveLocationIds(client, locationIds);
+  if (activeIds.length === 0) {
+    throw createArchivedLocationError(locationIds);
+  }
 }
 
 export function listTimeZones(client: DatabaseClient, countryCode: string): Promise<TimeZone[]> {

@@ -9,10 +9,15 @@ import { Database } from '../../common/database/database.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { lockGarage, markGarageClosed } from '../../garages/garages.repository.js';
 import { lockMemberships, lockStaffMembers } from '../../garages/staff/staff.repository.js';
-import { getJob } from '../../jobs/jobs.repository.js';
+import { retractPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
+import { getJob, type JobRow } from '../../jobs/jobs.repository.js';
+import { StageRecorder } from '../../jobs/stage-recorder.service.js';
+import { JobRecordsService } from '../../service-history/job-records.service.js';
 import { JobCancellationService } from '../jobs/job-cancellation.service.js';
 import { lockOpenJobs } from '../jobs/job-locks.repository.js';
 import { MembershipService } from '../memberships/membership.service.js';
+
+const CLOSURE_NOTE = 'The garage is no longer on Baylight. Call them about your vehicle.';
 
 @Injectable()
 export class GarageClosureService {
@@ -22,7 +27,9 @@ export class GarageClosureService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly jobCancellationService: JobCancellationService,
+    private readonly jobRecordsService: JobRecordsService,
     private readonly membershipService: MembershipService,
+    private readonly stageRecorder: StageRecorder,
   ) {}
 
   async closeGarage(staff: Staff, garageId: string, password: string): Promise<void> {
@@ -35,18 +42,32 @@ export class GarageClosureService {
       await lockGarage(client, staff, garageId);
       await lockStaffMembers(client, garageId);
       await lockGarageSchedules(client, garageId);
-      await this.cancelOpenJobs(client, staff);
+      await this.closeOpenJobs(client, staff);
       await this.membershipService.removeAllMembers(client, garageId);
-      await this.bookingStatusService.cancelGarageBookings(client, garageId);
+      await this.bookingStatusService.cancelLocationBookings(client, staff.locationIds);
       await markGarageClosed(client, garageId, this.clock.getCurrentTime());
     });
   }
 
-  private async cancelOpenJobs(client: DatabaseClient, admin: Staff): Promise<void> {
+  private async closeOpenJobs(client: DatabaseClient, admin: Staff): Promise<void> {
     for (const { id } of await lockOpenJobs(client, admin.locationIds)) {
-      await this.jobCancellationService.cancelJob(client, admin, await getJob(client, id), {
-        note: 'The garage is no longer on Baylight. Call them about your vehicle.',
-      });
+      const job = await getJob(client, id);
+      if (job.stage === 'ready') {
+        await this.deliverJob(client, admin, job);
+      } else {
+        await this.jobCancellationService.cancelJob(client, admin, job, { note: CLOSURE_NOTE });
+      }
     }
+  }
+
+  private async deliverJob(client: DatabaseClient, admin: Staff, job: JobRow): Promise<void> {
+    await this.stageRecorder.recordStageChange(client, job, {
+      stage: 'delivered',
+      byUserId: admin.userId,
+      byName: admin.name,
+      note: CLOSURE_NOTE,
+    });
+    await retractPendingEstimate(client, job.id, 'withdrawn');
+    await this.jobRecordsService.recordDelivery(client, job, {});
   }
 }

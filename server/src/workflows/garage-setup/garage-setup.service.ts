@@ -1,9 +1,7 @@
 import { Injectable } from '@nestjs/common';
-import { getUser } from '../../accounts/users/users.repository.js';
 import { insertService } from '../../catalog/services/services.repository.js';
 import type { UserActor } from '../../common/access/actor.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError } from '../../common/errors/api-error.js';
 import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
 import { insertGarage } from '../../garages/garages.repository.js';
 import type { Garage } from '../../garages/garages.schemas.js';
@@ -21,13 +19,6 @@ export class GarageSetupService {
   createGarage(actor: UserActor, input: GarageInput): Promise<Garage> {
     const { userId } = actor;
     return this.database.runTransaction(actor, async (client) => {
-      const { role } = await getUser(client, userId);
-      if (role !== 'garage') {
-        throw new ApiError(
-          'FORBIDDEN',
-          `userId ${userId} with role ${role} cannot create a garage`,
-        );
-      }
       const garage = await insertGarage(client, userId, input);
       await insertStaffMember(client, {
         garageId: garage.id,
@@ -40,7 +31,7 @@ export class GarageSetupService {
         await insertService(client, garage.id, service);
       }
       await disconnectSubscribers(client, [userId]);
-      return { ...garage, logo: null, locations: [location] };
+      return { ...garage, logo: null, locations: [location], archivedLocations: [] };
     });
   }
 }

@@ -9,6 +9,7 @@ import { VehicleSelectionService } from '../../customers/vehicle-selection.servi
 import { VehiclesService } from '../../customers/vehicles/vehicles.service.js';
 import { incrementCounter } from '../../garages/counters.repository.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
+import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
 import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js';
 import { insertJob } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
@@ -35,6 +36,7 @@ export class JobCreationService {
     const { id: jobId } = await this.database.runTransaction(staff, async (client) => {
       requireLocationInScope(staff, input.locationId);
       await lockOpenGarage(client, staff.garageId);
+      await requireActiveLocation(client, [input.locationId]);
       if (input.mechanicId) {
         await lockStaffMemberForShare(client, staff.garageId, input.mechanicId);
       }

@@ -5,6 +5,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError } from '../../common/errors/api-error.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
+import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
 import { hasPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
 import { lockJob } from '../../jobs/job-access.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
@@ -49,6 +50,9 @@ export class JobStagesService {
           'INVALID_STAGE_MOVE',
           `jobId ${jobId} cannot move from stage ${job.stage} to ${stage}`,
         );
+      }
+      if (job.stage === 'delivered') {
+        await requireActiveLocation(client, [job.locationId]);
       }
       if (move !== 'forward' && !note) {
         throw new FieldError(

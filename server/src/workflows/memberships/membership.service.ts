@@ -8,6 +8,7 @@ import {
   publishChange,
 } from '../../common/live-events/live-events.repository.js';
 import { deleteGarageInvites } from '../../garages/invites/staff-invites.repository.js';
+import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
 import { resolveStaffAccess } from '../../garages/staff/staff-rules.js';
 import {
   deactivateStaffMember,
@@ -42,6 +43,7 @@ export class MembershipService {
     const access = resolveStaffAccess({ ...previousMember, ...update }, admin.locationIds);
     if (access.role !== 'admin') {
       requireOtherAdmin(members, staffId);
+      await requireActiveLocation(client, access.locationIds);
     }
     const member = await updateStaffAccess(client, { ...previousMember, ...access });
     const revokedLocationIds = previousMember.locationIds.filter(

@@ -11,7 +11,7 @@ import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
-import { useCurrentGarage } from '@/context/account-context';
+import { useAllLocations } from '@/context/account-context';
 
 const ROW_BY_KIND: Record<
   ExportKind,
@@ -70,7 +70,7 @@ function ExportRow({ kind, locationId }: { kind: ExportKind; locationId?: string
 }
 
 export function ExportScreen(): ReactElement {
-  const { locations } = useCurrentGarage();
+  const locations = useAllLocations();
   const [locationId, setLocationId] = useState<string>();
   const locationOptions = [
     { value: undefined, label: 'All locations' },

@@ -12,6 +12,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { showSuccessToast } from '@/lib/toasts';
 import { LocationForm } from './location-form';
 import { createLocationValues, locationFormSchema } from './location-form-schema';
+import { LocationMenu } from './location-menu';
 import { ScheduleConflictsButton } from './schedule-conflicts-button';
 
 /** Starts with the country and the schedule of the first location. */
@@ -73,7 +74,11 @@ export function EditLocationScreen({
 }: StaticScreenProps<{ locationId: string }>): ReactElement {
   const location = useGarageLocation(route.params.locationId);
   const header = (
-    <ScreenHeader title="Edit location" subtitle={location?.name}>
+    <ScreenHeader
+      title="Edit location"
+      subtitle={location?.name}
+      actions={location && <LocationMenu location={location} />}
+    >
       {location && <ScheduleConflictsButton locationId={location.id} />}
     </ScreenHeader>
   );

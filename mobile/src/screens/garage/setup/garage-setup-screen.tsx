@@ -22,7 +22,7 @@ export function GarageSetupScreen(): ReactElement {
 
   async function submitSetup({ hasSecondLocation, ...values }: SetupValues): Promise<void> {
     const { name, currency, taxRatePct, labourRate, serviceSelection, ...location } = values;
-    updatePreferences({ isLocationFormPending: hasSecondLocation });
+    updatePreferences({ isLocationFormPending: hasSecondLocation, isInOwnerArea: false });
     await createGarage({
       name,
       currency,

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { TabHeader } from '@/components/account/tab-header';
 import { IconButton } from '@/components/ui/icon-button';
@@ -15,6 +16,8 @@ interface SetupHeaderProps {
 }
 
 export function SetupHeader({ step, onBack }: SetupHeaderProps): ReactElement {
+  const isHomeRoute = useRoute().name === 'GarageSetup';
+  const FirstStepHeader = isHomeRoute ? TabHeader : ScreenHeader;
   const stepIndex = SETUP_STEPS.indexOf(step);
   const previousStep = SETUP_STEPS[stepIndex - 1];
   // The newest listener runs first, so this one must not exist while a sheet is open.
@@ -39,6 +42,6 @@ export function SetupHeader({ step, onBack }: SetupHeaderProps): ReactElement {
       leading={<IconButton icon="chevron-left" label="Back" onPress={() => onBack(previousStep)} />}
     />
   ) : (
-    <TabHeader {...headerProps} />
+    <FirstStepHeader {...headerProps} />
   );
 }

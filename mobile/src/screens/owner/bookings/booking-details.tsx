@@ -61,7 +61,11 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           title={booking.locationName}
           subtitle={booking.locationAddress}
           leading={<IconTile icon="location-dot" />}
-          onPress={() => navigation.navigate('GarageDetail', { locationId })}
+          onPress={
+            booking.isLocationBookable
+              ? () => navigation.navigate('GarageDetail', { locationId })
+              : undefined
+          }
         />
       </ListCard>
       {isBookingChangeable(booking) && <BookingChangeButtons booking={booking} />}

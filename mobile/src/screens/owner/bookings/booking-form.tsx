@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { hasErrorCode } from '@/api/api-error';
 import { useDirectoryLocation } from '@/api/directory';
 import { SlotField } from '@/components/bookings/slot-picker';
 import { FormContent } from '@/components/form/form-screen';
@@ -9,6 +10,7 @@ import { ListCard } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
+import { StateMessage } from '@/components/ui/state-message';
 import type { BookingValues } from './booking-schema';
 import { formatRequestLabel } from './booking-messages';
 import { LocationChoice } from './location-choice';
@@ -24,6 +26,21 @@ export function BookingForm({ form, locationId }: BookingFormProps): ReactElemen
   const { control } = form;
   const query = useDirectoryLocation(locationId);
   const start = useWatch({ control, name: 'start' });
+  if (hasErrorCode(query.error, 'NOT_FOUND')) {
+    return (
+      <Screen header={<ScreenHeader title="Book a visit" />}>
+        <StateMessage
+          icon="store-slash"
+          title="No longer taking bookings"
+          message="This location has closed or left Baylight."
+          action={{
+            label: 'Choose another garage',
+            onPress: () => form.setValue('locationId', ''),
+          }}
+        />
+      </Screen>
+    );
+  }
   return (
     <Screen header={<ScreenHeader title="Book a visit" subtitle={query.data?.garageName} />}>
       <QueryState query={query}>

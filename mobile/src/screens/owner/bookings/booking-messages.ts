@@ -14,8 +14,8 @@ const EXPLANATION_BY_STATUS: Record<OwnBooking['status'], string> = {
   no_show: 'The garage marked this visit as missed.',
 };
 
-export function isBookingChangeable({ status }: OwnBooking): boolean {
-  return status === 'requested' || status === 'confirmed';
+export function isBookingChangeable({ status, isLocationBookable }: OwnBooking): boolean {
+  return isLocationBookable && (status === 'requested' || status === 'confirmed');
 }
 
 export function isBookingOverdue(booking: OwnBooking, now: Date): boolean {
@@ -23,6 +23,9 @@ export function isBookingOverdue(booking: OwnBooking, now: Date): boolean {
 }
 
 export function getStatusExplanation(booking: OwnBooking, now: Date): string {
+  if (!booking.isLocationBookable) {
+    return 'This location no longer takes bookings on Baylight.';
+  }
   return isBookingOverdue(booking, now)
     ? 'This time has passed. Reschedule if you still need the visit.'
     : EXPLANATION_BY_STATUS[booking.status];

@@ -4,23 +4,30 @@ import { useDirectoryLocation } from '@/api/directory';
 import type { OwnBooking } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { joinDetails } from '@/lib/text';
 import { DirectionsButton } from '../garages/directions-button';
 import { isBookingChangeable, isBookingOverdue } from './booking-messages';
 
 export function BookingPrimaryButton({ booking }: { booking: OwnBooking }): ReactElement {
-  const { id: bookingId, jobId } = booking;
+  const { id: bookingId, jobId, isLocationBookable } = booking;
   const navigation = useNavigation();
   const now = useCurrentTime();
   // Directions need the town and postcode, which a booking does not have.
   const { data: location } = useDirectoryLocation(booking.locationId);
 
   function openPrefilledForm(): void {
-    navigation.navigate('NewBooking', {
-      locationId: booking.locationId,
-      vehicleId: booking.ownerVehicleId ?? undefined,
-      serviceId: booking.serviceId ?? undefined,
-      note: booking.note ?? undefined,
-    });
+    const vehicleId = booking.ownerVehicleId ?? undefined;
+    navigation.navigate(
+      'NewBooking',
+      isLocationBookable
+        ? {
+            vehicleId,
+            locationId: booking.locationId,
+            serviceId: booking.serviceId ?? undefined,
+            note: booking.note ?? undefined,
+          }
+        : { vehicleId, note: joinDetails(booking.serviceName, booking.note) },
+    );
   }
 
   if (isBookingOverdue(booking, now)) {
@@ -32,7 +39,7 @@ export function BookingPrimaryButton({ booking }: { booking: OwnBooking }): Reac
       />
     );
   }
-  if (booking.status === 'confirmed' && location) {
+  if (booking.status === 'confirmed' && isLocationBookable && location) {
     return <DirectionsButton location={location} />;
   }
   if (isBookingChangeable(booking)) {
@@ -52,6 +59,10 @@ export function BookingPrimaryButton({ booking }: { booking: OwnBooking }): Reac
       onPress={() => navigation.navigate('OwnerJob', { jobId })}
     />
   ) : (
-    <Button label="Book again" isFlexible onPress={openPrefilledForm} />
+    <Button
+      label={isLocationBookable ? 'Book again' : 'Book somewhere else'}
+      isFlexible
+      onPress={openPrefilledForm}
+    />
   );
 }
