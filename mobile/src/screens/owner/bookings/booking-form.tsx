@@ -11,7 +11,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { StateMessage } from '@/components/ui/state-message';
-import type { BookingValues } from './booking-schema';
+import { type BookingValues, clearGarage } from './booking-schema';
 import { formatRequestLabel } from './booking-messages';
 import { LocationChoice } from './location-choice';
 import { ServiceChoice } from './service-choice';
@@ -35,7 +35,7 @@ export function BookingForm({ form, locationId }: BookingFormProps): ReactElemen
           message="This location has closed or left Baylight."
           action={{
             label: 'Choose another garage',
-            onPress: () => form.setValue('locationId', ''),
+            onPress: () => clearGarage(form.setValue),
           }}
         />
       </Screen>

@@ -1,3 +1,4 @@
+import type { UseFormSetValue } from 'react-hook-form';
 import * as yup from 'yup';
 import { longTextSchema } from '@/lib/field-schemas';
 
@@ -19,3 +20,9 @@ export const bookingSchema = yup.object({
 
 export type BookingValues = yup.InferType<typeof bookingSchema>;
 export type BookingPrefill = Partial<Omit<BookingValues, 'start'>>;
+
+/** Clears `locationId` and the values that depend on it. */
+export function clearGarage(setValue: UseFormSetValue<BookingValues>): void {
+  setValue('serviceId', '');
+  selectLocation('');
+}

@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { DirectoryLocation } from '@/api/schema.generated';
 import { formatStreetAndTown } from '../garages/directory-messages';
-import type { BookingValues } from './booking-schema';
+import { type BookingValues, clearGarage } from './booking-schema';
 import { ChoiceRow } from './choice-row';
 
 export function LocationChoice({ location }: { location: DirectoryLocation }): ReactElement {
@@ -13,11 +13,6 @@ export function LocationChoice({ location }: { location: DirectoryLocation }): R
       setValue('start', '');
       setValue('locationId', locationId);
     }
-  }
-
-  function clearGarage(): void {
-    setValue('serviceId', '');
-    selectLocation('');
   }
 
   const locationItems = [location, ...location.otherLocations].map(
@@ -35,7 +30,7 @@ export function LocationChoice({ location }: { location: DirectoryLocation }): R
       icon="location-dot"
       items={[
         ...locationItems,
-        { title: 'Another garage', icon: 'magnifying-glass', onPress: clearGarage },
+        { title: 'Another garage', icon: 'magnifying-glass', onPress: () => clearGarage(setValue) },
       ]}
     />
   );
