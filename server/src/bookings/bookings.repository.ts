@@ -1,12 +1,16 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { requireFound } from '../common/errors/api-error.js';
+import {
+  OWNER_VEHICLE_ID,
+  RECORD_OWNER_ID,
+} from '../customers/linking/record-visibility.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
 import { UNREACHABLE_REASON } from '../notifications/reachability.repository.js';
 import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
 
 export interface BookingRow extends Booking, OwnBooking {
   garageId: string;
-  /** The owner of the linked vehicle. Null for a vehicle without a link. */
+  /** The account that sees the booking, if any. */
   ownerUserId: string | null;
 }
 
@@ -22,12 +26,12 @@ export const SELECT_BOOKING_ROWS = `
     customers.alternate_phone AS customer_alternate_phone, ${UNREACHABLE_REASON},
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
-    vehicles.linked_vehicle_id AS owner_vehicle_id,
+    ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
     (SELECT name FROM garages WHERE id = bookings.garage_id) AS garage_name,
     is_location_bookable(bookings.location_id),
     (SELECT name FROM services WHERE id = bookings.service_id) AS service_name,
     (SELECT id FROM jobs WHERE booking_id = bookings.id) AS job_id,
-    (SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)
+    ${RECORD_OWNER_ID} AS owner_user_id
   FROM bookings
   JOIN vehicles ON vehicles.id = bookings.vehicle_id
   JOIN customers ON customers.id = bookings.customer_id

@@ -1,10 +1,13 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import {
+  IS_OWN_RECORD,
+  OWNER_VEHICLE_ID,
+} from '../customers/linking/record-visibility.repository.js';
 import { ACTIVE_STATUSES } from './booking-rules.js';
 import { type BookingRow, SELECT_BOOKING_ROWS } from './bookings.repository.js';
 import type { OwnBookingQuery } from './bookings.schemas.js';
 
-const SELECT_OWN_BOOKINGS = `${SELECT_BOOKING_ROWS}
-  WHERE vehicles.linked_vehicle_id IN (SELECT id FROM vehicles WHERE owner_user_id = $1)`;
+const SELECT_OWN_BOOKINGS = `${SELECT_BOOKING_ROWS} WHERE ${IS_OWN_RECORD}`;
 
 export function findOwnBooking(
   client: DatabaseClient,
@@ -44,7 +47,7 @@ export function listFutureVehicleBookings(
 ): Promise<BookingRow[]> {
   return client.queryRows(
     `${SELECT_BOOKING_ROWS}
-     WHERE vehicles.linked_vehicle_id = $1 AND starts_at > $2`,
+     WHERE vehicles.linked_vehicle_id = $1 AND ${OWNER_VEHICLE_ID} IS NOT NULL AND starts_at > $2`,
     [ownerVehicleId, now],
   );
 }

@@ -3,6 +3,7 @@ import { NotificationsModule } from '../notifications/notifications.module.js';
 import { CustomersController } from './customers.controller.js';
 import { CustomersService } from './customers.service.js';
 import { LinkingService } from './linking/linking.service.js';
+import { VehicleCorrectionsService } from './linking/vehicle-corrections.service.js';
 import { DueCheckService } from './reminders/due-check.service.js';
 import { RemindersController } from './reminders/reminders.controller.js';
 import { RemindersService } from './reminders/reminders.service.js';
@@ -30,6 +31,7 @@ import { VehiclesService } from './vehicles/vehicles.service.js';
     LinkingService,
     OwnVehiclesService,
     RemindersService,
+    VehicleCorrectionsService,
     VehicleSelectionService,
     VehiclesService,
   ],

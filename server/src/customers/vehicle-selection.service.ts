@@ -10,6 +10,7 @@ import { insertBookingCustomer, lockLinkedCustomer } from './linking/customer-li
 import { copyVehicleToCustomer } from './linking/vehicle-copies.repository.js';
 import { CustomerVehiclesService } from './vehicles/customer-vehicles.service.js';
 import { getLocationOdometerUnit } from './vehicles/odometer-units.repository.js';
+import { lockVehicleLists } from './vehicles/plate-uniqueness.repository.js';
 import { findCustomerVehicle, findOwnVehicle } from './vehicles/vehicles.repository.js';
 import type { Vehicle } from './vehicles/vehicles.schemas.js';
 
@@ -40,13 +41,18 @@ export class VehicleSelectionService {
     userId: string,
     ownerVehicleId: string,
   ): Promise<{ customerId: string; vehicleId: string }> {
-    requireFound(await findOwnVehicle(client, userId, ownerVehicleId), 'vehicle', {
-      vehicleId: ownerVehicleId,
-    });
     const customer =
       (await lockLinkedCustomer(client, garageId, userId)) ??
       (await insertBookingCustomer(client, garageId, await getUser(client, userId)));
-    const vehicle = await copyVehicleToCustomer(client, ownerVehicleId, garageId, customer.id);
+    await lockVehicleLists(client, [userId]);
+    const ownerVehicle = requireFound(
+      await findOwnVehicle(client, userId, ownerVehicleId),
+      'vehicle',
+      {
+        vehicleId: ownerVehicleId,
+      },
+    );
+    const vehicle = await copyVehicleToCustomer(client, ownerVehicle, garageId, customer.id);
     await publishChange(client, 'customer', customer.id, [garageId]);
     return { customerId: customer.id, vehicleId: vehicle.id };
   }

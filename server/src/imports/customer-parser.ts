@@ -7,7 +7,11 @@ import type { ImportedCustomer } from '../customers/customer-imports.repository.
 import { createSearchText } from '../customers/customer-rules.js';
 import { customerInputSchema } from '../customers/customers.schemas.js';
 import type { ImportedVehicle } from '../customers/vehicles/vehicle-imports.repository.js';
-import { getDefaultOdometerUnit, getMaxModelYear } from '../customers/vehicles/vehicle-rules.js';
+import {
+  getDefaultOdometerUnit,
+  getMaxModelYear,
+  getPlateKey,
+} from '../customers/vehicles/vehicle-rules.js';
 import { vehicleInputSchema } from '../customers/vehicles/vehicles.schemas.js';
 import type { CellReader } from './cell-reader.js';
 import { readTable } from './import-table.js';
@@ -107,7 +111,7 @@ export async function openCustomerFile(
         return { duplicateField: 'phone' };
       }
       if (vehicle) {
-        const key = `${phone} ${vehicle.plate}`;
+        const key = `${phone} ${getPlateKey(vehicle.plate)}`;
         if (vehicleKeys.has(key)) {
           return { duplicateField: 'plate' };
         }

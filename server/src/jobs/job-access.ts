@@ -48,7 +48,7 @@ export async function requireJob(
     resourceName,
     lookup,
   );
-  // After a lock wait, PostgreSQL rereads only the `jobs` row. Ownership is stored in `vehicles`.
+  // After a lock wait, PostgreSQL rereads only the `jobs` row. Ownership is stored in `customers`.
   return shouldLock && scope.ownerUserId
     ? requireJob(client, actor, jobId, { resourceName, lookup })
     : job;

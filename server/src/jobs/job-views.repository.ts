@@ -1,8 +1,12 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import {
+  OWNER_VEHICLE_ID,
+  RECORD_OWNER_ID,
+} from '../customers/linking/record-visibility.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
 import { UNREACHABLE_REASON } from '../notifications/reachability.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
-import { JOB_COLUMNS, type JobRow, VEHICLE_OWNER_ID } from './jobs.repository.js';
+import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
 import type { CountableLine } from './work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
@@ -28,7 +32,7 @@ export const JOB_TAX_RATE =
 /** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
 export const SELECT_JOB_VIEWS = `
   SELECT ${JOB_COLUMNS},
-    ${VEHICLE_SUMMARY_JSON} AS vehicle, vehicles.linked_vehicle_id AS owner_vehicle_id,
+    ${VEHICLE_SUMMARY_JSON} AS vehicle, ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
     customers.name AS customer_name, customers.phone AS customer_phone,
     customers.alternate_phone AS customer_alternate_phone, ${UNREACHABLE_REASON},
     locations.name AS location_name, locations.address AS location_address,
@@ -51,7 +55,7 @@ export const SELECT_JOB_VIEWS = `
      FROM messages WHERE job_id = jobs.id AND NOT is_read) AS unread_message_count,
     (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
      FROM staff_members WHERE id = jobs.mechanic_id) AS mechanic_name,
-    ${VEHICLE_OWNER_ID} AS owner_user_id
+    ${RECORD_OWNER_ID} AS owner_user_id
   FROM jobs
   JOIN vehicles ON vehicles.id = jobs.vehicle_id
   JOIN garages ON garages.id = jobs.garage_id
@@ -71,7 +75,7 @@ export function getJobParties(client: DatabaseClient, jobId: string): Promise<Jo
     {
       name: 'get_job_parties',
       text: `SELECT garages.name AS garage_name, customers.name AS customer_name,
-          ${VEHICLE_SUMMARY_JSON} AS vehicle, ${VEHICLE_OWNER_ID} AS owner_user_id
+          ${VEHICLE_SUMMARY_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id
         FROM jobs
         JOIN vehicles ON vehicles.id = jobs.vehicle_id
         JOIN garages ON garages.id = jobs.garage_id

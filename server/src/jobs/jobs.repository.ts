@@ -1,5 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
+import { RECORD_OWNER_ID } from '../customers/linking/record-visibility.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
 import type { Stage } from './stage-rules.js';
 
@@ -27,7 +28,7 @@ export interface JobRow extends Pick<
   garageId: string;
   sequenceNumber: number;
   trackingToken: string;
-  /** The linked vehicle's account. Can predate a lock wait: notifications use `getJobParties`. */
+  /** The customer's account. Can predate a lock wait: notifications use `getJobParties`. */
   ownerUserId: string | null;
 }
 
@@ -56,11 +57,8 @@ export const JOB_COLUMNS = `jobs.id, jobs.garage_id, jobs.sequence_number, jobs.
   jobs.odometer_unit, jobs.complaint, jobs.stage, jobs.is_open, jobs.is_waiting_for_parts,
   jobs.tracking_token, jobs.promised_at, jobs.created_at, jobs.stage_changed_at, jobs.delivered_at`;
 
-/** The ID of the account that a garage's `vehicles` row is linked to. */
-export const VEHICLE_OWNER_ID =
-  '(SELECT owner_user_id FROM vehicles AS linked WHERE linked.id = vehicles.linked_vehicle_id)';
-
-const JOB_OWNER_ID = `(SELECT ${VEHICLE_OWNER_ID} FROM vehicles WHERE vehicles.id = jobs.vehicle_id)`;
+const JOB_OWNER_ID = `(SELECT ${RECORD_OWNER_ID} FROM vehicles, customers
+  WHERE vehicles.id = jobs.vehicle_id AND customers.id = jobs.customer_id)`;
 export const JOB_ROW_COLUMNS = `${JOB_COLUMNS}, ${JOB_OWNER_ID} AS owner_user_id`;
 const SELECT_JOB_IN_SCOPE = `
   SELECT ${JOB_ROW_COLUMNS} FROM jobs

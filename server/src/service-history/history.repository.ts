@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { createOwnJobCondition } from '../customers/linking/record-visibility.repository.js';
 import {
   type CountableLine,
   describeApprovedWork,
@@ -20,6 +21,10 @@ interface HistoryRow extends Omit<HistoryRecord, 'cost' | 'description'> {
   taxRatePct: number;
 }
 
+const OWN_RECORDS = `vehicles
+  JOIN service_records AS records ON records.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
+    AND ${createOwnJobCondition('records.job_id')}`;
+
 /** Records as their owner sees them: `vehicles` is the owner's row, and distances are in its unit. */
 const SELECT_HISTORY = `
   SELECT records.id, records.sequence_number, records.job_id, records.date, records.receipt_media_id,
@@ -31,8 +36,7 @@ const SELECT_HISTORY = `
     (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS lines,
     coalesce(records.currency, garages.currency) AS currency,
     coalesce(jobs.fixed_tax_rate_pct, 0) AS tax_rate_pct
-  FROM vehicles
-  JOIN service_records AS records ON records.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
+  FROM ${OWN_RECORDS}
   LEFT JOIN jobs ON jobs.id = records.job_id
   LEFT JOIN garages ON garages.id = jobs.garage_id
   LEFT JOIN invoices ON invoices.job_id = jobs.id AND invoices.voided_at IS NULL`;
@@ -116,8 +120,7 @@ export function countVehicleRecords(
   vehicleId: string,
 ): Promise<{ recordCount: number }> {
   return client.queryRow(
-    `SELECT count(*) AS record_count
-     FROM service_records WHERE vehicle_id = ANY (list_vehicle_row_ids($1))`,
+    `SELECT count(*) AS record_count FROM ${OWN_RECORDS} WHERE vehicles.id = $1`,
     [vehicleId],
   );
 }

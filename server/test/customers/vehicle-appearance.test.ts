@@ -84,7 +84,8 @@ it("keeps a garage's different value after the owner's change", async () => {
   expect(await getGarageRow()).toMatchObject(RED_VAN);
 });
 
-it("applies a garage's change only to the owner's null fields", async () => {
+it("applies a garage's change only to the null fields of a row that the owner added", async () => {
+  await createOwnVehicle(owner);
   await createCustomerVehicle(admin, customerId, { paintColor: 'red' });
 
   await updateGarageRow({ bodyType: 'van', paintColor: 'blue' });

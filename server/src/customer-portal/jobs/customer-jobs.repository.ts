@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { IS_OWN_RECORD } from '../../customers/linking/record-visibility.repository.js';
 import type { OpeningSchedule } from '../../garages/locations/opening-hours-rules.js';
 import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
 import type { CustomerJob, OwnJobQuery } from './customer-jobs.schemas.js';
@@ -15,7 +16,7 @@ export function listOwnJobs(
 ): Promise<JobView[]> {
   return client.queryRows(
     `${SELECT_JOB_VIEWS}
-     WHERE vehicles.linked_vehicle_id IN (SELECT id FROM vehicles WHERE owner_user_id = $1)
+     WHERE ${IS_OWN_RECORD}
        AND ($2::boolean IS NULL OR jobs.is_open = $2)
        AND ($3::timestamptz IS NULL OR (jobs.created_at, jobs.id) < ($3, $4))
      ORDER BY jobs.created_at DESC, jobs.id DESC

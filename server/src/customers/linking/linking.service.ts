@@ -2,14 +2,43 @@ import { Injectable } from '@nestjs/common';
 import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { generateUuidV7 } from '../../common/uuid-v7.js';
+import { lockVehicleLists } from '../vehicles/plate-uniqueness.repository.js';
 import { clearAccountLinks, linkCustomersToUsers } from './customer-links.repository.js';
-import { type Appearance, copyAppearance } from './vehicle-appearance.repository.js';
+import { copyAppearance } from './vehicle-appearance.repository.js';
+import { publishGarageVehicleChanges } from './vehicle-events.repository.js';
+import { clearOwnerVehicleLinks, publishLinkChange } from './vehicle-links.repository.js';
+import { decideLink } from './vehicle-matching-rules.js';
 import {
-  clearOwnerVehicleLinks,
-  deleteVehicleLinks,
-  linkVehiclesByPlate,
-  publishLinkChange,
-} from './vehicle-links.repository.js';
+  insertVehicleLinks,
+  listMatchingInputs,
+  listPendingOwnerIds,
+  type MatchingInput,
+  type VehicleLink,
+} from './vehicle-matching.repository.js';
+
+/** A row that is planned for one garage vehicle is a candidate for the following ones. */
+function planLinks({
+  ownerUserId,
+  garageVehicles,
+  ownerVehicles,
+  tombstones,
+}: MatchingInput): VehicleLink[] {
+  const candidates = [...ownerVehicles];
+  const links: VehicleLink[] = [];
+  for (const vehicle of garageVehicles) {
+    const decision = decideLink(vehicle, candidates, tombstones);
+    const link = { ownerUserId, garageVehicleId: vehicle.id };
+    if (decision.action === 'link') {
+      links.push({ ...link, ownerVehicleId: decision.ownerVehicleId, isNew: false });
+    } else if (decision.action === 'create') {
+      const ownerVehicleId = generateUuidV7();
+      candidates.push({ ...vehicle, id: ownerVehicleId });
+      links.push({ ...link, ownerVehicleId, isNew: true });
+    }
+  }
+  return links;
+}
 
 /** Links a garage's customers and vehicles to owners' accounts. */
 @Injectable()
@@ -21,41 +50,35 @@ export class LinkingService {
     if (confirmedPhones.length === 0) {
       return;
     }
-    for (const customer of await linkCustomersToUsers(client, confirmedPhones)) {
-      await this.linkVehicles(client, [customer.id]);
+    const customers = await linkCustomersToUsers(client, confirmedPhones);
+    await this.linkVehicles(
+      client,
+      customers.map(({ id }) => id),
+    );
+    for (const customer of customers) {
       await publishChange(client, 'customer', customer.id, [customer.garageId]);
     }
   }
 
+  /** Links the unlinked vehicles of the locked `customerIds`, as `decideLink` specifies. */
   async linkVehicles(client: DatabaseClient, customerIds: string[]): Promise<void> {
-    for (const vehicle of await linkVehiclesByPlate(client, customerIds)) {
-      await copyAppearance(client, vehicle.id);
-      await copyAppearance(client, vehicle.garageVehicleId);
-      await publishLinkChange(client, vehicle.id, vehicle.ownerUserId);
+    const userIds = await listPendingOwnerIds(client, customerIds);
+    if (userIds.length === 0) {
+      return;
     }
-  }
-
-  /** Runs `copyAppearance`, and publishes the change to each changed row's owner or garage. */
-  async shareAppearance(
-    client: DatabaseClient,
-    sourceId: string,
-    replacedValues?: Appearance,
-  ): Promise<void> {
-    for (const vehicle of await copyAppearance(client, sourceId, replacedValues)) {
-      for (const resource of ['vehicle', 'reminder', 'customer', 'job', 'booking'] as const) {
-        await publishChange(client, resource, vehicle.id, [vehicle.ownerUserId, vehicle.garageId]);
-      }
+    await lockVehicleLists(client, userIds);
+    const links = (await listMatchingInputs(client, customerIds)).flatMap(planLinks);
+    await insertVehicleLinks(client, links);
+    const changedVehicles = [];
+    for (const { garageVehicleId, ownerVehicleId, ownerUserId } of links) {
+      changedVehicles.push(...(await copyAppearance(client, ownerVehicleId)));
+      await copyAppearance(client, garageVehicleId);
+      await publishLinkChange(client, ownerVehicleId, ownerUserId);
     }
-  }
-
-  /** Matches a garage's vehicle again after its plate changed. */
-  async relinkVehicle(
-    client: DatabaseClient,
-    customerId: string,
-    vehicleId: string,
-  ): Promise<void> {
-    await deleteVehicleLinks(client, [vehicleId]);
-    await this.linkVehicles(client, [customerId]);
+    await publishGarageVehicleChanges(
+      client,
+      changedVehicles.map(({ id }) => id),
+    );
   }
 
   /** Detaches every garage's customer and vehicle rows from the account `userId`. */

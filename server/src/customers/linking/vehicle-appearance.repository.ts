@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { Vehicle } from '../vehicles/vehicles.schemas.js';
 
-export type Appearance = Pick<Vehicle, 'bodyType' | 'paintColor'>;
+type Appearance = Pick<Vehicle, 'bodyType' | 'paintColor'>;
 
 /**
  * Copies each appearance field of `sourceId` to the directly linked rows in which it is null or
@@ -11,7 +11,7 @@ export function copyAppearance(
   client: DatabaseClient,
   sourceId: string,
   replacedValues?: Appearance,
-): Promise<{ id: string; ownerUserId: string | null; garageId: string | null }[]> {
+): Promise<{ id: string }[]> {
   const newValues = `(coalesce(nullif(target.body_type, $2), source.body_type),
     coalesce(nullif(target.paint_color, $3), source.paint_color))`;
   return client.queryRows(
@@ -20,7 +20,7 @@ export function copyAppearance(
      WHERE source.id = $1
        AND target.id = ANY (list_vehicle_row_ids($1) || source.linked_vehicle_id)
        AND (target.body_type, target.paint_color) IS DISTINCT FROM ${newValues}
-     RETURNING target.id, target.owner_user_id, target.garage_id`,
+     RETURNING target.id`,
     [sourceId, replacedValues?.bodyType, replacedValues?.paintColor],
   );
 }

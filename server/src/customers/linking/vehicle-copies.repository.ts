@@ -1,18 +1,23 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { findStrictMatch, type VehicleIdentity } from './vehicle-matching-rules.js';
 
-/** Returns the customer's row that is linked to the owner's vehicle, creating it when necessary. */
+/** Returns the customer's row for `ownerVehicle`, creating it when necessary. */
 export async function copyVehicleToCustomer(
   client: DatabaseClient,
-  ownerVehicleId: string,
+  ownerVehicle: VehicleIdentity,
   garageId: string,
   customerId: string,
 ): Promise<{ id: string }> {
-  const linkedVehicle = await client.queryOptionalRow<{ id: string }>(
-    'SELECT id FROM vehicles WHERE linked_vehicle_id = $1 AND garage_customer_id = $2',
-    [ownerVehicleId, customerId],
+  const vehicles = await client.queryRows<VehicleIdentity & { linkedVehicleId: string }>(
+    `SELECT id, plate, make, year, vin, linked_vehicle_id FROM vehicles
+     WHERE garage_customer_id = $1 AND linked_vehicle_id IS NOT NULL
+     ORDER BY is_archived, id`,
+    [customerId],
   );
   return (
-    linkedVehicle ??
+    vehicles.find(({ linkedVehicleId }) => linkedVehicleId === ownerVehicle.id) ??
+    // The row can be linked to the owner's duplicate of `ownerVehicle`.
+    findStrictMatch(ownerVehicle, vehicles) ??
     client.queryRow(
       `INSERT INTO vehicles (garage_id, garage_customer_id, is_created_by_booking, linked_vehicle_id,
          plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color)
@@ -20,9 +25,8 @@ export async function copyVehicleToCustomer(
          body_type, paint_color
        FROM vehicles
        WHERE id = $1
-       ON CONFLICT (garage_customer_id, plate) DO UPDATE SET linked_vehicle_id = $1
        RETURNING id`,
-      [ownerVehicleId, garageId, customerId],
+      [ownerVehicle.id, garageId, customerId],
     )
   );
 }
@@ -39,20 +43,21 @@ export async function listBookingVehicleIds(
   return vehicles.map((vehicle) => vehicle.id);
 }
 
-/** Also moves the vehicles' jobs and bookings. */
+/** Also moves the jobs and bookings that belong to the vehicles' previous customer. */
 export async function moveVehiclesToCustomer(
   client: DatabaseClient,
   vehicleIds: string[],
   customerId: string,
 ): Promise<void> {
+  for (const tableName of ['bookings', 'jobs']) {
+    await client.executeStatement(
+      `UPDATE ${tableName} SET customer_id = $2 FROM vehicles
+       WHERE vehicles.id = ANY ($1) AND vehicle_id = vehicles.id AND customer_id = garage_customer_id`,
+      [vehicleIds, customerId],
+    );
+  }
   await client.executeStatement('UPDATE vehicles SET garage_customer_id = $2 WHERE id = ANY ($1)', [
     vehicleIds,
     customerId,
   ]);
-  for (const table of ['bookings', 'jobs']) {
-    await client.executeStatement(
-      `UPDATE ${table} SET customer_id = $2 WHERE vehicle_id = ANY ($1)`,
-      [vehicleIds, customerId],
-    );
-  }
 }

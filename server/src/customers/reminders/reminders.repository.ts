@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createOwnJobCondition } from '../linking/record-visibility.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
 import type { ReminderSchedule } from './reminder-rules.js';
 import type { Reminder, ReminderQuery } from './reminders.schemas.js';
@@ -60,7 +61,7 @@ const SELECT_OWN_REMINDERS = `
           ELSE 'upcoming'
         END AS status
     ) AS state
-    WHERE vehicles.owner_user_id = $1
+    WHERE vehicles.owner_user_id = $1 AND ${createOwnJobCondition('records.job_id')}
   ) AS own_reminders`;
 
 export function listOwnReminders(

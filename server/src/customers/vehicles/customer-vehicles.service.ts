@@ -8,6 +8,8 @@ import { createPage, createSinglePage, type Page } from '../../common/pagination
 import { findCustomer, lockCustomer } from '../customers.repository.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { getLocationOdometerUnit } from './odometer-units.repository.js';
+import { VehicleCorrectionsService } from '../linking/vehicle-corrections.service.js';
+import { lockVehicleLists } from './plate-uniqueness.repository.js';
 import { searchVehicles } from './vehicle-search.repository.js';
 import type { VehicleMatch, VehicleSearch } from './vehicle-search.schemas.js';
 import { findCustomerVehicle, listCustomerVehicles } from './vehicles.repository.js';
@@ -19,6 +21,7 @@ export class CustomerVehiclesService {
   constructor(
     private readonly database: Database,
     private readonly linkingService: LinkingService,
+    private readonly correctionsService: VehicleCorrectionsService,
     private readonly vehiclesService: VehiclesService,
   ) {}
 
@@ -66,17 +69,23 @@ export class CustomerVehiclesService {
   ): Promise<Vehicle> {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await lockCustomer(client, garageId, customerId), 'customer', { customerId });
-      const { plate } = requireFound(
+      const { linkedUserId } = requireFound(
+        await lockCustomer(client, garageId, customerId),
+        'customer',
+        { customerId },
+      );
+      if (linkedUserId) {
+        await lockVehicleLists(client, [linkedUserId]);
+      }
+      const previous = requireFound(
         await findCustomerVehicle(client, customerId, vehicleId),
         'vehicle',
         { vehicleId, customerId },
       );
       const vehicle = await this.vehiclesService.applyUpdate(client, vehicleId, update);
-      if (vehicle.plate !== plate) {
-        await this.linkingService.relinkVehicle(client, customerId, vehicleId);
-      }
-      await this.linkingService.shareAppearance(client, vehicleId);
+      const change = { previous, current: vehicle };
+      await this.correctionsService.propagateGarageChange(client, change, linkedUserId);
+      await this.linkingService.linkVehicles(client, [customerId]);
       await publishChange(client, 'customer', customerId, [garageId]);
       return vehicle;
     });

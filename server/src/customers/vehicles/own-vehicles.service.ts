@@ -4,11 +4,8 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { LinkingService } from '../linking/linking.service.js';
-import {
-  deleteTombstones,
-  lockLinkedCustomers,
-  publishLinkChange,
-} from '../linking/vehicle-links.repository.js';
+import { VehicleCorrectionsService } from '../linking/vehicle-corrections.service.js';
+import { lockLinkedCustomers, publishLinkChange } from '../linking/vehicle-links.repository.js';
 import { findOwnVehicle, listOwnVehicles } from './vehicles.repository.js';
 import type { Vehicle, VehicleInput, VehicleQuery, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
@@ -18,12 +15,13 @@ export class OwnVehiclesService {
   constructor(
     private readonly database: Database,
     private readonly linkingService: LinkingService,
+    private readonly correctionsService: VehicleCorrectionsService,
     private readonly vehiclesService: VehiclesService,
   ) {}
 
   async listVehicles(userId: string, query: VehicleQuery): Promise<Page<Vehicle>> {
     const vehicles = await listOwnVehicles(this.database, userId, query);
-    return createPage(vehicles, query.limit, (vehicle) => vehicle.plate);
+    return createPage(vehicles, query.limit, ({ plate, id }) => ({ plate, id }));
   }
 
   async getVehicle(userId: string, vehicleId: string): Promise<Vehicle> {
@@ -37,7 +35,6 @@ export class OwnVehiclesService {
     return this.database.runTransaction(actor, async (client) => {
       const customerIds = await lockLinkedCustomers(client, userId);
       const vehicle = await this.vehiclesService.addVehicle(client, { ownerUserId: userId }, input);
-      await deleteTombstones(client, userId, vehicle.plate);
       await this.linkingService.linkVehicles(client, customerIds);
       return vehicle;
     });
@@ -45,14 +42,18 @@ export class OwnVehiclesService {
 
   updateVehicle(userId: string, vehicleId: string, update: VehicleUpdate): Promise<Vehicle> {
     return this.database.runTransaction({ userId }, async (client) => {
-      await lockLinkedCustomers(client, userId);
+      const customerIds = await lockLinkedCustomers(client, userId);
       const previousVehicle = requireFound(
         await findOwnVehicle(client, userId, vehicleId),
         'vehicle',
         { vehicleId },
       );
       const vehicle = await this.vehiclesService.applyUpdate(client, vehicleId, update);
-      await this.linkingService.shareAppearance(client, vehicleId, previousVehicle);
+      await this.correctionsService.propagateOwnerChange(client, {
+        previous: previousVehicle,
+        current: vehicle,
+      });
+      await this.linkingService.linkVehicles(client, customerIds);
       await publishLinkChange(client, vehicleId, userId);
       return vehicle;
     });

@@ -21,33 +21,68 @@ export function countExistingVehicles(
   return client.executeStatement(
     `SELECT FROM json_to_recordset($2) AS input (phone text, plate text), LATERAL (
        SELECT FROM vehicles
-       WHERE garage_customer_id = ${CUSTOMER_ID_BY_PHONE} AND plate = input.plate
+       WHERE garage_customer_id = ${CUSTOMER_ID_BY_PHONE} AND plate_key = get_plate_key(input.plate)
        LIMIT 1
      ) AS vehicle`,
     [garageId, JSON.stringify(vehicles.map(({ phone, plate }) => ({ phone, plate })))],
   );
 }
 
+/** Returns the `vehicles` whose existing customer lacks the plate, and locks these customers. */
+async function lockMissingVehicles(
+  client: DatabaseClient,
+  garageId: string,
+  vehicles: ImportedVehicle[],
+): Promise<ImportedVehicle[]> {
+  if (vehicles.length === 0) {
+    return [];
+  }
+  const rows = await client.queryRows<{ id: string; customerId: string }>(
+    `SELECT input.id, customer.id AS customer_id
+     FROM json_to_recordset($2) AS input (id uuid, phone text, plate text), LATERAL (
+       SELECT id FROM customers
+       WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed AND (
+         SELECT true FROM vehicles
+         WHERE garage_customer_id = customers.id AND plate_key = get_plate_key(input.plate)
+         LIMIT 1
+       ) IS NULL
+       FOR NO KEY UPDATE
+     ) AS customer`,
+    [garageId, JSON.stringify(vehicles, ['id', 'phone', 'plate'])],
+  );
+  const customerIds = new Map(rows.map(({ id, customerId }) => [id, customerId]));
+  return vehicles.flatMap((vehicle) => {
+    const customerId = customerIds.get(vehicle.id);
+    return customerId ? { ...vehicle, customerId } : [];
+  });
+}
+
 /** Also records each new vehicle's odometer reading. Returns the number of inserted vehicles. */
-export function insertMissingVehicles(
+export async function insertMissingVehicles(
   client: DatabaseClient,
   garageId: string,
   vehicles: ImportedVehicle[],
   now: Date,
 ): Promise<number> {
+  const uncheckedVehicles = vehicles.filter(({ customerId }) => customerId === null);
+  const lockedVehicles = await lockMissingVehicles(client, garageId, uncheckedVehicles);
+  const missingVehicles = [
+    ...vehicles.filter(({ customerId }) => customerId !== null),
+    // A second statement, whose snapshot includes the plates that previous lock holders added.
+    ...(await lockMissingVehicles(client, garageId, lockedVehicles)),
+  ];
   return client.executeStatement(
     `WITH input AS (
-       SELECT * FROM json_to_recordset($2) AS (id uuid, "customerId" uuid, phone text, plate text,
+       SELECT * FROM json_to_recordset($2) AS (id uuid, "customerId" uuid, plate text,
          "searchText" text, make text, model text, year integer, vin text, odometer integer,
          "odometerUnit" text)
      ),
      inserted AS (
        INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
          year, vin, odometer_unit)
-       SELECT id, $1::uuid, coalesce("customerId", ${CUSTOMER_ID_BY_PHONE}), plate, "searchText",
+       SELECT id, $1::uuid, "customerId", plate, "searchText",
          make, model, year, vin, "odometerUnit"
        FROM input
-       ON CONFLICT (garage_customer_id, plate) DO NOTHING
        RETURNING id
      ),
      readings AS (
@@ -57,7 +92,7 @@ export function insertMissingVehicles(
        WHERE odometer IS NOT NULL
      )
      SELECT FROM inserted`,
-    [garageId, JSON.stringify(vehicles), now],
+    [garageId, JSON.stringify(missingVehicles), now],
   );
 }
 

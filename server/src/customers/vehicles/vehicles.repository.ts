@@ -1,6 +1,4 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { FieldError, REDACTED } from '../../common/errors/api-error.js';
-import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { normalizeSearchText } from '../../common/search-text.js';
 import type { NewVehicle, Vehicle, VehicleQuery } from './vehicles.schemas.js';
@@ -20,73 +18,53 @@ export const VEHICLE_SUMMARY_JSON = `json_build_object(
 const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
   note, is_archived, body_type, paint_color, odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
 
-const duplicatePlateError = new FieldError(
-  'DUPLICATE_PLATE',
-  'plate',
-  `Another vehicle has plate ${REDACTED}`,
-);
-const rejectDuplicateOwnerPlate = mapUniqueViolation(
-  'vehicles_owner_plate_key',
-  duplicatePlateError,
-);
-const rejectDuplicateCustomerPlate = mapUniqueViolation(
-  'vehicles_customer_plate_key',
-  duplicatePlateError,
-);
-
 export function insertVehicle(
   client: DatabaseClient,
   parent: VehicleParent,
   input: NewVehicle,
 ): Promise<Vehicle> {
-  return client
-    .queryRow<Vehicle>(
-      `INSERT INTO vehicles (owner_user_id, garage_id, garage_customer_id,
+  return client.queryRow<Vehicle>(
+    `INSERT INTO vehicles (owner_user_id, garage_id, garage_customer_id,
          plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color)
        VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
        RETURNING ${VEHICLE_COLUMNS}`,
-      [
-        parent.ownerUserId,
-        parent.garageId,
-        parent.garageCustomerId,
-        input.plate,
-        normalizeSearchText(input.plate),
-        input.make,
-        input.model,
-        input.year,
-        input.vin,
-        input.odometerUnit ?? 'km',
-        input.bodyType,
-        input.paintColor,
-      ],
-    )
-    .catch(rejectDuplicateOwnerPlate)
-    .catch(rejectDuplicateCustomerPlate);
+    [
+      parent.ownerUserId,
+      parent.garageId,
+      parent.garageCustomerId,
+      input.plate,
+      normalizeSearchText(input.plate),
+      input.make,
+      input.model,
+      input.year,
+      input.vin,
+      input.odometerUnit ?? 'km',
+      input.bodyType,
+      input.paintColor,
+    ],
+  );
 }
 
 export function updateVehicle(client: DatabaseClient, vehicle: Vehicle): Promise<Vehicle> {
-  return client
-    .queryRow<Vehicle>(
-      `UPDATE vehicles SET
+  return client.queryRow<Vehicle>(
+    `UPDATE vehicles SET
          plate = $2, search_text = $3, make = $4, model = $5, year = $6, vin = $7,
          odometer_unit = $8, body_type = $9, paint_color = $10
        WHERE id = $1
        RETURNING ${VEHICLE_COLUMNS}`,
-      [
-        vehicle.id,
-        vehicle.plate,
-        normalizeSearchText(vehicle.plate),
-        vehicle.make,
-        vehicle.model,
-        vehicle.year,
-        vehicle.vin,
-        vehicle.odometerUnit,
-        vehicle.bodyType,
-        vehicle.paintColor,
-      ],
-    )
-    .catch(rejectDuplicateOwnerPlate)
-    .catch(rejectDuplicateCustomerPlate);
+    [
+      vehicle.id,
+      vehicle.plate,
+      normalizeSearchText(vehicle.plate),
+      vehicle.make,
+      vehicle.model,
+      vehicle.year,
+      vehicle.vin,
+      vehicle.odometerUnit,
+      vehicle.bodyType,
+      vehicle.paintColor,
+    ],
+  );
 }
 
 export function lockVehicle(client: DatabaseClient, vehicleId: string): Promise<Vehicle> {
@@ -102,7 +80,8 @@ export function findOwnVehicle(
   vehicleId: string,
 ): Promise<Vehicle | undefined> {
   return client.queryOptionalRow(
-    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE owner_user_id = $1 AND id = $2`,
+    `SELECT ${VEHICLE_COLUMNS} FROM vehicles
+     WHERE owner_user_id = $1 AND id = $2 AND NOT is_archived`,
     [userId, vehicleId],
   );
 }
@@ -115,10 +94,10 @@ export function listOwnVehicles(
   return client.queryRows(
     `SELECT ${VEHICLE_COLUMNS}
      FROM vehicles
-     WHERE owner_user_id = $1 AND ($2::text IS NULL OR plate > $2)
-     ORDER BY plate
-     LIMIT $3`,
-    [userId, query.cursor, query.limit + 1],
+     WHERE owner_user_id = $1 AND NOT is_archived AND ($2::text IS NULL OR (plate, id) > ($2, $3))
+     ORDER BY plate, id
+     LIMIT $4`,
+    [userId, query.cursor?.plate, query.cursor?.id, query.limit + 1],
   );
 }
 

@@ -78,5 +78,7 @@ export const vehicleSchema = vehicleSummarySchema
   .meta({ id: 'Vehicle' });
 export type Vehicle = z.output<typeof vehicleSchema>;
 
-export const vehicleQuerySchema = createPageQuerySchema(nameSchema);
+export const vehicleQuerySchema = createPageQuerySchema(
+  z.object({ plate: nameSchema, id: idSchema }),
+);
 export type VehicleQuery = z.output<typeof vehicleQuerySchema>;

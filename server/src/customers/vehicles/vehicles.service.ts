@@ -10,7 +10,8 @@ import {
   lockJobsForUnitChange,
   relabelDistances,
 } from './odometer-units.repository.js';
-import { getMaxModelYear } from './vehicle-rules.js';
+import { rejectDuplicatePlate } from './plate-uniqueness.repository.js';
+import { getMaxModelYear, getPlateKey } from './vehicle-rules.js';
 import {
   insertVehicle,
   lockVehicle,
@@ -34,6 +35,7 @@ export class VehiclesService {
   ): Promise<Vehicle> {
     this.validateYear(input.year);
     const vehicle = await insertVehicle(client, parent, input);
+    await rejectDuplicatePlate(client, vehicle.id);
     return input.odometer === undefined
       ? vehicle
       : this.recordOdometer(client, vehicle, input.odometer);
@@ -45,9 +47,13 @@ export class VehiclesService {
     update: VehicleUpdate,
   ): Promise<Vehicle> {
     const hasUnitChanged = await this.applyUnitChange(client, vehicleId, update);
-    const values = { ...(await lockVehicle(client, vehicleId)), ...update };
+    const previousVehicle = await lockVehicle(client, vehicleId);
+    const values = { ...previousVehicle, ...update };
     this.validateYear(values.year);
     const vehicle = await updateVehicle(client, values);
+    if (getPlateKey(vehicle.plate) !== getPlateKey(previousVehicle.plate)) {
+      await rejectDuplicatePlate(client, vehicleId);
+    }
     if (update.odometer !== undefined && update.odometer !== vehicle.odometer) {
       return this.recordOdometer(client, vehicle, update.odometer);
     }
