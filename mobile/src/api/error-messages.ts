@@ -26,6 +26,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   UNKNOWN_TOWN: 'We don’t know this town. Check the spelling, or add its coordinates below.',
   ALREADY_STAFF: 'This account already works at a garage.',
   DUPLICATE_CUSTOMER_PHONE: 'You already have a customer with this number.',
+  VIN_MISMATCH: 'These vehicles have different VINs. If one is mistyped, correct it first.',
   DUPLICATE_PLATE: 'A vehicle with this plate is already on the list.',
 
   STAGE_CONFLICT: 'Someone else has just moved this job. Check its stage.',

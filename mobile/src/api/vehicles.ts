@@ -32,8 +32,19 @@ export function useCreateOwnVehicle(): ApiMutation<VehicleInput, Vehicle> {
 }
 
 export function useUpdateOwnVehicle(id: string): ApiMutation<VehicleUpdate, Vehicle> {
-  return useApiMutation(['vehicle', 'reminder', 'service_record'], (api, body) =>
+  return useApiMutation(['vehicle', 'reminder', 'service_record', 'job', 'booking'], (api, body) =>
     api.PATCH('/me/vehicles/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+export function useMergeOwnVehicles(id: string): ApiMutation<string, Vehicle> {
+  return useApiMutation(
+    ['vehicle', 'reminder', 'service_record', 'job', 'booking'],
+    (api, duplicateVehicleId, header) =>
+      api.POST('/me/vehicles/{id}/merge', {
+        body: { duplicateVehicleId },
+        params: { path: { id }, header },
+      }),
   );
 }
 

@@ -27,6 +27,16 @@ it('adds a log entry to the history', async () => {
   expect(await screen.findByRole('button', { name: /Cabin filter/ })).toHaveTextContent(/47\.90/);
 });
 
+it("shows a duplicate's history after merging it", async () => {
+  await createLogEntry(owner, await createOwnVehicle(owner, { plate: 'CKTR483' }));
+  await pressButton(/Merge a duplicate/);
+  await pressButton(/CKTR483/);
+
+  await pressButton('Merge');
+
+  expect(await screen.findByRole('button', { name: /Wiper blades/ })).toBeVisible();
+});
+
 it('deletes a log entry after confirmation', async () => {
   await createLogEntry(owner, vehicle);
   await pressButton(/Wiper blades/);

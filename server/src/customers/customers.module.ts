@@ -10,6 +10,7 @@ import { RemindersService } from './reminders/reminders.service.js';
 import { VehicleSelectionService } from './vehicle-selection.service.js';
 import { CustomerVehiclesController } from './vehicles/customer-vehicles.controller.js';
 import { CustomerVehiclesService } from './vehicles/customer-vehicles.service.js';
+import { OwnVehicleMergesService } from './vehicles/own-vehicle-merges.service.js';
 import { OwnVehiclesController } from './vehicles/own-vehicles.controller.js';
 import { OwnVehiclesService } from './vehicles/own-vehicles.service.js';
 import { VehicleSearchController } from './vehicles/vehicle-search.controller.js';
@@ -29,6 +30,7 @@ import { VehiclesService } from './vehicles/vehicles.service.js';
     CustomersService,
     DueCheckService,
     LinkingService,
+    OwnVehicleMergesService,
     OwnVehiclesService,
     RemindersService,
     VehicleCorrectionsService,

@@ -18,6 +18,14 @@ export const cases = {
     scope: 'owner',
     arrange: async ({ owner }) => ({ params: await createVehicleParams(owner) }),
   },
+  mergeOwnVehicles: {
+    audience: 'user',
+    scope: 'owner',
+    arrange: async ({ owner }) => ({
+      params: await createVehicleParams(owner),
+      body: { duplicateVehicleId: (await createOwnVehicle(owner, { plate: 'BXLM208' })).id },
+    }),
+  },
   updateOwnVehicle: {
     audience: 'user',
     scope: 'owner',

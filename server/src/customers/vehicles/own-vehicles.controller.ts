@@ -4,8 +4,11 @@ import { Audience, CurrentActor, CurrentUserId } from '../../common/access/decor
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { OwnVehicleMergesService } from './own-vehicle-merges.service.js';
 import { OwnVehiclesService } from './own-vehicles.service.js';
 import {
+  type OwnVehicleMerge,
+  ownVehicleMergeSchema,
   type Vehicle,
   type VehicleInput,
   vehicleInputSchema,
@@ -18,7 +21,10 @@ import {
 
 @Controller('me/vehicles')
 export class OwnVehiclesController {
-  constructor(private readonly ownVehiclesService: OwnVehiclesService) {}
+  constructor(
+    private readonly ownVehiclesService: OwnVehiclesService,
+    private readonly mergesService: OwnVehicleMergesService,
+  ) {}
 
   @Get()
   @Audience('user')
@@ -57,5 +63,17 @@ export class OwnVehiclesController {
     @Body({ schema: vehicleUpdateSchema }) update: VehicleUpdate,
   ): Promise<Vehicle> {
     return this.ownVehiclesService.updateVehicle(userId, vehicleId, update);
+  }
+
+  @Post(':id/merge')
+  @Audience('user')
+  @Idempotent()
+  @Returns(vehicleSchema)
+  mergeOwnVehicles(
+    @CurrentActor() actor: UserActor,
+    @IdParam() vehicleId: string,
+    @Body({ schema: ownVehicleMergeSchema }) { duplicateVehicleId }: OwnVehicleMerge,
+  ): Promise<Vehicle> {
+    return this.mergesService.mergeVehicles(actor, vehicleId, duplicateVehicleId);
   }
 }

@@ -53,6 +53,11 @@ export const vehicleUpdateSchema = vehicleInputSchema
   .meta({ id: 'VehicleUpdate' });
 export type VehicleUpdate = z.output<typeof vehicleUpdateSchema>;
 
+export const ownVehicleMergeSchema = z
+  .object({ duplicateVehicleId: idSchema })
+  .meta({ id: 'OwnVehicleMerge' });
+export type OwnVehicleMerge = z.output<typeof ownVehicleMergeSchema>;
+
 export const vehicleSummarySchema = z
   .object({
     plate: z.string(),

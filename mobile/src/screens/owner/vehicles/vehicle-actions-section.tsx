@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFetchOwnVehicleJobs } from '@/api/customer-jobs';
 import type { CustomerJobSummary, Vehicle } from '@/api/schema.generated';
-import { useDeleteOwnVehicle } from '@/api/vehicles';
+import { useDeleteOwnVehicle, useOwnVehicles } from '@/api/vehicles';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
@@ -12,6 +12,7 @@ import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatVehicleName } from '@/lib/vehicles';
+import { MergeVehicleSheet } from './merge-vehicle-sheet';
 
 function listDeletionWarnings(job: CustomerJobSummary): string[] {
   const { invoice, garageName } = job;
@@ -26,6 +27,8 @@ function listDeletionWarnings(job: CustomerJobSummary): string[] {
 export function VehicleActionsSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const vehicleId = vehicle.id;
   const navigation = useNavigation();
+  const otherVehicles = useOwnVehicles().data?.filter(({ id }) => id !== vehicleId) ?? [];
+  const [isMerging, setIsMerging] = useState(false);
   const requestConfirmation = useConfirmDialog();
   const deleteVehicle = useDeleteOwnVehicle(vehicleId);
   const fetchJobs = useFetchOwnVehicleJobs(vehicleId);
@@ -61,12 +64,27 @@ export function VehicleActionsSection({ vehicle }: { vehicle: Vehicle }): ReactE
           leading={<IconTile icon="file-import" />}
           onPress={() => navigation.navigate('Import', { kind: 'log_entries', vehicleId })}
         />
+        {otherVehicles.length > 0 && (
+          <ListRow
+            title="Merge a duplicate"
+            subtitle="If this vehicle is in your list twice"
+            leading={<IconTile icon="code-merge" />}
+            onPress={() => setIsMerging(true)}
+          />
+        )}
         <ListRow
           title="Delete vehicle"
           leading={<IconTile icon="trash-can" color={colors.danger} />}
           onPress={deleteIfConfirmed}
         />
       </ListCard>
+      {isMerging && (
+        <MergeVehicleSheet
+          vehicle={vehicle}
+          otherVehicles={otherVehicles}
+          onClose={() => setIsMerging(false)}
+        />
+      )}
     </Section>
   );
 }
