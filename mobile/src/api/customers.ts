@@ -9,6 +9,7 @@ import type {
   Vehicle,
   VehicleInput,
   VehicleMatch,
+  VehicleModel,
 } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
@@ -34,16 +35,24 @@ export function useCustomers(
     options,
   );
   const cachedCustomers =
-    filter.search && isServerUnreachable(query)
-      ? searchCachedCustomers(queryClient, filter.search)
-      : [];
+    filter.search && isServerUnreachable(query) ? searchCachedCustomers(queryClient, filter) : [];
   return cachedCustomers.length > 0 ? replaceQueryData(query, cachedCustomers) : query;
 }
 
-export function useVehicleSearch(search: string): PagedQuery<VehicleMatch> {
-  return usePagedQuery(createListKey('customer', 'vehicles', { search }), (api, cursor) =>
-    api.GET('/vehicles', { params: { query: { search, cursor } } }),
+export function useVehicleSearch(
+  filter: ListFilter<'searchVehicles'>,
+  options?: QueryOptions,
+): PagedQuery<VehicleMatch> {
+  return usePagedQuery(
+    createListKey('customer', 'vehicles', filter),
+    (api, cursor) => api.GET('/vehicles', { params: { query: { ...filter, cursor } } }),
+    options,
   );
+}
+
+/** The makes and models of the garage's vehicles, the most frequent first. */
+export function useVehicleModels(): PagedQuery<VehicleModel> {
+  return usePagedQuery(createListKey('customer', 'models'), (api) => api.GET('/vehicles/models'));
 }
 
 export function useCustomer(id: string): ApiQuery<Customer> {
@@ -59,7 +68,7 @@ export function useCreateCustomer(): ApiMutation<CustomerInput, Customer> {
 }
 
 export function useUpdateCustomer(id: string): ApiMutation<CustomerUpdate, Customer> {
-  return useApiMutation(['customer', 'job'], (api, body) =>
+  return useApiMutation(['customer', 'job', 'booking', 'message'], (api, body) =>
     api.PATCH('/customers/{id}', { body, params: { path: { id } } }),
   );
 }

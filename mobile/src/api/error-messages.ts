@@ -35,6 +35,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
     'Links work for 90 days after a job is closed. Ask the garage if you need the details again.',
 
   CURRENCY_LOCKED: 'The currency can’t change after your first estimate.',
+  HAS_OPEN_RECORDS: 'There is still an open job or booking. Finish or cancel it first.',
+  HAS_RECORDS: 'This has a history with you, so it can’t be deleted. Archive it instead.',
   DUPLICATE_SERVICE_NAME: 'You already offer a service with this name.',
   DUPLICATE_SKU: 'This location already has a part with this SKU.',
   INSUFFICIENT_STOCK: 'There isn’t enough in stock. Only an admin can take it below zero.',

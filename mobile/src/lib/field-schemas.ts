@@ -29,6 +29,13 @@ export function createPhoneSchema(countryCode: string | undefined): yup.StringSc
     );
 }
 
+/** Like `createPhoneSchema`, but accepts blank text. */
+export function createOptionalPhoneSchema(
+  countryCode: string | undefined,
+): yup.StringSchema<string> {
+  return createPhoneSchema(countryCode).trim().notRequired().nonNullable().defined();
+}
+
 interface NumberRules {
   min: number;
   max: number;

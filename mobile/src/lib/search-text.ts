@@ -21,8 +21,16 @@ export function normalizeSearchText(text: string): string {
   return characters.map((character) => ASCII_BY_LETTER[character] ?? character).join('');
 }
 
+function splitSearchWords(search: string): string[] {
+  return search
+    .split(/[\s,]+/)
+    .map(normalizeSearchText)
+    .filter(Boolean);
+}
+
+/** True when each word of `search` is in one of `texts`. Groups of digits count as one number. */
 export function matchesSearch(texts: (string | null)[], search: string): boolean {
-  return texts.some((text) =>
-    normalizeSearchText(text ?? '').includes(normalizeSearchText(search)),
-  );
+  const normalizedTexts = texts.map((text) => normalizeSearchText(text ?? ''));
+  const words = /\p{L}/u.test(search) ? splitSearchWords(search) : [normalizeSearchText(search)];
+  return words.every((word) => normalizedTexts.some((text) => text.includes(word)));
 }

@@ -1,10 +1,14 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { createListKey } from '@/api/query-keys';
 import type { CustomerSummary } from '@/api/schema.generated';
+import type { ListFilter } from '@/api/use-api-query';
 import { matchesSearch } from '@/lib/search-text';
 
-/** Returns the customers of all cached lists whose name, phone or plate contains `search`. */
-export function searchCachedCustomers(queryClient: QueryClient, search: string): CustomerSummary[] {
+/** Returns the customers of all cached lists that match `search` and `isArchived`. */
+export function searchCachedCustomers(
+  queryClient: QueryClient,
+  { search = '', isArchived }: ListFilter<'listCustomers'>,
+): CustomerSummary[] {
   // Oldest first, so that the newest copy of a customer replaces the others in the map.
   const customers = queryClient
     .getQueryCache()
@@ -16,7 +20,9 @@ export function searchCachedCustomers(queryClient: QueryClient, search: string):
     )
     .flatMap((page) => page.items);
   const customersById = new Map(customers.map((customer) => [customer.id, customer]));
-  return [...customersById.values()].filter(({ name, phone, plates }) =>
-    matchesSearch([name, phone, ...plates], search),
-  );
+  return [...customersById.values()]
+    .filter((customer) => isArchived !== 'true' || customer.isArchived)
+    .filter(({ name, phone, alternatePhone, plates, vins }) =>
+      matchesSearch([name, phone, alternatePhone, ...plates, ...vins], search),
+    );
 }

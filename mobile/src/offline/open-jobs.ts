@@ -6,7 +6,7 @@ import { createDetailKey, createListKey } from '@/api/query-keys';
 import type { Inspection, Job } from '@/api/schema.generated';
 import type { ListFilter } from '@/api/use-api-query';
 import { type AppRuntime, useAppRuntime } from '@/context/app-runtime';
-import { matchesSearch } from '@/lib/search-text';
+import { hasJobNumber, matchesJobSearch } from './job-search';
 
 /** A kind of record that is cached for every open job. */
 interface JobResource<Data> {
@@ -122,11 +122,10 @@ export function useOpenJobSync(): void {
 
 function matchesFilter(job: Job, { search = '', ...filter }: ListFilter<'listJobs'>): boolean {
   const fieldNames = ['locationId', 'customerId', 'mechanicId', 'stage'] as const;
-  const searchableTexts = [job.number, job.vehicle.plate, job.customerName, job.customerPhone];
   return (
     filter.isOpen !== 'false' &&
     fieldNames.every((name) => filter[name] === undefined || filter[name] === job[name]) &&
-    matchesSearch(searchableTexts, search)
+    matchesJobSearch(job, search)
   );
 }
 
@@ -137,5 +136,9 @@ export function searchCachedOpenJobs(
 ): Job[] {
   return listCachedRecords(queryClient, JOB_RESOURCE)
     .filter((job) => matchesFilter(job, filter))
-    .sort((first, second) => (first.createdAt < second.createdAt ? 1 : -1));
+    .sort(
+      (first, second) =>
+        Number(hasJobNumber(second, filter.search)) - Number(hasJobNumber(first, filter.search)) ||
+        (first.createdAt < second.createdAt ? 1 : -1),
+    );
 }

@@ -1,5 +1,7 @@
 import { Module } from '@nestjs/common';
 import { NotificationsModule } from '../notifications/notifications.module.js';
+import { ArchiveController } from './archive/archive.controller.js';
+import { ArchiveService } from './archive/archive.service.js';
 import { CustomersController } from './customers.controller.js';
 import { CustomersService } from './customers.service.js';
 import { LinkingService } from './linking/linking.service.js';
@@ -19,6 +21,7 @@ import { VehiclesService } from './vehicles/vehicles.service.js';
 @Module({
   imports: [NotificationsModule],
   controllers: [
+    ArchiveController,
     CustomerVehiclesController,
     CustomersController,
     OwnVehiclesController,
@@ -26,6 +29,7 @@ import { VehiclesService } from './vehicles/vehicles.service.js';
     VehicleSearchController,
   ],
   providers: [
+    ArchiveService,
     CustomerVehiclesService,
     CustomersService,
     DueCheckService,

@@ -2,7 +2,6 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
 import { FieldError, REDACTED } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
-import { createSearchPatterns } from '../common/search-text.js';
 import { createSearchText } from './customer-rules.js';
 import type {
   CustomerFields,
@@ -10,6 +9,8 @@ import type {
   CustomerQuery,
   CustomerSummary,
 } from './customers.schemas.js';
+import { createSearchPatterns } from './search/search-rules.js';
+import { CUSTOMER_MATCH, VIN_OR_WORD_MATCHES } from './search/search.repository.js';
 import { VEHICLE_SUMMARY_JSON } from './vehicles/vehicles.repository.js';
 
 export interface CustomerRow extends CustomerFields {
@@ -17,6 +18,9 @@ export interface CustomerRow extends CustomerFields {
 }
 
 const SELECT_CUSTOMER = 'SELECT * FROM customers WHERE garage_id = $1 AND id = $2';
+
+const FROM_ACTIVE_VEHICLES =
+  'FROM vehicles WHERE garage_customer_id = customers.id AND NOT vehicles.is_archived';
 
 const DUE_SERVICES_JSON = `
   SELECT coalesce(json_agg(json_build_object(
@@ -89,29 +93,42 @@ export function lockCustomer(
 export function listCustomers(
   client: DatabaseClient,
   garageId: string,
-  { search, isServiceDue, cursor, limit }: CustomerQuery,
+  { search, isServiceDue, isArchived, cursor, limit }: CustomerQuery,
 ): Promise<(CustomerSummary & { searchText: string })[]> {
-  const patterns = search ? createSearchPatterns(search) : undefined;
+  const pageOrder = 'ORDER BY search_text, id LIMIT $rowLimit';
+  const conditions = search
+    ? [
+        CUSTOMER_MATCH,
+        `id IN (SELECT garage_customer_id FROM vehicles
+          WHERE garage_id = $garageId AND search_text LIKE $platePattern AND NOT is_archived)`,
+        `id IN (SELECT garage_customer_id FROM (${VIN_OR_WORD_MATCHES}) AS vehicles
+          WHERE NOT is_archived)`,
+      ]
+    : ['true'];
+  const matchQueries = conditions.map(
+    (condition) => `(SELECT id FROM candidates WHERE ${condition} ${pageOrder})`,
+  );
+  const sql = `WITH candidates AS NOT MATERIALIZED (
+      SELECT id, search_text FROM customers
+      WHERE garage_id = $garageId AND ($isArchived::boolean IS NULL OR is_archived = $isArchived)
+        AND ($cursorText::text IS NULL OR (search_text, id) > ($cursorText, $cursorId))
+        ${isServiceDue ? 'AND id IN (SELECT customer_id FROM due_customer_vehicles WHERE garage_id = $garageId)' : ''}
+    ), matches AS (${matchQueries.join(' UNION ')})
+    SELECT *,
+      ARRAY(SELECT plate ${FROM_ACTIVE_VEHICLES} ORDER BY plate) AS plates,
+      ARRAY(SELECT vin ${FROM_ACTIVE_VEHICLES} AND vin IS NOT NULL) AS vins,
+      (${DUE_SERVICES_JSON}) AS due_services
+    FROM customers
+    JOIN matches USING (id)
+    ${pageOrder}`;
   return client.queryRows(
-    `WITH candidates AS NOT MATERIALIZED (
-       SELECT id, search_text FROM customers
-       WHERE garage_id = $1 AND ($3::text IS NULL OR (search_text, id) > ($3, $4))
-         ${isServiceDue ? 'AND id IN (SELECT customer_id FROM due_customer_vehicles WHERE garage_id = $1)' : ''}
-     ), matches AS (
-       (SELECT id FROM candidates WHERE $2::text IS NULL OR search_text LIKE $2
-        ORDER BY search_text, id LIMIT $5)
-       UNION
-       (SELECT id FROM candidates WHERE id IN (
-          SELECT garage_customer_id FROM vehicles WHERE garage_id = $1 AND search_text LIKE $6)
-        ORDER BY search_text, id LIMIT $5)
-     )
-     SELECT *,
-       ARRAY(SELECT plate FROM vehicles WHERE garage_customer_id = customers.id ORDER BY plate) AS plates,
-       (${DUE_SERVICES_JSON}) AS due_services
-     FROM customers
-     JOIN matches USING (id)
-     ORDER BY search_text, id
-     LIMIT $5`,
-    [garageId, patterns?.customer, cursor?.searchText, cursor?.id, limit + 1, patterns?.plate],
+    ...bindParameters(sql, {
+      ...(search && createSearchPatterns(search)),
+      garageId,
+      isArchived: isArchived ?? (search && !isServiceDue ? null : false),
+      cursorText: cursor?.searchText,
+      cursorId: cursor?.id,
+      rowLimit: limit + 1,
+    }),
   );
 }

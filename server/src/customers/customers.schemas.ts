@@ -8,7 +8,7 @@ import {
   noteSchema,
   phoneInputSchema,
 } from '../common/schemas.js';
-import { searchSchema } from '../common/search-text.js';
+import { searchWordsSchema } from '../common/search-text.js';
 import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
 import { dueServiceSchema } from './reminders/reminders.schemas.js';
 import { vehicleInputSchema, vehicleSchema } from './vehicles/vehicles.schemas.js';
@@ -45,7 +45,11 @@ export type VehicleSelection = z.output<typeof vehicleSelectionSchema>;
 export const customerQuerySchema = createPageQuerySchema(
   z.object({ searchText: noteSchema, id: idSchema }),
 ).extend({
-  search: searchSchema.describe('Part of a name, phone number or plate'),
+  search: searchWordsSchema.describe('Parts of a name, phone number, plate or VIN, in any order'),
+  isArchived: z
+    .stringbool()
+    .optional()
+    .describe('When absent, only a search includes archived customers'),
   isServiceDue: z
     .stringbool()
     .optional()
@@ -72,6 +76,7 @@ export type CustomerFields = z.output<typeof customerFieldsSchema>;
 export const customerSummarySchema = customerFieldsSchema
   .extend({
     plates: z.array(z.string()),
+    vins: z.array(z.string()),
     dueServices: z.array(dueServiceSchema).describe('Earliest first'),
   })
   .meta({ id: 'CustomerSummary' });

@@ -3,6 +3,7 @@ import { getUser } from '../accounts/users/users.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
+import { setArchiveState } from './archive/archive.repository.js';
 import { lockCustomer } from './customers.repository.js';
 import type { VehicleSelection } from './customers.schemas.js';
 import { CustomersService } from './customers.service.js';
@@ -14,7 +15,20 @@ import { lockVehicleLists } from './vehicles/plate-uniqueness.repository.js';
 import { findCustomerVehicle, findOwnVehicle } from './vehicles/vehicles.repository.js';
 import type { Vehicle } from './vehicles/vehicles.schemas.js';
 
-/** Finds or creates the garage's customer and vehicle for a new job or booking. */
+async function restoreSelection(
+  client: DatabaseClient,
+  garageId: string,
+  customerId: string,
+  vehicleId: string,
+): Promise<void> {
+  for (const target of [{ customerId }, { customerId, vehicleId }]) {
+    if ((await setArchiveState(client, target, false)) > 0) {
+      await publishChange(client, 'customer', customerId, [garageId]);
+    }
+  }
+}
+
+/** Finds, restores or creates the garage's customer and vehicle for a new job or booking. */
 @Injectable()
 export class VehicleSelectionService {
   constructor(
@@ -28,10 +42,9 @@ export class VehicleSelectionService {
     selection: VehicleSelection,
   ): Promise<{ customerId: string; vehicle: Vehicle }> {
     const customerId = await this.resolveCustomerId(client, garageId, selection);
-    return {
-      customerId,
-      vehicle: await this.resolveVehicle(client, garageId, customerId, selection),
-    };
+    const vehicle = await this.resolveVehicle(client, garageId, customerId, selection);
+    await restoreSelection(client, garageId, customerId, vehicle.id);
+    return { customerId, vehicle };
   }
 
   /** An owner's own booking links by user ID, so it needs no confirmed phone number. */
@@ -54,6 +67,7 @@ export class VehicleSelectionService {
     );
     const vehicle = await copyVehicleToCustomer(client, ownerVehicle, garageId, customer.id);
     await publishChange(client, 'customer', customer.id, [garageId]);
+    await restoreSelection(client, garageId, customer.id, vehicle.id);
     return { customerId: customer.id, vehicleId: vehicle.id };
   }
 

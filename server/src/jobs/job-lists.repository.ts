@@ -1,6 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
-import { createSearchPatterns } from '../common/search-text.js';
+import { createSearchPatterns } from '../customers/search/search-rules.js';
+import { CUSTOMER_MATCH, VIN_OR_WORD_MATCHES } from '../customers/search/search.repository.js';
 import { type JobView, SELECT_JOB_VIEWS } from './job-views.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
 import { type Stage, STAGES } from './stage-rules.js';
@@ -35,7 +36,7 @@ const JOBS_OF_MATCHES = `
     WHERE customer_id = ANY ($customerIds) AND location_id = ANY ($locationIds)
     UNION SELECT sequence_number FROM jobs
     WHERE vehicle_id = ANY ($vehicleIds) AND location_id = ANY ($locationIds)
-    UNION SELECT $jobNumber::integer
+    EXCEPT SELECT $jobNumber::integer
     ORDER BY 1 DESC
   ) AS matches (job_number), LATERAL (
     SELECT * FROM jobs
@@ -46,20 +47,29 @@ const JOBS_OF_MATCHES = `
 
 const NEWEST_MATCHING_JOBS = `
   SELECT * FROM jobs
-  WHERE garage_id = $garageId AND ${FILTER_CONDITIONS} AND (sequence_number = $jobNumber
-    OR (SELECT search_text LIKE $customerPattern FROM customers WHERE id = customer_id)
-    OR (SELECT search_text LIKE $platePattern FROM vehicles WHERE id = vehicle_id))
+  WHERE garage_id = $garageId AND ${FILTER_CONDITIONS}
+    AND sequence_number IS DISTINCT FROM $jobNumber
+    AND ((SELECT ${CUSTOMER_MATCH} FROM customers WHERE id = customer_id)
+      OR (SELECT search_text LIKE $platePattern FROM vehicles WHERE id = vehicle_id)
+      OR vehicle_id IN (SELECT id FROM (${VIN_OR_WORD_MATCHES}) AS vehicles))
   ${PAGE_ORDER}`;
+
+const JOB_WITH_NUMBER = `
+  SELECT * FROM jobs
+  WHERE garage_id = $garageId AND sequence_number = $jobNumber AND ${FILTER_CONDITIONS}`;
+
+const MATCHING_CUSTOMERS = `SELECT id FROM customers WHERE garage_id = $garageId AND ${CUSTOMER_MATCH}`;
+const MATCHING_VEHICLES = `
+  SELECT id FROM vehicles WHERE garage_id = $garageId AND search_text LIKE $platePattern
+  UNION ALL SELECT id FROM (${VIN_OR_WORD_MATCHES}) AS vehicles`;
 
 async function listMatchingIds(
   client: DatabaseClient,
-  tableName: 'customers' | 'vehicles',
-  garageId: string,
-  pattern: string,
+  matchesSql: string,
+  parameters: Record<string, unknown>,
 ): Promise<string[]> {
   const rows = await client.queryRows<{ id: string }>(
-    `SELECT id FROM ${tableName} WHERE garage_id = $1 AND search_text LIKE $2 LIMIT $3`,
-    [garageId, pattern, MAX_SPARSE_MATCH_COUNT + 1],
+    ...bindParameters(`${matchesSql} LIMIT ${MAX_SPARSE_MATCH_COUNT + 1}`, parameters),
   );
   return rows.map((row) => row.id);
 }
@@ -87,19 +97,23 @@ export async function listJobs(
       ? queryPage(JOBS_OF_MATCHES, { jobNumber: null, customerIds: [customerId], vehicleIds: [] })
       : queryPage(NEWEST_JOBS);
   }
-  const patterns = createSearchPatterns(search);
-  const jobNumber = search.match(JOB_NUMBER_PATTERN)?.[1];
-  const [customerIds, vehicleIds] = await Promise.all([
-    listMatchingIds(client, 'customers', garageId, patterns.customer),
-    listMatchingIds(client, 'vehicles', garageId, patterns.plate),
+  const jobNumber = Number(search.join('').match(JOB_NUMBER_PATTERN)?.[1]) || null;
+  const parameters = {
+    ...createSearchPatterns(search),
+    garageId,
+    jobNumber,
+    // The job with `jobNumber` precedes all other matches, so its cursor skips none of them.
+    cursor: cursor === jobNumber ? undefined : cursor,
+  };
+  const [customerIds, vehicleIds, exactMatches] = await Promise.all([
+    listMatchingIds(client, MATCHING_CUSTOMERS, parameters),
+    listMatchingIds(client, MATCHING_VEHICLES, parameters),
+    jobNumber && cursor === undefined ? queryPage(JOB_WITH_NUMBER, parameters) : [],
   ]);
-  return customerIds.length + vehicleIds.length > MAX_SPARSE_MATCH_COUNT
-    ? queryPage(NEWEST_MATCHING_JOBS, {
-        jobNumber,
-        customerPattern: patterns.customer,
-        platePattern: patterns.plate,
-      })
-    : queryPage(JOBS_OF_MATCHES, { jobNumber, customerIds, vehicleIds });
+  const otherMatches = await (customerIds.length + vehicleIds.length > MAX_SPARSE_MATCH_COUNT
+    ? queryPage(NEWEST_MATCHING_JOBS, parameters)
+    : queryPage(JOBS_OF_MATCHES, { ...parameters, customerIds, vehicleIds }));
+  return [...exactMatches, ...otherMatches];
 }
 
 export function countOpenJobsByStage(

@@ -37,7 +37,7 @@ export const SELECT_JOB_VIEWS = `
     customers.alternate_phone AS customer_alternate_phone, ${UNREACHABLE_REASON},
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
-    garages.name AS garage_name, garages.currency,
+    garages.name AS garage_name, garages.currency, vehicles.vin,
     ${JOB_TAX_RATE},
     (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS line_amounts,
     (SELECT status FROM estimates WHERE job_id = jobs.id ORDER BY version DESC LIMIT 1)

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema, noteSchema } from '../common/schemas.js';
-import { searchSchema } from '../common/search-text.js';
+import { searchWordsSchema } from '../common/search-text.js';
 import {
   odometerUnitSchema,
   vehicleSummarySchema,
@@ -32,8 +32,8 @@ export const jobQuerySchema = createPageQuerySchema(z.int32()).extend({
   mechanicId: idSchema.optional(),
   stage: stageSchema.optional(),
   isOpen: z.stringbool().optional(),
-  search: searchSchema.describe(
-    "A job number, or part of a plate or of the customer's name or phone",
+  search: searchWordsSchema.describe(
+    'A job number, which comes first, or parts of a plate, VIN, customer name or phone, in any order',
   ),
 });
 export type JobQuery = z.output<typeof jobQuerySchema>;
@@ -95,6 +95,7 @@ export const jobSummarySchema = jobProgressSchema
     customerAlternatePhone: z.string().nullable(),
     unreachableReason: unreachableReasonSchema,
     vehicleId: idSchema,
+    vin: z.string().nullable(),
     bookingId: idSchema.nullable(),
     mechanicId: idSchema.nullable(),
     mechanicName: z.string().nullable(),

@@ -1,4 +1,8 @@
-import { buildCustomerInput, buildVehicleInput } from '../factories/customers.js';
+import {
+  buildCustomerInput,
+  buildVehicleInput,
+  createCustomerVehicle,
+} from '../factories/customers.js';
 
 function createCustomerCase(body?) {
   return {
@@ -18,6 +22,14 @@ export const cases = {
     audience: 'staff',
     scope: 'garage',
     arrange: ({ job }) => ({ query: { search: job.vehicle.plate }, protectedText: job.customerId }),
+  },
+  listVehicleModels: {
+    audience: 'staff',
+    scope: 'garage',
+    async arrange({ admin, job }) {
+      await createCustomerVehicle(admin, job.customerId, { plate: 'BXLM207', model: 'Prelude' });
+      return { protectedText: 'Prelude' };
+    },
   },
   createCustomer: {
     audience: 'staff',

@@ -1,8 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { CustomerSummary } from '@/api/schema.generated';
+import { Badge } from '@/components/ui/badge';
 import { ListRow } from '@/components/ui/list-row';
 import { InitialsTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { formatOptionalPhone } from './contact-rules';
 
@@ -23,12 +25,15 @@ export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactEleme
     <ListRow
       title={name}
       subtitle={joinDetails(
-        customer.isPhoneUnconfirmed
+        phone && customer.isPhoneUnconfirmed
           ? 'Number not confirmed'
           : formatOptionalPhone(phone ?? alternatePhone),
         vehicleText,
       )}
       leading={<InitialsTile name={name} />}
+      trailing={
+        customer.isArchived ? <Badge label="Archived" color={colors.textMuted} /> : undefined
+      }
       onPress={onPress ?? (() => navigation.navigate('Customer', { customerId: customer.id }))}
     />
   );

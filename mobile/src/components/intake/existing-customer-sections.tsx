@@ -1,43 +1,61 @@
 import { type ReactElement, useEffect, useEffectEvent } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
 import { useCustomer } from '@/api/customers';
-import type { Vehicle } from '@/api/schema.generated';
+import type { Customer } from '@/api/schema.generated';
 import { formatOptionalPhone } from '@/components/customers/contact-rules';
+import { UnreachableBanner } from '@/components/customers/unreachable-banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { InitialsTile } from '@/components/ui/tiles';
-import { VehicleFields } from '@/components/vehicles/vehicle-fields';
-import { findDefaultVehicle } from './find-default-vehicle';
+import { getDefaultVehicleId } from './default-vehicle';
 import type { IntakeValues } from './intake-schema';
+import { NewVehicleFields } from './new-vehicle-fields';
 import { OdometerField } from './odometer-field';
+import { OpenJobWarning } from './open-job-warning';
 import { VehicleOptions } from './vehicle-options';
 
-function VehicleChoice({
-  vehicles,
-  searchText,
-  hasOdometer,
-}: {
-  vehicles: Vehicle[];
+interface VehicleChoiceProps {
+  customer: Customer;
   searchText: string;
   hasOdometer: boolean;
-}): ReactElement {
+  isCustomerFixed: boolean;
+}
+
+function VehicleChoice({
+  customer,
+  searchText,
+  hasOdometer,
+  isCustomerFixed,
+}: VehicleChoiceProps): ReactElement {
   const { control, setValue, getValues } = useFormContext<IntakeValues>();
   const vehicleId = useWatch({ control, name: 'vehicleId' });
+  const vehicles = customer.vehicles.filter(
+    ({ id, isArchived }) => !isArchived || id === vehicleId,
+  );
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
 
   const preselectVehicle = useEffectEvent(() => {
-    const match = findDefaultVehicle(vehicles, getValues('plate'), searchText);
-    setValue('vehicleId', vehicleId ?? match?.id ?? null);
+    setValue(
+      'vehicleId',
+      vehicleId ?? getDefaultVehicleId(customer, getValues('plate'), searchText),
+    );
   });
   useEffect(() => preselectVehicle(), []);
 
   return (
     <>
       {vehicles.length > 0 && <VehicleOptions vehicles={vehicles} />}
-      {!vehicle && <VehicleFields hasOdometer={hasOdometer} />}
-      {vehicle && hasOdometer && <OdometerField vehicle={vehicle} />}
+      {vehicleId === null && (
+        <NewVehicleFields hasOdometer={hasOdometer} isCustomerFixed={isCustomerFixed} />
+      )}
+      {vehicle && hasOdometer && (
+        <>
+          <OpenJobWarning customerId={customer.id} vehicleId={vehicle.id} />
+          <OdometerField vehicle={vehicle} />
+        </>
+      )}
     </>
   );
 }
@@ -60,13 +78,13 @@ export function ExistingCustomerSections({
   const query = useCustomer(customerId);
   return (
     <QueryState query={query} isInline>
-      {({ name, phone, alternatePhone, vehicles }) => (
+      {(customer) => (
         <>
           <ListCard>
             <ListRow
-              title={name}
-              subtitle={formatOptionalPhone(phone ?? alternatePhone)}
-              leading={<InitialsTile name={name} />}
+              title={customer.name}
+              subtitle={formatOptionalPhone(customer.phone ?? customer.alternatePhone)}
+              leading={<InitialsTile name={customer.name} />}
               control={
                 onClearCustomer && (
                   <Button
@@ -80,7 +98,13 @@ export function ExistingCustomerSections({
               }
             />
           </ListCard>
-          <VehicleChoice vehicles={vehicles} searchText={searchText} hasOdometer={hasOdometer} />
+          <UnreachableBanner reason={customer.unreachableReason} />
+          <VehicleChoice
+            customer={customer}
+            searchText={searchText}
+            hasOdometer={hasOdometer}
+            isCustomerFixed={!onClearCustomer}
+          />
         </>
       )}
     </QueryState>

@@ -6,11 +6,16 @@ import {
   vehicleSchema,
   type VehicleValues,
 } from '@/components/vehicles/vehicle-schema';
+import { UNSELECTED_VEHICLE_ID } from './default-vehicle';
 
 const referencesSchema = yup.object({
   locationId: yup.string().required('Choose a location'),
   customerId: yup.string().nullable().defined(),
-  vehicleId: yup.string().nullable().defined(),
+  vehicleId: yup
+    .string()
+    .nullable()
+    .defined()
+    .notOneOf([UNSELECTED_VEHICLE_ID], 'Choose the vehicle'),
 });
 
 /** The customer fields apply while `customerId` is null, and the vehicle fields while `vehicleId` is. */
@@ -39,15 +44,15 @@ export function createIntakeSchema<FormValues extends yup.AnyObject>(
       ...referencesSchema.fields,
       ...formSchema.fields,
       ...(!customerId && createCustomerSchema(countryCode).fields),
-      ...(!vehicleId && vehicleSchema.omit(['odometer']).fields),
+      ...(vehicleId === null && vehicleSchema.omit(['odometer']).fields),
     }),
   );
 }
 
 export function createIntakeInput(values: IntakeValues): IntakeInput {
   const { locationId, customerId, name, phone } = values;
-  const { vehicleId, plate, make, model, year, odometerUnit, bodyType, paintColor } = values;
-  const newVehicle = { plate, make, model, year, odometerUnit, bodyType, paintColor };
+  const { vehicleId, plate, make, model, year, vin, odometerUnit, bodyType, paintColor } = values;
+  const newVehicle = { plate, make, model, year, vin, odometerUnit, bodyType, paintColor };
   return {
     locationId,
     ...(customerId ? { customerId } : { newCustomer: { name, phone } }),

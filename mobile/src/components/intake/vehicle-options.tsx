@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Touchable } from '@/components/ui/touchable';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
+import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import type { IntakeValues } from './intake-schema';
 
@@ -23,7 +24,7 @@ export function VehicleOptions({ vehicles }: { vehicles: Vehicle[] }): ReactElem
     ...vehicles.map((vehicle) => ({
       id: vehicle.id,
       title: formatVehicleName(vehicle),
-      subtitle: vehicle.plate,
+      subtitle: joinDetails(vehicle.plate, vehicle.isArchived && 'Archived'),
       leading: <VehicleDrawing vehicle={vehicle} width={DRAWING_WIDTH} />,
     })),
     {

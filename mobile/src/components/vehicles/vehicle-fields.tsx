@@ -14,6 +14,8 @@ const UNIT_OPTIONS = [
 interface VehicleFieldsProps {
   hasOdometer: boolean;
   isAppearanceExpanded?: boolean;
+  plateWarning?: ReactElement;
+  modelSuggestions?: ReactElement;
   /** Rendered below the unit. */
   unitChangeField?: ReactNode;
 }
@@ -21,6 +23,8 @@ interface VehicleFieldsProps {
 export function VehicleFields({
   hasOdometer,
   isAppearanceExpanded,
+  plateWarning,
+  modelSuggestions,
   unitChangeField,
 }: VehicleFieldsProps): ReactElement {
   const { control } = useFormContext<VehicleValues>();
@@ -43,6 +47,7 @@ export function VehicleFields({
           maxLength={4}
         />
       </FieldRow>
+      {plateWarning}
       <FieldRow>
         <TextField control={control} name="make" label="Make" placeholder="e.g. Ford" kind="name" />
         <TextField
@@ -53,6 +58,7 @@ export function VehicleFields({
           kind="name"
         />
       </FieldRow>
+      {modelSuggestions}
       <FieldRow>
         {hasOdometer && (
           <TextField control={control} name="odometer" label="Odometer" kind="integer" />

@@ -6,6 +6,7 @@ import type { ApiMutation } from '@/api/use-api-mutation';
 import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { longTextSchema } from '@/lib/field-schemas';
 import { getDeviceCountryCode } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
 import { getDefaultOdometerUnit } from '@/lib/vehicles';
@@ -18,6 +19,7 @@ import { BLANK_VEHICLE, vehicleSchema } from './vehicle-schema';
 interface VehicleFormProps {
   /** Absent for a new vehicle. */
   vehicle?: Vehicle;
+  hasStaffNote?: boolean;
   /** Selects a new vehicle's unit. Defaults to the device's region. */
   countryCode?: string;
   onSubmit: ApiMutation<VehicleInput, Vehicle>;
@@ -25,6 +27,7 @@ interface VehicleFormProps {
 
 export function VehicleForm({
   vehicle,
+  hasStaffNote,
   countryCode = getDeviceCountryCode(),
   onSubmit,
 }: VehicleFormProps): ReactElement {
@@ -32,6 +35,7 @@ export function VehicleForm({
   const confirmReading = useOdometerCheck();
   const form = useAppForm({
     schema: vehicleSchema.shape({
+      note: longTextSchema.nullable().optional(),
       odometerUnitChange: yup
         .string<OdometerUnitChange>()
         .when('odometerUnit', ([unit], schema) =>
@@ -75,6 +79,15 @@ export function VehicleForm({
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />
+      {hasStaffNote && (
+        <TextField
+          control={form.control}
+          name="note"
+          label="Note (optional)"
+          hint="Only staff see this."
+          kind="multiline"
+        />
+      )}
     </FormContent>
   );
 }

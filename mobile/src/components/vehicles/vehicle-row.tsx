@@ -15,7 +15,7 @@ export function VehicleRow({
   return (
     <ListRow
       title={formatVehicleName(vehicle)}
-      subtitle={formatOdometer(vehicle)}
+      subtitle={vehicle.isArchived ? 'Archived' : formatOdometer(vehicle)}
       leading={<VehicleDrawing vehicle={vehicle} width={60} />}
       trailing={<Plate plate={vehicle.plate} />}
       onPress={onPress}

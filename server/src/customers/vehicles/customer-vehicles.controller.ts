@@ -4,15 +4,14 @@ import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
-import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import {
-  type Vehicle,
-  type VehicleInput,
-  vehicleInputSchema,
-  vehicleSchema,
-  type VehicleUpdate,
-  vehicleUpdateSchema,
-} from './vehicles.schemas.js';
+  type CustomerVehicleInput,
+  customerVehicleInputSchema,
+  type CustomerVehicleUpdate,
+  customerVehicleUpdateSchema,
+} from './customer-vehicles.schemas.js';
+import { CustomerVehiclesService } from './customer-vehicles.service.js';
+import { type Vehicle, vehicleSchema } from './vehicles.schemas.js';
 
 @Controller('customers/:id/vehicles')
 export class CustomerVehiclesController {
@@ -35,7 +34,7 @@ export class CustomerVehiclesController {
   createCustomerVehicle(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: vehicleInputSchema }) input: VehicleInput,
+    @Body({ schema: customerVehicleInputSchema }) input: CustomerVehicleInput,
   ): Promise<Vehicle> {
     return this.customerVehiclesService.createVehicle(staff, customerId, input);
   }
@@ -47,7 +46,7 @@ export class CustomerVehiclesController {
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
     @IdParam('vehicleId') vehicleId: string,
-    @Body({ schema: vehicleUpdateSchema }) update: VehicleUpdate,
+    @Body({ schema: customerVehicleUpdateSchema }) update: CustomerVehicleUpdate,
   ): Promise<Vehicle> {
     return this.customerVehiclesService.updateVehicle(staff, customerId, vehicleId, update);
   }

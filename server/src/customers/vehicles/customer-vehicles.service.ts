@@ -10,8 +10,8 @@ import { LinkingService } from '../linking/linking.service.js';
 import { getLocationOdometerUnit } from './odometer-units.repository.js';
 import { VehicleCorrectionsService } from '../linking/vehicle-corrections.service.js';
 import { lockVehicleLists } from './plate-uniqueness.repository.js';
-import { searchVehicles } from './vehicle-search.repository.js';
-import type { VehicleMatch, VehicleSearch } from './vehicle-search.schemas.js';
+import { listVehicleModels, searchVehicles } from './vehicle-search.repository.js';
+import type { VehicleMatch, VehicleModel, VehicleSearch } from './vehicle-search.schemas.js';
 import { findCustomerVehicle, listCustomerVehicles } from './vehicles.repository.js';
 import type { NewVehicle, Vehicle, VehicleInput, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
@@ -30,6 +30,10 @@ export class CustomerVehiclesService {
       customerId,
     });
     return createSinglePage(await listCustomerVehicles(this.database, customerId));
+  }
+
+  async listModels({ garageId }: Staff): Promise<Page<VehicleModel>> {
+    return createSinglePage(await listVehicleModels(this.database, garageId));
   }
 
   async searchVehicles({ garageId }: Staff, query: VehicleSearch): Promise<Page<VehicleMatch>> {

@@ -7,6 +7,8 @@ import { CustomerVehiclesService } from './customer-vehicles.service.js';
 import {
   type VehicleMatch,
   vehicleMatchSchema,
+  type VehicleModel,
+  vehicleModelSchema,
   type VehicleSearch,
   vehicleSearchSchema,
 } from './vehicle-search.schemas.js';
@@ -23,5 +25,12 @@ export class VehicleSearchController {
     @Query({ schema: vehicleSearchSchema }) query: VehicleSearch,
   ): Promise<Page<VehicleMatch>> {
     return this.customerVehiclesService.searchVehicles(staff, query);
+  }
+
+  @Get('models')
+  @Audience('staff')
+  @Returns(createPageSchema(vehicleModelSchema))
+  listVehicleModels(@CurrentStaff() staff: Staff): Promise<Page<VehicleModel>> {
+    return this.customerVehiclesService.listModels(staff);
   }
 }

@@ -25,8 +25,8 @@ export function insertVehicle(
 ): Promise<Vehicle> {
   return client.queryRow<Vehicle>(
     `INSERT INTO vehicles (owner_user_id, garage_id, garage_customer_id,
-         plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
+         plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color, note)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
        RETURNING ${VEHICLE_COLUMNS}`,
     [
       parent.ownerUserId,
@@ -41,6 +41,7 @@ export function insertVehicle(
       input.odometerUnit ?? 'km',
       input.bodyType,
       input.paintColor,
+      input.note,
     ],
   );
 }
@@ -49,7 +50,7 @@ export function updateVehicle(client: DatabaseClient, vehicle: Vehicle): Promise
   return client.queryRow<Vehicle>(
     `UPDATE vehicles SET
          plate = $2, search_text = $3, make = $4, model = $5, year = $6, vin = $7,
-         odometer_unit = $8, body_type = $9, paint_color = $10
+         odometer_unit = $8, body_type = $9, paint_color = $10, note = $11
        WHERE id = $1
        RETURNING ${VEHICLE_COLUMNS}`,
     [
@@ -63,6 +64,7 @@ export function updateVehicle(client: DatabaseClient, vehicle: Vehicle): Promise
       vehicle.odometerUnit,
       vehicle.bodyType,
       vehicle.paintColor,
+      vehicle.note,
     ],
   );
 }

@@ -38,7 +38,10 @@ export const vehicleInputSchema = z
 export type VehicleInput = z.output<typeof vehicleInputSchema>;
 
 /** A vehicle that is created for a booking has no reading yet. */
-export type NewVehicle = Omit<VehicleInput, 'odometer'> & { odometer?: number };
+export type NewVehicle = Omit<VehicleInput, 'odometer'> & {
+  odometer?: number;
+  note?: string | null;
+};
 
 const odometerUnitChangeSchema = z.enum(['relabel', 'convert']).meta({
   id: 'OdometerUnitChange',

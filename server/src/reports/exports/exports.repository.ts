@@ -25,10 +25,16 @@ const CUSTOMER_BATCH = `
 const CONFIRMED_PHONE = 'CASE WHEN NOT is_phone_unconfirmed THEN phone END';
 const VEHICLE_HEADERS = ['Plate', 'Make', 'Model', 'Year', 'VIN', 'Odometer', 'Odometer Unit'];
 const VEHICLE_CELLS = 'plate, make, model, year, vin, odometer, odometer_unit';
+const VEHICLE_STATE_HEADERS = ['Vehicle Note', 'Vehicle Archived'];
+const VEHICLE_STATE_CELLS = `vehicles.note, ${formatFlag('vehicles.is_archived')}`;
 
 const SEQUENCE_BATCH = `WHERE location_id = $1 AND sequence_number > coalesce($2, 0)
   ORDER BY sequence_number LIMIT $3`;
 const LOCATION_NAME = '(SELECT name FROM locations WHERE id = $1)';
+
+function formatFlag(condition: string): string {
+  return `CASE WHEN ${condition} THEN 'Yes' ELSE 'No' END`;
+}
 
 function formatLocalTime(columnName: string): string {
   return `to_char(${columnName} AT TIME ZONE time_zone, 'YYYY-MM-DD HH24:MI')`;
@@ -46,18 +52,24 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
       'No SMS',
       ...VEHICLE_HEADERS,
       'Unconfirmed Number',
+      'Alternate Phone',
+      'Customer Note',
+      'Customer Archived',
+      ...VEHICLE_STATE_HEADERS,
     ],
     sql: `SELECT customers.id AS cursor, json_build_array(
-        name, ${CONFIRMED_PHONE}, email, address, CASE WHEN is_sms_refused THEN 'Yes' ELSE 'No' END,
-        ${VEHICLE_CELLS}, CASE WHEN is_phone_unconfirmed THEN phone END) AS cells
+        name, ${CONFIRMED_PHONE}, email, address, ${formatFlag('is_sms_refused')},
+        ${VEHICLE_CELLS}, CASE WHEN is_phone_unconfirmed THEN phone END, alternate_phone,
+        customers.note, ${formatFlag('customers.is_archived')}, ${VEHICLE_STATE_CELLS}) AS cells
       FROM ${CUSTOMER_BATCH}
       ORDER BY customers.id, plate`,
   },
   vehicles: {
     scope: 'garage',
-    headers: [...VEHICLE_HEADERS, 'Customer', 'Phone'],
+    headers: [...VEHICLE_HEADERS, 'Customer', 'Phone', ...VEHICLE_STATE_HEADERS],
     sql: `SELECT customers.id AS cursor, CASE WHEN vehicles.id IS NOT NULL
-        THEN json_build_array(${VEHICLE_CELLS}, name, ${CONFIRMED_PHONE}) END AS cells
+        THEN json_build_array(${VEHICLE_CELLS}, name, ${CONFIRMED_PHONE}, ${VEHICLE_STATE_CELLS})
+        END AS cells
       FROM ${CUSTOMER_BATCH}
       ORDER BY customers.id, plate`,
   },
@@ -128,7 +140,7 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
         number, ${LOCATION_NAME}, initcap(status), issue_date, due_date,
         (SELECT number FROM jobs WHERE id = job_id), customer -> 'name', vehicle -> 'plate',
         initcap(item ->> 'kind'), item -> 'description', item -> 'qty', item -> 'unitPrice',
-        item -> 'total', CASE WHEN (item -> 'taxable')::boolean THEN 'Yes' ELSE 'No' END,
+        item -> 'total', ${formatFlag("(item -> 'taxable')::boolean")},
         currency, tax_rate_pct,
         amounts.subtotal, amounts.tax, amounts.total, amounts.paid, amounts.balance) AS cells
       FROM (SELECT * FROM invoices ${SEQUENCE_BATCH}) AS invoices

@@ -2,13 +2,28 @@ import { Injectable } from '@nestjs/common';
 import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
 import { lockGarageSchedules } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { listOpenRecords } from '../../customers/archive/archive.repository.js';
 import { lockCustomer, updateCustomer } from '../../customers/customers.repository.js';
 import type { Customer, CustomerUpdate } from '../../customers/customers.schemas.js';
 import { CustomersService } from '../../customers/customers.service.js';
 import { PhoneCorrectionService } from './phone-correction.service.js';
+
+/** Message threads, jobs and bookings contain the customer's name and phone. */
+async function publishCustomerChange(
+  client: DatabaseClient,
+  garageId: string,
+  customerId: string,
+): Promise<void> {
+  await publishChange(client, 'customer', customerId, [garageId]);
+  await publishChange(client, 'message', customerId, [garageId]);
+  for (const { resource, id, locationId } of await listOpenRecords(client, { customerId })) {
+    await publishChange(client, resource, id, [locationId]);
+  }
+}
 
 @Injectable()
 export class CustomerUpdatesService {
@@ -40,7 +55,7 @@ export class CustomerUpdatesService {
       if (updatedCustomer.phone !== customer.phone) {
         await this.phoneCorrectionService.transferAccess(client, updatedCustomer);
       }
-      await publishChange(client, 'customer', customerId, [staff.garageId]);
+      await publishCustomerChange(client, staff.garageId, customerId);
       return this.customersService.loadCustomer(client, staff, customerId);
     });
   }

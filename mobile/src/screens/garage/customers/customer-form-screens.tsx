@@ -7,6 +7,7 @@ import type { ApiMutation } from '@/api/use-api-mutation';
 import { createCustomerSchema, CustomerFields } from '@/components/customers/customer-fields';
 import { SwitchField } from '@/components/form/choice-fields';
 import { FormContent } from '@/components/form/form-screen';
+import { MoreFields } from '@/components/form/more-fields';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { ListCard } from '@/components/ui/card';
@@ -14,7 +15,12 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useGarageCountryCode } from '@/hooks/use-selected-location';
-import { emailSchema, shortTextSchema } from '@/lib/field-schemas';
+import {
+  createOptionalPhoneSchema,
+  emailSchema,
+  longTextSchema,
+  shortTextSchema,
+} from '@/lib/field-schemas';
 import { formatPhone } from '@/lib/phone';
 import { showSuccessToast } from '@/lib/toasts';
 
@@ -38,12 +44,16 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
     phone: formatPhone(customer?.phone ?? ''),
     email: customer?.email ?? '',
     address: customer?.address ?? '',
+    alternatePhone: formatPhone(customer?.alternatePhone ?? ''),
+    note: customer?.note ?? '',
     isSmsEnabled: !customer?.isSmsRefused,
   };
   const form = useAppForm({
     schema: createCustomerSchema(countryCode).shape({
       email: emailSchema,
       address: shortTextSchema,
+      alternatePhone: createOptionalPhoneSchema(countryCode),
+      note: longTextSchema,
       isSmsEnabled: yup.boolean().required(),
     }),
     defaultValues,
@@ -63,6 +73,26 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
       <ListCard>
         <SwitchField control={control} name="isSmsEnabled" label="Send updates by SMS" />
       </ListCard>
+      <MoreFields
+        summary="Other phone, note"
+        fieldNames={['alternatePhone', 'note']}
+        isInitiallyExpanded={Boolean(customer?.alternatePhone ?? customer?.note)}
+      >
+        <TextField
+          control={control}
+          name="alternatePhone"
+          label="Other phone (optional)"
+          hint="For calls and search. It gets no texts."
+          kind="phone"
+        />
+        <TextField
+          control={control}
+          name="note"
+          label="Note (optional)"
+          hint="Only staff see this."
+          kind="multiline"
+        />
+      </MoreFields>
     </FormContent>
   );
 }

@@ -6,13 +6,13 @@ import { InvoiceAmount } from '@/components/invoices/invoice-amount';
 import { JobRow } from '@/components/jobs/job-row';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
-import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { formatCount } from '@/lib/text';
+import { CustomerHeaderActions } from './customer-header-actions';
 import { CustomerOverview } from './customer-overview';
 
 export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactElement {
@@ -20,19 +20,12 @@ export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string
   const navigation = useNavigation();
   const customerQuery = useCustomer(customerId);
   const jobsQuery = useJobs({ customerId });
+  const activeVehicles = customerQuery.data?.vehicles.filter(({ isArchived }) => !isArchived);
   const header = (
     <ScreenHeader
       title={customerQuery.data?.name ?? 'Customer'}
-      subtitle={customerQuery.data && formatCount(customerQuery.data.vehicles.length, 'vehicle')}
-      actions={
-        customerQuery.data && (
-          <IconButton
-            icon="edit-2"
-            label="Edit customer"
-            onPress={() => navigation.navigate('EditCustomer', { customerId })}
-          />
-        )
-      }
+      subtitle={activeVehicles && formatCount(activeVehicles.length, 'vehicle')}
+      actions={customerQuery.data && <CustomerHeaderActions customer={customerQuery.data} />}
     />
   );
   return (

@@ -28,6 +28,7 @@ export function CustomerVehicleScreen({
           <VehicleForm
             vehicle={vehicles.find(({ id }) => id === vehicleId)}
             countryCode={countryCode}
+            hasStaffNote
             onSubmit={saveVehicle}
           />
         )}

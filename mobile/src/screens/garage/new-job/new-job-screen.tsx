@@ -1,7 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
-import * as yup from 'yup';
 import { useBooking } from '@/api/bookings';
 import { useCreateJob } from '@/api/jobs';
 import type { Booking } from '@/api/schema.generated';
@@ -25,17 +24,11 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
-import { odometerSchema } from '@/components/vehicles/vehicle-schema';
-import { useCurrentUser } from '@/context/account-context';
+import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
 import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
-import { longTextSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
-
-const jobSchema = yup.object({
-  mechanicId: yup.string().nullable().defined(),
-  odometer: odometerSchema,
-  complaint: longTextSchema.required('Describe what the customer reported'),
-});
+import { createJobSchema, getPromisedInstant } from './job-schema';
+import { MoreJobFields } from './more-job-fields';
 
 function JobForm({
   booking,
@@ -47,13 +40,14 @@ function JobForm({
   const navigation = useNavigation();
   const { staff } = useCurrentUser();
   const selectedLocation = useSelectedLocation();
+  const { locations } = useCurrentGarage();
   const countryCode = useGarageCountryCode();
   const { data: staffMembers = [] } = useStaff();
   const createJob = useCreateJob();
   const confirmReading = useIntakeOdometerCheck();
 
   const form = useAppForm({
-    schema: createIntakeSchema(jobSchema, countryCode),
+    schema: createIntakeSchema(createJobSchema(locations), countryCode),
     defaultValues: {
       ...BLANK_INTAKE,
       locationId: booking?.locationId ?? selectedLocation?.id,
@@ -61,6 +55,8 @@ function JobForm({
       vehicleId: booking?.vehicleId ?? null,
       mechanicId: staff?.role === 'mechanic' ? staff.id : null,
       complaint: [booking?.serviceName, booking?.note].filter(Boolean).join(': '),
+      promisedDate: '',
+      promisedTime: '',
     },
     confirmSubmission: confirmReading,
     onSubmit: (values) =>
@@ -70,6 +66,7 @@ function JobForm({
         mechanicId: values.mechanicId,
         complaint: values.complaint,
         odometerIn: values.odometer,
+        promisedAt: getPromisedInstant(values, locations),
       }),
     onSuccess(job) {
       showSuccessToast(`${job.number} opened`);
@@ -115,6 +112,7 @@ function JobForm({
           options={[{ value: null, label: 'Decide later' }, ...mechanicOptions]}
         />
       </Section>
+      <MoreJobFields />
     </FormContent>
   );
 }

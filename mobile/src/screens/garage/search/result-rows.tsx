@@ -15,7 +15,7 @@ export function VehicleMatchRow({ match }: { match: VehicleMatch }): ReactElemen
   return (
     <ListRow
       title={formatVehicleName(vehicle)}
-      subtitle={customerName}
+      subtitle={joinDetails(match.isArchived && 'Archived', customerName)}
       leading={<VehicleDrawing vehicle={vehicle} width={60} />}
       trailing={<Plate plate={vehicle.plate} />}
       onPress={() => navigation.navigate('Customer', { customerId })}

@@ -29,7 +29,7 @@ function getMatches<Item>({ data = [], isPlaceholderData, isPaused }: PagedQuery
 export function SearchResults({ search }: { search: string }): ReactElement {
   const jobsQuery = useJobs({ search });
   const customersQuery = useCustomers({ search });
-  const vehiclesQuery = useVehicleSearch(search);
+  const vehiclesQuery = useVehicleSearch({ search });
   const invoicesQuery = useInvoices({ search });
   const queries: PagedQuery<unknown>[] = [jobsQuery, customersQuery, vehiclesQuery, invoicesQuery];
   const isOffline = queries.some(isServerUnreachable);

@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Customer } from '@/api/schema.generated';
+import { useArchiveMenuItems } from '@/components/customers/use-archive-menu-items';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { formatVehicleName } from '@/lib/vehicles';
@@ -16,6 +17,7 @@ export function VehicleHeaderActions({
 }: VehicleHeaderActionsProps): ReactElement {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const archiveMenuItems = useArchiveMenuItems(customer, vehicle);
   const params = { customerId: customer.id, vehicleId: vehicle.id };
 
   const menuItems: MenuEntry[] = [
@@ -24,6 +26,7 @@ export function VehicleHeaderActions({
       icon: 'user',
       onPress: () => navigation.navigate('Customer', { customerId: customer.id }),
     },
+    ...archiveMenuItems,
   ];
 
   return (

@@ -1,0 +1,29 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import type { Customer } from '@/api/schema.generated';
+import { useArchiveMenuItems } from '@/components/customers/use-archive-menu-items';
+import { IconButton } from '@/components/ui/icon-button';
+import { MenuSheet } from '@/components/ui/menu-sheet';
+
+export function CustomerHeaderActions({ customer }: { customer: Customer }): ReactElement {
+  const navigation = useNavigation();
+  const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const archiveMenuItems = useArchiveMenuItems(customer);
+  return (
+    <>
+      <IconButton
+        icon="edit-2"
+        label="Edit customer"
+        onPress={() => navigation.navigate('EditCustomer', { customerId: customer.id })}
+      />
+      <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
+      {isMenuOpen && (
+        <MenuSheet
+          title={customer.name}
+          items={archiveMenuItems}
+          onClose={() => setIsMenuOpen(false)}
+        />
+      )}
+    </>
+  );
+}

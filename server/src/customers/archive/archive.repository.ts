@@ -1,0 +1,54 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { ArchiveTarget } from './archive.schemas.js';
+
+/** Returns the number of rows that changed. */
+export function setArchiveState(
+  client: DatabaseClient,
+  { customerId, vehicleId }: ArchiveTarget,
+  isArchived: boolean,
+): Promise<number> {
+  return client.executeStatement(
+    `UPDATE ${vehicleId ? 'vehicles' : 'customers'} SET is_archived = $2
+     WHERE id = $1 AND is_archived <> $2`,
+    [vehicleId ?? customerId, isArchived],
+  );
+}
+
+/** Lists the open jobs, and the bookings before check-in. */
+export function listOpenRecords(
+  client: DatabaseClient,
+  { customerId, vehicleId }: ArchiveTarget,
+): Promise<{ resource: 'job' | 'booking'; id: string; locationId: string }[]> {
+  const columnName = vehicleId ? 'vehicle_id' : 'customer_id';
+  return client.queryRows(
+    `SELECT 'job' AS resource, id, location_id FROM jobs WHERE ${columnName} = $1 AND is_open
+     UNION ALL
+     SELECT 'booking', id, location_id FROM bookings
+     WHERE ${columnName} = $1 AND status IN ('requested', 'confirmed')`,
+    [vehicleId ?? customerId],
+  );
+}
+
+/** Returns a job, booking or transfer that references `customerId` or one of `vehicleIds`. */
+export function findReferencingRecord(
+  client: DatabaseClient,
+  customerId: string | null,
+  vehicleIds: string[],
+): Promise<{ kind: string } | undefined> {
+  return client.queryOptionalRow(
+    `SELECT 'job' AS kind FROM jobs WHERE customer_id = $1 OR vehicle_id = ANY ($2)
+     UNION SELECT 'booking' FROM bookings WHERE customer_id = $1 OR vehicle_id = ANY ($2)
+     UNION SELECT 'transfer' FROM vehicles WHERE previous_vehicle_id = ANY ($2)
+     ORDER BY 1 LIMIT 1`,
+    [customerId, vehicleIds],
+  );
+}
+
+export async function deleteVehicles(client: DatabaseClient, vehicleIds: string[]): Promise<void> {
+  await client.executeStatement('DELETE FROM vehicles WHERE id = ANY ($1)', [vehicleIds]);
+}
+
+export async function deleteCustomer(client: DatabaseClient, customerId: string): Promise<void> {
+  await client.executeStatement('DELETE FROM notifications WHERE customer_id = $1', [customerId]);
+  await client.executeStatement('DELETE FROM customers WHERE id = $1', [customerId]);
+}

@@ -1,0 +1,87 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import {
+  disconnectSubscribers,
+  publishChange,
+} from '../../common/live-events/live-events.repository.js';
+import { type CustomerRow, lockCustomer } from '../customers.repository.js';
+import { deleteVehicleLinks } from '../linking/vehicle-links.repository.js';
+import { findCustomerVehicle, listCustomerVehicles } from '../vehicles/vehicles.repository.js';
+import {
+  deleteCustomer,
+  deleteVehicles,
+  findReferencingRecord,
+  listOpenRecords,
+  setArchiveState,
+} from './archive.repository.js';
+import type { ArchiveTarget } from './archive.schemas.js';
+
+/** The customer's lock blocks new jobs and bookings for the customer and its vehicles. */
+async function lockTarget(
+  client: DatabaseClient,
+  { garageId }: Staff,
+  { customerId, vehicleId }: ArchiveTarget,
+): Promise<CustomerRow> {
+  const customer = requireFound(await lockCustomer(client, garageId, customerId), 'customer', {
+    customerId,
+  });
+  if (vehicleId) {
+    requireFound(await findCustomerVehicle(client, customerId, vehicleId), 'vehicle', {
+      vehicleId,
+      customerId,
+    });
+  }
+  return customer;
+}
+
+function formatTarget({ customerId, vehicleId }: ArchiveTarget): string {
+  return vehicleId ? `vehicleId ${vehicleId}` : `customerId ${customerId}`;
+}
+
+/** Archives, restores and deletes a garage's customers and vehicles. */
+@Injectable()
+export class ArchiveService {
+  constructor(private readonly database: Database) {}
+
+  setArchiveState(staff: Staff, target: ArchiveTarget, isArchived: boolean): Promise<void> {
+    return this.database.runTransaction(staff, async (client) => {
+      await lockTarget(client, staff, target);
+      const [openRecord] = isArchived ? await listOpenRecords(client, target) : [];
+      if (openRecord) {
+        throw new ApiError(
+          'HAS_OPEN_RECORDS',
+          `${formatTarget(target)} has an open ${openRecord.resource}`,
+        );
+      }
+      await setArchiveState(client, target, isArchived);
+      await publishChange(client, 'customer', target.customerId, [staff.garageId]);
+    });
+  }
+
+  /** Deleting a customer also deletes its vehicles. */
+  deleteTarget(staff: Staff, target: ArchiveTarget): Promise<void> {
+    const { customerId, vehicleId } = target;
+    return this.database.runTransaction(staff, async (client) => {
+      const { linkedUserId } = await lockTarget(client, staff, target);
+      const vehicleIds = vehicleId
+        ? [vehicleId]
+        : (await listCustomerVehicles(client, customerId)).map(({ id }) => id);
+      const record = await findReferencingRecord(client, vehicleId ? null : customerId, vehicleIds);
+      if (record) {
+        throw new ApiError('HAS_RECORDS', `${formatTarget(target)} has a ${record.kind}`);
+      }
+      await deleteVehicleLinks(client, vehicleIds);
+      await deleteVehicles(client, vehicleIds);
+      if (!vehicleId) {
+        await deleteCustomer(client, customerId);
+      }
+      await publishChange(client, 'customer', customerId, [staff.garageId]);
+      if (linkedUserId) {
+        await disconnectSubscribers(client, [linkedUserId]);
+      }
+    });
+  }
+}
