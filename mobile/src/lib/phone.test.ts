@@ -5,6 +5,8 @@ it.each([
   ['07700 900123', 'GB', '+447700900123'],
   ['0044 7700 900123', 'CA', '+447700900123'],
   ['+1 416-555-0142', undefined, '+14165550142'],
+  ['0011 44 7700 900123', 'AU', '+447700900123'],
+  ['555-0142', 'CA', undefined],
   ['555', 'CA', undefined],
 ])('parses %s in %s as %s', (text, countryCode, expectedPhone) => {
   expect(parsePhone(text, countryCode)).toBe(expectedPhone);

@@ -1,13 +1,19 @@
 import { isSupportedCountry, parsePhoneNumberFromString, PhoneNumber } from 'libphonenumber-js';
 import { FieldError, REDACTED } from './errors/api-error.js';
 
+/** 00 in most countries, and 0011 in Australia. No E.164 number begins with +11. */
+const INTERNATIONAL_PREFIX_PATTERN = /^00(11)?/;
+
+/** `isPossible` accepts seven digits in Canada, for its 310 service numbers. */
+const MISSING_AREA_CODE_PATTERN = /^\+1\d{7}$/;
+
 /** Parses free-form `text` to E.164. A national number needs `countryCode`. */
 export function parsePhone(text: string, fieldName: string, countryCode = ''): string {
   const phoneNumber = parsePhoneNumberFromString(
-    text.replace(/^00/, '+'),
+    text.replace(INTERNATIONAL_PREFIX_PATTERN, '+'),
     isSupportedCountry(countryCode) ? countryCode : undefined,
   );
-  if (!phoneNumber?.isPossible()) {
+  if (!phoneNumber?.isPossible() || MISSING_AREA_CODE_PATTERN.test(phoneNumber.number)) {
     throw new FieldError(
       'INVALID_PHONE',
       fieldName,

@@ -1,0 +1,14 @@
+import { expect, it } from 'vitest';
+import { parsePhone } from './phone.js';
+
+it.each([
+  ['0011 44 7700 900123', 'AU', '+447700900123'],
+  ['0011 1 416 555 0142', 'AU', '+14165550142'],
+  ['001 416 555 0142', 'GB', '+14165550142'],
+])('parses the international prefix of %s in %s', (text, countryCode, expectedPhone) => {
+  expect(parsePhone(text, 'phone', countryCode)).toBe(expectedPhone);
+});
+
+it.each(['555-0142', '310-1234'])('rejects the Canadian number %s without an area code', (text) => {
+  expect(() => parsePhone(text, 'phone', 'CA')).toThrow('Expected a number');
+});
