@@ -20,8 +20,9 @@ import {
 export function useDirectoryLocations(
   filter: ListFilter<'listDirectoryLocations'>,
 ): PagedQuery<DirectoryLocationSummary> {
-  return usePagedQuery(createListKey('directory', 'locations', filter), (api, cursor) =>
-    api.GET('/locations', { params: { query: { ...filter, cursor } } }),
+  const query = { ...filter, countryCode: getDeviceCountryCode() };
+  return usePagedQuery(createListKey('directory', 'locations', query), (api, cursor) =>
+    api.GET('/locations', { params: { query: { ...query, cursor } } }),
   );
 }
 
@@ -31,8 +32,9 @@ export function useDirectoryLocation(id: string): ApiQuery<DirectoryLocation> {
   );
 }
 
-export function useLocalitySuggestions(search: string): PagedQuery<LocalitySuggestion> {
-  const query = { search, countryCode: getDeviceCountryCode() };
+export function useLocalitySuggestions(
+  query: ListFilter<'listLocalitySuggestions'>,
+): PagedQuery<LocalitySuggestion> {
   return usePagedQuery(createListKey('locality', 'suggestions', query), (api) =>
     api.GET('/geocoding', { params: { query } }),
   );

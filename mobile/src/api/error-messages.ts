@@ -23,6 +23,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   SIGN_UP_LIMIT: 'One network can create 30 accounts a minute. Try again in a minute.',
   CODE_REQUEST_LIMIT: 'You can ask for 5 codes an hour. Try again later.',
 
+  AMBIGUOUS_TOWN: 'Several towns have this name. Choose yours below, or type its region too.',
   UNKNOWN_TOWN: 'We don’t know this town. Check the spelling, or add its coordinates below.',
   ALREADY_STAFF: 'This account already works at a garage.',
   DUPLICATE_CUSTOMER_PHONE: 'You already have a customer with this number.',

@@ -19,7 +19,7 @@ describe('"Near me" is tapped with the location permission denied', () => {
     await fillFields({ 'Town or postcode': 'toronto' });
     await pressButton('Ontario, Canada');
 
-    expect(await screen.findByText('Nearest to Toronto')).toBeVisible();
+    expect(await screen.findByText('Nearest to Toronto, Ontario')).toBeVisible();
   });
 
   it('links to Settings', async () => {

@@ -101,6 +101,23 @@ it('rejects a tax rate that is not a number', async () => {
   expect(await screen.findByText('Enter a number with up to 3 decimals')).toBeVisible();
 });
 
+describe('a suggested town', () => {
+  beforeEach(async () => {
+    await fillFields({ Town: 'toro' });
+    await pressButton(/Ontario, Canada/);
+  });
+
+  it('completes the typed name', async () => {
+    expect(await screen.findByDisplayValue('Toronto')).toBeVisible();
+  });
+
+  it('is accepted by the server', async () => {
+    await submitSetup();
+
+    expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+  });
+});
+
 describe('an unknown town', () => {
   beforeEach(async () => {
     await fillFields({ Town: 'Nonexistentville' });

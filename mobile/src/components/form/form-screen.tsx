@@ -15,6 +15,8 @@ import { useDiscardGuard } from './use-discard-guard';
 
 interface FormContentProps<Values extends FieldValues> extends SubmitButtonProps {
   form: AppForm<Values>;
+  /** Additional space under the focused input while the keyboard is open. */
+  keyboardOffset?: number;
   /** Fields. A group that several forms share reads the form with `useFormContext`. */
   children: ReactNode;
 }
@@ -22,6 +24,7 @@ interface FormContentProps<Values extends FieldValues> extends SubmitButtonProps
 /** Scrolling fields above an action bar that stays clear of the keyboard. For use in a `Screen`. */
 export function FormContent<Values extends FieldValues>({
   children,
+  keyboardOffset = 0,
   ...submitProps
 }: FormContentProps<Values>): ReactElement {
   const insets = useSafeAreaInsets();
@@ -30,7 +33,7 @@ export function FormContent<Values extends FieldValues>({
   return (
     <>
       <KeyboardAwareScrollView
-        bottomOffset={actionBarHeight + spacing.xl}
+        bottomOffset={actionBarHeight + spacing.xl + keyboardOffset}
         keyboardDismissMode={KEYBOARD_DISMISS_MODE}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}

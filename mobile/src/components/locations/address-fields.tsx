@@ -2,24 +2,21 @@ import { getCountryDataList } from 'countries-list';
 import { isSupportedCountry } from 'libphonenumber-js';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
+import type { Location } from '@/api/schema.generated';
 import { SelectField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
-import type { Coordinates } from '@/platform/app-services';
 import type { LocationValues } from './location-schema';
+import { TownFields } from './town-fields';
 
 const COUNTRY_OPTIONS = getCountryDataList()
   .filter((country) => isSupportedCountry(country.iso2))
   .map((country) => ({ value: country.iso2, label: country.name }))
   .sort((first, second) => (first.label < second.label ? -1 : 1));
 
-export function AddressFields({
-  savedCoordinates,
-}: {
-  savedCoordinates?: Coordinates;
-}): ReactElement {
+export function AddressFields({ savedLocation }: { savedLocation?: Location }): ReactElement {
   const { control, getValues } = useFormContext<LocationValues>();
   const [areCoordinatesVisible, setAreCoordinatesVisible] = useState(() =>
     getValues(['lat', 'lng']).some(Boolean),
@@ -34,16 +31,7 @@ export function AddressFields({
         kind="name"
         autoComplete="street-address"
       />
-      <FieldRow>
-        <TextField control={control} name="town" label="Town" kind="name" />
-        <TextField
-          control={control}
-          name="postcode"
-          label="Postcode"
-          kind="code"
-          autoComplete="postal-code"
-        />
-      </FieldRow>
+      <TownFields savedLocation={savedLocation} />
       {areCoordinatesVisible ? (
         <FieldRow>
           <TextField
@@ -51,22 +39,22 @@ export function AddressFields({
             name="lat"
             label="Latitude"
             kind="signedDecimal"
-            placeholder={savedCoordinates ? undefined : '43.6756'}
-            hint={savedCoordinates && `Now ${savedCoordinates.lat}`}
+            placeholder={savedLocation ? undefined : '43.6756'}
+            hint={savedLocation && `Now ${savedLocation.lat}`}
           />
           <TextField
             control={control}
             name="lng"
             label="Longitude"
             kind="signedDecimal"
-            placeholder={savedCoordinates ? undefined : '-79.4046'}
-            hint={savedCoordinates && `Now ${savedCoordinates.lng}`}
+            placeholder={savedLocation ? undefined : '-79.4046'}
+            hint={savedLocation && `Now ${savedLocation.lng}`}
           />
         </FieldRow>
       ) : (
         <Row>
           <Button
-            label={savedCoordinates ? 'Edit coordinates' : 'Add coordinates'}
+            label={savedLocation ? 'Edit coordinates' : 'Add coordinates'}
             icon="crosshair"
             variant="link"
             isCompact

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import type { LocalitySuggestion } from '@/api/schema.generated';
 import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
 import { hasOverlappingPeriods } from './opening-hours-rules';
 
@@ -20,6 +21,7 @@ function createCoordinateSchema(maxDegrees: number, otherName: string): yup.Numb
 export const locationSchema = yup.object({
   address: shortTextSchema.required('Enter the street address'),
   town: shortTextSchema.required('Enter the town'),
+  locality: yup.mixed<LocalitySuggestion>(),
   postcode: shortTextSchema.max(20, 'Use at most 20 characters'),
   countryCode: yup.string().required(),
   phone: shortTextSchema,
@@ -41,3 +43,23 @@ export const locationSchema = yup.object({
     ),
 });
 export type LocationValues = yup.InferType<typeof locationSchema>;
+
+type TownValues = Pick<LocationValues, 'town' | 'countryCode' | 'locality'>;
+
+/** Returns the selected suggestion, unless `town` or `countryCode` has changed since. */
+export function findSelectedLocality({
+  town,
+  countryCode,
+  locality,
+}: TownValues): LocalitySuggestion | undefined {
+  return locality?.addressTown === town && locality.countryCode === countryCode
+    ? locality
+    : undefined;
+}
+
+/** Replaces `locality` with the API's `localityId`. */
+export function createLocationInput<Values extends TownValues>(
+  values: Values,
+): Omit<Values, 'locality'> & { localityId?: number } {
+  return { ...values, locality: undefined, localityId: findSelectedLocality(values)?.id };
+}

@@ -14,6 +14,7 @@ export function Input({
   leading,
   trailing,
   isInvalid,
+  onFocus,
   onBlur,
   ...props
 }: InputProps): ReactElement {
@@ -33,7 +34,10 @@ export function Input({
         placeholderTextColor={colors.textMuted}
         selectionColor={colors.accent}
         style={[inputStyles.text, props.multiline && styles.multiline]}
-        onFocus={() => setIsFocused(true)}
+        onFocus={(event) => {
+          setIsFocused(true);
+          onFocus?.(event);
+        }}
         onBlur={(event) => {
           setIsFocused(false);
           onBlur?.(event);

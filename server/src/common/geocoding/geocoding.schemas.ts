@@ -12,19 +12,28 @@ function createDegreesSchema(maxDegrees: number): z.ZodType<number> {
 export const latitudeTextSchema = createDegreesSchema(90);
 export const longitudeTextSchema = createDegreesSchema(180);
 
-export const geocodingQuerySchema = z.object({
-  search: createTextSchema(200).describe('A postcode, or a town with an optional ", region"'),
-  countryCode: createTextSchema(3)
-    .toUpperCase()
-    .optional()
-    .describe('Matches in this country come first'),
-});
+export const geocodingQuerySchema = z
+  .object({
+    search: createTextSchema(200).describe(
+      'A postcode, or a town with an optional region or country',
+    ),
+    countryCode: createTextSchema(3)
+      .toUpperCase()
+      .optional()
+      .describe('Matches in this country come first'),
+    isCountryOnly: z.stringbool().optional().describe('Omits the matches outside countryCode'),
+  })
+  .refine(({ countryCode, isCountryOnly }) => !isCountryOnly || countryCode !== undefined, {
+    path: ['countryCode'],
+    message: 'Required with isCountryOnly',
+  });
 export type GeocodingQuery = z.output<typeof geocodingQuerySchema>;
 
 export const localitySuggestionSchema = z
   .object({
     id: z.number(),
     town: z.string(),
+    addressTown: z.string().describe('The searched name if it is a local or former one, else town'),
     postcode: z.string().nullable(),
     region: z.string().nullable(),
     nearbyCity: z.string().nullable().describe('Set when the region has another town of this name'),

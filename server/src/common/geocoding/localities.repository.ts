@@ -9,30 +9,52 @@ export interface Coordinates {
   lng: number;
 }
 
-export interface Locality extends Coordinates {
-  town: string;
-  postcode: string | null;
+export interface Position extends Coordinates {
   region: string | null;
+}
+
+export interface Locality extends Position {
+  town: string;
+  /** Local and former names. They are stored as search keys only. */
+  alternateNames?: string[];
+  postcode: string | null;
+  regionAlias?: string | null;
   countryCode: string;
   timeZone: string | null;
   population: number;
 }
 
-export async function hasLocalities(client: DatabaseClient): Promise<boolean> {
-  return (await client.queryOptionalRow('SELECT 1 FROM localities LIMIT 1')) !== undefined;
+export function getLoadedKinds(
+  client: DatabaseClient,
+): Promise<{ hasTowns: boolean; hasPostcodes: boolean }> {
+  return client.queryRow(
+    `SELECT EXISTS (SELECT FROM localities WHERE postcode IS NULL) AS has_towns,
+       EXISTS (SELECT FROM localities WHERE postcode IS NOT NULL) AS has_postcodes`,
+  );
 }
 
 async function insertBatch(client: DatabaseClient, localities: Locality[]): Promise<void> {
-  const rows = localities.map((locality) => ({
-    ...locality,
-    searchKey: normalizeSearchText(locality.postcode ?? locality.town),
-  }));
+  const rows = localities.map(({ alternateNames = [], ...locality }) => {
+    const searchKey = normalizeSearchText(locality.postcode ?? locality.town);
+    const keys = alternateNames.map(normalizeSearchText).filter((key) => key && key !== searchKey);
+    return { searchKey, alternateKeys: [...new Set(keys)], ...locality };
+  });
   await client.executeStatement(
-    `INSERT INTO localities
-       (search_key, town, postcode, region, country_code, lat, lng, time_zone, population)
-     SELECT * FROM json_to_recordset($1) AS (
-       "searchKey" text, town text, postcode text, region text, "countryCode" text,
-       lat float8, lng float8, "timeZone" text, population integer)`,
+    `WITH batch AS (
+       SELECT nextval('localities_id_seq') AS id, * FROM json_to_recordset($1) AS (
+         "searchKey" text, "alternateKeys" text[], town text, postcode text, region text,
+         "regionAlias" text, "countryCode" text, lat float8, lng float8, "timeZone" text,
+         population integer)
+     ), inserted_names AS (
+       INSERT INTO locality_names (search_key, locality_id)
+       SELECT unnest("alternateKeys"), id FROM batch
+     )
+     INSERT INTO localities (id, search_key, town, postcode, region, region_alias, country_code,
+       lat, lng, time_zone, population)
+     OVERRIDING SYSTEM VALUE
+     SELECT id, "searchKey", town, postcode, region, "regionAlias", "countryCode",
+       lat, lng, "timeZone", population
+     FROM batch`,
     [JSON.stringify(rows)],
   );
 }
@@ -44,7 +66,7 @@ export async function insertLocalities(
   for (let index = 0; index < localities.length; index += BATCH_SIZE) {
     await insertBatch(client, localities.slice(index, index + BATCH_SIZE));
   }
-  await client.executeStatement('ANALYZE localities');
+  await client.executeStatement('ANALYZE localities, locality_names');
 }
 
 export async function deletePostcodes(
@@ -62,30 +84,14 @@ export function findPostcode(
   client: DatabaseClient,
   postcode: string,
   countryCode: string,
-): Promise<Coordinates | undefined> {
+): Promise<Position | undefined> {
   return client.queryOptionalRow(
-    `SELECT lat, lng
+    `SELECT lat, lng, region
      FROM localities
      WHERE search_key = ANY ($1) AND country_code = $2 AND postcode IS NOT NULL
      ORDER BY array_position($1, search_key)
      LIMIT 1`,
     [listPostcodeKeys(postcode), countryCode],
-  );
-}
-
-/** Returns the most populous town of that name. */
-export function findTown(
-  client: DatabaseClient,
-  town: string,
-  countryCode: string,
-): Promise<Coordinates | undefined> {
-  return client.queryOptionalRow(
-    `SELECT lat, lng
-     FROM localities
-     WHERE search_key = $1 AND country_code = $2 AND postcode IS NULL
-     ORDER BY population DESC
-     LIMIT 1`,
-    [normalizeSearchText(town), countryCode],
   );
 }
 

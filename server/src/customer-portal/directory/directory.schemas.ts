@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { serviceSchema } from '../../catalog/services/services.schemas.js';
 import {
+  geocodingQuerySchema,
   latitudeTextSchema,
   longitudeTextSchema,
 } from '../../common/geocoding/geocoding.schemas.js';
@@ -13,6 +14,9 @@ export const directoryQuerySchema = createPageQuerySchema(
   z.object({ sortDistance: z.number(), sortName: createTextSchema(1000), id: idSchema }),
 ).extend({
   search: createTextSchema(200).optional().describe('A garage name, town or postcode'),
+  countryCode: geocodingQuerySchema.shape.countryCode.describe(
+    'A town in search is looked up in this country first',
+  ),
   lat: latitudeTextSchema.optional(),
   lng: longitudeTextSchema.optional(),
   isCustomer: z

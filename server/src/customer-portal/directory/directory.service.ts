@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Database } from '../../common/database/database.js';
 import { FieldError, requireFound } from '../../common/errors/api-error.js';
-import { searchLocalities } from '../../common/geocoding/suggestions.repository.js';
+import { searchLocalities } from '../../common/geocoding/locality-search.js';
 import { MediaSigner } from '../../common/media/media-signer.service.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { resolveClosingTimes } from '../../garages/locations/opening-hours-rules.js';
@@ -28,7 +28,7 @@ export class DirectoryService {
     userId: string,
     query: DirectoryQuery,
   ): Promise<Page<DirectoryLocationSummary>> {
-    const { search = '', lat, lng, limit } = query;
+    const { search = '', countryCode, lat, lng, limit } = query;
     if ((lat === undefined) !== (lng === undefined)) {
       const fieldName = lat === undefined ? 'lat' : 'lng';
       throw new FieldError(
@@ -37,12 +37,12 @@ export class DirectoryService {
         'Required with the other coordinate, received undefined',
       );
     }
-    const [locality] = await searchLocalities(this.database, { search }, 1);
+    const localities = await searchLocalities(this.database, { search, countryCode }, 1);
     const rows = await searchDirectory(
       this.database,
       userId,
       query,
-      locality?.isComplete ? locality : undefined,
+      localities.find(({ isComplete }) => isComplete),
     );
     const page = createPage(rows, limit, ({ sortDistance, sortName, id }) => ({
       sortDistance,

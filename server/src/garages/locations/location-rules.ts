@@ -4,27 +4,37 @@ import type { Location, LocationInput, LocationUpdate } from './locations.schema
 
 const LOCALITY_FIELD_NAMES = ['town', 'postcode', 'countryCode'] as const;
 
+function isFieldChanged(
+  location: Location,
+  update: LocationUpdate,
+  name: 'address' | (typeof LOCALITY_FIELD_NAMES)[number],
+): boolean {
+  const input = { ...location, ...update };
+  return normalizeSearchText(input[name] ?? '') !== normalizeSearchText(location[name] ?? '');
+}
+
+export function hasLocalityChange(location: Location, update: LocationUpdate): boolean {
+  return (
+    update.localityId !== undefined ||
+    LOCALITY_FIELD_NAMES.some((name) => isFieldChanged(location, update, name))
+  );
+}
+
 /**
  * Omits the stored values that `update` invalidates, so that they are derived again: the coordinates
  * after any address change, and the time zone after a change of locality.
  */
-export function mergeLocationUpdate(
-  { lat, lng, timeZone, ...location }: Location,
-  update: LocationUpdate,
-): LocationInput {
-  const input = { ...location, ...update };
-
-  function isChanged(name: 'address' | (typeof LOCALITY_FIELD_NAMES)[number]): boolean {
-    return normalizeSearchText(input[name] ?? '') !== normalizeSearchText(location[name] ?? '');
-  }
-
-  const isLocalityChanged = LOCALITY_FIELD_NAMES.some(isChanged);
+export function mergeLocationUpdate(location: Location, update: LocationUpdate): LocationInput {
+  const { lat, lng, timeZone, ...savedFields } = location;
+  const isLocalityChanged = hasLocalityChange(location, update);
   const hasNewCoordinates = update.lat !== undefined || update.lng !== undefined;
-  const isPositionChanged = hasNewCoordinates || isLocalityChanged || isChanged('address');
+  const isPositionChanged =
+    hasNewCoordinates || isLocalityChanged || isFieldChanged(location, update, 'address');
   return {
     ...(!isPositionChanged && { lat, lng }),
     ...(!isLocalityChanged && { timeZone }),
-    ...input,
+    ...savedFields,
+    ...update,
   };
 }
 

@@ -45,6 +45,10 @@ export const locationInputSchema = z
     name: nameSchema,
     address: nameSchema,
     town: nameSchema,
+    localityId: z
+      .int()
+      .optional()
+      .describe('The id of a GET /geocoding suggestion, which selects among towns of one name'),
     postcode: allowBlank(createTextSchema(20)),
     countryCode: z
       .string()
@@ -76,6 +80,7 @@ export const locationSchema = z
     name: z.string(),
     address: z.string(),
     town: z.string(),
+    region: z.string().nullable().describe('Of the geocoded town or postcode'),
     postcode: z.string().nullable(),
     countryCode: z.string(),
     phone: z.string().nullable(),

@@ -2,17 +2,13 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { FieldError, requireFound } from '../../common/errors/api-error.js';
-import {
-  type Coordinates,
-  findPostcode,
-  findTown,
-  getNearestTimeZone,
-} from '../../common/geocoding/localities.repository.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { getNearestTimeZone, type Position } from '../../common/geocoding/localities.repository.js';
 import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
 import { createSinglePage, type Page } from '../../common/pagination.js';
 import { parsePhone } from '../../common/phone.js';
-import { mergeLocationUpdate } from './location-rules.js';
+import { geocodeLocation } from './location-geocoding.js';
+import { hasLocalityChange, mergeLocationUpdate } from './location-rules.js';
 import {
   insertLocation,
   listTimeZones,
@@ -52,7 +48,11 @@ export class LocationsService {
     const location = requireFound(await lockLocation(client, garageId, locationId), 'location', {
       locationId,
     });
-    const fields = await this.resolveFields(client, mergeLocationUpdate(location, update));
+    const fields = await this.resolveFields(
+      client,
+      mergeLocationUpdate(location, update),
+      hasLocalityChange(location, update) ? undefined : location,
+    );
     // Jobs, bookings, slots and parts include fields of the location. Reconnecting refetches them.
     await disconnectSubscribers(client, [locationId]);
     return updateLocation(client, locationId, fields);
@@ -65,37 +65,18 @@ export class LocationsService {
   private async resolveFields(
     client: DatabaseClient,
     input: LocationInput,
+    savedPosition?: Position,
   ): Promise<LocationFields> {
-    const coordinates = await this.resolveCoordinates(client, input);
+    const { lat, lng, region } = await geocodeLocation(client, input, savedPosition);
     return {
       ...input,
-      ...coordinates,
+      lat,
+      lng,
+      region,
       postcode: input.postcode ?? null,
       phone: input.phone ? parsePhone(input.phone, 'phone', input.countryCode) : null,
-      timeZone: input.timeZone ?? (await getNearestTimeZone(client, coordinates)),
+      timeZone: input.timeZone ?? (await getNearestTimeZone(client, { lat, lng })),
       closureDates: [...new Set(input.closureDates)].sort(),
     };
-  }
-
-  private async resolveCoordinates(
-    client: DatabaseClient,
-    { lat, lng, town, postcode, countryCode }: LocationInput,
-  ): Promise<Coordinates> {
-    if (lat !== undefined && lng !== undefined) {
-      return { lat, lng };
-    }
-    if (lat !== undefined || lng !== undefined) {
-      const fieldName = lat === undefined ? 'lat' : 'lng';
-      const message = `Expected both coordinates, received lat ${lat} and lng ${lng}`;
-      throw new FieldError('VALIDATION_FAILED', fieldName, message);
-    }
-    const coordinates =
-      (await findPostcode(client, postcode ?? '', countryCode)) ??
-      (await findTown(client, town, countryCode));
-    if (!coordinates) {
-      const message = `"${town}" is not a known town in ${countryCode}; send lat and lng`;
-      throw new FieldError('UNKNOWN_TOWN', 'town', message);
-    }
-    return coordinates;
   }
 }

@@ -5,6 +5,7 @@ import type { Location } from '@/api/schema.generated';
 import { useAppForm } from '@/components/form/use-app-form';
 import { MissingRecordMessage } from '@/components/garage/missing-record-message';
 import { useGarageLocation } from '@/components/garage/use-garage-locations';
+import { createLocationInput } from '@/components/locations/location-schema';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useCurrentGarage } from '@/context/account-context';
@@ -33,7 +34,8 @@ export function NewLocationScreen(): ReactElement {
       timeZone: '',
       closureDates: [],
     },
-    onSubmit: (values) => createLocation({ ...values, timeZone: values.timeZone || undefined }),
+    onSubmit: (values) =>
+      createLocation({ ...createLocationInput(values), timeZone: values.timeZone || undefined }),
     onSuccess() {
       showSuccessToast('Location added');
       navigation.goBack();
@@ -56,7 +58,10 @@ function EditLocationForm({ location }: { location: Location }): ReactElement {
     serverValues,
     // An unchanged time zone is omitted, so that it follows a changed town.
     onSubmit: ({ timeZone, ...values }) =>
-      updateLocation(timeZone === location.timeZone ? values : { ...values, timeZone }),
+      updateLocation({
+        ...createLocationInput(values),
+        ...(timeZone !== location.timeZone && { timeZone }),
+      }),
     onSuccess({ id, conflictCount }) {
       showSuccessToast('Location saved');
       navigation.dispatch(

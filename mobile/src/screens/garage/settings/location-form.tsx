@@ -9,6 +9,7 @@ import { TextField } from '@/components/form/text-fields';
 import type { AppForm } from '@/components/form/use-app-form';
 import { AddressFields } from '@/components/locations/address-fields';
 import { ScheduleFields } from '@/components/locations/schedule-fields';
+import { SUGGESTIONS_KEYBOARD_OFFSET } from '@/components/locations/town-fields';
 import { Section } from '@/components/ui/section';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { getCalendarDate } from '@/lib/dates';
@@ -51,7 +52,11 @@ export function LocationForm({ form, location }: LocationFormProps): ReactElemen
   const now = useCurrentTime();
   const today = location ? getCalendarDate(now, location.timeZone) : lightFormat(now, 'yyyy-MM-dd');
   return (
-    <FormContent form={form} submitLabel="Save location">
+    <FormContent
+      form={form}
+      submitLabel="Save location"
+      keyboardOffset={SUGGESTIONS_KEYBOARD_OFFSET}
+    >
       <TextField
         control={form.control}
         name="name"
@@ -59,7 +64,7 @@ export function LocationForm({ form, location }: LocationFormProps): ReactElemen
         kind="name"
         hint="Such as the street or the district."
       />
-      <AddressFields savedCoordinates={location} />
+      <AddressFields savedLocation={location} />
       <TimeZoneField form={form} location={location} />
       <Section title="Hours and capacity">
         <ScheduleFields />

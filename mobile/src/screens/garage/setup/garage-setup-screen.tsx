@@ -4,7 +4,9 @@ import { useCreateGarage } from '@/api/garages';
 import { FormContent } from '@/components/form/form-screen';
 import { listInvalidFieldNames, useAppForm } from '@/components/form/use-app-form';
 import { CURRENCY_BY_COUNTRY_CODE } from '@/components/garage/business-fields';
+import { createLocationInput } from '@/components/locations/location-schema';
 import { createDefaultPeriod } from '@/components/locations/opening-hours-field';
+import { SUGGESTIONS_KEYBOARD_OFFSET } from '@/components/locations/town-fields';
 import { Screen } from '@/components/ui/screen';
 import { usePreferences } from '@/hooks/use-preferences';
 import { getDeviceCountryCode } from '@/lib/locale';
@@ -27,7 +29,7 @@ export function GarageSetupScreen(): ReactElement {
       name,
       currency,
       taxRatePct,
-      location: { ...location, name: location.address },
+      location: { ...createLocationInput(location), name: location.address },
       services: listSelectedServices({ labourRate, serviceSelection }),
     }).catch((error: unknown) => {
       setStep(findStep(listInvalidFieldNames(error, values)) ?? step);
@@ -92,6 +94,7 @@ export function GarageSetupScreen(): ReactElement {
       <FormContent
         key={step.title}
         form={stepForm}
+        keyboardOffset={step.fieldNames.includes('town') ? SUGGESTIONS_KEYBOARD_OFFSET : 0}
         submitLabel={nextStep ? 'Continue' : 'Open my garage'}
       >
         <step.Fields />

@@ -1,13 +1,10 @@
-import type { DirectoryLocation, LocalitySuggestion } from '@/api/schema.generated';
+import type { DirectoryLocation } from '@/api/schema.generated';
+import { joinAddressParts } from '@/lib/addresses';
 import { getDeviceCountryCode } from '@/lib/locale';
 import { formatDistance } from '@/lib/vehicles';
 
 const KM_PER_MILE = 1.609344;
 const MILE_COUNTRY_CODES = ['GB', 'US'];
-
-function joinAddressParts(...parts: (string | null)[]): string {
-  return parts.filter(Boolean).join(', ');
-}
 
 /** Uses the road distance unit of the device's region. */
 export function formatGarageDistance(distanceKm: number): string {
@@ -25,14 +22,4 @@ export function formatStreetAndTown({
 
 export function formatAddress({ address, town, postcode }: DirectoryLocation): string {
   return joinAddressParts(address, town, postcode);
-}
-
-export function formatLocalityArea(locality: LocalitySuggestion): string {
-  const { postcode, town, nearbyCity, region, countryName } = locality;
-  return joinAddressParts(
-    postcode && town,
-    nearbyCity && `Near ${nearbyCity}`,
-    region,
-    countryName,
-  );
 }

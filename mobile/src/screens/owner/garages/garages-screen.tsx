@@ -11,6 +11,7 @@ import { spacing } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSearch } from '@/hooks/use-search';
+import { formatLocalityName } from '@/lib/addresses';
 import type { Coordinates } from '@/platform/app-services';
 import { GarageList } from './garage-list';
 import { GarageMap } from './garage-map';
@@ -78,7 +79,7 @@ export function GaragesScreen(): ReactElement {
   const suggestions = search ? (
     <LocalitySuggestions
       search={search}
-      onSelect={(locality) => selectOrigin(locality.postcode ?? locality.town, locality)}
+      onSelect={(locality) => selectOrigin(formatLocalityName(locality), locality)}
     />
   ) : null;
   // Only the list view renders notices and the empty, loading and error states.

@@ -1,12 +1,10 @@
 import { type ReactElement, useState } from 'react';
 import { useLocalitySuggestions } from '@/api/directory';
 import type { LocalitySuggestion } from '@/api/schema.generated';
+import { LocalityRow } from '@/components/locations/locality-row';
 import { ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
-import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
-import { formatLocalityArea } from './directory-messages';
+import { getDeviceCountryCode } from '@/lib/locale';
 
 const COLLAPSED_ROW_COUNT = 3;
 
@@ -19,7 +17,10 @@ export function LocalitySuggestions({
   search,
   onSelect,
 }: LocalitySuggestionsProps): ReactElement | null {
-  const { data: localities = [] } = useLocalitySuggestions(search);
+  const { data: localities = [] } = useLocalitySuggestions({
+    search,
+    countryCode: getDeviceCountryCode(),
+  });
   const [rowCount, setRowCount] = useState(COLLAPSED_ROW_COUNT);
   if (localities.length === 0) {
     return null;
@@ -29,13 +30,7 @@ export function LocalitySuggestions({
     <Section title="Search near" action={localities.length > rowCount ? expandAction : undefined}>
       <ListCard>
         {localities.slice(0, rowCount).map((locality) => (
-          <ListRow
-            key={locality.id}
-            title={locality.postcode ?? locality.town}
-            subtitle={formatLocalityArea(locality)}
-            leading={<IconTile icon="location-dot" color={colors.cyan} />}
-            onPress={() => onSelect(locality)}
-          />
+          <LocalityRow key={locality.id} locality={locality} onSelect={onSelect} />
         ))}
       </ListCard>
     </Section>
