@@ -97,6 +97,7 @@ describe('garage setup', () => {
     ],
     [{ town: 'Bangalore', countryCode: 'IN' }, { region: 'Karnataka' }],
     [{ town: 'Hull', countryCode: 'GB' }, { region: 'England' }],
+    [{ town: 'Chicago', countryCode: 'US' }, { region: 'IL' }],
     [{ postcode: 'm5v 2t6' }, { lat: 43.6525, timeZone: 'America/Toronto' }],
     [
       { postcode: '90210-1234', countryCode: 'US' },

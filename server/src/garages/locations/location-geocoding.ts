@@ -24,7 +24,9 @@ async function resolveTown(
         : `"${town}" in ${countryCode} is not a name of localityId ${localityId}`;
     throw new FieldError('UNKNOWN_TOWN', 'town', message);
   }
-  if (towns.every((otherTown) => isSameTown(firstTown, otherTown))) {
+  // A smaller town does not compete by a former name: Willard, Ohio, was once Chicago.
+  const competingTowns = towns.filter((match) => match.addressTown === match.town);
+  if (competingTowns.every((otherTown) => isSameTown(firstTown, otherTown))) {
     return firstTown;
   }
   if (savedPosition) {
