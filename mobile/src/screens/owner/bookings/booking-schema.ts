@@ -24,5 +24,6 @@ export type BookingPrefill = Partial<Omit<BookingValues, 'start'>>;
 /** Clears `locationId` and the values that depend on it. */
 export function clearGarage(setValue: UseFormSetValue<BookingValues>): void {
   setValue('serviceId', '');
-  selectLocation('');
+  setValue('start', '');
+  setValue('locationId', '');
 }
