@@ -17,6 +17,7 @@ import {
   findBooking,
   listFutureLocationBookings,
   updateBooking,
+  updateBookingVehicle,
 } from './bookings.repository.js';
 import type { BookingUpdate } from './bookings.schemas.js';
 import { listFutureVehicleBookings, lockFutureOwnBookings } from './own-bookings.repository.js';
@@ -128,6 +129,24 @@ export class BookingStatusService {
       throw new FieldError('VALIDATION_FAILED', 'customerId', message);
     }
     await this.storeState(client, booking, { status: 'checked_in' });
+    await this.bookingNotifier.publishBookingChange(client, booking);
+  }
+
+  /**
+   * A booking keeps its customer. It takes `job.vehicleId` if that is also the job's customer, and
+   * otherwise returns to status `confirmed`.
+   */
+  async applyJobEdit(
+    client: DatabaseClient,
+    key: BookingKey,
+    job: Pick<BookingRow, 'customerId' | 'vehicleId'>,
+  ): Promise<void> {
+    const { booking } = await this.lockBooking(client, key);
+    if (booking.customerId === job.customerId) {
+      await updateBookingVehicle(client, booking.id, job.vehicleId);
+    } else {
+      await this.storeState(client, booking, { status: 'confirmed' });
+    }
     await this.bookingNotifier.publishBookingChange(client, booking);
   }
 

@@ -69,6 +69,17 @@ export async function updateBooking(
   );
 }
 
+export async function updateBookingVehicle(
+  client: DatabaseClient,
+  bookingId: string,
+  vehicleId: string,
+): Promise<void> {
+  await client.executeStatement('UPDATE bookings SET vehicle_id = $2 WHERE id = $1', [
+    bookingId,
+    vehicleId,
+  ]);
+}
+
 /** Clears and returns the due reminders in one statement, so only one process receives each. */
 export async function claimDueReminders(client: DatabaseClient, now: Date): Promise<BookingRow[]> {
   return client.queryRows(

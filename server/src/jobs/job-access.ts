@@ -64,7 +64,7 @@ export function lockJob(
   return requireJob(client, actor, jobId, { ...options, shouldLock: true });
 }
 
-/** A non-void invoice makes the lines and estimates of `job` read-only. */
+/** A non-void invoice makes the intake, lines and estimates of `job` read-only. */
 export async function rejectInvoicedJob(client: DatabaseClient, job: JobRow): Promise<void> {
   const invoice = await findJobInvoice(client, job.id);
   if (invoice) {

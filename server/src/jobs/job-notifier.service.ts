@@ -41,6 +41,15 @@ export class JobNotifier {
     );
   }
 
+  /** For a customer who has not received the current `job.trackingToken`. */
+  sendTrackingLink(client: DatabaseClient, job: JobRow): Promise<void> {
+    return this.notifyCustomer(client, job, {
+      kind: 'tracking_link',
+      text: `You can now see job ${job.number}.`,
+      smsText: `Your link to job ${job.number}:`,
+    });
+  }
+
   async notifyStaff(
     client: DatabaseClient,
     job: JobRow,

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Patch, Query } from '@nestjs/common';
+import { Controller, Get, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns } from '../common/decorators.js';
@@ -14,8 +14,6 @@ import {
   jobSchema,
   type JobSummary,
   jobSummarySchema,
-  type JobUpdate,
-  jobUpdateSchema,
 } from './jobs.schemas.js';
 import { JobsService } from './jobs.service.js';
 
@@ -58,16 +56,5 @@ export class JobsController {
   @Returns(jobSchema)
   getJob(@CurrentStaff() staff: Staff, @IdParam() jobId: string): Promise<Job> {
     return this.jobsService.getJob(staff, jobId);
-  }
-
-  @Patch(':id')
-  @Audience('staff')
-  @Returns(jobSchema)
-  updateJob(
-    @CurrentStaff() staff: Staff,
-    @IdParam() jobId: string,
-    @Body({ schema: jobUpdateSchema }) update: JobUpdate,
-  ): Promise<Job> {
-    return this.jobsService.updateJob(staff, jobId, update);
   }
 }

@@ -1,6 +1,7 @@
 import { Module } from '@nestjs/common';
 import { CatalogModule } from '../catalog/catalog.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
+import { AnswerWithdrawalService } from './estimates/answer-withdrawal.service.js';
 import { EstimatePreviewsController } from './estimates/estimate-previews.controller.js';
 import { EstimatePreviewsService } from './estimates/estimate-previews.service.js';
 import { EstimateResponsesService } from './estimates/estimate-responses.service.js';
@@ -35,6 +36,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     WorkSuggestionsController,
   ],
   providers: [
+    AnswerWithdrawalService,
     EstimatePreviewsService,
     EstimateResponsesService,
     EstimatesService,
@@ -51,6 +53,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     WorkWriter,
   ],
   exports: [
+    AnswerWithdrawalService,
     JobNotifier,
     JobsService,
     LineItemsService,

@@ -115,6 +115,16 @@ export async function updateJob(client: DatabaseClient, job: JobRow): Promise<vo
   );
 }
 
+/** A change of `customer_id` clears `booking_id`, because a booking keeps its own customer. */
+export async function updateJobIntake(client: DatabaseClient, job: JobRow): Promise<void> {
+  await client.executeStatement(
+    `UPDATE jobs SET customer_id = $2, vehicle_id = $3, odometer_in = $4, odometer_unit = $5,
+       booking_id = CASE WHEN customer_id = $2 THEN booking_id END
+     WHERE id = $1`,
+    [job.id, job.customerId, job.vehicleId, job.odometerIn, job.odometerUnit],
+  );
+}
+
 export async function snapshotJobTaxes(
   client: DatabaseClient,
   jobId: string,

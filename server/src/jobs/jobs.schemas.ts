@@ -22,8 +22,7 @@ export const jobUpdateSchema = z
     promisedAt: instantInputSchema.nullable(),
     isWaitingForParts: z.boolean(),
   })
-  .partial()
-  .meta({ id: 'JobUpdate' });
+  .partial();
 export type JobUpdate = z.output<typeof jobUpdateSchema>;
 
 export const jobQuerySchema = createPageQuerySchema(z.int32()).extend({

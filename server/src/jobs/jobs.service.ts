@@ -4,14 +4,11 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
-import {
-  listStaffAtLocations,
-  lockStaffMemberForShare,
-} from '../garages/staff/staff.repository.js';
+import { listStaffAtLocations } from '../garages/staff/staff.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { calculateTotals } from '../pricing/total-rules.js';
 import { listEstimates } from './estimates/estimates.repository.js';
-import { lockJob, requireJob } from './job-access.js';
+import { requireJob } from './job-access.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
 import { getJobView, type JobView } from './job-views.repository.js';
@@ -37,7 +34,7 @@ function calculateJobTotals(job: JobView): Totals {
   return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), job.taxRatePct);
 }
 
-function createJobSummary(job: JobView): JobView & JobSummary {
+export function createJobSummary(job: JobView): JobView & JobSummary {
   return {
     ...job,
     total: calculateJobTotals(job).total,
@@ -100,17 +97,6 @@ export class JobsService {
       }),
     );
     return { ...page, items };
-  }
-
-  updateJob(staff: Staff, jobId: string, update: JobUpdate): Promise<Job> {
-    return this.database.runTransaction(staff, async (client) => {
-      if (update.mechanicId) {
-        await lockStaffMemberForShare(client, staff.garageId, update.mechanicId);
-      }
-      const job = await lockJob(client, staff, jobId);
-      await this.applyUpdate(client, staff, job, update);
-      return this.loadJob(client, staff, jobId);
-    });
   }
 
   /** The caller has locked the staff member `update.mechanicId`, then `job`. */

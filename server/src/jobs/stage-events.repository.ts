@@ -34,3 +34,10 @@ export function listStageEvents(client: DatabaseClient, jobId: string): Promise<
     [jobId],
   );
 }
+
+export async function hideStageNotes(client: DatabaseClient, jobId: string): Promise<void> {
+  await client.executeStatement(
+    'UPDATE stage_events SET is_note_internal = true WHERE job_id = $1 AND note IS NOT NULL',
+    [jobId],
+  );
+}

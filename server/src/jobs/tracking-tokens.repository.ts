@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { JOB_ROW_COLUMNS, type JobRow } from './jobs.repository.js';
 
 /** `lastActivityAt` is the later of the job's last stage change and its last SMS. */
 export function findJobByTrackingToken(
@@ -23,6 +24,20 @@ export async function listCustomerJobIds(
     [customerId],
   );
   return jobs.map((job) => job.id);
+}
+
+/** Returns the customer's jobs that are open or have a `delivered_at` after `cutoff`. */
+export function listRecentCustomerJobs(
+  client: DatabaseClient,
+  customerId: string,
+  cutoff: Date,
+): Promise<JobRow[]> {
+  return client.queryRows(
+    `SELECT ${JOB_ROW_COLUMNS} FROM jobs
+     WHERE customer_id = $1 AND (is_open OR delivered_at > $2)
+     ORDER BY sequence_number`,
+    [customerId, cutoff],
+  );
 }
 
 export async function updateTrackingToken(

@@ -71,3 +71,12 @@ export async function deleteAccountNotifications(
     [customerId],
   );
 }
+
+/** Deletes the messages about `jobId` to its customer. A sent SMS stays as the garage's record. */
+export async function deleteJobNotifications(client: DatabaseClient, jobId: string): Promise<void> {
+  await client.executeStatement(
+    `DELETE FROM notifications
+     WHERE ref_id = $1 AND ref_type = 'owner_job' AND (channel <> 'sms' OR status <> 'sent')`,
+    [jobId],
+  );
+}

@@ -1,16 +1,30 @@
 import { Module } from '@nestjs/common';
 import { CustomersModule } from '../customers/customers.module.js';
+import { GarageHistoryController } from './garage-history/garage-history.controller.js';
+import { GarageHistoryService } from './garage-history/garage-history.service.js';
 import { HistoryController } from './history.controller.js';
 import { HistoryService } from './history.service.js';
 import { JobRecordsController } from './job-records.controller.js';
 import { JobRecordsService } from './job-records.service.js';
+import { RecordCorrectionsService } from './record-corrections.service.js';
 import { ServiceRecordsController } from './service-records.controller.js';
 import { ServiceRecordsService } from './service-records.service.js';
 
 @Module({
   imports: [CustomersModule],
-  controllers: [HistoryController, JobRecordsController, ServiceRecordsController],
-  providers: [HistoryService, JobRecordsService, ServiceRecordsService],
-  exports: [JobRecordsService],
+  controllers: [
+    GarageHistoryController,
+    HistoryController,
+    JobRecordsController,
+    ServiceRecordsController,
+  ],
+  providers: [
+    GarageHistoryService,
+    HistoryService,
+    JobRecordsService,
+    RecordCorrectionsService,
+    ServiceRecordsService,
+  ],
+  exports: [JobRecordsService, RecordCorrectionsService],
 })
 export class ServiceHistoryModule {}

@@ -66,3 +66,10 @@ export function findJobRecord(
 ): Promise<StoredRecord | undefined> {
   return client.queryOptionalRow('SELECT * FROM service_records WHERE job_id = $1', [jobId]);
 }
+
+export async function updateJobRecord(client: DatabaseClient, record: StoredRecord): Promise<void> {
+  await client.executeStatement(
+    'UPDATE service_records SET vehicle_id = $2, odometer = $3, odometer_unit = $4 WHERE id = $1',
+    [record.id, record.vehicleId, record.odometer, record.odometerUnit],
+  );
+}

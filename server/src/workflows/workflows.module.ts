@@ -11,6 +11,10 @@ import { GarageClosureService } from './closures/garage-closure.service.js';
 import { LocationArchiveService } from './closures/location-archive.service.js';
 import { GarageSetupController } from './garage-setup/garage-setup.controller.js';
 import { GarageSetupService } from './garage-setup/garage-setup.service.js';
+import { JobEditsController } from './job-edits/job-edits.controller.js';
+import { JobEditsService } from './job-edits/job-edits.service.js';
+import { JobReassignmentService } from './job-edits/job-reassignment.service.js';
+import { VehicleReassignmentService } from './job-edits/vehicle-reassignment.service.js';
 import { JobCancellationService } from './jobs/job-cancellation.service.js';
 import { JobCreationService } from './jobs/job-creation.service.js';
 import { JobStagesService } from './jobs/job-stages.service.js';
@@ -39,6 +43,7 @@ import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service
     ClosuresController,
     CustomerUpdatesController,
     GarageSetupController,
+    JobEditsController,
     JobWorkflowController,
     PhoneConfirmationController,
     StaffController,
@@ -51,12 +56,15 @@ import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service
     GarageSetupService,
     JobCancellationService,
     JobCreationService,
+    JobEditsService,
+    JobReassignmentService,
     JobStagesService,
     LocationArchiveService,
     MembershipService,
     PhoneConfirmationService,
     PhoneCorrectionService,
     StaffService,
+    VehicleReassignmentService,
     VehicleRemovalService,
   ],
 })

@@ -1,3 +1,4 @@
+import { createCustomer } from '../factories/customers.js';
 import { createJob, getTrackingToken } from '../factories/jobs.js';
 import { drainTaskQueue } from '../support/test-server.js';
 
@@ -39,7 +40,19 @@ export const cases = {
     }),
   },
   getJob: createJobCase(),
-  updateJob: createJobCase({ isWaitingForParts: true, promisedAt: '2027-03-01T16:00:00Z' }),
+  updateJob: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: async ({ admin, job }) => ({
+      params: { id: job.id },
+      body: {
+        customerId: (await createCustomer(admin)).id,
+        odometerIn: 51_000,
+        isWaitingForParts: true,
+        promisedAt: '2027-03-01T16:00:00Z',
+      },
+    }),
+  },
   moveJobStage: createJobCase({
     stage: 'inspection',
     expectedStage: 'received',

@@ -28,6 +28,10 @@ export function requestStageMove(staff, job, stage, overrides = {}) {
     .send({ stage, expectedStage: job.stage, ...overrides });
 }
 
+export function editJob(staff, { id }, edit) {
+  return readBody(staff.patch(`/jobs/${id}`).send(edit));
+}
+
 export function reloadJob(staff, { id }) {
   return readBody(staff.get(`/jobs/${id}`));
 }

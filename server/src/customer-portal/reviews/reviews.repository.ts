@@ -61,3 +61,11 @@ export async function anonymizeReviews(client: DatabaseClient, userId: string): 
     [userId],
   );
 }
+
+/** The review stays public, so that a garage cannot remove one by editing its job. */
+export async function detachJobReview(client: DatabaseClient, jobId: string): Promise<void> {
+  await client.executeStatement(
+    `UPDATE reviews SET job_id = NULL, reviewer_first_name = 'Anonymous' WHERE job_id = $1`,
+    [jobId],
+  );
+}

@@ -71,17 +71,17 @@ export function markMessagesRead(
 /** Also removes the messages from the customer's unread count. Returns the jobs that changed. */
 export function hideMessagesFromCustomer(
   client: DatabaseClient,
-  customerId: string,
+  jobIds: string[],
 ): Promise<Pick<JobRow, 'id' | 'locationId'>[]> {
   return client.queryRows(
     `WITH changed_jobs AS (
        UPDATE messages SET is_staff_only = true, is_read = is_read OR sender = 'staff'
        FROM jobs
-       WHERE jobs.id = job_id AND customer_id = $1 AND NOT is_staff_only
+       WHERE jobs.id = job_id AND job_id = ANY ($1) AND NOT is_staff_only
        RETURNING jobs.id, location_id
      )
      SELECT DISTINCT * FROM changed_jobs`,
-    [customerId],
+    [jobIds],
   );
 }
 

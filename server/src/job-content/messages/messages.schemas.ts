@@ -14,7 +14,9 @@ export const messageSchema = z
     sentAt: instantSchema,
     isRead: z.boolean().describe('Whether the other party has read the message'),
     isUndelivered: z.boolean().describe('True when neither the app nor an SMS could announce it'),
-    isStaffOnly: z.boolean().describe("True when it predates a change of the customer's phone"),
+    isStaffOnly: z
+      .boolean()
+      .describe('True when it predates a change of the customer or their phone'),
   })
   .meta({ id: 'ThreadMessage' });
 export type ThreadMessage = z.output<typeof messageSchema>;

@@ -79,10 +79,14 @@ export async function retractPendingEstimate(
   await returnSentLinesToDraft(client, jobId);
 }
 
+/** Also clears the version's answer, which names its author. */
 export async function withdrawEstimate(client: DatabaseClient, estimateId: string): Promise<void> {
-  await client.executeStatement(`UPDATE estimates SET status = 'withdrawn' WHERE id = $1`, [
-    estimateId,
-  ]);
+  await client.executeStatement(
+    `UPDATE estimates SET status = 'withdrawn', partial_approval = NULL, response_channel = NULL,
+       responded_by_name = NULL, responded_at = NULL
+     WHERE id = $1`,
+    [estimateId],
+  );
 }
 
 /** Has no scope filter: the caller checks access to the estimate's job. */

@@ -9,11 +9,7 @@ import { disconnectSubscribers } from '../../common/live-events/live-events.repo
 import { generateToken } from '../../common/tokens.js';
 import { getJob, publishJobChange } from '../jobs.repository.js';
 import { deleteShareLinks } from '../share-links/share-links.repository.js';
-import {
-  findJobByTrackingToken,
-  listCustomerJobIds,
-  updateTrackingToken,
-} from '../tracking-tokens.repository.js';
+import { findJobByTrackingToken, updateTrackingToken } from '../tracking-tokens.repository.js';
 
 const LINK_LIFETIME_AFTER_CLOSE_DAYS = 90;
 
@@ -47,8 +43,7 @@ export class TrackingService {
   }
 
   /** Also revokes the share links, which the holder of a previous token may have created. */
-  async replaceTrackingTokens(client: DatabaseClient, customerId: string): Promise<void> {
-    const jobIds = await listCustomerJobIds(client, customerId);
+  async replaceTrackingTokens(client: DatabaseClient, jobIds: string[]): Promise<void> {
     for (const jobId of jobIds) {
       await updateTrackingToken(client, jobId, generateToken());
       await publishJobChange(client, await getJob(client, jobId));

@@ -53,22 +53,22 @@ export function listUnapprovedLines(lines: LineRow[]): LineRow[] {
 /** Every line of the approved version stores its values, which replace those of earlier approvals. */
 export function approveLines(lines: LineRow[], isApproved: (line: LineRow) => boolean): LineRow[] {
   const versionLines = listCountedLines(lines, isApproved);
-  return lines
-    .map((line): LineRow => {
-      const versionLine = versionLines.find(({ id }) => id === line.id);
-      if (!versionLine) {
-        return line;
-      }
-      const approvedValues = lineValuesSchema.parse(versionLine);
-      return isUnapproved(versionLine)
-        ? { ...line, approvedValues, status: 'approved', previousValues: null }
-        : { ...line, approvedValues };
-    })
-    .filter((line) => !isRemovedDiscount(line) || isUnapproved(line));
+  const newLines = lines.map((line): LineRow => {
+    const versionLine = versionLines.find(({ id }) => id === line.id);
+    if (!versionLine) {
+      return line;
+    }
+    const approvedValues = lineValuesSchema.parse(versionLine);
+    return isUnapproved(versionLine)
+      ? { ...line, approvedValues, status: 'approved', previousValues: null }
+      : { ...line, approvedValues };
+  });
+  return omitRemovedDiscounts(newLines);
 }
 
-function isRemovedDiscount(line: LineRow): boolean {
-  return isDiscount(line) && line.unitPrice === 0;
+/** Omits each discount with `unitPrice` 0 whose removal awaits no answer. */
+export function omitRemovedDiscounts(lines: LineRow[]): LineRow[] {
+  return lines.filter((line) => !isDiscount(line) || line.unitPrice !== 0 || isUnapproved(line));
 }
 
 /** Removing an approved discount is an increase: the line remains, unapproved, with `unitPrice` 0. */

@@ -10,32 +10,36 @@ export interface DeclinedLineRow
   /** Null for an untitled group, and for an addition to a group that was approved. */
   groupTitle: string | null;
   isFirstOfGroup: boolean;
+  jobId: string;
 }
 
 /**
  * Newest job first. `unitPrice` is the active service's rate, else the local part's price, else the
  * quoted price. Excludes a group when a later line of the vehicle has the `kind` and `description`
- * of its first declined line, unless both groups have titles that do not match.
+ * of its first declined line, unless both groups have titles that do not match. Without
+ * `job.sequenceNumber` and `job.locationId`, it covers every job, each at its own location.
  */
 export function listDeclinedLines(
   client: DatabaseClient,
   locationIds: string[],
-  job: JobRow,
+  job: Pick<JobRow, 'vehicleId'> & Partial<JobRow>,
 ): Promise<DeclinedLineRow[]> {
   return client.queryRows(
     `WITH vehicle_lines AS (
        SELECT line_items.*, jobs.number AS job_number, jobs.sequence_number AS job_sequence_number,
-         jobs.stage, line_groups.title, line_groups.is_optional,
+         jobs.stage, jobs.location_id, line_groups.title, line_groups.is_optional,
          bool_and(status = 'declined') OVER (PARTITION BY group_id) AS is_group_declined,
          row_number() OVER (PARTITION BY group_id, status, is_offer_closed
            ORDER BY line_items.sequence_number) = 1 AS is_first_of_group
        FROM jobs
        JOIN line_items ON line_items.job_id = jobs.id
        JOIN line_groups ON line_groups.id = line_items.group_id
-       WHERE jobs.vehicle_id = $2 AND jobs.location_id = ANY ($1) AND kind <> 'discount'
+       WHERE jobs.vehicle_id = ANY (list_ownership_chain_ids($2)) AND jobs.location_id = ANY ($1)
+         AND kind <> 'discount'
      ), declined_lines AS (
        SELECT * FROM vehicle_lines
-       WHERE status = 'declined' AND NOT is_offer_closed AND job_sequence_number < $3
+       WHERE status = 'declined' AND NOT is_offer_closed
+         AND ($3::integer IS NULL OR job_sequence_number < $3)
      ), suggested_groups AS (
        SELECT group_id FROM declined_lines AS line
        WHERE is_first_of_group AND NOT EXISTS (
@@ -52,7 +56,7 @@ export function listDeclinedLines(
        LIMIT $5
      )
      SELECT line.id, line.kind, line.description, line.qty, line.taxable, line.job_number,
-       line.service_id, line.group_id, line.is_first_of_group, line.is_optional,
+       line.job_id, line.service_id, line.group_id, line.is_first_of_group, line.is_optional,
        CASE WHEN line.is_group_declined THEN line.title END AS group_title,
        local_part.id AS part_id,
        coalesce(services.labour_rate, local_part.price, line.unit_price) AS unit_price
@@ -60,7 +64,7 @@ export function listDeclinedLines(
      JOIN suggested_groups USING (group_id)
      LEFT JOIN services ON services.id = line.service_id AND NOT services.is_archived
      LEFT JOIN parts AS quoted_part ON quoted_part.id = line.part_id
-     LEFT JOIN parts AS local_part ON local_part.location_id = $4
+     LEFT JOIN parts AS local_part ON local_part.location_id = coalesce($4, line.location_id)
        AND lower(local_part.sku) = lower(quoted_part.sku) AND NOT local_part.is_archived
      ORDER BY line.job_sequence_number DESC, line.sequence_number`,
     [locationIds, job.vehicleId, job.sequenceNumber, job.locationId, MAX_SUGGESTED_GROUP_COUNT],

@@ -5,7 +5,7 @@ import { pricedLineSchema } from '../../pricing/pricing.schemas.js';
 
 const jobNumberSchema = z.string().describe('The job on which it was declined');
 
-const declinedGroupSchema = z
+export const declinedGroupSchema = z
   .object({
     id: idSchema,
     firstLineId: idSchema.describe('Adding or dismissing any line of a group does so for all'),

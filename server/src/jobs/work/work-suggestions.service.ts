@@ -18,6 +18,28 @@ import {
 } from './work-suggestions.repository.js';
 import type { WorkSuggestions } from './work-suggestions.schemas.js';
 
+interface DeclinedWork extends Pick<WorkSuggestions, 'declinedLines'> {
+  declinedGroups: (WorkSuggestions['declinedGroups'][number] & { jobId: string })[];
+}
+
+export function summarizeDeclinedLines(lines: DeclinedLineRow[]): DeclinedWork {
+  const declinedLines = lines.map((line) => ({
+    ...line,
+    total: calculateLineTotal(line.qty, line.unitPrice),
+  }));
+  const declinedGroups = declinedLines
+    .filter((line) => line.isFirstOfGroup)
+    .map(({ id, groupId, groupTitle, description, jobId, jobNumber }) => ({
+      id: groupId,
+      firstLineId: id,
+      title: groupTitle ?? description,
+      jobId,
+      jobNumber,
+      subtotal: sumTotals(listGroupLines(declinedLines, groupId)),
+    }));
+  return { declinedGroups, declinedLines };
+}
+
 @Injectable()
 export class WorkSuggestionsService {
   constructor(
@@ -27,21 +49,8 @@ export class WorkSuggestionsService {
 
   async getWorkSuggestions(staff: Staff, jobId: string): Promise<WorkSuggestions> {
     const job = await requireJob(this.database, staff, jobId);
-    const declinedLines = (await listDeclinedLines(this.database, staff.locationIds, job)).map(
-      (line) => ({ ...line, total: calculateLineTotal(line.qty, line.unitPrice) }),
-    );
-    const declinedGroups = declinedLines
-      .filter((line) => line.isFirstOfGroup)
-      .map(({ id, groupId, groupTitle, description, jobNumber }) => ({
-        id: groupId,
-        firstLineId: id,
-        title: groupTitle ?? description,
-        jobNumber,
-        subtotal: sumTotals(listGroupLines(declinedLines, groupId)),
-      }));
     return {
-      declinedGroups,
-      declinedLines,
+      ...summarizeDeclinedLines(await listDeclinedLines(this.database, staff.locationIds, job)),
       missingParts: await listMissingParts(this.database, job),
     };
   }

@@ -6,6 +6,7 @@ import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { generateToken } from '../../common/tokens.js';
 import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
+import { markIntakeReading } from '../../customers/vehicles/job-readings.repository.js';
 import { VehiclesService } from '../../customers/vehicles/vehicles.service.js';
 import { incrementCounter } from '../../garages/counters.repository.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
@@ -60,6 +61,7 @@ export class JobCreationService {
         trackingToken: generateToken(),
       };
       const job = await insertJob(client, newJob, this.clock.getCurrentTime());
+      await markIntakeReading(client, job);
       const { mechanicId, promisedAt } = input;
       await this.jobsService.applyUpdate(client, staff, job, { mechanicId, promisedAt });
       await this.stageRecorder.recordStageChange(client, job, {

@@ -1,6 +1,8 @@
 import { Injectable } from '@nestjs/common';
+import { subDays } from 'date-fns';
 import { getUser } from '../../accounts/users/users.repository.js';
 import type { User } from '../../accounts/users/users.schemas.js';
+import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import {
   disconnectSubscribers,
@@ -19,9 +21,17 @@ import {
 import { deleteVehicleLinks } from '../../customers/linking/vehicle-links.repository.js';
 import { listCustomerVehicles } from '../../customers/vehicles/vehicles.repository.js';
 import { hideMessagesFromCustomer } from '../../job-content/messages/messages.repository.js';
+import { JobNotifier } from '../../jobs/job-notifier.service.js';
+import {
+  listCustomerJobIds,
+  listRecentCustomerJobs,
+} from '../../jobs/tracking-tokens.repository.js';
 import { TrackingService } from '../../jobs/tracking/tracking.service.js';
 import { deleteAccountNotifications } from '../../notifications/notifications.repository.js';
 import { lockCustomerJobs } from '../jobs/job-locks.repository.js';
+
+/** The new number receives the link of a delivered job for this many days after `deliveredAt`. */
+const LINK_RESEND_DAYS = 7;
 
 /** Moves the vehicles that the bookings of `user` added to a separate customer of that account. */
 async function separateBookingVehicles(
@@ -58,6 +68,8 @@ async function unlinkCustomer(
 @Injectable()
 export class PhoneCorrectionService {
   constructor(
+    private readonly clock: Clock,
+    private readonly jobNotifier: JobNotifier,
     private readonly linkingService: LinkingService,
     private readonly trackingService: TrackingService,
   ) {}
@@ -72,12 +84,17 @@ export class PhoneCorrectionService {
     if (user && !isLinkKept) {
       await unlinkCustomer(client, customer, user);
     }
-    await this.trackingService.replaceTrackingTokens(client, customer.id);
+    const jobIds = await listCustomerJobIds(client, customer.id);
+    await this.trackingService.replaceTrackingTokens(client, jobIds);
     if (!isLinkKept) {
-      for (const job of await hideMessagesFromCustomer(client, customer.id)) {
+      for (const job of await hideMessagesFromCustomer(client, jobIds)) {
         await publishChange(client, 'message', job.id, [job.locationId]);
       }
     }
     await this.linkingService.linkCustomersByPhone(client, customer.phone ? [customer.phone] : []);
+    const cutoff = subDays(this.clock.getCurrentTime(), LINK_RESEND_DAYS);
+    for (const job of await listRecentCustomerJobs(client, customer.id, cutoff)) {
+      await this.jobNotifier.sendTrackingLink(client, job);
+    }
   }
 }

@@ -1,0 +1,54 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { createPage, type Page } from '../../common/pagination.js';
+import { findCustomer } from '../../customers/customers.repository.js';
+import { findNextService } from '../../customers/reminders/next-service.repository.js';
+import { findCustomerVehicle } from '../../customers/vehicles/vehicles.repository.js';
+import { createJobSummary } from '../../jobs/jobs.service.js';
+import { describeApprovedWork } from '../../jobs/work/approval-rules.js';
+import { listDeclinedLines } from '../../jobs/work/work-suggestions.repository.js';
+import { summarizeDeclinedLines } from '../../jobs/work/work-suggestions.service.js';
+import { listVehicleJobs } from './garage-history.repository.js';
+import type { RecommendedWork, VehicleJob, VehicleJobQuery } from './garage-history.schemas.js';
+
+/** The staff's view of a vehicle's past and recommended work, limited to their locations. */
+@Injectable()
+export class GarageHistoryService {
+  constructor(private readonly database: Database) {}
+
+  async listVehicleJobs(
+    staff: Staff,
+    customerId: string,
+    vehicleId: string,
+    query: VehicleJobQuery,
+  ): Promise<Page<VehicleJob>> {
+    await this.requireVehicle(staff, customerId, vehicleId);
+    const jobs = await listVehicleJobs(this.database, staff.locationIds, vehicleId, query);
+    const items = jobs.map((job) => ({
+      ...createJobSummary(job),
+      description: describeApprovedWork(job.lineAmounts) ?? job.complaint,
+    }));
+    return createPage(items, query.limit, (job) => job.sequenceNumber);
+  }
+
+  async getRecommendedWork(
+    staff: Staff,
+    customerId: string,
+    vehicleId: string,
+  ): Promise<RecommendedWork> {
+    await this.requireVehicle(staff, customerId, vehicleId);
+    const lines = await listDeclinedLines(this.database, staff.locationIds, { vehicleId });
+    return {
+      declinedGroups: summarizeDeclinedLines(lines).declinedGroups,
+      nextService: (await findNextService(this.database, vehicleId)) ?? null,
+    };
+  }
+
+  private async requireVehicle(staff: Staff, customerId: string, vehicleId: string): Promise<void> {
+    const customer = await findCustomer(this.database, staff.garageId, customerId);
+    const vehicle = customer && (await findCustomerVehicle(this.database, customerId, vehicleId));
+    requireFound(vehicle, 'vehicle', { vehicleId, customerId });
+  }
+}

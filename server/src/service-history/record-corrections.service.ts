@@ -1,0 +1,42 @@
+import { Injectable } from '@nestjs/common';
+import { DatabaseClient } from '../common/database/database-client.js';
+import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
+import { DueCheckService } from '../customers/reminders/due-check.service.js';
+import { updateRecordReminder } from '../customers/reminders/next-service.repository.js';
+import { findRecordReminder } from '../customers/reminders/reminders.repository.js';
+import {
+  updateDeliveryReading,
+  updateIntakeReading,
+} from '../customers/vehicles/job-readings.repository.js';
+import type { JobRow } from '../jobs/jobs.repository.js';
+import { correctDueOdometer, correctRecord } from './record-correction-rules.js';
+import { findJobRecord, updateJobRecord } from './service-records.repository.js';
+
+/** Applies an edit of a job's vehicle or odometer to its readings, service record and reminder. */
+@Injectable()
+export class RecordCorrectionsService {
+  constructor(private readonly dueCheckService: DueCheckService) {}
+
+  /** `job` is locked. */
+  async correctJobRecords(client: DatabaseClient, previousJob: JobRow, job: JobRow): Promise<void> {
+    const vehicleIds = [...new Set([previousJob.vehicleId, job.vehicleId])].sort();
+    for (const vehicleId of vehicleIds) {
+      await lockVehicleHistory(client, vehicleId);
+    }
+    await updateIntakeReading(client, job);
+    const previousRecord = await findJobRecord(client, job.id);
+    if (previousRecord) {
+      const record = correctRecord(previousRecord, previousJob, job);
+      await updateJobRecord(client, record);
+      await updateDeliveryReading(client, record);
+      const reminder = await findRecordReminder(client, record.id);
+      const dueOdometer = correctDueOdometer(reminder?.dueOdometer ?? null, previousRecord, record);
+      const isReassigned =
+        job.vehicleId !== previousJob.vehicleId || job.customerId !== previousJob.customerId;
+      await updateRecordReminder(client, record.id, { ...record, dueOdometer }, isReassigned);
+    }
+    for (const vehicleId of vehicleIds) {
+      await this.dueCheckService.checkVehicle(client, vehicleId);
+    }
+  }
+}

@@ -1,0 +1,113 @@
+import { Injectable } from '@nestjs/common';
+import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { lockSchedule } from '../../bookings/schedule.repository.js';
+import type { Staff } from '../../common/access/session.js';
+import { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { lockCustomer } from '../../customers/customers.repository.js';
+import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
+import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js';
+import { lockJob, rejectInvoicedJob, requireJob } from '../../jobs/job-access.js';
+import { getJob, type JobRow, updateJobIntake } from '../../jobs/jobs.repository.js';
+import type { Job } from '../../jobs/jobs.schemas.js';
+import { JobsService } from '../../jobs/jobs.service.js';
+import { RecordCorrectionsService } from '../../service-history/record-corrections.service.js';
+import type { JobEdit } from './job-edits.schemas.js';
+import { JobReassignmentService } from './job-reassignment.service.js';
+import { VehicleReassignmentService } from './vehicle-reassignment.service.js';
+
+/** The fields that a non-void invoice makes read-only. */
+const INTAKE_FIELD_NAMES = ['customerId', 'vehicleId', 'odometerIn', 'odometerUnit'] as const;
+
+/** Locks the job's location, then its current and its new customer. */
+async function lockJobParties(
+  client: DatabaseClient,
+  staff: Staff,
+  jobId: string,
+  edit: JobEdit,
+): Promise<void> {
+  await lockSchedule(client, (await requireJob(client, staff, jobId)).locationId);
+  // A previous holder of the location's lock may have changed `customerId`.
+  const job = await getJob(client, jobId);
+  for (const customerId of [job.customerId, edit.customerId ?? job.customerId].sort()) {
+    requireFound(await lockCustomer(client, staff.garageId, customerId), 'customer', {
+      customerId,
+    });
+  }
+}
+
+@Injectable()
+export class JobEditsService {
+  constructor(
+    private readonly database: Database,
+    private readonly bookingStatusService: BookingStatusService,
+    private readonly jobReassignmentService: JobReassignmentService,
+    private readonly jobsService: JobsService,
+    private readonly recordCorrectionsService: RecordCorrectionsService,
+    private readonly vehicleReassignmentService: VehicleReassignmentService,
+    private readonly vehicleSelectionService: VehicleSelectionService,
+  ) {}
+
+  updateJob(staff: Staff, jobId: string, edit: JobEdit): Promise<Job> {
+    return this.database.runTransaction(staff, async (client) => {
+      if (edit.mechanicId) {
+        await lockStaffMemberForShare(client, staff.garageId, edit.mechanicId);
+      }
+      if (edit.customerId ?? edit.vehicleId) {
+        await lockJobParties(client, staff, jobId, edit);
+      }
+      let job = await lockJob(client, staff, jobId);
+      const editedJob = { ...job, ...edit };
+      if (INTAKE_FIELD_NAMES.some((name) => editedJob[name] !== job[name])) {
+        await rejectInvoicedJob(client, job);
+        await this.correctIntake(client, staff, job, edit);
+        job = await getJob(client, jobId);
+      }
+      await this.jobsService.applyUpdate(client, staff, job, edit);
+      return this.jobsService.loadJob(client, staff, jobId);
+    });
+  }
+
+  private async correctIntake(
+    client: DatabaseClient,
+    staff: Staff,
+    previousJob: JobRow,
+    edit: JobEdit,
+  ): Promise<void> {
+    const job = await this.resolveEdit(client, previousJob, edit);
+    await updateJobIntake(client, job);
+    const isCustomerChanged = job.customerId !== previousJob.customerId;
+    if (job.bookingId && (isCustomerChanged || job.vehicleId !== previousJob.vehicleId)) {
+      const bookingKey = { id: job.bookingId, locationId: job.locationId };
+      await this.bookingStatusService.applyJobEdit(client, bookingKey, job);
+    }
+    if (isCustomerChanged) {
+      await this.jobReassignmentService.transferAccess(client, staff, previousJob);
+    }
+    await this.recordCorrectionsService.correctJobRecords(client, previousJob, job);
+    for (const customerId of new Set([previousJob.customerId, job.customerId])) {
+      await publishChange(client, 'customer', customerId, [job.garageId]);
+    }
+  }
+
+  /** Returns `job` with `edit`, and with the defaults of `vehicleId` and `odometerUnit`. */
+  private async resolveEdit(client: DatabaseClient, job: JobRow, edit: JobEdit): Promise<JobRow> {
+    const editedJob = { ...job, ...edit };
+    const { customerId, locationId } = editedJob;
+    if (customerId === job.customerId && editedJob.vehicleId === job.vehicleId) {
+      return editedJob;
+    }
+    const vehicleId =
+      edit.vehicleId ??
+      (await this.vehicleReassignmentService.reassignVehicle(client, job, customerId));
+    const { vehicle } = await this.vehicleSelectionService.resolveSelection(client, job.garageId, {
+      locationId,
+      customerId,
+      vehicleId,
+    });
+    const { odometerUnit } = edit.vehicleId ? vehicle : job;
+    return { ...job, odometerUnit, ...edit, vehicleId };
+  }
+}
