@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { searchCachedOpenJobs } from '@/offline/open-jobs';
 import { applyPendingMoves } from '@/offline/pending-changes';
+import { applyPendingMovesToList } from '@/offline/pending-job-lists';
 import { usePendingCommands } from '@/offline/use-command-queue';
 import { createDetailKey, createListKey } from './query-keys';
 import type { Job, JobCounts, JobInput, JobSummary, JobUpdate } from './schema.generated';
@@ -26,14 +27,13 @@ export function useJobs(filter: ListFilter<'listJobs'>, pageSize?: number): Page
   const hasClosedJobs = !query.isPlaceholderData && query.data?.some((job) => !job.isOpen);
   const cachedJobs =
     isUnreachable && !hasClosedJobs ? searchCachedOpenJobs(queryClient, filter) : [];
-  if (cachedJobs.length === 0 && query.isPlaceholderData) {
+  if (query.isPlaceholderData && !isUnreachable) {
     return query;
   }
-  const jobs = cachedJobs.length > 0 ? cachedJobs : query.data;
-  return replaceQueryData(
-    query,
-    jobs?.map((job) => applyPendingMoves(job, commands)),
-  );
+  // Placeholder data belongs to the previous filter.
+  const listedJobs = query.isPlaceholderData ? undefined : query.data;
+  const jobs = cachedJobs.length > 0 ? cachedJobs : listedJobs;
+  return replaceQueryData(query, applyPendingMovesToList(queryClient, jobs, filter, commands));
 }
 
 export function useJobCounts(query: ListFilter<'countOpenJobs'>): ApiQuery<JobCounts> {
@@ -59,6 +59,13 @@ export function useCreateJob(): ApiMutation<JobInput, Job> {
 
 export function useUpdateJob(id: string): ApiMutation<JobUpdate, Job> {
   return useApiMutation(['job'], (api, body) =>
+    api.PATCH('/jobs/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+/** `useUpdateJob` for the customer, vehicle or odometer, which other resources also show. */
+export function useEditJob(id: string): ApiMutation<JobUpdate, Job> {
+  return useApiMutation(['job', 'customer', 'booking', 'message'], (api, body) =>
     api.PATCH('/jobs/{id}', { body, params: { path: { id } } }),
   );
 }

@@ -17,6 +17,8 @@ export interface CommandContext {
   queryClient: QueryClient;
   /** Takes a fraction from 0 to 1. */
   reportProgress(progress: number): void;
+  /** True if the command was removed from the queue during this attempt. */
+  isCancelled(): boolean;
 }
 
 export interface Rejection {

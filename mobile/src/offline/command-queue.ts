@@ -43,7 +43,7 @@ export class CommandQueue {
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private isClosed = false;
 
-  constructor(private readonly context: Omit<CommandContext, 'reportProgress'>) {}
+  constructor(private readonly context: Omit<CommandContext, 'reportProgress' | 'isCancelled'>) {}
 
   async open(): Promise<void> {
     await this.updateContent((content) => content);
@@ -62,6 +62,16 @@ export class CommandQueue {
     const command = { ...newCommand, id: randomUUID(), createdAt: new Date().toISOString() };
     await this.updateContent(({ commands }) => ({ commands: [...commands, command] }));
     this.startPartitions();
+  }
+
+  /** Removes `command` and its file. Returns false if it has already left the queue. */
+  async cancelCommand(command: Command<'add_job_photo'>): Promise<boolean> {
+    const isQueued = this.hasCommand(command);
+    await this.completeCommand(command, null);
+    this.store.setState(({ isStalled, commands }) => ({
+      isStalled: isStalled && commands.length > 0,
+    }));
+    return isQueued;
   }
 
   dismissNotice(noticeId: string): Promise<void> {
@@ -89,6 +99,10 @@ export class CommandQueue {
     });
     this.lastUpdate = update.catch(() => undefined);
     return update;
+  }
+
+  private hasCommand(command: Command): boolean {
+    return this.store.getState().commands.some(({ id }) => id === command.id);
   }
 
   private startPartitions(): void {
@@ -158,6 +172,7 @@ export class CommandQueue {
     const handler = getCommandHandler(command);
     const context: CommandContext = {
       ...this.context,
+      isCancelled: () => !this.hasCommand(command),
       reportProgress: (progress) =>
         this.store.setState({ progressByCommandId: { [command.id]: progress } }),
     };
@@ -170,7 +185,7 @@ export class CommandQueue {
         isRejection(error) && !hasErrorCode(error, 'UNAUTHENTICATED', 'SERVICE_UNAVAILABLE');
       const isDiscarded =
         hasErrorCode(error, 'INTERNAL_ERROR') && this.discardedCommandIds.has(command.id);
-      if (!isRefused && !isDiscarded) {
+      if (!isRefused && !isDiscarded && !context.isCancelled()) {
         throw error;
       }
       return handler.handleRejection(command, error, context);

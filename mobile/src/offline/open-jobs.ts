@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { type ApiClient, readData } from '@/api/client';
 import { useChecklist } from '@/api/inspections';
 import { createDetailKey, createListKey } from '@/api/query-keys';
-import type { Inspection, Job } from '@/api/schema.generated';
+import type { Inspection, Job, JobSummary } from '@/api/schema.generated';
 import type { ListFilter } from '@/api/use-api-query';
 import { type AppRuntime, useAppRuntime } from '@/context/app-runtime';
 import { hasJobNumber, matchesJobSearch } from './job-search';
@@ -120,13 +120,20 @@ export function useOpenJobSync(): void {
   useChecklist();
 }
 
-function matchesFilter(job: Job, { search = '', ...filter }: ListFilter<'listJobs'>): boolean {
+export function matchesFilter(
+  job: JobSummary,
+  { search = '', ...filter }: ListFilter<'listJobs'>,
+): boolean {
   const fieldNames = ['locationId', 'customerId', 'mechanicId', 'stage'] as const;
   return (
-    filter.isOpen !== 'false' &&
+    filter.isOpen !== String(!job.isOpen) &&
     fieldNames.every((name) => filter[name] === undefined || filter[name] === job[name]) &&
     matchesJobSearch(job, search)
   );
+}
+
+export function compareNewestFirst(first: JobSummary, second: JobSummary): number {
+  return first.createdAt < second.createdAt ? 1 : -1;
 }
 
 /** Returns the cached open jobs that match `filter`, for offline use. */
@@ -139,6 +146,6 @@ export function searchCachedOpenJobs(
     .sort(
       (first, second) =>
         Number(hasJobNumber(second, filter.search)) - Number(hasJobNumber(first, filter.search)) ||
-        (first.createdAt < second.createdAt ? 1 : -1),
+        compareNewestFirst(first, second),
     );
 }

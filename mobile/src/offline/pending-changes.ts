@@ -3,11 +3,20 @@ import type { Command } from './commands';
 
 /** Returns the job as it will be after its queued moves. The cache itself holds only server data. */
 export function applyPendingMoves<Job extends JobSummary>(job: Job, commands: Command[]): Job {
-  const moves = commands
+  return commands
     .filter((command) => command.type === 'move_stage')
-    .filter((command) => command.jobId === job.id);
-  const stage = moves.at(-1)?.body.stage;
-  return stage ? { ...job, stage, isOpen: stage !== 'delivered' && stage !== 'cancelled' } : job;
+    .filter((command) => command.jobId === job.id)
+    .reduce((movedJob, { body: { stage }, createdAt }) => {
+      const isOpen = stage !== 'delivered' && stage !== 'cancelled';
+      return {
+        ...movedJob,
+        stage,
+        isOpen,
+        isWaitingForParts: movedJob.isWaitingForParts && isOpen && stage !== 'ready',
+        stageChangedAt: createdAt,
+        deliveredAt: stage === 'delivered' ? createdAt : null,
+      };
+    }, job);
 }
 
 export function hasPendingChanges(jobId: string, commands: Command[]): boolean {

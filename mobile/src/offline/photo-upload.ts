@@ -13,7 +13,7 @@ export class MissingPhotoError extends ApiError {
 /** Returns the media ID. Safe to repeat: the server answers the same bytes with the same ID. */
 export async function uploadStoredPhoto(
   fileName: string,
-  context: CommandContext,
+  context: Omit<CommandContext, 'isCancelled'>,
 ): Promise<string> {
   const { photoGateway } = context.services;
   if (!(await photoGateway.findPhotoUri(fileName))) {

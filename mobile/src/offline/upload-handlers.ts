@@ -16,6 +16,9 @@ export const jobPhotoHandler: CommandHandler<'add_job_photo'> = {
   partition: 'upload',
   async sendCommand({ id, jobId, body, fileName }, context) {
     const mediaId = await uploadStoredPhoto(fileName, context);
+    if (context.isCancelled()) {
+      return;
+    }
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
     await readData(context.api.POST('/jobs/{id}/photos', { body: { ...body, mediaId }, params }));
     await invalidateKey(context.queryClient, createDetailKey('job', jobId, 'photos'));

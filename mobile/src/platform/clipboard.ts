@@ -1,9 +1,10 @@
 import { setStringAsync } from 'expo-clipboard';
 import { showSuccessToast } from '@/lib/toasts';
 
-export async function copyLink(url: string): Promise<void> {
-  if (!(await setStringAsync(url))) {
+/** `label` names `text` in the toast. */
+export async function copyText(label: string, text: string): Promise<void> {
+  if (!(await setStringAsync(text))) {
     throw new Error('The clipboard rejected the write');
   }
-  showSuccessToast('Link copied');
+  showSuccessToast(`${label} copied`);
 }

@@ -52,6 +52,19 @@ describe('a job photo', () => {
     expect(await screen.findByText('Staff only')).toBeVisible();
   });
 
+  it('is removed from the queue in its viewer', async () => {
+    const { network } = await openPhotosTab();
+    network.setOnline(false);
+    await takePhoto();
+
+    await pressButton(/Pending sync/);
+    await pressButton('Remove photo');
+    await pressButton('Remove');
+
+    await waitUntilAbsent('Pending sync');
+    await waitFor(() => expect(storedPhotos.size).toBe(0));
+  });
+
   it.each(['/media', '/photos'])('is saved once when the response of %s is lost', async (path) => {
     const { network } = await openPhotosTab();
     network.dropNextResponse('POST', path);

@@ -9,7 +9,7 @@ const PAGE_SIZE = 100;
 /** Every open job at `locationId`, by promised time. Undefined selects all locations. */
 export function useOpenJobs(locationId: string | undefined): PagedQuery<JobSummary> {
   const query = useAllPages(useJobs({ locationId, isOpen: 'true' }, PAGE_SIZE));
-  // Placeholder data belongs to the previous location. A queued move can have closed a job.
-  const jobs = query.isPlaceholderData ? undefined : query.data?.filter((job) => job.isOpen);
+  // Placeholder data belongs to the previous location.
+  const jobs = query.isPlaceholderData ? undefined : query.data;
   return replaceQueryData(query, jobs && sortByPromisedTime(jobs));
 }

@@ -39,7 +39,7 @@ export function MessageRow({
     getCalendarDate(previousMessage.sentAt, timeZone) !== getCalendarDate(sentAt, timeZone);
   const readStatus = unreadLabel && isRead ? 'Read' : unreadLabel;
   const isUndelivered = isOutgoing && message.isUndelivered && !isRead;
-  const status = isStaffOnly ? 'Previous number, staff only' : readStatus;
+  const status = isStaffOnly ? 'Previous contact, staff only' : readStatus;
   return (
     <Column gap="xs" align={isOutgoing ? 'flex-end' : 'flex-start'} style={styles.row}>
       {isFirstOfDay && <DaySeparator instant={sentAt} timeZone={timeZone} />}

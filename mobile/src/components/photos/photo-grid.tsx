@@ -1,15 +1,11 @@
-import { Image } from 'expo-image';
 import { Children, isValidElement, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Column } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
-import type { Command } from '@/offline/commands';
-import { useStoredPhotoUri } from '@/offline/use-pending-photos';
-import { MediaImage } from './media-image';
-import type { ViewerPhoto } from './photo-viewer';
-import { UploadStatus } from './upload-status';
+import { PhotoImage } from './photo-image';
+import type { QueuedPhoto, ViewerPhoto } from './photo-viewer';
 
 export function PhotoGrid({ children }: { children: ReactNode }): ReactElement {
   return (
@@ -48,7 +44,7 @@ function TileFooter({
 }
 
 interface PhotoTileProps {
-  photo: ViewerPhoto;
+  photo: ViewerPhoto | QueuedPhoto;
   status?: ReactNode;
   onPress: () => void;
 }
@@ -57,20 +53,10 @@ export function PhotoTile({ photo, status, onPress }: PhotoTileProps): ReactElem
   return (
     <Touchable onPress={onPress} style={styles.tile}>
       <View style={styles.image}>
-        <MediaImage media={photo.media} variant="thumbnail" label="Photo" />
+        <PhotoImage photo={photo} variant="thumbnail" label="Photo" />
       </View>
       <TileFooter caption={photo.caption} status={status} />
     </Touchable>
-  );
-}
-
-export function PendingPhotoTile({ command }: { command: Command<'add_job_photo'> }): ReactElement {
-  const uri = useStoredPhotoUri(command.fileName);
-  return (
-    <View style={styles.tile}>
-      <Image accessibilityLabel="Photo" source={uri} style={styles.image} />
-      <TileFooter caption={command.body.caption} status={<UploadStatus commandId={command.id} />} />
-    </View>
   );
 }
 

@@ -7,10 +7,11 @@ import { Column, Row } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { colors, readableWidth, spacing } from '@/constants/theme';
-import { MediaImage } from './media-image';
+import { PhotoImage } from './photo-image';
 import { ZoomView } from './zoom-view';
 
 export type ViewerPhoto = Pick<JobPhoto, 'id' | 'media' | 'caption'>;
+export type QueuedPhoto = Omit<ViewerPhoto, 'media'> & { fileName: string };
 
 interface PhotoViewerProps<Photo> {
   photos: Photo[];
@@ -20,7 +21,7 @@ interface PhotoViewerProps<Photo> {
   renderControls?: (photo: Photo) => ReactNode;
 }
 
-export function PhotoViewer<Photo extends ViewerPhoto>({
+export function PhotoViewer<Photo extends ViewerPhoto | QueuedPhoto>({
   photos,
   selectedId,
   onSelect,
@@ -70,7 +71,7 @@ export function PhotoViewer<Photo extends ViewerPhoto>({
         </Row>
         <Column key={photo.id} gap="none" isFlexible>
           <ZoomView onSwipe={selectAdjacentPhoto}>
-            <MediaImage media={photo.media} variant="full" label={photo.caption ?? 'Photo'} />
+            <PhotoImage photo={photo} variant="full" label={photo.caption ?? 'Photo'} />
           </ZoomView>
           <Column style={styles.bar}>
             {photo.caption !== null && <Text>{photo.caption}</Text>}

@@ -6,7 +6,7 @@ import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
-import { copyLink } from '@/platform/clipboard';
+import { copyText } from '@/platform/clipboard';
 
 const QR_CODE_SIZE = 200;
 
@@ -32,7 +32,7 @@ export function TrackingQrSheet({ trackingUrl, onClose }: TrackingQrSheetProps):
           label="Copy link"
           icon="copy"
           variant="secondary"
-          onPress={() => copyLink(trackingUrl)}
+          onPress={() => copyText('Link', trackingUrl)}
         />
       }
     >

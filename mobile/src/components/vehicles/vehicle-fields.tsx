@@ -6,7 +6,7 @@ import { TextField } from '@/components/form/text-fields';
 import { AppearanceFields, CollapsibleAppearanceFields } from './appearance-fields';
 import type { VehicleValues } from './vehicle-schema';
 
-const UNIT_OPTIONS = [
+export const UNIT_OPTIONS = [
   { value: 'km', label: 'km' },
   { value: 'mi', label: 'miles' },
 ];

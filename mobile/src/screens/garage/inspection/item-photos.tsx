@@ -1,7 +1,8 @@
 import type { ReactElement } from 'react';
 import { useJobPhotos } from '@/api/job-photos';
 import type { JobPhoto } from '@/api/schema.generated';
-import { PendingPhotoTile, PhotoGrid } from '@/components/photos/photo-grid';
+import { PendingPhotoTile } from '@/components/photos/pending-photo-tile';
+import { PhotoGrid } from '@/components/photos/photo-grid';
 import { PhotoThumbnails } from '@/components/photos/photo-thumbnails';
 import type { Command } from '@/offline/commands';
 import { usePhotoCommands } from '@/offline/use-pending-photos';

@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useJobPhotos } from '@/api/job-photos';
 import type { Job, JobPhoto } from '@/api/schema.generated';
-import { PendingPhotoTile, PhotoGrid, PhotoTile } from '@/components/photos/photo-grid';
+import { PendingPhotoTile } from '@/components/photos/pending-photo-tile';
+import { PhotoGrid, PhotoTile } from '@/components/photos/photo-grid';
 import { PhotoViewer } from '@/components/photos/photo-viewer';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';

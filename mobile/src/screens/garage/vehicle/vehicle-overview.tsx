@@ -1,30 +1,66 @@
-import type { ReactElement } from 'react';
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
 import type { Customer } from '@/api/schema.generated';
-import { Card } from '@/components/ui/card';
-import { Row } from '@/components/ui/layout';
+import { useVehicleJobs } from '@/api/vehicle-history';
+import { ActionBar } from '@/components/ui/action-bar';
+import { Button } from '@/components/ui/button';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Text } from '@/components/ui/text';
-import { Plate } from '@/components/vehicles/plate';
-import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
-import { formatOdometer } from '@/lib/vehicles';
+import { Section } from '@/components/ui/section';
+import { RecommendedWorkCard } from './recommended-work-card';
+import { VehicleHistorySearch } from './vehicle-history-search';
+import { VehicleJobTimeline } from './vehicle-job-timeline';
+import { VehicleSummaryCard } from './vehicle-summary-card';
+
+const NO_JOBS = {
+  icon: 'wrench',
+  title: 'No jobs yet',
+  message: 'Work on this vehicle will be listed here.',
+} as const;
 
 interface VehicleOverviewProps {
   customer: Customer;
   vehicle: Customer['vehicles'][number];
 }
 
-export function VehicleOverview({ vehicle }: VehicleOverviewProps): ReactElement {
+export function VehicleOverview({ customer, vehicle }: VehicleOverviewProps): ReactElement {
+  const navigation = useNavigation();
+  const jobsQuery = useVehicleJobs(customer.id, vehicle.id);
+  const [isSearching, setIsSearching] = useState(false);
+  const params = { customerId: customer.id, vehicleId: vehicle.id };
+  const searchAction = {
+    label: 'Search',
+    accessibilityLabel: 'Search history',
+    onPress: () => setIsSearching(true),
+  };
+
+  if (isSearching) {
+    return <VehicleHistorySearch {...params} onClose={() => setIsSearching(false)} />;
+  }
   return (
-    <ScrollContent>
-      <Card>
-        <VehicleDrawing vehicle={vehicle} width={230} />
-        <Row>
-          <Text variant="title" isFlexible>
-            {formatOdometer(vehicle)}
-          </Text>
-          <Plate plate={vehicle.plate} />
-        </Row>
-      </Card>
-    </ScrollContent>
+    <>
+      <ScrollContent>
+        <VehicleSummaryCard vehicle={vehicle} />
+        <RecommendedWorkCard customerId={customer.id} vehicle={vehicle} />
+        <Section title="History" action={jobsQuery.data?.length ? searchAction : undefined}>
+          <VehicleJobTimeline query={jobsQuery} customerId={customer.id} emptyState={NO_JOBS} />
+        </Section>
+      </ScrollContent>
+      {!vehicle.isArchived && !customer.isArchived && (
+        <ActionBar>
+          <Button
+            label="Book"
+            accessibilityLabel="Book an appointment"
+            variant="secondary"
+            onPress={() => navigation.navigate('NewAppointment', params)}
+          />
+          <Button
+            label="New job card"
+            icon="plus"
+            isFlexible
+            onPress={() => navigation.navigate('NewJob', params)}
+          />
+        </ActionBar>
+      )}
+    </>
   );
 }

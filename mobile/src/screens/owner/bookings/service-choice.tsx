@@ -7,12 +7,12 @@ import { AmountText } from '@/components/money/amount-text';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
+import { RadioRow } from '@/components/ui/radio-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { sizes } from '@/constants/theme';
 import { formatServiceDetails } from '../garages/service-messages';
 import { type BookingValues, UNLISTED_SERVICE_ID } from './booking-schema';
-import { RadioRow } from './radio-row';
 
 /** Leaves room for the day strip on the first screen. */
 const COLLAPSED_SERVICE_COUNT = 2;

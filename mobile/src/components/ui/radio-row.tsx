@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ListRow } from '@/components/ui/list-row';
-import { Touchable } from '@/components/ui/touchable';
 import { colors, radii } from '@/constants/theme';
+import { ListRow } from './list-row';
+import { Touchable } from './touchable';
 
 interface RadioRowProps {
   title: string;

@@ -1,0 +1,43 @@
+import { applyPendingMoves } from '@/offline/pending-changes';
+import { usePendingCommands } from '@/offline/use-command-queue';
+import { createListKey } from './query-keys';
+import type { RecommendedWork, Vehicle, VehicleJob } from './schema.generated';
+import {
+  type ApiQuery,
+  type PagedQuery,
+  replaceQueryData,
+  useApiQuery,
+  usePagedQuery,
+} from './use-api-query';
+
+/** Includes the jobs of previous owners, and queued stage moves. */
+export function useVehicleJobs(
+  customerId: string,
+  vehicleId: string,
+  search?: string,
+): PagedQuery<VehicleJob> {
+  const commands = usePendingCommands();
+  const query = usePagedQuery(
+    createListKey('job', 'vehicle_jobs', { vehicleId, search }),
+    (api, cursor) =>
+      api.GET('/customers/{id}/vehicles/{vehicleId}/jobs', {
+        params: { path: { id: customerId, vehicleId }, query: { search, cursor } },
+      }),
+  );
+  const jobs = query.data?.map((job) => applyPendingMoves(job, commands));
+  return query.isPlaceholderData ? query : replaceQueryData(query, jobs);
+}
+
+/** The key includes `odometer` and `odometerUnit`, because `nextService` depends on them. */
+export function useRecommendedWork(
+  customerId: string,
+  { id: vehicleId, odometer, odometerUnit }: Vehicle,
+): ApiQuery<RecommendedWork> {
+  return useApiQuery(
+    createListKey('job', 'recommended_work', { vehicleId, odometer, odometerUnit }),
+    (api) =>
+      api.GET('/customers/{id}/vehicles/{vehicleId}/recommended-work', {
+        params: { path: { id: customerId, vehicleId } },
+      }),
+  );
+}

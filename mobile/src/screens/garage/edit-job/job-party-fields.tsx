@@ -1,0 +1,96 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useFormContext, useWatch } from 'react-hook-form';
+import { View } from 'react-native';
+import type { Customer, Job } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { RadioRow } from '@/components/ui/radio-row';
+import { Section } from '@/components/ui/section';
+import { InitialsTile } from '@/components/ui/tiles';
+import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
+import { formatPhone } from '@/lib/phone';
+import { joinDetails } from '@/lib/text';
+import { formatVehicleName } from '@/lib/vehicles';
+import { CustomerPickerSheet } from './customer-picker-sheet';
+import type { JobEditValues } from './job-edit-schema';
+
+const DIRTY_OPTIONS = { shouldDirty: true };
+
+/** The customer and vehicle of `job`. `customer` is the one that the form has selected. */
+export function JobPartyFields({ job, customer }: { job: Job; customer: Customer }): ReactElement {
+  const navigation = useNavigation();
+  const { control, setValue } = useFormContext<JobEditValues>();
+  const vehicleId = useWatch({ control, name: 'vehicleId' });
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+  const jobVehicle = { ...job.vehicle, id: job.vehicleId, odometerUnit: job.odometerUnit };
+  const otherVehicles = customer.vehicles.filter(
+    ({ id, isArchived }) => id !== job.vehicleId && !isArchived,
+  );
+  const isCustomerChanged = customer.id !== job.customerId;
+
+  function selectVehicle({ id, odometerUnit }: typeof jobVehicle): void {
+    setValue('vehicleId', id, DIRTY_OPTIONS);
+    setValue('odometerUnit', odometerUnit, DIRTY_OPTIONS);
+  }
+
+  function selectCustomer(customerId: string): void {
+    setIsPickerOpen(false);
+    setValue('customerId', customerId, DIRTY_OPTIONS);
+    if (vehicleId !== job.vehicleId) {
+      selectVehicle(jobVehicle);
+    }
+  }
+
+  return (
+    <>
+      <Section title="Customer">
+        <ListCard>
+          <ListRow
+            title={customer.name}
+            subtitle={customer.phone && formatPhone(customer.phone)}
+            leading={<InitialsTile name={customer.name} />}
+            control={
+              <Button
+                label="Change"
+                accessibilityLabel="Choose another customer"
+                variant="secondary"
+                isCompact
+                onPress={() => setIsPickerOpen(true)}
+              />
+            }
+          />
+        </ListCard>
+      </Section>
+      <Section
+        title="Vehicle"
+        action={{
+          label: 'Add vehicle',
+          onPress: () => navigation.navigate('CustomerVehicle', { customerId: customer.id }),
+        }}
+      >
+        <View role="radiogroup" aria-label="Vehicle">
+          <ListCard>
+            {[jobVehicle, ...otherVehicles].map((vehicle) => (
+              <RadioRow
+                key={vehicle.id}
+                title={formatVehicleName(vehicle)}
+                subtitle={joinDetails(
+                  vehicle.plate,
+                  isCustomerChanged && vehicle === jobVehicle && 'goes with the job',
+                )}
+                trailing={<VehicleDrawing vehicle={vehicle} width={60} />}
+                isSelected={vehicle.id === vehicleId}
+                onPress={() => selectVehicle(vehicle)}
+              />
+            ))}
+          </ListCard>
+        </View>
+      </Section>
+      {isPickerOpen && (
+        <CustomerPickerSheet onSelect={selectCustomer} onClose={() => setIsPickerOpen(false)} />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,56 @@
+import { useNavigation } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useGarage } from '@/api/garages';
+import type { Vehicle } from '@/api/schema.generated';
+import { useRecommendedWork } from '@/api/vehicle-history';
+import { formatDueLimits } from '@/components/reminders/reminder-messages';
+import { ListCard } from '@/components/ui/card';
+import { ListRow } from '@/components/ui/list-row';
+import { IconTile } from '@/components/ui/tiles';
+import { colors } from '@/constants/theme';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
+
+interface RecommendedWorkCardProps {
+  customerId: string;
+  vehicle: Vehicle;
+}
+
+/** The declined work and the next service. Renders nothing while there is neither. */
+export function RecommendedWorkCard({
+  customerId,
+  vehicle,
+}: RecommendedWorkCardProps): ReactElement | null {
+  const navigation = useNavigation();
+  const { data: work } = useRecommendedWork(customerId, vehicle);
+  const currency = useGarage().data?.currency;
+  if (!work || (work.declinedGroups.length === 0 && !work.nextService)) {
+    return null;
+  }
+  const { declinedGroups, nextService } = work;
+  return (
+    <ListCard>
+      {declinedGroups.map(({ id, title, jobId, jobNumber, subtotal }) => (
+        <ListRow
+          key={id}
+          title={title}
+          subtitle={joinDetails(
+            `Declined on ${jobNumber}`,
+            currency && formatMoney(subtotal, currency),
+          )}
+          leading={<IconTile icon="clock-rotate-left" color={colors.warning} />}
+          onPress={() => navigation.navigate('JobCard', { jobId })}
+        />
+      ))}
+      {nextService && (
+        <ListRow
+          title={nextService.isDue ? 'Service is due' : 'Next service'}
+          subtitle={formatDueLimits(nextService, vehicle.odometerUnit)}
+          leading={
+            <IconTile icon="bell" color={nextService.isDue ? colors.warning : colors.success} />
+          }
+        />
+      )}
+    </ListCard>
+  );
+}

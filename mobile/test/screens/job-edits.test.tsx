@@ -1,0 +1,59 @@
+import { screen } from '@testing-library/react-native';
+import { createCustomer } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createRepeatJob } from '../../../server/test/factories/history';
+import { createJob } from '../../../server/test/factories/jobs';
+import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createRepeatJob(admin, await createJob(admin, { complaint: 'Slipping clutch' }));
+});
+
+async function openJobCard() {
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+}
+
+async function openEditScreen() {
+  await openJobCard();
+  await pressButton('More actions');
+  await pressButton(/Edit job/);
+}
+
+it('moves a job to another customer', async () => {
+  await createCustomer(admin, { name: 'Priya Raman' });
+  await openEditScreen();
+
+  await pressButton('Choose another customer');
+  await pressButton(/Priya Raman/);
+  await screen.findByText(/goes with the job/);
+  await pressButton('Save changes');
+  await pressButton('Change customer');
+
+  expect(await screen.findByText('JC-000002 · Priya Raman')).toBeVisible();
+});
+
+it("asks before saving a reading below the previous job's", async () => {
+  await openEditScreen();
+  await screen.findByText('Add vehicle');
+
+  await fillFields({ 'Odometer on arrival': '5100' });
+  await pressButton('Save changes');
+
+  expect(await screen.findByText(/lower than the previous reading, 50,000/)).toBeVisible();
+});
+
+it("searches the vehicle's history, one tap from the job", async () => {
+  await openJobCard();
+  await pressButton(/^View vehicle/);
+  await pressButton('Search history');
+
+  await fillFields({ 'Work, part or job number': 'clutch' });
+
+  await waitUntilAbsent('Received · JC-000002');
+  expect(screen.getByText('Slipping clutch')).toBeVisible();
+});
