@@ -70,6 +70,8 @@ export const SCREENS = [
     'new-appointment': { path: '/appointments/new' },
     appointment: { path: '/appointments/:bookingId', ...DETAIL },
     reschedule: { path: '/appointments/:bookingId/reschedule', ...DETAIL },
+    'edit-job': { path: '/jobs/:jobId/edit', ...DETAIL },
+    'garage-vehicle': { path: '/jobs/:jobId', taps: [/^View vehicle/] },
     'new-customer': { path: '/customers/new' },
     customer: { path: '/customers/:customerId', ...LIST },
     'edit-customer': { path: '/customers/:customerId/edit', ...DETAIL },

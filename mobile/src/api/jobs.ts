@@ -4,7 +4,7 @@ import { applyPendingMoves } from '@/offline/pending-changes';
 import { applyPendingMovesToList } from '@/offline/pending-job-lists';
 import { usePendingCommands } from '@/offline/use-command-queue';
 import { createDetailKey, createListKey } from './query-keys';
-import type { Job, JobCounts, JobInput, JobSummary, JobUpdate } from './schema.generated';
+import type { Job, JobInput, JobSummary, JobUpdate } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
@@ -34,12 +34,6 @@ export function useJobs(filter: ListFilter<'listJobs'>, pageSize?: number): Page
   const listedJobs = query.isPlaceholderData ? undefined : query.data;
   const jobs = cachedJobs.length > 0 ? cachedJobs : listedJobs;
   return replaceQueryData(query, applyPendingMovesToList(queryClient, jobs, filter, commands));
-}
-
-export function useJobCounts(query: ListFilter<'countOpenJobs'>): ApiQuery<JobCounts> {
-  return useApiQuery(createListKey('job', 'counts', query), (api) =>
-    api.GET('/jobs/counts', { params: { query } }),
-  );
 }
 
 /** Includes queued stage moves. */

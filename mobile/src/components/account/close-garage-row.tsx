@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useCloseGarage } from '@/api/account-closure';
-import { useJobCounts } from '@/api/jobs';
+import { useOpenJobs } from '@/components/jobs/use-open-jobs';
 import { Banner } from '@/components/ui/banner';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -16,9 +16,9 @@ function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
   const closeGarage = useCloseGarage(id);
   const runMembershipRemoval = useRunMembershipRemoval();
   const successMessage = `${name} is closed`;
-  const { data: jobCounts } = useJobCounts({});
-  const readyJobCount = jobCounts?.stages.find(({ stage }) => stage === 'ready')?.jobCount ?? 0;
-  const unfinishedJobCount = (jobCounts?.openCount ?? 0) - readyJobCount;
+  const { data: openJobs = [] } = useOpenJobs(undefined);
+  const readyJobCount = openJobs.filter(({ stage }) => stage === 'ready').length;
+  const unfinishedJobCount = openJobs.length - readyJobCount;
   return (
     <PasswordConfirmationSheet
       title={`Close ${name}?`}

@@ -1,22 +1,6 @@
 import { DatabaseClient } from '../../common/database/database-client.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 
-/** Returns the row of `customerId` with the VIN of `vehicleId`, or its plate unless the VINs differ. */
-export function findEquivalentVehicle(
-  client: DatabaseClient,
-  vehicleId: string,
-  customerId: string,
-): Promise<{ id: string } | undefined> {
-  return client.queryOptionalRow(
-    `SELECT vehicles.id FROM vehicles, vehicles AS source
-     WHERE source.id = $1 AND vehicles.garage_customer_id = $2 AND NOT vehicles.is_archived
-       AND coalesce(vehicles.vin = source.vin, vehicles.plate_key = source.plate_key)
-     ORDER BY vehicles.id = source.id DESC, vehicles.vin IS NULL, vehicles.id
-     LIMIT 1`,
-    [vehicleId, customerId],
-  );
-}
-
 /** True if `job.vehicleId` has another job, a booking, or a previous or later owner. */
 export async function hasOtherRecords(client: DatabaseClient, job: JobRow): Promise<boolean> {
   const rowCount = await client.executeStatement(

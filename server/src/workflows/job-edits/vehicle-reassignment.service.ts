@@ -3,10 +3,11 @@ import { DatabaseClient } from '../../common/database/database-client.js';
 import { LinkingService } from '../../customers/linking/linking.service.js';
 import { moveVehiclesToCustomer } from '../../customers/linking/vehicle-copies.repository.js';
 import { deleteVehicleLinks } from '../../customers/linking/vehicle-links.repository.js';
-import { lockVehicle } from '../../customers/vehicles/vehicles.repository.js';
+import { findStrictMatch } from '../../customers/linking/vehicle-matching-rules.js';
+import { listCustomerVehicles, lockVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import { VehiclesService } from '../../customers/vehicles/vehicles.service.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
-import { findEquivalentVehicle, hasOtherRecords } from './vehicle-reassignment.repository.js';
+import { hasOtherRecords } from './vehicle-reassignment.repository.js';
 
 /** Handles a vehicle that was registered under the wrong customer. */
 @Injectable()
@@ -21,14 +22,16 @@ export class VehicleReassignmentService {
    * the previous customer, or copied if it has other records. Both customers and `job` are locked.
    */
   async reassignVehicle(client: DatabaseClient, job: JobRow, customerId: string): Promise<string> {
-    const equivalentVehicle = await findEquivalentVehicle(client, job.vehicleId, customerId);
-    if (equivalentVehicle) {
-      return equivalentVehicle.id;
+    const vehicle = await lockVehicle(client, job.vehicleId);
+    const candidates = await listCustomerVehicles(client, customerId);
+    const match = findStrictMatch(vehicle, candidates);
+    if (match) {
+      return match.id;
     }
     let { vehicleId } = job;
     if (await hasOtherRecords(client, job)) {
       const parent = { garageId: job.garageId, garageCustomerId: customerId };
-      const values = { ...(await lockVehicle(client, vehicleId)), odometer: undefined, note: null };
+      const values = { ...vehicle, odometer: undefined, note: null };
       vehicleId = (await this.vehiclesService.addVehicle(client, parent, values)).id;
     } else {
       await deleteVehicleLinks(client, [vehicleId]);

@@ -23,7 +23,9 @@ import { appointmentSchema } from './appointment-schemas';
 
 export function NewAppointmentScreen({
   route,
-}: StaticScreenProps<{ date?: string; customerId?: string } | undefined>): ReactElement {
+}: StaticScreenProps<
+  { date?: string; customerId?: string; vehicleId?: string } | undefined
+>): ReactElement {
   const navigation = useNavigation();
   const selectedLocation = useSelectedLocation();
   const countryCode = useGarageCountryCode();
@@ -36,6 +38,7 @@ export function NewAppointmentScreen({
       ...BLANK_INTAKE,
       locationId: selectedLocation?.id,
       customerId: route.params?.customerId ?? null,
+      vehicleId: route.params?.vehicleId ?? null,
       start: '',
       serviceId: '',
       note: '',

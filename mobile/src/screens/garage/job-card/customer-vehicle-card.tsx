@@ -36,6 +36,9 @@ export function CustomerVehicleCard({ job }: { job: Job }): ReactElement {
         title={formatMakeAndModel(vehicle)}
         subtitle={joinDetails(vehicle.plate, formatDistance(job.odometerIn, job.odometerUnit))}
         trailing={<VehicleDrawing vehicle={vehicle} width={110} />}
+        onPress={() =>
+          navigation.navigate('GarageVehicle', { customerId, vehicleId: job.vehicleId })
+        }
       />
     </ListCard>
   );

@@ -30,6 +30,12 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       onPress: () => navigation.navigate('Customer', { customerId: job.customerId }),
     },
     {
+      title: 'Edit job',
+      subtitle: 'Customer, vehicle or odometer',
+      icon: 'pen',
+      onPress: () => navigation.navigate('EditJob', { jobId: job.id }),
+    },
+    {
       title: 'Show tracking QR code',
       icon: 'qrcode',
       onPress: () => setIsQrSheetOpen(true),

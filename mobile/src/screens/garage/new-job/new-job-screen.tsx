@@ -33,9 +33,11 @@ import { MoreJobFields } from './more-job-fields';
 function JobForm({
   booking,
   customerId,
+  vehicleId,
 }: {
   booking?: Booking;
   customerId?: string;
+  vehicleId?: string;
 }): ReactElement {
   const navigation = useNavigation();
   const { staff } = useCurrentUser();
@@ -52,7 +54,7 @@ function JobForm({
       ...BLANK_INTAKE,
       locationId: booking?.locationId ?? selectedLocation?.id,
       customerId: booking?.customerId ?? customerId ?? null,
-      vehicleId: booking?.vehicleId ?? null,
+      vehicleId: booking?.vehicleId ?? vehicleId ?? null,
       mechanicId: staff?.role === 'mechanic' ? staff.id : null,
       complaint: [booking?.serviceName, booking?.note].filter(Boolean).join(': '),
       promisedDate: '',
@@ -130,14 +132,16 @@ function BookingJobScreen({ bookingId }: { bookingId: string }): ReactElement {
 
 export function NewJobScreen({
   route,
-}: StaticScreenProps<{ customerId?: string; bookingId?: string } | undefined>): ReactElement {
+}: StaticScreenProps<
+  { customerId?: string; vehicleId?: string; bookingId?: string } | undefined
+>): ReactElement {
   const selectedLocation = useSelectedLocation();
   if (route.params?.bookingId) {
     return <BookingJobScreen bookingId={route.params.bookingId} />;
   }
   return (
     <Screen header={<ScreenHeader title="New job card" subtitle={selectedLocation?.name} />}>
-      <JobForm customerId={route.params?.customerId} />
+      <JobForm customerId={route.params?.customerId} vehicleId={route.params?.vehicleId} />
     </Screen>
   );
 }

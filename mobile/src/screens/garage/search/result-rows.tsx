@@ -18,7 +18,7 @@ export function VehicleMatchRow({ match }: { match: VehicleMatch }): ReactElemen
       subtitle={joinDetails(match.isArchived && 'Archived', customerName)}
       leading={<VehicleDrawing vehicle={vehicle} width={60} />}
       trailing={<Plate plate={vehicle.plate} />}
-      onPress={() => navigation.navigate('Customer', { customerId })}
+      onPress={() => navigation.navigate('GarageVehicle', { customerId, vehicleId: match.id })}
     />
   );
 }

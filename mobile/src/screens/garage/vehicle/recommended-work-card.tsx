@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useGarage } from '@/api/garages';
 import type { Vehicle } from '@/api/schema.generated';
 import { useRecommendedWork } from '@/api/vehicle-history';
 import { formatDueLimits } from '@/components/reminders/reminder-messages';
@@ -8,6 +7,7 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
+import { useCurrentGarage } from '@/context/account-context';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
@@ -23,7 +23,7 @@ export function RecommendedWorkCard({
 }: RecommendedWorkCardProps): ReactElement | null {
   const navigation = useNavigation();
   const { data: work } = useRecommendedWork(customerId, vehicle);
-  const currency = useGarage().data?.currency;
+  const { currency } = useCurrentGarage();
   if (!work || (work.declinedGroups.length === 0 && !work.nextService)) {
     return null;
   }
@@ -34,10 +34,7 @@ export function RecommendedWorkCard({
         <ListRow
           key={id}
           title={title}
-          subtitle={joinDetails(
-            `Declined on ${jobNumber}`,
-            currency && formatMoney(subtotal, currency),
-          )}
+          subtitle={joinDetails(`Declined on ${jobNumber}`, formatMoney(subtotal, currency))}
           leading={<IconTile icon="clock-rotate-left" color={colors.warning} />}
           onPress={() => navigation.navigate('JobCard', { jobId })}
         />
