@@ -14,7 +14,7 @@ interface Upload {
   sizeErrorCode: ErrorCode;
 }
 
-interface UploadContext {
+export interface UploadContext {
   services: AppServices;
   session: Session;
   sessionStore: SessionStore;

@@ -1,7 +1,6 @@
 import { ApiError } from '@/api/api-error';
 import type { Media } from '@/api/schema.generated';
-import { sendUpload } from '@/api/upload';
-import type { CommandContext } from './command-handler';
+import { sendUpload, type UploadContext } from '@/api/upload';
 
 /** A rejection, so that the queue reports the command and does not retry it. */
 export class MissingPhotoError extends ApiError {
@@ -11,10 +10,7 @@ export class MissingPhotoError extends ApiError {
 }
 
 /** Returns the media ID. Safe to repeat: the server answers the same bytes with the same ID. */
-export async function uploadStoredPhoto(
-  fileName: string,
-  context: Omit<CommandContext, 'isCancelled'>,
-): Promise<string> {
+export async function uploadStoredPhoto(fileName: string, context: UploadContext): Promise<string> {
   const { photoGateway } = context.services;
   if (!(await photoGateway.findPhotoUri(fileName))) {
     throw new MissingPhotoError();

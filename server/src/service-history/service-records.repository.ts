@@ -9,6 +9,9 @@ export type StoredRecord = Pick<
   'id' | 'vehicleId' | 'date' | 'odometer' | 'odometerUnit'
 >;
 
+/** A job's record always has an `odometer`. */
+export type JobRecord = StoredRecord & { odometer: number };
+
 export function insertServiceRecord(
   client: DatabaseClient,
   record: NewRecord,
@@ -63,7 +66,7 @@ export async function deleteServiceRecord(client: DatabaseClient, id: string): P
 export function findJobRecord(
   client: DatabaseClient,
   jobId: string,
-): Promise<StoredRecord | undefined> {
+): Promise<JobRecord | undefined> {
   return client.queryOptionalRow('SELECT * FROM service_records WHERE job_id = $1', [jobId]);
 }
 

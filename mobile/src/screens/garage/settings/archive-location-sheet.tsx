@@ -1,9 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useJobCounts } from '@/api/jobs';
 import { useArchiveLocation } from '@/api/locations';
 import type { Location, StaffMember } from '@/api/schema.generated';
 import { useStaff, useStaffInvites } from '@/api/staff';
+import { useOpenJobs } from '@/components/jobs/use-open-jobs';
 import { Banner } from '@/components/ui/banner';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
@@ -18,7 +18,7 @@ import { showSuccessToast } from '@/lib/toasts';
 /** Describes each precondition of archiving `locationId` that is not met. */
 function usePreconditionMessages(locationId: string): string[] {
   const otherLocations = useCurrentGarage().locations.filter(({ id }) => id !== locationId);
-  const openJobCount = useJobCounts({ locationId }).data?.openCount ?? 0;
+  const openJobCount = useOpenJobs(locationId).data?.length ?? 0;
   const { data: members = [] } = useStaff();
   const { data: invites = [] } = useStaffInvites();
   if (otherLocations.length === 0) {

@@ -1,8 +1,8 @@
 import { randomUUID } from 'expo-crypto';
 import { useUpdateGarage } from '@/api/garages';
+import type { UploadContext } from '@/api/upload';
 import { useUploadMutation } from '@/api/use-upload-mutation';
 import { showSuccessToast } from '@/lib/toasts';
-import type { CommandContext } from '@/offline/command-handler';
 import { uploadStoredPhoto } from '@/offline/photo-upload';
 
 interface LogoUpload {
@@ -13,7 +13,7 @@ interface LogoUpload {
 }
 
 /** Returns the media ID. */
-async function uploadImage(temporaryUri: string, context: CommandContext): Promise<string> {
+async function uploadImage(temporaryUri: string, context: UploadContext): Promise<string> {
   const { photoGateway } = context.services;
   const fileName = `${randomUUID()}.jpg`;
   await photoGateway.storePhoto(fileName, temporaryUri);
