@@ -45,6 +45,14 @@ it('saves a chosen time zone', async () => {
   expect(await saveLocation()).toMatchObject({ timeZone: 'America/Toronto' });
 });
 
+it("shows the saved town's region", async () => {
+  admin = await createGarage(server);
+
+  await renderApp({ account: admin, path: `settings/locations/${admin.locationId}` });
+
+  expect(await screen.findByText('Ontario')).toBeVisible();
+});
+
 describe('the edit form', () => {
   beforeEach(() => renderApp({ account: admin, path: `settings/locations/${admin.locationId}` }));
 
