@@ -57,6 +57,15 @@ describe('a closed garage', () => {
     expect(await screen.findByText('Choose a garage')).toBeVisible();
   });
 
+  it('opens the garage search from a link to its booking form', async () => {
+    await readBody(requestGarageClosure(admin));
+    await renderApp({ account: owner, path: `bookings/new?locationId=${admin.locationId}` });
+
+    await pressButton('Choose another garage');
+
+    expect(await screen.findByText('Choose a garage')).toBeVisible();
+  });
+
   it('opens the garage search from its reminder', async () => {
     await deliverJob(admin, await createOwnerJob(admin, owner), {
       nextService: { dueOdometer: 50_001 },
