@@ -11,6 +11,7 @@ import {
   openTab,
   pressButton,
   pressControl,
+  selectChip,
   toggleSwitch,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
@@ -77,6 +78,30 @@ describe('the list', () => {
     await createCustomer(admin);
     await openTab('Customers');
     await screen.findByText('Noor Haddad');
+  });
+
+  it('shows an archived customer under Archived', async () => {
+    await pressButton(/Noor Haddad/);
+    await pressButton('More actions');
+    await pressButton(/^Archive customer/);
+    await screen.findByText(/^Archived\./);
+    await pressButton('Back');
+
+    await selectChip('Archived');
+
+    expect(await screen.findByRole('button', { name: /Noor Haddad/ })).toHaveTextContent(
+      /Archived/,
+    );
+  });
+
+  it('is empty after the customer is deleted', async () => {
+    await pressButton(/Noor Haddad/);
+    await pressButton('More actions');
+    await pressButton(/^Delete customer/);
+
+    await pressButton('Delete');
+
+    expect(await screen.findByText('No customers yet')).toBeVisible();
   });
 
   it('tells an empty search result apart from an empty list', async () => {

@@ -5,7 +5,7 @@ import {
   RECORD_OWNER_ID,
 } from '../customers/linking/record-visibility.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
-import { UNREACHABLE_REASON } from '../notifications/reachability.repository.js';
+import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
 import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
 
 export interface BookingRow extends Booking, OwnBooking {
@@ -23,7 +23,8 @@ type NewBooking = BookingState &
 export const SELECT_BOOKING_ROWS = `
   SELECT bookings.*, starts_at AS start, ends_at AS end, ${VEHICLE_SUMMARY_JSON} AS vehicle,
     customers.name AS customer_name, customers.phone AS customer_phone, is_phone_unconfirmed,
-    customers.alternate_phone AS customer_alternate_phone, ${UNREACHABLE_REASON},
+    customers.alternate_phone AS customer_alternate_phone,
+    ${createUnreachableReasonSql(RECORD_OWNER_ID)},
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
     ${OWNER_VEHICLE_ID} AS owner_vehicle_id,

@@ -4,7 +4,7 @@ import type { CustomerInput } from './customers.schemas.js';
 export type ImportedCustomer = CustomerInput & { id: string; phone: string; searchText: string };
 
 const INPUT = `json_to_recordset($2) AS input (id uuid, name text, phone text, email text,
-  address text, "isSmsRefused" boolean, "searchText" text)`;
+  address text, "isSmsRefused" boolean, "searchText" text, "alternatePhone" text, note text)`;
 
 const SELECT_BY_PHONE = `SELECT id FROM customers
   WHERE garage_id = $1 AND phone = ANY ($2) AND NOT is_phone_unconfirmed`;
@@ -44,7 +44,8 @@ export function insertMissingCustomers(
   customers: ImportedCustomer[],
 ): Promise<{ phone: string }[]> {
   return client.queryRows(
-    `INSERT INTO customers (garage_id, id, name, phone, email, address, is_sms_refused, search_text)
+    `INSERT INTO customers (garage_id, id, name, phone, email, address, is_sms_refused, search_text,
+       alternate_phone, note)
      SELECT $1, * FROM ${INPUT}
      ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING
      RETURNING phone`,
@@ -59,7 +60,8 @@ export async function updateContactDetails(
 ): Promise<void> {
   await client.executeStatement(
     `UPDATE customers
-     SET email = input.email, address = input.address, is_sms_refused = "isSmsRefused"
+     SET email = input.email, address = input.address, is_sms_refused = "isSmsRefused",
+       search_text = "searchText", alternate_phone = "alternatePhone", note = input.note
      FROM ${INPUT}
      WHERE customers.id = (
        SELECT id FROM customers

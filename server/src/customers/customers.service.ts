@@ -65,7 +65,7 @@ export class CustomersService {
     );
     return {
       ...customer,
-      unreachableReason: await getUnreachableReason(client, customerId),
+      unreachableReason: await getUnreachableReason(client, customerId, customer.linkedUserId),
       vehicles: await listCustomerVehicles(client, customerId),
     };
   }

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { parsePhone } from '../common/phone.js';
-import { phoneInputSchema } from '../common/schemas.js';
+import { noteSchema, phoneInputSchema } from '../common/schemas.js';
 import { normalizeSearchText } from '../common/search-text.js';
 import { generateUuidV7 } from '../common/uuid-v7.js';
 import type { ImportedCustomer } from '../customers/customer-imports.repository.js';
@@ -88,9 +88,15 @@ export async function openCustomerFile(
   const customersByPhone = new Map<string, ImportedCustomer>();
   const mergedCustomers = new Set<ImportedCustomer>();
   const vehicleKeys = new Set<string>();
+  const phoneSchema = phoneInputSchema
+    .transform((text) => findPhone(text, countryCode))
+    .pipe(z.string());
   const parser = new RecordParser(await readTable(content, CUSTOMER_LAYOUT), options, {
     schema: customerInputSchema.extend({
-      phone: phoneInputSchema.transform((text) => findPhone(text, countryCode)).pipe(z.string()),
+      phone: phoneSchema,
+      alternatePhone: phoneSchema.optional(),
+      notes: noteSchema.optional(),
+      vehicleNote: noteSchema.optional(),
       isSmsRefused: z.stringbool().default(false),
       vehicle: vehicleInputSchema
         .extend({ year: vehicleInputSchema.shape.year.max(getMaxModelYear(now)) })
@@ -100,12 +106,16 @@ export async function openCustomerFile(
     readValues: (reader, row) => ({
       name: readName(reader, row)?.replace(/\s+/g, ' '),
       phone: getFirstValue(reader.readText(row, 'phone')),
+      alternatePhone: getFirstValue(reader.readText(row, 'alternatePhone')),
+      notes: reader.readText(row, 'notes'),
+      vehicleNote: reader.readText(row, 'vehicleNote'),
       email: getFirstValue(reader.readText(row, 'email')),
       address: reader.readText(row, 'address'),
       isSmsRefused: reader.readText(row, 'isSmsRefused'),
       vehicle: readVehicle(reader, row, countryCode),
     }),
-    createRecord({ name, phone, email, address, isSmsRefused, vehicle }) {
+    createRecord({ vehicle, vehicleNote, notes: note, ...fields }) {
+      const { name, phone, alternatePhone, email, address, isSmsRefused } = fields;
       let customer = customersByPhone.get(phone);
       if (customer && normalizeSearchText(customer.name) !== normalizeSearchText(name)) {
         return { duplicateField: 'phone' };
@@ -118,13 +128,21 @@ export async function openCustomerFile(
         vehicleKeys.add(key);
       }
       if (customer) {
+        customer.alternatePhone ??= alternatePhone;
+        customer.searchText = createSearchText(
+          customer.name,
+          phone,
+          false,
+          customer.alternatePhone,
+        );
+        customer.note ??= note;
         customer.email ??= email;
         customer.address ??= address;
         customer.isSmsRefused ||= isSmsRefused;
         mergedCustomers.add(customer);
       } else {
-        const searchText = createSearchText(name, phone);
-        customer = { id: generateUuidV7(), name, phone, email, address, isSmsRefused, searchText };
+        const searchText = createSearchText(name, phone, false, alternatePhone);
+        customer = { id: generateUuidV7(), ...fields, note, searchText };
         customersByPhone.set(phone, customer);
       }
       const importedVehicle = vehicle && {
@@ -132,6 +150,7 @@ export async function openCustomerFile(
         customerId: customer.id,
         phone,
         searchText: normalizeSearchText(vehicle.plate),
+        note: vehicleNote,
         ...vehicle,
       };
       return { record: { customer, vehicle: importedVehicle } };

@@ -60,6 +60,8 @@ export const CUSTOMER_LAYOUT: TableLayout = {
       'Business Phone',
       'Work Phone',
     ],
+    alternatePhone: ['Alternate Phone'],
+    notes: ['Customer Note', 'Customer Notes'],
     email: ['Email', 'Email Address', 'Main Email', 'E-mail 1 - Value'],
     address: ['Address', 'Billing Address', 'Street Address', 'Address 1 - Formatted'],
     isSmsRefused: ['No SMS', 'SMS Opt Out', 'Do Not Text'],
@@ -78,6 +80,7 @@ export const CUSTOMER_LAYOUT: TableLayout = {
     model: ['Model', 'Vehicle Model'],
     year: ['Year', 'Vehicle Year', 'Model Year'],
     vin: ['VIN', 'VIN Number', 'Chassis Number'],
+    vehicleNote: ['Vehicle Note', 'Vehicle Notes'],
     ...ODOMETER_HEADERS,
   },
 };

@@ -4,7 +4,7 @@ import {
   RECORD_OWNER_ID,
 } from '../customers/linking/record-visibility.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
-import { UNREACHABLE_REASON } from '../notifications/reachability.repository.js';
+import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
@@ -34,7 +34,8 @@ export const SELECT_JOB_VIEWS = `
   SELECT ${JOB_COLUMNS},
     ${VEHICLE_SUMMARY_JSON} AS vehicle, ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
     customers.name AS customer_name, customers.phone AS customer_phone,
-    customers.alternate_phone AS customer_alternate_phone, ${UNREACHABLE_REASON},
+    customers.alternate_phone AS customer_alternate_phone,
+    ${createUnreachableReasonSql(RECORD_OWNER_ID)},
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
     garages.name AS garage_name, garages.currency, vehicles.vin,

@@ -1,9 +1,10 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { UnreachableReason } from './notifications.schemas.js';
 
-/** The `UnreachableReason` of a joined `customers` row, or NULL. */
-export const UNREACHABLE_REASON = `CASE
-    WHEN customers.linked_user_id IS NOT NULL THEN NULL
+/** The `UnreachableReason` of a joined `customers` row. `userIdSql` is the account to notify. */
+export function createUnreachableReasonSql(userIdSql: string): string {
+  return `CASE
+    WHEN (${userIdSql}) IS NOT NULL THEN NULL
     WHEN customers.phone IS NULL THEN 'no_phone'
     WHEN customers.is_sms_refused THEN 'sms_refused'
     WHEN customers.is_phone_unconfirmed THEN 'phone_unconfirmed'
@@ -13,14 +14,16 @@ export const UNREACHABLE_REASON = `CASE
       ORDER BY sequence_number DESC LIMIT 1
     ) THEN 'sms_failed'
   END AS unreachable_reason`;
+}
 
 export async function getUnreachableReason(
   client: DatabaseClient,
   customerId: string,
+  userId: string | null,
 ): Promise<UnreachableReason | null> {
   const row = await client.queryRow<{ unreachableReason: UnreachableReason | null }>(
-    `SELECT ${UNREACHABLE_REASON} FROM customers WHERE id = $1`,
-    [customerId],
+    `SELECT ${createUnreachableReasonSql('$2::uuid')} FROM customers WHERE id = $1`,
+    [customerId, userId],
   );
   return row.unreachableReason;
 }

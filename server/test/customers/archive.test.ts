@@ -1,11 +1,6 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createBookingRequest } from '../factories/bookings.js';
-import {
-  buildVehicleInput,
-  createCustomer,
-  createCustomerVehicle,
-  createOwnVehicle,
-} from '../factories/customers.js';
+import { createCustomer, createCustomerVehicle, createOwnVehicle } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { deliverJob } from '../factories/history.js';
 import { createJob } from '../factories/jobs.js';
@@ -79,12 +74,10 @@ describe('an archived vehicle', () => {
     ]);
   });
 
-  it('keeps its plate unique', async () => {
-    const response = await admin
-      .post(`${paths.customer}/vehicles`)
-      .send(buildVehicleInput({ plate: 'AB12CD' }));
+  it('cannot be restored after another vehicle took its plate', async () => {
+    await createCustomerVehicle(admin, customer.id, { plate: 'AB-12CD' });
 
-    expect(response.body.code).toBe('DUPLICATE_PLATE');
+    expect((await requestArchiveState(paths.vehicle, false)).body.code).toBe('DUPLICATE_PLATE');
   });
 
   it('stays in the list of its owner', async () => {

@@ -12,6 +12,19 @@ const jobId = jobs.received.id;
 // Like those of release 1.0.0, these responses lack fields that today's schemas require.
 const REQUESTS_BY_KEY = {
   job: { path: '/jobs', body: buildJobInput({ locationId }), response: { id: jobId } },
+  message: {
+    path: `/jobs/${jobId}/messages`,
+    body: { text: 'Ready' },
+    response: {
+      id: jobId,
+      sender: 'staff',
+      staffFirstName: 'Sam',
+      text: 'Ready',
+      sentAt: '2026-03-01T12:00:00Z',
+      isRead: false,
+      isStaffOnly: false,
+    },
+  },
   line: { path: `/jobs/${jobId}/line-items`, body: LABOUR_LINE, response: { isUsed: false } },
   service: {
     path: `/jobs/${jobId}/services`,
@@ -44,4 +57,8 @@ it('returns the job of a request that is repeated after the upgrade', async () =
 
 it.each(['line', 'service', 'estimate'])('refuses to repeat a released %s request', async (key) => {
   expect((await repeatRequest(key)).body.code).toBe('IDEMPOTENCY_KEY_REUSED');
+});
+
+it('adds the new fields to a stored response', async () => {
+  expect((await readBody(repeatRequest('message'))).isUndelivered).toBe(false);
 });

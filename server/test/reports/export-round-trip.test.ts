@@ -35,9 +35,14 @@ it('imports exported customers unchanged', async () => {
     email: 'renee@example.com',
     address: '12-3 Main St, Toronto',
     isSmsRefused: true,
+    alternatePhone: '+19055550188',
+    note: 'Pays by cheque,\nmonthly',
   });
   await createCustomerVehicle(sourceAdmin, id, { plate: '007', model: '3', odometerUnit: 'mi' });
-  await createCustomerVehicle(sourceAdmin, id, { vin: '2HGFC2F59KH012345' });
+  await createCustomerVehicle(sourceAdmin, id, {
+    vin: '2HGFC2F59KH012345',
+    note: 'Wheel lock key',
+  });
   await createCustomer(sourceAdmin, { name: '=1+1' });
 
   await transferRecords('customers');

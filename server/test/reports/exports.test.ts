@@ -39,6 +39,20 @@ describe('customers', () => {
     ]);
   });
 
+  it('include the notes and the archive state', async () => {
+    const { id } = await createCustomer(admin, { phone: null, note: 'Pays by cheque' });
+    await createCustomerVehicle(admin, id, { note: 'Wheel lock key' });
+    await admin.put(`/customers/${id}/archive`).send({ isArchived: true });
+
+    expect(await exportRows('customers')).toMatchObject([
+      {
+        'Customer Note': 'Pays by cheque',
+        'Vehicle Note': 'Wheel lock key',
+        'Customer Archived': 'Yes',
+      },
+    ]);
+  });
+
   it('keep an unconfirmed number out of the Phone column', async () => {
     const owner = await signUpUser(server);
     await createBookingRequest(owner, admin);

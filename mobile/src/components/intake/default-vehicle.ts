@@ -10,13 +10,11 @@ export function getDefaultVehicleId(
   typedPlate: string,
   searchText: string,
 ): string | null {
+  const vehicles = customer.vehicles.filter(({ isArchived }) => !isArchived);
   if (typedPlate !== '') {
     const plateText = normalizeSearchText(typedPlate);
-    return (
-      customer.vehicles.find(({ plate }) => normalizeSearchText(plate) === plateText)?.id ?? null
-    );
+    return vehicles.find(({ plate }) => normalizeSearchText(plate) === plateText)?.id ?? null;
   }
-  const vehicles = customer.vehicles.filter(({ isArchived }) => !isArchived);
   if (vehicles.length <= 1) {
     return vehicles[0]?.id ?? null;
   }

@@ -28,7 +28,15 @@ export const MESSAGES_BY_KIND: Record<ImportKind, ImportMessages> = {
       { title: 'For a vehicle, one row each', fields: ['plate', 'make', 'model', 'year'] },
       {
         title: 'Optional',
-        fields: ['email', 'address', 'isSmsRefused', 'vin', 'odometer', 'odometerUnit'],
+        fields: [
+          'alternatePhone',
+          'email',
+          'address',
+          'isSmsRefused',
+          'vin',
+          'odometer',
+          'odometerUnit',
+        ],
       },
     ],
   },
@@ -64,6 +72,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   lastName: 'Last name',
   company: 'Company',
   phone: 'Phone number',
+  alternatePhone: 'Alternate phone',
   email: 'Email',
   address: 'Address',
   isSmsRefused: 'No SMS',
@@ -83,6 +92,7 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   date: 'Date',
   description: 'Description',
   notes: 'Notes',
+  vehicleNote: 'Vehicle note',
 };
 
 const EXPECTED_VALUES: Partial<Record<ImportField, string>> = {

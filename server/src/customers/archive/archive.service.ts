@@ -9,6 +9,7 @@ import {
 } from '../../common/live-events/live-events.repository.js';
 import { type CustomerRow, lockCustomer } from '../customers.repository.js';
 import { deleteVehicleLinks } from '../linking/vehicle-links.repository.js';
+import { lockVehicleLists, rejectDuplicatePlate } from '../vehicles/plate-uniqueness.repository.js';
 import { findCustomerVehicle, listCustomerVehicles } from '../vehicles/vehicles.repository.js';
 import {
   deleteCustomer,
@@ -56,7 +57,9 @@ export class ArchiveService {
           `${formatTarget(target)} has an open ${openRecord.resource}`,
         );
       }
-      await setArchiveState(client, target, isArchived);
+      if ((await setArchiveState(client, target, isArchived)) > 0 && target.vehicleId) {
+        await rejectDuplicatePlate(client, target.vehicleId);
+      }
       await publishChange(client, 'customer', target.customerId, [staff.garageId]);
     });
   }
@@ -73,15 +76,16 @@ export class ArchiveService {
       if (record) {
         throw new ApiError('HAS_RECORDS', `${formatTarget(target)} has a ${record.kind}`);
       }
+      if (linkedUserId) {
+        await lockVehicleLists(client, [linkedUserId]);
+        await disconnectSubscribers(client, [linkedUserId]);
+      }
       await deleteVehicleLinks(client, vehicleIds);
       await deleteVehicles(client, vehicleIds);
       if (!vehicleId) {
         await deleteCustomer(client, customerId);
       }
       await publishChange(client, 'customer', customerId, [staff.garageId]);
-      if (linkedUserId) {
-        await disconnectSubscribers(client, [linkedUserId]);
-      }
     });
   }
 }

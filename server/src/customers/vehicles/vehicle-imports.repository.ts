@@ -75,13 +75,13 @@ export async function insertMissingVehicles(
     `WITH input AS (
        SELECT * FROM json_to_recordset($2) AS (id uuid, "customerId" uuid, plate text,
          "searchText" text, make text, model text, year integer, vin text, odometer integer,
-         "odometerUnit" text)
+         "odometerUnit" text, note text)
      ),
      inserted AS (
        INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
-         year, vin, odometer_unit)
+         year, vin, odometer_unit, note)
        SELECT id, $1::uuid, "customerId", plate, "searchText",
-         make, model, year, vin, "odometerUnit"
+         make, model, year, vin, "odometerUnit", note
        FROM input
        RETURNING id
      ),

@@ -62,7 +62,10 @@ export class MessagesService {
       const job = await lockJob(client, actor, jobId);
       const staffName = isStaffActor(actor) ? actor.name : null;
       const now = this.clock.getCurrentTime();
-      const reason = sender === 'staff' ? await getUnreachableReason(client, job.customerId) : null;
+      const reason =
+        sender === 'staff'
+          ? await getUnreachableReason(client, job.customerId, job.ownerUserId)
+          : null;
       // An SMS is still attempted after an earlier one failed.
       const isUndelivered = reason !== null && reason !== 'sms_failed';
       const newMessage = { jobId, sender, staffName, text, isUndelivered };
