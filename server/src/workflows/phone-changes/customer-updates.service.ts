@@ -53,7 +53,7 @@ export class CustomerUpdatesService {
       const updatedCustomer = { ...customer, ...values };
       await updateCustomer(client, updatedCustomer);
       if (updatedCustomer.phone !== customer.phone) {
-        await this.phoneCorrectionService.transferAccess(client, updatedCustomer);
+        await this.phoneCorrectionService.transferAccess(client, updatedCustomer, customer.phone);
       }
       await publishCustomerChange(client, staff.garageId, customerId);
       return this.customersService.loadCustomer(client, staff, customerId);

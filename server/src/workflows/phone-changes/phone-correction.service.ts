@@ -75,9 +75,24 @@ export class PhoneCorrectionService {
   ) {}
 
   /** `customer` is locked, and its new `phone` is already stored. */
-  async transferAccess(client: DatabaseClient, customer: CustomerRow): Promise<void> {
+  async transferAccess(
+    client: DatabaseClient,
+    customer: CustomerRow,
+    previousPhone: string | null,
+  ): Promise<void> {
     // Blocks new messages on these jobs until commit.
     await lockCustomerJobs(client, customer.id);
+    if (previousPhone !== null) {
+      await this.revokeAccess(client, customer);
+    }
+    await this.linkingService.linkCustomersByPhone(client, customer.phone ? [customer.phone] : []);
+    const cutoff = subDays(this.clock.getCurrentTime(), LINK_RESEND_DAYS);
+    for (const job of await listRecentCustomerJobs(client, customer.id, cutoff)) {
+      await this.jobNotifier.sendTrackingLink(client, job);
+    }
+  }
+
+  private async revokeAccess(client: DatabaseClient, customer: CustomerRow): Promise<void> {
     const user = customer.linkedUserId ? await getUser(client, customer.linkedUserId) : null;
     const isLinkKept =
       customer.isCreatedByBooking || (user?.isPhoneConfirmed && user.phone === customer.phone);
@@ -90,11 +105,6 @@ export class PhoneCorrectionService {
       for (const job of await hideMessagesFromCustomer(client, jobIds)) {
         await publishChange(client, 'message', job.id, [job.locationId]);
       }
-    }
-    await this.linkingService.linkCustomersByPhone(client, customer.phone ? [customer.phone] : []);
-    const cutoff = subDays(this.clock.getCurrentTime(), LINK_RESEND_DAYS);
-    for (const job of await listRecentCustomerJobs(client, customer.id, cutoff)) {
-      await this.jobNotifier.sendTrackingLink(client, job);
     }
   }
 }
