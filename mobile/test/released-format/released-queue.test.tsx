@@ -82,7 +82,7 @@ describe('a released queue that cannot be sent', () => {
     await selectSegment(/^Inspection/);
 
     expect(await screen.findByText('15 of 15 checked')).toBeVisible();
-    expect(screen.getByText('Corroded terminal')).toBeVisible();
+    expect(screen.getByText('1 photo · Corroded terminal')).toBeVisible();
   });
 
   it('shows the photo', async () => {
