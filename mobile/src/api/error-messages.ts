@@ -26,6 +26,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   AMBIGUOUS_TOWN: 'Several towns have this name. Choose yours below, or type its region too.',
   UNKNOWN_TOWN: 'We don’t know this town. Check the spelling, or add its coordinates below.',
   ALREADY_STAFF: 'This account already works at a garage.',
+  DIFFERENT_ACCOUNTS: 'These customers use two different accounts, so they can’t be merged.',
+  VEHICLE_TRANSFERRED: 'This vehicle has already gone to a new owner. Transfer it from their page.',
   DUPLICATE_CUSTOMER_PHONE: 'You already have a customer with this number.',
   VIN_MISMATCH: 'These vehicles have different VINs. If one is mistyped, correct it first.',
   DUPLICATE_PLATE: 'A vehicle with this plate is already on the list.',

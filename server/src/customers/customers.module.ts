@@ -42,6 +42,7 @@ import { VehiclesService } from './vehicles/vehicles.service.js';
     VehiclesService,
   ],
   exports: [
+    CustomerVehiclesService,
     CustomersService,
     DueCheckService,
     LinkingService,

@@ -22,13 +22,20 @@ import { JobWorkflowController } from './jobs/job-workflow.controller.js';
 import { MembershipService } from './memberships/membership.service.js';
 import { StaffController } from './memberships/staff.controller.js';
 import { StaffService } from './memberships/staff.service.js';
+import { CustomerMergesService } from './merges/customer-merges.service.js';
+import { MergesController } from './merges/merges.controller.js';
+import { VehicleMergesService } from './merges/vehicle-merges.service.js';
 import { CustomerUpdatesController } from './phone-changes/customer-updates.controller.js';
 import { CustomerUpdatesService } from './phone-changes/customer-updates.service.js';
 import { PhoneConfirmationController } from './phone-changes/phone-confirmation.controller.js';
 import { PhoneConfirmationService } from './phone-changes/phone-confirmation.service.js';
+import { PhoneConflictsController } from './phone-changes/phone-conflicts.controller.js';
 import { PhoneCorrectionService } from './phone-changes/phone-correction.service.js';
+import { PhonePropagationService } from './phone-changes/phone-propagation.service.js';
 import { VehicleRemovalController } from './vehicle-removal/vehicle-removal.controller.js';
 import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service.js';
+import { VehicleTransfersController } from './vehicle-transfers/vehicle-transfers.controller.js';
+import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.service.js';
 
 @Module({
   imports: [
@@ -45,12 +52,16 @@ import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service
     GarageSetupController,
     JobEditsController,
     JobWorkflowController,
+    MergesController,
     PhoneConfirmationController,
+    PhoneConflictsController,
     StaffController,
     VehicleRemovalController,
+    VehicleTransfersController,
   ],
   providers: [
     AccountDeletionService,
+    CustomerMergesService,
     CustomerUpdatesService,
     GarageClosureService,
     GarageSetupService,
@@ -63,9 +74,12 @@ import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service
     MembershipService,
     PhoneConfirmationService,
     PhoneCorrectionService,
+    PhonePropagationService,
     StaffService,
     VehicleReassignmentService,
     VehicleRemovalService,
+    VehicleMergesService,
+    VehicleTransfersService,
   ],
 })
 export class WorkflowsModule {}

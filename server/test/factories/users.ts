@@ -67,6 +67,11 @@ export async function confirmPhone(client) {
   client.user = await readBody(client.post('/me/phone/confirmation').send({ code }));
 }
 
+export async function changePhone(client, phone) {
+  await readBody(client.patch('/me').send({ phone }));
+  await confirmPhone(client);
+}
+
 /** An owner whose phone is confirmed. */
 export async function createOwner(server, overrides = {}) {
   const owner = await signUpUser(server, overrides);

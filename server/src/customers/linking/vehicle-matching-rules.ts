@@ -33,7 +33,7 @@ function hasSamePlate(first: VehicleIdentity, second: VehicleIdentity): boolean 
   return getPlateKey(first.plate) === getPlateKey(second.plate);
 }
 
-function isPlateMatch(first: VehicleIdentity, second: VehicleIdentity): boolean {
+export function isPlateMatch(first: VehicleIdentity, second: VehicleIdentity): boolean {
   return hasSamePlate(first, second) && !hasVinConflict(first, second);
 }
 

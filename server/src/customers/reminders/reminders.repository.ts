@@ -178,3 +178,10 @@ export async function deleteRecordReminder(
     serviceRecordId,
   ]);
 }
+
+export async function deleteVehicleReminders(
+  client: DatabaseClient,
+  vehicleId: string,
+): Promise<void> {
+  await client.executeStatement('DELETE FROM reminders WHERE vehicle_id = $1', [vehicleId]);
+}

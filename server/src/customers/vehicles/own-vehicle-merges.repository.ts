@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { moveReferences } from '../merged-references.repository.js';
 
 /** Moves everything of the owner's row `duplicateId` to `vehicleId`, and deletes the empty row. */
 export async function mergeOwnVehicleRows(
@@ -6,18 +7,11 @@ export async function mergeOwnVehicleRows(
   vehicleId: string,
   duplicateId: string,
 ): Promise<void> {
-  for (const [tableName, columnName] of [
-    ['vehicles', 'linked_vehicle_id'],
-    ['odometer_readings', 'vehicle_id'],
-    ['service_records', 'vehicle_id'],
-    ['reminders', 'vehicle_id'],
-    ['notifications', 'ref_id'],
-  ]) {
-    await client.executeStatement(
-      `UPDATE ${tableName} SET ${columnName} = $1 WHERE ${columnName} = $2`,
-      [vehicleId, duplicateId],
-    );
-  }
+  await moveReferences(client, 'vehicles', vehicleId, duplicateId);
+  await client.executeStatement('UPDATE notifications SET ref_id = $1 WHERE ref_id = $2', [
+    vehicleId,
+    duplicateId,
+  ]);
   await client.executeStatement(
     `WITH duplicate AS (DELETE FROM vehicles WHERE id = $2 RETURNING *)
      UPDATE vehicles SET vin = coalesce(vehicles.vin, duplicate.vin),

@@ -16,7 +16,8 @@ export const VEHICLE_SUMMARY_JSON = `json_build_object(
   'bodyType', vehicles.body_type, 'paintColor', vehicles.paint_color)`;
 
 const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
-  note, is_archived, body_type, paint_color, odometer_unit, get_odometer(id, odometer_unit) AS odometer`;
+  note, is_archived, previous_vehicle_id, body_type, paint_color, odometer_unit,
+  get_odometer(id, odometer_unit) AS odometer`;
 
 export function insertVehicle(
   client: DatabaseClient,

@@ -80,6 +80,7 @@ export const vehicleSchema = vehicleSummarySchema
     vin: z.string().nullable(),
     note: z.string().nullable().describe("Visible only to staff. Null on an owner's row."),
     isArchived: z.boolean(),
+    previousVehicleId: idSchema.nullish().describe("The seller's row. Null on an owner's row."),
     odometer: z.number().nullable(),
     odometerUnit: odometerUnitSchema,
   })

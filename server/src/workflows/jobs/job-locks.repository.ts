@@ -10,9 +10,12 @@ export function lockOpenJobs(
   );
 }
 
-export async function lockCustomerJobs(client: DatabaseClient, customerId: string): Promise<void> {
+export async function lockCustomerJobs(
+  client: DatabaseClient,
+  ...customerIds: string[]
+): Promise<void> {
   await client.executeStatement(
-    'SELECT FROM jobs WHERE customer_id = $1 ORDER BY id FOR NO KEY UPDATE',
-    [customerId],
+    'SELECT FROM jobs WHERE customer_id = ANY ($1) ORDER BY id FOR NO KEY UPDATE',
+    [customerIds],
   );
 }

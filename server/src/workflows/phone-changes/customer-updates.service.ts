@@ -7,9 +7,14 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { listOpenRecords } from '../../customers/archive/archive.repository.js';
-import { lockCustomer, updateCustomer } from '../../customers/customers.repository.js';
+import {
+  findCustomer,
+  lockCustomer,
+  updateCustomer,
+} from '../../customers/customers.repository.js';
 import type { Customer, CustomerUpdate } from '../../customers/customers.schemas.js';
 import { CustomersService } from '../../customers/customers.service.js';
+import { LinkingService } from '../../customers/linking/linking.service.js';
 import { PhoneCorrectionService } from './phone-correction.service.js';
 
 /** Message threads, jobs and bookings contain the customer's name and phone. */
@@ -30,6 +35,7 @@ export class CustomerUpdatesService {
   constructor(
     private readonly database: Database,
     private readonly customersService: CustomersService,
+    private readonly linkingService: LinkingService,
     private readonly phoneCorrectionService: PhoneCorrectionService,
   ) {}
 
@@ -43,7 +49,11 @@ export class CustomerUpdatesService {
       if (values.phone !== undefined) {
         // `transferAccess` can update bookings and link a user. Both precede customers in the lock order.
         await lockGarageSchedules(client, staff.garageId);
-        await lockUsersByPhone(client, values.phone ? [values.phone] : []);
+        const storedCustomer = await findCustomer(client, staff.garageId, customerId);
+        await lockUsersByPhone(
+          client,
+          [values.phone, storedCustomer?.phone].flatMap((phone) => phone ?? []),
+        );
       }
       const customer = requireFound(
         await lockCustomer(client, staff.garageId, customerId),
@@ -51,9 +61,15 @@ export class CustomerUpdatesService {
         { customerId },
       );
       const updatedCustomer = { ...customer, ...values };
+      updatedCustomer.isPhoneUnconfirmed &&= updatedCustomer.phone === customer.phone;
       await updateCustomer(client, updatedCustomer);
       if (updatedCustomer.phone !== customer.phone) {
         await this.phoneCorrectionService.transferAccess(client, updatedCustomer, customer.phone);
+        // Ends a phone conflict: the other customer takes the released number.
+        await this.linkingService.linkCustomersByPhone(
+          client,
+          customer.phone ? [customer.phone] : [],
+        );
       }
       await publishCustomerChange(client, staff.garageId, customerId);
       return this.customersService.loadCustomer(client, staff, customerId);

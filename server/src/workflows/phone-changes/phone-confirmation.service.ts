@@ -13,13 +13,14 @@ import { SmsSender } from '../../common/senders/senders.js';
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
 import { hashCode } from '../../common/tokens.js';
-import { LinkingService } from '../../customers/linking/linking.service.js';
+import { lockBookedSchedules } from './account-locks.repository.js';
 import {
   deletePhoneCode,
   recordCodeAttempt,
   replacePhoneCode,
   setCodeHash,
 } from './phone-codes.repository.js';
+import { PhonePropagationService } from './phone-propagation.service.js';
 
 const SEND_TASK_NAME = 'send_phone_code';
 const CODE_LIFETIME_MINUTES = 10;
@@ -35,7 +36,7 @@ export class PhoneConfirmationService implements OnModuleInit {
     private readonly smsSender: SmsSender,
     private readonly taskRunner: TaskRunner,
     private readonly rateLimitsService: RateLimitsService,
-    private readonly linkingService: LinkingService,
+    private readonly propagationService: PhonePropagationService,
   ) {}
 
   onModuleInit(): void {
@@ -58,6 +59,7 @@ export class PhoneConfirmationService implements OnModuleInit {
     const storedCode = await recordCodeAttempt(this.database, userId, this.clock.getCurrentTime());
     const { phone } = requireMatchingCode(storedCode, hashCode(code, this.config.signingSecret));
     return this.database.runTransaction({ userId }, async (client) => {
+      await lockBookedSchedules(client, userId);
       if (!(await markPhoneConfirmed(client, userId, phone))) {
         throw new FieldError(
           'CODE_EXPIRED',
@@ -66,7 +68,7 @@ export class PhoneConfirmationService implements OnModuleInit {
         );
       }
       await deletePhoneCode(client, userId);
-      await this.linkingService.linkCustomersByPhone(client, [phone]);
+      await this.propagationService.propagatePhone(client, userId, phone);
       await publishChange(client, 'profile', userId, [userId]);
       return getUser(client, userId);
     });

@@ -4,9 +4,11 @@ import type { Customer } from '@/api/schema.generated';
 import { useArchiveMenuItems } from '@/components/customers/use-archive-menu-items';
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
+import { useIsAdmin } from '@/context/account-context';
 
 export function CustomerHeaderActions({ customer }: { customer: Customer }): ReactElement {
   const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const archiveMenuItems = useArchiveMenuItems(customer);
   return (
@@ -20,7 +22,14 @@ export function CustomerHeaderActions({ customer }: { customer: Customer }): Rea
       {isMenuOpen && (
         <MenuSheet
           title={customer.name}
-          items={archiveMenuItems}
+          items={[
+            isAdmin && {
+              title: 'Merge with a duplicate',
+              icon: 'code-merge',
+              onPress: () => navigation.navigate('SelectDuplicate', { customerId: customer.id }),
+            },
+            ...archiveMenuItems,
+          ]}
           onClose={() => setIsMenuOpen(false)}
         />
       )}

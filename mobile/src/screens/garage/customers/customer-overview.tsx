@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { usePhoneConflicts } from '@/api/merges';
 import type { Customer } from '@/api/schema.generated';
 import { UnreachableBanner } from '@/components/customers/unreachable-banner';
 import { Banner } from '@/components/ui/banner';
@@ -9,12 +10,14 @@ import { Section } from '@/components/ui/section';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleRow } from '@/components/vehicles/vehicle-row';
 import { colors } from '@/constants/theme';
+import { PhoneConflictRow } from '../merges/phone-conflict-row';
 import { ContactCard } from './contact-card';
 
 /** The customer's contact details and vehicles. */
 export function CustomerOverview({ customer }: { customer: Customer }): ReactElement {
   const navigation = useNavigation();
   const { id: customerId, vehicles } = customer;
+  const { data: conflicts = [] } = usePhoneConflicts(customerId);
   const activeFirstVehicles = [...vehicles].sort(
     (first, second) => Number(first.isArchived) - Number(second.isArchived),
   );
@@ -28,6 +31,13 @@ export function CustomerOverview({ customer }: { customer: Customer }): ReactEle
         />
       )}
       <UnreachableBanner reason={customer.unreachableReason} />
+      {conflicts.length > 0 && (
+        <ListCard>
+          {conflicts.map((conflict) => (
+            <PhoneConflictRow key={conflict.customerId} conflict={conflict} />
+          ))}
+        </ListCard>
+      )}
       <ContactCard customer={customer} />
       <Section
         title="Vehicles"

@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useDayBookings } from '@/api/bookings';
+import { usePhoneConflicts } from '@/api/merges';
 import type { Booking, JobSummary } from '@/api/schema.generated';
 import { useStaff } from '@/api/staff';
 import { AssignMechanicSheet } from '@/components/jobs/assign-mechanic-sheet';
@@ -10,6 +11,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getCalendarDate } from '@/lib/dates';
 import { PaymentSheet } from '../invoices/payment-sheet';
+import { PhoneConflictRow } from '../merges/phone-conflict-row';
 import { JobAttentionRow, LateArrivalRow } from './attention-rows';
 import { type AttentionItem, isLateArrival, listAttentionItems } from './today-rules';
 import { useLocalDates } from './use-local-dates';
@@ -49,6 +51,7 @@ function AttentionSheet({
 export function AttentionSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
   const now = useCurrentTime();
   const lateArrivals = useLateArrivals(now);
+  const { data: phoneConflicts = [] } = usePhoneConflicts();
   const staffCount = useStaff().data?.length ?? 0;
   const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
   // The sheet is outside its row, so that it keeps its input when a live update removes the row.
@@ -65,6 +68,9 @@ export function AttentionSection({ jobs }: { jobs: JobSummary[] }): ReactElement
     )),
     ...lateArrivals.map((booking) => (
       <LateArrivalRow key={booking.id} booking={booking} now={now} />
+    )),
+    ...phoneConflicts.map((conflict) => (
+      <PhoneConflictRow key={conflict.customerId} conflict={conflict} />
     )),
   ];
   const hiddenRowCount = rows.length - maxRowCount;

@@ -4,6 +4,7 @@ import type { Customer } from '@/api/schema.generated';
 import { useArchiveMenuItems } from '@/components/customers/use-archive-menu-items';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
+import { useIsAdmin } from '@/context/account-context';
 import { formatVehicleName } from '@/lib/vehicles';
 
 interface VehicleHeaderActionsProps {
@@ -16,6 +17,7 @@ export function VehicleHeaderActions({
   vehicle,
 }: VehicleHeaderActionsProps): ReactElement {
   const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const archiveMenuItems = useArchiveMenuItems(customer, vehicle);
   const params = { customerId: customer.id, vehicleId: vehicle.id };
@@ -26,6 +28,18 @@ export function VehicleHeaderActions({
       icon: 'user',
       onPress: () => navigation.navigate('Customer', { customerId: customer.id }),
     },
+    {
+      title: 'Transfer to a new owner',
+      subtitle: 'When it has been sold',
+      icon: 'right-left',
+      onPress: () => navigation.navigate('TransferVehicle', params),
+    },
+    isAdmin &&
+      customer.vehicles.length > 1 && {
+        title: 'Merge with a duplicate',
+        icon: 'code-merge',
+        onPress: () => navigation.navigate('MergeVehicles', params),
+      },
     ...archiveMenuItems,
   ];
 

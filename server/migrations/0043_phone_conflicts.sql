@@ -1,0 +1,2 @@
+-- The candidates for a garage's phone conflicts.
+CREATE INDEX ON customers (garage_id, id) WHERE is_phone_unconfirmed;
