@@ -159,6 +159,12 @@ describe("an owner's stored duplicates", () => {
     expect(await listAllItems(admin, `/customers/${job.customerId}/vehicles`)).toHaveLength(1);
   });
 
+  it("keep the garage's job when one is deleted", async () => {
+    await readBody(owner.delete(`/me/vehicles/${duplicate.id}`));
+
+    expect(await listAllItems(owner, '/me/jobs')).toMatchObject([{ ownerVehicleId: vehicle.id }]);
+  });
+
   it('merge into one vehicle with the VIN', async () => {
     await readBody(requestMerge());
 

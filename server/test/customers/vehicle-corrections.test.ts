@@ -3,6 +3,7 @@ import { createBookingRequest } from '../factories/bookings.js';
 import { createOwnVehicle } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { createLogEntry, deliverJob, getFirstOwnVehicle } from '../factories/history.js';
+import { createInvoice } from '../factories/invoices.js';
 import { createOwnerJob, reloadJob } from '../factories/jobs.js';
 import { createOwner } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
@@ -69,6 +70,14 @@ it("shows the owner's new plate on both sides of a booking", async () => {
 
   const garageBooking = await readBody(admin.get(`/bookings/${booking.id}`));
   expect([booking.vehicle.plate, garageBooking.vehicle.plate]).toEqual(['NEW123', 'NEW123']);
+});
+
+it("keeps an issued invoice's plate after the owner's change", async () => {
+  const invoice = await createInvoice(admin, { job });
+
+  await updateOwnerRow({ plate: 'NEW123' });
+
+  expect((await readBody(admin.get(`/invoices/${invoice.id}`))).vehicle.plate).toBe(PICKUP.plate);
 });
 
 describe("a garage's correction", () => {

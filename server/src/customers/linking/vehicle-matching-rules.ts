@@ -10,7 +10,7 @@ export interface VehicleIdentity {
 }
 
 export interface LinkCandidate extends VehicleIdentity {
-  /** A garage archived the vehicle, so its plate may belong to another one. */
+  /** The linking garage archived the vehicle, so its plate may belong to another one. */
   isArchivedByGarage: boolean;
 }
 

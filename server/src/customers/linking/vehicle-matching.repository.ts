@@ -50,8 +50,9 @@ export function listMatchingInputs(
          'isArchivedByGarage', vehicles.is_archived
        ) ORDER BY vehicles.is_archived, vin, vehicles.id) AS garage_vehicles,
        (SELECT coalesce(json_agg(json_build_object('id', id, ${IDENTITY_JSON_FIELDS},
-          'isArchivedByGarage', (SELECT bool_or(is_archived) IS TRUE
-            FROM vehicles WHERE linked_vehicle_id = owner_vehicles.id)
+          'isArchivedByGarage', (SELECT bool_or(is_archived AND garage_customer_id = ANY ($1)) IS TRUE
+            FROM vehicles
+            WHERE linked_vehicle_id = owner_vehicles.id)
         ) ORDER BY is_created_by_link, id), '[]')
         FROM vehicles AS owner_vehicles
         WHERE owner_user_id = linked_user_id AND NOT is_archived) AS owner_vehicles,
