@@ -23,7 +23,7 @@ export function MergeVehicleSheet({
   async function mergeIfConfirmed(duplicate: Vehicle): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: `Merge ${duplicate.plate} into ${vehicle.plate}?`,
-      message: `You keep one ${formatVehicleName(vehicle)}, with the history, reminders, repairs and bookings of both. This cannot be undone.`,
+      message: `The ${formatVehicleName(duplicate)} (${duplicate.plate}) leaves your list. Its history, reminders, repairs and bookings move to this vehicle. This cannot be undone.`,
       confirmLabel: 'Merge',
     });
     if (isConfirmed) {
