@@ -67,7 +67,7 @@ it("selects a returning customer's vehicle by the plate typed on a new job card"
   await renderApp({ account: admin, path: 'jobs/new' });
   await fillFields({ Plate: 'zzz 999', 'Mobile phone': customer.phone });
 
-  await pressButton(/Noor Haddad/);
+  await pressButton(/AAA111/);
 
   expect(await screen.findByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible();
 });

@@ -1,12 +1,12 @@
 import { type ReactNode, useState } from 'react';
 import { useSendEstimate } from '@/api/estimates';
 import type { Job } from '@/api/schema.generated';
+import { showDeliveryToast } from '@/components/customers/delivery-toast';
 import { TextSheet } from '@/components/garage/text-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
-import { showSuccessToast, showWarningToast } from '@/lib/toasts';
 
 interface EstimateSending {
   sendWithoutNote: () => Promise<void>;
@@ -42,11 +42,7 @@ export function useEstimateSending(job: Job, onSent?: () => void): EstimateSendi
 
   async function sendToCustomer(note?: string): Promise<void> {
     await sendEstimate({ note });
-    if (job.unreachableReason) {
-      showWarningToast(`We can’t reach ${job.customerName}. Call them or show the QR code.`);
-    } else {
-      showSuccessToast(`Estimate sent to ${job.customerName}`);
-    }
+    showDeliveryToast(job, `Estimate sent to ${job.customerName}`);
   }
 
   async function openNoteSheet(): Promise<void> {

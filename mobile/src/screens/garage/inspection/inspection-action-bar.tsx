@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useInspection, useShareInspection } from '@/api/inspections';
 import type { Job } from '@/api/schema.generated';
+import { showDeliveryToast } from '@/components/customers/delivery-toast';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -9,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useIsOnline } from '@/hooks/use-device-state';
 import { getFirstName } from '@/lib/text';
-import { showSuccessToast } from '@/lib/toasts';
 import { listInspectionCommands } from '@/offline/pending-inspection';
 import { usePendingCommands } from '@/offline/use-command-queue';
 
@@ -23,7 +23,7 @@ export function InspectionActionBar({ job }: { job: Job }): ReactElement {
 
   async function shareReport(): Promise<void> {
     await shareInspection();
-    showSuccessToast('Report shared');
+    showDeliveryToast(job, 'Report shared');
   }
 
   if (inspection?.sharedAt) {
