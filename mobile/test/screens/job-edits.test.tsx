@@ -3,7 +3,7 @@ import { createCustomer } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createRepeatJob } from '../../../server/test/factories/history';
 import { createJob } from '../../../server/test/factories/jobs';
-import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import { fillFields, pressButton, pressControl, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -30,7 +30,7 @@ it('moves a job to another customer', async () => {
 
   await pressButton('Choose another customer');
   await pressButton(/Priya Raman/);
-  await screen.findByText(/goes with the job/);
+  await pressControl('radio', /goes with the job/);
   await pressButton('Save changes');
   await pressButton('Change customer');
 

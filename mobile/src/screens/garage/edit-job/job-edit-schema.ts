@@ -4,7 +4,7 @@ import { odometerSchema } from '@/components/vehicles/vehicle-schema';
 
 export const jobEditSchema = yup.object({
   customerId: yup.string().required(),
-  vehicleId: yup.string().required(),
+  vehicleId: yup.string().required('Choose the vehicle that came in'),
   odometerIn: odometerSchema,
   odometerUnit: yup.string<OdometerUnit>().required(),
 });

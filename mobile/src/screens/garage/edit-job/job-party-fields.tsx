@@ -1,8 +1,9 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useFormContext, useWatch } from 'react-hook-form';
+import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import type { Customer, Job } from '@/api/schema.generated';
+import { FieldError } from '@/components/form/field-frame';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -22,7 +23,8 @@ const DIRTY_OPTIONS = { shouldDirty: true };
 export function JobPartyFields({ job, customer }: { job: Job; customer: Customer }): ReactElement {
   const navigation = useNavigation();
   const { control, setValue } = useFormContext<JobEditValues>();
-  const vehicleId = useWatch({ control, name: 'vehicleId' });
+  const { field, fieldState } = useController({ control, name: 'vehicleId' });
+  const { value: vehicleId, onChange: setVehicleId } = field;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const jobVehicle = { ...job.vehicle, id: job.vehicleId, odometerUnit: job.odometerUnit };
   const otherVehicles = customer.vehicles.filter(
@@ -31,15 +33,18 @@ export function JobPartyFields({ job, customer }: { job: Job; customer: Customer
   const isCustomerChanged = customer.id !== job.customerId;
 
   function selectVehicle({ id, odometerUnit }: typeof jobVehicle): void {
-    setValue('vehicleId', id, DIRTY_OPTIONS);
+    setVehicleId(id);
     setValue('odometerUnit', odometerUnit, DIRTY_OPTIONS);
   }
 
   function selectCustomer(customerId: string): void {
     setIsPickerOpen(false);
     setValue('customerId', customerId, DIRTY_OPTIONS);
-    if (vehicleId !== job.vehicleId) {
+    if (customerId === job.customerId) {
       selectVehicle(jobVehicle);
+    } else {
+      // No default: `jobVehicle` can be the previous customer's own, and would be disclosed.
+      setValue('vehicleId', '', DIRTY_OPTIONS);
     }
   }
 
@@ -87,6 +92,7 @@ export function JobPartyFields({ job, customer }: { job: Job; customer: Customer
             ))}
           </ListCard>
         </View>
+        <FieldError message={fieldState.error?.message} />
       </Section>
       {isPickerOpen && (
         <CustomerPickerSheet onSelect={selectCustomer} onClose={() => setIsPickerOpen(false)} />
