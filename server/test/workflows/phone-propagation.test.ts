@@ -99,6 +99,12 @@ describe("a linked owner's new phone", () => {
       expect(await getCustomer()).toMatchObject({ phone, isPhoneUnconfirmed: false });
     });
 
+    it('is confirmed after the deletion of the other customer', async () => {
+      await readBody(admin.delete(`/customers/${otherCustomerId}`));
+
+      expect(await getCustomer()).toMatchObject({ phone, isPhoneUnconfirmed: false });
+    });
+
     it('can be corrected to a number that receives SMS', async () => {
       expect((await correctCustomerPhone(admin, job)).isPhoneUnconfirmed).toBe(false);
     });

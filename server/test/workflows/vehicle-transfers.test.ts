@@ -75,6 +75,14 @@ describe('after a transfer', () => {
     },
   );
 
+  it('shows staff the jobs of both owners', async () => {
+    const { id } = await createRepeatJob(admin, buyerKey);
+
+    const path = `/customers/${newCustomerId}/vehicles/${buyerKey.vehicleId}/jobs`;
+
+    expect(await listAllItems(admin, path)).toMatchObject([{ id }, { id: sellerJob.id }]);
+  });
+
   it('shows the seller only their own job', async () => {
     await createRepeatJob(admin, buyerKey);
 

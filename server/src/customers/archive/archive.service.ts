@@ -8,6 +8,7 @@ import {
   publishChange,
 } from '../../common/live-events/live-events.repository.js';
 import { type CustomerRow, lockCustomer } from '../customers.repository.js';
+import { LinkingService } from '../linking/linking.service.js';
 import { deleteVehicleLinks } from '../linking/vehicle-links.repository.js';
 import { lockVehicleLists, rejectDuplicatePlate } from '../vehicles/plate-uniqueness.repository.js';
 import { findCustomerVehicle, listCustomerVehicles } from '../vehicles/vehicles.repository.js';
@@ -45,7 +46,10 @@ function formatTarget({ customerId, vehicleId }: ArchiveTarget): string {
 /** Archives, restores and deletes a garage's customers and vehicles. */
 @Injectable()
 export class ArchiveService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly linkingService: LinkingService,
+  ) {}
 
   setArchiveState(staff: Staff, target: ArchiveTarget, isArchived: boolean): Promise<void> {
     return this.database.runTransaction(staff, async (client) => {
@@ -68,7 +72,7 @@ export class ArchiveService {
   deleteTarget(staff: Staff, target: ArchiveTarget): Promise<void> {
     const { customerId, vehicleId } = target;
     return this.database.runTransaction(staff, async (client) => {
-      const { linkedUserId } = await lockTarget(client, staff, target);
+      const { linkedUserId, phone } = await lockTarget(client, staff, target);
       const vehicleIds = vehicleId
         ? [vehicleId]
         : (await listCustomerVehicles(client, customerId)).map(({ id }) => id);
@@ -84,6 +88,8 @@ export class ArchiveService {
       await deleteVehicles(client, vehicleIds);
       if (!vehicleId) {
         await deleteCustomer(client, customerId);
+        // Ends a phone conflict: the other customer takes the released number.
+        await this.linkingService.linkCustomersByPhone(client, phone ? [phone] : []);
       }
       await publishChange(client, 'customer', customerId, [staff.garageId]);
     });
