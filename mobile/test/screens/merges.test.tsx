@@ -75,6 +75,30 @@ it('transfers a vehicle to a new customer', async () => {
   ]);
 });
 
+it('corrects the plate of a transferred vehicle, which has no odometer reading', async () => {
+  await openVehicleAction(/Transfer to a new owner/);
+  await pressButton(/N Saleh/);
+  await pressButton('Transfer vehicle');
+  await screen.findByText('No odometer reading');
+  await pressButton('Edit vehicle');
+
+  await fillFields({ Plate: 'NEW123' });
+  await pressButton('Save vehicle');
+  await screen.findByText('Vehicle saved');
+
+  expect(await listAllItems(admin, `/customers/${duplicate.id}/vehicles`)).toMatchObject([
+    { plate: 'NEW123', odometer: null },
+  ]);
+});
+
+it('warns of an open job before the buyer is selected', async () => {
+  await createRepeatJob(admin, { customerId: customer.id, vehicleId: vehicle.id });
+
+  await openVehicleAction(/Transfer to a new owner/);
+
+  expect(await screen.findByText(/^Finish or cancel this job/)).toBeVisible();
+});
+
 it('explains that an open job prevents a transfer', async () => {
   await createRepeatJob(admin, { customerId: customer.id, vehicleId: vehicle.id });
   await openVehicleAction(/Transfer to a new owner/);

@@ -8,9 +8,11 @@ import { colors } from '@/constants/theme';
 export function OpenJobWarning({
   customerId,
   vehicleId,
+  message = 'This vehicle already has an open job.',
 }: {
   customerId: string;
   vehicleId: string;
+  message?: string;
 }): ReactElement | null {
   const { data: jobs } = useJobs({ customerId, isOpen: 'true' }, 100);
   const job = jobs?.find((candidate) => candidate.vehicleId === vehicleId);
@@ -19,11 +21,7 @@ export function OpenJobWarning({
   }
   return (
     <>
-      <Banner
-        icon="alert-triangle"
-        color={colors.warning}
-        message="This vehicle already has an open job."
-      />
+      <Banner icon="alert-triangle" color={colors.warning} message={message} />
       <ListCard>
         <JobRow job={job} description={job.number} />
       </ListCard>

@@ -14,7 +14,7 @@ import { VehiclePreview } from './appearance-fields';
 import { applyUnitChange, UnitChangeField } from './unit-change-field';
 import { useOdometerCheck } from './use-odometer-check';
 import { VehicleFields } from './vehicle-fields';
-import { BLANK_VEHICLE, vehicleSchema } from './vehicle-schema';
+import { BLANK_VEHICLE, odometerSchema, vehicleSchema } from './vehicle-schema';
 
 interface VehicleFormProps {
   /** Absent for a new vehicle. */
@@ -35,6 +35,10 @@ export function VehicleForm({
   const confirmReading = useOdometerCheck();
   const form = useAppForm({
     schema: vehicleSchema.shape({
+      // A booked, imported or transferred vehicle can have no reading, and stays editable.
+      odometer: odometerSchema.when([], (_values, schema) =>
+        vehicle?.odometer === null ? schema.optional() : schema,
+      ),
       note: longTextSchema.nullable().optional(),
       odometerUnitChange: yup
         .string<OdometerUnitChange>()

@@ -3,6 +3,7 @@ import { type ReactElement, useState } from 'react';
 import { useCustomer } from '@/api/customers';
 import { useTransferVehicle } from '@/api/merges';
 import type { Vehicle } from '@/api/schema.generated';
+import { OpenJobWarning } from '@/components/intake/open-job-warning';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -55,10 +56,17 @@ export function TransferVehicleScreen({
             <CustomerPicker
               excludedCustomerId={customerId}
               header={
-                <Section
-                  title="Who bought it?"
-                  action={{ label: 'New customer', onPress: () => setBuyer({ id: null }) }}
-                />
+                <>
+                  <OpenJobWarning
+                    customerId={customerId}
+                    vehicleId={vehicleId}
+                    message="Finish or cancel this job before you transfer the vehicle."
+                  />
+                  <Section
+                    title="Who bought it?"
+                    action={{ label: 'New customer', onPress: () => setBuyer({ id: null }) }}
+                  />
+                </>
               }
               emptyMessage="Add the buyer as a new customer."
               onSelect={setBuyer}
