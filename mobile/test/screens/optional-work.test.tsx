@@ -81,6 +81,18 @@ it("adds declined work to the vehicle's next job in one tap", async () => {
   expect(await screen.findByLabelText(/^Total .*36\.00$/)).toBeVisible();
 });
 
+it('adds declined work to the open job from the vehicle screen', async () => {
+  await createDeclinedOffer(admin, job);
+  await renderApp({
+    account: admin,
+    path: `customers/${job.customerId}/vehicles/${job.vehicleId}`,
+  });
+
+  await pressButton('Quote Brake pad set');
+
+  expect(await screen.findByLabelText(/^Total .*36\.00$/)).toBeVisible();
+});
+
 it('dismisses declined work after a confirmation', async () => {
   const { nextJob } = await createDeclinedOffer(admin, job);
   await openJobCard(nextJob);

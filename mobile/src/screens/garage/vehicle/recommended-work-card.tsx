@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Vehicle } from '@/api/schema.generated';
 import { useRecommendedWork } from '@/api/vehicle-history';
@@ -7,9 +6,7 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
-import { useCurrentGarage } from '@/context/account-context';
-import { formatMoney } from '@/lib/money';
-import { joinDetails } from '@/lib/text';
+import { DeclinedWorkRow } from './declined-work-row';
 
 interface RecommendedWorkCardProps {
   customerId: string;
@@ -21,23 +18,15 @@ export function RecommendedWorkCard({
   customerId,
   vehicle,
 }: RecommendedWorkCardProps): ReactElement | null {
-  const navigation = useNavigation();
   const { data: work } = useRecommendedWork(customerId, vehicle);
-  const { currency } = useCurrentGarage();
   if (!work || (work.declinedGroups.length === 0 && !work.nextService)) {
     return null;
   }
   const { declinedGroups, nextService } = work;
   return (
     <ListCard>
-      {declinedGroups.map(({ id, title, jobId, jobNumber, subtotal }) => (
-        <ListRow
-          key={id}
-          title={title}
-          subtitle={joinDetails(`Declined on ${jobNumber}`, formatMoney(subtotal, currency))}
-          leading={<IconTile icon="clock-rotate-left" color={colors.warning} />}
-          onPress={() => navigation.navigate('JobCard', { jobId })}
-        />
+      {declinedGroups.map((group) => (
+        <DeclinedWorkRow key={group.id} customerId={customerId} vehicle={vehicle} group={group} />
       ))}
       {nextService && (
         <ListRow
