@@ -1,4 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
+import { listNamedTowns } from '../../src/common/geocoding/locality-search.js';
+import { POST_TOWN_BY_AREA } from '../../src/common/geocoding/post-towns.js';
 import { loadPostalFile } from '../../src/common/geocoding/postal-file.js';
 import { migrateDatabase } from '../../src/migrate-database.js';
 import { buildLocationInput, createGarage } from '../factories/garages.js';
@@ -84,6 +86,12 @@ it('distinguishes towns of one name and region by a nearby city', async () => {
   expect(suggestions.map((suggestion) => suggestion.nearbyCity)).toContain('Telford');
 });
 
+it('has every post town in the bundled localities', async () => {
+  for (const name of Object.values(POST_TOWN_BY_AREA)) {
+    expect.soft(await listNamedTowns(server.database, name, 'GB'), name).not.toEqual([]);
+  }
+});
+
 describe('garage setup', () => {
   it.each([
     [{ town: 'montreal' }, { lat: 45.50884, timeZone: 'America/Toronto' }],
@@ -126,8 +134,30 @@ describe('an ambiguous town', () => {
   }
 
   it.each([
-    { town: 'Newcastle', countryCode: 'GB' },
-    { town: 'Frankfurt', countryCode: 'DE' },
+    ['Houston', 'US', 'TX'],
+    ['Frankfurt', 'DE', 'Hesse'],
+  ])('defaults to the dominant %s', async (town, countryCode, expectedRegion) => {
+    const { garage } = await createGarage(server, { location: { town, countryCode } });
+
+    expect(garage.locations[0].region).toBe(expectedRegion);
+  });
+
+  it.each([
+    ['Newcastle', 'NE1', 55],
+    ['Newcastle', 'bt33 0aa', 54.2],
+    ['Newcastle BT33', undefined, 54.2],
+    ['Newcastle', 'ST5 1AA', 53],
+    ['Bangor', 'LL57 1AA', 53.2],
+  ])('geocodes %s with the UK postcode %s at latitude %d', async (town, postcode, expectedLat) => {
+    const location = { town, postcode, countryCode: 'GB' };
+
+    const { garage } = await createGarage(server, { location });
+
+    expect(garage.locations[0].lat).toBeCloseTo(expectedLat, 1);
+  });
+
+  it.each([
+    { town: 'Bangor', countryCode: 'GB' },
     { town: 'Springfield', countryCode: 'US' },
   ])('is rejected without a localityId: %o', async (location) => {
     const admin = await createGarage(server);

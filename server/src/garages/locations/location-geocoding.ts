@@ -3,17 +3,34 @@ import { FieldError } from '../../common/errors/api-error.js';
 import { calculateDistanceKm, getNearestTown } from '../../common/geocoding/distance-rules.js';
 import { findPostcode, type Position } from '../../common/geocoding/localities.repository.js';
 import { listNamedTowns, type LocalityMatch } from '../../common/geocoding/locality-search.js';
+import { findPostTownName } from '../../common/geocoding/post-towns.js';
 import { isSameTown } from '../../common/geocoding/town-rules.js';
 import type { LocationInput } from './locations.schemas.js';
 
 /** A postcode farther than this from the selected town is mistyped, outdated or a large rural area. */
 const MAX_POSTCODE_DISTANCE_KM = 50;
 
+/** The distance from its post town that a large UK postcode area, such as BT, covers. */
+const POSTCODE_AREA_RADIUS_KM = 150;
+
+/** A town is the default for its name above this multiple of each other town's population. */
+const DOMINANT_POPULATION_RATIO = 5;
+
+async function findPostTown(
+  client: DatabaseClient,
+  { town, postcode, countryCode }: LocationInput,
+): Promise<LocalityMatch | undefined> {
+  const name = countryCode === 'GB' && findPostTownName([postcode, town].join(' '));
+  const [postTown] = name ? await listNamedTowns(client, name, countryCode) : [];
+  return postTown;
+}
+
 async function resolveTown(
   client: DatabaseClient,
-  { town, countryCode, localityId }: LocationInput,
+  input: LocationInput,
   savedPosition?: Position,
 ): Promise<LocalityMatch> {
+  const { town, countryCode, localityId } = input;
   const namedTowns = await listNamedTowns(client, town, countryCode);
   const towns = namedTowns.filter(({ id }) => localityId === undefined || id === localityId);
   const [firstTown] = towns;
@@ -25,12 +42,24 @@ async function resolveTown(
     throw new FieldError('UNKNOWN_TOWN', 'town', message);
   }
   // A smaller town does not compete by a former name: Willard, Ohio, was once Chicago.
-  const competingTowns = towns.filter((match) => match.addressTown === match.town);
-  if (competingTowns.every((otherTown) => isSameTown(firstTown, otherTown))) {
+  const competingTowns = towns.filter(
+    (match) => match.addressTown === match.town && !isSameTown(firstTown, match),
+  );
+  if (competingTowns.length === 0) {
     return firstTown;
   }
   if (savedPosition) {
     return getNearestTown(towns, savedPosition);
+  }
+  const postTown = await findPostTown(client, input);
+  if (postTown) {
+    const nearestTown = getNearestTown(towns, postTown);
+    const isInArea = calculateDistanceKm(postTown, nearestTown) <= POSTCODE_AREA_RADIUS_KM;
+    return isInArea ? nearestTown : postTown;
+  }
+  const competingPopulation = Math.max(...competingTowns.map(({ population }) => population));
+  if (firstTown.population > competingPopulation * DOMINANT_POPULATION_RATIO) {
+    return firstTown;
   }
   const message = `"${town}" matches ${towns.length} towns in ${countryCode}; send a localityId from GET /geocoding`;
   throw new FieldError('AMBIGUOUS_TOWN', 'town', message);
