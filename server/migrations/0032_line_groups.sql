@@ -96,8 +96,3 @@ UPDATE estimates SET (lines, groups) = (
 );
 
 ALTER TABLE estimates ALTER groups SET NOT NULL;
-
--- Stored line and estimate responses lack the new fields. A repeat answers IDEMPOTENCY_KEY_REUSED.
-UPDATE idempotency_keys SET response = NULL, request_hash = ''
-WHERE coalesce(response -> 'isUsed', response #> '{items,0,isUsed}',
-  response -> 'previouslyApprovedTotal') IS NOT NULL;

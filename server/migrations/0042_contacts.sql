@@ -15,11 +15,3 @@ FROM reminders
 JOIN vehicles ON vehicles.id = reminders.vehicle_id
 WHERE is_due_for_garage AND NOT is_superseded AND service_record_id IS NOT NULL
   AND NOT vehicles.is_archived;
-
--- Adds the new fields to the stored responses for customers, vehicles, bookings and messages.
--- Serialization removes those that a response's schema does not list.
-UPDATE idempotency_keys
-SET response = '{"note": null, "isArchived": false, "alternatePhone": null, "bodyType": null,
-  "paintColor": null, "customerAlternatePhone": null, "unreachableReason": null,
-  "isUndelivered": false}'::jsonb || response::jsonb
-WHERE response::jsonb ?| ARRAY['isSmsRefused', 'plate', 'customerPhone', 'sender'];

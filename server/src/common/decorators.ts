@@ -5,11 +5,14 @@ import {
   HttpStatus,
   Param,
   SerializeOptions,
+  SetMetadata,
 } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
 import type { z } from 'zod';
 import { errorResponseSchema } from './errors/api-error.js';
 import { idSchema } from './schemas.js';
+
+export const RESPONSE_SCHEMA_KEY = 'responseSchema';
 
 const errorResponse = ApiResponse({
   status: 'default',
@@ -22,6 +25,7 @@ export function Returns(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): 
   return applyDecorators(
     HttpCode(status),
     SerializeOptions({ schema }),
+    SetMetadata(RESPONSE_SCHEMA_KEY, schema),
     ApiResponse({ status, description: 'Success', standardSchema: schema }),
     errorResponse,
   );

@@ -35,7 +35,7 @@ export const garageSchema = z
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
     logo: mediaSchema.nullable(),
     locations: z.array(locationSchema).describe("The active locations in the caller's scope"),
-    archivedLocations: z.array(locationSchema).default([]),
+    archivedLocations: z.array(locationSchema),
   })
   .meta({ id: 'Garage' });
 export type Garage = z.output<typeof garageSchema>;

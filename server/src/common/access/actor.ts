@@ -3,6 +3,8 @@ export interface IdempotentRequest {
   key: string;
   requestHash: string;
   receivedAt: Date;
+  /** Set by `runOnce` when it returns a stored result. */
+  isReplay?: boolean;
 }
 
 /** The caller of a use case. `Staff` and `Session` extend it. */

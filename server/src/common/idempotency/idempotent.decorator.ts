@@ -1,10 +1,11 @@
-import { applyDecorators, SetMetadata } from '@nestjs/common';
+import { applyDecorators, SetMetadata, UseInterceptors } from '@nestjs/common';
 import { ApiHeader } from '@nestjs/swagger';
 import type { Request } from 'express';
 import type { IdempotentRequest } from '../access/actor.js';
 import { parseInput } from '../errors/validation.pipe.js';
 import { nameSchema } from '../schemas.js';
 import { hashText } from '../tokens.js';
+import { ReplayInterceptor } from './replay.interceptor.js';
 
 const HEADER_NAME = 'Idempotency-Key';
 
@@ -14,6 +15,7 @@ export const IDEMPOTENT_KEY = 'isIdempotent';
 export function Idempotent(): MethodDecorator {
   return applyDecorators(
     SetMetadata(IDEMPOTENT_KEY, true),
+    UseInterceptors(ReplayInterceptor),
     ApiHeader({ name: HEADER_NAME, required: false }),
   );
 }

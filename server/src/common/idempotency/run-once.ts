@@ -25,5 +25,6 @@ export async function runOnce<Response>(
       `Idempotency-Key ${request.key} was used for a different request`,
     );
   }
+  request.isReplay = true;
   return response;
 }

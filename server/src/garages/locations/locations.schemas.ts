@@ -91,14 +91,13 @@ export const locationSchema = z
     bays: z.number(),
     hours: z.array(openingPeriodSchema),
     closureDates: z.array(z.string()).describe('Sorted YYYY-MM-DD dates without opening hours'),
-    isArchived: z.boolean().default(false),
+    isArchived: z.boolean(),
   })
   .meta({ id: 'Location' });
 export type Location = z.output<typeof locationSchema>;
 
 export const isLocationBookableSchema = z
   .boolean()
-  .default(true)
   .describe('False unless locationId is an active location of an open garage');
 
 export const timeZoneQuerySchema = locationInputSchema.pick({ countryCode: true });
