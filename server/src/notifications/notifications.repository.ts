@@ -10,6 +10,8 @@ export interface Message extends Pick<
   customerId?: string;
   /** Set on a message to staff. */
   staffLocationId?: string;
+  /** Set on a message about a due reminder. */
+  reminderId?: string;
 }
 
 export interface Recipient {
@@ -27,11 +29,12 @@ export async function insertNotifications(
 ): Promise<PendingDelivery[]> {
   const rows = await client.queryRows<PendingDelivery & { status: string }>(
     `INSERT INTO notifications (user_id, channel, destination, status, sent_at,
-       kind, ref_type, ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at)
+       kind, ref_type, ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at,
+       reminder_id)
      SELECT "userId", channel, destination,
        CASE channel WHEN 'inapp' THEN 'sent' ELSE 'pending' END,
        CASE channel WHEN 'inapp' THEN $9::timestamptz END,
-       $2, $3, $4, $5, $6, $7, $8, $9, $9
+       $2, $3, $4, $5, $6, $7, $8, $9, $9, $10
      FROM json_to_recordset($1) AS ("userId" uuid, channel text, destination text)
      RETURNING id, channel, status`,
     [
@@ -44,6 +47,7 @@ export async function insertNotifications(
       message.customerId,
       message.staffLocationId,
       now,
+      message.reminderId,
     ],
   );
   return rows.filter((row) => row.status === 'pending');

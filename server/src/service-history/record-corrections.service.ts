@@ -1,8 +1,11 @@
 import { Injectable } from '@nestjs/common';
-import { DatabaseClient } from '../common/database/database-client.js';
+import type { DatabaseClient } from '../common/database/database-client.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
-import { updateRecordReminder } from '../customers/reminders/next-service.repository.js';
+import {
+  resetJobReminders,
+  updateRecordReminder,
+} from '../customers/reminders/next-service.repository.js';
 import { findRecordReminder } from '../customers/reminders/reminders.repository.js';
 import {
   updateDeliveryReading,
@@ -31,9 +34,10 @@ export class RecordCorrectionsService {
       await updateDeliveryReading(client, record);
       const reminder = await findRecordReminder(client, record.id);
       const dueOdometer = correctDueOdometer(reminder?.dueOdometer ?? null, previousRecord, record);
-      const isReassigned =
-        job.vehicleId !== previousJob.vehicleId || job.customerId !== previousJob.customerId;
-      await updateRecordReminder(client, record.id, { ...record, dueOdometer }, isReassigned);
+      await updateRecordReminder(client, record.id, { ...record, dueOdometer });
+      if (job.vehicleId !== previousJob.vehicleId || job.customerId !== previousJob.customerId) {
+        await resetJobReminders(client, [job.id]);
+      }
     }
     for (const vehicleId of vehicleIds) {
       await this.dueCheckService.checkVehicle(client, vehicleId);

@@ -1,9 +1,9 @@
 import { beforeEach, expect, it } from 'vitest';
 import { createBookingRequest, requestBookingStatus } from '../factories/bookings.js';
-import { buildCustomerInput, createOwnVehicle } from '../factories/customers.js';
+import { buildCustomerInput, createCustomer, createOwnVehicle } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { advanceJob, buildJobInput, createOwnerJob, requestStageMove } from '../factories/jobs.js';
-import { createOwner } from '../factories/users.js';
+import { createOwner, requestPhoneCode, signUpUser } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
 import { overlapRequests } from '../support/concurrent-requests.js';
 import { useTestServer } from '../support/test-server.js';
@@ -54,4 +54,19 @@ it('completes a phone correction that starts during a delivery', async () => {
   );
 
   expect(responses.map(({ status }) => status)).toEqual([200, 200]);
+});
+
+it("completes a phone confirmation that starts during its customer's deletion", async () => {
+  const owner = await signUpUser(server);
+  const customer = await createCustomer(admin, { phone: owner.user.phone });
+  const code = await requestPhoneCode(owner);
+
+  const responses = await overlapRequests(
+    server,
+    admin.delete(`/customers/${customer.id}`),
+    owner.post('/me/phone/confirmation').send({ code }),
+    'vehicles',
+  );
+
+  expect(responses.map(({ status }) => status)).toEqual([204, 200]);
 });

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
 import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -7,7 +8,7 @@ import {
   disconnectSubscribers,
   publishChange,
 } from '../../common/live-events/live-events.repository.js';
-import { type CustomerRow, lockCustomer } from '../customers.repository.js';
+import { type CustomerRow, findCustomer, lockCustomer } from '../customers.repository.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { deleteVehicleLinks } from '../linking/vehicle-links.repository.js';
 import { lockVehicleLists, rejectDuplicatePlate } from '../vehicles/plate-uniqueness.repository.js';
@@ -72,7 +73,11 @@ export class ArchiveService {
   deleteTarget(staff: Staff, target: ArchiveTarget): Promise<void> {
     const { customerId, vehicleId } = target;
     return this.database.runTransaction(staff, async (client) => {
-      const { linkedUserId, phone } = await lockTarget(client, staff, target);
+      const customer = await findCustomer(client, staff.garageId, customerId);
+      const phones = customer?.phone ? [customer.phone] : [];
+      // `linkCustomersByPhone` locks users, which precede customers in the lock order.
+      await lockUsersByPhone(client, phones);
+      const { linkedUserId } = await lockTarget(client, staff, target);
       const vehicleIds = vehicleId
         ? [vehicleId]
         : (await listCustomerVehicles(client, customerId)).map(({ id }) => id);
@@ -89,7 +94,7 @@ export class ArchiveService {
       if (!vehicleId) {
         await deleteCustomer(client, customerId);
         // Ends a phone conflict: the other customer takes the released number.
-        await this.linkingService.linkCustomersByPhone(client, phone ? [phone] : []);
+        await this.linkingService.linkCustomersByPhone(client, phones);
       }
       await publishChange(client, 'customer', customerId, [staff.garageId]);
     });

@@ -32,6 +32,7 @@ function createDueMessage(reminder: ReminderRow): Message {
     refType: 'owner_vehicle',
     refId: reminder.vehicleId,
     customerId: reminder.customerId ?? undefined,
+    reminderId: reminder.id,
     title: formatVehicleName(vehicle),
     text: `${reminder.title}: due ${limits.filter(Boolean).join(' or ')}.`,
   };

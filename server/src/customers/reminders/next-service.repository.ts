@@ -1,7 +1,6 @@
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { Reminder } from './reminders.schemas.js';
 
-/** `isReassigned` resets the state that the previous vehicle's or customer's account set. */
 export async function updateRecordReminder(
   client: DatabaseClient,
   serviceRecordId: string,
@@ -10,13 +9,24 @@ export async function updateRecordReminder(
     dueOdometer,
     odometerUnit,
   }: Pick<Reminder, 'vehicleId' | 'dueOdometer' | 'odometerUnit'>,
-  isReassigned: boolean,
 ): Promise<void> {
   await client.executeStatement(
-    `UPDATE reminders SET vehicle_id = $2, due_odometer = $3, odometer_unit = $4,
-       resolution = CASE WHEN NOT $5 THEN resolution END, is_due_for_owner = is_due_for_owner AND NOT $5
+    `UPDATE reminders SET vehicle_id = $2, due_odometer = $3, odometer_unit = $4
      WHERE service_record_id = $1`,
-    [serviceRecordId, vehicleId, dueOdometer, odometerUnit, isReassigned],
+    [serviceRecordId, vehicleId, dueOdometer, odometerUnit],
+  );
+}
+
+/** Clears the previous account's state on the reminders of `jobIds`, and deletes its notifications. */
+export async function resetJobReminders(client: DatabaseClient, jobIds: string[]): Promise<void> {
+  await client.executeStatement(
+    `WITH changed AS (
+       UPDATE reminders SET resolution = NULL, is_due_for_owner = false
+       WHERE service_record_id IN (SELECT id FROM service_records WHERE job_id = ANY ($1))
+       RETURNING id
+     )
+     DELETE FROM notifications WHERE reminder_id IN (SELECT id FROM changed)`,
+    [jobIds],
   );
 }
 

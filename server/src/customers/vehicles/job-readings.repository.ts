@@ -1,4 +1,4 @@
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { OdometerUnit } from './vehicles.schemas.js';
 
 interface IntakeReading {

@@ -5,7 +5,7 @@ import { FieldError, REDACTED } from '../../common/errors/api-error.js';
 export async function lockVehicleLists(client: DatabaseClient, userIds: string[]): Promise<void> {
   // `DO UPDATE` locks the existing row even though its condition is false.
   await client.executeStatement(
-    `INSERT INTO vehicle_list_locks SELECT unnest($1::uuid[]) ORDER BY 1
+    `INSERT INTO vehicle_list_locks SELECT DISTINCT unnest($1::uuid[]) ORDER BY 1
      ON CONFLICT (owner_user_id) DO UPDATE SET owner_user_id = excluded.owner_user_id WHERE false`,
     [userIds],
   );

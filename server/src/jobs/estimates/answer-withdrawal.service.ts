@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createStockMover } from '../../catalog/inventory/stock-rules.js';
 import type { Staff } from '../../common/access/session.js';
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { JobRow } from '../jobs.repository.js';
 import { listStageEvents } from '../stage-events.repository.js';
 import { StageRecorder } from '../stage-recorder.service.js';

@@ -1,4 +1,4 @@
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
 import type { VehicleJobQuery } from './garage-history.schemas.js';
 

@@ -2,11 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { BookingStatusService } from '../../bookings/booking-status.service.js';
 import { lockSchedule } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { lockCustomer } from '../../customers/customers.repository.js';
 import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
 import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js';
 import { lockJob, rejectInvoicedJob, requireJob } from '../../jobs/job-access.js';
@@ -14,6 +12,7 @@ import { getJob, type JobRow, updateJobIntake } from '../../jobs/jobs.repository
 import type { Job } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
 import { RecordCorrectionsService } from '../../service-history/record-corrections.service.js';
+import { lockCustomersAndJobs } from '../merges/merge-guards.js';
 import type { JobEdit } from './job-edits.schemas.js';
 import { JobReassignmentService } from './job-reassignment.service.js';
 import { VehicleReassignmentService } from './vehicle-reassignment.service.js';
@@ -31,11 +30,10 @@ async function lockJobParties(
   await lockSchedule(client, (await requireJob(client, staff, jobId)).locationId);
   // A previous holder of the location's lock may have changed `customerId`.
   const job = await getJob(client, jobId);
-  for (const customerId of [job.customerId, edit.customerId ?? job.customerId].sort()) {
-    requireFound(await lockCustomer(client, staff.garageId, customerId), 'customer', {
-      customerId,
-    });
-  }
+  await lockCustomersAndJobs(client, staff.garageId, [
+    job.customerId,
+    edit.customerId ?? job.customerId,
+  ]);
 }
 
 @Injectable()

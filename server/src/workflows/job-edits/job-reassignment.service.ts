@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import {
   disconnectSubscribers,

@@ -1,4 +1,4 @@
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 
 /** True if `job.vehicleId` has another job, a booking, or a previous or later owner. */

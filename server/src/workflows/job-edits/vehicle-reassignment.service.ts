@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { LinkingService } from '../../customers/linking/linking.service.js';
 import { moveVehiclesToCustomer } from '../../customers/linking/vehicle-copies.repository.js';
 import { deleteVehicleLinks } from '../../customers/linking/vehicle-links.repository.js';

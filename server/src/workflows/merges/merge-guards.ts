@@ -33,9 +33,9 @@ export async function lockCustomersAndJobs(
     const customer = await lockCustomer(client, garageId, customerId);
     customers.push(requireFound(customer, 'customer', { customerId }));
   }
+  await lockCustomerJobs(client, ...customerIds);
   await lockVehicleLists(
     client,
     customers.flatMap(({ linkedUserId }) => linkedUserId ?? []),
   );
-  await lockCustomerJobs(client, ...customerIds);
 }

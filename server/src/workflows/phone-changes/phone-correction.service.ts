@@ -19,6 +19,8 @@ import {
   moveVehiclesToCustomer,
 } from '../../customers/linking/vehicle-copies.repository.js';
 import { deleteVehicleLinks } from '../../customers/linking/vehicle-links.repository.js';
+import { resetJobReminders } from '../../customers/reminders/next-service.repository.js';
+import { lockVehicleLists } from '../../customers/vehicles/plate-uniqueness.repository.js';
 import { listCustomerVehicles } from '../../customers/vehicles/vehicles.repository.js';
 import { hideMessagesFromCustomer } from '../../job-content/messages/messages.repository.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
@@ -53,6 +55,7 @@ async function unlinkCustomer(
   customer: CustomerRow,
   user: User,
 ): Promise<void> {
+  await lockVehicleLists(client, [user.id]);
   await separateBookingVehicles(client, customer, user);
   const vehicles = await listCustomerVehicles(client, customer.id);
   await deleteVehicleLinks(
@@ -102,6 +105,7 @@ export class PhoneCorrectionService {
     const jobIds = await listCustomerJobIds(client, customer.id);
     await this.trackingService.replaceTrackingTokens(client, jobIds);
     if (!isLinkKept) {
+      await resetJobReminders(client, jobIds);
       for (const job of await hideMessagesFromCustomer(client, jobIds)) {
         await publishChange(client, 'message', job.id, [job.locationId]);
       }
