@@ -4,7 +4,8 @@ import path from 'node:path';
 import zipcodes from 'zipcodes';
 import type { DatabaseClient } from '../database/database-client.js';
 import { getNearestTown } from './distance-rules.js';
-import { getLoadedKinds, insertLocalities, type Locality } from './localities.repository.js';
+import { getLoadedKinds, insertLocalities } from './localities.repository.js';
+import type { Locality } from './locality.js';
 import { readRegionNames, type RegionNames } from './region-names.js';
 
 /** Column indexes of the GeoNames gazetteer format. */

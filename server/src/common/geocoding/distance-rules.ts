@@ -1,4 +1,4 @@
-import type { Coordinates } from './localities.repository.js';
+import type { Coordinates } from './locality.js';
 
 const KM_PER_DEGREE = 111.2;
 

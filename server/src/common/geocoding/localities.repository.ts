@@ -1,28 +1,9 @@
 import type { DatabaseClient } from '../database/database-client.js';
 import { normalizeSearchText } from '../search-text.js';
+import type { Coordinates, Locality, Position } from './locality.js';
 import { listPostcodeKeys } from './postcode-rules.js';
 
 const BATCH_SIZE = 20_000;
-
-export interface Coordinates {
-  lat: number;
-  lng: number;
-}
-
-export interface Position extends Coordinates {
-  region: string | null;
-}
-
-export interface Locality extends Position {
-  town: string;
-  /** Local and former names. They are stored as search keys only. */
-  alternateNames?: string[];
-  postcode: string | null;
-  regionAlias?: string | null;
-  countryCode: string;
-  timeZone: string | null;
-  population: number;
-}
 
 export function getLoadedKinds(
   client: DatabaseClient,

@@ -1,7 +1,8 @@
 import { z } from 'zod';
 import type { DatabaseClient } from '../database/database-client.js';
 import { latitudeTextSchema, longitudeTextSchema } from './geocoding.schemas.js';
-import { deletePostcodes, insertLocalities, type Locality } from './localities.repository.js';
+import { deletePostcodes, insertLocalities } from './localities.repository.js';
+import type { Locality } from './locality.js';
 
 /** Column indexes of the GeoNames postal code format. */
 const COLUMN = { countryCode: 0, postcode: 1, town: 2, region: 3, lat: 9, lng: 10 };

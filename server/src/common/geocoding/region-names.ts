@@ -1,6 +1,6 @@
 import { createRequire } from 'node:module';
 import { z } from 'zod';
-import type { Locality } from './localities.repository.js';
+import type { Locality } from './locality.js';
 
 /** By GeoNames admin1 code, which is numeric in these countries. */
 const POSTAL_ABBREVIATIONS: Record<string, string> = {

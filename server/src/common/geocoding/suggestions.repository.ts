@@ -1,6 +1,6 @@
 import type { DatabaseClient } from '../database/database-client.js';
 import type { GeocodingQuery } from './geocoding.schemas.js';
-import type { Locality } from './localities.repository.js';
+import type { Locality } from './locality.js';
 import { listPostcodeKeys } from './postcode-rules.js';
 
 /** A shorter prefix matches some foreign name of most large cities. */

@@ -1,6 +1,6 @@
 import { normalizeSearchText } from '../search-text.js';
 import { calculateDistanceKm } from './distance-rules.js';
-import type { Locality } from './localities.repository.js';
+import type { Locality } from './locality.js';
 
 /** The gazetteer also lists districts under their city's name, such as the City of London. */
 const SAME_TOWN_RADIUS_KM = 20;

@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import type { Coordinates } from '../../common/geocoding/localities.repository.js';
+import type { Coordinates } from '../../common/geocoding/locality.js';
 import type {
   DirectoryLocationSummary,
   DirectoryQuery,

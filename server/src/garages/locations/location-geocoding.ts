@@ -1,8 +1,9 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { FieldError } from '../../common/errors/api-error.js';
 import { calculateDistanceKm, getNearestTown } from '../../common/geocoding/distance-rules.js';
-import { findPostcode, type Position } from '../../common/geocoding/localities.repository.js';
+import { findPostcode } from '../../common/geocoding/localities.repository.js';
 import { listNamedTowns, type LocalityMatch } from '../../common/geocoding/locality-search.js';
+import type { Position } from '../../common/geocoding/locality.js';
 import { findPostTownName } from '../../common/geocoding/post-towns.js';
 import { isSameTown } from '../../common/geocoding/town-rules.js';
 import type { LocationInput } from './locations.schemas.js';
