@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import { type ReactElement, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 import { colors, spacing } from '@/constants/theme';
 import { matchesSearch, normalizeSearchText } from '@/lib/search-text';
@@ -52,7 +51,7 @@ export function OptionSearchList({
       <View style={styles.gutter}>
         <SearchField placeholder="Search" value={searchText} onChange={setSearchText} />
       </View>
-      <FlashList
+      <FlatList
         // Resets the scroll offset for each search.
         key={searchText}
         data={filterOptions(options, searchText, value)}

@@ -1,8 +1,8 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { ActivityIndicator, StyleSheet, View } from 'react-native';
+import { ActivityIndicator, FlatList, StyleSheet, View } from 'react-native';
 import type { PagedQuery } from '@/api/use-api-query';
 import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { colors, spacing } from '@/constants/theme';
 import { Button } from './button';
 import { ListCardItem } from './card';
@@ -51,7 +51,7 @@ export function PagedList<Item extends { id: string }>({
   const refreshControl = useRefreshControl();
   const paddingTop = toolbar ? spacing.sm : spacing.lg;
   const paddingBottom = useScrollBottomPadding();
-  const listRef = useRef<FlashListRef<Item>>(null);
+  const listRef = useRef<FlatList<Item>>(null);
   // Placeholder data belongs to the previous filter.
   const hasNoRecords = isFiltered === false && query.data?.length === 0 && !query.isPlaceholderData;
 
@@ -78,7 +78,7 @@ export function PagedList<Item extends { id: string }>({
             <StateMessage {...emptyState} />
           </ScrollContent>
         ) : (
-          <FlashList
+          <FlatList
             ref={listRef}
             data={items}
             keyExtractor={(item) => item.id}
@@ -95,10 +95,9 @@ export function PagedList<Item extends { id: string }>({
             ListFooterComponent={query.hasNextPage ? footer : null}
             ListFooterComponentStyle={isDivided ? styles.footer : undefined}
             onEndReached={loadNextPage}
-            // A new first item must appear, not be inserted above the visible area.
-            maintainVisibleContentPosition={{ disabled: true }}
             keyboardDismissMode={KEYBOARD_DISMISS_MODE}
             keyboardShouldPersistTaps="handled"
+            windowSize={LIST_WINDOW_SIZE}
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, { paddingTop, paddingBottom }]}
           />

@@ -1,6 +1,5 @@
-import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { type ReactElement, useRef } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { FlatList, StyleSheet, View } from 'react-native';
 import type { JobSummary } from '@/api/schema.generated';
 import { formatWorkload } from '@/components/jobs/job-messages';
 import { JobRow } from '@/components/jobs/job-row';
@@ -12,6 +11,7 @@ import { TabScrollReset } from '@/components/ui/tab-scroll-reset';
 import { Text } from '@/components/ui/text';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { STAGE_APPEARANCE } from '@/constants/stages';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { radii, spacing } from '@/constants/theme';
 import type { JobGroup } from './job-groups';
 import { MechanicAvatar } from './mechanic-avatar';
@@ -45,7 +45,7 @@ function GroupHeading({ group }: { group: JobGroup }): ReactElement {
 }
 
 export function GroupedJobList({ groups, onAssign }: JobGroupsProps): ReactElement {
-  const listRef = useRef<FlashListRef<ListEntry>>(null);
+  const listRef = useRef<FlatList<ListEntry>>(null);
   const refreshControl = useRefreshControl();
   const paddingBottom = useScrollBottomPadding();
   const entries = groups
@@ -77,13 +77,12 @@ export function GroupedJobList({ groups, onAssign }: JobGroupsProps): ReactEleme
   return (
     <>
       <TabScrollReset scrollRef={listRef} />
-      <FlashList
+      <FlatList
         ref={listRef}
         data={entries}
         keyExtractor={({ group, job }) => job?.id ?? group.id}
-        getItemType={({ job }) => (job ? 'job' : 'heading')}
         renderItem={({ item }) => renderEntry(item)}
-        maintainVisibleContentPosition={{ disabled: true }}
+        windowSize={LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingHorizontal: spacing.lg, paddingBottom }}
       />

@@ -1,6 +1,5 @@
-import { FlashList } from '@shopify/flash-list';
 import type { ReactElement } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { FlatList, ScrollView, StyleSheet, View } from 'react-native';
 import { formatRemainingHours } from '@/components/jobs/job-messages';
 import { useScrollBottomPadding } from '@/components/ui/floating-button';
 import { Row } from '@/components/ui/layout';
@@ -8,6 +7,7 @@ import { Text } from '@/components/ui/text';
 import { getInitialsColor } from '@/components/ui/tiles';
 import { useRefreshControl } from '@/components/ui/use-refresh-control';
 import { STAGE_APPEARANCE } from '@/constants/stages';
+import { LIST_WINDOW_SIZE } from '@/constants/lists';
 import { colors, spacing } from '@/constants/theme';
 import { BoardCard } from './board-card';
 import type { JobGroupsProps } from './grouped-job-list';
@@ -40,14 +40,14 @@ function BoardColumn({
           {formatRemainingHours(group.jobs)}
         </Text>
       </Row>
-      <FlashList
+      <FlatList
         data={group.jobs}
         keyExtractor={(job) => job.id}
         renderItem={({ item }) => (
           <BoardCard job={item} isStageVisible={!group.stage} onAssign={() => onAssign(item)} />
         )}
-        maintainVisibleContentPosition={{ disabled: true }}
         showsVerticalScrollIndicator={false}
+        windowSize={LIST_WINDOW_SIZE}
         refreshControl={refreshControl}
         contentContainerStyle={{ paddingBottom }}
       />
