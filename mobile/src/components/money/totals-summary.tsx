@@ -44,6 +44,8 @@ interface TotalsSummaryProps {
   totalLabel?: string;
   /** Rows between the tax and the total. */
   children?: ReactNode;
+  /** Rows below the total, such as a deposit. */
+  footer?: ReactNode;
 }
 
 /** The last row of a `ListCard` of priced lines. */
@@ -52,6 +54,7 @@ export function TotalsSummary({
   currency,
   totalLabel = 'Total',
   children,
+  footer,
 }: TotalsSummaryProps): ReactElement {
   return (
     <Column gap="xs" style={styles.summary}>
@@ -63,6 +66,7 @@ export function TotalsSummary({
       />
       {children}
       <AmountRow label={totalLabel} amount={totals.total} currency={currency} isEmphasized />
+      {footer}
     </Column>
   );
 }

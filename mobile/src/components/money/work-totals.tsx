@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PartialApproval, PricedWork } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
@@ -15,6 +15,8 @@ export interface WorkTotalsProps {
   currency: string;
   /** Present while `work` awaits an answer. */
   selection?: GroupSelectionState;
+  /** Rows below the total, such as a deposit. */
+  footer?: ReactNode;
 }
 
 /** Returns the reason that `selection` has no totals, or null if it has them. */
@@ -34,7 +36,7 @@ function renderSelectionNotice({ status, retryPreview }: GroupSelectionState): R
 }
 
 /** The discounts on the whole job, and the totals of the selected or approved work. */
-export function WorkTotals({ work, currency, selection }: WorkTotalsProps): ReactElement {
+export function WorkTotals({ work, currency, selection, footer }: WorkTotalsProps): ReactElement {
   const notice = selection && renderSelectionNotice(selection);
   if (notice) {
     return <ListCard>{notice}</ListCard>;
@@ -60,6 +62,7 @@ export function WorkTotals({ work, currency, selection }: WorkTotalsProps): Reac
           totals={totals}
           currency={currency}
           totalLabel={isExtra ? 'New total' : 'Total'}
+          footer={footer}
         >
           {isExtra && (
             <>
