@@ -43,16 +43,28 @@ const rejectDuplicatePhone = mapUniqueViolation(
 export async function insertCustomer(
   client: DatabaseClient,
   garageId: string,
-  { name, phone, alternatePhone, email, address, note, isSmsRefused = false }: CustomerInput,
+  input: CustomerInput,
 ): Promise<string> {
-  const searchText = createSearchText(name, phone, false, alternatePhone);
   const { id } = await client
     .queryRow<{ id: string }>(
       `INSERT INTO customers (garage_id, name, phone, email, address, is_sms_refused, search_text,
-         alternate_phone, note)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
+         alternate_phone, note, is_tax_exempt, tax_id, payment_terms_days)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)
        RETURNING id`,
-      [garageId, name, phone, email, address, isSmsRefused, searchText, alternatePhone, note],
+      [
+        garageId,
+        input.name,
+        input.phone,
+        input.email,
+        input.address,
+        input.isSmsRefused ?? false,
+        createSearchText(input.name, input.phone, false, input.alternatePhone),
+        input.alternatePhone,
+        input.note,
+        input.isTaxExempt ?? false,
+        input.taxId,
+        input.paymentTermsDays,
+      ],
     )
     .catch(rejectDuplicatePhone);
   return id;
@@ -67,6 +79,7 @@ export async function updateCustomer(
   const sql = `UPDATE customers SET name = $name, phone = $phone, alternate_phone = $alternatePhone,
       email = $email, address = $address, note = $note, is_sms_refused = $isSmsRefused,
       is_phone_unconfirmed = $isPhoneUnconfirmed, is_archived = $isArchived,
+      is_tax_exempt = $isTaxExempt, tax_id = $taxId, payment_terms_days = $paymentTermsDays,
       search_text = $searchText
     WHERE id = $id`;
   await client

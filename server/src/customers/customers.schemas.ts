@@ -10,6 +10,7 @@ import {
 } from '../common/schemas.js';
 import { searchWordsSchema } from '../common/search-text.js';
 import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
+import { paymentTermsDaysSchema, taxIdSchema } from '../pricing/pricing-settings.schemas.js';
 import { dueServiceSchema } from './reminders/reminders.schemas.js';
 import { vehicleInputSchema, vehicleSchema } from './vehicles/vehicles.schemas.js';
 
@@ -22,6 +23,9 @@ export const customerInputSchema = z
     address: allowBlank(nameSchema),
     note: allowBlank(noteSchema).describe('Visible only to staff'),
     isSmsRefused: z.boolean().optional(),
+    isTaxExempt: z.boolean().optional(),
+    taxId: allowBlank(taxIdSchema),
+    paymentTermsDays: paymentTermsDaysSchema.nullable().optional(),
   })
   .meta({ id: 'CustomerInput' });
 export type CustomerInput = z.output<typeof customerInputSchema>;
@@ -68,6 +72,9 @@ const customerFieldsSchema = z.object({
   note: z.string().nullable(),
   isArchived: z.boolean(),
   isSmsRefused: z.boolean(),
+  isTaxExempt: z.boolean(),
+  taxId: z.string().nullable(),
+  paymentTermsDays: z.number().nullable().describe("Null applies the garage's terms"),
   isPhoneUnconfirmed: z.boolean(),
   linkedUserId: idSchema.nullable(),
 });

@@ -1,7 +1,7 @@
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError } from '../common/errors/api-error.js';
-import type { Garage } from './garages.schemas.js';
+import type { Garage, GarageUpdate } from './garages.schemas.js';
 
 export type GarageRow = Omit<Garage, 'locations' | 'logo'> & { logoMediaId: string | null };
 
@@ -10,13 +10,20 @@ const SELECT_GARAGE = 'SELECT * FROM garages WHERE id = $1 AND id = $2';
 export function insertGarage(
   client: DatabaseClient,
   ownerUserId: string,
-  input: Pick<Garage, 'name' | 'currency' | 'taxRatePct'>,
+  input: Pick<Garage, 'name' | 'currency' | 'taxRatePct'> & GarageUpdate,
 ): Promise<GarageRow> {
   return client.queryRow(
-    `INSERT INTO garages (owner_user_id, name, currency, tax_rate_pct)
-     VALUES ($1, $2, $3, $4)
+    `INSERT INTO garages (owner_user_id, name, currency, tax_rate_pct, tax_name, is_tax_inclusive)
+     VALUES ($1, $2, $3, $4, $5, $6)
      RETURNING *`,
-    [ownerUserId, input.name, input.currency, input.taxRatePct],
+    [
+      ownerUserId,
+      input.name,
+      input.currency,
+      input.taxRatePct,
+      input.taxName ?? 'Tax',
+      input.isTaxInclusive ?? false,
+    ],
   );
 }
 
@@ -51,7 +58,7 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
   return client.queryRow(
     `UPDATE garages
      SET name = $2, currency = $3, tax_rate_pct = $4, tax_id = $5, payment_terms_days = $6,
-       logo_media_id = $7
+       logo_media_id = $7, tax_name = $8, is_tax_inclusive = $9, automatic_fees = $10
      WHERE id = $1
      RETURNING *`,
     [
@@ -62,6 +69,9 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
       garage.taxId,
       garage.paymentTermsDays,
       garage.logoMediaId,
+      garage.taxName,
+      garage.isTaxInclusive,
+      JSON.stringify(garage.automaticFees),
     ],
   );
 }

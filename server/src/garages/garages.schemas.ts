@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { mediaSchema } from '../common/media/media.schemas.js';
-import { allowBlank, createTextSchema, idSchema, nameSchema } from '../common/schemas.js';
+import { allowBlank, idSchema, nameSchema } from '../common/schemas.js';
+import {
+  automaticFeeSchema,
+  paymentTermsDaysSchema,
+  taxIdSchema,
+  taxNameSchema,
+  taxRateSchema,
+} from '../pricing/pricing-settings.schemas.js';
 import { locationSchema } from './locations/locations.schemas.js';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
@@ -11,13 +18,16 @@ export const garageFieldsSchema = z.object({
     .string()
     .toUpperCase()
     .refine((code) => CURRENCY_CODES.includes(code), 'Expected an ISO 4217 code'),
-  taxRatePct: z.number().min(0).max(100).multipleOf(0.001),
+  taxRatePct: taxRateSchema,
+  taxName: taxNameSchema.optional(),
+  isTaxInclusive: z.boolean().optional(),
 });
 
 export const garageUpdateSchema = garageFieldsSchema
   .extend({
-    taxId: allowBlank(createTextSchema(64)),
-    paymentTermsDays: z.int().min(0).max(365),
+    taxId: allowBlank(taxIdSchema),
+    paymentTermsDays: paymentTermsDaysSchema,
+    automaticFees: z.array(automaticFeeSchema).max(10),
     logoMediaId: idSchema.nullable().describe('An upload of the caller. Null removes the logo.'),
   })
   .partial()
@@ -31,6 +41,9 @@ export const garageSchema = z
     ownerUserId: idSchema.nullable(),
     currency: z.string(),
     taxRatePct: z.number(),
+    taxName: z.string(),
+    isTaxInclusive: z.boolean().describe('True when prices include tax'),
+    automaticFees: z.array(automaticFeeSchema).describe('Added to every job'),
     taxId: z.string().nullable(),
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
     logo: mediaSchema.nullable(),

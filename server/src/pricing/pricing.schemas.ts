@@ -1,7 +1,7 @@
 import { Decimal } from 'decimal.js';
 import { z } from 'zod';
 
-/** Below this, every amount with two decimals is exact as a JSON number. */
+/** Below this, every amount with three decimals is exact as a JSON number. */
 export const MAX_TOTAL = 999_999_999_999;
 
 export function createDecimalSchema(min: number, max: number, decimalCount: number): z.ZodNumber {
@@ -18,9 +18,9 @@ export function createDecimalSchema(min: number, max: number, decimalCount: numb
 export const MAX_PRICE = 99_999_999;
 export const MAX_QUANTITY = 99_999;
 
-export const priceSchema = createDecimalSchema(0, MAX_PRICE, 2);
+export const priceSchema = createDecimalSchema(0, MAX_PRICE, 3);
 /** A total that the caller displayed. Tax can double the largest subtotal. */
-export const expectedTotalSchema = createDecimalSchema(0, 2 * MAX_TOTAL, 2);
+export const expectedTotalSchema = createDecimalSchema(0, 2 * MAX_TOTAL, 3);
 export const quantitySchema = createDecimalSchema(0.001, MAX_QUANTITY, 3);
 
 export const totalsSchema = z

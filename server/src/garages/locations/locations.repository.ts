@@ -5,8 +5,8 @@ import type { Location, TimeZone } from './locations.schemas.js';
 export type LocationFields = Omit<Location, 'id' | 'garageId' | 'isArchived'>;
 
 const FIELD_COLUMNS = `name, address, town, postcode, country_code, phone, time_zone, lat, lng,
-  hours, closure_dates, slot_minutes, bays, region`;
-const FIELD_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15';
+  hours, closure_dates, slot_minutes, bays, region, taxes`;
+const FIELD_PARAMETERS = '$2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16';
 
 function listFieldValues(location: LocationFields): unknown[] {
   return [
@@ -24,6 +24,7 @@ function listFieldValues(location: LocationFields): unknown[] {
     location.slotMinutes,
     location.bays,
     location.region,
+    location.taxes && JSON.stringify(location.taxes),
   ];
 }
 

@@ -8,6 +8,7 @@ import {
   nameSchema,
   phoneInputSchema,
 } from '../../common/schemas.js';
+import { locationTaxesSchema, locationTaxSchema } from '../../pricing/pricing-settings.schemas.js';
 import { hasOverlappingPeriods } from './opening-hours-rules.js';
 
 /** Abbreviations such as PST are refused, because PostgreSQL reads them as fixed offsets. */
@@ -66,6 +67,7 @@ export const locationInputSchema = z
       .max(28, { abort: true })
       .refine((periods) => !hasOverlappingPeriods(periods), 'Periods of one weekday overlap'),
     closureDates: z.array(calendarDateSchema).max(366).optional(),
+    taxes: locationTaxesSchema.nullable().optional(),
   })
   .meta({ id: 'LocationInput' });
 export type LocationInput = z.output<typeof locationInputSchema>;
@@ -91,6 +93,10 @@ export const locationSchema = z
     bays: z.number(),
     hours: z.array(openingPeriodSchema),
     closureDates: z.array(z.string()).describe('Sorted YYYY-MM-DD dates without opening hours'),
+    taxes: z
+      .array(locationTaxSchema)
+      .nullable()
+      .describe("Null applies the garage's tax to every line kind"),
     isArchived: z.boolean(),
   })
   .meta({ id: 'Location' });

@@ -74,6 +74,7 @@ export class LocationsService {
       lat,
       lng,
       region,
+      taxes: input.taxes ?? null,
       postcode: input.postcode ?? null,
       phone: input.phone ? parsePhone(input.phone, 'phone', input.countryCode) : null,
       timeZone: input.timeZone ?? (await getNearestTimeZone(client, { lat, lng })),

@@ -41,11 +41,14 @@ export function mergeCustomerFields(
     alternatePhone,
     email: customer.email ?? duplicate.email,
     address: customer.address ?? duplicate.address,
+    isTaxExempt: customer.isTaxExempt || duplicate.isTaxExempt,
+    taxId: customer.taxId ?? duplicate.taxId,
+    paymentTermsDays: customer.paymentTermsDays ?? duplicate.paymentTermsDays,
     linkedUserId: customer.linkedUserId ?? duplicate.linkedUserId,
     isSmsRefused: customer.isSmsRefused || duplicate.isSmsRefused,
     isArchived: customer.isArchived && duplicate.isArchived,
   };
-  const otherValues = (['name', 'email', 'address'] as const)
+  const otherValues = (['name', 'email', 'address', 'taxId'] as const)
     .filter((field) => duplicate[field] !== null && duplicate[field] !== merged[field])
     .map((field) => duplicate[field])
     .concat(otherPhones);
