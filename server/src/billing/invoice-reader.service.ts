@@ -1,17 +1,18 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import { selectLocationIds, type Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { MediaService } from '../common/media/media.service.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { type CustomerActor, requireJob } from '../jobs/job-access.js';
+import { listInvoices } from './invoice-lists.repository.js';
 import { renderInvoicePdf } from './invoice-pdf.js';
 import {
   findInvoice,
   findNonVoidInvoice,
   getUnpaidTotal,
   type InvoiceRow,
-  listInvoices,
 } from './invoices.repository.js';
 import type {
   InvoiceQuery,
@@ -24,13 +25,15 @@ import type {
 @Injectable()
 export class InvoiceReader {
   constructor(
+    private readonly clock: Clock,
     private readonly database: Database,
     private readonly mediaService: MediaService,
   ) {}
 
   async listInvoices(staff: Staff, query: InvoiceQuery): Promise<Page<InvoiceSummary>> {
     const locationIds = selectLocationIds(staff, query.locationId);
-    const invoices = await listInvoices(this.database, locationIds, query);
+    const scope = { garageId: staff.garageId, locationIds };
+    const invoices = await listInvoices(this.database, scope, query, this.clock.getCurrentTime());
     return createPage(invoices, query.limit, (invoice) => invoice.sequenceNumber);
   }
 

@@ -3,7 +3,7 @@ import { publishChange } from '../common/live-events/live-events.repository.js';
 import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import type { PricedLine, Totals } from '../pricing/pricing.schemas.js';
 import type { InvoiceTerms } from './invoice-rules.js';
-import type { Invoice, InvoiceQuery, InvoiceSummary, UnpaidTotal } from './invoices.schemas.js';
+import type { Invoice, UnpaidTotal } from './invoices.schemas.js';
 
 export interface InvoiceRow extends Invoice {
   logoMediaId: string | null;
@@ -15,9 +15,6 @@ interface NewInvoice extends Pick<Invoice, 'issueDate' | 'dueDate'> {
   lines: PricedLine[];
   totals: Totals;
 }
-
-/** Matches the normalized forms of "INV-000071" and "71". */
-const INVOICE_NUMBER_PATTERN = /^(?:inv)?(\d{1,9})$/;
 
 /** One statement, so that `paid` and `payments` come from the same database snapshot. */
 const SELECT_INVOICES = `
@@ -57,36 +54,6 @@ export function findNonVoidInvoice(
   return client.queryOptionalRow(`${SELECT_INVOICES} WHERE job_id = $1 AND voided_at IS NULL`, [
     jobId,
   ]);
-}
-
-export function listInvoices(
-  client: DatabaseClient,
-  locationIds: string[],
-  { status, search, cursor, limit }: InvoiceQuery,
-): Promise<(InvoiceSummary & { sequenceNumber: number })[]> {
-  const invoiceNumber = search?.match(INVOICE_NUMBER_PATTERN)?.[1];
-  if (search && !invoiceNumber) {
-    return Promise.resolve([]);
-  }
-  return client.queryRows(
-    `SELECT page.*
-     FROM unnest($1::uuid[]) AS scope (location_id)
-     CROSS JOIN LATERAL (
-       SELECT id, sequence_number, number, status, job_id, location_id, issued_at, issue_date,
-         due_date, time_zone, currency, subtotal, tax_rate_pct, tax, total, paid, balance,
-         customer, vehicle
-       FROM invoices
-       WHERE location_id = scope.location_id
-         AND ($2::text IS NULL OR status = $2)
-         AND ($3::integer IS NULL OR sequence_number < $3)
-         AND ($5::integer IS NULL OR sequence_number = $5)
-       ORDER BY sequence_number DESC
-       LIMIT $4
-     ) AS page
-     ORDER BY sequence_number DESC
-     LIMIT $4`,
-    [locationIds, status, cursor, limit + 1, invoiceNumber],
-  );
 }
 
 export function getUnpaidTotal(

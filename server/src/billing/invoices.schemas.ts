@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../common/schemas.js';
-import { searchSchema } from '../common/search-text.js';
+import { searchWordsSchema } from '../common/search-text.js';
 import {
   odometerUnitSchema,
   vehicleSummarySchema,
@@ -20,7 +20,13 @@ const paymentMethodSchema = z.enum(['cash', 'card', 'transfer']).meta({ id: 'Pay
 export const invoiceQuerySchema = createPageQuerySchema(z.int32()).extend({
   locationId: idSchema.optional(),
   status: invoiceStatusSchema.optional(),
-  search: searchSchema.describe('An invoice number, such as INV-000071, INV-71 or 71'),
+  isOverdue: z
+    .stringbool()
+    .optional()
+    .describe("Has a balance after dueDate, in the invoice's time zone"),
+  search: searchWordsSchema.describe(
+    'A customer, a plate, or an invoice number such as INV-71, whose invoice is listed first',
+  ),
 });
 export type InvoiceQuery = z.output<typeof invoiceQuerySchema>;
 

@@ -1,16 +1,16 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
 import { createSearchPatterns } from '../customers/search/search-rules.js';
-import { CUSTOMER_MATCH, VIN_OR_WORD_MATCHES } from '../customers/search/search.repository.js';
+import {
+  CUSTOMER_OR_VEHICLE_MATCH,
+  findSparseMatches,
+} from '../customers/search/search.repository.js';
 import { type JobView, SELECT_JOB_VIEWS } from './job-views.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
 import { type Stage, STAGES } from './stage-rules.js';
 
 /** Matches the normalized forms of "JC-000123" and "123". */
 const JOB_NUMBER_PATTERN = /^(?:jc)?(\d{1,9})$/;
-
-/** Above this many matching customers and vehicles, `NEWEST_MATCHING_JOBS` is the faster query. */
-export const MAX_SPARSE_MATCH_COUNT = 1500;
 
 const FILTER_CONDITIONS = `location_id = ANY ($locationIds)
   AND ($customerId::uuid IS NULL OR customer_id = $customerId)
@@ -49,30 +49,12 @@ const NEWEST_MATCHING_JOBS = `
   SELECT * FROM jobs
   WHERE garage_id = $garageId AND ${FILTER_CONDITIONS}
     AND sequence_number IS DISTINCT FROM $jobNumber
-    AND ((SELECT ${CUSTOMER_MATCH} FROM customers WHERE id = customer_id)
-      OR (SELECT search_text LIKE $platePattern FROM vehicles WHERE id = vehicle_id)
-      OR vehicle_id IN (SELECT id FROM (${VIN_OR_WORD_MATCHES}) AS vehicles))
+    AND ${CUSTOMER_OR_VEHICLE_MATCH}
   ${PAGE_ORDER}`;
 
 const JOB_WITH_NUMBER = `
   SELECT * FROM jobs
   WHERE garage_id = $garageId AND sequence_number = $jobNumber AND ${FILTER_CONDITIONS}`;
-
-const MATCHING_CUSTOMERS = `SELECT id FROM customers WHERE garage_id = $garageId AND ${CUSTOMER_MATCH}`;
-const MATCHING_VEHICLES = `
-  SELECT id FROM vehicles WHERE garage_id = $garageId AND search_text LIKE $platePattern
-  UNION ALL SELECT id FROM (${VIN_OR_WORD_MATCHES}) AS vehicles`;
-
-async function listMatchingIds(
-  client: DatabaseClient,
-  matchesSql: string,
-  parameters: Record<string, unknown>,
-): Promise<string[]> {
-  const rows = await client.queryRows<{ id: string }>(
-    ...bindParameters(`${matchesSql} LIMIT ${MAX_SPARSE_MATCH_COUNT + 1}`, parameters),
-  );
-  return rows.map((row) => row.id);
-}
 
 export async function listJobs(
   client: DatabaseClient,
@@ -105,14 +87,13 @@ export async function listJobs(
     // The job with `jobNumber` precedes all other matches, so its cursor skips none of them.
     cursor: cursor === jobNumber ? undefined : cursor,
   };
-  const [customerIds, vehicleIds, exactMatches] = await Promise.all([
-    listMatchingIds(client, MATCHING_CUSTOMERS, parameters),
-    listMatchingIds(client, MATCHING_VEHICLES, parameters),
+  const [matches, exactMatches] = await Promise.all([
+    findSparseMatches(client, parameters),
     jobNumber && cursor === undefined ? queryPage(JOB_WITH_NUMBER, parameters) : [],
   ]);
-  const otherMatches = await (customerIds.length + vehicleIds.length > MAX_SPARSE_MATCH_COUNT
-    ? queryPage(NEWEST_MATCHING_JOBS, parameters)
-    : queryPage(JOBS_OF_MATCHES, { ...parameters, customerIds, vehicleIds }));
+  const otherMatches = await (matches
+    ? queryPage(JOBS_OF_MATCHES, { ...parameters, ...matches })
+    : queryPage(NEWEST_MATCHING_JOBS, parameters));
   return [...exactMatches, ...otherMatches];
 }
 

@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { MAX_SPARSE_MATCH_COUNT } from '../../src/jobs/job-lists.repository.js';
+import { MAX_SPARSE_MATCH_COUNT } from '../../src/customers/search/search.repository.js';
 import { addLineItem, declineLines, PART_LINE, sendLines } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { advanceJob, buildJobInput, createJob } from '../factories/jobs.js';

@@ -1,3 +1,6 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { bindParameters } from '../../common/database/named-parameters.js';
+
 // The placeholders of these fragments are `$garageId` and the keys of `createSearchPatterns`.
 
 /** The expression of the VIN's trigram index. */
@@ -22,3 +25,40 @@ export const VIN_OR_WORD_MATCHES = `
       OR (vin IS NOT NULL AND ${VIN_TEXT} LIKE ANY ($vinWordPatterns::text[])))
     AND concat_ws('!', (SELECT search_text FROM customers WHERE id = garage_customer_id),
       search_text, ${VIN_TEXT}) LIKE ALL ($wordPatterns)`;
+
+/** A condition on a row that has `customer_id` and `vehicle_id`. */
+export const CUSTOMER_OR_VEHICLE_MATCH = `((SELECT ${CUSTOMER_MATCH} FROM customers WHERE id = customer_id)
+  OR (SELECT search_text LIKE $platePattern FROM vehicles WHERE id = vehicle_id)
+  OR vehicle_id IN (SELECT id FROM (${VIN_OR_WORD_MATCHES}) AS vehicles))`;
+
+/** Above this many matching customers and vehicles, `CUSTOMER_OR_VEHICLE_MATCH` fills a page faster. */
+export const MAX_SPARSE_MATCH_COUNT = 1500;
+
+const MATCHING_CUSTOMERS = `SELECT id FROM customers WHERE garage_id = $garageId AND ${CUSTOMER_MATCH}`;
+const MATCHING_VEHICLES = `
+  SELECT id FROM vehicles WHERE garage_id = $garageId AND search_text LIKE $platePattern
+  UNION ALL SELECT id FROM (${VIN_OR_WORD_MATCHES}) AS vehicles`;
+
+async function listMatchingIds(
+  client: DatabaseClient,
+  matchesSql: string,
+  parameters: Record<string, unknown>,
+): Promise<string[]> {
+  const rows = await client.queryRows<{ id: string }>(
+    ...bindParameters(`${matchesSql} LIMIT ${MAX_SPARSE_MATCH_COUNT + 1}`, parameters),
+  );
+  return rows.map((row) => row.id);
+}
+
+/** Returns undefined above `MAX_SPARSE_MATCH_COUNT`. */
+export async function findSparseMatches(
+  client: DatabaseClient,
+  parameters: Record<string, unknown>,
+): Promise<{ customerIds: string[]; vehicleIds: string[] } | undefined> {
+  const [customerIds, vehicleIds] = await Promise.all([
+    listMatchingIds(client, MATCHING_CUSTOMERS, parameters),
+    listMatchingIds(client, MATCHING_VEHICLES, parameters),
+  ]);
+  const matchCount = customerIds.length + vehicleIds.length;
+  return matchCount > MAX_SPARSE_MATCH_COUNT ? undefined : { customerIds, vehicleIds };
+}

@@ -25,6 +25,9 @@ export function createMetric(value: number | null, previousValue: number | null)
   if (value === null || !previousValue) {
     return { value, changePct: null };
   }
-  const changePct = new Decimal(value).dividedBy(previousValue).minus(1).times(100);
+  const changePct = new Decimal(value)
+    .minus(previousValue)
+    .dividedBy(Math.abs(previousValue))
+    .times(100);
   return { value, changePct: changePct.round().toNumber() };
 }

@@ -40,12 +40,15 @@ export function listWeeklyRevenue(
   period: Period,
 ): Promise<WeeklyRevenue[]> {
   return client.queryRows(
-    `SELECT $2::date + day_offset AS start_date,
+    `SELECT start_date,
        (SELECT coalesce(sum(subtotal), 0) FROM invoices
         WHERE location_id = ANY ($1) AND voided_at IS NULL
-          AND issue_date BETWEEN $2::date + day_offset AND least($2::date + day_offset + 6, $3::date)
-       ) AS revenue
-     FROM generate_series(0, $3::date - $2::date, 7) AS day_offset
+          AND issue_date BETWEEN start_date AND end_date)
+       - (SELECT coalesce(sum(subtotal), 0) FROM credit_notes
+          WHERE location_id = ANY ($1) AND issue_date BETWEEN start_date AND end_date) AS revenue
+     FROM generate_series(0, $3::date - $2::date, 7) AS day_offset,
+       LATERAL (VALUES ($2::date + day_offset, least($2::date + day_offset + 6, $3::date)))
+         AS week (start_date, end_date)
      ORDER BY day_offset`,
     [locationIds, period.firstDate, period.lastDate],
   );

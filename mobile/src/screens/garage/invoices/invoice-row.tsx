@@ -14,7 +14,13 @@ import { describeInvoiceDate } from './invoice-messages';
 
 export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactElement {
   const navigation = useNavigation();
-  const { isOverdue } = describeInvoiceDate(invoice, useCurrentTime());
+  const now = useCurrentTime();
+  const { isOverdue } = describeInvoiceDate(invoice, now);
+  const isCurrentYear = invoice.issueDate.startsWith(String(now.getFullYear()));
+  const issueDate = formatCalendarDate(
+    invoice.issueDate,
+    isCurrentYear ? { month: 'short', day: 'numeric' } : undefined,
+  );
   const { status, currency } = invoice;
   const { label, color } = isOverdue
     ? { label: 'Overdue', color: colors.danger }
@@ -23,7 +29,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
   return (
     <ListRow
       title={invoice.customer.name}
-      subtitle={joinDetails(invoice.number, formatCalendarDate(invoice.issueDate))}
+      subtitle={joinDetails(invoice.number, invoice.vehicle.plate, issueDate)}
       trailing={
         <Column gap="none" align="flex-end">
           <Text variant="label" color={status === 'void' ? colors.textMuted : undefined}>

@@ -4,7 +4,8 @@ import type { Invoice, UnpaidTotal } from '@/api/schema.generated';
 import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-badge';
 import { Chips, type Option } from '@/components/ui/chips';
 import { Row } from '@/components/ui/layout';
-import { PagedList } from '@/components/ui/paged-list';
+import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
+import { SearchField } from '@/components/ui/search-field';
 import type { StateMessageProps } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { useCurrentGarage } from '@/context/account-context';
@@ -13,21 +14,25 @@ import { formatMoney } from '@/lib/money';
 import { formatCount } from '@/lib/text';
 import { InvoiceRow } from './invoice-row';
 
-type StatusFilter = Invoice['status'] | undefined;
+type InvoiceFilter = Invoice['status'] | 'overdue' | undefined;
 
-const STATUS_OPTIONS: Option<StatusFilter>[] = [
+function getFilterLabel(filter: NonNullable<InvoiceFilter>): string {
+  return filter === 'overdue' ? 'Overdue' : INVOICE_STATUS_APPEARANCE[filter].label;
+}
+
+const FILTER_OPTIONS: Option<InvoiceFilter>[] = [
   { value: undefined, label: 'All' },
-  ...(['unpaid', 'partial', 'paid', 'void'] as const).map((value) => ({
+  ...(['overdue', 'unpaid', 'partial', 'paid', 'void'] as const).map((value) => ({
     value,
-    label: INVOICE_STATUS_APPEARANCE[value].label,
+    label: getFilterLabel(value),
   })),
 ];
 
-function getEmptyState(status: StatusFilter): StateMessageProps {
-  return status
+function getEmptyState(filter: InvoiceFilter): StateMessageProps {
+  return filter
     ? {
         icon: 'filter',
-        title: `No ${INVOICE_STATUS_APPEARANCE[status].label.toLowerCase()} invoices`,
+        title: `No ${getFilterLabel(filter).toLowerCase()} invoices`,
         message: 'Choose another status above.',
       }
     : {
@@ -53,24 +58,41 @@ function UnpaidTotalRow({ balance, invoiceCount }: UnpaidTotal): ReactElement {
 
 export function InvoicesSegment(): ReactElement {
   const locationId = useSelectedLocation()?.id;
-  const [status, setStatus] = useState<StatusFilter>();
-  const query = useInvoices({ locationId, status });
+  const [filter, setFilter] = useState<InvoiceFilter>();
+  const { searchText, setSearchText, search } = useSearch();
+  const query = useInvoices({
+    locationId,
+    search,
+    ...(filter === 'overdue' ? { isOverdue: 'true' } : { status: filter }),
+  });
   const { data: unpaidTotal } = useUnpaidTotal({ locationId });
+  const isFiltered = filter !== undefined || searchText !== '';
   return (
     <PagedList
       query={query}
       isDivided
-      isFiltered={status !== undefined}
+      isFiltered={isFiltered}
       toolbar={
-        <Chips
-          label="Filter invoices"
-          options={STATUS_OPTIONS}
-          value={status}
-          onChange={setStatus}
-        />
+        <>
+          <SearchField
+            placeholder="Invoice number, name or plate"
+            value={searchText}
+            onChange={setSearchText}
+          />
+          <Chips
+            label="Filter invoices"
+            options={FILTER_OPTIONS}
+            value={filter}
+            onChange={setFilter}
+          />
+        </>
       }
-      header={unpaidTotal && unpaidTotal.invoiceCount > 0 && <UnpaidTotalRow {...unpaidTotal} />}
-      emptyState={getEmptyState(status)}
+      header={
+        !isFiltered &&
+        unpaidTotal &&
+        unpaidTotal.invoiceCount > 0 && <UnpaidTotalRow {...unpaidTotal} />
+      }
+      emptyState={search ? NO_MATCHES : getEmptyState(filter)}
       renderItem={(invoice) => <InvoiceRow invoice={invoice} />}
     />
   );

@@ -8,7 +8,7 @@ export interface InvoiceMatch extends Pick<
   vehicle: { plate: string };
 }
 
-/** Returns the `invoices` that match by number, followed by the invoices of the matching `jobs`. */
+/** Returns `invoices`, followed by the other invoices of the matching `jobs`. */
 export function mergeInvoiceMatches(invoices: InvoiceMatch[], jobs: JobSummary[]): InvoiceMatch[] {
   const jobInvoices = jobs.flatMap(({ invoice, currency, customerName, vehicle }) =>
     invoice && !invoices.some(({ id }) => id === invoice.id)

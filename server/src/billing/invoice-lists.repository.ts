@@ -1,0 +1,80 @@
+import type { DatabaseClient } from '../common/database/database-client.js';
+import { bindParameters } from '../common/database/named-parameters.js';
+import { createSearchPatterns } from '../customers/search/search-rules.js';
+import {
+  CUSTOMER_OR_VEHICLE_MATCH,
+  findSparseMatches,
+} from '../customers/search/search.repository.js';
+import type { InvoiceQuery, InvoiceSummary } from './invoices.schemas.js';
+
+type ListedInvoice = InvoiceSummary & { sequenceNumber: number };
+
+/** Matches the normalized forms of "INV-000071" and "71". */
+const INVOICE_NUMBER_PATTERN = /^(?:inv)?(\d{1,9})$/;
+
+const FILTER_CONDITIONS = `location_id = ANY ($locationIds)
+  AND ($status::text IS NULL OR status = $status)
+  AND ($isOverdue::boolean IS NULL
+    OR (balance > 0 AND due_date < timezone(time_zone, $now::timestamptz)::date) = $isOverdue)
+  AND ($cursor::integer IS NULL OR sequence_number < $cursor)`;
+const PAGE_ORDER = 'ORDER BY sequence_number DESC LIMIT $rowLimit';
+
+const INVOICE_WITH_NUMBER = `
+  SELECT * FROM invoices
+  WHERE garage_id = $garageId AND sequence_number = $invoiceNumber AND ${FILTER_CONDITIONS}`;
+
+/** `OFFSET 0` keeps the planner from scanning all invoices in page order. */
+const INVOICES_OF_MATCHES = `
+  SELECT * FROM (
+    SELECT * FROM invoices
+    WHERE job_id = ANY (ARRAY(
+        SELECT id FROM jobs WHERE customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds)
+      ))
+    OFFSET 0
+  ) AS invoices
+  WHERE sequence_number IS DISTINCT FROM $invoiceNumber AND ${FILTER_CONDITIONS}
+  ${PAGE_ORDER}`;
+
+const SEARCH_CONDITION = `sequence_number IS DISTINCT FROM $invoiceNumber
+  AND (SELECT ${CUSTOMER_OR_VEHICLE_MATCH} FROM jobs WHERE id = job_id)`;
+
+/** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
+function selectNewestInvoices(condition: string): string {
+  return `SELECT page.*
+    FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
+      SELECT * FROM invoices
+      WHERE location_id = scope.id AND ${FILTER_CONDITIONS} AND ${condition} ${PAGE_ORDER}
+    ) AS page
+    ${PAGE_ORDER}`;
+}
+
+export async function listInvoices(
+  client: DatabaseClient,
+  scope: { garageId: string; locationIds: string[] },
+  { status, isOverdue, search, cursor, limit }: InvoiceQuery,
+  now: Date,
+): Promise<ListedInvoice[]> {
+  const filters = { ...scope, status, isOverdue, now, cursor, rowLimit: limit + 1 };
+
+  function queryPage(sql: string, matches: Record<string, unknown> = {}): Promise<ListedInvoice[]> {
+    return client.queryRows(...bindParameters(sql, { ...filters, ...matches }));
+  }
+
+  if (!search) {
+    return queryPage(selectNewestInvoices('true'));
+  }
+  const invoiceNumber = Number(search.join('').match(INVOICE_NUMBER_PATTERN)?.[1]) || null;
+  const parameters = {
+    ...scope,
+    ...createSearchPatterns(search),
+    invoiceNumber,
+    // The invoice with `invoiceNumber` is listed first, so its cursor skips no other match.
+    cursor: cursor === invoiceNumber ? undefined : cursor,
+  };
+  const [matches, exactMatches] = await Promise.all([
+    findSparseMatches(client, parameters),
+    invoiceNumber && cursor === undefined ? queryPage(INVOICE_WITH_NUMBER, parameters) : [],
+  ]);
+  const sql = matches ? INVOICES_OF_MATCHES : selectNewestInvoices(SEARCH_CONDITION);
+  return [...exactMatches, ...(await queryPage(sql, { ...parameters, ...matches }))];
+}
