@@ -60,7 +60,7 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
 async function invoiceJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
   const invoice = await app.get(InvoiceIssuer).createInvoice(advisor, job.id, {});
   if (isPaid) {
-    const payment = { kind: 'payment', method: 'card', amount: invoice.total } as const;
+    const payment = { method: 'card', amount: invoice.total } as const;
     await app.get(PaymentRecorder).recordPayment(advisor, invoice.id, payment);
   }
 }

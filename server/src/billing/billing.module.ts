@@ -1,5 +1,8 @@
 import { Module } from '@nestjs/common';
 import { JobsModule } from '../jobs/jobs.module.js';
+import { CustomerAccountsController } from './accounts/customer-accounts.controller.js';
+import { CustomerAccountsService } from './accounts/customer-accounts.service.js';
+import { PaymentCorrectionsService } from './accounts/payment-corrections.service.js';
 import { InvoiceIssuer } from './invoice-issuer.service.js';
 import { InvoiceReader } from './invoice-reader.service.js';
 import { InvoicesController } from './invoices.controller.js';
@@ -8,7 +11,13 @@ import { PaymentRecorder } from './payment-recorder.service.js';
 
 @Module({
   imports: [JobsModule],
-  controllers: [InvoicesController, InvoicingController],
-  providers: [InvoiceIssuer, InvoiceReader, PaymentRecorder],
+  controllers: [CustomerAccountsController, InvoicesController, InvoicingController],
+  providers: [
+    CustomerAccountsService,
+    InvoiceIssuer,
+    InvoiceReader,
+    PaymentCorrectionsService,
+    PaymentRecorder,
+  ],
 })
 export class BillingModule {}

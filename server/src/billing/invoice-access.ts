@@ -1,19 +1,20 @@
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
-import { lockJob } from '../jobs/job-access.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
 import { findInvoice, getInvoice } from './invoices.repository.js';
 import type { Invoice } from './invoices.schemas.js';
+import { lockJobLedger } from './ledger/ledger-access.js';
 
-/** Locks the job of `invoiceId`, and rejects an invoice with status `void`. */
+/** Locks the customer and job of `invoiceId`, and rejects an invoice with status `void`. */
 export async function lockInvoice(
   client: DatabaseClient,
   staff: Staff,
   invoiceId: string,
 ): Promise<{ job: JobRow; invoice: Invoice }> {
   const row = await findInvoice(client, staff.locationIds, invoiceId);
-  const job = await lockJob(client, staff, requireFound(row, 'invoice', { invoiceId }).jobId);
+  const { jobId } = requireFound(row, 'invoice', { invoiceId });
+  const job = await lockJobLedger(client, staff, jobId);
   // The previous lock holder may have changed the invoice since the first read.
   const invoice = await getInvoice(client, invoiceId);
   if (invoice.status === 'void') {

@@ -6,7 +6,7 @@ import { Database } from '../common/database/database.js';
 import { ApiError } from '../common/errors/api-error.js';
 import { incrementCounter } from '../garages/counters.repository.js';
 import { priceApprovedWork, priceWork } from '../jobs/estimates/estimate-rules.js';
-import { lockJob, rejectInvoicedJob } from '../jobs/job-access.js';
+import { rejectInvoicedJob } from '../jobs/job-access.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
 import { listUnapprovedLines } from '../jobs/work/approval-rules.js';
@@ -25,6 +25,9 @@ import {
   publishInvoiceChange,
 } from './invoices.repository.js';
 import type { Invoice, InvoiceInput, VoidInput } from './invoices.schemas.js';
+import { applyDeposits, moveAllocations } from './ledger/allocation-writer.js';
+import { listInvoiceAllocations } from './ledger/allocations.repository.js';
+import { lockJobLedger } from './ledger/ledger-access.js';
 
 /** Issues and voids invoices. */
 @Injectable()
@@ -38,13 +41,14 @@ export class InvoiceIssuer {
 
   createInvoice(staff: Staff, jobId: string, input: InvoiceInput): Promise<Invoice> {
     return this.database.runTransaction(staff, async (client) => {
-      const job = await lockJob(client, staff, jobId);
+      const job = await lockJobLedger(client, staff, jobId);
       const billing = await this.prepareBilling(client, staff, job, input);
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
       const now = this.clock.getCurrentTime();
       const dates = calculateInvoiceDates(now, await getInvoiceTerms(client, job.locationId));
       const newInvoice = { ...billing, ...dates, jobId, sequenceNumber };
       const invoiceId = await insertInvoice(client, newInvoice, now);
+      await applyDeposits(client, jobId);
       const invoice = await getInvoice(client, invoiceId);
       const text = `Invoice ${invoice.number} was issued for job ${job.number}.`;
       await this.jobNotifier.notifyCustomer(client, job, {
@@ -57,12 +61,24 @@ export class InvoiceIssuer {
     });
   }
 
-  voidInvoice(staff: Staff, invoiceId: string, { reason }: VoidInput): Promise<Invoice> {
+  voidInvoice(
+    staff: Staff,
+    invoiceId: string,
+    { reason, shouldKeepPayments }: VoidInput,
+  ): Promise<Invoice> {
     return this.database.runTransaction(staff, async (client) => {
       const { job, invoice } = await lockInvoice(client, staff, invoiceId);
-      validateVoid(invoice);
+      validateVoid(invoice, shouldKeepPayments);
+      const payments = await listInvoiceAllocations(client, invoiceId);
+      await moveAllocations(client, payments, { jobId: job.id });
       const now = this.clock.getCurrentTime();
       await markInvoiceVoid(client, invoiceId, { reason, byName: staff.name }, now);
+      const smsText = `Invoice ${invoice.number} for job ${job.number} was cancelled.`;
+      await this.jobNotifier.notifyCustomer(client, job, {
+        kind: 'invoice_voided',
+        text: invoice.paid > 0 ? `${smsText} What you paid counts toward the new one.` : smsText,
+        smsText,
+      });
       await publishInvoiceChange(client, job, invoiceId);
       return getInvoice(client, invoiceId);
     });

@@ -1,8 +1,8 @@
 import { addCalendarDays, getCalendarDate } from '../common/calendar.js';
-import { ApiError, FieldError } from '../common/errors/api-error.js';
+import { ApiError } from '../common/errors/api-error.js';
 import { type PricedLine, pricedLineSchema } from '../pricing/pricing.schemas.js';
 import { calculateLineTotal } from '../pricing/total-rules.js';
-import type { Invoice, Payment } from './invoices.schemas.js';
+import type { Invoice } from './invoices.schemas.js';
 
 export interface InvoiceTerms {
   timeZone: string;
@@ -23,20 +23,8 @@ export function createInvoiceLine(line: PricedLine): PricedLine {
   return pricedLineSchema.parse(isCapped ? { ...line, qty: 1, unitPrice: line.total } : line);
 }
 
-export function validatePayment(
-  { balance, paid }: Invoice,
-  { kind, amount }: Pick<Payment, 'kind' | 'amount'>,
-): void {
-  if (kind === 'payment' && amount > balance) {
-    throw new FieldError('OVERPAYMENT', 'amount', `${amount} exceeds balance ${balance}`);
-  }
-  if (kind === 'refund' && amount > paid) {
-    throw new FieldError('REFUND_EXCEEDS_PAID', 'amount', `${amount} exceeds paid ${paid}`);
-  }
-}
-
-export function validateVoid({ id, paid }: Invoice): void {
-  if (paid > 0) {
+export function validateVoid({ id, paid }: Invoice, shouldKeepPayments = false): void {
+  if (paid > 0 && !shouldKeepPayments) {
     throw new ApiError('INVOICE_HAS_PAYMENTS', `invoiceId ${id} has paid ${paid}, expected 0`);
   }
 }

@@ -1,5 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
+import { createPaymentsJsonSql } from '../jobs/job-payments.repository.js';
 import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import type { PricedLine, Totals } from '../pricing/pricing.schemas.js';
 import type { InvoiceTerms } from './invoice-rules.js';
@@ -22,12 +23,7 @@ const SELECT_INVOICES = `
     (SELECT number FROM jobs WHERE id = invoices.job_id) AS job_number,
     (SELECT id FROM invoices AS replacement
      WHERE job_id = invoices.job_id AND voided_at IS NULL AND id <> invoices.id) AS replacement_id,
-    (SELECT coalesce(json_agg(json_build_object(
-       'id', id, 'kind', kind, 'amount', amount, 'method', method, 'note', note, 'byName', by_name,
-       'at', to_char(at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-       'date', timezone(invoices.time_zone, at)::date
-     ) ORDER BY sequence_number), '[]')
-     FROM payments WHERE invoice_id = invoices.id) AS payments
+    ${createPaymentsJsonSql('invoice_id = invoices.id')} AS payments
   FROM invoices`;
 
 /** Has no scope filter: the caller has already established access to `invoiceId`. */
@@ -85,7 +81,7 @@ export async function insertInvoice(
   const { id } = await client.queryRow<{ id: string }>(
     `INSERT INTO invoices (job_id, sequence_number, issued_at, lines, subtotal, tax_rate_pct, tax,
        total, garage_id, location_id, currency, time_zone, issue_date, due_date,
-       logo_media_id, seller, customer, vehicle)
+       logo_media_id, seller, customer, vehicle, customer_id)
      SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
        jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
        $9, $10, garages.logo_media_id,
@@ -95,7 +91,8 @@ export async function insertInvoice(
        jsonb_build_object('name', customers.name, 'address', customers.address),
        jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
          'year', vehicles.year, 'vin', vehicles.vin,
-         'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit)
+         'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit),
+       jobs.customer_id
      FROM jobs
      JOIN garages ON garages.id = jobs.garage_id
      JOIN locations ON locations.id = jobs.location_id

@@ -6,16 +6,10 @@ import {
   odometerUnitSchema,
   vehicleSummarySchema,
 } from '../customers/vehicles/vehicles.schemas.js';
-import {
-  createDecimalSchema,
-  expectedTotalSchema,
-  MAX_TOTAL,
-  pricedLineSchema,
-  totalsSchema,
-} from '../pricing/pricing.schemas.js';
+import { paymentSchema } from '../jobs/job-payments.schemas.js';
+import { expectedTotalSchema, pricedLineSchema, totalsSchema } from '../pricing/pricing.schemas.js';
 
 const invoiceStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'void']);
-const paymentMethodSchema = z.enum(['cash', 'card', 'transfer']).meta({ id: 'PaymentMethod' });
 
 export const invoiceQuerySchema = createPageQuerySchema(z.int32()).extend({
   locationId: idSchema.optional(),
@@ -49,31 +43,16 @@ export const invoiceInputSchema = z.object({
 });
 export type InvoiceInput = z.output<typeof invoiceInputSchema>;
 
-export const paymentInputSchema = z
+export const voidInputSchema = z
   .object({
-    amount: createDecimalSchema(0.01, MAX_TOTAL, 2),
-    method: paymentMethodSchema,
-    note: allowBlank(noteSchema),
+    reason: noteSchema,
+    shouldKeepPayments: z
+      .boolean()
+      .optional()
+      .describe("Reserves the payments for the job's next invoice"),
   })
-  .meta({ id: 'PaymentInput' });
-export type PaymentInput = z.output<typeof paymentInputSchema>;
-
-export const voidInputSchema = z.object({ reason: noteSchema }).meta({ id: 'VoidInput' });
+  .meta({ id: 'VoidInput' });
 export type VoidInput = z.output<typeof voidInputSchema>;
-
-const paymentSchema = z
-  .object({
-    id: idSchema,
-    kind: z.enum(['payment', 'refund']),
-    amount: z.number().describe('Positive for both kinds'),
-    method: paymentMethodSchema,
-    note: z.string().nullable(),
-    byName: z.string(),
-    at: instantSchema,
-    date: z.iso.date().describe("The date of `at` in the invoice's time zone"),
-  })
-  .meta({ id: 'Payment' });
-export type Payment = z.output<typeof paymentSchema>;
 
 export const invoiceSummarySchema = totalsSchema
   .extend({
@@ -102,6 +81,7 @@ export type InvoiceSummary = z.output<typeof invoiceSummarySchema>;
 export const invoiceSchema = invoiceSummarySchema
   .extend({
     jobNumber: z.string(),
+    customerId: idSchema,
     seller: z.object({
       name: z.string(),
       taxId: z.string().nullable(),

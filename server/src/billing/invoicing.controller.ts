@@ -3,17 +3,17 @@ import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
+import { type Job, jobSchema } from '../jobs/jobs.schemas.js';
 import { InvoiceIssuer } from './invoice-issuer.service.js';
 import {
   type Invoice,
   type InvoiceInput,
   invoiceInputSchema,
   invoiceSchema,
-  type PaymentInput,
-  paymentInputSchema,
   type VoidInput,
   voidInputSchema,
 } from './invoices.schemas.js';
+import { type PaymentInput, paymentInputSchema } from './ledger/payments.schemas.js';
 import { PaymentRecorder } from './payment-recorder.service.js';
 
 @Controller()
@@ -35,6 +35,18 @@ export class InvoicingController {
     return this.invoiceIssuer.createInvoice(staff, jobId, input);
   }
 
+  @Post('jobs/:id/deposits')
+  @Audience('staff')
+  @Idempotent()
+  @ReturnsCreated(jobSchema)
+  recordDeposit(
+    @CurrentStaff() staff: Staff,
+    @IdParam() jobId: string,
+    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+  ): Promise<Job> {
+    return this.paymentRecorder.recordDeposit(staff, jobId, input);
+  }
+
   @Post('invoices/:id/payments')
   @Audience('staff')
   @Idempotent()
@@ -44,8 +56,7 @@ export class InvoicingController {
     @IdParam() invoiceId: string,
     @Body({ schema: paymentInputSchema }) input: PaymentInput,
   ): Promise<Invoice> {
-    const payment = { ...input, kind: 'payment' as const };
-    return this.paymentRecorder.recordPayment(staff, invoiceId, payment);
+    return this.paymentRecorder.recordPayment(staff, invoiceId, input);
   }
 
   @Post('invoices/:id/refunds')
@@ -57,8 +68,7 @@ export class InvoicingController {
     @IdParam() invoiceId: string,
     @Body({ schema: paymentInputSchema }) input: PaymentInput,
   ): Promise<Invoice> {
-    const refund = { ...input, kind: 'refund' as const };
-    return this.paymentRecorder.recordPayment(staff, invoiceId, refund);
+    return this.paymentRecorder.recordRefund(staff, invoiceId, input);
   }
 
   @Post('invoices/:id/void')

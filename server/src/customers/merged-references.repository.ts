@@ -4,8 +4,10 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 export const MERGED_REFERENCES = {
   customers: [
     'bookings.customer_id',
+    'invoices.customer_id',
     'jobs.customer_id',
     'notifications.customer_id',
+    'payments.customer_id',
     'vehicles.garage_customer_id',
   ],
   vehicles: [

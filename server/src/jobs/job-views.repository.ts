@@ -6,6 +6,8 @@ import {
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
 import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
+import { DEPOSITS_JSON } from './job-payments.repository.js';
+import type { Payment } from './job-payments.schemas.js';
 import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
 import type { CountableLine } from './work/approval-rules.js';
@@ -19,6 +21,7 @@ export interface JobView
   invoice: (JobSummary['invoice'] & Totals) | null;
   pendingEstimateTotal: number | null;
   garageName: string;
+  deposits: Payment[];
   locationAddress: string;
   locationPhone: string | null;
   ownerVehicleId: string | null;
@@ -56,6 +59,7 @@ export const SELECT_JOB_VIEWS = `
      FROM messages WHERE job_id = jobs.id AND NOT is_read) AS unread_message_count,
     (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
      FROM staff_members WHERE id = jobs.mechanic_id) AS mechanic_name,
+    ${DEPOSITS_JSON} AS deposits,
     ${RECORD_OWNER_ID} AS owner_user_id
   FROM jobs
   JOIN vehicles ON vehicles.id = jobs.vehicle_id

@@ -9,6 +9,7 @@ import {
 import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
 import { totalsSchema } from '../pricing/pricing.schemas.js';
 import { estimateSchema, estimateStatusSchema } from './estimates/estimates.schemas.js';
+import { jobBalanceSchema, paymentSchema } from './job-payments.schemas.js';
 import { STAGES } from './stage-rules.js';
 import { lineGroupSchema, unapprovedWorkSchema } from './work/line-groups.schemas.js';
 import { lineItemSchema } from './work/line-items.schemas.js';
@@ -110,6 +111,8 @@ export type JobSummary = z.output<typeof jobSummarySchema>;
 
 export const jobSchema = jobSummarySchema
   .extend({
+    ...jobBalanceSchema.shape,
+    deposits: z.array(paymentSchema).describe('The payments that make up depositTotal'),
     trackingUrl: z.string(),
     groups: z.array(lineGroupSchema),
     lineItems: z.array(lineItemSchema),

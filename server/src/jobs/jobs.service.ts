@@ -9,6 +9,7 @@ import type { Totals } from '../pricing/pricing.schemas.js';
 import { calculateTotals } from '../pricing/total-rules.js';
 import { listEstimates } from './estimates/estimates.repository.js';
 import { requireJob } from './job-access.js';
+import { calculateJobBalance } from './job-balance-rules.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
 import { getJobView, type JobView } from './job-views.repository.js';
@@ -120,9 +121,11 @@ export class JobsService {
   }
 
   private createJobDetail(job: JobView, work: JobWork): Job {
+    const workSummary = summarizeWork(work, job.invoice !== null);
     return {
       ...createJobSummary(job),
-      ...summarizeWork(work, job.invoice !== null),
+      ...workSummary,
+      ...calculateJobBalance(job, workSummary.approvedTotal),
       totals: calculateJobTotals(job),
       trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
       stageSequence: listStageSequence(job.stage, job.estimateStatus === 'sent'),

@@ -6,6 +6,7 @@ import { dueLimitsSchema } from '../../customers/reminders/reminders.schemas.js'
 import { inspectionReportSchema } from '../../job-content/inspections/inspections.schemas.js';
 import { jobPhotoSchema } from '../../job-content/photos/job-photos.schemas.js';
 import { estimateSchema, pricedWorkSchema } from '../../jobs/estimates/estimates.schemas.js';
+import { jobBalanceSchema } from '../../jobs/job-payments.schemas.js';
 import { jobProgressSchema, stageSchema } from '../../jobs/jobs.schemas.js';
 import { reviewSchema } from '../reviews/reviews.schemas.js';
 
@@ -41,6 +42,7 @@ export const customerJobSchema = customerJobSummarySchema
     locationAddress: z.string(),
     directionsAddress: z.string().describe('locationAddress with the town and postcode'),
     locationPhone: z.string().nullable(),
+    ...jobBalanceSchema.shape,
     mechanicFirstName: z.string().nullable(),
     approvedWork: pricedWorkSchema.nullable().describe('The work that is approved now'),
     estimates: z.array(estimateSchema).describe('Newest first'),

@@ -12,6 +12,7 @@ import { PhotoFilesService } from '../../job-content/photos/photo-files.service.
 import { selectCustomerContent } from '../../job-content/photos/photo-visibility-rules.js';
 import { priceApprovedWork } from '../../jobs/estimates/estimate-rules.js';
 import { type CustomerActor, requireJob } from '../../jobs/job-access.js';
+import { calculateJobBalance } from '../../jobs/job-balance-rules.js';
 import { getJobView, type JobView } from '../../jobs/job-views.repository.js';
 import { listStageEvents } from '../../jobs/stage-events.repository.js';
 import { getJobWork } from '../../jobs/work/job-work.repository.js';
@@ -64,6 +65,7 @@ export class CustomerJobsService {
     return {
       ...job,
       ...details,
+      ...calculateJobBalance(job, approvedWork?.total ?? 0),
       garageLogo: details.logoMediaId ? this.mediaSigner.signMedia(details.logoMediaId) : null,
       pickupPeriods: this.listJobPickupPeriods(job, details),
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,

@@ -29,7 +29,7 @@ export function listOpenRecords(
   );
 }
 
-/** Returns a job, booking or transfer that references `customerId` or one of `vehicleIds`. */
+/** Returns the kind of a record that references `customerId` or one of `vehicleIds`. */
 export function findReferencingRecord(
   client: DatabaseClient,
   customerId: string | null,
@@ -38,6 +38,8 @@ export function findReferencingRecord(
   return client.queryOptionalRow(
     `SELECT 'job' AS kind FROM jobs WHERE customer_id = $1 OR vehicle_id = ANY ($2)
      UNION SELECT 'booking' FROM bookings WHERE customer_id = $1 OR vehicle_id = ANY ($2)
+     UNION SELECT 'payment' FROM payments WHERE customer_id = $1
+     UNION SELECT 'void invoice' FROM invoices WHERE customer_id = $1 AND voided_at IS NOT NULL
      UNION SELECT 'transfer' FROM vehicles WHERE previous_vehicle_id = ANY ($2)
      ORDER BY 1 LIMIT 1`,
     [customerId, vehicleIds],

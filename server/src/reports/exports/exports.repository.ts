@@ -162,14 +162,22 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
       'Recorded By',
       'Note',
     ],
-    sql: `SELECT invoices.sequence_number AS cursor, CASE WHEN payments.id IS NOT NULL
+    sql: `SELECT payments.sequence_number AS cursor, CASE WHEN amount > 0
         THEN json_build_array(
-          ${formatLocalTime('payments.at')}, number, ${LOCATION_NAME}, customer -> 'name',
-          initcap(kind), initcap(method), CASE WHEN kind = 'refund' THEN -amount ELSE amount END,
-          currency, by_name, note) END AS cells
-      FROM (SELECT * FROM invoices ${SEQUENCE_BATCH}) AS invoices
-      LEFT JOIN payments ON payments.invoice_id = invoices.id
-      ORDER BY invoices.sequence_number, payments.sequence_number`,
+          CASE WHEN date = timezone(time_zone, at)::date THEN ${formatLocalTime('at')}
+            ELSE date::text END,
+          (SELECT string_agg(DISTINCT number, ' ' ORDER BY number)
+           FROM payment_allocations JOIN invoices ON invoices.id = invoice_id
+           WHERE payment_id = payments.id OR refund_id = payments.id),
+          locations.name, customers.name,
+          CASE WHEN deposit_job_id IS NULL THEN initcap(kind) ELSE 'Deposit' END, initcap(method),
+          CASE WHEN kind = 'refund' THEN -amount ELSE amount END,
+          currency, by_name, payments.note) END AS cells
+      FROM (SELECT * FROM payments ${SEQUENCE_BATCH}) AS payments
+      JOIN customers ON customers.id = customer_id
+      JOIN locations ON locations.id = $1
+      JOIN garages ON garages.id = locations.garage_id
+      ORDER BY payments.sequence_number`,
   },
   parts: {
     scope: 'location',

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { reassignDeposits } from '../../billing/ledger/deposit-reassignment.js';
 import { BookingStatusService } from '../../bookings/booking-status.service.js';
 import { lockSchedule } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
@@ -82,6 +83,7 @@ export class JobEditsService {
       await this.bookingStatusService.applyJobEdit(client, bookingKey, job);
     }
     if (isCustomerChanged) {
+      await reassignDeposits(client, job, edit.shouldMoveDeposits);
       await this.jobReassignmentService.transferAccess(client, staff, previousJob);
     }
     await this.recordCorrectionsService.correctJobRecords(client, previousJob, job);

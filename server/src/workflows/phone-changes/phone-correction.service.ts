@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { subDays } from 'date-fns';
 import { getUser } from '../../accounts/users/users.repository.js';
 import type { User } from '../../accounts/users/users.schemas.js';
+import { transferJobLedgers } from '../../billing/ledger/ledger-transfers.repository.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import {
@@ -45,6 +46,7 @@ async function separateBookingVehicles(
   if (vehicleIds.length > 0) {
     const { id: newCustomerId } = await insertBookingCustomer(client, garageId, user);
     await moveVehiclesToCustomer(client, vehicleIds, newCustomerId);
+    await transferJobLedgers(client, newCustomerId);
     await disconnectSubscribers(client, [garageId]);
   }
 }

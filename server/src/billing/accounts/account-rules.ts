@@ -1,0 +1,56 @@
+import { sumDecimals } from '../../pricing/decimals.js';
+import { type InvoiceShare, sumAmounts } from '../ledger/allocation-rules.js';
+import type { CustomerAccount, OpenInvoice, PaymentPreview } from './accounts.schemas.js';
+
+/** An element of `unusedAllocations` is credit if its `jobNumber` is null. */
+export function summarizeAccount(
+  openInvoices: OpenInvoice[],
+  unusedAllocations: { jobId?: string | null; jobNumber: string | null; amount: number }[],
+): Omit<CustomerAccount, 'currency'> {
+  const sumBalances = (minDays: number, maxDays = Infinity): number =>
+    sumDecimals(
+      openInvoices
+        .filter(({ overdueDays }) => overdueDays >= minDays && overdueDays <= maxDays)
+        .map(({ balance }) => balance),
+    );
+  const deposits = new Map<string, CustomerAccount['deposits'][number]>();
+  for (const { jobId, jobNumber, amount } of unusedAllocations) {
+    if (jobId && jobNumber) {
+      const total = sumDecimals([deposits.get(jobId)?.amount ?? 0, amount]);
+      deposits.set(jobId, { jobId, jobNumber, amount: total });
+    }
+  }
+  const invoiceBalance = sumBalances(0);
+  const credit = sumAmounts(unusedAllocations.filter(({ jobNumber }) => jobNumber === null));
+  return {
+    balance: sumDecimals([invoiceBalance, -credit]),
+    invoiceBalance,
+    overdueBalance: sumBalances(1),
+    credit,
+    applicableCredit: Math.min(credit, invoiceBalance),
+    depositTotal: sumAmounts([...deposits.values()]),
+    deposits: [...deposits.values()],
+    ageing: {
+      notDue: sumBalances(0, 0),
+      days1To30: sumBalances(1, 30),
+      days31To60: sumBalances(31, 60),
+      days61To90: sumBalances(61, 90),
+      over90Days: sumBalances(91),
+    },
+    openInvoices,
+  };
+}
+
+export function createPaymentPreview(
+  balances: InvoiceShare[],
+  shares: InvoiceShare[],
+): PaymentPreview {
+  return {
+    amount: sumAmounts(shares),
+    remainingBalance: sumDecimals([sumAmounts(balances), -sumAmounts(shares)]),
+    allocations: balances.map(({ invoiceId, amount: balance }) => {
+      const amount = shares.find((share) => share.invoiceId === invoiceId)?.amount ?? 0;
+      return { invoiceId, amount, remainingBalance: sumDecimals([balance, -amount]) };
+    }),
+  };
+}
