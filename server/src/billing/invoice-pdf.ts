@@ -9,7 +9,13 @@ import type { PricedLine } from '../pricing/pricing.schemas.js';
 import type { Invoice } from './invoices.schemas.js';
 
 const STATUS_LABELS = { unpaid: 'Unpaid', partial: 'Partly paid', paid: 'Paid', void: 'Void' };
-const METHOD_LABELS = { cash: 'Cash', card: 'Card', transfer: 'Transfer' };
+const METHOD_LABELS = {
+  cash: 'Cash',
+  card: 'Card',
+  transfer: 'Transfer',
+  cheque: 'Cheque',
+  other: 'Other',
+};
 const TITLE_BY_LINE_KIND = { labour: 'LABOUR', part: 'PARTS', discount: 'DISCOUNTS' };
 
 const LOGO_WIDTH = 150;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
-import { allowBlank, idSchema, instantSchema, noteSchema } from '../common/schemas.js';
+import { idSchema, instantSchema, noteSchema } from '../common/schemas.js';
 import { searchWordsSchema } from '../common/search-text.js';
 import {
   odometerUnitSchema,
