@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   addLineItem,
   approveLines,
@@ -212,7 +212,7 @@ describe('stock', () => {
     await pressButton('Cancel job');
 
     await screen.findByLabelText('Stage: Cancelled');
-    expect(await getStockQty()).toBe(3);
+    await waitFor(async () => expect(await getStockQty()).toBe(3));
   });
 });
 
@@ -244,6 +244,6 @@ describe('a ready job with an unpaid invoice', () => {
     await pressButton('Mark as delivered');
 
     await screen.findByLabelText('Stage: Delivered');
-    expect(await getStockQty()).toBe(2);
+    await waitFor(async () => expect(await getStockQty()).toBe(2));
   });
 });

@@ -5,7 +5,7 @@ import { createGarage } from '../factories/garages.js';
 import { deliverJob } from '../factories/history.js';
 import { createJob } from '../factories/jobs.js';
 import { createOwner } from '../factories/users.js';
-import { listAllItems } from '../support/api-client.js';
+import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -89,7 +89,7 @@ describe.each(['customer', 'vehicle'])('a %s', (recordType) => {
   it('can be restored', async () => {
     await requestArchiveState(paths[recordType]).expect(204);
 
-    await requestArchiveState(paths[recordType], false);
+    await readBody(requestArchiveState(paths[recordType], false));
 
     expect(await listAllItems(admin, '/customers')).toMatchObject([{ plates: ['AB12CD'] }]);
   });
@@ -114,7 +114,7 @@ describe.each(['customer', 'vehicle'])('a %s', (recordType) => {
   ])('with isArchived %s has %i rows in Service due', async (isArchived, rowCount) => {
     await deliverJob(admin, await openJob(), { nextService: { dueOdometer: 50_100 } });
 
-    await requestArchiveState(paths[recordType], isArchived);
+    await readBody(requestArchiveState(paths[recordType], isArchived));
 
     expect(await listAllItems(admin, '/customers', { isServiceDue: true })).toHaveLength(rowCount);
   });
@@ -132,7 +132,7 @@ describe.each(['customer', 'vehicle'])('a %s', (recordType) => {
   });
 
   it('is deleted together with the vehicle that linking gave the owner', async () => {
-    await admin.delete(paths[recordType]);
+    await readBody(admin.delete(paths[recordType]));
 
     expect(await listAllItems(owner, '/me/vehicles')).toEqual([]);
   });

@@ -42,7 +42,7 @@ describe('customers', () => {
   it('include the notes and the archive state', async () => {
     const { id } = await createCustomer(admin, { phone: null, note: 'Pays by cheque' });
     await createCustomerVehicle(admin, id, { note: 'Wheel lock key' });
-    await admin.put(`/customers/${id}/archive`).send({ isArchived: true });
+    await readBody(admin.put(`/customers/${id}/archive`).send({ isArchived: true }));
 
     expect(await exportRows('customers')).toMatchObject([
       {
