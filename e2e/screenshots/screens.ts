@@ -85,6 +85,8 @@ export const SCREENS = [
     'payment-sheet': { path: '/invoices/:invoiceId', taps: ['Record payment'] },
     settings: { path: '/settings' },
     'business-details': { path: '/settings/business' },
+    'automatic-fees': { path: '/settings/fees' },
+    'fee-sheet': { path: '/settings/fees', taps: ['Add fee'] },
     logo: { path: '/settings/logo' },
     locations: { path: '/settings/locations' },
     'new-location': { path: '/settings/locations/new' },

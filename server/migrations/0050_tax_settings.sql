@@ -23,9 +23,8 @@ ALTER TABLE estimates
   ALTER total TYPE numeric(16, 3),
   ALTER previously_approved_total TYPE numeric(16, 3);
 
+-- The rounding of a service's price depends on the garage's currency, so it is calculated on read.
 ALTER TABLE services DROP price, ALTER labour_rate TYPE numeric(16, 3);
-ALTER TABLE services ADD price numeric(16, 3) NOT NULL
-  GENERATED ALWAYS AS (round(default_labour_hours * labour_rate, 2)) STORED;
 
 ALTER TABLE invoices
   DROP balance,

@@ -18,7 +18,7 @@ export function useCreateGarage(): ApiMutation<GarageInput, Garage> {
   );
 }
 
-/** Also refetches jobs, because the totals of a draft follow the garage's tax rate. */
+/** Also refetches jobs, because the totals of a draft follow the garage's tax settings. */
 export function useUpdateGarage(id: string): ApiMutation<GarageUpdate, Garage> {
   return useApiMutation(['garage', 'job'], (api, body) =>
     api.PATCH('/garages/{id}', { body, params: { path: { id } } }),

@@ -17,7 +17,7 @@ export function useCreateLocation(): ApiMutation<LocationInput, Location> {
 }
 
 export function useUpdateLocation(id: string): ApiMutation<LocationUpdate, UpdatedLocation> {
-  return useApiMutation(['garage', 'booking'], (api, body) =>
+  return useApiMutation(['garage', 'booking', 'job'], (api, body) =>
     api.PATCH('/locations/{id}', { body, params: { path: { id } } }),
   );
 }

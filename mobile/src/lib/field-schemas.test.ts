@@ -1,8 +1,9 @@
 import * as Localization from 'expo-localization';
-import { createNumberSchema, priceSchema, quantitySchema } from './field-schemas';
+import { createMoneySchema, createNumberSchema, quantitySchema } from './field-schemas';
 
 jest.mock('expo-localization', () => ({ getLocales: jest.fn() }));
 
+const priceSchema = createMoneySchema('USD');
 const latitudeSchema = createNumberSchema({ min: -90, max: 90, decimalCount: 15 });
 const odometerSchema = createNumberSchema({ min: 0, max: 9_999_999 });
 
@@ -59,6 +60,20 @@ describe.each([
     ['−33,868', -33.868],
   ])('reads the latitude "%s" as %d', (text, expectedValue) => {
     expect(latitudeSchema.validateSync(text)).toBe(expectedValue);
+  });
+
+  it('reads a KWD price with three decimals', () => {
+    expect(createMoneySchema('KWD').validateSync(`2${decimalSeparator}875`)).toBe(2.875);
+  });
+
+  it('rejects a JPY price with decimals', () => {
+    expect(() => createMoneySchema('JPY').validateSync('1985.5')).toThrow('Enter a whole number');
+  });
+
+  it('accepts the decimals of storedAmount', () => {
+    const schema = createMoneySchema('JPY', { storedAmount: 2183.5 });
+
+    expect(schema.validateSync('2183.50')).toBe(2183.5);
   });
 
   it('reads a quantity with three decimals', () => {

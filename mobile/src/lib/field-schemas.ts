@@ -1,5 +1,6 @@
 import * as yup from 'yup';
 import { getDecimalSeparator } from './locale';
+import { getMoneyDecimals } from './money';
 import { parseNumberCandidates } from './numbers';
 import { parsePhone } from './phone';
 
@@ -78,6 +79,17 @@ export function createNumberSchema({
     .max(max, rangeMessage);
 }
 
-export const priceSchema = createNumberSchema({ min: 0, max: 99_999_999, decimalCount: 2 });
+interface MoneyRules extends Partial<Pick<NumberRules, 'max' | 'rangeMessage'>> {
+  /** A saved price or balance. Its decimals are accepted even if the currency has fewer. */
+  storedAmount?: number;
+}
+
+export function createMoneySchema(
+  currency: string,
+  { storedAmount, ...rules }: MoneyRules = {},
+): yup.NumberSchema {
+  const decimalCount = getMoneyDecimals(currency, storedAmount);
+  return createNumberSchema({ min: 0, max: 99_999_999, decimalCount, ...rules });
+}
 
 export const quantitySchema = createNumberSchema({ min: 0.001, max: 99_999, decimalCount: 3 });

@@ -1,10 +1,21 @@
-/** Always two decimals, whatever the currency's own convention. */
+import { currencies } from 'countries-list/currencies';
+
+export const CURRENCY_DATA_BY_CODE = new Map(Object.entries(currencies));
+
+/** The ISO 4217 decimals of `currency`, or more for a stored `amount` such as 2183.5 JPY. */
+export function getMoneyDecimals(currency: string, amount = 0): number {
+  const currencyDecimals = CURRENCY_DATA_BY_CODE.get(currency)?.decimals ?? 2;
+  const exactDecimals = [0, 2, 3].find((count) => Number(amount.toFixed(count)) === amount);
+  return Math.max(currencyDecimals, exactDecimals ?? 0);
+}
+
 export function formatMoney(amount: number, currency: string): string {
+  const decimalCount = getMoneyDecimals(currency, amount);
   return amount.toLocaleString(undefined, {
     style: 'currency',
     currency,
-    minimumFractionDigits: 2,
-    maximumFractionDigits: 2,
+    minimumFractionDigits: decimalCount,
+    maximumFractionDigits: decimalCount,
   });
 }
 

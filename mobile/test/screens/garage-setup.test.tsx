@@ -34,6 +34,12 @@ it('opens the garage at its first location', async () => {
   expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
 });
 
+it('proposes the tax name of the country', async () => {
+  await advanceToPrices();
+
+  expect(screen.getByLabelText('Tax name')).toHaveDisplayValue('GST/HST');
+});
+
 it('stays on a step that has an invalid field', async () => {
   await fillFields({ Town: '' });
 

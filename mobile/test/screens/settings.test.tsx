@@ -15,10 +15,10 @@ it('shows the saved business details in Settings', async () => {
   await openAccountMenuItem('Settings');
   await pressButton(/Business details/);
 
-  await fillFields({ 'Tax rate': '8,25', 'Payment due after': '14' });
+  await fillFields({ 'Tax name': 'HST', 'Tax rate': '8,25', 'Payment due after': '14' });
   await pressButton('Save details');
 
-  expect(await screen.findByText('CAD · tax 8.25% · due in 14 days')).toBeVisible();
+  expect(await screen.findByText('CAD · HST 8.25% · due in 14 days')).toBeVisible();
 });
 
 it('lists a new service with its price', async () => {

@@ -98,7 +98,13 @@ async function createGarage(
   address: Address,
 ): Promise<Staff> {
   const userId = await createAccount(devApp, account, 'garage');
-  const input = { name, currency: 'CAD', taxRatePct: 13, location: createLocationInput(address) };
+  const input = {
+    name,
+    currency: 'CAD',
+    taxName: 'HST',
+    taxRatePct: 13,
+    location: createLocationInput(address),
+  };
   await devApp.app.get(GarageSetupService).createGarage({ userId }, input);
   return getStaff(devApp, userId);
 }

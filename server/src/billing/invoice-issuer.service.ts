@@ -45,7 +45,7 @@ export class InvoiceIssuer {
       const billing = await this.prepareBilling(client, staff, job, input);
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
       const now = this.clock.getCurrentTime();
-      const dates = calculateInvoiceDates(now, await getInvoiceTerms(client, job.locationId));
+      const dates = calculateInvoiceDates(now, await getInvoiceTerms(client, job));
       const newInvoice = { ...billing, ...dates, jobId, sequenceNumber };
       const invoiceId = await insertInvoice(client, newInvoice, now);
       await applyDeposits(client, jobId);

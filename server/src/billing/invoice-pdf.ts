@@ -83,7 +83,8 @@ function writeParties(
   document.y += SECTION_GAP / 2;
   writeRow(document, PARTY_COLUMNS, ['BILLED TO', 'VEHICLE'], 'label');
   writeRow(document, PARTY_COLUMNS, [customer.name, vehicleName], 'heading');
-  writeRow(document, PARTY_COLUMNS, [customer.address ?? '', vehicleDetails]);
+  const customerDetails = [customer.address, customer.taxId && `Tax ID ${customer.taxId}`];
+  writeRow(document, PARTY_COLUMNS, [customerDetails.filter(Boolean).join('\n'), vehicleDetails]);
 }
 
 function writeLines(document: PDFKit.PDFDocument, lines: PricedLine[], formats: PdfFormats): void {

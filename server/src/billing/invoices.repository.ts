@@ -63,11 +63,12 @@ export function getUnpaidTotal(
   );
 }
 
-export function getInvoiceTerms(client: DatabaseClient, locationId: string): Promise<InvoiceTerms> {
+export function getInvoiceTerms(client: DatabaseClient, job: JobRow): Promise<InvoiceTerms> {
   return client.queryRow(
-    `SELECT locations.time_zone, garages.payment_terms_days
+    `SELECT locations.time_zone, coalesce((SELECT payment_terms_days FROM customers WHERE id = $2),
+       garages.payment_terms_days) AS payment_terms_days
      FROM locations JOIN garages ON garages.id = garage_id WHERE locations.id = $1`,
-    [locationId],
+    [job.locationId, job.customerId],
   );
 }
 
@@ -88,7 +89,8 @@ export async function insertInvoice(
        jsonb_build_object('name', garages.name, 'taxId', garages.tax_id,
          'address', locations.address, 'town', locations.town, 'postcode', locations.postcode,
          'countryCode', locations.country_code, 'phone', locations.phone),
-       jsonb_build_object('name', customers.name, 'address', customers.address),
+       jsonb_build_object('name', customers.name, 'address', customers.address,
+         'taxId', customers.tax_id),
        jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
          'year', vehicles.year, 'vin', vehicles.vin,
          'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit),

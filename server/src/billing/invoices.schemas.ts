@@ -68,7 +68,11 @@ export const invoiceSummarySchema = totalsSchema
     currency: z.string(),
     paid: z.number().describe('Payments minus refunds'),
     balance: z.number(),
-    customer: z.object({ name: z.string(), address: z.string().nullable() }),
+    customer: z.object({
+      name: z.string(),
+      address: z.string().nullable(),
+      taxId: z.string().nullish(),
+    }),
     vehicle: vehicleSummarySchema.omit({ bodyType: true, paintColor: true }).extend({
       vin: z.string().nullable(),
       odometer: z.number(),

@@ -4,7 +4,8 @@ import type { CustomerInput } from './customers.schemas.js';
 export type ImportedCustomer = CustomerInput & { id: string; phone: string; searchText: string };
 
 const INPUT = `json_to_recordset($2) AS input (id uuid, name text, phone text, email text,
-  address text, "isSmsRefused" boolean, "searchText" text, "alternatePhone" text, note text)`;
+  address text, "isSmsRefused" boolean, "searchText" text, "alternatePhone" text, note text,
+  "isTaxExempt" boolean, "taxId" text, "paymentTermsDays" integer)`;
 
 const SELECT_BY_PHONE = `SELECT id FROM customers
   WHERE garage_id = $1 AND phone = ANY ($2) AND NOT is_phone_unconfirmed`;
@@ -45,7 +46,7 @@ export function insertMissingCustomers(
 ): Promise<{ phone: string }[]> {
   return client.queryRows(
     `INSERT INTO customers (garage_id, id, name, phone, email, address, is_sms_refused, search_text,
-       alternate_phone, note)
+       alternate_phone, note, is_tax_exempt, tax_id, payment_terms_days)
      SELECT $1, * FROM ${INPUT}
      ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING
      RETURNING phone`,
@@ -61,7 +62,8 @@ export async function updateContactDetails(
   await client.executeStatement(
     `UPDATE customers
      SET email = input.email, address = input.address, is_sms_refused = "isSmsRefused",
-       search_text = "searchText", alternate_phone = "alternatePhone", note = input.note
+       search_text = "searchText", alternate_phone = "alternatePhone", note = input.note,
+       is_tax_exempt = "isTaxExempt", tax_id = "taxId", payment_terms_days = "paymentTermsDays"
      FROM ${INPUT}
      WHERE customers.id = (
        SELECT id FROM customers

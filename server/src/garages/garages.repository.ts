@@ -35,6 +35,14 @@ export function findGarage(
   return client.queryOptionalRow(SELECT_GARAGE, [garageId, staff.garageId]);
 }
 
+export async function getGarageCurrency(client: DatabaseClient, garageId: string): Promise<string> {
+  const { currency } = await client.queryRow<{ currency: string }>(
+    'SELECT currency FROM garages WHERE id = $1',
+    [garageId],
+  );
+  return currency;
+}
+
 export function lockGarage(
   client: DatabaseClient,
   staff: Staff,
@@ -43,7 +51,7 @@ export function lockGarage(
   return client.queryOptionalRow(`${SELECT_GARAGE} FOR NO KEY UPDATE`, [garageId, staff.garageId]);
 }
 
-/** Blocks `lockGarage` until commit, so `closed_at`, `currency` and `tax_rate_pct` cannot change. */
+/** Blocks `lockGarage` until commit, so `closed_at` and the pricing settings cannot change. */
 export async function lockOpenGarage(client: DatabaseClient, garageId: string): Promise<void> {
   const rowCount = await client.executeStatement(
     'SELECT FROM garages WHERE id = $1 AND closed_at IS NULL FOR SHARE',

@@ -3,6 +3,7 @@ import { mediaSchema } from '../common/media/media.schemas.js';
 import { allowBlank, idSchema, nameSchema } from '../common/schemas.js';
 import {
   automaticFeeSchema,
+  automaticFeesSchema,
   paymentTermsDaysSchema,
   taxIdSchema,
   taxNameSchema,
@@ -27,7 +28,7 @@ export const garageUpdateSchema = garageFieldsSchema
   .extend({
     taxId: allowBlank(taxIdSchema),
     paymentTermsDays: paymentTermsDaysSchema,
-    automaticFees: z.array(automaticFeeSchema).max(10),
+    automaticFees: automaticFeesSchema,
     logoMediaId: idSchema.nullable().describe('An upload of the caller. Null removes the logo.'),
   })
   .partial()

@@ -9,6 +9,7 @@ import {
 } from '../common/live-events/live-events.repository.js';
 import { MediaSigner } from '../common/media/media-signer.service.js';
 import { MediaService } from '../common/media/media.service.js';
+import { hasPricingChange, validateFeeAmounts } from './garage-rules.js';
 import {
   findGarage,
   type GarageRow,
@@ -48,9 +49,10 @@ export class GaragesService {
         const message = `Expected ${previousGarage.currency} after the first estimate, received ${garage.currency}`;
         throw new FieldError('CURRENCY_LOCKED', 'currency', message);
       }
+      validateFeeAmounts(garage, previousGarage);
       await publishChange(client, 'garage', garageId, [garageId]);
-      if (isCurrencyChanged || garage.taxRatePct !== previousGarage.taxRatePct) {
-        // This changes the totals of every job without an estimate. Reconnecting refetches them.
+      if (hasPricingChange(garage, previousGarage)) {
+        // This can change the totals or `hasOutdatedTaxes` of all open jobs. Reconnecting refetches them.
         await disconnectSubscribers(client, [garageId]);
       }
       return this.loadGarage(client, staff, garage);

@@ -98,6 +98,7 @@ export async function openCustomerFile(
       notes: noteSchema.optional(),
       vehicleNote: noteSchema.optional(),
       isSmsRefused: z.stringbool().default(false),
+      isTaxExempt: z.stringbool().default(false),
       vehicle: vehicleInputSchema
         .extend({ year: vehicleInputSchema.shape.year.max(getMaxModelYear(now)) })
         .partial({ odometer: true })
@@ -112,6 +113,9 @@ export async function openCustomerFile(
       email: getFirstValue(reader.readText(row, 'email')),
       address: reader.readText(row, 'address'),
       isSmsRefused: reader.readText(row, 'isSmsRefused'),
+      isTaxExempt: reader.readText(row, 'isTaxExempt'),
+      taxId: reader.readText(row, 'taxId'),
+      paymentTermsDays: reader.readInteger(row, 'paymentTermsDays'),
       vehicle: readVehicle(reader, row, countryCode),
     }),
     createRecord({ vehicle, vehicleNote, notes: note, ...fields }) {
@@ -139,6 +143,9 @@ export async function openCustomerFile(
         customer.email ??= email;
         customer.address ??= address;
         customer.isSmsRefused ||= isSmsRefused;
+        customer.isTaxExempt ||= fields.isTaxExempt;
+        customer.taxId ??= fields.taxId;
+        customer.paymentTermsDays ??= fields.paymentTermsDays;
         mergedCustomers.add(customer);
       } else {
         const searchText = createSearchText(name, phone, false, alternatePhone);

@@ -12,6 +12,7 @@ import { lockVehicleHistory } from '../customers/reminders/due-check.repository.
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
 import { insertRecordReadings } from '../customers/vehicles/vehicle-imports.repository.js';
 import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
+import { getGarageCurrency } from '../garages/garages.repository.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
 import { findNewestCurrency } from '../service-history/history.repository.js';
 import {
@@ -39,7 +40,8 @@ export class ImportsService {
   ): Promise<ImportResult> {
     requireLocationInScope(staff, query.locationId);
     const locations = await listLocationsById(this.database, staff.locationIds);
-    const { report, parts } = await parseParts(content, query, locations);
+    const currency = await getGarageCurrency(this.database, staff.garageId);
+    const { report, parts } = await parseParts(content, query, locations, currency);
     const createdCount = query.dryRun
       ? parts.length - (await countExistingParts(this.database, parts))
       : await this.database.runTransaction(staff, async (client) => {
@@ -62,9 +64,11 @@ export class ImportsService {
       'vehicle',
       { vehicleId },
     );
+    const currency =
+      (await findNewestCurrency(this.database, vehicleId)) ?? query.currency ?? DEFAULT_CURRENCY;
     const { report, entries } = await parseLogEntries(
       content,
-      query,
+      { ...query, currency },
       vehicle.odometerUnit,
       this.clock.getCurrentTime(),
     );
@@ -72,8 +76,6 @@ export class ImportsService {
       ? await countMissingLogEntries(this.database, vehicleId, entries)
       : await this.database.runTransaction({ userId }, async (client) => {
           requireFound(await lockVehicleHistory(client, vehicleId), 'vehicle', { vehicleId });
-          const currency =
-            (await findNewestCurrency(client, vehicleId)) ?? query.currency ?? DEFAULT_CURRENCY;
           const records = await insertMissingLogEntries(client, vehicleId, entries, currency);
           const readTimesByDate = new Map(entries.map(({ date, readAt }) => [date, readAt]));
           await insertRecordReadings(

@@ -1,5 +1,6 @@
 import { calendarDateSchema, getCalendarDate } from '../common/calendar.js';
 import { type OdometerUnit, odometerUnitSchema } from '../customers/vehicles/vehicles.schemas.js';
+import { createPriceSchema } from '../pricing/pricing-settings.schemas.js';
 import type { ImportedLogEntry } from '../service-history/log-entry-imports.repository.js';
 import { calculateReadingTime } from '../service-history/log-entry-rules.js';
 import { serviceRecordInputSchema } from '../service-history/service-records.schemas.js';
@@ -10,7 +11,7 @@ import { LOG_ENTRY_LAYOUT } from './table-layouts.js';
 
 export async function parseLogEntries(
   content: Buffer,
-  query: LogImportQuery,
+  query: LogImportQuery & { currency: string },
   defaultUnit: OdometerUnit,
   now: Date,
 ): Promise<{ report: FileReport; entries: ImportedLogEntry[] }> {
@@ -18,14 +19,13 @@ export async function parseLogEntries(
   const today = getCalendarDate(now, timeZone);
   const entryKeys = new Set<string>();
   const parser = new RecordParser(await readTable(content, LOG_ENTRY_LAYOUT), query, {
-    schema: serviceRecordInputSchema
-      .pick({ odometer: true, description: true, cost: true })
-      .extend({
-        date: calendarDateSchema.refine((date) => date <= today, {
-          params: { isFutureDate: true },
-        }),
-        odometerUnit: odometerUnitSchema,
+    schema: serviceRecordInputSchema.pick({ odometer: true, description: true }).extend({
+      date: calendarDateSchema.refine((date) => date <= today, {
+        params: { isFutureDate: true },
       }),
+      cost: createPriceSchema(query.currency),
+      odometerUnit: odometerUnitSchema,
+    }),
     readValues: (reader, row) => ({
       date: reader.readDate(row),
       description: [reader.readText(row, 'description'), reader.readText(row, 'notes')].join('\n'),

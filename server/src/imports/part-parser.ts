@@ -3,6 +3,7 @@ import { type PartInput, partInputSchema } from '../catalog/inventory/parts.sche
 import { normalizeSearchText } from '../common/search-text.js';
 import type { Location } from '../garages/locations/locations.schemas.js';
 import { createDecimalSchema, MAX_QUANTITY } from '../pricing/pricing.schemas.js';
+import { createPriceSchema } from '../pricing/pricing-settings.schemas.js';
 import { type ImportTable, readTable } from './import-table.js';
 import type { GarageImportQuery } from './imports.schemas.js';
 import { type FileReport, RecordParser } from './record-parser.js';
@@ -21,6 +22,7 @@ export async function parseParts(
   content: Buffer,
   query: GarageImportQuery,
   locations: Location[],
+  currency: string,
 ): Promise<{ report: FileReport; parts: PartInput[] }> {
   const table = await readTable(content, PART_LAYOUT);
   const idsByName = new Map(locations.map(({ id, name }) => [normalizeSearchText(name), id]));
@@ -31,6 +33,8 @@ export async function parseParts(
   const parser = new RecordParser(table, query, {
     schema: partInputSchema.omit({ locationId: true }).extend({
       location: z.string(),
+      cost: createPriceSchema(currency),
+      price: createPriceSchema(currency),
       qty: createDecimalSchema(-MAX_QUANTITY, MAX_QUANTITY, 3),
     }),
     readValues(reader, row) {

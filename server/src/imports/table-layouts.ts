@@ -65,6 +65,9 @@ export const CUSTOMER_LAYOUT: TableLayout = {
     email: ['Email', 'Email Address', 'Main Email', 'E-mail 1 - Value'],
     address: ['Address', 'Billing Address', 'Street Address', 'Address 1 - Formatted'],
     isSmsRefused: ['No SMS', 'SMS Opt Out', 'Do Not Text'],
+    isTaxExempt: ['Tax Exempt'],
+    taxId: ['Tax ID', 'Tax Number', 'VAT Number'],
+    paymentTermsDays: ['Payment Terms Days'],
     plate: [
       'Plate',
       'License Plate',

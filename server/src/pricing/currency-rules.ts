@@ -1,26 +1,18 @@
 import { Decimal } from 'decimal.js';
+import { getCurrencyDecimals } from '../common/currencies.js';
 import { FieldError } from '../common/errors/api-error.js';
 
-const ZERO_DECIMAL_CURRENCIES =
-  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
-const THREE_DECIMAL_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+export { getCurrencyDecimals };
 
-/** The minor unit of ISO 4217. `Intl` reports display conventions, which vary by ICU version. */
-export function getCurrencyDecimals(currency: string): 0 | 2 | 3 {
-  if (ZERO_DECIMAL_CURRENCIES.includes(currency)) {
-    return 0;
-  }
-  return THREE_DECIMAL_CURRENCIES.includes(currency) ? 3 : 2;
-}
-
-/** Throws if `amount` has more decimals than `currency`. An absent `amount` is valid. */
+/** Throws if `amount` has more decimals than `currency`. It may be absent, or equal `storedAmount`. */
 export function validateAmount(
   fieldName: string,
   amount: number | null | undefined,
   currency: string,
+  storedAmount?: number,
 ): void {
   const decimalCount = getCurrencyDecimals(currency);
-  if (new Decimal(amount ?? 0).decimalPlaces() > decimalCount) {
+  if (amount !== storedAmount && new Decimal(amount ?? 0).decimalPlaces() > decimalCount) {
     const message = `Expected at most ${decimalCount} decimals in ${currency}, received ${amount}`;
     throw new FieldError('VALIDATION_FAILED', fieldName, message);
   }

@@ -1,11 +1,20 @@
 import { z } from 'zod';
 import { createTextSchema, nameSchema } from '../common/schemas.js';
+import { getCurrencyDecimals } from './currency-rules.js';
 import { createDecimalSchema, MAX_PRICE } from './pricing.schemas.js';
 
 export const taxNameSchema = createTextSchema(40).min(1);
 export const taxRateSchema = createDecimalSchema(0, 100, 3);
 export const taxIdSchema = createTextSchema(64);
 export const paymentTermsDaysSchema = z.int().min(0).max(365);
+
+export function createPriceSchema(currency: string): z.ZodNumber {
+  return createDecimalSchema(0, MAX_PRICE, getCurrencyDecimals(currency));
+}
+
+function hasUniqueNames(names: string[]): boolean {
+  return new Set(names.map((name) => name.toLowerCase())).size === names.length;
+}
 
 export const locationTaxSchema = z
   .object({
@@ -14,7 +23,7 @@ export const locationTaxSchema = z
     lineKinds: z
       .array(z.enum(['labour', 'part', 'fee', 'sublet']))
       .min(1)
-      .max(4),
+      .refine(hasUniqueNames, 'Expected each kind at most once'),
   })
   .meta({ id: 'LocationTax' });
 export type LocationTax = z.output<typeof locationTaxSchema>;
@@ -23,7 +32,7 @@ export const locationTaxesSchema = z
   .array(locationTaxSchema)
   .max(4)
   .refine(
-    (taxes) => new Set(taxes.map(({ name }) => name.toLowerCase())).size === taxes.length,
+    (taxes) => hasUniqueNames(taxes.map(({ name }) => name)),
     'Expected a different name for each tax',
   );
 
@@ -38,7 +47,7 @@ export const automaticFeeSchema = z
     lineKinds: z
       .array(z.enum(['labour', 'part', 'sublet']))
       .min(1)
-      .max(3)
+      .refine(hasUniqueNames, 'Expected each kind at most once')
       .optional()
       .describe('The lines that ratePct applies to. All work when absent.'),
     taxable: z.boolean().optional().describe('True when absent'),
@@ -53,3 +62,11 @@ export const automaticFeeSchema = z
   })
   .meta({ id: 'AutomaticFee' });
 export type AutomaticFee = z.output<typeof automaticFeeSchema>;
+
+export const automaticFeesSchema = z
+  .array(automaticFeeSchema)
+  .max(10)
+  .refine(
+    (fees) => hasUniqueNames(fees.map(({ description }) => description)),
+    'Expected a different description for each fee',
+  );

@@ -14,6 +14,7 @@ import {
   updateRecordReading,
 } from '../customers/vehicles/odometer-readings.repository.js';
 import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
+import { validateAmount } from '../pricing/currency-rules.js';
 import { findLogEntry, findNewestCurrency } from './history.repository.js';
 import { HistoryService } from './history.service.js';
 import { calculateReadingTime, DEFAULT_CURRENCY } from './log-entry-rules.js';
@@ -54,13 +55,15 @@ export class ServiceRecordsService {
         vehicleId,
       });
       await this.requireOwnReceipt(client, userId, input);
+      const currency =
+        input.currency ?? (await findNewestCurrency(client, vehicleId)) ?? DEFAULT_CURRENCY;
+      validateAmount('cost', input.cost, currency);
       const record = await insertServiceRecord(client, {
         ...input,
         vehicleId,
         odometer: input.odometer ?? null,
         odometerUnit: vehicle.odometerUnit,
-        currency:
-          input.currency ?? (await findNewestCurrency(client, vehicleId)) ?? DEFAULT_CURRENCY,
+        currency,
       });
       await insertRecordReading(client, record, this.getReadingTime(input));
       await this.dueCheckService.checkVehicle(client, vehicleId);
@@ -79,6 +82,9 @@ export class ServiceRecordsService {
       const previousRecord = await this.getLogEntry(client, userId, recordId);
       await this.requireOwnReceipt(client, userId, update);
       const record = { ...previousRecord, ...update };
+      const storedCost =
+        record.currency === previousRecord.currency ? previousRecord.cost : undefined;
+      validateAmount('cost', record.cost, record.currency, storedCost);
       const readAt = record.date === previousRecord.date ? null : this.getReadingTime(record);
       await updateServiceRecord(client, record);
       if (record.odometer === null) {

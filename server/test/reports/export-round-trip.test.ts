@@ -35,6 +35,9 @@ it('imports exported customers unchanged', async () => {
     email: 'renee@example.com',
     address: '12-3 Main St, Toronto',
     isSmsRefused: true,
+    isTaxExempt: true,
+    taxId: '081234567',
+    paymentTermsDays: 30,
     alternatePhone: '+19055550188',
     note: 'Pays by cheque,\nmonthly',
   });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Chips, type Option } from '@/components/ui/chips';
+import { CheckboxChips, Chips, type Option } from '@/components/ui/chips';
 import { DateTimeInput } from '@/components/ui/date-time-input';
 import type { SelectOption } from '@/components/ui/option-search-list';
 import { SelectInput } from '@/components/ui/select-input';
@@ -15,6 +15,17 @@ export function ChipsField<Values extends FieldValues>(
   return (
     <FieldFrame {...props} errorMessage={fieldState.error?.message}>
       <Chips {...props} value={field.value} onChange={field.onChange} isWrapping />
+    </FieldFrame>
+  );
+}
+
+export function CheckboxChipsField<Values extends FieldValues>(
+  props: FieldProps<Values> & { options: Option<unknown>[] },
+): ReactElement {
+  const { field, fieldState } = useController(props);
+  return (
+    <FieldFrame {...props} errorMessage={fieldState.error?.message}>
+      <CheckboxChips {...props} values={field.value} onChange={field.onChange} />
     </FieldFrame>
   );
 }

@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors } from '@/constants/theme';
 import { getDecimalSeparator } from '@/lib/locale';
+import { getMoneyDecimals } from '@/lib/money';
 import { FieldFrame, type FieldProps } from './field-frame';
 
 /** The keyboard and capitalization of each kind of content. */
@@ -38,16 +39,20 @@ type FieldKind = keyof typeof INPUT_PROPS_BY_KIND;
 
 interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
   kind?: FieldKind;
-  /** Shown at the end of the input, such as "km" or "%". */
+  /** Shown at the end of the input, such as "km" or "%". For `money`, the currency code. */
   unit?: string;
 }
 
 /** A number field holds a number until it is edited, and the typed text afterwards. */
-function formatFieldValue(value: string | number | null | undefined, kind: FieldKind): string {
+function formatFieldValue(
+  value: string | number | null | undefined,
+  kind: FieldKind,
+  unit = '',
+): string {
   if (typeof value !== 'number') {
     return value ?? '';
   }
-  const text = kind === 'money' ? value.toFixed(2) : String(value);
+  const text = kind === 'money' ? value.toFixed(getMoneyDecimals(unit, value)) : String(value);
   return text.replace('.', getDecimalSeparator());
 }
 
@@ -67,7 +72,7 @@ export function TextField<Values extends FieldValues>({
       <Input
         ref={ref}
         aria-label={label}
-        value={formatFieldValue(value, kind)}
+        value={formatFieldValue(value, kind, unit)}
         onChangeText={onChange}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}

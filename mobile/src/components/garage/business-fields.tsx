@@ -1,18 +1,17 @@
 import { getCountryDataList } from 'countries-list';
-import { currencies } from 'countries-list/currencies';
 import type { ReactElement } from 'react';
-import { useFormContext } from 'react-hook-form';
+import { useFormContext, useWatch } from 'react-hook-form';
 import * as yup from 'yup';
-import { SelectField } from '@/components/form/choice-fields';
-import { FieldRow } from '@/components/form/field-frame';
+import { SelectField, SwitchField } from '@/components/form/choice-fields';
 import { TextField } from '@/components/form/text-fields';
-import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
+import { ListCard } from '@/components/ui/card';
+import { shortTextSchema } from '@/lib/field-schemas';
+import { CURRENCY_DATA_BY_CODE } from '@/lib/money';
+import { TaxFields, taxNameSchema, taxRateSchema } from './tax-fields';
 
 export const CURRENCY_BY_COUNTRY_CODE = new Map<string, string>(
   getCountryDataList().map((country) => [country.iso2, country.currency[0] ?? 'USD']),
 );
-
-const CURRENCY_DATA_BY_CODE = new Map(Object.entries(currencies));
 
 export const CURRENCY_OPTIONS = [...new Set(CURRENCY_BY_COUNTRY_CODE.values())]
   .sort()
@@ -25,9 +24,9 @@ export const CURRENCY_OPTIONS = [...new Set(CURRENCY_BY_COUNTRY_CODE.values())]
 export const businessSchema = yup.object({
   name: shortTextSchema.required('Enter the business name'),
   currency: yup.string().required(),
-  taxRatePct: createNumberSchema({ min: 0, max: 100, decimalCount: 3 }).required(
-    'Enter the tax rate, or 0',
-  ),
+  taxName: taxNameSchema,
+  taxRatePct: taxRateSchema,
+  isTaxInclusive: yup.boolean().required(),
 });
 type BusinessValues = yup.InferType<typeof businessSchema>;
 
@@ -46,8 +45,9 @@ export function BusinessNameField(): ReactElement {
 
 export function CurrencyAndTaxFields(): ReactElement {
   const { control } = useFormContext<BusinessValues>();
+  const isTaxInclusive = useWatch({ control, name: 'isTaxInclusive' });
   return (
-    <FieldRow>
+    <>
       <SelectField
         control={control}
         name="currency"
@@ -55,14 +55,19 @@ export function CurrencyAndTaxFields(): ReactElement {
         hint="Fixed after your first estimate."
         options={CURRENCY_OPTIONS}
       />
-      <TextField
-        control={control}
-        name="taxRatePct"
-        label="Tax rate"
-        hint="Added to your prices."
-        kind="decimal"
-        unit="%"
-      />
-    </FieldRow>
+      <TaxFields control={control} namePath="taxName" ratePath="taxRatePct" />
+      <ListCard>
+        <SwitchField
+          control={control}
+          name="isTaxInclusive"
+          label="Prices include tax"
+          hint={
+            isTaxInclusive
+              ? 'Customers pay the prices that you type.'
+              : 'Off: tax is added to your prices.'
+          }
+        />
+      </ListCard>
+    </>
   );
 }

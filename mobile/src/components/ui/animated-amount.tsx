@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
 import { useReducedMotion } from 'react-native-reanimated';
 import { durations } from '@/constants/theme';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, getMoneyDecimals } from '@/lib/money';
 import { Text, type TextProps } from './text';
 
 const FRAME_COUNT = 12;
@@ -33,9 +33,10 @@ export function AnimatedAmount({ amount, currency, ...props }: AnimatedAmountPro
     return () => clearInterval(timer);
   }, [amount, isMotionReduced]);
 
+  const roundedAmount = Number(frameAmount.toFixed(getMoneyDecimals(currency, amount)));
   return (
     <Text aria-label={formatMoney(amount, currency)} {...props}>
-      {formatMoney(isMotionReduced ? amount : frameAmount, currency)}
+      {formatMoney(isMotionReduced ? amount : roundedAmount, currency)}
     </Text>
   );
 }

@@ -1,4 +1,4 @@
-import { type ReactElement, useEffect, useRef, useState } from 'react';
+import { type ReactElement, type Ref, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { Text } from './text';
@@ -17,6 +17,57 @@ interface ChipsProps<Value> {
   onChange: (value: Value) => void;
   /** Wraps onto further lines, as in a form. The default scrolls horizontally. */
   isWrapping?: boolean;
+}
+
+interface ChipProps {
+  ref?: Ref<View>;
+  role: 'radio' | 'checkbox';
+  label: string;
+  isSelected: boolean;
+  onPress: () => void;
+}
+
+function Chip({ ref, role, label, isSelected, onPress }: ChipProps): ReactElement {
+  const color = isSelected ? colors.textOnAccent : colors.text;
+  return (
+    <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
+      <View ref={ref} style={[styles.chip, isSelected && styles.selectedChip]}>
+        <Text variant="captionStrong" color={color} style={styles.label}>
+          {label}
+        </Text>
+      </View>
+    </Touchable>
+  );
+}
+
+/** A multiple choice among a few options. `onChange` receives the values in the order of `options`. */
+export function CheckboxChips<Value>({
+  label,
+  options,
+  values,
+  onChange,
+}: Pick<ChipsProps<Value>, 'label' | 'options'> & {
+  values: Value[];
+  onChange: (values: Value[]) => void;
+}): ReactElement {
+  function toggleValue(toggledValue: Value): void {
+    const allValues = options.map(({ value }) => value);
+    onChange(allValues.filter((value) => values.includes(value) !== (value === toggledValue)));
+  }
+
+  return (
+    <View role="group" aria-label={label} style={[styles.group, styles.wrapping]}>
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          role="checkbox"
+          label={option.label}
+          isSelected={values.includes(option.value)}
+          onPress={() => toggleValue(option.value)}
+        />
+      ))}
+    </View>
+  );
 }
 
 /** A single choice among a few options. */
@@ -48,31 +99,16 @@ export function Chips<Value>({
       aria-label={label}
       style={[styles.group, isWrapping ? styles.wrapping : styles.inset]}
     >
-      {options.map((option) => {
-        const isSelected = option.value === value;
-        return (
-          <Touchable
-            key={String(option.value)}
-            role="radio"
-            aria-checked={isSelected}
-            onPress={() => onChange(option.value)}
-            style={styles.touchTarget}
-          >
-            <View
-              ref={isSelected ? selectedChipRef : undefined}
-              style={[styles.chip, isSelected && styles.selectedChip]}
-            >
-              <Text
-                variant="captionStrong"
-                color={isSelected ? colors.textOnAccent : colors.text}
-                style={styles.label}
-              >
-                {option.label}
-              </Text>
-            </View>
-          </Touchable>
-        );
-      })}
+      {options.map((option) => (
+        <Chip
+          key={String(option.value)}
+          ref={option.value === value ? selectedChipRef : undefined}
+          role="radio"
+          label={option.label}
+          isSelected={option.value === value}
+          onPress={() => onChange(option.value)}
+        />
+      ))}
     </View>
   );
   if (isWrapping) {

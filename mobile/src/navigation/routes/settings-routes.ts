@@ -1,3 +1,4 @@
+import { AutomaticFeesScreen } from '@/screens/garage/settings/automatic-fees-screen';
 import { BusinessDetailsScreen } from '@/screens/garage/settings/business-details-screen';
 import { ExportScreen } from '@/screens/garage/settings/export-screen';
 import {
@@ -18,6 +19,7 @@ export const settingsRoutes = {
     screen: BusinessDetailsScreen,
     linking: 'settings/business',
   },
+  AutomaticFees: { if: useHasAdminSession, screen: AutomaticFeesScreen, linking: 'settings/fees' },
   Logo: { if: useHasAdminSession, screen: LogoScreen, linking: 'settings/logo' },
   Locations: { if: useHasAdminSession, screen: LocationsScreen, linking: 'settings/locations' },
   NewLocation: {

@@ -7,7 +7,9 @@ import {
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
+import { getGarageCurrency } from '../../garages/garages.repository.js';
 import { listActiveLocationIds } from '../../garages/locations/locations.repository.js';
+import { validateAmount } from '../../pricing/currency-rules.js';
 import {
   findPart,
   insertPart,
@@ -19,6 +21,11 @@ import {
 import type { Part, PartInput, PartQuery, PartUpdate } from './parts.schemas.js';
 import { createStockMover } from './stock-rules.js';
 import { StockService } from './stock.service.js';
+
+function validatePrices({ cost, price }: PartUpdate, currency: string, storedPart?: Part): void {
+  validateAmount('cost', cost, currency, storedPart?.cost);
+  validateAmount('price', price, currency, storedPart?.price);
+}
 
 @Injectable()
 export class PartsService {
@@ -45,6 +52,7 @@ export class PartsService {
   createPart(staff: Staff, input: PartInput): Promise<Part> {
     requireLocationInScope(staff, input.locationId);
     return this.database.runTransaction(staff, async (client) => {
+      validatePrices(input, await getGarageCurrency(client, staff.garageId));
       const part = await insertPart(client, input);
       await publishPartChange(client, part);
       return this.stockService.moveStock(client, createStockMover(staff), {
@@ -61,6 +69,7 @@ export class PartsService {
       const part = requireFound(await lockPart(client, staff.locationIds, partId), 'part', {
         partId,
       });
+      validatePrices(update, await getGarageCurrency(client, staff.garageId), part);
       await publishPartChange(client, part);
       return updatePart(client, { ...part, ...update });
     });

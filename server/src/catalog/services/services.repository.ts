@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { FieldError } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
-import type { Service, ServiceInput, ServiceQuery, ServiceUpdate } from './services.schemas.js';
+import type { ServiceInput, ServiceQuery, ServiceRow, ServiceUpdate } from './services.schemas.js';
 
 function mapDuplicateName(nameDescription: string): (error: unknown) => never {
   const message = `An active service already has ${nameDescription}`;
@@ -19,7 +19,7 @@ export function findService(
   client: DatabaseClient,
   garageId: string,
   serviceId: string,
-): Promise<Service | undefined> {
+): Promise<ServiceRow | undefined> {
   return client.queryOptionalRow('SELECT * FROM services WHERE garage_id = $1 AND id = $2', [
     garageId,
     serviceId,
@@ -30,7 +30,7 @@ export function findService(
 export function findBookedService(
   client: DatabaseClient,
   bookingId: string,
-): Promise<Service | undefined> {
+): Promise<ServiceRow | undefined> {
   return client.queryOptionalRow(
     'SELECT * FROM services WHERE id = (SELECT service_id FROM bookings WHERE id = $1)',
     [bookingId],
@@ -40,7 +40,7 @@ export function findBookedService(
 /** Resolves each SKU to the location's part. A SKU that is absent or archived there has no row. */
 export function listStockedServiceParts(
   client: DatabaseClient,
-  parts: Service['parts'],
+  parts: ServiceRow['parts'],
   locationId: string,
 ): Promise<{ partId: string; description: string; qty: number; unitPrice: number }[]> {
   return client.queryRows(
@@ -57,7 +57,7 @@ export function listServices(
   client: DatabaseClient,
   garageId: string,
   { isArchived, cursor, limit }: ServiceQuery,
-): Promise<Service[]> {
+): Promise<ServiceRow[]> {
   return client.queryRows(
     `SELECT * FROM services
      WHERE garage_id = $1 AND is_archived = $2
@@ -72,9 +72,9 @@ export function insertService(
   client: DatabaseClient,
   garageId: string,
   input: ServiceInput,
-): Promise<Service> {
+): Promise<ServiceRow> {
   return client
-    .queryRow<Service>(
+    .queryRow<ServiceRow>(
       `INSERT INTO services (garage_id, name, default_labour_hours, labour_rate, parts)
        VALUES ($1, $2, $3, $4, $5)
        RETURNING *`,
@@ -94,9 +94,9 @@ export function updateService(
   garageId: string,
   serviceId: string,
   { name, defaultLabourHours, labourRate, isArchived, parts }: ServiceUpdate,
-): Promise<Service | undefined> {
+): Promise<ServiceRow | undefined> {
   return client
-    .queryOptionalRow<Service>(
+    .queryOptionalRow<ServiceRow>(
       `UPDATE services
        SET name = coalesce($3, name),
          default_labour_hours = coalesce($4, default_labour_hours),

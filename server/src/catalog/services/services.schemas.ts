@@ -53,9 +53,10 @@ export const serviceSchema = z
     name: z.string(),
     defaultLabourHours: z.number(),
     labourRate: z.number(),
-    price: z.number().describe('defaultLabourHours times labourRate, before tax'),
+    price: z.number().describe('defaultLabourHours times labourRate'),
     parts: z.array(servicePartSchema),
     isArchived: z.boolean(),
   })
   .meta({ id: 'Service' });
 export type Service = z.output<typeof serviceSchema>;
+export type ServiceRow = Omit<Service, 'price'>;

@@ -1,40 +1,63 @@
 import { Injectable } from '@nestjs/common';
+import { Decimal } from 'decimal.js';
 import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../../common/pagination.js';
-import { insertService, listServices, updateService } from './services.repository.js';
-import type { Service, ServiceInput, ServiceQuery, ServiceUpdate } from './services.schemas.js';
+import { getGarageCurrency } from '../../garages/garages.repository.js';
+import { getCurrencyDecimals, validateAmount } from '../../pricing/currency-rules.js';
+import { findService, insertService, listServices, updateService } from './services.repository.js';
+import type {
+  Service,
+  ServiceInput,
+  ServiceQuery,
+  ServiceRow,
+  ServiceUpdate,
+} from './services.schemas.js';
+
+function priceService(service: ServiceRow, currency: string): Service {
+  const price = Decimal.mul(service.defaultLabourHours, service.labourRate)
+    .toDecimalPlaces(getCurrencyDecimals(currency))
+    .toNumber();
+  return { ...service, price };
+}
 
 @Injectable()
 export class ServicesService {
   constructor(private readonly database: Database) {}
 
   async listServices(staff: Staff, query: ServiceQuery): Promise<Page<Service>> {
-    const services = await listServices(this.database, staff.garageId, query);
+    const currency = await getGarageCurrency(this.database, staff.garageId);
+    const rows = await listServices(this.database, staff.garageId, query);
+    const services = rows.map((row) => priceService(row, currency));
     return createPage(services, query.limit, ({ name, id }) => ({ name, id }));
   }
 
   createService(staff: Staff, input: ServiceInput): Promise<Service> {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
+      const currency = await getGarageCurrency(client, garageId);
+      validateAmount('labourRate', input.labourRate, currency);
       const service = await insertService(client, garageId, input);
       await publishChange(client, 'service', service.id, [garageId]);
-      return service;
+      return priceService(service, currency);
     });
   }
 
   updateService(staff: Staff, serviceId: string, update: ServiceUpdate): Promise<Service> {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
+      const currency = await getGarageCurrency(client, garageId);
+      const storedService = await findService(client, garageId, serviceId);
+      validateAmount('labourRate', update.labourRate, currency, storedService?.labourRate);
       const service = requireFound(
         await updateService(client, garageId, serviceId, update),
         'service',
         { serviceId },
       );
       await publishChange(client, 'service', serviceId, [garageId]);
-      return service;
+      return priceService(service, currency);
     });
   }
 }

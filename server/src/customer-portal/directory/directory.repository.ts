@@ -1,5 +1,6 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { Coordinates } from '../../common/geocoding/locality.js';
+import { getCurrencyDecimals } from '../../pricing/currency-rules.js';
 import type {
   DirectoryLocationSummary,
   DirectoryQuery,
@@ -13,7 +14,7 @@ export type DirectoryRow = Omit<DirectoryLocationSummary, 'logo'> & {
 };
 
 const DIRECTORY_COLUMNS = `locations.*, garages.name AS garage_name, garages.currency,
-  garages.logo_media_id,
+  garages.is_tax_inclusive, garages.logo_media_id,
   round(star_total::numeric / review_count, 1) AS rating,
   coalesce(review_count, 0) AS review_count`;
 
@@ -92,14 +93,15 @@ export function listGarageLocations(
 /** `LIMIT 1` makes the planner look up each SKU in `parts_sku_key`, instead of scanning the stock. */
 export function listOfferedServices(
   client: DatabaseClient,
-  location: Pick<DirectoryRow, 'id' | 'garageId'>,
+  location: Pick<DirectoryRow, 'id' | 'garageId' | 'currency'>,
 ): Promise<OfferedService[]> {
   return client.queryRows(
-    `SELECT id, name, default_labour_hours, price + parts_total AS price,
+    `SELECT id, name, default_labour_hours,
+       round(default_labour_hours * labour_rate, $3) + parts_total AS price,
        CASE part_count WHEN 0 THEN 'none' WHEN jsonb_array_length(services.parts) THEN 'all'
          ELSE 'some' END AS parts_coverage
      FROM services, LATERAL (
-       SELECT count(*) AS part_count, coalesce(sum(round(qty * part.price, 2)), 0) AS parts_total
+       SELECT count(*) AS part_count, coalesce(sum(round(qty * part.price, $3)), 0) AS parts_total
        FROM jsonb_to_recordset(services.parts) AS service_part (sku text, qty numeric), LATERAL (
          SELECT price FROM parts
          WHERE location_id = $2 AND lower(sku) = lower(service_part.sku) AND NOT is_archived
@@ -108,6 +110,6 @@ export function listOfferedServices(
      ) AS stocked_parts
      WHERE garage_id = $1 AND NOT is_archived
      ORDER BY lower(name)`,
-    [location.garageId, location.id],
+    [location.garageId, location.id, getCurrencyDecimals(location.currency)],
   );
 }

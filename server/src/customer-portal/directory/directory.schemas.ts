@@ -27,12 +27,13 @@ export const directoryQuerySchema = createPageQuerySchema(
 export type DirectoryQuery = z.output<typeof directoryQuerySchema>;
 
 export const directoryLocationSummarySchema = locationSchema
-  .omit({ bays: true, slotMinutes: true })
+  .omit({ bays: true, slotMinutes: true, taxes: true })
   .extend({
     hours: z.array(resolvedPeriodSchema),
     garageName: z.string(),
     logo: mediaSchema.nullable(),
     currency: z.string(),
+    isTaxInclusive: z.boolean().describe('True when the prices of services include tax'),
     distanceKm: z.number().nullable().describe('From lat and lng, or from the searched locality'),
     rating: z.number().nullable().describe('The mean of the reviews, to one decimal'),
     reviewCount: z.number(),
@@ -43,7 +44,7 @@ export type DirectoryLocationSummary = z.output<typeof directoryLocationSummaryS
 const offeredServiceSchema = serviceSchema
   .pick({ id: true, name: true, defaultLabourHours: true })
   .extend({
-    price: z.number().describe('The labour and the usual parts that this location has, before tax'),
+    price: z.number().describe('The labour and the usual parts that this location has'),
     partsCoverage: z
       .enum(['none', 'some', 'all'])
       .describe("How many of the service's usual parts price includes"),

@@ -3,7 +3,7 @@ import {
   findService,
   listStockedServiceParts,
 } from '../../catalog/services/services.repository.js';
-import type { Service } from '../../catalog/services/services.schemas.js';
+import type { ServiceRow } from '../../catalog/services/services.schemas.js';
 import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -43,7 +43,7 @@ export class ServicePackagesService {
     client: DatabaseClient,
     staff: Staff,
     job: JobRow,
-    service: Service,
+    service: ServiceRow,
     existingGroupId?: string,
   ): Promise<LineItem[]> {
     const groupId =

@@ -56,11 +56,15 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
       'Customer Note',
       'Customer Archived',
       ...VEHICLE_STATE_HEADERS,
+      'Tax Exempt',
+      'Tax ID',
+      'Payment Terms Days',
     ],
     sql: `SELECT customers.id AS cursor, json_build_array(
         name, ${CONFIRMED_PHONE}, email, address, ${formatFlag('is_sms_refused')},
         ${VEHICLE_CELLS}, CASE WHEN is_phone_unconfirmed THEN phone END, alternate_phone,
-        customers.note, ${formatFlag('customers.is_archived')}, ${VEHICLE_STATE_CELLS}) AS cells
+        customers.note, ${formatFlag('customers.is_archived')}, ${VEHICLE_STATE_CELLS},
+        ${formatFlag('is_tax_exempt')}, tax_id, payment_terms_days) AS cells
       FROM ${CUSTOMER_BATCH}
       ORDER BY customers.id, plate`,
   },

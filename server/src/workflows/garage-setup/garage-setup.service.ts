@@ -7,6 +7,7 @@ import { insertGarage } from '../../garages/garages.repository.js';
 import type { Garage } from '../../garages/garages.schemas.js';
 import { LocationsService } from '../../garages/locations/locations.service.js';
 import { insertStaffMember } from '../../garages/staff/staff.repository.js';
+import { validateAmount } from '../../pricing/currency-rules.js';
 import type { GarageInput } from './garage-setup.schemas.js';
 
 @Injectable()
@@ -27,7 +28,8 @@ export class GarageSetupService {
         locationIds: [],
       });
       const location = await this.locationsService.addLocation(client, garage.id, input.location);
-      for (const service of input.services ?? []) {
+      for (const [index, service] of (input.services ?? []).entries()) {
+        validateAmount(`services.${index}.labourRate`, service.labourRate, garage.currency);
         await insertService(client, garage.id, service);
       }
       await disconnectSubscribers(client, [userId]);

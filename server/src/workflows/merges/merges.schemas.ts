@@ -22,7 +22,12 @@ export const mergePreviewSchema = z
   .object({
     customer: mergeSourceSchema,
     duplicate: mergeSourceSchema,
-    result: customerSchema.pick({ phone: true, alternatePhone: true, isSmsRefused: true }),
+    result: customerSchema.pick({
+      phone: true,
+      alternatePhone: true,
+      isSmsRefused: true,
+      isTaxExempt: true,
+    }),
     mergedPlates: z.array(z.string()).describe('The vehicles that both customers have'),
     accessGrant: z
       .object({

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { formatPhone } from '@/lib/phone';
 import { startPhoneCall } from '@/platform/phone-call';
+import { describeBilling } from './billing-fields';
 
 function describeUpdateChannel({
   linkedUserId,
@@ -25,6 +26,7 @@ function describeUpdateChannel({
 export function ContactCard({ customer }: { customer: Customer }): ReactElement {
   const navigation = useNavigation();
   const { id: customerId, phone, alternatePhone, email, address, note } = customer;
+  const billingDetails = describeBilling(customer);
   return (
     <ListCard>
       {phone === null ? (
@@ -57,6 +59,13 @@ export function ContactCard({ customer }: { customer: Customer }): ReactElement 
       )}
       {email !== null && <ListRow title={email} leading={<IconTile icon="envelope" />} />}
       {address !== null && <ListRow title={address} leading={<IconTile icon="location-dot" />} />}
+      {billingDetails !== '' && (
+        <ListRow
+          title="Billing"
+          subtitle={billingDetails}
+          leading={<IconTile icon="file-invoice" />}
+        />
+      )}
       {note !== null && (
         <ListRow
           title={note}

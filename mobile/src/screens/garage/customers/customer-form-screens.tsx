@@ -23,6 +23,7 @@ import {
 } from '@/lib/field-schemas';
 import { formatPhone } from '@/lib/phone';
 import { showSuccessToast } from '@/lib/toasts';
+import { BillingFields, billingSchema, describeBilling } from './billing-fields';
 
 interface CustomerFormProps {
   /** Absent for a new customer. */
@@ -46,16 +47,21 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
     address: customer?.address ?? '',
     alternatePhone: formatPhone(customer?.alternatePhone ?? ''),
     note: customer?.note ?? '',
+    isTaxExempt: customer?.isTaxExempt ?? false,
+    taxId: customer?.taxId ?? '',
+    paymentTermsDays: customer?.paymentTermsDays ?? null,
     isSmsEnabled: !customer?.isSmsRefused,
   };
   const form = useAppForm({
-    schema: createCustomerSchema(countryCode).shape({
-      email: emailSchema,
-      address: shortTextSchema,
-      alternatePhone: createOptionalPhoneSchema(countryCode),
-      note: longTextSchema,
-      isSmsEnabled: yup.boolean().required(),
-    }),
+    schema: createCustomerSchema(countryCode)
+      .concat(billingSchema)
+      .shape({
+        email: emailSchema,
+        address: shortTextSchema,
+        alternatePhone: createOptionalPhoneSchema(countryCode),
+        note: longTextSchema,
+        isSmsEnabled: yup.boolean().required(),
+      }),
     defaultValues,
     serverValues: customer && defaultValues,
     onSubmit: ({ isSmsEnabled, ...values }) => onSubmit({ ...values, isSmsRefused: !isSmsEnabled }),
@@ -74,9 +80,11 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
         <SwitchField control={control} name="isSmsEnabled" label="Send updates by SMS" />
       </ListCard>
       <MoreFields
-        summary="Other phone, note"
-        fieldNames={['alternatePhone', 'note']}
-        isInitiallyExpanded={Boolean(customer?.alternatePhone ?? customer?.note)}
+        summary="Other phone, note, tax, payment terms"
+        fieldNames={['alternatePhone', 'note', 'taxId', 'paymentTermsDays']}
+        isInitiallyExpanded={Boolean(
+          customer && (customer.alternatePhone ?? customer.note ?? describeBilling(customer)),
+        )}
       >
         <TextField
           control={control}
@@ -92,6 +100,7 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
           hint="Only staff see this."
           kind="multiline"
         />
+        <BillingFields />
       </MoreFields>
     </FormContent>
   );

@@ -7,7 +7,7 @@ import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { priceSchema, quantitySchema, shortTextSchema } from '@/lib/field-schemas';
+import { createMoneySchema, quantitySchema, shortTextSchema } from '@/lib/field-schemas';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { listGroupOptions, NO_GROUP } from './work-groups';
 
@@ -22,14 +22,9 @@ const lineSchema = yup.object({
     .max(1000, 'Use at most 1,000 characters')
     .required('Describe it for the customer'),
   qty: quantitySchema.required('Enter how many'),
-  unitPrice: priceSchema.required('Enter a price'),
   taxable: yup.boolean().required(),
   isOptional: yup.boolean().required(),
   groupId: yup.string().required(),
-});
-
-const discountSchema = lineSchema.shape({
-  unitPrice: priceSchema.required('Enter an amount').positive('Enter an amount above zero'),
 });
 
 interface LineFormSheetProps {
@@ -71,8 +66,13 @@ export function LineFormSheet({
     isOptional: line.isOptional,
     groupId: line.groupId ?? NO_GROUP,
   };
+  const priceSchema = createMoneySchema(job.currency);
   const form = useAppForm({
-    schema: isDiscount ? discountSchema : lineSchema,
+    schema: lineSchema.shape({
+      unitPrice: isDiscount
+        ? priceSchema.required('Enter an amount').positive('Enter an amount above zero')
+        : priceSchema.required('Enter a price'),
+    }),
     defaultValues: serverValues ?? {
       description: isDiscount ? 'Discount' : '',
       qty: 1,

@@ -14,7 +14,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { useCurrentGarage } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
-import { partSchema } from './part-schema';
+import { createPartSchema } from './part-schema';
 
 interface PartFormProps {
   /** Absent for a new part. */
@@ -24,7 +24,7 @@ interface PartFormProps {
 
 function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
   const navigation = useNavigation();
-  const { currency } = useCurrentGarage();
+  const { currency, isTaxInclusive } = useCurrentGarage();
   const selectedLocation = useSelectedLocation();
   const serverValues = part && {
     locationId: part.locationId,
@@ -35,7 +35,7 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
     minQty: part.minQty,
   };
   const form = useAppForm({
-    schema: partSchema,
+    schema: createPartSchema(currency),
     defaultValues: serverValues ?? { locationId: selectedLocation?.id, name: '', sku: '' },
     serverValues,
     onSubmit,
@@ -64,7 +64,7 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
           label="Selling price"
           kind="money"
           unit={currency}
-          hint="Before tax."
+          hint={isTaxInclusive ? 'Including tax.' : 'Before tax.'}
         />
       </FieldRow>
       <FieldRow>

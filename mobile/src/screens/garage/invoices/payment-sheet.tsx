@@ -6,7 +6,7 @@ import { ChipsField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { createNumberSchema, longTextSchema } from '@/lib/field-schemas';
+import { createMoneySchema, longTextSchema } from '@/lib/field-schemas';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
@@ -33,13 +33,9 @@ const MESSAGES_BY_KIND = {
   },
 };
 
+const RANGE_MESSAGE = 'Enter an amount above zero, up to the one shown above';
+
 const paymentSchema = yup.object({
-  amount: createNumberSchema({
-    min: 0.01,
-    max: 999_999_999_999,
-    decimalCount: 2,
-    rangeMessage: 'Enter an amount above zero, up to the one shown above',
-  }).required('Enter the amount'),
   method: yup.string().oneOf(METHODS).required(),
   note: longTextSchema,
 });
@@ -65,7 +61,15 @@ export function PaymentSheet({
   const maxAmount = isRefund ? invoice.paid : invoice.balance;
   const recordPayment = useRecordPayment(invoice.id, kind);
   const form = useAppForm({
-    schema: paymentSchema,
+    schema: paymentSchema.shape({
+      amount: createMoneySchema(invoice.currency, {
+        max: 999_999_999_999,
+        rangeMessage: RANGE_MESSAGE,
+        storedAmount: maxAmount,
+      })
+        .positive(RANGE_MESSAGE)
+        .required('Enter the amount'),
+    }),
     defaultValues: {
       amount: maxAmount,
       method: defaultMethod,

@@ -56,6 +56,11 @@ export function listRecordEffects({ result, mergedPlates }: MergePreview): Merge
       title: 'SMS stays off',
       subtitle: 'They asked not to get texts.',
     },
+    result.isTaxExempt && {
+      icon: 'percent',
+      title: 'Tax exempt',
+      subtitle: 'New work on all their vehicles has no tax.',
+    },
     mergedPlates.length > 0 && {
       icon: 'car',
       title: mergedPlates.join(', '),

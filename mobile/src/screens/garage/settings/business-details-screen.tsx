@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useUpdateGarage } from '@/api/garages';
+import type { Location } from '@/api/schema.generated';
 import { FormScreen } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
@@ -9,23 +10,40 @@ import {
   businessSchema,
   CurrencyAndTaxFields,
 } from '@/components/garage/business-fields';
+import { paymentTermsDaysSchema } from '@/components/garage/payment-terms';
+import { taxIdSchema } from '@/components/garage/tax-fields';
 import { Banner } from '@/components/ui/banner';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
-import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
 
 const detailsSchema = businessSchema.shape({
-  taxId: shortTextSchema.max(64, 'Use at most 64 characters'),
-  paymentTermsDays: createNumberSchema({ min: 0, max: 365 }).required('Enter the days, or 0'),
+  taxId: taxIdSchema,
+  paymentTermsDays: paymentTermsDaysSchema.required('Enter the days, or 0'),
 });
+
+function describeLocationTaxes(locations: Location[]): string {
+  const names = locations.filter(({ taxes }) => taxes).map(({ name }) => name);
+  return names.length > 0
+    ? `This tax rate doesn’t apply at locations with their own taxes: ${names.join(', ')}.`
+    : 'For several taxes, or a tax on parts only, edit the location.';
+}
 
 export function BusinessDetailsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { id, name, currency, taxRatePct, taxId, paymentTermsDays } = useCurrentGarage();
-  const updateGarage = useUpdateGarage(id);
-  const serverValues = { name, currency, taxRatePct, taxId: taxId ?? '', paymentTermsDays };
+  const garage = useCurrentGarage();
+  const updateGarage = useUpdateGarage(garage.id);
+  const serverValues = {
+    name: garage.name,
+    currency: garage.currency,
+    taxName: garage.taxName,
+    taxRatePct: garage.taxRatePct,
+    isTaxInclusive: garage.isTaxInclusive,
+    taxId: garage.taxId ?? '',
+    paymentTermsDays: garage.paymentTermsDays,
+  };
   const form = useAppForm({
     schema: detailsSchema,
     defaultValues: serverValues,
@@ -41,6 +59,7 @@ export function BusinessDetailsScreen(): ReactElement {
     <FormScreen title="Business details" form={form} submitLabel="Save details">
       <BusinessNameField />
       <CurrencyAndTaxFields />
+      <Text variant="caption">{describeLocationTaxes(garage.locations)}</Text>
       <Section title="Invoices">
         <TextField
           control={control}
@@ -61,7 +80,7 @@ export function BusinessDetailsScreen(): ReactElement {
       <Banner
         icon="info"
         color={colors.blue}
-        message="Issued invoices never change, and a job keeps the tax rate of its first estimate."
+        message="Issued invoices never change, and a job keeps the taxes of its first estimate."
       />
     </FormScreen>
   );

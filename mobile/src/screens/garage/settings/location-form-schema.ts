@@ -4,11 +4,13 @@ import { listUpcomingClosureDates } from '@/components/locations/closure-periods
 import { locationSchema } from '@/components/locations/location-schema';
 import { shortTextSchema } from '@/lib/field-schemas';
 import { formatPhone } from '@/lib/phone';
+import { taxSchema } from './tax-sheet';
 
 export const locationFormSchema = locationSchema.shape({
   name: shortTextSchema.required('Enter a name for this location'),
   timeZone: yup.string().defined(),
   closureDates: yup.array(yup.string().required()).required(),
+  taxes: yup.array(taxSchema).nullable().defined(),
 });
 export type LocationFormValues = yup.InferType<typeof locationFormSchema>;
 
@@ -23,6 +25,7 @@ export function createLocationValues(location: Location, now: Date): LocationFor
     timeZone,
     slotMinutes,
     bays,
+    taxes: location.taxes,
     postcode: location.postcode ?? '',
     phone: formatPhone(location.phone ?? ''),
     hours: [...location.hours].sort((first, second) => first.opensAt.localeCompare(second.opensAt)),

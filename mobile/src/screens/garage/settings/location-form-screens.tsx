@@ -16,7 +16,7 @@ import { createLocationValues, locationFormSchema } from './location-form-schema
 import { LocationMenu } from './location-menu';
 import { ScheduleConflictsButton } from './schedule-conflicts-button';
 
-/** Starts with the country and the schedule of the first location. */
+/** Starts with the country, schedule and taxes of the first location. */
 export function NewLocationScreen(): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();

@@ -15,6 +15,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { getCalendarDate } from '@/lib/dates';
 import { ClosureDatesSection } from './closure-dates-section';
 import type { LocationFormValues } from './location-form-schema';
+import { LocationTaxesSection } from './location-taxes-section';
 
 interface LocationFormProps {
   form: AppForm<LocationFormValues>;
@@ -70,6 +71,7 @@ export function LocationForm({ form, location }: LocationFormProps): ReactElemen
         <ScheduleFields />
       </Section>
       <ClosureDatesSection control={form.control} today={today} />
+      <LocationTaxesSection control={form.control} />
     </FormContent>
   );
 }

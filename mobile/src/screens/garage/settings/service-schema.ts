@@ -1,7 +1,7 @@
 import * as yup from 'yup';
 import {
+  createMoneySchema,
   createNumberSchema,
-  priceSchema,
   quantitySchema,
   shortTextSchema,
 } from '@/lib/field-schemas';
@@ -12,13 +12,20 @@ const servicePartSchema = yup.object({
   qty: quantitySchema.required('Enter how many'),
 });
 
-export const serviceSchema = yup.object({
-  name: shortTextSchema.required('Enter the service’s name'),
-  defaultLabourHours: createNumberSchema({ min: 0.001, max: 999, decimalCount: 3 }).required(
-    'Enter the hours',
-  ),
-  labourRate: priceSchema.required('Enter the hourly rate'),
-  parts: yup.array(servicePartSchema).required(),
-});
+export interface ServiceValues {
+  name: string;
+  defaultLabourHours: number;
+  labourRate: number;
+  parts: yup.InferType<typeof servicePartSchema>[];
+}
 
-export type ServiceValues = yup.InferType<typeof serviceSchema>;
+export function createServiceSchema(currency: string): yup.ObjectSchema<ServiceValues> {
+  return yup.object({
+    name: shortTextSchema.required('Enter the service’s name'),
+    defaultLabourHours: createNumberSchema({ min: 0.001, max: 999, decimalCount: 3 }).required(
+      'Enter the hours',
+    ),
+    labourRate: createMoneySchema(currency).required('Enter the hourly rate'),
+    parts: yup.array(servicePartSchema).required(),
+  });
+}

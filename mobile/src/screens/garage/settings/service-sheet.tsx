@@ -9,7 +9,7 @@ import { Button } from '@/components/ui/button';
 import { useCurrentGarage } from '@/context/account-context';
 import { showSuccessToast } from '@/lib/toasts';
 import { ServicePartsField } from './service-parts-field';
-import { serviceSchema } from './service-schema';
+import { createServiceSchema } from './service-schema';
 
 interface ServiceSheetProps {
   /** Absent for a new service. */
@@ -34,7 +34,7 @@ export function ServiceSheet({
     parts: service.parts,
   };
   const form = useAppForm({
-    schema: serviceSchema,
+    schema: createServiceSchema(currency),
     defaultValues: serverValues ?? {
       name: '',
       defaultLabourHours: 1,

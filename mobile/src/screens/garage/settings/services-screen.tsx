@@ -34,7 +34,7 @@ const NO_ARCHIVED_SERVICES = {
 } as const;
 
 export function ServicesScreen(): ReactElement {
-  const { currency } = useCurrentGarage();
+  const { currency, isTaxInclusive } = useCurrentGarage();
   const [isArchived, setIsArchived] = useState(false);
   const [sheet, setSheet] = useState<{ service?: Service } | null>(null);
   const query = useServices({ isArchived: String(isArchived) });
@@ -48,7 +48,7 @@ export function ServicesScreen(): ReactElement {
       header={
         <ScreenHeader
           title="Services and prices"
-          subtitle="Labour, before tax"
+          subtitle={isTaxInclusive ? 'Labour, including tax' : 'Labour, before tax'}
           segments={segments}
         />
       }

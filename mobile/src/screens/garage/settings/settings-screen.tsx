@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { CloseGarageRow } from '@/components/account/close-garage-row';
+import { formatPaymentTerms } from '@/components/garage/payment-terms';
 import { GarageLogo } from '@/components/locations/garage-logo';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -14,16 +15,20 @@ import { formatCount, joinDetails } from '@/lib/text';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
-  const { name, logo, locations, currency, taxRatePct, paymentTermsDays } = useCurrentGarage();
-  const paymentTerms =
-    paymentTermsDays === 0 ? 'due on receipt' : `due in ${formatCount(paymentTermsDays, 'day')}`;
+  const garage = useCurrentGarage();
+  const { name, logo, locations } = garage;
+  const feeNames = garage.automaticFees.map(({ description }) => description);
   return (
     <Screen header={<ScreenHeader title="Settings" subtitle={name} />}>
       <ScrollContent>
         <ListCard>
           <ListRow
             title="Business details"
-            subtitle={joinDetails(currency, `tax ${formatQuantity(taxRatePct)}%`, paymentTerms)}
+            subtitle={joinDetails(
+              garage.currency,
+              `${garage.taxName} ${formatQuantity(garage.taxRatePct)}%`,
+              formatPaymentTerms(garage.paymentTermsDays),
+            )}
             leading={<IconTile icon="building" />}
             onPress={() => navigation.navigate('BusinessDetails')}
           />
@@ -38,6 +43,12 @@ export function SettingsScreen(): ReactElement {
             subtitle="The work that you offer, with its rates"
             leading={<IconTile icon="wrench" />}
             onPress={() => navigation.navigate('Services')}
+          />
+          <ListRow
+            title="Automatic fees"
+            subtitle={joinDetails(...feeNames) || 'Add shop supplies to every job'}
+            leading={<IconTile icon="receipt" />}
+            onPress={() => navigation.navigate('AutomaticFees')}
           />
           <ListRow
             title="Inspection checklist"

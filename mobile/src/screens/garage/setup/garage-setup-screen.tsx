@@ -14,6 +14,7 @@ import { SetupHeader } from './setup-header';
 import { setupSchema, type SetupValues } from './setup-schema';
 import { findStep, SETUP_STEPS, type SetupStep } from './setup-steps';
 import { DEFAULT_SERVICE_SELECTION, listSelectedServices } from './starter-services';
+import { getDefaultTaxName } from './tax-names';
 
 export function GarageSetupScreen(): ReactElement {
   const createGarage = useCreateGarage();
@@ -23,12 +24,15 @@ export function GarageSetupScreen(): ReactElement {
   const [nextStep] = laterSteps;
 
   async function submitSetup({ hasSecondLocation, ...values }: SetupValues): Promise<void> {
-    const { name, currency, taxRatePct, labourRate, serviceSelection, ...location } = values;
+    const { labourRate, serviceSelection, ...garageValues } = values;
+    const { name, currency, taxName, taxRatePct, isTaxInclusive, ...location } = garageValues;
     updatePreferences({ isLocationFormPending: hasSecondLocation, isInOwnerArea: false });
     await createGarage({
       name,
       currency,
+      taxName,
       taxRatePct,
+      isTaxInclusive,
       location: { ...createLocationInput(location), name: location.address },
       services: listSelectedServices({ labourRate, serviceSelection }),
     }).catch((error: unknown) => {
@@ -49,6 +53,7 @@ export function GarageSetupScreen(): ReactElement {
       slotMinutes: 60,
       bays: 2,
       hours: [1, 2, 3, 4, 5].map(createDefaultPeriod),
+      isTaxInclusive: false,
       serviceSelection: DEFAULT_SERVICE_SELECTION,
       hasSecondLocation: false,
     },
@@ -59,6 +64,7 @@ export function GarageSetupScreen(): ReactElement {
   const countryCode = useWatch({ control, name: 'countryCode' });
   useEffect(() => {
     setValue('currency', CURRENCY_BY_COUNTRY_CODE.get(countryCode) ?? 'USD');
+    setValue('taxName', getDefaultTaxName(countryCode));
   }, [countryCode, setValue]);
 
   // A server error is set while its field is unmounted. Setting it again attaches and focuses the input.

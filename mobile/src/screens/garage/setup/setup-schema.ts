@@ -1,10 +1,13 @@
 import * as yup from 'yup';
 import { businessSchema } from '@/components/garage/business-fields';
 import { locationSchema } from '@/components/locations/location-schema';
-import { starterServicesSchema } from './starter-services';
+import { createStarterServicesSchema, type StarterServicesValues } from './starter-services';
 
-export const setupSchema = locationSchema
+const garageSchema = locationSchema
   .concat(businessSchema)
-  .concat(starterServicesSchema)
   .shape({ hasSecondLocation: yup.boolean().required() });
-export type SetupValues = yup.InferType<typeof setupSchema>;
+export type SetupValues = yup.InferType<typeof garageSchema> & StarterServicesValues;
+
+export const setupSchema: yup.ISchema<SetupValues> = yup.lazy(({ currency }: SetupValues) =>
+  garageSchema.concat(createStarterServicesSchema(currency)),
+);

@@ -58,7 +58,7 @@ export const SETUP_STEPS: [SetupStep, ...SetupStep[]] = [
   },
   {
     title: 'What you charge',
-    fieldNames: ['currency', 'taxRatePct', 'labourRate'],
+    fieldNames: ['currency', 'taxName', 'taxRatePct', 'labourRate'],
     Fields: PriceFields,
   },
 ];

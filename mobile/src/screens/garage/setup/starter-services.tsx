@@ -5,7 +5,7 @@ import type { ServiceInput } from '@/api/schema.generated';
 import { SwitchField } from '@/components/form/choice-fields';
 import { TextField } from '@/components/form/text-fields';
 import { ListCard } from '@/components/ui/card';
-import { priceSchema } from '@/lib/field-schemas';
+import { createMoneySchema } from '@/lib/field-schemas';
 import { formatCount } from '@/lib/text';
 
 const STARTER_SERVICES = [
@@ -18,12 +18,20 @@ const STARTER_SERVICES = [
 
 export const DEFAULT_SERVICE_SELECTION = STARTER_SERVICES.map(() => true);
 
-export const starterServicesSchema = yup.object({
-  labourRate: priceSchema,
+export interface StarterServicesValues {
+  labourRate?: number;
   /** One flag per entry of `STARTER_SERVICES`. */
-  serviceSelection: yup.array(yup.boolean().required()).required(),
-});
-type StarterServicesValues = yup.InferType<typeof starterServicesSchema>;
+  serviceSelection: boolean[];
+}
+
+export function createStarterServicesSchema(
+  currency: string,
+): yup.ObjectSchema<StarterServicesValues> {
+  return yup.object({
+    labourRate: createMoneySchema(currency),
+    serviceSelection: yup.array(yup.boolean().required()).required(),
+  });
+}
 
 /** Without `labourRate` the services would have no price, so none is returned. */
 export function listSelectedServices({

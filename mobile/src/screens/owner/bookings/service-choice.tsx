@@ -11,7 +11,7 @@ import { RadioRow } from '@/components/ui/radio-row';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { sizes } from '@/constants/theme';
-import { formatServiceDetails } from '../garages/service-messages';
+import { describePriceTax, formatServiceDetails } from '../garages/service-messages';
 import { type BookingValues, UNLISTED_SERVICE_ID } from './booking-schema';
 
 /** Leaves room for the day strip on the first screen. */
@@ -68,7 +68,7 @@ export function ServiceChoice({ location }: { location: DirectoryLocation }): Re
                   onPress={() => setIsExpanded(true)}
                 />
               )}
-              <Text variant="caption">Prices before tax</Text>
+              <Text variant="caption">{describePriceTax(location)}</Text>
             </Row>
           )}
         </ListCard>

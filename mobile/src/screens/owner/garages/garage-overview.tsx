@@ -17,7 +17,7 @@ import { DirectionsButton } from './directions-button';
 import { formatAddress } from './directory-messages';
 import { GarageRow, GarageStatusRow } from './garage-row';
 import { OpeningHoursCard } from './opening-hours-card';
-import { formatServiceDetails } from './service-messages';
+import { describePriceTax, formatServiceDetails } from './service-messages';
 import { useOpenGarage } from './use-open-garage';
 
 interface LocationProps {
@@ -81,7 +81,7 @@ export function GarageOverview({ location }: LocationProps): ReactElement {
   return (
     <>
       <ContactCard location={location} />
-      <Section title="Services" subtitle="Prices before tax">
+      <Section title="Services" subtitle={describePriceTax(location)}>
         <ServicesCard location={location} />
       </Section>
       <Section title="Opening hours">

@@ -1,4 +1,4 @@
-import type { OfferedService } from '@/api/schema.generated';
+import type { DirectoryLocation, OfferedService } from '@/api/schema.generated';
 import { joinDetails } from '@/lib/text';
 
 const MINUTES_PER_HOUR = 60;
@@ -19,4 +19,8 @@ export function formatServiceDetails({
   const minutes = totalMinutes % MINUTES_PER_HOUR;
   const duration = [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
   return joinDetails(`About ${duration}`, PARTS_COVERAGE_LABELS[partsCoverage]);
+}
+
+export function describePriceTax({ isTaxInclusive }: DirectoryLocation): string {
+  return isTaxInclusive ? 'Prices include tax' : 'Prices before tax';
 }

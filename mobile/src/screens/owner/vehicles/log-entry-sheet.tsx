@@ -15,22 +15,24 @@ import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { getDeviceCurrency } from '@/components/vehicles/device-defaults';
 import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
-import { longTextSchema, priceSchema } from '@/lib/field-schemas';
+import { createMoneySchema, longTextSchema } from '@/lib/field-schemas';
 import { getDeviceTimeZone } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
 import { ReceiptField } from './receipt-field';
 
-const logEntrySchema = yup.object({
-  description: longTextSchema.required('Describe the work'),
-  date: yup
-    .string()
-    .required('Choose a day')
-    .test('date', 'Choose today or an earlier day', (date) => !isFuture(parseISO(date))),
-  odometer: odometerSchema.optional().nullable(),
-  cost: priceSchema.required('Enter the cost, or 0'),
-  currency: yup.string().required('Choose a currency'),
-  receiptChange: yup.string().nullable(),
-});
+const logEntrySchema = yup.lazy(({ currency }: { currency: string }) =>
+  yup.object({
+    description: longTextSchema.required('Describe the work'),
+    date: yup
+      .string()
+      .required('Choose a day')
+      .test('date', 'Choose today or an earlier day', (date) => !isFuture(parseISO(date))),
+    odometer: odometerSchema.optional().nullable(),
+    cost: createMoneySchema(currency).required('Enter the cost, or 0'),
+    currency: yup.string().required('Choose a currency'),
+    receiptChange: yup.string().nullable(),
+  }),
+);
 
 interface LogEntrySheetProps {
   vehicle: Vehicle;
@@ -76,7 +78,7 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
     },
   });
   const { control, setValue } = form;
-  const [date, odometer] = useWatch({ control, name: ['date', 'odometer'] });
+  const [date, odometer, currency] = useWatch({ control, name: ['date', 'odometer', 'currency'] });
 
   // An edited number field holds a string.
   const shouldPrefill = !record && typeof odometer !== 'string';
@@ -126,7 +128,7 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
         />
       </FieldRow>
       <FieldRow>
-        <TextField control={control} name="cost" label="Cost" kind="money" />
+        <TextField control={control} name="cost" label="Cost" kind="money" unit={currency} />
         <SelectField
           control={control}
           name="currency"

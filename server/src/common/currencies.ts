@@ -1,0 +1,11 @@
+const ZERO_DECIMAL_CURRENCIES =
+  'BIF CLP DJF GNF ISK JPY KMF KRW PYG RWF UGX VND VUV XAF XOF XPF'.split(' ');
+const THREE_DECIMAL_CURRENCIES = 'BHD IQD JOD KWD LYD OMR TND'.split(' ');
+
+/** The minor unit of ISO 4217. `Intl` reports display conventions, which vary by ICU version. */
+export function getCurrencyDecimals(currency: string): 0 | 2 | 3 {
+  if (ZERO_DECIMAL_CURRENCIES.includes(currency)) {
+    return 0;
+  }
+  return THREE_DECIMAL_CURRENCIES.includes(currency) ? 3 : 2;
+}
