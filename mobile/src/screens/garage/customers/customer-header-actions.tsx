@@ -5,24 +5,29 @@ import { useArchiveMenuItems } from '@/components/customers/use-archive-menu-ite
 import { IconButton } from '@/components/ui/icon-button';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { useIsAdmin } from '@/context/account-context';
+import { startPhoneCall } from '@/platform/phone-call';
 
 export function CustomerHeaderActions({ customer }: { customer: Customer }): ReactElement {
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const archiveMenuItems = useArchiveMenuItems(customer);
+  const phone = customer.phone ?? customer.alternatePhone;
   return (
     <>
-      <IconButton
-        icon="edit-2"
-        label="Edit customer"
-        onPress={() => navigation.navigate('EditCustomer', { customerId: customer.id })}
-      />
+      {phone !== null && (
+        <IconButton icon="phone" label="Call customer" onPress={() => startPhoneCall(phone)} />
+      )}
       <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
       {isMenuOpen && (
         <MenuSheet
           title={customer.name}
           items={[
+            {
+              title: 'Edit customer',
+              icon: 'pen',
+              onPress: () => navigation.navigate('EditCustomer', { customerId: customer.id }),
+            },
             isAdmin && {
               title: 'Merge with a duplicate',
               icon: 'code-merge',

@@ -1,81 +1,90 @@
-import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import type { StaticScreenProps } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useCustomerAccount } from '@/api/customer-accounts';
 import { useCustomer } from '@/api/customers';
-import { useJobs } from '@/api/jobs';
-import { InvoiceAmount } from '@/components/invoices/invoice-amount';
-import { JobRow } from '@/components/jobs/job-row';
-import { ActionBar } from '@/components/ui/action-bar';
-import { Button } from '@/components/ui/button';
-import { PagedList } from '@/components/ui/paged-list';
+import type { Customer } from '@/api/schema.generated';
+import { LoadingSkeleton } from '@/components/ui/loading-skeleton';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { Section } from '@/components/ui/section';
-import { formatCount } from '@/lib/text';
+import { ScrollContent } from '@/components/ui/scroll-content';
+import { Segments } from '@/components/ui/segments';
+import { formatCount, joinDetails } from '@/lib/text';
+import { AccountSegment } from '../customer-account/account-segment';
+import { CustomerActionBar } from './customer-action-bar';
 import { CustomerHeaderActions } from './customer-header-actions';
-import { CustomerOverview } from './customer-overview';
+import { CustomerNotices } from './customer-notices';
+import { DetailsSegment } from './details-segment';
+import { JobsSegment } from './jobs-segment';
+import { VehiclesSegment } from './vehicles-segment';
 
-export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactElement {
-  const { customerId } = route.params;
-  const navigation = useNavigation();
+const SEGMENT_OPTIONS = [
+  { value: 'account', label: 'Account' },
+  { value: 'vehicles', label: 'Vehicles' },
+  { value: 'jobs', label: 'Jobs' },
+  { value: 'details', label: 'Details' },
+] as const;
+
+type SegmentName = (typeof SEGMENT_OPTIONS)[number]['value'];
+
+function formatSubtitle({ vehicles, paymentTermsDays }: Customer): string {
+  return joinDetails(
+    formatCount(vehicles.filter(({ isArchived }) => !isArchived).length, 'vehicle'),
+    paymentTermsDays ? `${paymentTermsDays}-day terms` : null,
+  );
+}
+
+function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
   const customerQuery = useCustomer(customerId);
-  const jobsQuery = useJobs({ customerId });
-  const activeVehicles = customerQuery.data?.vehicles.filter(({ isArchived }) => !isArchived);
-  const header = (
+  const accountQuery = useCustomerAccount(customerId);
+  const { invoiceBalance = 0, credit = 0 } = accountQuery.data ?? {};
+  const [segmentName, setSegmentName] = useState<SegmentName>();
+  // Selected once, so that a payment that settles the account does not switch the segment.
+  if (!segmentName && (!accountQuery.isFetching || accountQuery.failureCount > 0 || invoiceBalance > 0)) {
+    setSegmentName(invoiceBalance > 0 || credit > 0 ? 'account' : 'vehicles');
+  }
+
+  const header = customerQuery.data ? (
     <ScreenHeader
-      title={customerQuery.data?.name ?? 'Customer'}
-      subtitle={activeVehicles && formatCount(activeVehicles.length, 'vehicle')}
-      actions={customerQuery.data && <CustomerHeaderActions customer={customerQuery.data} />}
+      title={customerQuery.data.name}
+      subtitle={formatSubtitle(customerQuery.data)}
+      actions={<CustomerHeaderActions customer={customerQuery.data} />}
+      segments={<Segments options={SEGMENT_OPTIONS} value={segmentName} onChange={setSegmentName} />}
     />
+  ) : (
+    <ScreenHeader title="Customer" />
   );
   return (
     <Screen header={header}>
       <QueryState query={customerQuery}>
         {(customer) => (
           <>
-            <PagedList
-              query={jobsQuery}
-              isDivided
-              header={
-                <>
-                  <CustomerOverview customer={customer} />
-                  <Section title="Jobs" />
-                </>
-              }
-              emptyState={{
-                icon: 'wrench',
-                title: 'No jobs yet',
-                message: 'Open a job card when the vehicle comes in.',
-              }}
-              renderItem={(job) => (
-                <JobRow
-                  job={job}
-                  trailing={
-                    !job.isOpen && job.invoice ? (
-                      <InvoiceAmount {...job.invoice} currency={job.currency} />
-                    ) : undefined
-                  }
-                />
-              )}
-            />
-            <ActionBar>
-              <Button
-                label="Book"
-                accessibilityLabel="Book an appointment"
-                icon="calendar"
-                variant="secondary"
-                onPress={() => navigation.navigate('NewAppointment', { customerId })}
-              />
-              <Button
-                label="New job card"
-                icon="plus"
-                isFlexible
-                onPress={() => navigation.navigate('NewJob', { customerId })}
-              />
-            </ActionBar>
+            {segmentName === 'jobs' ? (
+              <JobsSegment customerId={customerId} />
+            ) : (
+              <ScrollContent key={segmentName}>
+                {segmentName ? <CustomerNotices customer={customer} /> : <LoadingSkeleton isInline />}
+                {segmentName === 'account' && (
+                  <QueryState query={accountQuery} shape="cards" isInline>
+                    {(account) => <AccountSegment customerId={customerId} account={account} />}
+                  </QueryState>
+                )}
+                {segmentName === 'vehicles' && <VehiclesSegment customer={customer} />}
+                {segmentName === 'details' && <DetailsSegment customer={customer} />}
+              </ScrollContent>
+            )}
+            {segmentName && (
+              <CustomerActionBar customerId={customerId} isPaymentPrimary={segmentName === 'account' && invoiceBalance > 0} />
+            )}
           </>
         )}
       </QueryState>
     </Screen>
   );
+}
+
+export function CustomerScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactElement {
+  const { customerId } = route.params;
+  // `popTo` can change `customerId` on the mounted screen, which must then reset its state.
+  return <CustomerDetail key={customerId} customerId={customerId} />;
 }

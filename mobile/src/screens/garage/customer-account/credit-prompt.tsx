@@ -1,0 +1,57 @@
+import { useNavigation } from '@react-navigation/native';
+import { type ReactElement, useState } from 'react';
+import { useRefundCustomer } from '@/api/customer-accounts';
+import type { CustomerAccount } from '@/api/schema.generated';
+import { Button } from '@/components/ui/button';
+import { PromptCard } from '@/components/ui/prompt-card';
+import { Text } from '@/components/ui/text';
+import { colors } from '@/constants/theme';
+import { useIsAdmin } from '@/context/account-context';
+import { formatMoney } from '@/lib/money';
+import { PaymentFormSheet } from '../payments/payment-form-sheet';
+import { usePaymentLocation } from './use-payment-location';
+
+/** Stays mounted without credit, so that a sheet that refunded all of it can complete. */
+export function CreditPrompt({ customerId, account }: { customerId: string; account: CustomerAccount }): ReactElement {
+  const { credit, applicableCredit, currency } = account;
+  const navigation = useNavigation();
+  const isAdmin = useIsAdmin();
+  const refundCustomer = useRefundCustomer(customerId);
+  const { locationId, locationField } = usePaymentLocation();
+  const [isRefundSheetOpen, setIsRefundSheetOpen] = useState(false);
+  const canApplyCredit = applicableCredit > 0;
+  const creditText = `${formatMoney(credit, currency)} of unused credit`;
+  return (
+    <>
+      {credit > 0 && (
+        <PromptCard
+          icon="wallet"
+          color={colors.success}
+          title={creditText}
+          message={canApplyCredit ? 'The balance counts it, but no invoice does until you use it.' : 'You can use it on their next invoice.'}
+        >
+          {isAdmin && (
+            <Button label="Refund credit" variant="secondary" isCompact isFlexible onPress={() => setIsRefundSheetOpen(true)} />
+          )}
+          {canApplyCredit && (
+            <Button label="Use credit" variant="tinted" isCompact isFlexible onPress={() => navigation.navigate('ApplyCredit', { customerId })} />
+          )}
+          {!isAdmin && !canApplyCredit && <Text variant="caption">An admin can refund it.</Text>}
+        </PromptCard>
+      )}
+      {isRefundSheetOpen && (
+        <PaymentFormSheet
+          kind="refund"
+          title="Refund credit"
+          subtitle={creditText}
+          currency={currency}
+          defaultAmount={credit}
+          onSubmit={(input) => refundCustomer({ ...input, locationId })}
+          onClose={() => setIsRefundSheetOpen(false)}
+        >
+          {locationField}
+        </PaymentFormSheet>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,63 @@
+import { type ReactElement, useState } from 'react';
+import { useRefundCustomer } from '@/api/customer-accounts';
+import type { Job, Payment } from '@/api/schema.generated';
+import { ListCard } from '@/components/ui/card';
+import { Section } from '@/components/ui/section';
+import { useIsAdmin } from '@/context/account-context';
+import { formatMoney } from '@/lib/money';
+import { getFirstName, joinDetails } from '@/lib/text';
+import { PaymentCorrectionSheet } from './payment-correction-sheet';
+import { PaymentFormSheet } from './payment-form-sheet';
+import { PaymentRow } from './payment-row';
+
+/** Stays mounted without deposits, so that a sheet that removed the last one can complete. */
+export function JobDeposits({ job }: { job: Job }): ReactElement {
+  const { id: jobId, locationId, currency, deposits, depositTotal } = job;
+  const isAdmin = useIsAdmin();
+  const refundCustomer = useRefundCustomer(job.customerId);
+  const [correctedDeposit, setCorrectedDeposit] = useState<Payment | null>(null);
+  const [isRefundSheetOpen, setIsRefundSheetOpen] = useState(false);
+  const refundAction = {
+    label: 'Refund',
+    accessibilityLabel: 'Refund the deposit',
+    onPress: () => setIsRefundSheetOpen(true),
+  };
+  return (
+    <>
+      {deposits.length > 0 && (
+        <Section
+          title={deposits.length > 1 ? 'Deposits' : 'Deposit'}
+          subtitle={job.stage === 'cancelled' ? 'Now credit on the customer’s account' : undefined}
+          action={isAdmin ? refundAction : undefined}
+        >
+          <ListCard>
+            {deposits.map((deposit) => (
+              <PaymentRow
+                key={deposit.id}
+                payment={deposit}
+                currency={currency}
+                detail={joinDetails(getFirstName(deposit.byName), deposit.reference, deposit.isCorrected && 'corrected')}
+                onPress={isAdmin ? () => setCorrectedDeposit(deposit) : undefined}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {correctedDeposit && (
+        <PaymentCorrectionSheet payment={correctedDeposit} currency={currency} onClose={() => setCorrectedDeposit(null)} />
+      )}
+      {isRefundSheetOpen && (
+        <PaymentFormSheet
+          kind="refund"
+          title="Refund the deposit"
+          subtitle={`${formatMoney(depositTotal, currency)} paid so far`}
+          currency={currency}
+          defaultAmount={depositTotal}
+          defaultMethod={deposits.at(-1)?.method}
+          onSubmit={(input) => refundCustomer({ ...input, jobId, locationId })}
+          onClose={() => setIsRefundSheetOpen(false)}
+        />
+      )}
+    </>
+  );
+}
