@@ -2,7 +2,17 @@ import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query';
 import { useAppRuntime } from '@/context/app-runtime';
 import { readData } from './client';
 import { createListKey } from './query-keys';
-import type { AllocationInput, CustomerAccount, CustomerPayment, CustomerPaymentInput, CustomerRefundInput, Job, PaymentCorrectionInput, PaymentInput, PaymentPreview } from './schema.generated';
+import type {
+  AllocationInput,
+  CustomerAccount,
+  CustomerPayment,
+  CustomerPaymentInput,
+  CustomerRefundInput,
+  Job,
+  PaymentCorrectionInput,
+  PaymentInput,
+  PaymentPreview,
+} from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
 
@@ -19,12 +29,17 @@ export function useCustomerPayments(id: string): PagedQuery<CustomerPayment> {
 }
 
 /** Sends no request while `body` is null. */
-export function usePaymentPreview(id: string, body: AllocationInput | null): ApiQuery<PaymentPreview> {
+export function usePaymentPreview(
+  id: string,
+  body: AllocationInput | null,
+): ApiQuery<PaymentPreview> {
   const { api } = useAppRuntime();
   const params = { path: { id } };
   return useQuery({
     queryKey: createListKey('invoice', 'payment-preview', { id, body }),
-    queryFn: body ? () => readData(api.POST('/customers/{id}/payments/preview', { body, params })) : skipToken,
+    queryFn: body
+      ? () => readData(api.POST('/customers/{id}/payments/preview', { body, params }))
+      : skipToken,
     placeholderData: body ? keepPreviousData : undefined,
     gcTime: 0,
   });
@@ -54,7 +69,9 @@ export function useRecordDeposit(id: string): ApiMutation<PaymentInput, Job> {
   );
 }
 
-export function useCorrectPayment(id: string): ApiMutation<PaymentCorrectionInput, CustomerPayment> {
+export function useCorrectPayment(
+  id: string,
+): ApiMutation<PaymentCorrectionInput, CustomerPayment> {
   return useApiMutation(['invoice', 'job'], (api, body, header) =>
     api.POST('/payments/{id}/corrections', { body, params: { path: { id }, header } }),
   );

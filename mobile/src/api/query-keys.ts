@@ -4,6 +4,7 @@ import type { LiveResource } from './schema.generated';
 /** Resources that have no live event of their own. */
 type DerivedResource =
   | 'checklist'
+  | 'customer_account'
   | 'directory'
   | 'insights'
   | 'open_job_sync'
@@ -17,8 +18,10 @@ type StaticResource = 'locality' | 'time_zone';
 /** The resources that are invalidated together with each live resource. */
 const DERIVED_RESOURCES: Partial<Record<LiveResource, DerivedResource[]>> = {
   booking: ['schedule_conflict', 'slot'],
+  customer: ['customer_account'],
   garage: ['checklist', 'directory', 'open_job_sync', 'review'],
-  job: ['insights'],
+  invoice: ['customer_account'],
+  job: ['customer_account', 'insights'],
 };
 
 /** For a query over many records. A change to any record of `resource` refetches it. */

@@ -15,7 +15,12 @@ interface DepositRowsProps {
 export function DepositRows({ depositTotal, amountDue, currency }: DepositRowsProps): ReactElement {
   return (
     <Column gap="xs" style={styles.rows}>
-      <AmountRow label="Deposit paid" amount={amountDue === undefined ? depositTotal : -depositTotal} currency={currency} amountVariant="body" />
+      <AmountRow
+        label="Deposit paid"
+        amount={amountDue === undefined ? depositTotal : -depositTotal}
+        currency={currency}
+        amountVariant="body"
+      />
       {amountDue !== undefined && (
         <AmountRow label="To pay" amount={amountDue} currency={currency} amountVariant="label" />
       )}

@@ -18,7 +18,11 @@ interface AccountFormScreenProps {
 }
 
 /** Loads the account of `customerId` for `Form`. */
-export function AccountFormScreen({ title, customerId, Form }: AccountFormScreenProps): ReactElement {
+export function AccountFormScreen({
+  title,
+  customerId,
+  Form,
+}: AccountFormScreenProps): ReactElement {
   const { data: customer } = useCustomer(customerId);
   return (
     <Screen header={<ScreenHeader title={title} subtitle={customer?.name} />}>

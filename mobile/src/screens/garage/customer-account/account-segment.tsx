@@ -10,7 +10,13 @@ import { CreditPrompt } from './credit-prompt';
 import { OpenInvoiceRow } from './open-invoice-row';
 import { PaymentsSection } from './payments-section';
 
-export function AccountSegment({ customerId, account }: { customerId: string; account: CustomerAccount }): ReactElement {
+export function AccountSegment({
+  customerId,
+  account,
+}: {
+  customerId: string;
+  account: CustomerAccount;
+}): ReactElement {
   const navigation = useNavigation();
   const { currency, openInvoices, deposits } = account;
   return (
@@ -24,7 +30,9 @@ export function AccountSegment({ customerId, account }: { customerId: string; ac
               <OpenInvoiceRow
                 key={invoice.id}
                 invoice={invoice}
-                trailing={<AmountText variant="label" amount={invoice.balance} currency={currency} />}
+                trailing={
+                  <AmountText variant="label" amount={invoice.balance} currency={currency} />
+                }
                 onPress={() => navigation.navigate('Invoice', { invoiceId: invoice.id })}
               />
             ))}

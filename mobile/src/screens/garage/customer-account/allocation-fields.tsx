@@ -19,7 +19,13 @@ import { useAllocationPreview } from './use-allocation-preview';
 
 type Allocation = PaymentPreview['allocations'][number];
 
-function AllocatedAmount({ allocation: { amount, remainingBalance }, currency }: { allocation: Allocation; currency: string }): ReactElement {
+function AllocatedAmount({
+  allocation: { amount, remainingBalance },
+  currency,
+}: {
+  allocation: Allocation;
+  currency: string;
+}): ReactElement {
   const isSettled = remainingBalance === 0;
   return (
     <Column gap="none" align="flex-end">
@@ -32,7 +38,13 @@ function AllocatedAmount({ allocation: { amount, remainingBalance }, currency }:
 }
 
 /** Shows and edits how the form's `amount` is allocated to the open invoices. */
-export function AllocationFields({ customerId, account }: { customerId: string; account: CustomerAccount }): ReactElement {
+export function AllocationFields({
+  customerId,
+  account,
+}: {
+  customerId: string;
+  account: CustomerAccount;
+}): ReactElement {
   const { currency, openInvoices } = account;
   const { control, clearErrors } = useFormContext<AllocationValues>();
   const { errors } = useFormState({ control });
@@ -41,12 +53,22 @@ export function AllocationFields({ customerId, account }: { customerId: string; 
   const isEditing = fields.length > 0;
 
   function getAllocation({ id, balance }: OpenInvoice): Allocation {
-    return preview?.allocations.find(({ invoiceId }) => invoiceId === id) ?? { invoiceId: id, amount: 0, remainingBalance: balance };
+    return (
+      preview?.allocations.find(({ invoiceId }) => invoiceId === id) ?? {
+        invoiceId: id,
+        amount: 0,
+        remainingBalance: balance,
+      }
+    );
   }
 
   function toggleEditing(): void {
     clearErrors('allocations');
-    replaceAllocations(isEditing ? [] : openInvoices.map((invoice) => ({ invoice, amount: getAllocation(invoice).amount })));
+    replaceAllocations(
+      isEditing
+        ? []
+        : openInvoices.map((invoice) => ({ invoice, amount: getAllocation(invoice).amount })),
+    );
   }
 
   const action = { label: isEditing ? 'Oldest first' : 'Edit split', onPress: toggleEditing };
@@ -78,12 +100,20 @@ export function AllocationFields({ customerId, account }: { customerId: string; 
     );
   }
   return (
-    <Section title="Goes to" subtitle="Oldest invoice first" action={openInvoices.length > 1 ? action : undefined}>
+    <Section
+      title="Goes to"
+      subtitle="Oldest invoice first"
+      action={openInvoices.length > 1 ? action : undefined}
+    >
       <View aria-busy={isStale} style={isStale && styles.stale}>
         <ListCard>
           {openInvoices.length === 0 && <ListRow title="Nothing is left to pay" />}
           {openInvoices.map((invoice) => (
-            <OpenInvoiceRow key={invoice.id} invoice={invoice} trailing={<AllocatedAmount allocation={getAllocation(invoice)} currency={currency} />} />
+            <OpenInvoiceRow
+              key={invoice.id}
+              invoice={invoice}
+              trailing={<AllocatedAmount allocation={getAllocation(invoice)} currency={currency} />}
+            />
           ))}
         </ListCard>
       </View>

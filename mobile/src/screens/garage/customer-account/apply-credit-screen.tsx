@@ -18,11 +18,15 @@ function ApplyCreditForm({ customerId, account }: AccountFormProps): ReactElemen
   const applyCredit = useApplyCredit(customerId);
   const form = useAppForm({
     schema: yup.object({
-      amount: createPaymentAmountSchema(currency).max(applicableCredit, `You can use up to ${formatMoney(applicableCredit, currency)}`),
+      amount: createPaymentAmountSchema(currency).max(
+        applicableCredit,
+        `You can use up to ${formatMoney(applicableCredit, currency)}`,
+      ),
       allocations: createAllocationsSchema(currency),
     }),
     defaultValues: { amount: applicableCredit, allocations: [] },
-    onSubmit: ({ amount, allocations }) => applyCredit({ ...createAllocationInput(allocations), amount }),
+    onSubmit: ({ amount, allocations }) =>
+      applyCredit({ ...createAllocationInput(allocations), amount }),
     onSuccess() {
       showSuccessToast('Credit used', { hasCheckmark: true });
       navigation.goBack();
@@ -36,6 +40,14 @@ function ApplyCreditForm({ customerId, account }: AccountFormProps): ReactElemen
   );
 }
 
-export function ApplyCreditScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactElement {
-  return <AccountFormScreen title="Use credit" customerId={route.params.customerId} Form={ApplyCreditForm} />;
+export function ApplyCreditScreen({
+  route,
+}: StaticScreenProps<{ customerId: string }>): ReactElement {
+  return (
+    <AccountFormScreen
+      title="Use credit"
+      customerId={route.params.customerId}
+      Form={ApplyCreditForm}
+    />
+  );
 }

@@ -11,18 +11,35 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
 import { AGEING_PERIODS } from './ageing-periods';
 
-function AgeingBar({ account: { ageing, currency, invoiceBalance } }: { account: CustomerAccount }): ReactElement {
+function AgeingBar({
+  account: { ageing, currency, invoiceBalance },
+}: {
+  account: CustomerAccount;
+}): ReactElement {
   const periods = AGEING_PERIODS.filter(({ name }) => ageing[name] > 0);
   return (
     <>
       <Row gap="xs" aria-hidden>
         {periods.map(({ name, color }) => (
-          <View key={name} style={[styles.marker, { flexGrow: ageing[name] / invoiceBalance, backgroundColor: color }]} />
+          <View
+            key={name}
+            style={[
+              styles.marker,
+              { flexGrow: ageing[name] / invoiceBalance, backgroundColor: color },
+            ]}
+          />
         ))}
       </Row>
       <Row gap="sm" isWrapping>
         {periods.map(({ name, label, color }) => (
-          <Column key={name} gap="none" accessible role="group" aria-label={`${label} ${formatMoney(ageing[name], currency)}`} style={styles.legendEntry}>
+          <Column
+            key={name}
+            gap="none"
+            accessible
+            role="group"
+            aria-label={`${label} ${formatMoney(ageing[name], currency)}`}
+            style={styles.legendEntry}
+          >
             <Row gap="xs">
               <View style={[styles.marker, { backgroundColor: color }]} />
               <Text variant="caption">{label}</Text>
@@ -42,7 +59,12 @@ export function BalanceCard({ account }: { account: CustomerAccount }): ReactEle
   return (
     <Card>
       <Row justify="space-between" isWrapping>
-        <Column gap="none" accessible role="group" aria-label={`${label} ${formatMoney(amount, currency)}`}>
+        <Column
+          gap="none"
+          accessible
+          role="group"
+          aria-label={`${label} ${formatMoney(amount, currency)}`}
+        >
           <Text variant="caption">{label}</Text>
           <AnimatedAmount variant="display" amount={amount} currency={currency} />
         </Column>

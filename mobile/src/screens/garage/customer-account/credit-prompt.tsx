@@ -12,7 +12,13 @@ import { PaymentFormSheet } from '../payments/payment-form-sheet';
 import { usePaymentLocation } from './use-payment-location';
 
 /** Stays mounted without credit, so that a sheet that refunded all of it can complete. */
-export function CreditPrompt({ customerId, account }: { customerId: string; account: CustomerAccount }): ReactElement {
+export function CreditPrompt({
+  customerId,
+  account,
+}: {
+  customerId: string;
+  account: CustomerAccount;
+}): ReactElement {
   const { credit, applicableCredit, currency } = account;
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
@@ -28,13 +34,29 @@ export function CreditPrompt({ customerId, account }: { customerId: string; acco
           icon="wallet"
           color={colors.success}
           title={creditText}
-          message={canApplyCredit ? 'The balance counts it, but no invoice does until you use it.' : 'You can use it on their next invoice.'}
+          message={
+            canApplyCredit
+              ? 'The balance counts it, but no invoice does until you use it.'
+              : 'You can use it on their next invoice.'
+          }
         >
           {isAdmin && (
-            <Button label="Refund credit" variant="secondary" isCompact isFlexible onPress={() => setIsRefundSheetOpen(true)} />
+            <Button
+              label="Refund credit"
+              variant="secondary"
+              isCompact
+              isFlexible
+              onPress={() => setIsRefundSheetOpen(true)}
+            />
           )}
           {canApplyCredit && (
-            <Button label="Use credit" variant="tinted" isCompact isFlexible onPress={() => navigation.navigate('ApplyCredit', { customerId })} />
+            <Button
+              label="Use credit"
+              variant="tinted"
+              isCompact
+              isFlexible
+              onPress={() => navigation.navigate('ApplyCredit', { customerId })}
+            />
           )}
           {!isAdmin && !canApplyCredit && <Text variant="caption">An admin can refund it.</Text>}
         </PromptCard>

@@ -21,30 +21,59 @@ interface PaymentDetailsSheetProps {
 }
 
 /** The allocations and the correction history of `payment`. */
-export function PaymentDetailsSheet({ payment, currency, onClose }: PaymentDetailsSheetProps): ReactElement {
+export function PaymentDetailsSheet({
+  payment,
+  currency,
+  onClose,
+}: PaymentDetailsSheetProps): ReactElement {
   const { amount, allocations, corrections } = payment;
   const isAdmin = useIsAdmin();
   const location = useGarageLocation(payment.locationId);
   const [isCorrecting, setIsCorrecting] = useState(false);
   if (isCorrecting) {
-    return <PaymentCorrectionSheet payment={{ ...payment, totalAmount: amount }} currency={currency} onClose={onClose} />;
+    return (
+      <PaymentCorrectionSheet
+        payment={{ ...payment, totalAmount: amount }}
+        currency={currency}
+        onClose={onClose}
+      />
+    );
   }
   return (
     <BottomSheet
       title={formatPaymentTitle(payment)}
-      subtitle={joinDetails(formatMoney(amount, currency), formatCalendarDate(payment.date), payment.reference)}
-      footer={isAdmin && <Button label={`Correct this ${getPaymentNoun(payment)}`} variant="secondary" onPress={() => setIsCorrecting(true)} />}
+      subtitle={joinDetails(
+        formatMoney(amount, currency),
+        formatCalendarDate(payment.date),
+        payment.reference,
+      )}
+      footer={
+        isAdmin && (
+          <Button
+            label={`Correct this ${getPaymentNoun(payment)}`}
+            variant="secondary"
+            onPress={() => setIsCorrecting(true)}
+          />
+        )
+      }
       onClose={onClose}
     >
       {allocations.length > 0 && (
         <ListCard>
           {allocations.map((allocation) => (
-            <ListRow key={allocation.number} title={allocation.number} trailing={<AmountText amount={allocation.amount} currency={currency} />} />
+            <ListRow
+              key={allocation.number}
+              title={allocation.number}
+              trailing={<AmountText amount={allocation.amount} currency={currency} />}
+            />
           ))}
         </ListCard>
       )}
       <ListCard>
-        <ListRow title={`Recorded by ${payment.byName}`} subtitle={joinDetails(location?.name, payment.note)} />
+        <ListRow
+          title={`Recorded by ${payment.byName}`}
+          subtitle={joinDetails(location?.name, payment.note)}
+        />
         {corrections.map((correction, index) => (
           <ListRow
             key={index}

@@ -17,7 +17,13 @@ function formatPaymentDetail({ allocations, corrections }: CustomerPayment): str
   );
 }
 
-export function PaymentsSection({ customerId, currency }: { customerId: string; currency: string }): ReactElement {
+export function PaymentsSection({
+  customerId,
+  currency,
+}: {
+  customerId: string;
+  currency: string;
+}): ReactElement {
   const query = useCustomerPayments(customerId);
   const [selectedPayment, setSelectedPayment] = useState<CustomerPayment | null>(null);
   return (
@@ -26,17 +32,30 @@ export function PaymentsSection({ customerId, currency }: { customerId: string; 
         {(payments) => (
           <ListCard>
             {payments.length === 0 && (
-              <ListRow title="No payments yet" subtitle="Payments, deposits and refunds show here." />
+              <ListRow
+                title="No payments yet"
+                subtitle="Payments, deposits and refunds show here."
+              />
             )}
             {payments.map((payment) => (
-              <PaymentRow key={payment.id} payment={payment} currency={currency} detail={formatPaymentDetail(payment)} onPress={() => setSelectedPayment(payment)} />
+              <PaymentRow
+                key={payment.id}
+                payment={payment}
+                currency={currency}
+                detail={formatPaymentDetail(payment)}
+                onPress={() => setSelectedPayment(payment)}
+              />
             ))}
           </ListCard>
         )}
       </QueryState>
       <LoadMoreButton query={query} label="Show earlier payments" />
       {selectedPayment && (
-        <PaymentDetailsSheet payment={selectedPayment} currency={currency} onClose={() => setSelectedPayment(null)} />
+        <PaymentDetailsSheet
+          payment={selectedPayment}
+          currency={currency}
+          onClose={() => setSelectedPayment(null)}
+        />
       )}
     </Section>
   );

@@ -7,7 +7,11 @@ import { formatMoney } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { PaymentFields } from '../payments/payment-fields';
-import { createPaymentAmountSchema, DEFAULT_PAYMENT_VALUES, usePaymentSchema } from '../payments/payment-schema';
+import {
+  createPaymentAmountSchema,
+  DEFAULT_PAYMENT_VALUES,
+  usePaymentSchema,
+} from '../payments/payment-schema';
 import { type AccountFormProps, AccountFormScreen } from './account-form-screen';
 import { AllocationFields } from './allocation-fields';
 import { createAllocationInput, createAllocationsSchema } from './allocation-schema';
@@ -21,11 +25,19 @@ function ReceivePaymentForm({ customerId, account }: AccountFormProps): ReactEle
   const invoiceBalanceText = formatMoney(invoiceBalance, currency);
   const form = useAppForm({
     schema: usePaymentSchema(currency).shape({
-      amount: createPaymentAmountSchema(currency).max(invoiceBalance, `Only ${invoiceBalanceText} is left to pay`),
+      amount: createPaymentAmountSchema(currency).max(
+        invoiceBalance,
+        `Only ${invoiceBalanceText} is left to pay`,
+      ),
       allocations: createAllocationsSchema(currency),
     }),
-    defaultValues: { ...DEFAULT_PAYMENT_VALUES, amount: balance > 0 ? balance : invoiceBalance, allocations: [] },
-    onSubmit: ({ allocations, ...values }) => receivePayment({ ...createAllocationInput(allocations), ...values, locationId }),
+    defaultValues: {
+      ...DEFAULT_PAYMENT_VALUES,
+      amount: balance > 0 ? balance : invoiceBalance,
+      allocations: [],
+    },
+    onSubmit: ({ allocations, ...values }) =>
+      receivePayment({ ...createAllocationInput(allocations), ...values, locationId }),
     onSuccess() {
       showSuccessToast('Payment recorded', { hasCheckmark: true });
       navigation.goBack();
@@ -47,6 +59,14 @@ function ReceivePaymentForm({ customerId, account }: AccountFormProps): ReactEle
   );
 }
 
-export function ReceivePaymentScreen({ route }: StaticScreenProps<{ customerId: string }>): ReactElement {
-  return <AccountFormScreen title="Receive payment" customerId={route.params.customerId} Form={ReceivePaymentForm} />;
+export function ReceivePaymentScreen({
+  route,
+}: StaticScreenProps<{ customerId: string }>): ReactElement {
+  return (
+    <AccountFormScreen
+      title="Receive payment"
+      customerId={route.params.customerId}
+      Form={ReceivePaymentForm}
+    />
+  );
 }

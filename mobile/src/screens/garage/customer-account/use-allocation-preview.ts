@@ -4,7 +4,11 @@ import { usePaymentPreview } from '@/api/customer-accounts';
 import type { CustomerAccount, PaymentPreview } from '@/api/schema.generated';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { createPaymentAmountSchema } from '../payments/payment-schema';
-import { type AllocationValues, createAllocationInput, createAllocationsSchema } from './allocation-schema';
+import {
+  type AllocationValues,
+  createAllocationInput,
+  createAllocationsSchema,
+} from './allocation-schema';
 
 interface AllocationPreview {
   /** Null while the field is invalid. */
@@ -19,12 +23,27 @@ function parseValue<Value>(schema: Schema<Value>, value: unknown): Value | null 
 }
 
 /** The server's allocation of the surrounding form's `AllocationValues`. */
-export function useAllocationPreview(customerId: string, { currency, invoiceBalance }: CustomerAccount): AllocationPreview {
-  const currentValues = useWatch<AllocationValues, ['amount', 'allocations']>({ name: ['amount', 'allocations'] });
+export function useAllocationPreview(
+  customerId: string,
+  { currency, invoiceBalance }: CustomerAccount,
+): AllocationPreview {
+  const currentValues = useWatch<AllocationValues, ['amount', 'allocations']>({
+    name: ['amount', 'allocations'],
+  });
   const debouncedValues = useDebouncedValue(currentValues);
-  const amount = parseValue(createPaymentAmountSchema(currency).max(invoiceBalance), debouncedValues[0]);
+  const amount = parseValue(
+    createPaymentAmountSchema(currency).max(invoiceBalance),
+    debouncedValues[0],
+  );
   const allocations = parseValue(createAllocationsSchema(currency), debouncedValues[1]);
   const automaticInput = amount === null ? null : { amount };
-  const query = usePaymentPreview(customerId, allocations?.length === 0 ? automaticInput : allocations && createAllocationInput(allocations));
-  return { amount, preview: query.data, isStale: query.isPlaceholderData || query.isLoading || currentValues !== debouncedValues };
+  const query = usePaymentPreview(
+    customerId,
+    allocations?.length === 0 ? automaticInput : allocations && createAllocationInput(allocations),
+  );
+  return {
+    amount,
+    preview: query.data,
+    isStale: query.isPlaceholderData || query.isLoading || currentValues !== debouncedValues,
+  };
 }

@@ -19,7 +19,13 @@ export function usePaymentLocation(preferredLocationId?: string): PaymentLocatio
     locationId,
     locationField: options.length > 1 && (
       <FieldFrame label="Location">
-        <Chips label="Location" options={options} value={locationId} onChange={setSelectedId} isWrapping />
+        <Chips
+          label="Location"
+          options={options}
+          value={locationId}
+          onChange={setSelectedId}
+          isWrapping
+        />
       </FieldFrame>
     ),
   };

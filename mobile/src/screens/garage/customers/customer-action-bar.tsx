@@ -8,13 +8,25 @@ interface CustomerActionBarProps {
   isPaymentPrimary: boolean;
 }
 
-export function CustomerActionBar({ customerId, isPaymentPrimary }: CustomerActionBarProps): ReactElement {
+export function CustomerActionBar({
+  customerId,
+  isPaymentPrimary,
+}: CustomerActionBarProps): ReactElement {
   const navigation = useNavigation();
   const openNewJob = (): void => navigation.navigate('NewJob', { customerId });
   return isPaymentPrimary ? (
     <ActionBar>
-      <Button label="New job" accessibilityLabel="New job card" variant="secondary" onPress={openNewJob} />
-      <Button label="Receive payment" isFlexible onPress={() => navigation.navigate('ReceivePayment', { customerId })} />
+      <Button
+        label="New job"
+        accessibilityLabel="New job card"
+        variant="secondary"
+        onPress={openNewJob}
+      />
+      <Button
+        label="Receive payment"
+        isFlexible
+        onPress={() => navigation.navigate('ReceivePayment', { customerId })}
+      />
     </ActionBar>
   ) : (
     <ActionBar>

@@ -40,7 +40,10 @@ function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
   const { invoiceBalance = 0, credit = 0 } = accountQuery.data ?? {};
   const [segmentName, setSegmentName] = useState<SegmentName>();
   // Selected once, so that a payment that settles the account does not switch the segment.
-  if (!segmentName && (!accountQuery.isFetching || accountQuery.failureCount > 0 || invoiceBalance > 0)) {
+  if (
+    !segmentName &&
+    (!accountQuery.isFetching || accountQuery.failureCount > 0 || invoiceBalance > 0)
+  ) {
     setSegmentName(invoiceBalance > 0 || credit > 0 ? 'account' : 'vehicles');
   }
 
@@ -49,7 +52,9 @@ function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
       title={customerQuery.data.name}
       subtitle={formatSubtitle(customerQuery.data)}
       actions={<CustomerHeaderActions customer={customerQuery.data} />}
-      segments={<Segments options={SEGMENT_OPTIONS} value={segmentName} onChange={setSegmentName} />}
+      segments={
+        <Segments options={SEGMENT_OPTIONS} value={segmentName} onChange={setSegmentName} />
+      }
     />
   ) : (
     <ScreenHeader title="Customer" />
@@ -63,7 +68,11 @@ function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
               <JobsSegment customerId={customerId} />
             ) : (
               <ScrollContent key={segmentName}>
-                {segmentName ? <CustomerNotices customer={customer} /> : <LoadingSkeleton isInline />}
+                {segmentName ? (
+                  <CustomerNotices customer={customer} />
+                ) : (
+                  <LoadingSkeleton isInline />
+                )}
                 {segmentName === 'account' && (
                   <QueryState query={accountQuery} shape="cards" isInline>
                     {(account) => <AccountSegment customerId={customerId} account={account} />}
@@ -74,7 +83,10 @@ function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
               </ScrollContent>
             )}
             {segmentName && (
-              <CustomerActionBar customerId={customerId} isPaymentPrimary={segmentName === 'account' && invoiceBalance > 0} />
+              <CustomerActionBar
+                customerId={customerId}
+                isPaymentPrimary={segmentName === 'account' && invoiceBalance > 0}
+              />
             )}
           </>
         )}

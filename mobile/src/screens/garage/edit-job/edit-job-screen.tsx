@@ -16,7 +16,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { UNIT_OPTIONS } from '@/components/vehicles/vehicle-fields';
 import { colors } from '@/constants/theme';
 import { showSuccessToast } from '@/lib/toasts';
-import { createJobUpdate, jobEditSchema } from './job-edit-schema';
+import { createJobEditSchema, createJobUpdate } from './job-edit-schema';
 import { JobPartyFields } from './job-party-fields';
 import { useEditConfirmation } from './use-edit-confirmation';
 
@@ -26,7 +26,7 @@ function JobEditForm({ job }: { job: Job }): ReactElement {
   const { customerId, vehicleId, odometerIn, odometerUnit } = job;
   const defaultValues = { customerId, vehicleId, odometerIn, odometerUnit };
   const form = useAppForm({
-    schema: jobEditSchema,
+    schema: createJobEditSchema(job),
     defaultValues,
     serverValues: defaultValues,
     confirmSubmission: useEditConfirmation(job),

@@ -15,7 +15,8 @@ import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { CustomerPickerSheet } from './customer-picker-sheet';
-import type { JobEditValues } from './job-edit-schema';
+import { DepositMoveField } from './deposit-move-field';
+import { isDepositChoiceRequired, type JobEditValues } from './job-edit-schema';
 
 const DIRTY_OPTIONS = { shouldDirty: true };
 
@@ -68,6 +69,9 @@ export function JobPartyFields({ job, customer }: { job: Job; customer: Customer
           />
         </ListCard>
       </Section>
+      {isDepositChoiceRequired(job, customer.id) && (
+        <DepositMoveField job={job} customer={customer} />
+      )}
       <Section
         title="Vehicle"
         action={{

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import type { Job } from '@/api/schema.generated';
+import { DepositRows } from '@/components/money/deposit-rows';
 import { AmountRow, TotalsSummary } from '@/components/money/totals-summary';
 import { listGroupLines } from '@/components/money/work-rules';
 import { ListCard } from '@/components/ui/card';
@@ -33,6 +34,13 @@ export function WorkTotalsCard({
           <AmountRow label="Approved so far" amount={job.approvedTotal} currency={currency} />
           <AmountRow label="Extra to approve" amount={job.additionalTotal} currency={currency} />
         </Column>
+      )}
+      {job.depositTotal > 0 && job.stage !== 'cancelled' && (
+        <DepositRows
+          depositTotal={job.depositTotal}
+          amountDue={job.canCreateInvoice ? job.amountDue : undefined}
+          currency={currency}
+        />
       )}
     </ListCard>
   );

@@ -9,6 +9,8 @@ export const PAYMENT_METHOD_APPEARANCE: Record<
   card: { label: 'Card', icon: 'credit-card' },
   cash: { label: 'Cash', icon: 'money-bill' },
   transfer: { label: 'Transfer', icon: 'building-columns' },
+  cheque: { label: 'Cheque', icon: 'money-check' },
+  other: { label: 'Other', icon: 'coins' },
 };
 
 /** Describes the due date while a balance is open, and otherwise the issue date. */

@@ -28,11 +28,20 @@ const deliverySchema = nextServiceSchema.shape({
   shouldUseRemainingParts: yup.boolean().required(),
 });
 
-function getPaymentWarning({ invoice, currency, totals }: Job): string | null {
+function getPaymentWarning({
+  invoice,
+  currency,
+  totals,
+  depositTotal,
+  amountDue,
+}: Job): string | null {
   if (invoice) {
     return invoice.balance > 0
       ? `${formatMoney(invoice.balance, currency)} is still unpaid.`
       : null;
+  }
+  if (depositTotal > 0) {
+    return `This job has not been invoiced yet. After the deposit, ${formatMoney(amountDue, currency)} is left to pay.`;
   }
   return totals.total > 0 ? 'This job has not been invoiced or paid yet.' : null;
 }

@@ -7,6 +7,7 @@ import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { startPhoneCall } from '@/platform/phone-call';
+import { DepositSheet } from '../payments/deposit-sheet';
 import { getAdjacentStages } from './adjacent-stages';
 import { useStageActions } from './use-stage-actions';
 
@@ -14,6 +15,7 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
+  const [isDepositSheetOpen, setIsDepositSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
   const phone = getCallNumber(job);
@@ -29,6 +31,12 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       icon: 'user',
       onPress: () => navigation.navigate('Customer', { customerId: job.customerId }),
     },
+    !job.invoice &&
+      job.stage !== 'cancelled' && {
+        title: 'Take a deposit',
+        icon: 'coins',
+        onPress: () => setIsDepositSheetOpen(true),
+      },
     {
       title: 'Edit job',
       subtitle: 'Customer, vehicle or odometer',
@@ -77,6 +85,9 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       )}
       {isQrSheetOpen && (
         <TrackingQrSheet trackingUrl={job.trackingUrl} onClose={() => setIsQrSheetOpen(false)} />
+      )}
+      {isDepositSheetOpen && (
+        <DepositSheet job={job} onClose={() => setIsDepositSheetOpen(false)} />
       )}
       {moveSheet}
     </>

@@ -6,7 +6,10 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { formatMoveLabel, formatPartList } from '@/components/jobs/job-messages';
+import { Banner } from '@/components/ui/banner';
+import { colors } from '@/constants/theme';
 import { longTextSchema } from '@/lib/field-schemas';
+import { formatMoney } from '@/lib/money';
 
 const MESSAGES_BY_KIND = {
   forward: {
@@ -59,6 +62,13 @@ export function StageNoteSheet({ job, move, onSubmit, onClose }: StageSheetProps
       submitVariant={kind === 'cancel' ? 'danger' : 'primary'}
       onClose={onClose}
     >
+      {kind === 'cancel' && job.depositTotal > 0 && (
+        <Banner
+          icon="info"
+          color={colors.warning}
+          message={`The ${formatMoney(job.depositTotal, job.currency)} deposit becomes credit for ${job.customerName}, to refund or use.`}
+        />
+      )}
       <TextField
         control={form.control}
         name="note"

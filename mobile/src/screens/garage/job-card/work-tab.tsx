@@ -15,6 +15,7 @@ import { useEstimateSending } from '../estimate/use-estimate-sending';
 import { useWorkSheets } from '../estimate/use-work-sheets';
 import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-suggestions';
 import { WorkTotalsCard } from '../estimate/work-totals-card';
+import { JobDeposits } from '../payments/job-deposits';
 import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction, isEstimateAction } from './next-action';
 import { RecordPaymentButton } from './record-payment-button';
@@ -97,6 +98,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
           ))}
         </Row>
       )}
+      <JobDeposits job={job} />
       {job.isOpen && !job.invoice && <DeclinedWorkSuggestions job={job} />}
       {job.lineItems.some((line) => line.status === 'declined' && line.isUsed) && (
         <Banner

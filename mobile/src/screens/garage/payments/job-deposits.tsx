@@ -36,7 +36,11 @@ export function JobDeposits({ job }: { job: Job }): ReactElement {
                 key={deposit.id}
                 payment={deposit}
                 currency={currency}
-                detail={joinDetails(getFirstName(deposit.byName), deposit.reference, deposit.isCorrected && 'corrected')}
+                detail={joinDetails(
+                  getFirstName(deposit.byName),
+                  deposit.reference,
+                  deposit.isCorrected && 'corrected',
+                )}
                 onPress={isAdmin ? () => setCorrectedDeposit(deposit) : undefined}
               />
             ))}
@@ -44,7 +48,11 @@ export function JobDeposits({ job }: { job: Job }): ReactElement {
         </Section>
       )}
       {correctedDeposit && (
-        <PaymentCorrectionSheet payment={correctedDeposit} currency={currency} onClose={() => setCorrectedDeposit(null)} />
+        <PaymentCorrectionSheet
+          payment={correctedDeposit}
+          currency={currency}
+          onClose={() => setCorrectedDeposit(null)}
+        />
       )}
       {isRefundSheetOpen && (
         <PaymentFormSheet

@@ -18,7 +18,11 @@ interface PaymentCorrectionSheetProps {
 }
 
 /** Edits the whole `payment`, also where one invoice or job has only a share of it. */
-export function PaymentCorrectionSheet({ payment, currency, onClose }: PaymentCorrectionSheetProps): ReactElement {
+export function PaymentCorrectionSheet({
+  payment,
+  currency,
+  onClose,
+}: PaymentCorrectionSheetProps): ReactElement {
   const { totalAmount, method, date, reference } = payment;
   const correctPayment = useCorrectPayment(payment.id);
   const form = useAppForm({

@@ -15,12 +15,29 @@ const METHOD_OPTIONS = METHODS.map((value) => ({
 
 export function AmountField({ currency, hint }: { currency: string; hint?: string }): ReactElement {
   const { control } = useFormContext<Pick<PaymentValues, 'amount'>>();
-  return <TextField control={control} name="amount" label="Amount" hint={hint} kind="money" unit={currency} selectTextOnFocus />;
+  return (
+    <TextField
+      control={control}
+      name="amount"
+      label="Amount"
+      hint={hint}
+      kind="money"
+      unit={currency}
+      selectTextOnFocus
+    />
+  );
 }
 
 export function ReasonField(): ReactElement {
   const { control } = useFormContext<PaymentValues>();
-  return <TextField control={control} name="note" label="Reason (optional)" hint="Only staff see the reason." />;
+  return (
+    <TextField
+      control={control}
+      name="note"
+      label="Reason (optional)"
+      hint="Only staff see the reason."
+    />
+  );
 }
 
 interface PaymentFieldsProps {
@@ -31,7 +48,11 @@ interface PaymentFieldsProps {
 }
 
 /** The fields of every payment, deposit, refund and correction. */
-export function PaymentFields({ currency, amountHint, children }: PaymentFieldsProps): ReactElement {
+export function PaymentFields({
+  currency,
+  amountHint,
+  children,
+}: PaymentFieldsProps): ReactElement {
   const { control, getValues } = useFormContext<PaymentValues>();
   return (
     <>
@@ -39,8 +60,20 @@ export function PaymentFields({ currency, amountHint, children }: PaymentFieldsP
       <ChipsField control={control} name="method" label="Method" options={METHOD_OPTIONS} />
       {children}
       <MoreFields summary="Date, reference" fieldNames={['date', 'reference']}>
-        <DateTimeField control={control} name="date" label="Date" hint={getValues('date') ? undefined : 'Today, unless you choose an earlier day.'} mode="date" />
-        <TextField control={control} name="reference" label="Reference (optional)" hint="Such as the cheque or transfer number." autoCorrect={false} />
+        <DateTimeField
+          control={control}
+          name="date"
+          label="Date"
+          hint={getValues('date') ? undefined : 'Today, unless you choose an earlier day.'}
+          mode="date"
+        />
+        <TextField
+          control={control}
+          name="reference"
+          label="Reference (optional)"
+          hint="Such as the cheque or transfer number."
+          autoCorrect={false}
+        />
       </MoreFields>
     </>
   );

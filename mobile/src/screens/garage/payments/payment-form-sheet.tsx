@@ -48,7 +48,12 @@ export function PaymentFormSheet({
     },
   });
   return (
-    <FormSheet {...sheetProps} form={form} submitLabel={`Confirm ${kind}`} submitVariant={isRefund ? 'danger' : 'primary'}>
+    <FormSheet
+      {...sheetProps}
+      form={form}
+      submitLabel={`Confirm ${kind}`}
+      submitVariant={isRefund ? 'danger' : 'primary'}
+    >
       <FormProvider {...form}>
         <PaymentFields currency={currency} amountHint={amountHint}>
           {children}

@@ -6,6 +6,8 @@ export function getPaymentNoun({ kind, isDeposit }: Pick<Payment, 'kind' | 'isDe
 }
 
 /** Returns text such as "Cheque payment" or "Cash deposit". */
-export function formatPaymentTitle(payment: Pick<Payment, 'kind' | 'isDeposit' | 'method'>): string {
+export function formatPaymentTitle(
+  payment: Pick<Payment, 'kind' | 'isDeposit' | 'method'>,
+): string {
   return `${PAYMENT_METHOD_APPEARANCE[payment.method].label} ${getPaymentNoun(payment)}`;
 }

@@ -29,7 +29,11 @@ export function PaymentRow({ payment, currency, detail, onPress }: PaymentRowPro
     <ListRow
       title={formatPaymentTitle(payment)}
       subtitle={joinDetails(formatCalendarDate(payment.date), detail)}
-      leading={!isNarrowWindow && <IconTile icon={icon} color={isRefund ? colors.danger : colors.success} />}
+      leading={
+        !isNarrowWindow && (
+          <IconTile icon={icon} color={isRefund ? colors.danger : colors.success} />
+        )
+      }
       trailing={
         <Row gap="xs">
           <AmountText variant="label" amount={amount} currency={currency} />

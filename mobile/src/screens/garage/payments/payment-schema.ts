@@ -3,7 +3,7 @@ import type { PaymentMethod } from '@/api/schema.generated';
 import { useAllLocations } from '@/context/account-context';
 import { getCalendarDate } from '@/lib/dates';
 import { createNumberSchema, longTextSchema, shortTextSchema } from '@/lib/field-schemas';
-import { getCurrencyDecimals } from '@/lib/money';
+import { getMoneyDecimals } from '@/lib/money';
 
 export interface PaymentValues {
   amount: number;
@@ -14,16 +14,23 @@ export interface PaymentValues {
   note: string;
 }
 
-export const DEFAULT_PAYMENT_VALUES = { method: 'card', date: '', reference: '', note: '' } as const;
+export const DEFAULT_PAYMENT_VALUES = {
+  method: 'card',
+  date: '',
+  reference: '',
+  note: '',
+} as const;
 
 /** Accepts two decimals in every currency, because a stored balance can have them. */
 export function createLedgerAmountSchema(currency: string): yup.NumberSchema {
-  const decimalCount = Math.max(2, getCurrencyDecimals(currency));
+  const decimalCount = Math.max(2, getMoneyDecimals(currency));
   return createNumberSchema({ min: 0, max: 999_999_999_999, decimalCount });
 }
 
 export function createPaymentAmountSchema(currency: string): yup.NumberSchema<number> {
-  return createLedgerAmountSchema(currency).positive('Enter an amount above zero').required('Enter the amount');
+  return createLedgerAmountSchema(currency)
+    .positive('Enter an amount above zero')
+    .required('Enter the amount');
 }
 
 export function usePaymentSchema(currency: string): yup.ObjectSchema<PaymentValues> {
