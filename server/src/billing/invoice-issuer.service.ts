@@ -14,9 +14,10 @@ import { getJobWork } from '../jobs/work/job-work.repository.js';
 import { validateExpectedTotal } from '../jobs/work/limit-rules.js';
 import { declineLine, isUnapproved, transformLines } from '../jobs/work/line-rules.js';
 import { createDeclineMover, WorkWriter } from '../jobs/work/work-writer.service.js';
-import type { PricedLine, Totals } from '../pricing/pricing.schemas.js';
+import type { Totals } from '../pricing/pricing.schemas.js';
 import { lockInvoice } from './invoice-access.js';
-import { calculateInvoiceDates, createInvoiceLine, validateVoid } from './invoice-rules.js';
+import { createInvoiceLines } from './invoice-line-rules.js';
+import { calculateInvoiceDates, validateVoid } from './invoice-rules.js';
 import {
   getInvoice,
   getInvoiceTerms,
@@ -24,7 +25,7 @@ import {
   markInvoiceVoid,
   publishInvoiceChange,
 } from './invoices.repository.js';
-import type { Invoice, InvoiceInput, VoidInput } from './invoices.schemas.js';
+import type { Invoice, InvoiceInput, InvoiceLine, VoidInput } from './invoices.schemas.js';
 import { applyDeposits, moveAllocations } from './ledger/allocation-writer.js';
 import { listInvoiceAllocations } from './ledger/allocations.repository.js';
 import { lockJobLedger } from './ledger/ledger-access.js';
@@ -90,7 +91,7 @@ export class InvoiceIssuer {
     staff: Staff,
     job: JobRow,
     { shouldOmitUnapprovedLines, expectedJobTotal }: InvoiceInput,
-  ): Promise<{ lines: PricedLine[]; totals: Totals }> {
+  ): Promise<{ lines: InvoiceLine[]; totals: Totals }> {
     await rejectInvoicedJob(client, job);
     const work = await getJobWork(client, job);
     const unapprovedCount = listUnapprovedLines(work.lines).length;
@@ -114,6 +115,6 @@ export class InvoiceIssuer {
       await this.workWriter.saveLines(client, createDeclineMover(staff), work.lines, newLines);
       await this.workWriter.publishWork(client, staff, job);
     }
-    return { lines: approvedWork.lines.map(createInvoiceLine), totals: approvedWork };
+    return { lines: createInvoiceLines(approvedWork, work.pricing), totals: approvedWork };
   }
 }

@@ -2,7 +2,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPaymentsJsonSql } from '../jobs/job-payments.repository.js';
 import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
-import type { PricedLine, Totals } from '../pricing/pricing.schemas.js';
+import type { Totals } from '../pricing/pricing.schemas.js';
 import type { InvoiceTerms } from './invoice-rules.js';
 import type { Invoice, UnpaidTotal } from './invoices.schemas.js';
 
@@ -10,10 +10,9 @@ export interface InvoiceRow extends Invoice {
   logoMediaId: string | null;
 }
 
-interface NewInvoice extends Pick<Invoice, 'issueDate' | 'dueDate'> {
+interface NewInvoice extends Pick<Invoice, 'lines' | 'issueDate' | 'dueDate'> {
   jobId: string;
   sequenceNumber: number;
-  lines: PricedLine[];
   totals: Totals;
 }
 
@@ -82,7 +81,7 @@ export async function insertInvoice(
   const { id } = await client.queryRow<{ id: string }>(
     `INSERT INTO invoices (job_id, sequence_number, issued_at, lines, subtotal, tax_rate_pct, tax,
        total, garage_id, location_id, currency, time_zone, issue_date, due_date,
-       logo_media_id, seller, customer, vehicle, customer_id)
+       logo_media_id, seller, customer, vehicle, customer_id, taxes, is_tax_inclusive, is_tax_exempt)
      SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
        jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
        $9, $10, garages.logo_media_id,
@@ -94,7 +93,7 @@ export async function insertInvoice(
        jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
          'year', vehicles.year, 'vin', vehicles.vin,
          'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit),
-       jobs.customer_id
+       jobs.customer_id, $11, $12, $13
      FROM jobs
      JOIN garages ON garages.id = jobs.garage_id
      JOIN locations ON locations.id = jobs.location_id
@@ -113,6 +112,9 @@ export async function insertInvoice(
       total,
       issueDate,
       dueDate,
+      JSON.stringify(totals.taxes),
+      totals.isTaxInclusive,
+      totals.isTaxExempt,
     ],
   );
   return id;

@@ -7,7 +7,12 @@ import {
   vehicleSummarySchema,
 } from '../customers/vehicles/vehicles.schemas.js';
 import { paymentSchema } from '../jobs/job-payments.schemas.js';
-import { expectedTotalSchema, pricedLineSchema, totalsSchema } from '../pricing/pricing.schemas.js';
+import {
+  expectedTotalSchema,
+  netAmountsSchema,
+  pricedLineSchema,
+  totalsSchema,
+} from '../pricing/pricing.schemas.js';
 
 const invoiceStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'void']);
 
@@ -54,6 +59,15 @@ export const voidInputSchema = z
   .meta({ id: 'VoidInput' });
 export type VoidInput = z.output<typeof voidInputSchema>;
 
+export const invoiceLineSchema = pricedLineSchema
+  .extend({
+    ...netAmountsSchema.shape,
+    groupId: idSchema.nullable(),
+    groupTitle: z.string().nullable(),
+  })
+  .meta({ id: 'InvoiceLine' });
+export type InvoiceLine = z.output<typeof invoiceLineSchema>;
+
 export const invoiceSummarySchema = totalsSchema
   .extend({
     id: idSchema,
@@ -95,7 +109,7 @@ export const invoiceSchema = invoiceSummarySchema
       countryCode: z.string(),
       phone: z.string().nullable(),
     }),
-    lines: z.array(pricedLineSchema),
+    lines: z.array(invoiceLineSchema),
     payments: z.array(paymentSchema).describe('Payments and refunds, oldest first'),
     voidedAt: instantSchema.nullable(),
     voidReason: z.string().nullable(),

@@ -10,13 +10,14 @@ import { DEPOSITS_JSON } from './job-payments.repository.js';
 import type { Payment } from './job-payments.schemas.js';
 import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
+import type { JobTaxRow } from './taxes/job-tax-rules.js';
+import { JOB_TAX_COLUMNS } from './taxes/job-taxes.repository.js';
 import type { CountableLine } from './work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
 
 /** A job with the related data that responses contain. */
 export interface JobView
-  extends JobRow, Omit<JobSummary, 'total' | 'labourHours' | 'hasDraftLines'> {
-  taxRatePct: number;
+  extends JobRow, JobTaxRow, Omit<JobSummary, 'total' | 'labourHours' | 'hasDraftLines'> {
   lineAmounts: CountableLine[];
   invoice: (JobSummary['invoice'] & Totals) | null;
   pendingEstimateTotal: number | null;
@@ -29,9 +30,6 @@ export interface JobView
 
 type JobParties = Pick<JobView, 'garageName' | 'customerName' | 'vehicle' | 'ownerUserId'>;
 
-export const JOB_TAX_RATE =
-  'coalesce(jobs.fixed_tax_rate_pct, garages.tax_rate_pct) AS tax_rate_pct';
-
 /** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
 export const SELECT_JOB_VIEWS = `
   SELECT ${JOB_COLUMNS},
@@ -41,8 +39,8 @@ export const SELECT_JOB_VIEWS = `
     ${createUnreachableReasonSql(RECORD_OWNER_ID)},
     locations.name AS location_name, locations.address AS location_address,
     locations.phone AS location_phone, locations.time_zone,
-    garages.name AS garage_name, garages.currency, vehicles.vin,
-    ${JOB_TAX_RATE},
+    garages.name AS garage_name, vehicles.vin,
+    ${JOB_TAX_COLUMNS},
     (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS line_amounts,
     (SELECT status FROM estimates WHERE job_id = jobs.id ORDER BY version DESC LIMIT 1)
       AS estimate_status,
@@ -51,7 +49,8 @@ export const SELECT_JOB_VIEWS = `
     (SELECT sent_at FROM estimates WHERE job_id = jobs.id AND status = 'sent') AS estimate_sent_at,
     (SELECT json_build_object(
        'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance,
-       'subtotal', subtotal, 'taxRatePct', tax_rate_pct, 'tax', tax)
+       'subtotal', subtotal, 'taxRatePct', tax_rate_pct, 'tax', tax, 'taxes', taxes,
+       'isTaxInclusive', is_tax_inclusive, 'isTaxExempt', is_tax_exempt)
      FROM invoices WHERE job_id = jobs.id AND voided_at IS NULL) AS invoice,
     (SELECT json_build_object(
        'staff', count(*) FILTER (WHERE sender = 'customer'),

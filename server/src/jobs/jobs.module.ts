@@ -13,6 +13,8 @@ import { JobsService } from './jobs.service.js';
 import { ShareLinksController } from './share-links/share-links.controller.js';
 import { ShareLinksService } from './share-links/share-links.service.js';
 import { StageRecorder } from './stage-recorder.service.js';
+import { JobTaxesController } from './taxes/job-taxes.controller.js';
+import { JobTaxesService } from './taxes/job-taxes.service.js';
 import { TrackingService } from './tracking/tracking.service.js';
 import { LineGroupsController } from './work/line-groups.controller.js';
 import { LineGroupsService } from './work/line-groups.service.js';
@@ -30,6 +32,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     EstimatePreviewsController,
     EstimatesController,
     JobsController,
+    JobTaxesController,
     LineGroupsController,
     LineItemsController,
     ShareLinksController,
@@ -42,6 +45,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     EstimatesService,
     JobNotifier,
     JobsService,
+    JobTaxesService,
     LineGroupsService,
     LineItemsService,
     PartUsageService,

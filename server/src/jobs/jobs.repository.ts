@@ -125,17 +125,6 @@ export async function updateJobIntake(client: DatabaseClient, job: JobRow): Prom
   );
 }
 
-export async function snapshotJobTaxes(
-  client: DatabaseClient,
-  jobId: string,
-  taxRatePct: number,
-): Promise<void> {
-  await client.executeStatement('UPDATE jobs SET fixed_tax_rate_pct = $2 WHERE id = $1', [
-    jobId,
-    taxRatePct,
-  ]);
-}
-
 /** Reopening clears `mechanic_id` if the job's location is no longer in that member's scope. */
 export async function updateJobStage(
   client: DatabaseClient,

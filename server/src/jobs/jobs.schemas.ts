@@ -118,6 +118,9 @@ export const jobSchema = jobSummarySchema
     lineItems: z.array(lineItemSchema),
     unapprovedWork: z.array(unapprovedWorkSchema),
     totals: totalsSchema,
+    hasOutdatedTaxes: z
+      .boolean()
+      .describe('The job has no invoice, and its taxes differ from the current settings'),
     additionalTotal: z.number().describe('totals.total minus approvedTotal'),
     approvedTotal: z.number().describe('What an invoice would bill, with tax'),
     estimates: z.array(estimateSchema).describe('Newest first'),

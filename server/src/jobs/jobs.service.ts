@@ -23,6 +23,7 @@ import type {
   JobUpdate,
 } from './jobs.schemas.js';
 import { listStageSequence } from './stage-rules.js';
+import { getPricingSettings, hasOutdatedTaxes } from './taxes/job-tax-rules.js';
 import { TrackingService } from './tracking/tracking.service.js';
 import { listActiveLines, sumLabourHours } from './work/approval-rules.js';
 import type { JobWork } from './work/group-rules.js';
@@ -32,7 +33,7 @@ import { listLineItems } from './work/line-items.repository.js';
 import { summarizeWork } from './work/work-summary-rules.js';
 
 function calculateJobTotals(job: JobView): Totals {
-  return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), job.taxRatePct);
+  return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), getPricingSettings(job));
 }
 
 export function createJobSummary(job: JobView): JobView & JobSummary {
@@ -94,7 +95,7 @@ export class JobsService {
         groups: groups.filter(({ jobId }) => jobId === job.id),
         lines: lines.filter(({ jobId }) => jobId === job.id),
         estimates: estimates.filter(({ jobId }) => jobId === job.id),
-        taxRatePct: job.taxRatePct,
+        pricing: getPricingSettings(job),
       }),
     );
     return { ...page, items };
@@ -127,6 +128,7 @@ export class JobsService {
       ...workSummary,
       ...calculateJobBalance(job, workSummary.approvedTotal),
       totals: calculateJobTotals(job),
+      hasOutdatedTaxes: job.invoice === null && hasOutdatedTaxes(job),
       trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
       stageSequence: listStageSequence(job.stage, job.estimateStatus === 'sent'),
     };

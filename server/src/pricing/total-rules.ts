@@ -1,46 +1,30 @@
-import { Decimal } from 'decimal.js';
-import { roundAmount, sumDecimals } from './decimals.js';
-import type { PricedLine, Totals } from './pricing.schemas.js';
+import { sumDecimals } from './decimals.js';
+import { splitDiscounts } from './discount-split-rules.js';
+import { priceLines, type PricingLine, sumTotals } from './line-total-rules.js';
+import type { PricingSettings, TaxAmount, Totals } from './pricing.schemas.js';
+import { calculateCombinedRate, calculateTax, calculateTaxableAmount } from './tax-rules.js';
 
-export function calculateLineTotal(qty: number, unitPrice: number): number {
-  return roundAmount(new Decimal(qty).times(unitPrice));
-}
-
-export function sumTotals(lines: { total: number }[]): number {
-  return sumDecimals(lines.map((line) => line.total));
-}
-
-/** `groupId` is null for a discount on the whole job. */
-export type LineAmount = Pick<PricedLine, 'kind' | 'total' | 'taxable'> & {
-  groupId: string | null;
-};
-
-export function isDiscount(line: Pick<LineAmount, 'kind'>): boolean {
-  return line.kind === 'discount';
-}
-
-export function isInDiscountScope(discount: LineAmount, line: LineAmount): boolean {
-  return discount.groupId === null || discount.groupId === line.groupId;
-}
-
-/** Limits each discount's `total` to what remains of its work. A group's discounts apply first. */
-export function capDiscounts<Line extends LineAmount>(lines: Line[]): Line[] {
-  const cappedLines = lines.map((line) => ({ ...line }));
-  const countedLines = cappedLines.filter((line) => !isDiscount(line));
-  const groupDiscounts = cappedLines.filter((line) => isDiscount(line) && line.groupId !== null);
-  const jobDiscounts = cappedLines.filter((line) => line.groupId === null);
-  for (const discount of [...groupDiscounts, ...jobDiscounts]) {
-    const remainder = sumTotals(countedLines.filter((line) => isInDiscountScope(discount, line)));
-    discount.total = Math.max(discount.total, 0 - remainder);
-    countedLines.push(discount);
+export function calculateTotals(lines: PricingLine[], settings: PricingSettings): Totals {
+  const { isTaxInclusive, isTaxExempt } = settings;
+  const netLines = splitDiscounts(priceLines(lines, settings.currency), settings);
+  const taxes: TaxAmount[] = [];
+  let subtotal = sumTotals(netLines);
+  for (const tax of settings.taxes) {
+    let amount = calculateTax(tax, netLines, settings);
+    if (isTaxInclusive) {
+      // After a discount with `taxable` false, the prices can be lower than their tax.
+      amount = Math.min(amount, subtotal);
+      subtotal = sumDecimals([subtotal, -amount]);
+    }
+    taxes.push({
+      name: tax.name,
+      ratePct: tax.ratePct,
+      taxableAmount: isTaxExempt ? 0 : calculateTaxableAmount(tax, netLines, settings),
+      amount: isTaxExempt ? 0 : amount,
+    });
   }
-  return cappedLines;
-}
-
-/** Tax is rounded once, on the taxable work less its taxable discounts. */
-export function calculateTotals(lines: LineAmount[], taxRatePct: number): Totals {
-  const subtotal = sumTotals(capDiscounts(lines));
-  const taxableSubtotal = sumTotals(capDiscounts(lines.filter((line) => line.taxable)));
-  const tax = roundAmount(new Decimal(taxableSubtotal).times(taxRatePct).dividedBy(100));
-  return { subtotal, taxRatePct, tax, total: sumDecimals([subtotal, tax]) };
+  const tax = sumDecimals(taxes.map(({ amount }) => amount));
+  const total = sumDecimals([subtotal, tax]);
+  const taxRatePct = calculateCombinedRate(settings.taxes);
+  return { subtotal, taxRatePct, taxes, tax, total, isTaxInclusive, isTaxExempt };
 }

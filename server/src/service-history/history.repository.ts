@@ -1,12 +1,12 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { createOwnJobCondition } from '../customers/linking/record-visibility.repository.js';
+import type { JobTaxRow } from '../jobs/taxes/job-tax-rules.js';
 import {
+  calculateApprovedTotal,
   type CountableLine,
   describeApprovedWork,
-  listApprovedLines,
 } from '../jobs/work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from '../jobs/work/line-items.repository.js';
-import { calculateTotals } from '../pricing/total-rules.js';
 import type { ServiceRecordQuery, ServiceRecordRow } from './service-records.schemas.js';
 
 type HistoryRecord = ServiceRecordRow & { sequenceNumber: number };
@@ -18,7 +18,8 @@ interface HistoryRow extends Omit<HistoryRecord, 'cost' | 'description'> {
   /** Null for a job without a non-void invoice. */
   cost: number | null;
   lines: CountableLine[];
-  taxRatePct: number;
+  /** Null without an estimate, and so without approved work. */
+  taxSettings: JobTaxRow['taxSettings'];
 }
 
 const OWN_RECORDS = `vehicles
@@ -35,7 +36,7 @@ const SELECT_HISTORY = `
     coalesce(records.cost, invoices.total) AS cost,
     (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS lines,
     coalesce(records.currency, garages.currency) AS currency,
-    coalesce(jobs.fixed_tax_rate_pct, 0) AS tax_rate_pct
+    jobs.tax_settings
   FROM ${OWN_RECORDS}
   LEFT JOIN jobs ON jobs.id = records.job_id
   LEFT JOIN garages ON garages.id = jobs.garage_id
@@ -47,10 +48,14 @@ async function queryHistory(
   values: unknown[],
 ): Promise<HistoryRecord[]> {
   const rows = await client.queryRows<HistoryRow>(`${SELECT_HISTORY} ${clauses}`, values);
-  return rows.map(({ lines, taxRatePct, complaint, ...record }) => ({
+  return rows.map(({ lines, taxSettings, complaint, ...record }) => ({
     ...record,
     description: record.description ?? describeApprovedWork(lines) ?? complaint,
-    cost: record.cost ?? calculateTotals(listApprovedLines(lines), taxRatePct).total,
+    cost:
+      record.cost ??
+      (taxSettings
+        ? calculateApprovedTotal(lines, { ...taxSettings, currency: record.currency })
+        : 0),
   }));
 }
 

@@ -56,6 +56,7 @@ export const cases = {
     responseChannel: 'phone',
     expectedTotal: 108,
   }),
+  applyCurrentTaxes: createWorkCase(sendLines),
   reviseEstimate: createWorkCase(declineLines),
   recordEstimateResponse: {
     audience: 'staff',

@@ -12,6 +12,17 @@ export function buildDiscount(amount) {
   return { kind: 'discount', description: 'Discount', qty: 1, unitPrice: -amount };
 }
 
+export function buildRateInput(kind, ratePct, overrides = {}) {
+  return {
+    kind,
+    description: `Rate ${kind}`,
+    qty: undefined,
+    unitPrice: undefined,
+    ratePct,
+    ...overrides,
+  };
+}
+
 export function requestLineItem(staff, job, overrides = {}) {
   return staff.post(`/jobs/${job.id}/line-items`).send({ ...LABOUR_LINE, ...overrides });
 }

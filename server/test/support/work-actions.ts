@@ -1,5 +1,5 @@
 import fc from 'fast-check';
-import { requestDirectApproval, requestLineItem } from '../factories/estimates.js';
+import { buildRateInput, requestDirectApproval, requestLineItem } from '../factories/estimates.js';
 import { requestInvoice, requestVoid } from '../factories/invoices.js';
 
 function selectItem(items, index) {
@@ -38,14 +38,30 @@ const ACTIONS = {
       isOptional: index % 3 === 0,
       groupId: selectGroupId(job, index),
     }),
-  addDiscount: ({ admin, job }, { index, price, taxable }) =>
+  addDiscount: ({ admin, job }, { index, price, taxable, flag }) =>
     requestLineItem(admin, job, {
       kind: 'discount',
       qty: 1,
       unitPrice: -price,
-      taxable,
+      taxable: flag ? null : taxable,
       groupId: selectGroupId(job, index),
     }),
+  addOtherWork: ({ admin, job }, { index, qty, price }) =>
+    requestLineItem(admin, job, {
+      kind: selectItem(['labour', 'sublet', 'fee'], index),
+      qty,
+      unitPrice: price,
+      groupId: selectGroupId(job, index),
+    }),
+  addRate: ({ admin, job }, { index, ratePct, flag }) =>
+    requestLineItem(admin, job, {
+      ...buildRateInput(flag ? 'fee' : 'discount', ratePct),
+      groupId: selectGroupId(job, index),
+    }),
+  editRate: (context, { index, ratePct }) =>
+    requestLineChange(context, index, 'patch', () => ({ ratePct })),
+  editCap: (context, { index, price, flag }) =>
+    requestLineChange(context, index, 'patch', () => ({ maxAmount: flag ? price : null })),
   editQty: (context, { index, qty }) => requestLineChange(context, index, 'patch', () => ({ qty })),
   editTax: (context, { index }) =>
     requestLineChange(context, index, 'patch', (line) => ({ taxable: !line.taxable })),
@@ -75,6 +91,7 @@ export const workActionArbitrary = fc.record({
   index: fc.nat(255),
   qty: fc.constantFrom(0.5, 1, 2, 3.5),
   price: fc.constantFrom(0.99, 20, 49.95, 100),
+  ratePct: fc.constantFrom(2.5, 10, 33.333, 100),
   taxable: fc.boolean(),
   flag: fc.boolean(),
 });

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildLine, buildWork } from '../../../test/factories/job-work.js';
+import { buildLine, buildWork, PRICING } from '../../../test/factories/job-work.js';
 import {
   answerSentLines,
   calculateApproval,
@@ -55,5 +55,7 @@ it('revises the lines of a declined version to drafts', () => {
   const line = buildLine('declined', 50);
   const estimates = [{ status: 'declined', lines: [line] }];
 
-  expect(listRevisedLines({ lines: [line], estimates })).toEqual([{ ...line, status: 'draft' }]);
+  expect(listRevisedLines({ lines: [line], estimates, pricing: PRICING })).toEqual([
+    { ...line, status: 'draft' },
+  ]);
 });

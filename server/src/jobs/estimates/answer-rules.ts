@@ -1,6 +1,8 @@
 import { FieldError } from '../../common/errors/api-error.js';
+import { calculateLineTotal } from '../../pricing/line-total-rules.js';
 import { approveLines } from '../work/approval-rules.js';
 import { getAnswerId, type JobWork, listGroupLines } from '../work/group-rules.js';
+import { type LineValues, lineValuesSchema } from '../work/line-items.schemas.js';
 import { declineLine, editLine, isSent, type LineRow, transformLines } from '../work/line-rules.js';
 import { hasNewWork, priceWork } from './estimate-rules.js';
 import {
@@ -33,7 +35,21 @@ export function calculateApproval(
   const isApproved = (line: LineRow): boolean => isSent(line) && !declinedLineIds.includes(line.id);
   const approvedWork = priceWork(work, isApproved);
   const jobDiscounts = approvedWork.lines.filter((line) => line.groupId === null);
-  return { ...approvedWork, declinedLineIds, jobDiscounts, canApprove: hasNewWork(approvedWork) };
+  const repricedLines = approvedWork.lines.filter(
+    ({ id, groupId, total }) =>
+      groupId !== null && estimate.lines.some((line) => line.id === id && line.total !== total),
+  );
+  const repricedGroups = approvedWork.groups.filter(({ id }) =>
+    repricedLines.some((line) => line.groupId === id),
+  );
+  return {
+    ...approvedWork,
+    declinedLineIds,
+    jobDiscounts,
+    repricedLines,
+    repricedGroups,
+    canApprove: hasNewWork(approvedWork),
+  };
 }
 
 /** Returns null when `selection` approves every line. */
@@ -74,26 +90,32 @@ export function createGroupFilter(
   return (line) => groupIds?.includes(getAnswerId(line)) ?? true;
 }
 
+function hasSamePrice(line: LineRow, values: LineValues, currency: string): boolean {
+  return line.ratePct || values.ratePct
+    ? line.ratePct === values.ratePct && line.maxAmount === values.maxAmount
+    : calculateLineTotal(line, currency) === calculateLineTotal(values, currency);
+}
+
 /** Returns the declined lines of the newest version as drafts. */
-export function listRevisedLines({ lines, estimates: [estimate] }: JobWork): LineRow[] {
+export function listRevisedLines({ lines, estimates: [estimate], pricing }: JobWork): LineRow[] {
   const declinedLines = (estimate?.lines ?? []).filter(
     ({ id }) =>
       estimate?.status === 'declined' || estimate?.partialApproval?.declinedLineIds.includes(id),
   );
-  return declinedLines.flatMap(({ id, previousValues, description, qty, unitPrice, taxable }) => {
+  return declinedLines.flatMap(({ id, previousValues, ...declinedValues }) => {
     const line = lines.find((candidate) => candidate.id === id);
     if (line?.status === 'declined') {
-      return editLine(line, {});
+      return editLine(line, {}, pricing);
     }
-    if (line?.status !== 'approved' || line.total !== previousValues?.total) {
+    if (
+      line?.status !== 'approved' ||
+      !previousValues ||
+      !hasSamePrice(line, previousValues, pricing.currency)
+    ) {
       return [];
     }
     const isRenamed = line.description !== previousValues.description;
-    return editLine(line, {
-      qty,
-      unitPrice,
-      taxable,
-      description: isRenamed ? line.description : description,
-    });
+    const { description } = isRenamed ? line : declinedValues;
+    return editLine(line, { ...lineValuesSchema.parse(declinedValues), description }, pricing);
   });
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildLine, buildWork } from '../../../test/factories/job-work.js';
+import { buildLine, buildWork, PRICING } from '../../../test/factories/job-work.js';
 import { editLine } from '../work/line-rules.js';
 import {
   canSendEstimate,
@@ -49,7 +49,7 @@ it('moves a ready job to awaiting_approval for an addition', () => {
 });
 
 it('keeps stage ready for an increase', () => {
-  const work = buildWork([editLine(buildLine('approved', 50), { qty: 2 })]);
+  const work = buildWork([editLine(buildLine('approved', 50), { qty: 2 }, PRICING)]);
 
   expect(
     shouldAwaitApproval(

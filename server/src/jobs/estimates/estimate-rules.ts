@@ -1,6 +1,7 @@
 import { ApiError } from '../../common/errors/api-error.js';
 import { sumDecimals } from '../../pricing/decimals.js';
-import { calculateTotals, capDiscounts, sumTotals } from '../../pricing/total-rules.js';
+import { priceLines, sumTotals } from '../../pricing/line-total-rules.js';
+import { calculateTotals } from '../../pricing/total-rules.js';
 import { isBeforeStage, type Stage } from '../stage-rules.js';
 import {
   listApprovedLines,
@@ -8,7 +9,7 @@ import {
   listUnapprovedLines,
 } from '../work/approval-rules.js';
 import { getGroupTitle, type JobWork, listGroupLines } from '../work/group-rules.js';
-import { isUnapproved, type LineRow } from '../work/line-rules.js';
+import { isUnapproved, type LineRow, pricePreviousValues } from '../work/line-rules.js';
 import {
   type Estimate,
   type EstimateLine,
@@ -37,21 +38,26 @@ export function hasNewWork({ lines }: PricedWork): boolean {
 
 /** Prices the approved work together with the unapproved lines that `isIncluded` accepts. */
 export function priceWork(work: JobWork, isIncluded: (line: LineRow) => boolean): PricedWork {
+  const { currency } = work.pricing;
   const countedLines = listCountedLines(work.lines, isIncluded);
-  const approvedLines = listApprovedLines(work.lines);
-  const lines = capDiscounts(countedLines).map((line): EstimateLine => {
+  const approvedLines = priceLines(listApprovedLines(work.lines), currency);
+  const lines = priceLines(countedLines, currency).map((line): EstimateLine => {
     const isNew = isUnapproved(line) || !approvedLines.some(({ id }) => id === line.id);
     const isGroupOptional = work.groups.some(
       ({ id, isOptional }) => id === line.groupId && isOptional,
     );
-    return { ...line, isPreviouslyApproved: !isNew, isOptional: isNew && isGroupOptional };
+    return {
+      ...pricePreviousValues(line, approvedLines),
+      isPreviouslyApproved: !isNew,
+      isOptional: isNew && isGroupOptional,
+    };
   });
   const groups = work.groups
     .filter(({ id }) => lines.some((line) => line.groupId === id))
     .map(({ id, title }) => {
       const groupLines = listGroupLines(lines, id);
       const subtotal = sumTotals(groupLines);
-      const approvedSubtotal = sumTotals(capDiscounts(listGroupLines(approvedLines, id)));
+      const approvedSubtotal = sumTotals(listGroupLines(approvedLines, id));
       return {
         id,
         title: getGroupTitle(title, groupLines),
@@ -61,8 +67,8 @@ export function priceWork(work: JobWork, isIncluded: (line: LineRow) => boolean)
         additionalSubtotal: sumDecimals([subtotal, -approvedSubtotal]),
       };
     });
-  const totals = calculateTotals(countedLines, work.taxRatePct);
-  const previouslyApprovedTotal = calculateTotals(approvedLines, work.taxRatePct).total;
+  const totals = calculateTotals(countedLines, work.pricing);
+  const previouslyApprovedTotal = calculateTotals(approvedLines, work.pricing).total;
   const additionalTotal = sumDecimals([totals.total, -previouslyApprovedTotal]);
   // Parsing removes the staff-only fields of the lines.
   return pricedWorkSchema.parse({

@@ -26,8 +26,9 @@ export async function insertEstimate(
   await endPendingEstimate(client, estimate.jobId, 'superseded');
   return client.queryRow(
     `INSERT INTO estimates (job_id, groups, lines, tax_rate_pct, subtotal, tax, total,
-       previously_approved_total, note, sent_by_name, is_notified, sent_at, status, version)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, 'sent',
+       previously_approved_total, note, sent_by_name, is_notified, sent_at, taxes, is_tax_inclusive,
+       is_tax_exempt, status, version)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, 'sent',
        (SELECT count(*) + 1 FROM estimates WHERE job_id = $1))
      RETURNING ${ESTIMATE_COLUMNS}`,
     [
@@ -43,6 +44,9 @@ export async function insertEstimate(
       estimate.sentByName,
       estimate.isNotified,
       now,
+      JSON.stringify(estimate.taxes),
+      estimate.isTaxInclusive,
+      estimate.isTaxExempt,
     ],
   );
 }

@@ -31,8 +31,18 @@ export const partialApprovalSchema = totalsSchema
       .array(groupedLineSchema)
       .optional()
       .describe(
-        'The discounts on the whole job, capped at the approved work. Absent in approvals of release 1.0.0.',
+        'The discounts on the whole job and the automatic fees, priced for the approved work. Absent in approvals of release 1.0.0.',
       ),
+    repricedLines: z
+      .array(groupedLineSchema)
+      .optional()
+      .describe(
+        "The grouped lines whose total differs from the version's, such as a fee with a rate of the whole job",
+      ),
+    repricedGroups: z
+      .array(z.object({ id: idSchema, subtotal: z.number(), additionalSubtotal: z.number() }))
+      .optional()
+      .describe('The groups of repricedLines'),
   })
   .meta({ id: 'PartialApproval' });
 export type PartialApproval = z.output<typeof partialApprovalSchema>;

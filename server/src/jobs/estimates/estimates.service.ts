@@ -8,10 +8,11 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { lockEditableJob } from '../job-access.js';
 import { JobNotifier } from '../job-notifier.service.js';
-import { type JobRow, publishJobChange, snapshotJobTaxes } from '../jobs.repository.js';
+import { type JobRow, publishJobChange } from '../jobs.repository.js';
 import type { Job } from '../jobs.schemas.js';
 import { JobsService } from '../jobs.service.js';
 import { StageRecorder } from '../stage-recorder.service.js';
+import { snapshotJobTaxes } from '../taxes/job-taxes.repository.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { updateLineItems } from '../work/line-items.repository.js';
 import { isUnapproved, type LineRow } from '../work/line-rules.js';
@@ -45,7 +46,7 @@ export class EstimatesService {
         .filter(isUnapproved)
         .map((line): LineRow => ({ ...line, status: 'sent' }));
       await updateLineItems(client, sentLines);
-      await snapshotJobTaxes(client, jobId, work.taxRatePct);
+      await snapshotJobTaxes(client, jobId, work.pricing);
       const content = priceWork(work, isUnapproved);
       await this.requestApproval(client, staff, job, content);
       const estimate = { ...content, jobId, note, sentByName: staff.name, isNotified: true };

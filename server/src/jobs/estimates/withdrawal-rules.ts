@@ -1,5 +1,6 @@
-import { calculateLineTotal, isDiscount, isInDiscountScope } from '../../pricing/total-rules.js';
-import { omitRemovedDiscounts } from '../work/approval-rules.js';
+import { calculateLineTotal, isAdjustment, isInScope } from '../../pricing/line-total-rules.js';
+import type { PricingSettings } from '../../pricing/pricing.schemas.js';
+import { isRemovedDiscount, omitRemovedDiscounts } from '../work/approval-rules.js';
 import type { JobWork } from '../work/group-rules.js';
 import { lineValuesSchema } from '../work/line-items.schemas.js';
 import { editLine, type LineRow } from '../work/line-rules.js';
@@ -10,10 +11,11 @@ export function isCustomerAnswer({ responseChannel }: Estimate): boolean {
   return responseChannel === 'app' || responseChannel === 'link';
 }
 
-/** Returns `line` as `estimate` answered it. Every version that lists a discount includes it. */
+/** Returns `line` as `estimate` answered it. Every version that lists an adjustment includes it. */
 function findAnsweredLine(estimate: Estimate, line: LineRow): EstimateLine | undefined {
   return estimate.lines.find(
-    ({ id, isPreviouslyApproved }) => id === line.id && (isDiscount(line) || !isPreviouslyApproved),
+    ({ id, isPreviouslyApproved }) =>
+      id === line.id && (isAdjustment(line) || !isPreviouslyApproved),
   );
 }
 
@@ -25,14 +27,12 @@ function isLineApproved({ status, partialApproval }: Estimate, line: LineRow): b
 function hasRemovedDiscount({ status, lines }: Estimate, line: LineRow): boolean {
   return (
     status === 'approved' &&
-    lines.some(
-      (other) => isDiscount(other) && other.unitPrice === 0 && isInDiscountScope(other, line),
-    )
+    lines.some((other) => isRemovedDiscount(other) && isInScope(other, line))
   );
 }
 
 /** `answers` holds the answered versions, newest first. */
-function withdrawLineAnswer(line: LineRow, answers: Estimate[]): LineRow {
+function withdrawLineAnswer(line: LineRow, answers: Estimate[], pricing: PricingSettings): LineRow {
   const lineAnswers = answers.filter((answer) => findAnsweredLine(answer, line));
   const approval = lineAnswers.find(
     (answer) => !isCustomerAnswer(answer) && isLineApproved(answer, line),
@@ -51,13 +51,17 @@ function withdrawLineAnswer(line: LineRow, answers: Estimate[]): LineRow {
   const values = approval && !isDiscountLost && findAnsweredLine(approval, line);
   // A version stores the capped `total` of a discount.
   const approvedValues = values
-    ? lineValuesSchema.parse({ ...values, total: calculateLineTotal(values.qty, values.unitPrice) })
+    ? lineValuesSchema.parse({ ...values, total: calculateLineTotal(values, pricing.currency) })
     : null;
-  return editLine({ ...line, status: 'draft', approvedValues, previousValues: approvedValues }, {});
+  return editLine(
+    { ...line, status: 'draft', approvedValues, previousValues: approvedValues },
+    {},
+    pricing,
+  );
 }
 
 /** Returns the lines with only the answers that staff recorded. All other work becomes a draft. */
-export function withdrawCustomerAnswers({ lines, estimates }: JobWork): LineRow[] {
+export function withdrawCustomerAnswers({ lines, estimates, pricing }: JobWork): LineRow[] {
   const answers = estimates.filter((estimate) => estimate.responseChannel !== null);
-  return omitRemovedDiscounts(lines.map((line) => withdrawLineAnswer(line, answers)));
+  return omitRemovedDiscounts(lines.map((line) => withdrawLineAnswer(line, answers, pricing)));
 }

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildLine } from '../../../test/factories/job-work.js';
+import { buildLine, PRICING } from '../../../test/factories/job-work.js';
 import {
   approveLines,
   calculateApprovalLimit,
@@ -17,7 +17,7 @@ it('counts every line that is not declined as active', () => {
 });
 
 it('counts an unapproved increase at its previous total', () => {
-  const line = editLine(buildLine('approved', 100), { qty: 2 });
+  const line = editLine(buildLine('approved', 100), { qty: 2 }, PRICING);
 
   expect(listApprovedLines([line])).toMatchObject([{ total: 100 }]);
 });
@@ -41,16 +41,16 @@ it('approves only the selected lines', () => {
 it('keeps a removed approved discount as a draft at 0', () => {
   const discount = buildLine('approved', -10, { groupId: null });
 
-  expect(removeLine([buildLine('approved', 100), discount], discount)[1]).toMatchObject({
+  expect(removeLine([buildLine('approved', 100), discount], discount, PRICING)[1]).toMatchObject({
     status: 'draft',
     total: 0,
   });
 });
 
 it('keeps the approval limit after a reduction', () => {
-  const line = editLine(buildLine('approved', 100), { unitPrice: 60 });
+  const line = editLine(buildLine('approved', 100), { unitPrice: 60 }, PRICING);
 
-  expect(calculateApprovalLimit([line], 10)).toBe(110);
+  expect(calculateApprovalLimit([line], PRICING)).toBe(110);
 });
 
 it.each([

@@ -1,20 +1,22 @@
 import { sumDecimals } from '../../pricing/decimals.js';
 import {
-  calculateTotals,
+  isAdjustment,
   isDiscount,
-  isInDiscountScope,
-  type LineAmount,
-} from '../../pricing/total-rules.js';
+  listWorkInScope,
+  type PricingLine,
+} from '../../pricing/line-total-rules.js';
+import type { PricingSettings } from '../../pricing/pricing.schemas.js';
+import { calculateTotals } from '../../pricing/total-rules.js';
 import { lineValuesSchema } from './line-items.schemas.js';
 import { declineLine, editLine, isUnapproved, type LineRow, transformLines } from './line-rules.js';
 
 /** The subset of a line that job lists and the service history load. */
-export type CountableLine = LineAmount &
-  Pick<LineRow, 'status' | 'previousValues' | 'description' | 'qty'>;
+export type CountableLine = PricingLine &
+  Pick<LineRow, 'status' | 'previousValues' | 'description'>;
 
 /**
  * The lines that count if the unapproved lines that `isIncluded` accepts are approved and the others
- * declined. A discount counts if a line in its scope counts.
+ * declined. A discount or an automatic fee counts if work in its scope counts.
  */
 export function listCountedLines<Line extends CountableLine>(
   lines: Line[],
@@ -25,9 +27,8 @@ export function listCountedLines<Line extends CountableLine>(
     (line) => isUnapproved(line) && !isIncluded(line),
     declineLine,
   ).filter((line) => line.status !== 'declined');
-  const workLines = remainingLines.filter((line) => !isDiscount(line));
   return remainingLines.filter(
-    (line) => !isDiscount(line) || workLines.some((workLine) => isInDiscountScope(line, workLine)),
+    (line) => !isAdjustment(line) || listWorkInScope(line, remainingLines).length > 0,
   );
 }
 
@@ -66,32 +67,43 @@ export function approveLines(lines: LineRow[], isApproved: (line: LineRow) => bo
   return omitRemovedDiscounts(newLines);
 }
 
-/** Omits each discount with `unitPrice` 0 whose removal awaits no answer. */
+export function isRemovedDiscount(line: PricingLine): boolean {
+  return isDiscount(line) && line.unitPrice === 0 && line.ratePct === null;
+}
+
+/** Omits each removed discount whose removal awaits no answer. */
 export function omitRemovedDiscounts(lines: LineRow[]): LineRow[] {
-  return lines.filter((line) => !isDiscount(line) || line.unitPrice !== 0 || isUnapproved(line));
+  return lines.filter((line) => !isRemovedDiscount(line) || isUnapproved(line));
 }
 
 /** Removing an approved discount is an increase: the line remains, unapproved, with `unitPrice` 0. */
-export function removeLine(lines: LineRow[], line: LineRow): LineRow[] {
+export function removeLine(lines: LineRow[], line: LineRow, pricing: PricingSettings): LineRow[] {
   const isCounted = listApprovedLines(lines).some(({ id }) => id === line.id);
-  const zeroLine = editLine(line, { unitPrice: 0 });
+  const zeroLine = editLine(line, { unitPrice: 0, ratePct: null }, pricing);
   return isDiscount(line) && isCounted && isUnapproved(zeroLine)
     ? lines.with(lines.indexOf(line), zeroLine)
     : lines.filter(({ id }) => id !== line.id);
 }
 
-/** The highest total that edits can reach without another approval. */
-export function calculateApprovalLimit(lines: LineRow[], taxRatePct: number): number {
-  const approvedLines = listApprovedLines(lines)
-    .filter((line) => line.approvedValues)
-    .map((line) => ({ ...line, ...line.approvedValues }));
-  return calculateTotals(approvedLines, taxRatePct).total;
+export function calculateApprovedTotal(lines: CountableLine[], pricing: PricingSettings): number {
+  return calculateTotals(listApprovedLines(lines), pricing).total;
 }
 
-/** Joins the descriptions of the approved labour, or else of the approved parts. */
+/** The highest total that edits can reach without another approval. */
+export function calculateApprovalLimit(lines: LineRow[], pricing: PricingSettings): number {
+  const approvalLines = lines
+    .filter((line) => line.approvedValues)
+    .map((line): LineRow => ({ ...line, ...line.approvedValues, status: 'approved' }));
+  return Math.max(
+    calculateApprovedTotal(approvalLines, pricing),
+    calculateApprovedTotal(lines, pricing),
+  );
+}
+
+/** Joins the descriptions of the approved labour, or else of the approved sublet work or parts. */
 export function describeApprovedWork(lines: CountableLine[]): string | undefined {
   const approvedLines = listApprovedLines(lines);
-  const describedLines = ['labour', 'part']
+  const describedLines = ['labour', 'sublet', 'part']
     .map((kind) => approvedLines.filter((line) => line.kind === kind))
     .find((kindLines) => kindLines.length > 0);
   return describedLines?.map((line) => line.description).join(', ');

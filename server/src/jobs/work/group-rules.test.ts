@@ -1,10 +1,10 @@
 import { expect, it } from 'vitest';
-import { buildLine, buildWork } from '../../../test/factories/job-work.js';
+import { buildLine, buildWork, PRICING } from '../../../test/factories/job-work.js';
 import {
+  createGroupSummarizer,
   getGroupTitle,
   listEmptiedGroupIds,
   listUnapprovedWork,
-  summarizeGroup,
 } from './group-rules.js';
 import { editLine } from './line-rules.js';
 
@@ -25,11 +25,14 @@ it('gives a group with a draft line status draft', () => {
   const line = buildLine('approved', 100);
   const work = buildWork([line, buildLine('draft', 50, { groupId: line.groupId })]);
 
-  expect(summarizeGroup(work, work.groups[0])).toMatchObject({ status: 'draft', subtotal: 150 });
+  expect(createGroupSummarizer(work)(work.groups[0])).toMatchObject({
+    status: 'draft',
+    subtotal: 150,
+  });
 });
 
 it('reports the difference of an increase as unapproved', () => {
-  const work = buildWork([editLine(buildLine('approved', 100), { unitPrice: 130 })]);
+  const work = buildWork([editLine(buildLine('approved', 100), { unitPrice: 130 }, PRICING)]);
 
   expect(listUnapprovedWork(work)).toMatchObject([{ isIncrease: true, additionalSubtotal: 30 }]);
 });

@@ -1,5 +1,6 @@
 import { sumDecimals } from '../../pricing/decimals.js';
-import { capDiscounts, isDiscount, sumTotals } from '../../pricing/total-rules.js';
+import { isDiscount, priceLines, sumTotals } from '../../pricing/line-total-rules.js';
+import type { PricingSettings } from '../../pricing/pricing.schemas.js';
 import type { Estimate } from '../estimates/estimates.schemas.js';
 import { listActiveLines, listApprovedLines, listUnapprovedLines } from './approval-rules.js';
 import type { LineGroup, UnapprovedWork } from './line-groups.schemas.js';
@@ -19,10 +20,10 @@ export interface JobWork {
   groups: GroupRow[];
   lines: LineRow[];
   estimates: Estimate[];
-  taxRatePct: number;
+  pricing: PricingSettings;
 }
 
-/** Lines with the same answer ID are answered together. A discount on the whole job has its own. */
+/** Lines with the same answer ID are answered together. A line without a group has its own. */
 export function getAnswerId(line: Pick<LineRow, 'id' | 'groupId'>): string {
   return line.groupId ?? line.id;
 }
@@ -34,7 +35,7 @@ export function listGroupLines<Line extends Pick<LineRow, 'id' | 'groupId'>>(
   return lines.filter((line) => getAnswerId(line) === answerId);
 }
 
-/** An untitled group shows the description of its first labour or part line. */
+/** An untitled group shows the description of its first work line. */
 export function getGroupTitle(
   title: string | null | undefined,
   groupLines: Pick<LineRow, 'kind' | 'description'>[],
@@ -43,7 +44,7 @@ export function getGroupTitle(
   return title ?? titleLine?.description ?? '';
 }
 
-/** The IDs of the groups whose last labour or part line is not in `newLines`. */
+/** The IDs of the groups whose last work line is not in `newLines`. */
 export function listEmptiedGroupIds(oldLines: LineRow[], newLines: LineRow[]): string[] {
   const listWorkGroupIds = (lines: LineRow[]): string[] =>
     lines.filter((line) => !isDiscount(line)).map(getAnswerId);
@@ -71,23 +72,31 @@ function findGroupApproval(estimates: Estimate[], groupId: string): LineGroup['a
   return respondedAt && responseChannel ? { at: respondedAt, channel: responseChannel } : null;
 }
 
-export function summarizeGroup({ lines, estimates }: JobWork, group: GroupRow): LineGroup {
-  const groupLines = listGroupLines(lines, group.id);
-  const status = getGroupStatus(groupLines);
-  const displayedLines = status === 'declined' ? groupLines : listActiveLines(groupLines);
-  return {
-    ...group,
-    title: getGroupTitle(group.title, displayedLines),
-    status,
-    subtotal: sumTotals(capDiscounts(displayedLines)),
-    approval: findGroupApproval(estimates, group.id),
+/** Prices the job's lines once, for any number of its groups. */
+export function createGroupSummarizer({
+  lines,
+  estimates,
+  pricing,
+}: JobWork): (group: GroupRow) => LineGroup {
+  const allLines = priceLines(lines, pricing.currency);
+  const activeLines = priceLines(listActiveLines(lines), pricing.currency);
+  return (group) => {
+    const status = getGroupStatus(listGroupLines(lines, group.id));
+    const displayedLines = listGroupLines(status === 'declined' ? allLines : activeLines, group.id);
+    return {
+      ...group,
+      title: getGroupTitle(group.title, displayedLines),
+      status,
+      subtotal: sumTotals(displayedLines),
+      approval: findGroupApproval(estimates, group.id),
+    };
   };
 }
 
 /** Returns one entry per answer ID that has unapproved lines. */
-export function listUnapprovedWork({ groups, lines }: JobWork): UnapprovedWork[] {
-  const activeLines = capDiscounts(listActiveLines(lines));
-  const approvedLines = capDiscounts(listApprovedLines(lines));
+export function listUnapprovedWork({ groups, lines, pricing }: JobWork): UnapprovedWork[] {
+  const activeLines = priceLines(listActiveLines(lines), pricing.currency);
+  const approvedLines = priceLines(listApprovedLines(lines), pricing.currency);
   const answerIds = new Set(listUnapprovedLines(lines).map(getAnswerId));
   return [...answerIds].map((id) => {
     const groupLines = listGroupLines(activeLines, id);

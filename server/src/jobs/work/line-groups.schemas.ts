@@ -31,7 +31,7 @@ export type LineGroup = z.output<typeof lineGroupSchema>;
 
 export const unapprovedWorkSchema = z
   .object({
-    id: idSchema.describe("A group's ID, or the line ID of a reduced discount on the whole job"),
+    id: idSchema.describe("A group's ID, or the ID of an increased line without a group"),
     title: z.string(),
     status: lineStatusSchema.describe('draft or sent'),
     isIncrease: z.boolean().describe('It adds to work that is approved'),

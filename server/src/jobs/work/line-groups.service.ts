@@ -6,7 +6,9 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { lockEditableJob } from '../job-access.js';
 import type { JobRow } from '../jobs.repository.js';
-import { summarizeGroup } from './group-rules.js';
+import { createGroupSummarizer } from './group-rules.js';
+import { getJobWork } from './job-work.repository.js';
+import { validateApprovalLimit } from './limit-rules.js';
 import {
   deleteLineGroups,
   findLineGroup,
@@ -14,7 +16,6 @@ import {
   updateLineGroup,
 } from './line-groups.repository.js';
 import type { LineGroup, LineGroupInput, LineGroupUpdate } from './line-groups.schemas.js';
-import { listLineItems } from './line-items.repository.js';
 import { WorkWriter } from './work-writer.service.js';
 
 async function lockGroupJob(
@@ -37,7 +38,7 @@ export class LineGroupsService {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockEditableJob(client, staff, jobId);
       const group = await insertLineGroup(client, jobId, input);
-      return summarizeGroup(await this.workWriter.publishWork(client, staff, job), group);
+      return createGroupSummarizer(await this.workWriter.publishWork(client, staff, job))(group);
     });
   }
 
@@ -49,16 +50,17 @@ export class LineGroupsService {
         'line group',
         { groupId },
       );
-      return summarizeGroup(await this.workWriter.publishWork(client, staff, job), group);
+      return createGroupSummarizer(await this.workWriter.publishWork(client, staff, job))(group);
     });
   }
 
   deleteLineGroup(staff: Staff, groupId: string): Promise<void> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockGroupJob(client, staff, groupId);
-      const lines = await listLineItems(client, job.id);
-      const remainingLines = lines.filter((line) => line.groupId !== groupId);
-      await this.workWriter.saveLines(client, createStockMover(staff), lines, remainingLines);
+      const work = await getJobWork(client, job);
+      const remainingLines = work.lines.filter((line) => line.groupId !== groupId);
+      validateApprovalLimit(work, remainingLines, 'id');
+      await this.workWriter.saveLines(client, createStockMover(staff), work.lines, remainingLines);
       await deleteLineGroups(client, [groupId]);
       await this.workWriter.publishWork(client, staff, job);
     });

@@ -6,11 +6,12 @@ const LINE_ITEM_COLUMNS = '*, (SELECT qty FROM parts WHERE id = line_items.part_
 
 /** Aggregates `line_items` into an array of `CountableLine`. */
 export const COUNTABLE_LINES_JSON = `coalesce(json_agg(json_build_object(
-  'kind', kind, 'groupId', group_id, 'total', total, 'taxable', taxable, 'status', status,
-  'previousValues', previous_values, 'description', description, 'qty', qty)
+  'kind', kind, 'groupId', group_id, 'qty', qty, 'unitPrice', unit_price, 'taxable', taxable,
+  'ratePct', rate_pct, 'maxAmount', max_amount, 'lineKinds', line_kinds, 'isJobWide', is_job_wide,
+  'status', status, 'previousValues', previous_values, 'description', description)
   ORDER BY sequence_number), '[]')`;
 
-type NewLine = LineItemInput & Pick<LineRow, 'id' | 'groupId' | 'total' | 'status'>;
+type NewLine = LineItemInput & Pick<LineRow, 'id' | 'groupId' | 'isJobWide' | 'total' | 'status'>;
 
 /** Returns undefined when the part is not at the job's location, or the service not its garage's. */
 export function insertLineItem(
@@ -20,8 +21,8 @@ export function insertLineItem(
 ): Promise<LineRow | undefined> {
   return client.queryOptionalRow(
     `INSERT INTO line_items (job_id, kind, description, qty, unit_price, total, taxable, status,
-       part_id, service_id, group_id, id)
-     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid, $11, $12
+       part_id, service_id, group_id, id, rate_pct, max_amount, is_job_wide)
+     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid, $11, $12, $13, $14, $15
      FROM jobs
      WHERE id = $1
        AND ($9 IS NULL OR EXISTS (SELECT FROM parts WHERE id = $9 AND location_id = jobs.location_id))
@@ -34,13 +35,35 @@ export function insertLineItem(
       line.qty,
       line.unitPrice,
       line.total,
-      line.taxable ?? true,
+      line.taxable,
       line.status,
       line.partId,
       line.serviceId,
       line.groupId,
       line.id,
+      line.ratePct,
+      line.maxAmount,
+      line.isJobWide,
     ],
+  );
+}
+
+/** Copies the garage's automatic fees to a new job. Like a discount, each counts where its work does. */
+export async function insertAutomaticFees(
+  client: DatabaseClient,
+  job: { id: string; garageId: string },
+): Promise<void> {
+  await client.executeStatement(
+    `INSERT INTO line_items (job_id, kind, description, qty, unit_price, total, taxable, status,
+       rate_pct, max_amount, line_kinds)
+     SELECT $1, 'fee', fee.description, 1, coalesce(amount, 0), coalesce(amount, 0),
+       coalesce(taxable, true), 'approved', "ratePct", "maxAmount", "lineKinds"
+     FROM garages, ROWS FROM (jsonb_to_recordset(automatic_fees) AS (description text, amount numeric,
+       "ratePct" numeric, "maxAmount" numeric, "lineKinds" text[], taxable boolean))
+       WITH ORDINALITY AS fee
+     WHERE garages.id = $2
+     ORDER BY ordinality`,
+    [job.id, job.garageId],
   );
 }
 
@@ -50,10 +73,11 @@ export async function updateLineItems(client: DatabaseClient, lines: LineRow[]):
      SET description = line.description, qty = line.qty, unit_price = line."unitPrice",
        total = line.total, taxable = line.taxable, status = line.status, group_id = line."groupId",
        approved_values = line."approvedValues", previous_values = line."previousValues",
+       rate_pct = line."ratePct", max_amount = line."maxAmount", is_job_wide = line."isJobWide",
        is_offer_closed = false
      FROM jsonb_to_recordset($2) AS line (id uuid, description text, qty numeric, "unitPrice" numeric,
        total numeric, taxable boolean, status text, "groupId" uuid, "approvedValues" jsonb,
-       "previousValues" jsonb)
+       "previousValues" jsonb, "ratePct" numeric, "maxAmount" numeric, "isJobWide" boolean)
      WHERE line_items.id = ANY ($1) AND line_items.id = line.id`,
     [lines.map((line) => line.id), JSON.stringify(lines)],
   );

@@ -22,9 +22,20 @@ export type StockConfirmation = z.output<typeof stockConfirmationSchema>;
 
 const editableFieldsSchema = stockConfirmationSchema.extend({
   description: createTextSchema(1000).min(1),
-  qty: quantitySchema,
-  unitPrice: createDecimalSchema(-MAX_PRICE, MAX_PRICE, 2).describe('Negative only for a discount'),
-  taxable: z.boolean().optional().describe('True by default'),
+  qty: quantitySchema.optional().describe('Required without ratePct'),
+  unitPrice: createDecimalSchema(-MAX_PRICE, MAX_PRICE, 3)
+    .optional()
+    .describe('Required without ratePct. Negative only for a discount.'),
+  ratePct: createDecimalSchema(0.001, 100, 3)
+    .nullish()
+    .describe(
+      "For a discount or fee, in place of qty and unitPrice: a share of its group's work, or of the job's without groupId",
+    ),
+  maxAmount: createDecimalSchema(0.001, MAX_PRICE, 3).nullish().describe('Caps a fee with ratePct'),
+  taxable: z
+    .boolean()
+    .nullish()
+    .describe('True by default, but null for a discount, which is then split over all its lines'),
   isOptional: z.boolean().optional().describe("Sets isOptional of the line's group"),
   groupId: idSchema
     .nullish()
@@ -64,7 +75,9 @@ export type LineValues = z.output<typeof lineValuesSchema>;
 
 export const groupedLineSchema = pricedLineSchema.extend({
   total: z.number().describe("A discount's total is capped at its work"),
-  groupId: idSchema.nullable().describe('Null for a discount on the whole job'),
+  groupId: idSchema
+    .nullable()
+    .describe('Null for a discount on the whole job, and for an automatic fee'),
   previousValues: lineValuesSchema
     .nullable()
     .describe('Set for an unanswered increase: the approved values that a decline restores'),

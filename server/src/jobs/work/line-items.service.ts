@@ -1,19 +1,20 @@
-import { randomUUID } from 'node:crypto';
 import { Injectable } from '@nestjs/common';
 import { createStockMover } from '../../catalog/inventory/stock-rules.js';
 import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { calculateLineTotal, isDiscount } from '../../pricing/total-rules.js';
+import { isAdjustment } from '../../pricing/line-total-rules.js';
 import { lockJob, rejectInvoicedJob } from '../job-access.js';
 import { type JobRow, publishJobChange } from '../jobs.repository.js';
+import { getJobPricing } from '../taxes/job-taxes.repository.js';
 import { removeLine } from './approval-rules.js';
 import type { JobWork } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
-import { validateLineKind, validateRegrouping } from './limit-rules.js';
-import { insertLineGroup, updateLineGroup } from './line-groups.repository.js';
-import { findLineItem, insertLineItem } from './line-items.repository.js';
+import { validateApprovalLimit } from './limit-rules.js';
+import { createLineEdit, validateLineAmounts } from './line-input-rules.js';
+import { insertGroupedLine, resolveGroupId } from './line-insertion.js';
+import { findLineItem } from './line-items.repository.js';
 import type {
   LineItem,
   LineItemInput,
@@ -33,45 +34,6 @@ function getLineById<Line extends { id: string }>(lines: Line[], lineItemId: str
   );
 }
 
-/** Returns the ID of the line's group, which it inserts for labour or a part without `groupId`. */
-async function resolveGroupId(
-  client: DatabaseClient,
-  jobId: string,
-  { kind, groupId, isOptional }: Pick<LineItemInput, 'kind' | 'groupId' | 'isOptional'>,
-): Promise<string | null> {
-  if (!groupId) {
-    return isDiscount({ kind }) ? null : (await insertLineGroup(client, jobId, { isOptional })).id;
-  }
-  const update = isDiscount({ kind }) ? {} : { isOptional };
-  return requireFound(await updateLineGroup(client, jobId, groupId, update), 'line group', {
-    groupId,
-    jobId,
-  }).id;
-}
-
-async function insertGroupedLine(
-  client: DatabaseClient,
-  { id: jobId, locationId }: JobRow,
-  input: LineItemInput,
-): Promise<LineRow> {
-  validateLineKind(input.kind, input);
-  const groupId = await resolveGroupId(client, jobId, input);
-  const isLoneLine = groupId !== null && !input.groupId;
-  const line = await insertLineItem(client, jobId, {
-    ...input,
-    id: isLoneLine ? groupId : randomUUID(),
-    groupId,
-    total: calculateLineTotal(input.qty, input.unitPrice),
-    status: isDiscount(input) ? 'approved' : 'draft',
-  });
-  const { partId, serviceId } = input;
-  return requireFound(line, 'part or service', {
-    ...(partId && { partId }),
-    ...(serviceId && { serviceId }),
-    locationId,
-  });
-}
-
 @Injectable()
 export class LineItemsService {
   constructor(
@@ -83,6 +45,7 @@ export class LineItemsService {
   createLineItem(staff: Staff, jobId: string, input: LineItemInput): Promise<LineItem> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJob(client, staff, jobId);
+      validateLineAmounts(input, (await getJobPricing(client, jobId)).currency);
       return this.addLineItem(client, staff, job, input);
     });
   }
@@ -106,12 +69,15 @@ export class LineItemsService {
     inputs: LineItemInput[],
   ): Promise<LineItem[]> {
     await rejectInvoicedJob(client, job);
+    const { currency } = await getJobPricing(client, job.id);
     for (const input of inputs) {
-      const line = await insertGroupedLine(client, job, input);
+      const line = await insertGroupedLine(client, job, input, currency);
       const mover = createStockMover(staff, input);
       await this.partUsageService.setLineUsage(client, mover, [line], input.isUsed ?? false);
     }
     const work = await this.workWriter.publishWork(client, staff, job);
+    const previousWork = { ...work, lines: work.lines.slice(0, -inputs.length) };
+    validateApprovalLimit(previousWork, work.lines, 'taxable');
     return listJobCardLines(work).slice(-inputs.length);
   }
 
@@ -119,12 +85,12 @@ export class LineItemsService {
     return this.database.runTransaction(staff, async (client) => {
       const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
       await rejectInvoicedJob(client, job);
-      validateLineKind(line.kind, update);
-      const groupId = await resolveGroupId(client, job.id, { ...line, ...update });
-      const newLines = applyLineEdit(work.lines, line, { ...update, groupId });
-      if (groupId !== line.groupId) {
-        validateRegrouping(work, newLines, groupId);
-      }
+      validateLineAmounts(update, work.pricing.currency, line);
+      const edit = createLineEdit(line, update);
+      const isWork = !isAdjustment(line);
+      const groupId = await resolveGroupId(client, job.id, { ...line, ...update }, isWork);
+      const newLines = applyLineEdit(work.lines, line, { ...edit, groupId }, work.pricing);
+      validateApprovalLimit(work, newLines, groupId === line.groupId ? 'id' : 'groupId');
       const mover = createStockMover(staff, update);
       await this.workWriter.saveLines(client, mover, work.lines, newLines);
       const newWork = await this.workWriter.publishWork(client, staff, job);
@@ -136,7 +102,8 @@ export class LineItemsService {
     return this.database.runTransaction(staff, async (client) => {
       const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
       await rejectInvoicedJob(client, job);
-      const newLines = removeLine(work.lines, line);
+      const newLines = removeLine(work.lines, line, work.pricing);
+      validateApprovalLimit(work, newLines, 'id');
       await this.workWriter.saveLines(client, createStockMover(staff), work.lines, newLines);
       await this.workWriter.publishWork(client, staff, job);
     });

@@ -1,12 +1,18 @@
-import { calculateLineTotal, isDiscount } from '../../pricing/total-rules.js';
+import { calculateLineTotal, isAdjustment, isDiscount } from '../../pricing/line-total-rules.js';
+import type { LineKind, PricingSettings } from '../../pricing/pricing.schemas.js';
 import { type LineItem, type LineValues, lineValuesSchema } from './line-items.schemas.js';
 
 export interface LineRow extends Omit<LineItem, 'approved' | 'isOptional' | 'isCapped'> {
   /** The values of the newest approval. An edit within them keeps the approval. */
   approvedValues: LineValues | null;
+  isJobWide: boolean;
+  lineKinds: LineKind[] | null;
 }
 
-type LineEdit = Partial<Omit<LineValues, 'total'> & Pick<LineRow, 'groupId'>>;
+export type LineEdit = Partial<Omit<LineValues, 'total'> & Pick<LineRow, 'groupId' | 'isJobWide'>>;
+
+/** The values of `taxable`, by the share of the line's amount that affects tax. */
+const TAXABLE_ORDER = [false, null, true];
 
 /** True for an addition or an increase that is neither approved nor declined. */
 export function isUnapproved({ status }: Pick<LineRow, 'status'>): boolean {
@@ -17,21 +23,42 @@ export function isSent({ status }: Pick<LineRow, 'status'>): boolean {
   return status === 'sent';
 }
 
-function isCoveredByApproval(line: LineRow): boolean {
-  const { approvedValues } = line;
-  if (!approvedValues) {
-    return isDiscount(line);
-  }
-  const addsTax = isDiscount(line)
-    ? approvedValues.taxable && !line.taxable
-    : !approvedValues.taxable && line.taxable;
-  return line.total <= approvedValues.total && !addsTax;
+function hasTaxIncrease(line: LineRow, approved: LineValues, pricing: PricingSettings): boolean {
+  const change = TAXABLE_ORDER.indexOf(line.taxable) - TAXABLE_ORDER.indexOf(approved.taxable);
+  const taxChange = isDiscount(line) ? -change : change;
+  // An exempt customer pays an inclusive price less its tax, so less tax is a higher total.
+  return pricing.isTaxInclusive && pricing.isTaxExempt ? taxChange < 0 : taxChange > 0;
 }
 
-export function editLine(line: LineRow, edit: LineEdit): LineRow {
+/** A change between an amount and a rate is always an increase. */
+function hasPriceIncrease(line: LineRow, approved: LineValues, currency: string): boolean {
+  if (line.ratePct === null || approved.ratePct === null) {
+    return (
+      line.ratePct !== approved.ratePct ||
+      calculateLineTotal(line, currency) > calculateLineTotal(approved, currency)
+    );
+  }
+  return isDiscount(line)
+    ? line.ratePct < approved.ratePct
+    : line.ratePct > approved.ratePct ||
+        (line.maxAmount ?? Infinity) > (approved.maxAmount ?? Infinity);
+}
+
+function isCoveredByApproval(line: LineRow, pricing: PricingSettings): boolean {
+  const { approvedValues } = line;
+  if (!approvedValues) {
+    return isAdjustment(line);
+  }
+  return (
+    !hasPriceIncrease(line, approvedValues, pricing.currency) &&
+    !hasTaxIncrease(line, approvedValues, pricing)
+  );
+}
+
+export function editLine(line: LineRow, edit: LineEdit, pricing: PricingSettings): LineRow {
   const values = { ...line, ...edit };
-  const editedLine = { ...values, total: calculateLineTotal(values.qty, values.unitPrice) };
-  if (isCoveredByApproval(editedLine)) {
+  const editedLine = { ...values, total: calculateLineTotal(values, pricing.currency) };
+  if (isCoveredByApproval(editedLine, pricing)) {
     return { ...editedLine, status: 'approved', previousValues: null };
   }
   return {
@@ -49,6 +76,12 @@ export function declineLine<Line extends Pick<LineRow, 'status' | 'previousValue
     return { ...line, status: 'declined' };
   }
   return { ...line, ...line.previousValues, status: 'approved', previousValues: null };
+}
+
+/** Sets `previousValues` from the priced `approvedLines`, because the amount of a rate is not stored. */
+export function pricePreviousValues(line: LineRow, approvedLines: LineRow[]): LineRow {
+  const approvedLine = line.previousValues && approvedLines.find(({ id }) => id === line.id);
+  return approvedLine ? { ...line, previousValues: lineValuesSchema.parse(approvedLine) } : line;
 }
 
 /** Returns `lines` with `transformLine` applied to those that `isSelected` accepts. */
@@ -73,13 +106,20 @@ function moveRemainingDiscounts(
 }
 
 /** Editing a declined line resets every declined line of its group to status `draft`. */
-export function applyLineEdit(lines: LineRow[], line: LineRow, edit: LineEdit): LineRow[] {
+export function applyLineEdit(
+  lines: LineRow[],
+  line: LineRow,
+  edit: LineEdit,
+  pricing: PricingSettings,
+): LineRow[] {
   const isDeclinedWithLine = ({ status, groupId }: LineRow): boolean =>
     line.status === 'declined' && status === 'declined' && groupId === line.groupId;
-  const editedLine = editLine(line, edit);
-  const revisedLines = transformLines(lines, isDeclinedWithLine, (other) => editLine(other, {}));
+  const editedLine = editLine(line, edit, pricing);
+  const revisedLines = transformLines(lines, isDeclinedWithLine, (other) =>
+    editLine(other, {}, pricing),
+  );
   const newLines = revisedLines.with(lines.indexOf(line), editedLine);
-  return isDiscount(line)
+  return isAdjustment(line)
     ? newLines
     : moveRemainingDiscounts(newLines, line.groupId, editedLine.groupId);
 }

@@ -11,6 +11,7 @@ export interface DeclinedLineRow
   groupTitle: string | null;
   isFirstOfGroup: boolean;
   jobId: string;
+  currency: string;
 }
 
 /**
@@ -27,7 +28,7 @@ export function listDeclinedLines(
   return client.queryRows(
     `WITH vehicle_lines AS (
        SELECT line_items.*, jobs.number AS job_number, jobs.sequence_number AS job_sequence_number,
-         jobs.stage, jobs.location_id, line_groups.title, line_groups.is_optional,
+         jobs.stage, jobs.garage_id, jobs.location_id, line_groups.title, line_groups.is_optional,
          bool_and(status = 'declined') OVER (PARTITION BY group_id) AS is_group_declined,
          row_number() OVER (PARTITION BY group_id, status, is_offer_closed
            ORDER BY line_items.sequence_number) = 1 AS is_first_of_group
@@ -35,7 +36,7 @@ export function listDeclinedLines(
        JOIN line_items ON line_items.job_id = jobs.id
        JOIN line_groups ON line_groups.id = line_items.group_id
        WHERE jobs.vehicle_id = ANY (list_ownership_chain_ids($2)) AND jobs.location_id = ANY ($1)
-         AND kind <> 'discount'
+         AND kind <> 'discount' AND rate_pct IS NULL
      ), declined_lines AS (
        SELECT * FROM vehicle_lines
        WHERE status = 'declined' AND NOT is_offer_closed
@@ -58,7 +59,8 @@ export function listDeclinedLines(
      SELECT line.id, line.kind, line.description, line.qty, line.taxable, line.job_number,
        line.job_id, line.service_id, line.group_id, line.is_first_of_group, line.is_optional,
        CASE WHEN line.is_group_declined THEN line.title END AS group_title,
-       local_part.id AS part_id,
+       local_part.id AS part_id, line.rate_pct, line.max_amount,
+       (SELECT currency FROM garages WHERE id = line.garage_id),
        coalesce(services.labour_rate, local_part.price, line.unit_price) AS unit_price
      FROM declined_lines AS line
      JOIN suggested_groups USING (group_id)

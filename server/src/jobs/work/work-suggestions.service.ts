@@ -3,7 +3,7 @@ import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { calculateLineTotal, sumTotals } from '../../pricing/total-rules.js';
+import { calculateLineTotal, sumTotals } from '../../pricing/line-total-rules.js';
 import { lockJob, requireJob } from '../job-access.js';
 import { type JobRow, publishJobChange } from '../jobs.repository.js';
 import { listGroupLines } from './group-rules.js';
@@ -25,7 +25,7 @@ interface DeclinedWork extends Pick<WorkSuggestions, 'declinedLines'> {
 export function summarizeDeclinedLines(lines: DeclinedLineRow[]): DeclinedWork {
   const declinedLines = lines.map((line) => ({
     ...line,
-    total: calculateLineTotal(line.qty, line.unitPrice),
+    total: calculateLineTotal(line, line.currency),
   }));
   const declinedGroups = declinedLines
     .filter((line) => line.isFirstOfGroup)

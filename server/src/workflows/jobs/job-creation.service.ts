@@ -16,6 +16,7 @@ import { insertJob } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
 import { StageRecorder } from '../../jobs/stage-recorder.service.js';
+import { insertAutomaticFees } from '../../jobs/work/line-items.repository.js';
 import { ServicePackagesService } from '../../jobs/work/service-packages.service.js';
 import type { JobInput } from './job-creation.schemas.js';
 
@@ -62,6 +63,7 @@ export class JobCreationService {
       };
       const job = await insertJob(client, newJob, this.clock.getCurrentTime());
       await markIntakeReading(client, job);
+      await insertAutomaticFees(client, job);
       const { mechanicId, promisedAt } = input;
       await this.jobsService.applyUpdate(client, staff, job, { mechanicId, promisedAt });
       await this.stageRecorder.recordStageChange(client, job, {

@@ -1,0 +1,74 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
+import { Clock } from '../../common/clock.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { getCurrencyDecimals } from '../../pricing/currency-rules.js';
+import { findPendingEstimate, priceApprovedWork, priceWork } from '../estimates/estimate-rules.js';
+import { insertEstimate } from '../estimates/estimates.repository.js';
+import { lockEditableJob } from '../job-access.js';
+import { JobNotifier } from '../job-notifier.service.js';
+import { type JobRow, publishJobChange } from '../jobs.repository.js';
+import type { Job } from '../jobs.schemas.js';
+import { JobsService } from '../jobs.service.js';
+import type { JobWork } from '../work/group-rules.js';
+import { getJobWork } from '../work/job-work.repository.js';
+import { isSent } from '../work/line-rules.js';
+import { getCurrentSettings, hasOutdatedTaxes } from './job-tax-rules.js';
+import { getJobTaxRow, snapshotJobTaxes } from './job-taxes.repository.js';
+
+@Injectable()
+export class JobTaxesService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly jobNotifier: JobNotifier,
+    private readonly jobsService: JobsService,
+  ) {}
+
+  /** Changes nothing if the job already has the current taxes, so a repeat notifies once. */
+  applyCurrentTaxes(staff: Staff, jobId: string): Promise<Job> {
+    return this.database.runTransaction(staff, async (client) => {
+      const job = await lockEditableJob(client, staff, jobId);
+      const taxRow = await getJobTaxRow(client, jobId);
+      if (hasOutdatedTaxes(taxRow)) {
+        await snapshotJobTaxes(client, jobId, getCurrentSettings(taxRow));
+        const work = await getJobWork(client, job);
+        await this.replacePendingEstimate(client, staff, work);
+        await this.notifyCustomer(client, job, work);
+        await publishJobChange(client, job);
+      }
+      return this.jobsService.loadJob(client, staff, jobId);
+    });
+  }
+
+  private async replacePendingEstimate(
+    client: DatabaseClient,
+    staff: Staff,
+    work: JobWork,
+  ): Promise<void> {
+    const estimate = findPendingEstimate(work);
+    if (estimate) {
+      const content = priceWork(work, isSent);
+      const version = { ...estimate, ...content, sentByName: staff.name, isNotified: true };
+      await insertEstimate(client, version, this.clock.getCurrentTime());
+    }
+  }
+
+  private notifyCustomer(client: DatabaseClient, job: JobRow, work: JobWork): Promise<void> {
+    const { currency } = work.pricing;
+    const approvedTotal = priceApprovedWork(work)?.total.toFixed(getCurrencyDecimals(currency));
+    const text = [
+      `The tax on job ${job.number} was updated.`,
+      approvedTotal && `The approved total is now ${approvedTotal} ${currency}.`,
+      findPendingEstimate(work) && 'An estimate is waiting for your answer.',
+    ]
+      .filter(Boolean)
+      .join(' ');
+    return this.jobNotifier.notifyCustomer(client, job, {
+      kind: 'taxes_changed',
+      text,
+      smsText: text,
+    });
+  }
+}
