@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildLine } from '../../../test/factories/job-work.js';
+import { buildLine, PRICING } from '../../../test/factories/job-work.js';
 import { editLine } from './line-rules.js';
 import { listRemainingPartLines, listStockShortages } from './part-usage-rules.js';
 
@@ -33,5 +33,7 @@ it('accepts fractional quantities that sum to stockQty', () => {
 it('counts an unapproved increase with its new qty', () => {
   const line = buildLine('approved', 10, { partId: 'pads', stockQty: 1 });
 
-  expect(listStockShortages([editLine(line, { qty: 2 })])).toMatchObject([{ requiredQty: 2 }]);
+  expect(listStockShortages([editLine(line, { qty: 2 }, PRICING)])).toMatchObject([
+    { requiredQty: 2 },
+  ]);
 });
