@@ -64,6 +64,7 @@ export const SCREENS = [
     'delivery-sheet': { path: '/jobs/:readyJobId', taps: ['Move to delivered'] },
     'job-messages': { path: '/jobs/:jobId/messages', ...LIST },
     'add-work': { path: '/jobs/:receivedJobId/add-work', ...LIST },
+    'fee-line-sheet': { path: '/jobs/:receivedJobId/add-work', taps: [/^Other$/, /^Add fee/] },
     'group-sheet': { path: '/jobs/:receivedJobId/add-work', taps: [/^Start a group/] },
     appointments: { path: '/appointments', ...LIST },
     requests: { path: '/appointments/requests', ...LIST },

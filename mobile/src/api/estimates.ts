@@ -36,6 +36,12 @@ export function useReviseEstimate(jobId: string): ApiMutation<void, Job> {
   );
 }
 
+export function useApplyCurrentTaxes(jobId: string): ApiMutation<void, Job> {
+  return useApiMutation(['job'], (api) =>
+    api.POST('/jobs/{id}/taxes', { params: { path: { id: jobId } } }),
+  );
+}
+
 /** Prices the approved work plus `groupIds`. Keeps the previous result while a new one loads. */
 export function useWorkPreview(jobId: string, groupIds: string[]): ApiQuery<PricedWork> {
   const { api } = useAppRuntime();

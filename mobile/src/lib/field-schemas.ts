@@ -93,3 +93,11 @@ export function createMoneySchema(
 }
 
 export const quantitySchema = createNumberSchema({ min: 0.001, max: 99_999, decimalCount: 3 });
+
+/** The rate of a fee or discount. */
+export const percentageSchema = createNumberSchema({
+  min: 0.001,
+  max: 100,
+  decimalCount: 3,
+  rangeMessage: 'Enter more than 0 and at most 100',
+}).required('Enter the percentage');

@@ -2,7 +2,13 @@ import type { PricedLine, Service } from '@/api/schema.generated';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 
-const LABEL_BY_KIND = { labour: 'Labour', part: 'Part', discount: 'Discount' };
+const LABEL_BY_KIND = {
+  labour: 'Labour',
+  part: 'Part',
+  fee: 'Fee',
+  sublet: 'Outside work',
+  discount: 'Discount',
+};
 
 /** Formats `qty` and `unitPrice`, such as "2 h × $45.00". */
 function formatLineCalculation(
@@ -17,10 +23,28 @@ export function formatLineTitle({ kind, description }: PricedLine, groupTitle?: 
   return description === groupTitle ? LABEL_BY_KIND[kind] : description;
 }
 
-/** Formats the calculation, which a discount does not have, and the tax exemption. */
+/** Formats `ratePct`, such as "10% off" or "5% up to $30.00". Returns null for a line without it. */
+export function formatLineRate(
+  { kind, ratePct, maxAmount }: Omit<PricedLine, 'id'>,
+  currency: string,
+): string | null {
+  if (ratePct === null) {
+    return null;
+  }
+  const rate = `${formatQuantity(ratePct)}%`;
+  if (kind === 'discount') {
+    return `${rate} off`;
+  }
+  return maxAmount === null ? rate : `${rate} up to ${formatMoney(maxAmount, currency)}`;
+}
+
+/** Formats the rate or the calculation, which a single amount does not have, and the tax exemption. */
 export function formatLineDetail(line: Omit<PricedLine, 'id'>, currency: string): string {
-  const calculation = line.kind !== 'discount' && formatLineCalculation(line, currency);
-  return joinDetails(calculation, !line.taxable && 'no tax');
+  const isSingleAmount = line.kind === 'discount' || (line.kind === 'fee' && line.qty === 1);
+  return joinDetails(
+    isSingleAmount ? formatLineRate(line, currency) : formatLineCalculation(line, currency),
+    line.taxable === false && 'no tax',
+  );
 }
 
 /** Formats the labour and the part count, such as "2 h × $45.00 · plus 2 parts". */

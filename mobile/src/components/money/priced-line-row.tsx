@@ -14,6 +14,8 @@ export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: SolidIconName
   {
     labour: { icon: 'wrench', color: colors.accent },
     part: { icon: 'gear', color: colors.cyan },
+    fee: { icon: 'receipt', color: colors.blue },
+    sublet: { icon: 'truck', color: colors.violet },
     discount: { icon: 'tag', color: colors.success },
   };
 

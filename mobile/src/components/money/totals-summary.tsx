@@ -5,8 +5,9 @@ import { AnimatedAmount } from '@/components/ui/animated-amount';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
-import { formatMoney, formatQuantity } from '@/lib/money';
+import { formatMoney } from '@/lib/money';
 import { AmountText, type AmountTextProps } from './amount-text';
+import { listTaxRows } from './tax-rows';
 
 interface AmountRowProps extends Omit<AmountTextProps, 'variant'> {
   label: string;
@@ -42,7 +43,7 @@ interface TotalsSummaryProps {
   totals: Totals;
   currency: string;
   totalLabel?: string;
-  /** Rows between the tax and the total. */
+  /** Rows between the taxes and the total. */
   children?: ReactNode;
   /** Rows below the total, such as a deposit. */
   footer?: ReactNode;
@@ -58,12 +59,9 @@ export function TotalsSummary({
 }: TotalsSummaryProps): ReactElement {
   return (
     <Column gap="xs" style={styles.summary}>
-      <AmountRow label="Subtotal" amount={totals.subtotal} currency={currency} />
-      <AmountRow
-        label={`Tax ${formatQuantity(totals.taxRatePct)}%`}
-        amount={totals.tax}
-        currency={currency}
-      />
+      {listTaxRows(totals).map((row) => (
+        <AmountRow key={row.label} {...row} currency={currency} />
+      ))}
       {children}
       <AmountRow label={totalLabel} amount={totals.total} currency={currency} isEmphasized />
       {footer}

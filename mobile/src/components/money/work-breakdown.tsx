@@ -15,6 +15,13 @@ interface WorkBreakdownProps extends WorkTotalsProps {
   isCollapsed?: boolean;
 }
 
+function mergeById<Item extends { id: string }>(
+  items: Item[],
+  updates: Partial<Item>[] = [],
+): Item[] {
+  return items.map((item) => ({ ...item, ...updates.find(({ id }) => id === item.id) }));
+}
+
 /** A card for each group, then the totals. Beside extra work, the approved groups share one card. */
 export function WorkBreakdown({
   findings = [],
@@ -23,15 +30,19 @@ export function WorkBreakdown({
 }: WorkBreakdownProps): ReactElement {
   const { work, currency, selection } = props;
   const declinedLineIds = (selection ?? work.partialApproval)?.declinedLineIds ?? [];
+  // A fee with a rate of the whole job changes with the selection.
+  const approval = selection?.preview ?? work.partialApproval;
+  const groups = mergeById(work.groups, approval?.repricedGroups);
+  const workLines = mergeById(work.lines, approval?.repricedLines);
   const summarizedGroups = isExtraWork(work.lines)
-    ? work.groups.filter((group) => group.isPreviouslyApproved)
+    ? groups.filter((group) => group.isPreviouslyApproved)
     : [];
   return (
     <Column>
-      {work.groups
+      {groups
         .filter((group) => !summarizedGroups.includes(group))
         .map((group, index) => {
-          const lines = listGroupLines(work.lines, group.id);
+          const lines = listGroupLines(workLines, group.id);
           const hasLineDetails = lines.length > 1 || lines.some((line) => line.qty !== 1);
           const isExpanded = isExtraWork(lines) || (hasLineDetails && (!selection || index === 0));
           return (
@@ -40,6 +51,7 @@ export function WorkBreakdown({
               group={group}
               lines={lines}
               currency={currency}
+              isTaxInclusive={work.isTaxInclusive}
               findings={findings}
               declinedLineIds={declinedLineIds}
               isInitiallyExpanded={!isCollapsed && isExpanded}

@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { AmountText } from './amount-text';
 import { GroupCheckbox } from './group-checkbox';
+import { getExtraLabel } from './tax-rows';
 import { AmountRow } from './totals-summary';
 import { WorkLineRow } from './work-line-row';
 import { formatGroupContent, isExtraWork } from './work-rules';
@@ -18,6 +19,7 @@ interface WorkGroupCardProps {
   group: EstimateGroup;
   lines: EstimateLine[];
   currency: string;
+  isTaxInclusive: boolean;
   /** The job's findings. The card shows those of its lines. */
   findings: Finding[];
   declinedLineIds: string[];
@@ -31,6 +33,7 @@ export function WorkGroupCard({
   group,
   lines,
   currency,
+  isTaxInclusive,
   findings,
   declinedLineIds,
   isInitiallyExpanded,
@@ -95,7 +98,11 @@ export function WorkGroupCard({
           ))}
           {isExtra && (
             <View style={styles.extra}>
-              <AmountRow {...amountProps} label="Extra before tax" amountVariant="label" />
+              <AmountRow
+                {...amountProps}
+                label={getExtraLabel(isTaxInclusive)}
+                amountVariant="label"
+              />
             </View>
           )}
         </View>

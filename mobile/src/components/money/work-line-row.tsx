@@ -8,6 +8,7 @@ import { joinDetails } from '@/lib/text';
 import { formatLineDetail, formatLineTitle } from './line-calculation';
 import { PricedLineRow } from './priced-line-row';
 import { AmountRow } from './totals-summary';
+import { isPendingRemoval } from './work-rules';
 
 interface WorkLineRowProps {
   line: Omit<EstimateLine, 'isOptional' | 'isPreviouslyApproved'>;
@@ -26,7 +27,6 @@ export function WorkLineRow(props: WorkLineRowProps): ReactElement {
   }
   const formatLabel = (prefix: string, values: LineValues): string =>
     joinDetails(prefix, formatLineDetail({ ...values, kind }, currency));
-  const isRemovedDiscount = kind === 'discount' && line.unitPrice === 0;
   return (
     <Column gap="none" style={styles.increase}>
       <Text>{formatLineTitle(line, groupTitle)}</Text>
@@ -36,7 +36,7 @@ export function WorkLineRow(props: WorkLineRowProps): ReactElement {
         currency={currency}
       />
       <AmountRow
-        label={isRemovedDiscount ? 'Now · discount removed' : formatLabel('Now', line)}
+        label={isPendingRemoval(line) ? 'Now · discount removed' : formatLabel('Now', line)}
         amount={line.total}
         currency={currency}
         amountVariant="body"

@@ -22,6 +22,11 @@ it.each([
 
 it.each([
   ['Labour and 2 parts', [NEW_LABOUR, NEW_PART, NEW_PART], false],
+  [
+    'Labour, outside work and 1 fee',
+    [NEW_LABOUR, { ...NEW_PART, kind: 'fee' }, { ...NEW_PART, kind: 'sublet' }],
+    false,
+  ],
   ['1 part', [NEW_PART], false],
   ['Optional', [NEW_PART], true],
   ['Optional · labour and 1 part', [NEW_LABOUR, NEW_PART], true],

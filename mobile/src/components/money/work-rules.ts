@@ -1,7 +1,7 @@
 import type { EstimateLine } from '@/api/schema.generated';
 import { formatCount } from '@/lib/text';
 
-/** A null `groupId` selects the discounts on the whole job. */
+/** A null `groupId` selects the automatic fees and the discounts on the whole job. */
 export function listGroupLines<Line extends { groupId: string | null }>(
   lines: Line[],
   groupId: string | null,
@@ -17,20 +17,32 @@ export function isExtraWork(lines: EstimateLine[]): boolean {
   );
 }
 
+/** True for an approved discount whose removal has no answer. */
+export function isPendingRemoval({
+  kind,
+  unitPrice,
+  ratePct,
+  previousValues,
+}: Pick<EstimateLine, 'kind' | 'unitPrice' | 'ratePct' | 'previousValues'>): boolean {
+  return kind === 'discount' && unitPrice === 0 && ratePct === null && previousValues !== null;
+}
+
 /** Formats a group's content, such as "Labour and 2 parts" or "Optional · labour and 1 part". */
 export function formatGroupContent(lines: EstimateLine[], isOptional: boolean): string {
   if (isExtraWork(lines)) {
     return isOptional ? 'Optional extra' : 'Extra on approved work';
   }
-  const partCount = lines.filter((line) => line.kind === 'part').length;
-  const content = [
-    lines.some((line) => line.kind === 'labour') && 'Labour',
-    partCount > 0 && formatCount(partCount, 'part'),
-  ]
-    .filter(Boolean)
-    .join(' and ');
+  const countLines = (kind: EstimateLine['kind']): number =>
+    lines.filter((line) => line.kind === kind).length;
+  const phrases = [
+    countLines('labour') > 0 && 'labour',
+    countLines('part') > 0 && formatCount(countLines('part'), 'part'),
+    countLines('sublet') > 0 && 'outside work',
+    countLines('fee') > 0 && formatCount(countLines('fee'), 'fee'),
+  ].filter(Boolean);
+  const content = [phrases.slice(0, -1).join(', '), phrases.at(-1)].filter(Boolean).join(' and ');
   if (!isOptional) {
-    return content;
+    return content.charAt(0).toUpperCase() + content.slice(1);
   }
-  return lines.length === 1 ? 'Optional' : `Optional · ${content.toLowerCase()}`;
+  return lines.length === 1 ? 'Optional' : `Optional · ${content}`;
 }

@@ -35,7 +35,7 @@ function renderSelectionNotice({ status, retryPreview }: GroupSelectionState): R
   ) : null;
 }
 
-/** The discounts on the whole job, and the totals of the selected or approved work. */
+/** The automatic fees, the job's discounts, and the totals of the selected or approved work. */
 export function WorkTotals({ work, currency, selection, footer }: WorkTotalsProps): ReactElement {
   const notice = selection && renderSelectionNotice(selection);
   if (notice) {
@@ -43,13 +43,13 @@ export function WorkTotals({ work, currency, selection, footer }: WorkTotalsProp
   }
   const approval = selection?.preview ?? work.partialApproval;
   const totals = approval ?? work;
-  const jobDiscounts = approval?.jobDiscounts ?? listGroupLines(work.lines, null);
+  const ungroupedLines = approval?.jobDiscounts ?? listGroupLines(work.lines, null);
   const isExtra = isExtraWork(work.lines);
   const isLoading = selection?.status === 'loading';
   return (
     <View aria-busy={isLoading} aria-live="polite" style={isLoading && styles.loading}>
       <ListCard>
-        {jobDiscounts.map((line) => (
+        {ungroupedLines.map((line) => (
           <View key={line.id} style={styles.spaced}>
             <WorkLineRow
               line={line}
@@ -75,7 +75,7 @@ export function WorkTotals({ work, currency, selection, footer }: WorkTotalsProp
                 currency={currency}
               />
               <AmountRow
-                label="Extra with tax"
+                label={totals.isTaxExempt ? 'Extra' : 'Extra with tax'}
                 amount={totals.additionalTotal}
                 currency={currency}
                 amountVariant="label"

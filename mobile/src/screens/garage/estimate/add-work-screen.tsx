@@ -22,7 +22,7 @@ function AddWorkActionBar({ job, onDone }: { job: Job; onDone: () => void }): Re
     <ActionBar
       summary={
         <AmountRow
-          label="Total with tax"
+          label={job.totals.isTaxExempt ? 'Total, tax exempt' : 'Total with tax'}
           amount={job.totals.total}
           currency={job.currency}
           isEmphasized

@@ -1,31 +1,14 @@
 import type { ReactElement, ReactNode } from 'react';
 import { useWatch } from 'react-hook-form';
-import * as yup from 'yup';
 import type { Job, LineItem, LineItemInput } from '@/api/schema.generated';
 import { SelectField, SwitchField } from '@/components/form/choice-fields';
-import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { createMoneySchema, quantitySchema, shortTextSchema } from '@/lib/field-schemas';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
-import { listGroupOptions, NO_GROUP } from './work-groups';
-
-const MESSAGES_BY_KIND = {
-  labour: { noun: 'labour', quantityLabel: 'Hours', priceLabel: 'Hourly rate' },
-  part: { noun: 'part', quantityLabel: 'Quantity', priceLabel: 'Price each' },
-  discount: { noun: 'discount', quantityLabel: null, priceLabel: 'Amount off' },
-};
-
-const lineSchema = yup.object({
-  description: shortTextSchema
-    .max(1000, 'Use at most 1,000 characters')
-    .required('Describe it for the customer'),
-  qty: quantitySchema.required('Enter how many'),
-  taxable: yup.boolean().required(),
-  isOptional: yup.boolean().required(),
-  groupId: yup.string().required(),
-});
+import { createLineSchema, getLineFormValues } from './line-form-schema';
+import { LinePriceFields } from './line-price-fields';
+import { isAutomaticFee, getGroupChoices, NO_GROUP } from './work-groups';
 
 interface LineFormSheetProps {
   kind: LineItem['kind'];
@@ -52,51 +35,56 @@ export function LineFormSheet({
   onClose,
   children,
 }: LineFormSheetProps): ReactElement {
-  const { noun, quantityLabel, priceLabel } = MESSAGES_BY_KIND[kind];
   const isDiscount = kind === 'discount';
-  const groupOptions = listGroupOptions(job, kind, line);
-  const [{ value: ungroupedValue }] = groupOptions;
-  const serverValues = line && {
-    description: line.description,
-    qty: line.qty,
-    unitPrice: Math.abs(
-      line.unitPrice || (line.previousValues?.unitPrice ?? defaultUnitPrice ?? 0),
-    ),
-    taxable: line.taxable,
-    isOptional: line.isOptional,
-    groupId: line.groupId ?? NO_GROUP,
-  };
-  const priceSchema = createMoneySchema(job.currency);
+  const canHaveGroup = !line || !isAutomaticFee(line);
+  const { ungroupedValue, groupOptions } = getGroupChoices(job, line);
+  // `isOptional` applies to the whole group, so only a group's single line sets it.
+  const canBeOptional = (groupId: string): boolean =>
+    canHaveGroup && !isDiscount && groupId === ungroupedValue;
+  const serverValues = line && getLineFormValues(line, defaultUnitPrice);
   const form = useAppForm({
-    schema: lineSchema.shape({
-      unitPrice: isDiscount
-        ? priceSchema.required('Enter an amount').positive('Enter an amount above zero')
-        : priceSchema.required('Enter a price'),
-    }),
+    schema: createLineSchema(kind, job.currency, serverValues?.unitPrice),
     defaultValues: serverValues ?? {
       description: isDiscount ? 'Discount' : '',
+      isPercentage: false,
       qty: 1,
       unitPrice: defaultUnitPrice,
-      taxable: true,
+      ratePct: undefined,
+      maxAmount: undefined,
+      taxable: isDiscount ? null : true,
       isOptional: false,
       groupId: defaultGroupId,
     },
     serverValues,
-    onSubmit: ({ unitPrice, groupId, isOptional, ...values }) =>
+    onSubmit: ({
+      isPercentage,
+      qty,
+      unitPrice = 0,
+      ratePct,
+      maxAmount = null,
+      groupId,
+      isOptional,
+      ...values
+    }) =>
       onSubmit({
         ...values,
-        unitPrice: isDiscount ? -unitPrice : unitPrice,
+        ...(isPercentage
+          ? { ratePct, maxAmount }
+          : { qty, unitPrice: isDiscount ? -unitPrice : unitPrice }),
         groupId: groupId === NO_GROUP ? null : groupId,
-        // `isOptional` applies to the whole group, so only a group's single line sets it.
-        isOptional: !isDiscount && groupId === ungroupedValue ? isOptional : undefined,
+        isOptional: canBeOptional(groupId) ? isOptional : undefined,
       }),
     onSuccess: onClose,
   });
   const { control } = form;
-  const isUngrouped = useWatch({ control, name: 'groupId' }) === ungroupedValue;
+  const [selectedGroupId, isPercentage, taxable] = useWatch({
+    control,
+    name: ['groupId', 'isPercentage', 'taxable'],
+  });
+  const hasScope = isDiscount || isPercentage;
   return (
     <FormSheet
-      title={`${line ? 'Edit' : 'Add'} ${noun}`}
+      title={`${line ? 'Edit' : 'Add'} ${kind === 'sublet' ? 'sublet work' : kind}`}
       form={form}
       submitLabel={line ? 'Save' : 'Add to job'}
       onClose={onClose}
@@ -107,40 +95,34 @@ export function LineFormSheet({
         label="Description"
         autoFocus={!line && !isDiscount}
       />
-      <FieldRow>
-        {quantityLabel !== null && (
-          <TextField
-            control={control}
-            name="qty"
-            label={quantityLabel}
-            kind="decimal"
-            selectTextOnFocus
-          />
-        )}
-        <TextField
-          control={control}
-          name="unitPrice"
-          label={priceLabel}
-          kind="money"
-          unit={job.currency}
-          autoFocus={!line && isDiscount}
-          selectTextOnFocus
-        />
-      </FieldRow>
-      {groupOptions.length > 1 && (
+      <LinePriceFields
+        control={control}
+        kind={kind}
+        currency={job.currency}
+        autoFocus={!line && isDiscount}
+      />
+      {canHaveGroup && groupOptions.length > 0 && (
         <SelectField
           control={control}
           name="groupId"
-          label={isDiscount ? 'Applies to' : 'Group'}
-          options={groupOptions}
+          label={hasScope ? 'Applies to' : 'Group'}
+          options={[
+            { value: ungroupedValue, label: hasScope ? 'Whole job' : 'On its own' },
+            ...groupOptions,
+          ]}
         />
       )}
-      <SwitchField
-        control={control}
-        name="taxable"
-        label={isDiscount ? 'Take off before tax' : 'Taxable'}
-      />
-      {!isDiscount && isUngrouped && (
+      {taxable !== null && (
+        <SwitchField
+          control={control}
+          name="taxable"
+          label={isDiscount ? 'Take off before tax' : 'Taxable'}
+          hint={
+            taxable && job.totals.isTaxInclusive ? 'The price you enter includes tax.' : undefined
+          }
+        />
+      )}
+      {canBeOptional(selectedGroupId) && (
         <SwitchField
           control={control}
           name="isOptional"

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Job, LineGroup } from '@/api/schema.generated';
+import { getExtraLabel } from '@/components/money/tax-rows';
 import { AmountRow } from '@/components/money/totals-summary';
 import { listGroupLines } from '@/components/money/work-rules';
 import { AnimatedAmount } from '@/components/ui/animated-amount';
@@ -85,7 +86,7 @@ export function LineGroupCard({
         <Column gap="sm" style={styles.footer}>
           <Divider />
           <AmountRow
-            label="Extra before tax"
+            label={getExtraLabel(job.totals.isTaxInclusive)}
             amount={increase.additionalSubtotal}
             currency={job.currency}
           />

@@ -1,18 +1,16 @@
-import type { Job, LineItem } from '@/api/schema.generated';
+import type { Job, LineItem, LineValues } from '@/api/schema.generated';
+import { formatLineRate } from '@/components/money/line-calculation';
+import { isPendingRemoval } from '@/components/money/work-rules';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatStockLevel } from './estimate-messages';
-import { isUnanswered } from './work-groups';
-
-/** True for an approved discount whose removal has no answer. */
-export function isPendingRemoval({ kind, unitPrice, previousValues }: LineItem): boolean {
-  return kind === 'discount' && unitPrice === 0 && previousValues !== null;
-}
+import { isAutomaticFee, isUnanswered } from './work-groups';
 
 export function formatStaffLineDetail(line: LineItem, currency: string): string {
   const { status, stockQty, isUsed, isCapped, unitPrice } = line;
   return joinDetails(
     isCapped && `${formatMoney(Math.abs(unitPrice), currency)} off, capped at the work’s price`,
+    isAutomaticFee(line) && 'automatic',
     status === 'declined' && 'declined',
     stockQty !== null && (isUsed ? 'used' : formatStockLevel(stockQty)),
   );
@@ -27,12 +25,14 @@ export function formatLineChange(job: Job, line: LineItem): string | null {
       job.unapprovedWork.some(({ id, isIncrease }) => id === line.groupId && isIncrease);
     return isAddition ? 'Added after the approval' : null;
   }
-  const previousAmount = formatMoney(previousValues.total, job.currency);
+  const formatPrice = (values: LineValues): string =>
+    formatLineRate({ ...values, kind: line.kind }, job.currency) ??
+    formatMoney(values.total, job.currency);
   if (isPendingRemoval(line)) {
-    return `Was ${previousAmount}, removal awaits approval`;
+    return `Was ${formatPrice(previousValues)}, removal awaits approval`;
   }
   return joinDetails(
-    `Was ${previousAmount}, now ${formatMoney(line.total, job.currency)}`,
+    `Was ${formatPrice(previousValues)}, now ${formatPrice(line)}`,
     previousValues.taxable !== line.taxable && 'tax changed',
   );
 }
@@ -45,7 +45,8 @@ export function getEditNotice(job: Job, line: LineItem): string | null {
   if (isPendingRemoval(line)) {
     return 'This discount stands until the customer approves its removal. Save it to keep it.';
   }
-  if (line.status === 'sent' || (line.kind === 'discount' && job.estimateStatus === 'sent')) {
+  const isAdjustment = line.kind === 'discount' || isAutomaticFee(line);
+  if (line.status === 'sent' || (isAdjustment && job.estimateStatus === 'sent')) {
     return 'The customer sees a correction at once. A higher total takes their estimate back until you send it again.';
   }
   if (line.kind === 'discount') {

@@ -8,13 +8,15 @@ import {
 import type { Job, LineItem } from '@/api/schema.generated';
 import { useDefaultLabourRate } from '@/api/services';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
+import { isPendingRemoval } from '@/components/money/work-rules';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { LineFormSheet } from './line-form-sheet';
-import { getEditNotice, isPendingRemoval } from './line-messages';
+import { getEditNotice } from './line-messages';
+import { isAutomaticFee } from './work-groups';
 
 interface LineSheetProps {
   job: Job;
@@ -57,6 +59,7 @@ export function EditLineSheet({
     const consequences = [
       `“${line.description}” comes off the job.`,
       line.isUsed && 'Its parts go back into stock.',
+      isAutomaticFee(line) && 'Other jobs keep it.',
     ];
     const isConfirmed = await requestConfirmation({
       title: 'Remove this line?',

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import type { PricedWork } from '@/api/schema.generated';
 import type { ApiQuery } from '@/api/use-api-query';
 import { AmountText } from '@/components/money/amount-text';
+import { formatLineDetail } from '@/components/money/line-calculation';
 import { TotalsSummary } from '@/components/money/totals-summary';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -19,7 +20,7 @@ interface AmountEntry {
 interface PreviewTotalsProps {
   query: ApiQuery<PricedWork>;
   currency: string;
-  /** Returns the rows above the discounts on the whole job. */
+  /** Returns the rows above the automatic fees and the discounts on the whole job. */
   listEntries?: (work: PricedWork) => AmountEntry[];
 }
 
@@ -28,10 +29,15 @@ export function getCurrentPreview(query: ApiQuery<PricedWork>): PricedWork | und
   return query.isPlaceholderData ? undefined : query.data;
 }
 
-function listDiscountEntries({ lines }: PricedWork): AmountEntry[] {
+function listUngroupedEntries({ lines }: PricedWork, currency: string): AmountEntry[] {
   return lines
     .filter((line) => line.groupId === null)
-    .map(({ id, description, total }) => ({ id, title: description, amount: total }));
+    .map((line) => ({
+      id: line.id,
+      title: line.description,
+      subtitle: formatLineDetail(line, currency),
+      amount: line.total,
+    }));
 }
 
 /** The server's totals for the selected work. */
@@ -42,7 +48,7 @@ export function PreviewTotals({ query, currency, listEntries }: PreviewTotalsPro
       {(work) => (
         <View aria-busy={isLoading} aria-live="polite" style={isLoading && styles.loading}>
           <ListCard>
-            {[...(listEntries?.(work) ?? []), ...listDiscountEntries(work)].map(
+            {[...(listEntries?.(work) ?? []), ...listUngroupedEntries(work, currency)].map(
               ({ id, amount, ...row }) => (
                 <ListRow
                   key={id}

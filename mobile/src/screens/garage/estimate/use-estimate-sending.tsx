@@ -23,7 +23,8 @@ export function useEstimateSending(job: Job, onSent?: () => void): EstimateSendi
   /** Resolves to false when a draft line has a `unitPrice` of 0 and the user cancels. */
   async function confirmUnpricedLines(): Promise<boolean> {
     const [line, ...otherLines] = job.lineItems.filter(
-      ({ kind, status, unitPrice }) => kind !== 'discount' && status === 'draft' && unitPrice === 0,
+      ({ kind, status, unitPrice, ratePct }) =>
+        kind !== 'discount' && status === 'draft' && unitPrice === 0 && ratePct === null,
     );
     if (!line) {
       return true;

@@ -5,7 +5,7 @@ import type { Option } from '@/components/ui/chips';
 /** The form value for a `groupId` of null. */
 export const NO_GROUP = 'none';
 
-/** Returns the group's only labour or part line, if its description is the group's title. */
+/** Returns the group's only work line, if its description is the group's title. */
 export function findLoneLine(job: Job, group: LineGroup): LineItem | undefined {
   const workLines = listGroupLines(job.lineItems, group.id).filter(
     (line) => line.kind !== 'discount',
@@ -15,20 +15,26 @@ export function findLoneLine(job: Job, group: LineGroup): LineItem | undefined {
     : undefined;
 }
 
-/** The groups that a line can belong to. The first option leaves it ungrouped. */
-export function listGroupOptions(
-  job: Job,
-  kind: LineItem['kind'],
-  line?: LineItem,
-): [Option<string>, ...Option<string>[]] {
+interface GroupChoices {
+  /** The value that leaves the line on its own. */
+  ungroupedValue: string;
+  /** The other groups that the line can belong to. */
+  groupOptions: Option<string>[];
+}
+
+export function getGroupChoices(job: Job, line?: LineItem): GroupChoices {
   const ownGroup = line && job.groups.find((group) => findLoneLine(job, group)?.id === line.id);
   const otherGroups = job.groups.filter(
     (group) => group !== ownGroup && (group.status !== 'declined' || group.id === line?.groupId),
   );
-  return [
-    { value: ownGroup?.id ?? NO_GROUP, label: kind === 'discount' ? 'Whole job' : 'On its own' },
-    ...otherGroups.map(({ id, title }) => ({ value: id, label: title })),
-  ];
+  return {
+    ungroupedValue: ownGroup?.id ?? NO_GROUP,
+    groupOptions: otherGroups.map(({ id, title }) => ({ value: id, label: title })),
+  };
+}
+
+export function isAutomaticFee({ kind, groupId }: LineItem): boolean {
+  return kind === 'fee' && groupId === null;
 }
 
 export function isUnanswered({ status }: LineGroup | LineItem): boolean {

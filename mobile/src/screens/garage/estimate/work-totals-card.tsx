@@ -8,8 +8,9 @@ import { ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { spacing } from '@/constants/theme';
 import { LineItemRow } from './line-item-row';
+import { OutdatedTaxesNotice } from './outdated-taxes-notice';
 
-/** The discounts on the whole job, the totals, and the part of the total that is approved. */
+/** The automatic fees, the job's discounts, the totals, and the part of the total that is approved. */
 export function WorkTotalsCard({
   job,
   onEditLine,
@@ -18,12 +19,12 @@ export function WorkTotalsCard({
   onEditLine: (lineId: string) => void;
 }): ReactElement {
   const { currency } = job;
-  const discountLines = listGroupLines(job.lineItems, null);
+  const ungroupedLines = listGroupLines(job.lineItems, null);
   return (
     <ListCard>
-      {discountLines.length > 0 && (
-        <Column gap="none" style={styles.discounts}>
-          {discountLines.map((line) => (
+      {ungroupedLines.length > 0 && (
+        <Column gap="none" style={styles.lines}>
+          {ungroupedLines.map((line) => (
             <LineItemRow key={line.id} job={job} line={line} onEdit={onEditLine} />
           ))}
         </Column>
@@ -42,11 +43,12 @@ export function WorkTotalsCard({
           currency={currency}
         />
       )}
+      {job.hasOutdatedTaxes && <OutdatedTaxesNotice job={job} />}
     </ListCard>
   );
 }
 
 const styles = StyleSheet.create({
-  discounts: { paddingVertical: spacing.xs },
+  lines: { paddingVertical: spacing.xs },
   approval: { paddingVertical: spacing.md },
 });

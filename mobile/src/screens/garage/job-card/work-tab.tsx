@@ -34,7 +34,9 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
   const { openLineSheet, openGroupMenu, workSheets } = useWorkSheets(job);
   const activeGroups = job.groups.filter((group) => group.status !== 'declined');
   const declinedGroups = job.groups.filter((group) => group.status === 'declined');
-  const hasTotals = activeGroups.length > 0 || job.lineItems.some((line) => line.groupId === null);
+  const hasTotals =
+    activeGroups.length > 0 ||
+    job.lineItems.some((line) => line.kind === 'discount' && line.groupId === null);
   const isEmpty = !hasTotals && declinedGroups.length === 0;
   const addWorkAction: ButtonProps = {
     label: 'Add work',

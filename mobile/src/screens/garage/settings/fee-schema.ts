@@ -1,6 +1,6 @@
 import * as yup from 'yup';
 import type { AutomaticFee } from '@/api/schema.generated';
-import { createMoneySchema, createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
+import { createMoneySchema, percentageSchema, shortTextSchema } from '@/lib/field-schemas';
 import { createLineKindsSchema, WORK_KINDS } from './line-kind-options';
 
 type FeeValues = AutomaticFee & { isPercentage: boolean };
@@ -28,9 +28,7 @@ export function createFeeSchema(
   return yup.lazy(({ isPercentage }: FeeValues) =>
     isPercentage
       ? commonSchema.shape({
-          ratePct: createNumberSchema({ min: 0.001, max: 100, decimalCount: 3 }).required(
-            'Enter the percentage',
-          ),
+          ratePct: percentageSchema,
           maxAmount: amountSchema,
           lineKinds: createLineKindsSchema(WORK_KINDS),
         })

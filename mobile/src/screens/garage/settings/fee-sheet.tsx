@@ -7,17 +7,13 @@ import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { PRICE_TYPE_OPTIONS } from '@/components/money/price-type-options';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { useCurrentGarage } from '@/context/account-context';
 import { showSuccessToast } from '@/lib/toasts';
 import { createFeeSchema } from './fee-schema';
 import { listLineKindOptions, WORK_KINDS } from './line-kind-options';
-
-const TYPE_OPTIONS = [
-  { value: false, label: 'Fixed amount' },
-  { value: true, label: 'Percentage' },
-];
 
 interface FeeSheetProps {
   /** Absent for a new fee. Its `description` identifies it in `automaticFees`. */
@@ -80,7 +76,12 @@ export function FeeSheet({ fee, onClose }: FeeSheetProps): ReactElement {
         label="Name"
         placeholder="e.g. Shop supplies"
       />
-      <ChipsField control={control} name="isPercentage" label="Charge" options={TYPE_OPTIONS} />
+      <ChipsField
+        control={control}
+        name="isPercentage"
+        label="Charge"
+        options={PRICE_TYPE_OPTIONS}
+      />
       {isPercentage ? (
         <>
           <FieldRow>
