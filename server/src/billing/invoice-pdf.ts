@@ -5,7 +5,7 @@ import { drawRule, SECTION_GAP, type TableColumn, writeTable } from '../common/p
 import { type Column, reserveHeight, type TextStyle, writeRow } from '../common/pdf/pdf-text.js';
 import { formatNationalPhone } from '../common/phone.js';
 import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
-import type { PricedLine } from '../pricing/pricing.schemas.js';
+import { listTaxRows, writeLines } from './invoice-pdf-lines.js';
 import type { Invoice } from './invoices.schemas.js';
 
 const STATUS_LABELS = { unpaid: 'Unpaid', partial: 'Partly paid', paid: 'Paid', void: 'Void' };
@@ -16,7 +16,6 @@ const METHOD_LABELS = {
   cheque: 'Cheque',
   other: 'Other',
 };
-const TITLE_BY_LINE_KIND = { labour: 'LABOUR', part: 'PARTS', discount: 'DISCOUNTS' };
 
 const LOGO_WIDTH = 150;
 const LOGO_HEIGHT = 52;
@@ -27,11 +26,12 @@ const PAYMENT_COLUMNS: TableColumn[] = [
   { title: 'DATE', widthRatio: 0.29, align: 'right' },
   { title: 'AMOUNT', widthRatio: 0.21, align: 'right' },
 ];
-const TOTALS_START_RATIO = 0.5;
-const TOTALS_HEIGHT = 110;
+const TOTALS_START_RATIO = 0.4;
+const TOTALS_HEIGHT = 80;
+const TAX_ROW_HEIGHT = 28;
 const TOTALS_COLUMNS: Column[] = [
   { widthRatio: TOTALS_START_RATIO },
-  { widthRatio: 0.2 },
+  { widthRatio: 0.3 },
   { widthRatio: 0.3, align: 'right' },
 ];
 
@@ -87,35 +87,17 @@ function writeParties(
   writeRow(document, PARTY_COLUMNS, [customerDetails.filter(Boolean).join('\n'), vehicleDetails]);
 }
 
-function writeLines(document: PDFKit.PDFDocument, lines: PricedLine[], formats: PdfFormats): void {
-  for (const [kind, title] of Object.entries(TITLE_BY_LINE_KIND)) {
-    const columns: TableColumn[] = [
-      { title, widthRatio: 0.5 },
-      { title: kind === 'labour' ? 'HOURS' : 'QTY', widthRatio: 0.12, align: 'right' },
-      { title: kind === 'labour' ? 'RATE' : 'UNIT PRICE', widthRatio: 0.17, align: 'right' },
-      { title: 'AMOUNT', widthRatio: 0.21, align: 'right' },
-    ];
-    const rows = lines
-      .filter((line) => line.kind === kind)
-      .map((line) => [
-        line.taxable ? line.description : `${line.description} (no tax)`,
-        formats.formatNumber(line.qty),
-        formats.formatMoney(line.unitPrice),
-        formats.formatMoney(line.total),
-      ]);
-    writeTable(document, columns, rows);
-  }
-}
-
 function writeTotals(document: PDFKit.PDFDocument, invoice: Invoice, formats: PdfFormats): void {
   function writeAmount(label: string, amount: number, style?: TextStyle): void {
     writeRow(document, TOTALS_COLUMNS, ['', label, formats.formatMoney(amount)], style);
   }
 
   document.y += SECTION_GAP / 2;
-  reserveHeight(document, TOTALS_HEIGHT);
-  writeAmount('Subtotal', invoice.subtotal);
-  writeAmount(`Tax ${formats.formatNumber(invoice.taxRatePct)}%`, invoice.tax);
+  const taxRows = listTaxRows(invoice, formats);
+  reserveHeight(document, TOTALS_HEIGHT + taxRows.length * TAX_ROW_HEIGHT);
+  for (const { label, amount } of taxRows) {
+    writeAmount(label, amount);
+  }
   drawRule(document, 'light', TOTALS_START_RATIO);
   writeAmount(`Total (${invoice.currency})`, invoice.total, 'strong');
   writeAmount('Paid', invoice.paid);

@@ -47,6 +47,10 @@ const taxAmountSchema = z
     ratePct: z.number(),
     taxableAmount: z.number().describe('Excludes tax'),
     amount: z.number(),
+    exemptAmount: z
+      .number()
+      .optional()
+      .describe("The tax that is deducted from an exempt customer's inclusive prices"),
   })
   .meta({ id: 'TaxAmount' });
 export type TaxAmount = z.output<typeof taxAmountSchema>;

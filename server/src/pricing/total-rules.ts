@@ -21,6 +21,7 @@ export function calculateTotals(lines: PricingLine[], settings: PricingSettings)
       ratePct: tax.ratePct,
       taxableAmount: isTaxExempt ? 0 : calculateTaxableAmount(tax, netLines, settings),
       amount: isTaxExempt ? 0 : amount,
+      ...(isTaxExempt && isTaxInclusive && { exemptAmount: amount }),
     });
   }
   const tax = sumDecimals(taxes.map(({ amount }) => amount));
