@@ -1,6 +1,9 @@
-import type { PricedLine, Service } from '@/api/schema.generated';
+import type { LineItem, LineValues, Service } from '@/api/schema.generated';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
+
+/** A line of a job, an estimate or an invoice. */
+export type PricedLine = LineValues & Pick<LineItem, 'id' | 'kind'>;
 
 const LABEL_BY_KIND = {
   labour: 'Labour',

@@ -1,6 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PricedLine } from '@/api/schema.generated';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -8,7 +7,7 @@ import type { SolidIconName } from '@/constants/icon-names';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { joinDetails } from '@/lib/text';
 import { AmountText } from './amount-text';
-import { formatLineDetail, formatLineTitle } from './line-calculation';
+import { formatLineDetail, formatLineTitle, type PricedLine } from './line-calculation';
 
 export const TILE_BY_LINE_KIND: Record<PricedLine['kind'], { icon: SolidIconName; color: string }> =
   {
