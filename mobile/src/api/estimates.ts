@@ -6,7 +6,7 @@ import type {
   DirectApproval,
   Estimate,
   Job,
-  PricedWork,
+  WorkPreview,
   RecordedResponse,
 } from './schema.generated';
 import type { ApiQuery } from './use-api-query';
@@ -43,7 +43,7 @@ export function useApplyCurrentTaxes(jobId: string): ApiMutation<void, Job> {
 }
 
 /** Prices the approved work plus `groupIds`. Keeps the previous result while a new one loads. */
-export function useWorkPreview(jobId: string, groupIds: string[]): ApiQuery<PricedWork> {
+export function useWorkPreview(jobId: string, groupIds: string[]): ApiQuery<WorkPreview> {
   const { api } = useAppRuntime();
   const request = { body: { groupIds }, params: { path: { id: jobId } } };
   return useQuery({

@@ -137,6 +137,7 @@ describe('the form', () => {
 
   it('enables SMS updates by default', async () => {
     await pressButton('Save customer');
+    await pressControl('tab', 'Details');
 
     expect(await screen.findByText('Gets updates by SMS')).toBeVisible();
   });
@@ -145,6 +146,7 @@ describe('the form', () => {
     await toggleSwitch('Send updates by SMS');
 
     await pressButton('Save customer');
+    await pressControl('tab', 'Details');
 
     expect(await screen.findByText('Does not want SMS')).toBeVisible();
   });

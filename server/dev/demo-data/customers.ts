@@ -59,7 +59,7 @@ const WALK_INS: WalkIn[] = [
   ['Hannah Weiss', '7H4K2', 2023, 'Yamaha', 'MT-07', 'motorcycle', 'blue'],
   ['Marcus Bell', 'BJRE642', 2015, 'BMW', '328i', 'sedan', 'black'],
   ['Sofia Romano', 'CAXW917', 2019, 'Nissan', 'Rogue', 'suv', 'brown'],
-  ['Lakeshore Couriers', 'BA90476', 2020, 'Ford', 'Transit', 'van', 'white'],
+  ['Dovercourt Plumbing', 'BA90476', 2020, 'Ford', 'Transit', 'van', 'white'],
   ['Ravi Menon', 'CDNL408', 2020, 'Toyota', 'Camry', 'sedan', 'silver'],
   ['Claire Dufour', 'BWSA726', 2016, 'Mini', 'Cooper', 'hatchback', 'green'],
   ['Jamal Carter', 'CHBE152', 2019, 'Audi', 'A4', 'sedan', 'black'],
@@ -72,7 +72,7 @@ const WALK_INS: WalkIn[] = [
   ['Mei Tanaka', 'CJUB593', 2022, 'Lexus', 'NX 350', 'suv', 'silver'],
 ];
 
-async function addVehicle(
+export async function addVehicle(
   { app }: DevApp,
   staff: Staff,
   customerId: string,

@@ -1,11 +1,13 @@
 import { TZDate } from '@date-fns/tz';
 import { differenceInDays, isSunday, setHours, subDays, subHours, subMinutes } from 'date-fns';
+import { PaymentRecorder } from '../../src/billing/payment-recorder.service.js';
 import { requireFound } from '../../src/common/errors/api-error.js';
 import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
 import type { DevApp } from '../create-dev-app.js';
 import { addOpeningHours, DEMO_TIME_ZONE } from './calendar.js';
 import type { DemoRepair } from './catalog.js';
 import type { DemoCustomers } from './customers.js';
+import { seedFleetCustomer } from './fleet.js';
 import type { DemoGarage } from './garages.js';
 import { type JobPlan, seedJob } from './job-lifecycle.js';
 
@@ -33,6 +35,7 @@ const CURRENT_STAGES: Stage[] = [
 
 /** Indexes into `CURRENT_STAGES`. */
 const OVERDUE_JOB_INDEX = 0;
+const DEPOSIT_JOB_INDEX = 5;
 const UNASSIGNED_JOB_INDEX = 12;
 
 /** Indexes into the repairs, with the common ones repeated. A vehicle's consecutive jobs differ. */
@@ -61,6 +64,7 @@ export async function seedJobs(
     secondLocation,
   ];
   const vehicles = [...customers.walkInVehicles, customers.ownerRav4];
+  const fleetJobs = await seedFleetCustomer(devApp, garage.advisor);
 
   function createPlan(index: number, createdAt: Date, finalStage: Stage): JobPlan {
     return {
@@ -80,9 +84,12 @@ export async function seedJobs(
     const openingTime = setHours(subDays(new TZDate(now, DEMO_TIME_ZONE), dayOffset), 8);
     // The earlier half has fewer jobs, so that Insights shows growth.
     const isSkippedDay = dayOffset > HISTORY_DAY_COUNT / 2 && dayOffset % 4 === 0;
-    if (!isSunday(openingTime) && !isSkippedDay) {
-      const index = CURRENT_STAGES.length + dayOffset;
-      await seedJob(devApp, createPlan(index, new Date(openingTime), 'delivered'));
+    const plan = createPlan(CURRENT_STAGES.length + dayOffset, new Date(openingTime), 'delivered');
+    const fleetJob = fleetJobs.find(({ ageInDays }) => ageInDays === dayOffset);
+    if (fleetJob) {
+      await seedJob(devApp, { ...plan, ...fleetJob, location: mainLocation });
+    } else if (!isSunday(openingTime) && !isSkippedDay) {
+      await seedJob(devApp, plan);
     }
   }
   for (const [index, stage] of CURRENT_STAGES.entries()) {
@@ -90,11 +97,15 @@ export async function seedJobs(
     const remainingStageCount = STAGES.indexOf('delivered') - STAGES.indexOf(stage);
     const promisedAt = addOpeningHours(now, isOverdue ? -1 : remainingStageCount);
     const createdAt = isOverdue ? subHours(promisedAt, 4) : subMinutes(now, 340 - index * 10);
-    await seedJob(devApp, {
+    const jobId = await seedJob(devApp, {
       ...createPlan(index, createdAt, stage),
       promisedAt,
       isUnassigned: index === UNASSIGNED_JOB_INDEX,
     });
+    if (index === DEPOSIT_JOB_INDEX) {
+      const deposit = { amount: 100, method: 'card' } as const;
+      await devApp.app.get(PaymentRecorder).recordDeposit(garage.advisor, jobId, deposit);
+    }
   }
   return seedJob(devApp, {
     ...createPlan(1, subMinutes(now, 75), 'awaiting_approval'),

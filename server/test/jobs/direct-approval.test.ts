@@ -100,3 +100,12 @@ it('has a preview of the selected groups', async () => {
 
   expect((await readBody(request)).total).toBe(108);
 });
+
+it('subtracts the deposit from the amount due of a preview', async () => {
+  await readBody(admin.post(`/jobs/${job.id}/deposits`).send({ amount: 50, method: 'card' }));
+  const request = admin
+    .post(`/jobs/${job.id}/estimate/preview`)
+    .send({ groupIds: [labour.groupId] });
+
+  expect(await readBody(request)).toMatchObject({ depositTotal: 50, amountDue: 58 });
+});

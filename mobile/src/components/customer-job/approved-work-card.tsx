@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import type { CustomerJob, PricedWork } from '@/api/schema.generated';
 import { AmountText } from '@/components/money/amount-text';
+import { DepositRows } from '@/components/money/deposit-rows';
 import { WorkBreakdown } from '@/components/money/work-breakdown';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ListCard } from '@/components/ui/card';
@@ -10,6 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { formatMoney } from '@/lib/money';
 import { formatCount } from '@/lib/text';
 
 export function ApprovedWorkCard({
@@ -21,13 +23,18 @@ export function ApprovedWorkCard({
 }): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isNarrowWindow = useIsNarrowWindow();
-  const { currency } = job;
+  const { currency, depositTotal } = job;
+  const hasDeposit = depositTotal > 0 && job.stage !== 'cancelled';
   return (
     <>
       <ListCard>
         <ListRow
           title="Approved work"
-          subtitle={formatCount(work.groups.length, 'item')}
+          subtitle={
+            hasDeposit
+              ? `Deposit of ${formatMoney(depositTotal, currency)} paid`
+              : formatCount(work.groups.length, 'item')
+          }
           leading={!isNarrowWindow && <IconTile icon="file-signature" color={colors.success} />}
           trailing={
             <Row gap="sm">
@@ -41,6 +48,11 @@ export function ApprovedWorkCard({
       {isSheetOpen && (
         <BottomSheet title="Approved work" onClose={() => setIsSheetOpen(false)}>
           <WorkBreakdown work={work} currency={currency} findings={job.inspection.findings} />
+          {hasDeposit && (
+            <ListCard>
+              <DepositRows {...job} />
+            </ListCard>
+          )}
         </BottomSheet>
       )}
     </>

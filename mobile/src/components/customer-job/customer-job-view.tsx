@@ -9,6 +9,7 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { ApprovedWorkCard } from './approved-work-card';
 import { CustomerTimeline } from './customer-timeline';
 import { DeliverySummary } from './delivery-summary';
+import { DepositCard } from './deposit-card';
 import { EstimateActionBar } from './estimate-action-bar';
 import { EstimateSection } from './estimate-section';
 import { JobStatusCard } from './job-status-card';
@@ -35,6 +36,7 @@ export function CustomerJobView({ access, job, isLive }: CustomerJobViewProps): 
         <JobStatusCard job={job} phone={phone} isLive={isLive} />
         {estimate && <EstimateSection job={job} estimate={estimate} selection={selection} />}
         <AmountDueCard access={access} job={job} />
+        <DepositCard job={job} />
         {stage === 'delivered' ? (
           <DeliverySummary access={access} job={job} />
         ) : (

@@ -17,12 +17,10 @@ interface AmountDue {
   color?: string;
 }
 
-/** Without an `invoice`, only a ready job has an amount: the total of `approvedWork`. */
-function getAmountDue({ invoice, approvedWork, stage }: CustomerJob): AmountDue | null {
+/** Without an `invoice`, only a ready job with `approvedWork` has an amount. */
+function getAmountDue({ invoice, approvedWork, stage, amountDue }: CustomerJob): AmountDue | null {
   if (!invoice) {
-    return stage === 'ready' && approvedWork
-      ? { label: 'Expect to pay', amount: approvedWork.total }
-      : null;
+    return stage === 'ready' && approvedWork ? { label: 'Expect to pay', amount: amountDue } : null;
   }
   return invoice.balance > 0
     ? { label: 'Left to pay', amount: invoice.balance }

@@ -13,8 +13,8 @@ import {
   groupSelectionSchema,
   type LineSelection,
   lineSelectionSchema,
-  type PricedWork,
-  pricedWorkSchema,
+  type WorkPreview,
+  workPreviewSchema,
 } from './estimates.schemas.js';
 
 /** These routes change nothing. They use POST because 200 line IDs do not fit in a URL. */
@@ -24,12 +24,12 @@ export class EstimatePreviewsController {
 
   @Post('jobs/:id/estimate/preview')
   @Audience('staff')
-  @Returns(pricedWorkSchema)
+  @Returns(workPreviewSchema)
   previewDirectApproval(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
     @Body({ schema: groupSelectionSchema }) selection: GroupSelection,
-  ): Promise<PricedWork> {
+  ): Promise<WorkPreview> {
     return this.previewsService.previewDirectApproval(staff, jobId, selection);
   }
 

@@ -3,6 +3,8 @@ import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { type JobActor, requireJob } from '../job-access.js';
+import { calculateJobBalance } from '../job-balance-rules.js';
+import { getJobView } from '../job-views.repository.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { calculateApproval, createGroupFilter } from './answer-rules.js';
 import { priceWork, requirePendingEstimate } from './estimate-rules.js';
@@ -11,7 +13,7 @@ import type {
   ApprovalPreview,
   GroupSelection,
   LineSelection,
-  PricedWork,
+  WorkPreview,
 } from './estimates.schemas.js';
 
 /** Prices an approval without storing it. */
@@ -39,9 +41,11 @@ export class EstimatePreviewsService {
     staff: Staff,
     jobId: string,
     selection: GroupSelection,
-  ): Promise<PricedWork> {
+  ): Promise<WorkPreview> {
     const job = await requireJob(this.database, staff, jobId);
     const work = await getJobWork(this.database, job);
-    return priceWork(work, createGroupFilter(work, selection));
+    const pricedWork = priceWork(work, createGroupFilter(work, selection));
+    const jobView = await getJobView(this.database, jobId);
+    return { ...pricedWork, ...calculateJobBalance(jobView, pricedWork.total) };
   }
 }

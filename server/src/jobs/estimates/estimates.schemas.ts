@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../../common/schemas.js';
 import { expectedTotalSchema, totalsSchema } from '../../pricing/pricing.schemas.js';
+import { jobBalanceSchema } from '../job-payments.schemas.js';
 import { groupedLineSchema, MAX_LINE_COUNT } from '../work/line-items.schemas.js';
 
 export const estimateStatusSchema = z
@@ -116,6 +117,11 @@ export const pricedWorkSchema = totalsSchema
   })
   .meta({ id: 'PricedWork' });
 export type PricedWork = z.output<typeof pricedWorkSchema>;
+
+export const workPreviewSchema = pricedWorkSchema
+  .extend(jobBalanceSchema.shape)
+  .meta({ id: 'WorkPreview' });
+export type WorkPreview = z.output<typeof workPreviewSchema>;
 
 export const estimateSchema = pricedWorkSchema
   .extend({

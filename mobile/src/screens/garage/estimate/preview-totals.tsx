@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { PricedWork } from '@/api/schema.generated';
+import type { PricedWork, WorkPreview } from '@/api/schema.generated';
 import type { ApiQuery } from '@/api/use-api-query';
 import { AmountText } from '@/components/money/amount-text';
+import { DepositRows } from '@/components/money/deposit-rows';
 import { formatLineDetail } from '@/components/money/line-calculation';
 import { TotalsSummary } from '@/components/money/totals-summary';
 import { ListCard } from '@/components/ui/card';
@@ -18,14 +19,14 @@ interface AmountEntry {
 }
 
 interface PreviewTotalsProps {
-  query: ApiQuery<PricedWork>;
+  query: ApiQuery<WorkPreview>;
   currency: string;
   /** Returns the rows above the automatic fees and the discounts on the whole job. */
   listEntries?: (work: PricedWork) => AmountEntry[];
 }
 
 /** Returns undefined while `query` still holds the result of another selection. */
-export function getCurrentPreview(query: ApiQuery<PricedWork>): PricedWork | undefined {
+export function getCurrentPreview(query: ApiQuery<WorkPreview>): PricedWork | undefined {
   return query.isPlaceholderData ? undefined : query.data;
 }
 
@@ -58,6 +59,7 @@ export function PreviewTotals({ query, currency, listEntries }: PreviewTotalsPro
               ),
             )}
             <TotalsSummary totals={work} currency={currency} />
+            {work.depositTotal > 0 && <DepositRows {...work} currency={currency} />}
           </ListCard>
         </View>
       )}
