@@ -34,6 +34,7 @@ async function loadPathParameters(owner, admin) {
     jobId,
     draftJobId,
     customerId: job.customerId,
+    fleetCustomerId: await getItemId(admin, '/customers?search=Lakeshore'),
     locationId: job.locationId,
     trackingToken: getTrackingToken(job),
     shareToken: await createShareToken(server, job),

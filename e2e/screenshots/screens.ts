@@ -75,6 +75,8 @@ export const SCREENS = [
     'garage-vehicle': { path: '/jobs/:jobId', taps: [/^View vehicle/] },
     'new-customer': { path: '/customers/new' },
     customer: { path: '/customers/:customerId', ...LIST },
+    'customer-account': { path: '/customers/:fleetCustomerId', ...DETAIL },
+    'receive-payment': { path: '/customers/:fleetCustomerId/payment', ...DETAIL },
     'edit-customer': { path: '/customers/:customerId/edit', ...DETAIL },
     'customer-vehicle': { path: '/customers/:customerId/vehicle', ...DETAIL },
     'new-part': { path: '/parts/new' },

@@ -18,10 +18,7 @@ function ApplyCreditForm({ customerId, account }: AccountFormProps): ReactElemen
   const applyCredit = useApplyCredit(customerId);
   const form = useAppForm({
     schema: yup.object({
-      amount: createPaymentAmountSchema(currency).max(
-        applicableCredit,
-        `You can use up to ${formatMoney(applicableCredit, currency)}`,
-      ),
+      amount: createPaymentAmountSchema(currency),
       allocations: createAllocationsSchema(currency),
     }),
     defaultValues: { amount: applicableCredit, allocations: [] },

@@ -7,11 +7,7 @@ import { formatMoney } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { PaymentFields } from '../payments/payment-fields';
-import {
-  createPaymentAmountSchema,
-  DEFAULT_PAYMENT_VALUES,
-  usePaymentSchema,
-} from '../payments/payment-schema';
+import { DEFAULT_PAYMENT_VALUES, usePaymentSchema } from '../payments/payment-schema';
 import { type AccountFormProps, AccountFormScreen } from './account-form-screen';
 import { AllocationFields } from './allocation-fields';
 import { createAllocationInput, createAllocationsSchema } from './allocation-schema';
@@ -22,13 +18,8 @@ function ReceivePaymentForm({ customerId, account }: AccountFormProps): ReactEle
   const navigation = useNavigation();
   const receivePayment = useReceivePayment(customerId);
   const { locationId, locationField } = usePaymentLocation(openInvoices[0]?.locationId);
-  const invoiceBalanceText = formatMoney(invoiceBalance, currency);
   const form = useAppForm({
     schema: usePaymentSchema(currency).shape({
-      amount: createPaymentAmountSchema(currency).max(
-        invoiceBalance,
-        `Only ${invoiceBalanceText} is left to pay`,
-      ),
       allocations: createAllocationsSchema(currency),
     }),
     defaultValues: {
@@ -48,7 +39,7 @@ function ReceivePaymentForm({ customerId, account }: AccountFormProps): ReactEle
       <PaymentFields
         currency={currency}
         amountHint={joinDetails(
-          `${invoiceBalanceText} open on ${formatCount(openInvoices.length, 'invoice')}`,
+          `${formatMoney(invoiceBalance, currency)} open on ${formatCount(openInvoices.length, 'invoice')}`,
           credit > 0 && `${formatMoney(credit, currency)} of unused credit`,
         )}
       >

@@ -1,0 +1,148 @@
+import { screen } from '@testing-library/react-native';
+import { createCustomer } from '../../../server/test/factories/customers';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createInvoice } from '../../../server/test/factories/invoices';
+import {
+  createCustomerInvoice,
+  createCustomerJob,
+  getAccount,
+  listCustomerPayments,
+  recordDeposit,
+  requestCustomerPayment,
+} from '../../../server/test/factories/ledger';
+import { readBody } from '../../../server/test/support/api-client';
+import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+});
+
+function openCustomer({ customerId }) {
+  return renderApp({ account: admin, path: `customers/${customerId}` });
+}
+
+it('opens a customer without a balance on the vehicles', async () => {
+  const { id } = await createCustomer(admin);
+
+  await openCustomer({ customerId: id });
+
+  expect(await screen.findByRole('tab', { name: 'Vehicles', selected: true })).toBeVisible();
+});
+
+describe('with two open invoices of 144.00', () => {
+  let invoice;
+  let newerInvoice;
+
+  beforeEach(async () => {
+    invoice = await createInvoice(admin);
+    newerInvoice = await createCustomerInvoice(admin, invoice);
+  });
+
+  async function listBalances() {
+    return (await getAccount(admin, invoice)).openInvoices.map(({ balance }) => balance);
+  }
+
+  async function editAllocations(olderAmount, newerAmount) {
+    await openCustomer(invoice);
+    await pressButton('Receive payment');
+    await fillFields({ Amount: '200' });
+    await screen.findByText(/88\.00 left$/);
+    await pressButton('Edit split');
+    await screen.findByDisplayValue('56.00');
+    await fillFields({
+      [`${invoice.number} · ${invoice.vehicle.plate}`]: olderAmount,
+      [`${newerInvoice.number} · ${newerInvoice.vehicle.plate}`]: newerAmount,
+    });
+  }
+
+  it('settles both with one cheque in three taps', async () => {
+    await openCustomer(invoice);
+
+    await pressButton('Receive payment');
+    await selectChip('Cheque');
+    await pressButton('Confirm payment');
+    await screen.findByText('Payment recorded');
+
+    expect(await screen.findByRole('button', { name: /^Cheque payment/ })).toHaveTextContent(
+      /2 invoices.*288\.00/,
+    );
+  });
+
+  it('stores edited allocations', async () => {
+    await editAllocations('100', '100');
+
+    await pressButton('Confirm payment');
+    await screen.findByText('Payment recorded');
+
+    expect(await listBalances()).toEqual([44, 44]);
+  });
+
+  it('warns when the allocations differ from the amount', async () => {
+    await editAllocations('100', '');
+
+    expect(await screen.findByText(/^The split adds up to .*100\.00, .*200\.00/)).toBeVisible();
+  });
+
+  it("refuses an allocation above its invoice's balance", async () => {
+    await editAllocations('150', '50');
+
+    await pressButton('Confirm payment');
+
+    expect(await screen.findByText('That is more than is left on this invoice')).toBeVisible();
+  });
+
+  it('records one payment on Retry after a lost response', async () => {
+    const { network } = await openCustomer(invoice);
+    await pressButton('Receive payment');
+    await screen.findAllByText('Paid in full');
+    network.dropNextResponse('POST', `/customers/${invoice.customerId}/payments`);
+    await pressButton('Confirm payment');
+    await screen.findByText('Nothing is left to pay');
+
+    await pressButton('Retry');
+    await screen.findByText('Payment recorded');
+
+    expect(await listCustomerPayments(admin, invoice)).toHaveLength(1);
+  });
+
+  it('corrects a mistyped payment', async () => {
+    await readBody(requestCustomerPayment(admin, invoice, 200));
+    await openCustomer(invoice);
+
+    await pressButton(/^Cheque payment/);
+    await pressButton('Correct this payment');
+    await fillFields({ Amount: '20' });
+    await pressButton('Save correction');
+    await screen.findByText('Correction saved');
+
+    expect(await listBalances()).toEqual([124, 144]);
+  });
+
+  describe('and 56.00 of credit', () => {
+    beforeEach(async () => {
+      const job = await createCustomerJob(admin, invoice);
+      await recordDeposit(admin, job, 200);
+      await createInvoice(admin, { job });
+      await openCustomer(invoice);
+    });
+
+    it('applies the credit to the oldest invoice', async () => {
+      await pressButton('Use credit');
+      await pressButton('Pay with credit');
+      await screen.findByText('Credit used');
+
+      expect(await listBalances()).toEqual([88, 144]);
+    });
+
+    it('refunds the credit', async () => {
+      await pressButton('Refund credit');
+      await pressButton('Confirm refund');
+      await screen.findByText('Refund recorded');
+
+      expect(await getAccount(admin, invoice)).toMatchObject({ credit: 0, balance: 288 });
+    });
+  });
+});
