@@ -63,6 +63,11 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   OVERPAYMENT: 'That is more than is owed.',
   REFUND_EXCEEDS_PAID: 'You can’t refund more than has been paid.',
   INVOICE_VOID: 'This invoice has been voided.',
+  INVOICE_HAS_CREDIT_NOTES:
+    'An invoice with a credit note can’t be voided. Credit the rest instead.',
+  CREDIT_EXCEEDS_TOTAL: 'That is more than is left to credit on this invoice.',
+  LINE_CREDITED: 'One of these items has been credited already.',
+  NOTHING_TO_CREDIT: 'Nothing is left to credit on these items.',
   INVOICE_HAS_PAYMENTS: 'Refund the payments before you void this invoice.',
 
   SLOT_FULL: 'Every bay is taken at that time. Choose another time.',

@@ -4,7 +4,6 @@ import type {
   Invoice,
   InvoiceSummary,
   operations,
-  Payment,
   PaymentInput,
   UnpaidTotal,
   VoidInput,
@@ -46,13 +45,9 @@ export function useCreateInvoice(jobId: string): ApiMutation<InvoiceInput, Invoi
   );
 }
 
-export function useRecordPayment(
-  id: string,
-  kind: Payment['kind'],
-): ApiMutation<PaymentInput, Invoice> {
-  const path = kind === 'refund' ? '/invoices/{id}/refunds' : '/invoices/{id}/payments';
+export function useRecordPayment(id: string): ApiMutation<PaymentInput, Invoice> {
   return useApiMutation(['invoice', 'job'], (api, body, header) =>
-    api.POST(path, { body, params: { path: { id }, header } }),
+    api.POST('/invoices/{id}/payments', { body, params: { path: { id }, header } }),
   );
 }
 

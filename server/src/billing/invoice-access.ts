@@ -1,7 +1,8 @@
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { ApiError, requireFound } from '../common/errors/api-error.js';
+import { requireFound } from '../common/errors/api-error.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
+import { rejectVoidInvoice } from './invoice-rules.js';
 import { findInvoice, getInvoice } from './invoices.repository.js';
 import type { Invoice } from './invoices.schemas.js';
 import { lockJobLedger } from './ledger/ledger-access.js';
@@ -17,8 +18,6 @@ export async function lockInvoice(
   const job = await lockJobLedger(client, staff, jobId);
   // The previous lock holder may have changed the invoice since the first read.
   const invoice = await getInvoice(client, invoiceId);
-  if (invoice.status === 'void') {
-    throw new ApiError('INVOICE_VOID', `invoiceId ${invoiceId} has status void`);
-  }
+  rejectVoidInvoice(invoice);
   return { job, invoice };
 }

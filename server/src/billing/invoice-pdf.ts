@@ -1,33 +1,22 @@
 import type { StreamableFile } from '@nestjs/common';
 import { renderPdf } from '../common/pdf/pdf-document.js';
 import { createPdfFormats, type PdfFormats } from '../common/pdf/pdf-formats.js';
-import { drawRule, SECTION_GAP, type TableColumn, writeTable } from '../common/pdf/pdf-table.js';
+import { drawRule, SECTION_GAP } from '../common/pdf/pdf-table.js';
 import { type Column, reserveHeight, type TextStyle, writeRow } from '../common/pdf/pdf-text.js';
 import { formatNationalPhone } from '../common/phone.js';
 import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
+import { writeCreditNotes, writePayments } from './invoice-pdf-ledger.js';
 import { listTaxRows, writeLines } from './invoice-pdf-lines.js';
 import type { Invoice } from './invoices.schemas.js';
 
 const STATUS_LABELS = { unpaid: 'Unpaid', partial: 'Partly paid', paid: 'Paid', void: 'Void' };
-const METHOD_LABELS = {
-  cash: 'Cash',
-  card: 'Card',
-  transfer: 'Transfer',
-  cheque: 'Cheque',
-  other: 'Other',
-};
 
 const LOGO_WIDTH = 150;
 const LOGO_HEIGHT = 52;
 const HEADER_COLUMNS: Column[] = [{ widthRatio: 0.62 }, { widthRatio: 0.38, align: 'right' }];
 const PARTY_COLUMNS: Column[] = [{ widthRatio: 0.5 }, { widthRatio: 0.5 }];
-const PAYMENT_COLUMNS: TableColumn[] = [
-  { title: 'PAYMENTS', widthRatio: 0.5 },
-  { title: 'DATE', widthRatio: 0.29, align: 'right' },
-  { title: 'AMOUNT', widthRatio: 0.21, align: 'right' },
-];
 const TOTALS_START_RATIO = 0.4;
-const TOTALS_HEIGHT = 80;
+const TOTALS_HEIGHT = 98;
 const TAX_ROW_HEIGHT = 28;
 const TOTALS_COLUMNS: Column[] = [
   { widthRatio: TOTALS_START_RATIO },
@@ -56,8 +45,9 @@ function writeHeader(document: PDFKit.PDFDocument, invoice: Invoice, formats: Pd
     seller.phone && formatNationalPhone(seller.phone),
     seller.taxId && `Tax ID ${seller.taxId}`,
   );
+  const isCredited = invoice.credited > 0 && invoice.credited === invoice.total;
   const invoiceDetails = joinLines(
-    `${invoice.number} · ${STATUS_LABELS[status]}`,
+    `${invoice.number} · ${isCredited ? 'Credited' : STATUS_LABELS[status]}`,
     `Issued ${formats.formatDate(invoice.issueDate)}`,
     `Due ${formats.formatDate(invoice.dueDate)}`,
     `Job ${invoice.jobNumber}`,
@@ -100,20 +90,18 @@ function writeTotals(document: PDFKit.PDFDocument, invoice: Invoice, formats: Pd
   }
   drawRule(document, 'light', TOTALS_START_RATIO);
   writeAmount(`Total (${invoice.currency})`, invoice.total, 'strong');
+  if (invoice.credited > 0) {
+    writeAmount('Credited', -invoice.credited);
+  }
   writeAmount('Paid', invoice.paid);
   drawRule(document, 'dark', TOTALS_START_RATIO);
   writeAmount('Balance due', invoice.balance, 'heading');
 }
 
-/** Customers receive this file, so it omits payment notes and the void reason. */
+/** Customers receive this file, so it omits payment notes and all reasons. */
 export function renderInvoicePdf(invoice: Invoice, logo?: Buffer): Promise<StreamableFile> {
   const { countryCode } = invoice.seller;
   const formats = createPdfFormats(countryCode, invoice.currency);
-  const paymentRows = invoice.payments.map(({ kind, method, date, amount }) => [
-    `${METHOD_LABELS[method]} ${kind}`,
-    formats.formatDate(date),
-    formats.formatMoney(kind === 'refund' ? -amount : amount),
-  ]);
   return renderPdf(
     { title: `Invoice ${invoice.number}`, fileName: `${invoice.number}.pdf`, countryCode },
     (document) => {
@@ -124,7 +112,8 @@ export function renderInvoicePdf(invoice: Invoice, logo?: Buffer): Promise<Strea
       writeParties(document, invoice, formats);
       writeLines(document, invoice.lines, formats);
       writeTotals(document, invoice, formats);
-      writeTable(document, PAYMENT_COLUMNS, paymentRows);
+      writeCreditNotes(document, invoice, formats);
+      writePayments(document, invoice, formats);
     },
   );
 }

@@ -3,6 +3,7 @@ import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPaymentsJsonSql } from '../jobs/job-payments.repository.js';
 import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
+import { CREDIT_NOTES_JSON } from './credit-notes/credit-notes.repository.js';
 import type { InvoiceTerms } from './invoice-rules.js';
 import type { Invoice, UnpaidTotal } from './invoices.schemas.js';
 
@@ -22,6 +23,7 @@ const SELECT_INVOICES = `
     (SELECT number FROM jobs WHERE id = invoices.job_id) AS job_number,
     (SELECT id FROM invoices AS replacement
      WHERE job_id = invoices.job_id AND voided_at IS NULL AND id <> invoices.id) AS replacement_id,
+    ${CREDIT_NOTES_JSON} AS credit_notes,
     ${createPaymentsJsonSql('invoice_id = invoices.id')} AS payments
   FROM invoices`;
 

@@ -13,6 +13,7 @@ import {
   pricedLineSchema,
   totalsSchema,
 } from '../pricing/pricing.schemas.js';
+import { creditNoteSchema } from './credit-notes/credit-notes.schemas.js';
 
 const invoiceStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'void']);
 
@@ -80,6 +81,7 @@ export const invoiceSummarySchema = totalsSchema
     dueDate: z.iso.date(),
     timeZone: z.string(),
     currency: z.string(),
+    credited: z.number().describe('The total of the credit notes'),
     paid: z.number().describe('Payments minus refunds'),
     balance: z.number(),
     customer: z.object({
@@ -111,6 +113,7 @@ export const invoiceSchema = invoiceSummarySchema
     }),
     lines: z.array(invoiceLineSchema),
     payments: z.array(paymentSchema).describe('Payments and refunds, oldest first'),
+    creditNotes: z.array(creditNoteSchema).describe('Oldest first'),
     voidedAt: instantSchema.nullable(),
     voidReason: z.string().nullable(),
     voidedByName: z.string().nullable(),
@@ -118,3 +121,21 @@ export const invoiceSchema = invoiceSummarySchema
   })
   .meta({ id: 'Invoice' });
 export type Invoice = z.output<typeof invoiceSchema>;
+
+export const customerInvoiceSchema = invoiceSchema
+  .pick({
+    id: true,
+    number: true,
+    issueDate: true,
+    dueDate: true,
+    credited: true,
+    paid: true,
+    balance: true,
+    lines: true,
+  })
+  .extend({
+    ...totalsSchema.shape,
+    status: invoiceStatusSchema.exclude(['void']),
+    creditNotes: z.array(creditNoteSchema.omit({ reason: true, byName: true })),
+  })
+  .meta({ id: 'CustomerInvoice' });

@@ -48,7 +48,8 @@ export const SELECT_JOB_VIEWS = `
       AS pending_estimate_total,
     (SELECT sent_at FROM estimates WHERE job_id = jobs.id AND status = 'sent') AS estimate_sent_at,
     (SELECT json_build_object(
-       'id', id, 'number', number, 'status', status, 'total', total, 'paid', paid, 'balance', balance,
+       'id', id, 'number', number, 'status', status, 'credited', credited,
+       'total', total, 'paid', paid, 'balance', balance,
        'subtotal', subtotal, 'taxRatePct', tax_rate_pct, 'tax', tax, 'taxes', taxes,
        'isTaxInclusive', is_tax_inclusive, 'isTaxExempt', is_tax_exempt)
      FROM invoices WHERE job_id = jobs.id AND voided_at IS NULL) AS invoice,

@@ -56,6 +56,7 @@ const jobInvoiceSchema = z
     number: z.string(),
     status: z.enum(['unpaid', 'partial', 'paid']),
     total: z.number(),
+    credited: z.number(),
     paid: z.number(),
     balance: z.number(),
   })

@@ -33,7 +33,7 @@ const SELECT_HISTORY = `
     convert_distance(records.odometer, records.odometer_unit, vehicles.odometer_unit) AS odometer,
     CASE WHEN records.job_id IS NULL THEN 'owner' ELSE 'job' END AS source,
     records.description, jobs.complaint,
-    coalesce(records.cost, invoices.total) AS cost,
+    coalesce(records.cost, invoices.total - invoices.credited) AS cost,
     (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS lines,
     coalesce(records.currency, garages.currency) AS currency,
     jobs.tax_settings

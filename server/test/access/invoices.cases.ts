@@ -34,6 +34,11 @@ export const cases = {
   getInvoicePdf: createInvoiceCase(addressInvoice()),
   recordPayment: createInvoiceCase(addressInvoice(PAYMENT_BODY)),
   recordRefund: createInvoiceCase(arrangeRefund, 'admin'),
+  createCreditNote: createInvoiceCase(
+    addressInvoice({ amount: 10, reason: 'Goodwill', refundMethod: 'card' }),
+    'admin',
+  ),
+  previewCreditNote: createInvoiceCase(addressInvoice({ amount: 10 }), 'admin'),
   voidInvoice: createInvoiceCase(addressInvoice({ reason: 'Wrong customer' }), 'admin'),
   getOwnInvoicePdf: createInvoiceCase(({ job }) => ({ params: { id: job.id } }), 'user', 'owner'),
   getTrackedInvoicePdf: createInvoiceCase(

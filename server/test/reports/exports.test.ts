@@ -3,6 +3,7 @@ import Papa from 'papaparse';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { EXPORT_TABLES } from '../../src/reports/exports/exports.repository.js';
 import { createBookingRequest } from '../factories/bookings.js';
+import { issueCreditNote } from '../factories/credit-notes.js';
 import { createCustomer, createCustomerVehicle } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { createInvoice, recordPayment, requestRefund } from '../factories/invoices.js';
@@ -113,6 +114,32 @@ it('writes a refund as a negative number', async () => {
   expect(await exportRows('payments')).toMatchObject([{ Amount: '100' }, { Amount: '-10.25' }]);
 });
 
+it("writes a payment's date of receipt and reference", async () => {
+  const { id } = await createInvoice(admin);
+  const input = { amount: 10, method: 'cheque', date: '2026-01-05', reference: 'No. 88' };
+  await readBody(admin.post(`/invoices/${id}/payments`).send(input));
+
+  expect(await exportRows('payments')).toMatchObject([
+    { Date: '2026-01-05', Method: 'Cheque', Reference: 'No. 88' },
+  ]);
+});
+
+describe('a credit note', () => {
+  beforeEach(async () => {
+    await issueCreditNote(admin, await createInvoice(admin), { amount: 30 });
+  });
+
+  it('has a row with each tax', async () => {
+    expect(await exportRows('credit-notes')).toMatchObject([
+      { 'Credit Note': 'CN-000001', Invoice: 'INV-000001', 'Tax 1': '5', Total: '30' },
+    ]);
+  });
+
+  it("reduces its invoice's balance", async () => {
+    expect((await exportRows('invoices'))[0]).toMatchObject({ Credited: '30', Balance: '114' });
+  });
+});
+
 describe('parts', () => {
   it('keep a numeric SKU and a formula as text', async () => {
     await createPart(admin, { sku: '00417', name: '=SUM(1,2)' });
@@ -147,7 +174,8 @@ describe('parts', () => {
 it.each(Object.keys(EXPORT_TABLES))("omits another garage's %s", async (kind) => {
   const otherAdmin = await createGarage(server);
   await createPart(otherAdmin);
-  await recordPayment(otherAdmin, await createInvoice(otherAdmin), 10);
+  const invoice = await recordPayment(otherAdmin, await createInvoice(otherAdmin), 10);
+  await issueCreditNote(otherAdmin, invoice, { amount: 10 });
 
   expect(await exportRows(kind)).toEqual([]);
 });

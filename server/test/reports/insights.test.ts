@@ -1,8 +1,14 @@
 import { beforeAll, expect, it } from 'vitest';
+import { issueCreditNote } from '../factories/credit-notes.js';
 import { addLineItem, approveLines, PART_LINE } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { deliverJob } from '../factories/history.js';
-import { recordPayment, requestInvoice, requestVoid } from '../factories/invoices.js';
+import {
+  createInvoice,
+  recordPayment,
+  requestInvoice,
+  requestVoid,
+} from '../factories/invoices.js';
 import { createJob, reloadJob, requestStageMove } from '../factories/jobs.js';
 import { createService } from '../factories/services.js';
 import { createLocation, createStaffMember } from '../factories/staff.js';
@@ -146,4 +152,17 @@ it('reports no average and no change for a garage without jobs', async () => {
     revenue: { value: 0, changePct: null },
     turnaroundHours: { value: null, changePct: null },
   });
+});
+
+it('subtracts a credit note, before tax, in the week of its own date', async () => {
+  const otherAdmin = await createGarage(server);
+  server.clock.setTime('2027-03-10T12:00Z');
+  const invoice = await createInvoice(otherAdmin);
+  server.clock.setTime(NOW);
+  await issueCreditNote(otherAdmin, invoice, { amount: 30 });
+
+  expect((await getInsights({}, otherAdmin)).weeks).toMatchObject([
+    { revenue: 120 },
+    { revenue: -25 },
+  ]);
 });

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { issueCreditNote } from '../factories/credit-notes.js';
 import { createOwnVehicle } from '../factories/customers.js';
 import { addLineItem, approveLines, updateLineItem } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
@@ -75,6 +76,14 @@ describe('delivery', () => {
     await readBody(requestInvoice(admin, job));
 
     expect(await listRecords()).toMatchObject([{ cost: 120 }]);
+  });
+
+  it('subtracts a credit note from its cost', async () => {
+    await approveLines(admin, job);
+    await deliverJob(admin, job);
+    await issueCreditNote(admin, await readBody(requestInvoice(admin, job)), { amount: 30 });
+
+    expect(await listRecords()).toMatchObject([{ cost: 114 }]);
   });
 
   it('loses its record and reading on a step back', async () => {

@@ -11,7 +11,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
-import { INVOICE_STATUS_APPEARANCE, InvoiceStatusBadge } from './invoice-status-badge';
+import { getInvoiceAppearance, InvoiceStatusBadge } from './invoice-status-badge';
 
 const SHARE_BUTTON =
   process.env.EXPO_OS === 'web'
@@ -62,30 +62,27 @@ export function InvoiceBalanceCard({
   currency,
   access,
 }: InvoiceBalanceCardProps): ReactElement {
-  const { status, total, paid, balance } = invoice;
+  const { status, total, credited, paid, balance } = invoice;
   const { shareFile, printFile } = useInvoicePdf(invoice, access);
   return (
     <Card>
-      <Row
-        accessible
-        role="group"
-        aria-label={`${title}, ${INVOICE_STATUS_APPEARANCE[status].label}`}
-      >
+      <Row accessible role="group" aria-label={`${title}, ${getInvoiceAppearance(invoice).label}`}>
         <Text variant="label" color={isOverdue ? colors.danger : colors.text} isFlexible>
           {title}
         </Text>
-        <InvoiceStatusBadge status={status} />
+        <InvoiceStatusBadge {...invoice} />
       </Row>
       <AmountFigure label="Balance" amount={balance} currency={currency} variant="display" />
       {status !== 'void' && total > 0 && (
         <ProgressBar
-          label="Share of the total paid"
-          progress={paid / total}
+          label="Share of the total settled"
+          progress={1 - balance / total}
           color={colors.success}
         />
       )}
       <Row isWrapping>
         <AmountFigure label="Total" amount={total} currency={currency} />
+        {credited > 0 && <AmountFigure label="Credited" amount={credited} currency={currency} />}
         <AmountFigure label="Paid" amount={paid} currency={currency} />
       </Row>
       <Row gap="sm">
@@ -104,5 +101,5 @@ export function InvoiceBalanceCard({
 }
 
 const styles = StyleSheet.create({
-  figure: { minWidth: '47%' },
+  figure: { flexGrow: 1, minWidth: '28%' },
 });

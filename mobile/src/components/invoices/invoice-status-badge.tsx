@@ -3,16 +3,30 @@ import type { Invoice } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { colors } from '@/constants/theme';
 
-export const INVOICE_STATUS_APPEARANCE: Record<
-  Invoice['status'],
-  { label: string; color: string }
-> = {
+interface StatusAppearance {
+  label: string;
+  color: string;
+}
+
+export const INVOICE_STATUS_APPEARANCE: Record<Invoice['status'], StatusAppearance> = {
   unpaid: { label: 'Unpaid', color: colors.warning },
   partial: { label: 'Partly paid', color: colors.blue },
   paid: { label: 'Paid', color: colors.success },
   void: { label: 'Void', color: colors.textMuted },
 };
 
-export function InvoiceStatusBadge({ status }: Pick<Invoice, 'status'>): ReactElement {
-  return <Badge {...INVOICE_STATUS_APPEARANCE[status]} />;
+export type InvoiceStatusFields = Pick<Invoice, 'status' | 'total' | 'credited'>;
+
+export function getInvoiceAppearance({
+  status,
+  total,
+  credited,
+}: InvoiceStatusFields): StatusAppearance {
+  return credited > 0 && credited === total
+    ? { label: 'Credited', color: colors.violet }
+    : INVOICE_STATUS_APPEARANCE[status];
+}
+
+export function InvoiceStatusBadge(invoice: InvoiceStatusFields): ReactElement {
+  return <Badge {...getInvoiceAppearance(invoice)} />;
 }

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { customerInvoiceSchema } from '../../billing/invoices.schemas.js';
 import { mediaSchema } from '../../common/media/media.schemas.js';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../../common/schemas.js';
@@ -45,6 +46,7 @@ export const customerJobSchema = customerJobSummarySchema
     ...jobBalanceSchema.shape,
     mechanicFirstName: z.string().nullable(),
     approvedWork: pricedWorkSchema.nullable().describe('The work that is approved now'),
+    invoice: customerInvoiceSchema.nullable().describe('The non-void invoice'),
     estimates: z.array(estimateSchema).describe('Newest first'),
     photos: z.array(jobPhotoSchema).describe('Shared photos, newest first'),
     inspection: inspectionReportSchema,

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { findNonVoidInvoice } from '../../billing/invoices.repository.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { MediaSigner } from '../../common/media/media-signer.service.js';
@@ -70,6 +71,7 @@ export class CustomerJobsService {
       pickupPeriods: this.listJobPickupPeriods(job, details),
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
       approvedWork,
+      invoice: job.invoice && ((await findNonVoidInvoice(this.database, job.id)) ?? null),
       estimates,
       ...selectCustomerContent(photos, inspection, estimates, completedLineIds),
       review: (await findJobReview(this.database, job.id)) ?? null,

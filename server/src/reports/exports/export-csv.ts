@@ -1,7 +1,8 @@
 import Papa from 'papaparse';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { escapeCell } from '../../common/spreadsheet-text.js';
-import { type Cell, type ExportTable, readBatches } from './exports.repository.js';
+import type { ExportTable } from './export-sql.repository.js';
+import { type Cell, readBatches } from './exports.repository.js';
 
 /** Without it, Excel decodes the file in the system's legacy code page. */
 const BYTE_ORDER_MARK = '\uFEFF';

@@ -1,19 +1,17 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { BILLING_EXPORT_TABLES } from './billing-exports.repository.js';
+import {
+  type ExportTable,
+  formatFlag,
+  formatLocalTime,
+  LOCATION_NAME,
+  SEQUENCE_BATCH,
+} from './export-sql.repository.js';
 import type { ExportKind } from './exports.schemas.js';
 
 const BATCH_SIZE = 500;
 
 export type Cell = string | number | null;
-
-export interface ExportTable {
-  scope: 'garage' | 'location';
-  headers: string[];
-  /**
-   * Selects `cursor` and `cells` for the $3 records of garage or location $1 that follow cursor $2.
-   * Every record yields at least one row, with NULL `cells` if it has nothing to export.
-   */
-  sql: string;
-}
 
 const CUSTOMER_BATCH = `
   (SELECT * FROM customers WHERE garage_id = $1 AND ($2::uuid IS NULL OR id > $2)
@@ -27,18 +25,6 @@ const VEHICLE_HEADERS = ['Plate', 'Make', 'Model', 'Year', 'VIN', 'Odometer', 'O
 const VEHICLE_CELLS = 'plate, make, model, year, vin, odometer, odometer_unit';
 const VEHICLE_STATE_HEADERS = ['Vehicle Note', 'Vehicle Archived'];
 const VEHICLE_STATE_CELLS = `vehicles.note, ${formatFlag('vehicles.is_archived')}`;
-
-const SEQUENCE_BATCH = `WHERE location_id = $1 AND sequence_number > coalesce($2, 0)
-  ORDER BY sequence_number LIMIT $3`;
-const LOCATION_NAME = '(SELECT name FROM locations WHERE id = $1)';
-
-function formatFlag(condition: string): string {
-  return `CASE WHEN ${condition} THEN 'Yes' ELSE 'No' END`;
-}
-
-function formatLocalTime(columnName: string): string {
-  return `to_char(${columnName} AT TIME ZONE time_zone, 'YYYY-MM-DD HH24:MI')`;
-}
 
 export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
   // An unconfirmed number has its own column, because an import treats Phone as confirmed.
@@ -114,75 +100,7 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
         ON invoice.job_id = jobs.id
       ORDER BY jobs.sequence_number`,
   },
-  // An invoice's amounts are on its first line only, so that a column sum counts them once.
-  invoices: {
-    scope: 'location',
-    headers: [
-      'Invoice',
-      'Location',
-      'Status',
-      'Issue Date',
-      'Due Date',
-      'Job',
-      'Customer',
-      'Plate',
-      'Line Type',
-      'Description',
-      'Quantity',
-      'Unit Price',
-      'Line Total',
-      'Taxable',
-      'Currency',
-      'Tax Rate',
-      'Subtotal',
-      'Tax',
-      'Total',
-      'Paid',
-      'Balance',
-    ],
-    sql: `SELECT sequence_number AS cursor, json_build_array(
-        number, ${LOCATION_NAME}, initcap(status), issue_date, due_date,
-        (SELECT number FROM jobs WHERE id = job_id), customer -> 'name', vehicle -> 'plate',
-        initcap(item ->> 'kind'), item -> 'description', item -> 'qty', item -> 'unitPrice',
-        item -> 'total', ${formatFlag("(item -> 'taxable')::boolean")},
-        currency, tax_rate_pct,
-        amounts.subtotal, amounts.tax, amounts.total, amounts.paid, amounts.balance) AS cells
-      FROM (SELECT * FROM invoices ${SEQUENCE_BATCH}) AS invoices
-      CROSS JOIN jsonb_array_elements(lines) WITH ORDINALITY AS items (item, line_number)
-      LEFT JOIN LATERAL (SELECT subtotal, tax, total, paid, balance) AS amounts ON line_number = 1
-      ORDER BY sequence_number, line_number`,
-  },
-  payments: {
-    scope: 'location',
-    headers: [
-      'Date',
-      'Invoice',
-      'Location',
-      'Customer',
-      'Type',
-      'Method',
-      'Amount',
-      'Currency',
-      'Recorded By',
-      'Note',
-    ],
-    sql: `SELECT payments.sequence_number AS cursor, CASE WHEN amount > 0
-        THEN json_build_array(
-          CASE WHEN date = timezone(time_zone, at)::date THEN ${formatLocalTime('at')}
-            ELSE date::text END,
-          (SELECT string_agg(DISTINCT number, ' ' ORDER BY number)
-           FROM payment_allocations JOIN invoices ON invoices.id = invoice_id
-           WHERE payment_id = payments.id OR refund_id = payments.id),
-          locations.name, customers.name,
-          CASE WHEN deposit_job_id IS NULL THEN initcap(kind) ELSE 'Deposit' END, initcap(method),
-          CASE WHEN kind = 'refund' THEN -amount ELSE amount END,
-          currency, by_name, payments.note) END AS cells
-      FROM (SELECT * FROM payments ${SEQUENCE_BATCH}) AS payments
-      JOIN customers ON customers.id = customer_id
-      JOIN locations ON locations.id = $1
-      JOIN garages ON garages.id = locations.garage_id
-      ORDER BY payments.sequence_number`,
-  },
+  ...BILLING_EXPORT_TABLES,
   parts: {
     scope: 'location',
     headers: ['SKU', 'Name', 'Quantity', 'Cost', 'Price', 'Min Quantity', 'Location'],

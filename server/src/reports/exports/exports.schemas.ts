@@ -6,6 +6,7 @@ export const exportKindSchema = z.enum([
   'vehicles',
   'jobs',
   'invoices',
+  'credit-notes',
   'payments',
   'parts',
 ]);

@@ -133,7 +133,7 @@ export function RevenueCard({ revenue, weeks }: Pick<Insights, 'revenue' | 'week
         </Column>
         <ChangeBadge changePct={revenue.changePct} />
       </Row>
-      {revenue.value ? (
+      {weeks.some((week) => week.revenue !== 0) ? (
         <Column gap="none">
           <Row gap="sm" justify="flex-end" aria-hidden>
             <View style={styles.swatch} />

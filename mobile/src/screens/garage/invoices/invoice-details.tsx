@@ -3,7 +3,6 @@ import type { ReactElement } from 'react';
 import { useJob } from '@/api/jobs';
 import type { Invoice, Payment } from '@/api/schema.generated';
 import { InvoiceBalanceCard } from '@/components/invoices/invoice-balance-card';
-import { AmountText } from '@/components/money/amount-text';
 import { PricedLineRow } from '@/components/money/priced-line-row';
 import { TotalsSummary } from '@/components/money/totals-summary';
 import { Banner } from '@/components/ui/banner';
@@ -15,32 +14,32 @@ import { IconTile } from '@/components/ui/tiles';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatCalendarDate, formatDayAndTime } from '@/lib/dates';
+import { formatCalendarDate } from '@/lib/dates';
+import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
-import { describeInvoiceDate, PAYMENT_METHOD_APPEARANCE } from './invoice-messages';
+import { PaymentRow } from '../payments/payment-row';
+import { CreditNoteRow } from './credit-note-row';
+import { findLineCreditNote } from './credited-lines';
+import { describeInvoiceDate } from './invoice-messages';
 
-function PaymentRow({ payment, invoice }: { payment: Payment; invoice: Invoice }): ReactElement {
-  const { label, icon } = PAYMENT_METHOD_APPEARANCE[payment.method];
-  const isRefund = payment.kind === 'refund';
-  const time = formatDayAndTime(payment.at, invoice.timeZone, useCurrentTime());
-  return (
-    <ListRow
-      title={`${label} ${isRefund ? 'refund' : 'payment'}`}
-      subtitle={joinDetails(getFirstName(payment.byName), time, payment.note)}
-      leading={<IconTile icon={icon} color={isRefund ? colors.danger : colors.success} />}
-      trailing={
-        <AmountText
-          variant="label"
-          amount={isRefund ? -payment.amount : payment.amount}
-          currency={invoice.currency}
-        />
-      }
-    />
+function formatPaymentDetail(payment: Payment, currency: string): string {
+  const { byName, reference, amount, totalAmount, isCorrected, note } = payment;
+  return joinDetails(
+    getFirstName(byName),
+    reference,
+    amount !== totalAmount && `Part of ${formatMoney(totalAmount, currency)}`,
+    isCorrected && 'Corrected',
+    note,
   );
 }
 
-export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement {
+interface InvoiceDetailsProps {
+  invoice: Invoice;
+  onPaymentPress?: (payment: Payment) => void;
+}
+
+export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps): ReactElement {
   const navigation = useNavigation();
   const date = describeInvoiceDate(invoice, useCurrentTime());
   const { currency, vehicle, jobId } = invoice;
@@ -73,7 +72,22 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
         <Section title="Payments">
           <ListCard>
             {invoice.payments.map((payment) => (
-              <PaymentRow key={payment.id} payment={payment} invoice={invoice} />
+              <PaymentRow
+                key={payment.id}
+                payment={payment}
+                currency={currency}
+                detail={formatPaymentDetail(payment, currency)}
+                onPress={onPaymentPress && (() => onPaymentPress(payment))}
+              />
+            ))}
+          </ListCard>
+        </Section>
+      )}
+      {invoice.creditNotes.length > 0 && (
+        <Section title="Credit notes">
+          <ListCard>
+            {invoice.creditNotes.map((creditNote) => (
+              <CreditNoteRow key={creditNote.id} creditNote={creditNote} currency={currency} />
             ))}
           </ListCard>
         </Section>
@@ -81,7 +95,13 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
       <Section title="Work and parts">
         <ListCard>
           {invoice.lines.map((line) => (
-            <PricedLineRow key={line.id} line={line} currency={currency} isListRow />
+            <PricedLineRow
+              key={line.id}
+              line={line}
+              currency={currency}
+              warning={findLineCreditNote(invoice, line.id) && 'Credited'}
+              isListRow
+            />
           ))}
           <TotalsSummary totals={invoice} currency={currency} />
         </ListCard>
@@ -92,6 +112,9 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
             title={`Billed to ${invoice.customer.name}`}
             subtitle={invoice.customer.address}
             leading={<IconTile icon="user" />}
+            onPress={() =>
+              navigation.navigate('Customer', { customerId: invoice.customerId }, { pop: true })
+            }
           />
           <ListRow
             title={`Issued on ${formatCalendarDate(invoice.issueDate)}`}

@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { InvoiceSummary } from '@/api/schema.generated';
-import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-badge';
+import { getInvoiceAppearance } from '@/components/invoices/invoice-status-badge';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -24,7 +24,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
   const { status, currency } = invoice;
   const { label, color } = isOverdue
     ? { label: 'Overdue', color: colors.danger }
-    : INVOICE_STATUS_APPEARANCE[status];
+    : getInvoiceAppearance(invoice);
   const balanceText = `${formatMoney(invoice.balance, currency)} ${isOverdue ? 'overdue' : 'to pay'}`;
   return (
     <ListRow
@@ -36,7 +36,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
             {formatMoney(invoice.total, currency)}
           </Text>
           <Text variant="captionStrong" color={color}>
-            {status === 'partial' ? balanceText : label}
+            {invoice.balance > 0 && invoice.balance < invoice.total ? balanceText : label}
           </Text>
         </Column>
       }

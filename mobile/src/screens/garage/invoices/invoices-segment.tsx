@@ -9,6 +9,7 @@ import { SearchField } from '@/components/ui/search-field';
 import type { StateMessageProps } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { useCurrentGarage } from '@/context/account-context';
+import { useSearch } from '@/hooks/use-search';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatMoney } from '@/lib/money';
 import { formatCount } from '@/lib/text';

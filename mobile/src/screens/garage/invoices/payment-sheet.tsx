@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import { useRecordPayment } from '@/api/invoices';
-import type { Invoice, Payment, PaymentMethod } from '@/api/schema.generated';
+import type { Invoice, PaymentMethod } from '@/api/schema.generated';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { PaymentFormSheet } from '../payments/payment-form-sheet';
 
 interface PaymentSheetProps {
-  invoice: Pick<Invoice, 'id' | 'currency' | 'paid' | 'balance'>;
-  kind: Payment['kind'];
+  invoice: Pick<Invoice, 'id' | 'currency' | 'balance'>;
   /** Identifies the payer where the screen behind the sheet does not. */
   customerName?: string;
   defaultMethod?: PaymentMethod;
@@ -16,22 +15,19 @@ interface PaymentSheetProps {
 
 export function PaymentSheet({
   invoice,
-  kind,
   customerName,
   ...sheetProps
 }: PaymentSheetProps): ReactElement {
-  const { id, currency, paid, balance } = invoice;
-  const [maxAmount, limitLabel] =
-    kind === 'refund' ? [paid, 'paid so far'] : [balance, 'left to pay'];
+  const { id, currency, balance } = invoice;
   return (
     <PaymentFormSheet
       {...sheetProps}
-      kind={kind}
-      title={`Record a ${kind}`}
-      subtitle={joinDetails(customerName, `${formatMoney(maxAmount, currency)} ${limitLabel}`)}
+      kind="payment"
+      title="Record a payment"
+      subtitle={joinDetails(customerName, `${formatMoney(balance, currency)} left to pay`)}
       currency={currency}
-      defaultAmount={maxAmount}
-      onSubmit={useRecordPayment(id, kind)}
+      defaultAmount={balance}
+      onSubmit={useRecordPayment(id)}
     />
   );
 }

@@ -87,7 +87,6 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
             {job.invoice && job.invoice.id === paymentInvoiceId && (
               <PaymentSheet
                 invoice={{ ...job.invoice, currency: job.currency }}
-                kind="payment"
                 onClose={() => setPaymentInvoiceId(undefined)}
               />
             )}

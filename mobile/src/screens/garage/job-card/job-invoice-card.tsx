@@ -31,7 +31,7 @@ export function JobInvoiceCard({
         leading={<IconTile icon="file-invoice" color={colors.blue} />}
         trailing={
           <Row gap="xs">
-            <InvoiceStatusBadge status={status} />
+            <InvoiceStatusBadge {...invoice} />
             <Icon name="chevron-right" color={colors.textMuted} />
           </Row>
         }

@@ -8,7 +8,7 @@ import { PAYMENT_METHOD_APPEARANCE } from '../invoices/invoice-messages';
 import type { PaymentValues } from './payment-schema';
 
 const METHODS: PaymentMethod[] = ['card', 'cash', 'transfer', 'cheque', 'other'];
-const METHOD_OPTIONS = METHODS.map((value) => ({
+export const METHOD_OPTIONS = METHODS.map((value) => ({
   value,
   label: PAYMENT_METHOD_APPEARANCE[value].label,
 }));

@@ -2,7 +2,7 @@ import type { InvoiceSummary, JobSummary } from '@/api/schema.generated';
 
 export interface InvoiceMatch extends Pick<
   InvoiceSummary,
-  'id' | 'number' | 'status' | 'total' | 'currency'
+  'id' | 'number' | 'status' | 'total' | 'credited' | 'currency'
 > {
   customer: { name: string };
   vehicle: { plate: string };

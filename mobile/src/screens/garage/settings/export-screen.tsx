@@ -41,6 +41,12 @@ const ROW_BY_KIND: Record<
     icon: 'file-invoice',
     color: colors.warning,
   },
+  'credit-notes': {
+    title: 'Credit notes',
+    subtitle: 'Reductions and write-offs, with their tax',
+    icon: 'tag',
+    color: colors.violet,
+  },
   payments: {
     title: 'Payments',
     subtitle: 'Money received and refunded',
@@ -98,6 +104,7 @@ export function ExportScreen(): ReactElement {
           <ListCard>
             <ExportRow kind="jobs" locationId={locationId} />
             <ExportRow kind="invoices" locationId={locationId} />
+            <ExportRow kind="credit-notes" locationId={locationId} />
             <ExportRow kind="payments" locationId={locationId} />
             <ExportRow kind="parts" locationId={locationId} />
           </ListCard>

@@ -38,7 +38,6 @@ function AttentionSheet({
     return (
       <PaymentSheet
         invoice={{ ...job.invoice, currency: job.currency }}
-        kind="payment"
         customerName={job.customerName}
         onClose={onClose}
       />
