@@ -37,7 +37,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   TRACKING_LINK_EXPIRED:
     'Links work for 90 days after a job is closed. Ask the garage if you need the details again.',
 
-  CURRENCY_LOCKED: 'The currency can’t change after your first estimate.',
+  CURRENCY_LOCKED: 'The currency can’t change after your first estimate or deposit.',
   HAS_OPEN_RECORDS: 'There is still an open job or booking. Finish or cancel it first.',
   HAS_RECORDS: 'This has a history with you, so it can’t be deleted. Archive it instead.',
   DUPLICATE_SERVICE_NAME: 'You already offer a service with this name.',

@@ -84,6 +84,16 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
   );
 }
 
+export async function hasPayments(client: DatabaseClient, garageId: string): Promise<boolean> {
+  const rowCount = await client.executeStatement(
+    `SELECT FROM locations
+     CROSS JOIN LATERAL (SELECT FROM payments WHERE location_id = locations.id ORDER BY date LIMIT 1) AS payment
+     WHERE garage_id = $1`,
+    [garageId],
+  );
+  return rowCount > 0;
+}
+
 export async function hasEstimates(client: DatabaseClient, garageId: string): Promise<boolean> {
   // LATERAL and ORDER BY keep the planner from scanning the estimates and jobs of other garages.
   const job = await client.queryOptionalRow(

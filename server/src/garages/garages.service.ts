@@ -14,6 +14,7 @@ import {
   findGarage,
   type GarageRow,
   hasEstimates,
+  hasPayments,
   lockGarage,
   updateGarage,
 } from './garages.repository.js';
@@ -45,8 +46,11 @@ export class GaragesService {
       }
       const garage = await updateGarage(client, { ...previousGarage, ...update });
       const isCurrencyChanged = garage.currency !== previousGarage.currency;
-      if (isCurrencyChanged && (await hasEstimates(client, garageId))) {
-        const message = `Expected ${previousGarage.currency} after the first estimate, received ${garage.currency}`;
+      if (
+        isCurrencyChanged &&
+        ((await hasEstimates(client, garageId)) || (await hasPayments(client, garageId)))
+      ) {
+        const message = `Expected ${previousGarage.currency} after the first estimate or deposit, received ${garage.currency}`;
         throw new FieldError('CURRENCY_LOCKED', 'currency', message);
       }
       validateFeeAmounts(garage, previousGarage);

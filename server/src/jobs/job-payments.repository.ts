@@ -7,7 +7,7 @@ export function createPaymentsJsonSql(condition: string): string {
       'isDeposit', deposit_job_id IS NOT NULL,
       'isCorrected', (SELECT count(*) > 0 FROM payment_corrections WHERE payment_id = payments.id),
       'at', to_char(at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), 'date', date
-    ) ORDER BY payments.sequence_number), '[]')
+    ) ORDER BY date, at, payments.sequence_number), '[]')
     FROM (
       SELECT entry_id, sum(amount) AS amount
       FROM payment_allocations, LATERAL (VALUES (payment_id), (refund_id)) AS entries (entry_id)
