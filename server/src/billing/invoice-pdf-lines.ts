@@ -42,7 +42,7 @@ export function writeLines(
   }
 }
 
-/** Returns the rows between the lines and the total. A tax on part of `subtotal` names its base. */
+/** Returns the rows between the lines and the total. Each of several taxes has its `taxableAmount`. */
 export function listTaxRows(
   totals: Totals,
   formats: PdfFormats,
@@ -58,8 +58,7 @@ export function listTaxRows(
     );
   }
   const chargedRows = taxes.map((tax) => {
-    const base =
-      tax.taxableAmount === subtotal ? '' : ` on ${formats.formatMoney(tax.taxableAmount)}`;
+    const base = taxes.length === 1 ? '' : ` on ${formats.formatMoney(tax.taxableAmount)}`;
     return {
       label: `${formatName(tax)}${base}${isTaxInclusive ? ', included in prices' : ''}`,
       amount: tax.amount,

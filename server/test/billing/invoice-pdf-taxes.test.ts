@@ -41,7 +41,7 @@ it.each([
   expect(await readInvoiceText([line])).toContain(expectedText);
 });
 
-it('prints each tax, with its base if that differs from the subtotal', async () => {
+it('prints each of several taxes with its taxable amount', async () => {
   const taxes = [
     { name: 'GST', ratePct: 5, lineKinds: ['labour', 'part'] },
     { name: 'PST', ratePct: 7, lineKinds: ['part'] },
@@ -49,7 +49,7 @@ it('prints each tax, with its base if that differs from the subtotal', async () 
   await readBody(admin.patch(`/locations/${job.locationId}`).send({ taxes }));
 
   expect(await readInvoiceText()).toContain(
-    'Subtotal $120.00 GST 5% $6.00 PST 7% on $30.00 $2.10 Total (CAD) $128.10',
+    'Subtotal $120.00 GST 5% on $120.00 $6.00 PST 7% on $30.00 $2.10 Total (CAD) $128.10',
   );
 });
 

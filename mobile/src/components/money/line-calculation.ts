@@ -5,7 +5,7 @@ import { formatCount, joinDetails } from '@/lib/text';
 /** A line of a job, an estimate or an invoice. */
 export type PricedLine = LineValues & Pick<LineItem, 'id' | 'kind'>;
 
-const LABEL_BY_KIND = {
+export const LABEL_BY_LINE_KIND = {
   labour: 'Labour',
   part: 'Part',
   fee: 'Fee',
@@ -23,7 +23,7 @@ function formatLineCalculation(
 }
 
 export function formatLineTitle({ kind, description }: PricedLine, groupTitle?: string): string {
-  return description === groupTitle ? LABEL_BY_KIND[kind] : description;
+  return description === groupTitle ? LABEL_BY_LINE_KIND[kind] : description;
 }
 
 /** Formats `ratePct`, such as "10% off" or "5% up to $30.00". Returns null for a line without it. */

@@ -7,13 +7,15 @@ interface CardProps {
   children: ReactNode;
   /** Makes the whole card a button. It must then contain no other control. */
   onPress?: () => void;
+  /** Names the button in place of its text. */
+  accessibilityLabel?: string;
   style?: StyleProp<ViewStyle>;
 }
 
-export function Card({ children, onPress, style }: CardProps): ReactElement {
+export function Card({ children, onPress, accessibilityLabel, style }: CardProps): ReactElement {
   const cardStyle = [styles.card, styles.padded, style];
   return onPress ? (
-    <Touchable onPress={onPress} style={cardStyle}>
+    <Touchable aria-label={accessibilityLabel} onPress={onPress} style={cardStyle}>
       {children}
     </Touchable>
   ) : (

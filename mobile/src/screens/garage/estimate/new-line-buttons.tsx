@@ -1,12 +1,14 @@
 import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { LineItem } from '@/api/schema.generated';
+import { LABEL_BY_LINE_KIND } from '@/components/money/line-calculation';
 import { TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { Card } from '@/components/ui/card';
 import { SolidIcon } from '@/components/ui/icon';
 import { Row } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Text } from '@/components/ui/text';
+import type { SolidIconName } from '@/constants/icon-names';
 import { colors, spacing } from '@/constants/theme';
 
 const LINE_KINDS: LineItem['kind'][] = ['labour', 'part', 'discount'];
@@ -16,53 +18,78 @@ const OTHER_LINE_KINDS = [
   { kind: 'sublet', title: 'Add sublet work', subtitle: 'Done for you by another business' },
 ] as const;
 
+interface LineTileProps {
+  icon: SolidIconName;
+  color: string;
+  label: string;
+  accessibilityLabel?: string;
+  onPress: () => void;
+}
+
+function LineTile({
+  icon,
+  color,
+  label,
+  accessibilityLabel,
+  onPress,
+}: LineTileProps): ReactElement {
+  return (
+    <Card accessibilityLabel={accessibilityLabel} onPress={onPress} style={styles.tile}>
+      <SolidIcon name={icon} color={color} />
+      <Text variant="captionStrong">{label}</Text>
+    </Card>
+  );
+}
+
 export function NewLineButtons({
   onSelect,
 }: {
   onSelect: (kind: LineItem['kind']) => void;
 }): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
+  const menuItems = OTHER_LINE_KINDS.map(({ kind, ...item }) => ({
+    ...item,
+    icon: TILE_BY_LINE_KIND[kind].icon,
+    onPress(): void {
+      // Unmounting the menu dismisses the keyboard, so it must precede the form's `autoFocus`.
+      setIsMenuOpen(false);
+      onSelect(kind);
+    },
+  }));
   return (
     <>
-      <Row gap="sm" align="stretch">
-        {LINE_KINDS.map((kind) => {
-          const { icon, color } = TILE_BY_LINE_KIND[kind];
-          return (
-            <Card key={kind} onPress={() => onSelect(kind)} style={styles.tile}>
-              <SolidIcon name={icon} color={color} />
-              <Text variant="captionStrong" isCentered>{`Add ${kind}`}</Text>
-            </Card>
-          );
-        })}
-        <Card onPress={() => setIsMenuOpen(true)} style={[styles.tile, styles.narrowTile]}>
-          <SolidIcon name="ellipsis" color={colors.textMuted} />
-          <Text variant="captionStrong" isCentered>
-            Other
-          </Text>
-        </Card>
+      <Row gap="sm" align="stretch" isWrapping>
+        {LINE_KINDS.map((kind) => (
+          <LineTile
+            key={kind}
+            {...TILE_BY_LINE_KIND[kind]}
+            label={LABEL_BY_LINE_KIND[kind]}
+            accessibilityLabel={`Add ${kind}`}
+            onPress={() => onSelect(kind)}
+          />
+        ))}
+        <LineTile
+          icon="ellipsis"
+          color={colors.textMuted}
+          label="Other"
+          onPress={() => setIsMenuOpen(true)}
+        />
       </Row>
       {isMenuOpen && (
-        <MenuSheet
-          title="Other charges"
-          items={OTHER_LINE_KINDS.map(({ kind, ...item }) => ({
-            ...item,
-            icon: TILE_BY_LINE_KIND[kind].icon,
-            onPress: () => onSelect(kind),
-          }))}
-          onClose={() => setIsMenuOpen(false)}
-        />
+        <MenuSheet title="Other charges" items={menuItems} onClose={() => setIsMenuOpen(false)} />
       )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
+  // `minWidth` keeps the tiles equal until large text needs more room.
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    minWidth: 64,
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingHorizontal: 0,
   },
-  narrowTile: { flex: 0.6 },
 });

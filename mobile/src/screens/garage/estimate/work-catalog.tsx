@@ -79,7 +79,7 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
           icon: 'boxes-stacked',
           color: colors.textMuted,
           title: search ? 'No matching parts' : 'No parts at this location yet',
-          message: 'Use Add part for one that you don’t stock.',
+          message: 'Tap Part to add one that you don’t stock.',
         }}
         renderItem={(part) => (
           <PartCatalogRow key={part.id} {...catalogProps} part={part} isUsed={isUsed} />
