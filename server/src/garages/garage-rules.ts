@@ -1,14 +1,10 @@
-import { isDeepStrictEqual } from 'node:util';
-import { validateAmount } from '../pricing/currency-rules.js';
+import { Decimal } from 'decimal.js';
+import { getCurrencyDecimals, validateAmount } from '../pricing/currency-rules.js';
+import { roundAmount } from '../pricing/decimals.js';
+import type { AutomaticFee } from '../pricing/pricing-settings.schemas.js';
 import type { Garage } from './garages.schemas.js';
 
-const PRICING_FIELD_NAMES = [
-  'currency',
-  'taxName',
-  'taxRatePct',
-  'isTaxInclusive',
-  'automaticFees',
-] as const;
+const PRICING_FIELD_NAMES = ['currency', 'taxName', 'taxRatePct', 'isTaxInclusive'] as const;
 
 type PricingSettings = Pick<Garage, (typeof PRICING_FIELD_NAMES)[number]>;
 
@@ -16,20 +12,24 @@ export function hasPricingChange(
   garage: PricingSettings,
   previousGarage: PricingSettings,
 ): boolean {
-  return PRICING_FIELD_NAMES.some((name) => !isDeepStrictEqual(garage[name], previousGarage[name]));
+  return PRICING_FIELD_NAMES.some((name) => garage[name] !== previousGarage[name]);
 }
 
-/** Checks the decimals of each new or changed fee amount. */
-export function validateFeeAmounts(
-  { automaticFees, currency }: PricingSettings,
-  previousGarage: PricingSettings,
-): void {
-  for (const [index, fee] of automaticFees.entries()) {
-    const storedFee = previousGarage.automaticFees.find(
-      ({ description }) => description === fee.description,
-    );
-    for (const name of ['amount', 'maxAmount'] as const) {
-      validateAmount(`automaticFees.${index}.${name}`, fee[name], currency, storedFee?.[name]);
-    }
+export function validateFeeAmounts(fees: AutomaticFee[], currency: string): void {
+  for (const [index, { amount, maxAmount }] of fees.entries()) {
+    validateAmount(`automaticFees.${index}.amount`, amount, currency);
+    validateAmount(`automaticFees.${index}.maxAmount`, maxAmount, currency);
   }
+}
+
+/** Rounds each amount and cap to the decimals of `currency`, and to at least its minor unit. */
+export function roundFeeAmounts(fees: AutomaticFee[], currency: string): AutomaticFee[] {
+  const minorUnit = 1 / 10 ** getCurrencyDecimals(currency);
+  const roundFeeAmount = (amount?: number): number | undefined =>
+    amount && Math.max(minorUnit, roundAmount(new Decimal(amount), currency));
+  return fees.map((fee) => ({
+    ...fee,
+    amount: roundFeeAmount(fee.amount),
+    maxAmount: roundFeeAmount(fee.maxAmount),
+  }));
 }

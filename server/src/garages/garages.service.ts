@@ -9,7 +9,7 @@ import {
 } from '../common/live-events/live-events.repository.js';
 import { MediaSigner } from '../common/media/media-signer.service.js';
 import { MediaService } from '../common/media/media.service.js';
-import { hasPricingChange, validateFeeAmounts } from './garage-rules.js';
+import { hasPricingChange, roundFeeAmounts, validateFeeAmounts } from './garage-rules.js';
 import {
   findGarage,
   type GarageRow,
@@ -44,7 +44,10 @@ export class GaragesService {
       if (update.logoMediaId && update.logoMediaId !== previousGarage.logoMediaId) {
         await this.mediaService.requireOwnMedia(client, staff.userId, update.logoMediaId);
       }
-      const garage = await updateGarage(client, { ...previousGarage, ...update });
+      const values = { ...previousGarage, ...update };
+      validateFeeAmounts(update.automaticFees ?? [], values.currency);
+      const automaticFees = roundFeeAmounts(values.automaticFees, values.currency);
+      const garage = await updateGarage(client, { ...values, automaticFees });
       const isCurrencyChanged = garage.currency !== previousGarage.currency;
       if (
         isCurrencyChanged &&
@@ -53,7 +56,6 @@ export class GaragesService {
         const message = `Expected ${previousGarage.currency} after the first estimate or deposit, received ${garage.currency}`;
         throw new FieldError('CURRENCY_LOCKED', 'currency', message);
       }
-      validateFeeAmounts(garage, previousGarage);
       await publishChange(client, 'garage', garageId, [garageId]);
       if (hasPricingChange(garage, previousGarage)) {
         // This can change the totals or `hasOutdatedTaxes` of all open jobs. Reconnecting refetches them.

@@ -44,6 +44,16 @@ describe('a garage', () => {
     expect(await readBody(requestGarageUpdate(update))).toMatchObject(update);
   });
 
+  it('rounds its fees to the decimals of a new currency', async () => {
+    await readBody(
+      requestGarageUpdate({ automaticFees: [{ description: 'Disposal', amount: 4.5 }] }),
+    );
+
+    const { automaticFees } = await readBody(requestGarageUpdate({ currency: 'JPY' }));
+
+    expect(automaticFees).toEqual([{ description: 'Disposal', amount: 5 }]);
+  });
+
   it.each([
     ['amount and ratePct', [{ ...FEE, amount: 5 }]],
     ['neither amount nor ratePct', [{ description: 'Disposal' }]],
@@ -54,7 +64,7 @@ describe('a garage', () => {
     expect((await requestGarageUpdate({ automaticFees })).body.code).toBe('VALIDATION_FAILED');
   });
 
-  it.each([{ taxName: 'VAT' }, { isTaxInclusive: true }, { automaticFees: [FEE] }])(
+  it.each([{ taxName: 'VAT' }, { isTaxInclusive: true }])(
     'makes staff reconnect after the update %j',
     async (update) => {
       const { socket } = await subscribeToChanges(server, { sessionToken: admin.token });

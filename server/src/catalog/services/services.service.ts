@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import { Decimal } from 'decimal.js';
 import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { getGarageCurrency } from '../../garages/garages.repository.js';
-import { getCurrencyDecimals, validateAmount } from '../../pricing/currency-rules.js';
+import { validateAmount } from '../../pricing/currency-rules.js';
+import { calculateLineTotal } from '../../pricing/line-total-rules.js';
 import { findService, insertService, listServices, updateService } from './services.repository.js';
 import type {
   Service,
@@ -17,10 +17,8 @@ import type {
 } from './services.schemas.js';
 
 function priceService(service: ServiceRow, currency: string): Service {
-  const price = Decimal.mul(service.defaultLabourHours, service.labourRate)
-    .toDecimalPlaces(getCurrencyDecimals(currency))
-    .toNumber();
-  return { ...service, price };
+  const labour = { qty: service.defaultLabourHours, unitPrice: service.labourRate };
+  return { ...service, price: calculateLineTotal(labour, currency) };
 }
 
 @Injectable()

@@ -48,7 +48,7 @@ export function AutomaticFeesScreen(): ReactElement {
   const isAtLimit = automaticFees.length >= MAX_FEE_COUNT;
   return (
     <Screen
-      header={<ScreenHeader title="Automatic fees" subtitle="Added to every job" />}
+      header={<ScreenHeader title="Automatic fees" subtitle="Added to every new job" />}
       floatingButton={hasFees && !isAtLimit && <FloatingButton {...addAction} />}
     >
       {hasFees ? (
@@ -59,7 +59,7 @@ export function AutomaticFeesScreen(): ReactElement {
             ))}
           </ListCard>
           <Text variant="caption">
-            Customers see each fee on their estimate. A change never affects one that you have sent.
+            You can change or remove a fee on any job. Jobs that are already open keep their fees.
             {isAtLimit && ` You can have up to ${MAX_FEE_COUNT} fees.`}
           </Text>
         </ScrollContent>

@@ -53,7 +53,7 @@ export function FeeSheet({ fee, onClose }: FeeSheetProps): ReactElement {
   async function removeIfConfirmed(): Promise<void> {
     const isConfirmed = await requestConfirmation({
       title: 'Remove this fee?',
-      message: 'New jobs won’t get it. Sent estimates and invoices keep it.',
+      message: 'New jobs won’t get it. Jobs that already have it keep it.',
       confirmLabel: 'Remove',
     });
     if (isConfirmed) {

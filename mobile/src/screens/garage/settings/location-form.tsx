@@ -71,7 +71,7 @@ export function LocationForm({ form, location }: LocationFormProps): ReactElemen
         <ScheduleFields />
       </Section>
       <ClosureDatesSection control={form.control} today={today} />
-      <LocationTaxesSection control={form.control} />
+      <LocationTaxesSection control={form.control} savedTaxes={location?.taxes} />
     </FormContent>
   );
 }

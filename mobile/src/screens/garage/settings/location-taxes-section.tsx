@@ -23,11 +23,15 @@ function describeTaxScope({ lineKinds }: LocationTax): string {
   return `On ${lineKinds.length === TAXABLE_KINDS.length ? 'everything' : formatLineKinds(lineKinds)}`;
 }
 
+interface LocationTaxesSectionProps {
+  control: Control<LocationFormValues>;
+  savedTaxes?: LocationTax[] | null;
+}
+
 export function LocationTaxesSection({
   control,
-}: {
-  control: Control<LocationFormValues>;
-}): ReactElement {
+  savedTaxes,
+}: LocationTaxesSectionProps): ReactElement {
   const { taxName, taxRatePct } = useCurrentGarage();
   const { value: taxes, onChange } = useController({ control, name: 'taxes' }).field;
   const [editedIndex, setEditedIndex] = useState<number | null>(null);
@@ -49,7 +53,9 @@ export function LocationTaxesSection({
               : `Off: it charges ${formatTax(garageTax)} on everything.`
           }
           value={taxes !== null}
-          onChange={(hasOwnTaxes) => void onChange(hasOwnTaxes ? [garageTax] : null)}
+          onChange={(hasOwnTaxes) =>
+            void onChange(hasOwnTaxes ? (savedTaxes ?? [garageTax]) : null)
+          }
         />
         {taxes?.map((tax, index) => (
           <ListRow
