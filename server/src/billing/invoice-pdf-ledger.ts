@@ -1,5 +1,5 @@
 import { type TableColumn, writeTable } from '../common/pdf/pdf-table.js';
-import type { PdfFormats } from '../pricing/pdf-formats.js';
+import type { PdfFormats } from '../common/pdf/pdf-formats.js';
 import type { Invoice } from './invoices.schemas.js';
 
 const METHOD_LABELS = {
