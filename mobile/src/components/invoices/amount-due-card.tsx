@@ -2,14 +2,16 @@ import { type ReactElement, useState } from 'react';
 import type { JobAccess } from '@/api/customer-jobs';
 import type { CustomerJob } from '@/api/schema.generated';
 import { AmountText } from '@/components/money/amount-text';
-import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
-import { InvoiceBalanceCard } from './invoice-balance-card';
+import { joinDetails } from '@/lib/text';
+import { CustomerInvoiceSheet } from './customer-invoice-sheet';
 
 interface AmountDue {
   label: string;
@@ -24,7 +26,24 @@ function getAmountDue({ invoice, approvedWork, stage, amountDue }: CustomerJob):
   }
   return invoice.balance > 0
     ? { label: 'Left to pay', amount: invoice.balance }
-    : { label: 'Paid in full', amount: invoice.total, color: colors.success };
+    : {
+        label: invoice.paid > 0 ? 'Paid in full' : 'Nothing to pay',
+        amount: invoice.paid,
+        color: colors.success,
+      };
+}
+
+function formatInvoiceDetail({ invoice, currency, timeZone }: CustomerJob, now: Date): string {
+  if (!invoice) {
+    return '';
+  }
+  const { balance, paid, credited, dueDate } = invoice;
+  const dueDay = dueDate === getCalendarDate(now, timeZone) ? 'today' : formatCalendarDate(dueDate);
+  return joinDetails(
+    balance > 0 && `Due ${dueDay}`,
+    balance > 0 && paid > 0 && `${formatMoney(paid, currency)} paid`,
+    credited > 0 && `${formatMoney(credited, currency)} taken off`,
+  );
 }
 
 export function AmountDueCard({
@@ -36,6 +55,7 @@ export function AmountDueCard({
 }): ReactElement | null {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const { currency, invoice } = job;
+  const detail = formatInvoiceDetail(job, useCurrentTime());
   const amountDue = getAmountDue(job);
   if (!amountDue) {
     return null;
@@ -67,16 +87,15 @@ export function AmountDueCard({
             <Text variant="caption">Invoice to follow</Text>
           )}
         </Row>
+        {detail !== '' && <Text variant="caption">{detail}</Text>}
       </Card>
       {isSheetOpen && invoice && (
-        <BottomSheet title="Your invoice" onClose={() => setIsSheetOpen(false)}>
-          <InvoiceBalanceCard
-            title={invoice.number}
-            invoice={invoice}
-            currency={currency}
-            access={access}
-          />
-        </BottomSheet>
+        <CustomerInvoiceSheet
+          access={access}
+          invoice={invoice}
+          currency={currency}
+          onClose={() => setIsSheetOpen(false)}
+        />
       )}
     </>
   );

@@ -75,6 +75,13 @@ export function AllocationFields({
   if (isEditing) {
     return (
       <Section title="Goes to" subtitle="Your own split" action={action}>
+        {preview && amount !== null && preview.amount !== amount && (
+          <Banner
+            icon="alert-triangle"
+            color={errors.allocations ? colors.danger : colors.warning}
+            message={`The split adds up to ${formatMoney(preview.amount, currency)}, but the amount is ${formatMoney(amount, currency)}.`}
+          />
+        )}
         <Card>
           {fields.map(({ id, invoice }, index) => (
             <TextField
@@ -89,13 +96,6 @@ export function AllocationFields({
             />
           ))}
         </Card>
-        {preview && amount !== null && preview.amount !== amount && (
-          <Banner
-            icon="alert-triangle"
-            color={errors.allocations ? colors.danger : colors.warning}
-            message={`The split adds up to ${formatMoney(preview.amount, currency)}, but the amount is ${formatMoney(amount, currency)}.`}
-          />
-        )}
       </Section>
     );
   }

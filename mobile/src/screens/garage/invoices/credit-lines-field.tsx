@@ -2,10 +2,10 @@ import type { ReactElement } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import type { Invoice } from '@/api/schema.generated';
 import { FieldFrame, type FieldProps } from '@/components/form/field-frame';
+import { listCreditableLines } from '@/components/invoices/credited-lines';
 import { ListCard } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { formatMoney } from '@/lib/money';
-import { listCreditableLines } from './credited-lines';
 
 /** Holds the IDs of the selected lines. */
 export function CreditLinesField<Values extends FieldValues>({

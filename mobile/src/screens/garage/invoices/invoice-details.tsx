@@ -3,8 +3,7 @@ import type { ReactElement } from 'react';
 import { useJob } from '@/api/jobs';
 import type { Invoice, Payment } from '@/api/schema.generated';
 import { InvoiceBalanceCard } from '@/components/invoices/invoice-balance-card';
-import { PricedLineRow } from '@/components/money/priced-line-row';
-import { TotalsSummary } from '@/components/money/totals-summary';
+import { InvoiceLinesSection } from '@/components/invoices/invoice-lines-section';
 import { Banner } from '@/components/ui/banner';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -20,7 +19,6 @@ import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { PaymentRow } from '../payments/payment-row';
 import { CreditNoteRow } from './credit-note-row';
-import { findLineCreditNote } from './credited-lines';
 import { describeInvoiceDate } from './invoice-messages';
 
 function formatPaymentDetail(payment: Payment, currency: string): string {
@@ -92,20 +90,7 @@ export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps)
           </ListCard>
         </Section>
       )}
-      <Section title="Work and parts">
-        <ListCard>
-          {invoice.lines.map((line) => (
-            <PricedLineRow
-              key={line.id}
-              line={line}
-              currency={currency}
-              warning={findLineCreditNote(invoice, line.id) && 'Credited'}
-              isListRow
-            />
-          ))}
-          <TotalsSummary totals={invoice} currency={currency} />
-        </ListCard>
-      </Section>
+      <InvoiceLinesSection invoice={invoice} currency={currency} />
       <Section title="Details">
         <ListCard>
           <ListRow

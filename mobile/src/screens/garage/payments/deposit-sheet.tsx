@@ -12,8 +12,7 @@ export function DepositSheet({ job, onClose }: { job: Job; onClose: () => void }
       kind="deposit"
       title="Take a deposit"
       subtitle={joinDetails(
-        job.customerName,
-        totals.total > 0 && `${formatMoney(totals.total, currency)} of work`,
+        totals.total > 0 ? `${formatMoney(totals.total, currency)} of work` : job.customerName,
         depositTotal > 0 && `${formatMoney(depositTotal, currency)} already paid`,
       )}
       currency={currency}
