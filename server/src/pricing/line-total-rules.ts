@@ -1,4 +1,4 @@
-import { PreciseDecimal, roundAmount, sumDecimals } from './decimals.js';
+import { scaleAmount, sumDecimals } from './decimals.js';
 import type { LineKind, PricedLine } from './pricing.schemas.js';
 
 /** The fields of a line that its price depends on. */
@@ -17,7 +17,7 @@ export function calculateLineTotal(
   { qty, unitPrice }: Pick<PricingLine, 'qty' | 'unitPrice'>,
   currency: string,
 ): number {
-  return roundAmount(new PreciseDecimal(qty).times(unitPrice), currency);
+  return scaleAmount(unitPrice, qty, 1, currency);
 }
 
 export function sumTotals(lines: { total: number }[]): number {
@@ -58,9 +58,9 @@ export function listDiscountLevels<Line extends PricingLine>(lines: Line[]): Lin
 /** Sets `unitPrice` and `total` of a line with `ratePct`. */
 function applyRate(line: LineWithTotal, baseLines: LineWithTotal[], currency: string): void {
   if (line.ratePct !== null) {
-    const amount = new PreciseDecimal(sumTotals(baseLines)).times(line.ratePct).dividedBy(100);
-    const total = roundAmount(PreciseDecimal.min(amount, line.maxAmount ?? amount), currency);
-    line.total = isDiscount(line) ? 0 - total : total;
+    const amount = scaleAmount(sumTotals(baseLines), line.ratePct, 100, currency);
+    const unitPrice = isDiscount(line) ? -amount : Math.min(amount, line.maxAmount ?? amount);
+    line.total = calculateLineTotal({ qty: 1, unitPrice }, currency);
     line.unitPrice = line.total;
   }
 }

@@ -1,5 +1,5 @@
-import { PreciseDecimal, roundAmount, sumDecimals } from './decimals.js';
-import type { NetAmounts, PricingSettings, Tax } from './pricing.schemas.js';
+import { convertToThousandths, roundFraction, sumDecimals } from './decimals.js';
+import { type NetAmounts, type PricingSettings, type Tax, WORK_KINDS } from './pricing.schemas.js';
 
 function sumRates(taxes: Tax[]): number {
   return sumDecimals(taxes.map(({ ratePct }) => ratePct));
@@ -21,18 +21,22 @@ function getDivisor({ taxNames }: NetAmounts, { taxes, isTaxInclusive }: Pricing
 
 /** Adds each `taxedAmount / divisor` as a fraction, so that the result is divided and rounded once. */
 export function calculateTax(tax: Tax, lines: NetAmounts[], settings: PricingSettings): number {
-  const amountsByDivisor = new Map<number, number[]>();
+  const sumsByDivisor = new Map<number, number>();
   for (const line of listTaxedLines(tax, lines)) {
     const divisor = getDivisor(line, settings);
-    amountsByDivisor.set(divisor, [...(amountsByDivisor.get(divisor) ?? []), line.taxedAmount]);
+    sumsByDivisor.set(divisor, sumDecimals([sumsByDivisor.get(divisor) ?? 0, line.taxedAmount]));
   }
-  let numerator = new PreciseDecimal(0);
-  let denominator = new PreciseDecimal(1);
-  for (const [divisor, amounts] of amountsByDivisor) {
-    numerator = numerator.times(divisor).plus(denominator.times(sumDecimals(amounts)));
-    denominator = denominator.times(divisor);
+  let numerator = 0n;
+  let denominator = 1n;
+  for (const [divisor, sum] of sumsByDivisor) {
+    numerator = numerator * convertToThousandths(divisor) + denominator * convertToThousandths(sum);
+    denominator *= convertToThousandths(divisor);
   }
-  return roundAmount(numerator.times(tax.ratePct).dividedBy(denominator), settings.currency);
+  return roundFraction(
+    numerator * convertToThousandths(tax.ratePct),
+    denominator,
+    settings.currency,
+  );
 }
 
 /** The amount that `tax` is charged on, without any tax. */
@@ -49,8 +53,8 @@ export function calculateTaxableAmount(
 
 /** The highest sum of the rates that apply to one line kind. */
 export function calculateCombinedRate(taxes: Tax[]): number {
-  const rates = taxes
-    .flatMap(({ lineKinds }) => lineKinds)
-    .map((kind) => sumRates(taxes.filter(({ lineKinds }) => lineKinds.includes(kind))));
-  return Math.max(0, ...rates);
+  const rates = WORK_KINDS.map((kind) =>
+    sumRates(taxes.filter(({ lineKinds }) => lineKinds.includes(kind))),
+  );
+  return Math.max(...rates);
 }
