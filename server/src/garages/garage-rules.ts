@@ -1,4 +1,3 @@
-import { Decimal } from 'decimal.js';
 import { getCurrencyDecimals, validateAmount } from '../pricing/currency-rules.js';
 import { roundAmount } from '../pricing/decimals.js';
 import type { AutomaticFee } from '../pricing/pricing-settings.schemas.js';
@@ -26,7 +25,7 @@ export function validateFeeAmounts(fees: AutomaticFee[], currency: string): void
 export function roundFeeAmounts(fees: AutomaticFee[], currency: string): AutomaticFee[] {
   const minorUnit = 1 / 10 ** getCurrencyDecimals(currency);
   const roundFeeAmount = (amount?: number): number | undefined =>
-    amount && Math.max(minorUnit, roundAmount(new Decimal(amount), currency));
+    amount && Math.max(minorUnit, roundAmount(amount, currency));
   return fees.map((fee) => ({
     ...fee,
     amount: roundFeeAmount(fee.amount),

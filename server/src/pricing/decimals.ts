@@ -1,12 +1,4 @@
-import { Decimal } from 'decimal.js';
 import { getCurrencyDecimals } from './currency-rules.js';
-
-/** Keeps the product of two amounts exact, which 20 digits do not. */
-export const PreciseDecimal = Decimal.clone({ precision: 60 });
-
-export function roundAmount(amount: Decimal, currency: string): number {
-  return amount.toDecimalPlaces(getCurrencyDecimals(currency), Decimal.ROUND_HALF_UP).toNumber();
-}
 
 // Amounts, quantities and rates have at most three decimals, so their thousandths are exact integers.
 
@@ -35,6 +27,10 @@ export function scaleAmount(
 ): number {
   const product = convertToThousandths(amount) * convertToThousandths(factor);
   return roundFraction(product, convertToThousandths(divisor), currency);
+}
+
+export function roundAmount(amount: number, currency: string): number {
+  return scaleAmount(amount, 1, 1, currency);
 }
 
 /** Splits `amount` in proportion to `weights`. Each share is the increase of the rounded running total. */

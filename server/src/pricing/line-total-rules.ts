@@ -1,4 +1,4 @@
-import { scaleAmount, sumDecimals } from './decimals.js';
+import { roundAmount, scaleAmount, sumDecimals } from './decimals.js';
 import type { LineKind, PricedLine } from './pricing.schemas.js';
 
 /** The fields of a line that its price depends on. */
@@ -60,7 +60,7 @@ function applyRate(line: LineWithTotal, baseLines: LineWithTotal[], currency: st
   if (line.ratePct !== null) {
     const amount = scaleAmount(sumTotals(baseLines), line.ratePct, 100, currency);
     const unitPrice = isDiscount(line) ? -amount : Math.min(amount, line.maxAmount ?? amount);
-    line.total = calculateLineTotal({ qty: 1, unitPrice }, currency);
+    line.total = roundAmount(unitPrice, currency);
     line.unitPrice = line.total;
   }
 }

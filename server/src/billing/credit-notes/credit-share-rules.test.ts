@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { PreciseDecimal, roundAmount, sumDecimals } from '../../pricing/decimals.js';
+import { roundAmount, sumDecimals } from '../../pricing/decimals.js';
 import { splitDiscounts } from '../../pricing/discount-split-rules.js';
 import { isDiscount, priceLines } from '../../pricing/line-total-rules.js';
 import { calculateTotals } from '../../pricing/total-rules.js';
@@ -109,7 +109,7 @@ describe('any sequence of credits that ends with all lines', () => {
       ...steps,
       ...lineIds.map(() => ({ lineIndex: 0 })),
     ]) {
-      const amount = PreciseDecimal.mul(calculateUncreditedShare(invoice).total, amountPct / 100);
+      const amount = (calculateUncreditedShare(invoice).total * amountPct) / 100;
       invoice.creditNotes.push(
         lineIndex === undefined
           ? calculateAmountCredit(invoice, roundAmount(amount, invoice.currency))

@@ -1,4 +1,4 @@
-import { PreciseDecimal, roundAmount, splitAmount, sumDecimals } from '../../pricing/decimals.js';
+import { roundAmount, scaleAmount, splitAmount, sumDecimals } from '../../pricing/decimals.js';
 import type { NetAmounts, Totals } from '../../pricing/pricing.schemas.js';
 import type { CreditShare } from './credit-notes.schemas.js';
 
@@ -36,9 +36,7 @@ function subtractShare(first: CreditShare, second: CreditShare): CreditShare {
 
 /** A stored invoice can have two decimals in a currency without any. `XXX` rounds to two. */
 function getRoundingCurrency({ currency, subtotal, total }: CreditableInvoice): string {
-  const isRounded = [subtotal, total].every(
-    (amount) => roundAmount(new PreciseDecimal(amount), currency) === amount,
-  );
+  const isRounded = [subtotal, total].every((amount) => roundAmount(amount, currency) === amount);
   return isRounded ? currency : 'XXX';
 }
 
@@ -53,12 +51,7 @@ function prorateShare(share: CreditShare, total: number, currency: string): Cred
   const taxes = share.taxes.map((tax, index) => ({
     ...tax,
     taxableAmount:
-      subtotal === 0
-        ? 0
-        : roundAmount(
-            PreciseDecimal.mul(tax.taxableAmount, subtotal).div(share.subtotal),
-            currency,
-          ),
+      subtotal === 0 ? 0 : scaleAmount(tax.taxableAmount, subtotal, share.subtotal, currency),
     amount: amounts[index] ?? 0,
   }));
   return createShare(subtotal, taxes);
@@ -72,9 +65,7 @@ function removeIncludedTaxes(
   const includedRates = invoice.taxes
     .filter(({ name }) => invoice.isTaxInclusive && taxNames.includes(name))
     .map(({ ratePct }) => ratePct);
-  return PreciseDecimal.mul(amount, 100)
-    .div(sumDecimals([100, ...includedRates]))
-    .toNumber();
+  return (amount * 100) / sumDecimals([100, ...includedRates]);
 }
 
 /** Splits the stored amounts over the lines, so that the shares of all lines sum to the invoice. */
