@@ -9,7 +9,11 @@ export function createInvoiceLines(
   { groups, lines }: PricedWork,
   pricing: PricingSettings,
 ): InvoiceLine[] {
-  return splitDiscounts(lines, pricing).map((line) =>
+  // A job gets its automatic fees before any work, but an invoice lists ungrouped lines last.
+  const sortedLines = splitDiscounts(lines, pricing).toSorted(
+    (first, second) => Number(first.groupId === null) - Number(second.groupId === null),
+  );
+  return sortedLines.map((line) =>
     invoiceLineSchema.parse({
       ...line,
       ...(isCappedDiscount(line, pricing.currency) && { qty: 1, unitPrice: line.total }),

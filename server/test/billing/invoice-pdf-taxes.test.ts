@@ -68,3 +68,17 @@ it.each([
     expect(await readInvoiceText()).toContain(expectedText);
   },
 );
+
+it('prints an automatic fee after the other fees', async () => {
+  const automaticFees = [{ description: 'Supplies', ratePct: 5 }];
+  await readBody(admin.patch(`/garages/${admin.garage.id}`).send({ automaticFees }));
+  job = await createJob(admin, {
+    customerId: job.customerId,
+    newCustomer: undefined,
+    vehicle: { plate: 'NEWER1' },
+  });
+
+  const text = await readInvoiceText([{ kind: 'fee', description: 'Disposal' }]);
+
+  expect(text).toMatch(/Disposal .* Supplies/);
+});

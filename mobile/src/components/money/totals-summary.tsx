@@ -45,8 +45,6 @@ interface TotalsSummaryProps {
   totalLabel?: string;
   /** Rows between the taxes and the total. */
   children?: ReactNode;
-  /** Rows below the total, such as a deposit. */
-  footer?: ReactNode;
 }
 
 /** The last row of a `ListCard` of priced lines. */
@@ -55,7 +53,6 @@ export function TotalsSummary({
   currency,
   totalLabel = 'Total',
   children,
-  footer,
 }: TotalsSummaryProps): ReactElement {
   return (
     <Column gap="xs" style={styles.summary}>
@@ -64,7 +61,6 @@ export function TotalsSummary({
       ))}
       {children}
       <AmountRow label={totalLabel} amount={totals.total} currency={currency} isEmphasized />
-      {footer}
     </Column>
   );
 }

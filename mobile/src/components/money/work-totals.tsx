@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { PartialApproval, PricedWork } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
@@ -15,8 +15,6 @@ export interface WorkTotalsProps {
   currency: string;
   /** Present while `work` awaits an answer. */
   selection?: GroupSelectionState;
-  /** Rows below the total, such as a deposit. */
-  footer?: ReactNode;
 }
 
 /** Returns the reason that `selection` has no totals, or null if it has them. */
@@ -36,7 +34,7 @@ function renderSelectionNotice({ status, retryPreview }: GroupSelectionState): R
 }
 
 /** The automatic fees, the job's discounts, and the totals of the selected or approved work. */
-export function WorkTotals({ work, currency, selection, footer }: WorkTotalsProps): ReactElement {
+export function WorkTotals({ work, currency, selection }: WorkTotalsProps): ReactElement {
   const notice = selection && renderSelectionNotice(selection);
   if (notice) {
     return <ListCard>{notice}</ListCard>;
@@ -62,7 +60,6 @@ export function WorkTotals({ work, currency, selection, footer }: WorkTotalsProp
           totals={totals}
           currency={currency}
           totalLabel={isExtra ? 'New total' : 'Total'}
-          footer={footer}
         >
           {isExtra && (
             <>
