@@ -56,7 +56,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   NO_APPROVED_LINES: 'The customer has to approve some work before you can invoice it.',
   UNAPPROVED_LINES: 'Some work isn’t approved yet. Decide on it before you invoice.',
   EXCEEDS_APPROVED_TOTAL: 'That change would raise the total that the customer approved.',
-  JOB_CANCELLED: 'This job is cancelled. Reopen it first.',
+  JOB_CANCELLED: 'This job is cancelled, so it can’t take a deposit.',
   JOB_HAS_DEPOSITS: 'This job has a deposit. Choose whether it moves too.',
   INSUFFICIENT_CREDIT: 'That is more than the customer’s credit.',
   PAYMENT_REFUNDED: 'Part of this payment was refunded. Correct the refund first.',

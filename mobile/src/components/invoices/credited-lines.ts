@@ -1,6 +1,9 @@
 import type { CustomerInvoice, Invoice } from '@/api/schema.generated';
 
-export function isLineCredited({ creditNotes }: CustomerInvoice, lineId: string): boolean {
+export function isLineCredited(
+  { creditNotes }: Pick<CustomerInvoice, 'creditNotes'>,
+  lineId: string,
+): boolean {
   return creditNotes.some(({ lineIds }) => lineIds.includes(lineId));
 }
 

@@ -10,7 +10,7 @@ export function InvoiceLinesSection({
   invoice,
   currency,
 }: {
-  invoice: CustomerInvoice;
+  invoice: Omit<CustomerInvoice, 'status'>;
   currency: string;
 }): ReactElement {
   return (
