@@ -20,7 +20,7 @@ export function CreditNoteRow({ creditNote, currency }: CreditNoteRowProps): Rea
   return (
     <ListRow
       title={number}
-      subtitle={joinDetails(getFirstName(byName), formatCalendarDate(issueDate), reason)}
+      subtitle={joinDetails(formatCalendarDate(issueDate), getFirstName(byName), reason)}
       leading={<IconTile icon="tag" color={colors.violet} />}
       trailing={
         <Column gap="none" align="flex-end">

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCreateCreditNote, useCreditPreview } from '@/api/credit-notes';
 import type { Invoice } from '@/api/schema.generated';
@@ -38,6 +38,7 @@ export function CreditNoteSheet({
 }: CreditNoteSheetProps): ReactElement {
   const { id, currency } = invoice;
   const createCreditNote = useCreateCreditNote(id);
+  const [isIssued, setIsIssued] = useState(false);
   const lastMethod = invoice.payments.at(-1)?.method ?? null;
   const form = useAppForm<CreditNoteValues, Invoice>({
     schema: createCreditNoteSchema(invoice),
@@ -48,12 +49,12 @@ export function CreditNoteSheet({
         ? { amount: invoice.balance, reason: 'Debt written off', refundMethod: null }
         : { amount: undefined, reason: '', refundMethod: lastMethod }),
     },
-    onSubmit: ({ reason, refundMethod, ...values }) =>
-      createCreditNote({
-        ...createSelection(values),
-        reason,
-        refundMethod: refundMethod ?? undefined,
-      }),
+    async onSubmit({ reason, refundMethod, ...values }) {
+      const input = { ...createSelection(values), reason, refundMethod: refundMethod ?? undefined };
+      const creditedInvoice = await createCreditNote(input);
+      setIsIssued(true);
+      return creditedInvoice;
+    },
     onSuccess({ creditNotes }) {
       showSuccessToast(`${creditNotes.at(-1)?.number} issued`);
       onClose();
@@ -66,7 +67,8 @@ export function CreditNoteSheet({
   });
   const selection = parseSelection(invoice, { isByLine, amount, lineIds });
   // The submission changes the invoice, so a refetch would price the same credit a second time.
-  const query = useCreditPreview(id, selection, { enabled: !form.isSubmitting && !form.canRetry });
+  const isSubmitted = form.isSubmitting || form.canRetry || isIssued;
+  const query = useCreditPreview(id, selection, { enabled: !isSubmitted });
   const excess = (selection && query.data?.excess) ?? 0;
 
   return (
