@@ -36,7 +36,7 @@ export function CreditPrompt({
           title={creditText}
           message={
             canApplyCredit
-              ? 'The balance counts it, but no invoice does until you use it.'
+              ? 'It’s already off the balance. Use it to pay an open invoice.'
               : 'You can use it on their next invoice.'
           }
         >
