@@ -1,49 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import type { JobAccess } from '@/api/customer-jobs';
 import { useInvoicePdf } from '@/api/invoices';
 import type { Invoice, JobInvoice } from '@/api/schema.generated';
-import { AnimatedAmount } from '@/components/ui/animated-amount';
+import { AmountFigure } from '@/components/money/amount-figure';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
-import { formatMoney } from '@/lib/money';
 import { getInvoiceAppearance, InvoiceStatusBadge } from './invoice-status-badge';
 
 const SHARE_BUTTON =
   process.env.EXPO_OS === 'web'
     ? ({ label: 'Save PDF', icon: 'download' } as const)
     : ({ label: 'Share PDF', icon: 'share' } as const);
-
-interface AmountFigureProps {
-  label: string;
-  amount: number;
-  currency: string;
-  variant?: 'label' | 'display';
-}
-
-function AmountFigure({
-  label,
-  amount,
-  currency,
-  variant = 'label',
-}: AmountFigureProps): ReactElement {
-  return (
-    <Column
-      gap="none"
-      accessible
-      role="group"
-      aria-label={`${label} ${formatMoney(amount, currency)}`}
-      style={styles.figure}
-    >
-      <Text variant="caption">{label}</Text>
-      <AnimatedAmount amount={amount} currency={currency} variant={variant} />
-    </Column>
-  );
-}
 
 interface InvoiceBalanceCardProps {
   title: string;
@@ -99,7 +70,3 @@ export function InvoiceBalanceCard({
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  figure: { flexGrow: 1, minWidth: '28%' },
-});

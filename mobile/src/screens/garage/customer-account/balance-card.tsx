@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { CustomerAccount } from '@/api/schema.generated';
+import { AmountFigure } from '@/components/money/amount-figure';
 import { AmountText } from '@/components/money/amount-text';
-import { AnimatedAmount } from '@/components/ui/animated-amount';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
@@ -54,20 +54,15 @@ function AgeingBar({
 
 export function BalanceCard({ account }: { account: CustomerAccount }): ReactElement {
   const { balance, overdueBalance, invoiceBalance, currency } = account;
-  const label = balance < 0 ? 'In credit' : 'Balance';
-  const amount = Math.abs(balance);
   return (
     <Card>
-      <Row justify="space-between" isWrapping>
-        <Column
-          gap="none"
-          accessible
-          role="group"
-          aria-label={`${label} ${formatMoney(amount, currency)}`}
-        >
-          <Text variant="caption">{label}</Text>
-          <AnimatedAmount variant="display" amount={amount} currency={currency} />
-        </Column>
+      <Row isWrapping>
+        <AmountFigure
+          label={balance < 0 ? 'In credit' : 'Balance'}
+          amount={Math.abs(balance)}
+          currency={currency}
+          variant="display"
+        />
         {overdueBalance > 0 && (
           <Badge label={`${formatMoney(overdueBalance, currency)} overdue`} color={colors.danger} />
         )}
