@@ -1,4 +1,5 @@
-import { getCurrencyDecimals, validateAmount } from '../pricing/currency-rules.js';
+import { getCurrencyDecimals } from '../common/currencies.js';
+import { validateAmount } from '../pricing/currency-rules.js';
 import { roundAmount } from '../pricing/decimals.js';
 import type { AutomaticFee } from '../pricing/pricing-settings.schemas.js';
 import type { Garage } from './garages.schemas.js';

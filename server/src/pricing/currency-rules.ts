@@ -2,8 +2,6 @@ import { Decimal } from 'decimal.js';
 import { getCurrencyDecimals } from '../common/currencies.js';
 import { FieldError } from '../common/errors/api-error.js';
 
-export { getCurrencyDecimals };
-
 /** Throws if `amount` has more decimals than `currency`. It may be absent, or equal `storedAmount`. */
 export function validateAmount(
   fieldName: string,

@@ -1,4 +1,4 @@
-import { getCurrencyDecimals } from './currency-rules.js';
+import { getCurrencyDecimals } from '../common/currencies.js';
 
 // Amounts, quantities and rates have at most three decimals, so their thousandths are exact integers.
 

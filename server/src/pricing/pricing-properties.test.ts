@@ -1,7 +1,7 @@
 import fc from 'fast-check';
 import { expect, it } from 'vitest';
 import { buildPricingLine, buildSettings } from '../../test/factories/pricing.js';
-import { getCurrencyDecimals } from './currency-rules.js';
+import { getCurrencyDecimals } from '../common/currencies.js';
 import { sumDecimals } from './decimals.js';
 import { splitDiscounts } from './discount-split-rules.js';
 import { priceLines, sumTotals } from './line-total-rules.js';
@@ -55,7 +55,7 @@ function assertProperty(assertCase, arbitraries = [linesArbitrary, settingsArbit
   fc.assert(fc.property(...arbitraries, assertCase), { seed: 3, numRuns: 500 });
 }
 
-/** Integer division that rounds half up: a reference that shares no code with decimal.js. */
+/** Integer division that rounds half up: a reference that shares no code with `roundFraction`. */
 function divideHalfUp(dividend: bigint, divisor: bigint) {
   return (2n * dividend + divisor) / (2n * divisor);
 }

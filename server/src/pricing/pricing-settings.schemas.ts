@@ -1,7 +1,7 @@
 import { z } from 'zod';
+import { getCurrencyDecimals } from '../common/currencies.js';
 import { createTextSchema, nameSchema } from '../common/schemas.js';
-import { getCurrencyDecimals } from './currency-rules.js';
-import { createDecimalSchema, MAX_PRICE } from './pricing.schemas.js';
+import { createDecimalSchema, MAX_PRICE, WORK_KINDS } from './pricing.schemas.js';
 
 export const taxNameSchema = createTextSchema(40).min(1);
 export const taxRateSchema = createDecimalSchema(0, 100, 3);
@@ -21,7 +21,7 @@ export const locationTaxSchema = z
     name: taxNameSchema,
     ratePct: taxRateSchema,
     lineKinds: z
-      .array(z.enum(['labour', 'part', 'fee', 'sublet']))
+      .array(z.enum(WORK_KINDS))
       .min(1)
       .refine(hasUniqueNames, 'Expected each kind at most once'),
   })

@@ -61,11 +61,3 @@ export function listOpenInvoices(
     [locationIds, customerId, now, includedIds],
   );
 }
-
-export async function getGarageCurrency(client: DatabaseClient, garageId: string): Promise<string> {
-  const { currency } = await client.queryRow<{ currency: string }>(
-    'SELECT currency FROM garages WHERE id = $1',
-    [garageId],
-  );
-  return currency;
-}

@@ -5,6 +5,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
+import { getGarageCurrency } from '../../garages/garages.repository.js';
 import {
   allocatePayment,
   type InvoiceShare,
@@ -20,7 +21,6 @@ import { PaymentRecorder } from '../payment-recorder.service.js';
 import { createPaymentPreview, summarizeAccount } from './account-rules.js';
 import {
   getCustomerPayment,
-  getGarageCurrency,
   listCustomerPayments,
   listOpenInvoices,
 } from './accounts.repository.js';

@@ -1,6 +1,6 @@
+import { getCurrencyDecimals } from '../../common/currencies.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { Coordinates } from '../../common/geocoding/locality.js';
-import { getCurrencyDecimals } from '../../pricing/currency-rules.js';
 import type {
   DirectoryLocationSummary,
   DirectoryQuery,

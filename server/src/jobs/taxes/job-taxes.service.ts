@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
+import { getCurrencyDecimals } from '../../common/currencies.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { getCurrencyDecimals } from '../../pricing/currency-rules.js';
 import { findPendingEstimate, priceApprovedWork, priceWork } from '../estimates/estimate-rules.js';
 import { insertEstimate } from '../estimates/estimates.repository.js';
 import { lockEditableJob } from '../job-access.js';
