@@ -183,3 +183,22 @@ describe('an automatic fee', () => {
     expect((await issueInvoice(admin, job)).total).toBe(94);
   });
 });
+
+describe('a fee with ratePct and no other work', () => {
+  useJob({ automaticFees: [{ description: 'Disposal', amount: 4 }] });
+
+  it('cannot be approved', async () => {
+    const preview = await previewRequiredWork([{ ...LABOUR_LINE, isOptional: true }, RATE_FEE]);
+
+    expect(preview).toMatchObject({ total: 0, canApprove: false });
+  });
+
+  it('remains a draft that cannot be sent', async () => {
+    await addLineItem(admin, job, RATE_FEE);
+
+    expect(await reloadJob(admin, job)).toMatchObject({
+      groups: [{ title: RATE_FEE.description, status: 'draft' }],
+      canSendEstimate: false,
+    });
+  });
+});

@@ -16,7 +16,8 @@ export type CountableLine = PricingLine &
 
 /**
  * The lines that count if the unapproved lines that `isIncluded` accepts are approved and the others
- * declined. A discount or an automatic fee counts if work in its scope counts.
+ * declined. A discount or an automatic fee counts if work in its scope counts. No line counts unless
+ * some work has an amount, because a fee with `ratePct` has no price alone.
  */
 export function listCountedLines<Line extends CountableLine>(
   lines: Line[],
@@ -27,6 +28,9 @@ export function listCountedLines<Line extends CountableLine>(
     (line) => isUnapproved(line) && !isIncluded(line),
     declineLine,
   ).filter((line) => line.status !== 'declined');
+  if (remainingLines.every((line) => isAdjustment(line) || line.ratePct !== null)) {
+    return [];
+  }
   return remainingLines.filter(
     (line) => !isAdjustment(line) || listWorkInScope(line, remainingLines).length > 0,
   );

@@ -81,11 +81,12 @@ export function createGroupSummarizer({
   const allLines = priceLines(lines, pricing.currency);
   const activeLines = priceLines(listActiveLines(lines), pricing.currency);
   return (group) => {
-    const status = getGroupStatus(listGroupLines(lines, group.id));
+    const groupLines = listGroupLines(lines, group.id);
+    const status = getGroupStatus(groupLines);
     const displayedLines = listGroupLines(status === 'declined' ? allLines : activeLines, group.id);
     return {
       ...group,
-      title: getGroupTitle(group.title, displayedLines),
+      title: getGroupTitle(group.title, displayedLines.length > 0 ? displayedLines : groupLines),
       status,
       subtotal: sumTotals(displayedLines),
       approval: findGroupApproval(estimates, group.id),
