@@ -26,7 +26,7 @@ import {
   publishInvoiceChange,
 } from './invoices.repository.js';
 import type { Invoice, InvoiceInput, InvoiceLine, VoidInput } from './invoices.schemas.js';
-import { applyDeposits, moveAllocations } from './ledger/allocation-writer.js';
+import { applyDeposits, moveAllocations, reserveSurplus } from './ledger/allocation-writer.js';
 import { listInvoiceAllocations } from './ledger/allocations.repository.js';
 import { lockJobLedger } from './ledger/ledger-access.js';
 
@@ -72,6 +72,7 @@ export class InvoiceIssuer {
       validateVoid(invoice, shouldKeepPayments);
       const payments = await listInvoiceAllocations(client, invoiceId);
       await moveAllocations(client, payments, { jobId: job.id });
+      await reserveSurplus(client, job.id);
       const now = this.clock.getCurrentTime();
       await markInvoiceVoid(client, invoiceId, { reason, byName: staff.name }, now);
       const smsText = `Invoice ${invoice.number} for job ${job.number} was cancelled.`;

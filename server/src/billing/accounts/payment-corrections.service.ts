@@ -16,9 +16,20 @@ import {
   takeAmount,
   validateDecimals,
   validatePaymentDate,
+  validateRefund,
 } from '../ledger/allocation-rules.js';
-import { addAllocations, applyDeposits, refreshTargets } from '../ledger/allocation-writer.js';
-import { listPaymentAllocations, reduceAllocation } from '../ledger/allocations.repository.js';
+import {
+  addAllocations,
+  applyDeposits,
+  moveAllocations,
+  refreshTargets,
+  reserveSurplus,
+} from '../ledger/allocation-writer.js';
+import {
+  listPaymentAllocations,
+  listUnusedAllocations,
+  reduceAllocation,
+} from '../ledger/allocations.repository.js';
 import { lockLedger } from '../ledger/ledger-access.js';
 import {
   findPayment,
@@ -69,8 +80,29 @@ async function decreaseAmount(
     await reduceAllocation(client, share);
     if (isRefund) {
       await allocateToJob(client, payment.customerId, share);
+    } else if (share.jobId && share.invoiceId) {
+      await refreshTargets(client, [share]);
+      await reserveSurplus(client, share.jobId);
+      await applyDeposits(client, share.jobId);
     }
   }
+}
+
+/** Takes `difference` from the deposits of the refund's job, then from the customer's credit. */
+async function increaseRefund(
+  client: DatabaseClient,
+  locationIds: string[],
+  { payment, allocations, difference, currency }: AmountChange,
+): Promise<void> {
+  const { jobId, invoiceId } = allocations[0] ?? {};
+  const unusedAllocations = await listUnusedAllocations(client, locationIds, payment.customerId);
+  const sources = [
+    ...unusedAllocations.filter((source) => source.jobNumber !== null && source.jobId === jobId),
+    ...unusedAllocations.filter((source) => source.jobNumber === null),
+  ];
+  validateRefund(sources, difference, currency);
+  const target = { jobId, invoiceId, refundId: payment.id };
+  await moveAllocations(client, takeAmount(sources, difference), target);
 }
 
 /** Corrects a payment or refund in place, so that no other date's takings change. */
@@ -113,12 +145,12 @@ export class PaymentCorrectionsService {
   private async increaseAmount(
     client: DatabaseClient,
     { locationIds }: Staff,
-    { payment, allocations, difference: amount, currency }: AmountChange,
+    change: AmountChange,
   ): Promise<void> {
+    const { payment, allocations, difference: amount, currency } = change;
     const { id: paymentId, customerId } = payment;
     if (payment.kind === 'refund') {
-      const message = `${payment.amount} exceeds the recorded refund ${sumAmounts(allocations)}`;
-      throw new FieldError('VALIDATION_FAILED', 'amount', message);
+      return increaseRefund(client, locationIds, change);
     }
     const reservation = allocations.find((row) => row.jobId && !row.invoiceId && !row.refundId);
     const jobId = payment.depositJobId ?? reservation?.jobId;

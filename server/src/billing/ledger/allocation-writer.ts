@@ -12,6 +12,7 @@ import {
 import {
   insertAllocation,
   listDepositAllocations,
+  listSurplusAllocations,
   recalculateInvoicePaid,
   reduceAllocation,
 } from './allocations.repository.js';
@@ -52,6 +53,11 @@ export async function moveAllocations(
     await insertAllocation(client, { ...target, paymentId: share.paymentId, amount: share.amount });
   }
   await refreshTargets(client, [...shares, target]);
+}
+
+/** Reserves for `jobId` again what `applyDeposits` turned into credit, unless it has been used. */
+export async function reserveSurplus(client: DatabaseClient, jobId: string): Promise<void> {
+  await moveAllocations(client, await listSurplusAllocations(client, jobId), { jobId });
 }
 
 /** If `jobId` has an invoice, pays it from the job's deposits. Their remainder becomes credit. */

@@ -36,6 +36,19 @@ export function listDepositAllocations(
   );
 }
 
+/** Lists the credit that the deposits for `jobId` left to the job's customer. */
+export function listSurplusAllocations(
+  client: DatabaseClient,
+  jobId: string,
+): Promise<Allocation[]> {
+  return client.queryRows(
+    `SELECT allocations.* ${FROM_ALLOCATIONS}
+     WHERE payments.customer_id = (SELECT customer_id FROM jobs WHERE id = $1)
+       AND deposit_job_id = $1 AND job_id IS NULL AND refund_id IS NULL`,
+    [jobId],
+  );
+}
+
 /** Lists deposits and credit, oldest payment first. The deposit of a cancelled job is credit. */
 export function listUnusedAllocations(
   client: DatabaseClient,
