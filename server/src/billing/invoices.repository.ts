@@ -47,7 +47,7 @@ export function findInvoice(
 export function findNonVoidInvoice(
   client: DatabaseClient,
   jobId: string,
-): Promise<InvoiceRow | undefined> {
+): Promise<(InvoiceRow & { status: Exclude<Invoice['status'], 'void'> }) | undefined> {
   return client.queryOptionalRow(`${SELECT_INVOICES} WHERE job_id = $1 AND voided_at IS NULL`, [
     jobId,
   ]);

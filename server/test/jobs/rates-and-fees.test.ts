@@ -159,7 +159,7 @@ describe('an automatic fee', () => {
     await approveLines(admin, job);
 
     expect((await issueInvoice(admin, job)).lines.map(({ total }) => total)).toEqual([
-      4.5, 4, 90, 30,
+      90, 30, 4.5, 4,
     ]);
   });
 
