@@ -40,7 +40,7 @@ interface InvoiceDetailsProps {
 export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps): ReactElement {
   const navigation = useNavigation();
   const date = describeInvoiceDate(invoice, useCurrentTime());
-  const { currency, vehicle, jobId } = invoice;
+  const { currency, customer, vehicle, jobId } = invoice;
   // The invoice's snapshot of the vehicle has no `bodyType` or `paintColor`.
   const { data: job } = useJob(jobId);
   return (
@@ -94,8 +94,8 @@ export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps)
       <Section title="Details">
         <ListCard>
           <ListRow
-            title={`Billed to ${invoice.customer.name}`}
-            subtitle={invoice.customer.address}
+            title={`Billed to ${customer.name}`}
+            subtitle={joinDetails(customer.taxId && `Tax ID ${customer.taxId}`, customer.address)}
             leading={<IconTile icon="user" />}
             onPress={() =>
               navigation.navigate('Customer', { customerId: invoice.customerId }, { pop: true })
