@@ -32,6 +32,20 @@ it('opens a customer without a balance on the vehicles', async () => {
   expect(await screen.findByRole('tab', { name: 'Vehicles', selected: true })).toBeVisible();
 });
 
+it('defaults the credit refund to the method of the latest payment', async () => {
+  const { id: customerId } = await createCustomer(admin);
+  const job = await createCustomerJob(admin, { customerId });
+  await readBody(admin.post(`/jobs/${job.id}/deposits`).send({ amount: 200, method: 'cash' }));
+  await createInvoice(admin, { job });
+  await openCustomer(job);
+  await screen.findByText('Cash deposit');
+
+  await pressButton('Refund credit');
+  await pressButton('Confirm refund');
+
+  expect(await screen.findByText('Cash refund')).toBeVisible();
+});
+
 describe('with two open invoices of 144.00', () => {
   let invoice;
   let newerInvoice;

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice, recordPayment } from '../../../server/test/factories/invoices';
 import { advanceJob, reloadJob } from '../../../server/test/factories/jobs';
+import { createCustomerInvoice } from '../../../server/test/factories/ledger';
 import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
@@ -51,6 +52,15 @@ it('shows the tax on 42.50 at 19% as 8.08', async () => {
   await openInvoice();
 
   expect(await screen.findByLabelText(/^Tax 19% .*8\.08$/)).toBeVisible();
+});
+
+it('shows the tax ID of the customer', async () => {
+  await readBody(admin.patch(`/customers/${invoice.customerId}`).send({ taxId: 'GB123456789' }));
+  invoice = await createCustomerInvoice(admin, invoice);
+
+  await openInvoice();
+
+  expect(await screen.findByText(/Tax ID GB123456789/)).toBeVisible();
 });
 
 it('records one payment on Retry after a lost response', async () => {

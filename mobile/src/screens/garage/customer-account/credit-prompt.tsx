@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useRefundCustomer } from '@/api/customer-accounts';
+import { useCustomerPayments, useRefundCustomer } from '@/api/customer-accounts';
 import type { CustomerAccount } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
 import { PromptCard } from '@/components/ui/prompt-card';
@@ -23,6 +23,7 @@ export function CreditPrompt({
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
   const refundCustomer = useRefundCustomer(customerId);
+  const { data: payments } = useCustomerPayments(customerId);
   const { locationId, locationField } = usePaymentLocation();
   const [isRefundSheetOpen, setIsRefundSheetOpen] = useState(false);
   const canApplyCredit = applicableCredit > 0;
@@ -68,6 +69,7 @@ export function CreditPrompt({
           subtitle={creditText}
           currency={currency}
           defaultAmount={credit}
+          defaultMethod={payments?.find(({ kind }) => kind === 'payment')?.method}
           onSubmit={(input) => refundCustomer({ ...input, locationId })}
           onClose={() => setIsRefundSheetOpen(false)}
         >

@@ -11,8 +11,11 @@ import { PaymentRow } from '../payments/payment-row';
 import { PaymentDetailsSheet } from './payment-details-sheet';
 
 function formatPaymentDetail({ allocations, corrections }: CustomerPayment): string {
+  const invoiceAllocations = allocations.filter(({ invoiceId }) => invoiceId !== null);
   return joinDetails(
-    allocations.length > 1 ? formatCount(allocations.length, 'invoice') : allocations[0]?.number,
+    invoiceAllocations.length > 1
+      ? formatCount(invoiceAllocations.length, 'invoice')
+      : (invoiceAllocations[0] ?? allocations[0])?.number,
     corrections.length > 0 && 'corrected',
   );
 }

@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatCalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
@@ -16,12 +17,13 @@ interface CreditNoteRowProps {
 }
 
 export function CreditNoteRow({ creditNote, currency }: CreditNoteRowProps): ReactElement {
+  const isNarrowWindow = useIsNarrowWindow();
   const { number, byName, issueDate, reason, tax, total } = creditNote;
   return (
     <ListRow
       title={number}
       subtitle={joinDetails(formatCalendarDate(issueDate), getFirstName(byName), reason)}
-      leading={<IconTile icon="tag" color={colors.violet} />}
+      leading={!isNarrowWindow && <IconTile icon="tag" color={colors.violet} />}
       trailing={
         <Column gap="none" align="flex-end">
           <AmountText variant="label" amount={-total} currency={currency} />
