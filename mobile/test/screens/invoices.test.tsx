@@ -63,6 +63,18 @@ it('shows the tax ID of the customer', async () => {
   expect(await screen.findByText(/Tax ID GB123456789/)).toBeVisible();
 });
 
+it('requires an integer payment amount in JPY', async () => {
+  admin = await createGarage(server, { currency: 'JPY' });
+  invoice = await createInvoice(admin);
+  await openInvoice();
+  await pressButton('Record payment');
+  await fillFields({ Amount: '10.5' });
+
+  await pressButton('Confirm payment');
+
+  expect(await screen.findByText('Enter a whole number')).toBeVisible();
+});
+
 it('records one payment on Retry after a lost response', async () => {
   const { network } = await openInvoice();
   await pressButton('Record payment');

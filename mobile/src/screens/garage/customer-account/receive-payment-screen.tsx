@@ -3,7 +3,7 @@ import type { ReactElement } from 'react';
 import { useReceivePayment } from '@/api/customer-accounts';
 import { FormContent } from '@/components/form/form-screen';
 import { useAppForm } from '@/components/form/use-app-form';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, getMoneyDecimals } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { PaymentFields } from '../payments/payment-fields';
@@ -18,8 +18,12 @@ function ReceivePaymentForm({ customerId, account }: AccountFormProps): ReactEle
   const navigation = useNavigation();
   const receivePayment = useReceivePayment(customerId);
   const { locationId, locationField } = usePaymentLocation(openInvoices[0]?.locationId);
+  const storedAmounts = [balance, ...openInvoices.map((invoice) => invoice.balance)];
+  const decimalCount = Math.max(
+    ...storedAmounts.map((amount) => getMoneyDecimals(currency, amount)),
+  );
   const form = useAppForm({
-    schema: usePaymentSchema(currency).shape({
+    schema: usePaymentSchema(currency, decimalCount).shape({
       allocations: createAllocationsSchema(currency),
     }),
     defaultValues: {

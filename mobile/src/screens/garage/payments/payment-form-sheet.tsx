@@ -4,6 +4,7 @@ import type { PaymentInput } from '@/api/schema.generated';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { showSuccessToast } from '@/lib/toasts';
+import { getMoneyDecimals } from '@/lib/money';
 import { PaymentFields, ReasonField } from './payment-fields';
 import { DEFAULT_PAYMENT_VALUES, usePaymentSchema } from './payment-schema';
 
@@ -39,7 +40,7 @@ export function PaymentFormSheet({
 }: PaymentFormSheetProps): ReactElement {
   const isRefund = kind === 'refund';
   const form = useAppForm({
-    schema: usePaymentSchema(currency),
+    schema: usePaymentSchema(currency, getMoneyDecimals(currency, defaultAmount)),
     defaultValues: { ...DEFAULT_PAYMENT_VALUES, amount: defaultAmount, method: defaultMethod },
     onSubmit,
     onSuccess() {

@@ -21,22 +21,30 @@ export const DEFAULT_PAYMENT_VALUES = {
   note: '',
 } as const;
 
-/** Accepts two decimals in every currency, because a stored balance can have them. */
-export function createLedgerAmountSchema(currency: string): yup.NumberSchema {
-  const decimalCount = Math.max(2, getMoneyDecimals(currency));
+/** `decimalCount` defaults to at least 2, because a stored balance in any currency can have 2. */
+export function createLedgerAmountSchema(
+  currency: string,
+  decimalCount = Math.max(2, getMoneyDecimals(currency)),
+): yup.NumberSchema {
   return createNumberSchema({ min: 0, max: 999_999_999_999, decimalCount });
 }
 
-export function createPaymentAmountSchema(currency: string): yup.NumberSchema<number> {
-  return createLedgerAmountSchema(currency)
+export function createPaymentAmountSchema(
+  currency: string,
+  decimalCount?: number,
+): yup.NumberSchema<number> {
+  return createLedgerAmountSchema(currency, decimalCount)
     .positive('Enter an amount above zero')
     .required('Enter the amount');
 }
 
-export function usePaymentSchema(currency: string): yup.ObjectSchema<PaymentValues> {
+export function usePaymentSchema(
+  currency: string,
+  decimalCount?: number,
+): yup.ObjectSchema<PaymentValues> {
   const locations = useAllLocations();
   return yup.object({
-    amount: createPaymentAmountSchema(currency),
+    amount: createPaymentAmountSchema(currency, decimalCount),
     method: yup.string<PaymentMethod>().required(),
     date: yup
       .string()
