@@ -14,6 +14,11 @@ import { declineLine, editLine, isUnapproved, type LineRow, transformLines } fro
 export type CountableLine = PricingLine &
   Pick<LineRow, 'status' | 'previousValues' | 'description'>;
 
+/** Includes a fee whose change from an amount to `ratePct` awaits an answer. */
+function isWorkWithAmount(line: CountableLine): boolean {
+  return !isAdjustment(line) && (line.ratePct === null || line.previousValues?.ratePct === null);
+}
+
 /**
  * The lines that count if the unapproved lines that `isIncluded` accepts are approved and the others
  * declined. A discount or an automatic fee counts if work in its scope counts. No line counts unless
@@ -28,7 +33,7 @@ export function listCountedLines<Line extends CountableLine>(
     (line) => isUnapproved(line) && !isIncluded(line),
     declineLine,
   ).filter((line) => line.status !== 'declined');
-  if (remainingLines.every((line) => isAdjustment(line) || line.ratePct !== null)) {
+  if (!remainingLines.some(isWorkWithAmount)) {
     return [];
   }
   return remainingLines.filter(
