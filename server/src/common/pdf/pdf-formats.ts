@@ -1,8 +1,19 @@
 import { getCurrencyDecimals } from '../currencies.js';
 
+/** Countries whose addresses have the postcode before the town. */
+const POSTCODE_FIRST_COUNTRIES = new Set(
+  `AD AL AM AR AT AX AZ BA BE BG BY CH CL CV CY CZ DE DK DO DZ EC EE ES ET FI FO FR GE GF GL GP GR GT
+  HR HT IS IT KG KW LA LI LT LU MA MC MD ME MG MK MQ MX MY MZ NC NE NL NO PF PL PT PY RE RO RS SE SI
+  SK SM SN TJ TM TN TR UY UZ VA XK YT`.split(/\s+/),
+);
+const EUROPEAN_SCRIPTS = new Set(['Latn', 'Cyrl', 'Grek']);
+
 export interface PdfFormats {
   formatMoney: (amount: number, currency?: string) => string;
   formatNumber: (value: number) => string;
+  /** Takes 19 for 19%. */
+  formatPercent: (ratePct: number) => string;
+  formatTownLine: (town: string, postcode: string | null) => string;
   /** Takes a `YYYY-MM-DD` date. */
   formatDate: (date: string) => string;
 }
@@ -13,11 +24,30 @@ function getAmountDecimals(amount: number, currency = ''): number {
   return Math.max(getCurrencyDecimals(currency), exactDecimals ?? 0);
 }
 
-/** English wording, with the number and date conventions of `countryCode`. */
+/**
+ * The locale of the country's main language, because `en-DE` and its like use different separators
+ * for money and for numbers. A language in another script is replaced by English.
+ */
+function getDocumentLocale(countryCode: string): string {
+  const { language, script = '' } = new Intl.Locale(`und-${countryCode}`).maximize();
+  const [locale] = Intl.NumberFormat.supportedLocalesOf(`${language}-${countryCode}`);
+  return locale && EUROPEAN_SCRIPTS.has(script) ? locale : `en-${countryCode}`;
+}
+
+/** The conventions of `countryCode`. The wording is English, so other locales get numeric dates. */
 export function createPdfFormats(countryCode: string, defaultCurrency?: string): PdfFormats {
-  const locale = `en-${countryCode}`;
+  const locale = getDocumentLocale(countryCode);
   const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 3 });
-  const dateFormat = new Intl.DateTimeFormat(locale, { dateStyle: 'long', timeZone: 'UTC' });
+  const percentFormat = new Intl.NumberFormat(locale, {
+    style: 'percent',
+    maximumFractionDigits: 4,
+  });
+  const dateFormat = new Intl.DateTimeFormat(locale, {
+    timeZone: 'UTC',
+    ...(locale.startsWith('en-')
+      ? { dateStyle: 'long' }
+      : { year: 'numeric', month: '2-digit', day: '2-digit' }),
+  });
   return {
     formatMoney: (amount, currency = defaultCurrency) => {
       const decimalCount = getAmountDecimals(amount, currency);
@@ -29,6 +59,11 @@ export function createPdfFormats(countryCode: string, defaultCurrency?: string):
       });
     },
     formatNumber: (value) => numberFormat.format(value),
+    formatPercent: (ratePct) => percentFormat.format(ratePct / 100),
+    formatTownLine: (town, postcode) =>
+      (POSTCODE_FIRST_COUNTRIES.has(countryCode) ? [postcode, town] : [town, postcode])
+        .filter(Boolean)
+        .join(' '),
     formatDate: (date) => dateFormat.format(new Date(date)),
   };
 }

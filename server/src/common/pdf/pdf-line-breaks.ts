@@ -1,32 +1,45 @@
 import { LineBreaker } from 'linebreak';
 
-const MAX_UNBROKEN_WORD_LENGTH = 40;
-/** A code point with its combining marks. */
-const CHARACTER_PATTERN = /.\p{Mark}{0,4}/gu;
+/** A code point with its combining marks and joiners. The Thai vowel U+0E33 is shaped as a mark. */
+export const CLUSTER_PATTERN = /.[\p{Mark}\p{Join_Control}\u0E33]{0,4}/gu;
 
-function breakWord(document: PDFKit.PDFDocument, word: string, maxWidth: number): string {
-  // pdfkit counts the newline's glyph in the width of the line that it ends.
-  const availableWidth = maxWidth - document.widthOfString('\n');
-  let lineWidth = 0;
-  return word.replace(CHARACTER_PATTERN, (character) => {
-    const width = document.widthOfString(character);
-    const isOverflowing = lineWidth + width > availableWidth;
-    lineWidth = isOverflowing ? width : lineWidth + width;
-    return isOverflowing ? `\n${character}` : character;
-  });
-}
+const WORD_SEGMENTER = new Intl.Segmenter('en', { granularity: 'word' });
 
-/**
- * Inserts newlines into long words at `maxWidth`, measured in the document's current font. pdfkit
- * lays out and caches a word's remainder for each line, which takes quadratic time and memory.
- * `LineBreaker` is pdfkit's own segmenter, in which a word can contain spaces.
- */
-export function breakLongWords(
-  document: PDFKit.PDFDocument,
-  text: string,
+/** From coarse to fine. The word segmenter finds the breaks in Thai, which has no spaces. */
+const SPLITTERS: ((text: string) => string[])[] = [
+  (text) => Array.from(new LineBreaker(text), ({ substring }) => substring),
+  (text) => Array.from(WORD_SEGMENTER.segment(text), ({ segment }) => segment),
+  (text) => text.match(CLUSTER_PATTERN) ?? [],
+];
+
+/** Splits `paragraph` into lines of at most `maxWidth`. Each line keeps its trailing spaces. */
+export function wrapParagraph(
+  paragraph: string,
   maxWidth: number,
-): string {
-  return Array.from(new LineBreaker(text), ({ substring: word }) =>
-    word.length > MAX_UNBROKEN_WORD_LENGTH ? breakWord(document, word, maxWidth) : word,
-  ).join('');
+  measureWidth: (text: string) => number,
+): string[] {
+  const lines: string[] = [];
+  let line = '';
+  let lineWidth = 0;
+
+  function appendSegment(segment: string, depth: number): void {
+    const visibleWidth = measureWidth(segment.trimEnd());
+    const splitSegment = SPLITTERS[depth];
+    if (visibleWidth > maxWidth && splitSegment) {
+      for (const part of splitSegment(segment)) {
+        appendSegment(part, depth + 1);
+      }
+      return;
+    }
+    if (line && visibleWidth > 0 && lineWidth + visibleWidth > maxWidth) {
+      lines.push(line);
+      line = '';
+      lineWidth = 0;
+    }
+    line += segment;
+    lineWidth += measureWidth(segment);
+  }
+
+  appendSegment(paragraph, 0);
+  return [...lines, line];
 }

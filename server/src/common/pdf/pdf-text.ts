@@ -1,5 +1,5 @@
-import { FONTS, transliterateMissingGlyphs } from './pdf-fonts.js';
-import { breakLongWords } from './pdf-line-breaks.js';
+import { FONTS } from './pdf-fonts.js';
+import { layOutText } from './pdf-text-layout.js';
 
 const BLACK = '#000000';
 const GREY = '#555555';
@@ -40,25 +40,20 @@ export function prepareRow(
   texts: string[],
   style: TextStyle = 'body',
 ): PreparedRow {
-  const { font, size, color } = TEXT_STYLES[style];
-  document.font(font, size);
   let columnStart = document.page.margins.left;
   const cells = columns.map(({ widthRatio, align }, index) => {
     const columnWidth = widthRatio * getContentWidth(document);
-    const drawableText = transliterateMissingGlyphs(texts[index] ?? '', font);
-    const options = { width: columnWidth - COLUMN_GAP, align };
-    const text = breakLongWords(document, drawableText, options.width);
+    const options = { ...TEXT_STYLES[style], width: columnWidth - COLUMN_GAP, align };
     const x = align === 'right' ? columnStart + COLUMN_GAP : columnStart;
     columnStart += columnWidth;
-    return { text, x, options, height: document.heightOfString(text, options) };
+    return { x, ...layOutText(document, texts[index] ?? '', options) };
   });
 
   function writeCells(): void {
     const { y } = document;
-    document.font(font, size).fillColor(color);
     // The tallest cell is last, so it can continue on the next page and it sets the final `y`.
     for (const cell of cells.toSorted((left, right) => left.height - right.height)) {
-      document.text(cell.text, cell.x, y, cell.options);
+      cell.drawText(cell.x, y);
     }
   }
 
