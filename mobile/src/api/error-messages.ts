@@ -62,6 +62,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   PAYMENT_REFUNDED: 'Part of this payment was refunded. Correct the refund first.',
   OVERPAYMENT: 'That is more than is owed.',
   REFUND_EXCEEDS_PAID: 'You can’t refund more than has been paid.',
+  INVOICE_NUMBER_TOO_LOW: 'Choose a number higher than your latest invoice’s.',
   INVOICE_VOID: 'This invoice has been voided.',
   INVOICE_HAS_CREDIT_NOTES:
     'An invoice with a credit note can’t be voided. Credit the rest instead.',

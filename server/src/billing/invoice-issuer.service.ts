@@ -15,8 +15,14 @@ import { validateExpectedTotal } from '../jobs/work/limit-rules.js';
 import { declineLine, isUnapproved, transformLines } from '../jobs/work/line-rules.js';
 import { createDeclineMover, WorkWriter } from '../jobs/work/work-writer.service.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
+import { type BilledWork, createInvoiceDetails } from './details/invoice-detail-rules.js';
+import { getDetailSources } from './details/invoice-details.repository.js';
 import { lockInvoice } from './invoice-access.js';
-import { createInvoiceLines } from './invoice-line-rules.js';
+import {
+  calculateInvoiceCosts,
+  createInvoiceLines,
+  type InvoiceCosts,
+} from './invoice-line-rules.js';
 import { calculateInvoiceDates, validateVoid } from './invoice-rules.js';
 import {
   getInvoice,
@@ -25,7 +31,7 @@ import {
   markInvoiceVoid,
   publishInvoiceChange,
 } from './invoices.repository.js';
-import type { Invoice, InvoiceInput, InvoiceLine, VoidInput } from './invoices.schemas.js';
+import type { Invoice, InvoiceInput, VoidInput } from './invoices.schemas.js';
 import { applyDeposits, moveAllocations, reserveSurplus } from './ledger/allocation-writer.js';
 import { listInvoiceAllocations } from './ledger/allocations.repository.js';
 import { lockJobLedger } from './ledger/ledger-access.js';
@@ -44,10 +50,12 @@ export class InvoiceIssuer {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJobLedger(client, staff, jobId);
       const billing = await this.prepareBilling(client, staff, job, input);
+      const sources = await getDetailSources(client, jobId, billing);
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
       const now = this.clock.getCurrentTime();
       const dates = calculateInvoiceDates(now, await getInvoiceTerms(client, job));
-      const newInvoice = { ...billing, ...dates, jobId, sequenceNumber };
+      const details = createInvoiceDetails(sources, billing, now);
+      const newInvoice = { ...billing, ...dates, details, jobId, sequenceNumber };
       const invoiceId = await insertInvoice(client, newInvoice, now);
       await applyDeposits(client, jobId);
       const invoice = await getInvoice(client, invoiceId);
@@ -92,7 +100,7 @@ export class InvoiceIssuer {
     staff: Staff,
     job: JobRow,
     { shouldOmitUnapprovedLines, expectedJobTotal }: InvoiceInput,
-  ): Promise<{ lines: InvoiceLine[]; totals: Totals }> {
+  ): Promise<BilledWork & InvoiceCosts & { totals: Totals }> {
     await rejectInvoicedJob(client, job);
     const work = await getJobWork(client, job);
     const unapprovedCount = listUnapprovedLines(work.lines).length;
@@ -116,6 +124,8 @@ export class InvoiceIssuer {
       await this.workWriter.saveLines(client, createDeclineMover(staff), work.lines, newLines);
       await this.workWriter.publishWork(client, staff, job);
     }
-    return { lines: createInvoiceLines(approvedWork, work.pricing), totals: approvedWork };
+    const lines = createInvoiceLines(approvedWork, work);
+    const costs = calculateInvoiceCosts(lines, work.pricing.currency);
+    return { ...costs, lines, estimates: work.estimates, totals: approvedWork };
   }
 }

@@ -5,10 +5,8 @@ import { createInvoiceLines } from './invoice-line-rules.js';
 
 function createDiscountedLines(discountQty) {
   const discount = buildLine('approved', -20, { qty: discountQty, groupId: null });
-  return createInvoiceLines(
-    priceApprovedWork(buildWork([buildLine('approved', 30), discount])),
-    PRICING,
-  );
+  const work = buildWork([buildLine('approved', 30), discount]);
+  return createInvoiceLines(priceApprovedWork(work), work);
 }
 
 it('bills a capped discount with qty 1', () => {

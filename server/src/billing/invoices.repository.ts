@@ -4,6 +4,7 @@ import { createPaymentsJsonSql } from '../jobs/job-payments.repository.js';
 import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { CREDIT_NOTES_JSON } from './credit-notes/credit-notes.repository.js';
+import type { InvoiceCosts } from './invoice-line-rules.js';
 import type { InvoiceTerms } from './invoice-rules.js';
 import type { Invoice, UnpaidTotal } from './invoices.schemas.js';
 
@@ -11,7 +12,8 @@ export interface InvoiceRow extends Invoice {
   logoMediaId: string | null;
 }
 
-interface NewInvoice extends Pick<Invoice, 'lines' | 'issueDate' | 'dueDate'> {
+interface NewInvoice
+  extends InvoiceCosts, Pick<Invoice, 'lines' | 'details' | 'issueDate' | 'dueDate'> {
   jobId: string;
   sequenceNumber: number;
   totals: Totals;
@@ -76,14 +78,16 @@ export function getInvoiceTerms(client: DatabaseClient, job: JobRow): Promise<In
 /** Snapshots the logo, seller, customer and vehicle. Returns the invoice's ID. */
 export async function insertInvoice(
   client: DatabaseClient,
-  { jobId, sequenceNumber, lines, totals, issueDate, dueDate }: NewInvoice,
+  invoice: NewInvoice,
   now: Date,
 ): Promise<string> {
+  const { jobId, sequenceNumber, lines, totals, issueDate, dueDate } = invoice;
   const { subtotal, taxRatePct, tax, total } = totals;
   const { id } = await client.queryRow<{ id: string }>(
     `INSERT INTO invoices (job_id, sequence_number, issued_at, lines, subtotal, tax_rate_pct, tax,
        total, garage_id, location_id, currency, time_zone, issue_date, due_date,
-       logo_media_id, seller, customer, vehicle, customer_id, taxes, is_tax_inclusive, is_tax_exempt)
+       logo_media_id, seller, customer, vehicle, customer_id, taxes, is_tax_inclusive, is_tax_exempt,
+       details, cost_total, uncosted_line_count)
      SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
        jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
        $9, $10, garages.logo_media_id,
@@ -95,7 +99,7 @@ export async function insertInvoice(
        jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
          'year', vehicles.year, 'vin', vehicles.vin,
          'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit),
-       jobs.customer_id, $11, $12, $13
+       jobs.customer_id, $11, $12, $13, $14, $15, $16
      FROM jobs
      JOIN garages ON garages.id = jobs.garage_id
      JOIN locations ON locations.id = jobs.location_id
@@ -117,6 +121,9 @@ export async function insertInvoice(
       JSON.stringify(totals.taxes),
       totals.isTaxInclusive,
       totals.isTaxExempt,
+      invoice.details,
+      invoice.costTotal,
+      invoice.uncostedLineCount,
     ],
   );
   return id;

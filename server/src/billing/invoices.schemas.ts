@@ -7,6 +7,7 @@ import {
   vehicleSummarySchema,
 } from '../customers/vehicles/vehicles.schemas.js';
 import { paymentSchema } from '../jobs/job-payments.schemas.js';
+import { partConditionSchema } from '../jobs/work/line-items.schemas.js';
 import {
   expectedTotalSchema,
   netAmountsSchema,
@@ -14,6 +15,7 @@ import {
   totalsSchema,
 } from '../pricing/pricing.schemas.js';
 import { creditNoteSchema } from './credit-notes/credit-notes.schemas.js';
+import { invoiceDetailsSchema } from './details/invoice-details.schemas.js';
 
 const invoiceStatusSchema = z.enum(['unpaid', 'partial', 'paid', 'void']);
 
@@ -65,9 +67,14 @@ export const invoiceLineSchema = pricedLineSchema
     ...netAmountsSchema.shape,
     groupId: idSchema.nullable(),
     groupTitle: z.string().nullable(),
+    partNumber: z.string().nullish(),
+    partCondition: partConditionSchema.nullish(),
   })
   .meta({ id: 'InvoiceLine' });
 export type InvoiceLine = z.output<typeof invoiceLineSchema>;
+
+/** An element of `invoices.lines`. No response has its `unitCost`, which release 1.0.0 did not store. */
+export type StoredInvoiceLine = InvoiceLine & { unitCost?: number | null };
 
 export const invoiceSummarySchema = totalsSchema
   .extend({
@@ -112,6 +119,7 @@ export const invoiceSchema = invoiceSummarySchema
       phone: z.string().nullable(),
     }),
     lines: z.array(invoiceLineSchema),
+    details: invoiceDetailsSchema.nullable().describe('Null for an invoice of release 1.0.0'),
     payments: z.array(paymentSchema).describe('Payments and refunds, oldest first'),
     creditNotes: z.array(creditNoteSchema).describe('Oldest first'),
     voidedAt: instantSchema.nullable(),
@@ -132,6 +140,7 @@ export const customerInvoiceSchema = invoiceSchema
     paid: true,
     balance: true,
     lines: true,
+    details: true,
   })
   .extend({
     ...totalsSchema.shape,

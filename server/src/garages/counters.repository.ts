@@ -14,3 +14,30 @@ export async function incrementCounter(
   );
   return value;
 }
+
+/** Returns the value that the next `incrementCounter` would return. */
+export async function getNextCounterValue(
+  client: DatabaseClient,
+  garageId: string,
+  counterName: string,
+): Promise<number> {
+  const counter = await client.queryOptionalRow<{ value: number }>(
+    'SELECT value FROM garage_counters WHERE garage_id = $1 AND name = $2',
+    [garageId, counterName],
+  );
+  return (counter?.value ?? 0) + 1;
+}
+
+/** Locks the row until commit, like `incrementCounter`. */
+export async function setNextCounterValue(
+  client: DatabaseClient,
+  garageId: string,
+  counterName: string,
+  nextValue: number,
+): Promise<void> {
+  await client.executeStatement(
+    `INSERT INTO garage_counters (garage_id, name, value) VALUES ($1, $2, $3)
+     ON CONFLICT (garage_id, name) DO UPDATE SET value = $3`,
+    [garageId, counterName, nextValue - 1],
+  );
+}

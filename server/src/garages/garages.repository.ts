@@ -3,7 +3,9 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError } from '../common/errors/api-error.js';
 import type { Garage, GarageUpdate } from './garages.schemas.js';
 
-export type GarageRow = Omit<Garage, 'locations' | 'logo'> & { logoMediaId: string | null };
+export type GarageRow = Omit<Garage, 'locations' | 'logo' | 'nextInvoiceNumber'> & {
+  logoMediaId: string | null;
+};
 
 const SELECT_GARAGE = 'SELECT * FROM garages WHERE id = $1 AND id = $2';
 
@@ -66,7 +68,8 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
   return client.queryRow(
     `UPDATE garages
      SET name = $2, currency = $3, tax_rate_pct = $4, tax_id = $5, payment_terms_days = $6,
-       logo_media_id = $7, tax_name = $8, is_tax_inclusive = $9, automatic_fees = $10
+       logo_media_id = $7, tax_name = $8, is_tax_inclusive = $9, automatic_fees = $10,
+       invoice_title = $11, invoice_footer = $12, payment_instructions = $13, payment_url = $14
      WHERE id = $1
      RETURNING *`,
     [
@@ -80,8 +83,23 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
       garage.taxName,
       garage.isTaxInclusive,
       JSON.stringify(garage.automaticFees),
+      garage.invoiceTitle,
+      garage.invoiceFooter,
+      garage.paymentInstructions,
+      garage.paymentUrl,
     ],
   );
+}
+
+export async function getHighestInvoiceNumber(
+  client: DatabaseClient,
+  garageId: string,
+): Promise<number> {
+  const { sequenceNumber } = await client.queryRow<{ sequenceNumber: number }>(
+    'SELECT coalesce(max(sequence_number), 0) AS sequence_number FROM invoices WHERE garage_id = $1',
+    [garageId],
+  );
+  return sequenceNumber;
 }
 
 export async function hasPayments(client: DatabaseClient, garageId: string): Promise<boolean> {

@@ -9,6 +9,7 @@ import {
   taxNameSchema,
   taxRateSchema,
 } from '../pricing/pricing-settings.schemas.js';
+import { invoiceSettingsInputSchema, invoiceSettingsSchema } from './invoice-settings.schemas.js';
 import { locationSchema } from './locations/locations.schemas.js';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
@@ -26,6 +27,7 @@ export const garageFieldsSchema = z.object({
 
 export const garageUpdateSchema = garageFieldsSchema
   .extend({
+    ...invoiceSettingsInputSchema.shape,
     taxId: allowBlank(taxIdSchema),
     paymentTermsDays: paymentTermsDaysSchema,
     automaticFees: automaticFeesSchema,
@@ -47,6 +49,7 @@ export const garageSchema = z
     automaticFees: z.array(automaticFeeSchema).describe('Added to every job'),
     taxId: z.string().nullable(),
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
+    ...invoiceSettingsSchema.shape,
     logo: mediaSchema.nullable(),
     locations: z.array(locationSchema).describe("The active locations in the caller's scope"),
     archivedLocations: z.array(locationSchema),

@@ -9,10 +9,12 @@ import {
 } from '../common/live-events/live-events.repository.js';
 import { MediaSigner } from '../common/media/media-signer.service.js';
 import { MediaService } from '../common/media/media.service.js';
+import { getNextCounterValue, setNextCounterValue } from './counters.repository.js';
 import { hasPricingChange, roundFeeAmounts, validateFeeAmounts } from './garage-rules.js';
 import {
   findGarage,
   type GarageRow,
+  getHighestInvoiceNumber,
   hasEstimates,
   hasPayments,
   lockGarage,
@@ -20,6 +22,20 @@ import {
 } from './garages.repository.js';
 import type { Garage, GarageUpdate } from './garages.schemas.js';
 import { listLocationsById } from './locations/locations.repository.js';
+
+async function setNextInvoiceNumber(
+  client: DatabaseClient,
+  garageId: string,
+  nextNumber: number,
+): Promise<void> {
+  // The counter's lock comes first, so that the check includes an invoice that is being issued.
+  await setNextCounterValue(client, garageId, 'invoice', nextNumber);
+  const highestNumber = await getHighestInvoiceNumber(client, garageId);
+  if (nextNumber <= highestNumber) {
+    const message = `Expected more than the highest issued number ${highestNumber}, received ${nextNumber}`;
+    throw new FieldError('INVOICE_NUMBER_TOO_LOW', 'nextInvoiceNumber', message);
+  }
+}
 
 @Injectable()
 export class GaragesService {
@@ -56,6 +72,9 @@ export class GaragesService {
         const message = `Expected ${previousGarage.currency} after the first estimate or deposit, received ${garage.currency}`;
         throw new FieldError('CURRENCY_LOCKED', 'currency', message);
       }
+      if (update.nextInvoiceNumber !== undefined) {
+        await setNextInvoiceNumber(client, garageId, update.nextInvoiceNumber);
+      }
       await publishChange(client, 'garage', garageId, [garageId]);
       if (hasPricingChange(garage, previousGarage)) {
         // This can change the totals or `hasOutdatedTaxes` of all open jobs. Reconnecting refetches them.
@@ -73,6 +92,7 @@ export class GaragesService {
     const locations = await listLocationsById(client, staff.locationIds);
     return {
       ...garage,
+      nextInvoiceNumber: await getNextCounterValue(client, garage.id, 'invoice'),
       logo: garage.logoMediaId ? this.mediaSigner.signMedia(garage.logoMediaId) : null,
       locations: locations.filter(({ isArchived }) => !isArchived),
       archivedLocations: locations.filter(({ isArchived }) => isArchived),

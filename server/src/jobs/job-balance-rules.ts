@@ -10,6 +10,7 @@ export function calculateJobBalance(
   const billableTotal = stage === 'cancelled' ? 0 : approvedTotal;
   return {
     depositTotal,
+    hasKeptPayments: deposits.some(({ isDeposit }) => !isDeposit),
     amountDue: invoice?.balance ?? Math.max(0, sumDecimals([billableTotal, -depositTotal])),
   };
 }

@@ -26,6 +26,7 @@ export type Payment = z.output<typeof paymentSchema>;
 
 export const jobBalanceSchema = z.object({
   depositTotal: z.number().describe('0 on an invoiced job, whose invoice counts deposits as paid'),
+  hasKeptPayments: z.boolean().describe('depositTotal includes a payment of a void invoice'),
   amountDue: z
     .number()
     .describe("The invoice's balance, or else the approved total less depositTotal, at least 0"),

@@ -28,6 +28,8 @@ export interface JobRow extends Pick<
   garageId: string;
   sequenceNumber: number;
   trackingToken: string;
+  workDone: string | null;
+  purchaseOrder: string | null;
   /** The customer's account. Can predate a lock wait: notifications use `getJobParties`. */
   ownerUserId: string | null;
 }
@@ -55,7 +57,8 @@ type NewJob = Pick<
 export const JOB_COLUMNS = `jobs.id, jobs.garage_id, jobs.sequence_number, jobs.number, jobs.location_id,
   jobs.customer_id, jobs.vehicle_id, jobs.booking_id, jobs.mechanic_id, jobs.odometer_in,
   jobs.odometer_unit, jobs.complaint, jobs.stage, jobs.is_open, jobs.is_waiting_for_parts,
-  jobs.tracking_token, jobs.promised_at, jobs.created_at, jobs.stage_changed_at, jobs.delivered_at`;
+  jobs.tracking_token, jobs.promised_at, jobs.created_at, jobs.stage_changed_at, jobs.delivered_at,
+  jobs.work_done, jobs.purchase_order`;
 
 const JOB_OWNER_ID = `(SELECT ${RECORD_OWNER_ID} FROM vehicles, customers
   WHERE vehicles.id = jobs.vehicle_id AND customers.id = jobs.customer_id)`;
@@ -109,9 +112,18 @@ export function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promi
 
 export async function updateJob(client: DatabaseClient, job: JobRow): Promise<void> {
   await client.executeStatement(
-    `UPDATE jobs SET complaint = $2, mechanic_id = $3, promised_at = $4, is_waiting_for_parts = $5
+    `UPDATE jobs SET complaint = $2, mechanic_id = $3, promised_at = $4, is_waiting_for_parts = $5,
+       work_done = $6, purchase_order = $7
      WHERE id = $1`,
-    [job.id, job.complaint, job.mechanicId, job.promisedAt, job.isWaitingForParts],
+    [
+      job.id,
+      job.complaint,
+      job.mechanicId,
+      job.promisedAt,
+      job.isWaitingForParts,
+      job.workDone,
+      job.purchaseOrder,
+    ],
   );
 }
 

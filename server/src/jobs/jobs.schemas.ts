@@ -1,6 +1,13 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../common/pagination.js';
-import { idSchema, instantInputSchema, instantSchema, noteSchema } from '../common/schemas.js';
+import {
+  allowBlank,
+  idSchema,
+  instantInputSchema,
+  instantSchema,
+  nameSchema,
+  noteSchema,
+} from '../common/schemas.js';
 import { searchWordsSchema } from '../common/search-text.js';
 import {
   odometerUnitSchema,
@@ -19,6 +26,8 @@ export const stageSchema = z.enum(STAGES).meta({ id: 'Stage' });
 export const jobUpdateSchema = z
   .object({
     complaint: noteSchema,
+    workDone: allowBlank(noteSchema),
+    purchaseOrder: allowBlank(nameSchema),
     mechanicId: idSchema.nullable().describe("The ID of a staff member of the job's location"),
     promisedAt: instantInputSchema.nullable(),
     isWaitingForParts: z.boolean(),
@@ -115,6 +124,8 @@ export const jobSchema = jobSummarySchema
     ...jobBalanceSchema.shape,
     deposits: z.array(paymentSchema).describe('The payments that make up depositTotal'),
     trackingUrl: z.string(),
+    workDone: z.string().nullable().describe('A summary for the next invoice'),
+    purchaseOrder: z.string().nullable().describe("The customer's reference for the next invoice"),
     groups: z.array(lineGroupSchema),
     lineItems: z.array(lineItemSchema),
     unapprovedWork: z.array(unapprovedWorkSchema),

@@ -5,7 +5,9 @@ import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.
 import type { CustomerJob, OwnJobQuery } from './customer-jobs.schemas.js';
 
 interface VisitDetails
-  extends OpeningSchedule, Pick<CustomerJob, 'directionsAddress' | 'nextService'> {
+  extends
+    OpeningSchedule,
+    Pick<CustomerJob, 'directionsAddress' | 'nextService' | 'paymentInstructions' | 'paymentUrl'> {
   logoMediaId: string | null;
 }
 
@@ -30,7 +32,7 @@ export function getVisitDetails(client: DatabaseClient, jobId: string): Promise<
   return client.queryRow(
     {
       name: 'get_visit_details',
-      text: `SELECT garages.logo_media_id,
+      text: `SELECT garages.logo_media_id, garages.payment_instructions, garages.payment_url,
           locations.hours, locations.closure_dates, locations.time_zone,
           concat_ws(', ', locations.address, locations.town, locations.postcode)
             AS directions_address,

@@ -4,6 +4,7 @@ import { mediaSchema } from '../../common/media/media.schemas.js';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../../common/schemas.js';
 import { dueLimitsSchema } from '../../customers/reminders/reminders.schemas.js';
+import { paymentOptionsSchema } from '../../garages/invoice-settings.schemas.js';
 import { inspectionReportSchema } from '../../job-content/inspections/inspections.schemas.js';
 import { jobPhotoSchema } from '../../job-content/photos/job-photos.schemas.js';
 import { estimateSchema, pricedWorkSchema } from '../../jobs/estimates/estimates.schemas.js';
@@ -44,6 +45,7 @@ export const customerJobSchema = customerJobSummarySchema
     directionsAddress: z.string().describe('locationAddress with the town and postcode'),
     locationPhone: z.string().nullable(),
     ...jobBalanceSchema.shape,
+    ...paymentOptionsSchema.shape,
     mechanicFirstName: z.string().nullable(),
     approvedWork: pricedWorkSchema.nullable().describe('The work that is approved now'),
     invoice: customerInvoiceSchema.nullable().describe('The non-void invoice'),

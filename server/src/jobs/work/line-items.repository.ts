@@ -21,11 +21,14 @@ export function insertLineItem(
 ): Promise<LineRow | undefined> {
   return client.queryOptionalRow(
     `INSERT INTO line_items (job_id, kind, description, qty, unit_price, total, taxable, status,
-       part_id, service_id, group_id, id, rate_pct, max_amount, is_job_wide)
-     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9::uuid, $10::uuid, $11, $12, $13, $14, $15
+       part_id, service_id, group_id, id, rate_pct, max_amount, is_job_wide,
+       part_number, part_condition, unit_cost)
+     SELECT jobs.id, $2, $3, $4, $5, $6, $7, $8, parts.id, $10::uuid, $11, $12, $13, $14, $15,
+       coalesce($16, parts.sku), $17, coalesce($18, nullif(parts.cost, 0))
      FROM jobs
-     WHERE id = $1
-       AND ($9 IS NULL OR EXISTS (SELECT FROM parts WHERE id = $9 AND location_id = jobs.location_id))
+     LEFT JOIN parts ON parts.id = $9::uuid AND parts.location_id = jobs.location_id
+     WHERE jobs.id = $1
+       AND ($9 IS NULL OR parts.id IS NOT NULL)
        AND ($10 IS NULL OR EXISTS (SELECT FROM services WHERE id = $10 AND garage_id = jobs.garage_id))
      RETURNING ${LINE_ITEM_COLUMNS}`,
     [
@@ -44,6 +47,9 @@ export function insertLineItem(
       line.ratePct,
       line.maxAmount,
       line.isJobWide,
+      line.partNumber,
+      line.partCondition,
+      line.unitCost,
     ],
   );
 }
@@ -80,6 +86,16 @@ export async function updateLineItems(client: DatabaseClient, lines: LineRow[]):
        "previousValues" jsonb, "ratePct" numeric, "maxAmount" numeric, "isJobWide" boolean)
      WHERE line_items.id = ANY ($1) AND line_items.id = line.id`,
     [lines.map((line) => line.id), JSON.stringify(lines)],
+  );
+}
+
+export async function updateLineDetails(
+  client: DatabaseClient,
+  line: Pick<LineRow, 'id' | 'partNumber' | 'partCondition' | 'unitCost'>,
+): Promise<void> {
+  await client.executeStatement(
+    'UPDATE line_items SET part_number = $2, part_condition = $3, unit_cost = $4 WHERE id = $1',
+    [line.id, line.partNumber, line.partCondition, line.unitCost],
   );
 }
 

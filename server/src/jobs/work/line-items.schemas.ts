@@ -1,9 +1,10 @@
 import { z } from 'zod';
-import { createTextSchema, idSchema } from '../../common/schemas.js';
+import { allowBlank, createTextSchema, idSchema } from '../../common/schemas.js';
 import {
   createDecimalSchema,
   MAX_PRICE,
   pricedLineSchema,
+  priceSchema,
   quantitySchema,
 } from '../../pricing/pricing.schemas.js';
 
@@ -20,7 +21,25 @@ export const stockConfirmationSchema = z.object({
 });
 export type StockConfirmation = z.output<typeof stockConfirmationSchema>;
 
+export const partConditionSchema = z
+  .enum(['new', 'used', 'reconditioned'])
+  .meta({ id: 'PartCondition' });
+
+/** The fields that no estimate contains, and that therefore affect no approval. */
+export const lineDetailsSchema = z.object({
+  partNumber: allowBlank(createTextSchema(64)).describe(
+    'For kind part. A new line defaults to the sku of partId.',
+  ),
+  partCondition: partConditionSchema.nullish().describe('For kind part'),
+  unitCost: priceSchema
+    .nullish()
+    .describe(
+      'For kinds part and sublet, without tax. A new line defaults to the cost of partId, unless that is 0.',
+    ),
+});
+
 const editableFieldsSchema = stockConfirmationSchema.extend({
+  ...lineDetailsSchema.shape,
   description: createTextSchema(1000).min(1),
   qty: quantitySchema.optional().describe('Required without ratePct'),
   unitPrice: createDecimalSchema(-MAX_PRICE, MAX_PRICE, 3)
@@ -87,6 +106,9 @@ export const lineItemSchema = groupedLineSchema
   .extend({
     jobId: idSchema,
     partId: idSchema.nullable(),
+    partNumber: z.string().nullable(),
+    partCondition: partConditionSchema.nullable(),
+    unitCost: z.number().nullable().describe('Null if unknown. Never sent to a customer.'),
     serviceId: idSchema.nullable(),
     status: lineStatusSchema,
     approved: z.boolean(),

@@ -12,9 +12,10 @@ import { removeLine } from './approval-rules.js';
 import type { JobWork } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateApprovalLimit } from './limit-rules.js';
+import { hasOnlyLineDetails, validateLineDetails } from './line-detail-rules.js';
 import { createLineEdit, validateLineAmounts } from './line-input-rules.js';
 import { insertGroupedLine, resolveGroupId } from './line-insertion.js';
-import { findLineItem } from './line-items.repository.js';
+import { findLineItem, updateLineDetails } from './line-items.repository.js';
 import type {
   LineItem,
   LineItemInput,
@@ -34,6 +35,16 @@ function getLineById<Line extends { id: string }>(lines: Line[], lineItemId: str
   );
 }
 
+/** Publishes a change that affects no estimate, and returns the stored line. */
+async function publishLine(
+  client: DatabaseClient,
+  job: JobRow,
+  lineItemId: string,
+): Promise<LineItem> {
+  await publishJobChange(client, job);
+  return getLineById(listJobCardLines(await getJobWork(client, job)), lineItemId);
+}
+
 @Injectable()
 export class LineItemsService {
   constructor(
@@ -45,7 +56,9 @@ export class LineItemsService {
   createLineItem(staff: Staff, jobId: string, input: LineItemInput): Promise<LineItem> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJob(client, staff, jobId);
-      validateLineAmounts(input, (await getJobPricing(client, jobId)).currency);
+      const { currency } = await getJobPricing(client, jobId);
+      validateLineAmounts(input, currency);
+      validateLineDetails(input.kind, input, currency);
       return this.addLineItem(client, staff, job, input);
     });
   }
@@ -86,6 +99,11 @@ export class LineItemsService {
       const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
       await rejectInvoicedJob(client, job);
       validateLineAmounts(update, work.pricing.currency, line);
+      validateLineDetails(line.kind, update, work.pricing.currency, line.unitCost);
+      await updateLineDetails(client, { ...line, ...update });
+      if (hasOnlyLineDetails(update)) {
+        return publishLine(client, job, lineItemId);
+      }
       const edit = createLineEdit(line, update);
       const isWork = !isAdjustment(line);
       const groupId = await resolveGroupId(client, job.id, { ...line, ...update }, isWork);
@@ -118,8 +136,7 @@ export class LineItemsService {
       const { job, line } = await this.lockLineItem(client, staff, lineItemId);
       const mover = createStockMover(staff, usage);
       await this.partUsageService.setLineUsage(client, mover, [line], usage.isUsed);
-      await publishJobChange(client, job);
-      return getLineById(listJobCardLines(await getJobWork(client, job)), lineItemId);
+      return publishLine(client, job, lineItemId);
     });
   }
 

@@ -6,7 +6,12 @@ import type { DeclinedLine, WorkSuggestions } from './work-suggestions.schemas.j
 const MAX_SUGGESTED_GROUP_COUNT = 100;
 
 export interface DeclinedLineRow
-  extends Omit<DeclinedLine, 'total'>, Pick<LineItem, 'partId' | 'serviceId' | 'isOptional'> {
+  extends
+    Omit<DeclinedLine, 'total'>,
+    Pick<
+      LineItem,
+      'partId' | 'partNumber' | 'partCondition' | 'unitCost' | 'serviceId' | 'isOptional'
+    > {
   /** Null for an untitled group, and for an addition to a group that was approved. */
   groupTitle: string | null;
   isFirstOfGroup: boolean;
@@ -59,7 +64,8 @@ export function listDeclinedLines(
      SELECT line.id, line.kind, line.description, line.qty, line.taxable, line.job_number,
        line.job_id, line.service_id, line.group_id, line.is_first_of_group, line.is_optional,
        CASE WHEN line.is_group_declined THEN line.title END AS group_title,
-       local_part.id AS part_id, line.rate_pct, line.max_amount,
+       local_part.id AS part_id, line.rate_pct, line.max_amount, line.part_number,
+       line.part_condition, coalesce(nullif(local_part.cost, 0), line.unit_cost) AS unit_cost,
        (SELECT currency FROM garages WHERE id = line.garage_id),
        coalesce(services.labour_rate, local_part.price, line.unit_price) AS unit_price
      FROM declined_lines AS line

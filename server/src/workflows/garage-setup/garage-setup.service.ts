@@ -33,7 +33,13 @@ export class GarageSetupService {
         await insertService(client, garage.id, service);
       }
       await disconnectSubscribers(client, [userId]);
-      return { ...garage, logo: null, locations: [location], archivedLocations: [] };
+      return {
+        ...garage,
+        logo: null,
+        locations: [location],
+        archivedLocations: [],
+        nextInvoiceNumber: 1,
+      };
     });
   }
 }

@@ -1,0 +1,71 @@
+import { addCalendarDays, getCalendarDate } from '../../common/calendar.js';
+import {
+  SERVICE_INTERVAL_BY_UNIT,
+  SERVICE_INTERVAL_DAYS,
+} from '../../customers/reminders/reminder-rules.js';
+import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
+import type { Job } from '../../jobs/jobs.schemas.js';
+import { sumTotals } from '../../pricing/line-total-rules.js';
+import type { StoredInvoiceLine } from '../invoices.schemas.js';
+import { type InvoiceDetails, invoiceDetailsSchema } from './invoice-details.schemas.js';
+
+export interface BilledWork {
+  lines: StoredInvoiceLine[];
+  /** Newest first. */
+  estimates: Estimate[];
+}
+
+/** `nextService` is the reminder that delivery stored. */
+export type DetailSources = Omit<
+  InvoiceDetails,
+  'labourSubtotal' | 'partsSubtotal' | 'supplyDate' | 'approvals'
+> &
+  Pick<
+    Job,
+    | 'customerName'
+    | 'timeZone'
+    | 'stage'
+    | 'stageChangedAt'
+    | 'isOpen'
+    | 'odometerIn'
+    | 'odometerUnit'
+  >;
+
+function listApprovals(estimates: Estimate[], customerName: string): InvoiceDetails['approvals'] {
+  return estimates.toReversed().flatMap((estimate) => {
+    const { status, responseChannel: channel, respondedAt: at, respondedByName } = estimate;
+    if (status !== 'approved' || !channel || !at) {
+      return [];
+    }
+    const isRecorded = channel === 'phone' || channel === 'in_person';
+    return {
+      byName: isRecorded ? customerName : (respondedByName ?? customerName),
+      recordedByName: isRecorded ? respondedByName : null,
+      channel,
+      at,
+      total: (estimate.partialApproval ?? estimate).total,
+    };
+  });
+}
+
+export function createInvoiceDetails(
+  sources: DetailSources,
+  { lines, estimates }: BilledWork,
+  issuedAt: Date,
+): InvoiceDetails {
+  const { stage, stageChangedAt, timeZone, odometerIn, odometerUnit } = sources;
+  const isSupplied = stage === 'ready' || stage === 'delivered';
+  const supplyDate = getCalendarDate(isSupplied ? new Date(stageChangedAt) : issuedAt, timeZone);
+  const defaultNextService = {
+    dueDate: addCalendarDays(supplyDate, SERVICE_INTERVAL_DAYS),
+    dueOdometer: odometerIn + SERVICE_INTERVAL_BY_UNIT[odometerUnit],
+  };
+  return invoiceDetailsSchema.parse({
+    ...sources,
+    labourSubtotal: sumTotals(lines.filter(({ kind }) => kind === 'labour')),
+    partsSubtotal: sumTotals(lines.filter(({ kind }) => kind === 'part')),
+    supplyDate,
+    approvals: listApprovals(estimates, sources.customerName),
+    nextService: sources.isOpen ? defaultNextService : sources.nextService,
+  });
+}
