@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createPart } from '../../../server/test/factories/parts';
 import { readBody } from '../../../server/test/support/api-client';
@@ -75,7 +75,7 @@ describe('the part screen', () => {
   it('sets the stock to a count of 0', async () => {
     await submitAdjustment('count', { 'Quantity on the shelf': '0' });
 
-    expect(await screen.findByText('0 in stock')).toBeVisible();
+    await waitFor(() => expect(screen.getByText('0 in stock')).toBeVisible());
   });
 
   it('goes below zero after the admin confirms', async () => {
@@ -83,7 +83,7 @@ describe('the part screen', () => {
 
     await pressButton('Go below zero');
 
-    expect(await screen.findByText('-1 in stock')).toBeVisible();
+    await waitFor(() => expect(screen.getByText('-1 in stock')).toBeVisible());
   });
 
   it('keeps a concurrent change to a field that was not edited', async () => {

@@ -11,7 +11,7 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
-export const searchSchema = createTextSchema(200)
+const searchSchema = createTextSchema(200)
   .transform((text) => normalizeSearchText(text) || undefined)
   .optional();
 

@@ -26,7 +26,6 @@ export const locationTaxSchema = z
       .refine(hasUniqueNames, 'Expected each kind at most once'),
   })
   .meta({ id: 'LocationTax' });
-export type LocationTax = z.output<typeof locationTaxSchema>;
 
 export const locationTaxesSchema = z
   .array(locationTaxSchema)

@@ -25,7 +25,9 @@ const server = useTestServer();
 const ACTIONS = {
   recordDeposit: (admin, job, { amount }) => requestDeposit(admin, job, amount),
   issueInvoice: async (admin, job) => {
-    await requestDirectApproval(admin, job);
+    if (job.unapprovedWork.length > 0) {
+      await requestDirectApproval(admin, job).expect(201);
+    }
     return requestInvoice(admin, job);
   },
   payInvoice: (admin, { invoice }, { amount }) => invoice && requestPayment(admin, invoice, amount),

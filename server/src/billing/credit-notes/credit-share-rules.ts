@@ -11,7 +11,14 @@ interface CreditableInvoice extends Totals {
   creditNotes: (CreditShare & { lineIds: string[] })[];
 }
 
-function createShare(subtotal: number, taxes: CreditShare['taxes']): CreditShare {
+/** Omits `exemptAmount`, which describes the whole invoice. */
+function createShare(subtotal: number, taxAmounts: CreditShare['taxes']): CreditShare {
+  const taxes = taxAmounts.map(({ name, ratePct, taxableAmount, amount }) => ({
+    name,
+    ratePct,
+    taxableAmount,
+    amount,
+  }));
   const tax = sumDecimals(taxes.map(({ amount }) => amount));
   return { subtotal, taxes, tax, total: sumDecimals([subtotal, tax]) };
 }
