@@ -35,6 +35,8 @@ import type { Invoice, InvoiceInput, VoidInput } from './invoices.schemas.js';
 import { applyDeposits, moveAllocations, reserveSurplus } from './ledger/allocation-writer.js';
 import { listInvoiceAllocations } from './ledger/allocations.repository.js';
 import { lockJobLedger } from './ledger/ledger-access.js';
+import { insertSalesEntry } from './sales-entries/sales-entries.repository.js';
+import { createInvoiceEntry, createVoidEntry } from './sales-entries/sales-entry-rules.js';
 
 /** Issues and voids invoices. */
 @Injectable()
@@ -59,6 +61,7 @@ export class InvoiceIssuer {
       const invoiceId = await insertInvoice(client, newInvoice, now);
       await applyDeposits(client, jobId);
       const invoice = await getInvoice(client, invoiceId);
+      await insertSalesEntry(client, invoiceId, createInvoiceEntry(invoice));
       const text = `Invoice ${invoice.number} was issued for job ${job.number}.`;
       await this.jobNotifier.notifyCustomer(client, job, {
         kind: 'invoice_issued',
@@ -83,6 +86,7 @@ export class InvoiceIssuer {
       await reserveSurplus(client, job.id);
       const now = this.clock.getCurrentTime();
       await markInvoiceVoid(client, invoiceId, { reason, byName: staff.name }, now);
+      await insertSalesEntry(client, invoiceId, createVoidEntry(invoice, now));
       const smsText = `Invoice ${invoice.number} for job ${job.number} was cancelled.`;
       await this.jobNotifier.notifyCustomer(client, job, {
         kind: 'invoice_voided',

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-const DEFAULT_PAGE_SIZE = 30;
+export const DEFAULT_PAGE_SIZE = 30;
 const MAX_PAGE_SIZE = 100;
 
 export interface Page<Item> {
@@ -8,7 +8,7 @@ export interface Page<Item> {
   nextCursor: string | null;
 }
 
-function decodeCursor(cursor: string): unknown {
+export function decodeCursor(cursor: string): unknown {
   try {
     return JSON.parse(Buffer.from(cursor, 'base64url').toString());
   } catch {

@@ -3,9 +3,31 @@ import { ExportsController } from './exports/exports.controller.js';
 import { ExportsService } from './exports/exports.service.js';
 import { InsightsController } from './insights/insights.controller.js';
 import { InsightsService } from './insights/insights.service.js';
+import { ReceivablesController } from './receivables/receivables.controller.js';
+import { ReceivablesService } from './receivables/receivables.service.js';
+import { ReportFilesService } from './report-files/report-files.service.js';
+import { ReportScopesService } from './report-scopes.service.js';
+import { SalesController } from './sales/sales.controller.js';
+import { SalesService } from './sales/sales.service.js';
+import { TakingsController } from './takings/takings.controller.js';
+import { TakingsService } from './takings/takings.service.js';
 
 @Module({
-  controllers: [ExportsController, InsightsController],
-  providers: [ExportsService, InsightsService],
+  controllers: [
+    ExportsController,
+    InsightsController,
+    ReceivablesController,
+    SalesController,
+    TakingsController,
+  ],
+  providers: [
+    ExportsService,
+    InsightsService,
+    ReceivablesService,
+    ReportFilesService,
+    ReportScopesService,
+    SalesService,
+    TakingsService,
+  ],
 })
 export class ReportsModule {}

@@ -2,6 +2,15 @@ import { sumDecimals } from '../../pricing/decimals.js';
 import { type InvoiceShare, sumAmounts } from '../ledger/allocation-rules.js';
 import type { CustomerAccount, OpenInvoice, PaymentPreview } from './accounts.schemas.js';
 
+/** The inclusive range of `overdueDays` for each field of `ageing`. */
+export const AGE_RANGES = {
+  notDue: [0, 0],
+  days1To30: [1, 30],
+  days31To60: [31, 60],
+  days61To90: [61, 90],
+  over90Days: [91, Infinity],
+} as const;
+
 /** An element of `unusedAllocations` is credit if its `jobNumber` is null. */
 export function summarizeAccount(
   openInvoices: OpenInvoice[],
@@ -31,11 +40,11 @@ export function summarizeAccount(
     depositTotal: sumAmounts([...deposits.values()]),
     deposits: [...deposits.values()],
     ageing: {
-      notDue: sumBalances(0, 0),
-      days1To30: sumBalances(1, 30),
-      days31To60: sumBalances(31, 60),
-      days61To90: sumBalances(61, 90),
-      over90Days: sumBalances(91),
+      notDue: sumBalances(...AGE_RANGES.notDue),
+      days1To30: sumBalances(...AGE_RANGES.days1To30),
+      days31To60: sumBalances(...AGE_RANGES.days31To60),
+      days61To90: sumBalances(...AGE_RANGES.days61To90),
+      over90Days: sumBalances(...AGE_RANGES.over90Days),
     },
     openInvoices,
   };

@@ -1,18 +1,28 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { CustomerPayment, CustomerPaymentQuery, OpenInvoice } from './accounts.schemas.js';
 
+/** The invoices and jobs of the row `payments`, at the locations in `locationIdsSql`. */
+export function createAllocationsJsonSql(locationIdsSql: string): string {
+  return `(SELECT coalesce(json_agg(shares ORDER BY number), '[]') FROM (
+    SELECT jobs.id AS "jobId", invoices.id AS "invoiceId",
+      coalesce(invoices.number, jobs.number) AS number, sum(allocations.amount) AS amount
+    FROM payment_allocations AS allocations
+    JOIN jobs ON jobs.id = allocations.job_id
+    LEFT JOIN invoices ON invoices.id = invoice_id
+    WHERE (payment_id = payments.id OR refund_id = payments.id) AND jobs.location_id = ANY (${locationIdsSql})
+    GROUP BY jobs.id, invoices.id
+  ) AS shares)`;
+}
+
+/** The days that the row `invoices` is overdue at the instant `nowSql`. */
+export function createOverdueDaysSql(nowSql: string): string {
+  return `greatest(0, timezone(time_zone, ${nowSql}::timestamptz)::date - due_date)`;
+}
+
 /** $1 holds the IDs of the caller's locations. */
 const SELECT_CUSTOMER_PAYMENTS = `
   SELECT payments.*, deposit_job_id IS NOT NULL AS is_deposit,
-    (SELECT coalesce(json_agg(shares ORDER BY number), '[]') FROM (
-       SELECT jobs.id AS "jobId", invoices.id AS "invoiceId",
-         coalesce(invoices.number, jobs.number) AS number, sum(allocations.amount) AS amount
-       FROM payment_allocations AS allocations
-       JOIN jobs ON jobs.id = allocations.job_id
-       LEFT JOIN invoices ON invoices.id = invoice_id
-       WHERE (payment_id = payments.id OR refund_id = payments.id) AND jobs.location_id = ANY ($1)
-       GROUP BY jobs.id, invoices.id
-     ) AS shares) AS allocations,
+    ${createAllocationsJsonSql('$1')} AS allocations,
     (SELECT coalesce(json_agg(json_build_object(
        'previousAmount', previous_amount, 'previousMethod', previous_method,
        'previousDate', previous_date, 'previousReference', previous_reference, 'reason', reason,
@@ -54,7 +64,7 @@ export function listOpenInvoices(
   return client.queryRows(
     `SELECT id, number, job_id, location_id, vehicle ->> 'plate' AS plate, issue_date, due_date,
        total, balance,
-       greatest(0, timezone(time_zone, $3::timestamptz)::date - due_date) AS overdue_days
+       ${createOverdueDaysSql('$3')} AS overdue_days
      FROM invoices
      WHERE customer_id = $2 AND (balance > 0 OR id = ANY ($4)) AND location_id = ANY ($1)
      ORDER BY sequence_number`,

@@ -15,12 +15,12 @@ export const CREDIT_NOTES_JSON = `(
   ) ORDER BY sequence_number), '[]')
   FROM credit_notes WHERE invoice_id = invoices.id)`;
 
-/** Also adds the total to `invoices.credited`. */
+/** Also adds the total to `invoices.credited`. Returns the credit note's ID. */
 export async function insertCreditNote(
   client: DatabaseClient,
   creditNote: NewCreditNote,
   now: Date,
-): Promise<void> {
+): Promise<string> {
   const sql = `WITH invoice AS (
       UPDATE invoices SET credited = credited + $total WHERE id = $invoiceId
       RETURNING id, garage_id, location_id
@@ -29,8 +29,10 @@ export async function insertCreditNote(
       issue_date, reason, by_name, line_ids, subtotal, taxes, tax, total)
     SELECT id, garage_id, location_id, $sequenceNumber, $now,
       $issueDate, $reason, $byName, $lineIds, $subtotal, $taxes, $tax, $total
-    FROM invoice`;
-  await client.executeStatement(
+    FROM invoice
+    RETURNING id`;
+  const { id } = await client.queryRow<{ id: string }>(
     ...bindParameters(sql, { ...creditNote, taxes: JSON.stringify(creditNote.taxes), now }),
   );
+  return id;
 }

@@ -10,6 +10,8 @@ import { rejectVoidInvoice } from '../invoice-rules.js';
 import { getInvoice, publishInvoiceChange } from '../invoices.repository.js';
 import type { Invoice } from '../invoices.schemas.js';
 import { PaymentRecorder } from '../payment-recorder.service.js';
+import { insertSalesEntry } from '../sales-entries/sales-entries.repository.js';
+import { createCreditEntry } from '../sales-entries/sales-entry-rules.js';
 import { priceCredit } from './credit-note-rules.js';
 import { insertCreditNote } from './credit-notes.repository.js';
 import type { CreditNoteInput, CreditPreview, CreditSelection } from './credit-notes.schemas.js';
@@ -50,7 +52,8 @@ export class CreditNotesService {
         reason: input.reason,
         byName: staff.name,
       };
-      await insertCreditNote(client, creditNote, now);
+      const id = await insertCreditNote(client, creditNote, now);
+      await insertSalesEntry(client, invoiceId, createCreditEntry(invoice, { ...creditNote, id }));
       await publishInvoiceChange(client, job, invoiceId);
       return getInvoice(client, invoiceId);
     });

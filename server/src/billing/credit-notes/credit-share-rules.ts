@@ -42,7 +42,7 @@ function subtractShare(first: CreditShare, second: CreditShare): CreditShare {
 }
 
 /** A stored invoice can have two decimals in a currency without any. `XXX` rounds to two. */
-function getRoundingCurrency({ currency, subtotal, total }: CreditableInvoice): string {
+export function getRoundingCurrency({ currency, subtotal, total }: CreditableInvoice): string {
   const isRounded = [subtotal, total].every((amount) => roundAmount(amount, currency) === amount);
   return isRounded ? currency : 'XXX';
 }
@@ -64,7 +64,7 @@ function prorateShare(share: CreditShare, total: number, currency: string): Cred
   return createShare(subtotal, taxes);
 }
 
-function removeIncludedTaxes(
+export function removeIncludedTaxes(
   invoice: CreditableInvoice,
   amount: number,
   taxNames: string[],

@@ -51,6 +51,7 @@ export async function insertEstimate(
   );
 }
 
+/** Also stores the answer's date and totals in `estimate_answers`, which the sales report reads. */
 export function storeEstimateResponse(
   client: DatabaseClient,
   estimateId: string,
@@ -58,10 +59,21 @@ export function storeEstimateResponse(
   now: Date,
 ): Promise<Estimate> {
   return client.queryRow(
-    `UPDATE estimates SET status = $2, response_channel = $3, responded_by_name = $4, responded_at = $5,
-       partial_approval = $6
-     WHERE id = $1
-     RETURNING ${ESTIMATE_COLUMNS}`,
+    `WITH estimate AS (
+       UPDATE estimates SET status = $2, response_channel = $3, responded_by_name = $4,
+         responded_at = $5, partial_approval = $6
+       WHERE id = $1
+       RETURNING ${ESTIMATE_COLUMNS}
+     ), answer AS (
+       INSERT INTO estimate_answers (estimate_id, location_id, date, quoted_total, approved_total)
+       SELECT estimate.id, location_id, timezone(locations.time_zone, responded_at)::date,
+         greatest(additional_total, 0),
+         CASE status WHEN 'declined' THEN 0
+           ELSE greatest(least((partial_approval -> 'additionalTotal')::numeric, additional_total), 0)
+         END
+       FROM estimate JOIN jobs ON jobs.id = job_id JOIN locations ON locations.id = location_id
+     )
+     SELECT * FROM estimate`,
     [
       estimateId,
       response.status,
@@ -86,7 +98,8 @@ export async function retractPendingEstimate(
 /** Also clears the version's answer, which names its author. */
 export async function withdrawEstimate(client: DatabaseClient, estimateId: string): Promise<void> {
   await client.executeStatement(
-    `UPDATE estimates SET status = 'withdrawn', partial_approval = NULL, response_channel = NULL,
+    `WITH answer AS (DELETE FROM estimate_answers WHERE estimate_id = $1)
+     UPDATE estimates SET status = 'withdrawn', partial_approval = NULL, response_channel = NULL,
        responded_by_name = NULL, responded_at = NULL
      WHERE id = $1`,
     [estimateId],

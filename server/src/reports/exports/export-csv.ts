@@ -5,9 +5,9 @@ import type { ExportTable } from './export-sql.repository.js';
 import { type Cell, readBatches } from './exports.repository.js';
 
 /** Without it, Excel decodes the file in the system's legacy code page. */
-const BYTE_ORDER_MARK = '\uFEFF';
+export const BYTE_ORDER_MARK = '\uFEFF';
 
-function formatRows(rows: Cell[][]): string {
+export function formatRows(rows: Cell[][]): string {
   return `${Papa.unparse(rows, { newline: '\r\n' })}\r\n`;
 }
 

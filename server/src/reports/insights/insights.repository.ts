@@ -41,11 +41,8 @@ export function listWeeklyRevenue(
 ): Promise<WeeklyRevenue[]> {
   return client.queryRows(
     `SELECT start_date,
-       (SELECT coalesce(sum(subtotal), 0) FROM invoices
-        WHERE location_id = ANY ($1) AND voided_at IS NULL
-          AND issue_date BETWEEN start_date AND end_date)
-       - (SELECT coalesce(sum(subtotal), 0) FROM credit_notes
-          WHERE location_id = ANY ($1) AND issue_date BETWEEN start_date AND end_date) AS revenue
+       (SELECT coalesce(sum(subtotal), 0) FROM sales_entries
+        WHERE location_id = ANY ($1) AND date BETWEEN start_date AND end_date) AS revenue
      FROM generate_series(0, $3::date - $2::date, 7) AS day_offset,
        LATERAL (VALUES ($2::date + day_offset, least($2::date + day_offset + 6, $3::date)))
          AS week (start_date, end_date)
