@@ -28,15 +28,19 @@ export function useCustomerPayments(id: string): PagedQuery<CustomerPayment> {
   );
 }
 
-/** Sends no request while `body` is null. */
+/**
+ * Sends no request while `body` is null. A change of `openInvoices` refetches it, and an `invoice`
+ * event does not, because that would resend a `body` that exceeds the new balances.
+ */
 export function usePaymentPreview(
   id: string,
+  openInvoices: CustomerAccount['openInvoices'],
   body: AllocationInput | null,
 ): ApiQuery<PaymentPreview> {
   const { api } = useAppRuntime();
   const params = { path: { id } };
   return useQuery({
-    queryKey: createListKey('invoice', 'payment-preview', { id, body }),
+    queryKey: createListKey('payment_preview', 'allocations', { id, openInvoices, body }),
     queryFn: body
       ? () => readData(api.POST('/customers/{id}/payments/preview', { body, params }))
       : skipToken,

@@ -12,8 +12,8 @@ type DerivedResource =
   | 'schedule_conflict'
   | 'slot';
 
-/** Reference data, which no live event invalidates. */
-type StaticResource = 'locality' | 'time_zone';
+/** Resources that no live event invalidates. */
+type StaticResource = 'locality' | 'payment_preview' | 'time_zone';
 
 /** The resources that are invalidated together with each live resource. */
 const DERIVED_RESOURCES: Partial<Record<LiveResource, DerivedResource[]>> = {

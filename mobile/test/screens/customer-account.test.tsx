@@ -46,6 +46,25 @@ it('defaults the credit refund to the method of the latest payment', async () =>
   expect(await screen.findByText('Cash refund')).toBeVisible();
 });
 
+it.each([
+  [['Use credit'], 'Pay with credit'],
+  [[/ deposit/, /^Correct this/], 'Save correction'],
+])('requires an integer JPY amount after %s', async (buttonNames, submitLabel) => {
+  admin = await createGarage(server, { currency: 'JPY' });
+  const job = await createCustomerJob(admin, await createInvoice(admin));
+  await recordDeposit(admin, job, 200);
+  await createInvoice(admin, { job });
+  await openCustomer(job);
+  for (const name of buttonNames) {
+    await pressButton(name);
+  }
+  await fillFields({ Amount: '10.5' });
+
+  await pressButton(submitLabel);
+
+  expect(await screen.findByText('Enter a whole number')).toBeVisible();
+});
+
 describe('with two open invoices of 144.00', () => {
   let invoice;
   let newerInvoice;
@@ -83,6 +102,19 @@ describe('with two open invoices of 144.00', () => {
     expect(await screen.findByRole('button', { name: /^Cheque payment/ })).toHaveTextContent(
       /2 invoices.*288\.00/,
     );
+  });
+
+  it('requests no preview after the payment', async () => {
+    const { network } = await openCustomer(invoice);
+    await pressButton('Receive payment');
+    await screen.findAllByText('Paid in full');
+    network.sendRequest.mockClear();
+
+    await pressButton('Confirm payment');
+    await screen.findByText('Payment recorded');
+
+    const urls = network.sendRequest.mock.calls.map(([request]) => request.url);
+    expect(urls.filter((url) => url.endsWith('/preview'))).toEqual([]);
   });
 
   it('stores edited allocations', async () => {

@@ -1,5 +1,6 @@
 import * as yup from 'yup';
-import type { AllocationInput, OpenInvoice } from '@/api/schema.generated';
+import type { AllocationInput, CustomerAccount, OpenInvoice } from '@/api/schema.generated';
+import { getMoneyDecimals } from '@/lib/money';
 import { createLedgerAmountSchema } from '../payments/payment-schema';
 
 export interface AllocationValues {
@@ -8,14 +9,20 @@ export interface AllocationValues {
   allocations: { invoice: OpenInvoice; amount?: number }[];
 }
 
+/** The decimals of `currency`, or more if a stored balance has more. */
+export function getAccountDecimals({ currency, balance, openInvoices }: CustomerAccount): number {
+  const storedAmounts = [balance, ...openInvoices.map((invoice) => invoice.balance)];
+  return Math.max(...storedAmounts.map((amount) => getMoneyDecimals(currency, amount)));
+}
+
 export function createAllocationsSchema(
-  currency: string,
+  decimalCount: number,
 ): yup.Schema<AllocationValues['allocations']> {
   return yup
     .array(
       yup.object({
         invoice: yup.mixed<OpenInvoice>().required(),
-        amount: createLedgerAmountSchema(currency).max(
+        amount: createLedgerAmountSchema(decimalCount).max(
           yup.ref<number>('invoice.balance'),
           'That is more than is left on this invoice',
         ),

@@ -10,16 +10,21 @@ import { AmountField } from '../payments/payment-fields';
 import { createPaymentAmountSchema } from '../payments/payment-schema';
 import { type AccountFormProps, AccountFormScreen } from './account-form-screen';
 import { AllocationFields } from './allocation-fields';
-import { createAllocationInput, createAllocationsSchema } from './allocation-schema';
+import {
+  createAllocationInput,
+  createAllocationsSchema,
+  getAccountDecimals,
+} from './allocation-schema';
 
 function ApplyCreditForm({ customerId, account }: AccountFormProps): ReactElement {
   const { currency, credit, applicableCredit } = account;
   const navigation = useNavigation();
   const applyCredit = useApplyCredit(customerId);
+  const decimalCount = getAccountDecimals(account);
   const form = useAppForm({
     schema: yup.object({
-      amount: createPaymentAmountSchema(currency),
-      allocations: createAllocationsSchema(currency),
+      amount: createPaymentAmountSchema(decimalCount),
+      allocations: createAllocationsSchema(decimalCount),
     }),
     defaultValues: { amount: applicableCredit, allocations: [] },
     onSubmit: ({ amount, allocations }) =>

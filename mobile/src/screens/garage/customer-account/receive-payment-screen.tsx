@@ -3,14 +3,18 @@ import type { ReactElement } from 'react';
 import { useReceivePayment } from '@/api/customer-accounts';
 import { FormContent } from '@/components/form/form-screen';
 import { useAppForm } from '@/components/form/use-app-form';
-import { formatMoney, getMoneyDecimals } from '@/lib/money';
+import { formatMoney } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { PaymentFields } from '../payments/payment-fields';
 import { DEFAULT_PAYMENT_VALUES, usePaymentSchema } from '../payments/payment-schema';
 import { type AccountFormProps, AccountFormScreen } from './account-form-screen';
 import { AllocationFields } from './allocation-fields';
-import { createAllocationInput, createAllocationsSchema } from './allocation-schema';
+import {
+  createAllocationInput,
+  createAllocationsSchema,
+  getAccountDecimals,
+} from './allocation-schema';
 import { usePaymentLocation } from './use-payment-location';
 
 function ReceivePaymentForm({ customerId, account }: AccountFormProps): ReactElement {
@@ -18,13 +22,10 @@ function ReceivePaymentForm({ customerId, account }: AccountFormProps): ReactEle
   const navigation = useNavigation();
   const receivePayment = useReceivePayment(customerId);
   const { locationId, locationField } = usePaymentLocation(openInvoices[0]?.locationId);
-  const storedAmounts = [balance, ...openInvoices.map((invoice) => invoice.balance)];
-  const decimalCount = Math.max(
-    ...storedAmounts.map((amount) => getMoneyDecimals(currency, amount)),
-  );
+  const decimalCount = getAccountDecimals(account);
   const form = useAppForm({
-    schema: usePaymentSchema(currency, decimalCount).shape({
-      allocations: createAllocationsSchema(currency),
+    schema: usePaymentSchema(decimalCount).shape({
+      allocations: createAllocationsSchema(decimalCount),
     }),
     defaultValues: {
       ...DEFAULT_PAYMENT_VALUES,

@@ -8,6 +8,7 @@ import {
   type AllocationValues,
   createAllocationInput,
   createAllocationsSchema,
+  getAccountDecimals,
 } from './allocation-schema';
 
 interface AllocationPreview {
@@ -25,22 +26,26 @@ function parseValue<Value>(schema: Schema<Value>, value: unknown): Value | null 
 /** The server's allocation of the surrounding form's `AllocationValues`. */
 export function useAllocationPreview(
   customerId: string,
-  { currency, invoiceBalance }: CustomerAccount,
+  account: CustomerAccount,
 ): AllocationPreview {
+  const { invoiceBalance, openInvoices } = account;
+  const decimalCount = getAccountDecimals(account);
   const currentValues = useWatch<AllocationValues, ['amount', 'allocations']>({
     name: ['amount', 'allocations'],
   });
   const debouncedValues = useDebouncedValue(currentValues);
   const amount = parseValue(
-    createPaymentAmountSchema(currency).max(invoiceBalance),
+    createPaymentAmountSchema(decimalCount).max(invoiceBalance),
     debouncedValues[0],
   );
-  const allocations = parseValue(createAllocationsSchema(currency), debouncedValues[1]);
+  const allocations = parseValue(createAllocationsSchema(decimalCount), debouncedValues[1]);
   const automaticInput = amount === null ? null : { amount };
-  const query = usePaymentPreview(
-    customerId,
-    allocations?.length === 0 ? automaticInput : allocations && createAllocationInput(allocations),
+  const isSplitPayable = allocations?.every(({ invoice, amount: share = 0 }) =>
+    openInvoices.some(({ id, balance }) => id === invoice.id && share <= balance),
   );
+  const splitInput = allocations && isSplitPayable ? createAllocationInput(allocations) : null;
+  const input = allocations?.length === 0 ? automaticInput : splitInput;
+  const query = usePaymentPreview(customerId, openInvoices, input);
   return {
     amount,
     preview: query.data,

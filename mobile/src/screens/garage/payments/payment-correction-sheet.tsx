@@ -5,7 +5,7 @@ import type { Payment } from '@/api/schema.generated';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { formatCalendarDate } from '@/lib/dates';
-import { formatMoney } from '@/lib/money';
+import { formatMoney, getMoneyDecimals } from '@/lib/money';
 import { showSuccessToast } from '@/lib/toasts';
 import { PaymentFields, ReasonField } from './payment-fields';
 import { getPaymentNoun } from './payment-messages';
@@ -25,9 +25,10 @@ export function PaymentCorrectionSheet({
 }: PaymentCorrectionSheetProps): ReactElement {
   const { totalAmount, method, date, reference } = payment;
   const correctPayment = useCorrectPayment(payment.id);
+  const decimalCount = getMoneyDecimals(currency, totalAmount);
   const form = useAppForm({
-    schema: usePaymentSchema(currency).shape({
-      amount: createLedgerAmountSchema(currency).required('Enter the amount'),
+    schema: usePaymentSchema(decimalCount).shape({
+      amount: createLedgerAmountSchema(decimalCount).required('Enter the amount'),
     }),
     defaultValues: { amount: totalAmount, method, date, reference: reference ?? '', note: '' },
     onSubmit: ({ note, ...values }) => correctPayment({ ...values, reason: note }),

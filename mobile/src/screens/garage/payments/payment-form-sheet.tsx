@@ -40,7 +40,7 @@ export function PaymentFormSheet({
 }: PaymentFormSheetProps): ReactElement {
   const isRefund = kind === 'refund';
   const form = useAppForm({
-    schema: usePaymentSchema(currency, getMoneyDecimals(currency, defaultAmount)),
+    schema: usePaymentSchema(getMoneyDecimals(currency, defaultAmount)),
     defaultValues: { ...DEFAULT_PAYMENT_VALUES, amount: defaultAmount, method: defaultMethod },
     onSubmit,
     onSuccess() {

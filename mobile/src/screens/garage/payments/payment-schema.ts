@@ -3,7 +3,6 @@ import type { PaymentMethod } from '@/api/schema.generated';
 import { useAllLocations } from '@/context/account-context';
 import { getCalendarDate } from '@/lib/dates';
 import { createNumberSchema, longTextSchema, shortTextSchema } from '@/lib/field-schemas';
-import { getMoneyDecimals } from '@/lib/money';
 
 export interface PaymentValues {
   amount: number;
@@ -21,30 +20,20 @@ export const DEFAULT_PAYMENT_VALUES = {
   note: '',
 } as const;
 
-/** `decimalCount` defaults to at least 2, because a stored balance in any currency can have 2. */
-export function createLedgerAmountSchema(
-  currency: string,
-  decimalCount = Math.max(2, getMoneyDecimals(currency)),
-): yup.NumberSchema {
+export function createLedgerAmountSchema(decimalCount: number): yup.NumberSchema {
   return createNumberSchema({ min: 0, max: 999_999_999_999, decimalCount });
 }
 
-export function createPaymentAmountSchema(
-  currency: string,
-  decimalCount?: number,
-): yup.NumberSchema<number> {
-  return createLedgerAmountSchema(currency, decimalCount)
+export function createPaymentAmountSchema(decimalCount: number): yup.NumberSchema<number> {
+  return createLedgerAmountSchema(decimalCount)
     .positive('Enter an amount above zero')
     .required('Enter the amount');
 }
 
-export function usePaymentSchema(
-  currency: string,
-  decimalCount?: number,
-): yup.ObjectSchema<PaymentValues> {
+export function usePaymentSchema(decimalCount: number): yup.ObjectSchema<PaymentValues> {
   const locations = useAllLocations();
   return yup.object({
-    amount: createPaymentAmountSchema(currency, decimalCount),
+    amount: createPaymentAmountSchema(decimalCount),
     method: yup.string<PaymentMethod>().required(),
     date: yup
       .string()
