@@ -87,6 +87,7 @@ export const SCREENS = [
     invoice: { path: '/invoices/:invoiceId', ...DETAIL },
     'payment-sheet': { path: '/invoices/:invoiceId', taps: ['Record payment'] },
     settings: { path: '/settings' },
+    'invoice-settings': { path: '/settings/invoices' },
     'business-details': { path: '/settings/business' },
     'automatic-fees': { path: '/settings/fees' },
     'fee-sheet': { path: '/settings/fees', taps: ['Add fee'] },

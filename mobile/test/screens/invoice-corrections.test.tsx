@@ -29,7 +29,7 @@ it('refunds an amount with a credit note', async () => {
   await pressButton('Issue credit note');
 
   expect(await screen.findByText('Cash refund')).toBeVisible();
-  expect(screen.getByLabelText(/, Paid$/)).toBeVisible();
+  expect(screen.getByLabelText(/, Settled$/)).toBeVisible();
 });
 
 it('credits a line, whatever was typed as the amount', async () => {

@@ -14,6 +14,11 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatMoney } from '@/lib/money';
 import { formatCount } from '@/lib/text';
 
+function formatDepositSummary({ depositTotal, hasKeptPayments, currency }: CustomerJob): string {
+  const amountText = formatMoney(depositTotal, currency);
+  return hasKeptPayments ? `${amountText} already paid` : `Deposit of ${amountText} paid`;
+}
+
 export function ApprovedWorkCard({
   job,
   work,
@@ -31,9 +36,7 @@ export function ApprovedWorkCard({
         <ListRow
           title="Approved work"
           subtitle={
-            hasDeposit
-              ? `Deposit of ${formatMoney(depositTotal, currency)} paid`
-              : formatCount(work.groups.length, 'item')
+            hasDeposit ? formatDepositSummary(job) : formatCount(work.groups.length, 'item')
           }
           leading={!isNarrowWindow && <IconTile icon="file-signature" color={colors.success} />}
           trailing={

@@ -24,7 +24,7 @@ export function DeliverySummary({
     <>
       <RatingSection access={access} job={job} />
       {approvedWork && (
-        <Section title="Work done">
+        <Section title="Work done" subtitle={job.invoice?.details?.workDone ?? undefined}>
           <ListCard>
             {approvedWork.groups.map(({ id, title }) => (
               <ListRow

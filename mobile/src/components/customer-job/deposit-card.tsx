@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import type { CustomerJob } from '@/api/schema.generated';
 import { AmountText } from '@/components/money/amount-text';
+import { getDepositLabel } from '@/components/money/deposit-rows';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
@@ -15,7 +16,7 @@ export function DepositCard({ job }: { job: CustomerJob }): ReactElement | null 
   return (
     <ListCard>
       <ListRow
-        title="Deposit paid"
+        title={getDepositLabel(job.hasKeptPayments)}
         subtitle={
           isCancelled
             ? 'The garage can refund it, or keep it for next time'

@@ -18,6 +18,7 @@ const INPUT_PROPS_BY_KIND = {
   name: { autoCapitalize: 'words', autoCorrect: false },
   code: { autoCapitalize: 'characters', autoCorrect: false },
   email: { inputMode: 'email', autoCapitalize: 'none', autoCorrect: false },
+  url: { inputMode: 'url', autoCapitalize: 'none', autoCorrect: false },
   phone: { inputMode: 'tel' },
   integer: { inputMode: 'numeric' },
   decimal: { inputMode: 'decimal' },

@@ -10,6 +10,7 @@ interface TextSheetProps extends Omit<SubmitButtonProps, 'form'> {
   subtitle?: string;
   label: string;
   hint: string;
+  kind?: 'multiline' | 'code';
   schema: yup.StringSchema<string>;
   defaultValue?: string;
   onSubmit: (text: string) => Promise<unknown>;
@@ -18,10 +19,11 @@ interface TextSheetProps extends Omit<SubmitButtonProps, 'form'> {
   onClose: () => void;
 }
 
-/** A form sheet with one multiline field. */
+/** A form sheet with one text field. */
 export function TextSheet({
   label,
   hint,
+  kind = 'multiline',
   schema,
   defaultValue = '',
   onSubmit,
@@ -44,7 +46,7 @@ export function TextSheet({
         name="text"
         label={label}
         hint={hint}
-        kind="multiline"
+        kind={kind}
         autoFocus
       />
     </FormSheet>

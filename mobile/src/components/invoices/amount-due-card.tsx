@@ -12,6 +12,7 @@ import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { CustomerInvoiceSheet } from './customer-invoice-sheet';
+import { PaymentOptionsSheet } from './payment-options-sheet';
 
 interface AmountDue {
   label: string;
@@ -24,13 +25,13 @@ function getAmountDue({ invoice, approvedWork, stage, amountDue }: CustomerJob):
   if (!invoice) {
     return stage === 'ready' && approvedWork ? { label: 'Expect to pay', amount: amountDue } : null;
   }
-  return invoice.balance > 0
-    ? { label: 'Left to pay', amount: invoice.balance }
-    : {
-        label: invoice.paid > 0 ? 'Paid in full' : 'Nothing to pay',
-        amount: invoice.paid,
-        color: colors.success,
-      };
+  const { balance, paid, credited } = invoice;
+  if (balance > 0) {
+    return { label: 'Left to pay', amount: balance };
+  }
+  return paid > 0 && credited === 0
+    ? { label: 'Paid in full', amount: paid, color: colors.success }
+    : { label: 'Nothing to pay', amount: 0, color: colors.success };
 }
 
 function formatInvoiceDetail({ invoice, currency, timeZone }: CustomerJob, now: Date): string {
@@ -41,7 +42,7 @@ function formatInvoiceDetail({ invoice, currency, timeZone }: CustomerJob, now: 
   const dueDay = dueDate === getCalendarDate(now, timeZone) ? 'today' : formatCalendarDate(dueDate);
   return joinDetails(
     balance > 0 && `Due ${dueDay}`,
-    balance > 0 && paid > 0 && `${formatMoney(paid, currency)} paid`,
+    (balance > 0 || credited > 0) && paid > 0 && `${formatMoney(paid, currency)} paid`,
     credited > 0 && `${formatMoney(credited, currency)} taken off`,
   );
 }
@@ -53,7 +54,7 @@ export function AmountDueCard({
   access: JobAccess;
   job: CustomerJob;
 }): ReactElement | null {
-  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const [sheetName, setSheetName] = useState<'invoice' | 'paymentOptions' | null>(null);
   const { currency, invoice } = job;
   const detail = formatInvoiceDetail(job, useCurrentTime());
   const amountDue = getAmountDue(job);
@@ -61,6 +62,7 @@ export function AmountDueCard({
     return null;
   }
   const { label, amount, color } = amountDue;
+  const hasPaymentOptions = amount > 0 && (job.paymentInstructions ?? job.paymentUrl) !== null;
   return (
     <>
       <Card>
@@ -76,25 +78,38 @@ export function AmountDueCard({
             </Text>
             <AmountText amount={amount} currency={currency} variant="title" />
           </Column>
-          {invoice ? (
-            <Button
-              label="Invoice"
-              variant="secondary"
-              isCompact
-              onPress={() => setIsSheetOpen(true)}
-            />
-          ) : (
-            <Text variant="caption">Invoice to follow</Text>
-          )}
+          <Row gap="sm" isWrapping>
+            {invoice ? (
+              <Button
+                label="Invoice"
+                variant="secondary"
+                isCompact
+                onPress={() => setSheetName('invoice')}
+              />
+            ) : (
+              <Text variant="caption">Invoice to follow</Text>
+            )}
+            {hasPaymentOptions && (
+              <Button
+                label="How to pay"
+                variant="tinted"
+                isCompact
+                onPress={() => setSheetName('paymentOptions')}
+              />
+            )}
+          </Row>
         </Row>
         {detail !== '' && <Text variant="caption">{detail}</Text>}
       </Card>
-      {isSheetOpen && invoice && (
+      {sheetName === 'paymentOptions' && hasPaymentOptions && (
+        <PaymentOptionsSheet job={job} onClose={() => setSheetName(null)} />
+      )}
+      {sheetName === 'invoice' && invoice && (
         <CustomerInvoiceSheet
           access={access}
           invoice={invoice}
           currency={currency}
-          onClose={() => setIsSheetOpen(false)}
+          onClose={() => setSheetName(null)}
         />
       )}
     </>

@@ -22,8 +22,8 @@ export function getInvoiceAppearance({
   total,
   credited,
 }: InvoiceStatusFields): StatusAppearance {
-  return credited > 0 && credited === total
-    ? { label: 'Credited', color: colors.violet }
+  return credited > 0 && status === 'paid'
+    ? { label: credited === total ? 'Credited' : 'Settled', color: colors.violet }
     : INVOICE_STATUS_APPEARANCE[status];
 }
 

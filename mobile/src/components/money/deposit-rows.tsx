@@ -6,17 +6,27 @@ import { AmountRow } from './totals-summary';
 
 interface DepositRowsProps {
   depositTotal: number;
+  hasKeptPayments: boolean;
   /** Undefined omits the second row. */
   amountDue?: number;
   currency: string;
 }
 
+export function getDepositLabel(hasKeptPayments: boolean): string {
+  return hasKeptPayments ? 'Already paid' : 'Deposit paid';
+}
+
 /** The row of a `ListCard` that follows its `TotalsSummary`. */
-export function DepositRows({ depositTotal, amountDue, currency }: DepositRowsProps): ReactElement {
+export function DepositRows({
+  depositTotal,
+  hasKeptPayments,
+  amountDue,
+  currency,
+}: DepositRowsProps): ReactElement {
   return (
     <Column gap="xs" style={styles.rows}>
       <AmountRow
-        label="Deposit paid"
+        label={getDepositLabel(hasKeptPayments)}
         amount={amountDue === undefined ? depositTotal : -depositTotal}
         currency={currency}
         amountVariant="body"

@@ -13,6 +13,8 @@ export const LABEL_BY_LINE_KIND = {
   discount: 'Discount',
 };
 
+export const LABEL_BY_PART_CONDITION = { new: 'New', used: 'Used', reconditioned: 'Reconditioned' };
+
 /** Formats `qty` and `unitPrice`, such as "2 h × $45.00". */
 function formatLineCalculation(
   { kind, qty, unitPrice }: Pick<PricedLine, 'kind' | 'qty' | 'unitPrice'>,

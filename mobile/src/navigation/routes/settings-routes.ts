@@ -1,6 +1,7 @@
 import { AutomaticFeesScreen } from '@/screens/garage/settings/automatic-fees-screen';
 import { BusinessDetailsScreen } from '@/screens/garage/settings/business-details-screen';
 import { ExportScreen } from '@/screens/garage/settings/export-screen';
+import { InvoiceSettingsScreen } from '@/screens/garage/settings/invoice-settings-screen';
 import {
   EditLocationScreen,
   NewLocationScreen,
@@ -18,6 +19,11 @@ export const settingsRoutes = {
     if: useHasAdminSession,
     screen: BusinessDetailsScreen,
     linking: 'settings/business',
+  },
+  InvoiceSettings: {
+    if: useHasAdminSession,
+    screen: InvoiceSettingsScreen,
+    linking: 'settings/invoices',
   },
   AutomaticFees: { if: useHasAdminSession, screen: AutomaticFeesScreen, linking: 'settings/fees' },
   Logo: { if: useHasAdminSession, screen: LogoScreen, linking: 'settings/logo' },

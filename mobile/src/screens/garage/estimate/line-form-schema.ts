@@ -1,5 +1,5 @@
 import * as yup from 'yup';
-import type { LineItem } from '@/api/schema.generated';
+import type { LineItem, PartCondition } from '@/api/schema.generated';
 import { isPendingRemoval } from '@/components/money/work-rules';
 import {
   createMoneySchema,
@@ -20,6 +20,9 @@ export interface LineFormValues {
   taxable: boolean | null;
   isOptional: boolean;
   groupId: string;
+  partNumber: string;
+  partCondition: PartCondition | null;
+  unitCost?: number;
 }
 
 const commonSchema = yup
@@ -31,6 +34,8 @@ const commonSchema = yup
     taxable: yup.boolean().nullable().defined(),
     isOptional: yup.boolean().required(),
     groupId: yup.string().required(),
+    partNumber: shortTextSchema.max(64, 'Use at most 64 characters'),
+    partCondition: yup.string<PartCondition>().nullable().defined(),
   })
   .noUnknown();
 
@@ -38,15 +43,16 @@ const commonSchema = yup
 export function createLineSchema(
   kind: LineItem['kind'],
   currency: string,
-  storedAmount?: number,
+  storedValues?: LineFormValues,
 ): yup.ISchema<LineFormValues> {
-  const priceSchema = createMoneySchema(currency, { storedAmount });
+  const priceSchema = createMoneySchema(currency, { storedAmount: storedValues?.unitPrice });
   const amountSchema = priceSchema.positive('Enter an amount above zero');
   return yup.lazy(({ isPercentage }: LineFormValues) =>
     isPercentage
       ? commonSchema.shape({ ratePct: percentageSchema, maxAmount: amountSchema })
       : commonSchema.shape({
           qty: quantitySchema.required('Enter how many'),
+          unitCost: createMoneySchema(currency, { storedAmount: storedValues?.unitCost }),
           unitPrice:
             kind === 'discount'
               ? amountSchema.required('Enter an amount')
@@ -69,5 +75,8 @@ export function getLineFormValues(line: LineItem, defaultUnitPrice = 0): LineFor
     taxable: line.taxable,
     isOptional: line.isOptional,
     groupId: line.groupId ?? NO_GROUP,
+    partNumber: line.partNumber ?? '',
+    partCondition: line.partCondition,
+    unitCost: line.unitCost ?? undefined,
   };
 }

@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { useWatch } from 'react-hook-form';
+import { FormProvider, useWatch } from 'react-hook-form';
 import type { Job, LineItem, LineItemInput } from '@/api/schema.generated';
 import { SelectField, SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
+import { LineDetailFields } from './line-detail-fields';
 import { createLineSchema, getLineFormValues } from './line-form-schema';
 import { LinePriceFields } from './line-price-fields';
 import { isAutomaticFee, getGroupChoices, NO_GROUP } from './work-groups';
@@ -43,7 +44,7 @@ export function LineFormSheet({
     canHaveGroup && !isDiscount && groupId === ungroupedValue;
   const serverValues = line && getLineFormValues(line, defaultUnitPrice);
   const form = useAppForm({
-    schema: createLineSchema(kind, job.currency, serverValues?.unitPrice),
+    schema: createLineSchema(kind, job.currency, serverValues),
     defaultValues: serverValues ?? {
       description: isDiscount ? 'Discount' : '',
       isPercentage: false,
@@ -54,6 +55,9 @@ export function LineFormSheet({
       taxable: isDiscount ? null : true,
       isOptional: false,
       groupId: defaultGroupId,
+      partNumber: '',
+      partCondition: null,
+      unitCost: undefined,
     },
     serverValues,
     onSubmit: ({
@@ -62,6 +66,7 @@ export function LineFormSheet({
       unitPrice = 0,
       ratePct,
       maxAmount = null,
+      unitCost = null,
       groupId,
       isOptional,
       ...values
@@ -70,7 +75,7 @@ export function LineFormSheet({
         ...values,
         ...(isPercentage
           ? { ratePct, maxAmount }
-          : { qty, unitPrice: isDiscount ? -unitPrice : unitPrice }),
+          : { qty, unitCost, unitPrice: isDiscount ? -unitPrice : unitPrice }),
         groupId: groupId === NO_GROUP ? null : groupId,
         isOptional: canBeOptional(groupId) ? isOptional : undefined,
       }),
@@ -81,6 +86,8 @@ export function LineFormSheet({
     control,
     name: ['groupId', 'isPercentage', 'taxable'],
   });
+  // Saving a declined line offers it again, which an edit of its details must not cause.
+  const hasDetails = (kind === 'part' || kind === 'sublet') && line?.status !== 'declined';
   const hasScope = isDiscount || isPercentage;
   return (
     <FormSheet
@@ -129,6 +136,11 @@ export function LineFormSheet({
           label="Optional"
           hint={OPTIONAL_WORK_HINT}
         />
+      )}
+      {hasDetails && (
+        <FormProvider {...form}>
+          <LineDetailFields kind={kind} currency={job.currency} />
+        </FormProvider>
       )}
       {children}
     </FormSheet>

@@ -39,6 +39,7 @@ export function WorkTotalsCard({
       {job.depositTotal > 0 && job.stage !== 'cancelled' && (
         <DepositRows
           depositTotal={job.depositTotal}
+          hasKeptPayments={job.hasKeptPayments}
           amountDue={job.canCreateInvoice ? job.amountDue : undefined}
           currency={currency}
         />

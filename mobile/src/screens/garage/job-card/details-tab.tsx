@@ -12,6 +12,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { CustomerVehicleCard } from './customer-vehicle-card';
 import { ComplaintSheet } from './detail-sheets';
+import { InvoiceTextCard } from './invoice-text-card';
 import { NextServiceRow } from './next-service-row';
 
 export function DetailsTab({ job }: { job: Job }): ReactElement {
@@ -58,6 +59,7 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
       </ListCard>
       {job.stage === 'delivered' && <NextServiceRow job={job} />}
       <CustomerVehicleCard job={job} />
+      <InvoiceTextCard job={job} />
       {sheetName === 'complaint' && <ComplaintSheet {...sheetProps} />}
       {sheetName === 'mechanic' && <AssignMechanicSheet {...sheetProps} />}
       {sheetName === 'promisedTime' && <PromisedTimeSheet {...sheetProps} />}

@@ -17,16 +17,18 @@ export function JobDeposits({ job }: { job: Job }): ReactElement {
   const refundCustomer = useRefundCustomer(job.customerId);
   const [correctedDeposit, setCorrectedDeposit] = useState<Payment | null>(null);
   const [isRefundSheetOpen, setIsRefundSheetOpen] = useState(false);
+  const noun = job.hasKeptPayments ? 'Payment' : 'Deposit';
+  const refundTitle = `Refund the ${noun.toLowerCase()}`;
   const refundAction = {
     label: 'Refund',
-    accessibilityLabel: 'Refund the deposit',
+    accessibilityLabel: refundTitle,
     onPress: () => setIsRefundSheetOpen(true),
   };
   return (
     <>
       {deposits.length > 0 && (
         <Section
-          title={deposits.length > 1 ? 'Deposits' : 'Deposit'}
+          title={deposits.length > 1 ? `${noun}s` : noun}
           subtitle={job.stage === 'cancelled' ? 'Now credit on the customer’s account' : undefined}
           action={isAdmin ? refundAction : undefined}
         >
@@ -57,7 +59,7 @@ export function JobDeposits({ job }: { job: Job }): ReactElement {
       {isRefundSheetOpen && (
         <PaymentFormSheet
           kind="refund"
-          title="Refund the deposit"
+          title={refundTitle}
           subtitle={`${formatMoney(depositTotal, currency)} paid so far`}
           currency={currency}
           defaultAmount={depositTotal}

@@ -33,6 +33,12 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('BusinessDetails')}
           />
           <ListRow
+            title="Invoices"
+            subtitle="Title, numbering, footer and how to pay"
+            leading={<IconTile icon="file-invoice" />}
+            onPress={() => navigation.navigate('InvoiceSettings')}
+          />
+          <ListRow
             title="Logo"
             subtitle="On your garage page and invoices"
             leading={<GarageLogo name={name} logo={logo} />}
