@@ -10,6 +10,7 @@ const SERVER_DIRECTORIES = [
   'bookings',
   'jobs',
   'billing',
+  'documents',
   'service-history',
   'job-content',
   'customer-portal',

@@ -6,6 +6,7 @@ import { CatalogModule } from './catalog/catalog.module.js';
 import { type AppDependencies, CommonModule } from './common/common.module.js';
 import { CustomerPortalModule } from './customer-portal/customer-portal.module.js';
 import { CustomersModule } from './customers/customers.module.js';
+import { DocumentsModule } from './documents/documents.module.js';
 import { GaragesModule } from './garages/garages.module.js';
 import { ImportsModule } from './imports/imports.module.js';
 import { JobContentModule } from './job-content/job-content.module.js';
@@ -26,6 +27,7 @@ import { WorkflowsModule } from './workflows/workflows.module.js';
     BookingsModule,
     JobsModule,
     BillingModule,
+    DocumentsModule,
     ServiceHistoryModule,
     JobContentModule,
     CustomerPortalModule,

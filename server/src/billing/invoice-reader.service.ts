@@ -1,19 +1,11 @@
-import { Injectable, type StreamableFile } from '@nestjs/common';
+import { Injectable } from '@nestjs/common';
 import { selectLocationIds, type Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
-import { MediaService } from '../common/media/media.service.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { type CustomerActor, requireJob } from '../jobs/job-access.js';
 import { listInvoices } from './invoice-lists.repository.js';
-import { renderInvoicePdf } from './invoice-pdf.js';
-import {
-  findInvoice,
-  findNonVoidInvoice,
-  getUnpaidTotal,
-  type InvoiceRow,
-} from './invoices.repository.js';
+import { findInvoice, getUnpaidTotal, type InvoiceRow } from './invoices.repository.js';
 import type {
   InvoiceQuery,
   InvoiceSummary,
@@ -21,13 +13,11 @@ import type {
   UnpaidTotalQuery,
 } from './invoices.schemas.js';
 
-/** Reads invoices, as JSON and as PDF. */
 @Injectable()
 export class InvoiceReader {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
-    private readonly mediaService: MediaService,
   ) {}
 
   async listInvoices(staff: Staff, query: InvoiceQuery): Promise<Page<InvoiceSummary>> {
@@ -45,27 +35,5 @@ export class InvoiceReader {
     return requireFound(await findInvoice(this.database, staff.locationIds, invoiceId), 'invoice', {
       invoiceId,
     });
-  }
-
-  async getInvoicePdf(staff: Staff, invoiceId: string): Promise<StreamableFile> {
-    return this.renderPdf(await this.getInvoice(staff, invoiceId));
-  }
-
-  async getJobInvoicePdf(actor: CustomerActor, jobId: string): Promise<StreamableFile> {
-    await requireJob(this.database, actor, jobId);
-    const invoice = requireFound(
-      await findNonVoidInvoice(this.database, jobId),
-      'non-void invoice',
-      { jobId },
-    );
-    return this.renderPdf(invoice);
-  }
-
-  private async renderPdf(invoice: InvoiceRow): Promise<StreamableFile> {
-    const { logoMediaId } = invoice;
-    const logo = logoMediaId
-      ? await this.mediaService.findFile(logoMediaId, 'thumbnail')
-      : undefined;
-    return renderInvoicePdf(invoice, logo);
   }
 }

@@ -1,12 +1,8 @@
-import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
-import type { UserActor } from '../common/access/actor.js';
-import { Audience, CurrentActor, CurrentStaff } from '../common/access/decorators.js';
+import { Controller, Get, Query } from '@nestjs/common';
+import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
-import { IdParam, Returns, ReturnsFile } from '../common/decorators.js';
+import { IdParam, Returns } from '../common/decorators.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
-import { PDF_MEDIA_TYPE } from '../common/pdf/pdf-document.js';
-import type { TrackingActor } from '../jobs/job-access.js';
-import { CurrentTrackingActor, TrackingRoute } from '../jobs/tracking/tracking.decorators.js';
 import { InvoiceReader } from './invoice-reader.service.js';
 import {
   type Invoice,
@@ -50,32 +46,5 @@ export class InvoicesController {
   @Returns(invoiceSchema)
   getInvoice(@CurrentStaff() staff: Staff, @IdParam() invoiceId: string): Promise<Invoice> {
     return this.invoiceReader.getInvoice(staff, invoiceId);
-  }
-
-  @Get('invoices/:id/pdf')
-  @Audience('staff')
-  @ReturnsFile(PDF_MEDIA_TYPE)
-  getInvoicePdf(
-    @CurrentStaff() staff: Staff,
-    @IdParam() invoiceId: string,
-  ): Promise<StreamableFile> {
-    return this.invoiceReader.getInvoicePdf(staff, invoiceId);
-  }
-
-  @Get('me/jobs/:id/invoice/pdf')
-  @Audience('user')
-  @ReturnsFile(PDF_MEDIA_TYPE)
-  getOwnInvoicePdf(
-    @CurrentActor() owner: UserActor,
-    @IdParam() jobId: string,
-  ): Promise<StreamableFile> {
-    return this.invoiceReader.getJobInvoicePdf(owner, jobId);
-  }
-
-  @Get('tracking/:token/invoice/pdf')
-  @TrackingRoute()
-  @ReturnsFile(PDF_MEDIA_TYPE)
-  getTrackedInvoicePdf(@CurrentTrackingActor() actor: TrackingActor): Promise<StreamableFile> {
-    return this.invoiceReader.getJobInvoicePdf(actor, actor.jobId);
   }
 }

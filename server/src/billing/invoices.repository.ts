@@ -19,6 +19,13 @@ interface NewInvoice
   totals: Totals;
 }
 
+export const SELLER_JSON = `jsonb_build_object('name', garages.name, 'taxId', garages.tax_id,
+  'address', locations.address, 'town', locations.town, 'postcode', locations.postcode,
+  'countryCode', locations.country_code, 'phone', locations.phone)`;
+
+export const BILLED_CUSTOMER_JSON = `jsonb_build_object('name', customers.name,
+  'address', customers.address, 'taxId', customers.tax_id)`;
+
 /** One statement, so that `paid` and `payments` come from the same database snapshot. */
 const SELECT_INVOICES = `
   SELECT invoices.*,
@@ -91,11 +98,7 @@ export async function insertInvoice(
      SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
        jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
        $9, $10, garages.logo_media_id,
-       jsonb_build_object('name', garages.name, 'taxId', garages.tax_id,
-         'address', locations.address, 'town', locations.town, 'postcode', locations.postcode,
-         'countryCode', locations.country_code, 'phone', locations.phone),
-       jsonb_build_object('name', customers.name, 'address', customers.address,
-         'taxId', customers.tax_id),
+       ${SELLER_JSON}, ${BILLED_CUSTOMER_JSON},
        jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
          'year', vehicles.year, 'vin', vehicles.vin,
          'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit),

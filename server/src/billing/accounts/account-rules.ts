@@ -11,17 +11,31 @@ export const AGE_RANGES = {
   over90Days: [91, Infinity],
 } as const;
 
+type AgedBalance = Pick<OpenInvoice, 'overdueDays' | 'balance'>;
+
+function sumBalances(invoices: AgedBalance[], minDays: number, maxDays = Infinity): number {
+  return sumDecimals(
+    invoices
+      .filter(({ overdueDays }) => overdueDays >= minDays && overdueDays <= maxDays)
+      .map(({ balance }) => balance),
+  );
+}
+
+export function calculateAgeing(invoices: AgedBalance[]): CustomerAccount['ageing'] {
+  return {
+    notDue: sumBalances(invoices, ...AGE_RANGES.notDue),
+    days1To30: sumBalances(invoices, ...AGE_RANGES.days1To30),
+    days31To60: sumBalances(invoices, ...AGE_RANGES.days31To60),
+    days61To90: sumBalances(invoices, ...AGE_RANGES.days61To90),
+    over90Days: sumBalances(invoices, ...AGE_RANGES.over90Days),
+  };
+}
+
 /** An element of `unusedAllocations` is credit if its `jobNumber` is null. */
 export function summarizeAccount(
   openInvoices: OpenInvoice[],
   unusedAllocations: { jobId?: string | null; jobNumber: string | null; amount: number }[],
 ): Omit<CustomerAccount, 'currency'> {
-  const sumBalances = (minDays: number, maxDays = Infinity): number =>
-    sumDecimals(
-      openInvoices
-        .filter(({ overdueDays }) => overdueDays >= minDays && overdueDays <= maxDays)
-        .map(({ balance }) => balance),
-    );
   const deposits = new Map<string, CustomerAccount['deposits'][number]>();
   for (const { jobId, jobNumber, amount } of unusedAllocations) {
     if (jobId && jobNumber) {
@@ -29,23 +43,17 @@ export function summarizeAccount(
       deposits.set(jobId, { jobId, jobNumber, amount: total });
     }
   }
-  const invoiceBalance = sumBalances(0);
+  const invoiceBalance = sumBalances(openInvoices, 0);
   const credit = sumAmounts(unusedAllocations.filter(({ jobNumber }) => jobNumber === null));
   return {
     balance: sumDecimals([invoiceBalance, -credit]),
     invoiceBalance,
-    overdueBalance: sumBalances(1),
+    overdueBalance: sumBalances(openInvoices, 1),
     credit,
     applicableCredit: Math.min(credit, invoiceBalance),
     depositTotal: sumAmounts([...deposits.values()]),
     deposits: [...deposits.values()],
-    ageing: {
-      notDue: sumBalances(...AGE_RANGES.notDue),
-      days1To30: sumBalances(...AGE_RANGES.days1To30),
-      days31To60: sumBalances(...AGE_RANGES.days31To60),
-      days61To90: sumBalances(...AGE_RANGES.days61To90),
-      over90Days: sumBalances(...AGE_RANGES.over90Days),
-    },
+    ageing: calculateAgeing(openInvoices),
     openInvoices,
   };
 }

@@ -1,22 +1,23 @@
 import { buffer } from 'node:stream/consumers';
 import { StreamableFile } from '@nestjs/common';
 import PDFDocument from 'pdfkit';
+import { compactList, type PdfDescription } from './pdf-description.js';
+import { writeHeader } from './pdf-header.js';
+import { writeSection } from './pdf-sections.js';
 import { type Column, writeRow } from './pdf-text.js';
 
 export const PDF_MEDIA_TYPE = 'application/pdf';
 
 const LETTER_PAPER_COUNTRIES = new Set(['CA', 'CL', 'CO', 'MX', 'PH', 'US']);
-const MARGINS = { top: 48, right: 48, bottom: 64, left: 48 };
-const FOOTER_OFFSET = 44;
-const FOOTER_COLUMNS: Column[] = [{ widthRatio: 0.75 }, { widthRatio: 0.25, align: 'right' }];
+const MARGINS = { top: 40, right: 44, bottom: 54, left: 44 };
+const FOOTER_OFFSET = 40;
+const FOOTER_COLUMNS: Column[] = [{ widthRatio: 0.8 }, { widthRatio: 0.2, align: 'right' }];
 
-interface PdfOptions {
-  /** Appears in the metadata and in every page's footer. */
+export interface PdfFile {
+  /** Such as "Invoice INV-000001". It is in the metadata and in every page's footer. */
   title: string;
-  /** ASCII, without quotes. */
   fileName: string;
-  /** Selects Letter or A4 paper. */
-  countryCode: string;
+  content: Buffer;
 }
 
 function writeFooters(document: PDFKit.PDFDocument, title: string): void {
@@ -30,22 +31,27 @@ function writeFooters(document: PDFKit.PDFDocument, title: string): void {
   }
 }
 
-/** Returns a response body with the pages that `writeContent` fills, numbered in their footers. */
-export async function renderPdf(
-  { title, fileName, countryCode }: PdfOptions,
-  writeContent: (document: PDFKit.PDFDocument) => void,
-): Promise<StreamableFile> {
+/** The renderer of every document and report. */
+export async function renderPdf(description: PdfDescription): Promise<PdfFile> {
+  const title = `${description.title} ${description.subtitle}`.replace(/\s+/g, ' ');
   const document = new PDFDocument({
-    size: LETTER_PAPER_COUNTRIES.has(countryCode) ? 'LETTER' : 'A4',
+    size: LETTER_PAPER_COUNTRIES.has(description.countryCode) ? 'LETTER' : 'A4',
     margins: { ...MARGINS },
     bufferPages: true,
     lang: 'en',
     info: { Title: title, Creator: 'Baylight' },
   });
-  writeContent(document);
+  await writeHeader(document, description);
+  for (const section of compactList(description.sections)) {
+    writeSection(document, section);
+  }
   writeFooters(document, title);
   document.end();
-  return new StreamableFile(await buffer(document), {
+  return { title, fileName: description.fileName, content: await buffer(document) };
+}
+
+export function createPdfResponse({ fileName, content }: PdfFile): StreamableFile {
+  return new StreamableFile(content, {
     type: PDF_MEDIA_TYPE,
     disposition: `inline; filename="${fileName}"`,
   });

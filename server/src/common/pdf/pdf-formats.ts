@@ -1,3 +1,4 @@
+import { getCalendarDate } from '../calendar.js';
 import { getCurrencyDecimals } from '../currencies.js';
 
 /** Countries whose addresses have the postcode before the town. */
@@ -16,6 +17,7 @@ export interface PdfFormats {
   formatTownLine: (town: string, postcode: string | null) => string;
   /** Takes a `YYYY-MM-DD` date. */
   formatDate: (date: string) => string;
+  formatInstant: (instant: Date | string, timeZone: string) => string;
 }
 
 /** The decimals of `currency`, or more for a stored `amount` such as 2183.5 JPY. */
@@ -65,5 +67,9 @@ export function createPdfFormats(countryCode: string, defaultCurrency?: string):
         .filter(Boolean)
         .join(' '),
     formatDate: (date) => dateFormat.format(new Date(date)),
+    formatInstant: (instant, timeZone) => {
+      const time = new Date(instant).toLocaleTimeString(locale, { timeStyle: 'short', timeZone });
+      return `${dateFormat.format(new Date(getCalendarDate(instant, timeZone)))}, ${time}`;
+    },
   };
 }

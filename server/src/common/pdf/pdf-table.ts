@@ -1,50 +1,127 @@
-import { type Column, getContentWidth, prepareRow, reserveHeight } from './pdf-text.js';
+import {
+  alignBlocks,
+  type Block,
+  type Cell,
+  CELL_PADDING,
+  createOverlay,
+  getPageFrame,
+  insetFrame,
+  prepareCells,
+  prepareText,
+  SECTION_GAP,
+  stackBlocks,
+} from './pdf-blocks.js';
+import type { PdfColumn, PdfRow, PdfTable } from './pdf-description.js';
+import { drawBox, drawRule } from './pdf-shapes.js';
+import { reserveHeight } from './pdf-text.js';
 
-export const SECTION_GAP = 16;
-const RULE_MARGIN = 4;
-const RULE_COLORS = { light: '#D9D9D9', dark: '#000000' };
+const ROW_PADDING = 3.5;
+const MEMBER_INDENT = 10;
+const CHECKBOX_SIZE = 10;
 
-export interface TableColumn extends Column {
-  title: string;
+/** The first cell of a row with fewer `texts` than `columns` spans the surplus columns. */
+function createCells(columns: PdfColumn[], texts: string[], rowWidth: number, indent = 0): Cell[] {
+  const trailingCells = columns
+    .slice(columns.length - texts.length + 1)
+    .map(({ widthRatio, align }, index) => ({
+      text: texts[index + 1] ?? '',
+      width: widthRatio * rowWidth,
+      align,
+    }));
+  const width = trailingCells.reduce(
+    (remainder, cell) => remainder - cell.width,
+    rowWidth - indent,
+  );
+  return [{ text: texts[0] ?? '', width, align: columns[0]?.align }, ...trailingCells];
 }
 
-/** Draws a horizontal line from `startRatio` of the content width to the right margin. */
-export function drawRule(
-  document: PDFKit.PDFDocument,
-  color: keyof typeof RULE_COLORS,
-  startRatio = 0,
-): void {
-  const { left } = document.page.margins;
-  const width = getContentWidth(document);
-  const y = document.y + RULE_MARGIN;
-  document
-    .lineWidth(0.5)
-    .strokeColor(RULE_COLORS[color])
-    .moveTo(left + width * startRatio, y)
-    .lineTo(left + width, y)
-    .stroke();
-  document.y = y + RULE_MARGIN;
+function prepareColumnTitles(document: PDFKit.PDFDocument, columns: PdfColumn[]): Block {
+  const pageFrame = getPageFrame(document);
+  const { left, width } = insetFrame(pageFrame, CELL_PADDING);
+  const titles = columns.map(({ title }) => title.toUpperCase());
+  return stackBlocks(document, [
+    prepareCells(document, left, createCells(columns, titles, width), 'label'),
+    ROW_PADDING,
+    createOverlay(() => drawRule(document, pageFrame, 'dark', 0.75)),
+    1,
+  ]);
 }
 
-/** Repeats the header on every page. Writes nothing when `rows` is empty. */
-export function writeTable(
+function prepareCheckbox(document: PDFKit.PDFDocument, right: number): Block {
+  const frame = { left: right - CHECKBOX_SIZE, width: CHECKBOX_SIZE };
+  const style = { radius: 2, fill: 'paper', border: 'medium' } as const;
+  return stackBlocks(document, [
+    1.5,
+    createOverlay(() => drawBox(document, frame, CHECKBOX_SIZE, style)),
+  ]);
+}
+
+function prepareTableRow(
   document: PDFKit.PDFDocument,
-  columns: TableColumn[],
-  rows: string[][],
-): void {
-  const titles = columns.map((column) => column.title);
-  const header = prepareRow(document, columns, titles, 'label');
-  for (const [index, texts] of rows.entries()) {
-    const row = prepareRow(document, columns, texts);
+  columns: PdfColumn[],
+  row: PdfRow,
+  isGroupEnd = false,
+): Block {
+  const pageFrame = getPageFrame(document);
+  const { left, width } = insetFrame(pageFrame, CELL_PADDING);
+  const isEmphasized = row.variant === 'group' || row.variant === 'total';
+  const indent = row.variant === 'member' ? MEMBER_INDENT : 0;
+  const cells = createCells(columns, row.cells, width, indent);
+  const detailFrame = { left: left + indent, width: cells[0]?.width ?? width };
+  const content = stackBlocks(document, [
+    ROW_PADDING,
+    alignBlocks(document, [
+      row.hasCheckbox && prepareCheckbox(document, left + width),
+      prepareCells(document, left + indent, cells, isEmphasized ? 'strong' : 'body'),
+    ]),
+    row.detail && prepareText(document, detailFrame, row.detail, 'caption'),
+    ROW_PADDING,
+  ]);
+  return stackBlocks(document, [
+    isEmphasized &&
+      createOverlay(() =>
+        drawBox(document, pageFrame, content.height, { radius: 0, fill: 'surface' }),
+      ),
+    content,
+    !isEmphasized &&
+      createOverlay(() => drawRule(document, pageFrame, isGroupEnd ? 'medium' : 'light')),
+  ]);
+}
+
+/** Repeats the column titles and the current group's title on every page. */
+export function writeTable(document: PDFKit.PDFDocument, { title, columns, rows }: PdfTable): void {
+  if (rows.length === 0) {
+    return;
+  }
+  const columnTitles = prepareColumnTitles(document, columns);
+  const tableHeading = stackBlocks(document, [
+    title && prepareText(document, getPageFrame(document), title, 'heading'),
+    title && ROW_PADDING,
+    columnTitles,
+  ]);
+  const preparedRows = rows.map((row, index) => {
+    const isGroupEnd = row.variant === 'member' && rows[index + 1]?.variant !== 'member';
+    return { ...row, ...prepareTableRow(document, columns, row, isGroupEnd) };
+  });
+  let groupTitle = '';
+  document.y += SECTION_GAP;
+  for (const [index, row] of preparedRows.entries()) {
+    const nextRow = preparedRows[index + 1];
+    const isKeptWithNext = row.variant === 'group' || nextRow?.variant === 'total';
+    const requiredHeight = row.height + (isKeptWithNext ? (nextRow?.height ?? 0) : 0);
     if (index === 0) {
-      document.y += SECTION_GAP;
-      reserveHeight(document, header.height + 2 * RULE_MARGIN + row.height);
+      reserveHeight(document, tableHeading.height + requiredHeight);
+      tableHeading.drawContent();
+    } else if (reserveHeight(document, requiredHeight)) {
+      columnTitles.drawContent();
+      if (row.variant === 'member') {
+        const cells = [`${groupTitle} (continued)`];
+        prepareTableRow(document, columns, { cells, variant: 'group' }).drawContent();
+      }
     }
-    if (index === 0 || reserveHeight(document, row.height)) {
-      header.writeCells();
-      drawRule(document, 'dark');
+    if (row.variant === 'group') {
+      groupTitle = row.cells[0] ?? '';
     }
-    row.writeCells();
-    drawRule(document, 'light');
+    row.drawContent();
   }
 }

@@ -3,6 +3,7 @@ import { Injectable, StreamableFile } from '@nestjs/common';
 import { selectLocationIds, type Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
+import { createPdfResponse, renderPdf } from '../../common/pdf/pdf-document.js';
 import { findOwnVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import {
   countVehicleRecords,
@@ -12,7 +13,7 @@ import type { ServiceRecordRow } from '../../service-history/service-records.sch
 import { generateCsv } from './export-csv.js';
 import { EXPORT_TABLES } from './exports.repository.js';
 import type { ExportKind, ExportQuery, HistoryPdfQuery } from './exports.schemas.js';
-import { renderHistoryPdf } from './history-pdf.js';
+import { describeHistory } from './history-pdf.js';
 
 // Layout is synchronous and caches every word, so these limits bound its time and memory.
 const MAX_PDF_RECORD_COUNT = 1000;
@@ -58,9 +59,7 @@ export class ExportsService {
       limit: MAX_PDF_RECORD_COUNT,
     });
     const { recordCount } = await countVehicleRecords(this.database, vehicleId);
-    return renderHistoryPdf(
-      { vehicle, records: limitPdfRecords(records), recordCount },
-      query.countryCode,
-    );
+    const history = { vehicle, records: limitPdfRecords(records), recordCount };
+    return createPdfResponse(await renderPdf(describeHistory(history, query.countryCode)));
   }
 }

@@ -1,24 +1,15 @@
-import type { StreamableFile } from '@nestjs/common';
-import { renderPdf } from '../../common/pdf/pdf-document.js';
+import type { PdfColumn, PdfDescription } from '../../common/pdf/pdf-description.js';
 import { createPdfFormats, type PdfFormats } from '../../common/pdf/pdf-formats.js';
-import { SECTION_GAP, type TableColumn, writeTable } from '../../common/pdf/pdf-table.js';
-import { type Column, writeRow } from '../../common/pdf/pdf-text.js';
 import { formatVehicleName } from '../../customers/vehicles/vehicle-rules.js';
 import type { Vehicle } from '../../customers/vehicles/vehicles.schemas.js';
 import type { ServiceRecordRow } from '../../service-history/service-records.schemas.js';
 
-const FULL_WIDTH: Column[] = [{ widthRatio: 1 }];
-const VEHICLE_COLUMNS: Column[] = [
-  { widthRatio: 0.2 },
-  { widthRatio: 0.5 },
-  { widthRatio: 0.3, align: 'right' },
-];
-const RECORD_COLUMNS: TableColumn[] = [
-  { title: 'DATE', widthRatio: 0.2 },
-  { title: 'WORK', widthRatio: 0.33 },
-  { title: 'RECORDED BY', widthRatio: 0.18 },
-  { title: 'ODOMETER', widthRatio: 0.14, align: 'right' },
-  { title: 'COST', widthRatio: 0.15, align: 'right' },
+const RECORD_COLUMNS: PdfColumn[] = [
+  { title: 'Date', widthRatio: 0.21 },
+  { title: 'Work', widthRatio: 0.32 },
+  { title: 'Recorded by', widthRatio: 0.18 },
+  { title: 'Odometer', widthRatio: 0.14, align: 'right' },
+  { title: 'Cost', widthRatio: 0.15, align: 'right' },
 ];
 
 interface VehicleHistory {
@@ -27,18 +18,6 @@ interface VehicleHistory {
   records: ServiceRecordRow[];
   /** Includes the older records that `records` omits. */
   recordCount: number;
-}
-
-function writeHeader(document: PDFKit.PDFDocument, vehicle: Vehicle, formats: PdfFormats): void {
-  const { plate, vin, odometer, odometerUnit } = vehicle;
-  const reading =
-    odometer === null ? 'Not recorded' : `${formats.formatNumber(odometer)} ${odometerUnit}`;
-  writeRow(document, FULL_WIDTH, ['SERVICE HISTORY'], 'label');
-  writeRow(document, FULL_WIDTH, [formatVehicleName(vehicle)], 'title');
-  document.y += SECTION_GAP;
-  writeRow(document, VEHICLE_COLUMNS, ['PLATE', vin ? 'VIN' : '', 'LATEST ODOMETER'], 'label');
-  writeRow(document, VEHICLE_COLUMNS, [plate, vin ?? '', reading], 'heading');
-  document.y += SECTION_GAP / 2;
 }
 
 function describeCoverage(
@@ -51,10 +30,7 @@ function describeCoverage(
   return `${formatNumber(records.length)} ${records.length === 1 ? 'entry' : 'entries'}.`;
 }
 
-export function renderHistoryPdf(
-  history: VehicleHistory,
-  countryCode: string,
-): Promise<StreamableFile> {
+export function describeHistory(history: VehicleHistory, countryCode: string): PdfDescription {
   const formats = createPdfFormats(countryCode);
   const rows = history.records.map((record) => [
     formats.formatDate(record.date),
@@ -65,11 +41,22 @@ export function renderHistoryPdf(
       : `${formats.formatNumber(record.odometer)} ${record.odometerUnit}`,
     formats.formatMoney(record.cost, record.currency),
   ]);
-  const title = `Service history of ${history.vehicle.plate}`;
-  return renderPdf({ title, fileName: 'service-history.pdf', countryCode }, (document) => {
-    writeHeader(document, history.vehicle, formats);
-    writeTable(document, RECORD_COLUMNS, rows);
-    document.y += SECTION_GAP / 2;
-    writeRow(document, FULL_WIDTH, [describeCoverage(history, formats)], 'caption');
-  });
+  const { plate, vin, odometer, odometerUnit } = history.vehicle;
+  return {
+    title: 'Service history',
+    subtitle: plate,
+    fileName: 'service-history.pdf',
+    countryCode,
+    issuer: {
+      name: formatVehicleName(history.vehicle),
+      details: [
+        vin && `VIN ${vin}`,
+        odometer !== null && `Latest odometer ${formats.formatNumber(odometer)} ${odometerUnit}`,
+      ],
+    },
+    sections: [
+      { kind: 'table', columns: RECORD_COLUMNS, rows: rows.map((cells) => ({ cells })) },
+      { kind: 'caption', text: describeCoverage(history, formats) },
+    ],
+  };
 }

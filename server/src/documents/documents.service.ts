@@ -1,0 +1,74 @@
+import { Injectable } from '@nestjs/common';
+import type { Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
+import { Database } from '../common/database/database.js';
+import { MediaService } from '../common/media/media.service.js';
+import { type PdfFile, renderPdf } from '../common/pdf/pdf-document.js';
+import type { CustomerActor } from '../jobs/job-access.js';
+import {
+  type DocumentScope,
+  loadCreditNote,
+  type LoadedDocument,
+  loadEstimate,
+  loadInvoice,
+  loadJobInvoice,
+  loadJobSheet,
+  loadReceipt,
+  loadStatement,
+} from './document-loaders.js';
+import type { StatementQuery } from './documents.schemas.js';
+
+const STAFF_LOADERS = {
+  estimate: loadEstimate,
+  job_sheet: loadJobSheet,
+  invoice: loadInvoice,
+  credit_note: loadCreditNote,
+  receipt: loadReceipt,
+  statement: loadStatement,
+};
+const CUSTOMER_LOADERS = {
+  estimate: loadEstimate,
+  job_invoice: loadJobInvoice,
+  credit_note: loadCreditNote,
+};
+
+/** `id` is that of the job for a job sheet, the payment for a receipt, and the customer for a statement. */
+interface DocumentReference extends StatementQuery {
+  kind: keyof typeof STAFF_LOADERS;
+  id: string;
+}
+
+type RenderedDocument = PdfFile & DocumentScope;
+
+@Injectable()
+export class DocumentsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly mediaService: MediaService,
+  ) {}
+
+  async renderDocument(
+    staff: Staff,
+    { kind, id, ...query }: DocumentReference,
+  ): Promise<RenderedDocument> {
+    const options = { ...query, now: this.clock.getCurrentTime() };
+    return this.renderWithLogo(await STAFF_LOADERS[kind](this.database, staff, id, options));
+  }
+
+  async renderCustomerDocument(
+    actor: CustomerActor,
+    kind: keyof typeof CUSTOMER_LOADERS,
+    id: string,
+  ): Promise<RenderedDocument> {
+    return this.renderWithLogo(await CUSTOMER_LOADERS[kind](this.database, actor, id));
+  }
+
+  private async renderWithLogo(document: LoadedDocument): Promise<RenderedDocument> {
+    const { description, logoMediaId, customerId, locationId, jobId } = document;
+    const logo = logoMediaId
+      ? await this.mediaService.findFile(logoMediaId, 'thumbnail')
+      : undefined;
+    return { ...(await renderPdf({ ...description, logo })), customerId, locationId, jobId };
+  }
+}
