@@ -18,9 +18,9 @@ type StaticResource = 'locality' | 'payment_preview' | 'time_zone';
 /** The resources that are invalidated together with each live resource. */
 const DERIVED_RESOURCES: Partial<Record<LiveResource, DerivedResource[]>> = {
   booking: ['schedule_conflict', 'slot'],
-  customer: ['customer_account'],
+  customer: ['customer_account', 'insights'],
   garage: ['checklist', 'directory', 'open_job_sync', 'review'],
-  invoice: ['customer_account'],
+  invoice: ['customer_account', 'insights'],
   job: ['customer_account', 'insights'],
 };
 

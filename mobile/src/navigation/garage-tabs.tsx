@@ -5,11 +5,11 @@ import type {
   StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useIsAdmin } from '@/context/account-context';
+import { useIsMechanic } from '@/context/account-context';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { useOpenJobSync } from '@/offline/open-jobs';
 import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
-import { InsightsScreen } from '@/screens/garage/insights/insights-screen';
+import { type InsightsParams, InsightsScreen } from '@/screens/garage/insights/insights-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
 import { usePendingLocationForm } from '@/screens/garage/setup/use-pending-location-form';
@@ -27,7 +27,7 @@ type GarageTabParams = {
   Jobs: JobsParams;
   Customers: undefined;
   Inventory: InventoryParams;
-  Insights: undefined;
+  Insights: InsightsParams;
 };
 
 export const GARAGE_TAB_PATHS: Required<PathConfigMap<GarageTabParams>> = {
@@ -50,7 +50,7 @@ export function GarageTabs(
   _props: StaticScreenProps<NavigatorScreenParams<GarageTabParams>>,
 ): ReactElement {
   const screenOptions = useTabNavigatorOptions();
-  const isAdmin = useIsAdmin();
+  const isMechanic = useIsMechanic();
   const badgeCounts = useGarageBadgeCounts();
   usePushNotifications();
   useOpenJobSync();
@@ -81,7 +81,7 @@ export function GarageTabs(
         component={InventoryScreen}
         options={{ ...createTabOptions('Inventory', badgeCounts), ...PRELOAD_OPTIONS }}
       />
-      {isAdmin && (
+      {!isMechanic && (
         <Tab.Screen
           name="Insights"
           component={InsightsScreen}

@@ -35,6 +35,7 @@ import { inventoryRoutes } from './routes/inventory-routes';
 import { invoiceRoutes } from './routes/invoice-routes';
 import { jobRoutes } from './routes/job-routes';
 import { ownerRoutes } from './routes/owner-routes';
+import { reportRoutes } from './routes/report-routes';
 import { searchRoutes } from './routes/search-routes';
 import { settingsRoutes } from './routes/settings-routes';
 import { staffRoutes } from './routes/staff-routes';
@@ -104,6 +105,7 @@ const RootStack = createNativeStackNavigator({
         ...settingsRoutes,
         ...invoiceRoutes,
         ...inventoryRoutes,
+        ...reportRoutes,
         ...searchRoutes,
       },
     },

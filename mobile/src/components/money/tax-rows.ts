@@ -6,7 +6,7 @@ interface TaxRow {
   amount: number;
 }
 
-function formatTaxLabel({ name, ratePct }: TaxAmount): string {
+export function formatTaxLabel({ name, ratePct }: Pick<TaxAmount, 'name' | 'ratePct'>): string {
   return `${name} ${formatQuantity(ratePct)}%`;
 }
 

@@ -11,10 +11,10 @@ import {
 import { addCalendarDays, formatCalendarDate } from '@/lib/dates';
 
 /** `YYYY-MM-DD` dates. Both ends are inclusive. */
-export interface DateRange {
+export type DateRange = {
   from: string;
   to: string;
-}
+};
 
 /** `offset` counts units from the current one, so the period advances at midnight. */
 interface RelativePeriod {

@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { LocationSwitcher } from '@/components/garage/location-switcher';
 import { Divider } from '@/components/ui/card';
 import { spacing } from '@/constants/theme';
-import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
+import { useCurrentGarage, useIsAdmin, useIsMechanic } from '@/context/account-context';
 import { useHomeRouteName } from '../route-conditions';
 import { useGarageBadgeCounts, useOwnerBadgeCounts } from '../tab-badges';
 import { TAB_ICONS } from '../tab-icons';
@@ -43,6 +43,7 @@ function GarageSideMenu({ activeRoute, onReselect }: AreaSideMenuProps): ReactEl
   const navigation = useNavigation();
   const { name } = useCurrentGarage();
   const isAdmin = useIsAdmin();
+  const isMechanic = useIsMechanic();
   const badgeCounts = useGarageBadgeCounts();
   const activeShortcut = SEGMENT_SHORTCUTS.find(
     ({ target }) => target.params.segment === activeRoute?.params?.segment,
@@ -58,17 +59,19 @@ function GarageSideMenu({ activeRoute, onReselect }: AreaSideMenuProps): ReactEl
 
   return (
     <SideMenu title={name} subtitle={<LocationSwitcher />}>
-      {GARAGE_TAB_TARGETS.filter(({ screen }) => isAdmin || screen !== 'Insights').map((target) => (
-        <SideMenuItem
-          key={target.screen}
-          label={target.screen}
-          icon={TAB_ICONS[target.screen]}
-          badgeCount={badgeCounts[target.screen]}
-          isSelected={selectedLabel === target.screen}
-          onPress={() => openTab(target)}
-          onReselect={onReselect}
-        />
-      ))}
+      {GARAGE_TAB_TARGETS.filter(({ screen }) => !isMechanic || screen !== 'Insights').map(
+        (target) => (
+          <SideMenuItem
+            key={target.screen}
+            label={target.screen}
+            icon={TAB_ICONS[target.screen]}
+            badgeCount={badgeCounts[target.screen]}
+            isSelected={selectedLabel === target.screen}
+            onPress={() => openTab(target)}
+            onReselect={onReselect}
+          />
+        ),
+      )}
       <View style={styles.divider}>
         <Divider />
       </View>

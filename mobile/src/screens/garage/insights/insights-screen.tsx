@@ -1,103 +1,58 @@
-import { useIsFocused, useNavigation } from '@react-navigation/native';
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
-import { useInsights } from '@/api/insights';
-import type { Insights } from '@/api/schema.generated';
 import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
-import { Chips } from '@/components/ui/chips';
-import { QueryState } from '@/components/ui/query-state';
-import { ScrollContent } from '@/components/ui/scroll-content';
-import { StateMessage } from '@/components/ui/state-message';
-import { Text } from '@/components/ui/text';
-import { useCurrentGarage } from '@/context/account-context';
-import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { formatHours, formatWholeMoney } from './insights-messages';
-import { MetricTiles } from './metric-tiles';
-import { RankingCard } from './ranking-card';
-import { RevenueCard } from './revenue-card';
+import { CURRENT_DAY, CURRENT_MONTH, type Period } from '@/components/periods/period-rules';
+import { Segments } from '@/components/ui/segments';
+import { useIsAdmin } from '@/context/account-context';
+import { ReceivablesSegment } from '../reports/receivables-segment';
+import { SalesSegment } from '../reports/sales-segment';
+import { TakingsSegment } from '../reports/takings-segment';
+import { OverviewSegment } from './overview-segment';
 
-const DEFAULT_WEEK_COUNT = 8;
+const SEGMENT_OPTIONS = [
+  { value: 'overview', label: 'Overview' },
+  { value: 'takings', label: 'Takings' },
+  { value: 'sales', label: 'Sales' },
+  { value: 'receivables', label: 'Owed' },
+] as const;
 
-const WEEK_COUNT_OPTIONS = [
-  { value: DEFAULT_WEEK_COUNT, label: '8 weeks' },
-  { value: 26, label: '6 months' },
-  { value: 52, label: '12 months' },
-];
+export type InsightsParams = { segment?: (typeof SEGMENT_OPTIONS)[number]['value'] } | undefined;
 
-function hasActivity({ revenue, completedJobCount, unpaidBalance, workloads }: Insights): boolean {
-  return (
-    Boolean(revenue.value || completedJobCount.value || unpaidBalance) ||
-    workloads.some((workload) => workload.openJobCount > 0)
-  );
-}
+export function InsightsScreen({
+  navigation,
+  route,
+}: BottomTabScreenProps<{ Insights: InsightsParams }, 'Insights'>): ReactElement {
+  const { segment = 'overview' } = route.params ?? {};
+  const isAdmin = useIsAdmin();
+  // Each report has its own default until a period is selected, which then applies to both.
+  const [period, setPeriod] = useState<Period>();
 
-function InsightsReport({ insights }: { insights: Insights }): ReactElement {
-  const navigation = useNavigation();
-  const { currency } = useCurrentGarage();
-  if (!hasActivity(insights)) {
+  if (!isAdmin) {
     return (
-      <StateMessage
-        icon="chart-simple"
-        title="No work in this period"
-        message="Revenue, turnaround and top services appear here as you finish and invoice jobs."
-        action={{
-          label: 'New job card',
-          icon: 'plus',
-          onPress: () => navigation.navigate('NewJob'),
-        }}
-      />
+      <GarageTabScreen title="Takings">
+        <TakingsSegment period={CURRENT_DAY} />
+      </GarageTabScreen>
     );
   }
   return (
-    <>
-      <RevenueCard {...insights} />
-      <MetricTiles {...insights} />
-      <RankingCard
-        title="Top services"
-        columnHeadings={{ name: 'Service', count: 'Times done', detail: 'Labour' }}
-        emptyMessage="No finished job in this period used a service from your list."
-        rows={insights.topServices.map(({ id, name, lineCount, labourTotal }) => ({
-          id,
-          name,
-          count: lineCount,
-          detail: formatWholeMoney(labourTotal, currency),
-        }))}
-      />
-      <RankingCard
-        title="Mechanic workload"
-        columnHeadings={{ name: 'Mechanic', count: 'Open jobs', detail: 'Approved' }}
-        emptyMessage="There are no open jobs right now."
-        rows={insights.workloads.map((workload) => ({
-          id: workload.mechanicId ?? 'unassigned',
-          name: workload.mechanicName ?? 'Unassigned',
-          count: workload.openJobCount,
-          detail: formatHours(workload.labourHours),
-        }))}
-      />
-      <Text variant="caption" isCentered>
-        Changes compare with the same number of days in the period before.
-      </Text>
-    </>
-  );
-}
-
-export function InsightsScreen(): ReactElement {
-  const locationId = useSelectedLocation()?.id;
-  const [weekCount, setWeekCount] = useState(DEFAULT_WEEK_COUNT);
-  // A tab stays mounted, and would otherwise repeat the aggregation after every job change.
-  const query = useInsights({ locationId, weekCount }, { enabled: useIsFocused() });
-  return (
-    <GarageTabScreen title="Insights">
-      <ScrollContent>
-        <Chips
-          label="Period"
-          options={WEEK_COUNT_OPTIONS}
-          value={weekCount}
-          onChange={setWeekCount}
+    <GarageTabScreen
+      title="Insights"
+      segments={
+        <Segments
+          options={SEGMENT_OPTIONS}
+          value={segment}
+          onChange={(value) => navigation.setParams({ segment: value })}
         />
-        <QueryState query={query} shape="cards" isInline>
-          {(insights) => <InsightsReport key={weekCount} insights={insights} />}
-        </QueryState>
-      </ScrollContent>
+      }
+    >
+      {segment === 'overview' && <OverviewSegment />}
+      {segment === 'takings' && (
+        <TakingsSegment period={period ?? CURRENT_DAY} onPeriodChange={setPeriod} />
+      )}
+      {segment === 'sales' && (
+        <SalesSegment period={period ?? CURRENT_MONTH} onPeriodChange={setPeriod} />
+      )}
+      {segment === 'receivables' && <ReceivablesSegment />}
     </GarageTabScreen>
   );
 }

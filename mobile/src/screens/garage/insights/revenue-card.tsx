@@ -1,14 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
 import { useReducedMotion } from 'react-native-reanimated';
 import { G, Line, Rect } from 'react-native-svg';
 import type { Insights, WeeklyRevenue } from '@/api/schema.generated';
+import { useCurrentDate } from '@/components/periods/use-current-date';
 import { Card } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { Touchable } from '@/components/ui/touchable';
 import { colors, fonts, spacing } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatCalendarDate } from '@/lib/dates';
 import { ChangeBadge } from './change-badge';
 import { formatWholeMoney } from './insights-messages';
@@ -63,6 +68,7 @@ function RevenueChart({ weeks }: Pick<Insights, 'weeks'>): ReactElement {
     selected,
   }: BarChartRenderBarProps<WeeklyRevenue>): ReactElement {
     const isCurrentWeek = bar.dataIndex === weeks.length - 1;
+    const isNegative = (weeks[bar.dataIndex]?.revenue ?? 0) < 0;
     const centerX = bar.x + bar.width / 2;
     return (
       <G>
@@ -82,7 +88,7 @@ function RevenueChart({ weeks }: Pick<Insights, 'weeks'>): ReactElement {
           width={bar.width}
           height={bar.height}
           rx={radius}
-          fill={fill}
+          fill={isNegative ? colors.danger : fill}
           fillOpacity={selected || isCurrentWeek ? 1 : PAST_WEEK_OPACITY}
         />
       </G>
@@ -122,17 +128,21 @@ function RevenueChart({ weeks }: Pick<Insights, 'weeks'>): ReactElement {
 
 export function RevenueCard({ revenue, weeks }: Pick<Insights, 'revenue' | 'weeks'>): ReactElement {
   const { currency } = useCurrentGarage();
+  const navigation = useNavigation();
+  const today = useCurrentDate(useSelectedLocation()?.id);
+  const range = { from: weeks[0]?.startDate ?? today, to: today };
   return (
     <Card>
-      <Row>
-        <Column gap="none" isFlexible>
-          <Text variant="caption" role="heading">
-            Revenue before tax
-          </Text>
-          <Text variant="display">{formatWholeMoney(revenue.value ?? 0, currency)}</Text>
-        </Column>
-        <ChangeBadge changePct={revenue.changePct} />
-      </Row>
+      <Touchable onPress={() => navigation.navigate('SalesEntries', range)}>
+        <Row>
+          <Column gap="none" isFlexible>
+            <Text variant="caption">Revenue before tax</Text>
+            <Text variant="display">{formatWholeMoney(revenue.value ?? 0, currency)}</Text>
+          </Column>
+          <ChangeBadge changePct={revenue.changePct} />
+          <Icon name="chevron-right" color={colors.textMuted} />
+        </Row>
+      </Touchable>
       {weeks.some((week) => week.revenue !== 0) ? (
         <Column gap="none">
           <Row gap="sm" justify="flex-end" aria-hidden>

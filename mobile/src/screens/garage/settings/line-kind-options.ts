@@ -5,7 +5,7 @@ import type { Option } from '@/components/ui/chips';
 type LineKind = LocationTax['lineKinds'][number];
 export type WorkKind = Exclude<LineKind, 'fee'>;
 
-const LABELS_BY_KIND: Record<LineKind, string> = {
+export const LABELS_BY_KIND: Record<LineKind, string> = {
   labour: 'Labour',
   part: 'Parts',
   sublet: 'Sublet',
