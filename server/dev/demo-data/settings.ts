@@ -27,6 +27,10 @@ export async function seedSettings(
     taxId: '81234 5678 RT0001',
     paymentTermsDays: 14,
     logoMediaId: logo.id,
+    invoiceFooter: 'Parts and labour are guaranteed for 12 months or 20,000 km.',
+    paymentInstructions:
+      'Card or cash at the desk, or Interac e-Transfer to pay@northside.example.',
+    paymentUrl: 'https://pay.northside.example',
   });
   const closureDates = CLOSURE_DAY_OFFSETS.map(getDemoDate);
   await app.get(ScheduleChangesService).updateLocation(admin, mainLocation.id, { closureDates });
