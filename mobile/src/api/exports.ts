@@ -8,13 +8,19 @@ const EXPORT_BODY_TIMEOUT_MS = 10 * 60_000;
 
 export type ExportKind = operations['exportRecords']['parameters']['path']['kind'];
 
-export function useExportFile(kind: ExportKind, locationId: string | undefined): ApiFile {
-  const date = lightFormat(useCurrentTime(), 'yyyy-MM-dd');
+export interface ExportFilter {
+  locationId: string | undefined;
+  range: { from: string; to: string } | undefined;
+}
+
+export function useExportFile(kind: ExportKind, { locationId, range }: ExportFilter): ApiFile {
+  const today = lightFormat(useCurrentTime(), 'yyyy-MM-dd');
+  const dateSuffix = range ? `${range.from}-to-${range.to}` : today;
   return useApiFile(
-    { name: `${kind}-${date}.csv`, mimeType: 'text/csv' },
+    { name: `${kind}-${dateSuffix}.csv`, mimeType: 'text/csv' },
     (api) =>
       api.GET('/exports/{kind}', {
-        params: { path: { kind }, query: { locationId } },
+        params: { path: { kind }, query: { locationId, ...range } },
         parseAs: 'arrayBuffer',
       }),
     EXPORT_BODY_TIMEOUT_MS,

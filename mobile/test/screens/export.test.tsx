@@ -1,7 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry } from '../../../server/test/factories/history';
+import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { createLocation } from '../../../server/test/factories/staff';
 import { signUpUser } from '../../../server/test/factories/users';
@@ -24,6 +25,19 @@ it('shares the parts of the selected location', async () => {
 
   const rows = (await readSharedText(services)).trim().split('\r\n').slice(1);
   expect(rows).toEqual(['QE-1,Oil filter,10,18,30,2,Queen East']);
+});
+
+it('omits the jobs outside the selected period', async () => {
+  const admin = await createGarage(server);
+  const job = await createJob(admin);
+  const { services } = await renderApp({ account: admin, path: 'settings/export' });
+
+  await pressButton('Period: All time');
+  await fireEvent.press(await screen.findByText('Last month'));
+  await screen.findByText('Only those with a job opened in this period.');
+  await pressButton(/Every job card/);
+
+  expect(await readSharedText(services)).not.toContain(job.number);
 });
 
 it('shares nothing when the transfer fails midway', async () => {

@@ -6,7 +6,7 @@ it.each(['=1+1', '+SUM(A1)', '-A1', '@A1', ' =A1', '＝A1'])('escapes the formul
   expect(escapeCell(text)).toBe(`'${text}`);
 });
 
-it.each(['00417', '+14165550142', '12E3', '3-4', '1/2', 'MAR1', '5 pm', 'TRUE'])(
+it.each(['00417', '400638133393', '+14165550142', '12E3', '3-4', '1/2', 'MAR1', '5 pm', 'TRUE'])(
   'keeps %j from being converted',
   (text) => {
     expect(escapeCell(text)).toBe(`'${text}`);
@@ -17,7 +17,7 @@ it('escapes a formula that follows a semicolon', () => {
   expect(escapeCell('Pads;=A1')).toBe("Pads;'=A1");
 });
 
-it.each(['', 'Renée Dubois', "O'Neil", '214 Dupont St', 'OIL-0W20', 'May', 'a@example.com'])(
+it.each(['', '208', 'Renée Dubois', "O'Neil", '214 Dupont St', 'OIL-0W20', 'May', 'a@example.com'])(
   'leaves %j unchanged',
   (text) => {
     expect(escapeCell(text)).toBe(text);

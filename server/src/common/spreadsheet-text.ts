@@ -8,8 +8,13 @@ const MONTH_NAME =
   'sep(?:t|tember)?|oct(?:ober)?|nov(?:ember)?|dec(?:ember)?';
 /** A whole cell that a spreadsheet converts to a boolean, number, date or time. */
 const TYPED_VALUE = String.raw`(?=(?:true|false|(?=\D*\d)(?:\P{L}|${MONTH_NAME}|e)+(?:[ap]m?)?)$)`;
+/** A spreadsheet shows these integers unchanged. It shows longer ones in scientific notation. */
+const NOT_PLAIN_INTEGER = String.raw`(?![1-9]\d{0,10}$)`;
 
-const UNESCAPED_PATTERN = new RegExp(`${CELL_START}${FORMULA}|^${TYPED_VALUE}`, 'giu');
+const UNESCAPED_PATTERN = new RegExp(
+  `${CELL_START}${FORMULA}|^${NOT_PLAIN_INTEGER}${TYPED_VALUE}`,
+  'giu',
+);
 const ESCAPED_PATTERN = new RegExp(`${CELL_START}'${FORMULA}|^'${TYPED_VALUE}`, 'giu');
 
 /** Puts an apostrophe before `text` that a spreadsheet would evaluate or convert. */
@@ -17,7 +22,7 @@ export function escapeCell(text: string): string {
   return text.replace(UNESCAPED_PATTERN, "'");
 }
 
-/** The inverse of `escapeCell`. An apostrophe that `escapeCell` cannot have added is kept. */
+/** The inverse of `escapeCell`. Keeps an apostrophe that precedes neither a formula nor a value. */
 export function unescapeCell(cell: string): string {
   return cell.replace(ESCAPED_PATTERN, '');
 }

@@ -1,10 +1,10 @@
 import { Logger } from '@nestjs/common';
-import Papa from 'papaparse';
 import { afterEach, beforeEach, describe, expect, it, vi } from 'vitest';
 import { EXPORT_TABLES } from '../../src/reports/exports/exports.repository.js';
 import { createBookingRequest } from '../factories/bookings.js';
 import { issueCreditNote } from '../factories/credit-notes.js';
 import { createCustomer, createCustomerVehicle } from '../factories/customers.js';
+import { readExportRows } from '../factories/exports.js';
 import { createGarage } from '../factories/garages.js';
 import { createInvoice, recordPayment, requestRefund } from '../factories/invoices.js';
 import { createJob } from '../factories/jobs.js';
@@ -23,9 +23,8 @@ beforeEach(async () => {
 
 afterEach(() => vi.restoreAllMocks());
 
-async function exportRows(kind, query = {}) {
-  const { text } = await admin.get(`/exports/${kind}`).query(query).expect(200);
-  return Papa.parse(text, { header: true, skipEmptyLines: true }).data;
+function exportRows(kind, query?) {
+  return readExportRows(admin, kind, query);
 }
 
 describe('customers', () => {
@@ -83,6 +82,12 @@ it('omits a customer without a vehicle from the vehicles', async () => {
   expect(await exportRows('vehicles')).toMatchObject([
     { Plate: 'CKTR482', Customer: 'Noor Haddad' },
   ]);
+});
+
+it('writes a numeric model without an apostrophe', async () => {
+  await createJob(admin, { vehicle: { make: 'Peugeot', model: '208' } });
+
+  expect(await exportRows('vehicles')).toMatchObject([{ Model: '208' }]);
 });
 
 it("writes a job's time in the location's time zone", async () => {

@@ -1,11 +1,12 @@
 import {
+  createSequenceBatchSql,
   type ExportTable,
   formatFlag,
   formatLocalTime,
   LOCATION_NAME,
-  SEQUENCE_BATCH,
 } from './export-sql.repository.js';
 
+const DOCUMENT_BATCH = createSequenceBatchSql('issue_date BETWEEN $4 AND $5');
 const TAX_INDEXES = [0, 1, 2, 3];
 const TAX_HEADERS = TAX_INDEXES.flatMap((index) => [`Tax ${index + 1} Name`, `Tax ${index + 1}`]);
 const TAX_CELLS = TAX_INDEXES.map(
@@ -50,7 +51,7 @@ export const BILLING_EXPORT_TABLES = {
         currency, tax_rate_pct,
         amounts.subtotal, amounts.tax, amounts.total, amounts.paid, amounts.balance,
         amounts.credited, ${formatFlag('is_tax_inclusive')}, ${TAX_CELLS}) AS cells
-      FROM (SELECT * FROM invoices ${SEQUENCE_BATCH}) AS invoices
+      FROM (SELECT * FROM invoices ${DOCUMENT_BATCH}) AS invoices
       CROSS JOIN jsonb_array_elements(lines) WITH ORDINALITY AS items (item, line_number)
       LEFT JOIN LATERAL (SELECT subtotal, tax, total, paid, balance, credited, taxes) AS amounts
         ON line_number = 1
@@ -75,7 +76,7 @@ export const BILLING_EXPORT_TABLES = {
     sql: `SELECT amounts.sequence_number AS cursor, json_build_array(
         amounts.number, ${LOCATION_NAME}, amounts.issue_date, invoices.number, customer -> 'name',
         reason, by_name, currency, amounts.subtotal, amounts.tax, amounts.total, ${TAX_CELLS}) AS cells
-      FROM (SELECT * FROM credit_notes ${SEQUENCE_BATCH}) AS amounts
+      FROM (SELECT * FROM credit_notes ${DOCUMENT_BATCH}) AS amounts
       JOIN invoices ON invoices.id = invoice_id
       ORDER BY amounts.sequence_number`,
   },
@@ -111,7 +112,7 @@ export const BILLING_EXPORT_TABLES = {
           (SELECT number FROM jobs WHERE id = deposit_job_id), ${formatLocalTime('at')},
           (SELECT ${formatFlag('count(*) > 0')} FROM payment_corrections WHERE payment_id = payments.id)
         ) END AS cells
-      FROM (SELECT * FROM payments ${SEQUENCE_BATCH}) AS payments
+      FROM (SELECT * FROM payments ${createSequenceBatchSql('date BETWEEN $4 AND $5')}) AS payments
       JOIN customers ON customers.id = customer_id
       JOIN locations ON locations.id = $1
       JOIN garages ON garages.id = locations.garage_id

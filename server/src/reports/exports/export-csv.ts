@@ -3,6 +3,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { escapeCell } from '../../common/spreadsheet-text.js';
 import type { ExportTable } from './export-sql.repository.js';
 import { type Cell, readBatches } from './exports.repository.js';
+import type { ExportRange } from './exports.schemas.js';
 
 /** Without it, Excel decodes the file in the system's legacy code page. */
 export const BYTE_ORDER_MARK = '\uFEFF';
@@ -16,6 +17,7 @@ export async function* generateCsv(
   client: DatabaseClient,
   table: ExportTable,
   scopeIds: string[],
+  range: ExportRange,
 ): AsyncGenerator<string> {
   // The database formats the date columns, and a spreadsheet should convert them.
   const isDateColumn = table.headers.map((header) => header.endsWith('Date'));
@@ -26,9 +28,9 @@ export async function* generateCsv(
     );
   }
 
-  yield BYTE_ORDER_MARK + formatRows([table.headers]);
+  yield BYTE_ORDER_MARK + formatRows([table.headers.map(escapeCell)]);
   for (const scopeId of scopeIds) {
-    for await (const rows of readBatches(client, table, scopeId)) {
+    for await (const rows of readBatches(client, table, scopeId, range)) {
       if (rows.length > 0) {
         yield formatRows(rows.map(escapeRow));
       }

@@ -3,14 +3,29 @@ export interface ExportTable {
   headers: string[];
   /**
    * Selects `cursor` and `cells` for the $3 records of garage or location $1 that follow cursor $2.
+   * $4 and $5 are the first and last date, which can be infinite.
    * Every record yields at least one row, with NULL `cells` if it has nothing to export.
    */
   sql: string;
+  /** The values of the parameters from $6. */
+  extraValues?: unknown[];
 }
 
-export const SEQUENCE_BATCH = `WHERE location_id = $1 AND sequence_number > coalesce($2, 0)
-  ORDER BY sequence_number LIMIT $3`;
 export const LOCATION_NAME = '(SELECT name FROM locations WHERE id = $1)';
+
+export function createSequenceBatchSql(dateCondition: string): string {
+  return `WHERE location_id = $1 AND sequence_number > coalesce($2, 0) AND ${dateCondition}
+    ORDER BY sequence_number LIMIT $3`;
+}
+
+/** Tests whether the instant in `columnName` falls on the dates $4 to $5 in `timeZoneSql`. */
+export function createInstantRangeSql(
+  columnName: string,
+  timeZoneSql = '(SELECT time_zone FROM locations WHERE id = $1)',
+): string {
+  return `${columnName} >= timezone(${timeZoneSql}, $4::date::timestamp)
+    AND ${columnName} < timezone(${timeZoneSql}, ($5::date + 1)::timestamp)`;
+}
 
 export function formatFlag(condition: string): string {
   return `CASE WHEN ${condition} THEN 'Yes' ELSE 'No' END`;
@@ -19,4 +34,3 @@ export function formatFlag(condition: string): string {
 export function formatLocalTime(columnName: string): string {
   return `to_char(${columnName} AT TIME ZONE time_zone, 'YYYY-MM-DD HH24:MI')`;
 }
-

@@ -24,7 +24,7 @@ export class ExportsController {
     @CurrentStaff() staff: Staff,
     @Param('kind', { schema: exportKindSchema }) kind: ExportKind,
     @Query({ schema: exportQuerySchema }) query: ExportQuery,
-  ): StreamableFile {
+  ): Promise<StreamableFile> {
     return this.exportsService.exportRecords(staff, kind, query);
   }
 

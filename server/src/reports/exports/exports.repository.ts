@@ -1,17 +1,27 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { BILLING_EXPORT_TABLES } from './billing-exports.repository.js';
 import {
+  createInstantRangeSql,
+  createSequenceBatchSql,
   type ExportTable,
   formatFlag,
   formatLocalTime,
   LOCATION_NAME,
-  SEQUENCE_BATCH,
 } from './export-sql.repository.js';
-import type { ExportKind } from './exports.schemas.js';
+import type { ExportKind, ExportRange } from './exports.schemas.js';
 
 const BATCH_SIZE = 500;
 
 export type Cell = string | number | null;
+
+const IS_UNBOUNDED = 'NOT (isfinite($4::date) OR isfinite($5::date))';
+
+/** Tests whether a job that matches `jobCondition` was opened in the date range, if there is one. */
+function createJobInRangeSql(jobCondition: string): string {
+  return `(${IS_UNBOUNDED} OR (
+    SELECT true FROM jobs JOIN locations ON locations.id = location_id
+    WHERE ${jobCondition} AND ${createInstantRangeSql('jobs.created_at', 'time_zone')} LIMIT 1))`;
+}
 
 const CUSTOMER_BATCH = `
   (SELECT * FROM customers WHERE garage_id = $1 AND ($2::uuid IS NULL OR id > $2)
@@ -26,7 +36,7 @@ const VEHICLE_CELLS = 'plate, make, model, year, vin, odometer, odometer_unit';
 const VEHICLE_STATE_HEADERS = ['Vehicle Note', 'Vehicle Archived'];
 const VEHICLE_STATE_CELLS = `vehicles.note, ${formatFlag('vehicles.is_archived')}`;
 
-export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
+export const EXPORT_TABLES: Record<Exclude<ExportKind, 'sales-journal'>, ExportTable> = {
   // An unconfirmed number has its own column, because an import treats Phone as confirmed.
   customers: {
     scope: 'garage',
@@ -46,11 +56,12 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
       'Tax ID',
       'Payment Terms Days',
     ],
-    sql: `SELECT customers.id AS cursor, json_build_array(
+    sql: `SELECT customers.id AS cursor,
+      CASE WHEN ${createJobInRangeSql('customer_id = customers.id')} THEN json_build_array(
         name, ${CONFIRMED_PHONE}, email, address, ${formatFlag('is_sms_refused')},
         ${VEHICLE_CELLS}, CASE WHEN is_phone_unconfirmed THEN phone END, alternate_phone,
         customers.note, ${formatFlag('customers.is_archived')}, ${VEHICLE_STATE_CELLS},
-        ${formatFlag('is_tax_exempt')}, tax_id, payment_terms_days) AS cells
+        ${formatFlag('is_tax_exempt')}, tax_id, payment_terms_days) END AS cells
       FROM ${CUSTOMER_BATCH}
       ORDER BY customers.id, plate`,
   },
@@ -58,6 +69,7 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
     scope: 'garage',
     headers: [...VEHICLE_HEADERS, 'Customer', 'Phone', ...VEHICLE_STATE_HEADERS],
     sql: `SELECT customers.id AS cursor, CASE WHEN vehicles.id IS NOT NULL
+        AND ${createJobInRangeSql('vehicle_id = vehicles.id')}
         THEN json_build_array(${VEHICLE_CELLS}, name, ${CONFIRMED_PHONE}, ${VEHICLE_STATE_CELLS})
         END AS cells
       FROM ${CUSTOMER_BATCH}
@@ -92,7 +104,7 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
         (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
          FROM staff_members WHERE id = jobs.mechanic_id),
         invoice.number, invoice.total) AS cells
-      FROM (SELECT * FROM jobs ${SEQUENCE_BATCH}) AS jobs
+      FROM (SELECT * FROM jobs ${createSequenceBatchSql(createInstantRangeSql('created_at'))}) AS jobs
       CROSS JOIN (SELECT name, time_zone FROM locations WHERE id = $1) AS locations
       JOIN customers ON customers.id = jobs.customer_id
       JOIN vehicles ON vehicles.id = jobs.vehicle_id
@@ -108,6 +120,9 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
         json_build_array(sku, name, qty, cost, price, min_qty, ${LOCATION_NAME}) AS cells
       FROM parts
       WHERE location_id = $1 AND NOT is_archived AND ($2::text IS NULL OR lower(sku) > $2)
+        AND (${IS_UNBOUNDED} OR (
+          SELECT true FROM stock_moves
+          WHERE part_id = parts.id AND ${createInstantRangeSql('at')} LIMIT 1))
       ORDER BY lower(sku) LIMIT $3`,
   },
 };
@@ -115,8 +130,9 @@ export const EXPORT_TABLES: Record<ExportKind, ExportTable> = {
 /** Runs one pooled query per batch, so no connection is held while the consumer is paused. */
 export async function* readBatches(
   client: DatabaseClient,
-  { sql }: ExportTable,
+  { sql, extraValues = [] }: ExportTable,
   scopeId: string,
+  { from, to }: ExportRange,
 ): AsyncGenerator<Cell[][]> {
   let cursor: Cell = null;
   do {
@@ -124,6 +140,9 @@ export async function* readBatches(
       scopeId,
       cursor,
       BATCH_SIZE,
+      from,
+      to,
+      ...extraValues,
     ]);
     yield rows.map((row) => row.cells).filter((cells) => cells !== null);
     cursor = rows.at(-1)?.cursor ?? null;

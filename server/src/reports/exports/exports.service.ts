@@ -14,6 +14,7 @@ import { generateCsv } from './export-csv.js';
 import { EXPORT_TABLES } from './exports.repository.js';
 import type { ExportKind, ExportQuery, HistoryPdfQuery } from './exports.schemas.js';
 import { describeHistory } from './history-pdf.js';
+import { loadSalesJournalTable } from './sales-journal.repository.js';
 
 // Layout is synchronous and caches every word, so these limits bound its time and memory.
 const MAX_PDF_RECORD_COUNT = 1000;
@@ -32,11 +33,15 @@ export class ExportsService {
   constructor(private readonly database: Database) {}
 
   /** If a query fails, `StreamableFile` destroys the response, so the client sees a failed transfer. */
-  exportRecords(staff: Staff, kind: ExportKind, query: ExportQuery): StreamableFile {
-    const table = EXPORT_TABLES[kind];
+  async exportRecords(staff: Staff, kind: ExportKind, query: ExportQuery): Promise<StreamableFile> {
     const locationIds = selectLocationIds(staff, query.locationId);
+    const range = { from: query.from ?? '-infinity', to: query.to ?? 'infinity' };
+    const table =
+      kind === 'sales-journal'
+        ? await loadSalesJournalTable(this.database, locationIds, range)
+        : EXPORT_TABLES[kind];
     const scopeIds = table.scope === 'garage' ? [staff.garageId] : locationIds;
-    const stream = Readable.from(generateCsv(this.database, table, scopeIds), {
+    const stream = Readable.from(generateCsv(this.database, table, scopeIds, range), {
       objectMode: false,
     });
     return new StreamableFile(stream, {

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
-import { type ExportKind, useExportFile } from '@/api/exports';
+import { type ExportFilter, type ExportKind, useExportFile } from '@/api/exports';
+import { PeriodControl } from '@/components/periods/period-control';
+import { getDateRange, type Period } from '@/components/periods/period-rules';
+import { useCurrentDate } from '@/components/periods/use-current-date';
 import { ListCard } from '@/components/ui/card';
 import { Chips } from '@/components/ui/chips';
 import { Icon } from '@/components/ui/icon';
@@ -8,6 +11,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
+import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
@@ -47,6 +51,12 @@ const ROW_BY_KIND: Record<
     icon: 'tag',
     color: colors.violet,
   },
+  'sales-journal': {
+    title: 'Sales journal',
+    subtitle: 'For your accountant, tax by tax',
+    icon: 'calculator',
+    color: colors.blue,
+  },
   payments: {
     title: 'Payments',
     subtitle: 'Money received and refunded',
@@ -61,9 +71,9 @@ const ROW_BY_KIND: Record<
   },
 };
 
-function ExportRow({ kind, locationId }: { kind: ExportKind; locationId?: string }): ReactElement {
+function ExportRow({ kind, filter }: { kind: ExportKind; filter: ExportFilter }): ReactElement {
   const { title, subtitle, ...tileProps } = ROW_BY_KIND[kind];
-  const { shareFile } = useExportFile(kind, locationId);
+  const { shareFile } = useExportFile(kind, filter);
   return (
     <ListRow
       title={title}
@@ -78,6 +88,9 @@ function ExportRow({ kind, locationId }: { kind: ExportKind; locationId?: string
 export function ExportScreen(): ReactElement {
   const locations = useAllLocations();
   const [locationId, setLocationId] = useState<string>();
+  const [period, setPeriod] = useState<Period>();
+  const today = useCurrentDate(locationId);
+  const filter = { locationId, range: period && getDateRange(period, today) };
   const locationOptions = [
     { value: undefined, label: 'All locations' },
     ...locations.map(({ id, name }) => ({ value: id, label: name })),
@@ -85,11 +98,18 @@ export function ExportScreen(): ReactElement {
   return (
     <Screen header={<ScreenHeader title="Export" subtitle="CSV files for any spreadsheet" />}>
       <ScrollContent>
+        <PeriodControl
+          period={period}
+          today={today}
+          onChange={setPeriod}
+          onClear={() => setPeriod(undefined)}
+        />
         <Section title="Customer records">
           <ListCard>
-            <ExportRow kind="customers" />
-            <ExportRow kind="vehicles" />
+            <ExportRow kind="customers" filter={filter} />
+            <ExportRow kind="vehicles" filter={filter} />
           </ListCard>
+          {period && <Text variant="caption">Only those with a job opened in this period.</Text>}
         </Section>
         <Section title="Workshop records">
           {locations.length > 1 && (
@@ -102,12 +122,18 @@ export function ExportScreen(): ReactElement {
             />
           )}
           <ListCard>
-            <ExportRow kind="jobs" locationId={locationId} />
-            <ExportRow kind="invoices" locationId={locationId} />
-            <ExportRow kind="credit-notes" locationId={locationId} />
-            <ExportRow kind="payments" locationId={locationId} />
-            <ExportRow kind="parts" locationId={locationId} />
+            <ExportRow kind="sales-journal" filter={filter} />
+            <ExportRow kind="jobs" filter={filter} />
+            <ExportRow kind="invoices" filter={filter} />
+            <ExportRow kind="credit-notes" filter={filter} />
+            <ExportRow kind="payments" filter={filter} />
+            <ExportRow kind="parts" filter={filter} />
           </ListCard>
+          {period && (
+            <Text variant="caption">
+              Parts lists those whose stock moved in this period, with today’s quantities.
+            </Text>
+          )}
         </Section>
       </ScrollContent>
     </Screen>
