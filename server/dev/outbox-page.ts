@@ -1,10 +1,16 @@
 import escapeHtml from 'escape-html';
 import type { RequestHandler } from 'express';
+import type { MailAttachment } from '../src/common/senders/senders.js';
 import type { Outbox, OutboxMessage } from './outbox.js';
 
-function renderRow({ channel, recipient, title = '', text }: OutboxMessage): string {
+function renderAttachmentLink({ fileName, content }: MailAttachment): string {
+  const name = escapeHtml(fileName);
+  return `<a download="${name}" href="data:application/pdf;base64,${content.toString('base64')}">${name}</a>`;
+}
+
+function renderRow({ channel, recipient, title = '', text, attachment }: OutboxMessage): string {
   const cells = [channel, recipient, title, text].map((value) => `<td>${escapeHtml(value)}</td>`);
-  return `<tr>${cells.join('')}</tr>`;
+  return `<tr>${cells.join('')}<td>${attachment ? renderAttachmentLink(attachment) : ''}</td></tr>`;
 }
 
 function renderPage(messages: OutboxMessage[]): string {
@@ -20,7 +26,7 @@ function renderPage(messages: OutboxMessage[]): string {
     <h1>Outbox</h1>
     <p>Messages since the server started, newest first. Reload to update.</p>
     <table>
-      <tr><th>Channel</th><th>To</th><th>Title</th><th>Text</th></tr>
+      <tr><th>Channel</th><th>To</th><th>Title</th><th>Text</th><th>Attachment</th></tr>
       ${messages.toReversed().map(renderRow).join('')}
     </table>`;
 }

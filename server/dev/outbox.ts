@@ -1,7 +1,8 @@
 import { EventEmitter } from 'node:events';
 import type { AppDependencies } from '../src/common/common.module.js';
+import type { MailOptions } from '../src/common/senders/senders.js';
 
-export interface OutboxMessage {
+export interface OutboxMessage extends MailOptions {
   channel: 'sms' | 'push' | 'email';
   recipient: string;
   title?: string;
@@ -22,8 +23,8 @@ export class Outbox extends EventEmitter<{ message: [OutboxMessage] }> {
         this.recordMessage({ channel: 'push', recipient, title, text, refId }),
     },
     mailSender: {
-      send: (recipient, title, text) =>
-        this.recordMessage({ channel: 'email', recipient, title, text }),
+      send: (recipient, title, text, options) =>
+        this.recordMessage({ channel: 'email', recipient, title, text, ...options }),
     },
   };
 

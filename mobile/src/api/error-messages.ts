@@ -86,6 +86,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INVALID_INVITE: 'That code doesn’t work. It may have expired, or be for another email.',
   WRONG_PASSWORD: 'That isn’t your current password.',
   GARAGE_CLOSED: 'This garage is no longer on Baylight. Call them instead.',
+  EMAIL_LIMIT: 'Your garage can email 300 documents a day. Share this one, or try tomorrow.',
   MESSAGE_LIMIT: 'You can send 30 messages an hour. Try again later, or call the garage.',
   LAST_ADMIN: 'A garage needs an admin. Make someone else an admin first, or close the garage.',
   LAST_LOCATION: 'A garage needs a location. Add another one first, or close the garage.',

@@ -9,8 +9,8 @@ export function useJobActivity(id: string): ApiQuery<JobActivity> {
   );
 }
 
-export function useResendNotification(id: string, notificationId: string): ApiMutation<void, void> {
-  return useApiMutation(['job'], (api) =>
+export function useResendNotification(id: string): ApiMutation<string, void> {
+  return useApiMutation(['job'], (api, notificationId) =>
     api.POST('/jobs/{id}/notifications/{notificationId}/resend', {
       params: { path: { id, notificationId } },
     }),

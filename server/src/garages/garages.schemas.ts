@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { mediaSchema } from '../common/media/media.schemas.js';
-import { allowBlank, idSchema, nameSchema } from '../common/schemas.js';
+import { allowBlank, emailSchema, idSchema, nameSchema } from '../common/schemas.js';
 import {
   automaticFeeSchema,
   automaticFeesSchema,
@@ -28,6 +28,7 @@ export const garageFieldsSchema = z.object({
 export const garageUpdateSchema = garageFieldsSchema
   .extend({
     ...invoiceSettingsInputSchema.shape,
+    email: allowBlank(emailSchema),
     taxId: allowBlank(taxIdSchema),
     paymentTermsDays: paymentTermsDaysSchema,
     automaticFees: automaticFeesSchema,
@@ -41,6 +42,7 @@ export const garageSchema = z
   .object({
     id: idSchema,
     name: z.string(),
+    email: z.string().nullable().describe("Receives replies. Null selects an admin's address."),
     ownerUserId: idSchema.nullable(),
     currency: z.string(),
     taxRatePct: z.number(),

@@ -2,6 +2,9 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import type { Delivery } from './notifications.schemas.js';
 import { isSmsPermitted, type SmsConsent } from './sms-consent-rules.js';
 import { SMS_CONSENT_JSON } from './sms-consent.repository.js';
+import { IS_EMAIL_CURRENT } from './unsent-emails.repository.js';
+
+const MAX_ACCOUNT_EMAIL_COUNT = 10;
 
 export type PendingDelivery = Pick<Delivery, 'id' | 'channel'>;
 
@@ -10,6 +13,7 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
   title: string;
   refId: string;
   attemptCount: number;
+  customerId: string | null;
   garageId: string | null;
   /** The location whose staff see the delivery in a job's activity. */
   jobLocationId: string | null;
@@ -18,7 +22,8 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
 interface DestinationState {
   destination: string;
   isPushRegistered: boolean;
-  /** Null for a push. */
+  isEmailCurrent: boolean;
+  /** Null for a push or an email. */
   smsConsent: SmsConsent | null;
 }
 
@@ -29,18 +34,20 @@ const DESTINATION_STATE_COLUMNS = `
       SELECT FROM staff_scopes
       WHERE user_id = notifications.user_id AND staff_location_id = ANY (location_ids))
   ) AS is_push_registered,
+  channel = 'email' AND ${IS_EMAIL_CURRENT} AS is_email_current,
   (SELECT ${SMS_CONSENT_JSON}
    FROM customers
    LEFT JOIN users ON users.id = linked_user_id
    WHERE customers.id = customer_id AND channel = 'sms') AS sms_consent`;
 
-/** False after the device signed out, or after the customer's number or consent changed. */
+/** False after the device signed out, the number or consent changed, or the email became obsolete. */
 function isDestinationCurrent({
   destination,
   isPushRegistered,
+  isEmailCurrent,
   smsConsent,
 }: DestinationState): boolean {
-  return smsConsent ? isSmsPermitted(destination, smsConsent) : isPushRegistered;
+  return smsConsent ? isSmsPermitted(destination, smsConsent) : isPushRegistered || isEmailCurrent;
 }
 
 export async function deleteDeliveryIfObsolete(
@@ -113,17 +120,34 @@ export function claimStalledDeliveries(
   );
 }
 
-/** The messages to the customer, newest first. */
-export async function listDeliveries(client: DatabaseClient, refId: string): Promise<Delivery[]> {
+async function queryDeliveries(
+  client: DatabaseClient,
+  condition: string,
+  id: string,
+  limit?: number,
+): Promise<Delivery[]> {
   const rows = await client.queryRows<Omit<Delivery, 'canResend'> & DestinationState>(
-    `SELECT *, ${DESTINATION_STATE_COLUMNS}
+    `SELECT *, CASE channel WHEN 'email' THEN destination END AS recipient_email,
+       ${DESTINATION_STATE_COLUMNS}
      FROM notifications
-     WHERE ref_id = $1 AND customer_id IS NOT NULL AND channel <> 'inapp'
-     ORDER BY sequence_number DESC`,
-    [refId],
+     WHERE ${condition}
+     ORDER BY sequence_number DESC LIMIT $2`,
+    [id, limit],
   );
   return rows.map((row) => ({
     ...row,
     canResend: row.status === 'failed' && isDestinationCurrent(row),
   }));
+}
+
+/** The messages to the customer, newest first. */
+export function listDeliveries(client: DatabaseClient, refId: string): Promise<Delivery[]> {
+  const condition = `ref_id = $1 AND customer_id IS NOT NULL AND channel <> 'inapp'`;
+  return queryDeliveries(client, condition, refId);
+}
+
+/** The latest emails to `customerId` that belong to no job, newest first. */
+export function listAccountEmails(client: DatabaseClient, customerId: string): Promise<Delivery[]> {
+  const condition = `customer_id = $1 AND ref_type = 'customer'`;
+  return queryDeliveries(client, condition, customerId, MAX_ACCOUNT_EMAIL_COUNT);
 }

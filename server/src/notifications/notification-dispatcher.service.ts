@@ -6,9 +6,10 @@ import { Clock } from '../common/clock.js';
 import { Config } from '../common/config.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
+import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
-import { PushSender, SmsSender } from '../common/senders/senders.js';
+import { MailSender, PushSender, SmsSender } from '../common/senders/senders.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { enqueueTasks, MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/tasks.repository.js';
 import {
@@ -26,10 +27,11 @@ import {
   MAX_PUSH_TITLE_CODE_POINTS,
   truncateText,
 } from './push-rules.js';
+import { deleteUnsentEmail, getMailOptions } from './unsent-emails.repository.js';
 
 const STALL_TIMEOUT_MINUTES = 1;
 
-/** Sends pending push and SMS notifications from the task queue. */
+/** Sends pending push, SMS and email notifications from the task queue. */
 @Injectable()
 export class NotificationDispatcher implements OnModuleInit {
   constructor(
@@ -40,10 +42,12 @@ export class NotificationDispatcher implements OnModuleInit {
     private readonly rateLimitsService: RateLimitsService,
     private readonly smsSender: SmsSender,
     private readonly pushSender: PushSender,
+    private readonly mailSender: MailSender,
   ) {}
 
   onModuleInit(): void {
     this.taskRunner.registerTask('deliver_push', (id) => this.deliverNotification(id));
+    this.taskRunner.registerTask('deliver_email', (id) => this.deliverNotification(id));
     this.taskRunner.registerSmsTask('deliver_sms', (id) => this.deliverNotification(id));
     this.taskRunner.scheduleTask('enqueue_stalled_deliveries', '* * * * *', () =>
       this.enqueueStalledDeliveries(),
@@ -57,7 +61,16 @@ export class NotificationDispatcher implements OnModuleInit {
     }
   }
 
-  async resendNotification(client: DatabaseClient, notificationId: string): Promise<void> {
+  /** Throws NOT_FOUND unless `visibleDeliveries` has `notificationId` with `canResend`. */
+  async resendNotification(
+    client: DatabaseClient,
+    visibleDeliveries: Delivery[],
+    notificationId: string,
+  ): Promise<void> {
+    const delivery = visibleDeliveries.find(
+      ({ id, canResend }) => id === notificationId && canResend,
+    );
+    requireFound(delivery, 'failed notification', { notificationId });
     const deliveries = await resetDelivery(client, notificationId, this.clock.getCurrentTime());
     await this.enqueueDeliveries(client, deliveries);
   }
@@ -92,6 +105,12 @@ export class NotificationDispatcher implements OnModuleInit {
       failureReason,
       this.clock.getCurrentTime(),
     );
+    if (attempt.channel === 'email' && !failureReason) {
+      await deleteUnsentEmail(this.database, attempt.id);
+    }
+    if (attempt.channel === 'email' && attempt.customerId && !attempt.jobLocationId) {
+      await publishChange(this.database, 'customer', attempt.customerId, [attempt.garageId]);
+    }
     await publishChange(this.database, 'job', attempt.refId, [attempt.jobLocationId]);
   }
 
@@ -103,6 +122,9 @@ export class NotificationDispatcher implements OnModuleInit {
     try {
       if (attempt.channel === 'sms') {
         await this.smsSender.send(attempt.destination, attempt.text);
+      } else if (attempt.channel === 'email') {
+        const options = await getMailOptions(this.database, attempt.id);
+        await this.mailSender.send(attempt.destination, attempt.title, attempt.text, options);
       } else {
         const title = truncateText(attempt.title, MAX_PUSH_TITLE_CODE_POINTS);
         const text = truncateText(attempt.text, MAX_PUSH_TEXT_CODE_POINTS);

@@ -2,10 +2,9 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import type { PendingDelivery } from './deliveries.repository.js';
 import type { Notification } from './notifications.schemas.js';
 
-export interface Message extends Pick<
-  Notification,
-  'kind' | 'refType' | 'refId' | 'title' | 'text'
-> {
+export interface Message extends Pick<Notification, 'kind' | 'refId' | 'title' | 'text'> {
+  /** `customer` marks an email that belongs to no job. */
+  refType: Notification['refType'] | 'customer';
   /** Set on a garage's message to its customer. */
   customerId?: string;
   /** Set on a message to staff. */
@@ -15,7 +14,7 @@ export interface Message extends Pick<
 }
 
 export interface Recipient {
-  channel: 'inapp' | 'push' | 'sms';
+  channel: 'inapp' | 'push' | 'sms' | 'email';
   userId: string | null;
   destination: string | null;
 }
@@ -76,11 +75,19 @@ export async function deleteAccountNotifications(
   );
 }
 
-/** Deletes the messages about `jobId` to its customer. A sent SMS stays as the garage's record. */
-export async function deleteJobNotifications(client: DatabaseClient, jobId: string): Promise<void> {
+/**
+ * Deletes the messages about `jobId` to `customerId`, and the statements and receipts that can
+ * include it. A sent SMS or email stays as the garage's record.
+ */
+export async function deleteJobNotifications(
+  client: DatabaseClient,
+  jobId: string,
+  customerId: string,
+): Promise<void> {
   await client.executeStatement(
     `DELETE FROM notifications
-     WHERE ref_id = $1 AND ref_type = 'owner_job' AND (channel <> 'sms' OR status <> 'sent')`,
-    [jobId],
+     WHERE (ref_id = $1 AND ref_type = 'owner_job' OR customer_id = $2 AND ref_type = 'customer')
+       AND (channel NOT IN ('sms', 'email') OR status <> 'sent')`,
+    [jobId, customerId],
   );
 }

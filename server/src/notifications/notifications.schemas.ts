@@ -31,11 +31,13 @@ export type ReadReceipt = z.output<typeof readReceiptSchema>;
 export const unreadCountSchema = z.object({ unreadCount: z.number() });
 export type UnreadCount = z.output<typeof unreadCountSchema>;
 
-/** A push or SMS to a customer, as staff see it. */
+/** A push, SMS or email to a customer, as staff see it. */
 export const deliverySchema = z
   .object({
     id: idSchema,
-    channel: z.enum(['push', 'sms']),
+    channel: z.enum(['push', 'sms', 'email']),
+    recipientEmail: z.string().nullable(),
+    title: z.string(),
     text: z.string(),
     status: z.enum(['pending', 'sent', 'failed']),
     failureReason: z.enum(['gateway_error', 'daily_limit']).nullable(),

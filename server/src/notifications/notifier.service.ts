@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
+import type { PendingDelivery } from './deliveries.repository.js';
 import { NotificationDispatcher } from './notification-dispatcher.service.js';
 import {
   insertNotifications,
@@ -11,6 +12,7 @@ import {
 } from './notifications.repository.js';
 import { selectSmsPhone } from './sms-consent-rules.js';
 import { findSmsConsent } from './sms-consent.repository.js';
+import { type Email, insertUnsentEmail } from './unsent-emails.repository.js';
 
 /** Stores notifications in the caller's transaction. They are sent after it commits. */
 @Injectable()
@@ -50,11 +52,23 @@ export class Notifier {
     }
   }
 
+  /** `message.title` is the subject. The recipient need not be a customer. */
+  async enqueueEmail(client: DatabaseClient, email: Email, message: Message): Promise<void> {
+    const recipient: Recipient = {
+      channel: 'email',
+      userId: null,
+      destination: email.recipientEmail,
+    };
+    for (const { id } of await this.storeMessage(client, [recipient], message)) {
+      await insertUnsentEmail(client, id, email);
+    }
+  }
+
   private async storeMessage(
     client: DatabaseClient,
     recipients: Recipient[],
     message: Message,
-  ): Promise<void> {
+  ): Promise<PendingDelivery[]> {
     const deliveries = await insertNotifications(
       client,
       recipients,
@@ -62,5 +76,6 @@ export class Notifier {
       this.clock.getCurrentTime(),
     );
     await this.notificationDispatcher.enqueueDeliveries(client, deliveries);
+    return deliveries;
   }
 }

@@ -6,6 +6,23 @@ export abstract class PushSender {
   abstract send(token: string, title: string, body: string, refId: string): Promise<void>;
 }
 
+export interface MailAttachment {
+  fileName: string;
+  content: Buffer;
+}
+
+export interface MailOptions {
+  /** Replaces the display name of the server's sender address. */
+  senderName?: string;
+  replyTo?: string;
+  attachment?: MailAttachment;
+}
+
 export abstract class MailSender {
-  abstract send(recipientEmail: string, subject: string, text: string): Promise<void>;
+  abstract send(
+    recipientEmail: string,
+    subject: string,
+    text: string,
+    options?: MailOptions,
+  ): Promise<void>;
 }

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { lockJob, requireJob } from '../../jobs/job-access.js';
 import { listStageEvents } from '../../jobs/stage-events.repository.js';
@@ -45,11 +44,7 @@ export class JobActivityService {
     return this.database.runTransaction(staff, async (client) => {
       await lockJob(client, staff, jobId);
       const deliveries = await listDeliveries(client, jobId);
-      const delivery = deliveries.find(({ id, canResend }) => id === notificationId && canResend);
-      await this.notificationDispatcher.resendNotification(
-        client,
-        requireFound(delivery, 'failed notification', { notificationId }).id,
-      );
+      await this.notificationDispatcher.resendNotification(client, deliveries, notificationId);
     });
   }
 }

@@ -51,7 +51,7 @@ export class JobReassignmentService {
 
   private async revokeAccess(client: DatabaseClient, job: JobRow): Promise<void> {
     await this.trackingService.replaceTrackingTokens(client, [job.id]);
-    await deleteJobNotifications(client, job.id);
+    await deleteJobNotifications(client, job.id, job.customerId);
     await hideMessagesFromCustomer(client, [job.id]);
     await hideStageNotes(client, job.id);
     await detachJobReview(client, job.id);

@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { BalanceCard } from './balance-card';
 import { CreditPrompt } from './credit-prompt';
+import { EmailsSection } from './emails-section';
 import { OpenInvoiceRow } from './open-invoice-row';
 import { PaymentsSection } from './payments-section';
 
@@ -55,6 +56,7 @@ export function AccountSegment({
         </Section>
       )}
       <PaymentsSection customerId={customerId} currency={currency} />
+      <EmailsSection customerId={customerId} />
     </>
   );
 }

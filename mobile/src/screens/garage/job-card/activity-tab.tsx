@@ -1,7 +1,8 @@
 import { compareDesc } from 'date-fns';
 import type { ReactElement } from 'react';
-import { useJobActivity } from '@/api/job-activity';
+import { useJobActivity, useResendNotification } from '@/api/job-activity';
 import type { Delivery, Estimate, Job, JobNote, StageEvent } from '@/api/schema.generated';
+import { DeliveryStatus } from '@/components/customers/delivery-status';
 import { QueryState } from '@/components/ui/query-state';
 import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
@@ -16,9 +17,13 @@ import {
   formatEstimateStatus,
   formatEstimateTitle,
 } from '../estimate/estimate-messages';
-import { NotificationStatus } from './notification-status';
 
 const TRACKING_URL_PATTERN = / https?:\S+$/;
+const TITLE_BY_CHANNEL: Record<Delivery['channel'], string> = {
+  sms: 'SMS to customer',
+  push: 'Push to customer',
+  email: 'Email to customer',
+};
 
 interface ActivityEntry extends Omit<TimelineEntry, 'timeLabel'> {
   at: string;
@@ -47,14 +52,19 @@ function createNoteEntry({ id, at, text, byName }: JobNote): ActivityEntry {
   return { id, at, color: colors.text, title: `Note by ${byName}`, detail: text };
 }
 
-function createNotificationEntry(jobId: string, delivery: Delivery): ActivityEntry {
+function createNotificationEntry(
+  delivery: Delivery,
+  onResend: (deliveryId: string) => Promise<void>,
+): ActivityEntry {
   return {
     id: delivery.id,
     at: delivery.createdAt,
     color: colors.switchTrack,
-    title: delivery.channel === 'sms' ? 'SMS to customer' : 'Push to customer',
-    detail: delivery.text.replace(TRACKING_URL_PATTERN, ''),
-    footer: <NotificationStatus jobId={jobId} delivery={delivery} />,
+    title: TITLE_BY_CHANNEL[delivery.channel],
+    detail: delivery.recipientEmail
+      ? joinDetails(delivery.title, delivery.recipientEmail)
+      : delivery.text.replace(TRACKING_URL_PATTERN, ''),
+    footer: <DeliveryStatus delivery={delivery} onResend={onResend} />,
   };
 }
 
@@ -87,6 +97,7 @@ function createEstimateEntries(estimate: Estimate, currency: string): ActivityEn
 export function ActivityTab({ job }: { job: Job }): ReactElement {
   const now = useCurrentTime();
   const query = useJobActivity(job.id);
+  const resendNotification = useResendNotification(job.id);
   const pendingEntries = usePendingCommands()
     .filter((command) => command.type === 'add_job_note')
     .filter((command) => command.jobId === job.id)
@@ -103,7 +114,7 @@ export function ActivityTab({ job }: { job: Job }): ReactElement {
       <QueryState query={query} isInline>
         {({ stageEvents, notes, deliveries }) => {
           const entries = [
-            ...deliveries.map((delivery) => createNotificationEntry(job.id, delivery)),
+            ...deliveries.map((delivery) => createNotificationEntry(delivery, resendNotification)),
             ...notes.map(createNoteEntry),
             ...stageEvents.map(createStageEntry),
             ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),

@@ -17,9 +17,11 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
+import { emailSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
 
 const detailsSchema = businessSchema.shape({
+  email: emailSchema,
   taxId: taxIdSchema,
   paymentTermsDays: paymentTermsDaysSchema.required('Enter the days, or 0'),
 });
@@ -37,6 +39,7 @@ export function BusinessDetailsScreen(): ReactElement {
   const updateGarage = useUpdateGarage(garage.id);
   const serverValues = {
     name: garage.name,
+    email: garage.email ?? '',
     currency: garage.currency,
     taxName: garage.taxName,
     taxRatePct: garage.taxRatePct,
@@ -58,6 +61,13 @@ export function BusinessDetailsScreen(): ReactElement {
   return (
     <FormScreen title="Business details" form={form} submitLabel="Save details">
       <BusinessNameField />
+      <TextField
+        control={control}
+        name="email"
+        label="Email for replies (optional)"
+        kind="email"
+        hint="Replies to emailed documents go here. If blank, they go to the admin’s sign-in email."
+      />
       <CurrencyAndTaxFields />
       <Text variant="caption">{describeLocationTaxes(garage.locations)}</Text>
       <Section title="Invoices">

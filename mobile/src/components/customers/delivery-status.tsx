@@ -1,6 +1,5 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useResendNotification } from '@/api/job-activity';
 import type { Delivery } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { Button } from '@/components/ui/button';
@@ -13,14 +12,13 @@ const BADGE_BY_STATUS: Record<Delivery['status'], { label: string; color: string
   failed: { label: 'Not sent', color: colors.danger },
 };
 
-export function NotificationStatus({
-  jobId,
+export function DeliveryStatus({
   delivery,
+  onResend,
 }: {
-  jobId: string;
   delivery: Delivery;
+  onResend: (deliveryId: string) => Promise<void>;
 }): ReactElement {
-  const resendNotification = useResendNotification(jobId, delivery.id);
   const { label, color } = BADGE_BY_STATUS[delivery.status];
   return (
     <Row justify="space-between" isWrapping style={styles.row}>
@@ -29,7 +27,7 @@ export function NotificationStatus({
         color={color}
       />
       {delivery.canResend && (
-        <Button label="Resend" variant="tinted" isCompact onPress={resendNotification} />
+        <Button label="Resend" variant="tinted" isCompact onPress={() => onResend(delivery.id)} />
       )}
     </Row>
   );

@@ -1,33 +1,6 @@
-import { once } from 'node:events';
-import { text } from 'node:stream/consumers';
-import { SMTPServer } from 'smtp-server';
-import { expect, it, onTestFinished } from 'vitest';
-import { SmtpMailSender } from './smtp-mail-sender.js';
-
-async function startSmtpServer(options = {}) {
-  const messages = [];
-  async function recordMessage(stream, { envelope }, callback) {
-    const [header, ...paragraphs] = (await text(stream)).split('\r\n\r\n');
-    messages.push({
-      sender: envelope.mailFrom.address,
-      recipients: envelope.rcptTo.map(({ address }) => address),
-      header,
-      body: paragraphs.join('\n\n').trim(),
-    });
-    callback();
-  }
-  const server = new SMTPServer({
-    disabledCommands: ['AUTH', 'STARTTLS'],
-    disableReverseLookup: true,
-    onData: (stream, session, callback) => void recordMessage(stream, session, callback),
-    ...options,
-  });
-  const listener = server.listen(0, '127.0.0.1');
-  await once(listener, 'listening');
-  onTestFinished(() => new Promise((resolve) => server.close(resolve)));
-  const url = `smtp://127.0.0.1:${listener.address().port}`;
-  return { mailSender: new SmtpMailSender(url, 'Baylight <mail@example.com>'), messages, url };
-}
+import { expect, it } from 'vitest';
+import { SmtpMailSender } from '../../src/common/senders/smtp-mail-sender.js';
+import { startSmtpServer } from '../support/smtp-server.js';
 
 it('delivers a message', async () => {
   const { mailSender, messages } = await startSmtpServer();
@@ -53,6 +26,21 @@ it('keeps a name with line breaks inside the subject header', async () => {
     {
       recipients: ['sam@example.com'],
       header: expect.stringContaining('Subject: Join Northside Bcc: other@example.com'),
+    },
+  ]);
+});
+
+it('keeps an address and a line break in senderName inside the display name', async () => {
+  const { mailSender, messages } = await startSmtpServer();
+  const senderName = 'Al" <a@example.com>\r\nBcc: other@example.com';
+
+  await mailSender.send('sam@example.com', 'Invoice', 'Hello', { senderName });
+
+  expect(messages).toMatchObject([
+    {
+      sender: 'mail@example.com',
+      recipients: ['sam@example.com'],
+      header: expect.not.stringMatching(/^Bcc:/m),
     },
   ]);
 });
