@@ -152,7 +152,13 @@ describe('with an invoiced part', () => {
   });
 
   it('omits its cost from PDFs', async () => {
-    const paths = [`/invoices/${invoice.id}/pdf`];
+    const { estimates } = await reloadJob(admin, job);
+    const paths = [
+      `/invoices/${invoice.id}/pdf`,
+      `/estimates/${estimates[0].id}/pdf`,
+      `/jobs/${job.id}/job-sheet/pdf`,
+      `/tracking/${getTrackingToken(job)}/invoice/pdf`,
+    ];
 
     const texts = await Promise.all(paths.map((path) => readPdfText(admin.get(path))));
 
