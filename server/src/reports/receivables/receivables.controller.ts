@@ -3,6 +3,7 @@ import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-document.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
 import { type LocationQuery, locationQuerySchema } from '../reports.schemas.js';
 import {
@@ -64,6 +65,18 @@ export class ReceivablesController {
     @Query({ schema: locationQuerySchema }) query: LocationQuery,
   ): Promise<StreamableFile> {
     return this.reportFilesService.createCsv(
+      await this.receivablesService.getContent(staff, query),
+    );
+  }
+
+  @Get('pdf')
+  @Audience('admin')
+  @ReturnsFile(PDF_MEDIA_TYPE)
+  async getReceivablesPdf(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: locationQuerySchema }) query: LocationQuery,
+  ): Promise<StreamableFile> {
+    return this.reportFilesService.createPdf(
       await this.receivablesService.getContent(staff, query),
     );
   }

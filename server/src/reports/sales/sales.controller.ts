@@ -3,6 +3,7 @@ import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-document.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
 import {
   type PeriodQuery,
@@ -67,5 +68,15 @@ export class SalesController {
     @Query({ schema: periodQuerySchema }) query: PeriodQuery,
   ): Promise<StreamableFile> {
     return this.reportFilesService.createCsv(await this.salesService.getContent(staff, query));
+  }
+
+  @Get('pdf')
+  @Audience('admin')
+  @ReturnsFile(PDF_MEDIA_TYPE)
+  async getSalesPdf(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: periodQuerySchema }) query: PeriodQuery,
+  ): Promise<StreamableFile> {
+    return this.reportFilesService.createPdf(await this.salesService.getContent(staff, query));
   }
 }

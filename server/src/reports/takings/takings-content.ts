@@ -1,3 +1,4 @@
+import { METHOD_LABELS } from '../../documents/descriptions/shared-sections.js';
 import {
   createAmountColumn,
   createTable,
@@ -6,14 +7,6 @@ import {
 } from '../report-files/report-content.js';
 import type { ReportScope } from '../report-scope-rules.js';
 import type { TakingsPayment, TakingsReport, TakingsSum } from './takings.schemas.js';
-
-const METHOD_LABELS = {
-  cash: 'Cash',
-  card: 'Card',
-  transfer: 'Transfer',
-  cheque: 'Cheque',
-  other: 'Other',
-};
 
 function getKindLabel({ kind, isDeposit }: TakingsPayment): string {
   if (kind === 'refund') {

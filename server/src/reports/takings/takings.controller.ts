@@ -3,6 +3,7 @@ import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-document.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
 import { type PeriodQuery, periodQuerySchema } from '../reports.schemas.js';
 import {
@@ -50,5 +51,15 @@ export class TakingsController {
     @Query({ schema: periodQuerySchema }) query: PeriodQuery,
   ): Promise<StreamableFile> {
     return this.reportFilesService.createCsv(await this.takingsService.getContent(staff, query));
+  }
+
+  @Get('pdf')
+  @Audience('staff')
+  @ReturnsFile(PDF_MEDIA_TYPE)
+  async getTakingsPdf(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: periodQuerySchema }) query: PeriodQuery,
+  ): Promise<StreamableFile> {
+    return this.reportFilesService.createPdf(await this.takingsService.getContent(staff, query));
   }
 }
