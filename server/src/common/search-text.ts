@@ -11,10 +11,6 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
-const searchSchema = createTextSchema(200)
-  .transform((text) => normalizeSearchText(text) || undefined)
-  .optional();
-
 /** Outputs the normalized words, or undefined if there is none. */
 export const searchWordsSchema = createTextSchema(200)
   .transform((text) =>
