@@ -2,7 +2,7 @@ import { compactList, type SparseList } from './pdf-description.js';
 import type { Frame } from './pdf-shapes.js';
 import { getContentWidth, prepareRow, reserveHeight, type TextStyle } from './pdf-text.js';
 
-export const SECTION_GAP = 14;
+export const SECTION_GAP = 12;
 export const CELL_PADDING = 8;
 
 /** Measured content, so that a page break or a background can precede it. */

@@ -58,7 +58,7 @@ export interface PdfTotal {
 export interface PdfTotals {
   kind: 'totals';
   rows: SparseList<PdfTotal>;
-  /** Printed beside the rows, or below them when they are long. */
+  /** Printed beside the rows, or below them where they do not fit. */
   notes?: PdfField[];
 }
 
@@ -89,6 +89,8 @@ export interface PdfDescription {
   parties?: (PdfParty & { label: string })[];
   summary?: PdfSummary;
   sections: SparseList<PdfSection>;
+  /** Printed on every page if it has at most four lines, and otherwise after `sections`. */
+  footer?: string | null;
 }
 
 export function compactList<Element>(elements: SparseList<Element>): Element[] {

@@ -1,6 +1,7 @@
 import { buffer } from 'node:stream/consumers';
 import { StreamableFile } from '@nestjs/common';
 import PDFDocument from 'pdfkit';
+import { type Block, getPageFrame, prepareText, writeBlock } from './pdf-blocks.js';
 import { compactList, type PdfDescription } from './pdf-description.js';
 import { writeHeader } from './pdf-header.js';
 import { writeSection } from './pdf-sections.js';
@@ -11,6 +12,7 @@ export const PDF_MEDIA_TYPE = 'application/pdf';
 const LETTER_PAPER_COUNTRIES = new Set(['CA', 'CL', 'CO', 'MX', 'PH', 'US']);
 const MARGINS = { top: 40, right: 44, bottom: 54, left: 44 };
 const FOOTER_OFFSET = 40;
+const MAX_REPEATED_FOOTER_HEIGHT = 48;
 const FOOTER_COLUMNS: Column[] = [{ widthRatio: 0.8 }, { widthRatio: 0.2, align: 'right' }];
 
 export interface PdfFile {
@@ -20,12 +22,24 @@ export interface PdfFile {
   content: Buffer;
 }
 
-function writeFooters(document: PDFKit.PDFDocument, title: string): void {
+function extendBottomMargins(document: PDFKit.PDFDocument, height: number): void {
+  function setMargin(): void {
+    document.page.margins.bottom = MARGINS.bottom + height;
+  }
+  setMargin();
+  document.on('pageAdded', setMargin);
+}
+
+function writeFooters(document: PDFKit.PDFDocument, title: string, footer?: Block): void {
   const pageCount = document.bufferedPageRange().count;
   for (let index = 0; index < pageCount; index += 1) {
     document.switchToPage(index);
     // pdfkit adds a page for text below the bottom margin.
     document.page.margins.bottom = 0;
+    if (footer) {
+      document.y = document.page.height - FOOTER_OFFSET - footer.height - 4;
+      footer.drawContent();
+    }
     document.y = document.page.height - FOOTER_OFFSET;
     writeRow(document, FOOTER_COLUMNS, [title, `Page ${index + 1} of ${pageCount}`], 'caption');
   }
@@ -41,11 +55,17 @@ export async function renderPdf(description: PdfDescription): Promise<PdfFile> {
     lang: 'en',
     info: { Title: title, Creator: 'Baylight' },
   });
+  const footer = prepareText(document, getPageFrame(document), description.footer ?? '', 'caption');
+  const repeatedFooter = footer.height <= MAX_REPEATED_FOOTER_HEIGHT ? footer : undefined;
+  extendBottomMargins(document, repeatedFooter?.height ?? 0);
   await writeHeader(document, description);
   for (const section of compactList(description.sections)) {
     writeSection(document, section);
   }
-  writeFooters(document, title);
+  if (!repeatedFooter) {
+    writeBlock(document, footer);
+  }
+  writeFooters(document, title, repeatedFooter);
   document.end();
   return { title, fileName: description.fileName, content: await buffer(document) };
 }

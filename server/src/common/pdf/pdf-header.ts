@@ -21,7 +21,7 @@ import type { TextStyle } from './pdf-text.js';
 const MAX_LOGO_WIDTH = 110;
 const MAX_LOGO_HEIGHT = 44;
 const LOGO_GAP = 12;
-const TITLE_WIDTH = 200;
+const TITLE_WIDTH = 210;
 const SUMMARY_WIDTH = 172;
 const SUMMARY_PADDING = 12;
 /** The number of characters that fit in one line of the summary in the `title` style. */

@@ -25,8 +25,9 @@ const MIN_FACT_COLUMN_COUNT = 4;
 const MAX_FACT_COLUMN_COUNT = 5;
 const FIELD_GAP = 8;
 const TOTALS_WIDTH = 270;
-const TOTAL_VALUE_WIDTH = 104;
-const MAX_SIDE_NOTES_HEIGHT = 200;
+/** The width of a digit in the largest style of the totals. */
+const AMOUNT_CHARACTER_WIDTH = 7;
+const MAX_SIDE_NOTES_HEIGHT = 180;
 const MAX_NOTE_ROW_HEIGHT = 80;
 const BLANK_HEIGHT = 20;
 const TEXT_STYLE_BY_TOTAL_VARIANT = {
@@ -99,7 +100,7 @@ function writeNotes(document: PDFKit.PDFDocument, fields: PdfField[]): void {
 
 function prepareTotal(document: PDFKit.PDFDocument, frame: Frame, total: PdfTotal): Block {
   const { left, width } = insetFrame(frame, CELL_PADDING);
-  const valueWidth = total.variant ? width / 2 : TOTAL_VALUE_WIDTH;
+  const valueWidth = Math.min(width * 0.6, (total.value.length + 3) * AMOUNT_CHARACTER_WIDTH);
   const text = prepareCells(
     document,
     left,
@@ -130,18 +131,23 @@ function writeTotals(document: PDFKit.PDFDocument, { rows, notes = [] }: PdfTota
     document,
     compactList(rows).map((row) => prepareTotal(document, frame, row)),
   );
-  const sideNotes = stackBlocks(
-    document,
-    fields.flatMap((field, index) => [
-      index === 0 ? 3 : FIELD_GAP,
+  let sideNotes = stackBlocks(document, []);
+  let sideNoteCount = 0;
+  for (const field of fields) {
+    const gap = sideNoteCount === 0 ? 2 : FIELD_GAP;
+    const extendedNotes = stackBlocks(document, [
+      sideNotes,
+      gap,
       prepareField(document, notesFrame, field),
-    ]),
-  );
-  const hasSideNotes = sideNotes.height <= MAX_SIDE_NOTES_HEIGHT;
-  writeBlock(document, alignBlocks(document, [totals, hasSideNotes && sideNotes]), FIELD_GAP);
-  if (!hasSideNotes) {
-    writeNotes(document, fields);
+    ]);
+    if (extendedNotes.height > MAX_SIDE_NOTES_HEIGHT) {
+      break;
+    }
+    sideNotes = extendedNotes;
+    sideNoteCount += 1;
   }
+  writeBlock(document, alignBlocks(document, [totals, sideNotes]), FIELD_GAP);
+  writeNotes(document, fields.slice(sideNoteCount));
 }
 
 function writeBlanks(document: PDFKit.PDFDocument, labels: string[]): void {

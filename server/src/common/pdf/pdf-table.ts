@@ -15,7 +15,8 @@ import type { PdfColumn, PdfRow, PdfTable } from './pdf-description.js';
 import { drawBox, drawRule } from './pdf-shapes.js';
 import { reserveHeight } from './pdf-text.js';
 
-const ROW_PADDING = 3.5;
+const ROW_PADDING = 3;
+const MIN_CONTENT_HEIGHT = 13;
 const MEMBER_INDENT = 10;
 const CHECKBOX_SIZE = 10;
 
@@ -43,7 +44,7 @@ function prepareColumnTitles(document: PDFKit.PDFDocument, columns: PdfColumn[])
     prepareCells(document, left, createCells(columns, titles, width), 'label'),
     ROW_PADDING,
     createOverlay(() => drawRule(document, pageFrame, 'dark', 0.75)),
-    1,
+    2,
   ]);
 }
 
@@ -71,6 +72,7 @@ function prepareTableRow(
   const content = stackBlocks(document, [
     ROW_PADDING,
     alignBlocks(document, [
+      stackBlocks(document, [MIN_CONTENT_HEIGHT]),
       row.hasCheckbox && prepareCheckbox(document, left + width),
       prepareCells(document, left + indent, cells, isEmphasized ? 'strong' : 'body'),
     ]),

@@ -78,7 +78,7 @@ export function describeCreditNote(invoice: Invoice, creditNote: CreditNote): Pd
           { label: `Credited (${invoice.currency})`, value: total, variant: 'final' },
         ],
       },
-      details?.footer && { kind: 'caption', text: details.footer },
     ],
+    footer: details?.footer,
   };
 }

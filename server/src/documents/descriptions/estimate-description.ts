@@ -158,7 +158,7 @@ export function describeEstimate(
         kind: 'blanks',
         labels: ['Approved by', 'Signature', 'Date'],
       },
-      footer && { kind: 'caption', text: footer },
     ],
+    footer,
   };
 }

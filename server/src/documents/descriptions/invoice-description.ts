@@ -54,6 +54,22 @@ function describeApprovals({ details, timeZone }: Invoice, formats: PdfFormats):
   return { label: 'Approval', value: sentences?.join('\n') };
 }
 
+function listFollowUpFields({ details, vehicle }: Invoice, formats: PdfFormats): PdfField[] {
+  const advisories = details?.advisories.map(({ name, rating, note }) =>
+    joinDetails(`${RATING_LABELS[rating]}: ${name}`, note),
+  );
+  const { dueDate, dueOdometer } = details?.nextService ?? {};
+  const dueLimits = compactList([
+    dueDate && formats.formatDate(dueDate),
+    typeof dueOdometer === 'number' &&
+      `${formats.formatNumber(dueOdometer)} ${vehicle.odometerUnit}`,
+  ]);
+  return [
+    { label: 'Still needs attention', value: advisories?.join('\n') },
+    { label: 'Next service', value: dueLimits.join(' or ') },
+  ];
+}
+
 function describeTotals(invoice: Invoice, formats: PdfFormats): PdfTotals {
   const { formatMoney } = formats;
   const kindRows = Object.entries(LINE_KIND_LABELS).map(([kind, label]) => {
@@ -79,6 +95,7 @@ function describeTotals(invoice: Invoice, formats: PdfFormats): PdfTotals {
     notes: [
       ...describePaymentOptions(invoice.details, invoice.balance),
       describeApprovals(invoice, formats),
+      ...listFollowUpFields(invoice, formats),
     ],
   };
 }
@@ -111,22 +128,6 @@ function describeLedger(
       .toSorted((first, second) => first.date.localeCompare(second.date))
       .map(({ text, date, amount }) => ({ cells: [text, formatDate(date), formatMoney(amount)] })),
   };
-}
-
-function listFollowUpFields({ details, vehicle }: Invoice, formats: PdfFormats): PdfField[] {
-  const advisories = details?.advisories.map(({ name, rating, note }) =>
-    joinDetails(`${RATING_LABELS[rating]}: ${name}`, note),
-  );
-  const { dueDate, dueOdometer } = details?.nextService ?? {};
-  const dueLimits = compactList([
-    dueDate && formats.formatDate(dueDate),
-    typeof dueOdometer === 'number' &&
-      `${formats.formatNumber(dueOdometer)} ${vehicle.odometerUnit}`,
-  ]);
-  return [
-    { label: 'Still needs attention', value: advisories?.join('\n') },
-    { label: 'Next service', value: dueLimits.join(' or ') },
-  ];
 }
 
 /** Customers receive this document, so it omits costs, payment notes and all reasons. */
@@ -164,8 +165,7 @@ export function describeInvoice(invoice: Invoice): PdfDescription {
       describeWorkTable(invoice.lines, formats),
       describeTotals(invoice, formats),
       describeLedger(invoice, formats),
-      { kind: 'notes', fields: listFollowUpFields(invoice, formats) },
-      details?.footer && { kind: 'caption', text: details.footer },
     ],
+    footer: details?.footer,
   };
 }

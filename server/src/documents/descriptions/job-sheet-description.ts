@@ -7,7 +7,7 @@ import { listApprovedLines } from '../../jobs/work/approval-rules.js';
 import type { GroupRow, JobWork } from '../../jobs/work/group-rules.js';
 import { isUnapproved, type LineRow } from '../../jobs/work/line-rules.js';
 import type { Letterhead } from '../documents.repository.js';
-import { describeJobVehicle, describeSeller } from './shared-sections.js';
+import { describeJobVehicle, describeSeller, joinDetails } from './shared-sections.js';
 import {
   assignGroupTitles,
   formatLineDetail,
@@ -15,12 +15,12 @@ import {
   listGroupedRows,
 } from './work-sections.js';
 
-const BLANK_ROW_COUNT = 5;
+const BLANK_ROW_COUNT = 6;
 
 const NOTES_TABLE: PdfTable = {
   kind: 'table',
   columns: [{ title: 'Findings and notes', widthRatio: 1 }],
-  rows: Array.from({ length: BLANK_ROW_COUNT }, () => ({ cells: ['\u00A0'] })),
+  rows: Array.from({ length: BLANK_ROW_COUNT }, () => ({ cells: [''] })),
 };
 
 function describeTasks(
@@ -30,6 +30,7 @@ function describeTasks(
   formats: PdfFormats,
 ): PdfTable {
   const tasks = lines.filter(({ kind }) => kind !== 'fee' && kind !== 'discount');
+  const changedIds = tasks.filter((line) => !isApproved && line.previousValues).map(({ id }) => id);
   return {
     kind: 'table',
     title: isApproved ? 'Approved work' : 'Not approved yet',
@@ -40,7 +41,10 @@ function describeTasks(
     ],
     rows: listGroupedRows(assignGroupTitles(tasks, groups), (line) => ({
       cells: [line.description, formatLineQuantity(line, formats), ''],
-      detail: formatLineDetail(line),
+      detail: joinDetails(
+        formatLineDetail(line),
+        changedIds.includes(line.id) && 'Changes an approved line',
+      ),
       hasCheckbox: isApproved,
     })),
   };

@@ -74,7 +74,7 @@ export function describeReceipt(
       },
       describeAllocations(payment, formats),
       { kind: 'totals', rows: [{ label: `Total (${currency})`, value: amount, variant: 'final' }] },
-      footer && { kind: 'caption', text: footer },
     ],
+    footer,
   };
 }

@@ -107,7 +107,7 @@ export function describeStatement(letterhead: Letterhead, statement: Statement):
           },
         ],
       },
-      footer && { kind: 'caption', text: footer },
     ],
+    footer,
   };
 }

@@ -2,12 +2,15 @@ import { extractText } from 'unpdf';
 import { expect, it } from 'vitest';
 import { renderPdf } from './pdf-document.js';
 
-async function renderTablePages(rows) {
+const MEMBER_ROWS = Array.from({ length: 50 }, () => ({ cells: ['Pad'], variant: 'member' }));
+
+async function renderTablePages(rows, footer?) {
   const { content } = await renderPdf({
     title: 'Invoice',
     subtitle: '1',
     fileName: 'invoice.pdf',
     countryCode: 'US',
+    footer,
     issuer: { name: 'Northside Auto', details: [] },
     sections: [{ kind: 'table', columns: [{ title: 'Work', widthRatio: 1 }], rows }],
   });
@@ -15,9 +18,16 @@ async function renderTablePages(rows) {
 }
 
 it("repeats the column titles and the group's title on a new page", async () => {
-  const members = Array.from({ length: 50 }, () => ({ cells: ['Pad'], variant: 'member' }));
-
-  const pages = await renderTablePages([{ cells: ['Brakes'], variant: 'group' }, ...members]);
+  const pages = await renderTablePages([{ cells: ['Brakes'], variant: 'group' }, ...MEMBER_ROWS]);
 
   expect(pages[1]).toMatch(/^WORK\sBrakes \(continued\)\sPad/);
+});
+
+it.each([
+  [4, [true, true]],
+  [5, [false, true]],
+])('prints a footer of %d lines on the pages %j', async (lineCount, expectedPresence) => {
+  const pages = await renderTablePages(MEMBER_ROWS, Array(lineCount).fill('Warranty').join('\n'));
+
+  expect(pages.map((text) => text.includes('Warranty'))).toEqual(expectedPresence);
 });
