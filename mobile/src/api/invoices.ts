@@ -1,4 +1,3 @@
-import type { JobAccess } from './customer-jobs';
 import { createDetailKey, createListKey } from './query-keys';
 import type {
   Invoice,
@@ -8,7 +7,6 @@ import type {
   UnpaidTotal,
   VoidInput,
 } from './schema.generated';
-import { type ApiFile, useApiFile } from './use-api-file';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
@@ -55,22 +53,4 @@ export function useVoidInvoice(id: string): ApiMutation<VoidInput, Invoice> {
   return useApiMutation(['invoice', 'job'], (api, body, header) =>
     api.POST('/invoices/{id}/void', { body, params: { path: { id }, header } }),
   );
-}
-
-/** A customer passes the `access` to the invoice's job. Staff pass none. */
-export function useInvoicePdf(
-  { id, number }: Pick<Invoice, 'id' | 'number'>,
-  access?: JobAccess,
-): ApiFile {
-  return useApiFile({ name: `${number}.pdf`, mimeType: 'application/pdf' }, (api) => {
-    if (!access) {
-      return api.GET('/invoices/{id}/pdf', { params: { path: { id } }, parseAs: 'arrayBuffer' });
-    }
-    return 'id' in access
-      ? api.GET('/me/jobs/{id}/invoice/pdf', { params: { path: access }, parseAs: 'arrayBuffer' })
-      : api.GET('/tracking/{token}/invoice/pdf', {
-          params: { path: access },
-          parseAs: 'arrayBuffer',
-        });
-  });
 }

@@ -105,7 +105,7 @@ it.each([
 
 it('says that the PDF needs a connection while offline', async () => {
   const { network } = await openInvoice();
-  await screen.findByText('Share PDF');
+  await screen.findByText('Share');
   network.setOnline(false);
 
   await pressButton('Share PDF');

@@ -34,7 +34,9 @@ export function CustomerJobView({ access, job, isLive }: CustomerJobViewProps): 
     <>
       <ScrollContent>
         <JobStatusCard job={job} phone={phone} isLive={isLive} />
-        {estimate && <EstimateSection job={job} estimate={estimate} selection={selection} />}
+        {estimate && (
+          <EstimateSection access={access} job={job} estimate={estimate} selection={selection} />
+        )}
         <AmountDueCard access={access} job={job} />
         <DepositCard job={job} />
         {stage === 'delivered' ? (
@@ -44,7 +46,7 @@ export function CustomerJobView({ access, job, isLive }: CustomerJobViewProps): 
         )}
         {inspection.sharedAt !== null && <ReportSection findings={inspection.findings} />}
         {job.photos.length > 0 && <PhotosSection photos={job.photos} />}
-        <CustomerTimeline job={job} />
+        <CustomerTimeline access={access} job={job} />
         <VisitDetails access={access} job={job} />
         <GuestFooter />
       </ScrollContent>

@@ -1,5 +1,8 @@
 import { type ReactElement, useState } from 'react';
+import type { JobAccess } from '@/api/customer-jobs';
 import type { CustomerJob, EstimateStatus } from '@/api/schema.generated';
+import { DocumentActions } from '@/components/documents/document-actions';
+import { getEstimateDocument } from '@/components/documents/estimate-document';
 import { EstimateSheet } from '@/components/money/estimate-sheet';
 import { formatDateAtTime } from '@/lib/dates';
 import { listJobEvents } from './job-events';
@@ -14,7 +17,13 @@ const TITLE_BY_STATUS: Record<EstimateStatus, string> = {
 };
 
 /** The job's timeline, whose estimate events open their version. */
-export function CustomerTimeline({ job }: { job: CustomerJob }): ReactElement {
+export function CustomerTimeline({
+  access,
+  job,
+}: {
+  access: JobAccess;
+  job: CustomerJob;
+}): ReactElement {
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const estimate = job.estimates.find(({ id }) => id === selectedId);
   return (
@@ -26,6 +35,9 @@ export function CustomerTimeline({ job }: { job: CustomerJob }): ReactElement {
           subtitle={formatDateAtTime(estimate.respondedAt ?? estimate.sentAt, job.timeZone)}
           estimate={estimate}
           currency={job.currency}
+          footer={
+            <DocumentActions document={getEstimateDocument(estimate, job.number)} access={access} />
+          }
           onClose={() => setSelectedId(null)}
         />
       )}

@@ -1,5 +1,8 @@
 import type { ReactElement } from 'react';
+import type { JobAccess } from '@/api/customer-jobs';
 import type { CustomerJob, Estimate } from '@/api/schema.generated';
+import { DocumentActions } from '@/components/documents/document-actions';
+import { getEstimateDocument } from '@/components/documents/estimate-document';
 import type { GroupSelectionState } from '@/components/money/use-group-selection';
 import { WorkBreakdown } from '@/components/money/work-breakdown';
 import { isExtraWork } from '@/components/money/work-rules';
@@ -10,13 +13,19 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 
 interface EstimateSectionProps {
+  access: JobAccess;
   job: CustomerJob;
   estimate: Estimate;
   selection: GroupSelectionState;
 }
 
 /** The version that awaits the customer's answer. */
-export function EstimateSection({ job, estimate, selection }: EstimateSectionProps): ReactElement {
+export function EstimateSection({
+  access,
+  job,
+  estimate,
+  selection,
+}: EstimateSectionProps): ReactElement {
   const hasOptionalWork = estimate.groups.some((group) => group.isOptional);
   return (
     <Section
@@ -38,6 +47,7 @@ export function EstimateSection({ job, estimate, selection }: EstimateSectionPro
         findings={job.inspection.findings}
         selection={selection}
       />
+      <DocumentActions document={getEstimateDocument(estimate, job.number)} access={access} />
     </Section>
   );
 }

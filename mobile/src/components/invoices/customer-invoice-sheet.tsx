@@ -1,13 +1,12 @@
 import type { ReactElement } from 'react';
 import type { JobAccess } from '@/api/customer-jobs';
 import type { CustomerInvoice } from '@/api/schema.generated';
-import { AmountText } from '@/components/money/amount-text';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
 import { formatCalendarDate } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
+import { CreditNoteRow } from './credit-note-row';
 import { InvoiceBalanceCard } from './invoice-balance-card';
 import { InvoiceLinesSection } from './invoice-lines-section';
 
@@ -42,12 +41,12 @@ export function CustomerInvoiceSheet({
       {invoice.creditNotes.length > 0 && (
         <Section title="Taken off your bill">
           <ListCard>
-            {invoice.creditNotes.map(({ id, number, issueDate, total }) => (
-              <ListRow
-                key={id}
-                title={`Credit note ${number}`}
-                subtitle={formatCalendarDate(issueDate)}
-                trailing={<AmountText variant="label" amount={-total} currency={currency} />}
+            {invoice.creditNotes.map((creditNote) => (
+              <CreditNoteRow
+                key={creditNote.id}
+                creditNote={creditNote}
+                currency={currency}
+                access={access}
               />
             ))}
           </ListCard>

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import type { JobAccess } from '@/api/customer-jobs';
-import { useInvoicePdf } from '@/api/invoices';
 import type { Invoice, JobInvoice } from '@/api/schema.generated';
+import {
+  DocumentActions,
+  type DocumentActionsProps,
+} from '@/components/documents/document-actions';
 import { AmountFigure } from '@/components/money/amount-figure';
-import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { ProgressBar } from '@/components/ui/progress-bar';
@@ -11,18 +12,11 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { getInvoiceAppearance, InvoiceStatusBadge } from './invoice-status-badge';
 
-const SHARE_BUTTON =
-  process.env.EXPO_OS === 'web'
-    ? ({ label: 'Save PDF', icon: 'download' } as const)
-    : ({ label: 'Share PDF', icon: 'share' } as const);
-
-interface InvoiceBalanceCardProps {
+interface InvoiceBalanceCardProps extends Omit<DocumentActionsProps, 'document'> {
   title: string;
   isOverdue?: boolean;
   invoice: Invoice | JobInvoice;
   currency: string;
-  /** Absent for staff. */
-  access?: JobAccess;
 }
 
 /** An invoice's status and amounts, with the actions on its PDF. */
@@ -31,10 +25,9 @@ export function InvoiceBalanceCard({
   isOverdue,
   invoice,
   currency,
-  access,
+  ...actionProps
 }: InvoiceBalanceCardProps): ReactElement {
-  const { status, total, credited, paid, balance } = invoice;
-  const { shareFile, printFile } = useInvoicePdf(invoice, access);
+  const { id, number, status, total, credited, paid, balance } = invoice;
   return (
     <Card>
       <Row accessible role="group" aria-label={`${title}, ${getInvoiceAppearance(invoice).label}`}>
@@ -56,17 +49,10 @@ export function InvoiceBalanceCard({
         {credited > 0 && <AmountFigure label="Credited" amount={credited} currency={currency} />}
         <AmountFigure label="Paid" amount={paid} currency={currency} />
       </Row>
-      <Row gap="sm">
-        <Button {...SHARE_BUTTON} variant="secondary" isCompact isFlexible onPress={shareFile} />
-        <Button
-          label="Print"
-          icon="printer"
-          variant="secondary"
-          isCompact
-          isFlexible
-          onPress={printFile}
-        />
-      </Row>
+      <DocumentActions
+        document={{ kind: 'invoice', id, title: `Invoice ${number}`, fileName: `${number}.pdf` }}
+        {...actionProps}
+      />
     </Card>
   );
 }

@@ -4,7 +4,7 @@ import { BottomSheet, type BottomSheetProps } from '@/components/ui/bottom-sheet
 import { Text } from '@/components/ui/text';
 import { WorkBreakdown } from './work-breakdown';
 
-interface EstimateSheetProps extends Pick<BottomSheetProps, 'title' | 'subtitle' | 'onClose'> {
+interface EstimateSheetProps extends Omit<BottomSheetProps, 'children'> {
   estimate: Estimate;
   currency: string;
 }

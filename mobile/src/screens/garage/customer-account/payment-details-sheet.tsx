@@ -1,21 +1,18 @@
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
 import type { CustomerPayment } from '@/api/schema.generated';
 import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import { AmountText } from '@/components/money/amount-text';
-import { BottomSheet } from '@/components/ui/bottom-sheet';
-import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
-import { useIsAdmin } from '@/context/account-context';
 import { formatCalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { PAYMENT_METHOD_APPEARANCE } from '../invoices/invoice-messages';
-import { PaymentCorrectionSheet } from '../payments/payment-correction-sheet';
-import { formatPaymentTitle, getPaymentNoun } from '../payments/payment-messages';
+import { ReceiptSheet } from '../payments/receipt-sheet';
 
 interface PaymentDetailsSheetProps {
   payment: CustomerPayment;
+  customerId: string;
   currency: string;
   onClose: () => void;
 }
@@ -24,40 +21,12 @@ interface PaymentDetailsSheetProps {
 export function PaymentDetailsSheet({
   payment,
   currency,
-  onClose,
+  ...sheetProps
 }: PaymentDetailsSheetProps): ReactElement {
   const { amount, allocations, corrections } = payment;
-  const isAdmin = useIsAdmin();
   const location = useGarageLocation(payment.locationId);
-  const [isCorrecting, setIsCorrecting] = useState(false);
-  if (isCorrecting) {
-    return (
-      <PaymentCorrectionSheet
-        payment={{ ...payment, totalAmount: amount }}
-        currency={currency}
-        onClose={onClose}
-      />
-    );
-  }
   return (
-    <BottomSheet
-      title={formatPaymentTitle(payment)}
-      subtitle={joinDetails(
-        formatMoney(amount, currency),
-        formatCalendarDate(payment.date),
-        payment.reference,
-      )}
-      footer={
-        isAdmin && (
-          <Button
-            label={`Correct this ${getPaymentNoun(payment)}`}
-            variant="secondary"
-            onPress={() => setIsCorrecting(true)}
-          />
-        )
-      }
-      onClose={onClose}
-    >
+    <ReceiptSheet payment={{ ...payment, totalAmount: amount }} currency={currency} {...sheetProps}>
       {allocations.length > 0 && (
         <ListCard>
           {allocations.map((allocation) => (
@@ -88,6 +57,6 @@ export function PaymentDetailsSheet({
           />
         ))}
       </ListCard>
-    </BottomSheet>
+    </ReceiptSheet>
   );
 }

@@ -56,6 +56,7 @@ export function PaymentsSection({
       {selectedPayment && (
         <PaymentDetailsSheet
           payment={selectedPayment}
+          customerId={customerId}
           currency={currency}
           onClose={() => setSelectedPayment(null)}
         />

@@ -1,43 +1,56 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
+import { StatementSheet } from '../customer-account/statement-sheet';
 
 interface CustomerActionBarProps {
   customerId: string;
-  isPaymentPrimary: boolean;
+  isAccountSegment: boolean;
+  hasBalance: boolean;
 }
 
 export function CustomerActionBar({
   customerId,
-  isPaymentPrimary,
+  isAccountSegment,
+  hasBalance,
 }: CustomerActionBarProps): ReactElement {
   const navigation = useNavigation();
-  const openNewJob = (): void => navigation.navigate('NewJob', { customerId });
-  return isPaymentPrimary ? (
+  const [isStatementSheetOpen, setIsStatementSheetOpen] = useState(false);
+  return (
     <ActionBar>
-      <Button
-        label="New job"
-        accessibilityLabel="New job card"
-        variant="secondary"
-        onPress={openNewJob}
-      />
-      <Button
-        label="Receive payment"
-        isFlexible
-        onPress={() => navigation.navigate('ReceivePayment', { customerId })}
-      />
-    </ActionBar>
-  ) : (
-    <ActionBar>
-      <Button
-        label="Book"
-        accessibilityLabel="Book an appointment"
-        icon="calendar"
-        variant="secondary"
-        onPress={() => navigation.navigate('NewAppointment', { customerId })}
-      />
-      <Button label="New job card" icon="plus" isFlexible onPress={openNewJob} />
+      {isAccountSegment ? (
+        <Button
+          label="Statement"
+          variant="secondary"
+          onPress={() => setIsStatementSheetOpen(true)}
+        />
+      ) : (
+        <Button
+          label="Book"
+          accessibilityLabel="Book an appointment"
+          icon="calendar"
+          variant="secondary"
+          onPress={() => navigation.navigate('NewAppointment', { customerId })}
+        />
+      )}
+      {isAccountSegment && hasBalance ? (
+        <Button
+          label="Receive payment"
+          isFlexible
+          onPress={() => navigation.navigate('ReceivePayment', { customerId })}
+        />
+      ) : (
+        <Button
+          label="New job card"
+          icon="plus"
+          isFlexible
+          onPress={() => navigation.navigate('NewJob', { customerId })}
+        />
+      )}
+      {isStatementSheetOpen && (
+        <StatementSheet customerId={customerId} onClose={() => setIsStatementSheetOpen(false)} />
+      )}
     </ActionBar>
   );
 }

@@ -85,7 +85,8 @@ function CustomerDetail({ customerId }: { customerId: string }): ReactElement {
             {segmentName && (
               <CustomerActionBar
                 customerId={customerId}
-                isPaymentPrimary={segmentName === 'account' && invoiceBalance > 0}
+                isAccountSegment={segmentName === 'account'}
+                hasBalance={invoiceBalance > 0}
               />
             )}
           </>

@@ -1,6 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import { useReviseEstimate } from '@/api/estimates';
 import type { Estimate, Job } from '@/api/schema.generated';
+import { DocumentActions } from '@/components/documents/document-actions';
+import { getEstimateDocument } from '@/components/documents/estimate-document';
 import { EstimateSheet } from '@/components/money/estimate-sheet';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
@@ -39,6 +41,12 @@ function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate })
           subtitle={subtitle}
           estimate={estimate}
           currency={job.currency}
+          footer={
+            <DocumentActions
+              document={getEstimateDocument(estimate, job.number)}
+              customerId={job.customerId}
+            />
+          }
           onClose={() => setIsSheetOpen(false)}
         />
       )}

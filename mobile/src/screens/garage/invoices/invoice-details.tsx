@@ -1,7 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useJob } from '@/api/jobs';
 import type { Invoice, Payment } from '@/api/schema.generated';
+import { CreditNoteRow } from '@/components/invoices/credit-note-row';
 import { InvoiceBalanceCard } from '@/components/invoices/invoice-balance-card';
 import { InvoiceLinesSection } from '@/components/invoices/invoice-lines-section';
 import { Banner } from '@/components/ui/banner';
@@ -18,7 +19,7 @@ import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { PaymentRow } from '../payments/payment-row';
-import { CreditNoteRow } from './credit-note-row';
+import { ReceiptSheet } from '../payments/receipt-sheet';
 import { describeInvoiceDate } from './invoice-messages';
 
 function formatPaymentDetail(payment: Payment, currency: string): string {
@@ -32,15 +33,11 @@ function formatPaymentDetail(payment: Payment, currency: string): string {
   );
 }
 
-interface InvoiceDetailsProps {
-  invoice: Invoice;
-  onPaymentPress?: (payment: Payment) => void;
-}
-
-export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps): ReactElement {
+export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement {
   const navigation = useNavigation();
   const date = describeInvoiceDate(invoice, useCurrentTime());
-  const { currency, customer, vehicle, jobId } = invoice;
+  const [selectedPayment, setSelectedPayment] = useState<Payment | null>(null);
+  const { currency, customer, customerId, vehicle, jobId } = invoice;
   // The invoice's snapshot of the vehicle has no `bodyType` or `paintColor`.
   const { data: job } = useJob(jobId);
   return (
@@ -57,6 +54,7 @@ export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps)
         isOverdue={date.isOverdue}
         invoice={invoice}
         currency={currency}
+        customerId={customerId}
       />
       <ListCard>
         <ListRow
@@ -75,7 +73,7 @@ export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps)
                 payment={payment}
                 currency={currency}
                 detail={formatPaymentDetail(payment, currency)}
-                onPress={onPaymentPress && (() => onPaymentPress(payment))}
+                onPress={() => setSelectedPayment(payment)}
               />
             ))}
           </ListCard>
@@ -85,7 +83,12 @@ export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps)
         <Section title="Credit notes">
           <ListCard>
             {invoice.creditNotes.map((creditNote) => (
-              <CreditNoteRow key={creditNote.id} creditNote={creditNote} currency={currency} />
+              <CreditNoteRow
+                key={creditNote.id}
+                creditNote={creditNote}
+                customerId={customerId}
+                currency={currency}
+              />
             ))}
           </ListCard>
         </Section>
@@ -97,9 +100,7 @@ export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps)
             title={`Billed to ${customer.name}`}
             subtitle={joinDetails(customer.taxId && `Tax ID ${customer.taxId}`, customer.address)}
             leading={<IconTile icon="user" />}
-            onPress={() =>
-              navigation.navigate('Customer', { customerId: invoice.customerId }, { pop: true })
-            }
+            onPress={() => navigation.navigate('Customer', { customerId }, { pop: true })}
           />
           <ListRow
             title={`Issued on ${formatCalendarDate(invoice.issueDate)}`}
@@ -108,6 +109,14 @@ export function InvoiceDetails({ invoice, onPaymentPress }: InvoiceDetailsProps)
           />
         </ListCard>
       </Section>
+      {selectedPayment && (
+        <ReceiptSheet
+          payment={selectedPayment}
+          customerId={customerId}
+          currency={currency}
+          onClose={() => setSelectedPayment(null)}
+        />
+      )}
     </ScrollContent>
   );
 }

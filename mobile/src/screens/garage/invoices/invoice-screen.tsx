@@ -39,7 +39,7 @@ export function InvoiceScreen({ route }: StaticScreenProps<{ invoiceId: string }
       <QueryState query={query} shape="cards">
         {(invoice) => (
           <>
-            <InvoiceDetails invoice={invoice} onPaymentPress={isAdmin ? setSheetKey : undefined} />
+            <InvoiceDetails invoice={invoice} />
             {invoice.balance > 0 && (
               <ActionBar>
                 <Button

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { getCallNumber } from '@/components/customers/contact-rules';
+import { DocumentSheet } from '@/components/documents/document-sheet';
 import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
@@ -16,6 +17,7 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
   const [isDepositSheetOpen, setIsDepositSheetOpen] = useState(false);
+  const [isJobSheetOpen, setIsJobSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
   const phone = getCallNumber(job);
@@ -42,6 +44,11 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       subtitle: 'Customer, vehicle or odometer',
       icon: 'pen',
       onPress: () => navigation.navigate('EditJob', { jobId: job.id }),
+    },
+    {
+      title: 'Job sheet',
+      icon: 'print',
+      onPress: () => setIsJobSheetOpen(true),
     },
     {
       title: 'Show tracking QR code',
@@ -88,6 +95,18 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       )}
       {isDepositSheetOpen && (
         <DepositSheet job={job} onClose={() => setIsDepositSheetOpen(false)} />
+      )}
+      {isJobSheetOpen && (
+        <DocumentSheet
+          document={{
+            kind: 'job_sheet',
+            id: job.id,
+            title: 'Job sheet',
+            fileName: `job-sheet-${job.number}.pdf`,
+          }}
+          subtitle="The work to do, without prices"
+          onClose={() => setIsJobSheetOpen(false)}
+        />
       )}
       {moveSheet}
     </>

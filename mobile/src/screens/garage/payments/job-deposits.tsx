@@ -6,16 +6,16 @@ import { Section } from '@/components/ui/section';
 import { useIsAdmin } from '@/context/account-context';
 import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
-import { PaymentCorrectionSheet } from './payment-correction-sheet';
 import { PaymentFormSheet } from './payment-form-sheet';
 import { PaymentRow } from './payment-row';
+import { ReceiptSheet } from './receipt-sheet';
 
 /** Stays mounted without deposits, so that a sheet that removed the last one can complete. */
 export function JobDeposits({ job }: { job: Job }): ReactElement {
   const { id: jobId, locationId, currency, deposits, depositTotal } = job;
   const isAdmin = useIsAdmin();
   const refundCustomer = useRefundCustomer(job.customerId);
-  const [correctedDeposit, setCorrectedDeposit] = useState<Payment | null>(null);
+  const [selectedDeposit, setSelectedDeposit] = useState<Payment | null>(null);
   const [isRefundSheetOpen, setIsRefundSheetOpen] = useState(false);
   const noun = job.hasKeptPayments ? 'Payment' : 'Deposit';
   const refundTitle = `Refund the ${noun.toLowerCase()}`;
@@ -43,17 +43,18 @@ export function JobDeposits({ job }: { job: Job }): ReactElement {
                   deposit.reference,
                   deposit.isCorrected && 'corrected',
                 )}
-                onPress={isAdmin ? () => setCorrectedDeposit(deposit) : undefined}
+                onPress={() => setSelectedDeposit(deposit)}
               />
             ))}
           </ListCard>
         </Section>
       )}
-      {correctedDeposit && (
-        <PaymentCorrectionSheet
-          payment={correctedDeposit}
+      {selectedDeposit && (
+        <ReceiptSheet
+          customerId={job.customerId}
+          payment={selectedDeposit}
           currency={currency}
-          onClose={() => setCorrectedDeposit(null)}
+          onClose={() => setSelectedDeposit(null)}
         />
       )}
       {isRefundSheetOpen && (
