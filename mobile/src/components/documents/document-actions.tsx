@@ -37,7 +37,12 @@ export function DocumentActions({
   } as const;
   return (
     <Row gap="sm">
-      <Button {...SHARE_BUTTON} {...buttonProps} onPress={shareFile} />
+      <Button
+        {...SHARE_BUTTON}
+        {...buttonProps}
+        label={canEmail ? SHARE_BUTTON.label : SHARE_BUTTON.accessibilityLabel}
+        onPress={shareFile}
+      />
       <Button label="Print" icon="printer" {...buttonProps} onPress={printFile} />
       {canEmail && (
         <Button
