@@ -130,3 +130,6 @@ CREATE INDEX payments_period_idx ON payments (location_id, date, sequence_number
   INCLUDE (kind, amount, method, by_name, deposit_job_id);
 CREATE INDEX payment_allocations_unused_idx ON payment_allocations (payment_id)
   WHERE invoice_id IS NULL AND refund_id IS NULL;
+
+-- Revenue is read from sales_entries.
+DROP INDEX invoices_location_id_issue_date_subtotal_idx;
