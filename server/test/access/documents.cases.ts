@@ -8,7 +8,7 @@ import { recordDeposit } from '../factories/ledger.js';
 function createDocumentCase(createRecord, audience = 'staff', scope = 'location') {
   async function arrangeDocumentRequest({ admin, job }) {
     const { id } = await createRecord(admin, job);
-    return { params: { id, token: getTrackingToken(job) } };
+    return { params: audience === 'public' ? { id, token: getTrackingToken(job) } : { id } };
   }
   return { audience, scope, arrange: arrangeDocumentRequest };
 }
