@@ -1,9 +1,8 @@
 import type { ReactElement } from 'react';
 import { useAccountEmails, useResendAccountEmail } from '@/api/account-emails';
-import { DeliveryStatus } from '@/components/customers/delivery-status';
+import { createDeliveryEntry } from '@/components/customers/delivery-entry';
 import { Section } from '@/components/ui/section';
 import { Timeline } from '@/components/ui/timeline';
-import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { getDeviceTimeZone } from '@/lib/locale';
@@ -16,12 +15,8 @@ export function EmailsSection({ customerId }: { customerId: string }): ReactElem
     return null;
   }
   const entries = deliveries.map((delivery) => ({
-    id: delivery.id,
-    color: colors.switchTrack,
-    title: delivery.title,
-    detail: delivery.recipientEmail,
+    ...createDeliveryEntry(delivery, resendEmail),
     timeLabel: formatDayAndTime(delivery.createdAt, getDeviceTimeZone(), now),
-    footer: <DeliveryStatus delivery={delivery} onResend={resendEmail} />,
   }));
   return (
     <Section title="Recent emails">

@@ -1,8 +1,8 @@
 import { compareDesc } from 'date-fns';
 import type { ReactElement } from 'react';
 import { useJobActivity, useResendNotification } from '@/api/job-activity';
-import type { Delivery, Estimate, Job, JobNote, StageEvent } from '@/api/schema.generated';
-import { DeliveryStatus } from '@/components/customers/delivery-status';
+import type { Estimate, Job, JobNote, StageEvent } from '@/api/schema.generated';
+import { createDeliveryEntry } from '@/components/customers/delivery-entry';
 import { QueryState } from '@/components/ui/query-state';
 import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
@@ -17,13 +17,6 @@ import {
   formatEstimateStatus,
   formatEstimateTitle,
 } from '../estimate/estimate-messages';
-
-const TRACKING_URL_PATTERN = / https?:\S+$/;
-const TITLE_BY_CHANNEL: Record<Delivery['channel'], string> = {
-  sms: 'SMS to customer',
-  push: 'Push to customer',
-  email: 'Email to customer',
-};
 
 interface ActivityEntry extends Omit<TimelineEntry, 'timeLabel'> {
   at: string;
@@ -50,22 +43,6 @@ function createStageEntry({
 
 function createNoteEntry({ id, at, text, byName }: JobNote): ActivityEntry {
   return { id, at, color: colors.text, title: `Note by ${byName}`, detail: text };
-}
-
-function createNotificationEntry(
-  delivery: Delivery,
-  onResend: (deliveryId: string) => Promise<void>,
-): ActivityEntry {
-  return {
-    id: delivery.id,
-    at: delivery.createdAt,
-    color: colors.switchTrack,
-    title: TITLE_BY_CHANNEL[delivery.channel],
-    detail: delivery.recipientEmail
-      ? joinDetails(delivery.title, delivery.recipientEmail)
-      : delivery.text.replace(TRACKING_URL_PATTERN, ''),
-    footer: <DeliveryStatus delivery={delivery} onResend={onResend} />,
-  };
 }
 
 /** Lists the answer event, if any, before the send event. */
@@ -114,7 +91,7 @@ export function ActivityTab({ job }: { job: Job }): ReactElement {
       <QueryState query={query} isInline>
         {({ stageEvents, notes, deliveries }) => {
           const entries = [
-            ...deliveries.map((delivery) => createNotificationEntry(delivery, resendNotification)),
+            ...deliveries.map((delivery) => createDeliveryEntry(delivery, resendNotification)),
             ...notes.map(createNoteEntry),
             ...stageEvents.map(createStageEntry),
             ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),
