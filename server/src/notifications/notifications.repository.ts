@@ -75,19 +75,23 @@ export async function deleteAccountNotifications(
   );
 }
 
-/**
- * Deletes the messages about `jobId` to `customerId`, and the statements and receipts that can
- * include it. A sent SMS or email stays as the garage's record.
- */
-export async function deleteJobNotifications(
+/** Deletes the messages about `jobId` to its customer. A sent SMS or email stays as a record. */
+export async function deleteJobNotifications(client: DatabaseClient, jobId: string): Promise<void> {
+  await client.executeStatement(
+    `DELETE FROM notifications
+     WHERE ref_id = $1 AND ref_type = 'owner_job'
+       AND (channel NOT IN ('sms', 'email') OR status <> 'sent')`,
+    [jobId],
+  );
+}
+
+/** For a customer who lost a job, which a queued statement or receipt can include. */
+export async function deleteUnsentAccountEmails(
   client: DatabaseClient,
-  jobId: string,
   customerId: string,
 ): Promise<void> {
   await client.executeStatement(
-    `DELETE FROM notifications
-     WHERE (ref_id = $1 AND ref_type = 'owner_job' OR customer_id = $2 AND ref_type = 'customer')
-       AND (channel NOT IN ('sms', 'email') OR status <> 'sent')`,
-    [jobId, customerId],
+    `DELETE FROM notifications WHERE customer_id = $1 AND ref_type = 'customer' AND status <> 'sent'`,
+    [customerId],
   );
 }

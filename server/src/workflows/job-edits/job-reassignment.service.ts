@@ -17,7 +17,10 @@ import { getJobView } from '../../jobs/job-views.repository.js';
 import { getJob, type JobRow } from '../../jobs/jobs.repository.js';
 import { hideStageNotes } from '../../jobs/stage-events.repository.js';
 import { TrackingService } from '../../jobs/tracking/tracking.service.js';
-import { deleteJobNotifications } from '../../notifications/notifications.repository.js';
+import {
+  deleteJobNotifications,
+  deleteUnsentAccountEmails,
+} from '../../notifications/notifications.repository.js';
 
 /** Revokes the access of a job's previous customer, and sends the link to the new one. */
 @Injectable()
@@ -51,7 +54,8 @@ export class JobReassignmentService {
 
   private async revokeAccess(client: DatabaseClient, job: JobRow): Promise<void> {
     await this.trackingService.replaceTrackingTokens(client, [job.id]);
-    await deleteJobNotifications(client, job.id, job.customerId);
+    await deleteJobNotifications(client, job.id);
+    await deleteUnsentAccountEmails(client, job.customerId);
     await hideMessagesFromCustomer(client, [job.id]);
     await hideStageNotes(client, job.id);
     await detachJobReview(client, job.id);

@@ -30,7 +30,10 @@ import {
   listRecentCustomerJobs,
 } from '../../jobs/tracking-tokens.repository.js';
 import { TrackingService } from '../../jobs/tracking/tracking.service.js';
-import { deleteAccountNotifications } from '../../notifications/notifications.repository.js';
+import {
+  deleteAccountNotifications,
+  deleteUnsentAccountEmails,
+} from '../../notifications/notifications.repository.js';
 import { lockCustomerJobs } from '../jobs/job-locks.repository.js';
 
 /** The new number receives the link of a delivered job for this many days after `deliveredAt`. */
@@ -47,6 +50,7 @@ async function separateBookingVehicles(
     const { id: newCustomerId } = await insertBookingCustomer(client, garageId, user);
     await moveVehiclesToCustomer(client, vehicleIds, newCustomerId);
     await transferJobLedgers(client, newCustomerId);
+    await deleteUnsentAccountEmails(client, customerId);
     await disconnectSubscribers(client, [garageId]);
   }
 }
