@@ -18,7 +18,6 @@ const SERVER_DIRECTORIES = [
   'reports',
   'imports',
   'live',
-  'commands',
 ];
 
 function forbidImports(name, fromPath, toPath) {

@@ -1,8 +1,8 @@
 import { readFile } from 'node:fs/promises';
-import { SYSTEM_ACTOR } from '../common/access/actor.js';
-import { parseDatabaseUrl } from '../common/config.js';
-import { connectDatabase } from '../common/database/database.js';
-import { loadPostalFile } from '../common/geocoding/postal-file.js';
+import { SYSTEM_ACTOR } from './common/access/actor.js';
+import { parseDatabaseUrl } from './common/config.js';
+import { connectDatabase } from './common/database/database.js';
+import { loadPostalFile } from './common/geocoding/postal-file.js';
 
 const [filePath] = process.argv.slice(2);
 if (filePath === undefined) {
