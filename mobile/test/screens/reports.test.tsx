@@ -38,6 +38,18 @@ describe('Takings', () => {
     expect(await screen.findByRole('button', { name: /INV-/ })).toHaveTextContent(/40\.00/);
   });
 
+  it('loads the report on Retry after a server error', async () => {
+    const { network } = await openReport('sales');
+    network.injectServerError('/reports/takings');
+    await selectSegment('Takings');
+    await screen.findByText('Couldn’t load this');
+    network.restoreRequests();
+
+    await pressButton('Retry');
+
+    expect(await screen.findByText('Taken, after refunds')).toBeVisible();
+  });
+
   it('loads the previous day', async () => {
     await openReport('takings');
 
@@ -93,6 +105,25 @@ describe('Sales', () => {
     await pressButton(/1 line has no cost/);
 
     expect(await screen.findByRole('button', { name: /INV-/ })).toHaveTextContent(/30\.00/);
+  });
+
+  it('shares the report as PDF', async () => {
+    const { shareFile } = (await openReport('sales')).services.fileGateway;
+
+    await pressButton('Share this report');
+    await pressButton(/PDF/);
+
+    await waitFor(() => expect(shareFile).toHaveBeenCalled());
+    expect(Buffer.from(shareFile.mock.calls[0][0].bytes).toString()).toMatch(/^%PDF/);
+  });
+
+  it("opens an invoice from a tax's records", async () => {
+    await openReport('sales');
+
+    await pressButton(/20%/);
+    await pressButton(/INV-/);
+
+    expect(await screen.findByRole('heading', { name: new RegExp(invoice.number) })).toBeVisible();
   });
 
   it('keeps the period that was selected in Takings', async () => {

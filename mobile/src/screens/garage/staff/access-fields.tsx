@@ -12,6 +12,12 @@ import { useCurrentGarage } from '@/context/account-context';
 const ROLES = ['mechanic', 'advisor', 'admin'] as const;
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: STAFF_ROLE_LABELS[value] }));
 
+const ROLE_HINTS = {
+  mechanic: 'Handles jobs, appointments, estimates, invoices and stock.',
+  advisor: 'Handles jobs, appointments, estimates, invoices and stock, and sees today’s takings.',
+  admin: 'Full access at every location, including settings, staff, refunds and Insights.',
+};
+
 export const accessSchema = yup.object({
   role: yup.string().oneOf(ROLES).required(),
   locationIds: yup
@@ -57,14 +63,17 @@ function LocationsField(): ReactElement {
 export function AccessFields(): ReactElement {
   const { locations } = useCurrentGarage();
   const { control } = useFormContext<AccessValues>();
-  const isAdmin = useWatch({ control, name: 'role' }) === 'admin';
-  const hint = isAdmin
-    ? 'Full access at every location, including settings, staff, refunds and Insights.'
-    : 'Handles jobs, appointments, estimates, invoices and stock.';
+  const role = useWatch({ control, name: 'role' });
   return (
     <>
-      <SelectField control={control} name="role" label="Role" options={ROLE_OPTIONS} hint={hint} />
-      {!isAdmin && locations.length > 1 && <LocationsField />}
+      <SelectField
+        control={control}
+        name="role"
+        label="Role"
+        options={ROLE_OPTIONS}
+        hint={ROLE_HINTS[role]}
+      />
+      {role !== 'admin' && locations.length > 1 && <LocationsField />}
     </>
   );
 }
