@@ -114,6 +114,15 @@ it('withdraws a pending version that counts the withdrawn work', async () => {
   ]);
 });
 
+it('keeps a withdrawn answer in the sales report of its day', async () => {
+  await answerByLink([LABOUR_LINE]);
+
+  await changeCustomer();
+
+  const report = await readBody(admin.get('/reports/sales').query({ from: '2000-01-01' }));
+  expect(report).toMatchObject({ quotedTotal: 108, approvedTotal: 108 });
+});
+
 it('keeps an unanswered estimate pending', async () => {
   await sendLines(admin, job);
 

@@ -95,11 +95,13 @@ export async function retractPendingEstimate(
   await returnSentLinesToDraft(client, jobId);
 }
 
-/** Also clears the version's answer, which names its author. */
+/**
+ * Also clears the version's answer, which names its author. Its row of `estimate_answers` remains,
+ * so that the sales report of a past period does not change.
+ */
 export async function withdrawEstimate(client: DatabaseClient, estimateId: string): Promise<void> {
   await client.executeStatement(
-    `WITH answer AS (DELETE FROM estimate_answers WHERE estimate_id = $1)
-     UPDATE estimates SET status = 'withdrawn', partial_approval = NULL, response_channel = NULL,
+    `UPDATE estimates SET status = 'withdrawn', partial_approval = NULL, response_channel = NULL,
        responded_by_name = NULL, responded_at = NULL
      WHERE id = $1`,
     [estimateId],
