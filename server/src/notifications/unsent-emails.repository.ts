@@ -11,7 +11,7 @@ export interface Email {
 
 /**
  * A condition on `notifications`. False after the customer's address changed, or after the
- * document moved to another customer, was voided or was corrected.
+ * document moved to another customer, or was voided, superseded or corrected.
  */
 export const IS_EMAIL_CURRENT = `EXISTS (
   SELECT FROM unsent_emails
@@ -28,6 +28,10 @@ export const IS_EMAIL_CURRENT = `EXISTS (
       SELECT customer_id FROM payments WHERE id = document_id)
     AND NOT EXISTS (
       SELECT FROM invoices WHERE id = document_id AND voided_at > notifications.created_at)
+    AND NOT EXISTS (
+      SELECT FROM estimates JOIN estimates AS versions USING (job_id)
+      WHERE estimates.id = document_id AND estimates.status IN ('superseded', 'withdrawn')
+        AND versions.sent_at > notifications.created_at)
     AND NOT EXISTS (
       SELECT FROM payment_corrections
       WHERE payment_id = document_id AND at > notifications.created_at))`;

@@ -137,3 +137,11 @@ it('discards a receipt whose payment is corrected before delivery', async () => 
 
   expect(await listEmailsAfterRecovery()).toEqual([]);
 });
+
+it('discards an estimate that is superseded before delivery', async () => {
+  await emailDocument(admin, 'estimate', (await sendLines(admin, job)).id);
+
+  await sendLines(admin, job);
+
+  expect(await listEmailsAfterRecovery()).toEqual([]);
+});
