@@ -3,6 +3,8 @@ import { LineBreaker } from 'linebreak';
 /** A code point with its combining marks and joiners. The Thai vowel U+0E33 is shaped as a mark. */
 export const CLUSTER_PATTERN = /.[\p{Mark}\p{Join_Control}\u0E33]{0,4}/gu;
 
+/** Longer text is split without measuring it, because pdfkit caches the glyphs of all measured text. */
+const MAX_MEASURED_LENGTH = 200;
 const WORD_SEGMENTER = new Intl.Segmenter('en', { granularity: 'word' });
 
 /** From coarse to fine. The word segmenter finds the breaks in Thai, which has no spaces. */
@@ -23,7 +25,9 @@ export function wrapParagraph(
   let lineWidth = 0;
 
   function appendSegment(segment: string, depth: number): void {
-    const visibleWidth = measureWidth(segment.trimEnd());
+    const visibleText = segment.trimEnd();
+    const visibleWidth =
+      visibleText.length > MAX_MEASURED_LENGTH ? Infinity : measureWidth(visibleText);
     const splitSegment = SPLITTERS[depth];
     if (visibleWidth > maxWidth && splitSegment) {
       for (const part of splitSegment(segment)) {

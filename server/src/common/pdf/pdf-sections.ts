@@ -44,8 +44,10 @@ function hasContent({ value, url }: PdfField): boolean {
 function prepareLink(document: PDFKit.PDFDocument, frame: Frame, url: string): Block {
   const text = prepareText(document, frame, url, 'strong');
   const x = document.page.margins.left + frame.left;
+  // A URI action must be ASCII.
+  const { href } = new URL(url);
   return stackBlocks(document, [
-    createOverlay(() => document.link(x, document.y, frame.width, text.height, url)),
+    createOverlay(() => document.link(x, document.y, frame.width, text.height, href)),
     text,
   ]);
 }
