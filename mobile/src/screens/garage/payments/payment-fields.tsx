@@ -71,7 +71,7 @@ export function PaymentFields({
           control={control}
           name="reference"
           label="Reference (optional)"
-          hint="Such as the cheque or transfer number."
+          hint="Such as the cheque number. The customer sees it."
           autoCorrect={false}
         />
       </MoreFields>
