@@ -1,6 +1,6 @@
 import type { PricedWork } from '../jobs/estimates/estimates.schemas.js';
 import type { JobWork } from '../jobs/work/group-rules.js';
-import { isCostedKind } from '../jobs/work/line-detail-rules.js';
+import { isUncosted } from '../jobs/work/line-detail-rules.js';
 import { scaleAmount, sumDecimals } from '../pricing/decimals.js';
 import { splitDiscounts } from '../pricing/discount-split-rules.js';
 import { isCappedDiscount } from '../pricing/line-total-rules.js';
@@ -35,8 +35,5 @@ export function createInvoiceLines(
 /** Rounds each line's cost to `currency`, like its price. */
 export function calculateInvoiceCosts(lines: StoredInvoiceLine[], currency: string): InvoiceCosts {
   const costs = lines.map(({ unitCost, qty }) => scaleAmount(unitCost ?? 0, qty, 1, currency));
-  const uncostedLines = lines.filter(
-    ({ kind, unitCost = null }) => isCostedKind(kind) && unitCost === null,
-  );
-  return { costTotal: sumDecimals(costs), uncostedLineCount: uncostedLines.length };
+  return { costTotal: sumDecimals(costs), uncostedLineCount: lines.filter(isUncosted).length };
 }

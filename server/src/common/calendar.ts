@@ -1,6 +1,7 @@
 import { tz, TZDate } from '@date-fns/tz';
 import { addDays, addMonths, format, parseISO } from 'date-fns';
 import { z } from 'zod';
+import { FieldError } from './errors/api-error.js';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
 
@@ -24,4 +25,10 @@ export function addCalendarMonths(date: string, monthCount: number): string {
 /** Returns the instant at which clocks in `timeZone` show the `HH:mm` time on `date`. */
 export function getInstant(date: string, time: string, timeZone: string): Date {
   return new Date(parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime());
+}
+
+export function validateDateRange(from: string, to: string): void {
+  if (from > to) {
+    throw new FieldError('VALIDATION_FAILED', 'from', `Expected at most ${to}, received ${from}`);
+  }
 }

@@ -11,6 +11,5 @@ import { DocumentEmailsService } from './emails/document-emails.service.js';
   imports: [JobsModule, NotificationsModule],
   controllers: [CustomerDocumentsController, DocumentEmailsController, DocumentsController],
   providers: [DocumentEmailsService, DocumentsService],
-  exports: [DocumentsService],
 })
 export class DocumentsModule {}

@@ -66,9 +66,7 @@ export class DocumentsService {
 
   private async renderWithLogo(document: LoadedDocument): Promise<RenderedDocument> {
     const { description, logoMediaId, customerId, locationId, jobId } = document;
-    const logo = logoMediaId
-      ? await this.mediaService.findFile(logoMediaId, 'thumbnail')
-      : undefined;
+    const logo = await this.mediaService.findThumbnail(logoMediaId);
     return { ...(await renderPdf({ ...description, logo })), customerId, locationId, jobId };
   }
 }

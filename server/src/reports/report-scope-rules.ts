@@ -1,5 +1,6 @@
 import type { Staff } from '../common/access/session.js';
-import { ApiError, FieldError } from '../common/errors/api-error.js';
+import { validateDateRange } from '../common/calendar.js';
+import { ApiError } from '../common/errors/api-error.js';
 import type { PeriodQuery } from './reports.schemas.js';
 
 export interface ReportLocations {
@@ -19,9 +20,7 @@ export interface ReportScope extends ReportLocations {
 
 export function createReportScope(locations: ReportLocations, query: PeriodQuery): ReportScope {
   const { to = locations.latestDate, from = to } = query;
-  if (from > to) {
-    throw new FieldError('VALIDATION_FAILED', 'from', `${from} is after to ${to}`);
-  }
+  validateDateRange(from, to);
   return { ...locations, from, to };
 }
 

@@ -1,10 +1,10 @@
 import { getCalendarDate } from '../../common/calendar.js';
-import { isCostedKind } from '../../jobs/work/line-detail-rules.js';
+import { isUncosted } from '../../jobs/work/line-detail-rules.js';
 import { splitAmount, sumDecimals } from '../../pricing/decimals.js';
 import type { TaxAmount } from '../../pricing/pricing.schemas.js';
 import type { CreditNote } from '../credit-notes/credit-notes.schemas.js';
 import { getRoundingCurrency, removeIncludedTaxes } from '../credit-notes/credit-share-rules.js';
-import type { Invoice, InvoiceLine, StoredInvoiceLine } from '../invoices.schemas.js';
+import type { Invoice, InvoiceLine } from '../invoices.schemas.js';
 
 interface SubtotalShares {
   labourSubtotal: number;
@@ -24,10 +24,6 @@ export interface NewSalesEntry extends SubtotalShares {
   subtotal: number;
   taxes: TaxAmount[];
   tax: number;
-}
-
-function isUncosted({ kind, unitCost = null }: StoredInvoiceLine): boolean {
-  return isCostedKind(kind) && unitCost === null;
 }
 
 /** Returns each line's share of `invoice.subtotal`: after discounts, and without included tax. */

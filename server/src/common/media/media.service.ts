@@ -80,6 +80,11 @@ export class MediaService implements OnModuleInit {
     return this.mediaStorage.readFile(createFileKey(id, variant));
   }
 
+  /** Does not check access to `id`. */
+  async findThumbnail(id: string | null): Promise<Buffer | undefined> {
+    return id ? this.findFile(id, 'thumbnail') : undefined;
+  }
+
   /** Call it in the transaction that stores a reference to `mediaId`. */
   async requireOwnMedia(client: DatabaseClient, userId: string, mediaId: string): Promise<void> {
     requireFound(await lockOwnMedia(client, userId, mediaId), 'media', { mediaId });

@@ -2,8 +2,7 @@ import { differenceInCalendarDays, parseISO } from 'date-fns';
 import { calculateAgeing } from '../../billing/accounts/account-rules.js';
 import type { CustomerAccount } from '../../billing/accounts/accounts.schemas.js';
 import { sumAmounts } from '../../billing/ledger/allocation-rules.js';
-import { addCalendarMonths } from '../../common/calendar.js';
-import { FieldError } from '../../common/errors/api-error.js';
+import { addCalendarMonths, validateDateRange } from '../../common/calendar.js';
 import type { Payment } from '../../jobs/job-payments.schemas.js';
 import { sumDecimals } from '../../pricing/decimals.js';
 import type { StatementQuery } from '../documents.schemas.js';
@@ -47,9 +46,7 @@ export interface Statement
 export function resolvePeriod(query: StatementQuery, today: string): Required<StatementQuery> {
   const to = query.to && query.to < today ? query.to : today;
   const from = query.from ?? addCalendarMonths(to.replace(/\d\d$/, '01'), -1);
-  if (from > to) {
-    throw new FieldError('VALIDATION_FAILED', 'from', `Expected at most ${to}, received ${from}`);
-  }
+  validateDateRange(from, to);
   return { from, to };
 }
 

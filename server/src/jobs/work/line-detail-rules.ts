@@ -3,8 +3,12 @@ import { validateAmount } from '../../pricing/currency-rules.js';
 import type { LineKind } from '../../pricing/pricing.schemas.js';
 import { lineDetailsSchema, type LineItemUpdate } from './line-items.schemas.js';
 
-export function isCostedKind(kind: LineKind): boolean {
+function isCostedKind(kind: LineKind): boolean {
   return kind === 'part' || kind === 'sublet';
+}
+
+export function isUncosted(line: { kind: LineKind; unitCost?: number | null }): boolean {
+  return isCostedKind(line.kind) && typeof line.unitCost !== 'number';
 }
 
 /** Accepts `storedUnitCost` even with more decimals than `currency`. */

@@ -1,3 +1,5 @@
+import { Readable } from 'node:stream';
+import { StreamableFile } from '@nestjs/common';
 import Papa from 'papaparse';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { escapeCell } from '../../common/spreadsheet-text.js';
@@ -36,4 +38,12 @@ export async function* generateCsv(
       }
     }
   }
+}
+
+/** If `chunks` throws, `StreamableFile` destroys the response, so the client sees a failed transfer. */
+export function createCsvResponse(fileName: string, chunks: AsyncIterable<string>): StreamableFile {
+  return new StreamableFile(Readable.from(chunks, { objectMode: false }), {
+    type: 'text/csv; charset=utf-8',
+    disposition: `attachment; filename="${fileName}"`,
+  });
 }

@@ -1,5 +1,4 @@
-import { Readable } from 'node:stream';
-import { Injectable, StreamableFile } from '@nestjs/common';
+import { Injectable, type StreamableFile } from '@nestjs/common';
 import { selectLocationIds, type Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -10,7 +9,7 @@ import {
   listVehicleRecords,
 } from '../../service-history/history.repository.js';
 import type { ServiceRecordRow } from '../../service-history/service-records.schemas.js';
-import { generateCsv } from './export-csv.js';
+import { createCsvResponse, generateCsv } from './export-csv.js';
 import { EXPORT_TABLES } from './exports.repository.js';
 import type { ExportKind, ExportQuery, HistoryPdfQuery } from './exports.schemas.js';
 import { describeHistory } from './history-pdf.js';
@@ -32,7 +31,6 @@ function limitPdfRecords(records: ServiceRecordRow[]): ServiceRecordRow[] {
 export class ExportsService {
   constructor(private readonly database: Database) {}
 
-  /** If a query fails, `StreamableFile` destroys the response, so the client sees a failed transfer. */
   async exportRecords(staff: Staff, kind: ExportKind, query: ExportQuery): Promise<StreamableFile> {
     const locationIds = selectLocationIds(staff, query.locationId);
     const range = { from: query.from ?? '-infinity', to: query.to ?? 'infinity' };
@@ -41,13 +39,7 @@ export class ExportsService {
         ? await loadSalesJournalTable(this.database, locationIds, range)
         : EXPORT_TABLES[kind];
     const scopeIds = table.scope === 'garage' ? [staff.garageId] : locationIds;
-    const stream = Readable.from(generateCsv(this.database, table, scopeIds, range), {
-      objectMode: false,
-    });
-    return new StreamableFile(stream, {
-      type: 'text/csv; charset=utf-8',
-      disposition: `attachment; filename="${kind}.csv"`,
-    });
+    return createCsvResponse(`${kind}.csv`, generateCsv(this.database, table, scopeIds, range));
   }
 
   async getHistoryPdf(

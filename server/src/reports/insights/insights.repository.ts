@@ -20,20 +20,6 @@ const DELIVERED_JOBS = `
 
 const IS_APPROVED_LABOUR = `line_items.kind = 'labour' AND line_items.status = 'approved'`;
 
-/** Returns the latest of the locations' dates at `now`, so that a period omits no recent record. */
-export async function getLatestLocalDate(
-  client: DatabaseClient,
-  locationIds: string[],
-  now: Date,
-): Promise<string> {
-  const { date } = await client.queryRow<{ date: string }>(
-    `SELECT max(($2::timestamptz AT TIME ZONE time_zone)::date) AS date
-     FROM locations WHERE id = ANY ($1)`,
-    [locationIds, now],
-  );
-  return date;
-}
-
 export function listWeeklyRevenue(
   client: DatabaseClient,
   locationIds: string[],

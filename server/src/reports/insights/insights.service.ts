@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import { getUnpaidTotal } from '../../billing/invoices.repository.js';
-import { selectLocationIds, type Staff } from '../../common/access/session.js';
-import { Clock } from '../../common/clock.js';
+import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { sumDecimals } from '../../pricing/decimals.js';
+import { ReportScopesService } from '../report-scopes.service.js';
 import { createMetric, createPeriod, createPreviousPeriod } from './insights-rules.js';
 import {
-  getLatestLocalDate,
   listTopServices,
   listWeeklyRevenue,
   listWorkloads,
@@ -21,16 +20,17 @@ function sumRevenue(weeks: WeeklyRevenue[]): number {
 @Injectable()
 export class InsightsService {
   constructor(
-    private readonly clock: Clock,
     private readonly database: Database,
+    private readonly reportScopesService: ReportScopesService,
   ) {}
 
   async getInsights(staff: Staff, { locationId, weekCount }: InsightsQuery): Promise<Insights> {
     const { database } = this;
-    const locationIds = selectLocationIds(staff, locationId);
-    const today = await getLatestLocalDate(database, locationIds, this.clock.getCurrentTime());
-    const period = createPeriod(today, weekCount);
-    const previousPeriod = createPreviousPeriod(today, weekCount);
+    const { locationIds, latestDate } = await this.reportScopesService.resolveScope(staff, {
+      locationId,
+    });
+    const period = createPeriod(latestDate, weekCount);
+    const previousPeriod = createPreviousPeriod(latestDate, weekCount);
     const [topServices, weeks, previousWeeks, deliveries, previousDeliveries, workloads, unpaid] =
       await Promise.all([
         listTopServices(database, locationIds, period),

@@ -1,8 +1,8 @@
-import { Readable } from 'node:stream';
-import { Injectable, StreamableFile } from '@nestjs/common';
+import { Injectable, type StreamableFile } from '@nestjs/common';
 import { Database } from '../../common/database/database.js';
 import { MediaService } from '../../common/media/media.service.js';
 import { createPdfResponse, renderPdf } from '../../common/pdf/pdf-document.js';
+import { createCsvResponse } from '../exports/export-csv.js';
 import type { ReportContent } from './report-content.js';
 import { generateReportCsv } from './report-csv.js';
 import { getReportIssuer } from './report-files.repository.js';
@@ -25,18 +25,13 @@ export class ReportFilesService {
       this.database,
       content.scope.locationIds,
     );
-    const logo = logoMediaId
-      ? await this.mediaService.findFile(logoMediaId, 'thumbnail')
-      : undefined;
+    const logo = await this.mediaService.findThumbnail(logoMediaId);
     const description = await describeReport(content, issuer);
     const fileName = createFileName(content, 'pdf');
     return createPdfResponse(await renderPdf({ ...description, logo, fileName }));
   }
 
   createCsv(content: ReportContent): StreamableFile {
-    return new StreamableFile(Readable.from(generateReportCsv(content), { objectMode: false }), {
-      type: 'text/csv; charset=utf-8',
-      disposition: `attachment; filename="${createFileName(content, 'csv')}"`,
-    });
+    return createCsvResponse(createFileName(content, 'csv'), generateReportCsv(content));
   }
 }
