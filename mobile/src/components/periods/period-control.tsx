@@ -8,6 +8,7 @@ import { RadioRow } from '@/components/ui/radio-row';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { DateRangeSheet } from './date-range-sheet';
 import {
   CURRENT_MONTH,
@@ -83,7 +84,8 @@ function PeriodSheet({
 export function PeriodControl(props: PeriodControlProps): ReactElement {
   const { period, today, onChange, trailing } = props;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const label = period ? formatPeriod(period, today) : UNBOUNDED_LABEL;
+  const monthFormat = useIsNarrowWindow() ? 'short' : 'long';
+  const label = period ? formatPeriod(period, today, monthFormat) : UNBOUNDED_LABEL;
   return (
     <Row gap="sm">
       {period && (

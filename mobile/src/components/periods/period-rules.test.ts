@@ -30,8 +30,13 @@ describe('formatPeriod', () => {
     [{ unit: 'week', offset: 0 }, 'This week'],
     [{ unit: 'week', offset: -1 }, 'Jan 4 – Jan 10'],
     [{ unit: 'month', offset: -1 }, 'December 2026'],
+    [{ from: '2026-10-01', to: '2026-12-31' }, 'Oct 1 – Dec 31, 2026'],
     [{ from: '2026-12-30', to: '2027-01-02' }, 'Dec 30, 2026 – Jan 2, 2027'],
   ])('formats %j as %s', (period, expected) => {
     expect(formatPeriod(period, '2027-01-13')).toBe(expected);
+  });
+
+  it('abbreviates the month when monthFormat is short', () => {
+    expect(formatPeriod({ unit: 'month', offset: -1 }, '2027-01-13', 'short')).toBe('Dec 2026');
   });
 });

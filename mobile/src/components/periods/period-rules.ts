@@ -78,21 +78,29 @@ export function findPresetLabel(period: Period): string | undefined {
   )?.label;
 }
 
-/** Omits the year when both dates are in the year of `today`. */
+/** States a year that both dates share once, and omits it when it is the year of `today`. */
 export function formatDateRange({ from, to }: DateRange, today: string): string {
   const dates = [...new Set([from, to])];
-  const year = dates.every((date) => date.startsWith(today.slice(0, 4))) ? undefined : 'numeric';
+  const isMultiYear = !to.startsWith(from.slice(0, 4));
+  const isCurrentYear = to.startsWith(today.slice(0, 4));
   return dates
-    .map((date) => formatCalendarDate(date, { year, month: 'short', day: 'numeric' }))
+    .map((date) => {
+      const year = isMultiYear || (date === to && !isCurrentYear) ? 'numeric' : undefined;
+      return formatCalendarDate(date, { year, month: 'short', day: 'numeric' });
+    })
     .join(' – ');
 }
 
 /** Returns text such as "Today, Jan 13", "Jan 4 – Jan 10" or "December 2026". */
-export function formatPeriod(period: Period, today: string): string {
+export function formatPeriod(
+  period: Period,
+  today: string,
+  monthFormat: 'long' | 'short' = 'long',
+): string {
   const range = getDateRange(period, today);
   const unit = 'unit' in period ? period.unit : undefined;
   if (unit === 'month') {
-    return formatCalendarDate(range.from, { year: 'numeric', month: 'long' });
+    return formatCalendarDate(range.from, { year: 'numeric', month: monthFormat });
   }
   const presetLabel = findPresetLabel(period);
   const rangeLabel = formatDateRange(range, today);
