@@ -70,7 +70,7 @@ export function InvoiceSettingsScreen(): ReactElement {
         name="nextInvoiceNumber"
         label="Next invoice number"
         kind="integer"
-        hint="Raise it to continue an old series. No number is used twice."
+        hint="Raise it to continue an old series. Once an invoice uses it, you can’t go back to a lower number."
       />
       <TextField
         control={control}
