@@ -56,7 +56,7 @@ export class InvoiceIssuer {
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
       const now = this.clock.getCurrentTime();
       const dates = calculateInvoiceDates(now, await getInvoiceTerms(client, job));
-      const details = createInvoiceDetails(sources, billing, now);
+      const details = createInvoiceDetails(sources, billing.estimates, now);
       const newInvoice = { ...billing, ...dates, details, jobId, sequenceNumber };
       const invoiceId = await insertInvoice(client, newInvoice, now);
       await applyDeposits(client, jobId);

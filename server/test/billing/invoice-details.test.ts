@@ -44,10 +44,6 @@ it("keeps the job's texts after an edit", async () => {
   expect((await readBody(admin.get(`/invoices/${id}`))).details).toMatchObject(texts);
 });
 
-it('sums labour and parts', async () => {
-  expect(await createDetails()).toMatchObject({ labourSubtotal: 90, partsSubtotal: 30 });
-});
-
 it('lists the approvals, oldest first', async () => {
   const estimate = await sendLines(admin, job, [PART_LINE]);
   const path = `/tracking/${getTrackingToken(job)}/estimates/${estimate.id}/response`;

@@ -5,7 +5,6 @@ import {
 } from '../../customers/reminders/reminder-rules.js';
 import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
-import { sumTotals } from '../../pricing/line-total-rules.js';
 import type { StoredInvoiceLine } from '../invoices.schemas.js';
 import { type InvoiceDetails, invoiceDetailsSchema } from './invoice-details.schemas.js';
 
@@ -16,10 +15,7 @@ export interface BilledWork {
 }
 
 /** `nextService` is the reminder that delivery stored. */
-export type DetailSources = Omit<
-  InvoiceDetails,
-  'labourSubtotal' | 'partsSubtotal' | 'supplyDate' | 'approvals'
-> &
+export type DetailSources = Omit<InvoiceDetails, 'supplyDate' | 'approvals'> &
   Pick<
     Job,
     | 'customerName'
@@ -50,7 +46,7 @@ function listApprovals(estimates: Estimate[], customerName: string): InvoiceDeta
 
 export function createInvoiceDetails(
   sources: DetailSources,
-  { lines, estimates }: BilledWork,
+  estimates: Estimate[],
   issuedAt: Date,
 ): InvoiceDetails {
   const { stage, stageChangedAt, timeZone, odometerIn, odometerUnit } = sources;
@@ -62,8 +58,6 @@ export function createInvoiceDetails(
   };
   return invoiceDetailsSchema.parse({
     ...sources,
-    labourSubtotal: sumTotals(lines.filter(({ kind }) => kind === 'labour')),
-    partsSubtotal: sumTotals(lines.filter(({ kind }) => kind === 'part')),
     supplyDate,
     approvals: listApprovals(estimates, sources.customerName),
     nextService: sources.isOpen ? defaultNextService : sources.nextService,

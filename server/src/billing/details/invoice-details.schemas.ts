@@ -25,8 +25,6 @@ export const invoiceDetailsSchema = paymentOptionsSchema
     complaint: z.string(),
     workDone: z.string().nullable(),
     purchaseOrder: z.string().nullable(),
-    labourSubtotal: z.number().describe('The sum of the labour lines, before discounts'),
-    partsSubtotal: z.number().describe('The sum of the part lines, before discounts'),
     supplyDate: z.iso.date().describe('When the job became ready or delivered, or else issueDate'),
     approvals: z.array(approvalSchema).describe('Oldest first'),
     advisories: z
