@@ -31,8 +31,8 @@ export interface AppDependencies {
   providers: [
     {
       provide: Database,
-      useFactory: (config: Config) => connectDatabase(config.databaseUrl),
-      inject: [Config],
+      useFactory: (config: Config, clock: Clock) => connectDatabase(config.databaseUrl, clock),
+      inject: [Config, Clock],
     },
     { provide: MediaStorage, useClass: DirectoryMediaStorage },
     GeocodingService,

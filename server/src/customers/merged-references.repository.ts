@@ -3,6 +3,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 /** Every `table.column` with a foreign key to a mergeable table. A test compares it with the schema. */
 export const MERGED_REFERENCES = {
   customers: [
+    'audit_entries.customer_id',
     'bookings.customer_id',
     'invoices.customer_id',
     'jobs.customer_id',

@@ -1,4 +1,6 @@
 import type pg from 'pg';
+import type { Actor } from '../access/actor.js';
+import type { Clock } from '../clock.js';
 
 /**
  * A named statement is planned once per connection. Name only frequent lookups by key, because the
@@ -13,7 +15,11 @@ function convertToCamelCase(columnName: string): string {
 
 /** Runs SQL on the pool or inside one transaction. Column names are returned in camelCase. */
 export class DatabaseClient {
-  constructor(private readonly connection: pg.Pool | pg.PoolClient) {}
+  constructor(
+    private readonly connection: pg.Pool | pg.PoolClient,
+    readonly actor: Actor,
+    readonly clock: Clock,
+  ) {}
 
   async queryRows<Row>(statement: Statement, values: unknown[] = []): Promise<Row[]> {
     const query = typeof statement === 'string' ? { text: statement } : statement;

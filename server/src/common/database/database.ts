@@ -1,6 +1,7 @@
 import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
-import type { Actor } from '../access/actor.js';
+import { type Actor, SYSTEM_ACTOR } from '../access/actor.js';
+import { type Clock, systemClock } from '../clock.js';
 import { runOnce } from '../idempotency/run-once.js';
 import { DatabaseClient } from './database-client.js';
 
@@ -24,29 +25,23 @@ function logConnectionError(error: Error): void {
   logger.warn(`Database connection lost: ${error.message}`);
 }
 
-class Transaction extends DatabaseClient {
-  constructor(
-    connection: pg.PoolClient,
-    readonly actor: Actor,
-  ) {
-    super(connection);
-  }
-}
-
 export class Database extends DatabaseClient implements OnApplicationShutdown {
-  constructor(readonly pool: pg.Pool) {
-    super(pool);
+  constructor(
+    readonly pool: pg.Pool,
+    clock: Clock,
+  ) {
+    super(pool, SYSTEM_ACTOR, clock);
   }
 
   /** Starts every use case's transaction. An actor's repeated request gets the stored result. */
   async runTransaction<Result>(
     actor: Actor,
-    operation: (client: Transaction) => Promise<Result>,
+    operation: (client: DatabaseClient) => Promise<Result>,
   ): Promise<Result> {
     const connection = await this.pool.connect();
     try {
       await connection.query('BEGIN');
-      const client = new Transaction(connection, actor);
+      const client = new DatabaseClient(connection, actor, this.clock);
       const result = actor.idempotentRequest
         ? await runOnce(client, actor.idempotentRequest, () => operation(client))
         : await operation(client);
@@ -65,7 +60,7 @@ export class Database extends DatabaseClient implements OnApplicationShutdown {
   }
 }
 
-export function connectDatabase(databaseUrl: string): Database {
+export function connectDatabase(databaseUrl: string, clock: Clock = systemClock): Database {
   const pool = new pg.Pool({
     connectionString: databaseUrl,
     max: POOL_SIZE,
@@ -77,5 +72,5 @@ export function connectDatabase(databaseUrl: string): Database {
   pool.on('error', logConnectionError);
   // The pool listens only on idle connections. An unhandled error on an active one ends the process.
   pool.on('connect', (connection) => connection.on('error', logConnectionError));
-  return new Database(pool);
+  return new Database(pool, clock);
 }
