@@ -6,6 +6,7 @@ import type {
   StockCountInput,
   StockMove,
   StockMoveInput,
+  StockTransferInput,
 } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
@@ -61,5 +62,11 @@ export function useCreateStockMove(id: string): ApiMutation<StockMoveInput, Part
 export function useRecordStockCount(id: string): ApiMutation<StockCountInput, Part> {
   return useApiMutation(['part'], (api, body, header) =>
     api.POST('/parts/{id}/stock-counts', { body, params: { path: { id }, header } }),
+  );
+}
+
+export function useTransferStock(id: string): ApiMutation<StockTransferInput, Part> {
+  return useApiMutation(['part', 'job'], (api, body, header) =>
+    api.POST('/parts/{id}/transfers', { body, params: { path: { id }, header } }),
   );
 }

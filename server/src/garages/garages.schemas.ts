@@ -9,6 +9,7 @@ import {
   taxNameSchema,
   taxRateSchema,
 } from '../pricing/pricing-settings.schemas.js';
+import { createDecimalSchema } from '../pricing/pricing.schemas.js';
 import { invoiceSettingsInputSchema, invoiceSettingsSchema } from './invoice-settings.schemas.js';
 import { locationSchema } from './locations/locations.schemas.js';
 
@@ -32,6 +33,7 @@ export const garageUpdateSchema = garageFieldsSchema
     taxId: allowBlank(taxIdSchema),
     paymentTermsDays: paymentTermsDaysSchema,
     automaticFees: automaticFeesSchema,
+    markupPct: createDecimalSchema(0, 1000, 3).nullable(),
     logoMediaId: idSchema.nullable().describe('An upload of the caller. Null removes the logo.'),
   })
   .partial()
@@ -49,6 +51,10 @@ export const garageSchema = z
     taxName: z.string(),
     isTaxInclusive: z.boolean().describe('True when prices include tax'),
     automaticFees: z.array(automaticFeeSchema).describe('Added to every job'),
+    markupPct: z
+      .number()
+      .nullable()
+      .describe('Added to a cost to propose a price. Null proposes none.'),
     taxId: z.string().nullable(),
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
     ...invoiceSettingsSchema.shape,

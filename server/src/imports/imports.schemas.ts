@@ -32,6 +32,8 @@ export const importFieldSchema = z
     'cost',
     'price',
     'minQty',
+    'barcode',
+    'shelf',
     'location',
     'date',
     'description',

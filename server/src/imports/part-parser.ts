@@ -48,7 +48,9 @@ export async function parseParts(
         qty: reader.readDecimal(row, 'qty') ?? 0,
         cost: reader.readDecimal(row, 'cost') ?? 0,
         price: reader.readDecimal(row, 'price') ?? 0,
-        minQty: reader.readDecimal(row, 'minQty') ?? 0,
+        minQty: reader.readDecimal(row, 'minQty'),
+        barcode: reader.readText(row, 'barcode'),
+        shelf: reader.readText(row, 'shelf'),
       };
     },
     createRecord({ location: locationId, ...part }) {

@@ -137,6 +137,8 @@ export const PART_LAYOUT: TableLayout = {
       'Reorder Point',
       'Reorder Level',
     ],
+    barcode: ['Barcode', 'UPC', 'EAN', 'GTIN'],
+    shelf: ['Shelf', 'Shelf Location', 'Bin', 'Bin Location'],
     location: ['Location'],
   },
 };

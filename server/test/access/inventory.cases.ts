@@ -1,4 +1,5 @@
 import { buildPartInput, createPart } from '../factories/parts.js';
+import { createLocation } from '../factories/staff.js';
 
 function createPartCase(body?) {
   return {
@@ -24,4 +25,12 @@ export const cases = {
   listStockMoves: createPartCase(),
   createStockMove: createPartCase({ delta: 5, reason: 'purchase', note: 'Order 4471' }),
   recordStockCount: createPartCase({ qty: 7, note: 'Shelf B' }),
+  transferStock: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: async ({ admin }) => ({
+      params: { id: (await createPart(admin)).id },
+      body: { toLocationId: (await createLocation(admin, { name: 'Depot' })).id, qty: 1 },
+    }),
+  },
 };

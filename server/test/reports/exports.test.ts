@@ -150,8 +150,8 @@ describe('parts', () => {
     await createPart(admin, { sku: '00417', name: '=SUM(1,2)' });
 
     expect((await admin.get('/exports/parts')).text).toBe(
-      '\uFEFFSKU,Name,Quantity,Cost,Price,Min Quantity,Location\r\n' +
-        `'00417,"'=SUM(1,2)",10,18,30,2,Dupont Street\r\n`,
+      '\uFEFFSKU,Name,Quantity,Cost,Price,Min Quantity,Location,Barcode,Shelf\r\n' +
+        `'00417,"'=SUM(1,2)",10,18,30,2,Dupont Street,,\r\n`,
     );
   });
 

@@ -49,7 +49,8 @@ export const MESSAGES_BY_KIND: Record<ImportKind, ImportMessages> = {
       'Use your stock list or a supplier’s. Parts that you already have stay as they are.',
     columnGroups: [
       { title: 'Required', fields: ['sku', 'name'] },
-      { title: 'Optional, 0 when empty', fields: ['qty', 'cost', 'price', 'minQty'] },
+      { title: 'Optional, 0 when empty', fields: ['qty', 'cost', 'price'] },
+      { title: 'Optional', fields: ['minQty', 'barcode', 'shelf'] },
     ],
   },
   log_entries: {
@@ -91,6 +92,8 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   cost: 'Cost',
   price: 'Price',
   minQty: 'Min quantity',
+  barcode: 'Barcode',
+  shelf: 'Shelf',
   location: 'Location',
   date: 'Date',
   description: 'Description',

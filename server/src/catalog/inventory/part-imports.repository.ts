@@ -19,9 +19,10 @@ export function insertMissingParts(
 ): Promise<number> {
   return client.executeStatement(
     `WITH inserted AS (
-       INSERT INTO parts (location_id, sku, name, qty, cost, price, min_qty, search_text)
+       INSERT INTO parts (location_id, sku, name, qty, cost, price, min_qty, search_text, barcode, shelf)
        SELECT * FROM json_to_recordset($1) AS input ("locationId" uuid, sku text, name text,
-         qty numeric, cost numeric, price numeric, "minQty" numeric, "searchText" text)
+         qty numeric, cost numeric, price numeric, "minQty" numeric, "searchText" text,
+         barcode text, shelf text)
        ORDER BY "locationId", lower(sku)
        ON CONFLICT (location_id, lower(sku)) DO NOTHING
        RETURNING id, qty

@@ -12,10 +12,11 @@ interface PartRow extends Part {
 const PART_COLUMNS = `parts.*,
   (SELECT name FROM locations WHERE id = parts.location_id) AS location_name`;
 
-export function createSearchText({ name, sku }: Pick<Part, 'name' | 'sku'>): string {
-  return [name, sku]
-    .map((text) => normalizeSearchText(text).slice(0, MAX_SEARCH_TEXT_LENGTH / 2))
+export function createSearchText({ name, sku, barcode, shelf }: Omit<PartInput, 'qty'>): string {
+  return [name, sku, barcode, shelf]
+    .map((text) => normalizeSearchText(text ?? '').slice(0, MAX_SEARCH_TEXT_LENGTH / 2))
     .join(' ')
+    .slice(0, MAX_SEARCH_TEXT_LENGTH)
     .trim();
 }
 
@@ -37,7 +38,7 @@ function mapDuplicateSku(sku: string): (error: unknown) => never {
 export function listParts(
   client: DatabaseClient,
   locationIds: string[],
-  { search, isLowStock, isArchived, cursor, limit }: PartQuery,
+  { search, barcode, isLowStock, isArchived, cursor, limit }: PartQuery,
 ): Promise<PartRow[]> {
   const [firstPattern, ...otherPatterns] = createSearchPatterns(search);
   return client.queryRows(
@@ -50,6 +51,7 @@ export function listParts(
          AND ($3::boolean IS NULL OR is_low_stock = $3)
          AND ($4::text IS NULL OR (search_text LIKE $4 AND search_text LIKE ALL ($5::text[])))
          AND ($6::text IS NULL OR (search_text, id) > ($6, $7))
+         AND ($9::text IS NULL OR ltrim(barcode, '0') = ltrim($9, '0') OR lower(sku) = lower($9))
        ORDER BY search_text, id
        LIMIT $8
      ) AS parts
@@ -64,6 +66,7 @@ export function listParts(
       cursor?.searchText,
       cursor?.id,
       limit + 1,
+      barcode,
     ],
   );
 }
@@ -76,6 +79,17 @@ export function findPart(
   partId: string,
 ): Promise<Part | undefined> {
   return client.queryOptionalRow(SELECT_PART, [locationIds, partId]);
+}
+
+export function findPartBySku(
+  client: DatabaseClient,
+  locationId: string,
+  sku: string,
+): Promise<Part | undefined> {
+  return client.queryOptionalRow(
+    `SELECT ${PART_COLUMNS} FROM parts WHERE location_id = $1 AND lower(sku) = lower($2)`,
+    [locationId, sku],
+  );
 }
 
 /** Every write to a part or its stock moves takes this lock first, which serializes them. */
@@ -98,8 +112,8 @@ export function lockPartById(client: DatabaseClient, partId: string): Promise<Pa
 export function insertPart(client: DatabaseClient, part: Omit<PartInput, 'qty'>): Promise<Part> {
   return client
     .queryRow<Part>(
-      `INSERT INTO parts (location_id, sku, name, cost, price, min_qty, search_text)
-       VALUES ($1, $2, $3, $4, $5, $6, $7)
+      `INSERT INTO parts (location_id, sku, name, cost, price, min_qty, search_text, barcode, shelf)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
        RETURNING ${PART_COLUMNS}`,
       [
         part.locationId,
@@ -109,6 +123,8 @@ export function insertPart(client: DatabaseClient, part: Omit<PartInput, 'qty'>)
         part.price,
         part.minQty,
         createSearchText(part),
+        part.barcode,
+        part.shelf,
       ],
     )
     .catch(mapDuplicateSku(part.sku));
@@ -119,7 +135,7 @@ export function updatePart(client: DatabaseClient, part: Omit<Part, 'qty'>): Pro
     .queryRow<Part>(
       `UPDATE parts
        SET sku = $2, name = $3, cost = $4, price = $5, min_qty = $6, is_archived = $7,
-         search_text = $8
+         search_text = $8, barcode = $9, shelf = $10
        WHERE id = $1
        RETURNING ${PART_COLUMNS}`,
       [
@@ -131,6 +147,8 @@ export function updatePart(client: DatabaseClient, part: Omit<Part, 'qty'>): Pro
         part.minQty,
         part.isArchived,
         createSearchText(part),
+        part.barcode,
+        part.shelf,
       ],
     )
     .catch(mapDuplicateSku(part.sku));

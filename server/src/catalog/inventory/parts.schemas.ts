@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../common/pagination.js';
-import { createTextSchema, idSchema, nameSchema } from '../../common/schemas.js';
+import { allowBlank, createTextSchema, idSchema, nameSchema } from '../../common/schemas.js';
 import { createDecimalSchema, MAX_QUANTITY, priceSchema } from '../../pricing/pricing.schemas.js';
 
 export const stockLevelSchema = createDecimalSchema(0, MAX_QUANTITY, 3);
@@ -10,7 +10,9 @@ const partFieldsSchema = z.object({
   name: nameSchema,
   cost: priceSchema,
   price: priceSchema,
-  minQty: stockLevelSchema,
+  minQty: stockLevelSchema.nullable().optional().describe('Null disables the low-stock alert'),
+  barcode: allowBlank(createTextSchema(64)),
+  shelf: allowBlank(createTextSchema(64)),
 });
 
 export const partInputSchema = partFieldsSchema
@@ -31,7 +33,13 @@ export const partQuerySchema = createPageQuerySchema(
   z.object({ searchText: createTextSchema(2000), id: idSchema }),
 ).extend({
   locationId: idSchema.optional(),
-  search: createTextSchema(200).optional().describe('Words of the name or SKU, in any order'),
+  search: createTextSchema(200)
+    .optional()
+    .describe('Words of the name, SKU, barcode or shelf, in any order'),
+  barcode: createTextSchema(64)
+    .min(1)
+    .optional()
+    .describe('Equals the SKU, or the barcode apart from leading zeros'),
   isLowStock: z.stringbool().optional(),
   isArchived: z.stringbool().default(false),
 });
@@ -47,7 +55,9 @@ export const partSchema = z
     qty: z.number(),
     cost: z.number(),
     price: z.number(),
-    minQty: z.number(),
+    minQty: z.number().nullable(),
+    barcode: z.string().nullable(),
+    shelf: z.string().nullable(),
     isLowStock: z.boolean(),
     isArchived: z.boolean(),
   })

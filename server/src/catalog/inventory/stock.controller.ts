@@ -5,6 +5,7 @@ import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
 import { type Part, partSchema } from './parts.schemas.js';
+import { StockTransfersService } from './stock-transfers.service.js';
 import {
   type StockCountInput,
   stockCountInputSchema,
@@ -14,12 +15,17 @@ import {
   type StockMoveQuery,
   stockMoveQuerySchema,
   stockMoveSchema,
+  type StockTransferInput,
+  stockTransferInputSchema,
 } from './stock.schemas.js';
 import { StockService } from './stock.service.js';
 
 @Controller('parts/:id')
 export class StockController {
-  constructor(private readonly stockService: StockService) {}
+  constructor(
+    private readonly stockService: StockService,
+    private readonly stockTransfersService: StockTransfersService,
+  ) {}
 
   @Get('stock-moves')
   @Audience('staff')
@@ -54,5 +60,17 @@ export class StockController {
     @Body({ schema: stockCountInputSchema }) input: StockCountInput,
   ): Promise<Part> {
     return this.stockService.recordStockCount(staff, partId, input);
+  }
+
+  @Post('transfers')
+  @Audience('staff')
+  @Idempotent()
+  @ReturnsCreated(partSchema)
+  transferStock(
+    @CurrentStaff() staff: Staff,
+    @IdParam() partId: string,
+    @Body({ schema: stockTransferInputSchema }) input: StockTransferInput,
+  ): Promise<Part> {
+    return this.stockTransfersService.transferStock(staff, partId, input);
   }
 }

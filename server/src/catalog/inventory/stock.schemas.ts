@@ -1,7 +1,11 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { allowBlank, idSchema, instantSchema, noteSchema } from '../../common/schemas.js';
-import { createDecimalSchema, MAX_QUANTITY } from '../../pricing/pricing.schemas.js';
+import {
+  createDecimalSchema,
+  MAX_QUANTITY,
+  quantitySchema,
+} from '../../pricing/pricing.schemas.js';
 import { stockLevelSchema } from './parts.schemas.js';
 
 export const stockMoveInputSchema = z
@@ -25,6 +29,15 @@ export const stockCountInputSchema = z
   .object({ qty: stockLevelSchema.describe('The counted quantity'), note: allowBlank(noteSchema) })
   .meta({ id: 'StockCountInput' });
 export type StockCountInput = z.output<typeof stockCountInputSchema>;
+
+export const stockTransferInputSchema = z
+  .object({
+    toLocationId: idSchema,
+    qty: quantitySchema,
+    confirmNegativeStock: stockMoveInputSchema.shape.confirmNegativeStock,
+  })
+  .meta({ id: 'StockTransferInput' });
+export type StockTransferInput = z.output<typeof stockTransferInputSchema>;
 
 export const stockMoveQuerySchema = createPageQuerySchema(z.int());
 export type StockMoveQuery = z.output<typeof stockMoveQuerySchema>;

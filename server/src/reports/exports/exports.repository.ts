@@ -115,9 +115,19 @@ export const EXPORT_TABLES: Record<Exclude<ExportKind, 'sales-journal'>, ExportT
   ...BILLING_EXPORT_TABLES,
   parts: {
     scope: 'location',
-    headers: ['SKU', 'Name', 'Quantity', 'Cost', 'Price', 'Min Quantity', 'Location'],
+    headers: [
+      'SKU',
+      'Name',
+      'Quantity',
+      'Cost',
+      'Price',
+      'Min Quantity',
+      'Location',
+      'Barcode',
+      'Shelf',
+    ],
     sql: `SELECT lower(sku) AS cursor,
-        json_build_array(sku, name, qty, cost, price, min_qty, ${LOCATION_NAME}) AS cells
+        json_build_array(sku, name, qty, cost, price, min_qty, ${LOCATION_NAME}, barcode, shelf) AS cells
       FROM parts
       WHERE location_id = $1 AND NOT is_archived AND ($2::text IS NULL OR lower(sku) > $2)
         AND (${IS_UNBOUNDED} OR (

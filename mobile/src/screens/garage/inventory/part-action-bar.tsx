@@ -1,17 +1,21 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useUpdatePart } from '@/api/parts';
 import type { Part } from '@/api/schema.generated';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
+import { useCurrentGarage } from '@/context/account-context';
 import { showSuccessToast } from '@/lib/toasts';
+import { TransferStockSheet } from './transfer-stock-sheet';
 
 export function PartActionBar({ part }: { part: Part }): ReactElement {
   const navigation = useNavigation();
   const updatePart = useUpdatePart(part.id);
   const requestConfirmation = useConfirmDialog();
+  const canTransfer = useCurrentGarage().locations.some(({ id }) => id !== part.locationId);
+  const [isTransferOpen, setIsTransferOpen] = useState(false);
 
   async function archivePart(): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -37,11 +41,17 @@ export function PartActionBar({ part }: { part: Part }): ReactElement {
   ) : (
     <ActionBar>
       <IconButton icon="archive" label="Archive part" shape="square" onPress={archivePart} />
+      {canTransfer && (
+        <Button label="Transfer" variant="secondary" onPress={() => setIsTransferOpen(true)} />
+      )}
       <Button
         label="Adjust stock"
         isFlexible
         onPress={() => navigation.navigate('AdjustStock', { partId: part.id })}
       />
+      {isTransferOpen && (
+        <TransferStockSheet part={part} onClose={() => setIsTransferOpen(false)} />
+      )}
     </ActionBar>
   );
 }

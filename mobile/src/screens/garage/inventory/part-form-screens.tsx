@@ -82,7 +82,7 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
           name="minQty"
           label="Minimum level"
           kind="decimal"
-          placeholder="0"
+          placeholder="No alert"
           hint="Alerts at or below this."
         />
       </FieldRow>

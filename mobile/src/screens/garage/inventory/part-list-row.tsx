@@ -34,7 +34,9 @@ export function PartListRow({ part }: { part: Part }): ReactElement {
           >
             {formatQuantity(part.qty)}
           </Text>
-          <Text variant="caption">min. {formatQuantity(part.minQty)}</Text>
+          {part.minQty !== null && (
+            <Text variant="caption">min. {formatQuantity(part.minQty)}</Text>
+          )}
         </Column>
       }
       onPress={() => navigation.navigate('Part', { partId: part.id })}

@@ -30,7 +30,8 @@ export function StockLevelCard({ part }: { part: Part }): ReactElement {
         <Column gap="none" isFlexible>
           <Text variant="display">{formatQuantity(part.qty)} in stock</Text>
           <Text variant="caption">
-            Minimum level {formatQuantity(part.minQty)} · {part.locationName}
+            {part.minQty === null ? 'No minimum' : `Minimum level ${formatQuantity(part.minQty)}`} ·{' '}
+            {part.locationName}
           </Text>
         </Column>
         {(part.isLowStock || part.isArchived) && <Badge label={label} color={color} />}

@@ -7,11 +7,12 @@ export function getStockStatus(part: Part): { label: string; icon: SolidIconName
   if (part.isArchived) {
     return { label: 'Archived', icon: 'box-archive', color: colors.textMuted };
   }
-  if (part.qty <= 0) {
+  if (part.isLowStock && part.qty <= 0) {
     return { label: 'Out of stock', icon: 'circle-exclamation', color: colors.danger };
   }
   if (part.isLowStock) {
     return { label: 'Low stock', icon: 'triangle-exclamation', color: colors.warning };
   }
-  return { label: 'In stock', icon: getWorkIcon(part.name, 'gear'), color: colors.textMuted };
+  const label = part.qty > 0 ? 'In stock' : 'Out of stock';
+  return { label, icon: getWorkIcon(part.name, 'gear'), color: colors.textMuted };
 }

@@ -26,7 +26,7 @@ function LowStockRow({ part }: { part: Part }): ReactElement {
       title={part.name}
       subtitle={joinDetails(
         part.qty > 0 ? `${formatQuantity(part.qty)} left` : 'None left',
-        `minimum ${formatQuantity(part.minQty)}`,
+        part.minQty !== null && `minimum ${formatQuantity(part.minQty)}`,
         locationLabel,
       )}
       leading={<IconTile icon={icon} color={color} />}
