@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
+import { recordChange } from '../common/audit/audit.repository.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
@@ -62,6 +63,8 @@ export class InvoiceIssuer {
       await applyDeposits(client, jobId);
       const invoice = await getInvoice(client, invoiceId);
       await insertSalesEntry(client, invoiceId, createInvoiceEntry(invoice));
+      const after = { total: invoice.total };
+      await recordChange(client, { entity: 'invoice', jobId, subject: invoice.number, after });
       const text = `Invoice ${invoice.number} was issued for job ${job.number}.`;
       await this.jobNotifier.notifyCustomer(client, job, {
         kind: 'invoice_issued',
@@ -87,6 +90,13 @@ export class InvoiceIssuer {
       const now = this.clock.getCurrentTime();
       await markInvoiceVoid(client, invoiceId, { reason, byName: staff.name }, now);
       await insertSalesEntry(client, invoiceId, createVoidEntry(invoice, now));
+      await recordChange(client, {
+        entity: 'invoice',
+        jobId: job.id,
+        subject: invoice.number,
+        before: { status: invoice.status },
+        after: { status: 'void', reason },
+      });
       const smsText = `Invoice ${invoice.number} for job ${job.number} was cancelled.`;
       await this.jobNotifier.notifyCustomer(client, job, {
         kind: 'invoice_voided',

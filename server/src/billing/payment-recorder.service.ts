@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
+import type { Change } from '../common/audit/audit-rules.js';
+import { recordChange } from '../common/audit/audit.repository.js';
 import { getCalendarDate } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
@@ -27,6 +29,12 @@ import { lockJobLedger } from './ledger/ledger-access.js';
 import { getLedgerSettings, insertPayment } from './ledger/payments.repository.js';
 import type { PaymentInput } from './ledger/payments.schemas.js';
 
+interface LedgerEntry extends PaymentInput, Pick<Payment, 'kind'> {
+  depositJobId?: string;
+  /** The division of `amount` among jobs. The record of changes has one entry for each. */
+  shares: { jobId?: string; amount: number }[];
+}
+
 /** Records payments, deposits and refunds. */
 @Injectable()
 export class PaymentRecorder {
@@ -40,7 +48,8 @@ export class PaymentRecorder {
     return this.database.runTransaction(staff, async (client) => {
       const { invoice } = await lockInvoice(client, staff, invoiceId);
       const shares = allocatePayment(listBalanceShares([invoice]), input, invoice.currency);
-      const paymentId = await this.addEntry(client, staff, invoice, { ...input, kind: 'payment' });
+      const payment = { ...input, kind: 'payment' as const, shares };
+      const paymentId = await this.addEntry(client, staff, invoice, payment);
       await addAllocations(client, paymentId, shares);
       return getInvoice(client, invoiceId);
     });
@@ -55,9 +64,10 @@ export class PaymentRecorder {
       }
       const { currency } = await getLedgerSettings(client, job.locationId);
       validateAmount('amount', input.amount, currency);
-      const deposit = { ...input, kind: 'payment' as const, depositJobId: jobId };
+      const shares = [{ jobId, amount: input.amount }];
+      const deposit = { ...input, kind: 'payment' as const, depositJobId: jobId, shares };
       const paymentId = await this.addEntry(client, staff, job, deposit);
-      await addAllocations(client, paymentId, [{ jobId, amount: input.amount }]);
+      await addAllocations(client, paymentId, shares);
       return this.jobsService.loadJob(client, staff, jobId);
     });
   }
@@ -85,7 +95,8 @@ export class PaymentRecorder {
     const shares = takeAmount(await listInvoiceAllocations(client, invoice.id), input.amount);
     let target = CREDIT_TARGET;
     if (method && input.amount > 0) {
-      const refund = { ...input, method, kind: 'refund' as const };
+      const refundShare = { jobId: invoice.jobId, amount: input.amount };
+      const refund = { ...input, method, kind: 'refund' as const, shares: [refundShare] };
       const refundId = await this.addEntry(client, staff, invoice, refund);
       target = { jobId: invoice.jobId, invoiceId: invoice.id, refundId };
     }
@@ -97,13 +108,21 @@ export class PaymentRecorder {
     client: DatabaseClient,
     staff: Staff,
     { customerId, locationId }: { customerId: string; locationId: string },
-    entry: PaymentInput & Pick<Payment, 'kind'> & { depositJobId?: string },
+    entry: LedgerEntry,
   ): Promise<string> {
     const now = this.clock.getCurrentTime();
     const today = getCalendarDate(now, (await getLedgerSettings(client, locationId)).timeZone);
     const { date = today, reference = null, note = null, depositJobId = null } = entry;
     validatePaymentDate(date, today);
     const parties = { customerId, locationId, byUserId: staff.userId, byName: staff.name };
+    await recordChange(
+      client,
+      ...entry.shares.map(({ jobId, amount }): Change => ({
+        entity: depositJobId ? 'deposit' : entry.kind,
+        ...(jobId ? { jobId } : { customerId }),
+        after: { ...entry, amount, date },
+      })),
+    );
     return insertPayment(
       client,
       { ...entry, ...parties, date, reference, note, depositJobId },

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { lockUsersByPhone } from '../accounts/users/users.repository.js';
 import type { Staff } from '../common/access/session.js';
+import { recordChange } from '../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
@@ -52,6 +53,7 @@ export class CustomersService {
     const phones = values.phone ? [values.phone] : [];
     await lockUsersByPhone(client, phones);
     const customerId = await insertCustomer(client, garageId, values);
+    await recordChange(client, { entity: 'customer', customerId, after: {} });
     await this.linkingService.linkCustomersByPhone(client, phones);
     await publishChange(client, 'customer', customerId, [garageId]);
     return customerId;

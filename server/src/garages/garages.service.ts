@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
+import { recordChange } from '../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError, requireFound } from '../common/errors/api-error.js';
@@ -28,6 +29,7 @@ async function setNextInvoiceNumber(
   garageId: string,
   nextNumber: number,
 ): Promise<void> {
+  const previousNumber = await getNextCounterValue(client, garageId, 'invoice');
   // The counter's lock comes first, so that the check includes an invoice that is being issued.
   await setNextCounterValue(client, garageId, 'invoice', nextNumber);
   const highestNumber = await getHighestInvoiceNumber(client, garageId);
@@ -35,6 +37,11 @@ async function setNextInvoiceNumber(
     const message = `Expected more than the highest issued number ${highestNumber}, received ${nextNumber}`;
     throw new FieldError('INVOICE_NUMBER_TOO_LOW', 'nextInvoiceNumber', message);
   }
+  await recordChange(client, {
+    entity: 'garage',
+    before: { nextInvoiceNumber: previousNumber },
+    after: { nextInvoiceNumber: nextNumber },
+  });
 }
 
 @Injectable()
@@ -75,6 +82,7 @@ export class GaragesService {
       if (update.nextInvoiceNumber !== undefined) {
         await setNextInvoiceNumber(client, garageId, update.nextInvoiceNumber);
       }
+      await recordChange(client, { entity: 'garage', before: previousGarage, after: garage });
       await publishChange(client, 'garage', garageId, [garageId]);
       if (hasPricingChange(garage, previousGarage)) {
         // This can change the totals or `hasOutdatedTaxes` of all open jobs. Reconnecting refetches them.

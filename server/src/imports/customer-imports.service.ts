@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { Injectable } from '@nestjs/common';
 import { requireLocationInScope, type Staff } from '../common/access/session.js';
+import { recordChange } from '../common/audit/audit.repository.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
@@ -119,6 +120,13 @@ export class CustomerImportsService {
       const linkedCustomerIds = await lockLinkedCustomersByPhone(client, garageId, phones);
       await this.linkingService.linkVehicles(client, linkedCustomerIds);
       await publishChange(client, 'customer', garageId, [garageId]);
+      const { createdCount: rowCount, createdVehicleCount: vehicleCount = 0 } = counts;
+      if (rowCount + vehicleCount > 0) {
+        await recordChange(client, {
+          entity: 'customer_import',
+          after: { rowCount, vehicleCount },
+        });
+      }
       return counts;
     });
   }

@@ -4,6 +4,7 @@ import {
   insertMissingParts,
 } from '../catalog/inventory/part-imports.repository.js';
 import { requireLocationInScope, type Staff } from '../common/access/session.js';
+import { recordChange } from '../common/audit/audit.repository.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
@@ -48,7 +49,12 @@ export class ImportsService {
           await publishChange(client, 'part', query.locationId, [
             ...new Set(parts.map((part) => part.locationId)),
           ]);
-          return insertMissingParts(client, parts, staff.name, this.clock.getCurrentTime());
+          const now = this.clock.getCurrentTime();
+          const rowCount = await insertMissingParts(client, parts, staff.name, now);
+          if (rowCount > 0) {
+            await recordChange(client, { entity: 'part_import', after: { rowCount } });
+          }
+          return rowCount;
         });
     return { ...report, createdCount, existingCount: parts.length - createdCount };
   }

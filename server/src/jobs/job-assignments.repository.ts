@@ -1,5 +1,28 @@
+import type { AuditedValues, Change } from '../common/audit/audit-rules.js';
+import { recordChange } from '../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { JOB_ROW_COLUMNS, type JobRow, publishJobChange } from './jobs.repository.js';
+
+/** Records that the mechanic of each of `jobs` changed from `oldMechanicId` to `newMechanicId`. */
+export async function recordAssignment(
+  client: DatabaseClient,
+  jobs: JobRow[],
+  oldMechanicId: string | null,
+  newMechanicId: string | null,
+): Promise<void> {
+  const [before, after] = await client.queryRows<AuditedValues>(
+    `SELECT id AS mechanic_id,
+       coalesce((SELECT name FROM users WHERE id = user_id), former_name) AS mechanic_name
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS mechanic (id)
+     LEFT JOIN staff_members USING (id)
+     ORDER BY ordinality`,
+    [[oldMechanicId, newMechanicId]],
+  );
+  await recordChange(
+    client,
+    ...jobs.map(({ id }): Change => ({ entity: 'assignment', jobId: id, before, after })),
+  );
+}
 
 /** Removes `mechanicId` from the open jobs of `locationIds`, and publishes each change. */
 export async function unassignOpenJobs(
@@ -15,6 +38,7 @@ export async function unassignOpenJobs(
      RETURNING ${JOB_ROW_COLUMNS}`,
     [mechanicId, locationIds],
   );
+  await recordAssignment(client, jobs, mechanicId, null);
   for (const job of jobs) {
     await publishJobChange(client, job);
   }

@@ -9,6 +9,7 @@ import type { Totals } from '../pricing/pricing.schemas.js';
 import { calculateTotals } from '../pricing/total-rules.js';
 import { listEstimates } from './estimates/estimates.repository.js';
 import { requireJob } from './job-access.js';
+import { recordAssignment } from './job-assignments.repository.js';
 import { calculateJobBalance } from './job-balance-rules.js';
 import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
@@ -116,6 +117,9 @@ export class JobsService {
           text: `${staff.name} assigned this job to you.`,
         });
       }
+    }
+    if (update.mechanicId !== undefined && update.mechanicId !== job.mechanicId) {
+      await recordAssignment(client, [job], job.mechanicId, update.mechanicId);
     }
     await updateJob(client, { ...job, ...update });
     await publishJobChange(client, job);

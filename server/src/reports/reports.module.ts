@@ -1,4 +1,6 @@
 import { Module } from '@nestjs/common';
+import { ChangesController } from './changes/changes.controller.js';
+import { ChangesService } from './changes/changes.service.js';
 import { ExportsController } from './exports/exports.controller.js';
 import { ExportsService } from './exports/exports.service.js';
 import { InsightsController } from './insights/insights.controller.js';
@@ -14,6 +16,7 @@ import { TakingsService } from './takings/takings.service.js';
 
 @Module({
   controllers: [
+    ChangesController,
     ExportsController,
     InsightsController,
     ReceivablesController,
@@ -21,6 +24,7 @@ import { TakingsService } from './takings/takings.service.js';
     TakingsController,
   ],
   providers: [
+    ChangesService,
     ExportsService,
     InsightsService,
     ReceivablesService,

@@ -25,6 +25,7 @@ const GARAGE_TABLES = [
   'invoices',
   'payments',
   'messages',
+  'audit_entries',
 ];
 
 const server = useTestServer();
@@ -132,12 +133,13 @@ describe("after an owner's purge", () => {
 describe("after a mechanic's purge", () => {
   let admin;
   let job;
+  let mechanic;
   let photo;
   let expectedFiles;
 
   beforeAll(async () => {
     admin = await createGarage(server);
-    const mechanic = await createStaffMember(admin);
+    mechanic = await createStaffMember(admin);
     job = await createJob(mechanic);
     photo = await addJobPhoto(mechanic, job);
     expectedFiles = await listMediaFiles();
@@ -147,6 +149,12 @@ describe("after a mechanic's purge", () => {
 
   it('the job lists their photo', async () => {
     expect(await listJobPhotos(admin, job)).toMatchObject([{ id: photo.id }]);
+  });
+
+  it('the record of changes holds no ID, email or phone of their account', async () => {
+    const { id, email, phone } = mechanic.user;
+
+    expect(listMatchingTables(await dumpTables(), id, email, phone)).not.toContain('audit_entries');
   });
 
   it('the photo files remain', async () => {

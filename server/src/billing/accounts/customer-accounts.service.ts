@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { requireLocationInScope, type Staff } from '../../common/access/session.js';
+import type { Change } from '../../common/audit/audit-rules.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -77,7 +79,7 @@ export class CustomerAccountsService {
       const parties = { customerId, locationId: requireLocationInScope(staff, input.locationId) };
       await lockCustomerLedger(client, staff, customerId);
       const { shares } = await this.planAllocation(client, staff, customerId, input);
-      const payment = { ...input, kind: 'payment' as const };
+      const payment = { ...input, kind: 'payment' as const, shares };
       const paymentId = await this.paymentRecorder.addEntry(client, staff, parties, payment);
       await addAllocations(client, paymentId, shares);
       return getCustomerPayment(client, staff.locationIds, paymentId);
@@ -93,7 +95,16 @@ export class CustomerAccountsService {
         const message = `${sumAmounts(shares)} exceeds credit ${credit}`;
         throw new FieldError('INSUFFICIENT_CREDIT', 'amount', message);
       }
-      for (const { amount, ...target } of takeAmount(shares, credit)) {
+      const creditShares = takeAmount(shares, credit);
+      await recordChange(
+        client,
+        ...creditShares.map((share): Change => ({
+          entity: 'credit_allocation',
+          jobId: share.jobId,
+          after: share,
+        })),
+      );
+      for (const { amount, ...target } of creditShares) {
         const sources = await listCreditAllocations(client, staff.locationIds, customerId);
         await moveAllocations(client, takeAmount(sources, amount), target);
       }
@@ -113,7 +124,8 @@ export class CustomerAccountsService {
         (source) => (jobId ? source.jobId === jobId : source.jobNumber === null),
       );
       validateRefund(sources, input.amount, await getGarageCurrency(client, staff.garageId));
-      const refund = { ...input, kind: 'refund' as const };
+      const shares = [{ jobId, amount: input.amount }];
+      const refund = { ...input, kind: 'refund' as const, shares };
       const refundId = await this.paymentRecorder.addEntry(client, staff, parties, refund);
       await moveAllocations(client, takeAmount(sources, input.amount), { jobId, refundId });
       return this.loadAccount(client, staff, customerId);

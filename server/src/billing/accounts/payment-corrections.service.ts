@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { getCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
@@ -40,6 +41,7 @@ import {
 import type { PaymentCorrectionInput } from '../ledger/payments.schemas.js';
 import { getCustomerPayment, listOpenInvoices } from './accounts.repository.js';
 import type { CustomerPayment } from './accounts.schemas.js';
+import { listCorrectionChanges } from './correction-change-rules.js';
 
 const CORRECTABLE_FIELD_NAMES = ['amount', 'method', 'date', 'reference'] as const;
 
@@ -137,6 +139,14 @@ export class PaymentCorrectionsService {
           : decreaseAmount(client, change));
         await updatePayment(client, payment, { reason, byName: staff.name, now });
         await refreshTargets(client, allocations);
+        const newAllocations = await listPaymentAllocations(client, paymentId);
+        await recordChange(
+          client,
+          ...listCorrectionChanges(previous, { ...payment, reason }, [
+            ...allocations,
+            ...newAllocations,
+          ]),
+        );
       }
       return getCustomerPayment(client, locationIds, paymentId);
     });

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { getCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
@@ -54,6 +55,12 @@ export class CreditNotesService {
       };
       const id = await insertCreditNote(client, creditNote, now);
       await insertSalesEntry(client, invoiceId, createCreditEntry(invoice, { ...creditNote, id }));
+      await recordChange(client, {
+        entity: 'credit_note',
+        jobId: job.id,
+        subject: invoice.number,
+        after: creditNote,
+      });
       await publishInvoiceChange(client, job, invoiceId);
       return getInvoice(client, invoiceId);
     });

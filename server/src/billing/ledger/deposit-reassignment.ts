@@ -1,3 +1,4 @@
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
@@ -18,6 +19,10 @@ export async function reassignDeposits(
       'JOB_HAS_DEPOSITS',
       `jobId ${job.id} has depositTotal ${sumAmounts(deposits)}. Set shouldMoveDeposits.`,
     );
+  }
+  if (deposits.length > 0 && !shouldMoveDeposits) {
+    const before = { amount: sumAmounts(deposits) };
+    await recordChange(client, { entity: 'deposit', jobId: job.id, before });
   }
   await (shouldMoveDeposits
     ? transferAllocations(client, deposits, job.customerId)

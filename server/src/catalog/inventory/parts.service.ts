@@ -4,6 +4,7 @@ import {
   selectLocationIds,
   type Staff,
 } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
@@ -54,6 +55,7 @@ export class PartsService {
     return this.database.runTransaction(staff, async (client) => {
       validatePrices(input, await getGarageCurrency(client, staff.garageId));
       const part = await insertPart(client, input);
+      await recordChange(client, { entity: 'part', subject: part.name, after: part });
       await publishPartChange(client, part);
       return this.stockService.moveStock(client, createStockMover(staff), {
         partId: part.id,
@@ -71,7 +73,9 @@ export class PartsService {
       });
       validatePrices(update, await getGarageCurrency(client, staff.garageId), part);
       await publishPartChange(client, part);
-      return updatePart(client, { ...part, ...update });
+      const after = await updatePart(client, { ...part, ...update });
+      await recordChange(client, { entity: 'part', subject: after.name, before: part, after });
+      return after;
     });
   }
 }

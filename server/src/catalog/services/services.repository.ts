@@ -15,15 +15,22 @@ function serializeParts(parts: ServiceInput['parts']): string | undefined {
   return parts && JSON.stringify(parts.map(({ sku, name = sku, qty }) => ({ sku, name, qty })));
 }
 
+const SELECT_SERVICE = 'SELECT * FROM services WHERE garage_id = $1 AND id = $2';
+
+export function lockService(
+  client: DatabaseClient,
+  garageId: string,
+  serviceId: string,
+): Promise<ServiceRow | undefined> {
+  return client.queryOptionalRow(`${SELECT_SERVICE} FOR NO KEY UPDATE`, [garageId, serviceId]);
+}
+
 export function findService(
   client: DatabaseClient,
   garageId: string,
   serviceId: string,
 ): Promise<ServiceRow | undefined> {
-  return client.queryOptionalRow('SELECT * FROM services WHERE garage_id = $1 AND id = $2', [
-    garageId,
-    serviceId,
-  ]);
+  return client.queryOptionalRow(SELECT_SERVICE, [garageId, serviceId]);
 }
 
 /** Has no scope filter: the caller has already established access to `bookingId`. */

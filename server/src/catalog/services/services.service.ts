@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
@@ -7,7 +8,7 @@ import { createPage, type Page } from '../../common/pagination.js';
 import { getGarageCurrency } from '../../garages/garages.repository.js';
 import { validateAmount } from '../../pricing/currency-rules.js';
 import { calculateLineTotal } from '../../pricing/line-total-rules.js';
-import { findService, insertService, listServices, updateService } from './services.repository.js';
+import { insertService, listServices, lockService, updateService } from './services.repository.js';
 import type {
   Service,
   ServiceInput,
@@ -38,6 +39,7 @@ export class ServicesService {
       const currency = await getGarageCurrency(client, garageId);
       validateAmount('labourRate', input.labourRate, currency);
       const service = await insertService(client, garageId, input);
+      await recordChange(client, { entity: 'service', subject: service.name, after: service });
       await publishChange(client, 'service', service.id, [garageId]);
       return priceService(service, currency);
     });
@@ -47,13 +49,19 @@ export class ServicesService {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
       const currency = await getGarageCurrency(client, garageId);
-      const storedService = await findService(client, garageId, serviceId);
+      const storedService = await lockService(client, garageId, serviceId);
       validateAmount('labourRate', update.labourRate, currency, storedService?.labourRate);
       const service = requireFound(
         await updateService(client, garageId, serviceId, update),
         'service',
         { serviceId },
       );
+      await recordChange(client, {
+        entity: 'service',
+        subject: service.name,
+        before: storedService,
+        after: service,
+      });
       await publishChange(client, 'service', serviceId, [garageId]);
       return priceService(service, currency);
     });

@@ -36,7 +36,9 @@ export const AUDITED_ENTITIES = {
   job: {
     kind: 'work',
     fields: [
+      'customerId',
       'customerName',
+      'vehicleId',
       'plate',
       'odometer',
       'odometerUnit',
@@ -48,11 +50,13 @@ export const AUDITED_ENTITIES = {
   discount: { kind: 'discount', fields: LINE_FIELDS },
   estimate: { kind: 'approval', fields: ['status', 'total', 'approvedTotal', 'responseChannel'] },
   approval: { kind: 'approval', fields: ['status'] },
-  invoice: { kind: 'invoice', fields: ['total', 'reason'] },
+  invoice: { kind: 'invoice', fields: ['status', 'total', 'reason'] },
   credit_note: { kind: 'invoice', fields: ['total', 'reason'] },
   payment: { kind: 'payment', fields: PAYMENT_FIELDS },
+  deposit: { kind: 'payment', fields: PAYMENT_FIELDS },
+  credit_allocation: { kind: 'payment', fields: ['amount'] },
   refund: { kind: 'payment', fields: PAYMENT_FIELDS },
-  assignment: { kind: 'assignment', fields: ['mechanicName'] },
+  assignment: { kind: 'assignment', fields: ['mechanicId', 'mechanicName'] },
   time_entry: { kind: 'time', fields: ['startedAt', 'endedAt'] },
   part: { kind: 'catalog', fields: ['name', 'sku', 'price', 'cost', 'isArchived'] },
   service: {
@@ -91,13 +95,14 @@ export const AUDITED_ENTITIES = {
       'paintColor',
       'note',
       'isArchived',
+      'customerId',
       'customerName',
       'duplicateName',
     ],
   },
-  customer_import: { kind: 'customer', fields: ['rowCount'] },
+  customer_import: { kind: 'customer', fields: ['rowCount', 'vehicleCount'] },
   staff: { kind: 'staff', fields: ['role', 'locationNames'] },
-  invite: { kind: 'staff', fields: ['role'] },
+  invite: { kind: 'staff', fields: ['role', 'locationNames'] },
   garage: {
     kind: 'setting',
     fields: [

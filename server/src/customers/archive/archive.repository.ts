@@ -1,17 +1,25 @@
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { ArchiveTarget } from './archive.schemas.js';
 
-/** Returns the number of rows that changed. */
-export function setArchiveState(
+/** Records the change, and returns the number of rows that changed. */
+export async function setArchiveState(
   client: DatabaseClient,
   { customerId, vehicleId }: ArchiveTarget,
   isArchived: boolean,
 ): Promise<number> {
-  return client.executeStatement(
+  const rows = await client.queryRows<{ plate?: string }>(
     `UPDATE ${vehicleId ? 'vehicles' : 'customers'} SET is_archived = $2
-     WHERE id = $1 AND is_archived <> $2`,
+     WHERE id = $1 AND is_archived <> $2
+     RETURNING *`,
     [vehicleId ?? customerId, isArchived],
   );
+  const values = { before: { isArchived: !isArchived }, after: { isArchived } };
+  for (const { plate } of rows) {
+    const entity = vehicleId ? 'vehicle' : 'customer';
+    await recordChange(client, { entity, customerId, subject: plate, ...values });
+  }
+  return rows.length;
 }
 
 /** Lists the open jobs, and the bookings before check-in. */

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
@@ -77,10 +78,10 @@ export class ArchiveService {
       const phones = customer?.phone ? [customer.phone] : [];
       // `linkCustomersByPhone` locks users, which precede customers in the lock order.
       await lockUsersByPhone(client, phones);
-      const { linkedUserId } = await lockTarget(client, staff, target);
-      const vehicleIds = vehicleId
-        ? [vehicleId]
-        : (await listCustomerVehicles(client, customerId)).map(({ id }) => id);
+      const { name, linkedUserId } = await lockTarget(client, staff, target);
+      const vehicles = await listCustomerVehicles(client, customerId);
+      const vehicle = vehicles.find(({ id }) => id === vehicleId);
+      const vehicleIds = vehicleId ? [vehicleId] : vehicles.map(({ id }) => id);
       const record = await findReferencingRecord(client, vehicleId ? null : customerId, vehicleIds);
       if (record) {
         throw new ApiError('HAS_RECORDS', `${formatTarget(target)} has a ${record.kind}`);
@@ -91,6 +92,12 @@ export class ArchiveService {
       }
       await deleteVehicleLinks(client, vehicleIds);
       await deleteVehicles(client, vehicleIds);
+      await recordChange(
+        client,
+        vehicle
+          ? { entity: 'vehicle', customerId, subject: vehicle.plate, before: vehicle }
+          : { entity: 'customer', subject: name, before: {} },
+      );
       if (!vehicleId) {
         await deleteCustomer(client, customerId);
         // Ends a phone conflict: the other customer takes the released number.

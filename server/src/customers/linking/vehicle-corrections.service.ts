@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { recordVehicleChange } from '../vehicles/vehicle-changes.js';
 import { lockVehicle, updateVehicle } from '../vehicles/vehicles.repository.js';
 import type { Vehicle } from '../vehicles/vehicles.schemas.js';
 import { copyAppearance } from './vehicle-appearance.repository.js';
@@ -39,7 +40,9 @@ export class VehicleCorrectionsService {
     const changedIds = (await copyAppearance(client, current.id, previous)).map(({ id }) => id);
     if (current.plate !== previous.plate) {
       for (const { id } of await listActiveLinkedVehicles(client, current.id)) {
-        await updateVehicle(client, { ...(await lockVehicle(client, id)), plate: current.plate });
+        const before = await lockVehicle(client, id);
+        const after = await updateVehicle(client, { ...before, plate: current.plate });
+        await recordVehicleChange(client, { before, after });
         changedIds.push(id);
       }
     }

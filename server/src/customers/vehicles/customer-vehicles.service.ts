@@ -10,6 +10,7 @@ import { LinkingService } from '../linking/linking.service.js';
 import { getLocationOdometerUnit } from './odometer-units.repository.js';
 import { VehicleCorrectionsService } from '../linking/vehicle-corrections.service.js';
 import { lockVehicleLists } from './plate-uniqueness.repository.js';
+import { recordVehicleChange } from './vehicle-changes.js';
 import { listVehicleModels, searchVehicles } from './vehicle-search.repository.js';
 import type { VehicleMatch, VehicleModel, VehicleSearch } from './vehicle-search.schemas.js';
 import { findCustomerVehicle, listCustomerVehicles } from './vehicles.repository.js';
@@ -87,6 +88,7 @@ export class CustomerVehiclesService {
         { vehicleId, customerId },
       );
       const vehicle = await this.vehiclesService.applyUpdate(client, vehicleId, update);
+      await recordVehicleChange(client, { before: previous, after: vehicle });
       const change = { previous, current: vehicle };
       await this.correctionsService.propagateGarageChange(client, change, linkedUserId);
       await this.linkingService.linkVehicles(client, [customerId]);

@@ -11,6 +11,7 @@ import {
   relabelDistances,
 } from './odometer-units.repository.js';
 import { rejectDuplicatePlate } from './plate-uniqueness.repository.js';
+import { recordVehicleChange } from './vehicle-changes.js';
 import { getMaxModelYear, getPlateKey } from './vehicle-rules.js';
 import {
   insertVehicle,
@@ -36,6 +37,7 @@ export class VehiclesService {
     this.validateYear(input.year);
     const vehicle = await insertVehicle(client, parent, input);
     await rejectDuplicatePlate(client, vehicle.id);
+    await recordVehicleChange(client, { after: vehicle });
     return input.odometer === undefined
       ? vehicle
       : this.recordOdometer(client, vehicle, input.odometer);

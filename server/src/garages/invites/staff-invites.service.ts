@@ -4,6 +4,7 @@ import { getUser } from '../../accounts/users/users.repository.js';
 import type { User } from '../../accounts/users/users.schemas.js';
 import type { UserActor } from '../../common/access/actor.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
@@ -16,6 +17,7 @@ import {
 import { createSinglePage, type Page } from '../../common/pagination.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { requireActiveLocation } from '../locations/locations.repository.js';
+import { getAccessValues } from '../staff/access-values.js';
 import { resolveStaffAccess } from '../staff/staff-rules.js';
 import { insertStaffMember, listStaffMembers, lockMemberships } from '../staff/staff.repository.js';
 import { InviteMailer } from './invite-mailer.service.js';
@@ -75,6 +77,10 @@ export class StaffInvitesService {
           `A staff member or a valid invite has email ${REDACTED}`,
         );
       }
+      await recordChange(client, {
+        entity: 'invite',
+        after: await getAccessValues(client, invite),
+      });
       return this.dispatchInvite(client, invite);
     });
   }
@@ -95,7 +101,13 @@ export class StaffInvitesService {
   revokeInvite(staff: Staff, inviteId: string): Promise<void> {
     const { garageId } = staff;
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await deleteInvite(client, garageId, inviteId), 'invite', { inviteId });
+      const invite = requireFound(await deleteInvite(client, garageId, inviteId), 'invite', {
+        inviteId,
+      });
+      await recordChange(client, {
+        entity: 'invite',
+        before: await getAccessValues(client, invite),
+      });
       await publishChange(client, 'staff', inviteId, [garageId]);
     });
   }
@@ -105,7 +117,7 @@ export class StaffInvitesService {
     await this.rateLimitsService.enforceLimit(ATTEMPT_LIMIT, userId, 'INVITE_LIMIT');
     const codeHash = hashInviteCode(code, this.config.signingSecret);
     return this.database.runTransaction(actor, async (client) => {
-      const { email } = await getUser(client, userId);
+      const { name, email } = await getUser(client, userId);
       const invite = await this.consumeInvite(client, email, codeHash);
       if (!invite) {
         throw new FieldError(
@@ -115,6 +127,13 @@ export class StaffInvitesService {
         );
       }
       await insertStaffMember(client, { ...invite, userId });
+      const after = await getAccessValues(client, invite);
+      await recordChange(client, {
+        entity: 'staff',
+        garageId: invite.garageId,
+        subject: name,
+        after,
+      });
       await disconnectSubscribers(client, [userId]);
       await publishChange(client, 'staff', invite.id, [invite.garageId]);
       return getUser(client, userId);

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -26,6 +27,7 @@ export class LocationsService {
   createLocation(staff: Staff, input: LocationInput): Promise<Location> {
     return this.database.runTransaction(staff, async (client) => {
       const location = await this.addLocation(client, staff.garageId, input);
+      await recordChange(client, { entity: 'location', subject: location.name, after: location });
       // A socket's topics are fixed when it connects, so a new location requires a reconnection.
       await disconnectSubscribers(client, [staff.garageId]);
       return location;
@@ -56,7 +58,14 @@ export class LocationsService {
     );
     // Jobs, bookings, slots and parts include fields of the location. Reconnecting refetches them.
     await disconnectSubscribers(client, [locationId]);
-    return updateLocation(client, locationId, fields);
+    const after = await updateLocation(client, locationId, fields);
+    await recordChange(client, {
+      entity: 'location',
+      subject: after.name,
+      before: location,
+      after,
+    });
+    return after;
   }
 
   async listTimeZones(countryCode: string): Promise<Page<TimeZone>> {

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createStockMover } from '../../catalog/inventory/stock-rules.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -18,6 +19,7 @@ import type { JobWork } from '../work/group-rules.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { validateExpectedTotal } from '../work/limit-rules.js';
 import { isSent } from '../work/line-rules.js';
+import { createAnswerChange } from '../work/work-change-rules.js';
 import { type Author, createDeclineMover, WorkWriter } from '../work/work-writer.service.js';
 import { answerSentLines, createGroupFilter, createPartialApproval } from './answer-rules.js';
 import {
@@ -131,6 +133,7 @@ export class EstimateResponsesService {
     const response = { ...answer, respondedByName: name };
     const now = this.clock.getCurrentTime();
     const estimate = await storeEstimateResponse(client, estimateId, response, now);
+    await recordChange(client, createAnswerChange(estimate));
     if (status === 'approved' && isBeforeStage(job.stage, 'in_progress')) {
       const change = { stage: 'in_progress', byUserId: userId, byName: name } as const;
       await this.stageRecorder.recordStageChange(client, job, change);

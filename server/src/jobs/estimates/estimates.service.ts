@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createStockMover } from '../../catalog/inventory/stock-rules.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -50,6 +51,7 @@ export class EstimatesService {
       const content = priceWork(work, isUnapproved);
       await this.requestApproval(client, staff, job, content);
       const estimate = { ...content, jobId, note, sentByName: staff.name, isNotified: true };
+      await recordChange(client, { entity: 'estimate', jobId, after: { total: content.total } });
       return insertEstimate(client, estimate, this.clock.getCurrentTime());
     });
   }

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
 import { getCurrencyDecimals } from '../../common/currencies.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
@@ -14,7 +15,7 @@ import { JobsService } from '../jobs.service.js';
 import type { JobWork } from '../work/group-rules.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { isSent } from '../work/line-rules.js';
-import { getCurrentSettings, hasOutdatedTaxes } from './job-tax-rules.js';
+import { getCurrentSettings, getPricingSettings, hasOutdatedTaxes } from './job-tax-rules.js';
 import { getJobTaxRow, snapshotJobTaxes } from './job-taxes.repository.js';
 
 @Injectable()
@@ -34,6 +35,8 @@ export class JobTaxesService {
       if (hasOutdatedTaxes(taxRow)) {
         await snapshotJobTaxes(client, jobId, getCurrentSettings(taxRow));
         const work = await getJobWork(client, job);
+        const before = getPricingSettings(taxRow);
+        await recordChange(client, { entity: 'job', jobId, before, after: work.pricing });
         await this.replacePendingEstimate(client, staff, work);
         await this.notifyCustomer(client, job, work);
         await publishJobChange(client, job);

@@ -1,16 +1,22 @@
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { GroupRow } from './group-rules.js';
 import type { LineGroupUpdate } from './line-groups.schemas.js';
 
-export function insertLineGroup(
+/** Records the change if the group has a `title`. */
+export async function insertLineGroup(
   client: DatabaseClient,
   jobId: string,
   { title, isOptional = false }: LineGroupUpdate,
 ): Promise<GroupRow> {
-  return client.queryRow(
+  const group = await client.queryRow<GroupRow>(
     'INSERT INTO line_groups (job_id, title, is_optional) VALUES ($1, $2, $3) RETURNING *',
     [jobId, title, isOptional],
   );
+  if (title) {
+    await recordChange(client, { entity: 'group', jobId, subject: title, after: group });
+  }
+  return group;
 }
 
 /** Returns undefined when the job has no group with `groupId`. */
@@ -29,10 +35,15 @@ export function updateLineGroup(
 }
 
 /** Also deletes the groups' discounts. The groups must have no other line. */
-export async function deleteLineGroups(client: DatabaseClient, groupIds: string[]): Promise<void> {
-  await client.executeStatement(
-    `WITH deleted_groups AS (DELETE FROM line_groups WHERE id = ANY ($1) RETURNING job_id, id)
-     DELETE FROM line_items WHERE kind = 'discount' AND (job_id, group_id) IN (TABLE deleted_groups)`,
+export function deleteLineGroups(client: DatabaseClient, groupIds: string[]): Promise<GroupRow[]> {
+  return client.queryRows(
+    `WITH deleted_groups AS (
+       DELETE FROM line_groups WHERE id = ANY ($1) RETURNING *
+     ), deleted_discounts AS (
+       DELETE FROM line_items
+       WHERE kind = 'discount' AND (job_id, group_id) IN (SELECT job_id, id FROM deleted_groups)
+     )
+     TABLE deleted_groups`,
     [groupIds],
   );
 }

@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createStockMover } from '../../catalog/inventory/stock-rules.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -9,13 +10,10 @@ import type { JobRow } from '../jobs.repository.js';
 import { createGroupSummarizer } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateApprovalLimit } from './limit-rules.js';
-import {
-  deleteLineGroups,
-  findLineGroup,
-  insertLineGroup,
-  updateLineGroup,
-} from './line-groups.repository.js';
+import { deleteLineGroups, findLineGroup, insertLineGroup } from './line-groups.repository.js';
 import type { LineGroup, LineGroupInput, LineGroupUpdate } from './line-groups.schemas.js';
+import { applyGroupUpdate } from './line-insertion.js';
+import { listGroupDeletions } from './work-change-rules.js';
 import { WorkWriter } from './work-writer.service.js';
 
 async function lockGroupJob(
@@ -45,11 +43,7 @@ export class LineGroupsService {
   updateLineGroup(staff: Staff, groupId: string, update: LineGroupUpdate): Promise<LineGroup> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockGroupJob(client, staff, groupId);
-      const group = requireFound(
-        await updateLineGroup(client, job.id, groupId, update),
-        'line group',
-        { groupId },
-      );
+      const group = await applyGroupUpdate(client, job.id, groupId, update);
       return createGroupSummarizer(await this.workWriter.publishWork(client, staff, job))(group);
     });
   }
@@ -61,7 +55,8 @@ export class LineGroupsService {
       const remainingLines = work.lines.filter((line) => line.groupId !== groupId);
       validateApprovalLimit(work, remainingLines, 'id');
       await this.workWriter.saveLines(client, createStockMover(staff), work.lines, remainingLines);
-      await deleteLineGroups(client, [groupId]);
+      const deletedGroups = await deleteLineGroups(client, [groupId]);
+      await recordChange(client, ...listGroupDeletions(deletedGroups));
       await this.workWriter.publishWork(client, staff, job);
     });
   }

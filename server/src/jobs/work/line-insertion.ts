@@ -1,13 +1,39 @@
 import { randomUUID } from 'node:crypto';
+import { isDeepStrictEqual } from 'node:util';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { calculateLineTotal, isDiscount } from '../../pricing/line-total-rules.js';
 import type { JobRow } from '../jobs.repository.js';
-import { insertLineGroup, updateLineGroup } from './line-groups.repository.js';
+import { getGroupTitle, type GroupRow, listGroupLines } from './group-rules.js';
+import { findLineGroup, insertLineGroup, updateLineGroup } from './line-groups.repository.js';
+import type { LineGroupUpdate } from './line-groups.schemas.js';
 import { createLinePrice } from './line-input-rules.js';
-import { insertLineItem } from './line-items.repository.js';
+import { insertLineItem, listLineItems } from './line-items.repository.js';
 import type { LineItemInput } from './line-items.schemas.js';
 import type { LineRow } from './line-rules.js';
+
+/** Stores and records `update`. The caller holds the job's lock. */
+export async function applyGroupUpdate(
+  client: DatabaseClient,
+  jobId: string,
+  groupId: string,
+  update: LineGroupUpdate,
+): Promise<GroupRow> {
+  const before = await findLineGroup(client, groupId);
+  const after = requireFound(await updateLineGroup(client, jobId, groupId, update), 'line group', {
+    groupId,
+    jobId,
+  });
+  if (!isDeepStrictEqual(before, after)) {
+    const subject = getGroupTitle(
+      after.title,
+      listGroupLines(await listLineItems(client, jobId), groupId),
+    );
+    await recordChange(client, { entity: 'group', jobId, subject, before, after });
+  }
+  return after;
+}
 
 /** Returns the ID of the line's group, which it inserts for work without `groupId`. */
 export async function resolveGroupId(
@@ -20,10 +46,7 @@ export async function resolveGroupId(
     return isWork ? (await insertLineGroup(client, jobId, { isOptional })).id : null;
   }
   const update = isWork ? { isOptional } : {};
-  return requireFound(await updateLineGroup(client, jobId, groupId, update), 'line group', {
-    groupId,
-    jobId,
-  }).id;
+  return (await applyGroupUpdate(client, jobId, groupId, update)).id;
 }
 
 export async function insertGroupedLine(

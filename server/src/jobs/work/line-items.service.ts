@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { createStockMover } from '../../catalog/inventory/stock-rules.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -24,6 +25,7 @@ import type {
 } from './line-items.schemas.js';
 import { applyLineEdit, type LineRow } from './line-rules.js';
 import { PartUsageService } from './part-usage.service.js';
+import { createLineChange } from './work-change-rules.js';
 import { listJobCardLines } from './work-summary-rules.js';
 import { WorkWriter } from './work-writer.service.js';
 
@@ -91,6 +93,8 @@ export class LineItemsService {
     const work = await this.workWriter.publishWork(client, staff, job);
     const previousWork = { ...work, lines: work.lines.slice(0, -inputs.length) };
     validateApprovalLimit(previousWork, work.lines, 'taxable');
+    const insertedLines = work.lines.slice(-inputs.length);
+    await recordChange(client, ...insertedLines.map((after) => createLineChange({ after })));
     return listJobCardLines(work).slice(-inputs.length);
   }
 
@@ -100,11 +104,17 @@ export class LineItemsService {
       await rejectInvoicedJob(client, job);
       validateLineAmounts(update, work.pricing.currency, line);
       validateLineDetails(line.kind, update, work.pricing.currency, line.unitCost);
-      await updateLineDetails(client, { ...line, ...update });
+      const { partNumber, partCondition, unitCost } = { ...line, ...update };
+      const details = { partNumber, partCondition, unitCost };
+      await updateLineDetails(client, { ...line, ...details });
       if (hasOnlyLineDetails(update)) {
+        await recordChange(
+          client,
+          createLineChange({ before: line, after: { ...line, ...details } }),
+        );
         return publishLine(client, job, lineItemId);
       }
-      const edit = createLineEdit(line, update);
+      const edit = { ...createLineEdit(line, update), ...details };
       const isWork = !isAdjustment(line);
       const groupId = await resolveGroupId(client, job.id, { ...line, ...update }, isWork);
       const newLines = applyLineEdit(work.lines, line, { ...edit, groupId }, work.pricing);

@@ -1,6 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import { Injectable } from '@nestjs/common';
 import type { StockMover } from '../../catalog/inventory/stock-rules.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { hasNewWork, priceWork } from '../estimates/estimate-rules.js';
@@ -17,10 +18,11 @@ import { listApprovedLines, listUnapprovedLines } from './approval-rules.js';
 import { type JobWork, listEmptiedGroupIds } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateLineLimits } from './limit-rules.js';
-import { deleteLineGroups } from './line-groups.repository.js';
+import { deleteLineGroups, listLineGroups } from './line-groups.repository.js';
 import { deleteLineItems, updateLineItems } from './line-items.repository.js';
 import { isSent, type LineRow } from './line-rules.js';
 import { PartUsageService } from './part-usage.service.js';
+import { listApprovalChanges, listGroupDeletions, listLineChanges } from './work-change-rules.js';
 
 /** The staff member or customer who causes a change. A tracking link has no `userId`. */
 export interface Author {
@@ -54,7 +56,17 @@ export class WorkWriter {
     const removedLines = oldLines.filter((line) => !newLines.some(({ id }) => id === line.id));
     await updateLineItems(client, changedLines);
     await deleteLineItems(client, removedLines);
-    await deleteLineGroups(client, listEmptiedGroupIds(oldLines, newLines));
+    const groups = await listLineGroups(client, ...new Set(oldLines.map(({ jobId }) => jobId)));
+    const deletedGroups = await deleteLineGroups(client, listEmptiedGroupIds(oldLines, newLines));
+    const storedLines = newLines.filter(
+      (line) => !deletedGroups.some(({ id }) => id === line.groupId),
+    );
+    await recordChange(
+      client,
+      ...listApprovalChanges(oldLines, storedLines),
+      ...listLineChanges(groups, oldLines, storedLines),
+      ...listGroupDeletions(deletedGroups),
+    );
   }
 
   /** Call after every edit. Validates the limits, updates the pending version and publishes the change. */

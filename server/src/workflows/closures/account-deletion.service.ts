@@ -41,7 +41,8 @@ export class AccountDeletionService implements OnModuleInit {
 
   async deleteAccount(userId: string, password: string): Promise<void> {
     await this.authService.requirePassword(userId, password, 'password');
-    await this.database.runTransaction({ userId }, async (client) => {
+    const actor = (await getUser(this.database, userId)).staff ?? { userId };
+    await this.database.runTransaction(actor, async (client) => {
       const { staff } = await getUser(client, userId);
       if (staff) {
         await lockMemberships(client, staff.garageId);

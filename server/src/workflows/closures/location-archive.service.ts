@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { BookingStatusService } from '../../bookings/booking-status.service.js';
 import { requireLocationInScope, type Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError } from '../../common/errors/api-error.js';
@@ -9,6 +10,7 @@ import { lockGarage } from '../../garages/garages.repository.js';
 import { listInvites } from '../../garages/invites/staff-invites.repository.js';
 import {
   listActiveLocationIds,
+  listLocationsById,
   setLocationArchived,
 } from '../../garages/locations/locations.repository.js';
 import type { Location } from '../../garages/locations/locations.schemas.js';
@@ -50,7 +52,10 @@ export class LocationArchiveService {
   ): Promise<Location> {
     // Reconnecting refetches the garage and the lists that depend on `isArchived`.
     await disconnectSubscribers(client, [locationId]);
-    return setLocationArchived(client, locationId, isArchived);
+    const [before] = await listLocationsById(client, [locationId]);
+    const after = await setLocationArchived(client, locationId, isArchived);
+    await recordChange(client, { entity: 'location', subject: after.name, before, after });
+    return after;
   }
 
   private async requireArchivableLocation(

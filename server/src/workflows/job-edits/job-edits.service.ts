@@ -3,12 +3,15 @@ import { reassignDeposits } from '../../billing/ledger/deposit-reassignment.js';
 import { BookingStatusService } from '../../bookings/booking-status.service.js';
 import { lockSchedule } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
+import type { AuditedValues } from '../../common/audit/audit-rules.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
 import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js';
 import { lockJob, rejectInvoicedJob, requireJob } from '../../jobs/job-access.js';
+import { getJobView } from '../../jobs/job-views.repository.js';
 import { getJob, type JobRow, updateJobIntake } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
@@ -37,6 +40,13 @@ async function lockJobParties(
   ]);
 }
 
+async function getIntakeValues(client: DatabaseClient, jobId: string): Promise<AuditedValues> {
+  const { customerId, customerName, vehicleId, vehicle, odometerIn, odometerUnit } =
+    await getJobView(client, jobId);
+  const { plate } = vehicle;
+  return { customerId, customerName, vehicleId, plate, odometer: odometerIn, odometerUnit };
+}
+
 @Injectable()
 export class JobEditsService {
   constructor(
@@ -61,7 +71,10 @@ export class JobEditsService {
       const editedJob = { ...job, ...edit };
       if (INTAKE_FIELD_NAMES.some((name) => editedJob[name] !== job[name])) {
         await rejectInvoicedJob(client, job);
+        const before = await getIntakeValues(client, jobId);
         await this.correctIntake(client, staff, job, edit);
+        const after = await getIntakeValues(client, jobId);
+        await recordChange(client, { entity: 'job', jobId, before, after });
         job = await getJob(client, jobId);
       }
       await this.jobsService.applyUpdate(client, staff, job, edit);

@@ -4,6 +4,7 @@ import { LinkingService } from '../../customers/linking/linking.service.js';
 import { moveVehiclesToCustomer } from '../../customers/linking/vehicle-copies.repository.js';
 import { deleteVehicleLinks } from '../../customers/linking/vehicle-links.repository.js';
 import { findStrictMatch } from '../../customers/linking/vehicle-matching-rules.js';
+import { recordVehicleTransfer } from '../../customers/vehicles/vehicle-changes.js';
 import { listCustomerVehicles, lockVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import { VehiclesService } from '../../customers/vehicles/vehicles.service.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
@@ -36,6 +37,7 @@ export class VehicleReassignmentService {
     } else {
       await deleteVehicleLinks(client, [vehicleId]);
       await moveVehiclesToCustomer(client, [vehicleId], customerId);
+      await recordVehicleTransfer(client, vehicle, job, customerId);
     }
     await this.linkingService.linkVehicles(client, [customerId]);
     return vehicleId;

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { eraseStoredResponses } from '../../common/idempotency/idempotency.repository.js';
@@ -9,6 +10,7 @@ import {
 } from '../../common/live-events/live-events.repository.js';
 import { deleteGarageInvites } from '../../garages/invites/staff-invites.repository.js';
 import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
+import { getAccessValues } from '../../garages/staff/access-values.js';
 import { resolveStaffAccess } from '../../garages/staff/staff-rules.js';
 import {
   deactivateStaffMember,
@@ -46,6 +48,12 @@ export class MembershipService {
       await requireActiveLocation(client, access.locationIds);
     }
     const member = await updateStaffAccess(client, { ...previousMember, ...access });
+    await recordChange(client, {
+      entity: 'staff',
+      subject: member.name,
+      before: await getAccessValues(client, previousMember),
+      after: await getAccessValues(client, member),
+    });
     const revokedLocationIds = previousMember.locationIds.filter(
       (id) => !member.locationIds.includes(id),
     );
@@ -79,6 +87,13 @@ export class MembershipService {
 
   private async deactivateMember(client: DatabaseClient, member: Staff): Promise<void> {
     await deactivateStaffMember(client, member);
+    const before = await getAccessValues(client, member);
+    await recordChange(client, {
+      entity: 'staff',
+      garageId: member.garageId,
+      subject: member.name,
+      before,
+    });
     await this.applyAccessChange(client, member, member.locationIds);
   }
 

@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { getUser } from '../../accounts/users/users.repository.js';
 import { lockGarageSchedules } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
@@ -113,6 +114,12 @@ export class CustomerMergesService {
     }
     await mergeRows(client, 'customers', result.id, plan.duplicate.id);
     await updateCustomer(client, result);
+    await recordChange(client, {
+      entity: 'customer',
+      customerId: result.id,
+      before: plan.customer,
+      after: { ...result, duplicateName: plan.duplicate.name },
+    });
     await setCustomerLink(client, result.id, result.linkedUserId);
     await this.linkingService.linkVehicles(client, [result.id]);
     for (const jobId of revokedJobIds) {

@@ -13,6 +13,7 @@ import { deleteVehicleLinks } from '../../customers/linking/vehicle-links.reposi
 import { hasVinConflict } from '../../customers/linking/vehicle-matching-rules.js';
 import { lockVehicleHistory } from '../../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../../customers/reminders/due-check.service.js';
+import { recordVehicleChange } from '../../customers/vehicles/vehicle-changes.js';
 import { lockVehicle, updateVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import { joinNotes } from './customer-merge-rules.js';
 import {
@@ -93,13 +94,15 @@ export class VehicleMergesService {
     }
     await joinOwnershipChains(client, duplicate.id, vehicle.id);
     await mergeRows(client, 'vehicles', vehicle.id, duplicate.id);
-    await updateVehicle(client, {
+    const mergedVehicle = await updateVehicle(client, {
       ...vehicle,
       vin: vehicle.vin ?? duplicate.vin,
       bodyType: vehicle.bodyType ?? duplicate.bodyType,
       paintColor: vehicle.paintColor ?? duplicate.paintColor,
       note: joinNotes([vehicle.note, duplicate.note]),
     });
+    const after = { ...mergedVehicle, duplicateName: duplicate.plate };
+    await recordVehicleChange(client, { before: vehicle, after });
     await setArchiveState(client, targetKey, vehicle.isArchived && duplicate.isArchived);
     if (keptLink) {
       await setVehicleLink(client, vehicle.id, keptLink.linkedVehicleId);

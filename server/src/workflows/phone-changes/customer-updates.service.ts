@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { lockUsersByPhone } from '../../accounts/users/users.repository.js';
 import { lockGarageSchedules } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -63,6 +64,12 @@ export class CustomerUpdatesService {
       const updatedCustomer = { ...customer, ...values };
       updatedCustomer.isPhoneUnconfirmed &&= updatedCustomer.phone === customer.phone;
       await updateCustomer(client, updatedCustomer);
+      await recordChange(client, {
+        entity: 'customer',
+        customerId,
+        before: customer,
+        after: updatedCustomer,
+      });
       if (updatedCustomer.phone !== customer.phone) {
         await this.phoneCorrectionService.transferAccess(client, updatedCustomer, customer.phone);
         // Ends a phone conflict: the other customer takes the released number.

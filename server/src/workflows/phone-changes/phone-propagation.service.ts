@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import {
@@ -37,12 +38,14 @@ export class PhonePropagationService {
       const { id, garageId, alternatePhone } = customer;
       if (customer.phone !== phone) {
         // `linkCustomersByPhone` clears `isPhoneUnconfirmed` unless the garage has a holder.
-        await updateCustomer(client, {
+        const after = {
           ...customer,
           phone,
           alternatePhone: alternatePhone === phone ? null : alternatePhone,
           isPhoneUnconfirmed: true,
-        });
+        };
+        await updateCustomer(client, after);
+        await recordChange(client, { entity: 'customer', customerId: id, before: customer, after });
         // Each of the customer's jobs and bookings shows the phone.
         await disconnectSubscribers(client, [garageId]);
       }

@@ -12,6 +12,10 @@ import { DueCheckService } from '../../customers/reminders/due-check.service.js'
 import { deleteVehicleReminders } from '../../customers/reminders/reminders.repository.js';
 import { CustomerVehiclesService } from '../../customers/vehicles/customer-vehicles.service.js';
 import {
+  recordVehicleChange,
+  recordVehicleTransfer,
+} from '../../customers/vehicles/vehicle-changes.js';
+import {
   listCustomerVehicles,
   updateVehicle,
 } from '../../customers/vehicles/vehicles.repository.js';
@@ -70,6 +74,7 @@ export class VehicleTransfersService {
           odometer: undefined,
         }));
       await joinOwnershipChains(client, vehicleId, soldVehicle.id);
+      await recordVehicleTransfer(client, soldVehicle, { ...key, garageId }, buyerId);
       await setArchiveState(client, { customerId: buyerId }, false);
 
       await lockVehicleHistory(client, soldVehicle.id);
@@ -108,7 +113,11 @@ export class VehicleTransfersService {
   ): Promise<Vehicle | undefined> {
     const vehicle = findSameVehicle(soldVehicle, await listCustomerVehicles(client, buyerId));
     if (vehicle) {
-      await updateVehicle(client, { ...vehicle, vin: vehicle.vin ?? soldVehicle.vin });
+      const after = await updateVehicle(client, {
+        ...vehicle,
+        vin: vehicle.vin ?? soldVehicle.vin,
+      });
+      await recordVehicleChange(client, { before: vehicle, after });
       await setArchiveState(client, { customerId: buyerId, vehicleId: vehicle.id }, false);
       await this.linkingService.linkVehicles(client, [buyerId]);
     }
