@@ -58,9 +58,34 @@ const REPAIRS = [
 ];
 
 const STANDALONE_PARTS = [
-  { sku: 'OF-2041', name: 'Oil filter', cost: 5.2, price: 13.5, qty: 2, minQty: 2 },
-  { sku: 'WB-22', name: 'Wiper blade 22 in', cost: 9.8, price: 19, qty: 12, minQty: 4 },
-  { sku: 'BP-0417', name: 'Brake pad set, front', cost: 31.2, price: 58, qty: 6, minQty: 2 },
+  {
+    sku: 'OF-2041',
+    name: 'Oil filter',
+    cost: 5.2,
+    price: 13.5,
+    qty: 2,
+    minQty: 2,
+    shelf: 'A2',
+    barcode: '2000000020419',
+  },
+  {
+    sku: 'WB-22',
+    name: 'Wiper blade 22 in',
+    cost: 9.8,
+    price: 19,
+    qty: 12,
+    minQty: 4,
+    shelf: 'C1',
+  },
+  {
+    sku: 'BP-0417',
+    name: 'Brake pad set, front',
+    cost: 31.2,
+    price: 58,
+    qty: 6,
+    minQty: 2,
+    shelf: 'B3',
+  },
 ];
 
 export interface DemoRepair {

@@ -11,6 +11,7 @@ import { seedDueServices, seedOwnerHistory } from './history.js';
 import { seedInspection } from './inspections.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
 import { seedMessages, seedWalkInThreads } from './messages.js';
+import { seedTodayPayments } from './payments.js';
 import { seedPhotos } from './photos.js';
 import { seedPendingInvite, seedSettings } from './settings.js';
 
@@ -48,6 +49,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   await seedBookings(devApp, records);
   await seedMessages(devApp, records, ownerJobId);
   await seedWalkInThreads(devApp, records, ownerJobId);
+  await seedTodayPayments(devApp, garage);
   await seedPendingInvite(devApp, garage);
 }
 

@@ -26,6 +26,7 @@ export async function seedSettings(
   await app.get(GaragesService).updateGarage(admin, admin.garageId, {
     taxId: '81234 5678 RT0001',
     paymentTermsDays: 14,
+    markupPct: 75,
     logoMediaId: logo.id,
     invoiceFooter: 'Parts and labour are guaranteed for 12 months or 20,000 km.',
     paymentInstructions:
