@@ -86,6 +86,8 @@ export const SCREENS = [
     'new-part': { path: '/parts/new' },
     part: { path: '/parts/:partId', ...LIST },
     'edit-part': { path: '/parts/:partId/edit', ...DETAIL },
+    'transfer-stock-sheet': { path: '/parts/:partId', taps: [/^Transfer$/] },
+    'markup-sheet': { path: '/settings', taps: [/^Parts markup/] },
     'adjust-stock': { path: '/parts/:partId/adjust', ...DETAIL },
     invoices: { path: '/invoices', ...LIST },
     invoice: { path: '/invoices/:invoiceId', ...DETAIL },

@@ -1,8 +1,11 @@
+import { useAppRuntime } from '@/context/app-runtime';
+import { readData } from './client';
 import { createDetailKey, createListKey } from './query-keys';
 import type {
   Part,
   PartInput,
   PartUpdate,
+  PriceProposal,
   StockCountInput,
   StockMove,
   StockMoveInput,
@@ -25,6 +28,23 @@ export function useParts(
   return usePagedQuery(
     createListKey('part', 'parts', filter),
     (api, cursor) => api.GET('/parts', { params: { query: { ...filter, cursor } } }),
+    options,
+  );
+}
+
+/** Returns a function that fetches the first page of parts, without the cache. */
+export function usePartLookup(): (query: ListFilter<'listParts'>) => Promise<Part[]> {
+  const { api } = useAppRuntime();
+  return async (query) => (await readData(api.GET('/parts', { params: { query } }))).items;
+}
+
+export function usePriceProposal(
+  query: ListFilter<'getPriceProposal'>,
+  options: QueryOptions,
+): ApiQuery<PriceProposal> {
+  return useApiQuery(
+    createListKey('garage', 'price-proposal', query),
+    (api) => api.GET('/price-proposal', { params: { query } }),
     options,
   );
 }

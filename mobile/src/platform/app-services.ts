@@ -1,3 +1,5 @@
+import type { ComponentType } from 'react';
+
 export type PushListener = (message: { refId: string }) => void;
 
 export interface PushGateway {
@@ -84,6 +86,21 @@ export interface DocumentGateway {
   uploadDocument(uri: string, request: UploadRequest): Promise<UploadResponse>;
 }
 
+export interface ScannerViewProps {
+  isTorchOn: boolean;
+  /** Is called repeatedly while a barcode is visible. */
+  onScan: (text: string) => void;
+  /** Is called when the camera cannot start. */
+  onError: () => void;
+}
+
+export interface ScannerGateway {
+  /** Requests the camera permission if necessary. False means denied. */
+  requestPermission(): Promise<boolean>;
+  /** The camera preview, which fills its parent. */
+  ScannerView: ComponentType<ScannerViewProps>;
+}
+
 /** Everything that differs between production, development and tests. An entry point passes it in. */
 export interface AppServices {
   apiUrl: string;
@@ -97,5 +114,7 @@ export interface AppServices {
   locationGateway: LocationGateway;
   photoGateway: PhotoGateway;
   pushGateway: PushGateway;
+  /** Null in a browser. */
+  scannerGateway: ScannerGateway | null;
   tokenStorage: TokenStorage;
 }

@@ -4,6 +4,7 @@ import { documentGateway } from './document-gateway';
 import { fileGateway } from './file-gateway';
 import { locationGateway } from './location-gateway';
 import { photoGateway } from './photo-gateway';
+import { scannerGateway } from './scanner-gateway';
 import { tokenStorage } from './token-storage';
 
 /** The real services that the production and development entry points share. */
@@ -15,5 +16,6 @@ export const deviceServices: Omit<AppServices, 'apiUrl' | 'pushGateway'> = {
   fileGateway,
   locationGateway,
   photoGateway,
+  scannerGateway,
   tokenStorage,
 };

@@ -6,6 +6,7 @@ import { FakePushGateway } from '../../dev/fake-push-gateway';
 import { createDocumentGateway } from './document-gateway';
 import { createLocationGateway } from './location-gateway';
 import { createPhotoGateway } from './photo-gateway';
+import { createScannerGateway } from './scanner-gateway';
 import { TestNetwork } from './test-network';
 
 /** The real server, in the form that the server's test factories take. */
@@ -56,6 +57,7 @@ export async function renderApp({
     locationGateway: createLocationGateway(),
     photoGateway: createPhotoGateway(network.fetch),
     pushGateway: new FakePushGateway('test-device'),
+    scannerGateway: createScannerGateway(),
     tokenStorage: createTokenStorage(account),
     ...serviceOverrides,
   });

@@ -33,7 +33,10 @@ export function createInvoiceLines(
 }
 
 /** Rounds each line's cost to `currency`, like its price. */
-export function calculateInvoiceCosts(lines: StoredInvoiceLine[], currency: string): InvoiceCosts {
+export function calculateInvoiceCosts(
+  lines: Pick<StoredInvoiceLine, 'kind' | 'qty' | 'unitCost'>[],
+  currency: string,
+): InvoiceCosts {
   const costs = lines.map(({ unitCost, qty }) => scaleAmount(unitCost ?? 0, qty, 1, currency));
   return { costTotal: sumDecimals(costs), uncostedLineCount: lines.filter(isUncosted).length };
 }

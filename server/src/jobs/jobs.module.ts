@@ -10,6 +10,8 @@ import { EstimatesService } from './estimates/estimates.service.js';
 import { JobNotifier } from './job-notifier.service.js';
 import { JobsController } from './jobs.controller.js';
 import { JobsService } from './jobs.service.js';
+import { PriceProposalsController } from './price-proposals/price-proposals.controller.js';
+import { PriceProposalsService } from './price-proposals/price-proposals.service.js';
 import { ShareLinksController } from './share-links/share-links.controller.js';
 import { ShareLinksService } from './share-links/share-links.service.js';
 import { StageRecorder } from './stage-recorder.service.js';
@@ -35,6 +37,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     JobTaxesController,
     LineGroupsController,
     LineItemsController,
+    PriceProposalsController,
     ShareLinksController,
     WorkSuggestionsController,
   ],
@@ -49,6 +52,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     LineGroupsService,
     LineItemsService,
     PartUsageService,
+    PriceProposalsService,
     ServicePackagesService,
     ShareLinksService,
     StageRecorder,

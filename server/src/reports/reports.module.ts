@@ -5,6 +5,8 @@ import { ExportsController } from './exports/exports.controller.js';
 import { ExportsService } from './exports/exports.service.js';
 import { InsightsController } from './insights/insights.controller.js';
 import { InsightsService } from './insights/insights.service.js';
+import { JobProfitController } from './job-profit/job-profit.controller.js';
+import { JobProfitService } from './job-profit/job-profit.service.js';
 import { ReceivablesController } from './receivables/receivables.controller.js';
 import { ReceivablesService } from './receivables/receivables.service.js';
 import { ReportFilesService } from './report-files/report-files.service.js';
@@ -19,6 +21,7 @@ import { TakingsService } from './takings/takings.service.js';
     ChangesController,
     ExportsController,
     InsightsController,
+    JobProfitController,
     ReceivablesController,
     SalesController,
     TakingsController,
@@ -27,6 +30,7 @@ import { TakingsService } from './takings/takings.service.js';
     ChangesService,
     ExportsService,
     InsightsService,
+    JobProfitService,
     ReceivablesService,
     ReportFilesService,
     ReportScopesService,

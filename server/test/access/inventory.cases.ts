@@ -25,6 +25,13 @@ export const cases = {
   listStockMoves: createPartCase(),
   createStockMove: createPartCase({ delta: 5, reason: 'purchase', note: 'Order 4471' }),
   recordStockCount: createPartCase({ qty: 7, note: 'Shelf B' }),
+  getPriceProposal: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: ({ admin, job }) => ({
+      query: { cost: 10, locationId: admin.locationId, jobId: job.id },
+    }),
+  },
   transferStock: {
     audience: 'staff',
     scope: 'location',

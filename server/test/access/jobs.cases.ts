@@ -40,6 +40,7 @@ export const cases = {
     }),
   },
   getJob: createJobCase(),
+  getJobProfit: createJobCase(),
   updateJob: {
     audience: 'staff',
     scope: 'location',

@@ -78,14 +78,14 @@ it('records one stock move for a file that is imported twice', async () => {
 });
 
 it('names the recognised and ignored columns', async () => {
-  const result = await importFile(admin, 'parts', 'Part #,Bin,Name\nA,7,Bulb');
+  const result = await importFile(admin, 'parts', 'Part #,Weight,Name\nA,7,Bulb');
 
   expect(result).toMatchObject({
     columns: [
       { header: 'Part #', field: 'sku' },
       { header: 'Name', field: 'name' },
     ],
-    ignoredColumns: ['Bin'],
+    ignoredColumns: ['Weight'],
   });
 });
 

@@ -59,6 +59,7 @@ it('imports exported parts unchanged', async () => {
   const [location] = await Promise.all([createLocation(sourceAdmin), createLocation(targetAdmin)]);
   await createPart(sourceAdmin, { sku: '00417', name: 'Pad set, front; 17"', cost: 1249.5 });
   await createPart(sourceAdmin, { sku: '00417', qty: 1.125, locationId: location.id });
+  await createPart(sourceAdmin, { minQty: null, barcode: '0036000291452', shelf: '3-4' });
 
   await transferRecords('parts');
 

@@ -38,7 +38,7 @@ const INPUT_PROPS_BY_KIND = {
 
 type FieldKind = keyof typeof INPUT_PROPS_BY_KIND;
 
-interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
+export interface TextFieldProps<Values extends FieldValues> extends FieldProps<Values>, InputProps {
   kind?: FieldKind;
   /** Shown at the end of the input, such as "km" or "%". For `money`, the currency code. */
   unit?: string;

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { colors } from '@/constants/theme';
 import { Icon } from './icon';
 import { Input } from './input';
@@ -10,6 +10,8 @@ interface SearchFieldProps {
   value: string;
   onChange: (text: string) => void;
   autoFocus?: boolean;
+  /** Shown in place of the clear button while `value` is empty. */
+  accessory?: ReactNode;
 }
 
 export function SearchField({
@@ -17,6 +19,7 @@ export function SearchField({
   value,
   onChange,
   autoFocus,
+  accessory,
 }: SearchFieldProps): ReactElement {
   return (
     <Input
@@ -31,7 +34,9 @@ export function SearchField({
       enterKeyHint="search"
       leading={<Icon name="search" color={colors.textMuted} />}
       trailing={
-        value !== '' && (
+        value === '' ? (
+          accessory
+        ) : (
           <Touchable
             aria-label="Clear search"
             onPress={() => onChange('')}

@@ -6,6 +6,8 @@ import type { ApiMutation } from '@/api/use-api-mutation';
 import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { BarcodeField } from '@/components/scanner/barcode-field';
+import { VIN_FORMAT } from '@/components/scanner/barcode-formats';
 import { longTextSchema } from '@/lib/field-schemas';
 import { getDeviceCountryCode } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
@@ -74,12 +76,12 @@ export function VehicleForm({
         isAppearanceExpanded
         unitChangeField={vehicle && <UnitChangeField vehicle={vehicle} />}
       />
-      <TextField
+      <BarcodeField
         control={form.control}
         name="vin"
         label="VIN (optional)"
         hint="On the registration or the driver’s door frame"
-        kind="code"
+        format={VIN_FORMAT}
         enterKeyHint="done"
         onSubmitEditing={form.submitForm}
       />

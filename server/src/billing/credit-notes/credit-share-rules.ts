@@ -4,7 +4,7 @@ import type { CreditShare } from './credit-notes.schemas.js';
 
 type CreditableLine = NetAmounts & { id: string };
 
-interface CreditableInvoice extends Totals {
+export interface CreditableInvoice extends Totals {
   currency: string;
   /** Without discounts. */
   lines: CreditableLine[];

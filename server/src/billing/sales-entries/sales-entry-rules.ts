@@ -3,7 +3,11 @@ import { isUncosted } from '../../jobs/work/line-detail-rules.js';
 import { splitAmount, sumDecimals } from '../../pricing/decimals.js';
 import type { TaxAmount } from '../../pricing/pricing.schemas.js';
 import type { CreditNote } from '../credit-notes/credit-notes.schemas.js';
-import { getRoundingCurrency, removeIncludedTaxes } from '../credit-notes/credit-share-rules.js';
+import {
+  type CreditableInvoice,
+  getRoundingCurrency,
+  removeIncludedTaxes,
+} from '../credit-notes/credit-share-rules.js';
 import type { Invoice, InvoiceLine } from '../invoices.schemas.js';
 
 interface SubtotalShares {
@@ -27,7 +31,7 @@ export interface NewSalesEntry extends SubtotalShares {
 }
 
 /** Returns each line's share of `invoice.subtotal`: after discounts, and without included tax. */
-function splitSubtotal(invoice: Invoice): number[] {
+export function splitSubtotal(invoice: CreditableInvoice): number[] {
   const weights = invoice.lines.map(({ netAmount, taxNames }) =>
     removeIncludedTaxes(invoice, netAmount, taxNames),
   );

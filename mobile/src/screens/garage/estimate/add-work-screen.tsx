@@ -13,6 +13,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { useSearch } from '@/hooks/use-search';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
+import { ScanLineButton } from './scan-line-button';
 import { useEstimateSending } from './use-estimate-sending';
 import { WorkCatalog } from './work-catalog';
 
@@ -54,6 +55,7 @@ export function AddWorkScreen({
   const query = useJob(jobId);
   const { searchText, setSearchText, search } = useSearch();
   const [groupId, setGroupId] = useState(route.params.groupId);
+  const [isUsed, setIsUsed] = useState(false);
   const group = query.data?.groups.find(({ id }) => id === groupId);
   const jobLabel =
     query.data && joinDetails(query.data.number, formatVehicleName(query.data.vehicle));
@@ -62,9 +64,17 @@ export function AddWorkScreen({
     navigation.dispatch(StackActions.popTo('JobCard', { jobId }));
   }
 
+  const scanButton = query.data && (
+    <ScanLineButton job={query.data} groupId={group?.id} isUsed={isUsed} onSearch={setSearchText} />
+  );
   const header = (
     <ScreenHeader title="Add work" subtitle={group ? `To ${group.title}` : jobLabel}>
-      <SearchField placeholder="Service, part or SKU" value={searchText} onChange={setSearchText} />
+      <SearchField
+        placeholder="Service, part or SKU"
+        value={searchText}
+        onChange={setSearchText}
+        accessory={scanButton}
+      />
     </ScreenHeader>
   );
   return (
@@ -72,7 +82,14 @@ export function AddWorkScreen({
       <QueryState query={query}>
         {(job) => (
           <>
-            <WorkCatalog job={job} search={search} group={group} onGroupChange={setGroupId} />
+            <WorkCatalog
+              job={job}
+              search={search}
+              group={group}
+              onGroupChange={setGroupId}
+              isUsed={isUsed}
+              onIsUsedChange={setIsUsed}
+            />
             <AddWorkActionBar job={job} onDone={openJobCard} />
           </>
         )}

@@ -1,8 +1,6 @@
 import type { ReactElement } from 'react';
-import { useCreateLineItem } from '@/api/line-items';
 import type { Job, LineItem, Part, Service } from '@/api/schema.generated';
 import { useAddJobService } from '@/api/service-packages';
-import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { formatServiceContent } from '@/components/money/line-calculation';
 import { PricedLineRow, TILE_BY_LINE_KIND } from '@/components/money/priced-line-row';
 import { Icon } from '@/components/ui/icon';
@@ -13,6 +11,8 @@ import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { getWorkIcon } from '@/lib/work-icons';
 import { formatStockLevel } from './estimate-messages';
+import { useAddStockPart } from './use-add-stock-part';
+import { listDraftLines } from './work-groups';
 
 export interface CatalogProps {
   job: Job;
@@ -40,10 +40,7 @@ function CatalogRow({
   onAdd,
   onEditLine,
 }: CatalogRowProps): ReactElement {
-  const draftLine = job.lineItems.find(
-    (line) =>
-      line.status === 'draft' && (!groupId || line.groupId === groupId) && isMatchingLine(line),
-  );
+  const draftLine = listDraftLines(job, groupId).find(isMatchingLine);
   return draftLine ? (
     <PricedLineRow
       line={draftLine}
@@ -87,23 +84,13 @@ export function PartCatalogRow({
   ...props
 }: CatalogProps & { part: Part; isUsed: boolean }): ReactElement {
   const { id, name, sku, price, qty } = part;
-  const createLineItem = useStockConfirmation(useCreateLineItem(props.job.id));
+  const addStockPart = useAddStockPart(props.job.id, { groupId: props.groupId, isUsed });
   return (
     <CatalogRow
       {...props}
       kind="part"
       title={name}
-      onAdd={() =>
-        createLineItem({
-          kind: 'part',
-          partId: id,
-          groupId: props.groupId,
-          description: name,
-          qty: 1,
-          unitPrice: price,
-          isUsed,
-        })
-      }
+      onAdd={() => addStockPart(part)}
       subtitle={joinDetails(sku, formatMoney(price, props.job.currency), formatStockLevel(qty))}
       isMatchingLine={(line) => line.partId === id}
     />

@@ -5,7 +5,9 @@ import { SelectField, SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { useCurrentGarage } from '@/context/account-context';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
+import { LineCostField } from './line-cost-field';
 import { LineDetailFields } from './line-detail-fields';
 import { createLineSchema, getLineFormValues } from './line-form-schema';
 import { LinePriceFields } from './line-price-fields';
@@ -36,6 +38,7 @@ export function LineFormSheet({
   onClose,
   children,
 }: LineFormSheetProps): ReactElement {
+  const { markupPct } = useCurrentGarage();
   const isDiscount = kind === 'discount';
   const canHaveGroup = !line || !isAutomaticFee(line);
   const { ungroupedValue, groupOptions } = getGroupChoices(job, line);
@@ -102,6 +105,11 @@ export function LineFormSheet({
         label="Description"
         autoFocus={!line && !isDiscount}
       />
+      {hasDetails && markupPct !== null && (
+        <FormProvider {...form}>
+          <LineCostField job={job} kind={kind} markupPct={markupPct} />
+        </FormProvider>
+      )}
       <LinePriceFields
         control={control}
         kind={kind}
@@ -139,7 +147,7 @@ export function LineFormSheet({
       )}
       {hasDetails && (
         <FormProvider {...form}>
-          <LineDetailFields kind={kind} currency={job.currency} />
+          <LineDetailFields job={job} kind={kind} hasCost={markupPct === null} />
         </FormProvider>
       )}
       {children}

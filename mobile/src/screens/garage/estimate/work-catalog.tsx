@@ -27,12 +27,21 @@ interface WorkCatalogProps {
   /** The group that receives new lines. */
   group?: LineGroup;
   onGroupChange: (groupId?: string) => void;
+  /** Whether an added part leaves stock at once. */
+  isUsed: boolean;
+  onIsUsedChange: (isUsed: boolean) => void;
 }
 
 /** Custom lines, then the garage's services, then the stock parts of the job's location. */
-export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogProps): ReactElement {
+export function WorkCatalog({
+  job,
+  search,
+  group,
+  onGroupChange,
+  isUsed,
+  onIsUsedChange,
+}: WorkCatalogProps): ReactElement {
   const partsQuery = useParts({ locationId: job.locationId, search });
-  const [isUsed, setIsUsed] = useState(false);
   const [newLineKind, setNewLineKind] = useState<LineItem['kind'] | null>(null);
   const [editedLineId, setEditedLineId] = useState<string | null>(null);
   const editedLine = job.lineItems.find((line) => line.id === editedLineId);
@@ -63,7 +72,7 @@ export function WorkCatalog({ job, search, group, onGroupChange }: WorkCatalogPr
             label="When you add a part"
             options={STOCK_USE_OPTIONS}
             value={isUsed}
-            onChange={setIsUsed}
+            onChange={onIsUsedChange}
           />
         )}
       </Section>

@@ -40,3 +40,10 @@ export function isAutomaticFee({ kind, groupId }: LineItem): boolean {
 export function isUnanswered({ status }: LineGroup | LineItem): boolean {
   return status === 'draft' || status === 'sent';
 }
+
+/** The draft lines of `groupId`, or of the whole job when it is absent. */
+export function listDraftLines(job: Job, groupId?: string): LineItem[] {
+  return job.lineItems.filter(
+    (line) => line.status === 'draft' && (!groupId || line.groupId === groupId),
+  );
+}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useJobProfit } from '@/api/job-profit';
 import type { Job } from '@/api/schema.generated';
 import { DepositRows } from '@/components/money/deposit-rows';
 import { AmountRow, TotalsSummary } from '@/components/money/totals-summary';
@@ -7,6 +8,8 @@ import { listGroupLines } from '@/components/money/work-rules';
 import { ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { spacing } from '@/constants/theme';
+import { useIsMechanic } from '@/context/account-context';
+import { GrossProfitRow } from './gross-profit-row';
 import { LineItemRow } from './line-item-row';
 import { OutdatedTaxesNotice } from './outdated-taxes-notice';
 
@@ -20,6 +23,8 @@ export function WorkTotalsCard({
 }): ReactElement {
   const { currency } = job;
   const ungroupedLines = listGroupLines(job.lineItems, null);
+  const isProfitVisible = !useIsMechanic() && job.stage !== 'cancelled';
+  const { data: profit } = useJobProfit(job.id, { enabled: isProfitVisible });
   return (
     <ListCard>
       {ungroupedLines.length > 0 && (
@@ -44,6 +49,7 @@ export function WorkTotalsCard({
           currency={currency}
         />
       )}
+      {isProfitVisible && profit && <GrossProfitRow profit={profit} currency={currency} />}
       {job.hasOutdatedTaxes && <OutdatedTaxesNotice job={job} />}
     </ListCard>
   );

@@ -10,6 +10,7 @@ import { SearchField } from '@/components/ui/search-field';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getPartFilter, PART_FILTERS, type PartFilterName } from './part-filters';
 import { PartListRow } from './part-list-row';
+import { ScanPartButton } from './scan-part-button';
 
 export type InventoryParams = { filter?: PartFilterName } | undefined;
 
@@ -35,7 +36,12 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
 
   const toolbar = (
     <>
-      <SearchField placeholder="Part name or SKU" value={searchText} onChange={setSearchText} />
+      <SearchField
+        placeholder="Part name or SKU"
+        value={searchText}
+        onChange={setSearchText}
+        accessory={<ScanPartButton onSearch={setSearchText} />}
+      />
       <Chips label="Filter parts" options={PART_FILTERS} value={filter} onChange={setFilter} />
     </>
   );

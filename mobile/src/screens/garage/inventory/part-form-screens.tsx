@@ -1,13 +1,18 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import { useCreatePart, usePart, useUpdatePart } from '@/api/parts';
 import type { Part, PartInput } from '@/api/schema.generated';
 import type { ApiMutation } from '@/api/use-api-mutation';
 import { FieldRow } from '@/components/form/field-frame';
 import { FormContent } from '@/components/form/form-screen';
+import { MoreFields } from '@/components/form/more-fields';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { LocationField } from '@/components/garage/location-field';
+import { PriceProposalRow } from '@/components/inventory/price-proposal-row';
+import { BarcodeField } from '@/components/scanner/barcode-field';
+import { PART_FORMAT } from '@/components/scanner/barcode-formats';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -19,12 +24,14 @@ import { createPartSchema } from './part-schema';
 interface PartFormProps {
   /** Absent for a new part. */
   part?: Part;
+  /** The scanned barcode of a new part. */
+  barcode?: string;
   onSubmit: ApiMutation<PartInput, Part>;
 }
 
-function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
+function PartForm({ part, barcode, onSubmit }: PartFormProps): ReactElement {
   const navigation = useNavigation();
-  const { currency, isTaxInclusive } = useCurrentGarage();
+  const { currency, isTaxInclusive, markupPct } = useCurrentGarage();
   const selectedLocation = useSelectedLocation();
   const serverValues = part && {
     locationId: part.locationId,
@@ -33,10 +40,12 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
     cost: part.cost,
     price: part.price,
     minQty: part.minQty,
+    barcode: part.barcode,
+    shelf: part.shelf,
   };
   const form = useAppForm({
     schema: createPartSchema(currency),
-    defaultValues: serverValues ?? { locationId: selectedLocation?.id, name: '', sku: '' },
+    defaultValues: serverValues ?? { locationId: selectedLocation?.id, name: '', sku: '', barcode },
     serverValues,
     onSubmit,
     onSuccess() {
@@ -45,6 +54,7 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
     },
   });
   const { control } = form;
+  const locationId = useWatch({ control, name: 'locationId' });
   return (
     <FormContent form={form} submitLabel="Save part">
       {!part && <LocationField />}
@@ -67,6 +77,14 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
           hint={isTaxInclusive ? 'Including tax.' : 'Before tax.'}
         />
       </FieldRow>
+      {markupPct !== null && Boolean(locationId) && (
+        <PriceProposalRow
+          markupPct={markupPct}
+          costFieldName="cost"
+          priceFieldName="price"
+          query={{ locationId }}
+        />
+      )}
       <FieldRow>
         {!part && (
           <TextField
@@ -86,16 +104,26 @@ function PartForm({ part, onSubmit }: PartFormProps): ReactElement {
           hint="Alerts at or below this."
         />
       </FieldRow>
+      <MoreFields
+        summary="Barcode, shelf"
+        fieldNames={['barcode', 'shelf']}
+        isInitiallyExpanded={Boolean(barcode ?? part?.barcode ?? part?.shelf)}
+      >
+        <BarcodeField control={control} name="barcode" label="Barcode" format={PART_FORMAT} />
+        <TextField control={control} name="shelf" label="Shelf" kind="code" placeholder="e.g. B3" />
+      </MoreFields>
     </FormContent>
   );
 }
 
-export function NewPartScreen(): ReactElement {
+export function NewPartScreen({
+  route,
+}: StaticScreenProps<{ barcode?: string } | undefined>): ReactElement {
   const createPart = useCreatePart();
   const location = useSelectedLocation();
   return (
     <Screen header={<ScreenHeader title="Add a part" subtitle={location?.name} />}>
-      <PartForm onSubmit={createPart} />
+      <PartForm barcode={route.params?.barcode} onSubmit={createPart} />
     </Screen>
   );
 }

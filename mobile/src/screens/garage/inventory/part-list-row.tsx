@@ -23,7 +23,7 @@ export function PartListRow({ part }: { part: Part }): ReactElement {
   return (
     <ListRow
       title={part.name}
-      subtitle={joinDetails(part.sku, prices, locationLabel)}
+      subtitle={joinDetails(part.sku, part.shelf, prices, locationLabel)}
       leading={<IconTile icon={icon} color={color} />}
       trailing={
         <Column gap="none" align="flex-end">

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
 import type { Part } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
-import { Card } from '@/components/ui/card';
+import { Card, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
+import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
+import { IconTile } from '@/components/ui/tiles';
 import { useCurrentGarage } from '@/context/account-context';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { getStockStatus } from './stock-status';
@@ -48,6 +50,24 @@ export function PartOverview({ part }: { part: Part }): ReactElement {
         <AmountCard label="Your cost" amount={part.cost} />
         <AmountCard label="Selling price" amount={part.price} />
       </Row>
+      {(part.shelf !== null || part.barcode !== null) && (
+        <ListCard>
+          {part.shelf !== null && (
+            <ListRow
+              title={part.shelf}
+              subtitle="Shelf"
+              leading={<IconTile icon="boxes-stacked" />}
+            />
+          )}
+          {part.barcode !== null && (
+            <ListRow
+              title={part.barcode}
+              subtitle="Barcode"
+              leading={<IconTile icon="barcode" />}
+            />
+          )}
+        </ListCard>
+      )}
     </>
   );
 }

@@ -4,10 +4,11 @@ import { useFormContext, useWatch } from 'react-hook-form';
 import { DateTimeField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { MoreFields } from '@/components/form/more-fields';
-import { TextField } from '@/components/form/text-fields';
 import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import type { IntakeValues } from '@/components/intake/intake-schema';
 import { suggestPromisedTime } from '@/components/jobs/promised-time-rules';
+import { BarcodeField } from '@/components/scanner/barcode-field';
+import { VIN_FORMAT } from '@/components/scanner/barcode-formats';
 import { ListCard } from '@/components/ui/card';
 import { SwitchRow } from '@/components/ui/switch-row';
 import type { JobValues } from './job-schema';
@@ -15,12 +16,13 @@ import type { JobValues } from './job-schema';
 /** The VIN of a new vehicle, and the promised time. */
 export function MoreJobFields(): ReactElement {
   const { control, setValue } = useFormContext<IntakeValues & JobValues>();
-  const [locationId, vehicleId, promisedDate] = useWatch({
+  const [locationId, vehicleId, promisedDate, vin] = useWatch({
     control,
-    name: ['locationId', 'vehicleId', 'promisedDate'],
+    name: ['locationId', 'vehicleId', 'promisedDate', 'vin'],
   });
   const location = useGarageLocation(locationId);
   const isNewVehicle = vehicleId === null;
+  const vinLabel = vin ? `VIN ${vin}` : 'VIN';
 
   function togglePromisedTime(isEnabled: boolean): void {
     const now = new Date();
@@ -32,11 +34,11 @@ export function MoreJobFields(): ReactElement {
 
   return (
     <MoreFields
-      summary={isNewVehicle ? 'VIN, promised time' : 'Promised time'}
+      summary={isNewVehicle ? `${vinLabel}, promised time` : 'Promised time'}
       fieldNames={['vin', 'promisedTime']}
     >
       {isNewVehicle && (
-        <TextField control={control} name="vin" label="VIN (optional)" kind="code" />
+        <BarcodeField control={control} name="vin" label="VIN (optional)" format={VIN_FORMAT} />
       )}
       <ListCard>
         <SwitchRow

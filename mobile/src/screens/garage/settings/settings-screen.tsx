@@ -12,6 +12,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { useCurrentGarage } from '@/context/account-context';
 import { formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
+import { MarkupRow } from './markup-row';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -50,6 +51,7 @@ export function SettingsScreen(): ReactElement {
             leading={<IconTile icon="wrench" />}
             onPress={() => navigation.navigate('Services')}
           />
+          <MarkupRow />
           <ListRow
             title="Automatic fees"
             subtitle={joinDetails(...feeNames) || 'Add shop supplies to every job'}
