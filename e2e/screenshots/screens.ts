@@ -76,6 +76,8 @@ export const SCREENS = [
     appointment: { path: '/appointments/:bookingId', ...DETAIL },
     reschedule: { path: '/appointments/:bookingId/reschedule', ...DETAIL },
     'edit-job': { path: '/jobs/:jobId/edit', ...DETAIL },
+    'check-in': { path: '/jobs/:jobId/check-in', ...DETAIL },
+    signature: { path: '/jobs/:jobId/check-in/signature' },
     'garage-vehicle': { path: '/jobs/:jobId', taps: [/^View vehicle/] },
     'new-customer': { path: '/customers/new' },
     customer: { path: '/customers/:customerId', ...LIST },

@@ -11,6 +11,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
     'That is more than 256 KB, too much to send at once. Shorten it and try again.',
   UNAUTHENTICATED: 'You have been signed out. Sign in again.',
   FORBIDDEN: 'Your account is not allowed to do this.',
+  BILLING_RESTRICTED: 'This changes what the customer pays. Ask an advisor or admin to do it.',
+  CHECK_IN_CHANGED: 'The check-in has just changed. Please read it and sign again.',
+  INVALID_COMEBACK: 'Choose an earlier, delivered job for this vehicle.',
   NOT_FOUND: 'It may have been removed, or you no longer have access to it.',
   IDEMPOTENCY_KEY_REUSED: 'Your earlier attempt was saved after all. Check it before saving again.',
 

@@ -32,3 +32,9 @@ export function useIsAdmin(): boolean {
 export function useIsMechanic(): boolean {
   return useCurrentUser().staff?.role === 'mechanic';
 }
+
+/** Whether the server lets the user change prices, invoice and take payments. */
+export function useCanBill(): boolean {
+  const { canMechanicsBill } = useCurrentGarage();
+  return !useIsMechanic() || canMechanicsBill;
+}

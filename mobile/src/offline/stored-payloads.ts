@@ -35,6 +35,7 @@ interface StoredJobPhoto {
   caption?: string | null;
   isShared?: boolean;
   inspectionItemName?: string;
+  isExistingDamage?: boolean;
 }
 
 interface StoredInspectionResult {

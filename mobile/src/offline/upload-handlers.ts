@@ -22,6 +22,9 @@ export const jobPhotoHandler: CommandHandler<'add_job_photo'> = {
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
     await readData(context.api.POST('/jobs/{id}/photos', { body: { ...body, mediaId }, params }));
     await invalidateKey(context.queryClient, createDetailKey('job', jobId, 'photos'));
+    if (body.isExistingDamage) {
+      await invalidateKey(context.queryClient, createDetailKey('job', jobId, 'check_in'));
+    }
   },
   handleRejection: (_command, error) => describeFailedUpload('photo', error),
 };

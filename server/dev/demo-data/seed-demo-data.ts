@@ -4,6 +4,7 @@ import { Database } from '../../src/common/database/database.js';
 import { createDevApp, type DevApp } from '../create-dev-app.js';
 import { seedBookings } from './bookings.js';
 import { seedCatalog } from './catalog.js';
+import { seedCheckIn } from './check-ins.js';
 import { seedCustomers } from './customers.js';
 import { seedDirectory } from './directory.js';
 import { seedMainGarage, seedNearbyGarages } from './garages.js';
@@ -41,6 +42,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   const repairs = await seedCatalog(devApp, garage);
   const records = { garage, customers, repairs };
   const ownerJobId = await seedJobs(devApp, records);
+  await seedCheckIn(devApp, garage.advisor, ownerJobId);
   await seedPhotos(devApp, garage.advisor, ownerJobId);
   await seedInspection(devApp, garage.advisor, ownerJobId);
   await seedDirectory(devApp, nearbyAdmins);

@@ -24,7 +24,7 @@ export class InvoicingController {
   ) {}
 
   @Post('jobs/:id/invoice')
-  @Audience('staff')
+  @Audience('billing')
   @Idempotent()
   @ReturnsCreated(invoiceSchema)
   createInvoice(
@@ -36,7 +36,7 @@ export class InvoicingController {
   }
 
   @Post('jobs/:id/deposits')
-  @Audience('staff')
+  @Audience('billing')
   @Idempotent()
   @ReturnsCreated(jobSchema)
   recordDeposit(
@@ -48,7 +48,7 @@ export class InvoicingController {
   }
 
   @Post('invoices/:id/payments')
-  @Audience('staff')
+  @Audience('billing')
   @Idempotent()
   @ReturnsCreated(invoiceSchema)
   recordPayment(

@@ -10,6 +10,7 @@ import { createPage, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
 import { getUnreachableReason } from '../notifications/reachability.repository.js';
+import { authorizeBillingTerms } from './billing-terms.js';
 import { findCustomer, insertCustomer, listCustomers } from './customers.repository.js';
 import type {
   Customer,
@@ -49,6 +50,7 @@ export class CustomersService {
     locationIds: string[],
     input: CustomerInput,
   ): Promise<string> {
+    await authorizeBillingTerms(client, client.actor, input);
     const values = await this.parseLocalPhones(client, locationIds, input);
     const phones = values.phone ? [values.phone] : [];
     await lockUsersByPhone(client, phones);

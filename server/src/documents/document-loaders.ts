@@ -7,6 +7,7 @@ import { getCalendarDate } from '../common/calendar.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { requireFound } from '../common/errors/api-error.js';
 import type { PdfDescription } from '../common/pdf/pdf-description.js';
+import { getCheckIn } from '../jobs/check-ins/check-ins.repository.js';
 import { findEstimate } from '../jobs/estimates/estimates.repository.js';
 import { type JobActor, requireJob } from '../jobs/job-access.js';
 import { getJobView } from '../jobs/job-views.repository.js';
@@ -56,7 +57,8 @@ export async function loadJobSheet(
   const letterhead = await getLetterhead(client, await requireJob(client, staff, jobId));
   const job = await getJobView(client, jobId);
   const work = await getJobWork(client, job);
-  return { ...letterhead, jobId, description: describeJobSheet(letterhead, job, work) };
+  const checkIn = await getCheckIn(client, jobId);
+  return { ...letterhead, jobId, description: describeJobSheet(letterhead, job, work, checkIn) };
 }
 
 export async function loadInvoice(

@@ -3,6 +3,7 @@ import type { Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { MediaService } from '../common/media/media.service.js';
+import { compactList } from '../common/pdf/pdf-description.js';
 import { type PdfFile, renderPdf } from '../common/pdf/pdf-document.js';
 import type { CustomerActor } from '../jobs/job-access.js';
 import {
@@ -53,7 +54,7 @@ export class DocumentsService {
     { kind, id, ...query }: DocumentReference,
   ): Promise<RenderedDocument> {
     const options = { ...query, now: this.clock.getCurrentTime() };
-    return this.renderWithLogo(await STAFF_LOADERS[kind](this.database, staff, id, options));
+    return this.renderWithImages(await STAFF_LOADERS[kind](this.database, staff, id, options));
   }
 
   async renderCustomerDocument(
@@ -61,12 +62,25 @@ export class DocumentsService {
     kind: keyof typeof CUSTOMER_LOADERS,
     id: string,
   ): Promise<RenderedDocument> {
-    return this.renderWithLogo(await CUSTOMER_LOADERS[kind](this.database, actor, id));
+    return this.renderWithImages(await CUSTOMER_LOADERS[kind](this.database, actor, id));
   }
 
-  private async renderWithLogo(document: LoadedDocument): Promise<RenderedDocument> {
+  private async renderWithImages(document: LoadedDocument): Promise<RenderedDocument> {
     const { description, logoMediaId, customerId, locationId, jobId } = document;
     const logo = await this.mediaService.findThumbnail(logoMediaId);
-    return { ...(await renderPdf({ ...description, logo })), customerId, locationId, jobId };
+    const mediaIds = compactList(description.sections).flatMap((section) =>
+      section.kind === 'photos' ? section.mediaIds : [],
+    );
+    const photos = new Map(
+      await Promise.all(
+        mediaIds.map(async (id) => [id, await this.mediaService.findThumbnail(id)] as const),
+      ),
+    );
+    return {
+      ...(await renderPdf({ ...description, logo, photos })),
+      customerId,
+      locationId,
+      jobId,
+    };
   }
 }

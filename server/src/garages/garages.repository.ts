@@ -70,7 +70,7 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
      SET name = $2, currency = $3, tax_rate_pct = $4, tax_id = $5, payment_terms_days = $6,
        logo_media_id = $7, tax_name = $8, is_tax_inclusive = $9, automatic_fees = $10,
        invoice_title = $11, invoice_footer = $12, payment_instructions = $13, payment_url = $14,
-       email = $15, markup_pct = $16
+       email = $15, markup_pct = $16, can_mechanics_bill = $17
      WHERE id = $1
      RETURNING *`,
     [
@@ -90,6 +90,7 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
       garage.paymentUrl,
       garage.email,
       garage.markupPct,
+      garage.canMechanicsBill,
     ],
   );
 }

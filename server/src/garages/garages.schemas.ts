@@ -30,6 +30,7 @@ export const garageUpdateSchema = garageFieldsSchema
   .extend({
     ...invoiceSettingsInputSchema.shape,
     email: allowBlank(emailSchema),
+    canMechanicsBill: z.boolean(),
     taxId: allowBlank(taxIdSchema),
     paymentTermsDays: paymentTermsDaysSchema,
     automaticFees: automaticFeesSchema,
@@ -46,6 +47,9 @@ export const garageSchema = z
     name: z.string(),
     email: z.string().nullable().describe("Receives replies. Null selects an admin's address."),
     ownerUserId: idSchema.nullable(),
+    canMechanicsBill: z
+      .boolean()
+      .describe('Mechanics may change prices, invoice and take payments'),
     currency: z.string(),
     taxRatePct: z.number(),
     taxName: z.string(),

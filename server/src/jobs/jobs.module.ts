@@ -1,6 +1,8 @@
 import { Module } from '@nestjs/common';
 import { CatalogModule } from '../catalog/catalog.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
+import { CheckInsController } from './check-ins/check-ins.controller.js';
+import { CheckInsService } from './check-ins/check-ins.service.js';
 import { AnswerWithdrawalService } from './estimates/answer-withdrawal.service.js';
 import { EstimatePreviewsController } from './estimates/estimate-previews.controller.js';
 import { EstimatePreviewsService } from './estimates/estimate-previews.service.js';
@@ -31,6 +33,7 @@ import { WorkWriter } from './work/work-writer.service.js';
 @Module({
   imports: [CatalogModule, NotificationsModule],
   controllers: [
+    CheckInsController,
     EstimatePreviewsController,
     EstimatesController,
     JobsController,
@@ -42,6 +45,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     WorkSuggestionsController,
   ],
   providers: [
+    CheckInsService,
     AnswerWithdrawalService,
     EstimatePreviewsService,
     EstimateResponsesService,

@@ -59,3 +59,7 @@ export async function createStaffMember(admin, options = {}) {
   const client = await signUpUser(admin.server, { name: 'Sam Okafor', role: 'garage' });
   return joinGarage(client, admin, options);
 }
+
+export function restrictMechanicBilling(admin) {
+  return readBody(admin.patch(`/garages/${admin.garage.id}`).send({ canMechanicsBill: false }));
+}

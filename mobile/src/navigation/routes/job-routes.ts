@@ -1,3 +1,5 @@
+import { CheckInScreen } from '@/screens/garage/check-in/check-in-screen';
+import { SignatureScreen } from '@/screens/garage/check-in/signature-screen';
 import { EditJobScreen } from '@/screens/garage/edit-job/edit-job-screen';
 import { AddWorkScreen } from '@/screens/garage/estimate/add-work-screen';
 import { JobCardScreen } from '@/screens/garage/job-card/job-card-screen';
@@ -8,6 +10,13 @@ export const jobRoutes = {
   NewJob: { screen: NewJobScreen, linking: 'jobs/new' },
   JobCard: { screen: JobCardScreen, linking: 'jobs/:jobId' },
   EditJob: { screen: EditJobScreen, linking: 'jobs/:jobId/edit' },
+  CheckIn: { screen: CheckInScreen, linking: 'jobs/:jobId/check-in' },
+  Signature: {
+    screen: SignatureScreen,
+    linking: 'jobs/:jobId/check-in/signature',
+    // iOS would interpret a rightward stroke as the back gesture.
+    options: { gestureEnabled: false },
+  },
   JobMessages: { screen: JobMessagesScreen, linking: 'jobs/:jobId/messages' },
   AddWork: { screen: AddWorkScreen, linking: 'jobs/:jobId/add-work' },
 };

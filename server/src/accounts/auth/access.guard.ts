@@ -1,8 +1,10 @@
 import { type CanActivate, type ExecutionContext, Injectable } from '@nestjs/common';
 import { Reflector } from '@nestjs/core';
+import { requireBillingPermission } from '../../common/access/billing-permission.repository.js';
 import { AUDIENCE_KEY, type AudienceName } from '../../common/access/decorators.js';
 import type { Session, SessionRequest } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
+import { Database } from '../../common/database/database.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import {
   IDEMPOTENT_KEY,
@@ -15,6 +17,7 @@ function isInAudience(session: Session, audience: AudienceName | undefined): boo
     case 'user':
       return true;
     case 'staff':
+    case 'billing':
       return session.staff !== null;
     case 'admin':
       return session.staff?.role === 'admin';
@@ -28,6 +31,7 @@ export class AccessGuard implements CanActivate {
   constructor(
     private readonly reflector: Reflector,
     private readonly clock: Clock,
+    private readonly database: Database,
     private readonly sessionsService: SessionsService,
   ) {}
 
@@ -54,6 +58,9 @@ export class AccessGuard implements CanActivate {
     const session = await this.sessionsService.requireSession(token);
     if (!isInAudience(session, audience)) {
       throw new ApiError('FORBIDDEN', `userId ${session.userId} is not in audience ${audience}`);
+    }
+    if (audience === 'billing') {
+      await requireBillingPermission(this.database, session, `${request.method} ${request.path}`);
     }
     return session;
   }

@@ -56,7 +56,7 @@ export class CustomerAccountsController {
   }
 
   @Post('customers/:id/payments/preview')
-  @Audience('staff')
+  @Audience('billing')
   @Returns(paymentPreviewSchema)
   previewPayment(
     @CurrentStaff() staff: Staff,
@@ -67,7 +67,7 @@ export class CustomerAccountsController {
   }
 
   @Post('customers/:id/payments')
-  @Audience('staff')
+  @Audience('billing')
   @Idempotent()
   @ReturnsCreated(customerPaymentSchema)
   receivePayment(
@@ -79,7 +79,7 @@ export class CustomerAccountsController {
   }
 
   @Post('customers/:id/credit-allocations')
-  @Audience('staff')
+  @Audience('billing')
   @Idempotent()
   @ReturnsCreated(customerAccountSchema)
   applyCredit(

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { requireBillingPermission } from '../../common/access/billing-permission.repository.js';
 import {
   requireLocationInScope,
   selectLocationIds,
@@ -53,6 +54,9 @@ export class PartsService {
   createPart(staff: Staff, input: PartInput): Promise<Part> {
     requireLocationInScope(staff, input.locationId);
     return this.database.runTransaction(staff, async (client) => {
+      if (input.price !== 0) {
+        await requireBillingPermission(client, staff, `Creating a part with price ${input.price}`);
+      }
       validatePrices(input, await getGarageCurrency(client, staff.garageId));
       const part = await insertPart(client, input);
       await recordChange(client, { entity: 'part', subject: part.name, after: part });
@@ -71,6 +75,9 @@ export class PartsService {
       const part = requireFound(await lockPart(client, staff.locationIds, partId), 'part', {
         partId,
       });
+      if (update.price !== undefined && update.price !== part.price) {
+        await requireBillingPermission(client, staff, `Repricing partId ${partId}`);
+      }
       validatePrices(update, await getGarageCurrency(client, staff.garageId), part);
       await publishPartChange(client, part);
       const after = await updatePart(client, { ...part, ...update });

@@ -9,7 +9,8 @@ import type { SessionRequest } from './session.js';
 
 export const AUDIENCE_KEY = 'audience';
 
-export type AudienceName = 'public' | 'user' | 'staff' | 'admin';
+/** `billing` is `staff`, limited by `requireBillingPermission`. */
+export type AudienceName = 'public' | 'user' | 'staff' | 'billing' | 'admin';
 
 /** Sets the route's `audience`. `AccessGuard` denies a route without it. */
 export function Audience(audience: AudienceName): MethodDecorator {
@@ -29,7 +30,7 @@ export const CurrentUserId = createParamDecorator(
   (_data, context) => getRequest(context).session?.userId,
 );
 
-/** For the `staff` and `admin` audiences. */
+/** For the `staff`, `billing` and `admin` audiences. */
 export const CurrentStaff = createParamDecorator((_data, context) => {
   const { actor, session } = getRequest(context);
   return { ...actor, ...session?.staff };

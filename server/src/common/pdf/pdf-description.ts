@@ -62,7 +62,19 @@ export interface PdfTotals {
   notes?: PdfField[];
 }
 
+export interface PdfSignature {
+  kind: 'signature';
+  /** A filled SVG path within `viewBox`. */
+  path: string;
+  viewBox: { width: number; height: number };
+  caption: string;
+}
+
 export type PdfSection =
+  | PdfSignature
+  /** A grid of the `PdfDescription.photos` with these keys. */
+  | { kind: 'photos'; mediaIds: string[] }
+  | { kind: 'heading'; text: string }
   | PdfTable
   | PdfTotals
   /** Short values in a grid. */
@@ -85,6 +97,8 @@ export interface PdfDescription {
   countryCode: string;
   issuer: PdfParty;
   logo?: Buffer;
+  /** JPEG files by media ID. */
+  photos?: Map<string, Buffer | undefined>;
   /** At most two. */
   parties?: (PdfParty & { label: string })[];
   summary?: PdfSummary;

@@ -60,7 +60,7 @@ export async function renderPdf(description: PdfDescription): Promise<PdfFile> {
   extendBottomMargins(document, repeatedFooter?.height ?? 0);
   await writeHeader(document, description);
   for (const section of compactList(description.sections)) {
-    writeSection(document, section);
+    writeSection(document, section, description);
   }
   if (!repeatedFooter) {
     writeBlock(document, footer);

@@ -13,13 +13,16 @@ import {
 } from './pdf-blocks.js';
 import {
   compactList,
+  type PdfDescription,
   type PdfField,
   type PdfSection,
   type PdfTotal,
   type PdfTotals,
 } from './pdf-description.js';
+import { writePhotos, writeSignature } from './pdf-figures.js';
 import { drawBox, drawRule, type Frame } from './pdf-shapes.js';
 import { writeTable } from './pdf-table.js';
+import { reserveHeight } from './pdf-text.js';
 
 const MIN_FACT_COLUMN_COUNT = 4;
 const MAX_FACT_COLUMN_COUNT = 5;
@@ -30,6 +33,8 @@ const AMOUNT_CHARACTER_WIDTH = 7;
 const MAX_SIDE_NOTES_HEIGHT = 180;
 const MAX_NOTE_ROW_HEIGHT = 80;
 const BLANK_HEIGHT = 20;
+/** Keeps a heading on the page of the first row below it. */
+const HEADING_RESERVED_HEIGHT = 130;
 const TEXT_STYLE_BY_TOTAL_VARIANT = {
   detail: 'caption',
   plain: 'body',
@@ -168,8 +173,22 @@ function writeBlanks(document: PDFKit.PDFDocument, labels: string[]): void {
   writeBlock(document, alignBlocks(document, blocks));
 }
 
-export function writeSection(document: PDFKit.PDFDocument, section: PdfSection): void {
+export function writeSection(
+  document: PDFKit.PDFDocument,
+  section: PdfSection,
+  { photos }: PdfDescription,
+): void {
   switch (section.kind) {
+    case 'heading':
+      reserveHeight(document, HEADING_RESERVED_HEIGHT);
+      return writeBlock(
+        document,
+        prepareText(document, getPageFrame(document), section.text, 'heading'),
+      );
+    case 'photos':
+      return writePhotos(document, compactList(section.mediaIds.map((id) => photos?.get(id))));
+    case 'signature':
+      return writeSignature(document, section);
     case 'table':
       return writeTable(document, section);
     case 'totals':

@@ -1,3 +1,5 @@
+import type { PdfSignature } from './pdf-description.js';
+
 /** No colour carries meaning alone, so a monochrome print loses nothing. */
 const COLORS = {
   accent: '#FF8C00',
@@ -72,4 +74,16 @@ export function drawMark(
   document.circle(radius, radius, radius).fill(COLORS[mark]);
   document.lineWidth(2).lineCap('round').lineJoin('round');
   document.path(MARK_PATHS[mark]).stroke(COLORS.paper).restore();
+}
+
+/** Fills `path` at the left margin and `document.y`, clipped to `viewBox` and scaled to `height`. */
+export function drawOutline(
+  document: PDFKit.PDFDocument,
+  { path, viewBox }: PdfSignature,
+  height: number,
+): void {
+  document.save().translate(document.page.margins.left, document.y);
+  document.scale(height / viewBox.height);
+  document.rect(0, 0, viewBox.width, viewBox.height).clip();
+  document.path(path).fill(COLORS.dark).restore();
 }

@@ -2,11 +2,13 @@ import { getCalendarDate } from '../../common/calendar.js';
 import type { PdfDescription, PdfTable } from '../../common/pdf/pdf-description.js';
 import { createPdfFormats, type PdfFormats } from '../../common/pdf/pdf-formats.js';
 import { formatNationalPhone } from '../../common/phone.js';
+import type { CheckInRow } from '../../jobs/check-ins/check-ins.repository.js';
 import type { JobView } from '../../jobs/job-views.repository.js';
 import { listApprovedLines } from '../../jobs/work/approval-rules.js';
 import type { GroupRow, JobWork } from '../../jobs/work/group-rules.js';
 import { isUnapproved, type LineRow } from '../../jobs/work/line-rules.js';
 import type { Letterhead } from '../documents.repository.js';
+import { describeCheckIn } from './check-in-sections.js';
 import { describeJobVehicle, describeSeller, joinDetails } from './shared-sections.js';
 import {
   assignGroupTitles,
@@ -55,6 +57,7 @@ export function describeJobSheet(
   { seller }: Letterhead,
   job: JobView,
   { lines, groups }: JobWork,
+  checkIn: CheckInRow,
 ): PdfDescription {
   const formats = createPdfFormats(seller.countryCode);
   const phones = [job.customerPhone, job.customerAlternatePhone];
@@ -86,6 +89,8 @@ export function describeJobSheet(
           },
           { label: 'Mechanic', value: job.mechanicName ?? 'Not assigned' },
           { label: 'Purchase order', value: job.purchaseOrder },
+          { label: 'Key tag', value: checkIn.keyTag },
+          { label: 'Comeback of', value: checkIn.comebackOf?.number },
         ],
       },
       {
@@ -99,6 +104,7 @@ export function describeJobSheet(
       describeTasks(lines.filter(isUnapproved), groups, false, formats),
       NOTES_TABLE,
       { kind: 'blanks', labels: ['Odometer out', 'Completed by', 'Checked by', 'Date'] },
+      ...describeCheckIn(job, checkIn, formats),
     ],
   };
 }

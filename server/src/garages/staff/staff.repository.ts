@@ -34,13 +34,24 @@ export function listStaffAtLocations(
   );
 }
 
-/** Returns the user IDs of the staff who work at the location of a job or booking. */
+/** Returns the user IDs of the staff who work at the location of a booking. */
 export async function listLocationUserIds(
   client: DatabaseClient,
   { garageId, locationId }: { garageId: string; locationId: string },
 ): Promise<string[]> {
   const members = await listStaffAtLocations(client, garageId, [locationId]);
   return members.map((member) => member.userId);
+}
+
+/** Returns the user IDs of the admins and advisors of a job's location, and of its mechanic. */
+export async function listJobRecipientIds(
+  client: DatabaseClient,
+  job: { garageId: string; locationId: string; mechanicId: string | null },
+): Promise<string[]> {
+  const members = await listStaffAtLocations(client, job.garageId, [job.locationId]);
+  return members
+    .filter(({ id, role }) => role !== 'mechanic' || id === job.mechanicId)
+    .map((member) => member.userId);
 }
 
 export function listStaffMembers(

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { listLocationUserIds } from '../../garages/staff/staff.repository.js';
+import { listJobRecipientIds } from '../../garages/staff/staff.repository.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
 import { getJobParties } from '../../jobs/job-views.repository.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
@@ -28,7 +28,7 @@ export class MessageNotifier {
 
   async notifyStaff(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
     const { customerName } = await getJobParties(client, job.id);
-    const userIds = await listLocationUserIds(client, job);
+    const userIds = await listJobRecipientIds(client, job);
     await this.jobNotifier.notifyStaff(client, job, userIds, {
       kind: NOTIFICATION_KIND,
       text: formatPreview(customerName, message),

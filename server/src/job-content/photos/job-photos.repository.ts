@@ -38,14 +38,21 @@ export function findTrackedPhoto(
 export function insertJobPhoto(
   client: DatabaseClient,
   jobId: string,
-  { mediaId, caption, isShared = false, inspectionItemName }: JobPhotoInput,
+  {
+    mediaId,
+    caption,
+    isShared = false,
+    inspectionItemName,
+    isExistingDamage = false,
+  }: JobPhotoInput,
   now: Date,
 ): Promise<JobPhotoRow> {
   return client.queryRow(
-    `INSERT INTO job_photos (job_id, media_id, caption, is_shared, created_at, inspection_item_name)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO job_photos
+       (job_id, media_id, caption, is_shared, created_at, inspection_item_name, is_existing_damage)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      RETURNING *`,
-    [jobId, mediaId, caption, isShared, now, inspectionItemName],
+    [jobId, mediaId, caption, isShared, now, inspectionItemName, isExistingDamage],
   );
 }
 

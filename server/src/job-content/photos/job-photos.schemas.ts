@@ -16,7 +16,10 @@ export const jobPhotoUpdateSchema = z
 export type JobPhotoUpdate = z.output<typeof jobPhotoUpdateSchema>;
 
 export const jobPhotoInputSchema = jobPhotoUpdateSchema
-  .extend({ mediaId: idSchema.describe('Media that the caller uploaded') })
+  .extend({
+    mediaId: idSchema.describe('Media that the caller uploaded'),
+    isExistingDamage: z.boolean().optional().describe("Adds the photo to the job's check-in"),
+  })
   .meta({ id: 'JobPhotoInput' });
 export type JobPhotoInput = z.output<typeof jobPhotoInputSchema>;
 

@@ -6,7 +6,7 @@ import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
-import { listLocationUserIds } from '../../garages/staff/staff.repository.js';
+import { listJobRecipientIds } from '../../garages/staff/staff.repository.js';
 import { isStaffActor, type JobActor, lockEditableJob, lockJob } from '../job-access.js';
 import { JobNotifier } from '../job-notifier.service.js';
 import { getJobParties } from '../job-views.repository.js';
@@ -139,7 +139,7 @@ export class EstimateResponsesService {
       await this.stageRecorder.recordStageChange(client, job, change);
     }
     const { customerName } = await getJobParties(client, job.id);
-    const staffUserIds = (await listLocationUserIds(client, job)).filter((id) => id !== userId);
+    const staffUserIds = (await listJobRecipientIds(client, job)).filter((id) => id !== userId);
     await this.jobNotifier.notifyStaff(client, job, staffUserIds, {
       kind: `estimate_${status}`,
       text: `${customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,

@@ -10,7 +10,7 @@ export class JobTaxesController {
   constructor(private readonly jobTaxesService: JobTaxesService) {}
 
   @Post('jobs/:id/taxes')
-  @Audience('staff')
+  @Audience('billing')
   @Returns(jobSchema)
   applyCurrentTaxes(@CurrentStaff() staff: Staff, @IdParam() jobId: string): Promise<Job> {
     return this.jobTaxesService.applyCurrentTaxes(staff, jobId);

@@ -7,13 +7,14 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { lockEditableJob } from '../job-access.js';
 import type { JobRow } from '../jobs.repository.js';
-import { createGroupSummarizer } from './group-rules.js';
+import { createGroupSummarizer, listGroupLines } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateApprovalLimit } from './limit-rules.js';
 import { deleteLineGroups, findLineGroup, insertLineGroup } from './line-groups.repository.js';
 import type { LineGroup, LineGroupInput, LineGroupUpdate } from './line-groups.schemas.js';
 import { applyGroupUpdate } from './line-insertion.js';
 import { listGroupDeletions } from './work-change-rules.js';
+import { authorizeLineRemoval } from './line-permissions.js';
 import { WorkWriter } from './work-writer.service.js';
 
 async function lockGroupJob(
@@ -52,6 +53,7 @@ export class LineGroupsService {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockGroupJob(client, staff, groupId);
       const work = await getJobWork(client, job);
+      await authorizeLineRemoval(client, staff, listGroupLines(work.lines, groupId));
       const remainingLines = work.lines.filter((line) => line.groupId !== groupId);
       validateApprovalLimit(work, remainingLines, 'id');
       await this.workWriter.saveLines(client, createStockMover(staff), work.lines, remainingLines);

@@ -23,6 +23,11 @@ import type {
   LineItemUpdate,
   StockConfirmation,
 } from './line-items.schemas.js';
+import {
+  authorizeLineCreation,
+  authorizeLineEdit,
+  authorizeLineRemoval,
+} from './line-permissions.js';
 import { applyLineEdit, type LineRow } from './line-rules.js';
 import { PartUsageService } from './part-usage.service.js';
 import { createLineChange } from './work-change-rules.js';
@@ -61,6 +66,7 @@ export class LineItemsService {
       const { currency } = await getJobPricing(client, jobId);
       validateLineAmounts(input, currency);
       validateLineDetails(input.kind, input, currency);
+      await authorizeLineCreation(client, staff, job, input);
       return this.addLineItem(client, staff, job, input);
     });
   }
@@ -117,6 +123,8 @@ export class LineItemsService {
       const edit = { ...createLineEdit(line, update), ...details };
       const isWork = !isAdjustment(line);
       const groupId = await resolveGroupId(client, job.id, { ...line, ...update }, isWork);
+      const editedLine = { ...line, ...edit, groupId };
+      await authorizeLineEdit(client, staff, job, { lines: work.lines, line, editedLine });
       const newLines = applyLineEdit(work.lines, line, { ...edit, groupId }, work.pricing);
       validateApprovalLimit(work, newLines, groupId === line.groupId ? 'id' : 'groupId');
       const mover = createStockMover(staff, update);
@@ -130,6 +138,7 @@ export class LineItemsService {
     return this.database.runTransaction(staff, async (client) => {
       const { job, work, line } = await this.lockLineItem(client, staff, lineItemId);
       await rejectInvoicedJob(client, job);
+      await authorizeLineRemoval(client, staff, [line]);
       const newLines = removeLine(work.lines, line, work.pricing);
       validateApprovalLimit(work, newLines, 'id');
       await this.workWriter.saveLines(client, createStockMover(staff), work.lines, newLines);

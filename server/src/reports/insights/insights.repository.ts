@@ -50,6 +50,25 @@ export function summarizeDeliveries(
   );
 }
 
+/** Counts the comebacks that were opened in `period` and are not cancelled. */
+export async function countComebacks(
+  client: DatabaseClient,
+  locationIds: string[],
+  period: Period,
+): Promise<number> {
+  const { jobCount } = await client.queryRow<{ jobCount: number }>(
+    `SELECT coalesce(sum((
+       SELECT count(*) FROM jobs
+       WHERE location_id = locations.id AND comeback_of_job_id IS NOT NULL AND stage <> 'cancelled'
+         AND created_at >= $2::date::timestamp AT TIME ZONE locations.time_zone
+         AND created_at < ($3::date + 1)::timestamp AT TIME ZONE locations.time_zone
+     )), 0) AS job_count
+     FROM locations WHERE id = ANY ($1)`,
+    [locationIds, period.firstDate, period.lastDate],
+  );
+  return jobCount;
+}
+
 /** PostgreSQL probes the index for an array in sorted order, which is faster than a join's order. */
 export function listTopServices(
   client: DatabaseClient,

@@ -52,6 +52,7 @@ export const insightsSchema = z
     weeks: z.array(weeklyRevenueSchema).describe('Oldest first, including weeks without revenue'),
     completedJobCount: metricSchema,
     turnaroundHours: metricSchema,
+    comebackCount: metricSchema,
     topServices: z.array(topServiceSchema),
     workloads: z.array(workloadSchema),
     unpaidBalance: z.number(),

@@ -6,6 +6,7 @@ import { sumDecimals } from '../../pricing/decimals.js';
 import { ReportScopesService } from '../report-scopes.service.js';
 import { createMetric, createPeriod, createPreviousPeriod } from './insights-rules.js';
 import {
+  countComebacks,
   listTopServices,
   listWeeklyRevenue,
   listWorkloads,
@@ -41,11 +42,16 @@ export class InsightsService {
         listWorkloads(database, staff.garageId, locationIds),
         getUnpaidTotal(database, locationIds),
       ]);
+    const [comebackCount, previousComebackCount] = await Promise.all([
+      countComebacks(database, locationIds, period),
+      countComebacks(database, locationIds, previousPeriod),
+    ]);
     return {
       revenue: createMetric(sumRevenue(weeks), sumRevenue(previousWeeks)),
       weeks,
       completedJobCount: createMetric(deliveries.jobCount, previousDeliveries.jobCount),
       turnaroundHours: createMetric(deliveries.turnaroundHours, previousDeliveries.turnaroundHours),
+      comebackCount: createMetric(comebackCount, previousComebackCount),
       topServices,
       workloads,
       unpaidBalance: unpaid.balance,

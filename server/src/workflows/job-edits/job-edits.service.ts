@@ -2,6 +2,7 @@ import { Injectable } from '@nestjs/common';
 import { reassignDeposits } from '../../billing/ledger/deposit-reassignment.js';
 import { BookingStatusService } from '../../bookings/booking-status.service.js';
 import { lockSchedule } from '../../bookings/schedule.repository.js';
+import { requireBillingPermission } from '../../common/access/billing-permission.repository.js';
 import type { Staff } from '../../common/access/session.js';
 import type { AuditedValues } from '../../common/audit/audit-rules.js';
 import { recordChange } from '../../common/audit/audit.repository.js';
@@ -10,6 +11,8 @@ import { Database } from '../../common/database/database.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
 import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js';
+import { storeSignature } from '../../jobs/check-ins/check-ins.repository.js';
+import { clearMismatchedComebacks } from '../../jobs/check-ins/comebacks.repository.js';
 import { lockJob, rejectInvoicedJob, requireJob } from '../../jobs/job-access.js';
 import { getJobView } from '../../jobs/job-views.repository.js';
 import { getJob, type JobRow, updateJobIntake } from '../../jobs/jobs.repository.js';
@@ -95,7 +98,18 @@ export class JobEditsService {
       const bookingKey = { id: job.bookingId, locationId: job.locationId };
       await this.bookingStatusService.applyJobEdit(client, bookingKey, job);
     }
+    if (isCustomerChanged || job.vehicleId !== previousJob.vehicleId) {
+      await storeSignature(client, job.id, null);
+      await clearMismatchedComebacks(client, job.id);
+    }
     if (isCustomerChanged) {
+      if (edit.shouldMoveDeposits !== undefined) {
+        await requireBillingPermission(
+          client,
+          staff,
+          `Reassigning the deposits of jobId ${job.id}`,
+        );
+      }
       await reassignDeposits(client, job, edit.shouldMoveDeposits);
       await this.jobReassignmentService.transferAccess(client, staff, previousJob);
     }

@@ -8,6 +8,7 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { listOpenRecords } from '../../customers/archive/archive.repository.js';
+import { authorizeBillingTerms } from '../../customers/billing-terms.js';
 import {
   findCustomer,
   lockCustomer,
@@ -62,6 +63,7 @@ export class CustomerUpdatesService {
         { customerId },
       );
       const updatedCustomer = { ...customer, ...values };
+      await authorizeBillingTerms(client, staff, updatedCustomer, customer);
       updatedCustomer.isPhoneUnconfirmed &&= updatedCustomer.phone === customer.phone;
       await updateCustomer(client, updatedCustomer);
       await recordChange(client, {

@@ -6,7 +6,7 @@ import { Button } from '@/components/ui/button';
 import { PromptCard } from '@/components/ui/prompt-card';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
-import { useIsAdmin } from '@/context/account-context';
+import { useCanBill, useIsAdmin } from '@/context/account-context';
 import { formatMoney } from '@/lib/money';
 import { PaymentFormSheet } from '../payments/payment-form-sheet';
 import { usePaymentLocation } from './use-payment-location';
@@ -22,6 +22,7 @@ export function CreditPrompt({
   const { credit, applicableCredit, currency } = account;
   const navigation = useNavigation();
   const isAdmin = useIsAdmin();
+  const canBill = useCanBill();
   const refundCustomer = useRefundCustomer(customerId);
   const { data: payments } = useCustomerPayments(customerId);
   const { locationId, locationField } = usePaymentLocation();
@@ -30,7 +31,7 @@ export function CreditPrompt({
   const creditText = `${formatMoney(credit, currency)} of unused credit`;
   return (
     <>
-      {credit > 0 && (
+      {canBill && credit > 0 && (
         <PromptCard
           icon="wallet"
           color={colors.success}

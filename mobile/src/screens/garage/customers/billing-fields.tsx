@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/text-fields';
 import { formatPaymentTerms, paymentTermsDaysSchema } from '@/components/garage/payment-terms';
 import { taxIdSchema } from '@/components/garage/tax-fields';
 import { ListCard } from '@/components/ui/card';
-import { useCurrentGarage } from '@/context/account-context';
+import { useCanBill, useCurrentGarage } from '@/context/account-context';
 import { joinDetails } from '@/lib/text';
 
 export const billingSchema = yup.object({
@@ -27,17 +27,20 @@ export function describeBilling({ isTaxExempt, taxId, paymentTermsDays }: Custom
 
 export function BillingFields(): ReactElement {
   const { control } = useFormContext<yup.InferType<typeof billingSchema>>();
+  const canBill = useCanBill();
   const garageTerms = formatPaymentTerms(useCurrentGarage().paymentTermsDays);
   return (
     <>
-      <TextField
-        control={control}
-        name="paymentTermsDays"
-        label="Payment due after (optional)"
-        hint={`Leave it empty for your usual terms: ${garageTerms}.`}
-        kind="integer"
-        unit="days"
-      />
+      {canBill && (
+        <TextField
+          control={control}
+          name="paymentTermsDays"
+          label="Payment due after (optional)"
+          hint={`Leave it empty for your usual terms: ${garageTerms}.`}
+          kind="integer"
+          unit="days"
+        />
+      )}
       <TextField
         control={control}
         name="taxId"
@@ -45,14 +48,16 @@ export function BillingFields(): ReactElement {
         hint="Printed on their invoices."
         kind="code"
       />
-      <ListCard>
-        <SwitchField
-          control={control}
-          name="isTaxExempt"
-          label="Tax exempt"
-          hint="They pay your prices without tax."
-        />
-      </ListCard>
+      {canBill && (
+        <ListCard>
+          <SwitchField
+            control={control}
+            name="isTaxExempt"
+            label="Tax exempt"
+            hint="They pay your prices without tax."
+          />
+        </ListCard>
+      )}
     </>
   );
 }

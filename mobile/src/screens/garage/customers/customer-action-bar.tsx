@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
+import { useCanBill } from '@/context/account-context';
 import { StatementSheet } from '../customer-account/statement-sheet';
 
 interface CustomerActionBarProps {
@@ -16,6 +17,7 @@ export function CustomerActionBar({
   hasBalance,
 }: CustomerActionBarProps): ReactElement {
   const navigation = useNavigation();
+  const canBill = useCanBill();
   const [isStatementSheetOpen, setIsStatementSheetOpen] = useState(false);
   return (
     <ActionBar>
@@ -34,7 +36,7 @@ export function CustomerActionBar({
           onPress={() => navigation.navigate('NewAppointment', { customerId })}
         />
       )}
-      {isAccountSegment && hasBalance ? (
+      {canBill && isAccountSegment && hasBalance ? (
         <Button
           label="Receive payment"
           isFlexible

@@ -4,6 +4,7 @@ import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
 import type { Customer, Job } from '@/api/schema.generated';
 import { FieldError } from '@/components/form/field-frame';
+import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -11,6 +12,8 @@ import { RadioRow } from '@/components/ui/radio-row';
 import { Section } from '@/components/ui/section';
 import { InitialsTile } from '@/components/ui/tiles';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
+import { colors } from '@/constants/theme';
+import { useCanBill } from '@/context/account-context';
 import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
@@ -22,6 +25,7 @@ const DIRTY_OPTIONS = { shouldDirty: true };
 
 /** The customer and vehicle of `job`. `customer` is the one that the form has selected. */
 export function JobPartyFields({ job, customer }: { job: Job; customer: Customer }): ReactElement {
+  const canBill = useCanBill();
   const navigation = useNavigation();
   const { control, setValue } = useFormContext<JobEditValues>();
   const { field, fieldState } = useController({ control, name: 'vehicleId' });
@@ -69,9 +73,16 @@ export function JobPartyFields({ job, customer }: { job: Job; customer: Customer
           />
         </ListCard>
       </Section>
-      {isDepositChoiceRequired(job, customer.id) && (
-        <DepositMoveField job={job} customer={customer} />
-      )}
+      {isDepositChoiceRequired(job, customer.id) &&
+        (canBill ? (
+          <DepositMoveField job={job} customer={customer} />
+        ) : (
+          <Banner
+            icon="lock"
+            color={colors.warning}
+            message="This job has a deposit. Ask an advisor or admin to change its customer."
+          />
+        ))}
       <Section
         title="Vehicle"
         action={{

@@ -6,10 +6,11 @@ import type { Job, LineGroup } from '@/api/schema.generated';
 import { listGroupLines } from '@/components/money/work-rules';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
+import { useCanBill } from '@/context/account-context';
 import { GroupFormSheet } from './group-form-sheet';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
-import { findLoneLine, isUnanswered } from './work-groups';
+import { findLoneLine, hasApproval, isUnanswered } from './work-groups';
 
 export type GroupSheetName = 'menu' | 'labour' | 'discount' | 'rename';
 
@@ -27,6 +28,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
   const deleteLineGroup = useDeleteLineGroup(group.id);
   const restoreDeclinedLine = useRestoreDeclinedLine();
   const lines = listGroupLines(job.lineItems, group.id);
+  const canBill = useCanBill();
   const declinedLine = lines.find((line) => line.status === 'declined');
   const isDeclined = group.status === 'declined';
 
@@ -49,7 +51,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
       icon: 'gear',
       onPress: () => navigation.navigate('AddWork', { jobId: job.id, groupId: group.id }),
     },
-    {
+    canBill && {
       title: 'Add discount',
       icon: 'tag',
       onPress: () => onChange('discount'),
@@ -69,7 +71,12 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
       onPress: () => restoreDeclinedLine(declinedLine.id),
     },
     ...(isDeclined ? [] : editItems),
-    { title: 'Remove from the job', icon: 'trash', isDestructive: true, onPress: removeGroup },
+    (canBill || !lines.some(hasApproval)) && {
+      title: 'Remove from the job',
+      icon: 'trash',
+      isDestructive: true,
+      onPress: removeGroup,
+    },
   ];
   return (
     <MenuSheet

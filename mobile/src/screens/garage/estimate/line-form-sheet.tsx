@@ -5,7 +5,7 @@ import { SelectField, SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { useCurrentGarage } from '@/context/account-context';
+import { useCanBill, useCurrentGarage } from '@/context/account-context';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { LineCostField } from './line-cost-field';
 import { LineDetailFields } from './line-detail-fields';
@@ -39,6 +39,7 @@ export function LineFormSheet({
   children,
 }: LineFormSheetProps): ReactElement {
   const { markupPct } = useCurrentGarage();
+  const canBill = useCanBill();
   const isDiscount = kind === 'discount';
   const canHaveGroup = !line || !isAutomaticFee(line);
   const { ungroupedValue, groupOptions } = getGroupChoices(job, line);
@@ -52,7 +53,7 @@ export function LineFormSheet({
       description: isDiscount ? 'Discount' : '',
       isPercentage: false,
       qty: 1,
-      unitPrice: defaultUnitPrice,
+      unitPrice: defaultUnitPrice ?? (canBill ? undefined : 0),
       ratePct: undefined,
       maxAmount: undefined,
       taxable: isDiscount ? null : true,
@@ -105,7 +106,7 @@ export function LineFormSheet({
         label="Description"
         autoFocus={!line && !isDiscount}
       />
-      {hasDetails && markupPct !== null && (
+      {hasDetails && canBill && markupPct !== null && (
         <FormProvider {...form}>
           <LineCostField job={job} kind={kind} markupPct={markupPct} />
         </FormProvider>
@@ -127,7 +128,7 @@ export function LineFormSheet({
           ]}
         />
       )}
-      {taxable !== null && (
+      {canBill && taxable !== null && (
         <SwitchField
           control={control}
           name="taxable"

@@ -4,7 +4,9 @@ import type { Job, LineGroup, LineItem } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
+import { useCanBill } from '@/context/account-context';
 import { formatLineChange, formatStaffLineDetail } from './line-messages';
+import { isAutomaticFee } from './work-groups';
 
 interface LineItemRowProps {
   job: Job;
@@ -31,7 +33,9 @@ function StockButton({ line }: { line: LineItem }): ReactElement {
 
 /** A quoted stock part has "Use" beside its amount, and a used, declined one has "Return". */
 export function LineItemRow({ job, line, group, onEdit }: LineItemRowProps): ReactElement {
+  const canBill = useCanBill();
   const isDeclined = line.status === 'declined' || group?.status === 'declined';
+  const isPriceOnly = line.kind === 'discount' || line.ratePct !== null || isAutomaticFee(line);
   const hasStockButton = line.partId !== null && (isDeclined ? line.isUsed : !line.isUsed);
   return (
     <PricedLineRow
@@ -42,7 +46,7 @@ export function LineItemRow({ job, line, group, onEdit }: LineItemRowProps): Rea
       groupTitle={group?.title}
       isExcluded={isDeclined}
       control={hasStockButton ? <StockButton line={line} /> : undefined}
-      onPress={job.invoice ? undefined : () => onEdit(line.id)}
+      onPress={job.invoice || (isPriceOnly && !canBill) ? undefined : () => onEdit(line.id)}
     />
   );
 }

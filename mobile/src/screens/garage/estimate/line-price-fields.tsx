@@ -5,6 +5,7 @@ import { ChipsField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
 import { PRICE_TYPE_OPTIONS } from '@/components/money/price-type-options';
+import { useCanBill } from '@/context/account-context';
 import type { LineFormValues } from './line-form-schema';
 
 const PRICE_LABEL_BY_KIND = {
@@ -30,12 +31,13 @@ export function LinePriceFields({
   autoFocus,
 }: LinePriceFieldsProps): ReactElement {
   const isPercentage = useWatch({ control, name: 'isPercentage' });
+  const canBill = useCanBill();
   const isDiscount = kind === 'discount';
   const decimalProps = { control, kind: 'decimal', selectTextOnFocus: true } as const;
   const moneyProps = { ...decimalProps, kind: 'money', unit: currency } as const;
   return (
     <>
-      {(isDiscount || kind === 'fee') && (
+      {canBill && (isDiscount || kind === 'fee') && (
         <ChipsField
           control={control}
           name="isPercentage"
@@ -69,6 +71,8 @@ export function LinePriceFields({
             {...moneyProps}
             name="unitPrice"
             label={PRICE_LABEL_BY_KIND[kind]}
+            readOnly={!canBill}
+            hint={canBill ? undefined : 'Set by an advisor.'}
             autoFocus={autoFocus}
           />
         </FieldRow>

@@ -14,9 +14,10 @@ import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
+import { useCanBill } from '@/context/account-context';
 import { LineFormSheet } from './line-form-sheet';
 import { getEditNotice } from './line-messages';
-import { isAutomaticFee } from './work-groups';
+import { hasApproval, isAutomaticFee } from './work-groups';
 
 interface LineSheetProps {
   job: Job;
@@ -53,6 +54,7 @@ export function EditLineSheet({
   const updateLineItem = useStockConfirmation(useUpdateLineItem(line.id));
   const deleteLineItem = useDeleteLineItem(line.id);
   const returnLineStock = useReturnLineStock(line.id);
+  const canBill = useCanBill();
   const notice = getEditNotice(job, line);
 
   async function removeLine(): Promise<void> {
@@ -92,7 +94,7 @@ export function EditLineSheet({
             onPress={returnLineStock}
           />
         )}
-        {!isPendingRemoval(line) && (
+        {!isPendingRemoval(line) && (canBill || !hasApproval(line)) && (
           <Button
             label="Remove line"
             icon="trash-2"

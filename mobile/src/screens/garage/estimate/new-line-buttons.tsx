@@ -10,6 +10,7 @@ import { MenuSheet } from '@/components/ui/menu-sheet';
 import { Text } from '@/components/ui/text';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors, spacing } from '@/constants/theme';
+import { useCanBill } from '@/context/account-context';
 
 const LINE_KINDS: LineItem['kind'][] = ['labour', 'part', 'discount'];
 
@@ -46,6 +47,7 @@ export function NewLineButtons({
 }: {
   onSelect: (kind: LineItem['kind']) => void;
 }): ReactElement {
+  const canBill = useCanBill();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
   const menuItems = OTHER_LINE_KINDS.map(({ kind, ...item }) => ({
     ...item,
@@ -59,7 +61,7 @@ export function NewLineButtons({
   return (
     <>
       <Row gap="sm" align="stretch" isWrapping>
-        {LINE_KINDS.map((kind) => (
+        {LINE_KINDS.filter((kind) => canBill || kind !== 'discount').map((kind) => (
           <LineTile
             key={kind}
             {...TILE_BY_LINE_KIND[kind]}

@@ -47,3 +47,8 @@ export function listDraftLines(job: Job, groupId?: string): LineItem[] {
     (line) => line.status === 'draft' && (!groupId || line.groupId === groupId),
   );
 }
+
+/** True for an approved line, also while an increase of it awaits an answer. */
+export function hasApproval({ status, previousValues }: LineItem): boolean {
+  return status === 'approved' || previousValues !== null;
+}

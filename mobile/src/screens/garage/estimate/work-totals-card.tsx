@@ -8,7 +8,7 @@ import { listGroupLines } from '@/components/money/work-rules';
 import { ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { spacing } from '@/constants/theme';
-import { useIsMechanic } from '@/context/account-context';
+import { useCanBill, useIsMechanic } from '@/context/account-context';
 import { GrossProfitRow } from './gross-profit-row';
 import { LineItemRow } from './line-item-row';
 import { OutdatedTaxesNotice } from './outdated-taxes-notice';
@@ -22,6 +22,7 @@ export function WorkTotalsCard({
   onEditLine: (lineId: string) => void;
 }): ReactElement {
   const { currency } = job;
+  const canBill = useCanBill();
   const ungroupedLines = listGroupLines(job.lineItems, null);
   const isProfitVisible = !useIsMechanic() && job.stage !== 'cancelled';
   const { data: profit } = useJobProfit(job.id, { enabled: isProfitVisible });
@@ -50,7 +51,7 @@ export function WorkTotalsCard({
         />
       )}
       {isProfitVisible && profit && <GrossProfitRow profit={profit} currency={currency} />}
-      {job.hasOutdatedTaxes && <OutdatedTaxesNotice job={job} />}
+      {canBill && job.hasOutdatedTaxes && <OutdatedTaxesNotice job={job} />}
     </ListCard>
   );
 }

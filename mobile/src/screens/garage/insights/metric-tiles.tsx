@@ -36,6 +36,7 @@ function MetricTile({ label, value, color, onPress, children }: MetricTileProps)
 export function MetricTiles({
   completedJobCount,
   turnaroundHours,
+  comebackCount,
   unpaidBalance,
 }: Insights): ReactElement {
   const navigation = useNavigation();
@@ -64,6 +65,11 @@ export function MetricTiles({
         </Text>
         <Icon name="chevron-right" size={16} color={colors.accent} />
       </MetricTile>
+      {Boolean(comebackCount.value || comebackCount.changePct) && (
+        <MetricTile label="Comebacks" value={(comebackCount.value ?? 0).toLocaleString()}>
+          <ChangeBadge changePct={comebackCount.changePct} isLowerBetter />
+        </MetricTile>
+      )}
     </Row>
   );
 }

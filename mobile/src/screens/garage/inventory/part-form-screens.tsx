@@ -16,7 +16,7 @@ import { PART_FORMAT } from '@/components/scanner/barcode-formats';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useCurrentGarage } from '@/context/account-context';
+import { useCanBill, useCurrentGarage } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
 import { createPartSchema } from './part-schema';
@@ -32,6 +32,7 @@ interface PartFormProps {
 function PartForm({ part, barcode, onSubmit }: PartFormProps): ReactElement {
   const navigation = useNavigation();
   const { currency, isTaxInclusive, markupPct } = useCurrentGarage();
+  const canBill = useCanBill();
   const selectedLocation = useSelectedLocation();
   const serverValues = part && {
     locationId: part.locationId,
@@ -45,7 +46,13 @@ function PartForm({ part, barcode, onSubmit }: PartFormProps): ReactElement {
   };
   const form = useAppForm({
     schema: createPartSchema(currency),
-    defaultValues: serverValues ?? { locationId: selectedLocation?.id, name: '', sku: '', barcode },
+    defaultValues: serverValues ?? {
+      locationId: selectedLocation?.id,
+      name: '',
+      sku: '',
+      barcode,
+      price: canBill ? undefined : 0,
+    },
     serverValues,
     onSubmit,
     onSuccess() {
@@ -54,6 +61,7 @@ function PartForm({ part, barcode, onSubmit }: PartFormProps): ReactElement {
     },
   });
   const { control } = form;
+  const taxHint = isTaxInclusive ? 'Including tax.' : 'Before tax.';
   const locationId = useWatch({ control, name: 'locationId' });
   return (
     <FormContent form={form} submitLabel="Save part">
@@ -74,10 +82,11 @@ function PartForm({ part, barcode, onSubmit }: PartFormProps): ReactElement {
           label="Selling price"
           kind="money"
           unit={currency}
-          hint={isTaxInclusive ? 'Including tax.' : 'Before tax.'}
+          readOnly={!canBill}
+          hint={canBill ? taxHint : 'Set by an advisor.'}
         />
       </FieldRow>
-      {markupPct !== null && Boolean(locationId) && (
+      {canBill && markupPct !== null && Boolean(locationId) && (
         <PriceProposalRow
           markupPct={markupPct}
           costFieldName="cost"

@@ -7,7 +7,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useIsAdmin } from '@/context/account-context';
+import { useCanBill, useIsAdmin } from '@/context/account-context';
 import { InvoiceDetails } from './invoice-details';
 import { type InvoiceSheetKey, listActionItems } from './invoice-menu-items';
 import { InvoiceSheet } from './invoice-sheet';
@@ -16,6 +16,7 @@ import { ReissueActionBar } from './reissue-action-bar';
 export function InvoiceScreen({ route }: StaticScreenProps<{ invoiceId: string }>): ReactElement {
   const query = useInvoice(route.params.invoiceId);
   const isAdmin = useIsAdmin();
+  const canBill = useCanBill();
   const [sheetKey, setSheetKey] = useState<InvoiceSheetKey | null>(null);
   const hasMenu = isAdmin && query.data && listActionItems(query.data, setSheetKey).some(Boolean);
 
@@ -40,7 +41,7 @@ export function InvoiceScreen({ route }: StaticScreenProps<{ invoiceId: string }
         {(invoice) => (
           <>
             <InvoiceDetails invoice={invoice} />
-            {invoice.balance > 0 && (
+            {canBill && invoice.balance > 0 && (
               <ActionBar>
                 <Button
                   label="Record payment"
@@ -50,7 +51,9 @@ export function InvoiceScreen({ route }: StaticScreenProps<{ invoiceId: string }
                 />
               </ActionBar>
             )}
-            {invoice.status === 'void' && <ReissueActionBar invoice={invoice} />}
+            {invoice.status === 'void' && (canBill || invoice.replacementId !== null) && (
+              <ReissueActionBar invoice={invoice} />
+            )}
             {sheetKey && (
               <InvoiceSheet invoice={invoice} sheetKey={sheetKey} setSheetKey={setSheetKey} />
             )}

@@ -10,6 +10,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
+import { CheckInCard } from '../check-in/check-in-card';
 import { CustomerVehicleCard } from './customer-vehicle-card';
 import { ComplaintSheet } from './detail-sheets';
 import { InvoiceTextCard } from './invoice-text-card';
@@ -59,6 +60,7 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
       </ListCard>
       {job.stage === 'delivered' && <NextServiceRow job={job} />}
       <CustomerVehicleCard job={job} />
+      <CheckInCard job={job} />
       <InvoiceTextCard job={job} />
       {sheetName === 'complaint' && <ComplaintSheet {...sheetProps} />}
       {sheetName === 'mechanic' && <AssignMechanicSheet {...sheetProps} />}

@@ -7,6 +7,7 @@ import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
 import { IconButton } from '@/components/ui/icon-button';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
+import { useCanBill } from '@/context/account-context';
 import { startPhoneCall } from '@/platform/phone-call';
 import { DepositSheet } from '../payments/deposit-sheet';
 import { getAdjacentStages } from './adjacent-stages';
@@ -20,6 +21,7 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const [isJobSheetOpen, setIsJobSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
+  const canBill = useCanBill();
   const phone = getCallNumber(job);
 
   const menuItems: MenuEntry[] = [
@@ -33,7 +35,8 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       icon: 'user',
       onPress: () => navigation.navigate('Customer', { customerId: job.customerId }),
     },
-    !job.invoice &&
+    canBill &&
+      !job.invoice &&
       job.stage !== 'cancelled' && {
         title: 'Take a deposit',
         icon: 'coins',
@@ -44,6 +47,11 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       subtitle: 'Customer, vehicle or odometer',
       icon: 'pen',
       onPress: () => navigation.navigate('EditJob', { jobId: job.id }),
+    },
+    {
+      title: 'Record check-in',
+      icon: 'key',
+      onPress: () => navigation.navigate('CheckIn', { jobId: job.id }),
     },
     {
       title: 'Job sheet',

@@ -37,5 +37,11 @@ it.each([
   ['recordPayment', { stage: 'delivered', isOpen: false, invoice: { balance: 44 } }],
   [null, { stage: 'delivered', isOpen: false, invoice: { balance: 0 } }],
 ])('returns %s for %j', (expected, overrides) => {
-  expect(getNextAction({ ...OPEN_JOB, ...overrides })).toBe(expected);
+  expect(getNextAction({ ...OPEN_JOB, ...overrides }, true)).toBe(expected);
+});
+
+it('skips invoicing without the billing permission', () => {
+  const job = { ...OPEN_JOB, stage: 'ready', canCreateInvoice: true };
+
+  expect(getNextAction(job, false)).toBe('moveStage');
 });

@@ -14,7 +14,7 @@ export function isEstimateAction(action: NextAction | null): boolean {
 }
 
 /** Selects the primary action of the job card. Returns null for a closed job with nothing due. */
-export function getNextAction(job: Job): NextAction | null {
+export function getNextAction(job: Job, canBill: boolean): NextAction | null {
   const hasDraft = job.unapprovedWork.some(({ status }) => status === 'draft');
   // The draft lines of a cancelled job do not select `sendEstimate`.
   if (hasDraft && job.canSendEstimate && job.stage !== 'cancelled') {
@@ -26,11 +26,11 @@ export function getNextAction(job: Job): NextAction | null {
   if (job.canReviseEstimate && job.stage === 'awaiting_approval') {
     return 'reviseEstimate';
   }
-  const isWorkFinished = job.stage === 'ready' || !job.isOpen;
-  if (isWorkFinished && job.canCreateInvoice) {
+  const isBillingDue = canBill && (job.stage === 'ready' || !job.isOpen);
+  if (isBillingDue && job.canCreateInvoice) {
     return 'createInvoice';
   }
-  if (isWorkFinished && job.invoice && job.invoice.balance > 0) {
+  if (isBillingDue && job.invoice && job.invoice.balance > 0) {
     return 'recordPayment';
   }
   return job.isOpen ? 'moveStage' : null;

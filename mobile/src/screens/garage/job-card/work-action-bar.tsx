@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
+import { useCanBill } from '@/context/account-context';
 import {
   AddWorkButton,
   DraftEstimateButtons,
@@ -51,7 +52,8 @@ function ActionButtons({
 
 export function WorkActionBar(props: WorkActionBarProps): ReactElement {
   const stageActions = useStageActions(props.job);
-  const action = getNextAction(props.job);
+  const canBill = useCanBill();
+  const action = getNextAction(props.job, canBill);
 
   return (
     <>

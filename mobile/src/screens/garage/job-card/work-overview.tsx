@@ -7,6 +7,7 @@ import { formatMoveLabel } from '@/components/jobs/job-messages';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
+import { useCanBill } from '@/context/account-context';
 import { formatDistance } from '@/lib/vehicles';
 import { getAdjacentStages } from './adjacent-stages';
 import { getNextAction } from './next-action';
@@ -16,7 +17,9 @@ import { useStageActions } from './use-stage-actions';
 export function WorkOverview({ job }: { job: Job }): ReactElement {
   const { moveForward, moveSheet } = useStageActions(job);
   const { nextStage } = getAdjacentStages(job);
-  const hasMoveButton = getNextAction(job) !== 'moveStage' && job.stage !== 'awaiting_approval';
+  const canBill = useCanBill();
+  const hasMoveButton =
+    getNextAction(job, canBill) !== 'moveStage' && job.stage !== 'awaiting_approval';
   return (
     <>
       <Row gap="sm" isWrapping>

@@ -9,6 +9,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
+import { useCanBill } from '@/context/account-context';
 import { EstimateHistory } from '../estimate/estimate-history';
 import { LineGroupCard } from '../estimate/line-group-card';
 import { useEstimateSending } from '../estimate/use-estimate-sending';
@@ -29,7 +30,8 @@ interface WorkTabProps {
 
 export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps): ReactElement {
   const navigation = useNavigation();
-  const nextAction = getNextAction(job);
+  const canBill = useCanBill();
+  const nextAction = getNextAction(job, canBill);
   const { openNoteSheet, noteSheet } = useEstimateSending(job);
   const { openLineSheet, openGroupMenu, workSheets } = useWorkSheets(job);
   const activeGroups = job.groups.filter((group) => group.status !== 'declined');
@@ -48,7 +50,8 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
     !job.invoice && !isEstimateAction(nextAction) && addWorkAction,
     job.canSendEstimate &&
       isEstimateAction(nextAction) && { label: 'Send with a note', onPress: openNoteSheet },
-    job.canCreateInvoice &&
+    canBill &&
+      job.canCreateInvoice &&
       nextAction !== 'createInvoice' && { label: 'Create invoice', onPress: onCreateInvoice },
   ].filter((action) => action !== false);
 
@@ -80,7 +83,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
         />
       )}
       {job.invoice && <JobInvoiceCard invoice={job.invoice} currency={job.currency} />}
-      {job.invoice && job.invoice.balance > 0 && nextAction !== 'recordPayment' && (
+      {canBill && job.invoice && job.invoice.balance > 0 && nextAction !== 'recordPayment' && (
         <Row>
           <RecordPaymentButton variant="tinted" onPress={onRecordPayment} />
         </Row>

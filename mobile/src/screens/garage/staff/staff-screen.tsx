@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useUpdateGarage } from '@/api/garages';
 import type { StaffListItem } from '@/api/schema.generated';
 import { useStaff, useStaffInvites } from '@/api/staff';
 import { Badge } from '@/components/ui/badge';
@@ -11,6 +12,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
+import { SwitchRow } from '@/components/ui/switch-row';
 import { IconTile, InitialsTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
@@ -57,6 +59,27 @@ function InvitesSection(): ReactElement {
   );
 }
 
+function PermissionsSection(): ReactElement {
+  const garage = useCurrentGarage();
+  const updateGarage = useUpdateGarage(garage.id);
+  return (
+    <Section title="Permissions">
+      <ListCard>
+        <SwitchRow
+          title="Mechanics handle money"
+          subtitle={
+            garage.canMechanicsBill
+              ? 'They can change prices, invoice and take payments.'
+              : 'They add work at list prices. Advisors and admins change prices, invoice and take payments.'
+          }
+          value={garage.canMechanicsBill}
+          onChange={(canMechanicsBill) => updateGarage({ canMechanicsBill })}
+        />
+      </ListCard>
+    </Section>
+  );
+}
+
 export function StaffScreen(): ReactElement {
   const navigation = useNavigation();
   const garage = useCurrentGarage();
@@ -81,6 +104,7 @@ export function StaffScreen(): ReactElement {
               ))}
             </ListCard>
             <InvitesSection />
+            <PermissionsSection />
           </ScrollContent>
         )}
       </QueryState>

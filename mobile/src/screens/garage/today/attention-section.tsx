@@ -7,6 +7,7 @@ import { AssignMechanicSheet } from '@/components/jobs/assign-mechanic-sheet';
 import { PromisedTimeSheet } from '@/components/jobs/promised-time-sheet';
 import { ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
+import { useCanBill } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { getCalendarDate } from '@/lib/dates';
@@ -51,13 +52,14 @@ export function AttentionSection({ jobs }: { jobs: JobSummary[] }): ReactElement
   const now = useCurrentTime();
   const lateArrivals = useLateArrivals(now);
   const { data: phoneConflicts = [] } = usePhoneConflicts();
+  const canBill = useCanBill();
   const staffCount = useStaff().data?.length ?? 0;
   const [maxRowCount, setMaxRowCount] = useState(INITIAL_ROW_COUNT);
   // The sheet is outside its row, so that it keeps its input when a live update removes the row.
   const [sheetItem, setSheetItem] = useState<AttentionItem | null>(null);
 
   const rows = [
-    ...listAttentionItems(jobs, now, staffCount).map((item) => (
+    ...listAttentionItems(jobs, now, staffCount, canBill).map((item) => (
       <JobAttentionRow
         key={item.job.id}
         item={item}

@@ -25,14 +25,15 @@ function findAttentionReason(
   job: JobSummary,
   now: Date,
   staffCount: number,
+  canBill: boolean,
 ): AttentionItem['reason'] | undefined {
   const isReady = job.stage === 'ready';
   const isApplicable = {
     overdue: isPastPromisedTime(job, now),
     unread: job.unreadMessageCount.staff > 0,
     unanswered: job.estimateStatus === 'sent',
-    unpaid: isReady && job.invoice !== null && job.invoice.balance > 0,
-    uninvoiced: isReady && job.invoice === null && job.total > 0,
+    unpaid: canBill && isReady && job.invoice !== null && job.invoice.balance > 0,
+    uninvoiced: canBill && isReady && job.invoice === null && job.total > 0,
     unassigned: !isReady && job.mechanicId === null && staffCount > 1,
   };
   return ATTENTION_REASONS.find((reason) => isApplicable[reason]);
@@ -43,8 +44,9 @@ export function listAttentionItems(
   jobs: JobSummary[],
   now: Date,
   staffCount: number,
+  canBill = true,
 ): AttentionItem[] {
-  const reasons = jobs.map((job) => findAttentionReason(job, now, staffCount));
+  const reasons = jobs.map((job) => findAttentionReason(job, now, staffCount, canBill));
   return ATTENTION_REASONS.flatMap((reason) =>
     jobs.filter((_job, index) => reasons[index] === reason).map((job) => ({ job, reason })),
   );
