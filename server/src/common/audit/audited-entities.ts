@@ -121,6 +121,7 @@ export const AUDITED_ENTITIES = {
       'invoiceFooter',
       'paymentInstructions',
       'paymentUrl',
+      'canMechanicsBill',
     ],
   },
   location: {
