@@ -34,14 +34,18 @@ export function getReportLocations(
   );
 }
 
-/** Lists the newest records first. Reads at most one page from each location's index range. */
+/**
+ * Lists the newest records first. Reads at most one page from each location's index range. With a
+ * constant LIMIT above an average location's row count, the planner would sort the whole period.
+ */
 export async function listPeriodRecords<Item>(
   client: DatabaseClient,
   scope: ReportScope,
   { cursor, limit }: RecordQuery,
   { tableName, condition, columns, joins, parameters }: RecordSource,
 ): Promise<Page<Item>> {
-  const orderAndLimit = 'ORDER BY date DESC, sequence_number DESC LIMIT $rowCount';
+  const orderAndLimit =
+    'ORDER BY date DESC, sequence_number DESC LIMIT (SELECT $rowCount::integer)';
   const sql = `SELECT ${tableName}.*, ${columns}
     FROM (
       SELECT records.*, location_name
