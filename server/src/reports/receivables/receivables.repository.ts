@@ -33,11 +33,16 @@ function createAgeCondition([minDays, maxDays]: readonly [number, number]): stri
   return `overdue_days BETWEEN ${minDays} AND '${maxDays}'::float`;
 }
 
-const AGEING_JSON = `json_build_object(${Object.entries(AGE_RANGES)
+const AGE_SUMS = Object.entries(AGE_RANGES)
   .map(
     ([age, range]) =>
-      `'${age}', coalesce(sum(balance) FILTER (WHERE ${createAgeCondition(range)}), 0)`,
+      `coalesce(sum(balance) FILTER (WHERE ${createAgeCondition(range)}), 0) AS "${age}"`,
   )
+  .join();
+
+/** Reads `AGE_SUMS`, so that JSON is built only for the rows of a page. */
+const AGEING_JSON = `json_build_object(${Object.keys(AGE_RANGES)
+  .map((age) => `'${age}', "${age}"`)
   .join()})`;
 
 export function summarizeReceivables(
@@ -45,9 +50,9 @@ export function summarizeReceivables(
   locationIds: string[],
   now: Date,
 ): Promise<ReceivablesSummary> {
-  const sql = `SELECT * FROM (
+  const sql = `SELECT *, ${AGEING_JSON} AS ageing FROM (
       SELECT coalesce(sum(balance), 0) AS total, count(*) AS invoice_count,
-        count(DISTINCT customer_id) AS customer_count, ${AGEING_JSON} AS ageing
+        count(DISTINCT customer_id) AS customer_count, ${AGE_SUMS}
       FROM ${OPEN_INVOICES}
     ) AS balances, (
       SELECT coalesce(sum(amount) FILTER (WHERE NOT is_credit), 0) AS deposit_total,
@@ -64,9 +69,11 @@ export async function listCustomerBalances(
   now: Date,
   { age, cursor, limit }: CustomerBalanceQuery,
 ): Promise<Page<CustomerBalance>> {
-  const sql = `SELECT *, (SELECT name FROM customers WHERE id = customer_id) AS customer_name FROM (
+  const sql = `SELECT *, ${AGEING_JSON} AS ageing,
+      (SELECT name FROM customers WHERE id = customer_id) AS customer_name
+    FROM (
       SELECT customer_id, sum(balance) AS balance, count(*) AS invoice_count,
-        max(overdue_days) AS overdue_days, ${AGEING_JSON} AS ageing
+        max(overdue_days) AS overdue_days, ${AGE_SUMS}
       FROM ${OPEN_INVOICES} WHERE ${age ? createAgeCondition(AGE_RANGES[age]) : 'true'}
       GROUP BY customer_id
       HAVING $balance::numeric IS NULL OR (sum(balance), customer_id) < ($balance, $customerId)
