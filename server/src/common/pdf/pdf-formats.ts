@@ -50,15 +50,21 @@ export function createPdfFormats(countryCode: string, defaultCurrency?: string):
       ? { dateStyle: 'long' }
       : { year: 'numeric', month: '2-digit', day: '2-digit' }),
   });
+  // Creating a format takes much longer than applying it.
+  const moneyFormats: Record<string, Intl.NumberFormat> = {};
   return {
     formatMoney: (amount, currency = defaultCurrency) => {
       const decimalCount = getAmountDecimals(amount, currency);
-      return amount.toLocaleString(locale, {
-        style: 'currency',
-        currency,
-        minimumFractionDigits: decimalCount,
-        maximumFractionDigits: decimalCount,
-      });
+      const format = (moneyFormats[`${currency} ${decimalCount}`] ??= new Intl.NumberFormat(
+        locale,
+        {
+          style: 'currency',
+          currency,
+          minimumFractionDigits: decimalCount,
+          maximumFractionDigits: decimalCount,
+        },
+      ));
+      return format.format(amount);
     },
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (ratePct) => percentFormat.format(ratePct / 100),
