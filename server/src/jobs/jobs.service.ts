@@ -77,7 +77,7 @@ export class JobsService {
   async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
     await requireJob(client, staff, jobId);
     const job = await getJobView(client, jobId);
-    return this.createJobDetail(job, await getJobWork(client, job));
+    return this.createJobDetail(job, await getJobWork(client, job, getPricingSettings(job)));
   }
 
   /** For the app's offline cache. */

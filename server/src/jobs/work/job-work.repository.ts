@@ -5,12 +5,17 @@ import type { JobWork } from './group-rules.js';
 import { listLineGroups } from './line-groups.repository.js';
 import { listLineItems } from './line-items.repository.js';
 
-export async function getJobWork(client: DatabaseClient, job: { id: string }): Promise<JobWork> {
+/** `pricing` saves a query when the caller has already read the job's settings. */
+export async function getJobWork(
+  client: DatabaseClient,
+  job: { id: string },
+  pricing?: JobWork['pricing'],
+): Promise<JobWork> {
   return {
     // Lines are read first, so that a line that is added concurrently is not read without its group.
     lines: await listLineItems(client, job.id),
     groups: await listLineGroups(client, job.id),
     estimates: await listEstimates(client, job.id),
-    pricing: await getJobPricing(client, job.id),
+    pricing: pricing ?? (await getJobPricing(client, job.id)),
   };
 }
