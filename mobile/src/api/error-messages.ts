@@ -59,6 +59,11 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   NO_APPROVED_LINES: 'The customer has to approve some work before you can invoice it.',
   UNAPPROVED_LINES: 'Some work isn’t approved yet. Decide on it before you invoice.',
   EXCEEDS_APPROVED_TOTAL: 'That change would raise the total that the customer approved.',
+  JOB_CLOSED: 'This job is already closed.',
+  INVALID_TIME_RANGE:
+    'The end must be after the start, within 24 hours of it, and not in the future.',
+  TIME_ENTRY_OVERLAP:
+    'This person has other time in that period, or a running timer. Correct that first.',
   JOB_CANCELLED: 'This job is cancelled, so it can’t take a deposit.',
   JOB_HAS_DEPOSITS: 'This job has a deposit. Choose whether it moves too.',
   INSUFFICIENT_CREDIT: 'That is more than the customer’s credit.',

@@ -2,14 +2,17 @@ import { useIsFocused } from '@react-navigation/native';
 import type { ApiClient, ApiResponse } from './client';
 import { createListKey } from './query-keys';
 import type {
+  BilledLabour,
   CustomerBalance,
   EstimateAnswer,
   HeldDeposit,
+  HoursReport,
   ReceivablesReport,
   SalesEntry,
   SalesReport,
   TakingsPayment,
   TakingsReport,
+  TimeEntry,
 } from './schema.generated';
 import { type ApiFile, useApiFile } from './use-api-file';
 import {
@@ -27,7 +30,7 @@ export type ReportFilter = ListFilter<'getSalesReport'>;
 
 /** Runs only while its tab is focused, because a mounted tab would refetch after every change. */
 function useReportQuery<Report>(
-  name: ReportName,
+  name: ReportName | 'hours',
   filter: ReportFilter,
   sendRequest: (api: ApiClient) => ApiResponse<Report>,
 ): ApiQuery<Report> {
@@ -51,6 +54,28 @@ export function useReceivablesReport(
 ): ApiQuery<ReceivablesReport> {
   return useReportQuery('receivables', query, (api) =>
     api.GET('/reports/receivables', { params: { query } }),
+  );
+}
+
+export function useHoursReport(query: ReportFilter): ApiQuery<HoursReport> {
+  return useReportQuery('hours', query, (api) => api.GET('/reports/hours', { params: { query } }));
+}
+
+export function useClockedEntries(filter: ListFilter<'listClockedEntries'>): PagedQuery<TimeEntry> {
+  return usePagedQuery(createListKey('insights', 'clocked_entries', filter), (api, cursor) =>
+    api.GET('/reports/hours/clocked', { params: { query: { ...filter, cursor } } }),
+  );
+}
+
+export function useBilledLabour(filter: ListFilter<'listBilledLabour'>): PagedQuery<BilledLabour> {
+  return usePagedQuery(createListKey('insights', 'billed_labour', filter), (api, cursor) =>
+    api.GET('/reports/hours/billed', { params: { query: { ...filter, cursor } } }),
+  );
+}
+
+export function useHoursFile(query: ReportFilter, baseName: string): ApiFile {
+  return useApiFile({ name: `${baseName}.csv`, mimeType: MIME_TYPES.csv }, (api) =>
+    api.GET('/reports/hours/csv', { params: { query }, parseAs: 'arrayBuffer' }),
   );
 }
 

@@ -96,6 +96,7 @@ export const typography = {
   caption: { fontFamily: fonts.regular, fontSize: 13, lineHeight: 18 },
   captionStrong: { fontFamily: fonts.semiBold, fontSize: 13, lineHeight: 18 },
   badge: { fontFamily: fonts.semiBold, fontSize: 12, lineHeight: 16 },
+  timer: { fontFamily: fonts.mono, fontSize: 30, lineHeight: 36 },
   plate: { fontFamily: fonts.mono, fontSize: 12, lineHeight: 16, letterSpacing: 0.8 },
 } as const;
 

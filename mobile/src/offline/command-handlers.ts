@@ -5,6 +5,7 @@ import type { CommandHandler } from './command-handler';
 import type { Command, CommandType } from './commands';
 import { inspectionResultHandler, remainingGoodHandler } from './inspection-handlers';
 import { stageMoveHandler } from './stage-move-handler';
+import { timerHandler } from './timer-handler';
 import { jobPhotoHandler, logEntryHandler, receiptHandler } from './upload-handlers';
 
 const jobNoteHandler: CommandHandler<'add_job_note'> = {
@@ -27,6 +28,8 @@ const HANDLER_BY_COMMAND_TYPE: { [Type in CommandType]: CommandHandler<Type> } =
   add_job_photo: jobPhotoHandler,
   record_inspection_result: inspectionResultHandler,
   mark_remaining_good: remainingGoodHandler,
+  start_timer: timerHandler,
+  stop_timer: timerHandler,
 };
 
 export function getCommandHandler<Type extends CommandType>(

@@ -53,4 +53,6 @@ export interface PayloadByCommandType {
   add_job_photo: { jobId: string; body: StoredJobPhoto; fileName: string };
   record_inspection_result: { jobId: string; body: StoredInspectionResult };
   mark_remaining_good: { jobId: string; itemNames: string[] };
+  start_timer: { jobId: string; staffId: string };
+  stop_timer: { jobId: string; staffId: string };
 }

@@ -6,6 +6,7 @@ import { EstimatesService } from '../../src/jobs/estimates/estimates.service.js'
 import type { Job } from '../../src/jobs/jobs.schemas.js';
 import { JobsService } from '../../src/jobs/jobs.service.js';
 import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
+import { TimersService } from '../../src/jobs/time/timers.service.js';
 import { LineItemsService } from '../../src/jobs/work/line-items.service.js';
 import { ServicePackagesService } from '../../src/jobs/work/service-packages.service.js';
 import { JobCreationService } from '../../src/workflows/jobs/job-creation.service.js';
@@ -57,6 +58,19 @@ async function enterStage({ app }: DevApp, plan: JobPlan, job: Job, stage: Stage
   }
 }
 
+/** Skips the open jobs, which overlap in time. */
+async function trackTime(
+  { app }: DevApp,
+  plan: JobPlan,
+  jobId: string,
+  stage: Stage,
+): Promise<void> {
+  if (plan.finalStage === 'delivered' && (stage === 'in_progress' || stage === 'ready')) {
+    const action = stage === 'ready' ? 'stop' : 'start';
+    await app.get(TimersService).runCommand(plan.location.mechanic, jobId, action);
+  }
+}
+
 async function invoiceJob({ app }: DevApp, { advisor, isPaid }: JobPlan, job: Job): Promise<void> {
   const invoice = await app.get(InvoiceIssuer).createInvoice(advisor, job.id, {});
   if (isPaid) {
@@ -86,6 +100,7 @@ export async function seedJob(devApp: DevApp, plan: JobPlan): Promise<string> {
   for (const stage of stages) {
     clock.advanceMinutes(plan.minutesPerStage);
     await enterStage(devApp, plan, job, stage);
+    await trackTime(devApp, plan, job.id, stage);
     if (stage === 'ready') {
       await invoiceJob(devApp, plan, job);
     }

@@ -3,6 +3,7 @@ import { differenceInDays, isSunday, setHours, subDays, subHours, subMinutes } f
 import { PaymentRecorder } from '../../src/billing/payment-recorder.service.js';
 import { requireFound } from '../../src/common/errors/api-error.js';
 import { type Stage, STAGES } from '../../src/jobs/stage-rules.js';
+import { TimersService } from '../../src/jobs/time/timers.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { addOpeningHours, DEMO_TIME_ZONE } from './calendar.js';
 import type { DemoRepair } from './catalog.js';
@@ -36,6 +37,7 @@ const CURRENT_STAGES: Stage[] = [
 /** Indexes into `CURRENT_STAGES`. */
 const OVERDUE_JOB_INDEX = 0;
 const DEPOSIT_JOB_INDEX = 5;
+const TIMER_JOB_INDEX = 6;
 const UNASSIGNED_JOB_INDEX = 12;
 
 /** Indexes into the repairs, with the common ones repeated. A vehicle's consecutive jobs differ. */
@@ -102,6 +104,10 @@ export async function seedJobs(
       promisedAt,
       isUnassigned: index === UNASSIGNED_JOB_INDEX,
     });
+    if (index === TIMER_JOB_INDEX) {
+      devApp.clock.setTime(subMinutes(now, 42));
+      await devApp.app.get(TimersService).runCommand(mainLocation.mechanic, jobId, 'start');
+    }
     if (index === DEPOSIT_JOB_INDEX) {
       const deposit = { amount: 100, method: 'card' } as const;
       await devApp.app.get(PaymentRecorder).recordDeposit(garage.advisor, jobId, deposit);

@@ -10,6 +10,7 @@ import { priceApprovedWork, priceWork } from '../jobs/estimates/estimate-rules.j
 import { rejectInvoicedJob } from '../jobs/job-access.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
+import { insertBilledHours, reverseBilledHours } from '../jobs/time/billed-hours.repository.js';
 import { listUnapprovedLines } from '../jobs/work/approval-rules.js';
 import { getJobWork } from '../jobs/work/job-work.repository.js';
 import { validateExpectedTotal } from '../jobs/work/limit-rules.js';
@@ -63,6 +64,7 @@ export class InvoiceIssuer {
       await applyDeposits(client, jobId);
       const invoice = await getInvoice(client, invoiceId);
       await insertSalesEntry(client, invoiceId, createInvoiceEntry(invoice));
+      await insertBilledHours(client, invoiceId);
       const after = { total: invoice.total };
       await recordChange(client, { entity: 'invoice', jobId, subject: invoice.number, after });
       const text = `Invoice ${invoice.number} was issued for job ${job.number}.`;
@@ -89,7 +91,9 @@ export class InvoiceIssuer {
       await reserveSurplus(client, job.id);
       const now = this.clock.getCurrentTime();
       await markInvoiceVoid(client, invoiceId, { reason, byName: staff.name }, now);
-      await insertSalesEntry(client, invoiceId, createVoidEntry(invoice, now));
+      const voidEntry = createVoidEntry(invoice, now);
+      await insertSalesEntry(client, invoiceId, voidEntry);
+      await reverseBilledHours(client, invoiceId, voidEntry.date);
       await recordChange(client, {
         entity: 'invoice',
         jobId: job.id,

@@ -4,6 +4,7 @@ import {
   RECORD_OWNER_ID,
 } from '../customers/linking/record-visibility.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
+import { createStaffNameSql } from '../garages/staff/staff.repository.js';
 import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { DEPOSITS_JSON } from './job-payments.repository.js';
@@ -12,12 +13,16 @@ import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
 import type { JobTaxRow } from './taxes/job-tax-rules.js';
 import { JOB_TAX_COLUMNS } from './taxes/job-taxes.repository.js';
+import { JOB_TIME_COLUMNS } from './time/time-entry-views.repository.js';
 import type { CountableLine } from './work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
 
 /** A job with the related data that responses contain. */
 export interface JobView
-  extends JobRow, JobTaxRow, Omit<JobSummary, 'total' | 'labourHours' | 'hasDraftLines'> {
+  extends
+    JobRow,
+    JobTaxRow,
+    Omit<JobSummary, 'total' | 'labourHours' | 'approvedHours' | 'hasDraftLines'> {
   lineAmounts: CountableLine[];
   invoice: (JobSummary['invoice'] & Totals) | null;
   pendingEstimateTotal: number | null;
@@ -57,8 +62,13 @@ export const SELECT_JOB_VIEWS = `
        'staff', count(*) FILTER (WHERE sender = 'customer'),
        'customer', count(*) FILTER (WHERE sender = 'staff'))
      FROM messages WHERE job_id = jobs.id AND NOT is_read) AS unread_message_count,
-    (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
-     FROM staff_members WHERE id = jobs.mechanic_id) AS mechanic_name,
+    ${createStaffNameSql('jobs.mechanic_id')} AS mechanic_name,
+    ARRAY(SELECT DISTINCT mechanic_id FROM line_groups
+      WHERE job_id = jobs.id AND mechanic_id IS NOT NULL AND (
+        SELECT bool_and(status = 'declined') FROM line_items
+        WHERE job_id = jobs.id AND group_id = line_groups.id AND kind <> 'discount'
+      ) IS NOT TRUE) AS group_mechanic_ids,
+    ${JOB_TIME_COLUMNS},
     ${DEPOSITS_JSON} AS deposits,
     ${RECORD_OWNER_ID} AS owner_user_id
   FROM jobs

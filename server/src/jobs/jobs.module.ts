@@ -19,6 +19,10 @@ import { ShareLinksService } from './share-links/share-links.service.js';
 import { StageRecorder } from './stage-recorder.service.js';
 import { JobTaxesController } from './taxes/job-taxes.controller.js';
 import { JobTaxesService } from './taxes/job-taxes.service.js';
+import { TimeEntriesController } from './time/time-entries.controller.js';
+import { TimeEntriesService } from './time/time-entries.service.js';
+import { TimersController } from './time/timers.controller.js';
+import { TimersService } from './time/timers.service.js';
 import { TrackingService } from './tracking/tracking.service.js';
 import { LineGroupsController } from './work/line-groups.controller.js';
 import { LineGroupsService } from './work/line-groups.service.js';
@@ -42,6 +46,8 @@ import { WorkWriter } from './work/work-writer.service.js';
     LineItemsController,
     PriceProposalsController,
     ShareLinksController,
+    TimeEntriesController,
+    TimersController,
     WorkSuggestionsController,
   ],
   providers: [
@@ -60,6 +66,8 @@ import { WorkWriter } from './work/work-writer.service.js';
     ServicePackagesService,
     ShareLinksService,
     StageRecorder,
+    TimeEntriesService,
+    TimersService,
     TrackingService,
     WorkSuggestionsService,
     WorkWriter,

@@ -18,6 +18,7 @@ import { totalsSchema } from '../pricing/pricing.schemas.js';
 import { estimateSchema, estimateStatusSchema } from './estimates/estimates.schemas.js';
 import { jobBalanceSchema, paymentSchema } from './job-payments.schemas.js';
 import { STAGES } from './stage-rules.js';
+import { runningTimerSchema } from './time/time-entries.schemas.js';
 import { lineGroupSchema, unapprovedWorkSchema } from './work/line-groups.schemas.js';
 import { lineItemSchema } from './work/line-items.schemas.js';
 
@@ -112,6 +113,12 @@ export const jobSummarySchema = jobProgressSchema
     estimateSentAt: instantSchema.nullable().describe('Null unless an estimate awaits an answer'),
     hasDraftLines: z.boolean().describe('The job has a line that is not sent'),
     labourHours: z.number().describe('The quantity of the labour lines that are not declined'),
+    approvedHours: z.number().describe('The quantity of the approved labour lines'),
+    clockedSeconds: z.number().describe('Of all staff, without running and overnight timers'),
+    runningTimers: z.array(runningTimerSchema),
+    groupMechanicIds: z
+      .array(idSchema)
+      .describe('The mechanics of the groups that are not declined'),
     total: z
       .number()
       .describe('The invoice total, or else that of the lines that are not declined'),

@@ -25,8 +25,9 @@ import type {
 } from './jobs.schemas.js';
 import { listStageSequence } from './stage-rules.js';
 import { getPricingSettings, hasOutdatedTaxes } from './taxes/job-tax-rules.js';
+import { reassignBilledHours } from './time/billed-hours.repository.js';
 import { TrackingService } from './tracking/tracking.service.js';
-import { listActiveLines, sumLabourHours } from './work/approval-rules.js';
+import { listActiveLines, listApprovedLines, sumLabourHours } from './work/approval-rules.js';
 import type { JobWork } from './work/group-rules.js';
 import { getJobWork } from './work/job-work.repository.js';
 import { listLineGroups } from './work/line-groups.repository.js';
@@ -42,7 +43,8 @@ export function createJobSummary(job: JobView): JobView & JobSummary {
     ...job,
     total: calculateJobTotals(job).total,
     hasDraftLines: job.lineAmounts.some(({ status }) => status === 'draft'),
-    labourHours: sumLabourHours(job.lineAmounts),
+    labourHours: sumLabourHours(listActiveLines(job.lineAmounts)),
+    approvedHours: sumLabourHours(listApprovedLines(job.lineAmounts)),
   };
 }
 
@@ -109,20 +111,30 @@ export class JobsService {
     job: JobRow,
     update: JobUpdate,
   ): Promise<void> {
-    if (update.mechanicId && update.mechanicId !== job.mechanicId) {
-      const mechanic = await this.getMechanic(client, job, update.mechanicId);
-      if (mechanic.id !== staff.id) {
-        await this.jobNotifier.notifyStaff(client, job, [mechanic.userId], {
-          kind: 'job_assigned',
-          text: `${staff.name} assigned this job to you.`,
-        });
-      }
-    }
     if (update.mechanicId !== undefined && update.mechanicId !== job.mechanicId) {
+      await this.notifyAssignee(client, staff, job, update.mechanicId, 'this job');
+      await reassignBilledHours(client, job.id, update.mechanicId);
       await recordAssignment(client, [job], job.mechanicId, update.mechanicId);
     }
     await updateJob(client, { ...job, ...update });
     await publishJobChange(client, job);
+  }
+
+  /** Throws NOT_FOUND for a `mechanicId` without access to the location of `job`. */
+  async notifyAssignee(
+    client: DatabaseClient,
+    staff: Staff,
+    job: JobRow,
+    mechanicId: string | null,
+    workName: string,
+  ): Promise<void> {
+    const mechanic = mechanicId && (await this.getMechanic(client, job, mechanicId));
+    if (mechanic && mechanic.id !== staff.id) {
+      await this.jobNotifier.notifyStaff(client, job, [mechanic.userId], {
+        kind: 'job_assigned',
+        text: `${staff.name} assigned ${workName} to you.`,
+      });
+    }
   }
 
   private createJobDetail(job: JobView, work: JobWork): Job {

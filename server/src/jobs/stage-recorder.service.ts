@@ -4,7 +4,8 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { JobNotifier } from './job-notifier.service.js';
 import { type JobRow, publishJobChange, updateJobStage } from './jobs.repository.js';
 import { insertStageEvent, type StageChange } from './stage-events.repository.js';
-import { shouldClearWaitingForParts, type Stage } from './stage-rules.js';
+import { isBeforeStage, shouldClearWaitingForParts, type Stage } from './stage-rules.js';
+import { stopJobTimers } from './time/time-entries.repository.js';
 
 const STAGE_DESCRIPTIONS: Record<Stage, string> = {
   received: 'has been received',
@@ -30,6 +31,9 @@ export class StageRecorder {
     const isWaitingCleared = shouldClearWaitingForParts(change.stage);
     await updateJobStage(client, job.id, { stage: change.stage, isWaitingCleared }, now);
     await insertStageEvent(client, job.id, change, now);
+    if (!isBeforeStage(change.stage, 'delivered')) {
+      await stopJobTimers(client, job.id, now);
+    }
     await publishJobChange(client, job);
     const summary = `Job ${job.number} ${STAGE_DESCRIPTIONS[change.stage]}.`;
     const hasCustomerNote = change.note && !change.isNoteInternal;

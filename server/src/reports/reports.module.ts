@@ -3,6 +3,8 @@ import { ChangesController } from './changes/changes.controller.js';
 import { ChangesService } from './changes/changes.service.js';
 import { ExportsController } from './exports/exports.controller.js';
 import { ExportsService } from './exports/exports.service.js';
+import { HoursController } from './hours/hours.controller.js';
+import { HoursService } from './hours/hours.service.js';
 import { InsightsController } from './insights/insights.controller.js';
 import { InsightsService } from './insights/insights.service.js';
 import { JobProfitController } from './job-profit/job-profit.controller.js';
@@ -20,6 +22,7 @@ import { TakingsService } from './takings/takings.service.js';
   controllers: [
     ChangesController,
     ExportsController,
+    HoursController,
     InsightsController,
     JobProfitController,
     ReceivablesController,
@@ -29,6 +32,7 @@ import { TakingsService } from './takings/takings.service.js';
   providers: [
     ChangesService,
     ExportsService,
+    HoursService,
     InsightsService,
     JobProfitService,
     ReceivablesService,

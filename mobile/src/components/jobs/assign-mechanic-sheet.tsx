@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useUpdateJob } from '@/api/jobs';
-import type { JobSummary } from '@/api/schema.generated';
+import type { JobSummary, LineGroup } from '@/api/schema.generated';
 import { useStaff } from '@/api/staff';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
 import { MenuItems } from '@/components/ui/menu-sheet';
@@ -16,19 +16,29 @@ interface AssignMechanicSheetProps {
   onClose: () => void;
 }
 
-export function AssignMechanicSheet({ job, onClose }: AssignMechanicSheetProps): ReactElement {
+interface MechanicSheetProps extends AssignMechanicSheetProps {
+  /** The group to assign, in place of the whole `job`. */
+  group?: LineGroup;
+  onAssign: (update: { mechanicId: string | null }) => Promise<unknown>;
+}
+
+export function AssignMechanicSheet(props: AssignMechanicSheetProps): ReactElement {
+  return <MechanicSheet {...props} onAssign={useUpdateJob(props.job.id)} />;
+}
+
+export function MechanicSheet({ job, group, onAssign, onClose }: MechanicSheetProps): ReactElement {
   const query = useStaff();
   const { data: openJobs } = useOpenJobs(job.locationId);
-  const updateJob = useUpdateJob(job.id);
-  const unassignItem = job.mechanicId !== null && {
-    title: 'Nobody for now',
+  const selectedId = (group ?? job).mechanicId;
+  const unassignItem = selectedId !== null && {
+    title: group ? 'The job’s mechanic' : 'Nobody for now',
     icon: 'user-slash' as const,
-    onPress: () => updateJob({ mechanicId: null }),
+    onPress: () => onAssign({ mechanicId: null }),
   };
   return (
     <BottomSheet
       title="Assign a mechanic"
-      subtitle={joinDetails(formatVehicleName(job.vehicle), job.vehicle.plate)}
+      subtitle={joinDetails(group?.title ?? formatVehicleName(job.vehicle), job.vehicle.plate)}
       onClose={onClose}
     >
       <QueryState query={query} isInline>
@@ -47,8 +57,8 @@ export function AssignMechanicSheet({ job, onClose }: AssignMechanicSheetProps):
                   formatWorkload(openJobs.filter(({ mechanicId }) => mechanicId === member.id)),
               ),
               icon: 'user-gear' as const,
-              isSelected: member.id === job.mechanicId,
-              onPress: () => updateJob({ mechanicId: member.id }),
+              isSelected: member.id === selectedId,
+              onPress: () => onAssign({ mechanicId: member.id }),
             }));
           return <MenuItems items={[...items, unassignItem]} onClose={onClose} />;
         }}

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import type { JobSummary } from '@/api/schema.generated';
+import { RunningTimerLabel } from '@/components/time/running-timer-label';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
@@ -51,6 +52,7 @@ export function JobRow({
   const subtitle = (
     <>
       <Row gap="none">
+        <RunningTimerLabel job={job} now={now} />
         <Text variant="caption" color={flag?.color} numberOfLines={1} style={styles.description}>
           {flag?.label ?? description}
         </Text>

@@ -5,6 +5,11 @@ export function isPastPromisedTime({ isOpen, stage, promisedAt }: JobSummary, no
   return isOpen && stage !== 'ready' && promisedAt !== null && isAfter(now, promisedAt);
 }
 
+/** True for the mechanic of `job` or of one of its groups. */
+export function isAssignedTo(job: JobSummary, staffId: string | undefined): boolean {
+  return job.mechanicId === staffId || job.groupMechanicIds.some((id) => id === staffId);
+}
+
 /** Sorts the earliest `promisedAt` first. Jobs without one follow, oldest first. */
 export function sortByPromisedTime(jobs: JobSummary[]): JobSummary[] {
   const getPromisedTime = ({ promisedAt }: JobSummary): number =>

@@ -25,12 +25,13 @@ interface RelativePeriod {
 export type Period = RelativePeriod | DateRange;
 
 export const CURRENT_DAY: RelativePeriod = { unit: 'day', offset: 0 };
+export const CURRENT_WEEK: RelativePeriod = { unit: 'week', offset: 0 };
 export const CURRENT_MONTH: RelativePeriod = { unit: 'month', offset: 0 };
 
 export const PERIOD_PRESETS: { label: string; period: RelativePeriod }[] = [
   { label: 'Today', period: CURRENT_DAY },
   { label: 'Yesterday', period: { unit: 'day', offset: -1 } },
-  { label: 'This week', period: { unit: 'week', offset: 0 } },
+  { label: 'This week', period: CURRENT_WEEK },
   { label: 'This month', period: CURRENT_MONTH },
   { label: 'Last month', period: { unit: 'month', offset: -1 } },
 ];

@@ -5,6 +5,7 @@ import { AddWorkScreen } from '@/screens/garage/estimate/add-work-screen';
 import { JobCardScreen } from '@/screens/garage/job-card/job-card-screen';
 import { JobMessagesScreen } from '@/screens/garage/job-card/job-messages-screen';
 import { NewJobScreen } from '@/screens/garage/new-job/new-job-screen';
+import { JobTimeScreen } from '@/screens/garage/time/job-time-screen';
 
 export const jobRoutes = {
   NewJob: { screen: NewJobScreen, linking: 'jobs/new' },
@@ -17,6 +18,7 @@ export const jobRoutes = {
     // iOS would interpret a rightward stroke as the back gesture.
     options: { gestureEnabled: false },
   },
+  JobTime: { screen: JobTimeScreen, linking: 'jobs/:jobId/time' },
   JobMessages: { screen: JobMessagesScreen, linking: 'jobs/:jobId/messages' },
   AddWork: { screen: AddWorkScreen, linking: 'jobs/:jobId/add-work' },
 };

@@ -7,10 +7,18 @@ import {
   SalesEntriesScreen,
 } from '@/screens/garage/reports/sales-record-screens';
 import { TakingsPaymentsScreen } from '@/screens/garage/reports/takings-payments-screen';
+import {
+  BilledHoursScreen,
+  ClockedHoursScreen,
+  OwnHoursScreen,
+} from '@/screens/garage/time/hours-screens';
 import { useHasAdminSession } from '../route-conditions';
 
 export const reportRoutes = {
   TakingsPayments: { screen: TakingsPaymentsScreen, linking: 'reports/takings/:from/:to' },
+  OwnHours: { screen: OwnHoursScreen, linking: 'reports/hours' },
+  ClockedHours: { screen: ClockedHoursScreen, linking: 'reports/clocked/:from/:to' },
+  BilledHours: { screen: BilledHoursScreen, linking: 'reports/billed/:from/:to' },
   SalesEntries: {
     if: useHasAdminSession,
     screen: SalesEntriesScreen,

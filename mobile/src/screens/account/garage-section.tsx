@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { StaffMember } from '@/api/schema.generated';
 import { GarageLogo } from '@/components/locations/garage-logo';
+import { OwnHoursRow } from '@/components/time/own-hours-row';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
@@ -20,6 +21,7 @@ export function GarageSection({ staff }: { staff: StaffMember }): ReactElement {
           subtitle={STAFF_ROLE_LABELS[staff.role]}
           leading={<GarageLogo name={name} logo={logo} />}
         />
+        {staff.role === 'advisor' && <OwnHoursRow />}
         {staff.role === 'admin' && (
           <ListRow
             title="Settings"

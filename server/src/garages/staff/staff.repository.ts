@@ -3,6 +3,12 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 
+/** The name of the current or former staff member whose ID is `idSql`. */
+export function createStaffNameSql(idSql: string): string {
+  return `(SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
+    FROM staff_members WHERE id = ${idSql})`;
+}
+
 export async function insertStaffMember(
   client: DatabaseClient,
   member: Pick<Staff, 'garageId' | 'userId' | 'role' | 'locationIds'>,
@@ -92,6 +98,18 @@ export async function lockStaffMemberForShare(
     'SELECT FROM staff_members WHERE garage_id = $1 AND id = $2 FOR SHARE',
     [garageId, staffId],
   );
+}
+
+/** Serializes the writes to the member's time entries. Returns undefined for a former member. */
+export async function lockStaffMember(
+  client: DatabaseClient,
+  garageId: string,
+  staffId: string,
+): Promise<Staff | undefined> {
+  const condition = 'WHERE garage_id = $1 AND id = $2';
+  const values = [garageId, staffId];
+  await client.executeStatement(`SELECT FROM staff_members ${condition} FOR NO KEY UPDATE`, values);
+  return client.queryOptionalRow(`SELECT * FROM staff_scopes ${condition}`, values);
 }
 
 async function replaceStaffLocations(client: DatabaseClient, member: Staff): Promise<void> {

@@ -47,7 +47,7 @@ export function listActiveLines<Line extends CountableLine>(lines: Line[]): Line
 }
 
 export function sumLabourHours(lines: CountableLine[]): number {
-  const labourLines = listActiveLines(lines).filter((line) => line.kind === 'labour');
+  const labourLines = lines.filter((line) => line.kind === 'labour');
   return sumDecimals(labourLines.map((line) => line.qty));
 }
 

@@ -13,6 +13,8 @@ export interface GroupRow {
   /** Null for a group that was created implicitly for one line. */
   title: string | null;
   isOptional: boolean;
+  mechanicId: string | null;
+  mechanicName: string | null;
 }
 
 /** A job's groups, lines and estimate versions, the newest version first. */

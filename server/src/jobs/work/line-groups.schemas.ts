@@ -11,7 +11,12 @@ export const lineGroupInputSchema = z
   .meta({ id: 'LineGroupInput' });
 export type LineGroupInput = z.output<typeof lineGroupInputSchema>;
 
-export const lineGroupUpdateSchema = lineGroupInputSchema.partial().meta({ id: 'LineGroupUpdate' });
+export const lineGroupUpdateSchema = lineGroupInputSchema
+  .extend({
+    mechanicId: idSchema.nullable().describe("Null leaves the work to the job's mechanic"),
+  })
+  .partial()
+  .meta({ id: 'LineGroupUpdate' });
 export type LineGroupUpdate = z.output<typeof lineGroupUpdateSchema>;
 
 export const lineGroupSchema = z
@@ -19,6 +24,8 @@ export const lineGroupSchema = z
     id: idSchema,
     title: z.string(),
     isOptional: z.boolean(),
+    mechanicId: idSchema.nullable(),
+    mechanicName: z.string().nullable(),
     status: lineStatusSchema.describe('The first of draft, sent, approved, declined that it has'),
     subtotal: z.number().describe('Without declined lines, unless the whole group is declined'),
     approval: z

@@ -5,8 +5,10 @@ import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
+import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js';
 import { lockEditableJob } from '../job-access.js';
 import type { JobRow } from '../jobs.repository.js';
+import { JobsService } from '../jobs.service.js';
 import { createGroupSummarizer, listGroupLines } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateApprovalLimit } from './limit-rules.js';
@@ -30,6 +32,7 @@ async function lockGroupJob(
 export class LineGroupsService {
   constructor(
     private readonly database: Database,
+    private readonly jobsService: JobsService,
     private readonly workWriter: WorkWriter,
   ) {}
 
@@ -43,7 +46,14 @@ export class LineGroupsService {
 
   updateLineGroup(staff: Staff, groupId: string, update: LineGroupUpdate): Promise<LineGroup> {
     return this.database.runTransaction(staff, async (client) => {
+      const { mechanicId } = update;
+      if (mechanicId) {
+        await lockStaffMemberForShare(client, staff.garageId, mechanicId);
+      }
       const job = await lockGroupJob(client, staff, groupId);
+      if (mechanicId && mechanicId !== (await findLineGroup(client, groupId))?.mechanicId) {
+        await this.jobsService.notifyAssignee(client, staff, job, mechanicId, 'part of this job');
+      }
       const group = await applyGroupUpdate(client, job.id, groupId, update);
       return createGroupSummarizer(await this.workWriter.publishWork(client, staff, job))(group);
     });

@@ -30,7 +30,8 @@ export async function applyGroupUpdate(
       after.title,
       listGroupLines(await listLineItems(client, jobId), groupId),
     );
-    await recordChange(client, { entity: 'group', jobId, subject, before, after });
+    const change = { jobId, subject, before, after };
+    await recordChange(client, { ...change, entity: 'group' }, { ...change, entity: 'assignment' });
   }
   return after;
 }

@@ -20,6 +20,8 @@ import {
 } from '../../garages/staff/staff.repository.js';
 import type { StaffUpdate } from '../../garages/staff/staff.schemas.js';
 import { unassignOpenJobs } from '../../jobs/job-assignments.repository.js';
+import { stopMemberTimer } from '../../jobs/time/time-entries.repository.js';
+import { unassignOpenGroups } from '../../jobs/work/group-assignments.repository.js';
 
 function requireOtherAdmin(members: Staff[], staffId: string): void {
   if (!members.some(({ id, role }) => role === 'admin' && id !== staffId)) {
@@ -105,7 +107,9 @@ export class MembershipService {
     // Precedes the other events, so that the member's sockets do not receive them.
     await disconnectSubscribers(client, [member.userId]);
     if (revokedLocationIds.length > 0) {
+      await unassignOpenGroups(client, member, revokedLocationIds);
       await unassignOpenJobs(client, member.id, revokedLocationIds);
+      await stopMemberTimer(client, member.id, revokedLocationIds, client.clock.getCurrentTime());
       await eraseStoredResponses(client, member.userId);
     }
     await publishChange(client, 'staff', member.id, [member.garageId]);

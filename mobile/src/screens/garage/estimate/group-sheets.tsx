@@ -3,6 +3,8 @@ import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import { useDeleteLineGroup, useUpdateLineGroup } from '@/api/line-groups';
 import { useRestoreDeclinedLine } from '@/api/line-items';
 import type { Job, LineGroup } from '@/api/schema.generated';
+import { useStaff } from '@/api/staff';
+import { MechanicSheet } from '@/components/jobs/assign-mechanic-sheet';
 import { listGroupLines } from '@/components/money/work-rules';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
@@ -12,7 +14,7 @@ import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { findLoneLine, hasApproval, isUnanswered } from './work-groups';
 
-export type GroupSheetName = 'menu' | 'labour' | 'discount' | 'rename';
+export type GroupSheetName = 'menu' | 'labour' | 'discount' | 'rename' | 'mechanic';
 
 interface GroupSheetsProps {
   job: Job;
@@ -27,6 +29,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
   const updateLineGroup = useUpdateLineGroup(group.id);
   const deleteLineGroup = useDeleteLineGroup(group.id);
   const restoreDeclinedLine = useRestoreDeclinedLine();
+  const hasColleagues = (useStaff().data?.length ?? 0) > 1;
   const lines = listGroupLines(job.lineItems, group.id);
   const canBill = useCanBill();
   const declinedLine = lines.find((line) => line.status === 'declined');
@@ -55,6 +58,12 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
       title: 'Add discount',
       icon: 'tag',
       onPress: () => onChange('discount'),
+    },
+    hasColleagues && {
+      title: 'Assign a mechanic',
+      subtitle: group.mechanicName ?? undefined,
+      icon: 'user-gear',
+      onPress: () => onChange('mechanic'),
     },
     { title: 'Rename', icon: 'pen', onPress: () => onChange('rename') },
     isUnanswered(group) && {
@@ -96,6 +105,11 @@ export function GroupSheets(props: GroupSheetsProps): ReactElement {
 
   if (sheetName === 'menu') {
     return <GroupMenuSheet {...props} />;
+  }
+  if (sheetName === 'mechanic') {
+    return (
+      <MechanicSheet job={job} group={group} onAssign={updateLineGroup} onClose={closeSheet} />
+    );
   }
   if (sheetName !== 'rename') {
     return <NewLineSheet job={job} kind={sheetName} groupId={group.id} onClose={closeSheet} />;

@@ -5,6 +5,7 @@ import { useStockConfirmation } from '@/components/inventory/use-stock-confirmat
 import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
 import { useCanBill } from '@/context/account-context';
+import { getFirstName, joinDetails } from '@/lib/text';
 import { formatLineChange, formatStaffLineDetail } from './line-messages';
 import { isAutomaticFee } from './work-groups';
 
@@ -37,11 +38,15 @@ export function LineItemRow({ job, line, group, onEdit }: LineItemRowProps): Rea
   const isDeclined = line.status === 'declined' || group?.status === 'declined';
   const isPriceOnly = line.kind === 'discount' || line.ratePct !== null || isAutomaticFee(line);
   const hasStockButton = line.partId !== null && (isDeclined ? line.isUsed : !line.isUsed);
+  const mechanicName = line.kind === 'labour' && group?.mechanicName;
   return (
     <PricedLineRow
       line={line}
       currency={job.currency}
-      detail={formatStaffLineDetail(line, job.currency)}
+      detail={joinDetails(
+        formatStaffLineDetail(line, job.currency),
+        mechanicName && getFirstName(mechanicName),
+      )}
       warning={formatLineChange(job, line)}
       groupTitle={group?.title}
       isExcluded={isDeclined}

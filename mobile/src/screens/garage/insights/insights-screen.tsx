@@ -1,12 +1,18 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { type ReactElement, useState } from 'react';
 import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
-import { CURRENT_DAY, CURRENT_MONTH, type Period } from '@/components/periods/period-rules';
+import {
+  CURRENT_DAY,
+  CURRENT_MONTH,
+  CURRENT_WEEK,
+  type Period,
+} from '@/components/periods/period-rules';
 import { Segments } from '@/components/ui/segments';
 import { useIsAdmin } from '@/context/account-context';
 import { ReceivablesSegment } from '../reports/receivables-segment';
 import { SalesSegment } from '../reports/sales-segment';
 import { TakingsSegment } from '../reports/takings-segment';
+import { HoursSegment } from '../time/hours-segment';
 import { OverviewSegment } from './overview-segment';
 
 const SEGMENT_OPTIONS = [
@@ -14,6 +20,7 @@ const SEGMENT_OPTIONS = [
   { value: 'takings', label: 'Takings' },
   { value: 'sales', label: 'Sales' },
   { value: 'receivables', label: 'Owed' },
+  { value: 'hours', label: 'Hours' },
 ] as const;
 
 export type InsightsParams = { segment?: (typeof SEGMENT_OPTIONS)[number]['value'] } | undefined;
@@ -24,7 +31,7 @@ export function InsightsScreen({
 }: BottomTabScreenProps<{ Insights: InsightsParams }, 'Insights'>): ReactElement {
   const { segment = 'overview' } = route.params ?? {};
   const isAdmin = useIsAdmin();
-  // Each report has its own default until a period is selected, which then applies to both.
+  // Each report has its own default until a period is selected, which then applies to all.
   const [period, setPeriod] = useState<Period>();
 
   if (!isAdmin) {
@@ -53,6 +60,9 @@ export function InsightsScreen({
         <SalesSegment period={period ?? CURRENT_MONTH} onPeriodChange={setPeriod} />
       )}
       {segment === 'receivables' && <ReceivablesSegment />}
+      {segment === 'hours' && (
+        <HoursSegment period={period ?? CURRENT_WEEK} onPeriodChange={setPeriod} />
+      )}
     </GarageTabScreen>
   );
 }

@@ -11,6 +11,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { CheckInCard } from '../check-in/check-in-card';
+import { JobTimeCard } from '../time/job-time-card';
 import { CustomerVehicleCard } from './customer-vehicle-card';
 import { ComplaintSheet } from './detail-sheets';
 import { InvoiceTextCard } from './invoice-text-card';
@@ -58,6 +59,7 @@ export function DetailsTab({ job }: { job: Job }): ReactElement {
           />
         )}
       </ListCard>
+      <JobTimeCard job={job} />
       {job.stage === 'delivered' && <NextServiceRow job={job} />}
       <CustomerVehicleCard job={job} />
       <CheckInCard job={job} />

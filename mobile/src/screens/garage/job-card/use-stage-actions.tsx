@@ -1,7 +1,8 @@
 import { type ReactElement, useState } from 'react';
 import type { Job, Stage, StageMoveInput } from '@/api/schema.generated';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
-import { STAGE_APPEARANCE } from '@/constants/stages';
+import { useTimer } from '@/components/time/use-timer';
+import { OPEN_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { showSuccessToast } from '@/lib/toasts';
 import { useEnqueueCommand } from '@/offline/use-command-queue';
 import { DeliverJobSheet } from './deliver-job-sheet';
@@ -18,11 +19,16 @@ export interface StageActions {
 
 export function useStageActions(job: Job): StageActions {
   const enqueueCommand = useEnqueueCommand();
+  const { isRunning, stopTimer } = useTimer(job);
   const [move, setMove] = useState<StageMoveDraft | null>(null);
   const Sheet = move?.stage === 'delivered' ? DeliverJobSheet : StageNoteSheet;
 
   const submitMove = useStockConfirmation(async (body: StageMoveInput) => {
     rejectStockShortage(job, body);
+    // A queued move takes its time of arrival, at which the server would stop the timer.
+    if (isRunning && !OPEN_STAGES.some((stage) => stage === body.stage)) {
+      await stopTimer();
+    }
     await enqueueCommand({ type: 'move_stage', subject: job.number, jobId: job.id, body });
     showSuccessToast(`${job.number}: ${STAGE_APPEARANCE[body.stage].label}`);
   }, formatStockShortages(job));

@@ -17,6 +17,7 @@ import { useWorkSheets } from '../estimate/use-work-sheets';
 import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-suggestions';
 import { WorkTotalsCard } from '../estimate/work-totals-card';
 import { JobDeposits } from '../payments/job-deposits';
+import { WorkTimeCard } from '../time/job-time-card';
 import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction, isEstimateAction } from './next-action';
 import { RecordPaymentButton } from './record-payment-button';
@@ -70,6 +71,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
   return (
     <>
       <WorkOverview job={job} />
+      <WorkTimeCard job={job} />
       {isEmpty && (
         <StateMessage
           drawing={<VehicleDrawing vehicle={job.vehicle} width={200} />}

@@ -1,5 +1,5 @@
 import type { JobSummary, Stage } from '@/api/schema.generated';
-import { isPastPromisedTime } from '@/components/jobs/job-rules';
+import { isAssignedTo, isPastPromisedTime } from '@/components/jobs/job-rules';
 import type { Option } from '@/components/ui/chips';
 import { OPEN_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 
@@ -40,7 +40,7 @@ export function filterJobs(
     case 'waiting_for_parts':
       return jobs.filter((job) => job.isWaitingForParts);
     case 'mine':
-      return jobs.filter((job) => job.mechanicId === staffId);
+      return jobs.filter((job) => isAssignedTo(job, staffId));
     default:
       return jobs.filter((job) => job.stage === filter);
   }

@@ -1,6 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { type ReportName, useReportFile } from '@/api/reports';
+import { type ReportName, useHoursFile, useReportFile } from '@/api/reports';
 import type { ApiQuery } from '@/api/use-api-query';
 import { PeriodControl } from '@/components/periods/period-control';
 import { formatPeriod, type Period } from '@/components/periods/period-rules';
@@ -20,7 +20,7 @@ export interface PeriodProps {
 }
 
 interface ReportLayoutProps<Report> extends PeriodProps {
-  reportName: ReportName;
+  reportName: ReportName | 'hours';
   query: ApiQuery<Report>;
   children: (report: Report) => ReactNode;
 }
@@ -65,6 +65,12 @@ function ShareReportButton({
   );
 }
 
+function ShareHoursButton({ period }: { period: Period }): ReactElement {
+  const { locationId, range } = useReportScope(period);
+  const { shareFile } = useHoursFile({ locationId, ...range }, `hours-${range.from}-${range.to}`);
+  return <IconButton icon="share" label="Share the CSV for payroll" onPress={shareFile} />;
+}
+
 export function ReportLayout<Report>({
   reportName,
   period,
@@ -73,7 +79,12 @@ export function ReportLayout<Report>({
   children,
 }: ReportLayoutProps<Report>): ReactElement {
   const { today } = useReportScope(period);
-  const shareButton = <ShareReportButton reportName={reportName} period={period} />;
+  const shareButton =
+    reportName === 'hours' ? (
+      <ShareHoursButton period={period} />
+    ) : (
+      <ShareReportButton reportName={reportName} period={period} />
+    );
   return (
     <ScrollContent>
       <Column style={styles.content}>

@@ -6,9 +6,13 @@ import { Button, type ButtonProps } from '@/components/ui/button';
 import { getAdjacentStages } from '../job-card/adjacent-stages';
 import { useStageActions } from '../job-card/use-stage-actions';
 
-type ButtonOverrides = Partial<Omit<ButtonProps, 'onPress'>>;
+type ButtonOverrides = Partial<Omit<ButtonProps, 'onPress'>> & { onMoved?: () => Promise<void> };
 
-function LoadedButton({ job, ...overrides }: ButtonOverrides & { job: Job }): ReactElement {
+function LoadedButton({
+  job,
+  onMoved,
+  ...overrides
+}: ButtonOverrides & { job: Job }): ReactElement {
   const { moveForward, moveSheet } = useStageActions(job);
   const { nextStage } = getAdjacentStages(job);
   return (
@@ -17,7 +21,10 @@ function LoadedButton({ job, ...overrides }: ButtonOverrides & { job: Job }): Re
         <Button
           label={formatMoveLabel(nextStage)}
           {...overrides}
-          onPress={() => moveForward(nextStage)}
+          onPress={async () => {
+            await moveForward(nextStage);
+            await onMoved?.();
+          }}
         />
       )}
       {moveSheet}

@@ -1,6 +1,8 @@
 import type { ReactElement } from 'react';
 import type { JobSummary } from '@/api/schema.generated';
 import { useOpenJobs } from '@/components/jobs/use-open-jobs';
+import { OwnHoursRow } from '@/components/time/own-hours-row';
+import { ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -22,6 +24,9 @@ function JobSections({ jobs }: { jobs: JobSummary[] }): ReactElement {
       <Section title="Workshop">
         <StageCounts jobs={jobs} />
       </Section>
+      <ListCard>
+        <OwnHoursRow />
+      </ListCard>
     </>
   ) : (
     <>

@@ -5,8 +5,12 @@ import type { JobSummary } from '@/api/schema.generated';
 import { JobFlagBadges } from '@/components/jobs/job-flag-badges';
 import { formatJobTime } from '@/components/jobs/job-messages';
 import { JobRow } from '@/components/jobs/job-row';
-import { StageBar } from '@/components/jobs/stage-indicators';
+import { isAssignedTo } from '@/components/jobs/job-rules';
 import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
+import { TimerButton } from '@/components/time/timer-button';
+import { TimerPanel } from '@/components/time/timer-panel';
+import { findRunningTimer } from '@/components/time/timer-rules';
+import { useTimer } from '@/components/time/use-timer';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -45,7 +49,7 @@ function CurrentJobCard({ job }: { job: JobSummary }): ReactElement {
       <Column>
         <JobFlagBadges job={job} />
         <UnreadMessagesBadge unreadCount={job.unreadMessageCount.staff} />
-        <StageBar stage={job.stage} />
+        <TimerPanel job={job} />
         <NextStageButton job={job} trailingIcon="arrow-right" />
       </Column>
     </Card>
@@ -53,24 +57,35 @@ function CurrentJobCard({ job }: { job: JobSummary }): ReactElement {
 }
 
 function NextJobRow({ job }: { job: JobSummary }): ReactElement {
-  const startButton = job.stage === 'received' && (
-    <NextStageButton
-      job={job}
-      label="Start"
-      accessibilityLabel={`Start ${job.vehicle.plate}`}
-      variant="tinted"
-      isCompact
-    />
-  );
-  return <JobRow job={job} control={startButton} />;
+  const { startTimer } = useTimer(job);
+  const buttonProps = {
+    job,
+    label: 'Start',
+    accessibilityLabel: `Start ${job.vehicle.plate}`,
+    variant: 'tinted',
+    icon: undefined,
+    isCompact: true,
+  } as const;
+  const startButton =
+    job.stage === 'received' ? (
+      <NextStageButton {...buttonProps} onMoved={startTimer} />
+    ) : (
+      <TimerButton {...buttonProps} />
+    );
+  const isBlocked =
+    job.stage === 'awaiting_approval' || (job.isWaitingForParts && job.stage !== 'received');
+  return <JobRow job={job} control={!isBlocked && startButton} />;
 }
 
-/** Shows the unfinished `jobs` that are assigned to the signed-in mechanic. */
+/** Shows the unfinished `jobs` of the signed-in mechanic, after the job with their running timer. */
 export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
   const navigation = useNavigation();
   const staffId = useCurrentUser().staff?.id;
-  const ownJobs = jobs.filter((job) => job.mechanicId === staffId && job.stage !== 'ready');
-  const currentJob = findCurrentJob(ownJobs);
+  const timedJob = jobs.find((job) => findRunningTimer(job, staffId));
+  const ownJobs = jobs.filter(
+    (job) => job === timedJob || (isAssignedTo(job, staffId) && job.stage !== 'ready'),
+  );
+  const currentJob = timedJob ?? findCurrentJob(ownJobs);
   const nextJobs = ownJobs.filter((job) => job !== currentJob);
 
   function openJobs(filter: JobFilter): void {

@@ -1,0 +1,30 @@
+import { readData } from '@/api/client';
+import { getErrorMessage } from '@/api/error-messages';
+import { createDetailKey, invalidateResource } from '@/api/query-keys';
+import type { CommandHandler } from './command-handler';
+
+export const timerHandler: CommandHandler<'start_timer' | 'stop_timer'> = {
+  partition: 'data',
+
+  async sendCommand({ id, type, jobId, createdAt }, { api, queryClient }) {
+    const path = type === 'start_timer' ? '/jobs/{id}/timer/start' : '/jobs/{id}/timer/stop';
+    const header = { 'Idempotency-Key': id, 'X-Device-Time': new Date().toISOString() };
+    const job = await readData(
+      api.POST(path, { body: { tappedAt: createdAt }, params: { path: { id: jobId }, header } }),
+    );
+    queryClient.setQueriesData({ queryKey: createDetailKey('job', jobId) }, job);
+    await invalidateResource(queryClient, 'job');
+  },
+
+  handleRejection({ type, createdAt }, error) {
+    const action = type === 'start_timer' ? 'start' : 'stop';
+    const time = new Date(createdAt).toLocaleString(undefined, {
+      weekday: 'short',
+      hour: 'numeric',
+      minute: '2-digit',
+    });
+    return {
+      message: `${getErrorMessage(error)} Your timer’s ${action} (${time}) was not saved. An admin can add the time that you worked.`,
+    };
+  },
+};

@@ -1,0 +1,82 @@
+import { screen, waitFor } from '@testing-library/react-native';
+import { addLineGroup, LABOUR_LINE } from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import { createStaffMember } from '../../../server/test/factories/staff';
+import {
+  addTimeEntry,
+  listTimeEntries,
+  startTimer,
+} from '../../../server/test/factories/time-entries';
+import { pressButton } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let mechanic;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  mechanic = await createStaffMember(admin);
+  job = await createJob(admin);
+});
+
+it('stores the times of taps that were made offline', async () => {
+  const { network } = await renderApp({ account: mechanic, path: `jobs/${job.id}` });
+  await screen.findByRole('button', { name: 'Start timer' });
+  network.setOnline(false);
+  await pressButton('Start timer');
+  await pressButton('Stop timer');
+  await screen.findByRole('button', { name: 'Start timer' });
+  const reconnectionTime = Date.now();
+
+  network.setOnline(true);
+
+  await waitFor(async () => {
+    const [entry] = await listTimeEntries(admin, job);
+    expect(Date.parse(entry.endedAt)).toBeLessThan(reconnectionTime);
+  });
+});
+
+it('stops a running timer from My work', async () => {
+  await startTimer(mechanic, job);
+  await renderApp({ account: mechanic });
+
+  await pressButton('Stop timer');
+
+  await waitFor(async () =>
+    expect(await listTimeEntries(admin, job)).toMatchObject([{ endedAt: expect.any(String) }]),
+  );
+});
+
+it('lists the entries behind the hours of a mechanic', async () => {
+  await startTimer(mechanic, job);
+  await renderApp({ account: mechanic });
+
+  await pressButton(/^Your hours/);
+  await pressButton(/^Clocked/);
+
+  expect(await screen.findByText('Running')).toBeVisible();
+});
+
+it('lets an admin remove an entry', async () => {
+  await addTimeEntry(admin, job);
+  await renderApp({ account: admin, path: `jobs/${job.id}/time` });
+
+  await pressButton(/1\.5 h/);
+  await pressButton('Remove this time');
+  await pressButton('Remove');
+
+  await waitFor(async () => expect(await listTimeEntries(admin, job)).toEqual([]));
+});
+
+it("shows a group's mechanic on its labour", async () => {
+  await addLineGroup(admin, job, { lines: [LABOUR_LINE] });
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+
+  await pressButton(/^Front brakes/);
+  await pressButton('Assign a mechanic');
+  await pressButton(/^Mechanic/);
+
+  expect(await screen.findByText(/· Sam$/)).toBeVisible();
+});
