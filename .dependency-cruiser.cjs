@@ -11,6 +11,7 @@ const SERVER_DIRECTORIES = [
   'jobs',
   'billing',
   'documents',
+  'purchasing',
   'service-history',
   'job-content',
   'customer-portal',

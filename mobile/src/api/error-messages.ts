@@ -47,6 +47,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   DUPLICATE_SKU: 'This location already has a part with this SKU.',
   INSUFFICIENT_STOCK: 'There isn’t enough in stock. Only an admin can take it below zero.',
 
+  DUPLICATE_SUPPLIER_NAME: 'You already have a supplier with this name.',
+  ALREADY_ORDERED: 'A part here is already on order for its job. Check On order in Inventory.',
+  ORDER_CONFLICT: 'Someone else just changed this order. Check it and try again.',
   LINE_LIMIT: 'A job can have at most 200 lines.',
   TOTAL_LIMIT: 'That makes the total larger than Baylight can bill.',
   NOTHING_TO_SEND: 'There is no new work to send. Add a line first.',
@@ -94,7 +97,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INVALID_INVITE: 'That code doesn’t work. It may have expired, or be for another email.',
   WRONG_PASSWORD: 'That isn’t your current password.',
   GARAGE_CLOSED: 'This garage is no longer on Baylight. Call them instead.',
-  EMAIL_LIMIT: 'Your garage can email 300 documents a day. Share this one, or try tomorrow.',
+  EMAIL_LIMIT: 'Your garage can send 300 emails a day. Send this another way, or try tomorrow.',
   MESSAGE_LIMIT: 'You can send 30 messages an hour. Try again later, or call the garage.',
   LAST_ADMIN: 'A garage needs an admin. Make someone else an admin first, or close the garage.',
   LAST_LOCATION: 'A garage needs a location. Add another one first, or close the garage.',

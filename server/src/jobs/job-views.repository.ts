@@ -10,7 +10,7 @@ import type { Totals } from '../pricing/pricing.schemas.js';
 import { DEPOSITS_JSON } from './job-payments.repository.js';
 import type { Payment } from './job-payments.schemas.js';
 import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
-import type { JobSummary } from './jobs.schemas.js';
+import type { Job, JobSummary } from './jobs.schemas.js';
 import type { JobTaxRow } from './taxes/job-tax-rules.js';
 import { JOB_TAX_COLUMNS } from './taxes/job-taxes.repository.js';
 import { JOB_TIME_COLUMNS } from './time/time-entry-views.repository.js';
@@ -25,6 +25,7 @@ export interface JobView
     Omit<JobSummary, 'total' | 'labourHours' | 'approvedHours' | 'hasDraftLines'> {
   lineAmounts: CountableLine[];
   invoice: (JobSummary['invoice'] & Totals) | null;
+  partOrders: Job['partOrders'];
   pendingEstimateTotal: number | null;
   garageName: string;
   deposits: Payment[];
@@ -52,6 +53,11 @@ export const SELECT_JOB_VIEWS = `
     (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
       AS pending_estimate_total,
     (SELECT sent_at FROM estimates WHERE job_id = jobs.id AND status = 'sent') AS estimate_sent_at,
+    (SELECT max(expected_at) FILTER (WHERE status = 'ordered') FROM part_orders WHERE job_id = jobs.id)
+      AS parts_due_at,
+    (SELECT coalesce(json_agg(json_build_object('lineItemId', line_item_id, 'status', status,
+       'expectedAt', expected_at) ORDER BY expected_at DESC), '[]')
+     FROM part_orders WHERE job_id = jobs.id AND status <> 'cancelled') AS part_orders,
     (SELECT json_build_object(
        'id', id, 'number', number, 'status', status, 'credited', credited,
        'total', total, 'paid', paid, 'balance', balance,

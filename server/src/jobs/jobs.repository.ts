@@ -2,7 +2,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { RECORD_OWNER_ID } from '../customers/linking/record-visibility.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
-import type { Stage } from './stage-rules.js';
+import { shouldClearWaitingForParts, type Stage } from './stage-rules.js';
 
 /** The columns of `jobs`, and the owner that the access check needs. */
 export interface JobRow extends Pick<
@@ -153,6 +153,19 @@ export async function updateJobStage(
      WHERE id = $1`,
     [jobId, stage, now, isWaitingCleared],
   );
+}
+
+/** Publishes the change. A job that is ready or closed does not start waiting. */
+export async function setWaitingForParts(
+  client: DatabaseClient,
+  job: JobRow,
+  isWaiting: boolean,
+): Promise<void> {
+  await client.executeStatement('UPDATE jobs SET is_waiting_for_parts = $2 WHERE id = $1', [
+    job.id,
+    isWaiting && !shouldClearWaitingForParts(job.stage),
+  ]);
+  await publishJobChange(client, job);
 }
 
 /** Publishes a `job` event to the topics of the location, the owner and the job. */

@@ -72,6 +72,14 @@ const jobInvoiceSchema = z
   })
   .meta({ id: 'JobInvoice' });
 
+export const jobPartOrderSchema = z.object({
+  lineItemId: idSchema.nullable(),
+  status: z
+    .enum(['ordered', 'received', 'to_return', 'credited', 'cancelled'])
+    .meta({ id: 'PartOrderStatus' }),
+  expectedAt: instantSchema,
+});
+
 /** The fields that both staff and the customer receive. */
 export const jobProgressSchema = z.object({
   id: idSchema,
@@ -111,6 +119,7 @@ export const jobSummarySchema = jobProgressSchema
     mechanicId: idSchema.nullable(),
     mechanicName: z.string().nullable(),
     estimateSentAt: instantSchema.nullable().describe('Null unless an estimate awaits an answer'),
+    partsDueAt: instantSchema.nullable().describe('The latest expectedAt of the open part orders'),
     hasDraftLines: z.boolean().describe('The job has a line that is not sent'),
     labourHours: z.number().describe('The quantity of the labour lines that are not declined'),
     approvedHours: z.number().describe('The quantity of the approved labour lines'),
@@ -135,6 +144,7 @@ export const jobSchema = jobSummarySchema
     purchaseOrder: z.string().nullable().describe("The customer's reference for the next invoice"),
     groups: z.array(lineGroupSchema),
     lineItems: z.array(lineItemSchema),
+    partOrders: z.array(jobPartOrderSchema).describe('Not cancelled, by descending expectedAt'),
     unapprovedWork: z.array(unapprovedWorkSchema),
     totals: totalsSchema,
     hasOutdatedTaxes: z

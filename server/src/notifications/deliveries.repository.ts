@@ -15,6 +15,7 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
   attemptCount: number;
   customerId: string | null;
   garageId: string | null;
+  staffLocationId: string | null;
   /** The location whose staff see the delivery in a job's activity. */
   jobLocationId: string | null;
 }

@@ -111,6 +111,9 @@ export class NotificationDispatcher implements OnModuleInit {
     if (attempt.channel === 'email' && attempt.customerId && !attempt.jobLocationId) {
       await publishChange(this.database, 'customer', attempt.customerId, [attempt.garageId]);
     }
+    if (attempt.channel === 'email' && attempt.staffLocationId) {
+      await publishChange(this.database, 'part', attempt.refId, [attempt.staffLocationId]);
+    }
     await publishChange(this.database, 'job', attempt.refId, [attempt.jobLocationId]);
   }
 

@@ -3,11 +3,11 @@ import type { PendingDelivery } from './deliveries.repository.js';
 import type { Notification } from './notifications.schemas.js';
 
 export interface Message extends Pick<Notification, 'kind' | 'refId' | 'title' | 'text'> {
-  /** `customer` marks an email that belongs to no job. */
-  refType: Notification['refType'] | 'customer';
+  /** `customer` marks an email that belongs to no job, and `part_order` one to a supplier. */
+  refType: Notification['refType'] | 'customer' | 'part_order';
   /** Set on a garage's message to its customer. */
   customerId?: string;
-  /** Set on a message to staff. */
+  /** Set on a message to staff or to a supplier. */
   staffLocationId?: string;
   /** Set on a message about a due reminder. */
   reminderId?: string;

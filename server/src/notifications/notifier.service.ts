@@ -1,6 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import type { PendingDelivery } from './deliveries.repository.js';
 import { NotificationDispatcher } from './notification-dispatcher.service.js';
@@ -52,16 +53,17 @@ export class Notifier {
     }
   }
 
-  /** `message.title` is the subject. The recipient need not be a customer. */
-  async enqueueEmail(client: DatabaseClient, email: Email, message: Message): Promise<void> {
+  /** `message.title` is the subject. The recipient need not be a customer. Returns the notification's ID. */
+  async enqueueEmail(client: DatabaseClient, email: Email, message: Message): Promise<string> {
     const recipient: Recipient = {
       channel: 'email',
       userId: null,
       destination: email.recipientEmail,
     };
-    for (const { id } of await this.storeMessage(client, [recipient], message)) {
-      await insertUnsentEmail(client, id, email);
-    }
+    const [delivery] = await this.storeMessage(client, [recipient], message);
+    const { id } = requireFound(delivery, 'inserted notification', { refId: message.refId });
+    await insertUnsentEmail(client, id, email);
+    return id;
   }
 
   private async storeMessage(

@@ -4,14 +4,15 @@ import type { MailAttachment, MailOptions } from '../common/senders/senders.js';
 export interface Email {
   garageId: string;
   recipientEmail: string;
-  /** The record that `attachment` was rendered from. */
+  /** The record that the email was composed from. */
   documentId: string;
-  attachment: MailAttachment;
+  attachment?: MailAttachment;
 }
 
 /**
  * A condition on `notifications`. False after the customer's address changed, or after the
- * document moved to another customer, or was voided, superseded or corrected.
+ * document moved to another customer, or was voided, superseded or corrected. False for an
+ * email to a supplier after all its orders were cancelled.
  */
 export const IS_EMAIL_CURRENT = `EXISTS (
   SELECT FROM unsent_emails
@@ -34,7 +35,9 @@ export const IS_EMAIL_CURRENT = `EXISTS (
         AND versions.sent_at > notifications.created_at)
     AND NOT EXISTS (
       SELECT FROM payment_corrections
-      WHERE payment_id = document_id AND at > notifications.created_at))`;
+      WHERE payment_id = document_id AND at > notifications.created_at)
+    AND (ref_type <> 'part_order' OR EXISTS (
+      SELECT FROM part_orders WHERE notification_id = notifications.id AND status <> 'cancelled')))`;
 
 export async function insertUnsentEmail(
   client: DatabaseClient,
@@ -47,7 +50,7 @@ export async function insertUnsentEmail(
      SELECT id, $2, $3, $4, $5,
        EXISTS (SELECT FROM customers WHERE id = customer_id AND email = destination)
      FROM notifications WHERE id = $1`,
-    [notificationId, garageId, documentId, attachment.fileName, attachment.content],
+    [notificationId, garageId, documentId, attachment?.fileName, attachment?.content],
   );
 }
 
@@ -56,9 +59,12 @@ export async function getMailOptions(
   client: DatabaseClient,
   notificationId: string,
 ): Promise<MailOptions> {
-  const { senderName, replyTo, ...attachment } = await client.queryRow<
-    MailAttachment & { senderName: string; replyTo: string | null }
-  >(
+  const { senderName, replyTo, fileName, content } = await client.queryRow<{
+    senderName: string;
+    replyTo: string | null;
+    fileName: string;
+    content: Buffer | null;
+  }>(
     `SELECT file_name, content, name AS sender_name, coalesce(email, (
        SELECT users.email FROM staff_members JOIN users ON users.id = user_id
        WHERE staff_members.garage_id = garages.id AND staff_members.role = 'admin'
@@ -67,6 +73,7 @@ export async function getMailOptions(
      WHERE notification_id = $1`,
     [notificationId],
   );
+  const attachment = content ? { fileName, content } : undefined;
   return { senderName, replyTo: replyTo ?? undefined, attachment };
 }
 

@@ -110,3 +110,11 @@ export function createCreditEntry(
     ...groupLineAmounts(invoice, splitCredit(invoice, creditNote)),
   };
 }
+
+/** Returns the entries of a non-void `invoice` and of each of its credit notes. */
+export function listInvoiceEntries(invoice: Invoice): NewSalesEntry[] {
+  const creditEntries = invoice.creditNotes.map((creditNote, index, creditNotes) =>
+    createCreditEntry({ ...invoice, creditNotes: creditNotes.slice(0, index) }, creditNote),
+  );
+  return [createInvoiceEntry(invoice), ...creditEntries];
+}
