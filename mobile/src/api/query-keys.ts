@@ -8,6 +8,7 @@ type DerivedResource =
   | 'directory'
   | 'insights'
   | 'open_job_sync'
+  | 'part_order'
   | 'review'
   | 'schedule_conflict'
   | 'slot';
@@ -21,7 +22,8 @@ const DERIVED_RESOURCES: Partial<Record<LiveResource, DerivedResource[]>> = {
   customer: ['customer_account', 'insights'],
   garage: ['checklist', 'directory', 'open_job_sync', 'review'],
   invoice: ['customer_account', 'insights'],
-  job: ['customer_account', 'insights'],
+  job: ['customer_account', 'insights', 'part_order'],
+  part: ['part_order'],
 };
 
 /** For a query over many records. A change to any record of `resource` refetches it. */

@@ -13,6 +13,7 @@ import { seedInspection } from './inspections.js';
 import { HISTORY_DAY_COUNT, seedJobs } from './jobs.js';
 import { seedMessages, seedWalkInThreads } from './messages.js';
 import { seedTodayPayments } from './payments.js';
+import { seedPartOrders } from './part-orders.js';
 import { seedPhotos } from './photos.js';
 import { seedPendingInvite, seedSettings } from './settings.js';
 
@@ -45,6 +46,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   await seedCheckIn(devApp, garage.advisor, ownerJobId);
   await seedPhotos(devApp, garage.advisor, ownerJobId);
   await seedInspection(devApp, garage.advisor, ownerJobId);
+  await seedPartOrders(devApp, garage, ownerJobId);
   await seedDirectory(devApp, nearbyAdmins);
   await seedOwnerHistory(devApp);
   await seedDueServices(devApp, garage.advisor);

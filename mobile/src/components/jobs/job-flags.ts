@@ -4,6 +4,7 @@ import { colors } from '@/constants/theme';
 import { formatCount } from '@/lib/text';
 import { hasPendingChanges } from '@/offline/pending-changes';
 import { usePendingCommands } from '@/offline/use-command-queue';
+import { formatPartsStatus } from './job-messages';
 
 interface JobFlag {
   label: string;
@@ -24,14 +25,14 @@ export function getDeclinedFlag({
 }
 
 /** The states that a list shows besides the stage, most important first. */
-export function useJobFlags(job: JobSummary): JobFlag[] {
+export function useJobFlags(job: JobSummary, now: Date): JobFlag[] {
   const isPending = hasPendingChanges(job.id, usePendingCommands());
   const unreadCount = job.unreadMessageCount.staff;
   return [
     isPending && { label: 'Pending sync', color: colors.warning },
     unreadCount > 0 && { label: formatCount(unreadCount, 'new message'), color: colors.accent },
     getDeclinedFlag(job),
-    job.isWaitingForParts && { label: 'Waiting for parts', color: colors.warning },
+    job.isWaitingForParts && { label: formatPartsStatus(job, now), color: colors.warning },
     job.invoice !== null &&
       (job.isOpen || job.invoice.balance > 0) &&
       INVOICE_STATUS_APPEARANCE[job.invoice.status],

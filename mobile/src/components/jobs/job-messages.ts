@@ -23,6 +23,12 @@ export function formatRemainingHours(jobs: JobSummary[]): string | null {
     : null;
 }
 
+export function formatPartsStatus({ partsDueAt, timeZone }: JobSummary, now: Date): string {
+  return partsDueAt
+    ? `Parts due ${formatDayOrTime(partsDueAt, timeZone, now)}`
+    : 'Waiting for parts';
+}
+
 export function formatWorkload(jobs: JobSummary[]): string {
   return joinDetails(formatCount(jobs.length, 'job'), formatRemainingHours(jobs));
 }

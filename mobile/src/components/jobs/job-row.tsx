@@ -37,7 +37,7 @@ export function JobRow({
   const now = useCurrentTime();
   const isNarrow = useIsNarrowWindow();
   const isLocationVisible = useSelectedLocation()?.id !== job.locationId;
-  const [flag] = useJobFlags(job);
+  const [flag] = useJobFlags(job, now);
   const timeText = formatJobTime(job, now);
   const stageBadge = !control && trailing === undefined && <StageBadge stage={job.stage} />;
   const timeColor = isPastPromisedTime(job, now) ? colors.danger : undefined;

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { EstimateGroup } from '@/api/schema.generated';
-import { SolidIcon } from '@/components/ui/icon';
+import { CheckboxMark } from '@/components/ui/checkbox-mark';
 import { Touchable } from '@/components/ui/touchable';
-import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 
 interface GroupCheckboxProps {
   group: EstimateGroup;
@@ -13,11 +13,10 @@ interface GroupCheckboxProps {
 
 /** A checkbox for an optional group, and a static check mark for a required one. */
 export function GroupCheckbox({ group, isChecked, onToggle }: GroupCheckboxProps): ReactElement {
-  const checkMark = <SolidIcon name="check" size={12} color={colors.textOnAccent} />;
   if (!group.isOptional) {
     return (
       <View accessible role="img" aria-label="Required" style={styles.target}>
-        <View style={[styles.box, styles.required]}>{checkMark}</View>
+        <CheckboxMark isChecked isReadOnly />
       </View>
     );
   }
@@ -29,9 +28,7 @@ export function GroupCheckbox({ group, isChecked, onToggle }: GroupCheckboxProps
       onPress={onToggle}
       style={styles.target}
     >
-      <View style={[styles.box, isChecked ? styles.checked : styles.unchecked]}>
-        {isChecked && checkMark}
-      </View>
+      <CheckboxMark isChecked={isChecked} />
     </Touchable>
   );
 }
@@ -45,14 +42,4 @@ const styles = StyleSheet.create({
     paddingLeft: spacing.lg,
     paddingRight: spacing.md,
   },
-  box: {
-    width: 24,
-    height: 24,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.badge,
-  },
-  required: { borderRadius: radii.round, backgroundColor: colors.textMuted },
-  checked: { backgroundColor: colors.accent },
-  unchecked: { borderWidth: 2, borderColor: colors.textMuted },
 });

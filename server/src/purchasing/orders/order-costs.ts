@@ -5,6 +5,7 @@ import {
   publishPartChange,
   updatePart,
 } from '../../catalog/inventory/parts.repository.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 import { findLineItem, updateLineDetails } from '../../jobs/work/line-items.repository.js';
@@ -35,6 +36,13 @@ export async function recordLineCost(
   );
   if (unitCost !== null && unitCost !== line.unitCost) {
     await updateLineDetails(client, { ...line, unitCost });
+    await recordChange(client, {
+      entity: 'line',
+      subject: line.description,
+      jobId: job.id,
+      before: { unitCost: line.unitCost },
+      after: { unitCost },
+    });
     await updateInvoicedCost(client, job, line.id, unitCost);
   }
 }
@@ -46,7 +54,8 @@ export async function recordPartCost(
 ): Promise<void> {
   if (partId && status === 'received' && unitCost !== null) {
     const part = await lockPartById(client, partId);
-    await updatePart(client, { ...part, cost: unitCost });
+    const after = await updatePart(client, { ...part, cost: unitCost });
+    await recordChange(client, { entity: 'part', subject: part.name, before: part, after });
     await publishPartChange(client, part);
   }
 }

@@ -7,7 +7,8 @@ const MAX_LOW_STOCK_COUNT = 100;
 /** Reads `parts`. $2 lists the locations that can be a transfer's source. */
 function createStockColumnsSql(sourceCondition: string): string {
   return `parts.id AS part_id, parts.qty AS stock_qty,
-  (SELECT json_build_object('partId', source.id, 'qty', source.qty,
+  (SELECT json_build_object('id', source.id, 'name', source.name, 'qty', source.qty,
+     'locationId', source.location_id,
      'locationName', (SELECT name FROM locations WHERE id = source.location_id))
    FROM parts AS source
    WHERE source.location_id = ANY ($2) AND lower(source.sku) = lower(parts.sku)

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { partSchema } from '../../catalog/inventory/parts.schemas.js';
 import { idSchema } from '../../common/schemas.js';
 import { orderItemSchema, orderTargetSchema } from '../orders/part-orders.schemas.js';
 import { supplierSchema } from '../suppliers/suppliers.schemas.js';
@@ -13,8 +14,8 @@ const orderSuggestionSchema = orderItemSchema
     id: idSchema.describe('Of the line, or else of the low-stock part'),
     cost: z.number().nullable().describe('qty times unitCost'),
     stockQty: z.number().nullable(),
-    transferSource: z
-      .object({ partId: idSchema, locationName: z.string(), qty: z.number() })
+    transferSource: partSchema
+      .pick({ id: true, name: true, qty: true, locationId: true, locationName: true })
       .nullable()
       .describe("The same SKU at another of the caller's locations"),
   })

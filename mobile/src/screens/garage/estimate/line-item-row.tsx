@@ -6,8 +6,8 @@ import { PricedLineRow } from '@/components/money/priced-line-row';
 import { Button } from '@/components/ui/button';
 import { useCanBill } from '@/context/account-context';
 import { getFirstName, joinDetails } from '@/lib/text';
-import { formatLineChange, formatStaffLineDetail } from './line-messages';
 import { isAutomaticFee } from './work-groups';
+import { formatLineChange, formatLineOrder, formatStaffLineDetail } from './line-messages';
 
 interface LineItemRowProps {
   job: Job;
@@ -47,7 +47,9 @@ export function LineItemRow({ job, line, group, onEdit }: LineItemRowProps): Rea
         formatStaffLineDetail(line, job.currency),
         mechanicName && getFirstName(mechanicName),
       )}
-      warning={formatLineChange(job, line)}
+      warning={
+        joinDetails(formatLineChange(job, line), formatLineOrder(job, line, new Date())) || null
+      }
       groupTitle={group?.title}
       isExcluded={isDeclined}
       control={hasStockButton ? <StockButton line={line} /> : undefined}

@@ -1,6 +1,7 @@
 import type { Job, LineItem, LineValues } from '@/api/schema.generated';
 import { formatLineRate } from '@/components/money/line-calculation';
 import { isPendingRemoval } from '@/components/money/work-rules';
+import { formatDayOrTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatStockLevel } from './estimate-messages';
@@ -14,6 +15,14 @@ export function formatStaffLineDetail(line: LineItem, currency: string): string 
     status === 'declined' && 'declined',
     stockQty !== null && (isUsed ? 'used' : formatStockLevel(stockQty)),
   );
+}
+
+/** Describes the open order of `line` that is expected last. */
+export function formatLineOrder(job: Job, line: LineItem, now: Date): string | undefined {
+  const order = job.partOrders.find(
+    ({ lineItemId, status }) => lineItemId === line.id && status === 'ordered',
+  );
+  return order && `Ordered, due ${formatDayOrTime(order.expectedAt, job.timeZone, now)}`;
 }
 
 /** Describes an unanswered change to approved work. Returns null for any other line. */

@@ -15,6 +15,7 @@ import { Row } from '@/components/ui/layout';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { colors } from '@/constants/theme';
 import { useCanBill } from '@/context/account-context';
+import { OrderPartButton } from '../orders/order-part-button';
 import { LineFormSheet } from './line-form-sheet';
 import { getEditNotice } from './line-messages';
 import { hasApproval, isAutomaticFee } from './work-groups';
@@ -55,6 +56,9 @@ export function EditLineSheet({
   const deleteLineItem = useDeleteLineItem(line.id);
   const returnLineStock = useReturnLineStock(line.id);
   const canBill = useCanBill();
+  const isOnOrder = job.partOrders.some(
+    ({ lineItemId, status }) => lineItemId === line.id && status === 'ordered',
+  );
   const notice = getEditNotice(job, line);
 
   async function removeLine(): Promise<void> {
@@ -84,6 +88,12 @@ export function EditLineSheet({
       onClose={onClose}
     >
       {notice !== null && <Banner icon="info" color={colors.blue} message={notice} />}
+      {line.kind === 'part' && !isOnOrder && (
+        <OrderPartButton
+          locationId={job.locationId}
+          item={{ lineItemId: line.id, description: line.description, qty: line.qty }}
+        />
+      )}
       <Row gap="sm">
         {line.isUsed && (
           <Button

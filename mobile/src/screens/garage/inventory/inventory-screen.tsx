@@ -1,3 +1,4 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useParts } from '@/api/parts';
@@ -8,13 +9,20 @@ import { Chips } from '@/components/ui/chips';
 import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { SearchField } from '@/components/ui/search-field';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { OrderList } from '../orders/order-list';
+import { SuggestionList } from '../orders/suggestion-list';
+import { type InventorySegment, InventorySegments } from './inventory-segments';
 import { getPartFilter, PART_FILTERS, type PartFilterName } from './part-filters';
 import { PartListRow } from './part-list-row';
 import { ScanPartButton } from './scan-part-button';
 
-export type InventoryParams = { filter?: PartFilterName } | undefined;
+export type InventoryParams = { filter?: PartFilterName; segment?: InventorySegment } | undefined;
 
-export function InventoryScreen({ route }: { route: { params?: InventoryParams } }): ReactElement {
+export function InventoryScreen({
+  route,
+  navigation: tabNavigation,
+}: BottomTabScreenProps<{ Inventory: InventoryParams }, 'Inventory'>): ReactElement {
+  const { segment = 'stock' } = route.params ?? {};
   const navigation = useNavigation();
   const locationId = useSelectedLocation()?.id;
   const { filter, setFilter, searchText, setSearchText, search } = useListFilter(
@@ -45,19 +53,31 @@ export function InventoryScreen({ route }: { route: { params?: InventoryParams }
       <Chips label="Filter parts" options={PART_FILTERS} value={filter} onChange={setFilter} />
     </>
   );
+  const addAction = { label: 'Add part', onPress: () => navigation.navigate('NewPart') };
   return (
     <GarageTabScreen
       title="Inventory"
-      addAction={{ label: 'Add part', onPress: () => navigation.navigate('NewPart') }}
+      segments={
+        <InventorySegments
+          value={segment}
+          onChange={(value) => tabNavigation.setParams({ segment: value, filter })}
+        />
+      }
+      addAction={segment === 'stock' ? addAction : undefined}
     >
-      <PagedList
-        query={query}
-        isDivided
-        isFiltered={searchText !== '' || filter !== 'all' || archivedParts.length > 0}
-        toolbar={toolbar}
-        emptyState={search ? NO_MATCHES : emptyListState}
-        renderItem={(part) => <PartListRow part={part} />}
-      />
+      {segment === 'stock' && (
+        <PagedList
+          query={query}
+          isDivided
+          isFiltered={searchText !== '' || filter !== 'all' || archivedParts.length > 0}
+          toolbar={toolbar}
+          emptyState={search ? NO_MATCHES : emptyListState}
+          renderItem={(part) => <PartListRow part={part} />}
+        />
+      )}
+      {segment === 'to_order' && <SuggestionList />}
+      {segment === 'on_order' && <OrderList openStatus="ordered" closedStatus="received" />}
+      {segment === 'returns' && <OrderList openStatus="to_return" closedStatus="credited" />}
     </GarageTabScreen>
   );
 }

@@ -9,6 +9,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { OrderPartButton } from '../orders/order-part-button';
 import { PartActionBar } from './part-action-bar';
 import { PartOverview } from './part-overview';
 import { StockMoveRow } from './stock-move-row';
@@ -51,6 +52,12 @@ export function PartScreen({ route }: StaticScreenProps<{ partId: string }>): Re
               header={
                 <>
                   <PartOverview part={part} />
+                  {!part.isArchived && (
+                    <OrderPartButton
+                      locationId={part.locationId}
+                      item={{ partId, description: part.name, qty: 1 }}
+                    />
+                  )}
                   <Section title="History" />
                 </>
               }

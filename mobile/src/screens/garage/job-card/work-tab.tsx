@@ -16,6 +16,7 @@ import { useEstimateSending } from '../estimate/use-estimate-sending';
 import { useWorkSheets } from '../estimate/use-work-sheets';
 import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-suggestions';
 import { WorkTotalsCard } from '../estimate/work-totals-card';
+import { JobOrdersSection } from '../orders/job-orders-section';
 import { JobDeposits } from '../payments/job-deposits';
 import { WorkTimeCard } from '../time/job-time-card';
 import { JobInvoiceCard } from './job-invoice-card';
@@ -105,6 +106,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
           ))}
         </Row>
       )}
+      {job.partOrders.length > 0 && <JobOrdersSection key={job.id} jobId={job.id} />}
       <JobDeposits job={job} />
       {job.isOpen && !job.invoice && <DeclinedWorkSuggestions job={job} />}
       {job.lineItems.some((line) => line.status === 'declined' && line.isUsed) && (

@@ -32,7 +32,7 @@ interface BoardCardProps {
 export function BoardCard({ job, isStageVisible, onAssign }: BoardCardProps): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
-  const flags = useJobFlags(job);
+  const flags = useJobFlags(job, now);
   const locationLabel = useLocationLabel(job.locationId);
   const isOverdue = isPastPromisedTime(job, now);
   const { vehicle, mechanicName } = job;

@@ -1,0 +1,87 @@
+import { screen } from '@testing-library/react-native';
+import { approveLines, PART_LINE } from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import {
+  changeOrderStatus,
+  createPartOrder,
+  createSupplier,
+} from '../../../server/test/factories/part-orders';
+import { listAllItems } from '../../../server/test/support/api-client';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  selectSegment,
+  waitUntilAbsent,
+} from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let job;
+let line;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+  [line] = (await approveLines(admin, job, [{ ...PART_LINE, qty: 2 }])).lines;
+});
+
+async function orderLine() {
+  return createPartOrder(admin, await createSupplier(admin), { lineItemId: line.id, qty: 2 });
+}
+
+function listOrders() {
+  return listAllItems(admin, `/jobs/${job.id}/part-orders`);
+}
+
+it('emails an order to a new supplier', async () => {
+  await renderApp({ account: admin, path: 'garage/inventory?segment=to_order' });
+  await pressButton('Supplier for Brake pad set');
+  await pressButton('Add supplier');
+  await fillFields({ Name: 'Apex', 'Email (optional)': 'apex@example.com' });
+  await pressButton('Save supplier');
+
+  await pressButton('Email order');
+  await pressButton('Send order');
+
+  await screen.findByText('Nothing to order');
+  expect(await listOrders()).toMatchObject([
+    { qty: 2, supplier: { name: 'Apex' }, emailStatus: expect.any(String) },
+  ]);
+});
+
+it('receives an order on the job card', async () => {
+  await orderLine();
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+  await screen.findByText(/Ordered, due/);
+
+  await pressButton('Receive: Brake pad set');
+  await fillFields({ 'Your cost each': '17.50' });
+  await pressButton('Mark received');
+
+  await screen.findByText('Received today');
+  expect(await listOrders()).toMatchObject([{ status: 'received', unitCost: 17.5 }]);
+});
+
+it('holds a core in Returns until it is credited', async () => {
+  await changeOrderStatus(admin, await orderLine(), 'received');
+  await renderApp({ account: admin, path: 'garage/inventory?segment=on_order' });
+  await selectChip('Received');
+  await pressButton(/2 × Brake pad set/);
+  await pressButton(/Return to supplier/);
+  await selectChip('Old core');
+  await pressButton('Add to Returns');
+  await waitUntilAbsent('What goes back');
+
+  await selectSegment('Returns 1');
+  await pressButton('Credited: Brake pad set');
+  await fillFields({ 'Amount credited (optional)': '40' });
+  await pressButton('Mark credited');
+
+  await screen.findByText('Nothing to return');
+  expect(await listOrders()).toMatchObject([
+    { status: 'received' },
+    { status: 'credited', isCore: true, creditAmount: 40 },
+  ]);
+});
