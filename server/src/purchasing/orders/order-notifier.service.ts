@@ -5,6 +5,7 @@ import { FieldError } from '../../common/errors/api-error.js';
 import { listStaffAtLocations } from '../../garages/staff/staff.repository.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
+import { listLineGroups } from '../../jobs/work/line-groups.repository.js';
 import { Notifier } from '../../notifications/notifier.service.js';
 import { composeOrderEmail } from './order-email-rules.js';
 import { getDeliveryAddress, updatePartOrder } from './part-orders.repository.js';
@@ -50,7 +51,7 @@ export class OrderNotifier {
     return emailedOrders;
   }
 
-  /** Notifies the mechanic, unless that is `staff`, who received the order. */
+  /** Notifies the mechanics of `job` and of its groups, except `staff`, who received the order. */
   async notifyReceipt(
     client: DatabaseClient,
     staff: Staff,
@@ -58,7 +59,9 @@ export class OrderNotifier {
     order: PartOrderRow,
   ): Promise<void> {
     const members = await listStaffAtLocations(client, job.garageId, [job.locationId]);
-    const mechanics = members.filter(({ id }) => id === job.mechanicId && id !== staff.id);
+    const groups = await listLineGroups(client, job.id);
+    const mechanicIds = [job, ...groups].map(({ mechanicId }) => mechanicId);
+    const mechanics = members.filter(({ id }) => mechanicIds.includes(id) && id !== staff.id);
     await this.jobNotifier.notifyStaff(
       client,
       job,
