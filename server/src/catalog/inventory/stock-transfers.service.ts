@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { requireLocationInScope, type Staff } from '../../common/access/session.js';
+import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -47,7 +48,13 @@ export class StockTransfersService {
         });
       const updatedTarget = await moveStock(target, qty, `Transfer from ${source.locationName}`);
       if (updatedTarget.isArchived) {
-        await updatePart(client, { ...updatedTarget, isArchived: false });
+        const after = await updatePart(client, { ...updatedTarget, isArchived: false });
+        await recordChange(client, {
+          entity: 'part',
+          subject: after.name,
+          before: updatedTarget,
+          after,
+        });
       }
       return moveStock(source, -qty, `Transfer to ${target.locationName}`);
     });
@@ -60,7 +67,10 @@ export class StockTransfersService {
     locationId: string,
   ): Promise<Part> {
     const copy = { locationId, sku, name, cost, price, barcode, qty: 0 };
-    await insertMissingParts(client, [copy], staff.name, this.clock.getCurrentTime());
+    const now = this.clock.getCurrentTime();
+    if ((await insertMissingParts(client, [copy], staff.name, now)) > 0) {
+      await recordChange(client, { entity: 'part', subject: name, after: copy });
+    }
     return requireFound(await findPartBySku(client, locationId, sku), 'part', { locationId, sku });
   }
 }
