@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { buildLine, buildWork, PRICING } from '../../test/factories/job-work.js';
+import { buildLine, buildWork } from '../../test/factories/job-work.js';
 import { priceApprovedWork } from '../jobs/estimates/estimate-rules.js';
 import { createInvoiceLines } from './invoice-line-rules.js';
 

@@ -26,6 +26,12 @@ beforeEach(async () => {
     .mockRejectedValue(new Error('Connection refused'));
 });
 
+/** Waits for the first attempt to fail, so that no attempt is in flight during the test's change. */
+async function emailDuringOutage(...emailArguments) {
+  await emailDocument(admin, ...emailArguments);
+  await vi.waitUntil(() => sendMail.mock.calls.length > 0, { timeout: 10_000 });
+}
+
 function listEmailsAfterRecovery() {
   sendMail.mockRestore();
   return listSentMessages(server, email);
@@ -43,14 +49,13 @@ async function reassignJob() {
 }
 
 it('retries an email', async () => {
-  await emailDocument(admin, 'invoice', (await createInvoice(admin, { job })).id);
-  await vi.waitUntil(() => sendMail.mock.calls.length > 0, { timeout: 10_000 });
+  await emailDuringOutage('invoice', (await createInvoice(admin, { job })).id);
 
   expect(await listEmailsAfterRecovery()).toHaveLength(1);
 });
 
 it("resends a failed estimate from the job's activity", async () => {
-  await emailDocument(admin, 'estimate', (await sendLines(admin, job)).id);
+  await emailDuringOutage('estimate', (await sendLines(admin, job)).id);
   const [{ id }] = await listDeliveries(`/jobs/${job.id}/activity`);
 
   await readBody(admin.post(`/jobs/${job.id}/notifications/${id}/resend`));
@@ -61,7 +66,7 @@ it("resends a failed estimate from the job's activity", async () => {
 });
 
 it("resends a failed statement from the customer's account", async () => {
-  await emailDocument(admin, 'statement', job.customerId);
+  await emailDuringOutage('statement', job.customerId);
   const [{ id }] = await listDeliveries(`/customers/${job.customerId}/emails`);
 
   await readBody(admin.post(`/customers/${job.customerId}/emails/${id}/resend`));
@@ -70,7 +75,7 @@ it("resends a failed statement from the customer's account", async () => {
 });
 
 it('delivers an invoice after its customer is merged into one with the same address', async () => {
-  await emailDocument(admin, 'invoice', (await createInvoice(admin, { job })).id);
+  await emailDuringOutage('invoice', (await createInvoice(admin, { job })).id);
 
   await readBody(
     requestCustomerMerge(admin, (await createCustomer(admin, { email })).id, job.customerId),
@@ -80,8 +85,8 @@ it('delivers an invoice after its customer is merged into one with the same addr
 });
 
 it('discards queued emails when the job moves to another customer', async () => {
-  await emailDocument(admin, 'estimate', (await sendLines(admin, job)).id);
-  await emailDocument(admin, 'statement', job.customerId);
+  await emailDuringOutage('estimate', (await sendLines(admin, job)).id);
+  await emailDuringOutage('statement', job.customerId);
 
   await reassignJob();
 
@@ -89,7 +94,7 @@ it('discards queued emails when the job moves to another customer', async () => 
 });
 
 it('keeps the record of a sent email when the job moves to another customer', async () => {
-  await emailDocument(admin, 'estimate', (await sendLines(admin, job)).id);
+  await emailDuringOutage('estimate', (await sendLines(admin, job)).id);
   await listEmailsAfterRecovery();
 
   await reassignJob();
@@ -102,7 +107,7 @@ it('keeps the record of a sent email when the job moves to another customer', as
 it('discards a receipt whose payment belongs to another customer at delivery', async () => {
   const [{ id }] = (await recordDeposit(admin, job, 50)).deposits;
   const otherCustomer = await createCustomer(admin);
-  await emailDocument(admin, 'receipt', id);
+  await emailDuringOutage('receipt', id);
 
   await server.database.executeStatement('UPDATE payments SET customer_id = $2 WHERE id = $1', [
     id,
@@ -113,7 +118,7 @@ it('discards a receipt whose payment belongs to another customer at delivery', a
 });
 
 it("discards an email after the customer's address is corrected", async () => {
-  await emailDocument(admin, 'statement', job.customerId);
+  await emailDuringOutage('statement', job.customerId);
 
   await readBody(admin.patch(`/customers/${job.customerId}`).send({ email: `new-${email}` }));
 
@@ -122,7 +127,7 @@ it("discards an email after the customer's address is corrected", async () => {
 
 it('discards an invoice that is voided before delivery', async () => {
   const invoice = await createInvoice(admin, { job });
-  await emailDocument(admin, 'invoice', invoice.id);
+  await emailDuringOutage('invoice', invoice.id);
 
   await readBody(requestVoid(admin, invoice));
 
@@ -131,7 +136,7 @@ it('discards an invoice that is voided before delivery', async () => {
 
 it('discards a receipt whose payment is corrected before delivery', async () => {
   const [deposit] = (await recordDeposit(admin, job, 50)).deposits;
-  await emailDocument(admin, 'receipt', deposit.id);
+  await emailDuringOutage('receipt', deposit.id);
 
   await readBody(requestPaymentCorrection(admin, deposit, { amount: 5 }));
 
@@ -139,7 +144,7 @@ it('discards a receipt whose payment is corrected before delivery', async () => 
 });
 
 it('discards an estimate that is superseded before delivery', async () => {
-  await emailDocument(admin, 'estimate', (await sendLines(admin, job)).id);
+  await emailDuringOutage('estimate', (await sendLines(admin, job)).id);
 
   await sendLines(admin, job);
 
