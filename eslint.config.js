@@ -34,7 +34,7 @@ module.exports = defineConfig([
           selector:
             'ExpressionStatement > AwaitExpression > CallExpression:matches(' +
             '[callee.property.name=/^(get|post|put|patch|delete|send|set|attach)$/], ' +
-            '[callee.name=/^request[A-Z]/]):not([callee.object.type="NewExpression"])',
+            '[callee.name=/^request[A-Z]/]):not([callee.object.name=/Sender$/])',
           message: 'Unchecked response status. Use readBody(request) or request.expect(status).',
         },
       ],
