@@ -148,7 +148,7 @@ export function LineFormSheet({
       )}
       {hasDetails && (
         <FormProvider {...form}>
-          <LineDetailFields job={job} kind={kind} hasCost={markupPct === null} />
+          <LineDetailFields job={job} kind={kind} hasCost={!canBill || markupPct === null} />
         </FormProvider>
       )}
       {children}
