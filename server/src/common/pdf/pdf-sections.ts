@@ -33,8 +33,8 @@ const AMOUNT_CHARACTER_WIDTH = 7;
 const MAX_SIDE_NOTES_HEIGHT = 180;
 const MAX_NOTE_ROW_HEIGHT = 80;
 const BLANK_HEIGHT = 20;
-/** Keeps a heading on the page of the first row below it. */
-const HEADING_RESERVED_HEIGHT = 130;
+/** Keeps a heading on one page with short notes, a row of photos and a signature. */
+const HEADING_RESERVED_HEIGHT = 310;
 const TEXT_STYLE_BY_TOTAL_VARIANT = {
   detail: 'caption',
   plain: 'body',

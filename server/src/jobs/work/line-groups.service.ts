@@ -15,8 +15,8 @@ import { validateApprovalLimit } from './limit-rules.js';
 import { deleteLineGroups, findLineGroup, insertLineGroup } from './line-groups.repository.js';
 import type { LineGroup, LineGroupInput, LineGroupUpdate } from './line-groups.schemas.js';
 import { applyGroupUpdate } from './line-insertion.js';
-import { listGroupDeletions } from './work-change-rules.js';
 import { authorizeLineRemoval } from './line-permissions.js';
+import { listGroupDeletions } from './work-change-rules.js';
 import { WorkWriter } from './work-writer.service.js';
 
 async function lockGroupJob(
