@@ -39,7 +39,7 @@ export function useEditConfirmation(job: Job): (values: JobEditValues) => Promis
       values.customerId === job.customerId ||
       requestConfirmation({
         title: 'Change the customer?',
-        message: `${job.customerName} loses this job and its link. Their messages become staff-only, and approvals from their app or link are withdrawn.`,
+        message: `${job.customerName} loses this job and its link. Their messages become staff-only, and approvals from their app or link are withdrawn. Any check-in signature is removed.`,
         confirmLabel: 'Change customer',
       })
     );
