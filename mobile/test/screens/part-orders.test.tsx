@@ -75,7 +75,7 @@ it('holds a core in Returns until it is credited', async () => {
   await waitUntilAbsent('What goes back');
 
   await selectSegment('Returns 1');
-  await pressButton('Credited: Brake pad set');
+  await pressButton('Mark credited: Brake pad set');
   await fillFields({ 'Amount credited (optional)': '40' });
   await pressButton('Mark credited');
 
