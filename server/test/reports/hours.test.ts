@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { addLineGroup, LABOUR_LINE } from '../factories/estimates.js';
+import { addLineGroup, approveLines, LABOUR_LINE } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { createInvoice, requestVoid } from '../factories/invoices.js';
 import { createJob, editJob, getTrackedJob, reloadJob } from '../factories/jobs.js';
@@ -116,6 +116,15 @@ describe("a group's mechanic", () => {
       groupMechanicIds: [mechanic.user.staff.id],
       groups: [{ mechanicName: 'Sam Okafor' }],
     });
+  });
+
+  it('is notified of the assignment and of the approval', async () => {
+    await addAssignedGroup();
+    await approveLines(admin, job);
+
+    const { items } = await readBody(mechanic.get('/me/notifications'));
+
+    expect(items.filter(({ refId }) => refId === job.id)).toHaveLength(2);
   });
 
   it('is unassigned on leaving the garage', async () => {

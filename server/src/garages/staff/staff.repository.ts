@@ -49,14 +49,19 @@ export async function listLocationUserIds(
   return members.map((member) => member.userId);
 }
 
-/** Returns the user IDs of the admins and advisors of a job's location, and of its mechanic. */
+/** Returns the user IDs of the location's admins and advisors, and of the job's and groups' mechanics. */
 export async function listJobRecipientIds(
   client: DatabaseClient,
-  job: { garageId: string; locationId: string; mechanicId: string | null },
+  job: { id: string; garageId: string; locationId: string; mechanicId: string | null },
 ): Promise<string[]> {
   const members = await listStaffAtLocations(client, job.garageId, [job.locationId]);
+  const groups = await client.queryRows<{ mechanicId: string }>(
+    'SELECT mechanic_id FROM line_groups WHERE job_id = $1 AND mechanic_id IS NOT NULL',
+    [job.id],
+  );
+  const mechanicIds = new Set([job, ...groups].map(({ mechanicId }) => mechanicId));
   return members
-    .filter(({ id, role }) => role !== 'mechanic' || id === job.mechanicId)
+    .filter(({ id, role }) => role !== 'mechanic' || mechanicIds.has(id))
     .map((member) => member.userId);
 }
 

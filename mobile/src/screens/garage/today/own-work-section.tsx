@@ -74,7 +74,11 @@ function NextJobRow({ job }: { job: JobSummary }): ReactElement {
     );
   const isBlocked =
     job.stage === 'awaiting_approval' || (job.isWaitingForParts && job.stage !== 'received');
-  return <JobRow job={job} control={!isBlocked && startButton} />;
+  return isBlocked ? (
+    <JobRow job={job} />
+  ) : (
+    <JobRow job={job} description={STAGE_APPEARANCE[job.stage].label} control={startButton} />
+  );
 }
 
 /** Shows the unfinished `jobs` of the signed-in mechanic, after the job with their running timer. */
