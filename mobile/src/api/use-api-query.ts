@@ -25,6 +25,7 @@ export type ListFilter<OperationId extends keyof operations> = Omit<
 
 export interface QueryOptions {
   enabled?: boolean;
+  staleTime?: number;
 }
 
 export function useApiQuery<Data>(

@@ -1,3 +1,4 @@
+import { ChangeLogScreen } from '@/screens/garage/changes/change-log-screen';
 import { AutomaticFeesScreen } from '@/screens/garage/settings/automatic-fees-screen';
 import { BusinessDetailsScreen } from '@/screens/garage/settings/business-details-screen';
 import { ExportScreen } from '@/screens/garage/settings/export-screen';
@@ -43,6 +44,7 @@ export const settingsRoutes = {
     screen: ScheduleConflictsScreen,
     linking: 'settings/locations/:locationId/conflicts',
   },
+  ChangeLog: { if: useHasAdminSession, screen: ChangeLogScreen, linking: 'settings/changes' },
   Export: { if: useHasAdminSession, screen: ExportScreen, linking: 'settings/export' },
   Services: { if: useHasAdminSession, screen: ServicesScreen, linking: 'settings/services' },
 };

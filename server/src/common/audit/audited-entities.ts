@@ -115,6 +115,7 @@ export const AUDITED_ENTITIES = {
       'isTaxInclusive',
       'taxId',
       'automaticFees',
+      'markupPct',
       'paymentTermsDays',
       'nextInvoiceNumber',
       'invoiceTitle',

@@ -1,3 +1,4 @@
+import type { ChangeKind } from '../../common/audit/audited-entities.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
 import type { ChangeAuthor, ChangeEntry, ChangePageQuery, ChangeQuery } from './changes.schemas.js';
@@ -27,13 +28,13 @@ function listEntries(
   return client.queryRows(...bindParameters(sql, { ...parameters, ...page }));
 }
 
-/** Has no scope filter: the caller has already established access to `jobId`. */
+/** Has no scope filter: the caller has already established access to `filter.jobId`. */
 export function listJobChanges(
   client: DatabaseClient,
-  jobId: string,
+  filter: { jobId: string; hiddenKinds: ChangeKind[] },
   query: ChangePageQuery,
 ): Promise<ChangeEntry[]> {
-  return listEntries(client, 'job_id = $jobId', { jobId }, query);
+  return listEntries(client, 'job_id = $jobId AND kind <> ALL ($hiddenKinds)', filter, query);
 }
 
 export function listGarageChanges(

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import type { ChangeKind } from '../../common/audit/audited-entities.js';
 import { addCalendarDays, getInstant, validateDateRange } from '../../common/calendar.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -42,7 +43,10 @@ export class ChangesService {
     query: ChangePageQuery,
   ): Promise<Page<ChangeEntry>> {
     await requireJob(this.database, staff, jobId);
-    return createChangePage(await listJobChanges(this.database, jobId, query), query.limit);
+    // A mechanic may not read the hours of other members.
+    const hiddenKinds: ChangeKind[] = staff.role === 'mechanic' ? ['time'] : [];
+    const entries = await listJobChanges(this.database, { jobId, hiddenKinds }, query);
+    return createChangePage(entries, query.limit);
   }
 
   async listAuthors({ garageId }: Staff): Promise<Page<ChangeAuthor>> {

@@ -1,8 +1,9 @@
 import { compareDesc } from 'date-fns';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useJobActivity, useResendNotification } from '@/api/job-activity';
 import type { Estimate, Job, JobNote, StageEvent } from '@/api/schema.generated';
 import { createDeliveryEntry } from '@/components/customers/delivery-entry';
+import { Chips } from '@/components/ui/chips';
 import { QueryState } from '@/components/ui/query-state';
 import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
@@ -12,11 +13,17 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { usePendingCommands } from '@/offline/use-command-queue';
+import { JobChanges } from '../changes/job-changes';
 import {
   ESTIMATE_APPEARANCE,
   formatEstimateStatus,
   formatEstimateTitle,
 } from '../estimate/estimate-messages';
+
+const VIEW_OPTIONS = [
+  { value: 'events', label: 'Stages and notes' },
+  { value: 'changes', label: 'Changes' },
+];
 
 interface ActivityEntry extends Omit<TimelineEntry, 'timeLabel'> {
   at: string;
@@ -71,7 +78,7 @@ function createEstimateEntries(estimate: Estimate, currency: string): ActivityEn
   return [responseEntry, sentEntry];
 }
 
-export function ActivityTab({ job }: { job: Job }): ReactElement {
+function JobEvents({ job }: { job: Job }): ReactElement {
   const now = useCurrentTime();
   const query = useJobActivity(job.id);
   const resendNotification = useResendNotification(job.id);
@@ -104,6 +111,22 @@ export function ActivityTab({ job }: { job: Job }): ReactElement {
           return <Timeline entries={entries} />;
         }}
       </QueryState>
+    </>
+  );
+}
+
+export function ActivityTab({ job }: { job: Job }): ReactElement {
+  const [view, setView] = useState('events');
+  return (
+    <>
+      <Chips
+        label="Activity to show"
+        options={VIEW_OPTIONS}
+        value={view}
+        onChange={setView}
+        isWrapping
+      />
+      {view === 'events' ? <JobEvents job={job} /> : <JobChanges key={job.id} job={job} />}
     </>
   );
 }

@@ -81,6 +81,12 @@ export function SettingsScreen(): ReactElement {
             leading={<IconTile icon="user-group" />}
             onPress={() => navigation.navigate('Staff')}
           />
+          <ListRow
+            title="Record of changes"
+            subtitle="Who changed what, and when"
+            leading={<IconTile icon="clock-rotate-left" />}
+            onPress={() => navigation.navigate('ChangeLog')}
+          />
         </ListCard>
         <ListCard>
           <ListRow

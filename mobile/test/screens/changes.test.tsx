@@ -1,0 +1,34 @@
+import { screen } from '@testing-library/react-native';
+import { addLineItem, updateLineItem } from '../../../server/test/factories/estimates';
+import { createGarage } from '../../../server/test/factories/garages';
+import { createJob } from '../../../server/test/factories/jobs';
+import { pressButton, selectChip, selectSegment } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+  await updateLineItem(admin, await addLineItem(admin, job), { unitPrice: 60 });
+});
+
+it("shows a line's old and new price in the job's Activity", async () => {
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+  await selectSegment('Activity');
+
+  await selectChip('Changes');
+
+  expect(await screen.findByText(/Price: .*45\.00 → .*60\.00/)).toBeVisible();
+});
+
+it('filters the log by period', async () => {
+  await renderApp({ account: admin, path: 'settings/changes' });
+  await screen.findByText('Line changed');
+
+  await pressButton('Period: All time');
+  await selectChip(/Last month/);
+
+  expect(await screen.findByText('No matching changes')).toBeVisible();
+});
