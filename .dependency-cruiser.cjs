@@ -11,7 +11,6 @@ const SERVER_DIRECTORIES = [
   'jobs',
   'billing',
   'documents',
-  'purchasing',
   'service-history',
   'job-content',
   'customer-portal',

@@ -13,7 +13,6 @@ import { JobContentModule } from './job-content/job-content.module.js';
 import { JobsModule } from './jobs/jobs.module.js';
 import { LiveModule } from './live/live.module.js';
 import { NotificationsModule } from './notifications/notifications.module.js';
-import { PurchasingModule } from './purchasing/purchasing.module.js';
 import { ReportsModule } from './reports/reports.module.js';
 import { ServiceHistoryModule } from './service-history/service-history.module.js';
 import { WorkflowsModule } from './workflows/workflows.module.js';
@@ -29,7 +28,6 @@ import { WorkflowsModule } from './workflows/workflows.module.js';
     JobsModule,
     BillingModule,
     DocumentsModule,
-    PurchasingModule,
     ServiceHistoryModule,
     JobContentModule,
     CustomerPortalModule,

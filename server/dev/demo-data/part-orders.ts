@@ -3,10 +3,10 @@ import { requireFound } from '../../src/common/errors/api-error.js';
 import { EstimateResponsesService } from '../../src/jobs/estimates/estimate-responses.service.js';
 import { JobsService } from '../../src/jobs/jobs.service.js';
 import { LineItemsService } from '../../src/jobs/work/line-items.service.js';
-import { OrderChangesService } from '../../src/purchasing/orders/order-changes.service.js';
-import { OrderCreationService } from '../../src/purchasing/orders/order-creation.service.js';
-import { OrderSuggestionsService } from '../../src/purchasing/suggestions/order-suggestions.service.js';
-import { SuppliersService } from '../../src/purchasing/suppliers/suppliers.service.js';
+import { OrderChangesService } from '../../src/workflows/purchasing/orders/order-changes.service.js';
+import { OrderCreationService } from '../../src/workflows/purchasing/orders/order-creation.service.js';
+import { OrderSuggestionsService } from '../../src/workflows/purchasing/suggestions/order-suggestions.service.js';
+import { SuppliersService } from '../../src/workflows/purchasing/suppliers/suppliers.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import type { DemoGarage } from './garages.js';
 

@@ -1,9 +1,11 @@
 import { Module } from '@nestjs/common';
 import { AccountsModule } from '../accounts/accounts.module.js';
 import { BookingsModule } from '../bookings/bookings.module.js';
+import { CatalogModule } from '../catalog/catalog.module.js';
 import { CustomersModule } from '../customers/customers.module.js';
 import { GaragesModule } from '../garages/garages.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
+import { NotificationsModule } from '../notifications/notifications.module.js';
 import { ServiceHistoryModule } from '../service-history/service-history.module.js';
 import { AccountDeletionService } from './closures/account-deletion.service.js';
 import { ClosuresController } from './closures/closures.controller.js';
@@ -32,6 +34,15 @@ import { PhoneConfirmationService } from './phone-changes/phone-confirmation.ser
 import { PhoneConflictsController } from './phone-changes/phone-conflicts.controller.js';
 import { PhoneCorrectionService } from './phone-changes/phone-correction.service.js';
 import { PhonePropagationService } from './phone-changes/phone-propagation.service.js';
+import { OrderChangesService } from './purchasing/orders/order-changes.service.js';
+import { OrderCreationService } from './purchasing/orders/order-creation.service.js';
+import { OrderNotifier } from './purchasing/orders/order-notifier.service.js';
+import { OrderReader } from './purchasing/orders/order-reader.service.js';
+import { PartOrdersController } from './purchasing/orders/part-orders.controller.js';
+import { OrderSuggestionsController } from './purchasing/suggestions/order-suggestions.controller.js';
+import { OrderSuggestionsService } from './purchasing/suggestions/order-suggestions.service.js';
+import { SuppliersController } from './purchasing/suppliers/suppliers.controller.js';
+import { SuppliersService } from './purchasing/suppliers/suppliers.service.js';
 import { VehicleRemovalController } from './vehicle-removal/vehicle-removal.controller.js';
 import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service.js';
 import { VehicleTransfersController } from './vehicle-transfers/vehicle-transfers.controller.js';
@@ -41,9 +52,11 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
   imports: [
     AccountsModule,
     BookingsModule,
+    CatalogModule,
     CustomersModule,
     GaragesModule,
     JobsModule,
+    NotificationsModule,
     ServiceHistoryModule,
   ],
   controllers: [
@@ -53,9 +66,12 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     JobEditsController,
     JobWorkflowController,
     MergesController,
+    OrderSuggestionsController,
+    PartOrdersController,
     PhoneConfirmationController,
     PhoneConflictsController,
     StaffController,
+    SuppliersController,
     VehicleRemovalController,
     VehicleTransfersController,
   ],
@@ -72,13 +88,19 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     JobStagesService,
     LocationArchiveService,
     MembershipService,
+    OrderChangesService,
+    OrderCreationService,
+    OrderNotifier,
+    OrderReader,
+    OrderSuggestionsService,
     PhoneConfirmationService,
     PhoneCorrectionService,
     PhonePropagationService,
     StaffService,
+    SuppliersService,
+    VehicleMergesService,
     VehicleReassignmentService,
     VehicleRemovalService,
-    VehicleMergesService,
     VehicleTransfersService,
   ],
 })

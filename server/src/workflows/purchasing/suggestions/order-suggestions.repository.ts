@@ -1,4 +1,4 @@
-import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
 import { SUPPLIER_JSON } from '../suppliers/suppliers.repository.js';
 import type { LineDemand, LowStockPart } from './suggestion-rules.js';
 

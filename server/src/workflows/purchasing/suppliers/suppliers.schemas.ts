@@ -5,7 +5,7 @@ import {
   idSchema,
   nameSchema,
   phoneInputSchema,
-} from '../../common/schemas.js';
+} from '../../../common/schemas.js';
 
 export const supplierInputSchema = z
   .object({ name: nameSchema, phone: allowBlank(phoneInputSchema), email: allowBlank(emailSchema) })

@@ -1,16 +1,16 @@
 import { z } from 'zod';
-import { createPageQuerySchema } from '../../common/pagination.js';
+import { createPageQuerySchema } from '../../../common/pagination.js';
 import {
   allowBlank,
   idSchema,
   instantInputSchema,
   instantSchema,
   nameSchema,
-} from '../../common/schemas.js';
-import { jobPartOrderSchema } from '../../jobs/jobs.schemas.js';
-import { stockConfirmationSchema } from '../../jobs/work/line-items.schemas.js';
-import { deliverySchema } from '../../notifications/notifications.schemas.js';
-import { priceSchema, quantitySchema } from '../../pricing/pricing.schemas.js';
+} from '../../../common/schemas.js';
+import { jobPartOrderSchema } from '../../../jobs/jobs.schemas.js';
+import { stockConfirmationSchema } from '../../../jobs/work/line-items.schemas.js';
+import { deliverySchema } from '../../../notifications/notifications.schemas.js';
+import { priceSchema, quantitySchema } from '../../../pricing/pricing.schemas.js';
 import { supplierSchema } from '../suppliers/suppliers.schemas.js';
 
 const statusSchema = jobPartOrderSchema.shape.status;

@@ -1,9 +1,9 @@
 import { beforeEach, describe, expect, it, vi } from 'vitest';
-import { issueCreditNote } from '../factories/credit-notes.js';
-import { approveLines, PART_LINE } from '../factories/estimates.js';
-import { createGarage } from '../factories/garages.js';
-import { issueInvoice, requestVoid } from '../factories/invoices.js';
-import { createJob, editJob, getTrackedJob, reloadJob } from '../factories/jobs.js';
+import { issueCreditNote } from '../../factories/credit-notes.js';
+import { approveLines, PART_LINE } from '../../factories/estimates.js';
+import { createGarage } from '../../factories/garages.js';
+import { issueInvoice, requestVoid } from '../../factories/invoices.js';
+import { createJob, editJob, getTrackedJob, reloadJob } from '../../factories/jobs.js';
 import {
   changeOrderStatus,
   createPartOrder,
@@ -11,10 +11,10 @@ import {
   EXPECTED_AT,
   requestOrderStatus,
   requestPartOrders,
-} from '../factories/part-orders.js';
-import { createStaffMember } from '../factories/staff.js';
-import { listAllItems, readBody } from '../support/api-client.js';
-import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
+} from '../../factories/part-orders.js';
+import { createStaffMember } from '../../factories/staff.js';
+import { listAllItems, readBody } from '../../support/api-client.js';
+import { drainTaskQueue, listSentMessages, useTestServer } from '../../support/test-server.js';
 
 const server = useTestServer();
 let admin;

@@ -1,7 +1,7 @@
 import { Body, Controller, Get, Put, Query } from '@nestjs/common';
-import { Audience, CurrentStaff } from '../../common/access/decorators.js';
-import type { Staff } from '../../common/access/session.js';
-import { Returns, ReturnsNoContent } from '../../common/decorators.js';
+import { Audience, CurrentStaff } from '../../../common/access/decorators.js';
+import type { Staff } from '../../../common/access/session.js';
+import { Returns, ReturnsNoContent } from '../../../common/decorators.js';
 import { type OrderScopeQuery, orderScopeQuerySchema } from '../orders/part-orders.schemas.js';
 import {
   type OrderSuggestions,

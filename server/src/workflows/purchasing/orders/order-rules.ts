@@ -1,5 +1,5 @@
-import { ApiError, FieldError } from '../../common/errors/api-error.js';
-import { convertToThousandths, roundFraction, sumDecimals } from '../../pricing/decimals.js';
+import { ApiError, FieldError } from '../../../common/errors/api-error.js';
+import { convertToThousandths, roundFraction, sumDecimals } from '../../../pricing/decimals.js';
 import type { OrderStatusInput, PartOrder, PartOrderUpdate } from './part-orders.schemas.js';
 
 type OrderStatus = PartOrder['status'];

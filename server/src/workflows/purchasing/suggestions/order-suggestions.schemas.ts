@@ -1,6 +1,6 @@
 import { z } from 'zod';
-import { partSchema } from '../../catalog/inventory/parts.schemas.js';
-import { idSchema } from '../../common/schemas.js';
+import { partSchema } from '../../../catalog/inventory/parts.schemas.js';
+import { idSchema } from '../../../common/schemas.js';
 import { orderItemSchema, orderTargetSchema } from '../orders/part-orders.schemas.js';
 import { supplierSchema } from '../suppliers/suppliers.schemas.js';
 

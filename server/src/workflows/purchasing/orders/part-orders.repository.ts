@@ -1,6 +1,6 @@
-import type { DatabaseClient } from '../../common/database/database-client.js';
-import { bindParameters } from '../../common/database/named-parameters.js';
-import { publishChange } from '../../common/live-events/live-events.repository.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
+import { bindParameters } from '../../../common/database/named-parameters.js';
+import { publishChange } from '../../../common/live-events/live-events.repository.js';
 import { SUPPLIER_JSON } from '../suppliers/suppliers.repository.js';
 import type { DeliveryAddress } from './order-email-rules.js';
 import type { OrderTarget } from './order-targets.repository.js';

@@ -1,8 +1,8 @@
-import { lockJobLedger } from '../../billing/ledger/ledger-access.js';
-import type { Staff } from '../../common/access/session.js';
-import type { DatabaseClient } from '../../common/database/database-client.js';
-import { requireFound } from '../../common/errors/api-error.js';
-import type { JobRow } from '../../jobs/jobs.repository.js';
+import { lockJobLedger } from '../../../billing/ledger/ledger-access.js';
+import type { Staff } from '../../../common/access/session.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
+import { requireFound } from '../../../common/errors/api-error.js';
+import type { JobRow } from '../../../jobs/jobs.repository.js';
 import { findPartOrder, lockPartOrderRow } from './part-orders.repository.js';
 import type { PartOrderRow } from './part-orders.schemas.js';
 

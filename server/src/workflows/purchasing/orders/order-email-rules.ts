@@ -1,4 +1,4 @@
-import { formatNationalPhone } from '../../common/phone.js';
+import { formatNationalPhone } from '../../../common/phone.js';
 import type { PartOrderRow } from './part-orders.schemas.js';
 
 export interface DeliveryAddress {

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
-import type { Staff } from '../../common/access/session.js';
-import type { DatabaseClient } from '../../common/database/database-client.js';
-import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
-import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { createSinglePage, type Page } from '../../common/pagination.js';
-import { parsePhone } from '../../common/phone.js';
-import { listLocationsById } from '../../garages/locations/locations.repository.js';
+import type { Staff } from '../../../common/access/session.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
+import { Database } from '../../../common/database/database.js';
+import { requireFound } from '../../../common/errors/api-error.js';
+import { publishChange } from '../../../common/live-events/live-events.repository.js';
+import { createSinglePage, type Page } from '../../../common/pagination.js';
+import { parsePhone } from '../../../common/phone.js';
+import { listLocationsById } from '../../../garages/locations/locations.repository.js';
 import {
   insertSupplier,
   listSuppliers,

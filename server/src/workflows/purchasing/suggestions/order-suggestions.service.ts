@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
-import { selectLocationIds, type Staff } from '../../common/access/session.js';
-import { Database } from '../../common/database/database.js';
-import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { getGarageCurrency } from '../../garages/garages.repository.js';
-import { listActiveLocationIds } from '../../garages/locations/locations.repository.js';
+import { selectLocationIds, type Staff } from '../../../common/access/session.js';
+import { Database } from '../../../common/database/database.js';
+import { publishChange } from '../../../common/live-events/live-events.repository.js';
+import { getGarageCurrency } from '../../../garages/garages.repository.js';
+import { listActiveLocationIds } from '../../../garages/locations/locations.repository.js';
 import { requireOrderTarget } from '../orders/order-targets.repository.js';
 import type { OrderScopeQuery } from '../orders/part-orders.schemas.js';
 import { requireSupplier, upsertSupplierAssignments } from '../suppliers/suppliers.repository.js';

@@ -1,5 +1,5 @@
-import type { DatabaseClient } from '../../common/database/database-client.js';
-import { requireFound } from '../../common/errors/api-error.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
+import { requireFound } from '../../../common/errors/api-error.js';
 import type { OrderTargetInput, PartOrder } from './part-orders.schemas.js';
 
 /** The fields that an order copies from its line or stock part. */

@@ -1,14 +1,14 @@
-import { updateInvoicedCost } from '../../billing/sales-entries/invoiced-costs.repository.js';
+import { updateInvoicedCost } from '../../../billing/sales-entries/invoiced-costs.repository.js';
 import {
   findPart,
   lockPartById,
   publishPartChange,
   updatePart,
-} from '../../catalog/inventory/parts.repository.js';
-import { recordChange } from '../../common/audit/audit.repository.js';
-import type { DatabaseClient } from '../../common/database/database-client.js';
-import type { JobRow } from '../../jobs/jobs.repository.js';
-import { findLineItem, updateLineDetails } from '../../jobs/work/line-items.repository.js';
+} from '../../../catalog/inventory/parts.repository.js';
+import { recordChange } from '../../../common/audit/audit.repository.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
+import type { JobRow } from '../../../jobs/jobs.repository.js';
+import { findLineItem, updateLineDetails } from '../../../jobs/work/line-items.repository.js';
 import { calculateLineCost } from './order-rules.js';
 import { listJobPartOrders } from './part-orders.repository.js';
 import type { PartOrder } from './part-orders.schemas.js';

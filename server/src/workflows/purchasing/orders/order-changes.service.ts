@@ -1,14 +1,18 @@
 import { Injectable } from '@nestjs/common';
-import { createStockMover } from '../../catalog/inventory/stock-rules.js';
-import { StockService } from '../../catalog/inventory/stock.service.js';
-import type { Staff } from '../../common/access/session.js';
-import { Clock } from '../../common/clock.js';
-import type { DatabaseClient } from '../../common/database/database-client.js';
-import { Database } from '../../common/database/database.js';
-import { getGarageCurrency } from '../../garages/garages.repository.js';
-import { type JobRow, publishJobChange, setWaitingForParts } from '../../jobs/jobs.repository.js';
-import { validateAmount } from '../../pricing/currency-rules.js';
-import { sumDecimals } from '../../pricing/decimals.js';
+import { createStockMover } from '../../../catalog/inventory/stock-rules.js';
+import { StockService } from '../../../catalog/inventory/stock.service.js';
+import type { Staff } from '../../../common/access/session.js';
+import { Clock } from '../../../common/clock.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
+import { Database } from '../../../common/database/database.js';
+import { getGarageCurrency } from '../../../garages/garages.repository.js';
+import {
+  type JobRow,
+  publishJobChange,
+  setWaitingForParts,
+} from '../../../jobs/jobs.repository.js';
+import { validateAmount } from '../../../pricing/currency-rules.js';
+import { sumDecimals } from '../../../pricing/decimals.js';
 import { requireSupplier } from '../suppliers/suppliers.repository.js';
 import { lockPartOrder } from './order-access.js';
 import { recordLineCost, recordPartCost } from './order-costs.js';

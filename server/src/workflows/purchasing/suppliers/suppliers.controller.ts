@@ -1,9 +1,9 @@
 import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
-import { Audience, CurrentStaff } from '../../common/access/decorators.js';
-import type { Staff } from '../../common/access/session.js';
-import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
-import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
-import { createPageSchema, type Page } from '../../common/pagination.js';
+import { Audience, CurrentStaff } from '../../../common/access/decorators.js';
+import type { Staff } from '../../../common/access/session.js';
+import { IdParam, Returns, ReturnsCreated } from '../../../common/decorators.js';
+import { Idempotent } from '../../../common/idempotency/idempotent.decorator.js';
+import { createPageSchema, type Page } from '../../../common/pagination.js';
 import {
   type Supplier,
   type SupplierInput,

@@ -1,6 +1,6 @@
-import type { DatabaseClient } from '../../common/database/database-client.js';
-import { FieldError, requireFound } from '../../common/errors/api-error.js';
-import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
+import type { DatabaseClient } from '../../../common/database/database-client.js';
+import { FieldError, requireFound } from '../../../common/errors/api-error.js';
+import { mapUniqueViolation } from '../../../common/errors/unique-violation.js';
 import type { Supplier, SupplierInput } from './suppliers.schemas.js';
 
 type SupplierRow = Supplier & { isArchived: boolean };

@@ -1,18 +1,18 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { approveLines, PART_LINE, sendLines } from '../factories/estimates.js';
-import { createGarage } from '../factories/garages.js';
-import { createJob } from '../factories/jobs.js';
+import { approveLines, PART_LINE, sendLines } from '../../factories/estimates.js';
+import { createGarage } from '../../factories/garages.js';
+import { createJob } from '../../factories/jobs.js';
 import {
   changeOrderStatus,
   createPartOrder,
   createSupplier,
   requestOrderStatus,
   requestPartOrders,
-} from '../factories/part-orders.js';
-import { createPart } from '../factories/parts.js';
-import { createLocation } from '../factories/staff.js';
-import { listAllItems, readBody } from '../support/api-client.js';
-import { useTestServer } from '../support/test-server.js';
+} from '../../factories/part-orders.js';
+import { createPart } from '../../factories/parts.js';
+import { createLocation } from '../../factories/staff.js';
+import { listAllItems, readBody } from '../../support/api-client.js';
+import { useTestServer } from '../../support/test-server.js';
 
 const server = useTestServer();
 let admin;

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
-import { selectLocationIds, type Staff } from '../../common/access/session.js';
-import { Database } from '../../common/database/database.js';
-import { createPage, createSinglePage, type Page } from '../../common/pagination.js';
-import { requireJob } from '../../jobs/job-access.js';
+import { selectLocationIds, type Staff } from '../../../common/access/session.js';
+import { Database } from '../../../common/database/database.js';
+import { createPage, createSinglePage, type Page } from '../../../common/pagination.js';
+import { requireJob } from '../../../jobs/job-access.js';
 import { OrderSuggestionsService } from '../suggestions/order-suggestions.service.js';
 import { countPartOrders, listJobPartOrders, listPartOrders } from './part-orders.repository.js';
 import type {

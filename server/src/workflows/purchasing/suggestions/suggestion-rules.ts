@@ -1,5 +1,5 @@
-import { scaleAmount, sumDecimals } from '../../pricing/decimals.js';
-import { MAX_QUANTITY } from '../../pricing/pricing.schemas.js';
+import { scaleAmount, sumDecimals } from '../../../pricing/decimals.js';
+import { MAX_QUANTITY } from '../../../pricing/pricing.schemas.js';
 import type { Supplier } from '../suppliers/suppliers.schemas.js';
 import type { OrderSuggestion, SuggestionGroup } from './order-suggestions.schemas.js';
 
