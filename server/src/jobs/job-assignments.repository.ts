@@ -1,6 +1,7 @@
 import type { AuditedValues, Change } from '../common/audit/audit-rules.js';
 import { recordChange } from '../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { createStaffNameSql } from '../garages/staff/staff.repository.js';
 import { JOB_ROW_COLUMNS, type JobRow, publishJobChange } from './jobs.repository.js';
 
 /** Records that the mechanic of each of `jobs` changed from `oldMechanicId` to `newMechanicId`. */
@@ -11,10 +12,8 @@ export async function recordAssignment(
   newMechanicId: string | null,
 ): Promise<void> {
   const [before, after] = await client.queryRows<AuditedValues>(
-    `SELECT id AS mechanic_id,
-       coalesce((SELECT name FROM users WHERE id = user_id), former_name) AS mechanic_name
-     FROM unnest($1::uuid[]) WITH ORDINALITY AS mechanic (id)
-     LEFT JOIN staff_members USING (id)
+    `SELECT mechanic_id, ${createStaffNameSql('mechanic_id')} AS mechanic_name
+     FROM unnest($1::uuid[]) WITH ORDINALITY AS mechanics (mechanic_id)
      ORDER BY ordinality`,
     [[oldMechanicId, newMechanicId]],
   );

@@ -113,7 +113,7 @@ export class JobsService {
   ): Promise<void> {
     if (update.mechanicId !== undefined && update.mechanicId !== job.mechanicId) {
       await this.notifyAssignee(client, staff, job, update.mechanicId, 'this job');
-      await reassignBilledHours(client, job.id, update.mechanicId);
+      await reassignBilledHours(client, job, update.mechanicId);
       await recordAssignment(client, [job], job.mechanicId, update.mechanicId);
     }
     await updateJob(client, { ...job, ...update });

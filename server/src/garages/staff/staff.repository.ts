@@ -49,19 +49,35 @@ export async function listLocationUserIds(
   return members.map((member) => member.userId);
 }
 
-/** Returns the user IDs of the location's admins and advisors, and of the job's and groups' mechanics. */
-export async function listJobRecipientIds(
+interface JobAssignment {
+  id: string;
+  garageId: string;
+  locationId: string;
+  mechanicId: string | null;
+}
+
+/** Lists the staff of the job's location. `isAssigned` marks the mechanic of the job or of a group. */
+export async function listJobStaff(
   client: DatabaseClient,
-  job: { id: string; garageId: string; locationId: string; mechanicId: string | null },
-): Promise<string[]> {
+  job: JobAssignment,
+): Promise<(Staff & { isAssigned: boolean })[]> {
   const members = await listStaffAtLocations(client, job.garageId, [job.locationId]);
   const groups = await client.queryRows<{ mechanicId: string }>(
     'SELECT mechanic_id FROM line_groups WHERE job_id = $1 AND mechanic_id IS NOT NULL',
     [job.id],
   );
-  const mechanicIds = new Set([job, ...groups].map(({ mechanicId }) => mechanicId));
+  const mechanicIds = [job, ...groups].map(({ mechanicId }) => mechanicId);
+  return members.map((member) => ({ ...member, isAssigned: mechanicIds.includes(member.id) }));
+}
+
+/** Returns the user IDs of the location's admins and advisors, and of the job's and groups' mechanics. */
+export async function listJobRecipientIds(
+  client: DatabaseClient,
+  job: JobAssignment,
+): Promise<string[]> {
+  const members = await listJobStaff(client, job);
   return members
-    .filter(({ id, role }) => role !== 'mechanic' || mechanicIds.has(id))
+    .filter(({ role, isAssigned }) => role !== 'mechanic' || isAssigned)
     .map((member) => member.userId);
 }
 

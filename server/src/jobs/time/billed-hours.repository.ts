@@ -1,7 +1,13 @@
+import { getCalendarDate } from '../../common/calendar.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { getJobTimeZone } from '../job-views.repository.js';
+import type { JobRow } from '../jobs.repository.js';
 
 const INSERT_BILLED_HOURS =
   'INSERT INTO billed_hours (invoice_id, location_id, date, mechanic_id, is_group_mechanic, hours)';
+
+const IS_JOB_LABOUR =
+  'invoice_id IN (SELECT id FROM invoices WHERE job_id = $1) AND NOT is_group_mechanic';
 
 /** Attributes each labour line of `invoiceId` to its group's mechanic, or else to the job's. */
 export async function insertBilledHours(client: DatabaseClient, invoiceId: string): Promise<void> {
@@ -26,21 +32,36 @@ export async function reverseBilledHours(
 ): Promise<void> {
   await client.executeStatement(
     `${INSERT_BILLED_HOURS}
-     SELECT invoice_id, location_id, $2, mechanic_id, is_group_mechanic, -hours
-     FROM billed_hours WHERE invoice_id = $1`,
+     SELECT invoice_id, location_id, $2, mechanic_id, is_group_mechanic, -sum(hours)
+     FROM billed_hours WHERE invoice_id = $1
+     GROUP BY invoice_id, location_id, mechanic_id, is_group_mechanic HAVING sum(hours) <> 0`,
     [invoiceId, date],
   );
 }
 
-/** Skips the hours of a group that has its own mechanic. */
+/**
+ * Moves the hours of `job.mechanicId` to `newMechanicId` with two rows of the current date, so that
+ * an earlier period keeps them. Hours without a mechanic are updated instead, and keep their date.
+ */
 export async function reassignBilledHours(
   client: DatabaseClient,
-  jobId: string,
-  mechanicId: string | null,
+  job: JobRow,
+  newMechanicId: string | null,
 ): Promise<void> {
+  if (job.mechanicId === null) {
+    await client.executeStatement(
+      `UPDATE billed_hours SET mechanic_id = $2 WHERE ${IS_JOB_LABOUR} AND mechanic_id IS NULL`,
+      [job.id, newMechanicId],
+    );
+    return;
+  }
+  const date = getCalendarDate(client.clock.getCurrentTime(), await getJobTimeZone(client, job));
   await client.executeStatement(
-    `UPDATE billed_hours SET mechanic_id = $2
-     WHERE invoice_id IN (SELECT id FROM invoices WHERE job_id = $1) AND NOT is_group_mechanic`,
-    [jobId, mechanicId],
+    `${INSERT_BILLED_HOURS}
+     SELECT invoice_id, location_id, $4, staff_id, false, factor * sum(hours)
+     FROM billed_hours CROSS JOIN (VALUES ($2::uuid, -1), ($3::uuid, 1)) AS factors (staff_id, factor)
+     WHERE ${IS_JOB_LABOUR} AND mechanic_id = $2
+     GROUP BY invoice_id, location_id, staff_id, factor HAVING sum(hours) <> 0`,
+    [job.id, job.mechanicId, newMechanicId, date],
   );
 }

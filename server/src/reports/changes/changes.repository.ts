@@ -1,6 +1,7 @@
 import type { ChangeKind } from '../../common/audit/audited-entities.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
+import { createStaffNameSql } from '../../garages/staff/staff.repository.js';
 import type { ChangeAuthor, ChangeEntry, ChangePageQuery, ChangeQuery } from './changes.schemas.js';
 
 interface GarageFilter extends Pick<ChangeQuery, 'staffId' | 'kind'> {
@@ -56,9 +57,8 @@ export function listChangeAuthors(
   garageId: string,
 ): Promise<ChangeAuthor[]> {
   return client.queryRows(
-    `SELECT id, coalesce((SELECT name FROM users WHERE id = user_id), former_name) AS name,
-       user_id IS NULL AS is_former
-     FROM staff_members
+    `SELECT id, ${createStaffNameSql('author.id')} AS name, user_id IS NULL AS is_former
+     FROM staff_members AS author
      WHERE garage_id = $1
      ORDER BY is_former, name, id`,
     [garageId],

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createStaffNameSql } from '../../garages/staff/staff.repository.js';
 import { BILLING_EXPORT_TABLES } from './billing-exports.repository.js';
 import {
   createInstantRangeSql,
@@ -101,8 +102,7 @@ export const EXPORT_TABLES: Record<Exclude<ExportKind, 'sales-journal'>, ExportT
         ${formatLocalTime('jobs.created_at')}, ${formatLocalTime('delivered_at')},
         customers.name, ${CONFIRMED_PHONE}, plate, make, model, year, odometer_in,
         jobs.odometer_unit, complaint,
-        (SELECT coalesce((SELECT name FROM users WHERE id = user_id), former_name)
-         FROM staff_members WHERE id = jobs.mechanic_id),
+        ${createStaffNameSql('jobs.mechanic_id')},
         invoice.number, invoice.total) AS cells
       FROM (SELECT * FROM jobs ${createSequenceBatchSql(createInstantRangeSql('created_at'))}) AS jobs
       CROSS JOIN (SELECT name, time_zone FROM locations WHERE id = $1) AS locations

@@ -22,7 +22,7 @@ export const billedLabourSchema = z
     invoiceNumber: z.string(),
     plate: z.string(),
     mechanicName: z.string().nullable(),
-    hours: z.number().describe('Negative for a void'),
+    hours: z.number().describe('Negative for a void or a reassignment'),
   })
   .meta({ id: 'BilledLabour' });
 export type BilledLabour = z.output<typeof billedLabourSchema>;

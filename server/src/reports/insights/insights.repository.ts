@@ -98,16 +98,22 @@ export function listWorkloads(
 ): Promise<MechanicWorkload[]> {
   return client.queryRows(
     `WITH open_jobs AS (
-       SELECT id, mechanic_id,
-         (SELECT sum(CASE status WHEN 'approved' THEN qty ELSE (previous_values -> 'qty')::numeric END)
-          FROM line_items WHERE job_id = jobs.id AND kind = 'labour') AS hours
-       FROM jobs WHERE location_id = ANY ($2) AND is_open
+       SELECT jobs.id, coalesce(group_mechanic_id, jobs.mechanic_id) AS mechanic_id, hours
+       FROM jobs CROSS JOIN LATERAL (
+         SELECT NULL::uuid, 0
+         UNION ALL
+         SELECT (SELECT mechanic_id FROM line_groups
+             WHERE job_id = jobs.id AND mechanic_id IS NOT NULL AND id = group_id),
+           CASE status WHEN 'approved' THEN qty ELSE (previous_values -> 'qty')::numeric END
+         FROM line_items WHERE job_id = jobs.id AND kind = 'labour' AND status <> 'declined'
+       ) AS labour (group_mechanic_id, hours)
+       WHERE location_id = ANY ($2) AND is_open
      ), staff AS (
        SELECT id, name, role = 'mechanic' AND location_ids && $2 AS is_local_mechanic
        FROM staff_scopes WHERE garage_id = $1
      )
      SELECT staff.id AS mechanic_id, staff.name AS mechanic_name,
-       count(open_jobs.id) AS open_job_count, coalesce(sum(hours), 0) AS labour_hours
+       count(DISTINCT open_jobs.id) AS open_job_count, coalesce(sum(hours), 0) AS labour_hours
      FROM open_jobs
      FULL JOIN staff ON staff.id = open_jobs.mechanic_id
      WHERE open_jobs.id IS NOT NULL OR staff.is_local_mechanic

@@ -84,7 +84,7 @@ export function BilledHoursScreen({
       renderItem={({ invoiceId, invoiceNumber, plate, date, hours }) => (
         <ListRow
           title={joinDetails(invoiceNumber, plate)}
-          subtitle={joinDetails(formatShortDate(date), hours < 0 && 'voided')}
+          subtitle={joinDetails(formatShortDate(date), hours < 0 && 'voided or reassigned')}
           trailing={<Text variant="label">{formatHourCount(hours)}</Text>}
           onPress={() => navigation.navigate('Invoice', { invoiceId })}
         />

@@ -10,7 +10,7 @@ import type { DatabaseClient } from '../../../common/database/database-client.js
 import type { JobRow } from '../../../jobs/jobs.repository.js';
 import { findLineItem, updateLineDetails } from '../../../jobs/work/line-items.repository.js';
 import { calculateLineCost } from './order-rules.js';
-import { listJobPartOrders } from './part-orders.repository.js';
+import { hasLaterReceipt, listJobPartOrders } from './part-orders.repository.js';
 import type { PartOrder } from './part-orders.schemas.js';
 
 /** Sets `unitCost` of the order's line from all its received orders. The caller holds the job's ledger. */
@@ -47,13 +47,14 @@ export async function recordLineCost(
   }
 }
 
-/** Sets the part's `cost` to that of a received order for stock. */
-export async function recordPartCost(
-  client: DatabaseClient,
-  { partId, status, unitCost }: PartOrder,
-): Promise<void> {
-  if (partId && status === 'received' && unitCost !== null) {
-    const part = await lockPartById(client, partId);
+/** Sets the part's `cost` to that of `order`, if it is the part's last received order for stock. */
+export async function recordPartCost(client: DatabaseClient, order: PartOrder): Promise<void> {
+  const { partId, status, unitCost } = order;
+  if (!partId || status !== 'received' || unitCost === null) {
+    return;
+  }
+  const part = await lockPartById(client, partId);
+  if (!(await hasLaterReceipt(client, order))) {
     const after = await updatePart(client, { ...part, cost: unitCost });
     await recordChange(client, { entity: 'part', subject: part.name, before: part, after });
     await publishPartChange(client, part);

@@ -2,10 +2,9 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../../common/access/session.js';
 import type { DatabaseClient } from '../../../common/database/database-client.js';
 import { FieldError } from '../../../common/errors/api-error.js';
-import { listStaffAtLocations } from '../../../garages/staff/staff.repository.js';
+import { listJobStaff } from '../../../garages/staff/staff.repository.js';
 import { JobNotifier } from '../../../jobs/job-notifier.service.js';
 import type { JobRow } from '../../../jobs/jobs.repository.js';
-import { listLineGroups } from '../../../jobs/work/line-groups.repository.js';
 import { Notifier } from '../../../notifications/notifier.service.js';
 import { composeOrderEmail } from './order-email-rules.js';
 import { getDeliveryAddress, updatePartOrder } from './part-orders.repository.js';
@@ -58,10 +57,8 @@ export class OrderNotifier {
     job: JobRow,
     order: PartOrderRow,
   ): Promise<void> {
-    const members = await listStaffAtLocations(client, job.garageId, [job.locationId]);
-    const groups = await listLineGroups(client, job.id);
-    const mechanicIds = [job, ...groups].map(({ mechanicId }) => mechanicId);
-    const mechanics = members.filter(({ id }) => mechanicIds.includes(id) && id !== staff.id);
+    const members = await listJobStaff(client, job);
+    const mechanics = members.filter(({ id, isAssigned }) => isAssigned && id !== staff.id);
     await this.jobNotifier.notifyStaff(
       client,
       job,

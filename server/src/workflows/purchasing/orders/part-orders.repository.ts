@@ -4,7 +4,12 @@ import { publishChange } from '../../../common/live-events/live-events.repositor
 import { SUPPLIER_JSON } from '../suppliers/suppliers.repository.js';
 import type { DeliveryAddress } from './order-email-rules.js';
 import type { OrderTarget } from './order-targets.repository.js';
-import type { OrderCounts, PartOrderQuery, PartOrderRow } from './part-orders.schemas.js';
+import type {
+  OrderCounts,
+  PartOrder,
+  PartOrderQuery,
+  PartOrderRow,
+} from './part-orders.schemas.js';
 
 type OrderValues = OrderTarget &
   Pick<
@@ -88,6 +93,18 @@ export function findPartOrder(
     `${SELECT_ORDERS} WHERE part_orders.id = $2 AND part_orders.location_id = ANY ($1)`,
     [locationIds, partOrderId],
   );
+}
+
+/** True if an order for stock of the same part was received after `order`, with a cost. */
+export async function hasLaterReceipt(client: DatabaseClient, order: PartOrder): Promise<boolean> {
+  const rowCount = await client.executeStatement(
+    `SELECT FROM part_orders
+     WHERE location_id = $1 AND status = 'received' AND status_changed_at > $2
+       AND part_id = $3 AND job_id IS NULL AND unit_cost IS NOT NULL
+     LIMIT 1`,
+    [order.locationId, order.statusChangedAt, order.partId],
+  );
+  return rowCount > 0;
 }
 
 export async function lockPartOrderRow(client: DatabaseClient, partOrderId: string): Promise<void> {
