@@ -64,6 +64,17 @@ it('receives an order on the job card', async () => {
   expect(await listOrders()).toMatchObject([{ status: 'received', unitCost: 17.5 }]);
 });
 
+it('reports the remaining quantity after a partial receipt', async () => {
+  await orderLine();
+  await renderApp({ account: admin, path: 'garage/inventory?segment=on_order' });
+
+  await pressButton('Receive: Brake pad set');
+  await fillFields({ 'Quantity received': '1' });
+  await pressButton('Mark received');
+
+  expect(await screen.findByText('1 received, 1 still on order')).toBeOnTheScreen();
+});
+
 it('holds a core in Returns until it is credited', async () => {
   await changeOrderStatus(admin, await orderLine(), 'received');
   await renderApp({ account: admin, path: 'garage/inventory?segment=on_order' });
@@ -75,7 +86,7 @@ it('holds a core in Returns until it is credited', async () => {
   await waitUntilAbsent('What goes back');
 
   await selectSegment('Returns 1');
-  await pressButton('Mark credited: Brake pad set');
+  await pressButton('Credit: Brake pad set');
   await fillFields({ 'Amount credited (optional)': '40' });
   await pressButton('Mark credited');
 

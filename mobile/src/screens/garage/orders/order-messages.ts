@@ -42,7 +42,7 @@ export function getOrderState(
     return { label: order.isCore ? 'Old core to return' : 'To return', color: colors.violet };
   }
   const words = [
-    ORDER_STATUS_LABELS[status],
+    order.isCore && status === 'credited' ? 'Old core credited' : ORDER_STATUS_LABELS[status],
     creditAmount !== null && formatMoney(creditAmount, currency),
     formatDay(order.statusChangedAt, timeZone, now),
   ];

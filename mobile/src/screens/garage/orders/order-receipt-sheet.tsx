@@ -4,6 +4,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { useCurrentGarage } from '@/context/account-context';
+import { formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatOrderTitle } from './order-messages';
@@ -23,10 +24,18 @@ export function OrderReceiptSheet({ order, onClose }: OrderSheetProps): ReactEle
       unitCost: order.unitCost,
       supplierReference: order.supplierReference ?? '',
     },
-    onSubmit: ({ qty, ...values }) =>
-      isOpen ? changeOrderStatus({ ...values, qty, status: 'received' }) : updatePartOrder(values),
-    onSuccess() {
-      showSuccessToast(isOpen ? 'Parts received' : 'Cost saved');
+    async onSubmit({ qty, ...values }) {
+      if (!isOpen) {
+        await updatePartOrder(values);
+        return 'Cost saved';
+      }
+      await changeOrderStatus({ ...values, qty, status: 'received' });
+      return qty < order.qty
+        ? `${formatQuantity(qty)} received, ${formatQuantity(order.qty - qty)} still on order`
+        : 'Parts received';
+    },
+    onSuccess(message) {
+      showSuccessToast(message);
       onClose();
     },
   });

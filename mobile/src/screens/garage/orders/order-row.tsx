@@ -18,7 +18,7 @@ import type { OrderFormName } from './order-sheet-props';
 const NEXT_ACTIONS: Partial<Record<PartOrderStatus, { label: string; formName: OrderFormName }>> = {
   ordered: { label: 'Receive', formName: 'receipt' },
   received: { label: 'Add cost', formName: 'receipt' },
-  to_return: { label: 'Mark credited', formName: 'credit' },
+  to_return: { label: 'Credit', formName: 'credit' },
 };
 
 interface OrderRowProps {

@@ -9,6 +9,8 @@ import { useAppForm } from '@/components/form/use-app-form';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { useCurrentGarage } from '@/context/account-context';
 import { createMoneySchema } from '@/lib/field-schemas';
+import { formatMoney } from '@/lib/money';
+import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatOrderTitle } from './order-messages';
 import { createPartialQtySchema } from './order-schemas';
@@ -72,8 +74,8 @@ export function OrderCreditSheet({ order, onClose }: OrderSheetProps): ReactElem
   });
   return (
     <FormSheet
-      title={`Credit from ${order.supplier.name}`}
-      subtitle={formatOrderTitle(order)}
+      title={order.isCore ? 'Credit for an old core' : 'Credit for a return'}
+      subtitle={joinDetails(formatOrderTitle(order), order.supplier.name)}
       form={form}
       submitLabel="Mark credited"
       onClose={onClose}
@@ -84,6 +86,11 @@ export function OrderCreditSheet({ order, onClose }: OrderSheetProps): ReactElem
         label="Amount credited (optional)"
         kind="money"
         unit={currency}
+        hint={
+          order.isCore || order.unitCost === null
+            ? undefined
+            : `You paid ${formatMoney(order.unitCost, currency)} each, before tax.`
+        }
       />
     </FormSheet>
   );

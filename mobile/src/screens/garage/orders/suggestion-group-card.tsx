@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
@@ -30,6 +31,7 @@ export function SuggestionGroupCard({
   const { supplier, locationId, cost } = group;
   const { currency } = useCurrentGarage();
   const locationLabel = useLocationLabel(locationId);
+  const isNarrow = useIsNarrowWindow();
   const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
   const isSelected = ({ id }: OrderSuggestion): boolean => selectionById[id] ?? supplier !== null;
   const items = group.items.filter(isSelected);
@@ -74,7 +76,9 @@ export function SuggestionGroupCard({
             {hasEmail && (
               <Button
                 {...buttonProps}
-                label="Email order"
+                label={isNarrow ? 'Email' : 'Email order'}
+                accessibilityLabel="Email order"
+                isFlexible={!isNarrow}
                 onPress={() => onOrder({ locationId, supplier, items, shouldEmail: true })}
               />
             )}
