@@ -45,7 +45,7 @@ export function ComebackSheet({ job, originalJobId, onClose }: ComebackSheetProp
   return (
     <BottomSheet
       title="Which job came back?"
-      subtitle="Insights counts comebacks. The customer doesn’t see this."
+      subtitle="Counted in Insights and printed on the job sheet."
       onClose={onClose}
     >
       <QueryState query={query} isInline>
