@@ -49,6 +49,20 @@ it('stops a running timer from My work', async () => {
   );
 });
 
+it('restarts the timer of the stopped job from My work', async () => {
+  const input = { mechanicId: mechanic.user.staff.id };
+  await createJob(admin, input);
+  const timedJob = await createJob(admin, input);
+  await createJob(admin, input);
+  await startTimer(mechanic, timedJob);
+  await renderApp({ account: mechanic });
+
+  await pressButton('Stop timer');
+  await pressButton('Start timer');
+
+  await waitFor(async () => expect(await listTimeEntries(admin, timedJob)).toHaveLength(2));
+});
+
 it('lists the entries behind the hours of a mechanic', async () => {
   await startTimer(mechanic, job);
   await renderApp({ account: mechanic });

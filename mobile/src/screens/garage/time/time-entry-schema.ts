@@ -8,7 +8,18 @@ export const timeEntrySchema = yup.object({
   startDate: yup.string().required('Choose a day'),
   startTime: yup.string().required('Choose a time'),
   endDate: yup.string().required('Choose a day'),
-  endTime: yup.string().required('Choose a time'),
+  endTime: yup
+    .string()
+    .required('Choose a time')
+    .when(
+      ['startDate', 'startTime', 'endDate'],
+      ([startDate, startTime, endDate]: string[], schema) =>
+        schema.test(
+          'is-after-start',
+          'Must be after the start',
+          (endTime) => !endTime || `${endDate}T${endTime}` >= `${startDate}T${startTime}`,
+        ),
+    ),
 });
 export type TimeEntryValues = yup.InferType<typeof timeEntrySchema>;
 

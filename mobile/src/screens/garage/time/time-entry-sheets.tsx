@@ -110,7 +110,7 @@ export function EditTimeEntrySheet({
       onClose={onClose}
     >
       <RangeFields form={form} />
-      <Button label="Remove this time" variant="link" isCompact onPress={removeEntry} />
+      <Button label="Remove this time" variant="danger" isCompact onPress={removeEntry} />
     </FormSheet>
   );
 }

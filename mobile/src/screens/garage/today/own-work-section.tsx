@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import type { JobSummary } from '@/api/schema.generated';
 import { JobFlagBadges } from '@/components/jobs/job-flag-badges';
@@ -56,6 +56,10 @@ function CurrentJobCard({ job }: { job: JobSummary }): ReactElement {
   );
 }
 
+function isJobBlocked({ stage, isWaitingForParts }: JobSummary): boolean {
+  return stage === 'awaiting_approval' || (isWaitingForParts && stage !== 'received');
+}
+
 function NextJobRow({ job }: { job: JobSummary }): ReactElement {
   const { startTimer } = useTimer(job);
   const buttonProps = {
@@ -72,9 +76,7 @@ function NextJobRow({ job }: { job: JobSummary }): ReactElement {
     ) : (
       <TimerButton {...buttonProps} />
     );
-  const isBlocked =
-    job.stage === 'awaiting_approval' || (job.isWaitingForParts && job.stage !== 'received');
-  return isBlocked ? (
+  return isJobBlocked(job) ? (
     <JobRow job={job} />
   ) : (
     <JobRow job={job} description={STAGE_APPEARANCE[job.stage].label} control={startButton} />
@@ -89,7 +91,13 @@ export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
   const ownJobs = jobs.filter(
     (job) => job === timedJob || (isAssignedTo(job, staffId) && job.stage !== 'ready'),
   );
-  const currentJob = timedJob ?? findCurrentJob(ownJobs);
+  const [lastTimedJobId, setLastTimedJobId] = useState(timedJob?.id);
+  if (timedJob && timedJob.id !== lastTimedJobId) {
+    setLastTimedJobId(timedJob.id);
+  }
+  // A stopped job stays current, so that the same button restarts its timer.
+  const stoppedJob = ownJobs.find((job) => job.id === lastTimedJobId && !isJobBlocked(job));
+  const currentJob = timedJob ?? stoppedJob ?? findCurrentJob(ownJobs);
   const nextJobs = ownJobs.filter((job) => job !== currentJob);
 
   function openJobs(filter: JobFilter): void {
