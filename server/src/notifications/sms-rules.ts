@@ -1,7 +1,10 @@
 import anyAscii from 'any-ascii';
 
 const MAX_SMS_LENGTH = 160;
-const SEPARATOR = ': ';
+const MIN_NAME_LENGTH = 8;
+
+/** A string is kept whole, a `name` can be shortened, and a `detail` is kept whole or omitted. */
+export type SmsPart = string | { name: string } | { detail: string };
 
 /** Keeps the ASCII characters that take one septet in GSM-7. */
 function convertToGsm7(text: string): string {
@@ -11,10 +14,32 @@ function convertToGsm7(text: string): string {
     .trim();
 }
 
-/** Fits one segment by shortening `garageName`. `body` holds the job number, stage and link. */
-export function composeSms(garageName: string, body: string): string {
-  const text = convertToGsm7(body).slice(0, MAX_SMS_LENGTH);
-  const maxNameLength = Math.max(0, MAX_SMS_LENGTH - text.length - SEPARATOR.length);
-  const name = convertToGsm7(garageName).slice(0, maxNameLength).trim();
-  return name ? `${name}${SEPARATOR}${text}` : text;
+function joinParts(garageName: string, parts: SmsPart[], maxNameLength: number): string {
+  const shortenName = (name: string): string => convertToGsm7(name).slice(0, maxNameLength).trim();
+  const texts = parts.map((part) => {
+    if (typeof part === 'string') {
+      return part;
+    }
+    return 'name' in part ? shortenName(part.name) : part.detail;
+  });
+  return [shortenName(garageName), convertToGsm7(texts.join(''))].filter(Boolean).join(': ');
+}
+
+/**
+ * Concatenates `parts` after `garageName` in one GSM-7 segment. The longest names are shortened
+ * first. Details are omitted, from the last, before a name falls below `MIN_NAME_LENGTH`.
+ * Strings are never cut, so together they must not exceed `MAX_SMS_LENGTH`.
+ */
+export function composeSms(garageName: string, ...parts: SmsPart[]): string {
+  const detailIndex = parts.findLastIndex((part) => typeof part !== 'string' && 'detail' in part);
+  const minNameLength = detailIndex < 0 ? 0 : MIN_NAME_LENGTH;
+  let maxNameLength = MAX_SMS_LENGTH;
+  let text = joinParts(garageName, parts, maxNameLength);
+  while (text.length > MAX_SMS_LENGTH && maxNameLength > minNameLength) {
+    maxNameLength -= 1;
+    text = joinParts(garageName, parts, maxNameLength);
+  }
+  return text.length > MAX_SMS_LENGTH && detailIndex >= 0
+    ? composeSms(garageName, ...parts.toSpliced(detailIndex, 1))
+    : text;
 }
