@@ -1,0 +1,12 @@
+import { Injectable } from '@nestjs/common';
+import { Config } from '../../common/config.js';
+
+@Injectable()
+export class BookingLinksService {
+  constructor(private readonly config: Config) {}
+
+  /** The location's public booking page. */
+  createBookingUrl(locationId: string): string {
+    return new URL(`/book/${locationId}`, this.config.webAppUrl).href;
+  }
+}
