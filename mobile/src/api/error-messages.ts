@@ -83,8 +83,11 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   INVOICE_HAS_PAYMENTS: 'Refund the payments before you void this invoice.',
 
   SLOT_FULL: 'Every bay is taken at that time. Choose another time.',
-  SLOT_UNAVAILABLE: 'That time has passed or is outside opening hours. Choose another time.',
+  SLOT_UNAVAILABLE:
+    'That time has passed, or the work won’t fit in opening hours. Choose another time.',
   INVALID_BOOKING_CHANGE: 'This booking has changed since you opened it. Check its status.',
+  BOOKING_OUTSIDE_HOURS: 'The garage is closed at that time. Choose another time.',
+  DUPLICATE_BOOKING: 'This vehicle already has a booking at that time.',
   BOOKING_RESCHEDULED: 'This booking has just been moved. Check its new time first.',
   BOOKING_HAS_JOB: 'This booking already has a job card.',
   ALREADY_REVIEWED: 'You have already rated this job.',

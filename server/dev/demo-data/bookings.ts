@@ -15,9 +15,10 @@ async function listSlotStarts(
   { app }: DevApp,
   locationId: string,
   dayOffset: number,
+  serviceId: string,
 ): Promise<string[]> {
   const date = getDemoDate(dayOffset);
-  const { items } = await app.get(SlotsService).listOpenSlots(locationId, { date });
+  const { items } = await app.get(SlotsService).listOpenSlots(locationId, { date, serviceId });
   return items.map((slot) => slot.start);
 }
 
@@ -27,14 +28,15 @@ async function seedWalkIns(
 ): Promise<void> {
   const locationId = garage.mainLocation.id;
   for (let dayOffset = 0; dayOffset < BOOKED_DAY_COUNT; dayOffset += 1) {
-    const starts = await listSlotStarts(devApp, locationId, dayOffset);
-    const bookedStarts = WALK_IN_SLOT_INDEXES.flatMap((slotIndex) => starts[slotIndex] ?? []);
-    for (const [index, start] of bookedStarts.slice(dayOffset % 2).entries()) {
+    for (const [index, slotIndex] of WALK_IN_SLOT_INDEXES.slice(dayOffset % 2).entries()) {
       const vehicle = getCyclicItem(customers.walkInVehicles.toReversed(), dayOffset * 3 + index);
       const { serviceId } = getCyclicItem(repairs, dayOffset + index);
-      await devApp.app
-        .get(BookingsService)
-        .createBooking(garage.advisor, { ...vehicle, locationId, serviceId, start });
+      const start = (await listSlotStarts(devApp, locationId, dayOffset, serviceId))[slotIndex];
+      if (start) {
+        await devApp.app
+          .get(BookingsService)
+          .createBooking(garage.advisor, { ...vehicle, locationId, serviceId, start });
+      }
     }
   }
 }
@@ -50,12 +52,12 @@ async function seedOwnerBookings(
   const { items: vehicles } = await app
     .get(OwnVehiclesService)
     .listVehicles(ownerUserId, { limit: 2 });
-  const days = await Promise.all(
-    [4, 5, 6].map((dayOffset) => listSlotStarts(devApp, locationId, dayOffset)),
-  );
-  const starts = days.flatMap((dayStarts) => dayStarts[OWNER_SLOT_INDEX] ?? []);
   for (const [index, vehicle] of vehicles.entries()) {
     const { serviceId } = getCyclicItem(repairs, index + 4);
+    const days = await Promise.all(
+      [4, 5, 6].map((dayOffset) => listSlotStarts(devApp, locationId, dayOffset, serviceId)),
+    );
+    const starts = days.flatMap((dayStarts) => dayStarts[OWNER_SLOT_INDEX] ?? []);
     const input = {
       locationId,
       serviceId,

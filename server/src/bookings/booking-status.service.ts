@@ -1,5 +1,4 @@
 import { Injectable } from '@nestjs/common';
-import { addMilliseconds, differenceInMilliseconds } from 'date-fns';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
@@ -19,9 +18,10 @@ import {
   updateBooking,
   updateBookingVehicle,
 } from './bookings.repository.js';
-import type { BookingUpdate } from './bookings.schemas.js';
+import type { BookingUpdate, StatusOptions } from './bookings.schemas.js';
 import { listFutureVehicleBookings, lockFutureOwnBookings } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
+import { isWithinOpeningHours } from './slots/slot-rules.js';
 import { SlotsService } from './slots/slots.service.js';
 
 type BookingKey = Pick<BookingRow, 'id' | 'locationId'>;
@@ -47,7 +47,7 @@ export class BookingStatusService {
     key: BookingKey,
     status: BookingStatus,
     actingParty: Party,
-    expectedStart?: string,
+    { expectedStart, shouldOverbook, shouldIgnoreHours }: StatusOptions = {},
   ): Promise<BookingRow> {
     const { booking, location } = await this.lockBooking(client, key);
     if (expectedStart && expectedStart !== booking.start) {
@@ -63,13 +63,20 @@ export class BookingStatusService {
       throw createChangeError(booking, status);
     }
     if (status === 'confirmed') {
-      await this.slotsService.requireFreeBay(client, location, booking);
+      await this.slotsService.requireFreeBay(client, location, booking, booking.id, shouldOverbook);
+      if (!shouldIgnoreHours && !isWithinOpeningHours(location, booking)) {
+        const message = `start ${booking.start} or end ${booking.end} is outside the opening hours`;
+        throw new ApiError('BOOKING_OUTSIDE_HOURS', message);
+      }
     }
     await this.bookingNotifier.notifyBookingEvent(client, booking, status, actingParty);
     return this.storeState(client, booking, { status });
   }
 
-  /** An owner's new `start` resets `status` to `requested`. `checked_in` allows only a new `end`. */
+  /**
+   * A new `start` sets `status` to `confirmed` for the garage, and to `requested` for an owner.
+   * `checked_in` allows only a new `end`.
+   */
   async rescheduleBooking(
     client: DatabaseClient,
     key: BookingKey,
@@ -78,22 +85,29 @@ export class BookingStatusService {
   ): Promise<BookingRow> {
     const { booking, location } = await this.lockBooking(client, key);
     const start = update.start ?? booking.start;
-    const offsetMs = differenceInMilliseconds(start, booking.start);
-    const isExtension = offsetMs === 0;
+    const isExtension = start === booking.start;
     if (isExtension && !update.end) {
       return booking;
     }
     if (!isBeforeCheckIn(booking.status) && !(booking.status === 'checked_in' && isExtension)) {
       throw createChangeError(booking, 'rescheduled');
     }
-    const end = update.end ?? addMilliseconds(booking.end, offsetMs).toISOString();
     const interval = await this.slotsService.resolveInterval(
       client,
       location,
-      { start, end },
+      { ...update, start },
       booking,
     );
-    const status = actingParty === 'garage' ? booking.status : 'requested';
+    if (actingParty === 'owner') {
+      await this.slotsService.rejectDuplicateRequest(
+        client,
+        booking.vehicleId,
+        interval,
+        booking.id,
+      );
+    }
+    const rescheduledStatus = actingParty === 'garage' ? 'confirmed' : 'requested';
+    const status = isExtension ? booking.status : rescheduledStatus;
     const updatedBooking = await this.storeState(client, booking, { ...interval, status });
     if (isExtension) {
       await this.bookingNotifier.publishBookingChange(client, booking);

@@ -71,6 +71,6 @@ export class BookingsController {
     @IdParam() bookingId: string,
     @Body({ schema: statusInputSchema }) input: StatusInput,
   ): Promise<Booking> {
-    return this.bookingsService.changeStatus(staff, bookingId, input.status, input.expectedStart);
+    return this.bookingsService.changeStatus(staff, bookingId, input.status, input);
   }
 }

@@ -7,14 +7,16 @@ import {
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
 import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
 import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
+import { createEndsAfterSql } from './schedule.repository.js';
+import type { BookingInterval } from './slots/duration-rules.js';
 
-export interface BookingRow extends Booking, OwnBooking {
+export interface BookingRow extends Booking, OwnBooking, BookingInterval {
   garageId: string;
   /** The account that sees the booking, if any. */
   ownerUserId: string | null;
 }
 
-export type BookingState = Pick<Booking, 'status' | 'start' | 'end'>;
+export type BookingState = Pick<Booking, 'status'> & BookingInterval;
 
 type NewBooking = BookingState &
   Pick<BookingRow, 'garageId' | 'locationId' | 'customerId' | 'vehicleId'> &
@@ -47,12 +49,24 @@ export async function insertBooking(
     booking;
   const row = await client.queryOptionalRow<{ id: string }>(
     `INSERT INTO bookings (status, starts_at, ends_at, remind_at,
-       garage_id, location_id, customer_id, vehicle_id, service_id, note)
-     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10
+       garage_id, location_id, customer_id, vehicle_id, service_id, note, duration_minutes)
+     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10, $11
      WHERE $9 IS NULL
        OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5 AND NOT is_archived)
      RETURNING id`,
-    [status, start, end, remindAt, garageId, locationId, customerId, vehicleId, serviceId, note],
+    [
+      status,
+      start,
+      end,
+      remindAt,
+      garageId,
+      locationId,
+      customerId,
+      vehicleId,
+      serviceId,
+      note,
+      booking.durationMinutes,
+    ],
   );
   const { id } = requireFound(row, 'service', { serviceId: String(serviceId) });
   return client.queryRow(`${SELECT_BOOKING_ROWS} WHERE bookings.id = $1`, [id]);
@@ -60,13 +74,14 @@ export async function insertBooking(
 
 export async function updateBooking(
   client: DatabaseClient,
-  { id, status, start, end }: BookingRow,
+  { id, status, start, end, durationMinutes }: BookingRow,
   remindAt: Date | null,
 ): Promise<void> {
   await client.executeStatement(
-    `UPDATE bookings SET status = $1, starts_at = $2, ends_at = $3, remind_at = $4
+    `UPDATE bookings SET status = $1, starts_at = $2, ends_at = $3, remind_at = $4,
+       duration_minutes = $6
      WHERE id = $5`,
-    [status, start, end, remindAt, id],
+    [status, start, end, remindAt, id, durationMinutes],
   );
 }
 
@@ -136,7 +151,7 @@ export function listBookings(
        FROM locations, LATERAL (
          SELECT * FROM bookings
          WHERE location_id = locations.id
-           AND ($2::date IS NULL OR (starts_at >= $2::date::timestamp AT TIME ZONE time_zone
+           AND ($2::date IS NULL OR (${createEndsAfterSql('$2::date::timestamp AT TIME ZONE time_zone')}
              AND starts_at < ($2::date + 1)::timestamp AT TIME ZONE time_zone))
            AND ($3::text IS NULL OR status = $3)
            AND ($4::timestamptz IS NULL OR (starts_at, id) > ($4, $5))

@@ -18,6 +18,8 @@ const statusSchema = z.enum(BOOKING_STATUSES).meta({ id: 'BookingStatus' });
 
 const utcInstantSchema = instantInputSchema.transform((instant) => new Date(instant).toISOString());
 
+const shouldOverbookSchema = z.boolean().optional().describe('Books although no bay is free');
+
 export const ownBookingUpdateSchema = z.object({ start: utcInstantSchema });
 export type OwnBookingUpdate = z.output<typeof ownBookingUpdateSchema>;
 
@@ -25,6 +27,7 @@ export const bookingUpdateSchema = z
   .object({
     start: utcInstantSchema,
     end: utcInstantSchema.describe('By default the duration is kept'),
+    shouldOverbook: shouldOverbookSchema,
   })
   .partial()
   .meta({ id: 'BookingUpdate' });
@@ -41,7 +44,13 @@ export const ownBookingInputSchema = requestFieldsSchema
 export type OwnBookingInput = z.output<typeof ownBookingInputSchema>;
 
 export const bookingInputSchema = requestFieldsSchema
-  .extend({ ...vehicleSelectionSchema.shape, end: utcInstantSchema.optional() })
+  .extend({
+    ...vehicleSelectionSchema.shape,
+    end: utcInstantSchema
+      .optional()
+      .describe('By default the booking lasts as long as its service'),
+    shouldOverbook: shouldOverbookSchema,
+  })
   .meta({ id: 'BookingInput' });
 export type BookingInput = z.output<typeof bookingInputSchema>;
 
@@ -50,8 +59,14 @@ export const statusInputSchema = z.object({
   expectedStart: utcInstantSchema
     .optional()
     .describe('The change answers 409 if the booking has another start'),
+  shouldOverbook: shouldOverbookSchema,
+  shouldIgnoreHours: z
+    .boolean()
+    .optional()
+    .describe('Confirms a request although the location is closed at its time'),
 });
 export type StatusInput = z.output<typeof statusInputSchema>;
+export type StatusOptions = Omit<StatusInput, 'status'>;
 
 export const ownStatusInputSchema = z.object({ status: z.enum(['cancelled']) });
 
@@ -119,6 +134,10 @@ export const bookingDetailSchema = bookingSchema
     permittedEnds: z
       .array(instantSchema)
       .describe('The current end and each slot end until closing, regardless of free bays'),
+    laterDayEnds: z
+      .array(instantSchema)
+      .describe('Each slot end of the following days that the booking can cover'),
+    isOutsideHours: z.boolean().describe('True if the location is closed at the start or the end'),
   })
   .meta({ id: 'BookingDetail' });
 export type BookingDetail = z.output<typeof bookingDetailSchema>;

@@ -15,10 +15,11 @@ import type {
   BookingInput,
   BookingQuery,
   BookingUpdate,
+  StatusOptions,
 } from './bookings.schemas.js';
 import { findSchedule, listBayHoldingIntervals, lockSchedule } from './schedule.repository.js';
 import { countFreeBays } from './slots/capacity-rules.js';
-import { listPermittedEnds } from './slots/slot-rules.js';
+import { isWithinOpeningHours, listLaterDayEnds, listPermittedEnds } from './slots/slot-rules.js';
 import { SlotsService } from './slots/slots.service.js';
 
 @Injectable()
@@ -62,6 +63,8 @@ export class BookingsService {
       ...booking,
       freeBayCount: countFreeBays(location.bays, otherBookings, booking),
       permittedEnds: listPermittedEnds(location, booking),
+      laterDayEnds: listLaterDayEnds(location, booking),
+      isOutsideHours: !isWithinOpeningHours(location, booking),
     };
   }
 
@@ -103,7 +106,7 @@ export class BookingsService {
     staff: Staff,
     bookingId: string,
     status: BookingStatus,
-    expectedStart?: string,
+    options?: StatusOptions,
   ): Promise<Booking> {
     return this.database.runTransaction(staff, async (client) => {
       const booking = requireFound(
@@ -111,7 +114,7 @@ export class BookingsService {
         'booking',
         { bookingId },
       );
-      return this.statusService.changeStatus(client, booking, status, 'garage', expectedStart);
+      return this.statusService.changeStatus(client, booking, status, 'garage', options);
     });
   }
 }

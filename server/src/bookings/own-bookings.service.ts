@@ -60,6 +60,7 @@ export class OwnBookingsService {
         input.vehicleId,
       );
       const interval = await this.slotsService.resolveInterval(client, location, input);
+      await this.slotsService.rejectDuplicateRequest(client, garageRecordIds.vehicleId, interval);
       const state = { ...interval, status: 'requested' } as const;
       const booking = await insertBooking(
         client,

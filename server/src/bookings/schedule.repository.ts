@@ -1,7 +1,16 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { Location } from '../garages/locations/locations.schemas.js';
-import { BAY_HOLDING_STATUSES } from './booking-rules.js';
-import type { Interval } from './slots/slot-rules.js';
+import { ACTIVE_STATUSES, BAY_HOLDING_STATUSES } from './booking-rules.js';
+import { type Interval, MAX_BOOKING_DAY_COUNT } from './slots/slot-rules.js';
+
+/**
+ * The condition that a booking ends after the SQL expression `instantSql`. The maximum length, plus
+ * a day for a daylight saving change, bounds the index scan.
+ */
+export function createEndsAfterSql(instantSql: string): string {
+  return `ends_at > (${instantSql})
+    AND starts_at > (${instantSql}) - interval '${MAX_BOOKING_DAY_COUNT + 1} days'`;
+}
 
 /** Returns undefined for a location of a closed garage. */
 export function findSchedule(
@@ -50,7 +59,6 @@ export async function lockVehicleSchedules(
   );
 }
 
-/** A booking lasts less than a day, which bounds the index scan. */
 export function listBayHoldingIntervals(
   client: DatabaseClient,
   locationId: string,
@@ -61,7 +69,34 @@ export function listBayHoldingIntervals(
     `SELECT id, starts_at AS start, ends_at AS end
      FROM bookings
      WHERE location_id = $1 AND status = ANY ($2) AND id IS DISTINCT FROM $5
-       AND starts_at > $3::timestamptz - interval '1 day' AND starts_at < $4 AND ends_at > $3`,
+       AND ${createEndsAfterSql('$3::timestamptz')} AND starts_at < $4`,
     [locationId, BAY_HOLDING_STATUSES, start, end, excludedBookingId],
+  );
+}
+
+export function findOverlappingVehicleBooking(
+  client: DatabaseClient,
+  vehicleId: string,
+  { start, end }: Interval,
+  excludedBookingId?: string,
+): Promise<{ id: string } | undefined> {
+  return client.queryOptionalRow(
+    `SELECT id FROM bookings
+     WHERE vehicle_id = $1 AND status = ANY ($2) AND id IS DISTINCT FROM $5
+       AND ends_at > $3 AND starts_at < $4
+     LIMIT 1`,
+    [vehicleId, ACTIVE_STATUSES, start, end, excludedBookingId],
+  );
+}
+
+export function findServiceHours(
+  client: DatabaseClient,
+  garageId: string,
+  serviceId: string,
+): Promise<{ labourHours: number } | undefined> {
+  return client.queryOptionalRow(
+    `SELECT default_labour_hours::float8 AS labour_hours FROM services
+     WHERE garage_id = $1 AND id = $2 AND NOT is_archived`,
+    [garageId, serviceId],
   );
 }

@@ -7,6 +7,7 @@ import {
   getSlotStart,
   requestBookingStatus,
 } from '../factories/bookings.js';
+import { createOwnVehicle } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { buildJobInput } from '../factories/jobs.js';
 import { createService } from '../factories/services.js';
@@ -111,7 +112,10 @@ describe('accepting', () => {
 
   it('confirms exactly one of 50 concurrent requests for one bay', async () => {
     const requests = await Promise.all(
-      Array.from({ length: 50 }, () => createBookingRequest(owner, admin)),
+      Array.from({ length: 50 }, async (_, index) => {
+        const vehicle = await createOwnVehicle(owner, { plate: `BAY${index}` });
+        return createBookingRequest(owner, admin, { vehicleId: vehicle.id });
+      }),
     );
 
     const responses = await Promise.all(

@@ -5,12 +5,7 @@ import {
 } from '../../garages/locations/opening-hours-rules.js';
 import { BAY_HOLDING_STATUSES, type BookingStatus, isBeforeCheckIn } from '../booking-rules.js';
 import { countOccupiedBays } from '../slots/capacity-rules.js';
-import {
-  type ExtensibleInterval,
-  findOpeningInterval,
-  type Interval,
-  listOpeningIntervals,
-} from '../slots/slot-rules.js';
+import { type Interval, isWithinOpeningHours, listOpeningIntervals } from '../slots/slot-rules.js';
 import type { ScheduleConflict } from './schedule-changes.schemas.js';
 
 type Conflict<Booking> = Booking & Pick<ScheduleConflict, 'reason'>;
@@ -22,14 +17,19 @@ export function listConflicts<Booking extends Interval & { status: BookingStatus
   now: Date,
 ): Conflict<Booking>[] {
   const bayHolders = bookings.filter(({ status }) => BAY_HOLDING_STATUSES.includes(status));
-  const intervalsByDate = new Map<string, ExtensibleInterval[]>();
+  const intervalsByDate = new Map<string, Interval[]>();
+
+  function listCachedIntervals(date: string): Interval[] {
+    const intervals = intervalsByDate.get(date) ?? listOpeningIntervals(schedule, date);
+    intervalsByDate.set(date, intervals);
+    return intervals;
+  }
+
   return bookings
     .filter(({ start, status }) => isBeforeCheckIn(status) && new Date(start) > now)
     .flatMap((booking): Conflict<Booking>[] => {
-      const date = getCalendarDate(booking.start, schedule.timeZone);
-      const openingIntervals = intervalsByDate.get(date) ?? listOpeningIntervals(schedule, date);
-      intervalsByDate.set(date, openingIntervals);
-      if (!findOpeningInterval(openingIntervals, booking)) {
+      if (!isWithinOpeningHours(schedule, booking, listCachedIntervals)) {
+        const date = getCalendarDate(booking.start, schedule.timeZone);
         const reason = isClosureDate(schedule, date) ? 'closure_date' : 'outside_hours';
         return [{ ...booking, reason }];
       }

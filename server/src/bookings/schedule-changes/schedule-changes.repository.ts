@@ -1,8 +1,9 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ACTIVE_STATUSES } from '../booking-rules.js';
 import type { Booking } from '../bookings.schemas.js';
+import { createEndsAfterSql } from '../schedule.repository.js';
 
-/** Lists the bookings that end after `now`. A booking lasts under a day, which bounds the index scan. */
+/** Lists the bookings that end after `now`. */
 export function listActiveBookings(
   client: DatabaseClient,
   locationId: string,
@@ -13,7 +14,7 @@ export function listActiveBookings(
        (SELECT name FROM customers WHERE id = bookings.customer_id) AS customer_name
      FROM bookings
      WHERE location_id = $1 AND status = ANY ($2)
-       AND starts_at > $3::timestamptz - interval '1 day' AND ends_at > $3
+       AND ${createEndsAfterSql('$3::timestamptz')}
      ORDER BY starts_at, id`,
     [locationId, ACTIVE_STATUSES, now],
   );

@@ -4,6 +4,11 @@ import { idSchema, instantSchema } from '../../common/schemas.js';
 
 export const slotQuerySchema = z.object({
   date: calendarDateSchema.describe("In the location's time zone"),
+  serviceId: idSchema
+    .optional()
+    .describe('Each item lasts as long as this service, in whole slots'),
+  labourHours: z.coerce.number().min(0).optional().describe('Overrides the hours of serviceId'),
+  shouldIncludeFull: z.stringbool().optional().describe('Adds the items whose freeBayCount is 0'),
   excludedBookingId: idSchema
     .optional()
     .describe('A booking that is being rescheduled. Each item then has its length.'),

@@ -1,6 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { addMinutes, differenceInMinutes } from 'date-fns';
-import { addCalendarDays } from '../../common/calendar.js';
+import { addCalendarDays, getCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -9,15 +8,41 @@ import { createSinglePage } from '../../common/pagination.js';
 import { createArchivedLocationError } from '../../garages/locations/location-rules.js';
 import type { Location } from '../../garages/locations/locations.schemas.js';
 import { findBooking } from '../bookings.repository.js';
-import { findSchedule, listBayHoldingIntervals } from '../schedule.repository.js';
+import {
+  findOverlappingVehicleBooking,
+  findSchedule,
+  findServiceHours,
+  listBayHoldingIntervals,
+} from '../schedule.repository.js';
 import { countFreeBays } from './capacity-rules.js';
-import { findSlot, type Interval, listDayIntervals } from './slot-rules.js';
+import {
+  type BookingInterval,
+  calculateDuration,
+  countOpeningMinutes,
+  type Duration,
+  getBookingDuration,
+  listDayIntervals,
+} from './duration-rules.js';
+import { type Interval, isPermittedInterval } from './slot-rules.js';
 import type { SlotList, SlotQuery } from './slots.schemas.js';
 
 const LOOKAHEAD_DAY_COUNT = 60;
 
 interface SlotSearch extends SlotQuery {
-  minuteCount: number;
+  duration: Duration;
+}
+
+/** `labourHours` overrides the hours of `serviceId`. Without either, the duration is one slot. */
+interface DurationSource {
+  serviceId?: string | null;
+  labourHours?: number;
+}
+
+interface IntervalRequest extends DurationSource {
+  start: string;
+  end?: string;
+  /** Skips the capacity check. Only a staff request may set it. */
+  shouldOverbook?: boolean;
 }
 
 @Injectable()
@@ -34,40 +59,43 @@ export class SlotsService {
     if (location.isArchived) {
       throw createArchivedLocationError([locationId]);
     }
-    const booking =
-      query.excludedBookingId &&
-      (await findBooking(this.database, [locationId], query.excludedBookingId));
-    const minuteCount = booking
-      ? differenceInMinutes(booking.end, booking.start, { roundingMethod: 'ceil' })
-      : location.slotMinutes;
-    const search = { ...query, minuteCount };
+    const booking = query.excludedBookingId
+      ? await findBooking(this.database, [locationId], query.excludedBookingId)
+      : undefined;
+    const duration = await this.resolveDuration(this.database, location, query, booking);
+    const search = { ...query, duration };
     const slots = await this.listOpenSlotsOfDay(location, search);
     const nextOpenDate = slots.length === 0 ? await this.findNextOpenDate(location, search) : null;
     return { ...createSinglePage(slots), nextOpenDate };
   }
 
   /**
-   * Returns the bookable interval that begins at `start`. `end` defaults to the end of that slot.
-   * A past `start` is accepted only if it equals `booking.start`. `location` must be locked.
+   * Returns the bookable interval that begins at `request.start`. Without `request.end` it has the
+   * duration of `booking`, or else of the requested work. A past start is accepted only if it equals
+   * `booking.start`. `location` must be locked.
    */
   async resolveInterval(
     client: DatabaseClient,
     location: Location,
-    { start, end }: { start: string; end?: string },
-    booking?: Interval & { id: string },
-  ): Promise<Interval> {
-    const slot = findSlot(location, start, booking);
-    if (!slot || (this.hasPassed(start) && start !== booking?.start)) {
-      throw new ApiError('SLOT_UNAVAILABLE', `start ${start} is not the start of a future slot`);
-    }
-    const interval = { start, end: end ?? addMinutes(start, location.slotMinutes).toISOString() };
-    if (interval.end < slot.end || interval.end > slot.latestEnd) {
+    request: IntervalRequest,
+    booking?: BookingInterval & { id: string },
+  ): Promise<BookingInterval> {
+    const { start, end = 'of the work' } = request;
+    const interval = await this.findInterval(client, location, request, booking);
+    if (!interval || (this.hasPassed(start) && start !== booking?.start)) {
       throw new ApiError(
         'SLOT_UNAVAILABLE',
-        `end ${interval.end} must be from ${slot.end} to ${slot.latestEnd}`,
+        `start ${start} must be the start of a future slot, and the end ${end} a permitted end within the opening hours`,
       );
     }
-    await this.requireFreeBay(client, location, interval, booking?.id);
+    const isShortened = booking && start === booking.start && interval.end <= booking.end;
+    await this.requireFreeBay(
+      client,
+      location,
+      interval,
+      booking?.id,
+      isShortened || request.shouldOverbook,
+    );
     return interval;
   }
 
@@ -76,6 +104,7 @@ export class SlotsService {
     location: Location,
     interval: Interval,
     excludedBookingId?: string,
+    shouldOverbook = false,
   ): Promise<void> {
     if (location.isArchived) {
       throw createArchivedLocationError([location.id]);
@@ -89,7 +118,7 @@ export class SlotsService {
       interval,
       excludedBookingId,
     );
-    if (countFreeBays(location.bays, bookings, interval) === 0) {
+    if (!shouldOverbook && countFreeBays(location.bays, bookings, interval) === 0) {
       throw new ApiError(
         'SLOT_FULL',
         `No free bay at locationId ${location.id} from start ${interval.start} to end ${interval.end}`,
@@ -97,11 +126,67 @@ export class SlotsService {
     }
   }
 
+  /** Throws if the garage's `vehicleId` has another active booking during `interval`. */
+  async rejectDuplicateRequest(
+    client: DatabaseClient,
+    vehicleId: string,
+    interval: Interval,
+    excludedBookingId?: string,
+  ): Promise<void> {
+    const booking = await findOverlappingVehicleBooking(
+      client,
+      vehicleId,
+      interval,
+      excludedBookingId,
+    );
+    if (booking) {
+      throw new ApiError(
+        'DUPLICATE_BOOKING',
+        `The vehicle already has a booking between start ${interval.start} and end ${interval.end}`,
+      );
+    }
+  }
+
+  private async resolveDuration(
+    client: DatabaseClient,
+    location: Location,
+    { serviceId, labourHours }: DurationSource,
+    booking?: BookingInterval,
+  ): Promise<Duration> {
+    if (booking) {
+      return getBookingDuration(location, booking);
+    }
+    if (labourHours !== undefined || !serviceId) {
+      return calculateDuration(location, labourHours);
+    }
+    const service = await findServiceHours(client, location.garageId, serviceId);
+    return calculateDuration(location, requireFound(service, 'service', { serviceId }).labourHours);
+  }
+
+  private async findInterval(
+    client: DatabaseClient,
+    location: Location,
+    { start, end, ...source }: IntervalRequest,
+    booking?: BookingInterval,
+  ): Promise<BookingInterval | undefined> {
+    if (end) {
+      return isPermittedInterval(location, { start, end }, booking)
+        ? { start, end, durationMinutes: countOpeningMinutes(location, { start, end }) || null }
+        : undefined;
+    }
+    const duration = await this.resolveDuration(client, location, source, booking);
+    const date = getCalendarDate(start, location.timeZone);
+    const interval = listDayIntervals(location, date, duration).find(
+      (slot) => slot.start === start,
+    );
+    return interval && { ...interval, durationMinutes: duration.minuteCount };
+  }
+
   private async listOpenSlotsOfDay(
     location: Location,
-    { date, minuteCount, excludedBookingId }: SlotSearch,
+    { date, duration, excludedBookingId, shouldIncludeFull }: SlotSearch,
   ): Promise<SlotList['items']> {
-    const slots = listDayIntervals(location, date, minuteCount).filter(
+    const slots = listDayIntervals(location, date, duration).filter(
       (slot) => !this.hasPassed(slot.start),
     );
     const [start, end] = [slots.at(0)?.start, slots.at(-1)?.end];
@@ -116,7 +201,7 @@ export class SlotsService {
     );
     return slots
       .map((slot) => ({ ...slot, freeBayCount: countFreeBays(location.bays, bookings, slot) }))
-      .filter((slot) => slot.freeBayCount > 0);
+      .filter((slot) => slot.freeBayCount > 0 || shouldIncludeFull);
   }
 
   private async findNextOpenDate(location: Location, search: SlotSearch): Promise<string | null> {

@@ -23,11 +23,17 @@ function isIanaTimeZone(timeZone: string): boolean {
 
 const timeOfDaySchema = z.iso.time({ precision: z.TimePrecision.Minute });
 
+const closingTimeSchema = z
+  .string()
+  .regex(/^(([01]\d|2[0-3]):[0-5]\d|24:00)$/, 'Expected an HH:mm time up to 24:00')
+  .overwrite((time) => (time === '00:00' ? '24:00' : time))
+  .describe('Midnight is 24:00, and 00:00 is stored as 24:00');
+
 const openingPeriodSchema = z
   .object({
     weekday: z.int().min(1).max(7).describe('1 is Monday'),
     opensAt: timeOfDaySchema,
-    closesAt: timeOfDaySchema,
+    closesAt: closingTimeSchema,
   })
   .refine((period) => period.opensAt < period.closesAt, {
     path: ['closesAt'],
@@ -37,7 +43,7 @@ const openingPeriodSchema = z
 export const resolvedPeriodSchema = z
   .object({
     ...openingPeriodSchema.shape,
-    openUntil: timeOfDaySchema.describe('The closesAt of the last adjoining period'),
+    openUntil: closingTimeSchema.describe('The closesAt of the last adjoining period'),
   })
   .meta({ id: 'ResolvedPeriod' });
 
