@@ -1,5 +1,5 @@
 import type { JobSummary } from '@/api/schema.generated';
-import { findRunningTimer, getTimerSeconds, isOvernightTimer } from '@/components/time/timer-rules';
+import { findRunningTimer, getTimerSeconds, isOvernightTimer } from '@/lib/timer-rules';
 import type { Command } from './commands';
 
 function applyTimerCommand<Job extends JobSummary>(

@@ -5,7 +5,7 @@ import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { formatDuration } from './time-messages';
-import { getTimerSeconds, isOvernightTimer } from './timer-rules';
+import { getTimerSeconds, isOvernightTimer } from '@/lib/timer-rules';
 
 /** Shows the duration of the oldest running timer of `job`. */
 export function RunningTimerLabel({

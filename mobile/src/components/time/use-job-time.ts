@@ -4,7 +4,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatHourCount } from './time-messages';
-import { findRunningTimer, getTimerSeconds, isOvernightTimer } from './timer-rules';
+import { findRunningTimer, getTimerSeconds, isOvernightTimer } from '@/lib/timer-rules';
 
 const TICK_INTERVAL_MS = 1000;
 

@@ -4,7 +4,7 @@ import { useAppRuntime } from '@/context/app-runtime';
 import { searchCachedOpenJobs } from '@/offline/open-jobs';
 import { applyPendingTimers } from '@/offline/pending-timers';
 import { useEnqueueCommand, usePendingCommands } from '@/offline/use-command-queue';
-import { findRunningTimer } from './timer-rules';
+import { findRunningTimer } from '@/lib/timer-rules';
 
 interface Timer {
   isRunning: boolean;

@@ -9,7 +9,7 @@ import { isAssignedTo } from '@/components/jobs/job-rules';
 import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
 import { TimerButton } from '@/components/time/timer-button';
 import { TimerPanel } from '@/components/time/timer-panel';
-import { findRunningTimer } from '@/components/time/timer-rules';
+import { findRunningTimer } from '@/lib/timer-rules';
 import { useTimer } from '@/components/time/use-timer';
 import { Card, ListCard } from '@/components/ui/card';
 import { Column } from '@/components/ui/layout';
