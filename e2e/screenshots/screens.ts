@@ -102,6 +102,7 @@ export const SCREENS = [
     invoice: { path: '/invoices/:invoiceId', ...DETAIL },
     'payment-sheet': { path: '/invoices/:invoiceId', taps: ['Record payment'] },
     settings: { path: '/settings' },
+    'customer-updates': { path: '/settings/updates' },
     'invoice-settings': { path: '/settings/invoices' },
     'business-details': { path: '/settings/business' },
     'automatic-fees': { path: '/settings/fees' },

@@ -73,6 +73,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   PAYMENT_REFUNDED: 'Part of this payment was refunded. Correct the refund first.',
   OVERPAYMENT: 'That is more than is owed.',
   REFUND_EXCEEDS_PAID: 'You can’t refund more than has been paid.',
+  PROMISED_TIME_PAST: 'That promised time has passed. Choose a later one.',
   INVOICE_NUMBER_TOO_LOW: 'Choose a number higher than your latest invoice’s.',
   INVOICE_VOID: 'This invoice has been voided.',
   INVOICE_HAS_CREDIT_NOTES:

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addHours } from 'date-fns';
 import { openURL } from 'expo-linking';
 import { sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
@@ -12,6 +13,7 @@ import {
 import { sendOwnerMessage } from '../../../server/test/factories/messages';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { createOwner } from '../../../server/test/factories/users';
+import { setAppTime } from '../support/app-clock';
 import { pressButton } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -29,7 +31,8 @@ function expectStoredJob(job, expectedFields) {
 
 describe('Needs attention', () => {
   it('proposes a future time for an overdue job', async () => {
-    const job = await createJob(admin, { promisedAt: '2020-01-06T12:00:00Z' });
+    const job = await createJob(admin, { promisedAt: addHours(new Date(), 1) });
+    setAppTime(addHours(new Date(), 2));
     await renderApp({ account: admin });
 
     await pressButton('New time CKTR482');

@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addHours } from 'date-fns';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
+import { setAppTime } from '../support/app-clock';
 import { pressButton, selectChip, selectSegment } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -32,7 +34,8 @@ it.each([
   ['Unassigned 1', 'SECOND'],
   ['Overdue 1', 'SECOND'],
 ])('lists only the matching job under %s', async (chipName, expectedPlate) => {
-  await createSecondJob({ promisedAt: '2020-01-06T12:00:00Z' });
+  await createSecondJob({ promisedAt: addHours(new Date(), 1) });
+  setAppTime(addHours(new Date(), 2));
   await openJobs();
 
   await selectChip(chipName);

@@ -72,6 +72,10 @@ export class InvoiceIssuer {
         kind: 'invoice_issued',
         text,
         smsText: text,
+        smsAmount:
+          invoice.balance > 0
+            ? { label: 'To pay', value: invoice.balance }
+            : { label: 'Paid', value: invoice.total },
       });
       await publishInvoiceChange(client, job, invoiceId);
       return invoice;

@@ -9,3 +9,8 @@ export function getCurrencyDecimals(currency: string): 0 | 2 | 3 {
   }
   return THREE_DECIMAL_CURRENCIES.includes(currency) ? 3 : 2;
 }
+
+/** Uses the ISO 4217 code, because GSM-7 lacks most currency symbols. */
+export function formatMessageAmount(amount: number, currency: string): string {
+  return `${amount.toFixed(getCurrencyDecimals(currency))} ${currency}`;
+}

@@ -45,6 +45,17 @@ export async function getGarageCurrency(client: DatabaseClient, garageId: string
   return currency;
 }
 
+export async function getSmsStages(
+  client: DatabaseClient,
+  garageId: string,
+): Promise<Garage['smsStages']> {
+  const { smsStages } = await client.queryRow<Pick<Garage, 'smsStages'>>(
+    { name: 'get_sms_stages', text: 'SELECT sms_stages FROM garages WHERE id = $1' },
+    [garageId],
+  );
+  return smsStages;
+}
+
 export function lockGarage(
   client: DatabaseClient,
   staff: Staff,
@@ -70,7 +81,8 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
      SET name = $2, currency = $3, tax_rate_pct = $4, tax_id = $5, payment_terms_days = $6,
        logo_media_id = $7, tax_name = $8, is_tax_inclusive = $9, automatic_fees = $10,
        invoice_title = $11, invoice_footer = $12, payment_instructions = $13, payment_url = $14,
-       email = $15, markup_pct = $16, can_mechanics_bill = $17
+       email = $15, markup_pct = $16, can_mechanics_bill = $17,
+       sms_stages = $18
      WHERE id = $1
      RETURNING *`,
     [
@@ -91,6 +103,7 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
       garage.email,
       garage.markupPct,
       garage.canMechanicsBill,
+      garage.smsStages,
     ],
   );
 }

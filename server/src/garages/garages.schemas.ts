@@ -15,6 +15,23 @@ import { locationSchema } from './locations/locations.schemas.js';
 
 const CURRENCY_CODES = Intl.supportedValuesOf('currency');
 
+const smsStagesSchema = z
+  .array(
+    z
+      .enum([
+        'received',
+        'inspection',
+        'in_progress',
+        'quality_check',
+        'ready',
+        'delivered',
+        'cancelled',
+      ])
+      .meta({ id: 'SmsStage' }),
+  )
+  .refine((stages) => new Set(stages).size === stages.length, 'Expected distinct stages')
+  .describe('The stages that send an SMS. awaiting_approval always sends one.');
+
 export const garageFieldsSchema = z.object({
   name: nameSchema,
   currency: z
@@ -34,6 +51,7 @@ export const garageUpdateSchema = garageFieldsSchema
     taxId: allowBlank(taxIdSchema),
     paymentTermsDays: paymentTermsDaysSchema,
     automaticFees: automaticFeesSchema,
+    smsStages: smsStagesSchema,
     markupPct: createDecimalSchema(0, 1000, 3).nullable(),
     logoMediaId: idSchema.nullable().describe('An upload of the caller. Null removes the logo.'),
   })
@@ -62,6 +80,7 @@ export const garageSchema = z
     taxId: z.string().nullable(),
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
     ...invoiceSettingsSchema.shape,
+    smsStages: smsStagesSchema,
     logo: mediaSchema.nullable(),
     locations: z.array(locationSchema).describe("The active locations in the caller's scope"),
     archivedLocations: z.array(locationSchema),

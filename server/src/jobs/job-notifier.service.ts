@@ -1,8 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import { formatMessageAmount } from '../common/currencies.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
+import { getGarageCurrency } from '../garages/garages.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
-import { composeSms } from '../notifications/sms-rules.js';
+import { composeSms, type SmsPart } from '../notifications/sms-rules.js';
 import { getJobParties } from './job-views.repository.js';
 import type { JobRow } from './jobs.repository.js';
 import { TrackingService } from './tracking/tracking.service.js';
@@ -10,6 +12,25 @@ import { TrackingService } from './tracking/tracking.service.js';
 interface JobMessage {
   kind: string;
   text: string;
+}
+
+export interface SmsAmount {
+  label: string;
+  value: number;
+}
+
+interface CustomerMessage extends JobMessage {
+  /** One sentence of at most 70 characters, with the job number. Null sends no SMS. */
+  smsText: string | SmsPart[] | null;
+  smsAmount?: SmsAmount;
+}
+
+async function formatSmsAmount(
+  client: DatabaseClient,
+  garageId: string,
+  { label, value }: SmsAmount,
+): Promise<string> {
+  return ` ${label}: ${formatMessageAmount(value, await getGarageCurrency(client, garageId))}.`;
 }
 
 /** Sets the recipient, title and reference of a job's notifications. */
@@ -20,14 +41,24 @@ export class JobNotifier {
     private readonly trackingService: TrackingService,
   ) {}
 
-  /** `smsText` is one short sentence with the job number. The SMS adds the tracking link. */
+  /** The SMS has the garage, the vehicle, `smsText`, `smsAmount` and the tracking link. */
   async notifyCustomer(
     client: DatabaseClient,
     job: JobRow,
-    { smsText, ...message }: JobMessage & { smsText: string },
+    { smsText, smsAmount, ...message }: CustomerMessage,
   ): Promise<void> {
     const { garageName, ownerUserId, vehicle } = await getJobParties(client, job.id);
     const trackingUrl = this.trackingService.createTrackingUrl(job.trackingToken);
+    const smsParts =
+      smsText === null
+        ? null
+        : [
+            { name: `${vehicle.make} ${vehicle.model}` },
+            ' - ',
+            smsText,
+            smsAmount ? { detail: await formatSmsAmount(client, job.garageId, smsAmount) } : '',
+            ` ${trackingUrl}`,
+          ];
     return this.notifier.notifyCustomer(
       client,
       { customerId: job.customerId, userId: ownerUserId },
@@ -37,7 +68,7 @@ export class JobNotifier {
         refId: job.id,
         title: `${formatVehicleName(vehicle)} · ${garageName}`,
       },
-      composeSms(garageName, `${smsText} ${trackingUrl}`),
+      smsParts && composeSms(garageName, ...smsParts.flat()),
     );
   }
 

@@ -24,6 +24,7 @@ import { TimeEntriesService } from './time/time-entries.service.js';
 import { TimersController } from './time/timers.controller.js';
 import { TimersService } from './time/timers.service.js';
 import { TrackingService } from './tracking/tracking.service.js';
+import { ProgressNotifier } from './updates/progress-notifier.service.js';
 import { LineGroupsController } from './work/line-groups.controller.js';
 import { LineGroupsService } from './work/line-groups.service.js';
 import { LineItemsController } from './work/line-items.controller.js';
@@ -63,6 +64,7 @@ import { WorkWriter } from './work/work-writer.service.js';
     LineItemsService,
     PartUsageService,
     PriceProposalsService,
+    ProgressNotifier,
     ServicePackagesService,
     ShareLinksService,
     StageRecorder,

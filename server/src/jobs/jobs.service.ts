@@ -1,5 +1,7 @@
 import { Injectable } from '@nestjs/common';
+import { isBefore, isEqual } from 'date-fns';
 import { selectLocationIds, type Staff } from '../common/access/session.js';
+import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError } from '../common/errors/api-error.js';
@@ -27,6 +29,7 @@ import { listStageSequence } from './stage-rules.js';
 import { getPricingSettings, hasOutdatedTaxes } from './taxes/job-tax-rules.js';
 import { reassignBilledHours } from './time/billed-hours.repository.js';
 import { TrackingService } from './tracking/tracking.service.js';
+import { ProgressNotifier } from './updates/progress-notifier.service.js';
 import { listActiveLines, listApprovedLines, sumLabourHours } from './work/approval-rules.js';
 import type { JobWork } from './work/group-rules.js';
 import { getJobWork } from './work/job-work.repository.js';
@@ -51,8 +54,10 @@ export function createJobSummary(job: JobView): JobView & JobSummary {
 @Injectable()
 export class JobsService {
   constructor(
+    private readonly clock: Clock,
     private readonly database: Database,
     private readonly jobNotifier: JobNotifier,
+    private readonly progressNotifier: ProgressNotifier,
     private readonly trackingService: TrackingService,
   ) {}
 
@@ -111,6 +116,14 @@ export class JobsService {
     job: JobRow,
     update: JobUpdate,
   ): Promise<void> {
+    const { promisedAt } = update;
+    if (promisedAt && !(job.promisedAt && isEqual(promisedAt, job.promisedAt))) {
+      if (isBefore(promisedAt, this.clock.getCurrentTime())) {
+        const message = `Expected a future instant, received ${promisedAt}`;
+        throw new FieldError('PROMISED_TIME_PAST', 'promisedAt', message);
+      }
+      await this.progressNotifier.notifyPromisedTime(client, job, promisedAt);
+    }
     if (update.mechanicId !== undefined && update.mechanicId !== job.mechanicId) {
       await this.notifyAssignee(client, staff, job, update.mechanicId, 'this job');
       await reassignBilledHours(client, job, update.mechanicId);

@@ -64,6 +64,17 @@ export function listPushRecipients(
   );
 }
 
+export async function hasCustomerMessage(
+  client: DatabaseClient,
+  { kind, refId, customerId }: Pick<Message, 'kind' | 'refId' | 'customerId'>,
+): Promise<boolean> {
+  const rowCount = await client.executeStatement(
+    'SELECT FROM notifications WHERE ref_id = $1 AND kind = $2 AND customer_id = $3 LIMIT 1',
+    [refId, kind, customerId],
+  );
+  return rowCount > 0;
+}
+
 /** Deletes the in-app and push messages that a garage sent to a customer's account. */
 export async function deleteAccountNotifications(
   client: DatabaseClient,

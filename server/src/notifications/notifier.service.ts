@@ -35,15 +35,21 @@ export class Notifier {
     await publishChange(client, 'notification', message.refId, userIds);
   }
 
-  /** `userId` is the account with access to `message.refId`, or null. `smsText` is from `composeSms`. */
+  /**
+   * `userId` is the account with access to `message.refId`, or null.
+   * `smsText` is from `composeSms`, or null to send no SMS.
+   */
   async notifyCustomer(
     client: DatabaseClient,
     { customerId, userId }: { customerId: string; userId: string | null },
     message: Message,
-    smsText: string,
+    smsText: string | null,
   ): Promise<void> {
     if (userId) {
       await this.notifyUsers(client, [userId], { ...message, customerId });
+    }
+    if (smsText === null) {
+      return;
     }
     const consent = await findSmsConsent(client, customerId, userId);
     const destination = consent && selectSmsPhone(consent);

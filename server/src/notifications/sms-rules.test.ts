@@ -1,6 +1,7 @@
 import fc from 'fast-check';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { describe, expect, it } from 'vitest';
+import { formatMessageAmount } from '../common/currencies.js';
 import { composeSms } from './sms-rules.js';
 
 const BODY = 'Job JC-000123 is ready for pickup. https://app.example.com/t/AbCd_fGh-jKlMnOpQrStUv';
@@ -18,6 +19,33 @@ describe('composeSms', () => {
       expect([message.encodingName, message.segmentsCount]).toEqual(['GSM-7', 1]);
     });
     fc.assert(property, { seed: 1 });
+  });
+
+  it('fits any names, and an amount in any currency, in one segment with the whole body', () => {
+    const currencies = fc.constantFrom(...Intl.supportedValuesOf('currency'));
+    const property = fc.property(
+      garageNames,
+      garageNames,
+      currencies,
+      (garageName, name, currency) => {
+        const detail = ` To pay: ${formatMessageAmount(999_999_999, currency)}.`;
+        const text = composeSms(garageName, { name }, ' - ', BODY, detail);
+
+        expect([new SegmentedMessage(text).segmentsCount, text]).toEqual([
+          1,
+          expect.stringContaining(`${BODY}${detail}`),
+        ]);
+      },
+    );
+    fc.assert(property, { seed: 3 });
+  });
+
+  it('shortens the longest name first', () => {
+    expect(composeSms('G'.repeat(200), { name: 'Лада Нива' }, ` ${BODY}`)).toContain('Lada Niva');
+  });
+
+  it('omits a whole detail that does not fit', () => {
+    expect(composeSms('Northside', BODY, { detail: '9'.repeat(80) })).toBe(`Northside: ${BODY}`);
   });
 
   it('keeps the whole body for any garage name', () => {

@@ -50,7 +50,7 @@ export const cases = {
         customerId: (await createCustomer(admin)).id,
         odometerIn: 51_000,
         isWaitingForParts: true,
-        promisedAt: '2027-03-01T16:00:00Z',
+        promisedAt: '2999-03-01T16:00:00Z',
       },
     }),
   },

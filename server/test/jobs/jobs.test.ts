@@ -149,7 +149,7 @@ describe('listing jobs', () => {
 it('changes only the fields of an update', async () => {
   const job = await createJob(admin, {
     mechanicId: admin.user.staff.id,
-    promisedAt: '2027-03-01T16:00:00Z',
+    promisedAt: '2999-03-01T16:00:00Z',
   });
 
   const response = await admin.patch(`/jobs/${job.id}`).send({ isWaitingForParts: true });

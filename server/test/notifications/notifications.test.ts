@@ -20,7 +20,7 @@ describe('a customer without an account', () => {
     const messages = await listSentMessages(server, job.customerPhone);
 
     expect(messages.map((message) => message.text)).toContain(
-      `Northside Auto: Job JC-000001 is ready for pickup. ${job.trackingUrl}`,
+      `Northside Auto: Honda Civic - Job JC-000001 is ready for pickup. ${job.trackingUrl}`,
     );
   });
 

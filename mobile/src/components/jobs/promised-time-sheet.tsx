@@ -1,3 +1,4 @@
+import { isPast } from 'date-fns';
 import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
@@ -13,10 +14,21 @@ import { getCalendarDate } from '@/lib/dates';
 import { isPastPromisedTime } from './job-rules';
 import { suggestPromisedTime } from './promised-time-rules';
 
-const promisedTimeSchema = yup.object({
-  date: yup.string().required('Choose a day'),
-  time: yup.string().required('Choose a time'),
-});
+function createPromisedTimeSchema(
+  timeZone: string,
+): yup.ObjectSchema<{ date: string; time: string }> {
+  return yup.object({
+    date: yup.string().required('Choose a day'),
+    time: yup
+      .string()
+      .required('Choose a time')
+      .test(
+        'future',
+        'Choose a later time',
+        (time, { parent }) => !time || !isPast(fromZonedTime(`${parent.date}T${time}`, timeZone)),
+      ),
+  });
+}
 
 export function PromisedTimeSheet({
   job,
@@ -36,7 +48,7 @@ export function PromisedTimeSheet({
         }
       : location && suggestPromisedTime(location, now);
   const form = useAppForm({
-    schema: promisedTimeSchema,
+    schema: createPromisedTimeSchema(job.timeZone),
     defaultValues: initialValues ?? { date: '', time: '' },
     onSubmit: ({ date, time }) =>
       updateJob({ promisedAt: fromZonedTime(`${date}T${time}`, job.timeZone).toISOString() }),
@@ -45,7 +57,7 @@ export function PromisedTimeSheet({
   return (
     <FormSheet
       title="Promised time"
-      subtitle="The customer sees when to expect the vehicle."
+      subtitle="The customer sees this time, and is told if you move it later."
       form={form}
       submitLabel="Save"
       onClose={onClose}

@@ -12,6 +12,7 @@ import { LogoScreen } from '@/screens/garage/settings/logo-screen';
 import { ScheduleConflictsScreen } from '@/screens/garage/settings/schedule-conflicts-screen';
 import { ServicesScreen } from '@/screens/garage/settings/services-screen';
 import { SettingsScreen } from '@/screens/garage/settings/settings-screen';
+import { SmsSettingsScreen } from '@/screens/garage/settings/sms-settings-screen';
 import { useHasAdminSession } from '../route-conditions';
 
 export const settingsRoutes = {
@@ -26,6 +27,7 @@ export const settingsRoutes = {
     screen: InvoiceSettingsScreen,
     linking: 'settings/invoices',
   },
+  SmsSettings: { if: useHasAdminSession, screen: SmsSettingsScreen, linking: 'settings/updates' },
   AutomaticFees: { if: useHasAdminSession, screen: AutomaticFeesScreen, linking: 'settings/fees' },
   Logo: { if: useHasAdminSession, screen: LogoScreen, linking: 'settings/logo' },
   Locations: { if: useHasAdminSession, screen: LocationsScreen, linking: 'settings/locations' },

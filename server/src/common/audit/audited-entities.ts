@@ -116,6 +116,7 @@ export const AUDITED_ENTITIES = {
       'taxId',
       'automaticFees',
       'markupPct',
+      'smsStages',
       'paymentTermsDays',
       'nextInvoiceNumber',
       'invoiceTitle',

@@ -85,6 +85,7 @@ export class EstimatesService {
       return this.stageRecorder.recordStageChange(client, job, {
         ...author,
         stage: 'awaiting_approval',
+        estimateTotal: content.total,
       });
     }
     const text = `Job ${job.number} has a new estimate to approve.`;
@@ -92,6 +93,7 @@ export class EstimatesService {
       kind: 'estimate_sent',
       text,
       smsText: text,
+      smsAmount: { label: 'Total', value: content.total },
     });
     await publishJobChange(client, job);
   }

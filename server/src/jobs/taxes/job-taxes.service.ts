@@ -2,7 +2,7 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
 import { recordChange } from '../../common/audit/audit.repository.js';
 import { Clock } from '../../common/clock.js';
-import { getCurrencyDecimals } from '../../common/currencies.js';
+import { formatMessageAmount } from '../../common/currencies.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { findPendingEstimate, priceApprovedWork, priceWork } from '../estimates/estimate-rules.js';
@@ -60,18 +60,25 @@ export class JobTaxesService {
 
   private notifyCustomer(client: DatabaseClient, job: JobRow, work: JobWork): Promise<void> {
     const { currency } = work.pricing;
-    const approvedTotal = priceApprovedWork(work)?.total.toFixed(getCurrencyDecimals(currency));
+    const approvedWork = priceApprovedWork(work);
+    const pendingWork = findPendingEstimate(work) && priceWork(work, isSent);
+    const total = (pendingWork ?? approvedWork)?.total;
+    const summary = `The tax on job ${job.number} was updated.`;
     const text = [
-      `The tax on job ${job.number} was updated.`,
-      approvedTotal && `The approved total is now ${approvedTotal} ${currency}.`,
-      findPendingEstimate(work) && 'An estimate is waiting for your answer.',
+      summary,
+      approvedWork &&
+        `The approved total is now ${formatMessageAmount(approvedWork.total, currency)}.`,
+      pendingWork && 'An estimate is waiting for your answer.',
     ]
       .filter(Boolean)
       .join(' ');
     return this.jobNotifier.notifyCustomer(client, job, {
       kind: 'taxes_changed',
       text,
-      smsText: text,
+      smsText: pendingWork
+        ? `Job ${job.number} has an estimate to approve, with new tax.`
+        : summary,
+      smsAmount: total === undefined ? undefined : { label: 'Total', value: total },
     });
   }
 }

@@ -74,6 +74,7 @@ export class JobStagesService {
         byName: staff.name,
         note,
         isNoteInternal: move === 'backward',
+        isCorrection: move === 'backward',
       });
       await this.applyDeliveryEffects(client, staff, job, input);
     });

@@ -4,6 +4,7 @@ import { INVOICE_STATUS_APPEARANCE } from '@/components/invoices/invoice-status-
 import { LABEL_BY_PART_CONDITION } from '@/components/money/line-calculation';
 import { BODY_TYPE_OPTIONS, PAINT_OPTIONS } from '@/components/vehicles/appearance-options';
 import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
+import { STAGE_APPEARANCE } from '@/constants/stages';
 import { formatQuantity } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
 import { GROUP_STATUS_APPEARANCE, PHRASE_BY_CHANNEL } from '../estimate/estimate-messages';
@@ -99,6 +100,7 @@ export const FIELD_FORMATS: Record<FieldChange['name'], FieldFormat | null> = {
   isTaxInclusive: ['Prices include tax', formatFlag],
   automaticFees: ['Automatic fees', formatFee],
   nextInvoiceNumber: ['Next invoice number', formatText],
+  smsStages: ['Stages that send a text', createLabelFormatter(STAGE_APPEARANCE)],
   invoiceTitle: ['Invoice title', formatText],
   invoiceFooter: ['Invoice footer', formatText],
   paymentInstructions: ['How to pay', formatText],

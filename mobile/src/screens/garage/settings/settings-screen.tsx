@@ -13,6 +13,7 @@ import { useCurrentGarage } from '@/context/account-context';
 import { formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 import { MarkupRow } from './markup-row';
+import { findSmsPreset } from './sms-presets';
 
 export function SettingsScreen(): ReactElement {
   const navigation = useNavigation();
@@ -38,6 +39,16 @@ export function SettingsScreen(): ReactElement {
             subtitle="Title, numbering, footer and how to pay"
             leading={<IconTile icon="file-invoice" />}
             onPress={() => navigation.navigate('InvoiceSettings')}
+          />
+          <ListRow
+            title="Customer updates"
+            subtitle={joinDetails(
+              'Texts',
+              findSmsPreset(garage.smsStages)?.title ??
+                formatCount(garage.smsStages.length, 'stage'),
+            )}
+            leading={<IconTile icon="comment-sms" />}
+            onPress={() => navigation.navigate('SmsSettings')}
           />
           <ListRow
             title="Logo"
