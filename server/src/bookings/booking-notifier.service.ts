@@ -1,6 +1,4 @@
-import { tz } from '@date-fns/tz';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { format } from 'date-fns';
 import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
@@ -10,6 +8,7 @@ import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { listLocationUserIds } from '../garages/staff/staff.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
+import { type BookingEvent, describeBookingEvent } from './booking-message-rules.js';
 import { calculateExpiryCutoff } from './booking-rules.js';
 import {
   type BookingRow,
@@ -17,26 +16,7 @@ import {
   declineExpiredRequests,
 } from './bookings.repository.js';
 
-const DESCRIPTION_BY_EVENT = {
-  requested: 'is requested',
-  confirmed: 'is confirmed',
-  declined: 'was declined',
-  expired: 'was not answered in time',
-  cancelled: 'was cancelled',
-  checked_in: 'is checked in',
-  no_show: 'was marked as missed',
-  rescheduled: 'replaces the earlier time',
-  reminder: 'is coming up',
-};
-
-export type BookingEvent = keyof typeof DESCRIPTION_BY_EVENT;
-
 export type Party = 'garage' | 'owner';
-
-function describeEvent({ start, timeZone }: BookingRow, event: BookingEvent): string {
-  const time = format(start, "EEE d MMM 'at' HH:mm", { in: tz(timeZone) });
-  return `booking for ${time} ${DESCRIPTION_BY_EVENT[event]}.`;
-}
 
 @Injectable()
 export class BookingNotifier implements OnModuleInit {
@@ -97,7 +77,7 @@ export class BookingNotifier implements OnModuleInit {
     booking: BookingRow,
     event: BookingEvent,
   ): Promise<void> {
-    const text = `Your ${describeEvent(booking, event)}`;
+    const { parts, text } = describeBookingEvent(booking, event);
     return this.notifier.notifyCustomer(
       client,
       { customerId: booking.customerId, userId: booking.ownerUserId },
@@ -106,9 +86,9 @@ export class BookingNotifier implements OnModuleInit {
         refType: 'owner_booking',
         refId: booking.id,
         title: booking.garageName,
-        text,
+        text: `Your ${text}`,
       },
-      composeSms(booking.garageName, text),
+      composeSms(booking.garageName, 'Your ', ...parts),
     );
   }
 
@@ -123,7 +103,7 @@ export class BookingNotifier implements OnModuleInit {
       refType: 'garage_booking',
       refId: booking.id,
       title: `${booking.customerName} · ${booking.vehicle.make} ${booking.vehicle.model}`,
-      text: `A ${describeEvent(booking, event)}`,
+      text: `A ${describeBookingEvent(booking, event).text}`,
       staffLocationId: booking.locationId,
     });
   }

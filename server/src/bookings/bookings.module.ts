@@ -6,6 +6,8 @@ import { BookingNotifier } from './booking-notifier.service.js';
 import { BookingStatusService } from './booking-status.service.js';
 import { BookingsController } from './bookings.controller.js';
 import { BookingsService } from './bookings.service.js';
+import { DayLoadsController } from './loads/day-loads.controller.js';
+import { DayLoadsService } from './loads/day-loads.service.js';
 import { OwnBookingsController } from './own-bookings.controller.js';
 import { OwnBookingsService } from './own-bookings.service.js';
 import { ScheduleChangesController } from './schedule-changes/schedule-changes.controller.js';
@@ -17,6 +19,7 @@ import { SlotsService } from './slots/slots.service.js';
   imports: [CustomersModule, GaragesModule, NotificationsModule],
   controllers: [
     BookingsController,
+    DayLoadsController,
     OwnBookingsController,
     ScheduleChangesController,
     SlotsController,
@@ -25,6 +28,7 @@ import { SlotsService } from './slots/slots.service.js';
     BookingNotifier,
     BookingStatusService,
     BookingsService,
+    DayLoadsService,
     OwnBookingsService,
     ScheduleChangesService,
     SlotsService,

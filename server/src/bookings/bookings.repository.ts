@@ -12,6 +12,7 @@ import type { BookingInterval } from './slots/duration-rules.js';
 
 export interface BookingRow extends Booking, OwnBooking, BookingInterval {
   garageId: string;
+  countryCode: string;
   /** The account that sees the booking, if any. */
   ownerUserId: string | null;
 }
@@ -28,7 +29,7 @@ export const SELECT_BOOKING_ROWS = `
     customers.alternate_phone AS customer_alternate_phone,
     ${createUnreachableReasonSql(RECORD_OWNER_ID)},
     locations.name AS location_name, locations.address AS location_address,
-    locations.phone AS location_phone, locations.time_zone,
+    locations.phone AS location_phone, locations.time_zone, locations.country_code,
     ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
     (SELECT name FROM garages WHERE id = bookings.garage_id) AS garage_name,
     is_location_bookable(bookings.location_id),

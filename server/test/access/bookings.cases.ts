@@ -28,6 +28,10 @@ export const cases = {
     arrange: ({ admin }) => ({ params: { id: admin.locationId }, query: { date: BOOKING_DATE } }),
   },
   listBookings: { ...STAFF_ACCESS, arrange: arrangeList },
+  listDayLoads: {
+    ...STAFF_ACCESS,
+    arrange: ({ admin }) => ({ query: { locationId: admin.locationId, from: BOOKING_DATE } }),
+  },
   createBooking: { ...STAFF_ACCESS, arrange: ({ admin }) => ({ body: buildBookingInput(admin) }) },
   getBooking: { ...STAFF_ACCESS, arrange: arrangeBooking },
   rescheduleBooking: { ...STAFF_ACCESS, arrange: arrangeReschedule },
@@ -43,6 +47,7 @@ export const cases = {
     }),
   },
   getOwnBooking: { ...OWNER_ACCESS, arrange: arrangeBooking },
+  getOwnBookingCalendar: { ...OWNER_ACCESS, arrange: arrangeBooking },
   rescheduleOwnBooking: { ...OWNER_ACCESS, arrange: arrangeReschedule },
   changeOwnBookingStatus: {
     ...OWNER_ACCESS,

@@ -237,7 +237,7 @@ it.each([
     await Promise.all([1, 2, 3].map(() => runScheduledTask(server, 'send_booking_reminders')));
 
     const messages = await listSentMessages(server, walkIn.customerPhone);
-    expect(messages.filter(({ text }) => text.includes('at 10:00 is coming up'))).toHaveLength(
+    expect(messages.filter(({ text }) => text.includes('at 10:00 AM is coming up'))).toHaveLength(
       expectedCount,
     );
   },

@@ -1,7 +1,7 @@
 import { beforeEach, expect, it, vi } from 'vitest';
 import { lockSchedule } from '../../src/bookings/schedule.repository.js';
 import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
-import { buildOwnBookingInput, createBookingRequest } from '../factories/bookings.js';
+import { buildOwnBookingInput, createBookingRequest, getSlotStart } from '../factories/bookings.js';
 import { createCustomerVehicle, createOwnVehicle } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { deliverJob, getFirstOwnVehicle } from '../factories/history.js';
@@ -47,7 +47,7 @@ it('cancels a future booking', async () => {
 });
 
 it('does not deadlock with a concurrent booking request', async () => {
-  const input = await buildOwnBookingInput(owner, admin);
+  const input = await buildOwnBookingInput(owner, admin, { start: getSlotStart(admin, '14:00') });
   await createBookingRequest(owner, admin);
   const statuses = [];
 

@@ -1,0 +1,70 @@
+import type { SmsPart } from '../notifications/sms-rules.js';
+import type { OwnBooking } from './bookings.schemas.js';
+
+const DESCRIPTION_BY_EVENT = {
+  requested: 'is requested',
+  confirmed: 'is confirmed',
+  declined: 'was declined',
+  expired: 'was not answered in time',
+  cancelled: 'was cancelled',
+  checked_in: 'is checked in',
+  no_show: 'was marked as missed',
+  rescheduled: 'replaces the earlier time',
+  reminder: 'is coming up',
+};
+
+export type BookingEvent = keyof typeof DESCRIPTION_BY_EVENT;
+
+interface DescribedBooking extends Pick<
+  OwnBooking,
+  'status' | 'start' | 'timeZone' | 'locationName'
+> {
+  countryCode: string;
+  vehicle: Pick<OwnBooking['vehicle'], 'make' | 'model'>;
+}
+
+/** English words, with the clock and the order of day and month that `countryCode` uses. */
+function formatStart({ start, timeZone, countryCode }: DescribedBooking): string {
+  const countryLocale = new Intl.Locale(`und-${countryCode}`).maximize();
+  const partTypes = new Intl.DateTimeFormat(countryLocale, {
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+  })
+    .formatToParts(0)
+    .map(({ type }) => type);
+  const dateLocale = partTypes.indexOf('month') < partTypes.indexOf('day') ? 'en-US' : 'en-GB';
+  const timeLocale = partTypes.includes('dayPeriod') ? 'en-US' : 'en-GB';
+  const instant = new Date(start);
+  const date = instant.toLocaleDateString(dateLocale, {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    timeZone,
+  });
+  const time = instant.toLocaleTimeString(timeLocale, { timeStyle: 'short', timeZone });
+  return `${date} at ${time}`;
+}
+
+/** The sentence that follows "Your" or "A", as SMS parts and as whole text. */
+export function describeBookingEvent(
+  booking: DescribedBooking,
+  event: BookingEvent,
+): { parts: SmsPart[]; text: string } {
+  const { vehicle, locationName, status } = booking;
+  const description =
+    event === 'rescheduled' && status === 'confirmed'
+      ? 'is confirmed for this new time'
+      : DESCRIPTION_BY_EVENT[event];
+  const parts = [
+    'booking for the ',
+    { name: `${vehicle.make} ${vehicle.model}` },
+    ' at ',
+    { name: locationName },
+    ` on ${formatStart(booking)} ${description}.`,
+  ];
+  return {
+    parts,
+    text: parts.map((part) => (typeof part === 'string' ? part : part.name)).join(''),
+  };
+}
