@@ -117,6 +117,13 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   AMBIGUOUS_IMPORT: 'Some values can be read in two ways. Choose how to read them first.',
   IMPORT_TOO_LARGE:
     'A file can have at most 10 MB (100 MB unzipped) and 50,000 rows. Split it and import each part.',
+  QUOTE_NOT_CHECKED_IN: 'This is still a quote. Check the vehicle in first.',
+  QUOTE_CHECKED_IN: 'The vehicle has been checked in, so this quote is now a job.',
+  QUOTE_EXPIRED: 'This quote has expired. The garage can give it a new date.',
+  QUOTE_LOST: 'This quote is closed. The garage can reopen it.',
+  QUOTE_NOT_ACCEPTED: 'The quote needs to be accepted before a time is booked.',
+  QUOTE_BOOKED: 'This quote already has a booking.',
+  QUOTE_NOT_BOOKED: 'Parts can be ordered once the quote has a confirmed booking.',
   FINDING_ALREADY_QUOTED: 'This finding is already on the estimate.',
 };
 

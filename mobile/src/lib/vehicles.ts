@@ -7,14 +7,14 @@ export function formatVehicleName({
   make,
   model,
 }: Pick<VehicleSummary, 'year' | 'make' | 'model'>): string {
-  return `${year} ${make} ${model}`;
+  return [year, make, model].filter(Boolean).join(' ');
 }
 
 export function formatMakeAndModel({
   make,
   model,
 }: Pick<VehicleSummary, 'make' | 'model'>): string {
-  return `${make} ${model}`;
+  return `${make} ${model}`.trim();
 }
 
 /** Adds the make to a model that consists only of digits, such as "3". */

@@ -10,6 +10,7 @@ import { priceApprovedWork, priceWork } from '../jobs/estimates/estimate-rules.j
 import { rejectInvoicedJob } from '../jobs/job-access.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
+import { rejectQuote } from '../jobs/quotes/quote-guards.js';
 import { insertBilledHours, reverseBilledHours } from '../jobs/time/billed-hours.repository.js';
 import { listUnapprovedLines } from '../jobs/work/approval-rules.js';
 import { getJobWork } from '../jobs/work/job-work.repository.js';
@@ -53,6 +54,7 @@ export class InvoiceIssuer {
   createInvoice(staff: Staff, jobId: string, input: InvoiceInput): Promise<Invoice> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJobLedger(client, staff, jobId);
+      rejectQuote(job);
       const billing = await this.prepareBilling(client, staff, job, input);
       const sources = await getDetailSources(client, jobId, billing);
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');

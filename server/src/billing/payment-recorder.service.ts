@@ -11,6 +11,7 @@ import { rejectInvoicedJob } from '../jobs/job-access.js';
 import type { Payment } from '../jobs/job-payments.schemas.js';
 import type { Job } from '../jobs/jobs.schemas.js';
 import { JobsService } from '../jobs/jobs.service.js';
+import { rejectQuote } from '../jobs/quotes/quote-guards.js';
 import { validateAmount } from '../pricing/currency-rules.js';
 import { lockInvoice } from './invoice-access.js';
 import { getInvoice } from './invoices.repository.js';
@@ -58,6 +59,7 @@ export class PaymentRecorder {
   recordDeposit(staff: Staff, jobId: string, input: PaymentInput): Promise<Job> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJobLedger(client, staff, jobId);
+      rejectQuote(job);
       await rejectInvoicedJob(client, job);
       if (job.stage === 'cancelled') {
         throw new ApiError('JOB_CANCELLED', `jobId ${jobId} has stage cancelled`);

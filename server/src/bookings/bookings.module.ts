@@ -33,6 +33,6 @@ import { SlotsService } from './slots/slots.service.js';
     ScheduleChangesService,
     SlotsService,
   ],
-  exports: [BookingStatusService],
+  exports: [BookingNotifier, BookingStatusService, SlotsService],
 })
 export class BookingsModule {}

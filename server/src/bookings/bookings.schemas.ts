@@ -102,6 +102,7 @@ const sharedFieldsSchema = z.object({
   serviceName: z.string().nullable(),
   note: z.string().nullable(),
   jobId: idSchema.nullable(),
+  quoteId: idSchema.nullish().describe('The quote that it books, until check-in'),
 });
 
 export const ownBookingSchema = sharedFieldsSchema

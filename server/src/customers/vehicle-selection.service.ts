@@ -71,7 +71,7 @@ export class VehicleSelectionService {
     return { customerId: customer.id, vehicleId: vehicle.id };
   }
 
-  private async resolveCustomerId(
+  async resolveCustomerId(
     client: DatabaseClient,
     garageId: string,
     { customerId, newCustomer, locationId }: VehicleSelection,

@@ -11,6 +11,7 @@ import { getCheckIn } from '../jobs/check-ins/check-ins.repository.js';
 import { findEstimate } from '../jobs/estimates/estimates.repository.js';
 import { type JobActor, requireJob } from '../jobs/job-access.js';
 import { getJobView } from '../jobs/job-views.repository.js';
+import { rejectQuote } from '../jobs/quotes/quote-guards.js';
 import { getJobWork } from '../jobs/work/job-work.repository.js';
 import { describeCreditNote } from './descriptions/credit-note-description.js';
 import { describeEstimate } from './descriptions/estimate-description.js';
@@ -56,6 +57,7 @@ export async function loadJobSheet(
 ): Promise<LoadedDocument> {
   const letterhead = await getLetterhead(client, await requireJob(client, staff, jobId));
   const job = await getJobView(client, jobId);
+  rejectQuote(job);
   const work = await getJobWork(client, job);
   const checkIn = await getCheckIn(client, jobId);
   return { ...letterhead, jobId, description: describeJobSheet(letterhead, job, work, checkIn) };

@@ -12,7 +12,8 @@ import { type Stage, STAGES } from './stage-rules.js';
 /** Matches the normalized forms of "JC-000123" and "123". */
 const JOB_NUMBER_PATTERN = /^(?:jc)?(\d{1,9})$/;
 
-const FILTER_CONDITIONS = `location_id = ANY ($locationIds)
+/** Excludes quotes by `sequence_number`, which is an index condition, unlike `is_quote`. */
+const FILTER_CONDITIONS = `location_id = ANY ($locationIds) AND sequence_number IS NOT NULL
   AND ($customerId::uuid IS NULL OR customer_id = $customerId)
   AND ($mechanicId::uuid IS NULL OR mechanic_id = $mechanicId)
   AND ($stage::job_stage IS NULL OR stage = $stage)

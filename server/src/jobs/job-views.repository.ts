@@ -11,6 +11,7 @@ import { DEPOSITS_JSON } from './job-payments.repository.js';
 import type { Payment } from './job-payments.schemas.js';
 import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
 import type { Job, JobSummary } from './jobs.schemas.js';
+import type { StoredQuote } from './quotes/quote-state.schemas.js';
 import type { JobTaxRow } from './taxes/job-tax-rules.js';
 import { JOB_TAX_COLUMNS } from './taxes/job-taxes.repository.js';
 import { JOB_TIME_COLUMNS } from './time/time-entry-views.repository.js';
@@ -32,14 +33,30 @@ export interface JobView
   locationAddress: string;
   locationPhone: string | null;
   ownerVehicleId: string | null;
+  storedQuote: StoredQuote | null;
 }
 
 type JobParties = Pick<JobView, 'garageName' | 'customerName' | 'vehicle' | 'ownerUserId'>;
 
+/** The `VehicleSummary` of `jobs` and its outer-joined `vehicles` row. */
+export const JOB_VEHICLE_JSON = `CASE WHEN vehicles.id IS NOT NULL THEN ${VEHICLE_SUMMARY_JSON}
+  ELSE json_build_object('plate', '', 'make', '', 'model', jobs.vehicle_description, 'year', 0,
+    'bodyType', NULL, 'paintColor', NULL) END`;
+
+const STORED_QUOTE_JSON = `CASE WHEN jobs.is_quote THEN json_build_object(
+  'expiryDate', jobs.expiry_date, 'vehicleDescription', jobs.vehicle_description,
+  'hasVehicle', jobs.vehicle_id IS NOT NULL, 'lostReason', jobs.lost_reason,
+  'quoteNumber', jobs.quote_number, 'booking', (
+    SELECT json_build_object('id', id, 'status', status,
+      'start', to_char(starts_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
+      'end', to_char(ends_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+    FROM bookings WHERE quote_id = jobs.id AND status IN ('requested', 'confirmed', 'checked_in')
+  )) END`;
+
 /** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
 export const SELECT_JOB_VIEWS = `
   SELECT ${JOB_COLUMNS},
-    ${VEHICLE_SUMMARY_JSON} AS vehicle, ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
+    ${JOB_VEHICLE_JSON} AS vehicle, ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
     customers.name AS customer_name, customers.phone AS customer_phone,
     customers.alternate_phone AS customer_alternate_phone,
     ${createUnreachableReasonSql(RECORD_OWNER_ID)},
@@ -75,10 +92,11 @@ export const SELECT_JOB_VIEWS = `
         WHERE job_id = jobs.id AND group_id = line_groups.id AND kind <> 'discount'
       ) IS NOT TRUE) AS group_mechanic_ids,
     ${JOB_TIME_COLUMNS},
+    ${STORED_QUOTE_JSON} AS stored_quote,
     ${DEPOSITS_JSON} AS deposits,
     ${RECORD_OWNER_ID} AS owner_user_id
   FROM jobs
-  JOIN vehicles ON vehicles.id = jobs.vehicle_id
+  LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
   JOIN garages ON garages.id = jobs.garage_id
   JOIN customers ON customers.id = jobs.customer_id
   JOIN locations ON locations.id = jobs.location_id`;
@@ -96,9 +114,9 @@ export function getJobParties(client: DatabaseClient, jobId: string): Promise<Jo
     {
       name: 'get_job_parties',
       text: `SELECT garages.name AS garage_name, customers.name AS customer_name,
-          ${VEHICLE_SUMMARY_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id
+          ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id
         FROM jobs
-        JOIN vehicles ON vehicles.id = jobs.vehicle_id
+        LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
         JOIN garages ON garages.id = jobs.garage_id
         JOIN customers ON customers.id = jobs.customer_id
         WHERE jobs.id = $1`,

@@ -26,12 +26,19 @@ export interface JobRow extends Pick<
   | 'deliveredAt'
 > {
   garageId: string;
-  sequenceNumber: number;
+  /** Null exactly if `isQuote` is true. */
+  sequenceNumber: number | null;
+  isQuote: boolean;
   trackingToken: string;
   workDone: string | null;
   purchaseOrder: string | null;
   /** The customer's account. Can predate a lock wait: notifications use `getJobParties`. */
   ownerUserId: string | null;
+}
+
+/** A row that is not a quote. */
+export interface CheckedInJob extends JobRow {
+  vehicleId: string;
 }
 
 /** A job is in the scope if it matches the field that is set. */
@@ -41,8 +48,8 @@ export interface JobScope {
   ownerUserId?: string;
 }
 
-type NewJob = Pick<
-  JobRow,
+export type NewJob = Pick<
+  CheckedInJob,
   | 'garageId'
   | 'sequenceNumber'
   | 'locationId'
@@ -58,10 +65,14 @@ export const JOB_COLUMNS = `jobs.id, jobs.garage_id, jobs.sequence_number, jobs.
   jobs.customer_id, jobs.vehicle_id, jobs.booking_id, jobs.mechanic_id, jobs.odometer_in,
   jobs.odometer_unit, jobs.complaint, jobs.stage, jobs.is_open, jobs.is_waiting_for_parts,
   jobs.tracking_token, jobs.promised_at, jobs.created_at, jobs.stage_changed_at, jobs.delivered_at,
-  jobs.work_done, jobs.purchase_order`;
+  jobs.work_done, jobs.purchase_order, jobs.is_quote`;
 
-const JOB_OWNER_ID = `(SELECT ${RECORD_OWNER_ID} FROM vehicles, customers
-  WHERE vehicles.id = jobs.vehicle_id AND customers.id = jobs.customer_id)`;
+/** A condition on `jobs`: a quote that has an estimate and is not lost. */
+export const IS_SENT_QUOTE = `jobs.is_quote AND jobs.lost_reason IS NULL
+  AND EXISTS (SELECT FROM estimates WHERE job_id = jobs.id OFFSET 0)`;
+
+const JOB_OWNER_ID = `(SELECT ${RECORD_OWNER_ID} FROM customers
+  LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id WHERE customers.id = jobs.customer_id)`;
 export const JOB_ROW_COLUMNS = `${JOB_COLUMNS}, ${JOB_OWNER_ID} AS owner_user_id`;
 const SELECT_JOB_IN_SCOPE = `
   SELECT ${JOB_ROW_COLUMNS} FROM jobs
@@ -87,7 +98,7 @@ export function findJobInScope(
   return client.queryOptionalRow(statement, [jobId, locationIds, trackingToken, ownerUserId]);
 }
 
-export function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promise<JobRow> {
+export function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promise<CheckedInJob> {
   return client.queryRow(
     `INSERT INTO jobs (garage_id, sequence_number, location_id, customer_id, vehicle_id,
        odometer_in, odometer_unit, complaint, tracking_token, created_at, stage_changed_at,

@@ -17,6 +17,7 @@ import { unreachableReasonSchema } from '../notifications/notifications.schemas.
 import { totalsSchema } from '../pricing/pricing.schemas.js';
 import { estimateSchema, estimateStatusSchema } from './estimates/estimates.schemas.js';
 import { jobBalanceSchema, paymentSchema } from './job-payments.schemas.js';
+import { quoteStateSchema } from './quotes/quote-state.schemas.js';
 import { STAGES } from './stage-rules.js';
 import { runningTimerSchema } from './time/time-entries.schemas.js';
 import { lineGroupSchema, unapprovedWorkSchema } from './work/line-groups.schemas.js';
@@ -113,7 +114,7 @@ export const jobSummarySchema = jobProgressSchema
     customerPhone: z.string().nullable(),
     customerAlternatePhone: z.string().nullable(),
     unreachableReason: unreachableReasonSchema,
-    vehicleId: idSchema,
+    vehicleId: idSchema.nullable().describe('Null only for a quote without a vehicle'),
     vin: z.string().nullable(),
     bookingId: idSchema.nullable(),
     mechanicId: idSchema.nullable(),
@@ -140,6 +141,9 @@ export const jobSchema = jobSummarySchema
     ...jobBalanceSchema.shape,
     deposits: z.array(paymentSchema).describe('The payments that make up depositTotal'),
     trackingUrl: z.string(),
+    quote: quoteStateSchema
+      .nullish()
+      .describe('Null for a job. A quote has stage received, isOpen false and odometerIn 0.'),
     workDone: z.string().nullable().describe('A summary for the next invoice'),
     purchaseOrder: z.string().nullable().describe("The customer's reference for the next invoice"),
     groups: z.array(lineGroupSchema),

@@ -25,6 +25,7 @@ import type {
   JobSummary,
   JobUpdate,
 } from './jobs.schemas.js';
+import { createQuoteState } from './quotes/quote-rules.js';
 import { listStageSequence } from './stage-rules.js';
 import { getPricingSettings, hasOutdatedTaxes } from './taxes/job-tax-rules.js';
 import { reassignBilledHours } from './time/billed-hours.repository.js';
@@ -157,6 +158,10 @@ export class JobsService {
       ...workSummary,
       ...calculateJobBalance(job, workSummary.approvedTotal),
       totals: calculateJobTotals(job),
+      quote:
+        job.storedQuote &&
+        createQuoteState(job.storedQuote, job, this.database.clock.getCurrentTime()),
+      canCreateInvoice: workSummary.canCreateInvoice && !job.isQuote,
       hasOutdatedTaxes: job.invoice === null && hasOutdatedTaxes(job),
       trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),
       stageSequence: listStageSequence(job.stage, job.estimateStatus === 'sent'),

@@ -1,13 +1,15 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { JOB_ROW_COLUMNS, type JobRow } from './jobs.repository.js';
+import { IS_SENT_QUOTE, JOB_ROW_COLUMNS, type JobRow } from './jobs.repository.js';
 
-/** `lastActivityAt` is the later of the job's last stage change and its last SMS. */
+/** `lastActivityAt` is the latest of the last stage change, the last SMS and a quote's dates. */
 export function findJobByTrackingToken(
   client: DatabaseClient,
   token: string,
 ): Promise<{ id: string; isOpen: boolean; lastActivityAt: string } | undefined> {
   return client.queryOptionalRow(
-    `SELECT id, is_open, greatest(stage_changed_at, (
+    `SELECT id, is_open, greatest(stage_changed_at, expiry_date, (
+       SELECT max(ends_at) FROM bookings WHERE quote_id = jobs.id
+     ), (
        SELECT max(created_at) FROM notifications WHERE ref_id = jobs.id AND channel = 'sms'
      )) AS last_activity_at
      FROM jobs WHERE tracking_token = $1`,
@@ -26,7 +28,7 @@ export async function listCustomerJobIds(
   return jobs.map((job) => job.id);
 }
 
-/** Returns the customer's jobs that are open or have a `delivered_at` after `cutoff`. */
+/** Returns the open jobs, and the jobs and sent quotes whose delivery or expiry is after `cutoff`. */
 export function listRecentCustomerJobs(
   client: DatabaseClient,
   customerId: string,
@@ -34,7 +36,8 @@ export function listRecentCustomerJobs(
 ): Promise<JobRow[]> {
   return client.queryRows(
     `SELECT ${JOB_ROW_COLUMNS} FROM jobs
-     WHERE customer_id = $1 AND (is_open OR delivered_at > $2)
+     WHERE customer_id = $1 AND (is_open OR delivered_at > $2
+       OR (${IS_SENT_QUOTE} AND expiry_date > $2))
      ORDER BY sequence_number`,
     [customerId, cutoff],
   );

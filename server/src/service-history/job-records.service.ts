@@ -26,7 +26,8 @@ import type {
 import { insertRecordReading } from '../customers/vehicles/odometer-readings.repository.js';
 import { lockJob, requireJob } from '../jobs/job-access.js';
 import { getJobTimeZone } from '../jobs/job-views.repository.js';
-import { type JobRow, publishJobChange } from '../jobs/jobs.repository.js';
+import { type CheckedInJob, publishJobChange } from '../jobs/jobs.repository.js';
+import { rejectQuote } from '../jobs/quotes/quote-guards.js';
 import {
   deleteServiceRecord,
   findJobRecord,
@@ -50,7 +51,7 @@ export class JobRecordsService {
   /** `job` must be locked. */
   async recordDelivery(
     client: DatabaseClient,
-    job: JobRow,
+    job: CheckedInJob,
     { odometer = job.odometerIn, nextService = {} }: DeliveryInput,
   ): Promise<void> {
     await lockVehicleHistory(client, job.vehicleId);
@@ -67,7 +68,7 @@ export class JobRecordsService {
   }
 
   /** `job` must be locked. The due check clears `is_superseded` on the previous reminder. */
-  async revertDelivery(client: DatabaseClient, job: JobRow): Promise<void> {
+  async revertDelivery(client: DatabaseClient, job: CheckedInJob): Promise<void> {
     await lockVehicleHistory(client, job.vehicleId);
     const record = await findJobRecord(client, job.id);
     if (record) {
@@ -78,12 +79,14 @@ export class JobRecordsService {
 
   async getServicePlan(staff: Staff, jobId: string): Promise<ServicePlan> {
     const job = await requireJob(this.database, staff, jobId);
+    rejectQuote(job);
     return this.loadServicePlan(this.database, job);
   }
 
   updateServicePlan(staff: Staff, jobId: string, update: ServicePlanUpdate): Promise<ServicePlan> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJob(client, staff, jobId);
+      rejectQuote(job);
       const record = await findJobRecord(client, jobId);
       if (!record) {
         throw new ApiError(
@@ -98,7 +101,7 @@ export class JobRecordsService {
     });
   }
 
-  private async loadServicePlan(client: DatabaseClient, job: JobRow): Promise<ServicePlan> {
+  private async loadServicePlan(client: DatabaseClient, job: CheckedInJob): Promise<ServicePlan> {
     const record = await findJobRecord(client, job.id);
     const date =
       record?.date ??
@@ -113,7 +116,7 @@ export class JobRecordsService {
 
   private async saveNextService(
     client: DatabaseClient,
-    job: JobRow,
+    job: CheckedInJob,
     record: StoredRecord,
     nextService: NextServiceInput | null,
   ): Promise<void> {
@@ -134,7 +137,7 @@ export class JobRecordsService {
     await this.checkJobVehicle(client, job);
   }
 
-  private async checkJobVehicle(client: DatabaseClient, job: JobRow): Promise<void> {
+  private async checkJobVehicle(client: DatabaseClient, job: CheckedInJob): Promise<void> {
     await this.dueCheckService.checkVehicle(client, job.vehicleId);
     // The due check cannot report a customer whose due reminder was deleted.
     await publishChange(client, 'customer', job.customerId, [job.garageId]);

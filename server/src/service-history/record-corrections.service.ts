@@ -11,7 +11,7 @@ import {
   updateDeliveryReading,
   updateIntakeReading,
 } from '../customers/vehicles/job-readings.repository.js';
-import type { JobRow } from '../jobs/jobs.repository.js';
+import type { CheckedInJob } from '../jobs/jobs.repository.js';
 import { correctDueOdometer, correctRecord } from './record-correction-rules.js';
 import { findJobRecord, updateJobRecord } from './service-records.repository.js';
 
@@ -21,7 +21,11 @@ export class RecordCorrectionsService {
   constructor(private readonly dueCheckService: DueCheckService) {}
 
   /** `job` is locked. */
-  async correctJobRecords(client: DatabaseClient, previousJob: JobRow, job: JobRow): Promise<void> {
+  async correctJobRecords(
+    client: DatabaseClient,
+    previousJob: CheckedInJob,
+    job: CheckedInJob,
+  ): Promise<void> {
     const vehicleIds = [...new Set([previousJob.vehicleId, job.vehicleId])].sort();
     for (const vehicleId of vehicleIds) {
       await lockVehicleHistory(client, vehicleId);

@@ -43,6 +43,11 @@ import { OrderSuggestionsController } from './purchasing/suggestions/order-sugge
 import { OrderSuggestionsService } from './purchasing/suggestions/order-suggestions.service.js';
 import { SuppliersController } from './purchasing/suppliers/suppliers.controller.js';
 import { SuppliersService } from './purchasing/suppliers/suppliers.service.js';
+import { QuoteBookingsController } from './quotes/quote-bookings.controller.js';
+import { QuoteBookingsService } from './quotes/quote-bookings.service.js';
+import { QuoteCheckInService } from './quotes/quote-check-in.service.js';
+import { QuotesController } from './quotes/quotes.controller.js';
+import { QuotesService } from './quotes/quotes.service.js';
 import { VehicleRemovalController } from './vehicle-removal/vehicle-removal.controller.js';
 import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service.js';
 import { VehicleTransfersController } from './vehicle-transfers/vehicle-transfers.controller.js';
@@ -70,6 +75,8 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     PartOrdersController,
     PhoneConfirmationController,
     PhoneConflictsController,
+    QuoteBookingsController,
+    QuotesController,
     StaffController,
     SuppliersController,
     VehicleRemovalController,
@@ -96,6 +103,9 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     PhoneConfirmationService,
     PhoneCorrectionService,
     PhonePropagationService,
+    QuoteBookingsService,
+    QuoteCheckInService,
+    QuotesService,
     StaffService,
     SuppliersService,
     VehicleMergesService,

@@ -18,7 +18,7 @@ export function listOwnJobs(
 ): Promise<JobView[]> {
   return client.queryRows(
     `${SELECT_JOB_VIEWS}
-     WHERE ${IS_OWN_RECORD}
+     WHERE ${IS_OWN_RECORD} AND NOT jobs.is_quote
        AND ($2::boolean IS NULL OR jobs.is_open = $2)
        AND ($3::timestamptz IS NULL OR (jobs.created_at, jobs.id) < ($3, $4))
      ORDER BY jobs.created_at DESC, jobs.id DESC

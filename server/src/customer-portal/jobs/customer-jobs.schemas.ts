@@ -10,6 +10,7 @@ import { jobPhotoSchema } from '../../job-content/photos/job-photos.schemas.js';
 import { estimateSchema, pricedWorkSchema } from '../../jobs/estimates/estimates.schemas.js';
 import { jobBalanceSchema } from '../../jobs/job-payments.schemas.js';
 import { jobProgressSchema, stageSchema } from '../../jobs/jobs.schemas.js';
+import { customerQuoteStateSchema } from '../../jobs/quotes/quote-state.schemas.js';
 import { reviewSchema } from '../reviews/reviews.schemas.js';
 
 export const ownJobQuerySchema = createPageQuerySchema(
@@ -40,6 +41,7 @@ const timelineEventSchema = z
 
 export const customerJobSchema = customerJobSummarySchema
   .extend({
+    quote: customerQuoteStateSchema.nullable().describe('Null for a job'),
     garageLogo: mediaSchema.nullable(),
     locationAddress: z.string(),
     directionsAddress: z.string().describe('locationAddress with the town and postcode'),

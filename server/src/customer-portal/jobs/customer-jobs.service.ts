@@ -15,6 +15,7 @@ import { priceApprovedWork } from '../../jobs/estimates/estimate-rules.js';
 import { type CustomerActor, requireJob } from '../../jobs/job-access.js';
 import { calculateJobBalance } from '../../jobs/job-balance-rules.js';
 import { getJobView, type JobView } from '../../jobs/job-views.repository.js';
+import { createQuoteState } from '../../jobs/quotes/quote-rules.js';
 import { listStageEvents } from '../../jobs/stage-events.repository.js';
 import { getJobWork } from '../../jobs/work/job-work.repository.js';
 import { findJobReview } from '../reviews/reviews.repository.js';
@@ -67,6 +68,7 @@ export class CustomerJobsService {
       ...job,
       ...details,
       ...calculateJobBalance(job, approvedWork?.total ?? 0),
+      quote: job.storedQuote && createQuoteState(job.storedQuote, job, this.clock.getCurrentTime()),
       garageLogo: details.logoMediaId ? this.mediaSigner.signMedia(details.logoMediaId) : null,
       pickupPeriods: this.listJobPickupPeriods(job, details),
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,

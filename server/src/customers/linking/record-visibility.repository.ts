@@ -1,9 +1,10 @@
 /**
  * The account that sees a job or booking, given its joined `customers` and `vehicles` rows. A linked
  * customer's vehicle has no link only after the owner deleted it, which also hides its records.
+ * A quote without a vehicle is visible to its customer's account.
  */
 export const RECORD_OWNER_ID = `CASE
-  WHEN vehicles.linked_vehicle_id IS NOT NULL OR vehicles.garage_customer_id <> customers.id
+  WHEN vehicles.linked_vehicle_id IS NOT NULL OR vehicles.garage_customer_id IS DISTINCT FROM customers.id
   THEN customers.linked_user_id END`;
 
 /** True if `RECORD_OWNER_ID` is $1. The first condition selects the index. */

@@ -21,5 +21,5 @@ export function getDefaultOdometerUnit(countryCode: string | undefined): 'km' | 
 }
 
 export function formatVehicleName(vehicle: { year: number; make: string; model: string }): string {
-  return `${vehicle.year} ${vehicle.make} ${vehicle.model}`;
+  return [vehicle.year, vehicle.make, vehicle.model].filter(Boolean).join(' ');
 }

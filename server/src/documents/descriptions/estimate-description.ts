@@ -127,19 +127,28 @@ export function describeEstimate(
   const formats = createPdfFormats(seller.countryCode, currency);
   const { includedLines, declinedLines } = partitionLines(estimate, formats);
   const number = `${job.number}-${estimate.version}`;
+  const quote = job.storedQuote;
+  const title = quote ? 'Quote' : 'Estimate';
+  const vehicle = describeJobVehicle(job, formats);
   return {
     ...describeSeller(seller, formats),
-    title: 'Estimate',
+    title,
     subtitle: number,
-    fileName: `estimate-${number}.pdf`,
-    parties: [describeCustomer('Prepared for', customer), describeJobVehicle(job, formats)],
+    fileName: `${title.toLowerCase()}-${number}.pdf`,
+    parties: [
+      describeCustomer('Prepared for', customer),
+      // A quote has no odometer reading.
+      quote ? { ...vehicle, details: vehicle.details.with(0, job.vehicle.plate) } : vehicle,
+    ],
     summary: describeSummary(estimate, formats),
     sections: [
       {
         kind: 'facts',
         fields: [
           { label: 'Date', value: formats.formatDate(getCalendarDate(estimate.sentAt, timeZone)) },
-          { label: 'Job', value: job.number },
+          quote
+            ? { label: 'Valid until', value: formats.formatDate(quote.expiryDate) }
+            : { label: 'Job', value: job.number },
           { label: 'Prepared by', value: estimate.sentByName },
           { label: 'Purchase order', value: job.purchaseOrder },
         ],

@@ -10,6 +10,7 @@ import { JobNotifier } from '../../jobs/job-notifier.service.js';
 import { publishJobChange } from '../../jobs/jobs.repository.js';
 import type { JobQuery } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
+import { rejectQuote } from '../../jobs/quotes/quote-guards.js';
 import { insertLineGroup } from '../../jobs/work/line-groups.repository.js';
 import type { LineItem } from '../../jobs/work/line-items.schemas.js';
 import { LineItemsService } from '../../jobs/work/line-items.service.js';
@@ -39,6 +40,7 @@ async function beginItemChange(
   itemNames: string[],
 ): Promise<void> {
   const job = await lockJob(client, staff, jobId);
+  rejectQuote(job);
   const { items } = await getInspection(client, jobId);
   const initialNames = items.length > 0 ? [] : (await getChecklist(client, job.garageId)).itemNames;
   const insertedCount = await insertInspectionItems(client, jobId, [...initialNames, ...itemNames]);

@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { VEHICLE_SUMMARY_JSON } from '../../customers/vehicles/vehicles.repository.js';
+import { JOB_VEHICLE_JSON } from '../../jobs/job-views.repository.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 import type { MessageThread, ThreadQuery, UnreadThreadCount } from './threads.schemas.js';
 
@@ -35,13 +35,13 @@ export function listThreads(
      )
      SELECT jobs.id, is_unread, last_sequence_number, unread_count, sender, text, sent_at,
        split_part(staff_name, ' ', 1) AS staff_first_name,
-       customers.name AS customer_name, ${VEHICLE_SUMMARY_JSON} AS vehicle
+       customers.name AS customer_name, ${JOB_VEHICLE_JSON} AS vehicle
      FROM threads
      JOIN messages
        ON messages.job_id = threads.job_id AND messages.sequence_number = last_sequence_number
      JOIN jobs ON jobs.id = threads.job_id
      JOIN customers ON customers.id = jobs.customer_id
-     JOIN vehicles ON vehicles.id = jobs.vehicle_id
+     LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
      ${pageOrder}`,
     [locationIds, cursor?.isUnread, cursor?.lastSequenceNumber, limit + 1],
   );

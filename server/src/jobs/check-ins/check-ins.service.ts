@@ -6,6 +6,7 @@ import { Database } from '../../common/database/database.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { lockJob, requireJob } from '../job-access.js';
 import { publishJobChange } from '../jobs.repository.js';
+import { rejectQuote } from '../quotes/quote-guards.js';
 import { isSameCondition } from './check-in-rules.js';
 import { getCheckIn, storeSignature, upsertCheckIn } from './check-ins.repository.js';
 import type { CheckIn, CheckInUpdate, SignatureInput } from './check-ins.schemas.js';
@@ -57,6 +58,7 @@ export class CheckInsService {
   ): Promise<CheckIn> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockJob(client, staff, jobId);
+      rejectQuote(job);
       await operation(client);
       await publishJobChange(client, job);
       return getCheckIn(client, jobId);

@@ -11,6 +11,7 @@ import { isStaffActor, type JobActor, lockEditableJob, lockJob } from '../job-ac
 import { JobNotifier } from '../job-notifier.service.js';
 import { getJobParties } from '../job-views.repository.js';
 import { type JobRow, publishJobChange } from '../jobs.repository.js';
+import { rejectUnacceptableQuote } from '../quotes/quote-guards.js';
 import { StageRecorder } from '../stage-recorder.service.js';
 import { isBeforeStage } from '../stage-rules.js';
 import { snapshotJobTaxes } from '../taxes/job-taxes.repository.js';
@@ -69,6 +70,9 @@ export class EstimateResponsesService {
       const work = await getJobWork(client, job);
       const estimate = requirePendingEstimate(work, estimateId);
       const isApproved = response.status === 'approved';
+      if (isApproved) {
+        await rejectUnacceptableQuote(client, job);
+      }
       const partialApproval = isApproved ? createPartialApproval(work, estimate, response) : null;
       const answer = { ...response, partialApproval };
       const author = await getResponseAuthor(client, actor, jobId);
@@ -90,6 +94,7 @@ export class EstimateResponsesService {
   ): Promise<Estimate> {
     return this.database.runTransaction(staff, async (client) => {
       const job = await lockEditableJob(client, staff, jobId);
+      await rejectUnacceptableQuote(client, job);
       const work = await getJobWork(client, job);
       const isSelected = createGroupFilter(work, selection);
       const content = priceWork(work, isSelected);
@@ -134,7 +139,7 @@ export class EstimateResponsesService {
     const now = this.clock.getCurrentTime();
     const estimate = await storeEstimateResponse(client, estimateId, response, now);
     await recordChange(client, createAnswerChange(estimate));
-    if (status === 'approved' && isBeforeStage(job.stage, 'in_progress')) {
+    if (status === 'approved' && !job.isQuote && isBeforeStage(job.stage, 'in_progress')) {
       const change = { stage: 'in_progress', byUserId: userId, byName: name } as const;
       await this.stageRecorder.recordStageChange(client, job, change);
     }
@@ -142,7 +147,7 @@ export class EstimateResponsesService {
     const staffUserIds = (await listJobRecipientIds(client, job)).filter((id) => id !== userId);
     await this.jobNotifier.notifyStaff(client, job, staffUserIds, {
       kind: `estimate_${status}`,
-      text: `${customerName} ${partialApproval ? 'approved part of' : status} the estimate.`,
+      text: `${customerName} ${partialApproval ? 'approved part of' : status} the ${job.isQuote ? 'quote' : 'estimate'}.`,
     });
     await publishJobChange(client, job);
     return estimate;

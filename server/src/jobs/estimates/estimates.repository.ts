@@ -51,6 +51,29 @@ export async function insertEstimate(
   );
 }
 
+/** Inserts the answers of the rows `estimate` on the date of `instantSql`, except those of quotes. */
+function createAnswerInsertSql(instantSql: string): string {
+  return `INSERT INTO estimate_answers (estimate_id, location_id, date, quoted_total, approved_total)
+    SELECT estimate.id, location_id, timezone(locations.time_zone, ${instantSql})::date,
+      greatest(additional_total, 0),
+      CASE status WHEN 'declined' THEN 0
+        ELSE greatest(least((partial_approval -> 'additionalTotal')::numeric, additional_total), 0)
+      END
+    FROM estimate JOIN jobs ON jobs.id = job_id JOIN locations ON locations.id = location_id
+    WHERE NOT jobs.is_quote`;
+}
+
+/** Adds the answers of a checked-in quote to the sales report, on the date of its check-in. */
+export async function insertQuoteAnswers(client: DatabaseClient, jobId: string): Promise<void> {
+  await client.executeStatement(
+    `WITH estimate AS (
+       SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = $1 AND responded_at IS NOT NULL
+     )
+     ${createAnswerInsertSql('jobs.created_at')}`,
+    [jobId],
+  );
+}
+
 /** Also stores the answer's date and totals in `estimate_answers`, which the sales report reads. */
 export function storeEstimateResponse(
   client: DatabaseClient,
@@ -65,13 +88,7 @@ export function storeEstimateResponse(
        WHERE id = $1
        RETURNING ${ESTIMATE_COLUMNS}
      ), answer AS (
-       INSERT INTO estimate_answers (estimate_id, location_id, date, quoted_total, approved_total)
-       SELECT estimate.id, location_id, timezone(locations.time_zone, responded_at)::date,
-         greatest(additional_total, 0),
-         CASE status WHEN 'declined' THEN 0
-           ELSE greatest(least((partial_approval -> 'additionalTotal')::numeric, additional_total), 0)
-         END
-       FROM estimate JOIN jobs ON jobs.id = job_id JOIN locations ON locations.id = location_id
+       ${createAnswerInsertSql('responded_at')}
      )
      SELECT * FROM estimate`,
     [

@@ -12,6 +12,7 @@ import { JobNotifier } from '../job-notifier.service.js';
 import { type JobRow, publishJobChange } from '../jobs.repository.js';
 import type { Job } from '../jobs.schemas.js';
 import { JobsService } from '../jobs.service.js';
+import { rejectUnacceptableQuote } from '../quotes/quote-guards.js';
 import { StageRecorder } from '../stage-recorder.service.js';
 import { snapshotJobTaxes } from '../taxes/job-taxes.repository.js';
 import { getJobWork } from '../work/job-work.repository.js';
@@ -39,6 +40,7 @@ export class EstimatesService {
     return this.database.runTransaction(staff, async (client) => {
       await lockOpenGarage(client, staff.garageId);
       const job = await lockEditableJob(client, staff, jobId);
+      await rejectUnacceptableQuote(client, job);
       const work = await getJobWork(client, job);
       if (!canSendEstimate(work)) {
         throw new ApiError('NOTHING_TO_SEND', `jobId ${jobId} has no unsent change`);
@@ -80,7 +82,7 @@ export class EstimatesService {
     job: JobRow,
     content: PricedWork,
   ): Promise<void> {
-    if (shouldAwaitApproval(job.stage, content)) {
+    if (!job.isQuote && shouldAwaitApproval(job.stage, content)) {
       const author = { byUserId: staff.userId, byName: staff.name };
       return this.stageRecorder.recordStageChange(client, job, {
         ...author,

@@ -5,6 +5,7 @@ import { REDACTED, requireFound } from '../../common/errors/api-error.js';
 import { generateToken } from '../../common/tokens.js';
 import { type CustomerActor, lockJob } from '../job-access.js';
 import type { JobView } from '../job-views.repository.js';
+import { rejectQuote } from '../quotes/quote-guards.js';
 import { listStageEvents } from '../stage-events.repository.js';
 import { TrackingService } from '../tracking/tracking.service.js';
 import { findJobByShareToken, upsertShareToken } from './share-links.repository.js';
@@ -22,6 +23,7 @@ export class ShareLinksService {
   createShareLink(actor: CustomerActor, jobId: string): Promise<ShareLink> {
     return this.database.runTransaction(actor, async (client) => {
       const job = await lockJob(client, actor, jobId);
+      rejectQuote(job);
       this.trackingService.rejectExpiredLink(job.isOpen, job.stageChangedAt);
       const token = await upsertShareToken(client, job.id, generateToken());
       return { url: new URL(`/s/${token}`, this.config.webAppUrl).href };

@@ -12,6 +12,7 @@ import { createPage, type Page } from '../../common/pagination.js';
 import { lockStaffMember } from '../../garages/staff/staff.repository.js';
 import { lockJob, requireJob } from '../job-access.js';
 import { getJobTimeZone } from '../job-views.repository.js';
+import { rejectQuote } from '../quotes/quote-guards.js';
 import {
   deleteTimeEntry,
   listEntriesEndingAfter,
@@ -92,6 +93,7 @@ export class TimeEntriesService {
     oldEntry?: TimeEntry,
   ): Promise<TimeEntry> {
     const job = await lockJob(client, admin, values.jobId);
+    rejectQuote(job);
     validateEntryRange(values, this.clock.getCurrentTime());
     await rejectOverlap(client, values);
     const row = { ...values, locationId: job.locationId, tappedAt: null };

@@ -10,6 +10,7 @@ import { lockStaffMember } from '../../garages/staff/staff.repository.js';
 import { lockJob } from '../job-access.js';
 import type { Job } from '../jobs.schemas.js';
 import { JobsService } from '../jobs.service.js';
+import { rejectQuote } from '../quotes/quote-guards.js';
 import {
   deleteTimeEntry,
   endTimeEntry,
@@ -82,6 +83,7 @@ export class TimersService {
     await this.database.runTransaction(staff, async (client) => {
       const member = await lockStaffMember(client, staff.garageId, staff.id);
       const job = await lockJob(client, requireFound(member, 'job', { jobId }), jobId);
+      rejectQuote(job);
       const tappedAt = resolveTapTime(deviceTimes, job.createdAt, this.clock.getCurrentTime());
       if (action === 'start' && !job.isOpen && !isBefore(tappedAt, job.stageChangedAt)) {
         throw new ApiError(

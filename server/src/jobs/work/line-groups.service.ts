@@ -9,6 +9,7 @@ import { lockStaffMemberForShare } from '../../garages/staff/staff.repository.js
 import { lockEditableJob } from '../job-access.js';
 import type { JobRow } from '../jobs.repository.js';
 import { JobsService } from '../jobs.service.js';
+import { rejectQuote } from '../quotes/quote-guards.js';
 import { createGroupSummarizer, listGroupLines } from './group-rules.js';
 import { getJobWork } from './job-work.repository.js';
 import { validateApprovalLimit } from './limit-rules.js';
@@ -52,6 +53,7 @@ export class LineGroupsService {
       }
       const job = await lockGroupJob(client, staff, groupId);
       if (mechanicId && mechanicId !== (await findLineGroup(client, groupId))?.mechanicId) {
+        rejectQuote(job);
         await this.jobsService.notifyAssignee(client, staff, job, mechanicId, 'part of this job');
       }
       const group = await applyGroupUpdate(client, job.id, groupId, update);

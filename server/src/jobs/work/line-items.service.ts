@@ -8,6 +8,7 @@ import { requireFound } from '../../common/errors/api-error.js';
 import { isAdjustment } from '../../pricing/line-total-rules.js';
 import { lockJob, rejectInvoicedJob } from '../job-access.js';
 import { type JobRow, publishJobChange } from '../jobs.repository.js';
+import { rejectQuote } from '../quotes/quote-guards.js';
 import { getJobPricing } from '../taxes/job-taxes.repository.js';
 import { removeLine } from './approval-rules.js';
 import type { JobWork } from './group-rules.js';
@@ -92,6 +93,9 @@ export class LineItemsService {
     await rejectInvoicedJob(client, job);
     const { currency } = await getJobPricing(client, job.id);
     for (const input of inputs) {
+      if (input.isUsed) {
+        rejectQuote(job);
+      }
       const line = await insertGroupedLine(client, job, input, currency);
       const mover = createStockMover(staff, input);
       await this.partUsageService.setLineUsage(client, mover, [line], input.isUsed ?? false);
@@ -153,6 +157,7 @@ export class LineItemsService {
   ): Promise<LineItem> {
     return this.database.runTransaction(staff, async (client) => {
       const { job, line } = await this.lockLineItem(client, staff, lineItemId);
+      rejectQuote(job);
       const mover = createStockMover(staff, usage);
       await this.partUsageService.setLineUsage(client, mover, [line], usage.isUsed);
       return publishLine(client, job, lineItemId);

@@ -41,7 +41,7 @@ export function listDeclinedLines(
        JOIN line_items ON line_items.job_id = jobs.id
        JOIN line_groups ON line_groups.id = line_items.group_id
        WHERE jobs.vehicle_id = ANY (list_ownership_chain_ids($2)) AND jobs.location_id = ANY ($1)
-         AND kind <> 'discount' AND rate_pct IS NULL
+         AND NOT jobs.is_quote AND kind <> 'discount' AND rate_pct IS NULL
      ), declined_lines AS (
        SELECT * FROM vehicle_lines
        WHERE status = 'declined' AND NOT is_offer_closed

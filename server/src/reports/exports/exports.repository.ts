@@ -21,7 +21,8 @@ const IS_UNBOUNDED = 'NOT (isfinite($4::date) OR isfinite($5::date))';
 function createJobInRangeSql(jobCondition: string): string {
   return `(${IS_UNBOUNDED} OR (
     SELECT true FROM jobs JOIN locations ON locations.id = location_id
-    WHERE ${jobCondition} AND ${createInstantRangeSql('jobs.created_at', 'time_zone')} LIMIT 1))`;
+    WHERE ${jobCondition} AND NOT is_quote
+      AND ${createInstantRangeSql('jobs.created_at', 'time_zone')} LIMIT 1))`;
 }
 
 const CUSTOMER_BATCH = `

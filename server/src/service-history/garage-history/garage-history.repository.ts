@@ -17,7 +17,7 @@ export function listVehicleJobs(
 ): Promise<JobView[]> {
   return client.queryRows(
     `WITH vehicle_jobs AS MATERIALIZED (
-       SELECT * FROM jobs WHERE vehicle_id = ANY (list_ownership_chain_ids($1))
+       SELECT * FROM jobs WHERE vehicle_id = ANY (list_ownership_chain_ids($1)) AND NOT is_quote
      ), jobs AS (
        SELECT * FROM vehicle_jobs AS jobs
        WHERE location_id = ANY ($2) AND ($3::integer IS NULL OR sequence_number < $3)

@@ -10,12 +10,13 @@ import { ApiError } from '../../common/errors/api-error.js';
 import { lockGarage, markGarageClosed } from '../../garages/garages.repository.js';
 import { lockMemberships, lockStaffMembers } from '../../garages/staff/staff.repository.js';
 import { retractPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
-import { getJob, type JobRow } from '../../jobs/jobs.repository.js';
+import type { CheckedInJob } from '../../jobs/jobs.repository.js';
 import { StageRecorder } from '../../jobs/stage-recorder.service.js';
 import { JobRecordsService } from '../../service-history/job-records.service.js';
 import { JobCancellationService } from '../jobs/job-cancellation.service.js';
 import { lockOpenJobs } from '../jobs/job-locks.repository.js';
 import { MembershipService } from '../memberships/membership.service.js';
+import { markLocationQuotesLost } from '../quotes/quotes.repository.js';
 
 const CLOSURE_NOTE = 'The garage is no longer on Baylight. Call them about your vehicle.';
 
@@ -43,6 +44,7 @@ export class GarageClosureService {
       await lockStaffMembers(client, garageId);
       await lockGarageSchedules(client, garageId);
       await this.closeOpenJobs(client, staff);
+      await markLocationQuotesLost(client, staff.locationIds, 'The garage closed');
       await this.membershipService.removeAllMembers(client, garageId);
       await this.bookingStatusService.cancelLocationBookings(client, staff.locationIds);
       await markGarageClosed(client, garageId, this.clock.getCurrentTime());
@@ -50,8 +52,7 @@ export class GarageClosureService {
   }
 
   private async closeOpenJobs(client: DatabaseClient, admin: Staff): Promise<void> {
-    for (const { id } of await lockOpenJobs(client, admin.locationIds)) {
-      const job = await getJob(client, id);
+    for (const job of await lockOpenJobs(client, admin.locationIds)) {
       if (job.stage === 'ready') {
         await this.deliverJob(client, admin, job);
       } else {
@@ -60,7 +61,7 @@ export class GarageClosureService {
     }
   }
 
-  private async deliverJob(client: DatabaseClient, admin: Staff, job: JobRow): Promise<void> {
+  private async deliverJob(client: DatabaseClient, admin: Staff, job: CheckedInJob): Promise<void> {
     await this.stageRecorder.recordStageChange(client, job, {
       stage: 'delivered',
       byUserId: admin.userId,

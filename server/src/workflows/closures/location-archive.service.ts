@@ -16,6 +16,7 @@ import {
 import type { Location } from '../../garages/locations/locations.schemas.js';
 import { listStaffMembers, lockMemberships } from '../../garages/staff/staff.repository.js';
 import { countOpenJobsByStage } from '../../jobs/job-lists.repository.js';
+import { markLocationQuotesLost } from '../quotes/quotes.repository.js';
 
 /** An archived location stays in each staff scope, so its jobs, invoices and parts stay readable. */
 @Injectable()
@@ -34,6 +35,7 @@ export class LocationArchiveService {
       await this.requireArchivableLocation(client, admin, locationId);
       const location = await this.storeArchiveState(client, locationId, true);
       await this.bookingStatusService.cancelLocationBookings(client, [locationId]);
+      await markLocationQuotesLost(client, [locationId], 'The location was archived');
       return location;
     });
   }

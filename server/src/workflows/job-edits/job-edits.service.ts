@@ -15,9 +15,10 @@ import { storeSignature } from '../../jobs/check-ins/check-ins.repository.js';
 import { clearMismatchedComebacks } from '../../jobs/check-ins/comebacks.repository.js';
 import { lockJob, rejectInvoicedJob, requireJob } from '../../jobs/job-access.js';
 import { getJobView } from '../../jobs/job-views.repository.js';
-import { getJob, type JobRow, updateJobIntake } from '../../jobs/jobs.repository.js';
+import { type CheckedInJob, getJob, updateJobIntake } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
+import { rejectQuote } from '../../jobs/quotes/quote-guards.js';
 import { RecordCorrectionsService } from '../../service-history/record-corrections.service.js';
 import { lockCustomersAndJobs } from '../merges/merge-guards.js';
 import type { JobEdit } from './job-edits.schemas.js';
@@ -70,7 +71,8 @@ export class JobEditsService {
       if (edit.customerId ?? edit.vehicleId) {
         await lockJobParties(client, staff, jobId, edit);
       }
-      let job = await lockJob(client, staff, jobId);
+      const job = await lockJob(client, staff, jobId);
+      rejectQuote(job);
       const editedJob = { ...job, ...edit };
       if (INTAKE_FIELD_NAMES.some((name) => editedJob[name] !== job[name])) {
         await rejectInvoicedJob(client, job);
@@ -78,9 +80,8 @@ export class JobEditsService {
         await this.correctIntake(client, staff, job, edit);
         const after = await getIntakeValues(client, jobId);
         await recordChange(client, { entity: 'job', jobId, before, after });
-        job = await getJob(client, jobId);
       }
-      await this.jobsService.applyUpdate(client, staff, job, edit);
+      await this.jobsService.applyUpdate(client, staff, await getJob(client, jobId), edit);
       return this.jobsService.loadJob(client, staff, jobId);
     });
   }
@@ -88,7 +89,7 @@ export class JobEditsService {
   private async correctIntake(
     client: DatabaseClient,
     staff: Staff,
-    previousJob: JobRow,
+    previousJob: CheckedInJob,
     edit: JobEdit,
   ): Promise<void> {
     const job = await this.resolveEdit(client, previousJob, edit);
@@ -120,7 +121,11 @@ export class JobEditsService {
   }
 
   /** Returns `job` with `edit`, and with the defaults of `vehicleId` and `odometerUnit`. */
-  private async resolveEdit(client: DatabaseClient, job: JobRow, edit: JobEdit): Promise<JobRow> {
+  private async resolveEdit(
+    client: DatabaseClient,
+    job: CheckedInJob,
+    edit: JobEdit,
+  ): Promise<CheckedInJob> {
     const editedJob = { ...job, ...edit };
     const { customerId, locationId } = editedJob;
     if (customerId === job.customerId && editedJob.vehicleId === job.vehicleId) {

@@ -7,7 +7,7 @@ import { findStrictMatch } from '../../customers/linking/vehicle-matching-rules.
 import { recordVehicleTransfer } from '../../customers/vehicles/vehicle-changes.js';
 import { listCustomerVehicles, lockVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import { VehiclesService } from '../../customers/vehicles/vehicles.service.js';
-import type { JobRow } from '../../jobs/jobs.repository.js';
+import type { CheckedInJob } from '../../jobs/jobs.repository.js';
 import { hasOtherRecords } from './vehicle-reassignment.repository.js';
 
 /** Handles a vehicle that was registered under the wrong customer. */
@@ -22,7 +22,11 @@ export class VehicleReassignmentService {
    * Returns the ID of the row of `customerId` for the vehicle of `job`. A missing row is moved from
    * the previous customer, or copied if it has other records. Both customers and `job` are locked.
    */
-  async reassignVehicle(client: DatabaseClient, job: JobRow, customerId: string): Promise<string> {
+  async reassignVehicle(
+    client: DatabaseClient,
+    job: CheckedInJob,
+    customerId: string,
+  ): Promise<string> {
     const vehicle = await lockVehicle(client, job.vehicleId);
     const candidates = await listCustomerVehicles(client, customerId);
     const match = findStrictMatch(vehicle, candidates);

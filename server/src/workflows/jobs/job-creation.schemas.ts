@@ -11,6 +11,11 @@ export const jobInputSchema = jobUpdateSchema
     bookingId: idSchema
       .optional()
       .describe('A confirmed or checked-in booking of this location and customer'),
+    quoteId: idSchema
+      .optional()
+      .describe(
+        'A quote of this location and customer, which becomes the job. Defaults to that of bookingId.',
+      ),
     odometerIn: odometerSchema,
     complaint: noteSchema,
   })

@@ -18,6 +18,7 @@ import { JobsService } from '../../jobs/jobs.service.js';
 import { StageRecorder } from '../../jobs/stage-recorder.service.js';
 import { insertAutomaticFees } from '../../jobs/work/line-items.repository.js';
 import { ServicePackagesService } from '../../jobs/work/service-packages.service.js';
+import { QuoteCheckInService } from '../quotes/quote-check-in.service.js';
 import type { JobInput } from './job-creation.schemas.js';
 
 @Injectable()
@@ -30,6 +31,7 @@ export class JobCreationService {
     private readonly vehiclesService: VehiclesService,
     private readonly jobsService: JobsService,
     private readonly packagesService: ServicePackagesService,
+    private readonly quoteCheckInService: QuoteCheckInService,
     private readonly stageRecorder: StageRecorder,
   ) {}
 
@@ -42,8 +44,9 @@ export class JobCreationService {
       if (input.mechanicId) {
         await lockStaffMemberForShare(client, staff.garageId, input.mechanicId);
       }
-      if (input.bookingId) {
-        const bookingKey = { id: input.bookingId, locationId: input.locationId };
+      const { quote, bookingId } = await this.quoteCheckInService.claimQuote(client, staff, input);
+      if (bookingId) {
+        const bookingKey = { id: bookingId, locationId: input.locationId };
         await this.bookingStatusService.claimForJob(client, bookingKey, input.customerId);
       }
       const { customerId, vehicle } = await this.vehicleSelectionService.resolveSelection(
@@ -54,6 +57,7 @@ export class JobCreationService {
       await this.vehiclesService.recordOdometer(client, vehicle, input.odometerIn);
       const newJob = {
         ...input,
+        bookingId,
         garageId: staff.garageId,
         sequenceNumber: await incrementCounter(client, staff.garageId, 'job'),
         customerId,
@@ -61,7 +65,9 @@ export class JobCreationService {
         odometerUnit: vehicle.odometerUnit,
         trackingToken: generateToken(),
       };
-      const job = await insertJob(client, newJob, this.clock.getCurrentTime());
+      const job = quote
+        ? await this.quoteCheckInService.convertQuote(client, staff, quote, newJob)
+        : await insertJob(client, newJob, this.clock.getCurrentTime());
       await markIntakeReading(client, job);
       await insertAutomaticFees(client, job);
       const { mechanicId, promisedAt } = input;
@@ -71,7 +77,7 @@ export class JobCreationService {
         byUserId: staff.userId,
         byName: staff.name,
       });
-      const service = input.bookingId && (await findBookedService(client, input.bookingId));
+      const service = !quote && bookingId && (await findBookedService(client, bookingId));
       if (service) {
         await this.packagesService.addServiceLines(client, staff, job, service);
       }

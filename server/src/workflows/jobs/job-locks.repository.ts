@@ -1,11 +1,13 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { type CheckedInJob, JOB_ROW_COLUMNS } from '../../jobs/jobs.repository.js';
 
 export function lockOpenJobs(
   client: DatabaseClient,
   locationIds: string[],
-): Promise<{ id: string }[]> {
+): Promise<CheckedInJob[]> {
   return client.queryRows(
-    'SELECT id FROM jobs WHERE location_id = ANY ($1) AND is_open ORDER BY id FOR NO KEY UPDATE',
+    `SELECT ${JOB_ROW_COLUMNS} FROM jobs
+     WHERE location_id = ANY ($1) AND is_open ORDER BY id FOR NO KEY UPDATE`,
     [locationIds],
   );
 }

@@ -8,9 +8,10 @@ import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
 import { hasPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
 import { lockJob } from '../../jobs/job-access.js';
-import type { JobRow } from '../../jobs/jobs.repository.js';
+import type { CheckedInJob } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
 import { JobsService } from '../../jobs/jobs.service.js';
+import { rejectQuote } from '../../jobs/quotes/quote-guards.js';
 import { StageRecorder } from '../../jobs/stage-recorder.service.js';
 import { classifyStageMove } from '../../jobs/stage-rules.js';
 import { PartUsageService } from '../../jobs/work/part-usage.service.js';
@@ -38,6 +39,7 @@ export class JobStagesService {
         await lockOpenGarage(client, staff.garageId);
       }
       const job = await lockJob(client, staff, jobId);
+      rejectQuote(job);
       if (job.stage !== expectedStage) {
         throw new ApiError(
           'STAGE_CONFLICT',
@@ -84,7 +86,7 @@ export class JobStagesService {
   private async applyDeliveryEffects(
     client: DatabaseClient,
     staff: Staff,
-    job: JobRow,
+    job: CheckedInJob,
     input: StageMoveInput,
   ): Promise<void> {
     if (input.stage === 'delivered' && input.shouldUseRemainingParts) {

@@ -12,8 +12,10 @@ import { CustomersService } from '../../customers/customers.service.js';
 import { LinkingService } from '../../customers/linking/linking.service.js';
 import { listCustomerVehicles } from '../../customers/vehicles/vehicles.repository.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
-import { getJob } from '../../jobs/jobs.repository.js';
-import { listCustomerJobIds } from '../../jobs/tracking-tokens.repository.js';
+import {
+  listCustomerJobIds,
+  listRecentCustomerJobs,
+} from '../../jobs/tracking-tokens.repository.js';
 import { TrackingService } from '../../jobs/tracking/tracking.service.js';
 import {
   findRevokedSource,
@@ -122,9 +124,12 @@ export class CustomerMergesService {
     });
     await setCustomerLink(client, result.id, result.linkedUserId);
     await this.linkingService.linkVehicles(client, [result.id]);
-    for (const jobId of revokedJobIds) {
-      const job = await getJob(client, jobId);
-      if (job.isOpen) {
+    for (const job of await listRecentCustomerJobs(
+      client,
+      result.id,
+      client.clock.getCurrentTime(),
+    )) {
+      if (revokedJobIds.includes(job.id)) {
         await this.jobNotifier.sendTrackingLink(client, job);
       }
     }

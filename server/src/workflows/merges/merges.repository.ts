@@ -39,7 +39,7 @@ export function countCustomerRecords(
 ): Promise<{ vehicleCount: number; jobCount: number }> {
   return client.queryRow(
     `SELECT (SELECT count(*) FROM vehicles WHERE garage_customer_id = $1) AS vehicle_count,
-       (SELECT count(*) FROM jobs WHERE customer_id = $1) AS job_count`,
+       (SELECT count(*) FROM jobs WHERE customer_id = $1 AND NOT is_quote) AS job_count`,
     [customerId],
   );
 }

@@ -10,6 +10,7 @@ import { RateLimitsService } from '../../../common/rate-limits/rate-limits.servi
 import { EMAIL_LIMIT } from '../../../documents/emails/document-emails.service.js';
 import { lockJob } from '../../../jobs/job-access.js';
 import { setWaitingForParts } from '../../../jobs/jobs.repository.js';
+import { rejectUnbookedQuote } from '../../../jobs/quotes/quote-guards.js';
 import { requireSupplier, upsertSupplierAssignments } from '../suppliers/suppliers.repository.js';
 import { lockPartOrder } from './order-access.js';
 import { OrderNotifier } from './order-notifier.service.js';
@@ -58,7 +59,9 @@ export class OrderCreationService {
         );
       }
       for (const jobId of new Set(items.flatMap((item) => item.jobId ?? []).toSorted())) {
-        await setWaitingForParts(client, await lockJob(client, staff, jobId), true);
+        const job = await lockJob(client, staff, jobId);
+        await rejectUnbookedQuote(client, job);
+        await setWaitingForParts(client, job, true);
       }
       const orders = await this.insertOrders(client, staff, input);
       await upsertSupplierAssignments(client, supplierId, items);

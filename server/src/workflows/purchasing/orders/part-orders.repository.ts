@@ -31,7 +31,7 @@ const SELECT_ORDERS = `
     vehicles.model AS vehicle_model,
     concat_ws(' ', vehicles.year, vehicles.make, vehicles.model) AS vehicle_name,
     (SELECT status FROM notifications WHERE id = notification_id) AS email_status,
-    jobs.id IS NOT NULL AND (jobs.stage = 'cancelled' OR NOT EXISTS (
+    jobs.id IS NOT NULL AND (jobs.stage = 'cancelled' OR jobs.lost_reason IS NOT NULL OR NOT EXISTS (
       SELECT FROM line_items WHERE id = line_item_id AND status <> 'declined' OFFSET 0)) AS is_obsolete
   FROM part_orders
   JOIN suppliers ON suppliers.id = part_orders.supplier_id

@@ -26,8 +26,8 @@ function createOrderQtySql(condition: string): string {
 }
 
 /**
- * Returns the approved, unused part lines of the open jobs before `quality_check`, oldest first.
- * `OFFSET 0` keeps the plan at one index probe per open job.
+ * Returns the approved, unused part lines of the open jobs before `quality_check`, oldest first,
+ * and then those of booked quotes. `OFFSET 0` keeps the plan at one index probe per open job.
  */
 export function listLineDemands(
   client: DatabaseClient,
@@ -44,7 +44,15 @@ export function listLineDemands(
        ${createOrderQtySql(`line_item_id = line.id AND status = 'received'`)} AS received_qty,
        ${createOrderQtySql(`part_id = parts.id AND line_item_id IS NULL AND status = 'ordered'`)}
          AS stock_ordered_qty
-     FROM jobs
+     FROM (
+       SELECT id, number, location_id, vehicle_id, is_quote FROM jobs
+       WHERE location_id = ANY ($1) AND is_open AND stage NOT IN ('quality_check', 'ready')
+       UNION ALL
+       SELECT id, number, location_id, vehicle_id, is_quote FROM jobs
+       WHERE id = ANY (ARRAY(
+         SELECT quote_id FROM bookings
+         WHERE quote_id IS NOT NULL AND location_id = ANY ($1) AND status IN ('confirmed', 'checked_in')))
+     ) AS jobs
      CROSS JOIN LATERAL (
        SELECT * FROM line_items
        WHERE job_id = jobs.id AND kind = 'part' AND NOT is_used
@@ -52,8 +60,7 @@ export function listLineDemands(
        OFFSET 0
      ) AS line
      LEFT JOIN parts ON parts.id = line.part_id
-     WHERE jobs.location_id = ANY ($1) AND jobs.is_open AND jobs.stage NOT IN ('quality_check', 'ready')
-     ORDER BY line.sequence_number`,
+     ORDER BY jobs.is_quote, line.sequence_number`,
     [locationIds, sourceLocationIds],
   );
 }

@@ -1,0 +1,120 @@
+import { Injectable } from '@nestjs/common';
+import { BookingNotifier, type Party } from '../../bookings/booking-notifier.service.js';
+import { calculateReminderTime } from '../../bookings/booking-rules.js';
+import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { insertBooking } from '../../bookings/bookings.repository.js';
+import { SlotsService } from '../../bookings/slots/slots.service.js';
+import { Clock } from '../../common/clock.js';
+import { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { copyVehicleToCustomer } from '../../customers/linking/vehicle-copies.repository.js';
+import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
+import { lockVehicleLists } from '../../customers/vehicles/plate-uniqueness.repository.js';
+import { getPlateKey } from '../../customers/vehicles/vehicle-rules.js';
+import {
+  findOwnVehicle,
+  listCustomerVehicles,
+} from '../../customers/vehicles/vehicles.repository.js';
+import { isStaffActor, type JobActor, type TrackingActor } from '../../jobs/job-access.js';
+import { rejectLostQuote, requireQuoteState } from '../../jobs/quotes/quote-guards.js';
+import type { QuoteState } from '../../jobs/quotes/quote-state.schemas.js';
+import { lockQuote, type QuoteRow, rejectBookedQuote } from './quote-access.js';
+import { attachQuoteBooking, updateQuote } from './quotes.repository.js';
+import type { QuoteBookingInput } from './quotes.schemas.js';
+
+/** Books a time for an accepted quote. A customer's booking is a request, as any other is. */
+@Injectable()
+export class QuoteBookingsService {
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+    private readonly bookingNotifier: BookingNotifier,
+    private readonly bookingStatusService: BookingStatusService,
+    private readonly slotsService: SlotsService,
+    private readonly vehicleSelectionService: VehicleSelectionService,
+  ) {}
+
+  bookQuote(actor: JobActor, quoteId: string, input: QuoteBookingInput): Promise<QuoteState> {
+    return this.database.runTransaction(actor, async (client) => {
+      const { quote, location } = await lockQuote(client, actor, quoteId);
+      rejectLostQuote(quoteId, quote);
+      rejectBookedQuote(quote);
+      if (quote.status !== 'accepted') {
+        throw new ApiError('QUOTE_NOT_ACCEPTED', `quoteId ${quoteId} has status ${quote.status}`);
+      }
+      const { garageId, locationId, customerId, labourHours } = quote;
+      const request = { ...input, labourHours };
+      const interval = await this.slotsService.resolveInterval(client, location, request);
+      const vehicleId = await this.resolveVehicleId(client, actor, quote, input);
+      await updateQuote(client, { ...quote, vehicleId });
+      const party = isStaffActor(actor) ? 'garage' : 'owner';
+      const state = {
+        ...interval,
+        status: party === 'garage' ? 'confirmed' : 'requested',
+      } as const;
+      const values = { garageId, locationId, customerId, vehicleId, note: input.note };
+      const booking = await insertBooking(
+        client,
+        { ...state, ...values },
+        calculateReminderTime(state, this.clock.getCurrentTime()),
+      );
+      await attachQuoteBooking(client, quoteId, booking.id);
+      await this.bookingNotifier.notifyBookingEvent(client, booking, state.status, party);
+      return requireQuoteState(client, quoteId);
+    });
+  }
+
+  cancelTrackedBooking(actor: TrackingActor): Promise<void> {
+    return this.database.runTransaction(actor, async (client) => {
+      const { quote } = await lockQuote(client, actor, actor.jobId);
+      await this.releaseBooking(client, quote, 'owner');
+    });
+  }
+
+  /** Cancels the booking of the locked quote, if it has one. */
+  async releaseBooking(
+    client: DatabaseClient,
+    { booking, locationId }: QuoteRow,
+    actingParty: Party,
+  ): Promise<void> {
+    if (booking) {
+      const key = { id: booking.id, locationId };
+      await this.bookingStatusService.changeStatus(client, key, 'cancelled', actingParty);
+    }
+  }
+
+  /** A customer cannot replace a vehicle that staff selected. A known plate selects its stored row. */
+  private async resolveVehicleId(
+    client: DatabaseClient,
+    actor: JobActor,
+    quote: QuoteRow,
+    input: QuoteBookingInput,
+  ): Promise<string> {
+    const { garageId, locationId, customerId } = quote;
+    const isSelectable = isStaffActor(actor) || quote.vehicleDescription !== null;
+    const { newVehicle } = input;
+    let vehicleId = quote.vehicleId ?? undefined;
+    if (isSelectable && input.vehicleId) {
+      vehicleId = input.vehicleId;
+      if (!isStaffActor(actor) && actor.userId) {
+        await lockVehicleLists(client, [actor.userId]);
+        const ownVehicle = requireFound(
+          await findOwnVehicle(client, actor.userId, vehicleId),
+          'vehicle',
+          { vehicleId },
+        );
+        vehicleId = (await copyVehicleToCustomer(client, ownVehicle, garageId, customerId)).id;
+      }
+    } else if (isSelectable && newVehicle) {
+      const vehicles = await listCustomerVehicles(client, customerId);
+      vehicleId = vehicles.find(
+        ({ plate, isArchived }) =>
+          !isArchived && getPlateKey(plate) === getPlateKey(newVehicle.plate),
+      )?.id;
+    }
+    const selection = { locationId, customerId, vehicleId, newVehicle };
+    return (await this.vehicleSelectionService.resolveSelection(client, garageId, selection))
+      .vehicle.id;
+  }
+}

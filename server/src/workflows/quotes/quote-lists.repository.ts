@@ -1,0 +1,81 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { bindParameters } from '../../common/database/named-parameters.js';
+import type { OwnJobQuery } from '../../customer-portal/jobs/customer-jobs.schemas.js';
+import { IS_OWN_RECORD } from '../../customers/linking/record-visibility.repository.js';
+import { createSearchPatterns } from '../../customers/search/search-rules.js';
+import {
+  CUSTOMER_OR_VEHICLE_MATCH,
+  findSparseMatches,
+} from '../../customers/search/search.repository.js';
+import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
+import { IS_SENT_QUOTE } from '../../jobs/jobs.repository.js';
+import type { StoredQuote } from '../../jobs/quotes/quote-state.schemas.js';
+import type { QuoteQuery } from './quotes.schemas.js';
+
+/** Matches the normalized forms of "Q-000123" and "123". */
+const QUOTE_NUMBER_PATTERN = /^q?(\d{1,9})$/;
+
+export interface QuoteView extends JobView {
+  storedQuote: StoredQuote;
+}
+
+async function createSearchFilter(
+  client: DatabaseClient,
+  garageId: string,
+  words: string[],
+): Promise<{ sql: string; parameters: Record<string, unknown> }> {
+  const patterns = { ...createSearchPatterns(words), garageId };
+  const matches = await findSparseMatches(client, patterns);
+  const partySql = matches
+    ? 'customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds)'
+    : CUSTOMER_OR_VEHICLE_MATCH;
+  return {
+    sql: `quote_number = $quoteNumber OR ${partySql}
+      OR create_search_key(vehicle_description) LIKE ALL ($descriptionPatterns::text[])`,
+    parameters: {
+      ...patterns,
+      ...matches,
+      quoteNumber: Number(words.join('').match(QUOTE_NUMBER_PATTERN)?.[1]) || null,
+      descriptionPatterns: words.map((word) => `%${word}%`),
+    },
+  };
+}
+
+/** Newest first. Reads one page per location: `location_id = ANY` cannot use the index order. */
+export async function listQuotes(
+  client: DatabaseClient,
+  garageId: string,
+  locationIds: string[],
+  { customerId, isLost, search, cursor, limit }: QuoteQuery,
+): Promise<QuoteView[]> {
+  const filter = search && (await createSearchFilter(client, garageId, search));
+  const sql = `WITH jobs AS (
+      SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
+        SELECT * FROM jobs
+        WHERE location_id = scope.id AND is_quote AND lost_reason IS ${isLost ? 'NOT NULL' : 'NULL'}
+          AND ($customerId::uuid IS NULL OR customer_id = $customerId)
+          AND ($cursor::integer IS NULL OR quote_number < $cursor) AND (${filter?.sql ?? 'true'})
+        ORDER BY quote_number DESC LIMIT $rowLimit
+      ) AS page
+      ORDER BY quote_number DESC LIMIT $rowLimit
+    )
+    ${SELECT_JOB_VIEWS} ORDER BY jobs.quote_number DESC`;
+  const parameters = { locationIds, customerId, cursor, rowLimit: limit + 1 };
+  return client.queryRows(...bindParameters(sql, { ...parameters, ...filter?.parameters }));
+}
+
+/** Newest first. */
+export function listOwnQuotes(
+  client: DatabaseClient,
+  userId: string,
+  { cursor, limit }: OwnJobQuery,
+): Promise<QuoteView[]> {
+  return client.queryRows(
+    `${SELECT_JOB_VIEWS}
+     WHERE ${IS_OWN_RECORD} AND ${IS_SENT_QUOTE}
+       AND ($2::timestamptz IS NULL OR (jobs.created_at, jobs.id) < ($2, $3))
+     ORDER BY jobs.created_at DESC, jobs.id DESC
+     LIMIT $4`,
+    [userId, cursor?.createdAt, cursor?.id, limit + 1],
+  );
+}
