@@ -1,3 +1,4 @@
+import { formatMessageTime } from '../notifications/message-time-rules.js';
 import type { SmsPart } from '../notifications/sms-rules.js';
 import type { OwnBooking } from './bookings.schemas.js';
 
@@ -23,29 +24,6 @@ interface DescribedBooking extends Pick<
   vehicle: Pick<OwnBooking['vehicle'], 'make' | 'model'>;
 }
 
-/** English words, with the clock and the order of day and month that `countryCode` uses. */
-function formatStart({ start, timeZone, countryCode }: DescribedBooking): string {
-  const countryLocale = new Intl.Locale(`und-${countryCode}`).maximize();
-  const partTypes = new Intl.DateTimeFormat(countryLocale, {
-    month: 'short',
-    day: 'numeric',
-    hour: 'numeric',
-  })
-    .formatToParts(0)
-    .map(({ type }) => type);
-  const dateLocale = partTypes.indexOf('month') < partTypes.indexOf('day') ? 'en-US' : 'en-GB';
-  const timeLocale = partTypes.includes('dayPeriod') ? 'en-US' : 'en-GB';
-  const instant = new Date(start);
-  const date = instant.toLocaleDateString(dateLocale, {
-    weekday: 'short',
-    month: 'short',
-    day: 'numeric',
-    timeZone,
-  });
-  const time = instant.toLocaleTimeString(timeLocale, { timeStyle: 'short', timeZone });
-  return `${date} at ${time}`;
-}
-
 /** The sentence that follows "Your" or "A", as SMS parts and as whole text. */
 export function describeBookingEvent(
   booking: DescribedBooking,
@@ -61,7 +39,7 @@ export function describeBookingEvent(
     { name: `${vehicle.make} ${vehicle.model}` },
     ' at ',
     { name: locationName },
-    ` on ${formatStart(booking)} ${description}.`,
+    ` on ${formatMessageTime(booking.start, booking)} ${description}.`,
   ];
   return {
     parts,

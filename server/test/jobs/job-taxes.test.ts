@@ -120,7 +120,7 @@ describe('after a change of the tax settings', () => {
     await Promise.all([readBody(requestCurrentTaxes()), readBody(requestCurrentTaxes())]);
 
     const messages = await listSentMessages(server, job.customerPhone);
-    expect(messages.filter(({ text }) => text.includes('is now 150.00 CAD'))).toHaveLength(1);
+    expect(messages.filter(({ text }) => text.includes('New total: 150.00 CAD'))).toHaveLength(1);
   });
 
   it('an invoiced job refuses the current taxes', async () => {

@@ -124,7 +124,7 @@ describe('promisedAt', () => {
   it("sends a delay in the location's time zone", async () => {
     await editJob(admin, job, { promisedAt: DELAYED_AT });
 
-    expect(await listSmsTexts('is delayed, now due March 5, 2099, 4:00')).toHaveLength(1);
+    expect(await listSmsTexts('is delayed, now due Thu, Mar 5 at 4:00 PM.')).toHaveLength(1);
   });
 
   it.each([PROMISED_AT, '2099-03-01T21:00:00Z', null])(
@@ -140,7 +140,7 @@ describe('promisedAt', () => {
     await editJob(admin, job, { promisedAt: DELAYED_AT });
     await editJob(admin, job, { promisedAt: PROMISED_AT });
 
-    expect(await listSmsTexts('is now due March 2, 2099')).toHaveLength(1);
+    expect(await listSmsTexts('is now due Mon, Mar 2')).toHaveLength(1);
   });
 
   it.each([

@@ -78,7 +78,7 @@ export class JobTaxesService {
       smsText: pendingWork
         ? `Job ${job.number} has an estimate to approve, with new tax.`
         : summary,
-      smsAmount: total === undefined ? undefined : { label: 'Total', value: total },
+      smsAmount: total === undefined ? undefined : { label: 'New total', value: total },
     });
   }
 }

@@ -2,9 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { isAfter } from 'date-fns';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { createPdfFormats } from '../../common/pdf/pdf-formats.js';
 import { getSmsStages } from '../../garages/garages.repository.js';
 import { listLocationsById } from '../../garages/locations/locations.repository.js';
+import { formatMessageTime } from '../../notifications/message-time-rules.js';
 import { hasCustomerMessage } from '../../notifications/notifications.repository.js';
 import { calculateJobBalance } from '../job-balance-rules.js';
 import { JobNotifier, type SmsAmount } from '../job-notifier.service.js';
@@ -69,9 +69,8 @@ export class ProgressNotifier {
       return;
     }
     const [location] = await listLocationsById(client, [locationId]);
-    const { countryCode, timeZone } = requireFound(location, 'location', { locationId });
-    const time = createPdfFormats(countryCode).formatInstant(promisedAt, timeZone);
-    const text = `Job ${job.number} is ${isDelay ? 'delayed, ' : ''}now due ${time}`;
+    const time = formatMessageTime(promisedAt, requireFound(location, 'location', { locationId }));
+    const text = `Job ${job.number} is ${isDelay ? 'delayed, ' : ''}now due ${time}.`;
     await this.jobNotifier.notifyCustomer(client, job, { kind, text, smsText: text });
   }
 }

@@ -1,0 +1,25 @@
+/** English words, with the clock and the order of day and month that `countryCode` uses. */
+export function formatMessageTime(
+  isoInstant: string,
+  { timeZone, countryCode }: { timeZone: string; countryCode: string },
+): string {
+  const countryLocale = new Intl.Locale(`und-${countryCode}`).maximize();
+  const partTypes = new Intl.DateTimeFormat(countryLocale, {
+    month: 'short',
+    day: 'numeric',
+    hour: 'numeric',
+  })
+    .formatToParts(0)
+    .map(({ type }) => type);
+  const dateLocale = partTypes.indexOf('month') < partTypes.indexOf('day') ? 'en-US' : 'en-GB';
+  const timeLocale = partTypes.includes('dayPeriod') ? 'en-US' : 'en-GB';
+  const instant = new Date(isoInstant);
+  const date = instant.toLocaleDateString(dateLocale, {
+    weekday: 'short',
+    month: 'short',
+    day: 'numeric',
+    timeZone,
+  });
+  const time = instant.toLocaleTimeString(timeLocale, { timeStyle: 'short', timeZone });
+  return `${date} at ${time}`;
+}
