@@ -15,6 +15,7 @@ import { seedMessages, seedWalkInThreads } from './messages.js';
 import { seedTodayPayments } from './payments.js';
 import { seedPartOrders } from './part-orders.js';
 import { seedPhotos } from './photos.js';
+import { seedQuote } from './quotes.js';
 import { seedPendingInvite, seedSettings } from './settings.js';
 
 /** Makes the seeded notifications part of the past: all sent, and read unless they are recent. */
@@ -55,6 +56,7 @@ async function seedRecords(devApp: DevApp): Promise<void> {
   await seedWalkInThreads(devApp, records, ownerJobId);
   await seedTodayPayments(devApp, garage);
   await seedPendingInvite(devApp, garage);
+  await seedQuote(devApp, garage.advisor, ownerJobId);
 }
 
 /** Fills an empty database through the application's services, so the data obeys every rule. */

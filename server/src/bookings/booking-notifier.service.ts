@@ -51,8 +51,16 @@ export class BookingNotifier implements OnModuleInit {
     await this.publishBookingChange(client, booking);
   }
 
-  publishBookingChange(client: DatabaseClient, booking: BookingRow): Promise<void> {
-    return publishChange(client, 'booking', booking.id, [booking.locationId, booking.ownerUserId]);
+  async publishBookingChange(client: DatabaseClient, booking: BookingRow): Promise<void> {
+    const { quoteId } = booking;
+    if (quoteId) {
+      await publishChange(client, 'job', quoteId, [
+        booking.locationId,
+        booking.ownerUserId,
+        quoteId,
+      ]);
+    }
+    await publishChange(client, 'booking', booking.id, [booking.locationId, booking.ownerUserId]);
   }
 
   private sendReminders(): Promise<void> {

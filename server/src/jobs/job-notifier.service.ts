@@ -7,6 +7,7 @@ import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms, type SmsPart } from '../notifications/sms-rules.js';
 import { getJobParties } from './job-views.repository.js';
 import type { JobRow } from './jobs.repository.js';
+import { formatJobReference } from './quotes/quote-rules.js';
 import { TrackingService } from './tracking/tracking.service.js';
 
 interface JobMessage {
@@ -76,8 +77,8 @@ export class JobNotifier {
   sendTrackingLink(client: DatabaseClient, job: JobRow): Promise<void> {
     return this.notifyCustomer(client, job, {
       kind: 'tracking_link',
-      text: `You can now see job ${job.number}.`,
-      smsText: `Your link to job ${job.number}:`,
+      text: `You can now see ${formatJobReference(job)}.`,
+      smsText: `Your link to ${formatJobReference(job)}:`,
     });
   }
 

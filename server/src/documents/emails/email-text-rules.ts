@@ -1,6 +1,7 @@
 import type { DocumentEmailInput } from './document-emails.schemas.js';
 
-const INTRODUCTION_BY_KIND: Record<DocumentEmailInput['kind'], string> = {
+const INTRODUCTION_BY_KIND: Record<DocumentEmailInput['kind'] | 'quote', string> = {
+  quote: 'Our quote for the work on your vehicle is attached.',
   estimate: 'Our estimate for the work on your vehicle is attached.',
   invoice: 'Thank you for choosing us. Your invoice is attached.',
   credit_note: 'We have credited your invoice. The credit note is attached.',
@@ -24,7 +25,7 @@ export function composeDocumentEmail({
 }: EmailFields): { title: string; text: string } {
   const paragraphs = [
     `Hello ${customerName},`,
-    INTRODUCTION_BY_KIND[kind],
+    INTRODUCTION_BY_KIND[documentTitle.startsWith('Quote') ? 'quote' : kind],
     'If you have any questions, just reply to this email.',
     `Kind regards,\n${garageName}`,
   ];

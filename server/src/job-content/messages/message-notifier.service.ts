@@ -4,6 +4,7 @@ import { listJobRecipientIds } from '../../garages/staff/staff.repository.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
 import { getJobParties } from '../../jobs/job-views.repository.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
+import { formatJobReference } from '../../jobs/quotes/quote-rules.js';
 import { markMatchingNotificationsRead } from '../../notifications/inbox.repository.js';
 import { Notifier } from '../../notifications/notifier.service.js';
 import { truncateText } from '../../notifications/push-rules.js';
@@ -40,7 +41,7 @@ export class MessageNotifier {
     const { customerName, garageName, ownerUserId } = await getJobParties(client, job.id);
     const notification = { kind: NOTIFICATION_KIND, text: formatPreview(customerName, message) };
     if ((await countUnreadStaffMessages(client, job.id)) === 1) {
-      const smsText = `New message about job ${job.number}.`;
+      const smsText = `New message about ${formatJobReference(job)}.`;
       await this.jobNotifier.notifyCustomer(client, job, { ...notification, smsText });
     } else if (ownerUserId) {
       await this.notifier.notifyUsers(client, [ownerUserId], {

@@ -90,7 +90,9 @@ export class EstimatesService {
         estimateTotal: content.total,
       });
     }
-    const text = `Job ${job.number} has a new estimate to approve.`;
+    const text = job.isQuote
+      ? `Your quote ${job.number} is ready to view.`
+      : `Job ${job.number} has a new estimate to approve.`;
     await this.jobNotifier.notifyCustomer(client, job, {
       kind: 'estimate_sent',
       text,

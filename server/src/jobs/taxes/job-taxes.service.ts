@@ -12,6 +12,7 @@ import { JobNotifier } from '../job-notifier.service.js';
 import { type JobRow, publishJobChange } from '../jobs.repository.js';
 import type { Job } from '../jobs.schemas.js';
 import { JobsService } from '../jobs.service.js';
+import { formatJobReference } from '../quotes/quote-rules.js';
 import type { JobWork } from '../work/group-rules.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { isSent } from '../work/line-rules.js';
@@ -63,7 +64,7 @@ export class JobTaxesService {
     const approvedWork = priceApprovedWork(work);
     const pendingWork = findPendingEstimate(work) && priceWork(work, isSent);
     const total = (pendingWork ?? approvedWork)?.total;
-    const summary = `The tax on job ${job.number} was updated.`;
+    const summary = `The tax on ${formatJobReference(job)} was updated.`;
     const text = [
       summary,
       approvedWork &&
@@ -76,7 +77,7 @@ export class JobTaxesService {
       kind: 'taxes_changed',
       text,
       smsText: pendingWork
-        ? `Job ${job.number} has an estimate to approve, with new tax.`
+        ? `${job.isQuote ? 'Quote' : 'Job'} ${job.number} has an estimate to approve, with new tax.`
         : summary,
       smsAmount: total === undefined ? undefined : { label: 'New total', value: total },
     });

@@ -69,7 +69,9 @@ export class JobCreationService {
         ? await this.quoteCheckInService.convertQuote(client, staff, quote, newJob)
         : await insertJob(client, newJob, this.clock.getCurrentTime());
       await markIntakeReading(client, job);
-      await insertAutomaticFees(client, job);
+      if (!quote) {
+        await insertAutomaticFees(client, job);
+      }
       const { mechanicId, promisedAt } = input;
       await this.jobsService.applyUpdate(client, staff, job, { mechanicId, promisedAt });
       await this.stageRecorder.recordStageChange(client, job, {

@@ -47,6 +47,9 @@ export class QuoteBookingsService {
       const request = { ...input, labourHours };
       const interval = await this.slotsService.resolveInterval(client, location, request);
       const vehicleId = await this.resolveVehicleId(client, actor, quote, input);
+      if (!isStaffActor(actor)) {
+        await this.slotsService.rejectDuplicateRequest(client, vehicleId, interval);
+      }
       await updateQuote(client, { ...quote, vehicleId });
       const party = isStaffActor(actor) ? 'garage' : 'owner';
       const state = {
