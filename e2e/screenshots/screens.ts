@@ -78,6 +78,8 @@ export const SCREENS = [
     'fee-line-sheet': { path: '/jobs/:receivedJobId/add-work', taps: [/^Other$/, /^Add fee/] },
     'group-sheet': { path: '/jobs/:receivedJobId/add-work', taps: [/^Start a group/] },
     appointments: { path: '/appointments', ...LIST },
+    'calendar-week': { path: '/appointments', viewports: ['wide'] },
+    'extend-booking': { path: '/appointments/:bookingId', taps: ['Extend or shorten'] },
     requests: { path: '/appointments/requests', ...LIST },
     'new-appointment': { path: '/appointments/new' },
     appointment: { path: '/appointments/:bookingId', ...DETAIL },

@@ -5,6 +5,7 @@ import type {
   BookingInput,
   BookingStatus,
   BookingUpdate,
+  DayLoad,
 } from './schema.generated';
 import { useAllPages } from './use-all-pages';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
@@ -12,11 +13,17 @@ import {
   type ApiQuery,
   type ListFilter,
   type PagedQuery,
+  type QueryOptions,
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
 
 const PAGE_SIZE = 100;
+
+export interface BookingOverrides {
+  shouldOverbook?: boolean;
+  shouldIgnoreHours?: boolean;
+}
 
 function useBookings(filter: ListFilter<'listBookings'>): PagedQuery<Booking> {
   return usePagedQuery(createListKey('booking', 'bookings', filter), (api, cursor) =>
@@ -31,6 +38,17 @@ export function useBookingRequests(locationId: string | undefined): PagedQuery<B
 /** Loads every page, because a partial day would show occupied times as free. */
 export function useDayBookings(locationId: string | undefined, date: string): PagedQuery<Booking> {
   return useAllPages(useBookings({ locationId, date }));
+}
+
+export function useDayLoads(
+  query: ListFilter<'listDayLoads'>,
+  options?: QueryOptions,
+): ApiQuery<{ items: DayLoad[] }> {
+  return useApiQuery(
+    createListKey('day_load', 'range', query),
+    (api) => api.GET('/day-loads', { params: { query } }),
+    options,
+  );
 }
 
 export function useBooking(id: string): ApiQuery<BookingDetail> {
@@ -55,10 +73,10 @@ export function useRescheduleBooking(id: string): ApiMutation<BookingUpdate, Boo
 export function useChangeBookingStatus({
   id,
   start,
-}: Booking): ApiMutation<BookingStatus, Booking> {
-  return useApiMutation(['booking'], (api, status) =>
+}: Booking): ApiMutation<BookingOverrides & { status: BookingStatus }, Booking> {
+  return useApiMutation(['booking'], (api, input) =>
     api.POST('/bookings/{id}/status', {
-      body: { status, expectedStart: start },
+      body: { ...input, expectedStart: start },
       params: { path: { id } },
     }),
   );

@@ -1,5 +1,6 @@
 import { createDetailKey, createListKey } from './query-keys';
 import type { OwnBooking, OwnBookingInput } from './schema.generated';
+import { type ApiFile, useApiFile } from './use-api-file';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
@@ -24,6 +25,12 @@ export function useOwnBooking(id: string): ApiQuery<OwnBooking> {
     api.GET('/me/bookings/{id}', { params: { path: { id } } }),
   );
   return applyListFallback(query, listQuery, listedBooking);
+}
+
+export function useBookingCalendarFile(id: string): ApiFile {
+  return useApiFile({ name: 'booking.ics', mimeType: 'text/calendar' }, (api) =>
+    api.GET('/me/bookings/{id}/calendar', { params: { path: { id } }, parseAs: 'arrayBuffer' }),
+  );
 }
 
 export function useRequestBooking(): ApiMutation<OwnBookingInput, OwnBooking> {

@@ -5,6 +5,7 @@ import type { LiveResource } from './schema.generated';
 type DerivedResource =
   | 'checklist'
   | 'customer_account'
+  | 'day_load'
   | 'directory'
   | 'insights'
   | 'open_job_sync'
@@ -18,9 +19,9 @@ type StaticResource = 'change' | 'locality' | 'payment_preview' | 'time_zone';
 
 /** The resources that are invalidated together with each live resource. */
 const DERIVED_RESOURCES: Partial<Record<LiveResource, DerivedResource[]>> = {
-  booking: ['schedule_conflict', 'slot'],
+  booking: ['day_load', 'schedule_conflict', 'slot'],
   customer: ['customer_account', 'insights'],
-  garage: ['checklist', 'directory', 'open_job_sync', 'review'],
+  garage: ['checklist', 'day_load', 'directory', 'open_job_sync', 'review'],
   invoice: ['customer_account', 'insights'],
   job: ['customer_account', 'insights', 'part_order'],
   part: ['part_order'],

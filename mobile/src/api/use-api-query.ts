@@ -26,6 +26,7 @@ export type ListFilter<OperationId extends keyof operations> = Omit<
 export interface QueryOptions {
   enabled?: boolean;
   staleTime?: number;
+  placeholderData?: typeof keepPreviousData;
 }
 
 export function useApiQuery<Data>(

@@ -67,9 +67,9 @@ export function formatDateAtTime(instant: Instant, timeZone: string): string {
   return `${formatShortDate(getCalendarDate(instant, timeZone))} at ${formatTime(instant, timeZone)}`;
 }
 
-/** Formats an `HH:mm` time of day. */
+/** Formats an `HH:mm` time of day, up to 24:00. */
 export function formatTimeOfDay(time: string): string {
-  return formatTime(`2000-01-01T${time}:00Z`, 'UTC');
+  return formatTime(`2000-01-01T${time.replace('24:00', '00:00')}:00Z`, 'UTC');
 }
 
 /** Returns "today", "tomorrow", "yesterday" or a short date, with the year if it is another one. */

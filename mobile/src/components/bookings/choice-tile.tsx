@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
@@ -17,6 +17,8 @@ interface ChoiceTileProps {
   isDisabled?: boolean;
   onPress: () => void;
   style?: ViewStyle;
+  /** Shown below `label`. */
+  children?: ReactNode;
 }
 
 /** A day or a time, as one option of a radio group. */
@@ -59,6 +61,7 @@ export function ChoiceTile({
       >
         {label}
       </Text>
+      {props.children}
     </Touchable>
   );
 }

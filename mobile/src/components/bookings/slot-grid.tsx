@@ -47,10 +47,14 @@ export function SlotGrid({
   }
   return (
     <Row role="radiogroup" aria-label="Open times" gap="none" isWrapping style={styles.grid}>
-      {items.map(({ start }) => (
+      {items.map(({ start, freeBayCount }) => (
         <View key={start} style={[styles.cell, { width: cellWidth }]}>
           <ChoiceTile
             label={formatTime(start, timeZone)}
+            accessibilityLabel={
+              freeBayCount === 0 ? `${formatTime(start, timeZone)}, full` : undefined
+            }
+            isUnavailable={freeBayCount === 0}
             isSelected={start === value}
             onPress={() => onChange(start)}
           />

@@ -17,6 +17,12 @@ interface SlotSourceProps {
   timeZone: string;
   /** The booking being rescheduled, which does not count against capacity. */
   excludedBookingId?: string;
+  /** Only the starts at which this service fits are offered. */
+  serviceId?: string;
+  /** Overrides the hours of `serviceId`. */
+  labourHours?: number;
+  /** Also offers the slots without a free bay. */
+  canOverbook?: boolean;
   /** `YYYY-MM-DD`. Defaults to the first day that has an open slot. */
   initialDate?: string;
   /** Clears `value` when its slot is no longer open. Not for a form whose write fills the slot. */
@@ -34,6 +40,9 @@ function SlotPicker({
   locationId,
   timeZone,
   excludedBookingId,
+  serviceId,
+  labourHours,
+  canOverbook,
   initialDate = '',
   isClearedWhenTaken,
   value,
@@ -45,14 +54,19 @@ function SlotPicker({
   const [selectedDate, setSelectedDate] = useState(initialDate);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
   const hasSelectedDate = selectedDate >= today;
+  const work = { excludedBookingId, serviceId, labourHours };
   const { data: todaySlots } = useSlots(
     locationId,
-    { date: today, excludedBookingId },
+    { ...work, date: today },
     { enabled: !hasSelectedDate },
   );
   const firstOpenDate = todaySlots?.items.length === 0 ? (todaySlots.nextOpenDate ?? today) : today;
   const date = hasSelectedDate ? selectedDate : firstOpenDate;
-  const query = useSlots(locationId, { date, excludedBookingId });
+  const query = useSlots(locationId, {
+    ...work,
+    date,
+    shouldIncludeFull: canOverbook ? 'true' : undefined,
+  });
   const { data: location } = useDirectoryLocation(locationId);
   const year = date.slice(0, 4) === today.slice(0, 4) ? undefined : 'numeric';
 
@@ -101,6 +115,9 @@ function SlotPicker({
             />
           )}
         </QueryState>
+        {query.data?.items.some(({ freeBayCount }) => freeBayCount === 0) && (
+          <Text variant="caption">Crossed-out times are full. You can still book one.</Text>
+        )}
         <FieldError message={errorMessage} />
         {!hasDeviceUtcOffset(timeZone, now) && (
           <Text variant="caption">Times are in the garage’s time zone.</Text>

@@ -1,11 +1,12 @@
 import { type ReactElement, useEffect, useRef, useState } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
-import type { Location } from '@/api/schema.generated';
+import type { DayLoad, Location } from '@/api/schema.generated';
 import { listDatePeriods } from '@/components/locations/opening-hours-rules';
 import { Row } from '@/components/ui/layout';
-import { spacing } from '@/constants/theme';
+import { colors, spacing } from '@/constants/theme';
 import { addCalendarDays, formatCalendarDate, formatLongDate } from '@/lib/dates';
 import { ChoiceTile } from './choice-tile';
+import { DayLoadBar, formatDayLoad } from './day-load';
 
 const TILE_WIDTH = 50;
 const PRECEDING_DAY_COUNT = 7;
@@ -20,6 +21,13 @@ interface WeekStripProps {
   /** A date is closed if none of these opens on it. Undefined marks no date as closed. */
   schedules?: Pick<Location, 'hours' | 'closureDates'>[];
   areClosedDatesDisabled?: boolean;
+  /** Adds a load bar to each tile. */
+  loads?: DayLoad[];
+}
+
+/** The dates that a `WeekStrip` shows around `date`. */
+export function getStripRange(date: string): { from: string; dayCount: number } {
+  return { from: addCalendarDays(date, -PRECEDING_DAY_COUNT), dayCount: TOTAL_DAY_COUNT };
 }
 
 /** Day tiles that scroll horizontally around `value`. It extends over its parent's 16-point gutter. */
@@ -30,12 +38,14 @@ export function WeekStrip({
   minimumDate = '',
   schedules,
   areClosedDatesDisabled,
+  loads,
 }: WeekStripProps): ReactElement {
   const scrollViewRef = useRef<ScrollView>(null);
   const [viewportWidth, setViewportWidth] = useState(0);
-  const dates = Array.from({ length: TOTAL_DAY_COUNT }, (_, index) =>
-    addCalendarDays(value, index - PRECEDING_DAY_COUNT),
-  ).filter((date) => date >= minimumDate);
+  const { from, dayCount } = getStripRange(value);
+  const dates = Array.from({ length: dayCount }, (_, index) => addCalendarDays(from, index)).filter(
+    (date) => date >= minimumDate,
+  );
   const selectedTileCenter =
     spacing.lg + dates.indexOf(value) * (TILE_WIDTH + spacing.sm) + TILE_WIDTH / 2;
 
@@ -58,10 +68,12 @@ export function WeekStrip({
           const isClosed = schedules?.every(
             (schedule) => listDatePeriods(schedule, date).length === 0,
           );
+          const load = loads?.find((dayLoad) => dayLoad.date === date);
           const labelParts = [
             date === today && 'Today',
             formatLongDate(date),
             isClosed && 'closed',
+            load && formatDayLoad(load),
           ];
           return (
             <ChoiceTile
@@ -75,7 +87,15 @@ export function WeekStrip({
               isDisabled={isClosed && areClosedDatesDisabled}
               onPress={() => onChange(date)}
               style={styles.tile}
-            />
+            >
+              {loads && (
+                <DayLoadBar
+                  load={load}
+                  color={date === value ? colors.textOnAccent : undefined}
+                  style={styles.loadBar}
+                />
+              )}
+            </ChoiceTile>
           );
         })}
       </Row>
@@ -86,5 +106,6 @@ export function WeekStrip({
 const styles = StyleSheet.create({
   scrollView: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   content: { paddingHorizontal: spacing.lg },
+  loadBar: { marginHorizontal: spacing.sm, marginTop: spacing.xs },
   tile: { width: TILE_WIDTH },
 });

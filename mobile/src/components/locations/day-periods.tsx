@@ -43,8 +43,10 @@ export function DayPeriods({ dayName, periods, onChange, onCopy }: DayPeriodsPro
               <DateTimeInput
                 label={`${dayName} ${hasBreak ? `break ${index + 1} starts` : 'closes'}`}
                 mode="time"
-                value={period.closesAt}
-                onChange={(closesAt) => updatePeriod(index, { closesAt })}
+                value={period.closesAt.replace('24:00', '00:00')}
+                onChange={(closesAt) =>
+                  updatePeriod(index, { closesAt: closesAt.replace('00:00', '24:00') })
+                }
               />
             </FieldRow>
             {hasBreak && (

@@ -1,3 +1,5 @@
+import { type BookingTimes, getEndDate } from '@/components/bookings/booking-times';
+import { formatTime, getCalendarDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 
 export function formatFreeBays(freeBayCount: number): string {
@@ -8,4 +10,14 @@ export function formatFreeBays(freeBayCount: number): string {
 export function splitDayPeriod(timeText: string): { time: string; dayPeriod: string } {
   const [, time = timeText, dayPeriod = ''] = /^(.*\d)\s(\D+)$/.exec(timeText) ?? [];
   return { time, dayPeriod };
+}
+
+/** Describes the part of a booking that is on the `YYYY-MM-DD` `date`. */
+export function formatTimesOnDate({ start, end, timeZone }: BookingTimes, date: string): string {
+  const [startTime, endTime] = [formatTime(start, timeZone), formatTime(end, timeZone)];
+  const isLastDay = getEndDate(end, timeZone) === date;
+  if (getCalendarDate(start, timeZone) === date) {
+    return isLastDay ? `${startTime} – ${endTime}` : `From ${startTime}`;
+  }
+  return isLastDay ? `Until ${endTime}` : 'All day';
 }

@@ -7,19 +7,29 @@ import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { isOnLaterDay } from './appointment-rules';
+import { hasEnded, isOnLaterDay } from './appointment-rules';
 import { ExtendSheet } from './extend-sheet';
 import { useAppointmentActions } from './use-appointment-actions';
 
 /** The secondary actions of a requested, confirmed or checked-in booking. */
 export function AppointmentOptions({ booking }: { booking: BookingDetail }): ReactElement {
   const now = useCurrentTime();
-  const { checkInVehicle, closeBooking, openRescheduleForm } = useAppointmentActions(booking);
+  const { acceptRequest, checkInVehicle, closeBooking, openRescheduleForm } =
+    useAppointmentActions(booking);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isConfirmed = booking.status === 'confirmed';
   return (
     <Section title="Manage booking">
       <ListCard>
+        {booking.status === 'requested' &&
+          booking.freeBayCount === 0 &&
+          !hasEnded(booking, now) && (
+            <ListRow
+              title="Accept without a free bay"
+              leading={<IconTile icon="calendar-plus" />}
+              onPress={acceptRequest}
+            />
+          )}
         {booking.status !== 'checked_in' && (
           <ListRow
             title="Reschedule"

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { BookingDetail } from '@/api/schema.generated';
 import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
+import { formatBookingEnd } from '@/components/bookings/booking-times';
 import { formatOptionalPhone, getCallNumber } from '@/components/customers/contact-rules';
 import { UnreachableBanner } from '@/components/customers/unreachable-banner';
 import { Banner } from '@/components/ui/banner';
@@ -19,7 +20,7 @@ import { formatFreeBays } from './appointment-messages';
 
 export function AppointmentSummary({ booking }: { booking: BookingDetail }): ReactElement {
   const navigation = useNavigation();
-  const { start, end, timeZone, status, vehicle, customerId, customerName, note } = booking;
+  const { start, timeZone, status, vehicle, customerId, customerName, note } = booking;
   return (
     <>
       <Card>
@@ -35,10 +36,17 @@ export function AppointmentSummary({ booking }: { booking: BookingDetail }): Rea
         <Column gap="xs">
           <Text variant="title">{formatShortDate(getCalendarDate(start, timeZone))}</Text>
           <Text variant="section" color={colors.textMuted}>
-            {`${formatTime(start, timeZone)} – ${formatTime(end, timeZone)}`}
+            {`${formatTime(start, timeZone)} – ${formatBookingEnd(booking)}`}
           </Text>
         </Column>
       </Card>
+      {booking.isOutsideHours && (status === 'requested' || status === 'confirmed') && (
+        <Banner
+          icon="moon"
+          color={colors.warning}
+          message="This time is outside your opening hours."
+        />
+      )}
       <UnreachableBanner reason={booking.unreachableReason} />
       {booking.isPhoneUnconfirmed && !booking.unreachableReason && (
         <Banner

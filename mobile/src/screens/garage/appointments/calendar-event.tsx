@@ -15,14 +15,18 @@ import { CaptionLines } from './caption-lines';
 const MARGIN = 2;
 const TOP_PADDING = 6;
 
-/** Shows as many whole lines as fit in `height`. */
+interface CalendarEventProps {
+  booking: Booking;
+  /** Limits the text to the whole lines that fit. By default the event is as high as its text. */
+  height?: number;
+  timeLabel?: string;
+}
+
 export function CalendarEvent({
   booking,
-  height,
-}: {
-  booking: Booking;
-  height: number;
-}): ReactElement {
+  height = Infinity,
+  timeLabel,
+}: CalendarEventProps): ReactElement {
   const navigation = useNavigation();
   const locationLabel = useLocationLabel(booking.locationId);
   const { customerName, status, start, timeZone } = booking;
@@ -40,10 +44,16 @@ export function CalendarEvent({
       onPress={() => navigation.navigate('Appointment', { bookingId: booking.id })}
       style={[
         styles.event,
+        Number.isFinite(height) ? styles.fixedHeight : styles.contentHeight,
         status === 'requested' ? styles.dashedBorder : styles.leftBorder,
         { borderColor: color, backgroundColor: getTint(color) },
       ]}
     >
+      {timeLabel !== undefined && (
+        <Text variant="caption" color={color}>
+          {timeLabel}
+        </Text>
+      )}
       <Text variant="captionStrong" numberOfLines={1}>
         {customerName}
       </Text>
@@ -59,13 +69,14 @@ export function CalendarEvent({
 
 const styles = StyleSheet.create({
   event: {
-    flex: 1,
     margin: MARGIN,
     paddingHorizontal: spacing.sm,
     paddingTop: TOP_PADDING,
     borderRadius: radii.badge,
     overflow: 'hidden',
   },
+  fixedHeight: { flex: 1 },
+  contentHeight: { paddingBottom: TOP_PADDING },
   dashedBorder: { borderWidth: 1, borderStyle: 'dashed' },
   leftBorder: { borderLeftWidth: 3 },
 });

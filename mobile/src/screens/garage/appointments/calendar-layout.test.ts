@@ -3,6 +3,7 @@ import {
   countColumns,
   getMinuteInterval,
   listCoveringHours,
+  trimOvernightHours,
 } from './calendar-layout';
 
 function buildIntervals(text) {
@@ -33,15 +34,27 @@ it.each([
 describe('getMinuteInterval', () => {
   it('uses the wall clock on the day of a daylight saving change', () => {
     expect(
-      getMinuteInterval('2027-03-28T08:00:00Z', '2027-03-28T09:30:00Z', 'Europe/London'),
+      getMinuteInterval(
+        { start: '2027-03-28T08:00:00Z', end: '2027-03-28T09:30:00Z', timeZone: 'Europe/London' },
+        '2027-03-28',
+      ),
     ).toEqual({ startMinute: 540, endMinute: 630 });
   });
 
-  it('clips an interval at midnight', () => {
-    expect(
-      getMinuteInterval('2027-03-02T04:00:00Z', '2027-03-02T06:00:00Z', 'America/Toronto'),
-    ).toEqual({ startMinute: 1380, endMinute: 1440 });
+  it.each([
+    ['2027-03-01', { startMinute: 1380, endMinute: 1440 }],
+    ['2027-03-02', { startMinute: 0, endMinute: 60 }],
+  ])('clips an overnight booking to %s', (date, expectedInterval) => {
+    const booking = { start: '2027-03-01T23:00:00Z', end: '2027-03-02T01:00:00Z', timeZone: 'UTC' };
+
+    expect(getMinuteInterval(booking, date)).toEqual(expectedInterval);
   });
+});
+
+it('trimOvernightHours limits a whole-day interval to the opening hours', () => {
+  expect(trimOvernightHours(buildIntervals('0-24')[0], buildIntervals('9-12 13-17'))).toEqual(
+    buildIntervals('9-17')[0],
+  );
 });
 
 it('listCoveringHours includes partly covered hours', () => {

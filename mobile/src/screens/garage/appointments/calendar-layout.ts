@@ -1,5 +1,6 @@
-import { differenceInMinutes } from 'date-fns';
 import { formatInTimeZone } from 'date-fns-tz';
+import type { BookingTimes } from '@/components/bookings/booking-times';
+import { getCalendarDate } from '@/lib/dates';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -18,11 +19,28 @@ export function getMinuteOfDay(instant: Date | string, timeZone: string): number
   return parseMinuteOfDay(formatInTimeZone(instant, timeZone, 'HH:mm'));
 }
 
-/** Clips the interval at the end of the day on which it starts. */
-export function getMinuteInterval(start: string, end: string, timeZone: string): MinuteInterval {
-  const startMinute = getMinuteOfDay(start, timeZone);
-  const endMinute = Math.min(startMinute + differenceInMinutes(end, start), MINUTES_PER_DAY);
-  return { startMinute, endMinute };
+/** Clips a booking to the `YYYY-MM-DD` `date`. */
+export function getMinuteInterval(
+  { start, end, timeZone }: BookingTimes,
+  date: string,
+): MinuteInterval {
+  const startMinute = getCalendarDate(start, timeZone) < date ? 0 : getMinuteOfDay(start, timeZone);
+  const endMinute =
+    getCalendarDate(end, timeZone) > date ? MINUTES_PER_DAY : getMinuteOfDay(end, timeZone);
+  // The wall clock repeats an hour when daylight saving ends.
+  return { startMinute, endMinute: endMinute > startMinute ? endMinute : endMinute + 60 };
+}
+
+/** Moves a bound at midnight to the opening or closing time, unless nothing of `interval` remains. */
+export function trimOvernightHours(
+  interval: MinuteInterval,
+  openingIntervals: MinuteInterval[],
+): MinuteInterval {
+  const openingMinute = Math.min(...openingIntervals.map((opening) => opening.startMinute));
+  const closingMinute = Math.max(...openingIntervals.map((opening) => opening.endMinute));
+  const startMinute = interval.startMinute === 0 ? openingMinute : interval.startMinute;
+  const endMinute = interval.endMinute === MINUTES_PER_DAY ? closingMinute : interval.endMinute;
+  return startMinute < endMinute ? { startMinute, endMinute } : interval;
 }
 
 /** Gives each interval the first column that is free at its start. The result is sorted by start. */
@@ -41,7 +59,7 @@ export function assignColumns<Interval extends MinuteInterval>(
   });
 }
 
-/** One column per bay, or more when requests, which hold no bay, exceed `bayCount`. */
+/** One column per bay, or more when requests or overbookings exceed `bayCount`. */
 export function countColumns(events: { columnIndex: number }[], bayCount: number): number {
   return Math.max(bayCount, ...events.map(({ columnIndex }) => columnIndex + 1));
 }

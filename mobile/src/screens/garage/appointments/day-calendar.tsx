@@ -12,6 +12,7 @@ import {
   getMinuteInterval,
   listCoveringHours,
   type MinuteInterval,
+  trimOvernightHours,
 } from './calendar-layout';
 
 const MIN_HOUR_HEIGHT = 72;
@@ -19,6 +20,7 @@ const MIN_EVENT_HEIGHT = 48;
 const MIN_COLUMN_WIDTH = 96;
 
 interface DayCalendarProps {
+  date: string;
   bookings: Booking[];
   bayCount: number;
   openingIntervals: MinuteInterval[];
@@ -28,6 +30,7 @@ interface DayCalendarProps {
 
 /** An hour grid that scales to its shortest booking, and scrolls horizontally when columns do not fit. */
 export function DayCalendar({
+  date,
   bookings,
   bayCount,
   openingIntervals,
@@ -37,7 +40,7 @@ export function DayCalendar({
   const events = assignColumns(
     bookings.map((booking) => ({
       booking,
-      ...getMinuteInterval(booking.start, booking.end, booking.timeZone),
+      ...trimOvernightHours(getMinuteInterval(booking, date), openingIntervals),
     })),
   );
   const hours = listCoveringHours([...openingIntervals, ...events]);

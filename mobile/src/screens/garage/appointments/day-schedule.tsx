@@ -50,6 +50,7 @@ export function DaySchedule({
           </ListCard>
         )}
         <DayCalendar
+          date={date}
           bookings={bookings}
           bayCount={locations.reduce((sum, { bays }) => sum + bays, 0)}
           openingIntervals={openingIntervals}

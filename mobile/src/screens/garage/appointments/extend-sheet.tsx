@@ -1,12 +1,16 @@
 import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
 import { useRescheduleBooking } from '@/api/bookings';
 import type { BookingDetail } from '@/api/schema.generated';
+import { formatBookingEnd, getEndDate } from '@/components/bookings/booking-times';
 import { ChipsField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { formatTime } from '@/lib/dates';
+import { Chips } from '@/components/ui/chips';
+import { formatDateAtTime, formatShortDate, formatTime } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
+import { useBookingOverrides } from './use-booking-overrides';
 
 const extensionSchema = yup.object({ end: yup.string().required('Choose an end time') });
 
@@ -17,29 +21,51 @@ export function ExtendSheet({
   booking: BookingDetail;
   onClose: () => void;
 }): ReactElement {
+  const { timeZone } = booking;
   const rescheduleBooking = useRescheduleBooking(booking.id);
+  const sendWithOverrides = useBookingOverrides();
   const form = useAppForm({
     schema: extensionSchema,
     defaultValues: { end: booking.end },
-    onSubmit: rescheduleBooking,
-    onSuccess({ end, timeZone }) {
-      showSuccessToast(`Booked until ${formatTime(end, timeZone)}`);
+    onSubmit: (values) =>
+      sendWithOverrides((overrides) => rescheduleBooking({ ...values, ...overrides })),
+    onSuccess(updatedBooking) {
+      showSuccessToast(`Booked until ${formatBookingEnd(updatedBooking)}`);
       onClose();
     },
   });
-  const options = booking.permittedEnds.map((end) => ({
-    value: end,
-    label: formatTime(end, booking.timeZone),
-  }));
+  const endDate = getEndDate(useWatch({ control: form.control, name: 'end' }), timeZone);
+  const ends = [...new Set([...booking.permittedEnds, ...booking.laterDayEnds])]
+    .sort()
+    .map((end) => ({ end, date: getEndDate(end, timeZone) }));
+  const dates = [...new Set(ends.map(({ date }) => date))];
+
+  function listEnds(selectedDate: string): string[] {
+    return ends.filter(({ date }) => date === selectedDate).map(({ end }) => end);
+  }
+
   return (
     <FormSheet
       title="Change the end time"
-      subtitle={`Starts at ${formatTime(booking.start, booking.timeZone)}`}
+      subtitle={`Starts ${formatDateAtTime(booking.start, timeZone)}`}
       form={form}
       submitLabel="Save end time"
       onClose={onClose}
     >
-      <ChipsField control={form.control} name="end" label="Keep the bay until" options={options} />
+      <Chips
+        label="Last day"
+        options={dates.map((date) => ({ value: date, label: formatShortDate(date) }))}
+        value={endDate}
+        onChange={(date) =>
+          form.setValue('end', listEnds(date).at(-1) ?? booking.end, { shouldDirty: true })
+        }
+      />
+      <ChipsField
+        control={form.control}
+        name="end"
+        label="Keep the bay until"
+        options={listEnds(endDate).map((end) => ({ value: end, label: formatTime(end, timeZone) }))}
+      />
     </FormSheet>
   );
 }

@@ -20,6 +20,7 @@ import { Section } from '@/components/ui/section';
 import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
 import { appointmentSchema } from './appointment-schemas';
+import { useBookingOverrides } from './use-booking-overrides';
 
 export function NewAppointmentScreen({
   route,
@@ -31,6 +32,7 @@ export function NewAppointmentScreen({
   const countryCode = useGarageCountryCode();
   const { data: services = [] } = useServices();
   const createBooking = useCreateBooking();
+  const sendWithOverrides = useBookingOverrides();
 
   const form = useAppForm({
     schema: createIntakeSchema(appointmentSchema, countryCode),
@@ -44,14 +46,23 @@ export function NewAppointmentScreen({
       note: '',
     },
     onSubmit: ({ start, serviceId, note, ...values }) =>
-      createBooking({ ...createIntakeInput(values), start, note, serviceId: serviceId || null }),
-    onSuccess({ id }) {
+      sendWithOverrides((overrides) =>
+        createBooking({
+          ...createIntakeInput(values),
+          ...overrides,
+          start,
+          note,
+          serviceId: serviceId || null,
+        }),
+      ),
+    onSuccess(booking) {
       showSuccessToast('Booking confirmed', { hasCheckmark: true });
-      navigation.dispatch(StackActions.replace('Appointment', { bookingId: id }));
+      navigation.dispatch(StackActions.replace('Appointment', { bookingId: booking.id }));
     },
   });
   const { control, setValue } = form;
   const locationId = useWatch({ control, name: 'locationId' });
+  const selectedServiceId = useWatch({ control, name: 'serviceId' });
   const location = useGarageLocation(locationId);
   useDefaultOdometerUnit(locationId, setValue);
   // A slot belongs to one location.
@@ -80,6 +91,9 @@ export function NewAppointmentScreen({
           name="start"
           locationId={location.id}
           timeZone={location.timeZone}
+          serviceId={selectedServiceId || undefined}
+          canOverbook
+          isClearedWhenTaken
           initialDate={route.params?.date}
         />
       )}

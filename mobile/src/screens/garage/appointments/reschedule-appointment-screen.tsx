@@ -14,22 +14,28 @@ import { InitialsTile } from '@/components/ui/tiles';
 import { formatDateAtTime, getCalendarDate } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
 import { startSchema } from './appointment-schemas';
+import { useBookingOverrides } from './use-booking-overrides';
 
 function RescheduleForm({ booking }: { booking: Booking }): ReactElement {
   const navigation = useNavigation();
   const rescheduleBooking = useRescheduleBooking(booking.id);
+  const sendWithOverrides = useBookingOverrides();
   const { timeZone, customerName } = booking;
   const form = useAppForm({
     schema: startSchema,
     defaultValues: { start: '' },
-    onSubmit: rescheduleBooking,
+    onSubmit: (values) =>
+      sendWithOverrides((overrides) => rescheduleBooking({ ...values, ...overrides })),
     onSuccess({ start }) {
       showSuccessToast(`Moved to ${formatDateAtTime(start, timeZone)}`);
       navigation.goBack();
     },
   });
   return (
-    <FormContent form={form} submitLabel="Move booking">
+    <FormContent
+      form={form}
+      submitLabel={booking.status === 'requested' ? 'Move and confirm' : 'Move booking'}
+    >
       <ListCard>
         <ListRow
           title={customerName}
@@ -43,6 +49,7 @@ function RescheduleForm({ booking }: { booking: Booking }): ReactElement {
         locationId={booking.locationId}
         timeZone={timeZone}
         excludedBookingId={booking.id}
+        canOverbook
         initialDate={getCalendarDate(booking.start, timeZone)}
       />
     </FormContent>

@@ -5,6 +5,7 @@ import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { formatDateAtTime } from '@/lib/dates';
 import { showSuccessToast } from '@/lib/toasts';
 import { isOnCurrentDay } from './appointment-rules';
+import { useBookingOverrides } from './use-booking-overrides';
 
 const MESSAGES_BY_CLOSED_STATUS = {
   declined: {
@@ -39,6 +40,7 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
   const changeStatus = useChangeBookingStatus(booking);
+  const sendWithOverrides = useBookingOverrides();
   const summary = `${booking.customerName}, ${formatDateAtTime(booking.start, booking.timeZone)}`;
 
   function openJobForm(): void {
@@ -50,7 +52,7 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
     openRescheduleForm: () =>
       navigation.navigate('RescheduleAppointment', { bookingId: booking.id }),
     async acceptRequest() {
-      await changeStatus('confirmed');
+      await sendWithOverrides((overrides) => changeStatus({ status: 'confirmed', ...overrides }));
       showSuccessToast('Booking confirmed', { hasCheckmark: true });
     },
     async checkInVehicle() {
@@ -62,7 +64,7 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
           confirmLabel: 'Check in anyway',
         }));
       if (isConfirmed) {
-        await changeStatus('checked_in');
+        await changeStatus({ status: 'checked_in' });
         openJobForm();
       }
     },
@@ -70,7 +72,7 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
       const { consequence, toastMessage, ...labels } = MESSAGES_BY_CLOSED_STATUS[status];
       const message = `${summary}\n${consequence}`;
       if (await requestConfirmation({ ...labels, message, cancelLabel: 'Keep it' })) {
-        await changeStatus(status);
+        await changeStatus({ status });
         showSuccessToast(toastMessage);
       }
     },

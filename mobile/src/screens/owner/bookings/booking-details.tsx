@@ -1,9 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useBookingCalendarFile } from '@/api/own-bookings';
 import type { OwnBooking } from '@/api/schema.generated';
 import { PushPrompt } from '@/components/account/push-prompt';
 import { BookingStatusBadge } from '@/components/bookings/booking-status-badge';
+import { formatBookingEnd } from '@/components/bookings/booking-times';
 import { getBookingTitle } from '@/components/bookings/own-booking-row';
+import { Button } from '@/components/ui/button';
 import { Card, Divider, ListCard } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
@@ -18,13 +21,14 @@ import { formatCalendarDate, formatTime, getCalendarDate, hasDeviceUtcOffset } f
 import { formatVehicleName } from '@/lib/vehicles';
 import { getWorkIcon } from '@/lib/work-icons';
 import { BookingChangeButtons } from './booking-change-buttons';
-import { getStatusExplanation, isBookingChangeable } from './booking-messages';
+import { getStatusExplanation, isBookingChangeable, isBookingOverdue } from './booking-messages';
 
 const DATE_FORMAT = { weekday: 'long', year: 'numeric', month: 'long', day: 'numeric' } as const;
 
 export function BookingDetails({ booking }: { booking: OwnBooking }): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
+  const { shareFile } = useBookingCalendarFile(booking.id);
   const { start, timeZone, vehicle, locationId } = booking;
   return (
     <ScrollContent>
@@ -37,11 +41,21 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           <Text variant="label">
             {formatCalendarDate(getCalendarDate(start, timeZone), DATE_FORMAT)}
           </Text>
+          <Text variant="caption">{`Until about ${formatBookingEnd(booking)}`}</Text>
           {!hasDeviceUtcOffset(timeZone, new Date(start)) && (
             <Text variant="caption">In the garage’s time zone</Text>
           )}
         </Column>
         <Text color={colors.textMuted}>{getStatusExplanation(booking, now)}</Text>
+        {booking.status === 'confirmed' && !isBookingOverdue(booking, now) && (
+          <Button
+            label="Add to calendar"
+            icon="calendar"
+            variant="tinted"
+            isCompact
+            onPress={shareFile}
+          />
+        )}
         <Divider />
         <Row>
           <VehicleDrawing vehicle={vehicle} width={112} />

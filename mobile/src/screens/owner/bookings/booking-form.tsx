@@ -25,7 +25,7 @@ interface BookingFormProps {
 export function BookingForm({ form, locationId }: BookingFormProps): ReactElement {
   const { control } = form;
   const query = useDirectoryLocation(locationId);
-  const start = useWatch({ control, name: 'start' });
+  const [start, serviceId] = useWatch({ control, name: ['start', 'serviceId'] });
   if (hasErrorCode(query.error, 'NOT_FOUND')) {
     return (
       <Screen header={<ScreenHeader title="Book a visit" />}>
@@ -60,6 +60,7 @@ export function BookingForm({ form, locationId }: BookingFormProps): ReactElemen
               isClearedWhenTaken
               locationId={location.id}
               timeZone={location.timeZone}
+              serviceId={location.services.find(({ id }) => id === serviceId)?.id}
             />
             <TextField
               control={control}
