@@ -3,8 +3,9 @@ export function formatMessageTime(
   isoInstant: string,
   { timeZone, countryCode }: { timeZone: string; countryCode: string },
 ): string {
-  const countryLocale = new Intl.Locale(`und-${countryCode}`).maximize();
-  const partTypes = new Intl.DateTimeFormat(countryLocale, {
+  // A tag with a script, such as `en-Latn-GB`, would resolve to `en` and lose its region.
+  const { language } = new Intl.Locale(`und-${countryCode}`).maximize();
+  const partTypes = new Intl.DateTimeFormat(`${language}-${countryCode}`, {
     month: 'short',
     day: 'numeric',
     hour: 'numeric',
