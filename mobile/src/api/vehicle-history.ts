@@ -13,7 +13,7 @@ import {
 /** Includes the jobs of previous owners, and queued stage moves. */
 export function useVehicleJobs(
   customerId: string,
-  vehicleId: string,
+  vehicleId: string | null,
   search?: string,
 ): PagedQuery<VehicleJob> {
   const commands = usePendingCommands();
@@ -21,8 +21,9 @@ export function useVehicleJobs(
     createListKey('job', 'vehicle_jobs', { vehicleId, search }),
     (api, cursor) =>
       api.GET('/customers/{id}/vehicles/{vehicleId}/jobs', {
-        params: { path: { id: customerId, vehicleId }, query: { search, cursor } },
+        params: { path: { id: customerId, vehicleId: vehicleId ?? '' }, query: { search, cursor } },
       }),
+    { enabled: vehicleId !== null },
   );
   const jobs = query.data?.map((job) => applyPendingMoves(job, commands));
   return query.isPlaceholderData ? query : replaceQueryData(query, jobs);

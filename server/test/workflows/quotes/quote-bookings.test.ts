@@ -153,7 +153,7 @@ it('rejects a second check-in', async () => {
 });
 
 it('keeps the quoted total when the garage has an automatic fee', async () => {
-  const automaticFees = [{ description: 'Shop supplies', amount: 10, lineKinds: ['labour'] }];
+  const automaticFees = [{ description: 'Shop supplies', amount: 10 }];
   await admin.patch(`/garages/${admin.garage.id}`).send({ automaticFees }).expect(200);
   quote = await createAcceptedQuote(admin);
 

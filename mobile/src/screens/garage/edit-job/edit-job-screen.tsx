@@ -24,7 +24,7 @@ function JobEditForm({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const editJob = useEditJob(job.id);
   const { customerId, vehicleId, odometerIn, odometerUnit } = job;
-  const defaultValues = { customerId, vehicleId, odometerIn, odometerUnit };
+  const defaultValues = { customerId, vehicleId: vehicleId ?? '', odometerIn, odometerUnit };
   const form = useAppForm({
     schema: createJobEditSchema(job),
     defaultValues,

@@ -37,6 +37,7 @@ export function CustomerVehicleCard({ job }: { job: Job }): ReactElement {
         subtitle={joinDetails(vehicle.plate, formatDistance(job.odometerIn, job.odometerUnit))}
         trailing={<VehicleDrawing vehicle={vehicle} width={110} />}
         onPress={() =>
+          job.vehicleId &&
           navigation.navigate('GarageVehicle', { customerId, vehicleId: job.vehicleId })
         }
       />

@@ -28,7 +28,9 @@ export function JobStatus({ job }: { job: Job }): ReactElement {
         <Row gap="sm">
           <Touchable
             aria-label={`View vehicle ${job.vehicle.plate}`}
-            onPress={() => navigation.navigate('GarageVehicle', { customerId, vehicleId })}
+            onPress={() =>
+              vehicleId && navigation.navigate('GarageVehicle', { customerId, vehicleId })
+            }
             style={styles.plateButton}
           >
             <Plate plate={job.vehicle.plate} />
