@@ -2,6 +2,7 @@ import type { OdometerUnit, Vehicle, VehicleSummary } from '@/api/schema.generat
 
 const KILOMETRES_BY_UNIT = { km: 1, mi: 1.609344 };
 
+/** Omits the empty `year` and `make` of a quote's described vehicle. */
 export function formatVehicleName({
   year,
   make,

@@ -11,8 +11,8 @@ import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { BookingStatusBadge } from './booking-status-badge';
 
-export function getBookingTitle({ serviceName }: OwnBooking): string {
-  return serviceName ?? 'Garage visit';
+export function getBookingTitle({ serviceName, quoteId }: OwnBooking): string {
+  return serviceName ?? (quoteId ? 'Quoted work' : 'Garage visit');
 }
 
 /** Unlike in a `ListRow`, the badge shares only the title's line, so the date fits at 320 points. */

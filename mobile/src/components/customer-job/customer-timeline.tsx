@@ -35,9 +35,7 @@ export function CustomerTimeline({
           subtitle={formatDateAtTime(estimate.respondedAt ?? estimate.sentAt, job.timeZone)}
           estimate={estimate}
           currency={job.currency}
-          footer={
-            <DocumentActions document={getEstimateDocument(estimate, job.number)} access={access} />
-          }
+          footer={<DocumentActions document={getEstimateDocument(estimate, job)} access={access} />}
           onClose={() => setSelectedId(null)}
         />
       )}

@@ -18,11 +18,15 @@ import { showSuccessToast, showWarningToast } from '@/lib/toasts';
 /** Disables the buttons after a version change, so that a tap meant for the old version has no effect. */
 const VERSION_CHANGE_DELAY_MS = 1500;
 
+const ESTIMATE_TERMS = { noun: 'estimate', approvalLabel: 'Approve', approvedLabel: 'Approved' };
+const QUOTE_TERMS = { noun: 'quote', approvalLabel: 'Accept', approvedLabel: 'Accepted' };
+
 interface EstimateActionBarProps {
   access: JobAccess;
   estimate: Estimate;
   currency: string;
   selection: GroupSelectionState;
+  isQuote?: boolean;
 }
 
 function ResponseButtons({
@@ -30,10 +34,12 @@ function ResponseButtons({
   estimate,
   currency,
   selection,
+  isQuote,
   isDisabled,
 }: EstimateActionBarProps & { isDisabled: boolean }): ReactElement {
   const requestConfirmation = useConfirmDialog();
   const respondToEstimate = useRespondToEstimate(access, estimate.id);
+  const { noun, approvalLabel, approvedLabel } = isQuote ? QUOTE_TERMS : ESTIMATE_TERMS;
   const { declinedLineIds } = selection;
   const isReady = selection.status === 'ready';
   const { total } = selection.preview ?? estimate;
@@ -42,26 +48,24 @@ function ResponseButtons({
     try {
       await respondToEstimate(response);
       const isApproved = response.status === 'approved';
-      showSuccessToast(`${isApproved ? 'Approved' : 'Declined'}. We’ve told the garage.`, {
+      showSuccessToast(`${isApproved ? approvedLabel : 'Declined'}. We’ve told the garage.`, {
         hasCheckmark: isApproved,
       });
     } catch (error) {
       if (!hasErrorCode(error, 'ESTIMATE_NOT_PENDING')) {
         throw error;
       }
-      showWarningToast(
-        'This estimate changed before your answer arrived. Please check the latest.',
-      );
+      showWarningToast(`This ${noun} changed before your answer arrived. Please check the latest.`);
     }
   }
 
   async function declineEstimate(): Promise<void> {
     const isExtra = isExtraWork(estimate.lines);
     const isConfirmed = await requestConfirmation({
-      title: isExtra ? 'Decline the extra?' : 'Decline this estimate?',
+      title: isExtra ? 'Decline the extra?' : `Decline this ${noun}?`,
       message: isExtra
         ? 'The work that you already approved stands, at the price you approved.'
-        : 'The garage won’t do this work. They can send you a new estimate.',
+        : `The garage won’t do this work. They can send you a new ${noun}.`,
       confirmLabel: 'Yes, decline',
       cancelLabel: 'Not now',
     });
@@ -79,7 +83,7 @@ function ResponseButtons({
         onPress={declineEstimate}
       />
       <Button
-        label={isReady ? `Approve ${formatMoney(total, currency)}` : 'Approve'}
+        label={isReady ? `${approvalLabel} ${formatMoney(total, currency)}` : approvalLabel}
         isFlexible
         isDisabled={isDisabled || !isReady}
         onPress={() => sendResponse({ status: 'approved', declinedLineIds })}
@@ -90,6 +94,7 @@ function ResponseButtons({
 
 export function EstimateActionBar(props: EstimateActionBarProps): ReactElement {
   const { id } = props.estimate;
+  const { noun } = props.isQuote ? QUOTE_TERMS : ESTIMATE_TERMS;
   const isOnline = useIsOnline();
   const [initialId] = useState(id);
   const debouncedId = useDebouncedValue(id, VERSION_CHANGE_DELAY_MS);
@@ -101,12 +106,12 @@ export function EstimateActionBar(props: EstimateActionBarProps): ReactElement {
             <Banner
               icon="info"
               color={colors.blue}
-              message="The garage has updated this estimate."
+              message={`The garage has updated this ${noun}.`}
             />
           )
         ) : (
           <Text variant="caption" isCentered>
-            Answering an estimate needs a connection.
+            {`Answering ${props.isQuote ? 'a' : 'an'} ${noun} needs a connection.`}
           </Text>
         )
       }

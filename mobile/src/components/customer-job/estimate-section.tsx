@@ -27,9 +27,10 @@ export function EstimateSection({
   selection,
 }: EstimateSectionProps): ReactElement {
   const hasOptionalWork = estimate.groups.some((group) => group.isOptional);
+  const noun = job.quote ? 'quote' : 'estimate';
   return (
     <Section
-      title={isExtraWork(estimate.lines) ? 'Your updated estimate' : 'Your estimate'}
+      title={isExtraWork(estimate.lines) ? `Your updated ${noun}` : `Your ${noun}`}
       subtitle={hasOptionalWork ? 'Untick any optional work that you don’t want.' : undefined}
     >
       {estimate.note !== null && (
@@ -47,7 +48,7 @@ export function EstimateSection({
         findings={job.inspection.findings}
         selection={selection}
       />
-      <DocumentActions document={getEstimateDocument(estimate, job.number)} access={access} />
+      <DocumentActions document={getEstimateDocument(estimate, job)} access={access} />
     </Section>
   );
 }

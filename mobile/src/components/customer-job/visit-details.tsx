@@ -11,6 +11,17 @@ import { joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
 import { ShareJobButton } from './share-job-button';
 
+export function GarageContactRow({ job }: { job: CustomerJob }): ReactElement {
+  return (
+    <ListRow
+      title={job.garageName}
+      subtitle={job.locationAddress}
+      leading={<GarageLogo name={job.garageName} logo={job.garageLogo} />}
+      control={<CallButton phone={job.locationPhone} />}
+    />
+  );
+}
+
 export function VisitDetails({
   access,
   job,
@@ -29,12 +40,7 @@ export function VisitDetails({
           )}
           leading={<IconTile icon="car" />}
         />
-        <ListRow
-          title={job.garageName}
-          subtitle={job.locationAddress}
-          leading={<GarageLogo name={job.garageName} logo={job.garageLogo} />}
-          control={<CallButton phone={job.locationPhone} />}
-        />
+        <GarageContactRow job={job} />
         {'token' in access && (
           <ListRow
             title="Let someone follow along"

@@ -1,14 +1,15 @@
 import type { DocumentReference } from '@/api/documents';
-import type { Estimate } from '@/api/schema.generated';
+import type { CustomerJob, Estimate, Job } from '@/api/schema.generated';
 
 export function getEstimateDocument(
   { id, version }: Estimate,
-  jobNumber: string,
+  { number, quote }: Job | CustomerJob,
 ): DocumentReference {
+  const name = quote ? 'Quote' : 'Estimate';
   return {
     kind: 'estimate',
     id,
-    title: `Estimate ${jobNumber}, version ${version}`,
-    fileName: `estimate-${jobNumber}-${version}.pdf`,
+    title: `${name} ${number}, version ${version}`,
+    fileName: `${name.toLowerCase()}-${number}-${version}.pdf`,
   };
 }

@@ -9,17 +9,25 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { InitialsTile } from '@/components/ui/tiles';
-import { getDefaultVehicleId } from './default-vehicle';
+import { getDefaultVehicleId, UNSELECTED_VEHICLE_ID } from './default-vehicle';
 import type { IntakeValues } from './intake-schema';
 import { NewVehicleFields } from './new-vehicle-fields';
 import { OdometerField } from './odometer-field';
 import { OpenJobWarning } from './open-job-warning';
 import { VehicleOptions } from './vehicle-options';
 
-interface VehicleChoiceProps {
-  customer: Customer;
+interface VehicleOptionProps {
+  /** The search that found the customer, which may be part of a plate. */
   searchText: string;
   hasOdometer: boolean;
+  /** Replaces `NewVehicleFields`. */
+  newVehicleFields?: ReactElement;
+  /** Preselects no stored vehicle, because a quote's `vehicleDescription` may denote another one. */
+  isVehicleChoiceRequired?: boolean;
+}
+
+interface VehicleChoiceProps extends VehicleOptionProps {
+  customer: Customer;
   isCustomerFixed: boolean;
 }
 
@@ -27,6 +35,8 @@ function VehicleChoice({
   customer,
   searchText,
   hasOdometer,
+  newVehicleFields,
+  isVehicleChoiceRequired,
   isCustomerFixed,
 }: VehicleChoiceProps): ReactElement {
   const { control, setValue, getValues } = useFormContext<IntakeValues>();
@@ -37,19 +47,21 @@ function VehicleChoice({
   const vehicle = vehicles.find(({ id }) => id === vehicleId);
 
   const preselectVehicle = useEffectEvent(() => {
-    setValue(
-      'vehicleId',
-      vehicleId ?? getDefaultVehicleId(customer, getValues('plate'), searchText),
-    );
+    const defaultVehicleId =
+      isVehicleChoiceRequired && vehicles.length > 0
+        ? UNSELECTED_VEHICLE_ID
+        : getDefaultVehicleId(customer, getValues('plate'), searchText);
+    setValue('vehicleId', vehicleId ?? defaultVehicleId);
   });
   useEffect(() => preselectVehicle(), []);
 
   return (
     <>
       {vehicles.length > 0 && <VehicleOptions vehicles={vehicles} />}
-      {vehicleId === null && (
-        <NewVehicleFields hasOdometer={hasOdometer} isCustomerFixed={isCustomerFixed} />
-      )}
+      {vehicleId === null &&
+        (newVehicleFields ?? (
+          <NewVehicleFields hasOdometer={hasOdometer} isCustomerFixed={isCustomerFixed} />
+        ))}
       {vehicle && hasOdometer && (
         <>
           <OpenJobWarning customerId={customer.id} vehicleId={vehicle.id} />
@@ -60,20 +72,16 @@ function VehicleChoice({
   );
 }
 
-interface ExistingCustomerSectionsProps {
+interface ExistingCustomerSectionsProps extends VehicleOptionProps {
   customerId: string;
-  /** The search that found the customer, which may be part of a plate. */
-  searchText: string;
-  hasOdometer: boolean;
   /** Absent when the customer is fixed. */
   onClearCustomer?: () => void;
 }
 
 export function ExistingCustomerSections({
   customerId,
-  searchText,
-  hasOdometer,
   onClearCustomer,
+  ...vehicleProps
 }: ExistingCustomerSectionsProps): ReactElement {
   const query = useCustomer(customerId);
   return (
@@ -99,12 +107,7 @@ export function ExistingCustomerSections({
             />
           </ListCard>
           <UnreachableBanner reason={customer.unreachableReason} />
-          <VehicleChoice
-            customer={customer}
-            searchText={searchText}
-            hasOdometer={hasOdometer}
-            isCustomerFixed={!onClearCustomer}
-          />
+          <VehicleChoice customer={customer} {...vehicleProps} isCustomerFixed={!onClearCustomer} />
         </>
       )}
     </QueryState>

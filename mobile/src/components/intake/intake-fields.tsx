@@ -5,8 +5,14 @@ import { ExistingCustomerSections } from './existing-customer-sections';
 import type { IntakeValues } from './intake-schema';
 import { NewCustomerSections } from './new-customer-sections';
 
-/** The location, customer and vehicle of a new job or booking. */
-export function IntakeFields({ hasOdometer }: { hasOdometer: boolean }): ReactElement {
+interface IntakeFieldsProps {
+  hasOdometer: boolean;
+  /** Replaces `NewVehicleFields`. */
+  newVehicleFields?: ReactElement;
+}
+
+/** The location, customer and vehicle of a new job, booking or quote. */
+export function IntakeFields(props: IntakeFieldsProps): ReactElement {
   const { control, setValue } = useFormContext<IntakeValues>();
   const customerId = useWatch({ control, name: 'customerId' });
   const [customerSearchText, setCustomerSearchText] = useState('');
@@ -24,11 +30,11 @@ export function IntakeFields({ hasOdometer }: { hasOdometer: boolean }): ReactEl
         <ExistingCustomerSections
           customerId={customerId}
           searchText={customerSearchText}
-          hasOdometer={hasOdometer}
+          {...props}
           onClearCustomer={() => selectCustomer(null)}
         />
       ) : (
-        <NewCustomerSections hasOdometer={hasOdometer} onSelectCustomer={selectCustomer} />
+        <NewCustomerSections {...props} onSelectCustomer={selectCustomer} />
       )}
     </>
   );

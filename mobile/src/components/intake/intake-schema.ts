@@ -38,13 +38,14 @@ export const BLANK_INTAKE: Partial<IntakeValues> = {
 export function createIntakeSchema<FormValues extends yup.AnyObject>(
   formSchema: yup.ObjectSchema<FormValues>,
   countryCode: string | undefined,
+  newVehicleSchema: yup.AnyObjectSchema = vehicleSchema.omit(['odometer']),
 ): yup.Lazy<IntakeValues & FormValues> {
   return yup.lazy(({ customerId, vehicleId }: IntakeValues): yup.AnyObjectSchema =>
     yup.object({
       ...referencesSchema.fields,
       ...formSchema.fields,
       ...(!customerId && createCustomerSchema(countryCode).fields),
-      ...(vehicleId === null && vehicleSchema.omit(['odometer']).fields),
+      ...(vehicleId === null && newVehicleSchema.fields),
     }),
   );
 }

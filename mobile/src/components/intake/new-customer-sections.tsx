@@ -13,9 +13,11 @@ import { NewVehicleFields } from './new-vehicle-fields';
 /** The fields of a new customer and vehicle, below a search for an existing customer. */
 export function NewCustomerSections({
   hasOdometer,
+  newVehicleFields,
   onSelectCustomer,
 }: {
   hasOdometer: boolean;
+  newVehicleFields?: ReactElement;
   onSelectCustomer: (customerId: string, searchText?: string) => void;
 }): ReactElement {
   const { searchText, setSearchText, search } = useSearch();
@@ -42,7 +44,7 @@ export function NewCustomerSections({
         <CustomerFields onSelectExisting={onSelectCustomer} />
       </Section>
       <Section title="Vehicle">
-        <NewVehicleFields hasOdometer={hasOdometer} />
+        {newVehicleFields ?? <NewVehicleFields hasOdometer={hasOdometer} />}
       </Section>
     </>
   );

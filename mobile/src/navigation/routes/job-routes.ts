@@ -5,10 +5,14 @@ import { AddWorkScreen } from '@/screens/garage/estimate/add-work-screen';
 import { JobCardScreen } from '@/screens/garage/job-card/job-card-screen';
 import { JobMessagesScreen } from '@/screens/garage/job-card/job-messages-screen';
 import { NewJobScreen } from '@/screens/garage/new-job/new-job-screen';
+import { BookQuoteScreen } from '@/screens/garage/quotes/book-quote-screen';
+import { NewQuoteScreen } from '@/screens/garage/quotes/new-quote-screen';
 import { JobTimeScreen } from '@/screens/garage/time/job-time-screen';
 
 export const jobRoutes = {
   NewJob: { screen: NewJobScreen, linking: 'jobs/new' },
+  NewQuote: { screen: NewQuoteScreen, linking: 'quotes/new' },
+  BookQuote: { screen: BookQuoteScreen, linking: 'quotes/:jobId/book' },
   JobCard: { screen: JobCardScreen, linking: 'jobs/:jobId' },
   EditJob: { screen: EditJobScreen, linking: 'jobs/:jobId/edit' },
   CheckIn: { screen: CheckInScreen, linking: 'jobs/:jobId/check-in' },

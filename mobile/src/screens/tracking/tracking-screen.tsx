@@ -6,6 +6,7 @@ import { CallIconButton, MessagesButton } from '@/components/customer-job/contac
 import { CustomerJobView } from '@/components/customer-job/customer-job-view';
 import { formatHeadline } from '@/components/customer-job/job-messages';
 import { GarageLogo } from '@/components/locations/garage-logo';
+import { CustomerQuoteView } from '@/components/quotes/customer-quote-view';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -22,7 +23,7 @@ export function TrackingScreen({ route }: StaticScreenProps<{ token: string }>):
   const isLive = useLiveUpdates('trackingToken', token);
   const hasLinkError = isLinkError(query.error);
   const job = hasLinkError ? undefined : query.data;
-  usePageTitle(job && joinDetails(formatHeadline(job), job.garageName));
+  usePageTitle(job && joinDetails(job.quote ? 'Your quote' : formatHeadline(job), job.garageName));
   if (hasLinkError) {
     return <LinkErrorScreen error={query.error} sender="the garage" />;
   }
@@ -48,7 +49,13 @@ export function TrackingScreen({ route }: StaticScreenProps<{ token: string }>):
   return (
     <Screen header={header}>
       <QueryState query={query} shape="scene">
-        {(loadedJob) => <CustomerJobView access={{ token }} job={loadedJob} isLive={isLive} />}
+        {(loadedJob) =>
+          loadedJob.quote ? (
+            <CustomerQuoteView access={{ token }} job={loadedJob} quote={loadedJob.quote} />
+          ) : (
+            <CustomerJobView access={{ token }} job={loadedJob} isLive={isLive} />
+          )
+        }
       </QueryState>
     </Screen>
   );

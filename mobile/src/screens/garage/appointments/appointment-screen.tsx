@@ -21,7 +21,7 @@ import { useAppointmentActions } from './use-appointment-actions';
 function PrimaryButtons({ booking }: { booking: BookingDetail }): ReactElement {
   const navigation = useNavigation();
   const { checkInVehicle, openJobForm } = useAppointmentActions(booking);
-  const { jobId, customerId } = booking;
+  const { jobId, quoteId, customerId } = booking;
   if (jobId) {
     return (
       <Button
@@ -43,7 +43,11 @@ function PrimaryButtons({ booking }: { booking: BookingDetail }): ReactElement {
         <Button
           label="Book again"
           isFlexible
-          onPress={() => navigation.navigate('NewAppointment', { customerId })}
+          onPress={() =>
+            quoteId
+              ? navigation.navigate('JobCard', { jobId: quoteId })
+              : navigation.navigate('NewAppointment', { customerId })
+          }
         />
       );
   }

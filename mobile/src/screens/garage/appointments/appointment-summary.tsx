@@ -20,7 +20,7 @@ import { formatFreeBays } from './appointment-messages';
 
 export function AppointmentSummary({ booking }: { booking: BookingDetail }): ReactElement {
   const navigation = useNavigation();
-  const { start, timeZone, status, vehicle, customerId, customerName, note } = booking;
+  const { start, timeZone, status, vehicle, customerId, customerName, note, quoteId } = booking;
   return (
     <>
       <Card>
@@ -64,10 +64,18 @@ export function AppointmentSummary({ booking }: { booking: BookingDetail }): Rea
         />
         <ListRow
           title={formatVehicleName(vehicle)}
-          subtitle={booking.serviceName ?? 'No service chosen'}
+          subtitle={booking.serviceName ?? (quoteId ? 'Quoted work' : 'No service chosen')}
           leading={<IconTile icon="car" />}
           trailing={<Plate plate={vehicle.plate} />}
         />
+        {quoteId && (
+          <ListRow
+            title="View quote"
+            subtitle="Its work moves to the job card at check-in."
+            leading={<IconTile icon="file-invoice-dollar" />}
+            onPress={() => navigation.navigate('JobCard', { jobId: quoteId })}
+          />
+        )}
         {note !== null && (
           <ListRow
             title="Note"

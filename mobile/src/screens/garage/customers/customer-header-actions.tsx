@@ -24,6 +24,11 @@ export function CustomerHeaderActions({ customer }: { customer: Customer }): Rea
           title={customer.name}
           items={[
             {
+              title: 'New quote',
+              icon: 'file-invoice-dollar',
+              onPress: () => navigation.navigate('NewQuote', { customerId: customer.id }),
+            },
+            {
               title: 'Edit customer',
               icon: 'pen',
               onPress: () => navigation.navigate('EditCustomer', { customerId: customer.id }),

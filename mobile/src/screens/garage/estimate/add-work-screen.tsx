@@ -3,6 +3,8 @@ import { type ReactElement, useState } from 'react';
 import { useJob } from '@/api/jobs';
 import type { Job } from '@/api/schema.generated';
 import { AmountRow } from '@/components/money/totals-summary';
+import { getEstimateNoun } from '@/components/quotes/quote-messages';
+import { isAcceptable } from '@/components/quotes/quote-rules';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
@@ -19,6 +21,7 @@ import { WorkCatalog } from './work-catalog';
 
 function AddWorkActionBar({ job, onDone }: { job: Job; onDone: () => void }): ReactElement {
   const { sendWithoutNote, openNoteSheet, noteSheet } = useEstimateSending(job, onDone);
+  const canSend = job.canSendEstimate && isAcceptable(job.quote);
   return (
     <ActionBar
       summary={
@@ -30,8 +33,8 @@ function AddWorkActionBar({ job, onDone }: { job: Job; onDone: () => void }): Re
         />
       }
     >
-      <Button label="Done" variant="secondary" isFlexible={!job.canSendEstimate} onPress={onDone} />
-      {job.canSendEstimate && (
+      <Button label="Done" variant="secondary" isFlexible={!canSend} onPress={onDone} />
+      {canSend && (
         <>
           <IconButton
             icon="message-square"
@@ -39,7 +42,7 @@ function AddWorkActionBar({ job, onDone }: { job: Job; onDone: () => void }): Re
             shape="square"
             onPress={openNoteSheet}
           />
-          <Button label="Send estimate" isFlexible onPress={sendWithoutNote} />
+          <Button label={`Send ${getEstimateNoun(job)}`} isFlexible onPress={sendWithoutNote} />
         </>
       )}
       {noteSheet}

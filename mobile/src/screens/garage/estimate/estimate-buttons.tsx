@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useReviseEstimate } from '@/api/estimates';
 import type { Job } from '@/api/schema.generated';
+import { getEstimateNoun } from '@/components/quotes/quote-messages';
 import { Button } from '@/components/ui/button';
 import { IconButton } from '@/components/ui/icon-button';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
@@ -34,7 +35,12 @@ export function DraftEstimateButtons({ job }: { job: Job }): ReactElement {
         isFlexible
         onPress={() => setIsSheetOpen(true)}
       />
-      <Button label="Send estimate" isCompact={isNarrow} isFlexible onPress={sendWithoutNote} />
+      <Button
+        label={`Send ${getEstimateNoun(job)}`}
+        isCompact={isNarrow}
+        isFlexible
+        onPress={sendWithoutNote}
+      />
       {isSheetOpen && <DirectApprovalSheet job={job} onClose={() => setIsSheetOpen(false)} />}
     </>
   );
@@ -60,5 +66,12 @@ export function PendingEstimateButtons({ job }: { job: Job }): ReactElement {
 
 export function ReviseEstimateButton({ job }: { job: Job }): ReactElement {
   const reviseEstimate = useReviseEstimate(job.id);
-  return <Button label="Revise estimate" icon="edit-2" isFlexible onPress={reviseEstimate} />;
+  return (
+    <Button
+      label={`Revise ${getEstimateNoun(job)}`}
+      icon="edit-2"
+      isFlexible
+      onPress={reviseEstimate}
+    />
+  );
 }

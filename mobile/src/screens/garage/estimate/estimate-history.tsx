@@ -4,6 +4,7 @@ import type { Estimate, Job } from '@/api/schema.generated';
 import { DocumentActions } from '@/components/documents/document-actions';
 import { getEstimateDocument } from '@/components/documents/estimate-document';
 import { EstimateSheet } from '@/components/money/estimate-sheet';
+import { getEstimateNoun } from '@/components/quotes/quote-messages';
 import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -43,7 +44,7 @@ function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate })
           currency={job.currency}
           footer={
             <DocumentActions
-              document={getEstimateDocument(estimate, job.number)}
+              document={getEstimateDocument(estimate, job)}
               customerId={job.customerId}
             />
           }
@@ -67,8 +68,12 @@ export function EstimateHistory({
   const hiddenCount = job.estimates.length - visibleEstimates.length;
   return (
     <Section
-      title="Estimates"
-      action={hasReviseAction ? { label: 'Revise estimate', onPress: reviseEstimate } : undefined}
+      title={job.quote ? 'Versions' : 'Estimates'}
+      action={
+        hasReviseAction
+          ? { label: `Revise ${getEstimateNoun(job)}`, onPress: reviseEstimate }
+          : undefined
+      }
     >
       <ListCard>
         {visibleEstimates.map((estimate) => (

@@ -6,6 +6,7 @@ import type { Job, LineGroup } from '@/api/schema.generated';
 import { useStaff } from '@/api/staff';
 import { MechanicSheet } from '@/components/jobs/assign-mechanic-sheet';
 import { listGroupLines } from '@/components/money/work-rules';
+import { getRecordNoun } from '@/components/quotes/quote-messages';
 import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { useCanBill } from '@/context/account-context';
@@ -39,7 +40,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
     const stockNotice = lines.some((line) => line.isUsed) ? ' Its parts go back into stock.' : '';
     const isConfirmed = await requestConfirmation({
       title: 'Remove this work?',
-      message: `“${group.title}” comes off the job with all its lines.${stockNotice}`,
+      message: `“${group.title}” comes off the ${getRecordNoun(job)} with all its lines.${stockNotice}`,
       confirmLabel: 'Remove',
     });
     if (isConfirmed) {
@@ -59,12 +60,13 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
       icon: 'tag',
       onPress: () => onChange('discount'),
     },
-    hasColleagues && {
-      title: 'Assign a mechanic',
-      subtitle: group.mechanicName ?? undefined,
-      icon: 'user-gear',
-      onPress: () => onChange('mechanic'),
-    },
+    hasColleagues &&
+      !job.quote && {
+        title: 'Assign a mechanic',
+        subtitle: group.mechanicName ?? undefined,
+        icon: 'user-gear',
+        onPress: () => onChange('mechanic'),
+      },
     { title: 'Rename', icon: 'pen', onPress: () => onChange('rename') },
     isUnanswered(group) && {
       title: group.isOptional ? 'Mark as required' : 'Mark as optional',
@@ -81,7 +83,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
     },
     ...(isDeclined ? [] : editItems),
     (canBill || !lines.some(hasApproval)) && {
-      title: 'Remove from the job',
+      title: `Remove from the ${getRecordNoun(job)}`,
       icon: 'trash',
       isDestructive: true,
       onPress: removeGroup,

@@ -5,6 +5,7 @@ import { SelectField, SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { getRecordNoun } from '@/components/quotes/quote-messages';
 import { useCanBill, useCurrentGarage } from '@/context/account-context';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { LineCostField } from './line-cost-field';
@@ -97,7 +98,7 @@ export function LineFormSheet({
     <FormSheet
       title={`${line ? 'Edit' : 'Add'} ${kind === 'sublet' ? 'sublet work' : kind}`}
       form={form}
-      submitLabel={line ? 'Save' : 'Add to job'}
+      submitLabel={line ? 'Save' : `Add to ${getRecordNoun(job)}`}
       onClose={onClose}
     >
       <TextField
@@ -123,7 +124,10 @@ export function LineFormSheet({
           name="groupId"
           label={hasScope ? 'Applies to' : 'Group'}
           options={[
-            { value: ungroupedValue, label: hasScope ? 'Whole job' : 'On its own' },
+            {
+              value: ungroupedValue,
+              label: hasScope ? `Whole ${getRecordNoun(job)}` : 'On its own',
+            },
             ...groupOptions,
           ]}
         />

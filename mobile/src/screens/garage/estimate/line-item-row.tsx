@@ -37,7 +37,8 @@ export function LineItemRow({ job, line, group, onEdit }: LineItemRowProps): Rea
   const canBill = useCanBill();
   const isDeclined = line.status === 'declined' || group?.status === 'declined';
   const isPriceOnly = line.kind === 'discount' || line.ratePct !== null || isAutomaticFee(line);
-  const hasStockButton = line.partId !== null && (isDeclined ? line.isUsed : !line.isUsed);
+  const hasStockButton =
+    !job.quote && line.partId !== null && (isDeclined ? line.isUsed : !line.isUsed);
   const mechanicName = line.kind === 'labour' && group?.mechanicName;
   return (
     <PricedLineRow

@@ -9,6 +9,7 @@ import type { Job, LineItem } from '@/api/schema.generated';
 import { useDefaultLabourRate } from '@/api/services';
 import { useStockConfirmation } from '@/components/inventory/use-stock-confirmation';
 import { isPendingRemoval } from '@/components/money/work-rules';
+import { getRecordNoun } from '@/components/quotes/quote-messages';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -59,11 +60,12 @@ export function EditLineSheet({
   const isOnOrder = job.partOrders.some(
     ({ lineItemId, status }) => lineItemId === line.id && status === 'ordered',
   );
+  const canOrder = !isOnOrder && (!job.quote || job.quote.status === 'booked');
   const notice = getEditNotice(job, line);
 
   async function removeLine(): Promise<void> {
     const consequences = [
-      `“${line.description}” comes off the job.`,
+      `“${line.description}” comes off the ${getRecordNoun(job)}.`,
       line.isUsed && 'Its parts go back into stock.',
       isAutomaticFee(line) && 'Other jobs keep it.',
     ];
@@ -88,7 +90,7 @@ export function EditLineSheet({
       onClose={onClose}
     >
       {notice !== null && <Banner icon="info" color={colors.blue} message={notice} />}
-      {line.kind === 'part' && !isOnOrder && (
+      {line.kind === 'part' && canOrder && (
         <OrderPartButton
           locationId={job.locationId}
           item={{ lineItemId: line.id, description: line.description, qty: line.qty }}

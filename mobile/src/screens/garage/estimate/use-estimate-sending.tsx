@@ -43,7 +43,7 @@ export function useEstimateSending(job: Job, onSent?: () => void): EstimateSendi
 
   async function sendToCustomer(note?: string): Promise<void> {
     await sendEstimate({ note });
-    showDeliveryToast(job, `Estimate sent to ${job.customerName}`);
+    showDeliveryToast(job, `${job.quote ? 'Quote' : 'Estimate'} sent to ${job.customerName}`);
   }
 
   async function openNoteSheet(): Promise<void> {

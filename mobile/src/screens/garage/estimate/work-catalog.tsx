@@ -67,7 +67,7 @@ export function WorkCatalog({
       <ServiceCatalog {...catalogProps} search={search} />
       <MissingPartsBanner job={job} />
       <Section title="Parts in stock">
-        {Boolean(partsQuery.data?.length) && (
+        {!job.quote && Boolean(partsQuery.data?.length) && (
           <Chips
             label="When you add a part"
             options={STOCK_USE_OPTIONS}

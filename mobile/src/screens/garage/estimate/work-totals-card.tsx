@@ -26,6 +26,7 @@ export function WorkTotalsCard({
   const ungroupedLines = listGroupLines(job.lineItems, null);
   const isProfitVisible = !useIsMechanic() && job.stage !== 'cancelled';
   const { data: profit } = useJobProfit(job.id, { enabled: isProfitVisible });
+  const hasApprovedWork = job.quote ? job.approvedTotal > 0 : job.canCreateInvoice;
   return (
     <ListCard>
       {ungroupedLines.length > 0 && (
@@ -36,7 +37,7 @@ export function WorkTotalsCard({
         </Column>
       )}
       <TotalsSummary totals={job.totals} currency={currency} />
-      {job.canCreateInvoice && job.unapprovedWork.length > 0 && (
+      {hasApprovedWork && job.unapprovedWork.length > 0 && (
         <Column gap="xs" style={styles.approval}>
           <AmountRow label="Approved so far" amount={job.approvedTotal} currency={currency} />
           <AmountRow label="Extra to approve" amount={job.additionalTotal} currency={currency} />

@@ -48,6 +48,10 @@ function createStageEntry({
   };
 }
 
+function createQuoteEntry({ id, createdAt }: Job): ActivityEntry {
+  return { id, at: createdAt, color: colors.textMuted, title: 'Quote started' };
+}
+
 function createNoteEntry({ id, at, text, byName }: JobNote): ActivityEntry {
   return { id, at, color: colors.text, title: `Note by ${byName}`, detail: text };
 }
@@ -101,6 +105,7 @@ function JobEvents({ job }: { job: Job }): ReactElement {
             ...deliveries.map((delivery) => createDeliveryEntry(delivery, resendNotification)),
             ...notes.map(createNoteEntry),
             ...stageEvents.map(createStageEntry),
+            ...(job.quote ? [createQuoteEntry(job)] : []),
             ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),
           ]
             .sort((first, second) => compareDesc(first.at, second.at))

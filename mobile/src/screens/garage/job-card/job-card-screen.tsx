@@ -16,6 +16,8 @@ import { InspectionActionBar } from '../inspection/inspection-action-bar';
 import { InspectionTab } from '../inspection/inspection-tab';
 import { PaymentSheet } from '../invoices/payment-sheet';
 import { useInvoiceCreation } from '../invoices/use-invoice-creation';
+import { QuoteHeaderActions } from '../quotes/quote-header-actions';
+import { QuoteStatusRow } from '../quotes/quote-status-row';
 import { ActivityTab } from './activity-tab';
 import { AddNoteButton } from './add-note-button';
 import { DetailsTab } from './details-tab';
@@ -49,11 +51,28 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
     <ScreenHeader
       title={formatVehicleName(headerJob.vehicle)}
       subtitle={joinDetails(headerJob.number, headerJob.customerName)}
-      actions={<JobHeaderActions job={headerJob} />}
-      segments={<JobTabs jobId={headerJob.id} value={tabName} onChange={setSelectedTabName} />}
+      actions={
+        headerJob.quote ? (
+          <QuoteHeaderActions job={headerJob} quote={headerJob.quote} />
+        ) : (
+          <JobHeaderActions job={headerJob} />
+        )
+      }
+      segments={
+        <JobTabs
+          jobId={headerJob.id}
+          isQuote={Boolean(headerJob.quote)}
+          value={tabName}
+          onChange={setSelectedTabName}
+        />
+      }
       isFullWidth={isWide}
     >
-      <JobStatus job={headerJob} />
+      {headerJob.quote ? (
+        <QuoteStatusRow job={headerJob} quote={headerJob.quote} />
+      ) : (
+        <JobStatus job={headerJob} />
+      )}
     </ScreenHeader>
   ) : (
     <ScreenHeader title="Job card" isFullWidth={isWide} />

@@ -1,40 +1,24 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Job } from '@/api/schema.generated';
-import { getCallNumber } from '@/components/customers/contact-rules';
 import { DocumentSheet } from '@/components/documents/document-sheet';
 import { formatMoveLabel } from '@/components/jobs/job-messages';
-import { TrackingQrSheet } from '@/components/tracking/tracking-qr-sheet';
-import { IconButton } from '@/components/ui/icon-button';
-import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
+import type { MenuEntry } from '@/components/ui/menu-sheet';
 import { useCanBill } from '@/context/account-context';
-import { startPhoneCall } from '@/platform/phone-call';
 import { DepositSheet } from '../payments/deposit-sheet';
 import { getAdjacentStages } from './adjacent-stages';
+import { JobMenuButtons } from './job-menu-buttons';
 import { useStageActions } from './use-stage-actions';
 
 export function JobHeaderActions({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
-  const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const [isQrSheetOpen, setIsQrSheetOpen] = useState(false);
   const [isDepositSheetOpen, setIsDepositSheetOpen] = useState(false);
   const [isJobSheetOpen, setIsJobSheetOpen] = useState(false);
   const { moveForward, openMoveSheet, moveSheet } = useStageActions(job);
   const { previousStage, nextStage } = getAdjacentStages(job);
   const canBill = useCanBill();
-  const phone = getCallNumber(job);
 
   const menuItems: MenuEntry[] = [
-    phone !== null && {
-      title: 'Call customer',
-      icon: 'phone',
-      onPress: () => startPhoneCall(phone),
-    },
-    {
-      title: 'View customer',
-      icon: 'user',
-      onPress: () => navigation.navigate('Customer', { customerId: job.customerId }),
-    },
     canBill &&
       !job.invoice &&
       job.stage !== 'cancelled' && {
@@ -58,11 +42,8 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
       icon: 'print',
       onPress: () => setIsJobSheetOpen(true),
     },
-    {
-      title: 'Show tracking QR code',
-      icon: 'qrcode',
-      onPress: () => setIsQrSheetOpen(true),
-    },
+  ];
+  const stageItems: MenuEntry[] = [
     nextStage && {
       title: formatMoveLabel(nextStage),
       icon: 'arrow-right',
@@ -88,19 +69,7 @@ export function JobHeaderActions({ job }: { job: Job }): ReactElement {
 
   return (
     <>
-      <IconButton
-        icon="message-circle"
-        label="Messages"
-        unreadCount={job.unreadMessageCount.staff}
-        onPress={() => navigation.navigate('JobMessages', { jobId: job.id })}
-      />
-      <IconButton icon="more-horizontal" label="More actions" onPress={() => setIsMenuOpen(true)} />
-      {isMenuOpen && (
-        <MenuSheet title={job.number} items={menuItems} onClose={() => setIsMenuOpen(false)} />
-      )}
-      {isQrSheetOpen && (
-        <TrackingQrSheet trackingUrl={job.trackingUrl} onClose={() => setIsQrSheetOpen(false)} />
-      )}
+      <JobMenuButtons job={job} items={menuItems} statusItems={stageItems} />
       {isDepositSheetOpen && (
         <DepositSheet job={job} onClose={() => setIsDepositSheetOpen(false)} />
       )}

@@ -13,9 +13,11 @@ export function JobSidePanel({ job }: { job: Job }): ReactElement {
   return (
     <View style={styles.panel}>
       <ScrollContent>
-        <Section title="Details">
-          <DetailsTab job={job} />
-        </Section>
+        {!job.quote && (
+          <Section title="Details">
+            <DetailsTab job={job} />
+          </Section>
+        )}
         <Section title="Activity">
           <Row>
             <AddNoteButton job={job} variant="secondary" />

@@ -13,8 +13,11 @@ const TAB_OPTIONS = [
 
 export type JobTabName = (typeof TAB_OPTIONS)[number]['value'];
 
+const QUOTE_TAB_OPTIONS = TAB_OPTIONS.filter(({ value }) => ['work', 'activity'].includes(value));
+
 interface JobTabsProps {
   jobId: string;
+  isQuote: boolean;
   value: JobTabName;
   onChange: (tabName: JobTabName) => void;
 }
@@ -24,11 +27,11 @@ export function isSidePanelTab(tabName: JobTabName): boolean {
   return tabName === 'details' || tabName === 'activity';
 }
 
-export function JobTabs({ jobId, value, onChange }: JobTabsProps): ReactElement {
+export function JobTabs({ jobId, isQuote, value, onChange }: JobTabsProps): ReactElement {
   const isWide = useIsWideWindow();
   const photoCount = useJobPhotoCount(jobId);
-  const options = TAB_OPTIONS.filter((option) => !isWide || !isSidePanelTab(option.value)).map(
-    (option) => (option.value === 'photos' ? { ...option, count: photoCount } : option),
-  );
+  const options = (isQuote ? QUOTE_TAB_OPTIONS : TAB_OPTIONS)
+    .filter((option) => !isWide || !isSidePanelTab(option.value))
+    .map((option) => (option.value === 'photos' ? { ...option, count: photoCount } : option));
   return <Segments<JobTabName> options={options} value={value} onChange={onChange} />;
 }

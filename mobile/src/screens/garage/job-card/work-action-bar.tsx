@@ -9,6 +9,7 @@ import {
   PendingEstimateButtons,
   ReviseEstimateButton,
 } from '../estimate/estimate-buttons';
+import { QuoteStepButton } from '../quotes/quote-step-button';
 import { getNextAction, isEstimateAction, type NextAction } from './next-action';
 import { RecordPaymentButton } from './record-payment-button';
 import { StageButtons } from './stage-buttons';
@@ -35,6 +36,8 @@ function ActionButtons({
   switch (action) {
     case 'moveStage':
       return <StageButtons job={job} actions={stageActions} />;
+    case 'advanceQuote':
+      return job.quote && <QuoteStepButton job={job} quote={job.quote} />;
     case 'sendEstimate':
       return <DraftEstimateButtons job={job} />;
     case 'recordResponse':

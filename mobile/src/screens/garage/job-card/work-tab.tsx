@@ -1,6 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import type { Job, LineGroup } from '@/api/schema.generated';
+import { getEstimateNoun } from '@/components/quotes/quote-messages';
+import { isAcceptable } from '@/components/quotes/quote-rules';
 import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
@@ -18,6 +20,7 @@ import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-su
 import { WorkTotalsCard } from '../estimate/work-totals-card';
 import { JobOrdersSection } from '../orders/job-orders-section';
 import { JobDeposits } from '../payments/job-deposits';
+import { QuoteOverview } from '../quotes/quote-overview';
 import { WorkTimeCard } from '../time/job-time-card';
 import { JobInvoiceCard } from './job-invoice-card';
 import { getNextAction, isEstimateAction } from './next-action';
@@ -42,6 +45,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
     activeGroups.length > 0 ||
     job.lineItems.some((line) => line.kind === 'discount' && line.groupId === null);
   const isEmpty = !hasTotals && declinedGroups.length === 0;
+  const isActive = job.quote ? isAcceptable(job.quote) : job.isOpen;
   const addWorkAction: ButtonProps = {
     label: 'Add work',
     icon: 'plus',
@@ -49,7 +53,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
     onPress: () => navigation.navigate('AddWork', { jobId: job.id }),
   };
   const secondaryActions = [
-    !job.invoice && !isEstimateAction(nextAction) && addWorkAction,
+    !job.invoice && job.quote?.status !== 'lost' && !isEstimateAction(nextAction) && addWorkAction,
     job.canSendEstimate &&
       isEstimateAction(nextAction) && { label: 'Send with a note', onPress: openNoteSheet },
     canBill &&
@@ -71,15 +75,15 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
 
   return (
     <>
-      <WorkOverview job={job} />
-      <WorkTimeCard job={job} />
+      {job.quote ? <QuoteOverview job={job} quote={job.quote} /> : <WorkOverview job={job} />}
+      {!job.quote && <WorkTimeCard job={job} />}
       {isEmpty && (
         <StateMessage
           drawing={<VehicleDrawing vehicle={job.vehicle} width={200} />}
           title="No work added yet"
           message={
-            job.isOpen
-              ? 'Add labour and parts to build the estimate.'
+            job.isOpen || job.quote
+              ? `Add labour and parts to build the ${getEstimateNoun(job)}.`
               : 'You can still add work to bill for this visit.'
           }
           action={addWorkAction}
@@ -108,7 +112,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
       )}
       {job.partOrders.length > 0 && <JobOrdersSection key={job.id} jobId={job.id} />}
       <JobDeposits job={job} />
-      {job.isOpen && !job.invoice && <DeclinedWorkSuggestions job={job} />}
+      {isActive && !job.invoice && <DeclinedWorkSuggestions job={job} />}
       {job.lineItems.some((line) => line.status === 'declined' && line.isUsed) && (
         <Banner
           icon="package"
@@ -122,7 +126,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
       {job.estimates.length > 0 && (
         <EstimateHistory
           job={job}
-          hasReviseAction={job.canReviseEstimate && job.isOpen && nextAction !== 'reviseEstimate'}
+          hasReviseAction={job.canReviseEstimate && isActive && nextAction !== 'reviseEstimate'}
         />
       )}
       {noteSheet}

@@ -1,9 +1,9 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
-import { type ReactElement, useEffect } from 'react';
+import { type ReactElement, useEffect, useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useBooking } from '@/api/bookings';
-import { useCreateJob } from '@/api/jobs';
-import type { Booking } from '@/api/schema.generated';
+import { useCreateJob, useJob } from '@/api/jobs';
+import type { Booking, Job } from '@/api/schema.generated';
 import { useStaff } from '@/api/staff';
 import { ChipsField } from '@/components/form/choice-fields';
 import { FormContent } from '@/components/form/form-screen';
@@ -27,15 +27,19 @@ import { Section } from '@/components/ui/section';
 import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
 import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
+import { QuoteCheckInSummary } from '../quotes/quote-check-in-summary';
 import { createJobSchema, getPromisedInstant } from './job-schema';
 import { MoreJobFields } from './more-job-fields';
 
 function JobForm({
   booking,
+  quote,
   customerId,
   vehicleId,
 }: {
   booking?: Booking;
+  /** The quote that becomes the job. */
+  quote?: Job;
   customerId?: string;
   vehicleId?: string;
 }): ReactElement {
@@ -47,16 +51,19 @@ function JobForm({
   const { data: staffMembers = [] } = useStaff();
   const createJob = useCreateJob();
   const confirmReading = useIntakeOdometerCheck();
+  const source = booking ?? quote;
 
   const form = useAppForm({
     schema: createIntakeSchema(createJobSchema(locations), countryCode),
     defaultValues: {
       ...BLANK_INTAKE,
-      locationId: booking?.locationId ?? selectedLocation?.id,
-      customerId: booking?.customerId ?? customerId ?? null,
-      vehicleId: booking?.vehicleId ?? vehicleId ?? null,
+      locationId: source?.locationId ?? selectedLocation?.id,
+      customerId: source?.customerId ?? customerId ?? null,
+      vehicleId: source?.vehicleId ?? vehicleId ?? null,
       mechanicId: staff?.role === 'mechanic' ? staff.id : null,
-      complaint: [booking?.serviceName, booking?.note].filter(Boolean).join(': '),
+      complaint: [quote?.complaint ?? booking?.serviceName, booking?.note]
+        .filter(Boolean)
+        .join(': '),
       promisedDate: '',
       promisedTime: '',
     },
@@ -65,6 +72,7 @@ function JobForm({
       createJob({
         ...createIntakeInput(values),
         bookingId: booking?.id,
+        quoteId: quote?.id,
         mechanicId: values.mechanicId,
         complaint: values.complaint,
         odometerIn: values.odometer,
@@ -72,7 +80,9 @@ function JobForm({
       }),
     onSuccess(job) {
       showSuccessToast(`${job.number} opened`);
-      navigation.dispatch(StackActions.replace('JobCard', { jobId: job.id }));
+      // The quote's card may be below this screen, and has the job's ID.
+      const createAction = quote ? StackActions.popTo : StackActions.replace;
+      navigation.dispatch(createAction('JobCard', { jobId: job.id }));
     },
   });
   const { control, setValue } = form;
@@ -95,8 +105,14 @@ function JobForm({
 
   return (
     <FormContent form={form} submitLabel="Open job card">
-      {booking ? (
-        <ExistingCustomerSections customerId={booking.customerId} searchText="" hasOdometer />
+      {quote && <QuoteCheckInSummary job={quote} />}
+      {source?.customerId ? (
+        <ExistingCustomerSections
+          customerId={source.customerId}
+          searchText=""
+          hasOdometer
+          isVehicleChoiceRequired
+        />
       ) : (
         <IntakeFields hasOdometer />
       )}
@@ -119,12 +135,30 @@ function JobForm({
   );
 }
 
+function QuoteJobForm({ quoteId, booking }: { quoteId: string; booking?: Booking }): ReactElement {
+  return (
+    <QueryState query={useJob(quoteId)} shape="form">
+      {(quote) => <JobForm booking={booking} quote={quote} />}
+    </QueryState>
+  );
+}
+
+function BookingJobForm({ booking }: { booking: Booking }): ReactElement {
+  // The submission clears `booking.quoteId`, which must not remount the form before `onSuccess`.
+  const [quoteId] = useState(booking.quoteId);
+  return quoteId ? (
+    <QuoteJobForm quoteId={quoteId} booking={booking} />
+  ) : (
+    <JobForm booking={booking} />
+  );
+}
+
 function BookingJobScreen({ bookingId }: { bookingId: string }): ReactElement {
   const query = useBooking(bookingId);
   return (
     <Screen header={<ScreenHeader title="New job card" subtitle={query.data?.locationName} />}>
       <QueryState query={query} shape="form">
-        {(booking) => <JobForm booking={booking} />}
+        {(booking) => <BookingJobForm booking={booking} />}
       </QueryState>
     </Screen>
   );
@@ -133,9 +167,16 @@ function BookingJobScreen({ bookingId }: { bookingId: string }): ReactElement {
 export function NewJobScreen({
   route,
 }: StaticScreenProps<
-  { customerId?: string; vehicleId?: string; bookingId?: string } | undefined
+  { customerId?: string; vehicleId?: string; bookingId?: string; quoteId?: string } | undefined
 >): ReactElement {
   const selectedLocation = useSelectedLocation();
+  if (route.params?.quoteId) {
+    return (
+      <Screen header={<ScreenHeader title="New job card" subtitle="From a quote" />}>
+        <QuoteJobForm quoteId={route.params.quoteId} />
+      </Screen>
+    );
+  }
   if (route.params?.bookingId) {
     return <BookingJobScreen bookingId={route.params.bookingId} />;
   }

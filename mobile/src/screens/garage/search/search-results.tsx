@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { useCustomers, useVehicleSearch } from '@/api/customers';
 import { useInvoices } from '@/api/invoices';
 import { useJobs } from '@/api/jobs';
+import { useQuotes } from '@/api/quotes';
 import { isServerUnreachable, type PagedQuery } from '@/api/use-api-query';
 import { CustomerRow } from '@/components/customers/customer-row';
 import { JobRow } from '@/components/jobs/job-row';
@@ -13,12 +14,13 @@ import { ScrollContent } from '@/components/ui/scroll-content';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { QuoteRow } from '../quotes/quote-row';
 import { mergeInvoiceMatches } from './invoice-matches';
 import { InvoiceMatchRow, VehicleMatchRow } from './result-rows';
 import { ResultSection } from './result-section';
 
 const OFFLINE_MESSAGE =
-  'Showing open jobs and customers saved on this device. Closed jobs, vehicles and invoices need a connection.';
+  'Showing open jobs and customers saved on this device. Closed jobs, quotes, vehicles and invoices need a connection.';
 
 /** Placeholder data belongs to the previous search, and offline nothing would replace it. */
 function getMatches<Item>({ data = [], isPlaceholderData, isPaused }: PagedQuery<Item>): Item[] {
@@ -28,10 +30,19 @@ function getMatches<Item>({ data = [], isPlaceholderData, isPaused }: PagedQuery
 /** Covers all of the user's locations, regardless of the location switcher. */
 export function SearchResults({ search }: { search: string }): ReactElement {
   const jobsQuery = useJobs({ search });
+  const quotesQuery = useQuotes({ search });
+  const lostQuotesQuery = useQuotes({ search, isLost: 'true' });
   const customersQuery = useCustomers({ search });
   const vehiclesQuery = useVehicleSearch({ search });
   const invoicesQuery = useInvoices({ search });
-  const queries: PagedQuery<unknown>[] = [jobsQuery, customersQuery, vehiclesQuery, invoicesQuery];
+  const queries: PagedQuery<unknown>[] = [
+    jobsQuery,
+    quotesQuery,
+    lostQuotesQuery,
+    customersQuery,
+    vehiclesQuery,
+    invoicesQuery,
+  ];
   const isOffline = queries.some(isServerUnreachable);
   const isError = queries.some((query) => query.isError);
   const isLoading = queries.some((query) => query.isPending || query.isPlaceholderData);
@@ -68,6 +79,12 @@ export function SearchResults({ search }: { search: string }): ReactElement {
         renderItem={(job) => <JobRow job={job} description={job.number} />}
       />
       <ResultSection
+        title="Quotes"
+        query={quotesQuery}
+        items={getMatches(quotesQuery)}
+        renderItem={(summary) => <QuoteRow summary={summary} />}
+      />
+      <ResultSection
         title="Customers"
         query={customersQuery}
         items={getMatches(customersQuery)}
@@ -87,6 +104,12 @@ export function SearchResults({ search }: { search: string }): ReactElement {
           isOffline ? [] : getMatches(jobsQuery),
         )}
         renderItem={(invoice) => <InvoiceMatchRow invoice={invoice} />}
+      />
+      <ResultSection
+        title="Lost quotes"
+        query={lostQuotesQuery}
+        items={getMatches(lostQuotesQuery)}
+        renderItem={(summary) => <QuoteRow summary={summary} />}
       />
     </ScrollContent>
   );

@@ -40,7 +40,7 @@ export function SearchScreen(): ReactElement {
             <StateMessage
               drawing={<VehicleDrawing width={180} />}
               title="Find anything in your garage"
-              message="Type a plate, a VIN, a name, a phone number, or a number such as JC-123 or INV-71."
+              message="Type a plate, a VIN, a name, a phone number, or a number such as JC-123, Q-8 or INV-71."
             />
           </Column>
         </ScrollContent>

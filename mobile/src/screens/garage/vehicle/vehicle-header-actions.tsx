@@ -23,6 +23,11 @@ export function VehicleHeaderActions({
   const params = { customerId: customer.id, vehicleId: vehicle.id };
 
   const menuItems: MenuEntry[] = [
+    !vehicle.isArchived && {
+      title: 'New quote',
+      icon: 'file-invoice-dollar',
+      onPress: () => navigation.navigate('NewQuote', params),
+    },
     {
       title: 'View customer',
       icon: 'user',

@@ -29,7 +29,7 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
   const navigation = useNavigation();
   const now = useCurrentTime();
   const { shareFile } = useBookingCalendarFile(booking.id);
-  const { start, timeZone, vehicle, locationId } = booking;
+  const { start, timeZone, vehicle, locationId, quoteId } = booking;
   return (
     <ScrollContent>
       <Card>
@@ -70,6 +70,7 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
           title={getBookingTitle(booking)}
           subtitle={booking.note}
           leading={<IconTile icon={getWorkIcon(getBookingTitle(booking))} />}
+          onPress={quoteId ? () => navigation.navigate('OwnerJob', { jobId: quoteId }) : undefined}
         />
         <ListRow
           title={booking.locationName}

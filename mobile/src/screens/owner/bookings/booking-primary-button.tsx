@@ -9,7 +9,7 @@ import { DirectionsButton } from '../garages/directions-button';
 import { isBookingChangeable, isBookingOverdue } from './booking-messages';
 
 export function BookingPrimaryButton({ booking }: { booking: OwnBooking }): ReactElement {
-  const { id: bookingId, jobId, isLocationBookable } = booking;
+  const { id: bookingId, jobId, quoteId, isLocationBookable } = booking;
   const navigation = useNavigation();
   const now = useCurrentTime();
   // Directions need the town and postcode, which a booking does not have.
@@ -48,6 +48,16 @@ export function BookingPrimaryButton({ booking }: { booking: OwnBooking }): Reac
         label="Done"
         isFlexible
         onPress={() => navigation.dispatch(StackActions.popToTop())}
+      />
+    );
+  }
+  if (quoteId) {
+    return (
+      <Button
+        label="View the quote"
+        trailingIcon="arrow-right"
+        isFlexible
+        onPress={() => navigation.navigate('OwnerJob', { jobId: quoteId })}
       />
     );
   }

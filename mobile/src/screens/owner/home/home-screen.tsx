@@ -18,6 +18,7 @@ import { formatCount, getFirstName } from '@/lib/text';
 import { ActiveJobCard } from './active-job-card';
 import { BookingPrompt } from './booking-prompt';
 import { NextServiceSection } from './next-service-section';
+import { OpenQuoteCards } from './open-quote-cards';
 import { RecentRepairsSection } from './recent-repairs-section';
 import { UpcomingBookingSection } from './upcoming-booking-section';
 
@@ -56,6 +57,7 @@ export function HomeScreen(): ReactElement {
             <ConfirmPhonePrompt />
             {jobs.filter((job) => !hasPendingEstimate(job)).map(renderJobCard)}
             <LoadMoreButton query={jobsQuery} label="Show more repairs" />
+            <OpenQuoteCards />
             {vehicles?.length === 0 ? (
               <>
                 <StateMessage

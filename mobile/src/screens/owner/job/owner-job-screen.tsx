@@ -4,6 +4,7 @@ import { useCustomerJob } from '@/api/customer-jobs';
 import { MessagesButton } from '@/components/customer-job/contact-buttons';
 import { CustomerJobView } from '@/components/customer-job/customer-job-view';
 import { ShareJobButton } from '@/components/customer-job/share-job-button';
+import { CustomerQuoteView } from '@/components/quotes/customer-quote-view';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -31,7 +32,7 @@ export function OwnerJobScreen({ route }: StaticScreenProps<{ jobId: string }>):
               job={job}
               onPress={() => navigation.navigate('OwnerMessages', { jobId })}
             />
-            <ShareJobButton access={access} job={job} />
+            {!job.quote && <ShareJobButton access={access} job={job} />}
           </>
         )
       }
@@ -40,7 +41,13 @@ export function OwnerJobScreen({ route }: StaticScreenProps<{ jobId: string }>):
   return (
     <Screen header={header}>
       <QueryState query={query} shape="scene">
-        {(loadedJob) => <CustomerJobView access={access} job={loadedJob} isLive={isLive} />}
+        {(loadedJob) =>
+          loadedJob.quote ? (
+            <CustomerQuoteView access={access} job={loadedJob} quote={loadedJob.quote} />
+          ) : (
+            <CustomerJobView access={access} job={loadedJob} isLive={isLive} />
+          )
+        }
       </QueryState>
     </Screen>
   );

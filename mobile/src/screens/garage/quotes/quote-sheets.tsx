@@ -1,0 +1,147 @@
+import type { ReactElement } from 'react';
+import { FormProvider, useWatch } from 'react-hook-form';
+import * as yup from 'yup';
+import { useCustomer } from '@/api/customers';
+import { useMarkQuoteLost, useUpdateQuote } from '@/api/quotes';
+import { ChipsField, DateTimeField } from '@/components/form/choice-fields';
+import { FormSheet } from '@/components/form/form-sheet';
+import { TextField } from '@/components/form/text-fields';
+import { useAppForm } from '@/components/form/use-app-form';
+import { Chips } from '@/components/ui/chips';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { addCalendarDays, formatDateAtTime, getCalendarDate } from '@/lib/dates';
+import { longTextSchema } from '@/lib/field-schemas';
+import { joinDetails } from '@/lib/text';
+import { formatModel } from '@/lib/vehicles';
+import {
+  ComplaintField,
+  complaintSchema,
+  VehicleDescriptionField,
+  vehicleDescriptionSchema,
+} from './quote-fields';
+import type { QuoteProps } from './quote-props';
+
+const DEFAULT_EXTENSION_DAYS = 14;
+
+const LOST_REASON_OPTIONS = ['Too expensive', 'Went elsewhere', 'No reply', 'No longer needed'].map(
+  (reason) => ({ value: reason, label: reason }),
+);
+
+const editSchema = yup.object({
+  complaint: complaintSchema,
+  vehicleId: yup.string().nullable().defined(),
+  vehicleDescription: yup
+    .string()
+    .defined()
+    .when('vehicleId', { is: null, then: () => vehicleDescriptionSchema }),
+});
+
+const lossSchema = yup.object({ reason: longTextSchema.required('Choose or enter a reason') });
+
+interface QuoteSheetProps extends QuoteProps {
+  onClose: () => void;
+}
+
+export function EditQuoteSheet({ job, quote, onClose }: QuoteSheetProps): ReactElement {
+  const updateQuote = useUpdateQuote(job.id);
+  const { data: customer } = useCustomer(job.customerId);
+  const form = useAppForm({
+    schema: editSchema,
+    defaultValues: {
+      complaint: job.complaint,
+      vehicleId: job.vehicleId,
+      vehicleDescription: quote.vehicleDescription ?? '',
+    },
+    onSubmit: ({ complaint, vehicleId, vehicleDescription }) =>
+      updateQuote({ complaint, ...(vehicleId ? { vehicleId } : { vehicleDescription }) }),
+    onSuccess: onClose,
+  });
+  const { control } = form;
+  const isDescribed = useWatch({ control, name: 'vehicleId' }) === null;
+  const vehicleOptions = [
+    ...(customer?.vehicles ?? [])
+      .filter(({ id, isArchived }) => !isArchived || id === job.vehicleId)
+      .map((vehicle) => ({
+        value: vehicle.id,
+        label: joinDetails(formatModel(vehicle), vehicle.plate),
+      })),
+    ...(quote.hasVehicle ? [] : [{ value: null, label: 'Another vehicle' }]),
+  ];
+  return (
+    <FormSheet title="Edit quote" form={form} submitLabel="Save" onClose={onClose}>
+      <FormProvider {...form}>
+        {!quote.booking && vehicleOptions.length > 1 && (
+          <ChipsField control={control} name="vehicleId" label="Vehicle" options={vehicleOptions} />
+        )}
+        {isDescribed && <VehicleDescriptionField />}
+        <ComplaintField />
+      </FormProvider>
+    </FormSheet>
+  );
+}
+
+export function QuoteExpirySheet({ job, quote, onClose }: QuoteSheetProps): ReactElement {
+  const updateQuote = useUpdateQuote(job.id);
+  const currentDate = getCalendarDate(useCurrentTime(), job.timeZone);
+  const form = useAppForm({
+    schema: yup.object({
+      expiryDate: yup
+        .string()
+        .defined()
+        .test('future', 'Choose today or a later day', (date) => date >= currentDate),
+    }),
+    defaultValues: {
+      expiryDate: quote.isExpired
+        ? addCalendarDays(currentDate, DEFAULT_EXTENSION_DAYS)
+        : quote.expiryDate,
+    },
+    onSubmit: updateQuote,
+    onSuccess: onClose,
+  });
+  return (
+    <FormSheet
+      title="Expiry date"
+      subtitle="The last day that the customer can accept these prices."
+      form={form}
+      submitLabel="Save"
+      onClose={onClose}
+    >
+      <DateTimeField control={form.control} name="expiryDate" label="Valid until" mode="date" />
+    </FormSheet>
+  );
+}
+
+export function QuoteLossSheet({ job, quote, onClose }: QuoteSheetProps): ReactElement {
+  const markQuoteLost = useMarkQuoteLost(job.id);
+  const form = useAppForm({
+    schema: lossSchema,
+    defaultValues: { reason: '' },
+    onSubmit: (values) => markQuoteLost(values.reason),
+    onSuccess: onClose,
+  });
+  const { control, setValue } = form;
+  const reason = useWatch({ control, name: 'reason' });
+  return (
+    <FormSheet
+      title="Why was it lost?"
+      subtitle={
+        quote.booking
+          ? `This cancels the booking on ${formatDateAtTime(quote.booking.start, job.timeZone)}.`
+          : 'The customer can’t accept it unless you reopen it.'
+      }
+      form={form}
+      submitLabel="Close as lost"
+      submitVariant="danger"
+      onClose={onClose}
+    >
+      <Chips
+        label="Common reasons"
+        options={LOST_REASON_OPTIONS}
+        value={reason}
+        onChange={(value) => setValue('reason', value, { shouldValidate: true })}
+        isWrapping
+      />
+      <TextField control={control} name="reason" label="Reason" hint="Only staff see this." />
+    </FormSheet>
+  );
+}

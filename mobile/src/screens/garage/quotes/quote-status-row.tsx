@@ -1,0 +1,24 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { formatQuoteExpiry, QUOTE_APPEARANCE } from '@/components/quotes/quote-messages';
+import { Badge } from '@/components/ui/badge';
+import { Row } from '@/components/ui/layout';
+import { Text } from '@/components/ui/text';
+import { Plate } from '@/components/vehicles/plate';
+import type { QuoteProps } from './quote-props';
+
+/** The header row between the title and the tabs. */
+export function QuoteStatusRow({ job, quote }: QuoteProps): ReactElement {
+  const { label, color } = QUOTE_APPEARANCE[quote.status];
+  return (
+    <Row gap="sm" justify="space-between" isWrapping>
+      <Row gap="sm">
+        {quote.hasVehicle && <Plate plate={job.vehicle.plate} />}
+        <View accessible role="group" aria-label={`Quote: ${label}`} aria-live="polite">
+          <Badge label={label} color={color} />
+        </View>
+      </Row>
+      {quote.status !== 'lost' && <Text variant="caption">{formatQuoteExpiry(quote)}</Text>}
+    </Row>
+  );
+}
