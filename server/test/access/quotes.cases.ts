@@ -6,8 +6,8 @@ import {
   createQuote,
 } from '../factories/quotes.js';
 
-function createOwnerQuote({ admin, owner }) {
-  return createAcceptedQuote(admin, { customer: { phone: owner.user.phone } });
+function createOwnerQuote({ admin, job }) {
+  return createAcceptedQuote(admin, { customerId: job.customerId });
 }
 
 function createQuoteCase(body?) {
