@@ -37,7 +37,7 @@ export const SCREENS = [
     'jobs-by-mechanic': { path: '/garage/jobs', taps: ['By mechanic'], viewports: ['wide'] },
     'closed-jobs': { path: '/garage/jobs?segment=closed', ...LIST },
     customers: { path: '/garage/customers', ...TAB },
-    'service-due': { path: '/garage/customers', taps: ['Service due'], hasEmptyState: true },
+    'follow-ups': { path: '/garage/customers?segment=follow-ups', hasEmptyState: true },
     inbox: { path: '/garage/customers', taps: [/^Messages/], hasEmptyState: true },
     'account-sheet': { path: '/garage/customers', taps: ['Profile and settings'] },
     search: { path: '/search', viewports: ['wide'] },

@@ -49,6 +49,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   DUPLICATE_SUPPLIER_NAME: 'You already have a supplier with this name.',
   ALREADY_ORDERED: 'A part here is already on order for its job. Check On order in Inventory.',
+  SMS_NOT_PERMITTED: 'This customer doesn’t get texts. Call them instead.',
+  SMS_TOO_LONG: 'That’s too long for one text. Emoji and symbols take extra room.',
   ORDER_CONFLICT: 'Someone else just changed this order. Check it and try again.',
   LINE_LIMIT: 'A job can have at most 200 lines.',
   TOTAL_LIMIT: 'That makes the total larger than Baylight can bill.',

@@ -18,12 +18,12 @@ type DerivedResource =
 type StaticResource = 'change' | 'locality' | 'payment_preview' | 'time_zone';
 
 /** The resources that are invalidated together with each live resource. */
-const DERIVED_RESOURCES: Partial<Record<LiveResource, DerivedResource[]>> = {
-  booking: ['day_load', 'schedule_conflict', 'slot'],
-  customer: ['customer_account', 'insights'],
+const DERIVED_RESOURCES: Partial<Record<LiveResource, (DerivedResource | LiveResource)[]>> = {
+  booking: ['day_load', 'schedule_conflict', 'slot', 'follow_up'],
+  customer: ['customer_account', 'insights', 'follow_up'],
   garage: ['checklist', 'day_load', 'directory', 'open_job_sync', 'review'],
-  invoice: ['customer_account', 'insights'],
-  job: ['customer_account', 'insights', 'part_order'],
+  invoice: ['customer_account', 'insights', 'follow_up'],
+  job: ['customer_account', 'insights', 'part_order', 'follow_up'],
   part: ['part_order'],
 };
 

@@ -8,7 +8,7 @@ import type { ReactElement } from 'react';
 import { useIsMechanic } from '@/context/account-context';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { useOpenJobSync } from '@/offline/open-jobs';
-import { CustomersScreen } from '@/screens/garage/customers/customers-screen';
+import { type CustomersParams, CustomersScreen } from '@/screens/garage/customers/customers-screen';
 import { type InsightsParams, InsightsScreen } from '@/screens/garage/insights/insights-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';
 import { type JobsParams, JobsScreen } from '@/screens/garage/jobs/jobs-screen';
@@ -25,7 +25,7 @@ import {
 type GarageTabParams = {
   Today: TodayParams;
   Jobs: JobsParams;
-  Customers: undefined;
+  Customers: CustomersParams;
   Inventory: InventoryParams;
   Insights: InsightsParams;
 };

@@ -30,6 +30,7 @@ const REPAIRS = [
   {
     complaint: 'Due for its yearly service',
     service: 'Full service',
+    interval: { intervalMonths: 12, intervalDistance: 20_000 },
     hours: 4,
     qty: 4,
     part: { sku: 'SP-9417', name: 'Spark plug', cost: 11.4, price: 25 },
@@ -103,8 +104,9 @@ export async function seedCatalog({ app }: DevApp, { admin }: DemoGarage): Promi
   }
 
   const repairs: DemoRepair[] = [];
-  for (const { complaint, service, hours, qty, part } of REPAIRS) {
+  for (const { complaint, service, hours, qty, part, interval } of REPAIRS) {
     const serviceInput = {
+      ...interval,
       name: service,
       defaultLabourHours: hours,
       labourRate: LABOUR_RATE,

@@ -28,7 +28,7 @@ const HISTORIES = [
   },
 ];
 
-/** Advances the next service of a few walk-in customers, for the "Service due" filter. */
+/** Advances the next service of a few walk-in customers, for the follow-up list. */
 export async function seedDueServices({ app, clock }: DevApp, advisor: Staff): Promise<void> {
   clock.resetTime();
   const jobs = await app.get(Database).queryRows<{ id: string }>(

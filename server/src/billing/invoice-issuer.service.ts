@@ -5,6 +5,7 @@ import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { ApiError } from '../common/errors/api-error.js';
+import { getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
 import { incrementCounter } from '../garages/counters.repository.js';
 import { priceApprovedWork, priceWork } from '../jobs/estimates/estimate-rules.js';
 import { rejectInvoicedJob } from '../jobs/job-access.js';
@@ -60,7 +61,8 @@ export class InvoiceIssuer {
       const sequenceNumber = await incrementCounter(client, job.garageId, 'invoice');
       const now = this.clock.getCurrentTime();
       const dates = calculateInvoiceDates(now, await getInvoiceTerms(client, job));
-      const details = createInvoiceDetails(sources, billing.estimates, now);
+      const intervalSources = await getIntervalSources(client, job);
+      const details = createInvoiceDetails(sources, intervalSources, billing.estimates, now);
       const newInvoice = { ...billing, ...dates, details, jobId, sequenceNumber };
       const invoiceId = await insertInvoice(client, newInvoice, now);
       await applyDeposits(client, jobId);

@@ -82,7 +82,8 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
        logo_media_id = $7, tax_name = $8, is_tax_inclusive = $9, automatic_fees = $10,
        invoice_title = $11, invoice_footer = $12, payment_instructions = $13, payment_url = $14,
        email = $15, markup_pct = $16, can_mechanics_bill = $17,
-       sms_stages = $18
+       sms_stages = $18,
+       should_text_service_reminders = $19
      WHERE id = $1
      RETURNING *`,
     [
@@ -104,6 +105,7 @@ export function updateGarage(client: DatabaseClient, garage: GarageRow): Promise
       garage.markupPct,
       garage.canMechanicsBill,
       garage.smsStages,
+      garage.shouldTextServiceReminders,
     ],
   );
 }

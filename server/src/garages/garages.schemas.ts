@@ -51,6 +51,7 @@ export const garageUpdateSchema = garageFieldsSchema
     taxId: allowBlank(taxIdSchema),
     paymentTermsDays: paymentTermsDaysSchema,
     automaticFees: automaticFeesSchema,
+    shouldTextServiceReminders: z.boolean(),
     smsStages: smsStagesSchema,
     markupPct: createDecimalSchema(0, 1000, 3).nullable(),
     logoMediaId: idSchema.nullable().describe('An upload of the caller. Null removes the logo.'),
@@ -77,6 +78,9 @@ export const garageSchema = z
       .number()
       .nullable()
       .describe('Added to a cost to propose a price. Null proposes none.'),
+    shouldTextServiceReminders: z
+      .boolean()
+      .describe('Texts a due service to customers without the app, once, in daytime'),
     taxId: z.string().nullable(),
     paymentTermsDays: z.number().describe('Days from the issue date to the due date of an invoice'),
     ...invoiceSettingsSchema.shape,

@@ -54,9 +54,13 @@ export class Notifier {
     const consent = await findSmsConsent(client, customerId, userId);
     const destination = consent && selectSmsPhone(consent);
     if (destination) {
-      const smsRecipient: Recipient = { channel: 'sms', userId: null, destination };
-      await this.storeMessage(client, [smsRecipient], { ...message, customerId, text: smsText });
+      await this.enqueueSms(client, destination, { ...message, customerId, text: smsText });
     }
+  }
+
+  /** The caller has established consent for `destination`. */
+  async enqueueSms(client: DatabaseClient, destination: string, message: Message): Promise<void> {
+    await this.storeMessage(client, [{ channel: 'sms', userId: null, destination }], message);
   }
 
   /** `message.title` is the subject. The recipient need not be a customer. Returns the notification's ID. */

@@ -1,6 +1,6 @@
 import anyAscii from 'any-ascii';
 
-const MAX_SMS_LENGTH = 160;
+export const MAX_SMS_LENGTH = 160;
 const MIN_NAME_LENGTH = 8;
 
 /** A string is kept whole, a `name` can be shortened, and a `detail` is kept whole or omitted. */

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../common/access/session.js';
-import { addCalendarDays, getCalendarDate } from '../common/calendar.js';
+import { getCalendarDate } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
@@ -8,11 +8,7 @@ import { ApiError } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
-import {
-  createSchedule,
-  SERVICE_INTERVAL_BY_UNIT,
-  SERVICE_INTERVAL_DAYS,
-} from '../customers/reminders/reminder-rules.js';
+import { createSchedule } from '../customers/reminders/reminder-rules.js';
 import {
   deleteRecordReminder,
   findRecordReminder,
@@ -23,6 +19,12 @@ import type {
   ServicePlan,
   ServicePlanUpdate,
 } from '../customers/reminders/reminders.schemas.js';
+import {
+  calculateNextService,
+  findRetainedReminder,
+  getIntervalDistance,
+} from '../customers/reminders/service-interval-rules.js';
+import { getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
 import { insertRecordReading } from '../customers/vehicles/odometer-readings.repository.js';
 import { lockJob, requireJob } from '../jobs/job-access.js';
 import { getJobTimeZone } from '../jobs/job-views.repository.js';
@@ -64,7 +66,14 @@ export class JobRecordsService {
       odometerUnit: job.odometerUnit,
     });
     await insertRecordReading(client, record, now);
-    await this.saveNextService(client, job, record, nextService);
+    const { retainedReminder } = await this.loadServicePlan(client, job);
+    const hasLimits = nextService?.dueDate !== undefined || nextService?.dueOdometer !== undefined;
+    await this.saveNextService(
+      client,
+      job,
+      record,
+      retainedReminder && !hasLimits ? null : nextService,
+    );
   }
 
   /** `job` must be locked. The due check clears `is_superseded` on the previous reminder. */
@@ -106,10 +115,14 @@ export class JobRecordsService {
     const date =
       record?.date ??
       getCalendarDate(this.clock.getCurrentTime(), await getJobTimeZone(client, job));
+    const odometer = record?.odometer ?? job.odometerIn;
+    const sources = await getIntervalSources(client, job);
+    const defaults = calculateNextService(sources, date, odometer);
     return {
-      odometer: record?.odometer ?? job.odometerIn,
-      defaultDueDate: addCalendarDays(date, SERVICE_INTERVAL_DAYS),
-      defaultDistance: SERVICE_INTERVAL_BY_UNIT[job.odometerUnit],
+      odometer,
+      defaultDueDate: defaults.dueDate,
+      defaultDistance: getIntervalDistance(sources),
+      retainedReminder: findRetainedReminder(sources, defaults),
       nextService: (record && (await findRecordReminder(client, record.id))) ?? null,
     };
   }
@@ -122,8 +135,8 @@ export class JobRecordsService {
   ): Promise<void> {
     if (nextService) {
       const plan = await this.loadServicePlan(client, job);
-      const { dueDate = plan.defaultDueDate, dueOdometer = plan.odometer + plan.defaultDistance } =
-        nextService;
+      const defaultOdometer = plan.defaultDistance && plan.odometer + plan.defaultDistance;
+      const { dueDate = plan.defaultDueDate, dueOdometer = defaultOdometer } = nextService;
       await upsertReminder(client, {
         ...createSchedule({ dueDate, dueOdometer }, await getJobTimeZone(client, job)),
         vehicleId: job.vehicleId,

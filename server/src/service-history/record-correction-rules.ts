@@ -1,4 +1,3 @@
-import { SERVICE_INTERVAL_BY_UNIT } from '../customers/reminders/reminder-rules.js';
 import type { JobSummary } from '../jobs/jobs.schemas.js';
 
 type JobReading = Pick<JobSummary, 'vehicleId' | 'odometerIn' | 'odometerUnit'>;
@@ -15,16 +14,22 @@ export function correctRecord<Row extends RecordReading>(
   return { ...record, vehicleId: job.vehicleId, odometer, odometerUnit: job.odometerUnit };
 }
 
+interface IntervalStart {
+  odometer: number;
+  /** The job's service interval. Null when it has only months. */
+  distance: number | null;
+}
+
 /** Keeps a `dueOdometer` that staff chose, unless the corrected reading has reached it. */
 export function correctDueOdometer(
   dueOdometer: number | null,
-  previousRecord: RecordReading,
-  record: RecordReading,
+  previous: IntervalStart,
+  { odometer, distance }: IntervalStart,
 ): number | null {
-  const getDefault = ({ odometer, odometerUnit }: RecordReading): number =>
-    odometer + SERVICE_INTERVAL_BY_UNIT[odometerUnit];
-  const isOutdated =
-    dueOdometer !== null &&
-    (dueOdometer === getDefault(previousRecord) || dueOdometer <= record.odometer);
-  return isOutdated ? getDefault(record) : dueOdometer;
+  if (dueOdometer === null) {
+    return null;
+  }
+  const storedDistance = dueOdometer - previous.odometer;
+  const isOutdated = storedDistance === previous.distance || dueOdometer <= odometer;
+  return isOutdated ? odometer + (distance ?? storedDistance) : dueOdometer;
 }

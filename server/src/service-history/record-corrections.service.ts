@@ -7,6 +7,8 @@ import {
   updateRecordReminder,
 } from '../customers/reminders/next-service.repository.js';
 import { findRecordReminder } from '../customers/reminders/reminders.repository.js';
+import { getIntervalDistance } from '../customers/reminders/service-interval-rules.js';
+import { getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
 import {
   updateDeliveryReading,
   updateIntakeReading,
@@ -37,7 +39,14 @@ export class RecordCorrectionsService {
       await updateJobRecord(client, record);
       await updateDeliveryReading(client, record);
       const reminder = await findRecordReminder(client, record.id);
-      const dueOdometer = correctDueOdometer(reminder?.dueOdometer ?? null, previousRecord, record);
+      const dueOdometer = correctDueOdometer(
+        reminder?.dueOdometer ?? null,
+        {
+          ...previousRecord,
+          distance: getIntervalDistance(await getIntervalSources(client, previousJob)),
+        },
+        { ...record, distance: getIntervalDistance(await getIntervalSources(client, job)) },
+      );
       await updateRecordReminder(client, record.id, { ...record, dueOdometer });
       if (job.vehicleId !== previousJob.vehicleId || job.customerId !== previousJob.customerId) {
         await resetJobReminders(client, [job.id]);

@@ -11,6 +11,9 @@ import { AccountDeletionService } from './closures/account-deletion.service.js';
 import { ClosuresController } from './closures/closures.controller.js';
 import { GarageClosureService } from './closures/garage-closure.service.js';
 import { LocationArchiveService } from './closures/location-archive.service.js';
+import { FollowUpTextsService } from './follow-ups/follow-up-texts.service.js';
+import { FollowUpsController } from './follow-ups/follow-ups.controller.js';
+import { FollowUpsService } from './follow-ups/follow-ups.service.js';
 import { GarageSetupController } from './garage-setup/garage-setup.controller.js';
 import { GarageSetupService } from './garage-setup/garage-setup.service.js';
 import { JobEditsController } from './job-edits/job-edits.controller.js';
@@ -67,6 +70,7 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
   controllers: [
     ClosuresController,
     CustomerUpdatesController,
+    FollowUpsController,
     GarageSetupController,
     JobEditsController,
     JobWorkflowController,
@@ -86,6 +90,8 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     AccountDeletionService,
     CustomerMergesService,
     CustomerUpdatesService,
+    FollowUpsService,
+    FollowUpTextsService,
     GarageClosureService,
     GarageSetupService,
     JobCancellationService,

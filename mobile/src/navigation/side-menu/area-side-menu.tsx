@@ -15,7 +15,7 @@ const OWNER_TAB_NAMES = ['Home', 'Vehicles', 'Garages', 'Bookings'] as const;
 const GARAGE_TAB_TARGETS = [
   { screen: 'Today', params: { segment: 'overview' } },
   { screen: 'Jobs', params: { segment: 'workshop' } },
-  { screen: 'Customers' },
+  { screen: 'Customers', params: { segment: 'customers' } },
   { screen: 'Inventory' },
   { screen: 'Insights' },
 ] as const;
@@ -30,6 +30,11 @@ const SEGMENT_SHORTCUTS = [
     label: 'Invoices',
     icon: 'file-invoice',
     target: { screen: 'Jobs', params: { segment: 'invoices' } },
+  },
+  {
+    label: 'Follow-ups',
+    icon: 'phone',
+    target: { screen: 'Customers', params: { segment: 'follow-ups' } },
   },
 ] as const;
 

@@ -1,8 +1,9 @@
-import { addCalendarDays, getCalendarDate } from '../../common/calendar.js';
+import { getCalendarDate } from '../../common/calendar.js';
 import {
-  SERVICE_INTERVAL_BY_UNIT,
-  SERVICE_INTERVAL_DAYS,
-} from '../../customers/reminders/reminder-rules.js';
+  calculateNextService,
+  findRetainedReminder,
+  type IntervalSources,
+} from '../../customers/reminders/service-interval-rules.js';
 import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
 import type { StoredInvoiceLine } from '../invoices.schemas.js';
@@ -46,16 +47,15 @@ function listApprovals(estimates: Estimate[], customerName: string): InvoiceDeta
 
 export function createInvoiceDetails(
   sources: DetailSources,
+  intervalSources: IntervalSources,
   estimates: Estimate[],
   issuedAt: Date,
 ): InvoiceDetails {
-  const { stage, stageChangedAt, timeZone, odometerIn, odometerUnit } = sources;
+  const { stage, stageChangedAt, timeZone, odometerIn } = sources;
   const isSupplied = stage === 'ready' || stage === 'delivered';
   const supplyDate = getCalendarDate(isSupplied ? new Date(stageChangedAt) : issuedAt, timeZone);
-  const defaultNextService = {
-    dueDate: addCalendarDays(supplyDate, SERVICE_INTERVAL_DAYS),
-    dueOdometer: odometerIn + SERVICE_INTERVAL_BY_UNIT[odometerUnit],
-  };
+  const limits = calculateNextService(intervalSources, supplyDate, odometerIn);
+  const defaultNextService = findRetainedReminder(intervalSources, limits) ?? limits;
   return invoiceDetailsSchema.parse({
     ...sources,
     supplyDate,

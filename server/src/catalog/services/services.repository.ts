@@ -82,8 +82,9 @@ export function insertService(
 ): Promise<ServiceRow> {
   return client
     .queryRow<ServiceRow>(
-      `INSERT INTO services (garage_id, name, default_labour_hours, labour_rate, parts)
-       VALUES ($1, $2, $3, $4, $5)
+      `INSERT INTO services (garage_id, name, default_labour_hours, labour_rate, parts,
+         interval_months, interval_distance, interval_unit)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
        RETURNING *`,
       [
         garageId,
@@ -91,6 +92,9 @@ export function insertService(
         input.defaultLabourHours,
         input.labourRate,
         serializeParts(input.parts ?? []),
+        input.intervalMonths,
+        input.intervalDistance,
+        input.intervalUnit ?? 'km',
       ],
     )
     .catch(mapDuplicateName(`name ${input.name}`));
@@ -100,7 +104,7 @@ export function updateService(
   client: DatabaseClient,
   garageId: string,
   serviceId: string,
-  { name, defaultLabourHours, labourRate, isArchived, parts }: ServiceUpdate,
+  { name, defaultLabourHours, labourRate, isArchived, parts, ...interval }: ServiceUpdate,
 ): Promise<ServiceRow | undefined> {
   return client
     .queryOptionalRow<ServiceRow>(
@@ -109,7 +113,10 @@ export function updateService(
          default_labour_hours = coalesce($4, default_labour_hours),
          labour_rate = coalesce($5, labour_rate),
          is_archived = coalesce($6, is_archived),
-         parts = coalesce($7, parts)
+         parts = coalesce($7, parts),
+         interval_months = CASE WHEN $8 THEN $9 ELSE interval_months END,
+         interval_distance = CASE WHEN $10 THEN $11 ELSE interval_distance END,
+         interval_unit = coalesce($12, interval_unit)
        WHERE garage_id = $1 AND id = $2
        RETURNING *`,
       [
@@ -120,6 +127,11 @@ export function updateService(
         labourRate,
         isArchived,
         serializeParts(parts),
+        interval.intervalMonths !== undefined,
+        interval.intervalMonths,
+        interval.intervalDistance !== undefined,
+        interval.intervalDistance,
+        interval.intervalUnit,
       ],
     )
     .catch(mapDuplicateName(name ? `name ${name}` : `the name of serviceId ${serviceId}`));

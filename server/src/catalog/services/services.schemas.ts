@@ -5,6 +5,8 @@ import { createDecimalSchema, priceSchema, quantitySchema } from '../../pricing/
 
 const MAX_PART_COUNT = 30;
 
+const intervalUnitSchema = z.enum(['km', 'mi']).describe('Of intervalDistance. The default is km.');
+
 const partsInputSchema = z
   .array(
     z.object({
@@ -31,6 +33,9 @@ export const serviceInputSchema = z
     defaultLabourHours: createDecimalSchema(0.001, 999, 3),
     labourRate: priceSchema,
     parts: partsInputSchema.optional(),
+    intervalMonths: z.int().min(1).max(120).nullable().optional(),
+    intervalDistance: z.int().min(1).max(999_999).nullable().optional(),
+    intervalUnit: intervalUnitSchema.optional(),
   })
   .meta({ id: 'ServiceInput' });
 export type ServiceInput = z.output<typeof serviceInputSchema>;
@@ -55,6 +60,9 @@ export const serviceSchema = z
     labourRate: z.number(),
     price: z.number().describe('defaultLabourHours times labourRate'),
     parts: z.array(servicePartSchema),
+    intervalMonths: z.number().nullable().describe('Until this service is due again'),
+    intervalDistance: z.number().nullable(),
+    intervalUnit: intervalUnitSchema,
     isArchived: z.boolean(),
   })
   .meta({ id: 'Service' });

@@ -61,7 +61,16 @@ export const AUDITED_ENTITIES = {
   part: { kind: 'catalog', fields: ['name', 'sku', 'price', 'cost', 'isArchived'] },
   service: {
     kind: 'catalog',
-    fields: ['name', 'labourRate', 'defaultLabourHours', 'parts', 'isArchived'],
+    fields: [
+      'name',
+      'labourRate',
+      'defaultLabourHours',
+      'parts',
+      'intervalMonths',
+      'intervalDistance',
+      'intervalUnit',
+      'isArchived',
+    ],
   },
   part_import: { kind: 'catalog', fields: ['rowCount'] },
   customer: {
@@ -116,6 +125,7 @@ export const AUDITED_ENTITIES = {
       'taxId',
       'automaticFees',
       'markupPct',
+      'shouldTextServiceReminders',
       'smsStages',
       'paymentTermsDays',
       'nextInvoiceNumber',

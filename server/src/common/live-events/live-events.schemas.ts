@@ -7,6 +7,7 @@ export const LIVE_CHANNEL = 'live_events';
 export const LIVE_RESOURCES = [
   'booking',
   'customer',
+  'follow_up',
   'garage',
   'invoice',
   'job',

@@ -2,8 +2,6 @@ import { addCalendarDays, addCalendarMonths, getInstant } from '../../common/cal
 import { FieldError } from '../../common/errors/api-error.js';
 
 const ADVANCE_NOTICE_DAYS = 14;
-export const SERVICE_INTERVAL_DAYS = 180;
-export const SERVICE_INTERVAL_BY_UNIT = { km: 10_000, mi: 6_214 };
 
 export interface ReminderSchedule {
   dueDate: string | null;
@@ -24,7 +22,7 @@ export function createSchedule(
   return { dueDate, dueFrom, dueOdometer };
 }
 
-type DueLimits = Omit<ReminderSchedule, 'dueFrom'>;
+export type DueLimits = Omit<ReminderSchedule, 'dueFrom'>;
 
 interface RepeatingReminder extends DueLimits {
   repeatMonths: number | null;

@@ -106,8 +106,9 @@ export function upsertReminder(
   return client.queryRow(
     `INSERT INTO reminders
        (vehicle_id, service_record_id, title, due_date, due_from, due_odometer, odometer_unit,
-        repeat_months, repeat_distance, previous_reminder_id)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10)
+        repeat_months, repeat_distance, previous_reminder_id, job_location_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10,
+       (SELECT location_id FROM jobs WHERE id = (SELECT job_id FROM service_records WHERE id = $2)))
      ON CONFLICT (service_record_id) DO UPDATE SET due_date = $4, due_from = $5, due_odometer = $6
      RETURNING id`,
     [

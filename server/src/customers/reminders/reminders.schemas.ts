@@ -27,8 +27,11 @@ export const dueLimitsSchema = z
 export const servicePlanSchema = z
   .object({
     odometer: z.number().describe('The reading at delivery, or odometerIn before it'),
-    defaultDueDate: z.string(),
-    defaultDistance: z.number().describe("The service interval, in the job's unit"),
+    defaultDueDate: z.string().nullable().describe('Null for an interval without months'),
+    defaultDistance: z.number().nullable().describe("The service interval, in the job's unit"),
+    retainedReminder: dueLimitsSchema
+      .nullable()
+      .describe("An earlier job's reminder that a delivery keeps, unless it names new limits"),
     nextService: dueLimitsSchema.nullable(),
   })
   .meta({ id: 'ServicePlan' });

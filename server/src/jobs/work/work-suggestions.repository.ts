@@ -20,18 +20,12 @@ export interface DeclinedLineRow
 }
 
 /**
- * Newest job first. `unitPrice` is the active service's rate, else the local part's price, else the
- * quoted price. Excludes a group when a later line of the vehicle has the `kind` and `description`
- * of its first declined line, unless both groups have titles that do not match. Without
- * `job.sequenceNumber` and `job.locationId`, it covers every job, each at its own location.
+ * Defines `declined_lines` and `suggested_groups` over the jobs of `jobCondition`. Excludes a group
+ * when a later line has the `kind` and `description` of its first declined line, unless both groups
+ * have titles that do not match. `lineCondition` limits the declined lines.
  */
-export function listDeclinedLines(
-  client: DatabaseClient,
-  locationIds: string[],
-  job: Pick<JobRow, 'vehicleId'> & Partial<JobRow>,
-): Promise<DeclinedLineRow[]> {
-  return client.queryRows(
-    `WITH vehicle_lines AS (
+export function createSuggestedGroupsSql(jobCondition: string, lineCondition: string): string {
+  return `WITH vehicle_lines AS (
        SELECT line_items.*, jobs.number AS job_number, jobs.sequence_number AS job_sequence_number,
          jobs.stage, jobs.garage_id, jobs.location_id, line_groups.title, line_groups.is_optional,
          bool_and(status = 'declined') OVER (PARTITION BY group_id) AS is_group_declined,
@@ -40,12 +34,12 @@ export function listDeclinedLines(
        FROM jobs
        JOIN line_items ON line_items.job_id = jobs.id
        JOIN line_groups ON line_groups.id = line_items.group_id
-       WHERE jobs.vehicle_id = ANY (list_ownership_chain_ids($2)) AND jobs.location_id = ANY ($1)
+       WHERE ${jobCondition}
          AND NOT jobs.is_quote AND kind <> 'discount' AND rate_pct IS NULL
      ), declined_lines AS (
        SELECT * FROM vehicle_lines
        WHERE status = 'declined' AND NOT is_offer_closed
-         AND ($3::integer IS NULL OR job_sequence_number < $3)
+         AND (${lineCondition})
      ), suggested_groups AS (
        SELECT group_id FROM declined_lines AS line
        WHERE is_first_of_group AND NOT EXISTS (
@@ -59,8 +53,26 @@ export function listDeclinedLines(
              OR lower(line.title) IN (lower(later.title), lower(later.description)))
        )
        ORDER BY job_sequence_number DESC, sequence_number
-       LIMIT $5
-     )
+       LIMIT ${MAX_SUGGESTED_GROUP_COUNT}
+     )`;
+}
+
+/**
+ * Newest job first. `unitPrice` is the active service's rate, else the local part's price, else the
+ * quoted price. Without `job.sequenceNumber` and `job.locationId`, it covers every job, each at its
+ * own location.
+ */
+export function listDeclinedLines(
+  client: DatabaseClient,
+  locationIds: string[],
+  job: Pick<JobRow, 'vehicleId'> & Partial<JobRow>,
+): Promise<DeclinedLineRow[]> {
+  const suggestedGroupsSql = createSuggestedGroupsSql(
+    'jobs.vehicle_id = ANY (list_ownership_chain_ids($2)) AND jobs.location_id = ANY ($1)',
+    '$3::integer IS NULL OR job_sequence_number < $3',
+  );
+  return client.queryRows(
+    `${suggestedGroupsSql}
      SELECT line.id, line.kind, line.description, line.qty, line.taxable, line.job_number,
        line.job_id, line.service_id, line.group_id, line.is_first_of_group, line.is_optional,
        CASE WHEN line.is_group_declined THEN line.title END AS group_title,
@@ -75,7 +87,7 @@ export function listDeclinedLines(
      LEFT JOIN parts AS local_part ON local_part.location_id = coalesce($4, line.location_id)
        AND lower(local_part.sku) = lower(quoted_part.sku) AND NOT local_part.is_archived
      ORDER BY line.job_sequence_number DESC, line.sequence_number`,
-    [locationIds, job.vehicleId, job.sequenceNumber, job.locationId, MAX_SUGGESTED_GROUP_COUNT],
+    [locationIds, job.vehicleId, job.sequenceNumber, job.locationId],
   );
 }
 

@@ -10,6 +10,7 @@ import { CreditPrompt } from './credit-prompt';
 import { EmailsSection } from './emails-section';
 import { OpenInvoiceRow } from './open-invoice-row';
 import { PaymentsSection } from './payments-section';
+import { SendReminderButton } from './send-reminder-button';
 
 export function AccountSegment({
   customerId,
@@ -23,6 +24,7 @@ export function AccountSegment({
   return (
     <>
       <BalanceCard account={account} />
+      <SendReminderButton account={account} />
       <CreditPrompt customerId={customerId} account={account} />
       {openInvoices.length > 0 && (
         <Section title="Open invoices">

@@ -1,28 +1,38 @@
+import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import type { ReactElement } from 'react';
+import { useFollowUpCount } from '@/api/follow-ups';
 import { useUnreadThreadCount } from '@/api/messages';
 import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
 import { Segments } from '@/components/ui/segments';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { FollowUpList } from '../follow-ups/follow-up-list';
+import { formatCountLabel } from '../follow-ups/follow-up-messages';
 import { CustomerList } from './customer-list';
 import { MessageInbox } from './message-inbox';
-import { ServiceDueList } from './service-due-list';
 
-type CustomersSegment = 'customers' | 'service_due' | 'messages';
+type CustomersSegment = 'customers' | 'follow-ups' | 'messages';
 
-export function CustomersScreen(): ReactElement {
+export type CustomersParams = { segment?: CustomersSegment } | undefined;
+
+export function CustomersScreen({
+  navigation: tabNavigation,
+  route,
+}: BottomTabScreenProps<{ Customers: CustomersParams }, 'Customers'>): ReactElement {
   const navigation = useNavigation();
-  const [segment, setSegment] = useState<CustomersSegment>('customers');
-  const unreadThreadCount = useUnreadThreadCount(useSelectedLocation()?.id);
+  const { segment = 'customers' } = route.params ?? {};
+  const locationId = useSelectedLocation()?.id;
+  const unreadThreadCount = useUnreadThreadCount(locationId);
+  const { data: followUpCount } = useFollowUpCount(locationId);
   const segments = (
     <Segments<CustomersSegment>
       options={[
         { value: 'customers', label: 'Customers' },
-        { value: 'service_due', label: 'Service due' },
+        { value: 'follow-ups', label: formatCountLabel('Follow-ups', followUpCount) },
         { value: 'messages', label: 'Messages', count: unreadThreadCount },
       ]}
       value={segment}
-      onChange={setSegment}
+      onChange={(value) => tabNavigation.setParams({ segment: value })}
     />
   );
   const addAction = { label: 'Add customer', onPress: () => navigation.navigate('NewCustomer') };
@@ -33,7 +43,7 @@ export function CustomersScreen(): ReactElement {
       addAction={segment === 'customers' ? addAction : undefined}
     >
       {segment === 'customers' && <CustomerList />}
-      {segment === 'service_due' && <ServiceDueList />}
+      {segment === 'follow-ups' && <FollowUpList />}
       {segment === 'messages' && <MessageInbox />}
     </GarageTabScreen>
   );

@@ -95,7 +95,7 @@ export function DeliverJobSheet({ job, onSubmit, onClose }: StageSheetProps): Re
         unit={job.odometerUnit}
       />
       <FormProvider {...form}>
-        <NextServiceFields unit={job.odometerUnit} />
+        <NextServiceFields unit={job.odometerUnit} plan={plan} />
       </FormProvider>
       {unusedLines.length > 0 && (
         <SwitchField

@@ -5,6 +5,7 @@ import type { NextServiceInput, OdometerUnit, ServicePlan } from '@/api/schema.g
 import { DateTimeField, SwitchField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
+import { formatDueLimits } from '@/components/reminders/reminder-messages';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
 import { createNumberSchema } from '@/lib/field-schemas';
 import { formatDistance } from '@/lib/vehicles';
@@ -25,9 +26,11 @@ export function createNextServiceValues(plan: ServicePlan): NextServiceValues {
   const { odometer, nextService } = plan;
   return {
     odometer,
-    hasNextService: true,
-    dueDate: nextService?.dueDate ?? plan.defaultDueDate,
-    distance: nextService?.dueOdometer ? nextService.dueOdometer - odometer : plan.defaultDistance,
+    hasNextService: nextService !== null || !plan.retainedReminder,
+    dueDate: nextService?.dueDate ?? plan.defaultDueDate ?? '',
+    distance: nextService?.dueOdometer
+      ? nextService.dueOdometer - odometer
+      : (plan.defaultDistance ?? undefined),
   };
 }
 
@@ -43,7 +46,13 @@ export function createNextServiceInput({
     : null;
 }
 
-export function NextServiceFields({ unit }: { unit: OdometerUnit }): ReactElement {
+export function NextServiceFields({
+  unit,
+  plan,
+}: {
+  unit: OdometerUnit;
+  plan?: ServicePlan;
+}): ReactElement {
   const { control } = useFormContext<NextServiceValues>();
   const values = useWatch({ control });
   const input = nextServiceSchema.isValidSync(values)
@@ -55,7 +64,11 @@ export function NextServiceFields({ unit }: { unit: OdometerUnit }): ReactElemen
         control={control}
         name="hasNextService"
         label="Remind about the next service"
-        hint="Switch this off for a minor job."
+        hint={
+          plan?.retainedReminder
+            ? `Leave this off to keep the current reminder. ${formatDueLimits(plan.retainedReminder, unit)}.`
+            : 'Switch this off for a minor job.'
+        }
       />
       {values.hasNextService && (
         <FieldRow>
@@ -65,7 +78,7 @@ export function NextServiceFields({ unit }: { unit: OdometerUnit }): ReactElemen
             name="distance"
             label="Or after"
             hint={input?.dueOdometer ? `At ${formatDistance(input.dueOdometer, unit)}` : undefined}
-            placeholder="Standard"
+            placeholder={plan?.defaultDistance === null ? 'No limit' : 'Standard'}
             kind="integer"
             unit={unit}
           />

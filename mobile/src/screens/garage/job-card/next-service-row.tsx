@@ -43,10 +43,15 @@ function NextServiceSheet({ job, plan, onClose }: NextServiceSheetProps): ReactE
       onClose={onClose}
     >
       <FormProvider {...form}>
-        <NextServiceFields unit={job.odometerUnit} />
+        <NextServiceFields unit={job.odometerUnit} plan={plan} />
       </FormProvider>
     </FormSheet>
   );
+}
+
+function formatPlan({ nextService, retainedReminder }: ServicePlan, job: Job): string {
+  const limits = nextService ?? retainedReminder;
+  return limits ? formatDueLimits(limits, job.odometerUnit) : 'No reminder';
 }
 
 /** The reminder of a delivered job. */
@@ -60,11 +65,7 @@ export function NextServiceRow({ job }: { job: Job }): ReactElement {
           <ListCard>
             <ListRow
               title="Next service"
-              subtitle={
-                plan.nextService
-                  ? formatDueLimits(plan.nextService, job.odometerUnit)
-                  : 'No reminder'
-              }
+              subtitle={formatPlan(plan, job)}
               leading={<IconTile icon="bell" color={colors.success} />}
               onPress={() => setIsSheetOpen(true)}
             />

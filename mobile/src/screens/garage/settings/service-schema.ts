@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import type { OdometerUnit } from '@/api/schema.generated';
 import {
   createMoneySchema,
   createNumberSchema,
@@ -16,6 +17,9 @@ export interface ServiceValues {
   name: string;
   defaultLabourHours: number;
   labourRate: number;
+  intervalMonths?: number;
+  intervalDistance?: number;
+  intervalUnit: OdometerUnit;
   parts: yup.InferType<typeof servicePartSchema>[];
 }
 
@@ -26,6 +30,9 @@ export function createServiceSchema(currency: string): yup.ObjectSchema<ServiceV
       'Enter the hours',
     ),
     labourRate: createMoneySchema(currency).required('Enter the hourly rate'),
+    intervalMonths: createNumberSchema({ min: 1, max: 120 }),
+    intervalDistance: createNumberSchema({ min: 1, max: 999_999 }),
+    intervalUnit: yup.string<OdometerUnit>().required(),
     parts: yup.array(servicePartSchema).required(),
   });
 }

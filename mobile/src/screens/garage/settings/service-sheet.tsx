@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { FormProvider } from 'react-hook-form';
 import type { Service } from '@/api/schema.generated';
 import { useCreateService, useUpdateService } from '@/api/services';
 import { FieldRow } from '@/components/form/field-frame';
@@ -7,7 +8,10 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
 import { useCurrentGarage } from '@/context/account-context';
+import { useGarageCountryCode } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
+import { getDefaultOdometerUnit } from '@/lib/vehicles';
+import { ServiceIntervalFields } from './service-interval-fields';
 import { ServicePartsField } from './service-parts-field';
 import { createServiceSchema } from './service-schema';
 
@@ -27,11 +31,15 @@ export function ServiceSheet({
   const { currency } = useCurrentGarage();
   const createService = useCreateService();
   const updateService = useUpdateService();
+  const defaultUnit = getDefaultOdometerUnit(useGarageCountryCode());
   const serverValues = service && {
     name: service.name,
     defaultLabourHours: service.defaultLabourHours,
     labourRate: service.labourRate,
     parts: service.parts,
+    intervalMonths: service.intervalMonths ?? undefined,
+    intervalDistance: service.intervalDistance ?? undefined,
+    intervalUnit: service.intervalDistance ? service.intervalUnit : defaultUnit,
   };
   const form = useAppForm({
     schema: createServiceSchema(currency),
@@ -40,10 +48,14 @@ export function ServiceSheet({
       defaultLabourHours: 1,
       labourRate: defaultLabourRate,
       parts: [],
+      intervalUnit: defaultUnit,
     },
     serverValues,
-    onSubmit: (values) =>
-      id ? updateService({ ...values, id, isArchived: false }) : createService(values),
+    onSubmit({ intervalMonths = null, intervalDistance = null, ...values }) {
+      const intervalUnit = intervalDistance ? values.intervalUnit : undefined;
+      const input = { ...values, intervalMonths, intervalDistance, intervalUnit };
+      return id ? updateService({ ...input, id, isArchived: false }) : createService(input);
+    },
     onSuccess() {
       showSuccessToast(isArchived ? 'Service restored' : 'Service saved');
       onClose();
@@ -82,6 +94,11 @@ export function ServiceSheet({
         />
       </FieldRow>
       <ServicePartsField control={control} />
+      <FormProvider {...form}>
+        <ServiceIntervalFields
+          hasInterval={Boolean(service?.intervalMonths ?? service?.intervalDistance)}
+        />
+      </FormProvider>
       {id !== undefined && !isArchived && (
         <Button
           label="Archive service"

@@ -13,6 +13,7 @@ import { useCurrentGarage } from '@/context/account-context';
 import { formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 import { MarkupRow } from './markup-row';
+import { ServiceReminderRow } from './service-reminder-row';
 import { findSmsPreset } from './sms-presets';
 
 export function SettingsScreen(): ReactElement {
@@ -62,6 +63,7 @@ export function SettingsScreen(): ReactElement {
             leading={<IconTile icon="wrench" />}
             onPress={() => navigation.navigate('Services')}
           />
+          <ServiceReminderRow />
           <MarkupRow />
           <ListRow
             title="Automatic fees"

@@ -1,0 +1,65 @@
+import { differenceInCalendarDays, parseISO } from 'date-fns';
+import type { FollowUp, FollowUpCount } from '@/api/schema.generated';
+import { formatCalendarDate, formatDay, getCalendarDate } from '@/lib/dates';
+import { formatCount } from '@/lib/text';
+import { formatDistance } from '@/lib/vehicles';
+
+/** A service that is listed more than this many days ahead is due by distance. */
+const ADVANCE_NOTICE_DAYS = 14;
+
+export function formatCountLabel(label: string, count?: FollowUpCount): string {
+  return count?.openCount ? `${label} ${count.openCount}${count.hasMore ? '+' : ''}` : label;
+}
+
+function formatServiceReason(
+  { date, remainingDistance, odometerUnit }: FollowUp,
+  elapsedDays: number,
+): string {
+  if (elapsedDays > 0) {
+    return `Service overdue by ${formatCount(elapsedDays, 'day')}`;
+  }
+  if (remainingDistance !== null && odometerUnit !== null) {
+    if (remainingDistance < 0) {
+      return `Service overdue by ${formatDistance(-remainingDistance, odometerUnit)}`;
+    }
+    if (date === null || -elapsedDays > ADVANCE_NOTICE_DAYS) {
+      return `Service due in ${formatDistance(remainingDistance, odometerUnit)}`;
+    }
+  }
+  return elapsedDays === 0
+    ? 'Service due today'
+    : `Service due in ${formatCount(-elapsedDays, 'day')}`;
+}
+
+export function formatReason(followUp: FollowUp, now: Date): string {
+  const { kind, title, date, timeZone } = followUp;
+  const today = getCalendarDate(now, timeZone);
+  const elapsedDays = differenceInCalendarDays(parseISO(today), parseISO(date ?? today));
+  const duration = formatCount(elapsedDays, 'day');
+  return {
+    service_due: formatServiceReason(followUp, elapsedDays),
+    declined_work: `Declined: ${title}`,
+    unanswered_quote: elapsedDays > 0 ? `Quote sent ${duration} ago` : 'Quote sent today',
+    overdue_invoice: `Invoice overdue by ${duration}`,
+  }[kind];
+}
+
+export function formatLastText(
+  { lastText, timeZone, canText, customerPhone }: FollowUp,
+  now: Date,
+): string | null {
+  if (lastText) {
+    return lastText.isFailed
+      ? 'text failed'
+      : `texted ${formatDay(lastText.createdAt, timeZone, now)}`;
+  }
+  if (canText) {
+    return null;
+  }
+  return customerPhone === null ? 'no phone' : 'no texts';
+}
+
+export function formatDismissal({ status, statusDate }: FollowUp): string {
+  const date = statusDate ? formatCalendarDate(statusDate, { month: 'short', day: 'numeric' }) : '';
+  return `${status === 'done' ? 'Done on' : 'Snoozed until'} ${date}`;
+}

@@ -1,0 +1,28 @@
+import { type ReactElement, useState } from 'react';
+import { useLoadFollowUpDraft } from '@/api/follow-ups';
+import { showWarningToast } from '@/lib/toasts';
+import { FollowUpTextSheet, type TextRequest } from './follow-up-text-sheet';
+
+interface FollowUpTextControls {
+  openTextSheet: (followUpId: string, title: string) => Promise<void>;
+  textSheet: ReactElement | null;
+}
+
+export function useFollowUpText(): FollowUpTextControls {
+  const loadDraft = useLoadFollowUpDraft();
+  const [request, setRequest] = useState<TextRequest | null>(null);
+
+  async function openTextSheet(followUpId: string, title: string): Promise<void> {
+    const draft = await loadDraft(followUpId);
+    if (draft.canText) {
+      setRequest({ followUpId, title, draft });
+    } else {
+      showWarningToast('This customer has texts switched off, or no mobile number.');
+    }
+  }
+
+  return {
+    openTextSheet,
+    textSheet: request && <FollowUpTextSheet {...request} onClose={() => setRequest(null)} />,
+  };
+}

@@ -1,0 +1,41 @@
+import { screen } from '@testing-library/react-native';
+import { createDueService } from '../../../server/test/factories/follow-ups';
+import { createGarage } from '../../../server/test/factories/garages';
+import { openTab, pressButton, pressControl, selectChip } from '../support/interactions';
+import { renderApp, server } from '../support/render-app';
+
+beforeEach(async () => {
+  const admin = await createGarage(server);
+  await createDueService(admin, { customer: { name: 'Priya Nair' } });
+  await renderApp({ account: admin });
+  await openTab('Customers');
+  await pressControl('tab', 'Follow-ups 1');
+});
+
+it('sends the prefilled text', async () => {
+  await pressButton('Text Priya Nair');
+  await screen.findByDisplayValue(/Your Honda Civic is due for a service/);
+
+  await pressButton('Send text');
+
+  expect(await screen.findByText('Civic · texted today')).toBeOnTheScreen();
+});
+
+it('undoes Done', async () => {
+  await pressButton('Done with Priya Nair');
+  await screen.findByText('Nothing to follow up');
+
+  await pressButton('Undo');
+
+  expect(await screen.findByText('Service due in 9 days')).toBeOnTheScreen();
+});
+
+it('lists a snoozed follow-up with its date', async () => {
+  await pressButton('Snooze Priya Nair');
+  await pressButton(/For a week/);
+  await screen.findByText('Snoozed: Priya Nair');
+
+  await selectChip('Snoozed or done');
+
+  expect(await screen.findByText(/^Snoozed until/)).toBeOnTheScreen();
+});

@@ -1,0 +1,82 @@
+import { createSuggestedGroupsSql } from '../../jobs/work/work-suggestions.repository.js';
+import type { FollowUp } from './follow-ups.schemas.js';
+
+/**
+ * `sql` reads one location, the row `scope`. It returns id, job_id, sort_key, date, title, amount,
+ * remaining_distance and odometer_unit, and an index serves the order of sort_key.
+ */
+export interface FollowUpSource {
+  kind: FollowUp['kind'];
+  isUrgent?: boolean;
+  sql: string;
+}
+
+/** True while the vehicle is active, is not in the workshop, and has no upcoming booking. */
+function createUnbookedCondition(vehicleIdSql: string): string {
+  return `scope.is_bookable AND (
+    SELECT NOT vehicles.is_archived
+      AND NOT (SELECT is_archived FROM customers WHERE id = garage_customer_id)
+      AND NOT EXISTS (SELECT FROM jobs WHERE vehicle_id = vehicles.id AND is_open)
+      AND NOT EXISTS (
+        SELECT FROM bookings
+        WHERE vehicle_id = vehicles.id AND status IN ('requested', 'confirmed') AND ends_at > $now)
+    FROM vehicles WHERE id = ${vehicleIdSql})`;
+}
+
+const DUE_SERVICES = `
+  SELECT id, (SELECT job_id FROM service_records WHERE id = service_record_id),
+    coalesce(due_date, '2999-12-31') AS sort_key, due_date AS date, title, NULL AS amount,
+    due_odometer - get_odometer(vehicle_id, odometer_unit) AS remaining_distance, odometer_unit
+  FROM reminders
+  WHERE job_location_id = scope.id AND is_due_for_garage AND NOT is_superseded
+    AND coalesce(due_date, '2999-12-31') >= scope.scan_start_date
+    AND ${createUnbookedCondition('reminders.vehicle_id')}`;
+
+const UNANSWERED_QUOTES = `
+  SELECT estimates.id, job_id, expiry_date AS sort_key,
+    timezone(scope.time_zone, sent_at)::date AS date, number AS title, estimates.total AS amount,
+    NULL AS remaining_distance, NULL AS odometer_unit
+  FROM jobs JOIN estimates ON estimates.job_id = jobs.id AND estimates.status = 'sent'
+  WHERE jobs.location_id = scope.id AND is_quote AND lost_reason IS NULL
+    AND expiry_date >= scope.today AND scope.is_bookable`;
+
+const OVERDUE_INVOICES = `
+  SELECT id, job_id, due_date AS sort_key, due_date AS date, number AS title, balance AS amount,
+    NULL AS remaining_distance, NULL AS odometer_unit
+  FROM invoices
+  WHERE location_id = scope.id AND balance > 0 AND due_date < scope.today`;
+
+const URGENT_FINDINGS = `SELECT FROM inspection_items WHERE rating = 'urgent' AND line_item_id IS NOT NULL`;
+
+/** One row per job, with the declined groups that the vehicle's next job would offer. */
+function createDeclinedWorkSource(isUrgent: boolean): FollowUpSource {
+  const sql = `
+    SELECT job.id, job.id AS job_id, job.created_at AS sort_key,
+      timezone(scope.time_zone, job.created_at)::date AS date, declined.title, declined.amount,
+      NULL AS remaining_distance, NULL AS odometer_unit
+    FROM jobs AS job, LATERAL (
+      ${createSuggestedGroupsSql('jobs.vehicle_id = job.vehicle_id', 'job_id = job.id')}
+      SELECT sum(total) AS amount,
+        string_agg(coalesce(CASE WHEN is_group_declined THEN title END, description), ', '
+          ORDER BY sequence_number) FILTER (WHERE is_first_of_group) AS title,
+        bool_or(EXISTS (${URGENT_FINDINGS} AND line_item_id = declined_lines.id)) AS is_urgent
+      FROM declined_lines JOIN suggested_groups USING (group_id)
+    ) AS declined
+    WHERE job.location_id = scope.id AND job.created_at >= scope.scan_start_date
+      AND EXISTS (
+        SELECT FROM line_items WHERE job_id = job.id AND status = 'declined' AND NOT is_offer_closed)
+      ${isUrgent ? `AND EXISTS (${URGENT_FINDINGS} AND job_id = job.id)` : ''}
+      -- CASE keeps the planner from checking the vehicles of jobs without declined work.
+      AND CASE WHEN declined.is_urgent = ${isUrgent}
+        THEN ${createUnbookedCondition('job.vehicle_id')} END`;
+  return { kind: 'declined_work', isUrgent, sql };
+}
+
+/** Most urgent first. Each source is ordered by its earliest sort_key. */
+export const FOLLOW_UP_SOURCES: FollowUpSource[] = [
+  createDeclinedWorkSource(true),
+  { kind: 'unanswered_quote', sql: UNANSWERED_QUOTES },
+  { kind: 'overdue_invoice', sql: OVERDUE_INVOICES },
+  { kind: 'service_due', sql: DUE_SERVICES },
+  createDeclinedWorkSource(false),
+];

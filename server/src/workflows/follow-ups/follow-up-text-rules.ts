@@ -1,0 +1,39 @@
+import { FieldError } from '../../common/errors/api-error.js';
+import { createPdfFormats } from '../../common/pdf/pdf-formats.js';
+import { composeSms, MAX_SMS_LENGTH, type SmsPart } from '../../notifications/sms-rules.js';
+import type { FollowUpRow } from './follow-ups.schemas.js';
+
+function listDraftParts(followUp: FollowUpRow): SmsPart[] {
+  const { kind, title, vehicle, countryCode, currency } = followUp;
+  const vehicleName = { name: vehicle ? `${vehicle.make} ${vehicle.model}` : 'vehicle' };
+  const amount = createPdfFormats(countryCode, currency).formatMoney(followUp.amount ?? 0);
+  const partsByKind: Record<FollowUpRow['kind'], SmsPart[]> = {
+    service_due: ['Your ', vehicleName, ' is due for a service. Book:'],
+    declined_work: ['Your ', vehicleName, ' still needs: ', { name: title }, '. Book:'],
+    unanswered_quote: [`Shall we go ahead with quote ${title}`, { detail: ` for ${amount}` }, '?'],
+    overdue_invoice: [`Invoice ${title} is overdue`, { detail: `, with ${amount} to pay` }, '.'],
+  };
+  return partsByKind[kind];
+}
+
+/** Returns the prefilled text, which fits one segment once `appendLink` has added `link`. */
+export function createDraftText(followUp: FollowUpRow, link: string): string {
+  const suffix = ` ${link}`;
+  const sms = composeSms(followUp.garageName, ...listDraftParts(followUp), suffix);
+  return sms.slice(0, -suffix.length);
+}
+
+export function getMaxTextLength(link: string): number {
+  return MAX_SMS_LENGTH - link.length - 1;
+}
+
+/** Converts `text` to GSM-7, which can lengthen it. Throws unless the result fits one segment. */
+export function appendLink(text: string, link: string): string {
+  const convertedText = composeSms('', text);
+  const maxLength = getMaxTextLength(link);
+  if (convertedText.length > maxLength) {
+    const message = `Expected at most ${maxLength} GSM-7 characters, received ${convertedText.length}`;
+    throw new FieldError('SMS_TOO_LONG', 'text', message);
+  }
+  return `${convertedText} ${link}`;
+}

@@ -1,0 +1,93 @@
+import { beforeEach, expect, it } from 'vitest';
+import { addCalendarMonths } from '../../src/common/calendar.js';
+import { approveLines, LABOUR_LINE } from '../factories/estimates.js';
+import { getLocalDate } from '../factories/follow-ups.js';
+import { createGarage } from '../factories/garages.js';
+import { createRepeatJob, deliverJob } from '../factories/history.js';
+import { createJob, editJob, reloadJob } from '../factories/jobs.js';
+import { createService } from '../factories/services.js';
+import { readBody } from '../support/api-client.js';
+import { useTestServer } from '../support/test-server.js';
+
+const server = useTestServer();
+let admin;
+let oilChange;
+let firstJob;
+
+async function deliverService(job, service?, delivery?) {
+  await approveLines(admin, job, [{ ...LABOUR_LINE, serviceId: service?.id }]);
+  return deliverJob(admin, await reloadJob(admin, job), delivery);
+}
+
+async function getNextService({ id }) {
+  return (await readBody(admin.get(`/jobs/${id}/service-plan`))).nextService;
+}
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  oilChange = await createService(admin, {
+    name: 'Oil change',
+    intervalMonths: 4,
+    intervalDistance: 8000,
+  });
+  firstJob = await deliverService(await createJob(admin, { odometerIn: 50_000 }), oilChange);
+});
+
+it("sets the reminder from the service's interval", async () => {
+  expect(await getNextService(firstJob)).toEqual({
+    dueDate: addCalendarMonths(getLocalDate(0), 4),
+    dueOdometer: 58_000,
+  });
+});
+
+it('sets no reminder for a later repair without an interval', async () => {
+  const repair = await deliverService(await createRepeatJob(admin, firstJob));
+
+  expect(await getNextService(repair)).toBeNull();
+});
+
+it('lets staff replace the reminder at a repair', async () => {
+  const nextService = { dueOdometer: 55_000 };
+
+  const repair = await deliverService(await createRepeatJob(admin, firstJob), undefined, {
+    nextService,
+  });
+
+  expect(await getNextService(repair)).toMatchObject(nextService);
+});
+
+it('restarts the interval when the service is repeated', async () => {
+  const job = await deliverService(await createRepeatJob(admin, firstJob), oilChange);
+
+  expect(await getNextService(job)).toMatchObject({ dueOdometer: 59_000 });
+});
+
+it('keeps an earlier reminder after another service with a longer interval', async () => {
+  const brakeFluid = await createService(admin, { name: 'Brake fluid', intervalMonths: 24 });
+
+  const job = await deliverService(await createRepeatJob(admin, firstJob), brakeFluid);
+
+  expect(await getNextService(job)).toBeNull();
+});
+
+it("converts the distance to the job's unit", async () => {
+  const service = await createService(admin, { intervalDistance: 5000, intervalUnit: 'mi' });
+
+  const job = await deliverService(await createJob(admin, { odometerIn: 50_000 }), service);
+
+  expect(await getNextService(job)).toEqual({ dueDate: null, dueOdometer: 58_047 });
+});
+
+it('moves the reminder with a corrected reading', async () => {
+  await editJob(admin, firstJob, { odometerIn: 50_500 });
+
+  expect(await getNextService(firstJob)).toMatchObject({ dueOdometer: 58_500 });
+});
+
+it('clears only the limit that an update sets to null', async () => {
+  const service = await readBody(
+    admin.patch(`/services/${oilChange.id}`).send({ intervalMonths: null }),
+  );
+
+  expect(service).toMatchObject({ intervalMonths: null, intervalDistance: 8000 });
+});
