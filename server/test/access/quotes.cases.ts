@@ -22,10 +22,10 @@ async function arrangeList(context) {
   return { protectedText: (await createOwnerQuote(context)).id };
 }
 
-async function arrangeBooking(context) {
+async function arrangeBooking(context, createParams = ({ id }) => ({ id })) {
   const quote = await createOwnerQuote(context);
   return {
-    params: { id: quote.id, token: getTrackingToken(quote) },
+    params: createParams(quote),
     body: buildQuoteBookingInput(context.admin),
   };
 }
@@ -43,7 +43,11 @@ export const cases = {
   reopenQuote: createQuoteCase(),
   bookQuote: { audience: 'staff', scope: 'location', arrange: arrangeBooking },
   bookOwnQuote: { audience: 'user', scope: 'owner', arrange: arrangeBooking },
-  bookTrackedQuote: { audience: 'public', scope: 'none', arrange: arrangeBooking },
+  bookTrackedQuote: {
+    audience: 'public',
+    scope: 'none',
+    arrange: (context) => arrangeBooking(context, (quote) => ({ token: getTrackingToken(quote) })),
+  },
   cancelTrackedQuoteBooking: {
     audience: 'public',
     scope: 'none',
