@@ -1,6 +1,8 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
+import { BOOKING_DATE } from '../../server/test/factories/bookings';
 import { addLineItem } from '../../server/test/factories/estimates';
 import { createGarage } from '../../server/test/factories/garages';
+import { createGuestRequest } from '../../server/test/factories/guest-bookings';
 import { getTrackingToken } from '../../server/test/factories/jobs';
 import { createShareToken } from '../../server/test/factories/share-links';
 import { signUpUser } from '../../server/test/factories/users';
@@ -23,6 +25,11 @@ async function getItemId(client, path, index = 0) {
   return items.at(index).id;
 }
 
+async function getOpenSlotStart(client, locationId, date = BOOKING_DATE) {
+  const slots = await readBody(client.get(`/locations/${locationId}/slots`).query({ date }));
+  return slots.items[0]?.start ?? getOpenSlotStart(client, locationId, slots.nextOpenDate);
+}
+
 /** Returns the value of each `:parameter` in the paths of the screen table. */
 async function loadPathParameters(owner, admin) {
   const jobId = await getItemId(owner, '/me/jobs?isOpen=true');
@@ -30,7 +37,13 @@ async function loadPathParameters(owner, admin) {
   const { items: reminders } = await readBody(owner.get('/me/reminders?isOpen=true'));
   const draftJobId = await getItemId(admin, '/jobs?stage=in_progress', 1);
   await addLineItem(admin, { id: draftJobId });
+  const guestRequest = await createGuestRequest(
+    Object.assign(admin, { locationId: job.locationId }),
+    { start: await getOpenSlotStart(admin, job.locationId) },
+  );
   return {
+    guestBookingId: guestRequest.id,
+    guestToken: guestRequest.token,
     jobId,
     draftJobId,
     customerId: job.customerId,

@@ -111,6 +111,8 @@ export const SCREENS = [
     'fee-sheet': { path: '/settings/fees', taps: ['Add fee'] },
     logo: { path: '/settings/logo' },
     locations: { path: '/settings/locations' },
+    'online-booking': { path: '/settings/online-booking', ...DETAIL },
+    'match-request': { path: '/appointments/:guestBookingId/match', ...DETAIL },
     'new-location': { path: '/settings/locations/new' },
     'edit-location': { path: '/settings/locations/:locationId', viewports: ['tall'] },
     'schedule-conflicts': { path: '/settings/locations/:locationId/conflicts', ...DETAIL },
@@ -198,6 +200,8 @@ export const SCREENS = [
     job: { path: '/t/:trackingToken', ...DETAIL },
     messages: { path: '/t/:trackingToken/messages', ...LIST },
     'invalid-link': { path: '/t/unknown', expectedConsolePattern: /status of 404/ },
+    'booking-page': { path: '/book/:locationId', ...DETAIL },
+    'guest-booking': { path: '/b/:guestToken', ...DETAIL },
     'shared-job': { path: '/s/:shareToken', ...DETAIL },
   }),
 ];

@@ -6,6 +6,7 @@ import type {
   BookingStatus,
   BookingUpdate,
   DayLoad,
+  GuestMatch,
 } from './schema.generated';
 import { useAllPages } from './use-all-pages';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
@@ -73,7 +74,10 @@ export function useRescheduleBooking(id: string): ApiMutation<BookingUpdate, Boo
 export function useChangeBookingStatus({
   id,
   start,
-}: Booking): ApiMutation<BookingOverrides & { status: BookingStatus }, Booking> {
+}: Booking): ApiMutation<
+  BookingOverrides & { status: BookingStatus; match?: GuestMatch },
+  Booking
+> {
   return useApiMutation(['booking'], (api, input) =>
     api.POST('/bookings/{id}/status', {
       body: { ...input, expectedStart: start },

@@ -24,6 +24,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   CODE_EXPIRED: 'That code no longer works. Send a new one.',
   SIGN_IN_LIMIT: 'That was 10 wrong passwords. Try again in 15 minutes, or reset your password.',
   SIGN_UP_LIMIT: 'One network can create 30 accounts a minute. Try again in a minute.',
+  BOOKING_LIMIT: 'Too many tries for now. Try again in an hour, or call the garage.',
+  MATCH_REQUIRED: 'Choose the customer and vehicle for this request first.',
   CODE_REQUEST_LIMIT: 'You can ask for 5 codes an hour. Try again later.',
 
   AMBIGUOUS_TOWN: 'Several towns have this name. Choose yours below, or type its region too.',

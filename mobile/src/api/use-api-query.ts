@@ -27,6 +27,7 @@ export interface QueryOptions {
   enabled?: boolean;
   staleTime?: number;
   placeholderData?: typeof keepPreviousData;
+  refetchInterval?: number;
 }
 
 export function useApiQuery<Data>(

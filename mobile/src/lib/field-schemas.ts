@@ -6,10 +6,12 @@ import { parsePhone } from './phone';
 
 export const shortTextSchema = yup.string().trim().max(200, 'Use at most 200 characters').defined();
 
+export const MAX_LONG_TEXT_LENGTH = 4000;
+
 export const longTextSchema = yup
   .string()
   .trim()
-  .max(4000, 'Use at most 4,000 characters')
+  .max(MAX_LONG_TEXT_LENGTH, 'Use at most 4,000 characters')
   .defined();
 
 export const emailSchema = shortTextSchema.matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {

@@ -5,6 +5,7 @@ import { SlotsService } from '../../src/bookings/slots/slots.service.js';
 import { OwnVehiclesService } from '../../src/customers/vehicles/own-vehicles.service.js';
 import type { DevApp } from '../create-dev-app.js';
 import { getDemoDate } from './calendar.js';
+import { seedGuestRequest } from './guest-request.js';
 import { type DemoRecords, getCyclicItem } from './jobs.js';
 
 const BOOKED_DAY_COUNT = 5;
@@ -15,7 +16,7 @@ async function listSlotStarts(
   { app }: DevApp,
   locationId: string,
   dayOffset: number,
-  serviceId: string,
+  serviceId?: string,
 ): Promise<string[]> {
   const date = getDemoDate(dayOffset);
   const { items } = await app.get(SlotsService).listOpenSlots(locationId, { date, serviceId });
@@ -78,4 +79,9 @@ export async function seedBookings(devApp: DevApp, records: DemoRecords): Promis
   devApp.clock.setTime(subDays(new Date(), 1));
   await seedWalkIns(devApp, records);
   await seedOwnerBookings(devApp, records);
+  const locationId = records.garage.mainLocation.id;
+  const days = await Promise.all(
+    [7, 8, 9].map((dayOffset) => listSlotStarts(devApp, locationId, dayOffset)),
+  );
+  await seedGuestRequest(devApp, locationId, getCyclicItem(days.flat(), 0));
 }

@@ -5,7 +5,9 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
+import { BookingLinksService } from '../garages/locations/booking-links.service.js';
 import { listLocationUserIds } from '../garages/staff/staff.repository.js';
+import type { Message } from '../notifications/notifications.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms } from '../notifications/sms-rules.js';
 import { type BookingEvent, describeBookingEvent } from './booking-message-rules.js';
@@ -25,6 +27,7 @@ export class BookingNotifier implements OnModuleInit {
     private readonly clock: Clock,
     private readonly taskRunner: TaskRunner,
     private readonly notifier: Notifier,
+    private readonly bookingLinksService: BookingLinksService,
   ) {}
 
   onModuleInit(): void {
@@ -49,6 +52,35 @@ export class BookingNotifier implements OnModuleInit {
       await this.notifyStaff(client, booking, event);
     }
     await this.publishBookingChange(client, booking);
+  }
+
+  /** A guest without the customer's phone gets a separate SMS, and neither sees the other's data. */
+  async notifyCustomer(
+    client: DatabaseClient,
+    booking: BookingRow,
+    event: BookingEvent,
+  ): Promise<void> {
+    const { customerId, customerPhone, guest } = booking;
+    const message: Message = {
+      kind: `booking_${event}`,
+      refType: 'owner_booking',
+      refId: booking.id,
+      title: booking.garageName,
+      text: `Your ${describeBookingEvent(booking, event).text}`,
+    };
+    const isGuestSeparate = guest !== null && (!customerId || guest.phone !== customerPhone);
+    if (isGuestSeparate) {
+      const text = this.composeBookingSms({ ...booking, vehicle: guest.vehicle }, event);
+      await this.notifier.enqueueSms(client, guest.phone, { ...message, text });
+    }
+    if (customerId) {
+      await this.notifier.notifyCustomer(
+        client,
+        { customerId, userId: booking.ownerUserId },
+        message,
+        this.composeBookingSms(isGuestSeparate ? { ...booking, guestToken: null } : booking, event),
+      );
+    }
   }
 
   async publishBookingChange(client: DatabaseClient, booking: BookingRow): Promise<void> {
@@ -80,24 +112,10 @@ export class BookingNotifier implements OnModuleInit {
     });
   }
 
-  private notifyCustomer(
-    client: DatabaseClient,
-    booking: BookingRow,
-    event: BookingEvent,
-  ): Promise<void> {
-    const { parts, text } = describeBookingEvent(booking, event);
-    return this.notifier.notifyCustomer(
-      client,
-      { customerId: booking.customerId, userId: booking.ownerUserId },
-      {
-        kind: `booking_${event}`,
-        refType: 'owner_booking',
-        refId: booking.id,
-        title: booking.garageName,
-        text: `Your ${text}`,
-      },
-      composeSms(booking.garageName, 'Your ', ...parts),
-    );
+  private composeBookingSms(booking: BookingRow, event: BookingEvent): string {
+    const { garageName, guestToken } = booking;
+    const link = guestToken ? ` ${this.bookingLinksService.createGuestBookingUrl(guestToken)}` : '';
+    return composeSms(garageName, 'Your ', ...describeBookingEvent(booking, event).parts, link);
   }
 
   private async notifyStaff(

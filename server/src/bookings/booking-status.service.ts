@@ -19,6 +19,7 @@ import {
   updateBookingVehicle,
 } from './bookings.repository.js';
 import type { BookingUpdate, StatusOptions } from './bookings.schemas.js';
+import { GuestMatchService } from './guests/guest-match.service.js';
 import { listFutureVehicleBookings, lockFutureOwnBookings } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
 import { isWithinOpeningHours } from './slots/slot-rules.js';
@@ -39,6 +40,7 @@ export class BookingStatusService {
   constructor(
     private readonly clock: Clock,
     private readonly slotsService: SlotsService,
+    private readonly guestMatchService: GuestMatchService,
     private readonly bookingNotifier: BookingNotifier,
   ) {}
 
@@ -47,7 +49,7 @@ export class BookingStatusService {
     key: BookingKey,
     status: BookingStatus,
     actingParty: Party,
-    { expectedStart, shouldOverbook, shouldIgnoreHours }: StatusOptions = {},
+    { expectedStart, shouldOverbook, shouldIgnoreHours, match }: StatusOptions = {},
   ): Promise<BookingRow> {
     const { booking, location } = await this.lockBooking(client, key);
     if (expectedStart && expectedStart !== booking.start) {
@@ -69,8 +71,12 @@ export class BookingStatusService {
         throw new ApiError('BOOKING_OUTSIDE_HOURS', message);
       }
     }
-    await this.bookingNotifier.notifyBookingEvent(client, booking, status, actingParty);
-    return this.storeState(client, booking, { status });
+    const matchedBooking =
+      status === 'confirmed'
+        ? await this.guestMatchService.requireMatch(client, booking, match)
+        : booking;
+    await this.bookingNotifier.notifyBookingEvent(client, matchedBooking, status, actingParty);
+    return this.storeState(client, matchedBooking, { status });
   }
 
   /**
@@ -98,7 +104,7 @@ export class BookingStatusService {
       { ...update, start },
       booking,
     );
-    if (actingParty === 'owner') {
+    if (actingParty === 'owner' && booking.vehicleId) {
       await this.slotsService.rejectDuplicateRequest(
         client,
         booking.vehicleId,
@@ -108,7 +114,14 @@ export class BookingStatusService {
     }
     const rescheduledStatus = actingParty === 'garage' ? 'confirmed' : 'requested';
     const status = isExtension ? booking.status : rescheduledStatus;
-    const updatedBooking = await this.storeState(client, booking, { ...interval, status });
+    const matchedBooking = isExtension
+      ? booking
+      : await this.guestMatchService.requireMatch(
+          client,
+          { ...booking, ...interval },
+          update.match,
+        );
+    const updatedBooking = await this.storeState(client, matchedBooking, { ...interval, status });
     if (isExtension) {
       await this.bookingNotifier.publishBookingChange(client, booking);
     } else {
@@ -153,7 +166,7 @@ export class BookingStatusService {
   async applyJobEdit(
     client: DatabaseClient,
     key: BookingKey,
-    job: Pick<BookingRow, 'customerId' | 'vehicleId'>,
+    job: { customerId: string; vehicleId: string },
   ): Promise<void> {
     const { booking } = await this.lockBooking(client, key);
     if (booking.customerId === job.customerId) {

@@ -8,6 +8,10 @@ import { BookingsController } from './bookings.controller.js';
 import { BookingsService } from './bookings.service.js';
 import { DayLoadsController } from './loads/day-loads.controller.js';
 import { DayLoadsService } from './loads/day-loads.service.js';
+import { BookingCodesService } from './guests/booking-codes.service.js';
+import { GuestBookingsController } from './guests/guest-bookings.controller.js';
+import { GuestBookingsService } from './guests/guest-bookings.service.js';
+import { GuestMatchService } from './guests/guest-match.service.js';
 import { OwnBookingsController } from './own-bookings.controller.js';
 import { OwnBookingsService } from './own-bookings.service.js';
 import { ScheduleChangesController } from './schedule-changes/schedule-changes.controller.js';
@@ -20,15 +24,19 @@ import { SlotsService } from './slots/slots.service.js';
   controllers: [
     BookingsController,
     DayLoadsController,
+    GuestBookingsController,
     OwnBookingsController,
     ScheduleChangesController,
     SlotsController,
   ],
   providers: [
+    BookingCodesService,
     BookingNotifier,
     BookingStatusService,
     BookingsService,
     DayLoadsService,
+    GuestBookingsService,
+    GuestMatchService,
     OwnBookingsService,
     ScheduleChangesService,
     SlotsService,

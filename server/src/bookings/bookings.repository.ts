@@ -10,22 +10,34 @@ import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
 import { createEndsAfterSql } from './schedule.repository.js';
 import type { BookingInterval } from './slots/duration-rules.js';
 
+/** What a caller without a session entered. An SMS code proved `phone`. */
+export interface Guest extends Pick<Booking, 'vehicle'> {
+  name: string;
+  phone: string;
+}
+
 export interface BookingRow extends Booking, OwnBooking, BookingInterval {
   garageId: string;
   countryCode: string;
   /** The account that sees the booking, if any. */
   ownerUserId: string | null;
+  guest: Guest | null;
+  guestToken: string | null;
 }
 
 export type BookingState = Pick<Booking, 'status'> & BookingInterval;
 
 type NewBooking = BookingState &
   Pick<BookingRow, 'garageId' | 'locationId' | 'customerId' | 'vehicleId'> &
-  Partial<Pick<Booking, 'serviceId' | 'note'>>;
+  Partial<Pick<BookingRow, 'serviceId' | 'note' | 'guest' | 'guestToken'>>;
 
 export const SELECT_BOOKING_ROWS = `
-  SELECT bookings.*, starts_at AS start, ends_at AS end, ${VEHICLE_SUMMARY_JSON} AS vehicle,
-    customers.name AS customer_name, customers.phone AS customer_phone, is_phone_unconfirmed,
+  SELECT bookings.*, starts_at AS start, ends_at AS end,
+    CASE WHEN vehicles.id IS NULL THEN (guest -> 'vehicle')::json ELSE ${VEHICLE_SUMMARY_JSON} END
+      AS vehicle,
+    coalesce(customers.name, guest ->> 'name') AS customer_name,
+    CASE WHEN customers.id IS NULL THEN guest ->> 'phone' ELSE customers.phone END AS customer_phone,
+    is_phone_unconfirmed IS TRUE AS is_phone_unconfirmed,
     customers.alternate_phone AS customer_alternate_phone,
     ${createUnreachableReasonSql(RECORD_OWNER_ID)},
     locations.name AS location_name, locations.address AS location_address,
@@ -37,8 +49,8 @@ export const SELECT_BOOKING_ROWS = `
     (SELECT id FROM jobs WHERE booking_id = bookings.id) AS job_id,
     ${RECORD_OWNER_ID} AS owner_user_id
   FROM bookings
-  JOIN vehicles ON vehicles.id = bookings.vehicle_id
-  JOIN customers ON customers.id = bookings.customer_id
+  LEFT JOIN vehicles ON vehicles.id = bookings.vehicle_id
+  LEFT JOIN customers ON customers.id = bookings.customer_id
   JOIN locations ON locations.id = bookings.location_id`;
 
 export async function insertBooking(
@@ -50,8 +62,9 @@ export async function insertBooking(
     booking;
   const row = await client.queryOptionalRow<{ id: string }>(
     `INSERT INTO bookings (status, starts_at, ends_at, remind_at,
-       garage_id, location_id, customer_id, vehicle_id, service_id, note, duration_minutes)
-     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10, $11
+       garage_id, location_id, customer_id, vehicle_id, service_id, note, duration_minutes,
+       guest, guest_token)
+     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10, $11, $12, $13
      WHERE $9 IS NULL
        OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5 AND NOT is_archived)
      RETURNING id`,
@@ -67,6 +80,8 @@ export async function insertBooking(
       serviceId,
       note,
       booking.durationMinutes,
+      booking.guest,
+      booking.guestToken,
     ],
   );
   const { id } = requireFound(row, 'service', { serviceId: String(serviceId) });

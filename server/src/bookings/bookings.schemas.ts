@@ -20,6 +20,12 @@ const utcInstantSchema = instantInputSchema.transform((instant) => new Date(inst
 
 const shouldOverbookSchema = z.boolean().optional().describe('Books although no bay is free');
 
+const guestMatchSchema = vehicleSelectionSchema.omit({ locationId: true }).meta({
+  id: 'GuestMatch',
+  description: 'Required to confirm or move a request whose customerId is null, otherwise ignored',
+});
+export type GuestMatch = z.output<typeof guestMatchSchema>;
+
 export const ownBookingUpdateSchema = z.object({ start: utcInstantSchema });
 export type OwnBookingUpdate = z.output<typeof ownBookingUpdateSchema>;
 
@@ -28,6 +34,7 @@ export const bookingUpdateSchema = z
     start: utcInstantSchema,
     end: utcInstantSchema.describe('By default the duration is kept'),
     shouldOverbook: shouldOverbookSchema,
+    match: guestMatchSchema,
   })
   .partial()
   .meta({ id: 'BookingUpdate' });
@@ -64,6 +71,7 @@ export const statusInputSchema = z.object({
     .boolean()
     .optional()
     .describe('Confirms a request although the location is closed at its time'),
+  match: guestMatchSchema.optional(),
 });
 export type StatusInput = z.output<typeof statusInputSchema>;
 export type StatusOptions = Omit<StatusInput, 'status'>;
@@ -118,8 +126,12 @@ export type OwnBooking = z.output<typeof ownBookingSchema>;
 
 export const bookingSchema = sharedFieldsSchema
   .extend({
-    vehicleId: idSchema,
-    customerId: idSchema,
+    vehicleId: idSchema.nullable(),
+    customerId: idSchema
+      .nullable()
+      .describe(
+        "Null until staff accept a guest's request, which has the guest's name, phone and vehicle",
+      ),
     customerName: z.string(),
     customerPhone: z.string().nullable(),
     customerAlternatePhone: z.string().nullable(),

@@ -1,6 +1,9 @@
 import { Module } from '@nestjs/common';
+import { GaragesModule } from '../garages/garages.module.js';
 import { JobContentModule } from '../job-content/job-content.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
+import { BookingPageController } from './booking-page/booking-page.controller.js';
+import { BookingPageService } from './booking-page/booking-page.service.js';
 import { DirectoryController } from './directory/directory.controller.js';
 import { DirectoryService } from './directory/directory.service.js';
 import { CustomerJobsController } from './jobs/customer-jobs.controller.js';
@@ -9,8 +12,13 @@ import { ReviewsController } from './reviews/reviews.controller.js';
 import { ReviewsService } from './reviews/reviews.service.js';
 
 @Module({
-  imports: [JobContentModule, JobsModule],
-  controllers: [CustomerJobsController, DirectoryController, ReviewsController],
-  providers: [CustomerJobsService, DirectoryService, ReviewsService],
+  imports: [GaragesModule, JobContentModule, JobsModule],
+  controllers: [
+    BookingPageController,
+    CustomerJobsController,
+    DirectoryController,
+    ReviewsController,
+  ],
+  providers: [BookingPageService, CustomerJobsService, DirectoryService, ReviewsService],
 })
 export class CustomerPortalModule {}

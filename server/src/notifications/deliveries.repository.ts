@@ -24,7 +24,8 @@ interface DestinationState {
   destination: string;
   isPushRegistered: boolean;
   isEmailCurrent: boolean;
-  /** Null for a push or an email. */
+  isGuestSms: boolean;
+  /** Null unless the message is an SMS to a customer. */
   smsConsent: SmsConsent | null;
 }
 
@@ -36,6 +37,7 @@ const DESTINATION_STATE_COLUMNS = `
       WHERE user_id = notifications.user_id AND staff_location_id = ANY (location_ids))
   ) AS is_push_registered,
   channel = 'email' AND ${IS_EMAIL_CURRENT} AS is_email_current,
+  channel = 'sms' AND customer_id IS NULL AS is_guest_sms,
   (SELECT ${SMS_CONSENT_JSON}
    FROM customers
    LEFT JOIN users ON users.id = linked_user_id
@@ -46,9 +48,12 @@ function isDestinationCurrent({
   destination,
   isPushRegistered,
   isEmailCurrent,
+  isGuestSms,
   smsConsent,
 }: DestinationState): boolean {
-  return smsConsent ? isSmsPermitted(destination, smsConsent) : isPushRegistered || isEmailCurrent;
+  return smsConsent
+    ? isSmsPermitted(destination, smsConsent)
+    : isPushRegistered || isEmailCurrent || isGuestSms;
 }
 
 export async function deleteDeliveryIfObsolete(
@@ -75,7 +80,8 @@ export function startDeliveryAttempt(
     `UPDATE notifications SET attempt_count = attempt_count + 1, enqueued_at = $2
      WHERE id = $1 AND status = 'pending'
      RETURNING *,
-       (SELECT garage_id FROM customers WHERE id = customer_id),
+       coalesce((SELECT garage_id FROM customers WHERE id = customer_id),
+         (SELECT garage_id FROM bookings WHERE id = ref_id)) AS garage_id,
        (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
     [notificationId, now],
   );

@@ -4,7 +4,7 @@ import type { UnreachableReason } from './notifications.schemas.js';
 /** The `UnreachableReason` of a joined `customers` row. `userIdSql` is the account to notify. */
 export function createUnreachableReasonSql(userIdSql: string): string {
   return `CASE
-    WHEN (${userIdSql}) IS NOT NULL THEN NULL
+    WHEN customers.id IS NULL OR (${userIdSql}) IS NOT NULL THEN NULL
     WHEN customers.phone IS NULL THEN 'no_phone'
     WHEN customers.is_sms_refused THEN 'sms_refused'
     WHEN customers.is_phone_unconfirmed THEN 'phone_unconfirmed'

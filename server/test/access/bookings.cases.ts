@@ -23,7 +23,7 @@ function arrangeReschedule(fixture) {
 
 export const cases = {
   listOpenSlots: {
-    audience: 'user',
+    audience: 'public',
     scope: 'none',
     arrange: ({ admin }) => ({ params: { id: admin.locationId }, query: { date: BOOKING_DATE } }),
   },

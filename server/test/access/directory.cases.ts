@@ -18,7 +18,7 @@ export const cases = {
     arrange: () => ({ query: { search: 'toronto' } }),
   },
   listDirectoryLocations: { audience: 'user', scope: 'none' },
-  getDirectoryLocation: locationCase,
+  getDirectoryLocation: { ...locationCase, audience: 'public' },
   listReviews: locationCase,
   reviewOwnJob: {
     audience: 'user',

@@ -11,7 +11,7 @@ import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
 import { BookingStatusBadge } from './booking-status-badge';
 
-export function getBookingTitle({ serviceName, quoteId }: OwnBooking): string {
+export function getBookingTitle({ serviceName, quoteId }: Partial<OwnBooking>): string {
   return serviceName ?? (quoteId ? 'Quoted work' : 'Garage visit');
 }
 

@@ -7,12 +7,13 @@ import { NewCustomerSections } from './new-customer-sections';
 
 interface IntakeFieldsProps {
   hasOdometer: boolean;
+  isLocationFixed?: boolean;
   /** Replaces `NewVehicleFields`. */
   newVehicleFields?: ReactElement;
 }
 
 /** The location, customer and vehicle of a new job, booking or quote. */
-export function IntakeFields(props: IntakeFieldsProps): ReactElement {
+export function IntakeFields({ isLocationFixed, ...props }: IntakeFieldsProps): ReactElement {
   const { control, setValue } = useFormContext<IntakeValues>();
   const customerId = useWatch({ control, name: 'customerId' });
   const [customerSearchText, setCustomerSearchText] = useState('');
@@ -25,7 +26,7 @@ export function IntakeFields(props: IntakeFieldsProps): ReactElement {
 
   return (
     <>
-      <LocationField />
+      {!isLocationFixed && <LocationField />}
       {customerId ? (
         <ExistingCustomerSections
           customerId={customerId}

@@ -20,13 +20,10 @@ interface VehicleFieldsProps {
   unitChangeField?: ReactNode;
 }
 
-export function VehicleFields({
-  hasOdometer,
-  isAppearanceExpanded,
+/** The plate, year, make and model. */
+export function VehicleIdentityFields({
   plateWarning,
-  modelSuggestions,
-  unitChangeField,
-}: VehicleFieldsProps): ReactElement {
+}: Pick<VehicleFieldsProps, 'plateWarning'>): ReactElement {
   const { control } = useFormContext<VehicleValues>();
   return (
     <>
@@ -58,6 +55,21 @@ export function VehicleFields({
           kind="name"
         />
       </FieldRow>
+    </>
+  );
+}
+
+export function VehicleFields({
+  hasOdometer,
+  isAppearanceExpanded,
+  plateWarning,
+  modelSuggestions,
+  unitChangeField,
+}: VehicleFieldsProps): ReactElement {
+  const { control } = useFormContext<VehicleValues>();
+  return (
+    <>
+      <VehicleIdentityFields plateWarning={plateWarning} />
       {modelSuggestions}
       <FieldRow>
         {hasOdometer && (

@@ -9,6 +9,7 @@ import {
 } from '@/screens/garage/settings/location-form-screens';
 import { LocationsScreen } from '@/screens/garage/settings/locations-screen';
 import { LogoScreen } from '@/screens/garage/settings/logo-screen';
+import { OnlineBookingScreen } from '@/screens/garage/settings/online-booking-screen';
 import { ScheduleConflictsScreen } from '@/screens/garage/settings/schedule-conflicts-screen';
 import { ServicesScreen } from '@/screens/garage/settings/services-screen';
 import { SettingsScreen } from '@/screens/garage/settings/settings-screen';
@@ -31,6 +32,11 @@ export const settingsRoutes = {
   AutomaticFees: { if: useHasAdminSession, screen: AutomaticFeesScreen, linking: 'settings/fees' },
   Logo: { if: useHasAdminSession, screen: LogoScreen, linking: 'settings/logo' },
   Locations: { if: useHasAdminSession, screen: LocationsScreen, linking: 'settings/locations' },
+  OnlineBooking: {
+    if: useHasAdminSession,
+    screen: OnlineBookingScreen,
+    linking: 'settings/online-booking',
+  },
   NewLocation: {
     if: useHasAdminSession,
     screen: NewLocationScreen,

@@ -1,3 +1,5 @@
+import { BookingPageScreen } from '@/screens/guest-booking/booking-page-screen';
+import { GuestBookingScreen } from '@/screens/guest-booking/guest-booking-screen';
 import { SharedJobScreen } from '@/screens/tracking/shared-job-screen';
 import { TrackingBookingScreen } from '@/screens/tracking/tracking-booking-screen';
 import { TrackingMessagesScreen } from '@/screens/tracking/tracking-messages-screen';
@@ -8,4 +10,6 @@ export const trackingRoutes = {
   TrackingMessages: { screen: TrackingMessagesScreen, linking: 't/:token/messages' },
   TrackingBooking: { screen: TrackingBookingScreen, linking: 't/:token/book' },
   SharedJob: { screen: SharedJobScreen, linking: 's/:token' },
+  BookingPage: { screen: BookingPageScreen, linking: 'book/:locationId' },
+  GuestBooking: { screen: GuestBookingScreen, linking: 'b/:token' },
 };

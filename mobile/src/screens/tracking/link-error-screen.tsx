@@ -17,9 +17,14 @@ interface LinkErrorScreenProps {
   error: unknown;
   /** The party that issued the link. */
   sender: 'the garage' | 'the vehicle’s owner';
+  title?: string;
 }
 
-export function LinkErrorScreen({ error, sender }: LinkErrorScreenProps): ReactElement {
+export function LinkErrorScreen({
+  error,
+  sender,
+  title = 'Repair progress',
+}: LinkErrorScreenProps): ReactElement {
   const session = useSession();
   const messages = hasErrorCode(error, 'TRACKING_LINK_EXPIRED')
     ? {
@@ -31,7 +36,7 @@ export function LinkErrorScreen({ error, sender }: LinkErrorScreenProps): ReactE
         message: `It may be incomplete, or have been replaced. Ask ${sender} for a new one.`,
       };
   return (
-    <Screen header={<ScreenHeader title="Repair progress" isRoot={!session} />}>
+    <Screen header={<ScreenHeader title={title} isRoot={!session} />}>
       <ScrollContent>
         <StateMessage drawing={<VehicleDrawing width={200} />} {...messages} />
         <GuestFooter />

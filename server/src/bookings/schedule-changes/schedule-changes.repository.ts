@@ -11,7 +11,8 @@ export function listActiveBookings(
 ): Promise<Pick<Booking, 'id' | 'status' | 'start' | 'end' | 'customerName'>[]> {
   return client.queryRows(
     `SELECT id, status, starts_at AS start, ends_at AS end,
-       (SELECT name FROM customers WHERE id = bookings.customer_id) AS customer_name
+       coalesce((SELECT name FROM customers WHERE id = bookings.customer_id), guest ->> 'name')
+         AS customer_name
      FROM bookings
      WHERE location_id = $1 AND status = ANY ($2)
        AND ${createEndsAfterSql('$3::timestamptz')}

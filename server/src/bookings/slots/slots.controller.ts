@@ -9,7 +9,7 @@ export class SlotsController {
   constructor(private readonly slotsService: SlotsService) {}
 
   @Get()
-  @Audience('user')
+  @Audience('public')
   @Returns(slotListSchema)
   listOpenSlots(
     @IdParam() locationId: string,

@@ -27,7 +27,7 @@ export class DirectoryController {
   }
 
   @Get(':id')
-  @Audience('user')
+  @Audience('public')
   @Returns(directoryLocationSchema)
   getDirectoryLocation(@IdParam() locationId: string): Promise<DirectoryLocation> {
     return this.directoryService.getLocation(locationId);

@@ -15,6 +15,7 @@ export type DirectoryRow = Omit<DirectoryLocationSummary, 'logo'> & {
 
 const DIRECTORY_COLUMNS = `locations.*, garages.name AS garage_name, garages.currency,
   garages.is_tax_inclusive, garages.logo_media_id,
+  garages.automatic_fees <> '[]' AS has_automatic_fees,
   round(star_total::numeric / review_count, 1) AS rating,
   coalesce(review_count, 0) AS review_count`;
 

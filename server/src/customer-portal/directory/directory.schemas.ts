@@ -34,6 +34,7 @@ export const directoryLocationSummarySchema = locationSchema
     logo: mediaSchema.nullable(),
     currency: z.string(),
     isTaxInclusive: z.boolean().describe('True when the prices of services include tax'),
+    hasAutomaticFees: z.boolean().describe('True when the garage adds fees to every job'),
     distanceKm: z.number().nullable().describe('From lat and lng, or from the searched locality'),
     rating: z.number().nullable().describe('The mean of the reviews, to one decimal'),
     reviewCount: z.number(),

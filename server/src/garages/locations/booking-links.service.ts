@@ -9,4 +9,9 @@ export class BookingLinksService {
   createBookingUrl(locationId: string): string {
     return new URL(`/book/${locationId}`, this.config.webAppUrl).href;
   }
+
+  /** The page that shows and cancels a guest's booking. */
+  createGuestBookingUrl(token: string): string {
+    return new URL(`/b/${token}`, this.config.webAppUrl).href;
+  }
 }

@@ -46,7 +46,7 @@ function PrimaryButtons({ booking }: { booking: BookingDetail }): ReactElement {
           onPress={() =>
             quoteId
               ? navigation.navigate('JobCard', { jobId: quoteId })
-              : navigation.navigate('NewAppointment', { customerId })
+              : navigation.navigate('NewAppointment', { customerId: customerId ?? undefined })
           }
         />
       );

@@ -60,7 +60,7 @@ export function AppointmentSummary({ booking }: { booking: BookingDetail }): Rea
           title={customerName}
           subtitle={formatOptionalPhone(getCallNumber(booking))}
           leading={<InitialsTile name={customerName} />}
-          onPress={() => navigation.navigate('Customer', { customerId })}
+          onPress={customerId ? () => navigation.navigate('Customer', { customerId }) : undefined}
         />
         <ListRow
           title={formatVehicleName(vehicle)}

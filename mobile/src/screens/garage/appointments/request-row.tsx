@@ -17,6 +17,7 @@ export function RequestRow({ booking }: { booking: Booking }): ReactElement {
     `Asks for ${formatDateAtTime(booking.start, booking.timeZone)}`,
     joinDetails(formatMakeAndModel(booking.vehicle), booking.serviceName),
     locationLabel,
+    booking.customerId ? null : 'From your booking page',
     booking.isPhoneUnconfirmed ? 'Number not confirmed' : null,
   ];
   return (

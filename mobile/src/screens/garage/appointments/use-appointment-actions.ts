@@ -50,8 +50,14 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
   return {
     openJobForm,
     openRescheduleForm: () =>
-      navigation.navigate('RescheduleAppointment', { bookingId: booking.id }),
+      booking.customerId
+        ? navigation.navigate('RescheduleAppointment', { bookingId: booking.id })
+        : navigation.navigate('MatchRequest', { bookingId: booking.id, mode: 'reschedule' }),
     async acceptRequest() {
+      if (!booking.customerId) {
+        navigation.navigate('MatchRequest', { bookingId: booking.id });
+        return;
+      }
       await sendWithOverrides((overrides) => changeStatus({ status: 'confirmed', ...overrides }));
       showSuccessToast('Booking confirmed', { hasCheckmark: true });
     },

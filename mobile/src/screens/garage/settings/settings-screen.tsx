@@ -89,6 +89,12 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('Locations')}
           />
           <ListRow
+            title="Online booking"
+            subtitle="Your booking link and QR code"
+            leading={<IconTile icon="qrcode" />}
+            onPress={() => navigation.navigate('OnlineBooking')}
+          />
+          <ListRow
             title="Staff"
             subtitle="Invites, roles and access"
             leading={<IconTile icon="user-group" />}

@@ -1,11 +1,14 @@
-import type { OwnBooking } from '@/api/schema.generated';
+import type { GuestBooking } from '@/api/schema.generated';
 import { formatDateAtTime } from '@/lib/dates';
+
+/** The fields that an owner's and a guest's booking share. */
+export type CustomerBooking = Omit<GuestBooking, 'name'>;
 
 export function formatRequestLabel(start: string, timeZone: string): string {
   return `Request ${formatDateAtTime(start, timeZone)}`;
 }
 
-const EXPLANATION_BY_STATUS: Record<OwnBooking['status'], string> = {
+const EXPLANATION_BY_STATUS: Record<CustomerBooking['status'], string> = {
   requested: 'We’ll let you know as soon as the garage answers.',
   confirmed: 'The garage is expecting you.',
   checked_in: 'The garage checked your vehicle in.',
@@ -14,15 +17,15 @@ const EXPLANATION_BY_STATUS: Record<OwnBooking['status'], string> = {
   no_show: 'The garage marked this visit as missed.',
 };
 
-export function isBookingChangeable({ status, isLocationBookable }: OwnBooking): boolean {
+export function isBookingChangeable({ status, isLocationBookable }: CustomerBooking): boolean {
   return isLocationBookable && (status === 'requested' || status === 'confirmed');
 }
 
-export function isBookingOverdue(booking: OwnBooking, now: Date): boolean {
+export function isBookingOverdue(booking: CustomerBooking, now: Date): boolean {
   return isBookingChangeable(booking) && new Date(booking.end) <= now;
 }
 
-export function getStatusExplanation(booking: OwnBooking, now: Date): string {
+export function getStatusExplanation(booking: CustomerBooking, now: Date): string {
   if (!booking.isLocationBookable) {
     return 'This location no longer takes bookings on Baylight.';
   }

@@ -5,6 +5,11 @@ import { longTextSchema } from '@/lib/field-schemas';
 /** The `serviceId` of the "Something else" option. */
 export const UNLISTED_SERVICE_ID = 'unlisted';
 
+/** Returns undefined if `serviceId` is unselected or unlisted. */
+export function getListedServiceId(serviceId: string): string | undefined {
+  return serviceId === '' || serviceId === UNLISTED_SERVICE_ID ? undefined : serviceId;
+}
+
 export const startSchema = yup.string().required('Choose a time');
 
 export const bookingSchema = yup.object({

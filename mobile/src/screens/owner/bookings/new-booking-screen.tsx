@@ -10,7 +10,12 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { showSuccessToast } from '@/lib/toasts';
 import { BookingForm } from './booking-form';
-import { type BookingPrefill, bookingSchema, UNLISTED_SERVICE_ID } from './booking-schema';
+import {
+  type BookingPrefill,
+  bookingSchema,
+  getListedServiceId,
+  UNLISTED_SERVICE_ID,
+} from './booking-schema';
 import { GarageSearch } from './garage-search';
 
 /** Holds the form's values, so that they survive choosing another garage. */
@@ -35,7 +40,7 @@ function BookingSteps({
     onSubmit: ({ serviceId, ...values }) =>
       requestBooking({
         ...values,
-        serviceId: serviceId === UNLISTED_SERVICE_ID ? undefined : serviceId,
+        serviceId: getListedServiceId(serviceId),
       }),
     onSuccess({ id }) {
       showSuccessToast('Request sent', { hasCheckmark: true });

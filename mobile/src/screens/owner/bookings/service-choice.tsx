@@ -17,7 +17,15 @@ import { type BookingValues, UNLISTED_SERVICE_ID } from './booking-schema';
 /** Leaves room for the day strip on the first screen. */
 const COLLAPSED_SERVICE_COUNT = 2;
 
-export function ServiceChoice({ location }: { location: DirectoryLocation }): ReactElement {
+interface ServiceChoiceProps {
+  location: DirectoryLocation;
+  title?: string;
+}
+
+export function ServiceChoice({
+  location,
+  title = 'What do you need?',
+}: ServiceChoiceProps): ReactElement {
   const { services, currency } = location;
   const { field, fieldState } = useController<BookingValues>({ name: 'serviceId' });
   const { value, onChange } = field;
@@ -38,7 +46,7 @@ export function ServiceChoice({ location }: { location: DirectoryLocation }): Re
     ...services.filter(({ id }) => id !== prefilledId),
   ].slice(0, isExpanded ? undefined : COLLAPSED_SERVICE_COUNT);
   return (
-    <Section title="What do you need?">
+    <Section title={title}>
       <FieldError message={fieldState.error?.message} />
       <View role="radiogroup" aria-label="Service">
         <ListCard>
@@ -59,7 +67,12 @@ export function ServiceChoice({ location }: { location: DirectoryLocation }): Re
             onPress={() => onChange(UNLISTED_SERVICE_ID)}
           />
           {services.length > 0 && (
-            <Row justify="space-between" style={{ minHeight: sizes.touchTarget }}>
+            <Row
+              gap="xs"
+              justify="space-between"
+              isWrapping
+              style={{ minHeight: sizes.touchTarget }}
+            >
               {visibleServices.length < services.length && (
                 <Button
                   label="All services"

@@ -21,6 +21,9 @@ export function formatServiceDetails({
   return joinDetails(`About ${duration}`, PARTS_COVERAGE_LABELS[partsCoverage]);
 }
 
-export function describePriceTax({ isTaxInclusive }: DirectoryLocation): string {
-  return isTaxInclusive ? 'Prices include tax' : 'Prices before tax';
+export function describePriceTax({ isTaxInclusive, hasAutomaticFees }: DirectoryLocation): string {
+  return joinDetails(
+    isTaxInclusive ? 'Prices include tax' : 'Prices before tax',
+    hasAutomaticFees && 'fees extra',
+  );
 }

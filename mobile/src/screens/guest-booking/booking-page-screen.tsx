@@ -1,0 +1,77 @@
+import type { StaticScreenProps } from '@react-navigation/native';
+import type { ReactElement } from 'react';
+import { useDirectoryLocation } from '@/api/directory';
+import type { DirectoryLocation } from '@/api/schema.generated';
+import { CallIconButton } from '@/components/customer-job/contact-buttons';
+import { GarageLogo } from '@/components/locations/garage-logo';
+import { SolidIcon } from '@/components/ui/icon';
+import { Row } from '@/components/ui/layout';
+import { QueryState } from '@/components/ui/query-state';
+import { Screen } from '@/components/ui/screen';
+import { ScreenHeader } from '@/components/ui/screen-header';
+import { StateMessage } from '@/components/ui/state-message';
+import { Text } from '@/components/ui/text';
+import { colors, maxFontScales } from '@/constants/theme';
+import { useSession } from '@/context/app-runtime';
+import { useCurrentTime } from '@/hooks/use-current-time';
+import { joinDetails } from '@/lib/text';
+import { getOpeningStatus } from '../owner/garages/opening-status';
+import { isLinkError } from '../tracking/link-error-screen';
+import { usePageTitle } from '../tracking/use-page-title';
+import { BookingSteps } from './booking-steps';
+
+function LocationCaption({ location }: { location: DirectoryLocation }): ReactElement {
+  const { label } = getOpeningStatus(location, useCurrentTime());
+  return (
+    <Row gap="xs">
+      {location.rating !== null && <SolidIcon name="star" size={11} color={colors.warning} />}
+      <Text
+        variant="caption"
+        isFlexible
+        numberOfLines={2}
+        maxFontSizeMultiplier={maxFontScales.header}
+      >
+        {joinDetails(
+          location.rating?.toLocaleString(undefined, { minimumFractionDigits: 1 }),
+          location.address,
+          label,
+        )}
+      </Text>
+    </Row>
+  );
+}
+
+/** A location's public page, which needs no session. */
+export function BookingPageScreen({
+  route,
+}: StaticScreenProps<{ locationId: string }>): ReactElement {
+  const session = useSession();
+  const query = useDirectoryLocation(route.params.locationId);
+  const hasLinkError = isLinkError(query.error);
+  const location = hasLinkError ? undefined : query.data;
+  usePageTitle(joinDetails('Book a visit', location?.garageName));
+  const header = (
+    <ScreenHeader
+      title={location?.garageName ?? 'Book a visit'}
+      subtitle={location && <LocationCaption location={location} />}
+      leading={location && <GarageLogo name={location.garageName} logo={location.logo} />}
+      actions={location && <CallIconButton phone={location.phone} />}
+      isRoot={!session}
+    />
+  );
+  return (
+    <Screen header={header}>
+      {hasLinkError ? (
+        <StateMessage
+          icon="store-slash"
+          title="Not taking bookings here"
+          message="The link may be incomplete, or this location has closed. Contact the garage to book."
+        />
+      ) : (
+        <QueryState query={query} shape="cards">
+          {(loadedLocation) => <BookingSteps location={loadedLocation} />}
+        </QueryState>
+      )}
+    </Screen>
+  );
+}

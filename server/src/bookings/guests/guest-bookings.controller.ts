@@ -1,0 +1,64 @@
+import { Body, Controller, Get, Ip, Param, Post } from '@nestjs/common';
+import type { Actor } from '../../common/access/actor.js';
+import { Audience, CurrentActor } from '../../common/access/decorators.js';
+import { Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
+import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { BookingCodesService } from './booking-codes.service.js';
+import {
+  type BookingCodeInput,
+  bookingCodeInputSchema,
+  type GuestBooking,
+  type GuestBookingInput,
+  guestBookingInputSchema,
+  type GuestBookingLink,
+  guestBookingLinkSchema,
+  guestBookingSchema,
+  guestTokenSchema,
+} from './guest-bookings.schemas.js';
+import { GuestBookingsService } from './guest-bookings.service.js';
+
+@Controller('guest-bookings')
+export class GuestBookingsController {
+  constructor(
+    private readonly bookingCodesService: BookingCodesService,
+    private readonly guestBookingsService: GuestBookingsService,
+  ) {}
+
+  @Post('code')
+  @Audience('public')
+  @ReturnsNoContent()
+  requestBookingCode(
+    @Body({ schema: bookingCodeInputSchema }) input: BookingCodeInput,
+    @Ip() clientAddress: string,
+  ): Promise<void> {
+    return this.bookingCodesService.requestCode(input, clientAddress);
+  }
+
+  @Post()
+  @Audience('public')
+  @Idempotent()
+  @ReturnsCreated(guestBookingLinkSchema)
+  requestGuestBooking(
+    @CurrentActor() actor: Actor,
+    @Body({ schema: guestBookingInputSchema }) input: GuestBookingInput,
+    @Ip() clientAddress: string,
+  ): Promise<GuestBookingLink> {
+    return this.guestBookingsService.requestBooking(actor, input, clientAddress);
+  }
+
+  @Get(':token')
+  @Audience('public')
+  @Returns(guestBookingSchema)
+  getGuestBooking(
+    @Param('token', { schema: guestTokenSchema }) token: string,
+  ): Promise<GuestBooking> {
+    return this.guestBookingsService.getBooking(token);
+  }
+
+  @Post(':token/cancellation')
+  @Audience('public')
+  @ReturnsNoContent()
+  cancelGuestBooking(@Param('token', { schema: guestTokenSchema }) token: string): Promise<void> {
+    return this.guestBookingsService.cancelBooking(token);
+  }
+}

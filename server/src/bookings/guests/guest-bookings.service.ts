@@ -1,0 +1,115 @@
+import { Injectable } from '@nestjs/common';
+import { subDays } from 'date-fns';
+import { type Actor, SYSTEM_ACTOR } from '../../common/access/actor.js';
+import { Clock } from '../../common/clock.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { Database } from '../../common/database/database.js';
+import { FieldError, REDACTED, requireFound } from '../../common/errors/api-error.js';
+import { generateToken } from '../../common/tokens.js';
+import { getMaxModelYear } from '../../customers/vehicles/vehicle-rules.js';
+import { BookingNotifier } from '../booking-notifier.service.js';
+import { BookingStatusService } from '../booking-status.service.js';
+import { type Guest, insertBooking } from '../bookings.repository.js';
+import { lockSchedule } from '../schedule.repository.js';
+import { SlotsService } from '../slots/slots.service.js';
+import { consumeBookingCode } from './booking-codes.repository.js';
+import { BookingCodesService } from './booking-codes.service.js';
+import {
+  findDuplicateRequest,
+  findGuestBooking,
+  type GuestBookingRow,
+} from './guest-bookings.repository.js';
+import type {
+  GuestBooking,
+  GuestBookingInput,
+  GuestBookingLink,
+} from './guest-bookings.schemas.js';
+
+const LINK_LIFETIME_AFTER_END_DAYS = 90;
+
+/** The bookings of callers without a session. No result depends on a stored customer or vehicle. */
+@Injectable()
+export class GuestBookingsService {
+  constructor(
+    private readonly database: Database,
+    private readonly clock: Clock,
+    private readonly codesService: BookingCodesService,
+    private readonly slotsService: SlotsService,
+    private readonly statusService: BookingStatusService,
+    private readonly bookingNotifier: BookingNotifier,
+  ) {}
+
+  async requestBooking(
+    actor: Actor,
+    input: GuestBookingInput,
+    clientAddress: string,
+  ): Promise<GuestBookingLink> {
+    const vehicle = { ...input.vehicle, bodyType: null, paintColor: null };
+    const maxYear = getMaxModelYear(this.clock.getCurrentTime());
+    if (vehicle.year > maxYear) {
+      const message = `Expected at most ${maxYear}, received ${vehicle.year}`;
+      throw new FieldError('VALIDATION_FAILED', 'vehicle.year', message);
+    }
+    const { codeId, phone } = await this.codesService.verifyCode(input, clientAddress);
+    return this.database.runTransaction(actor, async (client) => {
+      if (!(await consumeBookingCode(client, codeId))) {
+        throw new FieldError('CODE_EXPIRED', 'code', `${REDACTED} was already used or replaced`);
+      }
+      return this.storeRequest(client, input, { name: input.name, phone, vehicle });
+    });
+  }
+
+  async getBooking(token: string): Promise<GuestBooking> {
+    const booking = await this.requireBooking(this.database, token);
+    return { ...booking, ...booking.guest };
+  }
+
+  cancelBooking(token: string): Promise<void> {
+    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+      const booking = await this.requireBooking(client, token);
+      await this.statusService.changeStatus(client, booking, 'cancelled', 'owner');
+    });
+  }
+
+  /** Returns the link of the existing request if `guest` already has one for `start`. */
+  private async storeRequest(
+    client: DatabaseClient,
+    { locationId, start, serviceId, note }: GuestBookingInput,
+    guest: Guest,
+  ): Promise<GuestBookingLink> {
+    const location = requireFound(await lockSchedule(client, locationId), 'location', {
+      locationId,
+    });
+    const existingLink = await findDuplicateRequest(client, { locationId, start }, guest);
+    if (existingLink) {
+      return existingLink;
+    }
+    const token = generateToken();
+    const booking = await insertBooking(
+      client,
+      {
+        ...(await this.slotsService.resolveInterval(client, location, { start, serviceId })),
+        status: 'requested',
+        garageId: location.garageId,
+        locationId,
+        customerId: null,
+        vehicleId: null,
+        serviceId,
+        note,
+        guest,
+        guestToken: token,
+      },
+      null,
+    );
+    await this.bookingNotifier.notifyBookingEvent(client, booking, 'requested', 'owner');
+    await this.bookingNotifier.notifyCustomer(client, booking, 'requested');
+    return { token };
+  }
+
+  private async requireBooking(client: DatabaseClient, token: string): Promise<GuestBookingRow> {
+    const earliestEnd = subDays(this.clock.getCurrentTime(), LINK_LIFETIME_AFTER_END_DAYS);
+    return requireFound(await findGuestBooking(client, token, earliestEnd), 'booking link', {
+      token: REDACTED,
+    });
+  }
+}

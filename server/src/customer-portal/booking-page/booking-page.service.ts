@@ -1,0 +1,50 @@
+import { Injectable } from '@nestjs/common';
+import { requireLocationInScope, type Staff } from '../../common/access/session.js';
+import { Database } from '../../common/database/database.js';
+import { requireFound } from '../../common/errors/api-error.js';
+import { MediaService } from '../../common/media/media.service.js';
+import { type PdfFile, renderPdf } from '../../common/pdf/pdf-document.js';
+import { formatNationalPhone } from '../../common/phone.js';
+import { BookingLinksService } from '../../garages/locations/booking-links.service.js';
+import { listGarageLocations } from '../directory/directory.repository.js';
+import type { BookingPage } from './booking-page.schemas.js';
+
+@Injectable()
+export class BookingPageService {
+  constructor(
+    private readonly database: Database,
+    private readonly mediaService: MediaService,
+    private readonly bookingLinksService: BookingLinksService,
+  ) {}
+
+  getPage(staff: Staff, locationId: string): BookingPage {
+    requireLocationInScope(staff, locationId);
+    return { url: this.bookingLinksService.createBookingUrl(locationId) };
+  }
+
+  async renderPoster(staff: Staff, locationId: string): Promise<PdfFile> {
+    const { url } = this.getPage(staff, locationId);
+    const locations = await listGarageLocations(this.database, locationId);
+    const { name, garageName, address, town, phone, countryCode, logoMediaId } = requireFound(
+      locations.find(({ id }) => id === locationId),
+      'location',
+      { locationId },
+    );
+    return renderPdf({
+      title: 'Book online',
+      subtitle: name,
+      fileName: 'booking-poster.pdf',
+      countryCode,
+      issuer: { name: garageName, details: [address, town, phone && formatNationalPhone(phone)] },
+      logo: await this.mediaService.findThumbnail(logoMediaId),
+      sections: [
+        {
+          kind: 'qr_code',
+          url,
+          title: 'Scan to book a visit',
+          caption: 'See prices and open times. No app or account needed.',
+        },
+      ],
+    });
+  }
+}
