@@ -1,6 +1,5 @@
 import { createDetailKey, createListKey } from './query-keys';
 import type { OwnBooking, OwnBookingInput } from './schema.generated';
-import { type ApiFile, useApiFile } from './use-api-file';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
@@ -27,9 +26,10 @@ export function useOwnBooking(id: string): ApiQuery<OwnBooking> {
   return applyListFallback(query, listQuery, listedBooking);
 }
 
-export function useBookingCalendarFile(id: string): ApiFile {
-  return useApiFile({ name: 'booking.ics', mimeType: 'text/calendar' }, (api) =>
-    api.GET('/me/bookings/{id}/calendar', { params: { path: { id } }, parseAs: 'arrayBuffer' }),
+/** The URL is relative to the API's address, and needs no session. */
+export function useGetCalendarLink(id: string): ApiMutation<void, { url: string }> {
+  return useApiMutation([], (api) =>
+    api.GET('/me/bookings/{id}/calendar-link', { params: { path: { id } } }),
   );
 }
 

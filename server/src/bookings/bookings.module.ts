@@ -2,6 +2,7 @@ import { Module } from '@nestjs/common';
 import { CustomersModule } from '../customers/customers.module.js';
 import { GaragesModule } from '../garages/garages.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
+import { BookingCalendarsController } from './booking-calendars.controller.js';
 import { BookingNotifier } from './booking-notifier.service.js';
 import { BookingStatusService } from './booking-status.service.js';
 import { BookingsController } from './bookings.controller.js';
@@ -22,6 +23,7 @@ import { SlotsService } from './slots/slots.service.js';
 @Module({
   imports: [CustomersModule, GaragesModule, NotificationsModule],
   controllers: [
+    BookingCalendarsController,
     BookingsController,
     DayLoadsController,
     GuestBookingsController,

@@ -29,6 +29,6 @@ export function createCalendarResponse(booking: OwnBooking): StreamableFile {
   });
   return new StreamableFile(Buffer.from(calendar.toString()), {
     type: `${CALENDAR_MEDIA_TYPE}; charset=utf-8`,
-    disposition: 'attachment; filename="booking.ics"',
+    disposition: 'inline; filename="booking.ics"',
   });
 }

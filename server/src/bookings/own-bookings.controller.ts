@@ -1,7 +1,7 @@
-import { Body, Controller, Get, Patch, Post, Query, type StreamableFile } from '@nestjs/common';
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import type { UserActor } from '../common/access/actor.js';
 import { Audience, CurrentActor, CurrentUserId } from '../common/access/decorators.js';
-import { IdParam, Returns, ReturnsCreated, ReturnsFile } from '../common/decorators.js';
+import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
 import {
@@ -16,7 +16,6 @@ import {
   ownStatusInputSchema,
   type StatusInput,
 } from './bookings.schemas.js';
-import { CALENDAR_MEDIA_TYPE, createCalendarResponse } from './calendar-file.js';
 import { OwnBookingsService } from './own-bookings.service.js';
 
 @Controller('me/bookings')
@@ -52,16 +51,6 @@ export class OwnBookingsController {
     @IdParam() bookingId: string,
   ): Promise<OwnBooking> {
     return this.ownBookingsService.getBooking(userId, bookingId);
-  }
-
-  @Get(':id/calendar')
-  @Audience('user')
-  @ReturnsFile(CALENDAR_MEDIA_TYPE)
-  async getOwnBookingCalendar(
-    @CurrentUserId() userId: string,
-    @IdParam() bookingId: string,
-  ): Promise<StreamableFile> {
-    return createCalendarResponse(await this.ownBookingsService.getBooking(userId, bookingId));
   }
 
   @Patch(':id')

@@ -5,6 +5,7 @@ import {
   createBookingRequest,
   getSlotStart,
 } from '../factories/bookings.js';
+import { readBody } from '../support/api-client.js';
 
 const STAFF_ACCESS = { audience: 'staff', scope: 'location' };
 const OWNER_ACCESS = { audience: 'user', scope: 'owner' };
@@ -47,7 +48,17 @@ export const cases = {
     }),
   },
   getOwnBooking: { ...OWNER_ACCESS, arrange: arrangeBooking },
-  getOwnBookingCalendar: { ...OWNER_ACCESS, arrange: arrangeBooking },
+  getBookingCalendarLink: { ...OWNER_ACCESS, arrange: arrangeBooking },
+  getBookingCalendarFile: {
+    audience: 'public',
+    scope: 'none',
+    async arrange({ admin, owner }) {
+      const { id } = await createBookingRequest(owner, admin);
+      const { url } = await readBody(owner.get(`/me/bookings/${id}/calendar-link`));
+      const query = Object.fromEntries(new URLSearchParams(url.split('?')[1]));
+      return { params: { userId: owner.user.id, id }, query };
+    },
+  },
   rescheduleOwnBooking: { ...OWNER_ACCESS, arrange: arrangeReschedule },
   changeOwnBookingStatus: {
     ...OWNER_ACCESS,

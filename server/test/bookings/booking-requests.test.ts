@@ -119,8 +119,22 @@ describe('a second request of one vehicle', () => {
   });
 });
 
-it('writes the start of the booking to its calendar file in UTC', async () => {
-  const { text } = await owner.get(`/me/bookings/${booking.id}/calendar`).expect(200);
+describe('a calendar link', () => {
+  let url;
 
-  expect(text).toContain(`DTSTART:${booking.start.replace(/[-:]|\.000/g, '')}`);
+  beforeEach(async () => {
+    ({ url } = await readBody(owner.get(`/me/bookings/${booking.id}/calendar-link`)));
+  });
+
+  it('returns an event with the start in UTC', async () => {
+    const { text } = await owner.get(url).expect(200);
+
+    expect(text).toContain(`DTSTART:${booking.start.replace(/[-:]|\.000/g, '')}`);
+  });
+
+  it('does not open another booking', async () => {
+    const { id } = await createBookingRequest(owner, admin, { start: laterStart });
+
+    expect((await owner.get(url.replace(booking.id, id))).status).toBe(404);
+  });
 });

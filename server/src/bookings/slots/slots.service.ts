@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { addCalendarDays, getCalendarDate } from '../../common/calendar.js';
+import { addCalendarDays } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -11,38 +11,18 @@ import { findBooking } from '../bookings.repository.js';
 import {
   findOverlappingVehicleBooking,
   findSchedule,
-  findServiceHours,
   listBayHoldingIntervals,
 } from '../schedule.repository.js';
 import { countFreeBays } from './capacity-rules.js';
-import {
-  type BookingInterval,
-  calculateDuration,
-  countOpeningMinutes,
-  type Duration,
-  getBookingDuration,
-  listDayIntervals,
-} from './duration-rules.js';
-import { type Interval, isPermittedInterval } from './slot-rules.js';
+import { type BookingInterval, type Duration, listDayIntervals } from './duration-rules.js';
+import { findInterval, type IntervalRequest, resolveDuration } from './interval-lookup.js';
+import type { Interval } from './slot-rules.js';
 import type { SlotList, SlotQuery } from './slots.schemas.js';
 
 const LOOKAHEAD_DAY_COUNT = 60;
 
 interface SlotSearch extends SlotQuery {
   duration: Duration;
-}
-
-/** `labourHours` overrides the hours of `serviceId`. Without either, the duration is one slot. */
-interface DurationSource {
-  serviceId?: string | null;
-  labourHours?: number;
-}
-
-interface IntervalRequest extends DurationSource {
-  start: string;
-  end?: string;
-  /** Skips the capacity check. Only a staff request may set it. */
-  shouldOverbook?: boolean;
 }
 
 @Injectable()
@@ -62,7 +42,7 @@ export class SlotsService {
     const booking = query.excludedBookingId
       ? await findBooking(this.database, [locationId], query.excludedBookingId)
       : undefined;
-    const duration = await this.resolveDuration(this.database, location, query, booking);
+    const duration = await resolveDuration(this.database, location, query, booking);
     const search = { ...query, duration };
     const slots = await this.listOpenSlotsOfDay(location, search);
     const nextOpenDate = slots.length === 0 ? await this.findNextOpenDate(location, search) : null;
@@ -81,7 +61,7 @@ export class SlotsService {
     booking?: BookingInterval & { id: string },
   ): Promise<BookingInterval> {
     const { start, end = 'of the work' } = request;
-    const interval = await this.findInterval(client, location, request, booking);
+    const interval = await findInterval(client, location, request, booking);
     if (!interval || (this.hasPassed(start) && start !== booking?.start)) {
       throw new ApiError(
         'SLOT_UNAVAILABLE',
@@ -145,41 +125,6 @@ export class SlotsService {
         `The vehicle already has a booking between start ${interval.start} and end ${interval.end}`,
       );
     }
-  }
-
-  private async resolveDuration(
-    client: DatabaseClient,
-    location: Location,
-    { serviceId, labourHours }: DurationSource,
-    booking?: BookingInterval,
-  ): Promise<Duration> {
-    if (booking) {
-      return getBookingDuration(location, booking);
-    }
-    if (labourHours !== undefined || !serviceId) {
-      return calculateDuration(location, labourHours);
-    }
-    const service = await findServiceHours(client, location.garageId, serviceId);
-    return calculateDuration(location, requireFound(service, 'service', { serviceId }).labourHours);
-  }
-
-  private async findInterval(
-    client: DatabaseClient,
-    location: Location,
-    { start, end, ...source }: IntervalRequest,
-    booking?: BookingInterval,
-  ): Promise<BookingInterval | undefined> {
-    if (end) {
-      return isPermittedInterval(location, { start, end }, booking)
-        ? { start, end, durationMinutes: countOpeningMinutes(location, { start, end }) || null }
-        : undefined;
-    }
-    const duration = await this.resolveDuration(client, location, source, booking);
-    const date = getCalendarDate(start, location.timeZone);
-    const interval = listDayIntervals(location, date, duration).find(
-      (slot) => slot.start === start,
-    );
-    return interval && { ...interval, durationMinutes: duration.minuteCount };
   }
 
   private async listOpenSlotsOfDay(

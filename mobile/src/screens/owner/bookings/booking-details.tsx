@@ -1,11 +1,10 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useBookingCalendarFile } from '@/api/own-bookings';
 import type { OwnBooking } from '@/api/schema.generated';
 import { PushPrompt } from '@/components/account/push-prompt';
-import { Button } from '@/components/ui/button';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { AddToCalendarButton } from './add-to-calendar-button';
 import { BookingChangeButtons } from './booking-change-buttons';
 import { getStatusExplanation, isBookingChangeable, isBookingOverdue } from './booking-messages';
 import { BookingSummary } from './booking-summary';
@@ -13,7 +12,6 @@ import { BookingSummary } from './booking-summary';
 export function BookingDetails({ booking }: { booking: OwnBooking }): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
-  const { shareFile } = useBookingCalendarFile(booking.id);
   const { locationId, quoteId } = booking;
   return (
     <ScrollContent>
@@ -22,15 +20,7 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
         explanation={getStatusExplanation(booking, now)}
         action={
           booking.status === 'confirmed' &&
-          !isBookingOverdue(booking, now) && (
-            <Button
-              label="Add to calendar"
-              icon="calendar"
-              variant="tinted"
-              isCompact
-              onPress={shareFile}
-            />
-          )
+          !isBookingOverdue(booking, now) && <AddToCalendarButton bookingId={booking.id} />
         }
         onOpenWork={quoteId ? () => navigation.navigate('OwnerJob', { jobId: quoteId }) : undefined}
         onOpenLocation={
