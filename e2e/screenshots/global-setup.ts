@@ -1,9 +1,11 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { BOOKING_DATE } from '../../server/test/factories/bookings';
 import { addLineItem } from '../../server/test/factories/estimates';
+import { addLineItem, sendLines } from '../../server/test/factories/estimates';
 import { createGarage } from '../../server/test/factories/garages';
 import { createGuestRequest } from '../../server/test/factories/guest-bookings';
 import { getTrackingToken } from '../../server/test/factories/jobs';
+import { createAcceptedQuote, createQuote } from '../../server/test/factories/quotes';
 import { createShareToken } from '../../server/test/factories/share-links';
 import { signUpUser } from '../../server/test/factories/users';
 import { createApiClient, readBody } from '../../server/test/support/api-client';
@@ -41,11 +43,18 @@ async function loadPathParameters(owner, admin) {
     Object.assign(admin, { locationId: job.locationId }),
     { start: await getOpenSlotStart(admin, job.locationId) },
   );
+  const sentQuote = await createQuote(admin, { locationId: job.locationId });
+  await sendLines(admin, sentQuote);
+  const acceptedQuote = await createAcceptedQuote(admin, { locationId: job.locationId });
   return {
     guestBookingId: guestRequest.id,
     guestToken: guestRequest.token,
     jobId,
     draftJobId,
+    sentQuoteId: sentQuote.id,
+    sentQuoteToken: getTrackingToken(sentQuote),
+    acceptedQuoteId: acceptedQuote.id,
+    acceptedQuoteToken: getTrackingToken(acceptedQuote),
     customerId: job.customerId,
     fleetCustomerId: await getItemId(admin, '/customers?search=Lakeshore'),
     locationId: job.locationId,

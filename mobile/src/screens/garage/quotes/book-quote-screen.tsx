@@ -20,12 +20,14 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { useGarageCountryCode } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
+import { useBookingOverrides } from '../appointments/use-booking-overrides';
 
 function BookingForm({ job }: { job: Job }): ReactElement {
   const { id: jobId, locationId, customerId, vehicleId, odometerUnit } = job;
   const navigation = useNavigation();
   const countryCode = useGarageCountryCode();
   const bookQuote = useBookQuote(jobId);
+  const sendWithOverrides = useBookingOverrides();
   const form = useAppForm({
     schema: createIntakeSchema(quoteBookingSchema, countryCode),
     defaultValues: {
@@ -39,7 +41,8 @@ function BookingForm({ job }: { job: Job }): ReactElement {
     },
     onSubmit({ start, note, ...values }) {
       const input = createIntakeInput(values);
-      return bookQuote({ start, note, vehicleId: input.vehicleId, newVehicle: input.newVehicle });
+      const booking = { start, note, vehicleId: input.vehicleId, newVehicle: input.newVehicle };
+      return sendWithOverrides((overrides) => bookQuote({ ...booking, ...overrides }));
     },
     onSuccess() {
       showSuccessToast('Booking confirmed', { hasCheckmark: true });
@@ -61,6 +64,7 @@ function BookingForm({ job }: { job: Job }): ReactElement {
         locationId={locationId}
         timeZone={job.timeZone}
         labourHours={job.quote?.labourHours}
+        canOverbook
       />
       <TextField
         control={form.control}
