@@ -71,7 +71,7 @@ export const JOB_COLUMNS = `jobs.id, jobs.garage_id, jobs.sequence_number, jobs.
 export const IS_SENT_QUOTE = `jobs.is_quote AND jobs.lost_reason IS NULL
   AND EXISTS (SELECT FROM estimates WHERE job_id = jobs.id OFFSET 0)`;
 
-const JOB_OWNER_ID = `(SELECT ${RECORD_OWNER_ID} FROM customers
+export const JOB_OWNER_ID = `(SELECT ${RECORD_OWNER_ID} FROM customers
   LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id WHERE customers.id = jobs.customer_id)`;
 export const JOB_ROW_COLUMNS = `${JOB_COLUMNS}, ${JOB_OWNER_ID} AS owner_user_id`;
 const SELECT_JOB_IN_SCOPE = `

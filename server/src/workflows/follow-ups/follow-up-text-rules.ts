@@ -1,15 +1,27 @@
 import { FieldError } from '../../common/errors/api-error.js';
 import { createPdfFormats } from '../../common/pdf/pdf-formats.js';
+import { selectSmsPhone } from '../../notifications/sms-consent-rules.js';
 import { composeSms, MAX_SMS_LENGTH, type SmsPart } from '../../notifications/sms-rules.js';
-import type { FollowUpRow } from './follow-ups.schemas.js';
+import type { FollowUp, FollowUpRow } from './follow-ups.schemas.js';
+
+export function selectTextChannel({
+  smsConsent,
+  ownerUserId,
+}: FollowUpRow): FollowUp['textChannel'] {
+  if (selectSmsPhone(smsConsent)) {
+    return 'sms';
+  }
+  return ownerUserId ? 'app' : null;
+}
 
 function listDraftParts(followUp: FollowUpRow): SmsPart[] {
   const { kind, title, vehicle, countryCode, currency } = followUp;
   const vehicleName = { name: vehicle ? `${vehicle.make} ${vehicle.model}` : 'vehicle' };
   const amount = createPdfFormats(countryCode, currency).formatMoney(followUp.amount ?? 0);
+  const linkLabel = selectTextChannel(followUp) === 'sms' ? ' Book:' : '';
   const partsByKind: Record<FollowUpRow['kind'], SmsPart[]> = {
-    service_due: ['Your ', vehicleName, ' is due for a service. Book:'],
-    declined_work: ['Your ', vehicleName, ' still needs: ', { name: title }, '. Book:'],
+    service_due: ['Your ', vehicleName, ' is due for a service.', linkLabel],
+    declined_work: ['Your ', vehicleName, ' still needs: ', { name: title }, '.', linkLabel],
     unanswered_quote: [`Shall we go ahead with quote ${title}`, { detail: ` for ${amount}` }, '?'],
     overdue_invoice: [`Invoice ${title} is overdue`, { detail: `, with ${amount} to pay` }, '.'],
   };

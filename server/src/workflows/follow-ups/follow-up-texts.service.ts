@@ -10,10 +10,16 @@ import { publishChange } from '../../common/live-events/live-events.repository.j
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { BookingLinksService } from '../../garages/locations/booking-links.service.js';
 import { TrackingService } from '../../jobs/tracking/tracking.service.js';
+import type { Message } from '../../notifications/notifications.repository.js';
 import { Notifier } from '../../notifications/notifier.service.js';
 import { selectSmsPhone } from '../../notifications/sms-consent-rules.js';
 import { listDaytimeGarages, lockAutomaticTexts } from './automatic-texts.repository.js';
-import { appendLink, createDraftText, getMaxTextLength } from './follow-up-text-rules.js';
+import {
+  appendLink,
+  createDraftText,
+  getMaxTextLength,
+  selectTextChannel,
+} from './follow-up-text-rules.js';
 import { listUntextedServices, requireFollowUp } from './follow-ups.repository.js';
 import type { FollowUpDraft, FollowUpRow } from './follow-ups.schemas.js';
 
@@ -45,7 +51,7 @@ export class FollowUpTextsService implements OnModuleInit {
       text: createDraftText(followUp, link),
       link,
       maxLength: getMaxTextLength(link),
-      canText: selectSmsPhone(followUp.smsConsent) !== null,
+      textChannel: selectTextChannel(followUp),
     };
   }
 
@@ -74,29 +80,36 @@ export class FollowUpTextsService implements OnModuleInit {
       : this.trackingService.createTrackingUrl(trackingToken);
   }
 
-  /** Without `text`, it sends the draft. The SMS appears in the activity of `followUp.jobId`. */
+  /** Without `text`, it sends the draft. It appears in the activity of `followUp.jobId`. */
   private async enqueueText(
     client: DatabaseClient,
     followUp: FollowUpRow,
     text?: string,
   ): Promise<void> {
-    const { id, kind, title, customerId, jobId, locationId } = followUp;
-    const destination = selectSmsPhone(followUp.smsConsent);
-    if (!destination) {
+    const { id, kind, garageName, customerId, jobId, locationId, ownerUserId } = followUp;
+    const link = this.createLink(followUp);
+    const message: Message = {
+      kind,
+      refType: 'owner_job',
+      refId: jobId,
+      customerId,
+      title: garageName,
+      text: text ?? createDraftText(followUp, link),
+    };
+    const phone = selectSmsPhone(followUp.smsConsent);
+    if (phone) {
+      await this.notifier.enqueueSms(client, phone, {
+        ...message,
+        text: appendLink(message.text, link),
+      });
+    } else if (ownerUserId) {
+      await this.notifier.notifyUsers(client, [ownerUserId], message);
+    } else {
       throw new ApiError(
         'SMS_NOT_PERMITTED',
         `customerId ${customerId} has no confirmed phone number or has opted out of SMS`,
       );
     }
-    const link = this.createLink(followUp);
-    await this.notifier.enqueueSms(client, destination, {
-      kind,
-      refType: 'owner_job',
-      refId: jobId,
-      customerId,
-      title,
-      text: appendLink(text ?? createDraftText(followUp, link), link),
-    });
     await publishChange(client, 'follow_up', id, [locationId]);
   }
 }

@@ -3,6 +3,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { VEHICLE_SUMMARY_JSON } from '../../customers/vehicles/vehicles.repository.js';
+import { JOB_OWNER_ID } from '../../jobs/jobs.repository.js';
 import { SMS_CONSENT_JSON } from '../../notifications/sms-consent.repository.js';
 import { FOLLOW_UP_SOURCES, type FollowUpSource } from './follow-up-sources.repository.js';
 import type { FollowUpQuery, FollowUpRow } from './follow-ups.schemas.js';
@@ -58,7 +59,7 @@ function selectFollowUps(source: FollowUpSource, condition: string): string {
   return `${WITH_SCOPE}
     SELECT entry.*, '${source.kind}' AS kind, ${source.isUrgent ?? false} AS is_urgent,
       ${FOLLOW_UP_SOURCES.indexOf(source)} AS source_index,
-      jobs.location_id, jobs.customer_id, jobs.tracking_token,
+      jobs.location_id, jobs.customer_id, jobs.tracking_token, ${JOB_OWNER_ID} AS owner_user_id,
       garages.name AS garage_name, garages.currency, customers.name AS customer_name,
       coalesce(customers.phone, customers.alternate_phone) AS customer_phone,
       ${SMS_CONSENT_JSON} AS sms_consent,

@@ -37,14 +37,17 @@ export const followUpSchema = z
     customerId: idSchema,
     customerName: z.string(),
     customerPhone: z.string().nullable(),
-    canText: z.boolean().describe('False without a number or without consent to SMS'),
+    textChannel: z
+      .enum(['sms', 'app'])
+      .nullable()
+      .describe('Null without consent to SMS and without the app'),
     vehicle: vehicleSummarySchema.nullable(),
     lastText: z.object({ createdAt: instantSchema, isFailed: z.boolean() }).nullable(),
   })
   .meta({ id: 'FollowUp' });
 export type FollowUp = z.output<typeof followUpSchema>;
 
-export interface FollowUpRow extends Omit<FollowUp, 'canText'> {
+export interface FollowUpRow extends Omit<FollowUp, 'textChannel'> {
   /** The index in `FOLLOW_UP_SOURCES`. */
   sourceIndex: number;
   sortKey: string;
@@ -53,6 +56,7 @@ export interface FollowUpRow extends Omit<FollowUp, 'canText'> {
   countryCode: string;
   currency: string;
   trackingToken: string;
+  ownerUserId: string | null;
   smsConsent: SmsConsent;
 }
 
@@ -94,9 +98,9 @@ export type FollowUpStatusInput = z.output<typeof followUpStatusInputSchema>;
 export const followUpDraftSchema = z
   .object({
     text: z.string(),
-    link: z.string().describe('Appended to the text when it is sent'),
+    link: z.string().describe('Appended to the text of an SMS'),
     maxLength: z.number().describe('The length of text that fits one segment with the link'),
-    canText: followUpSchema.shape.canText,
+    textChannel: followUpSchema.shape.textChannel,
   })
   .meta({ id: 'FollowUpDraft' });
 export type FollowUpDraft = z.output<typeof followUpDraftSchema>;

@@ -5,8 +5,8 @@ import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../../common/pagination.js';
-import { selectSmsPhone } from '../../notifications/sms-consent-rules.js';
 import { deleteFollowUpState, upsertFollowUpState } from './follow-up-states.repository.js';
+import { selectTextChannel } from './follow-up-text-rules.js';
 import { countOpenFollowUps, listFollowUps, requireFollowUp } from './follow-ups.repository.js';
 import {
   type FollowUp,
@@ -31,7 +31,7 @@ export class FollowUpsService {
     const now = this.clock.getCurrentTime();
     const rows = await listFollowUps(this.database, { locationIds, now }, query);
     return createPage(
-      rows.map((row) => ({ ...row, canText: selectSmsPhone(row.smsConsent) !== null })),
+      rows.map((row) => ({ ...row, textChannel: selectTextChannel(row) })),
       query.limit,
       ({ sourceIndex, sortKey, id }) => ({ sourceIndex, sortKey, id }),
     );

@@ -88,14 +88,18 @@ describe('a text by staff', () => {
     expect(response).toMatchObject({ status: 409, body: { code: 'SMS_NOT_PERMITTED' } });
   });
 
-  it('is rejected for an account that opted out', async () => {
+  it('reaches an account that opted out of SMS only in the app', async () => {
     const owner = await createOwner(server);
     await readBody(owner.patch('/me').send({ smsOptIn: false }));
-    const { followUp } = await createDueService(admin, { customer: { phone: owner.user.phone } });
+    const { job, followUp } = await createDueService(admin, {
+      customer: { phone: owner.user.phone },
+    });
 
-    const response = await requestText(followUp);
+    await readBody(requestText(followUp));
 
-    expect(response).toMatchObject({ status: 409, body: { code: 'SMS_NOT_PERMITTED' } });
+    const { items } = await readBody(owner.get('/me/notifications'));
+    expect(items).toContainEqual(expect.objectContaining({ text: 'Time for a service:' }));
+    expect(await listBookingTexts(job)).toEqual([]);
   });
 });
 

@@ -81,7 +81,7 @@ export function FollowUpCard({
 }: FollowUpCardProps): ReactElement {
   const { customerName, customerPhone } = followUp;
   const actions: ButtonProps[] = [
-    { label: 'Text', variant: 'tinted', isDisabled: !followUp.canText, onPress: onText },
+    { label: 'Text', variant: 'tinted', isDisabled: !followUp.textChannel, onPress: onText },
     {
       label: 'Call',
       isDisabled: customerPhone === null,

@@ -45,7 +45,7 @@ export function formatReason(followUp: FollowUp, now: Date): string {
 }
 
 export function formatLastText(
-  { lastText, timeZone, canText, customerPhone }: FollowUp,
+  { lastText, timeZone, textChannel, customerPhone }: FollowUp,
   now: Date,
 ): string | null {
   if (lastText) {
@@ -53,7 +53,7 @@ export function formatLastText(
       ? 'text failed'
       : `texted ${formatDay(lastText.createdAt, timeZone, now)}`;
   }
-  if (canText) {
+  if (textChannel) {
     return null;
   }
   return customerPhone === null ? 'no phone' : 'no texts';

@@ -20,7 +20,7 @@ export interface TextRequest {
 export function FollowUpTextSheet({
   followUpId,
   title,
-  draft: { text, link, maxLength },
+  draft: { text, link, maxLength, textChannel },
   onClose,
 }: TextRequest & { onClose: () => void }): ReactElement {
   const sendText = useSendFollowUpText(followUpId);
@@ -49,15 +49,23 @@ export function FollowUpTextSheet({
         hint={`${length} of ${maxLength} characters`}
         kind="multiline"
       />
-      <ListRow
-        title="This link goes at the end"
-        subtitle={
-          <Text variant="caption" numberOfLines={1}>
-            {link}
-          </Text>
-        }
-        leading={<IconTile icon="link" />}
-      />
+      {textChannel === 'app' ? (
+        <ListRow
+          title="This goes to their app"
+          subtitle="They have texts switched off."
+          leading={<IconTile icon="bell" />}
+        />
+      ) : (
+        <ListRow
+          title="This link goes at the end"
+          subtitle={
+            <Text variant="caption" numberOfLines={1}>
+              {link}
+            </Text>
+          }
+          leading={<IconTile icon="link" />}
+        />
+      )}
     </FormSheet>
   );
 }

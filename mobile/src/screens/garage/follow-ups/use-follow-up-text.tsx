@@ -14,7 +14,7 @@ export function useFollowUpText(): FollowUpTextControls {
 
   async function openTextSheet(followUpId: string, title: string): Promise<void> {
     const draft = await loadDraft(followUpId);
-    if (draft.canText) {
+    if (draft.textChannel) {
       setRequest({ followUpId, title, draft });
     } else {
       showWarningToast('This customer has texts switched off, or no mobile number.');
