@@ -1,6 +1,5 @@
 import { mkdir, readFile, writeFile } from 'node:fs/promises';
 import { BOOKING_DATE } from '../../server/test/factories/bookings';
-import { addLineItem } from '../../server/test/factories/estimates';
 import { addLineItem, sendLines } from '../../server/test/factories/estimates';
 import { createGarage } from '../../server/test/factories/garages';
 import { createGuestRequest } from '../../server/test/factories/guest-bookings';
