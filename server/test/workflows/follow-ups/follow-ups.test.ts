@@ -230,7 +230,7 @@ describe('a sent quote', () => {
   it.each([
     ['answered', () => readBody(requestResponse(admin, estimate, 'declined'))],
     ['lost', () => markQuoteLost(admin, quote)],
-    ['expired', () => advanceDays(100)],
+    ['expired', async () => advanceDays(100)],
   ])('closes when it is %s', async (_description, closeQuote) => {
     await closeQuote();
 
