@@ -14,13 +14,11 @@ import {
   type BookingRow,
   type BookingState,
   findBooking,
-  listFutureLocationBookings,
   updateBooking,
   updateBookingVehicle,
 } from './bookings.repository.js';
 import type { BookingUpdate, StatusOptions } from './bookings.schemas.js';
 import { GuestMatchService } from './guests/guest-match.service.js';
-import { listFutureVehicleBookings, lockFutureOwnBookings } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
 import { isWithinOpeningHours } from './slots/slot-rules.js';
 import { SlotsService } from './slots/slots.service.js';
@@ -175,39 +173,6 @@ export class BookingStatusService {
       await this.storeState(client, booking, { status: 'confirmed' });
     }
     await this.bookingNotifier.publishBookingChange(client, booking);
-  }
-
-  async cancelOwnVehicleBookings(client: DatabaseClient, ownerVehicleId: string): Promise<void> {
-    const bookings = await listFutureVehicleBookings(
-      client,
-      ownerVehicleId,
-      this.clock.getCurrentTime(),
-    );
-    await this.cancelBookings(client, bookings, 'owner');
-  }
-
-  async cancelOwnerBookings(client: DatabaseClient, userId: string): Promise<void> {
-    const bookings = await lockFutureOwnBookings(client, userId, this.clock.getCurrentTime());
-    await this.cancelBookings(client, bookings, 'owner');
-  }
-
-  async cancelLocationBookings(client: DatabaseClient, locationIds: string[]): Promise<void> {
-    const bookings = await listFutureLocationBookings(
-      client,
-      locationIds,
-      this.clock.getCurrentTime(),
-    );
-    await this.cancelBookings(client, bookings, 'garage');
-  }
-
-  private async cancelBookings(
-    client: DatabaseClient,
-    bookings: BookingRow[],
-    actingParty: Party,
-  ): Promise<void> {
-    for (const booking of bookings.filter(({ status }) => isBeforeCheckIn(status))) {
-      await this.changeStatus(client, booking, 'cancelled', actingParty);
-    }
   }
 
   private async lockBooking(

@@ -7,7 +7,7 @@ import {
   markUserDeleted,
 } from '../../accounts/users/deleted-users.repository.js';
 import { getUser } from '../../accounts/users/users.repository.js';
-import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { BookingCancellationService } from '../../bookings/booking-cancellation.service.js';
 import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
@@ -25,7 +25,7 @@ const PURGE_DELAY_HOURS = 24;
 export class AccountDeletionService implements OnModuleInit {
   constructor(
     private readonly authService: AuthService,
-    private readonly bookingStatusService: BookingStatusService,
+    private readonly bookingCancellationService: BookingCancellationService,
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly linkingService: LinkingService,
@@ -48,7 +48,7 @@ export class AccountDeletionService implements OnModuleInit {
         await lockMemberships(client, staff.garageId);
         await lockStaffMembers(client, staff.garageId);
       }
-      await this.bookingStatusService.cancelOwnerBookings(client, userId);
+      await this.bookingCancellationService.cancelOwnerBookings(client, userId);
       await markUserDeleted(client, userId, this.clock.getCurrentTime());
       await anonymizeReviews(client, userId);
       await this.linkingService.unlinkAccount(client, userId);

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { AuthService } from '../../accounts/auth/auth.service.js';
-import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { BookingCancellationService } from '../../bookings/booking-cancellation.service.js';
 import { lockGarageSchedules } from '../../bookings/schedule.repository.js';
 import type { Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
@@ -24,7 +24,7 @@ const CLOSURE_NOTE = 'The garage is no longer on Baylight. Call them about your 
 export class GarageClosureService {
   constructor(
     private readonly authService: AuthService,
-    private readonly bookingStatusService: BookingStatusService,
+    private readonly bookingCancellationService: BookingCancellationService,
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly jobCancellationService: JobCancellationService,
@@ -46,7 +46,7 @@ export class GarageClosureService {
       await this.closeOpenJobs(client, staff);
       await markLocationQuotesLost(client, staff.locationIds, 'The garage closed');
       await this.membershipService.removeAllMembers(client, garageId);
-      await this.bookingStatusService.cancelLocationBookings(client, staff.locationIds);
+      await this.bookingCancellationService.cancelLocationBookings(client, staff.locationIds);
       await markGarageClosed(client, garageId, this.clock.getCurrentTime());
     });
   }

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { BookingCancellationService } from '../../bookings/booking-cancellation.service.js';
 import { requireLocationInScope, type Staff } from '../../common/access/session.js';
 import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
@@ -22,7 +22,7 @@ import { markLocationQuotesLost } from '../quotes/quotes.repository.js';
 @Injectable()
 export class LocationArchiveService {
   constructor(
-    private readonly bookingStatusService: BookingStatusService,
+    private readonly bookingCancellationService: BookingCancellationService,
     private readonly database: Database,
   ) {}
 
@@ -34,7 +34,7 @@ export class LocationArchiveService {
       await lockGarage(client, admin, admin.garageId);
       await this.requireArchivableLocation(client, admin, locationId);
       const location = await this.storeArchiveState(client, locationId, true);
-      await this.bookingStatusService.cancelLocationBookings(client, [locationId]);
+      await this.bookingCancellationService.cancelLocationBookings(client, [locationId]);
       await markLocationQuotesLost(client, [locationId], 'The location was archived');
       return location;
     });

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { BookingStatusService } from '../../bookings/booking-status.service.js';
+import { BookingCancellationService } from '../../bookings/booking-cancellation.service.js';
 import { lockVehicleSchedules } from '../../bookings/schedule.repository.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
@@ -14,7 +14,7 @@ import { findOwnVehicle } from '../../customers/vehicles/vehicles.repository.js'
 @Injectable()
 export class VehicleRemovalService {
   constructor(
-    private readonly bookingStatusService: BookingStatusService,
+    private readonly bookingCancellationService: BookingCancellationService,
     private readonly database: Database,
     private readonly linkingService: LinkingService,
   ) {}
@@ -24,7 +24,7 @@ export class VehicleRemovalService {
       requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', { vehicleId });
       await lockVehicleSchedules(client, vehicleId);
       const customerIds = await lockLinkedCustomers(client, userId);
-      await this.bookingStatusService.cancelOwnVehicleBookings(client, vehicleId);
+      await this.bookingCancellationService.cancelOwnVehicleBookings(client, vehicleId);
       await deleteOwnVehicle(client, userId, vehicleId);
       // The garages' rows can match the owner's duplicate of the deleted vehicle.
       await this.linkingService.linkVehicles(client, customerIds);
