@@ -24,7 +24,7 @@ it('shares the parts of the selected location', async () => {
   await pressButton(/Stock, cost and price/);
 
   const rows = (await readSharedText(services)).trim().split('\r\n').slice(1);
-  expect(rows).toEqual(['QE-1,Oil filter,10,18,30,2,Queen East']);
+  expect(rows).toEqual(['QE-1,Oil filter,10,18,30,2,Queen East,,']);
 });
 
 it('omits the jobs outside the selected period', async () => {
