@@ -9,6 +9,8 @@ import { BookingLinksService } from '../garages/locations/booking-links.service.
 import { listLocationUserIds } from '../garages/staff/staff.repository.js';
 import type { Message } from '../notifications/notifications.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
+import { hasOptedOut } from '../notifications/sms-consent-rules.js';
+import { findSmsConsent } from '../notifications/sms-consent.repository.js';
 import { composeSms } from '../notifications/sms-rules.js';
 import { type BookingEvent, describeBookingEvent } from './booking-message-rules.js';
 import { calculateExpiryCutoff } from './booking-rules.js';
@@ -19,6 +21,14 @@ import {
 } from './bookings.repository.js';
 
 export type Party = 'garage' | 'owner';
+
+async function hasCustomerOptedOut(
+  client: DatabaseClient,
+  { customerId, ownerUserId }: BookingRow,
+): Promise<boolean> {
+  const consent = customerId ? await findSmsConsent(client, customerId, ownerUserId) : undefined;
+  return consent !== undefined && hasOptedOut(consent);
+}
 
 @Injectable()
 export class BookingNotifier implements OnModuleInit {
@@ -69,7 +79,7 @@ export class BookingNotifier implements OnModuleInit {
       text: `Your ${describeBookingEvent(booking, event).text}`,
     };
     const isGuestSeparate = guest !== null && (!customerId || guest.phone !== customerPhone);
-    if (isGuestSeparate) {
+    if (isGuestSeparate && !(await hasCustomerOptedOut(client, booking))) {
       const text = this.composeBookingSms({ ...booking, vehicle: guest.vehicle }, event);
       await this.notifier.enqueueSms(client, guest.phone, { ...message, text });
     }

@@ -158,9 +158,7 @@ export class JobsService {
       ...workSummary,
       ...calculateJobBalance(job, workSummary.approvedTotal),
       totals: calculateJobTotals(job),
-      quote:
-        job.storedQuote &&
-        createQuoteState(job.storedQuote, job, this.database.clock.getCurrentTime()),
+      quote: job.storedQuote && createQuoteState(job.storedQuote, job, this.clock.getCurrentTime()),
       canCreateInvoice: workSummary.canCreateInvoice && !job.isQuote,
       hasOutdatedTaxes: job.invoice === null && hasOutdatedTaxes(job),
       trackingUrl: this.trackingService.createTrackingUrl(job.trackingToken),

@@ -3,16 +3,20 @@ export interface SmsConsent {
   account: { phone: string; smsOptIn: boolean; isPhoneConfirmed: boolean } | null;
 }
 
+export function hasOptedOut({ customer, account }: SmsConsent): boolean {
+  return customer.isSmsRefused || account?.smsOptIn === false;
+}
+
 /**
  * Returns the number that may receive an SMS, or null without consent.
  * `account.phone` takes precedence, because `customer.phone` can be a previous number.
  */
 export function selectSmsPhone({ customer, account }: SmsConsent): string | null {
-  if (customer.isSmsRefused) {
+  if (hasOptedOut({ customer, account })) {
     return null;
   }
   if (account) {
-    return account.smsOptIn && account.isPhoneConfirmed ? account.phone : null;
+    return account.isPhoneConfirmed ? account.phone : null;
   }
   return customer.isPhoneUnconfirmed ? null : customer.phone;
 }

@@ -42,3 +42,24 @@ export async function storeGuestMatch(
     [bookingId, customerId, vehicleId],
   );
 }
+
+/**
+ * Erases `guest` from the bookings that end before `earliestEnd`, and deletes those without a
+ * customer. Also deletes their notifications to the guest and to staff, which contain its values.
+ */
+export async function eraseExpiredGuests(client: DatabaseClient, earliestEnd: Date): Promise<void> {
+  await client.executeStatement(
+    `WITH erased AS (
+       UPDATE bookings SET guest = NULL, guest_token = NULL
+       WHERE guest_token IS NOT NULL AND ends_at < $1 AND customer_id IS NOT NULL
+       RETURNING id
+     ), deleted AS (
+       DELETE FROM bookings WHERE guest_token IS NOT NULL AND ends_at < $1 AND customer_id IS NULL
+       RETURNING id
+     )
+     DELETE FROM notifications
+     WHERE ref_id = ANY (ARRAY(SELECT id FROM erased UNION ALL SELECT id FROM deleted))
+       AND customer_id IS NULL`,
+    [earliestEnd],
+  );
+}

@@ -1,12 +1,13 @@
-import { Injectable } from '@nestjs/common';
+import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subDays } from 'date-fns';
 import { type Actor, SYSTEM_ACTOR } from '../../common/access/actor.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError, REDACTED, requireFound } from '../../common/errors/api-error.js';
+import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { generateToken } from '../../common/tokens.js';
-import { getMaxModelYear } from '../../customers/vehicles/vehicle-rules.js';
+import { validateModelYear } from '../../customers/vehicles/vehicle-rules.js';
 import { BookingNotifier } from '../booking-notifier.service.js';
 import { BookingStatusService } from '../booking-status.service.js';
 import { type Guest, insertBooking } from '../bookings.repository.js';
@@ -15,6 +16,7 @@ import { SlotsService } from '../slots/slots.service.js';
 import { consumeBookingCode } from './booking-codes.repository.js';
 import { BookingCodesService } from './booking-codes.service.js';
 import {
+  eraseExpiredGuests,
   findDuplicateRequest,
   findGuestBooking,
   type GuestBookingRow,
@@ -29,7 +31,7 @@ const LINK_LIFETIME_AFTER_END_DAYS = 90;
 
 /** The bookings of callers without a session. No result depends on a stored customer or vehicle. */
 @Injectable()
-export class GuestBookingsService {
+export class GuestBookingsService implements OnModuleInit {
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
@@ -37,7 +39,14 @@ export class GuestBookingsService {
     private readonly slotsService: SlotsService,
     private readonly statusService: BookingStatusService,
     private readonly bookingNotifier: BookingNotifier,
+    private readonly taskRunner: TaskRunner,
   ) {}
+
+  onModuleInit(): void {
+    this.taskRunner.scheduleTask('erase_expired_guests', '25 3 * * *', () =>
+      eraseExpiredGuests(this.database, this.getLinkCutoff()),
+    );
+  }
 
   async requestBooking(
     actor: Actor,
@@ -45,11 +54,7 @@ export class GuestBookingsService {
     clientAddress: string,
   ): Promise<GuestBookingLink> {
     const vehicle = { ...input.vehicle, bodyType: null, paintColor: null };
-    const maxYear = getMaxModelYear(this.clock.getCurrentTime());
-    if (vehicle.year > maxYear) {
-      const message = `Expected at most ${maxYear}, received ${vehicle.year}`;
-      throw new FieldError('VALIDATION_FAILED', 'vehicle.year', message);
-    }
+    validateModelYear('vehicle.year', vehicle.year, this.clock.getCurrentTime());
     const { codeId, phone } = await this.codesService.verifyCode(input, clientAddress);
     return this.database.runTransaction(actor, async (client) => {
       if (!(await consumeBookingCode(client, codeId))) {
@@ -107,9 +112,12 @@ export class GuestBookingsService {
   }
 
   private async requireBooking(client: DatabaseClient, token: string): Promise<GuestBookingRow> {
-    const earliestEnd = subDays(this.clock.getCurrentTime(), LINK_LIFETIME_AFTER_END_DAYS);
-    return requireFound(await findGuestBooking(client, token, earliestEnd), 'booking link', {
-      token: REDACTED,
-    });
+    const booking = await findGuestBooking(client, token, this.getLinkCutoff());
+    return requireFound(booking, 'booking link', { token: REDACTED });
+  }
+
+  /** A link is expired if its booking's `end` is before the returned instant. */
+  private getLinkCutoff(): Date {
+    return subDays(this.clock.getCurrentTime(), LINK_LIFETIME_AFTER_END_DAYS);
   }
 }

@@ -60,12 +60,12 @@ export class SlotsService {
     request: IntervalRequest,
     booking?: BookingInterval & { id: string },
   ): Promise<BookingInterval> {
-    const { start, end = 'of the work' } = request;
+    const { start, end } = request;
     const interval = await findInterval(client, location, request, booking);
     if (!interval || (this.hasPassed(start) && start !== booking?.start)) {
       throw new ApiError(
         'SLOT_UNAVAILABLE',
-        `start ${start} must be the start of a future slot, and the end ${end} a permitted end within the opening hours`,
+        `start ${start} must be the start of a future slot, and end ${end ?? '(derived from the duration)'} must be within the opening hours and the permitted length`,
       );
     }
     const isShortened = booking && start === booking.start && interval.end <= booking.end;

@@ -1,9 +1,19 @@
+import { FieldError } from '../../common/errors/api-error.js';
+
 export const MIN_MODEL_YEAR = 1950;
 
 const PLATE_SEPARATOR_PATTERN = /[ -/:-@[-`{-\u00BF\u0640\u2000-\u2BFF\u3001-\u3004\u30FB\u30FC]/g;
 
 export function getMaxModelYear(now: Date): number {
   return now.getUTCFullYear() + 1;
+}
+
+export function validateModelYear(fieldName: string, year: number, now: Date): void {
+  const maxYear = getMaxModelYear(now);
+  if (year > maxYear) {
+    const message = `Expected at most ${maxYear}, received ${year}`;
+    throw new FieldError('VALIDATION_FAILED', fieldName, message);
+  }
 }
 
 export function normalizePlate(plate: string): string {

@@ -1,7 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { FieldError } from '../../common/errors/api-error.js';
 import { lockVehicleHistory } from '../reminders/due-check.repository.js';
 import { DueCheckService } from '../reminders/due-check.service.js';
 import { insertOdometerReading } from './odometer-readings.repository.js';
@@ -12,7 +11,7 @@ import {
 } from './odometer-units.repository.js';
 import { rejectDuplicatePlate } from './plate-uniqueness.repository.js';
 import { recordVehicleChange } from './vehicle-changes.js';
-import { getMaxModelYear, getPlateKey } from './vehicle-rules.js';
+import { getPlateKey, validateModelYear } from './vehicle-rules.js';
 import {
   insertVehicle,
   lockVehicle,
@@ -34,7 +33,7 @@ export class VehiclesService {
     parent: VehicleParent,
     input: NewVehicle,
   ): Promise<Vehicle> {
-    this.validateYear(input.year);
+    validateModelYear('year', input.year, this.clock.getCurrentTime());
     const vehicle = await insertVehicle(client, parent, input);
     await rejectDuplicatePlate(client, vehicle.id);
     await recordVehicleChange(client, { after: vehicle });
@@ -51,7 +50,7 @@ export class VehiclesService {
     const hasUnitChanged = await this.applyUnitChange(client, vehicleId, update);
     const previousVehicle = await lockVehicle(client, vehicleId);
     const values = { ...previousVehicle, ...update };
-    this.validateYear(values.year);
+    validateModelYear('year', values.year, this.clock.getCurrentTime());
     const vehicle = await updateVehicle(client, values);
     if (getPlateKey(vehicle.plate) !== getPlateKey(previousVehicle.plate)) {
       await rejectDuplicatePlate(client, vehicleId);
@@ -100,16 +99,5 @@ export class VehiclesService {
       await relabelDistances(client, vehicleId, previousUnit, unit);
     }
     return true;
-  }
-
-  private validateYear(year: number): void {
-    const maxYear = getMaxModelYear(this.clock.getCurrentTime());
-    if (year > maxYear) {
-      throw new FieldError(
-        'VALIDATION_FAILED',
-        'year',
-        `Expected at most ${maxYear}, received ${year}`,
-      );
-    }
   }
 }

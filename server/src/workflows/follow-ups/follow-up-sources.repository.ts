@@ -11,7 +11,7 @@ export interface FollowUpSource {
   sql: string;
 }
 
-/** True while the vehicle is active, is not in the workshop, and has no upcoming booking. */
+/** True if the vehicle is active, and has no open job and no upcoming booking without a job. */
 function createUnbookedCondition(vehicleIdSql: string): string {
   return `scope.is_bookable AND (
     SELECT NOT vehicles.is_archived
@@ -19,7 +19,8 @@ function createUnbookedCondition(vehicleIdSql: string): string {
       AND NOT EXISTS (SELECT FROM jobs WHERE vehicle_id = vehicles.id AND is_open)
       AND NOT EXISTS (
         SELECT FROM bookings
-        WHERE vehicle_id = vehicles.id AND status IN ('requested', 'confirmed') AND ends_at > $now)
+        WHERE vehicle_id = vehicles.id AND status IN ('requested', 'confirmed', 'checked_in')
+          AND ends_at > $now AND NOT EXISTS (SELECT FROM jobs WHERE booking_id = bookings.id))
     FROM vehicles WHERE id = ${vehicleIdSql})`;
 }
 

@@ -1,5 +1,5 @@
+import { formatMessageAmount } from '../../common/currencies.js';
 import { FieldError } from '../../common/errors/api-error.js';
-import { createPdfFormats } from '../../common/pdf/pdf-formats.js';
 import { selectSmsPhone } from '../../notifications/sms-consent-rules.js';
 import { composeSms, MAX_SMS_LENGTH, type SmsPart } from '../../notifications/sms-rules.js';
 import type { FollowUp, FollowUpRow } from './follow-ups.schemas.js';
@@ -15,9 +15,9 @@ export function selectTextChannel({
 }
 
 function listDraftParts(followUp: FollowUpRow): SmsPart[] {
-  const { kind, title, vehicle, countryCode, currency } = followUp;
+  const { kind, title, vehicle, currency } = followUp;
   const vehicleName = { name: vehicle ? `${vehicle.make} ${vehicle.model}` : 'vehicle' };
-  const amount = createPdfFormats(countryCode, currency).formatMoney(followUp.amount ?? 0);
+  const amount = formatMessageAmount(followUp.amount ?? 0, currency);
   const linkLabel = selectTextChannel(followUp) === 'sms' ? ' Book:' : '';
   const partsByKind: Record<FollowUpRow['kind'], SmsPart[]> = {
     service_due: ['Your ', vehicleName, ' is due for a service.', linkLabel],

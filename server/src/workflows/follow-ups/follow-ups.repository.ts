@@ -8,7 +8,7 @@ import { SMS_CONSENT_JSON } from '../../notifications/sms-consent.repository.js'
 import { FOLLOW_UP_SOURCES, type FollowUpSource } from './follow-up-sources.repository.js';
 import type { FollowUpQuery, FollowUpRow } from './follow-ups.schemas.js';
 
-/** A follow-up lapses this long after its date or its snooze, except for an invoice. */
+/** A follow-up expires this long after its date or its snooze, except for an invoice. */
 const MAX_AGE_DAYS = 180;
 const DONE_RETENTION_DAYS = 30;
 /** A service that is overdue by more than this gets no automatic text. */
@@ -38,9 +38,9 @@ const IS_DISMISSED = `${STATUS} <> 'open' AND entry.id = ANY (ARRAY(
     AND status_date >= scope.today - ${DONE_RETENTION_DAYS}))`;
 
 function createOpenCondition({ kind }: FollowUpSource): string {
-  const isLapsed = `greatest(entry.sort_key::date, state.status_date) < scope.today - ${MAX_AGE_DAYS}`;
+  const isExpired = `greatest(entry.sort_key::date, state.status_date) < scope.today - ${MAX_AGE_DAYS}`;
   const isOpen = `${STATUS} NOT IN ('snoozed', 'done')`;
-  return kind === 'overdue_invoice' ? isOpen : `${isOpen} AND NOT ${isLapsed}`;
+  return kind === 'overdue_invoice' ? isOpen : `${isOpen} AND NOT ${isExpired}`;
 }
 
 /** Reads up to `$rowLimit` rows per location: `location_id = ANY` cannot use the index order. */
@@ -63,7 +63,6 @@ function selectFollowUps(source: FollowUpSource, condition: string): string {
       garages.name AS garage_name, garages.currency, customers.name AS customer_name,
       coalesce(customers.phone, customers.alternate_phone) AS customer_phone,
       ${SMS_CONSENT_JSON} AS sms_consent,
-      (SELECT country_code FROM locations WHERE id = jobs.location_id),
       (SELECT ${VEHICLE_SUMMARY_JSON} FROM vehicles WHERE id = jobs.vehicle_id) AS vehicle,
       (SELECT json_build_object('createdAt', created_at, 'isFailed', status = 'failed')
        FROM notifications

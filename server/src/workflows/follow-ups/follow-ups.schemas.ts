@@ -53,7 +53,6 @@ export interface FollowUpRow extends Omit<FollowUp, 'textChannel'> {
   sortKey: string;
   locationId: string;
   garageName: string;
-  countryCode: string;
   currency: string;
   trackingToken: string;
   ownerUserId: string | null;

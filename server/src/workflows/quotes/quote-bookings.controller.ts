@@ -55,7 +55,7 @@ export class QuoteBookingsController {
     @CurrentTrackingActor() actor: TrackingActor,
     @Body({ schema: trackedQuoteBookingSchema }) input: QuoteBookingInput,
   ): Promise<QuoteState> {
-    return this.quoteBookingsService.bookQuote(actor, actor.jobId, input);
+    return this.quoteBookingsService.bookTrackedQuote(actor, input);
   }
 
   @Delete('tracking/:token/booking')

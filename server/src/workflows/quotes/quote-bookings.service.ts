@@ -5,9 +5,10 @@ import { BookingStatusService } from '../../bookings/booking-status.service.js';
 import { insertBooking } from '../../bookings/bookings.repository.js';
 import { SlotsService } from '../../bookings/slots/slots.service.js';
 import { Clock } from '../../common/clock.js';
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { copyVehicleToCustomer } from '../../customers/linking/vehicle-copies.repository.js';
 import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
 import { lockVehicleLists } from '../../customers/vehicles/plate-uniqueness.repository.js';
@@ -23,6 +24,8 @@ import { lockQuote, type QuoteRow, rejectBookedQuote } from './quote-access.js';
 import { attachQuoteBooking, updateQuote } from './quotes.repository.js';
 import type { QuoteBookingInput } from './quotes.schemas.js';
 
+const LINK_BOOKING_LIMIT = { name: 'bookings per quote link', maxHitCount: 10, windowMinutes: 60 };
+
 /** Books a time for an accepted quote. A customer's booking is a request, as any other is. */
 @Injectable()
 export class QuoteBookingsService {
@@ -31,6 +34,7 @@ export class QuoteBookingsService {
     private readonly database: Database,
     private readonly bookingNotifier: BookingNotifier,
     private readonly bookingStatusService: BookingStatusService,
+    private readonly rateLimitsService: RateLimitsService,
     private readonly slotsService: SlotsService,
     private readonly vehicleSelectionService: VehicleSelectionService,
   ) {}
@@ -68,15 +72,21 @@ export class QuoteBookingsService {
     });
   }
 
+  /** Rate limited, because each booking notifies staff and can insert a vehicle. */
+  async bookTrackedQuote(actor: TrackingActor, input: QuoteBookingInput): Promise<QuoteState> {
+    await this.rateLimitsService.enforceLimit(LINK_BOOKING_LIMIT, actor.jobId, 'BOOKING_LIMIT');
+    return this.bookQuote(actor, actor.jobId, input);
+  }
+
   cancelTrackedBooking(actor: TrackingActor): Promise<void> {
     return this.database.runTransaction(actor, async (client) => {
       const { quote } = await lockQuote(client, actor, actor.jobId);
-      await this.releaseBooking(client, quote, 'owner');
+      await this.cancelBooking(client, quote, 'owner');
     });
   }
 
   /** Cancels the booking of the locked quote, if it has one. */
-  async releaseBooking(
+  async cancelBooking(
     client: DatabaseClient,
     { booking, locationId }: QuoteRow,
     actingParty: Party,

@@ -3,7 +3,7 @@ import { findBooking } from '../../bookings/bookings.repository.js';
 import type { Staff } from '../../common/access/session.js';
 import { getCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { FieldError } from '../../common/errors/api-error.js';
 import type { Location } from '../../garages/locations/locations.schemas.js';
 import { insertJobNote } from '../../job-content/activity/job-notes.repository.js';
@@ -44,10 +44,8 @@ export class QuoteCheckInService {
     }
     const { quote, location } = await lockQuote(client, staff, quoteId);
     rejectLostQuote(quoteId, quote);
-    const [expected, received] = [
-      { ...quote, quoteId },
-      { quoteId, ...input },
-    ];
+    const expected = { ...quote, quoteId };
+    const received = { quoteId, ...input };
     for (const name of ['quoteId', 'locationId', 'customerId'] as const) {
       if (received[name] !== expected[name]) {
         const message = `Expected ${expected[name]} for quote ${quote.number}, received ${received[name]}`;
@@ -56,7 +54,7 @@ export class QuoteCheckInService {
     }
     const bookingId = input.bookingId ?? this.findDueBookingId(quote, location);
     if (quote.booking?.id !== bookingId) {
-      await this.quoteBookingsService.releaseBooking(client, quote, 'garage');
+      await this.quoteBookingsService.cancelBooking(client, quote, 'garage');
     }
     return { quote, bookingId };
   }

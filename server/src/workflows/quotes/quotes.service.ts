@@ -7,7 +7,7 @@ import {
 } from '../../common/access/session.js';
 import { addCalendarDays, getCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
-import { DatabaseClient } from '../../common/database/database-client.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError, requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
@@ -70,7 +70,7 @@ export class QuotesService {
     const quotes = views.map((view) => ({
       ...view,
       total: createJobSummary(view).total,
-      quote: this.getState(view),
+      quote: this.getQuoteState(view),
     }));
     return createPage(quotes, query.limit, ({ storedQuote }) => storedQuote.quoteNumber);
   }
@@ -78,7 +78,7 @@ export class QuotesService {
   async listOwnQuotes(userId: string, query: OwnJobQuery): Promise<Page<OwnQuote>> {
     const quotes = (await listOwnQuotes(this.database, userId, query)).map((view) => ({
       ...view,
-      quote: this.getState(view),
+      quote: this.getQuoteState(view),
       total:
         view.pendingEstimateTotal ??
         calculateApprovedTotal(view.lineAmounts, getPricingSettings(view)),
@@ -129,12 +129,14 @@ export class QuotesService {
     });
   }
 
-  /** Cancels its booking. A null `lostReason` reopens the quote. */
+  /** Cancels its booking unless that is checked in. A null `lostReason` reopens the quote. */
   setLostReason(staff: Staff, quoteId: string, lostReason: string | null): Promise<Job> {
     return this.runUpdate(staff, quoteId, async (client, quote) => {
-      await (lostReason === null
-        ? requireActiveLocation(client, [quote.locationId])
-        : this.quoteBookingsService.releaseBooking(client, quote, 'garage'));
+      if (lostReason === null) {
+        await requireActiveLocation(client, [quote.locationId]);
+      } else if (quote.booking?.status !== 'checked_in') {
+        await this.quoteBookingsService.cancelBooking(client, quote, 'garage');
+      }
       return { lostReason };
     });
   }
@@ -181,7 +183,7 @@ export class QuotesService {
     return { customerId, vehicleId: null, vehicleDescription };
   }
 
-  private getState(view: QuoteView): QuoteState {
+  private getQuoteState(view: QuoteView): QuoteState {
     return createQuoteState(view.storedQuote, view, this.clock.getCurrentTime());
   }
 }

@@ -66,7 +66,7 @@ describe('a text by staff', () => {
     server.clock.advanceMinutes(2 * 1440);
 
     expect(await getDraft(invoice)).toMatchObject({
-      text: 'Northside Auto: Invoice INV-000001 is overdue, with $144.00 to pay.',
+      text: 'Northside Auto: Invoice INV-000001 is overdue, with 144.00 CAD to pay.',
       link: job.trackingUrl,
     });
   });

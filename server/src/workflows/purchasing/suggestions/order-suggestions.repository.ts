@@ -49,7 +49,7 @@ export function listLineDemands(
        WHERE location_id = ANY ($1) AND is_open AND stage NOT IN ('quality_check', 'ready')
        UNION ALL
        SELECT id, number, location_id, vehicle_id, is_quote FROM jobs
-       WHERE id = ANY (ARRAY(
+       WHERE lost_reason IS NULL AND id = ANY (ARRAY(
          SELECT quote_id FROM bookings
          WHERE quote_id IS NOT NULL AND location_id = ANY ($1) AND status IN ('confirmed', 'checked_in')))
      ) AS jobs
