@@ -17,15 +17,25 @@ import { suggestPromisedTime } from './promised-time-rules';
 function createPromisedTimeSchema(
   timeZone: string,
 ): yup.ObjectSchema<{ date: string; time: string }> {
+  function isPastDate(date: string): boolean {
+    return date !== '' && date < getCalendarDate(new Date(), timeZone);
+  }
+
   return yup.object({
-    date: yup.string().required('Choose a day'),
+    date: yup
+      .string()
+      .required('Choose a day')
+      .test('future', 'This day has passed', (date) => !isPastDate(date)),
     time: yup
       .string()
       .required('Choose a time')
       .test(
         'future',
         'Choose a later time',
-        (time, { parent }) => !time || !isPast(fromZonedTime(`${parent.date}T${time}`, timeZone)),
+        (time, { parent }) =>
+          !time ||
+          isPastDate(parent.date) ||
+          !isPast(fromZonedTime(`${parent.date}T${time}`, timeZone)),
       ),
   });
 }
