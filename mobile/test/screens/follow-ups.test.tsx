@@ -30,6 +30,14 @@ it('undoes Done', async () => {
   expect(await screen.findByText('Service due in 9 days')).toBeOnTheScreen();
 });
 
+it('hides Undo when it is dismissed', async () => {
+  await pressButton('Done with Priya Nair');
+
+  await pressButton('Dismiss');
+
+  expect(screen.queryByRole('button', { name: 'Undo' })).not.toBeOnTheScreen();
+});
+
 it('lists a snoozed follow-up with its date', async () => {
   await pressButton('Snooze Priya Nair');
   await pressButton(/For a week/);

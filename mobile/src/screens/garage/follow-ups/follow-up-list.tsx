@@ -4,6 +4,7 @@ import { useFollowUpCount, useFollowUps, useSetFollowUpStatus } from '@/api/foll
 import type { FollowUp, FollowUpKind, FollowUpStatusInput } from '@/api/schema.generated';
 import { Button } from '@/components/ui/button';
 import { Chips, type Option } from '@/components/ui/chips';
+import { IconButton } from '@/components/ui/icon-button';
 import { Row } from '@/components/ui/layout';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { PagedList } from '@/components/ui/paged-list';
@@ -100,6 +101,7 @@ export function FollowUpList(): ReactElement {
             isCompact
             onPress={() => changeStatus(lastDismissed, { status: 'open' })}
           />
+          <IconButton icon="x" label="Dismiss" onPress={() => setLastDismissed(null)} />
         </Row>
       )}
       {snoozeTarget && (
@@ -122,5 +124,11 @@ export function FollowUpList(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  undoBar: { paddingHorizontal: spacing.lg, backgroundColor: colors.border },
+  undoBar: {
+    paddingLeft: spacing.lg,
+    paddingRight: spacing.xs,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.surfaceElevated,
+  },
 });
