@@ -55,6 +55,14 @@ it('sends a draft quote', async () => {
   expect(await screen.findByLabelText('Quote: Awaiting answer')).toBeVisible();
 });
 
+it('shows no expiry date on an accepted quote', async () => {
+  await openQuote(await createAcceptedQuote(admin));
+
+  await screen.findByLabelText('Quote: Accepted');
+
+  expect(screen.queryByText(/^Valid until/)).not.toBeOnTheScreen();
+});
+
 it('books an accepted quote with a new vehicle', async () => {
   await openQuote(await createAcceptedQuote(admin));
   await pressButton('Book a time');

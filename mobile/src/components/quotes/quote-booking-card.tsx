@@ -68,7 +68,7 @@ export function QuoteBookingCard({
           formatQuoteDuration(quote),
           !hasDeviceUtcOffset(job.timeZone, new Date(start)) && 'In the garage’s time zone',
         )}
-        leading={<IconTile icon="calendar" />}
+        leading={<IconTile icon="calendar" color={BOOKING_STATUSES[status].color} />}
         control={
           'token' in access && status !== 'checked_in' ? (
             <CancelBookingButton token={access.token} />

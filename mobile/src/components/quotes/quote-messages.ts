@@ -68,18 +68,18 @@ export function formatQuoteExpiry({ isExpired, expiryDate }: CustomerQuoteState)
 
 /** Returns null when `labourHours` is 0. */
 export function formatQuoteDuration({ labourHours }: CustomerQuoteState): string | null {
-  return labourHours > 0 ? `About ${formatCount(labourHours, 'hour')} of work` : null;
+  return labourHours > 0 ? `About ${formatCount(labourHours, 'hour')}` : null;
 }
 
 /** Describes the customer's next step. */
 export function formatQuoteInstruction(quote: CustomerQuoteState): string {
   const instructionByStatus: Record<QuoteStatus, string> = {
     draft: 'We’ll let you know when it’s ready.',
-    sent: `${formatQuoteExpiry(quote)}. Accept it, then pick a time.`,
-    declined: 'Changed your mind? Ask the garage for a new one.',
+    sent: `Accept by ${formatShortDate(quote.expiryDate)}, then pick a time.`,
+    declined: 'Changed your mind? Ask for a new one.',
     expired: `${formatQuoteExpiry(quote)}. Ask the garage to renew it.`,
     accepted: 'Next, choose when to bring your vehicle in.',
-    requested: 'We’ll let you know when the garage confirms it.',
+    requested: 'We’ll tell you when it’s confirmed.',
     booked: 'You can follow the repair here once you drop off your vehicle.',
     lost: 'Still need the work? Get in touch with the garage.',
   };

@@ -71,7 +71,7 @@ export function AppointmentSummary({ booking }: { booking: BookingDetail }): Rea
         {quoteId && (
           <ListRow
             title="View quote"
-            subtitle="Its work moves to the job card at check-in."
+            subtitle="Becomes the job card at check-in"
             leading={<IconTile icon="file-invoice-dollar" />}
             onPress={() => navigation.navigate('JobCard', { jobId: quoteId })}
           />

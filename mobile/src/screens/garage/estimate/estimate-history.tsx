@@ -23,7 +23,7 @@ import {
 function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate }): ReactElement {
   const now = useCurrentTime();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const title = formatEstimateTitle(estimate, job.currency);
+  const title = formatEstimateTitle(estimate, job);
   const subtitle = joinDetails(
     formatEstimateStatus(estimate, job.currency),
     formatDayAndTime(estimate.respondedAt ?? estimate.sentAt, job.timeZone, now),

@@ -1,4 +1,4 @@
-import type { Estimate } from '@/api/schema.generated';
+import type { Estimate, Job } from '@/api/schema.generated';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
@@ -43,8 +43,11 @@ export function formatStockLevel(stockQty: number): string {
   return `${formatQuantity(stockQty)}\u00A0in\u00A0stock`;
 }
 
-export function formatEstimateTitle({ version, total }: Estimate, currency: string): string {
-  return joinDetails(`Estimate ${version}`, formatMoney(total, currency));
+export function formatEstimateTitle(
+  { version, total }: Estimate,
+  { quote, currency }: Job,
+): string {
+  return joinDetails(`${quote ? 'Version' : 'Estimate'} ${version}`, formatMoney(total, currency));
 }
 
 /** The status, followed by how and by whom the answer was given. */

@@ -62,7 +62,7 @@ function ResponseSheet({
   return (
     <FormSheet
       title={`Answer from ${job.customerName}`}
-      subtitle={formatEstimateTitle(estimate, job.currency)}
+      subtitle={formatEstimateTitle(estimate, job)}
       form={form}
       submitLabel={isApproved ? 'Record approval' : 'Record as declined'}
       submitVariant={isApproved ? 'primary' : 'danger'}

@@ -57,9 +57,9 @@ function createNoteEntry({ id, at, text, byName }: JobNote): ActivityEntry {
 }
 
 /** Lists the answer event, if any, before the send event. */
-function createEstimateEntries(estimate: Estimate, currency: string): ActivityEntry[] {
+function createEstimateEntries(estimate: Estimate, job: Job): ActivityEntry[] {
   const { id, status, sentAt, sentByName, respondedAt, note, isNotified } = estimate;
-  const title = formatEstimateTitle(estimate, currency);
+  const title = formatEstimateTitle(estimate, job);
   const sentEntry = {
     id,
     title,
@@ -77,7 +77,7 @@ function createEstimateEntries(estimate: Estimate, currency: string): ActivityEn
     title,
     at: respondedAt,
     color: ESTIMATE_APPEARANCE[status].color,
-    detail: formatEstimateStatus(estimate, currency),
+    detail: formatEstimateStatus(estimate, job.currency),
   };
   return [responseEntry, sentEntry];
 }
@@ -106,7 +106,7 @@ function JobEvents({ job }: { job: Job }): ReactElement {
             ...notes.map(createNoteEntry),
             ...stageEvents.map(createStageEntry),
             ...(job.quote ? [createQuoteEntry(job)] : []),
-            ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job.currency)),
+            ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job)),
           ]
             .sort((first, second) => compareDesc(first.at, second.at))
             .map((entry) => ({

@@ -26,7 +26,7 @@ export function QuoteCheckInSummary({ job }: { job: Job }): ReactElement {
         <Banner
           icon="alert-triangle"
           color={colors.warning}
-          message={`Checking in now cancels the booking on ${formatDateAtTime(booking.start, job.timeZone)}.`}
+          message={`Checking in now cancels the ${formatDateAtTime(booking.start, job.timeZone)} booking.`}
         />
       )}
     </>

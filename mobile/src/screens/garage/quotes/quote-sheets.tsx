@@ -126,7 +126,7 @@ export function QuoteLossSheet({ job, quote, onClose }: QuoteSheetProps): ReactE
       title="Why was it lost?"
       subtitle={
         quote.booking
-          ? `This cancels the booking on ${formatDateAtTime(quote.booking.start, job.timeZone)}.`
+          ? `This cancels the ${formatDateAtTime(quote.booking.start, job.timeZone)} booking.`
           : 'The customer can’t accept it unless you reopen it.'
       }
       form={form}
