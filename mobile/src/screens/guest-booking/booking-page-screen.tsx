@@ -5,7 +5,7 @@ import type { DirectoryLocation } from '@/api/schema.generated';
 import { CallIconButton } from '@/components/customer-job/contact-buttons';
 import { GarageLogo } from '@/components/locations/garage-logo';
 import { SolidIcon } from '@/components/ui/icon';
-import { Row } from '@/components/ui/layout';
+import { Column, Row } from '@/components/ui/layout';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -20,24 +20,27 @@ import { isLinkError } from '../tracking/link-error-screen';
 import { usePageTitle } from '../tracking/use-page-title';
 import { BookingSteps } from './booking-steps';
 
+const CAPTION_PROPS = {
+  variant: 'caption',
+  numberOfLines: 1,
+  maxFontSizeMultiplier: maxFontScales.header,
+} as const;
+
 function LocationCaption({ location }: { location: DirectoryLocation }): ReactElement {
   const { label } = getOpeningStatus(location, useCurrentTime());
   return (
-    <Row gap="xs">
-      {location.rating !== null && <SolidIcon name="star" size={11} color={colors.warning} />}
-      <Text
-        variant="caption"
-        isFlexible
-        numberOfLines={2}
-        maxFontSizeMultiplier={maxFontScales.header}
-      >
-        {joinDetails(
-          location.rating?.toLocaleString(undefined, { minimumFractionDigits: 1 }),
-          location.address,
-          label,
-        )}
-      </Text>
-    </Row>
+    <Column gap="none">
+      <Row gap="xs">
+        {location.rating !== null && <SolidIcon name="star" size={11} color={colors.warning} />}
+        <Text {...CAPTION_PROPS} isFlexible>
+          {joinDetails(
+            location.rating?.toLocaleString(undefined, { minimumFractionDigits: 1 }),
+            location.address,
+          )}
+        </Text>
+      </Row>
+      <Text {...CAPTION_PROPS}>{label}</Text>
+    </Column>
   );
 }
 

@@ -70,7 +70,7 @@ export function CodeStep({
       <StateMessage
         icon="comment-sms"
         title="Check your texts"
-        message={`We’ve sent a six-digit code to ${formatPhone(phone)}. It works for 10 minutes.`}
+        message={`We’ve sent a six-digit code to\n${formatPhone(phone)}.\nIt works for 10 minutes.`}
       />
       <CodeField onComplete={form.submitForm} />
       <Column gap="none" align="center">

@@ -6,6 +6,7 @@ import { FormContent } from '@/components/form/form-screen';
 import { TextField } from '@/components/form/text-fields';
 import type { AppForm } from '@/components/form/use-app-form';
 import { Text } from '@/components/ui/text';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatDateAtTime } from '@/lib/dates';
 import { getListedServiceId, UNLISTED_SERVICE_ID } from '../owner/bookings/booking-schema';
 import { ServiceChoice } from '../owner/bookings/service-choice';
@@ -19,11 +20,14 @@ interface VisitStepProps {
 export function VisitStep({ form, location }: VisitStepProps): ReactElement {
   const { control } = form;
   const { timeZone } = location;
+  const isNarrowWindow = useIsNarrowWindow();
   const [serviceId, start] = useWatch({ control, name: ['serviceId', 'start'] });
   return (
     <FormContent
       form={form}
-      submitLabel={start ? `Continue with ${formatDateAtTime(start, timeZone)}` : 'Continue'}
+      submitLabel={
+        start && !isNarrowWindow ? `Continue with ${formatDateAtTime(start, timeZone)}` : 'Continue'
+      }
     >
       <ServiceChoice location={location} title="Book a visit" />
       {serviceId === UNLISTED_SERVICE_ID && (

@@ -41,6 +41,7 @@ function MatchForm({
   customerId,
 }: MatchProps & { customerId: string | null }): ReactElement {
   const { locationId, timeZone, customerName, customerPhone, vehicle } = booking;
+  const requestedWork = joinDetails(booking.serviceName, booking.note);
   const navigation = useNavigation();
   const changeStatus = useChangeBookingStatus(booking);
   const rescheduleBooking = useRescheduleBooking(booking.id);
@@ -89,6 +90,7 @@ function MatchForm({
             {joinDetails(customerName, formatOptionalPhone(customerPhone))}
           </Text>
           <Text>{joinDetails(formatVehicleName(vehicle), vehicle.plate)}</Text>
+          {requestedWork !== '' && <Text variant="caption">{requestedWork}</Text>}
         </Column>
       </Card>
       {isRescheduling && (

@@ -71,7 +71,7 @@ export function ServiceChoice({
               gap="xs"
               justify="space-between"
               isWrapping
-              style={{ minHeight: sizes.touchTarget }}
+              style={{ minHeight: sizes.touchTarget, alignContent: 'center' }}
             >
               {visibleServices.length < services.length && (
                 <Button
