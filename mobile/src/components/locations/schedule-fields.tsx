@@ -17,7 +17,7 @@ export function ScheduleFields(): ReactElement {
           label="Slot length"
           kind="integer"
           unit="min"
-          hint="Time per booking"
+          hint="Between start times"
         />
         <TextField
           control={control}

@@ -12,9 +12,17 @@ export function splitDayPeriod(timeText: string): { time: string; dayPeriod: str
   return { time, dayPeriod };
 }
 
+/** Omits ":00" from a 12-hour time, so that a range fits one line of a week column. */
+function formatCompactTime(instant: string, timeZone: string): string {
+  return formatTime(instant, timeZone).replace(/:00(?=\s)/, '');
+}
+
 /** Describes the part of a booking that is on the `YYYY-MM-DD` `date`. */
 export function formatTimesOnDate({ start, end, timeZone }: BookingTimes, date: string): string {
-  const [startTime, endTime] = [formatTime(start, timeZone), formatTime(end, timeZone)];
+  const [startTime, endTime] = [
+    formatCompactTime(start, timeZone),
+    formatCompactTime(end, timeZone),
+  ];
   const isLastDay = getEndDate(end, timeZone) === date;
   if (getCalendarDate(start, timeZone) === date) {
     return isLastDay ? `${startTime} – ${endTime}` : `From ${startTime}`;

@@ -26,3 +26,15 @@ export function listOpeningIntervals(location: Location, date: string): MinuteIn
 export function isOnLaterDay({ start, timeZone }: Booking, now: Date): boolean {
   return getCalendarDate(start, timeZone) > getCalendarDate(now, timeZone);
 }
+
+/** True if more of the location's `bookings` hold a bay at one instant than it has `bays`. */
+export function isOverbooked({ id, bays }: Location, bookings: Booking[]): boolean {
+  const bayBookings = bookings.filter(
+    ({ locationId, status }) =>
+      locationId === id && (status === 'confirmed' || status === 'checked_in'),
+  );
+  return bayBookings.some(
+    ({ start: instant }) =>
+      bayBookings.filter(({ start, end }) => start <= instant && instant < end).length > bays,
+  );
+}

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useDayBookings } from '@/api/bookings';
 import { useVisibleLocations } from '@/components/garage/use-garage-locations';
+import { Banner } from '@/components/ui/banner';
 import { ListCard } from '@/components/ui/card';
 import { LoadingSkeleton } from '@/components/ui/loading-skeleton';
 import { QueryState } from '@/components/ui/query-state';
@@ -10,7 +11,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { AppointmentRow } from './appointment-row';
-import { isScheduled, listOpeningIntervals } from './appointment-rules';
+import { isOverbooked, isScheduled, listOpeningIntervals } from './appointment-rules';
 import { DayCalendar } from './day-calendar';
 import { EmptyDayRow } from './empty-day-row';
 
@@ -37,6 +38,13 @@ export function DaySchedule({
       />
     ) : (
       <>
+        {locations.some((location) => isOverbooked(location, bookings)) && (
+          <Banner
+            icon="alert-triangle"
+            color={colors.warning}
+            message="More vehicles than bays for part of this day."
+          />
+        )}
         {requests.length > 0 && (
           <ListCard>
             {requests.map((booking) => (

@@ -5,6 +5,7 @@ import { useRescheduleBooking } from '@/api/bookings';
 import type { BookingDetail } from '@/api/schema.generated';
 import { formatBookingEnd, getEndDate } from '@/components/bookings/booking-times';
 import { ChipsField } from '@/components/form/choice-fields';
+import { FieldFrame } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Chips } from '@/components/ui/chips';
@@ -52,14 +53,16 @@ export function ExtendSheet({
       submitLabel="Save end time"
       onClose={onClose}
     >
-      <Chips
-        label="Last day"
-        options={dates.map((date) => ({ value: date, label: formatShortDate(date) }))}
-        value={endDate}
-        onChange={(date) =>
-          form.setValue('end', listEnds(date).at(-1) ?? booking.end, { shouldDirty: true })
-        }
-      />
+      <FieldFrame label="Last day">
+        <Chips
+          label="Last day"
+          options={dates.map((date) => ({ value: date, label: formatShortDate(date) }))}
+          value={endDate}
+          onChange={(date) =>
+            form.setValue('end', listEnds(date).at(-1) ?? booking.end, { shouldDirty: true })
+          }
+        />
+      </FieldFrame>
       <ChipsField
         control={form.control}
         name="end"
