@@ -1,17 +1,22 @@
-import { Controller, Post, Query } from '@nestjs/common';
+import { Controller, Get, Param, Post, Query, type StreamableFile } from '@nestjs/common';
 import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
-import { IdParam, Returns } from '../common/decorators.js';
+import { IdParam, Returns, ReturnsFile } from '../common/decorators.js';
 import { AcceptsFile, FileContent } from '../common/file-upload.js';
 import { CustomerImportsService } from './customer-imports.service.js';
 import { MAX_FILE_MEGABYTES } from './import-limits.js';
+import { createTemplateFile } from './import-templates.js';
 import {
   type GarageImportQuery,
   garageImportQuerySchema,
+  type ImportKind,
+  importKindSchema,
   type ImportResult,
   importResultSchema,
   type LogImportQuery,
   logImportQuerySchema,
+  type PartImportQuery,
+  partImportQuerySchema,
 } from './imports.schemas.js';
 import { ImportsService } from './imports.service.js';
 
@@ -21,6 +26,13 @@ export class ImportsController {
     private readonly customerImportsService: CustomerImportsService,
     private readonly importsService: ImportsService,
   ) {}
+
+  @Get('imports/templates/:kind')
+  @Audience('public')
+  @ReturnsFile('text/csv')
+  getImportTemplate(@Param('kind', { schema: importKindSchema }) kind: ImportKind): StreamableFile {
+    return createTemplateFile(kind);
+  }
 
   @Post('imports/customers')
   @Audience('admin')
@@ -41,7 +53,7 @@ export class ImportsController {
   importParts(
     @CurrentStaff() staff: Staff,
     @FileContent() content: Buffer,
-    @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery,
+    @Query({ schema: partImportQuerySchema }) query: PartImportQuery,
   ): Promise<ImportResult> {
     return this.importsService.importParts(staff, content, query);
   }

@@ -4,6 +4,9 @@ import { serviceRecordInputSchema } from '../service-history/service-records.sch
 
 export const MAX_PROBLEM_COUNT = 1000;
 
+export const importKindSchema = z.enum(['customers', 'parts', 'log_entries', 'service_history']);
+export type ImportKind = z.output<typeof importKindSchema>;
+
 export const importFieldSchema = z
   .enum([
     'name',
@@ -38,11 +41,32 @@ export const importFieldSchema = z
     'date',
     'description',
     'notes',
+    'vehicle',
+    'recordType',
+    'currency',
   ])
   .meta({ id: 'ImportField' });
 export type ImportField = z.output<typeof importFieldSchema>;
 
+const columnAssignmentsSchema = z
+  .string()
+  .transform((text, context): unknown => {
+    try {
+      return JSON.parse(text);
+    } catch {
+      context.addIssue('Expected a JSON object');
+      return z.NEVER;
+    }
+  })
+  .pipe(z.partialRecord(importFieldSchema, z.union([z.string(), z.array(z.string()), z.null()])));
+
 const importOptionsSchema = z.object({
+  columns: columnAssignmentsSchema
+    .optional()
+    .describe(
+      'JSON that overrides the proposed columns. It maps a field to a header, to several headers, or to null for no column: {"price":"Header","cost":null}',
+    ),
+  sheet: z.string().optional().describe('One of `sheets`. Defaults to the best match.'),
   dryRun: z.stringbool().default(false).describe('true returns the result and writes nothing'),
   dateOrder: z.enum(['day_first', 'month_first']).optional().describe('Answers a question'),
   decimalSeparator: z.enum(['point', 'comma']).optional().describe('Answers a question'),
@@ -52,7 +76,16 @@ export type ImportOptions = z.output<typeof importOptionsSchema>;
 export const garageImportQuerySchema = importOptionsSchema.extend({ locationId: idSchema });
 export type GarageImportQuery = z.output<typeof garageImportQuerySchema>;
 
+export const partImportQuerySchema = garageImportQuerySchema.extend({
+  shouldUpdateExisting: z
+    .stringbool()
+    .default(false)
+    .describe('true updates the price and cost of existing parts'),
+});
+export type PartImportQuery = z.output<typeof partImportQuerySchema>;
+
 export const logImportQuerySchema = importOptionsSchema.extend({
+  vehicle: z.string().optional().describe('Answers a question'),
   timeZone: serviceRecordInputSchema.shape.timeZone,
   currency: serviceRecordInputSchema.shape.currency.describe(
     'Applies when the vehicle has no record yet. Defaults to USD.',
@@ -67,6 +100,26 @@ const importColumnSchema = z
     sampleValue: z.string().describe("The column's first value"),
   })
   .meta({ id: 'ImportColumn' });
+
+const importHeaderSchema = z
+  .object({
+    header: z.string().describe('Unique in its sheet'),
+    sampleValues: z.array(z.string()).describe("The column's first distinct values"),
+  })
+  .meta({ id: 'ImportHeader' });
+
+const importAssignmentSchema = z
+  .object({
+    field: importFieldSchema,
+    headers: z.array(z.string()).describe('The assigned or proposed columns. Empty for none.'),
+    isRequired: z.boolean().describe('No row can be read unless this field has a column'),
+    isMultiColumn: z.boolean().describe('The field accepts several columns'),
+    isPending: z
+      .boolean()
+      .describe('The import waits until `columns` has a header or, unless required, null for it'),
+  })
+  .meta({ id: 'ImportAssignment' });
+export type ImportAssignment = z.output<typeof importAssignmentSchema>;
 
 const importProblemSchema = z
   .object({
@@ -90,7 +143,9 @@ export type ImportProblem = z.output<typeof importProblemSchema>;
 
 const importQuestionSchema = z
   .object({
-    parameter: z.enum(['dateOrder', 'decimalSeparator']).describe('The query parameter to send'),
+    parameter: z
+      .enum(['dateOrder', 'decimalSeparator', 'vehicle'])
+      .describe('The query parameter to send'),
     line: z.number(),
     value: z.string(),
     options: z.array(z.object({ answer: z.string(), result: z.union([z.string(), z.number()]) })),
@@ -100,11 +155,17 @@ export type ImportQuestion = z.output<typeof importQuestionSchema>;
 
 export const importResultSchema = z
   .object({
+    sheet: z.string().describe('The sheet or section that was read. Empty for a plain CSV file.'),
+    sheets: z.array(z.string()).describe('All sheets or sections of the file'),
+    headers: z.array(importHeaderSchema).describe('All columns of the sheet'),
+    fields: z.array(importAssignmentSchema).describe('All fields of the importer'),
     columns: z.array(importColumnSchema),
     ignoredColumns: z.array(z.string()),
     questions: z.array(importQuestionSchema).describe('Each must be answered before the import'),
     problems: z.array(importProblemSchema).describe(`The first ${MAX_PROBLEM_COUNT}`),
     rejectedRowCount: z.number(),
+    excludedRowCount: z.number().optional().describe('Rows of another vehicle or record type'),
+    updatedCount: z.number().optional().describe('Existing parts with a new price or cost'),
     createdCount: z.number().describe('New customers, parts or log entries'),
     createdVehicleCount: z.number().optional(),
     existingCount: z.number().describe('Records that already exist, and stay unchanged'),

@@ -13,6 +13,11 @@ function createGarageImportCase(text) {
 }
 
 export const cases = {
+  getImportTemplate: {
+    audience: 'public',
+    scope: 'none',
+    arrange: () => ({ params: { kind: 'parts' } }),
+  },
   importCustomers: createGarageImportCase('Name,Phone\nMei Tanaka,647-555-0121'),
   importParts: createGarageImportCase('SKU,Name\nAF-1,Air filter'),
   importLogEntries: {
