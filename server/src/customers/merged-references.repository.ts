@@ -13,6 +13,7 @@ export const MERGED_REFERENCES = {
   ],
   vehicles: [
     'bookings.vehicle_id',
+    'imported_services.vehicle_id',
     'jobs.vehicle_id',
     'odometer_readings.vehicle_id',
     'reminders.vehicle_id',

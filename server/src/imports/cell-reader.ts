@@ -46,8 +46,8 @@ export class CellReader {
     return this.readFormattedValue(row, field, 'decimalSeparator');
   }
 
-  readDate(row: SheetRow): Cell | undefined {
-    return this.readFormattedValue(row, 'date', 'dateOrder');
+  readDate(row: SheetRow, field: ImportField = 'date'): Cell | undefined {
+    return this.readFormattedValue(row, field, 'dateOrder');
   }
 
   /** Takes the unit from its own column, the odometer cell or the odometer header. */

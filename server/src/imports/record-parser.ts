@@ -31,7 +31,11 @@ interface RowHandler<Values, ParsedRecord> {
   schema: z.ZodType<Values>;
   readValues(reader: CellReader, row: SheetRow): unknown;
   /** Returns only `duplicateField` when an earlier row already uses that field's value. */
-  createRecord(values: Values): { record?: ParsedRecord; duplicateField?: ImportField };
+  createRecord(values: Values): {
+    record?: ParsedRecord;
+    duplicateField?: ImportField;
+    problem?: RowProblem;
+  };
 }
 
 function getProblemCause(issue: z.core.$ZodIssue): ImportProblem['cause'] {
@@ -147,8 +151,10 @@ export class RecordParser<ParsedRecord, Values = unknown> {
     if (!validation.success) {
       return { problems: listFieldProblems(this.reader, row, validation.error) };
     }
-    const { record, duplicateField } = this.handler.createRecord(validation.data);
-    return record ? { record } : { problems: [{ cause: 'duplicate', field: duplicateField }] };
+    const { record, duplicateField, problem } = this.handler.createRecord(validation.data);
+    return record
+      ? { record }
+      : { problems: [problem ?? { cause: 'duplicate', field: duplicateField }] };
   }
 
   private rejectRow(row: SheetRow, problems: RowProblem[]): void {

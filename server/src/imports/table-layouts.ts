@@ -153,3 +153,27 @@ export const LOG_ENTRY_LAYOUT: TableLayout = {
     ...ODOMETER_HEADERS,
   },
 };
+
+export const HISTORY_LAYOUT: TableLayout = {
+  requiredFieldGroups: [['plate', 'vin'], ['date'], ['description']],
+  headersByField: {
+    plate: CUSTOMER_LAYOUT.headersByField.plate,
+    vin: CUSTOMER_LAYOUT.headersByField.vin,
+    date: ['Date', 'Service Date', 'Job Date', 'Invoice Date'],
+    ...ODOMETER_HEADERS,
+    description: ['Work', 'Work Done', 'Description', 'Service', 'Services'],
+    total: ['Total', 'Invoice Total', 'Total Cost', 'Amount'],
+    documentNumber: [
+      'Old Number',
+      'Invoice Number',
+      'Invoice No',
+      'Invoice',
+      'Job Number',
+      'Job No',
+      'RO Number',
+      'RO',
+      'Number',
+    ],
+    nextDueDate: ['Next Due Date', 'Next Due', 'Next Service Date', 'Next Service'],
+  },
+};

@@ -4,4 +4,8 @@ const vehicleCase = {
   arrange: ({ job }) => ({ params: { id: job.customerId, vehicleId: job.vehicleId } }),
 };
 
-export const cases = { listVehicleJobs: vehicleCase, getRecommendedWork: vehicleCase };
+export const cases = {
+  listVehicleJobs: vehicleCase,
+  listImportedServices: vehicleCase,
+  getRecommendedWork: vehicleCase,
+};

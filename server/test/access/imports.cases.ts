@@ -19,6 +19,7 @@ export const cases = {
     arrange: () => ({ params: { kind: 'parts' } }),
   },
   importCustomers: createGarageImportCase('Name,Phone\nMei Tanaka,647-555-0121'),
+  importHistory: createGarageImportCase('Plate,Date,Work\nCKTR482,2024-03-03,Timing belt'),
   importParts: createGarageImportCase('SKU,Name\nAF-1,Air filter'),
   importLogEntries: {
     audience: 'user',

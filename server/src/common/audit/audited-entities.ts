@@ -72,6 +72,7 @@ export const AUDITED_ENTITIES = {
       'isArchived',
     ],
   },
+  history_import: { kind: 'customer', fields: ['rowCount'] },
   part_import: { kind: 'catalog', fields: ['rowCount'] },
   customer: {
     kind: 'customer',

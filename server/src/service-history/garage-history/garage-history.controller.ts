@@ -12,6 +12,12 @@ import {
   vehicleJobSchema,
 } from './garage-history.schemas.js';
 import { GarageHistoryService } from './garage-history.service.js';
+import {
+  type ImportedService,
+  type ImportedServiceQuery,
+  importedServiceQuerySchema,
+  importedServiceSchema,
+} from './imported-services.schemas.js';
 
 @Controller('customers/:id/vehicles/:vehicleId')
 export class GarageHistoryController {
@@ -27,6 +33,18 @@ export class GarageHistoryController {
     @Query({ schema: vehicleJobQuerySchema }) query: VehicleJobQuery,
   ): Promise<Page<VehicleJob>> {
     return this.garageHistoryService.listVehicleJobs(staff, customerId, vehicleId, query);
+  }
+
+  @Get('imported-services')
+  @Audience('staff')
+  @Returns(createPageSchema(importedServiceSchema))
+  listImportedServices(
+    @CurrentStaff() staff: Staff,
+    @IdParam() customerId: string,
+    @IdParam('vehicleId') vehicleId: string,
+    @Query({ schema: importedServiceQuerySchema }) query: ImportedServiceQuery,
+  ): Promise<Page<ImportedService>> {
+    return this.garageHistoryService.listImportedServices(staff, customerId, vehicleId, query);
   }
 
   @Get('recommended-work')

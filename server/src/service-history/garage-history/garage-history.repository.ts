@@ -8,6 +8,13 @@ const JOB_SEARCH_KEY = `create_search_key(concat(number, complaint, (
   WHERE line_items.job_id = jobs.id AND status <> 'declined'
 )))`;
 
+/** True if `searchKeySql` contains every word of `searchSql`. */
+export function createSearchCondition(searchKeySql: string, searchSql: string): string {
+  return `(${searchSql} = '' OR ${searchKeySql} LIKE ALL (ARRAY(
+    SELECT '%' || create_search_key(word) || '%' FROM string_to_table(${searchSql}, ' ') AS word
+  )))`;
+}
+
 /** Includes the jobs of the rows that `previous_vehicle_id` reaches. Newest first. */
 export function listVehicleJobs(
   client: DatabaseClient,
@@ -21,9 +28,7 @@ export function listVehicleJobs(
      ), jobs AS (
        SELECT * FROM vehicle_jobs AS jobs
        WHERE location_id = ANY ($2) AND ($3::integer IS NULL OR sequence_number < $3)
-         AND ($4 = '' OR ${JOB_SEARCH_KEY} LIKE ALL (ARRAY(
-           SELECT '%' || create_search_key(word) || '%' FROM string_to_table($4, ' ') AS word
-         )))
+         AND ${createSearchCondition(JOB_SEARCH_KEY, '$4')}
        ORDER BY sequence_number DESC LIMIT $5
      )
      ${SELECT_JOB_VIEWS} ORDER BY jobs.sequence_number DESC`,

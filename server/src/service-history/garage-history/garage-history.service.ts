@@ -12,6 +12,8 @@ import { listDeclinedLines } from '../../jobs/work/work-suggestions.repository.j
 import { summarizeDeclinedLines } from '../../jobs/work/work-suggestions.service.js';
 import { listVehicleJobs } from './garage-history.repository.js';
 import type { RecommendedWork, VehicleJob, VehicleJobQuery } from './garage-history.schemas.js';
+import { listImportedServices } from './imported-services.repository.js';
+import type { ImportedService, ImportedServiceQuery } from './imported-services.schemas.js';
 
 /** The staff's view of a vehicle's past and recommended work, limited to their locations. */
 @Injectable()
@@ -31,6 +33,17 @@ export class GarageHistoryService {
       description: describeApprovedWork(job.lineAmounts) ?? job.complaint,
     }));
     return createPage(items, query.limit, (job) => job.sequenceNumber);
+  }
+
+  async listImportedServices(
+    staff: Staff,
+    customerId: string,
+    vehicleId: string,
+    query: ImportedServiceQuery,
+  ): Promise<Page<ImportedService>> {
+    await this.requireVehicle(staff, customerId, vehicleId);
+    const services = await listImportedServices(this.database, staff.locationIds, vehicleId, query);
+    return createPage(services, query.limit, ({ date, id }) => ({ date, id }));
   }
 
   async getRecommendedWork(

@@ -36,6 +36,7 @@ const WORDING_BY_ENTITY: Record<ChangeEntry['entity'], { noun: string } & Partia
   time_entry: { noun: 'Time', updated: 'corrected' },
   part: { noun: 'Part' },
   service: { noun: 'Service' },
+  history_import: { noun: 'Service history', created: 'imported' },
   part_import: { noun: 'Parts', created: 'imported' },
   customer: { noun: 'Customer', deleted: 'deleted' },
   vehicle: { noun: 'Vehicle', deleted: 'deleted' },

@@ -1,0 +1,36 @@
+import { normalizeSearchText } from '../common/search-text.js';
+import { getPlateKey } from '../customers/vehicles/vehicle-rules.js';
+import type { ImportTarget } from '../service-history/garage-history/imported-services.schemas.js';
+
+type VehicleLookup = (identifiers: { plate?: string; vin?: string }) => ImportTarget[];
+
+function getVinKey(vin: string | null | undefined): string {
+  return normalizeSearchText(vin ?? '');
+}
+
+/**
+ * The lookup matches by VIN, or else by plate among the `vehicles` without a conflicting VIN.
+ * A transferred vehicle resolves to the row of its current owner.
+ */
+export function createVehicleLookup(vehicles: ImportTarget[]): VehicleLookup {
+  const vehiclesByVin = Map.groupBy(vehicles, ({ vin }) => getVinKey(vin));
+  const vehiclesByPlate = Map.groupBy(vehicles, ({ plateKey }) => plateKey);
+  const successorsById = new Map(vehicles.map((vehicle) => [vehicle.previousVehicleId, vehicle]));
+  vehiclesByVin.delete('');
+
+  function getCurrentRow(vehicle: ImportTarget): ImportTarget {
+    const successor = successorsById.get(vehicle.id);
+    return successor ? getCurrentRow(successor) : vehicle;
+  }
+
+  return ({ plate = '', vin }) => {
+    const vinMatches = vehiclesByVin.get(getVinKey(vin)) ?? [];
+    const plateMatches = vehiclesByPlate.get(getPlateKey(plate)) ?? [];
+    const matches = [
+      vinMatches.filter((vehicle) => plateMatches.includes(vehicle)),
+      vinMatches,
+      plateMatches.filter((vehicle) => !vin || !vehicle.vin),
+    ].find((candidates) => candidates.length > 0);
+    return [...new Set(matches?.map(getCurrentRow))];
+  };
+}

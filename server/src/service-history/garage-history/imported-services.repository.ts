@@ -1,0 +1,77 @@
+import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createSearchCondition } from './garage-history.repository.js';
+import type {
+  ImportedService,
+  ImportedServiceQuery,
+  ImportTarget,
+  NewImportedService,
+} from './imported-services.schemas.js';
+
+/** Groups instead of joining, so that the plan does not depend on row estimates for the JSON input. */
+const SELECT_MISSING_SERVICES = `
+  WITH input AS (
+    SELECT * FROM json_to_recordset($1) AS ("vehicleId" uuid, date date, description text,
+      total numeric, "documentNumber" text, odometer integer, "odometerUnit" text, "nextDueDate" date)
+  ), entries AS (
+    SELECT *, false AS is_stored FROM input
+    UNION ALL
+    SELECT "vehicleId", stored.*, NULL, NULL, NULL, true
+    FROM (SELECT DISTINCT "vehicleId" FROM input) AS targets, LATERAL (
+      SELECT DISTINCT date, description, total, document_number FROM imported_services
+      WHERE vehicle_id = ANY ((SELECT list_ownership_chain_ids("vehicleId"))::uuid[])
+    ) AS stored
+  )
+  SELECT "vehicleId", date, description, total, "documentNumber", max(odometer) AS odometer,
+    max("odometerUnit") AS odometer_unit, max("nextDueDate") AS next_due_date
+  FROM entries
+  GROUP BY "vehicleId", date, description, total, "documentNumber"
+  HAVING NOT bool_or(is_stored)`;
+
+export function listImportTargets(
+  client: DatabaseClient,
+  garageId: string,
+): Promise<ImportTarget[]> {
+  return client.queryRows(
+    'SELECT id, plate_key, vin, odometer_unit, previous_vehicle_id FROM vehicles WHERE garage_id = $1',
+    [garageId],
+  );
+}
+
+export function countMissingServices(
+  client: DatabaseClient,
+  services: NewImportedService[],
+): Promise<number> {
+  return client.executeStatement(SELECT_MISSING_SERVICES, [JSON.stringify(services)]);
+}
+
+/** The caller holds the garage's import lock. Returns the number of inserted rows. */
+export function insertMissingServices(
+  client: DatabaseClient,
+  services: NewImportedService[],
+  locationId: string,
+  currency: string,
+): Promise<number> {
+  return client.executeStatement(
+    `INSERT INTO imported_services (location_id, currency, vehicle_id, date, description, total,
+       document_number, odometer, odometer_unit, next_due_date)
+     SELECT $2::uuid, $3, * FROM (${SELECT_MISSING_SERVICES}) AS services`,
+    [JSON.stringify(services), locationId, currency],
+  );
+}
+
+/** Includes the entries of the rows that `previous_vehicle_id` reaches. Newest first. */
+export function listImportedServices(
+  client: DatabaseClient,
+  locationIds: string[],
+  vehicleId: string,
+  { search = '', cursor, limit }: ImportedServiceQuery,
+): Promise<ImportedService[]> {
+  return client.queryRows(
+    `SELECT * FROM imported_services
+     WHERE vehicle_id = ANY (list_ownership_chain_ids($1)) AND location_id = ANY ($2)
+       AND ($3::date IS NULL OR (date, id) < ($3, $4::uuid))
+       AND ${createSearchCondition('create_search_key(concat(document_number, description))', '$5')}
+     ORDER BY date DESC, id DESC LIMIT $6`,
+    [vehicleId, locationIds, cursor?.date, cursor?.id, search, limit + 1],
+  );
+}
