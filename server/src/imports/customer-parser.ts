@@ -91,7 +91,7 @@ export async function openCustomerFile(
   const phoneSchema = phoneInputSchema
     .transform((text) => findPhone(text, countryCode))
     .pipe(z.string());
-  const parser = new RecordParser(await readTable(content, CUSTOMER_LAYOUT), options, {
+  const parser = new RecordParser(await readTable(content, CUSTOMER_LAYOUT, options), options, {
     schema: customerInputSchema.extend({
       phone: phoneSchema,
       alternatePhone: phoneSchema.optional(),

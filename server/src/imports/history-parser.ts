@@ -26,7 +26,7 @@ export async function parseHistory(
 ): Promise<{ report: FileReport; services: NewImportedService[] }> {
   const findVehicles = createVehicleLookup(vehicles);
   const serviceKeys = new Set<string>();
-  const parser = new RecordParser(await readTable(content, HISTORY_LAYOUT), options, {
+  const parser = new RecordParser(await readTable(content, HISTORY_LAYOUT, options), options, {
     schema: z.object({
       plate: z.string().optional(),
       vin: z.string().optional(),

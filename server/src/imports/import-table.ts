@@ -1,78 +1,158 @@
-import { ApiError } from '../common/errors/api-error.js';
-import { normalizeSearchText } from '../common/search-text.js';
+import { ApiError, FieldError } from '../common/errors/api-error.js';
+import { interpretNumber } from './cell-rules.js';
 import {
-  enforceLimit,
-  MAX_COLUMN_COUNT,
-  MAX_HEADING_ROW_COUNT,
-  MAX_ROW_COUNT,
-} from './import-limits.js';
-import { type ImportField, importFieldSchema } from './imports.schemas.js';
+  applyAssignments,
+  createColumnMatcher,
+  type HeadersByField,
+  type IndexesByField,
+} from './column-mapping.js';
+import { enforceLimit, MAX_ROW_COUNT } from './import-limits.js';
+import type { ImportField, ImportOptions, ImportQuestion } from './imports.schemas.js';
+import { excludeRecordTypes, findRowsWithExtraCells, selectVehicleRows } from './row-selection.js';
 import { readSheets, type SheetRow } from './spreadsheet-reader.js';
+import { createUniqueNames, splitAtHeaderRow } from './table-headers.js';
 
-const MAX_HEADER_LENGTH = 100;
-/** Fields that can map to several columns. The first non-empty cell is used. */
-const MULTI_COLUMN_FIELDS: ImportField[] = ['phone', 'email', 'address'];
+const SAMPLE_VALUE_COUNT = 20;
+/** Sheets with at least this many known columns rank equally, so that the first is read. */
+const SUFFICIENT_COLUMN_COUNT = 3;
+/** These are 0 or empty without a column. */
+const AMOUNT_FIELDS: ImportField[] = ['qty', 'cost', 'price', 'total'];
+/** These take a cell's value, because its number format can round it. */
+const VALUE_FIELDS: ImportField[] = [
+  ...AMOUNT_FIELDS,
+  'minQty',
+  'odometer',
+  'year',
+  'paymentTermsDays',
+  'date',
+  'nextDueDate',
+];
 
 export interface TableLayout {
-  /** The accepted headers of each field, preferred first. Case and punctuation are ignored. */
-  headersByField: Partial<Record<ImportField, string[]>>;
-  /** The file needs a column for at least one field of each group. */
+  /**
+   * The headers that are proposed for each field, preferred first. Case and punctuation are ignored,
+   * and a final `*` matches any suffix.
+   */
+  headersByField: HeadersByField;
+  /** The import needs a column for at least one field of each group. */
   requiredFieldGroups: [ImportField, ...ImportField[]][];
+  /** A row with one of these values in its `recordType` column is not imported. */
+  excludedRecordTypes?: string[];
 }
 
 export interface ImportTable {
+  layout: TableLayout;
+  sheetName: string;
+  sheetNames: string[];
+  /** Unique. Empty for a column that has neither a header nor a value. */
   headers: string[];
-  indexesByField: Map<ImportField, number[]>;
+  samplesByColumn: string[][];
+  indexesByField: IndexesByField;
+  pendingFields: ImportField[];
+  questions: ImportQuestion[];
+  /** Empty while a required field has no column. */
   rows: SheetRow[];
+  rowsWithExtraCells: Set<SheetRow>;
+  excludedRowCount: number;
 }
 
-function mapColumns(headers: string[], layout: TableLayout): ImportTable['indexesByField'] {
-  // A unit or currency, as in "Cost (CAD)", is not part of the name.
-  const keys = headers.map((header) =>
-    normalizeSearchText(header.replace(/\(.*\)|\[.*\]|\p{Sc}/gu, '')),
+function listSampleValues(rows: SheetRow[], columnIndex: number): string[] {
+  const values: string[] = [];
+  for (const { cells } of rows) {
+    const cell = cells[columnIndex] ?? '';
+    if (cell !== '' && values.push(String(cell)) === SAMPLE_VALUE_COUNT) {
+      break;
+    }
+  }
+  return values;
+}
+
+function isNumericColumn(values: string[]): boolean {
+  const numberCount = values.filter((value) => interpretNumber(value).length > 0).length;
+  return numberCount > 0 && numberCount >= values.length / 2;
+}
+
+function scoreSheet(indexesByField: IndexesByField, { requiredFieldGroups }: TableLayout): number {
+  const requiredCount = requiredFieldGroups.filter(([field]) => indexesByField.has(field)).length;
+  return requiredCount + Math.min(indexesByField.size, SUFFICIENT_COLUMN_COUNT);
+}
+
+/** Returns the amounts that would become 0 unasked, although a numeric column is unused. */
+function listUndecidedAmounts(
+  {
+    layout,
+    indexesByField,
+    samplesByColumn,
+  }: Pick<ImportTable, 'layout' | 'indexesByField' | 'samplesByColumn'>,
+  { columns = {} }: ImportOptions,
+): ImportField[] {
+  const usedIndexes = new Set([...indexesByField.values()].flat());
+  return samplesByColumn.some((values, index) => !usedIndexes.has(index) && isNumericColumn(values))
+    ? AMOUNT_FIELDS.filter(
+        (field) =>
+          field in layout.headersByField && !indexesByField.has(field) && !(field in columns),
+      )
+    : [];
+}
+
+/** Reads `options.sheet`, or the best match. A pending field is an error unless `dryRun` is set. */
+export async function readTable(
+  content: Buffer,
+  layout: TableLayout,
+  options: ImportOptions,
+): Promise<ImportTable> {
+  const proposeColumns = createColumnMatcher(layout.headersByField);
+  const sheets = (await readSheets(content)).map((sheet) => ({
+    ...sheet,
+    ...splitAtHeaderRow(sheet.rows, (headers) => proposeColumns(headers).size),
+  }));
+  const sheetNames = createUniqueNames(sheets.map(({ name }) => name));
+  const scores = sheets.map(({ headers }) => scoreSheet(proposeColumns(headers), layout));
+  const sheetName = options.sheet ?? sheetNames[scores.indexOf(Math.max(...scores))] ?? '';
+  const sheet = sheets[sheetNames.indexOf(sheetName)];
+  if (!sheet) {
+    const message = `Expected one of ${JSON.stringify(sheetNames)}, received "${sheetName}"`;
+    throw new FieldError('VALIDATION_FAILED', 'sheet', message);
+  }
+  enforceLimit(sheet.rows.length, MAX_ROW_COUNT, 'rows');
+
+  const headers = createUniqueNames(
+    sheet.headers.map((header, index) =>
+      header || listSampleValues(sheet.rows, index).length === 0 ? header : `Column ${index + 1}`,
+    ),
   );
-  const indexesByField = new Map<ImportField, number[]>();
-  for (const field of importFieldSchema.options) {
-    const indexes = (layout.headersByField[field] ?? []).flatMap((header) =>
-      keys.flatMap((key, index) => (key === normalizeSearchText(header) ? [index] : [])),
+  const indexesByField = proposeColumns(headers);
+  applyAssignments(indexesByField, headers, options.columns);
+  sheet.applyNumberFormats?.(
+    [...indexesByField].flatMap(([field, indexes]) =>
+      VALUE_FIELDS.includes(field) ? [] : indexes,
+    ),
+  );
+  const samplesByColumn = headers.map((_header, index) => listSampleValues(sheet.rows, index));
+  const columns = { layout, headers, indexesByField, samplesByColumn };
+
+  const missingFields = layout.requiredFieldGroups
+    .filter((fields) => !fields.some((field) => indexesByField.has(field)))
+    .map(([field]) => field);
+  const pendingFields = [...missingFields, ...listUndecidedAmounts(columns, options)];
+  if (pendingFields.length > 0 && (!options.dryRun || headers.length === 0)) {
+    throw new ApiError(
+      'MISSING_COLUMNS',
+      `columns has no assignment for ${pendingFields.join(', ')}`,
+      Object.fromEntries(pendingFields.map((field) => [field, 'Expected a column'])),
     );
-    if (indexes.length > 0) {
-      indexesByField.set(
-        field,
-        MULTI_COLUMN_FIELDS.includes(field) ? indexes : indexes.slice(0, 1),
-      );
-    }
   }
-  return indexesByField;
-}
 
-/** Returns the table below the first row, in any sheet, that has the required headers. */
-export async function readTable(content: Buffer, layout: TableLayout): Promise<ImportTable> {
-  let fewestMissingGroups = layout.requiredFieldGroups;
-  for (const sheetRows of await readSheets(content)) {
-    for (const [index, { cells }] of sheetRows.slice(0, MAX_HEADING_ROW_COUNT).entries()) {
-      enforceLimit(cells.length, MAX_COLUMN_COUNT, 'columns');
-      const headers = cells.map((cell) => String(cell).slice(0, MAX_HEADER_LENGTH));
-      const indexesByField = mapColumns(headers, layout);
-      const missingGroups = layout.requiredFieldGroups.filter(
-        (fields) => !fields.some((field) => indexesByField.has(field)),
-      );
-      if (missingGroups.length === 0) {
-        const rows = sheetRows
-          .slice(index + 1)
-          .filter((row) => cells.some((header, columnIndex) => row.cells[columnIndex] !== header));
-        enforceLimit(rows.length, MAX_ROW_COUNT, 'rows');
-        return { headers, indexesByField, rows };
-      }
-      if (missingGroups.length < fewestMissingGroups.length) {
-        fewestMissingGroups = missingGroups;
-      }
-    }
-  }
-  const missingFields = fewestMissingGroups.map(([field]) => field);
-  throw new ApiError(
-    'MISSING_COLUMNS',
-    `file has no column for ${missingFields.join(', ')}`,
-    Object.fromEntries(missingFields.map((field) => [field, 'Expected a column'])),
-  );
+  const selection = selectVehicleRows(sheet.rows, indexesByField, options.vehicle);
+  const rows = excludeRecordTypes(selection.rows, indexesByField, layout.excludedRecordTypes);
+  return {
+    ...columns,
+    sheetName,
+    sheetNames,
+    pendingFields,
+    questions: selection.questions,
+    rows: missingFields.length > 0 ? [] : rows,
+    rowsWithExtraCells: findRowsWithExtraCells(sheet.headers, sheet.rows),
+    excludedRowCount: selection.questions.length > 0 ? 0 : sheet.rows.length - rows.length,
+  };
 }

@@ -74,7 +74,7 @@ const importOptionsSchema = z.object({
   dateOrder: z.enum(['day_first', 'month_first']).optional().describe('Answers a question'),
   decimalSeparator: z.enum(['point', 'comma']).optional().describe('Answers a question'),
 });
-export type ImportOptions = z.output<typeof importOptionsSchema>;
+export type ImportOptions = z.output<typeof importOptionsSchema> & { vehicle?: string };
 
 export const garageImportQuerySchema = importOptionsSchema.extend({ locationId: idSchema });
 export type GarageImportQuery = z.output<typeof garageImportQuerySchema>;

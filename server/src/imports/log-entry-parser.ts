@@ -18,7 +18,7 @@ export async function parseLogEntries(
   const { timeZone = 'UTC' } = query;
   const today = getCalendarDate(now, timeZone);
   const entryKeys = new Set<string>();
-  const parser = new RecordParser(await readTable(content, LOG_ENTRY_LAYOUT), query, {
+  const parser = new RecordParser(await readTable(content, LOG_ENTRY_LAYOUT, query), query, {
     schema: serviceRecordInputSchema.pick({ odometer: true, description: true }).extend({
       date: calendarDateSchema.refine((date) => date <= today, {
         params: { isFutureDate: true },

@@ -24,7 +24,7 @@ export async function parseParts(
   locations: Location[],
   currency: string,
 ): Promise<{ report: FileReport; parts: PartInput[] }> {
-  const table = await readTable(content, PART_LAYOUT);
+  const table = await readTable(content, PART_LAYOUT, query);
   const idsByName = new Map(locations.map(({ id, name }) => [normalizeSearchText(name), id]));
   if (!coversSeveralLocations(table, idsByName)) {
     table.indexesByField.delete('location');

@@ -11,13 +11,12 @@ import {
   type ImportResult,
   MAX_PROBLEM_COUNT,
 } from './imports.schemas.js';
-import { findShiftedRows } from './row-alignment.js';
 import type { SheetRow } from './spreadsheet-reader.js';
+import { describeTable, MAX_EXCERPT_LENGTH } from './table-description.js';
 
 export const BATCH_ROW_COUNT = 1000;
 /** The event loop runs after this many rows, so that other requests and queries proceed. */
 const YIELD_ROW_COUNT = 10;
-const MAX_EXCERPT_LENGTH = 60;
 
 export type FileReport = Omit<
   ImportResult,
@@ -62,31 +61,9 @@ function listFieldProblems(reader: CellReader, row: SheetRow, error: z.ZodError)
   return [...causesByField].map(([field, cause]) => ({ field, cause }));
 }
 
-function describeColumns({
-  headers,
-  indexesByField,
-  rows,
-}: ImportTable): Pick<FileReport, 'columns' | 'ignoredColumns'> {
-  const fieldsByIndex = new Map(
-    [...indexesByField].flatMap(([field, indexes]) => indexes.map((index) => [index, field])),
-  );
-  return {
-    columns: headers.flatMap((header, index) => {
-      const field = fieldsByIndex.get(index);
-      if (!field) {
-        return [];
-      }
-      const cell = rows.find(({ cells }) => (cells[index] ?? '') !== '')?.cells[index] ?? '';
-      return { header, field, sampleValue: String(cell).slice(0, MAX_EXCERPT_LENGTH) };
-    }),
-    ignoredColumns: headers.filter((header, index) => header && !fieldsByIndex.has(index)),
-  };
-}
-
 /** Converts the valid rows of a table to records, and collects the problems of the others. */
 export class RecordParser<ParsedRecord, Values = unknown> {
   private readonly reader: CellReader;
-  private readonly shiftedRows: Set<SheetRow>;
   private readonly problems: ImportProblem[] = [];
   private rejectedRowCount = 0;
 
@@ -96,7 +73,6 @@ export class RecordParser<ParsedRecord, Values = unknown> {
     private readonly handler: RowHandler<Values, ParsedRecord>,
   ) {
     this.reader = new CellReader(table, options);
-    this.shiftedRows = findShiftedRows(table);
   }
 
   async *parseBatches(): AsyncGenerator<ParsedRecord[]> {
@@ -113,8 +89,12 @@ export class RecordParser<ParsedRecord, Values = unknown> {
   /** Covers the rows that have been parsed. */
   createReport(): FileReport {
     const { problems, rejectedRowCount } = this;
-    const questions = [...this.reader.questions.values()];
-    return { ...describeColumns(this.table), questions, problems, rejectedRowCount };
+    const questions = this.listQuestions();
+    return { ...describeTable(this.table), questions, problems, rejectedRowCount };
+  }
+
+  private listQuestions(): FileReport['questions'] {
+    return [...this.table.questions, ...this.reader.questions.values()];
   }
 
   /** An unanswered question is an error unless `dryRun` is set. */
@@ -131,7 +111,7 @@ export class RecordParser<ParsedRecord, Values = unknown> {
         await setImmediate();
       }
     }
-    const [question] = this.reader.questions.values();
+    const [question] = this.listQuestions();
     if (question && !this.options.dryRun) {
       const message = `Required, because "${question.value}" on line ${question.line} is ambiguous`;
       throw new FieldError('AMBIGUOUS_IMPORT', question.parameter, message);
@@ -143,7 +123,7 @@ export class RecordParser<ParsedRecord, Values = unknown> {
     if (row.hasUnclosedQuote) {
       return { problems: [{ cause: 'unclosed_quote' }] };
     }
-    if (this.shiftedRows.has(row)) {
+    if (this.table.rowsWithExtraCells.has(row)) {
       return { problems: [{ cause: 'extra_cells' }] };
     }
     const values = this.handler.readValues(this.reader, row);

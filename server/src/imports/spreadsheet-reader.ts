@@ -1,17 +1,28 @@
 import { isUtf8 } from 'node:buffer';
 import chardet from 'chardet';
 import iconv from 'iconv-lite';
+import { format } from 'numfmt';
 import Papa from 'papaparse';
 import readXlsxFile from 'read-excel-file/universal';
 import { ApiError } from '../common/errors/api-error.js';
 import { unescapeCell } from '../common/spreadsheet-text.js';
-import { enforceLimit, MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT } from './import-limits.js';
-import { prepareWorkbook } from './workbook-archive.js';
+import {
+  enforceLimit,
+  MAX_HEADING_ROW_COUNT,
+  MAX_ROW_COUNT,
+  MAX_SHEET_COUNT,
+} from './import-limits.js';
+import { readVcardTable } from './vcard-reader.js';
+import { getColumnNumber, prepareWorkbook } from './workbook-archive.js';
+import { listFormattedNumbers } from './workbook-formats.js';
 
 const SAMPLE_BYTES = 32 * 1024;
 const ZIP_SIGNATURE = 'PK\x03\x04';
 /** The precision of a spreadsheet program. Further digits are binary rounding error. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
+const DELIMITERS = [',', ';', '\t', '|'];
+/** Excludes the joiners and tags, which change how Persian, Indic scripts and emoji are displayed. */
+const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}](?<![\t\n\p{Join_Control}\p{Emoji_Component}])/gu;
 
 /** Trimmed text, or the value of a numeric XLSX cell. */
 export type Cell = string | number;
@@ -19,10 +30,14 @@ export type Cell = string | number;
 export interface SheetRow {
   line: number;
   cells: Cell[];
-  /** This and the following properties exist only in a CSV file. */
-  delimiter?: string;
-  hasSpaceAfterDelimiter?: boolean;
   hasUnclosedQuote?: boolean;
+}
+
+interface Sheet {
+  name: string;
+  rows: SheetRow[];
+  /** Replaces the XLSX numbers and dates in `columnIndexes` with the text that they display. */
+  applyNumberFormats?: (columnIndexes: number[]) => void;
 }
 
 function hasContent({ cells }: SheetRow): boolean {
@@ -31,9 +46,9 @@ function hasContent({ cells }: SheetRow): boolean {
 
 function normalizeText(text: string): string {
   return text
-    .replace(/\r\n?/g, '\n')
+    .replace(/\r\n?|\v/g, '\n')
     .replaceAll('\u00a0', ' ')
-    .replace(/[\u200b\ufeff]/g, '')
+    .replace(INVISIBLE_PATTERN, '')
     .normalize()
     .trim();
 }
@@ -50,13 +65,30 @@ function convertWorkbookCell(value: unknown): Cell {
     : '';
 }
 
-async function readWorkbook(content: Buffer): Promise<SheetRow[][]> {
-  const sheets = await readXlsxFile(prepareWorkbook(content));
-  return sheets.map(({ data }) =>
-    data
-      .map((values, index) => ({ line: index + 1, cells: values.map(convertWorkbookCell) }))
-      .filter(hasContent),
-  );
+async function readWorkbook(content: Buffer): Promise<Sheet[]> {
+  const { archive, entries } = prepareWorkbook(content);
+  return (await readXlsxFile(archive)).map(({ sheet: name, data }, sheetIndex) => {
+    // `data` is undefined for a chart sheet.
+    const rows = (data ?? []).map((values, index) => ({
+      line: index + 1,
+      cells: values.map(convertWorkbookCell),
+    }));
+
+    function applyNumberFormats(columnIndexes: number[]): void {
+      for (const { line, columnName, pattern, value } of listFormattedNumbers(
+        entries,
+        sheetIndex,
+      )) {
+        const [row, columnIndex] = [rows[line - 1], getColumnNumber(columnName) - 1];
+        if (row && columnIndexes.includes(columnIndex)) {
+          const text = format(pattern, value, { throws: false, invalid: String(value) });
+          row.cells[columnIndex] = normalizeText(text);
+        }
+      }
+    }
+
+    return { name, rows: rows.filter(hasContent), applyNumberFormats };
+  });
 }
 
 /**
@@ -69,20 +101,28 @@ function decodeText(content: Buffer): string {
   return iconv.decode(content, isUtf8(content) ? 'utf8' : (chardet.detect(sample) ?? 'utf8'));
 }
 
-function readCsv(content: Buffer): SheetRow[] {
-  const text = decodeText(content).replace(/\r\n?/g, '\n');
-  if (text.includes('\0')) {
-    throw new Error(`content has a NUL character at index ${text.indexOf('\0')}`);
-  }
-  const { delimiter } = Papa.parse(text, {
-    preview: 1,
-    skipEmptyLines: 'greedy',
-    fastMode: false,
-  }).meta;
+/**
+ * Scores the rows that `delimiter` splits, and those that it splits equally. The widest row breaks a
+ * tie. Papa's own guess prefers the decimal comma when a title row precedes the table.
+ */
+function scoreDelimiter(sample: string, delimiter: string): number {
+  const cellCounts = Papa.parse<string[]>(sample, { delimiter, preview: 2 * MAX_HEADING_ROW_COUNT })
+    .data.map((cells) => cells.length)
+    .filter((cellCount) => cellCount > 1);
+  const frequencies = cellCounts.map(
+    (count) => cellCounts.filter((other) => other === count).length,
+  );
+  return cellCounts.length + Math.max(0, ...frequencies) - 1 / Math.max(1, ...cellCounts);
+}
+
+function readCsv(text: string): SheetRow[] {
+  const scores = DELIMITERS.map((delimiter) =>
+    scoreDelimiter(text.slice(0, SAMPLE_BYTES), delimiter),
+  );
   const rows: SheetRow[] = [];
   let line = 0;
   Papa.parse<string[]>(text, {
-    delimiter,
+    delimiter: DELIMITERS[scores.indexOf(Math.max(...scores))],
     // Fast mode splits the whole text before the first step, which would delay the row limit.
     fastMode: false,
     step({ data, errors }) {
@@ -90,8 +130,6 @@ function readCsv(content: Buffer): SheetRow[] {
       const row = {
         line,
         cells: data.map((cell) => normalizeText(unescapeCell(cell))),
-        delimiter,
-        hasSpaceAfterDelimiter: data.some((cell, index) => index > 0 && /^ +\S/.test(cell)),
         hasUnclosedQuote: errors.length > 0,
       };
       if (hasContent(row)) {
@@ -103,14 +141,48 @@ function readCsv(content: Buffer): SheetRow[] {
   return rows;
 }
 
-/** Returns the non-empty rows of each sheet. A CSV file has one sheet. */
-export async function readSheets(content: Buffer): Promise<SheetRow[][]> {
+/** Fuel log apps write several tables to one file, each below a line such as "## Costs". */
+function splitSections(rows: SheetRow[]): Sheet[] {
+  const sections: Sheet[] = [{ name: '', rows: [] }];
+  for (const row of rows) {
+    const name = /^## ?(\p{L}.{0,99})$/u.exec(String(row.cells[0]))?.[1];
+    if (name && row.cells.slice(1).every((cell) => cell === '')) {
+      sections.push({ name, rows: [] });
+    } else {
+      sections.at(-1)?.rows.push(row);
+    }
+  }
+  return sections;
+}
+
+function readTextFile(content: Buffer): Sheet[] {
+  const text = decodeText(content).replace(/\r\n?/g, '\n');
+  if (text.includes('\0')) {
+    throw new Error(`content has a NUL character at index ${text.indexOf('\0')}`);
+  }
+  if (!/^\s*BEGIN:VCARD/i.test(text)) {
+    return splitSections(readCsv(text));
+  }
+  // The header row has `line` 0, so that each other row has the number of its card.
+  const rows = readVcardTable(text).map((cells, line) => ({
+    line,
+    cells: cells.map(normalizeText),
+  }));
+  return [{ name: '', rows }];
+}
+
+/** Returns the non-empty rows of each non-empty sheet or section. An empty file has one sheet. */
+export async function readSheets(content: Buffer): Promise<Sheet[]> {
   try {
     const isWorkbook = content.toString('latin1', 0, ZIP_SIGNATURE.length) === ZIP_SIGNATURE;
-    return isWorkbook ? await readWorkbook(content) : [readCsv(content)];
+    const sheets = (isWorkbook ? await readWorkbook(content) : readTextFile(content)).filter(
+      ({ rows }) => rows.length > 0,
+    );
+    enforceLimit(sheets.length, MAX_SHEET_COUNT, 'sheets');
+    return sheets.length > 0 ? sheets : [{ name: '', rows: [] }];
   } catch (error) {
     throw error instanceof ApiError
       ? error
-      : new ApiError('UNREADABLE_FILE', `file is not valid CSV or XLSX: ${String(error)}`);
+      : new ApiError('UNREADABLE_FILE', `file is not valid CSV, XLSX or vCard: ${String(error)}`);
   }
 }

@@ -20,7 +20,7 @@ function unzipXmlEntries(content: Buffer): Unzipped {
   });
 }
 
-function getColumnNumber(columnName: string): number {
+export function getColumnNumber(columnName: string): number {
   return columnName.split('').reduce((sum, letter) => sum * 26 + parseInt(letter, 36) - 9, 0);
 }
 
@@ -51,7 +51,7 @@ function enforceSheetLimits(entries: Unzipped): void {
  * Refuses an oversized XLSX file before its XML is parsed. In the returned archive a formula error
  * such as `#N/A` is a text cell, because the XLSX parser reads an error cell as an empty one.
  */
-export function prepareWorkbook(content: Buffer): ArrayBuffer {
+export function prepareWorkbook(content: Buffer): { archive: ArrayBuffer; entries: Unzipped } {
   const entries = unzipXmlEntries(content);
   enforceSheetLimits(entries);
   const sheetsWithErrors = Object.entries(entries).filter(
@@ -64,5 +64,5 @@ export function prepareWorkbook(content: Buffer): ArrayBuffer {
   }
   const archive =
     sheetsWithErrors.length > 0 ? zipSync(entries, { level: 0 }) : new Uint8Array(content);
-  return archive.buffer;
+  return { archive: archive.buffer, entries };
 }
