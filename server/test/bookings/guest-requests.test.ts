@@ -12,7 +12,7 @@ import {
 } from '../factories/guest-bookings.js';
 import { generatePhone } from '../factories/users.js';
 import { createApiClient, listAllItems, readBody } from '../support/api-client.js';
-import { readPdfText } from '../support/pdf-text.js';
+import { readPdfPages, readPdfText } from '../support/pdf-text.js';
 import { listSentMessages, useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -172,4 +172,10 @@ it("prints the booking page's address on the poster", async () => {
   const text = await readPdfText(admin.get(`/locations/${admin.locationId}/booking-page/pdf`));
 
   expect(text).toContain(`/book/${admin.locationId}`);
+});
+
+it('prints the poster on one page without a page number', async () => {
+  const pages = await readPdfPages(admin.get(`/locations/${admin.locationId}/booking-page/pdf`));
+
+  expect(pages).toEqual([expect.not.stringContaining('Page 1')]);
 });

@@ -1,5 +1,6 @@
 import { compactList, type SparseList } from './pdf-description.js';
 import type { Frame } from './pdf-shapes.js';
+import type { Alignment } from './pdf-text-layout.js';
 import { getContentWidth, prepareRow, reserveHeight, type TextStyle } from './pdf-text.js';
 
 export const SECTION_GAP = 12;
@@ -15,7 +16,7 @@ export interface Block {
 export interface Cell {
   text: string;
   width: number;
-  align?: 'right';
+  align?: Alignment;
 }
 
 export function getPageFrame(document: PDFKit.PDFDocument): Frame {
@@ -56,7 +57,7 @@ export function prepareText(
   { left, width }: Frame,
   text: string,
   style: TextStyle,
-  align?: 'right',
+  align?: Alignment,
 ): Block {
   return prepareCells(document, left, [{ text, width, align }], style);
 }

@@ -70,15 +70,7 @@ export interface PdfSignature {
   caption: string;
 }
 
-export interface PdfQrCode {
-  kind: 'qr_code';
-  url: string;
-  title: string;
-  caption: string;
-}
-
 export type PdfSection =
-  | PdfQrCode
   | PdfSignature
   /** A grid of the `PdfDescription.photos` with these keys. */
   | { kind: 'photos'; mediaIds: string[] }

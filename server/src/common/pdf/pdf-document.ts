@@ -45,16 +45,20 @@ function writeFooters(document: PDFKit.PDFDocument, title: string, footer?: Bloc
   }
 }
 
-/** The renderer of every document and report. */
-export async function renderPdf(description: PdfDescription): Promise<PdfFile> {
-  const title = `${description.title} ${description.subtitle}`.replace(/\s+/g, ' ');
-  const document = new PDFDocument({
-    size: LETTER_PAPER_COUNTRIES.has(description.countryCode) ? 'LETTER' : 'A4',
+export function createDocument(title: string, countryCode: string): PDFKit.PDFDocument {
+  return new PDFDocument({
+    size: LETTER_PAPER_COUNTRIES.has(countryCode) ? 'LETTER' : 'A4',
     margins: { ...MARGINS },
     bufferPages: true,
     lang: 'en',
     info: { Title: title, Creator: 'Baylight' },
   });
+}
+
+/** The renderer of every document and report. */
+export async function renderPdf(description: PdfDescription): Promise<PdfFile> {
+  const title = `${description.title} ${description.subtitle}`.replace(/\s+/g, ' ');
+  const document = createDocument(title, description.countryCode);
   const footer = prepareText(document, getPageFrame(document), description.footer ?? '', 'caption');
   const repeatedFooter = footer.height <= MAX_REPEATED_FOOTER_HEIGHT ? footer : undefined;
   extendBottomMargins(document, repeatedFooter?.height ?? 0);

@@ -1,4 +1,3 @@
-import { encode } from 'uqr';
 import {
   alignBlocks,
   CELL_PADDING,
@@ -9,14 +8,11 @@ import {
   stackBlocks,
   writeBlock,
 } from './pdf-blocks.js';
-import type { PdfQrCode, PdfSignature } from './pdf-description.js';
+import type { PdfSignature } from './pdf-description.js';
 import { drawOutline, drawRule } from './pdf-shapes.js';
 
 const PHOTO_COLUMN_COUNT = 4;
 const PHOTO_HEIGHT = 90;
-const QR_CODE_SIZE = 340;
-/** Scanners need a blank margin of four modules. */
-const QUIET_ZONE_SIZE = 42;
 const SIGNATURE_HEIGHT = 72;
 const SIGNATURE_RULE_WIDTH = 220;
 
@@ -46,34 +42,4 @@ export function writeSignature(document: PDFKit.PDFDocument, signature: PdfSigna
     prepareText(document, getPageFrame(document), signature.caption, 'caption'),
   ]);
   writeBlock(document, block, 0);
-}
-
-function drawQrCode(document: PDFKit.PDFDocument, url: string, left: number): void {
-  const { data: rows, size } = encode(url, { ecc: 'M', border: 0 });
-  document.save();
-  document.translate(document.page.margins.left + left, document.y).scale(QR_CODE_SIZE / size);
-  for (const [rowIndex, row] of rows.entries()) {
-    for (const [columnIndex, isDark] of row.entries()) {
-      if (isDark) {
-        document.rect(columnIndex, rowIndex, 1, 1);
-      }
-    }
-  }
-  document.fill('black').restore();
-}
-
-export function writeQrCode(
-  document: PDFKit.PDFDocument,
-  { url, title, caption }: PdfQrCode,
-): void {
-  const frame = { left: (getPageFrame(document).width - QR_CODE_SIZE) / 2, width: QR_CODE_SIZE };
-  const block = stackBlocks(document, [
-    prepareText(document, frame, title, 'title'),
-    prepareText(document, frame, caption, 'body'),
-    QUIET_ZONE_SIZE,
-    createOverlay(() => drawQrCode(document, url, frame.left)),
-    QR_CODE_SIZE + QUIET_ZONE_SIZE,
-    prepareText(document, frame, url, 'caption'),
-  ]);
-  writeBlock(document, block, QUIET_ZONE_SIZE);
 }

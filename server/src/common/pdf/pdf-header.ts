@@ -16,6 +16,7 @@ import {
   type PdfSummary,
 } from './pdf-description.js';
 import { drawBox, drawMark, drawRule, type Frame, MARK_SIZE } from './pdf-shapes.js';
+import { type Alignment, OFFSET_RATIO_BY_ALIGNMENT } from './pdf-text-layout.js';
 import type { TextStyle } from './pdf-text.js';
 
 const MAX_LOGO_WIDTH = 110;
@@ -41,17 +42,19 @@ function prepareParty(
   ]);
 }
 
-async function prepareLogo(
+export async function prepareLogo(
   document: PDFKit.PDFDocument,
   logo: Buffer,
+  align: Alignment = 'left',
 ): Promise<Block & { width: number }> {
   const size = await sharp(logo).metadata();
   const scale = Math.min(MAX_LOGO_WIDTH / size.width, MAX_LOGO_HEIGHT / size.height);
   const width = size.width * scale;
   const height = size.height * scale;
+  const left = (getPageFrame(document).width - width) * OFFSET_RATIO_BY_ALIGNMENT[align];
   function drawContent(): void {
     const { y } = document;
-    document.image(logo, document.page.margins.left, y, { width, height });
+    document.image(logo, document.page.margins.left + left, y, { width, height });
     document.y = y + height;
   }
   return { width, height, drawContent };

@@ -19,7 +19,7 @@ import {
   type PdfTotal,
   type PdfTotals,
 } from './pdf-description.js';
-import { writePhotos, writeQrCode, writeSignature } from './pdf-figures.js';
+import { writePhotos, writeSignature } from './pdf-figures.js';
 import { drawBox, drawRule, type Frame } from './pdf-shapes.js';
 import { writeTable } from './pdf-table.js';
 import { reserveHeight } from './pdf-text.js';
@@ -187,8 +187,6 @@ export function writeSection(
       );
     case 'photos':
       return writePhotos(document, compactList(section.mediaIds.map((id) => photos?.get(id))));
-    case 'qr_code':
-      return writeQrCode(document, section);
     case 'signature':
       return writeSignature(document, section);
     case 'table':

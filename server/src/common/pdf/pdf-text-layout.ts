@@ -3,12 +3,17 @@ import { selectFonts, transliterateMissingGlyphs } from './pdf-fonts.js';
 import { wrapParagraph } from './pdf-line-breaks.js';
 import { isolateFields, orderRuns, splitRuns, type TextRun } from './pdf-text-runs.js';
 
+/** The fraction of a line's unused width that precedes it. */
+export const OFFSET_RATIO_BY_ALIGNMENT = { left: 0, center: 0.5, right: 1 };
+
+export type Alignment = keyof typeof OFFSET_RATIO_BY_ALIGNMENT;
+
 interface TextOptions {
   font: Font;
   size: number;
   color: string;
   width: number;
-  align?: 'right';
+  align?: Alignment;
 }
 
 interface TextLayout {
@@ -70,7 +75,9 @@ export function layOutText(
         document.addPage().fillColor(color);
       }
       const { y } = document;
-      let x = align === 'right' ? left + width - measureRuns(document, runs, size) : left;
+      let x = align
+        ? left + (width - measureRuns(document, runs, size)) * OFFSET_RATIO_BY_ALIGNMENT[align]
+        : left;
       for (const run of runs) {
         document
           .font(run.font, size)

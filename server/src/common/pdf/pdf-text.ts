@@ -1,11 +1,13 @@
 import { FONTS } from './pdf-fonts.js';
-import { layOutText } from './pdf-text-layout.js';
+import { type Alignment, layOutText, OFFSET_RATIO_BY_ALIGNMENT } from './pdf-text-layout.js';
 
 const BLACK = '#000000';
 const GREY = '#555555';
 
 const TEXT_STYLES = {
+  display: { font: FONTS.bold, size: 68, color: BLACK },
   title: { font: FONTS.bold, size: 20, color: BLACK },
+  subtitle: { font: FONTS.regular, size: 14, color: BLACK },
   heading: { font: FONTS.bold, size: 12, color: BLACK },
   strong: { font: FONTS.bold, size: 9.5, color: BLACK },
   body: { font: FONTS.regular, size: 9.5, color: BLACK },
@@ -18,7 +20,7 @@ export type TextStyle = keyof typeof TEXT_STYLES;
 export interface Column {
   /** The fraction of the width between the page margins. */
   widthRatio: number;
-  align?: 'right';
+  align?: Alignment;
 }
 
 const COLUMN_GAP = 10;
@@ -44,7 +46,7 @@ export function prepareRow(
   const cells = columns.map(({ widthRatio, align }, index) => {
     const columnWidth = widthRatio * getContentWidth(document);
     const options = { ...TEXT_STYLES[style], width: columnWidth - COLUMN_GAP, align };
-    const x = align === 'right' ? columnStart + COLUMN_GAP : columnStart;
+    const x = columnStart + COLUMN_GAP * OFFSET_RATIO_BY_ALIGNMENT[align ?? 'left'];
     columnStart += columnWidth;
     return { x, ...layOutText(document, texts[index] ?? '', options) };
   });

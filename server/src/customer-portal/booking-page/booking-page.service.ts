@@ -3,7 +3,8 @@ import { requireLocationInScope, type Staff } from '../../common/access/session.
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { MediaService } from '../../common/media/media.service.js';
-import { type PdfFile, renderPdf } from '../../common/pdf/pdf-document.js';
+import type { PdfFile } from '../../common/pdf/pdf-document.js';
+import { renderPosterPdf } from '../../common/pdf/pdf-poster.js';
 import { formatNationalPhone } from '../../common/phone.js';
 import { BookingLinksService } from '../../garages/locations/booking-links.service.js';
 import { listGarageLocations } from '../directory/directory.repository.js';
@@ -30,21 +31,18 @@ export class BookingPageService {
       'location',
       { locationId },
     );
-    return renderPdf({
+    return renderPosterPdf({
       title: 'Book online',
-      subtitle: name,
+      instruction: 'Scan to book a visit',
+      caption: 'See prices and open times. No app or account needed.',
+      url,
       fileName: 'booking-poster.pdf',
       countryCode,
-      issuer: { name: garageName, details: [address, town, phone && formatNationalPhone(phone)] },
+      issuer: {
+        name: garageName,
+        details: [name, address, town, phone && formatNationalPhone(phone)],
+      },
       logo: await this.mediaService.findThumbnail(logoMediaId),
-      sections: [
-        {
-          kind: 'qr_code',
-          url,
-          title: 'Scan to book a visit',
-          caption: 'See prices and open times. No app or account needed.',
-        },
-      ],
     });
   }
 }
