@@ -114,6 +114,12 @@ describe('the job sheet', () => {
     expect(await readPdfText(requestJobSheet())).toMatch(/K17.*not signed.*1\/2 tank.*Dent/);
   });
 
+  it('omits a photo count of zero', async () => {
+    await updateCheckIn(admin, job, { damageNote: 'Dent' });
+
+    expect(await readPdfText(requestJobSheet())).not.toMatch(/damage photos/i);
+  });
+
   it('embeds the damage photos', async () => {
     await addDamagePhoto();
 

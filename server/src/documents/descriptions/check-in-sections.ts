@@ -17,7 +17,7 @@ function listConditionFields({ fuelLevel, damageNote, photoIds }: VehicleConditi
   return [
     { label: 'Fuel level', value: fuelLevel ? LABEL_BY_FUEL_LEVEL[fuelLevel] : 'Not recorded' },
     { label: 'Existing damage', value: damageNote ?? 'No note' },
-    { label: 'Damage photos', value: `${photoIds.length} in total` },
+    { label: 'Damage photos', value: photoIds.length > 0 ? `${photoIds.length} in total` : null },
   ];
 }
 
@@ -46,7 +46,9 @@ export function describeCheckIn(
   const signedMediaIds = mediaIds.filter((_id, index) => isSignedByIndex[index]);
   const unsignedSections = describeCondition(
     'Changed after signing (not covered by the signature)',
-    fields.filter(({ value }, index) => value !== signedFields[index]?.value),
+    fields
+      .filter(({ value }, index) => value !== signedFields[index]?.value)
+      .map(({ label, value }) => ({ label, value: value ?? 'None' })),
     mediaIds.filter((_id, index) => !isSignedByIndex[index]),
   );
   const caption = `Condition signed by ${job.customerName}, ${formats.formatInstant(signature.signedAt, job.timeZone)}`;
