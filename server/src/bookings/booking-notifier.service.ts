@@ -49,16 +49,16 @@ export class BookingNotifier implements OnModuleInit {
     );
   }
 
-  /** Notifies the party other than `actingParty`, and publishes the change to both. */
+  /** Notifies the party other than `actingParty`, or neither for null. Publishes the change to both. */
   async notifyBookingEvent(
     client: DatabaseClient,
     booking: BookingRow,
     event: BookingEvent,
-    actingParty: Party,
+    actingParty: Party | null,
   ): Promise<void> {
     if (actingParty === 'garage') {
       await this.notifyCustomer(client, booking, event);
-    } else {
+    } else if (actingParty === 'owner') {
       await this.notifyStaff(client, booking, event);
     }
     await this.publishBookingChange(client, booking);
@@ -123,8 +123,11 @@ export class BookingNotifier implements OnModuleInit {
   }
 
   private composeBookingSms(booking: BookingRow, event: BookingEvent): string {
-    const { garageName, guestToken } = booking;
-    const link = guestToken ? ` ${this.bookingLinksService.createGuestBookingUrl(guestToken)}` : '';
+    const { garageName, guestToken, quoteToken } = booking;
+    const url = guestToken
+      ? this.bookingLinksService.createGuestBookingUrl(guestToken)
+      : quoteToken && this.bookingLinksService.createQuoteUrl(quoteToken);
+    const link = url ? ` ${url}` : '';
     return composeSms(garageName, 'Your ', ...describeBookingEvent(booking, event).parts, link);
   }
 

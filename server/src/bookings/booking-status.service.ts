@@ -46,7 +46,7 @@ export class BookingStatusService {
     client: DatabaseClient,
     key: BookingKey,
     status: BookingStatus,
-    actingParty: Party,
+    actingParty: Party | null,
     { expectedStart, shouldOverbook, shouldIgnoreHours, match }: StatusOptions = {},
   ): Promise<BookingRow> {
     const { booking, location } = await this.lockBooking(client, key);

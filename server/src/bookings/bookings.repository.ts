@@ -23,13 +23,17 @@ export interface BookingRow extends Booking, OwnBooking, BookingInterval {
   ownerUserId: string | null;
   guest: Guest | null;
   guestToken: string | null;
+  /** The tracking token of `quoteId`. */
+  quoteToken: string | null;
+  /** `locationAddress` with the town and postcode. */
+  directionsAddress: string;
 }
 
 export type BookingState = Pick<Booking, 'status'> & BookingInterval;
 
 type NewBooking = BookingState &
   Pick<BookingRow, 'garageId' | 'locationId' | 'customerId' | 'vehicleId'> &
-  Partial<Pick<BookingRow, 'serviceId' | 'note' | 'guest' | 'guestToken'>>;
+  Partial<Pick<BookingRow, 'serviceId' | 'note' | 'guest' | 'guestToken' | 'quoteId'>>;
 
 export const SELECT_BOOKING_ROWS = `
   SELECT bookings.*, starts_at AS start, ends_at AS end,
@@ -41,12 +45,15 @@ export const SELECT_BOOKING_ROWS = `
     customers.alternate_phone AS customer_alternate_phone,
     ${createUnreachableReasonSql(RECORD_OWNER_ID)},
     locations.name AS location_name, locations.address AS location_address,
+    concat_ws(', ', locations.address, locations.town, locations.postcode) AS directions_address,
     locations.phone AS location_phone, locations.time_zone, locations.country_code,
     ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
     (SELECT name FROM garages WHERE id = bookings.garage_id) AS garage_name,
     is_location_bookable(bookings.location_id),
     (SELECT name FROM services WHERE id = bookings.service_id) AS service_name,
     (SELECT id FROM jobs WHERE booking_id = bookings.id) AS job_id,
+    (SELECT tracking_token FROM jobs
+     WHERE id = bookings.quote_id AND customer_id = bookings.customer_id) AS quote_token,
     ${RECORD_OWNER_ID} AS owner_user_id
   FROM bookings
   LEFT JOIN vehicles ON vehicles.id = bookings.vehicle_id
@@ -63,8 +70,8 @@ export async function insertBooking(
   const row = await client.queryOptionalRow<{ id: string }>(
     `INSERT INTO bookings (status, starts_at, ends_at, remind_at,
        garage_id, location_id, customer_id, vehicle_id, service_id, note, duration_minutes,
-       guest, guest_token)
-     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10, $11, $12, $13
+       guest, guest_token, quote_id)
+     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10, $11, $12, $13, $14
      WHERE $9 IS NULL
        OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5 AND NOT is_archived)
      RETURNING id`,
@@ -82,6 +89,7 @@ export async function insertBooking(
       booking.durationMinutes,
       booking.guest,
       booking.guestToken,
+      booking.quoteId,
     ],
   );
   const { id } = requireFound(row, 'service', { serviceId: String(serviceId) });

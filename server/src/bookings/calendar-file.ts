@@ -1,7 +1,7 @@
 import { StreamableFile } from '@nestjs/common';
 import { ICalCalendar, ICalEventStatus } from 'ical-generator';
 import type { BookingStatus } from './booking-rules.js';
-import type { OwnBooking } from './bookings.schemas.js';
+import type { BookingRow } from './bookings.repository.js';
 
 export const CALENDAR_MEDIA_TYPE = 'text/calendar';
 
@@ -15,7 +15,7 @@ const EVENT_STATUSES: Record<BookingStatus, ICalEventStatus> = {
 };
 
 /** An iCalendar file with one event, whose UID stays the same when `booking` is rescheduled. */
-export function createCalendarResponse(booking: OwnBooking): StreamableFile {
+export function createCalendarResponse(booking: BookingRow): StreamableFile {
   const { id, start, end, garageName, vehicle, locationPhone, note } = booking;
   const calendar = new ICalCalendar({ prodId: { company: 'Baylight', product: 'Bookings' } });
   calendar.createEvent({
@@ -24,7 +24,7 @@ export function createCalendarResponse(booking: OwnBooking): StreamableFile {
     end,
     status: EVENT_STATUSES[booking.status],
     summary: `${vehicle.make} ${vehicle.model}: ${booking.serviceName ?? 'Visit'} at ${garageName}`,
-    location: `${booking.locationName}, ${booking.locationAddress}`,
+    location: `${booking.locationName}, ${booking.directionsAddress}`,
     description: [vehicle.plate, note, locationPhone].filter(Boolean).join('\n'),
   });
   return new StreamableFile(Buffer.from(calendar.toString()), {

@@ -8,7 +8,7 @@ import { VehicleSelectionService } from '../customers/vehicle-selection.service.
 import { BookingNotifier } from './booking-notifier.service.js';
 import { type BookingStatus, calculateReminderTime } from './booking-rules.js';
 import { BookingStatusService } from './booking-status.service.js';
-import { insertBooking } from './bookings.repository.js';
+import { type BookingRow, insertBooking } from './bookings.repository.js';
 import type {
   OwnBooking,
   OwnBookingInput,
@@ -40,7 +40,7 @@ export class OwnBookingsService {
     return createPage(bookings, query.limit, ({ start, id }) => ({ start, id }));
   }
 
-  async getBooking(userId: string, bookingId: string): Promise<OwnBooking> {
+  async getBooking(userId: string, bookingId: string): Promise<BookingRow> {
     return requireFound(await findOwnBooking(this.database, userId, bookingId), 'booking', {
       bookingId,
     });

@@ -132,6 +132,14 @@ describe('a calendar link', () => {
     expect(text).toContain(`DTSTART:${booking.start.replace(/[-:]|\.000/g, '')}`);
   });
 
+  it('has the town and postcode in LOCATION', async () => {
+    await admin.patch(`/locations/${admin.locationId}`).send({ postcode: 'M5R 1V7' }).expect(200);
+
+    const { text } = await owner.get(url).expect(200);
+
+    expect(text).toContain(String.raw`LOCATION:Dupont Street\, 214 Dupont St\, Toronto\, M5R 1V7`);
+  });
+
   it('does not open another booking', async () => {
     const { id } = await createBookingRequest(owner, admin, { start: laterStart });
 

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { Config } from '../../common/config.js';
+import { createTrackingUrl } from '../../common/tracking-url.js';
 
 @Injectable()
 export class BookingLinksService {
@@ -13,5 +14,10 @@ export class BookingLinksService {
   /** The page that shows and cancels a guest's booking. */
   createGuestBookingUrl(token: string): string {
     return new URL(`/b/${token}`, this.config.webAppUrl).href;
+  }
+
+  /** The page that shows a quote and cancels its booking. */
+  createQuoteUrl(trackingToken: string): string {
+    return createTrackingUrl(this.config, trackingToken);
   }
 }

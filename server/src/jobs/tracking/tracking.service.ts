@@ -7,6 +7,7 @@ import { Database } from '../../common/database/database.js';
 import { ApiError, REDACTED, requireFound } from '../../common/errors/api-error.js';
 import { disconnectSubscribers } from '../../common/live-events/live-events.repository.js';
 import { generateToken } from '../../common/tokens.js';
+import { createTrackingUrl } from '../../common/tracking-url.js';
 import { getJob, publishJobChange } from '../jobs.repository.js';
 import { deleteShareLinks } from '../share-links/share-links.repository.js';
 import { findJobByTrackingToken, updateTrackingToken } from '../tracking-tokens.repository.js';
@@ -22,7 +23,7 @@ export class TrackingService {
   ) {}
 
   createTrackingUrl(token: string): string {
-    return new URL(`/t/${token}`, this.config.webAppUrl).href;
+    return createTrackingUrl(this.config, token);
   }
 
   /** Each SMS resets the expiry, so that its link is valid even for a long-closed job. */

@@ -16,13 +16,18 @@ export function selectTextChannel({
 
 function listDraftParts(followUp: FollowUpRow): SmsPart[] {
   const { kind, title, vehicle, currency } = followUp;
-  const vehicleName = { name: vehicle ? `${vehicle.make} ${vehicle.model}` : 'vehicle' };
+  const vehicleName = { name: `${vehicle.make} ${vehicle.model}` };
   const amount = formatMessageAmount(followUp.amount ?? 0, currency);
   const linkLabel = selectTextChannel(followUp) === 'sms' ? ' Book:' : '';
   const partsByKind: Record<FollowUpRow['kind'], SmsPart[]> = {
     service_due: ['Your ', vehicleName, ' is due for a service.', linkLabel],
     declined_work: ['Your ', vehicleName, ' still needs: ', { name: title }, '.', linkLabel],
-    unanswered_quote: [`Shall we go ahead with quote ${title}`, { detail: ` for ${amount}` }, '?'],
+    unanswered_quote: [
+      `Shall we go ahead with quote ${title} for your `,
+      vehicleName,
+      { detail: ` at ${amount}` },
+      '?',
+    ],
     overdue_invoice: [`Invoice ${title} is overdue`, { detail: `, with ${amount} to pay` }, '.'],
   };
   return partsByKind[kind];

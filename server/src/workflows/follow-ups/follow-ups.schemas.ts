@@ -41,7 +41,7 @@ export const followUpSchema = z
       .enum(['sms', 'app'])
       .nullable()
       .describe('Null without consent to SMS and without the app'),
-    vehicle: vehicleSummarySchema.nullable(),
+    vehicle: vehicleSummarySchema,
     lastText: z.object({ createdAt: instantSchema, isFailed: z.boolean() }).nullable(),
   })
   .meta({ id: 'FollowUp' });

@@ -21,7 +21,7 @@ import { isStaffActor, type JobActor, type TrackingActor } from '../../jobs/job-
 import { rejectLostQuote, requireQuoteState } from '../../jobs/quotes/quote-guards.js';
 import type { QuoteState } from '../../jobs/quotes/quote-state.schemas.js';
 import { lockQuote, type QuoteRow, rejectBookedQuote } from './quote-access.js';
-import { attachQuoteBooking, updateQuote } from './quotes.repository.js';
+import { updateQuote } from './quotes.repository.js';
 import type { QuoteBookingInput } from './quotes.schemas.js';
 
 const LINK_BOOKING_LIMIT = { name: 'bookings per quote link', maxHitCount: 10, windowMinutes: 60 };
@@ -60,13 +60,12 @@ export class QuoteBookingsService {
         ...interval,
         status: party === 'garage' ? 'confirmed' : 'requested',
       } as const;
-      const values = { garageId, locationId, customerId, vehicleId, note: input.note };
+      const values = { garageId, locationId, customerId, vehicleId, quoteId, note: input.note };
       const booking = await insertBooking(
         client,
         { ...state, ...values },
         calculateReminderTime(state, this.clock.getCurrentTime()),
       );
-      await attachQuoteBooking(client, quoteId, booking.id);
       await this.bookingNotifier.notifyBookingEvent(client, booking, state.status, party);
       return requireQuoteState(client, quoteId);
     });
@@ -85,11 +84,11 @@ export class QuoteBookingsService {
     });
   }
 
-  /** Cancels the booking of the locked quote, if it has one. */
+  /** Cancels the booking of the locked quote, if it has one. A null `actingParty` notifies nobody. */
   async cancelBooking(
     client: DatabaseClient,
     { booking, locationId }: QuoteRow,
-    actingParty: Party,
+    actingParty: Party | null,
   ): Promise<void> {
     if (booking) {
       const key = { id: booking.id, locationId };

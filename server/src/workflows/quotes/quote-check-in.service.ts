@@ -28,7 +28,8 @@ export class QuoteCheckInService {
 
   /**
    * Locks the quote of `input.quoteId` or `input.bookingId`, if any, and returns the job's `bookingId`.
-   * That defaults to the quote's confirmed booking. A request or a booking for a later day is cancelled.
+   * That defaults to the quote's confirmed booking. A request or a booking for a later day is cancelled
+   * without a notification.
    */
   async claimQuote(
     client: DatabaseClient,
@@ -54,7 +55,7 @@ export class QuoteCheckInService {
     }
     const bookingId = input.bookingId ?? this.findDueBookingId(quote, location);
     if (quote.booking?.id !== bookingId) {
-      await this.quoteBookingsService.cancelBooking(client, quote, 'garage');
+      await this.quoteBookingsService.cancelBooking(client, quote, null);
     }
     return { quote, bookingId };
   }

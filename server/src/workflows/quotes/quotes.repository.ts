@@ -35,17 +35,6 @@ export async function updateQuote(
   await publishJobChange(client, quote);
 }
 
-export async function attachQuoteBooking(
-  client: DatabaseClient,
-  quoteId: string,
-  bookingId: string,
-): Promise<void> {
-  await client.executeStatement('UPDATE bookings SET quote_id = $1 WHERE id = $2', [
-    quoteId,
-    bookingId,
-  ]);
-}
-
 /** Resets `created_at`, from which reports measure a job, and detaches the quote's bookings. */
 export function convertQuoteToJob(
   client: DatabaseClient,

@@ -221,10 +221,16 @@ describe('a sent quote', () => {
     estimate = await sendLines(admin, quote);
   });
 
-  it('is listed without a vehicle', async () => {
+  it('is listed with its vehicle description', async () => {
     expect(await listFollowUps(admin)).toMatchObject([
-      { title: 'Q-000001', amount: 144, vehicle: null },
+      { title: 'Q-000001', amount: 144, vehicle: { model: '2016 Golf TDI' } },
     ]);
+  });
+
+  it('names the described vehicle in its draft', async () => {
+    const { text } = await readBody(admin.get(`/follow-ups/${estimate.id}/draft`));
+
+    expect(text).toContain('quote Q-000001 for your 2016 Golf TDI');
   });
 
   it.each([

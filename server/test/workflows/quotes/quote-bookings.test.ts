@@ -12,7 +12,7 @@ import {
 } from '../../factories/quotes.js';
 import { createOwner } from '../../factories/users.js';
 import { createApiClient, listAllItems, readBody } from '../../support/api-client.js';
-import { useTestServer } from '../../support/test-server.js';
+import { listSentMessages, useTestServer } from '../../support/test-server.js';
 
 const server = useTestServer();
 let admin;
@@ -40,6 +40,11 @@ async function listOrderSuggestions() {
 
 function getBooking({ booking }) {
   return readBody(admin.get(`/bookings/${booking.id}`));
+}
+
+async function listBookingTexts() {
+  const messages = await listSentMessages(server, quote.customerPhone);
+  return messages.map(({ text }) => text).filter((text) => text.includes('Your booking'));
 }
 
 it('requests the approved labour hours from the link', async () => {
@@ -144,6 +149,20 @@ it('cancels a booking for a later day at an early check-in', async () => {
   await checkInQuote();
 
   expect(await getBooking(state)).toMatchObject({ status: 'cancelled' });
+});
+
+it('texts no cancellation at an early check-in', async () => {
+  await bookQuote(admin, quote);
+
+  await checkInQuote();
+
+  expect(await listBookingTexts()).toEqual([expect.stringContaining('is confirmed')]);
+});
+
+it("links to the quote in the booking's confirmation", async () => {
+  await bookQuote(admin, quote);
+
+  expect(await listBookingTexts()).toEqual([expect.stringContaining(quote.trackingUrl)]);
 });
 
 it('rejects a second check-in', async () => {

@@ -31,7 +31,7 @@ function FollowUpSummary({ followUp }: { followUp: FollowUp }): ReactElement {
   const { currency } = useCurrentGarage();
   const now = useCurrentTime();
   const isNarrow = useIsNarrowWindow();
-  const subject = vehicle && kind !== 'overdue_invoice' ? formatModel(vehicle) : followUp.title;
+  const subject = kind === 'overdue_invoice' ? followUp.title : formatModel(vehicle);
 
   function openRecord(): void {
     if (kind === 'service_due') {
@@ -64,7 +64,7 @@ function FollowUpSummary({ followUp }: { followUp: FollowUp }): ReactElement {
           </Text>
         </>
       }
-      leading={!isNarrow && <VehicleDrawing vehicle={vehicle ?? undefined} width={60} />}
+      leading={!isNarrow && <VehicleDrawing vehicle={vehicle} width={60} />}
       trailing={
         amount !== null && <AmountText variant="label" amount={amount} currency={currency} />
       }

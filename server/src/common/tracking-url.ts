@@ -1,0 +1,5 @@
+import type { Config } from './config.js';
+
+export function createTrackingUrl({ webAppUrl }: Config, token: string): string {
+  return new URL(`/t/${token}`, webAppUrl).href;
+}
