@@ -1,7 +1,7 @@
 import { applyPendingMoves } from '@/offline/pending-changes';
 import { usePendingCommands } from '@/offline/use-command-queue';
 import { createListKey } from './query-keys';
-import type { RecommendedWork, Vehicle, VehicleJob } from './schema.generated';
+import type { ImportedService, RecommendedWork, Vehicle, VehicleJob } from './schema.generated';
 import {
   type ApiQuery,
   type PagedQuery,
@@ -27,6 +27,20 @@ export function useVehicleJobs(
   );
   const jobs = query.data?.map((job) => applyPendingMoves(job, commands));
   return query.isPlaceholderData ? query : replaceQueryData(query, jobs);
+}
+
+export function useImportedServices(
+  customerId: string,
+  vehicleId: string,
+  search?: string,
+): PagedQuery<ImportedService> {
+  return usePagedQuery(
+    createListKey('customer', 'imported_services', { vehicleId, search }),
+    (api, cursor) =>
+      api.GET('/customers/{id}/vehicles/{vehicleId}/imported-services', {
+        params: { path: { id: customerId, vehicleId }, query: { search, cursor } },
+      }),
+  );
 }
 
 /** The key includes `odometer` and `odometerUnit`, because `nextService` depends on them. */

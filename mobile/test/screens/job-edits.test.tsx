@@ -2,6 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createCustomer } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createRepeatJob } from '../../../server/test/factories/history';
+import { importFile } from '../../../server/test/factories/imports';
 import { createJob } from '../../../server/test/factories/jobs';
 import { fillFields, pressButton, pressControl, waitUntilAbsent } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
@@ -56,4 +57,20 @@ it("searches the vehicle's history, one tap from the job", async () => {
 
   await waitUntilAbsent('Received · JC-000002');
   expect(screen.getByText('Slipping clutch')).toBeVisible();
+});
+
+it("finds an imported service in the vehicle's history", async () => {
+  await importFile(
+    admin,
+    'history',
+    'Plate,Date,Odometer,Work\nCKTR482,2024-03-03,41200,Timing belt',
+  );
+  await openJobCard();
+  await pressButton(/^View vehicle/);
+  await pressButton('Search history');
+
+  await fillFields({ 'Work, part or job number': 'belt' });
+
+  await waitUntilAbsent('Slipping clutch');
+  expect(screen.getByText('Mar 3, 2024 · 41,200 km · imported')).toBeVisible();
 });

@@ -8,15 +8,29 @@ function getVinKey(vin: string | null | undefined): string {
   return normalizeSearchText(vin ?? '');
 }
 
+/** Omits the vehicles with an empty key. */
+function indexVehicles(
+  vehicles: ImportTarget[],
+  getKey: (vehicle: ImportTarget) => string,
+): Map<string, ImportTarget[]> {
+  const vehiclesByKey = new Map<string, ImportTarget[]>();
+  for (const vehicle of vehicles) {
+    const key = getKey(vehicle);
+    if (key) {
+      vehiclesByKey.set(key, [...(vehiclesByKey.get(key) ?? []), vehicle]);
+    }
+  }
+  return vehiclesByKey;
+}
+
 /**
  * The lookup matches by VIN, or else by plate among the `vehicles` without a conflicting VIN.
  * A transferred vehicle resolves to the row of its current owner.
  */
 export function createVehicleLookup(vehicles: ImportTarget[]): VehicleLookup {
-  const vehiclesByVin = Map.groupBy(vehicles, ({ vin }) => getVinKey(vin));
-  const vehiclesByPlate = Map.groupBy(vehicles, ({ plateKey }) => plateKey);
+  const vehiclesByVin = indexVehicles(vehicles, ({ vin }) => getVinKey(vin));
+  const vehiclesByPlate = indexVehicles(vehicles, ({ plateKey }) => plateKey);
   const successorsById = new Map(vehicles.map((vehicle) => [vehicle.previousVehicleId, vehicle]));
-  vehiclesByVin.delete('');
 
   function getCurrentRow(vehicle: ImportTarget): ImportTarget {
     const successor = successorsById.get(vehicle.id);

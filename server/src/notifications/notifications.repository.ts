@@ -3,8 +3,11 @@ import type { PendingDelivery } from './deliveries.repository.js';
 import type { Notification } from './notifications.schemas.js';
 
 export interface Message extends Pick<Notification, 'kind' | 'refId' | 'title' | 'text'> {
-  /** `customer` marks an email that belongs to no job, and `part_order` one to a supplier. */
-  refType: Notification['refType'] | 'customer' | 'part_order';
+  /**
+   * `customer` marks an email that belongs to no job, `part_order` one to a supplier, and
+   * `imported_service` a follow-up SMS without a job.
+   */
+  refType: Notification['refType'] | 'customer' | 'imported_service' | 'part_order';
   /** Set on a garage's message to its customer. */
   customerId?: string;
   /** Set on a message to staff or to a supplier. */

@@ -24,8 +24,8 @@ export function useArchiveMenuItems(customer: Customer, vehicle?: Vehicle): Menu
     const isConfirmed = await requestConfirmation({
       title: `Delete ${recordName}?`,
       message: vehicle
-        ? 'This can’t be undone.'
-        : 'Their vehicles are deleted too. This can’t be undone.',
+        ? 'Any imported history is deleted too. This can’t be undone.'
+        : 'Their vehicles and any imported history are deleted too. This can’t be undone.',
       confirmLabel: 'Delete',
     });
     if (isConfirmed) {

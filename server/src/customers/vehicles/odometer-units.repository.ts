@@ -58,8 +58,8 @@ export async function changeJobUnits(
 }
 
 /**
- * Sets `unit` on the row's readings, log entries and own reminders, with the numbers that they have
- * in `previousUnit`. A conversion needs no write, because queries convert these to the vehicle's unit.
+ * Sets `unit` on the row's readings, log entries, imported services and own reminders, with the
+ * numbers that they have in `previousUnit`. A conversion needs no write, because each row has its unit.
  */
 export async function relabelDistances(
   client: DatabaseClient,
@@ -75,6 +75,10 @@ export async function relabelDistances(
        UPDATE service_records
        SET odometer_unit = $3, odometer = convert_distance(odometer, odometer_unit, $2)
        WHERE vehicle_id = $1 AND job_id IS NULL
+     ), changed_imports AS (
+       UPDATE imported_services
+       SET odometer_unit = $3, odometer = convert_distance(odometer, odometer_unit, $2)
+       WHERE vehicle_id = $1
      )
      UPDATE reminders
      SET odometer_unit = $3, due_odometer = convert_distance(due_odometer, odometer_unit, $2),

@@ -8,6 +8,8 @@ import type { FollowUp } from './follow-ups.schemas.js';
 export interface FollowUpSource {
   kind: FollowUp['kind'];
   isUrgent?: boolean;
+  /** The id is that of an imported service, and job_id is null. */
+  isImported?: boolean;
   sql: string;
 }
 
@@ -32,6 +34,27 @@ const DUE_SERVICES = `
   WHERE job_location_id = scope.id AND is_due_for_garage AND NOT is_superseded
     AND coalesce(due_date, '2999-12-31') >= scope.scan_start_date
     AND ${createUnbookedCondition('reminders.vehicle_id')}`;
+
+const ADVANCE_NOTICE_DAYS = 14;
+
+/**
+ * A vehicle's newest imported entry, unless a later job has set a next service. Among the entries
+ * of one date, the earliest next_due_date applies.
+ */
+const DUE_IMPORTED_SERVICES = `
+  SELECT id, NULL::uuid AS job_id, next_due_date AS sort_key, next_due_date AS date,
+    description AS title, NULL AS amount, NULL AS remaining_distance, NULL AS odometer_unit
+  FROM imported_services AS service
+  WHERE location_id = scope.id
+    AND next_due_date BETWEEN scope.scan_start_date AND scope.today + ${ADVANCE_NOTICE_DAYS}
+    AND id = (
+      SELECT id FROM imported_services
+      WHERE vehicle_id = ANY (list_ownership_chain_ids(service.vehicle_id))
+      ORDER BY date DESC, next_due_date, id LIMIT 1)
+    AND NOT EXISTS (
+      SELECT FROM reminders JOIN service_records ON service_records.id = service_record_id
+      WHERE reminders.vehicle_id = service.vehicle_id AND service_records.date >= service.date)
+    AND ${createUnbookedCondition('service.vehicle_id')}`;
 
 const UNANSWERED_QUOTES = `
   SELECT estimates.id, job_id, expiry_date AS sort_key,
@@ -79,5 +102,6 @@ export const FOLLOW_UP_SOURCES: FollowUpSource[] = [
   { kind: 'unanswered_quote', sql: UNANSWERED_QUOTES },
   { kind: 'overdue_invoice', sql: OVERDUE_INVOICES },
   { kind: 'service_due', sql: DUE_SERVICES },
+  { kind: 'service_due', isImported: true, sql: DUE_IMPORTED_SERVICES },
   createDeclinedWorkSource(false),
 ];

@@ -90,8 +90,8 @@ export class FollowUpTextsService implements OnModuleInit {
     const link = this.createLink(followUp);
     const message: Message = {
       kind,
-      refType: 'owner_job',
-      refId: jobId,
+      refType: jobId ? 'owner_job' : 'imported_service',
+      refId: jobId ?? id,
       customerId,
       title: garageName,
       text: text ?? createDraftText(followUp, link),

@@ -55,11 +55,19 @@ function selectEntries(source: FollowUpSource, condition: string, columns = 'pag
   ) AS page`;
 }
 
+/** Supplies the columns of `jobs` that `selectFollowUps` reads. */
+const JOIN_IMPORTED_SERVICE = `JOIN (
+  SELECT imported_services.id, location_id, vehicle_id, garage_id,
+    garage_customer_id AS customer_id, '' AS tracking_token
+  FROM imported_services JOIN vehicles ON vehicles.id = vehicle_id
+) AS jobs ON jobs.id = entry.id`;
+
 function selectFollowUps(source: FollowUpSource, condition: string): string {
   return `${WITH_SCOPE}
     SELECT entry.*, '${source.kind}' AS kind, ${source.isUrgent ?? false} AS is_urgent,
       ${FOLLOW_UP_SOURCES.indexOf(source)} AS source_index,
-      jobs.location_id, jobs.customer_id, jobs.tracking_token, ${JOB_OWNER_ID} AS owner_user_id,
+      jobs.location_id, jobs.customer_id, jobs.tracking_token,
+      ${source.isImported ? 'NULL' : JOB_OWNER_ID} AS owner_user_id,
       garages.name AS garage_name, garages.currency, customers.name AS customer_name,
       coalesce(customers.phone, customers.alternate_phone) AS customer_phone,
       ${SMS_CONSENT_JSON} AS sms_consent,
@@ -69,7 +77,7 @@ function selectFollowUps(source: FollowUpSource, condition: string): string {
        WHERE ref_id = jobs.id AND customer_id = jobs.customer_id AND kind = '${source.kind}'
        ORDER BY created_at DESC LIMIT 1) AS last_text
     FROM (${selectEntries(source, condition)} ORDER BY page.sort_key, page.id LIMIT $rowLimit) AS entry
-    JOIN jobs ON jobs.id = entry.job_id
+    ${source.isImported ? JOIN_IMPORTED_SERVICE : 'JOIN jobs ON jobs.id = entry.job_id'}
     JOIN garages ON garages.id = jobs.garage_id
     JOIN customers ON customers.id = jobs.customer_id
     LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
@@ -153,8 +161,8 @@ export function listUntextedServices(
           WHERE ref_id = jobs.id AND customer_id = customers.id AND kind = 'service_due')
       FROM jobs JOIN customers ON customers.id = jobs.customer_id
       WHERE jobs.id = entry.job_id)`;
-  const statements = FOLLOW_UP_SOURCES.filter(({ kind }) => kind === 'service_due').map((source) =>
-    selectFollowUps(source, condition),
-  );
+  const statements = FOLLOW_UP_SOURCES.filter(
+    ({ kind, isImported }) => kind === 'service_due' && !isImported,
+  ).map((source) => selectFollowUps(source, condition));
   return collectRows(client, statements, scope, rowLimit);
 }

@@ -16,7 +16,9 @@ const kindSchema = z
 
 export const followUpSchema = z
   .object({
-    id: idSchema.describe("The ID of the reminder, job, quote's estimate or invoice"),
+    id: idSchema.describe(
+      "The ID of the reminder, imported service, job, quote's estimate or invoice",
+    ),
     kind: kindSchema,
     title: z.string().describe("The reminder's title, the declined work, or the document's number"),
     date: z
@@ -32,7 +34,7 @@ export const followUpSchema = z
     isUrgent: z.boolean().describe('True for declined work on an urgent inspection finding'),
     status: z.enum(['open', 'snoozed', 'done']),
     statusDate: z.string().nullable().describe('The end of a snooze, or the date of completion'),
-    jobId: idSchema,
+    jobId: idSchema.nullable().describe('Null for an imported service'),
     timeZone: z.string(),
     customerId: idSchema,
     customerName: z.string(),

@@ -34,7 +34,7 @@ function FollowUpSummary({ followUp }: { followUp: FollowUp }): ReactElement {
   const subject = kind === 'overdue_invoice' ? followUp.title : formatModel(vehicle);
 
   function openRecord(): void {
-    if (kind === 'service_due') {
+    if (kind === 'service_due' || jobId === null) {
       navigation.navigate('Customer', { customerId });
     } else if (kind === 'overdue_invoice') {
       navigation.navigate('Invoice', { invoiceId: id });

@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { useVehicleJobs } from '@/api/vehicle-history';
 import { Button } from '@/components/ui/button';
 import { Column, Row } from '@/components/ui/layout';
 import { NO_MATCHES } from '@/components/ui/paged-list';
@@ -21,7 +20,6 @@ export function VehicleHistorySearch({
   onClose,
 }: VehicleHistorySearchProps): ReactElement {
   const { searchText, setSearchText, search } = useSearch();
-  const query = useVehicleJobs(customerId, vehicleId, search);
   return (
     <ScrollContent>
       <Row>
@@ -35,7 +33,12 @@ export function VehicleHistorySearch({
         </Column>
         <Button label="Done" variant="link" isCompact onPress={onClose} />
       </Row>
-      <VehicleJobTimeline query={query} customerId={customerId} emptyState={NO_MATCHES} />
+      <VehicleJobTimeline
+        customerId={customerId}
+        vehicleId={vehicleId}
+        search={search}
+        emptyState={NO_MATCHES}
+      />
     </ScrollContent>
   );
 }

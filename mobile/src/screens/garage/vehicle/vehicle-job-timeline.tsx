@@ -1,15 +1,16 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { VehicleJob } from '@/api/schema.generated';
-import type { PagedQuery } from '@/api/use-api-query';
+import type { ImportedService, VehicleJob } from '@/api/schema.generated';
+import { useImportedServices, useVehicleJobs } from '@/api/vehicle-history';
 import { LoadMoreButton } from '@/components/ui/load-more-button';
 import { QueryState } from '@/components/ui/query-state';
 import { StateMessage, type StateMessageProps } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
 import { STAGE_APPEARANCE } from '@/constants/stages';
+import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatDay } from '@/lib/dates';
+import { formatCalendarDate, formatDay } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
@@ -26,20 +27,46 @@ function formatJobDetail(job: VehicleJob, now: Date): string {
   );
 }
 
+function createImportedEntry(service: ImportedService): TimelineEntry {
+  const { odometer, total, documentNumber, nextDueDate } = service;
+  const footerText = joinDetails(
+    documentNumber && `No. ${documentNumber}`,
+    nextDueDate && `Next due ${formatCalendarDate(nextDueDate)}`,
+  );
+  return {
+    id: service.id,
+    color: colors.textMuted,
+    title: service.description,
+    amountLabel: total === null ? undefined : formatMoney(total, service.currency),
+    detail: joinDetails(
+      formatCalendarDate(service.date),
+      odometer === null ? null : formatDistance(odometer, service.odometerUnit),
+      'imported',
+    ),
+    footer: footerText !== '' && <Text variant="caption">{footerText}</Text>,
+  };
+}
+
 interface VehicleJobTimelineProps {
-  query: PagedQuery<VehicleJob>;
   /** A job of any other customer is labelled as a previous owner's. */
   customerId: string;
+  vehicleId: string;
+  search?: string;
   emptyState: StateMessageProps;
 }
 
+/** Lists the jobs, and after their last page the imported services. */
 export function VehicleJobTimeline({
-  query,
   customerId,
+  vehicleId,
+  search,
   emptyState,
 }: VehicleJobTimelineProps): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
+  const jobsQuery = useVehicleJobs(customerId, vehicleId, search);
+  const importedQuery = useImportedServices(customerId, vehicleId, search);
+  const services = jobsQuery.hasNextPage ? [] : (importedQuery.data ?? []);
 
   function createEntry(job: VehicleJob): TimelineEntry {
     const hasAmount = job.invoice !== null || (job.stage !== 'cancelled' && job.total > 0);
@@ -57,17 +84,25 @@ export function VehicleJobTimeline({
   }
 
   return (
-    <QueryState query={query} isInline>
-      {(jobs) =>
-        jobs.length === 0 ? (
-          <StateMessage {...emptyState} />
-        ) : (
+    <QueryState query={jobsQuery} isInline>
+      {(jobs) => {
+        const entries = [...jobs.map(createEntry), ...services.map(createImportedEntry)];
+        const isEmpty = entries.length === 0;
+        return (
           <>
-            <Timeline entries={jobs.map(createEntry)} />
-            <LoadMoreButton query={query} label="Show earlier jobs" />
+            {!isEmpty && <Timeline entries={entries} />}
+            <LoadMoreButton
+              query={jobsQuery.hasNextPage ? jobsQuery : importedQuery}
+              label="Show earlier jobs"
+            />
+            {(isEmpty || importedQuery.isError) && (
+              <QueryState query={importedQuery} isInline>
+                {() => isEmpty && <StateMessage {...emptyState} />}
+              </QueryState>
+            )}
           </>
-        )
-      }
+        );
+      }}
     </QueryState>
   );
 }

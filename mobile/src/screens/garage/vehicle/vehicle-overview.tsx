@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import type { Customer } from '@/api/schema.generated';
-import { useVehicleJobs } from '@/api/vehicle-history';
+import { useImportedServices, useVehicleJobs } from '@/api/vehicle-history';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -25,6 +25,8 @@ interface VehicleOverviewProps {
 export function VehicleOverview({ customer, vehicle }: VehicleOverviewProps): ReactElement {
   const navigation = useNavigation();
   const jobsQuery = useVehicleJobs(customer.id, vehicle.id);
+  const importedQuery = useImportedServices(customer.id, vehicle.id);
+  const hasHistory = [jobsQuery, importedQuery].some(({ data }) => data?.length);
   const [isSearching, setIsSearching] = useState(false);
   const params = { customerId: customer.id, vehicleId: vehicle.id };
   const searchAction = {
@@ -41,8 +43,8 @@ export function VehicleOverview({ customer, vehicle }: VehicleOverviewProps): Re
       <ScrollContent>
         <VehicleSummaryCard vehicle={vehicle} />
         <RecommendedWorkCard customerId={customer.id} vehicle={vehicle} />
-        <Section title="History" action={jobsQuery.data?.length ? searchAction : undefined}>
-          <VehicleJobTimeline query={jobsQuery} customerId={customer.id} emptyState={NO_JOBS} />
+        <Section title="History" action={hasHistory ? searchAction : undefined}>
+          <VehicleJobTimeline {...params} emptyState={NO_JOBS} />
         </Section>
       </ScrollContent>
       {!vehicle.isArchived && !customer.isArchived && (
