@@ -2,6 +2,7 @@ import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
 import { requireFound } from '../../common/errors/api-error.js';
+import { VEHICLE_SUMMARY_JSON } from '../../customers/vehicles/vehicles.repository.js';
 import { JOB_VEHICLE_JSON } from '../../jobs/job-views.repository.js';
 import { JOB_OWNER_ID } from '../../jobs/jobs.repository.js';
 import { SMS_CONSENT_JSON } from '../../notifications/sms-consent.repository.js';
@@ -71,7 +72,7 @@ function selectFollowUps(source: FollowUpSource, condition: string): string {
       garages.name AS garage_name, garages.currency, customers.name AS customer_name,
       coalesce(customers.phone, customers.alternate_phone) AS customer_phone,
       ${SMS_CONSENT_JSON} AS sms_consent,
-      ${JOB_VEHICLE_JSON} AS vehicle,
+      ${source.isImported ? VEHICLE_SUMMARY_JSON : JOB_VEHICLE_JSON} AS vehicle,
       (SELECT json_build_object('createdAt', created_at, 'isFailed', status = 'failed')
        FROM notifications
        WHERE ref_id = jobs.id AND customer_id = jobs.customer_id AND kind = '${source.kind}'
