@@ -1,32 +1,41 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { CustomerInput } from './customers.schemas.js';
 
-export type ImportedCustomer = CustomerInput & { id: string; phone: string; searchText: string };
+/** The details by which an import recognizes a customer. `phone` is never an unconfirmed one. */
+export type CustomerIdentity = Pick<
+  CustomerInput,
+  'name' | 'phone' | 'alternatePhone' | 'email' | 'address'
+> & { id: string; plateKeys: string[] };
+
+export type ImportedCustomer = CustomerInput &
+  CustomerIdentity & { searchText: string; isArchived: boolean };
 
 const INPUT = `json_to_recordset($2) AS input (id uuid, name text, phone text, email text,
   address text, "isSmsRefused" boolean, "searchText" text, "alternatePhone" text, note text,
-  "isTaxExempt" boolean, "taxId" text, "paymentTermsDays" integer)`;
+  "isTaxExempt" boolean, "taxId" text, "paymentTermsDays" integer, "isArchived" boolean)`;
 
-const SELECT_BY_PHONE = `SELECT id FROM customers
-  WHERE garage_id = $1 AND phone = ANY ($2) AND NOT is_phone_unconfirmed`;
-
-export function countExistingCustomers(
+/** Includes archived customers and vehicles. */
+export function listCustomerIdentities(
   client: DatabaseClient,
   garageId: string,
-  phones: string[],
-): Promise<number> {
-  return client.executeStatement(SELECT_BY_PHONE, [garageId, phones]);
+): Promise<CustomerIdentity[]> {
+  return client.queryRows(
+    `SELECT id, name, CASE WHEN NOT is_phone_unconfirmed THEN phone END AS phone, alternate_phone,
+       email, address,
+       ARRAY(SELECT plate_key FROM vehicles WHERE garage_customer_id = customers.id) AS plate_keys
+     FROM customers WHERE garage_id = $1 ORDER BY id`,
+    [garageId],
+  );
 }
 
 /** Returns the IDs of the customers that are linked to an account. */
-export async function lockLinkedCustomersByPhone(
+export async function lockLinkedCustomers(
   client: DatabaseClient,
-  garageId: string,
-  phones: string[],
+  customerIds: string[],
 ): Promise<string[]> {
   const customers = await client.queryRows<{ id: string }>(
-    `${SELECT_BY_PHONE} AND linked_user_id IS NOT NULL FOR NO KEY UPDATE`,
-    [garageId, phones],
+    'SELECT id FROM customers WHERE id = ANY ($1) AND linked_user_id IS NOT NULL FOR NO KEY UPDATE',
+    [customerIds],
   );
   return customers.map((customer) => customer.id);
 }
@@ -43,13 +52,13 @@ export function insertMissingCustomers(
   client: DatabaseClient,
   garageId: string,
   customers: ImportedCustomer[],
-): Promise<{ phone: string }[]> {
+): Promise<{ id: string }[]> {
   return client.queryRows(
     `INSERT INTO customers (garage_id, id, name, phone, email, address, is_sms_refused, search_text,
-       alternate_phone, note, is_tax_exempt, tax_id, payment_terms_days)
+       alternate_phone, note, is_tax_exempt, tax_id, payment_terms_days, is_archived)
      SELECT $1, * FROM ${INPUT}
      ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING
-     RETURNING phone`,
+     RETURNING id`,
     [garageId, JSON.stringify(customers)],
   );
 }
@@ -61,14 +70,12 @@ export async function updateContactDetails(
 ): Promise<void> {
   await client.executeStatement(
     `UPDATE customers
-     SET email = input.email, address = input.address, is_sms_refused = "isSmsRefused",
+     SET phone = input.phone, email = input.email, address = input.address,
+       is_sms_refused = "isSmsRefused",
        search_text = "searchText", alternate_phone = "alternatePhone", note = input.note,
        is_tax_exempt = "isTaxExempt", tax_id = "taxId", payment_terms_days = "paymentTermsDays"
      FROM ${INPUT}
-     WHERE customers.id = (
-       SELECT id FROM customers
-       WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed
-     )`,
+     WHERE customers.id = input.id AND garage_id = $1`,
     [garageId, JSON.stringify(customers)],
   );
 }

@@ -1,3 +1,5 @@
+import { Decimal } from 'decimal.js';
+import { getCurrencyDecimals } from '../common/currencies.js';
 import type { OdometerUnit } from '../customers/vehicles/vehicles.schemas.js';
 import {
   findOdometerUnit,
@@ -9,41 +11,88 @@ import type { ImportTable } from './import-table.js';
 import type { ImportField, ImportOptions, ImportQuestion } from './imports.schemas.js';
 import type { Cell, SheetRow } from './spreadsheet-reader.js';
 
-type FormatParameter = ImportQuestion['parameter'];
+type FormatParameter = keyof typeof INTERPRETERS;
 
 const INTERPRETERS = { dateOrder: interpretDate, decimalSeparator: interpretNumber };
 const DECIMAL_FIELDS: ImportField[] = ['qty', 'cost', 'price', 'minQty'];
+const QUANTITY_DECIMAL_COUNT = 3;
+
+export interface LabelledCell {
+  text: string;
+  /** The row's cell in the column's label column, or else the header. */
+  label: string;
+}
+
+function roundCell(cell: Cell | undefined, decimalCount: number): Cell | undefined {
+  return typeof cell === 'number' && !Number.isInteger(cell)
+    ? new Decimal(cell).toDecimalPlaces(decimalCount, Decimal.ROUND_HALF_UP).toNumber()
+    : cell;
+}
+
+/** Returns the index of each header's label column ("Phone 1 - Label" for "Phone 1 - Value"), or -1. */
+function listLabelIndexes(headers: string[]): number[] {
+  const labelledNames = headers.map((header) => /^(.+?)[ _-]*(label|type)$/i.exec(header)?.[1]);
+  return headers.map((header) =>
+    labelledNames.indexOf(header.replace(/[ _-]*(value|number)$/i, '')),
+  );
+}
 
 /** Converts cells to values. A blank cell is undefined, and unreadable text stays text. */
 export class CellReader {
   /** The first ambiguous value of each format parameter that has no option set. */
   readonly questions = new Map<FormatParameter, ImportQuestion>();
   private readonly formatsByField = new Map<ImportField, string[]>();
+  private readonly labelIndexes: number[];
 
   constructor(
     private readonly table: ImportTable,
     private readonly options: ImportOptions,
-  ) {}
+  ) {
+    this.labelIndexes = listLabelIndexes(table.headers);
+  }
 
   readText(row: SheetRow, field: ImportField): string | undefined {
     return this.getCell(row, field)?.toString();
   }
 
-  /** In a whole number, a separator before three digits can only group thousands. */
+  /** Returns the non-empty cells of all columns of `field`. */
+  listCells(row: SheetRow, field: ImportField): LabelledCell[] {
+    return (this.table.indexesByField.get(field) ?? []).flatMap((index) => {
+      const text = String(row.cells[index] ?? '');
+      const label = row.cells[this.labelIndexes[index] ?? -1] || this.table.headers[index];
+      return text ? { text, label: String(label) } : [];
+    });
+  }
+
+  joinTexts(row: SheetRow, field: ImportField, separator: string): string | undefined {
+    const texts = this.listCells(row, field).map(({ text }) => text);
+    return [...new Set(texts)].join(separator) || undefined;
+  }
+
+  /** Rounds a fraction. In a whole number, a separator before three digits can only group thousands. */
   readInteger(row: SheetRow, field: ImportField): Cell | undefined {
     const cell = this.getCell(row, field);
     if (typeof cell !== 'string') {
-      return cell;
+      return roundCell(cell, 0);
     }
     if (/^\d+$/.test(cell)) {
       return Number(cell);
     }
     const results = interpretNumber(cell).map(({ result }) => Number(result));
-    return results.length > 0 ? Math.max(...results) : cell;
+    return results.length > 0 ? roundCell(Math.max(...results), 0) : cell;
   }
 
-  readDecimal(row: SheetRow, field: ImportField): Cell | undefined {
-    return this.readFormattedValue(row, field, 'decimalSeparator');
+  readDecimal(
+    row: SheetRow,
+    field: ImportField,
+    decimalCount = QUANTITY_DECIMAL_COUNT,
+  ): Cell | undefined {
+    return roundCell(this.readFormattedValue(row, field, 'decimalSeparator'), decimalCount);
+  }
+
+  /** Rounds to the minor unit of `currency`. */
+  readAmount(row: SheetRow, field: ImportField, currency: string): Cell | undefined {
+    return this.readDecimal(row, field, getCurrencyDecimals(currency));
   }
 
   readDate(row: SheetRow, field: ImportField = 'date'): Cell | undefined {

@@ -7,8 +7,12 @@ export type Interpretation = ImportQuestion['options'][number];
 
 const MAX_VALUE_LENGTH = 60;
 const CURRENCY_CODES = Intl.supportedValuesOf('currency').join('|');
+const CURRENCY_ABBREVIATIONS = 'rs|rp|rm|kr|kč|zł|ft|lei|s?fr|[ktu]shs?|dhs?|tk|tl|лв|руб|грн';
+const CURRENCY_NAMES = '(dollar|euro|pound|rupee|peso|franc|dirham)s?|rand|yen|yuan|円|元|원';
+const CURRENCY_WORDS = `${CURRENCY_NAMES}|${CURRENCY_CODES}|(${CURRENCY_ABBREVIATIONS})\\.?`;
+/** Keeps the cent sign, because 50¢ is not 50. The prefix R is the rand's symbol. */
 const UNIT_PATTERN = new RegExp(
-  `[a-z]{0,2}\\p{Sc}|^(${CURRENCY_CODES})|(${CURRENCY_CODES}|kms?|mi|miles|pcs)$`,
+  `[a-z]{0,2}(?!¢)\\p{Sc}|^(${CURRENCY_WORDS}|r)|(${CURRENCY_WORDS}|kms?|mi|miles|pcs|each|ea|[/,.]-)$`,
   'giu',
 );
 const NUMBER_FORMATS = [

@@ -8,22 +8,23 @@ import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import {
-  countExistingCustomers,
   insertMissingCustomers,
+  listCustomerIdentities,
   lockCustomerImport,
-  lockLinkedCustomersByPhone,
+  lockLinkedCustomers,
   refreshPlannerStatistics,
   updateContactDetails,
 } from '../customers/customer-imports.repository.js';
 import { LinkingService } from '../customers/linking/linking.service.js';
 import {
-  countExistingVehicles,
   type ImportedVehicle,
   insertMissingVehicles,
 } from '../customers/vehicles/vehicle-imports.repository.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
 import { type CustomerFile, type CustomerRecord, openCustomerFile } from './customer-parser.js';
+import { readTable } from './import-table.js';
 import type { GarageImportQuery, ImportResult } from './imports.schemas.js';
+import { CUSTOMER_LAYOUT } from './table-layouts.js';
 
 const READ_AHEAD_BATCH_COUNT = 2;
 const MIN_ANALYZE_ROW_COUNT = 1000;
@@ -34,17 +35,11 @@ function listVehicles(records: CustomerRecord[]): ImportedVehicle[] {
   return records.flatMap(({ vehicle }) => vehicle ?? []);
 }
 
-async function countMissingRecords(
-  client: DatabaseClient,
-  garageId: string,
-  { parser, customersByPhone }: CustomerFile,
-): Promise<CreatedCounts> {
-  const vehicles = listVehicles(await parser.parseAllRows());
-  const phones = [...customersByPhone.keys()];
+async function countMissingRecords({ parser }: CustomerFile): Promise<CreatedCounts> {
+  const records = await parser.parseAllRows();
   return {
-    createdCount: phones.length - (await countExistingCustomers(client, garageId, phones)),
-    createdVehicleCount:
-      vehicles.length - (await countExistingVehicles(client, garageId, vehicles)),
+    createdCount: records.filter(({ customer }) => customer).length,
+    createdVehicleCount: listVehicles(records).length,
   };
 }
 
@@ -58,26 +53,24 @@ async function insertMissingRecords(
   const batches: AsyncIterable<CustomerRecord[]> = Readable.from(parser.parseBatches(), {
     highWaterMark: READ_AHEAD_BATCH_COUNT,
   });
-  const createdPhones = new Set<string>();
+  const createdIds = new Set<string>();
   let createdVehicleCount = 0;
   let hasRefreshedStatistics = false;
   for await (const records of batches) {
-    const customers = records.map(({ customer }) => customer);
-    for (const { phone } of await insertMissingCustomers(client, garageId, customers)) {
-      createdPhones.add(phone);
+    const customers = records.flatMap(({ customer }) => customer ?? []);
+    for (const { id } of await insertMissingCustomers(client, garageId, customers)) {
+      createdIds.add(id);
     }
-    const vehicles = listVehicles(records).map((vehicle) =>
-      createdPhones.has(vehicle.phone) ? vehicle : { ...vehicle, customerId: null },
-    );
-    createdVehicleCount += await insertMissingVehicles(client, garageId, vehicles, now);
+    const vehicles = listVehicles(records);
+    createdVehicleCount += await insertMissingVehicles(client, garageId, vehicles, createdIds, now);
     if (!hasRefreshedStatistics && createdVehicleCount >= MIN_ANALYZE_ROW_COUNT) {
       await refreshPlannerStatistics(client);
       hasRefreshedStatistics = true;
     }
   }
-  const customers = [...mergedCustomers].filter(({ phone }) => createdPhones.has(phone));
+  const customers = [...mergedCustomers].filter(({ id }) => createdIds.has(id));
   await updateContactDetails(client, garageId, customers);
-  return { createdCount: createdPhones.size, createdVehicleCount };
+  return { createdCount: createdIds.size, createdVehicleCount };
 }
 
 /** Idempotent: inserts missing records, and leaves existing ones unchanged. */
@@ -97,37 +90,41 @@ export class CustomerImportsService {
     const locationId = requireLocationInScope(staff, query.locationId);
     const [location] = await listLocationsById(this.database, [locationId]);
     const { countryCode } = requireFound(location, 'location', { locationId });
-    const file = await openCustomerFile(content, query, countryCode, this.clock.getCurrentTime());
-    const counts = query.dryRun
-      ? await countMissingRecords(this.database, staff.garageId, file)
-      : await this.storeFile(staff, file);
-    const existingCount = file.customersByPhone.size - counts.createdCount;
-    return { ...file.parser.createReport(), ...counts, existingCount };
+    const { garageId } = staff;
+    const table = await readTable(content, CUSTOMER_LAYOUT, query);
+    const importTable = async (client: DatabaseClient): Promise<ImportResult> => {
+      const existingCustomers = await listCustomerIdentities(client, garageId);
+      const now = this.clock.getCurrentTime();
+      const file = openCustomerFile(table, { ...query, countryCode }, existingCustomers, now);
+      const counts = query.dryRun
+        ? await countMissingRecords(file)
+        : await this.storeFile(client, garageId, file);
+      const existingCount = file.customers.size - counts.createdCount;
+      return { ...file.parser.createReport(), ...counts, existingCount };
+    };
+    return query.dryRun
+      ? importTable(this.database)
+      : this.database.runTransaction(staff, async (client) => {
+          await lockCustomerImport(client, garageId);
+          return importTable(client);
+        });
   }
 
-  private storeFile(staff: Staff, file: CustomerFile): Promise<CreatedCounts> {
-    const { garageId } = staff;
-    return this.database.runTransaction(staff, async (client) => {
-      await lockCustomerImport(client, garageId);
-      const counts = await insertMissingRecords(
-        client,
-        garageId,
-        file,
-        this.clock.getCurrentTime(),
-      );
-      const phones = [...file.customersByPhone.keys()];
-      await this.linkingService.linkCustomersByPhone(client, phones);
-      const linkedCustomerIds = await lockLinkedCustomersByPhone(client, garageId, phones);
-      await this.linkingService.linkVehicles(client, linkedCustomerIds);
-      await publishChange(client, 'customer', garageId, [garageId]);
-      const { createdCount: rowCount, createdVehicleCount: vehicleCount = 0 } = counts;
-      if (rowCount + vehicleCount > 0) {
-        await recordChange(client, {
-          entity: 'customer_import',
-          after: { rowCount, vehicleCount },
-        });
-      }
-      return counts;
-    });
+  private async storeFile(
+    client: DatabaseClient,
+    garageId: string,
+    file: CustomerFile,
+  ): Promise<CreatedCounts> {
+    const counts = await insertMissingRecords(client, garageId, file, this.clock.getCurrentTime());
+    const customerIds = [...file.customers].map(({ id }) => id);
+    const phones = [...file.customers].flatMap(({ phone }) => phone ?? []);
+    await this.linkingService.linkCustomersByPhone(client, phones);
+    await this.linkingService.linkVehicles(client, await lockLinkedCustomers(client, customerIds));
+    await publishChange(client, 'customer', garageId, [garageId]);
+    const { createdCount: rowCount, createdVehicleCount: vehicleCount = 0 } = counts;
+    if (rowCount + vehicleCount > 0) {
+      await recordChange(client, { entity: 'customer_import', after: { rowCount, vehicleCount } });
+    }
+    return counts;
   }
 }

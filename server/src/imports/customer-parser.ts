@@ -1,167 +1,140 @@
-import { z } from 'zod';
-import { parsePhone } from '../common/phone.js';
-import { noteSchema, phoneInputSchema } from '../common/schemas.js';
 import { normalizeSearchText } from '../common/search-text.js';
 import { generateUuidV7 } from '../common/uuid-v7.js';
-import type { ImportedCustomer } from '../customers/customer-imports.repository.js';
+import type {
+  CustomerIdentity,
+  ImportedCustomer,
+} from '../customers/customer-imports.repository.js';
 import { createSearchText } from '../customers/customer-rules.js';
-import { customerInputSchema } from '../customers/customers.schemas.js';
 import type { ImportedVehicle } from '../customers/vehicles/vehicle-imports.repository.js';
+import { getPlateKey } from '../customers/vehicles/vehicle-rules.js';
+import { CustomerIndex } from './customer-index.js';
 import {
-  getDefaultOdometerUnit,
-  getMaxModelYear,
-  getPlateKey,
-} from '../customers/vehicles/vehicle-rules.js';
-import { vehicleInputSchema } from '../customers/vehicles/vehicles.schemas.js';
-import type { CellReader } from './cell-reader.js';
-import { readTable } from './import-table.js';
+  createCustomerRowSchema,
+  type CustomerRow,
+  OMITTABLE_CUSTOMER_KEYS,
+  readCustomerRow,
+} from './customer-row.js';
+import type { ImportTable } from './import-table.js';
 import type { ImportOptions } from './imports.schemas.js';
 import { RecordParser } from './record-parser.js';
-import type { SheetRow } from './spreadsheet-reader.js';
-import { CUSTOMER_LAYOUT } from './table-layouts.js';
-
-const NAME_PART_FIELDS = ['firstName', 'middleName', 'lastName'] as const;
 
 export interface CustomerRecord {
-  customer: ImportedCustomer;
+  /** Present only in the first row of a new customer. */
+  customer?: ImportedCustomer;
+  /** Absent if the customer already has the plate. */
   vehicle?: ImportedVehicle;
 }
 
 /** `parser` fills the two collections as it parses the rows. */
 export interface CustomerFile {
   parser: RecordParser<CustomerRecord>;
-  customersByPhone: Map<string, ImportedCustomer>;
-  /** The customers with several rows. A later row supplies the details that earlier ones lack. */
+  /** The new and existing customers that the file names. */
+  customers: Set<CustomerIdentity>;
+  /** The new customers with several rows. A later row supplies the details that earlier ones lack. */
   mergedCustomers: Set<ImportedCustomer>;
 }
 
-/** Google Contacts joins several values with ":::". */
-function getFirstValue(text: string | undefined): string | undefined {
-  return text?.split(/:::|[;,\n]/, 1)[0];
-}
-
-function findPhone(text: string, countryCode: string): string | undefined {
-  try {
-    return parsePhone(text, 'phone', countryCode);
-  } catch {
-    return undefined;
-  }
-}
-
-function readName(reader: CellReader, row: SheetRow): string | undefined {
-  const name = reader.readText(row, 'name');
-  const [firstName, middleName, lastName] = NAME_PART_FIELDS.map((field) =>
-    reader.readText(row, field),
-  );
-  // Beside a "Surname" column, "Name" can hold only the first name.
-  if (name && (firstName || !lastName || name.includes(lastName))) {
-    return name;
-  }
-  return (
-    [name ?? firstName, middleName, lastName].filter(Boolean).join(' ') ||
-    reader.readText(row, 'company')
-  );
-}
-
-function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): object | undefined {
-  const values = {
-    plate: reader.readText(row, 'plate'),
-    make: reader.readText(row, 'make'),
-    model: reader.readText(row, 'model'),
-    year: reader.readInteger(row, 'year'),
-    vin: reader.readText(row, 'vin'),
-    odometer: reader.readInteger(row, 'odometer'),
+function buildCustomer(row: CustomerRow, isPhoneShared: boolean): ImportedCustomer {
+  const phone = isPhoneShared ? undefined : row.phone;
+  const alternatePhone = row.alternatePhone ?? (isPhoneShared ? row.phone : undefined);
+  return {
+    id: generateUuidV7(),
+    name: row.name,
+    phone,
+    alternatePhone,
+    email: row.email,
+    address: row.address,
+    note: row.notes,
+    isSmsRefused: row.isSmsRefused,
+    isTaxExempt: row.isTaxExempt,
+    isArchived: row.isArchived,
+    taxId: row.taxId,
+    paymentTermsDays: row.paymentTermsDays,
+    plateKeys: row.vehicle ? [getPlateKey(row.vehicle.plate)] : [],
+    searchText: createSearchText(row.name, phone, false, alternatePhone),
   };
-  const defaultUnit = getDefaultOdometerUnit(countryCode);
-  return Object.values(values).some(Boolean)
-    ? { ...values, odometerUnit: reader.readOdometerUnit(row, defaultUnit) }
-    : undefined;
 }
 
-/** Rows with the same phone number and name describe one customer with several vehicles. */
-export async function openCustomerFile(
-  content: Buffer,
-  options: ImportOptions,
-  countryCode: string,
+function buildVehicle(row: CustomerRow, customerId: string): ImportedVehicle | undefined {
+  return (
+    row.vehicle && {
+      id: generateUuidV7(),
+      customerId,
+      searchText: normalizeSearchText(row.vehicle.plate),
+      vin: row.vin,
+      odometer: row.odometer,
+      note: row.vehicleNote,
+      isArchived: row.isVehicleArchived,
+      ...row.vehicle,
+    }
+  );
+}
+
+function mergeDetails(target: ImportedCustomer, source: ImportedCustomer): void {
+  target.phone ??= source.phone;
+  target.alternatePhone ??= source.alternatePhone;
+  target.searchText = createSearchText(target.name, target.phone, false, target.alternatePhone);
+  target.note ??= source.note;
+  target.email ??= source.email;
+  target.address ??= source.address;
+  target.isSmsRefused ||= source.isSmsRefused;
+  target.isTaxExempt ||= source.isTaxExempt;
+  target.taxId ??= source.taxId;
+  target.paymentTermsDays ??= source.paymentTermsDays;
+}
+
+function isNewCustomer(customer: CustomerIdentity): customer is ImportedCustomer {
+  return 'searchText' in customer;
+}
+
+/** Rows that `CustomerIndex` matches describe one customer with several vehicles. */
+export function openCustomerFile(
+  table: ImportTable,
+  options: ImportOptions & { countryCode: string },
+  existingCustomers: CustomerIdentity[],
   now: Date,
-): Promise<CustomerFile> {
-  const customersByPhone = new Map<string, ImportedCustomer>();
+): CustomerFile {
+  const index = new CustomerIndex();
+  existingCustomers.forEach((customer) => index.addCustomer(customer));
+  const customers = new Set<CustomerIdentity>();
   const mergedCustomers = new Set<ImportedCustomer>();
   const vehicleKeys = new Set<string>();
-  const phoneSchema = phoneInputSchema
-    .transform((text) => findPhone(text, countryCode))
-    .pipe(z.string());
-  const parser = new RecordParser(await readTable(content, CUSTOMER_LAYOUT, options), options, {
-    schema: customerInputSchema.extend({
-      phone: phoneSchema,
-      alternatePhone: phoneSchema.optional(),
-      notes: noteSchema.optional(),
-      vehicleNote: noteSchema.optional(),
-      isSmsRefused: z.stringbool().default(false),
-      isTaxExempt: z.stringbool().default(false),
-      vehicle: vehicleInputSchema
-        .extend({ year: vehicleInputSchema.shape.year.max(getMaxModelYear(now)) })
-        .partial({ odometer: true })
-        .optional(),
-    }),
-    readValues: (reader, row) => ({
-      name: readName(reader, row)?.replace(/\s+/g, ' '),
-      phone: getFirstValue(reader.readText(row, 'phone')),
-      alternatePhone: getFirstValue(reader.readText(row, 'alternatePhone')),
-      notes: reader.readText(row, 'notes'),
-      vehicleNote: reader.readText(row, 'vehicleNote'),
-      email: getFirstValue(reader.readText(row, 'email')),
-      address: reader.readText(row, 'address'),
-      isSmsRefused: reader.readText(row, 'isSmsRefused'),
-      isTaxExempt: reader.readText(row, 'isTaxExempt'),
-      taxId: reader.readText(row, 'taxId'),
-      paymentTermsDays: reader.readInteger(row, 'paymentTermsDays'),
-      vehicle: readVehicle(reader, row, countryCode),
-    }),
-    createRecord({ vehicle, vehicleNote, notes: note, ...fields }) {
-      const { name, phone, alternatePhone, email, address, isSmsRefused } = fields;
-      let customer = customersByPhone.get(phone);
-      if (customer && normalizeSearchText(customer.name) !== normalizeSearchText(name)) {
-        return { duplicateField: 'phone' };
-      }
-      if (vehicle) {
-        const key = `${phone} ${getPlateKey(vehicle.plate)}`;
-        if (vehicleKeys.has(key)) {
+  const parser = new RecordParser<CustomerRecord, CustomerRow>(table, options, {
+    schema: createCustomerRowSchema(now),
+    omittableKeys: OMITTABLE_CUSTOMER_KEYS,
+    readValues: (reader, row, problems) =>
+      readCustomerRow(reader, row, options.countryCode, problems),
+    createRecord(row, problems) {
+      const phone = row.phone ?? '';
+      const isPhoneShared = index.isPhoneOfOtherName(phone, row.name);
+      const rowCustomer = buildCustomer(row, isPhoneShared);
+      const match = index.findCustomer(rowCustomer);
+      const customer = match ?? rowCustomer;
+      const [plateKey] = rowCustomer.plateKeys;
+      if (plateKey) {
+        const vehicleKey = `${customer.id} ${plateKey}`;
+        if (vehicleKeys.has(vehicleKey)) {
           return { duplicateField: 'plate' };
         }
-        vehicleKeys.add(key);
+        vehicleKeys.add(vehicleKey);
       }
-      if (customer) {
-        customer.alternatePhone ??= alternatePhone;
-        customer.searchText = createSearchText(
-          customer.name,
-          phone,
-          false,
-          customer.alternatePhone,
-        );
-        customer.note ??= note;
-        customer.email ??= email;
-        customer.address ??= address;
-        customer.isSmsRefused ||= isSmsRefused;
-        customer.isTaxExempt ||= fields.isTaxExempt;
-        customer.taxId ??= fields.taxId;
-        customer.paymentTermsDays ??= fields.paymentTermsDays;
-        mergedCustomers.add(customer);
-      } else {
-        const searchText = createSearchText(name, phone, false, alternatePhone);
-        customer = { id: generateUuidV7(), ...fields, note, searchText };
-        customersByPhone.set(phone, customer);
+      if (match && isNewCustomer(match)) {
+        mergeDetails(match, rowCustomer);
+        mergedCustomers.add(match);
       }
-      const importedVehicle = vehicle && {
-        id: generateUuidV7(),
-        customerId: customer.id,
-        phone,
-        searchText: normalizeSearchText(vehicle.plate),
-        note: vehicleNote,
-        ...vehicle,
+      if (isPhoneShared && !match) {
+        problems.push({ cause: 'shared_phone', field: 'phone', value: phone });
+      }
+      index.addCustomer(customer, rowCustomer);
+      customers.add(customer);
+      const hasVehicle = plateKey && match?.plateKeys.includes(plateKey);
+      return {
+        record: {
+          customer: match ? undefined : rowCustomer,
+          vehicle: hasVehicle ? undefined : buildVehicle(row, customer.id),
+        },
       };
-      return { record: { customer, vehicle: importedVehicle } };
     },
   });
-  return { parser, customersByPhone, mergedCustomers };
+  return { parser, customers, mergedCustomers };
 }

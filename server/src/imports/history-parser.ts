@@ -38,6 +38,7 @@ export async function parseHistory(
       documentNumber: createTextSchema(200).optional(),
       nextDueDate: calendarDateSchema.optional(),
     }),
+    omittableKeys: ['odometer', 'total', 'documentNumber', 'nextDueDate'],
     readValues(reader, row) {
       const identifiers = {
         plate: reader.readText(row, 'plate'),
@@ -50,7 +51,7 @@ export async function parseHistory(
         description: reader.readText(row, 'description'),
         odometer: reader.readInteger(row, 'odometer'),
         odometerUnit: reader.readOdometerUnit(row, vehicle?.odometerUnit ?? 'km'),
-        total: reader.readDecimal(row, 'total'),
+        total: reader.readAmount(row, 'total', currency),
         documentNumber: reader.readText(row, 'documentNumber'),
         nextDueDate: reader.readDate(row, 'nextDueDate'),
       };

@@ -20,6 +20,7 @@ export const importFieldSchema = z
     'address',
     'isSmsRefused',
     'isTaxExempt',
+    'isArchived',
     'taxId',
     'paymentTermsDays',
     'plate',
@@ -28,9 +29,11 @@ export const importFieldSchema = z
     'year',
     'vin',
     'vehicleNote',
+    'isVehicleArchived',
     'odometer',
     'odometerUnit',
     'sku',
+    'variation',
     'qty',
     'cost',
     'price',
@@ -132,7 +135,8 @@ const importProblemSchema = z
       'invalid',
       'too_long',
       'out_of_range',
-      'too_many_decimals',
+      'scientific_notation',
+      'shared_phone',
       'future_date',
       'unknown_vehicle',
       'ambiguous_vehicle',
@@ -142,6 +146,7 @@ const importProblemSchema = z
     ]),
     field: importFieldSchema.optional().describe('Absent for a problem of the whole row'),
     value: z.string(),
+    isRowRejected: z.boolean().describe('false if the rest of the row is imported'),
   })
   .meta({ id: 'ImportProblem' });
 export type ImportProblem = z.output<typeof importProblemSchema>;

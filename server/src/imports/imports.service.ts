@@ -1,7 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import {
+  countAmountChanges,
   countExistingParts,
   insertMissingParts,
+  updateAmounts,
 } from '../catalog/inventory/part-imports.repository.js';
 import { requireLocationInScope, type Staff } from '../common/access/session.js';
 import { recordChange } from '../common/audit/audit.repository.js';
@@ -21,11 +23,11 @@ import {
   insertMissingLogEntries,
 } from '../service-history/log-entry-imports.repository.js';
 import { DEFAULT_CURRENCY } from '../service-history/log-entry-rules.js';
-import type { GarageImportQuery, ImportResult, LogImportQuery } from './imports.schemas.js';
+import type { ImportResult, LogImportQuery, PartImportQuery } from './imports.schemas.js';
 import { parseLogEntries } from './log-entry-parser.js';
 import { parseParts } from './part-parser.js';
 
-/** Idempotent: inserts missing records, and leaves existing ones unchanged. */
+/** Idempotent: inserts missing records, and changes existing ones only on request. */
 @Injectable()
 export class ImportsService {
   constructor(
@@ -34,29 +36,39 @@ export class ImportsService {
     private readonly dueCheckService: DueCheckService,
   ) {}
 
-  async importParts(
-    staff: Staff,
-    content: Buffer,
-    query: GarageImportQuery,
-  ): Promise<ImportResult> {
+  async importParts(staff: Staff, content: Buffer, query: PartImportQuery): Promise<ImportResult> {
     requireLocationInScope(staff, query.locationId);
     const locations = await listLocationsById(this.database, staff.locationIds);
     const currency = await getGarageCurrency(this.database, staff.garageId);
     const { report, parts } = await parseParts(content, query, locations, currency);
-    const createdCount = query.dryRun
-      ? parts.length - (await countExistingParts(this.database, parts))
+    const updates = query.shouldUpdateExisting ? parts : [];
+    const counts = query.dryRun
+      ? {
+          createdCount: parts.length - (await countExistingParts(this.database, parts)),
+          updatedCount: await countAmountChanges(this.database, updates),
+        }
       : await this.database.runTransaction(staff, async (client) => {
           await publishChange(client, 'part', query.locationId, [
             ...new Set(parts.map((part) => part.locationId)),
           ]);
+          const changes = await updateAmounts(client, updates);
+          await recordChange(
+            client,
+            ...changes.map(({ name, ...amounts }) => ({
+              entity: 'part' as const,
+              subject: name,
+              ...amounts,
+            })),
+          );
           const now = this.clock.getCurrentTime();
           const rowCount = await insertMissingParts(client, parts, staff.name, now);
           if (rowCount > 0) {
             await recordChange(client, { entity: 'part_import', after: { rowCount } });
           }
-          return rowCount;
+          return { createdCount: rowCount, updatedCount: changes.length };
         });
-    return { ...report, createdCount, existingCount: parts.length - createdCount };
+    const existingCount = parts.length - counts.createdCount - counts.updatedCount;
+    return { ...report, ...counts, existingCount };
   }
 
   async importLogEntries(

@@ -11,6 +11,7 @@ import {
   type ImportResult,
   MAX_PROBLEM_COUNT,
 } from './imports.schemas.js';
+import { type RowProblem, validateRow } from './row-validation.js';
 import type { SheetRow } from './spreadsheet-reader.js';
 import { describeTable, MAX_EXCERPT_LENGTH } from './table-description.js';
 
@@ -23,14 +24,18 @@ export type FileReport = Omit<
   'createdCount' | 'createdVehicleCount' | 'existingCount'
 >;
 
-type RowProblem = Pick<ImportProblem, 'cause' | 'field'>;
-
 interface RowHandler<Values, ParsedRecord> {
   /** The keys of its leaves are `ImportField`s. */
   schema: z.ZodType<Values>;
-  readValues(reader: CellReader, row: SheetRow): unknown;
+  /** The keys of `schema` whose invalid value is reported and omitted, while the row is imported. */
+  omittableKeys?: string[];
+  /** Both methods can append to `problems`, which does not reject the row. */
+  readValues(reader: CellReader, row: SheetRow, problems: RowProblem[]): object;
   /** Returns only `duplicateField` when an earlier row already uses that field's value. */
-  createRecord(values: Values): {
+  createRecord(
+    values: Values,
+    problems: RowProblem[],
+  ): {
     record?: ParsedRecord;
     duplicateField?: ImportField;
     problem?: RowProblem;
@@ -44,15 +49,19 @@ function getProblemCause(issue: z.core.$ZodIssue): ImportProblem['cause'] {
   if (issue.code === 'custom' && issue.params?.isFutureDate) {
     return 'future_date';
   }
-  return typeof issue.input === 'number' && !Number.isInteger(issue.input)
-    ? 'too_many_decimals'
+  return issue.code === 'custom' && issue.params?.isScientificNotation
+    ? 'scientific_notation'
     : 'invalid';
 }
 
 /** Returns one problem per invalid field. */
-function listFieldProblems(reader: CellReader, row: SheetRow, error: z.ZodError): RowProblem[] {
+function listFieldProblems(
+  reader: CellReader,
+  row: SheetRow,
+  issues: z.core.$ZodIssue[],
+): RowProblem[] {
   const causesByField = new Map<ImportField, ImportProblem['cause']>();
-  for (const issue of error.issues) {
+  for (const issue of issues) {
     const field = importFieldSchema.parse(issue.path.at(-1));
     if (!causesByField.has(field)) {
       causesByField.set(field, reader.readText(row, field) ? getProblemCause(issue) : 'missing');
@@ -64,7 +73,8 @@ function listFieldProblems(reader: CellReader, row: SheetRow, error: z.ZodError)
 /** Converts the valid rows of a table to records, and collects the problems of the others. */
 export class RecordParser<ParsedRecord, Values = unknown> {
   private readonly reader: CellReader;
-  private readonly problems: ImportProblem[] = [];
+  private readonly rowProblems: ImportProblem[] = [];
+  private readonly cellProblems: ImportProblem[] = [];
   private rejectedRowCount = 0;
 
   constructor(
@@ -86,9 +96,10 @@ export class RecordParser<ParsedRecord, Values = unknown> {
     return this.parseRows(this.table.rows);
   }
 
-  /** Covers the rows that have been parsed. */
+  /** Covers the rows that have been parsed. The problems of rejected rows come first. */
   createReport(): FileReport {
-    const { problems, rejectedRowCount } = this;
+    const { rejectedRowCount } = this;
+    const problems = [...this.rowProblems, ...this.cellProblems].slice(0, MAX_PROBLEM_COUNT);
     const questions = this.listQuestions();
     return { ...describeTable(this.table), questions, problems, rejectedRowCount };
   }
@@ -101,12 +112,13 @@ export class RecordParser<ParsedRecord, Values = unknown> {
   private async parseRows(rows: SheetRow[]): Promise<ParsedRecord[]> {
     const records: ParsedRecord[] = [];
     for (const [index, row] of rows.entries()) {
-      const result = this.parseRow(row);
-      if ('record' in result) {
-        records.push(result.record);
+      const { record, problems } = this.parseRow(row);
+      if (record) {
+        records.push(record);
       } else {
-        this.rejectRow(row, result.problems);
+        this.rejectedRowCount += 1;
       }
+      this.addProblems(row, problems, !record);
       if (index % YIELD_ROW_COUNT === 0) {
         await setImmediate();
       }
@@ -119,34 +131,32 @@ export class RecordParser<ParsedRecord, Values = unknown> {
     return records;
   }
 
-  private parseRow(row: SheetRow): { record: ParsedRecord } | { problems: RowProblem[] } {
+  private parseRow(row: SheetRow): { record?: ParsedRecord; problems: RowProblem[] } {
     if (row.hasUnclosedQuote) {
       return { problems: [{ cause: 'unclosed_quote' }] };
     }
     if (this.table.rowsWithExtraCells.has(row)) {
       return { problems: [{ cause: 'extra_cells' }] };
     }
-    const values = this.handler.readValues(this.reader, row);
-    const validation = this.handler.schema.safeParse(values, { reportInput: true });
-    if (!validation.success) {
-      return { problems: listFieldProblems(this.reader, row, validation.error) };
+    const problems: RowProblem[] = [];
+    const values = this.handler.readValues(this.reader, row, problems);
+    const { data, issues } = validateRow(this.handler.schema, values, this.handler.omittableKeys);
+    problems.push(...listFieldProblems(this.reader, row, issues));
+    if (!data) {
+      return { problems };
     }
-    const { record, duplicateField, problem } = this.handler.createRecord(validation.data);
+    const { record, duplicateField, problem } = this.handler.createRecord(data, problems);
     return record
-      ? { record }
+      ? { record, problems }
       : { problems: [problem ?? { cause: 'duplicate', field: duplicateField }] };
   }
 
-  private rejectRow(row: SheetRow, problems: RowProblem[]): void {
-    this.rejectedRowCount += 1;
-    for (const { cause, field } of problems.slice(0, MAX_PROBLEM_COUNT - this.problems.length)) {
-      const text = (field && this.reader.readText(row, field)) ?? '';
-      this.problems.push({
-        line: row.line,
-        cause,
-        field,
-        value: text.slice(0, MAX_EXCERPT_LENGTH),
-      });
+  private addProblems(row: SheetRow, problems: RowProblem[], isRowRejected: boolean): void {
+    const target = isRowRejected ? this.rowProblems : this.cellProblems;
+    for (const { cause, field, value } of problems.slice(0, MAX_PROBLEM_COUNT - target.length)) {
+      const text = value ?? (field && this.reader.readText(row, field)) ?? '';
+      const excerpt = text.slice(0, MAX_EXCERPT_LENGTH);
+      target.push({ line: row.line, cause, field, value: excerpt, isRowRejected });
     }
   }
 }

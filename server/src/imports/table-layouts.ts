@@ -16,8 +16,29 @@ const ODOMETER_HEADERS = {
   odometerUnit: ['Odometer Unit', 'Mileage Unit', 'Distance Unit'],
 };
 
+/** In the order in which their cells are joined. */
+const ADDRESS_HEADERS = [
+  'Address',
+  'Street Address',
+  'Street',
+  'Address 1',
+  'Address Line 1',
+  'Street 2',
+  'Address 2',
+  'Address Line 2',
+  'Town',
+  'City',
+  'County',
+  'State',
+  'Province',
+  'Postcode',
+  'Postal Code',
+  'ZIP',
+  'ZIP Code',
+].flatMap((header) => [header, `Billing ${header}`, `Home ${header}`]);
+
 export const CUSTOMER_LAYOUT: TableLayout = {
-  requiredFieldGroups: [['name', 'firstName', 'lastName', 'company'], ['phone']],
+  requiredFieldGroups: [['name', 'firstName', 'lastName', 'company']],
   headersByField: {
     name: [
       'Name',
@@ -30,7 +51,7 @@ export const CUSTOMER_LAYOUT: TableLayout = {
       'Customer',
       'Client',
     ],
-    firstName: ['First Name', 'Given Name'],
+    firstName: ['First Name', 'Given Name', 'Forename'],
     middleName: ['Middle Name'],
     lastName: ['Last Name', 'Family Name', 'Surname'],
     company: [
@@ -49,6 +70,7 @@ export const CUSTOMER_LAYOUT: TableLayout = {
       'Cell Phone',
       'Phone',
       'Phone Number',
+      'Phone Numbers',
       'Phone No',
       'Telephone',
       'Tel',
@@ -56,6 +78,7 @@ export const CUSTOMER_LAYOUT: TableLayout = {
       'Main Phone',
       'Phone 1 - Value',
       'Phone 2 - Value',
+      'Phone 3 - Value',
       'Home Phone',
       'Business Phone',
       'Work Phone',
@@ -63,9 +86,10 @@ export const CUSTOMER_LAYOUT: TableLayout = {
     alternatePhone: ['Alternate Phone'],
     notes: ['Customer Note', 'Customer Notes'],
     email: ['Email', 'Email Address', 'Main Email', 'E-mail 1 - Value'],
-    address: ['Address', 'Billing Address', 'Street Address', 'Address 1 - Formatted'],
+    address: [...ADDRESS_HEADERS, 'Address 1 - Formatted'],
     isSmsRefused: ['No SMS', 'SMS Opt Out', 'Do Not Text'],
     isTaxExempt: ['Tax Exempt'],
+    isArchived: ['Customer Archived'],
     taxId: ['Tax ID', 'Tax Number', 'VAT Number'],
     paymentTermsDays: ['Payment Terms Days'],
     plate: [
@@ -78,18 +102,20 @@ export const CUSTOMER_LAYOUT: TableLayout = {
       'Registration Number',
       'Reg',
       'Reg No',
+      'VRM',
     ],
     make: ['Make', 'Vehicle Make', 'Manufacturer'],
     model: ['Model', 'Vehicle Model'],
     year: ['Year', 'Vehicle Year', 'Model Year'],
     vin: ['VIN', 'VIN Number', 'Chassis Number'],
     vehicleNote: ['Vehicle Note', 'Vehicle Notes'],
+    isVehicleArchived: ['Vehicle Archived'],
     ...ODOMETER_HEADERS,
   },
 };
 
 export const PART_LAYOUT: TableLayout = {
-  requiredFieldGroups: [['sku'], ['name']],
+  requiredFieldGroups: [['name']],
   headersByField: {
     sku: [
       'SKU',
@@ -101,6 +127,8 @@ export const PART_LAYOUT: TableLayout = {
       'Product Code',
       'Part #',
       'Item #',
+      'P/N',
+      'OEM P/N',
       'Code',
     ],
     name: [
@@ -113,11 +141,30 @@ export const PART_LAYOUT: TableLayout = {
       'Item Description',
       'Part Description',
     ],
-    qty: ['Quantity', 'Qty', 'Quantity on Hand', 'Qty on Hand', 'On Hand', 'In Stock', 'Stock'],
-    cost: ['Cost', 'Unit Cost', 'Cost Price', 'Purchase Cost', 'Purchase Price'],
+    variation: ['Variation Name', 'Variation', 'Variant'],
+    qty: [
+      'Quantity',
+      'Qty',
+      'Quantity on Hand',
+      'Qty on Hand',
+      'On Hand',
+      'In Stock',
+      'Stock',
+      'Stock Qty',
+      'Current Quantity*',
+    ],
+    cost: [
+      'Cost',
+      'Unit Cost',
+      'Default Unit Cost',
+      'Cost Price',
+      'Purchase Cost',
+      'Purchase Price',
+    ],
     price: [
       'Price',
       'Sales Price',
+      'Sales Price / Rate',
       'Sale Price',
       'Selling Price',
       'Sell Price',
@@ -136,11 +183,14 @@ export const PART_LAYOUT: TableLayout = {
       'Minimum Level',
       'Reorder Point',
       'Reorder Level',
+      'Stock Alert Count*',
     ],
     barcode: ['Barcode', 'UPC', 'EAN', 'GTIN'],
     shelf: ['Shelf', 'Shelf Location', 'Bin', 'Bin Location'],
     location: ['Location'],
+    recordType: ['Item Type', 'Type'],
   },
+  excludedRecordTypes: ['Service', 'Labour', 'Labor', 'Category', 'Discount'],
 };
 
 export const LOG_ENTRY_LAYOUT: TableLayout = {

@@ -99,6 +99,9 @@ export const FIELD_LABELS: Record<ImportField, string> = {
   description: 'Description',
   notes: 'Notes',
   vehicleNote: 'Vehicle note',
+  isArchived: 'Customer archived',
+  isVehicleArchived: 'Vehicle archived',
+  variation: 'Variation',
 };
 
 const EXPECTED_VALUES: Partial<Record<ImportField, string>> = {
@@ -124,7 +127,8 @@ export function formatProblem({ cause, field, value }: ImportProblem): string {
     invalid: `${subject} isn’t ${(field && EXPECTED_VALUES[field]) ?? 'valid'}.`,
     too_long: `${subject} is too long.`,
     out_of_range: `${subject} is too high or too low.`,
-    too_many_decimals: `${subject} has too many decimals.`,
+    scientific_notation: `${subject} was shortened by a spreadsheet. Format the column as text and enter it again.`,
+    shared_phone: `${subject} belongs to another customer, so it isn’t this one’s main number.`,
     future_date: `${subject} is in the future.`,
     duplicate: `${subject} is already used by an earlier line.`,
     extra_cells: 'It has more values than there are headings. Look for a stray comma.',

@@ -2,7 +2,43 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { createSearchText } from './parts.repository.js';
 import type { PartInput } from './parts.schemas.js';
 
-export function countExistingParts(client: DatabaseClient, parts: PartInput[]): Promise<number> {
+type Amounts = Pick<PartInput, 'cost' | 'price'>;
+
+/** An absent amount is 0 in a new part, and stays unchanged in an existing one. */
+export type ImportedPart = Omit<PartInput, keyof Amounts> & Partial<Amounts>;
+
+/** Selects the existing parts whose price or cost differs from the input's. */
+const SELECT_AMOUNT_CHANGES = `
+  SELECT parts.id, parts.cost AS old_cost, parts.price AS old_price,
+    coalesce(input.cost, parts.cost) AS new_cost, coalesce(input.price, parts.price) AS new_price
+  FROM json_to_recordset($1) AS input ("locationId" uuid, sku text, cost numeric, price numeric)
+  JOIN parts ON parts.location_id = "locationId" AND lower(parts.sku) = lower(input.sku)
+  WHERE input.cost <> parts.cost OR input.price <> parts.price`;
+
+function serializeAmounts(parts: ImportedPart[]): string {
+  return JSON.stringify(parts, ['locationId', 'sku', 'cost', 'price']);
+}
+
+export function countAmountChanges(client: DatabaseClient, parts: ImportedPart[]): Promise<number> {
+  return client.executeStatement(SELECT_AMOUNT_CHANGES, [serializeAmounts(parts)]);
+}
+
+/** Updates the price and cost of existing parts. Returns the parts that changed. */
+export function updateAmounts(
+  client: DatabaseClient,
+  parts: ImportedPart[],
+): Promise<{ name: string; before: Amounts; after: Amounts }[]> {
+  return client.queryRows(
+    `WITH changes AS (${SELECT_AMOUNT_CHANGES} ORDER BY parts.id FOR NO KEY UPDATE OF parts)
+     UPDATE parts SET cost = new_cost, price = new_price
+     FROM changes WHERE parts.id = changes.id
+     RETURNING name, json_build_object('cost', old_cost, 'price', old_price) AS before,
+       json_build_object('cost', cost, 'price', price) AS after`,
+    [serializeAmounts(parts)],
+  );
+}
+
+export function countExistingParts(client: DatabaseClient, parts: ImportedPart[]): Promise<number> {
   return client.executeStatement(
     `SELECT FROM unnest($1::uuid[], $2::text[]) AS input (location_id, sku)
      JOIN parts ON parts.location_id = input.location_id AND lower(parts.sku) = lower(input.sku)`,
@@ -13,7 +49,7 @@ export function countExistingParts(client: DatabaseClient, parts: PartInput[]): 
 /** Writes each new part's `qty` together with its stock move. Returns the number of inserted parts. */
 export function insertMissingParts(
   client: DatabaseClient,
-  parts: PartInput[],
+  parts: ImportedPart[],
   byName: string,
   now: Date,
 ): Promise<number> {
@@ -33,7 +69,14 @@ export function insertMissingParts(
      )
      SELECT FROM inserted`,
     [
-      JSON.stringify(parts.map((part) => ({ ...part, searchText: createSearchText(part) }))),
+      JSON.stringify(
+        parts.map((part) => ({
+          ...part,
+          cost: part.cost ?? 0,
+          price: part.price ?? 0,
+          searchText: createSearchText(part),
+        })),
+      ),
       byName,
       now,
     ],

@@ -12,7 +12,12 @@ interface PartRow extends Part {
 const PART_COLUMNS = `parts.*,
   (SELECT name FROM locations WHERE id = parts.location_id) AS location_name`;
 
-export function createSearchText({ name, sku, barcode, shelf }: Omit<PartInput, 'qty'>): string {
+export function createSearchText({
+  name,
+  sku,
+  barcode,
+  shelf,
+}: Pick<PartInput, 'name' | 'sku' | 'barcode' | 'shelf'>): string {
   return [name, sku, barcode, shelf]
     .map((text) => normalizeSearchText(text ?? '').slice(0, MAX_SEARCH_TEXT_LENGTH / 2))
     .join(' ')

@@ -3,85 +3,67 @@ import type { NewVehicle } from './vehicles.schemas.js';
 
 export interface ImportedVehicle extends NewVehicle {
   id: string;
-  /** Null selects the garage's existing customer with `phone`. */
-  customerId: string | null;
-  phone: string;
+  customerId: string;
   searchText: string;
-}
-
-/** One index lookup per input row. A join would scan the garage for each batch. */
-const CUSTOMER_ID_BY_PHONE = `(SELECT id FROM customers
-  WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed)`;
-
-export function countExistingVehicles(
-  client: DatabaseClient,
-  garageId: string,
-  vehicles: ImportedVehicle[],
-): Promise<number> {
-  return client.executeStatement(
-    `SELECT FROM json_to_recordset($2) AS input (phone text, plate text), LATERAL (
-       SELECT FROM vehicles
-       WHERE garage_customer_id = ${CUSTOMER_ID_BY_PHONE} AND plate_key = get_plate_key(input.plate)
-       LIMIT 1
-     ) AS vehicle`,
-    [garageId, JSON.stringify(vehicles.map(({ phone, plate }) => ({ phone, plate })))],
-  );
+  isArchived: boolean;
 }
 
 /** Returns the `vehicles` whose existing customer lacks the plate, and locks these customers. */
 async function lockMissingVehicles(
   client: DatabaseClient,
-  garageId: string,
   vehicles: ImportedVehicle[],
 ): Promise<ImportedVehicle[]> {
   if (vehicles.length === 0) {
     return [];
   }
-  const rows = await client.queryRows<{ id: string; customerId: string }>(
-    `SELECT input.id, customer.id AS customer_id
-     FROM json_to_recordset($2) AS input (id uuid, phone text, plate text), LATERAL (
-       SELECT id FROM customers
-       WHERE phone = input.phone AND garage_id = $1 AND NOT is_phone_unconfirmed AND (
+  const rows = await client.queryRows<{ id: string }>(
+    `SELECT input.id
+     FROM json_to_recordset($1) AS input (id uuid, "customerId" uuid, plate text), LATERAL (
+       SELECT FROM customers
+       WHERE customers.id = "customerId" AND (
          SELECT true FROM vehicles
          WHERE garage_customer_id = customers.id AND plate_key = get_plate_key(input.plate)
          LIMIT 1
        ) IS NULL
        FOR NO KEY UPDATE
      ) AS customer`,
-    [garageId, JSON.stringify(vehicles, ['id', 'phone', 'plate'])],
+    [JSON.stringify(vehicles, ['id', 'customerId', 'plate'])],
   );
-  const customerIds = new Map(rows.map(({ id, customerId }) => [id, customerId]));
-  return vehicles.flatMap((vehicle) => {
-    const customerId = customerIds.get(vehicle.id);
-    return customerId ? { ...vehicle, customerId } : [];
-  });
+  const missingIds = new Set(rows.map(({ id }) => id));
+  return vehicles.filter(({ id }) => missingIds.has(id));
 }
 
-/** Also records each new vehicle's odometer reading. Returns the number of inserted vehicles. */
+/**
+ * Also records each new vehicle's odometer reading. Returns the number of inserted vehicles. The
+ * customers of `createdCustomerIds` are uncommitted, and so need no lock.
+ */
 export async function insertMissingVehicles(
   client: DatabaseClient,
   garageId: string,
   vehicles: ImportedVehicle[],
+  createdCustomerIds: Set<string>,
   now: Date,
 ): Promise<number> {
-  const uncheckedVehicles = vehicles.filter(({ customerId }) => customerId === null);
-  const lockedVehicles = await lockMissingVehicles(client, garageId, uncheckedVehicles);
+  const uncheckedVehicles = vehicles.filter(
+    ({ customerId }) => !createdCustomerIds.has(customerId),
+  );
+  const lockedVehicles = await lockMissingVehicles(client, uncheckedVehicles);
   const missingVehicles = [
-    ...vehicles.filter(({ customerId }) => customerId !== null),
+    ...vehicles.filter(({ customerId }) => createdCustomerIds.has(customerId)),
     // A second statement, whose snapshot includes the plates that previous lock holders added.
-    ...(await lockMissingVehicles(client, garageId, lockedVehicles)),
+    ...(await lockMissingVehicles(client, lockedVehicles)),
   ];
   return client.executeStatement(
     `WITH input AS (
        SELECT * FROM json_to_recordset($2) AS (id uuid, "customerId" uuid, plate text,
          "searchText" text, make text, model text, year integer, vin text, odometer integer,
-         "odometerUnit" text, note text)
+         "odometerUnit" text, note text, "isArchived" boolean)
      ),
      inserted AS (
        INSERT INTO vehicles (id, garage_id, garage_customer_id, plate, search_text, make, model,
-         year, vin, odometer_unit, note)
+         year, vin, odometer_unit, note, is_archived)
        SELECT id, $1::uuid, "customerId", plate, "searchText",
-         make, model, year, vin, "odometerUnit", note
+         make, model, year, vin, "odometerUnit", note, "isArchived"
        FROM input
        RETURNING id
      ),
