@@ -2,7 +2,7 @@ import { FieldError } from '../common/errors/api-error.js';
 import { normalizeSearchText } from '../common/search-text.js';
 import { type ImportField, importFieldSchema, type ImportOptions } from './imports.schemas.js';
 
-export const MULTI_COLUMN_FIELDS: ImportField[] = ['name', 'phone', 'email', 'address'];
+export const MULTI_COLUMN_FIELDS: ImportField[] = ['phone', 'email', 'address'];
 
 export type IndexesByField = Map<ImportField, number[]>;
 export type HeadersByField = Partial<Record<ImportField, string[]>>;

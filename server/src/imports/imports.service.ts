@@ -94,7 +94,7 @@ export class ImportsService {
       ? await countMissingLogEntries(this.database, vehicleId, entries)
       : await this.database.runTransaction({ userId }, async (client) => {
           requireFound(await lockVehicleHistory(client, vehicleId), 'vehicle', { vehicleId });
-          const records = await insertMissingLogEntries(client, vehicleId, entries, currency);
+          const records = await insertMissingLogEntries(client, vehicleId, entries);
           const readTimesByDate = new Map(entries.map(({ date, readAt }) => [date, readAt]));
           await insertRecordReadings(
             client,

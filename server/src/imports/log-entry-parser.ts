@@ -1,6 +1,5 @@
 import { calendarDateSchema, getCalendarDate } from '../common/calendar.js';
 import { type OdometerUnit, odometerUnitSchema } from '../customers/vehicles/vehicles.schemas.js';
-import { createPriceSchema } from '../pricing/pricing-settings.schemas.js';
 import type { ImportedLogEntry } from '../service-history/log-entry-imports.repository.js';
 import { calculateReadingTime } from '../service-history/log-entry-rules.js';
 import { serviceRecordInputSchema } from '../service-history/service-records.schemas.js';
@@ -19,21 +18,28 @@ export async function parseLogEntries(
   const today = getCalendarDate(now, timeZone);
   const entryKeys = new Set<string>();
   const parser = new RecordParser(await readTable(content, LOG_ENTRY_LAYOUT, query), query, {
-    schema: serviceRecordInputSchema.pick({ odometer: true, description: true }).extend({
-      date: calendarDateSchema.refine((date) => date <= today, {
-        params: { isFutureDate: true },
+    schema: serviceRecordInputSchema
+      .pick({ odometer: true, description: true, cost: true })
+      .extend({
+        date: calendarDateSchema.refine((date) => date <= today, {
+          params: { isFutureDate: true },
+        }),
+        currency: serviceRecordInputSchema.shape.currency.unwrap(),
+        odometerUnit: odometerUnitSchema,
       }),
-      cost: createPriceSchema(query.currency),
-      odometerUnit: odometerUnitSchema,
-    }),
-    readValues: (reader, row) => ({
-      date: reader.readDate(row),
-      description: [reader.readText(row, 'description'), reader.readText(row, 'notes')].join('\n'),
-      cost: reader.readDecimal(row, 'cost') ?? 0,
-      odometer: reader.readInteger(row, 'odometer'),
-      odometerUnit: reader.readOdometerUnit(row, defaultUnit),
-    }),
-    createRecord(entry) {
+    readValues(reader, row) {
+      const currency = reader.readText(row, 'currency')?.toUpperCase() ?? query.currency;
+      const texts = new Set([reader.readText(row, 'description'), reader.readText(row, 'notes')]);
+      return {
+        date: reader.readDate(row),
+        description: [...texts].join('\n'),
+        cost: reader.readAmount(row, 'cost', currency) ?? 0,
+        currency,
+        odometer: reader.readInteger(row, 'odometer'),
+        odometerUnit: reader.readOdometerUnit(row, defaultUnit),
+      };
+    },
+    createRecord({ currency, ...entry }) {
       const key = JSON.stringify(entry);
       if (entryKeys.has(key)) {
         return { duplicateField: 'description' };
@@ -42,6 +48,7 @@ export async function parseLogEntries(
       return {
         record: {
           ...entry,
+          currency,
           odometer: entry.odometer ?? null,
           readAt: calculateReadingTime(entry.date, timeZone, now),
         },

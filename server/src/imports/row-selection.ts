@@ -21,7 +21,8 @@ function getUsedCellCount(cells: Cell[]): number {
 export function findRowsWithExtraCells(headers: string[], rows: SheetRow[]): Set<SheetRow> {
   const cellCounts = Uint32Array.from(rows, ({ cells }) => cells.length).toSorted();
   const medianCellCount = cellCounts[Math.floor((rows.length - 1) / 2)] ?? 0;
-  const maxCellCount = Math.max(getUsedCellCount(headers), medianCellCount);
+  const maxCellCount =
+    rows.length > 1 ? Math.max(getUsedCellCount(headers), medianCellCount) : headers.length;
   return new Set(
     rows.filter(
       ({ cells }) => cells.length > maxCellCount || getUsedCellCount(cells) > headers.length,

@@ -3,7 +3,7 @@ import type { ServiceRecord } from './service-records.schemas.js';
 
 export interface ImportedLogEntry extends Pick<
   ServiceRecord,
-  'date' | 'odometer' | 'odometerUnit' | 'description' | 'cost'
+  'date' | 'odometer' | 'odometerUnit' | 'description' | 'cost' | 'currency'
 > {
   /** The time of the entry's odometer reading. */
   readAt: Date;
@@ -24,17 +24,24 @@ export function countMissingLogEntries(
 }
 
 /** The caller holds the lock of the vehicle's history. */
-export function insertMissingLogEntries(
+export async function insertMissingLogEntries(
   client: DatabaseClient,
   vehicleId: string,
   entries: ImportedLogEntry[],
-  currency: string,
 ): Promise<Pick<ServiceRecord, 'id' | 'date'>[]> {
-  return client.queryRows(
-    `INSERT INTO service_records
-       (vehicle_id, currency, date, odometer, odometer_unit, description, cost)
-     SELECT $1::uuid, $3, * FROM (${SELECT_MISSING_ENTRIES}) AS entries ORDER BY date, odometer
-     RETURNING id, date`,
-    [vehicleId, JSON.stringify(entries), currency],
-  );
+  const batches: Pick<ServiceRecord, 'id' | 'date'>[][] = [];
+  // `currency` does not identify an entry, because its default can change between two imports.
+  for (const currency of new Set(entries.map((entry) => entry.currency))) {
+    const batch = entries.filter((entry) => entry.currency === currency);
+    batches.push(
+      await client.queryRows(
+        `INSERT INTO service_records
+           (vehicle_id, currency, date, odometer, odometer_unit, description, cost)
+         SELECT $1::uuid, $3, * FROM (${SELECT_MISSING_ENTRIES}) AS entries ORDER BY date, odometer
+         RETURNING id, date`,
+        [vehicleId, JSON.stringify(batch), currency],
+      ),
+    );
+  }
+  return batches.flat();
 }

@@ -8,6 +8,7 @@ import { useTestServer } from '../support/test-server.js';
 
 const AMBIGUOUS_CSV = 'Date,Description,Notes,Cost,Odometer\n5/6/2025,Battery,,£89.00,30000';
 const HISTORY_CSV = `${AMBIGUOUS_CSV}\n19/11/2025,Gearbox,"Rebuilt\nunit","£2,100.75","36,400"`;
+const TWO_VEHICLES_CSV = 'Vehicle,Date,Work\nGolf,2025-05-06,Belt\nVan,2025-05-07,Exhaust';
 
 const server = useTestServer();
 let owner;
@@ -78,4 +79,43 @@ it('imports an entry without an odometer', async () => {
   await importEntries('Date,Description\n2025-05-06,Battery');
 
   expect(await listRecords()).toMatchObject([{ description: 'Battery', odometer: null }]);
+});
+
+it('stores the currency of each row', async () => {
+  await importEntries('Date,Work,Cost,Currency\n2025-05-06,Bulb,310,sek\n2025-05-07,Fuse,4,EUR');
+
+  expect(await listRecords()).toMatchObject([
+    { cost: 4, currency: 'EUR' },
+    { cost: 310, currency: 'SEK' },
+  ]);
+});
+
+it('reads the service section below a long fuel section', async () => {
+  const fuelSection = `## Fuel\nDate,Odo,Notes,Cost\n${'2025-01-02,900,Full,60\n'.repeat(40)}`;
+
+  const result = await importEntries(`${fuelSection}## Costs\nDate,Title,Cost\n2025-05-06,Belt,90`);
+
+  expect(result).toMatchObject({ sheet: 'Costs', sheets: ['Fuel', 'Costs'], createdCount: 1 });
+});
+
+it('asks for the vehicle when the file has several', async () => {
+  const { questions } = await importEntries(TWO_VEHICLES_CSV, { dryRun: true });
+
+  expect(questions).toMatchObject([
+    { parameter: 'vehicle', options: [{ answer: 'Golf' }, { answer: 'Van' }] },
+  ]);
+});
+
+it('imports only the rows of the chosen vehicle', async () => {
+  await importEntries(TWO_VEHICLES_CSV, { vehicle: 'Van' });
+
+  expect(await listRecords()).toMatchObject([{ description: 'Exhaust' }]);
+});
+
+it('excludes a fill-up by its record type', async () => {
+  const result = await importEntries(
+    'Type,Date,Notes\nFuel,2025-05-06,Full\nRepair,2025-05-07,Belt',
+  );
+
+  expect(result).toMatchObject({ createdCount: 1, excludedRowCount: 1, problems: [] });
 });
