@@ -35,6 +35,7 @@ export async function parseHistory(
       odometer: odometerSchema.optional(),
       odometerUnit: odometerUnitSchema,
       total: createPriceSchema(currency).optional(),
+      currency: z.literal(currency).optional(),
       documentNumber: createTextSchema(200).optional(),
       nextDueDate: calendarDateSchema.optional(),
     }),
@@ -52,6 +53,7 @@ export async function parseHistory(
         odometer: reader.readInteger(row, 'odometer'),
         odometerUnit: reader.readOdometerUnit(row, vehicle?.odometerUnit ?? 'km'),
         total: reader.readAmount(row, 'total', currency),
+        currency: reader.readText(row, 'currency')?.toUpperCase(),
         documentNumber: reader.readText(row, 'documentNumber'),
         nextDueDate: reader.readDate(row, 'nextDueDate'),
       };

@@ -27,6 +27,7 @@ export async function parseLogEntries(
         currency: serviceRecordInputSchema.shape.currency.unwrap(),
         odometerUnit: odometerUnitSchema,
       }),
+    omittableKeys: ['odometer'],
     readValues(reader, row) {
       const currency = reader.readText(row, 'currency')?.toUpperCase() ?? query.currency;
       const texts = new Set([reader.readText(row, 'description'), reader.readText(row, 'notes')]);

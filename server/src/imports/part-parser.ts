@@ -57,6 +57,7 @@ export async function parseParts(
       barcode: codeSchema,
       cost: createPriceSchema(currency).optional(),
       price: createPriceSchema(currency).optional(),
+      currency: z.literal(currency).optional(),
       qty: createDecimalSchema(-MAX_QUANTITY, MAX_QUANTITY, 3),
     }),
     // An invalid qty, cost or price rejects the row, because omitting it would store 0.
@@ -74,6 +75,7 @@ export async function parseParts(
         qty: reader.readDecimal(row, 'qty') ?? 0,
         cost: reader.readAmount(row, 'cost', currency),
         price: reader.readAmount(row, 'price', currency),
+        currency: reader.readText(row, 'currency')?.toUpperCase(),
         minQty: reader.readDecimal(row, 'minQty'),
         barcode: reader.readText(row, 'barcode'),
         shelf: reader.readText(row, 'shelf'),

@@ -1,5 +1,6 @@
 import type { TableLayout } from './import-table.js';
 
+const CURRENCY_HEADERS = ['Currency', 'Currency Code'];
 const ODOMETER_HEADERS = {
   odometer: [
     'Odometer',
@@ -188,6 +189,7 @@ export const PART_LAYOUT: TableLayout = {
     barcode: ['Barcode', 'UPC', 'EAN', 'GTIN'],
     shelf: ['Shelf', 'Shelf Location', 'Bin', 'Bin Location'],
     location: ['Location'],
+    currency: CURRENCY_HEADERS,
     recordType: ['Item Type', 'Type'],
   },
   excludedRecordTypes: ['Service', 'Labour', 'Labor', 'Category', 'Discount'],
@@ -212,7 +214,7 @@ export const LOG_ENTRY_LAYOUT: TableLayout = {
     notes: ['Notes', 'Note', 'Comments'],
     cost: ['Total Cost', 'Cost', 'Total', 'Amount', 'Price'],
     ...ODOMETER_HEADERS,
-    currency: ['Currency', 'Currency Code'],
+    currency: CURRENCY_HEADERS,
     vehicle: ['Vehicle', 'Vehicle Name', 'Car', 'Car Name', 'Plate', 'Registration'],
     recordType: ['Record Type', 'Entry Type', 'Type'],
   },
@@ -240,6 +242,7 @@ export const HISTORY_LAYOUT: TableLayout = {
     ...ODOMETER_HEADERS,
     description: ['Work', 'Work Done', 'Description', 'Service', 'Services'],
     total: ['Total', 'Invoice Total', 'Total Cost', 'Amount'],
+    currency: CURRENCY_HEADERS,
     documentNumber: [
       'Old Number',
       'Invoice Number',
@@ -252,5 +255,7 @@ export const HISTORY_LAYOUT: TableLayout = {
       'Number',
     ],
     nextDueDate: ['Next Due Date', 'Next Due', 'Next Service Date', 'Next Service'],
+    recordType: ['Document Type', 'Record Type', 'Type'],
   },
+  excludedRecordTypes: ['Estimate', 'Quote', 'Quotation', 'Payment', 'Credit Note'],
 };

@@ -79,6 +79,12 @@ it('keeps the first row of a file without headers', async () => {
   expect(await importRecords('parts', 'Bulb,4\nFuse,2', { columns })).toHaveLength(2);
 });
 
+it('rejects a part that is priced in a foreign currency', async () => {
+  const { problems } = await previewParts('Name,Price,Currency\nBulb,3,cad\nFuse,9,SEK');
+
+  expect(problems).toMatchObject([{ line: 3, field: 'currency', value: 'SEK' }]);
+});
+
 it('numbers a repeated header', async () => {
   const { ignoredColumns } = await previewParts('SKU,Name,Price,Price\nA,Bulb,1,2');
 
