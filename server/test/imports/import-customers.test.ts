@@ -85,7 +85,9 @@ it('uses the second of two phone columns when the first is empty', async () => {
 });
 
 it('reports a row whose cells are shifted into an empty last column', async () => {
-  const result = await importCustomers('Phone,Name,Address\n4165550777,Berg, Tom,');
+  const result = await importCustomers(
+    'Phone,Name,Address\n4165550777,Berg, Tom,\n4165550778,Ann,',
+  );
 
   expect(result.problems).toMatchObject([{ line: 2, cause: 'extra_cells' }]);
 });

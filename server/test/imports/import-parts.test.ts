@@ -80,7 +80,7 @@ it('records one stock move for a file that is imported twice', async () => {
 });
 
 it('names the recognised and ignored columns', async () => {
-  const result = await importFile(admin, 'parts', 'Part #,Weight,Name\nA,7,Bulb');
+  const result = await importFile(admin, 'parts', 'Part #,Weight,Name\nA,7,Bulb', { dryRun: true });
 
   expect(result).toMatchObject({
     columns: [
