@@ -86,11 +86,11 @@ export class AppDriver {
         .last()
         .click();
       await this.waitUntilIdle();
-    }
-    if (fileChooser) {
-      const file = { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(screen.csv) };
-      await (await fileChooser).setFiles(file);
-      await page.getByRole('button', { name: 'Change file' }).waitFor();
+      if (fileChooser && name === 'Choose a file') {
+        const file = { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(screen.csv) };
+        await (await fileChooser).setFiles(file);
+        await page.getByRole('button', { name: 'Change file' }).waitFor();
+      }
     }
   }
 

@@ -15,6 +15,8 @@ interface Screen {
   expectedConsolePattern?: RegExp;
 }
 
+const UNKNOWN_PRICE_CSV =
+  'SKU,Description,On hand,Cost,Counter\nOF-2041,Oil filter,12,7.40,14.99\nWB-22,Wiper blade,4,4.90,11.50';
 const DETAIL = { hasQuery: true };
 const TALL_DETAIL = { ...DETAIL, viewports: ['tall'] };
 const LIST = { ...DETAIL, hasEmptyState: true };
@@ -139,6 +141,13 @@ export const SCREENS = [
       taps: ['Choose a file'],
       csv: 'SKU,Name,Qty,Bin\nAF-100,Air filter,4,A1\nCF-200,Cabin filter,many,A2',
     },
+    columns: { path: '/import/parts', taps: ['Choose a file'], csv: UNKNOWN_PRICE_CSV },
+    'column-sheet': {
+      path: '/import/parts',
+      taps: ['Choose a file', 'Price: Choose a column. Not used yet: Counter'],
+      csv: UNKNOWN_PRICE_CSV,
+    },
+    'service-history': { path: '/import/service_history' },
     'log-entries': {
       path: '/import/log_entries?vehicleId=:vehicleId',
       account: 'owner',

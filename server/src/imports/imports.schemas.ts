@@ -167,6 +167,9 @@ export const importResultSchema = z
   .object({
     sheet: z.string().describe('The sheet or section that was read. Empty for a plain CSV file.'),
     sheets: z.array(z.string()).describe('All sheets or sections of the file'),
+    rowCount: z
+      .number()
+      .describe('The rows to read. 0 while a required column or the vehicle is not chosen.'),
     headers: z.array(importHeaderSchema).describe('All columns of the sheet'),
     fields: z.array(importAssignmentSchema).describe('All fields of the importer'),
     columns: z.array(importColumnSchema),

@@ -7,7 +7,14 @@ const DISPLAYED_SAMPLE_COUNT = 3;
 
 type TableDescription = Pick<
   ImportResult,
-  'sheet' | 'sheets' | 'headers' | 'fields' | 'columns' | 'ignoredColumns' | 'excludedRowCount'
+  | 'sheet'
+  | 'sheets'
+  | 'rowCount'
+  | 'headers'
+  | 'fields'
+  | 'columns'
+  | 'ignoredColumns'
+  | 'excludedRowCount'
 >;
 
 function describeField(table: ImportTable, field: ImportField): ImportAssignment {
@@ -40,6 +47,7 @@ export function describeTable(table: ImportTable): TableDescription {
   return {
     sheet: table.sheetName,
     sheets: table.sheetNames,
+    rowCount: table.rows.length,
     headers: columns.map(({ header, sampleValues }) => ({ header, sampleValues })),
     fields: listFields(table.layout.headersByField).map((field) => describeField(table, field)),
     columns: columns.flatMap(({ header, field, sampleValues: [sampleValue = ''] }) =>

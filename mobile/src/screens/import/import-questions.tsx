@@ -17,25 +17,30 @@ function formatOption(result: string | number, results: (string | number)[]): st
 export function ImportQuestions({ importState }: { importState: ImportState }): ReactElement[] {
   const answers = importState.request?.answers;
   return importState.questions.map(({ parameter, line, value, options }) => {
-    const title = `Which ${parameter === 'dateOrder' ? 'date' : 'number'} is “${value}”?`;
+    const isVehicle = parameter === 'vehicle';
+    const title = isVehicle
+      ? 'Which vehicle is this one?'
+      : `Which ${parameter === 'dateOrder' ? 'date' : 'number'} is “${value}”?`;
     const results = options.map(({ result }) => result);
     return (
       <Card key={parameter}>
         <Column gap="none">
           <Text variant="label">{title}</Text>
           <Text variant="caption">
-            It is on line {line}. Your answer applies to every value like it.
+            {isVehicle
+              ? 'The file has several. Only the rows of the one you choose are imported.'
+              : `It is in row ${line}. Your answer applies to every value like it.`}
           </Text>
         </Column>
         <Chips
           label={title}
           options={options.map(({ answer, result }) => ({
             value: answer,
-            label: formatOption(result, results),
+            label: isVehicle ? answer : formatOption(result, results),
           }))}
           value={answers?.[parameter]}
           onChange={(answer) =>
-            importState.resendFile({ answers: { ...answers, [parameter]: answer }, dryRun: true })
+            importState.previewFile({ answers: { ...answers, [parameter]: answer } })
           }
           isWrapping
         />

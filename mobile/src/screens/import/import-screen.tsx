@@ -1,5 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
+import type { ImportKind } from '@/api/imports';
+import type { paths } from '@/api/schema.generated';
 import { useOwnVehicle } from '@/api/vehicles';
 import { FieldFrame } from '@/components/form/field-frame';
 import { Chips } from '@/components/ui/chips';
@@ -14,11 +16,17 @@ import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatVehicleName } from '@/lib/vehicles';
 import { getDeviceTimeZone } from '@/lib/locale';
 import { ImportSteps } from './import-steps';
-import { type ImportKind, MESSAGES_BY_KIND } from './import-messages';
+import { MESSAGES_BY_KIND } from './import-messages';
 
 type ImportParams = { kind: ImportKind; vehicleId?: string };
 
-function GarageImport({ kind }: { kind: 'customers' | 'parts' }): ReactElement {
+const GARAGE_PATHS = {
+  customers: '/imports/customers',
+  parts: '/imports/parts',
+  service_history: '/imports/history',
+} satisfies Record<string, keyof paths>;
+
+function GarageImport({ kind }: { kind: keyof typeof GARAGE_PATHS }): ReactElement {
   const { name: garageName, locations } = useCurrentGarage();
   const selectedLocation = useSelectedLocation();
   const [locationId, setLocationId] = useState((selectedLocation ?? locations[0])?.id);
@@ -26,9 +34,8 @@ function GarageImport({ kind }: { kind: 'customers' | 'parts' }): ReactElement {
     kind === 'parts' ? locations.find(({ id }) => id === locationId) : undefined;
   return (
     <ImportSteps
-      target={{ path: `/imports/${kind}`, query: { locationId } }}
+      target={{ kind, path: GARAGE_PATHS[kind], query: { locationId } }}
       targetName={partsLocation?.name ?? garageName}
-      messages={MESSAGES_BY_KIND[kind]}
       targetSelector={
         partsLocation &&
         locations.length > 1 && (
@@ -57,9 +64,8 @@ function LogEntryImport({ vehicleId }: { vehicleId: string }): ReactElement {
     <QueryState query={vehicleQuery}>
       {(vehicle) => (
         <ImportSteps
-          target={{ path: `/me/vehicles/${vehicle.id}/imports`, query }}
+          target={{ kind: 'log_entries', path: `/me/vehicles/${vehicle.id}/imports`, query }}
           targetName={formatVehicleName(vehicle)}
-          messages={MESSAGES_BY_KIND.log_entries}
         />
       )}
     </QueryState>
@@ -86,7 +92,7 @@ function ImportContent({ kind, vehicleId }: ImportParams): ReactElement {
       icon="lock"
       color={colors.textMuted}
       title="Admins only"
-      message={`Ask an admin of your garage to import ${kind}.`}
+      message={`Ask an admin of your garage to import ${MESSAGES_BY_KIND[kind].plural}.`}
     />
   );
 }
@@ -94,7 +100,7 @@ function ImportContent({ kind, vehicleId }: ImportParams): ReactElement {
 export function ImportScreen({ route }: StaticScreenProps<ImportParams>): ReactElement {
   const { kind, vehicleId } = route.params;
   return (
-    <Screen header={<ScreenHeader title={`Import ${MESSAGES_BY_KIND[kind].plural}`} />}>
+    <Screen header={<ScreenHeader title={MESSAGES_BY_KIND[kind].title} />}>
       <ImportContent kind={kind} vehicleId={vehicleId} />
     </Screen>
   );

@@ -1,147 +1,130 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement, ReactNode } from 'react';
-import { isRejection } from '@/api/api-error';
+import { StyleSheet } from 'react-native';
+import { getErrorMessage } from '@/api/error-messages';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Banner } from '@/components/ui/banner';
-import { Button, type ButtonProps } from '@/components/ui/button';
-import { Card, ListCard } from '@/components/ui/card';
-import { ListRow } from '@/components/ui/list-row';
+import { Button } from '@/components/ui/button';
+import { Column } from '@/components/ui/layout';
 import { LoadingSkeleton } from '@/components/ui/loading-skeleton';
-import { ProgressBar } from '@/components/ui/progress-bar';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { Text } from '@/components/ui/text';
-import { IconTile } from '@/components/ui/tiles';
-import { colors } from '@/constants/theme';
+import { StateMessage } from '@/components/ui/state-message';
+import { colors, opacities, sizes } from '@/constants/theme';
+import { ImportColumns } from './import-columns';
 import { ImportIntroduction } from './import-introduction';
+import { formatOutcome } from './import-messages';
+import { ImportProblems } from './import-problems';
+import { ImportProgress } from './import-progress';
 import { ImportQuestions } from './import-questions';
-import { ImportOutcome, ImportPreview } from './import-report';
-import { formatImportError, formatNewRecords, type ImportMessages } from './import-messages';
+import { ImportSource } from './import-source';
+import { ImportSummary } from './import-summary';
+import { getPendingPrompt, getPrimaryAction } from './primary-action';
 import { type ImportState, type ImportTarget, useImport } from './use-import';
 
 interface ImportStepsProps {
   target: ImportTarget;
   /** Names the location or vehicle that receives the records. */
   targetName: string;
-  messages: ImportMessages;
   /** Shown until a file has a preview. */
   targetSelector?: ReactNode;
 }
 
-function getPrimaryAction(
-  importState: ImportState,
-  messages: ImportMessages,
-  closeScreen: () => void,
-): ButtonProps {
-  const { result, error } = importState;
-  if (importState.isComplete) {
-    return { label: 'Done', onPress: closeScreen };
-  }
-  if (error && !isRejection(error)) {
-    return { label: 'Retry', icon: 'refresh-cw', onPress: () => importState.resendFile() };
-  }
-  const newRecords = result && formatNewRecords(result, messages);
-  const hasQuestion = Boolean(result?.questions.length);
-  if (newRecords || hasQuestion) {
-    return {
-      label: hasQuestion ? 'Answer to continue' : `Import ${newRecords}`,
-      isDisabled: hasQuestion,
-      onPress: () => importState.resendFile({ dryRun: false }),
-    };
-  }
-  return {
-    label: importState.request ? 'Choose another file' : 'Choose a file',
-    icon: 'upload',
-    onPress: importState.selectFile,
-  };
-}
-
 function StepContent({
   importState,
-  messages,
   targetSelector,
-}: ImportStepsProps & { importState: ImportState }): ReactElement {
-  const { result, progress } = importState;
-  if (progress !== null) {
-    const serverActivity = importState.request?.dryRun
-      ? 'Checking every line…'
-      : `Saving your ${messages.plural}…`;
-    const label = progress < 1 ? 'Sending your file…' : serverActivity;
-    return (
-      <>
-        <Card>
-          <Text variant="label">{label}</Text>
-          <ProgressBar progress={progress} color={colors.accent} label={label} />
-        </Card>
-        <LoadingSkeleton isInline />
-      </>
-    );
-  }
+}: {
+  importState: ImportState;
+  targetSelector: ReactNode;
+}): ReactElement {
+  const { kind, result, progress } = importState;
   if (!result) {
-    return (
+    return progress === null ? (
       <>
         {targetSelector}
-        <ImportIntroduction messages={messages} />
+        <ImportIntroduction kind={kind} />
       </>
+    ) : (
+      <LoadingSkeleton isInline />
     );
   }
-  if (importState.isComplete) {
-    return <ImportOutcome result={result} messages={messages} />;
-  }
+  const isReady = getPendingPrompt(result, kind) === undefined;
   return (
     <>
       <ImportQuestions importState={importState} />
-      {result.questions.length === 0 && <ImportPreview result={result} messages={messages} />}
+      {isReady && <ImportSummary importState={importState} result={result} />}
+      <ImportColumns importState={importState} result={result} />
+      {isReady && <ImportProblems kind={kind} result={result} />}
     </>
   );
 }
 
-export function ImportSteps(props: ImportStepsProps): ReactElement {
+function ImportActionBar({ importState }: { importState: ImportState }): ReactElement {
+  const { request, result, progress, error } = importState;
+  return (
+    <ActionBar
+      summary={
+        error && (
+          <Banner icon="alert-circle" color={colors.danger} message={getErrorMessage(error)} />
+        )
+      }
+    >
+      {request && progress !== null ? (
+        <Column isFlexible justify="center" style={styles.progress}>
+          <ImportProgress
+            progress={progress}
+            rowCount={request.dryRun ? undefined : result?.rowCount}
+          />
+        </Column>
+      ) : (
+        <Button isFlexible {...getPrimaryAction(importState)} />
+      )}
+    </ActionBar>
+  );
+}
+
+export function ImportSteps({
+  target,
+  targetName,
+  targetSelector,
+}: ImportStepsProps): ReactElement {
   const navigation = useNavigation();
-  const importState = useImport(props.target);
-  const isIdle = importState.progress === null;
+  const importState = useImport(target);
+  const { kind, result, progress, isComplete } = importState;
+  const isBusy = progress !== null;
+  if (result && isComplete) {
+    return (
+      <>
+        {/* The key discards the scroll offset of the preview. */}
+        <ScrollContent key="outcome">
+          <StateMessage
+            icon="circle-check"
+            color={colors.success}
+            title="Import complete"
+            message={formatOutcome(result, kind)}
+          />
+          <ImportProblems kind={kind} result={result} />
+        </ScrollContent>
+        <ActionBar>
+          <Button isFlexible label="Done" onPress={() => navigation.goBack()} />
+        </ActionBar>
+      </>
+    );
+  }
   return (
     <>
       <ScrollContent>
-        {importState.request && !importState.isComplete && (
-          <ListCard>
-            <ListRow
-              title={importState.request.file.name}
-              subtitle={`Into ${props.targetName}`}
-              leading={<IconTile icon="file-lines" />}
-              control={
-                isIdle && (
-                  <Button
-                    label="Change"
-                    accessibilityLabel="Change file"
-                    variant="secondary"
-                    isCompact
-                    onPress={importState.selectFile}
-                  />
-                )
-              }
-            />
-          </ListCard>
-        )}
-        <StepContent {...props} importState={importState} />
+        <Column aria-busy={isBusy} style={isBusy && styles.busy}>
+          <ImportSource importState={importState} targetName={targetName} />
+          <StepContent importState={importState} targetSelector={targetSelector} />
+        </Column>
       </ScrollContent>
-      {isIdle && (
-        <ActionBar
-          summary={
-            importState.error && (
-              <Banner
-                icon="alert-circle"
-                color={colors.danger}
-                message={formatImportError(importState.error)}
-              />
-            )
-          }
-        >
-          <Button
-            isFlexible
-            {...getPrimaryAction(importState, props.messages, () => navigation.goBack())}
-          />
-        </ActionBar>
-      )}
+      <ImportActionBar importState={importState} />
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The preview stays mounted during a request, so that it keeps its scroll offset.
+  busy: { opacity: opacities.disabled, pointerEvents: 'none' },
+  progress: { minHeight: sizes.control },
+});

@@ -1,7 +1,8 @@
 import { createQuerySerializer } from 'openapi-fetch';
 import { useState } from 'react';
 import { ApiError } from '@/api/api-error';
-import type { ImportQuestion, ImportResult } from '@/api/schema.generated';
+import type { ImportKind } from '@/api/imports';
+import type { ImportField, ImportQuestion, ImportResult } from '@/api/schema.generated';
 import { sendUpload } from '@/api/upload';
 import { type UploadMutationContext, useUploadMutation } from '@/api/use-upload-mutation';
 import { useAppRuntime } from '@/context/app-runtime';
@@ -10,75 +11,121 @@ import type { PickedDocument } from '@/platform/app-services';
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
 
 export interface ImportTarget {
+  kind: ImportKind;
   path: string;
   query: Record<string, string | undefined>;
 }
 
 interface ImportRequest {
   file: PickedDocument;
+  sheet?: string;
+  /** Overrides the proposed columns. Null assigns no column. */
+  columns: Partial<Record<ImportField, string[] | null>>;
   answers: Partial<Record<ImportQuestion['parameter'], string>>;
+  shouldUpdateExisting?: boolean;
   dryRun: boolean;
 }
 
 export interface ImportState {
+  kind: ImportKind;
   /** The latest request. */
   request: ImportRequest | undefined;
   /** The latest response for the selected file. */
   result: ImportResult | undefined;
   /** Includes the answered ones, so that an answer can be changed. */
   questions: ImportQuestion[];
-  /** A fraction from 0 to 1, or null while no request is running. */
+  /** The uploaded fraction from 0 to 1, or null while no request is running. */
   progress: number | null;
   error: Error | null;
   isComplete: boolean;
   selectFile: () => Promise<void>;
-  /** Repeats the latest request with `changes`. */
-  resendFile: (changes?: Partial<ImportRequest>) => void;
+  selectSheet: (sheet: string) => void;
+  assignColumns: (field: ImportField, headers: string[]) => void;
+  /** Repeats the latest request with `changes`, as a dry run. */
+  previewFile: (changes: Partial<ImportRequest>) => void;
+  importFile: () => void;
+  retryRequest: () => void;
 }
 
-export function useImport({ path, query }: ImportTarget): ImportState {
+async function uploadImportFile(
+  { path, query }: ImportTarget,
+  { file, columns, answers, ...options }: ImportRequest,
+  context: UploadMutationContext,
+): Promise<ImportResult> {
+  if ((file.size ?? 0) > MAX_FILE_BYTES) {
+    throw new ApiError('IMPORT_TOO_LARGE', 413);
+  }
+  const parameters = { ...query, ...answers, ...options, columns: JSON.stringify(columns) };
+  return sendUpload<ImportResult>(
+    {
+      path: `${path}?${createQuerySerializer()(parameters)}`,
+      sendFile: (request) => context.services.documentGateway.uploadDocument(file.uri, request),
+      sizeErrorCode: 'IMPORT_TOO_LARGE',
+    },
+    context,
+  );
+}
+
+export function useImport(target: ImportTarget): ImportState {
   const { services, queryClient } = useAppRuntime();
-  const { documentGateway } = services;
-  const [results, setResults] = useState<ImportResult[]>([]);
+  const [result, setResult] = useState<ImportResult>();
+  const [questions, setQuestions] = useState<ImportQuestion[]>([]);
 
   async function sendRequest(
-    { file, answers, dryRun }: ImportRequest,
+    request: ImportRequest,
     context: UploadMutationContext,
   ): Promise<void> {
-    if ((file.size ?? 0) > MAX_FILE_BYTES) {
-      throw new ApiError('IMPORT_TOO_LARGE', 413);
-    }
-    const result = await sendUpload<ImportResult>(
-      {
-        path: `${path}?${createQuerySerializer()({ ...query, ...answers, dryRun })}`,
-        sendFile: (request) => documentGateway.uploadDocument(file.uri, request),
-        sizeErrorCode: 'IMPORT_TOO_LARGE',
-      },
-      context,
-    );
-    setResults((previousResults) => [...previousResults, result]);
-    if (!dryRun) {
+    const response = await uploadImportFile(target, request, context);
+    const isAnswered = ({ parameter }: ImportQuestion): boolean =>
+      request.answers[parameter] !== undefined &&
+      !response.questions.some((question) => question.parameter === parameter);
+    setResult(response);
+    setQuestions((previousQuestions) => [
+      ...previousQuestions.filter(isAnswered),
+      ...response.questions,
+    ]);
+    if (!request.dryRun) {
       void queryClient.invalidateQueries();
     }
   }
 
   const { mutation, progress } = useUploadMutation(sendRequest);
-  const { mutate, variables: request, error, isSuccess } = mutation;
+  const { mutate, variables: request, error, isSuccess, isPending } = mutation;
+
+  function resendFile(changes: Partial<ImportRequest>): void {
+    if (request && !isPending) {
+      mutate({ ...request, ...changes });
+    }
+  }
+
+  function previewFile(changes: Partial<ImportRequest>): void {
+    resendFile({ ...changes, dryRun: true });
+  }
 
   return {
+    kind: target.kind,
     request,
-    result: results.at(-1),
-    questions: results[0]?.questions ?? [],
+    result,
+    questions,
     progress,
     error,
     isComplete: isSuccess && !request.dryRun,
     async selectFile() {
-      const file = await documentGateway.pickDocument();
+      const file = await services.documentGateway.pickDocument();
       if (file) {
-        setResults([]);
-        mutate({ file, answers: {}, dryRun: true });
+        setResult(undefined);
+        mutate({ file, columns: {}, answers: {}, dryRun: true });
       }
     },
-    resendFile: (changes) => request && mutate({ ...request, ...changes }),
+    selectSheet: (sheet) => previewFile({ sheet, columns: {}, answers: {} }),
+    assignColumns: (field, headers) =>
+      previewFile({
+        columns: { ...request?.columns, [field]: headers.length > 0 ? headers : null },
+        // The `vehicle` answer is a value of the previous vehicle column.
+        answers: { ...request?.answers, ...(field === 'vehicle' && { vehicle: undefined }) },
+      }),
+    previewFile,
+    importFile: () => resendFile({ dryRun: false }),
+    retryRequest: () => resendFile({}),
   };
 }

@@ -115,6 +115,12 @@ export function SettingsScreen(): ReactElement {
             onPress={() => navigation.navigate('Import', { kind: 'customers' })}
           />
           <ListRow
+            title="Import service history"
+            subtitle="Past work, from your old software"
+            leading={<IconTile icon="screwdriver-wrench" />}
+            onPress={() => navigation.navigate('Import', { kind: 'service_history' })}
+          />
+          <ListRow
             title="Import parts"
             subtitle="Stock and prices, from a spreadsheet"
             leading={<IconTile icon="boxes-stacked" />}
