@@ -68,7 +68,7 @@ export function listImportedServices(
 ): Promise<ImportedService[]> {
   return client.queryRows(
     `SELECT * FROM imported_services
-     WHERE vehicle_id = ANY (list_ownership_chain_ids($1)) AND location_id = ANY ($2)
+     WHERE vehicle_id = ANY ((SELECT list_ownership_chain_ids($1))::uuid[]) AND location_id = ANY ($2)
        AND ($3::date IS NULL OR (date, id) < ($3, $4::uuid))
        AND ${createSearchCondition('create_search_key(concat(document_number, description))', '$5')}
      ORDER BY date DESC, id DESC LIMIT $6`,

@@ -47,14 +47,19 @@ const DUE_IMPORTED_SERVICES = `
   FROM imported_services AS service
   WHERE location_id = scope.id
     AND next_due_date BETWEEN scope.scan_start_date AND scope.today + ${ADVANCE_NOTICE_DAYS}
-    AND id = (
-      SELECT id FROM imported_services
-      WHERE vehicle_id = ANY (list_ownership_chain_ids(service.vehicle_id))
-      ORDER BY date DESC, next_due_date, id LIMIT 1)
-    AND NOT EXISTS (
-      SELECT FROM reminders JOIN service_records ON service_records.id = service_record_id
-      WHERE reminders.vehicle_id = service.vehicle_id AND service_records.date >= service.date)
-    AND ${createUnbookedCondition('service.vehicle_id')}`;
+    -- CASE evaluates the cheapest conditions first.
+    AND CASE
+      WHEN date < (SELECT max(date) FROM imported_services WHERE vehicle_id = service.vehicle_id)
+        THEN false
+      WHEN EXISTS (
+        SELECT FROM reminders JOIN service_records ON service_records.id = service_record_id
+        WHERE reminders.vehicle_id = service.vehicle_id AND service_records.date >= service.date)
+        THEN false
+      WHEN ${createUnbookedCondition('service.vehicle_id')} THEN id = (
+        SELECT id FROM imported_services
+        WHERE vehicle_id = ANY ((SELECT list_ownership_chain_ids(service.vehicle_id))::uuid[])
+        ORDER BY date DESC, next_due_date, id LIMIT 1)
+    END`;
 
 const UNANSWERED_QUOTES = `
   SELECT estimates.id, job_id, expiry_date AS sort_key,
