@@ -61,11 +61,14 @@ const DUE_IMPORTED_SERVICES = `
         ORDER BY date DESC, next_due_date, id LIMIT 1)
     END`;
 
+/** `LIMIT 1` keeps the planner from starting at the sent estimates of all garages. */
 const UNANSWERED_QUOTES = `
   SELECT estimates.id, job_id, expiry_date AS sort_key,
     timezone(scope.time_zone, sent_at)::date AS date, number AS title, estimates.total AS amount,
     NULL AS remaining_distance, NULL AS odometer_unit
-  FROM jobs JOIN estimates ON estimates.job_id = jobs.id AND estimates.status = 'sent'
+  FROM jobs, LATERAL (
+    SELECT * FROM estimates WHERE job_id = jobs.id AND status = 'sent' LIMIT 1
+  ) AS estimates
   WHERE jobs.location_id = scope.id AND is_quote AND lost_reason IS NULL
     AND expiry_date >= scope.today AND scope.is_bookable`;
 
@@ -75,15 +78,26 @@ const OVERDUE_INVOICES = `
   FROM invoices
   WHERE location_id = scope.id AND balance > 0 AND due_date < scope.today`;
 
+const DECLINED_LINES = `SELECT FROM line_items
+  WHERE job_id = jobs.id AND status = 'declined' AND NOT is_offer_closed`;
 const URGENT_FINDINGS = `SELECT FROM inspection_items WHERE rating = 'urgent' AND line_item_id IS NOT NULL`;
 
 /** One row per job, with the declined groups that the vehicle's next job would offer. */
 function createDeclinedWorkSource(isUrgent: boolean): FollowUpSource {
+  // OFFSET 0 prevents a hash join with the declined lines of all garages.
+  const jobCondition = isUrgent
+    ? `EXISTS (${DECLINED_LINES}) AND EXISTS (${URGENT_FINDINGS} AND job_id = jobs.id)`
+    : `EXISTS (${DECLINED_LINES} OFFSET 0)`;
   const sql = `
     SELECT job.id, job.id AS job_id, job.created_at AS sort_key,
       timezone(scope.time_zone, job.created_at)::date AS date, declined.title, declined.amount,
       NULL AS remaining_distance, NULL AS odometer_unit
-    FROM jobs AS job, LATERAL (
+    FROM (
+      SELECT id, vehicle_id, created_at FROM jobs
+      WHERE location_id = scope.id AND created_at >= scope.scan_start_date AND ${jobCondition}
+      -- Sorted input lets the lateral join stop at the page's limit.
+      ORDER BY created_at, id
+    ) AS job, LATERAL (
       ${createSuggestedGroupsSql('jobs.vehicle_id = job.vehicle_id', 'job_id = job.id')}
       SELECT sum(total) AS amount,
         string_agg(coalesce(CASE WHEN is_group_declined THEN title END, description), ', '
@@ -91,13 +105,9 @@ function createDeclinedWorkSource(isUrgent: boolean): FollowUpSource {
         bool_or(EXISTS (${URGENT_FINDINGS} AND line_item_id = declined_lines.id)) AS is_urgent
       FROM declined_lines JOIN suggested_groups USING (group_id)
     ) AS declined
-    WHERE job.location_id = scope.id AND job.created_at >= scope.scan_start_date
-      AND EXISTS (
-        SELECT FROM line_items WHERE job_id = job.id AND status = 'declined' AND NOT is_offer_closed)
-      ${isUrgent ? `AND EXISTS (${URGENT_FINDINGS} AND job_id = job.id)` : ''}
-      -- CASE keeps the planner from checking the vehicles of jobs without declined work.
-      AND CASE WHEN declined.is_urgent = ${isUrgent}
-        THEN ${createUnbookedCondition('job.vehicle_id')} END`;
+    -- CASE keeps the planner from checking the vehicles of jobs without declined work.
+    WHERE CASE WHEN declined.is_urgent = ${isUrgent}
+      THEN ${createUnbookedCondition('job.vehicle_id')} END`;
   return { kind: 'declined_work', isUrgent, sql };
 }
 

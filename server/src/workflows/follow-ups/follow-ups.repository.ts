@@ -49,8 +49,9 @@ function selectEntries(source: FollowUpSource, condition: string, columns = 'pag
   return `SELECT ${columns} FROM scope, LATERAL (
     SELECT entry.*, ${STATUS} AS status, state.status_date, scope.time_zone
     FROM (${source.sql}) AS entry
-    LEFT JOIN follow_up_states AS state
-      ON state.source_id = entry.id AND state.source_date IS NOT DISTINCT FROM entry.date
+    -- LIMIT 1 prevents a hash join, which would lose the order of entry.
+    LEFT JOIN LATERAL (SELECT * FROM follow_up_states WHERE source_id = entry.id LIMIT 1) AS state
+      ON state.source_date IS NOT DISTINCT FROM entry.date
     WHERE ${condition}
     ORDER BY entry.sort_key, entry.id LIMIT $rowLimit
   ) AS page`;

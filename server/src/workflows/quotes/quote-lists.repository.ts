@@ -15,6 +15,11 @@ import type { QuoteQuery } from './quotes.schemas.js';
 /** Matches the normalized forms of "Q-000123" and "123". */
 const QUOTE_NUMBER_PATTERN = /^q?(\d{1,9})$/;
 
+/** The trigram index serves `LIKE ANY`, but not `LIKE ALL`. */
+const DESCRIPTION_MATCH = `(vehicle_description IS NOT NULL
+  AND create_search_key(vehicle_description) LIKE ANY ($descriptionPatterns::text[])
+  AND create_search_key(vehicle_description) LIKE ALL ($descriptionPatterns))`;
+
 export interface QuoteView extends JobView {
   storedQuote: StoredQuote;
 }
@@ -23,15 +28,18 @@ async function createSearchFilter(
   client: DatabaseClient,
   garageId: string,
   words: string[],
+  listCondition: string,
 ): Promise<{ sql: string; parameters: Record<string, unknown> }> {
   const patterns = { ...createSearchPatterns(words), garageId };
   const matches = await findSparseMatches(client, patterns);
-  const partySql = matches
-    ? 'customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds)'
-    : CUSTOMER_OR_VEHICLE_MATCH;
+  // A sparse search reads many quotes, so the subquery avoids normalizing each description.
+  const matchSql = matches
+    ? `customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds) OR id = ANY (ARRAY(
+        SELECT id FROM jobs WHERE ${listCondition} AND ${DESCRIPTION_MATCH}
+        ORDER BY quote_number DESC LIMIT $rowLimit))`
+    : `${CUSTOMER_OR_VEHICLE_MATCH} OR ${DESCRIPTION_MATCH}`;
   return {
-    sql: `quote_number = $quoteNumber OR ${partySql}
-      OR create_search_key(vehicle_description) LIKE ALL ($descriptionPatterns::text[])`,
+    sql: `(garage_id = $garageId AND quote_number = $quoteNumber) OR ${matchSql}`,
     parameters: {
       ...patterns,
       ...matches,
@@ -48,13 +56,15 @@ export async function listQuotes(
   locationIds: string[],
   { customerId, isLost, search, cursor, limit }: QuoteQuery,
 ): Promise<QuoteView[]> {
-  const filter = search && (await createSearchFilter(client, garageId, search));
+  const listCondition = `location_id = scope.id
+    AND ${isLost ? 'lost_reason IS NOT NULL' : 'is_quote AND lost_reason IS NULL'}
+    AND ($customerId::uuid IS NULL OR customer_id = $customerId)
+    AND ($cursor::integer IS NULL OR quote_number < $cursor)`;
+  const filter = search && (await createSearchFilter(client, garageId, search, listCondition));
   const sql = `WITH jobs AS (
       SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
         SELECT * FROM jobs
-        WHERE location_id = scope.id AND is_quote AND lost_reason IS ${isLost ? 'NOT NULL' : 'NULL'}
-          AND ($customerId::uuid IS NULL OR customer_id = $customerId)
-          AND ($cursor::integer IS NULL OR quote_number < $cursor) AND (${filter?.sql ?? 'true'})
+        WHERE ${listCondition} AND (${filter?.sql ?? 'true'})
         ORDER BY quote_number DESC LIMIT $rowLimit
       ) AS page
       ORDER BY quote_number DESC LIMIT $rowLimit
