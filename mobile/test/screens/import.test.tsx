@@ -101,7 +101,7 @@ describe('a garage admin', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Added 1 customer.')).toBeVisible();
+    expect(await screen.findByText('Added 1 customer. Left out 1 row.')).toBeVisible();
   });
 
   it('finds imported parts in Inventory', async () => {
