@@ -14,18 +14,30 @@ const INPUT = `json_to_recordset($2) AS input (id uuid, name text, phone text, e
   address text, "isSmsRefused" boolean, "searchText" text, "alternatePhone" text, note text,
   "isTaxExempt" boolean, "taxId" text, "paymentTermsDays" integer, "isArchived" boolean)`;
 
-/** Includes archived customers and vehicles. */
-export function listCustomerIdentities(
+/**
+ * Includes archived customers and vehicles. Uses two queries, because with the stale statistics that
+ * follow a large import, a subquery or join can scan all vehicles once per customer.
+ */
+export async function listCustomerIdentities(
   client: DatabaseClient,
   garageId: string,
 ): Promise<CustomerIdentity[]> {
-  return client.queryRows(
+  const customers = await client.queryRows<Omit<CustomerIdentity, 'plateKeys'>>(
     `SELECT id, name, CASE WHEN NOT is_phone_unconfirmed THEN phone END AS phone, alternate_phone,
-       email, address,
-       ARRAY(SELECT plate_key FROM vehicles WHERE garage_customer_id = customers.id) AS plate_keys
+       email, address
      FROM customers WHERE garage_id = $1 ORDER BY id`,
     [garageId],
   );
+  const plateRows = await client.queryRows<Pick<CustomerIdentity, 'id' | 'plateKeys'>>(
+    `SELECT garage_customer_id AS id, array_agg(plate_key) AS plate_keys
+     FROM vehicles WHERE garage_id = $1 GROUP BY garage_customer_id`,
+    [garageId],
+  );
+  const plateKeysById = new Map(plateRows.map(({ id, plateKeys }) => [id, plateKeys]));
+  return customers.map((customer) => ({
+    ...customer,
+    plateKeys: plateKeysById.get(customer.id) ?? [],
+  }));
 }
 
 /** Returns the IDs of the customers that are linked to an account. */
