@@ -3,13 +3,13 @@ import type { CustomerIdentity } from '../customers/customer-imports.repository.
 
 type Identity = Omit<CustomerIdentity, 'id'>;
 
+export function listNameWords(name: string): string[] {
+  return name.split(/[\s,-]+/).map(normalizeSearchText);
+}
+
 /** Ignores word order, so "Berg, Tom" equals "Tom Berg". */
 function getNameKey(name: string): string {
-  return name
-    .split(/[\s,-]+/)
-    .map(normalizeSearchText)
-    .sort()
-    .join('');
+  return listNameWords(name).sort().join('');
 }
 
 /** Most specific first. A customer without any contact detail or plate has only a name key. */

@@ -98,7 +98,10 @@ export function openCustomerFile(
   existingCustomers.forEach((customer) => index.addCustomer(customer));
   const customers = new Set<CustomerIdentity>();
   const mergedCustomers = new Set<ImportedCustomer>();
-  const vehicleKeys = new Set<string>();
+  const storedVehicleKeys = new Set(
+    existingCustomers.flatMap(({ id, plateKeys }) => plateKeys.map((key) => `${id} ${key}`)),
+  );
+  const fileVehicleKeys = new Set<string>();
   const parser = new RecordParser<CustomerRecord, CustomerRow>(table, options, {
     schema: createCustomerRowSchema(now),
     omittableKeys: OMITTABLE_CUSTOMER_KEYS,
@@ -110,13 +113,13 @@ export function openCustomerFile(
       const rowCustomer = buildCustomer(row, isPhoneShared);
       const match = index.findCustomer(rowCustomer);
       const customer = match ?? rowCustomer;
-      const [plateKey] = rowCustomer.plateKeys;
+      const [plateKey = ''] = rowCustomer.plateKeys;
+      const vehicleKey = `${customer.id} ${plateKey}`;
       if (plateKey) {
-        const vehicleKey = `${customer.id} ${plateKey}`;
-        if (vehicleKeys.has(vehicleKey)) {
-          return { duplicateField: 'plate' };
+        if (fileVehicleKeys.has(vehicleKey)) {
+          return { problem: { cause: 'duplicate', field: 'plate' } };
         }
-        vehicleKeys.add(vehicleKey);
+        fileVehicleKeys.add(vehicleKey);
       }
       if (match && isNewCustomer(match)) {
         mergeDetails(match, rowCustomer);
@@ -127,11 +130,10 @@ export function openCustomerFile(
       }
       index.addCustomer(customer, rowCustomer);
       customers.add(customer);
-      const hasVehicle = plateKey && match?.plateKeys.includes(plateKey);
       return {
         record: {
           customer: match ? undefined : rowCustomer,
-          vehicle: hasVehicle ? undefined : buildVehicle(row, customer.id),
+          vehicle: storedVehicleKeys.has(vehicleKey) ? undefined : buildVehicle(row, customer.id),
         },
       };
     },

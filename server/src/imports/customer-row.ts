@@ -8,6 +8,8 @@ import {
   vehicleInputSchema,
 } from '../customers/vehicles/vehicles.schemas.js';
 import type { CellReader } from './cell-reader.js';
+import { isPlausibleVin } from './cell-rules.js';
+import { listNameWords } from './customer-index.js';
 import { parsePhoneCells } from './phone-cells.js';
 import type { RowProblem } from './row-validation.js';
 import type { SheetRow } from './spreadsheet-reader.js';
@@ -25,7 +27,7 @@ const customerRowSchema = customerInputSchema.omit({ note: true }).extend({
   isTaxExempt: flagSchema,
   isArchived: flagSchema,
   vehicle: rowVehicleSchema.optional(),
-  vin: vehicleInputSchema.shape.vin,
+  vin: vehicleInputSchema.shape.vin.refine((vin) => !vin || isPlausibleVin(vin)),
   odometer: odometerSchema.optional(),
   vehicleNote: noteSchema.optional(),
   isVehicleArchived: flagSchema,
@@ -39,13 +41,18 @@ export function createCustomerRowSchema(now: Date): z.ZodType<CustomerRow> {
   return customerRowSchema.extend({ vehicle: rowVehicleSchema.extend({ year }).optional() });
 }
 
+function containsLastName(name: string, lastName: string): boolean {
+  const nameWords = listNameWords(name);
+  return listNameWords(lastName).every((word) => nameWords.includes(word));
+}
+
 function readName(reader: CellReader, row: SheetRow): string | undefined {
   const name = reader.readText(row, 'name');
   const [firstName, middleName, lastName] = NAME_PART_FIELDS.map((field) =>
     reader.readText(row, field),
   );
   // Beside a "Surname" column, "Name" can hold only the first name.
-  if (name && (firstName || !lastName || name.includes(lastName))) {
+  if (name && (firstName || !lastName || containsLastName(name, lastName))) {
     return name;
   }
   return (

@@ -8,7 +8,12 @@ import {
 } from './column-mapping.js';
 import { enforceLimit, MAX_ROW_COUNT } from './import-limits.js';
 import type { ImportField, ImportOptions, ImportQuestion } from './imports.schemas.js';
-import { excludeRecordTypes, findRowsWithExtraCells, selectVehicleRows } from './row-selection.js';
+import {
+  excludeRecordTypes,
+  excludeTotalRow,
+  findRowsWithExtraCells,
+  selectVehicleRows,
+} from './row-selection.js';
 import { readSheets, type SheetRow } from './spreadsheet-reader.js';
 import { createUniqueNames, splitAtHeaderRow } from './table-headers.js';
 
@@ -143,7 +148,7 @@ export async function readTable(
     );
   }
 
-  const selection = selectVehicleRows(sheet.rows, indexesByField, options.vehicle);
+  const selection = selectVehicleRows(excludeTotalRow(sheet.rows), indexesByField, options.vehicle);
   const rows = excludeRecordTypes(selection.rows, indexesByField, layout.excludedRecordTypes);
   return {
     ...columns,

@@ -43,7 +43,7 @@ export async function parseLogEntries(
     createRecord({ currency, ...entry }) {
       const key = JSON.stringify(entry);
       if (entryKeys.has(key)) {
-        return { duplicateField: 'description' };
+        return { problem: { cause: 'duplicate', field: 'description' } };
       }
       entryKeys.add(key);
       return {

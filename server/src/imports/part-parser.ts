@@ -85,7 +85,7 @@ export async function parseParts(
       const sku = part.sku ?? generateSku(part.name);
       const key = `${locationId} ${sku.toLowerCase()}`;
       if (partKeys.has(key)) {
-        return { duplicateField: part.sku ? 'sku' : 'name' };
+        return { problem: { cause: 'duplicate', field: part.sku ? 'sku' : 'name' } };
       }
       partKeys.add(key);
       return { record: { locationId, ...part, sku } };

@@ -18,6 +18,11 @@ function findPhone(text: string, countryCode: string): string | undefined {
   }
 }
 
+/** A label at the start of `entry`, as in "Home: 555 0100", overrides `columnLabel`. */
+function isMobileEntry(entry: string, columnLabel: string): boolean {
+  return MOBILE_PATTERN.test(/^\s*\p{L}/u.test(entry) ? entry : `${entry} ${columnLabel}`);
+}
+
 /** Returns distinct E.164 numbers, mobiles first and no fax, and the cells without a valid number. */
 export function parsePhoneCells(
   cells: LabelledCell[],
@@ -35,7 +40,7 @@ export function parsePhoneCells(
     for (const entry of entries) {
       const phone = findPhone(entry, countryCode);
       if (phone) {
-        (MOBILE_PATTERN.test(`${entry} ${label}`) ? mobilePhones : otherPhones).push(phone);
+        (isMobileEntry(entry, label) ? mobilePhones : otherPhones).push(phone);
         isValid = true;
       }
     }

@@ -31,15 +31,11 @@ interface RowHandler<Values, ParsedRecord> {
   omittableKeys?: string[];
   /** Both methods can append to `problems`, which does not reject the row. */
   readValues(reader: CellReader, row: SheetRow, problems: RowProblem[]): object;
-  /** Returns only `duplicateField` when an earlier row already uses that field's value. */
+  /** Returns the record, or the `problem` that rejects the row. */
   createRecord(
     values: Values,
     problems: RowProblem[],
-  ): {
-    record?: ParsedRecord;
-    duplicateField?: ImportField;
-    problem?: RowProblem;
-  };
+  ): { record?: ParsedRecord; problem?: RowProblem };
 }
 
 function getProblemCause(issue: z.core.$ZodIssue): ImportProblem['cause'] {
@@ -145,10 +141,8 @@ export class RecordParser<ParsedRecord, Values = unknown> {
     if (!data) {
       return { problems };
     }
-    const { record, duplicateField, problem } = this.handler.createRecord(data, problems);
-    return record
-      ? { record, problems }
-      : { problems: [problem ?? { cause: 'duplicate', field: duplicateField }] };
+    const { record, problem } = this.handler.createRecord(data, problems);
+    return problem ? { problems: [problem] } : { record, problems };
   }
 
   private addProblems(row: SheetRow, problems: RowProblem[], isRowRejected: boolean): void {

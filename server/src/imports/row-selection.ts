@@ -4,6 +4,7 @@ import type { ImportQuestion } from './imports.schemas.js';
 import type { Cell, SheetRow } from './spreadsheet-reader.js';
 
 const MAX_OPTION_COUNT = 100;
+const TOTAL_ROW_PATTERN = /^(grand |sub-?)?totals?:?(\t\P{L}*)?$/iu;
 
 interface RowSelection {
   rows: SheetRow[];
@@ -54,6 +55,12 @@ export function selectVehicleRows(
     .map((name) => ({ answer: name, result: name }));
   const [line, value] = [rows[0]?.line ?? 1, names[0] ?? ''];
   return { rows: [], questions: [{ parameter: 'vehicle', line, value, options }] };
+}
+
+/** Omits a report's last row if its only word is "Total", which would be imported as a name. */
+export function excludeTotalRow(rows: SheetRow[]): SheetRow[] {
+  const lastRowText = rows.at(-1)?.cells.join('\t').trim() ?? '';
+  return rows.length > 1 && TOTAL_ROW_PATTERN.test(lastRowText) ? rows.slice(0, -1) : rows;
 }
 
 export function excludeRecordTypes(

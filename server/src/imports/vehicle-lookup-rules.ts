@@ -1,11 +1,12 @@
 import { normalizeSearchText } from '../common/search-text.js';
 import { getPlateKey } from '../customers/vehicles/vehicle-rules.js';
 import type { ImportTarget } from '../service-history/garage-history/imported-services.schemas.js';
+import { isPlausibleVin } from './cell-rules.js';
 
 type VehicleLookup = (identifiers: { plate?: string; vin?: string }) => ImportTarget[];
 
 function getVinKey(vin: string | null | undefined): string {
-  return normalizeSearchText(vin ?? '');
+  return vin && isPlausibleVin(vin) ? normalizeSearchText(vin) : '';
 }
 
 /** Omits the vehicles with an empty key. */
@@ -17,7 +18,9 @@ function indexVehicles(
   for (const vehicle of vehicles) {
     const key = getKey(vehicle);
     if (key) {
-      vehiclesByKey.set(key, [...(vehiclesByKey.get(key) ?? []), vehicle]);
+      const group = vehiclesByKey.get(key) ?? [];
+      group.push(vehicle);
+      vehiclesByKey.set(key, group);
     }
   }
   return vehiclesByKey;
@@ -43,7 +46,7 @@ export function createVehicleLookup(vehicles: ImportTarget[]): VehicleLookup {
     const matches = [
       vinMatches.filter((vehicle) => plateMatches.includes(vehicle)),
       vinMatches,
-      plateMatches.filter((vehicle) => !vin || !vehicle.vin),
+      plateMatches.filter((vehicle) => !getVinKey(vin) || !getVinKey(vehicle.vin)),
     ].find((candidates) => candidates.length > 0);
     return [...new Set(matches?.map(getCurrentRow))];
   };

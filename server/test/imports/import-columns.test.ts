@@ -85,6 +85,15 @@ it('rejects a part that is priced in a foreign currency', async () => {
   expect(problems).toMatchObject([{ line: 3, field: 'currency', value: 'SEK' }]);
 });
 
+it.each([
+  ['TOTAL', 1],
+  ['Total 9000', 0],
+])('counts a last row named %s as %i excluded total rows', async (name, expectedCount) => {
+  const { excludedRowCount } = await previewParts(`Name,Qty\nBulb,4\nFuse,2\n${name},6`);
+
+  expect(excludedRowCount).toBe(expectedCount);
+});
+
 it('numbers a repeated header', async () => {
   const { ignoredColumns } = await previewParts('SKU,Name,Price,Price\nA,Bulb,1,2');
 

@@ -55,6 +55,7 @@ it('treats an invalid opt-out cell as a refusal of SMS', async () => {
 
 it.each([
   ['labelled text', 'Name,Phone', 'Mei,Phone: (647) 555-0999 Mobile: (647) 555-0121'],
+  ['labelled text in a mobile column', 'Name,Mobile', `Mei,Home: ${LANDLINE} Cell: ${MOBILE}`],
   [
     'a label column',
     'Name,Phone 1 - Label,Phone 1 - Value,Phone 2 - Label,Phone 2 - Value',
@@ -73,6 +74,21 @@ it.each([
   await importLines(header, row);
 
   expect(await listCustomers()).toMatchObject([{ phone: null, alternatePhone: null }]);
+});
+
+it.each([
+  ['Martina,Martin', 'Martina Martin'],
+  ['Tom Berg,BERG', 'Tom Berg'],
+])('reads the name and surname %s as %s', async (row, expectedName) => {
+  await importLines('Name,Surname', row);
+
+  expect(await listCustomers()).toMatchObject([{ name: expectedName }]);
+});
+
+it('reports a placeholder VIN without rejecting the vehicle', async () => {
+  const result = await importLines('Name,Plate,Make,Model,Year,VIN', 'Mei,A1,Kia,Rio,2020,N/A');
+
+  expect(result).toMatchObject({ createdVehicleCount: 1, problems: [{ field: 'vin' }] });
 });
 
 it('joins the columns of an address', async () => {

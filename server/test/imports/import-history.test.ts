@@ -82,6 +82,20 @@ it('adds nothing when repeated', async () => {
   });
 });
 
+it('matches by plate when the VIN cell is a placeholder', async () => {
+  await importRows(['CKTR482,N/A,2024-03-03,,Clutch,,,']);
+
+  expect(await listDescriptions(vehicle)).toEqual(['Clutch']);
+});
+
+it('matches no vehicle by a placeholder VIN', async () => {
+  await createVehicle({ plate: 'OTHER 1', vin: 'UNKNOWN' });
+
+  const { problems } = await importRows(['OLD123,UNKNOWN,2024-03-03,,Clutch,,,']);
+
+  expect(problems).toMatchObject([{ cause: 'unknown_vehicle' }]);
+});
+
 it('matches a vehicle with a changed plate by VIN', async () => {
   await importRows([`OLD123,${VIN},2024-03-03,,Clutch,,,`]);
 
