@@ -6,6 +6,7 @@ import {
 } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createPart } from '../../../server/test/factories/parts';
+import { createLocation } from '../../../server/test/factories/staff';
 import { signUpUser } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
 import {
@@ -148,6 +149,23 @@ describe('a parts import', () => {
     },
   );
 
+  it('lists the unused columns before the assigned ones', async () => {
+    await selectFile(app, UNKNOWN_PRICE_CSV);
+
+    await pressButton(/^Price: Choose a column/);
+
+    const [, firstColumn] = await screen.findAllByRole('radio');
+    expect(firstColumn).toHaveTextContent(/Counter/);
+  });
+
+  it('warns about a column that is assigned to two fields', async () => {
+    await selectFile(app, UNKNOWN_PRICE_CSV);
+
+    await assignColumn(/^Price: Choose a column/, /Quantity/);
+
+    expect(await screen.findByText('Also used for Quantity')).toBeVisible();
+  });
+
   it('updates an existing price after the admin enables the update', async () => {
     await createPart(admin, { sku: 'AF-1', price: 30 });
     await selectFile(app, 'SKU,Name,Price\nAF-1,Air filter,34');
@@ -169,6 +187,19 @@ describe('a parts import', () => {
       ),
     );
   });
+});
+
+it('previews the file again for a location that is selected after it', async () => {
+  const admin = await createGarage(server);
+  await createLocation(admin, { name: 'York Mills' });
+  await createPart(admin, { sku: 'AF-1' });
+  const app = await renderApp({ account: admin, path: 'import/parts' });
+  await selectFile(app, 'SKU,Name\nAF-1,Air filter');
+  await screen.findByText('1 part already here');
+
+  await selectChip('York Mills');
+
+  expect(await screen.findByRole('button', { name: 'Import 1 part' })).toBeVisible();
 });
 
 it('imports the service history of a customer vehicle', async () => {

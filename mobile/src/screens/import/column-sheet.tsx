@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Touchable } from '@/components/ui/touchable';
 import { colors } from '@/constants/theme';
+import { findOtherField, listColumnOptions } from './assignments';
 import { formatSampleValues, getFieldLabel, getUnassignedHint } from './field-messages';
 
 interface ColumnSheetProps {
@@ -25,14 +26,12 @@ function getRowProps(
   { header, sampleValues }: ImportHeader,
   { kind, result, assignment }: ColumnSheetProps,
 ): { title: string; subtitle: string; trailing: ReactElement | undefined } {
-  const otherAssignment = result.fields.find(
-    ({ field, headers }) => field !== assignment.field && headers.includes(header),
-  );
+  const otherField = findOtherField(result, assignment.field, [header]);
   return {
     title: header,
     subtitle: formatSampleValues(sampleValues),
-    trailing: otherAssignment && (
-      <Badge label={getFieldLabel(otherAssignment.field, kind)} color={colors.textMuted} />
+    trailing: otherField && (
+      <Badge label={getFieldLabel(otherField, kind)} color={colors.textMuted} />
     ),
   };
 }
@@ -55,7 +54,7 @@ function SingleColumnSheet(props: ColumnSheetProps): ReactElement {
             onPress={() => onSelect([])}
           />
         )}
-        {result.headers.map((column) => (
+        {listColumnOptions(result, assignment.field).map((column) => (
           <RadioRow
             key={column.header}
             {...getRowProps(column, props)}
@@ -81,7 +80,7 @@ function MultiColumnSheet(props: ColumnSheetProps): ReactElement {
   return (
     <BottomSheet
       title={getFieldLabel(assignment.field, kind)}
-      subtitle="Tick one or more columns, in the order to read them"
+      subtitle="Tick one or more, in reading order"
       onClose={onClose}
       footer={
         <Button
@@ -105,7 +104,7 @@ function MultiColumnSheet(props: ColumnSheetProps): ReactElement {
             />
           </Touchable>
         )}
-        {result.headers.map((column) => (
+        {listColumnOptions(result, assignment.field).map((column) => (
           <Touchable
             key={column.header}
             role="checkbox"
@@ -115,6 +114,12 @@ function MultiColumnSheet(props: ColumnSheetProps): ReactElement {
             <ListRow
               {...getRowProps(column, props)}
               leading={<CheckboxMark isChecked={headers.includes(column.header)} />}
+              control={
+                headers.length > 1 &&
+                headers.includes(column.header) && (
+                  <Badge label={String(headers.indexOf(column.header) + 1)} color={colors.accent} />
+                )
+              }
             />
           </Touchable>
         ))}

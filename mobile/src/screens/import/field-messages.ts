@@ -11,7 +11,7 @@ const FIELD_LABELS: Record<ImportField, string> = {
   middleName: 'Middle name',
   lastName: 'Last name',
   company: 'Company',
-  phone: 'Phone number',
+  phone: 'Phone',
   alternatePhone: 'Alternate phone',
   email: 'Email',
   address: 'Address',
@@ -50,7 +50,7 @@ const FIELD_LABELS: Record<ImportField, string> = {
 };
 
 const EXPECTED_VALUES: Partial<Record<ImportField, string>> = {
-  phone: 'a full number with its area code',
+  phone: 'a full local number, or one with a country code',
   email: 'an address like name@example.com',
   isSmsRefused: 'yes or no',
   year: 'a year like 2019',
@@ -72,6 +72,9 @@ export function getFieldLabel(field: ImportField, kind: ImportKind): string {
 
 /** Says what the import stores for `field` when it has no column. */
 export function getUnassignedHint(field: ImportField, kind: ImportKind): string {
+  if (field === 'sku') {
+    return 'We make one for each part';
+  }
   const isZeroByDefault = kind === 'parts' && ['qty', 'cost', 'price'].includes(field);
   return isZeroByDefault ? 'New parts get 0' : 'Not imported';
 }

@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { findOtherField } from './assignments';
 import { ColumnSheet } from './column-sheet';
 import { formatSampleValues, getFieldLabel, getUnassignedHint } from './field-messages';
 import { MESSAGES_BY_KIND } from './import-messages';
@@ -36,11 +37,20 @@ function describeAssignment({ kind, result, assignment }: AssignmentRowProps): {
   if (headers.length === 0) {
     return { title: 'None', hint: getUnassignedHint(field, kind), color: colors.textMuted };
   }
+  const title = headers.join(' + ');
+  const otherField = findOtherField(result, field, headers);
+  if (otherField) {
+    return {
+      title,
+      hint: `Also used for ${getFieldLabel(otherField, kind)}`,
+      color: colors.warning,
+    };
+  }
   const sampleValues = headers.flatMap((header) => {
     const values = result.headers.find((column) => column.header === header)?.sampleValues ?? [];
     return headers.length > 1 ? values.slice(0, 1) : values;
   });
-  return { title: headers.join(' + '), hint: formatSampleValues(sampleValues), color: colors.text };
+  return { title, hint: formatSampleValues(sampleValues), color: colors.text };
 }
 
 function AssignmentRow(props: AssignmentRowProps): ReactElement {

@@ -53,10 +53,10 @@ export const MESSAGES_BY_KIND: Record<ImportKind, ImportMessages> = {
     headline: 'Fill your shelves in one go',
     introduction:
       'Use your stock list or a supplier’s. You choose whether it updates the prices of parts that you already have.',
-    mainFields: ['qty', 'cost', 'price'],
+    mainFields: ['sku', 'qty', 'cost', 'price'],
     columnGroups: [
-      { title: 'Required', fields: ['sku', 'name'] },
-      { title: 'Optional', fields: ['qty', 'cost', 'price', 'minQty', 'barcode', 'shelf'] },
+      { title: 'Required', fields: ['name'] },
+      { title: 'Optional', fields: ['sku', 'qty', 'cost', 'price', 'minQty', 'barcode', 'shelf'] },
     ],
   },
   service_history: {

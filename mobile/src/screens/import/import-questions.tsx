@@ -14,12 +14,18 @@ function formatOption(result: string | number, results: (string | number)[]): st
   return isSmaller ? `About ${Math.round(result)}, with decimals` : String(result);
 }
 
-export function ImportQuestions({ importState }: { importState: ImportState }): ReactElement[] {
+export function ImportQuestions({
+  importState,
+  targetName,
+}: {
+  importState: ImportState;
+  targetName: string;
+}): ReactElement[] {
   const answers = importState.request?.answers;
   return importState.questions.map(({ parameter, line, value, options }) => {
     const isVehicle = parameter === 'vehicle';
     const title = isVehicle
-      ? 'Which vehicle is this one?'
+      ? `Which one is your ${targetName}?`
       : `Which ${parameter === 'dateOrder' ? 'date' : 'number'} is “${value}”?`;
     const results = options.map(({ result }) => result);
     return (
@@ -28,7 +34,7 @@ export function ImportQuestions({ importState }: { importState: ImportState }): 
           <Text variant="label">{title}</Text>
           <Text variant="caption">
             {isVehicle
-              ? 'The file has several. Only the rows of the one you choose are imported.'
+              ? 'The file has several vehicles. Only this one’s rows are imported.'
               : `It is in row ${line}. Your answer applies to every value like it.`}
           </Text>
         </Column>

@@ -36,7 +36,7 @@ function GarageImport({ kind }: { kind: keyof typeof GARAGE_PATHS }): ReactEleme
     <ImportSteps
       target={{ kind, path: GARAGE_PATHS[kind], query: { locationId } }}
       targetName={partsLocation?.name ?? garageName}
-      targetSelector={
+      renderTargetSelector={({ previewFile }) =>
         partsLocation &&
         locations.length > 1 && (
           <FieldFrame label="Location">
@@ -44,7 +44,10 @@ function GarageImport({ kind }: { kind: keyof typeof GARAGE_PATHS }): ReactEleme
               label="Location"
               options={locations.map(({ id, name }) => ({ value: id, label: name }))}
               value={locationId}
-              onChange={setLocationId}
+              onChange={(id) => {
+                setLocationId(id);
+                previewFile({ locationId: id });
+              }}
               isWrapping
             />
           </FieldFrame>

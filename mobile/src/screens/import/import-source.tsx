@@ -67,11 +67,12 @@ export function ImportSource({
   if (!request) {
     return null;
   }
+  const hasLocationColumn = result?.columns.some(({ field }) => field === 'location');
   return (
     <ListCard>
       <ListRow
         title={request.file.name}
-        subtitle={`Into ${targetName}`}
+        subtitle={hasLocationColumn ? 'Into each row’s location' : `Into ${targetName}`}
         leading={<IconTile icon="file-lines" />}
         control={
           <Button

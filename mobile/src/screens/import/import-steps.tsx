@@ -25,15 +25,16 @@ interface ImportStepsProps {
   target: ImportTarget;
   /** Names the location or vehicle that receives the records. */
   targetName: string;
-  /** Shown until a file has a preview. */
-  targetSelector?: ReactNode;
+  renderTargetSelector?: (importState: ImportState) => ReactNode;
 }
 
 function StepContent({
   importState,
+  targetName,
   targetSelector,
 }: {
   importState: ImportState;
+  targetName: string;
   targetSelector: ReactNode;
 }): ReactElement {
   const { kind, result, progress } = importState;
@@ -50,9 +51,10 @@ function StepContent({
   const isReady = getPendingPrompt(result, kind) === undefined;
   return (
     <>
-      <ImportQuestions importState={importState} />
+      <ImportQuestions importState={importState} targetName={targetName} />
       {isReady && <ImportSummary importState={importState} result={result} />}
       <ImportColumns importState={importState} result={result} />
+      {targetSelector}
       {isReady && <ImportProblems kind={kind} result={result} />}
     </>
   );
@@ -85,7 +87,7 @@ function ImportActionBar({ importState }: { importState: ImportState }): ReactEl
 export function ImportSteps({
   target,
   targetName,
-  targetSelector,
+  renderTargetSelector,
 }: ImportStepsProps): ReactElement {
   const navigation = useNavigation();
   const importState = useImport(target);
@@ -115,7 +117,11 @@ export function ImportSteps({
       <ScrollContent>
         <Column aria-busy={isBusy} style={isBusy && styles.busy}>
           <ImportSource importState={importState} targetName={targetName} />
-          <StepContent importState={importState} targetSelector={targetSelector} />
+          <StepContent
+            importState={importState}
+            targetName={targetName}
+            targetSelector={renderTargetSelector?.(importState)}
+          />
         </Column>
       </ScrollContent>
       <ImportActionBar importState={importState} />

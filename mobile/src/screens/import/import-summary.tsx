@@ -18,10 +18,14 @@ export function ImportSummary({
 }): ReactElement {
   const { icon, singular, plural } = MESSAGES_BY_KIND[kind];
   const { existingCount, rejectedRowCount, updatedCount = 0, excludedRowCount = 0 } = result;
-  const changes = joinDetails(
-    formatNewRecords(result, kind),
-    updatedCount > 0 && formatCount(updatedCount, 'update'),
-  );
+  const newRecords = formatNewRecords(result, kind);
+  const changes =
+    updatedCount > 0
+      ? joinDetails(
+          newRecords && `${newRecords} to add`,
+          `${formatCount(updatedCount, singular, plural)} to update`,
+        )
+      : newRecords;
   const omittedCellCount = result.problems.filter(({ isRowRejected }) => !isRowRejected).length;
   const notices = [
     {

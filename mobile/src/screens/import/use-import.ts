@@ -19,6 +19,8 @@ export interface ImportTarget {
 interface ImportRequest {
   file: PickedDocument;
   sheet?: string;
+  /** Overrides the target's `locationId`. */
+  locationId?: string;
   /** Overrides the proposed columns. Null assigns no column. */
   columns: Partial<Record<ImportField, string[] | null>>;
   answers: Partial<Record<ImportQuestion['parameter'], string>>;
