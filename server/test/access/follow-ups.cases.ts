@@ -1,11 +1,11 @@
 import { createDueService } from '../factories/follow-ups.js';
 
 function createCase(buildRequest) {
-  async function arrange({ admin }) {
+  async function arrangeCaseRequest({ admin }) {
     const { followUp } = await createDueService(admin);
     return buildRequest(followUp.id, admin);
   }
-  return { audience: 'staff', scope: 'location', arrange };
+  return { audience: 'staff', scope: 'location', arrange: arrangeCaseRequest };
 }
 
 export const cases = {

@@ -2,7 +2,7 @@ import { createPartOrder, createSupplier, EXPECTED_AT } from '../factories/part-
 import { createPart } from '../factories/parts.js';
 
 function createCase(buildRequest, scope = 'location') {
-  async function arrange({ admin, job }) {
+  async function arrangeCaseRequest({ admin, job }) {
     const supplier = await createSupplier(admin);
     const order = await createPartOrder(admin, supplier, {
       partId: (await createPart(admin)).id,
@@ -11,7 +11,7 @@ function createCase(buildRequest, scope = 'location') {
     const lowStockPart = await createPart(admin, { qty: 0 });
     return buildRequest({ job, order, supplierId: supplier.id, partId: lowStockPart.id });
   }
-  return { audience: 'staff', scope, arrange };
+  return { audience: 'staff', scope, arrange: arrangeCaseRequest };
 }
 
 function createOrderCase(body?) {

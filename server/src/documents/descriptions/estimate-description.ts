@@ -86,9 +86,12 @@ function describeAnswer(estimate: Estimate, timeZone: string, formats: PdfFormat
     return [];
   }
   const date = formats.formatDate(getCalendarDate(respondedAt, timeZone));
-  const answer = status === 'declined' ? 'Declined' : 'Approved';
+  const statusLabel = status === 'declined' ? 'Declined' : 'Approved';
   return [
-    { label: 'Your answer', value: `${answer} ${CHANNEL_LABELS[responseChannel]} on ${date}.` },
+    {
+      label: 'Your answer',
+      value: `${statusLabel} ${CHANNEL_LABELS[responseChannel]} on ${date}.`,
+    },
   ];
 }
 

@@ -74,11 +74,17 @@ export class EstimateResponsesService {
         await rejectUnacceptableQuote(client, job);
       }
       const partialApproval = isApproved ? createPartialApproval(work, estimate, response) : null;
-      const answer = { ...response, partialApproval };
+      const responseFields = { ...response, partialApproval };
       const author = await getResponseAuthor(client, actor, jobId);
-      const lines = answerSentLines(work.lines, answer);
+      const lines = answerSentLines(work.lines, responseFields);
       await this.workWriter.saveLines(client, createDeclineMover(author), work.lines, lines);
-      const answeredEstimate = await this.storeAnswer(client, author, job, estimateId, answer);
+      const answeredEstimate = await this.storeAnswer(
+        client,
+        author,
+        job,
+        estimateId,
+        responseFields,
+      );
       if (!isApproved) {
         await this.workWriter.resumeStage(client, author, job, work);
       }
@@ -110,8 +116,12 @@ export class EstimateResponsesService {
       const lines = approveLines(work.lines, isSelected);
       await this.workWriter.saveLines(client, createStockMover(staff), work.lines, lines);
       await snapshotJobTaxes(client, jobId, work.pricing);
-      const answer = { status: 'approved', responseChannel, partialApproval: null } as const;
-      const estimate = await this.storeAnswer(client, staff, job, id, answer);
+      const responseFields = {
+        status: 'approved',
+        responseChannel,
+        partialApproval: null,
+      } as const;
+      const estimate = await this.storeAnswer(client, staff, job, id, responseFields);
       await this.insertRemainderVersion(client, { ...work, lines });
       return estimate;
     });
@@ -132,10 +142,10 @@ export class EstimateResponsesService {
     { userId, name }: Author,
     job: JobRow,
     estimateId: string,
-    answer: Answer,
+    responseFields: Answer,
   ): Promise<Estimate> {
-    const { status, partialApproval } = answer;
-    const response = { ...answer, respondedByName: name };
+    const { status, partialApproval } = responseFields;
+    const response = { ...responseFields, respondedByName: name };
     const now = this.clock.getCurrentTime();
     const estimate = await storeEstimateResponse(client, estimateId, response, now);
     await recordChange(client, createAnswerChange(estimate));

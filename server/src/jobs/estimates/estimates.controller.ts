@@ -82,8 +82,8 @@ export class EstimatesController {
     @IdParam() estimateId: string,
     @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
   ): Promise<Estimate> {
-    const answer = { ...response, responseChannel: 'app' } as const;
-    return this.responsesService.respondToEstimate(owner, estimateId, answer);
+    const channelResponse = { ...response, responseChannel: 'app' } as const;
+    return this.responsesService.respondToEstimate(owner, estimateId, channelResponse);
   }
 
   @Post('tracking/:token/estimates/:id/response')
@@ -95,7 +95,7 @@ export class EstimatesController {
     @IdParam() estimateId: string,
     @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
   ): Promise<Estimate> {
-    const answer = { ...response, responseChannel: 'link' } as const;
-    return this.responsesService.respondToEstimate(actor, estimateId, answer);
+    const channelResponse = { ...response, responseChannel: 'link' } as const;
+    return this.responsesService.respondToEstimate(actor, estimateId, channelResponse);
   }
 }

@@ -63,6 +63,6 @@ export function formatEstimateStatus(
     return label;
   }
   const isRecordedByStaff = responseChannel === 'phone' || responseChannel === 'in_person';
-  const answer = `${label} ${PHRASE_BY_CHANNEL[responseChannel]}`;
-  return `${answer}${isRecordedByStaff ? ', recorded' : ''} by ${respondedByName ?? 'the customer'}`;
+  const responseText = `${label} ${PHRASE_BY_CHANNEL[responseChannel]}`;
+  return `${responseText}${isRecordedByStaff ? ', recorded' : ''} by ${respondedByName ?? 'the customer'}`;
 }
