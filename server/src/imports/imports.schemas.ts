@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { idSchema } from '../common/schemas.js';
+import { createTextSchema, idSchema } from '../common/schemas.js';
 import { serviceRecordInputSchema } from '../service-history/service-records.schemas.js';
 
 export const MAX_PROBLEM_COUNT = 1000;
@@ -91,7 +91,7 @@ export const partImportQuerySchema = garageImportQuerySchema.extend({
 export type PartImportQuery = z.output<typeof partImportQuerySchema>;
 
 export const logImportQuerySchema = importOptionsSchema.extend({
-  vehicle: z.string().optional().describe('Answers a question'),
+  vehicle: createTextSchema(4000).optional().describe('Answers a question'),
   timeZone: serviceRecordInputSchema.shape.timeZone,
   currency: serviceRecordInputSchema.shape.currency.describe(
     'Applies when the vehicle has no record yet. Defaults to USD.',
