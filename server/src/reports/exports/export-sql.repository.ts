@@ -23,8 +23,9 @@ export function createInstantRangeSql(
   columnName: string,
   timeZoneSql = '(SELECT time_zone FROM locations WHERE id = $1)',
 ): string {
-  return `${columnName} >= timezone(${timeZoneSql}, $4::date::timestamp)
-    AND ${columnName} < timezone(${timeZoneSql}, ($5::date + 1)::timestamp)`;
+  // The planner removes an infinite bound. It would estimate any other range as narrow, and sort it.
+  return `(NOT isfinite($4::date) OR ${columnName} >= timezone(${timeZoneSql}, $4::date::timestamp))
+    AND (NOT isfinite($5::date) OR ${columnName} < timezone(${timeZoneSql}, ($5::date + 1)::timestamp))`;
 }
 
 export function formatFlag(condition: string): string {
