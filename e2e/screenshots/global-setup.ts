@@ -38,8 +38,9 @@ async function loadPathParameters(owner, admin) {
   const { items: reminders } = await readBody(owner.get('/me/reminders?isOpen=true'));
   const draftJobId = await getItemId(admin, '/jobs?stage=in_progress', 1);
   await addLineItem(admin, { id: draftJobId });
+  const garage = await readBody(admin.get(`/garages/${admin.user.staff.garageId}`));
   const guestRequest = await createGuestRequest(
-    Object.assign(admin, { locationId: job.locationId }),
+    Object.assign(admin, { garage, locationId: job.locationId }),
     { start: await getOpenSlotStart(admin, job.locationId) },
   );
   const sentQuote = await createQuote(admin, { locationId: job.locationId });
