@@ -80,7 +80,7 @@ export function SelectInput({
     <>
       <Touchable
         aria-label={label}
-        aria-valuetext={selectedLabel}
+        accessibilityValue={{ text: selectedLabel }}
         onPress={() => setIsSheetOpen(true)}
         style={inputStyles.box}
       >
