@@ -24,7 +24,7 @@ export function SupplierField<Values extends FieldValues>(
     <FieldFrame {...props} errorMessage={fieldState.error?.message}>
       <Touchable
         aria-label={props.label}
-        aria-valuetext={name}
+        accessibilityValue={{ text: name }}
         onPress={() => setIsSheetOpen(true)}
         style={inputStyles.box}
       >
