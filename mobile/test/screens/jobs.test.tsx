@@ -33,7 +33,8 @@ describe('the job card form', () => {
 
     await pressButton('Open job card');
 
-    expect(await screen.findByText('2014 Volkswagen Golf')).toBeVisible();
+    await screen.findByText(/JC-000002/);
+    expect(screen.getByText('2014 Volkswagen Golf')).toBeVisible();
   });
 
   it("preselects an existing customer's vehicle", async () => {
