@@ -7,6 +7,7 @@ export interface OutboxMessage extends MailOptions {
   recipient: string;
   title?: string;
   text: string;
+  messageId?: string;
   refId?: string;
 }
 
@@ -16,7 +17,8 @@ export class Outbox extends EventEmitter<{ message: [OutboxMessage] }> {
 
   readonly fakeSenders: Pick<AppDependencies, 'smsSender' | 'pushSender' | 'mailSender'> = {
     smsSender: {
-      send: (recipient, text) => this.recordMessage({ channel: 'sms', recipient, text }),
+      send: (recipient, text, messageId) =>
+        this.recordMessage({ channel: 'sms', recipient, text, messageId }),
     },
     pushSender: {
       send: (recipient, title, text, refId) =>

@@ -124,7 +124,7 @@ export class NotificationDispatcher implements OnModuleInit {
     }
     try {
       if (attempt.channel === 'sms') {
-        await this.smsSender.send(attempt.destination, attempt.text);
+        await this.smsSender.send(attempt.destination, attempt.text, attempt.id);
       } else if (attempt.channel === 'email') {
         const options = await getMailOptions(this.database, attempt.id);
         await this.mailSender.send(attempt.destination, attempt.title, attempt.text, options);

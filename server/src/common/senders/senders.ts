@@ -1,5 +1,8 @@
+// A sender's error message names the cause, and contains no recipient, text, URL or credentials.
+
 export abstract class SmsSender {
-  abstract send(recipientPhone: string, text: string): Promise<void>;
+  /** `messageId` is the same for every attempt at one message, and identifies it in a receipt. */
+  abstract send(recipientPhone: string, text: string, messageId: string): Promise<void>;
 }
 
 export abstract class PushSender {

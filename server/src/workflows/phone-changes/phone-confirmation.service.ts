@@ -81,7 +81,7 @@ export class PhoneConfirmationService implements OnModuleInit {
     const phoneCode = await setCodeHash(this.database, codeId, codeHash);
     if (phoneCode) {
       const text = `${code} is your Baylight code. It works for ${CODE_LIFETIME_MINUTES} minutes.`;
-      await this.smsSender.send(phoneCode.phone, text);
+      await this.smsSender.send(phoneCode.phone, text, codeId);
     }
   }
 }
