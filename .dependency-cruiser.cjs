@@ -43,7 +43,7 @@ module.exports = {
     forbidImports(
       'source-is-self-contained',
       '^(mobile|server)/(src/|index)',
-      '^(mobile|server)/(dev|test|benchmarks)/',
+      '^(mobile|server)/(dev|test|integration|benchmarks)/',
     ),
     forbidImports('screens-below-navigation', '^mobile/src/screens/', '^mobile/src/navigation/'),
     forbidImports(
