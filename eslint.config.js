@@ -37,6 +37,15 @@ module.exports = defineConfig([
             '[callee.name=/^request[A-Z]/]):not([callee.object.name=/Sender$/])',
           message: 'Unchecked response status. Use readBody(request) or request.expect(status).',
         },
+        {
+          selector:
+            'CallExpression:matches([callee.name=/^(expect|fireEvent)$/], ' +
+            '[callee.object.name="fireEvent"]) > AwaitExpression > ' +
+            'CallExpression[callee.property.name=/^findBy/]',
+          message:
+            'The element can unmount before findBy* resolves. Use a function of interactions.ts, ' +
+            'or waitFor(() => expect(screen.queryBy*()).matcher()).',
+        },
       ],
     },
   },

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   BOOKING_DATE,
   createBooking,
@@ -9,7 +9,7 @@ import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
 
@@ -29,7 +29,7 @@ describe('one bay with a confirmed 10:00 booking', () => {
 
     await selectDate('Pick a date', BOOKING_DATE);
 
-    expect(await screen.findByRole('radio', { name: /^11:00/ })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('radio', { name: /^11:00/ })).toBeVisible());
     expect(screen.queryByRole('radio', { name: /^10:00/ })).not.toBeOnTheScreen();
   });
 });
@@ -44,7 +44,9 @@ describe('staff accept a requested booking', () => {
     await pressButton('Notifications, 1 unread');
     await pressButton(/confirmed/i);
 
-    expect(await screen.findByRole('heading', { name: 'Your booking' })).toBeVisible();
-    expect(await screen.findByText('Confirmed')).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: 'Your booking' })).toBeVisible(),
+    );
+    await waitUntilVisible('Confirmed');
   });
 });

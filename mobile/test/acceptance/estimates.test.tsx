@@ -1,10 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { approveLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { createService } from '../../../server/test/factories/services';
-import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -28,7 +33,7 @@ it('totals 2 × 45.00 labour and a 30.00 part at 20% tax', async () => {
   await pressButton('Send estimate');
 
   await screen.findByText(/^Estimate 1 · .*144\.00$/);
-  expect(await screen.findByLabelText(/^Subtotal .*120\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Subtotal .*120\.00$/)).toBeVisible());
   expect(screen.getByLabelText(/^Tax 20% .*24\.00$/)).toBeVisible();
   expect(screen.getByLabelText(/^Total .*144\.00$/)).toBeVisible();
 });
@@ -56,8 +61,8 @@ it('takes a walk-in to a sent estimate in 6 taps', async () => {
   await screen.findByLabelText(/^Total with tax .*144\.00$/);
   await pressButton('Send estimate');
 
-  expect(await screen.findByLabelText('Stage: Awaiting approval')).toBeVisible();
-  expect(await screen.findByText(/^Estimate 1 · .*144\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Stage: Awaiting approval')).toBeVisible());
+  await waitUntilVisible(/^Estimate 1 · .*144\.00$/);
 });
 
 it('takes an approved job to a paid invoice in 3 taps', async () => {
@@ -69,5 +74,5 @@ it('takes an approved job to a paid invoice in 3 taps', async () => {
   await pressButton('Record payment');
   await pressButton('Confirm payment');
 
-  expect(await screen.findByText('Paid')).toBeVisible();
+  await waitUntilVisible('Paid');
 });

@@ -1,8 +1,8 @@
-import { screen, waitFor } from '@testing-library/react-native';
+import { waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { buildSignUpInput, listOutboxMessages } from '../../../server/test/factories/users';
-import { fillFields, openTab, pressButton } from '../support/interactions';
+import { fillFields, openTab, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 describe('a new owner adds the plate "ab 12 cd"', () => {
@@ -31,11 +31,11 @@ describe('a new owner adds the plate "ab 12 cd"', () => {
   it('lists the vehicle as AB12CD', async () => {
     await openTab('Vehicles');
 
-    expect(await screen.findByText('AB12CD')).toBeVisible();
+    await waitUntilVisible('AB12CD');
   });
 
   it('shows the reminders empty state on Home', async () => {
-    expect(await screen.findByText('No reminders yet')).toBeVisible();
+    await waitUntilVisible('No reminders yet');
   });
 });
 

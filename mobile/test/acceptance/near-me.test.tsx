@@ -1,7 +1,6 @@
-import { screen } from '@testing-library/react-native';
 import { openSettings } from 'expo-linking';
 import { signUpUser } from '../../../server/test/factories/users';
-import { fillFields, openTab, pressButton } from '../support/interactions';
+import { fillFields, openTab, pressButton, waitUntilVisible } from '../support/interactions';
 import { createLocationGateway } from '../support/location-gateway';
 import { renderApp, server } from '../support/render-app';
 
@@ -19,7 +18,7 @@ describe('"Near me" is tapped with the location permission denied', () => {
     await fillFields({ 'Town or postcode': 'toronto' });
     await pressButton('Ontario, Canada');
 
-    expect(await screen.findByText('Nearest to Toronto, Ontario')).toBeVisible();
+    await waitUntilVisible('Nearest to Toronto, Ontario');
   });
 
   it('links to Settings', async () => {

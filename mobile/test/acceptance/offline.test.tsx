@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createOwnerJob } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
-import { pressButton, waitUntilAbsent } from '../support/interactions';
+import { pressButton, waitUntilAbsent, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 describe('a stage move on an offline device', () => {
@@ -20,7 +20,7 @@ describe('a stage move on an offline device', () => {
   });
 
   it('shows "Pending sync"', async () => {
-    expect(await screen.findByText('Pending sync')).toBeVisible();
+    await waitUntilVisible('Pending sync');
   });
 
   it('is saved and notifies the owner once back online', async () => {

@@ -1,7 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice, recordPayment } from '../../../server/test/factories/invoices';
-import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 describe('100.00 is recorded on an invoice of 144.00', () => {
@@ -19,7 +24,7 @@ describe('100.00 is recorded on an invoice of 144.00', () => {
   });
 
   it('shows the invoice as partly paid', async () => {
-    expect(await screen.findByText('Partly paid')).toBeVisible();
+    await waitUntilVisible('Partly paid');
   });
 
   it('shows it as paid after the prefilled 44.00', async () => {
@@ -28,7 +33,7 @@ describe('100.00 is recorded on an invoice of 144.00', () => {
 
     await pressButton('Confirm payment');
 
-    expect(await screen.findByLabelText(/, Paid$/)).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText(/, Paid$/)).toBeVisible());
   });
 
   it('refuses 1.00 more after the 44.00', async () => {
@@ -39,6 +44,6 @@ describe('100.00 is recorded on an invoice of 144.00', () => {
     await fillFields({ Amount: '1' });
     await pressButton('Confirm payment');
 
-    expect(await screen.findByText('That is more than is owed.')).toBeVisible();
+    await waitUntilVisible('That is more than is owed.');
   });
 });

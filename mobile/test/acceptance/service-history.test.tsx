@@ -4,7 +4,12 @@ import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createOwnerJob, reloadJob } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
-import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 describe('a job is delivered at 50,000 km', () => {
@@ -33,13 +38,13 @@ describe('a job is delivered at 50,000 km', () => {
   it('adds an entry to the history', async () => {
     await pressButton(/2019 Honda Civic/);
 
-    expect(await screen.findByText(/50,000 km · Northside Auto/)).toBeVisible();
+    await waitUntilVisible(/50,000 km · Northside Auto/);
   });
 
   it('sets the reminder to 60,000 km or 180 days', async () => {
     const dueDate = addDays(parseISO(getCalendarDate(job.deliveredAt, job.timeZone)), 180);
     const dateText = formatCalendarDate(lightFormat(dueDate, 'yyyy-MM-dd'));
 
-    expect(await screen.findByText(`Due ${dateText} or at 60,000 km`)).toBeVisible();
+    await waitUntilVisible(`Due ${dateText} or at 60,000 km`);
   });
 });

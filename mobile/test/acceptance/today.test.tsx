@@ -5,7 +5,7 @@ import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { signUpUser } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
 import { renderApp, server } from '../support/render-app';
 
@@ -40,7 +40,7 @@ it('opens the next job card, at stage received, for a checked-in booking', async
 
   await pressButton('Open job card');
 
-  expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
+  await waitUntilVisible(/^JC-000002 · /);
   const { jobId } = await readBody(admin.get(`/bookings/${booking.id}`));
   expect(await readBody(admin.get(`/jobs/${jobId}`))).toMatchObject({
     stage: 'received',
@@ -59,6 +59,6 @@ it('raises an alert on Today when 1 of 3 parts with a minimum of 2 is used', asy
   await screen.findByText(/· used$/);
   await pressButton('Back');
 
-  expect(await screen.findByText('2 left · minimum 2')).toBeVisible();
+  await waitUntilVisible('2 left · minimum 2');
   expect(screen.getByRole('button', { name: 'Restock Brake pad set' })).toBeVisible();
 });

@@ -5,7 +5,7 @@ import { reloadJob } from '../../../server/test/factories/jobs';
 import { buildImage, listJobPhotos } from '../../../server/test/factories/media';
 import records from '../../../server/test/released-format/records.json';
 import { createApiClient, listAllItems, readBody } from '../../../server/test/support/api-client';
-import { selectSegment } from '../support/interactions';
+import { selectSegment, waitUntilVisible } from '../support/interactions';
 import { storedPhotos } from '../support/photo-gateway';
 import { renderApp } from '../support/render-app';
 import { spawnServer } from '../support/server-process';
@@ -49,13 +49,13 @@ describe('a released queue that cannot be sent', () => {
   it('counts every command in the offline banner', async () => {
     await openScreen('admin', `jobs/${jobs.received.id}`);
 
-    expect(await screen.findByText(/7 changes will sync/)).toBeVisible();
+    await waitUntilVisible(/7 changes will sync/);
   });
 
   it('shows its notice', async () => {
     await openScreen('admin', `jobs/${jobs.declinedWorkOffer.id}`);
 
-    expect(await screen.findByText(adminQueue.notices[0].message)).toBeVisible();
+    await waitUntilVisible(adminQueue.notices[0].message);
   });
 
   it.each([
@@ -64,8 +64,8 @@ describe('a released queue that cannot be sent', () => {
   ])('shows the job %s at the stage %s', async (jobKey, stageLabel) => {
     await openScreen('admin', `jobs/${jobs[jobKey].id}`);
 
-    expect(await screen.findByLabelText(`Stage: ${stageLabel}`)).toBeVisible();
-    expect(await screen.findByText('Pending sync')).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText(`Stage: ${stageLabel}`)).toBeVisible());
+    await waitUntilVisible('Pending sync');
   });
 
   it('shows the note', async () => {
@@ -73,7 +73,7 @@ describe('a released queue that cannot be sent', () => {
 
     await selectSegment(/^Activity/);
 
-    expect(await screen.findByText('Call after 4 pm')).toBeVisible();
+    await waitUntilVisible('Call after 4 pm');
   });
 
   it('shows the inspection results', async () => {
@@ -81,7 +81,7 @@ describe('a released queue that cannot be sent', () => {
 
     await selectSegment(/^Inspection/);
 
-    expect(await screen.findByText('15 of 15 checked')).toBeVisible();
+    await waitUntilVisible('15 of 15 checked');
     expect(screen.getByText('1 photo · Corroded terminal')).toBeVisible();
   });
 
@@ -90,7 +90,7 @@ describe('a released queue that cannot be sent', () => {
 
     await selectSegment(/^Photos/);
 
-    expect(await screen.findByLabelText('Photo')).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText('Photo')).toBeVisible());
   });
 
   it('shows the log entry and the receipt as pending', async () => {

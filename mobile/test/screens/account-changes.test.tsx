@@ -3,7 +3,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob, reloadJob } from '../../../server/test/factories/jobs';
 import { captureCode, PASSWORD, signUpUser } from '../../../server/test/factories/users';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { TestNetwork } from '../support/test-network';
 
@@ -16,7 +16,7 @@ it('changes the email with the password and a code', async () => {
 
   await fillFields({ Code: code });
 
-  expect(await screen.findByText(email)).toBeVisible();
+  await waitUntilVisible(email);
 });
 
 it("opens garage setup from an owner's profile", async () => {
@@ -24,7 +24,7 @@ it("opens garage setup from an owner's profile", async () => {
 
   await pressButton(/Set up a garage/);
 
-  expect(await screen.findByText('Step 1 of 3')).toBeVisible();
+  await waitUntilVisible('Step 1 of 3');
 });
 
 it('loads the account on Retry after a network error', async () => {
@@ -38,7 +38,7 @@ it('loads the account on Retry after a network error', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+  await waitUntilVisible('Add your first vehicle');
 });
 
 describe('an expired session with a queued move', () => {

@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
 import { emailDocument } from '../../../server/test/factories/emails';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice } from '../../../server/test/factories/invoices';
+import { waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 it("lists an emailed statement in the customer's account", async () => {
@@ -11,5 +11,5 @@ it("lists an emailed statement in the customer's account", async () => {
 
   await renderApp({ account: admin, path: `customers/${customerId}` });
 
-  expect(await screen.findByText(/^Statement .* fleet@example.com$/)).toBeVisible();
+  await waitUntilVisible(/^Statement .* fleet@example.com$/);
 });

@@ -1,9 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { NEW_PASSWORD } from '../../../server/test/factories/account-lifecycle';
 import { createGarage } from '../../../server/test/factories/garages';
 import { captureCode, PASSWORD, signUpUser } from '../../../server/test/factories/users';
-import { fillFields, openAccountMenuItem, pressButton } from '../support/interactions';
+import {
+  fillFields,
+  openAccountMenuItem,
+  pressButton,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
 describe('passwords', () => {
@@ -19,7 +24,7 @@ describe('passwords', () => {
     await fillFields({ Code: code, 'New password': NEW_PASSWORD });
     await pressButton('Save and sign in');
 
-    expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+    await waitUntilVisible('Add your first vehicle');
   });
 
   it.each([
@@ -32,7 +37,7 @@ describe('passwords', () => {
     await fillFields({ 'Current password': currentPassword, 'New password': NEW_PASSWORD });
     await pressButton('Save password');
 
-    expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(expectedText)).toBeOnTheScreen());
   });
 });
 
@@ -50,14 +55,14 @@ describe('the owner area of a garage account', () => {
     await terminateApp();
     await renderApp({ account: admin });
 
-    expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+    await waitUntilVisible('Add your first vehicle');
   });
 
   it('switches back to the garage', async () => {
     await pressButton('Profile');
     await pressButton(/Switch to the garage/);
 
-    expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Today' })).toBeVisible());
   });
 });
 
@@ -88,7 +93,7 @@ describe('Delete account', () => {
 
     await confirmDeletion();
 
-    expect(await screen.findByText(/A garage needs an admin/)).toBeVisible();
+    await waitUntilVisible(/A garage needs an admin/);
   });
 
   async function closeGarage() {
@@ -104,12 +109,14 @@ describe('Delete account', () => {
   it('opens Garage Setup after the garage is closed', async () => {
     await closeGarage();
 
-    expect(await screen.findByRole('heading', { name: 'Set up your garage' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: 'Set up your garage' })).toBeVisible(),
+    );
   });
 
   it('confirms the closure to the admin who requested it', async () => {
     await closeGarage();
 
-    expect(await screen.findByText('Northside Auto is closed')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Northside Auto is closed')).toBeOnTheScreen());
   });
 });

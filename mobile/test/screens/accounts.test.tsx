@@ -8,7 +8,7 @@ import {
   signUpUser,
 } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
+import { fillFields, pressButton, toggleSwitch, waitUntilVisible } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
 describe('Sign in', () => {
@@ -26,7 +26,7 @@ describe('Sign in', () => {
     await terminateApp();
     await renderApp({ tokenStorage: services.tokenStorage });
 
-    expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+    await waitUntilVisible('Add your first vehicle');
   });
 
   it('explains a wrong password', async () => {
@@ -34,7 +34,7 @@ describe('Sign in', () => {
 
     await submitCredentials('unknown@example.com', PASSWORD);
 
-    expect(await screen.findByText('That email and password don’t match.')).toBeVisible();
+    await waitUntilVisible('That email and password don’t match.');
   });
 
   it('is refused offline', async () => {
@@ -43,7 +43,7 @@ describe('Sign in', () => {
 
     await submitCredentials('unknown@example.com', PASSWORD);
 
-    expect(await screen.findByText(/needs a connection/)).toBeVisible();
+    await waitUntilVisible(/needs a connection/);
   });
 
   it('appears when the server refuses the stored token', async () => {
@@ -52,7 +52,9 @@ describe('Sign in', () => {
 
     await renderApp({ account: owner });
 
-    expect(await screen.findByRole('button', { name: 'Forgot password?' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Forgot password?' })).toBeVisible(),
+    );
   });
 });
 
@@ -68,7 +70,7 @@ it("shows the server's error at its field", async () => {
 
   await pressButton('Sign up');
 
-  expect(await screen.findByText(/already has an account/)).toBeVisible();
+  await waitUntilVisible(/already has an account/);
 });
 
 it("shows a garage's job after the phone is confirmed", async () => {
@@ -81,7 +83,7 @@ it("shows a garage's job after the phone is confirmed", async () => {
 
   await fillFields({ Code: code });
 
-  expect(await screen.findByText('1 repair in progress')).toBeVisible();
+  await waitUntilVisible('1 repair in progress');
 });
 
 describe('Profile', () => {
@@ -98,7 +100,7 @@ describe('Profile', () => {
 
     await pressButton('Save profile');
 
-    expect(await screen.findByText(/Garages find you by \+1 416 555 0177/)).toBeVisible();
+    await waitUntilVisible(/Garages find you by \+1 416 555 0177/);
   });
 
   it('saves the SMS choice', async () => {
@@ -110,6 +112,8 @@ describe('Profile', () => {
   it('signs out', async () => {
     await pressButton('Sign out');
 
-    expect(await screen.findByRole('button', { name: 'Forgot password?' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Forgot password?' })).toBeVisible(),
+    );
   });
 });

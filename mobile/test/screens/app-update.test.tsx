@@ -30,7 +30,7 @@ describe('an unsupported version', () => {
 
     await pressButton('Check again');
 
-    expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Today' })).toBeVisible());
   });
 });
 
@@ -57,7 +57,9 @@ describe('a restart with a stored cache and a queued move', () => {
   it('shows the queue and requires a connection after an offline update', async () => {
     await renderApp({ ...device, cacheVersion: 'updated' });
 
-    expect(await screen.findByRole('heading', { name: 'Connect to continue' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: 'Connect to continue' })).toBeVisible(),
+    );
     expect(screen.getByText(/1 change will sync/)).toBeVisible();
   });
 

@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createBooking, createBookingRequest } from '../../../server/test/factories/bookings';
 import { createJob } from '../../../server/test/factories/jobs';
 import { signUpUser } from '../../../server/test/factories/users';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
 import { renderApp, server } from '../support/render-app';
 
@@ -23,7 +23,9 @@ describe('Today', () => {
 
     await pressButton('Received: 1 job');
 
-    expect(await screen.findByRole('radio', { name: 'Received 1', checked: true })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: 'Received 1', checked: true })).toBeVisible(),
+    );
   });
 
   it('leads to a request for a later day, which can be declined', async () => {
@@ -34,7 +36,7 @@ describe('Today', () => {
     await pressButton('Decline Alex Morgan');
     await pressButton('Decline request');
 
-    expect(await screen.findByText('No requests waiting')).toBeVisible();
+    await waitUntilVisible('No requests waiting');
   });
 });
 
@@ -47,7 +49,7 @@ describe('the calendar', () => {
 
     await pressButton('Accept Alex Morgan');
 
-    expect(await screen.findByLabelText(/Alex Morgan · Confirmed/)).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText(/Alex Morgan · Confirmed/)).toBeVisible());
   });
 
   it('only links to a request of another day', async () => {
@@ -74,7 +76,7 @@ describe('the calendar', () => {
 
     await pressButton('Save booking');
 
-    expect(await screen.findByText(/^11:00.* – 12:00/)).toBeVisible();
+    await waitUntilVisible(/^11:00.* – 12:00/);
     expect(screen.getByText('CDMX204')).toBeVisible();
   });
 });
@@ -83,7 +85,7 @@ describe('an appointment', () => {
   it('marks an unconfirmed phone number', async () => {
     await openAppointment(await createBookingRequest(await signUpUser(server), admin));
 
-    expect(await screen.findByText(/^Number not confirmed/)).toBeVisible();
+    await waitUntilVisible(/^Number not confirmed/);
   });
 
   it('replaces Accept with Reschedule when another booking takes the last bay', async () => {
@@ -92,7 +94,9 @@ describe('an appointment', () => {
 
     await createBooking(admin);
 
-    expect(await screen.findByRole('button', { name: 'Reschedule Alex Morgan' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Reschedule Alex Morgan' })).toBeVisible(),
+    );
   });
 
   it('offers no Check in before its day', async () => {
@@ -110,7 +114,7 @@ describe('an appointment', () => {
 
     await pressButton('Move booking');
 
-    expect(await screen.findByText(/^11:00.* – 12:00/)).toBeVisible();
+    await waitUntilVisible(/^11:00.* – 12:00/);
   });
 
   it('extends to a later end', async () => {
@@ -120,7 +124,7 @@ describe('an appointment', () => {
 
     await pressButton('Save end time');
 
-    expect(await screen.findByText(/^10:00.* – 12:00/)).toBeVisible();
+    await waitUntilVisible(/^10:00.* – 12:00/);
   });
 
   it('is cancelled after a confirmation', async () => {
@@ -129,6 +133,6 @@ describe('an appointment', () => {
     await pressButton('Cancel booking');
     await pressButton('Yes, cancel it');
 
-    expect(await screen.findByText('Cancelled')).toBeVisible();
+    await waitUntilVisible('Cancelled');
   });
 });

@@ -3,7 +3,7 @@ import { approveLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createStaffMember, restrictMechanicBilling } from '../../../server/test/factories/staff';
-import { toggleSwitch } from '../support/interactions';
+import { toggleSwitch, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 it('lets an admin restrict mechanics', async () => {
@@ -11,7 +11,7 @@ it('lets an admin restrict mechanics', async () => {
 
   await toggleSwitch('Mechanics handle money');
 
-  expect(await screen.findByText(/^They add work at list prices/)).toBeVisible();
+  await waitUntilVisible(/^They add work at list prices/);
 });
 
 it('hides invoicing from a restricted mechanic', async () => {

@@ -11,7 +11,7 @@ import {
 } from '../../../server/test/factories/bookings';
 import { signUpUser } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton, selectChip } from '../support/interactions';
+import { pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
 import { renderApp, server } from '../support/render-app';
 
@@ -34,7 +34,7 @@ it('reschedules into a full slot after Book anyway', async () => {
   await pressButton('Move booking');
   await pressButton('Book anyway');
 
-  expect(await screen.findByText(/^11:00.* – 12:00/)).toBeVisible();
+  await waitUntilVisible(/^11:00.* – 12:00/);
 });
 
 it('accepts a request for a closure date after Accept anyway', async () => {
@@ -47,7 +47,7 @@ it('accepts a request for a closure date after Accept anyway', async () => {
   await pressButton('Accept Alex Morgan');
   await pressButton('Accept anyway');
 
-  expect(await screen.findByText('Confirmed')).toBeVisible();
+  await waitUntilVisible('Confirmed');
 });
 
 it('extends a booking to the next day', async () => {
@@ -58,7 +58,7 @@ it('extends a booking to the next day', async () => {
 
   await pressButton('Save end time');
 
-  expect(await screen.findByText(new RegExp(`^10:00.* – ${dateLabel}`))).toBeVisible();
+  await waitUntilVisible(new RegExp(`^10:00.* – ${dateLabel}`));
 });
 
 it("opens the calendar file of an owner's confirmed booking", async () => {
@@ -90,7 +90,9 @@ describe('a day with four of eight hours booked', () => {
   it('shows its load in the day strip', async () => {
     await renderApp({ account: admin, path: 'appointments' });
 
-    expect(await screen.findByRole('radio', { name: /^Today.*50% booked/ })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: /^Today.*50% booked/ })).toBeVisible(),
+    );
   });
 
   it('opens from the week view of a wide window', async () => {
@@ -99,6 +101,8 @@ describe('a day with four of eight hours booked', () => {
 
     await pressButton(/50% booked/);
 
-    expect(await screen.findByRole('radio', { name: 'Day', checked: true })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: 'Day', checked: true })).toBeVisible(),
+    );
   });
 });

@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { addLineItem, updateLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
-import { pressButton, selectChip, selectSegment } from '../support/interactions';
+import { pressButton, selectChip, selectSegment, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -20,7 +20,7 @@ it("shows a line's old and new price in the job's Activity", async () => {
 
   await selectChip('Changes');
 
-  expect(await screen.findByText(/Price: .*45\.00 → .*60\.00/)).toBeVisible();
+  await waitUntilVisible(/Price: .*45\.00 → .*60\.00/);
 });
 
 it('filters the log by period', async () => {
@@ -30,5 +30,5 @@ it('filters the log by period', async () => {
   await pressButton('Period: All time');
   await selectChip(/Last month/);
 
-  expect(await screen.findByText('No matching changes')).toBeVisible();
+  await waitUntilVisible('No matching changes');
 });

@@ -1,9 +1,15 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createRepeatJob, signCheckIn } from '../../../server/test/factories/check-ins';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
-import { fillFields, pressButton, selectChip, selectSegment } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  selectSegment,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 const STROKE = [20, 60, 100, 140].map((x) => ({ x, y: x / 2 }));
@@ -23,7 +29,9 @@ it('saves the fuel level with one tap', async () => {
 
   await selectChip('½ tank');
 
-  expect(await screen.findByRole('radio', { name: '½ tank', checked: true })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('radio', { name: '½ tank', checked: true })).toBeVisible(),
+  );
 });
 
 it('saves a drawn signature', async () => {
@@ -34,7 +42,7 @@ it('saves a drawn signature', async () => {
   act(() => fireGestureHandler(getByGestureTestId('signature'), STROKE));
   await pressButton('Save signature');
 
-  expect(await screen.findByText(/^Signed by/)).toBeVisible();
+  await waitUntilVisible(/^Signed by/);
 });
 
 it('warns that the signature does not cover later damage', async () => {
@@ -45,7 +53,7 @@ it('warns that the signature does not cover later damage', async () => {
   await fillFields({ 'What and where': 'Cracked mirror' });
   await pressButton('Save');
 
-  expect(await screen.findByText(/^Changed after signing/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/^Changed after signing/)).toBeOnTheScreen());
 });
 
 it('marks a job as a comeback', async () => {
@@ -57,5 +65,7 @@ it('marks a job as a comeback', async () => {
   await pressButton(/^Comeback/);
   await pressButton(new RegExp(job.number));
 
-  expect(await screen.findByText(`Came back after ${job.number}`)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.queryByText(`Came back after ${job.number}`)).toBeOnTheScreen(),
+  );
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   requestGarageClosure,
   requestLocationArchive,
@@ -10,7 +10,7 @@ import { createOwnerJob } from '../../../server/test/factories/jobs';
 import { createLocation } from '../../../server/test/factories/staff';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -28,7 +28,9 @@ it('archives a location from its menu', async () => {
 
   await pressButton('Archive this location');
 
-  expect(await screen.findByRole('button', { name: 'Restore Queen East' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Restore Queen East' })).toBeVisible(),
+  );
 });
 
 it('restores an archived location', async () => {
@@ -37,7 +39,7 @@ it('restores an archived location', async () => {
 
   await pressButton('Restore Queen East');
 
-  expect(await screen.findByText('Queen East restored')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Queen East restored')).toBeOnTheScreen());
 });
 
 describe('a closed garage', () => {
@@ -54,7 +56,7 @@ describe('a closed garage', () => {
 
     await pressButton('Book somewhere else');
 
-    expect(await screen.findByText('Choose a garage')).toBeVisible();
+    await waitUntilVisible('Choose a garage');
   });
 
   it('opens the garage search from a link to its booking form', async () => {
@@ -63,7 +65,7 @@ describe('a closed garage', () => {
 
     await pressButton('Choose another garage');
 
-    expect(await screen.findByText('Choose a garage')).toBeVisible();
+    await waitUntilVisible('Choose a garage');
   });
 
   it('opens the garage search from its reminder', async () => {
@@ -75,6 +77,6 @@ describe('a closed garage', () => {
 
     await pressButton(/^Book: Next service/);
 
-    expect(await screen.findByText('Choose a garage')).toBeVisible();
+    await waitUntilVisible('Choose a garage');
   });
 });

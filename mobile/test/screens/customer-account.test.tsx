@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCustomer } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice } from '../../../server/test/factories/invoices';
@@ -11,7 +11,7 @@ import {
   requestCustomerPayment,
 } from '../../../server/test/factories/ledger';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -29,7 +29,9 @@ it('opens a customer without a balance on the vehicles', async () => {
 
   await openCustomer({ customerId: id });
 
-  expect(await screen.findByRole('tab', { name: 'Vehicles', selected: true })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('tab', { name: 'Vehicles', selected: true })).toBeVisible(),
+  );
 });
 
 it('defaults the credit refund to the method of the latest payment', async () => {
@@ -43,7 +45,7 @@ it('defaults the credit refund to the method of the latest payment', async () =>
   await pressButton('Refund credit');
   await pressButton('Confirm refund');
 
-  expect(await screen.findByText('Cash refund')).toBeVisible();
+  await waitUntilVisible('Cash refund');
 });
 
 it.each([
@@ -62,7 +64,7 @@ it.each([
 
   await pressButton(submitLabel);
 
-  expect(await screen.findByText('Enter a whole number')).toBeVisible();
+  await waitUntilVisible('Enter a whole number');
 });
 
 describe('with two open invoices of 144.00', () => {
@@ -99,8 +101,10 @@ describe('with two open invoices of 144.00', () => {
     await pressButton('Confirm payment');
     await screen.findByText('Payment recorded');
 
-    expect(await screen.findByRole('button', { name: /^Cheque payment/ })).toHaveTextContent(
-      /2 invoices.*288\.00/,
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Cheque payment/ })).toHaveTextContent(
+        /2 invoices.*288\.00/,
+      ),
     );
   });
 
@@ -129,7 +133,7 @@ describe('with two open invoices of 144.00', () => {
   it('warns when the allocations differ from the amount', async () => {
     await editAllocations('100', '');
 
-    expect(await screen.findByText(/^The split adds up to .*100\.00, .*200\.00/)).toBeVisible();
+    await waitUntilVisible(/^The split adds up to .*100\.00, .*200\.00/);
   });
 
   it("refuses an allocation above its invoice's balance", async () => {
@@ -137,7 +141,7 @@ describe('with two open invoices of 144.00', () => {
 
     await pressButton('Confirm payment');
 
-    expect(await screen.findByText('That is more than is left on this invoice')).toBeVisible();
+    await waitUntilVisible('That is more than is left on this invoice');
   });
 
   it('records one payment on Retry after a lost response', async () => {

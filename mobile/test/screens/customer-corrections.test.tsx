@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   addLineItem,
   approveLines,
@@ -10,7 +10,7 @@ import {
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob, getTrackingToken } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 /** The total is 378.88 at 8.25% tax. */
@@ -41,8 +41,10 @@ function deleteLine(line) {
   return readBody(admin.delete(`/line-items/${line.id}`));
 }
 
-function findApprovedWorkRow() {
-  return screen.findByRole('button', { name: /^Approved work/ });
+function waitForApprovedTotal(total) {
+  return waitFor(() =>
+    expect(screen.queryByRole('button', { name: /^Approved work/ })).toHaveTextContent(total),
+  );
 }
 
 describe('approved work', () => {
@@ -59,7 +61,7 @@ describe('approved work', () => {
 
     await openTrackingLink();
 
-    expect(await findApprovedWorkRow()).toHaveTextContent(expectedTotal);
+    await waitForApprovedTotal(expectedTotal);
   });
 
   it('opens the current lines from its row', async () => {
@@ -68,7 +70,7 @@ describe('approved work', () => {
 
     await pressButton(/^Approved work/);
 
-    expect(await screen.findByText(/^2 h × /)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/^2 h × /)).toBeOnTheScreen());
   });
 
   it('opens the approved version from the timeline', async () => {
@@ -77,7 +79,7 @@ describe('approved work', () => {
 
     await pressButton(/^You approved .*378\.88/);
 
-    expect(await screen.findByText(/^3 h × /)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/^3 h × /)).toBeOnTheScreen());
   });
 
   it('stays ready after a price correction', async () => {
@@ -86,7 +88,7 @@ describe('approved work', () => {
 
     await openTrackingLink();
 
-    expect(await screen.findByText('Your Civic is ready')).toBeVisible();
+    await waitUntilVisible('Your Civic is ready');
   });
 
   describe('with a pending increase', () => {
@@ -97,7 +99,7 @@ describe('approved work', () => {
     });
 
     it('shows the previous, the new and the extra amount', async () => {
-      expect(await screen.findByLabelText(/^Was · 3 h .*300\.00$/)).toBeVisible();
+      await waitFor(() => expect(screen.queryByLabelText(/^Was · 3 h .*300\.00$/)).toBeVisible());
       expect(screen.getByLabelText(/^Now · 3\.5 h .*350\.00$/)).toBeVisible();
       expect(screen.getByLabelText(/^Extra with tax .*54\.12$/)).toBeVisible();
     });
@@ -108,7 +110,7 @@ describe('approved work', () => {
       await pressButton('Yes, decline');
 
       await screen.findByText(/^You declined .*54\.12 extra$/);
-      expect(await findApprovedWorkRow()).toHaveTextContent(/378\.88/);
+      await waitForApprovedTotal(/378\.88/);
     });
   });
 });
@@ -120,7 +122,7 @@ it('shows the removal of an approved discount as an increase', async () => {
 
   await openTrackingLink();
 
-  expect(await screen.findByText('Now · discount removed')).toBeVisible();
+  await waitUntilVisible('Now · discount removed');
 });
 
 it('lists an approval at the counter without a sent estimate', async () => {
@@ -146,7 +148,9 @@ describe('a pending estimate', () => {
 
     await addLineItem(admin, job, buildDiscount(50));
 
-    expect(await screen.findByRole('button', { name: /^Approve .*324\.75$/ })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Approve .*324\.75$/ })).toBeVisible(),
+    );
   });
 
   it('lists consecutive corrections as one event', async () => {

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCustomer, createCustomerVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectSegment } from '../support/interactions';
+import { fillFields, pressButton, selectSegment, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -20,7 +20,7 @@ it('shows the vehicles when the account fails to load', async () => {
 
   await pressButton(/Noor Haddad/);
 
-  expect(await screen.findByText('No vehicles yet')).toBeVisible();
+  await waitUntilVisible('No vehicles yet');
 });
 
 it('lists the jobs in their segment', async () => {
@@ -29,7 +29,7 @@ it('lists the jobs in their segment', async () => {
 
   await selectSegment('Jobs');
 
-  expect(await screen.findByRole('button', { name: /Received/ })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Received/ })).toBeVisible());
 });
 
 it('opens the booking form with the customer selected', async () => {
@@ -37,7 +37,9 @@ it('opens the booking form with the customer selected', async () => {
 
   await pressButton('Book an appointment');
 
-  expect(await screen.findByRole('button', { name: 'Change customer' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Change customer' })).toBeVisible(),
+  );
 });
 
 it('names the consequence of a changed phone number', async () => {
@@ -45,7 +47,7 @@ it('names the consequence of a changed phone number', async () => {
 
   await fillFields({ 'Mobile phone': '+44 20 7946 0000' });
 
-  expect(await screen.findByText(/^Links sent to the old number stop working/)).toBeVisible();
+  await waitUntilVisible(/^Links sent to the old number stop working/);
 });
 
 describe('when a colleague changes the customer during an edit', () => {
@@ -61,13 +63,13 @@ describe('when a colleague changes the customer during an edit', () => {
     await screen.findByRole('heading', { name: 'Noor Saleh' });
     await selectSegment('Details');
 
-    expect(await screen.findByText('9 Cherry St')).toBeVisible();
+    await waitUntilVisible('9 Cherry St');
   });
 
   it('still asks before discarding the input', async () => {
     await pressButton('Back');
 
-    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+    await waitUntilVisible('Discard your changes?');
   });
 });
 
@@ -79,7 +81,9 @@ it("selects a returning customer's vehicle by the plate typed on a new job card"
 
   await pressButton(/AAA111/);
 
-  expect(await screen.findByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible(),
+  );
 });
 
 it('selects the vehicle whose plate found the customer on a new job card', async () => {
@@ -90,5 +94,7 @@ it('selects the vehicle whose plate found the customer on a new job card', async
 
   await pressButton(/Noor Haddad/);
 
-  expect(await screen.findByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('radio', { name: /ZZZ999/, checked: true })).toBeVisible(),
+  );
 });

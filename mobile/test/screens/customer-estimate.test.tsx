@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { approveLines, PART_LINE, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice } from '../../../server/test/factories/invoices';
@@ -9,7 +9,7 @@ import {
   getTrackingToken,
 } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -32,7 +32,7 @@ it('declines through the tracking link after a confirmation', async () => {
 
   await pressButton('Yes, decline');
 
-  expect(await screen.findByText('You declined the estimate')).toBeVisible();
+  await waitUntilVisible('You declined the estimate');
 });
 
 it('splits the total of a later version into approved and extra work', async () => {
@@ -41,7 +41,7 @@ it('splits the total of a later version into approved and extra work', async () 
 
   await openTrackingLink();
 
-  expect(await screen.findByLabelText(/^Already approved .*144\.00/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Already approved .*144\.00/)).toBeVisible());
   expect(screen.getByLabelText(/^Extra with tax .*36\.00/)).toBeVisible();
   expect(screen.getByLabelText(/^New total .*180\.00/)).toBeVisible();
 });
@@ -52,7 +52,7 @@ it('shows the invoice through the tracking link', async () => {
 
   await pressButton('Invoice');
 
-  expect(await screen.findByText('INV-000001')).toBeVisible();
+  await waitUntilVisible('INV-000001');
 });
 
 it('says that an answer needs a connection while offline', async () => {
@@ -62,7 +62,7 @@ it('says that an answer needs a connection while offline', async () => {
 
   network.setOnline(false);
 
-  expect(await screen.findByText(/needs a connection/)).toBeVisible();
+  await waitUntilVisible(/needs a connection/);
 });
 
 it.each(['received', 'delivered'])(

@@ -1,11 +1,11 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { issueCreditNote } from '../../../server/test/factories/credit-notes';
 import { LABOUR_LINE } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice } from '../../../server/test/factories/invoices';
 import { createJob, getTrackingToken } from '../../../server/test/factories/jobs';
 import { recordDeposit } from '../../../server/test/factories/ledger';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 beforeEach(async () => {
@@ -17,7 +17,7 @@ beforeEach(async () => {
 });
 
 it('shows the due date, the paid amount and the credit with the balance', async () => {
-  expect(await screen.findByText(/^Due today · .*50\.00 paid · .*30\.00 taken off$/)).toBeVisible();
+  await waitUntilVisible(/^Due today · .*50\.00 paid · .*30\.00 taken off$/);
 });
 
 it.each([
@@ -26,5 +26,5 @@ it.each([
 ])("lists the invoice's %s", async (_contentName, expectedText) => {
   await pressButton('Invoice');
 
-  expect(await screen.findByText(expectedText)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(expectedText)).toBeOnTheScreen());
 });

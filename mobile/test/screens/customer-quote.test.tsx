@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { sendLines } from '../../../server/test/factories/estimates';
 import { getTrackingToken } from '../../../server/test/factories/jobs';
@@ -9,7 +9,13 @@ import {
   markQuoteLost,
 } from '../../../server/test/factories/quotes';
 import { createOwner } from '../../../server/test/factories/users';
-import { fillFields, pressButton, pressControl, selectChip } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+  selectChip,
+  waitUntilVisible,
+} from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
 import { renderApp, server } from '../support/render-app';
 
@@ -30,7 +36,7 @@ it('offers a time after the customer accepts', async () => {
 
   await pressButton(/^Accept /);
 
-  expect(await screen.findByRole('button', { name: 'Pick a time' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Pick a time' })).toBeVisible());
 });
 
 it('requests a time with the details of a described vehicle', async () => {
@@ -41,7 +47,7 @@ it('requests a time with the details of a described vehicle', async () => {
 
   await pressButton('Request this time');
 
-  expect(await screen.findByText('Time requested')).toBeVisible();
+  await waitUntilVisible('Time requested');
 });
 
 it('requests a time from Home with one of the owner’s vehicles', async () => {
@@ -56,7 +62,7 @@ it('requests a time from Home with one of the owner’s vehicles', async () => {
 
   await pressButton('Request this time');
 
-  expect(await screen.findByText('Time requested')).toBeVisible();
+  await waitUntilVisible('Time requested');
 });
 
 it('stays accepted after the customer cancels its booking', async () => {
@@ -67,7 +73,7 @@ it('stays accepted after the customer cancels its booking', async () => {
 
   await pressButton('Yes, cancel it');
 
-  expect(await screen.findByText('Quote accepted')).toBeVisible();
+  await waitUntilVisible('Quote accepted');
 });
 
 it('offers no acceptance of a lost quote', async () => {

@@ -38,7 +38,9 @@ it('asks for confirmation when the lines of one part together exceed its stock',
 it('names the short part in the confirmation', async () => {
   await submitDelivery(3, [4]);
 
-  expect(await screen.findByText(/^Brake pad set: 4 needed, 3 in stock\./)).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.queryByText(/^Brake pad set: 4 needed, 3 in stock\./)).toBeOnTheScreen(),
+  );
 });
 
 it('delivers fractional lines that sum to the exact stock', async () => {

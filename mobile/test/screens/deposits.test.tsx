@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCustomer } from '../../../server/test/factories/customers';
 import { approveLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
@@ -8,7 +8,7 @@ import {
   listCustomerPayments,
   recordDeposit,
 } from '../../../server/test/factories/ledger';
-import { fillFields, pressButton, pressControl } from '../support/interactions';
+import { fillFields, pressButton, pressControl, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -32,7 +32,7 @@ it('subtracts a new deposit from the total of 144.00', async () => {
   await fillFields({ Amount: '50' });
   await pressButton('Confirm deposit');
 
-  expect(await screen.findByLabelText(/^To pay .*94\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^To pay .*94\.00$/)).toBeVisible());
 });
 
 describe('with a deposit of 50.00', () => {
@@ -41,7 +41,7 @@ describe('with a deposit of 50.00', () => {
   it('shows it on the tracking link', async () => {
     await renderApp({ path: `t/${getTrackingToken(job)}` });
 
-    expect(await screen.findByText(/^Deposit of .*50\.00 paid$/)).toBeVisible();
+    await waitUntilVisible(/^Deposit of .*50\.00 paid$/);
   });
 
   it('refunds it from the job card', async () => {
@@ -63,7 +63,9 @@ describe('with a deposit of 50.00', () => {
     await pressButton('More actions');
     await pressButton(/Cancel this job/);
 
-    expect(await screen.findByText(/50\.00 deposit becomes credit/)).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByText(/50\.00 deposit becomes credit/)).toBeOnTheScreen(),
+    );
   });
 
   it('leaves it with the previous customer on request', async () => {

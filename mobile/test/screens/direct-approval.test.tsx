@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton, pressControl, selectChip } from '../support/interactions';
-import { BRAKE_LINES, findAmount, TAX_RATE_PCT, WIPER_LINE } from '../support/job-work';
+import { pressButton, pressControl, selectChip, waitUntilVisible } from '../support/interactions';
+import { BRAKE_LINES, waitForAmount, TAX_RATE_PCT, WIPER_LINE } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -25,8 +25,8 @@ beforeEach(async () => {
 it('records the channel and starts the work', async () => {
   await pressButton(/^Record approval .*378\.88$/);
 
-  expect(await screen.findByText(/^Approved by phone, recorded by/)).toBeVisible();
-  expect(await screen.findByLabelText('Stage: In progress')).toBeVisible();
+  await waitUntilVisible(/^Approved by phone, recorded by/);
+  await waitFor(() => expect(screen.queryByLabelText('Stage: In progress')).toBeVisible());
 });
 
 it('leaves an unchecked group in the draft', async () => {
@@ -34,13 +34,15 @@ it('leaves an unchecked group in the draft', async () => {
 
   await pressButton(/^Record approval .*324\.75$/);
 
-  expect(await findAmount('Approved so far', '324.75')).toBeVisible();
+  await waitForAmount('Approved so far', '324.75');
 });
 
 it('does not check work that a colleague adds meanwhile', async () => {
   await addLineItem(admin, job, WIPER_LINE);
 
-  expect(await screen.findByRole('checkbox', { name: /Wiper blades/ })).not.toBeChecked();
+  await waitFor(() =>
+    expect(screen.queryByRole('checkbox', { name: /Wiper blades/ })).not.toBeChecked(),
+  );
 });
 
 it('shows the new total when it changes during the request', async () => {
@@ -53,6 +55,6 @@ it('shows the new total when it changes during the request', async () => {
 
   await pressButton(/^Record approval .*378\.88$/);
 
-  expect(await screen.findByText(/Check the new total/)).toBeOnTheScreen();
-  expect(await screen.findByText(/^Record approval .*433\.00$/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/Check the new total/)).toBeOnTheScreen());
+  await waitFor(() => expect(screen.queryByText(/^Record approval .*433\.00$/)).toBeOnTheScreen());
 });

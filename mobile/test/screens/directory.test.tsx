@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { createGarage } from '../../../server/test/factories/garages';
 import {
@@ -16,6 +16,7 @@ import {
   pressButton,
   selectChip,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { createLocationGateway } from '../support/location-gateway';
 import { renderApp, server } from '../support/render-app';
@@ -56,7 +57,7 @@ describe('Near me', () => {
 
     await pressButton('Continue');
 
-    expect(await screen.findByLabelText('Town or postcode')).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText('Town or postcode')).toBeVisible());
   });
 
   it('keeps the position for the garage search of a booking', async () => {
@@ -66,8 +67,8 @@ describe('Near me', () => {
 
     await pressButton('Book a visit');
 
-    expect(await screen.findByRole('button', { name: /Tundra Tyres/ })).toHaveTextContent(
-      /5\.6 km/,
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /Tundra Tyres/ })).toHaveTextContent(/5\.6 km/),
     );
   });
 });
@@ -104,7 +105,7 @@ describe('Garage detail', () => {
     ['the rating', '4.0 · 1 review'],
     ['a review', 'Quick and fair'],
   ])('shows %s', async (_contentName, expectedText) => {
-    expect(await screen.findByText(expectedText)).toBeVisible();
+    await waitUntilVisible(expectedText);
   });
 
   it('opens directions to the street address', async () => {

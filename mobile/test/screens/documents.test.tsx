@@ -7,7 +7,13 @@ import { createJob, createOwnerJob, getTrackingToken } from '../../../server/tes
 import { recordDeposit } from '../../../server/test/factories/ledger';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectSegment, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectSegment,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -87,7 +93,7 @@ describe('email', () => {
 
     await openEmailSheet();
 
-    expect(await screen.findByDisplayValue('alex@example.com')).toBeVisible();
+    await waitFor(() => expect(screen.queryByDisplayValue('alex@example.com')).toBeVisible());
   });
 
   it('requires an address when the customer has none', async () => {
@@ -95,7 +101,7 @@ describe('email', () => {
 
     await pressButton('Send email');
 
-    expect(await screen.findByText('Enter an email address')).toBeVisible();
+    await waitUntilVisible('Enter an email address');
   });
 
   it('queues the email for the typed address', async () => {
@@ -107,6 +113,6 @@ describe('email', () => {
 
     await pressButton(/Job JC-/);
     await selectSegment('Activity');
-    expect(await screen.findByText(/accounts@example\.com/)).toBeVisible();
+    await waitUntilVisible(/accounts@example\.com/);
   });
 });

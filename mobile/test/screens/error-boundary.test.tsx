@@ -39,7 +39,9 @@ it('renders the screen with refetched data after Retry', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByRole('heading', { name: job.customerName })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: job.customerName })).toBeVisible(),
+  );
 });
 
 it('navigates back from a failed screen', async () => {
@@ -47,7 +49,7 @@ it('navigates back from a failed screen', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Today' })).toBeVisible());
 });
 
 it('keeps the other tabs usable when a tab fails', async () => {
@@ -55,7 +57,7 @@ it('keeps the other tabs usable when a tab fails', async () => {
 
   await openTab('Jobs');
 
-  expect(await screen.findByRole('heading', { name: 'Jobs' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Jobs' })).toBeVisible());
 });
 
 it('recovers every failed tab after Retry on one of them', async () => {
@@ -72,5 +74,5 @@ it('recovers every failed tab after Retry on one of them', async () => {
 
   await openTab('Insights');
 
-  expect(await screen.findByRole('heading', { name: 'Insights' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Insights' })).toBeVisible());
 });

@@ -16,6 +16,7 @@ import {
   selectChip,
   selectSegment,
   toggleSwitch,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -51,7 +52,7 @@ describe('lines', () => {
 
     await pressButton('Add to job');
 
-    expect(await screen.findByLabelText(/^Total with tax .*93\.00$/)).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText(/^Total with tax .*93\.00$/)).toBeVisible());
   });
 
   it('keeps a price that a colleague changed while the line was being edited', async () => {
@@ -64,7 +65,7 @@ describe('lines', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText(/^3 h × .*50\.00/)).toBeVisible();
+    await waitUntilVisible(/^3 h × .*50\.00/);
   });
 
   it('keeps typed text when the customer declines the line that is being edited', async () => {
@@ -85,7 +86,7 @@ describe('lines', () => {
 
     await openJobCard();
 
-    expect(await screen.findByText('No work added yet')).toBeVisible();
+    await waitUntilVisible('No work added yet');
   });
 
   it('updates the draft total when another device changes the tax rate', async () => {
@@ -96,7 +97,7 @@ describe('lines', () => {
 
     await readBody(admin.patch(`/garages/${admin.garage.id}`).send({ taxRatePct: 10 }));
 
-    expect(await screen.findByLabelText(/^Total .*99\.00$/)).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText(/^Total .*99\.00$/)).toBeVisible());
   });
 
   it('explains when a changed discount needs the estimate sent again', async () => {
@@ -106,7 +107,7 @@ describe('lines', () => {
 
     await pressButton(/Loyalty/);
 
-    expect(await screen.findByText(/until you send it again/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/until you send it again/)).toBeOnTheScreen());
   });
 
   it('removes a line after a confirmation', async () => {
@@ -117,7 +118,7 @@ describe('lines', () => {
 
     await pressButton('Remove');
 
-    expect(await screen.findByText('No work added yet')).toBeVisible();
+    await waitUntilVisible('No work added yet');
   });
 });
 
@@ -144,7 +145,7 @@ describe('estimates', () => {
 
     await pressButton(/Estimate 1/);
 
-    expect(await screen.findByText('Pads are at 2 mm')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Pads are at 2 mm')).toBeOnTheScreen());
   });
 
   it('shows an approval given in person in Activity', async () => {
@@ -156,7 +157,7 @@ describe('estimates', () => {
 
     await selectSegment('Activity');
 
-    expect(await screen.findByText('Approved in person, recorded by Amira Malik')).toBeVisible();
+    await waitUntilVisible('Approved in person, recorded by Amira Malik');
   });
 
   it('marks a declined job in the list', async () => {
@@ -164,7 +165,7 @@ describe('estimates', () => {
 
     await renderApp({ account: admin, path: 'garage/jobs' });
 
-    expect(await screen.findByText('Declined')).toBeVisible();
+    await waitUntilVisible('Declined');
   });
 });
 
@@ -198,7 +199,7 @@ describe('stock', () => {
 
     await pressButton('Return Brake pad set');
 
-    expect(await screen.findByText(/declined · 3 in stock$/)).toBeVisible();
+    await waitUntilVisible(/declined · 3 in stock$/);
   });
 
   it('returns used parts on cancellation when asked', async () => {
@@ -226,7 +227,9 @@ describe('a ready job with an unpaid invoice', () => {
   it('is listed as unpaid', async () => {
     await renderApp({ account: admin, path: 'garage/jobs' });
 
-    expect(await screen.findByRole('button', { name: /JC-000001/ })).toHaveTextContent(/Unpaid/);
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /JC-000001/ })).toHaveTextContent(/Unpaid/),
+    );
   });
 
   it('warns of the balance before delivery', async () => {
@@ -234,7 +237,7 @@ describe('a ready job with an unpaid invoice', () => {
 
     await pressButton('Move to delivered');
 
-    expect(await screen.findByText(/36\.00 is still unpaid/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/36\.00 is still unpaid/)).toBeOnTheScreen());
   });
 
   it('deducts the remaining approved parts on delivery', async () => {

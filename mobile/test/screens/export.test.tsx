@@ -1,4 +1,4 @@
-import { fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry } from '../../../server/test/factories/history';
@@ -6,7 +6,7 @@ import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { createLocation } from '../../../server/test/factories/staff';
 import { signUpUser } from '../../../server/test/factories/users';
-import { pressButton, selectChip } from '../support/interactions';
+import { pressButton, pressText, selectChip } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 async function readSharedText({ fileGateway }) {
@@ -33,7 +33,7 @@ it('omits the jobs outside the selected period', async () => {
   const { services } = await renderApp({ account: admin, path: 'settings/export' });
 
   await pressButton('Period: All time');
-  await fireEvent.press(await screen.findByText('Last month'));
+  await pressText('Last month');
   await screen.findByText('Only those with a job opened in this period.');
   await pressButton(/Every job card/);
 

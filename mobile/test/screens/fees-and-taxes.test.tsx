@@ -17,8 +17,9 @@ import {
   selectChip,
   toggleSwitch,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
-import { findAmount, WIPER_LINE } from '../support/job-work';
+import { waitForAmount, WIPER_LINE } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
 
 const FEE_LINE = {
@@ -59,7 +60,7 @@ describe('Add work on a job with labour of 90.00', () => {
 
     await pressButton('Add to job');
 
-    expect(await findAmount('Total with tax', '97.20')).toBeVisible();
+    await waitForAmount('Total with tax', '97.20');
   });
 
   it('has no tax switch for a new discount', async () => {
@@ -77,7 +78,7 @@ describe('Add work on a job with labour of 90.00', () => {
 
     await pressButton('Add to job');
 
-    expect(await findAmount('Total with tax', '114.00')).toBeVisible();
+    await waitForAmount('Total with tax', '114.00');
   });
 });
 
@@ -90,7 +91,7 @@ it('keeps the tax switch of a discount with taxable set', async () => {
 
   await pressButton('Save');
 
-  expect(await findAmount('Total', '98.00')).toBeVisible();
+  await waitForAmount('Total', '98.00');
 });
 
 it('shows the approved and the new rate after a cap is cleared', async () => {
@@ -101,7 +102,7 @@ it('shows the approved and the new rate after a cap is cleared', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText(/^Was 10% up to \D*5\.00, now 10%$/)).toBeVisible();
+  await waitUntilVisible(/^Was 10% up to \D*5\.00, now 10%$/);
 });
 
 it('shows the customer both rates of a raised fee', async () => {
@@ -111,8 +112,8 @@ it('shows the customer both rates of a raised fee', async () => {
 
   await renderApp({ path: `t/${getTrackingToken(job)}` });
 
-  expect(await findAmount('Was · 10%', '9.00')).toBeVisible();
-  expect(await findAmount('Now · 20%', '18.00')).toBeVisible();
+  await waitForAmount('Was · 10%', '9.00');
+  await waitForAmount('Now · 20%', '18.00');
 });
 
 it('reprices a percentage fee when the customer unchecks optional work', async () => {
@@ -121,7 +122,7 @@ it('reprices a percentage fee when the customer unchecks optional work', async (
 
   await pressControl('checkbox', 'Wiper blades');
 
-  await findAmount('Total', '118.80');
+  await waitForAmount('Total', '118.80');
   expect(screen.getByRole('button', { name: /^Shop supplies/ })).toHaveTextContent(/9\.00/);
 });
 
@@ -139,7 +140,7 @@ it('removes an automatic fee from a job', async () => {
 
   await pressButton('Remove');
 
-  expect(await findAmount('Total', '108.00')).toBeVisible();
+  await waitForAmount('Total', '108.00');
 });
 
 it('applies the current taxes to approved work', async () => {
@@ -150,6 +151,6 @@ it('applies the current taxes to approved work', async () => {
 
   await pressButton('Apply and tell Noor');
 
-  expect(await findAmount('HST 13%', '15.60')).toBeVisible();
+  await waitForAmount('HST 13%', '15.60');
   await waitUntilAbsent('Apply current taxes');
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createDueService } from '../../../server/test/factories/follow-ups';
 import { createGarage } from '../../../server/test/factories/garages';
 import { openTab, pressButton, pressControl, selectChip } from '../support/interactions';
@@ -18,7 +18,7 @@ it('sends the prefilled text', async () => {
 
   await pressButton('Send text');
 
-  expect(await screen.findByText('Civic · texted today')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Civic · texted today')).toBeOnTheScreen());
 });
 
 it('undoes Done', async () => {
@@ -27,7 +27,7 @@ it('undoes Done', async () => {
 
   await pressButton('Undo');
 
-  expect(await screen.findByText('Service due in 9 days')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Service due in 9 days')).toBeOnTheScreen());
 });
 
 it('hides Undo when it is dismissed', async () => {
@@ -45,5 +45,5 @@ it('lists a snoozed follow-up with its date', async () => {
 
   await selectChip('Snoozed or done');
 
-  expect(await screen.findByText(/^Snoozed until/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/^Snoozed until/)).toBeOnTheScreen());
 });

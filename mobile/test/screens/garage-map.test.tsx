@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { signUpUser } from '../../../server/test/factories/users';
 import { openTab, pressButton, selectChip } from '../support/interactions';
@@ -49,7 +49,9 @@ it('places one marker at each position', () => {
 it('lists every garage of a shared marker', async () => {
   fireEvent.press(getMarkersAt(74.8)[0]);
 
-  expect(await screen.findAllByRole('button', { name: /Cornwallis/ })).toHaveLength(2);
+  await waitFor(() =>
+    expect(screen.queryAllByRole('button', { name: /Cornwallis/ })).toHaveLength(2),
+  );
 });
 
 it('opens a garage from the card of its marker', async () => {
@@ -57,11 +59,15 @@ it('opens a garage from the card of its marker', async () => {
 
   await pressButton(/Boreal Brakes/);
 
-  expect(await screen.findByRole('heading', { name: 'Boreal Brakes' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: 'Boreal Brakes' })).toBeVisible(),
+  );
 });
 
 it('opens a garage from the callout of its marker', async () => {
   fireEvent(screen.getByLabelText('Boreal Brakes on the map'), 'calloutPress');
 
-  expect(await screen.findByRole('heading', { name: 'Boreal Brakes' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: 'Boreal Brakes' })).toBeVisible(),
+  );
 });

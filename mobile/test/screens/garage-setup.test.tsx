@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { signUpUser } from '../../../server/test/factories/users';
 import { listAllItems } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
+import { fillFields, pressButton, toggleSwitch, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let account;
@@ -31,7 +31,9 @@ async function submitSetup() {
 it('opens the garage at its first location', async () => {
   await submitSetup();
 
-  expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible(),
+  );
 });
 
 it('proposes the tax name of the country', async () => {
@@ -45,7 +47,7 @@ it('stays on a step that has an invalid field', async () => {
 
   await pressButton('Continue');
 
-  expect(await screen.findByText('Enter the town')).toBeVisible();
+  await waitUntilVisible('Enter the town');
 });
 
 it('keeps the values of an earlier step on Back', async () => {
@@ -55,7 +57,7 @@ it('keeps the values of an earlier step on Back', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByDisplayValue('Northside Auto')).toBeVisible();
+  await waitFor(() => expect(screen.queryByDisplayValue('Northside Auto')).toBeVisible());
   expect(screen.getByDisplayValue('43.6756')).toBeVisible();
 });
 
@@ -65,7 +67,7 @@ it('keeps the values of a later step on Back', async () => {
   await pressButton('Back');
   await pressButton('Continue');
 
-  expect(await screen.findByLabelText('Tax rate')).toHaveDisplayValue('13');
+  await waitFor(() => expect(screen.queryByLabelText('Tax rate')).toHaveDisplayValue('13'));
 });
 
 it('creates the selected starter services at the hourly rate', async () => {
@@ -95,7 +97,7 @@ it('adds a second location after setup', async () => {
   await pressButton('Save location');
 
   await pressButton(/^Location: /);
-  expect(await screen.findByText('East End')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('East End')).toBeOnTheScreen());
 });
 
 it('rejects a tax rate that is not a number', async () => {
@@ -104,7 +106,7 @@ it('rejects a tax rate that is not a number', async () => {
 
   await pressButton('Open my garage');
 
-  expect(await screen.findByText('Enter a number with up to 3 decimals')).toBeVisible();
+  await waitUntilVisible('Enter a number with up to 3 decimals');
 });
 
 describe('a suggested town', () => {
@@ -114,13 +116,15 @@ describe('a suggested town', () => {
   });
 
   it('completes the typed name', async () => {
-    expect(await screen.findByDisplayValue('Toronto')).toBeVisible();
+    await waitFor(() => expect(screen.queryByDisplayValue('Toronto')).toBeVisible());
   });
 
   it('is accepted by the server', async () => {
     await submitSetup();
 
-    expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible(),
+    );
   });
 });
 
@@ -132,7 +136,7 @@ describe('an unknown town', () => {
   });
 
   it("shows the server's error on the step of its field", async () => {
-    expect(await screen.findByText(/We don’t know this town/)).toBeVisible();
+    await waitUntilVisible(/We don’t know this town/);
   });
 
   it('is accepted with coordinates', async () => {
@@ -141,6 +145,8 @@ describe('an unknown town', () => {
 
     await submitSetup();
 
-    expect(await screen.findByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Location: 214 Dupont St' })).toBeVisible(),
+    );
   });
 });

@@ -6,7 +6,7 @@ import { createGuestRequest, GUEST_VEHICLE } from '../../../server/test/factorie
 import { createService } from '../../../server/test/factories/services';
 import { captureCode, generatePhone } from '../../../server/test/factories/users';
 import { listAllItems } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
 
@@ -46,7 +46,7 @@ it('cancels a request from its link', async () => {
   await pressButton('Cancel booking');
   await pressButton('Yes, cancel it');
 
-  expect(await screen.findByText('This booking was cancelled.')).toBeVisible();
+  await waitUntilVisible('This booking was cancelled.');
 });
 
 describe('accepting a request', () => {
@@ -90,5 +90,5 @@ it('shows the booking link in Settings', async () => {
 
   await pressButton(/Online booking/);
 
-  expect(await screen.findByText(new RegExp(`/book/${admin.locationId}$`))).toBeVisible();
+  await waitUntilVisible(new RegExp(`/book/${admin.locationId}$`));
 });

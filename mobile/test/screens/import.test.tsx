@@ -15,6 +15,7 @@ import {
   pressControl,
   selectChip,
   toggleSwitch,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -47,14 +48,14 @@ describe('a garage admin', () => {
   it('sees the cause of a rejected row in the preview', async () => {
     await selectCustomerFile(CUSTOMERS_CSV);
 
-    expect(await screen.findByText('Name is missing.')).toBeVisible();
+    await waitUntilVisible('Name is missing.');
     expect(screen.getByText('1 row will be left out')).toBeVisible();
   });
 
   it('sees an invalid optional cell reported as an omitted value', async () => {
     await selectCustomerFile('Name,Phone,Email\nMei Tanaka,647-555-0121,none');
 
-    expect(await screen.findByText('1 value will be left out')).toBeVisible();
+    await waitUntilVisible('1 value will be left out');
     expect(screen.queryByText('Rows left out')).not.toBeOnTheScreen();
   });
 
@@ -66,7 +67,7 @@ describe('a garage admin', () => {
     await pressControl('checkbox', /Orten/);
     await pressButton('Done');
 
-    expect(await screen.findByText('Gatan + Orten')).toBeVisible();
+    await waitUntilVisible('Gatan + Orten');
   });
 
   it('assigns a rare field under More', async () => {
@@ -75,7 +76,9 @@ describe('a garage admin', () => {
     await pressButton(/^More/);
     await assignColumn(/^Tax ID: None/, /Moms/);
 
-    expect(await screen.findByRole('button', { name: 'Tax ID: Moms. SE5560' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Tax ID: Moms. SE5560' })).toBeVisible(),
+    );
   });
 
   it('sees the row count while the server imports the uploaded file', async () => {
@@ -89,7 +92,7 @@ describe('a garage admin', () => {
 
     await pressButton('Import 1 customer');
 
-    expect(await screen.findByText('Importing 2 rows…')).toBeVisible();
+    await waitUntilVisible('Importing 2 rows…');
   });
 
   it('completes the import on Retry after a connection failure', async () => {
@@ -102,7 +105,7 @@ describe('a garage admin', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Added 1 customer. Left out 1 row.')).toBeVisible();
+    await waitUntilVisible('Added 1 customer. Left out 1 row.');
   });
 
   it('finds imported parts in Inventory', async () => {
@@ -113,7 +116,7 @@ describe('a garage admin', () => {
     await pressButton('Import 1 part');
     await pressButton('Done');
 
-    expect(await screen.findByRole('button', { name: /Air filter/ })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('button', { name: /Air filter/ })).toBeVisible());
   });
 });
 
@@ -129,7 +132,9 @@ describe('a parts import', () => {
   it('names the unassigned price column on the disabled button', async () => {
     await selectFile(app, UNKNOWN_PRICE_CSV);
 
-    expect(await screen.findByRole('button', { name: 'Choose the price column' })).toBeDisabled();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Choose the price column' })).toBeDisabled(),
+    );
   });
 
   it.each([
@@ -163,7 +168,7 @@ describe('a parts import', () => {
 
     await assignColumn(/^Price: Choose a column/, /Quantity/);
 
-    expect(await screen.findByText('Also used for Quantity')).toBeVisible();
+    await waitUntilVisible('Also used for Quantity');
   });
 
   it('updates an existing price after the admin enables the update', async () => {
@@ -199,7 +204,9 @@ it('previews the file again for a location that is selected after it', async () 
 
   await selectChip('York Mills');
 
-  expect(await screen.findByRole('button', { name: 'Import 1 part' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Import 1 part' })).toBeVisible(),
+  );
 });
 
 it('imports the service history of a customer vehicle', async () => {
@@ -211,7 +218,7 @@ it('imports the service history of a customer vehicle', async () => {
 
   await pressButton('Import 1 past service');
 
-  expect(await screen.findByText('Added 1 past service.')).toBeVisible();
+  await waitUntilVisible('Added 1 past service.');
 });
 
 describe('a log entry import', () => {

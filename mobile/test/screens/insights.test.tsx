@@ -1,10 +1,10 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { deliverJob } from '../../../server/test/factories/history';
 import { createInvoice } from '../../../server/test/factories/invoices';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createService } from '../../../server/test/factories/services';
-import { openTab, pressButton, selectChip } from '../support/interactions';
+import { openTab, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -22,7 +22,7 @@ async function openInsights() {
 it('shows an empty state for a new garage', async () => {
   await openInsights();
 
-  expect(await screen.findByText('No work in this period')).toBeVisible();
+  await waitUntilVisible('No work in this period');
 });
 
 describe('with a delivered and invoiced job', () => {
@@ -46,7 +46,7 @@ describe('with a delivered and invoiced job', () => {
   it('opens Invoices from the unpaid balance', async () => {
     await pressButton(/Unpaid/);
 
-    expect(await screen.findByText('To collect on 1 invoice')).toBeVisible();
+    await waitUntilVisible('To collect on 1 invoice');
   });
 
   it('loads another period on Retry after a failure', async () => {
@@ -57,6 +57,8 @@ describe('with a delivered and invoiced job', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByLabelText(/^Brake service. Times done: 1\./)).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByLabelText(/^Brake service. Times done: 1\./)).toBeVisible(),
+    );
   });
 });

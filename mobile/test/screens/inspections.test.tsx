@@ -19,6 +19,7 @@ import {
   selectChip,
   selectSegment,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -77,7 +78,9 @@ it("adds a finding to the estimate at the garage's usual hourly rate", async () 
   await screen.findByDisplayValue('90.00');
   await pressButton('Save');
 
-  expect(await screen.findByLabelText(/^Rear brakes: Not sent, .*90\.00/)).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByLabelText(/^Rear brakes: Not sent, .*90\.00/)).toBeVisible(),
+  );
 });
 
 it('shows the note of a finding, and not that of a good item', async () => {
@@ -86,7 +89,7 @@ it('shows the note of a finding, and not that of a good item', async () => {
 
   await openInspectionTab();
 
-  expect(await screen.findByText(URGENT_RESULT.note)).toBeVisible();
+  await waitUntilVisible(URGENT_RESULT.note);
   expect(screen.queryByText('Loud')).not.toBeOnTheScreen();
 });
 
@@ -110,7 +113,9 @@ describe('an unpriced line of a finding', () => {
     async (label) => {
       await pressButton(label);
 
-      expect(await screen.findByText(/“Rear brakes” has no price/)).toBeOnTheScreen();
+      await waitFor(() =>
+        expect(screen.queryByText(/“Rear brakes” has no price/)).toBeOnTheScreen(),
+      );
       expect((await reloadJob(admin, job)).estimates).toEqual([]);
     },
   );
@@ -120,7 +125,7 @@ describe('an unpriced line of a finding', () => {
 
     await pressButton('Send as free');
 
-    expect(await screen.findByText(/^Estimate sent to/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/^Estimate sent to/)).toBeOnTheScreen());
   });
 });
 
@@ -132,7 +137,9 @@ it('shows the note and photo of an unshared finding with its sent line', async (
 
   await renderApp({ path: `t/${getTrackingToken(job)}` });
 
-  expect(await screen.findByRole('button', { name: 'Photo 1 of Rear brakes' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Photo 1 of Rear brakes' })).toBeVisible(),
+  );
   expect(screen.getByText(URGENT_RESULT.note)).toBeVisible();
 });
 
@@ -142,7 +149,7 @@ it('shares the report', async () => {
 
   await pressButton('Share report with Noor');
 
-  expect(await screen.findByText('Shared')).toBeVisible();
+  await waitUntilVisible('Shared');
 });
 
 it('shows the photo of a shared finding on the tracking link', async () => {
@@ -152,7 +159,9 @@ it('shows the photo of a shared finding on the tracking link', async () => {
 
   await renderApp({ path: `t/${getTrackingToken(job)}` });
 
-  expect(await screen.findByRole('button', { name: 'Photo 1 of Rear brakes' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Photo 1 of Rear brakes' })).toBeVisible(),
+  );
 });
 
 describe('the checklist editor', () => {
@@ -188,6 +197,6 @@ describe('the checklist editor', () => {
 
     await pressButton('Save checklist');
 
-    expect(await screen.findByText('This item is already on the list')).toBeVisible();
+    await waitUntilVisible('This item is already on the list');
   });
 });

@@ -3,7 +3,13 @@ import { createCustomer, createCustomerVehicle } from '../../../server/test/fact
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { listAllItems } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip, toggleSwitch } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  toggleSwitch,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -43,7 +49,7 @@ it('warns that the vehicle of a known plate has an open job', async () => {
 
   await pressButton('Use the vehicle of Noor Haddad');
 
-  expect(await screen.findByText('This vehicle already has an open job.')).toBeVisible();
+  await waitUntilVisible('This vehicle already has an open job.');
 });
 
 it('requires a choice among several vehicles', async () => {
@@ -54,7 +60,7 @@ it('requires a choice among several vehicles', async () => {
 
   await pressButton('Open job card');
 
-  expect(await screen.findByText('Choose the vehicle')).toBeVisible();
+  await waitUntilVisible('Choose the vehicle');
 });
 
 it('shows further matches on request', async () => {
@@ -65,5 +71,5 @@ it('shows further matches on request', async () => {
 
   await pressButton('Show 1 more match');
 
-  expect(await screen.findByText('Zed Haddad')).toBeVisible();
+  await waitUntilVisible('Zed Haddad');
 });

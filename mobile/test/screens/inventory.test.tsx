@@ -2,7 +2,13 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createPart } from '../../../server/test/factories/parts';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectPickerValue } from '../support/select-picker-value';
 
@@ -32,7 +38,7 @@ it('keeps the filters when every part is archived', async () => {
 
   await selectChip('Archived');
 
-  expect(await screen.findByText('Oil filter')).toBeVisible();
+  await waitUntilVisible('Oil filter');
 });
 
 describe('the part form', () => {
@@ -46,13 +52,15 @@ describe('the part form', () => {
   it('adds the part to the list', async () => {
     await submitPart('AF-100');
 
-    expect(await screen.findByRole('button', { name: /Air filter/ })).toHaveTextContent(/47\.90/);
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /Air filter/ })).toHaveTextContent(/47\.90/),
+    );
   });
 
   it('reports a duplicate SKU', async () => {
     await submitPart('of-2041');
 
-    expect(await screen.findByText(/already has a part with this SKU/)).toBeVisible();
+    await waitUntilVisible(/already has a part with this SKU/);
   });
 });
 
@@ -69,7 +77,7 @@ describe('the part screen', () => {
   it('shows a delivery in the history', async () => {
     await submitAdjustment('delivery', { 'Quantity received': '5', 'Note (optional)': 'Order 12' });
 
-    expect(await screen.findByText('Delivery · Order 12')).toBeVisible();
+    await waitUntilVisible('Delivery · Order 12');
   });
 
   it('sets the stock to a count of 0', async () => {
@@ -94,7 +102,7 @@ describe('the part screen', () => {
 
     await pressButton('Save part');
 
-    expect(await screen.findByText(/35\.00/)).toBeVisible();
+    await waitUntilVisible(/35\.00/);
     expect(screen.getByRole('heading', { name: 'Long-life oil filter' })).toBeVisible();
   });
 
@@ -102,6 +110,8 @@ describe('the part screen', () => {
     await pressButton('Archive part');
     await pressButton('Archive');
 
-    expect(await screen.findByRole('button', { name: 'Restore part' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Restore part' })).toBeVisible(),
+    );
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice, recordPayment } from '../../../server/test/factories/invoices';
 import {
@@ -7,6 +7,7 @@ import {
   selectChip,
   toggleSwitch,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -28,7 +29,7 @@ it('refunds an amount with a credit note', async () => {
 
   await pressButton('Issue credit note');
 
-  expect(await screen.findByText('Cash refund')).toBeVisible();
+  await waitUntilVisible('Cash refund');
   expect(screen.getByLabelText(/, Settled$/)).toBeVisible();
 });
 
@@ -42,7 +43,7 @@ it('credits a line, whatever was typed as the amount', async () => {
 
   await pressButton('Issue credit note');
 
-  expect(await screen.findByLabelText(/^Credited .*36\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Credited .*36\.00$/)).toBeVisible());
 });
 
 it('writes off a debt once on Retry after a lost response', async () => {
@@ -66,7 +67,7 @@ it('corrects a wrong payment', async () => {
 
   await pressButton('Save correction');
 
-  expect(await screen.findByLabelText(/^Balance .*30\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Balance .*30\.00$/)).toBeVisible());
 });
 
 it('moves the payments to the reissued invoice', async () => {

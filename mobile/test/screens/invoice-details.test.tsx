@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { issueCreditNote } from '../../../server/test/factories/credit-notes';
 import { approveLines, PART_LINE } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
@@ -11,6 +11,7 @@ import {
   selectChip,
   selectSegment,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -50,7 +51,7 @@ it('saves the purchase order', async () => {
 
   await pressButton('Save');
 
-  expect(await screen.findByText('PO-77')).toBeVisible();
+  await waitUntilVisible('PO-77');
 });
 
 it('saves the settings after another device has issued an invoice', async () => {
@@ -60,7 +61,7 @@ it('saves the settings after another device has issued an invoice', async () => 
 
   await pressButton('Save settings');
 
-  expect(await screen.findByText('Invoice settings saved')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('Invoice settings saved')).toBeOnTheScreen());
 });
 
 it('shows the payment instructions to the customer', async () => {
@@ -71,7 +72,7 @@ it('shows the payment instructions to the customer', async () => {
 
   await pressButton('How to pay');
 
-  expect(await screen.findByText(paymentInstructions)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(paymentInstructions)).toBeOnTheScreen());
 });
 
 it('labels a written-off balance as nothing to pay', async () => {
@@ -80,7 +81,7 @@ it('labels a written-off balance as nothing to pay', async () => {
 
   await openTrackingLink();
 
-  expect(await screen.findByText('Nothing to pay')).toBeVisible();
+  await waitUntilVisible('Nothing to pay');
 });
 
 it("labels a void invoice's payment as already paid", async () => {
@@ -91,5 +92,5 @@ it("labels a void invoice's payment as already paid", async () => {
 
   await openTrackingLink();
 
-  expect(await screen.findByText(/144\.00 already paid$/)).toBeVisible();
+  await waitUntilVisible(/144\.00 already paid$/);
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem, approveLines, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
@@ -39,7 +39,9 @@ describe('with work that awaits an answer', () => {
   });
 
   it('requires a decision', async () => {
-    expect(await screen.findByRole('button', { name: UNDECIDED_LABEL })).toBeDisabled();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: UNDECIDED_LABEL })).toBeDisabled(),
+    );
   });
 
   it('stores nothing before the submission', async () => {
@@ -64,7 +66,7 @@ describe('with work that awaits an answer', () => {
 
     await pressButton(/^Issue invoice/);
 
-    expect(await screen.findByText('Choose how they told you')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('Choose how they told you')).toBeOnTheScreen());
   });
 
   it('bills approved work when the invoice request is retried', async () => {
@@ -94,7 +96,7 @@ describe('with work that awaits an answer', () => {
 
     await readBody(admin.patch(`/line-items/${pendingEstimate.lines.at(-1).id}`).send({ qty: 2 }));
 
-    expect(await screen.findByText(UNDECIDED_LABEL)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(UNDECIDED_LABEL)).toBeOnTheScreen());
   });
 });
 
@@ -109,7 +111,7 @@ it('opens the review when the server reports unapproved lines', async () => {
 
   await pressButton('Create invoice');
 
-  expect(await screen.findByText(UNDECIDED_LABEL)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(UNDECIDED_LABEL)).toBeOnTheScreen());
 });
 
 describe('a reissue', () => {

@@ -4,7 +4,13 @@ import { createInvoice, recordPayment } from '../../../server/test/factories/inv
 import { advanceJob, reloadJob } from '../../../server/test/factories/jobs';
 import { createCustomerInvoice } from '../../../server/test/factories/ledger';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -26,7 +32,7 @@ describe('the list', () => {
   });
 
   it('shows the unpaid total', async () => {
-    expect(await screen.findByText(/\$93\.38/)).toBeVisible();
+    await waitUntilVisible(/\$93\.38/);
   });
 
   it('searches by number', async () => {
@@ -51,7 +57,7 @@ describe('the list', () => {
 it('shows the tax on 42.50 at 19% as 8.08', async () => {
   await openInvoice();
 
-  expect(await screen.findByLabelText(/^Tax 19% .*8\.08$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Tax 19% .*8\.08$/)).toBeVisible());
 });
 
 it('shows the tax ID of the customer', async () => {
@@ -60,7 +66,7 @@ it('shows the tax ID of the customer', async () => {
 
   await openInvoice();
 
-  expect(await screen.findByText(/Tax ID GB123456789/)).toBeVisible();
+  await waitUntilVisible(/Tax ID GB123456789/);
 });
 
 it('requires an integer payment amount in JPY', async () => {
@@ -72,7 +78,7 @@ it('requires an integer payment amount in JPY', async () => {
 
   await pressButton('Confirm payment');
 
-  expect(await screen.findByText('Enter a whole number')).toBeVisible();
+  await waitUntilVisible('Enter a whole number');
 });
 
 it('records one payment on Retry after a lost response', async () => {
@@ -110,7 +116,7 @@ it('says that the PDF needs a connection while offline', async () => {
 
   await pressButton('Share PDF');
 
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/needs a connection/)).toBeOnTheScreen());
 });
 
 it.each(['quality_check', 'ready'])(
@@ -122,7 +128,7 @@ it.each(['quality_check', 'ready'])(
     await pressButton('Record payment');
     await pressButton('Confirm payment');
 
-    expect(await screen.findByText('Paid')).toBeVisible();
+    await waitUntilVisible('Paid');
   },
 );
 

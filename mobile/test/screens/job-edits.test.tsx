@@ -4,7 +4,13 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createRepeatJob } from '../../../server/test/factories/history';
 import { importFile } from '../../../server/test/factories/imports';
 import { createJob } from '../../../server/test/factories/jobs';
-import { fillFields, pressButton, pressControl, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -35,7 +41,7 @@ it('moves a job to another customer', async () => {
   await pressButton('Save changes');
   await pressButton('Change customer');
 
-  expect(await screen.findByText('JC-000002 · Priya Raman')).toBeVisible();
+  await waitUntilVisible('JC-000002 · Priya Raman');
 });
 
 it("asks before saving a reading below the previous job's", async () => {
@@ -45,7 +51,7 @@ it("asks before saving a reading below the previous job's", async () => {
   await fillFields({ 'Odometer on arrival': '5100' });
   await pressButton('Save changes');
 
-  expect(await screen.findByText(/lower than the previous reading, 50,000/)).toBeVisible();
+  await waitUntilVisible(/lower than the previous reading, 50,000/);
 });
 
 it("searches the vehicle's history, one tap from the job", async () => {

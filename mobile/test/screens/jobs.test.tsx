@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { createStaffMember } from '../../../server/test/factories/staff';
-import { fillFields, pressButton, selectSegment } from '../support/interactions';
+import { fillFields, pressButton, selectSegment, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -45,13 +45,13 @@ describe('the job card form', () => {
 
     await pressButton('Open job card');
 
-    expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
+    await waitUntilVisible(/^JC-000002 · /);
   });
 
   it('names a missing field', async () => {
     await pressButton('Open job card');
 
-    expect(await screen.findByText('Enter the plate')).toBeVisible();
+    await waitUntilVisible('Enter the plate');
   });
 });
 
@@ -61,7 +61,7 @@ describe('the job card', () => {
   it('passes over awaiting approval with one tap', async () => {
     await pressButton('Move to in progress');
 
-    expect(await screen.findByLabelText('Stage: In progress')).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText('Stage: In progress')).toBeVisible());
   });
 
   it('moves on with one tap while an estimate is unsent', async () => {
@@ -71,7 +71,7 @@ describe('the job card', () => {
 
     await pressButton('Move to in progress');
 
-    expect(await screen.findByLabelText('Stage: In progress')).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText('Stage: In progress')).toBeVisible());
   });
 
   it('records the note of a step back in Activity', async () => {
@@ -81,7 +81,7 @@ describe('the job card', () => {
 
     await selectSegment('Activity');
 
-    expect(await screen.findByText(/Internal note: Wrong car/)).toBeVisible();
+    await waitUntilVisible(/Internal note: Wrong car/);
   });
 
   it('cancels with a reason', async () => {
@@ -91,7 +91,7 @@ describe('the job card', () => {
 
     await pressButton('Cancel job');
 
-    expect(await screen.findByLabelText('Stage: Cancelled')).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText('Stage: Cancelled')).toBeVisible());
   });
 
   it('shows the tracking link as a QR code', async () => {
@@ -99,7 +99,9 @@ describe('the job card', () => {
 
     await pressButton('Show tracking QR code');
 
-    expect(await screen.findByLabelText('QR code of the tracking link')).toBeOnTheScreen();
+    await waitFor(() =>
+      expect(screen.queryByLabelText('QR code of the tracking link')).toBeOnTheScreen(),
+    );
   });
 
   it('assigns a mechanic with two taps', async () => {
@@ -107,7 +109,7 @@ describe('the job card', () => {
 
     await pressButton(/Amira Malik/);
 
-    expect(await screen.findByRole('button', { name: 'Amira' })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('button', { name: 'Amira' })).toBeVisible());
   });
 
   it('sets a promised time', async () => {
@@ -116,7 +118,7 @@ describe('the job card', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText(/^Assign · due /)).toBeVisible();
+    await waitUntilVisible(/^Assign · due /);
   });
 
   it("follows a colleague's stage move", async () => {
@@ -124,14 +126,14 @@ describe('the job card', () => {
 
     await advanceJob(admin, job, 'ready');
 
-    expect(await screen.findByLabelText('Stage: Ready')).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText('Stage: Ready')).toBeVisible());
   });
 });
 
 it("shows the not-found state for another garage's job", async () => {
   await renderApp({ account: await createGarage(server), path: `jobs/${job.id}` });
 
-  expect(await screen.findByText('We can’t find that')).toBeVisible();
+  await waitUntilVisible('We can’t find that');
 });
 
 it('assigns an unassigned job to the signed-in mechanic', async () => {
@@ -140,5 +142,5 @@ it('assigns an unassigned job to the signed-in mechanic', async () => {
 
   await pressButton('Assign to me');
 
-  expect(await screen.findByRole('button', { name: 'Sam' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Sam' })).toBeVisible());
 });

@@ -1,8 +1,8 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createOwnerJob } from '../../../server/test/factories/jobs';
 import { createOwner, PASSWORD } from '../../../server/test/factories/users';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -23,7 +23,7 @@ it('does not reopen the launch link in the next session', async () => {
 
   await signInAs(admin);
 
-  expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('heading', { name: 'Today' })).toBeVisible());
 });
 
 it('opens the job of a push that is tapped during Garage Setup', async () => {
@@ -33,7 +33,7 @@ it('opens the job of a push that is tapped during Garage Setup', async () => {
 
   act(() => services.pushGateway.simulateTap(job.id));
 
-  expect(await screen.findByText('JC-000001 · Northside Auto')).toBeVisible();
+  await waitUntilVisible('JC-000001 · Northside Auto');
 });
 
 it('opens the job of a push that was tapped before sign-in', async () => {
@@ -44,5 +44,5 @@ it('opens the job of a push that was tapped before sign-in', async () => {
 
   await signInAs(owner);
 
-  expect(await screen.findByText('JC-000001 · Northside Auto')).toBeVisible();
+  await waitUntilVisible('JC-000001 · Northside Auto');
 });

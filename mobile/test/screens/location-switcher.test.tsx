@@ -1,8 +1,8 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildLocationInput, createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
-import { openTab, pressButton } from '../support/interactions';
+import { openTab, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
 let admin;
@@ -34,7 +34,9 @@ it('remembers the selection per user', async () => {
 
   await restartApp(admin);
 
-  expect(await screen.findByRole('button', { name: 'Location: Queen East' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Location: Queen East' })).toBeVisible(),
+  );
 });
 
 it('names the location of each job under All locations', async () => {
@@ -44,8 +46,8 @@ it('names the location of each job under All locations', async () => {
   await selectLocation('All locations');
   await openTab('Jobs');
 
-  expect(await screen.findByRole('button', { name: /JC-000001/ })).toHaveTextContent(
-    /Dupont Street/,
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /JC-000001/ })).toHaveTextContent(/Dupont Street/),
   );
   expect(screen.getByRole('button', { name: /JC-000002/ })).toHaveTextContent(/Queen East/);
 });
@@ -57,7 +59,7 @@ it('asks for the location of a new part under All locations', async () => {
 
   await pressButton('Save part');
 
-  expect(await screen.findByText('Choose a location')).toBeVisible();
+  await waitUntilVisible('Choose a location');
 });
 
 it('links an admin to the location settings', async () => {
@@ -65,5 +67,5 @@ it('links an admin to the location settings', async () => {
 
   await pressButton(/Manage locations/);
 
-  expect(await screen.findByRole('button', { name: 'Add location' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Add location' })).toBeVisible());
 });

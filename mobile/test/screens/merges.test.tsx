@@ -4,7 +4,7 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createRepeatJob } from '../../../server/test/factories/history';
 import { changePhone, createOwner } from '../../../server/test/factories/users';
 import { listAllItems } from '../../../server/test/support/api-client';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -33,7 +33,7 @@ it('names the account that gains access before a merge', async () => {
   await pressButton(/Merge with a duplicate/);
   await pressButton(/N Saleh/);
 
-  expect(await screen.findByText('Alex Morgan gains access')).toBeVisible();
+  await waitUntilVisible('Alex Morgan gains access');
 });
 
 it('merges the customers of a phone conflict from its flag', async () => {
@@ -96,7 +96,7 @@ it('warns of an open job before the buyer is selected', async () => {
 
   await openVehicleAction(/Transfer to a new owner/);
 
-  expect(await screen.findByText(/^Finish or cancel this job/)).toBeVisible();
+  await waitUntilVisible(/^Finish or cancel this job/);
 });
 
 it('explains that an open job prevents a transfer', async () => {
@@ -106,5 +106,5 @@ it('explains that an open job prevents a transfer', async () => {
   await pressButton(/N Saleh/);
   await pressButton('Transfer vehicle');
 
-  expect(await screen.findByText(/^There is still an open job/)).toBeVisible();
+  await waitUntilVisible(/^There is still an open job/);
 });

@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createOwnerJob, getTrackingToken } from '../../../server/test/factories/jobs';
 import { sendOwnerMessage, sendStaffMessage } from '../../../server/test/factories/messages';
 import { createOwner } from '../../../server/test/factories/users';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -28,7 +28,7 @@ it("clears the job card's unread badge after the thread was opened", async () =>
   await screen.findByText('Any news?');
   await pressButton('Back');
 
-  expect(await screen.findByLabelText('Messages')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Messages')).toBeVisible());
 });
 
 it('opens the thread from a notification', async () => {
@@ -37,7 +37,7 @@ it('opens the thread from a notification', async () => {
 
   await pressButton(/Amira: Ready at four/);
 
-  expect(await screen.findByText('Ready at four')).toBeVisible();
+  await waitUntilVisible('Ready at four');
 });
 
 it('shows a reply live through the tracking link', async () => {
@@ -47,7 +47,7 @@ it('shows a reply live through the tracking link', async () => {
 
   await sendStaffMessage(admin, job, 'Ready at four');
 
-  expect(await screen.findByText('Ready at four')).toBeVisible();
+  await waitUntilVisible('Ready at four');
 });
 
 describe('a failed send', () => {

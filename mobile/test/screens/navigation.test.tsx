@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Dimensions } from 'react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createStaffMember } from '../../../server/test/factories/staff';
@@ -7,6 +7,7 @@ import {
   openAccountMenuItem,
   pressButton,
   pressControl,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -24,7 +25,9 @@ describe('the avatar', () => {
 
     await openAccountMenuItem(name);
 
-    expect(await screen.findByRole('heading', { name: new RegExp(`^${name}`) })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: new RegExp(`^${name}`) })).toBeVisible(),
+    );
   });
 
   it('opens Profile directly for a mechanic', async () => {
@@ -32,7 +35,7 @@ describe('the avatar', () => {
 
     await pressButton('Profile');
 
-    expect(await screen.findByRole('heading', { name: 'Profile' })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Profile' })).toBeVisible());
   });
 });
 
@@ -47,7 +50,7 @@ describe('the side menu', () => {
 
     await pressControl('tab', 'Inventory');
 
-    expect(await screen.findByRole('heading', { name: 'Inventory' })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Inventory' })).toBeVisible());
   });
 
   it('asks before it discards a form', async () => {
@@ -56,7 +59,7 @@ describe('the side menu', () => {
 
     await pressControl('tab', 'Inventory');
 
-    expect(await screen.findByText('Discard your changes?')).toBeVisible();
+    await waitUntilVisible('Discard your changes?');
   });
 
   it('omits Insights and Settings for a mechanic', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import {
   createReminder,
@@ -17,5 +17,7 @@ it("shows the service interval while one of the owner's reminders is due earlier
 
   await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
 
-  expect(await screen.findByRole('progressbar', { name: 'Service interval used' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('progressbar', { name: 'Service interval used' })).toBeVisible(),
+  );
 });

@@ -1,10 +1,10 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry, getFirstOwnVehicle } from '../../../server/test/factories/history';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
 
@@ -38,7 +38,7 @@ describe("an owner's vehicle at 50,000 km", () => {
 
     await pressButton('Save vehicle');
 
-    expect(await screen.findByText(/^Choose Relabel/)).toBeVisible();
+    await waitUntilVisible(/^Choose Relabel/);
   });
 
   it.each([
@@ -62,7 +62,9 @@ describe("an owner's vehicle at 50,000 km", () => {
 
     await pressButton('Save entry');
 
-    expect(await screen.findByRole('button', { name: /Cabin filter/ })).not.toHaveTextContent(/km/);
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /Cabin filter/ })).not.toHaveTextContent(/km/),
+    );
   });
 
   it('compares a back-dated reading with the entry before it', async () => {
@@ -74,7 +76,7 @@ describe("an owner's vehicle at 50,000 km", () => {
 
     await pressButton('Save entry');
 
-    expect(await screen.findByText(/previous reading, 41,000 km/)).toBeVisible();
+    await waitUntilVisible(/previous reading, 41,000 km/);
   });
 });
 
@@ -87,7 +89,7 @@ it('asks about a lower reading at intake', async () => {
 
   await pressButton('Open job card');
 
-  expect(await screen.findByText('Is 5,100 km right?')).toBeVisible();
+  await waitUntilVisible('Is 5,100 km right?');
 });
 
 it('asks about a lower reading at handover', async () => {
@@ -99,7 +101,7 @@ it('asks about a lower reading at handover', async () => {
 
   await pressButton('Mark as delivered');
 
-  expect(await screen.findByText('Is 5,100 km right?')).toBeVisible();
+  await waitUntilVisible('Is 5,100 km right?');
 });
 
 it('preselects miles at a location in the UK', async () => {
@@ -109,5 +111,7 @@ it('preselects miles at a location in the UK', async () => {
 
   await renderApp({ account: admin, path: 'jobs/new' });
 
-  expect(await screen.findByRole('radio', { name: 'miles', checked: true })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('radio', { name: 'miles', checked: true })).toBeVisible(),
+  );
 });

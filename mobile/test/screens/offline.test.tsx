@@ -11,6 +11,7 @@ import {
   openTab,
   pressButton,
   selectSegment,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
@@ -40,7 +41,9 @@ async function openJobOffline() {
 it('shows the age of the cached data in the offline banner', async () => {
   await openJobOffline();
 
-  expect(await screen.findByRole('alert')).toHaveTextContent(/You’re offline.*Updated just now/);
+  await waitFor(() =>
+    expect(screen.queryByRole('alert')).toHaveTextContent(/You’re offline.*Updated just now/),
+  );
 });
 
 it('opens a job that was never viewed after an offline cold start', async () => {
@@ -54,7 +57,7 @@ it('opens a job that was never viewed after an offline cold start', async () => 
   await openTab('Jobs');
   await pressButton(/JC-000001/);
 
-  expect(await screen.findByText('Replace thermostat')).toBeVisible();
+  await waitUntilVisible('Replace thermostat');
 });
 
 it('caches a job that is created while the app is open', async () => {
@@ -83,7 +86,7 @@ it('counts chained moves in the offline banner', async () => {
   await pressButton('Move to inspection');
   await pressButton('Move to in progress');
 
-  expect(await screen.findByText(/2 changes will sync/)).toBeVisible();
+  await waitUntilVisible(/2 changes will sync/);
 });
 
 it('shows a queued note at once', async () => {
@@ -94,7 +97,7 @@ it('shows a queued note at once', async () => {
 
   await pressButton('Save note');
 
-  expect(await screen.findByText('Locking nut is in the glovebox')).toBeVisible();
+  await waitUntilVisible('Locking nut is in the glovebox');
 });
 
 it('shows a queued log entry as pending', async () => {
@@ -106,7 +109,7 @@ it('shows a queued log entry as pending', async () => {
 
   await pressButton('Save entry');
 
-  expect(await screen.findByText('Pending sync')).toBeVisible();
+  await waitUntilVisible('Pending sync');
 });
 
 it('says who moved the job when a queued move conflicts', async () => {
@@ -116,7 +119,7 @@ it('says who moved the job when a queued move conflicts', async () => {
 
   network.setOnline(true);
 
-  expect(await screen.findByText(/Amira Malik moved this job to Ready/)).toBeVisible();
+  await waitUntilVisible(/Amira Malik moved this job to Ready/);
 });
 
 it('says that sending an estimate needs a connection', async () => {
@@ -125,7 +128,7 @@ it('says that sending an estimate needs a connection', async () => {
 
   await pressButton(/Send estimate/);
 
-  expect(await screen.findByText(/needs a connection/)).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText(/needs a connection/)).toBeOnTheScreen());
 });
 
 it('lets the user discard a move that the server keeps failing on', async () => {
@@ -136,7 +139,7 @@ it('lets the user discard a move that the server keeps failing on', async () => 
   await pressButton('Stop trying');
   await pressButton('Discard change');
 
-  expect(await screen.findByText(`${job.number}: change not saved`)).toBeVisible();
+  await waitUntilVisible(`${job.number}: change not saved`);
 });
 
 describe('signing out', () => {
@@ -148,7 +151,7 @@ describe('signing out', () => {
 
     await pressButton('Sign out');
 
-    expect(await screen.findByText('1 change not synced yet')).toBeVisible();
+    await waitUntilVisible('1 change not synced yet');
   });
 
   it('deletes the cached photos', async () => {

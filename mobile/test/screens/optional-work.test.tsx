@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem, PART_LINE } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
@@ -17,6 +17,7 @@ import {
   selectChip,
   toggleSwitch,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -42,8 +43,8 @@ it('marks a line optional', async () => {
   await toggleSwitch('Optional');
   await pressButton('Save');
 
-  expect(await screen.findByRole('button', { name: 'Optional' })).toHaveTextContent(
-    /^Brake pad set/,
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Optional' })).toHaveTextContent(/^Brake pad set/),
   );
 });
 
@@ -57,7 +58,7 @@ it('records a partial approval given by phone', async () => {
   await selectChip('By phone');
   await pressButton('Record approval');
 
-  expect(await screen.findByText(/^Approved in part \(.*108\.00\) by phone/)).toBeVisible();
+  await waitUntilVisible(/^Approved in part \(.*108\.00\) by phone/);
 });
 
 it('disables a partial approval whose total failed to load', async () => {
@@ -68,9 +69,11 @@ it('disables a partial approval whose total failed to load', async () => {
 
   await pressControl('checkbox', /Brake pad set/);
 
-  expect(
-    await screen.findByRole('button', { name: 'Record approval', disabled: true }),
-  ).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(
+      screen.queryByRole('button', { name: 'Record approval', disabled: true }),
+    ).toBeOnTheScreen(),
+  );
 });
 
 it("adds declined work to the vehicle's next job in one tap", async () => {
@@ -78,7 +81,7 @@ it("adds declined work to the vehicle's next job in one tap", async () => {
 
   await pressButton('Add Brake pad set');
 
-  expect(await screen.findByLabelText(/^Total .*36\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Total .*36\.00$/)).toBeVisible());
 });
 
 it('adds declined work to the open job from the vehicle screen', async () => {
@@ -90,7 +93,7 @@ it('adds declined work to the open job from the vehicle screen', async () => {
 
   await pressButton('Quote Brake pad set');
 
-  expect(await screen.findByLabelText(/^Total .*36\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Total .*36\.00$/)).toBeVisible());
 });
 
 it('dismisses declined work after a confirmation', async () => {
@@ -112,7 +115,7 @@ it('names the part of a service that the location lacks', async () => {
 
   await pressButton(/Brake service/);
 
-  expect(await screen.findByText(/not added: Brake fluid \(BF-4\)/)).toBeVisible();
+  await waitUntilVisible(/not added: Brake fluid \(BF-4\)/);
 });
 
 it('replaces a usual part in the service form', async () => {

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import {
   BOOKING_DATE,
@@ -12,7 +12,13 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createService } from '../../../server/test/factories/services';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, pressControl, selectChip } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  pressControl,
+  selectChip,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
 
@@ -58,7 +64,9 @@ describe('the booking form', () => {
 
     await pressButton('Done');
 
-    expect(await screen.findByRole('heading', { name: /^Upcoming booking/ })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: /^Upcoming booking/ })).toBeVisible(),
+    );
   });
 
   it('lists the remaining services on request', async () => {
@@ -69,7 +77,7 @@ describe('the booking form', () => {
 
     await pressButton('All services');
 
-    expect(await screen.findByRole('radio', { name: /Coolant/ })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('radio', { name: /Coolant/ })).toBeVisible());
   });
 
   it('disables a closed day', async () => {
@@ -80,7 +88,9 @@ describe('the booking form', () => {
 
     await selectDate('Pick a date', BOOKING_DATE);
 
-    expect(await screen.findByRole('radio', { name: /, closed$/, checked: true })).toBeDisabled();
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: /, closed$/, checked: true })).toBeDisabled(),
+    );
   });
 
   it('requires a note for an unlisted service', async () => {
@@ -89,7 +99,7 @@ describe('the booking form', () => {
 
     await pressButton('Request booking');
 
-    expect(await screen.findByText('Tell the garage what you need')).toBeVisible();
+    await waitUntilVisible('Tell the garage what you need');
   });
 
   it('asks for another service when the prefilled one is archived', async () => {
@@ -99,7 +109,7 @@ describe('the booking form', () => {
 
     await pressButton('Request booking');
 
-    expect(await screen.findByText('Choose a service, or “Something else”')).toBeVisible();
+    await waitUntilVisible('Choose a service, or “Something else”');
   });
 
   it('selects a prefilled vehicle from the second page', async () => {
@@ -110,7 +120,7 @@ describe('the booking form', () => {
 
     await openForm({ vehicleId: lastVehicle.id });
 
-    expect(await screen.findByText('VAN1')).toBeVisible();
+    await waitUntilVisible('VAN1');
   });
 
   it('clears only the slot when it has just been taken', async () => {
@@ -121,8 +131,10 @@ describe('the booking form', () => {
 
     await pressButton(/^Request .* at 10:00/);
 
-    expect(await screen.findByText(/Every bay is taken/)).toBeVisible();
-    expect(await screen.findByRole('button', { name: 'Request booking' })).toBeVisible();
+    await waitUntilVisible(/Every bay is taken/);
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Request booking' })).toBeVisible(),
+    );
     expect(screen.getByDisplayValue('Rattle at idle')).toBeVisible();
   });
 
@@ -136,7 +148,7 @@ describe('the booking form', () => {
 
     await pressButton(/^Next open day/);
 
-    expect(await screen.findByRole('radio', { name: /^10:00/ })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('radio', { name: /^10:00/ })).toBeVisible());
   });
 
   it('starts with a garage search when no location is given', async () => {
@@ -146,7 +158,7 @@ describe('the booking form', () => {
 
     await pressButton(/Quillfeather Motors/);
 
-    expect(await screen.findByDisplayValue('Rattle')).toBeVisible();
+    await waitFor(() => expect(screen.queryByDisplayValue('Rattle')).toBeVisible());
   });
 });
 
@@ -163,7 +175,9 @@ it('selects a vehicle that is added from the booking form', async () => {
 
   await pressButton('Save vehicle');
 
-  expect(await screen.findByRole('button', { name: /2016 Toyota RAV4/ })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /2016 Toyota RAV4/ })).toBeVisible(),
+  );
 });
 
 describe('a confirmed booking', () => {
@@ -181,7 +195,7 @@ describe('a confirmed booking', () => {
 
     await pressButton(/^Request .* at 11:00/);
 
-    expect(await screen.findByText('Requested')).toBeVisible();
+    await waitUntilVisible('Requested');
     expect(screen.getByText(/^11:00/)).toBeVisible();
   });
 
@@ -191,7 +205,7 @@ describe('a confirmed booking', () => {
 
     await pressButton(/^Request .* at 10:00/);
 
-    expect(await screen.findByText('You already have this time')).toBeVisible();
+    await waitUntilVisible('You already have this time');
   });
 
   it('moves to the past list when cancelled', async () => {
@@ -203,7 +217,7 @@ describe('a confirmed booking', () => {
 
     await pressControl('tab', 'Past');
 
-    expect(await screen.findByText('Cancelled')).toBeVisible();
+    await waitUntilVisible('Cancelled');
   });
 
   it('opens directions to the location', async () => {

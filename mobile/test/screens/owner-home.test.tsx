@@ -10,7 +10,7 @@ import { createInvoice } from '../../../server/test/factories/invoices';
 import { advanceJob, createOwnerJob } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { openTab, pressButton } from '../support/interactions';
+import { openTab, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -32,7 +32,7 @@ describe('Home after a delivery', () => {
     await pressButton(/144\.00 to pay/);
     await pressButton('Invoice');
 
-    expect(await screen.findByText('INV-000001')).toBeVisible();
+    await waitUntilVisible('INV-000001');
   });
 
   it('offers the same garage for the next booking', async () => {
@@ -41,7 +41,9 @@ describe('Home after a delivery', () => {
 
     fireEvent.press(screen.getAllByRole('button', { name: /Northside Auto/ })[0]);
 
-    expect(await screen.findByRole('button', { name: 'Request booking' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Request booking' })).toBeVisible(),
+    );
   });
 });
 
@@ -49,14 +51,14 @@ it('offers a booking during a repair', async () => {
   await createOwnerJob(admin, owner);
   await renderApp({ account: owner });
 
-  expect(await screen.findByRole('button', { name: 'Book a visit' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Book a visit' })).toBeVisible());
 });
 
 it('shows the pickup time of a ready job', async () => {
   await advanceJob(admin, await createOwnerJob(admin, owner), 'ready');
   await renderApp({ account: owner });
 
-  expect(await screen.findByText(/Collect it .*(5|17):00/)).toBeVisible();
+  await waitUntilVisible(/Collect it .*(5|17):00/);
 });
 
 it("shows the stage of an open job on its vehicle's card", async () => {
@@ -90,7 +92,7 @@ describe('offline after only Home has loaded', () => {
 
     await pressButton(/Timing belt/);
 
-    expect(await screen.findByText('Wiper blades')).toBeVisible();
+    await waitUntilVisible('Wiper blades');
   });
 
   it('opens an upcoming booking', async () => {
@@ -99,7 +101,7 @@ describe('offline after only Home has loaded', () => {
 
     await pressButton('Garage visit');
 
-    expect(await screen.findByText('214 Dupont St')).toBeVisible();
+    await waitUntilVisible('214 Dupont St');
   });
 });
 
@@ -142,6 +144,6 @@ describe('offline after a change to a record that was opened earlier', () => {
 
     await pressButton(/Timing belt/);
 
-    expect(await screen.findByText('Wiper blades')).toBeVisible();
+    await waitUntilVisible('Wiper blades');
   });
 });

@@ -5,7 +5,7 @@ import { advanceJob, createOwnerJob, getTrackingToken } from '../../../server/te
 import { createShareToken } from '../../../server/test/factories/share-links';
 import { createOwner } from '../../../server/test/factories/users';
 import { FakePushGateway } from '../../dev/fake-push-gateway';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -26,7 +26,7 @@ it.each([
 
   await advanceJob(admin, job, 'ready');
 
-  expect(await screen.findByText('Your Civic is ready')).toBeVisible();
+  await waitUntilVisible('Your Civic is ready');
 });
 
 it('passes the read-only link to the share sheet', async () => {
@@ -49,7 +49,7 @@ it('updates the read-only link live', async () => {
 
   await advanceJob(admin, job, 'ready');
 
-  expect(await screen.findByLabelText('Step 6 of 7')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Step 6 of 7')).toBeVisible());
 });
 
 it('opens the job from its notification', async () => {
@@ -58,7 +58,7 @@ it('opens the job from its notification', async () => {
 
   await pressButton(/has been received/);
 
-  expect(await screen.findByText('JC-000001 · Northside Auto')).toBeVisible();
+  await waitUntilVisible('JC-000001 · Northside Auto');
 });
 
 it('marks the notifications of a job read while it is on screen', async () => {
@@ -75,7 +75,7 @@ it('leads from the tracking link to Sign up', async () => {
 
   await pressButton('Create an account');
 
-  expect(await screen.findByRole('button', { name: 'Sign up' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Sign up' })).toBeVisible());
 });
 
 it('opens the job from a tapped push', async () => {
@@ -83,7 +83,7 @@ it('opens the job from a tapped push', async () => {
 
   act(() => services.pushGateway.simulateTap(job.id));
 
-  expect(await screen.findByText('JC-000001 · Northside Auto')).toBeVisible();
+  await waitUntilVisible('JC-000001 · Northside Auto');
 });
 
 it('suggests SMS when push permission is denied', async () => {
@@ -91,5 +91,7 @@ it('suggests SMS when push permission is denied', async () => {
 
   await pressButton('Turn on notifications');
 
-  expect(await screen.findByRole('button', { name: 'Get updates by SMS' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Get updates by SMS' })).toBeVisible(),
+  );
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { approveLines, PART_LINE } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
@@ -72,7 +72,7 @@ it('reports the remaining quantity after a partial receipt', async () => {
   await fillFields({ 'Quantity received': '1' });
   await pressButton('Mark received');
 
-  expect(await screen.findByText('1 received, 1 still on order')).toBeOnTheScreen();
+  await waitFor(() => expect(screen.queryByText('1 received, 1 still on order')).toBeOnTheScreen());
 });
 
 it('holds a core in Returns until it is credited', async () => {

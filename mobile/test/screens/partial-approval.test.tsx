@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import {
   addLineItem,
   buildDiscount,
@@ -10,7 +10,7 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createJob, getTrackingToken } from '../../../server/test/factories/jobs';
 import { OPTIONAL_LINE, sendOptionalEstimate } from '../../../server/test/factories/optional-work';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton, pressControl } from '../support/interactions';
+import { pressButton, pressControl, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -50,7 +50,7 @@ it('declines the labour and the parts of a group with one checkbox', async () =>
 
   await pressButton(/^Approve .*108\.00$/);
 
-  expect(await screen.findByText(/^You approved .*108\.00$/)).toBeVisible();
+  await waitUntilVisible(/^You approved .*108\.00$/);
 });
 
 it('expands a group to its lines', async () => {
@@ -78,7 +78,7 @@ it("removes a group's discount together with the group", async () => {
 
   await pressControl('checkbox', 'Oil change');
 
-  expect(await screen.findByLabelText(/^Total .*108\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Total .*108\.00$/)).toBeVisible());
 });
 
 it('caps a discount on the whole job at the checked work', async () => {
@@ -87,7 +87,7 @@ it('caps a discount on the whole job at the checked work', async () => {
 
   await pressControl('checkbox', 'Brake pad set');
 
-  expect(await screen.findByText(/^-.*90\.00$/)).toBeVisible();
+  await waitUntilVisible(/^-.*90\.00$/);
 });
 
 it('disables approval while no group is checked', async () => {
@@ -131,7 +131,9 @@ describe('when a correction replaces the pending version', () => {
 
     await correctEstimate();
 
-    expect(await screen.findByRole('button', { name: /^Approve .*96\.00$/ })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Approve .*96\.00$/ })).toBeVisible(),
+    );
   });
 
   it('disables approval as the new version appears', async () => {
@@ -156,7 +158,9 @@ describe('when a correction replaces the pending version', () => {
 
     await pressButton(/^Approve .*198\.00$/);
 
-    expect(await screen.findByRole('button', { name: /^Approve .*186\.00$/ })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Approve .*186\.00$/ })).toBeVisible(),
+    );
   });
 
   it('loads the new version after a refused preview', async () => {
@@ -164,6 +168,8 @@ describe('when a correction replaces the pending version', () => {
 
     await pressControl('checkbox', 'Oil change');
 
-    expect(await screen.findByRole('button', { name: /^Approve .*96\.00$/ })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Approve .*96\.00$/ })).toBeVisible(),
+    );
   });
 });

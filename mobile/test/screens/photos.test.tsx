@@ -12,6 +12,7 @@ import {
   selectSegment,
   toggleSwitch,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { storedPhotos } from '../support/photo-gateway';
 import { CACHE_VERSION, renderApp, server, terminateApp } from '../support/render-app';
@@ -49,7 +50,7 @@ describe('a job photo', () => {
 
     network.setOnline(true);
 
-    expect(await screen.findByText('Staff only')).toBeVisible();
+    await waitUntilVisible('Staff only');
   });
 
   it('is removed from the queue in its viewer', async () => {
@@ -105,7 +106,7 @@ describe('a job photo', () => {
 
     network.setOnline(true);
 
-    expect(await screen.findByText(/Your photo was not saved/)).toBeVisible();
+    await waitUntilVisible(/Your photo was not saved/);
   });
 
   it('offers Settings when the camera is denied', async () => {
@@ -115,7 +116,7 @@ describe('a job photo', () => {
 
     await pressButton(/Take a photo/);
 
-    expect(await screen.findByText('Open Settings')).toBeVisible();
+    await waitUntilVisible('Open Settings');
   });
 
   it('is shared from the viewer', async () => {
@@ -125,7 +126,7 @@ describe('a job photo', () => {
 
     await toggleSwitch('Share with customer');
 
-    expect(await screen.findByText('Noor Haddad can see it.')).toBeVisible();
+    await waitUntilVisible('Noor Haddad can see it.');
   });
 
   it('is deleted after confirmation', async () => {
@@ -136,7 +137,7 @@ describe('a job photo', () => {
 
     await pressButton('Delete');
 
-    expect(await screen.findByText('No photos yet')).toBeVisible();
+    await waitUntilVisible('No photos yet');
   });
 
   it('appears on an open tracking page once it is shared', async () => {
@@ -144,7 +145,7 @@ describe('a job photo', () => {
 
     await addJobPhoto(admin, job, { caption: 'Worn pads', isShared: true });
 
-    expect(await screen.findByText('Worn pads')).toBeVisible();
+    await waitUntilVisible('Worn pads');
   });
 });
 
@@ -171,7 +172,7 @@ describe('a receipt', () => {
 
     await saveWithReceipt();
 
-    expect(await screen.findByText(/with receipt/)).toBeVisible();
+    await waitUntilVisible(/with receipt/);
   });
 
   it('is added to an existing log entry', async () => {
@@ -180,7 +181,7 @@ describe('a receipt', () => {
 
     await saveWithReceipt();
 
-    expect(await screen.findByText(/with receipt/)).toBeVisible();
+    await waitUntilVisible(/with receipt/);
   });
 
   it('is removed from a log entry', async () => {
@@ -190,6 +191,6 @@ describe('a receipt', () => {
 
     await pressButton('Save entry');
 
-    expect(await screen.findByText(/added by you$/)).toBeVisible();
+    await waitUntilVisible(/added by you$/);
   });
 });

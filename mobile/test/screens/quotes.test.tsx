@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import {
   bookQuote,
@@ -7,7 +7,7 @@ import {
   markQuoteLost,
 } from '../../../server/test/factories/quotes';
 import { SEARCH_PLACEHOLDER } from '@/components/garage/garage-tab-header';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
 import { renderApp } from '../support/render-app';
 
@@ -33,7 +33,7 @@ it('starts a quote from a vehicle description', async () => {
 
   await pressButton('Start quote');
 
-  expect(await screen.findByText('Q-000001 · Priya Nair')).toBeVisible();
+  await waitUntilVisible('Q-000001 · Priya Nair');
 });
 
 it('finds a quote by its vehicle description', async () => {
@@ -42,7 +42,7 @@ it('finds a quote by its vehicle description', async () => {
 
   await fillFields({ [SEARCH_PLACEHOLDER]: 'golf' });
 
-  expect(await screen.findByText('Q-000001 · 2016 Golf TDI')).toBeVisible();
+  await waitUntilVisible('Q-000001 · 2016 Golf TDI');
 });
 
 it('sends a draft quote', async () => {
@@ -52,7 +52,7 @@ it('sends a draft quote', async () => {
 
   await pressButton('Send quote');
 
-  expect(await screen.findByLabelText('Quote: Awaiting answer')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Quote: Awaiting answer')).toBeVisible());
 });
 
 it('shows no expiry date on an accepted quote', async () => {
@@ -71,7 +71,7 @@ it('books an accepted quote with a new vehicle', async () => {
 
   await pressButton('Save booking');
 
-  expect(await screen.findByLabelText('Quote: Booked')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Quote: Booked')).toBeVisible());
 });
 
 it('checks in a quote as a received job', async () => {
@@ -84,7 +84,7 @@ it('checks in a quote as a received job', async () => {
 
   await pressButton('Open job card');
 
-  expect(await screen.findByLabelText('Stage: Received')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Stage: Received')).toBeVisible());
 });
 
 it('keeps the complaint of the quote when its booking is checked in', async () => {
@@ -106,7 +106,7 @@ it('marks a quote lost with a reason', async () => {
 
   await pressButton('Close as lost');
 
-  expect(await screen.findByText('Lost: Too expensive')).toBeVisible();
+  await waitUntilVisible('Lost: Too expensive');
 });
 
 it('reopens a lost quote', async () => {
@@ -114,5 +114,5 @@ it('reopens a lost quote', async () => {
 
   await pressButton('Reopen quote');
 
-  expect(await screen.findByLabelText('Quote: Accepted')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Quote: Accepted')).toBeVisible());
 });

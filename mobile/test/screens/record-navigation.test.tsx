@@ -1,4 +1,4 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob, createOwnerJob } from '../../../server/test/factories/jobs';
@@ -6,7 +6,7 @@ import { sendOwnerMessage } from '../../../server/test/factories/messages';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -41,14 +41,14 @@ describe('with "Cancel this job?" open', () => {
   it("opens another job's push without the sheet", async () => {
     act(() => services.pushGateway.simulateTap(secondJob.id));
 
-    expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
+    await waitUntilVisible(/^JC-000002 · /);
     expect(screen.queryByText('Cancel this job?')).not.toBeOnTheScreen();
   });
 
   it("opens another job's deep link without the sheet", async () => {
     openDeepLink(`jobs/${secondJob.id}`);
 
-    expect(await screen.findByText(/^JC-000002 · /)).toBeVisible();
+    await waitUntilVisible(/^JC-000002 · /);
     expect(screen.queryByText('Cancel this job?')).not.toBeOnTheScreen();
   });
 
@@ -58,7 +58,7 @@ describe('with "Cancel this job?" open', () => {
 
     await pressButton('Cancel job');
 
-    expect(await screen.findByText('JC-000001: Cancelled')).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText('JC-000001: Cancelled')).toBeOnTheScreen());
   });
 
   it("keeps the sheet for the same job's deep link", () => {

@@ -3,7 +3,7 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice, recordPayment } from '../../../server/test/factories/invoices';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton, selectChip, selectSegment } from '../support/interactions';
+import { pressButton, selectChip, selectSegment, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
 
@@ -35,7 +35,9 @@ describe('Takings', () => {
     await pressButton(/^Cash · 1/);
 
     await screen.findByRole('heading', { name: 'Takings · Cash' });
-    expect(await screen.findByRole('button', { name: /INV-/ })).toHaveTextContent(/40\.00/);
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /INV-/ })).toHaveTextContent(/40\.00/),
+    );
   });
 
   it('loads the report on Retry after a server error', async () => {
@@ -47,7 +49,7 @@ describe('Takings', () => {
 
     await pressButton('Retry');
 
-    expect(await screen.findByText('Taken, after refunds')).toBeVisible();
+    await waitUntilVisible('Taken, after refunds');
   });
 
   it('loads the previous day', async () => {
@@ -55,7 +57,7 @@ describe('Takings', () => {
 
     await pressButton('Previous period');
 
-    expect(await screen.findByText('Nothing taken')).toBeVisible();
+    await waitUntilVisible('Nothing taken');
   });
 
   it('shows the offline state for an uncached period', async () => {
@@ -65,7 +67,7 @@ describe('Takings', () => {
 
     await pressButton('Previous period');
 
-    expect(await screen.findByText('Not downloaded yet')).toBeVisible();
+    await waitUntilVisible('Not downloaded yet');
   });
 
   it('rejects a date range that ends before it starts', async () => {
@@ -76,7 +78,7 @@ describe('Takings', () => {
     await selectDate('Last day', '2020-01-01');
     await pressButton('Use these dates');
 
-    expect(await screen.findByText('The last day can’t be before the first')).toBeVisible();
+    await waitUntilVisible('The last day can’t be before the first');
   });
 
   it('shares the report as CSV', async () => {
@@ -104,7 +106,9 @@ describe('Sales', () => {
 
     await pressButton(/1 line has no cost/);
 
-    expect(await screen.findByRole('button', { name: /INV-/ })).toHaveTextContent(/30\.00/);
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /INV-/ })).toHaveTextContent(/30\.00/),
+    );
   });
 
   it('shares the report as PDF', async () => {
@@ -123,7 +127,9 @@ describe('Sales', () => {
     await pressButton(/20%/);
     await pressButton(/INV-/);
 
-    expect(await screen.findByRole('heading', { name: new RegExp(invoice.number) })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: new RegExp(invoice.number) })).toBeVisible(),
+    );
   });
 
   it('keeps the period that was selected in Takings', async () => {
@@ -132,7 +138,7 @@ describe('Sales', () => {
 
     await selectSegment('Sales');
 
-    expect(await screen.findByText('No sales')).toBeVisible();
+    await waitUntilVisible('No sales');
   });
 });
 
@@ -144,6 +150,6 @@ describe('Owed', () => {
     await screen.findByRole('heading', { name: 'Not due' });
     await pressButton(new RegExp(invoice.customer.name));
 
-    expect(await screen.findByLabelText(/^Balance \D*44\.00/)).toBeVisible();
+    await waitFor(() => expect(screen.queryByLabelText(/^Balance \D*44\.00/)).toBeVisible());
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
@@ -27,7 +27,7 @@ it('opens the part with a scanned barcode', async () => {
 
   await scanPart('garage/inventory');
 
-  expect(await screen.findByRole('button', { name: 'Adjust stock' })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: 'Adjust stock' })).toBeVisible());
 });
 
 it('starts a new part with an unknown barcode', async () => {
@@ -35,7 +35,7 @@ it('starts a new part with an unknown barcode', async () => {
 
   await scanPart('garage/inventory');
 
-  expect(await screen.findByLabelText('Barcode')).toHaveDisplayValue(BARCODE);
+  await waitFor(() => expect(screen.queryByLabelText('Barcode')).toHaveDisplayValue(BARCODE));
 });
 
 it('adds a scanned part to a job once', async () => {
@@ -56,7 +56,7 @@ it('fills the VIN at intake', async () => {
   await scanBarcode(`I${VIN}`);
   await pressButton(/^More/);
 
-  expect(await screen.findByLabelText('VIN (optional)')).toHaveDisplayValue(VIN);
+  await waitFor(() => expect(screen.queryByLabelText('VIN (optional)')).toHaveDisplayValue(VIN));
 });
 
 it('offers Settings when the camera permission is denied', async () => {
@@ -65,5 +65,7 @@ it('offers Settings when the camera permission is denied', async () => {
 
   await pressButton('Scan the VIN');
 
-  expect(await screen.findByRole('button', { name: 'Open Settings' })).toBeOnTheScreen();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: 'Open Settings' })).toBeOnTheScreen(),
+  );
 });

@@ -3,7 +3,7 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice } from '../../../server/test/factories/invoices';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createLocation, createStaffMember } from '../../../server/test/factories/staff';
-import { fillFields, pressButton } from '../support/interactions';
+import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -53,7 +53,7 @@ it('opens an invoice', async () => {
 
   await pressButton(/INV-000001/);
 
-  expect(await screen.findByRole('heading', { name: /INV-000001/ })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('heading', { name: /INV-000001/ })).toBeVisible());
 });
 
 it("omits another location's jobs and invoices", async () => {
@@ -76,7 +76,7 @@ it('loads the missing results on Retry', async () => {
 
   await pressButton('Retry');
 
-  expect(await screen.findByText('INV-000001')).toBeVisible();
+  await waitUntilVisible('INV-000001');
 });
 
 describe('offline', () => {
@@ -91,6 +91,6 @@ describe('offline', () => {
   });
 
   it('says what needs a connection', async () => {
-    expect(await screen.findByText(/invoices need a connection/)).toBeVisible();
+    await waitUntilVisible(/invoices need a connection/);
   });
 });

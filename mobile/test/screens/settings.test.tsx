@@ -1,7 +1,12 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createService } from '../../../server/test/factories/services';
-import { fillFields, openAccountMenuItem, pressButton } from '../support/interactions';
+import {
+  fillFields,
+  openAccountMenuItem,
+  pressButton,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -18,7 +23,7 @@ it('shows the saved business details in Settings', async () => {
   await fillFields({ 'Tax name': 'HST', 'Tax rate': '8,25', 'Payment due after': '14' });
   await pressButton('Save details');
 
-  expect(await screen.findByText('CAD · HST 8.25% · due in 14 days')).toBeVisible();
+  await waitUntilVisible('CAD · HST 8.25% · due in 14 days');
 });
 
 it('lists a new service with its price', async () => {
@@ -28,7 +33,9 @@ it('lists a new service with its price', async () => {
   await fillFields({ Name: 'Alignment', 'Usual time': '1.5', 'Hourly rate': '110' });
   await pressButton('Save service');
 
-  expect(await screen.findByRole('button', { name: /Alignment/ })).toHaveTextContent(/165\.00/);
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /Alignment/ })).toHaveTextContent(/165\.00/),
+  );
 });
 
 it('removes an archived service from the offered list', async () => {
@@ -38,5 +45,5 @@ it('removes an archived service from the offered list', async () => {
 
   await pressButton('Archive service');
 
-  expect(await screen.findByText('No services yet')).toBeVisible();
+  await waitUntilVisible('No services yet');
 });

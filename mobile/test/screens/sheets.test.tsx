@@ -1,8 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { State } from 'react-native-gesture-handler';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
 import { createGarage } from '../../../server/test/factories/garages';
-import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -51,7 +56,7 @@ describe('a form sheet', () => {
     await dragSheet(200);
     await pressButton('Keep editing');
 
-    expect(await screen.findByDisplayValue('Rust proofing')).toBeVisible();
+    await waitFor(() => expect(screen.queryByDisplayValue('Rust proofing')).toBeVisible());
   });
 });
 
@@ -66,12 +71,14 @@ describe('a long option list', () => {
 
     await pressButton(/CHF/);
 
-    expect(await screen.findByRole('button', { name: 'Currency' })).toHaveTextContent(/CHF/);
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Currency' })).toHaveTextContent(/CHF/),
+    );
   });
 
   it('shows the empty state when no option matches', async () => {
     await fillFields({ Search: 'zzz' });
 
-    expect(await screen.findByText('No matches')).toBeVisible();
+    await waitUntilVisible('No matches');
   });
 });

@@ -34,7 +34,7 @@ it('opens on Sign in after a restart', async () => {
 
   await renderApp({ tokenStorage: app.services.tokenStorage });
 
-  expect(await screen.findByLabelText('Password')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('Password')).toBeVisible());
 });
 
 it('ends the session on reconnect', async () => {

@@ -10,7 +10,7 @@ import {
 } from '../../../server/test/factories/staff';
 import { signUpUser } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, toggleSwitch } from '../support/interactions';
+import { fillFields, pressButton, toggleSwitch, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectPickerValue } from '../support/select-picker-value';
 
@@ -32,8 +32,10 @@ describe('an admin', () => {
     await toggleSwitch('Queen East');
     await pressButton('Send invite');
 
-    expect(await screen.findByRole('button', { name: /lena@example.com/ })).toHaveTextContent(
-      /Service advisor · All locations/,
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /lena@example.com/ })).toHaveTextContent(
+        /Service advisor · All locations/,
+      ),
     );
   });
 
@@ -42,7 +44,7 @@ describe('an admin', () => {
     await toggleSwitch('Dupont Street');
     await pressButton('Send invite');
 
-    expect(await screen.findByText('Choose at least one location')).toBeVisible();
+    await waitUntilVisible('Choose at least one location');
   });
 
   it('resends an invite', async () => {
@@ -61,7 +63,7 @@ describe('an admin', () => {
     await pressButton(/Revoke invite/);
     await pressButton('Revoke');
 
-    expect(await screen.findByText('No invites waiting')).toBeVisible();
+    await waitUntilVisible('No invites waiting');
   });
 
   it('moves a member to another location', async () => {
@@ -72,7 +74,7 @@ describe('an admin', () => {
     await toggleSwitch('Dupont Street');
     await pressButton('Save changes');
 
-    expect(await screen.findByText('Mechanic · Queen East')).toBeVisible();
+    await waitUntilVisible('Mechanic · Queen East');
   });
 
   it('removes a member', async () => {
@@ -82,7 +84,7 @@ describe('an admin', () => {
     await pressButton(/Remove from staff/);
     await pressButton('Remove');
 
-    expect(await screen.findByText('Northside Auto · 1 person')).toBeVisible();
+    await waitUntilVisible('Northside Auto · 1 person');
   });
 
   it('is told why the only admin cannot leave', async () => {
@@ -90,7 +92,7 @@ describe('an admin', () => {
     await pressButton(/Leave this garage/);
     await pressButton('Leave');
 
-    expect(await screen.findByText(/A garage needs an admin/)).toBeOnTheScreen();
+    await waitFor(() => expect(screen.queryByText(/A garage needs an admin/)).toBeOnTheScreen());
   });
 });
 
@@ -111,7 +113,7 @@ describe('joining', () => {
 
     await submitCode(code);
 
-    expect(await screen.findByRole('heading', { name: 'Today' })).toBeVisible();
+    await waitFor(() => expect(screen.queryByRole('heading', { name: 'Today' })).toBeVisible());
   });
 
   it('explains a wrong code', async () => {
@@ -119,7 +121,7 @@ describe('joining', () => {
 
     await submitCode('AAAA-AAAA');
 
-    expect(await screen.findByText(/That code doesn’t work/)).toBeVisible();
+    await waitUntilVisible(/That code doesn’t work/);
   });
 });
 
@@ -143,7 +145,9 @@ describe('a member who loses access', () => {
 
     await readBody(admin.delete(memberPath));
 
-    expect(await screen.findByRole('heading', { name: 'Set up your garage' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: 'Set up your garage' })).toBeVisible(),
+    );
   });
 
   it.each([

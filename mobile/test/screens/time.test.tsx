@@ -8,7 +8,7 @@ import {
   listTimeEntries,
   startTimer,
 } from '../../../server/test/factories/time-entries';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -70,7 +70,7 @@ it('lists the entries behind the hours of a mechanic', async () => {
   await pressButton(/^Your hours/);
   await pressButton(/^Clocked/);
 
-  expect(await screen.findByText('Running')).toBeVisible();
+  await waitUntilVisible('Running');
 });
 
 it('lets an admin remove an entry', async () => {
@@ -92,5 +92,5 @@ it("shows a group's mechanic on its labour", async () => {
   await pressButton('Assign a mechanic');
   await pressButton(/^Mechanic/);
 
-  expect(await screen.findByText(/· Sam$/)).toBeVisible();
+  await waitUntilVisible(/· Sam$/);
 });

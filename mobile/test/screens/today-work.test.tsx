@@ -14,7 +14,7 @@ import { sendOwnerMessage } from '../../../server/test/factories/messages';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { createOwner } from '../../../server/test/factories/users';
 import { setAppTime } from '../support/app-clock';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -60,7 +60,7 @@ describe('Needs attention', () => {
 
     await pressButton('Reply CKTR482');
 
-    expect(await screen.findByText('When can I pick it up?')).toBeVisible();
+    await waitUntilVisible('When can I pick it up?');
   });
 
   it('assigns an unassigned job', async () => {
@@ -116,6 +116,8 @@ describe('My work', () => {
 
     await pressButton(/No work waiting for you/);
 
-    expect(await screen.findByRole('radio', { name: 'Unassigned 1' })).toBeChecked();
+    await waitFor(() =>
+      expect(screen.queryByRole('radio', { name: 'Unassigned 1' })).toBeChecked(),
+    );
   });
 });

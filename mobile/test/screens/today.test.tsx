@@ -14,6 +14,7 @@ import {
   selectChip,
   selectSegment,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 import { TestNetwork } from '../support/test-network';
@@ -53,7 +54,7 @@ describe('the setup checklist', () => {
 
     await pressButton(title);
 
-    expect(await screen.findByText(expectedText)).toBeVisible();
+    await waitUntilVisible(expectedText);
   });
 
   it.each(STEPS)(
@@ -63,7 +64,9 @@ describe('the setup checklist', () => {
 
       await renderApp({ account: admin });
 
-      expect(await screen.findByLabelText(/, done$/)).toHaveAccessibleName(`${title}, done`);
+      await waitFor(() =>
+        expect(screen.queryByLabelText(/, done$/)).toHaveAccessibleName(`${title}, done`),
+      );
     },
   );
 
@@ -123,7 +126,7 @@ describe('a link to a filtered tab', () => {
 
     await pressButton('Received: 1 job');
 
-    expect(await screen.findByRole('radio', { name: 'Received 1' })).toBeChecked();
+    await waitFor(() => expect(screen.queryByRole('radio', { name: 'Received 1' })).toBeChecked());
   });
 
   it('clears the search of Inventory', async () => {
@@ -135,7 +138,7 @@ describe('a link to a filtered tab', () => {
 
     await pressButton('Open inventory');
 
-    expect(await screen.findByText(/^OF-2041 · /)).toBeVisible();
+    await waitUntilVisible(/^OF-2041 · /);
   });
 
   it('is not applied again when the tab is reopened', async () => {
@@ -147,6 +150,6 @@ describe('a link to a filtered tab', () => {
 
     await openTab('Jobs');
 
-    expect(await screen.findByRole('radio', { name: 'Mine' })).toBeChecked();
+    await waitFor(() => expect(screen.queryByRole('radio', { name: 'Mine' })).toBeChecked());
   });
 });

@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry, createReminder, deliverJob } from '../../../server/test/factories/history';
@@ -6,7 +6,13 @@ import { createInvoice } from '../../../server/test/factories/invoices';
 import { createOwnerJob } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, selectChip, toggleSwitch } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectChip,
+  toggleSwitch,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let owner;
@@ -24,7 +30,9 @@ it('adds a log entry to the history', async () => {
 
   await pressButton('Save entry');
 
-  expect(await screen.findByRole('button', { name: /Cabin filter/ })).toHaveTextContent(/47\.90/);
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /Cabin filter/ })).toHaveTextContent(/47\.90/),
+  );
 });
 
 it("shows a duplicate's history after merging it", async () => {
@@ -34,7 +42,7 @@ it("shows a duplicate's history after merging it", async () => {
 
   await pressButton('Merge');
 
-  expect(await screen.findByRole('button', { name: /Wiper blades/ })).toBeVisible();
+  await waitFor(() => expect(screen.queryByRole('button', { name: /Wiper blades/ })).toBeVisible());
 });
 
 it('deletes a log entry after confirmation', async () => {
@@ -44,7 +52,7 @@ it('deletes a log entry after confirmation', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('No history yet')).toBeVisible();
+  await waitUntilVisible('No history yet');
 });
 
 it('counts down to a reminder after an odometer update', async () => {
@@ -54,7 +62,7 @@ it('counts down to a reminder after an odometer update', async () => {
 
   await pressButton('Save reading');
 
-  expect(await screen.findByText('Due in 420 km')).toBeVisible();
+  await waitUntilVisible('Due in 420 km');
 });
 
 it("promotes a due reminder over a garage's later service", async () => {
@@ -64,7 +72,9 @@ it("promotes a due reminder over a garage's later service", async () => {
 
   await createReminder(owner, vehicle, { dueOdometer: 50_100 });
 
-  expect(await screen.findByRole('button', { name: /^Book: Timing belt/ })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /^Book: Timing belt/ })).toBeVisible(),
+  );
 });
 
 it('refuses a reminder without a date or a reading', async () => {
@@ -73,7 +83,7 @@ it('refuses a reminder without a date or a reading', async () => {
 
   await pressButton('Save reminder');
 
-  expect(await screen.findByText('Choose a date or enter a reading')).toBeVisible();
+  await waitUntilVisible('Choose a date or enter a reading');
 });
 
 it('removes a completed reminder from the list', async () => {
@@ -82,7 +92,7 @@ it('removes a completed reminder from the list', async () => {
 
   await pressButton('Mark as done');
 
-  expect(await screen.findByText('Nothing coming up')).toBeVisible();
+  await waitUntilVisible('Nothing coming up');
 });
 
 it('sets the next occurrence of a repeating reminder', async () => {
@@ -98,7 +108,7 @@ it('sets the next occurrence of a repeating reminder', async () => {
 
   await pressButton('Mark as done');
 
-  expect(await screen.findByText('Due at 58,000 km')).toBeVisible();
+  await waitUntilVisible('Due at 58,000 km');
 });
 
 it('restores a dismissed reminder', async () => {
@@ -118,7 +128,7 @@ it('shows a newer reading in the open vehicle form', async () => {
 
   await readBody(owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometer: 52_000 }));
 
-  expect(await screen.findByDisplayValue('52000')).toBeVisible();
+  await waitFor(() => expect(screen.queryByDisplayValue('52000')).toBeVisible());
 });
 
 it('previews the body type that the model suggests', async () => {
@@ -150,7 +160,7 @@ it('leaves the screen after deleting the vehicle', async () => {
 
   await pressButton('Delete');
 
-  expect(await screen.findByText('Add your first vehicle')).toBeVisible();
+  await waitUntilVisible('Add your first vehicle');
 });
 
 it('names an open repair before deleting the vehicle', async () => {
@@ -158,7 +168,7 @@ it('names an open repair before deleting the vehicle', async () => {
 
   await pressButton('Delete vehicle');
 
-  expect(await screen.findByText(/JC-000001 at Northside Auto is still open/)).toBeVisible();
+  await waitUntilVisible(/JC-000001 at Northside Auto is still open/);
 });
 
 it('names an unpaid invoice before deleting the vehicle', async () => {
@@ -169,5 +179,5 @@ it('names an unpaid invoice before deleting the vehicle', async () => {
 
   await pressButton('Delete vehicle');
 
-  expect(await screen.findByText(/^You still owe Northside Auto .*144\.00/)).toBeVisible();
+  await waitUntilVisible(/^You still owe Northside Auto .*144\.00/);
 });

@@ -1,6 +1,6 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { buildSignUpInput } from '../../../server/test/factories/users';
-import { fillFields, pressButton, selectChip } from '../support/interactions';
+import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { renderApp } from '../support/render-app';
 
 beforeEach(() => renderApp());
@@ -10,7 +10,7 @@ it.each(['I own a vehicle', 'I run or work at a garage'])(
   async (name) => {
     await pressButton(name);
 
-    expect(await screen.findByRole('radio', { name })).toBeChecked();
+    await waitFor(() => expect(screen.queryByRole('radio', { name })).toBeChecked());
   },
 );
 
@@ -22,7 +22,9 @@ it('signs up with the role that was corrected on Sign up', async () => {
   await selectChip('I run or work at a garage');
   await pressButton('Sign up');
 
-  expect(await screen.findByRole('heading', { name: 'Set up your garage' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: 'Set up your garage' })).toBeVisible(),
+  );
 });
 
 it('requires a role when Sign up opens from Sign in', async () => {
@@ -31,5 +33,5 @@ it('requires a role when Sign up opens from Sign in', async () => {
 
   await pressButton('Sign up');
 
-  expect(await screen.findByText('Choose how you’ll use Baylight')).toBeVisible();
+  await waitUntilVisible('Choose how you’ll use Baylight');
 });

@@ -1,10 +1,15 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { approveLines, requestResponse, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
-import { BRAKE_LINES, editLabourLine, findAmount, TAX_RATE_PCT } from '../support/job-work';
+import {
+  fillFields,
+  pressButton,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
+import { BRAKE_LINES, editLabourLine, waitForAmount, TAX_RATE_PCT } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -32,7 +37,7 @@ describe('approved work', () => {
     await pressButton('Create invoice');
 
     await screen.findByText('INV-000001');
-    expect(await findAmount('Total', expectedTotal)).toBeVisible();
+    await waitForAmount('Total', expectedTotal);
   });
 
   it('shows the previous, new and additional amounts of an increase', async () => {
@@ -41,7 +46,7 @@ describe('approved work', () => {
     await editLabourLine({ Hours: '3.5' });
 
     expect(screen.getByText(/^Was .*300\.00, now .*350\.00$/)).toBeVisible();
-    expect(await findAmount('Extra to approve', '54.12')).toBeVisible();
+    await waitForAmount('Extra to approve', '54.12');
   });
 
   it('is restored when the customer declines an increase', async () => {
@@ -50,8 +55,8 @@ describe('approved work', () => {
 
     await readBody(requestResponse(admin, await sendLines(admin, job, []), 'declined'));
 
-    expect(await screen.findByText(/^3 h × .*100\.00$/)).toBeVisible();
-    expect(await findAmount('Total', '378.88')).toBeVisible();
+    await waitUntilVisible(/^3 h × .*100\.00$/);
+    await waitForAmount('Total', '378.88');
   });
 
   it('keeps the stage ready after a price correction', async () => {
@@ -77,8 +82,10 @@ describe('a corrected waiting estimate', () => {
   });
 
   it('still awaits an answer, as a version that was not sent', async () => {
-    expect(await screen.findByRole('button', { name: /^Estimate 2/ })).toHaveTextContent(
-      /368\.05.*not sent/,
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Estimate 2/ })).toHaveTextContent(
+        /368\.05.*not sent/,
+      ),
     );
     expect(screen.getByText('Record answer')).toBeVisible();
   });
@@ -86,7 +93,7 @@ describe('a corrected waiting estimate', () => {
   it('can be sent again', async () => {
     await pressButton('Send again');
 
-    expect(await screen.findByText(/^Awaiting answer/)).toBeVisible();
+    await waitUntilVisible(/^Awaiting answer/);
   });
 });
 
@@ -96,6 +103,6 @@ it('returns a declined estimate to the draft on revision', async () => {
 
   await pressButton('Revise estimate');
 
-  expect(await screen.findAllByText('Not sent')).toHaveLength(2);
-  expect(await findAmount('Total', '378.88')).toBeVisible();
+  await waitFor(() => expect(screen.queryAllByText('Not sent')).toHaveLength(2));
+  await waitForAmount('Total', '378.88');
 });

@@ -12,8 +12,13 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { readBody } from '../../../server/test/support/api-client';
-import { fillFields, pressButton, waitUntilAbsent } from '../support/interactions';
-import { findAmount, WIPER_LINE } from '../support/job-work';
+import {
+  fillFields,
+  pressButton,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
+import { waitForAmount, WIPER_LINE } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
 import { selectPickerValue } from '../support/select-picker-value';
 
@@ -66,7 +71,7 @@ describe('a titled group', () => {
 
     await pressButton('Save');
 
-    expect(await screen.findByText('Rear brakes')).toBeVisible();
+    await waitUntilVisible('Rear brakes');
   });
 
   it('is marked optional', async () => {
@@ -80,7 +85,7 @@ describe('a titled group', () => {
 
     await pressButton('Remove');
 
-    expect(await screen.findByText('No work added yet')).toBeVisible();
+    await waitUntilVisible('No work added yet');
   });
 
   it('is offered again as a whole after a decline', async () => {
@@ -88,7 +93,7 @@ describe('a titled group', () => {
 
     await selectGroupAction('Offer again');
 
-    expect(await findAmount('Total', '144.00')).toBeVisible();
+    await waitForAmount('Total', '144.00');
   });
 
   it('stays required when an optional line moves into it', async () => {
@@ -123,7 +128,7 @@ it('adds catalog items to a group that is started in Add work', async () => {
 
   await pressButton(/^Oil filter/);
 
-  expect(await screen.findByText(/^Adding here · .*12\.00$/)).toBeVisible();
+  await waitUntilVisible(/^Adding here · .*12\.00$/);
 });
 
 it('shows the description of a lone line once', async () => {
@@ -153,5 +158,5 @@ it('shows the removal of an approved discount as awaiting approval', async () =>
 
   await pressButton('Remove');
 
-  expect(await screen.findByText(/10\.00, removal awaits approval$/)).toBeVisible();
+  await waitUntilVisible(/10\.00, removal awaits approval$/);
 });

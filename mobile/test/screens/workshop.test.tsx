@@ -4,7 +4,7 @@ import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
 import { setAppTime } from '../support/app-clock';
-import { pressButton, selectChip, selectSegment } from '../support/interactions';
+import { pressButton, selectChip, selectSegment, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -77,7 +77,9 @@ it('counts a job that starts to wait for parts while the list is open', async ()
 
   await admin.patch(`/jobs/${job.id}`).send({ isWaitingForParts: true }).expect(200);
 
-  expect(await screen.findByRole('radio', { name: 'Waiting for parts 1' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('radio', { name: 'Waiting for parts 1' })).toBeVisible(),
+  );
 });
 
 describe('Closed', () => {
@@ -97,6 +99,6 @@ describe('Closed', () => {
 
     await selectSegment('Closed');
 
-    expect(await screen.findByText('Not downloaded yet')).toBeVisible();
+    await waitUntilVisible('Not downloaded yet');
   });
 });

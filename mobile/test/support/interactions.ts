@@ -1,12 +1,33 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
+/**
+ * Waits until `queryElement` returns an element, and passes it to `action`. `waitFor` yields before
+ * it resolves, so the query runs again: its element may have been unmounted or disabled since.
+ */
+async function actOnElement(queryElement, action) {
+  await waitFor(() => expect(queryElement()).not.toBeNull());
+  const element = queryElement();
+  if (element) {
+    action(element);
+  } else {
+    await actOnElement(queryElement, action);
+  }
+}
+
 /** Waits until a control with that name is enabled and idle, then presses it. */
-export async function pressControl(role, name) {
-  fireEvent.press(await screen.findByRole(role, { name, disabled: false, busy: false }));
+export function pressControl(role, name) {
+  return actOnElement(
+    () => screen.queryByRole(role, { name, disabled: false, busy: false }),
+    fireEvent.press,
+  );
 }
 
 export function pressButton(name) {
   return pressControl('button', name);
+}
+
+export function pressText(text) {
+  return actOnElement(() => screen.queryByText(text), fireEvent.press);
 }
 
 export function selectChip(name) {
@@ -18,25 +39,35 @@ export function selectSegment(name) {
 }
 
 /** A tab has the role `button` on iOS and `tab` on Android. */
-export async function openTab(name) {
-  fireEvent.press(await screen.findByLabelText(new RegExp(`^${name}(, .+ to review)?$`)));
+export function openTab(name) {
+  const label = new RegExp(`^${name}(, .+ to review)?$`);
+  return actOnElement(() => screen.queryByLabelText(label), fireEvent.press);
 }
 
 /** Opens an item of an admin's avatar sheet. */
 export async function openAccountMenuItem(name) {
   await pressButton('Profile and settings');
-  fireEvent.press(await screen.findByText(name));
+  await pressText(name);
 }
 
-export async function toggleSwitch(name) {
-  const control = await screen.findByRole('switch', { name });
-  fireEvent(control, 'valueChange', !control.props.value);
+export function toggleSwitch(name) {
+  return actOnElement(
+    () => screen.queryByRole('switch', { name }),
+    (control) => fireEvent(control, 'valueChange', !control.props.value),
+  );
 }
 
 export async function fillFields(textByLabel) {
   for (const [label, text] of Object.entries(textByLabel)) {
-    fireEvent.changeText(await screen.findByLabelText(label), text);
+    await actOnElement(
+      () => screen.queryByLabelText(label),
+      (field) => fireEvent.changeText(field, text),
+    );
   }
+}
+
+export function waitUntilVisible(text) {
+  return waitFor(() => expect(screen.queryByText(text)).toBeVisible());
 }
 
 export function waitUntilAbsent(text) {

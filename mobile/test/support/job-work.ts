@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { LABOUR_LINE, PART_LINE } from '../../../server/test/factories/estimates';
 import { fillFields, pressButton, waitUntilAbsent } from './interactions';
 
@@ -19,6 +19,7 @@ export async function editLabourLine(textByLabel) {
   await waitUntilAbsent('Edit labour');
 }
 
-export function findAmount(label, amount) {
-  return screen.findByLabelText(new RegExp(`^${label} \\D*${amount}$`));
+export function waitForAmount(label, amount) {
+  const pattern = new RegExp(`^${label} \\D*${amount}$`);
+  return waitFor(() => expect(screen.queryByLabelText(pattern)).toBeVisible());
 }
