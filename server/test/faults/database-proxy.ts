@@ -26,6 +26,10 @@ export async function startDatabaseProxy(databaseUrl) {
       isAvailable = false;
       sockets.forEach((socket) => socket.destroy());
     },
+    /** Discards what the open connections send, without closing them. */
+    dropTraffic() {
+      sockets.forEach((socket) => socket.unpipe().resume());
+    },
     endOutage() {
       isAvailable = true;
     },
