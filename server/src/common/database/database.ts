@@ -7,6 +7,7 @@ import { DatabaseClient } from './database-client.js';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10_000;
 
 const logger = new Logger('Database');
 
@@ -60,15 +61,23 @@ export class Database extends DatabaseClient implements OnApplicationShutdown {
   }
 }
 
+/** Uses SET, because PgBouncer refuses the `options` startup parameter. */
+async function configureConnection(connection: pg.ClientBase): Promise<void> {
+  // JIT compilation takes longer than the short queries that it would accelerate.
+  await connection.query(`SET TIME ZONE 'UTC'; SET jit = off`);
+}
+
 export function connectDatabase(databaseUrl: string, clock: Clock = systemClock): Database {
-  const pool = new pg.Pool({
+  const poolConfig = {
     connectionString: databaseUrl,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
-    // JIT compilation takes longer than the short queries that it would accelerate.
-    options: '-c TimeZone=UTC -c jit=off',
-  });
+    onConnect: configureConnection,
+  };
+  const pool = new pg.Pool(poolConfig);
   pool.on('error', logConnectionError);
   // The pool listens only on idle connections. An unhandled error on an active one ends the process.
   pool.on('connect', (connection) => connection.on('error', logConnectionError));
