@@ -1,6 +1,8 @@
 import { systemClock } from './common/clock.js';
 import type { AppDependencies } from './common/common.module.js';
 import { type Environment, SESSION_IDLE_TIMEOUT_DAYS } from './common/config.js';
+import { getMediaBucket } from './common/media/media-environment.js';
+import { getMetricsAddress } from './common/metrics/metrics-environment.js';
 import { HttpPushSender, HttpSmsSender } from './common/senders/http-senders.js';
 import { SmtpMailSender } from './common/senders/smtp-mail-sender.js';
 
@@ -11,6 +13,8 @@ export function createProductionDependencies(environment: Environment): AppDepen
       webAppUrl: environment.WEB_APP_URL,
       corsOrigin: new URL(environment.WEB_APP_URL).origin,
       mediaDirectory: environment.MEDIA_DIRECTORY,
+      mediaBucket: getMediaBucket(environment),
+      metricsAddress: getMetricsAddress(environment),
       signingSecret: environment.SIGNING_SECRET,
       // OWASP's recommended Argon2id parameters.
       passwordHashCost: { memoryCost: 19_456, timeCost: 2 },

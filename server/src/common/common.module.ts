@@ -6,12 +6,15 @@ import { connectDatabase, Database } from './database/database.js';
 import { GeocodingController } from './geocoding/geocoding.controller.js';
 import { GeocodingService } from './geocoding/geocoding.service.js';
 import { HealthController } from './health/health.controller.js';
+import { HealthService } from './health/health.service.js';
 import { KeyExpiryService } from './idempotency/key-expiry.service.js';
-import { DirectoryMediaStorage } from './media/directory-media-storage.js';
+import { createMediaStorage } from './media/create-media-storage.js';
 import { MediaSigner } from './media/media-signer.service.js';
 import { MediaStorage } from './media/media-storage.js';
 import { MediaController } from './media/media.controller.js';
 import { MediaService } from './media/media.service.js';
+import { MetricsServer } from './metrics/metrics-server.service.js';
+import { Metrics } from './metrics/metrics.service.js';
 import { RateLimitsService } from './rate-limits/rate-limits.service.js';
 import { MailSender, PushSender, SmsSender } from './senders/senders.js';
 import { TaskRunner } from './tasks/task-runner.service.js';
@@ -34,15 +37,18 @@ export interface AppDependencies {
       useFactory: (config: Config, clock: Clock) => connectDatabase(config.databaseUrl, clock),
       inject: [Config, Clock],
     },
-    { provide: MediaStorage, useClass: DirectoryMediaStorage },
+    { provide: MediaStorage, useFactory: createMediaStorage, inject: [Config] },
     GeocodingService,
+    HealthService,
     KeyExpiryService,
     MediaService,
     MediaSigner,
+    Metrics,
+    MetricsServer,
     RateLimitsService,
     TaskRunner,
   ],
-  exports: [Database, MediaService, MediaSigner, RateLimitsService, TaskRunner],
+  exports: [Database, MediaService, MediaSigner, Metrics, RateLimitsService, TaskRunner],
 })
 export class CommonModule {
   /** `dependencies` is absent in preview mode, which instantiates no provider. */

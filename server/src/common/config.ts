@@ -1,5 +1,11 @@
 import { z } from 'zod';
 import { APP_VERSION_PATTERN, DEFAULT_MIN_APP_VERSION } from './app-version.js';
+import {
+  checkMediaVariables,
+  type MediaBucket,
+  mediaEnvironmentSchema,
+} from './media/media-environment.js';
+import { type MetricsAddress, metricsEnvironmentSchema } from './metrics/metrics-environment.js';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
@@ -13,7 +19,8 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   // The length limit keeps a tracking link, with the job number and stage, inside one SMS.
   WEB_APP_URL: httpUrlSchema.max(60),
-  MEDIA_DIRECTORY: z.string().min(1),
+  ...mediaEnvironmentSchema.shape,
+  ...metricsEnvironmentSchema.shape,
   SIGNING_SECRET: z.string().min(32),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -37,7 +44,11 @@ export abstract class Config {
   abstract readonly webAppUrl: string;
   /** The browser origin that may call the API. `true` allows every origin. */
   abstract readonly corsOrigin: string | true;
-  abstract readonly mediaDirectory: string;
+  /** Exactly one of `mediaDirectory` and `mediaBucket` is set. */
+  abstract readonly mediaDirectory?: string;
+  abstract readonly mediaBucket?: MediaBucket;
+  /** Without it, no port serves the metrics. */
+  abstract readonly metricsAddress?: MetricsAddress;
   abstract readonly signingSecret: string;
   /** Argon2id parameters of new password hashes: memory in KiB, and iteration count. */
   abstract readonly passwordHashCost: { memoryCost: number; timeCost: number };
@@ -58,7 +69,7 @@ function parseVariables<Output>(schema: z.ZodType<Output>, variables: NodeJS.Pro
 }
 
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  return parseVariables(environmentSchema, variables);
+  return parseVariables(environmentSchema.superRefine(checkMediaVariables), variables);
 }
 
 export function parseDatabaseUrl(variables: NodeJS.ProcessEnv): string {

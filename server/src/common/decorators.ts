@@ -1,6 +1,5 @@
 import {
   applyDecorators,
-  Header,
   HttpCode,
   HttpStatus,
   Param,
@@ -44,10 +43,9 @@ export function ReturnsNoContent(): MethodDecorator {
   );
 }
 
-/** For a handler that returns a `StreamableFile`. No cache may keep the file. */
+/** For a handler that returns a `StreamableFile`. */
 export function ReturnsFile(mediaType: string): MethodDecorator {
   return applyDecorators(
-    Header('Cache-Control', 'no-store'),
     ApiResponse({
       status: HttpStatus.OK,
       description: 'Success',

@@ -3,6 +3,7 @@ import { WebSocket } from 'ws';
 import { SessionsService } from '../accounts/auth/sessions.service.js';
 import { isConnectionError } from '../common/errors/error.filter.js';
 import { type Credentials, credentialsSchema } from '../common/live-events/live-events.schemas.js';
+import { Metrics } from '../common/metrics/metrics.service.js';
 import { getThreadTopic } from '../job-content/messages/messages.repository.js';
 import { ShareLinksService } from '../jobs/share-links/share-links.service.js';
 import { TrackingService } from '../jobs/tracking/tracking.service.js';
@@ -16,14 +17,20 @@ const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 /** A client sends its credentials as the first message, so that no URL or log holds a token. */
 @WebSocketGateway({ path: '/live', maxPayload: 1024 })
 export class LiveGateway implements OnGatewayConnection {
+  private socketCount = 0;
+
   constructor(
     private readonly sessionsService: SessionsService,
     private readonly trackingService: TrackingService,
     private readonly shareLinksService: ShareLinksService,
     private readonly registry: SubscriptionRegistry,
-  ) {}
+    metrics: Metrics,
+  ) {
+    metrics.registerGauge('live_sockets', 'Open WebSockets', () => this.socketCount);
+  }
 
   handleConnection(socket: WebSocket): void {
+    this.socketCount += 1;
     const credentialsTimer = setTimeout(() => socket.close(), CREDENTIALS_TIMEOUT_MS);
     // A message, not a ping frame: clients cannot observe pings, and need to detect a dead socket.
     const heartbeatTimer = setInterval(
@@ -39,6 +46,7 @@ export class LiveGateway implements OnGatewayConnection {
       );
     });
     socket.once('close', () => {
+      this.socketCount -= 1;
       clearTimeout(credentialsTimer);
       clearInterval(heartbeatTimer);
     });

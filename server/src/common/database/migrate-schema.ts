@@ -1,9 +1,7 @@
-import { fileURLToPath } from 'node:url';
 import { runMigrations } from 'graphile-worker';
 import { runner } from 'node-pg-migrate';
 import { workerLogger } from '../tasks/worker-logger.js';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(new URL('../../../migrations', import.meta.url));
+import { MIGRATIONS_DIRECTORY, MIGRATIONS_TABLE } from './migration-status.js';
 
 /** Applies the task queue's pending migrations, and at most `maxCount` of the application's. */
 export async function migrateSchema(databaseUrl: string, maxCount = Infinity): Promise<void> {
@@ -13,7 +11,7 @@ export async function migrateSchema(databaseUrl: string, maxCount = Infinity): P
     dir: MIGRATIONS_DIRECTORY,
     direction: 'up',
     count: maxCount,
-    migrationsTable: 'migrations',
+    migrationsTable: MIGRATIONS_TABLE,
     singleTransaction: true,
     logger: { info: () => undefined, warn: console.warn, error: console.error },
   });

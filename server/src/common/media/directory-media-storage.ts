@@ -1,13 +1,10 @@
 import { randomUUID } from 'node:crypto';
-import { mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
+import { access, constants, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
-import { Injectable } from '@nestjs/common';
-import { Config } from '../config.js';
 import type { MediaStorage } from './media-storage.js';
 
-@Injectable()
 export class DirectoryMediaStorage implements MediaStorage {
-  constructor(private readonly config: Config) {}
+  constructor(private readonly mediaDirectory: string) {}
 
   async writeFile(key: string, content: Buffer): Promise<void> {
     const path = this.getPath(key);
@@ -34,8 +31,12 @@ export class DirectoryMediaStorage implements MediaStorage {
     return rm(this.getPath(key), { force: true });
   }
 
+  checkAccess(): Promise<void> {
+    return access(this.mediaDirectory, constants.R_OK | constants.W_OK);
+  }
+
   /** Shards by the first two characters of `key`, to keep each directory small. */
   private getPath(key: string): string {
-    return join(this.config.mediaDirectory, key.slice(0, 2), key);
+    return join(this.mediaDirectory, key.slice(0, 2), key);
   }
 }

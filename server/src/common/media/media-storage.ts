@@ -6,4 +6,6 @@ export abstract class MediaStorage {
   abstract readFile(key: string): Promise<Buffer | undefined>;
   /** Ignores an absent `key`. */
   abstract deleteFile(key: string): Promise<void>;
+  /** Rejects if the store is absent or denies access. Writes nothing. */
+  abstract checkAccess(): Promise<void>;
 }
