@@ -31,6 +31,8 @@ export async function createDevApp(
     sessionIdleTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
     dailySmsLimit: 2000,
     minAppVersion: DEFAULT_MIN_APP_VERSION,
+    privacyPolicyUrl: 'https://example.com/privacy',
+    isGarageSignUpOpen: true,
     // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.
     trustedProxyCount: 1,
     logLevel: 'error',

@@ -21,6 +21,8 @@ export function createProductionDependencies(environment: Environment): AppDepen
       sessionIdleTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
       dailySmsLimit: environment.DAILY_SMS_LIMIT,
       minAppVersion: environment.MIN_APP_VERSION,
+      privacyPolicyUrl: environment.PRIVACY_POLICY_URL ?? null,
+      isGarageSignUpOpen: environment.GARAGE_SIGN_UP === 'open',
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       logLevel: environment.LOG_LEVEL,
     },

@@ -30,6 +30,8 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
 
   AMBIGUOUS_TOWN: 'Several towns have this name. Choose yours below, or type its region too.',
   UNKNOWN_TOWN: 'We don’t know this town. Check the spelling, or add its coordinates below.',
+  GARAGE_SIGN_UP_CLOSED:
+    'New garages can’t sign up at the moment. Staff can still join with an invite code.',
   ALREADY_STAFF: 'This account already works at a garage.',
   DIFFERENT_ACCOUNTS: 'These customers use two different accounts, so they can’t be merged.',
   VEHICLE_TRANSFERRED: 'This vehicle has already gone to a new owner. Transfer it from their page.',

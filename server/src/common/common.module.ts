@@ -17,6 +17,7 @@ import { MetricsServer } from './metrics/metrics-server.service.js';
 import { Metrics } from './metrics/metrics.service.js';
 import { RateLimitsService } from './rate-limits/rate-limits.service.js';
 import { MailSender, PushSender, SmsSender } from './senders/senders.js';
+import { ServerSettingsController } from './server-settings/server-settings.controller.js';
 import { TaskRunner } from './tasks/task-runner.service.js';
 
 export interface AppDependencies {
@@ -30,7 +31,7 @@ export interface AppDependencies {
 @Global()
 @Module({
   imports: [MulterModule.register()],
-  controllers: [GeocodingController, HealthController, MediaController],
+  controllers: [GeocodingController, HealthController, MediaController, ServerSettingsController],
   providers: [
     {
       provide: Database,

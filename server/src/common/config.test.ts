@@ -23,3 +23,10 @@ it('rejects a MIN_APP_VERSION without three numbers', () => {
 it.each(Object.keys(VARIABLES))('names %s when it is invalid', (variableName) => {
   expect(() => parseEnvironment({ ...VARIABLES, [variableName]: '' })).toThrow(variableName);
 });
+
+it.each([
+  ['GARAGE_SIGN_UP', 'false'],
+  ['PRIVACY_POLICY_URL', 'example.com/privacy'],
+])('rejects %s=%s', (variableName, value) => {
+  expect(() => parseEnvironment({ ...VARIABLES, [variableName]: value })).toThrow(variableName);
+});

@@ -34,6 +34,8 @@ const environmentSchema = databaseEnvironmentSchema.extend({
     .string()
     .regex(APP_VERSION_PATTERN, 'Expected major.minor.patch')
     .default(DEFAULT_MIN_APP_VERSION),
+  PRIVACY_POLICY_URL: httpUrlSchema.optional(),
+  GARAGE_SIGN_UP: z.enum(['open', 'closed']).default('open'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
 export type Environment = z.output<typeof environmentSchema>;
@@ -55,6 +57,8 @@ export abstract class Config {
   abstract readonly sessionIdleTimeoutDays: number;
   abstract readonly dailySmsLimit: number;
   abstract readonly minAppVersion: string;
+  abstract readonly privacyPolicyUrl: string | null;
+  abstract readonly isGarageSignUpOpen: boolean;
   abstract readonly trustedProxyCount: number;
   abstract readonly logLevel: Environment['LOG_LEVEL'];
 }

@@ -2,6 +2,7 @@ import { buildSignUpInput, PASSWORD, requestPhoneCode } from '../factories/users
 
 export const cases = {
   getHealth: { audience: 'public', scope: 'none' },
+  getServerSettings: { audience: 'public', scope: 'none' },
   signUp: { audience: 'public', scope: 'none', arrange: () => ({ body: buildSignUpInput() }) },
   signIn: {
     audience: 'public',
