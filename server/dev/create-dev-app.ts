@@ -30,6 +30,13 @@ export async function createDevApp(
     passwordHashCost: { memoryCost: 8, timeCost: 1 },
     sessionIdleTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
     dailySmsLimit: 2000,
+    // Unlimited, because all the fixtures of a test run can share one server.
+    sendLimits: {
+      dailySmsCount: Infinity,
+      dailyCodeCount: Infinity,
+      dailyEmailCount: Infinity,
+      allowedCountryCodes: [],
+    },
     minAppVersion: DEFAULT_MIN_APP_VERSION,
     privacyPolicyUrl: 'https://example.com/privacy',
     isGarageSignUpOpen: true,

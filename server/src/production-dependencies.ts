@@ -3,6 +3,7 @@ import type { AppDependencies } from './common/common.module.js';
 import { type Environment, SESSION_IDLE_TIMEOUT_DAYS } from './common/config.js';
 import { getMediaBucket } from './common/media/media-environment.js';
 import { getMetricsAddress } from './common/metrics/metrics-environment.js';
+import { createSendLimits } from './common/send-limits.js';
 import { HttpPushSender, HttpSmsSender } from './common/senders/http-senders.js';
 import { SmtpMailSender } from './common/senders/smtp-mail-sender.js';
 
@@ -20,6 +21,7 @@ export function createProductionDependencies(environment: Environment): AppDepen
       passwordHashCost: { memoryCost: 19_456, timeCost: 2 },
       sessionIdleTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
       dailySmsLimit: environment.DAILY_SMS_LIMIT,
+      sendLimits: createSendLimits(environment),
       minAppVersion: environment.MIN_APP_VERSION,
       privacyPolicyUrl: environment.PRIVACY_POLICY_URL ?? null,
       isGarageSignUpOpen: environment.GARAGE_SIGN_UP === 'open',

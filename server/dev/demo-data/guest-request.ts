@@ -6,7 +6,6 @@ import { GuestBookingsService } from '../../src/bookings/guests/guest-bookings.s
 import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import { Config } from '../../src/common/config.js';
 import { Database } from '../../src/common/database/database.js';
-import { generateSixDigitCode } from '../../src/common/one-time-codes.js';
 import { hashCode } from '../../src/common/tokens.js';
 import type { DevApp } from '../create-dev-app.js';
 
@@ -18,7 +17,7 @@ export async function seedGuestRequest(
 ): Promise<void> {
   const database = app.get(Database);
   const key = { locationId, phone: '+16475550188' };
-  const code = generateSixDigitCode();
+  const code = '204816';
   const codeId = await replaceBookingCode(database, key, new Date(start));
   await setBookingCodeHash(database, codeId, hashCode(code, app.get(Config).signingSecret));
   const vehicle = { plate: 'CWPL204', make: 'Mazda', model: 'CX-5', year: 2021 };

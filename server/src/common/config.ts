@@ -6,6 +6,7 @@ import {
   mediaEnvironmentSchema,
 } from './media/media-environment.js';
 import { type MetricsAddress, metricsEnvironmentSchema } from './metrics/metrics-environment.js';
+import { type SendLimits, sendLimitsEnvironmentSchema } from './send-limits.js';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
@@ -29,6 +30,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PUSH_GATEWAY_URL: httpUrlSchema,
   PUSH_GATEWAY_TOKEN: z.string().optional(),
   DAILY_SMS_LIMIT: z.coerce.number().int().positive().default(2000),
+  ...sendLimitsEnvironmentSchema.shape,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   MIN_APP_VERSION: z
     .string()
@@ -56,6 +58,7 @@ export abstract class Config {
   abstract readonly passwordHashCost: { memoryCost: number; timeCost: number };
   abstract readonly sessionIdleTimeoutDays: number;
   abstract readonly dailySmsLimit: number;
+  abstract readonly sendLimits: SendLimits;
   abstract readonly minAppVersion: string;
   abstract readonly privacyPolicyUrl: string | null;
   abstract readonly isGarageSignUpOpen: boolean;

@@ -1,6 +1,6 @@
-import { randomInt } from 'node:crypto';
 import { z } from 'zod';
 import { FieldError, REDACTED } from './errors/api-error.js';
+import { deriveCode } from './tokens.js';
 
 const MAX_ATTEMPT_COUNT = 5;
 
@@ -15,8 +15,8 @@ export interface StoredCode {
   attemptCount: number;
 }
 
-export function generateSixDigitCode(): string {
-  return String(randomInt(1_000_000)).padStart(6, '0');
+export function deriveSixDigitCode(codeId: string, signingSecret: string): string {
+  return deriveCode(codeId, signingSecret, { alphabet: '0123456789', length: 6 });
 }
 
 /** `storedCode` is undefined when no unexpired code exists. */

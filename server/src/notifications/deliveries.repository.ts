@@ -1,4 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { createWaitingTaskSql } from '../common/tasks/tasks.repository.js';
+import { IS_OUTDATED } from './delivery-order.repository.js';
 import type { Delivery } from './notifications.schemas.js';
 import { isSmsPermitted, type SmsConsent } from './sms-consent-rules.js';
 import { SMS_CONSENT_JSON } from './sms-consent.repository.js';
@@ -70,21 +72,30 @@ export async function deleteDeliveryIfObsolete(
   }
 }
 
-/** Counts an attempt. Returns undefined for a notification that is no longer pending. */
+/** Counts an attempt. Returns undefined for a notification that is not pending or is being sent. */
 export function startDeliveryAttempt(
   client: DatabaseClient,
   notificationId: string,
   now: Date,
 ): Promise<DeliveryAttempt | undefined> {
   return client.queryOptionalRow(
-    `UPDATE notifications SET attempt_count = attempt_count + 1, enqueued_at = $2
-     WHERE id = $1 AND status = 'pending'
+    `UPDATE notifications SET attempt_count = attempt_count + 1, enqueued_at = $2, is_sending = true
+     WHERE id = $1 AND status = 'pending' AND NOT is_sending
      RETURNING *,
        coalesce((SELECT garage_id FROM customers WHERE id = customer_id),
          (SELECT garage_id FROM bookings WHERE id = ref_id)) AS garage_id,
        (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
     [notificationId, now],
   );
+}
+
+export async function endDeliveryAttempt(
+  client: DatabaseClient,
+  notificationId: string,
+): Promise<void> {
+  await client.executeStatement('UPDATE notifications SET is_sending = false WHERE id = $1', [
+    notificationId,
+  ]);
 }
 
 /** A null `failureReason` means that the message was sent. */
@@ -107,7 +118,8 @@ export function resetDelivery(
 ): Promise<PendingDelivery[]> {
   return client.queryRows(
     `UPDATE notifications
-     SET status = 'pending', failure_reason = NULL, attempt_count = 0, enqueued_at = $2
+     SET status = 'pending', failure_reason = NULL, attempt_count = 0, enqueued_at = $2,
+       is_sending = false
      WHERE id = $1
      RETURNING id, channel`,
     [notificationId, now],
@@ -120,8 +132,9 @@ export function claimStalledDeliveries(
   now: Date,
 ): Promise<PendingDelivery[]> {
   return client.queryRows(
-    `UPDATE notifications SET enqueued_at = $2
+    `UPDATE notifications SET enqueued_at = $2, is_sending = false
      WHERE status = 'pending' AND enqueued_at < $1
+       AND NOT ${createWaitingTaskSql(`'deliver_' || channel`, 'notifications.id')}
      RETURNING id, channel`,
     [cutoff, now],
   );
@@ -133,9 +146,11 @@ async function queryDeliveries(
   id: string,
   limit?: number,
 ): Promise<Delivery[]> {
-  const rows = await client.queryRows<Omit<Delivery, 'canResend'> & DestinationState>(
+  const rows = await client.queryRows<
+    Omit<Delivery, 'canResend'> & DestinationState & { isOutdated: boolean }
+  >(
     `SELECT *, CASE channel WHEN 'email' THEN destination END AS recipient_email,
-       ${DESTINATION_STATE_COLUMNS}
+       ${IS_OUTDATED} AS is_outdated, ${DESTINATION_STATE_COLUMNS}
      FROM notifications
      WHERE ${condition}
      ORDER BY sequence_number DESC LIMIT $2`,
@@ -143,7 +158,7 @@ async function queryDeliveries(
   );
   return rows.map((row) => ({
     ...row,
-    canResend: row.status === 'failed' && isDestinationCurrent(row),
+    canResend: row.status === 'failed' && !row.isOutdated && isDestinationCurrent(row),
   }));
 }
 

@@ -1,26 +1,31 @@
-import { Injectable, type OnModuleInit } from '@nestjs/common';
+import { Injectable, Logger, type OnModuleInit } from '@nestjs/common';
 import { subMinutes } from 'date-fns';
-import { minutesInDay } from 'date-fns/constants';
 import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { Clock } from '../common/clock.js';
-import { Config } from '../common/config.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
-import { RateLimitsService } from '../common/rate-limits/rate-limits.service.js';
 import { MailSender, PushSender, SmsSender } from '../common/senders/senders.js';
+import { MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/retry-rules.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
-import { enqueueTasks, MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/tasks.repository.js';
+import { enqueueStalledTasks, enqueueTasks } from '../common/tasks/tasks.repository.js';
 import {
   claimStalledDeliveries,
   deleteDeliveryIfObsolete,
   type DeliveryAttempt,
+  endDeliveryAttempt,
   type PendingDelivery,
   resetDelivery,
   startDeliveryAttempt,
   storeDeliveryResult,
 } from './deliveries.repository.js';
+import {
+  hasPendingPredecessor,
+  listWaitingSuccessors,
+  supersedePredecessors,
+} from './delivery-order.repository.js';
+import { SendGate } from './limits/send-gate.service.js';
 import type { Delivery } from './notifications.schemas.js';
 import {
   MAX_PUSH_TEXT_CODE_POINTS,
@@ -34,12 +39,13 @@ const STALL_TIMEOUT_MINUTES = 1;
 /** Sends pending push, SMS and email notifications from the task queue. */
 @Injectable()
 export class NotificationDispatcher implements OnModuleInit {
+  private readonly logger = new Logger(NotificationDispatcher.name);
+
   constructor(
     private readonly database: Database,
     private readonly clock: Clock,
-    private readonly config: Config,
     private readonly taskRunner: TaskRunner,
-    private readonly rateLimitsService: RateLimitsService,
+    private readonly sendGate: SendGate,
     private readonly smsSender: SmsSender,
     private readonly pushSender: PushSender,
     private readonly mailSender: MailSender,
@@ -75,7 +81,6 @@ export class NotificationDispatcher implements OnModuleInit {
     await this.enqueueDeliveries(client, deliveries);
   }
 
-  /** The queue keeps the task of a killed process locked for four hours, so it needs a new one. */
   private enqueueStalledDeliveries(): Promise<void> {
     const now = this.clock.getCurrentTime();
     return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
@@ -85,11 +90,17 @@ export class NotificationDispatcher implements OnModuleInit {
         now,
       );
       await this.enqueueDeliveries(client, deliveries);
+      await enqueueStalledTasks(client, STALL_TIMEOUT_MINUTES);
     });
   }
 
   private async deliverNotification(notificationId: string): Promise<void> {
     await deleteDeliveryIfObsolete(this.database, notificationId);
+    await supersedePredecessors(this.database, notificationId);
+    if (await hasPendingPredecessor(this.database, notificationId)) {
+      // The predecessor enqueues this notification again when its attempt ends.
+      return;
+    }
     const attempt = await startDeliveryAttempt(
       this.database,
       notificationId,
@@ -98,7 +109,37 @@ export class NotificationDispatcher implements OnModuleInit {
     if (!attempt) {
       return;
     }
-    const failureReason = await this.sendMessage(attempt);
+    try {
+      await this.runAttempt(attempt);
+    } finally {
+      await endDeliveryAttempt(this.database, attempt.id);
+      const successors = await listWaitingSuccessors(this.database, attempt.id);
+      await this.enqueueDeliveries(this.database, successors);
+    }
+  }
+
+  /** Rethrows a sender's error, so that `TaskRunner` logs it and schedules any remaining retry. */
+  private async runAttempt(attempt: DeliveryAttempt): Promise<void> {
+    const refusal = await this.checkSendGate(attempt);
+    if (refusal) {
+      this.logger.warn(`deliver_${attempt.channel} refused for id ${attempt.id}: ${refusal}`);
+      return this.storeResult(attempt, refusal);
+    }
+    try {
+      await this.sendMessage(attempt);
+    } catch (error) {
+      if (attempt.attemptCount >= MAX_TASK_ATTEMPT_COUNT) {
+        await this.storeResult(attempt, 'gateway_error');
+      }
+      throw error;
+    }
+    return this.storeResult(attempt, null);
+  }
+
+  private async storeResult(
+    attempt: DeliveryAttempt,
+    failureReason: Delivery['failureReason'],
+  ): Promise<void> {
     await storeDeliveryResult(
       this.database,
       attempt.id,
@@ -117,44 +158,28 @@ export class NotificationDispatcher implements OnModuleInit {
     await publishChange(this.database, 'job', attempt.refId, [attempt.jobLocationId]);
   }
 
-  /** Throws while retries remain, which makes the queue schedule the next attempt. */
-  private async sendMessage(attempt: DeliveryAttempt): Promise<Delivery['failureReason']> {
-    if (await this.exceedsDailySmsLimit(attempt)) {
-      return 'daily_limit';
-    }
-    try {
-      if (attempt.channel === 'sms') {
-        await this.smsSender.send(attempt.destination, attempt.text, attempt.id);
-      } else if (attempt.channel === 'email') {
-        const options = await getMailOptions(this.database, attempt.id);
-        await this.mailSender.send(attempt.destination, attempt.title, attempt.text, options);
-      } else {
-        const title = truncateText(attempt.title, MAX_PUSH_TITLE_CODE_POINTS);
-        const text = truncateText(attempt.text, MAX_PUSH_TEXT_CODE_POINTS);
-        await this.pushSender.send(attempt.destination, title, text, attempt.refId);
-      }
-      return null;
-    } catch (error) {
-      if (attempt.attemptCount < MAX_TASK_ATTEMPT_COUNT) {
-        throw error;
-      }
-      return 'gateway_error';
+  private async sendMessage(attempt: DeliveryAttempt): Promise<void> {
+    if (attempt.channel === 'sms') {
+      await this.smsSender.send(attempt.destination, attempt.text, attempt.id);
+    } else if (attempt.channel === 'email') {
+      const options = await getMailOptions(this.database, attempt.id);
+      await this.mailSender.send(attempt.destination, attempt.title, attempt.text, options);
+    } else {
+      const title = truncateText(attempt.title, MAX_PUSH_TITLE_CODE_POINTS);
+      const text = truncateText(attempt.text, MAX_PUSH_TEXT_CODE_POINTS);
+      await this.pushSender.send(attempt.destination, title, text, attempt.refId);
     }
   }
 
-  private async exceedsDailySmsLimit({
-    channel,
-    attemptCount,
-    garageId,
-  }: DeliveryAttempt): Promise<boolean> {
-    if (channel !== 'sms' || attemptCount > 1 || !garageId) {
-      return false;
+  /** Only a message's first attempt counts towards a quota. */
+  private async checkSendGate(attempt: DeliveryAttempt): Promise<Delivery['failureReason']> {
+    const { channel, destination, attemptCount, garageId } = attempt;
+    const refusal = channel === 'sms' ? await this.sendGate.findPhoneRefusal(destination) : null;
+    if (refusal || attemptCount > 1 || channel === 'push') {
+      return refusal;
     }
-    const limit = {
-      name: 'SMS',
-      maxHitCount: this.config.dailySmsLimit,
-      windowMinutes: minutesInDay,
-    };
-    return !(await this.rateLimitsService.recordHit(limit, garageId));
+    return channel === 'sms'
+      ? this.sendGate.consumeSmsQuota(garageId)
+      : this.sendGate.consumeEmailQuota();
   }
 }

@@ -2,11 +2,12 @@ import { Module } from '@nestjs/common';
 import { NotificationDispatcher } from './notification-dispatcher.service.js';
 import { InboxController } from './inbox.controller.js';
 import { InboxService } from './inbox.service.js';
+import { SendGate } from './limits/send-gate.service.js';
 import { Notifier } from './notifier.service.js';
 
 @Module({
   controllers: [InboxController],
-  providers: [NotificationDispatcher, InboxService, Notifier],
-  exports: [NotificationDispatcher, Notifier],
+  providers: [NotificationDispatcher, InboxService, Notifier, SendGate],
+  exports: [NotificationDispatcher, Notifier, SendGate],
 })
 export class NotificationsModule {}

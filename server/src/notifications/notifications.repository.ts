@@ -78,6 +78,18 @@ export async function hasCustomerMessage(
   return rowCount > 0;
 }
 
+export async function hasLatestSmsFailed(
+  client: DatabaseClient,
+  { kind, refId }: Pick<Message, 'kind' | 'refId'>,
+): Promise<boolean> {
+  const sms = await client.queryOptionalRow<{ status: string }>(
+    `SELECT status FROM notifications WHERE ref_id = $1 AND kind = $2 AND channel = 'sms'
+     ORDER BY sequence_number DESC LIMIT 1`,
+    [refId, kind],
+  );
+  return sms?.status === 'failed';
+}
+
 /** Deletes the in-app and push messages that a garage sent to a customer's account. */
 export async function deleteAccountNotifications(
   client: DatabaseClient,

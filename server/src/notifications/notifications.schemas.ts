@@ -40,7 +40,16 @@ export const deliverySchema = z
     title: z.string(),
     text: z.string(),
     status: z.enum(['pending', 'sent', 'failed']),
-    failureReason: z.enum(['gateway_error', 'daily_limit']).nullable(),
+    failureReason: z
+      .enum([
+        'gateway_error',
+        'daily_limit',
+        'server_limit',
+        'premium_number',
+        'country_not_allowed',
+        'superseded',
+      ])
+      .nullable(),
     canResend: z.boolean(),
     createdAt: instantSchema,
   })

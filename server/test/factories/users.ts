@@ -8,7 +8,8 @@ const POLL_INTERVAL_MS = 10;
 const MAX_POLL_COUNT = 1000;
 
 /** An area code and a line number. The random start separates test files that share a database. */
-let phoneCounter = randomInt(5_000_000, 9_900_000);
+// Stays below area code 900, whose premium numbers receive no SMS.
+let phoneCounter = randomInt(5_000_000, 8_900_000);
 
 export function generatePhone() {
   phoneCounter += 1;

@@ -7,16 +7,29 @@ import { Row } from '@/components/ui/layout';
 import type { TimelineEntry } from '@/components/ui/timeline';
 import { colors, spacing } from '@/constants/theme';
 
+interface StatusBadge {
+  label: string;
+  color: string;
+}
+
 const TRACKING_URL_PATTERN = / https?:\S+$/;
 const TITLE_BY_CHANNEL: Record<Delivery['channel'], string> = {
   sms: 'SMS to customer',
   push: 'Push to customer',
   email: 'Email to customer',
 };
-const BADGE_BY_STATUS: Record<Delivery['status'], { label: string; color: string }> = {
+const BADGE_BY_STATUS: Record<Delivery['status'], StatusBadge> = {
   pending: { label: 'Sending', color: colors.warning },
   sent: { label: 'Sent', color: colors.success },
   failed: { label: 'Not sent', color: colors.danger },
+};
+const BADGE_BY_FAILURE_REASON: Record<NonNullable<Delivery['failureReason']>, StatusBadge> = {
+  gateway_error: BADGE_BY_STATUS.failed,
+  daily_limit: { label: 'Daily SMS limit reached', color: colors.danger },
+  server_limit: { label: 'Baylight’s daily limit reached', color: colors.danger },
+  premium_number: { label: 'Can’t text premium numbers', color: colors.danger },
+  country_not_allowed: { label: 'Can’t text this country', color: colors.danger },
+  superseded: { label: 'Replaced by a newer update', color: colors.textMuted },
 };
 
 function DeliveryStatus({
@@ -26,13 +39,11 @@ function DeliveryStatus({
   delivery: Delivery;
   onResend: (deliveryId: string) => Promise<void>;
 }): ReactElement {
-  const { label, color } = BADGE_BY_STATUS[delivery.status];
+  const { status, failureReason } = delivery;
+  const badge = failureReason ? BADGE_BY_FAILURE_REASON[failureReason] : BADGE_BY_STATUS[status];
   return (
     <Row justify="space-between" isWrapping style={styles.row}>
-      <Badge
-        label={delivery.failureReason === 'daily_limit' ? 'Daily SMS limit reached' : label}
-        color={color}
-      />
+      <Badge {...badge} />
       {delivery.canResend && (
         <Button label="Resend" variant="tinted" isCompact onPress={() => onResend(delivery.id)} />
       )}

@@ -28,8 +28,8 @@ export function setEmailCodeHash(
   codeHash: string,
 ): Promise<EmailCode | undefined> {
   return client.queryOptionalRow(
-    'UPDATE email_codes SET code_hash = $2 WHERE id = $1 RETURNING *',
-    [codeId, codeHash],
+    'UPDATE email_codes SET code_hash = $2 WHERE id = $1 AND expires_at > $3 RETURNING *',
+    [codeId, codeHash, client.clock.getCurrentTime()],
   );
 }
 

@@ -5,7 +5,7 @@ import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { generateSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
+import { deriveSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { MailSender } from '../../common/senders/senders.js';
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
@@ -103,7 +103,7 @@ export class EmailChangesService implements OnModuleInit {
   }
 
   private async sendCode(codeId: string): Promise<void> {
-    const code = generateSixDigitCode();
+    const code = deriveSixDigitCode(codeId, this.config.signingSecret);
     const codeHash = hashCode(code, this.config.signingSecret);
     const storedCode = await setEmailCodeHash(this.database, codeId, codeHash);
     if (storedCode) {

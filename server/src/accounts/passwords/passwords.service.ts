@@ -6,7 +6,7 @@ import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError, REDACTED } from '../../common/errors/api-error.js';
-import { generateSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
+import { deriveSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { MailSender } from '../../common/senders/senders.js';
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
@@ -108,9 +108,8 @@ export class PasswordsService implements OnModuleInit {
     });
   }
 
-  /** The task generates the code, so that the queue never stores it as plain text. */
   private async sendResetCode(codeId: string): Promise<void> {
-    const code = generateSixDigitCode();
+    const code = deriveSixDigitCode(codeId, this.config.signingSecret);
     const user = await setResetCodeHash(
       this.database,
       codeId,

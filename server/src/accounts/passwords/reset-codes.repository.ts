@@ -22,7 +22,7 @@ export function replaceResetCode(
   );
 }
 
-/** Returns undefined when the row was replaced or has no account. */
+/** Returns undefined when the row was replaced, is expired or has no account. */
 export function setResetCodeHash(
   client: DatabaseClient,
   codeId: string,
@@ -32,8 +32,9 @@ export function setResetCodeHash(
     `UPDATE password_reset_codes SET code_hash = $2
      FROM users
      WHERE password_reset_codes.id = $1 AND users.id = user_id AND deleted_at IS NULL
+       AND expires_at > $3
      RETURNING email`,
-    [codeId, codeHash],
+    [codeId, codeHash, client.clock.getCurrentTime()],
   );
 }
 

@@ -28,8 +28,10 @@ export function setBookingCodeHash(
   codeHash: string,
 ): Promise<{ phone: string } | undefined> {
   return client.queryOptionalRow(
-    'UPDATE booking_codes SET code_hash = $2 WHERE id = $1 RETURNING phone',
-    [codeId, codeHash],
+    `UPDATE booking_codes SET code_hash = $2
+     WHERE id = $1 AND expires_at > $3 AND NOT is_consumed
+     RETURNING phone`,
+    [codeId, codeHash, client.clock.getCurrentTime()],
   );
 }
 

@@ -5,7 +5,7 @@ import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { generateSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
+import { deriveSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
 import { parsePhone } from '../../common/phone.js';
 import { RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { SmsSender } from '../../common/senders/senders.js';
@@ -13,6 +13,7 @@ import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
 import { hashCode } from '../../common/tokens.js';
 import { createArchivedLocationError } from '../../garages/locations/location-rules.js';
+import { SendGate } from '../../notifications/limits/send-gate.service.js';
 import { findSchedule } from '../schedule.repository.js';
 import {
   type BookingCodeKey,
@@ -38,6 +39,7 @@ export class BookingCodesService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly config: Config,
+    private readonly sendGate: SendGate,
     private readonly smsSender: SmsSender,
     private readonly taskRunner: TaskRunner,
     private readonly rateLimitsService: RateLimitsService,
@@ -56,6 +58,7 @@ export class BookingCodesService implements OnModuleInit {
     await this.enforceLimit('booking codes per address', clientAddress);
     await this.enforceLimit('booking codes per phone', key.phone);
     await this.enforceLimit('booking codes per location', key.locationId);
+    await this.sendGate.consumeCodeQuota(key.phone);
     const expiresAt = addMinutes(this.clock.getCurrentTime(), CODE_LIFETIME_MINUTES);
     await this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       const codeId = await replaceBookingCode(client, key, expiresAt);
@@ -92,9 +95,8 @@ export class BookingCodesService implements OnModuleInit {
     return this.rateLimitsService.enforceLimit(limit, subject, 'BOOKING_LIMIT');
   }
 
-  /** The task generates the code, so that the queue never stores it as plain text. */
   private async sendCode(codeId: string): Promise<void> {
-    const code = generateSixDigitCode();
+    const code = deriveSixDigitCode(codeId, this.config.signingSecret);
     const codeHash = hashCode(code, this.config.signingSecret);
     const bookingCode = await setBookingCodeHash(this.database, codeId, codeHash);
     if (bookingCode) {

@@ -1,7 +1,5 @@
 import type { DatabaseClient } from '../database/database-client.js';
-
-/** One attempt and three retries. */
-export const MAX_TASK_ATTEMPT_COUNT = 4;
+import { MAX_TASK_ATTEMPT_COUNT } from './retry-rules.js';
 
 /**
  * Enqueues one task per record ID, in place of a task for that record that is still waiting.
@@ -11,11 +9,38 @@ export async function enqueueTasks(
   client: DatabaseClient,
   taskName: string,
   recordIds: string[],
+  { attemptNumber = 1, delaySeconds = 0 } = {},
 ): Promise<void> {
   await client.executeStatement(
     `SELECT graphile_worker.add_job(
-       $1, json_build_object('id', id), max_attempts => $3, job_key => $1 || ':' || id)
+       $1, json_build_object('id', id, 'attemptNumber', $4::integer), max_attempts => $3,
+       job_key => $1 || ':' || id, run_at => now() + make_interval(secs => $5))
      FROM unnest($2::text[]) AS id`,
-    [taskName, recordIds, MAX_TASK_ATTEMPT_COUNT],
+    [taskName, recordIds, MAX_TASK_ATTEMPT_COUNT, attemptNumber, delaySeconds],
   );
+}
+
+/** Replaces the tasks of a killed process, which the queue keeps locked for four hours. */
+export async function enqueueStalledTasks(
+  client: DatabaseClient,
+  timeoutMinutes: number,
+): Promise<void> {
+  const tasks = await client.queryRows<{ taskName: string; recordId: string }>(
+    `SELECT task_identifier AS task_name, substr(key, length(task_identifier) + 2) AS record_id
+     FROM graphile_worker.jobs
+     WHERE locked_at < now() - make_interval(mins => $1)
+       AND starts_with(key, task_identifier || ':')`,
+    [timeoutMinutes],
+  );
+  for (const { taskName, recordId } of tasks) {
+    await enqueueTasks(client, taskName, [recordId]);
+  }
+}
+
+/** A condition that holds while the task is waiting for a worker or for its retry. */
+export function createWaitingTaskSql(taskNameSql: string, recordIdSql: string): string {
+  return `EXISTS (
+    SELECT FROM graphile_worker.jobs
+    WHERE key = ${taskNameSql} || ':' || ${recordIdSql}
+      AND locked_at IS NULL AND attempts < max_attempts)`;
 }

@@ -2,11 +2,12 @@ import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Config } from '../../common/config.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
+import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { MailSender } from '../../common/senders/senders.js';
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
-import { generateInviteCode, hashInviteCode, INVITE_LIFETIME_DAYS } from './invite-rules.js';
-import { setInviteCodeHash } from './staff-invites.repository.js';
+import { deriveInviteCode, hashInviteCode, INVITE_LIFETIME_DAYS } from './invite-rules.js';
+import { type InviteRow, setInviteCodeHash, updateSendStatus } from './staff-invites.repository.js';
 
 const SEND_TASK_NAME = 'send_staff_invite';
 const ROLE_DESCRIPTIONS = {
@@ -25,18 +26,19 @@ export class InviteMailer implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.taskRunner.registerTask(SEND_TASK_NAME, (inviteId) => this.sendEmail(inviteId));
+    this.taskRunner.registerTask(SEND_TASK_NAME, (codeId, isLastAttempt) =>
+      this.sendEmail(codeId, isLastAttempt),
+    );
   }
 
-  enqueueEmail(client: DatabaseClient, inviteId: string): Promise<void> {
-    return enqueueTasks(client, SEND_TASK_NAME, [inviteId]);
+  enqueueEmail(client: DatabaseClient, codeId: string): Promise<void> {
+    return enqueueTasks(client, SEND_TASK_NAME, [codeId]);
   }
 
-  /** The task generates the code, so that the queue never stores it as plain text. */
-  private async sendEmail(inviteId: string): Promise<void> {
-    const code = generateInviteCode();
+  private async sendEmail(codeId: string, isLastAttempt: boolean): Promise<void> {
+    const code = deriveInviteCode(codeId, this.config.signingSecret);
     const codeHash = hashInviteCode(code, this.config.signingSecret);
-    const invite = await setInviteCodeHash(this.database, inviteId, codeHash);
+    const invite = await setInviteCodeHash(this.database, codeId, codeHash);
     if (!invite) {
       return;
     }
@@ -55,6 +57,19 @@ export class InviteMailer implements OnModuleInit {
       '',
       `The code works once, for ${INVITE_LIFETIME_DAYS} days. If you weren't expecting it, ignore this email.`,
     ];
-    await this.mailSender.send(invite.email, subject, lines.join('\n'));
+    try {
+      await this.mailSender.send(invite.email, subject, lines.join('\n'));
+    } catch (error) {
+      if (isLastAttempt) {
+        await this.storeSendStatus(invite, 'failed');
+      }
+      throw error;
+    }
+    await this.storeSendStatus(invite, 'sent');
+  }
+
+  private async storeSendStatus(invite: InviteRow, status: InviteRow['sendStatus']): Promise<void> {
+    await updateSendStatus(this.database, invite.codeId, status);
+    await publishChange(this.database, 'staff', invite.id, [invite.garageId]);
   }
 }

@@ -1,8 +1,8 @@
 import { expect, it } from 'vitest';
-import { generateInviteCode, hashInviteCode } from './invite-rules.js';
+import { deriveInviteCode, hashInviteCode } from './invite-rules.js';
 
-it('generates two groups of four unambiguous characters', () => {
-  expect(generateInviteCode()).toMatch(/^[A-HJKMNP-Z2-9]{4}-[A-HJKMNP-Z2-9]{4}$/);
+it('derives two groups of four unambiguous characters', () => {
+  expect(deriveInviteCode('code-id', 'secret')).toMatch(/^[A-HJKMNP-Z2-9]{4}-[A-HJKMNP-Z2-9]{4}$/);
 });
 
 it('ignores case, spaces and punctuation in the hash', () => {

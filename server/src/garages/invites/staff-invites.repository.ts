@@ -5,7 +5,11 @@ import type { StaffInvite, StaffInviteInput } from './staff-invites.schemas.js';
 export interface InviteRow extends StaffInvite {
   garageId: string;
   inviterName: string;
+  codeId: string;
 }
+
+/** A pending send task for the previous `code_id` then finds nothing. */
+const RESET_CODE_ASSIGNMENTS = 'code_id = DEFAULT, code_hash = NULL, send_status = DEFAULT';
 
 /** Replaces an expired invite. Returns undefined when the email has one that is still valid. */
 export function insertInvite(
@@ -18,7 +22,8 @@ export function insertInvite(
     `INSERT INTO staff_invites (garage_id, inviter_name, email, role, location_ids, expires_at)
      VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT (garage_id, email) DO UPDATE
-       SET inviter_name = $2, role = $4, location_ids = $5, expires_at = $6, code_hash = NULL
+       SET inviter_name = $2, role = $4, location_ids = $5, expires_at = $6,
+         ${RESET_CODE_ASSIGNMENTS}
        WHERE staff_invites.expires_at <= $7
      RETURNING *`,
     [
@@ -70,7 +75,7 @@ export function renewInvite(
   expiresAt: Date,
 ): Promise<InviteRow | undefined> {
   return client.queryOptionalRow(
-    `UPDATE staff_invites SET inviter_name = $2, expires_at = $3, code_hash = NULL
+    `UPDATE staff_invites SET inviter_name = $2, expires_at = $3, ${RESET_CODE_ASSIGNMENTS}
      WHERE id = $1
      RETURNING *`,
     [inviteId, inviterName, expiresAt],
@@ -79,15 +84,26 @@ export function renewInvite(
 
 export function setInviteCodeHash(
   client: DatabaseClient,
-  inviteId: string,
+  codeId: string,
   codeHash: string,
 ): Promise<(InviteRow & { garageName: string }) | undefined> {
   return client.queryOptionalRow(
     `UPDATE staff_invites SET code_hash = $2
-     WHERE id = $1
+     WHERE code_id = $1
      RETURNING *, (SELECT name FROM garages WHERE id = garage_id) AS garage_name`,
-    [inviteId, codeHash],
+    [codeId, codeHash],
   );
+}
+
+export async function updateSendStatus(
+  client: DatabaseClient,
+  codeId: string,
+  sendStatus: StaffInvite['sendStatus'],
+): Promise<void> {
+  await client.executeStatement('UPDATE staff_invites SET send_status = $2 WHERE code_id = $1', [
+    codeId,
+    sendStatus,
+  ]);
 }
 
 export function deleteInvite(

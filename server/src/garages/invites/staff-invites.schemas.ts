@@ -8,7 +8,12 @@ export const staffInviteInputSchema = staffAccessSchema
 export type StaffInviteInput = z.output<typeof staffInviteInputSchema>;
 
 export const staffInviteSchema = staffAccessSchema
-  .extend({ id: idSchema, email: z.string(), expiresAt: instantSchema })
+  .extend({
+    id: idSchema,
+    email: z.string(),
+    expiresAt: instantSchema,
+    sendStatus: z.enum(['pending', 'sent', 'failed']).describe('The status of the latest email'),
+  })
   .meta({ id: 'StaffInvite' });
 export type StaffInvite = z.output<typeof staffInviteSchema>;
 

@@ -154,7 +154,7 @@ export class StaffInvitesService {
   }
 
   private async dispatchInvite(client: DatabaseClient, invite: InviteRow): Promise<StaffInvite> {
-    await this.inviteMailer.enqueueEmail(client, invite.id);
+    await this.inviteMailer.enqueueEmail(client, invite.codeId);
     await publishChange(client, 'staff', invite.id, [invite.garageId]);
     return invite;
   }

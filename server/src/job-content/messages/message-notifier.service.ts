@@ -6,6 +6,7 @@ import { getJobParties } from '../../jobs/job-views.repository.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 import { formatJobReference } from '../../jobs/quotes/quote-rules.js';
 import { markMatchingNotificationsRead } from '../../notifications/inbox.repository.js';
+import { hasLatestSmsFailed } from '../../notifications/notifications.repository.js';
 import { Notifier } from '../../notifications/notifier.service.js';
 import { truncateText } from '../../notifications/push-rules.js';
 import { countUnreadStaffMessages } from './messages.repository.js';
@@ -36,11 +37,14 @@ export class MessageNotifier {
     });
   }
 
-  /** `message` is already stored. Only the first unread message causes an SMS. */
+  /** `message` is already stored. Unread messages share one SMS, unless that SMS failed. */
   async notifyCustomer(client: DatabaseClient, job: JobRow, message: ThreadMessage): Promise<void> {
     const { customerName, garageName, ownerUserId } = await getJobParties(client, job.id);
     const notification = { kind: NOTIFICATION_KIND, text: formatPreview(customerName, message) };
-    if ((await countUnreadStaffMessages(client, job.id)) === 1) {
+    const needsSms =
+      (await countUnreadStaffMessages(client, job.id)) === 1 ||
+      (await hasLatestSmsFailed(client, { kind: NOTIFICATION_KIND, refId: job.id }));
+    if (needsSms) {
       const smsText = `New message about ${formatJobReference(job)}.`;
       await this.jobNotifier.notifyCustomer(client, job, { ...notification, smsText });
     } else if (ownerUserId) {

@@ -24,8 +24,8 @@ export function setCodeHash(
   codeHash: string,
 ): Promise<{ phone: string } | undefined> {
   return client.queryOptionalRow(
-    'UPDATE phone_codes SET code_hash = $2 WHERE id = $1 RETURNING phone',
-    [codeId, codeHash],
+    'UPDATE phone_codes SET code_hash = $2 WHERE id = $1 AND expires_at > $3 RETURNING phone',
+    [codeId, codeHash, client.clock.getCurrentTime()],
   );
 }
 

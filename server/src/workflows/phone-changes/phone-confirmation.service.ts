@@ -7,12 +7,13 @@ import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { generateSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
+import { deriveSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { SmsSender } from '../../common/senders/senders.js';
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
 import { hashCode } from '../../common/tokens.js';
+import { SendGate } from '../../notifications/limits/send-gate.service.js';
 import { lockBookedSchedules } from './account-locks.repository.js';
 import {
   deletePhoneCode,
@@ -33,6 +34,7 @@ export class PhoneConfirmationService implements OnModuleInit {
     private readonly database: Database,
     private readonly clock: Clock,
     private readonly config: Config,
+    private readonly sendGate: SendGate,
     private readonly smsSender: SmsSender,
     private readonly taskRunner: TaskRunner,
     private readonly rateLimitsService: RateLimitsService,
@@ -47,6 +49,7 @@ export class PhoneConfirmationService implements OnModuleInit {
     const { phone } = await getUser(this.database, userId);
     await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_USER, userId, 'CODE_REQUEST_LIMIT');
     await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_PHONE, phone, 'CODE_REQUEST_LIMIT');
+    await this.sendGate.consumeCodeQuota(phone);
     const expiresAt = addMinutes(this.clock.getCurrentTime(), CODE_LIFETIME_MINUTES);
     await this.database.runTransaction({ userId }, async (client) => {
       const codeId = await replacePhoneCode(client, userId, phone, expiresAt);
@@ -74,9 +77,8 @@ export class PhoneConfirmationService implements OnModuleInit {
     });
   }
 
-  /** The task generates the code, so that the queue never stores it as plain text. */
   private async sendPhoneCode(codeId: string): Promise<void> {
-    const code = generateSixDigitCode();
+    const code = deriveSixDigitCode(codeId, this.config.signingSecret);
     const codeHash = hashCode(code, this.config.signingSecret);
     const phoneCode = await setCodeHash(this.database, codeId, codeHash);
     if (phoneCode) {

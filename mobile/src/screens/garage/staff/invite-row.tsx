@@ -3,15 +3,25 @@ import { type ReactElement, useState } from 'react';
 import type { StaffInvite } from '@/api/schema.generated';
 import { useResendStaffInvite, useRevokeStaffInvite } from '@/api/staff';
 import { Badge } from '@/components/ui/badge';
+import { Button } from '@/components/ui/button';
+import { Column, Row } from '@/components/ui/layout';
 import { ListRow } from '@/components/ui/list-row';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
+import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatAccess } from './staff-messages';
+
+const BADGE_BY_STATUS = {
+  pending: { label: 'Sending', color: colors.warning },
+  sent: { label: 'Sent', color: colors.success },
+  failed: { label: 'Not sent', color: colors.danger },
+  expired: { label: 'Expired', color: colors.danger },
+};
 
 export function InviteRow({ invite }: { invite: StaffInvite }): ReactElement {
   const { locations } = useCurrentGarage();
@@ -20,12 +30,13 @@ export function InviteRow({ invite }: { invite: StaffInvite }): ReactElement {
   const revokeInvite = useRevokeStaffInvite(invite.id);
   const requestConfirmation = useConfirmDialog();
   const [isMenuOpen, setIsMenuOpen] = useState(false);
-  const isValid = isAfter(invite.expiresAt, now);
-  const access = formatAccess(invite, locations);
+  const status = isAfter(invite.expiresAt, now) ? invite.sendStatus : 'expired';
+  const badge = BADGE_BY_STATUS[status];
+  const needsResend = status === 'failed' || status === 'expired';
 
   async function resendEmail(): Promise<void> {
     await resendInvite();
-    showSuccessToast('New code sent');
+    showSuccessToast('Sending a new code');
   }
 
   async function revokeIfConfirmed(): Promise<void> {
@@ -45,10 +56,22 @@ export function InviteRow({ invite }: { invite: StaffInvite }): ReactElement {
       <ListRow
         title={invite.email}
         subtitle={
-          isValid ? `${access}\nExpires in ${formatDistanceStrict(invite.expiresAt, now)}` : access
+          <Column gap="xs">
+            <Text variant="caption">{formatAccess(invite, locations)}</Text>
+            <Row isWrapping>
+              <Badge {...badge} />
+              {status === 'sent' && (
+                <Text variant="caption">
+                  Expires in {formatDistanceStrict(invite.expiresAt, now)}
+                </Text>
+              )}
+            </Row>
+          </Column>
         }
-        leading={<IconTile icon="envelope" color={isValid ? colors.warning : colors.textMuted} />}
-        trailing={isValid ? undefined : <Badge label="Expired" color={colors.danger} />}
+        leading={<IconTile icon="envelope" color={needsResend ? colors.danger : colors.warning} />}
+        control={
+          needsResend && <Button label="Resend" variant="tinted" isCompact onPress={resendEmail} />
+        }
         onPress={() => setIsMenuOpen(true)}
       />
       {isMenuOpen && (

@@ -22,7 +22,7 @@ export function InviteStaffScreen(): ReactElement {
     defaultValues: { email: '', role: 'mechanic', locationIds: location ? [location.id] : [] },
     onSubmit: createInvite,
     onSuccess() {
-      showSuccessToast('Invite sent');
+      showSuccessToast('Sending the invite');
       navigation.goBack();
     },
   });

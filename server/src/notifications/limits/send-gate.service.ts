@@ -1,0 +1,64 @@
+import { Injectable, Logger } from '@nestjs/common';
+import { minutesInDay } from 'date-fns/constants';
+import { Config } from '../../common/config.js';
+import { ApiError, FieldError, REDACTED } from '../../common/errors/api-error.js';
+import { RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
+import type { Delivery } from '../notifications.schemas.js';
+import { findDestinationRefusal } from './destination-rules.js';
+
+const SERVER_SUBJECT = 'server';
+
+/** Null permits the message. */
+type Refusal = Delivery['failureReason'];
+
+/** Decides whether an SMS or a garage's email may be sent. Call it outside a transaction. */
+@Injectable()
+export class SendGate {
+  private readonly logger = new Logger(SendGate.name);
+
+  constructor(
+    private readonly config: Config,
+    private readonly rateLimitsService: RateLimitsService,
+  ) {}
+
+  /** Every SMS passes this check. `phone` is in E.164. */
+  async findPhoneRefusal(phone: string): Promise<Refusal> {
+    return findDestinationRefusal(phone, this.config.sendLimits.allowedCountryCodes);
+  }
+
+  /** The garage is counted first, so that its excess cannot exhaust the server's quota. */
+  async consumeSmsQuota(garageId: string | null): Promise<Refusal> {
+    const { dailySmsLimit, sendLimits } = this.config;
+    if (garageId && !(await this.recordDailyHit('SMS', dailySmsLimit, garageId))) {
+      return 'daily_limit';
+    }
+    return this.consumeServerQuota('SMS', sendLimits.dailySmsCount);
+  }
+
+  consumeEmailQuota(): Promise<Refusal> {
+    return this.consumeServerQuota('emails', this.config.sendLimits.dailyEmailCount);
+  }
+
+  /** Throws unless a code may be sent to `phone`. Call it after the request's other limits. */
+  async consumeCodeQuota(phone: string): Promise<void> {
+    const refusal = await this.findPhoneRefusal(phone);
+    if (refusal) {
+      throw new FieldError('PHONE_NOT_SUPPORTED', 'phone', `${REDACTED} is refused: ${refusal}`);
+    }
+    const { dailyCodeCount } = this.config.sendLimits;
+    if (await this.consumeServerQuota('SMS codes', dailyCodeCount)) {
+      const message = `Limit exceeded: SERVER_DAILY_CODE_LIMIT ${dailyCodeCount}`;
+      this.logger.warn(message);
+      throw new ApiError('SERVER_CODE_LIMIT', message);
+    }
+  }
+
+  private async consumeServerQuota(name: string, maxHitCount: number): Promise<Refusal> {
+    return (await this.recordDailyHit(name, maxHitCount, SERVER_SUBJECT)) ? null : 'server_limit';
+  }
+
+  private recordDailyHit(name: string, maxHitCount: number, subject: string): Promise<boolean> {
+    const limit = { name, maxHitCount, windowMinutes: minutesInDay };
+    return this.rateLimitsService.recordHit(limit, subject);
+  }
+}

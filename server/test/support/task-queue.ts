@@ -1,0 +1,11 @@
+import { vi } from 'vitest';
+
+/** Waits until only future retries and `runningTaskCount` blocked tasks remain in the queue. */
+export async function waitForDueTasks({ database }, { runningTaskCount = 0 } = {}) {
+  const countDueTasks = () =>
+    database.executeStatement('SELECT FROM graphile_worker.jobs WHERE run_at <= now()');
+  await vi.waitUntil(async () => (await countDueTasks()) === runningTaskCount, {
+    timeout: 15_000,
+    interval: 20,
+  });
+}
