@@ -1,6 +1,7 @@
 const { createHash } = require('node:crypto');
 const { readdirSync, readFileSync } = require('node:fs');
 const { dirname, join } = require('node:path');
+const { addAppLinks } = require('./app-links');
 
 /** Hashes src/api, whose generated types and query hooks define the format of the stored cache. */
 function computeCacheVersion() {
@@ -14,11 +15,11 @@ function computeCacheVersion() {
   return hash.digest('hex');
 }
 
-/** Adds the build's cache version and Google Maps key to app.json. Only Android needs the key. */
+/** Adds the build's link host, cache version and Android's Google Maps key to app.json. */
 module.exports = ({ config }) => {
   const androidGoogleMapsApiKey = process.env.GOOGLE_MAPS_ANDROID_API_KEY;
   return {
-    ...config,
+    ...addAppLinks(config, process.env.WEB_APP_URL),
     plugins: [...config.plugins, ['react-native-maps', { androidGoogleMapsApiKey }]],
     extra: {
       ...config.extra,

@@ -31,6 +31,10 @@ export function clearLists(page) {
   );
 }
 
+export function closeGarageSignUp(page) {
+  return rewriteResponses(page, (key, value) => (key === 'isGarageSignUpOpen' ? false : value));
+}
+
 export function enlargeValues(page) {
   return rewriteResponses(page, (key, value) => {
     if (typeof value === 'string' && NAME_KEY_PATTERN.test(key)) {

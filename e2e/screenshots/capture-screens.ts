@@ -20,7 +20,7 @@ const test = baseTest.extend({
 
 for (const screen of SCREENS) {
   test(`${screen.name}.default`, async ({ driver }) => {
-    await driver.openScreen(screen);
+    await driver.openScreen(screen, screen.overrideApi);
     await driver.captureState('default');
     for (const viewportName of ['narrow', ...(screen.viewports ?? [])]) {
       await driver.captureViewport(viewportName);

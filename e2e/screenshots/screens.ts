@@ -1,3 +1,5 @@
+import { closeGarageSignUp } from './api-overrides';
+
 interface Screen {
   /** global-setup.ts provides the value of each `:parameter`. */
   path: string;
@@ -12,6 +14,8 @@ interface Screen {
   hasEmptyState?: boolean;
   /** Keys of `VIEWPORTS` to capture in addition to `phone` and `narrow`. */
   viewports?: string[];
+  /** A function of api-overrides.ts for the default state. */
+  overrideApi?: typeof closeGarageSignUp;
   expectedConsolePattern?: RegExp;
 }
 
@@ -131,6 +135,7 @@ export const SCREENS = [
     staff: { path: '/staff', ...DETAIL },
     'invite-staff': { path: '/staff/invite' },
     'staff-member': { path: '/staff/:staffId', ...DETAIL },
+    'join-garage': { path: '/setup', account: 'userWithoutGarage', overrideApi: closeGarageSignUp },
     setup: { path: '/setup', account: 'userWithoutGarage', viewports: ['tall'] },
   }),
   ...defineArea('import', 'admin', {
@@ -203,6 +208,7 @@ export const SCREENS = [
   }),
   ...defineArea('auth', null, {
     welcome: { path: '/welcome' },
+    'welcome-invite-only': { path: '/welcome', overrideApi: closeGarageSignUp },
     'sign-in': { path: '/sign-in' },
     'sign-up': { path: '/sign-up' },
     'sign-up-owner': { path: '/welcome', taps: [/I own a vehicle/] },

@@ -18,3 +18,6 @@ for (const { fileName, size, markSize, background } of ICONS) {
     .composite([{ input: mark }])
     .toFile(`assets/${fileName}`);
 }
+
+// Android tints a themed icon, and uses only its alpha channel.
+await sharp('assets/adaptive-icon.png').linear(0, 255).toFile('assets/monochrome-icon.png');

@@ -15,7 +15,7 @@ type DerivedResource =
   | 'slot';
 
 /** Resources that no live event invalidates. */
-type StaticResource = 'change' | 'locality' | 'payment_preview' | 'time_zone';
+type StaticResource = 'change' | 'locality' | 'payment_preview' | 'server_settings' | 'time_zone';
 
 /** The resources that are invalidated together with each live resource. */
 const DERIVED_RESOURCES: Partial<Record<LiveResource, (DerivedResource | LiveResource)[]>> = {

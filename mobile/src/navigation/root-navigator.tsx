@@ -8,12 +8,14 @@ import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { createURL } from 'expo-linking';
 import { type ReactElement, useEffect } from 'react';
 import { Dimensions } from 'react-native';
+import { useServerSettings } from '@/api/server-settings';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
 import { breakpoints, colors } from '@/constants/theme';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { joinDetails } from '@/lib/text';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
+import { JoinGarageScreen } from '@/screens/garage/setup/join-garage-screen';
 import { GARAGE_TAB_PATHS, GarageTabs } from './garage-tabs';
 import { OWNER_TAB_PATHS, OwnerTabs } from './owner-tabs';
 import { createRecordRouter } from './record-router';
@@ -45,7 +47,8 @@ import { SideMenuLayout } from './side-menu/side-menu-layout';
 /** Handles push as the tabs do, because an account without a garage can own vehicles. */
 function GarageSetupRoute(): ReactElement {
   usePushNotifications();
-  return <GarageSetupScreen />;
+  const { isGarageSignUpOpen } = useServerSettings();
+  return isGarageSignUpOpen ? <GarageSetupScreen /> : <JoinGarageScreen />;
 }
 
 /** The tab navigators render their own side menu, and a public page has none. */
@@ -161,7 +164,8 @@ export function RootNavigator({ isLaunchUrlHandled, onReady }: RootNavigatorProp
       ref={navigationRef}
       theme={NAVIGATION_THEME}
       linking={{
-        prefixes: [createURL('/')],
+        // The native configuration restricts https links to the host of WEB_APP_URL.
+        prefixes: [createURL('/'), 'https://*'],
         config: { initialRouteName },
         getInitialURL: isLaunchUrlHandled ? () => null : undefined,
       }}

@@ -1,11 +1,14 @@
 import { useNavigation } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import { useUpdateProfile } from '@/api/profile';
+import { useServerSettings } from '@/api/server-settings';
 import { ConfirmPhonePrompt } from '@/components/account/confirm-phone-prompt';
 import { SignOutButton } from '@/components/account/sign-out-button';
 import { JoinGarageRow } from '@/components/staff/join-garage-row';
 import { LeaveGarageRow } from '@/components/staff/leave-garage-row';
 import { ListCard } from '@/components/ui/card';
+import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -24,6 +27,7 @@ export function ProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const user = useCurrentUser();
   const updateProfile = useUpdateProfile();
+  const { privacyPolicyUrl, isGarageSignUpOpen } = useServerSettings();
   const editButton = (
     <IconButton
       icon="edit-2"
@@ -57,7 +61,7 @@ export function ProfileScreen(): ReactElement {
               leading={<IconTile icon="key" />}
               onPress={() => navigation.navigate('ChangePassword')}
             />
-            {user.role === 'owner' && !user.staff && (
+            {isGarageSignUpOpen && user.role === 'owner' && !user.staff && (
               <ListRow
                 title="Set up a garage"
                 subtitle="Run your workshop from this account"
@@ -66,6 +70,14 @@ export function ProfileScreen(): ReactElement {
               />
             )}
             {user.staff ? <LeaveGarageRow /> : <JoinGarageRow />}
+            {privacyPolicyUrl && (
+              <ListRow
+                title="Privacy policy"
+                leading={<IconTile icon="shield-halved" />}
+                trailing={<Icon name="external-link" color={colors.textMuted} />}
+                onPress={() => openURL(privacyPolicyUrl)}
+              />
+            )}
             <ListRow
               title="Delete account"
               leading={<IconTile icon="trash-can" color={colors.danger} />}

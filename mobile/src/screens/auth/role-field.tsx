@@ -9,14 +9,15 @@ import { IconTile } from '@/components/ui/tiles';
 import { Touchable } from '@/components/ui/touchable';
 import { Icon } from '@/components/ui/icon';
 import { colors, radii, spacing } from '@/constants/theme';
-import { ROLE_OPTIONS } from './role-options';
+import { useRoleOptions } from './use-role-options';
 
 export function RoleField(): ReactElement {
   const { field, fieldState } = useController<SignUpInput>({ name: 'role' });
+  const roleOptions = useRoleOptions();
   return (
     <Column gap="xs">
       <Row role="radiogroup" aria-label="Account type" align="stretch">
-        {ROLE_OPTIONS.map(({ role, icon, title, description }) => {
+        {roleOptions.map(({ role, icon, title, description }) => {
           const isSelected = role === field.value;
           const color = isSelected ? colors.accent : colors.textMuted;
           return (

@@ -1,8 +1,10 @@
 import type { StaticScreenProps } from '@react-navigation/native';
+import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useSignUp } from '@/api/auth';
 import type { SignUpInput } from '@/api/schema.generated';
+import { useServerSettings } from '@/api/server-settings';
 import { NewPasswordField } from '@/components/account/new-password-field';
 import { newPasswordSchema } from '@/components/account/password-schemas';
 import { FormScreen } from '@/components/form/form-screen';
@@ -10,6 +12,7 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { createPhoneSchema, emailSchema, shortTextSchema } from '@/lib/field-schemas';
 import { getDeviceCountryCode } from '@/lib/locale';
+import { AuthFooter } from './auth-footer';
 import { RoleField } from './role-field';
 
 const signUpSchema = yup.object({
@@ -24,6 +27,7 @@ export function SignUpScreen({
   route,
 }: StaticScreenProps<Pick<SignUpInput, 'role'> | undefined>): ReactElement {
   const signUp = useSignUp();
+  const { privacyPolicyUrl } = useServerSettings();
   const form = useAppForm({
     schema: signUpSchema,
     defaultValues: { role: route.params?.role, name: '', phone: '', email: '', password: '' },
@@ -49,6 +53,13 @@ export function SignUpScreen({
         label="Password"
         onSubmitEditing={form.submitForm}
       />
+      {privacyPolicyUrl && (
+        <AuthFooter
+          question="How are my details used?"
+          label="Privacy policy"
+          onPress={() => openURL(privacyPolicyUrl)}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -11,10 +11,11 @@ import { IconTile } from '@/components/ui/tiles';
 import { BayScene } from '@/components/vehicles/bay-scene';
 import { colors, maxFontScales, spacing } from '@/constants/theme';
 import { AuthFooter } from './auth-footer';
-import { ROLE_OPTIONS } from './role-options';
+import { useRoleOptions } from './use-role-options';
 
 export function WelcomeScreen(): ReactElement {
   const navigation = useNavigation();
+  const roleOptions = useRoleOptions();
   return (
     <Screen header={<SafeAreaView edges={['top']} />}>
       <ScrollView contentContainerStyle={styles.content}>
@@ -32,7 +33,7 @@ export function WelcomeScreen(): ReactElement {
             <Text color={colors.textMuted}>Welcome to Baylight.</Text>
           </Column>
           <Column gap="sm">
-            {ROLE_OPTIONS.map(({ role, icon, color, title, description }) => (
+            {roleOptions.map(({ role, icon, color, title, description }) => (
               <ListCard key={role}>
                 <ListRow
                   title={title}

@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { useDirectoryLocation } from '@/api/directory';
 import type { DirectoryLocation } from '@/api/schema.generated';
 import { CallIconButton } from '@/components/customer-job/contact-buttons';
@@ -12,11 +12,13 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { colors, maxFontScales } from '@/constants/theme';
-import { useSession } from '@/context/app-runtime';
+import { UserContext } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
+import { NewBookingScreen } from '../owner/bookings/new-booking-screen';
 import { getOpeningStatus } from '../owner/garages/opening-status';
 import { isLinkError } from '../tracking/link-error-screen';
+import { useIsRootPage } from '../tracking/use-is-root-page';
 import { usePageTitle } from '../tracking/use-page-title';
 import { BookingSteps } from './booking-steps';
 
@@ -44,22 +46,26 @@ function LocationCaption({ location }: { location: DirectoryLocation }): ReactEl
   );
 }
 
-/** A location's public page, which needs no session. */
+/** A location's public page, which needs no session. A signed-in owner books with their account. */
 export function BookingPageScreen({
   route,
 }: StaticScreenProps<{ locationId: string }>): ReactElement {
-  const session = useSession();
+  const isRootPage = useIsRootPage();
+  const user = use(UserContext);
   const query = useDirectoryLocation(route.params.locationId);
   const hasLinkError = isLinkError(query.error);
   const location = hasLinkError ? undefined : query.data;
   usePageTitle(joinDetails('Book a visit', location?.garageName));
+  if (location && user && !user.staff) {
+    return <NewBookingScreen route={{ params: { locationId: location.id } }} />;
+  }
   const header = (
     <ScreenHeader
       title={location?.garageName ?? 'Book a visit'}
       subtitle={location && <LocationCaption location={location} />}
       leading={location && <GarageLogo name={location.garageName} logo={location.logo} />}
       actions={location && <CallIconButton phone={location.phone} />}
-      isRoot={!session}
+      isRoot={isRootPage}
     />
   );
   return (

@@ -12,7 +12,6 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { useSession } from '@/context/app-runtime';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
 import {
@@ -24,6 +23,7 @@ import { BookingSummary } from '../owner/bookings/booking-summary';
 import { CancelBookingButton } from '../owner/bookings/cancel-booking-button';
 import { DirectionsButton } from '../owner/garages/directions-button';
 import { isLinkError, LinkErrorScreen } from '../tracking/link-error-screen';
+import { useIsRootPage } from '../tracking/use-is-root-page';
 import { usePageTitle } from '../tracking/use-page-title';
 
 function GuestActionBar({ booking }: { booking: GuestBooking }): ReactElement | null {
@@ -52,7 +52,7 @@ function GuestActionBar({ booking }: { booking: GuestBooking }): ReactElement | 
 /** The page of the link in a guest's SMS. */
 export function GuestBookingScreen({ route }: StaticScreenProps<{ token: string }>): ReactElement {
   const { token } = route.params;
-  const session = useSession();
+  const isRootPage = useIsRootPage();
   const now = useCurrentTime();
   const query = useGuestBooking(token);
   const cancelBooking = useCancelGuestBooking(token);
@@ -65,7 +65,7 @@ export function GuestBookingScreen({ route }: StaticScreenProps<{ token: string 
       title={query.data?.garageName ?? 'Your booking'}
       subtitle={query.data && `Booking for ${query.data.name}`}
       actions={query.data && <CallIconButton phone={query.data.locationPhone} />}
-      isRoot={!session}
+      isRoot={isRootPage}
     />
   );
   return (

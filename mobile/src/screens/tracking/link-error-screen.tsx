@@ -6,7 +6,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { StateMessage } from '@/components/ui/state-message';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
-import { useSession } from '@/context/app-runtime';
+import { useIsRootPage } from './use-is-root-page';
 
 /** True when the server rejected a token as expired, unknown or malformed. */
 export function isLinkError(error: unknown): boolean {
@@ -25,7 +25,7 @@ export function LinkErrorScreen({
   sender,
   title = 'Repair progress',
 }: LinkErrorScreenProps): ReactElement {
-  const session = useSession();
+  const isRootPage = useIsRootPage();
   const messages = hasErrorCode(error, 'TRACKING_LINK_EXPIRED')
     ? {
         title: 'This link has expired',
@@ -36,7 +36,7 @@ export function LinkErrorScreen({
         message: `It may be incomplete, or have been replaced. Ask ${sender} for a new one.`,
       };
   return (
-    <Screen header={<ScreenHeader title={title} isRoot={!session} />}>
+    <Screen header={<ScreenHeader title={title} isRoot={isRootPage} />}>
       <ScrollContent>
         <StateMessage drawing={<VehicleDrawing width={200} />} {...messages} />
         <GuestFooter />

@@ -11,14 +11,14 @@ import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
-import { useSession } from '@/context/app-runtime';
 import { formatVehicleName } from '@/lib/vehicles';
 import { isLinkError, LinkErrorScreen } from './link-error-screen';
+import { useIsRootPage } from './use-is-root-page';
 import { usePageTitle } from './use-page-title';
 
 export function SharedJobScreen({ route }: StaticScreenProps<{ token: string }>): ReactElement {
   const { token } = route.params;
-  const session = useSession();
+  const isRootPage = useIsRootPage();
   const query = useSharedJob(token);
   const isLive = useLiveUpdates('shareToken', token);
   const hasLinkError = isLinkError(query.error);
@@ -28,7 +28,9 @@ export function SharedJobScreen({ route }: StaticScreenProps<{ token: string }>)
   if (hasLinkError) {
     return <LinkErrorScreen error={query.error} sender="the vehicle’s owner" />;
   }
-  const header = <ScreenHeader title={title} subtitle={query.data?.garageName} isRoot={!session} />;
+  const header = (
+    <ScreenHeader title={title} subtitle={query.data?.garageName} isRoot={isRootPage} />
+  );
   return (
     <Screen header={header}>
       <QueryState query={query} shape="scene">

@@ -10,15 +10,15 @@ import { CustomerQuoteView } from '@/components/quotes/customer-quote-view';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
-import { useSession } from '@/context/app-runtime';
 import { joinDetails } from '@/lib/text';
 import { isLinkError, LinkErrorScreen } from './link-error-screen';
+import { useIsRootPage } from './use-is-root-page';
 import { usePageTitle } from './use-page-title';
 
 export function TrackingScreen({ route }: StaticScreenProps<{ token: string }>): ReactElement {
   const { token } = route.params;
   const navigation = useNavigation();
-  const session = useSession();
+  const isRootPage = useIsRootPage();
   const query = useCustomerJob({ token });
   const isLive = useLiveUpdates('trackingToken', token);
   const hasLinkError = isLinkError(query.error);
@@ -43,7 +43,7 @@ export function TrackingScreen({ route }: StaticScreenProps<{ token: string }>):
           </>
         )
       }
-      isRoot={!session}
+      isRoot={isRootPage}
     />
   );
   return (
