@@ -1,6 +1,7 @@
 import type { PushGateway, PushListener } from '@/platform/app-services';
 
 export class FakePushGateway implements PushGateway {
+  badgeCount = 0;
   private readonly listeners = new Set<PushListener>();
   private pendingRefId: string | null = null;
 
@@ -17,6 +18,10 @@ export class FakePushGateway implements PushGateway {
       this.simulateTap(this.pendingRefId);
     }
     return () => this.listeners.delete(listener);
+  }
+
+  setBadgeCount(count: number): void {
+    this.badgeCount = count;
   }
 
   simulateTap(refId: string): void {

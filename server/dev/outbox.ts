@@ -1,6 +1,6 @@
 import { EventEmitter } from 'node:events';
 import type { AppDependencies } from '../src/common/common.module.js';
-import type { MailOptions } from '../src/common/senders/senders.js';
+import type { MailOptions, PushPlatform } from '../src/common/senders/senders.js';
 
 export interface OutboxMessage extends MailOptions {
   channel: 'sms' | 'push' | 'email';
@@ -9,6 +9,8 @@ export interface OutboxMessage extends MailOptions {
   text: string;
   messageId?: string;
   refId?: string;
+  platform?: PushPlatform;
+  badge?: number;
 }
 
 /** Records SMS, push and email messages in memory in place of sending them. */
@@ -21,8 +23,14 @@ export class Outbox extends EventEmitter<{ message: [OutboxMessage] }> {
         this.recordMessage({ channel: 'sms', recipient, text, messageId }),
     },
     pushSender: {
-      send: (recipient, title, text, refId) =>
-        this.recordMessage({ channel: 'push', recipient, title, text, refId }),
+      send: ({ id, token, body, ...fields }) =>
+        this.recordMessage({
+          channel: 'push',
+          recipient: token,
+          text: body,
+          messageId: id,
+          ...fields,
+        }),
     },
     mailSender: {
       send: (recipient, title, text, options) =>

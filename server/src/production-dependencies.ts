@@ -4,8 +4,7 @@ import { type Environment, SESSION_IDLE_TIMEOUT_DAYS } from './common/config.js'
 import { getMediaBucket } from './common/media/media-environment.js';
 import { getMetricsAddress } from './common/metrics/metrics-environment.js';
 import { createSendLimits } from './common/send-limits.js';
-import { HttpPushSender, HttpSmsSender } from './common/senders/http-senders.js';
-import { SmtpMailSender } from './common/senders/smtp-mail-sender.js';
+import { createSenders } from './common/senders/create-senders.js';
 
 export function createProductionDependencies(environment: Environment): AppDependencies {
   return {
@@ -29,14 +28,6 @@ export function createProductionDependencies(environment: Environment): AppDepen
       logLevel: environment.LOG_LEVEL,
     },
     clock: systemClock,
-    smsSender: new HttpSmsSender({
-      url: environment.SMS_GATEWAY_URL,
-      bearerToken: environment.SMS_GATEWAY_TOKEN,
-    }),
-    pushSender: new HttpPushSender({
-      url: environment.PUSH_GATEWAY_URL,
-      bearerToken: environment.PUSH_GATEWAY_TOKEN,
-    }),
-    mailSender: new SmtpMailSender(environment.SMTP_URL, environment.MAIL_FROM),
+    ...createSenders(environment),
   };
 }

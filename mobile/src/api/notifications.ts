@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { useAppRuntime } from '@/context/app-runtime';
 import { readData } from './client';
 import { createListKey } from './query-keys';
@@ -47,7 +48,8 @@ export function usePushRegistration(enabled: boolean): ApiQuery<boolean> {
     async queryFn() {
       const pushToken = await services.pushGateway.register();
       if (pushToken) {
-        await readData(api.PUT('/me/push-token', { body: { pushToken } }));
+        const platform = Platform.select({ ios: 'ios', android: 'android' } as const);
+        await readData(api.PUT('/me/push-token', { body: { pushToken, platform } }));
       }
       return pushToken !== null;
     },

@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent } from 'react';
 import { useFindLatestNotification, usePushRegistration } from '@/api/notifications';
 import { useAppRuntime } from '@/context/app-runtime';
+import { useIconBadge } from './use-icon-badge';
 import { useOpenNotification } from './use-open-notification';
 import { usePreferences } from './use-preferences';
 
@@ -13,6 +14,7 @@ export function usePushNotifications(): void {
   const findLatestNotification = useFindLatestNotification();
   const openNotification = useOpenNotification();
   usePushRegistration(isPushRequested);
+  useIconBadge();
 
   // A push carries only `refId`. The stored notification's `refType` selects the screen.
   const handleTap = useEffectEvent(async (refId: string) => {

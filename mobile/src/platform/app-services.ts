@@ -7,6 +7,8 @@ export interface PushGateway {
   register(): Promise<string | null>;
   /** Reports each push that the user taps, starting with the last one that no listener received. */
   onReceive(listener: PushListener): () => void;
+  /** Sets the number on the app icon. */
+  setBadgeCount(count: number): void;
 }
 
 export interface TokenStorage {

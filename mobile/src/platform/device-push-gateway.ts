@@ -53,7 +53,16 @@ function addTapListener(listener: PushListener): () => void {
   return () => subscription.remove();
 }
 
+function setBadgeCount(count: number): void {
+  // Android derives its badge from the notification tray, and a count of 0 would clear the tray.
+  if (Platform.OS === 'ios') {
+    // The call can reject without the badge permission, and then the icon has no badge to update.
+    Notifications.setBadgeCountAsync(count).catch(() => undefined);
+  }
+}
+
 export const devicePushGateway: PushGateway = {
   register: registerDevice,
   onReceive: addTapListener,
+  setBadgeCount,
 };

@@ -4,4 +4,5 @@ import type { PushGateway } from './app-services';
 export const devicePushGateway: PushGateway = {
   register: async () => null,
   onReceive: () => () => undefined,
+  setBadgeCount: () => undefined,
 };

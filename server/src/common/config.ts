@@ -7,6 +7,7 @@ import {
 } from './media/media-environment.js';
 import { type MetricsAddress, metricsEnvironmentSchema } from './metrics/metrics-environment.js';
 import { type SendLimits, sendLimitsEnvironmentSchema } from './send-limits.js';
+import { type SenderEnvironment, senderEnvironmentSchema } from './senders/sender-environment.js';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
@@ -23,12 +24,6 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   ...mediaEnvironmentSchema.shape,
   ...metricsEnvironmentSchema.shape,
   SIGNING_SECRET: z.string().min(32),
-  SMTP_URL: z.url({ protocol: /^smtps?$/ }),
-  MAIL_FROM: z.string().includes('@'),
-  SMS_GATEWAY_URL: httpUrlSchema,
-  SMS_GATEWAY_TOKEN: z.string().optional(),
-  PUSH_GATEWAY_URL: httpUrlSchema,
-  PUSH_GATEWAY_TOKEN: z.string().optional(),
   DAILY_SMS_LIMIT: z.coerce.number().int().positive().default(2000),
   ...sendLimitsEnvironmentSchema.shape,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
@@ -40,7 +35,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   GARAGE_SIGN_UP: z.enum(['open', 'closed']).default('open'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
 });
-export type Environment = z.output<typeof environmentSchema>;
+export type Environment = z.output<typeof environmentSchema> & SenderEnvironment;
 
 /** The settings that the application reads. An abstract class, so that it is an injection token. */
 export abstract class Config {
@@ -76,9 +71,16 @@ function parseVariables<Output>(schema: z.ZodType<Output>, variables: NodeJS.Pro
 }
 
 export function parseEnvironment(variables: NodeJS.ProcessEnv): Environment {
-  return parseVariables(environmentSchema.superRefine(checkMediaVariables), variables);
+  return parseVariables(
+    environmentSchema.superRefine(checkMediaVariables).and(senderEnvironmentSchema),
+    variables,
+  );
 }
 
 export function parseDatabaseUrl(variables: NodeJS.ProcessEnv): string {
   return parseVariables(databaseEnvironmentSchema, variables).DATABASE_URL;
+}
+
+export function parseSenderEnvironment(variables: NodeJS.ProcessEnv): SenderEnvironment {
+  return parseVariables(senderEnvironmentSchema, variables);
 }

@@ -6,7 +6,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
-import { MailSender, PushSender, SmsSender } from '../common/senders/senders.js';
+import { MailSender, SmsSender } from '../common/senders/senders.js';
 import { MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/retry-rules.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { enqueueStalledTasks, enqueueTasks } from '../common/tasks/tasks.repository.js';
@@ -27,11 +27,7 @@ import {
 } from './delivery-order.repository.js';
 import { SendGate } from './limits/send-gate.service.js';
 import type { Delivery } from './notifications.schemas.js';
-import {
-  MAX_PUSH_TEXT_CODE_POINTS,
-  MAX_PUSH_TITLE_CODE_POINTS,
-  truncateText,
-} from './push-rules.js';
+import { PushDeliveryService } from './push-delivery.service.js';
 import { deleteUnsentEmail, getMailOptions } from './unsent-emails.repository.js';
 
 const STALL_TIMEOUT_MINUTES = 1;
@@ -47,7 +43,7 @@ export class NotificationDispatcher implements OnModuleInit {
     private readonly taskRunner: TaskRunner,
     private readonly sendGate: SendGate,
     private readonly smsSender: SmsSender,
-    private readonly pushSender: PushSender,
+    private readonly pushDeliveryService: PushDeliveryService,
     private readonly mailSender: MailSender,
   ) {}
 
@@ -165,9 +161,7 @@ export class NotificationDispatcher implements OnModuleInit {
       const options = await getMailOptions(this.database, attempt.id);
       await this.mailSender.send(attempt.destination, attempt.title, attempt.text, options);
     } else {
-      const title = truncateText(attempt.title, MAX_PUSH_TITLE_CODE_POINTS);
-      const text = truncateText(attempt.text, MAX_PUSH_TEXT_CODE_POINTS);
-      await this.pushSender.send(attempt.destination, title, text, attempt.refId);
+      await this.pushDeliveryService.sendPush(attempt);
     }
   }
 

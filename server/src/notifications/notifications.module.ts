@@ -4,10 +4,11 @@ import { InboxController } from './inbox.controller.js';
 import { InboxService } from './inbox.service.js';
 import { SendGate } from './limits/send-gate.service.js';
 import { Notifier } from './notifier.service.js';
+import { PushDeliveryService } from './push-delivery.service.js';
 
 @Module({
   controllers: [InboxController],
-  providers: [NotificationDispatcher, InboxService, Notifier, SendGate],
+  providers: [NotificationDispatcher, InboxService, Notifier, PushDeliveryService, SendGate],
   exports: [NotificationDispatcher, Notifier, SendGate],
 })
 export class NotificationsModule {}

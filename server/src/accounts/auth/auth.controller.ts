@@ -52,6 +52,6 @@ export class AuthController {
     @CurrentSession() session: Session,
     @Body({ schema: pushTokenInputSchema }) input: PushTokenInput,
   ): Promise<void> {
-    return this.authService.registerPushToken(session, input.pushToken);
+    return this.authService.registerPushToken(session, input);
   }
 }

@@ -5,6 +5,7 @@ import {
   nameSchema,
   phoneInputSchema,
 } from '../../common/schemas.js';
+import { PUSH_PLATFORMS } from '../../common/senders/senders.js';
 import { userSchema } from '../users/users.schemas.js';
 
 export const currentPasswordSchema = z.string().min(1).max(200);
@@ -26,7 +27,13 @@ export const signInInputSchema = z
   .meta({ id: 'SignInInput' });
 export type SignInInput = z.output<typeof signInInputSchema>;
 
-export const pushTokenInputSchema = z.object({ pushToken: createTextSchema(512).min(1) });
+export const pushTokenInputSchema = z.object({
+  pushToken: createTextSchema(512).min(1),
+  platform: z
+    .enum(PUSH_PLATFORMS)
+    .optional()
+    .describe('Inferred from the format of pushToken when omitted.'),
+});
 export type PushTokenInput = z.output<typeof pushTokenInputSchema>;
 
 export const authResultSchema = z

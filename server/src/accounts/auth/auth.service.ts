@@ -18,7 +18,7 @@ import {
   type UserCredentials,
 } from '../users/credentials.repository.js';
 import { getUser, insertUser } from '../users/users.repository.js';
-import type { AuthResult, SignInInput, SignUpInput } from './auth.schemas.js';
+import type { AuthResult, PushTokenInput, SignInInput, SignUpInput } from './auth.schemas.js';
 import {
   assignPushToken,
   deleteSession,
@@ -128,9 +128,9 @@ export class AuthService {
     });
   }
 
-  registerPushToken(session: Session, pushToken: string): Promise<void> {
+  registerPushToken(session: Session, { pushToken, platform }: PushTokenInput): Promise<void> {
     return this.database.runTransaction(session, (client) =>
-      assignPushToken(client, session.id, pushToken),
+      assignPushToken(client, session.id, pushToken, platform),
     );
   }
 

@@ -1,6 +1,7 @@
 import type { Session } from '../../common/access/session.js';
 import { STAFF_JSON } from '../../common/access/staff-scopes.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import type { PushPlatform } from '../../common/senders/senders.js';
 
 interface SessionRow extends Session {
   lastUsedAt: string;
@@ -74,17 +75,35 @@ export async function deleteUserSessions(
   return sessions.map((session) => session.id);
 }
 
+export function findSessionByPushToken(
+  client: DatabaseClient,
+  pushToken: string,
+): Promise<(Session & { pushPlatform: PushPlatform | null }) | undefined> {
+  return client.queryOptionalRow(
+    `SELECT id, user_id, push_platform,
+       (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = sessions.user_id) AS staff
+     FROM sessions
+     WHERE push_token = $1`,
+    [pushToken],
+  );
+}
+
+export async function deletePushToken(client: DatabaseClient, pushToken: string): Promise<void> {
+  await client.executeStatement('UPDATE sessions SET push_token = NULL WHERE push_token = $1', [
+    pushToken,
+  ]);
+}
+
 /** A device receives the pushes of its latest session only. */
 export async function assignPushToken(
   client: DatabaseClient,
   sessionId: string,
   pushToken: string,
+  platform: PushPlatform | undefined,
 ): Promise<void> {
-  await client.executeStatement('UPDATE sessions SET push_token = NULL WHERE push_token = $1', [
-    pushToken,
-  ]);
-  await client.executeStatement('UPDATE sessions SET push_token = $2 WHERE id = $1', [
-    sessionId,
-    pushToken,
-  ]);
+  await deletePushToken(client, pushToken);
+  await client.executeStatement(
+    'UPDATE sessions SET push_token = $2, push_platform = $3 WHERE id = $1',
+    [sessionId, pushToken, platform],
+  );
 }

@@ -1,42 +1,47 @@
-import type { PushSender, SmsSender } from './senders.js';
+import { assertAccepted, type Gateway, sendRequest } from './http-gateway.js';
+import { InvalidPushTokenError } from './send-error.js';
+import type { PushMessage, PushPlatform, PushSender, SmsSender } from './senders.js';
+import { renderTemplate, type Template } from './template-rules.js';
 
-const DEFAULT_TIMEOUT_MS = 10_000;
+const HTTP_STATUS_GONE = 410;
 
-interface Gateway {
-  url: string;
-  bearerToken?: string;
-  timeoutMs?: number;
+interface SmsGateway extends Gateway {
+  template: Template;
+  /** The response status for a `messageId` that the gateway accepted in an earlier attempt. */
+  duplicateStatus?: number;
 }
 
-async function postJson(gateway: Gateway, payload: Record<string, string>): Promise<void> {
-  const response = await fetch(gateway.url, {
-    method: 'POST',
-    headers: {
-      'Content-Type': 'application/json',
-      ...(gateway.bearerToken && { Authorization: `Bearer ${gateway.bearerToken}` }),
-    },
-    body: JSON.stringify(payload),
-    redirect: 'error',
-    signal: AbortSignal.timeout(gateway.timeoutMs ?? DEFAULT_TIMEOUT_MS),
-  });
-  await response.body?.cancel();
-  if (!response.ok) {
-    throw new Error(`Gateway responded with status ${response.status}`);
-  }
+interface PushGateway extends Gateway {
+  templates: Record<PushPlatform, Template>;
+  /** Matches the body of a response that rejects the token permanently. */
+  invalidTokenPattern?: RegExp;
 }
 
 export class HttpSmsSender implements SmsSender {
-  constructor(private readonly gateway: Gateway) {}
+  constructor(private readonly gateway: SmsGateway) {}
 
-  send(recipientPhone: string, text: string): Promise<void> {
-    return postJson(this.gateway, { recipientPhone, text });
+  async send(recipientPhone: string, text: string, messageId: string): Promise<void> {
+    const payload = renderTemplate(this.gateway.template, { recipientPhone, text, id: messageId });
+    const response = await sendRequest(this.gateway, payload);
+    if (response.status !== this.gateway.duplicateStatus) {
+      assertAccepted(this.gateway, response);
+    }
   }
 }
 
 export class HttpPushSender implements PushSender {
-  constructor(private readonly gateway: Gateway) {}
+  constructor(private readonly gateway: PushGateway) {}
 
-  send(token: string, title: string, body: string, refId: string): Promise<void> {
-    return postJson(this.gateway, { token, title, body, refId });
+  async send(message: PushMessage): Promise<void> {
+    const payload = renderTemplate(this.gateway.templates[message.platform], { ...message });
+    const response = await sendRequest(this.gateway, payload);
+    const { status, text } = response;
+    if (status === HTTP_STATUS_GONE || this.gateway.invalidTokenPattern?.test(text)) {
+      throw new InvalidPushTokenError(
+        `Gateway rejected the push token with status ${status}`,
+        text,
+      );
+    }
+    assertAccepted(this.gateway, response);
   }
 }
