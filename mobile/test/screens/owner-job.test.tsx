@@ -86,6 +86,15 @@ it('opens the job from a tapped push', async () => {
   await waitUntilVisible('JC-000001 · Northside Auto');
 });
 
+it('sets the icon badge to the unread count', async () => {
+  const { body } = await owner.get('/me/notifications/unread-count').expect(200);
+
+  const { services } = await renderApp({ account: owner });
+
+  await waitFor(() => expect(services.pushGateway.badgeCount).toBeGreaterThan(0));
+  expect(services.pushGateway.badgeCount).toBe(body.unreadCount);
+});
+
 it('suggests SMS when push permission is denied', async () => {
   await renderApp({ account: owner, pushGateway: new FakePushGateway(null) });
 
