@@ -1,6 +1,7 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subHours } from 'date-fns';
+import pLimit from 'p-limit';
 import { SYSTEM_ACTOR } from '../access/actor.js';
 import { Clock } from '../clock.js';
 import type { DatabaseClient } from '../database/database-client.js';
@@ -26,6 +27,8 @@ import {
 /** The minimum age at which unreferenced media is deleted. */
 const GRACE_PERIOD_HOURS = 24;
 const CLEANUP_BATCH_SIZE = 500;
+/** An upload holds a pool connection, so a slow media store must not run many at once. */
+const MAX_CONCURRENT_UPLOAD_COUNT = 4;
 
 function createFileKey(id: string, variant: MediaVariant): string {
   return `${id}-${variant}.jpg`;
@@ -33,6 +36,8 @@ function createFileKey(id: string, variant: MediaVariant): string {
 
 @Injectable()
 export class MediaService implements OnModuleInit {
+  private readonly limitUploads = pLimit(MAX_CONCURRENT_UPLOAD_COUNT);
+
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
@@ -52,13 +57,18 @@ export class MediaService implements OnModuleInit {
     const contentHash = createHash('sha256').update(content).digest('base64url');
     const newMedia = { id: randomUUID(), uploaderUserId, contentHash };
     try {
-      return await this.database.runTransaction({ userId: uploaderUserId }, async (client) => {
-        const { id } = await upsertMedia(client, newMedia, this.clock.getCurrentTime());
-        for (const variant of mediaVariantSchema.options) {
-          await this.mediaStorage.writeFile(createFileKey(id, variant), contentByVariant[variant]);
-        }
-        return this.mediaSigner.signMedia(id);
-      });
+      return await this.limitUploads(() =>
+        this.database.runTransaction({ userId: uploaderUserId }, async (client) => {
+          const { id } = await upsertMedia(client, newMedia, this.clock.getCurrentTime());
+          for (const variant of mediaVariantSchema.options) {
+            await this.mediaStorage.writeFile(
+              createFileKey(id, variant),
+              contentByVariant[variant],
+            );
+          }
+          return this.mediaSigner.signMedia(id);
+        }),
+      );
     } catch (error) {
       await this.deleteFiles(newMedia.id);
       throw error;
