@@ -3,6 +3,7 @@ import { createContext } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { type ApiClient, createApiClient } from '@/api/client';
 import type { LiveResource } from '@/api/schema.generated';
+import { createOffsetRulesMiddleware } from '@/api/time-zone-offsets';
 import { OfflineStorage } from '@/offline/offline-storage';
 import type { AppServices } from '@/platform/app-services';
 import { createPreferencesStore, type PreferencesStore } from '@/stores/preferences-store';
@@ -14,7 +15,7 @@ const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 type LiveEvent = { resource: LiveResource; id: string } | null;
 
-/** The app's stateful objects. No module holds state, so each test gets its own. */
+/** The app's stateful objects. No module holds a user's state, so each test gets its own. */
 export interface AppRuntime {
   services: AppServices;
   api: ApiClient;
@@ -31,9 +32,11 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     defaultOptions: { queries: { retry: false, gcTime: CACHE_LIFETIME_MS } },
   });
   const sessionStore = createSessionStore(services.tokenStorage);
+  const api = createApiClient(services, sessionStore);
+  api.use(createOffsetRulesMiddleware(createApiClient(services, sessionStore)));
   return {
     services,
-    api: createApiClient(services, sessionStore),
+    api,
     queryClient,
     sessionStore,
     preferencesStore: createPreferencesStore(),

@@ -5,7 +5,8 @@ import {
   lightFormat,
   parseISO,
 } from 'date-fns';
-import { formatInTimeZone } from 'date-fns-tz';
+import { formatUtcDate } from './intl-formats';
+import { toInstant, toLocalTime } from './time-zones';
 
 type Instant = Date | string;
 
@@ -17,7 +18,22 @@ const DAY_NAMES_BY_OFFSET: Record<number, string> = {
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getCalendarDate(instant: Instant, timeZone: string): string {
-  return formatInTimeZone(instant, timeZone, 'yyyy-MM-dd');
+  return toLocalTime(instant, timeZone).toISOString().slice(0, 10);
+}
+
+/** Returns the `HH:mm` time of `instant` in `timeZone`. */
+export function getTimeOfDay(instant: Instant, timeZone: string): string {
+  return toLocalTime(instant, timeZone).toISOString().slice(11, 16);
+}
+
+/** Returns 1 for Monday to 7 for Sunday. */
+export function getIsoWeekday(instant: Instant, timeZone: string): number {
+  return toLocalTime(instant, timeZone).getUTCDay() || 7;
+}
+
+/** Returns the instant at which clocks in `timeZone` show the `HH:mm` time on `date`. */
+export function getInstant(date: string, time: string, timeZone: string): Date {
+  return toInstant(new Date(`${date}T${time}:00Z`), timeZone);
 }
 
 /** Formats a `YYYY-MM-DD` date. The device's time zone cannot shift it. */
@@ -25,10 +41,7 @@ export function formatCalendarDate(
   date: string,
   options: Intl.DateTimeFormatOptions = { year: 'numeric', month: 'short', day: 'numeric' },
 ): string {
-  return new Date(`${date}T00:00:00Z`).toLocaleDateString(undefined, {
-    ...options,
-    timeZone: 'UTC',
-  });
+  return formatUtcDate(new Date(`${date}T00:00:00Z`), options);
 }
 
 /** Formats a `YYYY-MM-DD` date like "Wed, Jan 13". */
@@ -47,19 +60,11 @@ export function addCalendarDays(date: string, dayCount: number): string {
 
 /** True when clocks in `timeZone` show the same time as the device's at `now`. */
 export function hasDeviceUtcOffset(timeZone: string, now: Date): boolean {
-  const pattern = 'dd HH:mm';
-  return formatInTimeZone(now, timeZone, pattern) === lightFormat(now, pattern);
+  return differenceInMinutes(now, toLocalTime(now, timeZone)) === now.getTimezoneOffset();
 }
 
-/** Uses no-break spaces, so that "3:00 p.m." stays on one line. */
 export function formatTime(instant: Instant, timeZone: string): string {
-  return new Date(instant)
-    .toLocaleTimeString(undefined, {
-      hour: 'numeric',
-      minute: '2-digit',
-      timeZone,
-    })
-    .replace(/\s/g, '\u00A0');
+  return formatTimeOfDay(getTimeOfDay(instant, timeZone));
 }
 
 /** Formats `instant` like "Wed, Jan 13 at 11:00". */
@@ -67,9 +72,10 @@ export function formatDateAtTime(instant: Instant, timeZone: string): string {
   return `${formatShortDate(getCalendarDate(instant, timeZone))} at ${formatTime(instant, timeZone)}`;
 }
 
-/** Formats an `HH:mm` time of day, up to 24:00. */
+/** Formats an `HH:mm` time of day, up to 24:00. No-break spaces keep "3:00 p.m." on one line. */
 export function formatTimeOfDay(time: string): string {
-  return formatTime(`2000-01-01T${time.replace('24:00', '00:00')}:00Z`, 'UTC');
+  const date = new Date(`2000-01-01T${time.replace('24:00', '00:00')}:00Z`);
+  return formatUtcDate(date, { hour: 'numeric', minute: '2-digit' }).replace(/\s/g, '\u00A0');
 }
 
 /** Returns "today", "tomorrow", "yesterday" or a short date, with the year if it is another one. */
@@ -112,5 +118,5 @@ export function formatElapsedTime(instant: Instant, now: Date): string {
   if (minutes < 24 * 60) {
     return `${Math.floor(minutes / 60)} h ago`;
   }
-  return new Date(instant).toLocaleDateString(undefined, { month: 'short', day: 'numeric' });
+  return formatCalendarDate(lightFormat(instant, 'yyyy-MM-dd'), { month: 'short', day: 'numeric' });
 }

@@ -1,4 +1,5 @@
 import { currencies } from 'countries-list/currencies';
+import { formatNumber } from './intl-formats';
 
 export const CURRENCY_DATA_BY_CODE = new Map(Object.entries(currencies));
 
@@ -11,7 +12,7 @@ export function getMoneyDecimals(currency: string, amount = 0): number {
 
 export function formatMoney(amount: number, currency: string): string {
   const decimalCount = getMoneyDecimals(currency, amount);
-  return amount.toLocaleString(undefined, {
+  return formatNumber(amount, {
     style: 'currency',
     currency,
     minimumFractionDigits: decimalCount,
@@ -20,5 +21,5 @@ export function formatMoney(amount: number, currency: string): string {
 }
 
 export function formatQuantity(quantity: number): string {
-  return quantity.toLocaleString(undefined, { maximumFractionDigits: 3 });
+  return formatNumber(quantity, { maximumFractionDigits: 3 });
 }

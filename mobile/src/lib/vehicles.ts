@@ -1,4 +1,5 @@
 import type { OdometerUnit, Vehicle, VehicleSummary } from '@/api/schema.generated';
+import { formatNumber } from './intl-formats';
 
 const KILOMETRES_BY_UNIT = { km: 1, mi: 1.609344 };
 
@@ -37,7 +38,7 @@ export function convertDistance(
 
 /** A no-break space keeps `unit` on the line of the number. */
 export function formatDistance(distance: number, unit: OdometerUnit): string {
-  return `${distance.toLocaleString()}\u00A0${unit}`;
+  return `${formatNumber(distance)}\u00A0${unit}`;
 }
 
 /** Returns null for a vehicle without a reading. */

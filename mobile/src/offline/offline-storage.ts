@@ -2,6 +2,7 @@ import type { QueryClient } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { createStore } from 'zustand';
 import { createApiClient } from '@/api/client';
+import { restoreOffsetRules } from '@/api/time-zone-offsets';
 import type { AppServices } from '@/platform/app-services';
 import type { Session, SessionStore } from '@/stores/session-store';
 import { deleteCache, restoreCache, saveCache } from './cache-storage';
@@ -54,6 +55,7 @@ export class OfflineStorage {
     });
     await Promise.all([
       restoreCache(queryClient, session.userId, services.cacheVersion),
+      restoreOffsetRules(),
       queue.open(),
     ]);
   }

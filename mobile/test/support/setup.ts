@@ -1,7 +1,9 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { onlineManager } from '@tanstack/react-query';
 import { configure } from '@testing-library/react-native';
+import createClient from 'openapi-fetch';
 import 'react-native-gesture-handler/jestSetup';
+import { refreshOffsetRules } from '@/api/time-zone-offsets';
 
 // Native modules, replaced by their library's own mock where it has one.
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -42,6 +44,9 @@ performance.now = Date.now;
 Error.stackTraceLimit = 10;
 
 configure({ asyncUtilTimeout: 20_000 });
+
+// Unit tests convert times without an app that would download the offsets.
+beforeAll(() => refreshOffsetRules(createClient({ baseUrl: process.env.TEST_API_URL })));
 
 // Responses and WebSocket events of the real server arrive at any time, so they cannot be wrapped
 // in act(). Testing Library still enables the flag around its own calls.

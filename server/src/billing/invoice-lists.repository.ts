@@ -1,5 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
+import { createCurrentDateSql } from '../common/time-zones/time-zones.repository.js';
 import { createSearchPatterns } from '../customers/search/search-rules.js';
 import {
   CUSTOMER_OR_VEHICLE_MATCH,
@@ -15,7 +16,7 @@ const INVOICE_NUMBER_PATTERN = /^(?:inv)?(\d{1,9})$/;
 const FILTER_CONDITIONS = `location_id = ANY ($locationIds)
   AND ($status::text IS NULL OR status = $status)
   AND ($isOverdue::boolean IS NULL
-    OR (balance > 0 AND due_date < timezone(time_zone, $now::timestamptz)::date) = $isOverdue)
+    OR (balance > 0 AND due_date < ${createCurrentDateSql('$now', '$locationIds')}) = $isOverdue)
   AND ($cursor::integer IS NULL OR sequence_number < $cursor)`;
 const PAGE_ORDER = 'ORDER BY sequence_number DESC LIMIT $rowLimit';
 

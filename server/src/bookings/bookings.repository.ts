@@ -175,8 +175,8 @@ export function listBookings(
        FROM locations, LATERAL (
          SELECT * FROM bookings
          WHERE location_id = locations.id
-           AND ($2::date IS NULL OR (${createEndsAfterSql('$2::date::timestamp AT TIME ZONE time_zone')}
-             AND starts_at < ($2::date + 1)::timestamp AT TIME ZONE time_zone))
+           AND ($2::date IS NULL OR (${createEndsAfterSql('SELECT to_instant(time_zone, $2::date)')}
+             AND starts_at < (SELECT to_instant(time_zone, $2::date + 1))))
            AND ($3::text IS NULL OR status = $3)
            AND ($4::timestamptz IS NULL OR (starts_at, id) > ($4, $5))
          ORDER BY starts_at, id

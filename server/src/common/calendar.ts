@@ -1,7 +1,7 @@
-import { tz, TZDate } from '@date-fns/tz';
 import { addDays, addMonths, format, parseISO } from 'date-fns';
 import { z } from 'zod';
 import { FieldError } from './errors/api-error.js';
+import { toInstant, toLocalTime } from './time-zones/time-zone-rules.js';
 
 const DATE_PATTERN = 'yyyy-MM-dd';
 
@@ -11,7 +11,7 @@ export const calendarDateSchema = z.iso
 
 /** Returns the `YYYY-MM-DD` date of `instant` in `timeZone`. */
 export function getCalendarDate(instant: Date | string, timeZone: string): string {
-  return format(new TZDate(new Date(instant), timeZone), DATE_PATTERN);
+  return toLocalTime(instant, timeZone).toISOString().slice(0, 10);
 }
 
 export function addCalendarDays(date: string, dayCount: number): string {
@@ -24,7 +24,7 @@ export function addCalendarMonths(date: string, monthCount: number): string {
 
 /** Returns the instant at which clocks in `timeZone` show the `HH:mm` time on `date`. */
 export function getInstant(date: string, time: string, timeZone: string): Date {
-  return new Date(parseISO(`${date}T${time}`, { in: tz(timeZone) }).getTime());
+  return toInstant(new Date(`${date}T${time}Z`), timeZone);
 }
 
 export function validateDateRange(from: string, to: string): void {

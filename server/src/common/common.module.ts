@@ -19,6 +19,8 @@ import { RateLimitsService } from './rate-limits/rate-limits.service.js';
 import { MailSender, PushSender, SmsSender } from './senders/senders.js';
 import { ServerSettingsController } from './server-settings/server-settings.controller.js';
 import { TaskRunner } from './tasks/task-runner.service.js';
+import { TimeZonesController } from './time-zones/time-zones.controller.js';
+import { TimeZonesService } from './time-zones/time-zones.service.js';
 
 export interface AppDependencies {
   config: Config;
@@ -31,7 +33,13 @@ export interface AppDependencies {
 @Global()
 @Module({
   imports: [MulterModule.register()],
-  controllers: [GeocodingController, HealthController, MediaController, ServerSettingsController],
+  controllers: [
+    GeocodingController,
+    HealthController,
+    MediaController,
+    ServerSettingsController,
+    TimeZonesController,
+  ],
   providers: [
     {
       provide: Database,
@@ -48,6 +56,7 @@ export interface AppDependencies {
     MetricsServer,
     RateLimitsService,
     TaskRunner,
+    TimeZonesService,
   ],
   exports: [Database, MediaService, MediaSigner, Metrics, RateLimitsService, TaskRunner],
 })

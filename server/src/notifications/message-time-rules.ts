@@ -1,3 +1,5 @@
+import { toLocalTime } from '../common/time-zones/time-zone-rules.js';
+
 /** English words, with the clock and the order of day and month that `countryCode` uses. */
 export function formatMessageTime(
   isoInstant: string,
@@ -14,13 +16,13 @@ export function formatMessageTime(
     .map(({ type }) => type);
   const dateLocale = partTypes.indexOf('month') < partTypes.indexOf('day') ? 'en-US' : 'en-GB';
   const timeLocale = partTypes.includes('dayPeriod') ? 'en-US' : 'en-GB';
-  const instant = new Date(isoInstant);
-  const date = instant.toLocaleDateString(dateLocale, {
+  const localTime = toLocalTime(isoInstant, timeZone);
+  const date = localTime.toLocaleDateString(dateLocale, {
     weekday: 'short',
     month: 'short',
     day: 'numeric',
-    timeZone,
+    timeZone: 'UTC',
   });
-  const time = instant.toLocaleTimeString(timeLocale, { timeStyle: 'short', timeZone });
+  const time = localTime.toLocaleTimeString(timeLocale, { timeStyle: 'short', timeZone: 'UTC' });
   return `${date} at ${time}`;
 }

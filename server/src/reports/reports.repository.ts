@@ -28,7 +28,7 @@ export function getReportLocations(
        coalesce(json_agg(name ORDER BY name), '[]') AS location_names,
        coalesce(json_agg(date), '[]') AS current_dates,
        coalesce(max(date), $3::timestamptz::date) AS latest_date
-     FROM locations, CAST(timezone(time_zone, $3::timestamptz) AS date) AS date
+     FROM locations, CAST(to_local_time(time_zone, $3::timestamptz) AS date) AS date
      WHERE id = ANY ($2)`,
     [garageId, locationIds, now],
   );

@@ -30,6 +30,7 @@ export const cases = {
     scope: 'garage',
     arrange: ({ admin }) => ({ params: { id: admin.locationId } }),
   },
+  getTimeZoneOffsets: { audience: 'public', scope: 'none' },
   listTimeZones: {
     audience: 'user',
     scope: 'none',

@@ -1,6 +1,7 @@
 import { connectDatabase } from '../../src/common/database/database.js';
 import { migrateSchema } from '../../src/common/database/migrate-schema.js';
 import { insertLocalities } from '../../src/common/geocoding/localities.repository.js';
+import { loadTimeZones } from '../../src/common/time-zones/time-zones.repository.js';
 
 const TORONTO = {
   town: 'Toronto',
@@ -17,6 +18,7 @@ const TORONTO = {
 export async function migrateTestDatabase(databaseUrl) {
   await migrateSchema(databaseUrl);
   const database = connectDatabase(databaseUrl);
+  await loadTimeZones(database);
   await insertLocalities(database, [TORONTO]);
   await database.pool.end();
 }

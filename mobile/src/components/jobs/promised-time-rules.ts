@@ -1,8 +1,7 @@
 import { addHours } from 'date-fns';
-import { formatInTimeZone } from 'date-fns-tz';
 import type { Location } from '@/api/schema.generated';
 import { listDatePeriods } from '@/components/locations/opening-hours-rules';
-import { addCalendarDays, getCalendarDate } from '@/lib/dates';
+import { addCalendarDays, getCalendarDate, getTimeOfDay } from '@/lib/dates';
 
 const LEAD_TIME_HOURS = 4;
 const MAX_DAY_OFFSET = 31;
@@ -17,7 +16,7 @@ export function suggestPromisedTime(
 ): { date: string; time: string } | undefined {
   const earliestInstant = addHours(now, LEAD_TIME_HOURS);
   const earliestDate = getCalendarDate(earliestInstant, location.timeZone);
-  const earliestTime = formatInTimeZone(earliestInstant, location.timeZone, 'HH:00');
+  const earliestTime = `${getTimeOfDay(earliestInstant, location.timeZone).slice(0, 2)}:00`;
   for (let dayOffset = 0; dayOffset <= MAX_DAY_OFFSET; dayOffset += 1) {
     const date = addCalendarDays(earliestDate, dayOffset);
     const minTime = dayOffset === 0 ? earliestTime : '00:00';

@@ -1,5 +1,4 @@
 import { isPast } from 'date-fns';
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useUpdateJob } from '@/api/jobs';
@@ -10,7 +9,7 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
 import { useCurrentGarage } from '@/context/account-context';
-import { getCalendarDate } from '@/lib/dates';
+import { getCalendarDate, getInstant, getTimeOfDay } from '@/lib/dates';
 import { isPastPromisedTime } from './job-rules';
 import { suggestPromisedTime } from './promised-time-rules';
 
@@ -33,9 +32,7 @@ function createPromisedTimeSchema(
         'future',
         'Choose a later time',
         (time, { parent }) =>
-          !time ||
-          isPastDate(parent.date) ||
-          !isPast(fromZonedTime(`${parent.date}T${time}`, timeZone)),
+          !time || isPastDate(parent.date) || !isPast(getInstant(parent.date, time, timeZone)),
       ),
   });
 }
@@ -54,14 +51,14 @@ export function PromisedTimeSheet({
     job.promisedAt && !isPastPromisedTime(job, now)
       ? {
           date: getCalendarDate(job.promisedAt, job.timeZone),
-          time: formatInTimeZone(job.promisedAt, job.timeZone, 'HH:mm'),
+          time: getTimeOfDay(job.promisedAt, job.timeZone),
         }
       : location && suggestPromisedTime(location, now);
   const form = useAppForm({
     schema: createPromisedTimeSchema(job.timeZone),
     defaultValues: initialValues ?? { date: '', time: '' },
     onSubmit: ({ date, time }) =>
-      updateJob({ promisedAt: fromZonedTime(`${date}T${time}`, job.timeZone).toISOString() }),
+      updateJob({ promisedAt: getInstant(date, time, job.timeZone).toISOString() }),
     onSuccess: onClose,
   });
   return (

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createCurrentDateSql } from '../../common/time-zones/time-zones.repository.js';
 import type { CustomerPayment, CustomerPaymentQuery, OpenInvoice } from './accounts.schemas.js';
 
 /** The invoices and jobs of the row `payments`, at the locations in `locationIdsSql`. */
@@ -14,9 +15,9 @@ export function createAllocationsJsonSql(locationIdsSql: string): string {
   ) AS shares)`;
 }
 
-/** The days that the row `invoices` is overdue at the instant `nowSql`. */
-export function createOverdueDaysSql(nowSql: string): string {
-  return `greatest(0, timezone(time_zone, ${nowSql}::timestamptz)::date - due_date)`;
+/** The days that the row `invoices` of `locationIdsSql` is overdue at the instant `nowSql`. */
+export function createOverdueDaysSql(nowSql: string, locationIdsSql: string): string {
+  return `greatest(0, ${createCurrentDateSql(nowSql, locationIdsSql)} - due_date)`;
 }
 
 /** $1 holds the IDs of the caller's locations. */
@@ -64,7 +65,7 @@ export function listOpenInvoices(
   return client.queryRows(
     `SELECT id, number, job_id, location_id, vehicle ->> 'plate' AS plate, issue_date, due_date,
        total, balance,
-       ${createOverdueDaysSql('$3')} AS overdue_days
+       ${createOverdueDaysSql('$3', '$1')} AS overdue_days
      FROM invoices
      WHERE customer_id = $2 AND (balance > 0 OR id = ANY ($4)) AND location_id = ANY ($1)
      ORDER BY sequence_number`,

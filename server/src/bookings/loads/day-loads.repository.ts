@@ -12,8 +12,8 @@ export function listDayLoads(
   return client.queryRows(
     `WITH periods AS MATERIALIZED (
        SELECT locations.id, bays, dates.date,
-         (dates.date + opening."opensAt") AT TIME ZONE time_zone AS opens_at,
-         (dates.date + opening."closesAt") AT TIME ZONE time_zone AS closes_at
+         to_instant(time_zone, dates.date + opening."opensAt") AS opens_at,
+         to_instant(time_zone, dates.date + opening."closesAt") AS closes_at
        FROM locations,
          jsonb_to_recordset(hours) AS opening (weekday integer, "opensAt" time, "closesAt" time),
          (SELECT $2::date + generate_series(0, $3::integer - 1) AS date) AS dates

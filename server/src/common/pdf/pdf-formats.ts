@@ -1,5 +1,5 @@
-import { getCalendarDate } from '../calendar.js';
 import { getCurrencyDecimals } from '../currencies.js';
+import { toLocalTime } from '../time-zones/time-zone-rules.js';
 
 /** Countries whose addresses have the postcode before the town. */
 const POSTCODE_FIRST_COUNTRIES = new Set(
@@ -74,8 +74,9 @@ export function createPdfFormats(countryCode: string, defaultCurrency?: string):
         .join(' '),
     formatDate: (date) => dateFormat.format(new Date(date)),
     formatInstant: (instant, timeZone) => {
-      const time = new Date(instant).toLocaleTimeString(locale, { timeStyle: 'short', timeZone });
-      return `${dateFormat.format(new Date(getCalendarDate(instant, timeZone)))}, ${time}`;
+      const localTime = toLocalTime(instant, timeZone);
+      const time = localTime.toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' });
+      return `${dateFormat.format(localTime)}, ${time}`;
     },
   };
 }

@@ -1,7 +1,7 @@
-import { tzOffset } from '@date-fns/tz';
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { allowBlank, createTextSchema, idSchema, nameSchema } from '../../common/schemas.js';
+import { isFixedOffset, isNamedTimeZone } from '../../common/time-zones/time-zone-rules.js';
 import { MIN_MODEL_YEAR, normalizePlate } from './vehicle-rules.js';
 
 export const odometerSchema = z.int().min(0).max(9_999_999);
@@ -16,7 +16,10 @@ const paintColorSchema = z
   .meta({ id: 'PaintColor' });
 
 export const deviceTimeZoneSchema = nameSchema
-  .refine((timeZone) => !Number.isNaN(tzOffset(timeZone, new Date(0))), 'Expected a time zone')
+  .refine(
+    (timeZone) => isNamedTimeZone(timeZone) || isFixedOffset(timeZone),
+    'Expected a time zone',
+  )
   .optional()
   .describe("The zone in which the request's date applies. Defaults to UTC.");
 

@@ -14,7 +14,7 @@ export function listPostings(
        FROM invoices, LATERAL (
          SELECT 'invoice', id, issue_date, issued_at, sequence_number, total, number
          UNION ALL
-         SELECT 'void', id, timezone(time_zone, voided_at)::date, voided_at, sequence_number,
+         SELECT 'void', id, to_local_time(time_zone, voided_at)::date, voided_at, sequence_number,
            -total, number
          WHERE voided_at IS NOT NULL
          UNION ALL

@@ -8,17 +8,13 @@ import {
   nameSchema,
   phoneInputSchema,
 } from '../../common/schemas.js';
+import { isNamedTimeZone } from '../../common/time-zones/time-zone-rules.js';
 import { locationTaxesSchema, locationTaxSchema } from '../../pricing/pricing-settings.schemas.js';
 import { hasOverlappingPeriods } from './opening-hours-rules.js';
 
-/** Abbreviations such as PST are refused, because PostgreSQL reads them as fixed offsets. */
+/** Abbreviations such as EST are refused, because they can be offsets without daylight saving time. */
 function isIanaTimeZone(timeZone: string): boolean {
-  try {
-    Intl.DateTimeFormat('en', { timeZone });
-    return timeZone === 'UTC' || timeZone.includes('/');
-  } catch {
-    return false;
-  }
+  return isNamedTimeZone(timeZone) && (timeZone === 'UTC' || timeZone.includes('/'));
 }
 
 const timeOfDaySchema = z.iso.time({ precision: z.TimePrecision.Minute });

@@ -54,7 +54,7 @@ export async function insertEstimate(
 /** Inserts the answers of the rows `estimate` on the date of `instantSql`, except those of quotes. */
 function createAnswerInsertSql(instantSql: string): string {
   return `INSERT INTO estimate_answers (estimate_id, location_id, date, quoted_total, approved_total)
-    SELECT estimate.id, location_id, timezone(locations.time_zone, ${instantSql})::date,
+    SELECT estimate.id, location_id, to_local_time(locations.time_zone, ${instantSql})::date,
       greatest(additional_total, 0),
       CASE status WHEN 'declined' THEN 0
         ELSE greatest(least((partial_approval -> 'additionalTotal')::numeric, additional_total), 0)

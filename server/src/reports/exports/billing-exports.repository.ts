@@ -1,9 +1,11 @@
+import { createLocalTimeSql } from '../../common/time-zones/time-zones.repository.js';
 import {
   createSequenceBatchSql,
   type ExportTable,
   formatFlag,
   formatLocalTime,
   LOCATION_NAME,
+  LOCATION_TIME_ZONE,
 } from './export-sql.repository.js';
 
 const DOCUMENT_BATCH = createSequenceBatchSql('issue_date BETWEEN $4 AND $5');
@@ -100,7 +102,7 @@ export const BILLING_EXPORT_TABLES = {
     ],
     sql: `SELECT payments.sequence_number AS cursor, CASE WHEN amount > 0
         THEN json_build_array(
-          CASE WHEN date = timezone(time_zone, at)::date THEN ${formatLocalTime('at')}
+          CASE WHEN date = ${createLocalTimeSql(LOCATION_TIME_ZONE, 'at')}::date THEN ${formatLocalTime('at')}
             ELSE date::text END,
           (SELECT string_agg(DISTINCT number, ' ' ORDER BY number)
            FROM payment_allocations JOIN invoices ON invoices.id = invoice_id

@@ -1,3 +1,5 @@
+import { createLocalTimeSql } from '../../common/time-zones/time-zones.repository.js';
+
 export interface ExportTable {
   scope: 'garage' | 'location';
   headers: string[];
@@ -12,20 +14,18 @@ export interface ExportTable {
 }
 
 export const LOCATION_NAME = '(SELECT name FROM locations WHERE id = $1)';
+export const LOCATION_TIME_ZONE = '(SELECT time_zone FROM locations WHERE id = $1)';
 
 export function createSequenceBatchSql(dateCondition: string): string {
   return `WHERE location_id = $1 AND sequence_number > coalesce($2, 0) AND ${dateCondition}
     ORDER BY sequence_number LIMIT $3`;
 }
 
-/** Tests whether the instant in `columnName` falls on the dates $4 to $5 in `timeZoneSql`. */
-export function createInstantRangeSql(
-  columnName: string,
-  timeZoneSql = '(SELECT time_zone FROM locations WHERE id = $1)',
-): string {
+/** Tests whether the instant in `columnName` falls on the dates $4 to $5 at location $1. */
+export function createInstantRangeSql(columnName: string): string {
   // The planner removes an infinite bound. It would estimate any other range as narrow, and sort it.
-  return `(NOT isfinite($4::date) OR ${columnName} >= timezone(${timeZoneSql}, $4::date::timestamp))
-    AND (NOT isfinite($5::date) OR ${columnName} < timezone(${timeZoneSql}, ($5::date + 1)::timestamp))`;
+  return `(NOT isfinite($4::date) OR ${columnName} >= (SELECT to_instant(${LOCATION_TIME_ZONE}, $4::date)))
+    AND (NOT isfinite($5::date) OR ${columnName} < (SELECT to_instant(${LOCATION_TIME_ZONE}, $5::date + 1)))`;
 }
 
 export function formatFlag(condition: string): string {
@@ -33,5 +33,5 @@ export function formatFlag(condition: string): string {
 }
 
 export function formatLocalTime(columnName: string): string {
-  return `to_char(${columnName} AT TIME ZONE time_zone, 'YYYY-MM-DD HH24:MI')`;
+  return `to_char(${createLocalTimeSql(LOCATION_TIME_ZONE, columnName)}, 'YYYY-MM-DD HH24:MI')`;
 }

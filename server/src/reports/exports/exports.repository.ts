@@ -19,10 +19,14 @@ const IS_UNBOUNDED = 'NOT (isfinite($4::date) OR isfinite($5::date))';
 
 /** Tests whether a job that matches `jobCondition` was opened in the date range, if there is one. */
 function createJobInRangeSql(jobCondition: string): string {
+  // An offset is less than a day, so only a job near a bound needs its local date.
   return `(${IS_UNBOUNDED} OR (
     SELECT true FROM jobs JOIN locations ON locations.id = location_id
     WHERE ${jobCondition} AND NOT is_quote
-      AND ${createInstantRangeSql('jobs.created_at', 'time_zone')} LIMIT 1))`;
+      AND jobs.created_at::date BETWEEN $4::date - 1 AND $5::date + 1
+      AND (jobs.created_at::date BETWEEN $4::date + 1 AND $5::date - 1
+        OR to_local_time(time_zone, jobs.created_at)::date BETWEEN $4::date AND $5::date)
+    LIMIT 1))`;
 }
 
 const CUSTOMER_BATCH = `
@@ -106,7 +110,7 @@ export const EXPORT_TABLES: Record<Exclude<ExportKind, 'sales-journal'>, ExportT
         ${createStaffNameSql('jobs.mechanic_id')},
         invoice.number, invoice.total) AS cells
       FROM (SELECT * FROM jobs ${createSequenceBatchSql(createInstantRangeSql('created_at'))}) AS jobs
-      CROSS JOIN (SELECT name, time_zone FROM locations WHERE id = $1) AS locations
+      CROSS JOIN (SELECT name FROM locations WHERE id = $1) AS locations
       JOIN customers ON customers.id = jobs.customer_id
       JOIN vehicles ON vehicles.id = jobs.vehicle_id
       LEFT JOIN (SELECT job_id, number, total FROM invoices WHERE voided_at IS NULL) AS invoice

@@ -1,5 +1,4 @@
-import { TZDate } from '@date-fns/tz';
-import { format } from 'date-fns';
+import { toLocalTime } from '../../common/time-zones/time-zone-rules.js';
 import type { TimeEntry } from '../../jobs/time/time-entries.schemas.js';
 import {
   createTable,
@@ -11,7 +10,9 @@ import type { ReportScope } from '../report-scope-rules.js';
 import type { BilledLabour, HoursReport, MechanicHours } from './hours.schemas.js';
 
 function createTimeCell(instant: string | null, timeZone: string): ReportCell {
-  return instant && { date: format(new TZDate(instant, timeZone), 'yyyy-MM-dd HH:mm') };
+  return (
+    instant && { date: toLocalTime(instant, timeZone).toISOString().slice(0, 16).replace('T', ' ') }
+  );
 }
 
 function getEntryNote({ isOvernight, isCorrected, endedAt }: TimeEntry): string | null {

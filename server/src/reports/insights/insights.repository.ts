@@ -13,8 +13,8 @@ const DELIVERED_JOBS = `
   CROSS JOIN LATERAL (
     SELECT id, created_at, delivered_at FROM jobs
     WHERE location_id = locations.id
-      AND delivered_at >= $2::date::timestamp AT TIME ZONE locations.time_zone
-      AND delivered_at < ($3::date + 1)::timestamp AT TIME ZONE locations.time_zone
+      AND delivered_at >= (SELECT to_instant(locations.time_zone, $2::date))
+      AND delivered_at < (SELECT to_instant(locations.time_zone, $3::date + 1))
     OFFSET 0
   ) AS jobs`;
 
@@ -60,8 +60,8 @@ export async function countComebacks(
     `SELECT coalesce(sum((
        SELECT count(*) FROM jobs
        WHERE location_id = locations.id AND comeback_of_job_id IS NOT NULL AND stage <> 'cancelled'
-         AND created_at >= $2::date::timestamp AT TIME ZONE locations.time_zone
-         AND created_at < ($3::date + 1)::timestamp AT TIME ZONE locations.time_zone
+         AND created_at >= (SELECT to_instant(locations.time_zone, $2::date))
+         AND created_at < (SELECT to_instant(locations.time_zone, $3::date + 1))
      )), 0) AS job_count
      FROM locations WHERE id = ANY ($1)`,
     [locationIds, period.firstDate, period.lastDate],

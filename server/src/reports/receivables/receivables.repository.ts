@@ -13,7 +13,7 @@ import type {
 } from './receivables.schemas.js';
 
 const OPEN_INVOICES = `(
-  SELECT customer_id, balance, ${createOverdueDaysSql('$now')} AS overdue_days
+  SELECT customer_id, balance, ${createOverdueDaysSql('$now', '$locationIds')} AS overdue_days
   FROM invoices WHERE location_id = ANY ($locationIds) AND balance > 0
   OFFSET 0 -- Evaluates overdue_days once per row, and not once per age range.
 ) AS open_invoices`;

@@ -9,7 +9,7 @@ export function listDaytimeGarages(
     `SELECT garage_id, array_agg(locations.id) AS location_ids
      FROM garages JOIN locations ON locations.garage_id = garages.id
      WHERE should_text_service_reminders AND closed_at IS NULL
-       AND extract(hour FROM timezone(time_zone, $1::timestamptz)) BETWEEN 10 AND 17
+       AND extract(hour FROM to_local_time(time_zone, $1::timestamptz)) BETWEEN 10 AND 17
      GROUP BY garage_id`,
     [now],
   );

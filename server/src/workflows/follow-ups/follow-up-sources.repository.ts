@@ -64,7 +64,7 @@ const DUE_IMPORTED_SERVICES = `
 /** `LIMIT 1` keeps the planner from starting at the sent estimates of all garages. */
 const UNANSWERED_QUOTES = `
   SELECT estimates.id, job_id, expiry_date AS sort_key,
-    timezone(scope.time_zone, sent_at)::date AS date, number AS title, estimates.total AS amount,
+    to_local_time(scope.time_zone, sent_at)::date AS date, number AS title, estimates.total AS amount,
     NULL AS remaining_distance, NULL AS odometer_unit
   FROM jobs, LATERAL (
     SELECT * FROM estimates WHERE job_id = jobs.id AND status = 'sent' LIMIT 1
@@ -90,7 +90,7 @@ function createDeclinedWorkSource(isUrgent: boolean): FollowUpSource {
     : `EXISTS (${DECLINED_LINES} OFFSET 0)`;
   const sql = `
     SELECT job.id, job.id AS job_id, job.created_at AS sort_key,
-      timezone(scope.time_zone, job.created_at)::date AS date, declined.title, declined.amount,
+      to_local_time(scope.time_zone, job.created_at)::date AS date, declined.title, declined.amount,
       NULL AS remaining_distance, NULL AS odometer_unit
     FROM (
       SELECT id, vehicle_id, created_at FROM jobs

@@ -27,7 +27,7 @@ const WITH_SCOPE = `WITH scope AS MATERIALIZED (
       WHERE location_id = locations.id AND status = 'snoozed'
         AND status_date >= today - ${MAX_AGE_DAYS}
     )) - 1 AS scan_start_date
-  FROM locations, CAST(timezone(time_zone, $now::timestamptz) AS date) AS today
+  FROM locations, CAST(to_local_time(time_zone, $now::timestamptz) AS date) AS today
   WHERE id = ANY ($locationIds))`;
 
 const STATUS = `CASE WHEN state.status = 'done' OR state.status_date > scope.today

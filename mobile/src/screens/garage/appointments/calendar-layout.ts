@@ -1,6 +1,5 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { BookingTimes } from '@/components/bookings/booking-times';
-import { getCalendarDate } from '@/lib/dates';
+import { getCalendarDate, getTimeOfDay } from '@/lib/dates';
 
 const MINUTES_PER_DAY = 24 * 60;
 
@@ -16,7 +15,7 @@ export function parseMinuteOfDay(time: string): number {
 }
 
 export function getMinuteOfDay(instant: Date | string, timeZone: string): number {
-  return parseMinuteOfDay(formatInTimeZone(instant, timeZone, 'HH:mm'));
+  return parseMinuteOfDay(getTimeOfDay(instant, timeZone));
 }
 
 /** Clips a booking to the `YYYY-MM-DD` `date`. */

@@ -1,8 +1,8 @@
 import { isPast } from 'date-fns';
-import { fromZonedTime } from 'date-fns-tz';
 import * as yup from 'yup';
 import type { Location } from '@/api/schema.generated';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
+import { getInstant } from '@/lib/dates';
 import { longTextSchema } from '@/lib/field-schemas';
 
 export interface JobValues {
@@ -21,7 +21,7 @@ export function getPromisedInstant(
 ): string | null {
   const location = locations.find(({ id }) => id === locationId);
   return location && promisedDate && promisedTime
-    ? fromZonedTime(`${promisedDate}T${promisedTime}`, location.timeZone).toISOString()
+    ? getInstant(promisedDate, promisedTime, location.timeZone).toISOString()
     : null;
 }
 

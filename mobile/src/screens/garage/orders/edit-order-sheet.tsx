@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { ReactElement } from 'react';
 import { useUpdatePartOrder } from '@/api/part-orders';
 import { DateTimeField } from '@/components/form/choice-fields';
@@ -6,7 +5,7 @@ import { FieldRow } from '@/components/form/field-frame';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
-import { getCalendarDate } from '@/lib/dates';
+import { getCalendarDate, getTimeOfDay } from '@/lib/dates';
 import { deliverySchema, getExpectedAt, orderQtySchema } from './order-schemas';
 import type { OrderSheetProps } from './order-sheet-props';
 import { SupplierField } from './supplier-field';
@@ -22,7 +21,7 @@ export function EditOrderSheet({ order, onClose }: OrderSheetProps): ReactElemen
       supplierId: supplier.id,
       qty: order.qty,
       date: getCalendarDate(expectedAt, timeZone),
-      time: formatInTimeZone(expectedAt, timeZone, 'HH:mm'),
+      time: getTimeOfDay(expectedAt, timeZone),
     },
     onSubmit: (values) =>
       updatePartOrder({

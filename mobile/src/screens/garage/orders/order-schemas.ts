@@ -1,6 +1,6 @@
-import { fromZonedTime } from 'date-fns-tz';
 import * as yup from 'yup';
 import type { PartOrder } from '@/api/schema.generated';
+import { getInstant } from '@/lib/dates';
 import { createMoneySchema, quantitySchema, shortTextSchema } from '@/lib/field-schemas';
 import { formatQuantity } from '@/lib/money';
 
@@ -16,7 +16,7 @@ export function getExpectedAt(
   { date, time }: { date: string; time: string },
   timeZone: string,
 ): string {
-  return fromZonedTime(`${date}T${time}`, timeZone).toISOString();
+  return getInstant(date, time, timeZone).toISOString();
 }
 
 export function createPartialQtySchema({ qty }: PartOrder): typeof orderQtySchema {

@@ -1,7 +1,6 @@
-import { formatInTimeZone, fromZonedTime } from 'date-fns-tz';
 import * as yup from 'yup';
 import type { TimeEntry } from '@/api/schema.generated';
-import { getCalendarDate } from '@/lib/dates';
+import { getCalendarDate, getInstant, getTimeOfDay } from '@/lib/dates';
 
 export const timeEntrySchema = yup.object({
   mechanicId: yup.string().required('Choose who worked'),
@@ -30,9 +29,9 @@ export function createEntryValues(entry: TimeEntry): TimeEntryValues {
   return {
     mechanicId,
     startDate: getCalendarDate(startedAt, timeZone),
-    startTime: formatInTimeZone(startedAt, timeZone, 'HH:mm'),
+    startTime: getTimeOfDay(startedAt, timeZone),
     endDate: getCalendarDate(endedAt ?? startedAt, timeZone),
-    endTime: endedAt ? formatInTimeZone(endedAt, timeZone, 'HH:mm') : '',
+    endTime: endedAt ? getTimeOfDay(endedAt, timeZone) : '',
   };
 }
 
@@ -42,14 +41,15 @@ export function createEntryRange(
   timeZone: string,
   entry?: TimeEntry,
 ): { startedAt: string; endedAt: string } {
-  function resolveInstant(localTime: string, storedInstant?: string | null): string {
+  function resolveInstant(date: string, time: string, storedInstant?: string | null): string {
     return storedInstant &&
-      formatInTimeZone(storedInstant, timeZone, "yyyy-MM-dd'T'HH:mm") === localTime
+      getCalendarDate(storedInstant, timeZone) === date &&
+      getTimeOfDay(storedInstant, timeZone) === time
       ? storedInstant
-      : fromZonedTime(localTime, timeZone).toISOString();
+      : getInstant(date, time, timeZone).toISOString();
   }
   return {
-    startedAt: resolveInstant(`${values.startDate}T${values.startTime}`, entry?.startedAt),
-    endedAt: resolveInstant(`${values.endDate}T${values.endTime}`, entry?.endedAt),
+    startedAt: resolveInstant(values.startDate, values.startTime, entry?.startedAt),
+    endedAt: resolveInstant(values.endDate, values.endTime, entry?.endedAt),
   };
 }

@@ -1,4 +1,3 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { ReactElement } from 'react';
 import type { DirectoryLocation } from '@/api/schema.generated';
 import {
@@ -13,7 +12,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { formatCalendarDate } from '@/lib/dates';
+import { formatCalendarDate, getIsoWeekday } from '@/lib/dates';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
 const MAX_CLOSURE_COUNT = 3;
@@ -31,7 +30,7 @@ function listPeriodLabels(hours: DirectoryLocation['hours'], weekday: number): s
 export function OpeningHoursCard({ location }: { location: DirectoryLocation }): ReactElement {
   const now = useCurrentTime();
   const closures = groupClosureDates(listUpcomingClosureDates(location, now));
-  const currentWeekday = Number(formatInTimeZone(now, location.timeZone, 'i'));
+  const currentWeekday = getIsoWeekday(now, location.timeZone);
   return (
     <Card>
       {WEEKDAYS.map((weekday) => {

@@ -1,7 +1,12 @@
-import { formatInTimeZone } from 'date-fns-tz';
 import type { DirectoryLocationSummary } from '@/api/schema.generated';
 import { listDatePeriods } from '@/components/locations/opening-hours-rules';
-import { addCalendarDays, formatCalendarDate, formatTimeOfDay, getCalendarDate } from '@/lib/dates';
+import {
+  addCalendarDays,
+  formatCalendarDate,
+  formatTimeOfDay,
+  getCalendarDate,
+  getTimeOfDay,
+} from '@/lib/dates';
 
 const DAYS_PER_WEEK = 7;
 
@@ -24,7 +29,7 @@ export function getOpeningStatus(
   now: Date,
 ): { isOpen: boolean; label: string } {
   const today = getCalendarDate(now, schedule.timeZone);
-  const time = formatInTimeZone(now, schedule.timeZone, 'HH:mm');
+  const time = getTimeOfDay(now, schedule.timeZone);
   const period = listDatePeriods(schedule, today).find(({ closesAt }) => time < closesAt);
   if (!period) {
     return { isOpen: false, label: formatNextOpeningDay(schedule, today) };

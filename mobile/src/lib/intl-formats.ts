@@ -1,0 +1,22 @@
+import { isValid } from 'date-fns';
+
+// Hermes builds a new formatter for each `toLocaleString` call, which is slower than formatting.
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+const numberFormats = new Map<string, Intl.NumberFormat>();
+
+/** Formats the UTC fields of `date` in the device's locale. */
+export function formatUtcDate(date: Date, options: Intl.DateTimeFormatOptions): string {
+  const key = JSON.stringify(options);
+  const format =
+    dateFormats.get(key) ?? new Intl.DateTimeFormat(undefined, { ...options, timeZone: 'UTC' });
+  dateFormats.set(key, format);
+  // `format` throws for an invalid date, which a partly typed field can hold.
+  return isValid(date) ? format.format(date) : '';
+}
+
+export function formatNumber(value: number, options: Intl.NumberFormatOptions = {}): string {
+  const key = JSON.stringify(options);
+  const format = numberFormats.get(key) ?? new Intl.NumberFormat(undefined, options);
+  numberFormats.set(key, format);
+  return format.format(value);
+}
