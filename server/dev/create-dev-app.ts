@@ -2,10 +2,15 @@ import { fileURLToPath } from 'node:url';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DEFAULT_MIN_APP_VERSION } from '../src/common/app-version.js';
 import { type Config, SESSION_IDLE_TIMEOUT_DAYS } from '../src/common/config.js';
+import {
+  createSmsCallbackConfig,
+  smsCallbackEnvironmentSchema,
+} from '../src/common/sms-callback-environment.js';
 import { createApp } from '../src/create-app.js';
 import { AdjustableClock } from './adjustable-clock.js';
 import { createOutboxHandler } from './outbox-page.js';
 import { Outbox } from './outbox.js';
+import { SMS_CALLBACK_SECRET } from './sms-callback-secret.js';
 
 export interface DevApp {
   app: NestExpressApplication;
@@ -43,6 +48,9 @@ export async function createDevApp(
     // Lets each test user send its own X-Forwarded-For, and so have its own rate limits.
     trustedProxyCount: 1,
     logLevel: 'error',
+    smsCallbacks: createSmsCallbackConfig(
+      smsCallbackEnvironmentSchema.parse({ SMS_CALLBACK_SECRET }),
+    ),
     ...overrides,
   };
   const app = await createApp({ config, clock, ...outbox.fakeSenders });

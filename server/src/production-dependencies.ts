@@ -5,6 +5,7 @@ import { getMediaBucket } from './common/media/media-environment.js';
 import { getMetricsAddress } from './common/metrics/metrics-environment.js';
 import { createSendLimits } from './common/send-limits.js';
 import { createSenders } from './common/senders/create-senders.js';
+import { createSmsCallbackConfig } from './common/sms-callback-environment.js';
 
 export function createProductionDependencies(environment: Environment): AppDependencies {
   return {
@@ -26,6 +27,7 @@ export function createProductionDependencies(environment: Environment): AppDepen
       isGarageSignUpOpen: environment.GARAGE_SIGN_UP === 'open',
       trustedProxyCount: environment.TRUSTED_PROXY_COUNT,
       logLevel: environment.LOG_LEVEL,
+      smsCallbacks: createSmsCallbackConfig(environment),
     },
     clock: systemClock,
     ...createSenders(environment),

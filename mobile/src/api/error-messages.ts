@@ -21,6 +21,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   EMAIL_TAKEN: 'This email already has an account. Sign in to it, or use another email.',
   INVALID_PHONE: 'Enter a full phone number, with its area code.',
   PHONE_NOT_SUPPORTED: 'We can’t text this number. Use a regular, local mobile number.',
+  PHONE_BLOCKED: 'This number replied STOP to our texts. Reply START to one, then try again.',
   INVALID_CODE: 'That code isn’t right. Check the message and try again.',
   CODE_EXPIRED: 'That code no longer works. Send a new one.',
   SIGN_IN_LIMIT: 'That was 10 wrong passwords. Try again in 15 minutes, or reset your password.',

@@ -8,6 +8,10 @@ import {
 import { type MetricsAddress, metricsEnvironmentSchema } from './metrics/metrics-environment.js';
 import { type SendLimits, sendLimitsEnvironmentSchema } from './send-limits.js';
 import { type SenderEnvironment, senderEnvironmentSchema } from './senders/sender-environment.js';
+import {
+  type SmsCallbackConfig,
+  smsCallbackEnvironmentSchema,
+} from './sms-callback-environment.js';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
 
@@ -34,6 +38,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   PRIVACY_POLICY_URL: httpUrlSchema.optional(),
   GARAGE_SIGN_UP: z.enum(['open', 'closed']).default('open'),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
+  ...smsCallbackEnvironmentSchema.shape,
 });
 export type Environment = z.output<typeof environmentSchema> & SenderEnvironment;
 
@@ -59,6 +64,7 @@ export abstract class Config {
   abstract readonly isGarageSignUpOpen: boolean;
   abstract readonly trustedProxyCount: number;
   abstract readonly logLevel: Environment['LOG_LEVEL'];
+  abstract readonly smsCallbacks: SmsCallbackConfig;
 }
 
 function parseVariables<Output>(schema: z.ZodType<Output>, variables: NodeJS.ProcessEnv): Output {

@@ -42,6 +42,6 @@ import { PhotoFilesService } from './photos/photo-files.service.js';
     PhotoFilesService,
     ThreadsService,
   ],
-  exports: [PhotoFilesService],
+  exports: [MessagesService, PhotoFilesService],
 })
 export class JobContentModule {}

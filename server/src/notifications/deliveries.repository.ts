@@ -15,6 +15,8 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
   title: string;
   refId: string;
   attemptCount: number;
+  /** Replaces `id` at the gateway, which would discard a resend with an ID that it has accepted. */
+  resendId: string | null;
   customerId: string | null;
   garageId: string | null;
   staffLocationId: string | null;
@@ -98,7 +100,7 @@ export async function endDeliveryAttempt(
   ]);
 }
 
-/** A null `failureReason` means that the message was sent. */
+/** A null `failureReason` means that the message was sent. An earlier receipt takes precedence. */
 export async function storeDeliveryResult(
   client: DatabaseClient,
   notificationId: string,
@@ -106,7 +108,8 @@ export async function storeDeliveryResult(
   now: Date,
 ): Promise<void> {
   await client.executeStatement(
-    'UPDATE notifications SET status = $2, failure_reason = $3, sent_at = $4 WHERE id = $1',
+    `UPDATE notifications SET status = $2, failure_reason = $3, sent_at = $4
+     WHERE id = $1 AND receipt_status IS NULL`,
     [notificationId, failureReason ? 'failed' : 'sent', failureReason, failureReason ? null : now],
   );
 }
@@ -119,7 +122,8 @@ export function resetDelivery(
   return client.queryRows(
     `UPDATE notifications
      SET status = 'pending', failure_reason = NULL, attempt_count = 0, enqueued_at = $2,
-       is_sending = false
+       is_sending = false, receipt_status = NULL,
+       resend_id = CASE WHEN receipt_status IS NULL THEN resend_id ELSE gen_random_uuid() END
      WHERE id = $1
      RETURNING id, channel`,
     [notificationId, now],

@@ -156,7 +156,7 @@ export class NotificationDispatcher implements OnModuleInit {
 
   private async sendMessage(attempt: DeliveryAttempt): Promise<void> {
     if (attempt.channel === 'sms') {
-      await this.smsSender.send(attempt.destination, attempt.text, attempt.id);
+      await this.smsSender.send(attempt.destination, attempt.text, attempt.resendId ?? attempt.id);
     } else if (attempt.channel === 'email') {
       const options = await getMailOptions(this.database, attempt.id);
       await this.mailSender.send(attempt.destination, attempt.title, attempt.text, options);

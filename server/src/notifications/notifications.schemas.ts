@@ -31,6 +31,9 @@ export type ReadReceipt = z.output<typeof readReceiptSchema>;
 export const unreadCountSchema = z.object({ unreadCount: z.number() });
 export type UnreadCount = z.output<typeof unreadCountSchema>;
 
+const receiptStatusSchema = z.enum(['delivered', 'undelivered']);
+export type ReceiptStatus = z.output<typeof receiptStatusSchema>;
+
 /** A push, SMS or email to a customer, as staff see it. */
 export const deliverySchema = z
   .object({
@@ -47,9 +50,13 @@ export const deliverySchema = z
         'server_limit',
         'premium_number',
         'country_not_allowed',
+        'phone_blocked',
         'superseded',
       ])
       .nullable(),
+    receiptStatus: receiptStatusSchema
+      .nullable()
+      .describe('Null until the gateway reports on an SMS'),
     canResend: z.boolean(),
     createdAt: instantSchema,
   })
@@ -57,7 +64,7 @@ export const deliverySchema = z
 export type Delivery = z.output<typeof deliverySchema>;
 
 export const unreachableReasonSchema = z
-  .enum(['no_phone', 'sms_refused', 'phone_unconfirmed', 'sms_failed'])
+  .enum(['no_phone', 'sms_refused', 'sms_blocked', 'phone_unconfirmed', 'sms_failed'])
   .meta({ id: 'UnreachableReason' })
   .nullable()
   .describe('Null when the customer receives updates in the app or by SMS');

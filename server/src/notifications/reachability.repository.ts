@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { createPhoneBlockedSql } from './callbacks/sms-blocks.repository.js';
 import type { UnreachableReason } from './notifications.schemas.js';
 
 /** The `UnreachableReason` of a joined `customers` row. `userIdSql` is the account to notify. */
@@ -6,6 +7,7 @@ export function createUnreachableReasonSql(userIdSql: string): string {
   return `CASE
     WHEN customers.id IS NULL OR (${userIdSql}) IS NOT NULL THEN NULL
     WHEN customers.phone IS NULL THEN 'no_phone'
+    WHEN ${createPhoneBlockedSql('customers.phone')} THEN 'sms_blocked'
     WHEN customers.is_sms_refused THEN 'sms_refused'
     WHEN customers.is_phone_unconfirmed THEN 'phone_unconfirmed'
     WHEN (

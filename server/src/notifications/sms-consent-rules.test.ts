@@ -3,13 +3,18 @@ import { isSmsPermitted, selectSmsPhone } from './sms-consent-rules.js';
 
 const CUSTOMER = { phone: '+14165550142', isSmsRefused: false, isPhoneUnconfirmed: false };
 const ACCOUNT = { phone: '+14165550143', smsOptIn: true, isPhoneConfirmed: true };
+const CONSENT = { customer: CUSTOMER, account: ACCOUNT, blockedPhones: [] };
 
 it("selects the customer's phone without an account", () => {
-  expect(selectSmsPhone({ customer: CUSTOMER, account: null })).toBe(CUSTOMER.phone);
+  expect(selectSmsPhone({ ...CONSENT, account: null })).toBe(CUSTOMER.phone);
 });
 
 it('selects the phone of an account that opted in', () => {
-  expect(selectSmsPhone({ customer: CUSTOMER, account: ACCOUNT })).toBe(ACCOUNT.phone);
+  expect(selectSmsPhone(CONSENT)).toBe(ACCOUNT.phone);
+});
+
+it('selects no phone that replied STOP', () => {
+  expect(selectSmsPhone({ ...CONSENT, blockedPhones: [ACCOUNT.phone] })).toBeNull();
 });
 
 it.each([
@@ -18,7 +23,7 @@ it.each([
   ['an account that did not opt in', CUSTOMER, { ...ACCOUNT, smsOptIn: false }],
   ['an unconfirmed account phone', CUSTOMER, { ...ACCOUNT, isPhoneConfirmed: false }],
 ])('selects no phone for %s', (_description, customer, account) => {
-  expect(selectSmsPhone({ customer, account })).toBeNull();
+  expect(selectSmsPhone({ ...CONSENT, customer, account })).toBeNull();
 });
 
 it.each([
@@ -26,5 +31,5 @@ it.each([
   [ACCOUNT.phone, true],
   ['+14165550144', false],
 ])('permits a stored SMS to %s: %s', (destination, expected) => {
-  expect(isSmsPermitted(destination, { customer: CUSTOMER, account: ACCOUNT })).toBe(expected);
+  expect(isSmsPermitted(destination, CONSENT)).toBe(expected);
 });

@@ -7,7 +7,8 @@ export const SMS_CONSENT_JSON = `json_build_object(
     'phone', customers.phone, 'isSmsRefused', is_sms_refused,
     'isPhoneUnconfirmed', is_phone_unconfirmed),
   'account', CASE WHEN users.id IS NOT NULL THEN json_build_object(
-    'phone', users.phone, 'smsOptIn', sms_opt_in, 'isPhoneConfirmed', is_phone_confirmed) END)`;
+    'phone', users.phone, 'smsOptIn', sms_opt_in, 'isPhoneConfirmed', is_phone_confirmed) END,
+  'blockedPhones', ARRAY(SELECT phone FROM sms_blocks WHERE phone IN (customers.phone, users.phone)))`;
 
 export async function findSmsConsent(
   client: DatabaseClient,

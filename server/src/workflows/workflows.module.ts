@@ -4,6 +4,7 @@ import { BookingsModule } from '../bookings/bookings.module.js';
 import { CatalogModule } from '../catalog/catalog.module.js';
 import { CustomersModule } from '../customers/customers.module.js';
 import { GaragesModule } from '../garages/garages.module.js';
+import { JobContentModule } from '../job-content/job-content.module.js';
 import { JobsModule } from '../jobs/jobs.module.js';
 import { NotificationsModule } from '../notifications/notifications.module.js';
 import { ServiceHistoryModule } from '../service-history/service-history.module.js';
@@ -51,6 +52,10 @@ import { QuoteBookingsService } from './quotes/quote-bookings.service.js';
 import { QuoteCheckInService } from './quotes/quote-check-in.service.js';
 import { QuotesController } from './quotes/quotes.controller.js';
 import { QuotesService } from './quotes/quotes.service.js';
+import { AutomaticAnswersService } from './sms-callbacks/automatic-answers.service.js';
+import { SmsCallbacksController } from './sms-callbacks/sms-callbacks.controller.js';
+import { SmsReceiptsService } from './sms-callbacks/sms-receipts.service.js';
+import { SmsRepliesService } from './sms-callbacks/sms-replies.service.js';
 import { VehicleRemovalController } from './vehicle-removal/vehicle-removal.controller.js';
 import { VehicleRemovalService } from './vehicle-removal/vehicle-removal.service.js';
 import { VehicleTransfersController } from './vehicle-transfers/vehicle-transfers.controller.js';
@@ -63,6 +68,7 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     CatalogModule,
     CustomersModule,
     GaragesModule,
+    JobContentModule,
     JobsModule,
     NotificationsModule,
     ServiceHistoryModule,
@@ -81,6 +87,7 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     PhoneConflictsController,
     QuoteBookingsController,
     QuotesController,
+    SmsCallbacksController,
     StaffController,
     SuppliersController,
     VehicleRemovalController,
@@ -88,6 +95,7 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
   ],
   providers: [
     AccountDeletionService,
+    AutomaticAnswersService,
     CustomerMergesService,
     CustomerUpdatesService,
     FollowUpsService,
@@ -112,6 +120,8 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     QuoteBookingsService,
     QuoteCheckInService,
     QuotesService,
+    SmsReceiptsService,
+    SmsRepliesService,
     StaffService,
     SuppliersService,
     VehicleMergesService,

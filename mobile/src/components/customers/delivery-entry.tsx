@@ -29,8 +29,20 @@ const BADGE_BY_FAILURE_REASON: Record<NonNullable<Delivery['failureReason']>, St
   server_limit: { label: 'Baylight’s daily limit reached', color: colors.danger },
   premium_number: { label: 'Can’t text premium numbers', color: colors.danger },
   country_not_allowed: { label: 'Can’t text this country', color: colors.danger },
+  phone_blocked: { label: 'Customer replied STOP', color: colors.danger },
   superseded: { label: 'Replaced by a newer update', color: colors.textMuted },
 };
+const BADGE_BY_RECEIPT_STATUS: Record<NonNullable<Delivery['receiptStatus']>, StatusBadge> = {
+  delivered: { label: 'Delivered', color: colors.success },
+  undelivered: { label: 'Not delivered', color: colors.danger },
+};
+
+function selectBadge({ status, failureReason, receiptStatus }: Delivery): StatusBadge {
+  if (receiptStatus) {
+    return BADGE_BY_RECEIPT_STATUS[receiptStatus];
+  }
+  return failureReason ? BADGE_BY_FAILURE_REASON[failureReason] : BADGE_BY_STATUS[status];
+}
 
 function DeliveryStatus({
   delivery,
@@ -39,11 +51,9 @@ function DeliveryStatus({
   delivery: Delivery;
   onResend: (deliveryId: string) => Promise<void>;
 }): ReactElement {
-  const { status, failureReason } = delivery;
-  const badge = failureReason ? BADGE_BY_FAILURE_REASON[failureReason] : BADGE_BY_STATUS[status];
   return (
     <Row justify="space-between" isWrapping style={styles.row}>
-      <Badge {...badge} />
+      <Badge {...selectBadge(delivery)} />
       {delivery.canResend && (
         <Button label="Resend" variant="tinted" isCompact onPress={() => onResend(delivery.id)} />
       )}

@@ -6,6 +6,8 @@ import { colors } from '@/constants/theme';
 const MESSAGE_BY_REASON: Record<UnreachableReason, string> = {
   no_phone: 'This customer gets no updates: you have no mobile number for them.',
   sms_refused: 'This customer gets no updates: their texts are switched off.',
+  sms_blocked:
+    'This customer gets no updates: they replied STOP. They can reply START to get texts again.',
   phone_unconfirmed: 'This customer gets no updates: their number isn’t confirmed.',
   sms_failed: 'Your last text to this customer didn’t go through.',
 };

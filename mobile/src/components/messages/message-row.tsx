@@ -50,7 +50,7 @@ export function MessageRow({
       </View>
       <Text variant="caption" color={isUndelivered ? colors.warning : undefined}>
         {joinDetails(
-          staffFirstName,
+          message.isSms ? 'By SMS' : staffFirstName,
           formatTime(sentAt, timeZone),
           isUndelivered ? 'Not delivered' : status,
         )}

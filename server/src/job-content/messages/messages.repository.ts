@@ -3,13 +3,15 @@ import { publishChange } from '../../common/live-events/live-events.repository.j
 import type { JobRow } from '../../jobs/jobs.repository.js';
 import type { MessageQuery, ThreadMessage, ThreadParty } from './messages.schemas.js';
 
-interface NewMessage extends Pick<ThreadMessage, 'sender' | 'text' | 'isUndelivered'> {
-  jobId: string;
+export interface NewMessage extends Pick<
+  ThreadMessage,
+  'sender' | 'text' | 'isUndelivered' | 'isSms'
+> {
   staffName: string | null;
 }
 
 const MESSAGE_COLUMNS = `id, sequence_number, sender, text, sent_at, is_read, is_staff_only,
-  is_undelivered, split_part(staff_name, ' ', 1) AS staff_first_name`;
+  is_undelivered, is_sms, split_part(staff_name, ' ', 1) AS staff_first_name`;
 
 export function listMessages(
   client: DatabaseClient,
@@ -29,14 +31,15 @@ export function listMessages(
 
 export function insertMessage(
   client: DatabaseClient,
-  message: NewMessage,
+  jobId: string,
+  { sender, staffName, text, isUndelivered, isSms }: NewMessage,
   now: Date,
 ): Promise<ThreadMessage> {
   return client.queryRow(
-    `INSERT INTO messages (job_id, sender, staff_name, text, sent_at, is_undelivered)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO messages (job_id, sender, staff_name, text, sent_at, is_undelivered, is_sms)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      RETURNING ${MESSAGE_COLUMNS}`,
-    [message.jobId, message.sender, message.staffName, message.text, now, message.isUndelivered],
+    [jobId, sender, staffName, text, now, isUndelivered, isSms],
   );
 }
 

@@ -14,6 +14,7 @@ export const messageSchema = z
     sentAt: instantSchema,
     isRead: z.boolean().describe('Whether the other party has read the message'),
     isUndelivered: z.boolean().describe('True when neither the app nor an SMS could announce it'),
+    isSms: z.boolean().describe('True when the customer sent it as an SMS reply'),
     isStaffOnly: z
       .boolean()
       .describe('True when it predates a change of the customer or their phone'),

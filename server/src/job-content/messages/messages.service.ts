@@ -1,16 +1,19 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../../common/clock.js';
+import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { isStaffActor, type JobActor, lockJob, requireJob } from '../../jobs/job-access.js';
+import type { JobRow } from '../../jobs/jobs.repository.js';
 import { getUnreachableReason } from '../../notifications/reachability.repository.js';
 import { MessageNotifier } from './message-notifier.service.js';
 import {
   insertMessage,
   listMessages,
   markMessagesRead,
+  type NewMessage,
   publishThreadChange,
 } from './messages.repository.js';
 import type {
@@ -22,7 +25,11 @@ import type {
 } from './messages.schemas.js';
 import { updateThreadSummary } from './threads.repository.js';
 
-const CUSTOMER_LIMIT: RateLimit = { name: 'customer messages', maxHitCount: 30, windowMinutes: 60 };
+export const CUSTOMER_MESSAGE_LIMIT: RateLimit = {
+  name: 'customer messages',
+  maxHitCount: 30,
+  windowMinutes: 60,
+};
 
 function getParty(actor: JobActor): ThreadParty {
   return isStaffActor(actor) ? 'staff' : 'customer';
@@ -55,30 +62,43 @@ export class MessagesService {
     const { garageId } = await requireJob(this.database, actor, jobId);
     const sender = getParty(actor);
     if (sender === 'customer') {
-      await this.rateLimitsService.enforceLimit(CUSTOMER_LIMIT, jobId, 'MESSAGE_LIMIT');
+      await this.rateLimitsService.enforceLimit(CUSTOMER_MESSAGE_LIMIT, jobId, 'MESSAGE_LIMIT');
     }
     return this.database.runTransaction(actor, async (client) => {
       await lockOpenGarage(client, garageId);
       const job = await lockJob(client, actor, jobId);
       const staffName = isStaffActor(actor) ? actor.name : null;
-      const now = this.clock.getCurrentTime();
       const reason =
         sender === 'staff'
           ? await getUnreachableReason(client, job.customerId, job.ownerUserId)
           : null;
       // An SMS is still attempted after an earlier one failed.
       const isUndelivered = reason !== null && reason !== 'sms_failed';
-      const newMessage = { jobId, sender, staffName, text, isUndelivered };
-      const message = await insertMessage(client, newMessage, now);
-      if (sender === 'staff') {
-        await this.messageNotifier.notifyCustomer(client, job, message);
-      } else {
-        await this.messageNotifier.notifyStaff(client, job, message);
-      }
-      await updateThreadSummary(client, job);
-      await publishThreadChange(client, job);
-      return message;
+      return this.storeMessage(client, job, {
+        sender,
+        staffName,
+        text,
+        isUndelivered,
+        isSms: false,
+      });
     });
+  }
+
+  /** The caller has locked `job` and its open garage. Also notifies the other party. */
+  async storeMessage(
+    client: DatabaseClient,
+    job: JobRow,
+    newMessage: NewMessage,
+  ): Promise<ThreadMessage> {
+    const message = await insertMessage(client, job.id, newMessage, this.clock.getCurrentTime());
+    if (message.sender === 'staff') {
+      await this.messageNotifier.notifyCustomer(client, job, message);
+    } else {
+      await this.messageNotifier.notifyStaff(client, job, message);
+    }
+    await updateThreadSummary(client, job);
+    await publishThreadChange(client, job);
+    return message;
   }
 
   markMessagesRead(

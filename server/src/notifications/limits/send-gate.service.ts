@@ -1,8 +1,10 @@
 import { Injectable, Logger } from '@nestjs/common';
 import { minutesInDay } from 'date-fns/constants';
 import { Config } from '../../common/config.js';
+import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError, REDACTED } from '../../common/errors/api-error.js';
 import { RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
+import { isPhoneBlocked } from '../callbacks/sms-blocks.repository.js';
 import type { Delivery } from '../notifications.schemas.js';
 import { findDestinationRefusal } from './destination-rules.js';
 
@@ -18,11 +20,15 @@ export class SendGate {
 
   constructor(
     private readonly config: Config,
+    private readonly database: Database,
     private readonly rateLimitsService: RateLimitsService,
   ) {}
 
   /** Every SMS passes this check. `phone` is in E.164. */
   async findPhoneRefusal(phone: string): Promise<Refusal> {
+    if (await isPhoneBlocked(this.database, phone)) {
+      return 'phone_blocked';
+    }
     return findDestinationRefusal(phone, this.config.sendLimits.allowedCountryCodes);
   }
 
@@ -43,7 +49,8 @@ export class SendGate {
   async consumeCodeQuota(phone: string): Promise<void> {
     const refusal = await this.findPhoneRefusal(phone);
     if (refusal) {
-      throw new FieldError('PHONE_NOT_SUPPORTED', 'phone', `${REDACTED} is refused: ${refusal}`);
+      const errorCode = refusal === 'phone_blocked' ? 'PHONE_BLOCKED' : 'PHONE_NOT_SUPPORTED';
+      throw new FieldError(errorCode, 'phone', `${REDACTED} is refused: ${refusal}`);
     }
     const { dailyCodeCount } = this.config.sendLimits;
     if (await this.consumeServerQuota('SMS codes', dailyCodeCount)) {

@@ -5,6 +5,7 @@ import { requireFound } from '../../common/errors/api-error.js';
 import { VEHICLE_SUMMARY_JSON } from '../../customers/vehicles/vehicles.repository.js';
 import { JOB_VEHICLE_JSON } from '../../jobs/job-views.repository.js';
 import { JOB_OWNER_ID } from '../../jobs/jobs.repository.js';
+import { createPhoneBlockedSql } from '../../notifications/callbacks/sms-blocks.repository.js';
 import { SMS_CONSENT_JSON } from '../../notifications/sms-consent.repository.js';
 import { FOLLOW_UP_SOURCES, type FollowUpSource } from './follow-up-sources.repository.js';
 import type { FollowUpQuery, FollowUpRow } from './follow-ups.schemas.js';
@@ -158,6 +159,7 @@ export function listUntextedServices(
     AND (
       SELECT linked_user_id IS NULL AND phone IS NOT NULL
         AND NOT is_sms_refused AND NOT is_phone_unconfirmed
+        AND NOT ${createPhoneBlockedSql('customers.phone')}
         AND NOT EXISTS (
           SELECT FROM notifications
           WHERE ref_id = jobs.id AND customer_id = customers.id AND kind = 'service_due')

@@ -8,6 +8,7 @@ import {
 import { createGarage } from '../../factories/garages.js';
 import { createInvoice } from '../../factories/invoices.js';
 import { createJob } from '../../factories/jobs.js';
+import { sendSmsReply } from '../../factories/sms-callbacks.js';
 import { createOwner } from '../../factories/users.js';
 import { readBody } from '../../support/api-client.js';
 import { listSentMessages, runScheduledTask, useTestServer } from '../../support/test-server.js';
@@ -156,6 +157,17 @@ describe('the automatic service reminder', () => {
       await runTask();
 
       expect(await listBookingTexts(job)).toEqual([]);
+    });
+
+    it('skips only the customer who replied STOP', async () => {
+      const { job: blockedJob } = await createDueService(admin);
+      const { job } = await createDueService(admin);
+      await sendSmsReply(server, blockedJob.customerPhone, 'STOP');
+
+      await runTask();
+
+      expect(await listBookingTexts(blockedJob)).toEqual([]);
+      expect(await listBookingTexts(job)).toHaveLength(1);
     });
 
     it('skips a customer with the app', async () => {

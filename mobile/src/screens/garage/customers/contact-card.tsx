@@ -13,12 +13,16 @@ function describeUpdateChannel({
   linkedUserId,
   isSmsRefused,
   isPhoneUnconfirmed,
+  unreachableReason,
 }: Customer): string {
   if (isPhoneUnconfirmed) {
     return 'Number not confirmed';
   }
   if (linkedUserId) {
     return 'Follows jobs in the app';
+  }
+  if (unreachableReason === 'sms_blocked') {
+    return 'Replied STOP';
   }
   return isSmsRefused ? 'Does not want SMS' : 'Gets updates by SMS';
 }

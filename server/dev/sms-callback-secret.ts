@@ -1,0 +1,1 @@
+export const SMS_CALLBACK_SECRET = 'development-secret-of-sms-callbacks';
