@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { listJobChanges } from '../factories/changes.js';
 import { createGarage } from '../factories/garages.js';
 import { createInvoice, requestRefund, requestVoid } from '../factories/invoices.js';
 import { createJob, reloadJob } from '../factories/jobs.js';
@@ -125,4 +126,24 @@ it('keeps an increased deposit reserved for its job', async () => {
   expect((await reloadJob(admin, job)).deposits).toMatchObject([
     { amount: 200, isCorrected: true },
   ]);
+});
+
+it("records only a job's own share of a corrected payment", async () => {
+  const otherInvoice = await createCustomerInvoice(admin, invoice);
+  const sharedPayment = await readBody(requestCustomerPayment(admin, invoice, 150));
+
+  await correctPayment({ amount: 140 }, sharedPayment);
+
+  const [change] = await listJobChanges(admin, otherInvoice.jobId);
+  expect(change.values).toEqual({ amount: [106, 96] });
+});
+
+it('records no correction on a job whose share is unchanged', async () => {
+  await createCustomerInvoice(admin, invoice);
+  const sharedPayment = await readBody(requestCustomerPayment(admin, invoice, 150));
+  const expectedChanges = await listJobChanges(admin, invoice.jobId);
+
+  await correctPayment({ amount: 140, reason: 'Mistyped' }, sharedPayment);
+
+  expect(await listJobChanges(admin, invoice.jobId)).toEqual(expectedChanges);
 });

@@ -1,16 +1,37 @@
-import type { AuditedValues, Change } from '../../common/audit/audit-rules.js';
+import {
+  type AuditedValues,
+  type Change,
+  listFieldChanges,
+} from '../../common/audit/audit-rules.js';
 import type { Payment } from '../../jobs/job-payments.schemas.js';
-import type { AllocationTarget } from '../ledger/allocation-rules.js';
+import { type Allocation, sumAmounts } from '../ledger/allocation-rules.js';
 
-/** Returns one change for each job of `allocations`, or one for the customer if they have no job. */
+type AllocatedPayment = AuditedValues &
+  Pick<Payment, 'kind'> & { customerId: string; allocations: Allocation[] };
+
+function getJobShare(payment: AllocatedPayment, jobId: string | null): AuditedValues {
+  const allocations = payment.allocations.filter((row) => (row.jobId ?? null) === jobId);
+  return { ...payment, amount: sumAmounts(allocations) };
+}
+
+/**
+ * Returns one change for each affected job, and one for the customer's credit. Each has only its own
+ * share as `amount`, because a payment can cover jobs of several locations.
+ */
 export function listCorrectionChanges(
-  before: AuditedValues & Pick<Payment, 'kind'> & { customerId: string },
-  after: AuditedValues,
-  allocations: AllocationTarget[],
+  previousPayment: AllocatedPayment,
+  payment: AllocatedPayment,
+  reason: string | null,
 ): Change[] {
-  const change = { entity: before.kind, before, after };
-  const jobIds = [...new Set(allocations.flatMap(({ jobId }) => jobId ?? []))];
-  return jobIds.length > 0
-    ? jobIds.map((jobId) => ({ ...change, jobId }))
-    : [{ ...change, customerId: before.customerId }];
+  const allocations = [...previousPayment.allocations, ...payment.allocations];
+  return [...new Set(allocations.map(({ jobId }) => jobId ?? null))]
+    .map((jobId) => ({
+      entity: payment.kind,
+      jobId,
+      customerId: jobId ? null : payment.customerId,
+      before: getJobShare(previousPayment, jobId),
+      after: getJobShare(payment, jobId),
+    }))
+    .filter((change) => listFieldChanges(change).length > 0)
+    .map((change) => ({ ...change, after: { ...change.after, reason } }));
 }

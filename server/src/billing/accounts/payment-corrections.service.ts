@@ -142,10 +142,11 @@ export class PaymentCorrectionsService {
         const newAllocations = await listPaymentAllocations(client, paymentId);
         await recordChange(
           client,
-          ...listCorrectionChanges(previous, { ...payment, reason }, [
-            ...allocations,
-            ...newAllocations,
-          ]),
+          ...listCorrectionChanges(
+            { ...previous, allocations },
+            { ...payment, allocations: newAllocations },
+            reason,
+          ),
         );
       }
       return getCustomerPayment(client, locationIds, paymentId);
