@@ -8,6 +8,7 @@ import {
   getFirstOwnVehicle,
 } from '../factories/history.js';
 import { createJob, createOwnerJob, reloadJob } from '../factories/jobs.js';
+import { requestVehicleMerge } from '../factories/merges.js';
 import { createOwner } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
@@ -138,4 +139,24 @@ describe('a change from km to mi', () => {
       expect(plan).toMatchObject({ odometer, nextService: { dueOdometer } });
     });
   });
+});
+
+it('keeps a merged reading that already has the new unit in a relabel', async () => {
+  const admin = await createGarage(server);
+  const job = await createJob(admin);
+  const { customerId } = job;
+  const duplicate = await createCustomerVehicle(admin, customerId, {
+    plate: 'DUP1',
+    odometerUnit: 'mi',
+  });
+  await createJob(admin, { customerId, vehicleId: duplicate.id, odometerIn: 52_000 });
+  await readBody(requestVehicleMerge(admin, job, duplicate.id));
+
+  const vehicle = await readBody(
+    admin
+      .patch(`/customers/${customerId}/vehicles/${job.vehicleId}`)
+      .send({ odometerUnit: 'mi', odometerUnitChange: 'relabel' }),
+  );
+
+  expect(vehicle.odometer).toBe(52_000);
 });

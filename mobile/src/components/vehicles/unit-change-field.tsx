@@ -56,7 +56,7 @@ export function UnitChangeField({ vehicle }: { vehicle: Vehicle }): ReactElement
       control={control}
       name="odometerUnitChange"
       label="What about your readings and reminders so far?"
-      hint={`Relabel keeps the numbers, if they were ${UNIT_NAMES[odometerUnit]} all along.`}
+      hint={`Relabel keeps the numbers, if they were ${UNIT_NAMES[odometerUnit]} all along. Readings entered in ${UNIT_NAMES[odometerUnit]} stay as entered.`}
       options={options}
     />
   );

@@ -58,32 +58,28 @@ export async function changeJobUnits(
 }
 
 /**
- * Sets `unit` on the row's readings, log entries, imported services and own reminders, with the
- * numbers that they have in `previousUnit`. A conversion needs no write, because each row has its unit.
+ * Sets `unit` on the row's readings, log entries, imported services and own reminders, and keeps their
+ * stored numbers. A job's readings follow that job, so the call precedes `changeJobUnits`.
+ * A conversion needs no write, because each row has its unit.
  */
 export async function relabelDistances(
   client: DatabaseClient,
   vehicleId: string,
-  previousUnit: OdometerUnit,
   unit: OdometerUnit,
 ): Promise<void> {
   await client.executeStatement(
     `WITH changed_readings AS (
-       UPDATE odometer_readings SET unit = $3, value = convert_distance(value, unit, $2)
+       UPDATE odometer_readings SET unit = $2, value = convert_distance(value, unit, coalesce(
+         (SELECT odometer_unit FROM jobs WHERE id = odometer_readings.job_id),
+         (SELECT odometer_unit FROM service_records WHERE id = odometer_readings.service_record_id),
+         unit))
        WHERE vehicle_id = $1
      ), changed_entries AS (
-       UPDATE service_records
-       SET odometer_unit = $3, odometer = convert_distance(odometer, odometer_unit, $2)
-       WHERE vehicle_id = $1 AND job_id IS NULL
+       UPDATE service_records SET odometer_unit = $2 WHERE vehicle_id = $1 AND job_id IS NULL
      ), changed_imports AS (
-       UPDATE imported_services
-       SET odometer_unit = $3, odometer = convert_distance(odometer, odometer_unit, $2)
-       WHERE vehicle_id = $1
+       UPDATE imported_services SET odometer_unit = $2 WHERE vehicle_id = $1
      )
-     UPDATE reminders
-     SET odometer_unit = $3, due_odometer = convert_distance(due_odometer, odometer_unit, $2),
-       repeat_distance = convert_distance(repeat_distance, odometer_unit, $2)
-     WHERE vehicle_id = $1 AND service_record_id IS NULL`,
-    [vehicleId, previousUnit, unit],
+     UPDATE reminders SET odometer_unit = $2 WHERE vehicle_id = $1 AND service_record_id IS NULL`,
+    [vehicleId, unit],
   );
 }

@@ -94,10 +94,10 @@ export class VehiclesService {
       return false;
     }
     await lockVehicleHistory(client, vehicleId);
-    await changeJobUnits(client, vehicleId, unit, odometerUnitChange);
     if (odometerUnitChange === 'relabel') {
-      await relabelDistances(client, vehicleId, previousUnit, unit);
+      await relabelDistances(client, vehicleId, unit);
     }
+    await changeJobUnits(client, vehicleId, unit, odometerUnitChange);
     return true;
   }
 }
