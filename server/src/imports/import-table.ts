@@ -133,7 +133,10 @@ export async function readTable(
       VALUE_FIELDS.includes(field) ? [] : indexes,
     ),
   );
-  const samplesByColumn = headers.map((_header, index) => listSampleValues(sheet.rows, index));
+  const selection = selectVehicleRows(excludeTotalRow(sheet.rows), indexesByField, options.vehicle);
+  const rows = excludeRecordTypes(selection.rows, indexesByField, layout.excludedRecordTypes);
+  const sampleRows = selection.questions.length > 0 ? sheet.rows : rows;
+  const samplesByColumn = headers.map((_header, index) => listSampleValues(sampleRows, index));
   const columns = { layout, headers, indexesByField, samplesByColumn };
 
   const missingFields = layout.requiredFieldGroups
@@ -148,8 +151,6 @@ export async function readTable(
     );
   }
 
-  const selection = selectVehicleRows(excludeTotalRow(sheet.rows), indexesByField, options.vehicle);
-  const rows = excludeRecordTypes(selection.rows, indexesByField, layout.excludedRecordTypes);
   return {
     ...columns,
     sheetName,

@@ -21,6 +21,8 @@ const ZIP_SIGNATURE = 'PK\x03\x04';
 /** The precision of a spreadsheet program. Further digits are binary rounding error. */
 const SIGNIFICANT_DIGIT_COUNT = 15;
 const DELIMITERS = [',', ';', '\t', '|'];
+/** A table that was copied from a chat or a Markdown file is enclosed in such lines. */
+const CODE_FENCE_PATTERN = /^(`{3,}|~{3,}) ?\w*$/;
 /** Excludes the joiners and tags, which change how Persian, Indic scripts and emoji are displayed. */
 const INVISIBLE_PATTERN = /[\p{Cc}\p{Cf}](?<![\t\n\p{Join_Control}\p{Emoji_Component}])/gu;
 
@@ -132,7 +134,7 @@ function readCsv(text: string): SheetRow[] {
         cells: data.map((cell) => normalizeText(unescapeCell(cell))),
         hasUnclosedQuote: errors.length > 0,
       };
-      if (hasContent(row)) {
+      if (hasContent(row) && !CODE_FENCE_PATTERN.test(row.cells.join(''))) {
         rows.push(row);
         enforceLimit(rows.length - MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT, 'rows');
       }

@@ -150,3 +150,15 @@ it.each(['customers', 'parts'])('recognises every column of the %s template', as
 
   expect((await importFile(admin, kind, text)).ignoredColumns).toEqual([]);
 });
+
+it('omits excluded rows from the sample values', async () => {
+  const { headers } = await previewParts('Name,Qty\nBulb,4\nTotal,4');
+
+  expect(headers[0].sampleValues).toEqual(['Bulb']);
+});
+
+it('ignores the lines of a Markdown code fence', async () => {
+  const content = '```csv\nName,Phone\nAda Li,4165550142\n```';
+
+  expect(await importRecords('customers', content)).toMatchObject([{ name: 'Ada Li' }]);
+});
