@@ -63,6 +63,10 @@ export const SCREENS = [
     'new-quote': { path: '/quotes/new' },
     quote: { path: '/jobs/:sentQuoteId', viewports: ['wide'] },
     'quote-loss-sheet': { path: '/jobs/:sentQuoteId', taps: ['More actions', 'Mark as lost'] },
+    'quote-customer-sheet': {
+      path: '/jobs/:sentQuoteId',
+      taps: ['More actions', 'Change customer'],
+    },
     'book-quote': { path: '/quotes/:acceptedQuoteId/book' },
     'new-job': { path: '/jobs/new' },
     'job-card': { path: '/jobs/:jobId', ...TALL_DETAIL },

@@ -69,6 +69,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   JOB_INVOICED: 'This job already has an invoice. Void it first to change the work.',
 
   NO_APPROVED_LINES: 'The customer has to approve some work before you can invoice it.',
+  UNPRICED_LINES: 'Some work has no price yet. An advisor needs to price it first.',
   UNAPPROVED_LINES: 'Some work isn’t approved yet. Decide on it before you invoice.',
   EXCEEDS_APPROVED_TOTAL: 'That change would raise the total that the customer approved.',
   JOB_CLOSED: 'This job is already closed.',

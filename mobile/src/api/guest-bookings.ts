@@ -31,6 +31,10 @@ export function useGuestBooking(token: string): ApiQuery<GuestBooking> {
   );
 }
 
+export function getGuestCalendarLink(token: string): { url: string } {
+  return { url: `/guest-bookings/${encodeURIComponent(token)}/calendar` };
+}
+
 export function useCancelGuestBooking(token: string): ApiMutation<void, void> {
   return useApiMutation(['booking'], (api) =>
     api.POST('/guest-bookings/{token}/cancellation', { params: { path: { token } } }),

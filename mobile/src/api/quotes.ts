@@ -33,7 +33,7 @@ export function useCreateQuote(): ApiMutation<QuoteInput, Job> {
 }
 
 export function useUpdateQuote(id: string): ApiMutation<QuoteUpdate, Job> {
-  return useApiMutation(['job'], (api, body) =>
+  return useApiMutation(['job', 'customer'], (api, body) =>
     api.PATCH('/quotes/{id}', { body, params: { path: { id } } }),
   );
 }

@@ -1,7 +1,14 @@
 import { applyPendingMoves } from '@/offline/pending-changes';
 import { usePendingCommands } from '@/offline/use-command-queue';
 import { createListKey } from './query-keys';
-import type { ImportedService, RecommendedWork, Vehicle, VehicleJob } from './schema.generated';
+import type {
+  ImportedService,
+  ImportedServiceUpdate,
+  RecommendedWork,
+  Vehicle,
+  VehicleJob,
+} from './schema.generated';
+import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
   type PagedQuery,
@@ -40,6 +47,20 @@ export function useImportedServices(
       api.GET('/customers/{id}/vehicles/{vehicleId}/imported-services', {
         params: { path: { id: customerId, vehicleId }, query: { search, cursor } },
       }),
+  );
+}
+
+export function useUpdateImportedService(
+  id: string,
+): ApiMutation<ImportedServiceUpdate, ImportedService> {
+  return useApiMutation(['customer', 'job'], (api, body) =>
+    api.PATCH('/imported-services/{id}', { body, params: { path: { id } } }),
+  );
+}
+
+export function useDeleteImportedService(id: string): ApiMutation<void, void> {
+  return useApiMutation(['customer', 'job'], (api) =>
+    api.DELETE('/imported-services/{id}', { params: { path: { id } } }),
   );
 }
 

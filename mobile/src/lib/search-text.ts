@@ -29,7 +29,7 @@ function splitSearchWords(search: string): string[] {
 }
 
 /** True when each word of `search` is in one of `texts`. Groups of digits count as one number. */
-export function matchesSearch(texts: (string | null)[], search: string): boolean {
+export function matchesSearch(texts: (string | null | undefined)[], search: string): boolean {
   const normalizedTexts = texts.map((text) => normalizeSearchText(text ?? ''));
   const words = /\p{L}/u.test(search) ? splitSearchWords(search) : [normalizeSearchText(search)];
   return words.every((word) => normalizedTexts.some((text) => text.includes(word)));

@@ -22,7 +22,7 @@ export function searchCachedCustomers(
   const customersById = new Map(customers.map((customer) => [customer.id, customer]));
   return [...customersById.values()]
     .filter((customer) => isArchived !== 'true' || customer.isArchived)
-    .filter(({ name, phone, alternatePhone, plates, vins }) =>
-      matchesSearch([name, phone, alternatePhone, ...plates, ...vins], search),
+    .filter(({ name, transliteratedName, phone, alternatePhone, plates, vins }) =>
+      matchesSearch([name, transliteratedName, phone, alternatePhone, ...plates, ...vins], search),
     );
 }

@@ -12,6 +12,14 @@ export function hasJobNumber(job: JobSummary, search = ''): boolean {
 
 export function matchesJobSearch(job: JobSummary, search: string): boolean {
   const { number, vehicle, vin, customerName, customerPhone, customerAlternatePhone } = job;
-  const texts = [number, vehicle.plate, vin, customerName, customerPhone, customerAlternatePhone];
+  const texts = [
+    number,
+    vehicle.plate,
+    vin,
+    customerName,
+    job.transliteratedCustomerName,
+    customerPhone,
+    customerAlternatePhone,
+  ];
   return hasJobNumber(job, search) || matchesSearch(texts, search);
 }

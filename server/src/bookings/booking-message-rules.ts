@@ -11,6 +11,7 @@ const DESCRIPTION_BY_EVENT = {
   checked_in: 'is checked in',
   no_show: 'was marked as missed',
   rescheduled: 'replaces the earlier time',
+  extended: 'now ends',
   reminder: 'is coming up',
 };
 
@@ -18,7 +19,7 @@ export type BookingEvent = keyof typeof DESCRIPTION_BY_EVENT;
 
 interface DescribedBooking extends Pick<
   OwnBooking,
-  'status' | 'start' | 'timeZone' | 'locationName'
+  'status' | 'start' | 'end' | 'timeZone' | 'locationName'
 > {
   countryCode: string;
   vehicle: Pick<OwnBooking['vehicle'], 'make' | 'model'>;
@@ -34,12 +35,13 @@ export function describeBookingEvent(
     event === 'rescheduled' && status === 'confirmed'
       ? 'is confirmed for this new time'
       : DESCRIPTION_BY_EVENT[event];
+  const endText = event === 'extended' ? ` ${formatMessageTime(booking.end, booking)}` : '';
   const parts = [
     'booking for the ',
     { name: `${vehicle.make} ${vehicle.model}` },
     ' at ',
     { name: locationName },
-    ` on ${formatMessageTime(booking.start, booking)} ${description}.`,
+    ` on ${formatMessageTime(booking.start, booking)} ${description}${endText}.`,
   ];
   return {
     parts,

@@ -62,8 +62,15 @@ export class BookingStatusService {
     if (!isStatusChangeAllowed(booking.status, status)) {
       throw createChangeError(booking, status);
     }
+    let { isOverbooked } = booking;
     if (status === 'confirmed') {
-      await this.slotsService.requireFreeBay(client, location, booking, booking.id, shouldOverbook);
+      ({ isOverbooked } = await this.slotsService.requireFreeBay(
+        client,
+        location,
+        booking,
+        booking.id,
+        shouldOverbook,
+      ));
       if (!shouldIgnoreHours && !isWithinOpeningHours(location, booking)) {
         const message = `start ${booking.start} or end ${booking.end} is outside the opening hours`;
         throw new ApiError('BOOKING_OUTSIDE_HOURS', message);
@@ -74,7 +81,7 @@ export class BookingStatusService {
         ? await this.guestMatchService.requireMatch(client, booking, match)
         : booking;
     await this.bookingNotifier.notifyBookingEvent(client, matchedBooking, status, actingParty);
-    return this.storeState(client, matchedBooking, { status });
+    return this.storeState(client, { ...matchedBooking, isOverbooked }, { status });
   }
 
   /**
@@ -121,7 +128,13 @@ export class BookingStatusService {
         );
     const updatedBooking = await this.storeState(client, matchedBooking, { ...interval, status });
     if (isExtension) {
-      await this.bookingNotifier.publishBookingChange(client, booking);
+      const shouldNotify = status !== 'requested' && updatedBooking.end > booking.end;
+      await this.bookingNotifier.notifyBookingEvent(
+        client,
+        updatedBooking,
+        'extended',
+        shouldNotify ? actingParty : null,
+      );
     } else {
       await this.bookingNotifier.notifyBookingEvent(
         client,

@@ -17,6 +17,8 @@ export interface Guest extends Pick<Booking, 'vehicle'> {
 }
 
 export interface BookingRow extends Booking, OwnBooking, BookingInterval {
+  /** Staff confirmed it although no bay was free. */
+  isOverbooked: boolean;
   garageId: string;
   countryCode: string;
   /** The account that sees the booking, if any. */
@@ -32,7 +34,7 @@ export interface BookingRow extends Booking, OwnBooking, BookingInterval {
 export type BookingState = Pick<Booking, 'status'> & BookingInterval;
 
 type NewBooking = BookingState &
-  Pick<BookingRow, 'garageId' | 'locationId' | 'customerId' | 'vehicleId'> &
+  Pick<BookingRow, 'garageId' | 'locationId' | 'customerId' | 'vehicleId' | 'isOverbooked'> &
   Partial<Pick<BookingRow, 'serviceId' | 'note' | 'guest' | 'guestToken' | 'quoteId'>>;
 
 export const SELECT_BOOKING_ROWS = `
@@ -70,8 +72,9 @@ export async function insertBooking(
   const row = await client.queryOptionalRow<{ id: string }>(
     `INSERT INTO bookings (status, starts_at, ends_at, remind_at,
        garage_id, location_id, customer_id, vehicle_id, service_id, note, duration_minutes,
-       guest, guest_token, quote_id)
-     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10, $11, $12, $13, $14
+       guest, guest_token, quote_id, is_overbooked)
+     SELECT $1::text, $2::timestamptz, $3, $4, $5::uuid, $6, $7, $8, $9::uuid, $10, $11, $12, $13,
+       $14, $15
      WHERE $9 IS NULL
        OR EXISTS (SELECT FROM services WHERE id = $9 AND garage_id = $5 AND NOT is_archived)
      RETURNING id`,
@@ -90,6 +93,7 @@ export async function insertBooking(
       booking.guest,
       booking.guestToken,
       booking.quoteId,
+      booking.isOverbooked,
     ],
   );
   const { id } = requireFound(row, 'service', { serviceId: String(serviceId) });
@@ -98,14 +102,14 @@ export async function insertBooking(
 
 export async function updateBooking(
   client: DatabaseClient,
-  { id, status, start, end, durationMinutes }: BookingRow,
+  { id, status, start, end, durationMinutes, isOverbooked }: BookingRow,
   remindAt: Date | null,
 ): Promise<void> {
   await client.executeStatement(
     `UPDATE bookings SET status = $1, starts_at = $2, ends_at = $3, remind_at = $4,
-       duration_minutes = $6
+       duration_minutes = $6, is_overbooked = $7
      WHERE id = $5`,
-    [status, start, end, remindAt, id, durationMinutes],
+    [status, start, end, remindAt, id, durationMinutes, isOverbooked],
   );
 }
 

@@ -1,4 +1,5 @@
 import anyAscii from 'any-ascii';
+import { z } from 'zod';
 import { createTextSchema } from './schemas.js';
 
 /** Transliteration can lengthen a text, and a B-tree index entry holds at most 2,704 bytes. */
@@ -9,6 +10,15 @@ export function normalizeSearchText(text: string): string {
   return anyAscii(text)
     .toLowerCase()
     .replace(/[^a-z0-9]/g, '');
+}
+
+export const transliterationSchema = z
+  .string()
+  .optional()
+  .describe('The search text of a name with non-ASCII characters, for offline search');
+
+export function getTransliteration(name: string): string | undefined {
+  return /\P{ASCII}/u.test(name) ? normalizeSearchText(name) : undefined;
 }
 
 /** Outputs the normalized words, or undefined if there is none. */

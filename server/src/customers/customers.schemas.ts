@@ -8,7 +8,7 @@ import {
   noteSchema,
   phoneInputSchema,
 } from '../common/schemas.js';
-import { searchWordsSchema } from '../common/search-text.js';
+import { searchWordsSchema, transliterationSchema } from '../common/search-text.js';
 import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
 import { paymentTermsDaysSchema, taxIdSchema } from '../pricing/pricing-settings.schemas.js';
 import { dueServiceSchema } from './reminders/reminders.schemas.js';
@@ -82,6 +82,7 @@ export type CustomerFields = z.output<typeof customerFieldsSchema>;
 
 export const customerSummarySchema = customerFieldsSchema
   .extend({
+    transliteratedName: transliterationSchema,
     plates: z.array(z.string()),
     vins: z.array(z.string()),
     dueServices: z.array(dueServiceSchema).describe('Earliest first'),

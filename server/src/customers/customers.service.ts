@@ -8,6 +8,7 @@ import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
+import { getTransliteration } from '../common/search-text.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
 import { getUnreachableReason } from '../notifications/reachability.repository.js';
 import { authorizeBillingTerms } from './billing-terms.js';
@@ -29,7 +30,11 @@ export class CustomersService {
   ) {}
 
   async listCustomers(staff: Staff, query: CustomerQuery): Promise<Page<CustomerSummary>> {
-    const customers = await listCustomers(this.database, staff.garageId, query);
+    const rows = await listCustomers(this.database, staff.garageId, query);
+    const customers = rows.map((row) => ({
+      ...row,
+      transliteratedName: getTransliteration(row.name),
+    }));
     return createPage(customers, query.limit, ({ searchText, id }) => ({ searchText, id }));
   }
 

@@ -22,7 +22,7 @@ import { describeStatement } from './descriptions/statement-description.js';
 import { findCreditNoteJob, getLetterhead } from './documents.repository.js';
 import type { StatementQuery } from './documents.schemas.js';
 import { createStatement, resolvePeriod } from './statements/statement-rules.js';
-import { listPostings } from './statements/statements.repository.js';
+import { getPartialScopeNames, listPostings } from './statements/statements.repository.js';
 
 export interface DocumentScope {
   customerId: string;
@@ -59,7 +59,7 @@ export async function loadJobSheet(
   const job = await getJobView(client, jobId);
   rejectQuote(job);
   const work = await getJobWork(client, job);
-  const checkIn = await getCheckIn(client, jobId);
+  const checkIn = await getCheckIn(client, staff.locationIds, jobId);
   return { ...letterhead, jobId, description: describeJobSheet(letterhead, job, work, checkIn) };
 }
 
@@ -139,6 +139,11 @@ export async function loadStatement(
   });
   const letterhead = await getLetterhead(client, { locationId, customerId });
   const period = resolvePeriod(query, getCalendarDate(now, letterhead.timeZone));
-  const description = describeStatement(letterhead, createStatement(postings, period));
+  const locationNames = await getPartialScopeNames(client, staff.garageId, staff.locationIds);
+  const description = describeStatement(
+    letterhead,
+    createStatement(postings, period),
+    locationNames,
+  );
   return { ...letterhead, jobId: null, description };
 }

@@ -8,7 +8,7 @@ import {
   nameSchema,
   noteSchema,
 } from '../common/schemas.js';
-import { searchWordsSchema } from '../common/search-text.js';
+import { searchWordsSchema, transliterationSchema } from '../common/search-text.js';
 import {
   odometerUnitSchema,
   vehicleSummarySchema,
@@ -111,6 +111,7 @@ export const jobSummarySchema = jobProgressSchema
   .extend({
     customerId: idSchema,
     customerName: z.string(),
+    transliteratedCustomerName: transliterationSchema,
     customerPhone: z.string().nullable(),
     customerAlternatePhone: z.string().nullable(),
     unreachableReason: unreachableReasonSchema,

@@ -6,6 +6,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
+import { getTransliteration } from '../common/search-text.js';
 import { listStaffAtLocations } from '../garages/staff/staff.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { calculateTotals } from '../pricing/total-rules.js';
@@ -45,6 +46,7 @@ function calculateJobTotals(job: JobView): Totals {
 export function createJobSummary(job: JobView): JobView & JobSummary {
   return {
     ...job,
+    transliteratedCustomerName: getTransliteration(job.customerName),
     total: calculateJobTotals(job).total,
     hasDraftLines: job.lineAmounts.some(({ status }) => status === 'draft'),
     labourHours: sumLabourHours(listActiveLines(job.lineAmounts)),

@@ -50,6 +50,7 @@ import { SuppliersService } from './purchasing/suppliers/suppliers.service.js';
 import { QuoteBookingsController } from './quotes/quote-bookings.controller.js';
 import { QuoteBookingsService } from './quotes/quote-bookings.service.js';
 import { QuoteCheckInService } from './quotes/quote-check-in.service.js';
+import { QuoteReassignmentService } from './quotes/quote-reassignment.service.js';
 import { QuotesController } from './quotes/quotes.controller.js';
 import { QuotesService } from './quotes/quotes.service.js';
 import { AutomaticAnswersService } from './sms-callbacks/automatic-answers.service.js';
@@ -119,6 +120,7 @@ import { VehicleTransfersService } from './vehicle-transfers/vehicle-transfers.s
     PhonePropagationService,
     QuoteBookingsService,
     QuoteCheckInService,
+    QuoteReassignmentService,
     QuotesService,
     SmsReceiptsService,
     SmsRepliesService,

@@ -1,11 +1,27 @@
+import { importFile } from '../factories/imports.js';
+import { listAllItems } from '../support/api-client.js';
+
 const vehicleCase = {
   audience: 'staff',
   scope: 'garage',
   arrange: ({ job }) => ({ params: { id: job.customerId, vehicleId: job.vehicleId } }),
 };
 
+const importedServiceCase = {
+  audience: 'admin',
+  scope: 'garage',
+  async arrange({ admin, job }) {
+    await importFile(admin, 'history', `Plate,Date,Work\n${job.vehicle.plate},2024-03-03,Oil`);
+    const path = `/customers/${job.customerId}/vehicles/${job.vehicleId}/imported-services`;
+    const [{ id }] = await listAllItems(admin, path);
+    return { params: { id }, body: { description: 'Oil change' } };
+  },
+};
+
 export const cases = {
   listVehicleJobs: vehicleCase,
   listImportedServices: vehicleCase,
+  updateImportedService: importedServiceCase,
+  deleteImportedService: importedServiceCase,
   getRecommendedWork: vehicleCase,
 };

@@ -24,6 +24,7 @@ export const cases = {
     arrange: async ({ admin }) => ({ body: await buildGuestBookingInput(admin) }),
   },
   getGuestBooking: linkCase,
+  getGuestCalendarFile: linkCase,
   cancelGuestBooking: linkCase,
   getBookingPage: pageCase,
   getBookingPosterPdf: pageCase,

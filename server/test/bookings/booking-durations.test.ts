@@ -9,7 +9,7 @@ import {
 import { createGarage } from '../factories/garages.js';
 import { createService } from '../factories/services.js';
 import { listAllItems, readBody } from '../support/api-client.js';
-import { useTestServer } from '../support/test-server.js';
+import { listSentMessages, useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
 let admin;
@@ -150,4 +150,16 @@ describe('a booking that is extended to 11:00 on the next day', () => {
       'SLOT_UNAVAILABLE',
     );
   });
+});
+
+it.each([
+  ['a later', '16:00', 1],
+  ['an earlier', '11:00', 0],
+])('announces %s end at %s in %i SMS', async (_name, time, expectedCount) => {
+  const booking = await createBooking(admin, { serviceId });
+
+  await readBody(requestUpdate(booking, { end: getTime(time) }));
+
+  const messages = await listSentMessages(server, booking.customerPhone);
+  expect(messages.filter(({ text }) => text.includes('now ends'))).toHaveLength(expectedCount);
 });

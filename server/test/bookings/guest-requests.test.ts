@@ -179,3 +179,12 @@ it('prints the poster on one page without a page number', async () => {
 
   expect(pages).toEqual([expect.not.stringContaining('Page 1')]);
 });
+
+it("serves a calendar event for the guest's link", async () => {
+  const { token } = await createGuestRequest(admin);
+
+  expect(await guest.get(`/guest-bookings/${token}/calendar`)).toMatchObject({
+    status: 200,
+    text: expect.stringContaining('SUMMARY:Mazda CX-5'),
+  });
+});

@@ -61,3 +61,13 @@ it('lists the most frequent model first', async () => {
     { make: 'Honda', model: 'Civic' },
   ]);
 });
+
+it.each([
+  ['/customers', 'transliteratedName'],
+  ['/jobs/open', 'transliteratedCustomerName'],
+])('lists %s with %s for offline search', async (path, fieldName) => {
+  const otherAdmin = await createGarage(server);
+  await createJob(otherAdmin, { customer: { name: 'Иван Петров' } });
+
+  expect(await listAllItems(otherAdmin, path)).toMatchObject([{ [fieldName]: 'ivanpetrov' }]);
+});

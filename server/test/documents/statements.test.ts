@@ -105,3 +105,16 @@ it('rejects from after to', async () => {
 
   expect(response.status).toBe(400);
 });
+
+it('names its locations when it omits others', async () => {
+  const { id: locationId } = await createLocation(admin);
+  const advisor = await createStaffMember(admin, { role: 'advisor', locationId });
+
+  expect(await readPdfText(requestStatement({}, advisor))).toContain('covers only Queen East');
+});
+
+it('names no location when it covers all of them', async () => {
+  await createLocation(admin);
+
+  expect(await readPdfText(requestStatement())).not.toContain('covers only');
+});

@@ -6,6 +6,7 @@ import {
   buildDiscount,
   buildRateInput,
   LABOUR_LINE,
+  requestDirectApproval,
   requestLineItem,
   updateLineItem,
 } from '../factories/estimates.js';
@@ -124,6 +125,34 @@ describe('with canMechanicsBill off', () => {
     ['a customer edit with the same terms', () => editCustomer({ isTaxExempt: false }), 200],
   ])('allows a mechanic %s', async (_name, sendRequest, expectedStatus) => {
     expect((await sendRequest()).status).toBe(expectedStatus);
+  });
+
+  describe("a mechanic's line without a price", () => {
+    let unpricedLine;
+
+    beforeEach(async () => {
+      unpricedLine = await addLineItem(mechanic, job, { unitPrice: 0 });
+    });
+
+    it('blocks the estimate', async () => {
+      expect((await postToJob('estimate/send', {})).body.code).toBe('UNPRICED_LINES');
+    });
+
+    it('blocks a direct approval', async () => {
+      expect((await requestDirectApproval(admin, job)).body.code).toBe('UNPRICED_LINES');
+    });
+
+    it('stays unpriced when the mechanic saves it', async () => {
+      expect((await updateLineItem(mechanic, unpricedLine, { unitPrice: 0 })).isUnpriced).toBe(
+        true,
+      );
+    });
+
+    it.each([0, 80])('can be sent once an admin sets unitPrice %i', async (unitPrice) => {
+      await updateLineItem(admin, unpricedLine, { unitPrice });
+
+      expect((await postToJob('estimate/send', {})).status).toBe(201);
+    });
   });
 
   it('allows an advisor an invoice', async () => {

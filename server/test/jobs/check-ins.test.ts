@@ -7,11 +7,13 @@ import {
   signCheckIn,
   updateCheckIn,
 } from '../factories/check-ins.js';
+import { approveLines } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { advanceJob, createJob, editJob, requestStageMove } from '../factories/jobs.js';
 import { addJobPhoto } from '../factories/media.js';
+import { createLocation, createStaffMember } from '../factories/staff.js';
 import { readBody } from '../support/api-client.js';
-import { readPdfText } from '../support/pdf-text.js';
+import { readPdfPages, readPdfText } from '../support/pdf-text.js';
 import { useTestServer } from '../support/test-server.js';
 
 const server = useTestServer();
@@ -134,6 +136,36 @@ describe('the job sheet', () => {
     expect(await readPdfText(requestJobSheet())).toMatch(
       /Dent.*signed by.*Changed after signing.*Cracked mirror/,
     );
+  });
+});
+
+it('prints a signed check-in and the work on one page', async () => {
+  await approveLines(admin, job);
+  await updateCheckIn(admin, job, { fuelLevel: 'half', damageNote: 'Scratched door' });
+  await signCheckIn(admin, job);
+
+  expect(await readPdfPages(requestJobSheet())).toHaveLength(1);
+});
+
+describe("a comeback of another location's job", () => {
+  let mechanic;
+  let comeback;
+
+  beforeEach(async () => {
+    await advanceJob(admin, job, 'delivered');
+    mechanic = await createStaffMember(admin, { locationId: (await createLocation(admin)).id });
+    comeback = await createRepeatJob(mechanic, job);
+    await updateCheckIn(admin, comeback, { comebackOfJobId: job.id });
+  });
+
+  it('omits that job from the check-in', async () => {
+    expect((await getCheckIn(mechanic, comeback)).comebackOf).toBeNull();
+  });
+
+  it('omits that job from the job sheet', async () => {
+    const text = await readPdfText(mechanic.get(`/jobs/${comeback.id}/job-sheet/pdf`));
+
+    expect(text).not.toContain(job.number);
   });
 });
 

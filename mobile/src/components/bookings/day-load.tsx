@@ -5,9 +5,9 @@ import { colors, getTint } from '@/constants/theme';
 
 const BAR_HEIGHT = 4;
 
-export function formatDayLoad({ bookedMinutes, capacityMinutes }: DayLoad): string {
-  if (bookedMinutes >= capacityMinutes) {
-    return bookedMinutes > capacityMinutes ? 'Overbooked' : 'Fully booked';
+export function formatDayLoad({ bookedMinutes, capacityMinutes, isOverbooked }: DayLoad): string {
+  if (isOverbooked || bookedMinutes >= capacityMinutes) {
+    return isOverbooked ? 'Overbooked' : 'Fully booked';
   }
   return `${Math.min(99, Math.ceil((100 * bookedMinutes) / capacityMinutes))}% booked`;
 }
@@ -29,7 +29,7 @@ function getLoadColor(ratio: number): string {
 
 export function DayLoadBar({ load, color, style }: DayLoadBarProps): ReactElement {
   const ratio = load ? Math.min(1, load.bookedMinutes / load.capacityMinutes) : 0;
-  const barColor = color ?? getLoadColor(ratio);
+  const barColor = color ?? (load?.isOverbooked ? colors.danger : getLoadColor(ratio));
   const trackColor = getTint(color ?? colors.text);
   return (
     <View style={[styles.track, load && { backgroundColor: trackColor }, style]}>

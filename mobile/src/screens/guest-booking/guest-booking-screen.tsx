@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useDirectoryLocation } from '@/api/directory';
-import { useCancelGuestBooking, useGuestBooking } from '@/api/guest-bookings';
+import { getGuestCalendarLink, useCancelGuestBooking, useGuestBooking } from '@/api/guest-bookings';
 import type { GuestBooking } from '@/api/schema.generated';
 import { CallIconButton } from '@/components/customer-job/contact-buttons';
 import { GuestFooter } from '@/components/tracking/guest-footer';
@@ -14,6 +14,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { joinDetails } from '@/lib/text';
+import { AddToCalendarButton } from '../owner/bookings/add-to-calendar-button';
 import {
   getStatusExplanation,
   isBookingChangeable,
@@ -80,6 +81,12 @@ export function GuestBookingScreen({ route }: StaticScreenProps<{ token: string 
                   isBookingOverdue(booking, now)
                     ? 'This time has passed. Book again if you still need the visit.'
                     : getStatusExplanation(booking, now)
+                }
+                action={
+                  booking.status === 'confirmed' &&
+                  !isBookingOverdue(booking, now) && (
+                    <AddToCalendarButton getCalendarLink={() => getGuestCalendarLink(token)} />
+                  )
                 }
               />
               {isBookingChangeable(booking) && (

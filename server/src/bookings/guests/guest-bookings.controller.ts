@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Ip, Param, Post } from '@nestjs/common';
+import { Body, Controller, Get, Ip, Param, Post, type StreamableFile } from '@nestjs/common';
 import type { Actor } from '../../common/access/actor.js';
 import { Audience, CurrentActor } from '../../common/access/decorators.js';
-import { Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
+import { Returns, ReturnsCreated, ReturnsFile, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { CALENDAR_MEDIA_TYPE, createCalendarResponse } from '../calendar-file.js';
 import { BookingCodesService } from './booking-codes.service.js';
 import {
   type BookingCodeInput,
@@ -53,6 +54,15 @@ export class GuestBookingsController {
     @Param('token', { schema: guestTokenSchema }) token: string,
   ): Promise<GuestBooking> {
     return this.guestBookingsService.getBooking(token);
+  }
+
+  @Get(':token/calendar')
+  @Audience('public')
+  @ReturnsFile(CALENDAR_MEDIA_TYPE)
+  async getGuestCalendarFile(
+    @Param('token', { schema: guestTokenSchema }) token: string,
+  ): Promise<StreamableFile> {
+    return createCalendarResponse(await this.guestBookingsService.getBooking(token));
   }
 
   @Post(':token/cancellation')

@@ -10,7 +10,7 @@ import { generateToken } from '../../common/tokens.js';
 import { validateModelYear } from '../../customers/vehicles/vehicle-rules.js';
 import { BookingNotifier } from '../booking-notifier.service.js';
 import { BookingStatusService } from '../booking-status.service.js';
-import { type Guest, insertBooking } from '../bookings.repository.js';
+import { type BookingRow, type Guest, insertBooking } from '../bookings.repository.js';
 import { lockSchedule } from '../schedule.repository.js';
 import { SlotsService } from '../slots/slots.service.js';
 import { consumeBookingCode } from './booking-codes.repository.js';
@@ -64,7 +64,7 @@ export class GuestBookingsService implements OnModuleInit {
     });
   }
 
-  async getBooking(token: string): Promise<GuestBooking> {
+  async getBooking(token: string): Promise<BookingRow & GuestBooking> {
     const booking = await this.requireBooking(this.database, token);
     return { ...booking, ...booking.guest };
   }

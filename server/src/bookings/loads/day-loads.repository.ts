@@ -3,6 +3,9 @@ import { BAY_HOLDING_STATUSES } from '../booking-rules.js';
 import { createEndsAfterSql } from '../schedule.repository.js';
 import type { DayLoad, DayLoadQuery } from './day-loads.schemas.js';
 
+const HOLDS_BAY_IN_PERIOD = `location_id = periods.id AND status = ANY ($4)
+  AND ${createEndsAfterSql('opens_at')} AND starts_at < closes_at`;
+
 /** Sums the active locations of `locationIds`, and omits a date on which all of them are closed. */
 export function listDayLoads(
   client: DatabaseClient,
@@ -23,13 +26,19 @@ export function listDayLoads(
      )
      SELECT to_char(date, 'YYYY-MM-DD') AS date,
        (extract(epoch FROM sum((closes_at - opens_at) * bays)) / 60)::integer AS capacity_minutes,
-       coalesce(extract(epoch FROM sum(booked.duration)) / 60, 0)::integer AS booked_minutes
+       coalesce(extract(epoch FROM sum(booked.duration)) / 60, 0)::integer AS booked_minutes,
+       bool_or(peak.occupied_bay_count > bays) IS TRUE AS is_overbooked
      FROM periods, LATERAL (
        SELECT sum(least(ends_at, closes_at) - greatest(starts_at, opens_at)) AS duration
        FROM bookings
-       WHERE location_id = periods.id AND status = ANY ($4)
-         AND ${createEndsAfterSql('opens_at')} AND starts_at < closes_at
-     ) AS booked
+       WHERE ${HOLDS_BAY_IN_PERIOD}
+     ) AS booked, LATERAL (
+       SELECT max(bay_count) AS occupied_bay_count FROM (
+         SELECT sum(delta) OVER (ORDER BY instant) AS bay_count
+         FROM bookings, LATERAL (VALUES (starts_at, 1), (ends_at, -1)) AS events (instant, delta)
+         WHERE ${HOLDS_BAY_IN_PERIOD}
+       ) AS occupancy
+     ) AS peak
      GROUP BY periods.date
      ORDER BY periods.date`,
     [locationIds, from, dayCount, BAY_HOLDING_STATUSES],

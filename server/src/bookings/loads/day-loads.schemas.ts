@@ -16,6 +16,7 @@ export const dayLoadSchema = z
     bookedMinutes: z
       .number()
       .describe('Opening minutes that bookings hold. Overbooking can exceed capacityMinutes.'),
+    isOverbooked: z.boolean().describe('At some instant, a location has more bookings than bays'),
   })
   .meta({ id: 'DayLoad' });
 export type DayLoad = z.output<typeof dayLoadSchema>;

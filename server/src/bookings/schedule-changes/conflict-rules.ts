@@ -10,13 +10,20 @@ import type { ScheduleConflict } from './schedule-changes.schemas.js';
 
 type Conflict<Booking> = Booking & Pick<ScheduleConflict, 'reason'>;
 
-/** Returns the requested and confirmed `bookings` after `now` that `schedule` does not allow. */
-export function listConflicts<Booking extends Interval & { status: BookingStatus }>(
+/**
+ * Returns the requested and confirmed `bookings` after `now` that `schedule` does not allow.
+ * A booking with `isOverbooked` needs no bay, because staff have accepted that it has none.
+ */
+export function listConflicts<
+  Booking extends Interval & { status: BookingStatus; isOverbooked?: boolean },
+>(
   schedule: OpeningSchedule & { bays: number },
   bookings: Booking[],
   now: Date,
 ): Conflict<Booking>[] {
-  const bayHolders = bookings.filter(({ status }) => BAY_HOLDING_STATUSES.includes(status));
+  const bayHolders = bookings.filter(
+    ({ status, isOverbooked }) => BAY_HOLDING_STATUSES.includes(status) && !isOverbooked,
+  );
   const intervalsByDate = new Map<string, Interval[]>();
 
   function listCachedIntervals(date: string): Interval[] {
@@ -35,6 +42,7 @@ export function listConflicts<Booking extends Interval & { status: BookingStatus
       }
       const isOverCapacity =
         booking.status === 'confirmed' &&
+        !booking.isOverbooked &&
         countOccupiedBays(bayHolders, booking.start) > schedule.bays;
       return isOverCapacity ? [{ ...booking, reason: 'over_capacity' }] : [];
     });

@@ -58,8 +58,8 @@ export class SlotsService {
     client: DatabaseClient,
     location: Location,
     request: IntervalRequest,
-    booking?: BookingInterval & { id: string },
-  ): Promise<BookingInterval> {
+    booking?: BookingInterval & { id: string; isOverbooked: boolean },
+  ): Promise<BookingInterval & { isOverbooked: boolean }> {
     const { start, end } = request;
     const interval = await findInterval(client, location, request, booking);
     if (!interval || (this.hasPassed(start) && start !== booking?.start)) {
@@ -69,14 +69,14 @@ export class SlotsService {
       );
     }
     const isShortened = booking && start === booking.start && interval.end <= booking.end;
-    await this.requireFreeBay(
+    const { isOverbooked } = await this.requireFreeBay(
       client,
       location,
       interval,
       booking?.id,
       isShortened || request.shouldOverbook,
     );
-    return interval;
+    return { ...interval, isOverbooked: isOverbooked && (!isShortened || booking.isOverbooked) };
   }
 
   async requireFreeBay(
@@ -85,7 +85,7 @@ export class SlotsService {
     interval: Interval,
     excludedBookingId?: string,
     shouldOverbook = false,
-  ): Promise<void> {
+  ): Promise<{ isOverbooked: boolean }> {
     if (location.isArchived) {
       throw createArchivedLocationError([location.id]);
     }
@@ -98,12 +98,14 @@ export class SlotsService {
       interval,
       excludedBookingId,
     );
-    if (!shouldOverbook && countFreeBays(location.bays, bookings, interval) === 0) {
+    const isOverbooked = countFreeBays(location.bays, bookings, interval) === 0;
+    if (isOverbooked && !shouldOverbook) {
       throw new ApiError(
         'SLOT_FULL',
         `No free bay at locationId ${location.id} from start ${interval.start} to end ${interval.end}`,
       );
     }
+    return { isOverbooked };
   }
 
   /** Throws if the garage's `vehicleId` has another active booking during `interval`. */

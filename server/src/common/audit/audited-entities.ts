@@ -73,6 +73,10 @@ export const AUDITED_ENTITIES = {
     ],
   },
   history_import: { kind: 'customer', fields: ['rowCount'] },
+  imported_service: {
+    kind: 'customer',
+    fields: ['date', 'description', 'odometer', 'total', 'documentNumber', 'nextDueDate'],
+  },
   part_import: { kind: 'catalog', fields: ['rowCount'] },
   customer: {
     kind: 'customer',

@@ -22,6 +22,10 @@ export function createSchedule(
   return { dueDate, dueFrom, dueOdometer };
 }
 
+export function isDateDue(dueDate: string, currentDate: string): boolean {
+  return dueDate <= addCalendarDays(currentDate, ADVANCE_NOTICE_DAYS);
+}
+
 export type DueLimits = Omit<ReminderSchedule, 'dueFrom'>;
 
 interface RepeatingReminder extends DueLimits {

@@ -100,11 +100,11 @@ export function describeJobSheet(
           { label: 'Work done', value: job.workDone },
         ],
       },
+      ...describeCheckIn(job, checkIn, formats),
       describeTasks(listApprovedLines(lines), groups, true, formats),
       describeTasks(lines.filter(isUnapproved), groups, false, formats),
       NOTES_TABLE,
       { kind: 'blanks', labels: ['Odometer out', 'Completed by', 'Checked by', 'Date'] },
-      ...describeCheckIn(job, checkIn, formats),
     ],
   };
 }

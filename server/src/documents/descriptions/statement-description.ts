@@ -73,7 +73,12 @@ function listAgeingFields({ ageing }: Statement, { formatMoney }: PdfFormats): P
   ];
 }
 
-export function describeStatement(letterhead: Letterhead, statement: Statement): PdfDescription {
+/** `locationNames` is null for a statement of all the garage's locations. */
+export function describeStatement(
+  letterhead: Letterhead,
+  statement: Statement,
+  locationNames: string[] | null,
+): PdfDescription {
   const { seller, customer, currency, footer } = letterhead;
   const formats = createPdfFormats(seller.countryCode, currency);
   const { formatMoney, formatDate } = formats;
@@ -100,6 +105,10 @@ export function describeStatement(letterhead: Letterhead, statement: Statement):
         kind: 'totals',
         rows: [...(depositTotal > 0 ? depositRows : []), { ...result, variant: 'final' }],
         notes: [
+          {
+            label: 'Locations',
+            value: locationNames && `This statement covers only ${locationNames.join(', ')}.`,
+          },
           ...describePaymentOptions(letterhead, balance),
           {
             label: 'Unused credit',

@@ -40,3 +40,18 @@ export function listPostings(
     [locationIds, customerId],
   );
 }
+
+/** Returns the names of `locationIds`, or null if they are all the locations of `garageId`. */
+export async function getPartialScopeNames(
+  client: DatabaseClient,
+  garageId: string,
+  locationIds: string[],
+): Promise<string[] | null> {
+  const row = await client.queryOptionalRow<{ names: string[] }>(
+    `SELECT array_agg(name ORDER BY name) FILTER (WHERE id = ANY ($2)) AS names
+     FROM locations WHERE garage_id = $1
+     HAVING bool_or(id <> ALL ($2))`,
+    [garageId, locationIds],
+  );
+  return row?.names ?? null;
+}

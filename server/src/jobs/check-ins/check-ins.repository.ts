@@ -7,12 +7,16 @@ export interface CheckInRow extends CheckIn {
   mediaIds: string[];
 }
 
-/** A job without a `check_ins` row has null values. */
-export async function getCheckIn(client: DatabaseClient, jobId: string): Promise<CheckInRow> {
+/** A job without a `check_ins` row has null values. `comebackOf` is null outside `locationIds`. */
+export async function getCheckIn(
+  client: DatabaseClient,
+  locationIds: string[],
+  jobId: string,
+): Promise<CheckInRow> {
   const row = await client.queryRow<Omit<CheckInRow, 'hasUnsignedChanges'>>(
     `SELECT fuel_level, key_tag, damage_note, signature, photos.*,
        (SELECT json_build_object('id', id, 'number', number) FROM jobs AS original
-        WHERE original.id = jobs.comeback_of_job_id) AS comeback_of
+        WHERE original.id = jobs.comeback_of_job_id AND original.location_id = ANY ($2)) AS comeback_of
      FROM jobs
      LEFT JOIN check_ins ON job_id = jobs.id
      CROSS JOIN (
@@ -21,7 +25,7 @@ export async function getCheckIn(client: DatabaseClient, jobId: string): Promise
        FROM job_photos WHERE job_id = $1 AND is_existing_damage
      ) AS photos
      WHERE jobs.id = $1`,
-    [jobId],
+    [jobId, locationIds],
   );
   const hasUnsignedChanges = row.signature !== null && !isSameCondition(row.signature, row);
   return { ...row, hasUnsignedChanges };

@@ -21,12 +21,15 @@ export class CheckInsService {
 
   async getCheckIn(staff: Staff, jobId: string): Promise<CheckIn> {
     await requireJob(this.database, staff, jobId);
-    return getCheckIn(this.database, jobId);
+    return getCheckIn(this.database, staff.locationIds, jobId);
   }
 
   updateCheckIn(staff: Staff, jobId: string, update: CheckInUpdate): Promise<CheckIn> {
     return this.runWrite(staff, jobId, async (client) => {
-      await upsertCheckIn(client, jobId, { ...(await getCheckIn(client, jobId)), ...update });
+      await upsertCheckIn(client, jobId, {
+        ...(await getCheckIn(client, staff.locationIds, jobId)),
+        ...update,
+      });
       if (update.comebackOfJobId !== undefined) {
         await updateComeback(client, staff.locationIds, jobId, update.comebackOfJobId);
       }
@@ -35,7 +38,7 @@ export class CheckInsService {
 
   signCheckIn(staff: Staff, jobId: string, input: SignatureInput): Promise<CheckIn> {
     return this.runWrite(staff, jobId, async (client) => {
-      if (!isSameCondition(input, await getCheckIn(client, jobId))) {
+      if (!isSameCondition(input, await getCheckIn(client, staff.locationIds, jobId))) {
         throw new ApiError(
           'CHECK_IN_CHANGED',
           `fuelLevel, damageNote or photoIds differs from the check-in of jobId ${jobId}`,
@@ -61,7 +64,7 @@ export class CheckInsService {
       rejectQuote(job);
       await operation(client);
       await publishJobChange(client, job);
-      return getCheckIn(client, jobId);
+      return getCheckIn(client, staff.locationIds, jobId);
     });
   }
 }

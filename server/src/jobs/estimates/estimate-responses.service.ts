@@ -19,7 +19,8 @@ import { approveLines } from '../work/approval-rules.js';
 import type { JobWork } from '../work/group-rules.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { validateExpectedTotal } from '../work/limit-rules.js';
-import { isSent } from '../work/line-rules.js';
+import { rejectUnpricedLines } from '../work/line-permission-rules.js';
+import { isSent, isUnapproved } from '../work/line-rules.js';
 import { createAnswerChange } from '../work/work-change-rules.js';
 import { type Author, createDeclineMover, WorkWriter } from '../work/work-writer.service.js';
 import { answerSentLines, createGroupFilter, createPartialApproval } from './answer-rules.js';
@@ -103,6 +104,7 @@ export class EstimateResponsesService {
       await rejectUnacceptableQuote(client, job);
       const work = await getJobWork(client, job);
       const isSelected = createGroupFilter(work, selection);
+      rejectUnpricedLines(work.lines.filter(isUnapproved).filter(isSelected));
       const content = priceWork(work, isSelected);
       validateExpectedTotal('expectedTotal', expectedTotal, content.total);
       if (!hasNewWork(content)) {

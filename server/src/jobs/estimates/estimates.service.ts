@@ -17,6 +17,7 @@ import { StageRecorder } from '../stage-recorder.service.js';
 import { snapshotJobTaxes } from '../taxes/job-taxes.repository.js';
 import { getJobWork } from '../work/job-work.repository.js';
 import { updateLineItems } from '../work/line-items.repository.js';
+import { rejectUnpricedLines } from '../work/line-permission-rules.js';
 import { isUnapproved, type LineRow } from '../work/line-rules.js';
 import { WorkWriter } from '../work/work-writer.service.js';
 import { listRevisedLines } from './answer-rules.js';
@@ -48,6 +49,7 @@ export class EstimatesService {
       const sentLines = work.lines
         .filter(isUnapproved)
         .map((line): LineRow => ({ ...line, status: 'sent' }));
+      rejectUnpricedLines(sentLines);
       await updateLineItems(client, sentLines);
       await snapshotJobTaxes(client, jobId, work.pricing);
       const content = priceWork(work, isUnapproved);

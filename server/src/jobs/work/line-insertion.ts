@@ -9,7 +9,7 @@ import { getGroupTitle, type GroupRow, listGroupLines } from './group-rules.js';
 import { findLineGroup, insertLineGroup, updateLineGroup } from './line-groups.repository.js';
 import type { LineGroupUpdate } from './line-groups.schemas.js';
 import { createLinePrice } from './line-input-rules.js';
-import { insertLineItem, listLineItems } from './line-items.repository.js';
+import { insertLineItem, type LineInsertion, listLineItems } from './line-items.repository.js';
 import type { LineItemInput } from './line-items.schemas.js';
 import type { LineRow } from './line-rules.js';
 
@@ -53,7 +53,7 @@ export async function resolveGroupId(
 export async function insertGroupedLine(
   client: DatabaseClient,
   { id: jobId, locationId }: JobRow,
-  input: LineItemInput,
+  input: LineInsertion,
   currency: string,
 ): Promise<LineRow> {
   const price = createLinePrice(input);

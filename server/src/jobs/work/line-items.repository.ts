@@ -11,7 +11,9 @@ export const COUNTABLE_LINES_JSON = `coalesce(json_agg(json_build_object(
   'status', status, 'previousValues', previous_values, 'description', description)
   ORDER BY sequence_number), '[]')`;
 
-type NewLine = LineItemInput & Pick<LineRow, 'id' | 'groupId' | 'isJobWide' | 'total' | 'status'>;
+export type LineInsertion = LineItemInput & Partial<Pick<LineRow, 'isUnpriced'>>;
+
+type NewLine = LineInsertion & Pick<LineRow, 'id' | 'groupId' | 'isJobWide' | 'total' | 'status'>;
 
 /** Returns undefined when the part is not at the job's location, or the service not its garage's. */
 export function insertLineItem(
@@ -22,9 +24,9 @@ export function insertLineItem(
   return client.queryOptionalRow(
     `INSERT INTO line_items (job_id, kind, description, qty, unit_price, total, taxable, status,
        part_id, service_id, group_id, id, rate_pct, max_amount, is_job_wide,
-       part_number, part_condition, unit_cost)
+       part_number, part_condition, unit_cost, is_unpriced)
      SELECT jobs.id, $2, $3, $4, $5, $6, $7, $8, parts.id, $10::uuid, $11, $12, $13, $14, $15,
-       coalesce($16, parts.sku), $17, coalesce($18, nullif(parts.cost, 0))
+       coalesce($16, parts.sku), $17, coalesce($18, nullif(parts.cost, 0)), $19
      FROM jobs
      LEFT JOIN parts ON parts.id = $9::uuid AND parts.location_id = jobs.location_id
      WHERE jobs.id = $1
@@ -50,6 +52,7 @@ export function insertLineItem(
       line.partNumber,
       line.partCondition,
       line.unitCost,
+      line.isUnpriced ?? false,
     ],
   );
 }
@@ -80,10 +83,11 @@ export async function updateLineItems(client: DatabaseClient, lines: LineRow[]):
        total = line.total, taxable = line.taxable, status = line.status, group_id = line."groupId",
        approved_values = line."approvedValues", previous_values = line."previousValues",
        rate_pct = line."ratePct", max_amount = line."maxAmount", is_job_wide = line."isJobWide",
-       is_offer_closed = false
+       is_unpriced = line."isUnpriced", is_offer_closed = false
      FROM jsonb_to_recordset($2) AS line (id uuid, description text, qty numeric, "unitPrice" numeric,
        total numeric, taxable boolean, status text, "groupId" uuid, "approvedValues" jsonb,
-       "previousValues" jsonb, "ratePct" numeric, "maxAmount" numeric, "isJobWide" boolean)
+       "previousValues" jsonb, "ratePct" numeric, "maxAmount" numeric, "isJobWide" boolean,
+       "isUnpriced" boolean)
      WHERE line_items.id = ANY ($1) AND line_items.id = line.id`,
     [lines.map((line) => line.id), JSON.stringify(lines)],
   );

@@ -115,6 +115,11 @@ export const lineItemSchema = groupedLineSchema
     isOptional: z.boolean(),
     isCapped: z.boolean().describe('True for a discount that exceeds its work'),
     isUsed: z.boolean(),
+    isUnpriced: z
+      .boolean()
+      .describe(
+        'Blocks sending and approval until staff with the billing permission set unitPrice',
+      ),
     stockQty: z.number().nullable().describe("The part's quantity in stock"),
   })
   .meta({ id: 'LineItem' });

@@ -17,7 +17,7 @@ import { validateApprovalLimit } from './limit-rules.js';
 import { hasOnlyLineDetails, validateLineDetails } from './line-detail-rules.js';
 import { createLineEdit, validateLineAmounts } from './line-input-rules.js';
 import { insertGroupedLine, resolveGroupId } from './line-insertion.js';
-import { findLineItem, updateLineDetails } from './line-items.repository.js';
+import { findLineItem, type LineInsertion, updateLineDetails } from './line-items.repository.js';
 import type {
   LineItem,
   LineItemInput,
@@ -28,6 +28,8 @@ import {
   authorizeLineCreation,
   authorizeLineEdit,
   authorizeLineRemoval,
+  isUnpricedAfterUpdate,
+  isUnpricedInput,
 } from './line-permissions.js';
 import { applyLineEdit, type LineRow } from './line-rules.js';
 import { PartUsageService } from './part-usage.service.js';
@@ -79,7 +81,8 @@ export class LineItemsService {
     job: JobRow,
     input: LineItemInput,
   ): Promise<LineItem> {
-    const [line] = await this.addLineItems(client, staff, job, [input]);
+    const isUnpriced = await isUnpricedInput(client, staff, input);
+    const [line] = await this.addLineItems(client, staff, job, [{ ...input, isUnpriced }]);
     return requireFound(line, 'inserted line item', { jobId: job.id });
   }
 
@@ -88,7 +91,7 @@ export class LineItemsService {
     client: DatabaseClient,
     staff: Staff,
     job: JobRow,
-    inputs: LineItemInput[],
+    inputs: LineInsertion[],
   ): Promise<LineItem[]> {
     await rejectInvoicedJob(client, job);
     const { currency } = await getJobPricing(client, job.id);
@@ -124,7 +127,8 @@ export class LineItemsService {
         );
         return publishLine(client, job, lineItemId);
       }
-      const edit = { ...createLineEdit(line, update), ...details };
+      const isUnpriced = await isUnpricedAfterUpdate(client, staff, line, update);
+      const edit = { ...createLineEdit(line, update), ...details, isUnpriced };
       const isWork = !isAdjustment(line);
       const groupId = await resolveGroupId(client, job.id, { ...line, ...update }, isWork);
       const editedLine = { ...line, ...edit, groupId };

@@ -1,3 +1,4 @@
+import { ApiError } from '../../common/errors/api-error.js';
 import { isAdjustment, isDiscount } from '../../pricing/line-total-rules.js';
 import type { LineRow } from './line-rules.js';
 
@@ -36,4 +37,14 @@ export function isBillingEdit(lines: LineRow[], line: LineRow, editedLine: LineR
     editedLine.qty < getApprovedQty(line) ||
     hasBaseChange(lines, line, editedLine)
   );
+}
+
+export function rejectUnpricedLines(lines: LineRow[]): void {
+  const lineItemIds = lines.filter(({ isUnpriced }) => isUnpriced).map(({ id }) => id);
+  if (lineItemIds.length > 0) {
+    throw new ApiError(
+      'UNPRICED_LINES',
+      `lineItemIds ${lineItemIds.join()} need a unitPrice from staff with the billing permission`,
+    );
+  }
 }

@@ -1,8 +1,11 @@
-import { requireBillingPermission } from '../../common/access/billing-permission.repository.js';
+import {
+  hasBillingPermission,
+  requireBillingPermission,
+} from '../../common/access/billing-permission.repository.js';
 import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { JobRow } from '../jobs.repository.js';
-import type { LineItemInput } from './line-items.schemas.js';
+import type { LineItemInput, LineItemUpdate } from './line-items.schemas.js';
 import { hasApproval, hasUnitPriceChange, isBillingEdit } from './line-permission-rules.js';
 import type { LineRow } from './line-rules.js';
 import { hasListPrice } from './list-prices.repository.js';
@@ -18,6 +21,28 @@ export async function authorizeLineCreation(
   if (input.taxable === false || !(isUnpriced || (await hasListPrice(client, job, input)))) {
     await requireBillingPermission(client, staff, `Pricing a line of jobId ${job.id}`);
   }
+}
+
+/** A part's price of 0 counts as missing, because all staff may create such a part. */
+export async function isUnpricedInput(
+  client: DatabaseClient,
+  staff: Staff,
+  { unitPrice, serviceId }: LineItemInput,
+): Promise<boolean> {
+  return unitPrice === 0 && !serviceId && !(await hasBillingPermission(client, staff));
+}
+
+/** Only staff with the billing permission can confirm a `unitPrice` of 0. */
+export async function isUnpricedAfterUpdate(
+  client: DatabaseClient,
+  staff: Staff,
+  line: LineRow,
+  { unitPrice, ratePct }: LineItemUpdate,
+): Promise<boolean> {
+  if (!line.isUnpriced || unitPrice || ratePct) {
+    return false;
+  }
+  return unitPrice === undefined || !(await hasBillingPermission(client, staff));
 }
 
 export async function authorizeLineEdit(

@@ -9,7 +9,9 @@ export interface LineRow extends Omit<LineItem, 'approved' | 'isOptional' | 'isC
   lineKinds: LineKind[] | null;
 }
 
-export type LineEdit = Partial<Omit<LineValues, 'total'> & Pick<LineRow, 'groupId' | 'isJobWide'>>;
+export type LineEdit = Partial<
+  Omit<LineValues, 'total'> & Pick<LineRow, 'groupId' | 'isJobWide' | 'isUnpriced'>
+>;
 
 /** The values of `taxable`, by the share of the line's amount that affects tax. */
 const TAXABLE_ORDER = [false, null, true];

@@ -1,10 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { getCalendarDate } from '../../common/calendar.js';
+import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { findCustomer } from '../../customers/customers.repository.js';
 import { findNextService } from '../../customers/reminders/next-service.repository.js';
+import { isDateDue } from '../../customers/reminders/reminder-rules.js';
 import { findCustomerVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import { createJobSummary } from '../../jobs/jobs.service.js';
 import { describeApprovedWork } from '../../jobs/work/approval-rules.js';
@@ -12,13 +15,16 @@ import { listDeclinedLines } from '../../jobs/work/work-suggestions.repository.j
 import { summarizeDeclinedLines } from '../../jobs/work/work-suggestions.service.js';
 import { listVehicleJobs } from './garage-history.repository.js';
 import type { RecommendedWork, VehicleJob, VehicleJobQuery } from './garage-history.schemas.js';
-import { listImportedServices } from './imported-services.repository.js';
+import { findImportedDueDate, listImportedServices } from './imported-services.repository.js';
 import type { ImportedService, ImportedServiceQuery } from './imported-services.schemas.js';
 
 /** The staff's view of a vehicle's past and recommended work, limited to their locations. */
 @Injectable()
 export class GarageHistoryService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly clock: Clock,
+    private readonly database: Database,
+  ) {}
 
   async listVehicleJobs(
     staff: Staff,
@@ -55,8 +61,21 @@ export class GarageHistoryService {
     const lines = await listDeclinedLines(this.database, staff.locationIds, { vehicleId });
     return {
       declinedGroups: summarizeDeclinedLines(lines).declinedGroups,
-      nextService: (await findNextService(this.database, vehicleId)) ?? null,
+      nextService: await this.getNextService(staff, vehicleId),
     };
+  }
+
+  private async getNextService(
+    { locationIds }: Staff,
+    vehicleId: string,
+  ): Promise<RecommendedWork['nextService']> {
+    const importedEntry = await findImportedDueDate(this.database, locationIds, vehicleId);
+    if (!importedEntry) {
+      return (await findNextService(this.database, vehicleId)) ?? null;
+    }
+    const { dueDate, timeZone } = importedEntry;
+    const currentDate = getCalendarDate(this.clock.getCurrentTime(), timeZone);
+    return { dueDate, dueOdometer: null, isDue: isDateDue(dueDate, currentDate) };
   }
 
   private async requireVehicle(staff: Staff, customerId: string, vehicleId: string): Promise<void> {

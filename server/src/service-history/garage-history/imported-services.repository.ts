@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { bindParameters } from '../../common/database/named-parameters.js';
 import { createSearchCondition } from './garage-history.repository.js';
 import type {
   ImportedService,
@@ -73,5 +74,67 @@ export function listImportedServices(
        AND ${createSearchCondition('create_search_key(concat(document_number, description))', '$5')}
      ORDER BY date DESC, id DESC LIMIT $6`,
     [vehicleId, locationIds, cursor?.date, cursor?.id, search, limit + 1],
+  );
+}
+
+export interface ImportedServiceRow extends ImportedService {
+  plate: string;
+  customerId: string;
+  timeZone: string;
+}
+
+export function lockImportedService(
+  client: DatabaseClient,
+  locationIds: string[],
+  importedServiceId: string,
+): Promise<ImportedServiceRow | undefined> {
+  return client.queryOptionalRow(
+    `SELECT service.*, plate, garage_customer_id AS customer_id, locations.time_zone
+     FROM imported_services AS service
+     JOIN vehicles ON vehicles.id = vehicle_id
+     JOIN locations ON locations.id = location_id
+     WHERE service.id = $2 AND location_id = ANY ($1)
+     FOR UPDATE OF service`,
+    [locationIds, importedServiceId],
+  );
+}
+
+export async function updateImportedService(
+  client: DatabaseClient,
+  service: ImportedService,
+): Promise<void> {
+  const sql = `UPDATE imported_services SET date = $date, description = $description,
+      odometer = $odometer, total = $total, document_number = $documentNumber,
+      next_due_date = $nextDueDate
+    WHERE id = $id`;
+  await client.executeStatement(...bindParameters(sql, service));
+}
+
+export async function deleteImportedService(
+  client: DatabaseClient,
+  importedServiceId: string,
+): Promise<void> {
+  await client.executeStatement('DELETE FROM imported_services WHERE id = $1', [importedServiceId]);
+}
+
+/** Returns the due date of the vehicle's newest entry, unless a later job has set a next service. */
+export function findImportedDueDate(
+  client: DatabaseClient,
+  locationIds: string[],
+  vehicleId: string,
+): Promise<{ dueDate: string; timeZone: string } | undefined> {
+  return client.queryOptionalRow(
+    `SELECT next_due_date AS due_date, locations.time_zone
+     FROM (
+       SELECT * FROM imported_services
+       WHERE vehicle_id = ANY ((SELECT list_ownership_chain_ids($1))::uuid[])
+       ORDER BY date DESC, next_due_date, id LIMIT 1
+     ) AS service
+     JOIN locations ON locations.id = location_id
+     JOIN vehicles ON vehicles.id = $1 AND NOT vehicles.is_archived
+     WHERE location_id = ANY ($2) AND next_due_date IS NOT NULL AND NOT EXISTS (
+       SELECT FROM reminders JOIN service_records ON service_records.id = service_record_id
+       WHERE reminders.vehicle_id IN ($1, service.vehicle_id) AND service_records.date >= service.date)`,
+    [vehicleId, locationIds],
   );
 }

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../../common/calendar.js';
 import { createPageQuerySchema } from '../../common/pagination.js';
-import { createTextSchema, idSchema } from '../../common/schemas.js';
+import { allowBlank, createTextSchema, idSchema, noteSchema } from '../../common/schemas.js';
 import {
   type OdometerUnit,
+  odometerSchema,
   odometerUnitSchema,
 } from '../../customers/vehicles/vehicles.schemas.js';
+import { priceSchema } from '../../pricing/pricing.schemas.js';
 
 export const importedServiceQuerySchema = createPageQuerySchema(
   z.object({ date: calendarDateSchema, id: idSchema }),
@@ -28,6 +30,19 @@ export const importedServiceSchema = z
   })
   .meta({ id: 'ImportedService' });
 export type ImportedService = z.output<typeof importedServiceSchema>;
+
+export const importedServiceUpdateSchema = z
+  .object({
+    date: calendarDateSchema.describe('Today or earlier'),
+    description: noteSchema.min(1),
+    odometer: odometerSchema.nullable().describe("In the entry's odometerUnit"),
+    total: priceSchema.nullable(),
+    documentNumber: allowBlank(createTextSchema(200)),
+    nextDueDate: calendarDateSchema.nullable(),
+  })
+  .partial()
+  .meta({ id: 'ImportedServiceUpdate' });
+export type ImportedServiceUpdate = z.output<typeof importedServiceUpdateSchema>;
 
 export type NewImportedService = Partial<Omit<ImportedService, 'id' | 'currency'>> & {
   vehicleId: string;

@@ -29,11 +29,11 @@ import { VehicleReassignmentService } from './vehicle-reassignment.service.js';
 const INTAKE_FIELD_NAMES = ['customerId', 'vehicleId', 'odometerIn', 'odometerUnit'] as const;
 
 /** Locks the job's location, then its current and its new customer. */
-async function lockJobParties(
+export async function lockJobParties(
   client: DatabaseClient,
   staff: Staff,
   jobId: string,
-  edit: JobEdit,
+  edit: Pick<JobEdit, 'customerId'>,
 ): Promise<void> {
   await lockSchedule(client, (await requireJob(client, staff, jobId)).locationId);
   // A previous holder of the location's lock may have changed `customerId`.
@@ -44,7 +44,10 @@ async function lockJobParties(
   ]);
 }
 
-async function getIntakeValues(client: DatabaseClient, jobId: string): Promise<AuditedValues> {
+export async function getIntakeValues(
+  client: DatabaseClient,
+  jobId: string,
+): Promise<AuditedValues> {
   const { customerId, customerName, vehicleId, vehicle, odometerIn, odometerUnit } =
     await getJobView(client, jobId);
   const { plate } = vehicle;

@@ -38,8 +38,8 @@ export class JobReassignmentService {
     const job = await getJob(client, previousJob.id);
     await this.answerWithdrawalService.withdrawAnswers(client, staff, job);
     const { stage, customerName } = await getJobView(client, job.id);
-    // The notification of a stage change already contains the link.
-    if (stage === job.stage) {
+    // The notification of a stage change already contains the link, as does a quote's next estimate.
+    if (stage === job.stage && !job.isQuote) {
       await this.jobNotifier.sendTrackingLink(client, job);
     }
     const { customerId } = previousJob;

@@ -23,12 +23,15 @@ export function insertQuote(client: DatabaseClient, quote: NewQuote, now: Date):
   return client.queryRow(...bindParameters(sql, { ...quote, now }));
 }
 
-/** Publishes the change. */
+/** Detaches the bookings of a previous customer, and publishes the change. */
 export async function updateQuote(
   client: DatabaseClient,
   quote: JobRow & QuoteState,
 ): Promise<void> {
-  const sql = `UPDATE jobs SET complaint = $complaint, expiry_date = $expiryDate,
+  const sql = `WITH detached AS (
+      UPDATE bookings SET quote_id = NULL WHERE quote_id = $id AND customer_id <> $customerId
+    )
+    UPDATE jobs SET complaint = $complaint, expiry_date = $expiryDate, customer_id = $customerId,
       vehicle_id = $vehicleId, vehicle_description = $vehicleDescription, lost_reason = $lostReason
     WHERE id = $id`;
   await client.executeStatement(...bindParameters(sql, { ...quote }));

@@ -28,6 +28,9 @@ export const quoteUpdateSchema = z
   .object({
     complaint: noteSchema,
     expiryDate: calendarDateSchema,
+    customerId: idSchema.describe(
+      'Revokes the link, and withdraws the estimate. Cannot change while it has a booking.',
+    ),
     vehicleId: idSchema.describe(
       'Replaces vehicleDescription. Cannot change while it has a booking.',
     ),

@@ -31,6 +31,7 @@ import { insertAutomaticFees } from '../../jobs/work/line-items.repository.js';
 import { lockQuote, type QuoteRow, rejectBookedQuote } from './quote-access.js';
 import { QuoteBookingsService } from './quote-bookings.service.js';
 import { listOwnQuotes, listQuotes, type QuoteView } from './quote-lists.repository.js';
+import { QuoteReassignmentService } from './quote-reassignment.service.js';
 import { insertQuote, updateQuote } from './quotes.repository.js';
 import {
   DEFAULT_VALIDITY_DAYS,
@@ -61,6 +62,7 @@ export class QuotesService {
     private readonly database: Database,
     private readonly jobsService: JobsService,
     private readonly quoteBookingsService: QuoteBookingsService,
+    private readonly quoteReassignmentService: QuoteReassignmentService,
     private readonly vehicleSelectionService: VehicleSelectionService,
   ) {}
 
@@ -114,45 +116,40 @@ export class QuotesService {
     return this.jobsService.getJob(staff, id);
   }
 
-  updateQuote(staff: Staff, quoteId: string, update: QuoteUpdate): Promise<Job> {
-    return this.runUpdate(staff, quoteId, async (client, quote, location) => {
+  updateQuote(staff: Staff, quoteId: string, { customerId, ...update }: QuoteUpdate): Promise<Job> {
+    const { vehicleId } = update;
+    return this.database.runTransaction(staff, async (client) => {
+      if (customerId) {
+        await this.quoteReassignmentService.reassignQuote(client, staff, quoteId, {
+          customerId,
+          vehicleId,
+        });
+      }
+      const { quote, location } = await lockQuote(client, staff, quoteId);
       if (update.expiryDate !== quote.expiryDate) {
         resolveExpiryDate(update.expiryDate, location, this.clock.getCurrentTime());
       }
-      const { vehicleId } = update;
-      if (!vehicleId || vehicleId === quote.vehicleId) {
-        return update;
+      let editedQuote: QuoteRow = { ...quote, ...update };
+      if (vehicleId && vehicleId !== quote.vehicleId) {
+        rejectBookedQuote(quote);
+        const parties = await this.resolveParties(client, staff.garageId, { ...quote, vehicleId });
+        editedQuote = { ...editedQuote, ...parties };
       }
-      rejectBookedQuote(quote);
-      const selection = { ...quote, vehicleId };
-      return { ...update, ...(await this.resolveParties(client, staff.garageId, selection)) };
+      await updateQuote(client, editedQuote);
+      return this.jobsService.loadJob(client, staff, quoteId);
     });
   }
 
   /** Cancels its booking unless that is checked in. A null `lostReason` reopens the quote. */
   setLostReason(staff: Staff, quoteId: string, lostReason: string | null): Promise<Job> {
-    return this.runUpdate(staff, quoteId, async (client, quote) => {
+    return this.database.runTransaction(staff, async (client) => {
+      const { quote } = await lockQuote(client, staff, quoteId);
       if (lostReason === null) {
         await requireActiveLocation(client, [quote.locationId]);
       } else if (quote.booking?.status !== 'checked_in') {
         await this.quoteBookingsService.cancelBooking(client, quote, 'garage');
       }
-      return { lostReason };
-    });
-  }
-
-  private runUpdate(
-    staff: Staff,
-    quoteId: string,
-    resolveChanges: (
-      client: DatabaseClient,
-      quote: QuoteRow,
-      location: Location,
-    ) => Promise<Partial<QuoteRow>>,
-  ): Promise<Job> {
-    return this.database.runTransaction(staff, async (client) => {
-      const { quote, location } = await lockQuote(client, staff, quoteId);
-      await updateQuote(client, { ...quote, ...(await resolveChanges(client, quote, location)) });
+      await updateQuote(client, { ...quote, lostReason });
       return this.jobsService.loadJob(client, staff, quoteId);
     });
   }

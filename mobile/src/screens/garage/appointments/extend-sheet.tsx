@@ -67,6 +67,7 @@ export function ExtendSheet({
         control={form.control}
         name="end"
         label="Keep the bay until"
+        hint={booking.status === 'requested' ? undefined : 'The customer is told of a later end.'}
         options={listEnds(endDate).map((end) => ({ value: end, label: formatTime(end, timeZone) }))}
       />
     </FormSheet>

@@ -37,6 +37,7 @@ const WORDING_BY_ENTITY: Record<ChangeEntry['entity'], { noun: string } & Partia
   part: { noun: 'Part' },
   service: { noun: 'Service' },
   history_import: { noun: 'Service history', created: 'imported' },
+  imported_service: { noun: 'Imported history entry', deleted: 'deleted' },
   part_import: { noun: 'Parts', created: 'imported' },
   customer: { noun: 'Customer', deleted: 'deleted' },
   vehicle: { noun: 'Vehicle', deleted: 'deleted' },

@@ -59,6 +59,8 @@ export const FIELD_FORMATS: Record<FieldChange['name'], FieldFormat | null> = {
   method: ['Method', createLabelFormatter(PAYMENT_METHOD_APPEARANCE)],
   date: ['Date', formatDate],
   reference: ['Reference', formatText],
+  documentNumber: ['Job or invoice number', formatText],
+  nextDueDate: ['Next due', formatDate],
   startedAt: ['Start', formatInstant],
   endedAt: ['End', formatInstant],
   name: ['Name', formatText],

@@ -67,14 +67,18 @@ function CustomerSearch({ onSelect }: Pick<CustomerPickerSheetProps, 'onSelect'>
   );
 }
 
-export function CustomerPickerSheet({ onSelect, onClose }: CustomerPickerSheetProps): ReactElement {
+export function CustomerPickerSheet({
+  title = 'Whose job is this?',
+  onSelect,
+  onClose,
+}: CustomerPickerSheetProps & { title?: string }): ReactElement {
   const [isCreating, setIsCreating] = useState(false);
   if (isCreating) {
     return <NewCustomerSheet onSelect={onSelect} onClose={onClose} />;
   }
   return (
     <BottomSheet
-      title="Whose job is this?"
+      title={title}
       onClose={onClose}
       footer={
         <Button

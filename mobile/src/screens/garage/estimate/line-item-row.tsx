@@ -49,7 +49,11 @@ export function LineItemRow({ job, line, group, onEdit }: LineItemRowProps): Rea
         mechanicName && getFirstName(mechanicName),
       )}
       warning={
-        joinDetails(formatLineChange(job, line), formatLineOrder(job, line, new Date())) || null
+        joinDetails(
+          line.isUnpriced && !isDeclined && 'Needs a price from an advisor',
+          formatLineChange(job, line),
+          formatLineOrder(job, line, new Date()),
+        ) || null
       }
       groupTitle={group?.title}
       isExcluded={isDeclined}

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import type { ImportedService, VehicleJob } from '@/api/schema.generated';
 import { useImportedServices, useVehicleJobs } from '@/api/vehicle-history';
 import { LoadMoreButton } from '@/components/ui/load-more-button';
@@ -9,11 +9,13 @@ import { Text } from '@/components/ui/text';
 import { Timeline, type TimelineEntry } from '@/components/ui/timeline';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { colors } from '@/constants/theme';
+import { useIsAdmin } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate, formatDay } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
+import { ImportedServiceSheet } from './imported-service-sheet';
 
 function formatJobDetail(job: VehicleJob, now: Date): string {
   const { label } = STAGE_APPEARANCE[job.stage];
@@ -67,6 +69,12 @@ export function VehicleJobTimeline({
   const jobsQuery = useVehicleJobs(customerId, vehicleId, search);
   const importedQuery = useImportedServices(customerId, vehicleId, search);
   const services = jobsQuery.hasNextPage ? [] : (importedQuery.data ?? []);
+  const isAdmin = useIsAdmin();
+  const [editedService, setEditedService] = useState<ImportedService | null>(null);
+  const importedEntries = services.map((service) => ({
+    ...createImportedEntry(service),
+    onPress: isAdmin ? () => setEditedService(service) : undefined,
+  }));
 
   function createEntry(job: VehicleJob): TimelineEntry {
     const hasAmount = job.invoice !== null || (job.stage !== 'cancelled' && job.total > 0);
@@ -86,7 +94,7 @@ export function VehicleJobTimeline({
   return (
     <QueryState query={jobsQuery} isInline>
       {(jobs) => {
-        const entries = [...jobs.map(createEntry), ...services.map(createImportedEntry)];
+        const entries = [...jobs.map(createEntry), ...importedEntries];
         const isEmpty = entries.length === 0;
         return (
           <>
@@ -99,6 +107,12 @@ export function VehicleJobTimeline({
               <QueryState query={importedQuery} isInline>
                 {() => isEmpty && <StateMessage {...emptyState} />}
               </QueryState>
+            )}
+            {editedService && (
+              <ImportedServiceSheet
+                service={editedService}
+                onClose={() => setEditedService(null)}
+              />
             )}
           </>
         );

@@ -1,13 +1,16 @@
 import { openURL } from 'expo-linking';
 import type { ReactElement } from 'react';
-import { useGetCalendarLink } from '@/api/own-bookings';
 import { Button } from '@/components/ui/button';
 import { useAppRuntime } from '@/context/app-runtime';
 
+interface AddToCalendarButtonProps {
+  /** `url` is relative to the API. */
+  getCalendarLink: () => Promise<{ url: string }> | { url: string };
+}
+
 /** Opens the booking's iCalendar file in the system browser, which passes it to the calendar app. */
-export function AddToCalendarButton({ bookingId }: { bookingId: string }): ReactElement {
+export function AddToCalendarButton({ getCalendarLink }: AddToCalendarButtonProps): ReactElement {
   const { apiUrl } = useAppRuntime().services;
-  const getCalendarLink = useGetCalendarLink(bookingId);
 
   async function openCalendarFile(): Promise<void> {
     const { url } = await getCalendarLink();

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { useGetCalendarLink } from '@/api/own-bookings';
 import type { OwnBooking } from '@/api/schema.generated';
 import { PushPrompt } from '@/components/account/push-prompt';
 import { ScrollContent } from '@/components/ui/scroll-content';
@@ -12,6 +13,7 @@ import { BookingSummary } from './booking-summary';
 export function BookingDetails({ booking }: { booking: OwnBooking }): ReactElement {
   const navigation = useNavigation();
   const now = useCurrentTime();
+  const getCalendarLink = useGetCalendarLink(booking.id);
   const { locationId, quoteId } = booking;
   return (
     <ScrollContent>
@@ -20,7 +22,9 @@ export function BookingDetails({ booking }: { booking: OwnBooking }): ReactEleme
         explanation={getStatusExplanation(booking, now)}
         action={
           booking.status === 'confirmed' &&
-          !isBookingOverdue(booking, now) && <AddToCalendarButton bookingId={booking.id} />
+          !isBookingOverdue(booking, now) && (
+            <AddToCalendarButton getCalendarLink={getCalendarLink} />
+          )
         }
         onOpenWork={quoteId ? () => navigation.navigate('OwnerJob', { jobId: quoteId }) : undefined}
         onOpenLocation={
