@@ -1,9 +1,9 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { Linking } from 'react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob, getTrackingToken } from '../../../server/test/factories/jobs';
 import { createOwner } from '../../../server/test/factories/users';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 const accounts = {};
@@ -24,7 +24,9 @@ function openHttpsLink(path, account?) {
 it.each(['guest', 'owner', 'otherAdmin'])('opens a tracking link as %s', async (accountName) => {
   await openHttpsLink(`t/${getTrackingToken(job)}`, accounts[accountName]);
 
-  expect(await screen.findByRole('heading', { name: 'Harbour Motors' })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('heading', { name: 'Harbour Motors' })).toBeVisible(),
+  );
 });
 
 it('returns a signed-out user from a link to Welcome', async () => {
@@ -32,11 +34,13 @@ it('returns a signed-out user from a link to Welcome', async () => {
 
   await pressButton('Back');
 
-  expect(await screen.findByText('Welcome to Baylight.')).toBeVisible();
+  await waitUntilVisible('Welcome to Baylight.');
 });
 
 it('loads the vehicles of a signed-in owner for a booking link', async () => {
   await openHttpsLink(`book/${accounts.admin.locationId}`, accounts.owner);
 
-  expect(await screen.findByRole('button', { name: /^Add (a )?vehicle/ })).toBeVisible();
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /^Add (a )?vehicle/ })).toBeVisible(),
+  );
 });

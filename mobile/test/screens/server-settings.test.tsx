@@ -1,7 +1,7 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { openURL } from 'expo-linking';
 import { signUpUser } from '../../../server/test/factories/users';
-import { pressButton } from '../support/interactions';
+import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { TestNetwork } from '../support/test-network';
 
@@ -41,13 +41,15 @@ describe('closed garage sign-up', () => {
   it('is stated on Welcome', async () => {
     await renderWithClosedSignUp();
 
-    expect(await screen.findByText(/New garages can’t sign up/)).toBeVisible();
+    await waitUntilVisible(/New garages can’t sign up/);
   });
 
   it('replaces garage setup with the invite screen', async () => {
     await renderWithClosedSignUp({ account: await signUpUser(server, { role: 'garage' }) });
 
-    expect(await screen.findByRole('heading', { name: 'Join your garage' })).toBeVisible();
+    await waitFor(() =>
+      expect(screen.queryByRole('heading', { name: 'Join your garage' })).toBeVisible(),
+    );
   });
 
   it('removes "Set up a garage" from Profile', async () => {
