@@ -53,7 +53,7 @@ it("receives a reply in the job's thread", async () => {
 it('receives a UCS-2 reply', async () => {
   sendFromPhone(job.customerPhone, 'ucs2 %04%14%04%30%D8%3D%DC%4D');
 
-  await expect.poll(listThreadMessages, { timeout: 3000 }).toMatchObject([{ text: 'Да👍' }]);
+  await expect.poll(listThreadMessages).toMatchObject([{ text: 'Да👍' }]);
 });
 
 it('blocks a number that sends STOP', async () => {
