@@ -52,7 +52,10 @@ export async function suspendRequests(page) {
     failRequests = resolve;
   });
   await page.route(
-    (url) => isApiUrl(url) && !ACCOUNT_PATH_PATTERN.test(url.pathname),
+    (url) =>
+      isApiUrl(url) &&
+      !ACCOUNT_PATH_PATTERN.test(url.pathname) &&
+      url.pathname !== '/time-zone-offsets',
     (route) => failureSignal.then(() => route.fulfill({ status: 503, json: {} })),
   );
   return failRequests;
