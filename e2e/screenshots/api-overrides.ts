@@ -35,6 +35,10 @@ export function closeGarageSignUp(page) {
   return rewriteResponses(page, (key, value) => (key === 'isGarageSignUpOpen' ? false : value));
 }
 
+export function failSendStatuses(page) {
+  return rewriteResponses(page, (key, value) => (key === 'sendStatus' ? 'failed' : value));
+}
+
 export function enlargeValues(page) {
   return rewriteResponses(page, (key, value) => {
     if (typeof value === 'string' && NAME_KEY_PATTERN.test(key)) {

@@ -1,5 +1,11 @@
 import { expect, test as baseTest } from '@playwright/test';
-import { clearLists, enlargeValues, failAllRequests, suspendRequests } from './api-overrides';
+import {
+  clearLists,
+  enlargeValues,
+  failAllRequests,
+  failSendStatuses,
+  suspendRequests,
+} from './api-overrides';
 import { AppDriver } from './app-driver';
 import { SCREENS } from './screens';
 
@@ -34,6 +40,13 @@ for (const screen of dataScreens) {
   test(`${screen.name}.long`, async ({ driver }) => {
     await driver.openScreen(screen, enlargeValues);
     await driver.saveScreenshot('long');
+  });
+}
+
+for (const screen of SCREENS.filter(({ hasSendStatus }) => hasSendStatus)) {
+  test(`${screen.name}.not-sent`, async ({ driver }) => {
+    await driver.openScreen(screen, failSendStatuses);
+    await driver.saveScreenshot('not-sent');
   });
 }
 

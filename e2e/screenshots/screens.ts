@@ -12,6 +12,8 @@ interface Screen {
   /** Adds the states `long`, `loading`, `error` and `offline`. */
   hasQuery?: boolean;
   hasEmptyState?: boolean;
+  /** Adds the state `not-sent`. */
+  hasSendStatus?: boolean;
   /** Keys of `VIEWPORTS` to capture in addition to `phone` and `narrow`. */
   viewports?: string[];
   /** A function of api-overrides.ts for the default state. */
@@ -136,7 +138,7 @@ export const SCREENS = [
     services: { path: '/settings/services', ...LIST },
     'service-sheet': { path: '/settings/services', taps: ['Add service'] },
     checklist: { path: '/settings/checklist', ...DETAIL },
-    staff: { path: '/staff', ...DETAIL },
+    staff: { path: '/staff', ...DETAIL, hasSendStatus: true },
     'invite-staff': { path: '/staff/invite' },
     'staff-member': { path: '/staff/:staffId', ...DETAIL },
     'join-garage': { path: '/setup', account: 'userWithoutGarage', overrideApi: closeGarageSignUp },

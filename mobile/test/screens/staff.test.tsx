@@ -47,6 +47,12 @@ describe('an admin', () => {
     await waitUntilVisible('Choose at least one location');
   });
 
+  it('sees that an invite was sent', async () => {
+    await createInvite(admin);
+
+    await waitUntilVisible('Sent');
+  });
+
   it('resends an invite', async () => {
     const invite = await createInvite(admin);
     await pressButton(new RegExp(invite.email));

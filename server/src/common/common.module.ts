@@ -66,9 +66,24 @@ export class CommonModule {
     const providers = [
       { provide: Config, useFactory: () => dependencies?.config },
       { provide: Clock, useFactory: () => dependencies?.clock },
-      { provide: SmsSender, useFactory: () => dependencies?.smsSender },
-      { provide: PushSender, useFactory: () => dependencies?.pushSender },
-      { provide: MailSender, useFactory: () => dependencies?.mailSender },
+      {
+        provide: SmsSender,
+        useFactory: (metrics: Metrics) =>
+          dependencies && metrics.instrumentSender('sms', dependencies.smsSender),
+        inject: [Metrics],
+      },
+      {
+        provide: PushSender,
+        useFactory: (metrics: Metrics) =>
+          dependencies && metrics.instrumentSender('push', dependencies.pushSender),
+        inject: [Metrics],
+      },
+      {
+        provide: MailSender,
+        useFactory: (metrics: Metrics) =>
+          dependencies && metrics.instrumentSender('email', dependencies.mailSender),
+        inject: [Metrics],
+      },
     ];
     return { module: CommonModule, providers, exports: providers };
   }

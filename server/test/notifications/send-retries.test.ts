@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Logger } from '@nestjs/common';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { Metrics } from '../../src/common/metrics/metrics.service.js';
 import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
 import { createGarage } from '../factories/garages.js';
 import { requestBookingCode } from '../factories/guest-bookings.js';
@@ -122,6 +123,16 @@ it('logs the cause of each failed attempt without the recipient', async () => {
   const log = logWarning.mock.calls.join('\n');
   expect(log.match(/status 500/g)).toHaveLength(4);
   expect(log).not.toContain(job.customerPhone);
+});
+
+it('counts each failed attempt in the metrics', async () => {
+  const { registry } = server.app.get(Metrics);
+  registry.resetMetrics();
+
+  await createJob(admin);
+  await drainTaskQueue(server);
+
+  expect(await registry.metrics()).toContain('baylight_failed_sends_total{channel="sms"} 4');
 });
 
 it('sends one SMS for the messages that follow a failed "new message" SMS', async () => {

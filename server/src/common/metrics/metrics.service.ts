@@ -6,6 +6,10 @@ import { getQueueAgeSeconds } from './metrics.repository.js';
 
 const SEND_CHANNELS = ['sms', 'push', 'email'] as const;
 
+interface Sender<Arguments extends unknown[], Result> {
+  send(...sendArguments: Arguments): Promise<Result>;
+}
+
 /** The Prometheus metrics of this process. No label holds a URL, an ID or personal data. */
 @Injectable()
 export class Metrics {
@@ -56,8 +60,18 @@ export class Metrics {
     this.registry.registerMetric(gauge);
   }
 
-  countFailedSend(channel: (typeof SEND_CHANNELS)[number]): void {
-    this.failedSendCounter.inc({ channel });
+  /** Returns a sender that delegates to `sender` and counts its failures. */
+  instrumentSender<Arguments extends unknown[], Result>(
+    channel: (typeof SEND_CHANNELS)[number],
+    sender: Sender<Arguments, Result>,
+  ): Sender<Arguments, Result> {
+    return {
+      send: (...sendArguments) =>
+        sender.send(...sendArguments).catch((error: unknown) => {
+          this.failedSendCounter.inc({ channel });
+          throw error;
+        }),
+    };
   }
 
   createRequestTimer(): RequestHandler {
