@@ -7,14 +7,16 @@ export const PASSWORD = 'correct-horse';
 const POLL_INTERVAL_MS = 10;
 const MAX_POLL_COUNT = 1000;
 
-/** An area code and a line number. The random start separates test files that share a database. */
-// Stays below area code 900, whose premium numbers receive no SMS.
-let phoneCounter = randomInt(5_000_000, 8_900_000);
+/**
+ * An area code and the last six digits. The random start separates test files that share a
+ * database. It stays below area code 900, whose premium numbers receive no SMS.
+ */
+let phoneCounter = randomInt(500_000_000, 890_000_000);
 
 export function generatePhone() {
   phoneCounter += 1;
   const digits = String(phoneCounter);
-  return `+1${digits.slice(0, 3)}555${digits.slice(3)}`;
+  return `+1${digits.slice(0, 3)}5${digits.slice(3)}`;
 }
 
 export function buildSignUpInput(overrides = {}) {

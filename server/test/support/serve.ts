@@ -5,18 +5,19 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { rm } from 'node:fs/promises';
 import { createDevApp } from '../../dev/create-dev-app.js';
-import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
+import { createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demo-data/accounts.js';
 import { seedDemoData } from '../../dev/demo-data/seed-demo-data.js';
 import { RELEASED_RECORDS, restoreReleasedData } from '../released-format/restore-released-data.js';
+import { disableCronSchedules } from './cron-schedules.js';
 import { createMediaDirectory } from './media-directory.js';
-import { migrateTestDatabase } from './test-database.js';
+import { createTestDatabase, migrateTestDatabase } from './test-database.js';
 
 const hasDemoData = process.argv.includes('--demo-data');
 const hasReleasedData = process.argv.includes('--released-data');
 const databaseName = `baylight_test_${randomUUID()}`;
 const databaseUrl = createDatabaseUrl(databaseName);
-await createDatabase(databaseName);
+await createTestDatabase(databaseName);
 const mediaDirectory = await createMediaDirectory();
 try {
   if (hasReleasedData) {
@@ -27,6 +28,7 @@ try {
     await seedDemoData(databaseUrl, { mediaDirectory });
   }
   const { app, clock } = await createDevApp(databaseUrl, { mediaDirectory });
+  disableCronSchedules(app);
   if (hasReleasedData) {
     clock.setTime(RELEASED_RECORDS.recordedAt);
   }

@@ -1,3 +1,4 @@
+import { createDatabase, createDatabaseUrl } from '../../dev/databases.js';
 import { connectDatabase } from '../../src/common/database/database.js';
 import { migrateSchema } from '../../src/common/database/migrate-schema.js';
 import { insertLocalities } from '../../src/common/geocoding/localities.repository.js';
@@ -13,6 +14,14 @@ const TORONTO = {
   timeZone: 'America/Toronto',
   population: 2_600_000,
 };
+
+/** Creates a database whose commits do not wait for fsync. */
+export async function createTestDatabase(databaseName, templateName?) {
+  await createDatabase(databaseName, templateName);
+  const database = connectDatabase(createDatabaseUrl('postgres'));
+  await database.executeStatement(`ALTER DATABASE "${databaseName}" SET synchronous_commit = off`);
+  await database.pool.end();
+}
 
 /** Like `migrateDatabase`, with one town instead of the 244,000 bundled localities. */
 export async function migrateTestDatabase(databaseUrl) {

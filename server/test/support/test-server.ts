@@ -2,17 +2,12 @@ import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { afterAll, afterEach, beforeAll, inject, vi } from 'vitest';
 import { createDevApp } from '../../dev/create-dev-app.js';
-import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
+import { createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { Database } from '../../src/common/database/database.js';
-import { TaskRunner } from '../../src/common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
+import { disableCronSchedules } from './cron-schedules.js';
 import { createMediaDirectory } from './media-directory.js';
-
-/** Makes a scheduled task run only through `runScheduledTask`, and never by wall-clock time. */
-function disableCronSchedules(taskRunner) {
-  taskRunner.scheduleTask = (taskName, _cronPattern, handler) =>
-    taskRunner.registerTask(taskName, handler);
-}
+import { createTestDatabase } from './test-database.js';
 
 /** Starts one more application instance on an existing database. */
 export async function startServer(databaseUrl, configOverrides = {}) {
@@ -21,7 +16,7 @@ export async function startServer(databaseUrl, configOverrides = {}) {
     sessionIdleTimeoutDays: 36_500,
     ...configOverrides,
   });
-  disableCronSchedules(app.get(TaskRunner));
+  disableCronSchedules(app);
   await app.listen(0, '127.0.0.1');
   return { app, clock, outbox, databaseUrl, database: app.get(Database), url: await app.getUrl() };
 }
@@ -32,7 +27,7 @@ export function useTestServer(configOverrides = {}) {
   const server = {};
   let mediaDirectory;
   beforeAll(async () => {
-    await createDatabase(databaseName, inject('templateName'));
+    await createTestDatabase(databaseName, inject('templateName'));
     mediaDirectory = await createMediaDirectory();
     const config = { mediaDirectory, ...configOverrides };
     Object.assign(server, await startServer(createDatabaseUrl(databaseName), config));
@@ -52,6 +47,9 @@ export async function drainTaskQueue({ database }) {
     const tasks = await database.queryRows(
       'SELECT id FROM graphile_worker.jobs WHERE attempts < max_attempts OR locked_at IS NOT NULL',
     );
+    if (tasks.length === 0) {
+      return 0;
+    }
     await database.executeStatement('SELECT graphile_worker.reschedule_jobs($1, run_at => now())', [
       tasks.map((task) => task.id),
     ]);
