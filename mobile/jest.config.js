@@ -3,18 +3,37 @@ const { availableParallelism } = require('node:os');
 // Neither the server's time zone nor a test location's, so that a dependency on it fails a test.
 process.env.TZ = 'Pacific/Auckland';
 
+// These packages publish JavaScript without Flow, which SWC compiles much faster than Babel.
+const SWC_FILE_PATTERN =
+  '/node_modules/(@react-navigation/[\\w-]+|' +
+  'react-native-(chart-kit|gesture-handler|reanimated|screens|svg|worklets))/(lib|dist)/.+\\.js$';
+
+const SWC_OPTIONS = {
+  jsc: {
+    parser: { syntax: 'ecmascript', jsx: true },
+    target: 'es2022',
+    transform: { react: { runtime: 'automatic' } },
+  },
+};
+
+const BABEL_CALLER = {
+  name: 'metro',
+  bundler: 'jest',
+  engine: 'hermes',
+  supportsReactCompiler: true,
+};
+
 function createProject(platform, testMatch) {
   return {
     preset: `jest-expo/${platform}`,
     testMatch,
     transform: {
-      '\\.[jt]sx?$': [
-        'babel-jest',
-        { caller: { name: 'metro', bundler: 'jest', platform, supportsReactCompiler: true } },
-      ],
+      [SWC_FILE_PATTERN]: ['@swc/jest', SWC_OPTIONS],
+      '\\.[jt]sx?$': ['babel-jest', { caller: { ...BABEL_CALLER, platform } }],
     },
     // Reading a global is slow in Jest's sandbox, and React reads these for every element.
-    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String', 'Symbol'],
+    // `Symbol` cannot be injected, because react-native-svg declares a class of that name.
+    sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String'],
     testEnvironment: '<rootDir>/test/support/environment.js',
     resolver: 'react-native-worklets/jest/resolver',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
@@ -29,6 +48,7 @@ function createProject(platform, testMatch) {
 module.exports = {
   globalSetup: './test/support/start-server.js',
   globalTeardown: './test/support/stop-server.js',
+  testSequencer: './test/support/sequencer.js',
   // `npm test` runs the server's tests on the other half of the cores.
   maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
   // Jest gives a worker 500 ms to exit, and releasing a heap above 1 GB takes longer.

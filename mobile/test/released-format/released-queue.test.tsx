@@ -96,7 +96,7 @@ describe('a released queue that cannot be sent', () => {
   it('shows the log entry and the receipt as pending', async () => {
     await openScreen('owner', `vehicles/${ownerVehicleId}`);
 
-    await waitFor(() => expect(screen.getAllByText('Pending sync')).toHaveLength(2));
+    await waitFor(() => expect(screen.queryAllByText('Pending sync')).toHaveLength(2));
   });
 });
 

@@ -21,7 +21,8 @@ beforeEach(async () => {
 
 /** Presses the button at a constant position, and returns it. It is busy if its action started. */
 async function tapButton(name) {
-  const button = await screen.findByRole('button', { name, busy: false });
+  await screen.findByRole('button', { name, busy: false });
+  const button = screen.getByRole('button', { name, busy: false });
   fireEvent.press(button, { nativeEvent: { pageX: 200, pageY: 780 } });
   return button;
 }

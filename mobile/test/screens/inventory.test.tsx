@@ -83,7 +83,7 @@ describe('the part screen', () => {
   it('sets the stock to a count of 0', async () => {
     await submitAdjustment('count', { 'Quantity on the shelf': '0' });
 
-    await waitFor(() => expect(screen.getByText('0 in stock')).toBeVisible());
+    await waitFor(() => expect(screen.queryByText('0 in stock')).toBeVisible());
   });
 
   it('goes below zero after the admin confirms', async () => {
@@ -91,7 +91,7 @@ describe('the part screen', () => {
 
     await pressButton('Go below zero');
 
-    await waitFor(() => expect(screen.getByText('-1 in stock')).toBeVisible());
+    await waitFor(() => expect(screen.queryByText('-1 in stock')).toBeVisible());
   });
 
   it('keeps a concurrent change to a field that was not edited', async () => {

@@ -14,7 +14,7 @@ beforeEach(async () => {
 });
 
 function waitForValue(label, expectedValue) {
-  return waitFor(() => expect(screen.getByLabelText(label)).toHaveDisplayValue(expectedValue));
+  return waitFor(() => expect(screen.queryByLabelText(label)).toHaveDisplayValue(expectedValue));
 }
 
 it('updates the proposed price of a line with its cost', async () => {

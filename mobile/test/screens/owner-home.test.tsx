@@ -68,7 +68,7 @@ it("shows the stage of an open job on its vehicle's card", async () => {
   await openTab('Vehicles');
 
   await waitFor(() =>
-    expect(screen.getByRole('button', { name: '50,000 km' })).toHaveTextContent(/Received/),
+    expect(screen.queryByRole('button', { name: '50,000 km' })).toHaveTextContent(/Received/),
   );
 });
 

@@ -36,7 +36,7 @@ function openJobCard() {
 
 function expectButtonText(name, expectedText) {
   return waitFor(() =>
-    expect(screen.getByRole('button', { name })).toHaveTextContent(expectedText),
+    expect(screen.queryByRole('button', { name })).toHaveTextContent(expectedText),
   );
 }
 
