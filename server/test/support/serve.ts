@@ -37,6 +37,9 @@ try {
       response.json({ accounts: DEMO_ACCOUNTS, password: DEMO_PASSWORD }),
     );
   }
+  // A Jest worker blocks its event loop while it loads modules, and would then send a request on a
+  // socket that the 5 s default has closed.
+  app.getHttpServer().keepAliveTimeout = 0;
   await app.listen(Number(process.env.PORT ?? 0), '127.0.0.1');
   console.log(await app.getUrl());
   await Promise.race([once(process, 'SIGTERM'), once(process, 'SIGINT')]);
