@@ -69,6 +69,15 @@ it('keeps its offsets when a refresh fails', async () => {
   expect(getVancouverTime()).toBe('09:00');
 });
 
+it('does not delay a response while it refreshes its offsets', async () => {
+  await getHealth();
+  setAppTime(Date.now() + 86_400_000);
+  network.stallNextRequest(OFFSETS_PATH);
+
+  await expect(getHealth()).resolves.toBeDefined();
+  expect(countDownloads()).toBe(2);
+});
+
 it('restores the offsets from storage', async () => {
   await getHealth();
   setOffsetRules([]);

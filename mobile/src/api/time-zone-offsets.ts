@@ -29,8 +29,8 @@ export async function refreshOffsetRules(api: ApiClient): Promise<void> {
 }
 
 /**
- * Refreshes the rules through `api` in parallel with a request, and delays its response until then.
- * Without any rules a GET fails, so that its screen offers a retry instead of showing wrong times.
+ * Refreshes the rules through `api` in parallel with a request. Only the first download delays a
+ * response. If it fails, so does a GET, whose screen then offers a retry instead of wrong times.
  */
 export function createOffsetRulesMiddleware(api: ApiClient): Middleware {
   let pendingRefresh: Promise<void> | undefined;
@@ -46,8 +46,11 @@ export function createOffsetRulesMiddleware(api: ApiClient): Middleware {
         });
     },
     async onResponse({ request, response }) {
+      if (hasOffsetRules() || !response.ok) {
+        return;
+      }
       await pendingRefresh;
-      if (request.method === 'GET' && response.ok && !hasOffsetRules()) {
+      if (request.method === 'GET' && !hasOffsetRules()) {
         throw refreshError;
       }
     },

@@ -21,7 +21,7 @@ function getOffsetMs(timestamp: number, timeZone: string): number {
   const offsetSeconds = rule?.offsetSeconds.at(
     rule.transitions.findIndex((unixTime) => timestamp < unixTime * 1000),
   );
-  // Only the device's own zone can be unknown to the server.
+  // The device's offset applies to its own unlisted zone, and offline before the first download.
   return (offsetSeconds ?? new Date(timestamp).getTimezoneOffset() * -60) * 1000;
 }
 
