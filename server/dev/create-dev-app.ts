@@ -39,6 +39,7 @@ export async function createDevApp(
     sendLimits: {
       dailySmsCount: Infinity,
       dailyCodeCount: Infinity,
+      dailyCodeCountPerAddress: Infinity,
       dailyEmailCount: Infinity,
       allowedCountryCodes: [],
     },

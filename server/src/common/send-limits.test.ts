@@ -5,6 +5,7 @@ it('has finite limits by default', () => {
   expect(createSendLimits(sendLimitsEnvironmentSchema.parse({}))).toEqual({
     dailySmsCount: 5000,
     dailyCodeCount: 500,
+    dailyCodeCountPerAddress: 50,
     dailyEmailCount: 2000,
     allowedCountryCodes: [],
   });

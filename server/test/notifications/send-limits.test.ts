@@ -12,6 +12,7 @@ const server = useTestServer({
   sendLimits: {
     dailySmsCount: 2,
     dailyCodeCount: 2,
+    dailyCodeCountPerAddress: 1,
     dailyEmailCount: 1,
     allowedCountryCodes: ['CA'],
   },
@@ -89,6 +90,16 @@ it('rejects a code request above the code quota', async () => {
   const { status, body } = await requestBookingCode(admin, generateCanadianPhone());
 
   expect([status, body.code]).toEqual([429, 'SERVER_CODE_LIMIT']);
+});
+
+it("does not count a code above an address's limit towards the server's quota", async () => {
+  const owner = await signUpUser(server, { phone: generateCanadianPhone() });
+  await readBody(owner.post('/me/phone/code'));
+
+  const excessResponse = await owner.post('/me/phone/code');
+  const otherAddressResponse = await requestBookingCode(admin, generateCanadianPhone());
+
+  expect([excessResponse.status, otherAddressResponse.status]).toEqual([429, 204]);
 });
 
 it("sends a garage's SMS when the code quota is exhausted", async () => {

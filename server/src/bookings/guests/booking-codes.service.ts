@@ -58,7 +58,7 @@ export class BookingCodesService implements OnModuleInit {
     await this.enforceLimit('booking codes per address', clientAddress);
     await this.enforceLimit('booking codes per phone', key.phone);
     await this.enforceLimit('booking codes per location', key.locationId);
-    await this.sendGate.consumeCodeQuota(key.phone);
+    await this.sendGate.consumeCodeQuota(key.phone, clientAddress);
     const expiresAt = addMinutes(this.clock.getCurrentTime(), CODE_LIFETIME_MINUTES);
     await this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       const codeId = await replaceBookingCode(client, key, expiresAt);

@@ -46,13 +46,22 @@ export class SendGate {
   }
 
   /** Throws unless a code may be sent to `phone`. Call it after the request's other limits. */
-  async consumeCodeQuota(phone: string): Promise<void> {
+  async consumeCodeQuota(phone: string, clientAddress: string): Promise<void> {
     const refusal = await this.findPhoneRefusal(phone);
     if (refusal) {
       const errorCode = refusal === 'phone_blocked' ? 'PHONE_BLOCKED' : 'PHONE_NOT_SUPPORTED';
       throw new FieldError(errorCode, 'phone', `${REDACTED} is refused: ${refusal}`);
     }
-    const { dailyCodeCount } = this.config.sendLimits;
+    const { dailyCodeCount, dailyCodeCountPerAddress } = this.config.sendLimits;
+    // The address is counted first, so that one client cannot exhaust the server's quota.
+    if (
+      !(await this.recordDailyHit('SMS codes per address', dailyCodeCountPerAddress, clientAddress))
+    ) {
+      throw new ApiError(
+        'SERVER_CODE_LIMIT',
+        `Limit exceeded: ADDRESS_DAILY_CODE_LIMIT ${dailyCodeCountPerAddress}`,
+      );
+    }
     if (await this.consumeServerQuota('SMS codes', dailyCodeCount)) {
       const message = `Limit exceeded: SERVER_DAILY_CODE_LIMIT ${dailyCodeCount}`;
       this.logger.warn(message);

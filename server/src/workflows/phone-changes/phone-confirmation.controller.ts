@@ -1,4 +1,4 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Body, Controller, Ip, Post } from '@nestjs/common';
 import { type User, userSchema } from '../../accounts/users/users.schemas.js';
 import { Audience, CurrentUserId } from '../../common/access/decorators.js';
 import { Returns, ReturnsNoContent } from '../../common/decorators.js';
@@ -15,8 +15,8 @@ export class PhoneConfirmationController {
   @Post('code')
   @Audience('user')
   @ReturnsNoContent()
-  requestPhoneCode(@CurrentUserId() userId: string): Promise<void> {
-    return this.phoneConfirmationService.requestPhoneCode(userId);
+  requestPhoneCode(@CurrentUserId() userId: string, @Ip() clientAddress: string): Promise<void> {
+    return this.phoneConfirmationService.requestPhoneCode(userId, clientAddress);
   }
 
   @Post('confirmation')

@@ -45,11 +45,11 @@ export class PhoneConfirmationService implements OnModuleInit {
     this.taskRunner.registerSmsTask(SEND_TASK_NAME, (codeId) => this.sendPhoneCode(codeId));
   }
 
-  async requestPhoneCode(userId: string): Promise<void> {
+  async requestPhoneCode(userId: string, clientAddress: string): Promise<void> {
     const { phone } = await getUser(this.database, userId);
     await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_USER, userId, 'CODE_REQUEST_LIMIT');
     await this.rateLimitsService.enforceLimit(CODE_LIMIT_PER_PHONE, phone, 'CODE_REQUEST_LIMIT');
-    await this.sendGate.consumeCodeQuota(phone);
+    await this.sendGate.consumeCodeQuota(phone, clientAddress);
     const expiresAt = addMinutes(this.clock.getCurrentTime(), CODE_LIFETIME_MINUTES);
     await this.database.runTransaction({ userId }, async (client) => {
       const codeId = await replacePhoneCode(client, userId, phone, expiresAt);
