@@ -15,8 +15,8 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
   title: string;
   refId: string;
   attemptCount: number;
-  /** Replaces `id` at the gateway, which would discard a resend with an ID that it has accepted. */
-  resendId: string | null;
+  /** The same in each retry. A resend has a new one, because a gateway discards a repeated ID. */
+  messageId: string;
   customerId: string | null;
   garageId: string | null;
   staffLocationId: string | null;
@@ -83,7 +83,7 @@ export function startDeliveryAttempt(
   return client.queryOptionalRow(
     `UPDATE notifications SET attempt_count = attempt_count + 1, enqueued_at = $2, is_sending = true
      WHERE id = $1 AND status = 'pending' AND NOT is_sending
-     RETURNING *,
+     RETURNING *, coalesce(resend_id, id) AS message_id,
        coalesce((SELECT garage_id FROM customers WHERE id = customer_id),
          (SELECT garage_id FROM bookings WHERE id = ref_id)) AS garage_id,
        (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
@@ -122,8 +122,7 @@ export function resetDelivery(
   return client.queryRows(
     `UPDATE notifications
      SET status = 'pending', failure_reason = NULL, attempt_count = 0, enqueued_at = $2,
-       is_sending = false, receipt_status = NULL,
-       resend_id = CASE WHEN receipt_status IS NULL THEN resend_id ELSE gen_random_uuid() END
+       is_sending = false, receipt_status = NULL, resend_id = gen_random_uuid()
      WHERE id = $1
      RETURNING id, channel`,
     [notificationId, now],

@@ -10,6 +10,7 @@ import { MailSender, SmsSender } from '../common/senders/senders.js';
 import { MAX_TASK_ATTEMPT_COUNT } from '../common/tasks/retry-rules.js';
 import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { enqueueStalledTasks, enqueueTasks } from '../common/tasks/tasks.repository.js';
+import { recordSmsAttempt } from './callbacks/sms-attempts.repository.js';
 import {
   claimStalledDeliveries,
   deleteDeliveryIfObsolete,
@@ -156,13 +157,25 @@ export class NotificationDispatcher implements OnModuleInit {
 
   private async sendMessage(attempt: DeliveryAttempt): Promise<void> {
     if (attempt.channel === 'sms') {
-      await this.smsSender.send(attempt.destination, attempt.text, attempt.resendId ?? attempt.id);
+      await this.sendSms(attempt);
     } else if (attempt.channel === 'email') {
       const options = await getMailOptions(this.database, attempt.id);
       await this.mailSender.send(attempt.destination, attempt.title, attempt.text, options);
     } else {
       await this.pushDeliveryService.sendPush(attempt);
     }
+  }
+
+  private async sendSms({
+    destination,
+    text,
+    messageId,
+    garageId,
+  }: DeliveryAttempt): Promise<void> {
+    if (garageId) {
+      await recordSmsAttempt(this.database, destination, garageId, this.clock.getCurrentTime());
+    }
+    await this.smsSender.send(destination, text, messageId);
   }
 
   /** Only a message's first attempt counts towards a quota. */

@@ -23,7 +23,13 @@ export class PushDeliveryService {
    * Throws on every failure. It first deletes a token that the gateway rejects permanently, which
    * makes the delivery obsolete before its retry.
    */
-  async sendPush({ id, destination: token, title, text, refId }: DeliveryAttempt): Promise<void> {
+  async sendPush({
+    messageId,
+    destination: token,
+    title,
+    text,
+    refId,
+  }: DeliveryAttempt): Promise<void> {
     const session = await findSessionByPushToken(this.database, token);
     if (!session) {
       throw new InvalidPushTokenError('No session has the push token');
@@ -31,7 +37,7 @@ export class PushDeliveryService {
     const { unreadCount } = await countUnreadNotifications(this.database, session);
     try {
       await this.pushSender.send({
-        id,
+        id: messageId,
         token,
         platform: session.pushPlatform ?? inferPushPlatform(token),
         title: truncateText(title, MAX_PUSH_TITLE_CODE_POINTS),

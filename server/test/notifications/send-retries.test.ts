@@ -86,6 +86,18 @@ it.each([
   expect(retryCalls).toEqual([firstCall, firstCall, firstCall]);
 });
 
+it('resends a failed SMS with a new message ID', async () => {
+  const job = await createJob(admin);
+  await drainTaskQueue(server);
+  const [[, , firstMessageId]] = sendSms.mock.calls;
+  sendSms.mockRestore();
+
+  await readBody(admin.post(`/jobs/${job.id}/notifications/${firstMessageId}/resend`));
+
+  const [{ messageId }] = await listSentMessages(server, job.customerPhone);
+  expect(messageId).not.toBe(firstMessageId);
+});
+
 it('does not retry an expired code', async () => {
   await readBody(admin.post('/me/phone/code'));
   await waitForDueTasks(server);

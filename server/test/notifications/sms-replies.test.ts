@@ -1,5 +1,5 @@
 import { minutesInDay } from 'date-fns/constants';
-import { beforeEach, describe, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { requestGarageClosure } from '../factories/account-lifecycle.js';
 import { correctCustomerPhone } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
@@ -38,6 +38,24 @@ async function countSms(text, recipient = phone) {
 
 function countAnswers(recipient?) {
   return countSms('did not reach a garage', recipient);
+}
+
+async function createJobAtSecondGarage() {
+  const secondJob = await createJob(await createGarage(server), { customer: { phone } });
+  await drainTaskQueue(server);
+  return secondJob;
+}
+
+async function failSecondGarageSms() {
+  const sendSms = vi.spyOn(server.outbox.fakeSenders.smsSender, 'send');
+  sendSms.mockRejectedValue(new Error('Gateway request failed: timeout'));
+  await createJobAtSecondGarage();
+  sendSms.mockRestore();
+}
+
+async function deleteSecondGarageSms() {
+  const { id } = await createJobAtSecondGarage();
+  await server.database.executeStatement('DELETE FROM notifications WHERE ref_id = $1', [id]);
 }
 
 describe('a reply to the only garage that texted', () => {
@@ -98,10 +116,9 @@ describe('a reply that reaches no garage', () => {
   it.each([
     ['after 7 days', () => server.clock.advanceMinutes(7 * minutesInDay + 1)],
     ["after a change of the customer's phone", () => correctCustomerPhone(admin, job)],
-    [
-      'after a second garage texted',
-      async () => createJob(await createGarage(server), { customer: { phone } }),
-    ],
+    ['after a second garage texted', createJobAtSecondGarage],
+    ["after a second garage's SMS timed out", failSecondGarageSms],
+    ["after a second garage's SMS was deleted", deleteSecondGarageSms],
   ])('is answered and not stored %s', async (_description, arrange) => {
     await arrange();
     await drainTaskQueue(server);

@@ -8,6 +8,7 @@ import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate
 import { SmsSender } from '../../common/senders/senders.js';
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
+import { deleteExpiredSmsAttempts } from '../../notifications/callbacks/sms-attempts.repository.js';
 import { SendGate } from '../../notifications/limits/send-gate.service.js';
 import {
   deleteExpiredReplies,
@@ -45,12 +46,11 @@ export class AutomaticAnswersService implements OnModuleInit {
 
   onModuleInit(): void {
     this.taskRunner.registerSmsTask('answer_sms_reply', (replyId) => this.sendAnswer(replyId));
-    this.taskRunner.scheduleTask('delete_expired_sms_replies', '25 * * * *', () =>
-      deleteExpiredReplies(
-        this.database,
-        subHours(this.clock.getCurrentTime(), REPLY_WINDOW_HOURS),
-      ),
-    );
+    this.taskRunner.scheduleTask('delete_expired_sms_replies', '25 * * * *', async () => {
+      const cutoff = subHours(this.clock.getCurrentTime(), REPLY_WINDOW_HOURS);
+      await deleteExpiredReplies(this.database, cutoff);
+      await deleteExpiredSmsAttempts(this.database, cutoff);
+    });
   }
 
   /** The caller holds `lockSmsReplies`. The interval prevents a loop with an autoresponder. */

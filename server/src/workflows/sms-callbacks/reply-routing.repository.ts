@@ -1,6 +1,7 @@
 import { subHours } from 'date-fns';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
+import { listSenderGarageIds } from '../../notifications/callbacks/sms-attempts.repository.js';
 import { createPhoneBlockedSql } from '../../notifications/callbacks/sms-blocks.repository.js';
 import {
   listCandidatePhones,
@@ -40,7 +41,8 @@ export async function findReplyJob(
   phone: string,
   now: Date,
 ): Promise<ReplyJob | null> {
-  const recentSms = await client.queryRows<RecentSms>(
+  const cutoff = subHours(now, REPLY_WINDOW_HOURS);
+  const sentSms = await client.queryRows<RecentSms>(
     `SELECT coalesce(customers.garage_id, bookings.garage_id) AS garage_id, (
        SELECT json_build_object(
          'id', jobs.id, 'garageId', jobs.garage_id, 'locationId', jobs.location_id)
@@ -55,9 +57,10 @@ export async function findReplyJob(
      LEFT JOIN bookings ON bookings.id = ref_id
      WHERE channel = 'sms' AND destination = $1 AND notifications.status = 'sent' AND sent_at > $2
      ORDER BY notifications.sequence_number DESC`,
-    [phone, subHours(now, REPLY_WINDOW_HOURS)],
+    [phone, cutoff],
   );
-  return selectReplyJob(recentSms);
+  const garageIds = await listSenderGarageIds(client, phone, cutoff);
+  return selectReplyJob([...sentSms, ...garageIds.map((garageId) => ({ garageId, job: null }))]);
 }
 
 /** A block of `phone` changes the `unreachableReason` of every garage's customer who has it. */
