@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { API_URL } from './environment';
 
 /** No screen renders before the user and the garage have loaded. */
@@ -7,6 +8,14 @@ const NAME_KEY_PATTERN =
 const AMOUNT_KEY_PATTERN = /^(amount|balance|cost|paid|tax)$|price$|total$|revenue$/i;
 const NAME_SUFFIX = 'Featherstonehaugh-Wolfeschlegelstein of Upper Northumberland';
 const AMOUNT_MULTIPLIER = 9001;
+const REFUSAL_REASONS = [
+  'phone_blocked',
+  'premium_number',
+  'country_not_allowed',
+  'daily_limit',
+  'server_limit',
+  'superseded',
+];
 
 function isApiUrl(url) {
   return url.origin === API_URL && !url.pathname.startsWith('/media/');
@@ -37,6 +46,60 @@ export function closeGarageSignUp(page) {
 
 export function failSendStatuses(page) {
   return rewriteResponses(page, (key, value) => (key === 'sendStatus' ? 'failed' : value));
+}
+
+/** Replaces a job's activity with one SMS for each element of `deliveryOverrides`. */
+function replaceActivity(page, deliveryOverrides) {
+  const deliveries = deliveryOverrides.map((overrides) => ({
+    id: randomUUID(),
+    channel: 'sms',
+    recipientEmail: null,
+    title: 'Estimate ready',
+    text: 'The estimate for your Civic is ready.',
+    status: 'sent',
+    failureReason: null,
+    receiptStatus: null,
+    canResend: false,
+    createdAt: new Date().toISOString(),
+    ...overrides,
+  }));
+  return rewriteResponses(page, (_key, value) =>
+    value?.stageEvents ? { stageEvents: [], notes: [], deliveries } : value,
+  );
+}
+
+export function setSmsReceipts(page) {
+  return replaceActivity(page, [
+    { receiptStatus: 'undelivered', canResend: true },
+    { receiptStatus: 'delivered' },
+    { receiptStatus: null },
+  ]);
+}
+
+export function setSmsRefusals(page) {
+  return replaceActivity(
+    page,
+    REFUSAL_REASONS.map((failureReason) => ({
+      status: 'failed',
+      failureReason,
+      canResend: failureReason.endsWith('_limit'),
+    })),
+  );
+}
+
+export function markRepliesAsSms(page) {
+  return rewriteResponses(page, (_key, value) =>
+    value?.sender === 'customer' ? { ...value, isSms: true } : value,
+  );
+}
+
+export function blockCustomerPhones(page) {
+  return rewriteResponses(page, (key, value) => {
+    if (key === 'textChannel' || key === 'linkedUserId') {
+      return null;
+    }
+    return key === 'unreachableReason' ? 'sms_blocked' : value;
+  });
 }
 
 export function enlargeValues(page) {

@@ -1,4 +1,4 @@
-import { closeGarageSignUp } from './api-overrides';
+import { blockCustomerPhones, closeGarageSignUp, markRepliesAsSms, setSmsReceipts, setSmsRefusals } from './api-overrides';
 
 interface Screen {
   /** global-setup.ts provides the value of each `:parameter`. */
@@ -143,6 +143,15 @@ export const SCREENS = [
     'staff-member': { path: '/staff/:staffId', ...DETAIL },
     'join-garage': { path: '/setup', account: 'userWithoutGarage', overrideApi: closeGarageSignUp },
     setup: { path: '/setup', account: 'userWithoutGarage', viewports: ['tall'] },
+  }),
+  ...defineArea('sms', 'admin', {
+    receipts: { path: '/jobs/:jobId', taps: ['Activity'], overrideApi: setSmsReceipts },
+    refusals: { path: '/jobs/:jobId', taps: ['Activity'], overrideApi: setSmsRefusals },
+    reply: { path: '/jobs/:jobId/messages', overrideApi: markRepliesAsSms },
+    'blocked-job': { path: '/jobs/:jobId', overrideApi: blockCustomerPhones },
+    'blocked-thread': { path: '/jobs/:jobId/messages', overrideApi: blockCustomerPhones },
+    'blocked-customer': { path: '/customers/:customerId', taps: ['Details'], overrideApi: blockCustomerPhones },
+    'blocked-follow-ups': { path: '/garage/customers?segment=follow-ups', overrideApi: blockCustomerPhones },
   }),
   ...defineArea('import', 'admin', {
     customers: { path: '/import/customers' },
