@@ -94,12 +94,15 @@ export function markRepliesAsSms(page) {
 }
 
 export function blockCustomerPhones(page) {
-  return rewriteResponses(page, (key, value) => {
-    if (key === 'textChannel' || key === 'linkedUserId') {
-      return null;
-    }
-    return key === 'unreachableReason' ? 'sms_blocked' : value;
-  });
+  const overrides = {
+    unreachableReason: 'sms_blocked',
+    isSmsBlocked: true,
+    textChannel: null,
+    linkedUserId: null,
+  };
+  return rewriteResponses(page, (key, value) =>
+    Object.hasOwn(overrides, key) ? overrides[key] : value,
+  );
 }
 
 export function enlargeValues(page) {

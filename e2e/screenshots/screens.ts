@@ -1,4 +1,10 @@
-import { blockCustomerPhones, closeGarageSignUp, markRepliesAsSms, setSmsReceipts, setSmsRefusals } from './api-overrides';
+import {
+  blockCustomerPhones,
+  closeGarageSignUp,
+  markRepliesAsSms,
+  setSmsReceipts,
+  setSmsRefusals,
+} from './api-overrides';
 
 interface Screen {
   /** global-setup.ts provides the value of each `:parameter`. */
@@ -150,8 +156,16 @@ export const SCREENS = [
     reply: { path: '/jobs/:jobId/messages', overrideApi: markRepliesAsSms },
     'blocked-job': { path: '/jobs/:jobId', overrideApi: blockCustomerPhones },
     'blocked-thread': { path: '/jobs/:jobId/messages', overrideApi: blockCustomerPhones },
-    'blocked-customer': { path: '/customers/:customerId', taps: ['Details'], overrideApi: blockCustomerPhones },
-    'blocked-follow-ups': { path: '/garage/customers?segment=follow-ups', overrideApi: blockCustomerPhones },
+    'blocked-customer': {
+      path: '/customers/:customerId',
+      taps: ['Details'],
+      overrideApi: blockCustomerPhones,
+    },
+    'blocked-follow-ups': {
+      path: '/garage/customers?segment=follow-ups',
+      overrideApi: blockCustomerPhones,
+    },
+    'blocked-profile': { path: '/profile', account: 'owner', overrideApi: blockCustomerPhones },
   }),
   ...defineArea('import', 'admin', {
     customers: { path: '/import/customers' },

@@ -161,7 +161,11 @@ async function queryDeliveries(
   );
   return rows.map((row) => ({
     ...row,
-    canResend: row.status === 'failed' && !row.isOutdated && isDestinationCurrent(row),
+    canResend:
+      row.status === 'failed' &&
+      row.failureReason !== 'premium_number' &&
+      !row.isOutdated &&
+      isDestinationCurrent(row),
   }));
 }
 

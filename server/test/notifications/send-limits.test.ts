@@ -123,6 +123,13 @@ it("fails an email after another garage exhausted the server's quota", async () 
   expect(await sendStatement(admin)).toMatchObject({ failureReason: 'server_limit' });
 });
 
+it('offers no resend of an SMS to a premium number', async () => {
+  expect(await sendJobSms(admin, '+19005550123')).toMatchObject({
+    failureReason: 'premium_number',
+    canResend: false,
+  });
+});
+
 describe.each([
   ['premium_number', '+19005550142'],
   ['country_not_allowed', '+61491570156'],

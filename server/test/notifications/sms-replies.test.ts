@@ -6,7 +6,7 @@ import { createGarage } from '../factories/garages.js';
 import { requestBookingCode } from '../factories/guest-bookings.js';
 import { advanceJob, createJob, reloadJob } from '../factories/jobs.js';
 import { sendSmsReply } from '../factories/sms-callbacks.js';
-import { generatePhone } from '../factories/users.js';
+import { createOwner, generatePhone, signUpUser } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import {
   drainTaskQueue,
@@ -233,4 +233,19 @@ it('treats START from an unblocked number as a message', async () => {
   await sendSmsReply(server, phone, 'Start');
 
   expect(await listThreadMessages()).toMatchObject([{ text: 'Start' }]);
+});
+
+describe('an account whose phone replied STOP', () => {
+  async function getUserAfterStop(owner) {
+    await sendSmsReply(server, owner.user.phone, 'STOP');
+    return readBody(owner.get('/me'));
+  }
+
+  it('reports the block of a confirmed phone', async () => {
+    expect(await getUserAfterStop(await createOwner(server))).toMatchObject({ isSmsBlocked: true });
+  });
+
+  it('hides the block of an unconfirmed phone', async () => {
+    expect(await getUserAfterStop(await signUpUser(server))).toMatchObject({ isSmsBlocked: false });
+  });
 });

@@ -46,7 +46,11 @@ export function ProfileScreen(): ReactElement {
           <ListCard>
             <SwitchRow
               title="Updates by SMS"
-              subtitle="At each stage of your repairs"
+              subtitle={
+                user.isSmsBlocked
+                  ? 'You replied STOP. Reply START to get texts again.'
+                  : 'At each stage of your repairs'
+              }
               leading={<IconTile icon="comment-sms" />}
               value={user.smsOptIn}
               onChange={(smsOptIn) => updateProfile({ smsOptIn })}

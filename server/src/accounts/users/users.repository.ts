@@ -40,6 +40,8 @@ export async function updateUserEmail(
 export function getUser(client: DatabaseClient, userId: string): Promise<User> {
   return client.queryRow(
     `SELECT id, name, email, phone, is_phone_confirmed, role, sms_opt_in, created_at,
+       EXISTS (SELECT FROM sms_blocks WHERE sms_blocks.phone = users.phone) AND is_phone_confirmed
+         AS is_sms_blocked,
        (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = users.id) AS staff
      FROM users
      WHERE id = $1`,

@@ -11,6 +11,7 @@ export const userSchema = z
     isPhoneConfirmed: z.boolean(),
     role: z.enum(['owner', 'garage']),
     smsOptIn: z.boolean(),
+    isSmsBlocked: z.boolean().describe('Whether the confirmed phone replied STOP'),
     createdAt: instantSchema,
     staff: staffMemberSchema.nullable(),
   })

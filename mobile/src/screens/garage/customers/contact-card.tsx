@@ -24,6 +24,9 @@ function describeUpdateChannel({
   if (unreachableReason === 'sms_blocked') {
     return 'Replied STOP';
   }
+  if (unreachableReason === 'sms_failed') {
+    return 'Last text failed';
+  }
   return isSmsRefused ? 'Does not want SMS' : 'Gets updates by SMS';
 }
 

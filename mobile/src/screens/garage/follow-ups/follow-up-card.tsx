@@ -62,6 +62,11 @@ function FollowUpSummary({ followUp }: { followUp: FollowUp }): ReactElement {
           >
             {joinDetails(subject, formatLastText(followUp, now))}
           </Text>
+          {!followUp.textChannel && (
+            <Text variant="caption" color={colors.warning}>
+              {followUp.customerPhone === null ? 'No mobile number' : 'Can’t be texted'}
+            </Text>
+          )}
         </>
       }
       leading={!isNarrow && <VehicleDrawing vehicle={vehicle} width={60} />}

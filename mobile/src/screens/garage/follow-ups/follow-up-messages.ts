@@ -44,19 +44,13 @@ export function formatReason(followUp: FollowUp, now: Date): string {
   }[kind];
 }
 
-export function formatLastText(
-  { lastText, timeZone, textChannel, customerPhone }: FollowUp,
-  now: Date,
-): string | null {
-  if (lastText) {
-    return lastText.isFailed
-      ? 'text failed'
-      : `texted ${formatDay(lastText.createdAt, timeZone, now)}`;
-  }
-  if (textChannel) {
+export function formatLastText({ lastText, timeZone }: FollowUp, now: Date): string | null {
+  if (!lastText) {
     return null;
   }
-  return customerPhone === null ? 'no phone' : 'no texts';
+  return lastText.isFailed
+    ? 'text failed'
+    : `texted ${formatDay(lastText.createdAt, timeZone, now)}`;
 }
 
 export function formatDismissal({ status, statusDate }: FollowUp): string {

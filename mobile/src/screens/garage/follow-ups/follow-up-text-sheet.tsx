@@ -52,7 +52,7 @@ export function FollowUpTextSheet({
       {textChannel === 'app' ? (
         <ListRow
           title="This goes to their app"
-          subtitle="They have texts switched off."
+          subtitle="They don’t get texts."
           leading={<IconTile icon="bell" />}
         />
       ) : (

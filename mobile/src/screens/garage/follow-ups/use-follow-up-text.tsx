@@ -17,7 +17,7 @@ export function useFollowUpText(): FollowUpTextControls {
     if (draft.textChannel) {
       setRequest({ followUpId, title, draft });
     } else {
-      showWarningToast('This customer has texts switched off, or no mobile number.');
+      showWarningToast('This customer can’t be texted. See why under Details.');
     }
   }
 
