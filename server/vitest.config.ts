@@ -3,6 +3,7 @@ import { defineConfig } from 'vitest/config';
 
 export default defineConfig({
   test: {
+    include: ['{src,test}/**/*.test.ts'],
     globalSetup: './test/support/global-setup.ts',
     // Neither UTC nor the zone of any test location, so that a dependency on it fails a test.
     env: { TZ: 'Asia/Tokyo' },
