@@ -7,21 +7,24 @@ const vehicleCase = {
   arrange: ({ job }) => ({ params: { id: job.customerId, vehicleId: job.vehicleId } }),
 };
 
-const importedServiceCase = {
-  audience: 'admin',
-  scope: 'garage',
-  async arrange({ admin, job }) {
-    await importFile(admin, 'history', `Plate,Date,Work\n${job.vehicle.plate},2024-03-03,Oil`);
-    const path = `/customers/${job.customerId}/vehicles/${job.vehicleId}/imported-services`;
-    const [{ id }] = await listAllItems(admin, path);
-    return { params: { id }, body: { description: 'Oil change' } };
-  },
-};
+async function arrangeImportedService({ admin, job }) {
+  await importFile(admin, 'history', `Plate,Date,Work\n${job.vehicle.plate},2024-03-03,Oil`);
+  const path = `/customers/${job.customerId}/vehicles/${job.vehicleId}/imported-services`;
+  const [{ id }] = await listAllItems(admin, path);
+  return { params: { id } };
+}
 
 export const cases = {
   listVehicleJobs: vehicleCase,
   listImportedServices: vehicleCase,
-  updateImportedService: importedServiceCase,
-  deleteImportedService: importedServiceCase,
+  updateImportedService: {
+    audience: 'admin',
+    scope: 'garage',
+    arrange: async (fixture) => ({
+      ...(await arrangeImportedService(fixture)),
+      body: { description: 'Oil change' },
+    }),
+  },
+  deleteImportedService: { audience: 'admin', scope: 'garage', arrange: arrangeImportedService },
   getRecommendedWork: vehicleCase,
 };
