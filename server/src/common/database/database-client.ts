@@ -1,4 +1,4 @@
-import type pg from 'pg';
+import pg from 'pg';
 import type { Actor } from '../access/actor.js';
 import type { Clock } from '../clock.js';
 
@@ -9,12 +9,16 @@ import type { Clock } from '../clock.js';
  */
 type Statement = string | { name: string; text: string };
 
+type BatchWriter<Item> = (client: DatabaseClient, items: Item[]) => Promise<void>;
+
 function convertToCamelCase(columnName: string): string {
   return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
 }
 
 /** Runs SQL on the pool or inside one transaction. Column names are returned in camelCase. */
 export class DatabaseClient {
+  private readonly batches = new Map<BatchWriter<never>, unknown[]>();
+
   constructor(
     private readonly connection: pg.Pool | pg.PoolClient,
     readonly actor: Actor,
@@ -51,5 +55,25 @@ export class DatabaseClient {
   async executeStatement(sql: string, values: unknown[] = []): Promise<number> {
     const result = await this.connection.query(sql, values);
     return result.rowCount ?? 0;
+  }
+
+  /** A transaction calls `writeBatch` once before COMMIT, with all items. The pool calls it now. */
+  async addToBatch<Item>(writeBatch: BatchWriter<Item>, items: Item[]): Promise<void> {
+    if (items.length === 0) {
+      return;
+    }
+    if (this.connection instanceof pg.Pool) {
+      return writeBatch(this, items);
+    }
+    const batch = this.batches.get(writeBatch) ?? [];
+    items.forEach((item) => batch.push(item));
+    this.batches.set(writeBatch, batch);
+  }
+
+  async flushBatches(): Promise<void> {
+    for (const [writeBatch, items] of this.batches) {
+      this.batches.delete(writeBatch);
+      await writeBatch(this, items as never[]);
+    }
   }
 }

@@ -46,6 +46,7 @@ export class Database extends DatabaseClient implements OnApplicationShutdown {
       const result = actor.idempotentRequest
         ? await runOnce(client, actor.idempotentRequest, () => operation(client))
         : await operation(client);
+      await client.flushBatches();
       await connection.query('COMMIT');
       return result;
     } catch (error) {

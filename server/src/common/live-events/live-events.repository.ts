@@ -4,12 +4,22 @@ import { LIVE_CHANNEL, type LiveMessage, type LiveResource } from './live-events
 /** Keeps a payload under the 8,000 bytes that NOTIFY accepts. */
 const MAX_TOPICS_PER_MESSAGE = 150;
 
-async function publishMessage(client: DatabaseClient, message: LiveMessage): Promise<void> {
+async function notifyListeners(client: DatabaseClient, messages: LiveMessage[]): Promise<void> {
+  await client.executeStatement(
+    'SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload',
+    [LIVE_CHANNEL, messages.map((message) => JSON.stringify(message))],
+  );
+}
+
+function publishMessage(client: DatabaseClient, message: LiveMessage): Promise<void> {
+  const messages: LiveMessage[] = [];
   for (let index = 0; index < message.topics.length; index += MAX_TOPICS_PER_MESSAGE) {
-    const topics = message.topics.slice(index, index + MAX_TOPICS_PER_MESSAGE);
-    const payload = JSON.stringify({ ...message, topics });
-    await client.executeStatement('SELECT pg_notify($1, $2)', [LIVE_CHANNEL, payload]);
+    messages.push({
+      ...message,
+      topics: message.topics.slice(index, index + MAX_TOPICS_PER_MESSAGE),
+    });
   }
+  return client.addToBatch(notifyListeners, messages);
 }
 
 /** On commit, tells the subscribers of `topics` to refetch. A null topic is ignored. */
