@@ -76,6 +76,9 @@ export async function invalidateRecord(
   resource: LiveResource,
   id: string,
 ): Promise<void> {
+  if (resource === 'job_activity') {
+    return invalidateKey(queryClient, createDetailKey('job', id, 'activity'));
+  }
   await invalidateKey(queryClient, [resource, id]);
   await Promise.all([
     invalidateKey(queryClient, [resource, 'list']),

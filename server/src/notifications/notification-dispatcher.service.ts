@@ -152,7 +152,9 @@ export class NotificationDispatcher implements OnModuleInit {
     if (attempt.channel === 'email' && attempt.staffLocationId) {
       await publishChange(this.database, 'part', attempt.refId, [attempt.staffLocationId]);
     }
-    await publishChange(this.database, 'job', attempt.refId, [attempt.jobLocationId]);
+    // A failed SMS also changes the job's `unreachableReason` and its follow-up.
+    const resource = attempt.channel === 'sms' && failureReason ? 'job' : 'job_activity';
+    await publishChange(this.database, resource, attempt.refId, [attempt.jobLocationId]);
   }
 
   private async sendMessage(attempt: DeliveryAttempt): Promise<void> {

@@ -11,6 +11,7 @@ export const LIVE_RESOURCES = [
   'garage',
   'invoice',
   'job',
+  'job_activity',
   'message',
   'notification',
   'part',

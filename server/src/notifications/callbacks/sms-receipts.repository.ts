@@ -4,6 +4,8 @@ import type { ReceiptStatus } from '../notifications.schemas.js';
 interface ChangedSms {
   refId: string;
   jobLocationId: string | null;
+  /** True if the receipt moved `status` to or from `failed`. */
+  hasFailureChanged: boolean;
 }
 
 /**
@@ -22,7 +24,10 @@ export function storeSmsReceipt(
        failure_reason = CASE $2 WHEN 'undelivered' THEN 'gateway_error' END
      WHERE (resend_id = $1 OR (id = $1 AND resend_id IS NULL)) AND channel = 'sms'
        AND (receipt_status IS NULL OR receipt_status NOT IN ('delivered', $2))
-     RETURNING ref_id, (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
+     RETURNING ref_id, (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id,
+       (status = 'failed') <> (
+         SELECT status = 'failed' FROM notifications AS previous WHERE previous.id = notifications.id
+       ) AS has_failure_changed`,
     [messageId, receiptStatus, now],
   );
 }

@@ -29,7 +29,8 @@ export class SmsReceiptsService {
       this.clock.getCurrentTime(),
     );
     if (sms) {
-      await publishChange(this.database, 'job', sms.refId, [sms.jobLocationId]);
+      const resource = sms.hasFailureChanged ? 'job' : 'job_activity';
+      await publishChange(this.database, resource, sms.refId, [sms.jobLocationId]);
     }
   }
 
