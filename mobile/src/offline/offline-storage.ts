@@ -5,7 +5,7 @@ import { createApiClient } from '@/api/client';
 import { restoreOffsetRules } from '@/api/time-zone-offsets';
 import type { AppServices } from '@/platform/app-services';
 import type { Session, SessionStore } from '@/stores/session-store';
-import { deleteCache, restoreCache, saveCache } from './cache-storage';
+import { type CacheEntries, deleteCache, restoreCache, saveCache } from './cache-storage';
 import { CommandQueue } from './command-queue';
 
 const SAVE_DELAY_MS = 1000;
@@ -48,13 +48,14 @@ export class OfflineStorage {
     const api = createApiClient(services, sessionStore, { fixedSession: session });
     const queue = new CommandQueue({ api, session, sessionStore, services, queryClient });
     this.store.setState({ queue });
+    const cacheEntries: CacheEntries = new Map();
     this.unsubscribeFromCache = queryClient.getQueryCache().subscribe((event) => {
       if (event.type === 'updated') {
-        this.scheduleSave(session.userId);
+        this.scheduleSave(session.userId, cacheEntries);
       }
     });
     await Promise.all([
-      restoreCache(queryClient, session.userId, services.cacheVersion),
+      restoreCache(queryClient, session.userId, services.cacheVersion, cacheEntries),
       restoreOffsetRules(),
       queue.open(),
     ]);
@@ -65,10 +66,10 @@ export class OfflineStorage {
     await Promise.all([deleteCache(), Image.clearDiskCache(), Image.clearMemoryCache()]);
   }
 
-  private scheduleSave(userId: string): void {
+  private scheduleSave(userId: string, entries: CacheEntries): void {
     this.saveTimer ??= setTimeout(() => {
       this.saveTimer = undefined;
-      saveCache(this.queryClient, userId, this.services.cacheVersion).catch(console.error);
+      saveCache(this.queryClient, userId, this.services.cacheVersion, entries).catch(console.error);
     }, SAVE_DELAY_MS);
   }
 }

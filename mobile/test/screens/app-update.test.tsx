@@ -49,7 +49,7 @@ describe('a restart with a stored cache and a queued move', () => {
     await pressButton('Move to inspection');
     await screen.findByText(/1 change will sync/);
     await waitFor(async () =>
-      expect(await AsyncStorage.getItem(`baylight.cache.${admin.user.id}.0`)).toContain(job.id),
+      expect(await AsyncStorage.getItem(`baylight.cache.${admin.user.id}.index`)).toContain(job.id),
     );
     await terminateApp();
   });

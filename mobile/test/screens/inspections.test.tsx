@@ -39,7 +39,9 @@ async function openInspectionTab() {
 
 function waitUntilCached(queryName) {
   return waitFor(async () =>
-    expect(await AsyncStorage.getItem(`baylight.cache.${admin.user.id}.0`)).toContain(queryName),
+    expect(await AsyncStorage.getItem(`baylight.cache.${admin.user.id}.index`)).toContain(
+      queryName,
+    ),
   );
 }
 
