@@ -6,6 +6,7 @@ import { TotalsSummary } from '@/components/money/totals-summary';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Section } from '@/components/ui/section';
+import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { joinDetails } from '@/lib/text';
 import { isLineCredited } from './credited-lines';
 
@@ -17,6 +18,7 @@ export function InvoiceLinesSection({
   currency: string;
 }): ReactElement {
   const { workDone, purchaseOrder } = invoice.details ?? {};
+  const mountedLines = useIncrementalItems(invoice.lines);
   return (
     <Section
       title="Work and parts"
@@ -24,7 +26,7 @@ export function InvoiceLinesSection({
     >
       <ListCard>
         {workDone ? <ListRow title="Work done" subtitle={workDone} /> : null}
-        {invoice.lines.map((line) => (
+        {mountedLines.map((line) => (
           <PricedLineRow
             key={line.id}
             line={line}

@@ -4,6 +4,7 @@ import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
 import { colors } from '@/constants/theme';
+import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { AmountRow } from './totals-summary';
 import { WorkGroupCard } from './work-group-card';
 import { isExtraWork, listGroupLines } from './work-rules';
@@ -37,35 +38,38 @@ export function WorkBreakdown({
   const summarizedGroups = isExtraWork(work.lines)
     ? groups.filter((group) => group.isPreviouslyApproved)
     : [];
+  const mountedSummaries = useIncrementalItems(summarizedGroups);
+  const mountedGroups = useIncrementalItems(
+    groups.filter((group) => !summarizedGroups.includes(group)),
+    ({ id }) => 1 + listGroupLines(workLines, id).length,
+  );
   return (
     <Column>
-      {groups
-        .filter((group) => !summarizedGroups.includes(group))
-        .map((group, index) => {
-          const lines = listGroupLines(workLines, group.id);
-          const hasLineDetails = lines.length > 1 || lines.some((line) => line.qty !== 1);
-          const isExpanded = isExtraWork(lines) || (hasLineDetails && (!selection || index === 0));
-          return (
-            <WorkGroupCard
-              key={group.id}
-              group={group}
-              lines={lines}
-              currency={currency}
-              isTaxInclusive={work.isTaxInclusive}
-              findings={findings}
-              declinedLineIds={declinedLineIds}
-              isInitiallyExpanded={!isCollapsed && isExpanded}
-              onToggle={selection?.toggleGroup}
-            />
-          );
-        })}
+      {mountedGroups.map((group, index) => {
+        const lines = listGroupLines(workLines, group.id);
+        const hasLineDetails = lines.length > 1 || lines.some((line) => line.qty !== 1);
+        const isExpanded = isExtraWork(lines) || (hasLineDetails && (!selection || index === 0));
+        return (
+          <WorkGroupCard
+            key={group.id}
+            group={group}
+            lines={lines}
+            currency={currency}
+            isTaxInclusive={work.isTaxInclusive}
+            findings={findings}
+            declinedLineIds={declinedLineIds}
+            isInitiallyExpanded={!isCollapsed && isExpanded}
+            onToggle={selection?.toggleGroup}
+          />
+        );
+      })}
       {summarizedGroups.length > 0 && (
         <Card>
           <Row>
             <Badge label="Already approved" icon="check" color={colors.success} />
           </Row>
           <Column gap="xs">
-            {summarizedGroups.map(({ id, title, subtotal }) => (
+            {mountedSummaries.map(({ id, title, subtotal }) => (
               <AmountRow key={id} label={title} amount={subtotal} currency={currency} />
             ))}
           </Column>

@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { AmountText } from './amount-text';
 import { GroupCheckbox } from './group-checkbox';
 import { getExtraLabel } from './tax-rows';
@@ -40,6 +41,7 @@ export function WorkGroupCard({
   onToggle,
 }: WorkGroupCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const mountedLines = useIncrementalItems(isExpanded ? lines : []);
   const isExcluded = lines.some((line) => declinedLineIds.includes(line.id));
   const isExtra = isExtraWork(lines);
   const declinedLabel = isExtra ? 'Extra declined' : 'Declined';
@@ -86,7 +88,7 @@ export function WorkGroupCard({
         ))}
       {isExpanded && (
         <View>
-          {lines.map((line) => (
+          {mountedLines.map((line) => (
             <WorkLineRow
               key={line.id}
               line={line}

@@ -12,11 +12,12 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { GROUP_STATUS_APPEARANCE } from './estimate-messages';
 import { LineItemRow } from './line-item-row';
 import { isUnanswered } from './work-groups';
 
-interface LineGroupCardProps {
+export interface LineGroupCardProps {
   job: Job;
   group: LineGroup;
   onOpenMenu: (groupId: string) => void;
@@ -29,7 +30,7 @@ export function LineGroupCard({
   onOpenMenu,
   onEditLine,
 }: LineGroupCardProps): ReactElement {
-  const lines = listGroupLines(job.lineItems, group.id);
+  const lines = useIncrementalItems(listGroupLines(job.lineItems, group.id));
   const increase = job.unapprovedWork.find(({ id, isIncrease }) => id === group.id && isIncrease);
   const isDeclined = group.status === 'declined';
   const textColor = isDeclined ? colors.textMuted : colors.text;

@@ -1,6 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Job, LineGroup } from '@/api/schema.generated';
+import type { Job } from '@/api/schema.generated';
 import { getEstimateNoun } from '@/components/quotes/quote-messages';
 import { isAcceptable } from '@/components/quotes/quote-rules';
 import { Banner } from '@/components/ui/banner';
@@ -13,7 +13,7 @@ import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCanBill } from '@/context/account-context';
 import { EstimateHistory } from '../estimate/estimate-history';
-import { LineGroupCard } from '../estimate/line-group-card';
+import { LineGroupList } from '../estimate/line-group-list';
 import { useEstimateSending } from '../estimate/use-estimate-sending';
 import { useWorkSheets } from '../estimate/use-work-sheets';
 import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-suggestions';
@@ -60,18 +60,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
       job.canCreateInvoice &&
       nextAction !== 'createInvoice' && { label: 'Create invoice', onPress: onCreateInvoice },
   ].filter((action) => action !== false);
-
-  function renderGroup(group: LineGroup): ReactElement {
-    return (
-      <LineGroupCard
-        key={group.id}
-        job={job}
-        group={group}
-        onOpenMenu={openGroupMenu}
-        onEditLine={openLineSheet}
-      />
-    );
-  }
+  const groupListProps = { job, onOpenMenu: openGroupMenu, onEditLine: openLineSheet };
 
   return (
     <>
@@ -95,7 +84,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
           <RecordPaymentButton variant="tinted" onPress={onRecordPayment} />
         </Row>
       )}
-      {activeGroups.map(renderGroup)}
+      <LineGroupList groups={activeGroups} {...groupListProps} />
       {hasTotals && <WorkTotalsCard job={job} onEditLine={openLineSheet} />}
       {job.canSendEstimate && <MissingPartsBanner job={job} />}
       {job.invoice && (
@@ -121,7 +110,9 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
         />
       )}
       {declinedGroups.length > 0 && (
-        <Section title="Declined work">{declinedGroups.map(renderGroup)}</Section>
+        <Section title="Declined work">
+          <LineGroupList groups={declinedGroups} {...groupListProps} />
+        </Section>
       )}
       {job.estimates.length > 0 && (
         <EstimateHistory
