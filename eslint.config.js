@@ -23,6 +23,13 @@ module.exports = defineConfig([
     ignores: ['**/*.test.*'],
     rules: {
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
+      'no-restricted-properties': [
+        'error',
+        ...['toLocaleString', 'toLocaleDateString', 'toLocaleTimeString'].map((property) => ({
+          property,
+          message: 'Each call builds an Intl formatter. Use lib/intl-formats.ts.',
+        })),
+      ],
     },
   },
   {

@@ -1,4 +1,5 @@
 import * as yup from 'yup';
+import { formatNumber } from './intl-formats';
 import { getDecimalSeparator } from './locale';
 import { getMoneyDecimals } from './money';
 import { parseNumberCandidates } from './numbers';
@@ -52,7 +53,7 @@ export function createNumberSchema({
   min,
   max,
   decimalCount = 0,
-  rangeMessage = `Enter a number from ${min.toLocaleString()} to ${max.toLocaleString()}`,
+  rangeMessage = `Enter a number from ${formatNumber(min)} to ${formatNumber(max)}`,
 }: NumberRules): yup.NumberSchema {
   function getTypeErrorMessage({ originalValue }: { originalValue: unknown }): string {
     const candidates = parseNumberCandidates(String(originalValue), decimalCount, max);

@@ -1,4 +1,4 @@
-import { isValid } from 'date-fns';
+import { isValid, subMinutes } from 'date-fns';
 
 // Hermes builds a new formatter for each `toLocaleString` call, which is slower than formatting.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
@@ -12,6 +12,11 @@ export function formatUtcDate(date: Date, options: Intl.DateTimeFormatOptions): 
   dateFormats.set(key, format);
   // `format` throws for an invalid date, which a partly typed field can hold.
   return isValid(date) ? format.format(date) : '';
+}
+
+/** Formats `date` in the device's time zone, which can change while a formatter is cached. */
+export function formatDeviceDate(date: Date, options: Intl.DateTimeFormatOptions): string {
+  return formatUtcDate(subMinutes(date, date.getTimezoneOffset()), options);
 }
 
 export function formatNumber(value: number, options: Intl.NumberFormatOptions = {}): string {

@@ -1,6 +1,7 @@
 import { readData } from '@/api/client';
 import { getErrorMessage } from '@/api/error-messages';
 import { createDetailKey, invalidateResource } from '@/api/query-keys';
+import { formatDeviceDate } from '@/lib/intl-formats';
 import type { CommandHandler } from './command-handler';
 
 export const timerHandler: CommandHandler<'start_timer' | 'stop_timer'> = {
@@ -18,7 +19,7 @@ export const timerHandler: CommandHandler<'start_timer' | 'stop_timer'> = {
 
   handleRejection({ type, createdAt }, error) {
     const action = type === 'start_timer' ? 'start' : 'stop';
-    const time = new Date(createdAt).toLocaleString(undefined, {
+    const time = formatDeviceDate(new Date(createdAt), {
       weekday: 'short',
       hour: 'numeric',
       minute: '2-digit',

@@ -1,6 +1,7 @@
 import type { JobSummary, LineItem, Stage } from '@/api/schema.generated';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { formatDay, formatDayAndTime, formatDayOrTime } from '@/lib/dates';
+import { formatNumber } from '@/lib/intl-formats';
 import { formatQuantity } from '@/lib/money';
 import { formatCount, getFirstName, joinDetails } from '@/lib/text';
 import { sumRemainingHours } from './job-rules';
@@ -18,9 +19,7 @@ export function formatJobTime(job: JobSummary, now: Date): string | null {
 /** Returns null when no labour remains on `jobs`. */
 export function formatRemainingHours(jobs: JobSummary[]): string | null {
   const hourCount = sumRemainingHours(jobs);
-  return hourCount > 0
-    ? `${hourCount.toLocaleString(undefined, { maximumFractionDigits: 1 })} h`
-    : null;
+  return hourCount > 0 ? `${formatNumber(hourCount, { maximumFractionDigits: 1 })} h` : null;
 }
 
 export function formatPartsStatus({ partsDueAt, timeZone }: JobSummary, now: Date): string {

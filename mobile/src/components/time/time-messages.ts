@@ -1,3 +1,5 @@
+import { formatNumber } from '@/lib/intl-formats';
+
 function padNumber(value: number): string {
   return String(value).padStart(2, '0');
 }
@@ -13,5 +15,5 @@ export function formatPreciseDuration(seconds: number): string {
 }
 
 export function formatHourCount(hourCount: number): string {
-  return `${hourCount.toLocaleString(undefined, { maximumFractionDigits: 2 })} h`;
+  return `${formatNumber(hourCount, { maximumFractionDigits: 2 })} h`;
 }

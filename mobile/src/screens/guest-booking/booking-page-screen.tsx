@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { colors, maxFontScales } from '@/constants/theme';
 import { UserContext } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatNumber } from '@/lib/intl-formats';
 import { joinDetails } from '@/lib/text';
 import { NewBookingScreen } from '../owner/bookings/new-booking-screen';
 import { getOpeningStatus } from '../owner/garages/opening-status';
@@ -36,7 +37,9 @@ function LocationCaption({ location }: { location: DirectoryLocation }): ReactEl
         {location.rating !== null && <SolidIcon name="star" size={11} color={colors.warning} />}
         <Text {...CAPTION_PROPS} isFlexible>
           {joinDetails(
-            location.rating?.toLocaleString(undefined, { minimumFractionDigits: 1 }),
+            location.rating === null
+              ? undefined
+              : formatNumber(location.rating, { minimumFractionDigits: 1 }),
             location.address,
           )}
         </Text>

@@ -2,6 +2,7 @@ import { isRejection } from '@/api/api-error';
 import type { ImportKind } from '@/api/imports';
 import type { ImportResult } from '@/api/schema.generated';
 import type { ButtonProps } from '@/components/ui/button';
+import { formatNumber } from '@/lib/intl-formats';
 import { formatCount } from '@/lib/text';
 import { getFieldLabel } from './field-messages';
 import { formatNewRecords } from './import-messages';
@@ -34,7 +35,7 @@ function formatImportLabel(result: ImportResult, kind: ImportKind): string {
     return newRecords && `Import ${newRecords}`;
   }
   return newRecords
-    ? `Import ${newRecords} and update ${result.updatedCount.toLocaleString()}`
+    ? `Import ${newRecords} and update ${formatNumber(result.updatedCount)}`
     : `Update ${formatCount(result.updatedCount, 'part')}`;
 }
 

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';
 import { colors } from '@/constants/theme';
+import { formatNumber } from '@/lib/intl-formats';
 
 interface ChangeBadgeProps {
   changePct: number | null;
@@ -19,7 +20,7 @@ export function ChangeBadge({
     return <Badge label="No change" color={colors.textMuted} />;
   }
   const isDecrease = changePct < 0;
-  const label = `${Math.abs(changePct).toLocaleString()}%`;
+  const label = `${formatNumber(Math.abs(changePct))}%`;
   return (
     <Row
       accessible

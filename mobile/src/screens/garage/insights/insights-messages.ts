@@ -1,5 +1,7 @@
+import { formatNumber } from '@/lib/intl-formats';
+
 export function formatWholeMoney(amount: number, currency: string): string {
-  return amount.toLocaleString(undefined, {
+  return formatNumber(amount, {
     style: 'currency',
     currency,
     minimumFractionDigits: 0,
@@ -8,5 +10,5 @@ export function formatWholeMoney(amount: number, currency: string): string {
 }
 
 export function formatHours(hours: number): string {
-  return `${hours.toLocaleString(undefined, { maximumFractionDigits: 1 })} h`;
+  return `${formatNumber(hours, { maximumFractionDigits: 1 })} h`;
 }

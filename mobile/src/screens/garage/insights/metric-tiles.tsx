@@ -8,6 +8,7 @@ import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
+import { formatNumber } from '@/lib/intl-formats';
 import { ChangeBadge } from './change-badge';
 import { formatHours, formatWholeMoney } from './insights-messages';
 
@@ -43,7 +44,7 @@ export function MetricTiles({
   const { currency } = useCurrentGarage();
   return (
     <Row gap="sm" align="stretch" isWrapping>
-      <MetricTile label="Jobs done" value={(completedJobCount.value ?? 0).toLocaleString()}>
+      <MetricTile label="Jobs done" value={formatNumber(completedJobCount.value ?? 0)}>
         <ChangeBadge changePct={completedJobCount.changePct} />
       </MetricTile>
       <MetricTile
@@ -66,7 +67,7 @@ export function MetricTiles({
         <Icon name="chevron-right" size={16} color={colors.accent} />
       </MetricTile>
       {Boolean(comebackCount.value || comebackCount.changePct) && (
-        <MetricTile label="Comebacks" value={(comebackCount.value ?? 0).toLocaleString()}>
+        <MetricTile label="Comebacks" value={formatNumber(comebackCount.value ?? 0)}>
           <ChangeBadge changePct={comebackCount.changePct} isLowerBetter />
         </MetricTile>
       )}

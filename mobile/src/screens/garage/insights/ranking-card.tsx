@@ -6,6 +6,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { formatNumber } from '@/lib/intl-formats';
 
 interface RankingCardProps {
   title: string;
@@ -53,7 +54,7 @@ export function RankingCard({
                 {name}
               </Text>
               <Text variant="label" style={styles.numericCell}>
-                {count.toLocaleString()}
+                {formatNumber(count)}
               </Text>
               <Text style={[styles.numericCell, styles.detailCell]}>{detail}</Text>
             </Row>

@@ -6,6 +6,7 @@ import { Button } from '@/components/ui/button';
 import { ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
+import { formatNumber } from '@/lib/intl-formats';
 import { formatCount, joinDetails } from '@/lib/text';
 import { PAYMENT_METHOD_APPEARANCE } from '../invoices/invoice-messages';
 import { AmountRow } from './amount-row';
@@ -35,10 +36,7 @@ function TakingsFigures({ report }: { report: TakingsReport }): ReactElement {
         amount={report.total}
         onPress={() => navigation.navigate('TakingsPayments', range)}
         breakdown={report.byMethod.map(({ method, paymentCount, total }) => ({
-          label: joinDetails(
-            PAYMENT_METHOD_APPEARANCE[method].label,
-            paymentCount.toLocaleString(),
-          ),
+          label: joinDetails(PAYMENT_METHOD_APPEARANCE[method].label, formatNumber(paymentCount)),
           amount: total,
           onPress: () => navigation.navigate('TakingsPayments', { ...range, method }),
         }))}

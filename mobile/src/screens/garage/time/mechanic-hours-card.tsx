@@ -10,6 +10,7 @@ import { ProgressBar } from '@/components/ui/progress-bar';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { formatNumber } from '@/lib/intl-formats';
 
 interface HoursBarProps {
   label: string;
@@ -60,7 +61,7 @@ export function MechanicHoursCard({
         </Text>
         {clockedHours > 0 && billedHours > 0 && (
           <Text variant="caption">
-            {`${(billedHours / clockedHours).toLocaleString(undefined, { style: 'percent' })} billed`}
+            {`${formatNumber(billedHours / clockedHours, { style: 'percent' })} billed`}
           </Text>
         )}
       </Row>

@@ -11,6 +11,7 @@ import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { OPEN_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { colors, spacing } from '@/constants/theme';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { formatNumber } from '@/lib/intl-formats';
 import { formatCount } from '@/lib/text';
 
 const COMPACT_LABELS: Partial<Record<Stage, string>> = {
@@ -50,7 +51,7 @@ export function StageCounts({ jobs }: { jobs: JobSummary[] }): ReactElement {
             style={[styles.count, { flexBasis }]}
           >
             <Text variant="title" color={jobCount > 0 ? color : colors.textMuted}>
-              {jobCount.toLocaleString()}
+              {formatNumber(jobCount)}
             </Text>
             <Text variant="caption" numberOfLines={1} style={styles.label}>
               {COMPACT_LABELS[stage] ?? getShortStageLabel(stage)}

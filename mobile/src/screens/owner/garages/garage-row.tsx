@@ -7,6 +7,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { formatNumber } from '@/lib/intl-formats';
 import { formatCount, joinDetails } from '@/lib/text';
 import { formatGarageDistance, formatStreetAndTown } from './directory-messages';
 import { getOpeningStatus } from './opening-status';
@@ -17,7 +18,10 @@ export function GarageStatusRow({
   location: Omit<DirectoryLocationSummary, 'distanceKm'>;
 }): ReactElement {
   const { isOpen, label } = getOpeningStatus(location, useCurrentTime());
-  const ratingText = location.rating?.toLocaleString(undefined, { minimumFractionDigits: 1 });
+  const ratingText =
+    location.rating === null
+      ? undefined
+      : formatNumber(location.rating, { minimumFractionDigits: 1 });
   return (
     <Row gap="xs" justify="space-between" isWrapping>
       <Row gap="xs">

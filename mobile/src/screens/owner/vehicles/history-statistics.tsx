@@ -5,6 +5,7 @@ import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { formatNumber } from '@/lib/intl-formats';
 import { formatMoney } from '@/lib/money';
 
 function Statistic({ value, label }: { value: string; label: string }): ReactElement {
@@ -25,7 +26,7 @@ export function HistoryStatistics({ vehicleId }: { vehicleId: string }): ReactEl
   return (
     <Row gap="sm" align="stretch" isWrapping>
       <Statistic
-        value={summary.recordCount.toLocaleString()}
+        value={formatNumber(summary.recordCount)}
         label={summary.recordCount === 1 ? 'History entry' : 'History entries'}
       />
       <Statistic value={costs.join(' + ') || 'Nothing'} label="Spent in 12 months" />
