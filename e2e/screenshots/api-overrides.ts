@@ -135,3 +135,7 @@ export async function failAllRequests(page) {
   const failRequests = await suspendRequests(page);
   failRequests();
 }
+
+export function inflateVehicleCounts(page) {
+  return rewriteResponses(page, (key, value) => (/vehicleCount$/i.test(key) ? 2000 : value));
+}

@@ -1,6 +1,7 @@
 import {
   blockCustomerPhones,
   closeGarageSignUp,
+  inflateVehicleCounts,
   markRepliesAsSms,
   setSmsReceipts,
   setSmsRefusals,
@@ -113,6 +114,11 @@ export const SCREENS = [
     'garage-vehicle': { path: '/jobs/:jobId', taps: [/^View vehicle/] },
     'new-customer': { path: '/customers/new' },
     customer: { path: '/customers/:customerId', ...LIST },
+    'fleet-vehicles': {
+      path: '/customers/:fleetCustomerId',
+      taps: ['Vehicles'],
+      overrideApi: inflateVehicleCounts,
+    },
     'customer-account': { path: '/customers/:fleetCustomerId', ...DETAIL },
     'receive-payment': { path: '/customers/:fleetCustomerId/payment', ...DETAIL },
     'edit-customer': { path: '/customers/:customerId/edit', ...DETAIL },

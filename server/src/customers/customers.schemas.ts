@@ -91,6 +91,11 @@ export const customerSummarySchema = customerFieldsSchema
 export type CustomerSummary = z.output<typeof customerSummarySchema>;
 
 export const customerSchema = customerFieldsSchema
-  .extend({ unreachableReason: unreachableReasonSchema, vehicles: z.array(vehicleSchema) })
+  .extend({
+    unreachableReason: unreachableReasonSchema,
+    vehicles: z.array(vehicleSchema).describe('The first page of /customers/{id}/vehicles'),
+    vehicleCount: z.number(),
+    activeVehicleCount: z.number().describe('Excludes archived vehicles'),
+  })
   .meta({ id: 'Customer' });
 export type Customer = z.output<typeof customerSchema>;

@@ -6,7 +6,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
-import { createPage, type Page } from '../common/pagination.js';
+import { createPage, DEFAULT_PAGE_SIZE, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
 import { getTransliteration } from '../common/search-text.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
@@ -20,7 +20,10 @@ import type {
   CustomerSummary,
 } from './customers.schemas.js';
 import { LinkingService } from './linking/linking.service.js';
-import { listCustomerVehicles } from './vehicles/vehicles.repository.js';
+import {
+  countCustomerVehicles,
+  getCustomerVehiclePage,
+} from './vehicles/customer-vehicles.repository.js';
 
 @Injectable()
 export class CustomersService {
@@ -72,10 +75,12 @@ export class CustomersService {
       'customer',
       { customerId },
     );
+    const page = await getCustomerVehiclePage(client, customerId, { limit: DEFAULT_PAGE_SIZE });
     return {
       ...customer,
+      ...(await countCustomerVehicles(client, customerId)),
       unreachableReason: await getUnreachableReason(client, customerId, customer.linkedUserId),
-      vehicles: await listCustomerVehicles(client, customerId),
+      vehicles: page.items,
     };
   }
 

@@ -7,6 +7,7 @@ import { AnswerWithdrawalService } from './estimates/answer-withdrawal.service.j
 import { EstimatePreviewsController } from './estimates/estimate-previews.controller.js';
 import { EstimatePreviewsService } from './estimates/estimate-previews.service.js';
 import { EstimateResponsesService } from './estimates/estimate-responses.service.js';
+import { EstimateVersionsController } from './estimates/estimate-versions.controller.js';
 import { EstimatesController } from './estimates/estimates.controller.js';
 import { EstimatesService } from './estimates/estimates.service.js';
 import { JobNotifier } from './job-notifier.service.js';
@@ -40,6 +41,7 @@ import { WorkWriter } from './work/work-writer.service.js';
   controllers: [
     CheckInsController,
     EstimatePreviewsController,
+    EstimateVersionsController,
     EstimatesController,
     JobsController,
     JobTaxesController,

@@ -15,7 +15,8 @@ import {
 } from '../customers/vehicles/vehicles.schemas.js';
 import { unreachableReasonSchema } from '../notifications/notifications.schemas.js';
 import { totalsSchema } from '../pricing/pricing.schemas.js';
-import { estimateSchema, estimateStatusSchema } from './estimates/estimates.schemas.js';
+import { jobEstimatesSchema } from './estimates/estimate-versions.schemas.js';
+import { estimateStatusSchema } from './estimates/estimates.schemas.js';
 import { jobBalanceSchema, paymentSchema } from './job-payments.schemas.js';
 import { quoteStateSchema } from './quotes/quote-state.schemas.js';
 import { STAGES } from './stage-rules.js';
@@ -157,7 +158,7 @@ export const jobSchema = jobSummarySchema
       .describe('The job has no invoice, and its taxes differ from the current settings'),
     additionalTotal: z.number().describe('totals.total minus approvedTotal'),
     approvedTotal: z.number().describe('What an invoice would bill, with tax'),
-    estimates: z.array(estimateSchema).describe('Newest first'),
+    ...jobEstimatesSchema.shape,
     canSendEstimate: z.boolean(),
     canReviseEstimate: z.boolean(),
     canCreateInvoice: z.boolean().describe('The job has approved work and no invoice'),

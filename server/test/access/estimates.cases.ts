@@ -57,6 +57,17 @@ export const cases = {
     expectedTotal: 108,
   }),
   applyCurrentTaxes: createWorkCase(sendLines),
+  listJobEstimates: createWorkCase(sendLines),
+  listOwnEstimates: {
+    audience: 'user',
+    scope: 'owner',
+    arrange: ({ job }) => ({ params: { id: job.id } }),
+  },
+  listTrackedEstimates: {
+    audience: 'public',
+    scope: 'none',
+    arrange: ({ job }) => ({ params: { token: getTrackingToken(job) } }),
+  },
   reviseEstimate: createWorkCase(declineLines),
   recordEstimateResponse: {
     audience: 'staff',

@@ -33,3 +33,13 @@ export function createCustomerVehicle(staff, customerId, overrides = {}) {
 export function createOwnVehicle(owner, overrides = {}) {
   return readBody(owner.post('/me/vehicles').send(buildVehicleInput(overrides)));
 }
+
+/** Creates a customer whose vehicles have the plates FLT100, FLT101 and so on. */
+export async function createFleet(staff, vehicleCount) {
+  const customer = await createCustomer(staff, { name: 'Harbour Couriers' });
+  const vehicles = [];
+  for (let index = 0; index < vehicleCount; index++) {
+    vehicles.push(await createCustomerVehicle(staff, customer.id, { plate: `FLT${100 + index}` }));
+  }
+  return { ...customer, vehicles };
+}

@@ -74,3 +74,10 @@ export function requestDirectApproval(staff, job, overrides = {}) {
     .post(`/jobs/${job.id}/estimate/approval`)
     .send({ responseChannel: 'in_person', ...overrides });
 }
+
+/** Sends `versionCount` versions. Version N adds the line "Part N". */
+export async function sendVersions(staff, job, versionCount) {
+  for (let version = 1; version <= versionCount; version++) {
+    await sendLines(staff, job, [{ ...PART_LINE, description: `Part ${version}` }]);
+  }
+}

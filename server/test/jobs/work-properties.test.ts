@@ -27,8 +27,8 @@ function assertViewsAgree(job, customerJob) {
   }
 }
 
-function assertWithinApproval({ estimates, approvedTotal }) {
-  const estimate = estimates.find(({ status }) => status === 'approved');
+function assertWithinApproval({ estimateSummaries, approvedTotal }) {
+  const estimate = estimateSummaries.find(({ status }) => status === 'approved');
   expect(approvedTotal).toBeLessThanOrEqual((estimate?.partialApproval ?? estimate)?.total ?? 0);
 }
 

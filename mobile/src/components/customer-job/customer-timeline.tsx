@@ -25,7 +25,7 @@ export function CustomerTimeline({
   job: CustomerJob;
 }): ReactElement {
   const [selectedId, setSelectedId] = useState<string | null>(null);
-  const estimate = job.estimates.find(({ id }) => id === selectedId);
+  const estimate = job.estimateSummaries.find(({ id }) => id === selectedId);
   return (
     <>
       <JobTimeline events={listJobEvents(job, setSelectedId)} timeZone={job.timeZone} />
@@ -34,7 +34,8 @@ export function CustomerTimeline({
           title={TITLE_BY_STATUS[estimate.status]}
           subtitle={formatDateAtTime(estimate.respondedAt ?? estimate.sentAt, job.timeZone)}
           estimate={estimate}
-          currency={job.currency}
+          job={job}
+          access={access}
           footer={<DocumentActions document={getEstimateDocument(estimate, job)} access={access} />}
           onClose={() => setSelectedId(null)}
         />

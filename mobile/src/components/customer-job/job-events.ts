@@ -1,5 +1,4 @@
-import type { CustomerJob, Estimate, TimelineEvent } from '@/api/schema.generated';
-import { isExtraWork } from '@/components/money/work-rules';
+import type { CustomerJob, EstimateSummary, TimelineEvent } from '@/api/schema.generated';
 import type { TimelineEntry } from '@/components/ui/timeline';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { colors } from '@/constants/theme';
@@ -16,7 +15,7 @@ export function convertStageEvent({ id, stage, at, note }: StageEvent): JobEvent
   return { id, at, color, title: label, detail: note };
 }
 
-function describeResponse({ responseChannel, respondedByName }: Estimate): string | null {
+function describeResponse({ responseChannel, respondedByName }: EstimateSummary): string | null {
   const staffName = getFirstName(respondedByName ?? '');
   const textByChannel = {
     app: 'In the app',
@@ -27,11 +26,12 @@ function describeResponse({ responseChannel, respondedByName }: Estimate): strin
   return responseChannel && textByChannel[responseChannel];
 }
 
-function createResponseEvent(estimate: Estimate, at: string, currency: string): JobEvent {
+function createResponseEvent(estimate: EstimateSummary, at: string, currency: string): JobEvent {
   const { total, additionalTotal } = estimate.partialApproval ?? estimate;
-  const amountText = isExtraWork(estimate.lines)
-    ? `${formatMoney(additionalTotal, currency)} extra`
-    : formatMoney(total, currency);
+  const amountText =
+    estimate.previouslyApprovedTotal > 0
+      ? `${formatMoney(additionalTotal, currency)} extra`
+      : formatMoney(total, currency);
   const isApproved = estimate.status === 'approved';
   return {
     id: `${estimate.id}-response`,
@@ -42,7 +42,7 @@ function createResponseEvent(estimate: Estimate, at: string, currency: string): 
   };
 }
 
-function createVersionEvent(estimate: Estimate, currency: string): JobEvent {
+function createVersionEvent(estimate: EstimateSummary, currency: string): JobEvent {
   const sentTitle = estimate.version === 1 ? 'Estimate sent' : 'Updated estimate sent';
   return {
     id: estimate.id,
@@ -62,8 +62,8 @@ function createVersionEvent(estimate: Estimate, currency: string): JobEvent {
  * withdrawn one yields none.
  */
 function listEstimateEvents(
-  estimate: Estimate,
-  nextVersion: Estimate | undefined,
+  estimate: EstimateSummary,
+  nextVersion: EstimateSummary | undefined,
   currency: string,
 ): JobEvent[] {
   const { isNotified, respondedAt, status } = estimate;
@@ -76,7 +76,7 @@ function listEstimateEvents(
 }
 
 export function listJobEvents(
-  { timeline, estimates, currency }: CustomerJob,
+  { timeline, estimateSummaries: estimates, currency }: CustomerJob,
   onOpenEstimate: (estimateId: string) => void,
 ): JobEvent[] {
   // "Estimate sent" replaces the move to `awaiting_approval` that it causes.

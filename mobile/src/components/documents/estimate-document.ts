@@ -1,8 +1,8 @@
 import type { DocumentReference } from '@/api/documents';
-import type { CustomerJob, Estimate, Job } from '@/api/schema.generated';
+import type { CustomerJob, EstimateSummary, Job } from '@/api/schema.generated';
 
 export function getEstimateDocument(
-  { id, version }: Estimate,
+  { id, version }: EstimateSummary,
   { number, quote }: Job | CustomerJob,
 ): DocumentReference {
   const name = quote ? 'Quote' : 'Estimate';

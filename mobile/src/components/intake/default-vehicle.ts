@@ -1,4 +1,4 @@
-import type { Customer } from '@/api/schema.generated';
+import type { Customer, Vehicle } from '@/api/schema.generated';
 import { matchesSearch, normalizeSearchText } from '@/lib/search-text';
 
 /** The form's `vehicleId` until one of several vehicles is chosen. */
@@ -7,20 +7,24 @@ export const UNSELECTED_VEHICLE_ID = '';
 /** The initial `vehicleId` for a returning customer: an ID, null for a new vehicle, or unselected. */
 export function getDefaultVehicleId(
   customer: Customer,
+  candidates: Vehicle[],
   typedPlate: string,
   searchText: string,
 ): string | null {
-  const vehicles = customer.vehicles.filter(({ isArchived }) => !isArchived);
+  const vehicles = candidates.filter(({ isArchived }) => !isArchived);
   if (typedPlate !== '') {
     const plateText = normalizeSearchText(typedPlate);
     return vehicles.find(({ plate }) => normalizeSearchText(plate) === plateText)?.id ?? null;
   }
-  if (vehicles.length <= 1) {
-    return vehicles[0]?.id ?? null;
+  if (customer.activeVehicleCount <= 1) {
+    return customer.vehicles.find(({ isArchived }) => !isArchived)?.id ?? null;
   }
-  // A search that the customer's own fields satisfy matches every vehicle.
+  const customerTexts = [customer.name, customer.phone, customer.alternatePhone];
+  if (matchesSearch(customerTexts, searchText)) {
+    return UNSELECTED_VEHICLE_ID;
+  }
   const [match, ...otherMatches] = vehicles.filter(({ plate, vin }) =>
-    matchesSearch([customer.name, customer.phone, customer.alternatePhone, plate, vin], searchText),
+    matchesSearch([...customerTexts, plate, vin], searchText),
   );
   return match && otherMatches.length === 0 ? match.id : UNSELECTED_VEHICLE_ID;
 }

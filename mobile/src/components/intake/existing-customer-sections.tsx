@@ -1,5 +1,6 @@
-import { type ReactElement, useEffect, useEffectEvent } from 'react';
+import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
+import { useCustomerVehicle } from '@/api/customer-vehicles';
 import { useCustomer } from '@/api/customers';
 import type { Customer } from '@/api/schema.generated';
 import { formatOptionalPhone } from '@/components/customers/contact-rules';
@@ -9,11 +10,12 @@ import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { InitialsTile } from '@/components/ui/tiles';
-import { getDefaultVehicleId, UNSELECTED_VEHICLE_ID } from './default-vehicle';
+import { CustomerVehicleList } from '@/components/vehicles/customer-vehicle-list';
 import type { IntakeValues } from './intake-schema';
 import { NewVehicleFields } from './new-vehicle-fields';
 import { OdometerField } from './odometer-field';
 import { OpenJobWarning } from './open-job-warning';
+import { useDefaultVehicle } from './use-default-vehicle';
 import { VehicleOptions } from './vehicle-options';
 
 interface VehicleOptionProps {
@@ -39,25 +41,18 @@ function VehicleChoice({
   isVehicleChoiceRequired,
   isCustomerFixed,
 }: VehicleChoiceProps): ReactElement {
-  const { control, setValue, getValues } = useFormContext<IntakeValues>();
+  const { control } = useFormContext<IntakeValues>();
   const vehicleId = useWatch({ control, name: 'vehicleId' });
-  const vehicles = customer.vehicles.filter(
-    ({ id, isArchived }) => !isArchived || id === vehicleId,
-  );
-  const vehicle = vehicles.find(({ id }) => id === vehicleId);
-
-  const preselectVehicle = useEffectEvent(() => {
-    const defaultVehicleId =
-      isVehicleChoiceRequired && vehicles.length > 0
-        ? UNSELECTED_VEHICLE_ID
-        : getDefaultVehicleId(customer, getValues('plate'), searchText);
-    setValue('vehicleId', vehicleId ?? defaultVehicleId);
-  });
-  useEffect(() => preselectVehicle(), []);
+  const { vehicle } = useCustomerVehicle(customer.id, vehicleId);
+  useDefaultVehicle(customer, searchText, isVehicleChoiceRequired);
 
   return (
     <>
-      {vehicles.length > 0 && <VehicleOptions vehicles={vehicles} />}
+      {(customer.activeVehicleCount > 0 || vehicle) && (
+        <CustomerVehicleList customer={customer} selectedVehicle={vehicle} isPicker>
+          {(vehicles) => <VehicleOptions vehicles={vehicles} />}
+        </CustomerVehicleList>
+      )}
       {vehicleId === null &&
         (newVehicleFields ?? (
           <NewVehicleFields hasOdometer={hasOdometer} isCustomerFixed={isCustomerFixed} />

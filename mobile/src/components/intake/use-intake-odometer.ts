@@ -1,7 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import { useEffect } from 'react';
-import { createDetailKey } from '@/api/query-keys';
-import type { Customer, OdometerUnit } from '@/api/schema.generated';
+import { findCachedVehicle } from '@/api/customer-vehicles';
+import type { OdometerUnit } from '@/api/schema.generated';
 import { useGarageLocation } from '@/components/garage/use-garage-locations';
 import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
 import { useGarageCountryCode } from '@/hooks/use-selected-location';
@@ -24,10 +24,7 @@ export function useIntakeOdometerCheck(): (values: IntakeValues) => Promise<bool
   const queryClient = useQueryClient();
   const confirmReading = useOdometerCheck();
   return ({ customerId, vehicleId, odometer }) => {
-    const customer = customerId
-      ? queryClient.getQueryData<Customer>(createDetailKey('customer', customerId))
-      : undefined;
-    const vehicle = customer?.vehicles.find(({ id }) => id === vehicleId);
+    const vehicle = customerId ? findCachedVehicle(queryClient, customerId, vehicleId) : undefined;
     return confirmReading(odometer, vehicle);
   };
 }

@@ -27,7 +27,7 @@ interface CustomerQuoteViewProps {
 export function CustomerQuoteView({ access, job, quote }: CustomerQuoteViewProps): ReactElement {
   const { approvedWork, currency, estimates } = job;
   const sentEstimate = estimates.find(({ status }) => status === 'sent');
-  const approvedEstimate = estimates.find(({ status }) => status === 'approved');
+  const approvedEstimate = job.estimateSummaries.find(({ status }) => status === 'approved');
   const pendingEstimate = isAcceptable(quote) ? sentEstimate : undefined;
   const selection = useGroupSelection(access, pendingEstimate);
   return (

@@ -7,7 +7,8 @@ import { dueLimitsSchema } from '../../customers/reminders/reminders.schemas.js'
 import { paymentOptionsSchema } from '../../garages/invoice-settings.schemas.js';
 import { inspectionReportSchema } from '../../job-content/inspections/inspections.schemas.js';
 import { jobPhotoSchema } from '../../job-content/photos/job-photos.schemas.js';
-import { estimateSchema, pricedWorkSchema } from '../../jobs/estimates/estimates.schemas.js';
+import { jobEstimatesSchema } from '../../jobs/estimates/estimate-versions.schemas.js';
+import { pricedWorkSchema } from '../../jobs/estimates/estimates.schemas.js';
 import { jobBalanceSchema } from '../../jobs/job-payments.schemas.js';
 import { jobProgressSchema, stageSchema } from '../../jobs/jobs.schemas.js';
 import { customerQuoteStateSchema } from '../../jobs/quotes/quote-state.schemas.js';
@@ -51,7 +52,7 @@ export const customerJobSchema = customerJobSummarySchema
     mechanicFirstName: z.string().nullable(),
     approvedWork: pricedWorkSchema.nullable().describe('The work that is approved now'),
     invoice: customerInvoiceSchema.nullable().describe('The non-void invoice'),
-    estimates: z.array(estimateSchema).describe('Newest first'),
+    ...jobEstimatesSchema.shape,
     photos: z.array(jobPhotoSchema).describe('Shared photos, newest first'),
     inspection: inspectionReportSchema,
     nextService: dueLimitsSchema

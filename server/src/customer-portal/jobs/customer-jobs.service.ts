@@ -11,7 +11,7 @@ import { getInspection } from '../../job-content/inspections/inspections.reposit
 import { listJobPhotos } from '../../job-content/photos/job-photos.repository.js';
 import { PhotoFilesService } from '../../job-content/photos/photo-files.service.js';
 import { selectCustomerContent } from '../../job-content/photos/photo-visibility-rules.js';
-import { priceApprovedWork } from '../../jobs/estimates/estimate-rules.js';
+import { priceApprovedWork, selectJobEstimates } from '../../jobs/estimates/estimate-rules.js';
 import { type CustomerActor, requireJob } from '../../jobs/job-access.js';
 import { calculateJobBalance } from '../../jobs/job-balance-rules.js';
 import { getJobView, type JobView } from '../../jobs/job-views.repository.js';
@@ -56,7 +56,6 @@ export class CustomerJobsService {
     const job = await getJobView(this.database, jobId);
     const events = await listStageEvents(this.database, job.id);
     const work = await getJobWork(this.database, job);
-    const { estimates } = work;
     const photos = (await listJobPhotos(this.database, job.id)).map((photo) =>
       this.photoFilesService.signCustomerPhoto(job.trackingToken, photo),
     );
@@ -74,8 +73,8 @@ export class CustomerJobsService {
       mechanicFirstName: job.mechanicName?.split(' ')[0] ?? null,
       approvedWork,
       invoice: job.invoice && ((await findNonVoidInvoice(this.database, job.id)) ?? null),
-      estimates,
-      ...selectCustomerContent(photos, inspection, estimates, completedLineIds),
+      ...selectJobEstimates(work),
+      ...selectCustomerContent(photos, inspection, work.estimates, completedLineIds),
       review: (await findJobReview(this.database, job.id)) ?? null,
       timeline: events.map((event) => ({
         ...event,

@@ -1,4 +1,4 @@
-import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
+import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
@@ -7,6 +7,8 @@ import { createPageSchema, type Page } from '../../common/pagination.js';
 import {
   type CustomerVehicleInput,
   customerVehicleInputSchema,
+  type CustomerVehicleQuery,
+  customerVehicleQuerySchema,
   type CustomerVehicleUpdate,
   customerVehicleUpdateSchema,
 } from './customer-vehicles.schemas.js';
@@ -23,8 +25,9 @@ export class CustomerVehiclesController {
   listCustomerVehicles(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
+    @Query({ schema: customerVehicleQuerySchema }) query: CustomerVehicleQuery,
   ): Promise<Page<Vehicle>> {
-    return this.customerVehiclesService.listVehicles(staff, customerId);
+    return this.customerVehiclesService.listVehicles(staff, customerId, query);
   }
 
   @Post()

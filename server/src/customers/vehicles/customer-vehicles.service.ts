@@ -7,13 +7,15 @@ import { publishChange } from '../../common/live-events/live-events.repository.j
 import { createPage, createSinglePage, type Page } from '../../common/pagination.js';
 import { findCustomer, lockCustomer } from '../customers.repository.js';
 import { LinkingService } from '../linking/linking.service.js';
+import { getCustomerVehiclePage } from './customer-vehicles.repository.js';
+import type { CustomerVehicleQuery } from './customer-vehicles.schemas.js';
 import { getLocationOdometerUnit } from './odometer-units.repository.js';
 import { VehicleCorrectionsService } from '../linking/vehicle-corrections.service.js';
 import { lockVehicleLists } from './plate-uniqueness.repository.js';
 import { recordVehicleChange } from './vehicle-changes.js';
 import { listVehicleModels, searchVehicles } from './vehicle-search.repository.js';
 import type { VehicleMatch, VehicleModel, VehicleSearch } from './vehicle-search.schemas.js';
-import { findCustomerVehicle, listCustomerVehicles } from './vehicles.repository.js';
+import { findCustomerVehicle } from './vehicles.repository.js';
 import type { NewVehicle, Vehicle, VehicleInput, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
 
@@ -26,11 +28,15 @@ export class CustomerVehiclesService {
     private readonly vehiclesService: VehiclesService,
   ) {}
 
-  async listVehicles({ garageId }: Staff, customerId: string): Promise<Page<Vehicle>> {
+  async listVehicles(
+    { garageId }: Staff,
+    customerId: string,
+    query: CustomerVehicleQuery,
+  ): Promise<Page<Vehicle>> {
     requireFound(await findCustomer(this.database, garageId, customerId), 'customer', {
       customerId,
     });
-    return createSinglePage(await listCustomerVehicles(this.database, customerId));
+    return getCustomerVehiclePage(this.database, customerId, query);
   }
 
   async listModels({ garageId }: Staff): Promise<Page<VehicleModel>> {

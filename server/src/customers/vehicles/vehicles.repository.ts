@@ -15,7 +15,7 @@ export const VEHICLE_SUMMARY_JSON = `json_build_object(
   'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model, 'year', vehicles.year,
   'bodyType', vehicles.body_type, 'paintColor', vehicles.paint_color)`;
 
-const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
+export const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
   note, is_archived, previous_vehicle_id, body_type, paint_color, odometer_unit,
   get_odometer(id, odometer_unit) AS odometer`;
 

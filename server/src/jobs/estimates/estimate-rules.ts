@@ -10,12 +10,18 @@ import {
 } from '../work/approval-rules.js';
 import { getGroupTitle, type JobWork, listGroupLines } from '../work/group-rules.js';
 import { isUnapproved, type LineRow, pricePreviousValues } from '../work/line-rules.js';
+import { EMBEDDED_ESTIMATE_COUNT, type JobEstimates } from './estimate-versions.schemas.js';
 import {
   type Estimate,
   type EstimateLine,
   type PricedWork,
   pricedWorkSchema,
 } from './estimates.schemas.js';
+
+/** The response schema reduces `estimateSummaries` to the fields of a summary. */
+export function selectJobEstimates({ estimates }: JobWork): JobEstimates {
+  return { estimates: estimates.slice(0, EMBEDDED_ESTIMATE_COUNT), estimateSummaries: estimates };
+}
 
 export function findPendingEstimate({ estimates }: JobWork): Estimate | undefined {
   return estimates.find(({ status }) => status === 'sent');

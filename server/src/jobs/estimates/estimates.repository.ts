@@ -1,5 +1,7 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createPage, type Page } from '../../common/pagination.js';
 import { returnSentLinesToDraft } from '../work/line-items.repository.js';
+import type { EstimateQuery } from './estimate-versions.schemas.js';
 import type { Estimate, PricedWork } from './estimates.schemas.js';
 
 const ESTIMATE_COLUMNS = '*, total - previously_approved_total AS additional_total';
@@ -141,6 +143,22 @@ export function listEstimates(client: DatabaseClient, ...jobIds: string[]): Prom
     `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = ANY ($1) ORDER BY version DESC`,
     [jobIds],
   );
+}
+
+/** Newest first. */
+export async function getEstimatePage(
+  client: DatabaseClient,
+  jobId: string,
+  { version, cursor, limit }: EstimateQuery,
+): Promise<Page<Estimate>> {
+  const rows = await client.queryRows<Estimate>(
+    `SELECT ${ESTIMATE_COLUMNS} FROM estimates
+     WHERE job_id = $1 AND ($2::int IS NULL OR version = $2) AND ($3::int IS NULL OR version < $3)
+     ORDER BY version DESC
+     LIMIT $4`,
+    [jobId, version, cursor, limit + 1],
+  );
+  return createPage(rows, limit, (row) => row.version);
 }
 
 export async function hasPendingEstimate(client: DatabaseClient, jobId: string): Promise<boolean> {

@@ -6,8 +6,9 @@ import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError } from '../../common/errors/api-error.js';
+import type { Page } from '../../common/pagination.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
-import { lockEditableJob } from '../job-access.js';
+import { type JobActor, lockEditableJob, requireJob } from '../job-access.js';
 import { JobNotifier } from '../job-notifier.service.js';
 import { type JobRow, publishJobChange } from '../jobs.repository.js';
 import type { Job } from '../jobs.schemas.js';
@@ -22,7 +23,8 @@ import { isUnapproved, type LineRow } from '../work/line-rules.js';
 import { WorkWriter } from '../work/work-writer.service.js';
 import { listRevisedLines } from './answer-rules.js';
 import { canSendEstimate, priceWork, shouldAwaitApproval } from './estimate-rules.js';
-import { insertEstimate } from './estimates.repository.js';
+import type { EstimateQuery } from './estimate-versions.schemas.js';
+import { getEstimatePage, insertEstimate } from './estimates.repository.js';
 import type { Estimate, EstimateInput, PricedWork } from './estimates.schemas.js';
 
 /** Sends and revises estimates. */
@@ -36,6 +38,15 @@ export class EstimatesService {
     private readonly stageRecorder: StageRecorder,
     private readonly workWriter: WorkWriter,
   ) {}
+
+  async listEstimates(
+    actor: JobActor,
+    jobId: string,
+    query: EstimateQuery,
+  ): Promise<Page<Estimate>> {
+    await requireJob(this.database, actor, jobId);
+    return getEstimatePage(this.database, jobId, query);
+  }
 
   sendEstimate(staff: Staff, jobId: string, { note = null }: EstimateInput): Promise<Estimate> {
     return this.database.runTransaction(staff, async (client) => {

@@ -2,7 +2,7 @@ import { sumDecimals } from '../../pricing/decimals.js';
 import { isCappedDiscount, priceLines } from '../../pricing/line-total-rules.js';
 import { calculateTotals } from '../../pricing/total-rules.js';
 import { listRevisedLines } from '../estimates/answer-rules.js';
-import { canSendEstimate } from '../estimates/estimate-rules.js';
+import { canSendEstimate, selectJobEstimates } from '../estimates/estimate-rules.js';
 import type { Job } from '../jobs.schemas.js';
 import { calculateApprovedTotal, listActiveLines, listApprovedLines } from './approval-rules.js';
 import { createGroupSummarizer, type JobWork, listUnapprovedWork } from './group-rules.js';
@@ -18,6 +18,7 @@ type WorkSummary = Pick<
   | 'approvedTotal'
   | 'additionalTotal'
   | 'estimates'
+  | 'estimateSummaries'
   | 'canSendEstimate'
   | 'canReviseEstimate'
   | 'canCreateInvoice'
@@ -51,7 +52,7 @@ export function summarizeWork(work: JobWork, isInvoiced: boolean): WorkSummary {
     unapprovedWork: listUnapprovedWork(work),
     approvedTotal,
     additionalTotal: sumDecimals([total, -approvedTotal]),
-    estimates: work.estimates,
+    ...selectJobEstimates(work),
     canSendEstimate: !isInvoiced && canSendEstimate(work),
     canReviseEstimate: !isInvoiced && listRevisedLines(work).length > 0,
     canCreateInvoice: !isInvoiced && listApprovedLines(work.lines).length > 0,

@@ -27,9 +27,9 @@ const SEGMENT_OPTIONS = [
 
 type SegmentName = (typeof SEGMENT_OPTIONS)[number]['value'];
 
-function formatSubtitle({ vehicles, paymentTermsDays }: Customer): string {
+function formatSubtitle({ activeVehicleCount, paymentTermsDays }: Customer): string {
   return joinDetails(
-    formatCount(vehicles.filter(({ isArchived }) => !isArchived).length, 'vehicle'),
+    formatCount(activeVehicleCount, 'vehicle'),
     paymentTermsDays ? `${paymentTermsDays}-day terms` : null,
   );
 }

@@ -1,6 +1,7 @@
 import type { StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useCustomer, useSaveCustomerVehicle } from '@/api/customers';
+import { useCustomerVehicle } from '@/api/customer-vehicles';
+import { useSaveCustomerVehicle } from '@/api/customers';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -11,7 +12,7 @@ export function CustomerVehicleScreen({
   route,
 }: StaticScreenProps<{ customerId: string; vehicleId?: string }>): ReactElement {
   const { customerId, vehicleId } = route.params;
-  const query = useCustomer(customerId);
+  const { query, customer, vehicle } = useCustomerVehicle(customerId, vehicleId);
   const countryCode = useGarageCountryCode();
   const saveVehicle = useSaveCustomerVehicle(customerId, vehicleId);
   return (
@@ -19,14 +20,14 @@ export function CustomerVehicleScreen({
       header={
         <ScreenHeader
           title={vehicleId ? 'Edit vehicle' : 'Add a vehicle'}
-          subtitle={query.data?.name}
+          subtitle={customer?.name}
         />
       }
     >
       <QueryState query={query} shape="form">
-        {({ vehicles }) => (
+        {() => (
           <VehicleForm
-            vehicle={vehicles.find(({ id }) => id === vehicleId)}
+            vehicle={vehicle}
             countryCode={countryCode}
             hasStaffNote
             onSubmit={saveVehicle}

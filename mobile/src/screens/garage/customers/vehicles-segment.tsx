@@ -6,23 +6,21 @@ import { JobRow } from '@/components/jobs/job-row';
 import { ListCard } from '@/components/ui/card';
 import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
+import { CustomerVehicleList } from '@/components/vehicles/customer-vehicle-list';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleRow } from '@/components/vehicles/vehicle-row';
 
 /** The customer's vehicles and open jobs. */
 export function VehiclesSegment({ customer }: { customer: Customer }): ReactElement {
   const navigation = useNavigation();
-  const { id: customerId, vehicles } = customer;
+  const { id: customerId, vehicleCount } = customer;
   const { data: jobs = [] } = useJobs({ customerId });
   const openJobs = jobs.filter((job) => job.isOpen);
-  const activeFirstVehicles = [...vehicles].sort(
-    (first, second) => Number(first.isArchived) - Number(second.isArchived),
-  );
   const addVehicleAction = {
     label: 'Add vehicle',
     onPress: () => navigation.navigate('CustomerVehicle', { customerId }),
   };
-  if (vehicles.length === 0) {
+  if (vehicleCount === 0) {
     return (
       <StateMessage
         drawing={<VehicleDrawing width={200} />}
@@ -35,17 +33,23 @@ export function VehiclesSegment({ customer }: { customer: Customer }): ReactElem
   return (
     <>
       <Section title="Vehicles" action={addVehicleAction}>
-        <ListCard>
-          {activeFirstVehicles.map((vehicle) => (
-            <VehicleRow
-              key={vehicle.id}
-              vehicle={vehicle}
-              onPress={() =>
-                navigation.navigate('GarageVehicle', { customerId, vehicleId: vehicle.id })
-              }
-            />
-          ))}
-        </ListCard>
+        <CustomerVehicleList customer={customer}>
+          {(vehicles) =>
+            vehicles.length > 0 && (
+              <ListCard>
+                {vehicles.map((vehicle) => (
+                  <VehicleRow
+                    key={vehicle.id}
+                    vehicle={vehicle}
+                    onPress={() =>
+                      navigation.navigate('GarageVehicle', { customerId, vehicleId: vehicle.id })
+                    }
+                  />
+                ))}
+              </ListCard>
+            )
+          }
+        </CustomerVehicleList>
       </Section>
       {openJobs.length > 0 && (
         <Section title="In the workshop">

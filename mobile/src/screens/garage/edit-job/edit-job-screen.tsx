@@ -1,7 +1,7 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
-import { useCustomer } from '@/api/customers';
+import { useCustomerVehicle } from '@/api/customer-vehicles';
 import { useEditJob, useJob } from '@/api/jobs';
 import type { Job } from '@/api/schema.generated';
 import { ChipsField } from '@/components/form/choice-fields';
@@ -37,11 +37,14 @@ function JobEditForm({ job }: { job: Job }): ReactElement {
     },
   });
   const { control } = form;
-  const customerQuery = useCustomer(useWatch({ control, name: 'customerId' }));
+  const selectedIds = useWatch({ control, name: ['customerId', 'vehicleId'] });
+  const { query, customer, vehicle } = useCustomerVehicle(...selectedIds);
   return (
     <FormContent form={form} submitLabel="Save changes">
-      <QueryState query={customerQuery} isInline>
-        {(customer) => <JobPartyFields job={job} customer={customer} />}
+      <QueryState query={query} isInline>
+        {() =>
+          customer && <JobPartyFields job={job} customer={customer} selectedVehicle={vehicle} />
+        }
       </QueryState>
       <FieldRow>
         <TextField control={control} name="odometerIn" label="Odometer on arrival" kind="integer" />

@@ -2,7 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useController, useFormContext } from 'react-hook-form';
 import { View } from 'react-native';
-import type { Customer, Job } from '@/api/schema.generated';
+import type { Customer, Job, Vehicle } from '@/api/schema.generated';
 import { FieldError } from '@/components/form/field-frame';
 import { Banner } from '@/components/ui/banner';
 import { Button } from '@/components/ui/button';
@@ -11,6 +11,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { RadioRow } from '@/components/ui/radio-row';
 import { Section } from '@/components/ui/section';
 import { InitialsTile } from '@/components/ui/tiles';
+import { CustomerVehicleList } from '@/components/vehicles/customer-vehicle-list';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCanBill } from '@/context/account-context';
@@ -23,8 +24,18 @@ import { isDepositChoiceRequired, type JobEditValues } from './job-edit-schema';
 
 const DIRTY_OPTIONS = { shouldDirty: true };
 
+interface JobPartyFieldsProps {
+  job: Job;
+  customer: Customer;
+  selectedVehicle?: Vehicle;
+}
+
 /** The customer and vehicle of `job`. `customer` is the one that the form has selected. */
-export function JobPartyFields({ job, customer }: { job: Job; customer: Customer }): ReactElement {
+export function JobPartyFields({
+  job,
+  customer,
+  selectedVehicle,
+}: JobPartyFieldsProps): ReactElement {
   const canBill = useCanBill();
   const navigation = useNavigation();
   const { control, setValue } = useFormContext<JobEditValues>();
@@ -32,9 +43,6 @@ export function JobPartyFields({ job, customer }: { job: Job; customer: Customer
   const { value: vehicleId, onChange: setVehicleId } = field;
   const [isPickerOpen, setIsPickerOpen] = useState(false);
   const jobVehicle = { ...job.vehicle, id: job.vehicleId, odometerUnit: job.odometerUnit };
-  const otherVehicles = customer.vehicles.filter(
-    ({ id, isArchived }) => id !== job.vehicleId && !isArchived,
-  );
   const isCustomerChanged = customer.id !== job.customerId;
 
   function selectVehicle({ id, odometerUnit }: typeof jobVehicle): void {
@@ -90,23 +98,29 @@ export function JobPartyFields({ job, customer }: { job: Job; customer: Customer
           onPress: () => navigation.navigate('CustomerVehicle', { customerId: customer.id }),
         }}
       >
-        <View role="radiogroup" aria-label="Vehicle">
-          <ListCard>
-            {[jobVehicle, ...otherVehicles].map((vehicle) => (
-              <RadioRow
-                key={vehicle.id}
-                title={formatVehicleName(vehicle)}
-                subtitle={joinDetails(
-                  vehicle.plate,
-                  isCustomerChanged && vehicle === jobVehicle && 'goes with the job',
+        <CustomerVehicleList customer={customer} selectedVehicle={selectedVehicle} isPicker>
+          {(vehicles) => (
+            <View role="radiogroup" aria-label="Vehicle">
+              <ListCard>
+                {[jobVehicle, ...vehicles.filter(({ id }) => id !== job.vehicleId)].map(
+                  (vehicle) => (
+                    <RadioRow
+                      key={vehicle.id}
+                      title={formatVehicleName(vehicle)}
+                      subtitle={joinDetails(
+                        vehicle.plate,
+                        isCustomerChanged && vehicle === jobVehicle && 'goes with the job',
+                      )}
+                      trailing={<VehicleDrawing vehicle={vehicle} width={60} />}
+                      isSelected={vehicle.id === vehicleId}
+                      onPress={() => selectVehicle(vehicle)}
+                    />
+                  ),
                 )}
-                trailing={<VehicleDrawing vehicle={vehicle} width={60} />}
-                isSelected={vehicle.id === vehicleId}
-                onPress={() => selectVehicle(vehicle)}
-              />
-            ))}
-          </ListCard>
-        </View>
+              </ListCard>
+            </View>
+          )}
+        </CustomerVehicleList>
         <FieldError message={fieldState.error?.message} />
       </Section>
       {isPickerOpen && (

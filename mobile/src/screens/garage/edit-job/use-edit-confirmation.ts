@@ -1,6 +1,6 @@
 import { useQueryClient } from '@tanstack/react-query';
-import { createDetailKey } from '@/api/query-keys';
-import type { Customer, Job, Vehicle } from '@/api/schema.generated';
+import { findCachedVehicle } from '@/api/customer-vehicles';
+import type { Job, Vehicle } from '@/api/schema.generated';
 import { useVehicleJobs } from '@/api/vehicle-history';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
@@ -18,10 +18,7 @@ export function useEditConfirmation(job: Job): (values: JobEditValues) => Promis
     values: JobEditValues,
   ): Pick<Vehicle, 'odometer' | 'odometerUnit'> | undefined {
     if (values.vehicleId !== job.vehicleId) {
-      const customer = queryClient.getQueryData<Customer>(
-        createDetailKey('customer', values.customerId),
-      );
-      return customer?.vehicles.find(({ id }) => id === values.vehicleId);
+      return findCachedVehicle(queryClient, values.customerId, values.vehicleId);
     }
     const previousJob = vehicleJobs?.find(({ createdAt }) => createdAt < job.createdAt);
     return previousJob && values.odometerIn !== job.odometerIn

@@ -1,6 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { useReviseEstimate } from '@/api/estimates';
-import type { Estimate, Job } from '@/api/schema.generated';
+import type { EstimateSummary, Job } from '@/api/schema.generated';
 import { DocumentActions } from '@/components/documents/document-actions';
 import { getEstimateDocument } from '@/components/documents/estimate-document';
 import { EstimateSheet } from '@/components/money/estimate-sheet';
@@ -20,7 +20,13 @@ import {
 } from './estimate-messages';
 
 /** A press shows the version's lines as they were sent, and marks the declined ones. */
-function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate }): ReactElement {
+function EstimateVersionRow({
+  job,
+  estimate,
+}: {
+  job: Job;
+  estimate: EstimateSummary;
+}): ReactElement {
   const now = useCurrentTime();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const title = formatEstimateTitle(estimate, job);
@@ -41,7 +47,7 @@ function EstimateVersionRow({ job, estimate }: { job: Job; estimate: Estimate })
           title={title}
           subtitle={subtitle}
           estimate={estimate}
-          currency={job.currency}
+          job={job}
           footer={
             <DocumentActions
               document={getEstimateDocument(estimate, job)}
@@ -64,8 +70,8 @@ export function EstimateHistory({
 }): ReactElement {
   const reviseEstimate = useReviseEstimate(job.id);
   const [isExpanded, setIsExpanded] = useState(false);
-  const visibleEstimates = job.estimates.slice(0, isExpanded ? undefined : 1);
-  const hiddenCount = job.estimates.length - visibleEstimates.length;
+  const visibleEstimates = job.estimateSummaries.slice(0, isExpanded ? undefined : 1);
+  const hiddenCount = job.estimateSummaries.length - visibleEstimates.length;
   return (
     <Section
       title={job.quote ? 'Versions' : 'Estimates'}

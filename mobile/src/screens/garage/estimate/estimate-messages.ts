@@ -1,11 +1,11 @@
-import type { Estimate, Job } from '@/api/schema.generated';
+import type { EstimateSummary, Job } from '@/api/schema.generated';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import { formatMoney, formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 
 export const ESTIMATE_APPEARANCE: Record<
-  Estimate['status'],
+  EstimateSummary['status'],
   { label: string; icon: SolidIconName; color: string }
 > = {
   sent: { label: 'Awaiting answer', icon: 'paper-plane', color: colors.warning },
@@ -22,7 +22,7 @@ export const GROUP_STATUS_APPEARANCE = {
   declined: { label: 'Declined', color: colors.textMuted },
 };
 
-export const PHRASE_BY_CHANNEL: Record<NonNullable<Estimate['responseChannel']>, string> = {
+export const PHRASE_BY_CHANNEL: Record<NonNullable<EstimateSummary['responseChannel']>, string> = {
   app: 'in the app',
   link: 'through the link',
   phone: 'by phone',
@@ -30,7 +30,7 @@ export const PHRASE_BY_CHANNEL: Record<NonNullable<Estimate['responseChannel']>,
 };
 
 /** For a version whose `isNotified` is false. */
-const UNSENT_LABEL_BY_STATUS: Partial<Record<Estimate['status'], string>> = {
+const UNSENT_LABEL_BY_STATUS: Partial<Record<EstimateSummary['status'], string>> = {
   sent: 'Updated on the customer’s page, not sent',
   superseded: 'Replaced, never sent',
   withdrawn: 'Withdrawn, never sent',
@@ -44,7 +44,7 @@ export function formatStockLevel(stockQty: number): string {
 }
 
 export function formatEstimateTitle(
-  { version, total }: Estimate,
+  { version, total }: EstimateSummary,
   { quote, currency }: Job,
 ): string {
   return joinDetails(`${quote ? 'Version' : 'Estimate'} ${version}`, formatMoney(total, currency));
@@ -52,7 +52,7 @@ export function formatEstimateTitle(
 
 /** The status, followed by how and by whom the answer was given. */
 export function formatEstimateStatus(
-  { status, isNotified, responseChannel, respondedByName, partialApproval }: Estimate,
+  { status, isNotified, responseChannel, respondedByName, partialApproval }: EstimateSummary,
   currency: string,
 ): string {
   const unsentLabel = isNotified ? undefined : UNSENT_LABEL_BY_STATUS[status];

@@ -1,7 +1,7 @@
 import { compareDesc } from 'date-fns';
 import { type ReactElement, useState } from 'react';
 import { useJobActivity, useResendNotification } from '@/api/job-activity';
-import type { Estimate, Job, JobNote, StageEvent } from '@/api/schema.generated';
+import type { EstimateSummary, Job, JobNote, StageEvent } from '@/api/schema.generated';
 import { createDeliveryEntry } from '@/components/customers/delivery-entry';
 import { Chips } from '@/components/ui/chips';
 import { QueryState } from '@/components/ui/query-state';
@@ -57,7 +57,7 @@ function createNoteEntry({ id, at, text, byName }: JobNote): ActivityEntry {
 }
 
 /** Lists the answer event, if any, before the send event. */
-function createEstimateEntries(estimate: Estimate, job: Job): ActivityEntry[] {
+function createEstimateEntries(estimate: EstimateSummary, job: Job): ActivityEntry[] {
   const { id, status, sentAt, sentByName, respondedAt, note, isNotified } = estimate;
   const title = formatEstimateTitle(estimate, job);
   const sentEntry = {
@@ -106,7 +106,7 @@ function JobEvents({ job }: { job: Job }): ReactElement {
             ...notes.map(createNoteEntry),
             ...stageEvents.map(createStageEntry),
             ...(job.quote ? [createQuoteEntry(job)] : []),
-            ...job.estimates.flatMap((estimate) => createEstimateEntries(estimate, job)),
+            ...job.estimateSummaries.flatMap((estimate) => createEstimateEntries(estimate, job)),
           ]
             .sort((first, second) => compareDesc(first.at, second.at))
             .map((entry) => ({

@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useCustomer } from '@/api/customers';
+import { useCustomerVehicle } from '@/api/customer-vehicles';
 import { useMergeVehicles } from '@/api/merges';
 import type { Vehicle } from '@/api/schema.generated';
 import { ListCard } from '@/components/ui/card';
@@ -11,6 +11,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
+import { CustomerVehicleList } from '@/components/vehicles/customer-vehicle-list';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleRow } from '@/components/vehicles/vehicle-row';
 import { joinDetails } from '@/lib/text';
@@ -23,10 +24,8 @@ export function MergeVehiclesScreen({
   const { customerId, vehicleId } = route.params;
   const navigation = useNavigation();
   const requestConfirmation = useConfirmDialog();
-  const query = useCustomer(customerId);
+  const { query, customer, vehicle } = useCustomerVehicle(customerId, vehicleId);
   const mergeVehicles = useMergeVehicles(customerId, vehicleId);
-  const vehicle = query.data?.vehicles.find(({ id }) => id === vehicleId);
-  const candidates = query.data?.vehicles.filter(({ id }) => id !== vehicleId) ?? [];
 
   async function confirmMerge(duplicate: Vehicle): Promise<void> {
     const isConfirmed = await requestConfirmation({
@@ -41,36 +40,45 @@ export function MergeVehiclesScreen({
     }
   }
 
+  function renderCandidates(vehicles: Vehicle[]): ReactElement | null {
+    const candidates = vehicles.filter(({ id }) => id !== vehicleId);
+    return candidates.length === 0 ? null : (
+      <ListCard>
+        {candidates.map((candidate) => (
+          <VehicleRow
+            key={candidate.id}
+            vehicle={candidate}
+            onPress={() => confirmMerge(candidate)}
+          />
+        ))}
+      </ListCard>
+    );
+  }
+
   const subtitle = vehicle && joinDetails(formatVehicleName(vehicle), vehicle.plate);
   return (
     <Screen header={<ScreenHeader title="Merge vehicles" subtitle={subtitle} />}>
       <QueryState query={query}>
-        {({ name }) => (
-          <ScrollContent>
-            {candidates.length === 0 ? (
-              <StateMessage
-                drawing={<VehicleDrawing vehicle={vehicle} width={180} />}
-                title={`${name} has no other vehicle`}
-                message="If it’s also listed under someone else, merge the two customers or transfer the vehicle."
-              />
-            ) : (
-              <Section
-                title="Which one is the same vehicle?"
-                subtitle="Its history moves to the vehicle named above."
-              >
-                <ListCard>
-                  {candidates.map((candidate) => (
-                    <VehicleRow
-                      key={candidate.id}
-                      vehicle={candidate}
-                      onPress={() => confirmMerge(candidate)}
-                    />
-                  ))}
-                </ListCard>
-              </Section>
-            )}
-          </ScrollContent>
-        )}
+        {() =>
+          customer && (
+            <ScrollContent>
+              {customer.vehicleCount <= 1 ? (
+                <StateMessage
+                  drawing={<VehicleDrawing vehicle={vehicle} width={180} />}
+                  title={`${customer.name} has no other vehicle`}
+                  message="If it’s also listed under someone else, merge the two customers or transfer the vehicle."
+                />
+              ) : (
+                <Section
+                  title="Which one is the same vehicle?"
+                  subtitle="Its history moves to the vehicle named above."
+                >
+                  <CustomerVehicleList customer={customer}>{renderCandidates}</CustomerVehicleList>
+                </Section>
+              )}
+            </ScrollContent>
+          )
+        }
       </QueryState>
     </Screen>
   );

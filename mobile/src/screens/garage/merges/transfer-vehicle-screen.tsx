@@ -1,6 +1,6 @@
 import { StackActions, type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
-import { useCustomer } from '@/api/customers';
+import { useCustomerVehicle } from '@/api/customer-vehicles';
 import { useTransferVehicle } from '@/api/merges';
 import type { Vehicle } from '@/api/schema.generated';
 import { OpenJobWarning } from '@/components/intake/open-job-warning';
@@ -19,11 +19,10 @@ export function TransferVehicleScreen({
 }: StaticScreenProps<{ customerId: string; vehicleId: string }>): ReactElement {
   const { customerId, vehicleId } = route.params;
   const navigation = useNavigation();
-  const query = useCustomer(customerId);
+  const { query, customer: seller, vehicle } = useCustomerVehicle(customerId, vehicleId);
   const transferVehicle = useTransferVehicle(customerId, vehicleId);
   // A null `id` selects a new customer.
   const [buyer, setBuyer] = useState<{ id: string | null } | null>(null);
-  const vehicle = query.data?.vehicles.find(({ id }) => id === vehicleId);
   const subtitle = vehicle && joinDetails(formatVehicleName(vehicle), vehicle.plate);
 
   function openBuyerVehicle({ id, garageCustomerId }: Vehicle): void {
@@ -51,7 +50,7 @@ export function TransferVehicleScreen({
   return (
     <Screen header={<ScreenHeader title="Transfer vehicle" subtitle={subtitle} />}>
       <QueryState query={query}>
-        {(seller) => (
+        {() => (
           <>
             <CustomerPicker
               excludedCustomerId={customerId}
@@ -71,7 +70,7 @@ export function TransferVehicleScreen({
               emptyMessage="Add the buyer as a new customer."
               onSelect={setBuyer}
             />
-            {buyer && renderSheet(seller.name, buyer.id)}
+            {seller && buyer && renderSheet(seller.name, buyer.id)}
           </>
         )}
       </QueryState>

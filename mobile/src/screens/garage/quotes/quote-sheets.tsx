@@ -1,13 +1,15 @@
 import type { ReactElement } from 'react';
 import { FormProvider, useWatch } from 'react-hook-form';
 import * as yup from 'yup';
-import { useCustomer } from '@/api/customers';
+import { hasMoreVehicles, useCustomerVehicle } from '@/api/customer-vehicles';
 import { useMarkQuoteLost, useUpdateQuote } from '@/api/quotes';
+import type { Vehicle } from '@/api/schema.generated';
 import { ChipsField, DateTimeField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Chips } from '@/components/ui/chips';
+import { CustomerVehicleList } from '@/components/vehicles/customer-vehicle-list';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { addCalendarDays, formatDateAtTime, getCalendarDate } from '@/lib/dates';
 import { longTextSchema } from '@/lib/field-schemas';
@@ -44,7 +46,6 @@ interface QuoteSheetProps extends QuoteProps {
 
 export function EditQuoteSheet({ job, quote, onClose }: QuoteSheetProps): ReactElement {
   const updateQuote = useUpdateQuote(job.id);
-  const { data: customer } = useCustomer(job.customerId);
   const form = useAppForm({
     schema: editSchema,
     defaultValues: {
@@ -57,23 +58,35 @@ export function EditQuoteSheet({ job, quote, onClose }: QuoteSheetProps): ReactE
     onSuccess: onClose,
   });
   const { control } = form;
-  const isDescribed = useWatch({ control, name: 'vehicleId' }) === null;
-  const vehicleOptions = [
-    ...(customer?.vehicles ?? [])
-      .filter(({ id, isArchived }) => !isArchived || id === job.vehicleId)
-      .map((vehicle) => ({
+  const selectedVehicleId = useWatch({ control, name: 'vehicleId' });
+  const { customer, vehicle: selectedVehicle } = useCustomerVehicle(
+    job.customerId,
+    selectedVehicleId,
+  );
+
+  function renderVehicleField(vehicles: Vehicle[]): ReactElement | null {
+    const options = [
+      ...vehicles.map((vehicle) => ({
         value: vehicle.id,
         label: joinDetails(formatModel(vehicle), vehicle.plate),
       })),
-    ...(quote.hasVehicle ? [] : [{ value: null, label: 'Another vehicle' }]),
-  ];
+      ...(quote.hasVehicle ? [] : [{ value: null, label: 'Another vehicle' }]),
+    ];
+    const hasChoice = options.length > 1 || (customer && hasMoreVehicles(customer));
+    return hasChoice ? (
+      <ChipsField control={control} name="vehicleId" label="Vehicle" options={options} />
+    ) : null;
+  }
+
   return (
     <FormSheet title="Edit quote" form={form} submitLabel="Save" onClose={onClose}>
       <FormProvider {...form}>
-        {!quote.booking && vehicleOptions.length > 1 && (
-          <ChipsField control={control} name="vehicleId" label="Vehicle" options={vehicleOptions} />
+        {!quote.booking && customer && (
+          <CustomerVehicleList customer={customer} selectedVehicle={selectedVehicle} isPicker>
+            {renderVehicleField}
+          </CustomerVehicleList>
         )}
-        {isDescribed && <VehicleDescriptionField />}
+        {selectedVehicleId === null && <VehicleDescriptionField />}
         <ComplaintField />
       </FormProvider>
     </FormSheet>

@@ -1,6 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import { useCustomer } from '@/api/customers';
+import { useCustomerVehicle } from '@/api/customer-vehicles';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -15,22 +15,21 @@ export function GarageVehicleScreen({
 }: StaticScreenProps<{ customerId: string; vehicleId: string }>): ReactElement {
   const { customerId, vehicleId } = route.params;
   const navigation = useNavigation();
-  const query = useCustomer(customerId);
-  const vehicle = query.data?.vehicles.find(({ id }) => id === vehicleId);
+  const { query, customer, vehicle } = useCustomerVehicle(customerId, vehicleId);
   const header = (
     <ScreenHeader
       title={vehicle ? formatVehicleName(vehicle) : 'Vehicle'}
-      subtitle={query.data?.name}
+      subtitle={customer?.name}
       actions={
-        query.data && vehicle && <VehicleHeaderActions customer={query.data} vehicle={vehicle} />
+        customer && vehicle && <VehicleHeaderActions customer={customer} vehicle={vehicle} />
       }
     />
   );
   return (
     <Screen header={header}>
       <QueryState query={query}>
-        {(customer) =>
-          vehicle ? (
+        {() =>
+          customer && vehicle ? (
             <VehicleOverview customer={customer} vehicle={vehicle} />
           ) : (
             <StateMessage

@@ -40,7 +40,7 @@ export function VehicleHeaderActions({
       onPress: () => navigation.navigate('TransferVehicle', params),
     },
     isAdmin &&
-      customer.vehicles.length > 1 && {
+      customer.vehicleCount > 1 && {
         title: 'Merge with a duplicate',
         icon: 'code-merge',
         onPress: () => navigation.navigate('MergeVehicles', params),
