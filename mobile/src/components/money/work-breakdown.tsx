@@ -16,11 +16,14 @@ interface WorkBreakdownProps extends WorkTotalsProps {
   isCollapsed?: boolean;
 }
 
+/** Keeps the reference of `items` without `updates`, so that their cards do not render again. */
 function mergeById<Item extends { id: string }>(
   items: Item[],
   updates: Partial<Item>[] = [],
 ): Item[] {
-  return items.map((item) => ({ ...item, ...updates.find(({ id }) => id === item.id) }));
+  return updates.length === 0
+    ? items
+    : items.map((item) => ({ ...item, ...updates.find(({ id }) => id === item.id) }));
 }
 
 /** A card for each group, then the totals. Beside extra work, the approved groups share one card. */
@@ -49,15 +52,16 @@ export function WorkBreakdown({
         const lines = listGroupLines(workLines, group.id);
         const hasLineDetails = lines.length > 1 || lines.some((line) => line.qty !== 1);
         const isExpanded = isExtraWork(lines) || (hasLineDetails && (!selection || index === 0));
+        const isExcluded = lines.some((line) => declinedLineIds.includes(line.id));
         return (
           <WorkGroupCard
             key={group.id}
             group={group}
-            lines={lines}
+            workLines={workLines}
             currency={currency}
             isTaxInclusive={work.isTaxInclusive}
             findings={findings}
-            declinedLineIds={declinedLineIds}
+            declinedLineIds={isExcluded ? declinedLineIds : undefined}
             isInitiallyExpanded={!isCollapsed && isExpanded}
             onToggle={selection?.toggleGroup}
           />

@@ -14,16 +14,18 @@ import { GroupCheckbox } from './group-checkbox';
 import { getExtraLabel } from './tax-rows';
 import { AmountRow } from './totals-summary';
 import { WorkLineRow } from './work-line-row';
-import { formatGroupContent, isExtraWork } from './work-rules';
+import { formatGroupContent, isExtraWork, listGroupLines } from './work-rules';
 
 interface WorkGroupCardProps {
   group: EstimateGroup;
-  lines: EstimateLine[];
+  /** The lines of all groups. */
+  workLines: EstimateLine[];
   currency: string;
   isTaxInclusive: boolean;
   /** The job's findings. The card shows those of its lines. */
   findings: Finding[];
-  declinedLineIds: string[];
+  /** Absent unless the group has a declined line, so that only a toggled card renders again. */
+  declinedLineIds?: string[];
   isInitiallyExpanded: boolean;
   /** Absent for work that awaits no answer. */
   onToggle?: (groupId: string) => void;
@@ -32,7 +34,7 @@ interface WorkGroupCardProps {
 /** A group that adds to approved work shows the extra amount in place of its subtotal. */
 export function WorkGroupCard({
   group,
-  lines,
+  workLines,
   currency,
   isTaxInclusive,
   findings,
@@ -41,8 +43,9 @@ export function WorkGroupCard({
   onToggle,
 }: WorkGroupCardProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+  const lines = listGroupLines(workLines, group.id);
   const mountedLines = useIncrementalItems(isExpanded ? lines : []);
-  const isExcluded = lines.some((line) => declinedLineIds.includes(line.id));
+  const isExcluded = declinedLineIds !== undefined;
   const isExtra = isExtraWork(lines);
   const declinedLabel = isExtra ? 'Extra declined' : 'Declined';
   const amountProps = {
@@ -95,7 +98,7 @@ export function WorkGroupCard({
               currency={currency}
               groupTitle={group.title}
               detail={isExtra && line.isPreviouslyApproved ? 'already approved' : undefined}
-              isExcluded={declinedLineIds.includes(line.id)}
+              isExcluded={isExcluded && declinedLineIds.includes(line.id)}
             />
           ))}
           {isExtra && (

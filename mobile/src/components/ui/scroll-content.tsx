@@ -1,5 +1,5 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { FlatList, ScrollView, StyleSheet } from 'react-native';
 import { spacing } from '@/constants/theme';
 import { useScrollBottomPadding } from './floating-button';
 import { TabScrollReset } from './tab-scroll-reset';
@@ -23,6 +23,41 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
   );
 }
 
+interface VirtualizedContentProps<Item> {
+  header: ReactElement;
+  items: Item[];
+  renderItem: (item: Item) => ReactElement;
+  footer: ReactElement;
+}
+
+/** A `ScrollContent` that mounts only the `items` near its viewport. */
+export function VirtualizedContent<Item extends { id: string }>({
+  header,
+  items,
+  renderItem,
+  footer,
+}: VirtualizedContentProps<Item>): ReactElement {
+  const refreshControl = useRefreshControl();
+  const paddingBottom = useScrollBottomPadding();
+  return (
+    <FlatList
+      data={items}
+      renderItem={({ item }) => renderItem(item)}
+      maxToRenderPerBatch={4}
+      windowSize={7}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.section}
+      ListFooterComponent={footer}
+      ListFooterComponentStyle={[styles.section, styles.footer]}
+      contentContainerStyle={[styles.content, { paddingBottom }]}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={refreshControl}
+    />
+  );
+}
+
 const styles = StyleSheet.create({
   content: { flexGrow: 1, padding: spacing.lg, gap: spacing.md },
+  section: { gap: spacing.md },
+  footer: { flexGrow: 1 },
 });

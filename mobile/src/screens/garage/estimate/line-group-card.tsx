@@ -17,7 +17,7 @@ import { GROUP_STATUS_APPEARANCE } from './estimate-messages';
 import { LineItemRow } from './line-item-row';
 import { isUnanswered } from './work-groups';
 
-export interface LineGroupCardProps {
+interface LineGroupCardProps {
   job: Job;
   group: LineGroup;
   onOpenMenu: (groupId: string) => void;

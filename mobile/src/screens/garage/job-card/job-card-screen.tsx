@@ -84,13 +84,16 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
           <>
             <Row gap="none" align="stretch" isFlexible>
               <Column gap="none" isFlexible>
-                <ScrollContent key={tabName}>
-                  {tabName === 'work' && <WorkTab job={job} {...billingHandlers} />}
-                  {tabName === 'inspection' && <InspectionTab job={job} />}
-                  {tabName === 'photos' && <PhotosTab job={job} />}
-                  {tabName === 'details' && <DetailsTab job={job} />}
-                  {tabName === 'activity' && <ActivityTab job={job} />}
-                </ScrollContent>
+                {tabName === 'work' ? (
+                  <WorkTab job={job} {...billingHandlers} />
+                ) : (
+                  <ScrollContent key={tabName}>
+                    {tabName === 'inspection' && <InspectionTab job={job} />}
+                    {tabName === 'photos' && <PhotosTab job={job} />}
+                    {tabName === 'details' && <DetailsTab job={job} />}
+                    {tabName === 'activity' && <ActivityTab job={job} />}
+                  </ScrollContent>
+                )}
                 {tabName === 'work' && <WorkActionBar job={job} {...billingHandlers} />}
                 {tabName === 'inspection' && <InspectionActionBar job={job} />}
                 {tabName === 'photos' && <PhotosActionBar job={job} />}

@@ -1,19 +1,22 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
-import type { Job } from '@/api/schema.generated';
+import type { Job, LineGroup } from '@/api/schema.generated';
+import { listGroupLines } from '@/components/money/work-rules';
 import { getEstimateNoun } from '@/components/quotes/quote-messages';
 import { isAcceptable } from '@/components/quotes/quote-rules';
 import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { VirtualizedContent } from '@/components/ui/scroll-content';
 import { Section } from '@/components/ui/section';
 import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCanBill } from '@/context/account-context';
+import { useIncrementalItems } from '@/hooks/use-incremental-items';
 import { EstimateHistory } from '../estimate/estimate-history';
-import { LineGroupList } from '../estimate/line-group-list';
+import { LineGroupCard } from '../estimate/line-group-card';
 import { useEstimateSending } from '../estimate/use-estimate-sending';
 import { useWorkSheets } from '../estimate/use-work-sheets';
 import { DeclinedWorkSuggestions, MissingPartsBanner } from '../estimate/work-suggestions';
@@ -39,8 +42,15 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
   const nextAction = getNextAction(job, canBill);
   const { openNoteSheet, noteSheet } = useEstimateSending(job);
   const { openLineSheet, openGroupMenu, workSheets } = useWorkSheets(job);
-  const activeGroups = job.groups.filter((group) => group.status !== 'declined');
-  const declinedGroups = job.groups.filter((group) => group.status === 'declined');
+  const getRowCount = ({ id }: LineGroup): number => 1 + listGroupLines(job.lineItems, id).length;
+  const activeGroups = useIncrementalItems(
+    job.groups.filter((group) => group.status !== 'declined'),
+    getRowCount,
+  );
+  const declinedGroups = useIncrementalItems(
+    job.groups.filter((group) => group.status === 'declined'),
+    getRowCount,
+  );
   const hasTotals =
     activeGroups.length > 0 ||
     job.lineItems.some((line) => line.kind === 'discount' && line.groupId === null);
@@ -60,12 +70,33 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
       job.canCreateInvoice &&
       nextAction !== 'createInvoice' && { label: 'Create invoice', onPress: onCreateInvoice },
   ].filter((action) => action !== false);
-  const groupListProps = { job, onOpenMenu: openGroupMenu, onEditLine: openLineSheet };
 
-  return (
+  function renderGroup(group: LineGroup): ReactElement {
+    return (
+      <LineGroupCard
+        key={group.id}
+        job={job}
+        group={group}
+        onOpenMenu={openGroupMenu}
+        onEditLine={openLineSheet}
+      />
+    );
+  }
+
+  const header = (
     <>
       {job.quote ? <QuoteOverview job={job} quote={job.quote} /> : <WorkOverview job={job} />}
       {!job.quote && <WorkTimeCard job={job} />}
+      {job.invoice && <JobInvoiceCard invoice={job.invoice} currency={job.currency} />}
+      {canBill && job.invoice && job.invoice.balance > 0 && nextAction !== 'recordPayment' && (
+        <Row>
+          <RecordPaymentButton variant="tinted" onPress={onRecordPayment} />
+        </Row>
+      )}
+    </>
+  );
+  const footer = (
+    <>
       {isEmpty && (
         <StateMessage
           drawing={<VehicleDrawing vehicle={job.vehicle} width={200} />}
@@ -78,13 +109,6 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
           action={addWorkAction}
         />
       )}
-      {job.invoice && <JobInvoiceCard invoice={job.invoice} currency={job.currency} />}
-      {canBill && job.invoice && job.invoice.balance > 0 && nextAction !== 'recordPayment' && (
-        <Row>
-          <RecordPaymentButton variant="tinted" onPress={onRecordPayment} />
-        </Row>
-      )}
-      <LineGroupList groups={activeGroups} {...groupListProps} />
       {hasTotals && <WorkTotalsCard job={job} onEditLine={openLineSheet} />}
       {job.canSendEstimate && <MissingPartsBanner job={job} />}
       {job.invoice && (
@@ -110,9 +134,7 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
         />
       )}
       {declinedGroups.length > 0 && (
-        <Section title="Declined work">
-          <LineGroupList groups={declinedGroups} {...groupListProps} />
-        </Section>
+        <Section title="Declined work">{declinedGroups.map(renderGroup)}</Section>
       )}
       {job.estimates.length > 0 && (
         <EstimateHistory
@@ -120,6 +142,16 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
           hasReviseAction={job.canReviseEstimate && isActive && nextAction !== 'reviseEstimate'}
         />
       )}
+    </>
+  );
+  return (
+    <>
+      <VirtualizedContent
+        header={header}
+        items={activeGroups}
+        renderItem={renderGroup}
+        footer={footer}
+      />
       {noteSheet}
       {workSheets}
     </>
