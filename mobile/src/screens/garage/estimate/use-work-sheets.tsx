@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, startTransition, useState } from 'react';
 import type { Job } from '@/api/schema.generated';
 import { type GroupSheetName, GroupSheets } from './group-sheets';
 import { EditLineSheet } from './line-sheets';
@@ -24,7 +24,7 @@ export function useWorkSheets(job: Job): WorkSheets {
   }
 
   return {
-    openLineSheet: setLineId,
+    openLineSheet: (id) => startTransition(() => setLineId(id)),
     openGroupMenu,
     workSheets: (
       <>

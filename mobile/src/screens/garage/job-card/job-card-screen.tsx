@@ -1,5 +1,5 @@
 import type { StaticScreenProps } from '@react-navigation/native';
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useDeferredValue, useState } from 'react';
 import { hasErrorCode } from '@/api/api-error';
 import { useJobActivity } from '@/api/job-activity';
 import { useJob } from '@/api/jobs';
@@ -37,6 +37,8 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
   const isWide = useIsWideWindow();
   const [selectedTabName, setSelectedTabName] = useState<JobTabName>('work');
   const tabName = isWide && isSidePanelTab(selectedTabName) ? 'work' : selectedTabName;
+  // The header responds to a tap at once, and the content follows in an interruptible render.
+  const contentTabName = useDeferredValue<JobTabName | null>(tabName, null);
   // The screen owns these sheets, because a change to the job can unmount their buttons.
   const [paymentInvoiceId, setPaymentInvoiceId] = useState<string>();
   const { startInvoice, reviewSheet } = useInvoiceCreation(route.params.jobId);
@@ -84,20 +86,20 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
           <>
             <Row gap="none" align="stretch" isFlexible>
               <Column gap="none" isFlexible>
-                {tabName === 'work' ? (
+                {contentTabName === 'work' ? (
                   <WorkTab job={job} {...billingHandlers} />
                 ) : (
-                  <ScrollContent key={tabName}>
-                    {tabName === 'inspection' && <InspectionTab job={job} />}
-                    {tabName === 'photos' && <PhotosTab job={job} />}
-                    {tabName === 'details' && <DetailsTab job={job} />}
-                    {tabName === 'activity' && <ActivityTab job={job} />}
+                  <ScrollContent key={contentTabName}>
+                    {contentTabName === 'inspection' && <InspectionTab job={job} />}
+                    {contentTabName === 'photos' && <PhotosTab job={job} />}
+                    {contentTabName === 'details' && <DetailsTab job={job} />}
+                    {contentTabName === 'activity' && <ActivityTab job={job} />}
                   </ScrollContent>
                 )}
-                {tabName === 'work' && <WorkActionBar job={job} {...billingHandlers} />}
-                {tabName === 'inspection' && <InspectionActionBar job={job} />}
-                {tabName === 'photos' && <PhotosActionBar job={job} />}
-                {tabName === 'activity' && (
+                {contentTabName === 'work' && <WorkActionBar job={job} {...billingHandlers} />}
+                {contentTabName === 'inspection' && <InspectionActionBar job={job} />}
+                {contentTabName === 'photos' && <PhotosActionBar job={job} />}
+                {contentTabName === 'activity' && (
                   <ActionBar>
                     <AddNoteButton job={job} />
                   </ActionBar>
