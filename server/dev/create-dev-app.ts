@@ -8,6 +8,7 @@ import {
 } from '../src/common/sms-callback-environment.js';
 import { createApp } from '../src/create-app.js';
 import { AdjustableClock } from './adjustable-clock.js';
+import { inlinePoolFactory } from './inline-pool-factory.js';
 import { createOutboxHandler } from './outbox-page.js';
 import { Outbox } from './outbox.js';
 import { SMS_CALLBACK_SECRET } from './sms-callback-secret.js';
@@ -22,6 +23,7 @@ export interface DevApp {
 export async function createDevApp(
   databaseUrl: string,
   overrides: Partial<Config> = {},
+  threadPoolFactory = inlinePoolFactory,
 ): Promise<DevApp> {
   const clock = new AdjustableClock();
   const outbox = new Outbox();
@@ -43,6 +45,7 @@ export async function createDevApp(
       dailyEmailCount: Infinity,
       allowedCountryCodes: [],
     },
+    workRates: { imports: Infinity, pdfs: Infinity, images: Infinity },
     minAppVersion: DEFAULT_MIN_APP_VERSION,
     privacyPolicyUrl: 'https://example.com/privacy',
     isGarageSignUpOpen: true,
@@ -54,7 +57,7 @@ export async function createDevApp(
     ),
     ...overrides,
   };
-  const app = await createApp({ config, clock, ...outbox.fakeSenders });
+  const app = await createApp({ config, clock, threadPoolFactory, ...outbox.fakeSenders });
   app.use('/dev/outbox', createOutboxHandler(outbox));
   return { app, clock, outbox };
 }

@@ -1,13 +1,14 @@
 import { readFile } from 'node:fs/promises';
 import { SwaggerModule } from '@nestjs/swagger';
 import { Config } from '../src/common/config.js';
+import { piscinaPoolFactory } from '../src/common/worker-threads/thread-pool-factory.js';
 import { createDevApp } from './create-dev-app.js';
 import { DEV_DATABASE_URL } from './databases.js';
 import { DEMO_ACCOUNTS, DEMO_PASSWORD } from './demo-data/accounts.js';
 
 const port = Number(process.env.PORT ?? 3000);
 
-const { app, outbox } = await createDevApp(DEV_DATABASE_URL);
+const { app, outbox } = await createDevApp(DEV_DATABASE_URL, {}, piscinaPoolFactory);
 outbox.on('message', ({ channel, recipient, text }) => {
   console.log(`[${channel} to ${recipient}] ${text}`);
 });

@@ -6,6 +6,7 @@ import { getMetricsAddress } from './common/metrics/metrics-environment.js';
 import { createSendLimits } from './common/send-limits.js';
 import { createSenders } from './common/senders/create-senders.js';
 import { createSmsCallbackConfig } from './common/sms-callback-environment.js';
+import { piscinaPoolFactory } from './common/worker-threads/thread-pool-factory.js';
 
 export function createProductionDependencies(environment: Environment): AppDependencies {
   return {
@@ -22,6 +23,11 @@ export function createProductionDependencies(environment: Environment): AppDepen
       sessionIdleTimeoutDays: SESSION_IDLE_TIMEOUT_DAYS,
       dailySmsLimit: environment.DAILY_SMS_LIMIT,
       sendLimits: createSendLimits(environment),
+      workRates: {
+        imports: environment.IMPORTS_PER_MINUTE,
+        pdfs: environment.PDFS_PER_MINUTE,
+        images: environment.IMAGES_PER_MINUTE,
+      },
       minAppVersion: environment.MIN_APP_VERSION,
       privacyPolicyUrl: environment.PRIVACY_POLICY_URL ?? null,
       isGarageSignUpOpen: environment.GARAGE_SIGN_UP === 'open',
@@ -30,6 +36,7 @@ export function createProductionDependencies(environment: Environment): AppDepen
       smsCallbacks: createSmsCallbackConfig(environment),
     },
     clock: systemClock,
+    threadPoolFactory: piscinaPoolFactory,
     ...createSenders(environment),
   };
 }

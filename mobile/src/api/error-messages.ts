@@ -127,6 +127,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   AMBIGUOUS_IMPORT: 'Some values can be read in two ways. Choose how to read them first.',
   IMPORT_TOO_LARGE:
     'A file can have at most 10 MB (100 MB unzipped) and 50,000 rows. Split it and import each part.',
+  IMPORT_LIMIT: 'That’s a lot of files at once. Wait a minute, then try again.',
+  PDF_LIMIT: 'That’s a lot of PDFs at once. Wait a minute, then try again.',
+  PDF_TOO_LARGE: 'This is too long for one PDF. Shorten its text, or choose fewer dates.',
   QUOTE_NOT_CHECKED_IN: 'This is still a quote. Check the vehicle in first.',
   QUOTE_CHECKED_IN: 'The vehicle has been checked in, so this quote is now a job.',
   QUOTE_EXPIRED: 'This quote has expired. The garage can give it a new date.',

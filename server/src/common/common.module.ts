@@ -15,12 +15,15 @@ import { MediaController } from './media/media.controller.js';
 import { MediaService } from './media/media.service.js';
 import { MetricsServer } from './metrics/metrics-server.service.js';
 import { Metrics } from './metrics/metrics.service.js';
+import { PdfRenderer } from './pdf/pdf-renderer.service.js';
 import { RateLimitsService } from './rate-limits/rate-limits.service.js';
+import { WorkLimiter } from './rate-limits/work-limiter.service.js';
 import { MailSender, PushSender, SmsSender } from './senders/senders.js';
 import { ServerSettingsController } from './server-settings/server-settings.controller.js';
 import { TaskRunner } from './tasks/task-runner.service.js';
 import { TimeZonesController } from './time-zones/time-zones.controller.js';
 import { TimeZonesService } from './time-zones/time-zones.service.js';
+import { ThreadPoolFactory } from './worker-threads/thread-pool-factory.js';
 
 export interface AppDependencies {
   config: Config;
@@ -28,6 +31,7 @@ export interface AppDependencies {
   smsSender: SmsSender;
   pushSender: PushSender;
   mailSender: MailSender;
+  threadPoolFactory: ThreadPoolFactory;
 }
 
 @Global()
@@ -54,11 +58,22 @@ export interface AppDependencies {
     MediaSigner,
     Metrics,
     MetricsServer,
+    PdfRenderer,
     RateLimitsService,
     TaskRunner,
     TimeZonesService,
+    WorkLimiter,
   ],
-  exports: [Database, MediaService, MediaSigner, Metrics, RateLimitsService, TaskRunner],
+  exports: [
+    Database,
+    MediaService,
+    MediaSigner,
+    Metrics,
+    PdfRenderer,
+    RateLimitsService,
+    TaskRunner,
+    WorkLimiter,
+  ],
 })
 export class CommonModule {
   /** `dependencies` is absent in preview mode, which instantiates no provider. */
@@ -66,6 +81,7 @@ export class CommonModule {
     const providers = [
       { provide: Config, useFactory: () => dependencies?.config },
       { provide: Clock, useFactory: () => dependencies?.clock },
+      { provide: ThreadPoolFactory, useFactory: () => dependencies?.threadPoolFactory },
       {
         provide: SmsSender,
         useFactory: (metrics: Metrics) =>

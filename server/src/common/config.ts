@@ -6,6 +6,7 @@ import {
   mediaEnvironmentSchema,
 } from './media/media-environment.js';
 import { type MetricsAddress, metricsEnvironmentSchema } from './metrics/metrics-environment.js';
+import { type WorkKind, workRatesEnvironmentSchema } from './rate-limits/work-limits.js';
 import { type SendLimits, sendLimitsEnvironmentSchema } from './send-limits.js';
 import { type SenderEnvironment, senderEnvironmentSchema } from './senders/sender-environment.js';
 import {
@@ -30,6 +31,7 @@ const environmentSchema = databaseEnvironmentSchema.extend({
   SIGNING_SECRET: z.string().min(32),
   DAILY_SMS_LIMIT: z.coerce.number().int().positive().default(2000),
   ...sendLimitsEnvironmentSchema.shape,
+  ...workRatesEnvironmentSchema.shape,
   TRUSTED_PROXY_COUNT: z.coerce.number().int().min(0).default(0),
   MIN_APP_VERSION: z
     .string()
@@ -59,6 +61,8 @@ export abstract class Config {
   abstract readonly sessionIdleTimeoutDays: number;
   abstract readonly dailySmsLimit: number;
   abstract readonly sendLimits: SendLimits;
+  /** The maximum operations per minute of one account or tracking link. */
+  abstract readonly workRates: Record<WorkKind, number>;
   abstract readonly minAppVersion: string;
   abstract readonly privacyPolicyUrl: string | null;
   abstract readonly isGarageSignUpOpen: boolean;

@@ -2,7 +2,7 @@ import { Controller, Get, type StreamableFile } from '@nestjs/common';
 import type { UserActor } from '../common/access/actor.js';
 import { Audience, CurrentActor } from '../common/access/decorators.js';
 import { IdParam, ReturnsFile } from '../common/decorators.js';
-import { createPdfResponse, PDF_MEDIA_TYPE } from '../common/pdf/pdf-document.js';
+import { createPdfResponse, PDF_MEDIA_TYPE } from '../common/pdf/pdf-file.js';
 import type { TrackingActor } from '../jobs/job-access.js';
 import { CurrentTrackingActor, TrackingRoute } from '../jobs/tracking/tracking.decorators.js';
 import { DocumentsService } from './documents.service.js';

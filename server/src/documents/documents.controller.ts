@@ -2,7 +2,7 @@ import { Controller, Get, Query, type StreamableFile } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, ReturnsFile } from '../common/decorators.js';
-import { createPdfResponse, PDF_MEDIA_TYPE } from '../common/pdf/pdf-document.js';
+import { createPdfResponse, PDF_MEDIA_TYPE } from '../common/pdf/pdf-file.js';
 import { type StatementQuery, statementQuerySchema } from './documents.schemas.js';
 import { DocumentsService } from './documents.service.js';
 

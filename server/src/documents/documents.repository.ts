@@ -39,3 +39,14 @@ export function findCreditNoteJob(
     [creditNoteId],
   );
 }
+
+export async function getIssuerGarageId(
+  client: DatabaseClient,
+  locationId: string,
+): Promise<string> {
+  const { garageId } = await client.queryRow<{ garageId: string }>(
+    'SELECT garage_id FROM locations WHERE id = $1',
+    [locationId],
+  );
+  return garageId;
+}

@@ -4,7 +4,9 @@ import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { MediaService } from '../common/media/media.service.js';
 import { compactList } from '../common/pdf/pdf-description.js';
-import { type PdfFile, renderPdf } from '../common/pdf/pdf-document.js';
+import type { PdfFile } from '../common/pdf/pdf-file.js';
+import { PdfRenderer } from '../common/pdf/pdf-renderer.service.js';
+import type { Requester } from '../common/rate-limits/work-limiter.service.js';
 import type { CustomerActor } from '../jobs/job-access.js';
 import {
   type DocumentScope,
@@ -17,6 +19,7 @@ import {
   loadReceipt,
   loadStatement,
 } from './document-loaders.js';
+import { getIssuerGarageId } from './documents.repository.js';
 import type { StatementQuery } from './documents.schemas.js';
 
 const STAFF_LOADERS = {
@@ -47,6 +50,7 @@ export class DocumentsService {
     private readonly clock: Clock,
     private readonly database: Database,
     private readonly mediaService: MediaService,
+    private readonly pdfRenderer: PdfRenderer,
   ) {}
 
   async renderDocument(
@@ -54,7 +58,10 @@ export class DocumentsService {
     { kind, id, ...query }: DocumentReference,
   ): Promise<RenderedDocument> {
     const options = { ...query, now: this.clock.getCurrentTime() };
-    return this.renderWithImages(await STAFF_LOADERS[kind](this.database, staff, id, options));
+    return this.renderWithImages(
+      staff,
+      await STAFF_LOADERS[kind](this.database, staff, id, options),
+    );
   }
 
   async renderCustomerDocument(
@@ -62,10 +69,15 @@ export class DocumentsService {
     kind: keyof typeof CUSTOMER_LOADERS,
     id: string,
   ): Promise<RenderedDocument> {
-    return this.renderWithImages(await CUSTOMER_LOADERS[kind](this.database, actor, id));
+    const document = await CUSTOMER_LOADERS[kind](this.database, actor, id);
+    const garageId = await getIssuerGarageId(this.database, document.locationId);
+    return this.renderWithImages({ ...actor, garageId }, document);
   }
 
-  private async renderWithImages(document: LoadedDocument): Promise<RenderedDocument> {
+  private async renderWithImages(
+    requester: Requester,
+    document: LoadedDocument,
+  ): Promise<RenderedDocument> {
     const { description, logoMediaId, customerId, locationId, jobId } = document;
     const logo = await this.mediaService.findThumbnail(logoMediaId);
     const mediaIds = compactList(description.sections).flatMap((section) =>
@@ -77,7 +89,7 @@ export class DocumentsService {
       ),
     );
     return {
-      ...(await renderPdf({ ...description, logo, photos })),
+      ...(await this.pdfRenderer.renderDocument(requester, { ...description, logo, photos })),
       customerId,
       locationId,
       jobId,

@@ -14,24 +14,27 @@ import {
   OMITTABLE_CUSTOMER_KEYS,
   readCustomerRow,
 } from './customer-row.js';
-import type { ImportTable } from './import-table.js';
+import { readTable } from './import-table.js';
 import type { ImportOptions } from './imports.schemas.js';
-import { RecordParser } from './record-parser.js';
+import { type RecordBatches, serializeBatches } from './record-batches.js';
+import { type FileReport, RecordParser } from './record-parser.js';
+import { CUSTOMER_LAYOUT } from './table-layouts.js';
 
-export interface CustomerRecord {
+interface CustomerRecord {
   /** Present only in the first row of a new customer. */
   customer?: ImportedCustomer;
   /** Absent if the customer already has the plate. */
   vehicle?: ImportedVehicle;
 }
 
-/** `parser` fills the two collections as it parses the rows. */
 export interface CustomerFile {
-  parser: RecordParser<CustomerRecord>;
-  /** The new and existing customers that the file names. */
-  customers: Set<CustomerIdentity>;
-  /** The new customers with several rows. A later row supplies the details that earlier ones lack. */
-  mergedCustomers: Set<ImportedCustomer>;
+  report: FileReport;
+  /** A customer's later rows supply the details that the first one lacks. */
+  newCustomers: RecordBatches<ImportedCustomer>;
+  newVehicles: RecordBatches<ImportedVehicle>;
+  /** Of the new and existing customers that the file names. */
+  customerIds: string[];
+  phones: string[];
 }
 
 function buildCustomer(row: CustomerRow, isPhoneShared: boolean): ImportedCustomer {
@@ -88,16 +91,16 @@ function isNewCustomer(customer: CustomerIdentity): customer is ImportedCustomer
 }
 
 /** Rows that `CustomerIndex` matches describe one customer with several vehicles. */
-export function openCustomerFile(
-  table: ImportTable,
+export async function parseCustomers(
+  content: Uint8Array,
   options: ImportOptions & { countryCode: string },
   existingCustomers: CustomerIdentity[],
   now: Date,
-): CustomerFile {
+): Promise<CustomerFile> {
+  const table = await readTable(content, CUSTOMER_LAYOUT, options);
   const index = new CustomerIndex();
   existingCustomers.forEach((customer) => index.addCustomer(customer));
   const customers = new Set<CustomerIdentity>();
-  const mergedCustomers = new Set<ImportedCustomer>();
   const storedVehicleKeys = new Set(
     existingCustomers.flatMap(({ id, plateKeys }) => plateKeys.map((key) => `${id} ${key}`)),
   );
@@ -123,7 +126,6 @@ export function openCustomerFile(
       }
       if (match && isNewCustomer(match)) {
         mergeDetails(match, rowCustomer);
-        mergedCustomers.add(match);
       }
       if (isPhoneShared && !match) {
         problems.push({ cause: 'shared_phone', field: 'phone', value: phone });
@@ -138,5 +140,12 @@ export function openCustomerFile(
       };
     },
   });
-  return { parser, customers, mergedCustomers };
+  const records = parser.parseRows();
+  return {
+    report: parser.createReport(),
+    newCustomers: serializeBatches(records.flatMap(({ customer }) => customer ?? [])),
+    newVehicles: serializeBatches(records.flatMap(({ vehicle }) => vehicle ?? [])),
+    customerIds: [...customers].map(({ id }) => id),
+    phones: [...customers].flatMap(({ phone }) => phone ?? []),
+  };
 }

@@ -3,6 +3,7 @@ import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { Returns } from '../common/decorators.js';
 import { AcceptsFile, FileContent } from '../common/file-upload.js';
+import { WorkLimiter } from '../common/rate-limits/work-limiter.service.js';
 import { HistoryImportsService } from './history-imports.service.js';
 import { MAX_FILE_MEGABYTES } from './import-limits.js';
 import {
@@ -14,7 +15,10 @@ import {
 
 @Controller('imports/history')
 export class HistoryImportsController {
-  constructor(private readonly historyImportsService: HistoryImportsService) {}
+  constructor(
+    private readonly historyImportsService: HistoryImportsService,
+    private readonly workLimiter: WorkLimiter,
+  ) {}
 
   @Post()
   @Audience('admin')
@@ -25,6 +29,8 @@ export class HistoryImportsController {
     @FileContent() content: Buffer,
     @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery,
   ): Promise<ImportResult> {
-    return this.historyImportsService.importHistory(staff, content, query);
+    return this.workLimiter.runOperation('imports', staff, () =>
+      this.historyImportsService.importHistory(staff, content, query),
+    );
   }
 }

@@ -14,7 +14,7 @@ import {
   insertMissingServices,
   listImportTargets,
 } from '../service-history/garage-history/imported-services.repository.js';
-import { parseHistory } from './history-parser.js';
+import { ImportExecutor } from './import-executor.service.js';
 import type { GarageImportQuery, ImportResult } from './imports.schemas.js';
 
 /** Idempotent: inserts missing entries, and leaves existing ones unchanged. */
@@ -23,6 +23,7 @@ export class HistoryImportsService {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly importExecutor: ImportExecutor,
   ) {}
 
   async importHistory(
@@ -35,11 +36,16 @@ export class HistoryImportsService {
     const [location] = await listLocationsById(this.database, [locationId]);
     const { timeZone } = requireFound(location, 'location', { locationId });
     const currency = await getGarageCurrency(this.database, garageId);
-    const { report, services } = await parseHistory(content, query, {
-      vehicles: await listImportTargets(this.database, garageId),
-      currency,
-      today: getCalendarDate(this.clock.getCurrentTime(), timeZone),
-    });
+    const { report, services } = await this.importExecutor.runTask(
+      'parseHistoryFile',
+      content,
+      query,
+      {
+        vehicles: await listImportTargets(this.database, garageId),
+        currency,
+        today: getCalendarDate(this.clock.getCurrentTime(), timeZone),
+      },
+    );
     const createdCount = query.dryRun
       ? await countMissingServices(this.database, services)
       : await this.database.runTransaction(staff, async (client) => {

@@ -20,7 +20,7 @@ interface HistoryContext {
 }
 
 export async function parseHistory(
-  content: Buffer,
+  content: Uint8Array,
   options: ImportOptions,
   { vehicles, currency, today }: HistoryContext,
 ): Promise<{ report: FileReport; services: NewImportedService[] }> {
@@ -76,6 +76,6 @@ export async function parseHistory(
       return { record: { ...service, vehicleId: vehicle.id } };
     },
   });
-  const services = await parser.parseAllRows();
+  const services = parser.parseRows();
   return { report: parser.createReport(), services };
 }

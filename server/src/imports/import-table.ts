@@ -1,3 +1,4 @@
+import { wrapInBuffer } from '../common/buffers.js';
 import { ApiError, FieldError } from '../common/errors/api-error.js';
 import { interpretNumber } from './cell-rules.js';
 import {
@@ -102,12 +103,12 @@ function listUndecidedAmounts(
 
 /** Reads `options.sheet`, or the best match. A pending field is an error unless `dryRun` is set. */
 export async function readTable(
-  content: Buffer,
+  content: Uint8Array,
   layout: TableLayout,
   options: ImportOptions,
 ): Promise<ImportTable> {
   const proposeColumns = createColumnMatcher(layout.headersByField);
-  const sheets = (await readSheets(content)).map((sheet) => ({
+  const sheets = (await readSheets(wrapInBuffer(content))).map((sheet) => ({
     ...sheet,
     ...splitAtHeaderRow(sheet.rows, (headers) => proposeColumns(headers).size),
   }));

@@ -3,6 +3,7 @@ import { Audience, CurrentStaff, CurrentUserId } from '../common/access/decorato
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsFile } from '../common/decorators.js';
 import { AcceptsFile, FileContent } from '../common/file-upload.js';
+import { WorkLimiter } from '../common/rate-limits/work-limiter.service.js';
 import { CustomerImportsService } from './customer-imports.service.js';
 import { MAX_FILE_MEGABYTES } from './import-limits.js';
 import { createTemplateFile } from './import-templates.js';
@@ -25,6 +26,7 @@ export class ImportsController {
   constructor(
     private readonly customerImportsService: CustomerImportsService,
     private readonly importsService: ImportsService,
+    private readonly workLimiter: WorkLimiter,
   ) {}
 
   @Get('imports/templates/:kind')
@@ -43,7 +45,9 @@ export class ImportsController {
     @FileContent() content: Buffer,
     @Query({ schema: garageImportQuerySchema }) query: GarageImportQuery,
   ): Promise<ImportResult> {
-    return this.customerImportsService.importCustomers(staff, content, query);
+    return this.workLimiter.runOperation('imports', staff, () =>
+      this.customerImportsService.importCustomers(staff, content, query),
+    );
   }
 
   @Post('imports/parts')
@@ -55,7 +59,9 @@ export class ImportsController {
     @FileContent() content: Buffer,
     @Query({ schema: partImportQuerySchema }) query: PartImportQuery,
   ): Promise<ImportResult> {
-    return this.importsService.importParts(staff, content, query);
+    return this.workLimiter.runOperation('imports', staff, () =>
+      this.importsService.importParts(staff, content, query),
+    );
   }
 
   @Post('me/vehicles/:id/imports')
@@ -68,6 +74,8 @@ export class ImportsController {
     @FileContent() content: Buffer,
     @Query({ schema: logImportQuerySchema }) query: LogImportQuery,
   ): Promise<ImportResult> {
-    return this.importsService.importLogEntries(userId, vehicleId, content, query);
+    return this.workLimiter.runOperation('imports', { userId }, () =>
+      this.importsService.importLogEntries(userId, vehicleId, content, query),
+    );
   }
 }

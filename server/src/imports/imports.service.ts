@@ -23,9 +23,8 @@ import {
   insertMissingLogEntries,
 } from '../service-history/log-entry-imports.repository.js';
 import { DEFAULT_CURRENCY } from '../service-history/log-entry-rules.js';
+import { ImportExecutor } from './import-executor.service.js';
 import type { ImportResult, LogImportQuery, PartImportQuery } from './imports.schemas.js';
-import { parseLogEntries } from './log-entry-parser.js';
-import { parseParts } from './part-parser.js';
 
 /** Idempotent: inserts missing records, and changes existing ones only on request. */
 @Injectable()
@@ -33,6 +32,7 @@ export class ImportsService {
   constructor(
     private readonly clock: Clock,
     private readonly database: Database,
+    private readonly importExecutor: ImportExecutor,
     private readonly dueCheckService: DueCheckService,
   ) {}
 
@@ -40,7 +40,13 @@ export class ImportsService {
     requireLocationInScope(staff, query.locationId);
     const locations = await listLocationsById(this.database, staff.locationIds);
     const currency = await getGarageCurrency(this.database, staff.garageId);
-    const { report, parts } = await parseParts(content, query, locations, currency);
+    const { report, parts } = await this.importExecutor.runTask(
+      'parsePartFile',
+      content,
+      query,
+      locations,
+      currency,
+    );
     const updates = query.shouldUpdateExisting ? parts : [];
     const counts = query.dryRun
       ? {
@@ -84,7 +90,8 @@ export class ImportsService {
     );
     const currency =
       (await findNewestCurrency(this.database, vehicleId)) ?? query.currency ?? DEFAULT_CURRENCY;
-    const { report, entries } = await parseLogEntries(
+    const { report, entries } = await this.importExecutor.runTask(
+      'parseLogFile',
       content,
       { ...query, currency },
       vehicle.odometerUnit,

@@ -9,7 +9,7 @@ import { type FileReport, RecordParser } from './record-parser.js';
 import { LOG_ENTRY_LAYOUT } from './table-layouts.js';
 
 export async function parseLogEntries(
-  content: Buffer,
+  content: Uint8Array,
   query: LogImportQuery & { currency: string },
   defaultUnit: OdometerUnit,
   now: Date,
@@ -56,6 +56,6 @@ export async function parseLogEntries(
       };
     },
   });
-  const entries = await parser.parseAllRows();
+  const entries = parser.parseRows();
   return { report: parser.createReport(), entries };
 }

@@ -39,7 +39,7 @@ function hasKnownLocation(table: ImportTable, idsByName: Map<string, string>): b
 }
 
 export async function parseParts(
-  content: Buffer,
+  content: Uint8Array,
   query: GarageImportQuery,
   locations: Location[],
   currency: string,
@@ -91,6 +91,6 @@ export async function parseParts(
       return { record: { locationId, ...part, sku } };
     },
   });
-  const parts = await parser.parseAllRows();
+  const parts = parser.parseRows();
   return { report: parser.createReport(), parts };
 }

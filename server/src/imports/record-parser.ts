@@ -1,4 +1,3 @@
-import { setImmediate } from 'node:timers/promises';
 import type { z } from 'zod';
 import { FieldError } from '../common/errors/api-error.js';
 import { CellReader } from './cell-reader.js';
@@ -14,10 +13,6 @@ import {
 import { type RowProblem, validateRow } from './row-validation.js';
 import type { SheetRow } from './spreadsheet-reader.js';
 import { describeTable, MAX_EXCERPT_LENGTH } from './table-description.js';
-
-export const BATCH_ROW_COUNT = 1000;
-/** The event loop runs after this many rows, so that other requests and queries proceed. */
-const YIELD_ROW_COUNT = 10;
 
 export type FileReport = Omit<
   ImportResult,
@@ -81,18 +76,7 @@ export class RecordParser<ParsedRecord, Values = unknown> {
     this.reader = new CellReader(table, options);
   }
 
-  async *parseBatches(): AsyncGenerator<ParsedRecord[]> {
-    const { rows } = this.table;
-    for (let index = 0; index < rows.length; index += BATCH_ROW_COUNT) {
-      yield await this.parseRows(rows.slice(index, index + BATCH_ROW_COUNT));
-    }
-  }
-
-  parseAllRows(): Promise<ParsedRecord[]> {
-    return this.parseRows(this.table.rows);
-  }
-
-  /** Covers the rows that have been parsed. The problems of rejected rows come first. */
+  /** Call it after `parseRows`. The problems of rejected rows come first. */
   createReport(): FileReport {
     const { rejectedRowCount } = this;
     const problems = [...this.rowProblems, ...this.cellProblems].slice(0, MAX_PROBLEM_COUNT);
@@ -105,9 +89,9 @@ export class RecordParser<ParsedRecord, Values = unknown> {
   }
 
   /** An unanswered question is an error unless `dryRun` is set. */
-  private async parseRows(rows: SheetRow[]): Promise<ParsedRecord[]> {
+  parseRows(): ParsedRecord[] {
     const records: ParsedRecord[] = [];
-    for (const [index, row] of rows.entries()) {
+    for (const row of this.table.rows) {
       const { record, problems } = this.parseRow(row);
       if (record) {
         records.push(record);
@@ -115,9 +99,6 @@ export class RecordParser<ParsedRecord, Values = unknown> {
         this.rejectedRowCount += 1;
       }
       this.addProblems(row, problems, !record);
-      if (index % YIELD_ROW_COUNT === 0) {
-        await setImmediate();
-      }
     }
     const [question] = this.listQuestions();
     if (question && !this.options.dryRun) {

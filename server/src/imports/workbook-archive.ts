@@ -1,13 +1,10 @@
 import { type Unzipped, unzipSync, zipSync } from 'fflate';
+import { wrapInBuffer } from '../common/buffers.js';
 import { enforceLimit, MAX_HEADING_ROW_COUNT, MAX_ROW_COUNT } from './import-limits.js';
 
 const MAX_UNZIPPED_BYTES = 100 * 1024 * 1024;
 const MAX_CELL_COUNT = 10_000_000;
 const ERROR_TYPE_ATTRIBUTE = ' t="e"';
-
-function wrapInBuffer(bytes: Uint8Array): Buffer {
-  return Buffer.from(bytes.buffer, bytes.byteOffset, bytes.length);
-}
 
 function unzipXmlEntries(content: Buffer): Unzipped {
   let byteCount = 0;

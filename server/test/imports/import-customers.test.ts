@@ -1,5 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
-import { BATCH_ROW_COUNT } from '../../src/imports/record-parser.js';
+import { BATCH_ROW_COUNT } from '../../src/imports/record-batches.js';
 import { createCustomer } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { importFile } from '../factories/imports.js';

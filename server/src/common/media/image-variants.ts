@@ -6,6 +6,9 @@ const MAX_PIXEL_COUNT = 50_000_000;
 const SUPPORTED_FORMATS = ['jpeg', 'png', 'webp'];
 const MAX_EDGE_PIXELS_BY_VARIANT: Record<MediaVariant, number> = { full: 2048, thumbnail: 512 };
 
+// No image is processed twice, and a cached operation retains the memory of its decoder.
+sharp.cache(false);
+
 function rejectInvalidImage(content: Buffer): never {
   throw new ApiError(
     'INVALID_IMAGE',
@@ -42,9 +45,7 @@ export async function createImageVariants(content: Buffer): Promise<Record<Media
       `file has ${width} x ${height} pixels; the limit is 50 megapixels`,
     );
   }
-  const [full, thumbnail] = await Promise.all([
-    encodeVariant(content, 'full'),
-    encodeVariant(content, 'thumbnail'),
-  ]);
-  return { full, thumbnail };
+  // The thumbnail derives from the full variant, so `content` is decoded only once.
+  const full = await encodeVariant(content, 'full');
+  return { full, thumbnail: await encodeVariant(full, 'thumbnail') };
 }

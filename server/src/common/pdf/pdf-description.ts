@@ -96,9 +96,9 @@ export interface PdfDescription {
   /** Selects Letter or A4 paper. */
   countryCode: string;
   issuer: PdfParty;
-  logo?: Buffer;
+  logo?: Uint8Array;
   /** JPEG files by media ID. */
-  photos?: Map<string, Buffer | undefined>;
+  photos?: Map<string, Uint8Array | undefined>;
   /** At most two. */
   parties?: (PdfParty & { label: string })[];
   summary?: PdfSummary;

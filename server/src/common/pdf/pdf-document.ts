@@ -1,26 +1,17 @@
 import { buffer } from 'node:stream/consumers';
-import { StreamableFile } from '@nestjs/common';
 import PDFDocument from 'pdfkit';
 import { type Block, getPageFrame, prepareText, writeBlock } from './pdf-blocks.js';
 import { compactList, type PdfDescription } from './pdf-description.js';
+import type { PdfFile } from './pdf-file.js';
 import { writeHeader } from './pdf-header.js';
 import { writeSection } from './pdf-sections.js';
 import { type Column, writeRow } from './pdf-text.js';
-
-export const PDF_MEDIA_TYPE = 'application/pdf';
 
 const LETTER_PAPER_COUNTRIES = new Set(['CA', 'CL', 'CO', 'MX', 'PH', 'US']);
 const MARGINS = { top: 40, right: 44, bottom: 54, left: 44 };
 const FOOTER_OFFSET = 40;
 const MAX_REPEATED_FOOTER_HEIGHT = 48;
 const FOOTER_COLUMNS: Column[] = [{ widthRatio: 0.8 }, { widthRatio: 0.2, align: 'right' }];
-
-export interface PdfFile {
-  /** Such as "Invoice INV-000001". It is in the metadata and in every page's footer. */
-  title: string;
-  fileName: string;
-  content: Buffer;
-}
 
 function extendBottomMargins(document: PDFKit.PDFDocument, height: number): void {
   function setMargin(): void {
@@ -62,7 +53,7 @@ export async function renderPdf(description: PdfDescription): Promise<PdfFile> {
   const footer = prepareText(document, getPageFrame(document), description.footer ?? '', 'caption');
   const repeatedFooter = footer.height <= MAX_REPEATED_FOOTER_HEIGHT ? footer : undefined;
   extendBottomMargins(document, repeatedFooter?.height ?? 0);
-  await writeHeader(document, description);
+  writeHeader(document, description);
   for (const section of compactList(description.sections)) {
     writeSection(document, section, description);
   }
@@ -72,11 +63,4 @@ export async function renderPdf(description: PdfDescription): Promise<PdfFile> {
   writeFooters(document, title, repeatedFooter);
   document.end();
   return { title, fileName: description.fileName, content: await buffer(document) };
-}
-
-export function createPdfResponse({ fileName, content }: PdfFile): StreamableFile {
-  return new StreamableFile(content, {
-    type: PDF_MEDIA_TYPE,
-    disposition: `inline; filename="${fileName}"`,
-  });
 }

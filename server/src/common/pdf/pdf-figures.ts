@@ -1,3 +1,4 @@
+import { wrapInBuffer } from '../buffers.js';
 import {
   alignBlocks,
   CELL_PADDING,
@@ -16,13 +17,13 @@ const PHOTO_HEIGHT = 90;
 const SIGNATURE_HEIGHT = 72;
 const SIGNATURE_RULE_WIDTH = 220;
 
-export function writePhotos(document: PDFKit.PDFDocument, photos: Buffer[]): void {
+export function writePhotos(document: PDFKit.PDFDocument, photos: Uint8Array[]): void {
   for (let start = 0; start < photos.length; start += PHOTO_COLUMN_COUNT) {
     const blocks = photos.slice(start, start + PHOTO_COLUMN_COUNT).map((photo, index) => {
       const { left, width } = getColumnFrame(getPageFrame(document), index, PHOTO_COLUMN_COUNT);
       function drawContent(): void {
         const { y, page } = document;
-        document.image(photo, page.margins.left + left, y, {
+        document.image(wrapInBuffer(photo), page.margins.left + left, y, {
           fit: [width - CELL_PADDING, PHOTO_HEIGHT],
         });
         document.y = y + PHOTO_HEIGHT;

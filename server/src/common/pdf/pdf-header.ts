@@ -1,4 +1,4 @@
-import sharp from 'sharp';
+import { wrapInBuffer } from '../buffers.js';
 import {
   alignBlocks,
   type Block,
@@ -42,12 +42,13 @@ function prepareParty(
   ]);
 }
 
-export async function prepareLogo(
+export function prepareLogo(
   document: PDFKit.PDFDocument,
-  logo: Buffer,
+  logoBytes: Uint8Array,
   align: Alignment = 'left',
-): Promise<Block & { width: number }> {
-  const size = await sharp(logo).metadata();
+): Block & { width: number } {
+  const logo = wrapInBuffer(logoBytes);
+  const size = document.openImage(logo);
   const scale = Math.min(MAX_LOGO_WIDTH / size.width, MAX_LOGO_HEIGHT / size.height);
   const width = size.width * scale;
   const height = size.height * scale;
@@ -60,12 +61,9 @@ export async function prepareLogo(
   return { width, height, drawContent };
 }
 
-async function prepareLetterhead(
-  document: PDFKit.PDFDocument,
-  description: PdfDescription,
-): Promise<Block> {
+function prepareLetterhead(document: PDFKit.PDFDocument, description: PdfDescription): Block {
   const pageFrame = getPageFrame(document);
-  const logo = description.logo && (await prepareLogo(document, description.logo));
+  const logo = description.logo && prepareLogo(document, description.logo);
   const titleFrame = { left: pageFrame.width - TITLE_WIDTH, width: TITLE_WIDTH };
   const issuerLeft = logo ? logo.width + LOGO_GAP : 0;
   const issuerFrame = { left: issuerLeft, width: titleFrame.left - issuerLeft };
@@ -115,14 +113,11 @@ function prepareSummary(
 }
 
 /** Writes the letterhead, then the parties beside the summary. */
-export async function writeHeader(
-  document: PDFKit.PDFDocument,
-  description: PdfDescription,
-): Promise<void> {
+export function writeHeader(document: PDFKit.PDFDocument, description: PdfDescription): void {
   const { parties = [], summary } = description;
   const partiesFrame = { left: 0, width: getPageFrame(document).width - SUMMARY_WIDTH };
   const summaryFrame = { left: parties.length > 0 ? partiesFrame.width : 0, width: SUMMARY_WIDTH };
-  writeBlock(document, await prepareLetterhead(document, description), 0);
+  writeBlock(document, prepareLetterhead(document, description), 0);
   writeBlock(
     document,
     alignBlocks(document, [

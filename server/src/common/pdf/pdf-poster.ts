@@ -10,7 +10,8 @@ import {
   writeBlock,
 } from './pdf-blocks.js';
 import { compactList, type PdfDescription } from './pdf-description.js';
-import { createDocument, type PdfFile } from './pdf-document.js';
+import { createDocument } from './pdf-document.js';
+import type { PdfFile } from './pdf-file.js';
 import { prepareLogo } from './pdf-header.js';
 import { drawRule } from './pdf-shapes.js';
 import type { TextStyle } from './pdf-text.js';
@@ -19,7 +20,7 @@ const QR_CODE_SIZE = 280;
 /** Scanners need a blank margin of four modules. */
 const QUIET_ZONE_SIZE = 32;
 
-interface PosterDescription extends Pick<
+export interface PosterDescription extends Pick<
   PdfDescription,
   'title' | 'fileName' | 'countryCode' | 'issuer' | 'logo'
 > {
@@ -52,7 +53,7 @@ export async function renderPosterPdf(poster: PosterDescription): Promise<PdfFil
   const centerText = (text: string, style: TextStyle): Block =>
     prepareText(document, pageFrame, text, style, 'center');
   const block = stackBlocks(document, [
-    logo && (await prepareLogo(document, logo, 'center')),
+    logo && prepareLogo(document, logo, 'center'),
     6,
     centerText(issuer.name, 'title'),
     10,

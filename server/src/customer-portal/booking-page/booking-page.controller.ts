@@ -2,7 +2,7 @@ import { Controller, Get, type StreamableFile } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsFile } from '../../common/decorators.js';
-import { createPdfResponse, PDF_MEDIA_TYPE } from '../../common/pdf/pdf-document.js';
+import { createPdfResponse, PDF_MEDIA_TYPE } from '../../common/pdf/pdf-file.js';
 import { type BookingPage, bookingPageSchema } from './booking-page.schemas.js';
 import { BookingPageService } from './booking-page.service.js';
 

@@ -3,8 +3,8 @@ import { requireLocationInScope, type Staff } from '../../common/access/session.
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { MediaService } from '../../common/media/media.service.js';
-import type { PdfFile } from '../../common/pdf/pdf-document.js';
-import { renderPosterPdf } from '../../common/pdf/pdf-poster.js';
+import type { PdfFile } from '../../common/pdf/pdf-file.js';
+import { PdfRenderer } from '../../common/pdf/pdf-renderer.service.js';
 import { formatNationalPhone } from '../../common/phone.js';
 import { BookingLinksService } from '../../garages/locations/booking-links.service.js';
 import { listGarageLocations } from '../directory/directory.repository.js';
@@ -15,6 +15,7 @@ export class BookingPageService {
   constructor(
     private readonly database: Database,
     private readonly mediaService: MediaService,
+    private readonly pdfRenderer: PdfRenderer,
     private readonly bookingLinksService: BookingLinksService,
   ) {}
 
@@ -31,7 +32,7 @@ export class BookingPageService {
       'location',
       { locationId },
     );
-    return renderPosterPdf({
+    return this.pdfRenderer.renderPoster(staff, {
       title: 'Book online',
       instruction: 'Scan to book a visit',
       caption: 'See prices and open times. No app or account needed.',

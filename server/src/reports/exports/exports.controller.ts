@@ -2,7 +2,7 @@ import { Controller, Get, Param, Query, type StreamableFile } from '@nestjs/comm
 import { Audience, CurrentStaff, CurrentUserId } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, ReturnsFile } from '../../common/decorators.js';
-import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-document.js';
+import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-file.js';
 import {
   type ExportKind,
   exportKindSchema,

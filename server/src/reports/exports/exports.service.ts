@@ -2,7 +2,8 @@ import { Injectable, type StreamableFile } from '@nestjs/common';
 import { selectLocationIds, type Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { createPdfResponse, renderPdf } from '../../common/pdf/pdf-document.js';
+import { createPdfResponse } from '../../common/pdf/pdf-file.js';
+import { PdfRenderer } from '../../common/pdf/pdf-renderer.service.js';
 import { findOwnVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import {
   countVehicleRecords,
@@ -29,7 +30,10 @@ function limitPdfRecords(records: ServiceRecordRow[]): ServiceRecordRow[] {
 
 @Injectable()
 export class ExportsService {
-  constructor(private readonly database: Database) {}
+  constructor(
+    private readonly database: Database,
+    private readonly pdfRenderer: PdfRenderer,
+  ) {}
 
   async exportRecords(staff: Staff, kind: ExportKind, query: ExportQuery): Promise<StreamableFile> {
     const locationIds = selectLocationIds(staff, query.locationId);
@@ -57,6 +61,7 @@ export class ExportsService {
     });
     const { recordCount } = await countVehicleRecords(this.database, vehicleId);
     const history = { vehicle, records: limitPdfRecords(records), recordCount };
-    return createPdfResponse(await renderPdf(describeHistory(history, query.countryCode)));
+    const description = describeHistory(history, query.countryCode);
+    return createPdfResponse(await this.pdfRenderer.renderDocument({ userId }, description));
   }
 }

@@ -3,7 +3,7 @@ import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
-import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-document.js';
+import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-file.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
 import { type LocationQuery, locationQuerySchema } from '../reports.schemas.js';
 import {
@@ -77,6 +77,7 @@ export class ReceivablesController {
     @Query({ schema: locationQuerySchema }) query: LocationQuery,
   ): Promise<StreamableFile> {
     return this.reportFilesService.createPdf(
+      staff,
       await this.receivablesService.getContent(staff, query),
     );
   }

@@ -1,7 +1,9 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
+import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { MediaService } from '../../common/media/media.service.js';
-import { createPdfResponse, renderPdf } from '../../common/pdf/pdf-document.js';
+import { createPdfResponse } from '../../common/pdf/pdf-file.js';
+import { PdfRenderer } from '../../common/pdf/pdf-renderer.service.js';
 import { createCsvResponse } from '../exports/export-csv.js';
 import type { ReportContent } from './report-content.js';
 import { generateReportCsv } from './report-csv.js';
@@ -18,9 +20,10 @@ export class ReportFilesService {
   constructor(
     private readonly database: Database,
     private readonly mediaService: MediaService,
+    private readonly pdfRenderer: PdfRenderer,
   ) {}
 
-  async createPdf(content: ReportContent): Promise<StreamableFile> {
+  async createPdf(staff: Staff, content: ReportContent): Promise<StreamableFile> {
     const { logoMediaId, ...issuer } = await getReportIssuer(
       this.database,
       content.scope.locationIds,
@@ -28,7 +31,9 @@ export class ReportFilesService {
     const logo = await this.mediaService.findThumbnail(logoMediaId);
     const description = await describeReport(content, issuer);
     const fileName = createFileName(content, 'pdf');
-    return createPdfResponse(await renderPdf({ ...description, logo, fileName }));
+    return createPdfResponse(
+      await this.pdfRenderer.renderDocument(staff, { ...description, logo, fileName }),
+    );
   }
 
   createCsv(content: ReportContent): StreamableFile {

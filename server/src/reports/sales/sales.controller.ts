@@ -3,7 +3,7 @@ import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
-import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-document.js';
+import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-file.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
 import {
   type PeriodQuery,
@@ -77,6 +77,9 @@ export class SalesController {
     @CurrentStaff() staff: Staff,
     @Query({ schema: periodQuerySchema }) query: PeriodQuery,
   ): Promise<StreamableFile> {
-    return this.reportFilesService.createPdf(await this.salesService.getContent(staff, query));
+    return this.reportFilesService.createPdf(
+      staff,
+      await this.salesService.getContent(staff, query),
+    );
   }
 }
