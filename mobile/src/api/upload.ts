@@ -12,6 +12,8 @@ interface Upload {
   sendFile: (request: UploadRequest) => Promise<UploadResponse>;
   /** The code for status 413. */
   sizeErrorCode: ErrorCode;
+  /** The timeout from the last byte sent to the response. Defaults to `STALL_TIMEOUT_MS`. */
+  responseTimeoutMs?: number;
 }
 
 export interface UploadContext {
@@ -22,13 +24,13 @@ export interface UploadContext {
 }
 
 async function sendWithTimeout(
-  { path, sendFile }: Upload,
+  { path, sendFile, responseTimeoutMs = STALL_TIMEOUT_MS }: Upload,
   { services, session, reportProgress }: UploadContext,
 ): Promise<UploadResponse> {
   const controller = new AbortController();
-  const startTimer = (): ReturnType<typeof setTimeout> =>
-    setTimeout(() => controller.abort(), STALL_TIMEOUT_MS);
-  let timer = startTimer();
+  const startTimer = (timeoutMs: number): ReturnType<typeof setTimeout> =>
+    setTimeout(() => controller.abort(), timeoutMs);
+  let timer = startTimer(STALL_TIMEOUT_MS);
   try {
     return await sendFile({
       url: `${services.apiUrl}${path}`,
@@ -36,7 +38,7 @@ async function sendWithTimeout(
       signal: controller.signal,
       onProgress(progress) {
         clearTimeout(timer);
-        timer = startTimer();
+        timer = startTimer(progress < 1 ? STALL_TIMEOUT_MS : responseTimeoutMs);
         reportProgress(progress);
       },
     });

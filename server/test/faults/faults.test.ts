@@ -4,11 +4,14 @@ import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
 import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
+import { importFile, requestImport } from '../factories/imports.js';
 import { buildJobInput, createJob, getTrackingToken, requestStageMove } from '../factories/jobs.js';
+import { uploadMedia } from '../factories/media.js';
 import { buildSignUpInput, PASSWORD, signUpUser } from '../factories/users.js';
 import { createApiClient, readBody } from '../support/api-client.js';
 import { interruptRequest } from '../support/concurrent-requests.js';
 import { openSocket, subscribeToChanges } from '../support/live-client.js';
+import { readPdfText } from '../support/pdf-text.js';
 import { drainTaskQueue } from '../support/test-server.js';
 import {
   countTasks,
@@ -234,6 +237,34 @@ describe('a faulty SMS gateway', () => {
       expect(fixture.log).not.toContain(secret);
     }
     expect(fixture.log).not.toMatch(new RegExp(`\\b${code}\\b|Failing row`));
+  });
+});
+
+describe('the worker threads of a production process', () => {
+  const fixture = useServerProcesses();
+
+  it('parse an import', async () => {
+    const result = await importFile(fixture.admin, 'customers', 'Name,Phone\nMei,6475550121');
+
+    expect(result.createdCount).toBe(1);
+  });
+
+  it("return a parser's error with its code and fields", async () => {
+    const { body } = await requestImport(fixture.admin, 'customers', 'Phone\n1').expect(400);
+
+    expect(body).toMatchObject({
+      code: 'MISSING_COLUMNS',
+      fieldErrors: { name: 'Expected a column' },
+    });
+  });
+
+  it('render a PDF with a logo', async () => {
+    const { admin } = fixture;
+    const { id: logoMediaId } = await uploadMedia(admin);
+    await readBody(admin.patch(`/garages/${admin.garage.id}`).send({ logoMediaId }));
+    const job = await createJob(admin);
+
+    expect(await readPdfText(admin.get(`/jobs/${job.id}/job-sheet/pdf`))).toContain(job.complaint);
   });
 });
 

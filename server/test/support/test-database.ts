@@ -16,7 +16,7 @@ const TORONTO = {
 };
 
 /** Creates a database whose commits do not wait for fsync. */
-export async function createTestDatabase(databaseName, templateName?) {
+export async function createTestDatabase(databaseName: string, templateName?: string) {
   await createDatabase(databaseName, templateName);
   const database = connectDatabase(createDatabaseUrl('postgres'));
   await database.executeStatement(`ALTER DATABASE "${databaseName}" SET synchronous_commit = off`);
@@ -24,7 +24,7 @@ export async function createTestDatabase(databaseName, templateName?) {
 }
 
 /** Like `migrateDatabase`, with one town instead of the 244,000 bundled localities. */
-export async function migrateTestDatabase(databaseUrl) {
+export async function migrateTestDatabase(databaseUrl: string) {
   await migrateSchema(databaseUrl);
   const database = connectDatabase(databaseUrl);
   await loadTimeZones(database);

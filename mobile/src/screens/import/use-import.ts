@@ -9,6 +9,8 @@ import { useAppRuntime } from '@/context/app-runtime';
 import type { PickedDocument } from '@/platform/app-services';
 
 const MAX_FILE_BYTES = 10 * 1024 * 1024;
+/** Covers parsing and storing the file. Equals the read timeout of nginx and of the native upload. */
+const RESPONSE_TIMEOUT_MS = 60_000;
 
 export interface ImportTarget {
   kind: ImportKind;
@@ -63,6 +65,7 @@ async function uploadImportFile(
       path: `${path}?${createQuerySerializer()(parameters)}`,
       sendFile: (request) => context.services.documentGateway.uploadDocument(file.uri, request),
       sizeErrorCode: 'IMPORT_TOO_LARGE',
+      responseTimeoutMs: RESPONSE_TIMEOUT_MS,
     },
     context,
   );

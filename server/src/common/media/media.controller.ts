@@ -1,6 +1,7 @@
 import { Controller, Get, Param, Post, Query, Res, type StreamableFile } from '@nestjs/common';
 import type { Response } from 'express';
-import { Audience, CurrentUserId } from '../access/decorators.js';
+import { Audience, CurrentSession } from '../access/decorators.js';
+import type { Session } from '../access/session.js';
 import { IdParam, ReturnsCreated, ReturnsFile } from '../decorators.js';
 import { AcceptsFile, FileContent } from '../file-upload.js';
 import { createImageResponse, IMAGE_MEDIA_TYPE } from './image-response.js';
@@ -24,8 +25,11 @@ export class MediaController {
   @Audience('user')
   @AcceptsFile(MAX_FILE_MEGABYTES, 'IMAGE_TOO_LARGE')
   @ReturnsCreated(mediaSchema)
-  uploadMedia(@CurrentUserId() userId: string, @FileContent() content: Buffer): Promise<Media> {
-    return this.mediaService.uploadImage(userId, content);
+  uploadMedia(
+    @CurrentSession() { userId, staff }: Session,
+    @FileContent() content: Buffer,
+  ): Promise<Media> {
+    return this.mediaService.uploadImage(userId, content, staff?.garageId);
   }
 
   @Get(':id/:variant')

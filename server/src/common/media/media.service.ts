@@ -7,6 +7,7 @@ import { Clock } from '../clock.js';
 import type { DatabaseClient } from '../database/database-client.js';
 import { Database } from '../database/database.js';
 import { requireFound } from '../errors/api-error.js';
+import { WorkLimiter } from '../rate-limits/work-limiter.service.js';
 import { TaskRunner } from '../tasks/task-runner.service.js';
 import { createImageVariants } from './image-variants.js';
 import { getMediaResource, MediaSigner } from './media-signer.service.js';
@@ -44,6 +45,7 @@ export class MediaService implements OnModuleInit {
     private readonly mediaSigner: MediaSigner,
     private readonly mediaStorage: MediaStorage,
     private readonly taskRunner: TaskRunner,
+    private readonly workLimiter: WorkLimiter,
   ) {}
 
   onModuleInit(): void {
@@ -52,8 +54,12 @@ export class MediaService implements OnModuleInit {
     );
   }
 
-  async uploadImage(uploaderUserId: string, content: Buffer): Promise<Media> {
-    const contentByVariant = await createImageVariants(content);
+  async uploadImage(uploaderUserId: string, content: Buffer, garageId?: string): Promise<Media> {
+    const contentByVariant = await this.workLimiter.runOperation(
+      'images',
+      { userId: uploaderUserId, garageId },
+      () => createImageVariants(content),
+    );
     const contentHash = createHash('sha256').update(content).digest('base64url');
     const newMedia = { id: randomUUID(), uploaderUserId, contentHash };
     try {
