@@ -12,7 +12,7 @@ export class ImportExecutor extends ThreadExecutor<typeof ImportTasks> {
       minThreadCount: 0,
       maxThreadCount: WORK_SLOT_COUNT,
       maxHeapMegabytes: 384,
-      timeoutMs: 30_000,
+      timeoutMs: 50_000,
       limitErrorCode: 'IMPORT_TOO_LARGE',
     });
   }

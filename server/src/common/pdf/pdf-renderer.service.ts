@@ -22,7 +22,7 @@ export class PdfRenderer implements OnApplicationShutdown {
       minThreadCount: 1,
       maxThreadCount: WORK_SLOT_COUNT,
       maxHeapMegabytes: 256,
-      timeoutMs: 30_000,
+      timeoutMs: 50_000,
       limitErrorCode: 'PDF_TOO_LARGE',
     });
   }

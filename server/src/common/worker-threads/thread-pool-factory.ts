@@ -1,7 +1,5 @@
 import { Piscina } from 'piscina';
 
-/** The operating system prefers the event loop and PostgreSQL to a thread with this increment. */
-const NICE_INCREMENT = 10;
 const IDLE_TIMEOUT_MS = 60_000;
 const MAX_YOUNG_GENERATION_MEGABYTES = 16;
 
@@ -31,7 +29,6 @@ export const piscinaPoolFactory: ThreadPoolFactory = {
       minThreads: options.minThreadCount,
       maxThreads: options.maxThreadCount,
       idleTimeout: IDLE_TIMEOUT_MS,
-      niceIncrement: NICE_INCREMENT,
       // An idle thread keeps its event loop running, so that it can collect garbage.
       atomics: 'disabled',
       resourceLimits: {
