@@ -21,7 +21,8 @@ export class PdfRenderer implements OnApplicationShutdown {
       moduleUrl: import.meta.resolve('./pdf.worker.js'),
       minThreadCount: 1,
       maxThreadCount: WORK_SLOT_COUNT,
-      maxHeapMegabytes: 256,
+      // pdfkit caches each word's layout: 200 lines of 1,000 Arabic letters exceed 256 MB.
+      maxHeapMegabytes: 512,
       timeoutMs: 50_000,
       limitErrorCode: 'PDF_TOO_LARGE',
     });
