@@ -1,4 +1,5 @@
 import { writeFile } from 'node:fs/promises';
+import { basename } from 'node:path';
 import { NestFactory } from '@nestjs/core';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import { AppModule } from '../src/app.module.js';
@@ -19,5 +20,25 @@ document.components = {
     LiveResource: { type: 'string', enum: [...LIVE_RESOURCES] },
   },
 };
+
+/** Documents that `ValidationPipe` rejects unknown fields, in every object schema below `node`. */
+function forbidUnknownFields(node: unknown): void {
+  if (typeof node !== 'object' || node === null) {
+    return;
+  }
+  if ('$ref' in node && typeof node.$ref === 'string') {
+    forbidUnknownFields(document.components?.schemas?.[basename(node.$ref)]);
+  }
+  if ('properties' in node) {
+    Object.assign(node, { additionalProperties: false });
+  }
+  Object.values(node).forEach(forbidUnknownFields);
+}
+
+for (const pathItem of Object.values(document.paths)) {
+  for (const method of ['post', 'put', 'patch', 'delete'] as const) {
+    forbidUnknownFields(pathItem[method]?.requestBody);
+  }
+}
 
 await writeFile('openapi.json', `${JSON.stringify(document, null, 2)}\n`);

@@ -12,6 +12,7 @@ import { ValidationPipe } from './common/errors/validation.pipe.js';
 import { HealthService } from './common/health/health.service.js';
 import { createNestLogger, createRequestLogger, REQUEST_ID_HEADER } from './common/logging.js';
 import { Metrics } from './common/metrics/metrics.service.js';
+import { UnreadBodyInterceptor } from './common/request-body/unread-body.interceptor.js';
 import { isFormCallback } from './workflows/sms-callbacks/sms-callbacks.controller.js';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -46,6 +47,7 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
   app.use(createAppVersionCheck(config.minAppVersion));
   app.useBodyParser('json', { limit: '256kb' });
   app.useBodyParser('urlencoded', { type: isFormCallback });
+  app.useGlobalInterceptors(new UnreadBodyInterceptor(app.get(Reflector)));
   app.useGlobalPipes(new ValidationPipe());
   app.useGlobalInterceptors(new StandardSchemaSerializerInterceptor(app.get(Reflector)));
   app.useGlobalFilters(new ErrorFilter());

@@ -1,8 +1,9 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import { type Job, jobSchema } from '../jobs/jobs.schemas.js';
 import { InvoiceIssuer } from './invoice-issuer.service.js';
 import {
@@ -30,7 +31,7 @@ export class InvoicingController {
   createInvoice(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: invoiceInputSchema.default({}) }) input: InvoiceInput,
+    @JsonBody(invoiceInputSchema.default({})) input: InvoiceInput,
   ): Promise<Invoice> {
     return this.invoiceIssuer.createInvoice(staff, jobId, input);
   }
@@ -42,7 +43,7 @@ export class InvoicingController {
   recordDeposit(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+    @JsonBody(paymentInputSchema) input: PaymentInput,
   ): Promise<Job> {
     return this.paymentRecorder.recordDeposit(staff, jobId, input);
   }
@@ -54,7 +55,7 @@ export class InvoicingController {
   recordPayment(
     @CurrentStaff() staff: Staff,
     @IdParam() invoiceId: string,
-    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+    @JsonBody(paymentInputSchema) input: PaymentInput,
   ): Promise<Invoice> {
     return this.paymentRecorder.recordPayment(staff, invoiceId, input);
   }
@@ -66,7 +67,7 @@ export class InvoicingController {
   recordRefund(
     @CurrentStaff() staff: Staff,
     @IdParam() invoiceId: string,
-    @Body({ schema: paymentInputSchema }) input: PaymentInput,
+    @JsonBody(paymentInputSchema) input: PaymentInput,
   ): Promise<Invoice> {
     return this.paymentRecorder.recordRefund(staff, invoiceId, input);
   }
@@ -78,7 +79,7 @@ export class InvoicingController {
   voidInvoice(
     @CurrentStaff() staff: Staff,
     @IdParam() invoiceId: string,
-    @Body({ schema: voidInputSchema }) input: VoidInput,
+    @JsonBody(voidInputSchema) input: VoidInput,
   ): Promise<Invoice> {
     return this.invoiceIssuer.voidInvoice(staff, invoiceId, input);
   }

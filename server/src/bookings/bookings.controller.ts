@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import {
   type Booking,
   type BookingDetail,
@@ -40,7 +41,7 @@ export class BookingsController {
   @ReturnsCreated(bookingSchema)
   createBooking(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: bookingInputSchema }) input: BookingInput,
+    @JsonBody(bookingInputSchema) input: BookingInput,
   ): Promise<Booking> {
     return this.bookingsService.createBooking(staff, input);
   }
@@ -58,7 +59,7 @@ export class BookingsController {
   rescheduleBooking(
     @CurrentStaff() staff: Staff,
     @IdParam() bookingId: string,
-    @Body({ schema: bookingUpdateSchema }) update: BookingUpdate,
+    @JsonBody(bookingUpdateSchema) update: BookingUpdate,
   ): Promise<Booking> {
     return this.bookingsService.rescheduleBooking(staff, bookingId, update);
   }
@@ -69,7 +70,7 @@ export class BookingsController {
   changeBookingStatus(
     @CurrentStaff() staff: Staff,
     @IdParam() bookingId: string,
-    @Body({ schema: statusInputSchema }) input: StatusInput,
+    @JsonBody(statusInputSchema) input: StatusInput,
   ): Promise<Booking> {
     return this.bookingsService.changeStatus(staff, bookingId, input.status, input);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import type { UserActor } from '../common/access/actor.js';
 import { Audience, CurrentActor, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import {
   type OwnBooking,
   type OwnBookingInput,
@@ -38,7 +39,7 @@ export class OwnBookingsController {
   @ReturnsCreated(ownBookingSchema)
   requestBooking(
     @CurrentActor() actor: UserActor,
-    @Body({ schema: ownBookingInputSchema }) input: OwnBookingInput,
+    @JsonBody(ownBookingInputSchema) input: OwnBookingInput,
   ): Promise<OwnBooking> {
     return this.ownBookingsService.requestBooking(actor, input);
   }
@@ -59,7 +60,7 @@ export class OwnBookingsController {
   rescheduleOwnBooking(
     @CurrentUserId() userId: string,
     @IdParam() bookingId: string,
-    @Body({ schema: ownBookingUpdateSchema }) update: OwnBookingUpdate,
+    @JsonBody(ownBookingUpdateSchema) update: OwnBookingUpdate,
   ): Promise<OwnBooking> {
     return this.ownBookingsService.rescheduleBooking(userId, bookingId, update);
   }
@@ -70,7 +71,7 @@ export class OwnBookingsController {
   changeOwnBookingStatus(
     @CurrentUserId() userId: string,
     @IdParam() bookingId: string,
-    @Body({ schema: ownStatusInputSchema }) input: StatusInput,
+    @JsonBody(ownStatusInputSchema) input: StatusInput,
   ): Promise<OwnBooking> {
     return this.ownBookingsService.changeStatus(userId, bookingId, input.status);
   }

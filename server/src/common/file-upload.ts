@@ -17,7 +17,7 @@ import type { ErrorCode } from './errors/error-codes.js';
 export function AcceptsFile(maxMegabytes: number, limitErrorCode: ErrorCode): MethodDecorator {
   @Injectable()
   class UploadInterceptor extends FileInterceptor('file', {
-    limits: { fileSize: maxMegabytes * 1024 * 1024, files: 1, fields: 10 },
+    limits: { fileSize: maxMegabytes * 1024 * 1024, files: 1, fields: 0 },
   }) {
     override async intercept(
       context: ExecutionContext,
@@ -30,7 +30,7 @@ export function AcceptsFile(maxMegabytes: number, limitErrorCode: ErrorCode): Me
           ? new ApiError(limitErrorCode, `file exceeds the limit of ${maxMegabytes} MB`)
           : new ApiError(
               'VALIDATION_FAILED',
-              'Expected a complete multipart body with one file in the field "file"',
+              'Expected a complete multipart body with one file in the field "file", and no other field',
             );
       }
     }

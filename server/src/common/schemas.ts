@@ -34,6 +34,7 @@ export const phoneInputSchema = createTextSchema(40).min(1);
 export const instantInputSchema = z.iso
   .datetime({ offset: true })
   .regex(/^2\d{3}-/, 'Expected a year from 2000 to 2999')
+  .refine((instant) => !/\.\d{10}/.test(instant), 'Expected at most 9 fractional digits')
   // PostgreSQL rejects a larger offset.
   .refine(
     (instant) => !/[+-](1[6-9]|2\d):\d\d$/.test(instant),

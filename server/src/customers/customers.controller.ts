@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import {
   type Customer,
   type CustomerInput,
@@ -36,7 +37,7 @@ export class CustomersController {
   @ReturnsCreated(customerSchema)
   createCustomer(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: customerInputSchema }) input: CustomerInput,
+    @JsonBody(customerInputSchema) input: CustomerInput,
   ): Promise<Customer> {
     return this.customersService.createCustomer(staff, input);
   }

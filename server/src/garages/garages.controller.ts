@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Controller, Get, Patch } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns } from '../common/decorators.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import {
   type Garage,
   garageSchema,
@@ -27,7 +28,7 @@ export class GaragesController {
   updateGarage(
     @CurrentStaff() staff: Staff,
     @IdParam() garageId: string,
-    @Body({ schema: garageUpdateSchema }) update: GarageUpdate,
+    @JsonBody(garageUpdateSchema) update: GarageUpdate,
   ): Promise<Garage> {
     return this.garagesService.updateGarage(staff, garageId, update);
   }

@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentSession } from '../common/access/decorators.js';
 import type { Session } from '../common/access/session.js';
 import { Returns, ReturnsNoContent } from '../common/decorators.js';
 import { createPageSchema, type Page } from '../common/pagination.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import { InboxService } from './inbox.service.js';
 import {
   type Notification,
@@ -41,7 +42,7 @@ export class InboxController {
   @ReturnsNoContent()
   markNotificationsRead(
     @CurrentSession() session: Session,
-    @Body({ schema: readReceiptSchema }) receipt: ReadReceipt,
+    @JsonBody(readReceiptSchema) receipt: ReadReceipt,
   ): Promise<void> {
     return this.inboxService.markNotificationsRead(session.userId, receipt.refId);
   }

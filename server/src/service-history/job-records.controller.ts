@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Controller, Get, Patch } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../common/access/decorators.js';
 import type { Staff } from '../common/access/session.js';
 import { IdParam, Returns } from '../common/decorators.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import {
   type ServicePlan,
   servicePlanSchema,
@@ -27,7 +28,7 @@ export class JobRecordsController {
   updateServicePlan(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: servicePlanUpdateSchema }) update: ServicePlanUpdate,
+    @JsonBody(servicePlanUpdateSchema) update: ServicePlanUpdate,
   ): Promise<ServicePlan> {
     return this.jobRecordsService.updateServicePlan(staff, jobId, update);
   }

@@ -1,8 +1,9 @@
-import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
+import { Controller, Delete, Patch, Post } from '@nestjs/common';
 import type { UserActor } from '../common/access/actor.js';
 import { Audience, CurrentActor, CurrentUserId } from '../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../common/decorators.js';
 import { Idempotent } from '../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../common/request-body/json-body.decorator.js';
 import {
   type ServiceRecord,
   type ServiceRecordInput,
@@ -24,7 +25,7 @@ export class ServiceRecordsController {
   createLogEntry(
     @CurrentActor() actor: UserActor,
     @IdParam() vehicleId: string,
-    @Body({ schema: serviceRecordInputSchema }) input: ServiceRecordInput,
+    @JsonBody(serviceRecordInputSchema) input: ServiceRecordInput,
   ): Promise<ServiceRecord> {
     return this.serviceRecordsService.createLogEntry(actor, vehicleId, input);
   }
@@ -35,7 +36,7 @@ export class ServiceRecordsController {
   updateLogEntry(
     @CurrentUserId() userId: string,
     @IdParam() recordId: string,
-    @Body({ schema: serviceRecordUpdateSchema }) update: ServiceRecordUpdate,
+    @JsonBody(serviceRecordUpdateSchema) update: ServiceRecordUpdate,
   ): Promise<ServiceRecord> {
     return this.serviceRecordsService.updateLogEntry(userId, recordId, update);
   }

@@ -40,7 +40,15 @@ function listInvalidRequests(operation, request) {
       [part]: value,
     })),
   );
-  return [...queryVariants, ...otherVariants].map((variant) => ({ ...request, ...variant }));
+  const acceptsJson =
+    operation.method !== 'get' && !operation.requestBody?.content['multipart/form-data'];
+  const unknownFieldVariants = acceptsJson
+    ? [{ fieldName: 'unknownField', body: { ...request.body, unknownField: 1 } }]
+    : [];
+  return [...queryVariants, ...otherVariants, ...unknownFieldVariants].map((variant) => ({
+    ...request,
+    ...variant,
+  }));
 }
 
 function hasJsonOrUrlInput({ parameters, requestBody }) {

@@ -14,6 +14,7 @@ const VALUES_BY_FORMAT = {
     '2027-02-30T00:00:00Z',
     '0000-01-01T00:00:00Z',
     '2020-01-01T00:00:00+23:59',
+    `2999-01-01T00:00:00.${'1'.repeat(300)}Z`,
     '9999-12-31T23:59:59-12:00',
   ],
 };
@@ -76,6 +77,7 @@ function listBoundaryValues(schema) {
     VALUES_BY_FORMAT[schema.format] ?? [
       '',
       'a\0b',
+      'constructor',
       `%_\\'"\ud800`,
       'x'.repeat(maxLength),
       'x'.repeat(maxLength + 1),

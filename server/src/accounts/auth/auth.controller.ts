@@ -1,7 +1,8 @@
-import { Body, Controller, Ip, Post, Put } from '@nestjs/common';
+import { Controller, Ip, Post, Put } from '@nestjs/common';
 import { Audience, CurrentSession } from '../../common/access/decorators.js';
 import type { Session } from '../../common/access/session.js';
 import { Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type AuthResult,
   authResultSchema,
@@ -22,7 +23,7 @@ export class AuthController {
   @Audience('public')
   @ReturnsCreated(authResultSchema)
   signUp(
-    @Body({ schema: signUpInputSchema }) input: SignUpInput,
+    @JsonBody(signUpInputSchema) input: SignUpInput,
     @Ip() clientAddress: string,
   ): Promise<AuthResult> {
     return this.authService.signUp(input, clientAddress);
@@ -32,7 +33,7 @@ export class AuthController {
   @Audience('public')
   @Returns(authResultSchema)
   signIn(
-    @Body({ schema: signInInputSchema }) input: SignInInput,
+    @JsonBody(signInInputSchema) input: SignInInput,
     @Ip() clientAddress: string,
   ): Promise<AuthResult> {
     return this.authService.signIn(input, clientAddress);
@@ -50,7 +51,7 @@ export class AuthController {
   @ReturnsNoContent()
   registerPushToken(
     @CurrentSession() session: Session,
-    @Body({ schema: pushTokenInputSchema }) input: PushTokenInput,
+    @JsonBody(pushTokenInputSchema) input: PushTokenInput,
   ): Promise<void> {
     return this.authService.registerPushToken(session, input);
   }

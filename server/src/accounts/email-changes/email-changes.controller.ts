@@ -1,6 +1,7 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import { Audience, CurrentUserId } from '../../common/access/decorators.js';
 import { Returns, ReturnsNoContent } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type User, userSchema } from '../users/users.schemas.js';
 import {
   type EmailCodeInput,
@@ -19,7 +20,7 @@ export class EmailChangesController {
   @ReturnsNoContent()
   requestEmailCode(
     @CurrentUserId() userId: string,
-    @Body({ schema: emailCodeInputSchema }) input: EmailCodeInput,
+    @JsonBody(emailCodeInputSchema) input: EmailCodeInput,
   ): Promise<void> {
     return this.emailChangesService.requestEmailCode(userId, input);
   }
@@ -29,7 +30,7 @@ export class EmailChangesController {
   @Returns(userSchema)
   confirmEmail(
     @CurrentUserId() userId: string,
-    @Body({ schema: emailConfirmationSchema }) input: EmailConfirmation,
+    @JsonBody(emailConfirmationSchema) input: EmailConfirmation,
   ): Promise<User> {
     return this.emailChangesService.confirmEmail(userId, input.code);
   }

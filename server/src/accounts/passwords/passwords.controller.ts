@@ -1,7 +1,8 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import { Audience, CurrentSession } from '../../common/access/decorators.js';
 import type { Session } from '../../common/access/session.js';
 import { Returns, ReturnsNoContent } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type AuthResult, authResultSchema } from '../auth/auth.schemas.js';
 import {
   type PasswordChangeInput,
@@ -20,7 +21,7 @@ export class PasswordsController {
   @Post('auth/password-reset/code')
   @Audience('public')
   @ReturnsNoContent()
-  requestResetCode(@Body({ schema: resetCodeInputSchema }) input: ResetCodeInput): Promise<void> {
+  requestResetCode(@JsonBody(resetCodeInputSchema) input: ResetCodeInput): Promise<void> {
     return this.passwordsService.requestResetCode(input.email);
   }
 
@@ -28,7 +29,7 @@ export class PasswordsController {
   @Audience('public')
   @Returns(authResultSchema)
   resetPassword(
-    @Body({ schema: passwordResetInputSchema }) input: PasswordResetInput,
+    @JsonBody(passwordResetInputSchema) input: PasswordResetInput,
   ): Promise<AuthResult> {
     return this.passwordsService.resetPassword(input);
   }
@@ -38,7 +39,7 @@ export class PasswordsController {
   @ReturnsNoContent()
   changePassword(
     @CurrentSession() session: Session,
-    @Body({ schema: passwordChangeInputSchema }) input: PasswordChangeInput,
+    @JsonBody(passwordChangeInputSchema) input: PasswordChangeInput,
   ): Promise<void> {
     return this.passwordsService.changePassword(session, input);
   }

@@ -1,6 +1,7 @@
-import { Body, Controller, Get, Patch } from '@nestjs/common';
+import { Controller, Get, Patch } from '@nestjs/common';
 import { Audience, CurrentUserId } from '../../common/access/decorators.js';
 import { Returns } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type ProfileUpdate, profileUpdateSchema, type User, userSchema } from './users.schemas.js';
 import { UsersService } from './users.service.js';
 
@@ -20,7 +21,7 @@ export class UsersController {
   @Returns(userSchema)
   updateProfile(
     @CurrentUserId() userId: string,
-    @Body({ schema: profileUpdateSchema }) update: ProfileUpdate,
+    @JsonBody(profileUpdateSchema) update: ProfileUpdate,
   ): Promise<User> {
     return this.usersService.updateProfile(userId, update);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type PaymentCorrectionInput,
   paymentCorrectionInputSchema,
@@ -61,7 +62,7 @@ export class CustomerAccountsController {
   previewPayment(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: allocationInputSchema }) input: AllocationInput,
+    @JsonBody(allocationInputSchema) input: AllocationInput,
   ): Promise<PaymentPreview> {
     return this.customerAccountsService.previewPayment(staff, customerId, input);
   }
@@ -73,7 +74,7 @@ export class CustomerAccountsController {
   receivePayment(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: customerPaymentInputSchema }) input: CustomerPaymentInput,
+    @JsonBody(customerPaymentInputSchema) input: CustomerPaymentInput,
   ): Promise<CustomerPayment> {
     return this.customerAccountsService.receivePayment(staff, customerId, input);
   }
@@ -85,7 +86,7 @@ export class CustomerAccountsController {
   applyCredit(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: allocationInputSchema }) input: AllocationInput,
+    @JsonBody(allocationInputSchema) input: AllocationInput,
   ): Promise<CustomerAccount> {
     return this.customerAccountsService.applyCredit(staff, customerId, input);
   }
@@ -97,7 +98,7 @@ export class CustomerAccountsController {
   refundCredit(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: customerRefundInputSchema }) input: CustomerRefundInput,
+    @JsonBody(customerRefundInputSchema) input: CustomerRefundInput,
   ): Promise<CustomerAccount> {
     return this.customerAccountsService.refundCredit(staff, customerId, input);
   }
@@ -109,7 +110,7 @@ export class CustomerAccountsController {
   correctPayment(
     @CurrentStaff() staff: Staff,
     @IdParam() paymentId: string,
-    @Body({ schema: paymentCorrectionInputSchema }) input: PaymentCorrectionInput,
+    @JsonBody(paymentCorrectionInputSchema) input: PaymentCorrectionInput,
   ): Promise<CustomerPayment> {
     return this.paymentCorrectionsService.correctPayment(staff, paymentId, input);
   }

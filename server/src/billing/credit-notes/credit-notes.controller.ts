@@ -1,8 +1,9 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Invoice, invoiceSchema } from '../invoices.schemas.js';
 import {
   type CreditNoteInput,
@@ -25,7 +26,7 @@ export class CreditNotesController {
   createCreditNote(
     @CurrentStaff() staff: Staff,
     @IdParam() invoiceId: string,
-    @Body({ schema: creditNoteInputSchema }) input: CreditNoteInput,
+    @JsonBody(creditNoteInputSchema) input: CreditNoteInput,
   ): Promise<Invoice> {
     return this.creditNotesService.createCreditNote(staff, invoiceId, input);
   }
@@ -36,7 +37,7 @@ export class CreditNotesController {
   previewCreditNote(
     @CurrentStaff() staff: Staff,
     @IdParam() invoiceId: string,
-    @Body({ schema: creditSelectionSchema }) selection: CreditSelection,
+    @JsonBody(creditSelectionSchema) selection: CreditSelection,
   ): Promise<CreditPreview> {
     return this.creditNotesService.previewCreditNote(staff, invoiceId, selection);
   }

@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Ip, Param, Post, type StreamableFile } from '@nestjs/common';
+import { Controller, Get, Ip, Param, Post, type StreamableFile } from '@nestjs/common';
 import type { Actor } from '../../common/access/actor.js';
 import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { Returns, ReturnsCreated, ReturnsFile, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { CALENDAR_MEDIA_TYPE, createCalendarResponse } from '../calendar-file.js';
 import { BookingCodesService } from './booking-codes.service.js';
 import {
@@ -29,7 +30,7 @@ export class GuestBookingsController {
   @Audience('public')
   @ReturnsNoContent()
   requestBookingCode(
-    @Body({ schema: bookingCodeInputSchema }) input: BookingCodeInput,
+    @JsonBody(bookingCodeInputSchema) input: BookingCodeInput,
     @Ip() clientAddress: string,
   ): Promise<void> {
     return this.bookingCodesService.requestCode(input, clientAddress);
@@ -41,7 +42,7 @@ export class GuestBookingsController {
   @ReturnsCreated(guestBookingLinkSchema)
   requestGuestBooking(
     @CurrentActor() actor: Actor,
-    @Body({ schema: guestBookingInputSchema }) input: GuestBookingInput,
+    @JsonBody(guestBookingInputSchema) input: GuestBookingInput,
     @Ip() clientAddress: string,
   ): Promise<GuestBookingLink> {
     return this.guestBookingsService.requestBooking(actor, input, clientAddress);

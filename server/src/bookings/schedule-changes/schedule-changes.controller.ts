@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Patch, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type LocationUpdate,
   locationUpdateSchema,
@@ -27,7 +28,7 @@ export class ScheduleChangesController {
   updateLocation(
     @CurrentStaff() staff: Staff,
     @IdParam() locationId: string,
-    @Body({ schema: locationUpdateSchema }) update: LocationUpdate,
+    @JsonBody(locationUpdateSchema) update: LocationUpdate,
   ): Promise<UpdatedLocation> {
     return this.scheduleChangesService.updateLocation(staff, locationId, update);
   }

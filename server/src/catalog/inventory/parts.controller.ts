@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type Part,
   type PartInput,
@@ -36,7 +37,7 @@ export class PartsController {
   @ReturnsCreated(partSchema)
   createPart(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: partInputSchema }) input: PartInput,
+    @JsonBody(partInputSchema) input: PartInput,
   ): Promise<Part> {
     return this.partsService.createPart(staff, input);
   }
@@ -54,7 +55,7 @@ export class PartsController {
   updatePart(
     @CurrentStaff() staff: Staff,
     @IdParam() partId: string,
-    @Body({ schema: partUpdateSchema }) update: PartUpdate,
+    @JsonBody(partUpdateSchema) update: PartUpdate,
   ): Promise<Part> {
     return this.partsService.updatePart(staff, partId, update);
   }

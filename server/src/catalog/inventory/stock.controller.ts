@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Part, partSchema } from './parts.schemas.js';
 import { StockTransfersService } from './stock-transfers.service.js';
 import {
@@ -45,7 +46,7 @@ export class StockController {
   createStockMove(
     @CurrentStaff() staff: Staff,
     @IdParam() partId: string,
-    @Body({ schema: stockMoveInputSchema }) input: StockMoveInput,
+    @JsonBody(stockMoveInputSchema) input: StockMoveInput,
   ): Promise<Part> {
     return this.stockService.createStockMove(staff, partId, input);
   }
@@ -57,7 +58,7 @@ export class StockController {
   recordStockCount(
     @CurrentStaff() staff: Staff,
     @IdParam() partId: string,
-    @Body({ schema: stockCountInputSchema }) input: StockCountInput,
+    @JsonBody(stockCountInputSchema) input: StockCountInput,
   ): Promise<Part> {
     return this.stockService.recordStockCount(staff, partId, input);
   }
@@ -69,7 +70,7 @@ export class StockController {
   transferStock(
     @CurrentStaff() staff: Staff,
     @IdParam() partId: string,
-    @Body({ schema: stockTransferInputSchema }) input: StockTransferInput,
+    @JsonBody(stockTransferInputSchema) input: StockTransferInput,
   ): Promise<Part> {
     return this.stockTransfersService.transferStock(staff, partId, input);
   }

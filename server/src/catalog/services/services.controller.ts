@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type Service,
   type ServiceInput,
@@ -36,7 +37,7 @@ export class ServicesController {
   @ReturnsCreated(serviceSchema)
   createService(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: serviceInputSchema }) input: ServiceInput,
+    @JsonBody(serviceInputSchema) input: ServiceInput,
   ): Promise<Service> {
     return this.servicesService.createService(staff, input);
   }
@@ -47,7 +48,7 @@ export class ServicesController {
   updateService(
     @CurrentStaff() staff: Staff,
     @IdParam() serviceId: string,
-    @Body({ schema: serviceUpdateSchema }) update: ServiceUpdate,
+    @JsonBody(serviceUpdateSchema) update: ServiceUpdate,
   ): Promise<Service> {
     return this.servicesService.updateService(staff, serviceId, update);
   }

@@ -1,8 +1,15 @@
 import type { ArgumentMetadata, PipeTransform } from '@nestjs/common';
 import { z } from 'zod';
+import { listUnknownFields } from '../request-body/unknown-field-rules.js';
 import { ApiError } from './api-error.js';
 
 const MAX_REPORTED_ISSUE_COUNT = 20;
+
+function createValidationError(issues: [fieldName: string, message: string][]): ApiError {
+  const entries = issues.slice(0, MAX_REPORTED_ISSUE_COUNT);
+  const message = entries.map((entry) => entry.join(': ')).join('; ');
+  return new ApiError('VALIDATION_FAILED', message, Object.fromEntries(entries));
+}
 
 /** `rootName` names an issue that has no path, such as an invalid path parameter. */
 export function parseInput<Output>(
@@ -14,16 +21,28 @@ export function parseInput<Output>(
   if (result.success) {
     return result.data;
   }
-  const entries = result.error.issues
-    .slice(0, MAX_REPORTED_ISSUE_COUNT)
-    .map((issue) => [issue.path.join('.') || rootName, issue.message] as const);
-  const message = entries.map((entry) => entry.join(': ')).join('; ');
-  throw new ApiError('VALIDATION_FAILED', message, Object.fromEntries(entries));
+  throw createValidationError(
+    result.error.issues.map((issue) => [issue.path.join('.') || rootName, issue.message]),
+  );
+}
+
+export function rejectUnknownFields(body: unknown, parsedBody: unknown): void {
+  const fieldNames = listUnknownFields(body, parsedBody);
+  if (fieldNames.length > 0) {
+    throw createValidationError(fieldNames.map((fieldName) => [fieldName, 'Unknown field']));
+  }
 }
 
 /** Replaces StandardSchemaValidationPipe, whose errors do not name a path parameter. */
 export class ValidationPipe implements PipeTransform {
   transform(value: unknown, { schema, data, type }: ArgumentMetadata): unknown {
-    return schema instanceof z.ZodType ? parseInput(schema, value, data ?? type) : value;
+    if (!(schema instanceof z.ZodType)) {
+      return value;
+    }
+    const parsedValue = parseInput(schema, value, data ?? type);
+    if (type === 'body') {
+      rejectUnknownFields(value, parsedValue);
+    }
+    return parsedValue;
   }
 }

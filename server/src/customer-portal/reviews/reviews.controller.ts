@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import type { TrackingActor } from '../../jobs/job-access.js';
 import { CurrentTrackingActor, TrackingRoute } from '../../jobs/tracking/tracking.decorators.js';
 import {
@@ -37,7 +38,7 @@ export class ReviewsController {
   reviewOwnJob(
     @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
-    @Body({ schema: reviewInputSchema }) input: ReviewInput,
+    @JsonBody(reviewInputSchema) input: ReviewInput,
   ): Promise<Review> {
     return this.reviewsService.reviewJob(owner, jobId, input);
   }
@@ -48,7 +49,7 @@ export class ReviewsController {
   @ReturnsCreated(reviewSchema)
   reviewTrackedJob(
     @CurrentTrackingActor() actor: TrackingActor,
-    @Body({ schema: reviewInputSchema }) input: ReviewInput,
+    @JsonBody(reviewInputSchema) input: ReviewInput,
   ): Promise<Review> {
     return this.reviewsService.reviewJob(actor, actor.jobId, input);
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Delete, Put } from '@nestjs/common';
+import { Controller, Delete, Put } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, ReturnsNoContent } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type ArchiveState, archiveStateSchema } from './archive.schemas.js';
 import { ArchiveService } from './archive.service.js';
 
@@ -15,7 +16,7 @@ export class ArchiveController {
   setCustomerArchiveState(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: archiveStateSchema }) state: ArchiveState,
+    @JsonBody(archiveStateSchema) state: ArchiveState,
   ): Promise<void> {
     return this.archiveService.setArchiveState(staff, { customerId }, state.isArchived);
   }
@@ -34,7 +35,7 @@ export class ArchiveController {
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
     @IdParam('vehicleId') vehicleId: string,
-    @Body({ schema: archiveStateSchema }) state: ArchiveState,
+    @JsonBody(archiveStateSchema) state: ArchiveState,
   ): Promise<void> {
     return this.archiveService.setArchiveState(staff, { customerId, vehicleId }, state.isArchived);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor, CurrentUserId } from '../../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type Reminder,
   type ReminderInput,
@@ -36,7 +37,7 @@ export class RemindersController {
   @ReturnsCreated(reminderSchema)
   createReminder(
     @CurrentActor() actor: UserActor,
-    @Body({ schema: reminderInputSchema }) input: ReminderInput,
+    @JsonBody(reminderInputSchema) input: ReminderInput,
   ): Promise<Reminder> {
     return this.remindersService.createReminder(actor, input);
   }
@@ -47,7 +48,7 @@ export class RemindersController {
   updateReminder(
     @CurrentUserId() userId: string,
     @IdParam() reminderId: string,
-    @Body({ schema: reminderUpdateSchema }) update: ReminderUpdate,
+    @JsonBody(reminderUpdateSchema) update: ReminderUpdate,
   ): Promise<Reminder> {
     return this.remindersService.updateReminder(userId, reminderId, update);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type CustomerVehicleInput,
   customerVehicleInputSchema,
@@ -37,7 +38,7 @@ export class CustomerVehiclesController {
   createCustomerVehicle(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: customerVehicleInputSchema }) input: CustomerVehicleInput,
+    @JsonBody(customerVehicleInputSchema) input: CustomerVehicleInput,
   ): Promise<Vehicle> {
     return this.customerVehiclesService.createVehicle(staff, customerId, input);
   }
@@ -49,7 +50,7 @@ export class CustomerVehiclesController {
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
     @IdParam('vehicleId') vehicleId: string,
-    @Body({ schema: customerVehicleUpdateSchema }) update: CustomerVehicleUpdate,
+    @JsonBody(customerVehicleUpdateSchema) update: CustomerVehicleUpdate,
   ): Promise<Vehicle> {
     return this.customerVehiclesService.updateVehicle(staff, customerId, vehicleId, update);
   }

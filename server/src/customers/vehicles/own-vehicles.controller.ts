@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor, CurrentUserId } from '../../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { OwnVehicleMergesService } from './own-vehicle-merges.service.js';
 import { OwnVehiclesService } from './own-vehicles.service.js';
 import {
@@ -42,7 +43,7 @@ export class OwnVehiclesController {
   @ReturnsCreated(vehicleSchema)
   createOwnVehicle(
     @CurrentActor() actor: UserActor,
-    @Body({ schema: vehicleInputSchema }) input: VehicleInput,
+    @JsonBody(vehicleInputSchema) input: VehicleInput,
   ): Promise<Vehicle> {
     return this.ownVehiclesService.createVehicle(actor, input);
   }
@@ -60,7 +61,7 @@ export class OwnVehiclesController {
   updateOwnVehicle(
     @CurrentUserId() userId: string,
     @IdParam() vehicleId: string,
-    @Body({ schema: vehicleUpdateSchema }) update: VehicleUpdate,
+    @JsonBody(vehicleUpdateSchema) update: VehicleUpdate,
   ): Promise<Vehicle> {
     return this.ownVehiclesService.updateVehicle(userId, vehicleId, update);
   }
@@ -72,7 +73,7 @@ export class OwnVehiclesController {
   mergeOwnVehicles(
     @CurrentActor() actor: UserActor,
     @IdParam() vehicleId: string,
-    @Body({ schema: ownVehicleMergeSchema }) { duplicateVehicleId }: OwnVehicleMerge,
+    @JsonBody(ownVehicleMergeSchema) { duplicateVehicleId }: OwnVehicleMerge,
   ): Promise<Vehicle> {
     return this.mergesService.mergeVehicles(actor, vehicleId, duplicateVehicleId);
   }

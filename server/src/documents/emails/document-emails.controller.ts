@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Controller, Get, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type AccountEmails,
   accountEmailsSchema,
@@ -23,7 +24,7 @@ export class DocumentEmailsController {
   @ReturnsCreated(documentEmailSchema)
   emailDocument(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: documentEmailInputSchema }) input: DocumentEmailInput,
+    @JsonBody(documentEmailInputSchema) input: DocumentEmailInput,
   ): Promise<DocumentEmail> {
     return this.documentEmailsService.emailDocument(staff, input);
   }

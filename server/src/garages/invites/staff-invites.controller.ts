@@ -1,4 +1,4 @@
-import { Body, Controller, Delete, Get, Post } from '@nestjs/common';
+import { Controller, Delete, Get, Post } from '@nestjs/common';
 import { type User, userSchema } from '../../accounts/users/users.schemas.js';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor, CurrentStaff } from '../../common/access/decorators.js';
@@ -6,6 +6,7 @@ import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type InviteCodeInput,
   inviteCodeInputSchema,
@@ -33,7 +34,7 @@ export class StaffInvitesController {
   @ReturnsCreated(staffInviteSchema)
   createStaffInvite(
     @CurrentStaff() admin: Staff,
-    @Body({ schema: staffInviteInputSchema }) input: StaffInviteInput,
+    @JsonBody(staffInviteInputSchema) input: StaffInviteInput,
   ): Promise<StaffInvite> {
     return this.invitesService.createInvite(admin, input);
   }
@@ -61,7 +62,7 @@ export class StaffInvitesController {
   @ReturnsCreated(userSchema)
   acceptStaffInvite(
     @CurrentActor() actor: UserActor,
-    @Body({ schema: inviteCodeInputSchema }) { code }: InviteCodeInput,
+    @JsonBody(inviteCodeInputSchema) { code }: InviteCodeInput,
   ): Promise<User> {
     return this.invitesService.acceptInvite(actor, code);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type Location,
   type LocationInput,
@@ -26,7 +27,7 @@ export class LocationsController {
   @ReturnsCreated(locationSchema)
   createLocation(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: locationInputSchema }) input: LocationInput,
+    @JsonBody(locationInputSchema) input: LocationInput,
   ): Promise<Location> {
     return this.locationsService.createLocation(staff, input);
   }

@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Post } from '@nestjs/common';
+import { Controller, Get, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type JobActivity,
   jobActivitySchema,
@@ -31,7 +32,7 @@ export class JobActivityController {
   createJobNote(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: jobNoteInputSchema }) input: JobNoteInput,
+    @JsonBody(jobNoteInputSchema) input: JobNoteInput,
   ): Promise<JobNote> {
     return this.jobActivityService.createNote(staff, jobId, input.text);
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Put } from '@nestjs/common';
+import { Controller, Get, Put } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { Returns } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { ChecklistsService } from './checklists.service.js';
 import { type Checklist, checklistSchema } from './inspections.schemas.js';
 
@@ -21,7 +22,7 @@ export class ChecklistsController {
   @Returns(checklistSchema)
   replaceChecklist(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: checklistSchema }) checklist: Checklist,
+    @JsonBody(checklistSchema) checklist: Checklist,
   ): Promise<Checklist> {
     return this.checklistsService.replaceChecklist(staff, checklist);
   }

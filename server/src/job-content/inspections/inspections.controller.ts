@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type JobQuery, jobQuerySchema } from '../../jobs/jobs.schemas.js';
 import { type LineItem, lineItemSchema } from '../../jobs/work/line-items.schemas.js';
 import {
@@ -46,7 +47,7 @@ export class InspectionsController {
   recordInspectionResult(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: inspectionResultSchema }) result: InspectionResult,
+    @JsonBody(inspectionResultSchema) result: InspectionResult,
   ): Promise<Inspection> {
     return this.inspectionsService.recordResult(staff, jobId, result);
   }
@@ -58,7 +59,7 @@ export class InspectionsController {
   markRemainingItemsGood(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: remainingItemsSchema }) { itemNames }: RemainingItems,
+    @JsonBody(remainingItemsSchema) { itemNames }: RemainingItems,
   ): Promise<Inspection> {
     return this.inspectionsService.markRemainingGood(staff, jobId, itemNames);
   }
@@ -77,7 +78,7 @@ export class InspectionsController {
   quoteFinding(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: itemReferenceSchema }) { name }: ItemReference,
+    @JsonBody(itemReferenceSchema) { name }: ItemReference,
   ): Promise<LineItem> {
     return this.inspectionsService.quoteFinding(staff, jobId, name);
   }

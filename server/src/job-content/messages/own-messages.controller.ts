@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import type { Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type MessageInput,
   messageInputSchema,
@@ -39,7 +40,7 @@ export class OwnMessagesController {
   sendOwnMessage(
     @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
-    @Body({ schema: messageInputSchema }) input: MessageInput,
+    @JsonBody(messageInputSchema) input: MessageInput,
   ): Promise<ThreadMessage> {
     return this.messagesService.sendMessage(owner, jobId, input);
   }
@@ -50,7 +51,7 @@ export class OwnMessagesController {
   markOwnMessagesRead(
     @CurrentActor() owner: UserActor,
     @IdParam() jobId: string,
-    @Body({ schema: messageReceiptSchema }) receipt: MessageReceipt,
+    @JsonBody(messageReceiptSchema) receipt: MessageReceipt,
   ): Promise<void> {
     return this.messagesService.markMessagesRead(owner, jobId, receipt);
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import type { Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import type { TrackingActor } from '../../jobs/job-access.js';
 import { CurrentTrackingActor, TrackingRoute } from '../../jobs/tracking/tracking.decorators.js';
 import {
@@ -37,7 +38,7 @@ export class TrackedMessagesController {
   @ReturnsCreated(messageSchema)
   sendTrackedMessage(
     @CurrentTrackingActor() actor: TrackingActor,
-    @Body({ schema: messageInputSchema }) input: MessageInput,
+    @JsonBody(messageInputSchema) input: MessageInput,
   ): Promise<ThreadMessage> {
     return this.messagesService.sendMessage(actor, actor.jobId, input);
   }
@@ -47,7 +48,7 @@ export class TrackedMessagesController {
   @ReturnsNoContent()
   markTrackedMessagesRead(
     @CurrentTrackingActor() actor: TrackingActor,
-    @Body({ schema: messageReceiptSchema }) receipt: MessageReceipt,
+    @JsonBody(messageReceiptSchema) receipt: MessageReceipt,
   ): Promise<void> {
     return this.messagesService.markMessagesRead(actor, actor.jobId, receipt);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Delete, Get, Patch, Post } from '@nestjs/common';
+import { Controller, Delete, Get, Patch, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type JobPhoto,
   type JobPhotoInput,
@@ -32,7 +33,7 @@ export class JobPhotosController {
   addJobPhoto(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: jobPhotoInputSchema }) input: JobPhotoInput,
+    @JsonBody(jobPhotoInputSchema) input: JobPhotoInput,
   ): Promise<JobPhoto> {
     return this.jobPhotosService.addPhoto(staff, jobId, input);
   }
@@ -44,7 +45,7 @@ export class JobPhotosController {
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
     @IdParam('photoId') photoId: string,
-    @Body({ schema: jobPhotoUpdateSchema }) update: JobPhotoUpdate,
+    @JsonBody(jobPhotoUpdateSchema) update: JobPhotoUpdate,
   ): Promise<JobPhoto> {
     return this.jobPhotosService.updatePhoto(staff, jobId, photoId, update);
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Delete, Get, Patch, Put } from '@nestjs/common';
+import { Controller, Delete, Get, Patch, Put } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type CheckIn,
   checkInSchema,
@@ -29,7 +30,7 @@ export class CheckInsController {
   updateCheckIn(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: checkInUpdateSchema }) update: CheckInUpdate,
+    @JsonBody(checkInUpdateSchema) update: CheckInUpdate,
   ): Promise<CheckIn> {
     return this.checkInsService.updateCheckIn(staff, jobId, update);
   }
@@ -40,7 +41,7 @@ export class CheckInsController {
   signCheckIn(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: signatureInputSchema }) input: SignatureInput,
+    @JsonBody(signatureInputSchema) input: SignatureInput,
   ): Promise<CheckIn> {
     return this.checkInsService.signCheckIn(staff, jobId, input);
   }

@@ -1,8 +1,9 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import type { TrackingActor } from '../job-access.js';
 import { CurrentTrackingActor, TrackingRoute } from '../tracking/tracking.decorators.js';
 import { EstimatePreviewsService } from './estimate-previews.service.js';
@@ -28,7 +29,7 @@ export class EstimatePreviewsController {
   previewDirectApproval(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: groupSelectionSchema }) selection: GroupSelection,
+    @JsonBody(groupSelectionSchema) selection: GroupSelection,
   ): Promise<WorkPreview> {
     return this.previewsService.previewDirectApproval(staff, jobId, selection);
   }
@@ -39,7 +40,7 @@ export class EstimatePreviewsController {
   previewApproval(
     @CurrentStaff() staff: Staff,
     @IdParam() estimateId: string,
-    @Body({ schema: lineSelectionSchema }) selection: LineSelection,
+    @JsonBody(lineSelectionSchema) selection: LineSelection,
   ): Promise<ApprovalPreview> {
     return this.previewsService.previewApproval(staff, estimateId, selection);
   }
@@ -50,7 +51,7 @@ export class EstimatePreviewsController {
   previewOwnApproval(
     @CurrentActor() owner: UserActor,
     @IdParam() estimateId: string,
-    @Body({ schema: lineSelectionSchema }) selection: LineSelection,
+    @JsonBody(lineSelectionSchema) selection: LineSelection,
   ): Promise<ApprovalPreview> {
     return this.previewsService.previewApproval(owner, estimateId, selection);
   }
@@ -61,7 +62,7 @@ export class EstimatePreviewsController {
   previewTrackedApproval(
     @CurrentTrackingActor() actor: TrackingActor,
     @IdParam() estimateId: string,
-    @Body({ schema: lineSelectionSchema }) selection: LineSelection,
+    @JsonBody(lineSelectionSchema) selection: LineSelection,
   ): Promise<ApprovalPreview> {
     return this.previewsService.previewApproval(actor, estimateId, selection);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import type { TrackingActor } from '../job-access.js';
 import { type Job, jobSchema } from '../jobs.schemas.js';
 import { CurrentTrackingActor, TrackingRoute } from '../tracking/tracking.decorators.js';
@@ -36,7 +37,7 @@ export class EstimatesController {
   sendEstimate(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: estimateInputSchema.default({}) }) input: EstimateInput,
+    @JsonBody(estimateInputSchema.default({})) input: EstimateInput,
   ): Promise<Estimate> {
     return this.estimatesService.sendEstimate(staff, jobId, input);
   }
@@ -48,7 +49,7 @@ export class EstimatesController {
   recordDirectApproval(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: directApprovalSchema }) approval: DirectApproval,
+    @JsonBody(directApprovalSchema) approval: DirectApproval,
   ): Promise<Estimate> {
     return this.responsesService.recordDirectApproval(staff, jobId, approval);
   }
@@ -68,7 +69,7 @@ export class EstimatesController {
   recordEstimateResponse(
     @CurrentStaff() staff: Staff,
     @IdParam() estimateId: string,
-    @Body({ schema: recordedResponseSchema }) response: RecordedResponse,
+    @JsonBody(recordedResponseSchema) response: RecordedResponse,
   ): Promise<Estimate> {
     return this.responsesService.respondToEstimate(staff, estimateId, response);
   }
@@ -80,7 +81,7 @@ export class EstimatesController {
   respondToOwnEstimate(
     @CurrentActor() owner: UserActor,
     @IdParam() estimateId: string,
-    @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
+    @JsonBody(estimateResponseSchema) response: EstimateResponse,
   ): Promise<Estimate> {
     const channelResponse = { ...response, responseChannel: 'app' } as const;
     return this.responsesService.respondToEstimate(owner, estimateId, channelResponse);
@@ -93,7 +94,7 @@ export class EstimatesController {
   respondToTrackedEstimate(
     @CurrentTrackingActor() actor: TrackingActor,
     @IdParam() estimateId: string,
-    @Body({ schema: estimateResponseSchema }) response: EstimateResponse,
+    @JsonBody(estimateResponseSchema) response: EstimateResponse,
   ): Promise<Estimate> {
     const channelResponse = { ...response, responseChannel: 'link' } as const;
     return this.responsesService.respondToEstimate(actor, estimateId, channelResponse);

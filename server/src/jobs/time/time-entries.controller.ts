@@ -1,9 +1,10 @@
-import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type TimeEntry,
   type TimeEntryInput,
@@ -38,7 +39,7 @@ export class TimeEntriesController {
   createTimeEntry(
     @CurrentStaff() admin: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: timeEntryInputSchema }) input: TimeEntryInput,
+    @JsonBody(timeEntryInputSchema) input: TimeEntryInput,
   ): Promise<TimeEntry> {
     return this.timeEntriesService.createEntry(admin, jobId, input);
   }
@@ -49,7 +50,7 @@ export class TimeEntriesController {
   updateTimeEntry(
     @CurrentStaff() admin: Staff,
     @IdParam() entryId: string,
-    @Body({ schema: timeEntryUpdateSchema }) update: TimeEntryUpdate,
+    @JsonBody(timeEntryUpdateSchema) update: TimeEntryUpdate,
   ): Promise<TimeEntry> {
     return this.timeEntriesService.updateEntry(admin, entryId, update);
   }

@@ -1,4 +1,4 @@
-import { Body, Controller, createParamDecorator, Post } from '@nestjs/common';
+import { Controller, createParamDecorator, Post } from '@nestjs/common';
 import { ApiHeader } from '@nestjs/swagger';
 import type { Request } from 'express';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
@@ -6,6 +6,7 @@ import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
 import { parseInput } from '../../common/errors/validation.pipe.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { instantInputSchema } from '../../common/schemas.js';
 import { type Job, jobSchema } from '../jobs.schemas.js';
 import { type TimerInput, timerInputSchema } from './time-entries.schemas.js';
@@ -35,7 +36,7 @@ export class TimersController {
   startTimer(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: timerInputSchema.default({}) }) input: TimerInput,
+    @JsonBody(timerInputSchema.default({})) input: TimerInput,
     @DeviceTime() sentAt: string | undefined,
   ): Promise<Job> {
     return this.timersService.runCommand(staff, jobId, 'start', { ...input, sentAt });
@@ -48,7 +49,7 @@ export class TimersController {
   stopTimer(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: timerInputSchema.default({}) }) input: TimerInput,
+    @JsonBody(timerInputSchema.default({})) input: TimerInput,
     @DeviceTime() sentAt: string | undefined,
   ): Promise<Job> {
     return this.timersService.runCommand(staff, jobId, 'stop', { ...input, sentAt });

@@ -1,8 +1,9 @@
-import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
+import { Controller, Delete, Patch, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type LineGroup,
   type LineGroupInput,
@@ -24,7 +25,7 @@ export class LineGroupsController {
   createLineGroup(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: lineGroupInputSchema }) input: LineGroupInput,
+    @JsonBody(lineGroupInputSchema) input: LineGroupInput,
   ): Promise<LineGroup> {
     return this.lineGroupsService.createLineGroup(staff, jobId, input);
   }
@@ -35,7 +36,7 @@ export class LineGroupsController {
   updateLineGroup(
     @CurrentStaff() staff: Staff,
     @IdParam() groupId: string,
-    @Body({ schema: lineGroupUpdateSchema }) update: LineGroupUpdate,
+    @JsonBody(lineGroupUpdateSchema) update: LineGroupUpdate,
   ): Promise<LineGroup> {
     return this.lineGroupsService.updateLineGroup(staff, groupId, update);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Delete, Patch, Post } from '@nestjs/common';
+import { Controller, Delete, Patch, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type JobServiceInput,
   jobServiceInputSchema,
@@ -33,7 +34,7 @@ export class LineItemsController {
   createLineItem(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: lineItemInputSchema }) input: LineItemInput,
+    @JsonBody(lineItemInputSchema) input: LineItemInput,
   ): Promise<LineItem> {
     return this.lineItemsService.createLineItem(staff, jobId, input);
   }
@@ -45,7 +46,7 @@ export class LineItemsController {
   addJobService(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: jobServiceInputSchema }) input: JobServiceInput,
+    @JsonBody(jobServiceInputSchema) input: JobServiceInput,
   ): Promise<Page<LineItem>> {
     return this.packagesService.addJobService(staff, jobId, input);
   }
@@ -56,7 +57,7 @@ export class LineItemsController {
   updateLineItem(
     @CurrentStaff() staff: Staff,
     @IdParam() lineItemId: string,
-    @Body({ schema: lineItemUpdateSchema }) update: LineItemUpdate,
+    @JsonBody(lineItemUpdateSchema) update: LineItemUpdate,
   ): Promise<LineItem> {
     return this.lineItemsService.updateLineItem(staff, lineItemId, update);
   }
@@ -74,7 +75,7 @@ export class LineItemsController {
   useLinePart(
     @CurrentStaff() staff: Staff,
     @IdParam() lineItemId: string,
-    @Body({ schema: stockConfirmationSchema.default({}) }) confirmation: StockConfirmation,
+    @JsonBody(stockConfirmationSchema.default({})) confirmation: StockConfirmation,
   ): Promise<LineItem> {
     return this.lineItemsService.setLineUsage(staff, lineItemId, { ...confirmation, isUsed: true });
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Delete, Patch } from '@nestjs/common';
+import { Controller, Delete, Patch } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsNoContent } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type ImportedService,
   importedServiceSchema,
@@ -20,7 +21,7 @@ export class ImportedServicesController {
   updateImportedService(
     @CurrentStaff() staff: Staff,
     @IdParam() importedServiceId: string,
-    @Body({ schema: importedServiceUpdateSchema }) update: ImportedServiceUpdate,
+    @JsonBody(importedServiceUpdateSchema) update: ImportedServiceUpdate,
   ): Promise<ImportedService> {
     return this.importedServicesService.updateService(staff, importedServiceId, update);
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import { Audience, CurrentStaff, CurrentUserId } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsNoContent } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Location, locationSchema } from '../../garages/locations/locations.schemas.js';
 import { AccountDeletionService } from './account-deletion.service.js';
 import { type PasswordConfirmation, passwordConfirmationSchema } from './closures.schemas.js';
@@ -36,7 +37,7 @@ export class ClosuresController {
   closeGarage(
     @CurrentStaff() staff: Staff,
     @IdParam() garageId: string,
-    @Body({ schema: passwordConfirmationSchema }) input: PasswordConfirmation,
+    @JsonBody(passwordConfirmationSchema) input: PasswordConfirmation,
   ): Promise<void> {
     return this.garageClosureService.closeGarage(staff, garageId, input.password);
   }
@@ -46,7 +47,7 @@ export class ClosuresController {
   @ReturnsNoContent()
   deleteAccount(
     @CurrentUserId() userId: string,
-    @Body({ schema: passwordConfirmationSchema }) input: PasswordConfirmation,
+    @JsonBody(passwordConfirmationSchema) input: PasswordConfirmation,
   ): Promise<void> {
     return this.accountDeletionService.deleteAccount(userId, input.password);
   }

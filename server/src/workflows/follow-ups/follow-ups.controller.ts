@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Post, Put, Query } from '@nestjs/common';
+import { Controller, Get, Post, Put, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { FollowUpTextsService } from './follow-up-texts.service.js';
 import {
   type FollowUp,
@@ -56,7 +57,7 @@ export class FollowUpsController {
   setFollowUpStatus(
     @CurrentStaff() staff: Staff,
     @IdParam() id: string,
-    @Body({ schema: followUpStatusInputSchema }) input: FollowUpStatusInput,
+    @JsonBody(followUpStatusInputSchema) input: FollowUpStatusInput,
   ): Promise<void> {
     return this.followUpsService.setFollowUpStatus(staff, id, input);
   }
@@ -75,7 +76,7 @@ export class FollowUpsController {
   sendFollowUpText(
     @CurrentStaff() staff: Staff,
     @IdParam() id: string,
-    @Body({ schema: followUpTextSchema }) { text }: FollowUpText,
+    @JsonBody(followUpTextSchema) { text }: FollowUpText,
   ): Promise<void> {
     return this.followUpTextsService.sendText(staff, id, text);
   }

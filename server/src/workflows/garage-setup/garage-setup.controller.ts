@@ -1,8 +1,9 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor } from '../../common/access/decorators.js';
 import { ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Garage, garageSchema } from '../../garages/garages.schemas.js';
 import { type GarageInput, garageInputSchema } from './garage-setup.schemas.js';
 import { GarageSetupService } from './garage-setup.service.js';
@@ -17,7 +18,7 @@ export class GarageSetupController {
   @ReturnsCreated(garageSchema)
   createGarage(
     @CurrentActor() actor: UserActor,
-    @Body({ schema: garageInputSchema }) input: GarageInput,
+    @JsonBody(garageInputSchema) input: GarageInput,
   ): Promise<Garage> {
     return this.setupService.createGarage(actor, input);
   }

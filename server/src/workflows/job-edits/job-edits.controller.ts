@@ -1,7 +1,8 @@
-import { Body, Controller, Patch } from '@nestjs/common';
+import { Controller, Patch } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Job, jobSchema } from '../../jobs/jobs.schemas.js';
 import { type JobEdit, jobEditSchema } from './job-edits.schemas.js';
 import { JobEditsService } from './job-edits.service.js';
@@ -16,7 +17,7 @@ export class JobEditsController {
   updateJob(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: jobEditSchema }) edit: JobEdit,
+    @JsonBody(jobEditSchema) edit: JobEdit,
   ): Promise<Job> {
     return this.jobEditsService.updateJob(staff, jobId, edit);
   }

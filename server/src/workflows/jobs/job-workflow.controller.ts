@@ -1,8 +1,9 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Job, jobSchema } from '../../jobs/jobs.schemas.js';
 import { type JobInput, jobInputSchema } from './job-creation.schemas.js';
 import { JobCreationService } from './job-creation.service.js';
@@ -20,10 +21,7 @@ export class JobWorkflowController {
   @Audience('staff')
   @Idempotent()
   @ReturnsCreated(jobSchema)
-  createJob(
-    @CurrentStaff() staff: Staff,
-    @Body({ schema: jobInputSchema }) input: JobInput,
-  ): Promise<Job> {
+  createJob(@CurrentStaff() staff: Staff, @JsonBody(jobInputSchema) input: JobInput): Promise<Job> {
     return this.jobCreationService.createJob(staff, input);
   }
 
@@ -34,7 +32,7 @@ export class JobWorkflowController {
   moveJobStage(
     @CurrentStaff() staff: Staff,
     @IdParam() jobId: string,
-    @Body({ schema: stageMoveInputSchema }) input: StageMoveInput,
+    @JsonBody(stageMoveInputSchema) input: StageMoveInput,
   ): Promise<Job> {
     return this.jobStagesService.moveJobStage(staff, jobId, input);
   }

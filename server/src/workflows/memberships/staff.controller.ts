@@ -1,9 +1,10 @@
-import { Body, Controller, Delete, Get, Patch } from '@nestjs/common';
+import { Controller, Delete, Get, Patch } from '@nestjs/common';
 import { staffMemberSchema } from '../../common/access/access.schemas.js';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsNoContent } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type StaffListItem,
   staffListItemSchema,
@@ -29,7 +30,7 @@ export class StaffController {
   updateStaffMember(
     @CurrentStaff() admin: Staff,
     @IdParam() staffId: string,
-    @Body({ schema: staffUpdateSchema }) update: StaffUpdate,
+    @JsonBody(staffUpdateSchema) update: StaffUpdate,
   ): Promise<Staff> {
     return this.staffService.updateStaffMember(admin, staffId, update);
   }

@@ -1,8 +1,9 @@
-import { Body, Controller, Get, Post, Query } from '@nestjs/common';
+import { Controller, Get, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Customer, customerSchema } from '../../customers/customers.schemas.js';
 import { CustomerMergesService } from './customer-merges.service.js';
 import {
@@ -40,7 +41,7 @@ export class MergesController {
   mergeCustomers(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: customerMergeInputSchema }) input: CustomerMergeInput,
+    @JsonBody(customerMergeInputSchema) input: CustomerMergeInput,
   ): Promise<Customer> {
     return this.customerMergesService.mergeCustomers(staff, customerId, input.duplicateCustomerId);
   }
@@ -53,7 +54,7 @@ export class MergesController {
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
     @IdParam('vehicleId') vehicleId: string,
-    @Body({ schema: vehicleMergeInputSchema }) { duplicateVehicleId }: VehicleMergeInput,
+    @JsonBody(vehicleMergeInputSchema) { duplicateVehicleId }: VehicleMergeInput,
   ): Promise<Customer> {
     return this.vehicleMergesService.mergeVehicles(
       staff,

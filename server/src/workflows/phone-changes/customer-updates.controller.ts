@@ -1,7 +1,8 @@
-import { Body, Controller, Patch } from '@nestjs/common';
+import { Controller, Patch } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type Customer,
   customerSchema,
@@ -20,7 +21,7 @@ export class CustomerUpdatesController {
   updateCustomer(
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
-    @Body({ schema: customerUpdateSchema }) update: CustomerUpdate,
+    @JsonBody(customerUpdateSchema) update: CustomerUpdate,
   ): Promise<Customer> {
     return this.updatesService.updateCustomer(staff, customerId, update);
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Ip, Post } from '@nestjs/common';
+import { Controller, Ip, Post } from '@nestjs/common';
 import { type User, userSchema } from '../../accounts/users/users.schemas.js';
 import { Audience, CurrentUserId } from '../../common/access/decorators.js';
 import { Returns, ReturnsNoContent } from '../../common/decorators.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type PhoneConfirmationInput,
   phoneConfirmationInputSchema,
@@ -24,7 +25,7 @@ export class PhoneConfirmationController {
   @Returns(userSchema)
   confirmPhone(
     @CurrentUserId() userId: string,
-    @Body({ schema: phoneConfirmationInputSchema }) input: PhoneConfirmationInput,
+    @JsonBody(phoneConfirmationInputSchema) input: PhoneConfirmationInput,
   ): Promise<User> {
     return this.phoneConfirmationService.confirmPhone(userId, input.code);
   }

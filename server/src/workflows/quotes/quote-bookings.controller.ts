@@ -1,9 +1,10 @@
-import { Body, Controller, Delete, Post } from '@nestjs/common';
+import { Controller, Delete, Post } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Audience, CurrentActor, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, ReturnsCreated, ReturnsNoContent } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import type { TrackingActor } from '../../jobs/job-access.js';
 import {
   customerQuoteStateSchema,
@@ -30,7 +31,7 @@ export class QuoteBookingsController {
   bookQuote(
     @CurrentStaff() staff: Staff,
     @IdParam() quoteId: string,
-    @Body({ schema: quoteBookingInputSchema }) input: QuoteBookingInput,
+    @JsonBody(quoteBookingInputSchema) input: QuoteBookingInput,
   ): Promise<QuoteState> {
     return this.quoteBookingsService.bookQuote(staff, quoteId, input);
   }
@@ -42,7 +43,7 @@ export class QuoteBookingsController {
   bookOwnQuote(
     @CurrentActor() owner: UserActor,
     @IdParam() quoteId: string,
-    @Body({ schema: ownQuoteBookingSchema }) input: QuoteBookingInput,
+    @JsonBody(ownQuoteBookingSchema) input: QuoteBookingInput,
   ): Promise<QuoteState> {
     return this.quoteBookingsService.bookQuote(owner, quoteId, input);
   }
@@ -53,7 +54,7 @@ export class QuoteBookingsController {
   @ReturnsCreated(customerQuoteStateSchema)
   bookTrackedQuote(
     @CurrentTrackingActor() actor: TrackingActor,
-    @Body({ schema: trackedQuoteBookingSchema }) input: QuoteBookingInput,
+    @JsonBody(trackedQuoteBookingSchema) input: QuoteBookingInput,
   ): Promise<QuoteState> {
     return this.quoteBookingsService.bookTrackedQuote(actor, input);
   }

@@ -1,9 +1,10 @@
-import { Body, Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Delete, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff, CurrentUserId } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import {
   type OwnJobQuery,
   ownJobQuerySchema,
@@ -56,7 +57,7 @@ export class QuotesController {
   @ReturnsCreated(jobSchema)
   createQuote(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: quoteInputSchema }) input: QuoteInput,
+    @JsonBody(quoteInputSchema) input: QuoteInput,
   ): Promise<Job> {
     return this.quotesService.createQuote(staff, input);
   }
@@ -67,7 +68,7 @@ export class QuotesController {
   updateQuote(
     @CurrentStaff() staff: Staff,
     @IdParam() quoteId: string,
-    @Body({ schema: quoteUpdateSchema }) update: QuoteUpdate,
+    @JsonBody(quoteUpdateSchema) update: QuoteUpdate,
   ): Promise<Job> {
     return this.quotesService.updateQuote(staff, quoteId, update);
   }
@@ -78,7 +79,7 @@ export class QuotesController {
   markQuoteLost(
     @CurrentStaff() staff: Staff,
     @IdParam() quoteId: string,
-    @Body({ schema: quoteLossSchema }) loss: QuoteLoss,
+    @JsonBody(quoteLossSchema) loss: QuoteLoss,
   ): Promise<Job> {
     return this.quotesService.setLostReason(staff, quoteId, loss.reason);
   }

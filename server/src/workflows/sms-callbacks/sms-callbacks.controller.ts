@@ -5,6 +5,7 @@ import type { Request } from 'express';
 import { Audience } from '../../common/access/decorators.js';
 import { Config } from '../../common/config.js';
 import { parseInput } from '../../common/errors/validation.pipe.js';
+import { ReadsBody } from '../../common/request-body/json-body.decorator.js';
 import { readCallbackFields } from './callback-field-rules.js';
 import { CallbackSecretGuard } from './callback-secret.guard.js';
 import { smsReceiptSchema, smsReplySchema } from './sms-callbacks.schemas.js';
@@ -37,6 +38,7 @@ export class SmsCallbacksController {
 
   @All('receipts')
   @Audience('public')
+  @ReadsBody()
   @HttpCode(HttpStatus.OK)
   receiveSmsReceipt(@Req() request: Request): Promise<void> {
     const fields = readCallbackFields(request, this.config.smsCallbacks.receiptFields);
@@ -45,6 +47,7 @@ export class SmsCallbacksController {
 
   @All('replies')
   @Audience('public')
+  @ReadsBody()
   @HttpCode(HttpStatus.OK)
   receiveSmsReply(@Req() request: Request): Promise<void> {
     const fields = readCallbackFields(request, this.config.smsCallbacks.replyFields);

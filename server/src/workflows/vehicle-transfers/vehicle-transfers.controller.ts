@@ -1,8 +1,9 @@
-import { Body, Controller, Post } from '@nestjs/common';
+import { Controller, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../common/access/decorators.js';
 import type { Staff } from '../../common/access/session.js';
 import { IdParam, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
+import { JsonBody } from '../../common/request-body/json-body.decorator.js';
 import { type Vehicle, vehicleSchema } from '../../customers/vehicles/vehicles.schemas.js';
 import {
   type VehicleTransferInput,
@@ -22,7 +23,7 @@ export class VehicleTransfersController {
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
     @IdParam('vehicleId') vehicleId: string,
-    @Body({ schema: vehicleTransferInputSchema }) input: VehicleTransferInput,
+    @JsonBody(vehicleTransferInputSchema) input: VehicleTransferInput,
   ): Promise<Vehicle> {
     return this.transfersService.transferVehicle(staff, { customerId, vehicleId }, input);
   }

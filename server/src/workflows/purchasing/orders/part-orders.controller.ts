@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post, Query } from '@nestjs/common';
+import { Controller, Get, Patch, Post, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../../common/access/decorators.js';
 import type { Staff } from '../../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated, ReturnsNoContent } from '../../../common/decorators.js';
 import { Idempotent } from '../../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../../common/pagination.js';
+import { JsonBody } from '../../../common/request-body/json-body.decorator.js';
 import { OrderChangesService } from './order-changes.service.js';
 import { OrderCreationService } from './order-creation.service.js';
 import { OrderReader } from './order-reader.service.js';
@@ -70,7 +71,7 @@ export class PartOrdersController {
   @ReturnsCreated(orderPageSchema)
   createPartOrders(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: partOrdersInputSchema }) input: PartOrdersInput,
+    @JsonBody(partOrdersInputSchema) input: PartOrdersInput,
   ): Promise<Page<PartOrder>> {
     return this.orderCreationService.createPartOrders(staff, input);
   }
@@ -81,7 +82,7 @@ export class PartOrdersController {
   updatePartOrder(
     @CurrentStaff() staff: Staff,
     @IdParam() partOrderId: string,
-    @Body({ schema: partOrderUpdateSchema }) update: PartOrderUpdate,
+    @JsonBody(partOrderUpdateSchema) update: PartOrderUpdate,
   ): Promise<PartOrder> {
     return this.orderChangesService.updatePartOrder(staff, partOrderId, update);
   }
@@ -93,7 +94,7 @@ export class PartOrdersController {
   changeOrderStatus(
     @CurrentStaff() staff: Staff,
     @IdParam() partOrderId: string,
-    @Body({ schema: orderStatusInputSchema }) input: OrderStatusInput,
+    @JsonBody(orderStatusInputSchema) input: OrderStatusInput,
   ): Promise<PartOrder> {
     return this.orderChangesService.changeOrderStatus(staff, partOrderId, input);
   }

@@ -1,7 +1,8 @@
-import { Body, Controller, Get, Put, Query } from '@nestjs/common';
+import { Controller, Get, Put, Query } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../../common/access/decorators.js';
 import type { Staff } from '../../../common/access/session.js';
 import { Returns, ReturnsNoContent } from '../../../common/decorators.js';
+import { JsonBody } from '../../../common/request-body/json-body.decorator.js';
 import { type OrderScopeQuery, orderScopeQuerySchema } from '../orders/part-orders.schemas.js';
 import {
   type OrderSuggestions,
@@ -30,7 +31,7 @@ export class OrderSuggestionsController {
   @ReturnsNoContent()
   assignSupplier(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: supplierAssignmentSchema }) assignment: SupplierAssignment,
+    @JsonBody(supplierAssignmentSchema) assignment: SupplierAssignment,
   ): Promise<void> {
     return this.orderSuggestionsService.assignSupplier(staff, assignment);
   }

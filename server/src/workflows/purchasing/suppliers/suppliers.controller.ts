@@ -1,9 +1,10 @@
-import { Body, Controller, Get, Patch, Post } from '@nestjs/common';
+import { Controller, Get, Patch, Post } from '@nestjs/common';
 import { Audience, CurrentStaff } from '../../../common/access/decorators.js';
 import type { Staff } from '../../../common/access/session.js';
 import { IdParam, Returns, ReturnsCreated } from '../../../common/decorators.js';
 import { Idempotent } from '../../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../../common/pagination.js';
+import { JsonBody } from '../../../common/request-body/json-body.decorator.js';
 import {
   type Supplier,
   type SupplierInput,
@@ -31,7 +32,7 @@ export class SuppliersController {
   @ReturnsCreated(supplierSchema)
   createSupplier(
     @CurrentStaff() staff: Staff,
-    @Body({ schema: supplierInputSchema }) input: SupplierInput,
+    @JsonBody(supplierInputSchema) input: SupplierInput,
   ): Promise<Supplier> {
     return this.suppliersService.createSupplier(staff, input);
   }
@@ -42,7 +43,7 @@ export class SuppliersController {
   updateSupplier(
     @CurrentStaff() staff: Staff,
     @IdParam() supplierId: string,
-    @Body({ schema: supplierUpdateSchema }) update: SupplierUpdate,
+    @JsonBody(supplierUpdateSchema) update: SupplierUpdate,
   ): Promise<Supplier> {
     return this.suppliersService.updateSupplier(staff, supplierId, update);
   }
