@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DEFAULT_MIN_APP_VERSION } from '../src/common/app-version.js';
 import { type Config, SESSION_IDLE_TIMEOUT_DAYS } from '../src/common/config.js';
+import { BULK_TIMEOUTS } from '../src/common/database/database-timeouts.js';
 import {
   createSmsCallbackConfig,
   smsCallbackEnvironmentSchema,
@@ -29,9 +30,12 @@ export async function createDevApp(
   const outbox = new Outbox();
   const config: Config = {
     databaseUrl,
+    // Long, because a test or a debugger can hold a lock for many seconds.
+    databaseTimeouts: BULK_TIMEOUTS,
     webAppUrl: process.env.WEB_APP_URL ?? 'http://localhost:8081',
     corsOrigin: true,
     mediaDirectory: fileURLToPath(new URL('../.dev/media', import.meta.url)),
+    uploadQuotaMegabytes: { garage: Infinity, account: Infinity },
     signingSecret: 'development-signing-secret',
     // The minimum that Argon2id accepts, because fixtures create thousands of accounts.
     passwordHashCost: { memoryCost: 8, timeCost: 1 },

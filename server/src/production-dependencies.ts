@@ -1,6 +1,7 @@
 import { systemClock } from './common/clock.js';
 import type { AppDependencies } from './common/common.module.js';
 import { type Environment, SESSION_IDLE_TIMEOUT_DAYS } from './common/config.js';
+import { REQUEST_TIMEOUTS } from './common/database/database-timeouts.js';
 import { getMediaBucket } from './common/media/media-environment.js';
 import { getMetricsAddress } from './common/metrics/metrics-environment.js';
 import { createSendLimits } from './common/send-limits.js';
@@ -12,10 +13,15 @@ export function createProductionDependencies(environment: Environment): AppDepen
   return {
     config: {
       databaseUrl: environment.DATABASE_URL,
+      databaseTimeouts: REQUEST_TIMEOUTS,
       webAppUrl: environment.WEB_APP_URL,
       corsOrigin: new URL(environment.WEB_APP_URL).origin,
       mediaDirectory: environment.MEDIA_DIRECTORY,
       mediaBucket: getMediaBucket(environment),
+      uploadQuotaMegabytes: {
+        garage: environment.MEDIA_GARAGE_QUOTA_MB,
+        account: environment.MEDIA_ACCOUNT_QUOTA_MB,
+      },
       metricsAddress: getMetricsAddress(environment),
       signingSecret: environment.SIGNING_SECRET,
       // OWASP's recommended Argon2id parameters.

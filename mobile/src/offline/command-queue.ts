@@ -2,6 +2,7 @@ import { onlineManager } from '@tanstack/react-query';
 import { randomUUID } from 'expo-crypto';
 import { createStore } from 'zustand';
 import { hasErrorCode, isRejection } from '@/api/api-error';
+import { getErrorMessage } from '@/api/error-messages';
 import {
   type CommandContext,
   type QueuePartition,
@@ -15,6 +16,8 @@ import { removeCommand } from './remove-command';
 
 const MIN_RETRY_DELAY_MS = 1000;
 const MAX_RETRY_DELAY_MS = 15_000;
+/** Long, because each attempt sends a whole photo. */
+const UPLOAD_PAUSE_MS = 30 * 60_000;
 
 export interface QueueState extends QueueContent {
   /** True after an attempt without a usable response, including a timeout. Shown as offline. */
@@ -22,6 +25,8 @@ export interface QueueState extends QueueContent {
   /** Commands that the server has answered with `INTERNAL_ERROR`. They are still retried. */
   failedCommandIds: ReadonlySet<string>;
   progressByCommandId: Record<string, number>;
+  /** Why uploads are paused. Null once the user has dismissed it. */
+  uploadPauseMessage: string | null;
 }
 
 export const EMPTY_QUEUE_STATE: QueueState = {
@@ -30,6 +35,7 @@ export const EMPTY_QUEUE_STATE: QueueState = {
   isStalled: false,
   failedCommandIds: new Set(),
   progressByCommandId: {},
+  uploadPauseMessage: null,
 };
 
 /** A persistent queue of one user's commands. A command is removed only after its response. */
@@ -40,6 +46,7 @@ export class CommandQueue {
   private readonly unsubscribeFromNetwork = onlineManager.subscribe(() => this.startPartitions());
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
+  private uploadPauseTimer?: ReturnType<typeof setTimeout>;
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private isClosed = false;
 
@@ -54,6 +61,7 @@ export class CommandQueue {
   close(): void {
     this.isClosed = true;
     this.unsubscribeFromNetwork();
+    clearTimeout(this.uploadPauseTimer);
     clearTimeout(this.retryTimer);
   }
 
@@ -84,6 +92,24 @@ export class CommandQueue {
   discardFailedCommand(commandId: string): void {
     this.discardedCommandIds.add(commandId);
     this.startPartitions();
+  }
+
+  resumeUploads(): void {
+    clearTimeout(this.uploadPauseTimer);
+    this.uploadPauseTimer = undefined;
+    this.dismissUploadPause();
+    this.startPartitions();
+  }
+
+  dismissUploadPause(): void {
+    this.store.setState({ uploadPauseMessage: null });
+  }
+
+  private pauseUploads(error: unknown): void {
+    this.store.setState({ uploadPauseMessage: getErrorMessage(error), progressByCommandId: {} });
+    if (!this.isClosed) {
+      this.uploadPauseTimer = setTimeout(() => this.resumeUploads(), UPLOAD_PAUSE_MS);
+    }
   }
 
   /** Updates run one at a time, and start from storage, which another browser tab may have changed. */
@@ -124,6 +150,7 @@ export class CommandQueue {
     return commands.find(
       (command) =>
         getCommandHandler(command).partition === partition &&
+        !(this.uploadPauseTimer !== undefined && 'fileName' in command && command.fileName) &&
         !skippedRecordIds.has(getRecordId(command)),
     );
   }
@@ -149,13 +176,17 @@ export class CommandQueue {
     }
   }
 
-  /** Returns false after `INTERNAL_ERROR`, and true when the command has left the queue. */
+  /** Returns false after `INTERNAL_ERROR` or full storage, and true when the command has left the queue. */
   private async attemptCommand(command: Command): Promise<boolean> {
     try {
       await this.completeCommand(command, await this.sendCommand(command));
       this.retryDelayMs = MIN_RETRY_DELAY_MS;
       return true;
     } catch (error) {
+      if (hasErrorCode(error, 'MEDIA_STORE_FULL', 'UPLOAD_QUOTA_EXCEEDED')) {
+        this.pauseUploads(error);
+        return false;
+      }
       if (!hasErrorCode(error, 'INTERNAL_ERROR')) {
         throw error;
       }

@@ -47,7 +47,8 @@ export interface AppDependencies {
   providers: [
     {
       provide: Database,
-      useFactory: (config: Config, clock: Clock) => connectDatabase(config.databaseUrl, clock),
+      useFactory: (config: Config, clock: Clock) =>
+        connectDatabase(config.databaseUrl, clock, config.databaseTimeouts),
       inject: [Config, Clock],
     },
     { provide: MediaStorage, useFactory: createMediaStorage, inject: [Config] },

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { APP_VERSION_PATTERN, DEFAULT_MIN_APP_VERSION } from './app-version.js';
+import type { DatabaseTimeouts } from './database/database-timeouts.js';
 import {
   checkMediaVariables,
   type MediaBucket,
@@ -47,12 +48,14 @@ export type Environment = z.output<typeof environmentSchema> & SenderEnvironment
 /** The settings that the application reads. An abstract class, so that it is an injection token. */
 export abstract class Config {
   abstract readonly databaseUrl: string;
+  abstract readonly databaseTimeouts: DatabaseTimeouts;
   abstract readonly webAppUrl: string;
   /** The browser origin that may call the API. `true` allows every origin. */
   abstract readonly corsOrigin: string | true;
   /** Exactly one of `mediaDirectory` and `mediaBucket` is set. */
   abstract readonly mediaDirectory?: string;
   abstract readonly mediaBucket?: MediaBucket;
+  abstract readonly uploadQuotaMegabytes: { garage: number; account: number };
   /** Without it, no port serves the metrics. */
   abstract readonly metricsAddress?: MetricsAddress;
   abstract readonly signingSecret: string;

@@ -94,7 +94,7 @@ export class CustomerImportsService implements OnModuleInit {
     };
     return query.dryRun
       ? importTable(this.database)
-      : this.database.runTransaction(staff, async (client) => {
+      : this.database.runBulkTransaction(staff, async (client) => {
           await lockCustomerImport(client, garageId);
           return importTable(client);
         });

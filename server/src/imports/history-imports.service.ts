@@ -48,7 +48,7 @@ export class HistoryImportsService {
     );
     const createdCount = query.dryRun
       ? await countMissingServices(this.database, services)
-      : await this.database.runTransaction(staff, async (client) => {
+      : await this.database.runBulkTransaction(staff, async (client) => {
           await lockCustomerImport(client, garageId);
           const rowCount = await insertMissingServices(client, services, locationId, currency);
           if (rowCount > 0) {

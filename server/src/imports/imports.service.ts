@@ -53,7 +53,7 @@ export class ImportsService {
           createdCount: parts.length - (await countExistingParts(this.database, parts)),
           updatedCount: await countAmountChanges(this.database, updates),
         }
-      : await this.database.runTransaction(staff, async (client) => {
+      : await this.database.runBulkTransaction(staff, async (client) => {
           await publishChange(client, 'part', query.locationId, [
             ...new Set(parts.map((part) => part.locationId)),
           ]);
@@ -99,7 +99,7 @@ export class ImportsService {
     );
     const createdCount = query.dryRun
       ? await countMissingLogEntries(this.database, vehicleId, entries)
-      : await this.database.runTransaction({ userId }, async (client) => {
+      : await this.database.runBulkTransaction({ userId }, async (client) => {
           requireFound(await lockVehicleHistory(client, vehicleId), 'vehicle', { vehicleId });
           const records = await insertMissingLogEntries(client, vehicleId, entries);
           const readTimesByDate = new Map(entries.map(({ date, readAt }) => [date, readAt]));

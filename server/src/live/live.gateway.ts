@@ -1,7 +1,7 @@
 import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
 import { SessionsService } from '../accounts/auth/sessions.service.js';
-import { isConnectionError } from '../common/errors/error.filter.js';
+import { isConnectionError, isDatabaseTimeout } from '../common/errors/database-errors.js';
 import { type Credentials, credentialsSchema } from '../common/live-events/live-events.schemas.js';
 import { Metrics } from '../common/metrics/metrics.service.js';
 import { getThreadTopic } from '../job-content/messages/messages.repository.js';
@@ -41,7 +41,9 @@ export class LiveGateway implements OnGatewayConnection {
       clearTimeout(credentialsTimer);
       this.subscribeSocket(socket, message).catch((error: unknown) =>
         socket.close(
-          isConnectionError(error) ? TRY_AGAIN_LATER_CLOSE_CODE : SUBSCRIPTION_REFUSED_CLOSE_CODE,
+          isConnectionError(error) || isDatabaseTimeout(error)
+            ? TRY_AGAIN_LATER_CLOSE_CODE
+            : SUBSCRIPTION_REFUSED_CLOSE_CODE,
         ),
       );
     });

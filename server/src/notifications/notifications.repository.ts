@@ -121,3 +121,23 @@ export async function deleteUnsentAccountEmails(
     [customerId],
   );
 }
+
+/**
+ * A delivery record is an SMS, an email, or a push to a customer. Follow-up messages never expire,
+ * because their absence would make a reminder due again. Returns the number of deleted rows.
+ */
+export function deleteExpiredNotifications(
+  client: DatabaseClient,
+  isDeliveryRecord: boolean,
+  cutoff: Date,
+  rowLimit: number,
+): Promise<number> {
+  return client.executeStatement(
+    `DELETE FROM notifications WHERE id = ANY (ARRAY(
+       SELECT id FROM notifications
+       WHERE (channel IN ('sms', 'email') OR channel = 'push' AND customer_id IS NOT NULL)::int = $1
+         AND created_at < $2 AND kind NOT IN ('service_due', 'declined_work')
+       ORDER BY created_at LIMIT $3 FOR UPDATE SKIP LOCKED))`,
+    [Number(isDeliveryRecord), cutoff, rowLimit],
+  );
+}

@@ -26,6 +26,7 @@ export function SyncStatus(): ReactElement {
   const isStalled = useQueueState((state) => state.isStalled);
   const commandCount = useQueueState((state) => state.commands.length);
   const notice = useQueueState((state) => state.notices[0]);
+  const uploadPauseMessage = useQueueState((state) => state.uploadPauseMessage);
   const isOffline = !isOnline || isStalled;
   const failedCommand = useQueueState((state) =>
     state.commands.find(({ id }) => state.failedCommandIds.has(id)),
@@ -38,6 +39,24 @@ export function SyncStatus(): ReactElement {
       {isFailureVisible && !isOffline && !notice && (
         <Column style={styles.container}>
           <FailedCommandCard command={failedCommand} />
+        </Column>
+      )}
+      {uploadPauseMessage !== null && commandCount > 0 && !isFailureVisible && !notice && (
+        <Column style={styles.container}>
+          <PromptCard
+            icon="triangle-exclamation"
+            color={colors.warning}
+            title="Your photos are waiting on this device"
+            message={uploadPauseMessage}
+          >
+            <Button
+              label="Later"
+              variant="secondary"
+              isCompact
+              onPress={() => queue?.dismissUploadPause()}
+            />
+            <Button label="Try again" isCompact isFlexible onPress={() => queue?.resumeUploads()} />
+          </PromptCard>
         </Column>
       )}
       {notice && (

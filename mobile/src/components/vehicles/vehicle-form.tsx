@@ -36,20 +36,27 @@ export function VehicleForm({
   const navigation = useNavigation();
   const confirmReading = useOdometerCheck();
   const form = useAppForm({
-    schema: vehicleSchema.shape({
-      // A booked, imported or transferred vehicle can have no reading, and stays editable.
-      odometer: odometerSchema.when([], (_values, schema) =>
-        vehicle?.odometer === null ? schema.optional() : schema,
-      ),
-      note: longTextSchema.nullable().optional(),
-      odometerUnitChange: yup
-        .string<OdometerUnitChange>()
-        .when('odometerUnit', ([unit], schema) =>
-          vehicle && unit !== vehicle.odometerUnit
-            ? schema.required('Choose Relabel to keep the numbers, or Convert to recalculate them')
-            : schema,
+    schema: vehicleSchema
+      .shape({
+        // A booked, imported or transferred vehicle can have no reading, and stays editable.
+        odometer: odometerSchema.when([], (_values, schema) =>
+          vehicle?.odometer === null ? schema.optional() : schema,
         ),
-    }),
+        note: longTextSchema
+          .nullable()
+          .optional()
+          .when([], (_values, schema) => (hasStaffNote ? schema : schema.strip())),
+        odometerUnitChange: yup
+          .string<OdometerUnitChange>()
+          .when('odometerUnit', ([unit], schema) =>
+            vehicle && unit !== vehicle.odometerUnit
+              ? schema.required(
+                  'Choose Relabel to keep the numbers, or Convert to recalculate them',
+                )
+              : schema,
+          ),
+      })
+      .noUnknown(),
     defaultValues: {
       ...BLANK_VEHICLE,
       odometerUnit: getDefaultOdometerUnit(countryCode),

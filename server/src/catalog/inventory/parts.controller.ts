@@ -17,6 +17,9 @@ import {
 } from './parts.schemas.js';
 import { PartsService } from './parts.service.js';
 
+/** App 1.0.0 sends them with each edit. */
+const ECHOED_PART_FIELDS = ['locationId'];
+
 @Controller('parts')
 export class PartsController {
   constructor(private readonly partsService: PartsService) {}
@@ -55,7 +58,7 @@ export class PartsController {
   updatePart(
     @CurrentStaff() staff: Staff,
     @IdParam() partId: string,
-    @JsonBody(partUpdateSchema) update: PartUpdate,
+    @JsonBody(partUpdateSchema, ECHOED_PART_FIELDS) update: PartUpdate,
   ): Promise<Part> {
     return this.partsService.updatePart(staff, partId, update);
   }

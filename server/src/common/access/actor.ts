@@ -11,6 +11,10 @@ export interface IdempotentRequest {
 export interface Actor {
   /** Null for a caller without a session, and for the server's own tasks. */
   userId: string | null;
+  /** Set for staff. */
+  garageId?: string;
+  /** The `token` path parameter of a link's route. */
+  linkToken?: string;
   /** Set when a request to an `@Idempotent` route has the `Idempotency-Key` header. */
   idempotentRequest?: IdempotentRequest;
 }

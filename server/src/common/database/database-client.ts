@@ -1,6 +1,7 @@
 import pg from 'pg';
 import type { Actor } from '../access/actor.js';
 import type { Clock } from '../clock.js';
+import { createTimeoutSql, type DatabaseTimeouts } from './database-timeouts.js';
 
 /**
  * A named statement is planned once per connection. Name only frequent lookups by key, because the
@@ -18,6 +19,7 @@ function convertToCamelCase(columnName: string): string {
 /** Runs SQL on the pool or inside one transaction. Column names are returned in camelCase. */
 export class DatabaseClient {
   private readonly batches = new Map<BatchWriter<never>, unknown[]>();
+  private queryOptions: Pick<pg.ClientConfig, 'query_timeout'> = {};
 
   constructor(
     private readonly connection: pg.Pool | pg.PoolClient,
@@ -27,7 +29,12 @@ export class DatabaseClient {
 
   async queryRows<Row>(statement: Statement, values: unknown[] = []): Promise<Row[]> {
     const query = typeof statement === 'string' ? { text: statement } : statement;
-    const result = await this.connection.query<unknown[]>({ ...query, values, rowMode: 'array' });
+    const result = await this.connection.query<unknown[]>({
+      ...query,
+      ...this.queryOptions,
+      values,
+      rowMode: 'array',
+    });
     const keys = result.fields.map((field) => convertToCamelCase(field.name));
     return result.rows.map(
       (row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row,
@@ -53,8 +60,14 @@ export class DatabaseClient {
 
   /** Returns the number of affected rows. */
   async executeStatement(sql: string, values: unknown[] = []): Promise<number> {
-    const result = await this.connection.query(sql, values);
+    const result = await this.connection.query({ ...this.queryOptions, text: sql, values });
     return result.rowCount ?? 0;
+  }
+
+  /** Replaces the connection's timeouts until the transaction ends. */
+  async setTransactionTimeouts(timeouts: DatabaseTimeouts): Promise<void> {
+    await this.executeStatement(createTimeoutSql('LOCAL', timeouts));
+    this.queryOptions = { query_timeout: timeouts.clientMs };
   }
 
   /** A transaction calls `writeBatch` once before COMMIT, with all items. The pool calls it now. */

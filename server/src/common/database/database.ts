@@ -2,8 +2,16 @@ import { Logger, type OnApplicationShutdown } from '@nestjs/common';
 import pg from 'pg';
 import { type Actor, SYSTEM_ACTOR } from '../access/actor.js';
 import { type Clock, systemClock } from '../clock.js';
+import { isConnectionError } from '../errors/database-errors.js';
 import { runOnce } from '../idempotency/run-once.js';
 import { DatabaseClient } from './database-client.js';
+import {
+  BULK_TIMEOUTS,
+  createTimeoutSql,
+  type DatabaseTimeouts,
+  NO_TIMEOUTS,
+} from './database-timeouts.js';
+import { TransactionLimiter } from './transaction-limiter.js';
 
 const POOL_SIZE = 16;
 const CONNECTION_TIMEOUT_MS = 5000;
@@ -26,20 +34,59 @@ function logConnectionError(error: Error): void {
   logger.warn(`Database connection lost: ${error.message}`);
 }
 
+/** Returns false if `connection` is unusable. */
+async function rollBackTransaction(connection: pg.PoolClient): Promise<boolean> {
+  try {
+    await connection.query('ROLLBACK');
+    return true;
+  } catch {
+    return false;
+  }
+}
+
 export class Database extends DatabaseClient implements OnApplicationShutdown {
+  private readonly transactionLimiter: TransactionLimiter;
+
   constructor(
     readonly pool: pg.Pool,
     clock: Clock,
+    timeouts: DatabaseTimeouts,
   ) {
     super(pool, SYSTEM_ACTOR, clock);
+    this.transactionLimiter = new TransactionLimiter(timeouts.lockMs);
   }
 
   /** Starts every use case's transaction. An actor's repeated request gets the stored result. */
-  async runTransaction<Result>(
+  runTransaction<Result>(
+    actor: Actor,
+    operation: (client: DatabaseClient) => Promise<Result>,
+  ): Promise<Result> {
+    return this.transactionLimiter.runLimited(actor, () =>
+      this.executeTransaction(actor, operation),
+    );
+  }
+
+  /** Like `runTransaction`, with `BULK_TIMEOUTS`. */
+  runBulkTransaction<Result>(
+    actor: Actor,
+    operation: (client: DatabaseClient) => Promise<Result>,
+  ): Promise<Result> {
+    return this.runTransaction(actor, async (client) => {
+      await client.setTransactionTimeouts(BULK_TIMEOUTS);
+      return operation(client);
+    });
+  }
+
+  async onApplicationShutdown(): Promise<void> {
+    await this.pool.end();
+  }
+
+  private async executeTransaction<Result>(
     actor: Actor,
     operation: (client: DatabaseClient) => Promise<Result>,
   ): Promise<Result> {
     const connection = await this.pool.connect();
+    let isConnectionLost = false;
     try {
       await connection.query('BEGIN');
       const client = new DatabaseClient(connection, actor, this.clock);
@@ -50,25 +97,31 @@ export class Database extends DatabaseClient implements OnApplicationShutdown {
       await connection.query('COMMIT');
       return result;
     } catch (error) {
-      await connection.query('ROLLBACK').catch(logConnectionError);
+      // After a client timeout, ROLLBACK would wait behind the unanswered statement.
+      isConnectionLost = isConnectionError(error) || !(await rollBackTransaction(connection));
       throw error;
     } finally {
-      connection.release();
+      connection.release(isConnectionLost);
     }
-  }
-
-  async onApplicationShutdown(): Promise<void> {
-    await this.pool.end();
   }
 }
 
 /** Uses SET, because PgBouncer refuses the `options` startup parameter. */
-async function configureConnection(connection: pg.ClientBase): Promise<void> {
+async function configureConnection(
+  connection: pg.ClientBase,
+  timeouts: DatabaseTimeouts,
+): Promise<void> {
   // JIT compilation takes longer than the short queries that it would accelerate.
-  await connection.query(`SET TIME ZONE 'UTC'; SET jit = off`);
+  await connection.query(
+    `SET TIME ZONE 'UTC'; SET jit = off; ${createTimeoutSql('SESSION', timeouts)}`,
+  );
 }
 
-export function connectDatabase(databaseUrl: string, clock: Clock = systemClock): Database {
+export function connectDatabase(
+  databaseUrl: string,
+  clock: Clock = systemClock,
+  timeouts: DatabaseTimeouts = NO_TIMEOUTS,
+): Database {
   const poolConfig = {
     connectionString: databaseUrl,
     max: POOL_SIZE,
@@ -76,11 +129,12 @@ export function connectDatabase(databaseUrl: string, clock: Clock = systemClock)
     keepAlive: true,
     keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
     types: createTypeParsers(),
-    onConnect: configureConnection,
+    query_timeout: timeouts.clientMs,
+    onConnect: (connection: pg.ClientBase) => configureConnection(connection, timeouts),
   };
   const pool = new pg.Pool(poolConfig);
   pool.on('error', logConnectionError);
   // The pool listens only on idle connections. An unhandled error on an active one ends the process.
   pool.on('connect', (connection) => connection.on('error', logConnectionError));
-  return new Database(pool, clock);
+  return new Database(pool, clock, timeouts);
 }

@@ -125,6 +125,9 @@ export const STATUS_BY_ERROR_CODE = {
 
   INTERNAL_ERROR: 500,
   SERVICE_UNAVAILABLE: 503,
+  // Not 4xx, for which a released app deletes its queued photo.
+  MEDIA_STORE_FULL: 507,
+  UPLOAD_QUOTA_EXCEEDED: 507,
 } as const;
 
 export type ErrorCode = keyof typeof STATUS_BY_ERROR_CODE;

@@ -3,6 +3,7 @@ import type { Response } from 'express';
 import { z } from 'zod';
 import { formatLogMessage } from '../logging.js';
 import { ApiError, SessionExpiredError } from './api-error.js';
+import { isConnectionError, isDatabaseTimeout } from './database-errors.js';
 import { type ErrorCode, STATUS_BY_ERROR_CODE } from './error-codes.js';
 
 /** Nest and the body parser both throw errors of this shape. */
@@ -12,16 +13,6 @@ const ERROR_CODE_BY_STATUS: Partial<Record<number, ErrorCode>> = {
   [HttpStatus.NOT_FOUND]: 'NOT_FOUND',
   [HttpStatus.PAYLOAD_TOO_LARGE]: 'PAYLOAD_TOO_LARGE',
 };
-
-/** SQLSTATE and socket codes of a lost connection. pg's own errors have only a message. */
-const connectionErrorSchema = z.union([
-  z.object({ code: z.string().regex(/^(08|57P|53300|ECONNREFUSED|ECONNRESET|EPIPE|ETIMEDOUT)/) }),
-  z.object({ message: z.string().regex(/Connection terminated|not queryable|trying to connect/) }),
-]);
-
-export function isConnectionError(error: unknown): boolean {
-  return connectionErrorSchema.safeParse(error).success;
-}
 
 function convertToApiError(error: unknown): ApiError {
   if (error instanceof ApiError) {
@@ -35,6 +26,12 @@ function convertToApiError(error: unknown): ApiError {
   if (isConnectionError(error)) {
     return new ApiError('SERVICE_UNAVAILABLE', 'The database is unreachable');
   }
+  if (isDatabaseTimeout(error)) {
+    return new ApiError(
+      'SERVICE_UNAVAILABLE',
+      'A statement exceeded lock_timeout or statement_timeout',
+    );
+  }
   return new ApiError('INTERNAL_ERROR', 'Internal server error');
 }
 
@@ -44,8 +41,10 @@ export class ErrorFilter implements ExceptionFilter {
     const response = host.switchToHttp().getResponse<Response>();
     const { id: requestId, log } = response.req;
     const { code, message, fieldErrors } = convertToApiError(error);
-    if (code === 'INTERNAL_ERROR') {
+    if (code === 'INTERNAL_ERROR' || code === 'MEDIA_STORE_FULL') {
       log.error(formatLogMessage(error));
+    } else if (code === 'SERVICE_UNAVAILABLE') {
+      log.warn(formatLogMessage(error));
     }
     response.status(STATUS_BY_ERROR_CODE[code]).json({
       code,

@@ -1,5 +1,6 @@
 import type { ArgumentMetadata, PipeTransform } from '@nestjs/common';
 import { z } from 'zod';
+import { ignoredFieldRegistry } from '../request-body/json-body.decorator.js';
 import { listUnknownFields } from '../request-body/unknown-field-rules.js';
 import { ApiError } from './api-error.js';
 
@@ -26,8 +27,14 @@ export function parseInput<Output>(
   );
 }
 
-export function rejectUnknownFields(body: unknown, parsedBody: unknown): void {
-  const fieldNames = listUnknownFields(body, parsedBody);
+export function rejectUnknownFields(
+  body: unknown,
+  parsedBody: unknown,
+  ignoredNames: string[] = [],
+): void {
+  const fieldNames = listUnknownFields(body, parsedBody).filter(
+    (name) => !ignoredNames.includes(name),
+  );
   if (fieldNames.length > 0) {
     throw createValidationError(fieldNames.map((fieldName) => [fieldName, 'Unknown field']));
   }
@@ -41,7 +48,7 @@ export class ValidationPipe implements PipeTransform {
     }
     const parsedValue = parseInput(schema, value, data ?? type);
     if (type === 'body') {
-      rejectUnknownFields(value, parsedValue);
+      rejectUnknownFields(value, parsedValue, ignoredFieldRegistry.get(schema)?.fieldNames);
     }
     return parsedValue;
   }

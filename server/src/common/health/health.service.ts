@@ -1,9 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import { Injectable, Logger, type OnModuleDestroy } from '@nestjs/common';
+import { Config } from '../config.js';
 import { Database } from '../database/database.js';
 import { listMigrationNames, listPendingMigrations } from '../database/migration-status.js';
 import { ApiError } from '../errors/api-error.js';
 import { MediaStorage } from '../media/media-storage.js';
+
+/** A load balancer's probe has a shorter timeout than the app's requests. */
+const CLIENT_TIMEOUT_FRACTION = 0.25;
 
 @Injectable()
 export class HealthService implements OnModuleDestroy {
@@ -13,6 +17,7 @@ export class HealthService implements OnModuleDestroy {
   private isShuttingDown = false;
 
   constructor(
+    private readonly config: Config,
     private readonly database: Database,
     private readonly mediaStorage: MediaStorage,
   ) {}
@@ -39,6 +44,16 @@ export class HealthService implements OnModuleDestroy {
     if (this.isShuttingDown) {
       throw new ApiError('SERVICE_UNAVAILABLE', 'The process is shutting down');
     }
+    const timeoutMs = this.config.databaseTimeouts.clientMs * CLIENT_TIMEOUT_FRACTION;
+    let timer: NodeJS.Timeout | undefined;
+    const timeout = new Promise<never>((_resolve, reject) => {
+      const message = `The database or the media store did not answer in ${timeoutMs} ms`;
+      timer = setTimeout(() => reject(new ApiError('SERVICE_UNAVAILABLE', message)), timeoutMs);
+    });
+    await Promise.race([this.checkDependencies(), timeout]).finally(() => clearTimeout(timer));
+  }
+
+  private async checkDependencies(): Promise<void> {
     await this.checkMigrations();
     await this.mediaStorage.checkAccess().catch((error: unknown) => {
       this.logger.error(error);

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subDays } from 'date-fns';
+import { SYSTEM_ACTOR } from '../access/actor.js';
 import { Clock } from '../clock.js';
 import { Database } from '../database/database.js';
 import { TaskRunner } from '../tasks/task-runner.service.js';
@@ -17,7 +18,9 @@ export class KeyExpiryService implements OnModuleInit {
 
   onModuleInit(): void {
     this.taskRunner.scheduleTask('delete_expired_idempotency_keys', '10 * * * *', () =>
-      deleteKeysCreatedBefore(this.database, subDays(this.clock.getCurrentTime(), RETENTION_DAYS)),
+      this.database.runBulkTransaction(SYSTEM_ACTOR, (client) =>
+        deleteKeysCreatedBefore(client, subDays(this.clock.getCurrentTime(), RETENTION_DAYS)),
+      ),
     );
   }
 }

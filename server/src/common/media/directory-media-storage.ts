@@ -1,7 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { access, constants, mkdir, readFile, rename, rm, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { z } from 'zod';
+import { ApiError } from '../errors/api-error.js';
 import type { MediaStorage } from './media-storage.js';
+
+const diskFullErrorSchema = z.object({ code: z.enum(['ENOSPC', 'EDQUOT']) });
 
 export class DirectoryMediaStorage implements MediaStorage {
   constructor(private readonly mediaDirectory: string) {}
@@ -9,10 +13,15 @@ export class DirectoryMediaStorage implements MediaStorage {
   async writeFile(key: string, content: Buffer): Promise<void> {
     const path = this.getPath(key);
     const temporaryPath = `${path}.${randomUUID()}.tmp`;
-    await mkdir(dirname(path), { recursive: true });
     try {
+      await mkdir(dirname(path), { recursive: true });
       await writeFile(temporaryPath, content, { flush: true });
       await rename(temporaryPath, path);
+    } catch (error) {
+      const code = diskFullErrorSchema.safeParse(error).data?.code;
+      throw code
+        ? new ApiError('MEDIA_STORE_FULL', `A write to MEDIA_DIRECTORY failed with ${code}`)
+        : error;
     } finally {
       await rm(temporaryPath, { force: true });
     }

@@ -9,6 +9,8 @@ export const mediaEnvironmentSchema = z.object({
   MEDIA_S3_REGION: z.string().min(1).default('us-east-1'),
   MEDIA_S3_ACCESS_KEY_ID: z.string().default(''),
   MEDIA_S3_SECRET_ACCESS_KEY: z.string().default(''),
+  MEDIA_GARAGE_QUOTA_MB: z.coerce.number().int().positive().default(50_000),
+  MEDIA_ACCOUNT_QUOTA_MB: z.coerce.number().int().positive().default(1000),
 });
 type MediaEnvironment = z.output<typeof mediaEnvironmentSchema>;
 

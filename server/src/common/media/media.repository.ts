@@ -4,6 +4,10 @@ interface NewMedia {
   id: string;
   uploaderUserId: string;
   contentHash: string;
+  /** The uploader's garage, or else the uploader. */
+  quotaOwnerId: string;
+  /** The total of all variants. */
+  byteCount: number;
 }
 
 /** Returns the existing ID when the same user has already uploaded the same bytes. */
@@ -13,11 +17,23 @@ export function upsertMedia(
   now: Date,
 ): Promise<{ id: string }> {
   return client.queryRow(
-    `INSERT INTO media (id, uploader_user_id, content_hash, uploaded_at) VALUES ($1, $2, $3, $4)
+    `INSERT INTO media (id, uploader_user_id, content_hash, uploaded_at, quota_owner_id, byte_count)
+     VALUES ($1, $2, $3, $4, $5, $6)
      ON CONFLICT (uploader_user_id, content_hash) DO UPDATE SET uploaded_at = $4
      RETURNING id`,
-    [media.id, media.uploaderUserId, media.contentHash, now],
+    [media.id, media.uploaderUserId, media.contentHash, now, media.quotaOwnerId, media.byteCount],
   );
+}
+
+export async function sumStoredBytes(
+  client: DatabaseClient,
+  quotaOwnerId: string,
+): Promise<number> {
+  const { byteCount } = await client.queryRow<{ byteCount: number }>(
+    'SELECT coalesce(sum(byte_count), 0) AS byte_count FROM media WHERE quota_owner_id = $1',
+    [quotaOwnerId],
+  );
+  return byteCount;
 }
 
 /** The lock prevents deletion until the transaction has stored its reference. */

@@ -4,6 +4,7 @@ import { subHours } from 'date-fns';
 import pLimit from 'p-limit';
 import { SYSTEM_ACTOR } from '../access/actor.js';
 import { Clock } from '../clock.js';
+import { Config } from '../config.js';
 import type { DatabaseClient } from '../database/database-client.js';
 import { Database } from '../database/database.js';
 import { requireFound } from '../errors/api-error.js';
@@ -16,6 +17,7 @@ import {
   deleteUnreferencedMedia,
   listMediaIds,
   lockOwnMedia,
+  sumStoredBytes,
   upsertMedia,
 } from './media.repository.js';
 import {
@@ -27,6 +29,7 @@ import {
 
 /** The minimum age at which unreferenced media is deleted. */
 const GRACE_PERIOD_HOURS = 24;
+const BYTES_PER_MEGABYTE = 1024 * 1024;
 const CLEANUP_BATCH_SIZE = 500;
 /** An upload holds a pool connection, so a slow media store must not run many at once. */
 const MAX_CONCURRENT_UPLOAD_COUNT = 4;
@@ -41,6 +44,7 @@ export class MediaService implements OnModuleInit {
 
   constructor(
     private readonly clock: Clock,
+    private readonly config: Config,
     private readonly database: Database,
     private readonly mediaSigner: MediaSigner,
     private readonly mediaStorage: MediaStorage,
@@ -54,6 +58,7 @@ export class MediaService implements OnModuleInit {
     );
   }
 
+  /** With `garageId`, the image counts against the garage's quota instead of the uploader's. */
   async uploadImage(uploaderUserId: string, content: Buffer, garageId?: string): Promise<Media> {
     const contentByVariant = await this.workLimiter.runOperation(
       'images',
@@ -61,11 +66,20 @@ export class MediaService implements OnModuleInit {
       () => createImageVariants(content),
     );
     const contentHash = createHash('sha256').update(content).digest('base64url');
-    const newMedia = { id: randomUUID(), uploaderUserId, contentHash };
+    const newMedia = {
+      id: randomUUID(),
+      uploaderUserId,
+      contentHash,
+      quotaOwnerId: garageId ?? uploaderUserId,
+      byteCount: contentByVariant.full.length + contentByVariant.thumbnail.length,
+    };
     try {
       return await this.limitUploads(() =>
         this.database.runTransaction({ userId: uploaderUserId }, async (client) => {
           const { id } = await upsertMedia(client, newMedia, this.clock.getCurrentTime());
+          if (id === newMedia.id) {
+            await this.checkQuota(client, garageId ? 'garage' : 'account', newMedia.quotaOwnerId);
+          }
           for (const variant of mediaVariantSchema.options) {
             await this.mediaStorage.writeFile(
               createFileKey(id, variant),
@@ -106,6 +120,20 @@ export class MediaService implements OnModuleInit {
     requireFound(await lockOwnMedia(client, userId, mediaId), 'media', { mediaId });
   }
 
+  private async checkQuota(
+    client: DatabaseClient,
+    ownerKind: 'garage' | 'account',
+    quotaOwnerId: string,
+  ): Promise<void> {
+    const quotaMegabytes = this.config.uploadQuotaMegabytes[ownerKind];
+    if ((await sumStoredBytes(client, quotaOwnerId)) > quotaMegabytes * BYTES_PER_MEGABYTE) {
+      throw new ApiError(
+        'UPLOAD_QUOTA_EXCEEDED',
+        `file exceeds the quota of ${quotaMegabytes} MB of ${ownerKind} ${quotaOwnerId}`,
+      );
+    }
+  }
+
   private async cleanUpMedia(): Promise<void> {
     let mediaIds: string[] = [];
     do {
@@ -117,7 +145,7 @@ export class MediaService implements OnModuleInit {
   /** A storage failure rolls the rows back, so the next run deletes their files. */
   private cleanUpBatch(mediaIds: string[]): Promise<void> {
     const cutoff = subHours(this.clock.getCurrentTime(), GRACE_PERIOD_HOURS);
-    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+    return this.database.runBulkTransaction(SYSTEM_ACTOR, async (client) => {
       for (const { id } of await deleteUnreferencedMedia(client, mediaIds, cutoff)) {
         await this.deleteFiles(id);
       }

@@ -14,6 +14,7 @@ import {
   customerVehicleUpdateSchema,
 } from './customer-vehicles.schemas.js';
 import { CustomerVehiclesService } from './customer-vehicles.service.js';
+import { ECHOED_VEHICLE_FIELDS } from './echoed-fields.js';
 import { type Vehicle, vehicleSchema } from './vehicles.schemas.js';
 
 @Controller('customers/:id/vehicles')
@@ -50,7 +51,7 @@ export class CustomerVehiclesController {
     @CurrentStaff() staff: Staff,
     @IdParam() customerId: string,
     @IdParam('vehicleId') vehicleId: string,
-    @JsonBody(customerVehicleUpdateSchema) update: CustomerVehicleUpdate,
+    @JsonBody(customerVehicleUpdateSchema, ECHOED_VEHICLE_FIELDS) update: CustomerVehicleUpdate,
   ): Promise<Vehicle> {
     return this.customerVehiclesService.updateVehicle(staff, customerId, vehicleId, update);
   }

@@ -5,6 +5,7 @@ import { IdParam, Returns, ReturnsCreated } from '../../common/decorators.js';
 import { Idempotent } from '../../common/idempotency/idempotent.decorator.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
 import { JsonBody } from '../../common/request-body/json-body.decorator.js';
+import { ECHOED_VEHICLE_FIELDS } from './echoed-fields.js';
 import { OwnVehicleMergesService } from './own-vehicle-merges.service.js';
 import { OwnVehiclesService } from './own-vehicles.service.js';
 import {
@@ -61,7 +62,7 @@ export class OwnVehiclesController {
   updateOwnVehicle(
     @CurrentUserId() userId: string,
     @IdParam() vehicleId: string,
-    @JsonBody(vehicleUpdateSchema) update: VehicleUpdate,
+    @JsonBody(vehicleUpdateSchema, ECHOED_VEHICLE_FIELDS) update: VehicleUpdate,
   ): Promise<Vehicle> {
     return this.ownVehiclesService.updateVehicle(userId, vehicleId, update);
   }

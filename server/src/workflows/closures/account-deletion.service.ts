@@ -42,7 +42,7 @@ export class AccountDeletionService implements OnModuleInit {
   async deleteAccount(userId: string, password: string): Promise<void> {
     await this.authService.requirePassword(userId, password, 'password');
     const actor = (await getUser(this.database, userId)).staff ?? { userId };
-    await this.database.runTransaction(actor, async (client) => {
+    await this.database.runBulkTransaction(actor, async (client) => {
       const { staff } = await getUser(client, userId);
       if (staff) {
         await lockMemberships(client, staff.garageId);
@@ -63,7 +63,7 @@ export class AccountDeletionService implements OnModuleInit {
   private async purgeAccounts(): Promise<void> {
     const cutoff = subHours(this.clock.getCurrentTime(), PURGE_DELAY_HOURS);
     for (const { id } of await listUsersDeletedBefore(this.database, cutoff)) {
-      await this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+      await this.database.runBulkTransaction(SYSTEM_ACTOR, async (client) => {
         await deleteCallerKeys(client, id);
         await deleteUser(client, id);
       });

@@ -38,7 +38,7 @@ export class GarageClosureService {
       throw new ApiError('NOT_FOUND', `No garage with garageId ${garageId}`);
     }
     await this.authService.requirePassword(staff.userId, password, 'password');
-    await this.database.runTransaction(staff, async (client) => {
+    await this.database.runBulkTransaction(staff, async (client) => {
       await lockMemberships(client, garageId);
       await lockGarage(client, staff, garageId);
       await lockStaffMembers(client, garageId);

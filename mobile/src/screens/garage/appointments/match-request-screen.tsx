@@ -58,7 +58,7 @@ function MatchForm({
       start: isRescheduling ? '' : booking.start,
     },
     onSubmit({ start, ...values }) {
-      const match = createIntakeInput(values);
+      const { locationId: _locationId, ...match } = createIntakeInput(values);
       return sendWithOverrides((overrides) =>
         start === booking.start
           ? changeStatus({ status: 'confirmed', match, ...overrides })

@@ -143,7 +143,12 @@ export function EditPartScreen({ route }: StaticScreenProps<{ partId: string }>)
   return (
     <Screen header={<ScreenHeader title="Edit part" subtitle={query.data?.locationName} />}>
       <QueryState query={query} shape="form">
-        {(part) => <PartForm part={part} onSubmit={updatePart} />}
+        {(part) => (
+          <PartForm
+            part={part}
+            onSubmit={({ locationId: _locationId, ...update }) => updatePart(update)}
+          />
+        )}
       </QueryState>
     </Screen>
   );

@@ -36,7 +36,7 @@ export function FeeSheet({ fee, onClose }: FeeSheetProps): ReactElement {
       taxable: true,
       ...fee,
     },
-    onSubmit: (values) =>
+    onSubmit: ({ isPercentage: _isPercentage, ...values }) =>
       updateGarage({
         automaticFees: storedFee
           ? automaticFees.map((other) => (other === storedFee ? values : other))

@@ -1,0 +1,160 @@
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
+import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
+import { BULK_TIMEOUTS, NO_TIMEOUTS } from '../../src/common/database/database-timeouts.js';
+import { connectDatabase } from '../../src/common/database/database.js';
+import { MAX_PARTITION_TRANSACTION_COUNT } from '../../src/common/database/transaction-limiter.js';
+import { Config } from '../../src/common/config.js';
+import { isConnectionError, isDatabaseTimeout } from '../../src/common/errors/database-errors.js';
+import { createGarage } from '../factories/garages.js';
+import { createJob, editJob } from '../factories/jobs.js';
+import { startServer, useTestServer } from '../support/test-server.js';
+import { startDatabaseProxy } from './database-proxy.js';
+import { WAIT_OPTIONS } from './fixture.js';
+
+const RETRY_COUNT = 30;
+const EDIT = { complaint: 'Squeaks' };
+
+const server = useTestServer({ logLevel: 'silent' });
+let admin;
+let job;
+
+beforeEach(async () => {
+  admin = await createGarage(server);
+  job = await createJob(admin);
+});
+
+function openDatabase(timeouts, databaseUrl = server.databaseUrl) {
+  const database = connectDatabase(databaseUrl, server.clock, { ...NO_TIMEOUTS, ...timeouts });
+  onTestFinished(() => database.pool.end());
+  return database;
+}
+
+function runWithLock(lockSql, action) {
+  return openDatabase({}).runTransaction(SYSTEM_ACTOR, async (client) => {
+    await client.executeStatement(lockSql);
+    return action();
+  });
+}
+
+function runWithLockedJob(action) {
+  return runWithLock(`SELECT FROM jobs WHERE id = '${job.id}' FOR UPDATE`, action);
+}
+
+describe('a locked job', () => {
+  it('leaves connections for another garage while its own garage retries', async () => {
+    const otherAdmin = await createGarage(server);
+    const otherJob = await createJob(otherAdmin);
+    const spy = vi.spyOn(server.database, 'runTransaction');
+    onTestFinished(() => spy.mockRestore());
+    let retries;
+
+    const response = await runWithLockedJob(async () => {
+      retries = Promise.all(Array.from({ length: RETRY_COUNT }, () => editJob(admin, job, EDIT)));
+      await vi.waitUntil(() => spy.mock.calls.length >= RETRY_COUNT, WAIT_OPTIONS);
+      return editJob(otherAdmin, otherJob, EDIT);
+    });
+
+    expect(response.status).toBe(200);
+    expect((await retries).filter(({ status }) => status !== 200)).toEqual([]);
+  });
+
+  it('answers 503 after the lock timeout', async () => {
+    const secondServer = await startServer(server.databaseUrl, {
+      mediaDirectory: server.app.get(Config).mediaDirectory,
+      databaseTimeouts: { ...BULK_TIMEOUTS, lockMs: 1000 },
+    });
+    onTestFinished(() => secondServer.app.close());
+
+    const response = await runWithLockedJob(() =>
+      fetch(`${secondServer.url}/jobs/${job.id}`, {
+        method: 'PATCH',
+        headers: { Authorization: `Bearer ${admin.token}`, 'Content-Type': 'application/json' },
+        body: JSON.stringify(EDIT),
+      }),
+    );
+
+    expect(response.status).toBe(503);
+  });
+});
+
+it('refuses a transaction that has waited for its partition beyond the lock timeout', async () => {
+  const database = openDatabase({ lockMs: 60_000 });
+  const { promise: release, resolve } = Promise.withResolvers();
+  const operation = vi.fn(() => release);
+  const results = Promise.allSettled(
+    Array.from({ length: MAX_PARTITION_TRANSACTION_COUNT + 1 }, () =>
+      database.runTransaction(SYSTEM_ACTOR, operation),
+    ),
+  );
+  await vi.waitUntil(
+    () => operation.mock.calls.length === MAX_PARTITION_TRANSACTION_COUNT,
+    WAIT_OPTIONS,
+  );
+  const laterMs = performance.now() + 60_001;
+  const spy = vi.spyOn(performance, 'now').mockReturnValue(laterMs);
+  onTestFinished(() => spy.mockRestore());
+
+  resolve(undefined);
+
+  expect((await results).at(-1)).toMatchObject({ reason: { code: 'SERVICE_UNAVAILABLE' } });
+});
+
+it('cancels a statement after the statement timeout', async () => {
+  const database = openDatabase({ statementMs: 300 });
+
+  await expect(database.executeStatement('SELECT pg_sleep(60)')).rejects.toSatisfy(
+    isDatabaseTimeout,
+  );
+});
+
+it('ends a transaction after the idle timeout', async () => {
+  const database = openDatabase({ idleTransactionMs: 50 });
+  const disconnection = new Promise((resolve) => {
+    database.pool.on('connect', (connection) => connection.on('end', () => resolve(undefined)));
+  });
+
+  await expect(database.runTransaction(SYSTEM_ACTOR, () => disconnection)).rejects.toSatisfy(
+    isConnectionError,
+  );
+});
+
+it('applies the bulk timeouts only within a bulk transaction', async () => {
+  const database = openDatabase({ statementMs: 50_000 });
+  const readTimeout = (client) => client.queryRow('SHOW statement_timeout');
+
+  expect([
+    await database.runBulkTransaction(SYSTEM_ACTOR, readTimeout),
+    await readTimeout(database),
+  ]).toEqual([{ statementTimeout: '2min' }, { statementTimeout: '50s' }]);
+});
+
+describe('a frozen database', () => {
+  it('fails a transaction after the client timeout, and discards its connection', async () => {
+    const proxy = await startDatabaseProxy(server.databaseUrl);
+    onTestFinished(() => {
+      proxy.startOutage();
+      proxy.server.close();
+    });
+    const database = openDatabase({ clientMs: 500 }, proxy.url);
+
+    const transaction = database.runTransaction(SYSTEM_ACTOR, (client) => {
+      proxy.dropTraffic();
+      return client.executeStatement('SELECT 1');
+    });
+
+    await expect(transaction).rejects.toSatisfy(isConnectionError);
+    expect(database.pool.totalCount).toBe(0);
+  });
+
+  it('makes /health answer 503', async () => {
+    const config = server.app.get(Config);
+    config.databaseTimeouts = { ...BULK_TIMEOUTS, clientMs: 200 };
+    onTestFinished(() => {
+      config.databaseTimeouts = BULK_TIMEOUTS;
+    });
+
+    const response = await runWithLock('LOCK migrations', () => admin.get('/health'));
+
+    expect(response.status).toBe(503);
+  });
+});
