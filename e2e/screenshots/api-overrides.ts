@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import { buildImage } from '../../server/test/factories/media';
 import { API_URL } from './environment';
 
 /** No screen renders before the user and the garage have loaded. */
@@ -138,4 +139,13 @@ export async function failAllRequests(page) {
 
 export function inflateVehicleCounts(page) {
   return rewriteResponses(page, (key, value) => (/vehicleCount$/i.test(key) ? 2000 : value));
+}
+
+/** Answers the file chooser with a photo, whose upload exceeds the quota. */
+export function exceedUploadQuota(page) {
+  const file = { name: 'photo.png', mimeType: 'image/png', buffer: buildImage() };
+  page.on('filechooser', (fileChooser) => fileChooser.setFiles(file));
+  return page.route(`${API_URL}/media`, (route) =>
+    route.fulfill({ status: 507, json: { code: 'UPLOAD_QUOTA_EXCEEDED' } }),
+  );
 }

@@ -6,7 +6,7 @@ import { ApiError } from '@/api/api-error';
 import { createApiClient } from '@/api/client';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
-import { buildImage } from '../../../server/test/factories/media';
+import { buildImage, listJobPhotos } from '../../../server/test/factories/media';
 import { createPhotoGateway, storedPhotos } from '../../test/support/photo-gateway';
 import { TestNetwork } from '../../test/support/test-network';
 import { CommandQueue } from './command-queue';
@@ -163,6 +163,38 @@ it('repeats a saved photo without a notice when its command could not be removed
   AsyncStorage.setItem.mockRejectedValueOnce(new Error('Disk full'));
 
   expect((await getActivityAfterSync()).notices).toEqual([]);
+});
+
+describe('while the upload quota is exceeded', () => {
+  beforeEach(async () => {
+    network.sendRequest.mockResolvedValueOnce(
+      Response.json({ code: 'UPLOAD_QUOTA_EXCEEDED' }, { status: 507 }),
+    );
+    storedPhotos.set('photo.jpg', buildImage());
+    await queue.enqueueCommand({
+      type: 'add_job_photo',
+      subject: job.number,
+      jobId: job.id,
+      body: {},
+      fileName: 'photo.jpg',
+    });
+    await waitFor(() => expect(queue.store.getState().uploadPauseMessage).toMatch('is full'));
+  });
+
+  it('keeps the photo, and sends other commands', async () => {
+    await enqueueMove('received', 'inspection');
+
+    await waitFor(() =>
+      expect(queue.store.getState().commands).toMatchObject([{ fileName: 'photo.jpg' }]),
+    );
+  });
+
+  it('sends the photo when uploads resume', async () => {
+    queue.resumeUploads();
+
+    await getActivityAfterSync();
+    expect(await listJobPhotos(admin, job)).toHaveLength(1);
+  });
 });
 
 describe('while the server fails on one job', () => {

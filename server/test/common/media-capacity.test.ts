@@ -1,13 +1,12 @@
-import { writeFile } from 'node:fs/promises';
+import { Readable } from 'node:stream';
 import { beforeEach, expect, it, vi } from 'vitest';
 import { Config } from '../../src/common/config.js';
+import { MediaStorage } from '../../src/common/media/media-storage.js';
 import { createGarage } from '../factories/garages.js';
 import { buildImage, requestUpload, uploadMedia } from '../factories/media.js';
 import { createStaffMember } from '../factories/staff.js';
 import { signUpUser } from '../factories/users.js';
 import { useTestServer } from '../support/test-server.js';
-
-vi.mock('node:fs/promises', { spy: true });
 
 const server = useTestServer({ logLevel: 'silent' });
 
@@ -38,7 +37,7 @@ it("refuses an upload above an account's quota", async () => {
 
 it("shares a garage's quota between its staff", async () => {
   const admin = await createGarage(server);
-  await fillQuota(await createStaffMember(server, admin));
+  await fillQuota(await createStaffMember(admin));
 
   expect((await requestUpload(admin)).status).toBe(507);
 });
@@ -60,7 +59,14 @@ it('accepts a repeated upload above the quota', async () => {
 
 it('reports a full disk', async () => {
   const user = await signUpUser(server);
-  vi.mocked(writeFile).mockRejectedValueOnce(Object.assign(new Error('write'), { code: 'ENOSPC' }));
+  const storage = server.app.get(MediaStorage);
+  const writeFile = storage.writeFile.bind(storage);
+  const failingContent = new Readable({
+    read() {
+      this.destroy(Object.assign(new Error('write'), { code: 'ENOSPC' }));
+    },
+  });
+  vi.spyOn(storage, 'writeFile').mockImplementation((key) => writeFile(key, failingContent));
 
   const { status, body } = await requestUpload(user);
 

@@ -46,7 +46,7 @@ describe('a locked job', () => {
     const otherJob = await createJob(otherAdmin);
     const spy = vi.spyOn(server.database, 'runTransaction');
     onTestFinished(() => spy.mockRestore());
-    let retries;
+    let retries = Promise.resolve([]);
 
     const response = await runWithLockedJob(async () => {
       retries = Promise.all(Array.from({ length: RETRY_COUNT }, () => editJob(admin, job, EDIT)));

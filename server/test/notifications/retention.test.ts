@@ -15,7 +15,7 @@ beforeEach(async () => {
 
 async function runRetentionAfter(dayCount) {
   await drainTaskQueue(server);
-  server.clock.advanceTime(dayCount * minutesInDay);
+  server.clock.advanceMinutes(dayCount * minutesInDay);
   await runScheduledTask(server, 'delete_expired_notifications');
 }
 

@@ -7,7 +7,7 @@ import { Clock } from '../clock.js';
 import { Config } from '../config.js';
 import type { DatabaseClient } from '../database/database-client.js';
 import { Database } from '../database/database.js';
-import { requireFound } from '../errors/api-error.js';
+import { ApiError, requireFound } from '../errors/api-error.js';
 import { WorkLimiter } from '../rate-limits/work-limiter.service.js';
 import { TaskRunner } from '../tasks/task-runner.service.js';
 import { createImageVariants } from './image-variants.js';
