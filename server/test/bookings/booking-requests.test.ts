@@ -46,22 +46,22 @@ describe('shouldOverbook', () => {
     expect((await requestAcceptance({ shouldOverbook: true })).status).toBe(200);
   });
 
-  it("is ignored in an owner's request", async () => {
+  it("is refused in an owner's request", async () => {
     await createBooking(admin, { start: laterStart });
 
     expect((await sendRequest({ start: laterStart, shouldOverbook: true })).body.code).toBe(
-      'SLOT_FULL',
+      'VALIDATION_FAILED',
     );
   });
 
-  it('is ignored when an owner reschedules', async () => {
+  it('is refused when an owner reschedules', async () => {
     await createBooking(admin, { start: laterStart });
 
     const response = await owner
       .patch(`/me/bookings/${booking.id}`)
       .send({ start: laterStart, shouldOverbook: true });
 
-    expect(response.body.code).toBe('SLOT_FULL');
+    expect(response.body.code).toBe('VALIDATION_FAILED');
   });
 });
 

@@ -32,10 +32,10 @@ it('accepts the same SKU at another location', async () => {
   expect(otherPart).toMatchObject({ sku: part.sku, locationName: location.name });
 });
 
-it('keeps qty when an update includes it', async () => {
+it('refuses qty in an update', async () => {
   const response = await admin.patch(`/parts/${part.id}`).send({ price: 35, qty: 99 });
 
-  expect(response.body).toMatchObject({ price: 35, qty: 2 });
+  expect([response.status, response.body.fieldErrors]).toEqual([400, { qty: 'Unknown field' }]);
 });
 
 it('pages the parts of all locations by name', async () => {

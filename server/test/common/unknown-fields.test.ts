@@ -1,6 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
 import { createGarage } from '../factories/garages.js';
-import { buildJobInput, createJob, editJob, reloadJob } from '../factories/jobs.js';
+import { buildJobInput, createJob, reloadJob } from '../factories/jobs.js';
 import { requestUpload } from '../factories/media.js';
 import { createPart } from '../factories/parts.js';
 import { createOwner } from '../factories/users.js';
@@ -17,7 +17,9 @@ beforeAll(async () => {
 });
 
 it('stores no part of an edit that has a misspelt field', async () => {
-  const response = await editJob(admin, job, { complaint: 'Squeaks', promisedat: null });
+  const response = await admin
+    .patch(`/jobs/${job.id}`)
+    .send({ complaint: 'Squeaks', promisedat: null });
 
   expect([response.status, response.body.message]).toEqual([400, 'promisedat: Unknown field']);
   expect((await reloadJob(admin, job)).complaint).toBe(job.complaint);

@@ -5,7 +5,7 @@ export function buildJobInput(staff, { customer = {}, vehicle = {}, ...overrides
   return {
     locationId: staff.locationId,
     newCustomer: buildCustomerInput(customer),
-    newVehicle: buildVehicleInput(vehicle),
+    newVehicle: buildVehicleInput({ ...vehicle, odometer: undefined }),
     odometerIn: 50_000,
     complaint: 'Grinding noise when braking',
     ...overrides,

@@ -48,14 +48,14 @@ describe('a locked job', () => {
     onTestFinished(() => spy.mockRestore());
     let retries = Promise.resolve([]);
 
-    const response = await runWithLockedJob(async () => {
+    const editedJob = await runWithLockedJob(async () => {
       retries = Promise.all(Array.from({ length: RETRY_COUNT }, () => editJob(admin, job, EDIT)));
       await vi.waitUntil(() => spy.mock.calls.length >= RETRY_COUNT, WAIT_OPTIONS);
       return editJob(otherAdmin, otherJob, EDIT);
     });
 
-    expect(response.status).toBe(200);
-    expect((await retries).filter(({ status }) => status !== 200)).toEqual([]);
+    expect(editedJob).toMatchObject(EDIT);
+    expect(await retries).toHaveLength(RETRY_COUNT);
   });
 
   it('answers 503 after the lock timeout', async () => {

@@ -21,7 +21,9 @@ function requestCustomerChange(quote, customerId = customer.id) {
 }
 
 it("gives the quote's vehicle to the new customer", async () => {
-  const quote = await createQuote(admin, { newVehicle: buildVehicleInput() });
+  const quote = await createQuote(admin, {
+    newVehicle: buildVehicleInput({ odometer: undefined }),
+  });
 
   const { vehicleId } = await readBody(requestCustomerChange(quote));
 

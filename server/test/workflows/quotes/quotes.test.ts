@@ -85,7 +85,9 @@ it('omits a quote from the jobs export', async () => {
 });
 
 it("omits a quote from its vehicle's history", async () => {
-  const { customerId, vehicleId } = await createQuote(admin, { newVehicle: buildVehicleInput() });
+  const { customerId, vehicleId } = await createQuote(admin, {
+    newVehicle: buildVehicleInput({ odometer: undefined }),
+  });
 
   expect(await listAllItems(admin, `/customers/${customerId}/vehicles/${vehicleId}/jobs`)).toEqual(
     [],
