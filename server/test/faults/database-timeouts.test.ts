@@ -1,3 +1,4 @@
+import { EventEmitter, once } from 'node:events';
 import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import { BULK_TIMEOUTS, NO_TIMEOUTS } from '../../src/common/database/database-timeouts.js';
@@ -79,8 +80,8 @@ describe('a locked job', () => {
 
 it('refuses a transaction that has waited for its partition beyond the lock timeout', async () => {
   const database = openDatabase({ lockMs: 60_000 });
-  const { promise: release, resolve } = Promise.withResolvers();
-  const operation = vi.fn(() => release);
+  const emitter = new EventEmitter();
+  const operation = vi.fn(() => once(emitter, 'release'));
   const results = Promise.allSettled(
     Array.from({ length: MAX_PARTITION_TRANSACTION_COUNT + 1 }, () =>
       database.runTransaction(SYSTEM_ACTOR, operation),
@@ -94,7 +95,7 @@ it('refuses a transaction that has waited for its partition beyond the lock time
   const spy = vi.spyOn(performance, 'now').mockReturnValue(laterMs);
   onTestFinished(() => spy.mockRestore());
 
-  resolve(undefined);
+  emitter.emit('release');
 
   expect((await results).at(-1)).toMatchObject({ reason: { code: 'SERVICE_UNAVAILABLE' } });
 });
