@@ -20,7 +20,7 @@ export function createWebServers({ apiUrl, webUrl, buildName, hasDemoData = fals
     },
     {
       // The production entry point, built and served as it is deployed.
-      command: `npx expo export --platform web --output-dir ${outputDirectory} && npx sirv ${outputDirectory} --single --quiet --port ${new URL(webUrl).port}`,
+      command: `npx expo export --platform web --output-dir ${outputDirectory} && gzip -5 --keep --recursive ${outputDirectory} && npx sirv ${outputDirectory} --gzip --single --quiet --port ${new URL(webUrl).port}`,
       cwd: fileURLToPath(new URL('../mobile', import.meta.url)),
       env: {
         EXPO_PUBLIC_API_URL: apiUrl,

@@ -1,9 +1,8 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { useFonts } from 'expo-font';
-import * as SplashScreen from 'expo-splash-screen';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
-import { StyleSheet } from 'react-native';
+import { Platform, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
@@ -15,14 +14,17 @@ import { ToastHost } from '@/components/ui/toast-host';
 import { FONT_SOURCES } from '@/constants/font-sources';
 import { colors } from '@/constants/theme';
 import { type AppRuntime, AppRuntimeContext } from '@/context/app-runtime';
-import { RootNavigator } from '@/navigation/root-navigator';
+import { AppNavigator } from '@/navigation/app-navigator';
 import { observeDeviceState } from '@/platform/device-state';
+import { hideSplashScreen } from '@/platform/splash-screen';
 import { UpdateScreen } from '@/screens/account/update-screen';
 
 export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
   const isSessionRestored = useStore(runtime.offlineStorage.store, (state) => state.isRestored);
-  const isReady = isSessionRestored && (areFontsLoaded || fontError !== null);
+  // A browser shows a fallback font, and lays the text out again when a font arrives.
+  const canRenderText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;
+  const isReady = isSessionRestored && canRenderText;
   const isUpdateRequired = useStore(runtime.sessionStore, (state) => state.isUpdateRequired);
   // Held above `AccountLoader`, which remounts the navigator when the account changes.
   const [isLaunchUrlHandled, setIsLaunchUrlHandled] = useState(false);
@@ -31,7 +33,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   useEffect(() => observeDeviceState(), []);
   useEffect(() => {
     if (isReady) {
-      SplashScreen.hide();
+      hideSplashScreen();
     }
   }, [isReady]);
 
@@ -48,7 +50,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
                     <UpdateScreen />
                   ) : (
                     <AccountLoader>
-                      <RootNavigator
+                      <AppNavigator
                         isLaunchUrlHandled={isLaunchUrlHandled}
                         onReady={() => setIsLaunchUrlHandled(true)}
                       />

@@ -1,3 +1,3 @@
-import type solidGlyphMap from '../../assets/fonts/font-awesome-solid.json';
+import type solidGlyphMap from '../../assets/fonts/solid-icons.json';
 
 export type SolidIconName = keyof typeof solidGlyphMap;

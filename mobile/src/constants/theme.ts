@@ -1,3 +1,5 @@
+import { Platform } from 'react-native';
+
 export const colors = {
   background: '#111214',
   surface: '#1A1C1E',
@@ -76,11 +78,14 @@ export const shadows = { floating: '0 6px 16px #00000080' } as const;
 /** Animation durations in milliseconds. */
 export const durations = { short: 240, medium: 360 } as const;
 
+/** A browser shows these until a font is downloaded. A phone accepts only one family. */
+const FONT_FALLBACKS = Platform.OS === 'web' ? ', system-ui, sans-serif' : '';
+
 export const fonts = {
-  regular: 'Geist_400Regular',
-  semiBold: 'Geist_600SemiBold',
-  bold: 'Geist_700Bold',
-  mono: 'GeistMono_700Bold',
+  regular: `Geist_400Regular${FONT_FALLBACKS}`,
+  semiBold: `Geist_600SemiBold${FONT_FALLBACKS}`,
+  bold: `Geist_700Bold${FONT_FALLBACKS}`,
+  mono: `GeistMono_700Bold${FONT_FALLBACKS}`,
 } as const;
 
 /** Each weight is its own family, because Android ignores `fontWeight` for a loaded font. */

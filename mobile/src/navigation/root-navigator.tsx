@@ -1,7 +1,6 @@
 import {
   createStaticNavigation,
-  DarkTheme,
-  type Theme,
+  type NavigationAction,
   useNavigationContainerRef,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
@@ -13,9 +12,9 @@ import { OverlayHost } from '@/components/ui/overlay-host';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
 import { breakpoints, colors } from '@/constants/theme';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
-import { joinDetails } from '@/lib/text';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
 import { JoinGarageScreen } from '@/screens/garage/setup/join-garage-screen';
+import { DOCUMENT_TITLE_OPTIONS, NAVIGATION_THEME } from './container-options';
 import { GARAGE_TAB_PATHS, GarageTabs } from './garage-tabs';
 import { OWNER_TAB_PATHS, OwnerTabs } from './owner-tabs';
 import { createRecordRouter } from './record-router';
@@ -124,25 +123,15 @@ declare module '@react-navigation/core' {
 
 const Navigation = createStaticNavigation(RootStack);
 
-const NAVIGATION_THEME: Theme = {
-  ...DarkTheme,
-  colors: {
-    primary: colors.accent,
-    background: colors.background,
-    card: colors.surface,
-    text: colors.text,
-    border: colors.border,
-    notification: colors.accent,
-  },
-};
-
-interface RootNavigatorProps {
+export interface RootNavigatorProps {
   /** When true, `Linking.getInitialURL` is ignored. It returns the same URL until the app exits. */
   isLaunchUrlHandled: boolean;
+  /** Dispatched once, above the route of the launch URL. */
+  initialAction?: NavigationAction;
   onReady: () => void;
 }
 
-export function RootNavigator({ isLaunchUrlHandled, onReady }: RootNavigatorProps): ReactElement {
+export function RootNavigator({ isLaunchUrlHandled, initialAction, onReady }: RootNavigatorProps): ReactElement {
   // A deep link opens above the home route, so that Back has a destination.
   const initialRouteName = useHomeRouteName();
   const isSignedIn = useIsSignedIn();
@@ -159,6 +148,13 @@ export function RootNavigator({ isLaunchUrlHandled, onReady }: RootNavigatorProp
     }
   }, [initialRouteName, isSignedIn, navigationRef]);
 
+  function handleReady(): void {
+    onReady();
+    if (initialAction) {
+      navigationRef.dispatch(initialAction);
+    }
+  }
+
   return (
     <Navigation
       ref={navigationRef}
@@ -169,8 +165,8 @@ export function RootNavigator({ isLaunchUrlHandled, onReady }: RootNavigatorProp
         config: { initialRouteName },
         getInitialURL: isLaunchUrlHandled ? () => null : undefined,
       }}
-      onReady={onReady}
-      documentTitle={{ formatter: (options) => joinDetails(options?.title, 'Baylight') }}
+      onReady={handleReady}
+      documentTitle={DOCUMENT_TITLE_OPTIONS}
     />
   );
 }

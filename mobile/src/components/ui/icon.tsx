@@ -3,13 +3,13 @@ import Feather from '@expo/vector-icons/Feather';
 import type { ReactElement } from 'react';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
-import solidGlyphMap from '../../../assets/fonts/font-awesome-solid.json';
+import solidGlyphMap from '../../../assets/fonts/solid-icons.json';
 
-// A custom icon set, because the package's FontAwesome6 also bundles the brands and regular fonts.
+// Only the icons in use. After adding one, run `npm run generate:icon-font -w baylight-mobile`.
 const FontAwesomeSolid = createIconSet<SolidIconName, string>(
   solidGlyphMap,
-  'FontAwesomeSolid',
-  require('../../../assets/fonts/font-awesome-solid.ttf'),
+  'BaylightSolidIcons',
+  require('../../../assets/fonts/solid-icons.ttf'),
 );
 
 export type IconName = keyof typeof Feather.glyphMap;

@@ -1,0 +1,1 @@
+export { hide as hideSplashScreen } from 'expo-splash-screen';
