@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { getDeviceCountryCode } from '@/lib/locale';
 import type { operations, Vehicle } from './schema.generated';

@@ -1,10 +1,8 @@
-import {
-  addDays,
-  differenceInCalendarDays,
-  differenceInMinutes,
-  lightFormat,
-  parseISO,
-} from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { formatUtcDate } from './intl-formats';
 import { toInstant, toLocalTime } from './time-zones';
 

@@ -1,4 +1,5 @@
-import { isValid, subMinutes } from 'date-fns';
+import { isValid } from 'date-fns/isValid';
+import { subMinutes } from 'date-fns/subMinutes';
 
 // Hermes builds a new formatter for each `toLocaleString` call, which is slower than formatting.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();

@@ -1,4 +1,5 @@
-import { differenceInSeconds, subHours } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
+import { subHours } from 'date-fns/subHours';
 import type { JobSummary } from '@/api/schema.generated';
 import { getCalendarDate } from '@/lib/dates';
 

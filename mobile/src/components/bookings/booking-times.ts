@@ -1,4 +1,4 @@
-import { subMilliseconds } from 'date-fns';
+import { subMilliseconds } from 'date-fns/subMilliseconds';
 import type { Booking } from '@/api/schema.generated';
 import { formatDateAtTime, formatTime, getCalendarDate } from '@/lib/dates';
 

@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import type { JobSummary } from '@/api/schema.generated';
 
 export function isPastPromisedTime({ isOpen, stage, promisedAt }: JobSummary, now: Date): boolean {

@@ -1,4 +1,4 @@
-import { addHours } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
 import type { Location } from '@/api/schema.generated';
 import { listDatePeriods } from '@/components/locations/opening-hours-rules';
 import { addCalendarDays, getCalendarDate, getTimeOfDay } from '@/lib/dates';

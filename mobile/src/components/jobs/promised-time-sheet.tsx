@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import type { ReactElement } from 'react';
 import * as yup from 'yup';
 import { useUpdateJob } from '@/api/jobs';

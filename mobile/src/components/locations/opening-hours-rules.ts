@@ -1,4 +1,7 @@
-import { addHours, getISODay, lightFormat, parseISO } from 'date-fns';
+import { addHours } from 'date-fns/addHours';
+import { getISODay } from 'date-fns/getISODay';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import type { Location } from '@/api/schema.generated';
 import { formatTimeOfDay } from '@/lib/dates';
 

@@ -1,4 +1,4 @@
-import { differenceInSeconds } from 'date-fns';
+import { differenceInSeconds } from 'date-fns/differenceInSeconds';
 import { type ReactElement, useState } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { Column, Row } from '@/components/ui/layout';

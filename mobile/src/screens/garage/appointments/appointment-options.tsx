@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import { type ReactElement, useState } from 'react';
 import type { BookingDetail } from '@/api/schema.generated';
 import { ListCard } from '@/components/ui/card';

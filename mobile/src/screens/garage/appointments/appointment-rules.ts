@@ -1,4 +1,4 @@
-import { isAfter } from 'date-fns';
+import { isAfter } from 'date-fns/isAfter';
 import type { Booking, Location } from '@/api/schema.generated';
 import { listDatePeriods } from '@/components/locations/opening-hours-rules';
 import { getCalendarDate } from '@/lib/dates';

@@ -1,4 +1,5 @@
-import { getISODay, parseISO } from 'date-fns';
+import { getISODay } from 'date-fns/getISODay';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useDayLoads } from '@/api/bookings';
 import { Row } from '@/components/ui/layout';

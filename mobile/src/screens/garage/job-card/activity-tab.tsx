@@ -1,4 +1,4 @@
-import { compareDesc } from 'date-fns';
+import { compareDesc } from 'date-fns/compareDesc';
 import { type ReactElement, useState } from 'react';
 import { useJobActivity, useResendNotification } from '@/api/job-activity';
 import type { EstimateSummary, Job, JobNote, StageEvent } from '@/api/schema.generated';

@@ -1,4 +1,4 @@
-import { isPast } from 'date-fns';
+import { isPast } from 'date-fns/isPast';
 import * as yup from 'yup';
 import type { Location } from '@/api/schema.generated';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';

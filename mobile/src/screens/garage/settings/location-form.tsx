@@ -1,4 +1,4 @@
-import { lightFormat } from 'date-fns';
+import { lightFormat } from 'date-fns/lightFormat';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTimeZones } from '@/api/locations';

@@ -1,4 +1,5 @@
-import { formatDistanceStrict, isAfter } from 'date-fns';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { isAfter } from 'date-fns/isAfter';
 import { type ReactElement, useState } from 'react';
 import type { StaffInvite } from '@/api/schema.generated';
 import { useResendStaffInvite, useRevokeStaffInvite } from '@/api/staff';

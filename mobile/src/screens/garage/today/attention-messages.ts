@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import { colors } from '@/constants/theme';
 import { formatDayOrTime } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';

@@ -1,4 +1,4 @@
-import { differenceInMinutes } from 'date-fns';
+import { differenceInMinutes } from 'date-fns/differenceInMinutes';
 import type { Booking, JobSummary, Stage } from '@/api/schema.generated';
 import { isPastPromisedTime } from '@/components/jobs/job-rules';
 import { isOnCurrentDay } from '../appointments/appointment-rules';

@@ -1,4 +1,5 @@
-import { isFuture, parseISO } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
+import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';

@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { differenceInDays } from 'date-fns';
+import { differenceInDays } from 'date-fns/differenceInDays';
 import type { ReactElement } from 'react';
 import type { CustomerJobSummary } from '@/api/schema.generated';
 import { formatClosingDay } from '@/components/customer-job/job-messages';

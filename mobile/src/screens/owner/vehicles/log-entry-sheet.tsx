@@ -1,4 +1,7 @@
-import { isFuture, isToday, lightFormat, parseISO } from 'date-fns';
+import { isFuture } from 'date-fns/isFuture';
+import { isToday } from 'date-fns/isToday';
+import { lightFormat } from 'date-fns/lightFormat';
+import { parseISO } from 'date-fns/parseISO';
 import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
