@@ -3,12 +3,11 @@ import { useFonts } from 'expo-font';
 import { StatusBar } from 'expo-status-bar';
 import { type ReactElement, useEffect, useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
-import { KeyboardProvider } from 'react-native-keyboard-controller';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { useStore } from 'zustand';
 import { useSessionRevocation } from '@/api/use-session-revocation';
 import { AccountLoader } from '@/components/account/account-loader';
+import { GestureRootView } from '@/components/gestures/gesture-views';
 import { DoubleTapProvider } from '@/components/ui/double-tap-guard';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONT_SOURCES } from '@/constants/font-sources';
@@ -16,6 +15,7 @@ import { colors } from '@/constants/theme';
 import { type AppRuntime, AppRuntimeContext } from '@/context/app-runtime';
 import { AppNavigator } from '@/navigation/app-navigator';
 import { observeDeviceState } from '@/platform/device-state';
+import { KeyboardProvider } from '@/platform/keyboard-controller';
 import { hideSplashScreen } from '@/platform/splash-screen';
 import { UpdateScreen } from '@/screens/account/update-screen';
 
@@ -38,7 +38,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
   }, [isReady]);
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureRootView style={styles.root}>
       <AppRuntimeContext value={runtime}>
         <QueryClientProvider client={runtime.queryClient}>
           <SafeAreaProvider>
@@ -63,7 +63,7 @@ export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
           </SafeAreaProvider>
         </QueryClientProvider>
       </AppRuntimeContext>
-    </GestureHandlerRootView>
+    </GestureRootView>
   );
 }
 

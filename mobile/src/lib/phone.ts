@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js';
+import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
 
 /** 00 in most countries, and 0011 in Australia. No E.164 number begins with +11. */
 const INTERNATIONAL_PREFIX_PATTERN = /^00(11)?/;

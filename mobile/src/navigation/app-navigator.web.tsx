@@ -1,5 +1,6 @@
 import type { NavigationAction } from '@react-navigation/native';
 import { lazy, type ReactElement, Suspense, useState } from 'react';
+import { loadGestureChunk } from '@/components/gestures/gesture-views.web';
 import { LoadingSkeleton } from '@/components/ui/loading-skeleton';
 import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
@@ -24,10 +25,10 @@ function ChunkErrorScreen(_props: RootNavigatorProps): ReactElement {
   );
 }
 
-// The app's only `import()`. Expo adds the modules that two chunks share to the first download.
+// Waits for both chunks, so that every screen and sheet opens after the connection is lost.
 const RootNavigator = lazy(() =>
-  import('./root-navigator').then(
-    (chunk) => ({ default: chunk.RootNavigator }),
+  Promise.all([import('./root-navigator'), loadGestureChunk()]).then(
+    ([chunk]) => ({ default: chunk.RootNavigator }),
     (error: unknown) => {
       console.error(error);
       return { default: ChunkErrorScreen };

@@ -131,7 +131,11 @@ export interface RootNavigatorProps {
   onReady: () => void;
 }
 
-export function RootNavigator({ isLaunchUrlHandled, initialAction, onReady }: RootNavigatorProps): ReactElement {
+export function RootNavigator({
+  isLaunchUrlHandled,
+  initialAction,
+  onReady,
+}: RootNavigatorProps): ReactElement {
   // A deep link opens above the home route, so that Back has a destination.
   const initialRouteName = useHomeRouteName();
   const isSignedIn = useIsSignedIn();

@@ -1,7 +1,6 @@
 import { type ReactElement, type ReactNode, useState } from 'react';
 import { type FieldValues, FormProvider } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Column } from '@/components/ui/layout';
@@ -9,6 +8,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/screen-header';
 import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 import { spacing } from '@/constants/theme';
+import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard-controller';
 import { SubmitButton, type SubmitButtonProps } from './submit-button';
 import type { AppForm } from './use-app-form';
 import { useDiscardGuard } from './use-discard-guard';

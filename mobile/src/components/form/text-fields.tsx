@@ -1,7 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
 import { Platform } from 'react-native';
-import { KeyboardController } from 'react-native-keyboard-controller';
 import { Icon } from '@/components/ui/icon';
 import { Input, type InputProps } from '@/components/ui/input';
 import { inputStyles } from '@/components/ui/input-styles';
@@ -10,6 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors } from '@/constants/theme';
 import { getDecimalSeparator } from '@/lib/locale';
 import { getMoneyDecimals } from '@/lib/money';
+import { KeyboardController } from '@/platform/keyboard-controller';
 import { FieldFrame, type FieldProps } from './field-frame';
 
 /** The keyboard and capitalization of each kind of content. */

@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import type { Stage } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';
 import { PROGRESS_STAGES, STAGE_APPEARANCE } from '@/constants/stages';
 import { colors, radii } from '@/constants/theme';
+import { AnimatedView, useReducedMotion } from '@/platform/css-animation';
 import { getShortStageLabel } from './job-messages';
 
 const FILL_DURATION_MS = 400;
@@ -43,7 +43,7 @@ export function StageBar({ stage }: { stage: Stage }): ReactElement {
     >
       {PROGRESS_STAGES.map((step, index) => (
         <View key={step} style={styles.segment}>
-          <Animated.View
+          <AnimatedView
             style={{
               flex: 1,
               backgroundColor: STAGE_APPEARANCE[stage].color,

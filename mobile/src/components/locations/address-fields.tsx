@@ -1,5 +1,5 @@
 import { getCountryDataList } from 'countries-list';
-import { isSupportedCountry } from 'libphonenumber-js';
+import { isSupportedCountry } from 'libphonenumber-js/min';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { Location } from '@/api/schema.generated';

@@ -1,6 +1,5 @@
 import { type ReactElement, useRef } from 'react';
 import { type FlatList, StyleSheet, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { type ThreadAccess, useMarkMessagesRead, useMessages } from '@/api/messages';
 import type { CustomerJob, Job, ThreadMessage } from '@/api/schema.generated';
@@ -13,6 +12,7 @@ import { spacing } from '@/constants/theme';
 import { useReadReceipt } from '@/hooks/use-read-receipt';
 import { joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
+import { KeyboardAvoidingView } from '@/platform/keyboard-controller';
 import { MessageComposer } from './message-composer';
 import { MessageList } from './message-list';
 

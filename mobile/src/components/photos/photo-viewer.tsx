@@ -2,13 +2,13 @@ import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { JobPhoto } from '@/api/schema.generated';
+import { ZoomView } from '@/components/gestures/gesture-views';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/overlay';
 import { Text } from '@/components/ui/text';
 import { colors, readableWidth, spacing } from '@/constants/theme';
 import { PhotoImage } from './photo-image';
-import { ZoomView } from './zoom-view';
 
 export type ViewerPhoto = Pick<JobPhoto, 'id' | 'media' | 'caption'>;
 export type QueuedPhoto = Omit<ViewerPhoto, 'media'> & { fileName: string };

@@ -1,7 +1,7 @@
 import { type ReactElement, useEffect, useEffectEvent, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import { durations } from '@/constants/theme';
 import { formatMoney, getMoneyDecimals } from '@/lib/money';
+import { useReducedMotion } from '@/platform/css-animation';
 import { Text, type TextProps } from './text';
 
 const FRAME_COUNT = 12;

@@ -1,69 +1,9 @@
-import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { GestureDetector } from 'react-native-gesture-handler';
-import Animated from 'react-native-reanimated';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, maxFontScales, radii, readableWidth, spacing } from '@/constants/theme';
-import { IconButton } from './icon-button';
-import { Column, Row } from './layout';
+import type { ReactElement } from 'react';
+import { SheetPanel } from '@/components/gestures/gesture-views';
 import { Overlay } from './overlay';
-import { SheetScrollView } from './sheet-scroll-view';
-import { Text } from './text';
-import { useSheetDrag } from './use-sheet-drag';
+import type { SheetPanelProps } from './sheet-panel';
 
-export interface BottomSheetProps {
-  title: string;
-  subtitle?: string;
-  onClose: () => void;
-  children: ReactNode;
-  /** Stays visible below the scrolling content. */
-  footer?: ReactNode;
-  /** Fills the screen's height. `children` must then provide the padding and the scrolling. */
-  isFullHeight?: boolean;
-}
-
-function SheetPanel({
-  title,
-  subtitle,
-  onClose,
-  children,
-  footer,
-  isFullHeight,
-}: BottomSheetProps): ReactElement {
-  const insets = useSafeAreaInsets();
-  const { gesture, dragStyle } = useSheetDrag(onClose);
-  return (
-    <Animated.View
-      style={[
-        styles.sheet,
-        isFullHeight && styles.fullHeight,
-        { paddingBottom: insets.bottom },
-        dragStyle,
-      ]}
-    >
-      <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.header}>
-          <View style={styles.dragHandle} />
-          <Row>
-            <Column gap="none" isFlexible>
-              <Text variant="headline" role="heading" maxFontSizeMultiplier={maxFontScales.header}>
-                {title}
-              </Text>
-              {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-            </Column>
-            <IconButton icon="x" label="Close" onPress={onClose} />
-          </Row>
-        </View>
-      </GestureDetector>
-      {isFullHeight ? (
-        children
-      ) : (
-        <SheetScrollView contentStyle={styles.section}>{children}</SheetScrollView>
-      )}
-      {Boolean(footer) && <Column style={styles.section}>{footer}</Column>}
-    </Animated.View>
-  );
-}
+export type BottomSheetProps = SheetPanelProps;
 
 /** Open while it is mounted. */
 export function BottomSheet(props: BottomSheetProps): ReactElement {
@@ -73,25 +13,3 @@ export function BottomSheet(props: BottomSheetProps): ReactElement {
     </Overlay>
   );
 }
-
-const styles = StyleSheet.create({
-  sheet: {
-    ...readableWidth,
-    flexShrink: 1,
-    borderTopLeftRadius: radii.sheet,
-    borderTopRightRadius: radii.sheet,
-    borderTopWidth: 1,
-    borderColor: colors.border,
-    backgroundColor: colors.surface,
-  },
-  fullHeight: { flexGrow: 1, flexBasis: 0 },
-  header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.xs },
-  dragHandle: {
-    width: 36,
-    height: 5,
-    alignSelf: 'center',
-    borderRadius: radii.round,
-    backgroundColor: colors.switchTrack,
-  },
-  section: { paddingHorizontal: spacing.lg, paddingBottom: spacing.lg, gap: spacing.md },
-});

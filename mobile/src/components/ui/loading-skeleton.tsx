@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { type DimensionValue, StyleSheet, View } from 'react-native';
-import Animated, { useReducedMotion } from 'react-native-reanimated';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { AnimatedView, useReducedMotion } from '@/platform/css-animation';
 import { Card, ListCard } from './card';
 import { inputStyles } from './input-styles';
 import { Column, Row } from './layout';
@@ -98,7 +98,7 @@ export function LoadingSkeleton({ shape = 'rows', isInline }: LoadingSkeletonPro
   const isMotionReduced = useReducedMotion();
   const { Container, Item, itemCount } = SHAPES[shape];
   return (
-    <Animated.View
+    <AnimatedView
       accessible
       role="progressbar"
       aria-label="Loading"
@@ -109,7 +109,7 @@ export function LoadingSkeleton({ shape = 'rows', isInline }: LoadingSkeletonPro
           <Item key={index} />
         ))}
       </Container>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -1,6 +1,5 @@
 import { type ReactElement, type ReactNode, useEffect } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
-import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
   Easing,
   useAnimatedStyle,
@@ -9,6 +8,7 @@ import Animated, {
 } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, spacing } from '@/constants/theme';
+import { KeyboardAvoidingView } from '@/platform/keyboard-controller';
 import { useDoubleTapGuard } from './double-tap-guard';
 import { useOverlayState } from './overlay-stack';
 

@@ -1,9 +1,10 @@
 import { Portal } from '@gorhom/portal';
 import { type ReactElement, useEffect } from 'react';
 import { Keyboard } from 'react-native';
+import { OverlayLayer } from '@/components/gestures/gesture-views';
 import { durations } from '@/constants/theme';
 import { useCloseRequest } from '@/hooks/use-close-request';
-import { OverlayLayer, type OverlayProps } from './overlay-layer';
+import type { OverlayProps } from './overlay-layer';
 import { useOverlayId, useOverlayState } from './overlay-stack';
 
 /** Keeps the portal's content mounted until the exit animation has ended. */

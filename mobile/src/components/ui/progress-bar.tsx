@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 import { Bar } from 'react-native-progress';
-import { useReducedMotion } from 'react-native-reanimated';
 import { colors } from '@/constants/theme';
+import { useReducedMotion } from '@/platform/css-animation';
 
 interface ProgressBarProps {
   /** From 0 to 1. */

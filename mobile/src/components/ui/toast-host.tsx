@@ -1,11 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { KeyboardStickyView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfigParams } from 'react-native-toast-message';
+import { AnimatedCheckmark } from '@/components/gestures/gesture-views';
 import { colors, shadows, sizes, spacing } from '@/constants/theme';
 import type { ToastOptions } from '@/lib/toasts';
-import { AnimatedCheckmark } from './animated-checkmark';
+import { KeyboardStickyView } from '@/platform/keyboard-controller';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';

@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated from 'react-native-reanimated';
 import type { Stage } from '@/api/schema.generated';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { colors } from '@/constants/theme';
+import { AnimatedView } from '@/platform/css-animation';
 import { LampBeam, LampHousing } from './drawing/bay-lamp';
 import { HeadlightFlash, InspectionLight } from './drawing/light-effects';
 import { LAMP_FADE_IN, ROLL_IN } from './drawing/scene-animations';
@@ -52,7 +52,7 @@ export function BayScene({
     <View aria-hidden testID="bay-scene" style={styles.scene}>
       <View style={{ aspectRatio: layout.width / layout.height }}>
         <LampHousing layout={layout} />
-        <Animated.View
+        <AnimatedView
           style={[
             StyleSheet.absoluteFill,
             isRaised && isWaitingForParts && styles.dimmed,
@@ -60,8 +60,8 @@ export function BayScene({
           ]}
         >
           <LampBeam layout={layout} color={stage ? STAGE_APPEARANCE[stage].color : colors.accent} />
-        </Animated.View>
-        <Animated.View
+        </AnimatedView>
+        <AnimatedView
           style={[
             styles.vehicle,
             { bottom: toPercentage(VEHICLE_BOTTOM, layout.height) },
@@ -83,7 +83,7 @@ export function BayScene({
           {stage === 'ready' && isEntryEnabled && (
             <HeadlightFlash bodyType={getAppearance(vehicle).bodyType} />
           )}
-        </Animated.View>
+        </AnimatedView>
       </View>
     </View>
   );

@@ -1,7 +1,6 @@
 import { useNavigation, useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import * as yup from 'yup';
 import { useSignIn } from '@/api/auth';
@@ -18,6 +17,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Text } from '@/components/ui/text';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { emailSchema } from '@/lib/field-schemas';
+import { KeyboardAwareScrollView } from '@/platform/keyboard-controller';
 import { AuthFooter } from './auth-footer';
 import { SignOutNotice } from './sign-out-notice';
 

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import Animated from 'react-native-reanimated';
 import type { BodyType } from '@/api/schema.generated';
 import { colors, drawingColors } from '@/constants/theme';
+import { AnimatedView } from '@/platform/css-animation';
 import { Canvas } from './canvas';
 import { Glow } from './glow';
 import { HEADLIGHT_FLASH, LIGHT_SWEEP } from './scene-animations';
@@ -14,7 +14,7 @@ const { highlight, headlight } = drawingColors;
 
 export function InspectionLight({ isAnimated }: { isAnimated: boolean }): ReactElement {
   return (
-    <Animated.View
+    <AnimatedView
       testID="inspection-light"
       style={[StyleSheet.absoluteFill, isAnimated && LIGHT_SWEEP]}
     >
@@ -23,7 +23,7 @@ export function InspectionLight({ isAnimated }: { isAnimated: boolean }): ReactE
         <Glow center={CENTER} radiusX={12} radiusY={46} color={highlight} opacity={0.5} />
         <Glow center={CENTER} radiusX={1.8} radiusY={50} color={highlight} opacity={1} />
       </Canvas>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 
@@ -35,12 +35,12 @@ export function HeadlightFlash({ bodyType }: { bodyType: BodyType }): ReactEleme
     top: toPercentage(y - CENTER.y, VEHICLE_CANVAS.height),
   };
   return (
-    <Animated.View style={[styles.flash, offset, HEADLIGHT_FLASH]}>
+    <AnimatedView style={[styles.flash, offset, HEADLIGHT_FLASH]}>
       <Canvas size={VEHICLE_CANVAS}>
         <Glow center={CENTER} radiusX={30} radiusY={22} color={headlight} opacity={0.9} />
         <Glow center={CENTER} radiusX={52} radiusY={3} color={highlight} opacity={1} />
       </Canvas>
-    </Animated.View>
+    </AnimatedView>
   );
 }
 

@@ -2,7 +2,7 @@ import type { ViewStyle } from 'react-native';
 
 type Keyframe = Pick<ViewStyle, 'opacity' | 'transform'>;
 
-/** A Reanimated CSS animation of the properties that need no layout pass. */
+/** A CSS animation of the properties that need no layout pass. */
 interface SceneAnimation {
   animationName: Record<string, Keyframe>;
   animationDuration: number;

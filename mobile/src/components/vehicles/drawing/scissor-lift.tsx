@@ -1,8 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, type ViewStyle } from 'react-native';
-import Animated from 'react-native-reanimated';
 import { Path, Rect } from 'react-native-svg';
 import { drawingColors } from '@/constants/theme';
+import { AnimatedView } from '@/platform/css-animation';
 import { Canvas } from './canvas';
 import { createLiftAnimation } from './scene-animations';
 import { LOWERED_LIFT_HEIGHT, toPercentage } from './scene-layout';
@@ -42,7 +42,7 @@ export function ScissorLift({
   const topY = groundY - raisedHeight + 4;
   return (
     <>
-      <Animated.View
+      <AnimatedView
         style={[
           StyleSheet.absoluteFill,
           styles.arms,
@@ -58,16 +58,16 @@ export function ScissorLift({
             opacity={0.8}
           />
         </Canvas>
-      </Animated.View>
+      </AnimatedView>
       <Canvas size={VEHICLE_CANVAS}>
         <Rect x={62} y={groundY - 2} width={116} height={5} rx={2.5} fill={drawingColors.metal} />
       </Canvas>
-      <Animated.View style={[final.platform, isAnimated && createLiftAnimation(initial.platform)]}>
+      <AnimatedView style={[final.platform, isAnimated && createLiftAnimation(initial.platform)]}>
         {children}
         <Canvas size={VEHICLE_CANVAS}>
           <Rect x={16} y={groundY} width={208} height={4} rx={2} fill={drawingColors.metal} />
         </Canvas>
-      </Animated.View>
+      </AnimatedView>
     </>
   );
 }

@@ -1,7 +1,7 @@
 import { useFocusEffect, useIsFocused } from '@react-navigation/native';
 import { useCallback, useState } from 'react';
-import { useReducedMotion } from 'react-native-reanimated';
 import type { Stage } from '@/api/schema.generated';
+import { useReducedMotion } from '@/platform/css-animation';
 
 interface SceneMotion {
   isLoopEnabled: boolean;

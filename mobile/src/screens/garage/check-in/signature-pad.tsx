@@ -1,7 +1,7 @@
 import { type Dispatch, type ReactElement, type SetStateAction, useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Svg, { Path } from 'react-native-svg';
+import { StrokeDetector } from '@/components/gestures/gesture-views';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { createSignaturePath, SIGNATURE_SIZE, type Stroke } from './signature-path';
@@ -37,20 +37,16 @@ interface SignaturePadProps {
 export function SignaturePad({ signerName, strokes, onChange }: SignaturePadProps): ReactElement {
   const [scale, setScale] = useState(1);
   const maxWidth = useWindowDimensions().height * MAX_WINDOW_HEIGHT_RATIO * ASPECT_RATIO;
-  const gesture = Gesture.Pan()
-    .withTestId('signature')
-    .runOnJS(true)
-    .minDistance(0)
-    .maxPointers(1)
-    .onBegin(({ x, y }) => onChange((previous) => [...previous, [[x * scale, y * scale]]]))
-    .onUpdate(({ x, y }) =>
-      onChange((previous) => [
-        ...previous.slice(0, -1),
-        [...(previous.at(-1) ?? []), [x * scale, y * scale]],
-      ]),
-    );
   return (
-    <GestureDetector gesture={gesture}>
+    <StrokeDetector
+      onBegin={({ x, y }) => onChange((previous) => [...previous, [[x * scale, y * scale]]])}
+      onUpdate={({ x, y }) =>
+        onChange((previous) => [
+          ...previous.slice(0, -1),
+          [...(previous.at(-1) ?? []), [x * scale, y * scale]],
+        ])
+      }
+    >
       <View
         accessible
         role="img"
@@ -65,7 +61,7 @@ export function SignaturePad({ signerName, strokes, onChange }: SignaturePadProp
         </View>
         <SignatureImage path={createSignaturePath(strokes)} height="100%" />
       </View>
-    </GestureDetector>
+    </StrokeDetector>
   );
 }
 

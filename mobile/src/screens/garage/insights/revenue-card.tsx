@@ -2,7 +2,6 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { BarChart, type BarChartRenderBarProps } from 'react-native-chart-kit/v2';
-import { useReducedMotion } from 'react-native-reanimated';
 import { G, Line, Rect } from 'react-native-svg';
 import type { Insights, WeeklyRevenue } from '@/api/schema.generated';
 import { useCurrentDate } from '@/components/periods/use-current-date';
@@ -15,6 +14,7 @@ import { colors, fonts, spacing } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatCalendarDate } from '@/lib/dates';
+import { useReducedMotion } from '@/platform/css-animation';
 import { ChangeBadge } from './change-badge';
 import { formatWholeMoney } from './insights-messages';
 
