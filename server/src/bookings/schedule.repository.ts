@@ -45,17 +45,14 @@ export async function lockGarageSchedules(client: DatabaseClient, garageId: stri
   );
 }
 
-/** Locks the schedules of every garage that has a row linked to `ownerVehicleId`, in ID order. */
-export async function lockVehicleSchedules(
-  client: DatabaseClient,
-  ownerVehicleId: string,
-): Promise<void> {
+/** Locks the schedules of every garage that has a customer linked to `userId`, in ID order. */
+export async function lockOwnerSchedules(client: DatabaseClient, userId: string): Promise<void> {
   await client.executeStatement(
     `SELECT FROM locations
-     WHERE garage_id IN (SELECT garage_id FROM vehicles WHERE linked_vehicle_id = $1)
+     WHERE garage_id IN (SELECT garage_id FROM customers WHERE linked_user_id = $1)
      ORDER BY id
      FOR NO KEY UPDATE`,
-    [ownerVehicleId],
+    [userId],
   );
 }
 

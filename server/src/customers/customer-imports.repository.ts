@@ -40,13 +40,17 @@ export async function listCustomerIdentities(
   }));
 }
 
-/** Returns the IDs of the customers that are linked to an account. */
+/**
+ * Returns the IDs of the customers that are linked to an account. A wait would violate the lock
+ * order, and the import already holds every customer that it gave a vehicle.
+ */
 export async function lockLinkedCustomers(
   client: DatabaseClient,
   customerIds: string[],
 ): Promise<string[]> {
   const customers = await client.queryRows<{ id: string }>(
-    'SELECT id FROM customers WHERE id = ANY ($1) AND linked_user_id IS NOT NULL FOR NO KEY UPDATE',
+    `SELECT id FROM customers WHERE id = ANY ($1) AND linked_user_id IS NOT NULL
+     FOR NO KEY UPDATE SKIP LOCKED`,
     [customerIds],
   );
   return customers.map((customer) => customer.id);

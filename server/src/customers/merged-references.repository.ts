@@ -31,6 +31,8 @@ export async function moveReferences(
   targetId: string,
   duplicateId: string,
 ): Promise<void> {
+  // `FOR UPDATE` waits for uncommitted references, which the duplicate's deletion would cascade to.
+  await client.executeStatement(`SELECT FROM ${tableName} WHERE id = $1 FOR UPDATE`, [duplicateId]);
   for (const reference of MERGED_REFERENCES[tableName]) {
     const [table, column] = reference.split('.');
     await client.executeStatement(`UPDATE ${table} SET ${column} = $1 WHERE ${column} = $2`, [

@@ -7,12 +7,16 @@ import { setArchiveState } from './archive/archive.repository.js';
 import { lockCustomer } from './customers.repository.js';
 import type { VehicleSelection } from './customers.schemas.js';
 import { CustomersService } from './customers.service.js';
-import { insertBookingCustomer, lockLinkedCustomer } from './linking/customer-links.repository.js';
+import {
+  insertBookingCustomer,
+  insertConfirmedCustomer,
+  lockLinkedCustomer,
+} from './linking/customer-links.repository.js';
 import { copyVehicleToCustomer } from './linking/vehicle-copies.repository.js';
 import { CustomerVehiclesService } from './vehicles/customer-vehicles.service.js';
 import { getLocationOdometerUnit } from './vehicles/odometer-units.repository.js';
-import { lockVehicleLists } from './vehicles/plate-uniqueness.repository.js';
-import { findCustomerVehicle, findOwnVehicle } from './vehicles/vehicles.repository.js';
+import { lockOwnVehicle } from './vehicles/own-vehicle-access.js';
+import { findCustomerVehicle } from './vehicles/vehicles.repository.js';
 import type { Vehicle } from './vehicles/vehicles.schemas.js';
 
 async function restoreSelection(
@@ -26,6 +30,20 @@ async function restoreSelection(
       await publishChange(client, 'customer', customerId, [garageId]);
     }
   }
+}
+
+async function addOwnCustomer(
+  client: DatabaseClient,
+  garageId: string,
+  userId: string,
+): Promise<{ id: string }> {
+  const user = await getUser(client, userId);
+  return (
+    (await insertConfirmedCustomer(client, garageId, user)) ??
+    // The insert waited for any transaction that stored `user.phone`, and that one linked its row.
+    (await lockLinkedCustomer(client, garageId, userId)) ??
+    insertBookingCustomer(client, garageId, user)
+  );
 }
 
 /** Finds, restores or creates the garage's customer and vehicle for a new job or booking. */
@@ -56,15 +74,8 @@ export class VehicleSelectionService {
   ): Promise<{ customerId: string; vehicleId: string }> {
     const customer =
       (await lockLinkedCustomer(client, garageId, userId)) ??
-      (await insertBookingCustomer(client, garageId, await getUser(client, userId)));
-    await lockVehicleLists(client, [userId]);
-    const ownerVehicle = requireFound(
-      await findOwnVehicle(client, userId, ownerVehicleId),
-      'vehicle',
-      {
-        vehicleId: ownerVehicleId,
-      },
-    );
+      (await addOwnCustomer(client, garageId, userId));
+    const ownerVehicle = await lockOwnVehicle(client, userId, ownerVehicleId);
     const vehicle = await copyVehicleToCustomer(client, ownerVehicle, garageId, customer.id);
     await publishChange(client, 'customer', customer.id, [garageId]);
     await restoreSelection(client, garageId, customer.id, vehicle.id);

@@ -5,6 +5,7 @@ import { getCalendarDate } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
 import { requireFound } from '../common/errors/api-error.js';
+import { isConstraintViolation } from '../common/errors/unique-violation.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { lockCustomerImport } from '../customers/customer-imports.repository.js';
 import { getGarageCurrency } from '../garages/garages.repository.js';
@@ -27,6 +28,22 @@ export class HistoryImportsService {
   ) {}
 
   async importHistory(
+    staff: Staff,
+    content: Buffer,
+    query: GarageImportQuery,
+  ): Promise<ImportResult> {
+    try {
+      return await this.importFile(staff, content, query);
+    } catch (error) {
+      if (!isConstraintViolation(error, 'imported_services_vehicle_id_fkey')) {
+        throw error;
+      }
+      // A matched vehicle was deleted or merged meanwhile, so the rows are matched again.
+      return this.importHistory(staff, content, query);
+    }
+  }
+
+  private async importFile(
     staff: Staff,
     content: Buffer,
     query: GarageImportQuery,

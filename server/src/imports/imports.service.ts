@@ -13,6 +13,7 @@ import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
+import { lockOwnVehicle } from '../customers/vehicles/own-vehicle-access.js';
 import { insertRecordReadings } from '../customers/vehicles/vehicle-imports.repository.js';
 import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
 import { getGarageCurrency } from '../garages/garages.repository.js';
@@ -100,7 +101,8 @@ export class ImportsService {
     const createdCount = query.dryRun
       ? await countMissingLogEntries(this.database, vehicleId, entries)
       : await this.database.runBulkTransaction({ userId }, async (client) => {
-          requireFound(await lockVehicleHistory(client, vehicleId), 'vehicle', { vehicleId });
+          await lockOwnVehicle(client, userId, vehicleId);
+          await lockVehicleHistory(client, vehicleId);
           const records = await insertMissingLogEntries(client, vehicleId, entries);
           const readTimesByDate = new Map(entries.map(({ date, readAt }) => [date, readAt]));
           await insertRecordReadings(

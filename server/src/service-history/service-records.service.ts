@@ -13,7 +13,7 @@ import {
   insertRecordReading,
   updateRecordReading,
 } from '../customers/vehicles/odometer-readings.repository.js';
-import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
+import { lockOwnVehicle } from '../customers/vehicles/own-vehicle-access.js';
 import { validateAmount } from '../pricing/currency-rules.js';
 import { findLogEntry, findNewestCurrency } from './history.repository.js';
 import { HistoryService } from './history.service.js';
@@ -51,9 +51,7 @@ export class ServiceRecordsService {
   ): Promise<ServiceRecord> {
     const { userId } = actor;
     return this.database.runTransaction(actor, async (client) => {
-      const vehicle = requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', {
-        vehicleId,
-      });
+      const vehicle = await lockOwnVehicle(client, userId, vehicleId);
       await this.requireOwnReceipt(client, userId, input);
       const currency =
         input.currency ?? (await findNewestCurrency(client, vehicleId)) ?? DEFAULT_CURRENCY;

@@ -55,7 +55,7 @@ export function lockUsersByPhone(
   phones: string[],
 ): Promise<Pick<User, 'phone' | 'isPhoneConfirmed'>[]> {
   return client.queryRows(
-    'SELECT phone, is_phone_confirmed FROM users WHERE phone = ANY ($1) FOR SHARE',
+    'SELECT phone, is_phone_confirmed FROM users WHERE phone = ANY ($1) ORDER BY id FOR SHARE',
     [phones],
   );
 }

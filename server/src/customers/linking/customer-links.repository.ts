@@ -54,24 +54,38 @@ export function lockLinkedCustomer(
   );
 }
 
-/** Also sets `isPhoneUnconfirmed` if `user.phone` would violate `customers_phone_key`. */
+const INSERT_BOOKING_CUSTOMER = `
+  INSERT INTO customers (garage_id, linked_user_id, name, phone, is_phone_unconfirmed,
+    search_text, is_created_by_booking)
+  VALUES ($1, $2, $3, $4, $5, $6, true)
+  ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING
+  RETURNING id`;
+
+function listInsertValues(garageId: string, user: User, isPhoneUnconfirmed: boolean): unknown[] {
+  const searchText = createSearchText(user.name, user.phone, isPhoneUnconfirmed);
+  return [garageId, user.id, user.name, user.phone, isPhoneUnconfirmed, searchText];
+}
+
+/** Inserts nothing if `user.phone` is unconfirmed, or belongs to another customer of `garageId`. */
+export async function insertConfirmedCustomer(
+  client: DatabaseClient,
+  garageId: string,
+  user: User,
+): Promise<{ id: string } | undefined> {
+  return user.isPhoneConfirmed
+    ? client.queryOptionalRow(INSERT_BOOKING_CUSTOMER, listInsertValues(garageId, user, false))
+    : undefined;
+}
+
+/** Sets `isPhoneUnconfirmed` if `insertConfirmedCustomer` inserts nothing. */
 export async function insertBookingCustomer(
   client: DatabaseClient,
   garageId: string,
   user: User,
 ): Promise<{ id: string }> {
-  const otherCustomer = await client.queryOptionalRow(
-    'SELECT id FROM customers WHERE garage_id = $1 AND phone = $2 AND NOT is_phone_unconfirmed',
-    [garageId, user.phone],
-  );
-  const isPhoneUnconfirmed = !user.isPhoneConfirmed || otherCustomer !== undefined;
-  const searchText = createSearchText(user.name, user.phone, isPhoneUnconfirmed);
-  return client.queryRow(
-    `INSERT INTO customers (garage_id, linked_user_id, name, phone, is_phone_unconfirmed,
-       search_text, is_created_by_booking)
-     VALUES ($1, $2, $3, $4, $5, $6, true)
-     RETURNING id`,
-    [garageId, user.id, user.name, user.phone, isPhoneUnconfirmed, searchText],
+  return (
+    (await insertConfirmedCustomer(client, garageId, user)) ??
+    client.queryRow(INSERT_BOOKING_CUSTOMER, listInsertValues(garageId, user, true))
   );
 }
 

@@ -6,7 +6,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
-import { findOwnVehicle } from '../vehicles/vehicles.repository.js';
+import { lockOwnVehicle } from '../vehicles/own-vehicle-access.js';
 import { lockVehicleHistory } from './due-check.repository.js';
 import { DueCheckService } from './due-check.service.js';
 import { calculateNextLimits, createSchedule } from './reminder-rules.js';
@@ -42,11 +42,7 @@ export class RemindersService {
   createReminder(actor: UserActor, input: ReminderInput): Promise<Reminder> {
     const { userId } = actor;
     return this.database.runTransaction(actor, async (client) => {
-      const vehicle = requireFound(
-        await findOwnVehicle(client, userId, input.vehicleId),
-        'vehicle',
-        { vehicleId: input.vehicleId },
-      );
+      const vehicle = await lockOwnVehicle(client, userId, input.vehicleId);
       const { id } = await upsertReminder(client, {
         ...input,
         ...createSchedule(input, input.timeZone),

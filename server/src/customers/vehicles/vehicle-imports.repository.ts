@@ -8,8 +8,8 @@ export interface ImportedVehicle extends NewVehicle {
   isArchived: boolean;
 }
 
-/** Returns the `vehicles` whose existing customer lacks the plate, and locks these customers. */
-async function lockMissingVehicles(
+/** Returns the `vehicles` whose existing customer lacks the plate. */
+async function listMissingVehicles(
   client: DatabaseClient,
   vehicles: ImportedVehicle[],
 ): Promise<ImportedVehicle[]> {
@@ -25,12 +25,34 @@ async function lockMissingVehicles(
          WHERE garage_customer_id = customers.id AND plate_key = get_plate_key(input.plate)
          LIMIT 1
        ) IS NULL
-       FOR NO KEY UPDATE
+       LIMIT 1
      ) AS customer`,
     [JSON.stringify(vehicles, ['id', 'customerId', 'plate'])],
   );
   const missingIds = new Set(rows.map(({ id }) => id));
   return vehicles.filter(({ id }) => missingIds.has(id));
+}
+
+/** First locks the customers' users, which the import needs later and which precede customers. */
+async function lockVehicleCustomers(
+  client: DatabaseClient,
+  vehicles: ImportedVehicle[],
+): Promise<void> {
+  if (vehicles.length === 0) {
+    return;
+  }
+  const values = [vehicles.map(({ customerId }) => customerId)];
+  await client.executeStatement(
+    `SELECT FROM users
+     WHERE phone = ANY (ARRAY(SELECT phone FROM customers WHERE id = ANY ($1)))
+       OR id = ANY (ARRAY(SELECT linked_user_id FROM customers WHERE id = ANY ($1)))
+     ORDER BY id FOR SHARE`,
+    values,
+  );
+  await client.executeStatement(
+    'SELECT FROM customers WHERE id = ANY ($1) ORDER BY id FOR NO KEY UPDATE',
+    values,
+  );
 }
 
 /**
@@ -47,11 +69,12 @@ export async function insertMissingVehicles(
   const uncheckedVehicles = vehicles.filter(
     ({ customerId }) => !createdCustomerIds.has(customerId),
   );
-  const lockedVehicles = await lockMissingVehicles(client, uncheckedVehicles);
+  const lockedVehicles = await listMissingVehicles(client, uncheckedVehicles);
+  await lockVehicleCustomers(client, lockedVehicles);
   const missingVehicles = [
     ...vehicles.filter(({ customerId }) => createdCustomerIds.has(customerId)),
     // A second statement, whose snapshot includes the plates that previous lock holders added.
-    ...(await lockMissingVehicles(client, lockedVehicles)),
+    ...(await listMissingVehicles(client, lockedVehicles)),
   ];
   return client.executeStatement(
     `WITH input AS (

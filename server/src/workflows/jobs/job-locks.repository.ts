@@ -1,13 +1,17 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { type CheckedInJob, JOB_ROW_COLUMNS } from '../../jobs/jobs.repository.js';
 
+/** Also locks the quotes that are not lost, which share the jobs' ID order. Returns only the jobs. */
 export function lockOpenJobs(
   client: DatabaseClient,
   locationIds: string[],
 ): Promise<CheckedInJob[]> {
   return client.queryRows(
-    `SELECT ${JOB_ROW_COLUMNS} FROM jobs
-     WHERE location_id = ANY ($1) AND is_open ORDER BY id FOR NO KEY UPDATE`,
+    `WITH locked_jobs AS MATERIALIZED (
+       SELECT * FROM jobs
+       WHERE location_id = ANY ($1) AND (is_open OR (is_quote AND lost_reason IS NULL))
+       ORDER BY id FOR NO KEY UPDATE)
+     SELECT ${JOB_ROW_COLUMNS} FROM locked_jobs AS jobs WHERE is_open ORDER BY id`,
     [locationIds],
   );
 }

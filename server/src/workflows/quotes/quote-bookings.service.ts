@@ -7,16 +7,13 @@ import { SlotsService } from '../../bookings/slots/slots.service.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import { RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { copyVehicleToCustomer } from '../../customers/linking/vehicle-copies.repository.js';
 import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
-import { lockVehicleLists } from '../../customers/vehicles/plate-uniqueness.repository.js';
+import { lockOwnVehicle } from '../../customers/vehicles/own-vehicle-access.js';
 import { getPlateKey } from '../../customers/vehicles/vehicle-rules.js';
-import {
-  findOwnVehicle,
-  listCustomerVehicles,
-} from '../../customers/vehicles/vehicles.repository.js';
+import { listCustomerVehicles } from '../../customers/vehicles/vehicles.repository.js';
 import { isStaffActor, type JobActor, type TrackingActor } from '../../jobs/job-access.js';
 import { rejectLostQuote, requireQuoteState } from '../../jobs/quotes/quote-guards.js';
 import type { QuoteState } from '../../jobs/quotes/quote-state.schemas.js';
@@ -110,12 +107,7 @@ export class QuoteBookingsService {
     if (isSelectable && input.vehicleId) {
       vehicleId = input.vehicleId;
       if (!isStaffActor(actor) && actor.userId) {
-        await lockVehicleLists(client, [actor.userId]);
-        const ownVehicle = requireFound(
-          await findOwnVehicle(client, actor.userId, vehicleId),
-          'vehicle',
-          { vehicleId },
-        );
+        const ownVehicle = await lockOwnVehicle(client, actor.userId, vehicleId);
         vehicleId = (await copyVehicleToCustomer(client, ownVehicle, garageId, customerId)).id;
       }
     } else if (isSelectable && newVehicle) {
