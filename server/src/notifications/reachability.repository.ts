@@ -18,14 +18,15 @@ export function createUnreachableReasonSql(userIdSql: string): string {
   END AS unreachable_reason`;
 }
 
+/** Returns null if `customerId` was deleted or merged after the caller read it. */
 export async function getUnreachableReason(
   client: DatabaseClient,
   customerId: string,
   userId: string | null,
 ): Promise<UnreachableReason | null> {
-  const row = await client.queryRow<{ unreachableReason: UnreachableReason | null }>(
+  const row = await client.queryOptionalRow<{ unreachableReason: UnreachableReason | null }>(
     `SELECT ${createUnreachableReasonSql('$2::uuid')} FROM customers WHERE id = $1`,
     [customerId, userId],
   );
-  return row.unreachableReason;
+  return row?.unreachableReason ?? null;
 }

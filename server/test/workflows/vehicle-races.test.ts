@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { getUnreachableReason } from '../../src/notifications/reachability.repository.js';
 import { requestGarageClosure } from '../factories/account-lifecycle.js';
 import { getSlotStart } from '../factories/bookings.js';
 import {
@@ -88,4 +89,11 @@ it("completes a transfer that starts during the garage's closure", async () => {
   );
 
   expect(responses.map(({ status }) => status)).toEqual([204, 201]);
+});
+
+it('reports no unreachable reason for a customer that was deleted after it was read', async () => {
+  const { id } = await createCustomer(admin);
+  await readBody(admin.delete(`/customers/${id}`));
+
+  expect(await getUnreachableReason(server.database, id, null)).toBeNull();
 });
