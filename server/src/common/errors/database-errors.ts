@@ -12,8 +12,8 @@ const connectionErrorSchema = z.union([
   }),
 ]);
 
-/** The SQLSTATE codes of `lock_timeout` and `statement_timeout`. */
-const timeoutErrorSchema = z.object({ code: z.enum(['55P03', '57014']) });
+/** The SQLSTATE codes of `lock_timeout`, `statement_timeout` and `deadlock_timeout`. */
+const timeoutErrorSchema = z.object({ code: z.enum(['55P03', '57014', '40P01']) });
 
 export function isConnectionError(error: unknown): boolean {
   return connectionErrorSchema.safeParse(error).success;
