@@ -10,7 +10,7 @@ import { Dimensions } from 'react-native';
 import { useServerSettings } from '@/api/server-settings';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
-import { breakpoints, colors } from '@/constants/theme';
+import { breakpoints } from '@/constants/theme';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { GarageSetupScreen } from '@/screens/garage/setup/garage-setup-screen';
 import { JoinGarageScreen } from '@/screens/garage/setup/join-garage-screen';
