@@ -2,6 +2,7 @@ import { StandardSchemaSerializerInterceptor } from '@nestjs/common';
 import { NestFactory, Reflector } from '@nestjs/core';
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { WsAdapter } from '@nestjs/platform-ws';
+import compression from 'compression';
 import type { NextFunction, Request, Response } from 'express';
 import { pino } from 'pino';
 import { AppModule } from './app.module.js';
@@ -38,6 +39,7 @@ export async function createApp(dependencies: AppDependencies): Promise<NestExpr
   app.use(createRequestLogger(logger));
   app.use(app.get(Metrics).createRequestTimer());
   app.use(disableCaching);
+  app.use(compression());
   app.useSecurityHeaders();
   app.enableCors({
     origin: config.corsOrigin,

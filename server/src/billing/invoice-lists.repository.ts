@@ -24,30 +24,37 @@ const INVOICE_WITH_NUMBER = `
   SELECT * FROM invoices
   WHERE garage_id = $garageId AND sequence_number = $invoiceNumber AND ${FILTER_CONDITIONS}`;
 
-/** `OFFSET 0` keeps the planner from scanning all invoices in page order. */
+/** `OFFSET 0` keeps the join order, so only the newest matches are read from the table. */
 const INVOICES_OF_MATCHES = `
-  SELECT * FROM (
+  SELECT invoices.*
+  FROM (
+    SELECT sequence_number FROM invoices WHERE customer_id = ANY ($customerIds)
+    UNION SELECT sequence_number FROM invoices
+    WHERE job_id = ANY (ARRAY(SELECT id FROM jobs WHERE vehicle_id = ANY ($vehicleIds)))
+    EXCEPT SELECT $invoiceNumber::integer
+    ORDER BY 1 DESC
+  ) AS matches (invoice_number), LATERAL (
     SELECT * FROM invoices
-    WHERE job_id = ANY (ARRAY(
-        SELECT id FROM jobs WHERE customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds)
-      ))
+    WHERE garage_id = $garageId AND sequence_number = invoice_number AND ${FILTER_CONDITIONS}
     OFFSET 0
   ) AS invoices
-  WHERE sequence_number IS DISTINCT FROM $invoiceNumber AND ${FILTER_CONDITIONS}
+  ORDER BY invoice_number DESC LIMIT $rowLimit`;
+
+const NEWEST_MATCHING_INVOICES = `
+  SELECT * FROM invoices
+  WHERE garage_id = $garageId AND ${FILTER_CONDITIONS}
+    AND sequence_number IS DISTINCT FROM $invoiceNumber
+    AND (SELECT ${CUSTOMER_OR_VEHICLE_MATCH}
+      FROM (SELECT vehicle_id FROM jobs WHERE id = job_id) AS jobs)
   ${PAGE_ORDER}`;
 
-const SEARCH_CONDITION = `sequence_number IS DISTINCT FROM $invoiceNumber
-  AND (SELECT ${CUSTOMER_OR_VEHICLE_MATCH} FROM jobs WHERE id = job_id)`;
-
 /** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
-function selectNewestInvoices(condition: string): string {
-  return `SELECT page.*
-    FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
-      SELECT * FROM invoices
-      WHERE location_id = scope.id AND ${FILTER_CONDITIONS} AND ${condition} ${PAGE_ORDER}
-    ) AS page
-    ${PAGE_ORDER}`;
-}
+const NEWEST_INVOICES = `
+  SELECT page.*
+  FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
+    SELECT * FROM invoices WHERE location_id = scope.id AND ${FILTER_CONDITIONS} ${PAGE_ORDER}
+  ) AS page
+  ${PAGE_ORDER}`;
 
 export async function listInvoices(
   client: DatabaseClient,
@@ -62,7 +69,7 @@ export async function listInvoices(
   }
 
   if (!search) {
-    return queryPage(selectNewestInvoices('true'));
+    return queryPage(NEWEST_INVOICES);
   }
   const invoiceNumber = Number(search.join('').match(INVOICE_NUMBER_PATTERN)?.[1]) || null;
   const parameters = {
@@ -76,6 +83,6 @@ export async function listInvoices(
     findSparseMatches(client, parameters),
     invoiceNumber && cursor === undefined ? queryPage(INVOICE_WITH_NUMBER, parameters) : [],
   ]);
-  const sql = matches ? INVOICES_OF_MATCHES : selectNewestInvoices(SEARCH_CONDITION);
+  const sql = matches ? INVOICES_OF_MATCHES : NEWEST_MATCHING_INVOICES;
   return [...exactMatches, ...(await queryPage(sql, { ...parameters, ...matches }))];
 }

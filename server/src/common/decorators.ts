@@ -7,7 +7,7 @@ import {
   SetMetadata,
 } from '@nestjs/common';
 import { ApiResponse } from '@nestjs/swagger';
-import type { z } from 'zod';
+import { z } from 'zod';
 import { errorResponseSchema } from './errors/api-error.js';
 import { idSchema } from './schemas.js';
 
@@ -23,7 +23,7 @@ const errorResponse = ApiResponse({
 export function Returns(schema: z.ZodType, status: HttpStatus = HttpStatus.OK): MethodDecorator {
   return applyDecorators(
     HttpCode(status),
-    SerializeOptions({ schema }),
+    SerializeOptions({ schema: z.compile(schema) }),
     SetMetadata(RESPONSE_SCHEMA_KEY, schema),
     ApiResponse({ status, description: 'Success', standardSchema: schema }),
     errorResponse,

@@ -45,17 +45,6 @@ export async function getGarageCurrency(client: DatabaseClient, garageId: string
   return currency;
 }
 
-export async function getSmsStages(
-  client: DatabaseClient,
-  garageId: string,
-): Promise<Garage['smsStages']> {
-  const { smsStages } = await client.queryRow<Pick<Garage, 'smsStages'>>(
-    { name: 'get_sms_stages', text: 'SELECT sms_stages FROM garages WHERE id = $1' },
-    [garageId],
-  );
-  return smsStages;
-}
-
 export function lockGarage(
   client: DatabaseClient,
   staff: Staff,

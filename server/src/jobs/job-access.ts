@@ -2,7 +2,7 @@ import type { Actor, UserActor } from '../common/access/actor.js';
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
-import { findJobInvoice } from './job-views.repository.js';
+import { findJobInvoice, findJobViewInScope, type JobView } from './job-views.repository.js';
 import { findJobInScope, type JobRow, type JobScope } from './jobs.repository.js';
 
 /** The holder of a tracking link. `jobId` is the job that `trackingToken` resolved to. */
@@ -52,6 +52,17 @@ export async function requireJob(
   return shouldLock && scope.ownerUserId
     ? requireJob(client, actor, jobId, { resourceName, lookup })
     : job;
+}
+
+/** `requireJob` and `getJobView` in one statement. */
+export async function requireJobView(
+  client: DatabaseClient,
+  actor: JobActor,
+  jobId: string,
+): Promise<JobView> {
+  return requireFound(await findJobViewInScope(client, getJobScope(actor), jobId), 'job', {
+    jobId,
+  });
 }
 
 /** Every write to a job or its child rows takes this lock first, which serializes them. */

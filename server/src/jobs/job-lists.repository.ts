@@ -5,7 +5,6 @@ import {
   CUSTOMER_OR_VEHICLE_MATCH,
   findSparseMatches,
 } from '../customers/search/search.repository.js';
-import { type JobView, SELECT_JOB_VIEWS } from './job-views.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
 import { type Stage, STAGES } from './stage-rules.js';
 
@@ -25,7 +24,7 @@ const PAGE_ORDER = 'ORDER BY sequence_number DESC LIMIT $rowLimit';
 const NEWEST_JOBS = `
   SELECT page.*
   FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
-    SELECT * FROM jobs WHERE location_id = scope.id AND ${FILTER_CONDITIONS} ${PAGE_ORDER}
+    SELECT id, sequence_number FROM jobs WHERE location_id = scope.id AND ${FILTER_CONDITIONS} ${PAGE_ORDER}
   ) AS page
   ${PAGE_ORDER}`;
 
@@ -40,39 +39,40 @@ const JOBS_OF_MATCHES = `
     EXCEPT SELECT $jobNumber::integer
     ORDER BY 1 DESC
   ) AS matches (job_number), LATERAL (
-    SELECT * FROM jobs
+    SELECT id, sequence_number FROM jobs
     WHERE garage_id = $garageId AND sequence_number = job_number AND ${FILTER_CONDITIONS}
     OFFSET 0
   ) AS jobs
   ORDER BY job_number DESC LIMIT $rowLimit`;
 
 const NEWEST_MATCHING_JOBS = `
-  SELECT * FROM jobs
+  SELECT id, sequence_number FROM jobs
   WHERE garage_id = $garageId AND ${FILTER_CONDITIONS}
     AND sequence_number IS DISTINCT FROM $jobNumber
     AND ${CUSTOMER_OR_VEHICLE_MATCH}
   ${PAGE_ORDER}`;
 
 const JOB_WITH_NUMBER = `
-  SELECT * FROM jobs
+  SELECT id, sequence_number FROM jobs
   WHERE garage_id = $garageId AND sequence_number = $jobNumber AND ${FILTER_CONDITIONS}`;
 
-export async function listJobs(
+/** Returns at least one ID more than `limit` if a next page exists. */
+export async function listJobIds(
   client: DatabaseClient,
   garageId: string,
   locationIds: string[],
   { customerId, mechanicId, stage, isOpen, search, cursor, limit }: JobQuery,
-): Promise<JobView[]> {
+): Promise<string[]> {
   const filters = { garageId, locationIds, customerId, mechanicId, stage, isOpen, cursor };
 
-  function queryPage(
+  async function queryPage(
     candidatesSql: string,
     matches: Record<string, unknown> = {},
-  ): Promise<JobView[]> {
-    const sql = `WITH jobs AS (${candidatesSql}) ${SELECT_JOB_VIEWS} ORDER BY jobs.sequence_number DESC`;
-    return client.queryRows(
-      ...bindParameters(sql, { ...filters, ...matches, rowLimit: limit + 1 }),
+  ): Promise<string[]> {
+    const rows = await client.queryRows<{ id: string }>(
+      ...bindParameters(candidatesSql, { ...filters, ...matches, rowLimit: limit + 1 }),
     );
+    return rows.map((row) => row.id);
   }
 
   if (!search) {

@@ -2,10 +2,9 @@ import { Injectable } from '@nestjs/common';
 import { formatMessageAmount } from '../common/currencies.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
-import { getGarageCurrency } from '../garages/garages.repository.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms, type SmsPart } from '../notifications/sms-rules.js';
-import { getJobParties } from './job-views.repository.js';
+import { getJobParties, type JobParties } from './job-views.repository.js';
 import type { JobRow } from './jobs.repository.js';
 import { formatJobReference } from './quotes/quote-rules.js';
 import { TrackingService } from './tracking/tracking.service.js';
@@ -26,12 +25,8 @@ interface CustomerMessage extends JobMessage {
   smsAmount?: SmsAmount;
 }
 
-async function formatSmsAmount(
-  client: DatabaseClient,
-  garageId: string,
-  { label, value }: SmsAmount,
-): Promise<string> {
-  return ` ${label}: ${formatMessageAmount(value, await getGarageCurrency(client, garageId))}.`;
+function formatSmsAmount({ label, value }: SmsAmount, currency: string): string {
+  return ` ${label}: ${formatMessageAmount(value, currency)}.`;
 }
 
 /** Sets the recipient, title and reference of a job's notifications. */
@@ -47,8 +42,10 @@ export class JobNotifier {
     client: DatabaseClient,
     job: JobRow,
     { smsText, smsAmount, ...message }: CustomerMessage,
+    parties?: JobParties,
   ): Promise<void> {
-    const { garageName, ownerUserId, vehicle } = await getJobParties(client, job.id);
+    const { garageName, ownerUserId, vehicle, currency, smsConsent } =
+      parties ?? (await getJobParties(client, job.id));
     const trackingUrl = this.trackingService.createTrackingUrl(job.trackingToken);
     const smsParts =
       smsText === null
@@ -57,12 +54,12 @@ export class JobNotifier {
             { name: `${vehicle.make} ${vehicle.model}` },
             ' - ',
             smsText,
-            smsAmount ? { detail: await formatSmsAmount(client, job.garageId, smsAmount) } : '',
+            smsAmount ? { detail: formatSmsAmount(smsAmount, currency) } : '',
             ` ${trackingUrl}`,
           ];
     return this.notifier.notifyCustomer(
       client,
-      { customerId: job.customerId, userId: ownerUserId },
+      { customerId: job.customerId, userId: ownerUserId, smsConsent },
       {
         ...message,
         refType: 'owner_job',

@@ -6,26 +6,33 @@ import {
 import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
 import { createStaffNameSql } from '../garages/staff/staff.repository.js';
 import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
+import type { SmsConsent } from '../notifications/sms-consent-rules.js';
+import { SMS_CONSENT_JSON } from '../notifications/sms-consent.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { DEPOSITS_JSON } from './job-payments.repository.js';
 import type { Payment } from './job-payments.schemas.js';
-import { JOB_COLUMNS, type JobRow } from './jobs.repository.js';
+import { IS_JOB_IN_SCOPE, JOB_COLUMNS, type JobRow, type JobScope } from './jobs.repository.js';
 import type { Job, JobSummary } from './jobs.schemas.js';
 import type { StoredQuote } from './quotes/quote-state.schemas.js';
+import type { Stage } from './stage-rules.js';
 import type { JobTaxRow } from './taxes/job-tax-rules.js';
 import { JOB_TAX_COLUMNS } from './taxes/job-taxes.repository.js';
 import { JOB_TIME_COLUMNS } from './time/time-entry-views.repository.js';
 import type { CountableLine } from './work/approval-rules.js';
 import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
 
-/** A job with the related data that responses contain. */
-export interface JobView
+/** A job with the related data that a `JobSummary` needs. */
+export interface JobSummaryView
   extends
     JobRow,
     JobTaxRow,
     Omit<JobSummary, 'total' | 'labourHours' | 'approvedHours' | 'hasDraftLines'> {
   lineAmounts: CountableLine[];
   invoice: (JobSummary['invoice'] & Totals) | null;
+}
+
+/** A job with the related data of every response. */
+export interface JobView extends JobSummaryView {
   partOrders: Job['partOrders'];
   pendingEstimateTotal: number | null;
   garageName: string;
@@ -36,7 +43,13 @@ export interface JobView
   storedQuote: StoredQuote | null;
 }
 
-type JobParties = Pick<JobView, 'garageName' | 'customerName' | 'vehicle' | 'ownerUserId'>;
+export interface JobParties extends Pick<
+  JobView,
+  'garageName' | 'customerName' | 'vehicle' | 'ownerUserId' | 'currency'
+> {
+  smsStages: Stage[];
+  smsConsent: SmsConsent;
+}
 
 /** The `VehicleSummary` of `jobs` and its outer-joined `vehicles` row. */
 export const JOB_VEHICLE_JSON = `CASE WHEN vehicles.id IS NOT NULL THEN ${VEHICLE_SUMMARY_JSON}
@@ -53,28 +66,19 @@ const STORED_QUOTE_JSON = `CASE WHEN jobs.is_quote THEN json_build_object(
     FROM bookings WHERE quote_id = jobs.id AND status IN ('requested', 'confirmed', 'checked_in')
   )) END`;
 
-/** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
-export const SELECT_JOB_VIEWS = `
-  SELECT ${JOB_COLUMNS},
-    ${JOB_VEHICLE_JSON} AS vehicle, ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
+const SUMMARY_COLUMNS = `${JOB_COLUMNS},
+    ${JOB_VEHICLE_JSON} AS vehicle,
     customers.name AS customer_name, customers.phone AS customer_phone,
     customers.alternate_phone AS customer_alternate_phone,
     ${createUnreachableReasonSql(RECORD_OWNER_ID)},
-    locations.name AS location_name, locations.address AS location_address,
-    locations.phone AS location_phone, locations.time_zone,
-    garages.name AS garage_name, vehicles.vin,
+    locations.name AS location_name, locations.time_zone, vehicles.vin,
     ${JOB_TAX_COLUMNS},
     (SELECT ${COUNTABLE_LINES_JSON} FROM line_items WHERE job_id = jobs.id) AS line_amounts,
     (SELECT status FROM estimates WHERE job_id = jobs.id ORDER BY version DESC LIMIT 1)
       AS estimate_status,
-    (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
-      AS pending_estimate_total,
     (SELECT sent_at FROM estimates WHERE job_id = jobs.id AND status = 'sent') AS estimate_sent_at,
     (SELECT max(expected_at) FILTER (WHERE status = 'ordered') FROM part_orders WHERE job_id = jobs.id)
       AS parts_due_at,
-    (SELECT coalesce(json_agg(json_build_object('lineItemId', line_item_id, 'status', status,
-       'expectedAt', expected_at) ORDER BY expected_at DESC), '[]')
-     FROM part_orders WHERE job_id = jobs.id AND status <> 'cancelled') AS part_orders,
     (SELECT json_build_object(
        'id', id, 'number', number, 'status', status, 'credited', credited,
        'total', total, 'paid', paid, 'balance', balance,
@@ -92,14 +96,62 @@ export const SELECT_JOB_VIEWS = `
         WHERE job_id = jobs.id AND group_id = line_groups.id AND kind <> 'discount'
       ) IS NOT TRUE) AS group_mechanic_ids,
     ${JOB_TIME_COLUMNS},
-    ${STORED_QUOTE_JSON} AS stored_quote,
-    ${DEPOSITS_JSON} AS deposits,
-    ${RECORD_OWNER_ID} AS owner_user_id
-  FROM jobs
+    ${RECORD_OWNER_ID} AS owner_user_id`;
+
+const FROM_JOBS = `FROM jobs
   LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
   JOIN garages ON garages.id = jobs.garage_id
   JOIN customers ON customers.id = jobs.customer_id
   JOIN locations ON locations.id = jobs.location_id`;
+
+/** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
+export const SELECT_JOB_VIEWS = `
+  SELECT ${SUMMARY_COLUMNS},
+    (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
+      AS pending_estimate_total,
+    (SELECT coalesce(json_agg(json_build_object('lineItemId', line_item_id, 'status', status,
+       'expectedAt', expected_at) ORDER BY expected_at DESC), '[]')
+     FROM part_orders WHERE job_id = jobs.id AND status <> 'cancelled') AS part_orders,
+    ${STORED_QUOTE_JSON} AS stored_quote,
+    ${DEPOSITS_JSON} AS deposits,
+    ${OWNER_VEHICLE_ID} AS owner_vehicle_id, garages.name AS garage_name,
+    locations.address AS location_address, locations.phone AS location_phone
+  ${FROM_JOBS}`;
+
+/** Planning a view takes longer than reading a page, so a list first selects its IDs. */
+const JOBS_BY_IDS = `WHERE jobs.id = ANY ($1) AND array_position($2, jobs.location_id) IS NOT NULL
+  ORDER BY array_position($1, jobs.id)`;
+
+/** Returns the jobs and quotes that are at one of `locationIds`, in the order of `jobIds`. */
+export function listJobViews<View extends JobView>(
+  client: DatabaseClient,
+  jobIds: string[],
+  locationIds: string[],
+): Promise<View[]> {
+  const text = `${SELECT_JOB_VIEWS} ${JOBS_BY_IDS}`;
+  return client.queryRows({ name: 'list_job_views', text }, [jobIds, locationIds]);
+}
+
+/** Like `listJobViews`, with fewer subqueries. */
+export function listJobSummaryViews(
+  client: DatabaseClient,
+  jobIds: string[],
+  locationIds: string[],
+): Promise<JobSummaryView[]> {
+  const text = `SELECT ${SUMMARY_COLUMNS} ${FROM_JOBS} ${JOBS_BY_IDS}`;
+  return client.queryRows({ name: 'list_job_summary_views', text }, [jobIds, locationIds]);
+}
+
+export function findJobViewInScope(
+  client: DatabaseClient,
+  { locationIds, trackingToken, ownerUserId }: JobScope,
+  jobId: string,
+): Promise<JobView | undefined> {
+  return client.queryOptionalRow(
+    { name: 'find_job_view', text: `${SELECT_JOB_VIEWS} WHERE ${IS_JOB_IN_SCOPE}` },
+    [jobId, locationIds, trackingToken, ownerUserId],
+  );
+}
 
 /** Has no scope filter: the caller has already established access to `jobId`. */
 export function getJobView(client: DatabaseClient, jobId: string): Promise<JobView> {
@@ -108,17 +160,19 @@ export function getJobView(client: DatabaseClient, jobId: string): Promise<JobVi
   ]);
 }
 
-/** Returns the names and the recipient account for a notification about `jobId`. */
+/** Returns the names, recipient and SMS settings for a notification about `jobId`. */
 export function getJobParties(client: DatabaseClient, jobId: string): Promise<JobParties> {
   return client.queryRow(
     {
       name: 'get_job_parties',
       text: `SELECT garages.name AS garage_name, customers.name AS customer_name,
-          ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id
+          ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id,
+          garages.currency, garages.sms_stages, ${SMS_CONSENT_JSON} AS sms_consent
         FROM jobs
         LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
         JOIN garages ON garages.id = jobs.garage_id
         JOIN customers ON customers.id = jobs.customer_id
+        LEFT JOIN users ON users.id = ${RECORD_OWNER_ID}
         WHERE jobs.id = $1`,
     },
     [jobId],

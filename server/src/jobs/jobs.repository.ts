@@ -2,7 +2,7 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { RECORD_OWNER_ID } from '../customers/linking/record-visibility.repository.js';
 import type { JobSummary } from './jobs.schemas.js';
-import { shouldClearWaitingForParts, type Stage } from './stage-rules.js';
+import { shouldClearWaitingForParts } from './stage-rules.js';
 
 /** The columns of `jobs`, and the owner that the access check needs. */
 export interface JobRow extends Pick<
@@ -74,9 +74,11 @@ export const IS_SENT_QUOTE = `jobs.is_quote AND jobs.lost_reason IS NULL
 export const JOB_OWNER_ID = `(SELECT ${RECORD_OWNER_ID} FROM customers
   LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id WHERE customers.id = jobs.customer_id)`;
 export const JOB_ROW_COLUMNS = `${JOB_COLUMNS}, ${JOB_OWNER_ID} AS owner_user_id`;
-const SELECT_JOB_IN_SCOPE = `
-  SELECT ${JOB_ROW_COLUMNS} FROM jobs
-  WHERE id = $1 AND (location_id = ANY ($2) OR tracking_token = $3 OR ${JOB_OWNER_ID} = $4)`;
+
+/** The parameters are the job's ID and the fields of `JobScope`. */
+export const IS_JOB_IN_SCOPE = `jobs.id = $1
+  AND (jobs.location_id = ANY ($2) OR jobs.tracking_token = $3 OR ${JOB_OWNER_ID} = $4)`;
+const SELECT_JOB_IN_SCOPE = `SELECT ${JOB_ROW_COLUMNS} FROM jobs WHERE ${IS_JOB_IN_SCOPE}`;
 
 /** Has no scope filter: the caller has already established access to `jobId`. */
 export function getJob(client: DatabaseClient, jobId: string): Promise<JobRow> {
@@ -145,24 +147,6 @@ export async function updateJobIntake(client: DatabaseClient, job: JobRow): Prom
        booking_id = CASE WHEN customer_id = $2 THEN booking_id END
      WHERE id = $1`,
     [job.id, job.customerId, job.vehicleId, job.odometerIn, job.odometerUnit],
-  );
-}
-
-/** Reopening clears `mechanic_id` if the job's location is no longer in that member's scope. */
-export async function updateJobStage(
-  client: DatabaseClient,
-  jobId: string,
-  { stage, isWaitingCleared }: { stage: Stage; isWaitingCleared: boolean },
-  now: Date,
-): Promise<void> {
-  await client.executeStatement(
-    `UPDATE jobs SET stage = $2, stage_changed_at = $3,
-       is_waiting_for_parts = is_waiting_for_parts AND NOT $4,
-       mechanic_id = CASE WHEN is_open THEN mechanic_id ELSE (
-         SELECT id FROM staff_scopes WHERE id = mechanic_id AND location_id = ANY (location_ids)
-       ) END
-     WHERE id = $1`,
-    [jobId, stage, now, isWaitingCleared],
   );
 }
 

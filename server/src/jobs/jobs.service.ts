@@ -11,12 +11,17 @@ import { listStaffAtLocations } from '../garages/staff/staff.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { calculateTotals } from '../pricing/total-rules.js';
 import { listEstimates } from './estimates/estimates.repository.js';
-import { requireJob } from './job-access.js';
+import { requireJobView } from './job-access.js';
 import { recordAssignment } from './job-assignments.repository.js';
 import { calculateJobBalance } from './job-balance-rules.js';
-import { countOpenJobsByStage, listJobs } from './job-lists.repository.js';
+import { countOpenJobsByStage, listJobIds } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
-import { getJobView, type JobView } from './job-views.repository.js';
+import {
+  type JobSummaryView,
+  type JobView,
+  listJobSummaryViews,
+  listJobViews,
+} from './job-views.repository.js';
 import { type JobRow, publishJobChange, updateJob } from './jobs.repository.js';
 import type {
   Job,
@@ -39,11 +44,11 @@ import { listLineGroups } from './work/line-groups.repository.js';
 import { listLineItems } from './work/line-items.repository.js';
 import { summarizeWork } from './work/work-summary-rules.js';
 
-function calculateJobTotals(job: JobView): Totals {
+function calculateJobTotals(job: JobSummaryView): Totals {
   return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), getPricingSettings(job));
 }
 
-export function createJobSummary(job: JobView): JobView & JobSummary {
+export function createJobSummary<View extends JobSummaryView>(job: View): View & JobSummary {
   return {
     ...job,
     transliteratedCustomerName: getTransliteration(job.customerName),
@@ -66,7 +71,8 @@ export class JobsService {
 
   async listJobs(staff: Staff, query: JobQuery): Promise<Page<JobSummary>> {
     const locationIds = selectLocationIds(staff, query.locationId);
-    const jobs = await listJobs(this.database, staff.garageId, locationIds, query);
+    const jobIds = await listJobIds(this.database, staff.garageId, locationIds, query);
+    const jobs = await listJobSummaryViews(this.database, jobIds, locationIds);
     return createPage(jobs.map(createJobSummary), query.limit, (job) => job.sequenceNumber);
   }
 
@@ -85,17 +91,17 @@ export class JobsService {
   }
 
   async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
-    await requireJob(client, staff, jobId);
-    const job = await getJobView(client, jobId);
+    const job = await requireJobView(client, staff, jobId);
     return this.createJobDetail(job, await getJobWork(client, job, getPricingSettings(job)));
   }
 
   /** For the app's offline cache. */
   async listOpenJobDetails(staff: Staff, query: JobQuery): Promise<Page<Job>> {
-    const jobs = await listJobs(this.database, staff.garageId, staff.locationIds, {
+    const openJobIds = await listJobIds(this.database, staff.garageId, staff.locationIds, {
       ...query,
       isOpen: true,
     });
+    const jobs = await listJobViews(this.database, openJobIds, staff.locationIds);
     const page = createPage(jobs, query.limit, (job) => job.sequenceNumber);
     const jobIds = page.items.map((job) => job.id);
     const lines = await listLineItems(this.database, ...jobIds);

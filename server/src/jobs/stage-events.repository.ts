@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { Stage } from './stage-rules.js';
+import { shouldClearWaitingForParts, type Stage } from './stage-rules.js';
 
 export interface StageChange {
   stage: Stage;
@@ -14,16 +14,31 @@ interface StageEvent extends Required<StageChange> {
   at: string;
 }
 
-export async function insertStageEvent(
+/**
+ * Updates the job and inserts the event. Reopening clears `mechanic_id` if the job's location is no
+ * longer in that member's scope.
+ */
+export async function storeStageChange(
   client: DatabaseClient,
   jobId: string,
   { stage, byUserId, byName, note, isNoteInternal = false }: StageChange,
   now: Date,
 ): Promise<void> {
-  await client.executeStatement(
-    `INSERT INTO stage_events (job_id, stage, at, by_user_id, by_name, note, is_note_internal)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-    [jobId, stage, now, byUserId, byName, note, isNoteInternal],
+  await client.queryRows(
+    {
+      name: 'store_stage_change',
+      text: `WITH updated AS (
+          UPDATE jobs SET stage = $2, stage_changed_at = $3,
+            is_waiting_for_parts = is_waiting_for_parts AND NOT $8,
+            mechanic_id = CASE WHEN is_open THEN mechanic_id ELSE (
+              SELECT id FROM staff_scopes WHERE id = mechanic_id AND location_id = ANY (location_ids)
+            ) END
+          WHERE id = $1
+        )
+        INSERT INTO stage_events (job_id, stage, at, by_user_id, by_name, note, is_note_internal)
+        VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    },
+    [jobId, stage, now, byUserId, byName, note, isNoteInternal, shouldClearWaitingForParts(stage)],
   );
 }
 

@@ -1,9 +1,9 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { type JobRow, publishJobChange, updateJobStage } from './jobs.repository.js';
-import { insertStageEvent } from './stage-events.repository.js';
-import { isBeforeStage, shouldClearWaitingForParts } from './stage-rules.js';
+import { type JobRow, publishJobChange } from './jobs.repository.js';
+import { storeStageChange } from './stage-events.repository.js';
+import { isBeforeStage } from './stage-rules.js';
 import { stopJobTimers } from './time/time-entries.repository.js';
 import { ProgressNotifier, type StageUpdate } from './updates/progress-notifier.service.js';
 
@@ -17,9 +17,7 @@ export class StageRecorder {
 
   async recordStageChange(client: DatabaseClient, job: JobRow, change: StageUpdate): Promise<void> {
     const now = this.clock.getCurrentTime();
-    const isWaitingCleared = shouldClearWaitingForParts(change.stage);
-    await updateJobStage(client, job.id, { stage: change.stage, isWaitingCleared }, now);
-    await insertStageEvent(client, job.id, change, now);
+    await storeStageChange(client, job.id, change, now);
     if (!isBeforeStage(change.stage, 'delivered')) {
       await stopJobTimers(client, job.id, now);
     }

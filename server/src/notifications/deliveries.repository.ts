@@ -1,6 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { createWaitingTaskSql } from '../common/tasks/tasks.repository.js';
-import { IS_OUTDATED } from './delivery-order.repository.js';
+import { createPhoneBlockedSql } from './callbacks/sms-blocks.repository.js';
+import { HAS_PENDING_PREDECESSOR, IS_OUTDATED } from './delivery-order.repository.js';
 import type { Delivery } from './notifications.schemas.js';
 import { isSmsPermitted, type SmsConsent } from './sms-consent-rules.js';
 import { SMS_CONSENT_JSON } from './sms-consent.repository.js';
@@ -15,6 +16,7 @@ export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text
   title: string;
   refId: string;
   attemptCount: number;
+  isPhoneBlocked: boolean;
   /** The same in each retry. A resend has a new one, because a gateway discards a repeated ID. */
   messageId: string;
   customerId: string | null;
@@ -60,18 +62,25 @@ function isDestinationCurrent({
     : isPushRegistered || isEmailCurrent || isGuestSms;
 }
 
-export async function deleteDeliveryIfObsolete(
+/** Deletes an obsolete notification. Returns undefined unless the notification remains pending. */
+export async function prepareDelivery(
   client: DatabaseClient,
   notificationId: string,
-): Promise<void> {
+): Promise<{ hasPredecessor: boolean } | undefined> {
   const fromPending = `FROM notifications WHERE id = $1 AND status = 'pending'`;
-  const state = await client.queryOptionalRow<DestinationState>(
-    `SELECT destination, ${DESTINATION_STATE_COLUMNS} ${fromPending}`,
+  const state = await client.queryOptionalRow<DestinationState & { hasPredecessor: boolean }>(
+    {
+      name: 'find_delivery_state',
+      text: `SELECT destination, ${DESTINATION_STATE_COLUMNS},
+        ${HAS_PENDING_PREDECESSOR} AS has_predecessor ${fromPending}`,
+    },
     [notificationId],
   );
   if (state && !isDestinationCurrent(state)) {
     await client.executeStatement(`DELETE ${fromPending}`, [notificationId]);
+    return undefined;
   }
+  return state;
 }
 
 /** Counts an attempt. Returns undefined for a notification that is not pending or is being sent. */
@@ -84,6 +93,7 @@ export function startDeliveryAttempt(
     `UPDATE notifications SET attempt_count = attempt_count + 1, enqueued_at = $2, is_sending = true
      WHERE id = $1 AND status = 'pending' AND NOT is_sending
      RETURNING *, coalesce(resend_id, id) AS message_id,
+       ${createPhoneBlockedSql('destination')} AS is_phone_blocked,
        coalesce((SELECT garage_id FROM customers WHERE id = customer_id),
          (SELECT garage_id FROM bookings WHERE id = ref_id)) AS garage_id,
        (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
@@ -100,18 +110,21 @@ export async function endDeliveryAttempt(
   ]);
 }
 
-/** A null `failureReason` means that the message was sent. An earlier receipt takes precedence. */
+/** Ends the attempt. A null `failureReason` means sent. An earlier receipt takes precedence. */
 export async function storeDeliveryResult(
   client: DatabaseClient,
   notificationId: string,
   failureReason: Delivery['failureReason'],
   now: Date,
 ): Promise<void> {
-  await client.executeStatement(
-    `UPDATE notifications SET status = $2, failure_reason = $3, sent_at = $4
+  const rowCount = await client.executeStatement(
+    `UPDATE notifications SET status = $2, failure_reason = $3, sent_at = $4, is_sending = false
      WHERE id = $1 AND receipt_status IS NULL`,
     [notificationId, failureReason ? 'failed' : 'sent', failureReason, failureReason ? null : now],
   );
+  if (rowCount === 0) {
+    await endDeliveryAttempt(client, notificationId);
+  }
 }
 
 export function resetDelivery(

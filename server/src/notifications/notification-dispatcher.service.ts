@@ -13,10 +13,10 @@ import { enqueueStalledTasks, enqueueTasks } from '../common/tasks/tasks.reposit
 import { recordSmsAttempt } from './callbacks/sms-attempts.repository.js';
 import {
   claimStalledDeliveries,
-  deleteDeliveryIfObsolete,
   type DeliveryAttempt,
   endDeliveryAttempt,
   type PendingDelivery,
+  prepareDelivery,
   resetDelivery,
   startDeliveryAttempt,
   storeDeliveryResult,
@@ -57,7 +57,10 @@ export class NotificationDispatcher implements OnModuleInit {
     );
   }
 
-  async enqueueDeliveries(client: DatabaseClient, deliveries: PendingDelivery[]): Promise<void> {
+  private async enqueueDeliveries(
+    client: DatabaseClient,
+    deliveries: PendingDelivery[],
+  ): Promise<void> {
     for (const channel of new Set(deliveries.map((delivery) => delivery.channel))) {
       const ids = deliveries.filter((delivery) => delivery.channel === channel).map(({ id }) => id);
       await enqueueTasks(client, `deliver_${channel}`, ids);
@@ -92,11 +95,16 @@ export class NotificationDispatcher implements OnModuleInit {
   }
 
   private async deliverNotification(notificationId: string): Promise<void> {
-    await deleteDeliveryIfObsolete(this.database, notificationId);
-    await supersedePredecessors(this.database, notificationId);
-    if (await hasPendingPredecessor(this.database, notificationId)) {
-      // The predecessor enqueues this notification again when its attempt ends.
+    const delivery = await prepareDelivery(this.database, notificationId);
+    if (!delivery) {
       return;
+    }
+    if (delivery.hasPredecessor) {
+      await supersedePredecessors(this.database, notificationId);
+      if (await hasPendingPredecessor(this.database, notificationId)) {
+        // The predecessor enqueues this notification again when its attempt ends.
+        return;
+      }
     }
     const attempt = await startDeliveryAttempt(
       this.database,
@@ -108,8 +116,10 @@ export class NotificationDispatcher implements OnModuleInit {
     }
     try {
       await this.runAttempt(attempt);
-    } finally {
+    } catch (error) {
       await endDeliveryAttempt(this.database, attempt.id);
+      throw error;
+    } finally {
       const successors = await listWaitingSuccessors(this.database, attempt.id);
       await this.enqueueDeliveries(this.database, successors);
     }
@@ -182,8 +192,9 @@ export class NotificationDispatcher implements OnModuleInit {
 
   /** Only a message's first attempt counts towards a quota. */
   private async checkSendGate(attempt: DeliveryAttempt): Promise<Delivery['failureReason']> {
-    const { channel, destination, attemptCount, garageId } = attempt;
-    const refusal = channel === 'sms' ? await this.sendGate.findPhoneRefusal(destination) : null;
+    const { channel, destination, attemptCount, garageId, isPhoneBlocked } = attempt;
+    const refusal =
+      channel === 'sms' ? this.sendGate.getPhoneRefusal(destination, isPhoneBlocked) : null;
     if (refusal || attemptCount > 1 || channel === 'push') {
       return refusal;
     }

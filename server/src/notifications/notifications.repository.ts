@@ -1,5 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
-import type { PendingDelivery } from './deliveries.repository.js';
+import { createEnqueueSql } from '../common/tasks/tasks.repository.js';
 import type { Notification } from './notifications.schemas.js';
 
 export interface Message extends Pick<Notification, 'kind' | 'refId' | 'title' | 'text'> {
@@ -17,28 +17,47 @@ export interface Message extends Pick<Notification, 'kind' | 'refId' | 'title' |
 }
 
 export interface Recipient {
-  channel: 'inapp' | 'push' | 'sms' | 'email';
-  userId: string | null;
-  destination: string | null;
+  channel: 'inapp' | 'sms' | 'email';
+  userId?: string;
+  destination?: string;
+  /** Replaces `Message.text`. */
+  text?: string;
 }
 
-/** Inserts one row per recipient, and returns those that a sender must deliver. */
-export async function insertNotifications(
+/**
+ * Inserts one row per recipient, and a push for each session of an `inapp` recipient.
+ * Enqueues and returns the rows that a sender must deliver.
+ */
+export function insertNotifications(
   client: DatabaseClient,
   recipients: Recipient[],
   message: Message,
   now: Date,
-): Promise<PendingDelivery[]> {
-  const rows = await client.queryRows<PendingDelivery & { status: string }>(
-    `INSERT INTO notifications (user_id, channel, destination, status, sent_at,
-       kind, ref_type, ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at,
-       reminder_id)
-     SELECT "userId", channel, destination,
-       CASE channel WHEN 'inapp' THEN 'sent' ELSE 'pending' END,
-       CASE channel WHEN 'inapp' THEN $9::timestamptz END,
-       $2, $3, $4, $5, $6, $7, $8, $9, $9, $10
-     FROM json_to_recordset($1) AS ("userId" uuid, channel text, destination text)
-     RETURNING id, channel, status`,
+): Promise<{ id: string }[]> {
+  return client.queryRows(
+    {
+      name: 'insert_notifications',
+      text: `WITH recipients AS (
+          SELECT * FROM json_to_recordset($1) AS ("userId" uuid, channel text, destination text, text text)
+        ), inserted AS (
+          INSERT INTO notifications (user_id, channel, destination, status, sent_at, kind, ref_type,
+            ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at, reminder_id)
+          SELECT "userId", channel, destination,
+            CASE channel WHEN 'inapp' THEN 'sent' ELSE 'pending' END,
+            CASE channel WHEN 'inapp' THEN $9::timestamptz END,
+            $2, $3, $4, $5, coalesce(text, $6), $7, $8, $9, $9, $10
+          FROM (
+            TABLE recipients
+            UNION ALL
+            SELECT user_id, 'push', push_token, NULL FROM sessions
+            WHERE user_id = ANY (ARRAY(SELECT "userId" FROM recipients)) AND push_token IS NOT NULL
+          ) AS destinations
+          ORDER BY channel
+          RETURNING id, channel, status
+        )
+        SELECT id, ${createEnqueueSql(`'deliver_' || channel`, 'id')}
+        FROM inserted WHERE status = 'pending'`,
+    },
     [
       JSON.stringify(recipients),
       message.kind,
@@ -51,19 +70,6 @@ export async function insertNotifications(
       now,
       message.reminderId,
     ],
-  );
-  return rows.filter((row) => row.status === 'pending');
-}
-
-export function listPushRecipients(
-  client: DatabaseClient,
-  userIds: string[],
-): Promise<Recipient[]> {
-  return client.queryRows(
-    `SELECT 'push' AS channel, user_id, push_token AS destination
-     FROM sessions
-     WHERE user_id = ANY ($1) AND push_token IS NOT NULL`,
-    [userIds],
   );
 }
 

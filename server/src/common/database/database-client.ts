@@ -36,9 +36,15 @@ export class DatabaseClient {
       rowMode: 'array',
     });
     const keys = result.fields.map((field) => convertToCamelCase(field.name));
-    return result.rows.map(
-      (row) => Object.fromEntries(keys.map((key, index) => [key, row[index]])) as Row,
-    );
+    // Copying a template is faster than calling `Object.fromEntries` for each row.
+    const template = Object.fromEntries<unknown>(keys.map((key) => [key, null]));
+    return result.rows.map((columnValues) => {
+      const row = { ...template };
+      keys.forEach((key, index) => {
+        row[key] = columnValues[index];
+      });
+      return row as Row;
+    });
   }
 
   async queryOptionalRow<Row>(

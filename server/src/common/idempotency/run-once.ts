@@ -15,7 +15,9 @@ export async function runOnce<Response>(
 ): Promise<Response> {
   if (await insertIdempotencyKey(client, request)) {
     const response = await operation();
-    await storeResponse(client, request, response);
+    if (response !== undefined) {
+      await storeResponse(client, request, response);
+    }
     return response;
   }
   const { requestHash, response } = await getStoredResponse<Response>(client, request);

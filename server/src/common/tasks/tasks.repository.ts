@@ -1,6 +1,19 @@
 import type { DatabaseClient } from '../database/database-client.js';
 import { MAX_TASK_ATTEMPT_COUNT } from './retry-rules.js';
 
+/** An expression that enqueues a task, like `enqueueTasks`. */
+export function createEnqueueSql(
+  taskNameSql: string,
+  recordIdSql: string,
+  attemptNumberSql = '1',
+  delaySecondsSql = '0',
+): string {
+  return `graphile_worker.add_job(
+    ${taskNameSql}, json_build_object('id', ${recordIdSql}, 'attemptNumber', ${attemptNumberSql}),
+    max_attempts => ${MAX_TASK_ATTEMPT_COUNT}, job_key => ${taskNameSql} || ':' || ${recordIdSql},
+    run_at => now() + make_interval(secs => ${delaySecondsSql}))`;
+}
+
 /**
  * Enqueues one task per record ID, in place of a task for that record that is still waiting.
  * The tasks run after the transaction of `client` commits.
@@ -12,11 +25,8 @@ export async function enqueueTasks(
   { attemptNumber = 1, delaySeconds = 0 } = {},
 ): Promise<void> {
   await client.executeStatement(
-    `SELECT graphile_worker.add_job(
-       $1, json_build_object('id', id, 'attemptNumber', $4::integer), max_attempts => $3,
-       job_key => $1 || ':' || id, run_at => now() + make_interval(secs => $5))
-     FROM unnest($2::text[]) AS id`,
-    [taskName, recordIds, MAX_TASK_ATTEMPT_COUNT, attemptNumber, delaySeconds],
+    `SELECT ${createEnqueueSql('$1', 'id', '$3::integer', '$4')} FROM unnest($2::text[]) AS id`,
+    [taskName, recordIds, attemptNumber, delaySeconds],
   );
 }
 

@@ -2,13 +2,12 @@ import { Injectable } from '@nestjs/common';
 import { isAfter } from 'date-fns';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { getSmsStages } from '../../garages/garages.repository.js';
 import { listLocationsById } from '../../garages/locations/locations.repository.js';
 import { formatMessageTime } from '../../notifications/message-time-rules.js';
 import { hasCustomerMessage } from '../../notifications/notifications.repository.js';
 import { calculateJobBalance } from '../job-balance-rules.js';
 import { JobNotifier, type SmsAmount } from '../job-notifier.service.js';
-import { getJobView } from '../job-views.repository.js';
+import { getJobParties, getJobView } from '../job-views.repository.js';
 import type { JobRow } from '../jobs.repository.js';
 import type { StageChange } from '../stage-events.repository.js';
 import { isBeforeStage } from '../stage-rules.js';
@@ -47,14 +46,15 @@ export class ProgressNotifier {
   constructor(private readonly jobNotifier: JobNotifier) {}
 
   async notifyStageChange(client: DatabaseClient, job: JobRow, update: StageUpdate): Promise<void> {
-    const smsStages = await getSmsStages(client, job.garageId);
-    const { text, smsText } = createStageMessage(job, update, smsStages);
-    await this.jobNotifier.notifyCustomer(client, job, {
+    const parties = await getJobParties(client, job.id);
+    const { text, smsText } = createStageMessage(job, update, parties.smsStages);
+    const message = {
       kind: 'stage_changed',
       text: update.note && !update.isNoteInternal ? `${text} ${update.note}` : text,
       smsText,
-      smsAmount: await findStageAmount(client, job.id, update),
-    });
+      smsAmount: smsText === null ? undefined : await findStageAmount(client, job.id, update),
+    };
+    await this.jobNotifier.notifyCustomer(client, job, message, parties);
   }
 
   /** Sends a delay, and any change after a sent delay, because that message is then outdated. */

@@ -24,9 +24,13 @@ export class SendGate {
     private readonly rateLimitsService: RateLimitsService,
   ) {}
 
-  /** Every SMS passes this check. `phone` is in E.164. */
   async findPhoneRefusal(phone: string): Promise<Refusal> {
-    if (await isPhoneBlocked(this.database, phone)) {
+    return this.getPhoneRefusal(phone, await isPhoneBlocked(this.database, phone));
+  }
+
+  /** Every SMS passes this check. `phone` is in E.164. */
+  getPhoneRefusal(phone: string, isBlocked: boolean): Refusal {
+    if (isBlocked) {
       return 'phone_blocked';
     }
     return findDestinationRefusal(phone, this.config.sendLimits.allowedCountryCodes);
