@@ -1,8 +1,8 @@
 import { QueryClient } from '@tanstack/react-query';
-import { createListKey, invalidateRecord, invalidateResource } from './query-keys';
+import { createListKey, invalidateRecords, invalidateResource } from './query-keys';
 
 describe.each([
-  ['invalidateRecord', invalidateRecord],
+  ['invalidateRecords', invalidateRecords],
   ['invalidateResource', invalidateResource],
 ])('%s', (_name, invalidateQueries) => {
   it.each([
@@ -19,7 +19,7 @@ describe.each([
     const queryKey = createListKey(resource, 'all');
     queryClient.setQueryData(queryKey, []);
 
-    await invalidateQueries(queryClient, changedResource, 'record-id');
+    await invalidateQueries(queryClient, changedResource, ['record-id']);
 
     expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(expected);
   });

@@ -27,6 +27,20 @@ const DERIVED_RESOURCES: Partial<Record<LiveResource, (DerivedResource | LiveRes
   part: ['part_order'],
 };
 
+/** Roots of the queries that can change without a live event to this user. */
+const UNREPORTED_RESOURCES: unknown[] = [
+  'change',
+  'directory',
+  'push-registration',
+  'review',
+  'server_settings',
+  'slot',
+];
+
+export function hasLiveEvents([resource]: QueryKey): boolean {
+  return !UNREPORTED_RESOURCES.includes(resource);
+}
+
 /** For a query over many records. A change to any record of `resource` refetches it. */
 export function createListKey(
   resource: LiveResource | DerivedResource | StaticResource,
@@ -70,16 +84,19 @@ export async function invalidateResource(
   ]);
 }
 
-/** Refetches the queries of `id` before the lists, so hidden tabs do not delay a detail screen. */
-export async function invalidateRecord(
+/** Refetches the queries of `ids` first, so that lists do not delay a detail screen. */
+export async function invalidateRecords(
   queryClient: QueryClient,
   resource: LiveResource,
-  id: string,
+  ids: string[],
 ): Promise<void> {
   if (resource === 'job_activity') {
-    return invalidateKey(queryClient, createDetailKey('job', id, 'activity'));
+    await Promise.all(
+      ids.map((id) => invalidateKey(queryClient, createDetailKey('job', id, 'activity'))),
+    );
+    return;
   }
-  await invalidateKey(queryClient, [resource, id]);
+  await Promise.all(ids.map((id) => invalidateKey(queryClient, [resource, id])));
   await Promise.all([
     invalidateKey(queryClient, [resource, 'list']),
     invalidateDerivedResources(queryClient, resource),

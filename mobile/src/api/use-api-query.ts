@@ -7,7 +7,9 @@ import {
   useQuery,
   type UseQueryResult,
 } from '@tanstack/react-query';
+import { use } from 'react';
 import { useAppRuntime } from '@/context/app-runtime';
+import { HiddenTabContext } from '@/context/hidden-tab-context';
 import { hasErrorCode } from './api-error';
 import { type ApiClient, type ApiResponse, readData } from './client';
 import type { operations } from './schema.generated';
@@ -30,13 +32,23 @@ export interface QueryOptions {
   refetchInterval?: number;
 }
 
+/** Their tabs keep the lists current while hidden, for offline use. */
+const OFFLINE_RESOURCES: unknown[] = ['customer', 'part', 'vehicle', 'booking', 'reminder'];
+
+/** A hidden tab's queries keep their data, and refetch when the tab is selected again. */
+function useIsQueryEnabled([resource]: QueryKey, { enabled = true }: QueryOptions): boolean {
+  const isHiddenTab = use(HiddenTabContext);
+  return enabled && (!isHiddenTab || OFFLINE_RESOURCES.includes(resource));
+}
+
 export function useApiQuery<Data>(
   queryKey: QueryKey,
   sendRequest: (api: ApiClient) => ApiResponse<Data>,
   options: QueryOptions = {},
 ): ApiQuery<Data> {
   const { api } = useAppRuntime();
-  return useQuery({ queryKey, queryFn: () => readData(sendRequest(api)), ...options });
+  const enabled = useIsQueryEnabled(queryKey, options);
+  return useQuery({ queryKey, queryFn: () => readData(sendRequest(api)), ...options, enabled });
 }
 
 /** Keeps the previous items on screen while a changed filter loads. */
@@ -49,6 +61,7 @@ export function usePagedQuery<Item>(
   options: QueryOptions = {},
 ): PagedQuery<Item> {
   const { api } = useAppRuntime();
+  const enabled = useIsQueryEnabled(queryKey, options);
   return useInfiniteQuery({
     queryKey,
     queryFn: ({ pageParam }) => readData(sendRequest(api, pageParam || undefined)),
@@ -57,6 +70,7 @@ export function usePagedQuery<Item>(
     select: (data) => data.pages.flatMap((page) => page.items),
     placeholderData: keepPreviousData,
     ...options,
+    enabled,
   });
 }
 

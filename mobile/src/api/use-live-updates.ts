@@ -1,44 +1,76 @@
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { useEffect, useState } from 'react';
 import { useAppRuntime } from '@/context/app-runtime';
-import { useIsForeground, useIsOnline } from '@/hooks/use-device-state';
+import { ChangeBatcher } from './change-batcher';
 import { LiveConnection } from './live-connection';
-import { invalidateKey, invalidateRecord } from './query-keys';
+import { invalidateKey, invalidateRecords } from './query-keys';
+import type { LiveResource } from './schema.generated';
+
+/** Keeps `connection` open while the app is online and in the foreground. Returns the cleanup function. */
+function connectWhileActive(connection: LiveConnection): () => void {
+  let wasActive = false;
+  function updateConnection(): void {
+    const isActive = onlineManager.isOnline() && focusManager.isFocused();
+    if (!isActive) {
+      connection.close();
+    } else if (!wasActive) {
+      connection.open();
+    }
+    wasActive = isActive;
+  }
+  const unsubscribeFromNetwork = onlineManager.subscribe(updateConnection);
+  const unsubscribeFromFocus = focusManager.subscribe(updateConnection);
+  updateConnection();
+  return () => {
+    unsubscribeFromNetwork();
+    unsubscribeFromFocus();
+    connection.close();
+  };
+}
 
 /** Refetches the queries that the server reports as changed. Returns whether it is subscribed. */
 export function useLiveUpdates(
   tokenName: 'sessionToken' | 'trackingToken' | 'shareToken',
   token: string | undefined,
 ): boolean {
-  const { services, queryClient, liveEventStore } = useAppRuntime();
-  const isOnline = useIsOnline();
-  const isForeground = useIsForeground();
+  const { services, queryClient, liveEventStore, liveConnections } = useAppRuntime();
   const [isSubscribed, setIsSubscribed] = useState(false);
 
   useEffect(() => {
-    if (!token || !isOnline || !isForeground) {
+    if (!token) {
       return undefined;
     }
+    const batcherByResource: Partial<Record<LiveResource, ChangeBatcher>> = {};
     const connection = new LiveConnection(
       services.apiUrl,
       { [tokenName]: token },
       {
-        onSubscribe() {
+        onSubscribe(isResumed) {
           setIsSubscribed(true);
-          // Changes before the subscription were not reported.
-          void invalidateKey(queryClient, []);
+          if (!isResumed) {
+            void invalidateKey(queryClient, []);
+          }
         },
         onDisconnect: () => setIsSubscribed(false),
-        // The refetches return the cause as an HTTP status, such as 401 for an ended session.
-        onRefusal: () => void queryClient.invalidateQueries(),
+        // The refetches return current data, or the cause, such as 401 for an ended session.
+        onFailure: () => void queryClient.invalidateQueries(),
         onChange(resource, id) {
-          void invalidateRecord(queryClient, resource, id);
-          liveEventStore.setState({ resource, id });
+          batcherByResource[resource] ??= new ChangeBatcher((ids) => {
+            void invalidateRecords(queryClient, resource, ids);
+            liveEventStore.setState({ resource, ids });
+          });
+          batcherByResource[resource].addChange(id);
         },
       },
     );
-    connection.open();
-    return () => connection.close();
-  }, [services, queryClient, liveEventStore, tokenName, token, isOnline, isForeground]);
+    liveConnections.add(connection);
+    const closeConnection = connectWhileActive(connection);
+    return () => {
+      closeConnection();
+      liveConnections.delete(connection);
+      Object.values(batcherByResource).forEach((batcher) => batcher.close());
+    };
+  }, [services, queryClient, liveEventStore, liveConnections, tokenName, token]);
 
   return isSubscribed;
 }

@@ -1,7 +1,9 @@
-import { QueryClient } from '@tanstack/react-query';
+import type { QueryClient } from '@tanstack/react-query';
 import { createContext } from 'react';
 import { createStore, type StoreApi, useStore } from 'zustand';
 import { type ApiClient, createApiClient } from '@/api/client';
+import type { LiveConnection } from '@/api/live-connection';
+import { createQueryClient } from '@/api/query-client';
 import type { LiveResource } from '@/api/schema.generated';
 import { createOffsetRulesMiddleware } from '@/api/time-zone-offsets';
 import { OfflineStorage } from '@/offline/offline-storage';
@@ -10,10 +12,7 @@ import { createPreferencesStore, type PreferencesStore } from '@/stores/preferen
 import { createSessionStore, type Session, type SessionStore } from '@/stores/session-store';
 import { useRequiredContext } from './required-context';
 
-/** The `gcTime` of inactive queries, which limits their offline availability. */
-const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
-
-type LiveEvent = { resource: LiveResource; id: string } | null;
+type LiveEvent = { resource: LiveResource; ids: string[] } | null;
 
 /** The app's stateful objects. No module holds a user's state, so each test gets its own. */
 export interface AppRuntime {
@@ -22,15 +21,15 @@ export interface AppRuntime {
   queryClient: QueryClient;
   sessionStore: SessionStore;
   preferencesStore: PreferencesStore;
-  /** The latest change that the server reported. */
+  liveConnections: Set<LiveConnection>;
+  /** The latest batch of changes that the server reported. */
   liveEventStore: StoreApi<LiveEvent>;
   offlineStorage: OfflineStorage;
 }
 
 export function createAppRuntime(services: AppServices): AppRuntime {
-  const queryClient = new QueryClient({
-    defaultOptions: { queries: { retry: false, gcTime: CACHE_LIFETIME_MS } },
-  });
+  const liveConnections = new Set<LiveConnection>();
+  const queryClient = createQueryClient(liveConnections);
   const sessionStore = createSessionStore(services.tokenStorage);
   const api = createApiClient(services, sessionStore);
   api.use(createOffsetRulesMiddleware(createApiClient(services, sessionStore)));
@@ -40,6 +39,7 @@ export function createAppRuntime(services: AppServices): AppRuntime {
     queryClient,
     sessionStore,
     preferencesStore: createPreferencesStore(),
+    liveConnections,
     liveEventStore: createStore<LiveEvent>(() => null),
     offlineStorage: new OfflineStorage(services, queryClient, sessionStore),
   };

@@ -7,7 +7,7 @@ import type {
 import type { ReactElement } from 'react';
 import { useIsMechanic } from '@/context/account-context';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
-import { useOpenJobSync } from '@/offline/open-jobs';
+import { useOpenJobSync } from '@/offline/open-job-sync';
 import { type CustomersParams, CustomersScreen } from '@/screens/garage/customers/customers-screen';
 import { type InsightsParams, InsightsScreen } from '@/screens/garage/insights/insights-screen';
 import { type InventoryParams, InventoryScreen } from '@/screens/garage/inventory/inventory-screen';

@@ -3,12 +3,14 @@ import {
   type BottomTabBarProps,
   type BottomTabNavigationOptions,
 } from '@react-navigation/bottom-tabs';
+import { useNavigationState } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { SolidIcon } from '@/components/ui/icon';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
 import { breakpoints, colors, fonts } from '@/constants/theme';
+import { HiddenTabContext } from '@/context/hidden-tab-context';
 import { useIsWideWindow } from '@/hooks/use-is-wide-window';
 import { AreaSideMenu } from './side-menu/area-side-menu';
 import { type BadgeCounts, formatBadge, formatTabLabel } from './tab-badges';
@@ -69,6 +71,20 @@ export function renderTabBar(props: BottomTabBarProps): ReactElement {
   return <TabBar {...props} />;
 }
 
-export function renderTabLayout({ children }: { children: ReactElement }): ReactElement {
-  return <ScreenErrorBoundary isTab>{children}</ScreenErrorBoundary>;
+interface TabLayoutProps {
+  route: { key: string };
+  children: ReactElement;
+}
+
+function TabLayout({ route, children }: TabLayoutProps): ReactElement {
+  const isHidden = useNavigationState(({ routes, index }) => routes[index]?.key !== route.key);
+  return (
+    <HiddenTabContext value={isHidden}>
+      <ScreenErrorBoundary isTab>{children}</ScreenErrorBoundary>
+    </HiddenTabContext>
+  );
+}
+
+export function renderTabLayout(props: TabLayoutProps): ReactElement {
+  return <TabLayout {...props} />;
 }

@@ -19,6 +19,8 @@ export interface CommandContext {
   reportProgress(progress: number): void;
   /** True if the command was removed from the queue during this attempt. */
   isCancelled(): boolean;
+  /** True if no command of the same type follows in the queue. */
+  isLastOfType(): boolean;
 }
 
 export interface Rejection {

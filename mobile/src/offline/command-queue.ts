@@ -50,7 +50,12 @@ export class CommandQueue {
   private retryDelayMs = MIN_RETRY_DELAY_MS;
   private isClosed = false;
 
-  constructor(private readonly context: Omit<CommandContext, 'reportProgress' | 'isCancelled'>) {}
+  constructor(
+    private readonly context: Omit<
+      CommandContext,
+      'reportProgress' | 'isCancelled' | 'isLastOfType'
+    >,
+  ) {}
 
   async open(): Promise<void> {
     await this.updateContent((content) => content);
@@ -204,6 +209,9 @@ export class CommandQueue {
     const context: CommandContext = {
       ...this.context,
       isCancelled: () => !this.hasCommand(command),
+      isLastOfType: () =>
+        this.store.getState().commands.filter(({ type }) => type === command.type).at(-1)?.id ===
+        command.id,
       reportProgress: (progress) =>
         this.store.setState({ progressByCommandId: { [command.id]: progress } }),
     };

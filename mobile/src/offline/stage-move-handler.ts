@@ -1,10 +1,11 @@
 import { hasErrorCode } from '@/api/api-error';
 import { type ApiClient, readData } from '@/api/client';
 import { getErrorMessage } from '@/api/error-messages';
-import { createDetailKey, invalidateResource } from '@/api/query-keys';
+import { invalidateRecords } from '@/api/query-keys';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import type { CommandHandler } from './command-handler';
 import type { Command } from './commands';
+import { cacheJobResponse } from './job-response';
 
 async function describeCause(api: ApiClient, id: string, error: unknown): Promise<string> {
   if (!hasErrorCode(error, 'STAGE_CONFLICT')) {
@@ -29,17 +30,15 @@ function convertToNote({ id, subject, createdAt, jobId, body }: Command<'move_st
 export const stageMoveHandler: CommandHandler<'move_stage'> = {
   partition: 'data',
 
-  async sendCommand({ id, jobId, body }, { api, queryClient }) {
+  async sendCommand({ id, jobId, body }, context) {
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };
-    const job = await readData(api.POST('/jobs/{id}/stage', { body, params }));
-    // Only an existing entry is replaced: after a sign-out the cache must stay empty.
-    queryClient.setQueriesData({ queryKey: createDetailKey('job', jobId) }, job);
-    await invalidateResource(queryClient, 'job');
+    const job = await readData(context.api.POST('/jobs/{id}/stage', { body, params }));
+    await cacheJobResponse(job, context);
   },
 
   async handleRejection({ jobId, body }, error, { api, queryClient }) {
     const cause = await describeCause(api, jobId, error);
-    await invalidateResource(queryClient, 'job');
+    await invalidateRecords(queryClient, 'job', [jobId]);
     const { label } = STAGE_APPEARANCE[body.stage];
     return {
       message: `${cause} Your move to ${label} and any after it were not saved. Notes you typed are kept in Activity.`,

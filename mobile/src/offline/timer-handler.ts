@@ -1,20 +1,22 @@
 import { readData } from '@/api/client';
 import { getErrorMessage } from '@/api/error-messages';
-import { createDetailKey, invalidateResource } from '@/api/query-keys';
 import { formatDeviceDate } from '@/lib/intl-formats';
 import type { CommandHandler } from './command-handler';
+import { cacheJobResponse } from './job-response';
 
 export const timerHandler: CommandHandler<'start_timer' | 'stop_timer'> = {
   partition: 'data',
 
-  async sendCommand({ id, type, jobId, createdAt }, { api, queryClient }) {
+  async sendCommand({ id, type, jobId, createdAt }, context) {
     const path = type === 'start_timer' ? '/jobs/{id}/timer/start' : '/jobs/{id}/timer/stop';
     const header = { 'Idempotency-Key': id, 'X-Device-Time': new Date().toISOString() };
     const job = await readData(
-      api.POST(path, { body: { tappedAt: createdAt }, params: { path: { id: jobId }, header } }),
+      context.api.POST(path, {
+        body: { tappedAt: createdAt },
+        params: { path: { id: jobId }, header },
+      }),
     );
-    queryClient.setQueriesData({ queryKey: createDetailKey('job', jobId) }, job);
-    await invalidateResource(queryClient, 'job');
+    await cacheJobResponse(job, context);
   },
 
   handleRejection({ type, createdAt }, error) {

@@ -10,7 +10,14 @@ export function observeDeviceState(): () => void {
     onlineManager.setOnline(isConnected !== false);
   });
   const appStateSubscription = AppState.addEventListener('change', (status) => {
-    focusManager.setFocused(status === 'active');
+    // iOS reports `inactive` under Control Center, a system prompt or the app switcher.
+    if (status !== 'inactive') {
+      focusManager.setFocused(status === 'active');
+    }
+    // iOS does not report a network change to an app in the background.
+    if (status === 'active') {
+      NetInfo.refresh().catch(console.error);
+    }
   });
   return () => {
     removeNetworkListener();

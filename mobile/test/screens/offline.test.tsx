@@ -72,8 +72,8 @@ it('caches a job that is created while the app is open', async () => {
 it('caches a change that is reported during the download of the previous change', async () => {
   const { network, liveEventStore } = await renderApp({ account: admin });
   await waitUntilStored(job.trackingUrl);
-  network.stallNextRequest(`/jobs/${job.id}`);
-  liveEventStore.setState({ resource: 'job', id: job.id });
+  network.stallNextRequest(`/job-cards?ids=${job.id}`);
+  liveEventStore.setState({ resource: 'job', ids: [job.id] });
 
   await addLineItem(admin, job, { description: 'Replace thermostat' });
 

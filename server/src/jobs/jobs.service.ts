@@ -103,19 +103,12 @@ export class JobsService {
     });
     const jobs = await listJobViews(this.database, openJobIds, staff.locationIds);
     const page = createPage(jobs, query.limit, (job) => job.sequenceNumber);
-    const jobIds = page.items.map((job) => job.id);
-    const lines = await listLineItems(this.database, ...jobIds);
-    const groups = await listLineGroups(this.database, ...jobIds);
-    const estimates = await listEstimates(this.database, ...jobIds);
-    const items = page.items.map((job) =>
-      this.createJobDetail(job, {
-        groups: groups.filter(({ jobId }) => jobId === job.id),
-        lines: lines.filter(({ jobId }) => jobId === job.id),
-        estimates: estimates.filter(({ jobId }) => jobId === job.id),
-        pricing: getPricingSettings(job),
-      }),
-    );
-    return { ...page, items };
+    return { ...page, items: await this.loadJobDetails(page.items) };
+  }
+
+  /** Omits an ID that is unknown or outside the locations of `staff`. */
+  async listJobDetails(staff: Staff, jobIds: string[]): Promise<Job[]> {
+    return this.loadJobDetails(await listJobViews(this.database, jobIds, staff.locationIds));
   }
 
   /** The caller has locked the staff member `update.mechanicId`, then `job`. */
@@ -157,6 +150,21 @@ export class JobsService {
         text: `${staff.name} assigned ${workName} to you.`,
       });
     }
+  }
+
+  private async loadJobDetails(jobs: JobView[]): Promise<Job[]> {
+    const jobIds = jobs.map((job) => job.id);
+    const lines = await listLineItems(this.database, ...jobIds);
+    const groups = await listLineGroups(this.database, ...jobIds);
+    const estimates = await listEstimates(this.database, ...jobIds);
+    return jobs.map((job) =>
+      this.createJobDetail(job, {
+        groups: groups.filter(({ jobId }) => jobId === job.id),
+        lines: lines.filter(({ jobId }) => jobId === job.id),
+        estimates: estimates.filter(({ jobId }) => jobId === job.id),
+        pricing: getPricingSettings(job),
+      }),
+    );
   }
 
   private createJobDetail(job: JobView, work: JobWork): Job {

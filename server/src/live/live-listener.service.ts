@@ -1,12 +1,22 @@
 import { Injectable, Logger, type OnApplicationShutdown, type OnModuleInit } from '@nestjs/common';
 import pg from 'pg';
 import { Config } from '../common/config.js';
-import { LIVE_CHANNEL, liveMessageSchema } from '../common/live-events/live-events.schemas.js';
+import { SELECT_CHECKPOINT } from '../common/live-events/live-events.repository.js';
+import {
+  CHECKPOINT_CHANNEL,
+  checkpointSchema,
+  LIVE_CHANNEL,
+  liveMessageSchema,
+} from '../common/live-events/live-events.schemas.js';
 import { SubscriptionRegistry } from './subscription-registry.js';
 
 const RECONNECT_DELAY_MS = 1000;
 const PROBE_INTERVAL_MS = 10_000;
 const RESPONSE_TIMEOUT_MS = 5000;
+
+/** Notifications arrive in commit order, so a checkpoint follows every event that is visible in it. */
+const PUBLISH_CHECKPOINT = `SELECT pg_notify('${CHECKPOINT_CHANNEL}', row_to_json(latest)::text)
+  FROM (${SELECT_CHECKPOINT}) AS latest`;
 
 async function queryOrDisconnect(connection: pg.Client, sql: string): Promise<void> {
   try {
@@ -47,13 +57,17 @@ export class LiveListener implements OnModuleInit, OnApplicationShutdown {
       query_timeout: RESPONSE_TIMEOUT_MS,
     });
     this.connection = connection;
-    connection.on('notification', ({ payload = '' }) => {
-      this.registry.dispatchMessage(liveMessageSchema.parse(JSON.parse(payload)));
+    connection.on('notification', ({ channel, payload = '' }) => {
+      if (channel === CHECKPOINT_CHANNEL) {
+        this.registry.checkpoint = checkpointSchema.parse(JSON.parse(payload));
+      } else {
+        this.registry.dispatchMessage(liveMessageSchema.parse(JSON.parse(payload)));
+      }
     });
     connection.on('error', (error) => this.logger.warn(error));
     // A listener only receives, so without a probe it does not detect a silently lost connection.
     const probeTimer = setInterval(() => {
-      queryOrDisconnect(connection, 'SELECT 1').catch((error: Error) => {
+      queryOrDisconnect(connection, PUBLISH_CHECKPOINT).catch((error: Error) => {
         this.logger.warn(`The live listener's probe failed: ${error.message}`);
       });
     }, PROBE_INTERVAL_MS);
@@ -62,8 +76,8 @@ export class LiveListener implements OnModuleInit, OnApplicationShutdown {
       this.scheduleReconnect();
     });
     await connection.connect();
-    await queryOrDisconnect(connection, `LISTEN ${LIVE_CHANNEL}`);
-    // NOTIFY is not buffered for a disconnected listener. Clients refetch when they reconnect.
+    await queryOrDisconnect(connection, `LISTEN ${LIVE_CHANNEL}; LISTEN ${CHECKPOINT_CHANNEL}`);
+    // NOTIFY is not buffered for a disconnected listener. Clients resume from their cursors.
     this.registry.disconnectAllSockets();
   }
 

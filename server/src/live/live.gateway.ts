@@ -2,28 +2,38 @@ import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
 import { SessionsService } from '../accounts/auth/sessions.service.js';
 import { isConnectionError, isDatabaseTimeout } from '../common/errors/database-errors.js';
-import { type Credentials, credentialsSchema } from '../common/live-events/live-events.schemas.js';
+import {
+  type Credentials,
+  credentialsSchema,
+  resumptionRequestSchema,
+} from '../common/live-events/live-events.schemas.js';
 import { Metrics } from '../common/metrics/metrics.service.js';
 import { getThreadTopic } from '../job-content/messages/messages.repository.js';
 import { ShareLinksService } from '../jobs/share-links/share-links.service.js';
 import { TrackingService } from '../jobs/tracking/tracking.service.js';
+import { LiveCursorsService } from './live-cursors.service.js';
 import { SubscriptionRegistry } from './subscription-registry.js';
 
 const CREDENTIALS_TIMEOUT_MS = 10_000;
 const HEARTBEAT_INTERVAL_MS = 25_000;
+/** A cursor lists the transactions that were in progress. */
+const MAX_MESSAGE_BYTES = 16_384;
 const SUBSCRIPTION_REFUSED_CLOSE_CODE = 4401;
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 
 /** A client sends its credentials as the first message, so that no URL or log holds a token. */
-@WebSocketGateway({ path: '/live', maxPayload: 1024 })
+@WebSocketGateway({ path: '/live', maxPayload: MAX_MESSAGE_BYTES })
 export class LiveGateway implements OnGatewayConnection {
   private socketCount = 0;
+  /** The sockets that have been sent their missed changes. */
+  private readonly topicsByResumedSocket = new WeakMap<WebSocket, string[]>();
 
   constructor(
     private readonly sessionsService: SessionsService,
     private readonly trackingService: TrackingService,
     private readonly shareLinksService: ShareLinksService,
     private readonly registry: SubscriptionRegistry,
+    private readonly cursorsService: LiveCursorsService,
     metrics: Metrics,
   ) {
     metrics.registerGauge('live_sockets', 'Open WebSockets', () => this.socketCount);
@@ -33,10 +43,7 @@ export class LiveGateway implements OnGatewayConnection {
     this.socketCount += 1;
     const credentialsTimer = setTimeout(() => socket.close(), CREDENTIALS_TIMEOUT_MS);
     // A message, not a ping frame: clients cannot observe pings, and need to detect a dead socket.
-    const heartbeatTimer = setInterval(
-      () => socket.send(JSON.stringify({ event: 'heartbeat' })),
-      HEARTBEAT_INTERVAL_MS,
-    );
+    const heartbeatTimer = setInterval(() => this.sendHeartbeat(socket), HEARTBEAT_INTERVAL_MS);
     socket.once('message', (message: Buffer) => {
       clearTimeout(credentialsTimer);
       this.subscribeSocket(socket, message).catch((error: unknown) =>
@@ -54,17 +61,33 @@ export class LiveGateway implements OnGatewayConnection {
     });
   }
 
+  private sendHeartbeat(socket: WebSocket): void {
+    const { checkpoint } = this.registry;
+    const topics = this.topicsByResumedSocket.get(socket);
+    const cursor = checkpoint && topics && this.cursorsService.createCursor(checkpoint, topics);
+    socket.send(JSON.stringify({ event: 'heartbeat', data: cursor && { cursor } }));
+  }
+
   private async subscribeSocket(socket: WebSocket, message: Buffer): Promise<void> {
     const { accessVersion } = this.registry;
-    const topics = await this.listTopics(credentialsSchema.parse(JSON.parse(message.toString())));
+    const request: unknown = JSON.parse(message.toString());
+    const { cursor } = resumptionRequestSchema.parse(request);
+    const topics = await this.listTopics(credentialsSchema.parse(request));
     if (accessVersion !== this.registry.accessVersion) {
       // A revocation arrived during the query, so `topics` may be stale.
       return this.subscribeSocket(socket, message);
     }
-    if (socket.readyState === WebSocket.OPEN) {
-      this.registry.addSocket(socket, topics);
-      socket.send(JSON.stringify({ event: 'subscribed' }));
+    if (socket.readyState !== WebSocket.OPEN) {
+      return;
     }
+    this.registry.addSocket(socket, topics);
+    if (cursor === undefined) {
+      socket.send(JSON.stringify({ event: 'subscribed' }));
+      return;
+    }
+    const data = await this.cursorsService.resumeSubscription(cursor, topics);
+    socket.send(JSON.stringify({ event: 'subscribed', data }));
+    this.topicsByResumedSocket.set(socket, topics);
   }
 
   private async listTopics(credentials: Credentials): Promise<string[]> {

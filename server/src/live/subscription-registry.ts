@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { WebSocket } from 'ws';
-import type { LiveMessage } from '../common/live-events/live-events.schemas.js';
+import type { Checkpoint, LiveMessage } from '../common/live-events/live-events.schemas.js';
 
 /** The sockets of this process, by topic. */
 @Injectable()
@@ -9,6 +9,9 @@ export class SubscriptionRegistry {
 
   /** Increases with each disconnect message, that is, whenever access may have been revoked. */
   accessVersion = 0;
+
+  /** Every event that is visible in this checkpoint has been dispatched. */
+  checkpoint?: Checkpoint;
 
   addSocket(socket: WebSocket, topics: string[]): void {
     for (const topic of topics) {

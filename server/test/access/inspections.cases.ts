@@ -29,6 +29,11 @@ export const cases = {
     scope: 'location',
     arrange: ({ job }) => ({ protectedText: job.id }),
   },
+  listJobCards: {
+    audience: 'staff',
+    scope: 'location',
+    arrange: ({ job }) => ({ query: { ids: job.id }, protectedText: job.id }),
+  },
   getInspection: createJobCase(),
   recordInspectionResult: createJobCase(URGENT_RESULT),
   markRemainingItemsGood: createJobCase(CHECKLIST),

@@ -18,7 +18,11 @@ export class UsersService {
       const phone = update.phone && parsePhone(update.phone, 'phone');
       await updateUser(client, userId, { ...update, phone });
       await publishChange(client, 'profile', userId, [userId]);
-      return getUser(client, userId);
+      const user = await getUser(client, userId);
+      if (user.staff) {
+        await publishChange(client, 'staff', user.staff.id, [user.staff.garageId]);
+      }
+      return user;
     });
   }
 }

@@ -14,6 +14,10 @@ import {
   inspectionSchema,
   type ItemReference,
   itemReferenceSchema,
+  type JobCards,
+  type JobCardsQuery,
+  jobCardsQuerySchema,
+  jobCardsSchema,
   type RemainingItems,
   remainingItemsSchema,
 } from './inspections.schemas.js';
@@ -31,6 +35,16 @@ export class InspectionsController {
     @Query({ schema: jobQuerySchema.pick({ cursor: true, limit: true }) }) query: JobQuery,
   ): Promise<Page<Inspection>> {
     return this.inspectionsService.listOpenInspections(staff, query);
+  }
+
+  @Get('job-cards')
+  @Audience('staff')
+  @Returns(jobCardsSchema)
+  listJobCards(
+    @CurrentStaff() staff: Staff,
+    @Query({ schema: jobCardsQuerySchema }) query: JobCardsQuery,
+  ): Promise<JobCards> {
+    return this.inspectionsService.listJobCards(staff, query.ids);
   }
 
   @Get('jobs/:id/inspection')

@@ -6,6 +6,7 @@ import {
   nameSchema,
   noteSchema,
 } from '../../common/schemas.js';
+import { jobSchema } from '../../jobs/jobs.schemas.js';
 import { jobPhotoSchema } from '../photos/job-photos.schemas.js';
 
 const MAX_CHECKLIST_ITEM_COUNT = 100;
@@ -83,3 +84,17 @@ export const inspectionReportSchema = z
   })
   .meta({ id: 'InspectionReport' });
 export type InspectionReport = z.output<typeof inspectionReportSchema>;
+
+export const jobCardsQuerySchema = z.object({
+  ids: z
+    .string()
+    .describe('Up to 100 job IDs, separated by commas')
+    .transform((text) => text.split(','))
+    .pipe(z.array(idSchema).max(100)),
+});
+export type JobCardsQuery = z.output<typeof jobCardsQuerySchema>;
+
+export const jobCardsSchema = z
+  .object({ jobs: z.array(jobSchema), inspections: z.array(inspectionSchema) })
+  .meta({ id: 'JobCards', description: 'Omits the jobs that the caller cannot access' });
+export type JobCards = z.output<typeof jobCardsSchema>;

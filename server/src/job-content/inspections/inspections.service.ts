@@ -25,7 +25,7 @@ import {
   markUnratedItemsGood,
   updateInspectionItem,
 } from './inspections.repository.js';
-import type { Inspection, InspectionResult } from './inspections.schemas.js';
+import type { Inspection, InspectionResult, JobCards } from './inspections.schemas.js';
 
 const MAX_ITEMS_PER_JOB = 200;
 
@@ -71,6 +71,12 @@ export class InspectionsService {
     const page = await this.jobsService.listJobs(staff, { ...query, isOpen: true });
     const jobIds = page.items.map((job) => job.id);
     return { ...page, items: await listInspections(this.database, jobIds) };
+  }
+
+  async listJobCards(staff: Staff, jobIds: string[]): Promise<JobCards> {
+    const jobs = await this.jobsService.listJobDetails(staff, jobIds);
+    const accessibleJobIds = jobs.map((job) => job.id);
+    return { jobs, inspections: await listInspections(this.database, accessibleJobIds) };
   }
 
   recordResult(staff: Staff, jobId: string, result: InspectionResult): Promise<Inspection> {

@@ -12,6 +12,7 @@ import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { deleteCallerKeys } from '../../common/idempotency/idempotency.repository.js';
+import { deleteUserEvents } from '../../common/live-events/live-events.repository.js';
 import { TaskRunner } from '../../common/tasks/task-runner.service.js';
 import { anonymizeReviews } from '../../customer-portal/reviews/reviews.repository.js';
 import { LinkingService } from '../../customers/linking/linking.service.js';
@@ -65,6 +66,7 @@ export class AccountDeletionService implements OnModuleInit {
     for (const { id } of await listUsersDeletedBefore(this.database, cutoff)) {
       await this.database.runBulkTransaction(SYSTEM_ACTOR, async (client) => {
         await deleteCallerKeys(client, id);
+        await deleteUserEvents(client, id);
         await deleteUser(client, id);
       });
     }
