@@ -210,8 +210,10 @@ export class CommandQueue {
       ...this.context,
       isCancelled: () => !this.hasCommand(command),
       isLastOfType: () =>
-        this.store.getState().commands.filter(({ type }) => type === command.type).at(-1)?.id ===
-        command.id,
+        this.store
+          .getState()
+          .commands.filter(({ type }) => type === command.type)
+          .at(-1)?.id === command.id,
       reportProgress: (progress) =>
         this.store.setState({ progressByCommandId: { [command.id]: progress } }),
     };

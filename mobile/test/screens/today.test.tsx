@@ -107,7 +107,7 @@ describe('the setup checklist', () => {
 
 it('shows one error in place of the sections when none loads', async () => {
   const network = new TestNetwork();
-  network.failRequests('locationId=');
+  network.failMatchingRequests(({ url }) => /locationId=|\/jobs\/open/.test(url));
 
   await renderApp({ account: admin, network });
 

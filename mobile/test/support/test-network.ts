@@ -41,7 +41,7 @@ export class TestNetwork {
     this.failMatchingRequests((request) => request.method !== 'GET');
   }
 
-  private failMatchingRequests(isMatch) {
+  failMatchingRequests(isMatch) {
     this.sendRequest.mockImplementation((request, options) =>
       isMatch(request)
         ? Promise.reject(new TypeError('Network request failed'))

@@ -120,7 +120,7 @@ it('sends no WebSocket event about a record of another location', async () => {
   // Events arrive in commit order, so this one is the last.
   await readBody(mechanic.patch('/me').send({ name: 'Sam O' }));
 
-  const garageWideResources = ['customer', 'vehicle'];
+  const garageWideResources = ['customer', 'staff', 'vehicle'];
   await expect
     .poll(() => changes.filter(({ resource }) => !garageWideResources.includes(resource)))
     .toEqual([{ resource: 'profile', id: mechanic.user.id }]);

@@ -82,7 +82,10 @@ it('advances the cursor with each heartbeat', async () => {
   vi.useFakeTimers({ toFake: ['setInterval'] });
   onTestFinished(() => void vi.useRealTimers());
   const { socket } = await resumeSubscription(cursor);
-  await Promise.all([readMessageData(socket, 'change'), publishPartChange(server.database, 'part-id')]);
+  await Promise.all([
+    readMessageData(socket, 'change'),
+    publishPartChange(server.database, 'part-id'),
+  ]);
   server.app.get(SubscriptionRegistry).checkpoint = await getCheckpoint(server.database);
 
   vi.advanceTimersByTime(25_000);
