@@ -85,12 +85,14 @@ export const inspectionReportSchema = z
   .meta({ id: 'InspectionReport' });
 export type InspectionReport = z.output<typeof inspectionReportSchema>;
 
+const jobIdsSchema = z.array(idSchema).max(100);
+
 export const jobCardsQuerySchema = z.object({
   ids: z
     .string()
     .describe('Up to 100 job IDs, separated by commas')
     .transform((text) => text.split(','))
-    .pipe(z.array(idSchema).max(100)),
+    .refine((ids) => jobIdsSchema.safeParse(ids).success, 'Expected up to 100 UUIDs'),
 });
 export type JobCardsQuery = z.output<typeof jobCardsQuerySchema>;
 
