@@ -33,8 +33,8 @@ describe('the job card form', () => {
 
     await pressButton('Open job card');
 
-    await screen.findByText(/JC-000002/);
-    expect(screen.getByText('2014 Volkswagen Golf')).toBeVisible();
+    await waitUntilVisible(/^JC-000002 · /);
+    await waitUntilVisible('2014 Volkswagen Golf');
   });
 
   it("preselects an existing customer's vehicle", async () => {
