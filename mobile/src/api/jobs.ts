@@ -46,9 +46,17 @@ export function useJob(id: string): ApiQuery<Job> {
 }
 
 export function useCreateJob(): ApiMutation<JobInput, Job> {
-  return useApiMutation(['job', 'customer', 'booking'], (api, body, header) =>
-    api.POST('/jobs', { body, params: { header } }),
+  const queryClient = useQueryClient();
+  const createJob = useApiMutation<JobInput, Job>(
+    ['job', 'customer', 'booking'],
+    (api, body, header) => api.POST('/jobs', { body, params: { header } }),
   );
+  return async (input) => {
+    const job = await createJob(input);
+    // The new card opens without a loading state. A synced card may already be newer.
+    queryClient.setQueryData<Job>(createDetailKey('job', job.id), (cachedJob) => cachedJob ?? job);
+    return job;
+  };
 }
 
 export function useUpdateJob(id: string): ApiMutation<JobUpdate, Job> {
