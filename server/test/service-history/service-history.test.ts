@@ -161,13 +161,13 @@ describe('a log entry', () => {
   });
 
   it.each([
-    ['patch', 83_000],
-    ['delete', 82_000],
-  ])('corrects the odometer on %s', async (method, expectedOdometer) => {
+    ['patch', { odometer: 83_000 }, 83_000],
+    ['delete', undefined, 82_000],
+  ])('corrects the odometer on %s', async (method, body, expectedOdometer) => {
     const input = { date: '2027-03-01', odometer: 830_000, timeZone: TIME_ZONE };
     const { id } = await createLogEntry(owner, vehicle, input);
 
-    await readBody(owner[method](`/me/service-records/${id}`).send({ odometer: 83_000 }));
+    await readBody(owner[method](`/me/service-records/${id}`).send(body));
 
     expect(await getOdometer()).toBe(expectedOdometer);
   });
