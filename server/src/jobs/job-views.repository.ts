@@ -123,11 +123,11 @@ const JOBS_BY_IDS = `WHERE jobs.id = ANY ($1) AND array_position($2, jobs.locati
   ORDER BY array_position($1, jobs.id)`;
 
 /** Returns the jobs and quotes that are at one of `locationIds`, in the order of `jobIds`. */
-export function listJobViews<View extends JobView>(
+export function listJobViews(
   client: DatabaseClient,
   jobIds: string[],
   locationIds: string[],
-): Promise<View[]> {
+): Promise<JobView[]> {
   const text = `${SELECT_JOB_VIEWS} ${JOBS_BY_IDS}`;
   return client.queryRows({ name: 'list_job_views', text }, [jobIds, locationIds]);
 }

@@ -7,7 +7,7 @@ import {
   CUSTOMER_OR_VEHICLE_MATCH,
   findSparseMatches,
 } from '../../customers/search/search.repository.js';
-import { type JobView, listJobViews, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
+import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
 import { IS_SENT_QUOTE } from '../../jobs/jobs.repository.js';
 import type { StoredQuote } from '../../jobs/quotes/quote-state.schemas.js';
 import type { QuoteQuery } from './quotes.schemas.js';
@@ -20,47 +20,26 @@ const DESCRIPTION_MATCH = `(vehicle_description IS NOT NULL
   AND create_search_key(vehicle_description) LIKE ANY ($descriptionPatterns::text[])
   AND create_search_key(vehicle_description) LIKE ALL ($descriptionPatterns))`;
 
-const PAGE_ORDER = 'ORDER BY quote_number DESC LIMIT $rowLimit';
-
 export interface QuoteView extends JobView {
   storedQuote: StoredQuote;
 }
 
-/** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
-function selectNewestQuotes(condition: string): string {
-  return `SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
-      SELECT id, quote_number FROM jobs WHERE location_id = scope.id AND ${condition} ${PAGE_ORDER}
-    ) AS page
-    ${PAGE_ORDER}`;
-}
-
-function selectSparseMatches(condition: string): string {
-  return `SELECT id, quote_number FROM jobs
-    WHERE is_quote AND (customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds))
-      AND ${condition}
-    UNION SELECT id, quote_number FROM jobs
-    WHERE garage_id = $garageId AND quote_number = $quoteNumber AND ${condition}
-    UNION (${selectNewestQuotes(`${condition} AND ${DESCRIPTION_MATCH}`)})
-    ${PAGE_ORDER}`;
-}
-
-function selectDenseMatches(condition: string): string {
-  return `SELECT id FROM jobs
-    WHERE garage_id = $garageId AND quote_number IS NOT NULL AND ${condition}
-      AND (quote_number = $quoteNumber OR ${CUSTOMER_OR_VEHICLE_MATCH} OR ${DESCRIPTION_MATCH})
-    ${PAGE_ORDER}`;
-}
-
-async function createSearchQuery(
+async function createSearchFilter(
   client: DatabaseClient,
   garageId: string,
   words: string[],
-  condition: string,
+  listCondition: string,
 ): Promise<{ sql: string; parameters: Record<string, unknown> }> {
   const patterns = { ...createSearchPatterns(words), garageId };
   const matches = await findSparseMatches(client, patterns);
+  // A sparse search reads many quotes, so the subquery avoids normalizing each description.
+  const matchSql = matches
+    ? `customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds) OR id = ANY (ARRAY(
+        SELECT id FROM jobs WHERE ${listCondition} AND ${DESCRIPTION_MATCH}
+        ORDER BY quote_number DESC LIMIT $rowLimit))`
+    : `${CUSTOMER_OR_VEHICLE_MATCH} OR ${DESCRIPTION_MATCH}`;
   return {
-    sql: matches ? selectSparseMatches(condition) : selectDenseMatches(condition),
+    sql: `(garage_id = $garageId AND quote_number = $quoteNumber) OR ${matchSql}`,
     parameters: {
       ...patterns,
       ...matches,
@@ -70,25 +49,29 @@ async function createSearchQuery(
   };
 }
 
-/** Newest first. */
+/** Newest first. Reads one page per location: `location_id = ANY` cannot use the index order. */
 export async function listQuotes(
   client: DatabaseClient,
   garageId: string,
   locationIds: string[],
   { customerId, isLost, search, cursor, limit }: QuoteQuery,
 ): Promise<QuoteView[]> {
-  const condition = `location_id = ANY ($locationIds)
+  const listCondition = `location_id = scope.id
     AND ${isLost ? 'lost_reason IS NOT NULL' : 'is_quote AND lost_reason IS NULL'}
     AND ($customerId::uuid IS NULL OR customer_id = $customerId)
     AND ($cursor::integer IS NULL OR quote_number < $cursor)`;
-  const { sql, parameters } = search
-    ? await createSearchQuery(client, garageId, search, condition)
-    : { sql: selectNewestQuotes(condition), parameters: {} };
-  const rows = await client.queryRows<{ id: string }>(
-    ...bindParameters(sql, { locationIds, customerId, cursor, rowLimit: limit + 1, ...parameters }),
-  );
-  const quoteIds = rows.map((row) => row.id);
-  return listJobViews(client, quoteIds, locationIds);
+  const filter = search && (await createSearchFilter(client, garageId, search, listCondition));
+  const sql = `WITH jobs AS (
+      SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
+        SELECT * FROM jobs
+        WHERE ${listCondition} AND (${filter?.sql ?? 'true'})
+        ORDER BY quote_number DESC LIMIT $rowLimit
+      ) AS page
+      ORDER BY quote_number DESC LIMIT $rowLimit
+    )
+    ${SELECT_JOB_VIEWS} ORDER BY jobs.quote_number DESC`;
+  const parameters = { locationIds, customerId, cursor, rowLimit: limit + 1 };
+  return client.queryRows(...bindParameters(sql, { ...parameters, ...filter?.parameters }));
 }
 
 /** Newest first. */
