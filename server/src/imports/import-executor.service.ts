@@ -13,7 +13,7 @@ export class ImportExecutor extends ThreadExecutor<typeof ImportTasks> {
       maxThreadCount: WORK_SLOT_COUNT,
       maxHeapMegabytes: 384,
       timeoutMs: 50_000,
-      limitErrorCode: 'IMPORT_TOO_LARGE',
+      heapErrorCode: 'IMPORT_TOO_LARGE',
     });
   }
 }

@@ -9,7 +9,7 @@ function createExecutor(overrides = {}) {
     maxThreadCount: 1,
     maxHeapMegabytes: 16,
     timeoutMs: 60_000,
-    limitErrorCode: 'PDF_TOO_LARGE',
+    heapErrorCode: 'PDF_TOO_LARGE',
     ...overrides,
   });
   onTestFinished(() => executor.onApplicationShutdown());
@@ -18,7 +18,7 @@ function createExecutor(overrides = {}) {
 
 it('ends a task that exceeds timeoutMs', async () => {
   await expect(createExecutor({ timeoutMs: 100 }).runTask('blockThread')).rejects.toMatchObject({
-    code: 'PDF_TOO_LARGE',
+    code: 'SERVICE_UNAVAILABLE',
     message: 'blockThread exceeded the timeout of 100 ms',
   });
 });

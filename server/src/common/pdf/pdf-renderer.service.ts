@@ -24,7 +24,7 @@ export class PdfRenderer implements OnApplicationShutdown {
       // pdfkit caches each word's layout: 200 lines of 1,000 Arabic letters exceed 256 MB.
       maxHeapMegabytes: 512,
       timeoutMs: 50_000,
-      limitErrorCode: 'PDF_TOO_LARGE',
+      heapErrorCode: 'PDF_TOO_LARGE',
     });
   }
 

@@ -10,9 +10,10 @@ type TaskInput<Task> =
 type TaskOutput<Task> = Task extends ThreadTask<never, infer Output> ? Output : never;
 
 interface ExecutorOptions extends ThreadOptions {
+  /** Elapsed time depends on the host's load, so a timeout is `SERVICE_UNAVAILABLE`. */
   timeoutMs: number;
-  /** The code for a task that exceeds `timeoutMs` or `maxHeapMegabytes`. */
-  limitErrorCode: ErrorCode;
+  /** The code for a task that exceeds `maxHeapMegabytes`. */
+  heapErrorCode: ErrorCode;
 }
 
 const outOfMemoryErrorSchema = z.object({ code: z.literal('ERR_WORKER_OUT_OF_MEMORY') });
@@ -33,14 +34,17 @@ export class ThreadExecutor<Tasks> {
     name: Name,
     ...input: TaskInput<Tasks[Name]>
   ): Promise<TaskOutput<Tasks[Name]>> {
-    const { timeoutMs, maxHeapMegabytes, limitErrorCode } = this.options;
+    const { timeoutMs, maxHeapMegabytes, heapErrorCode } = this.options;
     const signal = AbortSignal.timeout(timeoutMs);
     const result = (await this.pool.run(input, { name, signal }).catch((error: unknown) => {
       if (signal.aborted) {
-        throw new ApiError(limitErrorCode, `${name} exceeded the timeout of ${timeoutMs} ms`);
+        throw new ApiError(
+          'SERVICE_UNAVAILABLE',
+          `${name} exceeded the timeout of ${timeoutMs} ms`,
+        );
       }
       throw outOfMemoryErrorSchema.safeParse(error).success
-        ? new ApiError(limitErrorCode, `${name} exceeded the heap limit of ${maxHeapMegabytes} MB`)
+        ? new ApiError(heapErrorCode, `${name} exceeded the heap limit of ${maxHeapMegabytes} MB`)
         : error;
     })) as TaskResult<TaskOutput<Tasks[Name]>>;
     if ('error' in result) {
