@@ -3,6 +3,7 @@ import { Logger } from '@nestjs/common';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { Metrics } from '../../src/common/metrics/metrics.service.js';
 import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
+import { insertSmsBlock } from '../../src/notifications/callbacks/sms-blocks.repository.js';
 import { createGarage } from '../factories/garages.js';
 import { requestBookingCode } from '../factories/guest-bookings.js';
 import { createJob } from '../factories/jobs.js';
@@ -103,6 +104,20 @@ it('does not retry an expired code', async () => {
   await waitForDueTasks(server);
 
   server.clock.advanceMinutes(10);
+  await drainTaskQueue(server);
+
+  expect(sendSms).toHaveBeenCalledOnce();
+});
+
+it.each([
+  ['a phone code', () => admin.post('/me/phone/code')],
+  ['a booking code', () => requestBookingCode(admin, generatePhone())],
+])('does not retry %s after its number has replied STOP', async (_name, requestCode) => {
+  await readBody(requestCode());
+  await waitForDueTasks(server);
+  const [[phone]] = sendSms.mock.calls;
+
+  await insertSmsBlock(server.database, phone, server.clock.getCurrentTime());
   await drainTaskQueue(server);
 
   expect(sendSms).toHaveBeenCalledOnce();

@@ -99,7 +99,7 @@ export class BookingCodesService implements OnModuleInit {
     const code = deriveSixDigitCode(codeId, this.config.signingSecret);
     const codeHash = hashCode(code, this.config.signingSecret);
     const bookingCode = await setBookingCodeHash(this.database, codeId, codeHash);
-    if (bookingCode) {
+    if (bookingCode && !(await this.sendGate.findPhoneRefusal(bookingCode.phone))) {
       const text = `${code} is your Baylight code to book a garage visit. It works for ${CODE_LIFETIME_MINUTES} minutes.`;
       await this.smsSender.send(bookingCode.phone, text, codeId);
     }

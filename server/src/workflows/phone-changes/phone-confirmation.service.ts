@@ -81,7 +81,7 @@ export class PhoneConfirmationService implements OnModuleInit {
     const code = deriveSixDigitCode(codeId, this.config.signingSecret);
     const codeHash = hashCode(code, this.config.signingSecret);
     const phoneCode = await setCodeHash(this.database, codeId, codeHash);
-    if (phoneCode) {
+    if (phoneCode && !(await this.sendGate.findPhoneRefusal(phoneCode.phone))) {
       const text = `${code} is your Baylight code. It works for ${CODE_LIFETIME_MINUTES} minutes.`;
       await this.smsSender.send(phoneCode.phone, text, codeId);
     }
