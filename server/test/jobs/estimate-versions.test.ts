@@ -1,5 +1,6 @@
 import { beforeAll, describe, expect, it } from 'vitest';
-import { sendVersions } from '../factories/estimates.js';
+import { getJobWork } from '../../src/jobs/work/job-work.repository.js';
+import { approveLines, sendVersions } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { createJob, getTrackingToken } from '../factories/jobs.js';
 import { listAllItems, readBody } from '../support/api-client.js';
@@ -47,6 +48,22 @@ describe.each([
 
     expect(estimates).toMatchObject([{ version: 1, lines: [{ description: 'Part 1' }] }]);
   });
+});
+
+it('does not load the lines of an old superseded version', async () => {
+  const { estimates } = await getJobWork(server.database, job);
+
+  expect(getVersions(estimates.filter(({ lines }) => lines.length > 0))).toEqual([5, 4, 3]);
+});
+
+it("shows a group's approval from a version that is not embedded", async () => {
+  const approvedJob = await createJob(admin);
+  const { respondedAt } = await approveLines(admin, approvedJob);
+  await sendVersions(admin, approvedJob, 3);
+
+  const { groups } = await readBody(admin.get(`/jobs/${approvedJob.id}`));
+
+  expect(groups[0].approval).toEqual({ at: respondedAt, channel: 'phone' });
 });
 
 it('rejects a version above the integer range', async () => {

@@ -12,6 +12,7 @@ import { listJobPhotos } from '../../job-content/photos/job-photos.repository.js
 import { PhotoFilesService } from '../../job-content/photos/photo-files.service.js';
 import { selectCustomerContent } from '../../job-content/photos/photo-visibility-rules.js';
 import { priceApprovedWork, selectJobEstimates } from '../../jobs/estimates/estimate-rules.js';
+import { listSentLineIds } from '../../jobs/estimates/estimates.repository.js';
 import { type CustomerActor, requireJob } from '../../jobs/job-access.js';
 import { calculateJobBalance } from '../../jobs/job-balance-rules.js';
 import { getJobView, type JobView } from '../../jobs/job-views.repository.js';
@@ -61,6 +62,7 @@ export class CustomerJobsService {
     );
     const approvedWork = priceApprovedWork(work);
     const completedLineIds = listCompletedLineIds(job.stage, approvedWork);
+    const sentLineIds = await listSentLineIds(this.database, job.id);
     const inspection = await getInspection(this.database, job.id);
     const details = await getVisitDetails(this.database, job.id);
     return {
@@ -74,7 +76,7 @@ export class CustomerJobsService {
       approvedWork,
       invoice: job.invoice && ((await findNonVoidInvoice(this.database, job.id)) ?? null),
       ...selectJobEstimates(work),
-      ...selectCustomerContent(photos, inspection, work.estimates, completedLineIds),
+      ...selectCustomerContent(photos, inspection, sentLineIds, completedLineIds),
       review: (await findJobReview(this.database, job.id)) ?? null,
       timeline: events.map((event) => ({
         ...event,

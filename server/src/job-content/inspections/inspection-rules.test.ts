@@ -10,11 +10,7 @@ it('reports the rated items of a shared inspection, urgent first', () => {
 
 it('reports only the findings on an estimate while the inspection is not shared', () => {
   const items = ['sent-line', 'draft-line'].map((lineItemId) => ({ rating: 'urgent', lineItemId }));
-  const report = createInspectionReport(
-    { sharedAt: null, items },
-    [],
-    [{ lines: [{ id: 'sent-line' }] }],
-  );
+  const report = createInspectionReport({ sharedAt: null, items }, [], ['sent-line']);
 
   expect(report.findings).toMatchObject([{ lineItemId: 'sent-line' }]);
 });

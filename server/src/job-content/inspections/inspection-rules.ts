@@ -1,4 +1,4 @@
-import type { Estimate, PricedWork } from '../../jobs/estimates/estimates.schemas.js';
+import type { PricedWork } from '../../jobs/estimates/estimates.schemas.js';
 import type { Stage } from '../../jobs/stage-rules.js';
 import type { JobPhoto } from '../photos/job-photos.schemas.js';
 import {
@@ -36,10 +36,9 @@ export function listCompletedLineIds(stage: Stage, approvedWork: PricedWork | nu
 export function createInspectionReport(
   { sharedAt, items }: Inspection,
   photos: JobPhoto[],
-  estimates: Estimate[],
+  sentLineIds: string[],
   completedLineIds: string[] = [],
 ): InspectionReport {
-  const sentLineIds = estimates.flatMap(({ lines }) => lines.map(({ id }) => id));
   const findings = RATINGS.flatMap((rating) =>
     items
       .filter((item) => item.rating === rating)

@@ -4,7 +4,7 @@ import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { MediaSigner, type SignedResource } from '../../common/media/media-signer.service.js';
 import type { SignedRequest } from '../../common/media/media.schemas.js';
 import { MediaService } from '../../common/media/media.service.js';
-import { listEstimates } from '../../jobs/estimates/estimates.repository.js';
+import { listSentLineIds } from '../../jobs/estimates/estimates.repository.js';
 import { getInspection } from '../inspections/inspections.repository.js';
 import {
   findPhotoInStaffScope,
@@ -57,8 +57,8 @@ export class PhotoFilesService {
     this.mediaSigner.verifySignature(getCustomerResource(photo.trackingToken, photoId), request);
     const signedPhoto = this.signCustomerPhoto(photo.trackingToken, photo);
     const inspection = await getInspection(this.database, photo.jobId);
-    const estimates = await listEstimates(this.database, photo.jobId);
-    if (!isPhotoVisibleToCustomer(signedPhoto, inspection, estimates)) {
+    const sentLineIds = await listSentLineIds(this.database, photo.jobId);
+    if (!isPhotoVisibleToCustomer(signedPhoto, inspection, sentLineIds)) {
       throw new ApiError('NOT_FOUND', `No photo with photoId ${photoId}`);
     }
     return this.mediaService.getFile(photo.mediaId, request.variant);

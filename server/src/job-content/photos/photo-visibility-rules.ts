@@ -1,4 +1,3 @@
-import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
 import { createInspectionReport } from '../inspections/inspection-rules.js';
 import type { Inspection, InspectionReport } from '../inspections/inspections.schemas.js';
 import type { JobPhoto } from './job-photos.schemas.js';
@@ -7,21 +6,21 @@ import type { JobPhoto } from './job-photos.schemas.js';
 export function selectCustomerContent(
   photos: JobPhoto[],
   inspection: Inspection,
-  estimates: Estimate[],
+  sentLineIds: string[],
   completedLineIds?: string[],
 ): { photos: JobPhoto[]; inspection: InspectionReport } {
   return {
     photos: photos.filter((photo) => photo.isShared && photo.inspectionItemName === null),
-    inspection: createInspectionReport(inspection, photos, estimates, completedLineIds),
+    inspection: createInspectionReport(inspection, photos, sentLineIds, completedLineIds),
   };
 }
 
 export function isPhotoVisibleToCustomer(
   photo: JobPhoto,
   inspection: Inspection,
-  estimates: Estimate[],
+  sentLineIds: string[],
 ): boolean {
-  const content = selectCustomerContent([photo], inspection, estimates);
+  const content = selectCustomerContent([photo], inspection, sentLineIds);
   const findingPhotos = content.inspection.findings.flatMap((finding) => finding.photos);
   return [...content.photos, ...findingPhotos].includes(photo);
 }

@@ -1,10 +1,14 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { returnSentLinesToDraft } from '../work/line-items.repository.js';
-import type { EstimateQuery } from './estimate-versions.schemas.js';
+import { EMBEDDED_ESTIMATE_COUNT, type EstimateQuery } from './estimate-versions.schemas.js';
 import type { Estimate, PricedWork } from './estimates.schemas.js';
 
-const ESTIMATE_COLUMNS = '*, total - previously_approved_total AS additional_total';
+const COLUMNS_WITHOUT_LINES = `id, job_id, version, status, tax_rate_pct, taxes, is_tax_inclusive,
+  is_tax_exempt, subtotal, tax, total, previously_approved_total, note, is_notified, sent_at,
+  sent_by_name, responded_at, responded_by_name, response_channel, partial_approval,
+  total - previously_approved_total AS additional_total`;
+const ESTIMATE_COLUMNS = `${COLUMNS_WITHOUT_LINES}, groups, lines`;
 
 type NewEstimate = PricedWork & Pick<Estimate, 'jobId' | 'note' | 'sentByName' | 'isNotified'>;
 
@@ -137,12 +141,33 @@ export function findEstimate(
   ]);
 }
 
-/** Newest first. */
+/**
+ * Newest first. `groups` and `lines` are empty in a superseded or withdrawn version that is older
+ * than the embedded ones, because no rule or response reads them.
+ */
 export function listEstimates(client: DatabaseClient, ...jobIds: string[]): Promise<Estimate[]> {
   return client.queryRows(
-    `SELECT ${ESTIMATE_COLUMNS} FROM estimates WHERE job_id = ANY ($1) ORDER BY version DESC`,
-    [jobIds],
+    `SELECT ${COLUMNS_WITHOUT_LINES},
+       CASE WHEN is_obsolete THEN '[]' ELSE groups END AS groups,
+       CASE WHEN is_obsolete THEN '[]' ELSE lines END AS lines
+     FROM (
+       SELECT *, status IN ('superseded', 'withdrawn')
+         AND row_number() OVER (PARTITION BY job_id ORDER BY version DESC) > $2 AS is_obsolete
+       FROM estimates WHERE job_id = ANY ($1)
+     ) AS estimates
+     ORDER BY version DESC`,
+    [jobIds, EMBEDDED_ESTIMATE_COUNT],
   );
+}
+
+/** Returns the IDs of the lines in any version of `jobId`. */
+export async function listSentLineIds(client: DatabaseClient, jobId: string): Promise<string[]> {
+  const lines = await client.queryRows<{ id: string }>(
+    `SELECT DISTINCT line ->> 'id' AS id FROM estimates, jsonb_array_elements(lines) AS line
+     WHERE job_id = $1`,
+    [jobId],
+  );
+  return lines.map(({ id }) => id);
 }
 
 /** Newest first. */

@@ -21,6 +21,7 @@ export interface GroupRow {
 export interface JobWork {
   groups: GroupRow[];
   lines: LineRow[];
+  /** Newest first. Only the embedded and the answered versions have `groups` and `lines`. */
   estimates: Estimate[];
   pricing: PricingSettings;
 }
