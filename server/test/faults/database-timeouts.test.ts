@@ -7,7 +7,14 @@ import { MAX_PARTITION_TRANSACTION_COUNT } from '../../src/common/database/trans
 import { Config } from '../../src/common/config.js';
 import { isConnectionError, isDatabaseTimeout } from '../../src/common/errors/database-errors.js';
 import { createGarage } from '../factories/garages.js';
+import {
+  buildGuestBookingInput,
+  createGuestRequest,
+  sendGuestRequest,
+} from '../factories/guest-bookings.js';
 import { createJob, editJob } from '../factories/jobs.js';
+import { PASSWORD } from '../factories/users.js';
+import { createApiClient } from '../support/api-client.js';
 import { startServer, useTestServer } from '../support/test-server.js';
 import { startDatabaseProxy } from './database-proxy.js';
 import { WAIT_OPTIONS } from './fixture.js';
@@ -76,6 +83,64 @@ describe('a locked job', () => {
 
     expect(response.status).toBe(503);
   });
+});
+
+describe('a locked location', () => {
+  async function signInDuringRequests(requests) {
+    const otherAdmin = await createGarage(server);
+    const spy = vi.spyOn(server.database, 'runTransaction');
+    onTestFinished(() => spy.mockRestore());
+    const lockSql = `SELECT FROM locations WHERE id = '${admin.locationId}' FOR UPDATE`;
+    let responses = Promise.resolve([]);
+    const response = await runWithLock(lockSql, async () => {
+      responses = Promise.all(requests.map((sendRequest) => sendRequest()));
+      await vi.waitUntil(() => spy.mock.calls.length >= requests.length, WAIT_OPTIONS);
+      return createApiClient(server)
+        .post('/auth/login')
+        .send({ email: otherAdmin.user.email, password: PASSWORD });
+    });
+    await responses;
+    return response;
+  }
+
+  it('lets another garage sign in while a guest retries a cancellation', async () => {
+    const { token } = await createGuestRequest(admin);
+    const cancelBooking = () =>
+      createApiClient(server).post(`/guest-bookings/${token}/cancellation`);
+
+    const response = await signInDuringRequests(Array(RETRY_COUNT).fill(cancelBooking));
+
+    expect(response.ok).toBe(true);
+  });
+
+  it('lets another garage sign in while guests wait to book', async () => {
+    const requests = [];
+    for (let index = 0; index < MAX_PARTITION_TRANSACTION_COUNT; index++) {
+      const input = await buildGuestBookingInput(admin);
+      requests.push(() => sendGuestRequest(admin, input));
+    }
+
+    const response = await signInDuringRequests(requests);
+
+    expect(response.ok).toBe(true);
+  });
+});
+
+it('answers 503 to the victim of a deadlock', async () => {
+  // In a real deadlock, timing decides which transaction PostgreSQL rolls back.
+  await server.database.executeStatement(`
+    CREATE FUNCTION raise_deadlock() RETURNS trigger LANGUAGE plpgsql
+      AS 'BEGIN RAISE deadlock_detected; END'`);
+  onTestFinished(async () => {
+    await server.database.executeStatement('DROP FUNCTION raise_deadlock CASCADE');
+  });
+  await server.database.executeStatement(`
+    CREATE TRIGGER raise_deadlock BEFORE UPDATE OF complaint ON jobs
+      FOR EACH ROW EXECUTE FUNCTION raise_deadlock()`);
+
+  const response = await admin.patch(`/jobs/${job.id}`).send(EDIT);
+
+  expect(response).toMatchObject({ status: 503, body: { code: 'SERVICE_UNAVAILABLE' } });
 });
 
 it('refuses a transaction that has waited for its partition beyond the lock timeout', async () => {

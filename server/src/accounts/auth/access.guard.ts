@@ -46,7 +46,7 @@ export class AccessGuard implements CanActivate {
     const idempotentRequest = this.reflector.get<boolean | undefined>(IDEMPOTENT_KEY, handler)
       ? readIdempotentRequest(request, userId, this.clock.getCurrentTime())
       : undefined;
-    request.actor = { userId, idempotentRequest, linkToken: request.params.token?.toString() };
+    request.actor = { userId, idempotentRequest, linkKey: request.params.token?.toString() };
     return true;
   }
 

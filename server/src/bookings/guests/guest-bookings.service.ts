@@ -1,6 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { subDays } from 'date-fns';
-import { type Actor, SYSTEM_ACTOR } from '../../common/access/actor.js';
+import type { Actor } from '../../common/access/actor.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -56,7 +56,7 @@ export class GuestBookingsService implements OnModuleInit {
     const vehicle = { ...input.vehicle, bodyType: null, paintColor: null };
     validateModelYear('vehicle.year', vehicle.year, this.clock.getCurrentTime());
     const { codeId, phone } = await this.codesService.verifyCode(input, clientAddress);
-    return this.database.runTransaction(actor, async (client) => {
+    return this.database.runTransaction({ ...actor, linkKey: input.locationId }, async (client) => {
       if (!(await consumeBookingCode(client, codeId))) {
         throw new FieldError('CODE_EXPIRED', 'code', `${REDACTED} was already used or replaced`);
       }
@@ -70,7 +70,7 @@ export class GuestBookingsService implements OnModuleInit {
   }
 
   cancelBooking(token: string): Promise<void> {
-    return this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
+    return this.database.runTransaction({ userId: null, linkKey: token }, async (client) => {
       const booking = await this.requireBooking(client, token);
       await this.statusService.changeStatus(client, booking, 'cancelled', 'owner');
     });

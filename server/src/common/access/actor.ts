@@ -13,8 +13,8 @@ export interface Actor {
   userId: string | null;
   /** Set for staff. */
   garageId?: string;
-  /** The `token` path parameter of a link's route. */
-  linkToken?: string;
+  /** Identifies the caller's link: its token, or the location ID of a booking page. */
+  linkKey?: string;
   /** Set when a request to an `@Idempotent` route has the `Idempotency-Key` header. */
   idempotentRequest?: IdempotentRequest;
 }

@@ -11,8 +11,8 @@ interface Partition {
 }
 
 /** A partition is a garage's staff, another account, a link, or all remaining callers and tasks. */
-function getPartitionKey({ garageId, userId, linkToken }: Actor): string {
-  return garageId ?? userId ?? (linkToken ? `link:${linkToken}` : 'system');
+function getPartitionKey({ garageId, userId, linkKey }: Actor): string {
+  return garageId ?? userId ?? (linkKey ? `link:${linkKey}` : 'system');
 }
 
 /** Limits each partition's share of the pool, so its retries on a locked row wait in memory. */

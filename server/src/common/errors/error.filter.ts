@@ -29,7 +29,7 @@ function convertToApiError(error: unknown): ApiError {
   if (isDatabaseTimeout(error)) {
     return new ApiError(
       'SERVICE_UNAVAILABLE',
-      'A statement exceeded lock_timeout or statement_timeout',
+      'A statement deadlocked, or exceeded lock_timeout or statement_timeout',
     );
   }
   return new ApiError('INTERNAL_ERROR', 'Internal server error');
