@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { addHours, isAfter, subHours } from 'date-fns';
+import { SYSTEM_ACTOR } from '../common/access/actor.js';
 import { Clock } from '../common/clock.js';
 import { Config } from '../common/config.js';
 import { Database } from '../common/database/database.js';
@@ -34,9 +35,11 @@ export class LiveCursorsService implements OnModuleInit {
 
   onModuleInit(): void {
     this.taskRunner.scheduleTask('delete_expired_live_events', '20 * * * *', () =>
-      deleteEventsCreatedBefore(
-        this.database,
-        subHours(this.clock.getCurrentTime(), EVENT_RETENTION_HOURS),
+      this.database.runBulkTransaction(SYSTEM_ACTOR, (client) =>
+        deleteEventsCreatedBefore(
+          client,
+          subHours(this.clock.getCurrentTime(), EVENT_RETENTION_HOURS),
+        ),
       ),
     );
   }
