@@ -102,8 +102,9 @@ it('authenticates after STARTTLS', async () => {
   });
   // The test server's certificate is self-signed.
   const smtpUrl = `${url.replace('//', '//user:secret@')}?tls.rejectUnauthorized=false`;
+  const mailSender = new SmtpMailSender(smtpUrl, 'mail@example.com');
 
-  await new SmtpMailSender(smtpUrl, 'mail@example.com').send('sam@example.com', 'Invite', 'Hello');
+  await mailSender.send('sam@example.com', 'Invite', 'Hello');
 
   expect(messages).toHaveLength(1);
 });

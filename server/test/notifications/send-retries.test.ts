@@ -79,8 +79,8 @@ it.each([
     () =>
       readBody(admin.post('/me/email/code').send({ email: 'new@example.com', password: PASSWORD })),
   ],
-])('repeats %s unchanged in every attempt', async (_name, requestMessage) => {
-  await requestMessage();
+])('repeats %s unchanged in every attempt', async (_name, enqueueMessage) => {
+  await enqueueMessage();
   await drainTaskQueue(server);
 
   const [firstCall, ...retryCalls] = [...sendSms.mock.calls, ...sendMail.mock.calls];
