@@ -1,5 +1,6 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
+import { DEFAULT_PAGE_SIZE } from '../common/pagination.js';
 import { FieldError, REDACTED } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import { createSearchText } from './customer-rules.js';
@@ -22,14 +23,15 @@ const SELECT_CUSTOMER = 'SELECT * FROM customers WHERE garage_id = $1 AND id = $
 const FROM_ACTIVE_VEHICLES =
   'FROM vehicles WHERE garage_customer_id = customers.id AND NOT vehicles.is_archived';
 
-const DUE_SERVICES_JSON = `
-  SELECT coalesce(json_agg(json_build_object(
+const SELECT_DUE_SERVICES = `
+  SELECT json_build_object(
     'vehicle', ${VEHICLE_SUMMARY_JSON}, 'title', title, 'dueDate', due_date,
     'dueOdometer', due_odometer, 'odometerUnit', due.odometer_unit,
     'remainingDistance', due_odometer - get_odometer(vehicles.id, due.odometer_unit)
-  ) ORDER BY due_date, plate), '[]')
+  )
   FROM due_customer_vehicles AS due JOIN vehicles ON vehicles.id = due.vehicle_id
-  WHERE due.customer_id = customers.id`;
+  WHERE due.customer_id = customers.id
+  ORDER BY due_date, plate`;
 
 const rejectDuplicatePhone = mapUniqueViolation(
   'customers_phone_key',
@@ -128,9 +130,11 @@ export function listCustomers(
         ${isServiceDue ? 'AND id IN (SELECT customer_id FROM due_customer_vehicles WHERE garage_id = $garageId)' : ''}
     ), matches AS (${matchQueries.join(' UNION ')})
     SELECT *,
-      ARRAY(SELECT plate ${FROM_ACTIVE_VEHICLES} ORDER BY plate) AS plates,
-      ARRAY(SELECT vin ${FROM_ACTIVE_VEHICLES} AND vin IS NOT NULL) AS vins,
-      (${DUE_SERVICES_JSON}) AS due_services
+      ARRAY(SELECT plate ${FROM_ACTIVE_VEHICLES} ORDER BY plate LIMIT $vehicleLimit) AS plates,
+      ARRAY(SELECT vin ${FROM_ACTIVE_VEHICLES} AND vin IS NOT NULL
+        ORDER BY plate LIMIT $vehicleLimit) AS vins,
+      (SELECT count(*)::int ${FROM_ACTIVE_VEHICLES}) AS active_vehicle_count,
+      to_json(ARRAY(${SELECT_DUE_SERVICES} LIMIT $vehicleLimit)) AS due_services
     FROM customers
     JOIN matches USING (id)
     ${pageOrder}`;
@@ -142,6 +146,7 @@ export function listCustomers(
       cursorText: cursor?.searchText,
       cursorId: cursor?.id,
       rowLimit: limit + 1,
+      vehicleLimit: DEFAULT_PAGE_SIZE,
     }),
   );
 }

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { createPageQuerySchema } from '../common/pagination.js';
+import { createPageQuerySchema, DEFAULT_PAGE_SIZE } from '../common/pagination.js';
 import {
   allowBlank,
   emailSchema,
@@ -80,12 +80,17 @@ const customerFieldsSchema = z.object({
 });
 export type CustomerFields = z.output<typeof customerFieldsSchema>;
 
+const activeVehicleCountSchema = z.number().describe('Excludes archived vehicles');
+
 export const customerSummarySchema = customerFieldsSchema
   .extend({
     transliteratedName: transliterationSchema,
-    plates: z.array(z.string()),
-    vins: z.array(z.string()),
-    dueServices: z.array(dueServiceSchema).describe('Earliest first'),
+    plates: z.array(z.string()).describe(`The first ${DEFAULT_PAGE_SIZE}`),
+    vins: z.array(z.string()).describe(`The first ${DEFAULT_PAGE_SIZE}, by plate`),
+    activeVehicleCount: activeVehicleCountSchema,
+    dueServices: z
+      .array(dueServiceSchema)
+      .describe(`The ${DEFAULT_PAGE_SIZE} earliest, earliest first`),
   })
   .meta({ id: 'CustomerSummary' });
 export type CustomerSummary = z.output<typeof customerSummarySchema>;
@@ -95,7 +100,7 @@ export const customerSchema = customerFieldsSchema
     unreachableReason: unreachableReasonSchema,
     vehicles: z.array(vehicleSchema).describe('The first page of /customers/{id}/vehicles'),
     vehicleCount: z.number(),
-    activeVehicleCount: z.number().describe('Excludes archived vehicles'),
+    activeVehicleCount: activeVehicleCountSchema,
   })
   .meta({ id: 'Customer' });
 export type Customer = z.output<typeof customerSchema>;

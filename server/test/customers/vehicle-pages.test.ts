@@ -43,6 +43,21 @@ it('counts the vehicles of every page', async () => {
   });
 });
 
+it('lists a fleet with its first 30 plates and the count of all', async () => {
+  const customers = await listAllItems(admin, '/customers');
+
+  expect(customers.find(({ id }) => id === fleet.id)).toMatchObject({
+    plates: getPlates(fleet.vehicles.slice(0, 30)),
+    activeVehicleCount: 31,
+  });
+});
+
+it('finds a fleet by a plate that its summary omits', async () => {
+  expect(await listAllItems(admin, '/customers', { search: 'FLT130' })).toMatchObject([
+    { id: fleet.id },
+  ]);
+});
+
 it('pages by plate, with archived vehicles last', async () => {
   expect(await listPlates({ limit: 10 })).toEqual([...getPlates(fleet.vehicles), 'AAA1']);
 });

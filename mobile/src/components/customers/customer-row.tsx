@@ -18,9 +18,9 @@ interface CustomerRowProps {
 
 export function CustomerRow({ customer, onPress }: CustomerRowProps): ReactElement {
   const navigation = useNavigation();
-  const { name, phone, alternatePhone, plates } = customer;
+  const { name, phone, alternatePhone, plates, activeVehicleCount } = customer;
   const vehicleText =
-    plates.length > MAX_VISIBLE_PLATE_COUNT ? `${plates.length} vehicles` : plates.join(', ');
+    plates.length > MAX_VISIBLE_PLATE_COUNT ? `${activeVehicleCount} vehicles` : plates.join(', ');
   return (
     <ListRow
       title={name}
