@@ -95,7 +95,7 @@ it('keeps the complaint of the quote when its booking is checked in', async () =
   await pressButton('Open job card');
 
   await screen.findByLabelText('Stage: Received');
-  expect(screen.getByText('Price for front brakes')).toBeVisible();
+  await waitUntilVisible('Price for front brakes');
 });
 
 it('marks a quote lost with a reason', async () => {
