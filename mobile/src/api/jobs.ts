@@ -1,4 +1,5 @@
 import { useQueryClient } from '@tanstack/react-query';
+import { useAppRuntime } from '@/context/app-runtime';
 import { searchCachedOpenJobs } from '@/offline/open-jobs';
 import { applyPendingMoves } from '@/offline/pending-changes';
 import { applyPendingMovesToList } from '@/offline/pending-job-lists';
@@ -46,13 +47,18 @@ export function useJob(id: string): ApiQuery<Job> {
 }
 
 export function useCreateJob(): ApiMutation<JobInput, Job> {
-  const queryClient = useQueryClient();
+  const { queryClient, sessionStore } = useAppRuntime();
   const createJob = useApiMutation<JobInput, Job>(
     ['job', 'customer', 'booking'],
     (api, body, header) => api.POST('/jobs', { body, params: { header } }),
   );
   return async (input) => {
+    const { session } = sessionStore.getState();
     const job = await createJob(input);
+    // After a sign-out, `job` must not reach the next user's cache.
+    if (sessionStore.getState().session !== session) {
+      return job;
+    }
     // The new card opens without a loading state. A synced card may already be newer.
     queryClient.setQueryData<Job>(createDetailKey('job', job.id), (cachedJob) => cachedJob ?? job);
     return job;
