@@ -1,5 +1,5 @@
 import { buffer } from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
+import { BatchingDocument } from './pdf-batching-document.js';
 import { type Block, getPageFrame, prepareText, writeBlock } from './pdf-blocks.js';
 import { compactList, type PdfDescription } from './pdf-description.js';
 import type { PdfFile } from './pdf-file.js';
@@ -37,7 +37,7 @@ function writeFooters(document: PDFKit.PDFDocument, title: string, footer?: Bloc
 }
 
 export function createDocument(title: string, countryCode: string): PDFKit.PDFDocument {
-  return new PDFDocument({
+  return new BatchingDocument({
     size: LETTER_PAPER_COUNTRIES.has(countryCode) ? 'LETTER' : 'A4',
     margins: { ...MARGINS },
     bufferPages: true,

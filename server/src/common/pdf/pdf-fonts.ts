@@ -1,13 +1,25 @@
 import { fileURLToPath } from 'node:url';
 import anyAscii from 'any-ascii';
-import { type Font, openSync } from 'fontkit';
+import { type Font, type GlyphRun, openSync } from 'fontkit';
+
+/**
+ * pdfkit caches the `GlyphRun` of every word, and reads only its glyphs and positions. Most of a
+ * run's memory is in `glyphInfos` and `features`, which list the OpenType features of each glyph.
+ */
+function omitShapingDetails(font: Font): Font {
+  const layOutRun = font.layout.bind(font);
+  return Object.assign(font, {
+    layout: (...parameters: Parameters<typeof layOutRun>): GlyphRun =>
+      Object.assign(layOutRun(...parameters), { glyphInfos: null, features: {} }),
+  });
+}
 
 /** `familyName` is a Google Fonts family, such as `Noto Sans Thai`. */
 function loadFont(familyName: string, variant: string): Font {
   const packageName = familyName.toLowerCase().replaceAll(' ', '-');
   const fileName = `${familyName.replaceAll(' ', '')}_${variant}.ttf`;
   const url = import.meta.resolve(`@expo-google-fonts/${packageName}/${variant}/${fileName}`);
-  return openSync(fileURLToPath(url)) as Font;
+  return omitShapingDetails(openSync(fileURLToPath(url)) as Font);
 }
 
 /** Parsed once per process, because parsing takes longer than rendering a document. */

@@ -24,10 +24,19 @@ export function wrapParagraph(
   let line = '';
   let lineWidth = 0;
 
+  function measureBoundedWidth(text: string): number {
+    return text.length > MAX_MEASURED_LENGTH ? Infinity : measureWidth(text);
+  }
+
   function appendSegment(segment: string, depth: number): void {
-    const visibleText = segment.trimEnd();
-    const visibleWidth =
-      visibleText.length > MAX_MEASURED_LENGTH ? Infinity : measureWidth(visibleText);
+    // Fast path: a word that fits with its trailing spaces is not shaped again without them.
+    const width = measureBoundedWidth(segment);
+    if (lineWidth + width <= maxWidth) {
+      line += segment;
+      lineWidth += width;
+      return;
+    }
+    const visibleWidth = measureBoundedWidth(segment.trimEnd());
     const splitSegment = SPLITTERS[depth];
     if (visibleWidth > maxWidth && splitSegment) {
       for (const part of splitSegment(segment)) {

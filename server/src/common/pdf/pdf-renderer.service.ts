@@ -21,8 +21,7 @@ export class PdfRenderer implements OnApplicationShutdown {
       moduleUrl: import.meta.resolve('./pdf.worker.js'),
       minThreadCount: 1,
       maxThreadCount: WORK_SLOT_COUNT,
-      // pdfkit caches each word's layout: 200 lines of 1,000 Arabic letters exceed 256 MB.
-      maxHeapMegabytes: 512,
+      maxHeapMegabytes: 256,
       timeoutMs: 50_000,
       heapErrorCode: 'PDF_TOO_LARGE',
     });
