@@ -8,9 +8,8 @@ interface SearchPatterns {
   customerPattern: string;
   platePattern: string;
   vinPattern: string | null;
+  /** At least two, longest first. */
   wordPatterns: string[] | null;
-  /** One of `wordPatterns`, for the index, which cannot answer `LIKE ALL`. */
-  longestWordPattern: string | null;
   plateWordPatterns: string[];
   vinWordPatterns: string[];
 }
@@ -31,7 +30,6 @@ export function createSearchPatterns(words: string[]): SearchPatterns {
     platePattern: phrase.length < TRIGRAM_LENGTH ? `${phrase}%` : createPattern(phrase),
     vinPattern: phrase.length < MIN_VIN_TERM_LENGTH ? null : createPattern(phrase),
     wordPatterns,
-    longestWordPattern: wordPatterns?.[0] ?? null,
     plateWordPatterns: words.filter((word) => word.length >= TRIGRAM_LENGTH).map(createPattern),
     vinWordPatterns: words.filter((word) => word.length >= MIN_VIN_TERM_LENGTH).map(createPattern),
   };

@@ -9,9 +9,13 @@ const VIN_TEXT = "lower(translate(vin, '- ', ''))";
 /** The first characters of a VIN are the same for every vehicle of a manufacturer. */
 const MAX_VIN_MATCH_COUNT = 500;
 
-/** A condition on `customers`: the name or a phone has the whole search, or each of its words. */
+/**
+ * A condition on `customers`: the name or a phone has the whole search, or each of its words. The
+ * first two patterns are repeated for the index, which cannot answer `LIKE ALL`.
+ */
 export const CUSTOMER_MATCH = `(search_text LIKE $customerPattern
-  OR (search_text LIKE $longestWordPattern AND search_text LIKE ALL ($wordPatterns::text[])))`;
+  OR (search_text LIKE ($wordPatterns::text[])[1] AND search_text LIKE ($wordPatterns::text[])[2]
+    AND search_text LIKE ALL ($wordPatterns::text[])))`;
 
 /** The vehicles that match by VIN, or that have some words while their customer has the others. */
 export const VIN_OR_WORD_MATCHES = `

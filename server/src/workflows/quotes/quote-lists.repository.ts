@@ -15,63 +15,85 @@ import type { QuoteQuery } from './quotes.schemas.js';
 /** Matches the normalized forms of "Q-000123" and "123". */
 const QUOTE_NUMBER_PATTERN = /^q?(\d{1,9})$/;
 
-/** The trigram index serves `LIKE ANY`, but not `LIKE ALL`. */
+/** The trigram index serves `$descriptionPattern`, the longest word, but not `LIKE ALL`. */
 const DESCRIPTION_MATCH = `(vehicle_description IS NOT NULL
-  AND create_search_key(vehicle_description) LIKE ANY ($descriptionPatterns::text[])
-  AND create_search_key(vehicle_description) LIKE ALL ($descriptionPatterns))`;
+  AND create_search_key(vehicle_description) LIKE $descriptionPattern
+  AND create_search_key(vehicle_description) LIKE ALL ($descriptionPatterns::text[]))`;
+
+const PAGE_ORDER = 'ORDER BY quote_number DESC LIMIT $rowLimit';
 
 export interface QuoteView extends JobView {
   storedQuote: StoredQuote;
 }
 
-async function createSearchFilter(
+interface PageQuery {
+  sql: string;
+  parameters?: Record<string, unknown>;
+}
+
+/** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
+function createListQuery(listCondition: string): PageQuery {
+  return {
+    sql: `SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
+        SELECT * FROM jobs WHERE location_id = scope.id AND ${listCondition} ${PAGE_ORDER}
+      ) AS page
+      ${PAGE_ORDER}`,
+  };
+}
+
+async function createSearchQuery(
   client: DatabaseClient,
   garageId: string,
   words: string[],
   listCondition: string,
-): Promise<{ sql: string; parameters: Record<string, unknown> }> {
+): Promise<PageQuery> {
   const patterns = { ...createSearchPatterns(words), garageId };
   const matches = await findSparseMatches(client, patterns);
+  const fromSql = `FROM jobs
+    WHERE garage_id = $garageId AND quote_number IS NOT NULL AND location_id = ANY ($locationIds)
+      AND ${listCondition}`;
   // A sparse search reads many quotes, so the subquery avoids normalizing each description.
   const matchSql = matches
-    ? `customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds) OR id = ANY (ARRAY(
-        SELECT id FROM jobs WHERE ${listCondition} AND ${DESCRIPTION_MATCH}
-        ORDER BY quote_number DESC LIMIT $rowLimit))`
+    ? `customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds)
+        OR id = ANY (ARRAY(SELECT id ${fromSql} AND ${DESCRIPTION_MATCH} ${PAGE_ORDER}))`
     : `${CUSTOMER_OR_VEHICLE_MATCH} OR ${DESCRIPTION_MATCH}`;
+  const descriptionPatterns = words
+    .toSorted((first, second) => second.length - first.length)
+    .map((word) => `%${word}%`);
   return {
-    sql: `(garage_id = $garageId AND quote_number = $quoteNumber) OR ${matchSql}`,
+    sql: `SELECT * ${fromSql} AND (quote_number = $quoteNumber OR ${matchSql}) ${PAGE_ORDER}`,
     parameters: {
       ...patterns,
       ...matches,
       quoteNumber: Number(words.join('').match(QUOTE_NUMBER_PATTERN)?.[1]) || null,
-      descriptionPatterns: words.map((word) => `%${word}%`),
+      descriptionPattern: descriptionPatterns[0],
+      descriptionPatterns,
     },
   };
 }
 
-/** Newest first. Reads one page per location: `location_id = ANY` cannot use the index order. */
+/** Newest first. */
 export async function listQuotes(
   client: DatabaseClient,
   garageId: string,
   locationIds: string[],
   { customerId, isLost, search, cursor, limit }: QuoteQuery,
 ): Promise<QuoteView[]> {
-  const listCondition = `location_id = scope.id
-    AND ${isLost ? 'lost_reason IS NOT NULL' : 'is_quote AND lost_reason IS NULL'}
+  const listCondition = `${isLost ? 'lost_reason IS NOT NULL' : 'is_quote AND lost_reason IS NULL'}
     AND ($customerId::uuid IS NULL OR customer_id = $customerId)
     AND ($cursor::integer IS NULL OR quote_number < $cursor)`;
-  const filter = search && (await createSearchFilter(client, garageId, search, listCondition));
-  const sql = `WITH jobs AS (
-      SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
-        SELECT * FROM jobs
-        WHERE ${listCondition} AND (${filter?.sql ?? 'true'})
-        ORDER BY quote_number DESC LIMIT $rowLimit
-      ) AS page
-      ORDER BY quote_number DESC LIMIT $rowLimit
-    )
-    ${SELECT_JOB_VIEWS} ORDER BY jobs.quote_number DESC`;
-  const parameters = { locationIds, customerId, cursor, rowLimit: limit + 1 };
-  return client.queryRows(...bindParameters(sql, { ...parameters, ...filter?.parameters }));
+  const { sql, parameters } = search
+    ? await createSearchQuery(client, garageId, search, listCondition)
+    : createListQuery(listCondition);
+  return client.queryRows(
+    ...bindParameters(`WITH jobs AS (${sql}) ${SELECT_JOB_VIEWS} ORDER BY jobs.quote_number DESC`, {
+      locationIds,
+      customerId,
+      cursor,
+      rowLimit: limit + 1,
+      ...parameters,
+    }),
+  );
 }
 
 /** Newest first. */
