@@ -44,19 +44,23 @@ import { listLineGroups } from './work/line-groups.repository.js';
 import { listLineItems } from './work/line-items.repository.js';
 import { summarizeWork } from './work/work-summary-rules.js';
 
-function calculateJobTotals(job: JobSummaryView): Totals {
-  return job.invoice ?? calculateTotals(listActiveLines(job.lineAmounts), getPricingSettings(job));
+function calculateJobTotals(
+  job: JobSummaryView,
+  activeLines = listActiveLines(job.lineAmounts),
+): Totals {
+  return job.invoice ?? calculateTotals(activeLines, getPricingSettings(job));
 }
 
+/** Adds the calculated fields to `job` itself, because copying a view costs more than pricing it. */
 export function createJobSummary<View extends JobSummaryView>(job: View): View & JobSummary {
-  return {
-    ...job,
+  const activeLines = listActiveLines(job.lineAmounts);
+  return Object.assign(job, {
     transliteratedCustomerName: getTransliteration(job.customerName),
-    total: calculateJobTotals(job).total,
+    total: calculateJobTotals(job, activeLines).total,
     hasDraftLines: job.lineAmounts.some(({ status }) => status === 'draft'),
-    labourHours: sumLabourHours(listActiveLines(job.lineAmounts)),
+    labourHours: sumLabourHours(activeLines),
     approvedHours: sumLabourHours(listApprovedLines(job.lineAmounts)),
-  };
+  });
 }
 
 @Injectable()

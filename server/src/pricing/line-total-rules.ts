@@ -74,7 +74,10 @@ export function priceLines<Line extends PricingLine>(
   lines: Line[],
   currency: string,
 ): LineWithTotal<Line>[] {
-  const pricedLines = lines.map((line) => ({ ...line, total: calculateLineTotal(line, currency) }));
+  // With `{ ...line, total }`, V8 creates a hidden class for each copy, which slows every later read.
+  const pricedLines = lines.map((line) =>
+    Object.assign({}, line, { total: calculateLineTotal(line, currency) }),
+  );
   const amountLines = pricedLines.filter(({ ratePct }) => ratePct === null);
   for (const fee of pricedLines.filter(({ kind }) => kind === 'fee')) {
     applyRate(fee, listWorkInScope(fee, amountLines), currency);

@@ -12,8 +12,15 @@ type Statement = string | { name: string; text: string };
 
 type BatchWriter<Item> = (client: DatabaseClient, items: Item[]) => Promise<void>;
 
+const keysByColumnName = new Map<string, string>();
+
 function convertToCamelCase(columnName: string): string {
-  return columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+  let key = keysByColumnName.get(columnName);
+  if (key === undefined) {
+    key = columnName.replace(/_([a-z])/g, (_match, letter: string) => letter.toUpperCase());
+    keysByColumnName.set(columnName, key);
+  }
+  return key;
 }
 
 /** Runs SQL on the pool or inside one transaction. Column names are returned in camelCase. */
@@ -30,10 +37,10 @@ export class DatabaseClient {
   async queryRows<Row>(statement: Statement, values: unknown[] = []): Promise<Row[]> {
     const query = typeof statement === 'string' ? { text: statement } : statement;
     const result = await this.connection.query<unknown[]>({
-      ...query,
-      ...this.queryOptions,
       values,
       rowMode: 'array',
+      ...query,
+      ...this.queryOptions,
     });
     const keys = result.fields.map((field) => convertToCamelCase(field.name));
     // Copying a template is faster than calling `Object.fromEntries` for each row.
@@ -66,7 +73,7 @@ export class DatabaseClient {
 
   /** Returns the number of affected rows. */
   async executeStatement(sql: string, values: unknown[] = []): Promise<number> {
-    const result = await this.connection.query({ ...this.queryOptions, text: sql, values });
+    const result = await this.connection.query({ text: sql, values, ...this.queryOptions });
     return result.rowCount ?? 0;
   }
 

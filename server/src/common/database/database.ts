@@ -11,6 +11,7 @@ import {
   type DatabaseTimeouts,
   NO_TIMEOUTS,
 } from './database-timeouts.js';
+import { convertToIsoInstant } from './timestamps.js';
 import { TransactionLimiter } from './transaction-limiter.js';
 
 const POOL_SIZE = 16;
@@ -24,7 +25,7 @@ function createTypeParsers(): pg.CustomTypesConfig {
   const { DATE, INT8, NUMERIC, TIMESTAMPTZ } = pg.types.builtins;
   const typeParsers = new pg.TypeOverrides();
   typeParsers.setTypeParser(DATE, (value) => value);
-  typeParsers.setTypeParser(TIMESTAMPTZ, (value) => new Date(value).toISOString());
+  typeParsers.setTypeParser(TIMESTAMPTZ, convertToIsoInstant);
   typeParsers.setTypeParser(INT8, Number);
   typeParsers.setTypeParser(NUMERIC, Number);
   return typeParsers;

@@ -16,7 +16,8 @@ export function getCurrentSettings(job: JobTaxRow): PricingSettings {
 }
 
 export function getPricingSettings(job: JobTaxRow): PricingSettings {
-  return job.taxSettings ? { ...job.taxSettings, currency: job.currency } : getCurrentSettings(job);
+  const { taxes, isTaxInclusive, isTaxExempt } = job.taxSettings ?? getCurrentSettings(job);
+  return { taxes, isTaxInclusive, isTaxExempt, currency: job.currency };
 }
 
 /** Is independent of the order of `taxes` and of `lineKinds`. */
