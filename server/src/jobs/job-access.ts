@@ -2,7 +2,7 @@ import type { Actor, UserActor } from '../common/access/actor.js';
 import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
-import { findJobInvoice, findJobViewInScope, type JobView } from './job-views.repository.js';
+import { findJobInvoice, findJobViewInScope, type JobDetailView } from './job-views.repository.js';
 import { findJobInScope, type JobRow, type JobScope } from './jobs.repository.js';
 
 /** The holder of a tracking link. `jobId` is the job that `trackingToken` resolved to. */
@@ -54,12 +54,12 @@ export async function requireJob(
     : job;
 }
 
-/** `requireJob` and `getJobView` in one statement. */
+/** `requireJob`, `getJobView` and `getJobWork` in one statement. */
 export async function requireJobView(
   client: DatabaseClient,
   actor: JobActor,
   jobId: string,
-): Promise<JobView> {
+): Promise<JobDetailView> {
   return requireFound(await findJobViewInScope(client, getJobScope(actor), jobId), 'job', {
     jobId,
   });

@@ -19,6 +19,7 @@ import type { JobTaxRow } from './taxes/job-tax-rules.js';
 import { JOB_TAX_COLUMNS } from './taxes/job-taxes.repository.js';
 import { JOB_TIME_COLUMNS } from './time/time-entry-views.repository.js';
 import type { CountableLine } from './work/approval-rules.js';
+import { STORED_WORK_JSON, type StoredWork } from './work/job-work.repository.js';
 import { COUNTABLE_LINES_JSON } from './work/line-items.repository.js';
 
 /** A job with the related data that a `JobSummary` needs. */
@@ -41,6 +42,10 @@ export interface JobView extends JobSummaryView {
   locationPhone: string | null;
   ownerVehicleId: string | null;
   storedQuote: StoredQuote | null;
+}
+
+export interface JobDetailView extends JobView {
+  storedWork: StoredWork;
 }
 
 export interface JobParties extends Pick<
@@ -104,9 +109,7 @@ const FROM_JOBS = `FROM jobs
   JOIN customers ON customers.id = jobs.customer_id
   JOIN locations ON locations.id = jobs.location_id`;
 
-/** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
-export const SELECT_JOB_VIEWS = `
-  SELECT ${SUMMARY_COLUMNS},
+const VIEW_COLUMNS = `${SUMMARY_COLUMNS},
     (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
       AS pending_estimate_total,
     (SELECT coalesce(json_agg(json_build_object('lineItemId', line_item_id, 'status', status,
@@ -115,8 +118,24 @@ export const SELECT_JOB_VIEWS = `
     ${STORED_QUOTE_JSON} AS stored_quote,
     ${DEPOSITS_JSON} AS deposits,
     ${OWNER_VEHICLE_ID} AS owner_vehicle_id, garages.name AS garage_name,
-    locations.address AS location_address, locations.phone AS location_phone
-  ${FROM_JOBS}`;
+    locations.address AS location_address, locations.phone AS location_phone`;
+
+/** Selects `JobView`s from `jobs`, which is the table or a common table expression of that name. */
+export const SELECT_JOB_VIEWS = `SELECT ${VIEW_COLUMNS} ${FROM_JOBS}`;
+
+const SELECT_DETAIL_VIEWS = `SELECT ${VIEW_COLUMNS}, ${STORED_WORK_JSON} AS stored_work ${FROM_JOBS}`;
+
+/** Selects the `JobParties` of the job with ID `$1`. */
+export const SELECT_JOB_PARTIES = `
+  SELECT garages.name AS garage_name, customers.name AS customer_name,
+    ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id,
+    garages.currency, garages.sms_stages, ${SMS_CONSENT_JSON} AS sms_consent
+  FROM jobs
+  LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
+  JOIN garages ON garages.id = jobs.garage_id
+  JOIN customers ON customers.id = jobs.customer_id
+  LEFT JOIN users ON users.id = ${RECORD_OWNER_ID}
+  WHERE jobs.id = $1`;
 
 /** Planning a view takes longer than reading a page, so a list first selects its IDs. */
 const JOBS_BY_IDS = `WHERE jobs.id = ANY ($1) AND array_position($2, jobs.location_id) IS NOT NULL
@@ -127,8 +146,8 @@ export function listJobViews(
   client: DatabaseClient,
   jobIds: string[],
   locationIds: string[],
-): Promise<JobView[]> {
-  const text = `${SELECT_JOB_VIEWS} ${JOBS_BY_IDS}`;
+): Promise<JobDetailView[]> {
+  const text = `${SELECT_DETAIL_VIEWS} ${JOBS_BY_IDS}`;
   return client.queryRows({ name: 'list_job_views', text }, [jobIds, locationIds]);
 }
 
@@ -146,9 +165,9 @@ export function findJobViewInScope(
   client: DatabaseClient,
   { locationIds, trackingToken, ownerUserId }: JobScope,
   jobId: string,
-): Promise<JobView | undefined> {
+): Promise<JobDetailView | undefined> {
   return client.queryOptionalRow(
-    { name: 'find_job_view', text: `${SELECT_JOB_VIEWS} WHERE ${IS_JOB_IN_SCOPE}` },
+    { name: 'find_job_view', text: `${SELECT_DETAIL_VIEWS} WHERE ${IS_JOB_IN_SCOPE}` },
     [jobId, locationIds, trackingToken, ownerUserId],
   );
 }
@@ -162,21 +181,7 @@ export function getJobView(client: DatabaseClient, jobId: string): Promise<JobVi
 
 /** Returns the names, recipient and SMS settings for a notification about `jobId`. */
 export function getJobParties(client: DatabaseClient, jobId: string): Promise<JobParties> {
-  return client.queryRow(
-    {
-      name: 'get_job_parties',
-      text: `SELECT garages.name AS garage_name, customers.name AS customer_name,
-          ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id,
-          garages.currency, garages.sms_stages, ${SMS_CONSENT_JSON} AS sms_consent
-        FROM jobs
-        LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
-        JOIN garages ON garages.id = jobs.garage_id
-        JOIN customers ON customers.id = jobs.customer_id
-        LEFT JOIN users ON users.id = ${RECORD_OWNER_ID}
-        WHERE jobs.id = $1`,
-    },
-    [jobId],
-  );
+  return client.queryRow({ name: 'get_job_parties', text: SELECT_JOB_PARTIES }, [jobId]);
 }
 
 export async function getJobTimeZone(client: DatabaseClient, job: JobRow): Promise<string> {

@@ -10,15 +10,14 @@ import { getTransliteration } from '../common/search-text.js';
 import { listStaffAtLocations } from '../garages/staff/staff.repository.js';
 import type { Totals } from '../pricing/pricing.schemas.js';
 import { calculateTotals } from '../pricing/total-rules.js';
-import { listEstimates } from './estimates/estimates.repository.js';
 import { requireJobView } from './job-access.js';
 import { recordAssignment } from './job-assignments.repository.js';
 import { calculateJobBalance } from './job-balance-rules.js';
 import { countOpenJobsByStage, listJobIds } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
 import {
+  type JobDetailView,
   type JobSummaryView,
-  type JobView,
   listJobSummaryViews,
   listJobViews,
 } from './job-views.repository.js';
@@ -38,10 +37,7 @@ import { reassignBilledHours } from './time/billed-hours.repository.js';
 import { TrackingService } from './tracking/tracking.service.js';
 import { ProgressNotifier } from './updates/progress-notifier.service.js';
 import { listActiveLines, listApprovedLines, sumLabourHours } from './work/approval-rules.js';
-import type { JobWork } from './work/group-rules.js';
-import { getJobWork } from './work/job-work.repository.js';
-import { listLineGroups } from './work/line-groups.repository.js';
-import { listLineItems } from './work/line-items.repository.js';
+import { parseStoredWork } from './work/job-work.repository.js';
 import { summarizeWork } from './work/work-summary-rules.js';
 
 function calculateJobTotals(
@@ -95,8 +91,7 @@ export class JobsService {
   }
 
   async loadJob(client: DatabaseClient, staff: Staff, jobId: string): Promise<Job> {
-    const job = await requireJobView(client, staff, jobId);
-    return this.createJobDetail(job, await getJobWork(client, job, getPricingSettings(job)));
+    return this.createJobDetail(await requireJobView(client, staff, jobId));
   }
 
   /** For the app's offline cache. */
@@ -107,12 +102,13 @@ export class JobsService {
     });
     const jobs = await listJobViews(this.database, openJobIds, staff.locationIds);
     const page = createPage(jobs, query.limit, (job) => job.sequenceNumber);
-    return { ...page, items: await this.loadJobDetails(page.items) };
+    return { ...page, items: page.items.map((job) => this.createJobDetail(job)) };
   }
 
   /** Omits an ID that is unknown or outside the locations of `staff`. */
   async listJobDetails(staff: Staff, jobIds: string[]): Promise<Job[]> {
-    return this.loadJobDetails(await listJobViews(this.database, jobIds, staff.locationIds));
+    const jobs = await listJobViews(this.database, jobIds, staff.locationIds);
+    return jobs.map((job) => this.createJobDetail(job));
   }
 
   /** The caller has locked the staff member `update.mechanicId`, then `job`. */
@@ -156,22 +152,8 @@ export class JobsService {
     }
   }
 
-  private async loadJobDetails(jobs: JobView[]): Promise<Job[]> {
-    const jobIds = jobs.map((job) => job.id);
-    const lines = await listLineItems(this.database, ...jobIds);
-    const groups = await listLineGroups(this.database, ...jobIds);
-    const estimates = await listEstimates(this.database, ...jobIds);
-    return jobs.map((job) =>
-      this.createJobDetail(job, {
-        groups: groups.filter(({ jobId }) => jobId === job.id),
-        lines: lines.filter(({ jobId }) => jobId === job.id),
-        estimates: estimates.filter(({ jobId }) => jobId === job.id),
-        pricing: getPricingSettings(job),
-      }),
-    );
-  }
-
-  private createJobDetail(job: JobView, work: JobWork): Job {
+  private createJobDetail({ storedWork, ...job }: JobDetailView): Job {
+    const work = parseStoredWork(storedWork, getPricingSettings(job));
     const workSummary = summarizeWork(work, job.invoice !== null);
     return {
       ...createJobSummary(job),

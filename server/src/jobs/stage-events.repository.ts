@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { type JobParties, SELECT_JOB_PARTIES } from './job-views.repository.js';
 import { shouldClearWaitingForParts, type Stage } from './stage-rules.js';
 
 export interface StageChange {
@@ -16,15 +17,15 @@ interface StageEvent extends Required<StageChange> {
 
 /**
  * Updates the job and inserts the event. Reopening clears `mechanic_id` if the job's location is no
- * longer in that member's scope.
+ * longer in that member's scope. Returns the parties of the stage's notification.
  */
-export async function storeStageChange(
+export function storeStageChange(
   client: DatabaseClient,
   jobId: string,
   { stage, byUserId, byName, note, isNoteInternal = false }: StageChange,
   now: Date,
-): Promise<void> {
-  await client.queryRows(
+): Promise<JobParties> {
+  return client.queryRow(
     {
       name: 'store_stage_change',
       text: `WITH updated AS (
@@ -34,9 +35,11 @@ export async function storeStageChange(
               SELECT id FROM staff_scopes WHERE id = mechanic_id AND location_id = ANY (location_ids)
             ) END
           WHERE id = $1
+        ), inserted AS (
+          INSERT INTO stage_events (job_id, stage, at, by_user_id, by_name, note, is_note_internal)
+          VALUES ($1, $2, $3, $4, $5, $6, $7)
         )
-        INSERT INTO stage_events (job_id, stage, at, by_user_id, by_name, note, is_note_internal)
-        VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+        ${SELECT_JOB_PARTIES}`,
     },
     [jobId, stage, now, byUserId, byName, note, isNoteInternal, shouldClearWaitingForParts(stage)],
   );

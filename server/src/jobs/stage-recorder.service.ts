@@ -17,11 +17,11 @@ export class StageRecorder {
 
   async recordStageChange(client: DatabaseClient, job: JobRow, change: StageUpdate): Promise<void> {
     const now = this.clock.getCurrentTime();
-    await storeStageChange(client, job.id, change, now);
+    const parties = await storeStageChange(client, job.id, change, now);
     if (!isBeforeStage(change.stage, 'delivered')) {
       await stopJobTimers(client, job.id, now);
     }
     await publishJobChange(client, job);
-    await this.progressNotifier.notifyStageChange(client, job, change);
+    await this.progressNotifier.notifyStageChange(client, job, change, parties);
   }
 }

@@ -11,8 +11,7 @@ const MAX_ACCOUNT_EMAIL_COUNT = 10;
 
 export type PendingDelivery = Pick<Delivery, 'id' | 'channel'>;
 
-export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text'> {
-  destination: string;
+export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text'>, DestinationState {
   title: string;
   refId: string;
   attemptCount: number;
@@ -62,41 +61,53 @@ function isDestinationCurrent({
     : isPushRegistered || isEmailCurrent || isGuestSms;
 }
 
-/** Deletes an obsolete notification. Returns undefined unless the notification remains pending. */
-export async function prepareDelivery(
+/** Deletes the pending notification if its destination is obsolete, and returns whether it is. */
+export async function deleteIfObsolete(
   client: DatabaseClient,
-  notificationId: string,
-): Promise<{ hasPredecessor: boolean } | undefined> {
-  const fromPending = `FROM notifications WHERE id = $1 AND status = 'pending'`;
-  const state = await client.queryOptionalRow<DestinationState & { hasPredecessor: boolean }>(
-    {
-      name: 'find_delivery_state',
-      text: `SELECT destination, ${DESTINATION_STATE_COLUMNS},
-        ${HAS_PENDING_PREDECESSOR} AS has_predecessor ${fromPending}`,
-    },
-    [notificationId],
-  );
-  if (state && !isDestinationCurrent(state)) {
-    await client.executeStatement(`DELETE ${fromPending}`, [notificationId]);
-    return undefined;
+  delivery: PendingDelivery & DestinationState,
+): Promise<boolean> {
+  if (isDestinationCurrent(delivery)) {
+    return false;
   }
-  return state;
+  await client.executeStatement(`DELETE FROM notifications WHERE id = $1 AND status = 'pending'`, [
+    delivery.id,
+  ]);
+  return true;
 }
 
-/** Counts an attempt. Returns undefined for a notification that is not pending or is being sent. */
+export function findPendingDelivery(
+  client: DatabaseClient,
+  notificationId: string,
+): Promise<(PendingDelivery & DestinationState) | undefined> {
+  return client.queryOptionalRow(
+    `SELECT id, channel, destination, ${DESTINATION_STATE_COLUMNS}
+     FROM notifications WHERE id = $1 AND status = 'pending'`,
+    [notificationId],
+  );
+}
+
+/**
+ * Counts an attempt. Returns undefined for a notification that is not pending, is being sent or has
+ * a pending predecessor.
+ */
 export function startDeliveryAttempt(
   client: DatabaseClient,
   notificationId: string,
   now: Date,
 ): Promise<DeliveryAttempt | undefined> {
   return client.queryOptionalRow(
-    `UPDATE notifications SET attempt_count = attempt_count + 1, enqueued_at = $2, is_sending = true
-     WHERE id = $1 AND status = 'pending' AND NOT is_sending
-     RETURNING *, coalesce(resend_id, id) AS message_id,
-       ${createPhoneBlockedSql('destination')} AS is_phone_blocked,
-       coalesce((SELECT garage_id FROM customers WHERE id = customer_id),
-         (SELECT garage_id FROM bookings WHERE id = ref_id)) AS garage_id,
-       (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
+    {
+      name: 'start_delivery_attempt',
+      text: `UPDATE notifications
+        SET attempt_count = attempt_count + 1, enqueued_at = $2, is_sending = true
+        WHERE id = $1 AND status = 'pending' AND NOT is_sending AND NOT (SELECT ${HAS_PENDING_PREDECESSOR})
+        RETURNING id, channel, destination, title, text, ref_id, attempt_count, customer_id,
+          staff_location_id, coalesce(resend_id, id) AS message_id, ${DESTINATION_STATE_COLUMNS},
+          ${createPhoneBlockedSql('destination')} AS is_phone_blocked,
+          coalesce((SELECT garage_id FROM customers WHERE id = customer_id),
+            (SELECT garage_id FROM bookings WHERE id = ref_id)) AS garage_id,
+          (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
+    },
     [notificationId, now],
   );
 }

@@ -34,17 +34,6 @@ export const HAS_PENDING_PREDECESSOR = `EXISTS (
   SELECT FROM notifications AS older, notifications AS newer
   WHERE newer.id = notifications.id AND ${IS_SAME_SEQUENCE} AND older.status = 'pending')`;
 
-export async function hasPendingPredecessor(
-  client: DatabaseClient,
-  notificationId: string,
-): Promise<boolean> {
-  const rowCount = await client.executeStatement(
-    `SELECT FROM notifications WHERE id = $1 AND ${HAS_PENDING_PREDECESSOR}`,
-    [notificationId],
-  );
-  return rowCount > 0;
-}
-
 /** The newer messages in the sequence of `notificationId` that have had no attempt. */
 export function listWaitingSuccessors(
   client: DatabaseClient,

@@ -13,16 +13,16 @@ import { enqueueStalledTasks, enqueueTasks } from '../common/tasks/tasks.reposit
 import { recordSmsAttempt } from './callbacks/sms-attempts.repository.js';
 import {
   claimStalledDeliveries,
+  deleteIfObsolete,
   type DeliveryAttempt,
   endDeliveryAttempt,
+  findPendingDelivery,
   type PendingDelivery,
-  prepareDelivery,
   resetDelivery,
   startDeliveryAttempt,
   storeDeliveryResult,
 } from './deliveries.repository.js';
 import {
-  hasPendingPredecessor,
   listWaitingSuccessors,
   supersedePredecessors,
 } from './delivery-order.repository.js';
@@ -94,24 +94,24 @@ export class NotificationDispatcher implements OnModuleInit {
     });
   }
 
+  /** Returns undefined if a predecessor remains. It enqueues the notification when its attempt ends. */
+  private async startAttempt(notificationId: string): Promise<DeliveryAttempt | undefined> {
+    const now = this.clock.getCurrentTime();
+    const attempt = await startDeliveryAttempt(this.database, notificationId, now);
+    if (attempt) {
+      return attempt;
+    }
+    const delivery = await findPendingDelivery(this.database, notificationId);
+    if (!delivery || (await deleteIfObsolete(this.database, delivery))) {
+      return undefined;
+    }
+    await supersedePredecessors(this.database, notificationId);
+    return startDeliveryAttempt(this.database, notificationId, now);
+  }
+
   private async deliverNotification(notificationId: string): Promise<void> {
-    const delivery = await prepareDelivery(this.database, notificationId);
-    if (!delivery) {
-      return;
-    }
-    if (delivery.hasPredecessor) {
-      await supersedePredecessors(this.database, notificationId);
-      if (await hasPendingPredecessor(this.database, notificationId)) {
-        // The predecessor enqueues this notification again when its attempt ends.
-        return;
-      }
-    }
-    const attempt = await startDeliveryAttempt(
-      this.database,
-      notificationId,
-      this.clock.getCurrentTime(),
-    );
-    if (!attempt) {
+    const attempt = await this.startAttempt(notificationId);
+    if (!attempt || (await deleteIfObsolete(this.database, attempt))) {
       return;
     }
     try {

@@ -23,6 +23,13 @@ function convertToCamelCase(columnName: string): string {
   return key;
 }
 
+/** For a row that a statement returns inside a JSON column. Nested values keep their keys. */
+export function convertRowKeys<Row>(row: object): Row {
+  return Object.fromEntries(
+    Object.entries(row).map(([columnName, value]) => [convertToCamelCase(columnName), value]),
+  ) as Row;
+}
+
 /** Runs SQL on the pool or inside one transaction. Column names are returned in camelCase. */
 export class DatabaseClient {
   private readonly batches = new Map<BatchWriter<never>, unknown[]>();

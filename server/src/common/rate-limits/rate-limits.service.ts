@@ -10,6 +10,7 @@ import {
   deleteExpiredHitCounts,
   deleteHitCount,
   incrementHitCount,
+  incrementSharedHitCount,
 } from './rate-limits.repository.js';
 
 export interface RateLimit {
@@ -47,6 +48,17 @@ export class RateLimitsService implements OnModuleInit {
     const expiresAt = addMinutes(now, limit.windowMinutes);
     const key = createCounterKey(limit, subject);
     return (await incrementHitCount(this.database, key, now, expiresAt)) <= limit.maxHitCount;
+  }
+
+  /** Counts a hit within `limit` for `sharedSubject` too, and returns that count. Otherwise returns null. */
+  recordSharedHit(limit: RateLimit, subject: string, sharedSubject: string): Promise<number | null> {
+    const now = this.clock.getCurrentTime();
+    const counter = {
+      key: createCounterKey(limit, subject),
+      maxHitCount: limit.maxHitCount,
+      sharedKey: createCounterKey(limit, sharedSubject),
+    };
+    return incrementSharedHitCount(this.database, counter, now, addMinutes(now, limit.windowMinutes));
   }
 
   async enforceLimit(limit: RateLimit, subject: string, errorCode: ErrorCode): Promise<void> {

@@ -142,23 +142,17 @@ export function findEstimate(
 }
 
 /**
- * Newest first. `groups` and `lines` are empty in a superseded or withdrawn version that is older
- * than the embedded ones, because no rule or response reads them.
+ * The versions of a `jobs` row. `groups` and `lines` are empty in a superseded or withdrawn version
+ * that is older than the embedded ones, because no rule or response reads them.
  */
-export function listEstimates(client: DatabaseClient, ...jobIds: string[]): Promise<Estimate[]> {
-  return client.queryRows(
-    `SELECT ${COLUMNS_WITHOUT_LINES},
-       CASE WHEN is_obsolete THEN '[]' ELSE groups END AS groups,
-       CASE WHEN is_obsolete THEN '[]' ELSE lines END AS lines
-     FROM (
-       SELECT *, status IN ('superseded', 'withdrawn')
-         AND row_number() OVER (PARTITION BY job_id ORDER BY version DESC) > $2 AS is_obsolete
-       FROM estimates WHERE job_id = ANY ($1)
-     ) AS estimates
-     ORDER BY version DESC`,
-    [jobIds, EMBEDDED_ESTIMATE_COUNT],
-  );
-}
+export const SELECT_JOB_ESTIMATES = `SELECT ${COLUMNS_WITHOUT_LINES},
+    CASE WHEN is_obsolete THEN '[]' ELSE groups END AS groups,
+    CASE WHEN is_obsolete THEN '[]' ELSE lines END AS lines
+  FROM (
+    SELECT *, status IN ('superseded', 'withdrawn')
+      AND row_number() OVER (ORDER BY version DESC) > ${EMBEDDED_ESTIMATE_COUNT} AS is_obsolete
+    FROM estimates WHERE job_id = jobs.id
+  ) AS estimates`;
 
 /** Returns the IDs of the lines in any version of `jobId`. */
 export async function listSentLineIds(client: DatabaseClient, jobId: string): Promise<string[]> {

@@ -7,7 +7,7 @@ import { formatMessageTime } from '../../notifications/message-time-rules.js';
 import { hasCustomerMessage } from '../../notifications/notifications.repository.js';
 import { calculateJobBalance } from '../job-balance-rules.js';
 import { JobNotifier, type SmsAmount } from '../job-notifier.service.js';
-import { getJobParties, getJobView } from '../job-views.repository.js';
+import { getJobView, type JobParties } from '../job-views.repository.js';
 import type { JobRow } from '../jobs.repository.js';
 import type { StageChange } from '../stage-events.repository.js';
 import { isBeforeStage } from '../stage-rules.js';
@@ -45,8 +45,7 @@ async function findStageAmount(
 export class ProgressNotifier {
   constructor(private readonly jobNotifier: JobNotifier) {}
 
-  async notifyStageChange(client: DatabaseClient, job: JobRow, update: StageUpdate): Promise<void> {
-    const parties = await getJobParties(client, job.id);
+  async notifyStageChange(client: DatabaseClient, job: JobRow, update: StageUpdate, parties: JobParties): Promise<void> {
     const { text, smsText } = createStageMessage(job, update, parties.smsStages);
     const message = {
       kind: 'stage_changed',

@@ -4,7 +4,7 @@ import { createStaffNameSql } from '../../garages/staff/staff.repository.js';
 import type { GroupRow } from './group-rules.js';
 import type { LineGroupUpdate } from './line-groups.schemas.js';
 
-const GROUP_COLUMNS = `*, ${createStaffNameSql('mechanic_id')} AS mechanic_name`;
+export const GROUP_COLUMNS = `*, ${createStaffNameSql('mechanic_id')} AS mechanic_name`;
 
 /** Records the change if the group has a `title`. */
 export async function insertLineGroup(

@@ -2,7 +2,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { LineItemInput } from './line-items.schemas.js';
 import type { LineRow } from './line-rules.js';
 
-const LINE_ITEM_COLUMNS = '*, (SELECT qty FROM parts WHERE id = line_items.part_id) AS stock_qty';
+export const LINE_ITEM_COLUMNS = '*, (SELECT qty FROM parts WHERE id = line_items.part_id) AS stock_qty';
 
 /** Aggregates `line_items` into an array of `CountableLine`. */
 export const COUNTABLE_LINES_JSON = `coalesce(json_agg(json_build_object(
@@ -137,9 +137,9 @@ export function findLineItem(
   ]);
 }
 
-export function listLineItems(client: DatabaseClient, ...jobIds: string[]): Promise<LineRow[]> {
+export function listLineItems(client: DatabaseClient, jobId: string): Promise<LineRow[]> {
   return client.queryRows(
-    `SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE job_id = ANY ($1) ORDER BY sequence_number`,
-    [jobIds],
+    `SELECT ${LINE_ITEM_COLUMNS} FROM line_items WHERE job_id = $1 ORDER BY sequence_number`,
+    [jobId],
   );
 }

@@ -39,10 +39,15 @@ export class SendGate {
   /** The garage is counted first, so that its excess cannot exhaust the server's quota. */
   async consumeSmsQuota(garageId: string | null): Promise<Refusal> {
     const { dailySmsLimit, sendLimits } = this.config;
-    if (garageId && !(await this.recordDailyHit('SMS', dailySmsLimit, garageId))) {
+    if (!garageId) {
+      return this.consumeServerQuota('SMS', sendLimits.dailySmsCount);
+    }
+    const limit = { name: 'SMS', maxHitCount: dailySmsLimit, windowMinutes: minutesInDay };
+    const serverCount = await this.rateLimitsService.recordSharedHit(limit, garageId, SERVER_SUBJECT);
+    if (serverCount === null) {
       return 'daily_limit';
     }
-    return this.consumeServerQuota('SMS', sendLimits.dailySmsCount);
+    return serverCount > sendLimits.dailySmsCount ? 'server_limit' : null;
   }
 
   consumeEmailQuota(): Promise<Refusal> {

@@ -46,7 +46,10 @@ export class JobStagesService {
           `expectedStage is ${expectedStage}, but stage is ${job.stage}`,
         );
       }
-      const move = classifyStageMove(job.stage, stage, await hasPendingEstimate(client, jobId));
+      // A pending estimate only forbids moves, so a move that it permits needs no query.
+      const move =
+        classifyStageMove(job.stage, stage, true) ??
+        classifyStageMove(job.stage, stage, await hasPendingEstimate(client, jobId));
       if (!move) {
         throw new ApiError(
           'INVALID_STAGE_MOVE',
