@@ -15,10 +15,13 @@ import type { QuoteQuery } from './quotes.schemas.js';
 /** Matches the normalized forms of "Q-000123" and "123". */
 const QUOTE_NUMBER_PATTERN = /^q?(\d{1,9})$/;
 
-/** The trigram index serves `$descriptionPattern`, the longest word, but not `LIKE ALL`. */
+/** The trigram index serves the first pattern, which is the longest, but not `LIKE ALL`. */
 const DESCRIPTION_MATCH = `(vehicle_description IS NOT NULL
-  AND create_search_key(vehicle_description) LIKE $descriptionPattern
+  AND create_search_key(vehicle_description) LIKE ($descriptionPatterns::text[])[1]
   AND create_search_key(vehicle_description) LIKE ALL ($descriptionPatterns::text[]))`;
+
+/** Above this many matching descriptions, comparing the newest quotes fills a page faster. */
+const MAX_SPARSE_DESCRIPTION_COUNT = 500;
 
 const PAGE_ORDER = 'ORDER BY quote_number DESC LIMIT $rowLimit';
 
@@ -28,47 +31,59 @@ export interface QuoteView extends JobView {
 
 interface PageQuery {
   sql: string;
-  parameters?: Record<string, unknown>;
+  parameters: Record<string, unknown>;
 }
 
 /** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
-function createListQuery(listCondition: string): PageQuery {
-  return {
-    sql: `SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
-        SELECT * FROM jobs WHERE location_id = scope.id AND ${listCondition} ${PAGE_ORDER}
-      ) AS page
-      ${PAGE_ORDER}`,
-  };
+function createListSql(listCondition: string): string {
+  return `SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
+      SELECT * FROM jobs WHERE location_id = scope.id AND ${listCondition} ${PAGE_ORDER}
+    ) AS page
+    ${PAGE_ORDER}`;
+}
+
+/** `OFFSET 0` keeps the join order, so quotes are compared only until the page is full. */
+function createDenseSearchSql(scopeSql: string): string {
+  return `SELECT jobs.*
+    FROM (SELECT quote_number ${scopeSql} ORDER BY 1 DESC) AS quotes (listed_number), LATERAL (
+      SELECT * FROM jobs
+      WHERE garage_id = $garageId AND quote_number = listed_number
+        AND (quote_number = $quoteNumber OR ${CUSTOMER_OR_VEHICLE_MATCH} OR ${DESCRIPTION_MATCH})
+      OFFSET 0
+    ) AS jobs
+    ORDER BY listed_number DESC LIMIT $rowLimit`;
 }
 
 async function createSearchQuery(
   client: DatabaseClient,
-  garageId: string,
   words: string[],
   listCondition: string,
+  filters: Record<string, unknown>,
 ): Promise<PageQuery> {
-  const patterns = { ...createSearchPatterns(words), garageId };
-  const matches = await findSparseMatches(client, patterns);
-  const fromSql = `FROM jobs
-    WHERE garage_id = $garageId AND quote_number IS NOT NULL AND location_id = ANY ($locationIds)
-      AND ${listCondition}`;
-  // A sparse search reads many quotes, so the subquery avoids normalizing each description.
-  const matchSql = matches
-    ? `customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds)
-        OR id = ANY (ARRAY(SELECT id ${fromSql} AND ${DESCRIPTION_MATCH} ${PAGE_ORDER}))`
-    : `${CUSTOMER_OR_VEHICLE_MATCH} OR ${DESCRIPTION_MATCH}`;
-  const descriptionPatterns = words
-    .toSorted((first, second) => second.length - first.length)
-    .map((word) => `%${word}%`);
+  const scopeSql = `FROM jobs WHERE location_id = ANY ($locationIds) AND ${listCondition}`;
+  const parameters = {
+    ...filters,
+    ...createSearchPatterns(words),
+    quoteNumber: Number(words.join('').match(QUOTE_NUMBER_PATTERN)?.[1]) || null,
+    descriptionPatterns: words
+      .toSorted((first, second) => second.length - first.length)
+      .map((word) => `%${word}%`),
+  };
+  const descriptionSql = `SELECT id ${scopeSql} AND ${DESCRIPTION_MATCH}
+    LIMIT ${MAX_SPARSE_DESCRIPTION_COUNT + 1}`;
+  const matches = await findSparseMatches(client, parameters);
+  const descriptionMatches = matches
+    ? await client.queryRows<{ id: string }>(...bindParameters(descriptionSql, parameters))
+    : [];
+  if (!matches || descriptionMatches.length > MAX_SPARSE_DESCRIPTION_COUNT) {
+    return { sql: createDenseSearchSql(scopeSql), parameters };
+  }
   return {
-    sql: `SELECT * ${fromSql} AND (quote_number = $quoteNumber OR ${matchSql}) ${PAGE_ORDER}`,
-    parameters: {
-      ...patterns,
-      ...matches,
-      quoteNumber: Number(words.join('').match(QUOTE_NUMBER_PATTERN)?.[1]) || null,
-      descriptionPattern: descriptionPatterns[0],
-      descriptionPatterns,
-    },
+    sql: `SELECT * ${scopeSql}
+      AND ((garage_id = $garageId AND quote_number = $quoteNumber) OR id = ANY ($quoteIds)
+        OR customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds))
+      ${PAGE_ORDER}`,
+    parameters: { ...parameters, ...matches, quoteIds: descriptionMatches.map(({ id }) => id) },
   };
 }
 
@@ -82,18 +97,12 @@ export async function listQuotes(
   const listCondition = `${isLost ? 'lost_reason IS NOT NULL' : 'is_quote AND lost_reason IS NULL'}
     AND ($customerId::uuid IS NULL OR customer_id = $customerId)
     AND ($cursor::integer IS NULL OR quote_number < $cursor)`;
+  const filters = { garageId, locationIds, customerId, cursor, rowLimit: limit + 1 };
   const { sql, parameters } = search
-    ? await createSearchQuery(client, garageId, search, listCondition)
-    : createListQuery(listCondition);
-  return client.queryRows(
-    ...bindParameters(`WITH jobs AS (${sql}) ${SELECT_JOB_VIEWS} ORDER BY jobs.quote_number DESC`, {
-      locationIds,
-      customerId,
-      cursor,
-      rowLimit: limit + 1,
-      ...parameters,
-    }),
-  );
+    ? await createSearchQuery(client, search, listCondition, filters)
+    : { sql: createListSql(listCondition), parameters: filters };
+  const viewSql = `WITH jobs AS (${sql}) ${SELECT_JOB_VIEWS} ORDER BY jobs.quote_number DESC`;
+  return client.queryRows(...bindParameters(viewSql, parameters));
 }
 
 /** Newest first. */
