@@ -11,7 +11,8 @@ const MAX_ACCOUNT_EMAIL_COUNT = 10;
 
 export type PendingDelivery = Pick<Delivery, 'id' | 'channel'>;
 
-export interface DeliveryAttempt extends Pick<Delivery, 'id' | 'channel' | 'text'>, DestinationState {
+export interface DeliveryAttempt
+  extends Pick<Delivery, 'id' | 'channel' | 'text'>, DestinationState {
   title: string;
   refId: string;
   attemptCount: number;

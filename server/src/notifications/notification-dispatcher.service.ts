@@ -22,10 +22,7 @@ import {
   startDeliveryAttempt,
   storeDeliveryResult,
 } from './deliveries.repository.js';
-import {
-  listWaitingSuccessors,
-  supersedePredecessors,
-} from './delivery-order.repository.js';
+import { listWaitingSuccessors, supersedePredecessors } from './delivery-order.repository.js';
 import { SendGate } from './limits/send-gate.service.js';
 import type { Delivery } from './notifications.schemas.js';
 import { PushDeliveryService } from './push-delivery.service.js';

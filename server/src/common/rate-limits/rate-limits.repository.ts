@@ -18,7 +18,11 @@ export async function incrementHitCount(
   now: Date,
   expiresAt: Date,
 ): Promise<number> {
-  const row = await client.queryRow<{ hitCount: number }>(INCREMENT_HIT_COUNT, [key, now, expiresAt]);
+  const row = await client.queryRow<{ hitCount: number }>(INCREMENT_HIT_COUNT, [
+    key,
+    now,
+    expiresAt,
+  ]);
   return row.hitCount;
 }
 
@@ -43,6 +47,9 @@ export async function deleteHitCount(client: DatabaseClient, key: string): Promi
 
 /** Skips locked rows, because waiting could deadlock with `incrementSharedHitCount`. */
 export async function deleteExpiredHitCounts(client: DatabaseClient, now: Date): Promise<void> {
-  await client.executeStatement(`DELETE FROM rate_limits
-     WHERE key IN (SELECT key FROM rate_limits WHERE expires_at <= $1 FOR UPDATE SKIP LOCKED)`, [now]);
+  await client.executeStatement(
+    `DELETE FROM rate_limits
+     WHERE key IN (SELECT key FROM rate_limits WHERE expires_at <= $1 FOR UPDATE SKIP LOCKED)`,
+    [now],
+  );
 }

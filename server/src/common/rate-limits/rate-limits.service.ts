@@ -51,14 +51,23 @@ export class RateLimitsService implements OnModuleInit {
   }
 
   /** Counts a hit within `limit` for `sharedSubject` too, and returns that count. Otherwise returns null. */
-  recordSharedHit(limit: RateLimit, subject: string, sharedSubject: string): Promise<number | null> {
+  recordSharedHit(
+    limit: RateLimit,
+    subject: string,
+    sharedSubject: string,
+  ): Promise<number | null> {
     const now = this.clock.getCurrentTime();
     const counter = {
       key: createCounterKey(limit, subject),
       maxHitCount: limit.maxHitCount,
       sharedKey: createCounterKey(limit, sharedSubject),
     };
-    return incrementSharedHitCount(this.database, counter, now, addMinutes(now, limit.windowMinutes));
+    return incrementSharedHitCount(
+      this.database,
+      counter,
+      now,
+      addMinutes(now, limit.windowMinutes),
+    );
   }
 
   async enforceLimit(limit: RateLimit, subject: string, errorCode: ErrorCode): Promise<void> {

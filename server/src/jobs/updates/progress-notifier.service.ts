@@ -45,7 +45,12 @@ async function findStageAmount(
 export class ProgressNotifier {
   constructor(private readonly jobNotifier: JobNotifier) {}
 
-  async notifyStageChange(client: DatabaseClient, job: JobRow, update: StageUpdate, parties: JobParties): Promise<void> {
+  async notifyStageChange(
+    client: DatabaseClient,
+    job: JobRow,
+    update: StageUpdate,
+    parties: JobParties,
+  ): Promise<void> {
     const { text, smsText } = createStageMessage(job, update, parties.smsStages);
     const message = {
       kind: 'stage_changed',

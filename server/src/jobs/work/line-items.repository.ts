@@ -2,7 +2,8 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { LineItemInput } from './line-items.schemas.js';
 import type { LineRow } from './line-rules.js';
 
-export const LINE_ITEM_COLUMNS = '*, (SELECT qty FROM parts WHERE id = line_items.part_id) AS stock_qty';
+export const LINE_ITEM_COLUMNS =
+  '*, (SELECT qty FROM parts WHERE id = line_items.part_id) AS stock_qty';
 
 /** Aggregates `line_items` into an array of `CountableLine`. */
 export const COUNTABLE_LINES_JSON = `coalesce(json_agg(json_build_object(

@@ -43,7 +43,11 @@ export class SendGate {
       return this.consumeServerQuota('SMS', sendLimits.dailySmsCount);
     }
     const limit = { name: 'SMS', maxHitCount: dailySmsLimit, windowMinutes: minutesInDay };
-    const serverCount = await this.rateLimitsService.recordSharedHit(limit, garageId, SERVER_SUBJECT);
+    const serverCount = await this.rateLimitsService.recordSharedHit(
+      limit,
+      garageId,
+      SERVER_SUBJECT,
+    );
     if (serverCount === null) {
       return 'daily_limit';
     }
