@@ -42,10 +42,10 @@ export function useResolvedReminders(vehicleId: string): Reminder[] {
 
 /** Creates a reminder unless `id` is given. */
 export function useSaveReminder(id?: string): ApiMutation<ReminderInput, Reminder> {
-  return useApiMutation(['reminder'], (api, body, header) =>
+  return useApiMutation(['reminder'], (api, { vehicleId, ...body }, header) =>
     id
       ? api.PATCH('/me/reminders/{id}', { body, params: { path: { id } } })
-      : api.POST('/me/reminders', { body, params: { header } }),
+      : api.POST('/me/reminders', { body: { ...body, vehicleId }, params: { header } }),
   );
 }
 

@@ -24,6 +24,13 @@ function listOpenReminders() {
   return listAllItems(owner, '/me/reminders', { isOpen: true });
 }
 
+it('accepts the vehicleId that app 1.0.0 sends with an edit', async () => {
+  const { id, vehicleId } = await createReminder(owner, await createOwnVehicle(owner));
+  const update = { vehicleId, title: 'Winter tires' };
+
+  expect(await readBody(owner.patch(`/me/reminders/${id}`).send(update))).toMatchObject(update);
+});
+
 describe('a repeating reminder', () => {
   const INTERVALS = { repeatMonths: 6, repeatDistance: 8000 };
 

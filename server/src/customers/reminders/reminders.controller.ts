@@ -17,6 +17,9 @@ import {
 } from './reminders.schemas.js';
 import { RemindersService } from './reminders.service.js';
 
+/** App 1.0.0 sends them with each edit. */
+const ECHOED_REMINDER_FIELDS = ['vehicleId'];
+
 @Controller('me/reminders')
 export class RemindersController {
   constructor(private readonly remindersService: RemindersService) {}
@@ -48,7 +51,7 @@ export class RemindersController {
   updateReminder(
     @CurrentUserId() userId: string,
     @IdParam() reminderId: string,
-    @JsonBody(reminderUpdateSchema) update: ReminderUpdate,
+    @JsonBody(reminderUpdateSchema, ECHOED_REMINDER_FIELDS) update: ReminderUpdate,
   ): Promise<Reminder> {
     return this.remindersService.updateReminder(userId, reminderId, update);
   }
