@@ -12,6 +12,7 @@ import {
   waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
+import { TestNetwork } from '../support/test-network';
 
 let admin;
 let job;
@@ -21,12 +22,12 @@ beforeEach(async () => {
   job = await createRepeatJob(admin, await createJob(admin, { complaint: 'Slipping clutch' }));
 });
 
-async function openJobCard() {
-  await renderApp({ account: admin, path: `jobs/${job.id}` });
+async function openJobCard(network?) {
+  await renderApp({ account: admin, path: `jobs/${job.id}`, network });
 }
 
-async function openEditScreen() {
-  await openJobCard();
+async function openEditScreen(network?) {
+  await openJobCard(network);
   await pressButton('More actions');
   await pressButton(/Edit job/);
 }
@@ -44,12 +45,16 @@ it('moves a job to another customer', async () => {
   await waitUntilVisible('JC-000002 · Priya Raman');
 });
 
-it("asks before saving a reading below the previous job's", async () => {
-  await openEditScreen();
+it("asks before saving a reading below the previous job's, even if that job loads late", async () => {
+  const network = new TestNetwork();
+  const releaseRequests = network.deferRequests(`${job.vehicleId}/jobs`);
+  await openEditScreen(network);
   await screen.findByText('Add vehicle');
-
   await fillFields({ 'Odometer on arrival': '5100' });
   await pressButton('Save changes');
+  await screen.findByRole('button', { name: 'Save changes', busy: true });
+
+  releaseRequests();
 
   await waitUntilVisible(/lower than the previous reading, 50,000/);
 });
@@ -62,7 +67,7 @@ it("searches the vehicle's history, one tap from the job", async () => {
   await fillFields({ 'Work, part or job number': 'clutch' });
 
   await waitUntilAbsent('Received · JC-000002');
-  expect(screen.getByText('Slipping clutch')).toBeVisible();
+  await waitUntilVisible('Slipping clutch');
 });
 
 it("finds an imported service in the vehicle's history", async () => {
@@ -78,5 +83,5 @@ it("finds an imported service in the vehicle's history", async () => {
   await fillFields({ 'Work, part or job number': 'belt' });
 
   await waitUntilAbsent('Slipping clutch');
-  expect(screen.getByText('Mar 3, 2024 · 41,200 km · imported')).toBeVisible();
+  await waitUntilVisible('Mar 3, 2024 · 41,200 km · imported');
 });

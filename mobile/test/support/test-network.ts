@@ -81,6 +81,19 @@ export class TestNetwork {
     });
   }
 
+  /** Defers the requests whose URL contains `path` until the returned function is called. */
+  deferRequests(path) {
+    let releaseRequests;
+    const releasePromise = new Promise((resolve) => (releaseRequests = resolve));
+    this.sendRequest.mockImplementation(async (request, options) => {
+      if (request.url.includes(path)) {
+        await releasePromise;
+      }
+      return fetch(request, options);
+    });
+    return releaseRequests;
+  }
+
   /** Leaves every request pending until the test ends. */
   stallRequests() {
     this.sendRequest.mockImplementation(stallRequest);

@@ -1,6 +1,6 @@
-import { useQueryClient } from '@tanstack/react-query';
+import { onlineManager, type QueryObserverResult, useQueryClient } from '@tanstack/react-query';
 import { findCachedVehicle } from '@/api/customer-vehicles';
-import type { Job, Vehicle } from '@/api/schema.generated';
+import type { Job, Vehicle, VehicleJob } from '@/api/schema.generated';
 import { useVehicleJobs } from '@/api/vehicle-history';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
@@ -11,23 +11,30 @@ export function useEditConfirmation(job: Job): (values: JobEditValues) => Promis
   const requestConfirmation = useConfirmDialog();
   const confirmReading = useOdometerCheck();
   const queryClient = useQueryClient();
-  const { data: vehicleJobs } = useVehicleJobs(job.customerId, job.vehicleId);
+  const vehicleJobsQuery = useVehicleJobs(job.customerId, job.vehicleId);
+
+  /** Awaits the first download of the vehicle's jobs, so that an early save is also checked. */
+  async function findPreviousJob(): Promise<VehicleJob | undefined> {
+    let result: QueryObserverResult<VehicleJob[]> = vehicleJobsQuery;
+    while (result.isEnabled && result.isPending && onlineManager.isOnline()) {
+      result = await result.refetch({ cancelRefetch: false });
+    }
+    return result.data?.find(({ createdAt }) => createdAt < job.createdAt);
+  }
 
   /** The job's own vehicle has this job's reading, so its previous job provides the comparison. */
-  function findPreviousReading(
+  async function findPreviousReading(
     values: JobEditValues,
-  ): Pick<Vehicle, 'odometer' | 'odometerUnit'> | undefined {
+  ): Promise<Pick<Vehicle, 'odometer' | 'odometerUnit'> | undefined> {
     if (values.vehicleId !== job.vehicleId) {
       return findCachedVehicle(queryClient, values.customerId, values.vehicleId);
     }
-    const previousJob = vehicleJobs?.find(({ createdAt }) => createdAt < job.createdAt);
-    return previousJob && values.odometerIn !== job.odometerIn
-      ? { ...previousJob, odometer: previousJob.odometerIn }
-      : undefined;
+    const previousJob = values.odometerIn === job.odometerIn ? undefined : await findPreviousJob();
+    return previousJob && { ...previousJob, odometer: previousJob.odometerIn };
   }
 
   return async (values) => {
-    const previousReading = findPreviousReading(values);
+    const previousReading = await findPreviousReading(values);
     const isComparable = previousReading?.odometerUnit === values.odometerUnit;
     if (isComparable && !(await confirmReading(values.odometerIn, previousReading))) {
       return false;
