@@ -4,9 +4,11 @@ import { waitFor } from '@testing-library/react-native';
 import { createStore } from 'zustand';
 import { ApiError } from '@/api/api-error';
 import { createApiClient } from '@/api/client';
+import { createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
 import { buildImage, listJobPhotos } from '../../../server/test/factories/media';
+import { createOwner } from '../../../server/test/factories/users';
 import { createPhotoGateway, storedPhotos } from '../../test/support/photo-gateway';
 import { TestNetwork } from '../../test/support/test-network';
 import { CommandQueue } from './command-queue';
@@ -195,6 +197,26 @@ describe('while the upload quota is exceeded', () => {
     await getActivityAfterSync();
     expect(await listJobPhotos(admin, job)).toHaveLength(1);
   });
+});
+
+it('sends a log entry that follows one whose receipt exceeds the quota', async () => {
+  const owner = await createOwner(server);
+  const vehicle = await createOwnVehicle(owner);
+  const body = { date: '2024-03-03', odometer: null, description: 'Oil change', cost: 60 };
+  const entry = { subject: 'Civic', vehicleId: vehicle.id, body };
+  await openQueue(owner);
+  network.setOnline(false);
+  storedPhotos.set('receipt.jpg', buildImage());
+  await queue.enqueueCommand({ type: 'add_log_entry', ...entry, fileName: 'receipt.jpg' });
+  await queue.enqueueCommand({ type: 'add_log_entry', ...entry });
+  network.sendRequest.mockResolvedValueOnce(
+    Response.json({ code: 'UPLOAD_QUOTA_EXCEEDED' }, { status: 507 }),
+  );
+
+  network.setOnline(true);
+
+  const expectedState = { commands: [{ fileName: 'receipt.jpg' }], notices: [] };
+  await waitFor(() => expect(queue.store.getState()).toMatchObject(expectedState));
 });
 
 describe('while the server fails on one job', () => {

@@ -181,7 +181,7 @@ export class CommandQueue {
     }
   }
 
-  /** Returns false after `INTERNAL_ERROR` or full storage, and true when the command has left the queue. */
+  /** Returns false after `INTERNAL_ERROR`, which blocks the later commands of the same record. */
   private async attemptCommand(command: Command): Promise<boolean> {
     try {
       await this.completeCommand(command, await this.sendCommand(command));
@@ -190,7 +190,7 @@ export class CommandQueue {
     } catch (error) {
       if (hasErrorCode(error, 'MEDIA_STORE_FULL', 'UPLOAD_QUOTA_EXCEEDED')) {
         this.pauseUploads(error);
-        return false;
+        return true;
       }
       if (!hasErrorCode(error, 'INTERNAL_ERROR')) {
         throw error;
