@@ -91,7 +91,7 @@ it('records one payment on Retry after a lost response', async () => {
   await pressButton('Retry');
 
   await waitUntilAbsent('Record a payment');
-  expect(screen.getByLabelText(/^Paid .*10\.50$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Paid .*10\.50$/)).toBeVisible());
 });
 
 it.each([

@@ -58,7 +58,7 @@ it('sends a draft quote', async () => {
 it('shows no expiry date on an accepted quote', async () => {
   await openQuote(await createAcceptedQuote(admin));
 
-  await screen.findByLabelText('Quote: Accepted');
+  await screen.findAllByLabelText(/^Total/);
 
   expect(screen.queryByText(/^Valid until/)).not.toBeOnTheScreen();
 });

@@ -45,7 +45,7 @@ describe('approved work', () => {
 
     await editLabourLine({ Hours: '3.5' });
 
-    expect(screen.getByText(/^Was .*300\.00, now .*350\.00$/)).toBeVisible();
+    await waitUntilVisible(/^Was .*300\.00, now .*350\.00$/);
     await waitForAmount('Extra to approve', '54.12');
   });
 
