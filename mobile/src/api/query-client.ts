@@ -4,7 +4,7 @@ import type { LiveConnection } from './live-connection';
 import { hasLiveEvents } from './query-keys';
 
 /** The `gcTime` of inactive queries, which limits their offline availability. */
-const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
+export const CACHE_LIFETIME_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Random per device, so that devices do not retry at the same time. */
 const RETRY_INTERVAL_MS = 3000 + Math.random() * 3000;
@@ -37,7 +37,7 @@ export function createQueryClient(liveConnections: Set<LiveConnection>): QueryCl
       },
     },
   });
-  // Today and Jobs list the cached job cards, which have no observer.
+  // Today and Jobs list the cached job cards, which have no observer. See `removeExpiredJobQueries`.
   queryClient.setQueryDefaults(['job'], { gcTime: Infinity });
   return queryClient;
 }

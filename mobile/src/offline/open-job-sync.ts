@@ -10,7 +10,7 @@ import { useChecklist } from '@/api/inspections';
 import { createDetailKey, createListKey } from '@/api/query-keys';
 import type { Inspection, Job } from '@/api/schema.generated';
 import { type AppRuntime, useAppRuntime } from '@/context/app-runtime';
-import { listCachedOpenRecords } from './open-jobs';
+import { listCachedOpenRecords, removeExpiredJobQueries } from './open-jobs';
 
 const PAGE_SIZE = 50;
 const MAX_IDS_PER_REQUEST = 100;
@@ -88,6 +88,7 @@ export function createDownloadOptions<Data extends { isOpen: boolean }>(
       } while (cursor);
       const jobIds = listCachedOpenRecords<Data>(queryClient, resource.name).map(resource.getJobId);
       storeRecords(queryClient, resource, { records, jobIds, requestTime });
+      removeExpiredJobQueries(queryClient);
       return records.length;
     },
   };

@@ -1,5 +1,6 @@
 import type { QueryClient } from '@tanstack/react-query';
 import { hasErrorCode } from '@/api/api-error';
+import { CACHE_LIFETIME_MS } from '@/api/query-client';
 import type { Job, JobSummary } from '@/api/schema.generated';
 import type { ListFilter } from '@/api/use-api-query';
 import { hasJobNumber, matchesJobSearch } from './job-search';
@@ -16,6 +17,17 @@ export function listCachedOpenRecords<Data extends { isOpen: boolean }>(
         queryKey[2] === name && !hasErrorCode(state.error, 'NOT_FOUND'),
     })
     .flatMap(([, record]) => (record?.isOpen ? [record] : []));
+}
+
+/** Replaces `gcTime` for job queries, because that would also remove the records of open jobs. */
+export function removeExpiredJobQueries(queryClient: QueryClient): void {
+  queryClient.removeQueries({
+    queryKey: ['job'],
+    predicate: (query) =>
+      query.getObserversCount() === 0 &&
+      query.state.dataUpdatedAt < Date.now() - CACHE_LIFETIME_MS &&
+      !queryClient.getQueryData<{ isOpen?: boolean }>(query.queryKey)?.isOpen,
+  });
 }
 
 export function matchesFilter(
