@@ -31,14 +31,14 @@ it('counts each row of an item', async () => {
 it('ends with every item', async () => {
   const { result } = await renderItems();
 
-  await advanceFrames(3);
+  await advanceFrames(5);
 
   expect(result.current).toEqual(ITEMS);
 });
 
 it('keeps the last item when another is inserted', async () => {
   const { result, rerender } = await renderItems();
-  await advanceFrames(3);
+  await advanceFrames(5);
 
   await rerender([-1, ...ITEMS]);
 
@@ -47,7 +47,7 @@ it('keeps the last item when another is inserted', async () => {
 
 it('restarts after the list was empty', async () => {
   const { result, rerender } = await renderItems();
-  await advanceFrames(3);
+  await advanceFrames(5);
   await rerender([]);
 
   await rerender(ITEMS);

@@ -1,7 +1,7 @@
 import { startTransition, useEffect, useState } from 'react';
 
 const INITIAL_ROW_COUNT = 10;
-const BATCH_ROW_COUNT = 20;
+const BATCH_ROW_COUNT = 10;
 
 /**
  * Returns a prefix of `items` that grows by one batch per frame, so that a long list in a scroll

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -34,12 +34,15 @@ export function OverlayLayer({
   const handleBackdropPress = useDoubleTapGuard(onClose);
   const progress = useSharedValue(0);
   const isSliding = position === 'flex-end';
+  // A sheet's content mounts in an interruptible render, and the animation starts after it.
+  const isContentMounted = useDeferredValue(true, !isSliding);
+  const isVisible = isOpen && isContentMounted;
 
   // Under Reduce Motion, `withTiming` sets the final value at once.
   useEffect(() => {
-    const easing = isOpen ? Easing.out(Easing.cubic) : Easing.in(Easing.quad);
-    progress.set(withTiming(isOpen ? 1 : 0, { duration: durations.short, easing }));
-  }, [isOpen, progress]);
+    const easing = isVisible ? Easing.out(Easing.cubic) : Easing.in(Easing.quad);
+    progress.set(withTiming(isVisible ? 1 : 0, { duration: durations.short, easing }));
+  }, [isVisible, progress]);
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const contentStyle = useAnimatedStyle(() => ({
@@ -80,7 +83,7 @@ export function OverlayLayer({
             onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
-          {children}
+          {isContentMounted && children}
         </Animated.View>
       </KeyboardAvoidingView>
     </View>
