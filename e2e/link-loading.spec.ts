@@ -42,6 +42,14 @@ test('the booking page opens without the app chunk', async ({ page }) => {
   await expect(page.getByText('No account needed')).toBeVisible();
 });
 
+test("a link's first request has no header that needs a CORS preflight", async ({ page }) => {
+  const pendingRequest = page.waitForRequest(`${server.url}/tracking/*`);
+
+  await page.goto(job.trackingUrl);
+
+  expect((await pendingRequest).headers()).not.toHaveProperty('app-version');
+});
+
 test('Back returns from sign-up to the tracking link', async ({ page }) => {
   await page.goto(job.trackingUrl);
   await pressButton(page, 'Create an account');

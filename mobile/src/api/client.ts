@@ -1,4 +1,5 @@
 import createClient, { type Client } from 'openapi-fetch';
+import { Platform } from 'react-native';
 import type { AppServices } from '@/platform/app-services';
 import type { Session, SessionStore } from '@/stores/session-store';
 import { ApiError } from './api-error';
@@ -73,12 +74,19 @@ export function createApiClient(
     fetchResponse = (request) => fetchWithTimeout(services, request),
   }: ApiClientOptions = {},
 ): ApiClient {
+  // A page that has just loaded is the deployed version. Its first signed-out GETs therefore
+  // omit `App-Version`, which would add a CORS preflight.
+  let isPageLoad = Platform.OS === 'web';
+
   async function fetchWithSession(request: Request): Promise<Response> {
     const session = fixedSession ?? sessionStore.getState().session;
-    for (const [name, value] of Object.entries(createRequestHeaders(services, session))) {
+    const isSimpleRequest = isPageLoad && !session && request.method === 'GET';
+    const headers = isSimpleRequest ? {} : createRequestHeaders(services, session);
+    for (const [name, value] of Object.entries(headers)) {
       request.headers.set(name, value);
     }
     const response = await fetchResponse(request);
+    isPageLoad = false;
     const { status } = response;
     const body = status === 401 ? await response.text() : '';
     applyResponseStatus(sessionStore, session, { status, body });

@@ -1,5 +1,10 @@
-import { QueryClient } from '@tanstack/react-query';
-import { createListKey, invalidateRecords, invalidateResource } from './query-keys';
+import { QueryClient, QueryObserver } from '@tanstack/react-query';
+import {
+  createListKey,
+  invalidateAfterFirstFetches,
+  invalidateRecords,
+  invalidateResource,
+} from './query-keys';
 
 describe.each([
   ['invalidateRecords', invalidateRecords],
@@ -23,4 +28,16 @@ describe.each([
 
     expect(queryClient.getQueryState(queryKey).isInvalidated).toBe(expected);
   });
+});
+
+it('invalidateAfterFirstFetches stores a first response before it refetches', async () => {
+  const queryClient = new QueryClient({ defaultOptions: { queries: { gcTime: Infinity } } });
+  const queryFn = jest.fn().mockResolvedValueOnce('first').mockResolvedValueOnce('second');
+  const options = { queryKey: ['job'], queryFn, notifyOnChangeProps: ['data'] };
+  const observedData = [];
+  new QueryObserver(queryClient, options).subscribe(({ data }) => observedData.push(data));
+
+  await invalidateAfterFirstFetches(queryClient);
+
+  expect(observedData).toEqual(['first', 'second']);
 });

@@ -55,14 +55,23 @@ export function createDetailKey(resource: LiveResource, id: string, name = 'deta
   return [resource, id, name];
 }
 
+function hasNoData(query: Query): boolean {
+  return query.state.data === undefined;
+}
+
 export async function invalidateKey(queryClient: QueryClient, queryKey: QueryKey): Promise<void> {
   // Invalidation does not restart a first fetch, whose response may predate the change.
-  await queryClient.cancelQueries({
-    queryKey,
-    type: 'active',
-    predicate: (query: Query) => query.state.data === undefined,
-  });
+  await queryClient.cancelQueries({ queryKey, type: 'active', predicate: hasNoData });
   await queryClient.invalidateQueries({ queryKey });
+}
+
+/** Invalidates every query once the running first fetches have ended, so that none is cancelled. */
+export async function invalidateAfterFirstFetches(queryClient: QueryClient): Promise<void> {
+  await queryClient.refetchQueries(
+    { fetchStatus: 'fetching', predicate: hasNoData },
+    { cancelRefetch: false },
+  );
+  await invalidateKey(queryClient, []);
 }
 
 async function invalidateDerivedResources(

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { useAppRuntime } from '@/context/app-runtime';
 import { ChangeBatcher } from './change-batcher';
 import { LiveConnection } from './live-connection';
-import { invalidateKey, invalidateRecords } from './query-keys';
+import { invalidateAfterFirstFetches, invalidateKey, invalidateRecords } from './query-keys';
 import type { LiveResource } from './schema.generated';
 
 /** Keeps `connection` open while the app is online and in the foreground. Returns the cleanup function. */
@@ -48,7 +48,10 @@ export function useLiveUpdates(
         onSubscribe(isResumed) {
           setIsSubscribed(true);
           if (!isResumed) {
-            void invalidateKey(queryClient, []);
+            // A link renders its first response. A session would download the open jobs twice.
+            void (tokenName === 'sessionToken'
+              ? invalidateKey(queryClient, [])
+              : invalidateAfterFirstFetches(queryClient));
           }
         },
         onDisconnect: () => setIsSubscribed(false),

@@ -1,4 +1,4 @@
-import { isSupportedCountry, parsePhoneNumberFromString } from 'libphonenumber-js/min';
+import { getPhoneLibrary } from './phone-library';
 
 /** 00 in most countries, and 0011 in Australia. No E.164 number begins with +11. */
 const INTERNATIONAL_PREFIX_PATTERN = /^00(11)?/;
@@ -8,6 +8,7 @@ const MISSING_AREA_CODE_PATTERN = /^\+1\d{7}$/;
 
 /** Converts a phone number in any input format to E.164. Returns undefined for an impossible number. */
 export function parsePhone(text: string, countryCode = ''): string | undefined {
+  const { isSupportedCountry, parsePhoneNumberFromString } = getPhoneLibrary();
   const defaultCountry = isSupportedCountry(countryCode) ? countryCode : undefined;
   const phoneNumber = parsePhoneNumberFromString(
     text.trim().replace(INTERNATIONAL_PREFIX_PATTERN, '+'),
@@ -19,5 +20,5 @@ export function parsePhone(text: string, countryCode = ''): string | undefined {
 }
 
 export function formatPhone(phone: string): string {
-  return parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+  return getPhoneLibrary().parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
 }

@@ -6,6 +6,7 @@ import { Screen } from '@/components/ui/screen';
 import { StateMessage } from '@/components/ui/state-message';
 import { colors } from '@/constants/theme';
 import { useSession } from '@/context/app-runtime';
+import { loadPhoneLibrary } from '@/lib/phone-library';
 import { startAppUpdate } from '@/platform/app-update';
 import { isLinkPath, LinkNavigator } from './link-navigator';
 import type { RootNavigatorProps } from './root-navigator';
@@ -25,9 +26,9 @@ function ChunkErrorScreen(_props: RootNavigatorProps): ReactElement {
   );
 }
 
-// Waits for both chunks, so that every screen and sheet opens after the connection is lost.
+// Waits for all chunks, so that every screen and sheet opens after the connection is lost.
 const RootNavigator = lazy(() =>
-  Promise.all([import('./root-navigator'), loadGestureChunk()]).then(
+  Promise.all([import('./root-navigator'), loadGestureChunk(), loadPhoneLibrary()]).then(
     ([chunk]) => ({ default: chunk.RootNavigator }),
     (error: unknown) => {
       console.error(error);

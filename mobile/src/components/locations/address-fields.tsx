@@ -1,5 +1,4 @@
 import { getCountryDataList } from 'countries-list';
-import { isSupportedCountry } from 'libphonenumber-js/min';
 import { type ReactElement, useState } from 'react';
 import { useFormContext } from 'react-hook-form';
 import type { Location } from '@/api/schema.generated';
@@ -8,13 +7,16 @@ import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
 import { Button } from '@/components/ui/button';
 import { Row } from '@/components/ui/layout';
+import { getPhoneLibrary } from '@/lib/phone-library';
 import type { LocationValues } from './location-schema';
 import { TownFields } from './town-fields';
 
-const COUNTRY_OPTIONS = getCountryDataList()
-  .filter((country) => isSupportedCountry(country.iso2))
-  .map((country) => ({ value: country.iso2, label: country.name }))
-  .sort((first, second) => (first.label < second.label ? -1 : 1));
+function listCountryOptions(): { value: string; label: string }[] {
+  return getCountryDataList()
+    .filter((country) => getPhoneLibrary().isSupportedCountry(country.iso2))
+    .map((country) => ({ value: country.iso2, label: country.name }))
+    .sort((first, second) => (first.label < second.label ? -1 : 1));
+}
 
 export function AddressFields({ savedLocation }: { savedLocation?: Location }): ReactElement {
   const { control, getValues } = useFormContext<LocationValues>();
@@ -23,7 +25,12 @@ export function AddressFields({ savedLocation }: { savedLocation?: Location }): 
   );
   return (
     <>
-      <SelectField control={control} name="countryCode" label="Country" options={COUNTRY_OPTIONS} />
+      <SelectField
+        control={control}
+        name="countryCode"
+        label="Country"
+        options={listCountryOptions()}
+      />
       <TextField
         control={control}
         name="address"

@@ -3,6 +3,7 @@ import { useRequestBookingCode } from '@/api/guest-bookings';
 import type { DirectoryLocation } from '@/api/schema.generated';
 import { useAppForm } from '@/components/form/use-app-form';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
+import { loadPhoneLibrary } from '@/lib/phone-library';
 import { CodeStep } from './code-step';
 import { DetailsStep } from './details-step';
 import { createGuestSchema, type GuestValues, visitSchema } from './guest-schemas';
@@ -26,7 +27,8 @@ export function BookingSteps({ location }: { location: DirectoryLocation }): Rea
   const visitForm = useAppForm({
     schema: visitSchema,
     defaultValues: { serviceId: '', start: '', note: '' },
-    onSubmit: () => Promise.resolve(),
+    // The later steps parse and format a phone number.
+    onSubmit: loadPhoneLibrary,
     onSuccess: showDetailsStep,
   });
   const guestForm = useAppForm({

@@ -1,0 +1,10 @@
+import * as phoneLibrary from './phone-chunk';
+
+// A phone has the whole bundle, so only the web variant loads the library on demand.
+export function loadPhoneLibrary(): Promise<void> {
+  return Promise.resolve();
+}
+
+export function getPhoneLibrary(): typeof phoneLibrary {
+  return phoneLibrary;
+}
