@@ -34,7 +34,7 @@ export const HAS_PENDING_PREDECESSOR = `EXISTS (
   SELECT FROM notifications AS older, notifications AS newer
   WHERE newer.id = notifications.id AND ${IS_SAME_SEQUENCE} AND older.status = 'pending')`;
 
-/** The newer messages in the sequence of `notificationId` that have had no attempt. */
+/** The next message in the sequence of `notificationId` without an attempt. Later ones wait for it. */
 export function listWaitingSuccessors(
   client: DatabaseClient,
   notificationId: string,
@@ -43,7 +43,7 @@ export function listWaitingSuccessors(
     `SELECT newer.id, newer.channel FROM notifications AS older, notifications AS newer
      WHERE older.id = $1 AND ${IS_SAME_SEQUENCE}
        AND newer.status = 'pending' AND newer.attempt_count = 0
-     ORDER BY newer.sequence_number`,
+     ORDER BY newer.sequence_number LIMIT 1`,
     [notificationId],
   );
 }
