@@ -1,5 +1,6 @@
 import { availableParallelism } from 'node:os';
 import { defineConfig } from 'vitest/config';
+import { TEST_TIMEOUT_MS, WAIT_OPTIONS } from './test/support/timeouts.js';
 
 export default defineConfig({
   test: {
@@ -13,8 +14,8 @@ export default defineConfig({
     // No module holds state, so a worker imports the application once for all its files.
     isolate: false,
     restoreMocks: true,
-    testTimeout: 30_000,
-    hookTimeout: 60_000,
-    expect: { poll: { timeout: 10_000 } },
+    testTimeout: TEST_TIMEOUT_MS,
+    hookTimeout: TEST_TIMEOUT_MS,
+    expect: { poll: WAIT_OPTIONS },
   },
 });

@@ -19,6 +19,7 @@ import {
   requestVoidWithPayments,
 } from '../factories/ledger.js';
 import { useTestServer } from '../support/test-server.js';
+import { BULK_TEST_TIMEOUT_MS } from '../support/timeouts.js';
 
 const server = useTestServer();
 
@@ -83,29 +84,33 @@ async function assertLedgerBalanced(admin, customerId) {
   expect(sumDecimals([balance, credit])).toBe(sumDecimals(invoices.map((row) => row.balance)));
 }
 
-it('keeps payments equal to allocations, credit and refunds', { timeout: 180_000 }, async () => {
-  const admin = await createGarage(server, { taxRatePct: 8.25 });
-  const succeededNames = new Set();
-  const actionsArbitrary = fc.array(actionArbitrary, { minLength: 40, maxLength: 40 });
-  const property = fc.asyncProperty(actionsArbitrary, async (actions) => {
-    const jobs = [await createJob(admin), await createJob(admin)];
-    const customerIds = jobs.map(({ customerId }) => customerId);
-    jobs.push(await createCustomerJob(admin, jobs[0]));
-    await Promise.all(jobs.map((job) => addLineItem(admin, job)));
-    // Exceeds the job's total, so that its invoice leaves credit.
-    await recordDeposit(admin, jobs[0], 300);
-    for (const action of actions) {
-      const job = await reloadJob(admin, jobs[action.index % jobs.length]);
-      const response = await ACTIONS[action.name](admin, job, action, customerIds);
-      expect(response?.serverError, action.name).not.toBe(true);
-      if (response?.ok) {
-        succeededNames.add(action.name);
-        await Promise.all(customerIds.map((id) => assertLedgerBalanced(admin, id)));
+it(
+  'keeps payments equal to allocations, credit and refunds',
+  { timeout: BULK_TEST_TIMEOUT_MS },
+  async () => {
+    const admin = await createGarage(server, { taxRatePct: 8.25 });
+    const succeededNames = new Set();
+    const actionsArbitrary = fc.array(actionArbitrary, { minLength: 40, maxLength: 40 });
+    const property = fc.asyncProperty(actionsArbitrary, async (actions) => {
+      const jobs = [await createJob(admin), await createJob(admin)];
+      const customerIds = jobs.map(({ customerId }) => customerId);
+      jobs.push(await createCustomerJob(admin, jobs[0]));
+      await Promise.all(jobs.map((job) => addLineItem(admin, job)));
+      // Exceeds the job's total, so that its invoice leaves credit.
+      await recordDeposit(admin, jobs[0], 300);
+      for (const action of actions) {
+        const job = await reloadJob(admin, jobs[action.index % jobs.length]);
+        const response = await ACTIONS[action.name](admin, job, action, customerIds);
+        expect(response?.serverError, action.name).not.toBe(true);
+        if (response?.ok) {
+          succeededNames.add(action.name);
+          await Promise.all(customerIds.map((id) => assertLedgerBalanced(admin, id)));
+        }
       }
-    }
-  });
+    });
 
-  await fc.assert(property, { seed: 20_270_109, numRuns: 8, endOnFailure: true });
+    await fc.assert(property, { seed: 20_270_109, numRuns: 8, endOnFailure: true });
 
-  expect(succeededNames).toEqual(new Set(Object.keys(ACTIONS)));
-});
+    expect(succeededNames).toEqual(new Set(Object.keys(ACTIONS)));
+  },
+);

@@ -7,8 +7,7 @@ import { buildLocationInput, createGarage } from '../factories/garages.js';
 import { signUpUser } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
-
-const LOAD_TIMEOUT_MS = 120_000;
+import { BULK_TEST_TIMEOUT_MS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let owner;
@@ -18,7 +17,7 @@ beforeAll(async () => {
   await server.database.executeStatement('TRUNCATE localities, locality_names');
   await migrateDatabase(server.databaseUrl);
   owner = await signUpUser(server);
-}, LOAD_TIMEOUT_MS);
+}, BULK_TEST_TIMEOUT_MS);
 
 function listSuggestions(search, countryCode?) {
   return listAllItems(owner, '/geocoding', { search, countryCode });

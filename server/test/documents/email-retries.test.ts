@@ -10,6 +10,7 @@ import { recordDeposit, requestPaymentCorrection } from '../factories/ledger.js'
 import { requestCustomerMerge } from '../factories/merges.js';
 import { readBody } from '../support/api-client.js';
 import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let admin;
@@ -29,7 +30,7 @@ beforeEach(async () => {
 /** Waits for the first attempt to fail, so that no attempt is in flight during the test's change. */
 async function emailDuringOutage(...emailArguments) {
   await emailDocument(admin, ...emailArguments);
-  await vi.waitUntil(() => sendMail.mock.calls.length > 0, { timeout: 10_000 });
+  await vi.waitUntil(() => sendMail.mock.calls.length > 0, WAIT_OPTIONS);
 }
 
 function listEmailsAfterRecovery() {

@@ -1,11 +1,11 @@
 import { randomInt, randomUUID } from 'node:crypto';
 import { setTimeout } from 'node:timers/promises';
 import { createApiClient, readBody } from '../support/api-client.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 export const PASSWORD = 'correct-horse';
 
-const POLL_INTERVAL_MS = 10;
-const MAX_POLL_COUNT = 1000;
+const MAX_POLL_COUNT = WAIT_OPTIONS.timeout / WAIT_OPTIONS.interval;
 
 /**
  * An area code and the last six digits. The random start separates test files that share a
@@ -55,7 +55,7 @@ export async function captureCode(server, recipient, pattern, action) {
     if (codes.length > previousCodes.length) {
       return codes.at(-1);
     }
-    await setTimeout(POLL_INTERVAL_MS);
+    await setTimeout(WAIT_OPTIONS.interval);
   }
   throw new Error(`No message matching ${pattern} was sent to ${recipient}`);
 }

@@ -16,8 +16,8 @@ import { createJob, editJob } from '../factories/jobs.js';
 import { PASSWORD } from '../factories/users.js';
 import { createApiClient } from '../support/api-client.js';
 import { startServer, useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 import { startDatabaseProxy } from './database-proxy.js';
-import { WAIT_OPTIONS } from './fixture.js';
 
 const RETRY_COUNT = 30;
 const EDIT = { complaint: 'Squeaks' };

@@ -13,16 +13,15 @@ import { interruptRequest } from '../support/concurrent-requests.js';
 import { openSocket, subscribeToChanges } from '../support/live-client.js';
 import { readPdfText } from '../support/pdf-text.js';
 import { drainTaskQueue } from '../support/test-server.js';
+import { BULK_TEST_TIMEOUT_MS, WAIT_OPTIONS } from '../support/timeouts.js';
 import {
   countTasks,
   GATEWAY_TOKEN,
   listSmsStatuses,
   NODE_ARGUMENTS,
   useServerProcesses,
-  WAIT_OPTIONS,
 } from './fixture.js';
 
-const BUILD_TIMEOUT_MS = 180_000;
 const SMS_WORKER_COUNT = 8;
 const RECOVERY_TASK_NAME = 'enqueue_stalled_deliveries';
 
@@ -52,7 +51,7 @@ async function recoverStalledDeliveries({ database }) {
 
 beforeAll(() => {
   execSync('npm run build -- --noCheck');
-}, BUILD_TIMEOUT_MS);
+}, BULK_TEST_TIMEOUT_MS);
 
 describe('SIGKILL of one of two servers during writes', () => {
   const CLIENT_COUNT = 4;

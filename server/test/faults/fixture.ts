@@ -8,7 +8,6 @@ import { createGarage } from '../factories/garages.js';
 import { startDatabaseProxy } from './database-proxy.js';
 
 export const NODE_ARGUMENTS = ['dist/main.js'];
-export const WAIT_OPTIONS = { timeout: 15_000 };
 export const GATEWAY_TOKEN = 'sms-gateway-bearer-token';
 
 async function startSmsGateway() {

@@ -5,6 +5,7 @@ import { createGarage } from '../factories/garages.js';
 import { createJob } from '../factories/jobs.js';
 import { readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let admin;
@@ -14,15 +15,12 @@ beforeEach(async () => {
 });
 
 function waitForBlockedQueries(expectedCount) {
-  return vi.waitUntil(
-    async () => {
-      const blockedQueries = await server.database.queryRows(
-        `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-      );
-      return blockedQueries.length >= expectedCount;
-    },
-    { timeout: 10_000 },
-  );
+  return vi.waitUntil(async () => {
+    const blockedQueries = await server.database.queryRows(
+      `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
+    );
+    return blockedQueries.length >= expectedCount;
+  }, WAIT_OPTIONS);
 }
 
 describe('business details', () => {

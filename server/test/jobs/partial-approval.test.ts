@@ -21,10 +21,15 @@ beforeEach(async () => {
   job = await createJob(admin);
 });
 
-function requestByLink(trackedJob, estimate, action) {
+function requestByLink(trackedJob, estimate, action, fields = {}) {
   return createApiClient(server)
     .post(`/tracking/${getTrackingToken(trackedJob)}/estimates/${estimate.id}/${action}`)
-    .send({ status: 'approved', ...buildRequiredSelection(estimate) });
+    .send({ ...buildRequiredSelection(estimate), ...fields });
+}
+
+async function approveRequiredLinesByLink() {
+  const estimate = await sendOptionalEstimate(admin, job);
+  await readBody(requestByLink(job, estimate, 'response', { status: 'approved' }));
 }
 
 it('previews the totals without an optional line', async () => {
@@ -44,7 +49,7 @@ it("rejects a preview through another job's tracking link", async () => {
 });
 
 it('invoices only the approved part of an estimate', async () => {
-  await readBody(requestByLink(job, await sendOptionalEstimate(admin, job), 'response'));
+  await approveRequiredLinesByLink();
 
   const invoice = await readBody(requestInvoice(admin, job));
 
@@ -62,7 +67,7 @@ it('keeps the sent version and stores the approval beside it', async () => {
 });
 
 it('tells staff that only part was approved', async () => {
-  await readBody(requestByLink(job, await sendOptionalEstimate(admin, job), 'response'));
+  await approveRequiredLinesByLink();
 
   const { items } = await readBody(admin.get('/me/notifications'));
 

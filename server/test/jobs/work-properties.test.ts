@@ -13,6 +13,7 @@ import {
 } from '../factories/pricing.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
+import { BULK_TEST_TIMEOUT_MS } from '../support/timeouts.js';
 import { requestWorkAction, workActionArbitrary } from '../support/work-actions.js';
 
 const INITIAL_STOCK_QTY = 1000;
@@ -55,7 +56,7 @@ it.each([
   ['inclusive prices', { isTaxInclusive: true }, CANADIAN_TAXES, 14],
 ])(
   'keeps its invariants through any corrections, with %s',
-  { timeout: 120_000 },
+  { timeout: BULK_TEST_TIMEOUT_MS },
   async (_name, settings, taxes, seed) => {
     const admin = await createGarage(server, { taxRatePct: 8.25 });
     await updateGarageSettings(admin, settings);

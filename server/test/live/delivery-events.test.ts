@@ -4,6 +4,7 @@ import { advanceJob, createJob } from '../factories/jobs.js';
 import { sendSmsReceipt } from '../factories/sms-callbacks.js';
 import { subscribeToChanges } from '../support/live-client.js';
 import { listSentMessages, useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let admin;
@@ -20,7 +21,7 @@ beforeEach(async () => {
   ({ changes } = await subscribeToChanges(server, { sessionToken: admin.token }));
   // Events arrive in commit order, so no event of the setup arrives after this one.
   await admin.patch('/me').send({ name: 'Amira M' }).expect(200);
-  await vi.waitUntil(() => listResources().includes('profile'), { timeout: 15_000 });
+  await vi.waitUntil(() => listResources().includes('profile'), WAIT_OPTIONS);
   changes.length = 0;
 });
 

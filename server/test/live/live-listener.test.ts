@@ -3,6 +3,7 @@ import { createDatabaseUrl } from '../../dev/databases.js';
 import { LiveListener } from '../../src/live/live-listener.service.js';
 import { SubscriptionRegistry } from '../../src/live/subscription-registry.js';
 import { startDatabaseProxy } from '../faults/database-proxy.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 it('reconnects and disconnects its clients after a silent loss of the connection', async () => {
   const proxy = await startDatabaseProxy(createDatabaseUrl('postgres'));
@@ -21,5 +22,5 @@ it('reconnects and disconnects its clients after a silent loss of the connection
   proxy.dropTraffic();
   await vi.advanceTimersByTimeAsync(15_000);
 
-  await vi.waitFor(() => expect(disconnectAllSockets).toHaveBeenCalled(), { timeout: 15_000 });
+  await vi.waitFor(() => expect(disconnectAllSockets).toHaveBeenCalled(), WAIT_OPTIONS);
 });

@@ -4,6 +4,7 @@ import { advanceJob, createJob } from '../factories/jobs.js';
 import { readBody } from '../support/api-client.js';
 import { waitForDueTasks } from '../support/task-queue.js';
 import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const GATEWAY_ERROR = new Error('Gateway responded with status 500');
 
@@ -35,7 +36,7 @@ async function moveStageDuringSend() {
   let settleSend;
   sendSms.mockImplementationOnce(() => new Promise((resolve) => (settleSend = resolve)));
   const job = await createJob(admin);
-  await vi.waitUntil(() => settleSend, { timeout: 15_000 });
+  await vi.waitUntil(() => settleSend, WAIT_OPTIONS);
   await advanceJob(admin, job, 'inspection');
   await waitForDueTasks(server, { runningTaskCount: 1 });
   return { job, settleSend };

@@ -13,6 +13,7 @@ import { generatePhone, PASSWORD } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
 import { waitForDueTasks } from '../support/task-queue.js';
 import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const GATEWAY_ERROR = new Error('Gateway responded with status 500');
 
@@ -129,7 +130,7 @@ it('sends a code whose task stays locked', async () => {
     .mockReset()
     .mockImplementationOnce(() => new Promise((resolve) => (settleSend = resolve)));
   await readBody(admin.post('/me/phone/code'));
-  await vi.waitUntil(() => settleSend, { timeout: 15_000 });
+  await vi.waitUntil(() => settleSend, WAIT_OPTIONS);
   await server.database.executeStatement(
     `UPDATE graphile_worker._private_jobs SET locked_at = locked_at - interval '1 minute'`,
   );

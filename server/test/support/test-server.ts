@@ -8,6 +8,7 @@ import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
 import { disableCronSchedules } from './cron-schedules.js';
 import { createMediaDirectory } from './media-directory.js';
 import { createTestDatabase } from './test-database.js';
+import { WAIT_OPTIONS } from './timeouts.js';
 
 /** Starts one more application instance on an existing database. */
 export async function startServer(databaseUrl, configOverrides = {}) {
@@ -56,10 +57,7 @@ export async function drainTaskQueue({ database }) {
     await database.executeStatement(`SELECT pg_notify('jobs:insert', '')`);
     return tasks.length;
   }
-  await vi.waitUntil(async () => (await rescheduleTasks()) === 0, {
-    timeout: 15_000,
-    interval: 20,
-  });
+  await vi.waitUntil(async () => (await rescheduleTasks()) === 0, WAIT_OPTIONS);
 }
 
 export async function runScheduledTask(server, taskName) {

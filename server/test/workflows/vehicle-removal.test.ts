@@ -9,6 +9,7 @@ import { createOwnerJob, reloadJob } from '../factories/jobs.js';
 import { createOwner } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
+import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let admin;
@@ -27,9 +28,10 @@ beforeEach(async () => {
 function waitForBlockedQueries(expectedCount) {
   const sql = `SELECT FROM pg_stat_activity
     WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  return vi.waitUntil(async () => (await server.database.queryRows(sql)).length >= expectedCount, {
-    timeout: 15_000,
-  });
+  return vi.waitUntil(
+    async () => (await server.database.queryRows(sql)).length >= expectedCount,
+    WAIT_OPTIONS,
+  );
 }
 
 it("keeps the garage's job", async () => {
