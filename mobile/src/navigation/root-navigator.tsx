@@ -60,9 +60,9 @@ const RootStack = createNativeStackNavigator({
     // A slide transition would move the side menu.
     animation: Dimensions.get('window').width >= breakpoints.wide ? 'fade' : 'default',
   }),
-  screenLayout: ({ route, children }) => (
+  screenLayout: ({ route, options, children }) => (
     <ScreenErrorBoundary>
-      <OverlayHost>
+      <OverlayHost isGestureEnabled={options.gestureEnabled}>
         {ROUTES_WITHOUT_MENU_LAYOUT.includes(route.name) ? (
           children
         ) : (

@@ -3,6 +3,7 @@ import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-han
 import { createRepeatJob, signCheckIn } from '../../../server/test/factories/check-ins';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { addJobPhoto } from '../../../server/test/factories/media';
 import {
   fillFields,
   pressButton,
@@ -43,6 +44,17 @@ it('saves a drawn signature', async () => {
   await pressButton('Save signature');
 
   await waitUntilVisible(/^Signed by/);
+});
+
+it('keeps the back gesture disabled on the signature screen after a photo was viewed', async () => {
+  await addJobPhoto(admin, job, { isExistingDamage: true });
+  await renderApp({ account: admin, path: `jobs/${job.id}/check-in/signature` });
+  await pressButton('Photo 1 of existing damage');
+
+  await pressButton('Close photo');
+
+  const nativeScreen = screen.UNSAFE_getAllByType('RNSScreen').at(-1);
+  expect(nativeScreen.props.gestureEnabled).toBe(false);
 });
 
 it('warns that the signature does not cover later damage', async () => {

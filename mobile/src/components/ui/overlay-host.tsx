@@ -19,8 +19,15 @@ export function useConfirmDialog(): RequestConfirmation {
   return useRequiredContext(ConfirmDialogContext, 'ConfirmDialogContext');
 }
 
+interface OverlayHostProps {
+  /** The screen's `gestureEnabled` option. Its value at mount is restored after each overlay. */
+  isGestureEnabled?: boolean;
+  children: ReactNode;
+}
+
 /** Wraps each screen of the root stack, and renders its sheets and dialogs above it. */
-export function OverlayHost({ children }: { children: ReactNode }): ReactElement {
+export function OverlayHost({ isGestureEnabled = true, children }: OverlayHostProps): ReactElement {
+  const [isGestureEnabledAtMount] = useState(isGestureEnabled);
   const [dialogProps, setDialogProps] = useState<ConfirmDialogProps | null>(null);
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
   const navigation = useNavigation();
@@ -32,8 +39,8 @@ export function OverlayHost({ children }: { children: ReactNode }): ReactElement
       return undefined;
     }
     navigation.setOptions({ gestureEnabled: false });
-    return () => navigation.setOptions({ gestureEnabled: true });
-  }, [navigation, hasOverlay]);
+    return () => navigation.setOptions({ gestureEnabled: isGestureEnabledAtMount });
+  }, [navigation, hasOverlay, isGestureEnabledAtMount]);
 
   async function requestConfirmation(options: ConfirmDialogOptions): Promise<boolean> {
     const isConfirmed = await new Promise<boolean>((onResult) =>
