@@ -86,7 +86,7 @@ test('the job card has no serious accessibility violation', async ({ page }) => 
   await signIn(page, admin);
 
   await page.goto(`/jobs/${job.id}`);
-  await page.getByLabel('Stage: Received').waitFor();
+  await page.getByText('No work added yet').waitFor();
 
   expect(await listSeriousViolations(page)).toEqual([]);
 });

@@ -84,8 +84,10 @@ describe('Delete account', () => {
     await confirmDeletion();
     await screen.findByText('Your account is deleted');
 
-    const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
-    expect(JSON.stringify(entries)).not.toContain(account.user.id);
+    await waitFor(async () => {
+      const entries = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+      expect(JSON.stringify(entries)).not.toContain(account.user.id);
+    });
   });
 
   it('explains the refusal to the last admin', async () => {

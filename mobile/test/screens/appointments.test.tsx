@@ -77,7 +77,7 @@ describe('the calendar', () => {
     await pressButton('Save booking');
 
     await waitUntilVisible(/^11:00.* – 12:00/);
-    expect(screen.getByText('CDMX204')).toBeVisible();
+    await waitUntilVisible('CDMX204');
   });
 });
 

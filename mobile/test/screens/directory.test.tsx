@@ -127,6 +127,6 @@ it('rates a delivered job through its tracking link', async () => {
   await pressButton('Post review');
   await waitUntilAbsent('Post review');
 
-  expect(screen.getByLabelText('4 out of 5 stars')).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText('4 out of 5 stars')).toBeVisible());
   expect(screen.getByText('Ready on time')).toBeVisible();
 });

@@ -32,6 +32,7 @@ beforeEach(async () => {
   await pressButton('Near me');
   await screen.findByText('1.1 km');
   await selectChip('Map');
+  await screen.findByLabelText('Boreal Brakes on the map');
 });
 
 function getMarkersAt(latitude) {

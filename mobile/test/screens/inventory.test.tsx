@@ -28,7 +28,7 @@ it('lists only parts at or below their minimum under Low stock', async () => {
   await selectChip('Low stock');
 
   await waitUntilAbsent('Oil filter');
-  expect(screen.getByText('Spark plug')).toBeVisible();
+  await waitUntilVisible('Spark plug');
 });
 
 it('keeps the filters when every part is archived', async () => {

@@ -30,7 +30,7 @@ it('refunds an amount with a credit note', async () => {
   await pressButton('Issue credit note');
 
   await waitUntilVisible('Cash refund');
-  expect(screen.getByLabelText(/, Settled$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/, Settled$/)).toBeVisible());
 });
 
 it('credits a line, whatever was typed as the amount', async () => {
@@ -56,7 +56,7 @@ it('writes off a debt once on Retry after a lost response', async () => {
   await pressButton('Retry');
 
   await waitUntilAbsent('Write off the debt');
-  expect(screen.getByLabelText(/^Credited .*44\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Credited .*44\.00$/)).toBeVisible());
 });
 
 it('corrects a wrong payment', async () => {
@@ -80,5 +80,5 @@ it('moves the payments to the reissued invoice', async () => {
   await pressButton('Reissue invoice');
 
   await screen.findByRole('heading', { name: 'INV-000002' });
-  expect(screen.getByLabelText(/^Balance .*44\.00$/)).toBeVisible();
+  await waitFor(() => expect(screen.queryByLabelText(/^Balance .*44\.00$/)).toBeVisible());
 });

@@ -41,7 +41,7 @@ describe('the list', () => {
     await fillFields({ 'Invoice number, name or plate': 'inv 2' });
 
     await waitUntilAbsent(/INV-000001/);
-    expect(screen.getByText(/INV-000002 · CKTR482/)).toBeVisible();
+    await waitUntilVisible(/INV-000002 · CKTR482/);
   });
 
   it('filters by status', async () => {
@@ -50,7 +50,7 @@ describe('the list', () => {
     await selectChip('Partly paid');
 
     await waitUntilAbsent(/INV-000001/);
-    expect(screen.getByText(/INV-000002/)).toBeVisible();
+    await waitUntilVisible(/INV-000002/);
   });
 });
 

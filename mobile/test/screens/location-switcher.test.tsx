@@ -49,7 +49,9 @@ it('names the location of each job under All locations', async () => {
   await waitFor(() =>
     expect(screen.queryByRole('button', { name: /JC-000001/ })).toHaveTextContent(/Dupont Street/),
   );
-  expect(screen.getByRole('button', { name: /JC-000002/ })).toHaveTextContent(/Queen East/);
+  await waitFor(() =>
+    expect(screen.queryByRole('button', { name: /JC-000002/ })).toHaveTextContent(/Queen East/),
+  );
 });
 
 it('asks for the location of a new part under All locations', async () => {

@@ -105,7 +105,9 @@ it('dismisses declined work after a confirmation', async () => {
 
   await waitUntilAbsent('Stop offering');
   await waitUntilAbsent('Declined on earlier visits');
-  expect((await getWorkSuggestions(admin, nextJob)).declinedLines).toEqual([]);
+  await waitFor(async () =>
+    expect((await getWorkSuggestions(admin, nextJob)).declinedLines).toEqual([]),
+  );
 });
 
 it('names the part of a service that the location lacks', async () => {

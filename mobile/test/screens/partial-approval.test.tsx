@@ -139,8 +139,9 @@ describe('when a correction replaces the pending version', () => {
   it('disables approval as the new version appears', async () => {
     await correctEstimate();
 
-    await screen.findByText('The garage has updated this estimate.');
-    expect(screen.getByRole('button', { name: /^Approve / })).toBeDisabled();
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: /^Approve .*186\.00$/ })).toBeDisabled(),
+    );
   });
 
   it('does not apply an open decline confirmation to the new version', async () => {

@@ -60,7 +60,7 @@ describe.each([
     await renderApp({ account: accounts[role], network: stalledNetwork });
     await openTab(tabName);
 
-    expect(screen.getAllByText(expectedText)[0]).toBeVisible();
+    await waitFor(() => expect(screen.queryAllByText(expectedText)[0]).toBeVisible());
   });
 
   it('requests no route with more than one ID', () => {

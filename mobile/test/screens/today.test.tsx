@@ -111,8 +111,10 @@ it('shows one error in place of the sections when none loads', async () => {
 
   await renderApp({ account: admin, network });
 
-  await waitUntilAbsent('Low stock');
-  expect(await screen.findAllByText('Couldn’t load this')).toHaveLength(1);
+  await waitFor(() => {
+    expect(screen.queryAllByText('Couldn’t load this')).toHaveLength(1);
+    expect(screen.queryByText('Low stock')).not.toBeOnTheScreen();
+  });
 });
 
 describe('a link to a filtered tab', () => {

@@ -65,6 +65,7 @@ describe('approved work', () => {
 
     await editLabourLine({ 'Hourly rate': '95' });
 
+    await waitUntilVisible(/^3 h × .*95\.00$/);
     expect(screen.getByLabelText('Stage: Ready')).toBeVisible();
     expect(screen.queryByText('Send estimate')).not.toBeOnTheScreen();
   });

@@ -48,7 +48,7 @@ it('lists a promised job before an older one without a promised time', async () 
 
   await openJobs();
 
-  expect(listPlates()).toEqual(['SECOND', 'FIRST']);
+  await waitFor(() => expect(listPlates()).toEqual(['SECOND', 'FIRST']));
 });
 
 it('shows the hours of a mechanic', async () => {
