@@ -26,20 +26,37 @@ it('flushes each change of a single record without delay', () => {
   expect(batches).toEqual([['job'], ['job'], ['job']]);
 });
 
-it('flushes every ID of a burst within 5 seconds', () => {
+it('flushes every ID of a burst within 3 seconds of its end', () => {
   addChanges(BURST_IDS, 100);
 
-  jest.advanceTimersByTime(5000);
+  jest.advanceTimersByTime(3000);
 
   expect(batches.flat()).toEqual(BURST_IDS);
 });
 
-it('groups 200 changes in 20 seconds into at most 8 batches', () => {
-  addChanges(BURST_IDS, 100);
+it.each([10, 100, 2000])('groups 200 changes that are %d ms apart into 6 batches', (intervalMs) => {
+  addChanges(BURST_IDS, intervalMs);
 
   jest.runAllTimers();
 
-  expect(batches.length).toBeLessThanOrEqual(8);
+  expect(batches).toHaveLength(6);
+});
+
+it('does not extend a burst for repeated changes of its records', () => {
+  addChanges(['first', 'second', 'third'], 1);
+
+  addChanges(['first', 'second', 'first'], 1000);
+
+  expect(batches.flat()).toContain('third');
+});
+
+it('flushes during a burst on request', () => {
+  addChanges(['first', 'second', 'third'], 1);
+
+  batcher.scheduleFlush();
+  jest.advanceTimersByTime(1);
+
+  expect(batches.at(-1)).toEqual(['third']);
 });
 
 it('flushes without delay again after a burst', () => {

@@ -55,6 +55,14 @@ export function createDetailKey(resource: LiveResource, id: string, name = 'deta
   return [resource, id, name];
 }
 
+export function hasActiveDetailQuery(
+  queryClient: QueryClient,
+  resource: LiveResource,
+  id: string,
+): boolean {
+  return queryClient.getQueriesData({ queryKey: [resource, id], type: 'active' }).length > 0;
+}
+
 function hasNoData(query: Query): boolean {
   return query.state.data === undefined;
 }

@@ -3,7 +3,12 @@ import { useEffect, useState } from 'react';
 import { useAppRuntime } from '@/context/app-runtime';
 import { ChangeBatcher } from './change-batcher';
 import { LiveConnection } from './live-connection';
-import { invalidateAfterFirstFetches, invalidateKey, invalidateRecords } from './query-keys';
+import {
+  hasActiveDetailQuery,
+  invalidateAfterFirstFetches,
+  invalidateKey,
+  invalidateRecords,
+} from './query-keys';
 import type { LiveResource } from './schema.generated';
 
 /** Keeps `connection` open while the app is online and in the foreground. Returns the cleanup function. */
@@ -63,6 +68,9 @@ export function useLiveUpdates(
             liveEventStore.setState({ resource, ids });
           });
           batcherByResource[resource].addChange(id);
+          if (hasActiveDetailQuery(queryClient, resource, id)) {
+            batcherByResource[resource].scheduleFlush();
+          }
         },
       },
     );
