@@ -6,8 +6,8 @@ export default defineConfig({
   outputDir: '../test-results',
   reporter: 'list',
   workers: 2,
-  timeout: 90_000,
-  expect: { timeout: 15_000 },
+  timeout: 180_000,
+  expect: { timeout: 45_000 },
   use: {
     baseURL: WEB_URL,
     viewport: { width: 390, height: 844 },

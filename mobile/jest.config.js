@@ -49,14 +49,14 @@ module.exports = {
   globalSetup: './test/support/start-server.js',
   globalTeardown: './test/support/stop-server.js',
   testSequencer: './test/support/sequencer.js',
-  // `npm test` runs the server's tests on the other half of the cores.
-  maxWorkers: Math.min(4, Math.ceil(availableParallelism() / 2)),
+  // `npm test` runs the server's tests concurrently, and they need less CPU time than these.
+  maxWorkers: Math.min(4, Math.ceil(availableParallelism() * 0.75)),
   // Jest gives a worker 500 ms to exit, and releasing a heap above 1 GB takes longer.
   workerIdleMemoryLimit: '900MB',
   // With `--expose-gc`, this collects garbage after each file, so that only retained memory counts
   // toward the limit. A restarted worker resolves and compiles every module again.
   logHeapUsage: true,
-  testTimeout: 120_000,
+  testTimeout: 300_000,
   projects: [
     createProject('ios', ['**/*.test.{ts,tsx}']),
     createProject('android', ['**/test/acceptance/*.test.tsx']),

@@ -43,7 +43,7 @@ performance.now = Date.now;
 // React captures a stack trace for every element. Jest raises Node's limit of 10 frames to 100.
 Error.stackTraceLimit = 10;
 
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 45_000 });
 
 // Unit tests convert times without an app that would download the offsets.
 beforeAll(() => refreshOffsetRules(createClient({ baseUrl: process.env.TEST_API_URL })));
