@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
 import { createCurrentDateSql } from '../common/time-zones/time-zones.repository.js';
-import { createSearchPatterns } from '../customers/search/search-rules.js';
+import { createSearchPatterns, parseSequenceNumber } from '../customers/search/search-rules.js';
 import {
   CUSTOMER_OR_VEHICLE_MATCH,
   findSparseMatches,
@@ -9,9 +9,6 @@ import {
 import type { InvoiceQuery, InvoiceSummary } from './invoices.schemas.js';
 
 type ListedInvoice = InvoiceSummary & { sequenceNumber: number };
-
-/** Matches the normalized forms of "INV-000071" and "71". */
-const INVOICE_NUMBER_PATTERN = /^(?:inv)?(\d{1,9})$/;
 
 const FILTER_CONDITIONS = `location_id = ANY ($locationIds)
   AND ($status::text IS NULL OR status = $status)
@@ -71,7 +68,7 @@ export async function listInvoices(
   if (!search) {
     return queryPage(NEWEST_INVOICES);
   }
-  const invoiceNumber = Number(search.join('').match(INVOICE_NUMBER_PATTERN)?.[1]) || null;
+  const invoiceNumber = parseSequenceNumber(search, 'inv');
   const parameters = {
     ...scope,
     ...createSearchPatterns(search),

@@ -6,6 +6,7 @@ import {
 import { ACTIVE_STATUSES } from './booking-rules.js';
 import { type BookingRow, SELECT_BOOKING_ROWS } from './bookings.repository.js';
 import type { OwnBookingQuery } from './bookings.schemas.js';
+import { lockOwnerSchedules } from './schedule.repository.js';
 
 const SELECT_OWN_BOOKINGS = `${SELECT_BOOKING_ROWS} WHERE ${IS_OWN_RECORD}`;
 
@@ -58,12 +59,6 @@ export async function lockFutureOwnBookings(
   userId: string,
   now: Date,
 ): Promise<BookingRow[]> {
-  await client.executeStatement(
-    `SELECT FROM locations
-     WHERE garage_id IN (SELECT garage_id FROM customers WHERE linked_user_id = $1)
-     ORDER BY id
-     FOR NO KEY UPDATE`,
-    [userId],
-  );
+  await lockOwnerSchedules(client, userId);
   return client.queryRows(`${SELECT_OWN_BOOKINGS} AND starts_at > $2`, [userId, now]);
 }

@@ -1,3 +1,4 @@
+import { acquireAdvisoryLock } from '../common/database/advisory-locks.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import type { CustomerInput } from './customers.schemas.js';
 
@@ -57,10 +58,8 @@ export async function lockLinkedCustomers(
 }
 
 /** Serializes a garage's imports, which would deadlock on the same phones in a different order. */
-export async function lockCustomerImport(client: DatabaseClient, garageId: string): Promise<void> {
-  await client.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `customer-import:${garageId}`,
-  ]);
+export function lockCustomerImport(client: DatabaseClient, garageId: string): Promise<void> {
+  return acquireAdvisoryLock(client, `customer-import:${garageId}`);
 }
 
 /** Returns the inserted customers. */

@@ -110,19 +110,18 @@ export async function getHighestInvoiceNumber(
   return sequenceNumber;
 }
 
-export async function hasPayments(client: DatabaseClient, garageId: string): Promise<boolean> {
-  const rowCount = await client.executeStatement(
+export function hasPayments(client: DatabaseClient, garageId: string): Promise<boolean> {
+  return client.hasRows(
     `SELECT FROM locations
      CROSS JOIN LATERAL (SELECT FROM payments WHERE location_id = locations.id ORDER BY date LIMIT 1) AS payment
      WHERE garage_id = $1`,
     [garageId],
   );
-  return rowCount > 0;
 }
 
-export async function hasEstimates(client: DatabaseClient, garageId: string): Promise<boolean> {
+export function hasEstimates(client: DatabaseClient, garageId: string): Promise<boolean> {
   // LATERAL and ORDER BY keep the planner from scanning the estimates and jobs of other garages.
-  const job = await client.queryOptionalRow(
+  return client.hasRows(
     `SELECT jobs.id FROM jobs
      CROSS JOIN LATERAL (SELECT FROM estimates WHERE job_id = jobs.id LIMIT 1) AS estimate
      WHERE garage_id = $1
@@ -130,7 +129,6 @@ export async function hasEstimates(client: DatabaseClient, garageId: string): Pr
      LIMIT 1`,
     [garageId],
   );
-  return job !== undefined;
 }
 
 export async function markGarageClosed(

@@ -1,15 +1,12 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
-import { createSearchPatterns } from '../customers/search/search-rules.js';
+import { createSearchPatterns, parseSequenceNumber } from '../customers/search/search-rules.js';
 import {
   CUSTOMER_OR_VEHICLE_MATCH,
   findSparseMatches,
 } from '../customers/search/search.repository.js';
 import type { JobQuery } from './jobs.schemas.js';
 import { type Stage, STAGES } from './stage-rules.js';
-
-/** Matches the normalized forms of "JC-000123" and "123". */
-const JOB_NUMBER_PATTERN = /^(?:jc)?(\d{1,9})$/;
 
 /** Excludes quotes by `sequence_number`, which is an index condition, unlike `is_quote`. */
 const FILTER_CONDITIONS = `location_id = ANY ($locationIds) AND sequence_number IS NOT NULL
@@ -80,7 +77,7 @@ export async function listJobIds(
       ? queryPage(JOBS_OF_MATCHES, { jobNumber: null, customerIds: [customerId], vehicleIds: [] })
       : queryPage(NEWEST_JOBS);
   }
-  const jobNumber = Number(search.join('').match(JOB_NUMBER_PATTERN)?.[1]) || null;
+  const jobNumber = parseSequenceNumber(search, 'jc');
   const parameters = {
     ...createSearchPatterns(search),
     garageId,

@@ -1,3 +1,5 @@
+import { createIsoInstantSql } from '../common/database/timestamps.js';
+
 /** Selects the `Payment[]` that the `payment_allocations` rows matching `condition` belong to. */
 export function createPaymentsJsonSql(condition: string): string {
   return `(
@@ -6,7 +8,7 @@ export function createPaymentsJsonSql(condition: string): string {
       'method', method, 'reference', reference, 'note', payments.note, 'byName', by_name,
       'isDeposit', deposit_job_id IS NOT NULL,
       'isCorrected', (SELECT count(*) > 0 FROM payment_corrections WHERE payment_id = payments.id),
-      'at', to_char(at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'), 'date', date
+      'at', ${createIsoInstantSql('at')}, 'date', date
     ) ORDER BY date, at, payments.sequence_number), '[]')
     FROM (
       SELECT entry_id, sum(amount) AS amount

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { createIsoInstantSql } from '../common/database/timestamps.js';
 import {
   OWNER_VEHICLE_ID,
   RECORD_OWNER_ID,
@@ -66,8 +67,8 @@ const STORED_QUOTE_JSON = `CASE WHEN jobs.is_quote THEN json_build_object(
   'hasVehicle', jobs.vehicle_id IS NOT NULL, 'lostReason', jobs.lost_reason,
   'quoteNumber', jobs.quote_number, 'booking', (
     SELECT json_build_object('id', id, 'status', status,
-      'start', to_char(starts_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'),
-      'end', to_char(ends_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'))
+      'start', ${createIsoInstantSql('starts_at')},
+      'end', ${createIsoInstantSql('ends_at')})
     FROM bookings WHERE quote_id = jobs.id AND status IN ('requested', 'confirmed', 'checked_in')
   )) END`;
 
@@ -113,7 +114,7 @@ const VIEW_COLUMNS = `${SUMMARY_COLUMNS},
     (SELECT total FROM estimates WHERE job_id = jobs.id AND status = 'sent')
       AS pending_estimate_total,
     (SELECT coalesce(json_agg(json_build_object('lineItemId', line_item_id, 'status', status,
-       'expectedAt', expected_at) ORDER BY expected_at DESC), '[]')
+       'expectedAt', ${createIsoInstantSql('expected_at')}) ORDER BY expected_at DESC), '[]')
      FROM part_orders WHERE job_id = jobs.id AND status <> 'cancelled') AS part_orders,
     ${STORED_QUOTE_JSON} AS stored_quote,
     ${DEPOSITS_JSON} AS deposits,

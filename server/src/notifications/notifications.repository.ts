@@ -73,15 +73,14 @@ export function insertNotifications(
   );
 }
 
-export async function hasCustomerMessage(
+export function hasCustomerMessage(
   client: DatabaseClient,
   { kind, refId, customerId }: Pick<Message, 'kind' | 'refId' | 'customerId'>,
 ): Promise<boolean> {
-  const rowCount = await client.executeStatement(
+  return client.hasRows(
     'SELECT FROM notifications WHERE ref_id = $1 AND kind = $2 AND customer_id = $3 LIMIT 1',
     [refId, kind, customerId],
   );
-  return rowCount > 0;
 }
 
 export async function hasLatestSmsFailed(

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createIsoInstantSql } from '../../common/database/timestamps.js';
 import { createCurrentDateSql } from '../../common/time-zones/time-zones.repository.js';
 import type { CustomerPayment, CustomerPaymentQuery, OpenInvoice } from './accounts.schemas.js';
 
@@ -27,7 +28,7 @@ const SELECT_CUSTOMER_PAYMENTS = `
     (SELECT coalesce(json_agg(json_build_object(
        'previousAmount', previous_amount, 'previousMethod', previous_method,
        'previousDate', previous_date, 'previousReference', previous_reference, 'reason', reason,
-       'byName', by_name, 'at', to_char(at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')
+       'byName', by_name, 'at', ${createIsoInstantSql('at')}
      ) ORDER BY id), '[]')
      FROM payment_corrections WHERE payment_id = payments.id) AS corrections
   FROM payments WHERE location_id = ANY ($1)`;

@@ -78,6 +78,10 @@ export class DatabaseClient {
     return row;
   }
 
+  async hasRows(sql: string, values: unknown[]): Promise<boolean> {
+    return (await this.executeStatement(sql, values)) > 0;
+  }
+
   /** Returns the number of affected rows. */
   async executeStatement(sql: string, values: unknown[] = []): Promise<number> {
     const result = await this.connection.query({ text: sql, values, ...this.queryOptions });

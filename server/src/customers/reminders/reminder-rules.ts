@@ -1,7 +1,7 @@
 import { addCalendarDays, addCalendarMonths, getInstant } from '../../common/calendar.js';
 import { FieldError } from '../../common/errors/api-error.js';
 
-const ADVANCE_NOTICE_DAYS = 14;
+export const ADVANCE_NOTICE_DAYS = 14;
 
 export interface ReminderSchedule {
   dueDate: string | null;

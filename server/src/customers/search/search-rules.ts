@@ -19,12 +19,22 @@ function createPattern(term: string): string {
   return term.length < TRIGRAM_LENGTH ? `%!${term}%` : `%${term}%`;
 }
 
+export function sortLongestFirst(words: string[]): string[] {
+  return words.toSorted((first, second) => second.length - first.length);
+}
+
+/** Returns 123 for the normalized `words` of "JC-000123" or "123" if `prefix` is `jc`, else null. */
+export function parseSequenceNumber(words: string[], prefix: string): number | null {
+  const phrase = words.join('');
+  const digits = phrase.startsWith(prefix) ? phrase.slice(prefix.length) : phrase;
+  return /^\d{1,9}$/.test(digits) && Number(digits) > 0 ? Number(digits) : null;
+}
+
 /** Groups of digits are the parts of one number, so they match only in their order. */
 export function createSearchPatterns(words: string[]): SearchPatterns {
   const phrase = words.join('');
-  const sortedWords = words.toSorted((first, second) => second.length - first.length);
   const wordPatterns =
-    words.length > 1 && /[a-z]/.test(phrase) ? sortedWords.map(createPattern) : null;
+    words.length > 1 && /[a-z]/.test(phrase) ? sortLongestFirst(words).map(createPattern) : null;
   return {
     customerPattern: createPattern(phrase),
     platePattern: phrase.length < TRIGRAM_LENGTH ? `${phrase}%` : createPattern(phrase),

@@ -1,4 +1,5 @@
 import type { Staff } from '../../common/access/session.js';
+import { acquireAdvisoryLock } from '../../common/database/advisory-locks.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
@@ -95,10 +96,8 @@ export function listStaffMembers(
 }
 
 /** Serializes the membership changes of a garage, without blocking its job writes. */
-export async function lockMemberships(client: DatabaseClient, garageId: string): Promise<void> {
-  await client.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `memberships:${garageId}`,
-  ]);
+export function lockMemberships(client: DatabaseClient, garageId: string): Promise<void> {
+  return acquireAdvisoryLock(client, `memberships:${garageId}`);
 }
 
 /** Blocks the assignment of a job to any member of the garage until commit. */

@@ -180,10 +180,6 @@ export async function getEstimatePage(
   return createPage(rows, limit, (row) => row.version);
 }
 
-export async function hasPendingEstimate(client: DatabaseClient, jobId: string): Promise<boolean> {
-  const rowCount = await client.executeStatement(
-    `SELECT FROM estimates WHERE job_id = $1 AND status = 'sent'`,
-    [jobId],
-  );
-  return rowCount > 0;
+export function hasPendingEstimate(client: DatabaseClient, jobId: string): Promise<boolean> {
+  return client.hasRows(`SELECT FROM estimates WHERE job_id = $1 AND status = 'sent'`, [jobId]);
 }

@@ -1,5 +1,6 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
+import { createIsoInstantSql } from '../../common/database/timestamps.js';
 import { createStaffNameSql } from '../../garages/staff/staff.repository.js';
 import type { TimeEntry, TimeEntryQuery } from './time-entries.schemas.js';
 
@@ -20,7 +21,7 @@ export const JOB_TIME_COLUMNS = `
   (SELECT coalesce(sum(counted_seconds), 0) FROM time_entries WHERE job_id = jobs.id)
     AS clocked_seconds,
   (SELECT coalesce(json_agg(json_build_object('mechanicId', mechanic_id,
-     'startedAt', to_char(started_at, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')) ORDER BY started_at), '[]')
+     'startedAt', ${createIsoInstantSql('started_at')}) ORDER BY started_at), '[]')
    FROM time_entries WHERE job_id = jobs.id AND ended_at IS NULL) AS running_timers`;
 
 const SELECT_TIME_ENTRIES = `SELECT time_entries.*, ${TIME_ENTRY_COLUMNS}

@@ -3,12 +3,12 @@ import type { JobRow } from '../jobs.repository.js';
 import type { LineRow } from './line-rules.js';
 
 /** True for the price of `partId`, the rate of `serviceId`, or any offered rate for other labour. */
-export async function hasListPrice(
+export function hasListPrice(
   client: DatabaseClient,
   { garageId, locationId }: JobRow,
   line: Partial<Pick<LineRow, 'kind' | 'partId' | 'serviceId' | 'unitPrice'>>,
 ): Promise<boolean> {
-  const rowCount = await client.executeStatement(
+  return client.hasRows(
     `SELECT FROM parts WHERE id = $4 AND location_id = $2 AND price = $6
      UNION ALL
      SELECT FROM services
@@ -17,5 +17,4 @@ export async function hasListPrice(
      LIMIT 1`,
     [garageId, locationId, line.kind, line.partId, line.serviceId, line.unitPrice],
   );
-  return rowCount > 0;
 }

@@ -5,10 +5,8 @@ export function createPhoneBlockedSql(phoneSql: string): string {
   return `EXISTS (SELECT FROM sms_blocks WHERE sms_blocks.phone = ${phoneSql})`;
 }
 
-export async function isPhoneBlocked(client: DatabaseClient, phone: string): Promise<boolean> {
-  return (
-    (await client.executeStatement(`SELECT WHERE ${createPhoneBlockedSql('$1')}`, [phone])) > 0
-  );
+export function isPhoneBlocked(client: DatabaseClient, phone: string): Promise<boolean> {
+  return client.hasRows(`SELECT WHERE ${createPhoneBlockedSql('$1')}`, [phone]);
 }
 
 export async function insertSmsBlock(

@@ -1,3 +1,4 @@
+import { acquireAdvisoryLock } from '../../common/database/advisory-locks.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 
 /** Lists the garages with automatic texts, each with its locations where it is 10:00 to 17:59. */
@@ -16,8 +17,6 @@ export function listDaytimeGarages(
 }
 
 /** Serializes a garage's automatic texts, so that overlapping runs send each one once. */
-export async function lockAutomaticTexts(client: DatabaseClient, garageId: string): Promise<void> {
-  await client.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `automatic_texts:${garageId}`,
-  ]);
+export function lockAutomaticTexts(client: DatabaseClient, garageId: string): Promise<void> {
+  return acquireAdvisoryLock(client, `automatic_texts:${garageId}`);
 }

@@ -1,3 +1,4 @@
+import { ADVANCE_NOTICE_DAYS } from '../../customers/reminders/reminder-rules.js';
 import { createSuggestedGroupsSql } from '../../jobs/work/work-suggestions.repository.js';
 import type { FollowUp } from './follow-ups.schemas.js';
 
@@ -34,8 +35,6 @@ const DUE_SERVICES = `
   WHERE job_location_id = scope.id AND is_due_for_garage AND NOT is_superseded
     AND coalesce(due_date, '2999-12-31') >= scope.scan_start_date
     AND ${createUnbookedCondition('reminders.vehicle_id')}`;
-
-const ADVANCE_NOTICE_DAYS = 14;
 
 /**
  * A vehicle's newest imported entry, unless a later job has set a next service. Among the entries

@@ -2,8 +2,8 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 
 /** True if `job.vehicleId` has another job, a booking, or a previous or later owner. */
-export async function hasOtherRecords(client: DatabaseClient, job: JobRow): Promise<boolean> {
-  const rowCount = await client.executeStatement(
+export function hasOtherRecords(client: DatabaseClient, job: JobRow): Promise<boolean> {
+  return client.hasRows(
     `SELECT FROM jobs WHERE vehicle_id = $1 AND id <> $2
      UNION ALL SELECT FROM bookings WHERE vehicle_id = $1
      UNION ALL SELECT FROM vehicles WHERE previous_vehicle_id = $1
@@ -11,5 +11,4 @@ export async function hasOtherRecords(client: DatabaseClient, job: JobRow): Prom
      LIMIT 1`,
     [job.vehicleId, job.id],
   );
-  return rowCount > 0;
 }

@@ -2,7 +2,11 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
 import type { OwnJobQuery } from '../../customer-portal/jobs/customer-jobs.schemas.js';
 import { IS_OWN_RECORD } from '../../customers/linking/record-visibility.repository.js';
-import { createSearchPatterns } from '../../customers/search/search-rules.js';
+import {
+  createSearchPatterns,
+  parseSequenceNumber,
+  sortLongestFirst,
+} from '../../customers/search/search-rules.js';
 import {
   CUSTOMER_OR_VEHICLE_MATCH,
   findSparseMatches,
@@ -11,9 +15,6 @@ import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.
 import { IS_SENT_QUOTE } from '../../jobs/jobs.repository.js';
 import type { StoredQuote } from '../../jobs/quotes/quote-state.schemas.js';
 import type { QuoteQuery } from './quotes.schemas.js';
-
-/** Matches the normalized forms of "Q-000123" and "123". */
-const QUOTE_NUMBER_PATTERN = /^q?(\d{1,9})$/;
 
 /** The trigram index serves the first pattern, which is the longest, but not `LIKE ALL`. */
 const DESCRIPTION_MATCH = `(vehicle_description IS NOT NULL
@@ -64,10 +65,8 @@ async function createSearchQuery(
   const parameters = {
     ...filters,
     ...createSearchPatterns(words),
-    quoteNumber: Number(words.join('').match(QUOTE_NUMBER_PATTERN)?.[1]) || null,
-    descriptionPatterns: words
-      .toSorted((first, second) => second.length - first.length)
-      .map((word) => `%${word}%`),
+    quoteNumber: parseSequenceNumber(words, 'q'),
+    descriptionPatterns: sortLongestFirst(words).map((word) => `%${word}%`),
   };
   const descriptionSql = `SELECT id ${scopeSql} AND ${DESCRIPTION_MATCH}
     LIMIT ${MAX_SPARSE_DESCRIPTION_COUNT + 1}`;

@@ -1,3 +1,4 @@
+import { acquireAdvisoryLock } from '../../common/database/advisory-locks.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 
 export interface StoredReply {
@@ -6,10 +7,8 @@ export interface StoredReply {
 }
 
 /** Serializes the replies of `phone`, so that concurrent ones get one automatic answer. */
-export async function lockSmsReplies(client: DatabaseClient, phone: string): Promise<void> {
-  await client.executeStatement('SELECT pg_advisory_xact_lock(hashtextextended($1, 0))', [
-    `sms_replies:${phone}`,
-  ]);
+export function lockSmsReplies(client: DatabaseClient, phone: string): Promise<void> {
+  return acquireAdvisoryLock(client, `sms_replies:${phone}`);
 }
 
 /** Returns undefined if `phone` already has a reply with a non-null `gatewayReplyId`. */

@@ -31,11 +31,10 @@ export async function requireOrderTarget(
 }
 
 /** True when open orders cover the whole quantity of `lineItemId`. */
-export async function isLineOnOrder(client: DatabaseClient, lineItemId: string): Promise<boolean> {
-  const row = await client.queryOptionalRow(
+export function isLineOnOrder(client: DatabaseClient, lineItemId: string): Promise<boolean> {
+  return client.hasRows(
     `SELECT id FROM line_items WHERE id = $1
        AND qty <= (SELECT sum(qty) FROM part_orders WHERE line_item_id = $1 AND status = 'ordered')`,
     [lineItemId],
   );
-  return row !== undefined;
 }

@@ -96,15 +96,14 @@ export function findPartOrder(
 }
 
 /** True if an order for stock of the same part was received after `order`, with a cost. */
-export async function hasLaterReceipt(client: DatabaseClient, order: PartOrder): Promise<boolean> {
-  const rowCount = await client.executeStatement(
+export function hasLaterReceipt(client: DatabaseClient, order: PartOrder): Promise<boolean> {
+  return client.hasRows(
     `SELECT FROM part_orders
      WHERE location_id = $1 AND status = 'received' AND status_changed_at > $2
        AND part_id = $3 AND job_id IS NULL AND unit_cost IS NOT NULL
      LIMIT 1`,
     [order.locationId, order.statusChangedAt, order.partId],
   );
-  return rowCount > 0;
 }
 
 export async function lockPartOrderRow(client: DatabaseClient, partOrderId: string): Promise<void> {
