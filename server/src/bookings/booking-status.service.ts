@@ -13,7 +13,7 @@ import {
 import {
   type BookingRow,
   type BookingState,
-  findBooking,
+  requireBooking,
   updateBooking,
   updateBookingVehicle,
 } from './bookings.repository.js';
@@ -197,10 +197,7 @@ export class BookingStatusService {
     });
     return {
       location,
-      booking: requireFound(await findBooking(client, [locationId], id), 'booking', {
-        bookingId: id,
-        locationId,
-      }),
+      booking: await requireBooking(client, [locationId], id),
     };
   }
 

@@ -168,6 +168,14 @@ export function findBooking(
   );
 }
 
+export async function requireBooking(
+  client: DatabaseClient,
+  locationIds: string[],
+  bookingId: string,
+): Promise<BookingRow> {
+  return requireFound(await findBooking(client, locationIds, bookingId), 'booking', { bookingId });
+}
+
 export function listBookings(
   client: DatabaseClient,
   locationIds: string[],

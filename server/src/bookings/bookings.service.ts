@@ -8,7 +8,7 @@ import { VehicleSelectionService } from '../customers/vehicle-selection.service.
 import { BookingNotifier } from './booking-notifier.service.js';
 import { type BookingStatus, calculateReminderTime } from './booking-rules.js';
 import { BookingStatusService } from './booking-status.service.js';
-import { findBooking, insertBooking, listBookings } from './bookings.repository.js';
+import { insertBooking, listBookings, requireBooking } from './bookings.repository.js';
 import type {
   Booking,
   BookingDetail,
@@ -17,7 +17,7 @@ import type {
   BookingUpdate,
   StatusOptions,
 } from './bookings.schemas.js';
-import { findSchedule, listBayHoldingIntervals, lockSchedule } from './schedule.repository.js';
+import { listBayHoldingIntervals, lockSchedule, requireSchedule } from './schedule.repository.js';
 import { countFreeBays } from './slots/capacity-rules.js';
 import { isWithinOpeningHours, listLaterDayEnds, listPermittedEnds } from './slots/slot-rules.js';
 import { SlotsService } from './slots/slots.service.js';
@@ -43,16 +43,8 @@ export class BookingsService {
   }
 
   async getBooking(staff: Staff, bookingId: string): Promise<BookingDetail> {
-    const booking = requireFound(
-      await findBooking(this.database, staff.locationIds, bookingId),
-      'booking',
-      { bookingId },
-    );
-    const location = requireFound(
-      await findSchedule(this.database, booking.locationId),
-      'location',
-      { locationId: booking.locationId },
-    );
+    const booking = await requireBooking(this.database, staff.locationIds, bookingId);
+    const location = await requireSchedule(this.database, booking.locationId);
     const otherBookings = await listBayHoldingIntervals(
       this.database,
       location.id,
@@ -93,11 +85,7 @@ export class BookingsService {
 
   rescheduleBooking(staff: Staff, bookingId: string, update: BookingUpdate): Promise<Booking> {
     return this.database.runTransaction(staff, async (client) => {
-      const booking = requireFound(
-        await findBooking(client, staff.locationIds, bookingId),
-        'booking',
-        { bookingId },
-      );
+      const booking = await requireBooking(client, staff.locationIds, bookingId);
       return this.statusService.rescheduleBooking(client, booking, update, 'garage');
     });
   }
@@ -109,11 +97,7 @@ export class BookingsService {
     options?: StatusOptions,
   ): Promise<Booking> {
     return this.database.runTransaction(staff, async (client) => {
-      const booking = requireFound(
-        await findBooking(client, staff.locationIds, bookingId),
-        'booking',
-        { bookingId },
-      );
+      const booking = await requireBooking(client, staff.locationIds, bookingId);
       return this.statusService.changeStatus(client, booking, status, 'garage', options);
     });
   }

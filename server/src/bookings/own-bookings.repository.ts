@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { requireFound } from '../common/errors/api-error.js';
 import {
   IS_OWN_RECORD,
   OWNER_VEHICLE_ID,
@@ -10,15 +11,16 @@ import { lockOwnerSchedules } from './schedule.repository.js';
 
 const SELECT_OWN_BOOKINGS = `${SELECT_BOOKING_ROWS} WHERE ${IS_OWN_RECORD}`;
 
-export function findOwnBooking(
+export async function requireOwnBooking(
   client: DatabaseClient,
   userId: string,
   bookingId: string,
-): Promise<BookingRow | undefined> {
-  return client.queryOptionalRow(`${SELECT_OWN_BOOKINGS} AND bookings.id = $2`, [
-    userId,
-    bookingId,
-  ]);
+): Promise<BookingRow> {
+  const booking = await client.queryOptionalRow<BookingRow>(
+    `${SELECT_OWN_BOOKINGS} AND bookings.id = $2`,
+    [userId, bookingId],
+  );
+  return requireFound(booking, 'booking', { bookingId });
 }
 
 export function listOwnBookings(

@@ -15,7 +15,7 @@ import type {
   OwnBookingQuery,
   OwnBookingUpdate,
 } from './bookings.schemas.js';
-import { findOwnBooking, listOwnBookings } from './own-bookings.repository.js';
+import { listOwnBookings, requireOwnBooking } from './own-bookings.repository.js';
 import { lockSchedule } from './schedule.repository.js';
 import { SlotsService } from './slots/slots.service.js';
 
@@ -40,10 +40,8 @@ export class OwnBookingsService {
     return createPage(bookings, query.limit, ({ start, id }) => ({ start, id }));
   }
 
-  async getBooking(userId: string, bookingId: string): Promise<BookingRow> {
-    return requireFound(await findOwnBooking(this.database, userId, bookingId), 'booking', {
-      bookingId,
-    });
+  getBooking(userId: string, bookingId: string): Promise<BookingRow> {
+    return requireOwnBooking(this.database, userId, bookingId);
   }
 
   requestBooking(actor: UserActor, input: OwnBookingInput): Promise<OwnBooking> {
@@ -78,18 +76,14 @@ export class OwnBookingsService {
     update: OwnBookingUpdate,
   ): Promise<OwnBooking> {
     return this.database.runTransaction({ userId }, async (client) => {
-      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'booking', {
-        bookingId,
-      });
+      const booking = await requireOwnBooking(client, userId, bookingId);
       return this.statusService.rescheduleBooking(client, booking, update, 'owner');
     });
   }
 
   changeStatus(userId: string, bookingId: string, status: BookingStatus): Promise<OwnBooking> {
     return this.database.runTransaction({ userId }, async (client) => {
-      const booking = requireFound(await findOwnBooking(client, userId, bookingId), 'booking', {
-        bookingId,
-      });
+      const booking = await requireOwnBooking(client, userId, bookingId);
       return this.statusService.changeStatus(client, booking, status, 'owner');
     });
   }

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { requireFound } from '../common/errors/api-error.js';
 import type { Location } from '../garages/locations/locations.schemas.js';
 import { ACTIVE_STATUSES, BAY_HOLDING_STATUSES } from './booking-rules.js';
 import { type Interval, MAX_BOOKING_DAY_COUNT } from './slots/slot-rules.js';
@@ -23,6 +24,13 @@ export function findSchedule(
      WHERE locations.id = $1 AND garages.closed_at IS NULL`,
     [locationId],
   );
+}
+
+export async function requireSchedule(
+  client: DatabaseClient,
+  locationId: string,
+): Promise<Location> {
+  return requireFound(await findSchedule(client, locationId), 'location', { locationId });
 }
 
 /** Every booking write takes this lock first. Capacity must be counted by a later statement. */

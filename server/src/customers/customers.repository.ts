@@ -1,7 +1,7 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { bindParameters } from '../common/database/named-parameters.js';
 import { DEFAULT_PAGE_SIZE } from '../common/pagination.js';
-import { FieldError, REDACTED } from '../common/errors/api-error.js';
+import { FieldError, REDACTED, requireFound } from '../common/errors/api-error.js';
 import { mapUniqueViolation } from '../common/errors/unique-violation.js';
 import { createSearchText } from './customer-rules.js';
 import type {
@@ -95,6 +95,14 @@ export function findCustomer(
   customerId: string,
 ): Promise<CustomerFields | undefined> {
   return client.queryOptionalRow(SELECT_CUSTOMER, [garageId, customerId]);
+}
+
+export async function requireCustomer(
+  client: DatabaseClient,
+  garageId: string,
+  customerId: string,
+): Promise<CustomerFields> {
+  return requireFound(await findCustomer(client, garageId, customerId), 'customer', { customerId });
 }
 
 export function lockCustomer(

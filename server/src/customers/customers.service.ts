@@ -4,7 +4,6 @@ import type { Staff } from '../common/access/session.js';
 import { recordChange } from '../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPage, DEFAULT_PAGE_SIZE, type Page } from '../common/pagination.js';
 import { parsePhone } from '../common/phone.js';
@@ -12,7 +11,7 @@ import { getTransliteration } from '../common/search-text.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
 import { getUnreachableReason } from '../notifications/reachability.repository.js';
 import { authorizeBillingTerms } from './billing-terms.js';
-import { findCustomer, insertCustomer, listCustomers } from './customers.repository.js';
+import { insertCustomer, listCustomers, requireCustomer } from './customers.repository.js';
 import type {
   Customer,
   CustomerInput,
@@ -70,11 +69,7 @@ export class CustomersService {
   }
 
   async loadCustomer(client: DatabaseClient, staff: Staff, customerId: string): Promise<Customer> {
-    const customer = requireFound(
-      await findCustomer(client, staff.garageId, customerId),
-      'customer',
-      { customerId },
-    );
+    const customer = await requireCustomer(client, staff.garageId, customerId);
     const page = await getCustomerVehiclePage(client, customerId, { limit: DEFAULT_PAGE_SIZE });
     return {
       ...customer,

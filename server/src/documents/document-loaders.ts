@@ -1,12 +1,12 @@
 import { getCustomerPayment } from '../billing/accounts/accounts.repository.js';
 import { findInvoice, findNonVoidInvoice } from '../billing/invoices.repository.js';
-import { requireCustomer } from '../billing/ledger/ledger-access.js';
 import { findPayment } from '../billing/ledger/payments.repository.js';
 import type { Staff } from '../common/access/session.js';
 import { getCalendarDate } from '../common/calendar.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { requireFound } from '../common/errors/api-error.js';
 import type { PdfDescription } from '../common/pdf/pdf-description.js';
+import { requireCustomer } from '../customers/customers.repository.js';
 import { getCheckIn } from '../jobs/check-ins/check-ins.repository.js';
 import { findEstimate } from '../jobs/estimates/estimates.repository.js';
 import { type JobActor, requireJob } from '../jobs/job-access.js';
@@ -132,7 +132,7 @@ export async function loadStatement(
   customerId: string,
   { now, ...query }: StatementQuery & { now: Date },
 ): Promise<LoadedDocument> {
-  await requireCustomer(client, staff, customerId);
+  await requireCustomer(client, staff.garageId, customerId);
   const postings = await listPostings(client, staff.locationIds, customerId);
   const locationId = requireFound(postings.at(-1)?.locationId ?? staff.locationIds[0], 'location', {
     staffId: staff.id,

@@ -9,13 +9,12 @@ import { requireLocationInScope, type Staff } from '../common/access/session.js'
 import { recordChange } from '../common/audit/audit.repository.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
 import { lockOwnVehicle } from '../customers/vehicles/own-vehicle-access.js';
 import { insertRecordReadings } from '../customers/vehicles/vehicle-imports.repository.js';
-import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
+import { requireOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
 import { getGarageCurrency } from '../garages/garages.repository.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
 import { findNewestCurrency } from '../service-history/history.repository.js';
@@ -84,11 +83,7 @@ export class ImportsService {
     content: Buffer,
     query: LogImportQuery,
   ): Promise<ImportResult> {
-    const vehicle = requireFound(
-      await findOwnVehicle(this.database, userId, vehicleId),
-      'vehicle',
-      { vehicleId },
-    );
+    const vehicle = await requireOwnVehicle(this.database, userId, vehicleId);
     const currency =
       (await findNewestCurrency(this.database, vehicleId)) ?? query.currency ?? DEFAULT_CURRENCY;
     const { report, entries } = await this.importExecutor.runTask(

@@ -3,10 +3,9 @@ import { subYears } from 'date-fns';
 import { getCalendarDate } from '../common/calendar.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
 import { MediaSigner } from '../common/media/media-signer.service.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { findOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
+import { requireOwnVehicle } from '../customers/vehicles/vehicles.repository.js';
 import { sumDecimals } from '../pricing/decimals.js';
 import {
   countVehicleRecords,
@@ -39,13 +38,13 @@ export class HistoryService {
     vehicleId: string,
     query: ServiceRecordQuery,
   ): Promise<Page<ServiceRecord>> {
-    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'vehicle', { vehicleId });
+    await requireOwnVehicle(this.database, userId, vehicleId);
     const records = await listVehicleRecords(this.database, vehicleId, query);
     return this.createRecordPage(records, query.limit);
   }
 
   async getSummary(userId: string, vehicleId: string): Promise<HistorySummary> {
-    requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'vehicle', { vehicleId });
+    await requireOwnVehicle(this.database, userId, vehicleId);
     const startDate = getCalendarDate(subYears(this.clock.getCurrentTime(), 1), 'UTC');
     const records = await listRecordsAfter(this.database, vehicleId, startDate);
     const currencies = [...new Set(records.map((record) => record.currency))].toSorted();

@@ -7,6 +7,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
+import { requireCustomer } from '../../customers/customers.repository.js';
 import { getGarageCurrency } from '../../garages/garages.repository.js';
 import {
   allocatePayment,
@@ -18,7 +19,7 @@ import {
 } from '../ledger/allocation-rules.js';
 import { addAllocations, moveAllocations } from '../ledger/allocation-writer.js';
 import { listCreditAllocations, listUnusedAllocations } from '../ledger/allocations.repository.js';
-import { lockCustomerLedger, requireCustomer } from '../ledger/ledger-access.js';
+import { lockCustomerLedger } from '../ledger/ledger-access.js';
 import { PaymentRecorder } from '../payment-recorder.service.js';
 import { createPaymentPreview, summarizeAccount } from './account-rules.js';
 import {
@@ -46,7 +47,7 @@ export class CustomerAccountsService {
   ) {}
 
   async getAccount(staff: Staff, customerId: string): Promise<CustomerAccount> {
-    await requireCustomer(this.database, staff, customerId);
+    await requireCustomer(this.database, staff.garageId, customerId);
     return this.loadAccount(this.database, staff, customerId);
   }
 
@@ -55,7 +56,7 @@ export class CustomerAccountsService {
     customerId: string,
     query: CustomerPaymentQuery,
   ): Promise<Page<CustomerPayment>> {
-    await requireCustomer(this.database, staff, customerId);
+    await requireCustomer(this.database, staff.garageId, customerId);
     const rows = await listCustomerPayments(this.database, staff.locationIds, customerId, query);
     return createPage(rows, query.limit, ({ date, sequenceNumber }) => ({ date, sequenceNumber }));
   }
@@ -65,7 +66,7 @@ export class CustomerAccountsService {
     customerId: string,
     input: AllocationInput,
   ): Promise<PaymentPreview> {
-    await requireCustomer(this.database, staff, customerId);
+    await requireCustomer(this.database, staff.garageId, customerId);
     const { balances, shares } = await this.planAllocation(this.database, staff, customerId, input);
     return createPaymentPreview(balances, shares);
   }

@@ -1,8 +1,7 @@
 import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { findCustomer, lockCustomer } from '../../customers/customers.repository.js';
+import { lockCustomer, requireCustomer } from '../../customers/customers.repository.js';
 import { lockJob, requireJob } from '../../jobs/job-access.js';
 import type { JobRow } from '../../jobs/jobs.repository.js';
 
@@ -26,21 +25,15 @@ export async function lockLedger<Row extends { customerId: string }>(
   return record;
 }
 
-export async function requireCustomer(
-  client: DatabaseClient,
-  { garageId }: Staff,
-  customerId: string,
-): Promise<{ customerId: string }> {
-  requireFound(await findCustomer(client, garageId, customerId), 'customer', { customerId });
-  return { customerId };
-}
-
 export async function lockCustomerLedger(
   client: DatabaseClient,
   staff: Staff,
   customerId: string,
 ): Promise<void> {
-  await lockLedger(client, staff, () => requireCustomer(client, staff, customerId));
+  await lockLedger(client, staff, async () => {
+    await requireCustomer(client, staff.garageId, customerId);
+    return { customerId };
+  });
 }
 
 /** Locks the customer of `jobId`, then the job. */

@@ -4,7 +4,6 @@ import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { deriveSixDigitCode, requireMatchingCode } from '../../common/one-time-codes.js';
 import { parsePhone } from '../../common/phone.js';
 import { RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
@@ -14,7 +13,7 @@ import { enqueueTasks } from '../../common/tasks/tasks.repository.js';
 import { hashCode } from '../../common/tokens.js';
 import { createArchivedLocationError } from '../../garages/locations/location-rules.js';
 import { SendGate } from '../../notifications/limits/send-gate.service.js';
-import { findSchedule } from '../schedule.repository.js';
+import { requireSchedule } from '../schedule.repository.js';
 import {
   type BookingCodeKey,
   deleteExpiredBookingCodes,
@@ -81,9 +80,7 @@ export class BookingCodesService implements OnModuleInit {
   }
 
   private async resolveKey({ locationId, phone }: BookingCodeKey): Promise<BookingCodeKey> {
-    const location = requireFound(await findSchedule(this.database, locationId), 'location', {
-      locationId,
-    });
+    const location = await requireSchedule(this.database, locationId);
     if (location.isArchived) {
       throw createArchivedLocationError([locationId]);
     }

@@ -1,8 +1,8 @@
 import { Injectable } from '@nestjs/common';
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import { VehicleSelectionService } from '../../customers/vehicle-selection.service.js';
-import { type BookingRow, findBooking } from '../bookings.repository.js';
+import { type BookingRow, requireBooking } from '../bookings.repository.js';
 import type { GuestMatch } from '../bookings.schemas.js';
 import { SlotsService } from '../slots/slots.service.js';
 import { storeGuestMatch } from './guest-bookings.repository.js';
@@ -40,8 +40,6 @@ export class GuestMatchService {
     );
     await this.slotsService.rejectDuplicateRequest(client, vehicle.id, booking, bookingId);
     await storeGuestMatch(client, bookingId, customerId, vehicle.id);
-    return requireFound(await findBooking(client, [locationId], bookingId), 'booking', {
-      bookingId,
-    });
+    return requireBooking(client, [locationId], bookingId);
   }
 }

@@ -3,15 +3,15 @@ import { addCalendarDays } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import { createSinglePage } from '../../common/pagination.js';
 import { createArchivedLocationError } from '../../garages/locations/location-rules.js';
 import type { Location } from '../../garages/locations/locations.schemas.js';
 import { findBooking } from '../bookings.repository.js';
 import {
   findOverlappingVehicleBooking,
-  findSchedule,
   listBayHoldingIntervals,
+  requireSchedule,
 } from '../schedule.repository.js';
 import { countFreeBays } from './capacity-rules.js';
 import { type BookingInterval, type Duration, listDayIntervals } from './duration-rules.js';
@@ -33,9 +33,7 @@ export class SlotsService {
   ) {}
 
   async listOpenSlots(locationId: string, query: SlotQuery): Promise<SlotList> {
-    const location = requireFound(await findSchedule(this.database, locationId), 'location', {
-      locationId,
-    });
+    const location = await requireSchedule(this.database, locationId);
     if (location.isArchived) {
       throw createArchivedLocationError([locationId]);
     }

@@ -5,7 +5,7 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { createPage, createSinglePage, type Page } from '../../common/pagination.js';
-import { findCustomer, lockCustomer } from '../customers.repository.js';
+import { lockCustomer, requireCustomer } from '../customers.repository.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { getCustomerVehiclePage } from './customer-vehicles.repository.js';
 import type { CustomerVehicleQuery } from './customer-vehicles.schemas.js';
@@ -33,9 +33,7 @@ export class CustomerVehiclesService {
     customerId: string,
     query: CustomerVehicleQuery,
   ): Promise<Page<Vehicle>> {
-    requireFound(await findCustomer(this.database, garageId, customerId), 'customer', {
-      customerId,
-    });
+    await requireCustomer(this.database, garageId, customerId);
     return getCustomerVehiclePage(this.database, customerId, query);
   }
 

@@ -1,7 +1,6 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { lockVehicleLists } from './plate-uniqueness.repository.js';
-import { findOwnVehicle } from './vehicles.repository.js';
+import { requireOwnVehicle } from './vehicles.repository.js';
 import type { Vehicle } from './vehicles.schemas.js';
 
 /** Locks the vehicle list of `userId`, which blocks the deletion or merge of `vehicleId`. */
@@ -11,5 +10,5 @@ export async function lockOwnVehicle(
   vehicleId: string,
 ): Promise<Vehicle> {
   await lockVehicleLists(client, [userId]);
-  return requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', { vehicleId });
+  return requireOwnVehicle(client, userId, vehicleId);
 }

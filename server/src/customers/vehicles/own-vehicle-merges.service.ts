@@ -1,13 +1,13 @@
 import { Injectable } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, FieldError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError, FieldError } from '../../common/errors/api-error.js';
 import { lockLinkedCustomers, publishLinkChange } from '../linking/vehicle-links.repository.js';
 import { hasVinConflict } from '../linking/vehicle-matching-rules.js';
 import { lockVehicleHistory } from '../reminders/due-check.repository.js';
 import { DueCheckService } from '../reminders/due-check.service.js';
 import { mergeOwnVehicleRows } from './own-vehicle-merges.repository.js';
-import { findOwnVehicle, lockVehicle } from './vehicles.repository.js';
+import { lockVehicle, requireOwnVehicle } from './vehicles.repository.js';
 import type { Vehicle } from './vehicles.schemas.js';
 
 @Injectable()
@@ -21,14 +21,8 @@ export class OwnVehicleMergesService {
     const { userId } = actor;
     return this.database.runTransaction(actor, async (client) => {
       await lockLinkedCustomers(client, userId);
-      const vehicle = requireFound(await findOwnVehicle(client, userId, vehicleId), 'vehicle', {
-        vehicleId,
-      });
-      const duplicate = requireFound(
-        await findOwnVehicle(client, userId, duplicateVehicleId),
-        'vehicle',
-        { duplicateVehicleId },
-      );
+      const vehicle = await requireOwnVehicle(client, userId, vehicleId);
+      const duplicate = await requireOwnVehicle(client, userId, duplicateVehicleId);
       if (duplicate.id === vehicle.id) {
         throw new FieldError(
           'VALIDATION_FAILED',

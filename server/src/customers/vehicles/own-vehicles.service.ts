@@ -1,12 +1,11 @@
 import { Injectable } from '@nestjs/common';
 import type { UserActor } from '../../common/access/actor.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { LinkingService } from '../linking/linking.service.js';
 import { VehicleCorrectionsService } from '../linking/vehicle-corrections.service.js';
 import { lockLinkedCustomers, publishLinkChange } from '../linking/vehicle-links.repository.js';
-import { findOwnVehicle, listOwnVehicles } from './vehicles.repository.js';
+import { listOwnVehicles, requireOwnVehicle } from './vehicles.repository.js';
 import type { Vehicle, VehicleInput, VehicleQuery, VehicleUpdate } from './vehicles.schemas.js';
 import { VehiclesService } from './vehicles.service.js';
 
@@ -24,10 +23,8 @@ export class OwnVehiclesService {
     return createPage(vehicles, query.limit, ({ plate, id }) => ({ plate, id }));
   }
 
-  async getVehicle(userId: string, vehicleId: string): Promise<Vehicle> {
-    return requireFound(await findOwnVehicle(this.database, userId, vehicleId), 'vehicle', {
-      vehicleId,
-    });
+  getVehicle(userId: string, vehicleId: string): Promise<Vehicle> {
+    return requireOwnVehicle(this.database, userId, vehicleId);
   }
 
   createVehicle(actor: UserActor, input: VehicleInput): Promise<Vehicle> {
@@ -43,11 +40,7 @@ export class OwnVehiclesService {
   updateVehicle(userId: string, vehicleId: string, update: VehicleUpdate): Promise<Vehicle> {
     return this.database.runTransaction({ userId }, async (client) => {
       const customerIds = await lockLinkedCustomers(client, userId);
-      const previousVehicle = requireFound(
-        await findOwnVehicle(client, userId, vehicleId),
-        'vehicle',
-        { vehicleId },
-      );
+      const previousVehicle = await requireOwnVehicle(client, userId, vehicleId);
       const vehicle = await this.vehiclesService.applyUpdate(client, vehicleId, update);
       await this.correctionsService.propagateOwnerChange(client, {
         previous: previousVehicle,

@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { normalizeSearchText } from '../../common/search-text.js';
 import type { NewVehicle, Vehicle, VehicleQuery } from './vehicles.schemas.js';
@@ -77,16 +78,17 @@ export function lockVehicle(client: DatabaseClient, vehicleId: string): Promise<
   );
 }
 
-export function findOwnVehicle(
+export async function requireOwnVehicle(
   client: DatabaseClient,
   userId: string,
   vehicleId: string,
-): Promise<Vehicle | undefined> {
-  return client.queryOptionalRow(
+): Promise<Vehicle> {
+  const vehicle = await client.queryOptionalRow<Vehicle>(
     `SELECT ${VEHICLE_COLUMNS} FROM vehicles
      WHERE owner_user_id = $1 AND id = $2 AND NOT is_archived`,
     [userId, vehicleId],
   );
+  return requireFound(vehicle, 'vehicle', { vehicleId });
 }
 
 export function listOwnVehicles(

@@ -1,12 +1,12 @@
 import { Injectable } from '@nestjs/common';
 import { minutesInDay } from 'date-fns/constants';
-import { lockCustomerLedger, requireCustomer } from '../../billing/ledger/ledger-access.js';
+import { lockCustomerLedger } from '../../billing/ledger/ledger-access.js';
 import type { Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
 import { FieldError, requireFound } from '../../common/errors/api-error.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { type RateLimit, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
-import { lockCustomer } from '../../customers/customers.repository.js';
+import { lockCustomer, requireCustomer } from '../../customers/customers.repository.js';
 import { findGarage } from '../../garages/garages.repository.js';
 import { listAccountEmails } from '../../notifications/deliveries.repository.js';
 import { NotificationDispatcher } from '../../notifications/notification-dispatcher.service.js';
@@ -86,7 +86,7 @@ export class DocumentEmailsService {
   }
 
   async listAccountEmails(staff: Staff, customerId: string): Promise<AccountEmails> {
-    await requireCustomer(this.database, staff, customerId);
+    await requireCustomer(this.database, staff.garageId, customerId);
     return { deliveries: await listAccountEmails(this.database, customerId) };
   }
 

@@ -1,10 +1,9 @@
 import { Injectable, type StreamableFile } from '@nestjs/common';
 import { selectLocationIds, type Staff } from '../../common/access/session.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { createPdfResponse } from '../../common/pdf/pdf-file.js';
 import { PdfRenderer } from '../../common/pdf/pdf-renderer.service.js';
-import { findOwnVehicle } from '../../customers/vehicles/vehicles.repository.js';
+import { requireOwnVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import {
   countVehicleRecords,
   listVehicleRecords,
@@ -51,11 +50,7 @@ export class ExportsService {
     vehicleId: string,
     query: HistoryPdfQuery,
   ): Promise<StreamableFile> {
-    const vehicle = requireFound(
-      await findOwnVehicle(this.database, userId, vehicleId),
-      'vehicle',
-      { vehicleId },
-    );
+    const vehicle = await requireOwnVehicle(this.database, userId, vehicleId);
     const records = await listVehicleRecords(this.database, vehicleId, {
       limit: MAX_PDF_RECORD_COUNT,
     });

@@ -2,13 +2,12 @@ import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import {
   disconnectSubscribers,
   publishChange,
 } from '../../common/live-events/live-events.repository.js';
 import { detachJobReview } from '../../customer-portal/reviews/reviews.repository.js';
-import { findCustomer } from '../../customers/customers.repository.js';
+import { requireCustomer } from '../../customers/customers.repository.js';
 import { insertJobNote } from '../../job-content/activity/job-notes.repository.js';
 import { hideMessagesFromCustomer } from '../../job-content/messages/messages.repository.js';
 import { AnswerWithdrawalService } from '../../jobs/estimates/answer-withdrawal.service.js';
@@ -43,11 +42,7 @@ export class JobReassignmentService {
       await this.jobNotifier.sendTrackingLink(client, job);
     }
     const { customerId } = previousJob;
-    const previousCustomer = requireFound(
-      await findCustomer(client, job.garageId, customerId),
-      'customer',
-      { customerId },
-    );
+    const previousCustomer = await requireCustomer(client, job.garageId, customerId);
     const text = `Changed the customer from ${previousCustomer.name} to ${customerName}.`;
     await insertJobNote(client, job.id, { text, byName: staff.name }, this.clock.getCurrentTime());
   }

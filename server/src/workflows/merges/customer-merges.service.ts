@@ -5,8 +5,8 @@ import type { Staff } from '../../common/access/session.js';
 import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { ApiError, requireFound } from '../../common/errors/api-error.js';
-import { findCustomer, updateCustomer } from '../../customers/customers.repository.js';
+import { ApiError } from '../../common/errors/api-error.js';
+import { requireCustomer, updateCustomer } from '../../customers/customers.repository.js';
 import type { Customer, CustomerFields } from '../../customers/customers.schemas.js';
 import { CustomersService } from '../../customers/customers.service.js';
 import { LinkingService } from '../../customers/linking/linking.service.js';
@@ -44,10 +44,8 @@ export async function planCustomerMerge(
   duplicateCustomerId: string,
 ): Promise<MergePlan> {
   rejectEqualIds('duplicateCustomerId', duplicateCustomerId, customerId);
-  const requireCustomer = async (id: string): Promise<CustomerFields> =>
-    requireFound(await findCustomer(client, garageId, id), 'customer', { customerId: id });
-  const customer = await requireCustomer(customerId);
-  const duplicate = await requireCustomer(duplicateCustomerId);
+  const customer = await requireCustomer(client, garageId, customerId);
+  const duplicate = await requireCustomer(client, garageId, duplicateCustomerId);
   const result = mergeCustomerFields(customer, duplicate);
   return {
     customer,

@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { findSchedule } from '../../bookings/schedule.repository.js';
+import { requireSchedule } from '../../bookings/schedule.repository.js';
 import {
   requireLocationInScope,
   selectLocationIds,
@@ -9,7 +9,7 @@ import { addCalendarDays, getCalendarDate } from '../../common/calendar.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { FieldError, requireFound } from '../../common/errors/api-error.js';
+import { FieldError } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { generateToken } from '../../common/tokens.js';
 import type { OwnJobQuery } from '../../customer-portal/jobs/customer-jobs.schemas.js';
@@ -95,9 +95,7 @@ export class QuotesService {
     const { id } = await this.database.runTransaction(staff, async (client) => {
       await lockOpenGarage(client, garageId);
       await requireActiveLocation(client, [locationId]);
-      const location = requireFound(await findSchedule(client, locationId), 'location', {
-        locationId,
-      });
+      const location = await requireSchedule(client, locationId);
       const now = this.clock.getCurrentTime();
       const values = {
         ...input,
