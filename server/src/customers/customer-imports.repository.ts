@@ -45,7 +45,7 @@ export async function listCustomerIdentities(
  * Returns the IDs of the customers that are linked to an account. A wait would violate the lock
  * order, and the import already holds every customer that it gave a vehicle.
  */
-export async function lockLinkedCustomers(
+export async function tryLockLinkedCustomers(
   client: DatabaseClient,
   customerIds: string[],
 ): Promise<string[]> {

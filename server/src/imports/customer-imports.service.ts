@@ -13,7 +13,7 @@ import {
   insertMissingCustomers,
   listCustomerIdentities,
   lockCustomerImport,
-  lockLinkedCustomers,
+  tryLockLinkedCustomers,
   refreshPlannerStatistics,
 } from '../customers/customer-imports.repository.js';
 import { LinkingService } from '../customers/linking/linking.service.js';
@@ -108,7 +108,10 @@ export class CustomerImportsService implements OnModuleInit {
     const counts = await insertMissingRecords(client, garageId, file, this.clock.getCurrentTime());
     const { customerIds, phones } = file;
     await this.linkingService.linkCustomersByPhone(client, phones);
-    await this.linkingService.linkVehicles(client, await lockLinkedCustomers(client, customerIds));
+    await this.linkingService.linkVehicles(
+      client,
+      await tryLockLinkedCustomers(client, customerIds),
+    );
     await publishChange(client, 'customer', garageId, [garageId]);
     const { createdCount: rowCount, createdVehicleCount: vehicleCount = 0 } = counts;
     if (rowCount + vehicleCount > 0) {

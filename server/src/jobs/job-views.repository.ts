@@ -143,16 +143,16 @@ const JOBS_BY_IDS = `WHERE jobs.id = ANY ($1) AND array_position($2, jobs.locati
   ORDER BY array_position($1, jobs.id)`;
 
 /** Returns the jobs and quotes that are at one of `locationIds`, in the order of `jobIds`. */
-export function listJobViews(
+export function listJobDetailViews(
   client: DatabaseClient,
   jobIds: string[],
   locationIds: string[],
 ): Promise<JobDetailView[]> {
   const text = `${SELECT_DETAIL_VIEWS} ${JOBS_BY_IDS}`;
-  return client.queryRows({ name: 'list_job_views', text }, [jobIds, locationIds]);
+  return client.queryRows({ name: 'list_job_detail_views', text }, [jobIds, locationIds]);
 }
 
-/** Like `listJobViews`, with fewer subqueries. */
+/** Like `listJobDetailViews`, with fewer subqueries. */
 export function listJobSummaryViews(
   client: DatabaseClient,
   jobIds: string[],

@@ -6,20 +6,17 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { Database } from '../common/database/database.js';
 import { FieldError } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
-import { getTransliteration } from '../common/search-text.js';
 import { listStaffAtLocations } from '../garages/staff/staff.repository.js';
-import type { Totals } from '../pricing/pricing.schemas.js';
-import { calculateTotals } from '../pricing/total-rules.js';
 import { requireJobView } from './job-access.js';
 import { recordAssignment } from './job-assignments.repository.js';
 import { calculateJobBalance } from './job-balance-rules.js';
 import { countOpenJobsByStage, listJobIds } from './job-lists.repository.js';
 import { JobNotifier } from './job-notifier.service.js';
+import { addSummaryFields, calculateJobTotals } from './job-summaries.js';
 import {
   type JobDetailView,
-  type JobSummaryView,
   listJobSummaryViews,
-  listJobViews,
+  listJobDetailViews,
 } from './job-views.repository.js';
 import { type JobRow, publishJobChange, updateJob } from './jobs.repository.js';
 import type {
@@ -36,28 +33,8 @@ import { getPricingSettings, hasOutdatedTaxes } from './taxes/job-tax-rules.js';
 import { reassignBilledHours } from './time/billed-hours.repository.js';
 import { TrackingService } from './tracking/tracking.service.js';
 import { ProgressNotifier } from './updates/progress-notifier.service.js';
-import { listActiveLines, listApprovedLines, sumLabourHours } from './work/approval-rules.js';
 import { parseStoredWork } from './work/job-work.repository.js';
 import { summarizeWork } from './work/work-summary-rules.js';
-
-function calculateJobTotals(
-  job: JobSummaryView,
-  activeLines = listActiveLines(job.lineAmounts),
-): Totals {
-  return job.invoice ?? calculateTotals(activeLines, getPricingSettings(job));
-}
-
-/** Adds the calculated fields to `job` itself, because copying a view costs more than pricing it. */
-export function createJobSummary<View extends JobSummaryView>(job: View): View & JobSummary {
-  const activeLines = listActiveLines(job.lineAmounts);
-  return Object.assign(job, {
-    transliteratedCustomerName: getTransliteration(job.customerName),
-    total: calculateJobTotals(job, activeLines).total,
-    hasDraftLines: job.lineAmounts.some(({ status }) => status === 'draft'),
-    labourHours: sumLabourHours(activeLines),
-    approvedHours: sumLabourHours(listApprovedLines(job.lineAmounts)),
-  });
-}
 
 @Injectable()
 export class JobsService {
@@ -73,7 +50,7 @@ export class JobsService {
     const locationIds = selectLocationIds(staff, query.locationId);
     const jobIds = await listJobIds(this.database, staff.garageId, locationIds, query);
     const jobs = await listJobSummaryViews(this.database, jobIds, locationIds);
-    return createPage(jobs.map(createJobSummary), query.limit, (job) => job.sequenceNumber);
+    return createPage(jobs.map(addSummaryFields), query.limit, (job) => job.sequenceNumber);
   }
 
   async countOpenJobs(staff: Staff, query: JobCountsQuery): Promise<JobCounts> {
@@ -100,14 +77,14 @@ export class JobsService {
       ...query,
       isOpen: true,
     });
-    const jobs = await listJobViews(this.database, openJobIds, staff.locationIds);
+    const jobs = await listJobDetailViews(this.database, openJobIds, staff.locationIds);
     const page = createPage(jobs, query.limit, (job) => job.sequenceNumber);
     return { ...page, items: page.items.map((job) => this.createJobDetail(job)) };
   }
 
   /** Omits an ID that is unknown or outside the locations of `staff`. */
   async listJobDetails(staff: Staff, jobIds: string[]): Promise<Job[]> {
-    const jobs = await listJobViews(this.database, jobIds, staff.locationIds);
+    const jobs = await listJobDetailViews(this.database, jobIds, staff.locationIds);
     return jobs.map((job) => this.createJobDetail(job));
   }
 
@@ -156,7 +133,7 @@ export class JobsService {
     const work = parseStoredWork(storedWork, getPricingSettings(job));
     const workSummary = summarizeWork(work, job.invoice !== null);
     return {
-      ...createJobSummary(job),
+      ...addSummaryFields(job),
       ...workSummary,
       ...calculateJobBalance(job, workSummary.approvedTotal),
       totals: calculateJobTotals(job),

@@ -63,7 +63,7 @@ function isDestinationCurrent({
 }
 
 /** Deletes the pending notification if its destination is obsolete, and returns whether it is. */
-export async function deleteIfObsolete(
+export async function deleteObsoleteDelivery(
   client: DatabaseClient,
   delivery: PendingDelivery & DestinationState,
 ): Promise<boolean> {

@@ -35,11 +35,11 @@ export const HAS_PENDING_PREDECESSOR = `EXISTS (
   WHERE newer.id = notifications.id AND ${IS_SAME_SEQUENCE} AND older.status = 'pending')`;
 
 /** The next message in the sequence of `notificationId` without an attempt. Later ones wait for it. */
-export function listWaitingSuccessors(
+export function findWaitingSuccessor(
   client: DatabaseClient,
   notificationId: string,
-): Promise<Pick<Delivery, 'id' | 'channel'>[]> {
-  return client.queryRows(
+): Promise<Pick<Delivery, 'id' | 'channel'> | undefined> {
+  return client.queryOptionalRow(
     `SELECT newer.id, newer.channel FROM notifications AS older, notifications AS newer
      WHERE older.id = $1 AND ${IS_SAME_SEQUENCE}
        AND newer.status = 'pending' AND newer.attempt_count = 0

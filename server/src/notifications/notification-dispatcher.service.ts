@@ -13,7 +13,7 @@ import { enqueueStalledTasks, enqueueTasks } from '../common/tasks/tasks.reposit
 import { recordSmsAttempt } from './callbacks/sms-attempts.repository.js';
 import {
   claimStalledDeliveries,
-  deleteIfObsolete,
+  deleteObsoleteDelivery,
   type DeliveryAttempt,
   endDeliveryAttempt,
   findPendingDelivery,
@@ -22,7 +22,7 @@ import {
   startDeliveryAttempt,
   storeDeliveryResult,
 } from './deliveries.repository.js';
-import { listWaitingSuccessors, supersedePredecessors } from './delivery-order.repository.js';
+import { findWaitingSuccessor, supersedePredecessors } from './delivery-order.repository.js';
 import { SendGate } from './limits/send-gate.service.js';
 import type { Delivery } from './notifications.schemas.js';
 import { PushDeliveryService } from './push-delivery.service.js';
@@ -91,7 +91,7 @@ export class NotificationDispatcher implements OnModuleInit {
     });
   }
 
-  /** Returns undefined if a predecessor remains. It enqueues the notification when its attempt ends. */
+  /** Returns undefined while a predecessor is pending, whose attempt then enqueues `notificationId`. */
   private async startAttempt(notificationId: string): Promise<DeliveryAttempt | undefined> {
     const now = this.clock.getCurrentTime();
     const attempt = await startDeliveryAttempt(this.database, notificationId, now);
@@ -99,7 +99,7 @@ export class NotificationDispatcher implements OnModuleInit {
       return attempt;
     }
     const delivery = await findPendingDelivery(this.database, notificationId);
-    if (!delivery || (await deleteIfObsolete(this.database, delivery))) {
+    if (!delivery || (await deleteObsoleteDelivery(this.database, delivery))) {
       return undefined;
     }
     await supersedePredecessors(this.database, notificationId);
@@ -108,7 +108,7 @@ export class NotificationDispatcher implements OnModuleInit {
 
   private async deliverNotification(notificationId: string): Promise<void> {
     const attempt = await this.startAttempt(notificationId);
-    if (!attempt || (await deleteIfObsolete(this.database, attempt))) {
+    if (!attempt || (await deleteObsoleteDelivery(this.database, attempt))) {
       return;
     }
     try {
@@ -117,8 +117,10 @@ export class NotificationDispatcher implements OnModuleInit {
       await endDeliveryAttempt(this.database, attempt.id);
       throw error;
     } finally {
-      const successors = await listWaitingSuccessors(this.database, attempt.id);
-      await this.enqueueDeliveries(this.database, successors);
+      const successor = await findWaitingSuccessor(this.database, attempt.id);
+      if (successor) {
+        await this.enqueueDeliveries(this.database, [successor]);
+      }
     }
   }
 

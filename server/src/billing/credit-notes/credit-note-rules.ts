@@ -9,7 +9,7 @@ import {
   calculateUncreditedShare,
 } from './credit-share-rules.js';
 
-function priceAmount(invoice: Invoice, amount: number): CreditShare {
+function priceAmountCredit(invoice: Invoice, amount: number): CreditShare {
   const { total } = calculateUncreditedShare(invoice);
   if (amount > total) {
     throw new FieldError(
@@ -25,7 +25,7 @@ function priceAmount(invoice: Invoice, amount: number): CreditShare {
   return calculateAmountCredit(invoice, amount);
 }
 
-function priceLines(invoice: Invoice, lineIds: string[]): CreditShare {
+function priceLineCredit(invoice: Invoice, lineIds: string[]): CreditShare {
   const lines = invoice.lines.filter((line) => line.kind !== 'discount');
   for (const lineId of lineIds) {
     if (!lines.some(({ id }) => id === lineId)) {
@@ -53,7 +53,8 @@ export function priceCredit(
   invoice: Invoice,
   { amount, lineIds = [] }: CreditSelection,
 ): CreditPreview {
-  const share = amount === undefined ? priceLines(invoice, lineIds) : priceAmount(invoice, amount);
+  const share =
+    amount === undefined ? priceLineCredit(invoice, lineIds) : priceAmountCredit(invoice, amount);
   const difference = sumDecimals([invoice.balance, -share.total]);
   return { ...share, balance: Math.max(0, difference), excess: Math.max(0, -difference) };
 }

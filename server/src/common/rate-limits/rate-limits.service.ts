@@ -50,7 +50,10 @@ export class RateLimitsService implements OnModuleInit {
     return (await incrementHitCount(this.database, key, now, expiresAt)) <= limit.maxHitCount;
   }
 
-  /** Counts a hit within `limit` for `sharedSubject` too, and returns that count. Otherwise returns null. */
+  /**
+   * Records a hit for `subject`, and returns null if it exceeds `limit`. Otherwise also records one
+   * for `sharedSubject`, and returns that hit count.
+   */
   recordSharedHit(
     limit: RateLimit,
     subject: string,

@@ -2,7 +2,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import type { OdometerUnit } from '../vehicles/vehicles.schemas.js';
 import type { IntervalSources } from './service-interval-rules.js';
 
-function selectIntervalServices(jobIdSql: string): string {
+function createIntervalServicesSql(jobIdSql: string): string {
   return `SELECT services.* FROM line_items JOIN services ON services.id = line_items.service_id
     WHERE line_items.job_id = ${jobIdSql} AND (status = 'approved' OR previous_values IS NOT NULL)
       AND num_nonnulls(interval_months, interval_distance) > 0`;
@@ -14,7 +14,7 @@ export function getIntervalSources(
   job: { id: string; vehicleId: string; odometerUnit: OdometerUnit },
 ): Promise<IntervalSources> {
   return client.queryRow(
-    `WITH job_services AS (${selectIntervalServices('$1')})
+    `WITH job_services AS (${createIntervalServicesSql('$1')})
      SELECT $3::text AS odometer_unit, min(interval_months) AS months,
        min(convert_distance(interval_distance, interval_unit, $3)) AS distance,
        (SELECT json_build_object('dueDate', due_date, 'isDue', is_due_for_garage,
@@ -22,7 +22,7 @@ export function getIntervalSources(
           'isServiceRepeated', bool_or(earlier.id IN (SELECT id FROM job_services)))
         FROM reminders
         JOIN service_records AS records ON records.id = reminders.service_record_id
-        CROSS JOIN LATERAL (${selectIntervalServices('records.job_id')}) AS earlier
+        CROSS JOIN LATERAL (${createIntervalServicesSql('records.job_id')}) AS earlier
         WHERE reminders.vehicle_id = $2 AND NOT is_superseded AND records.job_id <> $1
         GROUP BY reminders.id LIMIT 1) AS open_reminder
      FROM job_services`,

@@ -58,13 +58,13 @@ export async function insertGroupedLine(
 ): Promise<LineRow> {
   const price = createLinePrice(input);
   const groupId = await resolveGroupId(client, jobId, input, !isDiscount(input));
-  const isLoneLine = groupId !== null && !input.groupId;
+  const hasImplicitGroup = groupId !== null && !input.groupId;
   const line = await insertLineItem(client, jobId, {
     ...input,
     ...price,
-    id: isLoneLine ? groupId : randomUUID(),
+    id: hasImplicitGroup ? groupId : randomUUID(),
     groupId,
-    isJobWide: isLoneLine && input.kind === 'fee',
+    isJobWide: hasImplicitGroup && input.kind === 'fee',
     total: calculateLineTotal(price, currency),
     status: isDiscount(input) ? 'approved' : 'draft',
   });

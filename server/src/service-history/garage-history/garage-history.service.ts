@@ -9,7 +9,7 @@ import { findCustomer } from '../../customers/customers.repository.js';
 import { findNextService } from '../../customers/reminders/next-service.repository.js';
 import { isDateDue } from '../../customers/reminders/reminder-rules.js';
 import { findCustomerVehicle } from '../../customers/vehicles/vehicles.repository.js';
-import { createJobSummary } from '../../jobs/jobs.service.js';
+import { addSummaryFields } from '../../jobs/job-summaries.js';
 import { describeApprovedWork } from '../../jobs/work/approval-rules.js';
 import { listDeclinedLines } from '../../jobs/work/work-suggestions.repository.js';
 import { summarizeDeclinedLines } from '../../jobs/work/work-suggestions.service.js';
@@ -35,7 +35,7 @@ export class GarageHistoryService {
     await this.requireVehicle(staff, customerId, vehicleId);
     const jobs = await listVehicleJobs(this.database, staff.locationIds, vehicleId, query);
     const items = jobs.map((job) => ({
-      ...createJobSummary(job),
+      ...addSummaryFields(job),
       description: describeApprovedWork(job.lineAmounts) ?? job.complaint,
     }));
     return createPage(items, query.limit, (job) => job.sequenceNumber);

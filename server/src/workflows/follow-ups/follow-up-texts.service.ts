@@ -20,7 +20,7 @@ import {
   getMaxTextLength,
   selectTextChannel,
 } from './follow-up-text-rules.js';
-import { listUntextedServices, requireFollowUp } from './follow-ups.repository.js';
+import { listUnnotifiedServices, requireFollowUp } from './follow-ups.repository.js';
 import type { FollowUpDraft, FollowUpRow } from './follow-ups.schemas.js';
 
 /** The eight daytime runs together use at most half of a garage's daily SMS limit. */
@@ -67,7 +67,11 @@ export class FollowUpTextsService implements OnModuleInit {
     for (const { garageId, locationIds } of await listDaytimeGarages(this.database, now)) {
       await this.database.runTransaction(SYSTEM_ACTOR, async (client) => {
         await lockAutomaticTexts(client, garageId);
-        for (const followUp of await listUntextedServices(client, { locationIds, now }, rowLimit)) {
+        for (const followUp of await listUnnotifiedServices(
+          client,
+          { locationIds, now },
+          rowLimit,
+        )) {
           await this.enqueueText(client, followUp);
         }
       });

@@ -46,7 +46,7 @@ function createOpenCondition({ kind }: FollowUpSource): string {
 }
 
 /** Reads up to `$rowLimit` rows per location: `location_id = ANY` cannot use the index order. */
-function selectEntries(source: FollowUpSource, condition: string, columns = 'page.*'): string {
+function createEntriesSql(source: FollowUpSource, condition: string, columns = 'page.*'): string {
   return `SELECT ${columns} FROM scope, LATERAL (
     SELECT entry.*, ${STATUS} AS status, state.status_date, scope.time_zone
     FROM (${source.sql}) AS entry
@@ -58,14 +58,14 @@ function selectEntries(source: FollowUpSource, condition: string, columns = 'pag
   ) AS page`;
 }
 
-/** Supplies the columns of `jobs` that `selectFollowUps` reads. */
+/** Supplies the columns of `jobs` that `createFollowUpsSql` reads. */
 const JOIN_IMPORTED_SERVICE = `JOIN (
   SELECT imported_services.id, location_id, vehicle_id, garage_id,
     garage_customer_id AS customer_id, '' AS tracking_token
   FROM imported_services JOIN vehicles ON vehicles.id = vehicle_id
 ) AS jobs ON jobs.id = entry.id`;
 
-function selectFollowUps(source: FollowUpSource, condition: string): string {
+function createFollowUpsSql(source: FollowUpSource, condition: string): string {
   return `${WITH_SCOPE}
     SELECT entry.*, '${source.kind}' AS kind, ${source.isUrgent ?? false} AS is_urgent,
       ${FOLLOW_UP_SOURCES.indexOf(source)} AS source_index,
@@ -79,7 +79,7 @@ function selectFollowUps(source: FollowUpSource, condition: string): string {
        FROM notifications
        WHERE ref_id = jobs.id AND customer_id = jobs.customer_id AND kind = '${source.kind}'
        ORDER BY created_at DESC LIMIT 1) AS last_text
-    FROM (${selectEntries(source, condition)} ORDER BY page.sort_key, page.id LIMIT $rowLimit) AS entry
+    FROM (${createEntriesSql(source, condition)} ORDER BY page.sort_key, page.id LIMIT $rowLimit) AS entry
     ${source.isImported ? JOIN_IMPORTED_SERVICE : 'JOIN jobs ON jobs.id = entry.job_id'}
     JOIN garages ON garages.id = jobs.garage_id
     JOIN customers ON customers.id = jobs.customer_id
@@ -118,7 +118,7 @@ export function listFollowUps(
     if (index === cursor?.sourceIndex) {
       conditions.push('(entry.sort_key, entry.id) > ($sortKey::timestamptz, $id::uuid)');
     }
-    return selectFollowUps(source, conditions.join(' AND '));
+    return createFollowUpsSql(source, conditions.join(' AND '));
   });
   return collectRows(client, statements, { ...scope, ...cursor }, limit + 1);
 }
@@ -129,7 +129,9 @@ export async function requireFollowUp(
   { locationIds }: Staff,
   id: string,
 ): Promise<FollowUpRow> {
-  const statements = FOLLOW_UP_SOURCES.map((source) => selectFollowUps(source, 'entry.id = $id'));
+  const statements = FOLLOW_UP_SOURCES.map((source) =>
+    createFollowUpsSql(source, 'entry.id = $id'),
+  );
   const now = client.clock.getCurrentTime();
   const [followUp] = await collectRows(client, statements, { locationIds, now, id }, 1);
   return requireFound(followUp, 'follow-up', { id });
@@ -142,14 +144,14 @@ export function countOpenFollowUps(
   rowLimit: number,
 ): Promise<number> {
   const selects = FOLLOW_UP_SOURCES.map((source) =>
-    selectEntries(source, createOpenCondition(source), 'page.id'),
+    createEntriesSql(source, createOpenCondition(source), 'page.id'),
   );
   const sql = `${WITH_SCOPE} ${selects.join(' UNION ALL ')} LIMIT $rowLimit`;
   return client.executeStatement(...bindParameters(sql, { ...scope, rowLimit }));
 }
 
 /** Lists the open service follow-ups without a text, of customers who accept SMS and lack the app. */
-export function listUntextedServices(
+export function listUnnotifiedServices(
   client: DatabaseClient,
   scope: ListScope,
   rowLimit: number,
@@ -167,6 +169,6 @@ export function listUntextedServices(
       WHERE jobs.id = entry.job_id)`;
   const statements = FOLLOW_UP_SOURCES.filter(
     ({ kind, isImported }) => kind === 'service_due' && !isImported,
-  ).map((source) => selectFollowUps(source, condition));
+  ).map((source) => createFollowUpsSql(source, condition));
   return collectRows(client, statements, scope, rowLimit);
 }

@@ -20,9 +20,10 @@ import { incrementCounter } from '../../garages/counters.repository.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
 import type { Location } from '../../garages/locations/locations.schemas.js';
+import { calculateJobTotals } from '../../jobs/job-summaries.js';
 import { publishJobChange } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
-import { createJobSummary, JobsService } from '../../jobs/jobs.service.js';
+import { JobsService } from '../../jobs/jobs.service.js';
 import { createQuoteState } from '../../jobs/quotes/quote-rules.js';
 import type { QuoteState } from '../../jobs/quotes/quote-state.schemas.js';
 import { getPricingSettings } from '../../jobs/taxes/job-tax-rules.js';
@@ -71,7 +72,7 @@ export class QuotesService {
     const views = await listQuotes(this.database, staff.garageId, locationIds, query);
     const quotes = views.map((view) => ({
       ...view,
-      total: createJobSummary(view).total,
+      total: calculateJobTotals(view).total,
       quote: this.getQuoteState(view),
     }));
     return createPage(quotes, query.limit, ({ storedQuote }) => storedQuote.quoteNumber);
