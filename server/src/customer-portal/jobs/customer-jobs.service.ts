@@ -13,12 +13,13 @@ import { PhotoFilesService } from '../../job-content/photos/photo-files.service.
 import { selectCustomerContent } from '../../job-content/photos/photo-visibility-rules.js';
 import { priceApprovedWork, selectJobEstimates } from '../../jobs/estimates/estimate-rules.js';
 import { listSentLineIds } from '../../jobs/estimates/estimates.repository.js';
-import { type CustomerActor, requireJob } from '../../jobs/job-access.js';
+import { type CustomerActor, requireJobView } from '../../jobs/job-access.js';
 import { calculateJobBalance } from '../../jobs/job-balance-rules.js';
-import { getJobView, type JobView } from '../../jobs/job-views.repository.js';
+import type { JobView } from '../../jobs/job-views.repository.js';
 import { createQuoteState } from '../../jobs/quotes/quote-rules.js';
 import { listStageEvents } from '../../jobs/stage-events.repository.js';
-import { getJobWork } from '../../jobs/work/job-work.repository.js';
+import { getPricingSettings } from '../../jobs/taxes/job-tax-rules.js';
+import { parseStoredWork } from '../../jobs/work/job-work.repository.js';
 import { findJobReview } from '../reviews/reviews.repository.js';
 import { getVisitDetails, listOwnJobs } from './customer-jobs.repository.js';
 import type {
@@ -53,10 +54,9 @@ export class CustomerJobsService {
   }
 
   async getCustomerJob(actor: CustomerActor, jobId: string): Promise<CustomerJob> {
-    await requireJob(this.database, actor, jobId);
-    const job = await getJobView(this.database, jobId);
+    const { storedWork, ...job } = await requireJobView(this.database, actor, jobId);
     const events = await listStageEvents(this.database, job.id);
-    const work = await getJobWork(this.database, job);
+    const work = parseStoredWork(storedWork, getPricingSettings(job));
     const photos = (await listJobPhotos(this.database, job.id)).map((photo) =>
       this.photoFilesService.signCustomerPhoto(job.trackingToken, photo),
     );
