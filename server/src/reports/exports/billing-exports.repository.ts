@@ -2,8 +2,8 @@ import { createLocalTimeSql } from '../../common/time-zones/time-zones.repositor
 import {
   createSequenceBatchSql,
   type ExportTable,
-  formatFlag,
-  formatLocalTime,
+  createFlagCellSql,
+  createTimeCellSql,
   LOCATION_NAME,
   LOCATION_TIME_ZONE,
 } from './export-sql.repository.js';
@@ -49,10 +49,10 @@ export const BILLING_EXPORT_TABLES = {
         number, ${LOCATION_NAME}, initcap(status), issue_date, due_date,
         (SELECT number FROM jobs WHERE id = job_id), customer -> 'name', vehicle -> 'plate',
         initcap(item ->> 'kind'), item -> 'description', item -> 'qty', item -> 'unitPrice',
-        item -> 'total', ${formatFlag("item -> 'taxable' <> 'false'")},
+        item -> 'total', ${createFlagCellSql("item -> 'taxable' <> 'false'")},
         currency, tax_rate_pct,
         amounts.subtotal, amounts.tax, amounts.total, amounts.paid, amounts.balance,
-        amounts.credited, ${formatFlag('is_tax_inclusive')}, ${TAX_CELLS}) AS cells
+        amounts.credited, ${createFlagCellSql('is_tax_inclusive')}, ${TAX_CELLS}) AS cells
       FROM (SELECT * FROM invoices ${DOCUMENT_BATCH}) AS invoices
       CROSS JOIN jsonb_array_elements(lines) WITH ORDINALITY AS items (item, line_number)
       LEFT JOIN LATERAL (SELECT subtotal, tax, total, paid, balance, credited, taxes) AS amounts
@@ -102,7 +102,7 @@ export const BILLING_EXPORT_TABLES = {
     ],
     sql: `SELECT payments.sequence_number AS cursor, CASE WHEN amount > 0
         THEN json_build_array(
-          CASE WHEN date = ${createLocalTimeSql(LOCATION_TIME_ZONE, 'at')}::date THEN ${formatLocalTime('at')}
+          CASE WHEN date = ${createLocalTimeSql(LOCATION_TIME_ZONE, 'at')}::date THEN ${createTimeCellSql('at')}
             ELSE date::text END,
           (SELECT string_agg(DISTINCT number, ' ' ORDER BY number)
            FROM payment_allocations JOIN invoices ON invoices.id = invoice_id
@@ -111,8 +111,8 @@ export const BILLING_EXPORT_TABLES = {
           CASE WHEN deposit_job_id IS NULL THEN initcap(kind) ELSE 'Deposit' END, initcap(method),
           CASE WHEN kind = 'refund' THEN -amount ELSE amount END,
           currency, by_name, payments.note, reference,
-          (SELECT number FROM jobs WHERE id = deposit_job_id), ${formatLocalTime('at')},
-          (SELECT ${formatFlag('count(*) > 0')} FROM payment_corrections WHERE payment_id = payments.id)
+          (SELECT number FROM jobs WHERE id = deposit_job_id), ${createTimeCellSql('at')},
+          (SELECT ${createFlagCellSql('count(*) > 0')} FROM payment_corrections WHERE payment_id = payments.id)
         ) END AS cells
       FROM (SELECT * FROM payments ${createSequenceBatchSql('date BETWEEN $4 AND $5')}) AS payments
       JOIN customers ON customers.id = customer_id

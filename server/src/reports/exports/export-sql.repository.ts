@@ -28,10 +28,10 @@ export function createInstantRangeSql(columnName: string): string {
     AND (NOT isfinite($5::date) OR ${columnName} < (SELECT to_instant(${LOCATION_TIME_ZONE}, $5::date + 1)))`;
 }
 
-export function formatFlag(condition: string): string {
+export function createFlagCellSql(condition: string): string {
   return `CASE WHEN ${condition} THEN 'Yes' ELSE 'No' END`;
 }
 
-export function formatLocalTime(columnName: string): string {
+export function createTimeCellSql(columnName: string): string {
   return `to_char(${createLocalTimeSql(LOCATION_TIME_ZONE, columnName)}, 'YYYY-MM-DD HH24:MI')`;
 }

@@ -5,8 +5,8 @@ import {
   createInstantRangeSql,
   createSequenceBatchSql,
   type ExportTable,
-  formatFlag,
-  formatLocalTime,
+  createFlagCellSql,
+  createTimeCellSql,
   LOCATION_NAME,
 } from './export-sql.repository.js';
 import type { ExportKind, ExportRange } from './exports.schemas.js';
@@ -40,7 +40,7 @@ const CONFIRMED_PHONE = 'CASE WHEN NOT is_phone_unconfirmed THEN phone END';
 const VEHICLE_HEADERS = ['Plate', 'Make', 'Model', 'Year', 'VIN', 'Odometer', 'Odometer Unit'];
 const VEHICLE_CELLS = 'plate, make, model, year, vin, odometer, odometer_unit';
 const VEHICLE_STATE_HEADERS = ['Vehicle Note', 'Vehicle Archived'];
-const VEHICLE_STATE_CELLS = `vehicles.note, ${formatFlag('vehicles.is_archived')}`;
+const VEHICLE_STATE_CELLS = `vehicles.note, ${createFlagCellSql('vehicles.is_archived')}`;
 
 export const EXPORT_TABLES: Record<Exclude<ExportKind, 'sales-journal'>, ExportTable> = {
   // An unconfirmed number has its own column, because an import treats Phone as confirmed.
@@ -64,10 +64,10 @@ export const EXPORT_TABLES: Record<Exclude<ExportKind, 'sales-journal'>, ExportT
     ],
     sql: `SELECT customers.id AS cursor,
       CASE WHEN ${createJobInRangeSql('customer_id = customers.id')} THEN json_build_array(
-        name, ${CONFIRMED_PHONE}, email, address, ${formatFlag('is_sms_refused')},
+        name, ${CONFIRMED_PHONE}, email, address, ${createFlagCellSql('is_sms_refused')},
         ${VEHICLE_CELLS}, CASE WHEN is_phone_unconfirmed THEN phone END, alternate_phone,
-        customers.note, ${formatFlag('customers.is_archived')}, ${VEHICLE_STATE_CELLS},
-        ${formatFlag('is_tax_exempt')}, tax_id, payment_terms_days) END AS cells
+        customers.note, ${createFlagCellSql('customers.is_archived')}, ${VEHICLE_STATE_CELLS},
+        ${createFlagCellSql('is_tax_exempt')}, tax_id, payment_terms_days) END AS cells
       FROM ${CUSTOMER_BATCH}
       ORDER BY customers.id, plate`,
   },
@@ -104,7 +104,7 @@ export const EXPORT_TABLES: Record<Exclude<ExportKind, 'sales-journal'>, ExportT
     ],
     sql: `SELECT jobs.sequence_number AS cursor, json_build_array(
         jobs.number, locations.name, initcap(replace(stage::text, '_', ' ')),
-        ${formatLocalTime('jobs.created_at')}, ${formatLocalTime('delivered_at')},
+        ${createTimeCellSql('jobs.created_at')}, ${createTimeCellSql('delivered_at')},
         customers.name, ${CONFIRMED_PHONE}, plate, make, model, year, odometer_in,
         jobs.odometer_unit, complaint,
         ${createStaffNameSql('jobs.mechanic_id')},
