@@ -12,6 +12,10 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+export function sortLongestFirst(words: string[]): string[] {
+  return words.toSorted((first, second) => second.length - first.length);
+}
+
 export const transliterationSchema = z
   .string()
   .optional()

@@ -80,11 +80,6 @@ export function interpretDate(text: string): Interpretation[] {
   );
 }
 
-/** False for a placeholder such as "N/A", "UNKNOWN" or "0", which many vehicles can share. */
-export function isPlausibleVin(text: string): boolean {
-  return /[1-9]/.test(text);
-}
-
 /** Finds a unit in text such as "miles", "82,140 km" or "Odometer (mi)". */
 export function findOdometerUnit(text: string): OdometerUnit | undefined {
   if (/(?<![a-z])(mi|miles?)\b/i.test(text)) {

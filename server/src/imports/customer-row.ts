@@ -1,14 +1,17 @@
 import { z } from 'zod';
 import { noteSchema } from '../common/schemas.js';
 import { customerInputSchema } from '../customers/customers.schemas.js';
-import { getDefaultOdometerUnit, getMaxModelYear } from '../customers/vehicles/vehicle-rules.js';
+import {
+  getDefaultOdometerUnit,
+  getMaxModelYear,
+  isPlausibleVin,
+} from '../customers/vehicles/vehicle-rules.js';
 import {
   odometerSchema,
   odometerUnitSchema,
   vehicleInputSchema,
 } from '../customers/vehicles/vehicles.schemas.js';
 import type { CellReader } from './cell-reader.js';
-import { isPlausibleVin } from './cell-rules.js';
 import { listNameWords } from './customer-index.js';
 import { parsePhoneCells } from './phone-cells.js';
 import type { RowProblem } from './row-validation.js';

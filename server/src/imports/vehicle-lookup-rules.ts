@@ -1,13 +1,7 @@
-import { normalizeSearchText } from '../common/search-text.js';
-import { getPlateKey } from '../customers/vehicles/vehicle-rules.js';
+import { getPlateKey, getVinKey } from '../customers/vehicles/vehicle-rules.js';
 import type { ImportTarget } from '../service-history/garage-history/imported-services.schemas.js';
-import { isPlausibleVin } from './cell-rules.js';
 
 type VehicleLookup = (identifiers: { plate?: string; vin?: string }) => ImportTarget[];
-
-function getVinKey(vin: string | null | undefined): string {
-  return vin && isPlausibleVin(vin) ? normalizeSearchText(vin) : '';
-}
 
 /** Omits the vehicles with an empty key. */
 function indexVehicles(

@@ -1,8 +1,12 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { FieldError } from '../../common/errors/api-error.js';
+import { FieldError, requireFound } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
-import { MAX_SEARCH_TEXT_LENGTH, normalizeSearchText } from '../../common/search-text.js';
+import {
+  MAX_SEARCH_TEXT_LENGTH,
+  normalizeSearchText,
+  sortLongestFirst,
+} from '../../common/search-text.js';
 import type { Part, PartInput, PartQuery } from './parts.schemas.js';
 
 interface PartRow extends Part {
@@ -27,12 +31,8 @@ export function createSearchText({
 
 /** Longest first, because only the first pattern can use the trigram index. */
 function createSearchPatterns(search = ''): string[] {
-  return search
-    .split(/\s+/)
-    .map(normalizeSearchText)
-    .filter(Boolean)
-    .sort((left, right) => right.length - left.length)
-    .map((word) => `%${word}%`);
+  const words = search.split(/\s+/).map(normalizeSearchText).filter(Boolean);
+  return sortLongestFirst(words).map((word) => `%${word}%`);
 }
 
 function mapDuplicateSku(sku: string): (error: unknown) => never {
@@ -84,6 +84,14 @@ export function findPart(
   partId: string,
 ): Promise<Part | undefined> {
   return client.queryOptionalRow(SELECT_PART, [locationIds, partId]);
+}
+
+export async function requirePart(
+  client: DatabaseClient,
+  locationIds: string[],
+  partId: string,
+): Promise<Part> {
+  return requireFound(await findPart(client, locationIds, partId), 'part', { partId });
 }
 
 export function findPartBySku(

@@ -13,11 +13,11 @@ import { getGarageCurrency } from '../../garages/garages.repository.js';
 import { listActiveLocationIds } from '../../garages/locations/locations.repository.js';
 import { validateAmount } from '../../pricing/currency-rules.js';
 import {
-  findPart,
   insertPart,
   listParts,
   lockPart,
   publishPartChange,
+  requirePart,
   updatePart,
 } from './parts.repository.js';
 import type { Part, PartInput, PartQuery, PartUpdate } from './parts.schemas.js';
@@ -45,10 +45,8 @@ export class PartsService {
     return createPage(parts, query.limit, ({ searchText, id }) => ({ searchText, id }));
   }
 
-  async getPart(staff: Staff, partId: string): Promise<Part> {
-    return requireFound(await findPart(this.database, staff.locationIds, partId), 'part', {
-      partId,
-    });
+  getPart(staff: Staff, partId: string): Promise<Part> {
+    return requirePart(this.database, staff.locationIds, partId);
   }
 
   createPart(staff: Staff, input: PartInput): Promise<Part> {

@@ -8,7 +8,7 @@ import { FieldError, requireFound } from '../../common/errors/api-error.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
 import { insertMissingParts } from './part-imports.repository.js';
-import { findPart, findPartBySku, lockPartById, updatePart } from './parts.repository.js';
+import { findPartBySku, lockPartById, requirePart, updatePart } from './parts.repository.js';
 import type { Part } from './parts.schemas.js';
 import { createStockMover } from './stock-rules.js';
 import type { StockTransferInput } from './stock.schemas.js';
@@ -26,9 +26,7 @@ export class StockTransfersService {
   transferStock(staff: Staff, partId: string, input: StockTransferInput): Promise<Part> {
     const { toLocationId, qty } = input;
     return this.database.runTransaction(staff, async (client) => {
-      const source = requireFound(await findPart(client, staff.locationIds, partId), 'part', {
-        partId,
-      });
+      const source = await requirePart(client, staff.locationIds, partId);
       if (requireLocationInScope(staff, toLocationId) === source.locationId) {
         const message = `Expected a location other than the part's, received ${toLocationId}`;
         throw new FieldError('VALIDATION_FAILED', 'toLocationId', message);

@@ -7,11 +7,11 @@ import { ApiError, requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { sumDecimals } from '../../pricing/decimals.js';
 import {
-  findPart,
   incrementPartQty,
   lockPart,
   lockPartById,
   publishPartChange,
+  requirePart,
 } from './parts.repository.js';
 import type { Part } from './parts.schemas.js';
 import { insertStockMove, listStockMoves, type NewStockMove } from './stock-moves.repository.js';
@@ -57,7 +57,7 @@ export class StockService {
 
   createStockMove(staff: Staff, partId: string, input: StockMoveInput): Promise<Part> {
     return this.database.runTransaction(staff, async (client) => {
-      requireFound(await findPart(client, staff.locationIds, partId), 'part', { partId });
+      await requirePart(client, staff.locationIds, partId);
       return this.moveStock(client, createStockMover(staff, input), { ...input, partId });
     });
   }
@@ -83,7 +83,7 @@ export class StockService {
     partId: string,
     query: StockMoveQuery,
   ): Promise<Page<StockMove>> {
-    requireFound(await findPart(this.database, staff.locationIds, partId), 'part', { partId });
+    await requirePart(this.database, staff.locationIds, partId);
     const moves = await listStockMoves(this.database, partId, query);
     return createPage(moves, query.limit, (move) => move.sequenceNumber);
   }

@@ -1,5 +1,5 @@
 import { normalizeSearchText } from '../../common/search-text.js';
-import { getPlateKey } from '../vehicles/vehicle-rules.js';
+import { getPlateKey, getVinKey } from '../vehicles/vehicle-rules.js';
 
 export interface VehicleIdentity {
   id: string;
@@ -16,17 +16,12 @@ export interface LinkCandidate extends VehicleIdentity {
 
 type LinkDecision = { action: 'link'; ownerVehicleId: string } | { action: 'create' | 'skip' };
 
-/** Returns null for a placeholder such as "N/A" or "0000", which several vehicles can share. */
-function getVinKey({ vin }: VehicleIdentity): string | null {
-  return vin && /[1-9]/.test(vin) ? normalizeSearchText(vin) : null;
-}
-
 function hasSameVin(first: VehicleIdentity, second: VehicleIdentity): boolean {
-  return getVinKey(first) !== null && getVinKey(first) === getVinKey(second);
+  return getVinKey(first.vin) !== '' && getVinKey(first.vin) === getVinKey(second.vin);
 }
 
 export function hasVinConflict(first: VehicleIdentity, second: VehicleIdentity): boolean {
-  return getVinKey(first) !== null && getVinKey(second) !== null && !hasSameVin(first, second);
+  return getVinKey(first.vin) !== '' && getVinKey(second.vin) !== '' && !hasSameVin(first, second);
 }
 
 function hasSamePlate(first: VehicleIdentity, second: VehicleIdentity): boolean {

@@ -1,3 +1,5 @@
+import { sortLongestFirst } from '../../common/search-text.js';
+
 const TRIGRAM_LENGTH = 3;
 
 /** A shorter term occurs by chance in many VINs. */
@@ -17,10 +19,6 @@ interface SearchPatterns {
 /** A term shorter than a trigram matches only the start of a word: no index finds it elsewhere. */
 function createPattern(term: string): string {
   return term.length < TRIGRAM_LENGTH ? `%!${term}%` : `%${term}%`;
-}
-
-export function sortLongestFirst(words: string[]): string[] {
-  return words.toSorted((first, second) => second.length - first.length);
 }
 
 /** Returns 123 for the normalized `words` of "JC-000123" or "123" if `prefix` is `jc`, else null. */

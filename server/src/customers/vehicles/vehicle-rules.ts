@@ -1,4 +1,5 @@
 import { FieldError } from '../../common/errors/api-error.js';
+import { normalizeSearchText } from '../../common/search-text.js';
 
 export const MIN_MODEL_YEAR = 1950;
 
@@ -24,6 +25,16 @@ export function normalizePlate(plate: string): string {
 export function getPlateKey(plate: string): string {
   const storedPlate = normalizePlate(plate);
   return storedPlate.normalize('NFKC').replace(PLATE_SEPARATOR_PATTERN, '') || storedPlate;
+}
+
+/** False for a placeholder such as "N/A", "UNKNOWN" or "0", which many vehicles can share. */
+export function isPlausibleVin(text: string): boolean {
+  return /[1-9]/.test(text);
+}
+
+/** The text by which VINs compare. Empty for an absent `vin` or a placeholder. */
+export function getVinKey(vin: string | null | undefined): string {
+  return vin && isPlausibleVin(vin) ? normalizeSearchText(vin) : '';
 }
 
 export function getDefaultOdometerUnit(countryCode: string | undefined): 'km' | 'mi' {

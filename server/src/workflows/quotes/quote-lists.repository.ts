@@ -1,12 +1,9 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
+import { sortLongestFirst } from '../../common/search-text.js';
 import type { OwnJobQuery } from '../../customer-portal/jobs/customer-jobs.schemas.js';
 import { IS_OWN_RECORD } from '../../customers/linking/record-visibility.repository.js';
-import {
-  createSearchPatterns,
-  parseSequenceNumber,
-  sortLongestFirst,
-} from '../../customers/search/search-rules.js';
+import { createSearchPatterns, parseSequenceNumber } from '../../customers/search/search-rules.js';
 import {
   CUSTOMER_OR_VEHICLE_MATCH,
   findSparseMatches,
