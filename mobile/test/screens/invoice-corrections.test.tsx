@@ -33,6 +33,16 @@ it('refunds an amount with a credit note', async () => {
   await waitFor(() => expect(screen.queryByLabelText(/, Settled$/)).toBeVisible());
 });
 
+it('disables a credit note whose preview failed to load', async () => {
+  const { network } = await openInvoiceMenu(100);
+  network.failRequests('/credit-notes/preview');
+
+  await pressButton(/Write off/);
+
+  await waitUntilVisible('Couldn’t load this');
+  expect(screen.getByRole('button', { name: 'Issue credit note' })).toBeDisabled();
+});
+
 it('credits a line, whatever was typed as the amount', async () => {
   await openInvoiceMenu(100);
   await pressButton(/Return money/);

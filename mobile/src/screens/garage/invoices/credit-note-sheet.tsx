@@ -70,6 +70,8 @@ export function CreditNoteSheet({
   const isSubmitted = form.isSubmitting || form.canRetry || isIssued;
   const query = useCreditPreview(id, selection, { enabled: !isSubmitted });
   const excess = (selection && query.data?.excess) ?? 0;
+  // Without it, `refundMethod` is hidden, and a submission could record an unseen refund.
+  const hasCurrentPreview = query.data !== undefined && !query.isPlaceholderData;
 
   return (
     <FormSheet
@@ -77,9 +79,7 @@ export function CreditNoteSheet({
       subtitle="A credit note is final"
       form={form}
       submitLabel="Issue credit note"
-      isSubmitDisabled={
-        selection !== null && query.isFetching && (query.isPending || query.isPlaceholderData)
-      }
+      isSubmitDisabled={selection !== null && !hasCurrentPreview && !form.canRetry}
       onClose={onClose}
     >
       {!isWriteOff && (
