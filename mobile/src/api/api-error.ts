@@ -19,9 +19,10 @@ export function hasErrorCode(error: unknown, ...codes: ErrorCode[]): boolean {
 
 /**
  * True for a 4xx response: nothing was written, and a retry cannot succeed.
- * False for `APP_UPDATE_REQUIRED`, because the same request can succeed after an update.
+ * False for `APP_UPDATE_REQUIRED`, because the same request can succeed after an update, and for
+ * `SERVICE_UNAVAILABLE`, whose 4xx status comes from a proxy or a captive portal.
  */
 export function isRejection(error: unknown): boolean {
   const isClientError = error instanceof ApiError && error.status !== null && error.status < 500;
-  return isClientError && error.code !== 'APP_UPDATE_REQUIRED';
+  return isClientError && !hasErrorCode(error, 'APP_UPDATE_REQUIRED', 'SERVICE_UNAVAILABLE');
 }
