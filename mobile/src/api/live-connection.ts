@@ -13,7 +13,7 @@ interface Change {
 }
 
 type ServerMessage =
-  | { event: 'subscribed'; data?: { cursor: string; missedChanges: Change[] | null } }
+  | { event: 'subscribed'; data: { cursor: string; missedChanges: Change[] | null } }
   | { event: 'heartbeat'; data?: { cursor: string } }
   | { event: 'change'; data: Change };
 
@@ -91,7 +91,7 @@ export class LiveConnection {
     }
     this.cursor = message.data?.cursor ?? this.cursor;
     if (message.event === 'subscribed') {
-      this.handleSubscription(message.data?.missedChanges ?? null);
+      this.handleSubscription(message.data.missedChanges);
     }
   }
 

@@ -53,7 +53,8 @@ export function useLiveUpdates(
         onSubscribe(isResumed) {
           setIsSubscribed(true);
           if (!isResumed) {
-            // A link renders its first response. A session would download the open jobs twice.
+            // Cancelling the first fetches would delay a link's first render. Completing them would
+            // download a session's open jobs twice.
             void (tokenName === 'sessionToken'
               ? invalidateKey(queryClient, [])
               : invalidateAfterFirstFetches(queryClient));

@@ -1,5 +1,5 @@
 import { createDetailKey, createListKey } from './query-keys';
-import type { Vehicle, VehicleInput, VehicleUpdate } from './schema.generated';
+import type { LiveResource, Vehicle, VehicleInput, VehicleUpdate } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import {
   type ApiQuery,
@@ -8,6 +8,14 @@ import {
   useApiQuery,
   usePagedQuery,
 } from './use-api-query';
+
+const VEHICLE_RESOURCES: LiveResource[] = [
+  'vehicle',
+  'reminder',
+  'service_record',
+  'job',
+  'booking',
+];
 
 export function useOwnVehicles(): PagedQuery<Vehicle> {
   return usePagedQuery(createListKey('vehicle', 'own'), (api, cursor) =>
@@ -32,19 +40,17 @@ export function useCreateOwnVehicle(): ApiMutation<VehicleInput, Vehicle> {
 }
 
 export function useUpdateOwnVehicle(id: string): ApiMutation<VehicleUpdate, Vehicle> {
-  return useApiMutation(['vehicle', 'reminder', 'service_record', 'job', 'booking'], (api, body) =>
+  return useApiMutation(VEHICLE_RESOURCES, (api, body) =>
     api.PATCH('/me/vehicles/{id}', { body, params: { path: { id } } }),
   );
 }
 
 export function useMergeOwnVehicles(id: string): ApiMutation<string, Vehicle> {
-  return useApiMutation(
-    ['vehicle', 'reminder', 'service_record', 'job', 'booking'],
-    (api, duplicateVehicleId, header) =>
-      api.POST('/me/vehicles/{id}/merge', {
-        body: { duplicateVehicleId },
-        params: { path: { id }, header },
-      }),
+  return useApiMutation(VEHICLE_RESOURCES, (api, duplicateVehicleId, header) =>
+    api.POST('/me/vehicles/{id}/merge', {
+      body: { duplicateVehicleId },
+      params: { path: { id }, header },
+    }),
   );
 }
 

@@ -10,7 +10,13 @@ import {
   type Rejection,
 } from './command-handler';
 import { getCommandHandler } from './command-handlers';
-import { type Command, getRecordId, type NewCommand, type QueueContent } from './commands';
+import {
+  type Command,
+  getFileName,
+  getRecordId,
+  type NewCommand,
+  type QueueContent,
+} from './commands';
 import { readQueue, writeQueue } from './queue-storage';
 import { removeCommand } from './remove-command';
 
@@ -155,7 +161,7 @@ export class CommandQueue {
     return commands.find(
       (command) =>
         getCommandHandler(command).partition === partition &&
-        !(this.uploadPauseTimer !== undefined && 'fileName' in command && command.fileName) &&
+        !(this.uploadPauseTimer !== undefined && getFileName(command)) &&
         !skippedRecordIds.has(getRecordId(command)),
     );
   }
@@ -221,9 +227,7 @@ export class CommandQueue {
       await handler.sendCommand(command, context);
       return null;
     } catch (error) {
-      // SERVICE_UNAVAILABLE with a 4xx status comes from a proxy or a Wi-Fi portal, not the server.
-      const isRefused =
-        isRejection(error) && !hasErrorCode(error, 'UNAUTHENTICATED', 'SERVICE_UNAVAILABLE');
+      const isRefused = isRejection(error) && !hasErrorCode(error, 'UNAUTHENTICATED');
       const isDiscarded =
         hasErrorCode(error, 'INTERNAL_ERROR') && this.discardedCommandIds.has(command.id);
       if (!isRefused && !isDiscarded && !context.isCancelled()) {
@@ -236,8 +240,9 @@ export class CommandQueue {
   private async completeCommand(command: Command, rejection: Rejection | null): Promise<void> {
     await this.updateContent((content) => removeCommand(content, command, rejection));
     // Only after the removal, because a stored command needs its file in order to be repeated.
-    if ('fileName' in command && command.fileName) {
-      await this.context.services.photoGateway.deletePhoto(command.fileName).catch(console.error);
+    const fileName = getFileName(command);
+    if (fileName) {
+      await this.context.services.photoGateway.deletePhoto(fileName).catch(console.error);
     }
   }
 

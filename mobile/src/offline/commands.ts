@@ -25,6 +25,11 @@ export function getRecordId(command: Command): string {
   return 'vehicleId' in command ? command.vehicleId : command.recordId;
 }
 
+/** Returns the name of the stored photo that `command` uploads, if it has one. */
+export function getFileName(command: Command): string | undefined {
+  return 'fileName' in command ? command.fileName : undefined;
+}
+
 /** Reports a command that the server refused. It stays until the user dismisses it. */
 export interface SyncNotice {
   id: string;

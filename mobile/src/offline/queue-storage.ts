@@ -1,6 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import type { PhotoGateway } from '@/platform/app-services';
-import type { QueueContent } from './commands';
+import { getFileName, type QueueContent } from './commands';
 
 const FORMAT_VERSION = 1;
 
@@ -33,8 +33,9 @@ export async function deleteQueue(userId: string, photoGateway: PhotoGateway): P
   const { commands } = await readQueue(userId);
   await AsyncStorage.removeItem(getStorageKey(userId));
   for (const command of commands) {
-    if ('fileName' in command && command.fileName) {
-      await photoGateway.deletePhoto(command.fileName);
+    const fileName = getFileName(command);
+    if (fileName) {
+      await photoGateway.deletePhoto(fileName);
     }
   }
 }

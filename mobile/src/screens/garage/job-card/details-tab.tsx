@@ -12,8 +12,8 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatDayAndTime } from '@/lib/dates';
 import { CheckInCard } from '../check-in/check-in-card';
 import { JobTimeCard } from '../time/job-time-card';
+import { ComplaintSheet } from './complaint-sheet';
 import { CustomerVehicleCard } from './customer-vehicle-card';
-import { ComplaintSheet } from './detail-sheets';
 import { InvoiceTextCard } from './invoice-text-card';
 import { NextServiceRow } from './next-service-row';
 

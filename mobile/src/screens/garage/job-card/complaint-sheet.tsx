@@ -4,12 +4,12 @@ import type { Job } from '@/api/schema.generated';
 import { TextSheet } from '@/components/garage/text-sheet';
 import { longTextSchema } from '@/lib/field-schemas';
 
-interface DetailSheetProps {
+interface ComplaintSheetProps {
   job: Job;
   onClose: () => void;
 }
 
-export function ComplaintSheet({ job, onClose }: DetailSheetProps): ReactElement {
+export function ComplaintSheet({ job, onClose }: ComplaintSheetProps): ReactElement {
   const updateJob = useUpdateJob(job.id);
   return (
     <TextSheet
