@@ -1,7 +1,8 @@
-import type { PushGateway, PushListener } from '@/platform/app-services';
+import type { PresentedPush, PushGateway, PushListener } from '@/platform/app-services';
 
 export class FakePushGateway implements PushGateway {
   badgeCount = 0;
+  presentedPushes: PresentedPush[] = [];
   private readonly listeners = new Set<PushListener>();
   private pendingRefId: string | null = null;
 
@@ -22,6 +23,14 @@ export class FakePushGateway implements PushGateway {
 
   setBadgeCount(count: number): void {
     this.badgeCount = count;
+  }
+
+  async listPresentedPushes(): Promise<PresentedPush[]> {
+    return this.presentedPushes;
+  }
+
+  async dismissPush(id: string): Promise<void> {
+    this.presentedPushes = this.presentedPushes.filter((push) => push.id !== id);
   }
 
   simulateTap(refId: string): void {

@@ -9,6 +9,7 @@ import { useSessionRevocation } from '@/api/use-session-revocation';
 import { AccountLoader } from '@/components/account/account-loader';
 import { GestureRootView } from '@/components/gestures/gesture-views';
 import { DoubleTapProvider } from '@/components/ui/double-tap-guard';
+import { ICON_FONT_SOURCES } from '@/components/ui/icon';
 import { ToastHost } from '@/components/ui/toast-host';
 import { FONT_SOURCES } from '@/constants/font-sources';
 import { colors } from '@/constants/theme';
@@ -20,7 +21,7 @@ import { hideSplashScreen } from '@/platform/splash-screen';
 import { UpdateScreen } from '@/screens/account/update-screen';
 
 export function App({ runtime }: { runtime: AppRuntime }): ReactElement {
-  const [areFontsLoaded, fontError] = useFonts(FONT_SOURCES);
+  const [areFontsLoaded, fontError] = useFonts({ ...FONT_SOURCES, ...ICON_FONT_SOURCES });
   const isSessionRestored = useStore(runtime.offlineStorage.store, (state) => state.isRestored);
   // A browser shows a fallback font, and lays the text out again when a font arrives.
   const canRenderText = Platform.OS === 'web' || areFontsLoaded || fontError !== null;

@@ -1,8 +1,9 @@
-import { useQuery } from '@tanstack/react-query';
+import { useQuery, type UseQueryResult } from '@tanstack/react-query';
 import { Platform } from 'react-native';
 import { useAppRuntime } from '@/context/app-runtime';
 import { readData } from './client';
-import { createListKey } from './query-keys';
+import { isPushRead } from './notification-rules';
+import { createListKey, PUSH_REGISTRATION_RESOURCE } from './query-keys';
 import type { Notification } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
 import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
@@ -36,14 +37,30 @@ export function useFindLatestNotification(): (refId: string) => Promise<Notifica
   };
 }
 
+/** Returns a function that removes the pushes of read notifications from the system's tray. */
+export function useDismissReadPushes(): () => Promise<void> {
+  const { api, services } = useAppRuntime();
+  return async () => {
+    const pushes = await services.pushGateway.listPresentedPushes();
+    if (pushes.length === 0) {
+      return;
+    }
+    const { items } = await readData(
+      api.GET('/me/notifications', { params: { query: { limit: 100 } } }),
+    );
+    const readPushes = pushes.filter((push) => isPushRead(push, items));
+    await Promise.all(readPushes.map(({ id }) => services.pushGateway.dismissPush(id)));
+  };
+}
+
 /**
  * Registers this device for push. `data` is false when the permission is denied.
  * The query refetches on app focus, which detects a permission change in the system settings.
  */
-export function usePushRegistration(enabled: boolean): ApiQuery<boolean> {
+export function usePushRegistration(enabled: boolean): UseQueryResult<boolean> {
   const { api, services } = useAppRuntime();
   return useQuery({
-    queryKey: ['push-registration'],
+    queryKey: [PUSH_REGISTRATION_RESOURCE],
     enabled,
     async queryFn() {
       const pushToken = await services.pushGateway.register();

@@ -27,11 +27,13 @@ const DERIVED_RESOURCES: Partial<Record<LiveResource, (DerivedResource | LiveRes
   part: ['part_order'],
 };
 
+export const PUSH_REGISTRATION_RESOURCE = 'push-registration';
+
 /** Roots of the queries that can change without a live event to this user. */
 const UNREPORTED_RESOURCES: unknown[] = [
   'change',
   'directory',
-  'push-registration',
+  PUSH_REGISTRATION_RESOURCE,
   'review',
   'server_settings',
   'slot',

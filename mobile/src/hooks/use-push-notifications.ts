@@ -3,6 +3,7 @@ import { useEffect, useEffectEvent } from 'react';
 import { useFindLatestNotification, usePushRegistration } from '@/api/notifications';
 import { useAppRuntime } from '@/context/app-runtime';
 import { useIconBadge } from './use-icon-badge';
+import { useNotificationTray } from './use-notification-tray';
 import { useOpenNotification } from './use-open-notification';
 import { usePreferences } from './use-preferences';
 
@@ -15,6 +16,7 @@ export function usePushNotifications(): void {
   const openNotification = useOpenNotification();
   usePushRegistration(isPushRequested);
   useIconBadge();
+  useNotificationTray();
 
   // A push carries only `refId`. The stored notification's `refType` selects the screen.
   const handleTap = useEffectEvent(async (refId: string) => {

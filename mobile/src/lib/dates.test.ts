@@ -1,4 +1,4 @@
-import { formatDay, formatDayOrTime, formatElapsedTime } from './dates';
+import { formatDay, formatDayOrTime, formatElapsedTime, formatTimeOfDay } from './dates';
 
 const NOW = new Date('2027-03-02T01:30:00Z');
 
@@ -23,4 +23,16 @@ it.each([
   ['2027-03-09T12:00:00Z', 'Mar 9'],
 ])('abbreviates the future instant %s as "%s"', (instant, expectedText) => {
   expect(formatDayOrTime(instant, 'UTC', NOW)).toBe(expectedText);
+});
+
+it.each([
+  [true, '15:30', /^15:30$/],
+  [true, '00:30', /^00:30$/],
+  [false, '15:30', /^3:30\s/],
+])('with uses24hourClock %s, formats %s', (uses24hourClock, time, expectedPattern) => {
+  jest
+    .spyOn(jest.requireMock('expo-localization'), 'getCalendars')
+    .mockReturnValueOnce([{ uses24hourClock }]);
+
+  expect(formatTimeOfDay(time)).toMatch(expectedPattern);
 });

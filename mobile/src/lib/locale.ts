@@ -1,4 +1,4 @@
-import { getLocales } from 'expo-localization';
+import { getCalendars, getLocales } from 'expo-localization';
 
 export function getDeviceCountryCode(): string | undefined {
   return getLocales()[0].regionCode ?? undefined;
@@ -6,6 +6,15 @@ export function getDeviceCountryCode(): string | undefined {
 
 export function getDecimalSeparator(): '.' | ',' {
   return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
+}
+
+/** The system's 24-hour setting, which `Intl` ignores. Undefined in a browser. */
+export function getHourCycle(): 'h12' | 'h23' | undefined {
+  const { uses24hourClock } = getCalendars()[0];
+  if (uses24hourClock === null) {
+    return undefined;
+  }
+  return uses24hourClock ? 'h23' : 'h12';
 }
 
 export function getDeviceTimeZone(): string {

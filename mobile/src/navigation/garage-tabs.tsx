@@ -5,6 +5,7 @@ import type {
   StaticScreenProps,
 } from '@react-navigation/native';
 import type { ReactElement } from 'react';
+import { usePhotoRecovery } from '@/components/photos/use-photo-recovery';
 import { useIsMechanic } from '@/context/account-context';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { useOpenJobSync } from '@/offline/open-job-sync';
@@ -54,6 +55,7 @@ export function GarageTabs(
   const badgeCounts = useGarageBadgeCounts();
   usePushNotifications();
   useOpenJobSync();
+  usePhotoRecovery();
   usePendingLocationForm();
   return (
     <Tab.Navigator

@@ -41,3 +41,6 @@ export interface QueueContent {
   commands: Command[];
   notices: SyncNotice[];
 }
+
+/** The job and attributes that a picked photo is saved with. */
+export type JobPhotoTarget = Pick<Command<'add_job_photo'>, 'jobId' | 'subject' | 'body'>;

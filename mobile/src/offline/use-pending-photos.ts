@@ -2,7 +2,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useState } from 'react';
 import { useJobPhotos } from '@/api/job-photos';
 import { useAppRuntime } from '@/context/app-runtime';
-import type { Command, NewCommand } from './commands';
+import type { Command, JobPhotoTarget, NewCommand } from './commands';
 import { useEnqueueCommand, usePendingCommands } from './use-command-queue';
 
 type EnqueuePhoto = (
@@ -18,6 +18,18 @@ export function useEnqueuePhoto(): EnqueuePhoto {
     const fileName = `${randomUUID()}.jpg`;
     await photoGateway.storePhoto(fileName, temporaryUri);
     await enqueueCommand(createCommand(fileName));
+  };
+}
+
+export function useEnqueueJobPhotos(): (
+  temporaryUris: string[],
+  target: JobPhotoTarget,
+) => Promise<void> {
+  const enqueuePhoto = useEnqueuePhoto();
+  return async (temporaryUris, target) => {
+    for (const uri of temporaryUris) {
+      await enqueuePhoto(uri, (fileName) => ({ type: 'add_job_photo', fileName, ...target }));
+    }
   };
 }
 

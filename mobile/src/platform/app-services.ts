@@ -2,6 +2,14 @@ import type { ComponentType } from 'react';
 
 export type PushListener = (message: { refId: string }) => void;
 
+/** A push in the system's notification tray. */
+export interface PresentedPush {
+  id: string;
+  body: string;
+  /** Null for a push that Android presented while the app was in the background. */
+  refId: string | null;
+}
+
 export interface PushGateway {
   /** Requests the permission if necessary. Returns the device token, or null when it is denied. */
   register(): Promise<string | null>;
@@ -9,6 +17,8 @@ export interface PushGateway {
   onReceive(listener: PushListener): () => void;
   /** Sets the number on the app icon. */
   setBadgeCount(count: number): void;
+  listPresentedPushes(): Promise<PresentedPush[]>;
+  dismissPush(id: string): Promise<void>;
 }
 
 export interface TokenStorage {
@@ -44,9 +54,9 @@ export interface LocationGateway {
 
 export type PhotoSource = 'camera' | 'library';
 
-/** `uri` is a temporary JPEG file. */
+/** `uris` are temporary JPEG or PNG files. */
 export type PickResult =
-  { status: 'picked'; uri: string } | { status: 'cancelled' | 'denied' | 'unreadable' };
+  { status: 'picked'; uris: string[] } | { status: 'cancelled' | 'denied' | 'unreadable' };
 
 export interface UploadRequest {
   url: string;
@@ -62,8 +72,10 @@ export interface UploadResponse {
 }
 
 export interface PhotoGateway {
-  /** Requests the camera permission if necessary. */
-  pickPhoto(source: PhotoSource): Promise<PickResult>;
+  /** Requests the camera permission if necessary. Some pickers do not enforce `maxCount`. */
+  pickPhotos(source: PhotoSource, maxCount: number): Promise<PickResult>;
+  /** Returns, once, the temporary URIs of a pick during which Android destroyed the activity. */
+  recoverPhotos(): Promise<string[]>;
   /** Makes a copy that survives a restart. */
   storePhoto(fileName: string, temporaryUri: string): Promise<void>;
   /** The URI is valid only while the app runs. */

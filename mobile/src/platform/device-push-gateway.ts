@@ -1,11 +1,14 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
-import type { PushGateway, PushListener } from './app-services';
+import { waitWithTimeout } from '@/lib/timeouts';
+import type { PresentedPush, PushGateway, PushListener } from './app-services';
 
 /** Equals `defaultChannel` in app.json. */
 const ANDROID_CHANNEL_ID = 'updates';
 const PERMISSION_REQUESTED_KEY = 'baylight.push-permission-requested';
+/** Without a connection to APNs, iOS reports neither a token nor an error. */
+const TOKEN_TIMEOUT_MS = 15_000;
 
 /** Shows the system prompt once per installation. Returns whether the permission is granted. */
 async function requestPermissionOnce(): Promise<boolean> {
@@ -27,8 +30,11 @@ async function registerDevice(): Promise<string | null> {
       importance: Notifications.AndroidImportance.HIGH,
     });
   }
-  const isGranted = await requestPermissionOnce();
-  return isGranted ? String((await Notifications.getDevicePushTokenAsync()).data) : null;
+  if (!(await requestPermissionOnce())) {
+    return null;
+  }
+  const token = await waitWithTimeout(Notifications.getDevicePushTokenAsync(), TOKEN_TIMEOUT_MS);
+  return String(token.data);
 }
 
 function addTapListener(listener: PushListener): () => void {
@@ -61,8 +67,19 @@ function setBadgeCount(count: number): void {
   }
 }
 
+async function listPresentedPushes(): Promise<PresentedPush[]> {
+  const notifications = await Notifications.getPresentedNotificationsAsync();
+  return notifications.map(({ request: { identifier, content } }) => ({
+    id: identifier,
+    body: content.body ?? '',
+    refId: typeof content.data?.refId === 'string' ? content.data.refId : null,
+  }));
+}
+
 export const devicePushGateway: PushGateway = {
   register: registerDevice,
   onReceive: addTapListener,
   setBadgeCount,
+  listPresentedPushes,
+  dismissPush: Notifications.dismissNotificationAsync,
 };

@@ -5,4 +5,6 @@ export const devicePushGateway: PushGateway = {
   register: async () => null,
   onReceive: () => () => undefined,
   setBadgeCount: () => undefined,
+  listPresentedPushes: async () => [],
+  dismissPush: async () => undefined,
 };

@@ -1,20 +1,9 @@
 import * as Location from 'expo-location';
+import { waitWithTimeout } from '@/lib/timeouts';
 import type { LocationGateway } from './app-services';
 
-const POSITION_TIMEOUT_MS = 15_000;
-
 /** expo-location has no timeout option, and a phone indoors may never get a position. */
-function readPosition(): Promise<Location.LocationObject> {
-  return new Promise((resolve, reject) => {
-    const timer = setTimeout(
-      () => reject(new Error(`No position within ${POSITION_TIMEOUT_MS} ms`)),
-      POSITION_TIMEOUT_MS,
-    );
-    void Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced })
-      .then(resolve, reject)
-      .finally(() => clearTimeout(timer));
-  });
-}
+const POSITION_TIMEOUT_MS = 15_000;
 
 export const locationGateway: LocationGateway = {
   async isPermissionUndetermined() {
@@ -27,7 +16,10 @@ export const locationGateway: LocationGateway = {
     if (status !== Location.PermissionStatus.GRANTED) {
       return null;
     }
-    const { coords } = await readPosition();
+    const { coords } = await waitWithTimeout(
+      Location.getCurrentPositionAsync({ accuracy: Location.Accuracy.Balanced }),
+      POSITION_TIMEOUT_MS,
+    );
     return { lat: coords.latitude, lng: coords.longitude };
   },
 };

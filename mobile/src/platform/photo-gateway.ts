@@ -1,7 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PhotoGateway } from './app-services';
 import { uploadFile } from './file-upload';
-import { pickPhoto } from './photo-picker';
+import { pickPhotos, recoverPhotos } from './photo-picker';
 
 /** Resolved on each use, because iOS moves the app's container during an update. */
 function getPhotoDirectory(): Directory {
@@ -13,7 +13,8 @@ function getPhotoFile(fileName: string): File {
 }
 
 export const photoGateway: PhotoGateway = {
-  pickPhoto,
+  pickPhotos,
+  recoverPhotos,
 
   async storePhoto(fileName, temporaryUri) {
     getPhotoDirectory().create({ idempotent: true });

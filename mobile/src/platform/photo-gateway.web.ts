@@ -1,10 +1,11 @@
 import * as keyValueStore from 'idb-keyval';
 import type { PhotoGateway } from './app-services';
 import { uploadFile } from './file-upload';
-import { pickPhoto } from './photo-picker';
+import { pickPhotos, recoverPhotos } from './photo-picker';
 
 export const photoGateway: PhotoGateway = {
-  pickPhoto,
+  pickPhotos,
+  recoverPhotos,
 
   async storePhoto(fileName, temporaryUri) {
     const response = await fetch(temporaryUri);

@@ -30,19 +30,38 @@ async function encodeImage({
   return result.uri;
 }
 
+/** Encodes sequentially, because each decoded image takes tens of megabytes. */
+async function encodeImages(assets: ImagePicker.ImagePickerAsset[]): Promise<string[]> {
+  const uris: string[] = [];
+  for (const asset of assets) {
+    uris.push(await encodeImage(asset));
+  }
+  return uris;
+}
+
 /** The system's library picker needs no permission. */
-export async function pickPhoto(source: PhotoSource): Promise<PickResult> {
+export async function pickPhotos(source: PhotoSource, maxCount: number): Promise<PickResult> {
   if (source === 'camera' && !(await ImagePicker.requestCameraPermissionsAsync()).granted) {
     return { status: 'denied' };
   }
-  const launchPicker =
-    source === 'camera' ? ImagePicker.launchCameraAsync : ImagePicker.launchImageLibraryAsync;
-  const asset = (await launchPicker({ mediaTypes: 'images' })).assets?.[0];
-  if (!asset) {
+  const { assets } =
+    source === 'camera'
+      ? await ImagePicker.launchCameraAsync({ mediaTypes: 'images' })
+      : await ImagePicker.launchImageLibraryAsync({
+          mediaTypes: 'images',
+          allowsMultipleSelection: maxCount > 1,
+          selectionLimit: maxCount,
+        });
+  if (!assets?.length) {
     return { status: 'cancelled' };
   }
-  return encodeImage(asset).then(
-    (uri) => ({ status: 'picked', uri }),
+  return encodeImages(assets).then(
+    (uris) => ({ status: 'picked', uris }),
     () => ({ status: 'unreadable' }),
   );
+}
+
+export async function recoverPhotos(): Promise<string[]> {
+  const result = await ImagePicker.getPendingResultAsync();
+  return result && 'assets' in result ? encodeImages(result.assets ?? []) : [];
 }

@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { createStore, type StoreApi } from 'zustand';
 import { createJSONStorage, persist } from 'zustand/middleware';
+import type { JobPhotoTarget } from '@/offline/commands';
 import type { Coordinates } from '@/platform/app-services';
 
 export interface Preferences {
@@ -16,6 +17,8 @@ export interface Preferences {
   isLocationFormPending?: boolean;
   /** The garage whose setup checklist is dismissed or complete. */
   dismissedSetupGarageId?: string;
+  /** The target of the latest photo pick. Undefined if that pick was not for a job. */
+  photoRecoveryTarget?: JobPhotoTarget;
 }
 
 type PreferencesByUserId = Record<string, Preferences | undefined>;

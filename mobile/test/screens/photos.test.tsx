@@ -14,7 +14,7 @@ import {
   waitUntilAbsent,
   waitUntilVisible,
 } from '../support/interactions';
-import { storedPhotos } from '../support/photo-gateway';
+import { createPhotoGateway, storedPhotos } from '../support/photo-gateway';
 import { CACHE_VERSION, renderApp, server, terminateApp } from '../support/render-app';
 
 describe('a job photo', () => {
@@ -111,12 +111,40 @@ describe('a job photo', () => {
 
   it('offers Settings when the camera is denied', async () => {
     const { services } = await openPhotosTab();
-    services.photoGateway.pickPhoto.mockResolvedValue({ status: 'denied' });
+    services.photoGateway.pickPhotos.mockResolvedValue({ status: 'denied' });
     await pressButton('Add photo');
 
     await pressButton(/Take a photo/);
 
     await waitUntilVisible('Open Settings');
+  });
+
+  it('is saved for each selection in the library', async () => {
+    const { services } = await openPhotosTab();
+    const uris = ['file:///cache/first.jpg', 'file:///cache/second.jpg'];
+    services.photoGateway.pickPhotos.mockResolvedValue({ status: 'picked', uris });
+    await pressButton('Add photo');
+    await pressButton(/Choose from library/);
+
+    await pressButton('Save photos');
+
+    await waitFor(async () => expect(await listJobPhotos(admin, job)).toHaveLength(2));
+  });
+
+  it('is recovered when the app restarts while the camera is open', async () => {
+    const { services, network } = await openPhotosTab();
+    services.photoGateway.pickPhotos.mockReturnValue(new Promise(() => undefined));
+    await pressButton('Add photo');
+    await pressButton(/Take a photo/);
+    await terminateApp();
+    const photoGateway = {
+      ...createPhotoGateway(network.fetch),
+      recoverPhotos: async () => ['file:///cache/recovered.jpg'],
+    };
+
+    await renderApp({ account: admin, network, photoGateway });
+
+    await waitFor(async () => expect(await listJobPhotos(admin, job)).toHaveLength(1));
   });
 
   it('is shared from the viewer', async () => {

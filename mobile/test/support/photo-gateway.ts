@@ -9,7 +9,8 @@ afterEach(() => storedPhotos.clear());
 /** Picks a generated image, and uploads it to the real server through `sendRequest`. */
 export function createPhotoGateway(sendRequest) {
   return {
-    pickPhoto: jest.fn(async () => ({ status: 'picked', uri: 'file:///cache/picked.jpg' })),
+    pickPhotos: jest.fn(async () => ({ status: 'picked', uris: ['file:///cache/picked.jpg'] })),
+    recoverPhotos: async () => [],
     storePhoto: async (fileName) => void storedPhotos.set(fileName, buildImage()),
     findPhotoUri: async (fileName) => (storedPhotos.has(fileName) ? `file:///${fileName}` : null),
     deletePhoto: async (fileName) => void storedPhotos.delete(fileName),

@@ -1,5 +1,5 @@
 import { cleanupAsync, render, screen, waitFor } from '@testing-library/react-native';
-import { Linking } from 'react-native';
+import { Linking, TextInput } from 'react-native';
 import { App } from '@/app';
 import { createAppRuntime } from '@/context/app-runtime';
 import { FakePushGateway } from '../../dev/fake-push-gateway';
@@ -15,6 +15,9 @@ export const server = { url: process.env.TEST_API_URL };
 export const CACHE_VERSION = 'test';
 
 const runtimes = [];
+
+// The preset's mock lacks this DOM method. 2 (preceding) orders a form's inputs by mount time.
+TextInput.prototype.compareDocumentPosition = () => 2;
 
 /** Ends the app as the system would: its timers stop, and only stored data remains. */
 export async function terminateApp() {

@@ -33,6 +33,7 @@ jest.mock('expo-linking', () => ({
 }));
 jest.mock('expo-localization', () => ({
   getLocales: () => [{ regionCode: 'CA', decimalSeparator: '.' }],
+  getCalendars: () => [{ uses24hourClock: null }],
 }));
 
 Object.assign(globalThis, globalThis.nodeNetworking);

@@ -10,11 +10,63 @@ import { useCurrentUser } from '@/context/account-context';
 import { usePreferences } from '@/hooks/use-preferences';
 import { showSuccessToast } from '@/lib/toasts';
 
-/** Renders the rationale before the push permission dialog, and an SMS prompt after a denial. */
+/** Offers push until the device is registered or the permission is denied. */
+export function PushRegistrationPrompt(): ReactElement | null {
+  const [{ isPushRequested = false }, updatePreferences] = usePreferences();
+  const {
+    data: isPushAllowed,
+    error,
+    isPaused,
+    isFetching,
+    refetch,
+  } = usePushRegistration(isPushRequested);
+
+  if (isPushAllowed || (isPushAllowed === false && !error)) {
+    return null;
+  }
+  if (error || isPaused) {
+    return (
+      <PromptCard
+        icon="bell-slash"
+        color={colors.warning}
+        title="Notifications aren’t on yet"
+        message="We couldn’t set them up on this phone. Check your connection."
+      >
+        <Button
+          label="Try again"
+          variant="secondary"
+          isCompact
+          isFlexible
+          isBusy={isFetching}
+          onPress={() => void refetch()}
+        />
+      </PromptCard>
+    );
+  }
+  return (
+    <PromptCard
+      icon="bell"
+      color={colors.cyan}
+      title="Know the moment a job moves"
+      message="Allow notifications to hear about each update, even when the app is closed."
+    >
+      <Button
+        label="Turn on notifications"
+        variant="secondary"
+        isCompact
+        isFlexible
+        isBusy={isFetching}
+        onPress={() => updatePreferences({ isPushRequested: true })}
+      />
+    </PromptCard>
+  );
+}
+
+/** A `PushRegistrationPrompt`, followed by an SMS prompt after a denial. */
 export function PushPrompt(): ReactElement | null {
   const { smsOptIn } = useCurrentUser();
-  const [{ isPushRequested = false }, updatePreferences] = usePreferences();
-  const { data: isPushAllowed } = usePushRegistration(isPushRequested);
+  const [{ isPushRequested = false }] = usePreferences();
+  const { data: isPushAllowed, error } = usePushRegistration(isPushRequested);
   const updateProfile = useUpdateProfile();
 
   async function enableSms(): Promise<void> {
@@ -22,25 +74,10 @@ export function PushPrompt(): ReactElement | null {
     showSuccessToast('We’ll text you about your repairs');
   }
 
-  if (!isPushRequested) {
-    return (
-      <PromptCard
-        icon="bell"
-        color={colors.cyan}
-        title="Know the moment a job moves"
-        message="Allow notifications to hear about each stage, even when the app is closed."
-      >
-        <Button
-          label="Turn on notifications"
-          variant="secondary"
-          isCompact
-          isFlexible
-          onPress={() => updatePreferences({ isPushRequested: true })}
-        />
-      </PromptCard>
-    );
+  if (isPushAllowed !== false || error) {
+    return <PushRegistrationPrompt />;
   }
-  if (isPushAllowed !== false || smsOptIn) {
+  if (smsOptIn) {
     return null;
   }
   return (

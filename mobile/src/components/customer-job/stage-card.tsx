@@ -3,7 +3,8 @@ import { StyleSheet, View } from 'react-native';
 import type { CustomerJobSummary } from '@/api/schema.generated';
 import { StageBar } from '@/components/jobs/stage-indicators';
 import { Badge } from '@/components/ui/badge';
-import { Column, Row } from '@/components/ui/layout';
+import { Row } from '@/components/ui/layout';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { BayScene } from '@/components/vehicles/bay-scene';
 import type { DrawableVehicle } from '@/components/vehicles/vehicle-appearance';
@@ -55,11 +56,11 @@ export function StageCard({
   return (
     <SceneCard scene={scene} onPress={props.onPress}>
       <Row gap="sm">
-        <Column gap="none" aria-live="polite" isFlexible>
+        <LiveRegion announcement={title} isFlexible>
           {Boolean(overline) && <Text variant="caption">{overline}</Text>}
           <Text variant={titleVariant}>{title}</Text>
           {Boolean(subtitle) && <Text variant="caption">{subtitle}</Text>}
-        </Column>
+        </LiveRegion>
         {props.trailing}
       </Row>
       {stage !== 'cancelled' && <StageBar stage={stage} />}

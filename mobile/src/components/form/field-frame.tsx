@@ -3,6 +3,7 @@ import type { Control, FieldPath, FieldValues } from 'react-hook-form';
 import { Column, Row } from '@/components/ui/layout';
 import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 
 export interface FieldProps<Values extends FieldValues> {
   control: Control<Values>;
@@ -18,7 +19,15 @@ interface FieldFrameProps {
   children: ReactNode;
 }
 
-export function FieldError({ message }: { message?: string }): ReactElement | null {
+/** `label` names the field in the screen reader's announcement. */
+export function FieldError({
+  label,
+  message,
+}: {
+  label?: string;
+  message?: string;
+}): ReactElement | null {
+  useAnnouncement(label && message ? `${label}: ${message}` : message);
   if (!message) {
     return null;
   }
@@ -34,7 +43,7 @@ export function FieldFrame({ label, hint, errorMessage, children }: FieldFramePr
     <Column gap="xs">
       <Text variant="captionStrong">{label}</Text>
       {children}
-      <FieldError message={errorMessage} />
+      <FieldError label={label} message={errorMessage} />
       {hint !== undefined && !errorMessage && <Text variant="caption">{hint}</Text>}
     </Column>
   );

@@ -9,6 +9,7 @@ import { ScreenHeader, type ScreenHeaderProps } from '@/components/ui/screen-hea
 import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 import { spacing } from '@/constants/theme';
 import { KeyboardAwareScrollView, KeyboardStickyView } from '@/platform/keyboard-controller';
+import { InputOrderProvider } from './input-order';
 import { SubmitButton, type SubmitButtonProps } from './submit-button';
 import type { AppForm } from './use-app-form';
 import { useDiscardGuard } from './use-discard-guard';
@@ -38,7 +39,9 @@ export function FormContent<Values extends FieldValues>({
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <FormProvider {...submitProps.form}>{children}</FormProvider>
+        <FormProvider {...submitProps.form}>
+          <InputOrderProvider>{children}</InputOrderProvider>
+        </FormProvider>
       </KeyboardAwareScrollView>
       <KeyboardStickyView
         offset={{ opened: insets.bottom }}

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { BottomSheet, type BottomSheetProps } from '@/components/ui/bottom-sheet';
+import { InputOrderProvider } from './input-order';
 import { SubmitButton, type SubmitButtonProps } from './submit-button';
 import { useDiscardGuard } from './use-discard-guard';
 
@@ -13,6 +14,8 @@ export function FormSheet(
       {...props}
       onClose={() => closeWithGuard(props.onClose)}
       footer={<SubmitButton {...props} />}
-    />
+    >
+      <InputOrderProvider>{props.children}</InputOrderProvider>
+    </BottomSheet>
   );
 }

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { colors } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import type { FormSubmission } from './use-app-form';
 
 export interface SubmitButtonProps {
@@ -18,6 +19,7 @@ export function SubmitButton({
   submitVariant,
   isSubmitDisabled,
 }: SubmitButtonProps): ReactElement {
+  useAnnouncement(form.errorMessage);
   return (
     <>
       {form.errorMessage !== null && (

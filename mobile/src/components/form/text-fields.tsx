@@ -1,6 +1,6 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, useImperativeHandle, useRef, useState } from 'react';
 import { type FieldValues, useController } from 'react-hook-form';
-import { Platform } from 'react-native';
+import { Platform, type TextInput } from 'react-native';
 import { Icon } from '@/components/ui/icon';
 import { Input, type InputProps } from '@/components/ui/input';
 import { inputStyles } from '@/components/ui/input-styles';
@@ -11,6 +11,7 @@ import { getDecimalSeparator } from '@/lib/locale';
 import { getMoneyDecimals } from '@/lib/money';
 import { KeyboardController } from '@/platform/keyboard-controller';
 import { FieldFrame, type FieldProps } from './field-frame';
+import { useIsLastInput } from './input-order';
 
 /** The keyboard and capitalization of each kind of content. */
 const INPUT_PROPS_BY_KIND = {
@@ -35,6 +36,15 @@ const INPUT_PROPS_BY_KIND = {
     onSubmitEditing: undefined,
   },
 } satisfies Record<string, InputProps>;
+
+const NEXT_KEY_PROPS: InputProps = {
+  enterKeyHint: 'next',
+  submitBehavior: 'submit',
+  onSubmitEditing: () => KeyboardController.setFocusTo('next'),
+};
+
+/** Closes the keyboard without submitting, because switches or choices can follow the last input. */
+const DONE_KEY_PROPS: InputProps = { enterKeyHint: 'done', submitBehavior: 'blurAndSubmit' };
 
 type FieldKind = keyof typeof INPUT_PROPS_BY_KIND;
 
@@ -68,20 +78,22 @@ export function TextField<Values extends FieldValues>({
 }: TextFieldProps<Values>): ReactElement {
   const { field, fieldState } = useController({ control, name });
   const { ref, value, onChange, onBlur } = field;
+  const inputRef = useRef<TextInput>(null);
+  const isLastInput = useIsLastInput(inputRef);
+  useImperativeHandle(ref, () => inputRef.current, []);
   return (
     <FieldFrame label={label} hint={hint} errorMessage={fieldState.error?.message}>
       <Input
-        ref={ref}
+        ref={inputRef}
         aria-label={label}
+        accessibilityHint={fieldState.error?.message}
         value={formatFieldValue(value, kind, unit)}
         onChangeText={onChange}
         onBlur={onBlur}
         isInvalid={fieldState.invalid}
         autoComplete="off"
-        enterKeyHint="next"
-        submitBehavior="submit"
-        onSubmitEditing={() => KeyboardController.setFocusTo('next')}
         trailing={unit !== undefined && <Text color={colors.textMuted}>{unit}</Text>}
+        {...(isLastInput ? DONE_KEY_PROPS : NEXT_KEY_PROPS)}
         {...INPUT_PROPS_BY_KIND[kind]}
         {...inputProps}
       />

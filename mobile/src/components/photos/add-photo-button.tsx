@@ -8,6 +8,9 @@ import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useAppRuntime } from '@/context/app-runtime';
+import { usePreferences } from '@/hooks/use-preferences';
+import { showWarningToast } from '@/lib/toasts';
+import type { JobPhotoTarget } from '@/offline/commands';
 import type { PhotoSource, PickResult } from '@/platform/app-services';
 
 interface AddPhotoButtonProps {
@@ -15,25 +18,38 @@ interface AddPhotoButtonProps {
   /** The one-sentence camera rationale, shown before the system's permission dialog. */
   purpose: string;
   variant?: ButtonProps['variant'];
-  onPick: (temporaryUri: string) => unknown;
+  /** How many library photos can be selected at once. Defaults to 1. */
+  maxCount?: number;
+  /** Receives the photos if the app restarts while the picker is open. */
+  recoveryTarget?: JobPhotoTarget;
+  onPick: (...temporaryUris: string[]) => unknown;
 }
 
 function PhotoSourceSheet({
   label,
   purpose,
+  maxCount = 1,
+  recoveryTarget,
   onPick,
   onClose,
 }: AddPhotoButtonProps & { onClose: () => void }): ReactElement {
   const { photoGateway } = useAppRuntime().services;
   const [status, setStatus] = useState<PickResult['status'] | null>(null);
+  const [, updatePreferences] = usePreferences();
 
-  async function pickPhoto(source: PhotoSource): Promise<void> {
-    const result = await photoGateway.pickPhoto(source);
+  async function pickPhotos(source: PhotoSource): Promise<void> {
+    updatePreferences({ photoRecoveryTarget: recoveryTarget });
+    const result = await photoGateway.pickPhotos(source, maxCount);
     setStatus(result.status);
-    if (result.status === 'picked') {
-      onClose();
-      await onPick(result.uri);
+    if (result.status !== 'picked') {
+      return;
     }
+    if (result.uris.length > maxCount) {
+      showWarningToast(`That’s too many photos. Choose up to ${maxCount}.`);
+      return;
+    }
+    onClose();
+    await onPick(...result.uris);
   }
 
   return (
@@ -56,12 +72,12 @@ function PhotoSourceSheet({
         <ListRow
           title="Take a photo"
           leading={<IconTile icon="camera" />}
-          onPress={() => pickPhoto('camera')}
+          onPress={() => pickPhotos('camera')}
         />
         <ListRow
           title="Choose from library"
           leading={<IconTile icon="images" color={colors.cyan} />}
-          onPress={() => pickPhoto('library')}
+          onPress={() => pickPhotos('library')}
         />
         {status === 'denied' && (
           <ListRow

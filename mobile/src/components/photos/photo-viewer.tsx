@@ -6,6 +6,7 @@ import { ZoomView } from '@/components/gestures/gesture-views';
 import { IconButton } from '@/components/ui/icon-button';
 import { Column, Row } from '@/components/ui/layout';
 import { Overlay } from '@/components/ui/overlay';
+import { OverlayHeader } from '@/components/ui/overlay-header';
 import { Text } from '@/components/ui/text';
 import { colors, readableWidth, spacing } from '@/constants/theme';
 import { PhotoImage } from './photo-image';
@@ -21,6 +22,10 @@ interface PhotoViewerProps<Photo> {
   renderControls?: (photo: Photo) => ReactNode;
 }
 
+function renderPhoto(photo: ViewerPhoto | QueuedPhoto | undefined): ReactNode {
+  return photo && <PhotoImage photo={photo} variant="full" label={photo.caption ?? 'Photo'} />;
+}
+
 export function PhotoViewer<Photo extends ViewerPhoto | QueuedPhoto>({
   photos,
   selectedId,
@@ -34,9 +39,18 @@ export function PhotoViewer<Photo extends ViewerPhoto | QueuedPhoto>({
     return null;
   }
 
-  function selectAdjacentPhoto(indexOffset: number): void {
-    onSelect(photos.at((index + indexOffset) % photos.length)?.id ?? null);
+  function getAdjacentPhoto(indexOffset: number): Photo | undefined {
+    return photos.at((index + indexOffset) % photos.length);
   }
+
+  function selectAdjacentPhoto(indexOffset: number): void {
+    onSelect(getAdjacentPhoto(indexOffset)?.id ?? null);
+  }
+
+  const adjacentPages =
+    photos.length > 1
+      ? { previous: renderPhoto(getAdjacentPhoto(-1)), next: renderPhoto(getAdjacentPhoto(1)) }
+      : undefined;
 
   return (
     <Overlay label="Photo viewer" position="center" onClose={() => onSelect(null)}>
@@ -49,9 +63,11 @@ export function PhotoViewer<Photo extends ViewerPhoto | QueuedPhoto>({
       >
         <Row style={styles.bar}>
           <IconButton icon="x" label="Close photo" onPress={() => onSelect(null)} />
-          <Text variant="section" role="heading" isFlexible>
-            {photos.length > 1 ? `${index + 1} of ${photos.length}` : 'Photo'}
-          </Text>
+          <OverlayHeader style={styles.title}>
+            <Text variant="section" role="heading">
+              {photos.length > 1 ? `${index + 1} of ${photos.length}` : 'Photo'}
+            </Text>
+          </OverlayHeader>
           {photos.length > 1 && (
             <Row gap="sm">
               <IconButton
@@ -70,8 +86,8 @@ export function PhotoViewer<Photo extends ViewerPhoto | QueuedPhoto>({
           )}
         </Row>
         <Column key={photo.id} gap="none" isFlexible>
-          <ZoomView onSwipe={selectAdjacentPhoto}>
-            <PhotoImage photo={photo} variant="full" label={photo.caption ?? 'Photo'} />
+          <ZoomView adjacentPages={adjacentPages} onSwipe={selectAdjacentPhoto}>
+            {renderPhoto(photo)}
           </ZoomView>
           <Column style={styles.bar}>
             {photo.caption !== null && <Text>{photo.caption}</Text>}
@@ -85,5 +101,6 @@ export function PhotoViewer<Photo extends ViewerPhoto | QueuedPhoto>({
 
 const styles = StyleSheet.create({
   viewer: { backgroundColor: colors.background },
+  title: { flex: 1 },
   bar: { ...readableWidth, padding: spacing.lg },
 });

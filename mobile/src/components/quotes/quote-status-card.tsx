@@ -2,6 +2,7 @@ import type { ReactElement, ReactNode } from 'react';
 import type { CustomerQuoteState, VehicleSummary } from '@/api/schema.generated';
 import { Card, Divider } from '@/components/ui/card';
 import { Column, Row } from '@/components/ui/layout';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
@@ -28,12 +29,12 @@ export function QuoteStatusCard({
     <Card>
       <Row align="flex-start">
         <IconTile icon={icon} color={color} />
-        <Column gap="none" isFlexible aria-live="polite">
+        <LiveRegion announcement={headline} isFlexible>
           <Text variant="headline" role="heading">
             {headline}
           </Text>
           <Text variant="caption">{formatQuoteInstruction(quote)}</Text>
-        </Column>
+        </LiveRegion>
       </Row>
       <Divider />
       <Row>

@@ -4,6 +4,7 @@ import { colors, radii, spacing } from '@/constants/theme';
 import { Button } from './button';
 import { Card } from './card';
 import { Overlay } from './overlay';
+import { OverlayHeader } from './overlay-header';
 import { StateMessage } from './state-message';
 
 export interface ConfirmDialogOptions {
@@ -29,12 +30,14 @@ export function ConfirmDialog({
     <Overlay label={title} position="center" onClose={() => onResult(false)}>
       <Card style={styles.dialog}>
         <ScrollView alwaysBounceVertical={false}>
-          <StateMessage
-            icon="triangle-exclamation"
-            color={colors.danger}
-            title={title}
-            message={message}
-          />
+          <OverlayHeader>
+            <StateMessage
+              icon="triangle-exclamation"
+              color={colors.danger}
+              title={title}
+              message={message}
+            />
+          </OverlayHeader>
         </ScrollView>
         <Button label={confirmLabel} variant="danger" onPress={() => onResult(true)} />
         <Button label={cancelLabel} variant="secondary" onPress={() => onResult(false)} />

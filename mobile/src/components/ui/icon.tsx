@@ -12,6 +12,9 @@ const FontAwesomeSolid = createIconSet<SolidIconName, string>(
   require('../../../assets/fonts/solid-icons.ttf'),
 );
 
+/** An icon renders empty until its font is loaded, so the app loads these behind the splash. */
+export const ICON_FONT_SOURCES = { ...Feather.font, ...FontAwesomeSolid.font };
+
 export type IconName = keyof typeof Feather.glyphMap;
 
 interface IconProps<Name> {

@@ -1,7 +1,10 @@
 import { type ReactElement, type ReactNode, type Ref, useState } from 'react';
-import { StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
+import { Platform, StyleSheet, TextInput, type TextInputProps, View } from 'react-native';
 import { colors, maxFontScales } from '@/constants/theme';
 import { inputStyles } from './input-styles';
+
+/** iOS makes the highlight translucent itself. Android draws the colour as given. */
+const SELECTION_COLOR = Platform.OS === 'android' ? `${colors.accent}59` : colors.accent;
 
 export interface InputProps extends TextInputProps {
   ref?: Ref<TextInput>;
@@ -32,7 +35,9 @@ export function Input({
         keyboardAppearance="dark"
         maxFontSizeMultiplier={maxFontScales.content}
         placeholderTextColor={colors.textMuted}
-        selectionColor={colors.accent}
+        selectionColor={SELECTION_COLOR}
+        selectionHandleColor={colors.accent}
+        cursorColor={colors.accent}
         style={[inputStyles.text, props.multiline && styles.multiline]}
         onFocus={(event) => {
           setIsFocused(true);

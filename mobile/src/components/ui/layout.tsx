@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View, type ViewProps, type ViewStyle } from 'react-native';
 import { spacing } from '@/constants/theme';
 
-interface LayoutProps extends ViewProps {
+export interface LayoutProps extends ViewProps {
   gap?: keyof typeof spacing | 'none';
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];

@@ -1,4 +1,4 @@
-import { type ReactElement, type ReactNode, useDeferredValue, useEffect } from 'react';
+import { type ReactElement, type ReactNode, useDeferredValue, useEffect, useRef } from 'react';
 import { Pressable, StyleSheet, useWindowDimensions, View } from 'react-native';
 import Animated, {
   Easing,
@@ -9,7 +9,9 @@ import Animated, {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, durations, spacing } from '@/constants/theme';
 import { KeyboardAvoidingView } from '@/platform/keyboard-controller';
+import { focusOverlayHeader } from '@/platform/screen-reader';
 import { useDoubleTapGuard } from './double-tap-guard';
+import { OverlayHeaderContext } from './overlay-header';
 import { useOverlayState } from './overlay-stack';
 
 export interface OverlayProps {
@@ -37,12 +39,25 @@ export function OverlayLayer({
   // A sheet's content mounts in an interruptible render, and the animation starts after it.
   const isContentMounted = useDeferredValue(true, !isSliding);
   const isVisible = isOpen && isContentMounted;
+  const headerRef = useRef<View>(null);
 
   // Under Reduce Motion, `withTiming` sets the final value at once.
   useEffect(() => {
     const easing = isVisible ? Easing.out(Easing.cubic) : Easing.in(Easing.quad);
     progress.set(withTiming(isVisible ? 1 : 0, { duration: durations.short, easing }));
   }, [isVisible, progress]);
+
+  // A screen reader cannot focus an off-screen view, so the focus follows the animation.
+  useEffect(() => {
+    if (!isVisible || !isTop) {
+      return undefined;
+    }
+    const timer = setTimeout(
+      () => headerRef.current && focusOverlayHeader(headerRef.current),
+      durations.medium,
+    );
+    return () => clearTimeout(timer);
+  }, [isVisible, isTop]);
 
   const backdropStyle = useAnimatedStyle(() => ({ opacity: progress.get() }));
   const contentStyle = useAnimatedStyle(() => ({
@@ -83,7 +98,9 @@ export function OverlayLayer({
             onPress={handleBackdropPress}
             style={StyleSheet.absoluteFill}
           />
-          {isContentMounted && children}
+          <OverlayHeaderContext value={headerRef}>
+            {isContentMounted && children}
+          </OverlayHeaderContext>
         </Animated.View>
       </KeyboardAvoidingView>
     </View>

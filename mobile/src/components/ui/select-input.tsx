@@ -1,6 +1,6 @@
 import { Picker } from '@react-native-picker/picker';
 import { type ReactElement, useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { Platform, StyleSheet, type TextStyle, View } from 'react-native';
 import { colors } from '@/constants/theme';
 import { BottomSheet } from './bottom-sheet';
 import { Button } from './button';
@@ -21,6 +21,41 @@ interface SelectInputProps {
   isSearchable?: boolean;
 }
 
+function OptionPicker({
+  label,
+  options,
+  value,
+  onChange,
+  style,
+}: SelectInputProps & { style?: TextStyle }): ReactElement {
+  return (
+    <Picker
+      accessibilityLabel={label}
+      prompt={label}
+      selectedValue={value}
+      onValueChange={(selectedValue) => onChange(selectedValue)}
+      itemStyle={styles.wheelItem}
+      style={style}
+    >
+      {options.map((option) => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
+    </Picker>
+  );
+}
+
+/** Holds its own selection: a sheet gets `value` one render late, and `Picker` would scroll back. */
+function WheelPicker({ value, onChange, ...props }: SelectInputProps): ReactElement {
+  const [selectedValue, setSelectedValue] = useState(value);
+
+  function selectValue(newValue: string): void {
+    setSelectedValue(newValue);
+    onChange(newValue);
+  }
+
+  return <OptionPicker {...props} value={selectedValue} onChange={selectValue} />;
+}
+
 /**
  * With `isSearchable`, it opens a sheet with a search field. Otherwise it uses the system
  * picker: a wheel in a sheet on iOS, and elsewhere a transparent layer over the box.
@@ -35,6 +70,7 @@ export function SelectInput({
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const isWheel = Platform.OS === 'ios';
   const selectedLabel = options.find((option) => option.value === value)?.label;
+  const pickerProps = { label, options, value, onChange };
 
   function closeSheet(): void {
     setIsSheetOpen(false);
@@ -53,26 +89,12 @@ export function SelectInput({
       <Icon name="chevron-down" color={colors.textMuted} />
     </>
   );
-  const picker = (
-    <Picker
-      accessibilityLabel={label}
-      prompt={label}
-      selectedValue={value}
-      onValueChange={(selectedValue) => onChange(selectedValue)}
-      itemStyle={styles.wheelItem}
-      style={!isWheel && styles.transparentLayer}
-    >
-      {options.map((option) => (
-        <Picker.Item key={option.value} {...option} />
-      ))}
-    </Picker>
-  );
 
   if (!isWheel && !isSearchable) {
     return (
       <View style={inputStyles.box}>
         {content}
-        {picker}
+        <OptionPicker {...pickerProps} style={styles.transparentLayer} />
       </View>
     );
   }
@@ -96,7 +118,7 @@ export function SelectInput({
           {isSearchable ? (
             <OptionSearchList options={options} value={value} onSelect={selectOption} />
           ) : (
-            picker
+            <WheelPicker {...pickerProps} />
           )}
         </BottomSheet>
       )}

@@ -6,6 +6,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, maxFontScales, radii, readableWidth, spacing } from '@/constants/theme';
 import { IconButton } from './icon-button';
 import { Column, Row } from './layout';
+import { OverlayHeader } from './overlay-header';
 import { SheetScrollView } from './sheet-scroll-view';
 import { Text } from './text';
 import { useSheetDrag } from './use-sheet-drag';
@@ -44,12 +45,12 @@ export function SheetPanel({
         <View collapsable={false} style={styles.header}>
           <View style={styles.dragHandle} />
           <Row>
-            <Column gap="none" isFlexible>
+            <OverlayHeader style={styles.title}>
               <Text variant="headline" role="heading" maxFontSizeMultiplier={maxFontScales.header}>
                 {title}
               </Text>
               {subtitle !== undefined && <Text variant="caption">{subtitle}</Text>}
-            </Column>
+            </OverlayHeader>
             <IconButton icon="x" label="Close" onPress={onClose} />
           </Row>
         </View>
@@ -76,6 +77,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1, flexBasis: 0 },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.xs },
+  title: { flex: 1 },
   dragHandle: {
     width: 36,
     height: 5,

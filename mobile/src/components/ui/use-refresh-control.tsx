@@ -1,6 +1,7 @@
 import { useQueryClient } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { RefreshControl, type RefreshControlProps } from 'react-native';
+import { PUSH_REGISTRATION_RESOURCE } from '@/api/query-keys';
 import { colors } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
 
@@ -8,7 +9,11 @@ import { useAsyncAction } from '@/hooks/use-async-action';
 export function useRefreshControl(): ReactElement<RefreshControlProps> {
   const queryClient = useQueryClient();
   const { runAction, isPending } = useAsyncAction(() =>
-    queryClient.refetchQueries({ type: 'active' }),
+    queryClient.refetchQueries({
+      type: 'active',
+      // The registration waits for the permission prompt and the push service.
+      predicate: ({ queryKey }) => queryKey[0] !== PUSH_REGISTRATION_RESOURCE,
+    }),
   );
   return (
     <RefreshControl

@@ -7,7 +7,6 @@ import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';
 import { colors } from '@/constants/theme';
 import type { Command } from '@/offline/commands';
-import { useEnqueuePhoto } from '@/offline/use-pending-photos';
 import { PhotoControls } from '../job-card/photo-controls';
 import type { CheckInProps } from './check-in-layout';
 
@@ -17,24 +16,12 @@ export function DamagePhotos({
   photos,
   commands,
 }: CheckInProps & { commands: Command<'add_job_photo'>[] }): ReactElement {
-  const enqueuePhoto = useEnqueuePhoto();
   const [selectedId, setSelectedId] = useState<string | null>(null);
   const unsignedBadge = (
     <Row>
       <Badge label="After signing" color={colors.warning} />
     </Row>
   );
-
-  function addPhoto(uri: string): Promise<void> {
-    const body = { isExistingDamage: true };
-    return enqueuePhoto(uri, (fileName) => ({
-      type: 'add_job_photo',
-      subject: job.number,
-      jobId: job.id,
-      body,
-      fileName,
-    }));
-  }
 
   return (
     <>
@@ -53,7 +40,7 @@ export function DamagePhotos({
           ))}
         </PhotoGrid>
       )}
-      <AddJobPhotoButton jobId={job.id} onPick={addPhoto} />
+      <AddJobPhotoButton job={job} body={{ isExistingDamage: true }} />
       <PhotoViewer
         photos={photos}
         selectedId={selectedId}

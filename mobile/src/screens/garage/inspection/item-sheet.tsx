@@ -6,7 +6,6 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { AddJobPhotoButton } from '@/components/photos/add-job-photo-button';
 import { longTextSchema } from '@/lib/field-schemas';
-import { useEnqueuePhoto } from '@/offline/use-pending-photos';
 import { ItemPhotos } from './item-photos';
 
 const noteSchema = yup.object({ note: longTextSchema });
@@ -20,7 +19,6 @@ interface ItemSheetProps {
 
 /** A photo is queued as soon as it is picked, so closing the sheet cannot lose it. */
 export function ItemSheet({ job, item, onSaveNote, onClose }: ItemSheetProps): ReactElement {
-  const enqueuePhoto = useEnqueuePhoto();
   const serverValues = { note: item.note ?? '' };
   const form = useAppForm({
     schema: noteSchema,
@@ -34,16 +32,6 @@ export function ItemSheet({ job, item, onSaveNote, onClose }: ItemSheetProps): R
     onSuccess: onClose,
   });
 
-  function addPhoto(temporaryUri: string): Promise<void> {
-    return enqueuePhoto(temporaryUri, (fileName) => ({
-      type: 'add_job_photo',
-      subject: job.number,
-      jobId: job.id,
-      fileName,
-      body: { inspectionItemName: item.name, caption: item.name },
-    }));
-  }
-
   return (
     <FormSheet
       title={item.name}
@@ -54,7 +42,7 @@ export function ItemSheet({ job, item, onSaveNote, onClose }: ItemSheetProps): R
     >
       <TextField control={form.control} name="note" label="Note (optional)" kind="multiline" />
       <ItemPhotos jobId={job.id} itemName={item.name} />
-      <AddJobPhotoButton jobId={job.id} onPick={addPhoto} />
+      <AddJobPhotoButton job={job} body={{ inspectionItemName: item.name, caption: item.name }} />
     </FormSheet>
   );
 }

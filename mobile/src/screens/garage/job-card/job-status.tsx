@@ -5,6 +5,7 @@ import type { Job } from '@/api/schema.generated';
 import { StageBadge, StageBar } from '@/components/jobs/stage-indicators';
 import { Icon } from '@/components/ui/icon';
 import { Column, Row } from '@/components/ui/layout';
+import { LiveRegion } from '@/components/ui/live-region';
 import { PendingSyncBadge } from '@/components/ui/sync-status';
 import { Touchable } from '@/components/ui/touchable';
 import { Plate } from '@/components/vehicles/plate';
@@ -22,6 +23,7 @@ export function JobStatus({ job }: { job: Job }): ReactElement {
   const isSyncPending = hasPendingChanges(job.id, usePendingCommands());
   // The debounce keeps the badge from flashing for a command that syncs immediately.
   const isSyncDelayed = useDebouncedValue(isSyncPending) && isSyncPending;
+  const stageLabel = `Stage: ${STAGE_APPEARANCE[job.stage].label}`;
   return (
     <Column>
       <Row gap="sm" justify="space-between" isWrapping>
@@ -36,14 +38,9 @@ export function JobStatus({ job }: { job: Job }): ReactElement {
             <Plate plate={job.vehicle.plate} />
             <Icon name="chevron-right" size={16} color={colors.textMuted} />
           </Touchable>
-          <View
-            accessible
-            role="group"
-            aria-label={`Stage: ${STAGE_APPEARANCE[job.stage].label}`}
-            aria-live="polite"
-          >
+          <LiveRegion accessible role="group" aria-label={stageLabel} announcement={stageLabel}>
             <StageBadge stage={job.stage} />
-          </View>
+          </LiveRegion>
         </Row>
         <AssignmentButton job={job} />
       </Row>

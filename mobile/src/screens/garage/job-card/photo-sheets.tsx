@@ -8,9 +8,10 @@ import { SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { Row } from '@/components/ui/layout';
 import { colors, radii } from '@/constants/theme';
 import { shortTextSchema } from '@/lib/field-schemas';
-import { useEnqueuePhoto } from '@/offline/use-pending-photos';
+import { useEnqueueJobPhotos } from '@/offline/use-pending-photos';
 
 const captionSchema = yup.object({ caption: shortTextSchema });
 const newPhotoSchema = captionSchema.shape({ isShared: yup.boolean().required() });
@@ -22,39 +23,44 @@ interface PhotoSheetProps {
 
 export function NewPhotoSheet({
   job,
-  temporaryUri,
+  temporaryUris,
   onClose,
-}: PhotoSheetProps & { temporaryUri: string }): ReactElement {
-  const enqueuePhoto = useEnqueuePhoto();
+}: PhotoSheetProps & { temporaryUris: string[] }): ReactElement {
+  const enqueueJobPhotos = useEnqueueJobPhotos();
+  const isSingle = temporaryUris.length === 1;
   const form = useAppForm({
     schema: newPhotoSchema,
     defaultValues: { caption: '', isShared: false },
     onSubmit: (body) =>
-      enqueuePhoto(temporaryUri, (fileName) => ({
-        type: 'add_job_photo',
-        subject: job.number,
-        jobId: job.id,
-        fileName,
-        body,
-      })),
+      enqueueJobPhotos(temporaryUris, { jobId: job.id, subject: job.number, body }),
     onSuccess: onClose,
   });
   // The photo itself is unsaved input, even while no field is edited.
   const guardedForm = { ...form, hasUnsavedChanges: true };
   return (
-    <FormSheet title="New photo" form={guardedForm} submitLabel="Save photo" onClose={onClose}>
-      <Image
-        accessibilityLabel="New photo"
-        source={temporaryUri}
-        contentFit="contain"
-        style={styles.preview}
-      />
+    <FormSheet
+      title={isSingle ? 'New photo' : `${temporaryUris.length} new photos`}
+      form={guardedForm}
+      submitLabel={isSingle ? 'Save photo' : 'Save photos'}
+      onClose={onClose}
+    >
+      <Row gap="sm" isWrapping>
+        {temporaryUris.map((uri) => (
+          <Image
+            key={uri}
+            accessibilityLabel="New photo"
+            source={uri}
+            contentFit={isSingle ? 'contain' : 'cover'}
+            style={[styles.preview, !isSingle && styles.thumbnail]}
+          />
+        ))}
+      </Row>
       <TextField control={form.control} name="caption" label="Caption (optional)" />
       <SwitchField
         control={form.control}
         name="isShared"
         label="Share with customer"
-        hint="Otherwise only staff see it."
+        hint={`Otherwise only staff see ${isSingle ? 'it' : 'them'}.`}
       />
     </FormSheet>
   );
@@ -80,5 +86,11 @@ export function CaptionSheet({
 }
 
 const styles = StyleSheet.create({
-  preview: { height: 200, borderRadius: radii.control, backgroundColor: colors.background },
+  preview: {
+    width: '100%',
+    height: 200,
+    borderRadius: radii.control,
+    backgroundColor: colors.background,
+  },
+  thumbnail: { width: 80, height: 80 },
 });

@@ -6,14 +6,14 @@ import { Column } from '@/components/ui/layout';
 import { NewPhotoSheet } from './photo-sheets';
 
 export function PhotosActionBar({ job }: { job: Job }): ReactElement {
-  const [pickedUri, setPickedUri] = useState<string | null>(null);
+  const [pickedUris, setPickedUris] = useState<string[]>([]);
   return (
     <ActionBar>
       <Column isFlexible>
-        <AddJobPhotoButton jobId={job.id} variant="primary" onPick={setPickedUri} />
+        <AddJobPhotoButton job={job} variant="primary" onPick={setPickedUris} />
       </Column>
-      {pickedUri !== null && (
-        <NewPhotoSheet job={job} temporaryUri={pickedUri} onClose={() => setPickedUri(null)} />
+      {pickedUris.length > 0 && (
+        <NewPhotoSheet job={job} temporaryUris={pickedUris} onClose={() => setPickedUris([])} />
       )}
     </ActionBar>
   );

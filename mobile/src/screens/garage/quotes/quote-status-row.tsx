@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 import type { QuoteStatus } from '@/api/schema.generated';
 import { formatQuoteExpiry, QUOTE_APPEARANCE } from '@/components/quotes/quote-messages';
 import { Badge } from '@/components/ui/badge';
 import { Row } from '@/components/ui/layout';
+import { LiveRegion } from '@/components/ui/live-region';
 import { Text } from '@/components/ui/text';
 import { Plate } from '@/components/vehicles/plate';
 import type { QuoteProps } from './quote-props';
@@ -19,9 +19,9 @@ export function QuoteStatusRow({ job, quote }: QuoteProps): ReactElement {
     <Row gap="sm" justify="space-between" isWrapping>
       <Row gap="sm">
         {quote.hasVehicle && <Plate plate={job.vehicle.plate} />}
-        <View accessible role="group" aria-label={`Quote: ${label}`} aria-live="polite">
+        <LiveRegion accessible role="group" aria-label={`Quote: ${label}`} announcement={label}>
           <Badge label={label} color={color} />
-        </View>
+        </LiveRegion>
       </Row>
       {hasExpiry && <Text variant="caption">{formatQuoteExpiry(quote)}</Text>}
     </Row>

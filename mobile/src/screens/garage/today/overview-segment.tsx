@@ -1,5 +1,7 @@
 import type { ReactElement } from 'react';
+import { Platform } from 'react-native';
 import type { JobSummary } from '@/api/schema.generated';
+import { PushRegistrationPrompt } from '@/components/account/push-prompt';
 import { useOpenJobs } from '@/components/jobs/use-open-jobs';
 import { OwnHoursRow } from '@/components/time/own-hours-row';
 import { ListCard } from '@/components/ui/card';
@@ -48,6 +50,7 @@ export function OverviewSegment(): ReactElement {
           <Layout gap={isWide ? 'xl' : 'md'} align="stretch">
             <Column isFlexible={isWide}>
               {jobs.length === 0 && <SetupSection />}
+              {Platform.OS !== 'web' && <PushRegistrationPrompt />}
               <JobSections jobs={jobs} />
             </Column>
             <Column isFlexible={isWide}>
