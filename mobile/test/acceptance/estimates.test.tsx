@@ -1,9 +1,9 @@
-import { screen, waitFor } from '@testing-library/react-native';
-import { approveLines } from '../../../server/test/factories/estimates';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
-import { createJob } from '../../../server/test/factories/jobs';
+import { createJob, getTrackingToken, reloadJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { createService } from '../../../server/test/factories/services';
+import { createApiClient, listAllItems, readBody } from '../../../server/test/support/api-client';
 import {
   fillFields,
   pressButton,
@@ -38,41 +38,57 @@ it('totals 2 × 45.00 labour and a 30.00 part at 20% tax', async () => {
   expect(screen.getByLabelText(/^Total .*144\.00$/)).toBeVisible();
 });
 
-it('takes a walk-in to a sent estimate in 6 taps', async () => {
-  await createService(admin, { name: 'Brake service' });
-  await createPart(admin, { name: 'Brake pad set' });
-  await renderApp({ account: admin });
+async function approveOnTrackingLink() {
+  const [jobSummary] = await listAllItems(admin, '/jobs');
+  const job = await reloadJob(admin, jobSummary);
+  const path = `/tracking/${getTrackingToken(job)}/estimates/${job.estimates[0].id}/response`;
+  await readBody(createApiClient(server).post(path).send({ status: 'approved' }));
+}
 
-  await pressButton('New job');
-  await fillFields({
-    Name: 'Priya Nair',
-    'Mobile phone': '416 555 0134',
-    Plate: 'cdmx 204',
-    Year: '2018',
-    Make: 'Mazda',
-    Model: '3',
-    Odometer: '91000',
-    'What the customer reported': 'Squealing brakes',
+describe('a new walk-in with one service and one part, from Today', () => {
+  let pressSpy;
+
+  beforeEach(async () => {
+    await createService(admin, { name: 'Brake service' });
+    await createPart(admin, { name: 'Brake pad set' });
+    await renderApp({ account: admin });
+    pressSpy = jest.spyOn(fireEvent, 'press');
+
+    await pressButton('New job');
+    await fillFields({
+      Name: 'Priya Nair',
+      'Mobile phone': '416 555 0134',
+      Plate: 'cdmx 204',
+      Year: '2018',
+      Make: 'Mazda',
+      Model: '3',
+      Odometer: '91000',
+      'What the customer reported': 'Squealing brakes',
+    });
+    await pressButton('Open job card');
+    await pressButton('Add work');
+    await pressButton(/Brake service/);
+    await pressButton(/Brake pad set/);
+    await screen.findByLabelText(/^Total with tax .*144\.00$/);
+    await pressButton('Send estimate');
+    await waitUntilVisible(/^Estimate 1 · .*144\.00$/);
   });
-  await pressButton('Open job card');
-  await pressButton('Add work');
-  await pressButton(/Brake service/);
-  await pressButton(/Brake pad set/);
-  await screen.findByLabelText(/^Total with tax .*144\.00$/);
-  await pressButton('Send estimate');
 
-  await waitFor(() => expect(screen.queryByLabelText('Stage: Awaiting approval')).toBeVisible());
-  await waitUntilVisible(/^Estimate 1 · .*144\.00$/);
-});
+  afterEach(() => pressSpy.mockRestore());
 
-it('takes an approved job to a paid invoice in 3 taps', async () => {
-  const job = await createJob(admin);
-  await approveLines(admin, job);
-  await renderApp({ account: admin, path: `jobs/${job.id}` });
+  it('takes 6 taps to a sent estimate', async () => {
+    await waitFor(() => expect(screen.queryByLabelText('Stage: Awaiting approval')).toBeVisible());
 
-  await pressButton('Create invoice');
-  await pressButton('Record payment');
-  await pressButton('Confirm payment');
+    expect(pressSpy).toHaveBeenCalledTimes(6);
+  });
 
-  await waitUntilVisible('Paid');
+  it('takes 8 taps to a paid invoice', async () => {
+    await approveOnTrackingLink();
+
+    await pressButton('Invoice and collect');
+    await pressButton('Confirm payment');
+
+    await waitUntilVisible('Paid');
+    expect(pressSpy).toHaveBeenCalledTimes(8);
+  });
 });

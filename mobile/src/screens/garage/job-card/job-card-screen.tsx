@@ -5,6 +5,7 @@ import { useJobActivity } from '@/api/job-activity';
 import { useJob } from '@/api/jobs';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Column, Row } from '@/components/ui/layout';
+import { LoadingSkeleton } from '@/components/ui/loading-skeleton';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -41,9 +42,11 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
   const contentTabName = useDeferredValue<JobTabName | null>(tabName, null);
   // The screen owns these sheets, because a change to the job can unmount their buttons.
   const [paymentInvoiceId, setPaymentInvoiceId] = useState<string>();
-  const { startInvoice, reviewSheet } = useInvoiceCreation(route.params.jobId);
+  const invoiceOnly = useInvoiceCreation(route.params.jobId);
+  const invoiceWithPayment = useInvoiceCreation(route.params.jobId, setPaymentInvoiceId);
   const billingHandlers = {
-    onCreateInvoice: () => startInvoice(query.data?.totals.total),
+    onCreateInvoice: () => invoiceOnly.startInvoice(query.data?.totals.total),
+    onInvoiceAndCollect: () => invoiceWithPayment.startInvoice(query.data?.totals.total),
     onRecordPayment: () => setPaymentInvoiceId(query.data?.invoice?.id),
   };
 
@@ -90,6 +93,7 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
                   <WorkTab job={job} {...billingHandlers} />
                 ) : (
                   <ScrollContent key={contentTabName}>
+                    {contentTabName === null && <LoadingSkeleton shape="cards" isInline />}
                     {contentTabName === 'inspection' && <InspectionTab job={job} />}
                     {contentTabName === 'photos' && <PhotosTab job={job} />}
                     {contentTabName === 'details' && <DetailsTab job={job} />}
@@ -107,7 +111,8 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
               </Column>
               {isWide && <JobSidePanel job={job} />}
             </Row>
-            {reviewSheet}
+            {invoiceOnly.reviewSheet}
+            {invoiceWithPayment.reviewSheet}
             {job.invoice && job.invoice.id === paymentInvoiceId && (
               <PaymentSheet
                 invoice={{ ...job.invoice, currency: job.currency }}

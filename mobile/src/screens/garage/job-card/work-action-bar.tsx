@@ -18,6 +18,7 @@ import { type StageActions, useStageActions } from './use-stage-actions';
 interface WorkActionBarProps {
   job: Job;
   onCreateInvoice: () => Promise<void>;
+  onInvoiceAndCollect: () => Promise<void>;
   onRecordPayment: () => void;
 }
 
@@ -31,6 +32,7 @@ function ActionButtons({
   action,
   stageActions,
   onCreateInvoice,
+  onInvoiceAndCollect,
   onRecordPayment,
 }: ActionButtonsProps): ReactNode {
   switch (action) {
@@ -46,7 +48,15 @@ function ActionButtons({
       return <ReviseEstimateButton job={job} />;
     case 'createInvoice':
       return (
-        <Button label="Create invoice" icon="file-text" isFlexible onPress={onCreateInvoice} />
+        <>
+          <Button
+            label="Invoice and collect"
+            variant="secondary"
+            isFlexible
+            onPress={onInvoiceAndCollect}
+          />
+          <Button label="Create invoice" isFlexible onPress={onCreateInvoice} />
+        </>
       );
     case 'recordPayment':
       return <RecordPaymentButton variant="primary" onPress={onRecordPayment} />;

@@ -33,10 +33,16 @@ import { WorkOverview } from './work-overview';
 interface WorkTabProps {
   job: Job;
   onCreateInvoice: () => Promise<void>;
+  onInvoiceAndCollect: () => Promise<void>;
   onRecordPayment: () => void;
 }
 
-export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps): ReactElement {
+export function WorkTab({
+  job,
+  onCreateInvoice,
+  onInvoiceAndCollect,
+  onRecordPayment,
+}: WorkTabProps): ReactElement {
   const navigation = useNavigation();
   const canBill = useCanBill();
   const nextAction = getNextAction(job, canBill);
@@ -122,6 +128,15 @@ export function WorkTab({ job, onCreateInvoice, onRecordPayment }: WorkTabProps)
             <Button key={action.label} variant="secondary" {...action} isCompact isFlexible />
           ))}
         </Row>
+      )}
+      {canBill && job.canCreateInvoice && nextAction === 'moveStage' && (
+        <Button
+          label="Invoice and collect"
+          icon="credit-card"
+          variant="secondary"
+          isCompact
+          onPress={onInvoiceAndCollect}
+        />
       )}
       {job.partOrders.length > 0 && <JobOrdersSection key={job.id} jobId={job.id} />}
       <JobDeposits job={job} />
