@@ -73,7 +73,7 @@ it('keeps the values of a later step on Back', async () => {
 it('creates the selected starter services at the hourly rate', async () => {
   await advanceToPrices();
   await fillFields({ 'Hourly rate (optional)': '110' });
-  await toggleSwitch('Tyre swap');
+  await toggleSwitch('Wheel alignment');
 
   await pressButton('Open my garage');
   await screen.findByRole('button', { name: 'Location: 214 Dupont St' });

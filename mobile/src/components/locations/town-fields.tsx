@@ -78,7 +78,7 @@ export function TownFields({ savedLocation }: { savedLocation?: Location }): Rea
         <TextField
           control={control}
           name="postcode"
-          label="Postcode"
+          label={countryCode === 'US' ? 'ZIP code' : 'Postcode'}
           kind="code"
           autoComplete="postal-code"
         />

@@ -13,7 +13,7 @@ const STARTER_SERVICES = [
   { name: 'Full service', defaultLabourHours: 2.5 },
   { name: 'Brake service', defaultLabourHours: 1.5 },
   { name: 'Diagnostics', defaultLabourHours: 1 },
-  { name: 'Tyre swap', defaultLabourHours: 0.75 },
+  { name: 'Wheel alignment', defaultLabourHours: 1 },
 ];
 
 export const DEFAULT_SERVICE_SELECTION = STARTER_SERVICES.map(() => true);
