@@ -54,7 +54,7 @@ export function PendingEstimateButtons({ job }: { job: Job }): ReactElement {
   const resendButton = isNarrow ? (
     <IconButton icon="send" label="Send again" shape="square" onPress={sendWithoutNote} />
   ) : (
-    <Button label="Send again" variant="secondary" isCompact onPress={sendWithoutNote} />
+    <Button label="Send again" variant="secondary" onPress={sendWithoutNote} />
   );
   return (
     <>

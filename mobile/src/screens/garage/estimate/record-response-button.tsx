@@ -83,12 +83,7 @@ export function RecordResponseButton(props: RecordResponseProps): ReactElement {
   const selection = useGroupSelection('staff', props.estimate);
   return (
     <>
-      <Button
-        label="Record answer"
-        icon="check-square"
-        isFlexible
-        onPress={() => setIsSheetOpen(true)}
-      />
+      <Button label="Record answer" isFlexible onPress={() => setIsSheetOpen(true)} />
       {/* A new version resets the form, so an answer never applies to another version. */}
       {isSheetOpen && (
         <ResponseSheet
