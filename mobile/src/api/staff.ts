@@ -9,10 +9,10 @@ import type {
   User,
 } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
-import { type PagedQuery, usePagedQuery } from './use-api-query';
+import { type PagedQuery, type QueryOptions, usePagedQuery } from './use-api-query';
 
-export function useStaff(): PagedQuery<StaffListItem> {
-  return usePagedQuery(createListKey('staff', 'members'), (api) => api.GET('/staff'));
+export function useStaff(options?: QueryOptions): PagedQuery<StaffListItem> {
+  return usePagedQuery(createListKey('staff', 'members'), (api) => api.GET('/staff'), options);
 }
 
 export function useUpdateStaffMember(id: string): ApiMutation<StaffUpdate, StaffMember> {

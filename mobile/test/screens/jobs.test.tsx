@@ -3,7 +3,13 @@ import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { createStaffMember } from '../../../server/test/factories/staff';
-import { fillFields, pressButton, selectSegment, waitUntilVisible } from '../support/interactions';
+import {
+  fillFields,
+  pressButton,
+  selectSegment,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -104,7 +110,10 @@ describe('the job card', () => {
     );
   });
 
-  it('assigns a mechanic with two taps', async () => {
+  it('assigns a mechanic with two taps once a colleague has joined', async () => {
+    await waitUntilVisible('No work added yet');
+    await waitUntilAbsent('Assign');
+    await createStaffMember(admin, { role: 'mechanic' });
     await pressButton('Assign');
 
     await pressButton(/Amira Malik/);
@@ -118,7 +127,7 @@ describe('the job card', () => {
 
     await pressButton('Save');
 
-    await waitUntilVisible(/^Assign · due /);
+    await waitUntilVisible(/^due /);
   });
 
   it("follows a colleague's stage move", async () => {

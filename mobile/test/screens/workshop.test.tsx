@@ -3,8 +3,15 @@ import { addHours } from 'date-fns';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
+import { createStaffMember } from '../../../server/test/factories/staff';
 import { setAppTime } from '../support/app-clock';
-import { pressButton, selectChip, selectSegment, waitUntilVisible } from '../support/interactions';
+import {
+  pressButton,
+  selectChip,
+  selectSegment,
+  waitUntilAbsent,
+  waitUntilVisible,
+} from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
 let admin;
@@ -34,6 +41,7 @@ it.each([
   ['Unassigned 1', 'SECOND'],
   ['Overdue 1', 'SECOND'],
 ])('lists only the matching job under %s', async (chipName, expectedPlate) => {
+  await createStaffMember(admin, { role: 'mechanic' });
   await createSecondJob({ promisedAt: addHours(new Date(), 1) });
   setAppTime(addHours(new Date(), 2));
   await openJobs();
@@ -52,6 +60,7 @@ it('lists a promised job before an older one without a promised time', async () 
 });
 
 it('shows the hours of a mechanic', async () => {
+  await createStaffMember(admin, { role: 'mechanic' });
   await addLineItem(admin, job, { qty: 1.5 });
   await openJobs();
 
@@ -62,6 +71,7 @@ it('shows the hours of a mechanic', async () => {
 });
 
 it('assigns a job with two taps', async () => {
+  await createStaffMember(admin, { role: 'mechanic' });
   const secondJob = await createSecondJob();
   await openJobs();
 
@@ -70,6 +80,15 @@ it('assigns a job with two taps', async () => {
 
   await screen.findByRole('radio', { name: 'Mine 2' });
   expect(await reloadJob(admin, secondJob)).toMatchObject({ mechanicId: admin.user.staff.id });
+});
+
+it('offers no assignment in a one-person garage', async () => {
+  await createSecondJob();
+
+  await openJobs();
+
+  await waitUntilAbsent('By mechanic');
+  expect(screen.queryByText('Assign')).toBeNull();
 });
 
 it('counts a job that starts to wait for parts while the list is open', async () => {

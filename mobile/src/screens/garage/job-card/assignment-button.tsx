@@ -11,20 +11,24 @@ import { colors, maxFontScales, sizes, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { useAsyncAction } from '@/hooks/use-async-action';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useHasColleagues } from '@/hooks/use-has-colleagues';
 
 /** Shows the mechanic and due time. A mechanic's press assigns an unassigned `job` to them. */
-export function AssignmentButton({ job }: { job: Job }): ReactElement {
+export function AssignmentButton({ job }: { job: Job }): ReactElement | null {
   const now = useCurrentTime();
   const { staff } = useCurrentUser();
   const updateJob = useUpdateJob(job.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
-  const isUnassigned = job.isOpen && job.mechanicId === null;
+  const isUnassigned = useHasColleagues() && job.isOpen && job.mechanicId === null;
   const isSelfAssignment = isUnassigned && staff?.role === 'mechanic';
   const { runAction, isPending } = useAsyncAction(() =>
     isSelfAssignment ? updateJob({ mechanicId: staff.id }) : setIsSheetOpen(true),
   );
   const assignmentText = formatAssignment(job, now);
 
+  if (!isUnassigned && assignmentText === '') {
+    return null;
+  }
   return (
     <>
       <Touchable

@@ -26,7 +26,7 @@ import { MechanicAvatar } from './mechanic-avatar';
 interface BoardCardProps {
   job: JobSummary;
   isStageVisible: boolean;
-  onAssign: () => void;
+  onAssign?: (job: JobSummary) => void;
 }
 
 export function BoardCard({ job, isStageVisible, onAssign }: BoardCardProps): ReactElement {
@@ -63,20 +63,22 @@ export function BoardCard({ job, isStageVisible, onAssign }: BoardCardProps): Re
           ))}
         </Row>
       </Touchable>
-      <Row gap="none" justify="space-between">
-        <Touchable
-          aria-label={`${mechanicName ? 'Reassign' : 'Assign'} ${vehicle.plate}`}
-          onPress={onAssign}
-          style={styles.assignButton}
-        >
-          {mechanicName ? (
-            <MechanicAvatar name={mechanicName} />
-          ) : (
-            <Text variant="control" color={colors.accent}>
-              Assign
-            </Text>
-          )}
-        </Touchable>
+      <Row gap="none" justify="space-between" style={styles.footer}>
+        {onAssign && (
+          <Touchable
+            aria-label={`${mechanicName ? 'Reassign' : 'Assign'} ${vehicle.plate}`}
+            onPress={() => onAssign(job)}
+            style={styles.assignButton}
+          >
+            {mechanicName ? (
+              <MechanicAvatar name={mechanicName} />
+            ) : (
+              <Text variant="control" color={colors.accent}>
+                Assign
+              </Text>
+            )}
+          </Touchable>
+        )}
         <Text variant="caption" color={isOverdue ? colors.danger : undefined} style={styles.time}>
           {formatJobTime(job, now) ?? formatElapsedTime(job.stageChangedAt, now)}
         </Text>
@@ -88,6 +90,7 @@ export function BoardCard({ job, isStageVisible, onAssign }: BoardCardProps): Re
 const styles = StyleSheet.create({
   card: { marginTop: spacing.sm, padding: 10, paddingBottom: 0, gap: 0 },
   summary: { gap: spacing.xs },
+  footer: { minHeight: sizes.touchTarget },
   assignButton: {
     minWidth: sizes.touchTarget,
     minHeight: sizes.touchTarget,

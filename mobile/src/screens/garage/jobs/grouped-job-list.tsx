@@ -18,7 +18,8 @@ import { MechanicAvatar } from './mechanic-avatar';
 
 export interface JobGroupsProps {
   groups: JobGroup[];
-  onAssign: (job: JobSummary) => void;
+  /** Undefined hides the assignment controls. */
+  onAssign?: (job: JobSummary) => void;
 }
 
 /** An entry without `job` is the heading of `group`. */
@@ -56,7 +57,7 @@ export function GroupedJobList({ groups, onAssign }: JobGroupsProps): ReactEleme
     if (!job) {
       return <GroupHeading group={group} />;
     }
-    const assignButton = job.mechanicId === null && (
+    const assignButton = onAssign && job.mechanicId === null && (
       <Button
         label="Assign"
         accessibilityLabel={`Assign ${job.vehicle.plate}`}

@@ -44,7 +44,7 @@ function BoardColumn({
         data={group.jobs}
         keyExtractor={(job) => job.id}
         renderItem={({ item }) => (
-          <BoardCard job={item} isStageVisible={!group.stage} onAssign={() => onAssign(item)} />
+          <BoardCard job={item} isStageVisible={!group.stage} onAssign={onAssign} />
         )}
         showsVerticalScrollIndicator={false}
         windowSize={LIST_WINDOW_SIZE}

@@ -10,6 +10,7 @@ export type JobFilter =
 interface FilterContext {
   now: Date;
   staffId: string | undefined;
+  hasColleagues: boolean;
 }
 
 const GROUPING_OPTIONS: Option<JobFilter>[] = [
@@ -23,6 +24,8 @@ const SUBSET_OPTIONS: Option<JobFilter>[] = [
   { value: 'waiting_for_parts', label: 'Waiting for parts' },
   { value: 'mine', label: 'Mine' },
 ];
+
+const STAFF_FILTERS: JobFilter[] = ['by_mechanic', 'unassigned', 'mine'];
 
 export function filterJobs(
   jobs: JobSummary[],
@@ -60,5 +63,7 @@ export function listFilterOptions(
     const jobCount = filterJobs(jobs, value, context).length;
     return { value, label: jobCount > 0 ? `${label} ${jobCount}` : label };
   });
-  return [...GROUPING_OPTIONS, ...countedOptions];
+  return [...GROUPING_OPTIONS, ...countedOptions].filter(
+    ({ value }) => context.hasColleagues || !STAFF_FILTERS.includes(value),
+  );
 }

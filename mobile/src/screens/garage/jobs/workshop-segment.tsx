@@ -9,6 +9,7 @@ import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors, spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
+import { useHasColleagues } from '@/hooks/use-has-colleagues';
 import { useIsWideWindow } from '@/hooks/use-is-wide-window';
 import { GroupedJobList } from './grouped-job-list';
 import { JobBoard } from './job-board';
@@ -34,7 +35,8 @@ export function WorkshopSegment({
   onFilterChange,
 }: WorkshopSegmentProps): ReactElement {
   const isWide = useIsWideWindow();
-  const context = { now: useCurrentTime(), staffId: useCurrentUser().staff?.id };
+  const hasColleagues = useHasColleagues();
+  const context = { now: useCurrentTime(), staffId: useCurrentUser().staff?.id, hasColleagues };
   // Rows are recycled, so a sheet inside one could receive another job.
   const [sheetJobId, setSheetJobId] = useState<string>();
   const sheetJob = jobs.find((job) => job.id === sheetJobId);
@@ -70,7 +72,7 @@ export function WorkshopSegment({
           groups={
             filter === 'by_mechanic' ? groupByMechanic(visibleJobs) : groupByStage(visibleJobs)
           }
-          onAssign={(job) => setSheetJobId(job.id)}
+          onAssign={hasColleagues ? (job) => setSheetJobId(job.id) : undefined}
         />
       ) : (
         <ScrollContent>

@@ -25,6 +25,7 @@ import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { useCurrentGarage, useCurrentUser } from '@/context/account-context';
+import { useHasColleagues } from '@/hooks/use-has-colleagues';
 import { useGarageCountryCode, useSelectedLocation } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
 import { QuoteCheckInSummary } from '../quotes/quote-check-in-summary';
@@ -49,6 +50,7 @@ function JobForm({
   const { locations } = useCurrentGarage();
   const countryCode = useGarageCountryCode();
   const { data: staffMembers = [] } = useStaff();
+  const hasColleagues = useHasColleagues();
   const createJob = useCreateJob();
   const confirmReading = useIntakeOdometerCheck();
   const source = booking ?? quote;
@@ -123,12 +125,14 @@ function JobForm({
           label="What the customer reported"
           kind="multiline"
         />
-        <ChipsField
-          control={control}
-          name="mechanicId"
-          label="Mechanic"
-          options={[{ value: null, label: 'Decide later' }, ...mechanicOptions]}
-        />
+        {hasColleagues && (
+          <ChipsField
+            control={control}
+            name="mechanicId"
+            label="Mechanic"
+            options={[{ value: null, label: 'Decide later' }, ...mechanicOptions]}
+          />
+        )}
       </Section>
       <MoreJobFields />
     </FormContent>
