@@ -75,6 +75,17 @@ it('shows the payment instructions to the customer', async () => {
   await waitFor(() => expect(screen.queryByText(paymentInstructions)).toBeOnTheScreen());
 });
 
+it('hides the payment instructions of a paid invoice', async () => {
+  const paymentInstructions = 'Transfer to account 1234';
+  await readBody(admin.patch(`/garages/${admin.garage.id}`).send({ paymentInstructions }));
+  await recordPayment(admin, await createInvoice(admin, { job }), 144);
+
+  await openTrackingLink();
+
+  await waitUntilVisible('Paid in full');
+  expect(screen.queryByText('How to pay')).not.toBeOnTheScreen();
+});
+
 it('labels a written-off balance as nothing to pay', async () => {
   const invoice = await recordPayment(admin, await createInvoice(admin, { job }), 44);
   await issueCreditNote(admin, invoice, { amount: 100 });

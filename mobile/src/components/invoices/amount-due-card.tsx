@@ -62,7 +62,8 @@ export function AmountDueCard({
     return null;
   }
   const { label, amount, color } = amountDue;
-  const hasPaymentOptions = amount > 0 && (job.paymentInstructions ?? job.paymentUrl) !== null;
+  const balance = invoice?.balance ?? amount;
+  const hasPaymentOptions = balance > 0 && (job.paymentInstructions ?? job.paymentUrl) !== null;
   return (
     <>
       <Card>
