@@ -12,6 +12,20 @@ describe('composeSms', () => {
     expect(composeSms('Łódź Motors', BODY)).toBe(`Lodz Motors: ${BODY}`);
   });
 
+  it('keeps the letters and currency symbols that GSM-7 has', () => {
+    expect(composeSms('Weiß & Söhne', 'TÜV £89')).toBe('Weiß & Söhne: TÜV £89');
+  });
+
+  it('outputs one septet per character for all of Latin-1', () => {
+    const latin1Text = String.fromCodePoint(
+      ...Array.from({ length: 96 }, (_, index) => 160 + index),
+    );
+
+    const text = composeSms('', latin1Text);
+
+    expect(new SegmentedMessage(text).messageSize).toBe(text.length * 7);
+  });
+
   it('fits one GSM-7 segment for any garage name', () => {
     const property = fc.property(garageNames, (garageName) => {
       const message = new SegmentedMessage(composeSms(garageName, BODY));

@@ -3,13 +3,17 @@ import anyAscii from 'any-ascii';
 export const MAX_SMS_LENGTH = 160;
 const MIN_NAME_LENGTH = 8;
 
+const UNSUPPORTED_CHARACTERS_PATTERN = /[^\w @$!"#%&'()*+,\-./:;<=>?£¥¡¿ÄÅÆÉÑÖØÜßàäåæèéìñòöøùü]+/gu;
+
 /** A string is kept whole, a `name` can be shortened, and a `detail` is kept whole or omitted. */
 export type SmsPart = string | { name: string } | { detail: string };
 
-/** Keeps the ASCII characters that take one septet in GSM-7. */
+/** Keeps the Latin characters that take one septet in GSM-7, and transliterates the others. */
 function convertToGsm7(text: string): string {
-  return anyAscii(text)
-    .replace(/[^\w @$!"#%&'()*+,\-./:;<=>?]/g, ' ')
+  return text
+    .normalize('NFC')
+    .replace(UNSUPPORTED_CHARACTERS_PATTERN, (characters) => anyAscii(characters))
+    .replace(UNSUPPORTED_CHARACTERS_PATTERN, ' ')
     .replace(/ +/g, ' ')
     .trim();
 }
