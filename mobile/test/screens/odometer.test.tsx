@@ -32,6 +32,15 @@ describe("an owner's vehicle at 50,000 km", () => {
     expect((await getFirstOwnVehicle(owner)).odometer).toBe(expectedOdometer);
   });
 
+  it('asks about a reading with an extra digit', async () => {
+    await pressButton(/Update odometer/);
+    await fillFields({ 'Today’s reading': '510000' });
+
+    await pressButton('Save reading');
+
+    await waitUntilVisible(/much higher than the previous reading, 50,000/);
+  });
+
   it('requires a choice for a new unit', async () => {
     await pressButton('Edit vehicle');
     await selectChip('miles');
