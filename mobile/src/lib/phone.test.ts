@@ -7,6 +7,8 @@ it.each([
   ['+1 416-555-0142', undefined, '+14165550142'],
   ['0011 44 7700 900123', 'AU', '+447700900123'],
   ['555-0142', 'CA', undefined],
+  ['0171/234 5678', 'DE', '+491712345678'],
+  ['0151 2345678', 'DE', undefined],
   ['555', 'CA', undefined],
 ])('parses %s in %s as %s', (text, countryCode, expectedPhone) => {
   expect(parsePhone(text, countryCode)).toBe(expectedPhone);

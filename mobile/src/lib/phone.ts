@@ -3,8 +3,11 @@ import { getPhoneLibrary } from './phone-library';
 /** 00 in most countries, and 0011 in Australia. No E.164 number begins with +11. */
 const INTERNATIONAL_PREFIX_PATTERN = /^00(11)?/;
 
-/** `isPossible` accepts seven digits in Canada, for its 310 service numbers. */
-const MISSING_AREA_CODE_PATTERN = /^\+1\d{7}$/;
+/**
+ * `isPossible` accepts the lengths of every number type: seven digits in Canada, for its 310 service
+ * numbers, and from four in Germany, whose mobile numbers have 11 (15x) or at least 10 (16x, 17x).
+ */
+const INCOMPLETE_NUMBER_PATTERN = /^\+(1\d{7}|4915\d{0,8}|491[67]\d{0,7})$/;
 
 /** Converts a phone number in any input format to E.164. Returns undefined for an impossible number. */
 export function parsePhone(text: string, countryCode = ''): string | undefined {
@@ -14,7 +17,7 @@ export function parsePhone(text: string, countryCode = ''): string | undefined {
     text.trim().replace(INTERNATIONAL_PREFIX_PATTERN, '+'),
     defaultCountry,
   );
-  return phoneNumber?.isPossible() && !MISSING_AREA_CODE_PATTERN.test(phoneNumber.number)
+  return phoneNumber?.isPossible() && !INCOMPLETE_NUMBER_PATTERN.test(phoneNumber.number)
     ? phoneNumber.number
     : undefined;
 }

@@ -12,3 +12,17 @@ it.each([
 it.each(['555-0142', '310-1234'])('rejects the Canadian number %s without an area code', (text) => {
   expect(() => parsePhone(text, 'phone', 'CA')).toThrow('Expected a number');
 });
+
+it.each(['0151 2345678', '0171 234567'])(
+  'rejects the incomplete German mobile number %s',
+  (text) => {
+    expect(() => parsePhone(text, 'phone', 'DE')).toThrow('Expected a number');
+  },
+);
+
+it.each([
+  ['0151 23456789', '+4915123456789'],
+  ['0171/234 5678', '+491712345678'],
+])('parses the German mobile number %s', (text, expectedPhone) => {
+  expect(parsePhone(text, 'phone', 'DE')).toBe(expectedPhone);
+});

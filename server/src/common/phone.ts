@@ -4,8 +4,11 @@ import { FieldError, REDACTED } from './errors/api-error.js';
 /** 00 in most countries, and 0011 in Australia. No E.164 number begins with +11. */
 const INTERNATIONAL_PREFIX_PATTERN = /^00(11)?/;
 
-/** `isPossible` accepts seven digits in Canada, for its 310 service numbers. */
-const MISSING_AREA_CODE_PATTERN = /^\+1\d{7}$/;
+/**
+ * `isPossible` accepts the lengths of every number type: seven digits in Canada, for its 310 service
+ * numbers, and from four in Germany, whose mobile numbers have 11 (15x) or at least 10 (16x, 17x).
+ */
+const INCOMPLETE_NUMBER_PATTERN = /^\+(1\d{7}|4915\d{0,8}|491[67]\d{0,7})$/;
 
 /** Parses free-form `text` to E.164. A national number needs `countryCode`. */
 export function parsePhone(text: string, fieldName: string, countryCode = ''): string {
@@ -13,7 +16,7 @@ export function parsePhone(text: string, fieldName: string, countryCode = ''): s
     text.replace(INTERNATIONAL_PREFIX_PATTERN, '+'),
     isSupportedCountry(countryCode) ? countryCode : undefined,
   );
-  if (!phoneNumber?.isPossible() || MISSING_AREA_CODE_PATTERN.test(phoneNumber.number)) {
+  if (!phoneNumber?.isPossible() || INCOMPLETE_NUMBER_PATTERN.test(phoneNumber.number)) {
     throw new FieldError(
       'INVALID_PHONE',
       fieldName,
