@@ -68,8 +68,8 @@ export function listServices(
   return client.queryRows(
     `SELECT * FROM services
      WHERE garage_id = $1 AND is_archived = $2
-       AND ($3::text IS NULL OR (lower(name), id) > (lower($3), $4))
-     ORDER BY lower(name), id
+       AND ($3::text IS NULL OR (lower(unaccent(name)), id) > (lower(unaccent($3)), $4))
+     ORDER BY lower(unaccent(name)), id
      LIMIT $5`,
     [garageId, isArchived, cursor?.name, cursor?.id, limit + 1],
   );

@@ -24,11 +24,14 @@ const DIRECTORY_TABLES = `locations
     AND NOT locations.is_archived
   LEFT JOIN location_ratings ON location_ratings.location_id = locations.id`;
 
-/** A location matches if it contains every word of `search`, or lies near `locality`. */
+/**
+ * A location matches if it contains every word of `search`, or lies near `locality`. Without a
+ * position or `locality`, the locations in `countryCode` come first.
+ */
 export function searchDirectory(
   client: DatabaseClient,
   userId: string,
-  { search = '', lat, lng, isCustomer, cursor, limit }: DirectoryQuery,
+  { search = '', countryCode, lat, lng, isCustomer, cursor, limit }: DirectoryQuery,
   locality: Coordinates | undefined,
 ): Promise<(DirectoryRow & NonNullable<DirectoryQuery['cursor']>)[]> {
   return client.queryRows(
@@ -36,12 +39,13 @@ export function searchDirectory(
        SELECT locations.id, garages.search_key AS sort_name,
          garages.search_key || locations.search_key AS combined_key,
          calculate_distance_km(lat, lng, $2, $3) AS position_distance,
-         calculate_distance_km(lat, lng, $4, $5) AS locality_distance
+         calculate_distance_km(lat, lng, $4, $5) AS locality_distance,
+         CASE WHEN locations.country_code <> $13 THEN 1 ELSE 0 END AS country_rank
        FROM ${DIRECTORY_TABLES}
        WHERE $11::boolean IS NULL OR $11 = (garages.id = ANY (ARRAY(
          SELECT garage_id FROM customers WHERE linked_user_id = $12)))
      ), matches AS (
-       SELECT *, coalesce(position_distance, locality_distance, 0) AS sort_distance
+       SELECT *, coalesce(position_distance, locality_distance, country_rank) AS sort_distance
        FROM candidates
        WHERE locality_distance <= $6 OR combined_key LIKE ALL (ARRAY(
          SELECT '%' || create_search_key(word) || '%' FROM unnest($1::text[]) AS word))
@@ -71,6 +75,7 @@ export function searchDirectory(
       limit + 1,
       isCustomer,
       userId,
+      countryCode,
     ],
   );
 }
@@ -110,7 +115,7 @@ export function listOfferedServices(
        ) AS part
      ) AS stocked_parts
      WHERE garage_id = $1 AND NOT is_archived
-     ORDER BY lower(name)`,
+     ORDER BY lower(unaccent(name))`,
     [location.garageId, location.id, getCurrencyDecimals(location.currency)],
   );
 }
