@@ -66,7 +66,7 @@ function RequestStep({ defaultValues, onCodeSent }: RequestStepProps): ReactElem
       <Banner
         icon="shield"
         color={colors.blue}
-        message="Nothing changes until you enter the code that we send to the new address. We then tell your current one."
+        message="Nothing changes until you enter the code that we send to the new address. Your current address then gets a notice."
       />
     </FormScreen>
   );

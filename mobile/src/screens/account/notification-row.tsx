@@ -16,7 +16,7 @@ const ICON_BY_REF_TYPE: Record<Notification['refType'], SolidIconName> = {
   garage_job: 'wrench',
   owner_booking: 'calendar',
   garage_booking: 'calendar',
-  owner_vehicle: 'oil-can',
+  owner_vehicle: 'bell',
 };
 
 export function NotificationRow({ notification }: { notification: Notification }): ReactElement {

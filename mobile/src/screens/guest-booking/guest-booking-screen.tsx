@@ -4,6 +4,7 @@ import { useDirectoryLocation } from '@/api/directory';
 import { getGuestCalendarLink, useCancelGuestBooking, useGuestBooking } from '@/api/guest-bookings';
 import type { GuestBooking } from '@/api/schema.generated';
 import { CallIconButton } from '@/components/customer-job/contact-buttons';
+import { GarageLogo } from '@/components/locations/garage-logo';
 import { GuestFooter } from '@/components/tracking/guest-footer';
 import { ActionBar } from '@/components/ui/action-bar';
 import { Button } from '@/components/ui/button';
@@ -26,6 +27,21 @@ import { DirectionsButton } from '../owner/garages/directions-button';
 import { isLinkError, LinkErrorScreen } from '../tracking/link-error-screen';
 import { useIsRootPage } from '../tracking/use-is-root-page';
 import { usePageTitle } from '../tracking/use-page-title';
+
+/** A guest's link can neither reschedule `booking` nor open its job. */
+function getGuestExplanation(booking: GuestBooking, now: Date): string {
+  if (booking.status === 'checked_in') {
+    return 'Your vehicle is checked in. Follow the repair with the link in the garage’s texts.';
+  }
+  return isBookingOverdue(booking, now)
+    ? 'This time has passed. Book again if you still need the visit.'
+    : getStatusExplanation(booking, now);
+}
+
+function BookingGarageLogo({ booking }: { booking: GuestBooking }): ReactElement {
+  const { data: location } = useDirectoryLocation(booking.locationId);
+  return <GarageLogo name={booking.garageName} logo={location?.logo ?? null} />;
+}
 
 function GuestActionBar({ booking }: { booking: GuestBooking }): ReactElement | null {
   const { locationId, status } = booking;
@@ -65,6 +81,7 @@ export function GuestBookingScreen({ route }: StaticScreenProps<{ token: string 
     <ScreenHeader
       title={query.data?.garageName ?? 'Your booking'}
       subtitle={query.data && `Booking for ${query.data.name}`}
+      leading={query.data?.isLocationBookable && <BookingGarageLogo booking={query.data} />}
       actions={query.data && <CallIconButton phone={query.data.locationPhone} />}
       isRoot={isRootPage}
     />
@@ -77,11 +94,7 @@ export function GuestBookingScreen({ route }: StaticScreenProps<{ token: string 
             <ScrollContent>
               <BookingSummary
                 booking={booking}
-                explanation={
-                  isBookingOverdue(booking, now)
-                    ? 'This time has passed. Book again if you still need the visit.'
-                    : getStatusExplanation(booking, now)
-                }
+                explanation={getGuestExplanation(booking, now)}
                 action={
                   booking.status === 'confirmed' &&
                   !isBookingOverdue(booking, now) && (

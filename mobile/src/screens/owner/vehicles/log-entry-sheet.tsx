@@ -108,7 +108,7 @@ export function LogEntrySheet({ vehicle, record, onClose }: LogEntrySheetProps):
   return (
     <FormSheet
       title={record ? 'Edit log entry' : 'New log entry'}
-      subtitle="Only you see it."
+      subtitle="Private, unless you share the history."
       form={form}
       submitLabel="Save entry"
       onClose={onClose}
