@@ -23,7 +23,7 @@ export const QUOTE_APPEARANCE: Record<QuoteStatus, QuoteAppearance> = {
   sent: {
     label: 'Awaiting answer',
     headline: 'Your quote is ready',
-    icon: 'file-invoice-dollar',
+    icon: 'file-invoice',
     color: colors.warning,
   },
   declined: {
