@@ -1,9 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createOwnVehicle } from '../../../server/test/factories/customers';
+import { createCustomerVehicle, createOwnVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry, getFirstOwnVehicle } from '../../../server/test/factories/history';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
+import { requestVehicleMerge } from '../../../server/test/factories/merges';
 import { createOwner } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 import { selectDate } from '../support/select-date';
@@ -87,6 +89,27 @@ describe("an owner's vehicle at 50,000 km", () => {
 
     await waitUntilVisible(/previous reading, 41,000 km/);
   });
+});
+
+it('keeps a merged reading that already has the new unit in a relabel', async () => {
+  const admin = await createGarage(server);
+  const job = await createJob(admin);
+  const { customerId, vehicleId } = job;
+  const duplicate = await createCustomerVehicle(admin, customerId, {
+    plate: 'DUP1',
+    odometerUnit: 'mi',
+  });
+  await createJob(admin, { customerId, vehicleId: duplicate.id, odometerIn: 52_000 });
+  await readBody(requestVehicleMerge(admin, job, duplicate.id));
+  await renderApp({
+    account: admin,
+    path: `customers/${customerId}/vehicle?vehicleId=${vehicleId}`,
+  });
+  await selectChip('miles');
+
+  await selectChip('Relabel: 52,000 mi');
+
+  expect(screen.getByLabelText('Odometer')).toHaveDisplayValue(/^52,?000$/);
 });
 
 it('asks about a lower reading at intake', async () => {

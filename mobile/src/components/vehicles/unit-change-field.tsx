@@ -13,11 +13,19 @@ const CHANGE_OPTIONS = [
   { value: 'convert', label: 'Convert' },
 ] as const;
 
-/** Returns `vehicle` with its reading in `odometerUnit`. */
+/** Returns `vehicle` with its reading in `odometerUnit`. One entered in that unit keeps its value. */
 export function applyUnitChange(
   vehicle: Vehicle,
   { odometerUnit, odometerUnitChange }: UnitChangeValues,
 ): Vehicle {
+  const { latestReading } = vehicle;
+  // The comparison fails when `vehicle.odometer` is a later reading of a linked vehicle.
+  if (
+    latestReading?.unit === odometerUnit &&
+    convertDistance(latestReading.value, odometerUnit, vehicle.odometerUnit) === vehicle.odometer
+  ) {
+    return { ...vehicle, odometer: latestReading.value, odometerUnit };
+  }
   const odometer =
     vehicle.odometer !== null && odometerUnitChange === 'convert'
       ? convertDistance(vehicle.odometer, vehicle.odometerUnit, odometerUnit)

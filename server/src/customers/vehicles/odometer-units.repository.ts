@@ -2,6 +2,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { listLocationsById } from '../../garages/locations/locations.repository.js';
 import { getDefaultOdometerUnit } from './vehicle-rules.js';
+import { READING_UNIT } from './vehicles.repository.js';
 import type { OdometerUnit, OdometerUnitChange } from './vehicles.schemas.js';
 
 /** Returns the default unit in the country of the oldest of `locationIds`. */
@@ -69,10 +70,7 @@ export async function relabelDistances(
 ): Promise<void> {
   await client.executeStatement(
     `WITH changed_readings AS (
-       UPDATE odometer_readings SET unit = $2, value = convert_distance(value, unit, coalesce(
-         (SELECT odometer_unit FROM jobs WHERE id = odometer_readings.job_id),
-         (SELECT odometer_unit FROM service_records WHERE id = odometer_readings.service_record_id),
-         unit))
+       UPDATE odometer_readings SET unit = $2, value = convert_distance(value, unit, ${READING_UNIT})
        WHERE vehicle_id = $1
      ), changed_entries AS (
        UPDATE service_records SET odometer_unit = $2 WHERE vehicle_id = $1 AND job_id IS NULL

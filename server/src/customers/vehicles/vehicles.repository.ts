@@ -16,9 +16,18 @@ export const VEHICLE_SUMMARY_JSON = `json_build_object(
   'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model, 'year', vehicles.year,
   'bodyType', vehicles.body_type, 'paintColor', vehicles.paint_color)`;
 
+/** The unit in which an `odometer_readings` row is read: that of its job or service record, if any. */
+export const READING_UNIT = `coalesce(
+  (SELECT odometer_unit FROM jobs WHERE id = odometer_readings.job_id),
+  (SELECT odometer_unit FROM service_records WHERE id = odometer_readings.service_record_id),
+  unit)`;
+
 export const VEHICLE_COLUMNS = `id, owner_user_id, garage_customer_id, plate, make, model, year, vin,
   note, is_archived, previous_vehicle_id, body_type, paint_color, odometer_unit,
-  get_odometer(id, odometer_unit) AS odometer`;
+  get_odometer(id, odometer_unit) AS odometer,
+  (SELECT json_build_object('value', convert_distance(value, unit, ${READING_UNIT}), 'unit', ${READING_UNIT})
+   FROM odometer_readings WHERE vehicle_id = vehicles.id
+   ORDER BY read_at DESC, sequence_number DESC LIMIT 1) AS latest_reading`;
 
 export function insertVehicle(
   client: DatabaseClient,

@@ -86,6 +86,10 @@ export const vehicleSchema = vehicleSummarySchema
     previousVehicleId: idSchema.nullish().describe("The seller's row. Null on an owner's row."),
     odometer: z.number().nullable(),
     odometerUnit: odometerUnitSchema,
+    latestReading: z
+      .object({ value: z.number(), unit: odometerUnitSchema })
+      .nullish()
+      .describe("This row's latest reading. After a merge, unit can differ from odometerUnit."),
   })
   .meta({ id: 'Vehicle' });
 export type Vehicle = z.output<typeof vehicleSchema>;

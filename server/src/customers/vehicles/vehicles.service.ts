@@ -76,7 +76,7 @@ export class VehiclesService {
       unit: vehicle.odometerUnit,
     });
     await this.dueCheckService.checkVehicle(client, vehicle.id);
-    return { ...vehicle, odometer };
+    return { ...vehicle, odometer, latestReading: { value: odometer, unit: vehicle.odometerUnit } };
   }
 
   /** Changes only the distances that belong to `vehicleId`. Returns whether its unit differs. */
