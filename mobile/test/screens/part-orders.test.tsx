@@ -7,6 +7,7 @@ import {
   createPartOrder,
   createSupplier,
 } from '../../../server/test/factories/part-orders';
+import { createPart } from '../../../server/test/factories/parts';
 import { listAllItems } from '../../../server/test/support/api-client';
 import {
   fillFields,
@@ -14,6 +15,7 @@ import {
   selectChip,
   selectSegment,
   waitUntilAbsent,
+  waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -62,6 +64,15 @@ it('receives an order on the job card', async () => {
 
   await screen.findByText('Received today');
   expect(await listOrders()).toMatchObject([{ status: 'received', unitCost: 17.5 }]);
+});
+
+it('shows the quantity on order on the page of a part', async () => {
+  const part = await createPart(admin);
+  await createPartOrder(admin, await createSupplier(admin), { partId: part.id, qty: 4 });
+
+  await renderApp({ account: admin, path: `parts/${part.id}` });
+
+  await waitUntilVisible('4 × Oil filter');
 });
 
 it('reports the remaining quantity after a partial receipt', async () => {

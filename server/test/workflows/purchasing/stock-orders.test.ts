@@ -158,6 +158,15 @@ it.each(['ordered', 'received'])('pages the orders with status %s', async (statu
   ]);
 });
 
+it('filters the orders by partId', async () => {
+  const order = await createPartOrder(admin, supplier, { partId: part.id, qty: 2 });
+  await createPartOrder(admin, supplier, { partId: (await createPart(admin)).id, qty: 3 });
+
+  const orders = await listAllItems(admin, '/part-orders', { partId: part.id });
+
+  expect(orders).toMatchObject([{ id: order.id }]);
+});
+
 it('stores no order when shouldEmail is set for a supplier without an email', async () => {
   await readBody(admin.patch(`/suppliers/${supplier.id}`).send({ email: null }));
 

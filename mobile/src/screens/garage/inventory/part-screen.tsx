@@ -10,6 +10,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { Section } from '@/components/ui/section';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { OrderPartButton } from '../orders/order-part-button';
+import { PartOrdersSection } from '../orders/part-orders-section';
 import { PartActionBar } from './part-action-bar';
 import { PartOverview } from './part-overview';
 import { StockMoveRow } from './stock-move-row';
@@ -52,6 +53,7 @@ export function PartScreen({ route }: StaticScreenProps<{ partId: string }>): Re
               header={
                 <>
                   <PartOverview part={part} />
+                  <PartOrdersSection partId={partId} />
                   {!part.isArchived && (
                     <OrderPartButton
                       locationId={part.locationId}

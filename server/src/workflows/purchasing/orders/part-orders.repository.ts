@@ -43,7 +43,7 @@ const SELECT_ORDERS = `
 export function listPartOrders(
   client: DatabaseClient,
   locationIds: string[],
-  { status, cursor, limit }: PartOrderQuery,
+  { status, partId, cursor, limit }: PartOrderQuery,
 ): Promise<(PartOrderRow & { sortedAt: string })[]> {
   const [column, comparison, direction] =
     status === 'ordered' ? ['expected_at', '>', 'ASC'] : ['status_changed_at', '<', 'DESC'];
@@ -54,12 +54,13 @@ export function listPartOrders(
        CROSS JOIN LATERAL (
          SELECT *, ${column} AS sorted_at FROM part_orders
          WHERE location_id = scope.location_id AND status = $2
+           AND ($6::uuid IS NULL OR part_id = $6)
            AND ($3::timestamptz IS NULL OR (${column}, id) ${comparison} ($3, $4))
          ${ordering}
        ) AS part_orders
        ${ordering})
      ${SELECT_ORDERS} ${ordering}`,
-    [locationIds, status, cursor?.at, cursor?.id, limit + 1],
+    [locationIds, status, cursor?.at, cursor?.id, limit + 1, partId],
   );
 }
 

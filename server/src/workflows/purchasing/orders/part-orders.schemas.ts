@@ -77,6 +77,7 @@ export const partOrderQuerySchema = createPageQuerySchema(
 ).extend({
   ...orderScopeQuerySchema.shape,
   status: z.enum(statusSchema.options).default('ordered'),
+  partId: idSchema.optional().describe('Only the orders of this stock part'),
 });
 export type PartOrderQuery = z.output<typeof partOrderQuerySchema>;
 
