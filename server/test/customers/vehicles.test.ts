@@ -43,7 +43,11 @@ it('changes only the fields of an update', async () => {
 
   const response = await owner.patch(`/me/vehicles/${vehicle.id}`).send({ odometer: 51_000 });
 
-  expect(response.body).toEqual({ ...vehicle, odometer: 51_000 });
+  expect(response.body).toEqual({
+    ...vehicle,
+    odometer: 51_000,
+    latestReading: { value: 51_000, unit: 'mi' },
+  });
 });
 
 it('pages the list by plate', async () => {
