@@ -1,3 +1,4 @@
+import { formatMessageVehicle } from '../customers/vehicles/vehicle-rules.js';
 import { formatMessageTime } from '../notifications/message-time-rules.js';
 import type { SmsPart } from '../notifications/sms-rules.js';
 import type { OwnBooking } from './bookings.schemas.js';
@@ -22,7 +23,8 @@ interface DescribedBooking extends Pick<
   'status' | 'start' | 'end' | 'timeZone' | 'locationName'
 > {
   countryCode: string;
-  vehicle: Pick<OwnBooking['vehicle'], 'make' | 'model'>;
+  vehicle: Pick<OwnBooking['vehicle'], 'plate' | 'make' | 'model'>;
+  isModelAmbiguous: boolean;
 }
 
 /** The sentence that follows "Your" or "A", as SMS parts and as whole text. */
@@ -30,7 +32,7 @@ export function describeBookingEvent(
   booking: DescribedBooking,
   event: BookingEvent,
 ): { parts: SmsPart[]; text: string } {
-  const { vehicle, locationName, status } = booking;
+  const { vehicle, isModelAmbiguous, locationName, status } = booking;
   const description =
     event === 'rescheduled' && status === 'confirmed'
       ? 'is confirmed for this new time'
@@ -38,7 +40,7 @@ export function describeBookingEvent(
   const endText = event === 'extended' ? ` ${formatMessageTime(booking.end, booking)}` : '';
   const parts = [
     'booking for the ',
-    { name: `${vehicle.make} ${vehicle.model}` },
+    { name: formatMessageVehicle(vehicle, isModelAmbiguous) },
     ' at ',
     { name: locationName },
     ` on ${formatMessageTime(booking.start, booking)} ${description}${endText}.`,

@@ -80,7 +80,8 @@ export class BookingNotifier implements OnModuleInit {
     };
     const isGuestSeparate = guest !== null && (!customerId || guest.phone !== customerPhone);
     if (isGuestSeparate && !(await hasCustomerOptedOut(client, booking))) {
-      const text = this.composeBookingSms({ ...booking, vehicle: guest.vehicle }, event);
+      const guestBooking = { ...booking, vehicle: guest.vehicle, isModelAmbiguous: false };
+      const text = this.composeBookingSms(guestBooking, event);
       await this.notifier.enqueueSms(client, guest.phone, { ...message, text });
     }
     if (customerId) {

@@ -4,7 +4,10 @@ import {
   OWNER_VEHICLE_ID,
   RECORD_OWNER_ID,
 } from '../customers/linking/record-visibility.repository.js';
-import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
+import {
+  IS_MODEL_AMBIGUOUS,
+  VEHICLE_SUMMARY_JSON,
+} from '../customers/vehicles/vehicles.repository.js';
 import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
 import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
 import { createEndsAfterSql } from './schedule.repository.js';
@@ -19,6 +22,7 @@ export interface Guest extends Pick<Booking, 'vehicle'> {
 export interface BookingRow extends Booking, OwnBooking, BookingInterval {
   /** Staff confirmed it although no bay was free. */
   isOverbooked: boolean;
+  isModelAmbiguous: boolean;
   garageId: string;
   countryCode: string;
   /** The account that sees the booking, if any. */
@@ -41,6 +45,7 @@ export const SELECT_BOOKING_ROWS = `
   SELECT bookings.*, starts_at AS start, ends_at AS end,
     CASE WHEN vehicles.id IS NULL THEN (guest -> 'vehicle')::json ELSE ${VEHICLE_SUMMARY_JSON} END
       AS vehicle,
+    ${IS_MODEL_AMBIGUOUS},
     coalesce(customers.name, guest ->> 'name') AS customer_name,
     CASE WHEN customers.id IS NULL THEN guest ->> 'phone' ELSE customers.phone END AS customer_phone,
     is_phone_unconfirmed IS TRUE AS is_phone_unconfirmed,

@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { formatMessageAmount } from '../common/currencies.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
+import { formatMessageVehicle, formatVehicleName } from '../customers/vehicles/vehicle-rules.js';
 import { Notifier } from '../notifications/notifier.service.js';
 import { composeSms, type SmsPart } from '../notifications/sms-rules.js';
 import { getJobParties, type JobParties } from './job-views.repository.js';
@@ -44,14 +44,14 @@ export class JobNotifier {
     { smsText, smsAmount, ...message }: CustomerMessage,
     parties?: JobParties,
   ): Promise<void> {
-    const { garageName, ownerUserId, vehicle, currency, smsConsent } =
+    const { garageName, ownerUserId, vehicle, isModelAmbiguous, currency, smsConsent } =
       parties ?? (await getJobParties(client, job.id));
     const trackingUrl = this.trackingService.createTrackingUrl(job.trackingToken);
     const smsParts =
       smsText === null
         ? null
         : [
-            { name: `${vehicle.make} ${vehicle.model}` },
+            { name: formatMessageVehicle(vehicle, isModelAmbiguous) },
             ' - ',
             smsText,
             smsAmount ? { detail: formatSmsAmount(smsAmount, currency) } : '',

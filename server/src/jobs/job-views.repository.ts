@@ -4,7 +4,10 @@ import {
   OWNER_VEHICLE_ID,
   RECORD_OWNER_ID,
 } from '../customers/linking/record-visibility.repository.js';
-import { VEHICLE_SUMMARY_JSON } from '../customers/vehicles/vehicles.repository.js';
+import {
+  IS_MODEL_AMBIGUOUS,
+  VEHICLE_SUMMARY_JSON,
+} from '../customers/vehicles/vehicles.repository.js';
 import { createStaffNameSql } from '../garages/staff/staff.repository.js';
 import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
 import type { SmsConsent } from '../notifications/sms-consent-rules.js';
@@ -53,6 +56,7 @@ export interface JobParties extends Pick<
   JobView,
   'garageName' | 'customerName' | 'vehicle' | 'ownerUserId' | 'currency'
 > {
+  isModelAmbiguous: boolean;
   smsStages: Stage[];
   smsConsent: SmsConsent;
 }
@@ -130,7 +134,7 @@ const SELECT_DETAIL_VIEWS = `SELECT ${VIEW_COLUMNS}, ${STORED_WORK_JSON} AS stor
 export const SELECT_JOB_PARTIES = `
   SELECT garages.name AS garage_name, customers.name AS customer_name,
     ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id,
-    garages.currency, garages.sms_stages, ${SMS_CONSENT_JSON} AS sms_consent
+    garages.currency, garages.sms_stages, ${SMS_CONSENT_JSON} AS sms_consent, ${IS_MODEL_AMBIGUOUS}
   FROM jobs
   LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
   JOIN garages ON garages.id = jobs.garage_id

@@ -44,3 +44,11 @@ export function getDefaultOdometerUnit(countryCode: string | undefined): 'km' | 
 export function formatVehicleName(vehicle: { year: number; make: string; model: string }): string {
   return [vehicle.year, vehicle.make, vehicle.model].filter(Boolean).join(' ');
 }
+
+/** Returns the make and model. With `isModelAmbiguous` the plate leads, so truncation keeps it. */
+export function formatMessageVehicle(
+  { plate, make, model }: { plate: string; make: string; model: string },
+  isModelAmbiguous: boolean,
+): string {
+  return isModelAmbiguous ? `${plate} ${make} ${model}` : `${make} ${model}`;
+}

@@ -16,6 +16,13 @@ export const VEHICLE_SUMMARY_JSON = `json_build_object(
   'plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model, 'year', vehicles.year,
   'bodyType', vehicles.body_type, 'paintColor', vehicles.paint_color)`;
 
+/** True if the customer of a joined `vehicles` row has another active vehicle of its model. */
+export const IS_MODEL_AMBIGUOUS = `EXISTS (
+  SELECT FROM vehicles AS other_vehicles
+  WHERE other_vehicles.garage_customer_id = vehicles.garage_customer_id
+    AND other_vehicles.id <> vehicles.id AND NOT other_vehicles.is_archived
+    AND lower(other_vehicles.model) = lower(vehicles.model)) AS is_model_ambiguous`;
+
 /** The unit in which an `odometer_readings` row is read: that of its job or service record, if any. */
 export const READING_UNIT = `coalesce(
   (SELECT odometer_unit FROM jobs WHERE id = odometer_readings.job_id),

@@ -1,5 +1,6 @@
 import { formatMessageAmount } from '../../common/currencies.js';
 import { FieldError } from '../../common/errors/api-error.js';
+import { formatMessageVehicle } from '../../customers/vehicles/vehicle-rules.js';
 import { selectSmsPhone } from '../../notifications/sms-consent-rules.js';
 import { composeSms, MAX_SMS_LENGTH, type SmsPart } from '../../notifications/sms-rules.js';
 import type { FollowUp, FollowUpRow } from './follow-ups.schemas.js';
@@ -15,8 +16,8 @@ export function selectTextChannel({
 }
 
 function listDraftParts(followUp: FollowUpRow): SmsPart[] {
-  const { kind, title, vehicle, currency } = followUp;
-  const vehicleName = { name: `${vehicle.make} ${vehicle.model}` };
+  const { kind, title, vehicle, isModelAmbiguous, currency } = followUp;
+  const vehicleName = { name: formatMessageVehicle(vehicle, isModelAmbiguous) };
   const amount = formatMessageAmount(followUp.amount ?? 0, currency);
   const linkLabel = selectTextChannel(followUp) === 'sms' ? ' Book:' : '';
   const partsByKind: Record<FollowUpRow['kind'], SmsPart[]> = {

@@ -2,7 +2,10 @@ import type { Staff } from '../../common/access/session.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { bindParameters } from '../../common/database/named-parameters.js';
 import { requireFound } from '../../common/errors/api-error.js';
-import { VEHICLE_SUMMARY_JSON } from '../../customers/vehicles/vehicles.repository.js';
+import {
+  IS_MODEL_AMBIGUOUS,
+  VEHICLE_SUMMARY_JSON,
+} from '../../customers/vehicles/vehicles.repository.js';
 import { JOB_VEHICLE_JSON } from '../../jobs/job-views.repository.js';
 import { JOB_OWNER_ID } from '../../jobs/jobs.repository.js';
 import { createPhoneBlockedSql } from '../../notifications/callbacks/sms-blocks.repository.js';
@@ -75,6 +78,7 @@ function createFollowUpsSql(source: FollowUpSource, condition: string): string {
       coalesce(customers.phone, customers.alternate_phone) AS customer_phone,
       ${SMS_CONSENT_JSON} AS sms_consent,
       ${source.isImported ? VEHICLE_SUMMARY_JSON : JOB_VEHICLE_JSON} AS vehicle,
+      ${IS_MODEL_AMBIGUOUS},
       (SELECT json_build_object('createdAt', created_at, 'isFailed', status = 'failed')
        FROM notifications
        WHERE ref_id = jobs.id AND customer_id = jobs.customer_id AND kind = '${source.kind}'

@@ -55,6 +55,7 @@ export interface FollowUpRow extends Omit<FollowUp, 'textChannel'> {
   sortKey: string;
   locationId: string;
   garageName: string;
+  isModelAmbiguous: boolean;
   currency: string;
   trackingToken: string;
   ownerUserId: string | null;
