@@ -29,6 +29,7 @@ export function hasMoreVehicles({ vehicles, vehicleCount }: Customer): boolean {
 export function useCustomerVehicles(
   customer: Customer,
   filter: ListFilter<'listCustomerVehicles'> & { limit?: number },
+  isEnabled = true,
 ): PagedQuery<Vehicle> {
   const { id } = customer;
   const query = usePagedQuery(
@@ -37,7 +38,7 @@ export function useCustomerVehicles(
       api.GET('/customers/{id}/vehicles', {
         params: { path: { id }, query: { ...filter, cursor } },
       }),
-    { enabled: hasMoreVehicles(customer) },
+    { enabled: isEnabled },
   );
   if (!isServerUnreachable(query) || (query.data && !query.isPlaceholderData)) {
     return query;

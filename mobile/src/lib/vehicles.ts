@@ -1,5 +1,6 @@
 import type { OdometerUnit, Vehicle, VehicleSummary } from '@/api/schema.generated';
 import { formatNumber } from './intl-formats';
+import { joinDetails } from './text';
 
 const KILOMETRES_BY_UNIT = { km: 1, mi: 1.609344 };
 
@@ -22,6 +23,12 @@ export function formatMakeAndModel({
 /** Adds the make to a model that consists only of digits, such as "3". */
 export function formatModel(vehicle: Pick<VehicleSummary, 'make' | 'model'>): string {
   return /^\d+$/.test(vehicle.model) ? formatMakeAndModel(vehicle) : vehicle.model;
+}
+
+export function formatModelAndPlate(
+  vehicle: Pick<VehicleSummary, 'make' | 'model' | 'plate'>,
+): string {
+  return joinDetails(formatModel(vehicle), vehicle.plate);
 }
 
 export function getDefaultOdometerUnit(countryCode: string | undefined): OdometerUnit {

@@ -31,6 +31,16 @@ it('opens a vehicle of the second page', async () => {
   await waitUntilVisible(LAST_PLATE);
 });
 
+it('pages the picker of a customer with nine vehicles', async () => {
+  const otherAdmin = await createGarage(server);
+  const { id } = await createFleet(otherAdmin, 9);
+  await renderApp({ account: otherAdmin, path: `jobs/new?customerId=${id}` });
+
+  await pressButton('Show more vehicles');
+
+  await waitUntilVisible('FLT108');
+});
+
 describe('a new job', () => {
   async function selectCustomer(search) {
     await renderApp({ account: admin, path: 'jobs/new' });

@@ -18,7 +18,9 @@ it('sends the prefilled text', async () => {
 
   await pressButton('Send text');
 
-  await waitFor(() => expect(screen.queryByText('Civic · texted today')).toBeOnTheScreen());
+  await waitFor(() =>
+    expect(screen.queryByText('Civic · CKTR482 · texted today')).toBeOnTheScreen(),
+  );
 });
 
 it('undoes Done', async () => {

@@ -16,11 +16,12 @@ export function useDefaultVehicle(
 ): void {
   const { setValue, getValues } = useFormContext<IntakeValues>();
   const [typedPlate] = useState(() => getValues('plate'));
-  const { data: matches, isFetching } = useCustomerVehicles(customer, {
-    search: typedPlate || searchText || undefined,
-    isArchived: 'false',
-  });
   const isPaged = hasMoreVehicles(customer);
+  const { data: matches, isFetching } = useCustomerVehicles(
+    customer,
+    { search: typedPlate || searchText || undefined, isArchived: 'false' },
+    isPaged,
+  );
   const isDefaultDisabled = isChoiceRequired && customer.activeVehicleCount > 0;
   const isSearchComplete = isPaged && matches !== undefined && !isFetching;
 

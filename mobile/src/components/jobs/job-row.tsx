@@ -10,8 +10,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { joinDetails } from '@/lib/text';
-import { formatModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import { useJobFlags } from './job-flags';
 import { formatJobTime } from './job-messages';
 import { isPastPromisedTime } from './job-rules';
@@ -79,7 +78,7 @@ export function JobRow({
   );
   return (
     <ListRow
-      title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
+      title={formatModelAndPlate(job.vehicle)}
       subtitle={subtitle}
       leading={<JobThumbnail vehicle={job.vehicle} label={job.number} />}
       trailing={trailing ?? stageColumn}

@@ -9,6 +9,8 @@ import { useSearch } from '@/hooks/use-search';
 
 /** The short page keeps the rest of a form near its picker. */
 const PICKER_FILTER = { isArchived: 'false', limit: 5 };
+/** A picker with more active vehicles than this has search and paging. */
+const PICKER_SEARCH_THRESHOLD = 8;
 
 interface CustomerVehicleListProps {
   customer: Customer;
@@ -48,7 +50,7 @@ function VehicleSearch({ customer, isPicker, children }: CustomerVehicleListProp
   );
 }
 
-/** Renders the vehicles of `customer` with `children`. Above one page, it adds search and paging. */
+/** Renders the vehicles of `customer` with `children`. A long list gets search and paging. */
 export function CustomerVehicleList({
   customer,
   isPicker,
@@ -62,7 +64,8 @@ export function CustomerVehicleList({
     return children(isSelectionMissing ? [selectedVehicle, ...vehicles] : vehicles);
   }
 
-  if (hasMoreVehicles(customer)) {
+  const isLongPicker = isPicker && customer.activeVehicleCount > PICKER_SEARCH_THRESHOLD;
+  if (hasMoreVehicles(customer) || isLongPicker) {
     return (
       <VehicleSearch key={customer.id} customer={customer} isPicker={isPicker}>
         {renderVehicles}

@@ -8,8 +8,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { Text } from '@/components/ui/text';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
-import { joinDetails } from '@/lib/text';
-import { formatModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import { hasEnded } from './appointment-rules';
 import { splitDayPeriod } from './appointment-messages';
 import { CaptionLines } from './caption-lines';
@@ -63,7 +62,10 @@ export function AppointmentRow({ booking, now }: { booking: Booking; now: Date }
       title={booking.customerName}
       subtitle={
         <CaptionLines
-          lines={[joinDetails(formatModel(booking.vehicle), booking.serviceName), locationLabel]}
+          lines={[
+            formatModelAndPlate(booking.vehicle), booking.serviceName,
+            locationLabel,
+          ]}
         />
       }
       leading={<StartTime booking={booking} />}

@@ -9,7 +9,7 @@ import { getTint, radii, spacing, typography } from '@/constants/theme';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { formatMakeAndModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import { CaptionLines } from './caption-lines';
 
 const MARGIN = 2;
@@ -34,7 +34,7 @@ export function CalendarEvent({
   const lineHeight = typography.caption.lineHeight * useWindowDimensions().fontScale;
   const lineCount = Math.floor((height - 2 * MARGIN - TOP_PADDING) / lineHeight);
   const hasStatusLine = status !== 'confirmed';
-  const details = [locationLabel, booking.serviceName, formatMakeAndModel(booking.vehicle)]
+  const details = [locationLabel, booking.serviceName, formatModelAndPlate(booking.vehicle)]
     .filter(Boolean)
     .slice(0, Math.max(0, lineCount - (hasStatusLine ? 2 : 1)));
 

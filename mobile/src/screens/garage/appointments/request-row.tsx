@@ -7,7 +7,7 @@ import { IconTile } from '@/components/ui/tiles';
 import { useLocationLabel } from '@/hooks/use-location-label';
 import { formatDateAtTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { formatMakeAndModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import { CaptionLines } from './caption-lines';
 
 export function RequestRow({ booking }: { booking: Booking }): ReactElement {
@@ -15,7 +15,7 @@ export function RequestRow({ booking }: { booking: Booking }): ReactElement {
   const locationLabel = useLocationLabel(booking.locationId);
   const lines = [
     `Asks for ${formatDateAtTime(booking.start, booking.timeZone)}`,
-    joinDetails(formatMakeAndModel(booking.vehicle), booking.serviceName),
+    joinDetails(formatModelAndPlate(booking.vehicle), booking.serviceName),
     locationLabel,
     booking.customerId ? null : 'From your booking page',
     booking.isPhoneUnconfirmed ? 'Number not confirmed' : null,

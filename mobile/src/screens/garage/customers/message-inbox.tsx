@@ -12,7 +12,7 @@ import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { formatElapsedTime } from '@/lib/dates';
 import { joinDetails } from '@/lib/text';
-import { formatModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 
 const NO_THREADS = {
   icon: 'comments',
@@ -30,7 +30,7 @@ function ThreadRow({ thread }: { thread: MessageThread }): ReactElement {
       subtitle={
         <>
           <Text variant="caption">
-            {joinDetails(formatModel(vehicle), formatElapsedTime(thread.sentAt, now))}
+            {joinDetails(formatModelAndPlate(vehicle), formatElapsedTime(thread.sentAt, now))}
           </Text>
           <Text variant={unreadCount > 0 ? 'captionStrong' : 'caption'} numberOfLines={2}>
             {staffFirstName ? `${staffFirstName}: ${text}` : text}

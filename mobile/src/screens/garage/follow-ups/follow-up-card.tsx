@@ -14,7 +14,7 @@ import { useCurrentGarage } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { joinDetails } from '@/lib/text';
-import { formatModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import { startPhoneCall } from '@/platform/phone-call';
 import { formatDismissal, formatLastText, formatReason } from './follow-up-messages';
 
@@ -31,7 +31,7 @@ function FollowUpSummary({ followUp }: { followUp: FollowUp }): ReactElement {
   const { currency } = useCurrentGarage();
   const now = useCurrentTime();
   const isNarrow = useIsNarrowWindow();
-  const subject = kind === 'overdue_invoice' ? followUp.title : formatModel(vehicle);
+  const subject = kind === 'overdue_invoice' ? followUp.title : formatModelAndPlate(vehicle);
 
   function openRecord(): void {
     if (kind === 'service_due' || jobId === null) {

@@ -13,8 +13,7 @@ import { CustomerVehicleList } from '@/components/vehicles/customer-vehicle-list
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { addCalendarDays, formatDateAtTime, getCalendarDate } from '@/lib/dates';
 import { longTextSchema } from '@/lib/field-schemas';
-import { joinDetails } from '@/lib/text';
-import { formatModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import {
   ComplaintField,
   complaintSchema,
@@ -68,7 +67,7 @@ export function EditQuoteSheet({ job, quote, onClose }: QuoteSheetProps): ReactE
     const options = [
       ...vehicles.map((vehicle) => ({
         value: vehicle.id,
-        label: joinDetails(formatModel(vehicle), vehicle.plate),
+        label: formatModelAndPlate(vehicle),
       })),
       ...(quote.hasVehicle ? [] : [{ value: null, label: 'Another vehicle' }]),
     ];

@@ -23,7 +23,7 @@ import { useCurrentUser } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { joinDetails } from '@/lib/text';
-import { formatModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import { CaptionLines } from '../appointments/caption-lines';
 import type { JobFilter } from '../jobs/job-filters';
 import { NextStageButton } from './next-stage-button';
@@ -41,7 +41,7 @@ function CurrentJobCard({ job }: { job: JobSummary }): ReactElement {
   return (
     <Card style={styles.card}>
       <ListRow
-        title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
+        title={formatModelAndPlate(job.vehicle)}
         subtitle={<CaptionLines lines={[job.complaint, statusText]} />}
         leading={<VehicleDrawing vehicle={job.vehicle} width={drawingWidth} />}
         onPress={() => navigation.navigate('JobCard', { jobId: job.id })}
