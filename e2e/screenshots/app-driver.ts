@@ -90,6 +90,7 @@ export class AppDriver {
         const file = { name: 'export.csv', mimeType: 'text/csv', buffer: Buffer.from(screen.csv) };
         await (await fileChooser).setFiles(file);
         await page.getByRole('button', { name: 'Change file' }).waitFor();
+        await this.waitUntilIdle();
       }
     }
   }

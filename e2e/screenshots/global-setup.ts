@@ -4,6 +4,7 @@ import { addLineItem, sendLines } from '../../server/test/factories/estimates';
 import { createGarage } from '../../server/test/factories/garages';
 import { createGuestRequest } from '../../server/test/factories/guest-bookings';
 import { getTrackingToken } from '../../server/test/factories/jobs';
+import { createPartOrder } from '../../server/test/factories/part-orders';
 import { createAcceptedQuote, createQuote } from '../../server/test/factories/quotes';
 import { createShareToken } from '../../server/test/factories/share-links';
 import { signUpUser } from '../../server/test/factories/users';
@@ -24,6 +25,15 @@ async function signInDemoAccount(accountName) {
 async function getItemId(client, path, index = 0) {
   const { items } = await readBody(client.get(path));
   return items.at(index).id;
+}
+
+/** Returns the ID of the part. */
+async function orderFirstPart(admin) {
+  const partId = await getItemId(admin, '/parts');
+  const supplier = { id: await getItemId(admin, '/suppliers') };
+  const expectedAt = `${BOOKING_DATE}T15:00:00.000Z`;
+  await createPartOrder(admin, supplier, { partId, qty: 4 }, { expectedAt });
+  return partId;
 }
 
 async function getOpenSlotStart(client, locationId, date = BOOKING_DATE) {
@@ -67,7 +77,7 @@ async function loadPathParameters(owner, admin) {
     readyJobId: await getItemId(admin, '/jobs?stage=ready'),
     bookingId: await getItemId(owner, '/me/bookings?period=upcoming'),
     invoiceId: await getItemId(admin, '/invoices?status=unpaid'),
-    partId: await getItemId(admin, '/parts'),
+    partId: await orderFirstPart(admin),
     staffId: await getItemId(admin, '/staff', -1),
   };
 }
