@@ -62,10 +62,7 @@ export function AppointmentRow({ booking, now }: { booking: Booking; now: Date }
       title={booking.customerName}
       subtitle={
         <CaptionLines
-          lines={[
-            formatModelAndPlate(booking.vehicle), booking.serviceName,
-            locationLabel,
-          ]}
+          lines={[formatModelAndPlate(booking.vehicle), booking.serviceName, locationLabel]}
         />
       }
       leading={<StartTime booking={booking} />}

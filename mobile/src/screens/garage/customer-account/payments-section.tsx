@@ -37,7 +37,7 @@ export function PaymentsSection({
             {payments.length === 0 && (
               <ListRow
                 title="No payments yet"
-                subtitle="Payments, deposits and refunds show here."
+                subtitle="Money taken or refunded where you work shows here."
               />
             )}
             {payments.map((payment) => (

@@ -16,6 +16,7 @@ import { shortTextSchema } from '@/lib/field-schemas';
 import { formatQuantity } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
+import { PartOrdersSection } from '../orders/part-orders-section';
 import { StockLevelCard } from './part-overview';
 import { stockLevelSchema } from './part-schema';
 
@@ -75,6 +76,7 @@ function AdjustStockForm({ part }: { part: Part }): ReactElement {
   return (
     <FormContent form={form} submitLabel="Save adjustment">
       <StockLevelCard part={part} />
+      <PartOrdersSection partId={part.id} />
       <SelectField control={control} name="reason" label="Reason" options={REASON_OPTIONS} />
       <TextField
         control={control}

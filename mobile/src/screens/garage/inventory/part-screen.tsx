@@ -1,7 +1,6 @@
 import { type StaticScreenProps, useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePart, useStockMoves } from '@/api/parts';
-import { ListCard } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { PagedList } from '@/components/ui/paged-list';
 import { QueryState } from '@/components/ui/query-state';
@@ -64,11 +63,8 @@ export function PartScreen({ route }: StaticScreenProps<{ partId: string }>): Re
                 </>
               }
               emptyState={NO_MOVES}
-              renderItem={(move) => (
-                <ListCard>
-                  <StockMoveRow move={move} now={now} />
-                </ListCard>
-              )}
+              isDivided
+              renderItem={(move) => <StockMoveRow move={move} now={now} />}
             />
             <PartActionBar part={part} />
           </>

@@ -71,6 +71,6 @@ const styles = StyleSheet.create({
   column: { flexGrow: 1, width: 160, maxWidth: 320 },
   heading: { paddingTop: spacing.md, paddingBottom: spacing.sm, borderBottomWidth: 2 },
   title: { flexShrink: 1 },
-  count: { flexGrow: 1, flexShrink: 0 },
-  hours: { flexShrink: 0 },
+  count: { flexShrink: 0 },
+  hours: { flexShrink: 0, marginLeft: spacing.xs },
 });

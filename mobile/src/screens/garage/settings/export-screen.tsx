@@ -17,68 +17,57 @@ import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
 import { useAllLocations } from '@/context/account-context';
 
-const ROW_BY_KIND: Record<
-  ExportKind,
-  { title: string; subtitle: string; icon: SolidIconName; color: string }
-> = {
+const ROW_BY_KIND: Record<ExportKind, { title: string; subtitle: string; icon: SolidIconName }> = {
   customers: {
     title: 'Customers',
     subtitle: 'Contact details and their vehicles',
     icon: 'user-group',
-    color: colors.violet,
   },
   vehicles: {
     title: 'Vehicles',
     subtitle: 'Plates, VINs and odometers',
     icon: 'car',
-    color: colors.blue,
   },
   jobs: {
     title: 'Jobs',
     subtitle: 'Every job card, open or closed',
     icon: 'wrench',
-    color: colors.accent,
   },
   invoices: {
     title: 'Invoices',
     subtitle: 'Each line, with tax and totals',
     icon: 'file-invoice',
-    color: colors.warning,
   },
   'credit-notes': {
     title: 'Credit notes',
     subtitle: 'Reductions and write-offs, with their tax',
     icon: 'tag',
-    color: colors.violet,
   },
   'sales-journal': {
     title: 'Sales journal',
     subtitle: 'For your accountant, tax by tax',
     icon: 'calculator',
-    color: colors.blue,
   },
   payments: {
     title: 'Payments',
     subtitle: 'Money received and refunded',
     icon: 'credit-card',
-    color: colors.success,
   },
   parts: {
     title: 'Parts',
     subtitle: 'Stock, cost and price',
     icon: 'boxes-stacked',
-    color: colors.cyan,
   },
 };
 
 function ExportRow({ kind, filter }: { kind: ExportKind; filter: ExportFilter }): ReactElement {
-  const { title, subtitle, ...tileProps } = ROW_BY_KIND[kind];
+  const { title, subtitle, icon } = ROW_BY_KIND[kind];
   const { shareFile } = useExportFile(kind, filter);
   return (
     <ListRow
       title={title}
       subtitle={subtitle}
-      leading={<IconTile {...tileProps} />}
+      leading={<IconTile icon={icon} />}
       trailing={<Icon name="download" color={colors.accent} />}
       onPress={shareFile}
     />

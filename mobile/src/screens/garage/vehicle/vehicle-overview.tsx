@@ -52,6 +52,7 @@ export function VehicleOverview({ customer, vehicle }: VehicleOverviewProps): Re
           <Button
             label="Book"
             accessibilityLabel="Book an appointment"
+            icon="calendar"
             variant="secondary"
             onPress={() => navigation.navigate('NewAppointment', params)}
           />
