@@ -2,21 +2,24 @@
 const BURST_TIMEOUT_MS = 2500;
 const IMMEDIATE_RECORD_COUNT = 2;
 const BATCH_RECORD_COUNT = 50;
+const MAX_DELAY_MS = 10_000;
 
 /**
  * Groups the changed IDs of one resource into batches. The first records of a burst are flushed
- * without delay and the others by count, so the number of batches is independent of its duration.
+ * without delay, and the others at `BATCH_RECORD_COUNT`, after `MAX_DELAY_MS` or at its end.
  */
 export class ChangeBatcher {
   private readonly pendingIds = new Set<string>();
   private readonly burstIds = new Set<string>();
   private flushTimer?: ReturnType<typeof setTimeout>;
   private burstTimer?: ReturnType<typeof setTimeout>;
+  private maxDelayTimer?: ReturnType<typeof setTimeout>;
 
   constructor(private readonly onFlush: (ids: string[]) => void) {}
 
   addChange(id: string): void {
     this.pendingIds.add(id);
+    this.maxDelayTimer ??= setTimeout(() => this.scheduleFlush(), MAX_DELAY_MS);
     if (!this.burstIds.has(id)) {
       this.burstIds.add(id);
       clearTimeout(this.burstTimer);
@@ -37,6 +40,7 @@ export class ChangeBatcher {
 
   close(): void {
     clearTimeout(this.flushTimer);
+    clearTimeout(this.maxDelayTimer);
     clearTimeout(this.burstTimer);
   }
 
@@ -50,6 +54,8 @@ export class ChangeBatcher {
   private flushBatch(): void {
     const ids = [...this.pendingIds];
     this.pendingIds.clear();
+    clearTimeout(this.maxDelayTimer);
+    this.maxDelayTimer = undefined;
     this.flushTimer = undefined;
     this.onFlush(ids);
   }
