@@ -141,10 +141,19 @@ export function inflateVehicleCounts(page) {
   return rewriteResponses(page, (key, value) => (/vehicleCount$/i.test(key) ? 2000 : value));
 }
 
+/** Answers the file chooser with `count` photos. */
+function selectPhotos(page, count) {
+  const file = { name: 'photo.png', mimeType: 'image/png', buffer: buildImage() };
+  page.on('filechooser', (fileChooser) => fileChooser.setFiles(Array(count).fill(file)));
+}
+
+export async function selectThreePhotos(page) {
+  selectPhotos(page, 3);
+}
+
 /** Answers the file chooser with a photo, whose upload exceeds the quota. */
 export function exceedUploadQuota(page) {
-  const file = { name: 'photo.png', mimeType: 'image/png', buffer: buildImage() };
-  page.on('filechooser', (fileChooser) => fileChooser.setFiles(file));
+  selectPhotos(page, 1);
   return page.route(`${API_URL}/media`, (route) =>
     route.fulfill({ status: 507, json: { code: 'UPLOAD_QUOTA_EXCEEDED' } }),
   );

@@ -4,6 +4,7 @@ import {
   inflateVehicleCounts,
   exceedUploadQuota,
   markRepliesAsSms,
+  selectThreePhotos,
   setSmsReceipts,
   setSmsRefusals,
 } from './api-overrides';
@@ -90,6 +91,11 @@ export const SCREENS = [
     'job-card-ready': { path: '/jobs/:readyJobId' },
     'job-inspection': { path: '/jobs/:jobId', taps: ['Inspection'] },
     'job-photos': { path: '/jobs/:jobId', taps: [/^Photos/], hasEmptyState: true },
+    'job-new-photos': {
+      path: '/jobs/:jobId',
+      taps: [/^Photos/, 'Add photo', /^Choose from library/],
+      overrideApi: selectThreePhotos,
+    },
     'job-photos-storage-full': {
       path: '/jobs/:jobId',
       taps: [/^Photos/, 'Add photo', /^Choose from library/, 'Save photo'],
