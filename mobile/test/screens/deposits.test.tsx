@@ -35,6 +35,17 @@ it('subtracts a new deposit from the total of 144.00', async () => {
   await waitFor(() => expect(screen.queryByLabelText(/^To pay .*94\.00$/)).toBeVisible());
 });
 
+it('asks for no payment when the deposit covers the invoice', async () => {
+  await recordDeposit(admin, job, 144);
+  await openJobCard();
+
+  await pressButton('Invoice and collect');
+
+  await screen.findByText('INV-000001 issued');
+  await waitUntilVisible('Paid');
+  expect(screen.queryByText('Record a payment')).toBeNull();
+});
+
 describe('with a deposit of 50.00', () => {
   beforeEach(() => recordDeposit(admin, job, 50));
 

@@ -9,7 +9,7 @@ import { useInvoiceCreation } from './use-invoice-creation';
 export function ReissueActionBar({ invoice }: { invoice: Invoice }): ReactElement {
   const { jobId, replacementId } = invoice;
   const navigation = useNavigation();
-  const { startInvoice, reviewSheet } = useInvoiceCreation(jobId, openInvoice);
+  const { startInvoice, reviewSheet } = useInvoiceCreation(jobId, ({ id }) => openInvoice(id));
 
   function openInvoice(invoiceId: string): void {
     navigation.dispatch(StackActions.replace('Invoice', { invoiceId }));

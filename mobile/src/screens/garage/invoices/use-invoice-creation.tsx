@@ -2,6 +2,7 @@ import { type ReactNode, useState } from 'react';
 import { hasErrorCode } from '@/api/api-error';
 import { type InvoiceInput, useCreateInvoice } from '@/api/invoices';
 import { useJob } from '@/api/jobs';
+import type { Invoice } from '@/api/schema.generated';
 import { showSuccessToast } from '@/lib/toasts';
 import { InvoiceReviewSheet } from './invoice-review-sheet';
 
@@ -14,7 +15,7 @@ interface InvoiceCreation {
 
 export function useInvoiceCreation(
   jobId: string,
-  onIssued?: (invoiceId: string) => void,
+  onIssued?: (invoice: Invoice) => void,
 ): InvoiceCreation {
   const { data: job, refetch } = useJob(jobId);
   const createInvoice = useCreateInvoice(jobId);
@@ -25,10 +26,10 @@ export function useInvoiceCreation(
   }
 
   async function issueInvoice(input: InvoiceInput): Promise<void> {
-    const { id, number } = await createInvoice(input);
+    const invoice = await createInvoice(input);
     setIsSheetOpen(false);
-    showSuccessToast(`${number} issued`);
-    onIssued?.(id);
+    showSuccessToast(`${invoice.number} issued`);
+    onIssued?.(invoice);
   }
 
   async function startInvoice(expectedJobTotal?: number): Promise<void> {

@@ -43,7 +43,11 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
   // The screen owns these sheets, because a change to the job can unmount their buttons.
   const [paymentInvoiceId, setPaymentInvoiceId] = useState<string>();
   const invoiceOnly = useInvoiceCreation(route.params.jobId);
-  const invoiceWithPayment = useInvoiceCreation(route.params.jobId, setPaymentInvoiceId);
+  const invoiceWithPayment = useInvoiceCreation(route.params.jobId, ({ id, balance }) => {
+    if (balance > 0) {
+      setPaymentInvoiceId(id);
+    }
+  });
   const billingHandlers = {
     onCreateInvoice: () => invoiceOnly.startInvoice(query.data?.totals.total),
     onInvoiceAndCollect: () => invoiceWithPayment.startInvoice(query.data?.totals.total),
