@@ -11,7 +11,7 @@ export default defineConfig({
     // `npm test` runs the app's tests on the other half of the cores. They and each worker open up
     // to 32 connections, and PostgreSQL allows 100 by default.
     maxWorkers: Math.min(2, Math.ceil(availableParallelism() / 2)),
-    // No module holds state, so a worker imports the application once for all its files.
+    // A worker imports the application once, and its consecutive files reuse one server.
     isolate: false,
     restoreMocks: true,
     testTimeout: TEST_TIMEOUT_MS,

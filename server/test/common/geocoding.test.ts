@@ -6,10 +6,10 @@ import { migrateDatabase } from '../../src/migrate-database.js';
 import { buildLocationInput, createGarage } from '../factories/garages.js';
 import { signUpUser } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
-import { useTestServer } from '../support/test-server.js';
+import { useDedicatedServer } from '../support/test-server.js';
 import { BULK_TEST_TIMEOUT_MS } from '../support/timeouts.js';
 
-const server = useTestServer();
+const server = useDedicatedServer();
 let owner;
 
 // Loading the bundled localities takes seconds, so every test that needs them is in this file.

@@ -2,9 +2,9 @@ import { rename } from 'node:fs/promises';
 import { expect, it, onTestFinished } from 'vitest';
 import { Config } from '../../src/common/config.js';
 import { createApiClient } from '../support/api-client.js';
-import { useTestServer } from '../support/test-server.js';
+import { useDedicatedServer } from '../support/test-server.js';
 
-const server = useTestServer({ logLevel: 'silent' });
+const server = useDedicatedServer({ logLevel: 'silent' });
 
 function requestHealth() {
   return createApiClient(server).get('/health');

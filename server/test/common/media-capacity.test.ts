@@ -6,9 +6,9 @@ import { createGarage } from '../factories/garages.js';
 import { buildImage, requestUpload, uploadMedia } from '../factories/media.js';
 import { createStaffMember } from '../factories/staff.js';
 import { signUpUser } from '../factories/users.js';
-import { useTestServer } from '../support/test-server.js';
+import { useDedicatedServer } from '../support/test-server.js';
 
-const server = useTestServer({ logLevel: 'silent' });
+const server = useDedicatedServer({ logLevel: 'silent' });
 
 function setQuota(megabytes) {
   server.app.get(Config).uploadQuotaMegabytes = { garage: megabytes, account: megabytes };

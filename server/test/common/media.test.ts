@@ -8,9 +8,9 @@ import { MediaStorage } from '../../src/common/media/media-storage.js';
 import { buildImage, requestUpload, uploadMedia } from '../factories/media.js';
 import { signUpUser } from '../factories/users.js';
 import { createApiClient, readBody } from '../support/api-client.js';
-import { runScheduledTask, useTestServer } from '../support/test-server.js';
+import { runScheduledTask, useDedicatedServer } from '../support/test-server.js';
 
-const server = useTestServer({ logLevel: 'silent' });
+const server = useDedicatedServer({ logLevel: 'silent' });
 
 /** Black, with a white left half. */
 const SVG = Buffer.from(

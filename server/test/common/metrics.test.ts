@@ -3,9 +3,9 @@ import { Metrics } from '../../src/common/metrics/metrics.service.js';
 import { signUpUser } from '../factories/users.js';
 import { createApiClient } from '../support/api-client.js';
 import { subscribeToChanges } from '../support/live-client.js';
-import { useTestServer } from '../support/test-server.js';
+import { useDedicatedServer } from '../support/test-server.js';
 
-const server = useTestServer({ logLevel: 'silent' });
+const server = useDedicatedServer({ logLevel: 'silent' });
 
 async function readSample(seriesName) {
   const lines = (await server.app.get(Metrics).registry.metrics()).split('\n');

@@ -10,9 +10,9 @@ import { createGarage } from '../factories/garages.js';
 import { createJob, editJob } from '../factories/jobs.js';
 import { createOwner, listOutboxMessages } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
-import { drainTaskQueue, startServer, useTestServer } from '../support/test-server.js';
+import { drainTaskQueue, startServer, useDedicatedServer } from '../support/test-server.js';
 
-const server = useTestServer();
+const server = useDedicatedServer();
 
 describe('a Vancouver garage that opens at 09:00 on 2027-01-19', () => {
   const OPENING_INSTANT = '2027-01-19T16:00:00.000Z';

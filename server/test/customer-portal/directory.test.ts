@@ -6,9 +6,9 @@ import { createService } from '../factories/services.js';
 import { createLocation } from '../factories/staff.js';
 import { createOwner } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
-import { useTestServer } from '../support/test-server.js';
+import { useDedicatedServer } from '../support/test-server.js';
 
-const server = useTestServer();
+const server = useDedicatedServer();
 let admin;
 
 beforeAll(async () => {

@@ -5,6 +5,7 @@ import { listenOnLoopback, startProductionServer } from '../../benchmarks/produc
 import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { connectDatabase } from '../../src/common/database/database.js';
 import { createGarage } from '../factories/garages.js';
+import { stopSharedServer } from '../support/test-server.js';
 import { startDatabaseProxy } from './database-proxy.js';
 
 export const NODE_ARGUMENTS = ['dist/main.js'];
@@ -37,6 +38,7 @@ export function useServerProcesses(processCount = 1) {
   const databaseName = `baylight_test_${randomUUID()}`;
   const fixture = { log: '' };
   beforeAll(async () => {
+    await stopSharedServer();
     await createDatabase(databaseName, inject('templateName'));
     fixture.database = connectDatabase(createDatabaseUrl(databaseName));
     fixture.proxy = await startDatabaseProxy(createDatabaseUrl(databaseName));

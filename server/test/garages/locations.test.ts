@@ -5,7 +5,7 @@ import { buildLocationInput, createGarage } from '../factories/garages.js';
 import { createJob } from '../factories/jobs.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { subscribeToChanges } from '../support/live-client.js';
-import { useTestServer } from '../support/test-server.js';
+import { useDedicatedServer } from '../support/test-server.js';
 
 const COORDINATES = { lat: 43.6756, lng: -79.4046 };
 const VANCOUVER = {
@@ -19,7 +19,7 @@ const VANCOUVER = {
   population: 600_000,
 };
 
-const server = useTestServer();
+const server = useDedicatedServer();
 let admin;
 
 beforeAll(() => insertLocalities(server.database, [VANCOUVER]));

@@ -2,7 +2,7 @@ import { expect, it } from 'vitest';
 import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import { createGarage } from '../factories/garages.js';
 import { importFile } from '../factories/imports.js';
-import { drainTaskQueue, useTestServer } from '../support/test-server.js';
+import { drainTaskQueue, useDedicatedServer } from '../support/test-server.js';
 
 const ROW_COUNT = 1000;
 const CUSTOMERS_CSV = [
@@ -10,7 +10,7 @@ const CUSTOMERS_CSV = [
   ...Array.from({ length: ROW_COUNT }, (_, index) => `Ann ${index},BL ${index},Kia,Soul,2021`),
 ].join('\n');
 
-const server = useTestServer();
+const server = useDedicatedServer();
 
 it('refreshes the planner statistics after a large import', async () => {
   await server.database.executeStatement('ALTER TABLE customers SET (autovacuum_enabled = false)');

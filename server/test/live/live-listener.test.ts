@@ -1,9 +1,13 @@
-import { expect, it, onTestFinished, vi } from 'vitest';
+import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabaseUrl } from '../../dev/databases.js';
 import { LiveListener } from '../../src/live/live-listener.service.js';
 import { SubscriptionRegistry } from '../../src/live/subscription-registry.js';
 import { startDatabaseProxy } from '../faults/database-proxy.js';
+import { stopSharedServer } from '../support/test-server.js';
 import { WAIT_OPTIONS } from '../support/timeouts.js';
+
+// The fake timers would also apply to the shared server.
+beforeAll(stopSharedServer);
 
 it('reconnects and disconnects its clients after a silent loss of the connection', async () => {
   const proxy = await startDatabaseProxy(createDatabaseUrl('postgres'));

@@ -11,9 +11,9 @@ import { createGarage } from '../factories/garages.js';
 import { createJob } from '../factories/jobs.js';
 import { createLocation } from '../factories/staff.js';
 import { openSocket } from '../support/live-client.js';
-import { useTestServer } from '../support/test-server.js';
+import { useDedicatedServer } from '../support/test-server.js';
 
-const server = useTestServer();
+const server = useDedicatedServer();
 let admin;
 let cursor;
 

@@ -12,12 +12,12 @@ import { requestInvite } from '../factories/staff.js';
 import { generatePhone, PASSWORD } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
 import { waitForDueTasks } from '../support/task-queue.js';
-import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
+import { drainTaskQueue, listSentMessages, useDedicatedServer } from '../support/test-server.js';
 import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const GATEWAY_ERROR = new Error('Gateway responded with status 500');
 
-const server = useTestServer();
+const server = useDedicatedServer();
 let admin;
 let sendSms;
 let sendMail;

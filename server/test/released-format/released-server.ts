@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { rm } from 'node:fs/promises';
 import { afterAll, beforeAll } from 'vitest';
-import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
+import { createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { migrateSchema } from '../../src/common/database/migrate-schema.js';
 import { createApiClient } from '../support/api-client.js';
 import { createMediaDirectory } from '../support/media-directory.js';
-import { startServer } from '../support/test-server.js';
+import { createTestDatabase } from '../support/test-database.js';
+import { startServer, stopSharedServer } from '../support/test-server.js';
 import { RELEASED_RECORDS, restoreReleasedData } from './restore-released-data.js';
 
 /**
@@ -20,7 +21,8 @@ export function useReleasedServer(setupSql?) {
   let mediaDirectory;
   let server;
   beforeAll(async () => {
-    await createDatabase(databaseName);
+    await stopSharedServer();
+    await createTestDatabase(databaseName);
     mediaDirectory = await createMediaDirectory();
     await restoreReleasedData(databaseUrl, mediaDirectory, setupSql);
     await migrateSchema(databaseUrl);

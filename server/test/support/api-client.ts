@@ -6,6 +6,10 @@ export function createApiClient(server, token?) {
   const client = supertest.agent(server.url);
   const addressSuffix = randomBytes(6).toString('hex').match(/.{4}/g).join(':');
   client.set('X-Forwarded-For', `2001:db8::${addressSuffix}`);
+  if (server.httpAgent) {
+    client.use((request) => request.agent(server.httpAgent));
+    client.set('Accept-Encoding', 'identity');
+  }
   if (token) {
     client.set('Authorization', `Bearer ${token}`);
   }

@@ -1,8 +1,11 @@
 import { createDatabase, createDatabaseUrl } from '../../dev/databases.js';
 import { connectDatabase } from '../../src/common/database/database.js';
 import { migrateSchema } from '../../src/common/database/migrate-schema.js';
+import { MIGRATIONS_TABLE } from '../../src/common/database/migration-status.js';
 import { insertLocalities } from '../../src/common/geocoding/localities.repository.js';
 import { loadTimeZones } from '../../src/common/time-zones/time-zones.repository.js';
+
+const REFERENCE_TABLE_NAMES = [MIGRATIONS_TABLE, 'time_zones', 'localities', 'locality_names'];
 
 const TORONTO = {
   town: 'Toronto',
@@ -30,4 +33,14 @@ export async function migrateTestDatabase(databaseUrl: string) {
   await loadTimeZones(database);
   await insertLocalities(database, [TORONTO]);
   await database.pool.end();
+}
+
+/** Empties every table that `migrateTestDatabase` leaves empty. */
+export async function truncateRecords(database) {
+  const { tableList } = await database.queryRow(
+    `SELECT string_agg(quote_ident(tablename), ', ') AS table_list FROM pg_tables
+     WHERE schemaname = 'public' AND tablename <> ALL ($1)`,
+    [REFERENCE_TABLE_NAMES],
+  );
+  await database.executeStatement(`TRUNCATE ${tableList}`);
 }

@@ -1,5 +1,5 @@
-import { randomUUID } from 'node:crypto';
-import { rm } from 'node:fs/promises';
+import { randomBytes, randomUUID } from 'node:crypto';
+import { Agent } from 'node:http';
 import { afterAll, afterEach, beforeAll, inject, vi } from 'vitest';
 import { createDevApp } from '../../dev/create-dev-app.js';
 import { createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
@@ -7,8 +7,12 @@ import { Database } from '../../src/common/database/database.js';
 import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
 import { disableCronSchedules } from './cron-schedules.js';
 import { createMediaDirectory } from './media-directory.js';
-import { createTestDatabase } from './test-database.js';
+import { discardTasks } from './task-queue.js';
+import { createTestDatabase, truncateRecords } from './test-database.js';
 import { WAIT_OPTIONS } from './timeouts.js';
+
+/** The server that this worker's previous test file has reset. */
+let idleSharedServer;
 
 /** Starts one more application instance on an existing database. */
 export async function startServer(databaseUrl, configOverrides = {}) {
@@ -18,28 +22,72 @@ export async function startServer(databaseUrl, configOverrides = {}) {
     ...configOverrides,
   });
   disableCronSchedules(app);
+  // Otherwise the server could close an idle socket while `httpAgent` reuses it.
+  app.getHttpServer().keepAliveTimeout = 0;
   await app.listen(0, '127.0.0.1');
-  return { app, clock, outbox, databaseUrl, database: app.get(Database), url: await app.getUrl() };
+  const url = await app.getUrl();
+  const httpAgent = new Agent({ keepAlive: true });
+  return { app, clock, outbox, databaseUrl, database: app.get(Database), url, httpAgent };
 }
 
-/** Gives the test file a server with a database of its own. The properties are set in `beforeAll`. */
-export function useTestServer(configOverrides = {}) {
-  const databaseName = `baylight_test_${randomUUID()}`;
+/** Starts a server on a clone of the template database. The global teardown removes what remains. */
+async function startClonedServer(configOverrides?) {
+  const databaseName = `${inject('templateName')}_${randomBytes(4).toString('hex')}`;
+  await createTestDatabase(databaseName, inject('templateName'));
+  const mediaDirectory = await createMediaDirectory(inject('mediaRootDirectory'));
+  const config = { mediaDirectory, ...configOverrides };
+  return { ...(await startServer(createDatabaseUrl(databaseName), config)), databaseName };
+}
+
+async function stopClonedServer({ app, databaseName }) {
+  await app.close();
+  await dropDatabase(databaseName);
+}
+
+/** Frees the worker's database connections for a file that starts its own server. */
+export async function stopSharedServer() {
+  if (idleSharedServer) {
+    const server = idleSharedServer;
+    idleSharedServer = undefined;
+    await stopClonedServer(server);
+  }
+}
+
+function useSharedServer() {
   const server = {};
-  let mediaDirectory;
   beforeAll(async () => {
-    await createTestDatabase(databaseName, inject('templateName'));
-    mediaDirectory = await createMediaDirectory();
-    const config = { mediaDirectory, ...configOverrides };
-    Object.assign(server, await startServer(createDatabaseUrl(databaseName), config));
+    Object.assign(server, idleSharedServer ?? (await startClonedServer()));
+    idleSharedServer = undefined;
   });
   afterEach(() => server.clock.resetTime());
   afterAll(async () => {
-    await server.app.close();
-    await dropDatabase(databaseName);
-    await rm(mediaDirectory, { recursive: true });
+    await discardTasks(server);
+    await truncateRecords(server.database);
+    server.outbox.messages.length = 0;
+    server.clock.resetTime();
+    idleSharedServer = server;
   });
   return server;
+}
+
+/** For a file that changes or inspects the configuration, schema, localities, metrics or media files. */
+export function useDedicatedServer(configOverrides?) {
+  const server = {};
+  beforeAll(async () => {
+    await stopSharedServer();
+    Object.assign(server, await startClonedServer(configOverrides));
+  });
+  afterEach(() => server.clock.resetTime());
+  afterAll(() => stopClonedServer(server));
+  return server;
+}
+
+/**
+ * Gives the test file a server without records. The properties are set in `beforeAll`.
+ * Without `configOverrides`, a worker's consecutive files reuse one server.
+ */
+export function useTestServer(configOverrides?) {
+  return configOverrides ? useDedicatedServer(configOverrides) : useSharedServer();
 }
 
 /** Runs every queued task to completion, without the delay between retries. */

@@ -14,7 +14,7 @@ import { sendOwnerMessage } from '../factories/messages.js';
 import { createStaffMember } from '../factories/staff.js';
 import { createOwner } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
-import { runScheduledTask, useTestServer } from '../support/test-server.js';
+import { runScheduledTask, useDedicatedServer } from '../support/test-server.js';
 
 const PRIVATE_TEXT = 'Only the owner wrote this';
 const GARAGE_TABLES = [
@@ -28,7 +28,7 @@ const GARAGE_TABLES = [
   'audit_entries',
 ];
 
-const server = useTestServer();
+const server = useDedicatedServer();
 
 async function deleteAndPurgeAccount(account) {
   await readBody(requestAccountDeletion(account));
