@@ -1,11 +1,11 @@
-import { beforeEach, describe, expect, it, vi } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import { addLineItem, sendLines } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { createJob } from '../factories/jobs.js';
 import { readBody } from '../support/api-client.js';
+import { waitForBlockedQueries } from '../support/concurrent-requests.js';
 import { useTestServer } from '../support/test-server.js';
-import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let admin;
@@ -13,15 +13,6 @@ let admin;
 beforeEach(async () => {
   admin = await createGarage(server);
 });
-
-function waitForBlockedQueries(expectedCount) {
-  return vi.waitUntil(async () => {
-    const blockedQueries = await server.database.queryRows(
-      `SELECT pid FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'`,
-    );
-    return blockedQueries.length >= expectedCount;
-  }, WAIT_OPTIONS);
-}
 
 describe('business details', () => {
   function requestUpdate(update) {
@@ -62,9 +53,9 @@ describe('business details', () => {
     const pendingResponses = await server.database.runTransaction(SYSTEM_ACTOR, async (client) => {
       await client.executeStatement('SELECT FROM jobs WHERE id = $1 FOR UPDATE', [job.id]);
       const pendingEstimate = readBody(admin.post(`/jobs/${job.id}/estimate/send`));
-      await waitForBlockedQueries(1);
+      await waitForBlockedQueries(server.database, 1);
       const pendingUpdate = requestUpdate({ currency: 'EUR' }).then((response) => response.body);
-      await waitForBlockedQueries(2);
+      await waitForBlockedQueries(server.database, 2);
       return [pendingUpdate, pendingEstimate];
     });
 

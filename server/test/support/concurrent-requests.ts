@@ -2,11 +2,11 @@ import { vi } from 'vitest';
 import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import { WAIT_OPTIONS } from './timeouts.js';
 
-function waitForBlockedQueries(database, expectedCount) {
+export function waitForBlockedQueries(database, expectedCount) {
   return vi.waitUntil(async () => {
     const queryCount = await database.executeStatement(
       `SELECT FROM pg_stat_activity WHERE datname = current_database() AND wait_event_type = 'Lock'
-           AND query NOT LIKE '%graphile_worker%'`,
+         AND query NOT LIKE '%graphile_worker%'`,
     );
     return queryCount >= expectedCount;
   }, WAIT_OPTIONS);

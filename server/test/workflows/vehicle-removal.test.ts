@@ -1,4 +1,4 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { lockSchedule } from '../../src/bookings/schedule.repository.js';
 import { SYSTEM_ACTOR } from '../../src/common/access/actor.js';
 import { buildOwnBookingInput, createBookingRequest, getSlotStart } from '../factories/bookings.js';
@@ -8,8 +8,8 @@ import { deliverJob, getFirstOwnVehicle } from '../factories/history.js';
 import { createOwnerJob, reloadJob } from '../factories/jobs.js';
 import { createOwner } from '../factories/users.js';
 import { listAllItems, readBody } from '../support/api-client.js';
+import { waitForBlockedQueries } from '../support/concurrent-requests.js';
 import { useTestServer } from '../support/test-server.js';
-import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let admin;
@@ -24,15 +24,6 @@ beforeEach(async () => {
   const vehicle = await getFirstOwnVehicle(owner);
   await readBody(owner.delete(`/me/vehicles/${vehicle.id}`));
 });
-
-function waitForBlockedQueries(expectedCount) {
-  const sql = `SELECT FROM pg_stat_activity
-    WHERE datname = current_database() AND wait_event_type = 'Lock'`;
-  return vi.waitUntil(
-    async () => (await server.database.queryRows(sql)).length >= expectedCount,
-    WAIT_OPTIONS,
-  );
-}
 
 it("keeps the garage's job", async () => {
   expect(await reloadJob(admin, job)).toMatchObject({ stage: 'delivered' });
@@ -60,7 +51,7 @@ it('does not deadlock with a concurrent booking request', async () => {
       owner.delete(`/me/vehicles/${input.vehicleId}`),
     ]) {
       statuses.push(request.then((response) => response.status));
-      await waitForBlockedQueries(statuses.length);
+      await waitForBlockedQueries(server.database, statuses.length);
     }
   });
 
