@@ -1,6 +1,6 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode, useEffect, useState } from 'react';
+import { createContext, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '@/context/required-context';
 import {
@@ -30,6 +30,7 @@ export function OverlayHost({ isGestureEnabled = true, children }: OverlayHostPr
   const [isGestureEnabledAtMount] = useState(isGestureEnabled);
   const [dialogProps, setDialogProps] = useState<ConfirmDialogProps | null>(null);
   const [overlayIds, setOverlayIds] = useState<string[]>([]);
+  const resolveDialogRef = useRef<ConfirmDialogProps['onResult']>(undefined);
   const navigation = useNavigation();
   const hasOverlay = overlayIds.length > 0;
 
@@ -42,12 +43,19 @@ export function OverlayHost({ isGestureEnabled = true, children }: OverlayHostPr
     return () => navigation.setOptions({ gestureEnabled: isGestureEnabledAtMount });
   }, [navigation, hasOverlay, isGestureEnabledAtMount]);
 
-  async function requestConfirmation(options: ConfirmDialogOptions): Promise<boolean> {
-    const isConfirmed = await new Promise<boolean>((onResult) =>
-      setDialogProps({ ...options, onResult }),
-    );
-    setDialogProps(null);
-    return isConfirmed;
+  /** Replaces an open dialog, whose promise resolves to false. */
+  function requestConfirmation(options: ConfirmDialogOptions): Promise<boolean> {
+    resolveDialogRef.current?.(false);
+    return new Promise((resolve) => {
+      resolveDialogRef.current = resolve;
+      setDialogProps({
+        ...options,
+        onResult: (isConfirmed) => {
+          setDialogProps(null);
+          resolve(isConfirmed);
+        },
+      });
+    });
   }
 
   return (
