@@ -21,6 +21,8 @@ function pushHistoryEntry(url) {
 
 async function waitForPaint() {
   await document.fonts.ready;
+  // Deferred content, such as a sheet's, is mounted before the main thread becomes idle.
+  await new Promise((resolve) => requestIdleCallback(resolve, { timeout: 1000 }));
   await new Promise((resolve) => requestAnimationFrame(() => requestAnimationFrame(resolve)));
 }
 
