@@ -6,7 +6,7 @@ import { isPushRead } from './notification-rules';
 import { createListKey, PUSH_REGISTRATION_RESOURCE } from './query-keys';
 import type { Notification } from './schema.generated';
 import { type ApiMutation, useApiMutation } from './use-api-mutation';
-import { type ApiQuery, type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
+import { type PagedQuery, useApiQuery, usePagedQuery } from './use-api-query';
 
 export function useNotifications(): PagedQuery<Notification> {
   return usePagedQuery(createListKey('notification', 'inbox'), (api, cursor) =>

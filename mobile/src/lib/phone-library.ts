@@ -1,4 +1,6 @@
-import * as phoneLibrary from './phone-chunk';
+import { isSupportedCountry, parsePhoneNumberFromString } from './phone-chunk';
+
+const phoneLibrary = { isSupportedCountry, parsePhoneNumberFromString };
 
 // A phone has the whole bundle, so only the web variant loads the library on demand.
 export function loadPhoneLibrary(): Promise<void> {
