@@ -32,8 +32,9 @@ export async function startServer(databaseUrl, configOverrides = {}) {
 
 /** Starts a server on a clone of the template database. The global teardown removes what remains. */
 async function startClonedServer(configOverrides?) {
-  const databaseName = `${inject('templateName')}_${randomBytes(4).toString('hex')}`;
-  await createTestDatabase(databaseName, inject('templateName'));
+  const templateName: string = inject('templateName');
+  const databaseName = `${templateName}_${randomBytes(4).toString('hex')}`;
+  await createTestDatabase(databaseName, templateName);
   const mediaDirectory = await createMediaDirectory(inject('mediaRootDirectory'));
   const config = { mediaDirectory, ...configOverrides };
   return { ...(await startServer(createDatabaseUrl(databaseName), config)), databaseName };
