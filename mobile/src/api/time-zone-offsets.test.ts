@@ -1,3 +1,5 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { waitFor } from '@testing-library/react-native';
 import { createStore } from 'zustand';
 import { getTimeOfDay } from '@/lib/dates';
 import { setOffsetRules } from '@/lib/time-zones';
@@ -44,12 +46,14 @@ it('downloads once for concurrent and later requests', async () => {
   expect(countDownloads()).toBe(1);
 });
 
-it('downloads again on the next day', async () => {
+it('stores a new download on the next day', async () => {
   await getHealth();
+  await AsyncStorage.clear();
   setAppTime(Date.now() + 86_400_000);
 
   await getHealth();
 
+  await waitFor(async () => expect(await AsyncStorage.getAllKeys()).toHaveLength(1));
   expect(countDownloads()).toBe(2);
 });
 
