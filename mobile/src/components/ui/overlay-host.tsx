@@ -1,6 +1,13 @@
 import { PortalProvider } from '@gorhom/portal';
 import { useNavigation } from '@react-navigation/native';
-import { createContext, type ReactElement, type ReactNode, useEffect, useRef, useState } from 'react';
+import {
+  createContext,
+  type ReactElement,
+  type ReactNode,
+  useEffect,
+  useRef,
+  useState,
+} from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRequiredContext } from '@/context/required-context';
 import {
