@@ -1,5 +1,5 @@
 import { createDatabase, createDatabaseUrl } from '../../dev/databases.js';
-import { connectDatabase } from '../../src/common/database/database.js';
+import { connectDatabase, type Database } from '../../src/common/database/database.js';
 import { migrateSchema } from '../../src/common/database/migrate-schema.js';
 import { MIGRATIONS_TABLE } from '../../src/common/database/migration-status.js';
 import { insertLocalities } from '../../src/common/geocoding/localities.repository.js';
@@ -36,8 +36,8 @@ export async function migrateTestDatabase(databaseUrl: string) {
 }
 
 /** Empties every table that `migrateTestDatabase` leaves empty. */
-export async function truncateRecords(database) {
-  const { tableList } = await database.queryRow(
+export async function truncateRecords(database: Database) {
+  const { tableList } = await database.queryRow<{ tableList: string }>(
     `SELECT string_agg(quote_ident(tablename), ', ') AS table_list FROM pg_tables
      WHERE schemaname = 'public' AND tablename <> ALL ($1)`,
     [REFERENCE_TABLE_NAMES],
