@@ -5,9 +5,10 @@ const INTERNATIONAL_PREFIX_PATTERN = /^00(11)?/;
 
 /**
  * `isPossible` accepts the lengths of every number type: seven digits in Canada, for its 310 service
- * numbers, and from four in Germany, whose mobile numbers have 11 (15x) or at least 10 (16x, 17x).
+ * numbers, from seven in the UK, whose mobile numbers have 10, and from four in Germany, whose mobile
+ * numbers have 11 (15x) or at least 10 (16x, 17x).
  */
-const INCOMPLETE_NUMBER_PATTERN = /^\+(1\d{7}|4915\d{0,8}|491[67]\d{0,7})$/;
+const INCOMPLETE_NUMBER_PATTERN = /^\+(1\d{7}|447\d{0,8}|4915\d{0,8}|491[67]\d{0,7})$/;
 
 /** Converts a phone number in any input format to E.164. Returns undefined for an impossible number. */
 export function parsePhone(text: string, countryCode = ''): string | undefined {

@@ -13,6 +13,10 @@ it.each(['555-0142', '310-1234'])('rejects the Canadian number %s without an are
   expect(() => parsePhone(text, 'phone', 'CA')).toThrow('Expected a number');
 });
 
+it('rejects an incomplete UK mobile number', () => {
+  expect(() => parsePhone('07700 90012', 'phone', 'GB')).toThrow('Expected a number');
+});
+
 it.each(['0151 2345678', '0171 234567'])(
   'rejects the incomplete German mobile number %s',
   (text) => {
