@@ -1,10 +1,14 @@
 import type { InfiniteData, QueryClient } from '@tanstack/react-query';
 import { createListKey } from '@/api/query-keys';
-import type { CustomerSummary } from '@/api/schema.generated';
+import type { CustomerSummary, Job } from '@/api/schema.generated';
 import type { ListFilter } from '@/api/use-api-query';
 import { matchesSearch } from '@/lib/search-text';
+import { listCachedOpenRecords } from './open-jobs';
 
-/** Returns the customers of all cached lists that match `search` and `isArchived`. */
+/**
+ * Returns the customers of all cached lists that match `search` and `isArchived`. `plates` and `vins`
+ * are truncated for a large fleet, so the vehicles of the customer's open jobs also match.
+ */
 export function searchCachedCustomers(
   queryClient: QueryClient,
   { search = '', isArchived }: ListFilter<'listCustomers'>,
@@ -20,9 +24,14 @@ export function searchCachedCustomers(
     )
     .flatMap((page) => page.items);
   const customersById = new Map(customers.map((customer) => [customer.id, customer]));
+  const openJobs = listCachedOpenRecords<Job>(queryClient, 'detail');
   return [...customersById.values()]
     .filter((customer) => isArchived !== 'true' || customer.isArchived)
-    .filter(({ name, transliteratedName, phone, alternatePhone, plates, vins }) =>
-      matchesSearch([name, transliteratedName, phone, alternatePhone, ...plates, ...vins], search),
-    );
+    .filter(({ id, name, transliteratedName, phone, alternatePhone, plates, vins }) => {
+      const jobVehicleTexts = openJobs
+        .filter((job) => job.customerId === id)
+        .flatMap((job) => [job.vehicle.plate, job.vin]);
+      const contactTexts = [name, transliteratedName, phone, alternatePhone];
+      return matchesSearch([...contactTexts, ...plates, ...vins, ...jobVehicleTexts], search);
+    });
 }
