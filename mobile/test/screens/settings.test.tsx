@@ -5,6 +5,7 @@ import {
   fillFields,
   openAccountMenuItem,
   pressButton,
+  toggleSwitch,
   waitUntilVisible,
 } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
@@ -36,6 +37,18 @@ it('lists a new service with its price', async () => {
   await waitFor(() =>
     expect(screen.queryByRole('button', { name: /Alignment/ })).toHaveTextContent(/165\.00/),
   );
+});
+
+it('makes a service tax-free', async () => {
+  await createService(admin, { name: 'MOT' });
+  await renderApp({ account: admin, path: 'settings/services' });
+  await pressButton(/MOT/);
+  await pressButton(/^More/);
+
+  await toggleSwitch('Taxable');
+  await pressButton('Save service');
+
+  await waitUntilVisible(/no tax/);
 });
 
 it('removes an archived service from the offered list', async () => {

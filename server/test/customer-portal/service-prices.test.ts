@@ -35,6 +35,12 @@ it('adds the rounded total of each usual part to the labour', async () => {
   });
 });
 
+it('marks a tax-free service', async () => {
+  await createService(admin, { name: 'Annual test', taxable: false });
+
+  expect(await getOfferedService(admin.locationId)).toMatchObject({ taxable: false });
+});
+
 it('omits an archived part', async () => {
   await readBody(admin.patch(`/parts/${oilFilter.id}`).send({ isArchived: true }));
 

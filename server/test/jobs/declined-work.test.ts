@@ -50,6 +50,15 @@ it('offers declined labour at the current rate of its service', async () => {
   expect(await listOffers(nextJob)).toMatchObject([{ jobNumber: job.number, total: 100 }]);
 });
 
+it('offers declined labour without tax once its service is tax-free', async () => {
+  const { id: serviceId } = await createService(admin);
+  const { nextJob, lineId } = await createDeclinedOffer(admin, job, { ...LABOUR_LINE, serviceId });
+
+  await readBody(admin.patch(`/services/${serviceId}`).send({ taxable: false }));
+
+  expect(await readBody(requestOffer(nextJob, lineId))).toMatchObject({ taxable: false });
+});
+
 it("adds a declined part from the stock of the new job's location", async () => {
   const mechanic = await createBranchMechanic();
   const part = await createPart(admin);

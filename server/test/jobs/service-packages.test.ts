@@ -41,6 +41,17 @@ it("adds labour and parts at the prices of the job's location", async () => {
   ]);
 });
 
+it('taxes only the parts of a tax-free service', async () => {
+  await readBody(requestServiceUpdate({ taxable: false }));
+
+  const { items } = await readBody(requestService(await createJob(admin)));
+
+  expect(items).toMatchObject([
+    { kind: 'labour', taxable: false },
+    { kind: 'part', taxable: true },
+  ]);
+});
+
 it('omits a part that the location lacks', async () => {
   const job = await createJob(admin, { locationId: (await createLocation(admin)).id });
 

@@ -52,9 +52,9 @@ export function formatLineDetail(line: Omit<PricedLine, 'id'>, currency: string)
   );
 }
 
-/** Formats the labour and the part count, such as "2 h × $45.00 · plus 2 parts". */
+/** Formats the labour, its tax exemption and the part count, such as "2 h × $45.00 · plus 2 parts". */
 export function formatServiceContent(
-  { defaultLabourHours, labourRate, parts }: Service,
+  { defaultLabourHours, labourRate, parts, taxable }: Service,
   currency: string,
 ): string {
   return joinDetails(
@@ -62,6 +62,7 @@ export function formatServiceContent(
       { kind: 'labour', qty: defaultLabourHours, unitPrice: labourRate },
       currency,
     ),
+    !taxable && 'no tax',
     parts.length > 0 && `plus ${formatCount(parts.length, 'part')}`,
   );
 }

@@ -83,8 +83,8 @@ export function insertService(
   return client
     .queryRow<ServiceRow>(
       `INSERT INTO services (garage_id, name, default_labour_hours, labour_rate, parts,
-         interval_months, interval_distance, interval_unit)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+         interval_months, interval_distance, interval_unit, taxable)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9)
        RETURNING *`,
       [
         garageId,
@@ -95,6 +95,7 @@ export function insertService(
         input.intervalMonths,
         input.intervalDistance,
         input.intervalUnit ?? 'km',
+        input.taxable ?? true,
       ],
     )
     .catch(mapDuplicateName(`name ${input.name}`));
@@ -104,7 +105,7 @@ export function updateService(
   client: DatabaseClient,
   garageId: string,
   serviceId: string,
-  { name, defaultLabourHours, labourRate, isArchived, parts, ...interval }: ServiceUpdate,
+  { name, defaultLabourHours, labourRate, isArchived, parts, taxable, ...interval }: ServiceUpdate,
 ): Promise<ServiceRow | undefined> {
   return client
     .queryOptionalRow<ServiceRow>(
@@ -116,7 +117,8 @@ export function updateService(
          parts = coalesce($7, parts),
          interval_months = CASE WHEN $8 THEN $9 ELSE interval_months END,
          interval_distance = CASE WHEN $10 THEN $11 ELSE interval_distance END,
-         interval_unit = coalesce($12, interval_unit)
+         interval_unit = coalesce($12, interval_unit),
+         taxable = coalesce($13, taxable)
        WHERE garage_id = $1 AND id = $2
        RETURNING *`,
       [
@@ -132,6 +134,7 @@ export function updateService(
         interval.intervalDistance !== undefined,
         interval.intervalDistance,
         interval.intervalUnit,
+        taxable,
       ],
     )
     .catch(mapDuplicateName(name ? `name ${name}` : `the name of serviceId ${serviceId}`));

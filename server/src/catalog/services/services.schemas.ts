@@ -7,6 +7,8 @@ const MAX_PART_COUNT = 30;
 
 const intervalUnitSchema = z.enum(['km', 'mi']).describe('Of intervalDistance. The default is km.');
 
+const taxableSchema = z.boolean().describe('Of the labour, not of the parts. True by default.');
+
 const partsInputSchema = z
   .array(
     z.object({
@@ -32,6 +34,7 @@ export const serviceInputSchema = z
     name: nameSchema,
     defaultLabourHours: createDecimalSchema(0.001, 999, 3),
     labourRate: priceSchema,
+    taxable: taxableSchema.optional(),
     parts: partsInputSchema.optional(),
     intervalMonths: z.int().min(1).max(120).nullable().optional(),
     intervalDistance: z.int().min(1).max(999_999).nullable().optional(),
@@ -59,6 +62,7 @@ export const serviceSchema = z
     defaultLabourHours: z.number(),
     labourRate: z.number(),
     price: z.number().describe('defaultLabourHours times labourRate'),
+    taxable: taxableSchema,
     parts: z.array(servicePartSchema),
     intervalMonths: z.number().nullable().describe('Until this service is due again'),
     intervalDistance: z.number().nullable(),

@@ -65,6 +65,7 @@ export const AUDITED_ENTITIES = {
       'name',
       'labourRate',
       'defaultLabourHours',
+      'taxable',
       'parts',
       'intervalMonths',
       'intervalDistance',

@@ -102,7 +102,7 @@ export function listOfferedServices(
   location: Pick<DirectoryRow, 'id' | 'garageId' | 'currency'>,
 ): Promise<OfferedService[]> {
   return client.queryRows(
-    `SELECT id, name, default_labour_hours,
+    `SELECT id, name, default_labour_hours, taxable,
        round(default_labour_hours * labour_rate, $3) + parts_total AS price,
        CASE part_count WHEN 0 THEN 'none' WHEN jsonb_array_length(services.parts) THEN 'all'
          ELSE 'some' END AS parts_coverage

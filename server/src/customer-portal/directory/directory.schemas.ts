@@ -43,7 +43,7 @@ export const directoryLocationSummarySchema = locationSchema
 export type DirectoryLocationSummary = z.output<typeof directoryLocationSummarySchema>;
 
 const offeredServiceSchema = serviceSchema
-  .pick({ id: true, name: true, defaultLabourHours: true })
+  .pick({ id: true, name: true, defaultLabourHours: true, taxable: true })
   .extend({
     price: z.number().describe('The labour and the usual parts that this location has'),
     partsCoverage: z

@@ -57,6 +57,7 @@ export class ServicePackagesService {
         description: service.name,
         qty: service.defaultLabourHours,
         unitPrice: service.labourRate,
+        taxable: service.taxable,
       },
       ...parts.map((part): LineItemInput => ({ ...part, kind: 'part', groupId })),
     ]);

@@ -73,7 +73,8 @@ export function listDeclinedLines(
   );
   return client.queryRows(
     `${suggestedGroupsSql}
-     SELECT line.id, line.kind, line.description, line.qty, line.taxable, line.job_number,
+     SELECT line.id, line.kind, line.description, line.qty, line.job_number,
+       line.taxable AND services.taxable IS NOT false AS taxable,
        line.job_id, line.service_id, line.group_id, line.is_first_of_group, line.is_optional,
        CASE WHEN line.is_group_declined THEN line.title END AS group_title,
        local_part.id AS part_id, line.rate_pct, line.max_amount, line.part_number,

@@ -17,6 +17,7 @@ export interface ServiceValues {
   name: string;
   defaultLabourHours: number;
   labourRate: number;
+  taxable: boolean;
   intervalMonths?: number;
   intervalDistance?: number;
   intervalUnit: OdometerUnit;
@@ -30,6 +31,7 @@ export function createServiceSchema(currency: string): yup.ObjectSchema<ServiceV
       'Enter the hours',
     ),
     labourRate: createMoneySchema(currency).required('Enter the hourly rate'),
+    taxable: yup.boolean().required(),
     intervalMonths: createNumberSchema({ min: 1, max: 120 }),
     intervalDistance: createNumberSchema({ min: 1, max: 999_999 }),
     intervalUnit: yup.string<OdometerUnit>().required(),

@@ -11,7 +11,7 @@ import { useCurrentGarage } from '@/context/account-context';
 import { useGarageCountryCode } from '@/hooks/use-selected-location';
 import { showSuccessToast } from '@/lib/toasts';
 import { getDefaultOdometerUnit } from '@/lib/vehicles';
-import { ServiceIntervalFields } from './service-interval-fields';
+import { ServiceMoreFields } from './service-more-fields';
 import { ServicePartsField } from './service-parts-field';
 import { createServiceSchema } from './service-schema';
 
@@ -36,6 +36,7 @@ export function ServiceSheet({
     name: service.name,
     defaultLabourHours: service.defaultLabourHours,
     labourRate: service.labourRate,
+    taxable: service.taxable,
     parts: service.parts,
     intervalMonths: service.intervalMonths ?? undefined,
     intervalDistance: service.intervalDistance ?? undefined,
@@ -47,6 +48,7 @@ export function ServiceSheet({
       name: '',
       defaultLabourHours: 1,
       labourRate: defaultLabourRate,
+      taxable: true,
       parts: [],
       intervalUnit: defaultUnit,
     },
@@ -95,8 +97,11 @@ export function ServiceSheet({
       </FieldRow>
       <ServicePartsField control={control} />
       <FormProvider {...form}>
-        <ServiceIntervalFields
-          hasInterval={Boolean(service?.intervalMonths ?? service?.intervalDistance)}
+        <ServiceMoreFields
+          isInitiallyExpanded={
+            service?.taxable === false ||
+            Boolean(service?.intervalMonths ?? service?.intervalDistance)
+          }
         />
       </FormProvider>
       {id !== undefined && !isArchived && (

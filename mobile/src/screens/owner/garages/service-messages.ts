@@ -13,12 +13,20 @@ const PARTS_COVERAGE_LABELS: Record<OfferedService['partsCoverage'], string> = {
 export function formatServiceDetails({
   defaultLabourHours,
   partsCoverage,
+  taxable,
 }: OfferedService): string {
   const totalMinutes = Math.max(1, Math.round(defaultLabourHours * MINUTES_PER_HOUR));
   const hours = Math.floor(totalMinutes / MINUTES_PER_HOUR);
   const minutes = totalMinutes % MINUTES_PER_HOUR;
   const duration = [hours && `${hours} h`, minutes && `${minutes} min`].filter(Boolean).join(' ');
-  return joinDetails(`About ${duration}`, PARTS_COVERAGE_LABELS[partsCoverage]);
+  if (!taxable && partsCoverage === 'none') {
+    return joinDetails(`About ${duration}`, 'no tax');
+  }
+  return joinDetails(
+    `About ${duration}`,
+    PARTS_COVERAGE_LABELS[partsCoverage],
+    !taxable && 'no tax on labour',
+  );
 }
 
 export function describePriceTax({ isTaxInclusive, hasAutomaticFees }: DirectoryLocation): string {

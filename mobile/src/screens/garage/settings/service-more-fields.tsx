@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { useFormContext, useWatch } from 'react-hook-form';
-import { ChipsField } from '@/components/form/choice-fields';
+import { ChipsField, SwitchField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { MoreFields } from '@/components/form/more-fields';
 import { TextField } from '@/components/form/text-fields';
@@ -8,18 +8,28 @@ import { Text } from '@/components/ui/text';
 import { UNIT_OPTIONS } from '@/components/vehicles/vehicle-fields';
 import type { ServiceValues } from './service-schema';
 
-export function ServiceIntervalFields({ hasInterval }: { hasInterval: boolean }): ReactElement {
+export function ServiceMoreFields({
+  isInitiallyExpanded,
+}: {
+  isInitiallyExpanded: boolean;
+}): ReactElement {
   const { control } = useFormContext<ServiceValues>();
   const unit = useWatch({ control, name: 'intervalUnit' });
   return (
     <MoreFields
-      summary="When this service is due again"
+      summary="Tax, and when it is due again"
       fieldNames={['intervalMonths', 'intervalDistance']}
-      isInitiallyExpanded={hasInterval}
+      isInitiallyExpanded={isInitiallyExpanded}
     >
+      <SwitchField
+        control={control}
+        name="taxable"
+        label="Taxable"
+        hint="Switch off for a tax-free service, such as an official test. Parts are still taxed."
+      />
       <Text variant="caption">
-        For regular maintenance. It sets the vehicle’s reminder, and a repair in between leaves that
-        reminder alone.
+        For regular maintenance, say when it is due again. That sets the vehicle’s reminder, and a
+        repair in between leaves it alone.
       </Text>
       <FieldRow>
         <TextField
