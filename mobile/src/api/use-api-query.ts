@@ -1,4 +1,5 @@
 import {
+  CancelledError,
   keepPreviousData,
   type QueryKey,
   type QueryObserverBaseResult,
@@ -64,7 +65,15 @@ export function usePagedQuery<Item>(
   const enabled = useIsQueryEnabled(queryKey, options);
   return useInfiniteQuery({
     queryKey,
-    queryFn: ({ pageParam }) => readData(sendRequest(api, pageParam || undefined)),
+    queryFn(context) {
+      const cursor = context.pageParam || undefined;
+      // A cancelled refetch would otherwise download every remaining page. The first page does not
+      // read `signal`, because reading it discards the response when the screen unmounts.
+      if (cursor && context.signal.aborted) {
+        throw new CancelledError();
+      }
+      return readData(sendRequest(api, cursor));
+    },
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),
