@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { StyleSheet, Switch } from 'react-native';
 import { colors } from '@/constants/theme';
 import { useAsyncAction } from '@/hooks/use-async-action';
@@ -22,7 +22,12 @@ interface SwitchRowProps {
 }
 
 export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): ReactElement {
-  const { runAction, isPending } = useAsyncAction(() => onChange(!value));
+  // `value` can change before the promise settles, because a mutation awaits all of its refetches.
+  const [requestedValue, setRequestedValue] = useState(value);
+  const { runAction, isPending } = useAsyncAction(() => {
+    setRequestedValue(!value);
+    return onChange(!value);
+  });
   return (
     <ListRow
       {...rowProps}
@@ -30,7 +35,7 @@ export function SwitchRow({ value, onChange, ...rowProps }: SwitchRowProps): Rea
         <Switch
           // The native Switch ignores `aria-label`.
           accessibilityLabel={rowProps.title}
-          value={isPending ? !value : value}
+          value={isPending ? requestedValue : value}
           onValueChange={runAction}
           style={styles.switch}
           {...SWITCH_COLORS}
