@@ -107,6 +107,7 @@ export function EstimateActionBar(props: EstimateActionBarProps): ReactElement {
               icon="info"
               color={colors.blue}
               message={`The garage has updated this ${noun}.`}
+              isAnnounced
             />
           )
         ) : (

@@ -2,7 +2,6 @@ import type { ReactElement } from 'react';
 import { Banner } from '@/components/ui/banner';
 import { Button, type ButtonProps } from '@/components/ui/button';
 import { colors } from '@/constants/theme';
-import { useAnnouncement } from '@/hooks/use-announcement';
 import type { FormSubmission } from './use-app-form';
 
 export interface SubmitButtonProps {
@@ -19,11 +18,10 @@ export function SubmitButton({
   submitVariant,
   isSubmitDisabled,
 }: SubmitButtonProps): ReactElement {
-  useAnnouncement(form.errorMessage);
   return (
     <>
       {form.errorMessage !== null && (
-        <Banner icon="alert-circle" color={colors.danger} message={form.errorMessage} />
+        <Banner icon="alert-circle" color={colors.danger} message={form.errorMessage} isAnnounced />
       )}
       <Button
         label={form.canRetry ? 'Retry' : submitLabel}

@@ -39,7 +39,7 @@ export function MessageComposer({ access, onSent }: MessageComposerProps): React
   }
 
   const errorBanner = errorMessage !== null && (
-    <Banner icon="alert-circle" color={colors.danger} message={errorMessage} />
+    <Banner icon="alert-circle" color={colors.danger} message={errorMessage} isAnnounced />
   );
   return (
     <ActionBar summary={errorBanner}>

@@ -55,7 +55,7 @@ export function ScannerSheet({
         <View style={styles.frame} />
       </View>
       {errorMessage !== null && (
-        <Banner icon="alert-circle" color={colors.warning} message={errorMessage} />
+        <Banner icon="alert-circle" color={colors.warning} message={errorMessage} isAnnounced />
       )}
       <Button
         label={isTorchOn ? 'Turn light off' : 'Turn light on'}

@@ -1,19 +1,21 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { getTint, radii, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
 import { Text } from './text';
 
-export function Banner({
-  message,
-  icon,
-  color,
-}: {
+interface BannerProps {
   message: string;
   icon: IconName;
   color: string;
-}): ReactElement {
+  /** Screen readers speak `message`. For a banner that appears after an action or an update. */
+  isAnnounced?: boolean;
+}
+
+export function Banner({ message, icon, color, isAnnounced }: BannerProps): ReactElement {
+  useAnnouncement(isAnnounced ? message : null);
   return (
     <Row
       gap="sm"

@@ -66,7 +66,12 @@ function ImportActionBar({ importState }: { importState: ImportState }): ReactEl
     <ActionBar
       summary={
         error && (
-          <Banner icon="alert-circle" color={colors.danger} message={getErrorMessage(error)} />
+          <Banner
+            icon="alert-circle"
+            color={colors.danger}
+            message={getErrorMessage(error)}
+            isAnnounced
+          />
         )
       }
     >
