@@ -2,6 +2,7 @@ import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import type { NavigatorScreenParams, StaticScreenProps } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { useRecentServiceRecords } from '@/api/service-records';
+import { usePhotoRecovery } from '@/components/photos/use-photo-recovery';
 import { usePushNotifications } from '@/hooks/use-push-notifications';
 import { BookingsScreen } from '@/screens/owner/bookings/bookings-screen';
 import { GaragesScreen } from '@/screens/owner/garages/garages-screen';
@@ -37,6 +38,7 @@ export function OwnerTabs(
   const screenOptions = useTabNavigatorOptions();
   const badgeCounts = useOwnerBadgeCounts();
   usePushNotifications();
+  usePhotoRecovery();
   // Keeps the histories cached for offline use.
   useRecentServiceRecords();
   return (

@@ -8,6 +8,7 @@ import { createURL } from 'expo-linking';
 import { type ReactElement, useEffect } from 'react';
 import { Dimensions } from 'react-native';
 import { useServerSettings } from '@/api/server-settings';
+import { usePhotoRecovery } from '@/components/photos/use-photo-recovery';
 import { OverlayHost } from '@/components/ui/overlay-host';
 import { ScreenErrorBoundary } from '@/components/ui/screen-error-boundary';
 import { breakpoints } from '@/constants/theme';
@@ -43,9 +44,10 @@ import { staffRoutes } from './routes/staff-routes';
 import { trackingRoutes } from './routes/tracking-routes';
 import { SideMenuLayout } from './side-menu/side-menu-layout';
 
-/** Handles push as the tabs do, because an account without a garage can own vehicles. */
+/** Handles push and photo recovery as the tabs do, because an account without a garage can own vehicles. */
 function GarageSetupRoute(): ReactElement {
   usePushNotifications();
+  usePhotoRecovery();
   const { isGarageSignUpOpen } = useServerSettings();
   return isGarageSignUpOpen ? <GarageSetupScreen /> : <JoinGarageScreen />;
 }

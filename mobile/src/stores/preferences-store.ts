@@ -4,6 +4,9 @@ import { createJSONStorage, persist } from 'zustand/middleware';
 import type { JobPhotoTarget } from '@/offline/commands';
 import type { Coordinates } from '@/platform/app-services';
 
+/** What a photo is picked for. Only a job's photo can be saved without its screen. */
+export type PhotoTarget = JobPhotoTarget | 'receipt' | 'logo';
+
 export interface Preferences {
   /** Null selects all locations. */
   selectedLocationId?: string | null;
@@ -17,8 +20,10 @@ export interface Preferences {
   isLocationFormPending?: boolean;
   /** The garage whose setup checklist is dismissed or complete. */
   dismissedSetupGarageId?: string;
-  /** The target of the latest photo pick. Undefined if that pick was not for a job. */
-  photoRecoveryTarget?: JobPhotoTarget;
+  /** Set while a photo picker is open. */
+  photoRecoveryTarget?: PhotoTarget;
+  /** A receipt or logo that this launch recovered, until the next pick. `uri` is temporary. */
+  recoveredPhoto?: { target: PhotoTarget; uri: string };
 }
 
 type PreferencesByUserId = Record<string, Preferences | undefined>;

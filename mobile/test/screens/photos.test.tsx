@@ -17,6 +17,13 @@ import {
 import { createPhotoGateway, storedPhotos } from '../support/photo-gateway';
 import { CACHE_VERSION, renderApp, server, terminateApp } from '../support/render-app';
 
+function createRecoveringGateway(network) {
+  return {
+    ...createPhotoGateway(network.fetch),
+    recoverPhotos: jest.fn(async () => ['file:///cache/recovered.jpg']),
+  };
+}
+
 describe('a job photo', () => {
   let admin;
   let job;
@@ -137,14 +144,25 @@ describe('a job photo', () => {
     await pressButton('Add photo');
     await pressButton(/Take a photo/);
     await terminateApp();
-    const photoGateway = {
-      ...createPhotoGateway(network.fetch),
-      recoverPhotos: async () => ['file:///cache/recovered.jpg'],
-    };
+
+    await renderApp({ account: admin, network, photoGateway: createRecoveringGateway(network) });
+
+    await waitFor(async () => expect(await listJobPhotos(admin, job)).toHaveLength(1));
+  });
+
+  it('is not the target of a result that is pending after its pick has ended', async () => {
+    const { services, network } = await openPhotosTab();
+    services.photoGateway.pickPhotos.mockResolvedValue({ status: 'denied' });
+    await pressButton('Add photo');
+    await pressButton(/Take a photo/);
+    await waitUntilVisible('Open Settings');
+    await terminateApp();
+    const photoGateway = { ...createRecoveringGateway(network), storePhoto: jest.fn() };
 
     await renderApp({ account: admin, network, photoGateway });
 
-    await waitFor(async () => expect(await listJobPhotos(admin, job)).toHaveLength(1));
+    await waitFor(() => expect(photoGateway.recoverPhotos).toHaveBeenCalled());
+    expect(photoGateway.storePhoto).not.toHaveBeenCalled();
   });
 
   it('is shared from the viewer', async () => {
@@ -180,11 +198,12 @@ describe('a job photo', () => {
 describe('a receipt', () => {
   let owner;
   let vehicle;
+  let app;
 
   beforeEach(async () => {
     owner = await signUpUser(server);
     vehicle = await createOwnVehicle(owner);
-    await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
+    app = await renderApp({ account: owner, path: `vehicles/${vehicle.id}` });
   });
 
   async function saveWithReceipt() {
@@ -210,6 +229,22 @@ describe('a receipt', () => {
     await saveWithReceipt();
 
     await waitUntilVisible(/with receipt/);
+  });
+
+  it('is offered again when the app restarts while the camera is open', async () => {
+    app.services.photoGateway.pickPhotos.mockReturnValue(new Promise(() => undefined));
+    await pressButton('Add own log entry');
+    await pressButton('Add receipt');
+    await pressButton(/Take a photo/);
+    await terminateApp();
+    const photoGateway = createRecoveringGateway(app.network);
+    await renderApp({ account: owner, path: `vehicles/${vehicle.id}`, photoGateway });
+    await pressButton('Add own log entry');
+    await pressButton('Add receipt');
+
+    await pressButton(/Use your last photo/);
+
+    await waitUntilVisible('Added when you save');
   });
 
   it('is removed from a log entry', async () => {

@@ -10,8 +10,8 @@ import { colors } from '@/constants/theme';
 import { useAppRuntime } from '@/context/app-runtime';
 import { usePreferences } from '@/hooks/use-preferences';
 import { showWarningToast } from '@/lib/toasts';
-import type { JobPhotoTarget } from '@/offline/commands';
 import type { PhotoSource, PickResult } from '@/platform/app-services';
+import type { PhotoTarget } from '@/stores/preferences-store';
 
 interface AddPhotoButtonProps {
   label: string;
@@ -21,7 +21,7 @@ interface AddPhotoButtonProps {
   /** How many library photos can be selected at once. Defaults to 1. */
   maxCount?: number;
   /** Receives the photos if the app restarts while the picker is open. */
-  recoveryTarget?: JobPhotoTarget;
+  recoveryTarget: PhotoTarget;
   onPick: (...temporaryUris: string[]) => unknown;
 }
 
@@ -35,11 +35,19 @@ function PhotoSourceSheet({
 }: AddPhotoButtonProps & { onClose: () => void }): ReactElement {
   const { photoGateway } = useAppRuntime().services;
   const [status, setStatus] = useState<PickResult['status'] | null>(null);
-  const [, updatePreferences] = usePreferences();
+  const [{ recoveredPhoto }, updatePreferences] = usePreferences();
+
+  async function submitPhotos(uris: string[]): Promise<void> {
+    updatePreferences({ recoveredPhoto: undefined });
+    onClose();
+    await onPick(...uris);
+  }
 
   async function pickPhotos(source: PhotoSource): Promise<void> {
     updatePreferences({ photoRecoveryTarget: recoveryTarget });
-    const result = await photoGateway.pickPhotos(source, maxCount);
+    const result = await photoGateway
+      .pickPhotos(source, maxCount)
+      .finally(() => updatePreferences({ photoRecoveryTarget: undefined }));
     setStatus(result.status);
     if (result.status !== 'picked') {
       return;
@@ -48,8 +56,7 @@ function PhotoSourceSheet({
       showWarningToast(`That’s too many photos. Choose up to ${maxCount}.`);
       return;
     }
-    onClose();
-    await onPick(...result.uris);
+    await submitPhotos(result.uris);
   }
 
   return (
@@ -59,6 +66,7 @@ function PhotoSourceSheet({
           icon="camera-off"
           color={colors.warning}
           message="Camera access is off. Choose a photo from your library, or allow the camera in Settings."
+          isAnnounced
         />
       )}
       {status === 'unreadable' && (
@@ -66,9 +74,18 @@ function PhotoSourceSheet({
           icon="alert-circle"
           color={colors.danger}
           message="That photo can’t be opened. Choose another one."
+          isAnnounced
         />
       )}
       <Column gap="none">
+        {recoveredPhoto?.target === recoveryTarget && (
+          <ListRow
+            title="Use your last photo"
+            subtitle="From before Baylight restarted"
+            leading={<IconTile icon="clock-rotate-left" color={colors.accent} />}
+            onPress={() => submitPhotos([recoveredPhoto.uri])}
+          />
+        )}
         <ListRow
           title="Take a photo"
           leading={<IconTile icon="camera" />}

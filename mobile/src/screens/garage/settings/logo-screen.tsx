@@ -85,6 +85,7 @@ export function LogoScreen(): ReactElement {
               label={logo ? 'Change logo' : 'Add logo'}
               purpose="Choose your logo, or take a photo of your sign."
               variant="primary"
+              recoveryTarget="logo"
               onPick={uploadLogo}
             />
           </Column>

@@ -28,6 +28,7 @@ export function ReceiptField<Values extends FieldValues>({
       <AddPhotoButton
         label="Add receipt"
         purpose="Baylight uses the camera to keep the receipt with this entry."
+        recoveryTarget="receipt"
         onPick={field.onChange}
       />
     );
