@@ -1,8 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
-import { createInvoice } from '../../../server/test/factories/invoices';
+import { createInvoice, issueInvoice, requestVoid } from '../../../server/test/factories/invoices';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createLocation, createStaffMember } from '../../../server/test/factories/staff';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
 
@@ -77,6 +78,25 @@ it('loads the missing results on Retry', async () => {
   await pressButton('Retry');
 
   await waitUntilVisible('INV-000001');
+});
+
+it('loads the next page of invoices', async () => {
+  const otherAdmin = await createGarage(server);
+  const voidInvoice = await createInvoice(otherAdmin);
+  await readBody(requestVoid(otherAdmin, voidInvoice));
+  await issueInvoice(otherAdmin, { id: voidInvoice.jobId });
+  const { network } = await openSearch(otherAdmin);
+  network.sendRequest.mockImplementation((request, options) =>
+    request.url.includes('/invoices?')
+      ? fetch(`${request.url}&limit=1`, { ...options, headers: request.headers })
+      : fetch(request, options),
+  );
+  await enterSearch('haddad');
+
+  await pressButton('Show all invoices');
+  await pressButton('Load more invoices');
+
+  await waitUntilVisible(voidInvoice.number);
 });
 
 describe('offline', () => {

@@ -98,7 +98,7 @@ export function SearchResults({ search }: { search: string }): ReactElement {
       />
       <ResultSection
         title="Invoices"
-        query={jobsQuery}
+        query={invoicesQuery.hasNextPage ? invoicesQuery : jobsQuery}
         items={mergeInvoiceMatches(
           getMatches(invoicesQuery),
           isOffline ? [] : getMatches(jobsQuery),
