@@ -9,6 +9,7 @@ import {
 import { createGarage } from '../../../server/test/factories/garages';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
+import { createService } from '../../../server/test/factories/services';
 import { readBody } from '../../../server/test/support/api-client';
 import {
   fillFields,
@@ -108,6 +109,17 @@ describe('lines', () => {
     await pressButton(/Loyalty/);
 
     await waitFor(() => expect(screen.queryByText(/until you send it again/)).toBeOnTheScreen());
+  });
+
+  it('finds a service by its name without accents', async () => {
+    await Promise.all(['Révision', 'Alignment'].map((name) => createService(admin, { name })));
+    await renderApp({ account: admin, path: `jobs/${job.id}/add-work` });
+    await screen.findByText('Alignment');
+
+    await fillFields({ 'Service, part or SKU': 'revision' });
+
+    await screen.findByText('No matching parts');
+    expect(screen.getByText('Révision')).toBeVisible();
   });
 
   it('removes a line after a confirmation', async () => {

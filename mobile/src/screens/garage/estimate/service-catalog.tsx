@@ -4,6 +4,7 @@ import { useAllPages } from '@/api/use-all-pages';
 import { ListCard } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
+import { matchesSearch } from '@/lib/search-text';
 import { type CatalogProps, ServiceCatalogRow } from './catalog-rows';
 
 /** Keeps the first stock parts on the same screen as the services. */
@@ -16,14 +17,11 @@ export function ServiceCatalog({
   // The search runs on the device, so it needs every page.
   const query = useAllPages(useServices());
   const [isExpanded, setIsExpanded] = useState(false);
-  const searchTerms = search.toLowerCase().split(/\s+/);
 
   return (
     <QueryState query={query} isInline>
       {(services) => {
-        const matches = services.filter(({ name }) =>
-          searchTerms.every((term) => name.toLowerCase().includes(term)),
-        );
+        const matches = services.filter(({ name }) => matchesSearch([name], search));
         const toggleAction = {
           label: isExpanded ? 'Show fewer' : `Show all ${matches.length}`,
           onPress: () => setIsExpanded(!isExpanded),
