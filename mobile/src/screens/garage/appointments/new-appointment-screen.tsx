@@ -3,6 +3,7 @@ import { type ReactElement, useEffect } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useCreateBooking } from '@/api/bookings';
 import { useServices } from '@/api/services';
+import { useAllPages } from '@/api/use-all-pages';
 import { SlotField } from '@/components/bookings/slot-picker';
 import { SelectField } from '@/components/form/choice-fields';
 import { FormScreen } from '@/components/form/form-screen';
@@ -30,7 +31,7 @@ export function NewAppointmentScreen({
   const navigation = useNavigation();
   const selectedLocation = useSelectedLocation();
   const countryCode = useGarageCountryCode();
-  const { data: services = [] } = useServices();
+  const { data: services = [] } = useAllPages(useServices());
   const createBooking = useCreateBooking();
   const sendWithOverrides = useBookingOverrides();
 
