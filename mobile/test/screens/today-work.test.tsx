@@ -3,7 +3,7 @@ import { addHours } from 'date-fns';
 import { openURL } from 'expo-linking';
 import { sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
-import { createInvoice } from '../../../server/test/factories/invoices';
+import { createInvoice, requestVoid } from '../../../server/test/factories/invoices';
 import {
   advanceJob,
   createJob,
@@ -13,6 +13,7 @@ import {
 import { sendOwnerMessage } from '../../../server/test/factories/messages';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { createOwner } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { setAppTime } from '../support/app-clock';
 import { pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server } from '../support/render-app';
@@ -71,6 +72,21 @@ describe('Needs attention', () => {
     await pressButton(/^Mechanic/);
 
     await expectStoredJob(job, { mechanicId: mechanic.user.staff.id });
+  });
+
+  it('closes the payment sheet when its invoice is voided', async () => {
+    const job = await createJob(admin);
+    const invoice = await createInvoice(admin, { job });
+    await advanceJob(admin, job, 'ready');
+    await renderApp({ account: admin });
+    await pressButton('Collect CKTR482');
+    await screen.findByText('Record a payment');
+
+    await readBody(requestVoid(admin, invoice));
+
+    await waitFor(() =>
+      expect(screen.queryByRole('button', { name: 'Invoice CKTR482' })).toBeVisible(),
+    );
   });
 
   it('records the payment of a ready job', async () => {

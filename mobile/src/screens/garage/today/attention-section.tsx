@@ -1,4 +1,4 @@
-import { type ReactElement, useState } from 'react';
+import { type ReactElement, type ReactNode, useState } from 'react';
 import { useDayBookings } from '@/api/bookings';
 import { usePhoneConflicts } from '@/api/merges';
 import type { Booking, JobSummary } from '@/api/schema.generated';
@@ -30,21 +30,29 @@ function useLateArrivals(now: Date): Booking[] {
   return bookings.filter((booking) => isLateArrival(booking, now));
 }
 
-function AttentionSheet({
-  job,
-  reason,
-  onClose,
-}: AttentionItem & { onClose: () => void }): ReactElement {
-  if (reason === 'unpaid' && job.invoice) {
+interface AttentionSheetProps {
+  /** The item at the time the sheet opened. */
+  item: AttentionItem;
+  jobs: JobSummary[];
+  onClose: () => void;
+}
+
+function AttentionSheet({ item, jobs, onClose }: AttentionSheetProps): ReactNode {
+  const job = jobs.find(({ id }) => id === item.job.id) ?? item.job;
+  if (item.reason === 'unpaid') {
+    // Another device can void or replace the invoice while the sheet is open.
     return (
-      <PaymentSheet
-        invoice={{ ...job.invoice, currency: job.currency }}
-        customerName={job.customerName}
-        onClose={onClose}
-      />
+      job.invoice &&
+      job.invoice.id === item.job.invoice?.id && (
+        <PaymentSheet
+          invoice={{ ...job.invoice, currency: job.currency }}
+          customerName={job.customerName}
+          onClose={onClose}
+        />
+      )
     );
   }
-  const Sheet = reason === 'overdue' ? PromisedTimeSheet : AssignMechanicSheet;
+  const Sheet = item.reason === 'overdue' ? PromisedTimeSheet : AssignMechanicSheet;
   return <Sheet job={job} onClose={onClose} />;
 }
 
@@ -87,11 +95,7 @@ export function AttentionSection({ jobs }: { jobs: JobSummary[] }): ReactElement
         </Section>
       )}
       {sheetItem && (
-        <AttentionSheet
-          job={jobs.find(({ id }) => id === sheetItem.job.id) ?? sheetItem.job}
-          reason={sheetItem.reason}
-          onClose={() => setSheetItem(null)}
-        />
+        <AttentionSheet item={sheetItem} jobs={jobs} onClose={() => setSheetItem(null)} />
       )}
     </>
   );
