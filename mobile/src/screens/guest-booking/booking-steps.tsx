@@ -42,13 +42,19 @@ export function BookingSteps({ location }: { location: DirectoryLocation }): Rea
   });
   useHardwareBack({ visit: undefined, details: showVisitStep, code: showDetailsStep }[step.name]);
 
+  // A submitted step is still unsaved input, until `CodeStep` has sent the request.
   switch (step.name) {
     case 'visit':
-      return <VisitStep form={visitForm} location={location} />;
+      return (
+        <VisitStep
+          form={{ ...visitForm, hasUnsavedChanges: visitForm.formState.isDirty }}
+          location={location}
+        />
+      );
     case 'details':
       return (
         <DetailsStep
-          form={guestForm}
+          form={{ ...guestForm, hasUnsavedChanges: true }}
           visitForm={visitForm}
           location={location}
           onChangeVisit={showVisitStep}

@@ -1,5 +1,5 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import * as yup from 'yup';
 import { hasErrorCode } from '@/api/api-error';
 import { useRequestBookingCode, useRequestGuestBooking } from '@/api/guest-bookings';
@@ -36,11 +36,22 @@ export function CodeStep({
   const navigation = useNavigation();
   const requestCode = useRequestBookingCode();
   const requestBooking = useRequestGuestBooking();
+  const [isSent, setIsSent] = useState(false);
 
   async function submitRequest({ code }: { code: string }): Promise<GuestBookingLink> {
     const serviceId = getListedServiceId(visit.serviceId);
     try {
-      return await requestBooking({ ...visit, serviceId, locationId, name, phone, vehicle, code });
+      const link = await requestBooking({
+        ...visit,
+        serviceId,
+        locationId,
+        name,
+        phone,
+        vehicle,
+        code,
+      });
+      setIsSent(true);
+      return link;
     } catch (error) {
       if (hasErrorCode(error, 'SLOT_FULL', 'SLOT_UNAVAILABLE')) {
         showWarningToast('That time is no longer open. Choose another.');
@@ -66,7 +77,10 @@ export function CodeStep({
   });
 
   return (
-    <FormContent form={form} submitLabel={formatRequestLabel(visit.start, timeZone)}>
+    <FormContent
+      form={{ ...form, hasUnsavedChanges: !isSent }}
+      submitLabel={formatRequestLabel(visit.start, timeZone)}
+    >
       <StateMessage
         icon="comment-sms"
         title="Check your texts"
