@@ -1,5 +1,6 @@
 import { type ReactElement, type ReactNode, useRef } from 'react';
 import { FlatList, ScrollView, StyleSheet } from 'react-native';
+import { KEYBOARD_DISMISS_MODE } from '@/constants/gestures';
 import { spacing } from '@/constants/theme';
 import { useScrollBottomPadding } from './floating-button';
 import { TabScrollReset } from './tab-scroll-reset';
@@ -14,6 +15,7 @@ export function ScrollContent({ children }: { children: ReactNode }): ReactEleme
     <ScrollView
       ref={scrollRef}
       contentContainerStyle={[styles.content, { paddingBottom }]}
+      keyboardDismissMode={KEYBOARD_DISMISS_MODE}
       keyboardShouldPersistTaps="handled"
       refreshControl={refreshControl}
     >
