@@ -10,6 +10,7 @@ import { MenuSheet } from '@/components/ui/menu-sheet';
 import { PagedList } from '@/components/ui/paged-list';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
+import { useAnnouncement } from '@/hooks/use-announcement';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { addCalendarDays, formatShortDate, getCalendarDate } from '@/lib/dates';
@@ -58,6 +59,10 @@ export function FollowUpList(): ReactElement {
   });
   const setStatus = useSetFollowUpStatus();
   const { openTextSheet, textSheet } = useFollowUpText();
+  const undoText =
+    lastDismissed &&
+    `${lastDismissed.status === 'done' ? 'Done' : 'Snoozed'}: ${lastDismissed.customerName}`;
+  useAnnouncement(undoText);
 
   async function changeStatus(followUp: FollowUp, input: FollowUpStatusInput): Promise<void> {
     await setStatus({ id: followUp.id, ...input });
@@ -91,9 +96,9 @@ export function FollowUpList(): ReactElement {
         )}
       />
       {lastDismissed && (
-        <Row aria-live="polite" style={styles.undoBar}>
+        <Row role="status" style={styles.undoBar}>
           <Text variant="control" numberOfLines={1} isFlexible>
-            {`${lastDismissed.status === 'done' ? 'Done' : 'Snoozed'}: ${lastDismissed.customerName}`}
+            {undoText}
           </Text>
           <Button
             label="Undo"
