@@ -70,11 +70,13 @@ export function CalendarSegment({
               <IconButton
                 icon="chevron-left"
                 label="Previous week"
+                isRepeatable
                 onPress={() => onDateChange(addCalendarDays(date, -DAYS_PER_WEEK))}
               />
               <IconButton
                 icon="chevron-right"
                 label="Next week"
+                isRepeatable
                 onPress={() => onDateChange(addCalendarDays(date, DAYS_PER_WEEK))}
               />
             </Row>

@@ -63,7 +63,7 @@ export function SuppliersSheet({ onSelect, onClose }: SuppliersSheetProps): Reac
           <Button label="Add supplier" icon="plus" variant="tinted" onPress={() => setEditor({})} />
         }
       >
-        <QueryState query={query}>
+        <QueryState query={query} isInline>
           {(suppliers) =>
             suppliers.length > 0 ? (
               <Column gap="none">{suppliers.map(renderSupplier)}</Column>
