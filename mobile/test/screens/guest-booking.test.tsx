@@ -16,8 +16,8 @@ beforeEach(async () => {
   admin = await createGarage(server);
 });
 
-it('requests a visit without a session', async () => {
-  const service = await createService(admin);
+/** Returns the code that the guest receives. */
+async function advanceToCodeStep() {
   const phone = generatePhone();
   await renderApp({ path: `book/${admin.locationId}` });
   await selectChip(/Brake service/);
@@ -26,10 +26,24 @@ it('requests a visit without a session', async () => {
   await pressButton(/^Continue with/);
   await fillFields({ Name: 'Dana Reyes', 'Mobile phone': phone, Plate: 'GST204' });
   await fillFields({ Year: '2021', Make: 'Mazda', Model: 'CX-5' });
-  const code = await captureCode(server, phone, /^\d{6}/, async () => {
+  return captureCode(server, phone, /^\d{6}/, async () => {
     await pressButton('Text me a code');
     await screen.findByText('Check your texts');
   });
+}
+
+it('asks before discarding the details on the code step', async () => {
+  await createService(admin);
+  await advanceToCodeStep();
+
+  await pressButton('Back');
+
+  await waitUntilVisible('Discard your changes?');
+});
+
+it('requests a visit without a session', async () => {
+  const service = await createService(admin);
+  const code = await advanceToCodeStep();
 
   await fillFields({ Code: code });
   await screen.findByText('Booking for Dana Reyes');
