@@ -92,6 +92,7 @@ const SUMMARY_COLUMNS = `${JOB_COLUMNS},
     (SELECT json_build_object(
        'id', id, 'number', number, 'status', status, 'credited', credited,
        'total', total, 'paid', paid, 'balance', balance,
+       'isOnAccount', due_date > issue_date AND coalesce(customers.payment_terms_days, 0) > 0,
        'subtotal', subtotal, 'taxRatePct', tax_rate_pct, 'tax', tax, 'taxes', taxes,
        'isTaxInclusive', is_tax_inclusive, 'isTaxExempt', is_tax_exempt)
      FROM invoices WHERE job_id = jobs.id AND voided_at IS NULL) AS invoice,

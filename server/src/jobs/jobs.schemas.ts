@@ -71,6 +71,10 @@ const jobInvoiceSchema = z
     credited: z.number(),
     paid: z.number(),
     balance: z.number(),
+    isOnAccount: z
+      .boolean()
+      .optional()
+      .describe("Due after its issue date, under the customer's own payment terms"),
   })
   .meta({ id: 'JobInvoice' });
 

@@ -8,7 +8,7 @@ import {
   requestRefund,
   requestVoid,
 } from '../factories/invoices.js';
-import { createJob } from '../factories/jobs.js';
+import { createJob, reloadJob } from '../factories/jobs.js';
 import { createLocation } from '../factories/staff.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { readPdfText } from '../support/pdf-text.js';
@@ -57,6 +57,22 @@ describe('issuing', () => {
 
     expect(invoice).toMatchObject({ issueDate: '2027-03-01', dueDate: '2027-03-15' });
   });
+
+  it.each([
+    [30, true],
+    [0, false],
+    [undefined, false],
+  ])(
+    "with a customer's paymentTermsDays %s sets isOnAccount to %s",
+    async (paymentTermsDays, isOnAccount) => {
+      await readBody(admin.patch(`/garages/${admin.garage.id}`).send({ paymentTermsDays: 14 }));
+      await readBody(admin.patch(`/customers/${job.customerId}`).send({ paymentTermsDays }));
+
+      await createInvoice(admin, { job });
+
+      expect((await reloadJob(admin, job)).invoice).toMatchObject({ isOnAccount });
+    },
+  );
 
   it('notifies the customer', async () => {
     await createInvoice(admin, { job });

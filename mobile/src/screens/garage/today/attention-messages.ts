@@ -40,7 +40,7 @@ export function describeAttentionItem({ job, reason }: AttentionItem, now: Date)
       };
     case 'unanswered':
       return {
-        text: `No answer for ${formatDelay(job.estimateSentAt ?? job.stageChangedAt, now)}`,
+        text: `No answer for ${formatDelay(job.estimateSentAt ?? job.stageChangedAt, now)} · ${formatMoney(job.total, job.currency)}`,
         color: colors.warning,
         actionLabel: 'Call',
       };

@@ -10,7 +10,6 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import type { Action } from '@/hooks/use-async-action';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
-import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { formatModel } from '@/lib/vehicles';
 import { startPhoneCall } from '@/platform/phone-call';
@@ -93,8 +92,6 @@ interface JobAttentionRowProps {
 export function JobAttentionRow({ item, now, onOpenSheet }: JobAttentionRowProps): ReactElement {
   const navigation = useNavigation();
   const { job, reason } = item;
-  const titleDetail =
-    reason === 'unanswered' ? formatMoney(job.total, job.currency) : job.vehicle.plate;
 
   function openJobCard(): void {
     navigation.navigate('JobCard', { jobId: job.id });
@@ -111,7 +108,7 @@ export function JobAttentionRow({ item, now, onOpenSheet }: JobAttentionRowProps
   return (
     <AttentionRow
       {...describeAttentionItem(item, now)}
-      title={joinDetails(formatModel(job.vehicle), titleDetail)}
+      title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
       vehicle={job.vehicle}
       onAction={actionsByReason[reason]}
       onPress={openJobCard}

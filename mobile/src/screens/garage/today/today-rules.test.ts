@@ -26,6 +26,11 @@ describe('listAttentionItems', () => {
     ['lists a ready job without an invoice', { stage: 'ready', total: 50 }, ['uninvoiced']],
     ['omits a ready job that is paid', { stage: 'ready', total: 50, invoice: { balance: 0 } }, []],
     [
+      'omits a ready job that is invoiced on account',
+      { stage: 'ready', total: 50, invoice: { balance: 50, isOnAccount: true } },
+      [],
+    ],
+    [
       'omits a ready job past its promised time',
       { stage: 'ready', promisedAt: '2027-03-01T10:00:00Z' },
       [],

@@ -32,7 +32,12 @@ function findAttentionReason(
     overdue: isPastPromisedTime(job, now),
     unread: job.unreadMessageCount.staff > 0,
     unanswered: job.estimateStatus === 'sent',
-    unpaid: canBill && isReady && job.invoice !== null && job.invoice.balance > 0,
+    unpaid:
+      canBill &&
+      isReady &&
+      job.invoice !== null &&
+      job.invoice.balance > 0 &&
+      !job.invoice.isOnAccount,
     uninvoiced: canBill && isReady && job.invoice === null && job.total > 0,
     unassigned: !isReady && job.mechanicId === null && staffCount > 1,
   };
