@@ -1,3 +1,4 @@
+import { localizeSpelling } from '@/lib/spelling';
 import { ApiError, type ErrorCode } from './api-error';
 
 const ERROR_MESSAGES: Record<ErrorCode, string> = {
@@ -32,7 +33,9 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   CODE_REQUEST_LIMIT: 'You can ask for 5 codes an hour. Try again later.',
 
   AMBIGUOUS_TOWN: 'Several towns have this name. Choose yours below, or type its region too.',
-  UNKNOWN_TOWN: 'We don’t know this town. Check the spelling, or add its coordinates below.',
+  UNKNOWN_TOWN: localizeSpelling(
+    'We don’t know this town. Check the spelling, or add its coordinates below.',
+  ),
   GARAGE_SIGN_UP_CLOSED:
     'New garages can’t sign up at the moment. Staff can still join with an invite code.',
   ALREADY_STAFF: 'This account already works at a garage.',
@@ -77,7 +80,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
     'The end must be after the start, within 24 hours of it, and not in the future.',
   TIME_ENTRY_OVERLAP:
     'This person has other time in that period, or a running timer. Correct that first.',
-  JOB_CANCELLED: 'This job is cancelled, so it can’t take a deposit.',
+  JOB_CANCELLED: localizeSpelling('This job is cancelled, so it can’t take a deposit.'),
   JOB_HAS_DEPOSITS: 'This job has a deposit. Choose whether it moves too.',
   INSUFFICIENT_CREDIT: 'That is more than the customer’s credit.',
   PAYMENT_REFUNDED: 'Part of this payment was refunded. Correct the refund first.',

@@ -1,4 +1,5 @@
 import type { Stage } from '@/api/schema.generated';
+import { localizeSpelling } from '@/lib/spelling';
 import type { SolidIconName } from './icon-names';
 import { colors } from './theme';
 
@@ -54,8 +55,8 @@ export const STAGE_APPEARANCE: Record<Stage, StageAppearance> = {
     icon: 'car',
   },
   cancelled: {
-    label: 'Cancelled',
-    headline: 'This repair was cancelled',
+    label: localizeSpelling('Cancelled'),
+    headline: localizeSpelling('This repair was cancelled'),
     color: colors.danger,
     icon: 'ban',
   },

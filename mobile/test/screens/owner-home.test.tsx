@@ -58,7 +58,7 @@ it('shows the pickup time of a ready job', async () => {
   await advanceJob(admin, await createOwnerJob(admin, owner), 'ready');
   await renderApp({ account: owner });
 
-  await waitUntilVisible(/Collect it .*(5|17):00/);
+  await waitUntilVisible(/Pick it up .*(5|17):00/);
 });
 
 it("shows the stage of an open job on its vehicle's card", async () => {

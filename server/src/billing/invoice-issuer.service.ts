@@ -109,7 +109,7 @@ export class InvoiceIssuer {
         before: { status: invoice.status },
         after: { status: 'void', reason },
       });
-      const smsText = `Invoice ${invoice.number} for job ${job.number} was cancelled.`;
+      const smsText = `Invoice ${invoice.number} for job ${job.number} was withdrawn.`;
       await this.jobNotifier.notifyCustomer(client, job, {
         kind: 'invoice_voided',
         text: invoice.paid > 0 ? `${smsText} What you paid counts toward the new one.` : smsText,

@@ -1,3 +1,4 @@
+import { localizeSpelling } from '../common/spelling.js';
 import { formatMessageVehicle } from '../customers/vehicles/vehicle-rules.js';
 import { formatMessageTime } from '../notifications/message-time-rules.js';
 import type { SmsPart } from '../notifications/sms-rules.js';
@@ -36,7 +37,7 @@ export function describeBookingEvent(
   const description =
     event === 'rescheduled' && status === 'confirmed'
       ? 'is confirmed for this new time'
-      : DESCRIPTION_BY_EVENT[event];
+      : localizeSpelling(DESCRIPTION_BY_EVENT[event], booking.countryCode);
   const endText = event === 'extended' ? ` ${formatMessageTime(booking.end, booking)}` : '';
   const parts = [
     'booking for the ',

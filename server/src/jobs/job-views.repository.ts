@@ -56,6 +56,7 @@ export interface JobParties extends Pick<
   JobView,
   'garageName' | 'customerName' | 'vehicle' | 'ownerUserId' | 'currency'
 > {
+  countryCode: string;
   isModelAmbiguous: boolean;
   smsStages: Stage[];
   smsConsent: SmsConsent;
@@ -135,6 +136,7 @@ const SELECT_DETAIL_VIEWS = `SELECT ${VIEW_COLUMNS}, ${STORED_WORK_JSON} AS stor
 export const SELECT_JOB_PARTIES = `
   SELECT garages.name AS garage_name, customers.name AS customer_name,
     ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id,
+    (SELECT country_code FROM locations WHERE id = jobs.location_id) AS country_code,
     garages.currency, garages.sms_stages, ${SMS_CONSENT_JSON} AS sms_consent, ${IS_MODEL_AMBIGUOUS}
   FROM jobs
   LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id

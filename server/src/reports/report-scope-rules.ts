@@ -7,6 +7,8 @@ export interface ReportLocations {
   locationIds: string[];
   locationNames: string[];
   currency: string;
+  /** The most frequent one among the locations. */
+  countryCode: string;
   /** The current date at each location. */
   currentDates: string[];
   /** The latest of `currentDates`, so that a period that ends on it omits no recent record. */

@@ -26,6 +26,7 @@ export function getReportLocations(
   return client.queryRow(
     `SELECT $2::uuid[] AS location_ids, (SELECT currency FROM garages WHERE id = $1) AS currency,
        coalesce(json_agg(name ORDER BY name), '[]') AS location_names,
+       coalesce(mode() WITHIN GROUP (ORDER BY country_code), '') AS country_code,
        coalesce(json_agg(date), '[]') AS current_dates,
        coalesce(max(date), $3::timestamptz::date) AS latest_date
      FROM locations, CAST(to_local_time(time_zone, $3::timestamptz) AS date) AS date

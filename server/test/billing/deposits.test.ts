@@ -168,7 +168,7 @@ describe('a void with shouldKeepPayments', () => {
 
     const [notification] = await listAllItems(owner, '/me/notifications');
     expect(notification.text).toBe(
-      `Invoice INV-000001 for job ${job.number} was cancelled. What you paid counts toward the new one.`,
+      `Invoice INV-000001 for job ${job.number} was withdrawn. What you paid counts toward the new one.`,
     );
   });
 });

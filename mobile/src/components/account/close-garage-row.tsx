@@ -30,8 +30,7 @@ function CloseGarageSheet({ onClose }: { onClose: () => void }): ReactElement {
       onClose={onClose}
     >
       <Text>
-        Every location leaves the directory. Upcoming bookings are cancelled, and those customers
-        are told.
+        Every location leaves the directory. We cancel upcoming bookings and tell those customers.
       </Text>
       <Text>
         You and your team lose access to all jobs, customers and invoices, so export what you need

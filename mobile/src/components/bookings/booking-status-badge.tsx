@@ -3,6 +3,7 @@ import type { BookingStatus } from '@/api/schema.generated';
 import { Badge } from '@/components/ui/badge';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors } from '@/constants/theme';
+import { localizeSpelling } from '@/lib/spelling';
 
 export const BOOKING_STATUSES: Record<
   BookingStatus,
@@ -12,7 +13,11 @@ export const BOOKING_STATUSES: Record<
   confirmed: { label: 'Confirmed', color: colors.success, icon: 'calendar-check' },
   checked_in: { label: 'Checked in', color: colors.cyan, icon: 'car' },
   declined: { label: 'Declined', color: colors.danger, icon: 'calendar-xmark' },
-  cancelled: { label: 'Cancelled', color: colors.textMuted, icon: 'calendar-xmark' },
+  cancelled: {
+    label: localizeSpelling('Cancelled'),
+    color: colors.textMuted,
+    icon: 'calendar-xmark',
+  },
   no_show: { label: 'No-show', color: colors.danger, icon: 'calendar-minus' },
 };
 

@@ -31,7 +31,7 @@ export function EstimateSection({
   return (
     <Section
       title={isExtraWork(estimate.lines) ? `Your updated ${noun}` : `Your ${noun}`}
-      subtitle={hasOptionalWork ? 'Untick any optional work that you don’t want.' : undefined}
+      subtitle={hasOptionalWork ? 'Deselect any optional work that you don’t want.' : undefined}
     >
       {estimate.note !== null && (
         <ListCard>

@@ -8,11 +8,11 @@ const pickupPeriods = [
 ];
 
 it.each([
-  ['before a break', '2027-03-05T09:00:00Z', /^Collect it by 10:00.* or from 11:00.* to 12:00/],
-  ['during a break', '2027-03-05T10:00:00Z', /^Closed now\. Collect it today from 11:00/],
-  ['in the last period', '2027-03-05T11:00:00Z', /^Collect it by 12:00\D*$/],
-  ['after closing', '2027-03-05T12:00:00Z', /^Closed now\. Collect it on Mon.* from 0?9:00/],
-  ['on a closed day', '2027-03-07T12:00:00Z', /^Closed now\. Collect it tomorrow from 0?9:00/],
+  ['before a break', '2027-03-05T09:00:00Z', /^Pick it up by 10:00.* or from 11:00.* to 12:00/],
+  ['during a break', '2027-03-05T10:00:00Z', /^Closed now\. Pick it up today from 11:00/],
+  ['in the last period', '2027-03-05T11:00:00Z', /^Pick it up by 12:00\D*$/],
+  ['after closing', '2027-03-05T12:00:00Z', /^Closed now\. Pick it up on Mon.* from 0?9:00/],
+  ['on a closed day', '2027-03-07T12:00:00Z', /^Closed now\. Pick it up tomorrow from 0?9:00/],
 ])('formats the pickup time %s', (_caseName, now, expectedText) => {
   expect(formatPickupTime({ pickupPeriods, timeZone }, new Date(now))).toMatch(expectedText);
 });

@@ -7,6 +7,7 @@ import {
   formatTime,
   getCalendarDate,
 } from '@/lib/dates';
+import { localizeSpelling } from '@/lib/spelling';
 import { formatModel } from '@/lib/vehicles';
 
 const PREDICATE_BY_STAGE: Record<Exclude<Stage, 'cancelled'>, string> = {
@@ -89,12 +90,12 @@ export function formatPickupTime(
     .map(formatPeriod)
     .join(' or ');
   return new Date(firstPeriod.opensAt) > now
-    ? `Closed now. Collect it ${formatUpcomingDay(firstPeriod.opensAt, timeZone, now)} ${periodText}`
-    : `Collect it ${periodText}`;
+    ? `Closed now. Pick it up ${formatUpcomingDay(firstPeriod.opensAt, timeZone, now)} ${periodText}`
+    : `Pick it up ${periodText}`;
 }
 
-/** Describes a closed job, such as "Collected yesterday". */
+/** Describes a closed job, such as "Picked up yesterday". */
 export function formatClosingDay(job: CustomerJobSummary, now: Date): string {
-  const label = job.stage === 'delivered' ? 'Collected' : 'Cancelled';
+  const label = job.stage === 'delivered' ? 'Picked up' : localizeSpelling('Cancelled');
   return `${label} ${formatDay(job.stageChangedAt, job.timeZone, now)}`;
 }

@@ -31,7 +31,7 @@ function formatSubtitle(job: CustomerJob, now: Date): string | null {
     return joinDetails(formatClosingDay(job, now), job.locationName);
   }
   if (job.stage === 'ready') {
-    return `${formatPickupTime(job, now) ?? 'Collect it'} at ${job.locationAddress}`;
+    return `${formatPickupTime(job, now) ?? 'Pick it up'} at ${job.locationAddress}`;
   }
   if (job.stage === 'awaiting_approval') {
     return formatApprovalAdvice(job);

@@ -1,6 +1,7 @@
 import * as yup from 'yup';
 import type { LocalitySuggestion } from '@/api/schema.generated';
 import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
+import { localizeSpelling } from '@/lib/spelling';
 import { hasOverlappingPeriods } from './opening-hours-rules';
 
 const openingPeriodSchema = yup.object({
@@ -20,7 +21,7 @@ function createCoordinateSchema(maxDegrees: number, otherName: string): yup.Numb
 
 export const locationSchema = yup.object({
   address: shortTextSchema.required('Enter the street address'),
-  town: shortTextSchema.required('Enter the town'),
+  town: shortTextSchema.required(localizeSpelling('Enter the town')),
   locality: yup.mixed<LocalitySuggestion>(),
   postcode: shortTextSchema.max(20, 'Use at most 20 characters'),
   countryCode: yup.string().required(),

@@ -8,6 +8,7 @@ import { ListCard } from '@/components/ui/card';
 import { sizes } from '@/constants/theme';
 import { useDebouncedValue } from '@/hooks/use-debounced-value';
 import { formatLocalityArea } from '@/lib/addresses';
+import { localizeSpelling } from '@/lib/spelling';
 import { LocalityRow } from './locality-row';
 import { findSelectedLocality, type LocationValues } from './location-schema';
 
@@ -70,7 +71,7 @@ export function TownFields({ savedLocation }: { savedLocation?: Location }): Rea
         <TextField
           control={control}
           name="town"
-          label="Town"
+          label={localizeSpelling('Town')}
           kind="name"
           hint={selectedLocality ? formatLocalityArea(selectedLocality) : savedRegion}
           onFocus={() => setWasFocused(true)}

@@ -1,4 +1,5 @@
 import type { EstimateLine } from '@/api/schema.generated';
+import { localizeSpelling } from '@/lib/spelling';
 import { formatCount } from '@/lib/text';
 
 /** A null `groupId` selects the automatic fees and the discounts on the whole job. */
@@ -35,7 +36,7 @@ export function formatGroupContent(lines: EstimateLine[], isOptional: boolean): 
   const countLines = (kind: EstimateLine['kind']): number =>
     lines.filter((line) => line.kind === kind).length;
   const phrases = [
-    countLines('labour') > 0 && 'labour',
+    countLines('labour') > 0 && localizeSpelling('labour'),
     countLines('part') > 0 && formatCount(countLines('part'), 'part'),
     countLines('sublet') > 0 && 'outside work',
     countLines('fee') > 0 && formatCount(countLines('fee'), 'fee'),

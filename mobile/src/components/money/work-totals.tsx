@@ -20,7 +20,7 @@ export interface WorkTotalsProps {
 /** Returns the reason that `selection` has no totals, or null if it has them. */
 function renderSelectionNotice({ status, retryPreview }: GroupSelectionState): ReactElement | null {
   if (status === 'empty') {
-    return <ListRow title="Nothing to approve" subtitle="Tick at least one item, or decline." />;
+    return <ListRow title="Nothing to approve" subtitle="Select at least one item, or decline." />;
   }
   if (status === 'offline') {
     return <ListRow title="The new total will show when you’re back online" />;

@@ -10,6 +10,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { IconTile } from '@/components/ui/tiles';
 import { formatDateAtTime, hasDeviceUtcOffset } from '@/lib/dates';
+import { localizeSpelling } from '@/lib/spelling';
 import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatQuoteDuration } from './quote-messages';
@@ -27,7 +28,7 @@ function CancelBookingButton({ token }: { token: string }): ReactElement {
     });
     if (isConfirmed) {
       await cancelBooking();
-      showSuccessToast('Booking cancelled');
+      showSuccessToast(localizeSpelling('Booking cancelled'));
     }
   }
 

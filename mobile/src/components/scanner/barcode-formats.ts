@@ -1,3 +1,5 @@
+import { localizeSpelling } from '@/lib/spelling';
+
 export interface BarcodeFormat {
   title: string;
   hint: string;
@@ -22,7 +24,7 @@ export const PART_FORMAT: BarcodeFormat = {
 
 export const VIN_FORMAT: BarcodeFormat = {
   title: 'Scan the VIN',
-  hint: 'Look on the driver’s door frame or the windscreen.',
+  hint: localizeSpelling('Look on the driver’s door frame or the windscreen.'),
   mismatchMessage: 'That barcode isn’t a VIN. Try the one beside the 17 characters.',
   parseCode: (text) => VIN_PATTERN.exec(text.toUpperCase())?.[1],
 };

@@ -5,6 +5,7 @@ import { Chips } from '@/components/ui/chips';
 import { Icon } from '@/components/ui/icon';
 import { ListRow } from '@/components/ui/list-row';
 import { colors } from '@/constants/theme';
+import { localizeSpelling } from '@/lib/spelling';
 import { joinDetails } from '@/lib/text';
 import { BODY_TYPE_OPTIONS, getOptionLabel, PAINT_OPTIONS } from './appearance-options';
 import { BayScene } from './bay-scene';
@@ -55,7 +56,7 @@ export function CollapsibleAppearanceFields(): ReactElement {
   return (
     <>
       <ListRow
-        title="Body and colour"
+        title={localizeSpelling('Body and colour')}
         subtitle={joinDetails(
           getOptionLabel(BODY_TYPE_OPTIONS, getAppearance(vehicle).bodyType),
           vehicle.paintColor ? getOptionLabel(PAINT_OPTIONS, vehicle.paintColor) : 'optional',

@@ -1,5 +1,6 @@
 import type { BodyType, PaintColor } from '@/api/schema.generated';
 import type { Option } from '@/components/ui/chips';
+import { localizeSpelling } from '@/lib/spelling';
 
 export const BODY_TYPE_OPTIONS: Option<BodyType>[] = [
   { value: 'sedan', label: 'Sedan' },
@@ -13,7 +14,7 @@ export const BODY_TYPE_OPTIONS: Option<BodyType>[] = [
 export const PAINT_OPTIONS: Option<PaintColor>[] = [
   { value: 'white', label: 'White' },
   { value: 'silver', label: 'Silver' },
-  { value: 'gray', label: 'Grey' },
+  { value: 'gray', label: localizeSpelling('Grey') },
   { value: 'black', label: 'Black' },
   { value: 'brown', label: 'Brown' },
   { value: 'blue', label: 'Blue' },

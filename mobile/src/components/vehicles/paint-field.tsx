@@ -4,6 +4,7 @@ import type { PaintColor } from '@/api/schema.generated';
 import { FieldFrame } from '@/components/form/field-frame';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, paintColors, radii, sizes } from '@/constants/theme';
+import { localizeSpelling } from '@/lib/spelling';
 import { getOptionLabel, PAINT_OPTIONS } from './appearance-options';
 
 interface PaintFieldProps {
@@ -15,9 +16,13 @@ interface PaintFieldProps {
 export function PaintField({ value, onChange }: PaintFieldProps): ReactElement {
   return (
     <FieldFrame
-      label={value ? `Colour: ${getOptionLabel(PAINT_OPTIONS, value)}` : 'Colour (optional)'}
+      label={
+        value
+          ? `${localizeSpelling('Colour')}: ${getOptionLabel(PAINT_OPTIONS, value)}`
+          : localizeSpelling('Colour (optional)')
+      }
     >
-      <View role="radiogroup" aria-label="Colour" style={styles.group}>
+      <View role="radiogroup" aria-label={localizeSpelling('Colour')} style={styles.group}>
         {PAINT_OPTIONS.map((option) => {
           const isSelected = option.value === value;
           return (

@@ -14,6 +14,7 @@ import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
+import { localizeSpelling } from '@/lib/spelling';
 
 export function DeleteAccountScreen(): ReactElement {
   const { id, email, staff } = useCurrentUser();
@@ -36,7 +37,9 @@ export function DeleteAccountScreen(): ReactElement {
           <ListCard>
             <ListRow
               title="Right away"
-              subtitle="You’re signed out everywhere, your upcoming bookings are cancelled, and unsynced changes are discarded."
+              subtitle={localizeSpelling(
+                'You’re signed out everywhere, your upcoming bookings are cancelled, and unsynced changes are discarded.',
+              )}
               leading={<IconTile icon="bolt" color={colors.warning} />}
             />
             <ListRow

@@ -80,7 +80,7 @@ function MultiColumnSheet(props: ColumnSheetProps): ReactElement {
   return (
     <BottomSheet
       title={getFieldLabel(assignment.field, kind)}
-      subtitle="Tick one or more, in reading order"
+      subtitle="Select one or more, in reading order"
       onClose={onClose}
       footer={
         <Button

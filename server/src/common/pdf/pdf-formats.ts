@@ -1,4 +1,5 @@
 import { getCurrencyDecimals } from '../currencies.js';
+import { localizeSpelling } from '../spelling.js';
 import { toLocalTime } from '../time-zones/time-zone-rules.js';
 
 /** Countries whose addresses have the postcode before the town. */
@@ -18,6 +19,7 @@ export interface PdfFormats {
   /** Takes a `YYYY-MM-DD` date. */
   formatDate: (date: string) => string;
   formatInstant: (instant: Date | string, timeZone: string) => string;
+  localizeSpelling: (text: string) => string;
 }
 
 /** The decimals of `currency`, or more for a stored `amount` such as 2183.5 JPY. */
@@ -78,5 +80,6 @@ export function createPdfFormats(countryCode: string, defaultCurrency?: string):
       const time = localTime.toLocaleTimeString(locale, { timeStyle: 'short', timeZone: 'UTC' });
       return `${dateFormat.format(localTime)}, ${time}`;
     },
+    localizeSpelling: (text) => localizeSpelling(text, countryCode),
   };
 }

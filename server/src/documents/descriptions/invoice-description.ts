@@ -33,7 +33,7 @@ const RATING_LABELS = { urgent: 'Urgent', advisory: 'Advisory' };
 
 function describeSummary(invoice: Invoice, { formatMoney, formatDate }: PdfFormats): PdfSummary {
   if (invoice.status === 'void') {
-    return { label: 'Status', value: 'VOID', note: 'Cancelled. Nothing to pay.', mark: 'negative' };
+    return { label: 'Status', value: 'VOID', note: 'Nothing to pay.', mark: 'negative' };
   }
   if (invoice.balance > 0) {
     const note = `Due ${formatDate(invoice.dueDate)}`;
@@ -76,7 +76,7 @@ function describeTotals(invoice: Invoice, formats: PdfFormats): PdfTotals {
     const lines = invoice.lines.filter((line) => line.kind === kind);
     return (
       lines.length > 0 && {
-        label,
+        label: formats.localizeSpelling(label),
         value: formatMoney(sumTotals(lines)),
         variant: 'detail' as const,
       }
@@ -102,7 +102,7 @@ function describeTotals(invoice: Invoice, formats: PdfFormats): PdfTotals {
 
 function describeLedger(
   { creditNotes, payments }: Invoice,
-  { formatMoney, formatDate }: PdfFormats,
+  { formatMoney, formatDate, localizeSpelling }: PdfFormats,
 ): PdfTable {
   const creditEntries = creditNotes.map(({ number, issueDate, taxes, total }) => {
     const taxText = taxes
@@ -113,7 +113,10 @@ function describeLedger(
     return { text, date: issueDate, amount: total };
   });
   const paymentEntries = payments.map(({ kind, isDeposit, method, reference, date, amount }) => ({
-    text: joinDetails(`${METHOD_LABELS[method]} ${isDeposit ? 'deposit' : kind}`, reference),
+    text: joinDetails(
+      `${localizeSpelling(METHOD_LABELS[method])} ${isDeposit ? 'deposit' : kind}`,
+      reference,
+    ),
     date,
     amount: kind === 'refund' ? -amount : amount,
   }));

@@ -64,7 +64,10 @@ export function describeJobSheet(
   return {
     ...describeSeller(seller, formats),
     title: 'Job sheet',
-    subtitle: job.stage === 'cancelled' ? `${job.number} (cancelled)` : job.number,
+    subtitle:
+      job.stage === 'cancelled'
+        ? `${job.number} (${formats.localizeSpelling('cancelled')})`
+        : job.number,
     fileName: `job-sheet-${job.number}.pdf`,
     parties: [
       {

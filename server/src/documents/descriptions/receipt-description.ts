@@ -67,7 +67,7 @@ export function describeReceipt(
         kind: 'facts',
         fields: [
           { label: 'Date', value: formats.formatDate(payment.date) },
-          { label: 'Method', value: METHOD_LABELS[payment.method] },
+          { label: 'Method', value: formats.localizeSpelling(METHOD_LABELS[payment.method]) },
           { label: 'Recorded by', value: payment.byName },
           { label: 'Reference', value: payment.reference },
         ],

@@ -24,11 +24,14 @@ const ENTRY_LABELS = {
   refund: 'refund',
 };
 
-function describeEntry(entry: StatementEntry, { formatMoney, formatDate }: PdfFormats): PdfRow {
+function describeEntry(
+  entry: StatementEntry,
+  { formatMoney, formatDate, localizeSpelling }: PdfFormats,
+): PdfRow {
   const { kind, method, reference, plate, amount } = entry;
   const text = method
-    ? joinDetails(`${METHOD_LABELS[method]} ${ENTRY_LABELS[kind]}`, reference)
-    : joinDetails(`${ENTRY_LABELS[kind]} ${reference}`, plate);
+    ? joinDetails(`${localizeSpelling(METHOD_LABELS[method])} ${ENTRY_LABELS[kind]}`, reference)
+    : joinDetails(`${localizeSpelling(ENTRY_LABELS[kind])} ${reference}`, plate);
   return { cells: [formatDate(entry.date), text, formatMoney(amount), formatMoney(entry.balance)] };
 }
 

@@ -51,7 +51,7 @@ export class ProgressNotifier {
     update: StageUpdate,
     parties: JobParties,
   ): Promise<void> {
-    const { text, smsText } = createStageMessage(job, update, parties.smsStages);
+    const { text, smsText } = createStageMessage(job, update, parties);
     const message = {
       kind: 'stage_changed',
       text: update.note && !update.isNoteInternal ? `${text} ${update.note}` : text,

@@ -1,3 +1,4 @@
+import { localizeSpelling } from '../../common/spelling.js';
 import type { SmsPart } from '../../notifications/sms-rules.js';
 import type { Stage } from '../stage-rules.js';
 
@@ -19,10 +20,10 @@ const STAGE_DESCRIPTIONS: Record<Stage, string> = {
 export function createStageMessage(
   job: { number: string; stage: Stage },
   { stage, isCorrection }: { stage: Stage; isCorrection?: boolean },
-  smsStages: Stage[],
+  { smsStages, countryCode }: { smsStages: Stage[]; countryCode: string },
 ): { text: string; smsText: string | SmsPart[] | null } {
   const enabledStages = ['awaiting_approval', ...smsStages];
-  const status = `${job.number} ${STAGE_DESCRIPTIONS[stage]}.`;
+  const status = `${job.number} ${localizeSpelling(STAGE_DESCRIPTIONS[stage], countryCode)}.`;
   const summary = `Job ${status}`;
   if (!isCorrection) {
     return { text: summary, smsText: enabledStages.includes(stage) ? summary : null };

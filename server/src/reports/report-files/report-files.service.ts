@@ -24,12 +24,12 @@ export class ReportFilesService {
   ) {}
 
   async createPdf(staff: Staff, content: ReportContent): Promise<StreamableFile> {
-    const { logoMediaId, ...issuer } = await getReportIssuer(
-      this.database,
-      content.scope.locationIds,
-    );
+    const { logoMediaId, name } = await getReportIssuer(this.database, content.scope.locationIds);
     const logo = await this.mediaService.findThumbnail(logoMediaId);
-    const description = await describeReport(content, issuer);
+    const description = await describeReport(content, {
+      name,
+      countryCode: content.scope.countryCode,
+    });
     const fileName = createFileName(content, 'pdf');
     return createPdfResponse(
       await this.pdfRenderer.renderDocument(staff, { ...description, logo, fileName }),

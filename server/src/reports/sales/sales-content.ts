@@ -1,3 +1,4 @@
+import { localizeSpelling } from '../../common/spelling.js';
 import { type TaxAmount, WORK_KINDS } from '../../pricing/pricing.schemas.js';
 import {
   createAmountColumn,
@@ -30,7 +31,7 @@ function createEntryTaxColumns({ name, ratePct }: TaxAmount): ItemColumn<SalesEn
   ];
 }
 
-function createEntryColumns(taxes: TaxAmount[]): ItemColumn<SalesEntry>[] {
+function createEntryColumns(taxes: TaxAmount[], countryCode: string): ItemColumn<SalesEntry>[] {
   return [
     { header: 'Date', pdfWidth: 1.4, getCell: ({ date }) => ({ date }) },
     { header: 'Kind', pdfWidth: 0.9, getCell: ({ kind }) => ENTRY_KIND_LABELS[kind] },
@@ -42,7 +43,7 @@ function createEntryColumns(taxes: TaxAmount[]): ItemColumn<SalesEntry>[] {
     createAmountColumn('Total', ({ total }) => total),
     ...WORK_KINDS.map((kind, index) =>
       createAmountColumn<SalesEntry>(
-        LINE_KIND_LABELS[kind],
+        localizeSpelling(LINE_KIND_LABELS[kind], countryCode),
         ({ byKind }) => byKind[index]?.subtotal ?? 0,
         0,
       ),
@@ -56,7 +57,7 @@ function createEntryColumns(taxes: TaxAmount[]): ItemColumn<SalesEntry>[] {
   ];
 }
 
-function createSummaryTables(report: SalesReport): ReportTable[] {
+function createSummaryTables(report: SalesReport, countryCode: string): ReportTable[] {
   const { averageInvoice } = report;
   return [
     createFigureTable('Summary', [
@@ -69,7 +70,10 @@ function createSummaryTables(report: SalesReport): ReportTable[] {
     ]),
     createFigureTable(
       'By kind of work',
-      report.byKind.map(({ kind, subtotal }) => [LINE_KIND_LABELS[kind], { amount: subtotal }]),
+      report.byKind.map(({ kind, subtotal }) => [
+        localizeSpelling(LINE_KIND_LABELS[kind], countryCode),
+        { amount: subtotal },
+      ]),
     ),
     createTable('Taxes', [report.taxes], TAX_COLUMNS),
     createFigureTable('Sales without tax', [
@@ -102,8 +106,12 @@ export function createSalesContent(
     scope,
     headline: { label: 'Sales before tax', amount: report.subtotal },
     tables: [
-      ...createSummaryTables(report),
-      createTable('Invoices, voids and credit notes', entries, createEntryColumns(report.taxes)),
+      ...createSummaryTables(report, scope.countryCode),
+      createTable(
+        'Invoices, voids and credit notes',
+        entries,
+        createEntryColumns(report.taxes, scope.countryCode),
+      ),
     ],
   };
 }

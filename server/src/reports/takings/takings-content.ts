@@ -1,3 +1,4 @@
+import { localizeSpelling } from '../../common/spelling.js';
 import { METHOD_LABELS } from '../../documents/descriptions/shared-sections.js';
 import {
   createAmountColumn,
@@ -20,21 +21,30 @@ const SUM_COLUMNS: ItemColumn<TakingsSum>[] = [
   createAmountColumn('Amount', ({ total }) => total),
 ];
 
-const PAYMENT_COLUMNS: ItemColumn<TakingsPayment>[] = [
-  { header: 'Date', pdfWidth: 1.4, getCell: ({ date }) => ({ date }) },
-  { header: 'Customer', pdfWidth: 1.8, getCell: ({ customerName }) => customerName },
-  { header: 'Kind', pdfWidth: 0.8, getCell: getKindLabel },
-  { header: 'Method', getCell: ({ method }) => METHOD_LABELS[method] },
-  { header: 'Reference', pdfWidth: 0, getCell: ({ reference }) => reference },
-  {
-    header: 'Invoice or job',
-    pdfWidth: 0,
-    getCell: ({ allocations }) => allocations.map(({ number }) => number).join(', '),
-  },
-  { header: 'Location', pdfWidth: 0, getCell: ({ locationName }) => locationName },
-  { header: 'Taken by', pdfWidth: 1.3, getCell: ({ byName }) => byName },
-  createAmountColumn('Amount', ({ amount }) => amount, 1.2),
-];
+function createMethodColumn(countryCode: string): ItemColumn<Pick<TakingsPayment, 'method'>> {
+  return {
+    header: 'Method',
+    getCell: ({ method }) => localizeSpelling(METHOD_LABELS[method], countryCode),
+  };
+}
+
+function createPaymentColumns(countryCode: string): ItemColumn<TakingsPayment>[] {
+  return [
+    { header: 'Date', pdfWidth: 1.4, getCell: ({ date }) => ({ date }) },
+    { header: 'Customer', pdfWidth: 1.8, getCell: ({ customerName }) => customerName },
+    { header: 'Kind', pdfWidth: 0.8, getCell: getKindLabel },
+    createMethodColumn(countryCode),
+    { header: 'Reference', pdfWidth: 0, getCell: ({ reference }) => reference },
+    {
+      header: 'Invoice or job',
+      pdfWidth: 0,
+      getCell: ({ allocations }) => allocations.map(({ number }) => number).join(', '),
+    },
+    { header: 'Location', pdfWidth: 0, getCell: ({ locationName }) => locationName },
+    { header: 'Taken by', pdfWidth: 1.3, getCell: ({ byName }) => byName },
+    createAmountColumn('Amount', ({ amount }) => amount, 1.2),
+  ];
+}
 
 export function createTakingsContent(
   scope: ReportScope,
@@ -42,24 +52,21 @@ export function createTakingsContent(
   payments: AsyncIterable<TakingsPayment[]>,
 ): ReportContent {
   return {
-    title: 'Takings',
+    title: localizeSpelling('Takings', scope.countryCode),
     scope,
     headline: { label: 'Taken, after refunds', amount: total },
     tables: [
       createTable(
         'By method',
         [byMethod],
-        [
-          { header: 'Method', pdfWidth: 3, getCell: ({ method }) => METHOD_LABELS[method] },
-          ...SUM_COLUMNS,
-        ],
+        [{ ...createMethodColumn(scope.countryCode), pdfWidth: 3 }, ...SUM_COLUMNS],
       ),
       createTable(
         'By person',
         [byPerson],
         [{ header: 'Taken by', pdfWidth: 3, getCell: ({ byName }) => byName }, ...SUM_COLUMNS],
       ),
-      createTable('Payments', payments, PAYMENT_COLUMNS),
+      createTable('Payments', payments, createPaymentColumns(scope.countryCode)),
     ],
   };
 }

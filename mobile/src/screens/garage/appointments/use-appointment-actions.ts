@@ -3,6 +3,7 @@ import { useChangeBookingStatus } from '@/api/bookings';
 import type { Booking } from '@/api/schema.generated';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { formatDateAtTime } from '@/lib/dates';
+import { localizeSpelling } from '@/lib/spelling';
 import { showSuccessToast } from '@/lib/toasts';
 import { isOnCurrentDay } from './appointment-rules';
 import { useBookingOverrides } from './use-booking-overrides';
@@ -18,7 +19,7 @@ const MESSAGES_BY_CLOSED_STATUS = {
     title: 'Cancel this booking?',
     consequence: 'The bay becomes free for others. This can’t be undone.',
     confirmLabel: 'Yes, cancel it',
-    toastMessage: 'Booking cancelled',
+    toastMessage: localizeSpelling('Booking cancelled'),
   },
   no_show: {
     title: 'Mark as a no-show?',
@@ -66,7 +67,7 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
         isOnCurrentDay(booking, new Date()) ||
         (await requestConfirmation({
           title: 'This booking isn’t for today',
-          message: `${summary}\nAfter check-in it can’t be moved or cancelled.`,
+          message: `${summary}\nAfter check-in you can’t move or cancel it.`,
           confirmLabel: 'Check in anyway',
         }));
       if (isConfirmed) {

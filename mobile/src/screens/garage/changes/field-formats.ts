@@ -7,6 +7,7 @@ import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { formatQuantity } from '@/lib/money';
 import { formatPhone } from '@/lib/phone';
+import { localizeSpelling } from '@/lib/spelling';
 import { GROUP_STATUS_APPEARANCE, PHRASE_BY_CHANNEL } from '../estimate/estimate-messages';
 import { PAYMENT_METHOD_APPEARANCE } from '../invoices/invoice-messages';
 import {
@@ -95,7 +96,7 @@ export const FIELD_FORMATS: Record<FieldChange['name'], FieldFormat | null> = {
   odometer: ['Odometer', formatQuantity],
   odometerUnit: ['Odometer unit', formatText],
   bodyType: ['Body', createOptionFormatter(BODY_TYPE_OPTIONS)],
-  paintColor: ['Colour', createOptionFormatter(PAINT_OPTIONS)],
+  paintColor: [localizeSpelling('Colour'), createOptionFormatter(PAINT_OPTIONS)],
   role: ['Role', createLabelFormatter(STAFF_ROLE_LABELS)],
   locationNames: ['Locations', formatText],
   logoMediaId: ['Logo', () => 'Picture'],
@@ -113,8 +114,8 @@ export const FIELD_FORMATS: Record<FieldChange['name'], FieldFormat | null> = {
   paymentUrl: ['Payment link', formatText],
   markupPct: ['Parts markup', formatRate],
   canMechanicsBill: ['Mechanics can price and bill', formatFlag],
-  town: ['Town', formatText],
-  postcode: ['Postcode', formatText],
+  town: [localizeSpelling('Town'), formatText],
+  postcode: [localizeSpelling('Postcode'), formatText],
   countryCode: ['Country', formatText],
   timeZone: ['Time zone', formatText],
   hours: ['Opening hours', formatWeekdayPeriod],

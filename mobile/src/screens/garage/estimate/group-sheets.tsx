@@ -10,6 +10,7 @@ import { type MenuEntry, MenuSheet } from '@/components/ui/menu-sheet';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { useCanBill } from '@/context/account-context';
 import { useHasColleagues } from '@/hooks/use-has-colleagues';
+import { localizeSpelling } from '@/lib/spelling';
 import { GroupFormSheet } from './group-form-sheet';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
@@ -49,7 +50,7 @@ function GroupMenuSheet({ job, group, onChange }: GroupSheetsProps): ReactElemen
   }
 
   const editItems: MenuEntry[] = [
-    { title: 'Add labour', icon: 'wrench', onPress: () => onChange('labour') },
+    { title: localizeSpelling('Add labour'), icon: 'wrench', onPress: () => onChange('labour') },
     {
       title: 'Add a part or service',
       icon: 'gear',

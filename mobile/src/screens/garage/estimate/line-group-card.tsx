@@ -13,6 +13,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
+import { localizeSpelling } from '@/lib/spelling';
 import { GROUP_STATUS_APPEARANCE } from './estimate-messages';
 import { LineItemRow } from './line-item-row';
 import { isUnanswered } from './work-groups';
@@ -80,7 +81,9 @@ export function LineGroupCard({
       </View>
       {lines.length === 0 && (
         <Text variant="caption" style={styles.footer}>
-          {job.invoice ? 'Nothing was added.' : 'Tap the title to add labour and parts.'}
+          {job.invoice
+            ? 'Nothing was added.'
+            : localizeSpelling('Tap the title to add labour and parts.')}
         </Text>
       )}
       {increase && (

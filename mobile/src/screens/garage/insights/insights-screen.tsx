@@ -9,6 +9,7 @@ import {
 } from '@/components/periods/period-rules';
 import { Segments } from '@/components/ui/segments';
 import { useIsAdmin } from '@/context/account-context';
+import { localizeSpelling } from '@/lib/spelling';
 import { ReceivablesSegment } from '../reports/receivables-segment';
 import { SalesSegment } from '../reports/sales-segment';
 import { TakingsSegment } from '../reports/takings-segment';
@@ -17,7 +18,7 @@ import { OverviewSegment } from './overview-segment';
 
 const SEGMENT_OPTIONS = [
   { value: 'overview', label: 'Overview' },
-  { value: 'takings', label: 'Takings' },
+  { value: 'takings', label: localizeSpelling('Takings') },
   { value: 'sales', label: 'Sales' },
   { value: 'receivables', label: 'Owed' },
   { value: 'hours', label: 'Hours' },
@@ -36,7 +37,7 @@ export function InsightsScreen({
 
   if (!isAdmin) {
     return (
-      <GarageTabScreen title="Takings">
+      <GarageTabScreen title={localizeSpelling('Takings')}>
         <TakingsSegment period={CURRENT_DAY} />
       </GarageTabScreen>
     );

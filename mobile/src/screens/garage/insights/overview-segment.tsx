@@ -9,6 +9,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { useCurrentGarage } from '@/context/account-context';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { localizeSpelling } from '@/lib/spelling';
 import { formatHours, formatWholeMoney } from './insights-messages';
 import { MetricTiles } from './metric-tiles';
 import { RankingCard } from './ranking-card';
@@ -53,7 +54,11 @@ function InsightsReport({ insights }: { insights: Insights }): ReactElement {
       <MetricTiles {...insights} />
       <RankingCard
         title="Top services"
-        columnHeadings={{ name: 'Service', count: 'Times done', detail: 'Labour' }}
+        columnHeadings={{
+          name: 'Service',
+          count: 'Times done',
+          detail: localizeSpelling('Labour'),
+        }}
         emptyMessage="No finished job in this period used a service from your list."
         rows={insights.topServices.map(({ id, name, lineCount, labourTotal }) => ({
           id,

@@ -1,6 +1,7 @@
 import type { InvoiceSummary, PaymentMethod } from '@/api/schema.generated';
 import type { SolidIconName } from '@/constants/icon-names';
 import { formatCalendarDate, getCalendarDate } from '@/lib/dates';
+import { localizeSpelling } from '@/lib/spelling';
 
 export const PAYMENT_METHOD_APPEARANCE: Record<
   PaymentMethod,
@@ -9,7 +10,7 @@ export const PAYMENT_METHOD_APPEARANCE: Record<
   card: { label: 'Card', icon: 'credit-card' },
   cash: { label: 'Cash', icon: 'money-bill' },
   transfer: { label: 'Transfer', icon: 'building-columns' },
-  cheque: { label: 'Cheque', icon: 'money-check' },
+  cheque: { label: localizeSpelling('Cheque'), icon: 'money-check' },
   other: { label: 'Other', icon: 'coins' },
 };
 

@@ -15,6 +15,7 @@ import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { colors } from '@/constants/theme';
 import { useCanBill } from '@/context/account-context';
 import { useIncrementalItems } from '@/hooks/use-incremental-items';
+import { localizeSpelling } from '@/lib/spelling';
 import { EstimateHistory } from '../estimate/estimate-history';
 import { LineGroupCard } from '../estimate/line-group-card';
 import { useEstimateSending } from '../estimate/use-estimate-sending';
@@ -109,7 +110,7 @@ export function WorkTab({
           title="No work added yet"
           message={
             job.isOpen || job.quote
-              ? `Add labour and parts to build the ${getEstimateNoun(job)}.`
+              ? localizeSpelling(`Add labour and parts to build the ${getEstimateNoun(job)}.`)
               : 'You can still add work to bill for this visit.'
           }
           action={addWorkAction}

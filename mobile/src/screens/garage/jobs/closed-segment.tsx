@@ -7,6 +7,7 @@ import { PagedList } from '@/components/ui/paged-list';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { STAGE_APPEARANCE } from '@/constants/stages';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { localizeSpelling } from '@/lib/spelling';
 
 const STAGE_OPTIONS: Option<Stage | undefined>[] = [
   { value: undefined, label: 'All' },
@@ -33,7 +34,7 @@ export function ClosedSegment(): ReactElement {
       emptyState={{
         drawing: <VehicleDrawing width={180} />,
         title: `No ${stage ?? 'closed'} jobs`,
-        message: 'A job moves here once it is delivered or cancelled.',
+        message: localizeSpelling('A job moves here once it is delivered or cancelled.'),
       }}
       renderItem={(job) => <JobRow job={job} description={job.customerName} />}
     />

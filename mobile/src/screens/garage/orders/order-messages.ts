@@ -2,6 +2,7 @@ import type { PartOrder, PartOrderStatus } from '@/api/schema.generated';
 import { colors } from '@/constants/theme';
 import { formatDay, formatDayAndTime } from '@/lib/dates';
 import { formatMoney, formatQuantity } from '@/lib/money';
+import { localizeSpelling } from '@/lib/spelling';
 import { joinDetails } from '@/lib/text';
 
 export const ORDER_STATUS_LABELS: Record<PartOrderStatus, string> = {
@@ -9,7 +10,7 @@ export const ORDER_STATUS_LABELS: Record<PartOrderStatus, string> = {
   received: 'Received',
   to_return: 'To return',
   credited: 'Credited',
-  cancelled: 'Cancelled',
+  cancelled: localizeSpelling('Cancelled'),
 };
 
 export function formatOrderTitle({

@@ -4,6 +4,7 @@ import type { PaymentMethod } from '@/api/schema.generated';
 import { ChipsField, DateTimeField } from '@/components/form/choice-fields';
 import { MoreFields } from '@/components/form/more-fields';
 import { TextField } from '@/components/form/text-fields';
+import { localizeSpelling } from '@/lib/spelling';
 import { PAYMENT_METHOD_APPEARANCE } from '../invoices/invoice-messages';
 import type { PaymentValues } from './payment-schema';
 
@@ -71,7 +72,7 @@ export function PaymentFields({
           control={control}
           name="reference"
           label="Reference (optional)"
-          hint="Such as the cheque number. The customer sees it."
+          hint={localizeSpelling('Such as the cheque number. The customer sees it.')}
           autoCorrect={false}
         />
       </MoreFields>

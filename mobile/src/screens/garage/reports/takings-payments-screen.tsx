@@ -4,6 +4,7 @@ import { useTakingsPayments } from '@/api/reports';
 import type { PaymentMethod } from '@/api/schema.generated';
 import type { DateRange } from '@/components/periods/period-rules';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { localizeSpelling } from '@/lib/spelling';
 import { joinDetails } from '@/lib/text';
 import { PAYMENT_METHOD_APPEARANCE } from '../invoices/invoice-messages';
 import { RecordListScreen } from './record-list-screen';
@@ -16,7 +17,11 @@ export function TakingsPaymentsScreen({
   const query = useTakingsPayments({ ...params, locationId: useSelectedLocation()?.id });
   return (
     <RecordListScreen
-      title={joinDetails('Takings', method && PAYMENT_METHOD_APPEARANCE[method].label, byName)}
+      title={joinDetails(
+        localizeSpelling('Takings'),
+        method && PAYMENT_METHOD_APPEARANCE[method].label,
+        byName,
+      )}
       range={params}
       query={query}
       renderItem={(payment) => <TakingsPaymentRow payment={payment} range={params} />}

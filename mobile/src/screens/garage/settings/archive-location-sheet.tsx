@@ -12,6 +12,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
+import { localizeSpelling } from '@/lib/spelling';
 import { formatCount } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 
@@ -90,7 +91,7 @@ export function ArchiveLocationSheet({
           leading={<IconTile icon="box-archive" />}
         />
         <ListRow
-          title="Upcoming bookings are cancelled"
+          title={localizeSpelling('Upcoming bookings are cancelled')}
           subtitle="Those customers are told. Restoring doesn’t bring the bookings back."
           leading={<IconTile icon="calendar-xmark" color={colors.danger} />}
         />

@@ -1,12 +1,13 @@
 import * as yup from 'yup';
 import type { LocationTax } from '@/api/schema.generated';
 import type { Option } from '@/components/ui/chips';
+import { localizeSpelling } from '@/lib/spelling';
 
 type LineKind = LocationTax['lineKinds'][number];
 export type WorkKind = Exclude<LineKind, 'fee'>;
 
 export const LABELS_BY_KIND: Record<LineKind, string> = {
-  labour: 'Labour',
+  labour: localizeSpelling('Labour'),
   part: 'Parts',
   sublet: 'Sublet',
   fee: 'Fees',

@@ -13,6 +13,7 @@ import { SUGGESTIONS_KEYBOARD_OFFSET } from '@/components/locations/town-fields'
 import { Section } from '@/components/ui/section';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { getCalendarDate } from '@/lib/dates';
+import { localizeSpelling } from '@/lib/spelling';
 import { ClosureDatesSection } from './closure-dates-section';
 import type { LocationFormValues } from './location-form-schema';
 import { LocationTaxesSection } from './location-taxes-section';
@@ -26,7 +27,7 @@ interface LocationFormProps {
 /** Formats `America/New_York` as "New York time". An empty string selects the server's default. */
 function formatTimeZone(timeZone: string): string {
   const cityName = timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-  return timeZone ? `${cityName} time` : 'Same as the town';
+  return timeZone ? `${cityName} time` : localizeSpelling('Same as the town');
 }
 
 function TimeZoneField({ form: { control }, location }: LocationFormProps): ReactElement {
@@ -43,7 +44,7 @@ function TimeZoneField({ form: { control }, location }: LocationFormProps): Reac
       hint={
         isError || isPaused
           ? 'The list of time zones needs a connection.'
-          : 'It follows the town, unless you choose another one.'
+          : localizeSpelling('It follows the town, unless you choose another one.')
       }
     />
   );

@@ -7,6 +7,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors } from '@/constants/theme';
+import { localizeSpelling } from '@/lib/spelling';
 import { joinDetails } from '@/lib/text';
 import { PartPickerSheet } from './part-picker-sheet';
 import type { ServiceValues } from './service-schema';
@@ -45,7 +46,7 @@ export function ServicePartsField({ control }: { control: Control<ServiceValues>
       <Text variant="caption">
         {isAtLimit
           ? `A service can have up to ${MAX_PART_COUNT} parts.`
-          : 'Added to a job with the labour, at that location’s prices.'}
+          : localizeSpelling('Added to a job with the labour, at that location’s prices.')}
       </Text>
       {isPickerOpen && (
         <PartPickerSheet

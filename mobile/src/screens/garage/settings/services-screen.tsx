@@ -12,6 +12,7 @@ import { Segments } from '@/components/ui/segments';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
+import { localizeSpelling } from '@/lib/spelling';
 import { getWorkIcon } from '@/lib/work-icons';
 import { ServiceSheet } from './service-sheet';
 
@@ -48,7 +49,11 @@ export function ServicesScreen(): ReactElement {
       header={
         <ScreenHeader
           title="Services and prices"
-          subtitle={isTaxInclusive ? 'Labour, including tax' : 'Labour, before tax'}
+          subtitle={
+            isTaxInclusive
+              ? localizeSpelling('Labour, including tax')
+              : localizeSpelling('Labour, before tax')
+          }
           segments={segments}
         />
       }

@@ -1,4 +1,5 @@
 import type { SmsStage } from '@/api/schema.generated';
+import { localizeSpelling } from '@/lib/spelling';
 
 interface SmsPreset {
   title: string;
@@ -21,7 +22,7 @@ export const SMS_PRESETS: SmsPreset[] = [
   { title: 'Every stage', subtitle: 'A text each time the job moves', stages: SMS_STAGES },
   {
     title: 'Key updates',
-    subtitle: 'Received, ready and cancelled',
+    subtitle: localizeSpelling('Received, ready and cancelled'),
     stages: ['received', 'ready', 'cancelled'],
   },
 ];

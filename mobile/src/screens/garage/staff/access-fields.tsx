@@ -8,13 +8,16 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { IconTile } from '@/components/ui/tiles';
 import { STAFF_ROLE_LABELS } from '@/constants/staff-roles';
 import { useCurrentGarage } from '@/context/account-context';
+import { localizeSpelling } from '@/lib/spelling';
 
 const ROLES = ['mechanic', 'advisor', 'admin'] as const;
 const ROLE_OPTIONS = ROLES.map((value) => ({ value, label: STAFF_ROLE_LABELS[value] }));
 
 const ROLE_HINTS = {
   mechanic: 'Handles jobs, appointments, estimates, invoices and stock.',
-  advisor: 'Handles jobs, appointments, estimates, invoices and stock, and sees today’s takings.',
+  advisor: localizeSpelling(
+    'Handles jobs, appointments, estimates, invoices and stock, and sees today’s takings.',
+  ),
   admin: 'Full access at every location, including settings, staff, refunds and Insights.',
 };
 

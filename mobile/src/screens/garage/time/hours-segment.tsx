@@ -10,6 +10,7 @@ import { StateMessage } from '@/components/ui/state-message';
 import { Text } from '@/components/ui/text';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
+import { localizeSpelling } from '@/lib/spelling';
 import { formatCount } from '@/lib/text';
 import { type PeriodProps, ReportLayout } from '../reports/report-layout';
 import { useReportScope } from '../reports/use-report-scope';
@@ -32,7 +33,7 @@ function HoursFigures({ report }: { report: HoursReport }): ReactElement {
       <StateMessage
         icon="stopwatch"
         title="No hours"
-        message="Time on jobs and invoiced labour for this period appear here."
+        message={localizeSpelling('Time on jobs and invoiced labour for this period appear here.')}
       />
     );
   }

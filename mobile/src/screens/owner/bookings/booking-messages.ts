@@ -1,5 +1,6 @@
 import type { GuestBooking } from '@/api/schema.generated';
 import { formatDateAtTime } from '@/lib/dates';
+import { localizeSpelling } from '@/lib/spelling';
 
 /** The fields that an owner's and a guest's booking share. */
 export type CustomerBooking = Omit<GuestBooking, 'name'>;
@@ -13,7 +14,7 @@ const EXPLANATION_BY_STATUS: Record<CustomerBooking['status'], string> = {
   confirmed: 'The garage is expecting you.',
   checked_in: 'The garage checked your vehicle in.',
   declined: 'The garage couldn’t take this booking. Try another time.',
-  cancelled: 'This booking was cancelled.',
+  cancelled: localizeSpelling('This booking was cancelled.'),
   no_show: 'The garage marked this visit as missed.',
 };
 

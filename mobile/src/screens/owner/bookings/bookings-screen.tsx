@@ -8,13 +8,17 @@ import { PagedList } from '@/components/ui/paged-list';
 import { Screen } from '@/components/ui/screen';
 import { Segments } from '@/components/ui/segments';
 import { BayScene } from '@/components/vehicles/bay-scene';
+import { localizeSpelling } from '@/lib/spelling';
 
 const EMPTY_STATE_BY_PERIOD = {
   upcoming: {
     title: 'No upcoming bookings',
     message: 'Choose a garage and a time that suits you.',
   },
-  past: { title: 'No past bookings', message: 'Earlier and cancelled visits will appear here.' },
+  past: {
+    title: 'No past bookings',
+    message: localizeSpelling('Earlier and cancelled visits will appear here.'),
+  },
 };
 
 type Period = keyof typeof EMPTY_STATE_BY_PERIOD;

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { formatDateAtTime } from '@/lib/dates';
+import { localizeSpelling } from '@/lib/spelling';
 import { showSuccessToast } from '@/lib/toasts';
 import type { CustomerBooking } from './booking-messages';
 
@@ -23,7 +24,7 @@ export function CancelBookingButton({ booking, onCancel }: CancelBookingButtonPr
     });
     if (isConfirmed) {
       await onCancel();
-      showSuccessToast('Booking cancelled');
+      showSuccessToast(localizeSpelling('Booking cancelled'));
     }
   }
 

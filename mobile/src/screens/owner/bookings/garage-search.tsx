@@ -6,6 +6,7 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { SearchField } from '@/components/ui/search-field';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSearch } from '@/hooks/use-search';
+import { localizeSpelling } from '@/lib/spelling';
 import { GarageList } from '../garages/garage-list';
 
 interface GarageSearchProps {
@@ -21,7 +22,7 @@ export function GarageSearch({ hasUnsavedChanges, onSelect }: GarageSearchProps)
   const header = (
     <ScreenHeader title="Book a visit" subtitle="Choose a garage">
       <SearchField
-        placeholder="Garage, town or postcode"
+        placeholder={localizeSpelling('Garage, town or postcode')}
         value={searchText}
         onChange={setSearchText}
       />

@@ -7,6 +7,7 @@ import { NO_MATCHES, PagedList } from '@/components/ui/paged-list';
 import { Section } from '@/components/ui/section';
 import { BayScene } from '@/components/vehicles/bay-scene';
 import { usePreferences } from '@/hooks/use-preferences';
+import { localizeSpelling } from '@/lib/spelling';
 import { GarageRow } from './garage-row';
 
 const MAX_OWN_LOCATION_COUNT = 4;
@@ -14,7 +15,7 @@ const MAX_OWN_LOCATION_COUNT = 4;
 const NO_MATCHING_GARAGES = {
   ...NO_MATCHES,
   title: 'No garages match',
-  message: 'Try another name, or search near a town or postcode.',
+  message: localizeSpelling('Try another name, or search near a town or postcode.'),
 };
 
 interface GarageListProps {

@@ -12,6 +12,7 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { usePreferences } from '@/hooks/use-preferences';
 import { useSearch } from '@/hooks/use-search';
 import { formatLocalityName } from '@/lib/addresses';
+import { localizeSpelling } from '@/lib/spelling';
 import type { Coordinates } from '@/platform/app-services';
 import { GarageList } from './garage-list';
 import { GarageMap } from './garage-map';
@@ -61,7 +62,11 @@ export function GaragesScreen(): ReactElement {
       <Row gap="sm" align="stretch">
         <Column isFlexible>
           <SearchField
-            placeholder={isTownRequired ? 'Town or postcode' : 'Name or town'}
+            placeholder={
+              isTownRequired
+                ? localizeSpelling('Town or postcode')
+                : localizeSpelling('Name or town')
+            }
             value={searchText}
             onChange={changeSearchText}
           />

@@ -4,6 +4,7 @@ import { Platform } from 'react-native';
 import { Button } from '@/components/ui/button';
 import { PromptCard } from '@/components/ui/prompt-card';
 import { colors } from '@/constants/theme';
+import { localizeSpelling } from '@/lib/spelling';
 import type { NearMe } from './use-near-me';
 
 const CONTENT_BY_NOTICE = {
@@ -14,12 +15,16 @@ const CONTENT_BY_NOTICE = {
   denied: {
     color: colors.warning,
     title: 'Location is off',
-    message: 'Type your town or postcode above, or allow location access in your settings.',
+    message: localizeSpelling(
+      'Type your town or postcode above, or allow location access in your settings.',
+    ),
   },
   unavailable: {
     color: colors.warning,
     title: 'We couldn’t find your position',
-    message: 'Check that location services are on, or type your town or postcode above.',
+    message: localizeSpelling(
+      'Check that location services are on, or type your town or postcode above.',
+    ),
   },
 };
 

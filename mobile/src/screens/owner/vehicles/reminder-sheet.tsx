@@ -12,6 +12,7 @@ import { Button } from '@/components/ui/button';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
 import { createNumberSchema, shortTextSchema } from '@/lib/field-schemas';
 import { getDeviceTimeZone } from '@/lib/locale';
+import { localizeSpelling } from '@/lib/spelling';
 import { showSuccessToast } from '@/lib/toasts';
 
 /** Outputs undefined while `isRepeating` is false. */
@@ -86,7 +87,7 @@ export function ReminderSheet({ vehicle, reminder, onClose }: ReminderSheetProps
         control={control}
         name="title"
         label="Remind me about"
-        placeholder="e.g. Winter tyres"
+        placeholder={localizeSpelling('e.g. Winter tyres')}
       />
       <DateTimeField control={control} name="dueDate" label="Due on" mode="date" />
       {dueDate !== '' && (

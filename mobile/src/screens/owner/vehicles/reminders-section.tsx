@@ -6,6 +6,7 @@ import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
+import { localizeSpelling } from '@/lib/spelling';
 import { formatCount } from '@/lib/text';
 import { ReminderMenu } from './reminder-menu';
 import { ReminderSheet } from './reminder-sheet';
@@ -38,7 +39,7 @@ export function RemindersSection({ vehicle }: { vehicle: Vehicle }): ReactElemen
             {reminders.length === 0 && (
               <ListRow
                 title="Nothing coming up"
-                subtitle="Add one for tyres, insurance or an inspection."
+                subtitle={localizeSpelling('Add one for tyres, insurance or an inspection.')}
                 leading={<IconTile icon="bell" />}
               />
             )}

@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { formatMoney } from '@/lib/money';
+import { localizeSpelling } from '@/lib/spelling';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatVehicleName } from '@/lib/vehicles';
 import { MergeVehicleSheet } from './merge-vehicle-sheet';
@@ -39,7 +40,9 @@ export function VehicleActionsSection({ vehicle }: { vehicle: Vehicle }): ReactE
       title: `Delete your ${formatVehicleName(vehicle)}?`,
       message: [
         ...warnings,
-        'Its repairs, invoices, history and reminders leave your account, and its upcoming bookings are cancelled. Garages keep their own records.',
+        localizeSpelling(
+          'Its repairs, invoices, history and reminders leave your account, and its upcoming bookings are cancelled. Garages keep their own records.',
+        ),
       ].join('\n\n'),
       confirmLabel: warnings.length > 0 ? 'Delete anyway' : 'Delete',
     });
