@@ -1,3 +1,5 @@
+import { isFuture } from 'date-fns/isFuture';
+import { parseISO } from 'date-fns/parseISO';
 import * as yup from 'yup';
 import { formatNumber } from './intl-formats';
 import { getDecimalSeparator } from './locale';
@@ -14,6 +16,12 @@ export const longTextSchema = yup
   .trim()
   .max(MAX_LONG_TEXT_LENGTH, 'Use at most 4,000 characters')
   .defined();
+
+/** A `YYYY-MM-DD` date up to the device's current date. */
+export const pastDateSchema = yup
+  .string()
+  .required('Choose a day')
+  .test('date', 'Choose today or an earlier day', (date) => !isFuture(parseISO(date)));
 
 export const emailSchema = shortTextSchema.matches(/^[^\s@]+@[^\s@]+\.[^\s@]+$/, {
   message: 'Enter an email like name@example.com',

@@ -7,7 +7,7 @@ import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
-import { useCurrentGarage } from '@/context/account-context';
+import { useGarageCountryCode } from '@/hooks/use-selected-location';
 import { createOptionalPhoneSchema, emailSchema, shortTextSchema } from '@/lib/field-schemas';
 import { formatPhone } from '@/lib/phone';
 
@@ -23,14 +23,14 @@ export function SupplierFormSheet({
   onSave,
   onClose,
 }: SupplierFormSheetProps): ReactElement {
-  const [location] = useCurrentGarage().locations;
+  const countryCode = useGarageCountryCode();
   const createSupplier = useCreateSupplier();
   const updateSupplier = useUpdateSupplier();
   const requestConfirmation = useConfirmDialog();
   const form = useAppForm({
     schema: yup.object({
       name: shortTextSchema.required('Enter a name'),
-      phone: createOptionalPhoneSchema(location?.countryCode),
+      phone: createOptionalPhoneSchema(countryCode),
       email: emailSchema,
     }),
     defaultValues: {

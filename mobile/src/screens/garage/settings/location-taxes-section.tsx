@@ -1,6 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { type Control, useController } from 'react-hook-form';
 import type { LocationTax } from '@/api/schema.generated';
+import { formatTaxLabel } from '@/components/money/tax-rows';
 import { ListCard } from '@/components/ui/card';
 import { IconButton } from '@/components/ui/icon-button';
 import { ListRow } from '@/components/ui/list-row';
@@ -8,16 +9,11 @@ import { Section } from '@/components/ui/section';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { IconTile } from '@/components/ui/tiles';
 import { useCurrentGarage } from '@/context/account-context';
-import { formatQuantity } from '@/lib/money';
 import { formatLineKinds, TAXABLE_KINDS } from './line-kind-options';
 import type { LocationFormValues } from './location-form-schema';
 import { TaxSheet } from './tax-sheet';
 
 const MAX_TAX_COUNT = 4;
-
-function formatTax({ name, ratePct }: LocationTax): string {
-  return `${name} ${formatQuantity(ratePct)}%`;
-}
 
 function describeTaxScope({ lineKinds }: LocationTax): string {
   return `On ${lineKinds.length === TAXABLE_KINDS.length ? 'everything' : formatLineKinds(lineKinds)}`;
@@ -50,7 +46,7 @@ export function LocationTaxesSection({
           subtitle={
             taxes
               ? `Up to ${MAX_TAX_COUNT}, in place of the garage’s tax.`
-              : `Off: it charges ${formatTax(garageTax)} on everything.`
+              : `Off: it charges ${formatTaxLabel(garageTax)} on everything.`
           }
           value={taxes !== null}
           onChange={(hasOwnTaxes) =>
@@ -60,7 +56,7 @@ export function LocationTaxesSection({
         {taxes?.map((tax, index) => (
           <ListRow
             key={tax.name}
-            title={formatTax(tax)}
+            title={formatTaxLabel(tax)}
             subtitle={describeTaxScope(tax)}
             leading={<IconTile icon="percent" />}
             control={

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { CloseGarageRow } from '@/components/account/close-garage-row';
 import { formatPaymentTerms } from '@/components/garage/payment-terms';
 import { GarageLogo } from '@/components/locations/garage-logo';
+import { formatTaxLabel } from '@/components/money/tax-rows';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { Screen } from '@/components/ui/screen';
@@ -10,7 +11,6 @@ import { ScreenHeader } from '@/components/ui/screen-header';
 import { ScrollContent } from '@/components/ui/scroll-content';
 import { IconTile } from '@/components/ui/tiles';
 import { useCurrentGarage } from '@/context/account-context';
-import { formatQuantity } from '@/lib/money';
 import { formatCount, joinDetails } from '@/lib/text';
 import { MarkupRow } from './markup-row';
 import { ServiceReminderRow } from './service-reminder-row';
@@ -29,7 +29,7 @@ export function SettingsScreen(): ReactElement {
             title="Business details"
             subtitle={joinDetails(
               garage.currency,
-              `${garage.taxName} ${formatQuantity(garage.taxRatePct)}%`,
+              formatTaxLabel({ name: garage.taxName, ratePct: garage.taxRatePct }),
               formatPaymentTerms(garage.paymentTermsDays),
             )}
             leading={<IconTile icon="building" />}

@@ -1,5 +1,3 @@
-import { isFuture } from 'date-fns/isFuture';
-import { parseISO } from 'date-fns/parseISO';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import * as yup from 'yup';
@@ -13,15 +11,17 @@ import { useAppForm } from '@/components/form/use-app-form';
 import { Button } from '@/components/ui/button';
 import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
-import { createMoneySchema, longTextSchema, shortTextSchema } from '@/lib/field-schemas';
+import {
+  createMoneySchema,
+  longTextSchema,
+  pastDateSchema,
+  shortTextSchema,
+} from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
 
 const entrySchema = yup.object({
   description: longTextSchema.required('Describe the work'),
-  date: yup
-    .string()
-    .required('Choose a day')
-    .test('date', 'Choose today or an earlier day', (date) => !isFuture(parseISO(date))),
+  date: pastDateSchema,
   odometer: odometerSchema.optional().nullable(),
   documentNumber: shortTextSchema,
   hasNextDueDate: yup.boolean().required(),

@@ -1,4 +1,3 @@
-import { isFuture } from 'date-fns/isFuture';
 import { isToday } from 'date-fns/isToday';
 import { lightFormat } from 'date-fns/lightFormat';
 import { parseISO } from 'date-fns/parseISO';
@@ -18,7 +17,7 @@ import { useConfirmDialog } from '@/components/ui/overlay-host';
 import { getDeviceCurrency } from '@/components/vehicles/device-defaults';
 import { useOdometerCheck } from '@/components/vehicles/use-odometer-check';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
-import { createMoneySchema, longTextSchema } from '@/lib/field-schemas';
+import { createMoneySchema, longTextSchema, pastDateSchema } from '@/lib/field-schemas';
 import { getDeviceTimeZone } from '@/lib/locale';
 import { showSuccessToast } from '@/lib/toasts';
 import { ReceiptField } from './receipt-field';
@@ -26,10 +25,7 @@ import { ReceiptField } from './receipt-field';
 const logEntrySchema = yup.lazy(({ currency }: { currency: string }) =>
   yup.object({
     description: longTextSchema.required('Describe the work'),
-    date: yup
-      .string()
-      .required('Choose a day')
-      .test('date', 'Choose today or an earlier day', (date) => !isFuture(parseISO(date))),
+    date: pastDateSchema,
     odometer: odometerSchema.optional().nullable(),
     cost: createMoneySchema(currency).required('Enter the cost, or 0'),
     currency: yup.string().required('Choose a currency'),
