@@ -29,7 +29,7 @@ export function RequestsScreen(): ReactElement {
         emptyState={NO_REQUESTS}
         renderItem={(booking) => (
           <ListCard>
-            <View key={booking.id} style={styles.request}>
+            <View style={styles.request}>
               <RequestRow booking={booking} />
               <Row gap="sm">
                 <RequestButtons booking={booking} isCompact />

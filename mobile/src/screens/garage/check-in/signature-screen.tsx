@@ -44,7 +44,7 @@ function SignatureForm({ job, checkIn, photos }: CheckInProps): ReactElement {
           <ListRow
             title={
               hasPhotos
-                ? `Existing damage, with ${formatCount(photoIds.length, 'photo', 'photos')}`
+                ? `Existing damage, with ${formatCount(photoIds.length, 'photo')}`
                 : 'Existing damage'
             }
             subtitle={damageNote ?? (hasPhotos ? null : 'None noted')}

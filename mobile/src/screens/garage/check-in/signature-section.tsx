@@ -35,7 +35,7 @@ export function SignatureSection({ job, checkIn }: CheckInProps): ReactElement |
   }
   const signedCondition = joinDetails(
     signature.fuelLevel && LABEL_BY_FUEL_LEVEL[signature.fuelLevel],
-    formatCount(signature.photoIds.length, 'photo', 'photos'),
+    formatCount(signature.photoIds.length, 'photo'),
     signature.damageNote ?? 'No damage note',
   );
   return (

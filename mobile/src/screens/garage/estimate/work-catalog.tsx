@@ -90,9 +90,7 @@ export function WorkCatalog({
           title: search ? 'No matching parts' : 'No parts at this location yet',
           message: 'Tap Part to add one that you don’t stock.',
         }}
-        renderItem={(part) => (
-          <PartCatalogRow key={part.id} {...catalogProps} part={part} isUsed={isUsed} />
-        )}
+        renderItem={(part) => <PartCatalogRow {...catalogProps} part={part} isUsed={isUsed} />}
       />
       {newLineKind && (
         <NewLineSheet

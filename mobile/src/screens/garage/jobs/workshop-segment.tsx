@@ -37,7 +37,7 @@ export function WorkshopSegment({
   const isWide = useIsWideWindow();
   const hasColleagues = useHasColleagues();
   const context = { now: useCurrentTime(), staffId: useCurrentUser().staff?.id, hasColleagues };
-  // Rows are recycled, so a sheet inside one could receive another job.
+  // The sheet is outside its row, which unmounts when the job changes its group.
   const [sheetJobId, setSheetJobId] = useState<string>();
   const sheetJob = jobs.find((job) => job.id === sheetJobId);
   const visibleJobs = filterJobs(jobs, filter, context);

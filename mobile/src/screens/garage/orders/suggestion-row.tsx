@@ -71,7 +71,6 @@ export function SuggestionRow({
         <Touchable
           role="checkbox"
           aria-checked={isSelected}
-          isRepeatable
           onPress={onToggle}
           style={styles.content}
         >

@@ -19,7 +19,7 @@ export function useSetupSteps(): SetupStep[] | undefined {
   const { data: parts } = useParts({});
   const { data: staffMembers } = useStaff();
   const { data: invites } = useStaffInvites();
-  const { data: customers } = useCustomers({ isServiceDue: 'false' });
+  const { data: customers } = useCustomers({});
 
   if (!services || !parts || !staffMembers || !invites || !customers) {
     return undefined;
