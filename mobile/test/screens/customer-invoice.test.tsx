@@ -1,15 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { issueCreditNote } from '../../../server/test/factories/credit-notes';
 import { LABOUR_LINE } from '../../../server/test/factories/estimates';
-import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice } from '../../../server/test/factories/invoices';
 import { createJob, getTrackingToken } from '../../../server/test/factories/jobs';
 import { recordDeposit } from '../../../server/test/factories/ledger';
 import { pressButton, waitUntilVisible } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp } from '../support/render-app';
 
 beforeEach(async () => {
-  const admin = await createGarage(server);
+  const admin = await createMorningGarage();
   const job = await createJob(admin);
   await recordDeposit(admin, job, 50);
   await issueCreditNote(admin, await createInvoice(admin, { job }), { amount: 30 });

@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { approveLines, PART_LINE } from '../../../server/test/factories/estimates';
-import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import {
   changeOrderStatus,
@@ -17,14 +16,15 @@ import {
   waitUntilAbsent,
   waitUntilVisible,
 } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp } from '../support/render-app';
 
 let admin;
 let job;
 let line;
 
 beforeEach(async () => {
-  admin = await createGarage(server);
+  admin = await createMorningGarage();
   job = await createJob(admin);
   [line] = (await approveLines(admin, job, [{ ...PART_LINE, qty: 2 }])).lines;
 });

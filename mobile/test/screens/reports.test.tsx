@@ -1,17 +1,17 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { createGarage } from '../../../server/test/factories/garages';
 import { createInvoice, recordPayment } from '../../../server/test/factories/invoices';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { readBody } from '../../../server/test/support/api-client';
 import { pressButton, selectChip, selectSegment, waitUntilVisible } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp } from '../support/render-app';
 import { selectDate } from '../support/select-date';
 
 let admin;
 let invoice;
 
 beforeAll(async () => {
-  admin = await createGarage(server);
+  admin = await createMorningGarage();
   invoice = await createInvoice(admin, {
     lines: [
       { kind: 'labour', description: 'Fit wiper', qty: 1, unitPrice: 90 },
