@@ -3,21 +3,20 @@ import {
   addLineItem,
   approveLines,
   buildDiscount,
-  LABOUR_LINE,
-  PART_LINE,
   sendLines,
+  updateLineItem,
 } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
-import { advanceJob, createJob, getTrackingToken } from '../../../server/test/factories/jobs';
+import {
+  advanceJob,
+  createJob,
+  getTrackingToken,
+  reloadJob,
+} from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
 import { pressButton, waitUntilVisible } from '../support/interactions';
+import { BRAKE_LINES, TAX_RATE_PCT } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
-
-/** The total is 378.88 at 8.25% tax. */
-const LINES = [
-  { ...LABOUR_LINE, qty: 3, unitPrice: 100 },
-  { ...PART_LINE, unitPrice: 50 },
-];
 
 let admin;
 let job;
@@ -25,16 +24,12 @@ let labourLine;
 let partLine;
 
 beforeEach(async () => {
-  admin = await createGarage(server, { taxRatePct: 8.25 });
+  admin = await createGarage(server, { taxRatePct: TAX_RATE_PCT });
   job = await createJob(admin);
 });
 
 function openTrackingLink() {
   return renderApp({ path: `t/${getTrackingToken(job)}` });
-}
-
-function updateLine(line, update) {
-  return readBody(admin.patch(`/line-items/${line.id}`).send(update));
 }
 
 function deleteLine(line) {
@@ -49,12 +44,16 @@ function waitForApprovedTotal(total) {
 
 describe('approved work', () => {
   beforeEach(async () => {
-    [labourLine, partLine] = (await approveLines(admin, job, LINES)).lines;
+    [labourLine, partLine] = (await approveLines(admin, job, BRAKE_LINES)).lines;
   });
 
   it.each([
-    ['a corrected description', () => updateLine(labourLine, { description: 'Brakes' }), /378\.88/],
-    ['reduced hours', () => updateLine(labourLine, { qty: 2 }), /270\.63/],
+    [
+      'a corrected description',
+      () => updateLineItem(admin, labourLine, { description: 'Brakes' }),
+      /378\.88/,
+    ],
+    ['reduced hours', () => updateLineItem(admin, labourLine, { qty: 2 }), /270\.63/],
     ['a removed line', () => deleteLine(partLine), /324\.75/],
   ])('shows the current total after %s', async (_editName, applyEdit, expectedTotal) => {
     await applyEdit();
@@ -65,7 +64,7 @@ describe('approved work', () => {
   });
 
   it('opens the current lines from its row', async () => {
-    await updateLine(labourLine, { qty: 2 });
+    await updateLineItem(admin, labourLine, { qty: 2 });
     await openTrackingLink();
 
     await pressButton(/^Approved work/);
@@ -74,7 +73,7 @@ describe('approved work', () => {
   });
 
   it('opens the approved version from the timeline', async () => {
-    await updateLine(labourLine, { qty: 2 });
+    await updateLineItem(admin, labourLine, { qty: 2 });
     await openTrackingLink();
 
     await pressButton(/^You approved .*378\.88/);
@@ -83,8 +82,8 @@ describe('approved work', () => {
   });
 
   it('stays ready after a price correction', async () => {
-    await advanceJob(admin, await readBody(admin.get(`/jobs/${job.id}`)), 'ready');
-    await updateLine(partLine, { unitPrice: 45 });
+    await advanceJob(admin, await reloadJob(admin, job), 'ready');
+    await updateLineItem(admin, partLine, { unitPrice: 45 });
 
     await openTrackingLink();
 
@@ -93,7 +92,7 @@ describe('approved work', () => {
 
   describe('with a pending increase', () => {
     beforeEach(async () => {
-      await updateLine(labourLine, { qty: 3.5 });
+      await updateLineItem(admin, labourLine, { qty: 3.5 });
       await sendLines(admin, job, []);
       await openTrackingLink();
     });
@@ -116,7 +115,7 @@ describe('approved work', () => {
 });
 
 it('shows the removal of an approved discount as an increase', async () => {
-  const { lines } = await approveLines(admin, job, [...LINES, buildDiscount(20)]);
+  const { lines } = await approveLines(admin, job, [...BRAKE_LINES, buildDiscount(20)]);
   await deleteLine(lines[2]);
   await sendLines(admin, job, []);
 
@@ -126,7 +125,7 @@ it('shows the removal of an approved discount as an increase', async () => {
 });
 
 it('lists an approval at the counter without a sent estimate', async () => {
-  await addLineItem(admin, job, LINES[0]);
+  await addLineItem(admin, job, BRAKE_LINES[0]);
   await readBody(
     admin.post(`/jobs/${job.id}/estimate/approval`).send({ responseChannel: 'in_person' }),
   );
@@ -139,7 +138,7 @@ it('lists an approval at the counter without a sent estimate', async () => {
 
 describe('a pending estimate', () => {
   beforeEach(async () => {
-    [labourLine, partLine] = (await sendLines(admin, job, LINES)).lines;
+    [labourLine, partLine] = (await sendLines(admin, job, BRAKE_LINES)).lines;
   });
 
   it('shows the current total after a discount', async () => {
@@ -155,7 +154,7 @@ describe('a pending estimate', () => {
 
   it('lists consecutive corrections as one event', async () => {
     for (const unitPrice of [48, 46, 44]) {
-      await updateLine(partLine, { unitPrice });
+      await updateLineItem(admin, partLine, { unitPrice });
     }
 
     await openTrackingLink();
@@ -164,7 +163,7 @@ describe('a pending estimate', () => {
   });
 
   it.each([
-    ['superseded', () => updateLine(labourLine, { qty: 4 })],
+    ['superseded', () => updateLineItem(admin, labourLine, { qty: 4 })],
     ['withdrawn', () => Promise.all([labourLine, partLine].map(deleteLine))],
   ])('asks for no answer once it is %s', async (_status, applyEdit) => {
     await applyEdit();

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem, approveLines, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
-import { createJob } from '../../../server/test/factories/jobs';
+import { createJob, reloadJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
 import { pressButton, selectChip } from '../support/interactions';
 import { BRAKE_LINES, TAX_RATE_PCT, WIPER_LINE } from '../support/job-work';
@@ -19,13 +19,9 @@ beforeEach(async () => {
   approvedEstimate = await approveLines(admin, job, BRAKE_LINES);
 });
 
-function getJob() {
-  return readBody(admin.get(`/jobs/${job.id}`));
-}
-
 async function waitForInvoiceTotal() {
   await screen.findByText(/^INV-\d+ issued$/);
-  return (await getJob()).invoice.total;
+  return (await reloadJob(admin, job)).invoice.total;
 }
 
 describe('with work that awaits an answer', () => {
@@ -50,7 +46,7 @@ describe('with work that awaits an answer', () => {
 
     await pressButton('Close');
 
-    expect(await getJob()).toMatchObject({ estimateStatus: 'sent', invoice: null });
+    expect(await reloadJob(admin, job)).toMatchObject({ estimateStatus: 'sent', invoice: null });
   });
 
   it('omits the work that is left off', async () => {

@@ -1,7 +1,7 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { buildLocationInput, createGarage } from '../../../server/test/factories/garages';
+import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
-import { readBody } from '../../../server/test/support/api-client';
+import { createLocation } from '../../../server/test/factories/staff';
 import { openTab, pressButton, waitUntilVisible } from '../support/interactions';
 import { renderApp, server, terminateApp } from '../support/render-app';
 
@@ -10,9 +10,7 @@ let secondLocation;
 
 beforeEach(async () => {
   admin = await createGarage(server);
-  secondLocation = await readBody(
-    admin.post('/locations').send(buildLocationInput({ name: 'Queen East' })),
-  );
+  secondLocation = await createLocation(admin);
   await renderApp({ account: admin });
 });
 
