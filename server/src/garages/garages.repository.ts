@@ -15,8 +15,9 @@ export function insertGarage(
   input: Pick<Garage, 'name' | 'currency' | 'taxRatePct'> & GarageUpdate,
 ): Promise<GarageRow> {
   return client.queryRow(
-    `INSERT INTO garages (owner_user_id, name, currency, tax_rate_pct, tax_name, is_tax_inclusive)
-     VALUES ($1, $2, $3, $4, $5, $6)
+    `INSERT INTO garages (owner_user_id, name, currency, tax_rate_pct, tax_name, is_tax_inclusive,
+       signed_up_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)
      RETURNING *`,
     [
       ownerUserId,
@@ -25,6 +26,7 @@ export function insertGarage(
       input.taxRatePct,
       input.taxName ?? 'Tax',
       input.isTaxInclusive ?? false,
+      client.clock.getCurrentTime(),
     ],
   );
 }

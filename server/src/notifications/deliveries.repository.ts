@@ -21,6 +21,8 @@ export interface DeliveryAttempt
   messageId: string;
   customerId: string | null;
   garageId: string | null;
+  /** Null without `garageId`, and for a garage of release 1.0.0. */
+  garageSignedUpAt: string | null;
   staffLocationId: string | null;
   /** The location whose staff see the delivery in a job's activity. */
   jobLocationId: string | null;
@@ -34,6 +36,12 @@ interface DestinationState {
   /** Null unless the message is an SMS to a customer. */
   smsConsent: SmsConsent | null;
 }
+
+/** The garage of a message to a customer, a guest or a supplier. */
+const SENDER_GARAGE_ID = `coalesce(
+  (SELECT garage_id FROM customers WHERE id = notifications.customer_id),
+  (SELECT garage_id FROM bookings WHERE id = notifications.ref_id),
+  (SELECT garage_id FROM unsent_emails WHERE notification_id = notifications.id))`;
 
 const DESTINATION_STATE_COLUMNS = `
   channel = 'push' AND EXISTS (
@@ -105,8 +113,8 @@ export function startDeliveryAttempt(
         RETURNING id, channel, destination, title, text, ref_id, attempt_count, customer_id,
           staff_location_id, coalesce(resend_id, id) AS message_id, ${DESTINATION_STATE_COLUMNS},
           ${createPhoneBlockedSql('destination')} AS is_phone_blocked,
-          coalesce((SELECT garage_id FROM customers WHERE id = customer_id),
-            (SELECT garage_id FROM bookings WHERE id = ref_id)) AS garage_id,
+          ${SENDER_GARAGE_ID} AS garage_id,
+          (SELECT signed_up_at FROM garages WHERE id = ${SENDER_GARAGE_ID}) AS garage_signed_up_at,
           (SELECT location_id FROM jobs WHERE id = ref_id) AS job_location_id`,
     },
     [notificationId, now],

@@ -191,14 +191,14 @@ export class NotificationDispatcher implements OnModuleInit {
 
   /** Only a message's first attempt counts towards a quota. */
   private async checkSendGate(attempt: DeliveryAttempt): Promise<Delivery['failureReason']> {
-    const { channel, destination, attemptCount, garageId, isPhoneBlocked } = attempt;
+    const { channel, destination, attemptCount, isPhoneBlocked } = attempt;
     const refusal =
       channel === 'sms' ? this.sendGate.getPhoneRefusal(destination, isPhoneBlocked) : null;
     if (refusal || attemptCount > 1 || channel === 'push') {
       return refusal;
     }
     return channel === 'sms'
-      ? this.sendGate.consumeSmsQuota(garageId)
-      : this.sendGate.consumeEmailQuota();
+      ? this.sendGate.consumeSmsQuota(attempt)
+      : this.sendGate.consumeEmailQuota(attempt);
   }
 }

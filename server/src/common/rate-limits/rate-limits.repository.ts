@@ -1,51 +1,53 @@
 import type { DatabaseClient } from '../database/database-client.js';
 
-/** `rowSql` selects a key, 1 and `$3`. A window that has expired at `$2` restarts until `$3`. */
-function createIncrementSql(rowSql: string): string {
-  return `INSERT INTO rate_limits (key, hit_count, expires_at) ${rowSql}
+interface StoredCounter {
+  key: string;
+  maxHitCount: number;
+  /** The end of a window that starts with this hit. */
+  expiresAt: Date;
+}
+
+/** A CTE that increments element `ordinal` of the counters, unless the previous one is exceeded. */
+function createIncrementSql(ordinal: number): string {
+  return `counter_${ordinal} AS (
+    INSERT INTO rate_limits AS stored (key, hit_count, expires_at)
+    SELECT ($1::text[])[${ordinal}], 1, ($2::timestamptz[])[${ordinal}]
+    ${ordinal > 1 ? `FROM counter_${ordinal - 1} WHERE is_within_limit` : ''}
     ON CONFLICT (key) DO UPDATE SET
-      hit_count = CASE WHEN rate_limits.expires_at > $2 THEN rate_limits.hit_count + 1 ELSE 1 END,
-      expires_at = CASE WHEN rate_limits.expires_at > $2 THEN rate_limits.expires_at ELSE $3 END
-    RETURNING hit_count`;
+      hit_count = CASE WHEN stored.expires_at > $4 THEN stored.hit_count + 1 ELSE 1 END,
+      expires_at = CASE WHEN stored.expires_at > $4 THEN stored.expires_at ELSE excluded.expires_at END
+    RETURNING hit_count <= ($3::float8[])[${ordinal}] AS is_within_limit)`;
 }
 
-const INCREMENT_HIT_COUNT = createIncrementSql('VALUES ($1, 1, $3)');
-
-/** Returns the hit count of the current window. An expired window restarts until `expiresAt`. */
-export async function incrementHitCount(
+/**
+ * Increments `counters` in order, in one statement, and stops after the first that is exceeded.
+ * Returns the number of counters that are within their limit.
+ */
+export function incrementHitCounts(
   client: DatabaseClient,
-  key: string,
+  counters: StoredCounter[],
   now: Date,
-  expiresAt: Date,
 ): Promise<number> {
-  const row = await client.queryRow<{ hitCount: number }>(INCREMENT_HIT_COUNT, [
-    key,
-    now,
-    expiresAt,
-  ]);
-  return row.hitCount;
-}
-
-/** Increments `key`, then `sharedKey` and returns its count. Returns null above `maxHitCount` of `key`. */
-export async function incrementSharedHitCount(
-  client: DatabaseClient,
-  { key, maxHitCount, sharedKey }: { key: string; maxHitCount: number; sharedKey: string },
-  now: Date,
-  expiresAt: Date,
-): Promise<number | null> {
-  const row = await client.queryOptionalRow<{ hitCount: number }>(
-    `WITH counter AS (${INCREMENT_HIT_COUNT})
-     ${createIncrementSql('SELECT $4, 1, $3 FROM counter WHERE hit_count <= $5::bigint')}`,
-    [key, now, expiresAt, sharedKey, maxHitCount],
+  const ordinals = counters.map((_counter, index) => index + 1);
+  const selections = ordinals.map(
+    (ordinal) => `SELECT FROM counter_${ordinal} WHERE is_within_limit`,
   );
-  return row?.hitCount ?? null;
+  return client.executeStatement(
+    `WITH ${ordinals.map(createIncrementSql).join(', ')} ${selections.join(' UNION ALL ')}`,
+    [
+      counters.map(({ key }) => key),
+      counters.map(({ expiresAt }) => expiresAt),
+      counters.map(({ maxHitCount }) => maxHitCount),
+      now,
+    ],
+  );
 }
 
 export async function deleteHitCount(client: DatabaseClient, key: string): Promise<void> {
   await client.executeStatement('DELETE FROM rate_limits WHERE key = $1', [key]);
 }
 
-/** Skips locked rows, because waiting could deadlock with `incrementSharedHitCount`. */
+/** Skips locked rows, because waiting could deadlock with `incrementHitCounts`. */
 export async function deleteExpiredHitCounts(client: DatabaseClient, now: Date): Promise<void> {
   await client.executeStatement(
     `DELETE FROM rate_limits

@@ -9,14 +9,17 @@ import { hashText } from '../tokens.js';
 import {
   deleteExpiredHitCounts,
   deleteHitCount,
-  incrementHitCount,
-  incrementSharedHitCount,
+  incrementHitCounts,
 } from './rate-limits.repository.js';
 
 export interface RateLimit {
   name: string;
   maxHitCount: number;
   windowMinutes: number;
+}
+
+export interface HitCounter extends RateLimit {
+  subject: string;
 }
 
 /** Hashed, so that the table holds no email, phone number or client address. */
@@ -44,33 +47,19 @@ export class RateLimitsService implements OnModuleInit {
 
   /** Returns whether this hit is within the limit. */
   async recordHit(limit: RateLimit, subject: string): Promise<boolean> {
-    const now = this.clock.getCurrentTime();
-    const expiresAt = addMinutes(now, limit.windowMinutes);
-    const key = createCounterKey(limit, subject);
-    return (await incrementHitCount(this.database, key, now, expiresAt)) <= limit.maxHitCount;
+    return (await this.recordHits([{ ...limit, subject }])) === undefined;
   }
 
-  /**
-   * Records a hit for `subject`, and returns null if it exceeds `limit`. Otherwise also records one
-   * for `sharedSubject`, and returns that hit count.
-   */
-  recordSharedHit(
-    limit: RateLimit,
-    subject: string,
-    sharedSubject: string,
-  ): Promise<number | null> {
+  /** Returns the first of `counters` that the hit exceeds. The later ones do not count the hit. */
+  async recordHits(counters: HitCounter[]): Promise<HitCounter | undefined> {
     const now = this.clock.getCurrentTime();
-    const counter = {
-      key: createCounterKey(limit, subject),
-      maxHitCount: limit.maxHitCount,
-      sharedKey: createCounterKey(limit, sharedSubject),
-    };
-    return incrementSharedHitCount(
-      this.database,
-      counter,
-      now,
-      addMinutes(now, limit.windowMinutes),
-    );
+    const storedCounters = counters.map((counter) => ({
+      key: createCounterKey(counter, counter.subject),
+      maxHitCount: counter.maxHitCount,
+      expiresAt: addMinutes(now, counter.windowMinutes),
+    }));
+    const acceptedCount = await incrementHitCounts(this.database, storedCounters, now);
+    return counters[acceptedCount];
   }
 
   async enforceLimit(limit: RateLimit, subject: string, errorCode: ErrorCode): Promise<void> {

@@ -1,17 +1,29 @@
 import { Injectable, Logger } from '@nestjs/common';
+import { differenceInHours } from 'date-fns';
 import { minutesInDay } from 'date-fns/constants';
+import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError, REDACTED } from '../../common/errors/api-error.js';
-import { RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
+import { type HitCounter, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
 import { isPhoneBlocked } from '../callbacks/sms-blocks.repository.js';
+import type { DeliveryAttempt } from '../deliveries.repository.js';
 import type { Delivery } from '../notifications.schemas.js';
 import { findDestinationRefusal } from './destination-rules.js';
 
 const SERVER_SUBJECT = 'server';
+const NEW_GARAGE_DAYS = 30;
+/** The fraction of a server-wide quota that all new garages together may use. */
+const NEW_GARAGE_QUOTA_RATIO = 0.5;
 
 /** Null permits the message. */
 type Refusal = Delivery['failureReason'];
+
+type SenderGarage = Pick<DeliveryAttempt, 'garageId' | 'garageSignedUpAt'>;
+
+function createDailyCounter(name: string, maxHitCount: number, subject: string): HitCounter {
+  return { name, maxHitCount, subject, windowMinutes: minutesInDay };
+}
 
 /** Decides whether an SMS or a garage's email may be sent. Call it outside a transaction. */
 @Injectable()
@@ -19,6 +31,7 @@ export class SendGate {
   private readonly logger = new Logger(SendGate.name);
 
   constructor(
+    private readonly clock: Clock,
     private readonly config: Config,
     private readonly database: Database,
     private readonly rateLimitsService: RateLimitsService,
@@ -37,25 +50,24 @@ export class SendGate {
   }
 
   /** The garage is counted first, so that its excess cannot exhaust the server's quota. */
-  async consumeSmsQuota(garageId: string | null): Promise<Refusal> {
+  async consumeSmsQuota(sender: SenderGarage): Promise<Refusal> {
     const { dailySmsLimit, sendLimits } = this.config;
-    if (!garageId) {
-      return this.consumeServerQuota('SMS', sendLimits.dailySmsCount);
+    const { garageId } = sender;
+    const exceededCounter = await this.rateLimitsService.recordHits([
+      ...(garageId ? [createDailyCounter('SMS', dailySmsLimit, garageId)] : []),
+      ...this.listServerCounters('SMS', sendLimits.dailySmsCount, sender),
+    ]);
+    if (!exceededCounter) {
+      return null;
     }
-    const limit = { name: 'SMS', maxHitCount: dailySmsLimit, windowMinutes: minutesInDay };
-    const serverCount = await this.rateLimitsService.recordSharedHit(
-      limit,
-      garageId,
-      SERVER_SUBJECT,
-    );
-    if (serverCount === null) {
-      return 'daily_limit';
-    }
-    return serverCount > sendLimits.dailySmsCount ? 'server_limit' : null;
+    return exceededCounter.subject === garageId ? 'daily_limit' : 'server_limit';
   }
 
-  consumeEmailQuota(): Promise<Refusal> {
-    return this.consumeServerQuota('emails', this.config.sendLimits.dailyEmailCount);
+  async consumeEmailQuota(sender: SenderGarage): Promise<Refusal> {
+    const exceededCounter = await this.rateLimitsService.recordHits(
+      this.listServerCounters('emails', this.config.sendLimits.dailyEmailCount, sender),
+    );
+    return exceededCounter ? 'server_limit' : null;
   }
 
   /** Throws unless a code may be sent to `phone`. Call it after the request's other limits. */
@@ -67,27 +79,37 @@ export class SendGate {
     }
     const { dailyCodeCount, dailyCodeCountPerAddress } = this.config.sendLimits;
     // The address is counted first, so that one client cannot exhaust the server's quota.
-    if (
-      !(await this.recordDailyHit('SMS codes per address', dailyCodeCountPerAddress, clientAddress))
-    ) {
+    const exceededCounter = await this.rateLimitsService.recordHits([
+      createDailyCounter('SMS codes per address', dailyCodeCountPerAddress, clientAddress),
+      createDailyCounter('SMS codes', dailyCodeCount, SERVER_SUBJECT),
+    ]);
+    if (exceededCounter?.subject === SERVER_SUBJECT) {
+      const message = `Limit exceeded: SERVER_DAILY_CODE_LIMIT ${dailyCodeCount}`;
+      this.logger.warn(message);
+      throw new ApiError('SERVER_CODE_LIMIT', message);
+    }
+    if (exceededCounter) {
       throw new ApiError(
         'SERVER_CODE_LIMIT',
         `Limit exceeded: ADDRESS_DAILY_CODE_LIMIT ${dailyCodeCountPerAddress}`,
       );
     }
-    if (await this.consumeServerQuota('SMS codes', dailyCodeCount)) {
-      const message = `Limit exceeded: SERVER_DAILY_CODE_LIMIT ${dailyCodeCount}`;
-      this.logger.warn(message);
-      throw new ApiError('SERVER_CODE_LIMIT', message);
+  }
+
+  /** One person can sign up any number of garages, so all new garages share one more counter. */
+  private listServerCounters(
+    name: string,
+    maxHitCount: number,
+    { garageSignedUpAt }: SenderGarage,
+  ): HitCounter[] {
+    const serverCounter = createDailyCounter(name, maxHitCount, SERVER_SUBJECT);
+    const isNewGarage =
+      garageSignedUpAt !== null &&
+      differenceInHours(this.clock.getCurrentTime(), garageSignedUpAt) < NEW_GARAGE_DAYS * 24;
+    if (!isNewGarage) {
+      return [serverCounter];
     }
-  }
-
-  private async consumeServerQuota(name: string, maxHitCount: number): Promise<Refusal> {
-    return (await this.recordDailyHit(name, maxHitCount, SERVER_SUBJECT)) ? null : 'server_limit';
-  }
-
-  private recordDailyHit(name: string, maxHitCount: number, subject: string): Promise<boolean> {
-    const limit = { name, maxHitCount, windowMinutes: minutesInDay };
-    return this.rateLimitsService.recordHit(limit, subject);
+    const maxSharedHitCount = Math.ceil(maxHitCount * NEW_GARAGE_QUOTA_RATIO);
+    return [createDailyCounter(name, maxSharedHitCount, 'new garages'), serverCounter];
   }
 }
