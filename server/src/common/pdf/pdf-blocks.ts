@@ -1,10 +1,11 @@
 import { compactList, type SparseList } from './pdf-description.js';
 import type { Frame } from './pdf-shapes.js';
-import type { Alignment } from './pdf-text-layout.js';
-import { getContentWidth, prepareRow, reserveHeight, type TextStyle } from './pdf-text.js';
+import { type Alignment, layOutText, OFFSET_RATIO_BY_ALIGNMENT } from './pdf-text-layout.js';
+import { TEXT_STYLES, type TextStyle } from './pdf-text-styles.js';
 
 export const SECTION_GAP = 12;
 export const CELL_PADDING = 8;
+const COLUMN_GAP = 10;
 
 /** Measured content, so that a page break or a background can precede it. */
 export interface Block {
@@ -19,8 +20,8 @@ export interface Cell {
   align?: Alignment;
 }
 
-export function getPageFrame(document: PDFKit.PDFDocument): Frame {
-  return { left: 0, width: getContentWidth(document) };
+export function getPageFrame({ page }: PDFKit.PDFDocument): Frame {
+  return { left: 0, width: page.width - page.margins.left - page.margins.right };
 }
 
 export function insetFrame({ left, width }: Frame, padding: number): Frame {
@@ -33,23 +34,30 @@ export function getColumnFrame(frame: Frame, index: number, columnCount: number)
   return { left: frame.left + index * width, width };
 }
 
+/** Places `cells` side by side. `left` is measured from the left margin. */
 export function prepareCells(
   document: PDFKit.PDFDocument,
   left: number,
   cells: Cell[],
   style: TextStyle,
 ): Block {
-  const offsetCells: Cell[] = [{ text: '', width: left }, ...cells];
-  const { height, writeCells } = prepareRow(
-    document,
-    offsetCells.map(({ width, align }) => ({
-      widthRatio: width / getContentWidth(document),
-      align,
-    })),
-    offsetCells.map(({ text }) => text),
-    style,
-  );
-  return { height, drawContent: writeCells };
+  let cellStart = document.page.margins.left + left;
+  const layouts = cells.map(({ text, width, align }) => {
+    const options = { ...TEXT_STYLES[style], width: width - COLUMN_GAP, align };
+    const x = cellStart + COLUMN_GAP * OFFSET_RATIO_BY_ALIGNMENT[align ?? 'left'];
+    cellStart += width;
+    return { x, ...layOutText(document, text, options) };
+  });
+
+  function drawContent(): void {
+    const { y } = document;
+    // The tallest cell is last, so it can continue on the next page and it sets the final `y`.
+    for (const layout of layouts.toSorted((first, second) => first.height - second.height)) {
+      layout.drawText(layout.x, y);
+    }
+  }
+
+  return { height: Math.max(...layouts.map(({ height }) => height)), drawContent };
 }
 
 export function prepareText(
@@ -94,6 +102,17 @@ export function alignBlocks(document: PDFKit.PDFDocument, items: SparseList<Bloc
       }
     },
   };
+}
+
+/** Starts a new page unless `height` fits on the current one. Returns whether it did. */
+export function reserveHeight(document: PDFKit.PDFDocument, height: number): boolean {
+  // Content above a third of a page is split, so that a page break leaves no large gap.
+  const isOverflowing =
+    document.y + Math.min(height, document.page.height / 3) > document.page.maxY();
+  if (isOverflowing) {
+    document.addPage();
+  }
+  return isOverflowing;
 }
 
 /** Draws `block` after `gap`, or at the top of a new page if it does not fit. */

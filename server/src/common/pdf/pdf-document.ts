@@ -1,17 +1,23 @@
 import { buffer } from 'node:stream/consumers';
 import { BatchingDocument } from './pdf-batching-document.js';
-import { type Block, getPageFrame, prepareText, writeBlock } from './pdf-blocks.js';
+import {
+  type Block,
+  type Cell,
+  getPageFrame,
+  prepareCells,
+  prepareText,
+  writeBlock,
+} from './pdf-blocks.js';
 import { compactList, type PdfDescription } from './pdf-description.js';
 import type { PdfFile } from './pdf-file.js';
 import { writeHeader } from './pdf-header.js';
 import { writeSection } from './pdf-sections.js';
-import { type Column, writeRow } from './pdf-text.js';
 
 const LETTER_PAPER_COUNTRIES = new Set(['CA', 'CL', 'CO', 'MX', 'PH', 'US']);
 const MARGINS = { top: 40, right: 44, bottom: 54, left: 44 };
 const FOOTER_OFFSET = 40;
 const MAX_REPEATED_FOOTER_HEIGHT = 48;
-const FOOTER_COLUMNS: Column[] = [{ widthRatio: 0.8 }, { widthRatio: 0.2, align: 'right' }];
+const PAGE_NUMBER_WIDTH_RATIO = 0.2;
 
 function extendBottomMargins(document: PDFKit.PDFDocument, height: number): void {
   function setMargin(): void {
@@ -23,6 +29,8 @@ function extendBottomMargins(document: PDFKit.PDFDocument, height: number): void
 
 function writeFooters(document: PDFKit.PDFDocument, title: string, footer?: Block): void {
   const pageCount = document.bufferedPageRange().count;
+  const { width } = getPageFrame(document);
+  const pageNumberWidth = width * PAGE_NUMBER_WIDTH_RATIO;
   for (let index = 0; index < pageCount; index += 1) {
     document.switchToPage(index);
     // pdfkit adds a page for text below the bottom margin.
@@ -32,7 +40,11 @@ function writeFooters(document: PDFKit.PDFDocument, title: string, footer?: Bloc
       footer.drawContent();
     }
     document.y = document.page.height - FOOTER_OFFSET;
-    writeRow(document, FOOTER_COLUMNS, [title, `Page ${index + 1} of ${pageCount}`], 'caption');
+    const cells: Cell[] = [
+      { text: title, width: width - pageNumberWidth },
+      { text: `Page ${index + 1} of ${pageCount}`, width: pageNumberWidth, align: 'right' },
+    ];
+    prepareCells(document, 0, cells, 'caption').drawContent();
   }
 }
 

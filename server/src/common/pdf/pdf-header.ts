@@ -17,7 +17,7 @@ import {
 } from './pdf-description.js';
 import { drawBox, drawMark, drawRule, type Frame, MARK_SIZE } from './pdf-shapes.js';
 import { type Alignment, OFFSET_RATIO_BY_ALIGNMENT } from './pdf-text-layout.js';
-import type { TextStyle } from './pdf-text.js';
+import type { TextStyle } from './pdf-text-styles.js';
 
 const MAX_LOGO_WIDTH = 110;
 const MAX_LOGO_HEIGHT = 44;

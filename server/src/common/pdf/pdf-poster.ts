@@ -14,7 +14,7 @@ import { createDocument } from './pdf-document.js';
 import type { PdfFile } from './pdf-file.js';
 import { prepareLogo } from './pdf-header.js';
 import { drawRule } from './pdf-shapes.js';
-import type { TextStyle } from './pdf-text.js';
+import type { TextStyle } from './pdf-text-styles.js';
 
 const QR_CODE_SIZE = 280;
 /** Scanners need a blank margin of four modules. */

@@ -8,6 +8,7 @@ import {
   insetFrame,
   prepareCells,
   prepareText,
+  reserveHeight,
   stackBlocks,
   writeBlock,
 } from './pdf-blocks.js';
@@ -22,7 +23,6 @@ import {
 import { writePhotos, writeSignature } from './pdf-figures.js';
 import { drawBox, drawRule, type Frame } from './pdf-shapes.js';
 import { writeTable } from './pdf-table.js';
-import { reserveHeight } from './pdf-text.js';
 
 const MIN_FACT_COLUMN_COUNT = 4;
 const MAX_FACT_COLUMN_COUNT = 5;

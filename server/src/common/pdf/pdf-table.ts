@@ -8,12 +8,12 @@ import {
   insetFrame,
   prepareCells,
   prepareText,
+  reserveHeight,
   SECTION_GAP,
   stackBlocks,
 } from './pdf-blocks.js';
 import type { PdfColumn, PdfRow, PdfTable } from './pdf-description.js';
 import { drawBox, drawRule } from './pdf-shapes.js';
-import { reserveHeight } from './pdf-text.js';
 
 const ROW_PADDING = 3;
 const MIN_CONTENT_HEIGHT = 13;

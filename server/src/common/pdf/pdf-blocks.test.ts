@@ -1,8 +1,9 @@
 import PDFDocument from 'pdfkit';
 import { expect, it, vi } from 'vitest';
-import { prepareRow, writeRow } from './pdf-text.js';
+import { getPageFrame, prepareText } from './pdf-blocks.js';
 
 const TEXT_LENGTH = 3980;
+const NARROW_FRAME = { left: 0, width: 154 };
 
 // Unicode line breaking allows no break after "(" or before "!", even across spaces.
 it.each(['W', 'Я', 'a\u00A0', '( a', '! '])(
@@ -11,7 +12,7 @@ it.each(['W', 'Я', 'a\u00A0', '( a', '! '])(
     const document = new PDFDocument();
     const widthOfString = vi.spyOn(document, 'widthOfString');
 
-    writeRow(document, [{ widthRatio: 0.33 }], [''.padEnd(TEXT_LENGTH, pattern)]);
+    prepareText(document, NARROW_FRAME, ''.padEnd(TEXT_LENGTH, pattern), 'body').drawContent();
 
     const measuredLength = widthOfString.mock.calls.reduce((sum, [text]) => sum + text.length, 0);
     expect(measuredLength).toBeLessThan(20 * TEXT_LENGTH);
@@ -21,7 +22,7 @@ it.each(['W', 'Я', 'a\u00A0', '( a', '! '])(
 it('leaves no blank line within a broken word', () => {
   const document = new PDFDocument();
 
-  const { height } = prepareRow(document, [{ widthRatio: 1 }], ['n'.repeat(100)]);
+  const { height } = prepareText(document, getPageFrame(document), 'n'.repeat(100), 'body');
 
   expect(height / document.currentLineHeight(true)).toBeCloseTo(2);
 });
