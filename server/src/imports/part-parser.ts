@@ -29,6 +29,18 @@ function generateSku(name: string): string {
   return `P-${hash.slice(0, SKU_HASH_LENGTH).toUpperCase()}`;
 }
 
+/** A repeated name selects `preferredId`, or else its first element of `locations`. */
+function indexLocationIds(locations: Location[], preferredId: string): Map<string, string> {
+  const idsByName = new Map<string, string>();
+  for (const { id, name } of locations) {
+    const key = normalizeSearchText(name);
+    if (id === preferredId || !idsByName.has(key)) {
+      idsByName.set(key, id);
+    }
+  }
+  return idsByName;
+}
+
 /** False for a "Location" column that holds shelf names, or the locations of another garage. */
 function hasKnownLocation(table: ImportTable, idsByName: Map<string, string>): boolean {
   const [index] = table.indexesByField.get('location') ?? [];
@@ -45,7 +57,7 @@ export async function parseParts(
   currency: string,
 ): Promise<{ report: FileReport; parts: ImportedPart[] }> {
   const table = await readTable(content, PART_LAYOUT, query);
-  const idsByName = new Map(locations.map(({ id, name }) => [normalizeSearchText(name), id]));
+  const idsByName = indexLocationIds(locations, query.locationId);
   if (!query.columns?.location && !hasKnownLocation(table, idsByName)) {
     table.indexesByField.delete('location');
   }

@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { requestLocationArchive } from '../factories/account-lifecycle.js';
 import { createGarage } from '../factories/garages.js';
 import { importFile } from '../factories/imports.js';
 import { createLocation } from '../factories/staff.js';
-import { listAllItems } from '../support/api-client.js';
+import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
 const HEADER = 'SKU,Name,Qty,Cost,Price,Min';
@@ -63,6 +64,31 @@ it('uses a Location column with a single value', async () => {
   await importFile(admin, 'parts', `SKU,Name,Location\nA,Bulb,${name}`);
 
   expect(await listParts({ locationId: id })).toMatchObject([{ sku: 'A' }]);
+});
+
+describe('a Location cell that names two locations', () => {
+  const content = 'SKU,Name,Location\nA,Bulb,Queen East';
+  let firstLocation;
+  let secondLocation;
+
+  beforeEach(async () => {
+    firstLocation = await createLocation(admin, { name: 'Queen East' });
+    secondLocation = await createLocation(admin, { name: 'Queen East' });
+  });
+
+  it('selects the one that is not archived', async () => {
+    await readBody(requestLocationArchive(admin, firstLocation.id));
+
+    await importFile(admin, 'parts', content);
+
+    expect(await listParts()).toMatchObject([{ locationId: secondLocation.id }]);
+  });
+
+  it('selects the location of the import', async () => {
+    await importFile(admin, 'parts', content, { locationId: secondLocation.id });
+
+    expect(await listParts()).toMatchObject([{ locationId: secondLocation.id }]);
+  });
 });
 
 describe('an existing part', () => {
