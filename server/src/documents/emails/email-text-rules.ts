@@ -23,9 +23,10 @@ export function composeDocumentEmail({
   customerName,
   garageName,
 }: EmailFields): { title: string; text: string } {
+  const isQuote = kind === 'estimate' && documentTitle.startsWith('Quote');
   const paragraphs = [
     `Hello ${customerName},`,
-    INTRODUCTION_BY_KIND[documentTitle.startsWith('Quote') ? 'quote' : kind],
+    INTRODUCTION_BY_KIND[isQuote ? 'quote' : kind],
     'If you have any questions, just reply to this email.',
     `Kind regards,\n${garageName}`,
   ];
