@@ -8,6 +8,7 @@ import {
 } from './media/media-environment.js';
 import { type MetricsAddress, metricsEnvironmentSchema } from './metrics/metrics-environment.js';
 import { type WorkKind, workRatesEnvironmentSchema } from './rate-limits/work-limits.js';
+import { httpUrlSchema } from './schemas.js';
 import { type SendLimits, sendLimitsEnvironmentSchema } from './send-limits.js';
 import { type SenderEnvironment, senderEnvironmentSchema } from './senders/sender-environment.js';
 import {
@@ -16,8 +17,6 @@ import {
 } from './sms-callback-environment.js';
 
 export const SESSION_IDLE_TIMEOUT_DAYS = 90;
-
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
 
 const databaseEnvironmentSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),

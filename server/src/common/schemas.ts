@@ -26,6 +26,7 @@ export function allowBlank(
 }
 
 export const idSchema = z.uuid().toLowerCase();
+export const httpUrlSchema = z.url({ protocol: /^https?$/ });
 export const nameSchema = createTextSchema(200).min(1);
 export const noteSchema = createTextSchema(4000).min(1);
 export const emailSchema = createTextSchema(254).toLowerCase().check(z.email());

@@ -1,9 +1,9 @@
 import { z } from 'zod';
+import { httpUrlSchema } from '../schemas.js';
 
 export const mediaEnvironmentSchema = z.object({
   MEDIA_DIRECTORY: z.string().min(1).optional(),
-  MEDIA_S3_URL: z
-    .url({ protocol: /^https?$/ })
+  MEDIA_S3_URL: httpUrlSchema
     .regex(/^[^@?#]*$/, 'Expected a bucket URL without credentials, query or fragment')
     .optional(),
   MEDIA_S3_REGION: z.string().min(1).default('us-east-1'),

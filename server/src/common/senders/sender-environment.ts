@@ -1,8 +1,8 @@
 import { z } from 'zod';
+import { httpUrlSchema } from '../schemas.js';
 import { GATEWAY_FORMATS } from './http-gateway.js';
 import { isFlatTemplate, listPlaceholders, type Template } from './template-rules.js';
 
-const httpUrlSchema = z.url({ protocol: /^https?$/ });
 const formatSchema = z.enum(GATEWAY_FORMATS).default('json');
 const headerNameSchema = z.string().regex(/^[\w.-]+$/);
 const headerValueSchema = z
