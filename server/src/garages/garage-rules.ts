@@ -6,12 +6,9 @@ import type { Garage } from './garages.schemas.js';
 
 const PRICING_FIELD_NAMES = ['currency', 'taxName', 'taxRatePct', 'isTaxInclusive'] as const;
 
-type PricingSettings = Pick<Garage, (typeof PRICING_FIELD_NAMES)[number]>;
+type PricingFields = Pick<Garage, (typeof PRICING_FIELD_NAMES)[number]>;
 
-export function hasPricingChange(
-  garage: PricingSettings,
-  previousGarage: PricingSettings,
-): boolean {
+export function hasPricingChange(garage: PricingFields, previousGarage: PricingFields): boolean {
   return PRICING_FIELD_NAMES.some((name) => garage[name] !== previousGarage[name]);
 }
 
