@@ -29,8 +29,9 @@ beforeEach(async () => {
 
 /** Waits for the first attempt to fail, so that no attempt is in flight during the test's change. */
 async function emailDuringOutage(...emailArguments) {
+  const previousAttemptCount = sendMail.mock.calls.length;
   await emailDocument(admin, ...emailArguments);
-  await vi.waitUntil(() => sendMail.mock.calls.length > 0, WAIT_OPTIONS);
+  await vi.waitUntil(() => sendMail.mock.calls.length > previousAttemptCount, WAIT_OPTIONS);
 }
 
 function listEmailsAfterRecovery() {

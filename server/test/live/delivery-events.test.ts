@@ -1,10 +1,9 @@
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it } from 'vitest';
 import { createGarage } from '../factories/garages.js';
 import { advanceJob, createJob } from '../factories/jobs.js';
 import { sendSmsReceipt } from '../factories/sms-callbacks.js';
 import { subscribeToChanges } from '../support/live-client.js';
 import { listSentMessages, useTestServer } from '../support/test-server.js';
-import { WAIT_OPTIONS } from '../support/timeouts.js';
 
 const server = useTestServer();
 let admin;
@@ -19,10 +18,6 @@ beforeEach(async () => {
   job = await createJob(admin);
   [{ messageId }] = await listSentMessages(server, job.customerPhone);
   ({ changes } = await subscribeToChanges(server, { sessionToken: admin.token }));
-  // Events arrive in commit order, so no event of the setup arrives after this one.
-  await admin.patch('/me').send({ name: 'Amira M' }).expect(200);
-  await vi.waitUntil(() => listResources().includes('profile'), WAIT_OPTIONS);
-  changes.length = 0;
 });
 
 it('publishes one job event for a stage move and its SMS', async () => {
