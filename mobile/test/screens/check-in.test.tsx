@@ -1,7 +1,8 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { fireGestureHandler, getByGestureTestId } from 'react-native-gesture-handler/jest-utils';
-import { createRepeatJob, signCheckIn } from '../../../server/test/factories/check-ins';
+import { signCheckIn } from '../../../server/test/factories/check-ins';
 import { createGarage } from '../../../server/test/factories/garages';
+import { createRepeatJob } from '../../../server/test/factories/history';
 import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { addJobPhoto } from '../../../server/test/factories/media';
 import {

@@ -1,5 +1,4 @@
 import { readBody } from '../support/api-client.js';
-import { createJob } from './jobs.js';
 
 export const SIGNATURE_INPUT = {
   path: 'M10 10L500 300L20 40Z',
@@ -28,9 +27,4 @@ export function requestSignature(staff, job, overrides = {}) {
 export async function signCheckIn(staff, job) {
   const { fuelLevel, damageNote, photoIds } = await getCheckIn(staff, job);
   return readBody(requestSignature(staff, job, { fuelLevel, damageNote, photoIds }));
-}
-
-/** Opens another job for the same customer and vehicle. */
-export function createRepeatJob(staff, { customerId, vehicleId }) {
-  return createJob(staff, { customerId, vehicleId });
 }

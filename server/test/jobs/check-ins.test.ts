@@ -1,6 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import {
-  createRepeatJob,
   getCheckIn,
   requestCheckInUpdate,
   requestSignature,
@@ -9,6 +8,7 @@ import {
 } from '../factories/check-ins.js';
 import { approveLines } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
+import { createRepeatJob } from '../factories/history.js';
 import { advanceJob, createJob, editJob, requestStageMove } from '../factories/jobs.js';
 import { addJobPhoto } from '../factories/media.js';
 import { createLocation, createStaffMember } from '../factories/staff.js';

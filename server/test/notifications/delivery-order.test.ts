@@ -5,6 +5,7 @@ import { readBody } from '../support/api-client.js';
 import { waitForDueTasks } from '../support/task-queue.js';
 import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
 import { WAIT_OPTIONS } from '../support/timeouts.js';
+import { listJobDeliveries } from './job-deliveries.js';
 
 const GATEWAY_ERROR = new Error('Gateway responded with status 500');
 
@@ -18,15 +19,10 @@ beforeEach(async () => {
   sendSms = vi.spyOn(server.outbox.fakeSenders.smsSender, 'send');
 });
 
-async function listDeliveries(job) {
-  await drainTaskQueue(server);
-  return (await readBody(admin.get(`/jobs/${job.id}/activity`))).deliveries;
-}
-
 async function createJobWithFailedSms() {
   sendSms.mockRejectedValue(GATEWAY_ERROR);
   const job = await createJob(admin);
-  const [delivery] = await listDeliveries(job);
+  const [delivery] = await listJobDeliveries(admin, job);
   sendSms.mockRestore();
   return { job, resendPath: `/jobs/${job.id}/notifications/${delivery.id}/resend` };
 }
@@ -47,7 +43,7 @@ it('sends the messages of consecutive stages in order', async () => {
 
   const messages = await listSentMessages(server, job.customerPhone);
 
-  const expectedTexts = (await listDeliveries(job)).map(({ text }) => text).toReversed();
+  const expectedTexts = (await listJobDeliveries(admin, job)).map(({ text }) => text).toReversed();
   expect(messages.map(({ text }) => text)).toEqual(expectedTexts);
 });
 
@@ -59,7 +55,7 @@ it('cancels the retry of a stage message when a newer one is sent', async () => 
   await advanceJob(admin, job, 'inspection');
   await waitForDueTasks(server);
 
-  expect(await listDeliveries(job)).toMatchObject([
+  expect(await listJobDeliveries(admin, job)).toMatchObject([
     { status: 'sent' },
     { status: 'failed', failureReason: 'superseded', canResend: false },
   ]);
@@ -73,7 +69,10 @@ it('delays a stage message until the gateway has answered the previous one', asy
   settleSend();
 
   expect(sendCount).toBe(1);
-  expect(await listDeliveries(job)).toMatchObject([{ status: 'sent' }, { status: 'sent' }]);
+  expect(await listJobDeliveries(admin, job)).toMatchObject([
+    { status: 'sent' },
+    { status: 'sent' },
+  ]);
 });
 
 it('sends a delayed stage message as soon as the previous one fails', async () => {
@@ -82,7 +81,7 @@ it('sends a delayed stage message as soon as the previous one fails', async () =
   settleSend(Promise.reject(GATEWAY_ERROR));
   await waitForDueTasks(server);
 
-  expect(await listDeliveries(job)).toMatchObject([
+  expect(await listJobDeliveries(admin, job)).toMatchObject([
     { status: 'sent' },
     { failureReason: 'superseded' },
   ]);

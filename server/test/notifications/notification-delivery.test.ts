@@ -10,6 +10,7 @@ import {
   runScheduledTask,
   useTestServer,
 } from '../support/test-server.js';
+import { listJobDeliveries } from './job-deliveries.js';
 
 const server = useTestServer({ dailySmsLimit: 2 });
 let admin;
@@ -20,15 +21,10 @@ beforeEach(async () => {
   sendSms = vi.spyOn(server.outbox.fakeSenders.smsSender, 'send');
 });
 
-async function listDeliveries(job) {
-  await drainTaskQueue(server);
-  return (await readBody(admin.get(`/jobs/${job.id}/activity`))).deliveries;
-}
-
 async function createJobWithFailedSms() {
   sendSms.mockRejectedValue(new Error('Gateway responded with status 500'));
   const job = await createJob(admin);
-  const [delivery] = await listDeliveries(job);
+  const [delivery] = await listJobDeliveries(admin, job);
   return { job, delivery, resendPath: `/jobs/${job.id}/notifications/${delivery.id}/resend` };
 }
 
@@ -62,7 +58,7 @@ it('retries a failed send', async () => {
 
   const job = await createJob(admin);
 
-  expect(await listDeliveries(job)).toMatchObject([{ status: 'sent' }]);
+  expect(await listJobDeliveries(admin, job)).toMatchObject([{ status: 'sent' }]);
 });
 
 it('stores a failure after one attempt and three retries', async () => {
@@ -90,7 +86,7 @@ it('does not resend an SMS to a number that staff have corrected', async () => {
 it("fails an SMS above the garage's daily limit", async () => {
   const job = await advanceJob(admin, await createJob(admin), 'in_progress');
 
-  const deliveries = await listDeliveries(job);
+  const deliveries = await listJobDeliveries(admin, job);
 
   expect(deliveries.filter((delivery) => delivery.failureReason === 'daily_limit')).toHaveLength(1);
 });
@@ -106,5 +102,5 @@ it('sends a pending notification whose task was lost', async () => {
 
   await runScheduledTask(server, 'enqueue_stalled_deliveries');
 
-  expect(await listDeliveries(job)).toMatchObject([{ status: 'sent' }]);
+  expect(await listJobDeliveries(admin, job)).toMatchObject([{ status: 'sent' }]);
 });

@@ -3,8 +3,9 @@ import { beforeEach, expect, it } from 'vitest';
 import { createGarage } from '../factories/garages.js';
 import { createJob, createOwnerJob } from '../factories/jobs.js';
 import { createOwner } from '../factories/users.js';
-import { listAllItems, readBody } from '../support/api-client.js';
+import { listAllItems } from '../support/api-client.js';
 import { drainTaskQueue, runScheduledTask, useTestServer } from '../support/test-server.js';
+import { listJobDeliveries } from './job-deliveries.js';
 
 const server = useTestServer();
 let admin;
@@ -17,10 +18,6 @@ async function runRetentionAfter(dayCount) {
   await drainTaskQueue(server);
   server.clock.advanceMinutes(dayCount * minutesInDay);
   await runScheduledTask(server, 'delete_expired_notifications');
-}
-
-async function listDeliveries(job) {
-  return (await readBody(admin.get(`/jobs/${job.id}/activity`))).deliveries;
 }
 
 it.each([
@@ -43,7 +40,7 @@ it.each([
 
   await runRetentionAfter(yearCount * 365);
 
-  expect(await listDeliveries(job)).toHaveLength(expectedCount);
+  expect(await listJobDeliveries(admin, job)).toHaveLength(expectedCount);
 });
 
 it('keeps a service reminder, which prevents a second one', async () => {
@@ -56,5 +53,5 @@ it('keeps a service reminder, which prevents a second one', async () => {
 
   await runRetentionAfter(7 * 365);
 
-  expect(await listDeliveries(job)).toHaveLength(1);
+  expect(await listJobDeliveries(admin, job)).toHaveLength(1);
 });

@@ -9,6 +9,7 @@ import { createPart } from '../factories/parts.js';
 import { signUpUser } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
 import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
+import { listJobDeliveries } from './job-deliveries.js';
 
 const server = useTestServer({
   dailySmsLimit: 1,
@@ -45,8 +46,7 @@ function generateCanadianPhone() {
 /** Opens a job, and returns the delivery of its first SMS. */
 async function sendJobSms(staff, phone = generateCanadianPhone()) {
   const job = await createJob(staff, { customer: { phone } });
-  await drainTaskQueue(server);
-  return (await readBody(staff.get(`/jobs/${job.id}/activity`))).deliveries[0];
+  return (await listJobDeliveries(staff, job))[0];
 }
 
 async function sendStatement(staff) {

@@ -4,7 +4,8 @@ import { createGarage } from '../factories/garages.js';
 import { createJob, reloadJob } from '../factories/jobs.js';
 import { sendSmsReceipt } from '../factories/sms-callbacks.js';
 import { readBody } from '../support/api-client.js';
-import { drainTaskQueue, listSentMessages, useTestServer } from '../support/test-server.js';
+import { listSentMessages, useTestServer } from '../support/test-server.js';
+import { listJobDeliveries } from './job-deliveries.js';
 
 const server = useTestServer();
 let admin;
@@ -21,9 +22,8 @@ beforeEach(async () => {
   messageId = await getLastMessageId();
 });
 
-async function getDelivery({ id } = job) {
-  await drainTaskQueue(server);
-  return (await readBody(admin.get(`/jobs/${id}/activity`))).deliveries[0];
+async function getDelivery(smsJob = job) {
+  return (await listJobDeliveries(admin, smsJob))[0];
 }
 
 async function resendUndeliveredSms() {
