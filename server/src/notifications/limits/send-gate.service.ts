@@ -5,7 +5,10 @@ import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError, REDACTED } from '../../common/errors/api-error.js';
-import { type HitCounter, RateLimitsService } from '../../common/rate-limits/rate-limits.service.js';
+import {
+  type HitCounter,
+  RateLimitsService,
+} from '../../common/rate-limits/rate-limits.service.js';
 import { isPhoneBlocked } from '../callbacks/sms-blocks.repository.js';
 import type { DeliveryAttempt } from '../deliveries.repository.js';
 import type { Delivery } from '../notifications.schemas.js';
