@@ -3,7 +3,7 @@ import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import { findJobInvoice, findJobViewInScope, type JobDetailView } from './job-views.repository.js';
-import { findJobInScope, type JobRow, type JobScope } from './jobs.repository.js';
+import { type AccessibleJob, findJobInScope, type JobRow, type JobScope } from './jobs.repository.js';
 
 /** The holder of a tracking link. `jobId` is the job that `trackingToken` resolved to. */
 export interface TrackingActor extends Actor {
@@ -41,7 +41,7 @@ export async function requireJob(
   actor: JobActor,
   jobId: string,
   { shouldLock = false, resourceName = 'job', lookup = { jobId } }: AccessOptions = {},
-): Promise<JobRow> {
+): Promise<AccessibleJob> {
   const scope = getJobScope(actor);
   const job = requireFound(
     await findJobInScope(client, scope, jobId, shouldLock),
@@ -71,7 +71,7 @@ export function lockJob(
   actor: JobActor,
   jobId: string,
   options?: AccessOptions,
-): Promise<JobRow> {
+): Promise<AccessibleJob> {
   return requireJob(client, actor, jobId, { ...options, shouldLock: true });
 }
 

@@ -36,6 +36,11 @@ export interface JobRow extends Pick<
   ownerUserId: string | null;
 }
 
+export interface AccessibleJob extends JobRow {
+  /** Can predate a lock wait. */
+  hasPendingEstimate: boolean;
+}
+
 /** A row that is not a quote. */
 export interface CheckedInJob extends JobRow {
   vehicleId: string;
@@ -78,7 +83,9 @@ export const JOB_ROW_COLUMNS = `${JOB_COLUMNS}, ${JOB_OWNER_ID} AS owner_user_id
 /** The parameters are the job's ID and the fields of `JobScope`. */
 export const IS_JOB_IN_SCOPE = `jobs.id = $1
   AND (jobs.location_id = ANY ($2) OR jobs.tracking_token = $3 OR ${JOB_OWNER_ID} = $4)`;
-const SELECT_JOB_IN_SCOPE = `SELECT ${JOB_ROW_COLUMNS} FROM jobs WHERE ${IS_JOB_IN_SCOPE}`;
+const SELECT_JOB_IN_SCOPE = `SELECT ${JOB_ROW_COLUMNS},
+    EXISTS (SELECT FROM estimates WHERE job_id = jobs.id AND status = 'sent') AS has_pending_estimate
+  FROM jobs WHERE ${IS_JOB_IN_SCOPE}`;
 
 /** Has no scope filter: the caller has already established access to `jobId`. */
 export function getJob(client: DatabaseClient, jobId: string): Promise<JobRow> {
@@ -93,7 +100,7 @@ export function findJobInScope(
   { locationIds, trackingToken, ownerUserId }: JobScope,
   jobId: string,
   shouldLock: boolean,
-): Promise<JobRow | undefined> {
+): Promise<AccessibleJob | undefined> {
   const statement = shouldLock
     ? { name: 'lock_job', text: `${SELECT_JOB_IN_SCOPE} FOR NO KEY UPDATE` }
     : { name: 'find_job', text: SELECT_JOB_IN_SCOPE };

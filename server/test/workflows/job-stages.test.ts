@@ -1,4 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
+import { sendLines } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { advanceJob, createJob, getTrackingToken, requestStageMove } from '../factories/jobs.js';
 import { readBody } from '../support/api-client.js';
@@ -31,6 +32,15 @@ it('writes one event per stage, with its author', async () => {
 
 it('rejects a jump over a stage', async () => {
   expect((await requestStageMove(admin, job, 'ready')).body.code).toBe('INVALID_STAGE_MOVE');
+});
+
+it('rejects a move that skips the approval of a pending estimate', async () => {
+  await sendLines(admin, job);
+  const startedJob = await advanceJob(admin, job, 'in_progress');
+
+  const response = await requestStageMove(admin, startedJob, 'inspection', { note: 'Recheck' });
+
+  expect(response.body.code).toBe('INVALID_STAGE_MOVE');
 });
 
 it('rejects a move from a stage that the job has left', async () => {

@@ -179,7 +179,3 @@ export async function getEstimatePage(
   );
   return createPage(rows, limit, (row) => row.version);
 }
-
-export function hasPendingEstimate(client: DatabaseClient, jobId: string): Promise<boolean> {
-  return client.hasRows(`SELECT FROM estimates WHERE job_id = $1 AND status = 'sent'`, [jobId]);
-}

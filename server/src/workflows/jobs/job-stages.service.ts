@@ -6,7 +6,6 @@ import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError } from '../../common/errors/api-error.js';
 import { lockOpenGarage } from '../../garages/garages.repository.js';
 import { requireActiveLocation } from '../../garages/locations/locations.repository.js';
-import { hasPendingEstimate } from '../../jobs/estimates/estimates.repository.js';
 import { lockJob } from '../../jobs/job-access.js';
 import type { CheckedInJob } from '../../jobs/jobs.repository.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
@@ -46,10 +45,8 @@ export class JobStagesService {
           `expectedStage is ${expectedStage}, but stage is ${job.stage}`,
         );
       }
-      // A pending estimate only forbids moves, so a move that it permits needs no query.
-      const move =
-        classifyStageMove(job.stage, stage, true) ??
-        classifyStageMove(job.stage, stage, await hasPendingEstimate(client, jobId));
+      // An estimate that is sent during the lock wait fails the check above, because it changes `stage`.
+      const move = classifyStageMove(job.stage, stage, job.hasPendingEstimate);
       if (!move) {
         throw new ApiError(
           'INVALID_STAGE_MOVE',
