@@ -1,14 +1,6 @@
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { createCustomer } from '../factories/customers.js';
-import {
-  approveLines,
-  buildDiscount,
-  declineLines,
-  LABOUR_LINE,
-  PART_LINE,
-  sendLines,
-  updateLineItem,
-} from '../factories/estimates.js';
+import { addLineItem, approveLines, buildDiscount, declineLines, LABOUR_LINE, PART_LINE, sendLines, updateLineItem } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import {
   advanceJob,
@@ -65,6 +57,29 @@ it("hides the previous customer's name from the new one", async () => {
   expect(JSON.stringify(trackedJob)).not.toContain('Wendell');
 });
 
+describe("an estimate's note to the previous customer", () => {
+  const note = 'Hello Wendell';
+
+  beforeEach(async () => {
+    await addLineItem(admin, job);
+    await readBody(admin.post(`/jobs/${job.id}/estimate/send`).send({ note }));
+  });
+
+  it('is hidden from the new customer', async () => {
+    const trackedJob = await getTrackedJob(admin, await changeCustomer());
+
+    expect(JSON.stringify(trackedJob)).not.toContain(note);
+  });
+
+  it('is kept in the internal note', async () => {
+    await changeCustomer();
+
+    const { notes } = await readBody(admin.get(`/jobs/${job.id}/activity`));
+
+    expect(notes).toMatchObject([{ text: expect.stringContaining(note) }]);
+  });
+});
+
 it('keeps only the new work of a later approval that staff recorded', async () => {
   await answerByLink([LABOUR_LINE]);
   await approveLines(admin, job, [PART_LINE]);
@@ -96,7 +111,7 @@ it('returns an increase to the total that staff recorded', async () => {
   });
 });
 
-it('withdraws the approval of work whose discount the link gave up', async () => {
+it('withdraws the approval of work whose discount removal the link approved', async () => {
   const { lines } = await approveLines(admin, job, [LABOUR_LINE, buildDiscount(10)]);
   await readBody(admin.delete(`/line-items/${lines[1].id}`));
   await answerByLink([]);

@@ -131,6 +131,19 @@ export async function withdrawEstimate(client: DatabaseClient, estimateId: strin
   );
 }
 
+/** Sets `note` to null in every version of the locked `jobId`. Returns the distinct previous notes. */
+export async function clearEstimateNotes(client: DatabaseClient, jobId: string): Promise<string[]> {
+  const versions = await client.queryRows<{ note: string }>(
+    'SELECT note FROM estimates WHERE job_id = $1 AND note IS NOT NULL ORDER BY version',
+    [jobId],
+  );
+  await client.executeStatement(
+    'UPDATE estimates SET note = NULL WHERE job_id = $1 AND note IS NOT NULL',
+    [jobId],
+  );
+  return [...new Set(versions.map(({ note }) => note))];
+}
+
 /** Has no scope filter: the caller checks access to the estimate's job. */
 export function findEstimate(
   client: DatabaseClient,

@@ -11,6 +11,7 @@ import { requireCustomer } from '../../customers/customers.repository.js';
 import { insertJobNote } from '../../job-content/activity/job-notes.repository.js';
 import { hideMessagesFromCustomer } from '../../job-content/messages/messages.repository.js';
 import { AnswerWithdrawalService } from '../../jobs/estimates/answer-withdrawal.service.js';
+import { clearEstimateNotes } from '../../jobs/estimates/estimates.repository.js';
 import { JobNotifier } from '../../jobs/job-notifier.service.js';
 import { getJobView } from '../../jobs/job-views.repository.js';
 import { getJob, type JobRow } from '../../jobs/jobs.repository.js';
@@ -43,7 +44,12 @@ export class JobReassignmentService {
     }
     const { customerId } = previousJob;
     const previousCustomer = await requireCustomer(client, job.garageId, customerId);
-    const text = `Changed the customer from ${previousCustomer.name} to ${customerName}.`;
+    // An estimate's note addresses the previous customer, so only the internal note keeps it.
+    const estimateNotes = await clearEstimateNotes(client, job.id);
+    const text = [
+      `Changed the customer from ${previousCustomer.name} to ${customerName}.`,
+      ...estimateNotes.map((note) => `Message removed from the estimate: ${note}`),
+    ].join('\n');
     await insertJobNote(client, job.id, { text, byName: staff.name }, this.clock.getCurrentTime());
   }
 
