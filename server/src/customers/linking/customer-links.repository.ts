@@ -102,7 +102,8 @@ export function clearAccountLinks(
 ): Promise<CustomerFields[]> {
   return client.queryRows(
     `UPDATE customers SET linked_user_id = NULL, is_created_by_booking = false
-     WHERE linked_user_id = $1
+     WHERE id = ANY (ARRAY(
+       SELECT id FROM customers WHERE linked_user_id = $1 ORDER BY id FOR NO KEY UPDATE))
      RETURNING *`,
     [userId],
   );
