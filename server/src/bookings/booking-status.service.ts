@@ -1,7 +1,7 @@
 import { Injectable } from '@nestjs/common';
 import { Clock } from '../common/clock.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
-import { ApiError, FieldError, requireFound } from '../common/errors/api-error.js';
+import { ApiError, FieldError } from '../common/errors/api-error.js';
 import type { Location } from '../garages/locations/locations.schemas.js';
 import { BookingNotifier, type Party } from './booking-notifier.service.js';
 import {
@@ -19,7 +19,7 @@ import {
 } from './bookings.repository.js';
 import type { BookingUpdate, StatusOptions } from './bookings.schemas.js';
 import { GuestMatchService } from './guests/guest-match.service.js';
-import { lockSchedule } from './schedule.repository.js';
+import { requireLockedSchedule } from './schedule.repository.js';
 import { isWithinOpeningHours } from './slots/slot-rules.js';
 import { SlotsService } from './slots/slots.service.js';
 
@@ -192,9 +192,7 @@ export class BookingStatusService {
     client: DatabaseClient,
     { id, locationId }: BookingKey,
   ): Promise<{ booking: BookingRow; location: Location }> {
-    const location = requireFound(await lockSchedule(client, locationId), 'location', {
-      locationId,
-    });
+    const location = await requireLockedSchedule(client, locationId);
     return {
       location,
       booking: await requireBooking(client, [locationId], id),

@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import { requireLocationInScope, selectLocationIds, type Staff } from '../common/access/session.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
 import { BookingNotifier } from './booking-notifier.service.js';
@@ -17,7 +16,7 @@ import type {
   BookingUpdate,
   StatusOptions,
 } from './bookings.schemas.js';
-import { listBayHoldingIntervals, lockSchedule, requireSchedule } from './schedule.repository.js';
+import { listBayHoldingIntervals, requireLockedSchedule, requireSchedule } from './schedule.repository.js';
 import { countFreeBays } from './slots/capacity-rules.js';
 import { isWithinOpeningHours, listLaterDayEnds, listPermittedEnds } from './slots/slot-rules.js';
 import { SlotsService } from './slots/slots.service.js';
@@ -63,9 +62,7 @@ export class BookingsService {
   createBooking(staff: Staff, input: BookingInput): Promise<Booking> {
     return this.database.runTransaction(staff, async (client) => {
       const locationId = requireLocationInScope(staff, input.locationId);
-      const location = requireFound(await lockSchedule(client, locationId), 'location', {
-        locationId,
-      });
+      const location = await requireLockedSchedule(client, locationId);
       const interval = await this.slotsService.resolveInterval(client, location, input);
       const { customerId, vehicle } = await this.vehicleSelectionService.resolveSelection(
         client,

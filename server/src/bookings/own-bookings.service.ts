@@ -2,7 +2,6 @@ import { Injectable } from '@nestjs/common';
 import type { UserActor } from '../common/access/actor.js';
 import { Clock } from '../common/clock.js';
 import { Database } from '../common/database/database.js';
-import { requireFound } from '../common/errors/api-error.js';
 import { createPage, type Page } from '../common/pagination.js';
 import { VehicleSelectionService } from '../customers/vehicle-selection.service.js';
 import { BookingNotifier } from './booking-notifier.service.js';
@@ -16,7 +15,7 @@ import type {
   OwnBookingUpdate,
 } from './bookings.schemas.js';
 import { listOwnBookings, requireOwnBooking } from './own-bookings.repository.js';
-import { lockSchedule } from './schedule.repository.js';
+import { requireLockedSchedule } from './schedule.repository.js';
 import { SlotsService } from './slots/slots.service.js';
 
 @Injectable()
@@ -47,9 +46,7 @@ export class OwnBookingsService {
   requestBooking(actor: UserActor, input: OwnBookingInput): Promise<OwnBooking> {
     const { userId } = actor;
     return this.database.runTransaction(actor, async (client) => {
-      const location = requireFound(await lockSchedule(client, input.locationId), 'location', {
-        locationId: input.locationId,
-      });
+      const location = await requireLockedSchedule(client, input.locationId);
       const { garageId } = location;
       const garageRecordIds = await this.vehicleSelectionService.resolveOwnVehicle(
         client,

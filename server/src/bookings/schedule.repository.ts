@@ -14,7 +14,7 @@ export function createEndsAfterSql(instantSql: string): string {
 }
 
 /** Returns undefined for a location of a closed garage. */
-export function findSchedule(
+function findSchedule(
   client: DatabaseClient,
   locationId: string,
 ): Promise<Location | undefined> {
@@ -43,6 +43,13 @@ export async function lockSchedule(
   ]);
   // A second statement, whose snapshot includes a `closed_at` set by the previous lock holder.
   return findSchedule(client, locationId);
+}
+
+export async function requireLockedSchedule(
+  client: DatabaseClient,
+  locationId: string,
+): Promise<Location> {
+  return requireFound(await lockSchedule(client, locationId), 'location', { locationId });
 }
 
 /** Locks the garage's schedules in ID order, which blocks every booking write. */

@@ -11,7 +11,7 @@ import { validateModelYear } from '../../customers/vehicles/vehicle-rules.js';
 import { BookingNotifier } from '../booking-notifier.service.js';
 import { BookingStatusService } from '../booking-status.service.js';
 import { type BookingRow, type Guest, insertBooking } from '../bookings.repository.js';
-import { lockSchedule } from '../schedule.repository.js';
+import { requireLockedSchedule } from '../schedule.repository.js';
 import { SlotsService } from '../slots/slots.service.js';
 import { consumeBookingCode } from './booking-codes.repository.js';
 import { BookingCodesService } from './booking-codes.service.js';
@@ -82,9 +82,7 @@ export class GuestBookingsService implements OnModuleInit {
     { locationId, start, serviceId, note }: GuestBookingInput,
     guest: Guest,
   ): Promise<GuestBookingLink> {
-    const location = requireFound(await lockSchedule(client, locationId), 'location', {
-      locationId,
-    });
+    const location = await requireLockedSchedule(client, locationId);
     const existingLink = await findDuplicateRequest(client, { locationId, start }, guest);
     if (existingLink) {
       return existingLink;

@@ -3,11 +3,10 @@ import { requireLocationInScope, type Staff } from '../../common/access/session.
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
-import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import type { Location, LocationUpdate } from '../../garages/locations/locations.schemas.js';
 import { LocationsService } from '../../garages/locations/locations.service.js';
-import { findSchedule } from '../schedule.repository.js';
+import { requireSchedule } from '../schedule.repository.js';
 import { listConflicts } from './conflict-rules.js';
 import { listActiveBookings } from './schedule-changes.repository.js';
 import type {
@@ -41,11 +40,8 @@ export class ScheduleChangesService {
     locationId: string,
     { cursor, limit }: ScheduleConflictQuery,
   ): Promise<Page<ScheduleConflict>> {
-    const location = await findSchedule(this.database, requireLocationInScope(staff, locationId));
-    const conflicts = await this.loadConflicts(
-      this.database,
-      requireFound(location, 'location', { locationId }),
-    );
+    const location = await requireSchedule(this.database, requireLocationInScope(staff, locationId));
+    const conflicts = await this.loadConflicts(this.database, location);
     const remainingConflicts = conflicts.filter(
       ({ start, id }) =>
         !cursor || start > cursor.start || (start === cursor.start && id > cursor.id),

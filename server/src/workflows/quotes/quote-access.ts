@@ -1,6 +1,6 @@
-import { lockSchedule } from '../../bookings/schedule.repository.js';
+import { requireLockedSchedule } from '../../bookings/schedule.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
-import { ApiError, requireFound } from '../../common/errors/api-error.js';
+import { ApiError } from '../../common/errors/api-error.js';
 import { lockCustomer } from '../../customers/customers.repository.js';
 import type { Location } from '../../garages/locations/locations.schemas.js';
 import { type JobActor, lockJob, requireJob } from '../../jobs/job-access.js';
@@ -18,7 +18,7 @@ export async function lockQuote(
 ): Promise<{ quote: QuoteRow; location: Location }> {
   const options = { resourceName: 'quote', lookup: { quoteId } };
   const { garageId, locationId } = await requireJob(client, actor, quoteId, options);
-  const location = requireFound(await lockSchedule(client, locationId), 'location', { locationId });
+  const location = await requireLockedSchedule(client, locationId);
   // A previous holder of the location's lock may have changed `customerId`.
   await lockCustomer(client, garageId, (await getJob(client, quoteId)).customerId);
   const job = await lockJob(client, actor, quoteId, options);
