@@ -17,6 +17,10 @@ export function isBeforeStage(stage: Stage, otherStage: Stage): boolean {
   return STAGES.indexOf(stage) < STAGES.indexOf(otherStage);
 }
 
+export function isWorkComplete(stage: Stage): boolean {
+  return stage === 'ready' || stage === 'delivered';
+}
+
 /** The stages that the app's next and back buttons step through, starting from `currentStage`. */
 export function listStageSequence(currentStage: Stage, isEstimatePending: boolean): Stage[] {
   const includesApproval = isEstimatePending || currentStage === 'awaiting_approval';

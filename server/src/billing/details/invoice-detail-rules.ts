@@ -5,7 +5,9 @@ import {
   type IntervalSources,
 } from '../../customers/reminders/service-interval-rules.js';
 import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
+import { isCustomerAnswer } from '../../jobs/estimates/withdrawal-rules.js';
 import type { Job } from '../../jobs/jobs.schemas.js';
+import { isWorkComplete } from '../../jobs/stage-rules.js';
 import type { StoredInvoiceLine } from '../invoices.schemas.js';
 import { type InvoiceDetails, invoiceDetailsSchema } from './invoice-details.schemas.js';
 
@@ -34,7 +36,7 @@ function listApprovals(estimates: Estimate[], customerName: string): InvoiceDeta
     if (status !== 'approved' || !channel || !at) {
       return [];
     }
-    const isRecorded = channel === 'phone' || channel === 'in_person';
+    const isRecorded = !isCustomerAnswer(estimate);
     return {
       byName: isRecorded ? customerName : (respondedByName ?? customerName),
       recordedByName: isRecorded ? respondedByName : null,
@@ -52,8 +54,8 @@ export function createInvoiceDetails(
   issuedAt: Date,
 ): InvoiceDetails {
   const { stage, stageChangedAt, timeZone, odometerIn } = sources;
-  const isSupplied = stage === 'ready' || stage === 'delivered';
-  const supplyDate = getCalendarDate(isSupplied ? new Date(stageChangedAt) : issuedAt, timeZone);
+  const suppliedAt = isWorkComplete(stage) ? new Date(stageChangedAt) : issuedAt;
+  const supplyDate = getCalendarDate(suppliedAt, timeZone);
   const limits = calculateNextService(intervalSources, supplyDate, odometerIn);
   const defaultNextService = findRetainedReminder(intervalSources, limits) ?? limits;
   return invoiceDetailsSchema.parse({

@@ -1,5 +1,5 @@
 import type { PricedWork } from '../../jobs/estimates/estimates.schemas.js';
-import type { Stage } from '../../jobs/stage-rules.js';
+import { isWorkComplete, type Stage } from '../../jobs/stage-rules.js';
 import type { JobPhoto } from '../photos/job-photos.schemas.js';
 import {
   type Inspection,
@@ -26,10 +26,8 @@ export const DEFAULT_ITEM_NAMES = [
   'Dashboard warnings',
 ];
 
-/** The lines of `approvedWork` are complete while `stage` is `ready` or `delivered`. */
 export function listCompletedLineIds(stage: Stage, approvedWork: PricedWork | null): string[] {
-  const isComplete = stage === 'ready' || stage === 'delivered';
-  return isComplete && approvedWork ? approvedWork.lines.map(({ id }) => id) : [];
+  return isWorkComplete(stage) && approvedWork ? approvedWork.lines.map(({ id }) => id) : [];
 }
 
 /** Returns the part of an inspection that its customer may see. */

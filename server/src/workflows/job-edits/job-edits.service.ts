@@ -98,11 +98,12 @@ export class JobEditsService {
     const job = await this.resolveEdit(client, previousJob, edit);
     await updateJobIntake(client, job);
     const isCustomerChanged = job.customerId !== previousJob.customerId;
-    if (job.bookingId && (isCustomerChanged || job.vehicleId !== previousJob.vehicleId)) {
+    const isReassigned = isCustomerChanged || job.vehicleId !== previousJob.vehicleId;
+    if (job.bookingId && isReassigned) {
       const bookingKey = { id: job.bookingId, locationId: job.locationId };
       await this.bookingStatusService.applyJobEdit(client, bookingKey, job);
     }
-    if (isCustomerChanged || job.vehicleId !== previousJob.vehicleId) {
+    if (isReassigned) {
       await storeSignature(client, job.id, null);
       await clearMismatchedComebacks(client, job.id);
     }
