@@ -1,7 +1,5 @@
 import { beforeEach, expect, it } from 'vitest';
-import { addCalendarMonths } from '../../src/common/calendar.js';
 import { approveLines, LABOUR_LINE } from '../factories/estimates.js';
-import { getLocalDate } from '../factories/follow-ups.js';
 import { createGarage } from '../factories/garages.js';
 import { createRepeatJob, deliverJob } from '../factories/history.js';
 import { createJob, editJob, reloadJob } from '../factories/jobs.js';
@@ -24,6 +22,7 @@ async function getNextService({ id }) {
 }
 
 beforeEach(async () => {
+  server.clock.setTime('2027-03-01T15:00Z');
   admin = await createGarage(server);
   oilChange = await createService(admin, {
     name: 'Oil change',
@@ -35,7 +34,7 @@ beforeEach(async () => {
 
 it("sets the reminder from the service's interval", async () => {
   expect(await getNextService(firstJob)).toEqual({
-    dueDate: addCalendarMonths(getLocalDate(0), 4),
+    dueDate: '2027-07-01',
     dueOdometer: 58_000,
   });
 });

@@ -1,3 +1,4 @@
+import { minutesInDay } from 'date-fns/constants';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createBooking, requestBookingStatus } from '../../factories/bookings.js';
 import { buildVehicleInput } from '../../factories/customers.js';
@@ -28,11 +29,13 @@ const server = useTestServer();
 let admin;
 
 beforeEach(async () => {
+  // Midday in Toronto, so that the local date changes only in `advanceDays`.
+  server.clock.setTime(`${getLocalDate(0)}T17:00:00Z`);
   admin = await createGarage(server);
 });
 
 function advanceDays(dayCount) {
-  server.clock.setTime(`${getLocalDate(dayCount)}T17:00:00Z`);
+  server.clock.advanceMinutes(dayCount * minutesInDay);
 }
 
 async function completeJob(job) {
@@ -123,7 +126,7 @@ describe('a due service', () => {
     expect(await listFollowUps(admin)).toHaveLength(entryCount);
   });
 
-  it('lapses 180 days after its date', async () => {
+  it('expires 180 days after its date', async () => {
     advanceDays(190);
 
     expect(await listFollowUps(admin)).toEqual([]);

@@ -150,6 +150,7 @@ describe('a cost after invoicing', () => {
   let invoice;
 
   beforeEach(async () => {
+    server.clock.setTime('2027-03-01T15:00Z');
     invoice = await issueInvoice(admin, job);
   });
 
