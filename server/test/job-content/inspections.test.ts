@@ -10,7 +10,7 @@ import {
   requestQuote,
   URGENT_RESULT,
 } from '../factories/inspections.js';
-import { createJob, getTrackingToken } from '../factories/jobs.js';
+import { createJob, getTrackedJob } from '../factories/jobs.js';
 import { addJobPhoto } from '../factories/media.js';
 import { createApiClient, readBody } from '../support/api-client.js';
 import { listSentMessages, useTestServer } from '../support/test-server.js';
@@ -31,10 +31,6 @@ function requestChecklist(itemNames) {
 
 function requestRemainingGood(itemNames) {
   return admin.post(`/jobs/${job.id}/inspection/remaining-good`).send({ itemNames });
-}
-
-function getTrackedJob() {
-  return readBody(createApiClient(server).get(`/tracking/${getTrackingToken(job)}`));
 }
 
 async function getUrgentItem() {
@@ -156,7 +152,7 @@ describe('the customer', () => {
   it('receives the shared report on the tracking link, urgent finding and photo first', async () => {
     await readBody(requestInspectionShare(admin, job));
 
-    expect((await getTrackedJob()).inspection.findings).toMatchObject([
+    expect((await getTrackedJob(createApiClient(server), job)).inspection.findings).toMatchObject([
       { ...URGENT_RESULT, photos: [{ id: photo.id }] },
       { name: 'Front brakes', photos: [] },
     ]);
@@ -165,7 +161,7 @@ describe('the customer', () => {
   it('receives nothing while the report is unshared and its line is a draft', async () => {
     await readBody(requestQuote(admin, job));
 
-    expect(await getTrackedJob()).toMatchObject({ inspection: { findings: [] }, photos: [] });
+    expect(await getTrackedJob(createApiClient(server), job)).toMatchObject({ inspection: { findings: [] }, photos: [] });
   });
 
   it('receives only the finding of a sent line while the report is unshared', async () => {
@@ -173,7 +169,7 @@ describe('the customer', () => {
 
     await sendLines(admin, job);
 
-    expect((await getTrackedJob()).inspection.findings).toMatchObject([
+    expect((await getTrackedJob(createApiClient(server), job)).inspection.findings).toMatchObject([
       { lineItemId: line.id, photos: [{ id: photo.id }] },
     ]);
   });

@@ -2,7 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { correctCustomerPhone } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
 import { recordResult, requestInspectionShare, URGENT_RESULT } from '../factories/inspections.js';
-import { createJob, getTrackingToken } from '../factories/jobs.js';
+import { createJob, getTrackedJob } from '../factories/jobs.js';
 import { addJobPhoto, listJobPhotos } from '../factories/media.js';
 import { createStaffMember } from '../factories/staff.js';
 import { createApiClient, readBody } from '../support/api-client.js';
@@ -24,17 +24,13 @@ async function getFileStatus(url) {
   return (await createApiClient(server).get(url)).status;
 }
 
-function getTrackedJob() {
-  return readBody(createApiClient(server).get(`/tracking/${getTrackingToken(job)}`));
-}
-
 function updatePhoto(update) {
   return readBody(admin.patch(photoPath).send(update));
 }
 
 describe("a customer's URL", () => {
   async function getPhotoUrl() {
-    return (await getTrackedJob()).photos[0].media.url;
+    return (await getTrackedJob(createApiClient(server), job)).photos[0].media.url;
   }
 
   it.each([
@@ -56,7 +52,7 @@ describe("a customer's URL", () => {
     await recordResult(admin, job);
     await readBody(requestInspectionShare(admin, job));
 
-    const [finding] = (await getTrackedJob()).inspection.findings;
+    const [finding] = (await getTrackedJob(createApiClient(server), job)).inspection.findings;
 
     expect(await getFileStatus(finding.photos[0].media.url)).toBe(200);
   });

@@ -88,7 +88,7 @@ describe("a group's discount", () => {
     expect(await getInvoiceTotal()).toBe(expectedTotal);
   });
 
-  it('does not reduce other work when its own is unticked', async () => {
+  it('does not reduce other work when its own is declined', async () => {
     await readBody(requestPartialApproval(admin, await sendLines(admin, job, [LABOUR_LINE])));
 
     expect(await getInvoiceTotal()).toBe(252);

@@ -57,7 +57,7 @@ it('groups the labour and parts of a service', async () => {
   expect(await listGroups()).toMatchObject([{ title: service.name, subtotal: 120 }]);
 });
 
-it('declines the parts of a group whose labour is unticked', async () => {
+it('declines the parts of a group whose labour is in declinedLineIds', async () => {
   const { lines } = await addLineGroup(admin, job, { isOptional: true, lines: BRAKE_LINES });
   const estimate = await sendLines(admin, job, [CLIP_LINE]);
 
