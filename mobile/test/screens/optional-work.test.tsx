@@ -3,7 +3,7 @@ import { addLineItem, PART_LINE } from '../../../server/test/factories/estimates
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import {
-  createDeclinedOffer,
+  createDeclinedSuggestion,
   getWorkSuggestions,
   sendOptionalEstimate,
 } from '../../../server/test/factories/optional-work';
@@ -77,7 +77,7 @@ it('disables a partial approval whose total failed to load', async () => {
 });
 
 it("adds declined work to the vehicle's next job in one tap", async () => {
-  await openJobCard((await createDeclinedOffer(admin, job)).nextJob);
+  await openJobCard((await createDeclinedSuggestion(admin, job)).nextJob);
 
   await pressButton('Add Brake pad set');
 
@@ -85,7 +85,7 @@ it("adds declined work to the vehicle's next job in one tap", async () => {
 });
 
 it('adds declined work to the open job from the vehicle screen', async () => {
-  await createDeclinedOffer(admin, job);
+  await createDeclinedSuggestion(admin, job);
   await renderApp({
     account: admin,
     path: `customers/${job.customerId}/vehicles/${job.vehicleId}`,
@@ -97,7 +97,7 @@ it('adds declined work to the open job from the vehicle screen', async () => {
 });
 
 it('dismisses declined work after a confirmation', async () => {
-  const { nextJob } = await createDeclinedOffer(admin, job);
+  const { nextJob } = await createDeclinedSuggestion(admin, job);
   await openJobCard(nextJob);
   await pressButton('Dismiss Brake pad set');
 

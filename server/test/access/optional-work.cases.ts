@@ -1,7 +1,7 @@
 import { getTrackingToken } from '../factories/jobs.js';
 import {
   buildRequiredSelection,
-  createDeclinedOffer,
+  createDeclinedSuggestion,
   sendOptionalEstimate,
 } from '../factories/optional-work.js';
 import { createService } from '../factories/services.js';
@@ -12,8 +12,8 @@ async function arrangePreview({ admin, job }, params = {}) {
   return { params: { id: estimate.id, ...params }, body: buildRequiredSelection(estimate) };
 }
 
-async function arrangeOffer({ admin, job }) {
-  const { nextJob, lineId } = await createDeclinedOffer(admin, job);
+async function arrangeSuggestion({ admin, job }) {
+  const { nextJob, lineId } = await createDeclinedSuggestion(admin, job);
   return { params: { id: nextJob.id, lineId } };
 }
 
@@ -26,8 +26,8 @@ export const cases = {
     arrange: (fixture) => arrangePreview(fixture, { token: getTrackingToken(fixture.job) }),
   },
   getWorkSuggestions: createJobCase(),
-  addDeclinedLine: { audience: 'staff', scope: 'location', arrange: arrangeOffer },
-  dismissDeclinedLine: { audience: 'staff', scope: 'location', arrange: arrangeOffer },
+  addDeclinedLine: { audience: 'staff', scope: 'location', arrange: arrangeSuggestion },
+  dismissDeclinedLine: { audience: 'staff', scope: 'location', arrange: arrangeSuggestion },
   addJobService: {
     audience: 'staff',
     scope: 'location',

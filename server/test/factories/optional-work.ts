@@ -25,7 +25,7 @@ export function requestPartialApproval(
 }
 
 /** Declines `line` on `job`, and opens the vehicle's next job. */
-export async function createDeclinedOffer(staff, job, line = PART_LINE) {
+export async function createDeclinedSuggestion(staff, job, line = PART_LINE) {
   const estimate = await sendLines(staff, job, [line]);
   await readBody(requestResponse(staff, estimate, 'declined'));
   return { lineId: estimate.lines[0].id, nextJob: await createRepeatJob(staff, job) };
