@@ -16,7 +16,11 @@ import type {
   BookingUpdate,
   StatusOptions,
 } from './bookings.schemas.js';
-import { listBayHoldingIntervals, requireLockedSchedule, requireSchedule } from './schedule.repository.js';
+import {
+  listBayHoldingIntervals,
+  requireLockedSchedule,
+  requireSchedule,
+} from './schedule.repository.js';
 import { countFreeBays } from './slots/capacity-rules.js';
 import { isWithinOpeningHours, listLaterDayEnds, listPermittedEnds } from './slots/slot-rules.js';
 import { SlotsService } from './slots/slots.service.js';

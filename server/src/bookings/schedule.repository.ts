@@ -14,10 +14,7 @@ export function createEndsAfterSql(instantSql: string): string {
 }
 
 /** Returns undefined for a location of a closed garage. */
-function findSchedule(
-  client: DatabaseClient,
-  locationId: string,
-): Promise<Location | undefined> {
+function findSchedule(client: DatabaseClient, locationId: string): Promise<Location | undefined> {
   return client.queryOptionalRow(
     `SELECT locations.* FROM locations
      JOIN garages ON garages.id = locations.garage_id

@@ -3,7 +3,12 @@ import type { Staff } from '../common/access/session.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { ApiError, requireFound } from '../common/errors/api-error.js';
 import { findJobInvoice, findJobViewInScope, type JobDetailView } from './job-views.repository.js';
-import { type AccessibleJob, findJobInScope, type JobRow, type JobScope } from './jobs.repository.js';
+import {
+  type AccessibleJob,
+  findJobInScope,
+  type JobRow,
+  type JobScope,
+} from './jobs.repository.js';
 
 /** The holder of a tracking link. `jobId` is the job that `trackingToken` resolved to. */
 export interface TrackingActor extends Actor {

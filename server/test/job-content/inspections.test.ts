@@ -161,7 +161,10 @@ describe('the customer', () => {
   it('receives nothing while the report is unshared and its line is a draft', async () => {
     await readBody(requestQuote(admin, job));
 
-    expect(await getTrackedJob(createApiClient(server), job)).toMatchObject({ inspection: { findings: [] }, photos: [] });
+    expect(await getTrackedJob(createApiClient(server), job)).toMatchObject({
+      inspection: { findings: [] },
+      photos: [],
+    });
   });
 
   it('receives only the finding of a sent line while the report is unshared', async () => {

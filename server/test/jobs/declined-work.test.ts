@@ -52,7 +52,10 @@ it('suggests declined labour at the current rate of its service', async () => {
 
 it('suggests declined labour without tax once its service is tax-free', async () => {
   const { id: serviceId } = await createService(admin);
-  const { nextJob, lineId } = await createDeclinedSuggestion(admin, job, { ...LABOUR_LINE, serviceId });
+  const { nextJob, lineId } = await createDeclinedSuggestion(admin, job, {
+    ...LABOUR_LINE,
+    serviceId,
+  });
 
   await readBody(admin.patch(`/services/${serviceId}`).send({ taxable: false }));
 
@@ -82,7 +85,9 @@ it('adds a line once when two jobs take it concurrently', async () => {
   const { nextJob, lineId } = await createDeclinedSuggestion(admin, job);
   const jobs = [nextJob, await createRepeatJob(admin, job)];
 
-  const responses = await Promise.all(jobs.map((targetJob) => requestSuggestedLine(targetJob, lineId)));
+  const responses = await Promise.all(
+    jobs.map((targetJob) => requestSuggestedLine(targetJob, lineId)),
+  );
 
   expect(responses.filter((response) => response.ok)).toHaveLength(1);
 });

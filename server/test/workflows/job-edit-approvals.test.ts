@@ -1,6 +1,15 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCustomer } from '../factories/customers.js';
-import { addLineItem, approveLines, buildDiscount, declineLines, LABOUR_LINE, PART_LINE, sendLines, updateLineItem } from '../factories/estimates.js';
+import {
+  addLineItem,
+  approveLines,
+  buildDiscount,
+  declineLines,
+  LABOUR_LINE,
+  PART_LINE,
+  sendLines,
+  updateLineItem,
+} from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import {
   advanceJob,

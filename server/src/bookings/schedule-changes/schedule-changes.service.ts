@@ -40,7 +40,10 @@ export class ScheduleChangesService {
     locationId: string,
     { cursor, limit }: ScheduleConflictQuery,
   ): Promise<Page<ScheduleConflict>> {
-    const location = await requireSchedule(this.database, requireLocationInScope(staff, locationId));
+    const location = await requireSchedule(
+      this.database,
+      requireLocationInScope(staff, locationId),
+    );
     const conflicts = await this.loadConflicts(this.database, location);
     const remainingConflicts = conflicts.filter(
       ({ start, id }) =>

@@ -182,5 +182,7 @@ it('keeps the quoted total when the garage has an automatic fee', async () => {
 it('adds the acceptance to the sales report at check-in', async () => {
   await checkInQuote();
 
-  expect(await readBody(admin.get('/reports/sales?from=2000-01-01'))).toMatchObject({ quotedTotal: 144 });
+  expect(await readBody(admin.get('/reports/sales?from=2000-01-01'))).toMatchObject({
+    quotedTotal: 144,
+  });
 });
