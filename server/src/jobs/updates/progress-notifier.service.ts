@@ -10,7 +10,7 @@ import { JobNotifier, type SmsAmount } from '../job-notifier.service.js';
 import { getJobView, type JobParties } from '../job-views.repository.js';
 import type { JobRow } from '../jobs.repository.js';
 import type { StageChange } from '../stage-events.repository.js';
-import { isBeforeStage } from '../stage-rules.js';
+import { isBeforeStage, isWorkComplete } from '../stage-rules.js';
 import { getPricingSettings } from '../taxes/job-tax-rules.js';
 import { calculateApprovedTotal } from '../work/approval-rules.js';
 import { createStageMessage } from './stage-message-rules.js';
@@ -31,7 +31,7 @@ async function findStageAmount(
     const value = estimateTotal ?? (await getJobView(client, jobId)).pendingEstimateTotal;
     return value === null ? undefined : { label: 'Total', value };
   }
-  if (stage !== 'ready' && stage !== 'delivered') {
+  if (!isWorkComplete(stage)) {
     return undefined;
   }
   const job = await getJobView(client, jobId);
