@@ -9,18 +9,21 @@ function createTemporaryUrl({ bytes, mimeType }: DownloadedFile): string {
   return url;
 }
 
+async function saveFile(file: DownloadedFile): Promise<void> {
+  const link = document.createElement('a');
+  link.href = createTemporaryUrl(file);
+  link.download = file.name;
+  link.click();
+}
+
 export const fileGateway: FileGateway = {
-  async shareFile(file) {
-    const link = document.createElement('a');
-    link.href = createTemporaryUrl(file);
-    link.download = file.name;
-    link.click();
-  },
+  shareFile: saveFile,
 
   // The browser's PDF viewer prints the file.
   async printFile(file) {
+    // A pop-up blocker refuses the window when the download has outlasted the user activation.
     if (!window.open(createTemporaryUrl(file))) {
-      throw new Error(`window.open was blocked for ${file.name}`);
+      await saveFile(file);
     }
   },
 };
