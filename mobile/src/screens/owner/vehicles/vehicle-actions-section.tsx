@@ -2,6 +2,7 @@ import { useNavigation } from '@react-navigation/native';
 import { type ReactElement, useState } from 'react';
 import { useFetchOwnVehicleJobs } from '@/api/customer-jobs';
 import type { CustomerJobSummary, Vehicle } from '@/api/schema.generated';
+import { useAllPages } from '@/api/use-all-pages';
 import { useDeleteOwnVehicle, useOwnVehicles } from '@/api/vehicles';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
@@ -28,7 +29,8 @@ function listDeletionWarnings(job: CustomerJobSummary): string[] {
 export function VehicleActionsSection({ vehicle }: { vehicle: Vehicle }): ReactElement {
   const vehicleId = vehicle.id;
   const navigation = useNavigation();
-  const otherVehicles = useOwnVehicles().data?.filter(({ id }) => id !== vehicleId) ?? [];
+  const { data: vehicles = [] } = useAllPages(useOwnVehicles());
+  const otherVehicles = vehicles.filter(({ id }) => id !== vehicleId);
   const [isMerging, setIsMerging] = useState(false);
   const requestConfirmation = useConfirmDialog();
   const deleteVehicle = useDeleteOwnVehicle(vehicleId);
