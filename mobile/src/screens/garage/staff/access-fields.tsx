@@ -21,6 +21,9 @@ const ROLE_HINTS = {
   admin: 'Full access at every location, including settings, staff, refunds and Insights.',
 };
 
+const RESTRICTED_MECHANIC_HINT =
+  'Handles jobs, appointments and stock, and adds work at list prices.';
+
 export const accessSchema = yup.object({
   role: yup.string().oneOf(ROLES).required(),
   locationIds: yup
@@ -64,7 +67,7 @@ function LocationsField(): ReactElement {
 }
 
 export function AccessFields(): ReactElement {
-  const { locations } = useCurrentGarage();
+  const { locations, canMechanicsBill } = useCurrentGarage();
   const { control } = useFormContext<AccessValues>();
   const role = useWatch({ control, name: 'role' });
   return (
@@ -74,7 +77,9 @@ export function AccessFields(): ReactElement {
         name="role"
         label="Role"
         options={ROLE_OPTIONS}
-        hint={ROLE_HINTS[role]}
+        hint={
+          role === 'mechanic' && !canMechanicsBill ? RESTRICTED_MECHANIC_HINT : ROLE_HINTS[role]
+        }
       />
       {role !== 'admin' && locations.length > 1 && <LocationsField />}
     </>
