@@ -22,6 +22,11 @@ export const PART_FORMAT: BarcodeFormat = {
     text.includes('://') ? undefined : PART_CODE_PATTERN.exec(text.trim())?.[0],
 };
 
+/** Omits leading zeros, so that the search finds both the UPC-A and the EAN-13 form. */
+export function getBarcodeSearchText(barcode: string): string {
+  return barcode.replace(/^0+/, '');
+}
+
 export const VIN_FORMAT: BarcodeFormat = {
   title: 'Scan the VIN',
   hint: localizeSpelling('Look on the driver’s door frame or the windscreen.'),

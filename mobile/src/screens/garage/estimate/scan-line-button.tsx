@@ -1,7 +1,7 @@
 import { type ReactElement, useState } from 'react';
 import { usePartLookup } from '@/api/parts';
 import type { Job } from '@/api/schema.generated';
-import { PART_FORMAT } from '@/components/scanner/barcode-formats';
+import { getBarcodeSearchText, PART_FORMAT } from '@/components/scanner/barcode-formats';
 import { ScanButton } from '@/components/scanner/scan-button';
 import { showSuccessToast, showWarningToast } from '@/lib/toasts';
 import { EditLineSheet, NewLineSheet } from './line-sheets';
@@ -36,7 +36,7 @@ export function ScanLineButton({
       showWarningToast('No part in stock has this barcode');
       setIsNewLineOpen(true);
     } else if (otherParts.length > 0) {
-      onSearch(barcode.replace(/^0+/, ''));
+      onSearch(getBarcodeSearchText(barcode));
     } else if (draftLine) {
       setEditedLineId(draftLine.id);
     } else {

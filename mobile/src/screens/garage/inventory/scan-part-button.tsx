@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import type { ReactElement } from 'react';
 import { usePartLookup } from '@/api/parts';
-import { PART_FORMAT } from '@/components/scanner/barcode-formats';
+import { getBarcodeSearchText, PART_FORMAT } from '@/components/scanner/barcode-formats';
 import { ScanButton } from '@/components/scanner/scan-button';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
 
@@ -18,7 +18,7 @@ export function ScanPartButton({ onSearch }: { onSearch: (text: string) => void 
     if (!part) {
       navigation.navigate('NewPart', { barcode });
     } else if (activeParts.length > 1) {
-      onSearch(barcode.replace(/^0+/, ''));
+      onSearch(getBarcodeSearchText(barcode));
     } else {
       navigation.navigate('Part', { partId: part.id });
     }
