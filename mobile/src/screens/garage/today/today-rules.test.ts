@@ -36,13 +36,13 @@ describe('listAttentionItems', () => {
       [],
     ],
   ])('%s', (_name, overrides, expectedReasons) => {
-    const items = listAttentionItems([buildJob(overrides)], NOW, 2);
+    const items = listAttentionItems([buildJob(overrides)], NOW, 2, true);
 
     expect(items.map((item) => item.reason)).toEqual(expectedReasons);
   });
 
   it('omits an unassigned job in a garage with one staff member', () => {
-    expect(listAttentionItems([buildJob({ mechanicId: null })], NOW, 1)).toEqual([]);
+    expect(listAttentionItems([buildJob({ mechanicId: null })], NOW, 1, true)).toEqual([]);
   });
 });
 

@@ -49,7 +49,7 @@ export function listAttentionItems(
   jobs: JobSummary[],
   now: Date,
   staffCount: number,
-  canBill = true,
+  canBill: boolean,
 ): AttentionItem[] {
   const reasons = jobs.map((job) => findAttentionReason(job, now, staffCount, canBill));
   return ATTENTION_REASONS.flatMap((reason) =>
