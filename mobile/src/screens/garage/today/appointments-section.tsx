@@ -6,7 +6,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
-import { formatLongDate } from '@/lib/dates';
+import { formatLongDate, getCalendarDate } from '@/lib/dates';
 import { AppointmentRow } from '../appointments/appointment-row';
 import { isOnCurrentDay, isScheduled } from '../appointments/appointment-rules';
 import { EmptyDayRow } from '../appointments/empty-day-row';
@@ -20,7 +20,10 @@ function AppointmentList({ date, now }: { date: string; now: Date }): ReactEleme
     <QueryState query={query} isInline>
       {(dayBookings) => {
         const bookings = dayBookings.filter(
-          (booking) => isScheduled(booking) && isOnCurrentDay(booking, now),
+          (booking) =>
+            isScheduled(booking) &&
+            isOnCurrentDay(booking, now) &&
+            getCalendarDate(booking.start, booking.timeZone) === date,
         );
         return (
           <ListCard>

@@ -26,8 +26,11 @@ function useLateArrivals(now: Date): Booking[] {
   const firstDate = dates[0] ?? getCalendarDate(now, 'UTC');
   const { data: firstBookings = [] } = useDayBookings(locationId, firstDate);
   const { data: secondBookings = [] } = useDayBookings(locationId, dates[1] ?? firstDate);
-  const bookings = dates.length > 1 ? [...firstBookings, ...secondBookings] : firstBookings;
-  return bookings.filter((booking) => isLateArrival(booking, now));
+  // A booking that spans both dates is in both lists.
+  const bookingById = new Map(
+    [...firstBookings, ...secondBookings].map((booking) => [booking.id, booking]),
+  );
+  return [...bookingById.values()].filter((booking) => isLateArrival(booking, now));
 }
 
 interface AttentionSheetProps {
