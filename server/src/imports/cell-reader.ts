@@ -16,6 +16,7 @@ type FormatParameter = keyof typeof INTERPRETERS;
 const INTERPRETERS = { dateOrder: interpretDate, decimalSeparator: interpretNumber };
 const DECIMAL_FIELDS: ImportField[] = ['qty', 'cost', 'price', 'minQty'];
 const QUANTITY_DECIMAL_COUNT = 3;
+const YEAR_OF_DATE_PATTERN = /(?<=^(\d\d?[./-]){1,2})\d{4}$|^\d{4}(?=-\d\d-\d\d)/;
 
 export interface LabelledCell {
   text: string;
@@ -64,9 +65,16 @@ export class CellReader {
     });
   }
 
-  joinTexts(row: SheetRow, field: ImportField, separator: string): string | undefined {
-    const texts = this.listCells(row, field).map(({ text }) => text);
-    return [...new Set(texts)].join(separator) || undefined;
+  /** Joins the address columns with commas, but a number with a space, as in "80802 München". */
+  readAddress(row: SheetRow): string | undefined {
+    const texts = [...new Set(this.listCells(row, 'address').map(({ text }) => text))];
+    return texts.join(', ').replace(/(?<=^|, )(\d+), (?=\p{L})/gu, '$1 ') || undefined;
+  }
+
+  /** Also accepts a date of first registration, such as "03/2018" or "15.03.2018". */
+  readYear(row: SheetRow): Cell | undefined {
+    const match = YEAR_OF_DATE_PATTERN.exec(this.readText(row, 'year') ?? '');
+    return match ? Number(match[0]) : this.readInteger(row, 'year');
   }
 
   /** Rounds a fraction. In a whole number, a separator before three digits can only group thousands. */

@@ -69,7 +69,7 @@ function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): ob
     plate: reader.readText(row, 'plate'),
     make: reader.readText(row, 'make'),
     model: reader.readText(row, 'model'),
-    year: reader.readInteger(row, 'year'),
+    year: reader.readYear(row),
   };
   const defaultUnit = getDefaultOdometerUnit(countryCode);
   return Object.values(values).some(Boolean) || reader.readText(row, 'vin')
@@ -97,7 +97,7 @@ export function readCustomerRow(
     alternatePhone: [...readPhones('alternatePhone'), ...otherPhones][0],
     // Google Contacts joins several values with ":::".
     email: reader.readText(row, 'email')?.split(/:::|[;,\n]/, 1)[0],
-    address: reader.joinTexts(row, 'address', ', '),
+    address: reader.readAddress(row),
     notes: reader.readText(row, 'notes'),
     isSmsRefused: reader.readText(row, 'isSmsRefused') ?? 'no',
     isTaxExempt: reader.readText(row, 'isTaxExempt'),

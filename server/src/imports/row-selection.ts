@@ -4,7 +4,7 @@ import type { ImportQuestion } from './imports.schemas.js';
 import type { Cell, SheetRow } from './spreadsheet-reader.js';
 
 const MAX_OPTION_COUNT = 100;
-const TOTAL_ROW_PATTERN = /^(grand |sub-?)?totals?:?(\t\P{L}*)?$/iu;
+const TOTAL_ROW_PATTERN = /^((grand |sub-?)?totals?|summe|gesamt(summe)?):?(\t\P{L}*)?$/iu;
 
 interface RowSelection {
   rows: SheetRow[];
@@ -57,7 +57,7 @@ export function selectVehicleRows(
   return { rows: [], questions: [{ parameter: 'vehicle', line, value, options }] };
 }
 
-/** Omits a report's last row if its only word is "Total", which would be imported as a name. */
+/** Omits a report's last row if its only word is "Total" or "Summe", which would be imported as a name. */
 export function excludeTotalRow(rows: SheetRow[]): SheetRow[] {
   const lastRowText = rows.at(-1)?.cells.join('\t').trim() ?? '';
   return rows.length > 1 && TOTAL_ROW_PATTERN.test(lastRowText) ? rows.slice(0, -1) : rows;

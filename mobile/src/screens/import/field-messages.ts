@@ -80,7 +80,7 @@ export function getUnassignedHint(field: ImportField, kind: ImportKind): string 
 }
 
 export function formatSampleValues(sampleValues: string[]): string {
-  const text = sampleValues.join(', ').replace(/\s+/g, ' ') || 'Empty';
+  const text = sampleValues.join(' · ').replace(/\s+/g, ' ') || 'Empty';
   return text.length > MAX_SAMPLE_LENGTH ? `${text.slice(0, MAX_SAMPLE_LENGTH)}…` : text;
 }
 
