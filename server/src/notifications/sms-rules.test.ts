@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { SegmentedMessage } from 'sms-segments-calculator';
 import { describe, expect, it } from 'vitest';
 import { formatMessageAmount } from '../common/currencies.js';
-import { composeSms } from './sms-rules.js';
+import { composeSms, MAX_SMS_LENGTH } from './sms-rules.js';
 
 const BODY = 'Job JC-000123 is ready for pickup. https://app.example.com/t/AbCd_fGh-jKlMnOpQrStUv';
 const garageNames = fc.string({ unit: 'grapheme', maxLength: 200, size: 'max' });
@@ -56,6 +56,19 @@ describe('composeSms', () => {
 
   it('shortens the longest name first', () => {
     expect(composeSms('G'.repeat(200), { name: 'Лада Нива' }, ` ${BODY}`)).toContain('Lada Niva');
+  });
+
+  it.each([
+    [30, 'Kfz-Meisterbetrieb Jürgen Weiß'],
+    [29, 'Kfz-Meisterbetrieb Jürgen'],
+    [35, 'Kfz-Meisterbetrieb Jürgen Weiß'],
+    [12, 'Kfz-Meisterb'],
+  ])('shortens a name to at most %i characters as "%s"', (maxNameLength, expectedName) => {
+    const body = 'x'.repeat(MAX_SMS_LENGTH - ': '.length - maxNameLength);
+
+    const text = composeSms('Kfz-Meisterbetrieb Jürgen Weiß & Söhne', body);
+
+    expect(text).toBe(`${expectedName}: ${body}`);
   });
 
   it('omits a whole detail that does not fit', () => {

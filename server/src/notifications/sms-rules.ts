@@ -18,8 +18,17 @@ function convertToGsm7(text: string): string {
     .trim();
 }
 
+/** Cuts after the last whole word, unless that leaves fewer than `MIN_NAME_LENGTH` characters. */
+function truncateName(name: string, maxLength: number): string {
+  if (name.length <= maxLength) {
+    return name;
+  }
+  const wholeWords = name.slice(0, maxLength + 1).replace(/[ &+,/(-]*[^ ]*$/, '');
+  return wholeWords.length >= MIN_NAME_LENGTH ? wholeWords : name.slice(0, maxLength).trim();
+}
+
 function joinParts(garageName: string, parts: SmsPart[], maxNameLength: number): string {
-  const shortenName = (name: string): string => convertToGsm7(name).slice(0, maxNameLength).trim();
+  const shortenName = (name: string): string => truncateName(convertToGsm7(name), maxNameLength);
   const texts = parts.map((part) => {
     if (typeof part === 'string') {
       return part;
