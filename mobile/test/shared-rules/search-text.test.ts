@@ -18,3 +18,10 @@ it.each([
 ])('matches "%s": %s', (search, expected) => {
   expect(matchesSearch(['Maria Elena Li', '+14165550142', null, 'AB-12'], search)).toBe(expected);
 });
+
+it.each([
+  ['Müller', 'mueller'],
+  ['Mueller', 'Müller'],
+])('matches the name %s with the search %s', (name, search) => {
+  expect(matchesSearch([name], search)).toBe(true);
+});

@@ -12,6 +12,15 @@ export function normalizeSearchText(text: string): string {
     .replace(/[^a-z0-9]/g, '');
 }
 
+/** Returns the other normalized spellings of `text`: mueller for Müller, and muller for Mueller. */
+export function listUmlautSpellings(text: string): string[] {
+  const searchText = normalizeSearchText(text);
+  return [
+    normalizeSearchText(text.normalize('NFC').replace(/[äöü]/gi, '$&e')),
+    searchText.replace(/([aou])e/g, '$1'),
+  ].filter((spelling) => spelling !== searchText);
+}
+
 export function sortLongestFirst(words: string[]): string[] {
   return words.toSorted((first, second) => second.length - first.length);
 }

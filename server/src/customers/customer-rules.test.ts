@@ -14,3 +14,10 @@ it('includes the national form of the phone number', () => {
 it('omits an unconfirmed phone number', () => {
   expect(createSearchText('Ann Lee', PHONE, true)).toBe('annlee!ann!lee');
 });
+
+it.each([
+  ['Günther Müller', 'guenthermueller'],
+  ['Jan Kaestner', 'jankastner'],
+])('includes the other umlaut spelling of %s', (name, expectedSpelling) => {
+  expect(createSearchText(name)).toContain(expectedSpelling);
+});

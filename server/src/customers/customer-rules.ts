@@ -1,5 +1,9 @@
 import { formatNationalPhone } from '../common/phone.js';
-import { MAX_SEARCH_TEXT_LENGTH, normalizeSearchText } from '../common/search-text.js';
+import {
+  listUmlautSpellings,
+  MAX_SEARCH_TEXT_LENGTH,
+  normalizeSearchText,
+} from '../common/search-text.js';
 
 /**
  * Starts with the name, by which customers are sorted. Includes the phone's national form, whose
@@ -14,7 +18,7 @@ export function createSearchText(
   const phones = [!isPhoneUnconfirmed && phone, alternatePhone].flatMap((number) =>
     number ? [number, formatNationalPhone(number)] : [],
   );
-  return [name, ...phones, ...name.split(/[\s-]+/)]
+  return [name, ...phones, ...name.split(/[\s-]+/), ...listUmlautSpellings(name)]
     .map(normalizeSearchText)
     .join('!')
     .slice(0, MAX_SEARCH_TEXT_LENGTH);

@@ -16,7 +16,7 @@ beforeAll(async () => {
   admin = await createGarage(server, { location: { name: 'Dupont', lat: 43.7, lng: -79.42 } });
   await createLocation(admin, { name: 'Queen', lat: 43.65, lng: -79.38 });
   await createGarage(server, {
-    name: 'L’Atelier Côté',
+    name: 'L’Atelier Côté Mueller & Söhne',
     location: { name: 'Plateau', town: 'Montréal', postcode: 'H2X 1Y4', lat: 45.51, lng: -73.57 },
   });
 });
@@ -28,6 +28,9 @@ function getLocation() {
 it.each([
   [{ search: 'montreal' }, ['Plateau']],
   [{ search: "COTE l'atelier" }, ['Plateau']],
+  [{ search: 'soehne' }, ['Plateau']],
+  [{ search: 'Müller Söhne' }, ['Plateau']],
+  [{ search: 'coehne' }, []],
   [{ search: 'h2x1y4' }, ['Plateau']],
   [{ search: 'm5v 2t6' }, ['Queen', 'Dupont']],
   [{ search: 'Toronto, ON' }, ['Dupont', 'Queen']],

@@ -24,6 +24,20 @@ const DIRECTORY_TABLES = `locations
     AND NOT locations.is_archived
   LEFT JOIN location_ratings ON location_ratings.location_id = locations.id`;
 
+/** The key of `word`, with each umlaut spelled as ae, oe or ue. */
+const WORD_KEY = "create_search_key(regexp_replace(word, '([äöüÄÖÜ])', '\\1e', 'g'))";
+
+/**
+ * True if `combined_key` has each word of `$1`, in which the e of ae, oe and ue is optional. The
+ * cheaper `LIKE` runs first, so only its matches of such a word reach a regular expression.
+ */
+const WORDS_MATCH = `combined_key LIKE ALL (ARRAY(
+    SELECT '%' || regexp_replace(${WORD_KEY}, '([aou])e', '\\1%', 'g') || '%'
+    FROM unnest($1::text[]) AS word))
+  AND combined_key ~ ALL (ARRAY(
+    SELECT regexp_replace(regexp_replace(${WORD_KEY}, '\\W', '.', 'g'), '([aou])e', '\\1e?', 'g')
+    FROM unnest($1::text[]) AS word WHERE ${WORD_KEY} ~ '[aou]e'))`;
+
 /**
  * A location matches if it contains every word of `search`, or lies near `locality`. Without a
  * position or `locality`, the locations in `countryCode` come first.
@@ -47,8 +61,7 @@ export function searchDirectory(
      ), matches AS (
        SELECT *, coalesce(position_distance, locality_distance, country_rank) AS sort_distance
        FROM candidates
-       WHERE locality_distance <= $6 OR combined_key LIKE ALL (ARRAY(
-         SELECT '%' || create_search_key(word) || '%' FROM unnest($1::text[]) AS word))
+       WHERE locality_distance <= $6 OR ${WORDS_MATCH}
      ), page AS (
        SELECT id, sort_distance, sort_name,
          CASE WHEN $2 IS NOT NULL OR sort_distance <= $6 AND $4 IS NOT NULL
@@ -63,7 +76,7 @@ export function searchDirectory(
      JOIN page ON page.id = locations.id
      ORDER BY sort_distance, sort_name, page.id`,
     [
-      search.split(/\s+/),
+      search.normalize('NFC').split(/\s+/),
       lat,
       lng,
       locality?.lat,
