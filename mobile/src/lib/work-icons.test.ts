@@ -6,6 +6,14 @@ it.each([
   ['Rotate tires', 'circle-dot'],
   ['Oil and filter change', 'oil-can'],
   ['Oil filter', 'filter'],
+  ['Bremsbeläge vorne', 'compact-disc'],
+  ['Winterreifen montieren', 'circle-dot'],
+  ['Ölwechsel', 'oil-can'],
+  ['Motoröl 5W-30', 'oil-can'],
+  ['Ölfilter', 'filter'],
+  ['Starterbatterie', 'car-battery'],
+  ['Zahnriemen', 'gears'],
+  ['HU/AU', 'clipboard-check'],
   ['Replace the entire coil', 'wrench'],
 ])('maps "%s" to %s', (text, expectedIcon) => {
   expect(getWorkIcon(text)).toBe(expectedIcon);

@@ -1,23 +1,38 @@
 import type { SolidIconName } from '@/constants/icon-names';
 
-/** Ordered by priority: "brake fluid" matches the brake pattern before the fluid pattern. */
+/**
+ * Ordered by priority: "brake fluid" matches the brake pattern before the fluid pattern. The German
+ * keywords have no word boundary, because they occur inside compounds such as "Winterreifen".
+ */
 const ICON_PATTERNS: [RegExp, SolidIconName][] = [
-  [/\b(diagnos|scan|check engine|warning light)/i, 'laptop-code'],
-  [/\b((head|tail)?(lights?|lamps?)\b|bulb)/i, 'lightbulb'],
-  [/\b(brak|rotor|call?iper)/i, 'compact-disc'],
-  [/\b(t[iy]res?\b|wheel|alignment|puncture)/i, 'circle-dot'],
-  [/\b(oil\b(?! filter)|lube)/i, 'oil-can'],
-  [/\bfilter/i, 'filter'],
-  [/\b(batter|alternator|starter)/i, 'car-battery'],
-  [/\b(a\/?c\b|air.?con|refrigerant)/i, 'snowflake'],
-  [/\b(cool|radiator|thermostat|antifreeze)/i, 'temperature-half'],
-  [/\b(spark|ignition|electric|fuse|wiring)/i, 'bolt'],
-  [/\b(suspension|shock|strut|steering)/i, 'arrows-up-down'],
-  [/\b(transmission|gearbox|clutch|belt|timing)/i, 'gears'],
-  [/\b(exhaust|muffler|emission)/i, 'smog'],
-  [/\b(fuel|injector)/i, 'gas-pump'],
-  [/\b(wiper|fluid|wash\b)/i, 'droplet'],
-  [/\b(inspect|safety)/i, 'clipboard-check'],
+  [/\b(diagnos|scan|check engine|warning light)|fehlerspeicher/i, 'laptop-code'],
+  [
+    /\b((head|tail)?(lights?|lamps?)\b|bulb)|scheinwerfer|leuchte|birne|(glüh|signal)lampe/i,
+    'lightbulb',
+  ],
+  [/\b(brak|rotor|call?iper)|brems/i, 'compact-disc'],
+  [
+    /\b(t[iy]res?\b|wheel|alignment|puncture)|reifen|räder|felge|\brad(wechsel|lager)|achsvermess|auswucht/i,
+    'circle-dot',
+  ],
+  [/\b(oil\b(?! filter)|lube)|(öl|\boel|motoroel)(?!.?filter)/i, 'oil-can'],
+  [/filter/i, 'filter'],
+  [/\b(batter|alternator|starter)|batterie|lichtmaschine|anlasser/i, 'car-battery'],
+  [/\b(a\/?c\b|air.?con|refrigerant)|klima/i, 'snowflake'],
+  [/\b(cool|radiator|thermostat|antifreeze)|kühl|frostschutz|wasserpumpe/i, 'temperature-half'],
+  [/\b(spark|ignition|electric|fuse|wiring)|zünd|glühkerze|elektri|sicherung/i, 'bolt'],
+  [
+    /\b(suspension|shock|strut|steering)|stoßdämpfer|fahrwerk|querlenker|lenkung|spurstange/i,
+    'arrows-up-down',
+  ],
+  [
+    /\b(transmission|gearbox|clutch|belt|timing)|getriebe|kupplung|riemen|steuerkette|schwungrad/i,
+    'gears',
+  ],
+  [/\b(exhaust|muffler|emission)|auspuff|abgas|katalysator/i, 'smog'],
+  [/\b(fuel|injector)|kraftstoff|einspritz/i, 'gas-pump'],
+  [/\b(wiper|fluid|wash\b)|wischer|flüssigkeit|wäsche/i, 'droplet'],
+  [/\b(inspect|safety)|inspektion|tüv|hauptuntersuchung|\bhu\b/i, 'clipboard-check'],
 ];
 
 /** Returns the icon of the first keyword pattern that matches `text`, or `defaultIcon`. */
