@@ -22,7 +22,7 @@ const newOrderSchema = deliverySchema.shape({
 
 export interface OrderDraft {
   locationId: string;
-  items: (PartOrdersInput['items'][number] & { description: string })[];
+  items: (PartOrdersInput['items'][number] & { description: string; purpose?: string })[];
   supplier?: Supplier | null;
   shouldEmail?: boolean;
 }
@@ -79,12 +79,13 @@ export function NewOrderSheet({
         label="Supplier"
         initialSupplier={draft.supplier}
       />
-      {draft.items.map(({ description }, index) => (
+      {draft.items.map(({ description, purpose }, index) => (
         <TextField
           key={index}
           control={control}
           name={`items.${index}.qty`}
           label={description}
+          hint={purpose}
           kind="decimal"
           unit="to order"
           selectTextOnFocus

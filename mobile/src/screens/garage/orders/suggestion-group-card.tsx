@@ -14,6 +14,7 @@ import { formatMoney } from '@/lib/money';
 import { joinDetails } from '@/lib/text';
 import { startPhoneCall } from '@/platform/phone-call';
 import type { OrderDraft } from './new-order-sheet';
+import { formatOrderPurpose } from './order-messages';
 import { SuggestionRow } from './suggestion-row';
 
 interface SuggestionGroupCardProps {
@@ -34,7 +35,9 @@ export function SuggestionGroupCard({
   const isNarrow = useIsNarrowWindow();
   const [selectionById, setSelectionById] = useState<Record<string, boolean>>({});
   const isSelected = ({ id }: OrderSuggestion): boolean => selectionById[id] ?? supplier !== null;
-  const items = group.items.filter(isSelected);
+  const items = group.items
+    .filter(isSelected)
+    .map((item) => ({ ...item, purpose: formatOrderPurpose(item) }));
   const phone = supplier?.phone;
   const hasEmail = Boolean(supplier?.email);
   const buttonProps = { isCompact: true, isFlexible: true, isDisabled: items.length === 0 };
