@@ -1,3 +1,4 @@
+import { FULL_LOCATION_ADDRESS } from '../common/addresses.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { requireFound } from '../common/errors/api-error.js';
 import {
@@ -52,7 +53,7 @@ export const SELECT_BOOKING_ROWS = `
     customers.alternate_phone AS customer_alternate_phone,
     ${createUnreachableReasonSql(RECORD_OWNER_ID)},
     locations.name AS location_name, locations.address AS location_address,
-    concat_ws(', ', locations.address, locations.town, locations.postcode) AS directions_address,
+    ${FULL_LOCATION_ADDRESS} AS directions_address,
     locations.phone AS location_phone, locations.time_zone, locations.country_code,
     ${OWNER_VEHICLE_ID} AS owner_vehicle_id,
     (SELECT name FROM garages WHERE id = bookings.garage_id) AS garage_name,

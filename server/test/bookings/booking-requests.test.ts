@@ -137,7 +137,7 @@ describe('a calendar link', () => {
 
     const { text } = await owner.get(url).expect(200);
 
-    expect(text).toContain(String.raw`LOCATION:Dupont Street\, 214 Dupont St\, Toronto\, M5R 1V7`);
+    expect(text).toContain(String.raw`LOCATION:Dupont Street\, 214 Dupont St\, Toronto M5R 1V7`);
   });
 
   it('does not open another booking', async () => {

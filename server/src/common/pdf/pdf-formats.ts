@@ -1,13 +1,8 @@
+import { formatTownLine } from '../addresses.js';
 import { getCurrencyDecimals } from '../currencies.js';
 import { localizeSpelling } from '../spelling.js';
 import { toLocalTime } from '../time-zones/time-zone-rules.js';
 
-/** Countries whose addresses have the postcode before the town. */
-const POSTCODE_FIRST_COUNTRIES = new Set(
-  `AD AL AM AR AT AX AZ BA BE BG BY CH CL CV CY CZ DE DK DO DZ EC EE ES ET FI FO FR GE GF GL GP GR GT
-  HR HT IS IT KG KW LA LI LT LU MA MC MD ME MG MK MQ MX MY MZ NC NE NL NO PF PL PT PY RE RO RS SE SI
-  SK SM SN TJ TM TN TR UY UZ VA XK YT`.split(/\s+/),
-);
 const EUROPEAN_SCRIPTS = new Set(['Latn', 'Cyrl', 'Grek']);
 
 export interface PdfFormats {
@@ -70,10 +65,7 @@ export function createPdfFormats(countryCode: string, defaultCurrency?: string):
     },
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (ratePct) => percentFormat.format(ratePct / 100),
-    formatTownLine: (town, postcode) =>
-      (POSTCODE_FIRST_COUNTRIES.has(countryCode) ? [postcode, town] : [town, postcode])
-        .filter(Boolean)
-        .join(' '),
+    formatTownLine: (town, postcode) => formatTownLine(town, postcode, countryCode),
     formatDate: (date) => dateFormat.format(new Date(date)),
     formatInstant: (instant, timeZone) => {
       const localTime = toLocalTime(instant, timeZone);

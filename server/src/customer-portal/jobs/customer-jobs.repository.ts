@@ -1,3 +1,4 @@
+import { FULL_LOCATION_ADDRESS } from '../../common/addresses.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { IS_OWN_RECORD } from '../../customers/linking/record-visibility.repository.js';
 import type { OpeningSchedule } from '../../garages/locations/opening-hours-rules.js';
@@ -34,8 +35,7 @@ export function getVisitDetails(client: DatabaseClient, jobId: string): Promise<
       name: 'get_visit_details',
       text: `SELECT garages.logo_media_id, garages.payment_instructions, garages.payment_url,
           locations.hours, locations.closure_dates, locations.time_zone,
-          concat_ws(', ', locations.address, locations.town, locations.postcode)
-            AS directions_address,
+          ${FULL_LOCATION_ADDRESS} AS directions_address,
           (SELECT json_build_object('dueDate', due_date, 'dueOdometer', due_odometer)
            FROM service_records
            JOIN reminders ON reminders.service_record_id = service_records.id

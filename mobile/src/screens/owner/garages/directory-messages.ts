@@ -1,5 +1,5 @@
 import type { DirectoryLocation } from '@/api/schema.generated';
-import { joinAddressParts } from '@/lib/addresses';
+import { formatTownLine, joinAddressParts } from '@/lib/addresses';
 import { getDeviceCountryCode } from '@/lib/locale';
 import { formatDistance } from '@/lib/vehicles';
 
@@ -20,6 +20,6 @@ export function formatStreetAndTown({
   return joinAddressParts(address, town);
 }
 
-export function formatAddress({ address, town, postcode }: DirectoryLocation): string {
-  return joinAddressParts(address, town, postcode);
+export function formatAddress(location: DirectoryLocation): string {
+  return joinAddressParts(location.address, formatTownLine(location));
 }

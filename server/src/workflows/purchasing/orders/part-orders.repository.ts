@@ -1,3 +1,4 @@
+import { FULL_LOCATION_ADDRESS } from '../../../common/addresses.js';
 import type { DatabaseClient } from '../../../common/database/database-client.js';
 import { bindParameters } from '../../../common/database/named-parameters.js';
 import { publishChange } from '../../../common/live-events/live-events.repository.js';
@@ -146,7 +147,7 @@ export function getDeliveryAddress(
 ): Promise<DeliveryAddress> {
   return client.queryRow(
     `SELECT (SELECT name FROM garages WHERE id = garage_id) AS garage_name, phone,
-       concat_ws(', ', address, town, postcode) AS address
+       ${FULL_LOCATION_ADDRESS} AS address
      FROM locations WHERE id = $1`,
     [locationId],
   );

@@ -1,0 +1,17 @@
+/** The countries whose addresses have the postcode before the town. */
+const POSTCODE_FIRST_COUNTRIES =
+  `AD AL AM AR AT AX AZ BA BE BG BY CH CL CV CY CZ DE DK DO DZ EC EE ES ET FI FO FR GE GF GL GP GR GT
+  HR HT IS IT KG KW LA LI LT LU MA MC MD ME MG MK MQ MX MY MZ NC NE NL NO PF PL PT PY RE RO RS SE SI
+  SK SM SN TJ TM TN TR UY UZ VA XK YT`.split(/\s+/);
+
+export function formatTownLine(town: string, postcode: string | null, countryCode: string): string {
+  return (POSTCODE_FIRST_COUNTRIES.includes(countryCode) ? [postcode, town] : [town, postcode])
+    .filter(Boolean)
+    .join(' ');
+}
+
+/** An SQL expression on `locations`: the street address, then the line of `formatTownLine`. */
+export const FULL_LOCATION_ADDRESS = `concat_ws(', ', locations.address,
+  CASE WHEN locations.country_code = ANY ('{${POSTCODE_FIRST_COUNTRIES.join()}}')
+    THEN concat_ws(' ', locations.postcode, locations.town)
+    ELSE concat_ws(' ', locations.town, locations.postcode) END)`;
