@@ -1,11 +1,11 @@
-import { listTaxRows } from './tax-rows';
+import { isKindTaxed, listTaxRows } from './tax-rows';
 
 const VAT = { name: 'VAT', ratePct: 20, amount: 20 };
 
 it('lists the subtotal and each tax with its rate', () => {
   const taxes = [
-    { name: 'GST', ratePct: 5, amount: 5 },
-    { name: 'QST', ratePct: 9.975, amount: 9.98 },
+    { name: 'GST', ratePct: 5, taxableAmount: 100, amount: 5 },
+    { name: 'QST', ratePct: 9.975, taxableAmount: 100, amount: 9.98 },
   ];
 
   expect(listTaxRows({ subtotal: 100, taxes })).toEqual([
@@ -13,6 +13,14 @@ it('lists the subtotal and each tax with its rate', () => {
     { label: 'GST 5%', amount: 5 },
     { label: 'QST 9.975%', amount: 9.98 },
   ]);
+});
+
+it('names the taxableAmount of a tax that covers part of the subtotal', () => {
+  const taxes = [{ name: 'Sales tax', ratePct: 8, taxableAmount: 25, amount: 2 }];
+
+  const [, taxRow] = listTaxRows({ subtotal: 100, taxes }, 'USD');
+
+  expect(taxRow.label).toMatch(/^Sales tax 8% on \D+25\.00$/);
 });
 
 it('splits inclusive prices into the net amount and the tax', () => {
@@ -40,4 +48,12 @@ it('deducts each nonzero exemptAmount from inclusive prices', () => {
   expect(listTaxRows({ subtotal: 100, taxes, isTaxInclusive: true, isTaxExempt: true })).toEqual([
     { label: 'Exempt from VAT 20%', amount: -20 },
   ]);
+});
+
+it.each([
+  ['labour', null, true],
+  ['labour', [{ lineKinds: ['part'] }], false],
+  ['part', [{ lineKinds: ['part'] }], true],
+])('isKindTaxed of %s with locationTaxes %j is %s', (kind, locationTaxes, expected) => {
+  expect(isKindTaxed(kind, locationTaxes)).toBe(expected);
 });

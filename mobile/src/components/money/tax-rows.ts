@@ -1,5 +1,5 @@
-import type { TaxAmount, Totals } from '@/api/schema.generated';
-import { formatQuantity } from '@/lib/money';
+import type { LineItem, LocationTax, TaxAmount, Totals } from '@/api/schema.generated';
+import { formatMoney, formatQuantity } from '@/lib/money';
 
 interface TaxRow {
   label: string;
@@ -11,7 +11,10 @@ export function formatTaxLabel({ name, ratePct }: Pick<TaxAmount, 'name' | 'rate
 }
 
 /** Returns the rows between the lines and their total. */
-export function listTaxRows({ subtotal, taxes, isTaxInclusive, isTaxExempt }: Totals): TaxRow[] {
+export function listTaxRows(
+  { subtotal, taxes, isTaxInclusive, isTaxExempt }: Totals,
+  currency: string,
+): TaxRow[] {
   if (isTaxInclusive && isTaxExempt) {
     return taxes.flatMap((tax) =>
       tax.exemptAmount
@@ -23,11 +26,24 @@ export function listTaxRows({ subtotal, taxes, isTaxInclusive, isTaxExempt }: To
   if (isTaxExempt) {
     return [subtotalRow, { label: 'Tax exempt', amount: 0 }];
   }
-  const suffix = isTaxInclusive ? ', included in prices' : '';
+  const formatSuffix = ({ taxableAmount }: TaxAmount): string => {
+    if (isTaxInclusive) {
+      return ', included in prices';
+    }
+    return taxableAmount === subtotal ? '' : ` on ${formatMoney(taxableAmount, currency)}`;
+  };
   return [
     subtotalRow,
-    ...taxes.map((tax) => ({ label: formatTaxLabel(tax) + suffix, amount: tax.amount })),
+    ...taxes.map((tax) => ({ label: formatTaxLabel(tax) + formatSuffix(tax), amount: tax.amount })),
   ];
+}
+
+/** Null `locationTaxes` stands for the garage's tax, which covers every kind. */
+export function isKindTaxed(kind: LineItem['kind'], locationTaxes: LocationTax[] | null): boolean {
+  return (
+    kind === 'discount' ||
+    (locationTaxes?.some(({ lineKinds }) => lineKinds.includes(kind)) ?? true)
+  );
 }
 
 /** Labels the unapproved part of a group's subtotal. */

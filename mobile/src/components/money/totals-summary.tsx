@@ -56,7 +56,7 @@ export function TotalsSummary({
 }: TotalsSummaryProps): ReactElement {
   return (
     <Column gap="xs" style={styles.summary}>
-      {listTaxRows(totals).map((row) => (
+      {listTaxRows(totals, currency).map((row) => (
         <AmountRow key={row.label} {...row} currency={currency} />
       ))}
       {children}

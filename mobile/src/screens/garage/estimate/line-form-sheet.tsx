@@ -5,8 +5,10 @@ import { SelectField, SwitchField } from '@/components/form/choice-fields';
 import { FormSheet } from '@/components/form/form-sheet';
 import { TextField } from '@/components/form/text-fields';
 import { useAppForm } from '@/components/form/use-app-form';
+import { isKindTaxed } from '@/components/money/tax-rows';
 import { getRecordNoun } from '@/components/quotes/quote-messages';
-import { useCanBill, useCurrentGarage } from '@/context/account-context';
+import { useAllLocations, useCanBill, useCurrentGarage } from '@/context/account-context';
+import { localizeSpelling } from '@/lib/spelling';
 import { OPTIONAL_WORK_HINT } from './estimate-messages';
 import { LineCostField } from './line-cost-field';
 import { LineDetailFields } from './line-detail-fields';
@@ -40,6 +42,7 @@ export function LineFormSheet({
   children,
 }: LineFormSheetProps): ReactElement {
   const { markupPct } = useCurrentGarage();
+  const location = useAllLocations().find(({ id }) => id === job.locationId);
   const canBill = useCanBill();
   const isDiscount = kind === 'discount';
   const canHaveGroup = !line || !isAutomaticFee(line);
@@ -93,10 +96,12 @@ export function LineFormSheet({
   });
   // Saving a declined line offers it again, which an edit of its details must not cause.
   const hasDetails = (kind === 'part' || kind === 'sublet') && line?.status !== 'declined';
+  const hasTaxChoice =
+    line?.taxable === false || job.hasOutdatedTaxes || isKindTaxed(kind, location?.taxes ?? null);
   const hasScope = isDiscount || isPercentage;
   return (
     <FormSheet
-      title={`${line ? 'Edit' : 'Add'} ${kind === 'sublet' ? 'sublet work' : kind}`}
+      title={`${line ? 'Edit' : 'Add'} ${kind === 'sublet' ? 'sublet work' : localizeSpelling(kind)}`}
       form={form}
       submitLabel={line ? 'Save' : `Add to ${getRecordNoun(job)}`}
       onClose={onClose}
@@ -132,7 +137,7 @@ export function LineFormSheet({
           ]}
         />
       )}
-      {canBill && taxable !== null && (
+      {canBill && taxable !== null && hasTaxChoice && (
         <SwitchField
           control={control}
           name="taxable"
