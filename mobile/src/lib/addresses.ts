@@ -11,11 +11,17 @@ export function joinAddressParts(...parts: (string | null)[]): string {
   return parts.filter(Boolean).join(', ');
 }
 
-export function formatTownLine({
-  town,
-  postcode,
-  countryCode,
-}: Pick<Location, 'town' | 'postcode' | 'countryCode'>): string {
+type TownFields = Pick<Location, 'town' | 'region' | 'postcode' | 'countryCode'>;
+
+/** Adds the state to a US `town` that does not name it. */
+function formatTown({ town, region, countryCode }: TownFields): string {
+  const hasRegion = town.includes(',') || town.toUpperCase().endsWith(` ${region}`);
+  return countryCode === 'US' && !hasRegion ? joinAddressParts(town, region) : town;
+}
+
+export function formatTownLine(location: TownFields): string {
+  const { postcode, countryCode } = location;
+  const town = formatTown(location);
   return (POSTCODE_FIRST_COUNTRIES.has(countryCode) ? [postcode, town] : [town, postcode])
     .filter(Boolean)
     .join(' ');

@@ -1,3 +1,4 @@
+import { LOCATION_TOWN } from '../common/addresses.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { createPaymentsJsonSql } from '../jobs/job-payments.repository.js';
@@ -20,7 +21,7 @@ interface NewInvoice
 }
 
 export const SELLER_JSON = `jsonb_build_object('name', garages.name, 'taxId', garages.tax_id,
-  'address', locations.address, 'town', locations.town, 'postcode', locations.postcode,
+  'address', locations.address, 'town', ${LOCATION_TOWN}, 'postcode', locations.postcode,
   'countryCode', locations.country_code, 'phone', locations.phone)`;
 
 export const BILLED_CUSTOMER_JSON = `jsonb_build_object('name', customers.name,

@@ -10,8 +10,14 @@ export function formatTownLine(town: string, postcode: string | null, countryCod
     .join(' ');
 }
 
+/** An SQL expression on `locations`: the town, with the state of a US town that does not name it. */
+export const LOCATION_TOWN = `CASE
+  WHEN locations.country_code = 'US' AND locations.town NOT LIKE '%,%'
+    AND locations.town NOT ILIKE '% ' || locations.region
+  THEN locations.town || ', ' || locations.region ELSE locations.town END`;
+
 /** An SQL expression on `locations`: the street address, then the line of `formatTownLine`. */
 export const FULL_LOCATION_ADDRESS = `concat_ws(', ', locations.address,
   CASE WHEN locations.country_code = ANY ('{${POSTCODE_FIRST_COUNTRIES.join()}}')
     THEN concat_ws(' ', locations.postcode, locations.town)
-    ELSE concat_ws(' ', locations.town, locations.postcode) END)`;
+    ELSE concat_ws(' ', ${LOCATION_TOWN}, locations.postcode) END)`;
