@@ -36,7 +36,7 @@ function getPaymentWarning({
   amountDue,
 }: Job): string | null {
   if (invoice) {
-    return invoice.balance > 0
+    return invoice.balance > 0 && !invoice.isOnAccount
       ? `${formatMoney(invoice.balance, currency)} is still unpaid.`
       : null;
   }

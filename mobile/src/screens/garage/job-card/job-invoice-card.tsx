@@ -19,7 +19,7 @@ export function JobInvoiceCard({
   currency: string;
 }): ReactElement {
   const navigation = useNavigation();
-  const { id, number, status, total, balance } = invoice;
+  const { id, number, status, total, balance, isOnAccount } = invoice;
   return (
     <ListCard>
       <ListRow
@@ -27,6 +27,7 @@ export function JobInvoiceCard({
         subtitle={joinDetails(
           formatMoney(total, currency),
           status === 'partial' && `${formatMoney(balance, currency)} to pay`,
+          isOnAccount && balance > 0 && 'on account',
         )}
         leading={<IconTile icon="file-invoice" color={colors.blue} />}
         trailing={

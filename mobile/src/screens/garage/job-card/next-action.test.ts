@@ -34,6 +34,7 @@ it.each([
   ['moveStage', { invoice: { balance: 44 } }],
   ['recordPayment', { stage: 'ready', invoice: { balance: 44 } }],
   ['moveStage', { stage: 'ready', invoice: { balance: 0 } }],
+  ['moveStage', { stage: 'ready', invoice: { balance: 44, isOnAccount: true } }],
   ['recordPayment', { stage: 'delivered', isOpen: false, invoice: { balance: 44 } }],
   [null, { stage: 'delivered', isOpen: false, invoice: { balance: 0 } }],
 ])('returns %s for %j', (expected, overrides) => {

@@ -49,7 +49,7 @@ export function getNextAction(job: Job, canBill: boolean): NextAction | null {
   if (isBillingDue && job.canCreateInvoice) {
     return 'createInvoice';
   }
-  if (isBillingDue && job.invoice && job.invoice.balance > 0) {
+  if (isBillingDue && job.invoice && job.invoice.balance > 0 && !job.invoice.isOnAccount) {
     return 'recordPayment';
   }
   return job.isOpen ? 'moveStage' : null;
