@@ -2,6 +2,7 @@ const US_WORDS: Record<string, string> = {
   cancelled: 'canceled',
   cheque: 'check',
   labour: 'labor',
+  supply: 'service',
   takings: 'payments',
   tyres: 'tires',
 };

@@ -1,12 +1,13 @@
 import type { LineItem, LineValues, Service } from '@/api/schema.generated';
 import { formatMoney, formatQuantity } from '@/lib/money';
+import { localizeSpelling } from '@/lib/spelling';
 import { formatCount, joinDetails } from '@/lib/text';
 
 /** A line of a job, an estimate or an invoice. */
 export type PricedLine = LineValues & Pick<LineItem, 'id' | 'kind'>;
 
 export const LABEL_BY_LINE_KIND = {
-  labour: 'Labour',
+  labour: localizeSpelling('Labour'),
   part: 'Part',
   fee: 'Fee',
   sublet: 'Outside work',

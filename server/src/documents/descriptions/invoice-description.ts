@@ -152,7 +152,10 @@ export function describeInvoice(invoice: Invoice): PdfDescription {
         kind: 'facts',
         fields: [
           { label: 'Issued', value: formats.formatDate(invoice.issueDate) },
-          { label: 'Date of supply', value: details && formats.formatDate(details.supplyDate) },
+          {
+            label: formats.localizeSpelling('Date of supply'),
+            value: details && formats.formatDate(details.supplyDate),
+          },
           { label: 'Due', value: formats.formatDate(invoice.dueDate) },
           { label: 'Job', value: invoice.jobNumber },
           { label: 'Purchase order', value: details?.purchaseOrder },

@@ -11,6 +11,7 @@ import { Text } from '@/components/ui/text';
 import type { SolidIconName } from '@/constants/icon-names';
 import { colors, spacing } from '@/constants/theme';
 import { useCanBill } from '@/context/account-context';
+import { localizeSpelling } from '@/lib/spelling';
 
 const LINE_KINDS: LineItem['kind'][] = ['labour', 'part', 'discount'];
 
@@ -66,7 +67,7 @@ export function NewLineButtons({
             key={kind}
             {...TILE_BY_LINE_KIND[kind]}
             label={LABEL_BY_LINE_KIND[kind]}
-            accessibilityLabel={`Add ${kind}`}
+            accessibilityLabel={localizeSpelling(`Add ${kind}`)}
             onPress={() => onSelect(kind)}
           />
         ))}

@@ -1,10 +1,11 @@
 import type { DirectoryLocation, OfferedService } from '@/api/schema.generated';
+import { localizeSpelling } from '@/lib/spelling';
 import { joinDetails } from '@/lib/text';
 
 const MINUTES_PER_HOUR = 60;
 
 const PARTS_COVERAGE_LABELS: Record<OfferedService['partsCoverage'], string> = {
-  none: 'labour only',
+  none: localizeSpelling('labour only'),
   some: 'some parts extra',
   all: 'parts included',
 };
@@ -25,7 +26,7 @@ export function formatServiceDetails({
   return joinDetails(
     `About ${duration}`,
     PARTS_COVERAGE_LABELS[partsCoverage],
-    !taxable && 'no tax on labour',
+    !taxable && localizeSpelling('no tax on labour'),
   );
 }
 
