@@ -35,7 +35,7 @@ function createProject(platform, testMatch) {
     // `Symbol` cannot be injected, because react-native-svg declares a class of that name.
     sandboxInjectedGlobals: ['Array', 'Error', 'Map', 'Math', 'Object', 'Set', 'String'],
     testEnvironment: '<rootDir>/test/support/environment.js',
-    resolver: 'react-native-worklets/jest/resolver',
+    resolver: '<rootDir>/test/support/resolver.js',
     setupFilesAfterEnv: ['<rootDir>/test/support/setup.ts'],
     moduleNameMapper: {
       '^@/(.*)$': '<rootDir>/src/$1',

@@ -1,17 +1,23 @@
+const path = require('node:path');
 const { default: Sequencer } = require('@jest/test-sequencer');
 
+const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
+
 /**
- * Starts one Android file beside the iOS files. Each project has its own transform cache, and two
- * workers that start the same project on an empty cache both compile every module.
+ * Starts with one whole-app file of each project, then the unit tests. Each project has its own transform
+ * cache, and two workers that load the app in one project on an empty cache both compile every module.
  */
 module.exports = class PlatformSequencer extends Sequencer {
   sort(tests) {
     const sortedTests = super.sort(tests);
-    const androidTest = sortedTests.find(
-      (test) => test.context.config.displayName.name === 'Android',
+    const unitTests = sortedTests.filter((test) => test.path.startsWith(SOURCE_DIRECTORY));
+    const firstAppTests = ['Android', 'iOS'].flatMap(
+      (projectName) =>
+        sortedTests.find(
+          (test) =>
+            test.context.config.displayName.name === projectName && !unitTests.includes(test),
+        ) ?? [],
     );
-    return androidTest
-      ? [androidTest, ...sortedTests.filter((test) => test !== androidTest)]
-      : sortedTests;
+    return [...new Set([...firstAppTests, ...unitTests, ...sortedTests])];
   }
 };

@@ -35,12 +35,16 @@ export async function migrateTestDatabase(databaseUrl: string) {
   await database.pool.end();
 }
 
-/** Empties every table that `migrateTestDatabase` leaves empty. */
-export async function truncateRecords(database: Database) {
-  const { tableList } = await database.queryRow<{ tableList: string }>(
-    `SELECT string_agg(quote_ident(tablename), ', ') AS table_list FROM pg_tables
-     WHERE schemaname = 'public' AND tablename <> ALL ($1)`,
+/**
+ * Empties every table that `migrateTestDatabase` leaves empty. One statement deletes them all, because
+ * foreign keys are checked at its end. `TRUNCATE` is slower: it recreates each table's files.
+ */
+export async function deleteRecords(database: Database) {
+  const { deletionList } = await database.queryRow<{ deletionList: string }>(
+    `SELECT string_agg(format('%I AS (DELETE FROM %I)', 'deleted_' || tablename, tablename), ', ')
+       AS deletion_list
+     FROM pg_tables WHERE schemaname = 'public' AND tablename <> ALL ($1)`,
     [REFERENCE_TABLE_NAMES],
   );
-  await database.executeStatement(`TRUNCATE ${tableList}`);
+  await database.executeStatement(`WITH ${deletionList} SELECT`);
 }

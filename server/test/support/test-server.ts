@@ -8,7 +8,7 @@ import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
 import { disableCronSchedules } from './cron-schedules.js';
 import { createMediaDirectory } from './media-directory.js';
 import { discardTasks } from './task-queue.js';
-import { createTestDatabase, truncateRecords } from './test-database.js';
+import { createTestDatabase, deleteRecords } from './test-database.js';
 import { WAIT_OPTIONS } from './timeouts.js';
 
 /** The server that this worker's previous test file has reset. */
@@ -63,7 +63,7 @@ function useSharedServer() {
   afterEach(() => server.clock.resetTime());
   afterAll(async () => {
     await discardTasks(server);
-    await truncateRecords(server.database);
+    await deleteRecords(server.database);
     server.outbox.messages.length = 0;
     server.clock.resetTime();
     idleSharedServer = server;
