@@ -10,7 +10,6 @@ const DESCRIPTION_BY_EVENT = {
   declined: 'was declined',
   expired: 'was not answered in time',
   cancelled: 'was cancelled',
-  checked_in: 'is checked in',
   no_show: 'was marked as missed',
   rescheduled: 'replaces the earlier time',
   extended: 'now ends',

@@ -80,7 +80,12 @@ export class BookingStatusService {
       status === 'confirmed'
         ? await this.guestMatchService.requireMatch(client, booking, match)
         : booking;
-    await this.bookingNotifier.notifyBookingEvent(client, matchedBooking, status, actingParty);
+    if (status === 'checked_in') {
+      // The job's `received` message follows, so a notification would be a duplicate.
+      await this.bookingNotifier.publishBookingChange(client, matchedBooking);
+    } else {
+      await this.bookingNotifier.notifyBookingEvent(client, matchedBooking, status, actingParty);
+    }
     return this.storeState(client, { ...matchedBooking, isOverbooked }, { status });
   }
 

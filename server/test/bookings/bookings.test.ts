@@ -182,6 +182,14 @@ describe('rescheduling', () => {
   });
 });
 
+it('does not notify the owner of a check-in', async () => {
+  await readBody(requestBookingStatus(admin, await acceptBooking(), 'checked_in'));
+
+  expect(await listAllItems(owner, '/me/notifications')).toMatchObject([
+    { kind: 'booking_confirmed' },
+  ]);
+});
+
 it('does not let the owner cancel after check-in', async () => {
   await readBody(requestBookingStatus(admin, await acceptBooking(), 'checked_in'));
 
