@@ -66,7 +66,7 @@ function createSummaryTables(report: SalesReport, countryCode: string): ReportTa
       ['Credit notes', { amount: report.creditedSubtotal }],
       ['Sales before tax', { amount: report.subtotal }],
       ['Tax', { amount: report.tax }],
-      ['Sales with tax', { amount: report.total }],
+      ['Total including tax', { amount: report.total }],
     ]),
     createFigureTable(
       'By kind of work',

@@ -27,7 +27,7 @@ export const SALES_METRICS = {
   part: createLineKindMetric('part'),
   sublet: createLineKindMetric('sublet'),
   fee: createLineKindMetric('fee'),
-  total: { title: 'Sales with tax', getAmount: (entry) => entry.total },
+  total: { title: 'Total including tax', getAmount: (entry) => entry.total },
   tax: { title: 'All tax', getAmount: (entry) => entry.tax },
   exempt: { title: 'Exempt sales', figure: 'exempt', getAmount: (entry) => entry.exemptSubtotal },
   untaxed: {
