@@ -1,7 +1,9 @@
 const path = require('node:path');
 const { default: Sequencer } = require('@jest/test-sequencer');
 
-const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
+function isUnitTest(test) {
+  return test.path.startsWith(path.join(test.context.config.rootDir, 'src'));
+}
 
 /**
  * Starts with one whole-app file of each project, then the unit tests. Each project has its own transform
@@ -10,14 +12,12 @@ const SOURCE_DIRECTORY = path.resolve(__dirname, '../../src');
 module.exports = class PlatformSequencer extends Sequencer {
   sort(tests) {
     const sortedTests = super.sort(tests);
-    const unitTests = sortedTests.filter((test) => test.path.startsWith(SOURCE_DIRECTORY));
     const firstAppTests = ['Android', 'iOS'].flatMap(
       (projectName) =>
         sortedTests.find(
-          (test) =>
-            test.context.config.displayName.name === projectName && !unitTests.includes(test),
+          (test) => test.context.config.displayName.name === projectName && !isUnitTest(test),
         ) ?? [],
     );
-    return [...new Set([...firstAppTests, ...unitTests, ...sortedTests])];
+    return [...new Set([...firstAppTests, ...sortedTests.filter(isUnitTest), ...sortedTests])];
   }
 };
