@@ -1,5 +1,7 @@
 import { formatNumber } from './intl-formats';
 
+const TITLE_PATTERN = /^(mr|mrs|ms|miss|mx|dr|prof|rev|herr|frau|the)\.?\s+/i;
+
 /** Joins the present parts with a middle dot. */
 export function joinDetails(...parts: (string | false | null | undefined)[]): string {
   return parts.filter(Boolean).join(' · ');
@@ -9,11 +11,17 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
+/** Keeps a title that precedes only a surname, as in "Mr Khan". */
+function splitName(name: string): string[] {
+  const words = name.replace(TITLE_PATTERN, '').split(/\s+/);
+  return words.length > 1 ? words : [name];
+}
+
 export function getFirstName(name: string): string {
-  return name.split(' ')[0] ?? name;
+  return splitName(name)[0] ?? name;
 }
 
 export function getInitials(name: string): string {
-  const initials = name.split(/\s+/).map(([firstCharacter]) => firstCharacter);
+  const initials = splitName(name).map(([firstCharacter]) => firstCharacter);
   return initials.slice(0, 2).join('').toUpperCase();
 }

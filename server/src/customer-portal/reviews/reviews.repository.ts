@@ -2,6 +2,7 @@ import type { DatabaseClient } from '../../common/database/database-client.js';
 import { ApiError } from '../../common/errors/api-error.js';
 import { mapUniqueViolation } from '../../common/errors/unique-violation.js';
 import type { JobView } from '../../jobs/job-views.repository.js';
+import { formatReviewerName } from './reviewer-name-rules.js';
 import type { Review, ReviewInput, ReviewQuery } from './reviews.schemas.js';
 
 /** Also adds the review to its location's rating. */
@@ -11,7 +12,7 @@ export function insertReview(
   { stars, text }: ReviewInput,
   now: Date,
 ): Promise<Review> {
-  const [reviewerFirstName] = job.customerName.split(/\s/);
+  const reviewerFirstName = formatReviewerName(job.customerName);
   return client
     .queryRow<Review>(
       `WITH rating AS (

@@ -1,0 +1,10 @@
+import { expect, it } from 'vitest';
+import { formatReviewerName } from './reviewer-name-rules.js';
+
+it.each([
+  ['Sue Platt', 'Sue'],
+  ['Mrs Sue Platt', 'Sue'],
+  ['Mr Khan', 'Mr K'],
+])('formats "%s" as "%s"', (customerName, expectedName) => {
+  expect(formatReviewerName(customerName)).toBe(expectedName);
+});
