@@ -13,6 +13,7 @@ it.each([
   ['Ölfilter', 'filter'],
   ['Starterbatterie', 'car-battery'],
   ['Zahnriemen', 'gears'],
+  ['MOT retest', 'clipboard-check'],
   ['HU/AU', 'clipboard-check'],
   ['Replace the entire coil', 'wrench'],
 ])('maps "%s" to %s', (text, expectedIcon) => {

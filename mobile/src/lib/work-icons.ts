@@ -32,7 +32,7 @@ const ICON_PATTERNS: [RegExp, SolidIconName][] = [
   [/\b(exhaust|muffler|emission)|auspuff|abgas|katalysator/i, 'smog'],
   [/\b(fuel|injector)|kraftstoff|einspritz/i, 'gas-pump'],
   [/\b(wiper|fluid|wash\b)|wischer|flüssigkeit|wäsche/i, 'droplet'],
-  [/\b(inspect|safety)|inspektion|tüv|hauptuntersuchung|\bhu\b/i, 'clipboard-check'],
+  [/\b(inspect|safety|mot\b)|inspektion|tüv|hauptuntersuchung|\bhu\b/i, 'clipboard-check'],
 ];
 
 /** Returns the icon of the first keyword pattern that matches `text`, or `defaultIcon`. */
