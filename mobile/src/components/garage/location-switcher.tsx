@@ -25,7 +25,7 @@ export function LocationSwitcher(): ReactElement {
 
   const locationItems = locations.map((location): MenuItem => ({
     title: location.name,
-    subtitle: location.address,
+    subtitle: location.address === location.name ? location.town : location.address,
     icon: 'location-dot',
     isSelected: location.id === selectedLocation?.id,
     onPress: () => updatePreferences({ selectedLocationId: location.id }),
