@@ -1,9 +1,10 @@
 import { minutesInDay } from 'date-fns/constants';
-import { beforeEach, expect, it } from 'vitest';
+import { beforeEach, describe, expect, it } from 'vitest';
 import { addCalendarDays } from '../../src/common/calendar.js';
 import { issueCreditNote } from '../factories/credit-notes.js';
 import { createGarage } from '../factories/garages.js';
 import { createInvoice, issueInvoice, recordPayment } from '../factories/invoices.js';
+import { createJob, editJob } from '../factories/jobs.js';
 import {
   createCustomerInvoice,
   createCustomerJob,
@@ -36,6 +37,24 @@ it('prints a running balance', async () => {
   expect(await readPdfText(requestStatement({ from: invoice.issueDate }))).toMatch(
     /Opening balance \$0\.00.*\$144\.00 \$144\.00.*Cash payment -\$100\.00 \$44\.00.*Closing balance \$44\.00/,
   );
+});
+
+describe("an invoice's purchase order", () => {
+  beforeEach(async () => {
+    const job = await createJob(admin);
+    await editJob(admin, job, { purchaseOrder: 'PO-77' });
+    invoice = await createInvoice(admin, { job });
+  });
+
+  it('is printed beside its plate', async () => {
+    expect(await readPdfText(requestStatement())).toMatch(/CKTR482 ·.*PO-77/);
+  });
+
+  it('is listed in the account', async () => {
+    const account = await readBody(admin.get(`/customers/${invoice.customerId}/account`));
+
+    expect(account.openInvoices).toMatchObject([{ purchaseOrder: 'PO-77' }]);
+  });
 });
 
 it('sums the entries before from in the opening balance', async () => {

@@ -65,7 +65,7 @@ export function listOpenInvoices(
 ): Promise<OpenInvoice[]> {
   return client.queryRows(
     `SELECT id, number, job_id, location_id, vehicle ->> 'plate' AS plate, issue_date, due_date,
-       total, balance,
+       total, balance, details ->> 'purchaseOrder' AS purchase_order,
        ${createOverdueDaysSql('$3', '$1')} AS overdue_days
      FROM invoices
      WHERE customer_id = $2 AND (balance > 0 OR id = ANY ($4)) AND location_id = ANY ($1)

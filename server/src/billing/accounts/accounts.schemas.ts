@@ -59,6 +59,7 @@ const openInvoiceSchema = z
     jobId: idSchema,
     locationId: idSchema,
     plate: z.string(),
+    purchaseOrder: z.string().nullable(),
     issueDate: z.iso.date(),
     dueDate: z.iso.date(),
     overdueDays: z.number().describe("Days since dueDate in the location's time zone, at least 0"),

@@ -28,10 +28,10 @@ function describeEntry(
   entry: StatementEntry,
   { formatMoney, formatDate, localizeSpelling }: PdfFormats,
 ): PdfRow {
-  const { kind, method, reference, plate, amount } = entry;
+  const { kind, method, reference, plate, purchaseOrder, amount } = entry;
   const text = method
     ? joinDetails(`${localizeSpelling(METHOD_LABELS[method])} ${ENTRY_LABELS[kind]}`, reference)
-    : joinDetails(`${localizeSpelling(ENTRY_LABELS[kind])} ${reference}`, plate);
+    : joinDetails(`${localizeSpelling(ENTRY_LABELS[kind])} ${reference}`, plate, purchaseOrder);
   return { cells: [formatDate(entry.date), text, formatMoney(amount), formatMoney(entry.balance)] };
 }
 

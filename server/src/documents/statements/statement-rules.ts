@@ -23,6 +23,7 @@ export interface Posting {
   /** The document's number, or the payment's reference. */
   reference: string | null;
   plate: string | null;
+  purchaseOrder: string | null;
   dueDate: string | null;
   method: Payment['method'] | null;
   /** True if the amount is a deposit while `jobId` has no invoice. */

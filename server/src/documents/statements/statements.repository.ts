@@ -10,6 +10,7 @@ export function listPostings(
   return client.queryRows(
     `SELECT * FROM (
        SELECT entries.*, location_id, job_id, vehicle ->> 'plate' AS plate, due_date,
+         details ->> 'purchaseOrder' AS purchase_order,
          NULL AS method, false AS is_reserved
        FROM invoices, LATERAL (
          SELECT 'invoice', id, issue_date, issued_at, sequence_number, total, number
@@ -27,7 +28,7 @@ export function listPostings(
          entries.id, entries.date, entries.at, entries.sequence_number,
          CASE entries.kind WHEN 'refund' THEN allocations.amount ELSE -allocations.amount END,
          entries.reference, coalesce(jobs.location_id, payments.location_id), jobs.id, NULL, NULL,
-         entries.method,
+         NULL, entries.method,
          (stage <> 'cancelled' AND (invoice_id IS NULL OR payments.deposit_job_id = jobs.id)) IS TRUE
        FROM payments
        JOIN payment_allocations AS allocations ON payment_id = payments.id

@@ -13,7 +13,7 @@ interface OpenInvoiceRowProps {
 }
 
 export function OpenInvoiceRow({ invoice, ...rowProps }: OpenInvoiceRowProps): ReactElement {
-  const { number, plate, dueDate, overdueDays } = invoice;
+  const { number, plate, purchaseOrder, dueDate, overdueDays } = invoice;
   return (
     <ListRow
       {...rowProps}
@@ -21,10 +21,10 @@ export function OpenInvoiceRow({ invoice, ...rowProps }: OpenInvoiceRowProps): R
       subtitle={
         overdueDays > 0 ? (
           <Text variant="caption" color={getOverdueColor(overdueDays)}>
-            {`Overdue ${formatCount(overdueDays, 'day')}`}
+            {joinDetails(`Overdue ${formatCount(overdueDays, 'day')}`, purchaseOrder)}
           </Text>
         ) : (
-          `Due ${formatCalendarDate(dueDate, { month: 'short', day: 'numeric' })}`
+          joinDetails(`Due ${formatCalendarDate(dueDate, { month: 'short', day: 'numeric' })}`, purchaseOrder)
         )
       }
     />
