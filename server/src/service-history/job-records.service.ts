@@ -21,10 +21,11 @@ import type {
 } from '../customers/reminders/reminders.schemas.js';
 import {
   calculateNextService,
+  DEFAULT_REMINDER_TITLE,
   findRetainedReminder,
   getIntervalDistance,
 } from '../customers/reminders/service-interval-rules.js';
-import { getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
+import { findIntervalServiceName, getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
 import { insertRecordReading } from '../customers/vehicles/odometer-readings.repository.js';
 import { lockJob, requireJob } from '../jobs/job-access.js';
 import { getJobTimeZone } from '../jobs/job-views.repository.js';
@@ -141,7 +142,7 @@ export class JobRecordsService {
         ...createSchedule({ dueDate, dueOdometer }, await getJobTimeZone(client, job)),
         vehicleId: job.vehicleId,
         serviceRecordId: record.id,
-        title: 'Next service',
+        title: (await findIntervalServiceName(client, job.id)) ?? DEFAULT_REMINDER_TITLE,
         odometerUnit: job.odometerUnit,
       });
     } else {

@@ -1,5 +1,6 @@
 import { beforeEach, expect, it } from 'vitest';
 import { approveLines, LABOUR_LINE } from '../factories/estimates.js';
+import { listFollowUps } from '../factories/follow-ups.js';
 import { createGarage } from '../factories/garages.js';
 import { createRepeatJob, deliverJob } from '../factories/history.js';
 import { createJob, editJob, reloadJob } from '../factories/jobs.js';
@@ -37,6 +38,15 @@ it("sets the reminder from the service's interval", async () => {
     dueDate: '2027-07-01',
     dueOdometer: 58_000,
   });
+});
+
+it('names the service in the text of its reminder', async () => {
+  await deliverService(await createJob(admin), oilChange, { nextService: { dueDate: '2027-03-05' } });
+  const [followUp] = await listFollowUps(admin, { kind: 'service_due' });
+
+  const { text } = await readBody(admin.get(`/follow-ups/${followUp.id}/draft`));
+
+  expect(text).toContain('is due for its next Oil change.');
 });
 
 it('sets no reminder for a later repair without an interval', async () => {

@@ -2,6 +2,8 @@ import { addCalendarDays, addCalendarMonths } from '../../common/calendar.js';
 import type { OdometerUnit } from '../vehicles/vehicles.schemas.js';
 import type { DueLimits } from './reminder-rules.js';
 
+export const DEFAULT_REMINDER_TITLE = 'Next service';
+
 const DEFAULT_INTERVAL_DAYS = 180;
 const DEFAULT_DISTANCE_BY_UNIT = { km: 10_000, mi: 6_214 };
 

@@ -29,3 +29,16 @@ export function getIntervalSources(
     [job.id, job.vehicleId, job.odometerUnit],
   );
 }
+
+/** Returns null unless exactly one of the job's approved services has an interval. */
+export async function findIntervalServiceName(
+  client: DatabaseClient,
+  jobId: string,
+): Promise<string | null> {
+  const { name } = await client.queryRow<{ name: string | null }>(
+    `SELECT CASE count(DISTINCT id) WHEN 1 THEN min(name) END AS name
+     FROM (${createIntervalServicesSql('$1')}) AS job_services`,
+    [jobId],
+  );
+  return name;
+}

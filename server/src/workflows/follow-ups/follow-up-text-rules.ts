@@ -1,5 +1,6 @@
 import { formatMessageAmount } from '../../common/currencies.js';
 import { FieldError } from '../../common/errors/api-error.js';
+import { DEFAULT_REMINDER_TITLE } from '../../customers/reminders/service-interval-rules.js';
 import { formatMessageVehicle } from '../../customers/vehicles/vehicle-rules.js';
 import { selectSmsPhone } from '../../notifications/sms-consent-rules.js';
 import { composeSms, MAX_SMS_LENGTH, type SmsPart } from '../../notifications/sms-rules.js';
@@ -20,8 +21,11 @@ function listDraftParts(followUp: FollowUpRow): SmsPart[] {
   const vehicleName = { name: formatMessageVehicle(vehicle, isModelAmbiguous) };
   const amount = formatMessageAmount(followUp.amount ?? 0, currency);
   const linkLabel = selectTextChannel(followUp) === 'sms' ? ' Book:' : '';
+  // The title of an imported service, which has no jobId, describes past work.
+  const isServiceNamed = followUp.jobId !== null && title !== DEFAULT_REMINDER_TITLE;
+  const dueWork = isServiceNamed ? ['its next ', { name: title }] : ['a service'];
   const partsByKind: Record<FollowUpRow['kind'], SmsPart[]> = {
-    service_due: ['Your ', vehicleName, ' is due for a service.', linkLabel],
+    service_due: ['Your ', vehicleName, ' is due for ', ...dueWork, '.', linkLabel],
     declined_work: ['Your ', vehicleName, ' still needs: ', { name: title }, '.', linkLabel],
     unanswered_quote: [
       `Shall we go ahead with quote ${title} for your `,
