@@ -20,3 +20,12 @@ it.each([
     expectedPattern,
   );
 });
+
+it.each([
+  ['confirmed', /Dupont Street has moved to Mon,? 1 Mar at 14:30\.$/],
+  ['requested', /Dupont Street is now requested for Mon,? 1 Mar at 14:30\.$/],
+])('describes a rescheduled booking with status %s', (status, expectedPattern) => {
+  const booking = { ...BOOKING, status, countryCode: 'GB' };
+
+  expect(describeBookingEvent(booking, 'rescheduled').text).toMatch(expectedPattern);
+});

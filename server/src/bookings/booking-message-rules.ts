@@ -11,12 +11,11 @@ const DESCRIPTION_BY_EVENT = {
   expired: 'was not answered in time',
   cancelled: 'was cancelled',
   no_show: 'was marked as missed',
-  rescheduled: 'replaces the earlier time',
   extended: 'now ends',
   reminder: 'is coming up',
 };
 
-export type BookingEvent = keyof typeof DESCRIPTION_BY_EVENT;
+export type BookingEvent = keyof typeof DESCRIPTION_BY_EVENT | 'rescheduled';
 
 interface DescribedBooking extends Pick<
   OwnBooking,
@@ -27,23 +26,28 @@ interface DescribedBooking extends Pick<
   isModelAmbiguous: boolean;
 }
 
+function formatPredicate(booking: DescribedBooking, event: BookingEvent): string {
+  const startText = formatMessageTime(booking.start, booking);
+  if (event === 'rescheduled') {
+    return `${booking.status === 'confirmed' ? 'has moved to' : 'is now requested for'} ${startText}`;
+  }
+  const description = localizeSpelling(DESCRIPTION_BY_EVENT[event], booking.countryCode);
+  const endText = event === 'extended' ? ` ${formatMessageTime(booking.end, booking)}` : '';
+  return `on ${startText} ${description}${endText}`;
+}
+
 /** The sentence that follows "Your" or "A", as SMS parts and as whole text. */
 export function describeBookingEvent(
   booking: DescribedBooking,
   event: BookingEvent,
 ): { parts: SmsPart[]; text: string } {
-  const { vehicle, isModelAmbiguous, locationName, status } = booking;
-  const description =
-    event === 'rescheduled' && status === 'confirmed'
-      ? 'is confirmed for this new time'
-      : localizeSpelling(DESCRIPTION_BY_EVENT[event], booking.countryCode);
-  const endText = event === 'extended' ? ` ${formatMessageTime(booking.end, booking)}` : '';
+  const { vehicle, isModelAmbiguous, locationName } = booking;
   const parts = [
     'booking for the ',
     { name: formatMessageVehicle(vehicle, isModelAmbiguous) },
     ' at ',
     { name: locationName },
-    ` on ${formatMessageTime(booking.start, booking)} ${description}${endText}.`,
+    ` ${formatPredicate(booking, event)}.`,
   ];
   return {
     parts,
