@@ -25,7 +25,10 @@ import {
   findRetainedReminder,
   getIntervalDistance,
 } from '../customers/reminders/service-interval-rules.js';
-import { findIntervalServiceName, getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
+import {
+  findIntervalServiceName,
+  getIntervalSources,
+} from '../customers/reminders/service-intervals.repository.js';
 import { insertRecordReading } from '../customers/vehicles/odometer-readings.repository.js';
 import { lockJob, requireJob } from '../jobs/job-access.js';
 import { getJobTimeZone } from '../jobs/job-views.repository.js';

@@ -41,7 +41,9 @@ it("sets the reminder from the service's interval", async () => {
 });
 
 it('names the service in the text of its reminder', async () => {
-  await deliverService(await createJob(admin), oilChange, { nextService: { dueDate: '2027-03-05' } });
+  await deliverService(await createJob(admin), oilChange, {
+    nextService: { dueDate: '2027-03-05' },
+  });
   const [followUp] = await listFollowUps(admin, { kind: 'service_due' });
 
   const { text } = await readBody(admin.get(`/follow-ups/${followUp.id}/draft`));

@@ -24,7 +24,10 @@ export function OpenInvoiceRow({ invoice, ...rowProps }: OpenInvoiceRowProps): R
             {joinDetails(`Overdue ${formatCount(overdueDays, 'day')}`, purchaseOrder)}
           </Text>
         ) : (
-          joinDetails(`Due ${formatCalendarDate(dueDate, { month: 'short', day: 'numeric' })}`, purchaseOrder)
+          joinDetails(
+            `Due ${formatCalendarDate(dueDate, { month: 'short', day: 'numeric' })}`,
+            purchaseOrder,
+          )
         )
       }
     />

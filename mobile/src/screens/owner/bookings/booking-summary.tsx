@@ -70,7 +70,9 @@ export function BookingSummary({
         />
         <ListRow
           title={booking.locationName}
-          subtitle={booking.locationAddress === booking.locationName ? undefined : booking.locationAddress}
+          subtitle={
+            booking.locationAddress === booking.locationName ? undefined : booking.locationAddress
+          }
           leading={<IconTile icon="location-dot" />}
           onPress={onOpenLocation}
         />
