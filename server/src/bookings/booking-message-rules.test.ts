@@ -22,7 +22,7 @@ it.each([
 });
 
 it.each([
-  ['confirmed', /Dupont Street has moved to Mon,? 1 Mar at 14:30\.$/],
+  ['confirmed', /Dupont Street is now confirmed for Mon,? 1 Mar at 14:30\.$/],
   ['requested', /Dupont Street is now requested for Mon,? 1 Mar at 14:30\.$/],
 ])('describes a rescheduled booking with status %s', (status, expectedPattern) => {
   const booking = { ...BOOKING, status, countryCode: 'GB' };

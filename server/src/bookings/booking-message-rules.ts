@@ -29,7 +29,7 @@ interface DescribedBooking extends Pick<
 function formatPredicate(booking: DescribedBooking, event: BookingEvent): string {
   const startText = formatMessageTime(booking.start, booking);
   if (event === 'rescheduled') {
-    return `${booking.status === 'confirmed' ? 'has moved to' : 'is now requested for'} ${startText}`;
+    return `is now ${booking.status === 'confirmed' ? 'confirmed' : 'requested'} for ${startText}`;
   }
   const description = localizeSpelling(DESCRIPTION_BY_EVENT[event], booking.countryCode);
   const endText = event === 'extended' ? ` ${formatMessageTime(booking.end, booking)}` : '';

@@ -79,7 +79,7 @@ describe('a request that staff reschedule', () => {
   it('is confirmed to the owner with the vehicle, location and time', async () => {
     const [{ text }] = await listAllItems(owner, '/me/notifications');
 
-    expect(text).toMatch(/Honda Civic at Dupont Street on .* at 2:00\sPM is confirmed/);
+    expect(text).toMatch(/Honda Civic at Dupont Street is now confirmed for .* at 2:00\sPM/);
   });
 });
 
