@@ -17,8 +17,8 @@ export interface CommandContext {
   queryClient: QueryClient;
   /** Takes a fraction from 0 to 1. */
   reportProgress(progress: number): void;
-  /** True if the command was removed from the queue during this attempt. */
-  isCancelled(): boolean;
+  /** Call it before a request that cannot be undone. Resolves to false if the command is already cancelled. */
+  preventCancellation(): Promise<boolean>;
   /** True if no command of the same type follows in the queue. */
   isLastOfType(): boolean;
 }

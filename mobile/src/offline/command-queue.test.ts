@@ -167,6 +167,33 @@ it('repeats a saved photo without a notice when its command could not be removed
   expect((await getActivityAfterSync()).notices).toEqual([]);
 });
 
+describe('cancelCommand', () => {
+  /** Cancels a photo while its request to `path` is pending. Returns the result of `cancelCommand`. */
+  async function cancelDuringRequest(path) {
+    const releaseRequests = network.deferRequests(path);
+    storedPhotos.set('photo.jpg', buildImage());
+    await queue.enqueueCommand({
+      type: 'add_job_photo',
+      subject: job.number,
+      jobId: job.id,
+      body: {},
+      fileName: 'photo.jpg',
+    });
+    await waitFor(() => expect(network.sendRequest.mock.lastCall[0].url).toContain(path));
+    const isCancelled = await queue.cancelCommand(queue.store.getState().commands[0]);
+    releaseRequests();
+    return isCancelled;
+  }
+
+  it('cancels a photo during its upload', async () => {
+    expect(await cancelDuringRequest('/media')).toBe(true);
+  });
+
+  it('refuses to cancel a photo during its attach request', async () => {
+    expect(await cancelDuringRequest('/photos')).toBe(false);
+  });
+});
+
 describe('while the upload quota is exceeded', () => {
   beforeEach(async () => {
     network.sendRequest.mockResolvedValueOnce(

@@ -49,6 +49,7 @@ export class CommandQueue {
   readonly store = createStore(() => EMPTY_QUEUE_STATE);
   private readonly activePartitions = new Set<QueuePartition>();
   private readonly discardedCommandIds = new Set<string>();
+  private readonly uncancellableCommandIds = new Set<string>();
   private readonly unsubscribeFromNetwork = onlineManager.subscribe(() => this.startPartitions());
   private lastUpdate: Promise<unknown> = Promise.resolve();
   private retryTimer?: ReturnType<typeof setTimeout>;
@@ -59,7 +60,7 @@ export class CommandQueue {
   constructor(
     private readonly context: Omit<
       CommandContext,
-      'reportProgress' | 'isCancelled' | 'isLastOfType'
+      'reportProgress' | 'preventCancellation' | 'isLastOfType'
     >,
   ) {}
 
@@ -83,8 +84,11 @@ export class CommandQueue {
     this.startPartitions();
   }
 
-  /** Removes `command` and its file. Returns false if it has already left the queue. */
+  /** Removes `command` and its file. Returns false if the server may already have applied it. */
   async cancelCommand(command: Command<'add_job_photo'>): Promise<boolean> {
+    if (this.uncancellableCommandIds.has(command.id)) {
+      return false;
+    }
     const isQueued = this.hasCommand(command);
     await this.completeCommand(command, null);
     this.store.setState(({ isStalled, commands }) => ({
@@ -140,6 +144,13 @@ export class CommandQueue {
 
   private hasCommand(command: Command): boolean {
     return this.store.getState().commands.some(({ id }) => id === command.id);
+  }
+
+  private async preventCancellation(command: Command): Promise<boolean> {
+    this.uncancellableCommandIds.add(command.id);
+    // An earlier cancellation may still be writing to storage.
+    await this.lastUpdate;
+    return this.hasCommand(command);
   }
 
   private startPartitions(): void {
@@ -214,7 +225,7 @@ export class CommandQueue {
     const handler = getCommandHandler(command);
     const context: CommandContext = {
       ...this.context,
-      isCancelled: () => !this.hasCommand(command),
+      preventCancellation: () => this.preventCancellation(command),
       isLastOfType: () =>
         this.store
           .getState()
@@ -230,7 +241,7 @@ export class CommandQueue {
       const isRefused = isRejection(error) && !hasErrorCode(error, 'UNAUTHENTICATED');
       const isDiscarded =
         hasErrorCode(error, 'INTERNAL_ERROR') && this.discardedCommandIds.has(command.id);
-      if (!isRefused && !isDiscarded && !context.isCancelled()) {
+      if (!isRefused && !isDiscarded && this.hasCommand(command)) {
         throw error;
       }
       return handler.handleRejection(command, error, context);

@@ -16,7 +16,7 @@ export const jobPhotoHandler: CommandHandler<'add_job_photo'> = {
   partition: 'upload',
   async sendCommand({ id, jobId, body, fileName }, context) {
     const mediaId = await uploadStoredPhoto(fileName, context);
-    if (context.isCancelled()) {
+    if (!(await context.preventCancellation())) {
       return;
     }
     const params = { path: { id: jobId }, header: { 'Idempotency-Key': id } };

@@ -32,7 +32,7 @@ export function PendingPhotoTile({ command }: { command: Command<'add_job_photo'
     if (await queue?.cancelCommand(command)) {
       showSuccessToast('Photo removed');
     } else {
-      showWarningToast('That photo has just been uploaded. Delete it under Photos.');
+      showWarningToast('That photo is already uploaded. Delete it once it has synced.');
     }
   }
 
