@@ -1,6 +1,9 @@
+import { Logger } from '@nestjs/common';
 import { type OnGatewayConnection, WebSocketGateway } from '@nestjs/websockets';
 import { WebSocket } from 'ws';
+import { ZodError } from 'zod';
 import { SessionsService } from '../accounts/auth/sessions.service.js';
+import { ApiError } from '../common/errors/api-error.js';
 import { isConnectionError, isDatabaseTimeout } from '../common/errors/database-errors.js';
 import {
   type Credentials,
@@ -19,11 +22,13 @@ const HEARTBEAT_INTERVAL_MS = 25_000;
 /** A cursor lists the transactions that were in progress. */
 const MAX_MESSAGE_BYTES = 16_384;
 const SUBSCRIPTION_REFUSED_CLOSE_CODE = 4401;
+const INTERNAL_ERROR_CLOSE_CODE = 1011;
 const TRY_AGAIN_LATER_CLOSE_CODE = 1013;
 
 /** A client sends its credentials as the first message, so that no URL or log holds a token. */
 @WebSocketGateway({ path: '/live', maxPayload: MAX_MESSAGE_BYTES })
 export class LiveGateway implements OnGatewayConnection {
+  private readonly logger = new Logger(LiveGateway.name);
   private socketCount = 0;
   /** The sockets that have been sent their missed changes. */
   private readonly topicsByResumedSocket = new WeakMap<WebSocket, string[]>();
@@ -47,11 +52,7 @@ export class LiveGateway implements OnGatewayConnection {
     socket.once('message', (message: Buffer) => {
       clearTimeout(credentialsTimer);
       this.subscribeSocket(socket, message).catch((error: unknown) =>
-        socket.close(
-          isConnectionError(error) || isDatabaseTimeout(error)
-            ? TRY_AGAIN_LATER_CLOSE_CODE
-            : SUBSCRIPTION_REFUSED_CLOSE_CODE,
-        ),
+        this.handleSubscriptionError(socket, error),
       );
     });
     socket.once('close', () => {
@@ -59,6 +60,18 @@ export class LiveGateway implements OnGatewayConnection {
       clearTimeout(credentialsTimer);
       clearInterval(heartbeatTimer);
     });
+  }
+
+  private handleSubscriptionError(socket: WebSocket, error: unknown): void {
+    if (error instanceof ApiError || error instanceof ZodError || error instanceof SyntaxError) {
+      socket.close(SUBSCRIPTION_REFUSED_CLOSE_CODE);
+    } else if (isConnectionError(error) || isDatabaseTimeout(error)) {
+      // Not logged: during an outage, every client repeats this every few seconds.
+      socket.close(TRY_AGAIN_LATER_CLOSE_CODE);
+    } else {
+      this.logger.error(error);
+      socket.close(INTERNAL_ERROR_CLOSE_CODE);
+    }
   }
 
   private sendHeartbeat(socket: WebSocket): void {

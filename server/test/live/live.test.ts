@@ -1,6 +1,8 @@
 import { once } from 'node:events';
-import { beforeEach, expect, it, onTestFinished } from 'vitest';
+import { Logger } from '@nestjs/common';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocket } from 'ws';
+import { SessionsService } from '../../src/accounts/auth/sessions.service.js';
 import { createGarage } from '../factories/garages.js';
 import { advanceJob, createOwnerJob, getTrackingToken } from '../factories/jobs.js';
 import { createLocation, createStaffMember } from '../factories/staff.js';
@@ -57,6 +59,28 @@ it.each([{ sessionToken: 'unknown' }, { trackingToken: 'unknown' }, 'text'])(
     expect(closeCode).toBe(4401);
   },
 );
+
+describe('an unexpected error during a subscription', () => {
+  const error = new Error('Unexpected failure');
+  let logError;
+  let closeCode;
+
+  beforeEach(async () => {
+    logError = vi.spyOn(Logger.prototype, 'error').mockReturnValue();
+    vi.spyOn(server.app.get(SessionsService), 'requireSession').mockRejectedValueOnce(error);
+    const socket = await openSocket(server, { sessionToken: owner.token });
+    [closeCode] = await once(socket, 'close');
+    return () => vi.restoreAllMocks();
+  });
+
+  it('closes the socket with code 1011', () => {
+    expect(closeCode).toBe(1011);
+  });
+
+  it('is logged', () => {
+    expect(logError).toHaveBeenCalledWith(error);
+  });
+});
 
 it('closes the socket on sign-out', async () => {
   const { socket } = await subscribeToChanges(server, { sessionToken: owner.token });
