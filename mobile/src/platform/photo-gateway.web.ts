@@ -3,6 +3,9 @@ import type { PhotoGateway } from './app-services';
 import { uploadFile } from './file-upload';
 import { pickPhotos, recoverPhotos } from './photo-picker';
 
+/** An object URL retains its blob, so each photo has one, which `deletePhoto` revokes. */
+const urlByFileName = new Map<string, string>();
+
 export const photoGateway: PhotoGateway = {
   pickPhotos,
   recoverPhotos,
@@ -14,10 +17,22 @@ export const photoGateway: PhotoGateway = {
 
   async findPhotoUri(fileName) {
     const blob = await keyValueStore.get<Blob>(fileName);
-    return blob ? URL.createObjectURL(blob) : null;
+    if (!blob) {
+      return null;
+    }
+    const url = urlByFileName.get(fileName) ?? URL.createObjectURL(blob);
+    urlByFileName.set(fileName, url);
+    return url;
   },
 
-  deletePhoto: (fileName) => keyValueStore.del(fileName),
+  async deletePhoto(fileName) {
+    await keyValueStore.del(fileName);
+    const url = urlByFileName.get(fileName);
+    if (url) {
+      URL.revokeObjectURL(url);
+      urlByFileName.delete(fileName);
+    }
+  },
 
   async uploadPhoto(fileName, request) {
     const blob = await keyValueStore.get<Blob>(fileName);
