@@ -10,9 +10,13 @@ import {
   VEHICLE_SUMMARY_JSON,
 } from '../customers/vehicles/vehicles.repository.js';
 import { createUnreachableReasonSql } from '../notifications/reachability.repository.js';
+import { ACTIVE_STATUSES } from './booking-rules.js';
 import type { Booking, BookingQuery, OwnBooking } from './bookings.schemas.js';
 import { createEndsAfterSql } from './schedule.repository.js';
 import type { BookingInterval } from './slots/duration-rules.js';
+
+/** Uses literals, because the partial index `bookings_quote_key` does not match a parameter. */
+export const IS_BOOKING_ACTIVE = `bookings.status IN ('${ACTIVE_STATUSES.join("', '")}')`;
 
 /** What a caller without a session entered. An SMS code proved `phone`. */
 export interface Guest extends Pick<Booking, 'vehicle'> {

@@ -1,3 +1,4 @@
+import { IS_BOOKING_ACTIVE } from '../bookings/bookings.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
 import { createIsoInstantSql } from '../common/database/timestamps.js';
 import {
@@ -74,7 +75,7 @@ const STORED_QUOTE_JSON = `CASE WHEN jobs.is_quote THEN json_build_object(
     SELECT json_build_object('id', id, 'status', status,
       'start', ${createIsoInstantSql('starts_at')},
       'end', ${createIsoInstantSql('ends_at')})
-    FROM bookings WHERE quote_id = jobs.id AND status IN ('requested', 'confirmed', 'checked_in')
+    FROM bookings WHERE quote_id = jobs.id AND ${IS_BOOKING_ACTIVE}
   )) END`;
 
 const SUMMARY_COLUMNS = `${JOB_COLUMNS},

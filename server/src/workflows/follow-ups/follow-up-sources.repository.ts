@@ -1,3 +1,4 @@
+import { IS_BOOKING_ACTIVE } from '../../bookings/bookings.repository.js';
 import { ADVANCE_NOTICE_DAYS } from '../../customers/reminders/reminder-rules.js';
 import { createSuggestedGroupsSql } from '../../jobs/work/work-suggestions.repository.js';
 import type { FollowUp } from './follow-ups.schemas.js';
@@ -22,7 +23,7 @@ function createUnbookedCondition(vehicleIdSql: string): string {
       AND NOT EXISTS (SELECT FROM jobs WHERE vehicle_id = vehicles.id AND is_open)
       AND NOT EXISTS (
         SELECT FROM bookings
-        WHERE vehicle_id = vehicles.id AND status IN ('requested', 'confirmed', 'checked_in')
+        WHERE vehicle_id = vehicles.id AND ${IS_BOOKING_ACTIVE}
           AND ends_at > $now AND NOT EXISTS (SELECT FROM jobs WHERE booking_id = bookings.id))
     FROM vehicles WHERE id = ${vehicleIdSql})`;
 }

@@ -27,6 +27,9 @@ export const followUpSchema = z
       .describe('When the service or invoice is due, the job was opened, or the quote was sent'),
     remainingDistance: z.number().nullable().describe('Until the service is due, in odometerUnit'),
     odometerUnit: odometerUnitSchema.nullable(),
+    isDueByDistance: z
+      .boolean()
+      .describe('True for a service whose date alone would not list it yet'),
     amount: z
       .number()
       .nullable()
@@ -49,7 +52,7 @@ export const followUpSchema = z
   .meta({ id: 'FollowUp' });
 export type FollowUp = z.output<typeof followUpSchema>;
 
-export interface FollowUpRow extends Omit<FollowUp, 'textChannel'> {
+export interface FollowUpRow extends Omit<FollowUp, 'textChannel' | 'isDueByDistance'> {
   /** The index in `FOLLOW_UP_SOURCES`. */
   sourceIndex: number;
   sortKey: string;

@@ -5,6 +5,7 @@ import { Clock } from '../../common/clock.js';
 import { Database } from '../../common/database/database.js';
 import { publishChange } from '../../common/live-events/live-events.repository.js';
 import { createPage, type Page } from '../../common/pagination.js';
+import { isDueByDistance } from './follow-up-rules.js';
 import { deleteFollowUpState, upsertFollowUpState } from './follow-up-states.repository.js';
 import { selectTextChannel } from './follow-up-text-rules.js';
 import { countOpenFollowUps, listFollowUps, requireFollowUp } from './follow-ups.repository.js';
@@ -31,7 +32,11 @@ export class FollowUpsService {
     const now = this.clock.getCurrentTime();
     const rows = await listFollowUps(this.database, { locationIds, now }, query);
     return createPage(
-      rows.map((row) => ({ ...row, textChannel: selectTextChannel(row) })),
+      rows.map((row) => ({
+        ...row,
+        textChannel: selectTextChannel(row),
+        isDueByDistance: isDueByDistance(row, now),
+      })),
       query.limit,
       ({ sourceIndex, sortKey, id }) => ({ sourceIndex, sortKey, id }),
     );

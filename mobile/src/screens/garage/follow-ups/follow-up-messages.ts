@@ -5,15 +5,12 @@ import { formatCalendarDate, formatDay, getCalendarDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
 
-/** A service that is listed more than this many days ahead is due by distance. */
-const ADVANCE_NOTICE_DAYS = 14;
-
 export function formatCountLabel(label: string, count?: FollowUpCount): string {
   return count?.openCount ? `${label} ${count.openCount}${count.hasMore ? '+' : ''}` : label;
 }
 
 function formatServiceReason(
-  { date, remainingDistance, odometerUnit }: FollowUp,
+  { isDueByDistance, remainingDistance, odometerUnit }: FollowUp,
   elapsedDays: number,
 ): string {
   if (elapsedDays > 0) {
@@ -23,7 +20,7 @@ function formatServiceReason(
     if (remainingDistance < 0) {
       return `Service overdue by ${formatDistance(-remainingDistance, odometerUnit)}`;
     }
-    if (date === null || -elapsedDays > ADVANCE_NOTICE_DAYS) {
+    if (isDueByDistance) {
       return `Service due in ${formatDistance(remainingDistance, odometerUnit)}`;
     }
   }
