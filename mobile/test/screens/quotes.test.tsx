@@ -6,6 +6,7 @@ import {
   createQuote,
   markQuoteLost,
 } from '../../../server/test/factories/quotes';
+import { readBody } from '../../../server/test/support/api-client';
 import { SEARCH_PLACEHOLDER } from '@/components/garage/garage-tab-header';
 import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
@@ -115,4 +116,16 @@ it('reopens a lost quote', async () => {
   await pressButton('Reopen quote');
 
   await waitFor(() => expect(screen.queryByLabelText('Quote: Accepted')).toBeVisible());
+});
+
+it('shows a concurrent change in the edit sheet, so that a save does not revert it', async () => {
+  const quote = await createQuote(admin);
+  await openQuote(quote);
+  await pressButton('More actions');
+  await pressButton('Edit quote');
+  await screen.findByDisplayValue(quote.complaint);
+
+  await readBody(admin.patch(`/quotes/${quote.id}`).send({ complaint: 'Clutch and flywheel' }));
+
+  await waitFor(() => expect(screen.queryByDisplayValue('Clutch and flywheel')).toBeVisible());
 });

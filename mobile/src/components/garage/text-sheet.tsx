@@ -33,6 +33,7 @@ export function TextSheet({
   const form = useAppForm({
     schema: yup.object({ text: schema }),
     defaultValues: { text: defaultValue },
+    serverValues: { text: defaultValue },
     onSubmit: ({ text }) => onSubmit(text),
     onSuccess() {
       sheetProps.onClose();

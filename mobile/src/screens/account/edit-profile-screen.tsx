@@ -20,9 +20,11 @@ export function EditProfileScreen(): ReactElement {
   const navigation = useNavigation();
   const { name, phone } = useCurrentUser();
   const updateProfile = useUpdateProfile();
+  const serverValues = { name, phone: formatPhone(phone) };
   const form = useAppForm({
     schema: profileSchema,
-    defaultValues: { name, phone: formatPhone(phone) },
+    defaultValues: serverValues,
+    serverValues,
     onSubmit: updateProfile,
     onSuccess() {
       showSuccessToast('Profile saved');

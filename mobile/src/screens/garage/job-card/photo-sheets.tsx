@@ -75,6 +75,7 @@ export function CaptionSheet({
   const form = useAppForm({
     schema: captionSchema,
     defaultValues: { caption: photo.caption ?? '' },
+    serverValues: { caption: photo.caption ?? '' },
     onSubmit: updatePhoto,
     onSuccess: onClose,
   });

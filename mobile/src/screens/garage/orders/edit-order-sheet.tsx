@@ -15,20 +15,20 @@ const orderEditSchema = deliverySchema.shape({ qty: orderQtySchema });
 export function EditOrderSheet({ order, onClose }: OrderSheetProps): ReactElement {
   const { supplier, expectedAt, timeZone } = order;
   const updatePartOrder = useUpdatePartOrder(order.id);
+  const date = getCalendarDate(expectedAt, timeZone);
+  const time = getTimeOfDay(expectedAt, timeZone);
   const form = useAppForm({
     schema: orderEditSchema,
-    defaultValues: {
-      supplierId: supplier.id,
-      qty: order.qty,
-      date: getCalendarDate(expectedAt, timeZone),
-      time: getTimeOfDay(expectedAt, timeZone),
-    },
+    defaultValues: { supplierId: supplier.id, qty: order.qty, date, time },
+    // `order` is a snapshot, so an unchanged value would revert a concurrent edit or partial receipt.
     onSubmit: (values) =>
       updatePartOrder({
-        supplierId: values.supplierId,
-        // An unchanged `qty` would revert a concurrent partial receipt.
+        supplierId: values.supplierId === supplier.id ? undefined : values.supplierId,
         qty: values.qty === order.qty ? undefined : values.qty,
-        expectedAt: getExpectedAt(values, timeZone),
+        expectedAt:
+          values.date === date && values.time === time
+            ? undefined
+            : getExpectedAt(values, timeZone),
       }),
     onSuccess: onClose,
   });

@@ -27,17 +27,19 @@ export function SupplierFormSheet({
   const createSupplier = useCreateSupplier();
   const updateSupplier = useUpdateSupplier();
   const requestConfirmation = useConfirmDialog();
+  const serverValues = {
+    name: supplier?.name ?? '',
+    phone: supplier?.phone ? formatPhone(supplier.phone) : '',
+    email: supplier?.email ?? '',
+  };
   const form = useAppForm({
     schema: yup.object({
       name: shortTextSchema.required('Enter a name'),
       phone: createOptionalPhoneSchema(countryCode),
       email: emailSchema,
     }),
-    defaultValues: {
-      name: supplier?.name ?? '',
-      phone: supplier?.phone ? formatPhone(supplier.phone) : '',
-      email: supplier?.email ?? '',
-    },
+    defaultValues: serverValues,
+    serverValues,
     onSubmit: (values) =>
       supplier ? updateSupplier({ ...values, id: supplier.id }) : createSupplier(values),
     onSuccess: onSave,

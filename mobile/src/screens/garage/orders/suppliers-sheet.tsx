@@ -78,7 +78,11 @@ export function SuppliersSheet({ onSelect, onClose }: SuppliersSheetProps): Reac
         </QueryState>
       </BottomSheet>
       {editor && (
-        <SupplierFormSheet {...editor} onSave={handleSave} onClose={() => setEditor(null)} />
+        <SupplierFormSheet
+          supplier={query.data?.find(({ id }) => id === editor.supplier?.id) ?? editor.supplier}
+          onSave={handleSave}
+          onClose={() => setEditor(null)}
+        />
       )}
     </>
   );

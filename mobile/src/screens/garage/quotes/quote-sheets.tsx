@@ -45,13 +45,15 @@ interface QuoteSheetProps extends QuoteProps {
 
 export function EditQuoteSheet({ job, quote, onClose }: QuoteSheetProps): ReactElement {
   const updateQuote = useUpdateQuote(job.id);
+  const serverValues = {
+    complaint: job.complaint,
+    vehicleId: job.vehicleId,
+    vehicleDescription: quote.vehicleDescription ?? '',
+  };
   const form = useAppForm({
     schema: editSchema,
-    defaultValues: {
-      complaint: job.complaint,
-      vehicleId: job.vehicleId,
-      vehicleDescription: quote.vehicleDescription ?? '',
-    },
+    defaultValues: serverValues,
+    serverValues,
     onSubmit: ({ complaint, vehicleId, vehicleDescription }) =>
       updateQuote({ complaint, ...(vehicleId ? { vehicleId } : { vehicleDescription }) }),
     onSuccess: onClose,

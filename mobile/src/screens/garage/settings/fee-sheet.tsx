@@ -27,15 +27,18 @@ export function FeeSheet({ fee, onClose }: FeeSheetProps): ReactElement {
   const requestConfirmation = useConfirmDialog();
   const storedFee = automaticFees.find(({ description }) => description === fee?.description);
   const otherFees = automaticFees.filter((other) => other !== storedFee);
+  const currentFee = storedFee ?? fee;
+  const serverValues = {
+    description: '',
+    isPercentage: currentFee?.ratePct !== undefined,
+    lineKinds: WORK_KINDS,
+    taxable: true,
+    ...currentFee,
+  };
   const form = useAppForm({
     schema: createFeeSchema(currency, otherFees),
-    defaultValues: {
-      description: '',
-      isPercentage: fee?.ratePct !== undefined,
-      lineKinds: WORK_KINDS,
-      taxable: true,
-      ...fee,
-    },
+    defaultValues: serverValues,
+    serverValues,
     onSubmit: ({ isPercentage: _isPercentage, ...values }) =>
       updateGarage({
         automaticFees: storedFee

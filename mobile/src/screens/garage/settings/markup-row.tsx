@@ -21,6 +21,7 @@ function MarkupSheet({ onClose }: { onClose: () => void }): ReactElement {
   const form = useAppForm({
     schema: markupSchema,
     defaultValues: { markupPct },
+    serverValues: { markupPct },
     onSubmit: updateGarage,
     onSuccess() {
       showSuccessToast('Markup saved');

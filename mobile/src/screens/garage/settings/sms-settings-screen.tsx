@@ -29,6 +29,7 @@ export function SmsSettingsScreen(): ReactElement {
   const form = useAppForm({
     schema: settingsSchema,
     defaultValues: { smsStages },
+    serverValues: { smsStages },
     onSubmit: updateGarage,
     onSuccess() {
       showSuccessToast('Customer updates saved');

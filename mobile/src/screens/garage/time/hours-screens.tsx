@@ -57,7 +57,10 @@ export function ClockedHoursScreen({
         )}
       />
       {editedEntry && (
-        <EditTimeEntrySheet entry={editedEntry} onClose={() => setEditedEntry(undefined)} />
+        <EditTimeEntrySheet
+          entry={query.data?.find(({ id }) => id === editedEntry.id) ?? editedEntry}
+          onClose={() => setEditedEntry(undefined)}
+        />
       )}
     </>
   );

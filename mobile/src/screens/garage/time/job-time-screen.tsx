@@ -46,7 +46,10 @@ export function JobTimeScreen({ route }: StaticScreenProps<{ jobId: string }>): 
       />
       {isAdding && job && <NewTimeEntrySheet job={job} onClose={() => setIsAdding(false)} />}
       {editedEntry && (
-        <EditTimeEntrySheet entry={editedEntry} onClose={() => setEditedEntry(undefined)} />
+        <EditTimeEntrySheet
+          entry={query.data?.find(({ id }) => id === editedEntry.id) ?? editedEntry}
+          onClose={() => setEditedEntry(undefined)}
+        />
       )}
     </Screen>
   );

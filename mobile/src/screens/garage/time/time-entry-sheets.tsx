@@ -85,6 +85,7 @@ export function EditTimeEntrySheet({
   const form = useAppForm({
     schema: timeEntrySchema,
     defaultValues: createEntryValues(entry),
+    serverValues: createEntryValues(entry),
     onSubmit: (values) => updateTimeEntry(createEntryRange(values, entry.timeZone, entry)),
     onSuccess: onClose,
   });

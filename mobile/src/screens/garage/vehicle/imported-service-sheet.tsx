@@ -43,17 +43,19 @@ export function ImportedServiceSheet({
   const updateService = useUpdateImportedService(service.id);
   const deleteService = useDeleteImportedService(service.id);
   const requestConfirmation = useConfirmDialog();
+  const serverValues = {
+    description: service.description,
+    date: service.date,
+    odometer: service.odometer,
+    total: service.total ?? undefined,
+    documentNumber: service.documentNumber ?? '',
+    hasNextDueDate: service.nextDueDate !== null,
+    nextDueDate: service.nextDueDate ?? '',
+  };
   const form = useAppForm({
     schema: entrySchema.shape({ total: createMoneySchema(service.currency) }),
-    defaultValues: {
-      description: service.description,
-      date: service.date,
-      odometer: service.odometer,
-      total: service.total ?? undefined,
-      documentNumber: service.documentNumber ?? '',
-      hasNextDueDate: service.nextDueDate !== null,
-      nextDueDate: service.nextDueDate ?? '',
-    },
+    defaultValues: serverValues,
+    serverValues,
     onSubmit: ({ odometer = null, total = null, hasNextDueDate, nextDueDate, ...values }) =>
       updateService({
         ...values,

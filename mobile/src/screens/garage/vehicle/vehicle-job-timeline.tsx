@@ -110,7 +110,7 @@ export function VehicleJobTimeline({
             )}
             {editedService && (
               <ImportedServiceSheet
-                service={editedService}
+                service={services.find(({ id }) => id === editedService.id) ?? editedService}
                 onClose={() => setEditedService(null)}
               />
             )}
