@@ -1,15 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { addLineItem, updateLineItem } from '../../../server/test/factories/estimates';
-import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { pressButton, selectChip, selectSegment, waitUntilVisible } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp } from '../support/render-app';
 
 let admin;
 let job;
 
 beforeEach(async () => {
-  admin = await createGarage(server);
+  admin = await createMorningGarage();
   job = await createJob(admin);
   await updateLineItem(admin, await addLineItem(admin, job), { unitPrice: 60 });
 });

@@ -1,12 +1,12 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createOwnVehicle } from '../../../server/test/factories/customers';
-import { createGarage } from '../../../server/test/factories/garages';
 import { createLogEntry } from '../../../server/test/factories/history';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
 import { createLocation } from '../../../server/test/factories/staff';
 import { signUpUser } from '../../../server/test/factories/users';
 import { pressButton, pressText, selectChip } from '../support/interactions';
+import { createMorningGarage } from '../support/morning-garage';
 import { renderApp, server } from '../support/render-app';
 
 async function readSharedText({ fileGateway }) {
@@ -15,7 +15,7 @@ async function readSharedText({ fileGateway }) {
 }
 
 it('shares the parts of the selected location', async () => {
-  const admin = await createGarage(server);
+  const admin = await createMorningGarage();
   await createPart(admin);
   await createPart(admin, { sku: 'QE-1', locationId: (await createLocation(admin)).id });
   const { services } = await renderApp({ account: admin, path: 'settings/export' });
@@ -28,7 +28,7 @@ it('shares the parts of the selected location', async () => {
 });
 
 it('omits the jobs outside the selected period', async () => {
-  const admin = await createGarage(server);
+  const admin = await createMorningGarage();
   const job = await createJob(admin);
   const { services } = await renderApp({ account: admin, path: 'settings/export' });
 
@@ -41,7 +41,7 @@ it('omits the jobs outside the selected period', async () => {
 });
 
 it('shares nothing when the transfer fails midway', async () => {
-  const admin = await createGarage(server);
+  const admin = await createMorningGarage();
   const { network, services } = await renderApp({ account: admin, path: 'settings/export' });
   network.sendRequest.mockImplementation(async (request, options) =>
     request.url.includes('/exports/')

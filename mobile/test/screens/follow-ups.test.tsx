@@ -1,11 +1,11 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { createDueService } from '../../../server/test/factories/follow-ups';
-import { createGarage } from '../../../server/test/factories/garages';
 import { openTab, pressButton, pressControl, selectChip } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp } from '../support/render-app';
 
 beforeEach(async () => {
-  const admin = await createGarage(server);
+  const admin = await createMorningGarage();
   await createDueService(admin, { customer: { name: 'Priya Nair' } });
   await renderApp({ account: admin });
   await openTab('Customers');

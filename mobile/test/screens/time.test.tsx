@@ -1,6 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addLineGroup, LABOUR_LINE } from '../../../server/test/factories/estimates';
-import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import {
@@ -9,14 +8,15 @@ import {
   startTimer,
 } from '../../../server/test/factories/time-entries';
 import { pressButton, waitUntilVisible } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp } from '../support/render-app';
 
 let admin;
 let mechanic;
 let job;
 
 beforeEach(async () => {
-  admin = await createGarage(server);
+  admin = await createMorningGarage();
   mechanic = await createStaffMember(admin);
   job = await createJob(admin);
 });

@@ -5,7 +5,8 @@ import { server } from './render-app';
 
 /**
  * Creates a garage in the time zone where the current hour is 06, so that all of today's slots are
- * in the future. The admin's `getTodayStart(time)` returns the instant of one of them.
+ * in the future, and no day, week or month ends during a test. The admin's `getTodayStart(time)`
+ * returns the instant of a slot.
  */
 export async function createMorningGarage() {
   const hoursBehindUtc = ((new Date().getUTCHours() + 6) % 24) - 12;
