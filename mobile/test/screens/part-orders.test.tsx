@@ -11,6 +11,7 @@ import { listAllItems } from '../../../server/test/support/api-client';
 import {
   fillFields,
   pressButton,
+  pressControl,
   selectChip,
   selectSegment,
   waitUntilAbsent,
@@ -51,6 +52,16 @@ it('emails an order to a new supplier', async () => {
   expect(await listOrders()).toMatchObject([
     { qty: 2, supplier: { name: 'Apex' }, emailStatus: expect.any(String) },
   ]);
+});
+
+it('names the job of each quantity in the order sheet', async () => {
+  await renderApp({ account: admin, path: 'garage/inventory?segment=to_order' });
+  await pressControl('checkbox', /Brake pad set/);
+
+  await pressButton('Mark ordered');
+
+  await waitUntilVisible('Order parts');
+  await waitFor(() => expect(screen.queryAllByText(/^For .*JC-000001$/, { includeHiddenElements: true })).toHaveLength(2));
 });
 
 it('receives an order on the job card', async () => {
