@@ -1,18 +1,22 @@
 import { isValid } from 'date-fns/isValid';
 import { subMinutes } from 'date-fns/subMinutes';
-import { getHourCycle } from './locale';
+import { getDateNameLocale, getHourCycle } from './locale';
 
 // Hermes builds a new formatter for each `toLocaleString` call, which is slower than formatting.
 const dateFormats = new Map<string, Intl.DateTimeFormat>();
 const numberFormats = new Map<string, Intl.NumberFormat>();
 
-/** Formats the UTC fields of `date` in the device's locale and hour cycle. */
+/** Formats the UTC fields of `date` in the device's locale and hour cycle, with English names. */
 export function formatUtcDate(date: Date, options: Intl.DateTimeFormatOptions): string {
   const hourCycle = options.hour && getHourCycle();
   const key = JSON.stringify([options, hourCycle]);
   const format =
     dateFormats.get(key) ??
-    new Intl.DateTimeFormat(undefined, { ...options, hourCycle, timeZone: 'UTC' });
+    new Intl.DateTimeFormat(options.weekday || options.month ? getDateNameLocale() : undefined, {
+      ...options,
+      hourCycle,
+      timeZone: 'UTC',
+    });
   dateFormats.set(key, format);
   // `format` throws for an invalid date, which a partly typed field can hold.
   return isValid(date) ? format.format(date) : '';

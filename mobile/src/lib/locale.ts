@@ -8,6 +8,12 @@ export function getDecimalSeparator(): '.' | ',' {
   return getLocales()[0].decimalSeparator === ',' ? ',' : '.';
 }
 
+/** The locale for names of weekdays and months, which appear inside English sentences. */
+export function getDateNameLocale(): string | undefined {
+  const { languageCode, regionCode } = getLocales()[0];
+  return languageCode && languageCode !== 'en' ? `en-${regionCode ?? 'GB'}` : undefined;
+}
+
 /** The system's 24-hour setting, which `Intl` ignores. Undefined in a browser. */
 export function getHourCycle(): 'h12' | 'h23' | undefined {
   const { uses24hourClock } = getCalendars()[0];
