@@ -12,6 +12,8 @@ it.each([
   ['Ford', 'f 150 Lightning', 'pickup'],
   ['Ram', 'ProMaster', 'van'],
   ['Volkswagen', 'Golf GTI', 'hatchback'],
+  ['BMW', '320d Touring', 'hatchback'],
+  ['Honda', 'Civic Touring', 'sedan'],
   ['Honda', 'CB500F', 'motorcycle'],
 ])('suggests the body type of a %s %s', (make, model, expectedBodyType) => {
   expect(getAppearance({ make, model }).bodyType).toBe(expectedBodyType);

@@ -7,7 +7,10 @@ export type DrawableVehicle = Partial<
 /** Each pattern matches whole words of the lowercase make and model, without hyphens. */
 const BODY_TYPE_PATTERNS: [BodyType, RegExp][] = [
   ['van', /\b(transit|sprinter|promaster|savana|express|transporter|vito|vivaro|ducato|hiace)\b/],
-  ['van', /\b(sienna|odyssey|caravan|pacifica|carnival|berlingo|caddy)\b/],
+  [
+    'van',
+    /\b(sienna|odyssey|caravan|pacifica|carnival|berlingo|caddy|crafter|multivan|touran|kangoo)\b/,
+  ],
   ['pickup', /\b(f ?[123]50|ranger|maverick|silverado|colorado|sierra|ram|gladiator|ridgeline)\b/],
   ['pickup', /\b(tacoma|tundra|hilux|frontier|navara|amarok|dmax|l200)\b/],
   ['suv', /\b(rav ?4|highlander|4runner|land cruiser|[ch]rv|pilot|cx ?\d+|rogue|qashqai|xtrail)\b/],
@@ -18,6 +21,8 @@ const BODY_TYPE_PATTERNS: [BodyType, RegExp][] = [
   ['hatchback', /\b(cooper|swift|clio|corsa|astra|bolt|spark|fiat 500)\b/],
   ['motorcycle', /\b(harley(davidson)?|ducati|yamaha|kawasaki|ktm|aprilia|enfield|vespa)\b/],
   ['motorcycle', /\b(cbr? ?\d+[a-z]*|gsx\w*|rebel|gold ?wing)\b/],
+  // An estate has no drawing, and the hatchback is the closest.
+  ['hatchback', /\b(\d{3}[a-z]* touring|avant|variant|[ck]ombi|estate|wagon)\b/],
 ];
 
 function suggestBodyType({ make = '', model = '' }: DrawableVehicle): BodyType {
