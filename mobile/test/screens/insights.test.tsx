@@ -25,6 +25,17 @@ it('shows an empty state for a new garage', async () => {
   await waitUntilVisible('No work in this period');
 });
 
+it('says that the labour of top services has tax when prices include it', async () => {
+  admin = await createGarage(server, { isTaxInclusive: true });
+  const [job, service] = await Promise.all([createJob(admin), createService(admin)]);
+  await createInvoice(admin, { job, lines: [{ serviceId: service.id }] });
+  await deliverJob(admin, job);
+
+  await openInsights();
+
+  await screen.findByRole('group', { name: /Labour, with tax/ });
+});
+
 describe('with a delivered and invoiced job', () => {
   let network;
 

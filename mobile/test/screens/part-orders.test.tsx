@@ -61,7 +61,11 @@ it('names the job of each quantity in the order sheet', async () => {
   await pressButton('Mark ordered');
 
   await waitUntilVisible('Order parts');
-  await waitFor(() => expect(screen.queryAllByText(/^For .*JC-000001$/, { includeHiddenElements: true })).toHaveLength(2));
+  await waitFor(() =>
+    expect(
+      screen.queryAllByText(/^For .*JC-000001$/, { includeHiddenElements: true }),
+    ).toHaveLength(2),
+  );
 });
 
 it('receives an order on the job card', async () => {

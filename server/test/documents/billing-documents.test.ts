@@ -130,3 +130,12 @@ describe('a receipt', () => {
     expect(await readReceiptText()).toContain('VOID');
   });
 });
+
+it('says that the total of each kind has tax when prices include it', async () => {
+  admin = await createGarage(server, { isTaxInclusive: true });
+  const invoice = await createInvoice(admin, { lines: [LABOUR_LINE] });
+
+  const text = await readPdfText(admin.get(`/invoices/${invoice.id}/pdf`));
+
+  expect(text).toContain('Labour, with tax $90.00 Before tax $75.00');
+});

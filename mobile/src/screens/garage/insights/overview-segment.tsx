@@ -33,7 +33,7 @@ function hasActivity({ weeks, completedJobCount, unpaidBalance, workloads }: Ins
 
 function InsightsReport({ insights }: { insights: Insights }): ReactElement {
   const navigation = useNavigation();
-  const { currency } = useCurrentGarage();
+  const { currency, isTaxInclusive } = useCurrentGarage();
   if (!hasActivity(insights)) {
     return (
       <StateMessage
@@ -57,7 +57,7 @@ function InsightsReport({ insights }: { insights: Insights }): ReactElement {
         columnHeadings={{
           name: 'Service',
           count: 'Times done',
-          detail: localizeSpelling('Labour'),
+          detail: localizeSpelling(isTaxInclusive ? 'Labour, with tax' : 'Labour'),
         }}
         emptyMessage="No finished job in this period used a service from your list."
         rows={insights.topServices.map(({ id, name, lineCount, labourTotal }) => ({
