@@ -46,7 +46,7 @@ describe('an invoice', () => {
     'Tax ID RT0042',
     'DATE OF SUPPLY',
     'PURCHASE ORDER PO-77',
-    'COMPLAINT Grinding noise when braking',
+    'CUSTOMER REPORTED Grinding noise when braking',
     'WORK DONE Road tested',
     'Part no. BP-1 · Used',
     'Labour $90.00 Parts $30.00',

@@ -31,3 +31,10 @@ it.each([
 ])('orders the town line in %s for %s and %s', (countryCode, town, postcode, expectedText) => {
   expect(createPdfFormats(countryCode).formatTownLine(town, postcode)).toBe(expectedText);
 });
+
+it.each([
+  ['GB', 'VAT no. 123'],
+  ['CA', 'Tax ID 123'],
+])('labels a taxId in %s as "%s"', (countryCode, expectedText) => {
+  expect(createPdfFormats(countryCode).formatTaxId('123')).toBe(expectedText);
+});

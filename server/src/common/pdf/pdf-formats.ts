@@ -4,6 +4,7 @@ import { localizeSpelling } from '../spelling.js';
 import { toLocalTime } from '../time-zones/time-zone-rules.js';
 
 const EUROPEAN_SCRIPTS = new Set(['Latn', 'Cyrl', 'Grek']);
+const VAT_NUMBER_COUNTRIES = new Set(['GB', 'IE']);
 
 export interface PdfFormats {
   formatMoney: (amount: number, currency?: string) => string;
@@ -11,6 +12,7 @@ export interface PdfFormats {
   /** Takes 19 for 19%. */
   formatPercent: (ratePct: number) => string;
   formatTownLine: (town: string, postcode: string | null) => string;
+  formatTaxId: (taxId: string) => string;
   /** Takes a `YYYY-MM-DD` date. */
   formatDate: (date: string) => string;
   formatInstant: (instant: Date | string, timeZone: string) => string;
@@ -66,6 +68,8 @@ export function createPdfFormats(countryCode: string, defaultCurrency?: string):
     formatNumber: (value) => numberFormat.format(value),
     formatPercent: (ratePct) => percentFormat.format(ratePct / 100),
     formatTownLine: (town, postcode) => formatTownLine(town, postcode, countryCode),
+    formatTaxId: (taxId) =>
+      `${VAT_NUMBER_COUNTRIES.has(countryCode) ? 'VAT no.' : 'Tax ID'} ${taxId}`,
     formatDate: (date) => dateFormat.format(new Date(date)),
     formatInstant: (instant, timeZone) => {
       const localTime = toLocalTime(instant, timeZone);

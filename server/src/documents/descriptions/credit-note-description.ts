@@ -55,7 +55,7 @@ export function describeCreditNote(invoice: Invoice, creditNote: CreditNote): Pd
     subtitle: creditNote.number,
     fileName: `${creditNote.number}.pdf`,
     parties: [
-      describeCustomer('Credited to', invoice.customer),
+      describeCustomer('Credited to', invoice.customer, formats),
       describeVehicle(invoice.vehicle, formats),
     ],
     summary: { label: 'Amount credited', value: total, note: `On invoice ${invoice.number}` },

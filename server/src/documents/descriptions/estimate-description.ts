@@ -139,7 +139,7 @@ export function describeEstimate(
     subtitle: number,
     fileName: `${title.toLowerCase()}-${number}.pdf`,
     parties: [
-      describeCustomer('Prepared for', customer),
+      describeCustomer('Prepared for', customer, formats),
       // A quote has no odometer reading.
       quote ? { ...vehicle, details: vehicle.details.with(0, job.vehicle.plate) } : vehicle,
     ],
@@ -159,7 +159,7 @@ export function describeEstimate(
       {
         kind: 'notes',
         fields: [
-          { label: 'Complaint', value: job.complaint },
+          { label: 'Customer reported', value: job.complaint },
           { label: 'Our note', value: estimate.note },
         ],
       },

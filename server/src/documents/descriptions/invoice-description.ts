@@ -146,7 +146,7 @@ export function describeInvoice(invoice: Invoice): PdfDescription {
     subtitle: invoice.status === 'void' ? `${invoice.number} (void)` : invoice.number,
     fileName: `${invoice.number}.pdf`,
     parties: [
-      describeCustomer('Billed to', invoice.customer),
+      describeCustomer('Billed to', invoice.customer, formats),
       describeVehicle(invoice.vehicle, formats),
     ],
     summary: describeSummary(invoice, formats),
@@ -167,7 +167,7 @@ export function describeInvoice(invoice: Invoice): PdfDescription {
       {
         kind: 'notes',
         fields: [
-          { label: 'Complaint', value: details?.complaint },
+          { label: 'Customer reported', value: details?.complaint },
           { label: 'Work done', value: details?.workDone },
         ],
       },

@@ -99,7 +99,7 @@ export function describeJobSheet(
       {
         kind: 'notes',
         fields: [
-          { label: 'Complaint', value: job.complaint },
+          { label: 'Customer reported', value: job.complaint },
           { label: 'Work done', value: job.workDone },
         ],
       },

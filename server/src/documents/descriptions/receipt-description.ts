@@ -47,7 +47,7 @@ export function describeReceipt(
     title: labels.title,
     subtitle: number,
     fileName: `receipt-${number}.pdf`,
-    parties: [describeCustomer(labels.party, customer)],
+    parties: [describeCustomer(labels.party, customer, formats)],
     summary:
       payment.amount > 0
         ? {

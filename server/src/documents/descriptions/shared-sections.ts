@@ -38,7 +38,10 @@ export function describeSeller(
   formats: PdfFormats,
 ): Pick<PdfDescription, 'issuer' | 'countryCode'> {
   const { name, address, town, postcode, phone, taxId, countryCode } = seller;
-  const contactLine = joinDetails(phone && formatNationalPhone(phone), taxId && `Tax ID ${taxId}`);
+  const contactLine = joinDetails(
+    phone && formatNationalPhone(phone),
+    taxId && formats.formatTaxId(taxId),
+  );
   const details = [address, formats.formatTownLine(town, postcode), contactLine];
   return { issuer: { name, details }, countryCode };
 }
@@ -46,8 +49,9 @@ export function describeSeller(
 export function describeCustomer(
   label: string,
   { name, address, taxId }: Invoice['customer'],
+  formats: PdfFormats,
 ): LabelledParty {
-  return { label, name, details: [address, taxId && `Tax ID ${taxId}`] };
+  return { label, name, details: [address, taxId && formats.formatTaxId(taxId)] };
 }
 
 export function describeVehicle(vehicle: Invoice['vehicle'], formats: PdfFormats): LabelledParty {

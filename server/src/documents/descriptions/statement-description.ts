@@ -99,7 +99,7 @@ export function describeStatement(
     title: 'Statement',
     subtitle: `${formatDate(statement.from)} – ${formatDate(statement.to)}`,
     fileName: `statement-${statement.to}.pdf`,
-    parties: [describeCustomer('Account of', customer)],
+    parties: [describeCustomer('Account of', customer, formats)],
     summary: { ...result, note: `As of ${formatDate(statement.to)}` },
     sections: [
       { kind: 'facts', fields: listAgeingFields(statement, formats) },
