@@ -52,7 +52,7 @@ it.each([
 });
 
 it('lists a promised job before an older one without a promised time', async () => {
-  await createSecondJob({ promisedAt: '2040-01-06T12:00:00Z' });
+  await createSecondJob({ promisedAt: addHours(new Date(), 48) });
 
   await openJobs();
 

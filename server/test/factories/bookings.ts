@@ -4,14 +4,19 @@ import { buildCustomerInput, buildVehicleInput, createOwnVehicle } from './custo
 /** A date a few days ahead, on which every slot of a test location is still in the future. */
 export const BOOKING_DATE = new Date(Date.now() + 4 * 86_400_000).toISOString().slice(0, 10);
 
+/** Parses `localTime` with the UTC offset that `timeZone` has at `referenceTime`. */
+function parseLocalTime(localTime, timeZone, referenceTime) {
+  const zoneName = referenceTime.toLocaleString('en', { timeZone, timeZoneName: 'longOffset' });
+  return new Date(`${localTime}${zoneName.split('GMT')[1] || 'Z'}`);
+}
+
 /** Returns the instant of the `HH:mm` time on `date` at the garage's first location. */
 export function getSlotStart({ garage }, time = '10:00', date = BOOKING_DATE) {
   const { timeZone } = garage.locations[0];
-  const zoneName = new Date(`${date}T12:00Z`).toLocaleString('en', {
-    timeZone,
-    timeZoneName: 'longOffset',
-  });
-  return new Date(`${date}T${time}${zoneName.split('GMT')[1] || 'Z'}`).toISOString();
+  const localTime = `${date}T${time}`;
+  // The offset at noon is wrong for a time before a daylight-saving transition.
+  const estimatedTime = parseLocalTime(localTime, timeZone, new Date(`${date}T12:00Z`));
+  return parseLocalTime(localTime, timeZone, estimatedTime).toISOString();
 }
 
 export function buildBookingInput(staff, overrides = {}) {
