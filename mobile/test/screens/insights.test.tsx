@@ -1,16 +1,16 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createGarage } from '../../../server/test/factories/garages';
 import { deliverJob } from '../../../server/test/factories/history';
 import { createInvoice } from '../../../server/test/factories/invoices';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createService } from '../../../server/test/factories/services';
 import { openTab, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
-import { renderApp, server } from '../support/render-app';
+import { createMorningGarage } from '../support/morning-garage';
+import { renderApp } from '../support/render-app';
 
 let admin;
 
 beforeEach(async () => {
-  admin = await createGarage(server);
+  admin = await createMorningGarage();
 });
 
 async function openInsights() {
@@ -26,7 +26,7 @@ it('shows an empty state for a new garage', async () => {
 });
 
 it('says that the labour of top services has tax when prices include it', async () => {
-  admin = await createGarage(server, { isTaxInclusive: true });
+  admin = await createMorningGarage({ isTaxInclusive: true });
   const [job, service] = await Promise.all([createJob(admin), createService(admin)]);
   await createInvoice(admin, { job, lines: [{ serviceId: service.id }] });
   await deliverJob(admin, job);

@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { addHours } from 'date-fns';
 import { approveLines, PART_LINE } from '../../../server/test/factories/estimates';
 import { createJob } from '../../../server/test/factories/jobs';
 import {
@@ -7,7 +8,7 @@ import {
   createSupplier,
 } from '../../../server/test/factories/part-orders';
 import { createPart } from '../../../server/test/factories/parts';
-import { listAllItems } from '../../../server/test/support/api-client';
+import { listAllItems, readBody } from '../../../server/test/support/api-client';
 import {
   fillFields,
   pressButton,
@@ -79,6 +80,20 @@ it('receives an order on the job card', async () => {
 
   await screen.findByText('Received today');
   expect(await listOrders()).toMatchObject([{ status: 'received', unitCost: 17.5 }]);
+});
+
+it('keeps a concurrent change to an order field that was not edited', async () => {
+  const order = await orderLine();
+  const expectedAt = addHours(order.expectedAt, 1).toISOString();
+  await renderApp({ account: admin, path: 'garage/inventory?segment=on_order' });
+  await pressButton(/2 × Brake pad set/);
+  await pressButton(/^Edit order/);
+  await fillFields({ Quantity: '1' });
+  await readBody(admin.patch(`/part-orders/${order.id}`).send({ expectedAt }));
+
+  await pressButton('Save');
+
+  await waitFor(async () => expect(await listOrders()).toMatchObject([{ qty: 1, expectedAt }]));
 });
 
 it('shows the quantity on order on the page of a part', async () => {
