@@ -1,5 +1,6 @@
 import { acquireAdvisoryLock } from '../common/database/advisory-locks.repository.js';
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { MAX_SEARCH_TEXT_LENGTH } from '../common/search-text.js';
 import type { CustomerInput } from './customers.schemas.js';
 
 /** The details by which an import recognizes a customer. `phone` is never an unconfirmed one. */
@@ -8,6 +9,13 @@ export type CustomerIdentity = Pick<
   'name' | 'phone' | 'alternatePhone' | 'email' | 'address'
 > & { id: string; plateKeys: string[] };
 
+/** A stored customer can match a row only by one of these. */
+export interface CustomerLookupKeys {
+  phones: string[];
+  /** The letters and digits of each name, normalized as in `search_text`, in any order. */
+  nameKeys: string[];
+}
+
 export type ImportedCustomer = CustomerInput &
   CustomerIdentity & { searchText: string; isArchived: boolean };
 
@@ -15,30 +23,54 @@ const INPUT = `json_to_recordset($2) AS input (id uuid, name text, phone text, e
   address text, "isSmsRefused" boolean, "searchText" text, "alternatePhone" text, note text,
   "isTaxExempt" boolean, "taxId" text, "paymentTermsDays" integer, "isArchived" boolean)`;
 
-/**
- * Includes archived customers and vehicles. Uses two queries, because with the stale statistics that
- * follow a large import, a subquery or join can scan all vehicles once per customer.
- */
-export async function listCustomerIdentities(
+/** Returns each customer with one of `phones`, or whose name can be an anagram of a name key. */
+export async function listCandidateCustomerIds(
   client: DatabaseClient,
   garageId: string,
-): Promise<CustomerIdentity[]> {
-  const customers = await client.queryRows<Omit<CustomerIdentity, 'plateKeys'>>(
-    `SELECT id, name, CASE WHEN NOT is_phone_unconfirmed THEN phone END AS phone, alternate_phone,
-       email, address
-     FROM customers WHERE garage_id = $1 ORDER BY id`,
-    [garageId],
+  { phones, nameKeys }: CustomerLookupKeys,
+): Promise<string[]> {
+  const customers = await client.queryRows<{ id: string }>(
+    `SELECT id FROM customers WHERE garage_id = $1 AND phone = ANY ($2) AND NOT is_phone_unconfirmed
+     UNION
+     SELECT id FROM customers
+     JOIN unnest($3::text[]) AS name_key
+       ON octet_length(split_part(search_text, '!', 1)) = least(octet_length(name_key), $4)
+       AND ltrim(split_part(search_text, '!', 1), name_key) = ''
+     WHERE garage_id = $1`,
+    [garageId, phones, nameKeys, MAX_SEARCH_TEXT_LENGTH],
   );
-  const plateRows = await client.queryRows<Pick<CustomerIdentity, 'id' | 'plateKeys'>>(
-    `SELECT garage_customer_id AS id, array_agg(plate_key) AS plate_keys
-     FROM vehicles WHERE garage_id = $1 GROUP BY garage_customer_id`,
-    [garageId],
+  return customers.map((customer) => customer.id);
+}
+
+/**
+ * Returns the `CustomerIdentity` of `customerIds`, or of all customers, as the text of a JSON array,
+ * so that the event loop decodes none. Includes archived customers and vehicles. A full join is never
+ * a nested loop, which stale statistics after a large import would otherwise select.
+ */
+export async function getCustomerIdentitiesJson(
+  client: DatabaseClient,
+  garageId: string,
+  customerIds?: string[],
+): Promise<string> {
+  const { identities } = await client.queryRow<{ identities: string }>(
+    `SELECT coalesce(json_agg(identity), '[]')::text AS identities
+     FROM (
+       SELECT id, name, CASE WHEN NOT is_phone_unconfirmed THEN phone END AS phone,
+         alternate_phone AS "alternatePhone", email, address,
+         coalesce(plate_keys, '{}') AS "plateKeys"
+       FROM (
+         SELECT * FROM customers WHERE garage_id = $1 AND ($2::uuid[] IS NULL OR id = ANY ($2))
+       ) AS customers
+       FULL JOIN (
+         SELECT garage_customer_id AS id, array_agg(plate_key) AS plate_keys FROM vehicles
+         WHERE garage_id = $1 AND ($2::uuid[] IS NULL OR garage_customer_id = ANY ($2))
+         GROUP BY garage_customer_id
+       ) AS plates USING (id)
+       ORDER BY id
+     ) AS identity`,
+    [garageId, customerIds],
   );
-  const plateKeysById = new Map(plateRows.map(({ id, plateKeys }) => [id, plateKeys]));
-  return customers.map((customer) => ({
-    ...customer,
-    plateKeys: plateKeysById.get(customer.id) ?? [],
-  }));
+  return identities;
 }
 
 /**

@@ -10,8 +10,9 @@ import { TaskRunner } from '../common/tasks/task-runner.service.js';
 import { enqueueTasks } from '../common/tasks/tasks.repository.js';
 import {
   discardCachedPlans,
+  getCustomerIdentitiesJson,
   insertMissingCustomers,
-  listCustomerIdentities,
+  listCandidateCustomerIds,
   lockCustomerImport,
   tryLockLinkedCustomers,
   refreshPlannerStatistics,
@@ -19,13 +20,15 @@ import {
 import { LinkingService } from '../customers/linking/linking.service.js';
 import { insertMissingVehicles } from '../customers/vehicles/vehicle-imports.repository.js';
 import { listLocationsById } from '../garages/locations/locations.repository.js';
-import type { CustomerFile } from './customer-parser.js';
+import type { CustomerFile, CustomerImportOptions } from './customer-parser.js';
 import { ImportExecutor } from './import-executor.service.js';
 import type { GarageImportQuery, ImportResult } from './imports.schemas.js';
 import { deserializeBatches } from './record-batches.js';
 
 const ANALYZE_TASK_NAME = 'analyze_imported_customers';
 const MIN_ANALYZE_ROW_COUNT = 1000;
+/** Reading a file of this size twice takes less time than loading a large garage's customers. */
+export const MAX_SMALL_FILE_BYTES = 16 * 1024;
 
 type CreatedCounts = Pick<ImportResult, 'createdCount' | 'createdVehicleCount'>;
 
@@ -74,15 +77,7 @@ export class CustomerImportsService implements OnModuleInit {
     const { countryCode } = requireFound(location, 'location', { locationId });
     const { garageId } = staff;
     const importTable = async (client: DatabaseClient): Promise<ImportResult> => {
-      const existingCustomers = await listCustomerIdentities(client, garageId);
-      const now = this.clock.getCurrentTime();
-      const file = await this.importExecutor.runTask(
-        'parseCustomerFile',
-        content,
-        { ...query, countryCode },
-        existingCustomers,
-        now,
-      );
+      const file = await this.parseFile(client, garageId, content, { ...query, countryCode });
       const counts = query.dryRun
         ? {
             createdCount: file.newCustomers.recordCount,
@@ -98,6 +93,22 @@ export class CustomerImportsService implements OnModuleInit {
           await lockCustomerImport(client, garageId);
           return importTable(client);
         });
+  }
+
+  private async parseFile(
+    client: DatabaseClient,
+    garageId: string,
+    content: Buffer,
+    options: CustomerImportOptions,
+  ): Promise<CustomerFile> {
+    const now = this.clock.getCurrentTime();
+    let customerIds: string[] | undefined;
+    if (content.length <= MAX_SMALL_FILE_BYTES) {
+      const keys = await this.importExecutor.runTask('readCustomerKeys', content, options, now);
+      customerIds = await listCandidateCustomerIds(client, garageId, keys);
+    }
+    const identitiesJson = await getCustomerIdentitiesJson(client, garageId, customerIds);
+    return this.importExecutor.runTask('parseCustomerFile', content, options, identitiesJson, now);
   }
 
   private async storeFile(

@@ -1,19 +1,22 @@
 import { normalizeSearchText } from '../common/search-text.js';
 import type { CustomerIdentity } from '../customers/customer-imports.repository.js';
 
-type Identity = Omit<CustomerIdentity, 'id'>;
+/** What `CustomerIndex` compares of a customer or a row. */
+interface IdentityKeys extends Pick<CustomerIdentity, 'phone' | 'alternatePhone'> {
+  /** Most specific first. A customer without any contact detail or plate has only a name key. */
+  detailKeys: string[];
+}
 
 export function listNameWords(name: string): string[] {
   return name.split(/[\s,-]+/).map(normalizeSearchText);
 }
 
 /** Ignores word order, so "Berg, Tom" equals "Tom Berg". */
-function getNameKey(name: string): string {
+export function getNameKey(name: string): string {
   return listNameWords(name).sort().join('');
 }
 
-/** Most specific first. A customer without any contact detail or plate has only a name key. */
-function listIdentityKeys(identity: Identity): string[] {
+export function createIdentityKeys(identity: CustomerIdentity): IdentityKeys {
   const { name, phone, alternatePhone, plateKeys, email, address } = identity;
   const nameKey = getNameKey(name);
   const details = [
@@ -23,7 +26,9 @@ function listIdentityKeys(identity: Identity): string[] {
     alternatePhone,
     address && `address:${normalizeSearchText(address)}`,
   ].filter(Boolean);
-  return details.length > 0 ? details.map((detail) => `${nameKey} ${detail}`) : [nameKey];
+  const detailKeys =
+    details.length > 0 ? details.map((detail) => `${nameKey} ${detail}`) : [nameKey];
+  return { phone, alternatePhone, detailKeys };
 }
 
 /** Finds the customer of a row among the stored customers and those of earlier rows. */
@@ -31,12 +36,12 @@ export class CustomerIndex {
   private readonly customersByPhone = new Map<string, CustomerIdentity>();
   private readonly customersByKey = new Map<string, CustomerIdentity>();
 
-  /** Makes `customer` retrievable by the details of `identity`. */
-  addCustomer(customer: CustomerIdentity, identity: Identity = customer): void {
+  /** Makes `customer` retrievable by its phone and by `detailKeys`. */
+  addCustomer(customer: CustomerIdentity, { detailKeys }: IdentityKeys): void {
     if (customer.phone) {
       this.customersByPhone.set(customer.phone, customer);
     }
-    for (const key of listIdentityKeys(identity)) {
+    for (const key of detailKeys) {
       // A shared key selects the customer without a phone, who has no other index entry.
       if (!customer.phone || !this.customersByKey.has(key)) {
         this.customersByKey.set(key, customer);
@@ -51,18 +56,18 @@ export class CustomerIndex {
   }
 
   /** Matches the phone, or else the name with another detail unless the phones differ. */
-  findCustomer(identity: Identity): CustomerIdentity | undefined {
-    const { phone, alternatePhone } = identity;
+  findCustomer({ phone, alternatePhone, detailKeys }: IdentityKeys): CustomerIdentity | undefined {
     return (
       this.customersByPhone.get(phone ?? '') ??
-      listIdentityKeys(identity)
-        .flatMap((key) => this.customersByKey.get(key) ?? [])
+      detailKeys
+        .map((key) => this.customersByKey.get(key))
         .find(
           (customer) =>
-            !phone ||
-            !customer.phone ||
-            customer.phone === alternatePhone ||
-            customer.alternatePhone === phone,
+            customer &&
+            (!phone ||
+              !customer.phone ||
+              customer.phone === alternatePhone ||
+              customer.alternatePhone === phone),
         )
     );
   }

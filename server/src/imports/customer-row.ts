@@ -41,7 +41,9 @@ export const OMITTABLE_CUSTOMER_KEYS = Object.keys(customerRowSchema.omit({ name
 
 export function createCustomerRowSchema(now: Date): z.ZodType<CustomerRow> {
   const year = rowVehicleSchema.shape.year.max(getMaxModelYear(now));
-  return customerRowSchema.extend({ vehicle: rowVehicleSchema.extend({ year }).optional() });
+  return z.compile(
+    customerRowSchema.extend({ vehicle: rowVehicleSchema.extend({ year }).optional() }),
+  );
 }
 
 function containsLastName(name: string, lastName: string): boolean {
@@ -73,7 +75,7 @@ function readVehicle(reader: CellReader, row: SheetRow, countryCode: string): ob
   };
   const defaultUnit = getDefaultOdometerUnit(countryCode);
   return Object.values(values).some(Boolean) || reader.readText(row, 'vin')
-    ? { ...values, odometerUnit: reader.readOdometerUnit(row, defaultUnit) }
+    ? { odometerUnit: reader.readOdometerUnit(row, defaultUnit), ...values }
     : undefined;
 }
 

@@ -59,7 +59,6 @@ export function prepareWorkbook(content: Buffer): { archive: ArrayBuffer; entrie
     const xml = wrapInBuffer(bytes).toString();
     entries[name] = Buffer.from(xml.replaceAll(ERROR_TYPE_ATTRIBUTE, ' t="str"'));
   }
-  const archive =
-    sheetsWithErrors.length > 0 ? zipSync(entries, { level: 0 }) : new Uint8Array(content);
-  return { archive: archive.buffer, entries };
+  // Uncompressed, because the parser would start a thread to inflate each large entry again.
+  return { archive: zipSync(entries, { level: 0 }).buffer, entries };
 }

@@ -1,4 +1,5 @@
 import { beforeEach, describe, expect, it } from 'vitest';
+import { MAX_SMALL_FILE_BYTES } from '../../src/imports/customer-imports.service.js';
 import { BATCH_ROW_COUNT } from '../../src/imports/record-batches.js';
 import { createCustomer } from '../factories/customers.js';
 import { createGarage } from '../factories/garages.js';
@@ -108,6 +109,16 @@ it.each([true, false])('finds nothing new in a repeated file with dryRun %s', as
     existingCount: 2,
   });
 });
+
+it.each([0, MAX_SMALL_FILE_BYTES])(
+  'recognizes a stored name in another order and script in a file with %i empty lines',
+  async (lineCount) => {
+    await importCustomers('Name,Email\nИван Петров,ivan@example.com');
+    const content = `Name,Email\nPetrov Ivan,ivan@example.com${'\n'.repeat(lineCount)}`;
+
+    expect(await importCustomers(content)).toMatchObject({ createdCount: 0, existingCount: 1 });
+  },
+);
 
 it.each([
   [
