@@ -45,7 +45,14 @@ export async function createImageVariants(content: Buffer): Promise<Record<Media
       `file has ${width} x ${height} pixels; the limit is 50 megapixels`,
     );
   }
-  // The thumbnail derives from the full variant, so `content` is decoded only once.
+  if (Math.max(width, height) <= MAX_EDGE_PIXELS_BY_VARIANT.full) {
+    const [full, thumbnail] = await Promise.all([
+      encodeVariant(content, 'full'),
+      encodeVariant(content, 'thumbnail'),
+    ]);
+    return { full, thumbnail };
+  }
+  // The thumbnail derives from the full variant, so a large image is decoded only once.
   const full = await encodeVariant(content, 'full');
   return { full, thumbnail: await encodeVariant(full, 'thumbnail') };
 }

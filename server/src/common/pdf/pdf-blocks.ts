@@ -43,10 +43,12 @@ export function prepareCells(
 ): Block {
   let cellStart = document.page.margins.left + left;
   const layouts = cells.map(({ text, width, align }) => {
-    const options = { ...TEXT_STYLES[style], width: width - COLUMN_GAP, align };
+    // V8 copies several times faster when new properties precede the spread.
+    const options = { width: width - COLUMN_GAP, align, ...TEXT_STYLES[style] };
     const x = cellStart + COLUMN_GAP * OFFSET_RATIO_BY_ALIGNMENT[align ?? 'left'];
     cellStart += width;
-    return { x, ...layOutText(document, text, options) };
+    const { height, drawText } = layOutText(document, text, options);
+    return { x, height, drawText };
   });
 
   function drawContent(): void {

@@ -103,7 +103,8 @@ export function writeTable(document: PDFKit.PDFDocument, { title, columns, rows 
   ]);
   const preparedRows = rows.map((row, index) => {
     const isGroupEnd = row.variant === 'member' && rows[index + 1]?.variant !== 'member';
-    return { ...row, ...prepareTableRow(document, columns, row, isGroupEnd) };
+    const { height, drawContent } = prepareTableRow(document, columns, row, isGroupEnd);
+    return { height, drawContent, ...row };
   });
   let groupTitle = '';
   document.y += SECTION_GAP;
