@@ -146,8 +146,12 @@ export const SELECT_JOB_PARTIES = `
   LEFT JOIN users ON users.id = ${RECORD_OWNER_ID}
   WHERE jobs.id = $1`;
 
-/** Planning a view takes longer than reading a page, so a list first selects its IDs. */
-const JOBS_BY_IDS = `WHERE jobs.id = ANY ($1) AND array_position($2, jobs.location_id) IS NOT NULL
+/**
+ * Planning a view takes longer than reading a page, so a list first selects its IDs. The subquery hides
+ * the length of `$1`, because PostgreSQL would plan each page of fewer than ten jobs again.
+ */
+const JOBS_BY_IDS = `WHERE jobs.id = ANY ((SELECT $1::uuid[])::uuid[])
+    AND array_position($2, jobs.location_id) IS NOT NULL
   ORDER BY array_position($1, jobs.id)`;
 
 /** Returns the jobs and quotes that are at one of `locationIds`, in the order of `jobIds`. */
@@ -160,7 +164,17 @@ export function listJobDetailViews(
   return client.queryRows({ name: 'list_job_detail_views', text }, [jobIds, locationIds]);
 }
 
-/** Like `listJobDetailViews`, with fewer subqueries. */
+/** Like `listJobDetailViews`, without the lines, groups and estimates. */
+export function listJobViews<View extends JobView>(
+  client: DatabaseClient,
+  jobIds: string[],
+  locationIds: string[],
+): Promise<View[]> {
+  const text = `${SELECT_JOB_VIEWS} ${JOBS_BY_IDS}`;
+  return client.queryRows({ name: 'list_job_views', text }, [jobIds, locationIds]);
+}
+
+/** Like `listJobViews`, with fewer subqueries. */
 export function listJobSummaryViews(
   client: DatabaseClient,
   jobIds: string[],

@@ -8,7 +8,7 @@ import {
   CUSTOMER_OR_VEHICLE_MATCH,
   findSparseMatches,
 } from '../../customers/search/search.repository.js';
-import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
+import { type JobView, listJobViews, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
 import { IS_SENT_QUOTE } from '../../jobs/jobs.repository.js';
 import type { StoredQuote } from '../../jobs/quotes/quote-state.schemas.js';
 import type { QuoteQuery } from './quotes.schemas.js';
@@ -35,7 +35,8 @@ interface PageQuery {
 /** Reads one page per location and merges them: `location_id = ANY` cannot use the index order. */
 function createListSql(listCondition: string): string {
   return `SELECT page.* FROM unnest($locationIds::uuid[]) AS scope (id), LATERAL (
-      SELECT * FROM jobs WHERE location_id = scope.id AND ${listCondition} ${PAGE_ORDER}
+      SELECT id, quote_number FROM jobs
+      WHERE location_id = scope.id AND ${listCondition} ${PAGE_ORDER}
     ) AS page
     ${PAGE_ORDER}`;
 }
@@ -44,7 +45,7 @@ function createListSql(listCondition: string): string {
 function createDenseSearchSql(scopeSql: string): string {
   return `SELECT jobs.*
     FROM (SELECT quote_number ${scopeSql} ORDER BY 1 DESC) AS quotes (listed_number), LATERAL (
-      SELECT * FROM jobs
+      SELECT id FROM jobs
       WHERE garage_id = $garageId AND quote_number = listed_number
         AND (quote_number = $quoteNumber OR ${CUSTOMER_OR_VEHICLE_MATCH} OR ${DESCRIPTION_MATCH})
       OFFSET 0
@@ -75,7 +76,7 @@ async function createSearchQuery(
     return { sql: createDenseSearchSql(scopeSql), parameters };
   }
   return {
-    sql: `SELECT * ${scopeSql}
+    sql: `SELECT id ${scopeSql}
       AND ((garage_id = $garageId AND quote_number = $quoteNumber) OR id = ANY ($quoteIds)
         OR customer_id = ANY ($customerIds) OR vehicle_id = ANY ($vehicleIds))
       ${PAGE_ORDER}`,
@@ -97,8 +98,12 @@ export async function listQuotes(
   const { sql, parameters } = search
     ? await createSearchQuery(client, search, listCondition, filters)
     : { sql: createListSql(listCondition), parameters: filters };
-  const viewSql = `WITH jobs AS (${sql}) ${SELECT_JOB_VIEWS} ORDER BY jobs.quote_number DESC`;
-  return client.queryRows(...bindParameters(viewSql, parameters));
+  const quotes = await client.queryRows<{ id: string }>(...bindParameters(sql, parameters));
+  return listJobViews(
+    client,
+    quotes.map(({ id }) => id),
+    locationIds,
+  );
 }
 
 /** Newest first. */
