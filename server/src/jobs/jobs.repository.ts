@@ -109,11 +109,14 @@ export function findJobInScope(
 
 export function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promise<CheckedInJob> {
   return client.queryRow(
-    `INSERT INTO jobs (garage_id, sequence_number, location_id, customer_id, vehicle_id,
-       odometer_in, odometer_unit, complaint, tracking_token, created_at, stage_changed_at,
-       booking_id)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11)
-     RETURNING ${JOB_ROW_COLUMNS}`,
+    {
+      name: 'insert_job',
+      text: `INSERT INTO jobs (garage_id, sequence_number, location_id, customer_id, vehicle_id,
+         odometer_in, odometer_unit, complaint, tracking_token, created_at, stage_changed_at,
+         booking_id)
+       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $10, $11)
+       RETURNING ${JOB_ROW_COLUMNS}`,
+    },
     [
       job.garageId,
       job.sequenceNumber,
@@ -132,9 +135,12 @@ export function insertJob(client: DatabaseClient, job: NewJob, now: Date): Promi
 
 export async function updateJob(client: DatabaseClient, job: JobRow): Promise<void> {
   await client.executeStatement(
-    `UPDATE jobs SET complaint = $2, mechanic_id = $3, promised_at = $4, is_waiting_for_parts = $5,
-       work_done = $6, purchase_order = $7
-     WHERE id = $1`,
+    {
+      name: 'update_job',
+      text: `UPDATE jobs SET complaint = $2, mechanic_id = $3, promised_at = $4, is_waiting_for_parts = $5,
+         work_done = $6, purchase_order = $7
+       WHERE id = $1`,
+    },
     [
       job.id,
       job.complaint,

@@ -7,13 +7,16 @@ export function findJobByTrackingToken(
   token: string,
 ): Promise<{ id: string; isOpen: boolean; lastActivityAt: string } | undefined> {
   return client.queryOptionalRow(
-    `SELECT id, is_open, greatest(stage_changed_at, expiry_date, (
-       SELECT max(ends_at) FROM bookings WHERE quote_id = jobs.id
-     ), (
-       SELECT max(created_at) FROM notifications
-       WHERE ref_id = jobs.id AND channel = 'sms' AND kind NOT IN ('service_due', 'declined_work')
-     )) AS last_activity_at
-     FROM jobs WHERE tracking_token = $1`,
+    {
+      name: 'find_job_by_tracking_token',
+      text: `SELECT id, is_open, greatest(stage_changed_at, expiry_date, (
+         SELECT max(ends_at) FROM bookings WHERE quote_id = jobs.id
+       ), (
+         SELECT max(created_at) FROM notifications
+         WHERE ref_id = jobs.id AND channel = 'sms' AND kind NOT IN ('service_due', 'declined_work')
+       )) AS last_activity_at
+       FROM jobs WHERE tracking_token = $1`,
+    },
     [token],
   );
 }

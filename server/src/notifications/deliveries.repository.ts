@@ -138,8 +138,11 @@ export async function storeDeliveryResult(
   now: Date,
 ): Promise<void> {
   const rowCount = await client.executeStatement(
-    `UPDATE notifications SET status = $2, failure_reason = $3, sent_at = $4, is_sending = false
-     WHERE id = $1 AND receipt_status IS NULL`,
+    {
+      name: 'store_delivery_result',
+      text: `UPDATE notifications SET status = $2, failure_reason = $3, sent_at = $4, is_sending = false
+       WHERE id = $1 AND receipt_status IS NULL`,
+    },
     [notificationId, failureReason ? 'failed' : 'sent', failureReason, failureReason ? null : now],
   );
   if (rowCount === 0) {

@@ -40,10 +40,13 @@ export function findWaitingSuccessor(
   notificationId: string,
 ): Promise<Pick<Delivery, 'id' | 'channel'> | undefined> {
   return client.queryOptionalRow(
-    `SELECT newer.id, newer.channel FROM notifications AS older, notifications AS newer
-     WHERE older.id = $1 AND ${IS_SAME_SEQUENCE}
-       AND newer.status = 'pending' AND newer.attempt_count = 0
-     ORDER BY newer.sequence_number LIMIT 1`,
+    {
+      name: 'find_waiting_successor',
+      text: `SELECT newer.id, newer.channel FROM notifications AS older, notifications AS newer
+       WHERE older.id = $1 AND ${IS_SAME_SEQUENCE}
+         AND newer.status = 'pending' AND newer.attempt_count = 0
+       ORDER BY newer.sequence_number LIMIT 1`,
+    },
     [notificationId],
   );
 }

@@ -26,10 +26,13 @@ export function countUnreadNotifications(
   client: DatabaseClient,
   { userId, staff }: Session,
 ): Promise<UnreadCount> {
-  return client.queryRow(`SELECT count(*) AS unread_count ${FROM_INBOX} AND NOT read`, [
-    userId,
-    staff?.locationIds,
-  ]);
+  return client.queryRow(
+    {
+      name: 'count_unread_notifications',
+      text: `SELECT count(*) AS unread_count ${FROM_INBOX} AND NOT read`,
+    },
+    [userId, staff?.locationIds],
+  );
 }
 
 /** Returns the number of notifications that changed. */

@@ -80,10 +80,13 @@ export function findSessionByPushToken(
   pushToken: string,
 ): Promise<(Session & { pushPlatform: PushPlatform | null }) | undefined> {
   return client.queryOptionalRow(
-    `SELECT id, user_id, push_platform,
-       (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = sessions.user_id) AS staff
-     FROM sessions
-     WHERE push_token = $1`,
+    {
+      name: 'find_session_by_push_token',
+      text: `SELECT id, user_id, push_platform,
+         (SELECT ${STAFF_JSON} FROM staff_scopes WHERE user_id = sessions.user_id) AS staff
+       FROM sessions
+       WHERE push_token = $1`,
+    },
     [pushToken],
   );
 }

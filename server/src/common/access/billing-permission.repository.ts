@@ -8,8 +8,11 @@ export async function hasBillingPermission(
   { userId }: Actor,
 ): Promise<boolean> {
   const rowCount = await client.executeStatement(
-    `SELECT FROM staff_members JOIN garages ON garages.id = garage_id
-     WHERE user_id = $1 AND role = 'mechanic' AND NOT can_mechanics_bill`,
+    {
+      name: 'has_billing_permission',
+      text: `SELECT FROM staff_members JOIN garages ON garages.id = garage_id
+       WHERE user_id = $1 AND role = 'mechanic' AND NOT can_mechanics_bill`,
+    },
     [userId],
   );
   return rowCount === 0;

@@ -48,14 +48,13 @@ export async function recordChange(client: DatabaseClient, ...changes: Change[])
     return;
   }
   const actor: Actor & Partial<Pick<Staff, 'id' | 'garageId'>> = client.actor;
-  await client.executeStatement(
-    ...bindParameters(INSERT_ENTRIES, {
-      entries: JSON.stringify(entries),
-      userId: actor.userId,
-      staffId: actor.id,
-      staffGarageId: actor.garageId,
-      nonStaffType: actor === SYSTEM_ACTOR ? 'system' : 'customer',
-      now: client.clock.getCurrentTime(),
-    }),
-  );
+  const [text, values] = bindParameters(INSERT_ENTRIES, {
+    entries: JSON.stringify(entries),
+    userId: actor.userId,
+    staffId: actor.id,
+    staffGarageId: actor.garageId,
+    nonStaffType: actor === SYSTEM_ACTOR ? 'system' : 'customer',
+    now: client.clock.getCurrentTime(),
+  });
+  await client.executeStatement({ name: 'record_change', text }, values);
 }

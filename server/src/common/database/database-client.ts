@@ -4,9 +4,9 @@ import type { Clock } from '../clock.js';
 import { createTimeoutSql, type DatabaseTimeouts } from './database-timeouts.js';
 
 /**
- * A named statement is planned once per connection. Name only frequent lookups by key, because the
- * best plan of a list depends on its parameters. It must list its columns: with `*`, it fails
- * after a migration has added one.
+ * A connection keeps the plan of a named statement after five executions. Name only frequent reads and
+ * writes by key, because the best plan of a list depends on its parameters. It must list the columns
+ * of its result: with `*`, it fails after a migration has added one.
  */
 type Statement = string | { name: string; text: string };
 
@@ -42,18 +42,13 @@ export class DatabaseClient {
   ) {}
 
   async queryRows<Row>(statement: Statement, values: unknown[] = []): Promise<Row[]> {
-    const query = typeof statement === 'string' ? { text: statement } : statement;
     const result = await this.connection.query<unknown[]>({
-      values,
       rowMode: 'array',
-      ...query,
-      ...this.queryOptions,
+      ...this.createQuery(statement, values),
     });
     const keys = result.fields.map((field) => convertToCamelCase(field.name));
-    // Copying a template is faster than calling `Object.fromEntries` for each row.
-    const template = Object.fromEntries<unknown>(keys.map((key) => [key, null]));
     return result.rows.map((columnValues) => {
-      const row = { ...template };
+      const row: Record<string, unknown> = {};
       keys.forEach((key, index) => {
         row[key] = columnValues[index];
       });
@@ -83,8 +78,8 @@ export class DatabaseClient {
   }
 
   /** Returns the number of affected rows. */
-  async executeStatement(sql: string, values: unknown[] = []): Promise<number> {
-    const result = await this.connection.query({ text: sql, values, ...this.queryOptions });
+  async executeStatement(statement: Statement, values: unknown[] = []): Promise<number> {
+    const result = await this.connection.query(this.createQuery(statement, values));
     return result.rowCount ?? 0;
   }
 
@@ -112,5 +107,10 @@ export class DatabaseClient {
       this.batches.delete(writeBatch);
       await writeBatch(this, items as never[]);
     }
+  }
+
+  private createQuery(statement: Statement, values: unknown[]): pg.QueryConfig {
+    const query = typeof statement === 'string' ? { text: statement } : statement;
+    return { values, ...query, ...this.queryOptions };
   }
 }

@@ -15,6 +15,8 @@ import { convertToIsoInstant } from './timestamps.js';
 import { TransactionLimiter } from './transaction-limiter.js';
 
 const POOL_SIZE = 16;
+/** These stay open when idle, because a new connection has no cached catalog entries or plans. */
+const MIN_POOL_SIZE = 6;
 const CONNECTION_TIMEOUT_MS = 5000;
 const KEEP_ALIVE_DELAY_MS = 10_000;
 
@@ -125,6 +127,7 @@ export function connectDatabase(
 ): Database {
   const poolConfig = {
     connectionString: databaseUrl,
+    min: MIN_POOL_SIZE,
     max: POOL_SIZE,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     keepAlive: true,

@@ -7,9 +7,12 @@ export async function insertIdempotencyKey(
   request: IdempotentRequest,
 ): Promise<boolean> {
   const rowCount = await client.executeStatement(
-    `INSERT INTO idempotency_keys (caller_id, key, request_hash, created_at)
-     VALUES ($1, $2, $3, $4)
-     ON CONFLICT DO NOTHING`,
+    {
+      name: 'insert_idempotency_key',
+      text: `INSERT INTO idempotency_keys (caller_id, key, request_hash, created_at)
+       VALUES ($1, $2, $3, $4)
+       ON CONFLICT DO NOTHING`,
+    },
     [request.callerId, request.key, request.requestHash, request.receivedAt],
   );
   return rowCount === 1;
@@ -31,7 +34,10 @@ export async function storeResponse(
   response: unknown,
 ): Promise<void> {
   await client.executeStatement(
-    'UPDATE idempotency_keys SET response = $3 WHERE caller_id = $1 AND key = $2',
+    {
+      name: 'store_response',
+      text: 'UPDATE idempotency_keys SET response = $3 WHERE caller_id = $1 AND key = $2',
+    },
     [request.callerId, request.key, JSON.stringify(response)],
   );
 }

@@ -16,12 +16,15 @@ export const SELECT_CHECKPOINT = `SELECT pg_current_snapshot()::text AS snapshot
 
 async function notifyListeners(client: DatabaseClient, messages: LiveMessage[]): Promise<void> {
   await client.executeStatement(
-    `WITH stored_events AS (
-       INSERT INTO live_events (topic, resource, record_id, created_at)
-       SELECT json_array_elements_text(message -> 'topics'), message ->> 'resource', message ->> 'id', $3
-       FROM unnest($2::text[]::json[]) AS message
-     )
-     SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload`,
+    {
+      name: 'notify_listeners',
+      text: `WITH stored_events AS (
+         INSERT INTO live_events (topic, resource, record_id, created_at)
+         SELECT json_array_elements_text(message -> 'topics'), message ->> 'resource', message ->> 'id', $3
+         FROM unnest($2::text[]::json[]) AS message
+       )
+       SELECT pg_notify($1, payload) FROM unnest($2::text[]) AS payload`,
+    },
     [
       LIVE_CHANNEL,
       messages.map((message) => JSON.stringify(message)),

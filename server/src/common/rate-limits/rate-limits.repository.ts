@@ -33,7 +33,10 @@ export function incrementHitCounts(
     (ordinal) => `SELECT FROM counter_${ordinal} WHERE is_within_limit`,
   );
   return client.executeStatement(
-    `WITH ${ordinals.map(createIncrementSql).join(', ')} ${selections.join(' UNION ALL ')}`,
+    {
+      name: `increment_hit_counts_${counters.length}`,
+      text: `WITH ${ordinals.map(createIncrementSql).join(', ')} ${selections.join(' UNION ALL ')}`,
+    },
     [
       counters.map(({ key }) => key),
       counters.map(({ expiresAt }) => expiresAt),

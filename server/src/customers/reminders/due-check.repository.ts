@@ -17,9 +17,12 @@ export function lockVehicleHistory(
   vehicleId: string,
 ): Promise<RootVehicle | undefined> {
   return client.queryOptionalRow(
-    `SELECT id, owner_user_id, pg_advisory_xact_lock(hashtextextended(id::text, 0))
-     FROM vehicles
-     WHERE id = (SELECT coalesce(linked_vehicle_id, id) FROM vehicles WHERE id = $1)`,
+    {
+      name: 'lock_vehicle_history',
+      text: `SELECT id, owner_user_id, pg_advisory_xact_lock(hashtextextended(id::text, 0))
+       FROM vehicles
+       WHERE id = (SELECT coalesce(linked_vehicle_id, id) FROM vehicles WHERE id = $1)`,
+    },
     [vehicleId],
   );
 }
@@ -31,23 +34,26 @@ export function updateGarageStates(
   now: Date,
 ): Promise<CustomerReference[]> {
   return client.queryRows(
-    `WITH states AS (
-       SELECT reminders.id, is_reminder_due(reminders, reminders.vehicle_id, $2) AS is_due,
-         (sequence_number < max(sequence_number) OVER (PARTITION BY reminders.vehicle_id)) IS TRUE
-           AS has_successor
-       FROM reminders
-       LEFT JOIN service_records ON service_records.id = reminders.service_record_id
-       WHERE reminders.vehicle_id = ANY (list_vehicle_row_ids($1))
-     ), changed AS (
-       UPDATE reminders SET is_due_for_garage = is_due, is_superseded = has_successor
-       FROM states
-       WHERE states.id = reminders.id
-         AND (is_due_for_garage, is_superseded) <> (is_due, has_successor)
-       RETURNING vehicle_id
-     )
-     SELECT garage_id, garage_customer_id AS customer_id
-     FROM vehicles
-     WHERE id IN (SELECT vehicle_id FROM changed) AND garage_id IS NOT NULL`,
+    {
+      name: 'update_garage_states',
+      text: `WITH states AS (
+         SELECT reminders.id, is_reminder_due(reminders, reminders.vehicle_id, $2) AS is_due,
+           (sequence_number < max(sequence_number) OVER (PARTITION BY reminders.vehicle_id)) IS TRUE
+             AS has_successor
+         FROM reminders
+         LEFT JOIN service_records ON service_records.id = reminders.service_record_id
+         WHERE reminders.vehicle_id = ANY (list_vehicle_row_ids($1))
+       ), changed AS (
+         UPDATE reminders SET is_due_for_garage = is_due, is_superseded = has_successor
+         FROM states
+         WHERE states.id = reminders.id
+           AND (is_due_for_garage, is_superseded) <> (is_due, has_successor)
+         RETURNING vehicle_id
+       )
+       SELECT garage_id, garage_customer_id AS customer_id
+       FROM vehicles
+       WHERE id IN (SELECT vehicle_id FROM changed) AND garage_id IS NOT NULL`,
+    },
     [rootVehicleId, now],
   );
 }
@@ -59,11 +65,14 @@ export function updateOwnerStates(
   now: Date,
 ): Promise<{ id: string }[]> {
   return client.queryRows(
-    `UPDATE reminders SET is_due_for_owner = NOT is_due_for_owner
-     WHERE vehicle_id = ANY (list_vehicle_row_ids($1))
-       AND NOT is_superseded
-       AND is_due_for_owner <> is_reminder_due(reminders, $1, $2)
-     RETURNING id`,
+    {
+      name: 'update_owner_states',
+      text: `UPDATE reminders SET is_due_for_owner = NOT is_due_for_owner
+       WHERE vehicle_id = ANY (list_vehicle_row_ids($1))
+         AND NOT is_superseded
+         AND is_due_for_owner <> is_reminder_due(reminders, $1, $2)
+       RETURNING id`,
+    },
     [rootVehicleId, now],
   );
 }

@@ -14,18 +14,21 @@ export function getIntervalSources(
   job: { id: string; vehicleId: string; odometerUnit: OdometerUnit },
 ): Promise<IntervalSources> {
   return client.queryRow(
-    `WITH job_services AS (${createIntervalServicesSql('$1')})
-     SELECT $3::text AS odometer_unit, min(interval_months) AS months,
-       min(convert_distance(interval_distance, interval_unit, $3)) AS distance,
-       (SELECT json_build_object('dueDate', due_date, 'isDue', is_due_for_garage,
-          'dueOdometer', convert_distance(due_odometer, reminders.odometer_unit, $3),
-          'isServiceRepeated', bool_or(earlier.id IN (SELECT id FROM job_services)))
-        FROM reminders
-        JOIN service_records AS records ON records.id = reminders.service_record_id
-        CROSS JOIN LATERAL (${createIntervalServicesSql('records.job_id')}) AS earlier
-        WHERE reminders.vehicle_id = $2 AND NOT is_superseded AND records.job_id <> $1
-        GROUP BY reminders.id LIMIT 1) AS open_reminder
-     FROM job_services`,
+    {
+      name: 'get_interval_sources',
+      text: `WITH job_services AS (${createIntervalServicesSql('$1')})
+       SELECT $3::text AS odometer_unit, min(interval_months) AS months,
+         min(convert_distance(interval_distance, interval_unit, $3)) AS distance,
+         (SELECT json_build_object('dueDate', due_date, 'isDue', is_due_for_garage,
+            'dueOdometer', convert_distance(due_odometer, reminders.odometer_unit, $3),
+            'isServiceRepeated', bool_or(earlier.id IN (SELECT id FROM job_services)))
+          FROM reminders
+          JOIN service_records AS records ON records.id = reminders.service_record_id
+          CROSS JOIN LATERAL (${createIntervalServicesSql('records.job_id')}) AS earlier
+          WHERE reminders.vehicle_id = $2 AND NOT is_superseded AND records.job_id <> $1
+          GROUP BY reminders.id LIMIT 1) AS open_reminder
+       FROM job_services`,
+    },
     [job.id, job.vehicleId, job.odometerUnit],
   );
 }

@@ -42,10 +42,13 @@ export function insertVehicle(
   input: NewVehicle,
 ): Promise<Vehicle> {
   return client.queryRow<Vehicle>(
-    `INSERT INTO vehicles (owner_user_id, garage_id, garage_customer_id,
-         plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color, note)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
-       RETURNING ${VEHICLE_COLUMNS}`,
+    {
+      name: 'insert_vehicle',
+      text: `INSERT INTO vehicles (owner_user_id, garage_id, garage_customer_id,
+           plate, search_text, make, model, year, vin, odometer_unit, body_type, paint_color, note)
+         VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13)
+         RETURNING ${VEHICLE_COLUMNS}`,
+    },
     [
       parent.ownerUserId,
       parent.garageId,
@@ -89,7 +92,10 @@ export function updateVehicle(client: DatabaseClient, vehicle: Vehicle): Promise
 
 export function lockVehicle(client: DatabaseClient, vehicleId: string): Promise<Vehicle> {
   return client.queryRow(
-    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE id = $1 FOR NO KEY UPDATE`,
+    {
+      name: 'lock_vehicle',
+      text: `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE id = $1 FOR NO KEY UPDATE`,
+    },
     [vehicleId],
   );
 }
@@ -100,8 +106,11 @@ export async function requireOwnVehicle(
   vehicleId: string,
 ): Promise<Vehicle> {
   const vehicle = await client.queryOptionalRow<Vehicle>(
-    `SELECT ${VEHICLE_COLUMNS} FROM vehicles
-     WHERE owner_user_id = $1 AND id = $2 AND NOT is_archived`,
+    {
+      name: 'require_own_vehicle',
+      text: `SELECT ${VEHICLE_COLUMNS} FROM vehicles
+       WHERE owner_user_id = $1 AND id = $2 AND NOT is_archived`,
+    },
     [userId, vehicleId],
   );
   return requireFound(vehicle, 'vehicle', { vehicleId });
@@ -128,7 +137,10 @@ export function findCustomerVehicle(
   vehicleId: string,
 ): Promise<Vehicle | undefined> {
   return client.queryOptionalRow(
-    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE garage_customer_id = $1 AND id = $2`,
+    {
+      name: 'find_customer_vehicle',
+      text: `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE garage_customer_id = $1 AND id = $2`,
+    },
     [customerId, vehicleId],
   );
 }
@@ -138,7 +150,10 @@ export function listCustomerVehicles(
   customerId: string,
 ): Promise<Vehicle[]> {
   return client.queryRows(
-    `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE garage_customer_id = $1 ORDER BY plate`,
+    {
+      name: 'list_customer_vehicles',
+      text: `SELECT ${VEHICLE_COLUMNS} FROM vehicles WHERE garage_customer_id = $1 ORDER BY plate`,
+    },
     [customerId],
   );
 }
