@@ -139,3 +139,14 @@ it('says that the total of each kind has tax when prices include it', async () =
 
   expect(text).toContain('Labour, with tax $90.00 Before tax $75.00');
 });
+
+it('does not say that an untaxed kind has tax', async () => {
+  admin = await createGarage(server, { isTaxInclusive: true });
+  const invoice = await createInvoice(admin, {
+    lines: [LABOUR_LINE, { ...PART_LINE, taxable: false }],
+  });
+
+  const text = await readPdfText(admin.get(`/invoices/${invoice.id}/pdf`));
+
+  expect(text).toContain('Parts $30.00 Before tax');
+});

@@ -72,11 +72,11 @@ function listFollowUpFields({ details, vehicle }: Invoice, formats: PdfFormats):
 
 function describeTotals(invoice: Invoice, formats: PdfFormats): PdfTotals {
   const { formatMoney } = formats;
-  // Without the suffix, the rows would appear to add up to the amount before tax below them.
-  const labelSuffix =
-    invoice.isTaxInclusive && invoice.subtotal < invoice.total ? ', with tax' : '';
+  // Without a suffix, the rows would appear to add up to the amount before tax below them.
+  const isTaxIncluded = invoice.isTaxInclusive && invoice.subtotal < invoice.total;
   const kindRows = Object.entries(LINE_KIND_LABELS).map(([kind, label]) => {
     const lines = invoice.lines.filter((line) => line.kind === kind);
+    const labelSuffix = isTaxIncluded && lines.some((line) => line.taxable) ? ', with tax' : '';
     return (
       lines.length > 0 && {
         label: formats.localizeSpelling(label) + labelSuffix,
