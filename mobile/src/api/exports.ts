@@ -28,7 +28,7 @@ export function useExportFile(kind: ExportKind, { locationId, range }: ExportFil
 }
 
 export function useHistoryPdf({ id, plate }: Vehicle): ApiFile {
-  const name = `service-history-${plate.replace(/[^A-Z0-9]/g, '')}.pdf`;
+  const name = `service-history-${plate.normalize('NFD').replace(/[^A-Z0-9]/g, '')}.pdf`;
   return useApiFile({ name, mimeType: 'application/pdf' }, (api) =>
     api.GET('/me/vehicles/{id}/history/pdf', {
       params: { path: { id }, query: { countryCode: getDeviceCountryCode() } },
