@@ -49,7 +49,7 @@ export function ImportSummary({
     {
       count: excludedRowCount,
       title: `${formatCount(excludedRowCount, 'row')} not for this import`,
-      subtitle: 'Another vehicle or kind of record',
+      subtitle: 'A total, another vehicle or kind of record',
       leading: <IconTile icon="filter" color={colors.textMuted} />,
     },
   ].filter(({ count }) => count > 0);
