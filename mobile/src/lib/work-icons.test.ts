@@ -15,6 +15,7 @@ it.each([
   ['Zahnriemen', 'gears'],
   ['MOT retest', 'clipboard-check'],
   ['HU/AU', 'clipboard-check'],
+  ['Versicherungsschaden', 'wrench'],
   ['Replace the entire coil', 'wrench'],
 ])('maps "%s" to %s', (text, expectedIcon) => {
   expect(getWorkIcon(text)).toBe(expectedIcon);

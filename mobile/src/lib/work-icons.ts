@@ -2,7 +2,7 @@ import type { SolidIconName } from '@/constants/icon-names';
 
 /**
  * Ordered by priority: "brake fluid" matches the brake pattern before the fluid pattern. The German
- * keywords have no word boundary, because they occur inside compounds such as "Winterreifen".
+ * keywords mostly have no word boundary, because they occur inside compounds such as "Winterreifen".
  */
 const ICON_PATTERNS: [RegExp, SolidIconName][] = [
   [/\b(diagnos|scan|check engine|warning light)|fehlerspeicher/i, 'laptop-code'],
@@ -20,7 +20,7 @@ const ICON_PATTERNS: [RegExp, SolidIconName][] = [
   [/\b(batter|alternator|starter)|batterie|lichtmaschine|anlasser/i, 'car-battery'],
   [/\b(a\/?c\b|air.?con|refrigerant)|klima/i, 'snowflake'],
   [/\b(cool|radiator|thermostat|antifreeze)|kühl|frostschutz|wasserpumpe/i, 'temperature-half'],
-  [/\b(spark|ignition|electric|fuse|wiring)|zünd|glühkerze|elektri|sicherung/i, 'bolt'],
+  [/\b(spark|ignition|electric|fuse|wiring)|zünd|glühkerze|elektri|\bsicherung/i, 'bolt'],
   [
     /\b(suspension|shock|strut|steering)|stoßdämpfer|fahrwerk|querlenker|lenkung|spurstange/i,
     'arrows-up-down',
