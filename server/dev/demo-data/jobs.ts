@@ -96,7 +96,8 @@ export async function seedJobs(
   }
   for (const [index, stage] of CURRENT_STAGES.entries()) {
     const isOverdue = index === OVERDUE_JOB_INDEX;
-    const remainingStageCount = STAGES.indexOf('delivered') - STAGES.indexOf(stage);
+    const remainingStageCount =
+      stage === 'cancelled' ? 1 : STAGES.indexOf('delivered') - STAGES.indexOf(stage);
     const promisedAt = addOpeningHours(now, isOverdue ? -1 : remainingStageCount);
     const createdAt = isOverdue ? subHours(promisedAt, 4) : subMinutes(now, 340 - index * 10);
     const jobId = await seedJob(devApp, {
