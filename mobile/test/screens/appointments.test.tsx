@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { createBooking, createBookingRequest } from '../../../server/test/factories/bookings';
 import { createJob } from '../../../server/test/factories/jobs';
 import { signUpUser } from '../../../server/test/factories/users';
+import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
 import { createMorningGarage } from '../support/morning-garage';
 import { renderApp, server } from '../support/render-app';
@@ -105,6 +106,18 @@ describe('an appointment', () => {
     await screen.findByText('Arrived early');
 
     expect(screen.queryByText('Check in')).not.toBeOnTheScreen();
+  });
+
+  it('stays confirmed until the job card of its check-in is saved', async () => {
+    const booking = await createBooking(admin, { start: admin.getTodayStart('10:00') });
+    await openAppointment(booking);
+
+    await pressButton('Check in');
+
+    await screen.findByText('Open job card');
+    expect(await readBody(admin.get(`/bookings/${booking.id}`))).toMatchObject({
+      status: 'confirmed',
+    });
   });
 
   it('moves to another slot', async () => {

@@ -31,6 +31,7 @@ const MESSAGES_BY_CLOSED_STATUS = {
 
 interface AppointmentActions {
   acceptRequest: () => Promise<void>;
+  /** Only opens the job form. The server sets `checked_in` when it creates the job. */
   checkInVehicle: () => Promise<void>;
   closeBooking: (status: keyof typeof MESSAGES_BY_CLOSED_STATUS) => Promise<void>;
   openJobForm: () => void;
@@ -71,7 +72,6 @@ export function useAppointmentActions(booking: Booking): AppointmentActions {
           confirmLabel: 'Check in anyway',
         }));
       if (isConfirmed) {
-        await changeStatus({ status: 'checked_in' });
         openJobForm();
       }
     },
