@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { createCustomer, createCustomerVehicle } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
 import { createJob } from '../../../server/test/factories/jobs';
@@ -42,6 +42,31 @@ it('opens a job with a suggested model, a VIN, a promised time and no phone', as
   expect(await listAllItems(admin, '/jobs', { search: '704321' })).toMatchObject([
     { vehicle: { make: 'Honda', model: 'Civic' }, promisedAt: expect.any(String) },
   ]);
+});
+
+it('assigns the job to the sole staff member', async () => {
+  await fillFields({ Plate: 'cktr-482' });
+  await pressButton('Use the vehicle of Noor Haddad');
+  await screen.findByText(/^Last reading/);
+  await fillFields({ Odometer: String(job.odometerIn), 'What the customer reported': 'Noise' });
+
+  await pressButton('Open job card');
+
+  await screen.findByText('JC-000002 opened');
+  expect(await listAllItems(admin, '/jobs', { search: 'JC-000002' })).toMatchObject([
+    { mechanicId: admin.user.staff.id },
+  ]);
+});
+
+it('selects a vehicle that the cached customer lacked', async () => {
+  const customer = await createCustomer(admin, { name: 'Ann Lee' });
+  await fillFields({ 'Find name, phone, plate': 'ann lee' });
+  await pressButton(/Ann Lee/);
+  await screen.findByRole('button', { name: 'Change customer' });
+
+  await createCustomerVehicle(admin, customer.id, { plate: 'AB12CD' });
+
+  await waitFor(() => expect(screen.queryByRole('radio', { name: /AB12CD/ })).toBeChecked());
 });
 
 it('warns that the vehicle of a known plate has an open job', async () => {

@@ -7,7 +7,8 @@ import type { IntakeValues } from './intake-schema';
 
 /**
  * Sets the form's `vehicleId`, unless it has one. For a customer with several pages of vehicles, it
- * stays unselected until the server has searched them.
+ * stays unselected until the server has searched them. A cached `customer` can lack the vehicles that
+ * its refetch returns, so their arrival repeats the selection unless a plate was typed meanwhile.
  */
 export function useDefaultVehicle(
   customer: Customer,
@@ -22,17 +23,21 @@ export function useDefaultVehicle(
     { search: typedPlate || searchText || undefined, isArchived: 'false' },
     isPaged,
   );
-  const isDefaultDisabled = isChoiceRequired && customer.activeVehicleCount > 0;
+  const hasVehicles = customer.activeVehicleCount > 0;
+  const isDefaultDisabled = isChoiceRequired && hasVehicles;
   const isSearchComplete = isPaged && matches !== undefined && !isFetching;
 
   const initializeSelection = useEffectEvent(() => {
+    if (getValues('plate') !== typedPlate) {
+      return;
+    }
     const defaultVehicleId =
       isDefaultDisabled || isPaged
         ? UNSELECTED_VEHICLE_ID
         : getDefaultVehicleId(customer, customer.vehicles, typedPlate, searchText);
     setValue('vehicleId', getValues('vehicleId') ?? defaultVehicleId);
   });
-  useEffect(() => initializeSelection(), []);
+  useEffect(() => initializeSelection(), [hasVehicles]);
 
   const selectMatch = useEffectEvent(() => {
     if (matches && !isDefaultDisabled && getValues('vehicleId') === UNSELECTED_VEHICLE_ID) {

@@ -75,7 +75,8 @@ function JobForm({
         ...createIntakeInput(values),
         bookingId: booking?.id,
         quoteId: quote?.id,
-        mechanicId: values.mechanicId,
+        // The sole staff member is not asked, and the Hours report needs the job's mechanic.
+        mechanicId: hasColleagues ? values.mechanicId : staff?.id,
         complaint: values.complaint,
         odometerIn: values.odometer,
         promisedAt: getPromisedInstant(values, locations),
