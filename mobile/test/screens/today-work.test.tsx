@@ -11,7 +11,7 @@ import {
   reloadJob,
 } from '../../../server/test/factories/jobs';
 import { sendOwnerMessage } from '../../../server/test/factories/messages';
-import { createStaffMember } from '../../../server/test/factories/staff';
+import { createLocation, createStaffMember } from '../../../server/test/factories/staff';
 import { createOwner } from '../../../server/test/factories/users';
 import { readBody } from '../../../server/test/support/api-client';
 import { setAppTime } from '../support/app-clock';
@@ -124,6 +124,22 @@ describe('My work', () => {
     await pressButton('Start SECOND');
 
     await expectStoredJob(job, { stage: 'inspection' });
+  });
+
+  it('leads to an own job at another location', async () => {
+    const { id: locationId } = await createLocation(admin);
+    const mechanicId = mechanic.user.staff.id;
+    await readBody(
+      admin
+        .patch(`/staff/${mechanicId}`)
+        .send({ role: 'mechanic', locationIds: [admin.locationId, locationId] }),
+    );
+    await createJob(admin, { mechanicId, locationId });
+    await renderApp({ account: mechanic });
+
+    await pressButton(/You have 1 job at Queen East/);
+
+    await waitUntilVisible(/CKTR482/);
   });
 
   it('links a mechanic without jobs to the unassigned jobs', async () => {

@@ -6,6 +6,7 @@ import { JobFlagBadges } from '@/components/jobs/job-flag-badges';
 import { formatJobTime } from '@/components/jobs/job-messages';
 import { JobRow } from '@/components/jobs/job-row';
 import { isAssignedTo } from '@/components/jobs/job-rules';
+import { useOpenJobs } from '@/components/jobs/use-open-jobs';
 import { UnreadMessagesBadge } from '@/components/messages/unread-messages-badge';
 import { TimerButton } from '@/components/time/timer-button';
 import { TimerPanel } from '@/components/time/timer-panel';
@@ -22,11 +23,13 @@ import { spacing } from '@/constants/theme';
 import { useCurrentUser } from '@/context/account-context';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
+import { useSelectedLocation } from '@/hooks/use-selected-location';
 import { joinDetails } from '@/lib/text';
 import { formatModelAndPlate } from '@/lib/vehicles';
 import { CaptionLines } from '../appointments/caption-lines';
 import type { JobFilter } from '../jobs/job-filters';
 import { NextStageButton } from './next-stage-button';
+import { OtherLocationWork } from './other-location-work';
 import { findCurrentJob } from './today-rules';
 
 const MAX_ROW_COUNT = 5;
@@ -83,13 +86,22 @@ function NextJobRow({ job }: { job: JobSummary }): ReactElement {
   );
 }
 
+function isOwnWork(job: JobSummary, staffId: string | undefined): boolean {
+  return (
+    Boolean(findRunningTimer(job, staffId)) || (isAssignedTo(job, staffId) && job.stage !== 'ready')
+  );
+}
+
 /** Shows the unfinished `jobs` of the signed-in mechanic, after the job with their running timer. */
 export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
   const navigation = useNavigation();
   const staffId = useCurrentUser().staff?.id;
   const timedJob = jobs.find((job) => findRunningTimer(job, staffId));
-  const ownJobs = jobs.filter(
-    (job) => job === timedJob || (isAssignedTo(job, staffId) && job.stage !== 'ready'),
+  const ownJobs = jobs.filter((job) => isOwnWork(job, staffId));
+  const locationId = useSelectedLocation()?.id;
+  const { data: allJobs = [] } = useOpenJobs(undefined);
+  const otherLocationJobs = allJobs.filter(
+    (job) => job.locationId !== locationId && isOwnWork(job, staffId),
   );
   const [lastTimedJobId, setLastTimedJobId] = useState(timedJob?.id);
   if (timedJob && timedJob.id !== lastTimedJobId) {
@@ -104,7 +116,7 @@ export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
     navigation.navigate('GarageTabs', { screen: 'Jobs', params: { filter } });
   }
 
-  if (ownJobs.length === 0) {
+  if (ownJobs.length === 0 && otherLocationJobs.length === 0) {
     return (
       <ListCard>
         <ListRow
@@ -132,6 +144,7 @@ export function OwnWorkSection({ jobs }: { jobs: JobSummary[] }): ReactElement {
           </ListCard>
         </Section>
       )}
+      <OtherLocationWork jobs={otherLocationJobs} />
     </>
   );
 }
