@@ -32,6 +32,14 @@ function useBookings(filter: ListFilter<'listBookings'>): PagedQuery<Booking> {
   );
 }
 
+/** Undefined until the query has data. */
+export function useHasBookings(): boolean | undefined {
+  const { data } = useApiQuery(createListKey('booking', 'first'), (api) =>
+    api.GET('/bookings', { params: { query: { limit: 1 } } }),
+  );
+  return data && data.items.length > 0;
+}
+
 export function useBookingRequests(locationId: string | undefined): PagedQuery<Booking> {
   return useBookings({ locationId, status: 'requested' });
 }

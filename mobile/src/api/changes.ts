@@ -17,6 +17,13 @@ export function useChanges(filter: ListFilter<'listChanges'>): PagedQuery<Change
   );
 }
 
+/** The newest changes of customers. Its key makes each customer event refetch it. */
+export function useCustomerChanges(): PagedQuery<ChangeEntry> {
+  return usePagedQuery(createListKey('customer', 'changes'), (api, cursor) =>
+    api.GET('/changes', { params: { query: { kind: 'customer', cursor } } }),
+  );
+}
+
 export function useChangeAuthors(): PagedQuery<ChangeAuthor> {
   return usePagedQuery(createListKey('staff', 'authors'), (api) => api.GET('/changes/authors'));
 }

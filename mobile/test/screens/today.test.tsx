@@ -1,7 +1,9 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { createBooking } from '../../../server/test/factories/bookings';
 import { createCustomer } from '../../../server/test/factories/customers';
 import { createGarage } from '../../../server/test/factories/garages';
-import { createJob } from '../../../server/test/factories/jobs';
+import { importFile } from '../../../server/test/factories/imports';
+import { advanceJob, createJob } from '../../../server/test/factories/jobs';
 import { uploadMedia } from '../../../server/test/factories/media';
 import { createPart } from '../../../server/test/factories/parts';
 import { createService } from '../../../server/test/factories/services';
@@ -44,7 +46,7 @@ describe('the setup checklist', () => {
     {
       title: 'Import your customers',
       expectedText: 'Import customers',
-      completeStep: createCustomer,
+      completeStep: (account) => importFile(account, 'customers', 'Name\nAnn Lee'),
     },
     { title: 'Add your logo', expectedText: 'No logo yet', completeStep: setLogo },
   ];
@@ -86,6 +88,38 @@ describe('the setup checklist', () => {
     await screen.findByText('Finish setting up');
 
     expect(screen.queryByLabelText(/^Received:/)).not.toBeOnTheScreen();
+  });
+
+  it('does not count a walk-in customer as an import', async () => {
+    await createCustomer(admin);
+
+    await renderApp({ account: admin });
+
+    await waitUntilVisible('0 of 5 done');
+  });
+
+  it.each([
+    ['precedes', 'a new garage', () => undefined, ['Finish setting up', 'Appointments']],
+    [
+      'follows',
+      'a garage with a booking',
+      () => createBooking(admin),
+      ['Appointments', 'Finish setting up'],
+    ],
+    [
+      'follows',
+      'a garage with a closed job',
+      async () => advanceJob(admin, await createJob(admin), 'delivered'),
+      ['Appointments', 'Finish setting up'],
+    ],
+  ])('%s the appointments in %s', async (_order, _garage, createRecords, expectedTitles) => {
+    await createRecords();
+    await renderApp({ account: admin });
+
+    await screen.findByText('Finish setting up');
+
+    const titles = screen.getAllByText(/^(Appointments|Finish setting up)$/);
+    expect(titles.map(({ props }) => props.children)).toEqual(expectedTitles);
   });
 
   it('stays dismissed after a restart', async () => {

@@ -49,14 +49,14 @@ export function OverviewSegment(): ReactElement {
         <ScrollContent>
           <Layout gap={isWide ? 'xl' : 'md'} align="stretch">
             <Column isFlexible={isWide}>
-              {jobs.length === 0 && <SetupSection />}
+              <SetupSection position="top" />
               {Platform.OS !== 'web' && <PushRegistrationPrompt />}
               <JobSections jobs={jobs} />
             </Column>
             <Column isFlexible={isWide}>
               <AppointmentsSection />
               <LowStockSection />
-              {jobs.length > 0 && <SetupSection />}
+              <SetupSection position="bottom" />
             </Column>
           </Layout>
         </ScrollContent>

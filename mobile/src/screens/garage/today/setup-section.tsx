@@ -10,6 +10,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { useCurrentGarage, useIsAdmin } from '@/context/account-context';
 import { usePreferences } from '@/hooks/use-preferences';
+import { useIsNewGarage } from './use-is-new-garage';
 import { type SetupStep, useSetupSteps } from './use-setup-steps';
 
 function SetupStepRow({ title, isComplete, onPress }: SetupStep): ReactElement {
@@ -31,8 +32,17 @@ function SetupStepRow({ title, isComplete, onPress }: SetupStep): ReactElement {
   );
 }
 
-function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactElement | null {
+interface SetupSectionProps {
+  /** The checklist renders at `top` for a new garage, and at `bottom` for any other. */
+  position: 'top' | 'bottom';
+}
+
+function SetupChecklist({
+  position,
+  onDismiss,
+}: SetupSectionProps & { onDismiss: () => void }): ReactElement | null {
   const steps = useSetupSteps();
+  const isNewGarage = useIsNewGarage();
   const isComplete = steps?.every((step) => step.isComplete);
 
   // Dismissal unmounts the checklist, which stops its queries.
@@ -43,7 +53,7 @@ function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactElement 
     }
   }, [isComplete]);
 
-  if (!steps || isComplete) {
+  if (!steps || isComplete || isNewGarage !== (position === 'top')) {
     return null;
   }
   const completedCount = steps.filter((step) => step.isComplete).length;
@@ -70,7 +80,7 @@ function SetupChecklist({ onDismiss }: { onDismiss: () => void }): ReactElement 
 }
 
 /** Renders for an admin until every step is complete or the admin dismisses it. */
-export function SetupSection(): ReactElement | null {
+export function SetupSection({ position }: SetupSectionProps): ReactElement | null {
   const garageId = useCurrentGarage().id;
   const isAdmin = useIsAdmin();
   const [{ dismissedSetupGarageId }, updatePreferences] = usePreferences();
@@ -79,7 +89,10 @@ export function SetupSection(): ReactElement | null {
     return null;
   }
   return (
-    <SetupChecklist onDismiss={() => updatePreferences({ dismissedSetupGarageId: garageId })} />
+    <SetupChecklist
+      position={position}
+      onDismiss={() => updatePreferences({ dismissedSetupGarageId: garageId })}
+    />
   );
 }
 

@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useCustomerChanges } from '@/api/changes';
 import { useCustomers } from '@/api/customers';
 import { useParts } from '@/api/parts';
 import { useServices } from '@/api/services';
@@ -19,9 +20,10 @@ export function useSetupSteps(): SetupStep[] | undefined {
   const { data: parts } = useParts({});
   const { data: staffMembers } = useStaff();
   const { data: invites } = useStaffInvites();
-  const { data: customers } = useCustomers({});
+  const { data: customers, hasNextPage: hasManyCustomers } = useCustomers({});
+  const { data: customerChanges } = useCustomerChanges();
 
-  if (!services || !parts || !staffMembers || !invites || !customers) {
+  if (!services || !parts || !staffMembers || !invites || !customers || !customerChanges) {
     return undefined;
   }
   return [
@@ -43,7 +45,9 @@ export function useSetupSteps(): SetupStep[] | undefined {
     },
     {
       title: 'Import your customers',
-      isComplete: customers.length > 0,
+      // An import can be older than the first page of changes.
+      isComplete:
+        hasManyCustomers || customerChanges.some(({ entity }) => entity === 'customer_import'),
       onPress: () => navigation.navigate('Import', { kind: 'customers' }),
     },
     {
