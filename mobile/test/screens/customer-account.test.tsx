@@ -9,6 +9,7 @@ import {
   listCustomerPayments,
   recordDeposit,
   requestCustomerPayment,
+  requestPaymentCorrection,
 } from '../../../server/test/factories/ledger';
 import { readBody } from '../../../server/test/support/api-client';
 import { fillFields, pressButton, selectChip, waitUntilVisible } from '../support/interactions';
@@ -169,6 +170,23 @@ describe('with two open invoices of 144.00', () => {
     await screen.findByText('Correction saved');
 
     expect(await listBalances()).toEqual([124, 144]);
+  });
+
+  it("keeps a colleague's concurrent correction of another field", async () => {
+    const payment = await readBody(requestCustomerPayment(admin, invoice, 200));
+    await openCustomer(invoice);
+    await pressButton(/^Cheque payment/);
+    await pressButton('Correct this payment');
+    await fillFields({ Amount: '20' });
+    await readBody(requestPaymentCorrection(admin, payment, { amount: 190, method: 'cash' }));
+    await screen.findByText(/^Recorded as .*190/);
+
+    await pressButton('Save correction');
+
+    await screen.findByText('Correction saved');
+    expect(await listCustomerPayments(admin, invoice)).toMatchObject([
+      { amount: 20, method: 'cash' },
+    ]);
   });
 
   describe('and 56.00 of credit', () => {

@@ -1,5 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import {
   listInspectionItems,
@@ -167,7 +167,11 @@ it('shows the photo of a shared finding on the tracking link', async () => {
 });
 
 describe('the checklist editor', () => {
-  beforeEach(() => renderApp({ account: admin, path: 'settings/checklist' }));
+  let queryClient;
+
+  beforeEach(async () => {
+    ({ queryClient } = await renderApp({ account: admin, path: 'settings/checklist' }));
+  });
 
   async function saveChecklist() {
     await pressButton('Save checklist');
@@ -192,6 +196,24 @@ describe('the checklist editor', () => {
     await pressButton('Remove item 1');
 
     expect(await saveChecklist()).toEqual(['Rear brakes']);
+  });
+
+  it("shows a colleague's change in an unedited list", async () => {
+    await screen.findByDisplayValue('Horn');
+
+    await readBody(admin.put('/checklist').send({ itemNames: ['Tow bar'] }));
+
+    await screen.findByDisplayValue('Tow bar');
+    expect(await saveChecklist()).toEqual(['Tow bar']);
+  });
+
+  it("keeps a colleague's addition in an edited list", async () => {
+    await pressButton('Remove item 1');
+    await readBody(admin.put('/checklist').send({ itemNames: ['Horn', 'Rear brakes', 'Tow bar'] }));
+
+    await act(() => queryClient.refetchQueries({ queryKey: ['checklist'] }));
+
+    expect(await saveChecklist()).toEqual(['Rear brakes', 'Tow bar']);
   });
 
   it('reports a duplicate item', async () => {

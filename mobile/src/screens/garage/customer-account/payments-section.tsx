@@ -8,6 +8,7 @@ import { QueryState } from '@/components/ui/query-state';
 import { Section } from '@/components/ui/section';
 import { formatCount, joinDetails } from '@/lib/text';
 import { PaymentRow } from '../payments/payment-row';
+import { findCurrentPayment } from '../payments/payment-selection';
 import { PaymentDetailsSheet } from './payment-details-sheet';
 
 function formatPaymentDetail({ allocations, corrections }: CustomerPayment): string {
@@ -55,7 +56,7 @@ export function PaymentsSection({
       <LoadMoreButton query={query} label="Show earlier payments" />
       {selectedPayment && (
         <PaymentDetailsSheet
-          payment={selectedPayment}
+          payment={findCurrentPayment(query.data, selectedPayment)}
           customerId={customerId}
           currency={currency}
           onClose={() => setSelectedPayment(null)}

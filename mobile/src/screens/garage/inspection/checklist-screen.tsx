@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useFieldArray } from 'react-hook-form';
 import * as yup from 'yup';
 import { useChecklist, useReplaceChecklist } from '@/api/inspections';
@@ -15,6 +15,7 @@ import { Text } from '@/components/ui/text';
 import { shortTextSchema } from '@/lib/field-schemas';
 import { showSuccessToast } from '@/lib/toasts';
 import { ChecklistItemField } from './checklist-item-field';
+import { mergeItemNames } from './checklist-rules';
 
 const MAX_ITEM_COUNT = 100;
 
@@ -38,15 +39,27 @@ const checklistSchema = yup.object({
 function ChecklistForm({ checklist }: { checklist: Checklist }): ReactElement {
   const navigation = useNavigation();
   const replaceChecklist = useReplaceChecklist();
+  const [baseNames, setBaseNames] = useState(checklist.itemNames);
+  const serverValues = { items: baseNames.map((name) => ({ name })) };
   const form = useAppForm({
     schema: checklistSchema,
-    defaultValues: { items: checklist.itemNames.map((name) => ({ name })) },
-    onSubmit: ({ items }) => replaceChecklist({ itemNames: items.map(({ name }) => name) }),
+    defaultValues: serverValues,
+    serverValues,
+    onSubmit({ items }) {
+      const editedNames = items.map(({ name }) => name);
+      return replaceChecklist({
+        itemNames: mergeItemNames(baseNames, editedNames, checklist.itemNames),
+      });
+    },
     onSuccess() {
       showSuccessToast('Checklist saved');
       navigation.goBack();
     },
   });
+  // `serverValues` merges an array by index, so an edited list is merged by name on submission.
+  if (!form.formState.isDirty && baseNames !== checklist.itemNames) {
+    setBaseNames(checklist.itemNames);
+  }
   const { control } = form;
   const { fields, append, remove, swap } = useFieldArray({ control, name: 'items' });
   const isAtLimit = fields.length >= MAX_ITEM_COUNT;

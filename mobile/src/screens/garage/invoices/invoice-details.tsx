@@ -19,6 +19,7 @@ import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { formatVehicleName } from '@/lib/vehicles';
 import { PaymentRow } from '../payments/payment-row';
+import { findCurrentPayment } from '../payments/payment-selection';
 import { ReceiptSheet } from '../payments/receipt-sheet';
 import { describeInvoiceDate } from './invoice-messages';
 
@@ -111,7 +112,7 @@ export function InvoiceDetails({ invoice }: { invoice: Invoice }): ReactElement 
       </Section>
       {selectedPayment && (
         <ReceiptSheet
-          payment={selectedPayment}
+          payment={findCurrentPayment(invoice.payments, selectedPayment)}
           customerId={customerId}
           currency={currency}
           onClose={() => setSelectedPayment(null)}

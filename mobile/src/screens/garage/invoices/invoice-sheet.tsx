@@ -2,6 +2,7 @@ import type { Dispatch, ReactElement, SetStateAction } from 'react';
 import type { Invoice } from '@/api/schema.generated';
 import { MenuSheet } from '@/components/ui/menu-sheet';
 import { PaymentCorrectionSheet } from '../payments/payment-correction-sheet';
+import { findCurrentPayment } from '../payments/payment-selection';
 import { CreditNoteSheet } from './credit-note-sheet';
 import {
   type InvoiceSheetKey,
@@ -32,7 +33,11 @@ export function InvoiceSheet({ invoice, sheetKey, setSheetKey }: InvoiceSheetPro
 
   if (typeof sheetKey === 'object') {
     return (
-      <PaymentCorrectionSheet payment={sheetKey} currency={invoice.currency} onClose={closeSheet} />
+      <PaymentCorrectionSheet
+        payment={findCurrentPayment(invoice.payments, sheetKey)}
+        currency={invoice.currency}
+        onClose={closeSheet}
+      />
     );
   }
   switch (sheetKey) {

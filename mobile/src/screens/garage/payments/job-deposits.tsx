@@ -8,6 +8,7 @@ import { formatMoney } from '@/lib/money';
 import { getFirstName, joinDetails } from '@/lib/text';
 import { PaymentFormSheet } from './payment-form-sheet';
 import { PaymentRow } from './payment-row';
+import { findCurrentPayment } from './payment-selection';
 import { ReceiptSheet } from './receipt-sheet';
 
 /** Stays mounted without deposits, so that a sheet that removed the last one can complete. */
@@ -52,7 +53,7 @@ export function JobDeposits({ job }: { job: Job }): ReactElement {
       {selectedDeposit && (
         <ReceiptSheet
           customerId={job.customerId}
-          payment={selectedDeposit}
+          payment={findCurrentPayment(deposits, selectedDeposit)}
           currency={currency}
           onClose={() => setSelectedDeposit(null)}
         />

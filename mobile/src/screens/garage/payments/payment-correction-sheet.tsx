@@ -26,11 +26,13 @@ export function PaymentCorrectionSheet({
   const { totalAmount, method, date, reference } = payment;
   const correctPayment = useCorrectPayment(payment.id);
   const decimalCount = getMoneyDecimals(currency, totalAmount);
+  const serverValues = { amount: totalAmount, method, date, reference: reference ?? '', note: '' };
   const form = useAppForm({
     schema: usePaymentSchema(decimalCount).shape({
       amount: createLedgerAmountSchema(decimalCount).required('Enter the amount'),
     }),
-    defaultValues: { amount: totalAmount, method, date, reference: reference ?? '', note: '' },
+    defaultValues: serverValues,
+    serverValues,
     onSubmit: ({ note, ...values }) => correctPayment({ ...values, reason: note }),
     onSuccess() {
       showSuccessToast('Correction saved');
