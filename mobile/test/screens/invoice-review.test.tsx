@@ -1,9 +1,10 @@
 import { screen, waitFor } from '@testing-library/react-native';
 import { addLineItem, approveLines, sendLines } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
+import { recordResult, requestInspectionShare } from '../../../server/test/factories/inspections';
 import { createJob, reloadJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton, selectChip } from '../support/interactions';
+import { pressButton, selectChip, toggleSwitch } from '../support/interactions';
 import { BRAKE_LINES, TAX_RATE_PCT, WIPER_LINE } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
 
@@ -108,6 +109,34 @@ it('opens the review when the server reports unapproved lines', async () => {
   await pressButton('Create invoice');
 
   await waitFor(() => expect(screen.queryByText(UNDECIDED_LABEL)).toBeOnTheScreen());
+});
+
+describe('with a shared finding that was not quoted', () => {
+  beforeEach(async () => {
+    await recordResult(admin, job);
+    await readBody(requestInspectionShare(admin, job));
+    const { queryClient } = await renderApp({ account: admin, path: `jobs/${job.id}` });
+    await screen.findByText('Create invoice');
+    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
+    await pressButton('Create invoice');
+  });
+
+  async function issueAndListAdvisories() {
+    await pressButton(/^Issue invoice .*378\.88$/);
+    await screen.findByText(/^INV-\d+ issued$/);
+    const { invoice } = await reloadJob(admin, job);
+    return (await readBody(admin.get(`/invoices/${invoice.id}`))).details.advisories;
+  }
+
+  it('prints it by default', async () => {
+    expect(await issueAndListAdvisories()).toMatchObject([{ name: 'Rear brakes' }]);
+  });
+
+  it('omits it once it is marked as repaired', async () => {
+    await toggleSwitch('Rear brakes');
+
+    expect(await issueAndListAdvisories()).toEqual([]);
+  });
 });
 
 describe('a reissue', () => {

@@ -1,8 +1,9 @@
 import { type ReactElement, useState } from 'react';
 import * as yup from 'yup';
 import { useRecordDirectApproval, useWorkPreview } from '@/api/estimates';
+import { useRecordResult } from '@/api/inspections';
 import type { InvoiceInput } from '@/api/invoices';
-import type { EstimateGroup, Job, UnapprovedWork } from '@/api/schema.generated';
+import type { EstimateGroup, InspectionItem, Job, UnapprovedWork } from '@/api/schema.generated';
 import { SubmitButton } from '@/components/form/submit-button';
 import { useAppForm } from '@/components/form/use-app-form';
 import { BottomSheet } from '@/components/ui/bottom-sheet';
@@ -14,10 +15,14 @@ import { formatCount, joinDetails } from '@/lib/text';
 import { PHRASE_BY_CHANNEL } from '../estimate/estimate-messages';
 import { getCurrentPreview, PreviewTotals } from '../estimate/preview-totals';
 import { ResponseChannelField, responseChannelSchema } from '../estimate/response-channel-field';
+import { FindingReview } from './finding-review';
+import { createRepairedResult } from './finding-review-rules';
 import { type WorkDecision, WorkDecisionCard } from './work-decision-card';
 
 interface InvoiceReviewSheetProps {
   job: Job;
+  /** Each stays open unless it is marked as repaired. */
+  findings: InspectionItem[];
   onSubmit: (input: InvoiceInput) => Promise<void>;
   onClose: () => void;
 }
@@ -30,12 +35,15 @@ function getDecisionKey({ id, additionalSubtotal }: UnapprovedWork): string {
 /** Requires a decision for each unapproved item. Nothing is stored before the submission. */
 export function InvoiceReviewSheet({
   job,
+  findings,
   onSubmit,
   onClose,
 }: InvoiceReviewSheetProps): ReactElement {
   const { currency, unapprovedWork } = job;
   const now = useCurrentTime();
   const recordDirectApproval = useRecordDirectApproval(job.id);
+  const recordResult = useRecordResult(job.id);
+  const [repairedNames, setRepairedNames] = useState<string[]>([]);
   const [decisions, setDecisions] = useState<Record<string, WorkDecision>>({});
   const undecidedCount = unapprovedWork.filter((work) => !decisions[getDecisionKey(work)]).length;
   const groupIds = unapprovedWork
@@ -53,6 +61,9 @@ export function InvoiceReviewSheet({
     onSubmit: async ({ responseChannel }) => {
       if (hasApproval && responseChannel) {
         await recordDirectApproval({ responseChannel, groupIds, expectedTotal: preview?.total });
+      }
+      for (const finding of findings.filter(({ name }) => repairedNames.includes(name))) {
+        await recordResult(createRepairedResult(finding));
       }
       await onSubmit({ shouldOmitUnapprovedLines: true, expectedJobTotal: job.totals.total });
     },
@@ -115,6 +126,13 @@ export function InvoiceReviewSheet({
           onChange={(decision) => storeDecision(work, decision)}
         />
       ))}
+      {findings.length > 0 && (
+        <FindingReview
+          findings={findings}
+          repairedNames={repairedNames}
+          onChange={setRepairedNames}
+        />
+      )}
       <PreviewTotals
         query={query}
         currency={currency}

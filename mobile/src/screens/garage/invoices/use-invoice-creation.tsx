@@ -1,13 +1,15 @@
 import { type ReactNode, useState } from 'react';
 import { hasErrorCode } from '@/api/api-error';
+import { useInspection } from '@/api/inspections';
 import { type InvoiceInput, useCreateInvoice } from '@/api/invoices';
 import { useJob } from '@/api/jobs';
 import type { Invoice } from '@/api/schema.generated';
 import { showSuccessToast } from '@/lib/toasts';
+import { listUnquotedFindings } from './finding-review-rules';
 import { InvoiceReviewSheet } from './invoice-review-sheet';
 
 interface InvoiceCreation {
-  /** Issues the invoice, or opens the review sheet if the job has unapproved work. */
+  /** Issues the invoice, or opens the review sheet if the job has unapproved work or unquoted findings. */
   startInvoice: (expectedJobTotal?: number) => Promise<void>;
   /** The open sheet, for the caller to render. */
   reviewSheet: ReactNode;
@@ -18,6 +20,12 @@ export function useInvoiceCreation(
   onIssued?: (invoice: Invoice) => void,
 ): InvoiceCreation {
   const { data: job, refetch } = useJob(jobId);
+  // Live events invalidate the inspection, so a mount needs no refetch.
+  const { data: inspection } = useInspection(jobId, {
+    enabled: job?.invoice === null,
+    staleTime: Infinity,
+  });
+  const findings = listUnquotedFindings(inspection);
   const createInvoice = useCreateInvoice(jobId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Another device can issue the invoice during the review.
@@ -33,7 +41,7 @@ export function useInvoiceCreation(
   }
 
   async function startInvoice(expectedJobTotal?: number): Promise<void> {
-    if (job?.unapprovedWork.length) {
+    if (job?.unapprovedWork.length || findings.length > 0) {
       setIsSheetOpen(true);
       return;
     }
@@ -51,7 +59,12 @@ export function useInvoiceCreation(
   return {
     startInvoice,
     reviewSheet: isSheetOpen && job && (
-      <InvoiceReviewSheet job={job} onSubmit={issueInvoice} onClose={() => setIsSheetOpen(false)} />
+      <InvoiceReviewSheet
+        job={job}
+        findings={findings}
+        onSubmit={issueInvoice}
+        onClose={() => setIsSheetOpen(false)}
+      />
     ),
   };
 }
