@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { notifyManager } from '@tanstack/react-query';
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createGarage } from '../../../server/test/factories/garages';
 import {
@@ -211,7 +212,10 @@ describe('the checklist editor', () => {
     await pressButton('Remove item 1');
     await readBody(admin.put('/checklist').send({ itemNames: ['Horn', 'Rear brakes', 'Tow bar'] }));
 
-    await act(() => queryClient.refetchQueries({ queryKey: ['checklist'] }));
+    await act(async () => {
+      await queryClient.refetchQueries({ queryKey: ['checklist'] });
+      await new Promise(notifyManager.schedule);
+    });
 
     expect(await saveChecklist()).toEqual(['Rear brakes', 'Tow bar']);
   });
