@@ -92,25 +92,28 @@ export async function insertInvoice(
   const { jobId, sequenceNumber, lines, totals, issueDate, dueDate } = invoice;
   const { subtotal, taxRatePct, tax, total } = totals;
   const { id } = await client.queryRow<{ id: string }>(
-    `INSERT INTO invoices (job_id, sequence_number, issued_at, lines, subtotal, tax_rate_pct, tax,
-       total, garage_id, location_id, currency, time_zone, issue_date, due_date,
-       logo_media_id, seller, customer, vehicle, customer_id, taxes, is_tax_inclusive, is_tax_exempt,
-       details, cost_total, uncosted_line_count)
-     SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
-       jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
-       $9, $10, garages.logo_media_id,
-       ${SELLER_JSON}, ${BILLED_CUSTOMER_JSON},
-       jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
-         'year', vehicles.year, 'vin', vehicles.vin,
-         'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit),
-       jobs.customer_id, $11, $12, $13, $14, $15, $16
-     FROM jobs
-     JOIN garages ON garages.id = jobs.garage_id
-     JOIN locations ON locations.id = jobs.location_id
-     JOIN customers ON customers.id = jobs.customer_id
-     JOIN vehicles ON vehicles.id = jobs.vehicle_id
-     WHERE jobs.id = $1
-     RETURNING id`,
+    {
+      name: 'insert_invoice',
+      text: `INSERT INTO invoices (job_id, sequence_number, issued_at, lines, subtotal, tax_rate_pct, tax,
+         total, garage_id, location_id, currency, time_zone, issue_date, due_date,
+         logo_media_id, seller, customer, vehicle, customer_id, taxes, is_tax_inclusive, is_tax_exempt,
+         details, cost_total, uncosted_line_count)
+       SELECT jobs.id, $2, $3::timestamptz, $4, $5, $6, $7, $8,
+         jobs.garage_id, jobs.location_id, garages.currency, locations.time_zone,
+         $9, $10, garages.logo_media_id,
+         ${SELLER_JSON}, ${BILLED_CUSTOMER_JSON},
+         jsonb_build_object('plate', vehicles.plate, 'make', vehicles.make, 'model', vehicles.model,
+           'year', vehicles.year, 'vin', vehicles.vin,
+           'odometer', jobs.odometer_in, 'odometerUnit', jobs.odometer_unit),
+         jobs.customer_id, $11, $12, $13, $14, $15, $16
+       FROM jobs
+       JOIN garages ON garages.id = jobs.garage_id
+       JOIN locations ON locations.id = jobs.location_id
+       JOIN customers ON customers.id = jobs.customer_id
+       JOIN vehicles ON vehicles.id = jobs.vehicle_id
+       WHERE jobs.id = $1
+       RETURNING id`,
+    },
     [
       jobId,
       sequenceNumber,

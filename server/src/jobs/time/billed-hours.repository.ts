@@ -12,15 +12,18 @@ const IS_JOB_LABOUR =
 /** Attributes each labour line of `invoiceId` to its group's mechanic, or else to the job's. */
 export async function insertBilledHours(client: DatabaseClient, invoiceId: string): Promise<void> {
   await client.executeStatement(
-    `${INSERT_BILLED_HOURS}
-     SELECT invoices.id, invoices.location_id, issue_date,
-       coalesce(line_groups.mechanic_id, jobs.mechanic_id), line_groups.mechanic_id IS NOT NULL, sum(qty)
-     FROM invoices
-     JOIN jobs ON jobs.id = invoices.job_id
-     CROSS JOIN jsonb_to_recordset(lines) AS line (kind text, qty numeric, "groupId" uuid)
-     LEFT JOIN line_groups ON line_groups.job_id = jobs.id AND line_groups.id = "groupId"
-     WHERE invoices.id = $1 AND line.kind = 'labour'
-     GROUP BY invoices.id, jobs.id, line_groups.mechanic_id`,
+    {
+      name: 'insert_billed_hours',
+      text: `${INSERT_BILLED_HOURS}
+       SELECT invoices.id, invoices.location_id, issue_date,
+         coalesce(line_groups.mechanic_id, jobs.mechanic_id), line_groups.mechanic_id IS NOT NULL, sum(qty)
+       FROM invoices
+       JOIN jobs ON jobs.id = invoices.job_id
+       CROSS JOIN jsonb_to_recordset(lines) AS line (kind text, qty numeric, "groupId" uuid)
+       LEFT JOIN line_groups ON line_groups.job_id = jobs.id AND line_groups.id = "groupId"
+       WHERE invoices.id = $1 AND line.kind = 'labour'
+       GROUP BY invoices.id, jobs.id, line_groups.mechanic_id`,
+    },
     [invoiceId],
   );
 }
