@@ -94,11 +94,11 @@ export function lockCustomerImport(client: DatabaseClient, garageId: string): Pr
   return acquireAdvisoryLock(client, `customer-import:${garageId}`);
 }
 
-/** Returns the inserted customers. */
+/** `customersJson` is a JSON array of `ImportedCustomer`s. Returns the inserted ones. */
 export function insertMissingCustomers(
   client: DatabaseClient,
   garageId: string,
-  customers: ImportedCustomer[],
+  customersJson: string,
 ): Promise<{ id: string }[]> {
   return client.queryRows(
     `INSERT INTO customers (garage_id, id, name, phone, email, address, is_sms_refused, search_text,
@@ -106,7 +106,7 @@ export function insertMissingCustomers(
      SELECT $1, * FROM ${INPUT}
      ON CONFLICT (phone, garage_id) WHERE NOT is_phone_unconfirmed DO NOTHING
      RETURNING id`,
-    [garageId, JSON.stringify(customers)],
+    [garageId, customersJson],
   );
 }
 

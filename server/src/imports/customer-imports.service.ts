@@ -39,8 +39,8 @@ async function insertMissingRecords(
   now: Date,
 ): Promise<CreatedCounts> {
   const createdIds = new Set<string>();
-  for (const customers of deserializeBatches(newCustomers)) {
-    for (const { id } of await insertMissingCustomers(client, garageId, customers)) {
+  for (const customersJson of newCustomers.batches) {
+    for (const { id } of await insertMissingCustomers(client, garageId, customersJson)) {
       createdIds.add(id);
     }
   }

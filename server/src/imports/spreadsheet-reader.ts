@@ -68,8 +68,8 @@ function convertWorkbookCell(value: unknown): Cell {
 }
 
 async function readWorkbook(content: Buffer): Promise<Sheet[]> {
-  const { archive, entries } = prepareWorkbook(content);
-  return (await readXlsxFile(archive)).map(({ sheet: name, data }, sheetIndex) => {
+  const archive = prepareWorkbook(content);
+  return (await readXlsxFile(archive.buffer)).map(({ sheet: name, data }, sheetIndex) => {
     // `data` is undefined for a chart sheet.
     const rows = (data ?? []).map((values, index) => ({
       line: index + 1,
@@ -78,7 +78,7 @@ async function readWorkbook(content: Buffer): Promise<Sheet[]> {
 
     function applyNumberFormats(columnIndexes: number[]): void {
       for (const { line, columnName, pattern, value } of listFormattedNumbers(
-        entries,
+        archive,
         sheetIndex,
       )) {
         const [row, columnIndex] = [rows[line - 1], getColumnNumber(columnName) - 1];

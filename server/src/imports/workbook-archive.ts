@@ -48,7 +48,7 @@ function enforceSheetLimits(entries: Unzipped): void {
  * Refuses an oversized XLSX file before its XML is parsed. In the returned archive a formula error
  * such as `#N/A` is a text cell, because the XLSX parser reads an error cell as an empty one.
  */
-export function prepareWorkbook(content: Buffer): { archive: ArrayBuffer; entries: Unzipped } {
+export function prepareWorkbook(content: Buffer): Uint8Array<ArrayBuffer> {
   const entries = unzipXmlEntries(content);
   enforceSheetLimits(entries);
   const sheetsWithErrors = Object.entries(entries).filter(
@@ -60,5 +60,5 @@ export function prepareWorkbook(content: Buffer): { archive: ArrayBuffer; entrie
     entries[name] = Buffer.from(xml.replaceAll(ERROR_TYPE_ATTRIBUTE, ' t="str"'));
   }
   // Uncompressed, because the parser would start a thread to inflate each large entry again.
-  return { archive: zipSync(entries, { level: 0 }).buffer, entries };
+  return zipSync(entries, { level: 0 });
 }

@@ -1,4 +1,4 @@
-import { strFromU8, type Unzipped } from 'fflate';
+import { strFromU8, unzipSync } from 'fflate';
 
 /** The formats that ECMA-376 implies by `numFmtId`, without General and the scientific ones. */
 const BUILT_IN_PATTERNS: Record<string, string> = {
@@ -35,7 +35,8 @@ interface FormattedNumber {
   value: number;
 }
 
-function readEntry(entries: Unzipped, path: string): string {
+function readEntry(archive: Uint8Array, path: string): string {
+  const entries = unzipSync(archive, { filter: ({ name }) => name === path });
   return strFromU8(entries[path] ?? new Uint8Array());
 }
 
@@ -51,8 +52,8 @@ function listElements(xml: string, tagName: string): Record<string, string>[] {
   );
 }
 
-function listStylePatterns(entries: Unzipped): (string | undefined)[] {
-  const xml = readEntry(entries, 'xl/styles.xml');
+function listStylePatterns(archive: Uint8Array): (string | undefined)[] {
+  const xml = readEntry(archive, 'xl/styles.xml');
   const patternsById = new Map(
     listElements(xml, 'numFmt').map(({ numFmtId, formatCode }) => [numFmtId, formatCode]),
   );
@@ -61,20 +62,20 @@ function listStylePatterns(entries: Unzipped): (string | undefined)[] {
     .map((pattern) => (pattern && LOSSY_PATTERN.test(pattern) ? undefined : pattern));
 }
 
-function readSheetXml(entries: Unzipped, sheetIndex: number): string {
-  const sheet = listElements(readEntry(entries, 'xl/workbook.xml'), 'sheet')[sheetIndex];
-  const relations = listElements(readEntry(entries, 'xl/_rels/workbook.xml.rels'), 'Relationship');
+function readSheetXml(archive: Uint8Array, sheetIndex: number): string {
+  const sheet = listElements(readEntry(archive, 'xl/workbook.xml'), 'sheet')[sheetIndex];
+  const relations = listElements(readEntry(archive, 'xl/_rels/workbook.xml.rels'), 'Relationship');
   const target = relations.find(({ Id }) => Id === sheet?.['r:id'])?.Target ?? '';
-  return readEntry(entries, target.startsWith('/') ? target.slice(1) : `xl/${target}`);
+  return readEntry(archive, target.startsWith('/') ? target.slice(1) : `xl/${target}`);
 }
 
 /** Yields a sheet's cells that have a number format, which the XLSX parser does not expose. */
 export function* listFormattedNumbers(
-  entries: Unzipped,
+  archive: Uint8Array,
   sheetIndex: number,
 ): Generator<FormattedNumber> {
-  const patterns = listStylePatterns(entries);
-  const xml = patterns.some(Boolean) ? readSheetXml(entries, sheetIndex) : '';
+  const patterns = listStylePatterns(archive);
+  const xml = patterns.some(Boolean) ? readSheetXml(archive, sheetIndex) : '';
   for (const [, styleIndex, columnName = '', line, value] of xml.matchAll(STYLED_NUMBER_PATTERN)) {
     const pattern = patterns[Number(styleIndex)];
     if (pattern) {
