@@ -10,6 +10,8 @@ import { incrementCounter } from '../garages/counters.repository.js';
 import { priceApprovedWork, priceWork } from '../jobs/estimates/estimate-rules.js';
 import { rejectInvoicedJob } from '../jobs/job-access.js';
 import { JobNotifier } from '../jobs/job-notifier.service.js';
+import { getJobParties } from '../jobs/job-views.repository.js';
+import { createPaymentLabel } from '../jobs/updates/payment-label-rules.js';
 import type { JobRow } from '../jobs/jobs.repository.js';
 import { rejectQuote } from '../jobs/quotes/quote-guards.js';
 import { insertBilledHours, reverseBilledHours } from '../jobs/time/billed-hours.repository.js';
@@ -72,15 +74,17 @@ export class InvoiceIssuer {
       const after = { total: invoice.total };
       await recordChange(client, { entity: 'invoice', jobId, subject: invoice.number, after });
       const text = `Invoice ${invoice.number} was issued for job ${job.number}.`;
-      await this.jobNotifier.notifyCustomer(client, job, {
+      const parties = await getJobParties(client, jobId);
+      const message = {
         kind: 'invoice_issued',
         text,
         smsText: text,
         smsAmount:
           invoice.balance > 0
-            ? { label: 'To pay', value: invoice.balance }
+            ? { label: createPaymentLabel(parties, invoice), value: invoice.balance }
             : { label: 'Paid', value: invoice.total },
-      });
+      };
+      await this.jobNotifier.notifyCustomer(client, job, message, parties);
       await publishInvoiceChange(client, job, invoiceId);
       return invoice;
     });

@@ -58,6 +58,8 @@ export interface JobParties extends Pick<
   'garageName' | 'customerName' | 'vehicle' | 'ownerUserId' | 'currency'
 > {
   countryCode: string;
+  /** The customer's own terms allow a later payment. */
+  hasPaymentTerms: boolean;
   isModelAmbiguous: boolean;
   smsStages: Stage[];
   smsConsent: SmsConsent;
@@ -138,6 +140,7 @@ export const SELECT_JOB_PARTIES = `
   SELECT garages.name AS garage_name, customers.name AS customer_name,
     ${JOB_VEHICLE_JSON} AS vehicle, ${RECORD_OWNER_ID} AS owner_user_id,
     (SELECT country_code FROM locations WHERE id = jobs.location_id) AS country_code,
+    coalesce(customers.payment_terms_days, 0) > 0 AS has_payment_terms,
     garages.currency, garages.sms_stages, ${SMS_CONSENT_JSON} AS sms_consent, ${IS_MODEL_AMBIGUOUS}
   FROM jobs
   LEFT JOIN vehicles ON vehicles.id = jobs.vehicle_id
@@ -218,11 +221,11 @@ export async function getJobTimeZone(client: DatabaseClient, job: JobRow): Promi
 export function findJobInvoice(
   client: DatabaseClient,
   jobId: string,
-): Promise<{ number: string } | undefined> {
+): Promise<{ number: string; issueDate: string; dueDate: string } | undefined> {
   return client.queryOptionalRow(
     {
       name: 'find_job_invoice',
-      text: 'SELECT number FROM invoices WHERE job_id = $1 AND voided_at IS NULL',
+      text: 'SELECT number, issue_date, due_date FROM invoices WHERE job_id = $1 AND voided_at IS NULL',
     },
     [jobId],
   );

@@ -60,6 +60,17 @@ describe('the amount in an SMS', () => {
     expect(await listSmsTexts(`JC-000001. To pay: ${formatAmount(balance)}.`)).toHaveLength(1);
   });
 
+  it("has the due date under the customer's payment terms", async () => {
+    await readBody(admin.patch(`/customers/${job.customerId}`).send({ paymentTermsDays: 30 }));
+    await createInvoice(admin, { job });
+    await advanceJob(admin, job, 'ready');
+
+    expect(await listSmsTexts('To pay by ')).toEqual([
+      expect.stringContaining('was issued'),
+      expect.stringContaining('ready for pickup'),
+    ]);
+  });
+
   it('is absent for a ready job that is paid', async () => {
     const invoice = await createInvoice(admin, { job });
     await recordPayment(admin, invoice, invoice.total);

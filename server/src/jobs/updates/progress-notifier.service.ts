@@ -7,12 +7,13 @@ import { formatMessageTime } from '../../notifications/message-time-rules.js';
 import { hasCustomerMessage } from '../../notifications/notifications.repository.js';
 import { calculateJobBalance } from '../job-balance-rules.js';
 import { JobNotifier, type SmsAmount } from '../job-notifier.service.js';
-import { getJobView, type JobParties } from '../job-views.repository.js';
+import { findJobInvoice, getJobView, type JobParties } from '../job-views.repository.js';
 import type { JobRow } from '../jobs.repository.js';
 import type { StageChange } from '../stage-events.repository.js';
 import { isBeforeStage, isWorkComplete } from '../stage-rules.js';
 import { getPricingSettings } from '../taxes/job-tax-rules.js';
 import { calculateApprovedTotal } from '../work/approval-rules.js';
+import { createPaymentLabel } from './payment-label-rules.js';
 import { createStageMessage } from './stage-message-rules.js';
 
 export interface StageUpdate extends StageChange {
@@ -26,6 +27,7 @@ async function findStageAmount(
   client: DatabaseClient,
   jobId: string,
   { stage, estimateTotal }: StageUpdate,
+  parties: JobParties,
 ): Promise<SmsAmount | undefined> {
   if (stage === 'awaiting_approval') {
     const value = estimateTotal ?? (await getJobView(client, jobId)).pendingEstimateTotal;
@@ -37,7 +39,11 @@ async function findStageAmount(
   const job = await getJobView(client, jobId);
   const approvedTotal = calculateApprovedTotal(job.lineAmounts, getPricingSettings(job));
   const { amountDue } = calculateJobBalance(job, approvedTotal);
-  return amountDue > 0 ? { label: 'To pay', value: amountDue } : undefined;
+  if (amountDue <= 0) {
+    return undefined;
+  }
+  const invoice = parties.hasPaymentTerms ? await findJobInvoice(client, jobId) : undefined;
+  return { label: createPaymentLabel(parties, invoice), value: amountDue };
 }
 
 /** Notifies the customer of a new stage or promised time. `job` is the row before the change. */
@@ -56,7 +62,8 @@ export class ProgressNotifier {
       kind: 'stage_changed',
       text: update.note && !update.isNoteInternal ? `${text} ${update.note}` : text,
       smsText,
-      smsAmount: smsText === null ? undefined : await findStageAmount(client, job.id, update),
+      smsAmount:
+        smsText === null ? undefined : await findStageAmount(client, job.id, update, parties),
     };
     await this.jobNotifier.notifyCustomer(client, job, message, parties);
   }
