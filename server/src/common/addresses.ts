@@ -4,6 +4,20 @@ const POSTCODE_FIRST_COUNTRIES =
   HR HT IS IT KG KW LA LI LT LU MA MC MD ME MG MK MQ MX MY MZ NC NE NL NO PF PL PT PY RE RO RS SE SI
   SK SM SN TJ TM TN TR UY UZ VA XK YT`.split(/\s+/);
 
+/** Without spaces. In both countries, a space precedes the last three characters. */
+const POSTCODE_PATTERN_BY_COUNTRY_CODE: Record<string, RegExp | undefined> = {
+  CA: /^[A-Z]\d[A-Z]\d[A-Z]\d$/,
+  GB: /^[A-Z]{1,2}\d[A-Z\d]?\d[A-Z]{2}$/,
+};
+
+/** Gives a complete UK or Canadian `postcode` its standard form, and returns any other unchanged. */
+export function formatPostcode(postcode: string, countryCode: string): string {
+  const characters = postcode.replaceAll(' ', '').toUpperCase();
+  return POSTCODE_PATTERN_BY_COUNTRY_CODE[countryCode]?.test(characters)
+    ? `${characters.slice(0, -3)} ${characters.slice(-3)}`
+    : postcode;
+}
+
 export function formatTownLine(town: string, postcode: string | null, countryCode: string): string {
   return (POSTCODE_FIRST_COUNTRIES.includes(countryCode) ? [postcode, town] : [town, postcode])
     .filter(Boolean)

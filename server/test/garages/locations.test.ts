@@ -67,6 +67,7 @@ describe('an update', () => {
       { lat: 49.3, lng: -123 },
     ],
     [{ town: 'Vancouver', timeZone: 'America/Edmonton' }, { timeZone: 'America/Edmonton' }],
+    [{ postcode: 'm5r1v9' }, { postcode: 'M5R 1V9' }],
     [{ phone: '(416) 555-0199' }, { phone: '+14165550199' }],
     [{ phone: ' ' }, { phone: null }],
     [

@@ -1,5 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import type { Staff } from '../../common/access/session.js';
+import { formatPostcode } from '../../common/addresses.js';
 import { recordChange } from '../../common/audit/audit.repository.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { Database } from '../../common/database/database.js';
@@ -84,7 +85,7 @@ export class LocationsService {
       lng,
       region,
       taxes: input.taxes ?? null,
-      postcode: input.postcode ?? null,
+      postcode: input.postcode ? formatPostcode(input.postcode, input.countryCode) : null,
       phone: input.phone ? parsePhone(input.phone, 'phone', input.countryCode) : null,
       timeZone: input.timeZone ?? (await getNearestTimeZone(client, { lat, lng })),
       closureDates: [...new Set(input.closureDates)].sort(),
