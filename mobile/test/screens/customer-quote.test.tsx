@@ -39,11 +39,11 @@ it('offers a time after the customer accepts', async () => {
   await waitFor(() => expect(screen.queryByRole('button', { name: 'Pick a time' })).toBeVisible());
 });
 
-it('requests a time with the details of a described vehicle', async () => {
+it('requests a time with only the plate of a described vehicle', async () => {
   await openQuoteLink(await createAcceptedQuote(admin));
   await pressButton('Pick a time');
   await selectChip(/^11:00/);
-  await fillFields({ Plate: 'cdmx 204', Year: '2016', Make: 'Volkswagen', Model: 'Golf' });
+  await fillFields({ Plate: 'cdmx 204' });
 
   await pressButton('Request this time');
 

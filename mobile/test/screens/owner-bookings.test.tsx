@@ -162,6 +162,18 @@ describe('the booking form', () => {
   });
 });
 
+it('proposes miles for a vehicle that is added from the booking form in the US', async () => {
+  await openForm();
+  const getLocales = jest
+    .spyOn(jest.requireMock('expo-localization'), 'getLocales')
+    .mockReturnValue([{ regionCode: 'US', decimalSeparator: '.' }]);
+
+  await pressButton('Add a vehicle');
+  const chip = await screen.findByRole('radio', { name: 'miles' }).finally(getLocales.mockRestore);
+
+  expect(chip).toBeChecked();
+});
+
 it('selects a vehicle that is added from the booking form', async () => {
   await openForm();
   await pressButton('Add a vehicle');

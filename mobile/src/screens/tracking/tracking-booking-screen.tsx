@@ -8,6 +8,7 @@ import { FormContent } from '@/components/form/form-screen';
 import { useAppForm } from '@/components/form/use-app-form';
 import { quoteBookingSchema } from '@/components/quotes/quote-booking-schema';
 import { QuoteRequestFields } from '@/components/quotes/quote-request-fields';
+import { parseVehicleDescription } from '@/components/quotes/vehicle-description';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -39,7 +40,9 @@ function RequestForm({ token, job }: { token: string; job: CustomerJob }): React
   const form = useAppForm({
     schema: createRequestSchema(hasVehicleFields),
     defaultValues: {
-      ...(job.quote?.hasVehicle ? job.vehicle : BLANK_VEHICLE),
+      ...(job.quote?.hasVehicle
+        ? job.vehicle
+        : { ...BLANK_VEHICLE, ...parseVehicleDescription(job.quote?.vehicleDescription) }),
       odometerUnit: job.odometerUnit,
       start: '',
       note: '',

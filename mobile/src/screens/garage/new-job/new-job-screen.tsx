@@ -20,6 +20,7 @@ import {
   useDefaultOdometerUnit,
   useIntakeOdometerCheck,
 } from '@/components/intake/use-intake-odometer';
+import { parseVehicleDescription } from '@/components/quotes/vehicle-description';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -59,6 +60,7 @@ function JobForm({
     schema: createIntakeSchema(createJobSchema(locations), countryCode),
     defaultValues: {
       ...BLANK_INTAKE,
+      ...parseVehicleDescription(quote?.quote?.vehicleDescription),
       locationId: source?.locationId ?? selectedLocation?.id,
       customerId: source?.customerId ?? customerId ?? null,
       vehicleId: source?.vehicleId ?? vehicleId ?? null,

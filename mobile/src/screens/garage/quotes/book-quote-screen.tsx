@@ -15,6 +15,7 @@ import {
 } from '@/components/intake/intake-schema';
 import { quoteBookingSchema } from '@/components/quotes/quote-booking-schema';
 import { QuoteSummaryCard } from '@/components/quotes/quote-summary-card';
+import { parseVehicleDescription } from '@/components/quotes/vehicle-description';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
 import { ScreenHeader } from '@/components/ui/screen-header';
@@ -32,6 +33,7 @@ function BookingForm({ job }: { job: Job }): ReactElement {
     schema: createIntakeSchema(quoteBookingSchema, countryCode),
     defaultValues: {
       ...BLANK_INTAKE,
+      ...parseVehicleDescription(job.quote?.vehicleDescription),
       locationId,
       customerId,
       vehicleId,

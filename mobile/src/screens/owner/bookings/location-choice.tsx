@@ -18,7 +18,7 @@ export function LocationChoice({ location }: { location: DirectoryLocation }): R
   const locationItems = [location, ...location.otherLocations].map(
     ({ id, name, address, town }) => ({
       title: name,
-      subtitle: formatStreetAndTown({ address, town }),
+      subtitle: name === address ? town : formatStreetAndTown({ address, town }),
       icon: 'location-dot' as const,
       isSelected: id === location.id,
       onPress: () => selectLocation(id),

@@ -8,6 +8,7 @@ import { FormContent } from '@/components/form/form-screen';
 import { useAppForm } from '@/components/form/use-app-form';
 import { quoteBookingSchema } from '@/components/quotes/quote-booking-schema';
 import { QuoteRequestFields } from '@/components/quotes/quote-request-fields';
+import { parseVehicleDescription } from '@/components/quotes/vehicle-description';
 import { ListCard } from '@/components/ui/card';
 import { QueryState } from '@/components/ui/query-state';
 import { Screen } from '@/components/ui/screen';
@@ -40,7 +41,9 @@ function RequestForm({ job }: { job: CustomerJob }): ReactElement {
         {hasVehicleChoice && (
           <Section title="Your vehicle">
             <ListCard>
-              <VehicleChoice />
+              <VehicleChoice
+                initialValues={parseVehicleDescription(job.quote?.vehicleDescription)}
+              />
             </ListCard>
           </Section>
         )}

@@ -6,21 +6,35 @@ import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { VehicleFields } from '@/components/vehicles/vehicle-fields';
-import { BLANK_VEHICLE, vehicleSchema } from '@/components/vehicles/vehicle-schema';
-import { formatVehicleName } from '@/lib/vehicles';
+import {
+  BLANK_VEHICLE,
+  vehicleSchema,
+  type VehicleValues,
+} from '@/components/vehicles/vehicle-schema';
+import { getDeviceCountryCode } from '@/lib/locale';
+import { formatVehicleName, getDefaultOdometerUnit } from '@/lib/vehicles';
 import type { BookingValues } from './booking-schema';
 import { ChoiceRow, DRAWING_WIDTH } from './choice-row';
 
-interface NewVehicleSheetProps {
+interface VehicleChoiceProps {
+  /** Prefills the form of a new vehicle. */
+  initialValues?: Partial<VehicleValues>;
+}
+
+interface NewVehicleSheetProps extends VehicleChoiceProps {
   onCreate: (vehicleId: string) => void;
   onClose: () => void;
 }
 
-function NewVehicleSheet({ onCreate, onClose }: NewVehicleSheetProps): ReactElement {
+function NewVehicleSheet({ initialValues, onCreate, onClose }: NewVehicleSheetProps): ReactElement {
   const createVehicle = useCreateOwnVehicle();
   const form = useAppForm({
     schema: vehicleSchema,
-    defaultValues: BLANK_VEHICLE,
+    defaultValues: {
+      ...BLANK_VEHICLE,
+      odometerUnit: getDefaultOdometerUnit(getDeviceCountryCode()),
+      ...initialValues,
+    },
     onSubmit: createVehicle,
     onSuccess({ id }) {
       onCreate(id);
@@ -36,7 +50,7 @@ function NewVehicleSheet({ onCreate, onClose }: NewVehicleSheetProps): ReactElem
   );
 }
 
-export function VehicleChoice(): ReactElement {
+export function VehicleChoice({ initialValues }: VehicleChoiceProps): ReactElement {
   const { data: vehicles = [] } = useAllPages(useOwnVehicles());
   const { field, fieldState } = useController<BookingValues>({ name: 'vehicleId' });
   const [isAddingVehicle, setIsAddingVehicle] = useState(false);
@@ -67,7 +81,11 @@ export function VehicleChoice(): ReactElement {
         onPress={hasVehicles ? undefined : newVehicleItem.onPress}
       />
       {isAddingVehicle && (
-        <NewVehicleSheet onCreate={field.onChange} onClose={() => setIsAddingVehicle(false)} />
+        <NewVehicleSheet
+          initialValues={initialValues}
+          onCreate={field.onChange}
+          onClose={() => setIsAddingVehicle(false)}
+        />
       )}
     </>
   );
