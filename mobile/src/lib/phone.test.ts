@@ -1,4 +1,4 @@
-import { parsePhone } from './phone';
+import { formatPhone, parsePhone } from './phone';
 
 it.each([
   ['(416) 555-0142', 'CA', '+14165550142'],
@@ -14,4 +14,16 @@ it.each([
   ['555', 'CA', undefined],
 ])('parses %s in %s as %s', (text, countryCode, expectedPhone) => {
   expect(parsePhone(text, countryCode)).toBe(expectedPhone);
+});
+
+it.each([
+  ['+15125550163', 'US', '(512) 555-0163'],
+  ['+15125550163', 'CA', '(512) 555-0163'],
+  ['+15125550163', 'DE', '+1 512 555 0163'],
+  ['+447700900123', 'GB', '07700 900123'],
+  ['+491712345678', 'DE', '0171 2345678'],
+  ['+491712345678', 'AT', '+49 171 2345678'],
+  ['', 'US', ''],
+])('formats %s in %s as %s', (phone, countryCode, expectedText) => {
+  expect(formatPhone(phone, countryCode)).toBe(expectedText);
 });

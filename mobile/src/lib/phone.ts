@@ -1,3 +1,4 @@
+import { getDeviceCountryCode } from './locale';
 import { getPhoneLibrary } from './phone-library';
 
 /** 00 in most countries, and 0011 in Australia. No E.164 number begins with +11. */
@@ -23,6 +24,14 @@ export function parsePhone(text: string, countryCode = ''): string | undefined {
     : undefined;
 }
 
-export function formatPhone(phone: string): string {
-  return getPhoneLibrary().parsePhoneNumberFromString(phone)?.formatInternational() ?? phone;
+/** Uses the national form if `parsePhone` reads it back in `countryCode`. A form passes its schema's. */
+export function formatPhone(phone: string, countryCode = getDeviceCountryCode()): string {
+  const phoneNumber = getPhoneLibrary().parsePhoneNumberFromString(phone);
+  if (!phoneNumber) {
+    return phone;
+  }
+  const nationalText = phoneNumber.formatNational();
+  return parsePhone(nationalText, countryCode) === phone
+    ? nationalText
+    : phoneNumber.formatInternational();
 }

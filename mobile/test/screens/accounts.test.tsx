@@ -100,7 +100,7 @@ describe('Profile', () => {
 
     await pressButton('Save profile');
 
-    await waitUntilVisible(/Garages find you by \+1 416 555 0177/);
+    await waitUntilVisible(/Garages find you by \(416\) 555-0177/);
   });
 
   it('saves the SMS choice', async () => {

@@ -1,9 +1,15 @@
 import type { BodyType, PaintColor } from '@/api/schema.generated';
 import type { Option } from '@/components/ui/chips';
+import { getDeviceCountryCode } from '@/lib/locale';
 import { localizeSpelling } from '@/lib/spelling';
 
+const SALOON_COUNTRY_CODES = ['GB', 'IE'];
+
 export const BODY_TYPE_OPTIONS: Option<BodyType>[] = [
-  { value: 'sedan', label: 'Sedan' },
+  {
+    value: 'sedan',
+    label: SALOON_COUNTRY_CODES.includes(getDeviceCountryCode() ?? '') ? 'Saloon' : 'Sedan',
+  },
   { value: 'hatchback', label: 'Hatchback' },
   { value: 'suv', label: 'SUV' },
   { value: 'pickup', label: 'Pickup' },

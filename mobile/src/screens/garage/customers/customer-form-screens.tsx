@@ -42,10 +42,10 @@ function CustomerForm({ customer, onSubmit }: CustomerFormProps): ReactElement {
 
   const defaultValues = {
     name: customer?.name ?? '',
-    phone: formatPhone(customer?.phone ?? ''),
+    phone: formatPhone(customer?.phone ?? '', countryCode),
     email: customer?.email ?? '',
     address: customer?.address ?? '',
-    alternatePhone: formatPhone(customer?.alternatePhone ?? ''),
+    alternatePhone: formatPhone(customer?.alternatePhone ?? '', countryCode),
     note: customer?.note ?? '',
     isTaxExempt: customer?.isTaxExempt ?? false,
     taxId: customer?.taxId ?? '',

@@ -29,7 +29,7 @@ export function SupplierFormSheet({
   const requestConfirmation = useConfirmDialog();
   const serverValues = {
     name: supplier?.name ?? '',
-    phone: supplier?.phone ? formatPhone(supplier.phone) : '',
+    phone: supplier?.phone ? formatPhone(supplier.phone, countryCode) : '',
     email: supplier?.email ?? '',
   };
   const form = useAppForm({

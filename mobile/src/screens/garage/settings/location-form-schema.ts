@@ -27,7 +27,7 @@ export function createLocationValues(location: Location, now: Date): LocationFor
     bays,
     taxes: location.taxes,
     postcode: location.postcode ?? '',
-    phone: formatPhone(location.phone ?? ''),
+    phone: formatPhone(location.phone ?? '', countryCode),
     hours: [...location.hours].sort((first, second) => first.opensAt.localeCompare(second.opensAt)),
     closureDates: listUpcomingClosureDates(location, now),
   };
