@@ -64,7 +64,7 @@ export const deliverySchema = z
 export type Delivery = z.output<typeof deliverySchema>;
 
 export const unreachableReasonSchema = z
-  .enum(['no_phone', 'sms_refused', 'sms_blocked', 'phone_unconfirmed', 'sms_failed'])
+  .enum(['no_phone', 'landline', 'sms_refused', 'sms_blocked', 'phone_unconfirmed', 'sms_failed'])
   .meta({ id: 'UnreachableReason' })
   .nullable()
   .describe('Null when the customer receives updates in the app or by SMS');

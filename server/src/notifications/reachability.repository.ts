@@ -1,12 +1,16 @@
 import type { DatabaseClient } from '../common/database/database-client.js';
+import { LANDLINE_PATTERN } from '../common/phone.js';
 import { createPhoneBlockedSql } from './callbacks/sms-blocks.repository.js';
 import type { UnreachableReason } from './notifications.schemas.js';
+
+export const IS_CUSTOMER_LANDLINE = `customers.phone ~ '${LANDLINE_PATTERN.source}'`;
 
 /** The `UnreachableReason` of a joined `customers` row. `userIdSql` is the account to notify. */
 export function createUnreachableReasonSql(userIdSql: string): string {
   return `CASE
     WHEN customers.id IS NULL OR (${userIdSql}) IS NOT NULL THEN NULL
     WHEN customers.phone IS NULL THEN 'no_phone'
+    WHEN ${IS_CUSTOMER_LANDLINE} THEN 'landline'
     WHEN ${createPhoneBlockedSql('customers.phone')} THEN 'sms_blocked'
     WHEN customers.is_sms_refused THEN 'sms_refused'
     WHEN customers.is_phone_unconfirmed THEN 'phone_unconfirmed'

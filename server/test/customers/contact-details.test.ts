@@ -109,6 +109,7 @@ it('sends no note to the owner', async () => {
 
 describe.each([
   [{ phone: null }, 'no_phone'],
+  [{ phone: '+441134960000' }, 'landline'],
   [{ isSmsRefused: true }, 'sms_refused'],
   [{}, null],
 ])('a customer with %o', (customer, expectedReason) => {

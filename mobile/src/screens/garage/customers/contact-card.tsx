@@ -21,6 +21,9 @@ function describeUpdateChannel({
   if (linkedUserId) {
     return 'Follows jobs in the app';
   }
+  if (unreachableReason === 'landline') {
+    return 'Landline, for calls only';
+  }
   if (unreachableReason === 'sms_blocked') {
     return 'Replied STOP';
   }
