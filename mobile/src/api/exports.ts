@@ -1,6 +1,6 @@
 import { lightFormat } from 'date-fns/lightFormat';
 import { useCurrentTime } from '@/hooks/use-current-time';
-import { getDeviceCountryCode } from '@/lib/locale';
+import { getDecimalSeparator, getDeviceCountryCode } from '@/lib/locale';
 import type { operations, Vehicle } from './schema.generated';
 import { type ApiFile, useApiFile } from './use-api-file';
 
@@ -13,6 +13,11 @@ export interface ExportFilter {
   range: { from: string; to: string } | undefined;
 }
 
+/** The CSV convention that a spreadsheet in the device's region expects. */
+export function getCsvOptions(): { decimalSeparator: 'point' | 'comma' } {
+  return { decimalSeparator: getDecimalSeparator() === ',' ? 'comma' : 'point' };
+}
+
 export function useExportFile(kind: ExportKind, { locationId, range }: ExportFilter): ApiFile {
   const today = lightFormat(useCurrentTime(), 'yyyy-MM-dd');
   const dateSuffix = range ? `${range.from}-to-${range.to}` : today;
@@ -20,7 +25,7 @@ export function useExportFile(kind: ExportKind, { locationId, range }: ExportFil
     { name: `${kind}-${dateSuffix}.csv`, mimeType: 'text/csv' },
     (api) =>
       api.GET('/exports/{kind}', {
-        params: { path: { kind }, query: { locationId, ...range } },
+        params: { path: { kind }, query: { locationId, ...range, ...getCsvOptions() } },
         parseAs: 'arrayBuffer',
       }),
     EXPORT_BODY_TIMEOUT_MS,

@@ -1,5 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import type { ApiClient, ApiResponse } from './client';
+import { getCsvOptions } from './exports';
 import { createListKey } from './query-keys';
 import type {
   BilledLabour,
@@ -75,7 +76,10 @@ export function useBilledLabour(filter: ListFilter<'listBilledLabour'>): PagedQu
 
 export function useHoursFile(query: ReportFilter, baseName: string): ApiFile {
   return useApiFile({ name: `${baseName}.csv`, mimeType: MIME_TYPES.csv }, (api) =>
-    api.GET('/reports/hours/csv', { params: { query }, parseAs: 'arrayBuffer' }),
+    api.GET('/reports/hours/csv', {
+      params: { query: { ...query, ...getCsvOptions() } },
+      parseAs: 'arrayBuffer',
+    }),
   );
 }
 
@@ -130,6 +134,9 @@ export function useReportFile(
   baseName: string,
 ): ApiFile {
   return useApiFile({ name: `${baseName}.${format}`, mimeType: MIME_TYPES[format] }, (api) =>
-    api.GET(`/reports/${reportName}/${format}`, { params: { query }, parseAs: 'arrayBuffer' }),
+    api.GET(`/reports/${reportName}/${format}`, {
+      params: { query: { ...query, ...(format === 'csv' && getCsvOptions()) } },
+      parseAs: 'arrayBuffer',
+    }),
   );
 }

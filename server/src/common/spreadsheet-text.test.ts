@@ -17,6 +17,10 @@ it('escapes a formula that follows a semicolon', () => {
   expect(escapeCell('Pads;=A1')).toBe("Pads;'=A1");
 });
 
+it('escapes a formula that follows a comma in a semicolon-separated file', () => {
+  expect(escapeCell('Pads,=A1', ';')).toBe("Pads,'=A1");
+});
+
 it.each(['', '208', 'Renée Dubois', "O'Neil", '214 Dupont St', 'OIL-0W20', 'May', 'a@example.com'])(
   'leaves %j unchanged',
   (text) => {
@@ -28,13 +32,14 @@ it('keeps an apostrophe that belongs to a name', () => {
   expect(unescapeCell("'t Hooft")).toBe("'t Hooft");
 });
 
-it('restores every escaped text', () => {
+it.each([',', ';'])('restores every text that is escaped for the delimiter %s', (delimiter) => {
   const unit = fc.constantFrom(
     "'",
     '"',
     '=',
     '-',
     ';',
+    ',',
     '\n',
     '\t',
     ' ',
@@ -47,7 +52,7 @@ it('restores every escaped text', () => {
 
   fc.assert(
     fc.property(fc.string({ unit }), (text) => {
-      expect(unescapeCell(escapeCell(text))).toBe(text);
+      expect(unescapeCell(escapeCell(text, delimiter), delimiter)).toBe(text);
     }),
     { seed: 1, numRuns: 5000 },
   );

@@ -17,12 +17,18 @@ const UNESCAPED_PATTERN = new RegExp(
 );
 const ESCAPED_PATTERN = new RegExp(`${CELL_START}'${FORMULA}|^'${TYPED_VALUE}`, 'giu');
 
+/** A spreadsheet that expects commas starts a cell after each comma of a semicolon-separated file. */
+const UNESCAPED_COMMA_PATTERN = new RegExp(`,${FORMULA}`, 'gu');
+const ESCAPED_COMMA_PATTERN = new RegExp(`,'${FORMULA}`, 'gu');
+
 /** Puts an apostrophe before `text` that a spreadsheet would evaluate or convert. */
-export function escapeCell(text: string): string {
-  return text.replace(UNESCAPED_PATTERN, "'");
+export function escapeCell(text: string, delimiter = ','): string {
+  const cell = text.replace(UNESCAPED_PATTERN, "'");
+  return delimiter === ';' ? cell.replace(UNESCAPED_COMMA_PATTERN, ",'") : cell;
 }
 
 /** The inverse of `escapeCell`. Keeps an apostrophe that precedes neither a formula nor a value. */
-export function unescapeCell(cell: string): string {
-  return cell.replace(ESCAPED_PATTERN, '');
+export function unescapeCell(cell: string, delimiter = ','): string {
+  const text = delimiter === ';' ? cell.replace(ESCAPED_COMMA_PATTERN, ',') : cell;
+  return text.replace(ESCAPED_PATTERN, '');
 }

@@ -26,6 +26,20 @@ export const recordQuerySchema = createPageQuerySchema(recordKeySchema).extend(
 );
 export type RecordQuery = z.output<typeof recordQuerySchema>;
 
+export const csvOptionsSchema = z.object({
+  decimalSeparator: z
+    .enum(['point', 'comma'])
+    .default('point')
+    .describe('With comma, the delimiter is a semicolon'),
+});
+export type CsvOptions = z.output<typeof csvOptionsSchema>;
+
+export const locationCsvQuerySchema = locationQuerySchema.extend(csvOptionsSchema.shape);
+export type LocationCsvQuery = z.output<typeof locationCsvQuerySchema>;
+
+export const periodCsvQuerySchema = periodQuerySchema.extend(csvOptionsSchema.shape);
+export type PeriodCsvQuery = z.output<typeof periodCsvQuerySchema>;
+
 export const periodReportSchema = z.object({
   from: z.iso.date(),
   to: z.iso.date(),

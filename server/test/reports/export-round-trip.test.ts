@@ -68,6 +68,16 @@ it('imports exported parts unchanged', async () => {
   );
 });
 
+it('imports parts that were exported with decimal commas unchanged', async () => {
+  await createPart(sourceAdmin, { name: 'Oil, 1.5 l; synthetic', cost: 1249.5, qty: 1.125 });
+  const response = await sourceAdmin.get('/exports/parts?decimalSeparator=comma').expect(200);
+
+  await importFile(targetAdmin, 'parts', response.text);
+
+  expect(response.text).toContain(';1249,5;');
+  expect(await exportText(targetAdmin, 'parts')).toBe(await exportText(sourceAdmin, 'parts'));
+});
+
 it('does not import an unconfirmed number', async () => {
   await createBookingRequest(await signUpUser(server), sourceAdmin);
 

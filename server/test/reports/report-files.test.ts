@@ -30,6 +30,7 @@ it.each([
   ['takings', MARCH, 'Takings,2027-03-01,2027-03-31,"Dupont Street, Queen East",CAD,380.4'],
   ['takings', APRIL, '2027-04-02,Ada,Refund,Card,,INV-000001,Dupont Street,Amira Malik,-100.8'],
   ['sales', MARCH, 'GST,5,482,24.1'],
+  ['sales', { ...MARCH, decimalSeparator: 'comma' }, 'GST;5;482;24,1'],
   [
     'sales',
     APRIL,

@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { calendarDateSchema } from '../../common/calendar.js';
 import { idSchema } from '../../common/schemas.js';
+import { csvOptionsSchema } from '../reports.schemas.js';
 
 export const exportKindSchema = z.enum([
   'customers',
@@ -19,6 +20,7 @@ export const exportQuerySchema = z
     locationId: idSchema.optional().describe('Does not filter customers and vehicles'),
     from: calendarDateSchema.optional().describe("Inclusive, in each location's time zone"),
     to: calendarDateSchema.optional().describe("Inclusive, in each location's time zone"),
+    ...csvOptionsSchema.shape,
   })
   .refine(({ from, to }) => !from || !to || from <= to, {
     path: ['to'],

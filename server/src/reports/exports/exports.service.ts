@@ -42,7 +42,8 @@ export class ExportsService {
         ? await loadSalesJournalTable(this.database, locationIds, range)
         : EXPORT_TABLES[kind];
     const scopeIds = table.scope === 'garage' ? [staff.garageId] : locationIds;
-    return createCsvResponse(`${kind}.csv`, generateCsv(this.database, table, scopeIds, range));
+    const chunks = generateCsv(this.database, table, scopeIds, range, query);
+    return createCsvResponse(`${kind}.csv`, chunks);
   }
 
   async getHistoryPdf(

@@ -5,7 +5,12 @@ import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
 import { type TimeEntry, timeEntrySchema } from '../../jobs/time/time-entries.schemas.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
-import { type PeriodQuery, periodQuerySchema } from '../reports.schemas.js';
+import {
+  type PeriodCsvQuery,
+  periodCsvQuerySchema,
+  type PeriodQuery,
+  periodQuerySchema,
+} from '../reports.schemas.js';
 import {
   type BilledLabour,
   billedLabourSchema,
@@ -60,8 +65,9 @@ export class HoursController {
   @ReturnsFile('text/csv')
   async getHoursCsv(
     @CurrentStaff() staff: Staff,
-    @Query({ schema: periodQuerySchema }) query: PeriodQuery,
+    @Query({ schema: periodCsvQuerySchema }) query: PeriodCsvQuery,
   ): Promise<StreamableFile> {
-    return this.reportFilesService.createCsv(await this.hoursService.getContent(staff, query));
+    const content = await this.hoursService.getContent(staff, query);
+    return this.reportFilesService.createCsv(content, query);
   }
 }

@@ -5,7 +5,12 @@ import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
 import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-file.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
-import { type LocationQuery, locationQuerySchema } from '../reports.schemas.js';
+import {
+  type LocationCsvQuery,
+  locationCsvQuerySchema,
+  type LocationQuery,
+  locationQuerySchema,
+} from '../reports.schemas.js';
 import {
   type CustomerBalance,
   customerBalanceSchema,
@@ -62,11 +67,10 @@ export class ReceivablesController {
   @ReturnsFile('text/csv')
   async getReceivablesCsv(
     @CurrentStaff() staff: Staff,
-    @Query({ schema: locationQuerySchema }) query: LocationQuery,
+    @Query({ schema: locationCsvQuerySchema }) query: LocationCsvQuery,
   ): Promise<StreamableFile> {
-    return this.reportFilesService.createCsv(
-      await this.receivablesService.getContent(staff, query),
-    );
+    const content = await this.receivablesService.getContent(staff, query);
+    return this.reportFilesService.createCsv(content, query);
   }
 
   @Get('pdf')

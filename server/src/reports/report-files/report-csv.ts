@@ -1,10 +1,11 @@
 import { escapeCell } from '../../common/spreadsheet-text.js';
-import { BYTE_ORDER_MARK, formatRows } from '../exports/export-csv.js';
+import { BYTE_ORDER_MARK, formatRows, getDelimiter } from '../exports/export-csv.js';
+import type { CsvOptions } from '../reports.schemas.js';
 import type { ReportCell, ReportContent } from './report-content.js';
 
-function convertCell(cell: ReportCell): string | number | null {
+function convertCell(cell: ReportCell, delimiter: string): string | number | null {
   if (typeof cell === 'string') {
-    return escapeCell(cell);
+    return escapeCell(cell, delimiter);
   }
   if (cell === null || typeof cell === 'number') {
     return cell;
@@ -12,17 +13,18 @@ function convertCell(cell: ReportCell): string | number | null {
   return 'amount' in cell ? cell.amount : cell.date;
 }
 
-function formatCells(rows: ReportCell[][]): string {
-  return formatRows(rows.map((row) => row.map(convertCell)));
-}
-
 /** Yields the report's scope, and then each table after an empty line. */
-export async function* generateReportCsv({
-  title,
-  scope,
-  headline,
-  tables,
-}: ReportContent): AsyncGenerator<string> {
+export async function* generateReportCsv(
+  { title, scope, headline, tables }: ReportContent,
+  options: CsvOptions,
+): AsyncGenerator<string> {
+  const delimiter = getDelimiter(options);
+
+  function formatCells(rows: ReportCell[][]): string {
+    const cells = rows.map((row) => row.map((cell) => convertCell(cell, delimiter)));
+    return formatRows(cells, options);
+  }
+
   yield (
     BYTE_ORDER_MARK +
     formatCells([

@@ -5,6 +5,7 @@ import { MediaService } from '../../common/media/media.service.js';
 import { createPdfResponse } from '../../common/pdf/pdf-file.js';
 import { PdfRenderer } from '../../common/pdf/pdf-renderer.service.js';
 import { createCsvResponse } from '../exports/export-csv.js';
+import type { CsvOptions } from '../reports.schemas.js';
 import type { ReportContent } from './report-content.js';
 import { generateReportCsv } from './report-csv.js';
 import { getReportIssuer } from './report-files.repository.js';
@@ -36,7 +37,7 @@ export class ReportFilesService {
     );
   }
 
-  createCsv(content: ReportContent): StreamableFile {
-    return createCsvResponse(createFileName(content, 'csv'), generateReportCsv(content));
+  createCsv(content: ReportContent, options: CsvOptions): StreamableFile {
+    return createCsvResponse(createFileName(content, 'csv'), generateReportCsv(content, options));
   }
 }

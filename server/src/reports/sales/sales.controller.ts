@@ -6,6 +6,8 @@ import { createPageSchema, type Page } from '../../common/pagination.js';
 import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-file.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
 import {
+  type PeriodCsvQuery,
+  periodCsvQuerySchema,
   type PeriodQuery,
   periodQuerySchema,
   type RecordQuery,
@@ -65,9 +67,10 @@ export class SalesController {
   @ReturnsFile('text/csv')
   async getSalesCsv(
     @CurrentStaff() staff: Staff,
-    @Query({ schema: periodQuerySchema }) query: PeriodQuery,
+    @Query({ schema: periodCsvQuerySchema }) query: PeriodCsvQuery,
   ): Promise<StreamableFile> {
-    return this.reportFilesService.createCsv(await this.salesService.getContent(staff, query));
+    const content = await this.salesService.getContent(staff, query);
+    return this.reportFilesService.createCsv(content, query);
   }
 
   @Get('pdf')

@@ -5,7 +5,12 @@ import { Returns, ReturnsFile } from '../../common/decorators.js';
 import { createPageSchema, type Page } from '../../common/pagination.js';
 import { PDF_MEDIA_TYPE } from '../../common/pdf/pdf-file.js';
 import { ReportFilesService } from '../report-files/report-files.service.js';
-import { type PeriodQuery, periodQuerySchema } from '../reports.schemas.js';
+import {
+  type PeriodCsvQuery,
+  periodCsvQuerySchema,
+  type PeriodQuery,
+  periodQuerySchema,
+} from '../reports.schemas.js';
 import {
   type TakingsPayment,
   takingsPaymentSchema,
@@ -48,9 +53,10 @@ export class TakingsController {
   @ReturnsFile('text/csv')
   async getTakingsCsv(
     @CurrentStaff() staff: Staff,
-    @Query({ schema: periodQuerySchema }) query: PeriodQuery,
+    @Query({ schema: periodCsvQuerySchema }) query: PeriodCsvQuery,
   ): Promise<StreamableFile> {
-    return this.reportFilesService.createCsv(await this.takingsService.getContent(staff, query));
+    const content = await this.takingsService.getContent(staff, query);
+    return this.reportFilesService.createCsv(content, query);
   }
 
   @Get('pdf')
