@@ -64,7 +64,7 @@ export function useDeleteImportedService(id: string): ApiMutation<void, void> {
   );
 }
 
-/** The key includes `odometer` and `odometerUnit`, because `nextService` depends on them. */
+/** The key includes `odometer` and `odometerUnit`, because `reminders` depend on them. */
 export function useRecommendedWork(
   customerId: string,
   { id: vehicleId, odometer, odometerUnit }: Vehicle,

@@ -14,6 +14,8 @@ export interface Message extends Pick<Notification, 'kind' | 'refId' | 'title' |
   staffLocationId?: string;
   /** Set on a message about a due reminder. */
   reminderId?: string;
+  /** Set on a `service_due` message, because its job can have several such follow-ups. */
+  followUpId?: string;
 }
 
 export interface Recipient {
@@ -41,11 +43,12 @@ export function insertNotifications(
           SELECT * FROM json_to_recordset($1) AS ("userId" uuid, channel text, destination text, text text)
         ), inserted AS (
           INSERT INTO notifications (user_id, channel, destination, status, sent_at, kind, ref_type,
-            ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at, reminder_id)
+            ref_id, title, text, customer_id, staff_location_id, created_at, enqueued_at, reminder_id,
+            follow_up_id)
           SELECT "userId", channel, destination,
             CASE channel WHEN 'inapp' THEN 'sent' ELSE 'pending' END,
             CASE channel WHEN 'inapp' THEN $9::timestamptz END,
-            $2, $3, $4, $5, coalesce(text, $6), $7, $8, $9, $9, $10
+            $2, $3, $4, $5, coalesce(text, $6), $7, $8, $9, $9, $10, $11
           FROM (
             TABLE recipients
             UNION ALL
@@ -69,6 +72,7 @@ export function insertNotifications(
       message.staffLocationId,
       now,
       message.reminderId,
+      message.followUpId,
     ],
   );
 }

@@ -8,27 +8,25 @@ import { ApiError } from '../common/errors/api-error.js';
 import { publishChange } from '../common/live-events/live-events.repository.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
-import { createSchedule } from '../customers/reminders/reminder-rules.js';
 import {
-  deleteRecordReminder,
-  findRecordReminder,
-  upsertReminder,
-} from '../customers/reminders/reminders.repository.js';
+  deleteNextService,
+  listRecordReminders,
+} from '../customers/reminders/next-service.repository.js';
+import { createSchedule } from '../customers/reminders/reminder-rules.js';
+import { upsertReminder } from '../customers/reminders/reminders.repository.js';
 import type {
   NextServiceInput,
   ServicePlan,
   ServicePlanUpdate,
 } from '../customers/reminders/reminders.schemas.js';
 import {
-  calculateNextService,
-  DEFAULT_REMINDER_TITLE,
+  calculateDueLimits,
   findRetainedReminder,
-  getIntervalDistance,
+  listDefaultReminders,
+  listReminderIntervals,
+  type ReminderInterval,
 } from '../customers/reminders/service-interval-rules.js';
-import {
-  findIntervalServiceName,
-  getIntervalSources,
-} from '../customers/reminders/service-intervals.repository.js';
+import { getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
 import { insertRecordReading } from '../customers/vehicles/odometer-readings.repository.js';
 import { lockJob, requireJob } from '../jobs/job-access.js';
 import { getJobTimeZone } from '../jobs/job-views.repository.js';
@@ -45,7 +43,14 @@ interface DeliveryInput extends Partial<ServicePlanUpdate> {
   odometer?: number;
 }
 
-/** The service record and next-service reminder of a delivered job. */
+interface JobReminderInput {
+  interval: ReminderInterval;
+  sortIndex: number;
+  /** An absent limit takes the interval's. */
+  limits?: NextServiceInput;
+}
+
+/** The service record and reminders of a delivered job. */
 @Injectable()
 export class JobRecordsService {
   constructor(
@@ -70,17 +75,22 @@ export class JobRecordsService {
       odometerUnit: job.odometerUnit,
     });
     await insertRecordReading(client, record, now);
-    const { retainedReminder } = await this.loadServicePlan(client, job);
+    const sources = await getIntervalSources(client, job);
+    const [interval, ...otherIntervals] = listReminderIntervals(sources);
     const hasLimits = nextService?.dueDate !== undefined || nextService?.dueOdometer !== undefined;
-    await this.saveNextService(
-      client,
-      job,
-      record,
-      retainedReminder && !hasLimits ? null : nextService,
-    );
+    if (nextService && (hasLimits || !findRetainedReminder(sources))) {
+      await this.saveReminder(client, job, record, { interval, sortIndex: 0, limits: nextService });
+    }
+    for (const [index, otherInterval] of otherIntervals.entries()) {
+      await this.saveReminder(client, job, record, {
+        interval: otherInterval,
+        sortIndex: index + 1,
+      });
+    }
+    await this.checkJobVehicle(client, job);
   }
 
-  /** `job` must be locked. The due check clears `is_superseded` on the previous reminder. */
+  /** `job` must be locked. The due check clears `is_superseded` on the replaced reminders. */
   async revertDelivery(client: DatabaseClient, job: CheckedInJob): Promise<void> {
     await lockVehicleHistory(client, job.vehicleId);
     const record = await findJobRecord(client, job.id);
@@ -108,7 +118,17 @@ export class JobRecordsService {
         );
       }
       await lockVehicleHistory(client, job.vehicleId);
-      await this.saveNextService(client, job, record, update.nextService);
+      if (update.nextService) {
+        const [interval] = listReminderIntervals(await getIntervalSources(client, job));
+        await this.saveReminder(client, job, record, {
+          interval,
+          sortIndex: 0,
+          limits: update.nextService,
+        });
+      } else {
+        await deleteNextService(client, record.id);
+      }
+      await this.checkJobVehicle(client, job);
       await publishJobChange(client, job);
       return this.loadServicePlan(client, job);
     });
@@ -121,37 +141,37 @@ export class JobRecordsService {
       getCalendarDate(this.clock.getCurrentTime(), await getJobTimeZone(client, job));
     const odometer = record?.odometer ?? job.odometerIn;
     const sources = await getIntervalSources(client, job);
-    const defaults = calculateNextService(sources, date, odometer);
+    const [interval] = listReminderIntervals(sources);
+    const reminders = record ? await listRecordReminders(client, record.id) : [];
     return {
       odometer,
-      defaultDueDate: defaults.dueDate,
-      defaultDistance: getIntervalDistance(sources),
-      retainedReminder: findRetainedReminder(sources, defaults),
-      nextService: (record && (await findRecordReminder(client, record.id))) ?? null,
+      defaultDueDate: calculateDueLimits(interval, date, odometer).dueDate,
+      defaultDistance: interval.distance,
+      serviceName: interval.serviceId === null ? null : interval.title,
+      retainedReminder: findRetainedReminder(sources),
+      nextService: reminders.find(({ sortIndex }) => sortIndex === 0) ?? null,
+      otherReminders: record
+        ? reminders.filter(({ sortIndex }) => sortIndex > 0)
+        : listDefaultReminders(sources, date, odometer).slice(1),
     };
   }
 
-  private async saveNextService(
+  private async saveReminder(
     client: DatabaseClient,
     job: CheckedInJob,
     record: StoredRecord,
-    nextService: NextServiceInput | null,
+    { interval, sortIndex, limits = {} }: JobReminderInput,
   ): Promise<void> {
-    if (nextService) {
-      const plan = await this.loadServicePlan(client, job);
-      const defaultOdometer = plan.defaultDistance && plan.odometer + plan.defaultDistance;
-      const { dueDate = plan.defaultDueDate, dueOdometer = defaultOdometer } = nextService;
-      await upsertReminder(client, {
-        ...createSchedule({ dueDate, dueOdometer }, await getJobTimeZone(client, job)),
-        vehicleId: job.vehicleId,
-        serviceRecordId: record.id,
-        title: (await findIntervalServiceName(client, job.id)) ?? DEFAULT_REMINDER_TITLE,
-        odometerUnit: job.odometerUnit,
-      });
-    } else {
-      await deleteRecordReminder(client, record.id);
-    }
-    await this.checkJobVehicle(client, job);
+    const defaults = calculateDueLimits(interval, record.date, record.odometer ?? job.odometerIn);
+    const { dueDate = defaults.dueDate, dueOdometer = defaults.dueOdometer } = limits;
+    await upsertReminder(client, {
+      ...interval,
+      ...createSchedule({ dueDate, dueOdometer }, await getJobTimeZone(client, job)),
+      vehicleId: job.vehicleId,
+      serviceRecordId: record.id,
+      sortIndex,
+      odometerUnit: job.odometerUnit,
+    });
   }
 
   private async checkJobVehicle(client: DatabaseClient, job: CheckedInJob): Promise<void> {

@@ -3,11 +3,14 @@ import type { DatabaseClient } from '../common/database/database-client.js';
 import { lockVehicleHistory } from '../customers/reminders/due-check.repository.js';
 import { DueCheckService } from '../customers/reminders/due-check.service.js';
 import {
+  listRecordReminders,
   resetJobReminders,
   updateRecordReminder,
 } from '../customers/reminders/next-service.repository.js';
-import { findRecordReminder } from '../customers/reminders/reminders.repository.js';
-import { getIntervalDistance } from '../customers/reminders/service-interval-rules.js';
+import {
+  listReminderIntervals,
+  type ReminderInterval,
+} from '../customers/reminders/service-interval-rules.js';
 import { getIntervalSources } from '../customers/reminders/service-intervals.repository.js';
 import {
   updateDeliveryReading,
@@ -17,7 +20,11 @@ import type { CheckedInJob } from '../jobs/jobs.repository.js';
 import { correctDueOdometer, correctRecord } from './record-correction-rules.js';
 import { findJobRecord, updateJobRecord } from './service-records.repository.js';
 
-/** Applies an edit of a job's vehicle or odometer to its readings, service record and reminder. */
+function findDistance(intervals: ReminderInterval[], serviceId: string | null): number | null {
+  return intervals.find((interval) => interval.serviceId === serviceId)?.distance ?? null;
+}
+
+/** Applies an edit of a job's vehicle or odometer to its readings, service record and reminders. */
 @Injectable()
 export class RecordCorrectionsService {
   constructor(private readonly dueCheckService: DueCheckService) {}
@@ -38,16 +45,18 @@ export class RecordCorrectionsService {
       const record = correctRecord(previousRecord, previousJob, job);
       await updateJobRecord(client, record);
       await updateDeliveryReading(client, record);
-      const reminder = await findRecordReminder(client, record.id);
-      const dueOdometer = correctDueOdometer(
-        reminder?.dueOdometer ?? null,
-        {
-          ...previousRecord,
-          distance: getIntervalDistance(await getIntervalSources(client, previousJob)),
-        },
-        { ...record, distance: getIntervalDistance(await getIntervalSources(client, job)) },
+      const previousIntervals = listReminderIntervals(
+        await getIntervalSources(client, previousJob),
       );
-      await updateRecordReminder(client, record.id, { ...record, dueOdometer });
+      const intervals = listReminderIntervals(await getIntervalSources(client, job));
+      for (const { id, serviceId, dueOdometer } of await listRecordReminders(client, record.id)) {
+        const correctedOdometer = correctDueOdometer(
+          dueOdometer,
+          { ...previousRecord, distance: findDistance(previousIntervals, serviceId) },
+          { ...record, distance: findDistance(intervals, serviceId) },
+        );
+        await updateRecordReminder(client, id, { ...record, dueOdometer: correctedOdometer });
+      }
       if (job.vehicleId !== previousJob.vehicleId || job.customerId !== previousJob.customerId) {
         await resetJobReminders(client, [job.id]);
       }

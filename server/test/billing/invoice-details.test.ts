@@ -101,21 +101,20 @@ describe('advisories', () => {
   });
 });
 
-describe('nextService', () => {
-  it('has the default interval before delivery', async () => {
-    expect((await createDetails()).nextService).toEqual({
-      dueDate: '2027-08-28',
-      dueOdometer: 60_000,
-    });
+describe('reminders', () => {
+  it('have the default interval before delivery', async () => {
+    expect((await createDetails()).reminders).toEqual([
+      { title: 'Next service', dueDate: '2027-08-28', dueOdometer: 60_000 },
+    ]);
   });
 
   it.each([{ dueDate: '2028-01-10', dueOdometer: 65_000 }, null])(
-    'is %j as set at delivery',
+    'follow the nextService %j of the delivery',
     async (nextService) => {
       const readyJob = await advanceJob(admin, job, 'ready');
       await readBody(requestStageMove(admin, readyJob, 'delivered', { nextService }));
 
-      expect((await createDetails()).nextService).toEqual(nextService);
+      expect((await createDetails()).reminders).toMatchObject(nextService ? [nextService] : []);
     },
   );
 });

@@ -91,5 +91,7 @@ it('returns the next service of a delivered job', async () => {
 
   await readBody(admin.patch(`/jobs/${job.id}/service-plan`).send({ nextService }));
 
-  expect((await getTrackedJob(guest, job)).nextService).toEqual(nextService);
+  expect((await getTrackedJob(guest, job)).reminders).toEqual([
+    { title: 'Next service', ...nextService },
+  ]);
 });

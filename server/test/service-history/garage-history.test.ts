@@ -87,8 +87,7 @@ it('returns the next service of the newest delivery', async () => {
   await deliverJob(admin, job);
   await deliverJob(admin, await createRepeatJob(admin, job, 58_000));
 
-  expect((await getRecommendedWork(admin)).nextService).toMatchObject({
-    dueOdometer: 68_000,
-    isDue: false,
-  });
+  expect((await getRecommendedWork(admin)).reminders).toMatchObject([
+    { dueOdometer: 68_000, isDue: false },
+  ]);
 });

@@ -1,9 +1,11 @@
 import { beforeEach, expect, it } from 'vitest';
 import { listChanges } from '../factories/changes.js';
+import { approveLines, LABOUR_LINE } from '../factories/estimates.js';
 import { createGarage } from '../factories/garages.js';
 import { deliverJob } from '../factories/history.js';
 import { importFile } from '../factories/imports.js';
-import { createJob } from '../factories/jobs.js';
+import { createJob, reloadJob } from '../factories/jobs.js';
+import { createService } from '../factories/services.js';
 import { listAllItems, readBody } from '../support/api-client.js';
 import { useTestServer } from '../support/test-server.js';
 
@@ -16,8 +18,8 @@ const getVehiclePath = () => `/customers/${job.customerId}/vehicles/${job.vehicl
 const listServices = () => listAllItems(admin, `${getVehiclePath()}/imported-services`);
 const requestUpdate = (update) => admin.patch(`/imported-services/${service.id}`).send(update);
 
-async function getNextService() {
-  return (await readBody(admin.get(`${getVehiclePath()}/recommended-work`))).nextService;
+async function listReminders() {
+  return (await readBody(admin.get(`${getVehiclePath()}/recommended-work`))).reminders;
 }
 
 beforeEach(async () => {
@@ -51,11 +53,25 @@ it('deletes an entry', async () => {
 });
 
 it('returns nextDueDate as the next service', async () => {
-  expect(await getNextService()).toEqual({ dueDate: '2025-03-03', dueOdometer: null, isDue: true });
+  expect(await listReminders()).toEqual([
+    { title: 'Next service', dueDate: '2025-03-03', dueOdometer: null, isDue: true },
+  ]);
 });
 
 it("prefers a later job's next service", async () => {
   await deliverJob(admin, job);
 
-  expect(await getNextService()).toMatchObject({ dueOdometer: 60_000, isDue: false });
+  expect(await listReminders()).toMatchObject([{ dueOdometer: 60_000, isDue: false }]);
+});
+
+it.each([
+  ['MOT', ['Next service', 'MOT']],
+  ['Timing belt', ['Timing belt']],
+])('after a later job of only %s has the reminders %j', async (name, expected) => {
+  const { id: serviceId } = await createService(admin, { name, intervalMonths: 12 });
+  await approveLines(admin, job, [{ ...LABOUR_LINE, serviceId }]);
+
+  await deliverJob(admin, await reloadJob(admin, job));
+
+  expect((await listReminders()).map(({ title }) => title)).toEqual(expected);
 });

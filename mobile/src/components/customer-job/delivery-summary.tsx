@@ -11,7 +11,7 @@ import { getWorkIcon } from '@/lib/work-icons';
 import { ApprovedWorkCard } from './approved-work-card';
 import { RatingSection } from './rating-section';
 
-/** The rating, completed work and next service of a delivered job. */
+/** The rating, completed work and reminders of a delivered job. */
 export function DeliverySummary({
   access,
   job,
@@ -19,7 +19,7 @@ export function DeliverySummary({
   access: JobAccess;
   job: CustomerJob;
 }): ReactElement {
-  const { approvedWork, nextService } = job;
+  const { approvedWork, reminders } = job;
   return (
     <>
       <RatingSection access={access} job={job} />
@@ -37,13 +37,17 @@ export function DeliverySummary({
           <ApprovedWorkCard job={job} work={approvedWork} />
         </Section>
       )}
-      {nextService && (
-        <Section title="Next service">
+      {reminders.length > 0 && (
+        <Section title="Coming up">
           <ListCard>
-            <ListRow
-              title={formatDueLimits(nextService, job.odometerUnit)}
-              leading={<IconTile icon="calendar-days" color={colors.cyan} />}
-            />
+            {reminders.map((reminder, index) => (
+              <ListRow
+                key={index}
+                title={reminder.title}
+                subtitle={formatDueLimits(reminder, job.odometerUnit)}
+                leading={<IconTile icon="calendar-days" color={colors.cyan} />}
+              />
+            ))}
           </ListCard>
         </Section>
       )}

@@ -5,6 +5,9 @@ import { formatCalendarDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
 
+/** The server's title for a garage's reminder without a service of its own. */
+export const DEFAULT_REMINDER_TITLE = 'Next service';
+
 function joinAlternatives(...parts: (string | false)[]): string {
   return parts.filter(Boolean).join(' or ');
 }

@@ -1,8 +1,7 @@
 import { getCalendarDate } from '../../common/calendar.js';
 import {
-  calculateNextService,
-  findRetainedReminder,
   type IntervalSources,
+  listDefaultReminders,
 } from '../../customers/reminders/service-interval-rules.js';
 import type { Estimate } from '../../jobs/estimates/estimates.schemas.js';
 import { isCustomerAnswer } from '../../jobs/estimates/withdrawal-rules.js';
@@ -17,7 +16,7 @@ export interface BilledWork {
   estimates: Estimate[];
 }
 
-/** `nextService` is the reminder that delivery stored. */
+/** `reminders` are those that delivery stored. */
 export type DetailSources = Omit<InvoiceDetails, 'supplyDate' | 'approvals'> &
   Pick<
     Job,
@@ -56,12 +55,12 @@ export function createInvoiceDetails(
   const { stage, stageChangedAt, timeZone, odometerIn } = sources;
   const suppliedAt = isWorkComplete(stage) ? new Date(stageChangedAt) : issuedAt;
   const supplyDate = getCalendarDate(suppliedAt, timeZone);
-  const limits = calculateNextService(intervalSources, supplyDate, odometerIn);
-  const defaultNextService = findRetainedReminder(intervalSources, limits) ?? limits;
   return invoiceDetailsSchema.parse({
     ...sources,
     supplyDate,
     approvals: listApprovals(estimates, sources.customerName),
-    nextService: sources.isOpen ? defaultNextService : sources.nextService,
+    reminders: sources.isOpen
+      ? listDefaultReminders(intervalSources, supplyDate, odometerIn)
+      : sources.reminders,
   });
 }

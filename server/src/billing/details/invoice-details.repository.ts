@@ -1,4 +1,5 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createJobRemindersSql } from '../../customers/reminders/next-service.repository.js';
 import type { BilledWork, DetailSources } from './invoice-detail-rules.js';
 
 /** As in `createInspectionReport`, a finding is visible once it is shared or has a line in `estimates`. */
@@ -21,8 +22,7 @@ export function getDetailSources(
         WHERE job_id = $1 AND rating IN ('urgent', 'advisory')
           AND (line_item_id = ANY ($2) OR EXISTS (SELECT FROM shared_inspections WHERE job_id = $1))
           AND (line_item_id = ANY ($3)) IS NOT TRUE) AS advisories,
-       (SELECT json_build_object('dueDate', due_date, 'dueOdometer', due_odometer) FROM reminders
-        WHERE service_record_id = (SELECT id FROM service_records WHERE job_id = $1)) AS next_service
+       ${createJobRemindersSql('$1')} AS reminders
      FROM jobs JOIN garages ON garages.id = jobs.garage_id
      WHERE jobs.id = $1`,
     [jobId, sentLineIds, lines.map(({ id }) => id)],

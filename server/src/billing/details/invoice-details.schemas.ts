@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { instantSchema } from '../../common/schemas.js';
-import { dueLimitsSchema } from '../../customers/reminders/reminders.schemas.js';
+import { jobReminderSchema } from '../../customers/reminders/reminders.schemas.js';
 import { paymentOptionsSchema } from '../../garages/invoice-settings.schemas.js';
 import { responseChannelSchema } from '../../jobs/estimates/estimates.schemas.js';
 
@@ -30,9 +30,10 @@ export const invoiceDetailsSchema = paymentOptionsSchema
     advisories: z
       .array(advisorySchema)
       .describe('The findings that the customer may see and that no line bills, urgent first'),
-    nextService: dueLimitsSchema
-      .nullable()
-      .describe('In vehicle.odometerUnit. Before delivery, the default interval from supplyDate.'),
+    reminders: z
+      .array(jobReminderSchema)
+      .default([])
+      .describe('In vehicle.odometerUnit. Before delivery, the default intervals from supplyDate.'),
   })
   .meta({ id: 'InvoiceDetails' });
 export type InvoiceDetails = z.output<typeof invoiceDetailsSchema>;

@@ -1,5 +1,6 @@
 import { FULL_LOCATION_ADDRESS } from '../../common/addresses.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
+import { createJobRemindersSql } from '../../customers/reminders/next-service.repository.js';
 import { IS_OWN_RECORD } from '../../customers/linking/record-visibility.repository.js';
 import type { OpeningSchedule } from '../../garages/locations/opening-hours-rules.js';
 import { type JobView, SELECT_JOB_VIEWS } from '../../jobs/job-views.repository.js';
@@ -8,7 +9,7 @@ import type { CustomerJob, OwnJobQuery } from './customer-jobs.schemas.js';
 interface VisitDetails
   extends
     OpeningSchedule,
-    Pick<CustomerJob, 'directionsAddress' | 'nextService' | 'paymentInstructions' | 'paymentUrl'> {
+    Pick<CustomerJob, 'directionsAddress' | 'reminders' | 'paymentInstructions' | 'paymentUrl'> {
   logoMediaId: string | null;
 }
 
@@ -36,10 +37,7 @@ export function getVisitDetails(client: DatabaseClient, jobId: string): Promise<
       text: `SELECT garages.logo_media_id, garages.payment_instructions, garages.payment_url,
           locations.hours, locations.closure_dates, locations.time_zone,
           ${FULL_LOCATION_ADDRESS} AS directions_address,
-          (SELECT json_build_object('dueDate', due_date, 'dueOdometer', due_odometer)
-           FROM service_records
-           JOIN reminders ON reminders.service_record_id = service_records.id
-           WHERE service_records.job_id = jobs.id AND NOT is_superseded) AS next_service
+          ${createJobRemindersSql('$1', 'NOT is_superseded')} AS reminders
         FROM jobs
         JOIN garages ON garages.id = jobs.garage_id
         JOIN locations ON locations.id = jobs.location_id

@@ -3,7 +3,7 @@ import { customerInvoiceSchema } from '../../billing/invoices.schemas.js';
 import { mediaSchema } from '../../common/media/media.schemas.js';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { idSchema, instantInputSchema, instantSchema } from '../../common/schemas.js';
-import { dueLimitsSchema } from '../../customers/reminders/reminders.schemas.js';
+import { jobReminderSchema } from '../../customers/reminders/reminders.schemas.js';
 import { paymentOptionsSchema } from '../../garages/invoice-settings.schemas.js';
 import { inspectionReportSchema } from '../../job-content/inspections/inspections.schemas.js';
 import { jobPhotoSchema } from '../../job-content/photos/job-photos.schemas.js';
@@ -55,9 +55,9 @@ export const customerJobSchema = customerJobSummarySchema
     ...jobEstimatesSchema.shape,
     photos: z.array(jobPhotoSchema).describe('Shared photos, newest first'),
     inspection: inspectionReportSchema,
-    nextService: dueLimitsSchema
-      .nullable()
-      .describe('Set at delivery, in odometerUnit. Null once a later delivery supersedes it.'),
+    reminders: z
+      .array(jobReminderSchema)
+      .describe('Set at delivery, in odometerUnit. Omits those that a later delivery replaces.'),
     review: reviewSchema.nullable(),
     timeline: z.array(timelineEventSchema).describe('Newest first'),
   })

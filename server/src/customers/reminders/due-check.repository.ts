@@ -11,6 +11,19 @@ interface CustomerReference {
   garageId: string;
 }
 
+/**
+ * True if a later delivery replaces the row `reminders`, whose service record is the row `records`.
+ * `vehicleIdSql` selects the vehicle rows of those deliveries.
+ */
+export function createReplacedCondition(vehicleIdSql: string): string {
+  return `EXISTS (
+    SELECT FROM reminders AS later
+    JOIN service_records ON service_records.id = later.service_record_id
+    WHERE later.vehicle_id = ${vehicleIdSql}
+      AND service_records.sequence_number > records.sequence_number
+      AND is_reminder_replaced(reminders, later))`;
+}
+
 /** Serializes writes to the records and reminders of a vehicle, across its linked rows. */
 export function lockVehicleHistory(
   client: DatabaseClient,
@@ -36,12 +49,11 @@ export function updateGarageStates(
   return client.queryRows(
     {
       name: 'update_garage_states',
-      text: `WITH states AS (
+      text: `WITH states AS MATERIALIZED (
          SELECT reminders.id, is_reminder_due(reminders, reminders.vehicle_id, $2) AS is_due,
-           (sequence_number < max(sequence_number) OVER (PARTITION BY reminders.vehicle_id)) IS TRUE
-             AS has_successor
+           ${createReplacedCondition('reminders.vehicle_id')} AS has_successor
          FROM reminders
-         LEFT JOIN service_records ON service_records.id = reminders.service_record_id
+         LEFT JOIN service_records AS records ON records.id = reminders.service_record_id
          WHERE reminders.vehicle_id = ANY (list_vehicle_row_ids($1))
        ), changed AS (
          UPDATE reminders SET is_due_for_garage = is_due, is_superseded = has_successor

@@ -1,6 +1,7 @@
 import type { DatabaseClient } from '../../common/database/database-client.js';
 import { createOwnJobCondition } from '../linking/record-visibility.repository.js';
 import { VEHICLE_SUMMARY_JSON } from '../vehicles/vehicles.repository.js';
+import { createReplacedCondition } from './due-check.repository.js';
 import type { ReminderSchedule } from './reminder-rules.js';
 import type { Reminder, ReminderQuery } from './reminders.schemas.js';
 
@@ -17,7 +18,7 @@ type ReminderValues = ReminderSchedule &
   Pick<Reminder, 'title' | 'odometerUnit'> &
   Partial<Pick<Reminder, 'repeatMonths' | 'repeatDistance'>>;
 
-/** The reminders of user $1 at instant $2. The newest delivery of any garage ends the earlier ones. */
+/** The reminders of user $1 at instant $2. A delivery of any garage can replace an earlier one. */
 const SELECT_OWN_REMINDERS = `
   SELECT * FROM (
     SELECT reminders.id, title, due_date, due_from, state.status, jobs.location_id, jobs.customer_id,
@@ -44,12 +45,8 @@ const SELECT_OWN_REMINDERS = `
     LEFT JOIN garages ON garages.id = jobs.garage_id
     CROSS JOIN get_odometer(vehicles.id, vehicles.odometer_unit) AS reading (odometer)
     CROSS JOIN LATERAL (
-      SELECT is_superseded OR EXISTS (
-        SELECT FROM reminders AS newer
-        JOIN service_records ON service_records.id = newer.service_record_id
-        WHERE newer.vehicle_id = ANY (list_vehicle_row_ids(vehicles.id))
-          AND service_records.sequence_number > records.sequence_number
-      ) AS is_replaced
+      SELECT is_superseded OR ${createReplacedCondition('ANY (list_vehicle_row_ids(vehicles.id))')}
+        AS is_replaced
     ) AS replacement
     CROSS JOIN LATERAL (
       SELECT convert_distance(due_odometer, reminders.odometer_unit, vehicles.odometer_unit)
@@ -94,22 +91,27 @@ export function findOwnReminder(
   ]);
 }
 
-/** Replaces the schedule if `serviceRecordId` already has a reminder. */
+/** Replaces the schedule if `serviceRecordId` already has a reminder at `sortIndex`. */
 export function upsertReminder(
   client: DatabaseClient,
   reminder: ReminderValues & {
     vehicleId: string;
     serviceRecordId?: string;
+    sortIndex?: number;
+    serviceId?: string | null;
+    isRegular?: boolean;
     previousReminderId?: string;
   },
 ): Promise<{ id: string }> {
   return client.queryRow(
     `INSERT INTO reminders
        (vehicle_id, service_record_id, title, due_date, due_from, due_odometer, odometer_unit,
-        repeat_months, repeat_distance, previous_reminder_id, job_location_id)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10,
+        repeat_months, repeat_distance, previous_reminder_id, sort_index, service_id, is_regular,
+        job_location_id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13,
        (SELECT location_id FROM jobs WHERE id = (SELECT job_id FROM service_records WHERE id = $2)))
-     ON CONFLICT (service_record_id) DO UPDATE SET due_date = $4, due_from = $5, due_odometer = $6
+     ON CONFLICT (service_record_id, sort_index)
+       DO UPDATE SET due_date = $4, due_from = $5, due_odometer = $6
      RETURNING id`,
     [
       reminder.vehicleId,
@@ -122,6 +124,9 @@ export function upsertReminder(
       reminder.repeatMonths,
       reminder.repeatDistance,
       reminder.previousReminderId,
+      reminder.sortIndex ?? 0,
+      reminder.serviceId,
+      reminder.isRegular ?? true,
     ],
   );
 }
@@ -159,25 +164,6 @@ export async function updateResolution(
      UPDATE reminders SET resolution = $2 WHERE id = $1`,
     [id, resolution],
   );
-}
-
-export function findRecordReminder(
-  client: DatabaseClient,
-  serviceRecordId: string,
-): Promise<ReminderSchedule | undefined> {
-  return client.queryOptionalRow(
-    'SELECT due_date, due_from, due_odometer FROM reminders WHERE service_record_id = $1',
-    [serviceRecordId],
-  );
-}
-
-export async function deleteRecordReminder(
-  client: DatabaseClient,
-  serviceRecordId: string,
-): Promise<void> {
-  await client.executeStatement('DELETE FROM reminders WHERE service_record_id = $1', [
-    serviceRecordId,
-  ]);
 }
 
 export async function deleteVehicleReminders(

@@ -24,15 +24,26 @@ export const dueLimitsSchema = z
   .object({ dueDate: z.string().nullable(), dueOdometer: z.number().nullable() })
   .meta({ id: 'DueLimits' });
 
+export const jobReminderSchema = dueLimitsSchema
+  .extend({ title: z.string().describe('The name of its service, or "Next service"') })
+  .meta({ id: 'JobReminder' });
+export type JobReminder = z.output<typeof jobReminderSchema>;
+
 export const servicePlanSchema = z
   .object({
     odometer: z.number().describe('The reading at delivery, or odometerIn before it'),
     defaultDueDate: z.string().nullable().describe('Null for an interval without months'),
     defaultDistance: z.number().nullable().describe("The service interval, in the job's unit"),
-    retainedReminder: dueLimitsSchema
+    serviceName: z.string().nullable().describe('The service of nextService. Null by default.'),
+    retainedReminder: jobReminderSchema
       .nullable()
-      .describe("An earlier job's reminder that a delivery keeps, unless it names new limits"),
+      .describe(
+        "An earlier job's reminder. With it, a delivery that names no limit sets no nextService.",
+      ),
     nextService: dueLimitsSchema.nullable(),
+    otherReminders: z
+      .array(jobReminderSchema)
+      .describe("Of the job's other services with an interval. Delivery always sets them."),
   })
   .meta({ id: 'ServicePlan' });
 export type ServicePlan = z.output<typeof servicePlanSchema>;

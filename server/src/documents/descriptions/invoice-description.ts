@@ -9,6 +9,7 @@ import {
   type PdfTotals,
 } from '../../common/pdf/pdf-description.js';
 import { createPdfFormats, type PdfFormats } from '../../common/pdf/pdf-formats.js';
+import { DEFAULT_REMINDER_TITLE } from '../../customers/reminders/service-interval-rules.js';
 import { sumTotals } from '../../pricing/line-total-rules.js';
 import type { LineKind } from '../../pricing/pricing.schemas.js';
 import {
@@ -58,15 +59,18 @@ function listFollowUpFields({ details, vehicle }: Invoice, formats: PdfFormats):
   const advisories = details?.advisories.map(({ name, rating, note }) =>
     joinDetails(`${RATING_LABELS[rating]}: ${name}`, note),
   );
-  const { dueDate, dueOdometer } = details?.nextService ?? {};
-  const dueLimits = compactList([
-    dueDate && formats.formatDate(dueDate),
-    typeof dueOdometer === 'number' &&
-      `${formats.formatNumber(dueOdometer)} ${vehicle.odometerUnit}`,
-  ]);
+  const reminders = details?.reminders ?? [];
+  const hasNamedService = reminders.some(({ title }) => title !== DEFAULT_REMINDER_TITLE);
+  const reminderLines = reminders.map(({ title, dueDate, dueOdometer }) => {
+    const limits = compactList([
+      dueDate && formats.formatDate(dueDate),
+      dueOdometer !== null && `${formats.formatNumber(dueOdometer)} ${vehicle.odometerUnit}`,
+    ]).join(' or ');
+    return hasNamedService ? `${title}: ${limits}` : limits;
+  });
   return [
     { label: 'Still needs attention', value: advisories?.join('\n') },
-    { label: 'Next service', value: dueLimits.join(' or ') },
+    { label: hasNamedService ? 'Next due' : 'Next service', value: reminderLines.join('\n') },
   ];
 }
 

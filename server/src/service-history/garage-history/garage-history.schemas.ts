@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { createPageQuerySchema } from '../../common/pagination.js';
 import { createTextSchema, idSchema } from '../../common/schemas.js';
-import { dueLimitsSchema } from '../../customers/reminders/reminders.schemas.js';
+import { jobReminderSchema } from '../../customers/reminders/reminders.schemas.js';
 import { jobSummarySchema } from '../../jobs/jobs.schemas.js';
 import { declinedGroupSchema } from '../../jobs/work/work-suggestions.schemas.js';
 
@@ -22,10 +22,9 @@ export const recommendedWorkSchema = z
     declinedGroups: z
       .array(declinedGroupSchema.extend({ jobId: idSchema }))
       .describe('At current prices, newest first'),
-    nextService: dueLimitsSchema
-      .extend({ isDue: z.boolean() })
-      .nullable()
-      .describe("In the vehicle's unit"),
+    reminders: z
+      .array(jobReminderSchema.extend({ isDue: z.boolean() }))
+      .describe("The open ones, in the vehicle's unit"),
   })
   .meta({ id: 'RecommendedWork' });
 export type RecommendedWork = z.output<typeof recommendedWorkSchema>;

@@ -6,8 +6,9 @@ import { Database } from '../../common/database/database.js';
 import { requireFound } from '../../common/errors/api-error.js';
 import { createPage, type Page } from '../../common/pagination.js';
 import { findCustomer } from '../../customers/customers.repository.js';
-import { findNextService } from '../../customers/reminders/next-service.repository.js';
+import { listOpenReminders } from '../../customers/reminders/next-service.repository.js';
 import { isDateDue } from '../../customers/reminders/reminder-rules.js';
+import { DEFAULT_REMINDER_TITLE } from '../../customers/reminders/service-interval-rules.js';
 import { findCustomerVehicle } from '../../customers/vehicles/vehicles.repository.js';
 import { addSummaryFields } from '../../jobs/job-summaries.js';
 import { describeApprovedWork } from '../../jobs/work/approval-rules.js';
@@ -61,21 +62,27 @@ export class GarageHistoryService {
     const lines = await listDeclinedLines(this.database, staff.locationIds, { vehicleId });
     return {
       declinedGroups: summarizeDeclinedLines(lines).declinedGroups,
-      nextService: await this.getNextService(staff, vehicleId),
+      reminders: await this.listReminders(staff, vehicleId),
     };
   }
 
-  private async getNextService(
+  private async listReminders(
     { locationIds }: Staff,
     vehicleId: string,
-  ): Promise<RecommendedWork['nextService']> {
+  ): Promise<RecommendedWork['reminders']> {
+    const reminders = await listOpenReminders(this.database, vehicleId);
     const importedEntry = await findImportedDueDate(this.database, locationIds, vehicleId);
     if (!importedEntry) {
-      return (await findNextService(this.database, vehicleId)) ?? null;
+      return reminders;
     }
     const { dueDate, timeZone } = importedEntry;
     const currentDate = getCalendarDate(this.clock.getCurrentTime(), timeZone);
-    return { dueDate, dueOdometer: null, isDue: isDateDue(dueDate, currentDate) };
+    const isDue = isDateDue(dueDate, currentDate);
+    // The imported entry is newer than any default reminder, so it replaces that one.
+    return [
+      { title: DEFAULT_REMINDER_TITLE, dueDate, dueOdometer: null, isDue },
+      ...reminders.filter(({ title }) => title !== DEFAULT_REMINDER_TITLE),
+    ];
   }
 
   private async requireVehicle(staff: Staff, customerId: string, vehicleId: string): Promise<void> {

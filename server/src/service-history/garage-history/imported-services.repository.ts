@@ -117,7 +117,11 @@ export async function deleteImportedService(
   await client.executeStatement('DELETE FROM imported_services WHERE id = $1', [importedServiceId]);
 }
 
-/** Returns the due date of the vehicle's newest entry, unless a later job has set a next service. */
+/** True if the row `reminders`, of the row `service_records`, replaces the imported row `service`. */
+export const IS_IMPORTED_SERVICE_REPLACED = `service_records.date >= service.date
+  AND (is_regular OR strpos(lower(service.description), lower(reminders.title)) > 0)`;
+
+/** Returns the due date of the vehicle's newest entry, unless a later job's reminder replaces it. */
 export function findImportedDueDate(
   client: DatabaseClient,
   locationIds: string[],
@@ -134,7 +138,7 @@ export function findImportedDueDate(
      JOIN vehicles ON vehicles.id = $1 AND NOT vehicles.is_archived
      WHERE location_id = ANY ($2) AND next_due_date IS NOT NULL AND NOT EXISTS (
        SELECT FROM reminders JOIN service_records ON service_records.id = service_record_id
-       WHERE reminders.vehicle_id IN ($1, service.vehicle_id) AND service_records.date >= service.date)`,
+       WHERE reminders.vehicle_id IN ($1, service.vehicle_id) AND ${IS_IMPORTED_SERVICE_REPLACED})`,
     [vehicleId, locationIds],
   );
 }

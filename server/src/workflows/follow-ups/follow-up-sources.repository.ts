@@ -1,6 +1,7 @@
 import { IS_BOOKING_ACTIVE } from '../../bookings/bookings.repository.js';
 import { ADVANCE_NOTICE_DAYS } from '../../customers/reminders/reminder-rules.js';
 import { createSuggestedGroupsSql } from '../../jobs/work/work-suggestions.repository.js';
+import { IS_IMPORTED_SERVICE_REPLACED } from '../../service-history/garage-history/imported-services.repository.js';
 import type { FollowUp } from './follow-ups.schemas.js';
 
 /**
@@ -38,7 +39,7 @@ const DUE_SERVICES = `
     AND ${createUnbookedCondition('reminders.vehicle_id')}`;
 
 /**
- * A vehicle's newest imported entry, unless a later job has set a next service. Among the entries
+ * A vehicle's newest imported entry, unless a later job's reminder replaces it. Among the entries
  * of one date, the earliest next_due_date applies.
  */
 const DUE_IMPORTED_SERVICES = `
@@ -53,7 +54,7 @@ const DUE_IMPORTED_SERVICES = `
         THEN false
       WHEN EXISTS (
         SELECT FROM reminders JOIN service_records ON service_records.id = service_record_id
-        WHERE reminders.vehicle_id = service.vehicle_id AND service_records.date >= service.date)
+        WHERE reminders.vehicle_id = service.vehicle_id AND ${IS_IMPORTED_SERVICE_REPLACED})
         THEN false
       WHEN ${createUnbookedCondition('service.vehicle_id')} THEN id = (
         SELECT id FROM imported_services

@@ -97,6 +97,7 @@ export class FollowUpTextsService implements OnModuleInit {
       refType: jobId ? 'owner_job' : 'imported_service',
       refId: jobId ?? id,
       customerId,
+      followUpId: kind === 'service_due' ? id : undefined,
       title: garageName,
       text: text ?? createDraftText(followUp, link),
     };

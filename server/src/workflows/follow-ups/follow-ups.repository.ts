@@ -42,6 +42,9 @@ const IS_DISMISSED = `${STATUS} <> 'open' AND entry.id = ANY (ARRAY(
   WHERE location_id = scope.id AND status IN ('snoozed', 'done')
     AND status_date >= scope.today - ${DONE_RETENTION_DAYS}))`;
 
+/** Distinguishes the messages about several reminders of one job. */
+const IS_ENTRY_MESSAGE = 'coalesce(follow_up_id, entry.id) = entry.id';
+
 function createOpenCondition({ kind }: FollowUpSource): string {
   const isExpired = `greatest(entry.sort_key::date, state.status_date) < scope.today - ${MAX_AGE_DAYS}`;
   const isOpen = `${STATUS} NOT IN ('snoozed', 'done')`;
@@ -82,6 +85,7 @@ function createFollowUpsSql(source: FollowUpSource, condition: string): string {
       (SELECT json_build_object('createdAt', created_at, 'isFailed', status = 'failed')
        FROM notifications
        WHERE ref_id = jobs.id AND customer_id = jobs.customer_id AND kind = '${source.kind}'
+         AND ${IS_ENTRY_MESSAGE}
        ORDER BY created_at DESC LIMIT 1) AS last_text
     FROM (${createEntriesSql(source, condition)} ORDER BY page.sort_key, page.id LIMIT $rowLimit) AS entry
     ${source.isImported ? JOIN_IMPORTED_SERVICE : 'JOIN jobs ON jobs.id = entry.job_id'}
@@ -168,7 +172,8 @@ export function listUnnotifiedServices(
         AND NOT ${createPhoneBlockedSql('customers.phone')}
         AND NOT EXISTS (
           SELECT FROM notifications
-          WHERE ref_id = jobs.id AND customer_id = customers.id AND kind = 'service_due')
+          WHERE ref_id = jobs.id AND customer_id = customers.id AND kind = 'service_due'
+            AND ${IS_ENTRY_MESSAGE})
       FROM jobs JOIN customers ON customers.id = jobs.customer_id
       WHERE jobs.id = entry.job_id)`;
   const statements = FOLLOW_UP_SOURCES.filter(

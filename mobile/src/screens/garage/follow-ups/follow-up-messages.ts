@@ -1,6 +1,7 @@
 import { differenceInCalendarDays } from 'date-fns/differenceInCalendarDays';
 import { parseISO } from 'date-fns/parseISO';
 import type { FollowUp, FollowUpCount } from '@/api/schema.generated';
+import { DEFAULT_REMINDER_TITLE } from '@/components/reminders/reminder-messages';
 import { formatCalendarDate, formatDay, getCalendarDate } from '@/lib/dates';
 import { formatCount } from '@/lib/text';
 import { formatDistance } from '@/lib/vehicles';
@@ -10,23 +11,25 @@ export function formatCountLabel(label: string, count?: FollowUpCount): string {
 }
 
 function formatServiceReason(
-  { isDueByDistance, remainingDistance, odometerUnit }: FollowUp,
+  { title, jobId, isDueByDistance, remainingDistance, odometerUnit }: FollowUp,
   elapsedDays: number,
 ): string {
+  // The title of an imported service, which has no jobId, describes past work.
+  const subject = jobId === null || title === DEFAULT_REMINDER_TITLE ? 'Service' : title;
   if (elapsedDays > 0) {
-    return `Service overdue by ${formatCount(elapsedDays, 'day')}`;
+    return `${subject} overdue by ${formatCount(elapsedDays, 'day')}`;
   }
   if (remainingDistance !== null && odometerUnit !== null) {
     if (remainingDistance < 0) {
-      return `Service overdue by ${formatDistance(-remainingDistance, odometerUnit)}`;
+      return `${subject} overdue by ${formatDistance(-remainingDistance, odometerUnit)}`;
     }
     if (isDueByDistance) {
-      return `Service due in ${formatDistance(remainingDistance, odometerUnit)}`;
+      return `${subject} due in ${formatDistance(remainingDistance, odometerUnit)}`;
     }
   }
   return elapsedDays === 0
-    ? 'Service due today'
-    : `Service due in ${formatCount(-elapsedDays, 'day')}`;
+    ? `${subject} due today`
+    : `${subject} due in ${formatCount(-elapsedDays, 'day')}`;
 }
 
 export function formatReason(followUp: FollowUp, now: Date): string {

@@ -6,7 +6,9 @@ import { DateTimeField, SwitchField } from '@/components/form/choice-fields';
 import { FieldRow } from '@/components/form/field-frame';
 import { TextField } from '@/components/form/text-fields';
 import { formatDueLimits } from '@/components/reminders/reminder-messages';
+import { Banner } from '@/components/ui/banner';
 import { odometerSchema } from '@/components/vehicles/vehicle-schema';
+import { colors } from '@/constants/theme';
 import { createNumberSchema } from '@/lib/field-schemas';
 import { formatDistance } from '@/lib/vehicles';
 
@@ -46,6 +48,14 @@ export function createNextServiceInput({
     : null;
 }
 
+function getSwitchHint(plan: ServicePlan | undefined, unit: OdometerUnit): string {
+  if (plan?.retainedReminder) {
+    const { title } = plan.retainedReminder;
+    return `${title} already has a reminder. ${formatDueLimits(plan.retainedReminder, unit)}.`;
+  }
+  return plan?.serviceName ? 'Reminders for other work stay.' : 'Switch this off for a minor job.';
+}
+
 export function NextServiceFields({
   unit,
   plan,
@@ -63,12 +73,8 @@ export function NextServiceFields({
       <SwitchField
         control={control}
         name="hasNextService"
-        label="Remind about the next service"
-        hint={
-          plan?.retainedReminder
-            ? `Leave this off to keep the current reminder. ${formatDueLimits(plan.retainedReminder, unit)}.`
-            : 'Switch this off for a minor job.'
-        }
+        label={`Remind about the next ${plan?.serviceName ?? 'service'}`}
+        hint={getSwitchHint(plan, unit)}
       />
       {values.hasNextService && (
         <FieldRow>
@@ -84,6 +90,14 @@ export function NextServiceFields({
           />
         </FieldRow>
       )}
+      {plan?.otherReminders.map((reminder, index) => (
+        <Banner
+          key={index}
+          icon="bell"
+          color={colors.success}
+          message={`${reminder.title} has its own reminder. ${formatDueLimits(reminder, unit)}.`}
+        />
+      ))}
     </>
   );
 }

@@ -36,7 +36,7 @@ function NextServiceSheet({ job, plan, onClose }: NextServiceSheetProps): ReactE
   });
   return (
     <FormSheet
-      title="Next service"
+      title={plan.serviceName ?? 'Next service'}
       subtitle={`Delivered at ${formatDistance(plan.odometer, job.odometerUnit)}`}
       form={form}
       submitLabel="Save"
@@ -54,7 +54,7 @@ function formatPlan({ nextService, retainedReminder }: ServicePlan, job: Job): s
   return limits ? formatDueLimits(limits, job.odometerUnit) : 'No reminder';
 }
 
-/** The reminder of a delivered job. */
+/** The reminders of a delivered job. */
 export function NextServiceRow({ job }: { job: Job }): ReactElement {
   const query = useServicePlan(job.id);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -64,11 +64,19 @@ export function NextServiceRow({ job }: { job: Job }): ReactElement {
         <>
           <ListCard>
             <ListRow
-              title="Next service"
+              title={plan.serviceName ?? 'Next service'}
               subtitle={formatPlan(plan, job)}
               leading={<IconTile icon="bell" color={colors.success} />}
               onPress={() => setIsSheetOpen(true)}
             />
+            {plan.otherReminders.map((reminder, index) => (
+              <ListRow
+                key={index}
+                title={reminder.title}
+                subtitle={formatDueLimits(reminder, job.odometerUnit)}
+                leading={<IconTile icon="bell" color={colors.success} />}
+              />
+            ))}
           </ListCard>
           {isSheetOpen && (
             <NextServiceSheet job={job} plan={plan} onClose={() => setIsSheetOpen(false)} />

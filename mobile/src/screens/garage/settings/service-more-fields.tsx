@@ -28,8 +28,8 @@ export function ServiceMoreFields({
         hint="Switch off for a tax-free service, such as an official test. Parts are still taxed."
       />
       <Text variant="caption">
-        For regular maintenance, say when it is due again. That sets the vehicle’s reminder, and a
-        repair in between leaves it alone.
+        Say when it is due again, and it gets its own reminder. For a regular service, add a
+        distance: it then replaces the standard Next service reminder.
       </Text>
       <FieldRow>
         <TextField

@@ -13,30 +13,31 @@ interface RecommendedWorkCardProps {
   vehicle: Vehicle;
 }
 
-/** The declined work and the next service. Renders nothing while there is neither. */
+/** The declined work and the open reminders. Renders nothing while there is neither. */
 export function RecommendedWorkCard({
   customerId,
   vehicle,
 }: RecommendedWorkCardProps): ReactElement | null {
   const { data: work } = useRecommendedWork(customerId, vehicle);
-  if (!work || (work.declinedGroups.length === 0 && !work.nextService)) {
+  if (!work || (work.declinedGroups.length === 0 && work.reminders.length === 0)) {
     return null;
   }
-  const { declinedGroups, nextService } = work;
+  const { declinedGroups, reminders } = work;
   return (
     <ListCard>
       {declinedGroups.map((group) => (
         <DeclinedWorkRow key={group.id} customerId={customerId} vehicle={vehicle} group={group} />
       ))}
-      {nextService && (
+      {reminders.map((reminder, index) => (
         <ListRow
-          title={nextService.isDue ? 'Service is due' : 'Next service'}
-          subtitle={formatDueLimits(nextService, vehicle.odometerUnit)}
+          key={index}
+          title={reminder.isDue ? `${reminder.title} is due` : reminder.title}
+          subtitle={formatDueLimits(reminder, vehicle.odometerUnit)}
           leading={
-            <IconTile icon="bell" color={nextService.isDue ? colors.warning : colors.success} />
+            <IconTile icon="bell" color={reminder.isDue ? colors.warning : colors.success} />
           }
         />
-      )}
+      ))}
     </ListCard>
   );
 }
