@@ -7,6 +7,11 @@ export function joinDetails(...parts: (string | false | null | undefined)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** Replaces the spaces of `text` with no-break spaces, so that it wraps as one word. */
+export function preventWrapping(text: string): string {
+  return text.replaceAll(' ', '\u00A0');
+}
+
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }

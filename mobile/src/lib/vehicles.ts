@@ -3,6 +3,7 @@ import { formatNumber } from './intl-formats';
 import { joinDetails } from './text';
 
 const KILOMETRES_BY_UNIT = { km: 1, mi: 1.609344 };
+const MAX_MODEL_LENGTH = 20;
 
 /** Omits the empty `year` and `make` of a quote's described vehicle. */
 export function formatVehicleName({
@@ -25,10 +26,16 @@ export function formatModel(vehicle: Pick<VehicleSummary, 'make' | 'model'>): st
   return /^\d+$/.test(vehicle.model) ? formatMakeAndModel(vehicle) : vehicle.model;
 }
 
+/** Truncates a long model, so that a row's line limit does not hide the plate. */
 export function formatModelAndPlate(
   vehicle: Pick<VehicleSummary, 'make' | 'model' | 'plate'>,
 ): string {
-  return joinDetails(formatModel(vehicle), vehicle.plate);
+  const model = formatModel(vehicle);
+  const isTruncated = Boolean(vehicle.plate) && model.length > MAX_MODEL_LENGTH;
+  return joinDetails(
+    isTruncated ? `${model.slice(0, MAX_MODEL_LENGTH - 1).trimEnd()}…` : model,
+    vehicle.plate,
+  );
 }
 
 export function getDefaultOdometerUnit(countryCode: string | undefined): OdometerUnit {

@@ -2,6 +2,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { addHours } from 'date-fns';
 import { addLineItem } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
+import { createInvoice } from '../../../server/test/factories/invoices';
 import { advanceJob, createJob, reloadJob } from '../../../server/test/factories/jobs';
 import { createStaffMember } from '../../../server/test/factories/staff';
 import { setAppTime } from '../support/app-clock';
@@ -109,6 +110,16 @@ describe('Closed', () => {
     await selectSegment('Closed');
 
     await waitFor(() => expect(listPlates()).toEqual(['SECOND']));
+  });
+
+  it('names the customer of an unpaid job', async () => {
+    await createInvoice(admin, { job });
+    await advanceJob(admin, job, 'delivered');
+    await renderApp({ account: admin, path: 'garage/jobs' });
+
+    await selectSegment('Closed');
+
+    await waitUntilVisible(`Unpaid · ${job.customerName}`);
   });
 
   it('does not list the cached open jobs while offline', async () => {

@@ -5,6 +5,7 @@ import { Button } from '@/components/ui/button';
 import { PromptCard } from '@/components/ui/prompt-card';
 import { useCurrentUser } from '@/context/account-context';
 import { formatPhone } from '@/lib/phone';
+import { preventWrapping } from '@/lib/text';
 
 export function ConfirmPhonePrompt(): ReactElement | null {
   const navigation = useNavigation();
@@ -19,7 +20,7 @@ export function ConfirmPhonePrompt(): ReactElement | null {
   if (user.isPhoneConfirmed) {
     return null;
   }
-  const nonBreakingPhone = formatPhone(user.phone).replaceAll(' ', '\u00A0');
+  const nonBreakingPhone = preventWrapping(formatPhone(user.phone));
   return (
     <PromptCard
       icon="mobile-screen"

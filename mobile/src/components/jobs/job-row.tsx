@@ -10,6 +10,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { useSelectedLocation } from '@/hooks/use-selected-location';
+import { preventWrapping } from '@/lib/text';
 import { formatModelAndPlate } from '@/lib/vehicles';
 import { useJobFlags } from './job-flags';
 import { formatJobTime } from './job-messages';
@@ -19,7 +20,7 @@ import { StageBadge } from './stage-indicators';
 
 interface JobRowProps {
   job: JobSummary;
-  /** Defaults to the complaint. A flag of `useJobFlags` replaces it. */
+  /** Defaults to the complaint. On an open job, a flag of `useJobFlags` replaces it. */
   description?: string;
   /** Defaults to the stage, unless the row has a `control`. */
   trailing?: ReactNode;
@@ -44,18 +45,31 @@ export function JobRow({
   const time = timeText !== null && (
     <Text variant="caption" color={timeColor} style={styles.time}>
       {isTimeInline && <Text variant="caption">{' · '}</Text>}
-      {timeText}
+      {preventWrapping(timeText)}
     </Text>
   );
 
   const subtitle = (
     <>
-      <Row gap="none">
+      <Row gap="none" align="flex-start">
         <RunningTimerLabel job={job} now={now} />
-        <Text variant="caption" color={flag?.color} numberOfLines={1} style={styles.description}>
-          {flag?.label ?? description}
-        </Text>
-        {isTimeInline && time}
+        {flag ? (
+          // The time wraps to a second line instead of truncating the flag.
+          <Text variant="caption" numberOfLines={isTimeInline ? 2 : 1} style={styles.description}>
+            <Text variant="caption" color={flag.color}>
+              {flag.label}
+            </Text>
+            {!job.isOpen && ` · ${description}`}
+            {isTimeInline && time}
+          </Text>
+        ) : (
+          <>
+            <Text variant="caption" numberOfLines={1} style={styles.description}>
+              {description}
+            </Text>
+            {isTimeInline && time}
+          </>
+        )}
       </Row>
       {isLocationVisible && (
         <Text variant="caption" numberOfLines={1}>

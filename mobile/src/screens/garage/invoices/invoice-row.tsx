@@ -9,7 +9,7 @@ import { colors } from '@/constants/theme';
 import { useCurrentTime } from '@/hooks/use-current-time';
 import { formatCalendarDate } from '@/lib/dates';
 import { formatMoney } from '@/lib/money';
-import { joinDetails } from '@/lib/text';
+import { joinDetails, preventWrapping } from '@/lib/text';
 import { describeInvoiceDate } from './invoice-messages';
 
 export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactElement {
@@ -29,7 +29,7 @@ export function InvoiceRow({ invoice }: { invoice: InvoiceSummary }): ReactEleme
   return (
     <ListRow
       title={invoice.customer.name}
-      subtitle={joinDetails(invoice.number, invoice.vehicle.plate, issueDate)}
+      subtitle={joinDetails(invoice.number, invoice.vehicle.plate, preventWrapping(issueDate))}
       trailing={
         <Column gap="none" align="flex-end">
           <Text variant="label" color={status === 'void' ? colors.textMuted : undefined}>
