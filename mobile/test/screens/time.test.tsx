@@ -38,6 +38,14 @@ it('stores the times of taps that were made offline', async () => {
   });
 });
 
+it("explains a time that a colleague's timer advances", async () => {
+  await startTimer(mechanic, job);
+
+  await renderApp({ account: admin, path: `jobs/${job.id}` });
+
+  await waitUntilVisible(/A colleague’s timer is on/);
+});
+
 it('stops a running timer from My work', async () => {
   await startTimer(mechanic, job);
   await renderApp({ account: mechanic });

@@ -15,11 +15,13 @@ export function JobTimeCard({ job }: { job: Job }): ReactElement {
   const navigation = useNavigation();
   const { seconds, caption, statusColor } = useJobTime(job);
   const hasTime = seconds > 0 || job.runningTimers.length > 0;
+  const isColleagueTimerRunning = job.runningTimers.length > 0 && statusColor === undefined;
+  const subtitle = isColleagueTimerRunning ? `${caption}\nA colleague’s timer is on` : caption;
   return (
     <ListCard>
       <ListRow
         title={hasTime ? formatPreciseDuration(seconds) : 'Time'}
-        subtitle={hasTime ? caption : 'Nothing counted yet'}
+        subtitle={hasTime ? subtitle : 'Nothing counted yet'}
         leading={<IconTile icon="stopwatch" color={statusColor} />}
         control={job.isOpen && <TimerButton job={job} isCompact />}
         onPress={() => navigation.navigate('JobTime', { jobId: job.id })}
