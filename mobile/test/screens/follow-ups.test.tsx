@@ -32,6 +32,14 @@ it('undoes Done', async () => {
   await waitFor(() => expect(screen.queryByText('Service due in 9 days')).toBeOnTheScreen());
 });
 
+it('hides the filters by kind when no follow-up is open', async () => {
+  await pressButton('Done with Priya Nair');
+
+  await waitFor(() =>
+    expect(screen.queryByRole('radio', { name: 'Service due' })).not.toBeOnTheScreen(),
+  );
+});
+
 it('hides Undo when it is dismissed', async () => {
   await pressButton('Done with Priya Nair');
 

@@ -57,6 +57,10 @@ export function FollowUpList(): ReactElement {
     kind: filter === 'all' || filter === 'dismissed' ? undefined : filter,
     isDismissed: filter === 'dismissed' ? 'true' : undefined,
   });
+  // Without open follow-ups, every kind would show an empty list.
+  const filterOptions = FILTER_OPTIONS.filter(
+    ({ value }) => count?.openCount !== 0 || value === 'dismissed' || value === filter,
+  );
   const setStatus = useSetFollowUpStatus();
   const { openTextSheet, textSheet } = useFollowUpText();
   const undoText =
@@ -76,7 +80,7 @@ export function FollowUpList(): ReactElement {
         toolbar={
           <Chips<Filter>
             label="Show"
-            options={[{ value: 'all', label: formatCountLabel('All', count) }, ...FILTER_OPTIONS]}
+            options={[{ value: 'all', label: formatCountLabel('All', count) }, ...filterOptions]}
             value={filter}
             onChange={setFilter}
           />

@@ -68,12 +68,15 @@ export function JobCardScreen({ route }: StaticScreenProps<{ jobId: string }>): 
         )
       }
       segments={
-        <JobTabs
-          jobId={headerJob.id}
-          isQuote={Boolean(headerJob.quote)}
-          value={tabName}
-          onChange={setSelectedTabName}
-        />
+        // Work is the only segment of a quote in a wide window.
+        !(isWide && headerJob.quote) && (
+          <JobTabs
+            jobId={headerJob.id}
+            isQuote={Boolean(headerJob.quote)}
+            value={tabName}
+            onChange={setSelectedTabName}
+          />
+        )
       }
       isFullWidth={isWide}
     >
