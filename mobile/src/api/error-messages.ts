@@ -111,7 +111,7 @@ const ERROR_MESSAGES: Record<ErrorCode, string> = {
   IMAGE_TOO_LARGE: 'A photo can be at most 15 MB and 50 megapixels.',
   MEDIA_STORE_FULL: 'The server has no room for more photos. Tell whoever runs Baylight for you.',
   UPLOAD_QUOTA_EXCEEDED:
-    'Your photo storage is full. Ask whoever runs Baylight for you for more space.',
+    'Your photo storage is full. Ask whoever runs Baylight for you to add space.',
   PHOTO_LIMIT: 'A job can have at most 100 photos. Delete one to add another.',
 
   INVALID_INVITE: 'That code doesn’t work. It may have expired, or be for another email.',

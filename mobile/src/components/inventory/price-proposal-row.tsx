@@ -60,7 +60,7 @@ export function PriceProposalRow({
   return (
     <Row>
       <Text variant="caption" isFlexible>
-        Your markup is {formatQuantity(markupPct)}% on cost.
+        Your usual markup is {formatQuantity(markupPct)}% on cost.
       </Text>
       {proposedPrice !== undefined && proposedPrice !== price && (
         <Button

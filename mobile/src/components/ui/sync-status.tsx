@@ -55,7 +55,13 @@ export function SyncStatus(): ReactElement {
               isCompact
               onPress={() => queue?.dismissUploadPause()}
             />
-            <Button label="Try again" isCompact isFlexible onPress={() => queue?.resumeUploads()} />
+            <Button
+              label="Try again"
+              variant="tinted"
+              isCompact
+              isFlexible
+              onPress={() => queue?.resumeUploads()}
+            />
           </PromptCard>
         </Column>
       )}

@@ -41,7 +41,7 @@ export function GroupFormSheet({ group, onSubmit, onClose }: GroupFormSheetProps
         control={control}
         name="title"
         label="Title"
-        placeholder="Front brakes"
+        placeholder="e.g. Front brakes"
         autoFocus
       />
       {!group && (

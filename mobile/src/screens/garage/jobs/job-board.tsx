@@ -27,6 +27,7 @@ function BoardColumn({
   const refreshControl = useRefreshControl();
   const paddingBottom = useScrollBottomPadding();
   const color = getGroupColor(group);
+  const hoursText = formatRemainingHours(group.jobs);
   return (
     <View style={styles.column}>
       <Row gap="xs" style={[styles.heading, { borderBottomColor: color }]}>
@@ -36,9 +37,9 @@ function BoardColumn({
         <Text variant="label" color={color} style={styles.count}>
           {group.jobs.length}
         </Text>
-        <Text variant="caption" style={styles.hours}>
-          {formatRemainingHours(group.jobs)}
-        </Text>
+        {hoursText !== null && (
+          <Text variant="caption" style={styles.count}>{`· ${hoursText}`}</Text>
+        )}
       </Row>
       <FlatList
         data={group.jobs}
@@ -72,5 +73,4 @@ const styles = StyleSheet.create({
   heading: { paddingTop: spacing.md, paddingBottom: spacing.sm, borderBottomWidth: 2 },
   title: { flexShrink: 1 },
   count: { flexShrink: 0 },
-  hours: { flexShrink: 0, marginLeft: spacing.xs },
 });

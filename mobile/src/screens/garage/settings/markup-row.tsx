@@ -43,7 +43,7 @@ function MarkupSheet({ onClose }: { onClose: () => void }): ReactElement {
         kind="decimal"
         unit="%"
         placeholder="None"
-        hint="At 40%, a cost of 100 sells for 140 before tax. Your current prices stay as they are."
+        hint="For example, 40% turns a cost of 100 into a price of 140 before tax. Your current prices stay as they are."
         selectTextOnFocus
         autoFocus
       />
