@@ -42,7 +42,10 @@ export function SheetPanel({
       ]}
     >
       <GestureDetector gesture={gesture}>
-        <View collapsable={false} style={styles.header}>
+        <View
+          collapsable={false}
+          style={[styles.header, subtitle !== undefined && styles.subtitledHeader]}
+        >
           <View style={styles.dragHandle} />
           <Row>
             <OverlayHeader style={styles.title}>
@@ -77,6 +80,7 @@ const styles = StyleSheet.create({
   },
   fullHeight: { flexGrow: 1, flexBasis: 0 },
   header: { paddingHorizontal: spacing.lg, paddingVertical: spacing.sm, gap: spacing.xs },
+  subtitledHeader: { paddingBottom: spacing.lg },
   title: { flex: 1 },
   dragHandle: {
     width: 36,
