@@ -24,6 +24,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { useGarageCountryCode } from '@/hooks/use-selected-location';
 import { formatDateAtTime, getCalendarDate } from '@/lib/dates';
+import { formatPhone } from '@/lib/phone';
 import { joinDetails } from '@/lib/text';
 import { showSuccessToast } from '@/lib/toasts';
 import { formatVehicleName } from '@/lib/vehicles';
@@ -46,15 +47,16 @@ function MatchForm({
   const changeStatus = useChangeBookingStatus(booking);
   const rescheduleBooking = useRescheduleBooking(booking.id);
   const sendWithOverrides = useBookingOverrides();
+  const countryCode = useGarageCountryCode();
   const form = useAppForm({
-    schema: createIntakeSchema(startSchema, useGarageCountryCode()),
+    schema: createIntakeSchema(startSchema, countryCode),
     defaultValues: {
       ...BLANK_INTAKE,
       ...vehicle,
       locationId,
       customerId,
       name: customerName,
-      phone: customerPhone ?? '',
+      phone: formatPhone(customerPhone ?? '', countryCode),
       start: isRescheduling ? '' : booking.start,
     },
     onSubmit({ start, ...values }) {
