@@ -38,7 +38,7 @@ function ThreadContent({
   const newestUnreadMessage = query.data?.find(({ sender, isRead }) => sender !== party && !isRead);
   useReadReceipt(newestUnreadMessage?.id, (lastMessageId) => markMessagesRead({ lastMessageId }));
   return (
-    <QueryState query={query}>
+    <QueryState query={query} shape="thread">
       {(messages) => (
         <>
           {unreachableReason && (
@@ -80,7 +80,7 @@ export function ThreadView({
       style={styles.container}
     >
       <Screen header={<ScreenHeader title={title} subtitle={subtitle} />}>
-        <QueryState query={jobQuery}>
+        <QueryState query={jobQuery} shape="thread">
           {(job) => <ThreadContent access={access} job={job} />}
         </QueryState>
       </Screen>

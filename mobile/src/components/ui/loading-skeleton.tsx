@@ -80,15 +80,47 @@ function SceneSkeleton(): ReactElement {
   );
 }
 
+function ReportSkeleton(): ReactElement {
+  return (
+    <>
+      <Card>
+        <Placeholder width="35%" height={10} />
+        <Placeholder width="50%" height={28} />
+        <Placeholder width="100%" />
+        <Placeholder width="70%" />
+        <Placeholder width="45%" />
+      </Card>
+      <ListCard>
+        <RowSkeleton />
+        <RowSkeleton />
+        <RowSkeleton />
+      </ListCard>
+    </>
+  );
+}
+
+function MessagePairSkeleton(): ReactElement {
+  return (
+    <>
+      <Placeholder width="60%" height={40} />
+      <Row justify="flex-end">
+        <Placeholder width="75%" height={58} />
+      </Row>
+    </>
+  );
+}
+
 const SHAPES = {
   rows: { Container: ListCard, Item: RowSkeleton, itemCount: 8 },
   cards: { Container: Column, Item: CardSkeleton, itemCount: 4 },
   form: { Container: Column, Item: FieldSkeleton, itemCount: 4 },
   scene: { Container: Column, Item: SceneSkeleton, itemCount: 1 },
+  report: { Container: Column, Item: ReportSkeleton, itemCount: 1 },
+  thread: { Container: Column, Item: MessagePairSkeleton, itemCount: 2 },
 };
 
 export interface LoadingSkeletonProps {
-  /** The layout of the content. `scene` is a card with a vehicle drawing, above rows. */
+  /** The layout of the content. `scene` has a vehicle drawing above rows, and `report` a total. */
   shape?: keyof typeof SHAPES;
   /** For use inside `ScrollContent` or a sheet: one item, without the screen's gutter. */
   isInline?: boolean;
@@ -102,7 +134,11 @@ export function LoadingSkeleton({ shape = 'rows', isInline }: LoadingSkeletonPro
       accessible
       role="progressbar"
       aria-label="Loading"
-      style={[!isInline && styles.screen, !isMotionReduced && PULSE_ANIMATION]}
+      style={[
+        !isInline && styles.screen,
+        shape === 'thread' && styles.thread,
+        !isMotionReduced && PULSE_ANIMATION,
+      ]}
     >
       <Container>
         {Array.from({ length: isInline ? 1 : itemCount }, (_, index) => (
@@ -115,6 +151,7 @@ export function LoadingSkeleton({ shape = 'rows', isInline }: LoadingSkeletonPro
 
 const styles = StyleSheet.create({
   screen: { flex: 1, padding: spacing.lg, overflow: 'hidden' },
+  thread: { justifyContent: 'flex-end' },
   row: { minHeight: sizes.row, justifyContent: 'center' },
   field: { paddingTop: spacing.xs },
   placeholder: { borderRadius: radii.control, backgroundColor: colors.border },

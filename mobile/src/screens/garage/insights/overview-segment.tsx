@@ -98,7 +98,7 @@ export function OverviewSegment(): ReactElement {
         value={weekCount}
         onChange={setWeekCount}
       />
-      <QueryState query={query} shape="cards" isInline>
+      <QueryState query={query} shape="report" isInline>
         {(insights) => <InsightsReport key={weekCount} insights={insights} />}
       </QueryState>
     </ScrollContent>

@@ -37,7 +37,7 @@ export function InvoiceScreen({ route }: StaticScreenProps<{ invoiceId: string }
   );
   return (
     <Screen header={header}>
-      <QueryState query={query} shape="cards">
+      <QueryState query={query} shape="report">
         {(invoice) => (
           <>
             <InvoiceDetails invoice={invoice} />

@@ -103,7 +103,7 @@ export function ReportLayout<Report>({
             {shareButton}
           </Row>
         )}
-        <QueryState query={query} shape="scene" isInline>
+        <QueryState query={query} shape="report" isInline>
           {children}
         </QueryState>
       </Column>
