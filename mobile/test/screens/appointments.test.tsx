@@ -41,6 +41,14 @@ describe('Today', () => {
   });
 });
 
+it('lists a request without a service with its note', async () => {
+  await createBookingRequest(await signUpUser(server), admin, { note: 'Rattles when cold' });
+
+  await renderApp({ account: admin, path: 'appointments/requests' });
+
+  await waitUntilVisible(/Rattles when cold$/);
+});
+
 describe('the calendar', () => {
   it('accepts a request of the selected day', async () => {
     await createBookingRequest(await signUpUser(server), admin, {
