@@ -137,3 +137,12 @@ it('holds a core in Returns until it is credited', async () => {
     { status: 'credited', isCore: true, creditAmount: 40 },
   ]);
 });
+
+it('leads from an empty Returns list to the received parts', async () => {
+  await changeOrderStatus(admin, await orderLine(), 'received');
+  await renderApp({ account: admin, path: 'garage/inventory?segment=returns' });
+
+  await pressButton('See received parts');
+
+  await waitUntilVisible('2 × Brake pad set');
+});

@@ -1,6 +1,6 @@
 import type { BottomTabScreenProps } from '@react-navigation/bottom-tabs';
 import { useNavigation } from '@react-navigation/native';
-import type { ReactElement } from 'react';
+import { type ReactElement, useState } from 'react';
 import { useParts } from '@/api/parts';
 import { GarageTabScreen } from '@/components/garage/garage-tab-screen';
 import { useImportAction } from '@/components/garage/use-import-action';
@@ -29,6 +29,7 @@ export function InventoryScreen({
     route.params,
     'all',
   );
+  const [isReceivedSelected, setIsReceivedSelected] = useState(false);
   const partFilter = getPartFilter(filter);
   const query = useParts({ ...partFilter.query, locationId, search });
   // The default filter omits archived parts, which must stay reachable when no other part exists.
@@ -41,6 +42,11 @@ export function InventoryScreen({
     ...partFilter.emptyState,
     action: filter === 'all' ? importAction : undefined,
   };
+
+  function selectSegment(value: InventorySegment, { isReceived = false } = {}): void {
+    setIsReceivedSelected(isReceived);
+    tabNavigation.setParams({ segment: value, filter });
+  }
 
   const toolbar = (
     <>
@@ -57,12 +63,7 @@ export function InventoryScreen({
   return (
     <GarageTabScreen
       title="Inventory"
-      segments={
-        <InventorySegments
-          value={segment}
-          onChange={(value) => tabNavigation.setParams({ segment: value, filter })}
-        />
-      }
+      segments={<InventorySegments value={segment} onChange={selectSegment} />}
       addAction={segment === 'stock' ? addAction : undefined}
     >
       {segment === 'stock' && (
@@ -76,8 +77,24 @@ export function InventoryScreen({
         />
       )}
       {segment === 'to_order' && <SuggestionList />}
-      {segment === 'on_order' && <OrderList openStatus="ordered" closedStatus="received" />}
-      {segment === 'returns' && <OrderList openStatus="to_return" closedStatus="credited" />}
+      {segment === 'on_order' && (
+        <OrderList
+          openStatus="ordered"
+          closedStatus="received"
+          isInitiallyClosed={isReceivedSelected}
+          emptyAction={{ label: 'See what to order', onPress: () => selectSegment('to_order') }}
+        />
+      )}
+      {segment === 'returns' && (
+        <OrderList
+          openStatus="to_return"
+          closedStatus="credited"
+          emptyAction={{
+            label: 'See received parts',
+            onPress: () => selectSegment('on_order', { isReceived: true }),
+          }}
+        />
+      )}
     </GarageTabScreen>
   );
 }

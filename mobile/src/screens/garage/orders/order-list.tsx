@@ -1,5 +1,6 @@
 import { type ReactElement, useState } from 'react';
 import { usePartOrders } from '@/api/part-orders';
+import type { ButtonProps } from '@/components/ui/button';
 import { Chips } from '@/components/ui/chips';
 import { PagedList } from '@/components/ui/paged-list';
 import type { StateMessageProps } from '@/components/ui/state-message';
@@ -21,7 +22,7 @@ const EMPTY_STATES = {
   to_return: {
     icon: 'truck-arrow-right',
     title: 'Nothing to return',
-    message: 'To send back a wrong part or an old core, tap it under On order, Received.',
+    message: 'To send back a wrong part or an old core, tap it among the received parts.',
   },
   credited: {
     icon: 'receipt',
@@ -32,15 +33,23 @@ const EMPTY_STATES = {
 
 type ListedStatus = keyof typeof EMPTY_STATES;
 
+interface OrderListProps {
+  openStatus: ListedStatus;
+  closedStatus: ListedStatus;
+  /** Selects `closedStatus` on mount. */
+  isInitiallyClosed?: boolean;
+  /** Offered while no order has `openStatus`. */
+  emptyAction: Pick<ButtonProps, 'label' | 'onPress'>;
+}
+
 /** The orders with `openStatus`, and a filter for those with `closedStatus`. */
 export function OrderList({
   openStatus,
   closedStatus,
-}: {
-  openStatus: ListedStatus;
-  closedStatus: ListedStatus;
-}): ReactElement {
-  const [status, setStatus] = useState(openStatus);
+  isInitiallyClosed,
+  emptyAction,
+}: OrderListProps): ReactElement {
+  const [status, setStatus] = useState(isInitiallyClosed ? closedStatus : openStatus);
   const query = usePartOrders({ status, locationId: useSelectedLocation()?.id });
   const { renderOrderRow, orderSheets } = useOrderRows({ isOnJobCard: false });
   const options = [openStatus, closedStatus].map((value) => ({
@@ -55,7 +64,10 @@ export function OrderList({
         toolbar={
           <Chips label="Filter orders" options={options} value={status} onChange={setStatus} />
         }
-        emptyState={EMPTY_STATES[status]}
+        emptyState={{
+          ...EMPTY_STATES[status],
+          action: status === openStatus ? { ...emptyAction, variant: 'secondary' } : undefined,
+        }}
         renderItem={renderOrderRow}
       />
       {orderSheets}
