@@ -4,6 +4,9 @@ import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
+/** Leaves part of the next chip visible beside a long label in a scrolling group. */
+const MAX_CHIP_WIDTH_RATIO = 0.8;
+
 export interface Option<Value> {
   value: Value;
   label: string;
@@ -24,15 +27,22 @@ interface ChipProps {
   role: 'radio' | 'checkbox';
   label: string;
   isSelected: boolean;
+  /** Truncates `label` to one line of this width. */
+  maxWidth?: number;
   onPress: () => void;
 }
 
-function Chip({ ref, role, label, isSelected, onPress }: ChipProps): ReactElement {
+function Chip({ ref, role, label, isSelected, maxWidth, onPress }: ChipProps): ReactElement {
   const color = isSelected ? colors.textOnAccent : colors.text;
   return (
     <Touchable role={role} aria-checked={isSelected} onPress={onPress} style={styles.touchTarget}>
-      <View ref={ref} style={[styles.chip, isSelected && styles.selectedChip]}>
-        <Text variant="captionStrong" color={color} style={styles.label}>
+      <View ref={ref} style={[styles.chip, isSelected && styles.selectedChip, { maxWidth }]}>
+        <Text
+          variant="captionStrong"
+          color={color}
+          numberOfLines={maxWidth ? 1 : undefined}
+          style={styles.label}
+        >
           {label}
         </Text>
       </View>
@@ -106,6 +116,7 @@ export function Chips<Value>({
           role="radio"
           label={option.label}
           isSelected={option.value === value}
+          maxWidth={viewportWidth > 0 ? viewportWidth * MAX_CHIP_WIDTH_RATIO : undefined}
           onPress={() => onChange(option.value)}
         />
       ))}

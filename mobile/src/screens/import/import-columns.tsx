@@ -10,6 +10,7 @@ import { Section } from '@/components/ui/section';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { findOtherField } from './assignments';
 import { ColumnSheet } from './column-sheet';
 import { formatSampleValues, getFieldLabel, getUnassignedHint } from './field-messages';
@@ -57,13 +58,21 @@ function AssignmentRow(props: AssignmentRowProps): ReactElement {
   const { kind, assignment, onPress } = props;
   const label = getFieldLabel(assignment.field, kind);
   const { title, hint, color } = describeAssignment(props);
+  const isNarrowWindow = useIsNarrowWindow();
   return (
     <Touchable aria-label={`${label}: ${title}. ${hint}`} onPress={onPress}>
       <Row style={styles.row}>
-        <Text color={colors.textMuted} style={styles.fieldLabel}>
-          {label}
-        </Text>
+        {!isNarrowWindow && (
+          <Text color={colors.textMuted} style={styles.fieldLabel}>
+            {label}
+          </Text>
+        )}
         <Column gap="none" isFlexible>
+          {isNarrowWindow && (
+            <Text variant="captionStrong" color={colors.textMuted}>
+              {label}
+            </Text>
+          )}
           <Text variant="label" color={color} numberOfLines={2}>
             {title}
           </Text>
@@ -152,5 +161,5 @@ export function ImportColumns({
 
 const styles = StyleSheet.create({
   row: { minHeight: sizes.row, paddingVertical: spacing.sm },
-  fieldLabel: { width: '28%' },
+  fieldLabel: { width: '30%' },
 });

@@ -12,6 +12,7 @@ import { Segments } from '@/components/ui/segments';
 import { IconTile } from '@/components/ui/tiles';
 import { colors } from '@/constants/theme';
 import { useCurrentGarage } from '@/context/account-context';
+import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { localizeSpelling } from '@/lib/spelling';
 import { getWorkIcon } from '@/lib/work-icons';
 import { ServiceSheet } from './service-sheet';
@@ -40,6 +41,7 @@ export function ServicesScreen(): ReactElement {
   const [sheet, setSheet] = useState<{ service?: Service } | null>(null);
   const query = useServices({ isArchived: String(isArchived) });
   const defaultLabourRate = useDefaultLabourRate();
+  const isNarrowWindow = useIsNarrowWindow();
   const segments = (
     <Segments options={SEGMENT_OPTIONS} value={isArchived} onChange={setIsArchived} />
   );
@@ -69,7 +71,7 @@ export function ServicesScreen(): ReactElement {
           <ListRow
             title={service.name}
             subtitle={formatServiceContent(service, currency)}
-            leading={<IconTile icon={getWorkIcon(service.name)} />}
+            leading={!isNarrowWindow && <IconTile icon={getWorkIcon(service.name)} />}
             trailing={<AmountText amount={service.price} currency={currency} variant="label" />}
             onPress={() => setSheet({ service })}
           />
