@@ -8,6 +8,9 @@ import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatMakeAndModel, formatVehicleName } from '@/lib/vehicles';
 import { ReminderDueText } from './reminder-status';
 
+/** The server's title for a reminder that names no service. It repeats the heading on Home. */
+const DEFAULT_REMINDER_TITLE = 'Next service';
+
 export function BookReminderButton({ reminder }: { reminder: Reminder }): ReactElement {
   const navigation = useNavigation();
   const { vehicleId, locationId, isLocationBookable, title } = reminder;
@@ -32,7 +35,9 @@ export function ReminderRow({ reminder }: { reminder: Reminder }): ReactElement 
   return (
     <ListRow
       title={formatTitle(reminder.vehicle)}
-      subtitle={<ReminderDueText reminder={reminder} hasTitle={!reminder.locationId} />}
+      subtitle={
+        <ReminderDueText reminder={reminder} hasTitle={reminder.title !== DEFAULT_REMINDER_TITLE} />
+      }
       leading={<VehicleDrawing vehicle={reminder.vehicle} width={60} />}
       control={reminder.status === 'due' && <BookReminderButton reminder={reminder} />}
       onPress={() => navigation.navigate('Vehicle', { vehicleId: reminder.vehicleId })}
