@@ -112,7 +112,7 @@ describe('with two open invoices of 144.00', () => {
   it('requests no preview after the payment', async () => {
     const { network } = await openCustomer(invoice);
     await pressButton('Receive payment');
-    await screen.findAllByText('Paid in full');
+    await screen.findAllByText('Pays it off');
     network.sendRequest.mockClear();
 
     await pressButton('Confirm payment');
@@ -148,7 +148,7 @@ describe('with two open invoices of 144.00', () => {
   it('records one payment on Retry after a lost response', async () => {
     const { network } = await openCustomer(invoice);
     await pressButton('Receive payment');
-    await screen.findAllByText('Paid in full');
+    await screen.findAllByText('Pays it off');
     network.dropNextResponse('POST', `/customers/${invoice.customerId}/payments`);
     await pressButton('Confirm payment');
     await screen.findByText('Nothing is left to pay');

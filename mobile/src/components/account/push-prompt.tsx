@@ -47,8 +47,8 @@ export function PushRegistrationPrompt(): ReactElement | null {
     <PromptCard
       icon="bell"
       color={colors.cyan}
-      title="Know the moment a job moves"
-      message="Allow notifications to hear about each update, even when the app is closed."
+      title="Get updates as they happen"
+      message="Notifications reach you even when the app is closed."
     >
       <Button
         label="Turn on notifications"

@@ -31,7 +31,7 @@ function AllocatedAmount({
     <Column gap="none" align="flex-end">
       <AmountText variant="label" amount={amount} currency={currency} />
       <Text variant="caption" color={isSettled ? colors.success : undefined}>
-        {isSettled ? 'Paid in full' : `${formatMoney(remainingBalance, currency)} left`}
+        {isSettled ? 'Pays it off' : `${formatMoney(remainingBalance, currency)} left`}
       </Text>
     </Column>
   );
