@@ -10,7 +10,7 @@ interface ChoiceTileProps {
   caption?: string;
   accessibilityLabel?: string;
   isSelected: boolean;
-  /** Uses the accent colour for the text while the tile is not selected. */
+  /** Uses the accent colour for the text while the tile is enabled and not selected. */
   isHighlighted?: boolean;
   /** Draws an outline without a fill, and strikes `label` through. */
   isUnavailable?: boolean;
@@ -31,7 +31,8 @@ export function ChoiceTile({
 }: ChoiceTileProps): ReactElement {
   const isFilled = isSelected && !isUnavailable;
   const baseColor = isUnavailable ? colors.textMuted : undefined;
-  const unfilledColor = props.isHighlighted || isSelected ? colors.accent : baseColor;
+  const isAccented = isSelected || (props.isHighlighted && !props.isDisabled);
+  const unfilledColor = isAccented ? colors.accent : baseColor;
   const color = isFilled ? colors.textOnAccent : unfilledColor;
   return (
     <Touchable
