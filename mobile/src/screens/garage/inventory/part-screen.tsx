@@ -44,7 +44,7 @@ export function PartScreen({ route }: StaticScreenProps<{ partId: string }>): Re
   );
   return (
     <Screen header={header}>
-      <QueryState query={partQuery}>
+      <QueryState query={partQuery} shape="report">
         {(part) => (
           <>
             <PagedList

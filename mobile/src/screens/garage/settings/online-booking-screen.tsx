@@ -22,7 +22,7 @@ function BookingLink({ locationId }: { locationId: string }): ReactElement {
   const query = useBookingPage(locationId);
   const { printFile, shareFile } = useBookingPoster(locationId);
   return (
-    <QueryState query={query} shape="cards">
+    <QueryState query={query} shape="scene">
       {({ url }) => (
         <>
           <ScrollContent>

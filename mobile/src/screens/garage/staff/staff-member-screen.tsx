@@ -82,7 +82,7 @@ export function StaffMemberScreen({ route }: StaticScreenProps<{ staffId: string
   const query = useStaff();
   return (
     <Screen header={<ScreenHeader title="Staff member" />}>
-      <QueryState query={query}>
+      <QueryState query={query} shape="form">
         {(members) => {
           const member = members.find(({ id }) => id === route.params.staffId);
           return member ? (
