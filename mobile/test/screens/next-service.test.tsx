@@ -1,4 +1,5 @@
 import { screen, waitFor } from '@testing-library/react-native';
+import { approveLines, LABOUR_LINE } from '../../../server/test/factories/estimates';
 import { createGarage } from '../../../server/test/factories/garages';
 import {
   createReminder,
@@ -6,6 +7,7 @@ import {
   getFirstOwnVehicle,
 } from '../../../server/test/factories/history';
 import { createOwnerJob } from '../../../server/test/factories/jobs';
+import { createService } from '../../../server/test/factories/services';
 import { createOwner } from '../../../server/test/factories/users';
 import { renderApp, server } from '../support/render-app';
 
@@ -20,4 +22,16 @@ it("shows the service interval while one of the owner's reminders is due earlier
   await waitFor(() =>
     expect(screen.queryByRole('progressbar', { name: 'Service interval used' })).toBeVisible(),
   );
+});
+
+it("names a service's own reminder on Home", async () => {
+  const [admin, owner] = await Promise.all([createGarage(server), createOwner(server)]);
+  const { id: serviceId } = await createService(admin, { name: 'MOT', intervalMonths: 12 });
+  const job = await createOwnerJob(admin, owner);
+  await approveLines(admin, job, [{ ...LABOUR_LINE, serviceId }]);
+  await deliverJob(admin, job);
+
+  await renderApp({ account: owner });
+
+  await waitFor(() => expect(screen.queryByText(/^MOT.*Due /)).toBeVisible());
 });

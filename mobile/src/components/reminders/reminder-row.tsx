@@ -6,17 +6,14 @@ import { ListRow } from '@/components/ui/list-row';
 import { VehicleDrawing } from '@/components/vehicles/vehicle-drawing';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
 import { formatMakeAndModel, formatVehicleName } from '@/lib/vehicles';
+import { DEFAULT_REMINDER_TITLE } from './reminder-messages';
 import { ReminderDueText } from './reminder-status';
-
-/** The server's title for a reminder that names no service. It repeats the heading on Home. */
-const DEFAULT_REMINDER_TITLE = 'Next service';
 
 export function BookReminderButton({ reminder }: { reminder: Reminder }): ReactElement {
   const navigation = useNavigation();
   const { vehicleId, locationId, isLocationBookable, title } = reminder;
-  const params = locationId
-    ? { vehicleId, ...(isLocationBookable && { locationId }), note: 'Scheduled service' }
-    : { vehicleId, note: title };
+  const note = title === DEFAULT_REMINDER_TITLE ? 'Scheduled service' : title;
+  const params = { vehicleId, note, ...(locationId && isLocationBookable && { locationId }) };
   return (
     <Button
       label="Book"
