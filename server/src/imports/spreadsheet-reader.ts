@@ -121,17 +121,18 @@ function readCsv(text: string): SheetRow[] {
   const scores = DELIMITERS.map((delimiter) =>
     scoreDelimiter(text.slice(0, SAMPLE_BYTES), delimiter),
   );
+  const delimiter = DELIMITERS[scores.indexOf(Math.max(...scores))];
   const rows: SheetRow[] = [];
   let line = 0;
   Papa.parse<string[]>(text, {
-    delimiter: DELIMITERS[scores.indexOf(Math.max(...scores))],
+    delimiter,
     // Fast mode splits the whole text before the first step, which would delay the row limit.
     fastMode: false,
     step({ data, errors }) {
       line += 1;
       const row = {
         line,
-        cells: data.map((cell) => normalizeText(unescapeCell(cell))),
+        cells: data.map((cell) => normalizeText(unescapeCell(cell, delimiter))),
         hasUnclosedQuote: errors.length > 0,
       };
       if (hasContent(row) && !CODE_FENCE_PATTERN.test(row.cells.join(''))) {

@@ -69,7 +69,7 @@ it('imports exported parts unchanged', async () => {
 });
 
 it('imports parts that were exported with decimal commas unchanged', async () => {
-  await createPart(sourceAdmin, { name: 'Oil, 1.5 l; synthetic', cost: 1249.5, qty: 1.125 });
+  await createPart(sourceAdmin, { name: 'Oil, 1.5 l;-40,+50', cost: 1249.5, qty: 1.125 });
   const response = await sourceAdmin.get('/exports/parts?decimalSeparator=comma').expect(200);
 
   await importFile(targetAdmin, 'parts', response.text);
