@@ -151,8 +151,11 @@ describe('the automatic service reminder', () => {
       expect(await listBookingTexts(job)).toEqual([]);
     });
 
-    it('skips a customer who refuses SMS', async () => {
-      const { job } = await createDueService(admin, { customer: { isSmsRefused: true } });
+    it.each([
+      ['who refuses SMS', { isSmsRefused: true }],
+      ['with a landline', { phone: '+441134960000' }],
+    ])('skips a customer %s', async (_description, customer) => {
+      const { job } = await createDueService(admin, { customer });
 
       await runTask();
 
