@@ -103,6 +103,16 @@ describe('Profile', () => {
     await waitUntilVisible(/Garages find you by \(416\) 555-0177/);
   });
 
+  it('offers to change an unconfirmed phone number', async () => {
+    await pressButton('Edit profile');
+    await fillFields({ 'Mobile phone': '+44 113 496 0000' });
+    await pressButton('Save profile');
+
+    await pressButton('Change number');
+
+    await waitFor(() => expect(screen.queryByDisplayValue('+44 113 496 0000')).toBeVisible());
+  });
+
   it('saves the SMS choice', async () => {
     await toggleSwitch('Updates by SMS');
 

@@ -28,6 +28,13 @@ export function ConfirmPhonePrompt(): ReactElement | null {
       message={`Garages find you by ${nonBreakingPhone}. Confirm it to see their work on your vehicles.`}
     >
       <Button
+        label="Change number"
+        variant="secondary"
+        isCompact
+        isFlexible
+        onPress={() => navigation.navigate('EditProfile')}
+      />
+      <Button
         label="Text me a code"
         variant="tinted"
         isCompact
