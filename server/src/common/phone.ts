@@ -37,3 +37,8 @@ export function parsePhone(text: string, fieldName: string, countryCode = ''): s
 export function formatNationalPhone(phone: string): string {
   return new PhoneNumber(phone).formatNational();
 }
+
+/** `phone` is in E.164. An unknown area code gives the main country of its calling code. */
+export function findPhoneCountryCode(phone: string): string | undefined {
+  return parsePhoneNumberFromString(phone)?.getPossibleCountries()[0];
+}

@@ -17,8 +17,9 @@ function selectLocales(countryCode: string): { dateLocale: string; timeLocale: s
 }
 
 /** `date` is a calendar date. */
-export function formatMessageDate(date: string, countryCode: string): string {
+export function formatMessageDate(date: string, countryCode: string, year?: 'numeric'): string {
   return new Date(date).toLocaleDateString(selectLocales(countryCode).dateLocale, {
+    year,
     month: 'short',
     day: 'numeric',
     timeZone: 'UTC',

@@ -1,5 +1,6 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
-import { format, parseISO, subHours } from 'date-fns';
+import { subHours } from 'date-fns';
+import { getUser } from '../../accounts/users/users.repository.js';
 import { SYSTEM_ACTOR } from '../../common/access/actor.js';
 import { Clock } from '../../common/clock.js';
 import type { DatabaseClient } from '../../common/database/database-client.js';
@@ -16,25 +17,21 @@ import {
   updateGarageStates,
   updateOwnerStates,
 } from './due-check.repository.js';
+import { createDueText } from './due-text-rules.js';
 import { findOwnReminder, type ReminderRow } from './reminders.repository.js';
 
 /** A reminder becomes due at local midnight. The scheduled check delays its push to the morning. */
 const NOTIFICATION_DELAY_HOURS = 8;
 
-function createDueMessage(reminder: ReminderRow): Message {
-  const { vehicle, dueDate, dueOdometer } = reminder;
-  const limits = [
-    dueDate !== null && `on ${format(parseISO(dueDate), 'd MMM yyyy')}`,
-    dueOdometer !== null && `at ${dueOdometer.toLocaleString('en')} ${reminder.odometerUnit}`,
-  ];
+function createDueMessage(reminder: ReminderRow, ownerPhone: string): Message {
   return {
     kind: 'reminder_due',
     refType: 'owner_vehicle',
     refId: reminder.vehicleId,
     customerId: reminder.customerId ?? undefined,
     reminderId: reminder.id,
-    title: formatVehicleName(vehicle),
-    text: `${reminder.title}: due ${limits.filter(Boolean).join(' or ')}.`,
+    title: formatVehicleName(reminder.vehicle),
+    text: createDueText(reminder, ownerPhone),
   };
 }
 
@@ -68,7 +65,12 @@ export class DueCheckService implements OnModuleInit {
     for (const { id } of changedReminders) {
       const reminder = await findOwnReminder(client, vehicle.ownerUserId, now, id);
       if (reminder?.status === 'due') {
-        await this.notifier.notifyUsers(client, [vehicle.ownerUserId], createDueMessage(reminder));
+        const owner = await getUser(client, vehicle.ownerUserId);
+        await this.notifier.notifyUsers(
+          client,
+          [owner.id],
+          createDueMessage(reminder, owner.phone),
+        );
       }
     }
     await publishVehicleChange(client, vehicle.id, vehicle.ownerUserId);
