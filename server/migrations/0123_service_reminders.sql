@@ -21,3 +21,12 @@ RETURN (
 -- The reminder of a `service_due` message. Without a foreign key, the job's activity keeps the
 -- message after the reminder is deleted.
 ALTER TABLE notifications ADD follow_up_id uuid;
+
+-- Replaces `nextService` in an invoice's details with the list `reminders`.
+UPDATE invoices
+SET details = (details - 'nextService') || jsonb_build_object('reminders',
+  CASE jsonb_typeof(details -> 'nextService')
+    WHEN 'object' THEN jsonb_build_array(details -> 'nextService' || '{"title": "Next service"}')
+    ELSE '[]'
+  END)
+WHERE details ? 'nextService';

@@ -32,7 +32,6 @@ export const invoiceDetailsSchema = paymentOptionsSchema
       .describe('The findings that the customer may see and that no line bills, urgent first'),
     reminders: z
       .array(jobReminderSchema)
-      .default([])
       .describe('In vehicle.odometerUnit. Before delivery, the default intervals from supplyDate.'),
   })
   .meta({ id: 'InvoiceDetails' });
