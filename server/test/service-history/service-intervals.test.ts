@@ -57,6 +57,17 @@ it('sets no reminder for a later repair without an interval', async () => {
   expect(await getNextService(repair)).toBeNull();
 });
 
+it.each([{ isArchived: true }, { intervalMonths: null, intervalDistance: null }])(
+  'sets the default reminder at a repair after the service update %j',
+  async (update) => {
+    await readBody(admin.patch(`/services/${oilChange.id}`).send(update));
+
+    const repair = await deliverService(await createRepeatJob(admin, firstJob));
+
+    expect(await getNextService(repair)).toMatchObject({ dueDate: '2027-08-28' });
+  },
+);
+
 it('lets staff set a reminder at a repair', async () => {
   const nextService = { dueOdometer: 55_000 };
 

@@ -29,7 +29,7 @@ export interface IntervalSources {
   services: ServiceInterval[];
   /** True if the job also has approved labour without an interval. */
   hasOtherLabour: boolean;
-  /** The newest open reminder that a regular service of another job set. */
+  /** Another job's newest open reminder of a regular service that is still offered with an interval. */
   openReminder: JobReminder | null;
 }
 

@@ -25,9 +25,10 @@ export function getIntervalSources(
          (SELECT json_build_object('title', title, 'dueDate', due_date,
             'dueOdometer', convert_distance(due_odometer, reminders.odometer_unit, $3))
           FROM reminders JOIN service_records AS records ON records.id = reminders.service_record_id
-          WHERE reminders.vehicle_id = $2 AND service_id IS NOT NULL AND is_regular
-            AND NOT is_superseded AND records.job_id <> $1
-          ORDER BY sequence_number DESC, sort_index LIMIT 1) AS open_reminder`,
+          JOIN services ON services.id = reminders.service_id
+          WHERE reminders.vehicle_id = $2 AND is_regular AND NOT is_superseded AND records.job_id <> $1
+            AND NOT services.is_archived AND num_nonnulls(interval_months, interval_distance) > 0
+          ORDER BY records.sequence_number DESC, sort_index LIMIT 1) AS open_reminder`,
     },
     [job.id, job.vehicleId, job.odometerUnit],
   );
