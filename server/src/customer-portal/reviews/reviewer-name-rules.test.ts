@@ -5,6 +5,9 @@ it.each([
   ['Sue Platt', 'Sue'],
   ['Mrs Sue Platt', 'Sue'],
   ['Mr Khan', 'Mr K'],
+  ['Mr & Mrs Khan', 'Mr K'],
+  ['Herr Dr. Jan Weber', 'Jan'],
+  ['Miss', 'Miss'],
 ])('formats "%s" as "%s"', (customerName, expectedName) => {
   expect(formatReviewerName(customerName)).toBe(expectedName);
 });
