@@ -68,7 +68,14 @@ export class CellReader {
   /** Joins the address columns with commas, but a number with a space, as in "80802 München". */
   readAddress(row: SheetRow): string | undefined {
     const texts = [...new Set(this.listCells(row, 'address').map(({ text }) => text))];
-    return texts.join(', ').replace(/(?<=^|, )(\d+), (?=\p{L})/gu, '$1 ') || undefined;
+    const parts = texts.map((text, index) => {
+      const nextText = texts[index + 1];
+      if (nextText === undefined) {
+        return text;
+      }
+      return /^\d+$/.test(text) && /^\p{L}/u.test(nextText) ? `${text} ` : `${text}, `;
+    });
+    return parts.join('') || undefined;
   }
 
   /** Also accepts a date of first registration, such as "03/2018" or "15.03.2018". */

@@ -30,6 +30,12 @@ it('joins a postcode and the following town with a space', async () => {
   ]);
 });
 
+it('keeps a comma after a number within one address cell', async () => {
+  await importFile(admin, 'customers', 'Name;Adresse\nJörg;12, Lindenweg');
+
+  expect(await listAllItems(admin, '/customers')).toMatchObject([{ address: '12, Lindenweg' }]);
+});
+
 it.each(['03/2018', '15.03.2018', '2018-03-15'])('reads the year of the date %s', async (date) => {
   const csv = `Name;Kennzeichen;Marke;Modell;Erstzulassung\nJörg;DD-JW 9;Opel;Corsa;${date}`;
 
