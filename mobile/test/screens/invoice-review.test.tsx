@@ -4,9 +4,10 @@ import { createGarage } from '../../../server/test/factories/garages';
 import { recordResult, requestInspectionShare } from '../../../server/test/factories/inspections';
 import { createJob, reloadJob } from '../../../server/test/factories/jobs';
 import { readBody } from '../../../server/test/support/api-client';
-import { pressButton, selectChip, toggleSwitch } from '../support/interactions';
+import { pressButton, selectChip, toggleSwitch, waitUntilVisible } from '../support/interactions';
 import { BRAKE_LINES, TAX_RATE_PCT, WIPER_LINE } from '../support/job-work';
 import { renderApp, server } from '../support/render-app';
+import { TestNetwork } from '../support/test-network';
 
 const UNDECIDED_LABEL = 'Decide on 1 item to continue';
 
@@ -115,11 +116,12 @@ describe('with a shared finding that was not quoted', () => {
   beforeEach(async () => {
     await recordResult(admin, job);
     await readBody(requestInspectionShare(admin, job));
-    const { queryClient } = await renderApp({ account: admin, path: `jobs/${job.id}` });
-    await screen.findByText('Create invoice');
-    await waitFor(() => expect(queryClient.isFetching()).toBe(0));
-    await pressButton('Create invoice');
   });
+
+  async function openReview() {
+    await renderApp({ account: admin, path: `jobs/${job.id}` });
+    await pressButton('Create invoice');
+  }
 
   async function issueAndListAdvisories() {
     await pressButton(/^Issue invoice .*378\.88$/);
@@ -128,11 +130,26 @@ describe('with a shared finding that was not quoted', () => {
     return (await readBody(admin.get(`/invoices/${invoice.id}`))).details.advisories;
   }
 
+  it('opens the review on a tap before the inspection has loaded', async () => {
+    const network = new TestNetwork();
+    const releaseRequests = network.deferRequests('/inspection');
+    await renderApp({ account: admin, path: `jobs/${job.id}`, network });
+
+    await pressButton('Create invoice');
+    releaseRequests();
+
+    await waitUntilVisible('Still needs attention');
+  });
+
   it('prints it by default', async () => {
+    await openReview();
+
     expect(await issueAndListAdvisories()).toMatchObject([{ name: 'Rear brakes' }]);
   });
 
   it('omits it once it is marked as repaired', async () => {
+    await openReview();
+
     await toggleSwitch('Rear brakes');
 
     expect(await issueAndListAdvisories()).toEqual([]);

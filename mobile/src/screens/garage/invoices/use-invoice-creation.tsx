@@ -21,11 +21,10 @@ export function useInvoiceCreation(
 ): InvoiceCreation {
   const { data: job, refetch } = useJob(jobId);
   // Live events invalidate the inspection, so a mount needs no refetch.
-  const { data: inspection } = useInspection(jobId, {
+  const inspectionQuery = useInspection(jobId, {
     enabled: job?.invoice === null,
     staleTime: Infinity,
   });
-  const findings = listUnquotedFindings(inspection);
   const createInvoice = useCreateInvoice(jobId);
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   // Another device can issue the invoice during the review.
@@ -41,7 +40,11 @@ export function useInvoiceCreation(
   }
 
   async function startInvoice(expectedJobTotal?: number): Promise<void> {
-    if (job?.unapprovedWork.length || findings.length > 0) {
+    // A running fetch can return findings that the cached inspection lacks.
+    const { data: inspection } = inspectionQuery.isFetching
+      ? await inspectionQuery.refetch({ cancelRefetch: false })
+      : inspectionQuery;
+    if (job?.unapprovedWork.length || listUnquotedFindings(inspection).length > 0) {
       setIsSheetOpen(true);
       return;
     }
@@ -61,7 +64,7 @@ export function useInvoiceCreation(
     reviewSheet: isSheetOpen && job && (
       <InvoiceReviewSheet
         job={job}
-        findings={findings}
+        findings={listUnquotedFindings(inspectionQuery.data)}
         onSubmit={issueInvoice}
         onClose={() => setIsSheetOpen(false)}
       />
