@@ -12,3 +12,11 @@ it.each(['2027-03-26T09:00:00.000Z', '2027-03-29T08:00:00.000Z'])(
     expect(screen.getByRole('radio', { name: /^(09:00|9:00\sAM)$/ })).toBeVisible();
   },
 );
+
+it('offers a call to the garage when no date has a slot', () => {
+  render(<SlotGrid slots={{ items: [], nextOpenDate: null }} phone="+14165550110" />, {
+    wrapper: DoubleTapProvider,
+  });
+
+  expect(screen.getByRole('button', { name: 'Call the garage' })).toBeVisible();
+});

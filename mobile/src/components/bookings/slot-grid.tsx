@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { SlotList } from '@/api/schema.generated';
+import { CallButton } from '@/components/locations/call-button';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
 import { Row } from '@/components/ui/layout';
@@ -13,15 +14,18 @@ import { ChoiceTile } from './choice-tile';
 interface SlotGridProps {
   slots: SlotList;
   timeZone: string;
+  /** The garage's number, offered when no date has a slot. */
+  phone: string | null;
   value: string;
   onChange: (start: string) => void;
   onDateChange: (date: string) => void;
 }
 
-/** Renders one date's open slots, or a button that selects the next date with a slot. */
+/** Renders one date's open slots, or a button that selects the next date with a slot or calls `phone`. */
 export function SlotGrid({
   slots: { items, nextOpenDate },
   timeZone,
+  phone,
   value,
   onChange,
   onDateChange,
@@ -33,7 +37,9 @@ export function SlotGrid({
         <Text color={colors.textMuted} isCentered>
           {nextOpenDate ? 'No open times on this day.' : 'No open times in the coming weeks.'}
         </Text>
-        {nextOpenDate !== null && (
+        {nextOpenDate === null ? (
+          <CallButton phone={phone} label="Call the garage" />
+        ) : (
           <Button
             label={`Next open day: ${formatShortDate(nextOpenDate)}`}
             variant="tinted"

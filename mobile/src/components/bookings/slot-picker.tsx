@@ -21,7 +21,7 @@ interface SlotSourceProps {
   serviceId?: string;
   /** Overrides the hours of `serviceId`. */
   labourHours?: number;
-  /** Also offers the slots without a free bay. */
+  /** For staff: also offers the slots without a free bay, and no call to the garage. */
   canOverbook?: boolean;
   /** `YYYY-MM-DD`. Defaults to the first day that has an open slot. */
   initialDate?: string;
@@ -109,6 +109,7 @@ function SlotPicker({
             <SlotGrid
               slots={slots}
               timeZone={timeZone}
+              phone={canOverbook ? null : (location?.phone ?? null)}
               value={value}
               onChange={selectSlot}
               onDateChange={selectDate}

@@ -5,15 +5,20 @@ import { startPhoneCall } from '@/platform/phone-call';
 interface CallButtonProps extends Pick<ButtonProps, 'isFlexible'> {
   /** Null renders nothing. */
   phone: string | null;
+  label?: string;
 }
 
-export function CallButton({ phone, isFlexible }: CallButtonProps): ReactElement | null {
+export function CallButton({
+  phone,
+  label = 'Call',
+  isFlexible,
+}: CallButtonProps): ReactElement | null {
   if (phone === null) {
     return null;
   }
   return (
     <Button
-      label="Call"
+      label={label}
       icon="phone"
       variant="secondary"
       isCompact
