@@ -31,6 +31,14 @@ it('lists only parts at or below their minimum under Low stock', async () => {
   await waitUntilVisible('Spark plug');
 });
 
+it('marks a part at its minimum with a word', async () => {
+  await createPart(admin, { name: 'Spark plug', qty: 2, minQty: 2 });
+
+  await renderApp({ account: admin, path: 'garage/inventory' });
+
+  await waitUntilVisible('Low · min. 2');
+});
+
 it('keeps the filters when every part is archived', async () => {
   await readBody(admin.patch(`/parts/${part.id}`).send({ isArchived: true }));
   await renderApp({ account: admin, path: 'garage/inventory' });

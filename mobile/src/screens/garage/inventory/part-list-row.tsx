@@ -35,7 +35,9 @@ export function PartListRow({ part }: { part: Part }): ReactElement {
             {formatQuantity(part.qty)}
           </Text>
           {part.minQty !== null && (
-            <Text variant="caption">min. {formatQuantity(part.minQty)}</Text>
+            <Text variant="caption">
+              {joinDetails(part.isLowStock && 'Low', `min. ${formatQuantity(part.minQty)}`)}
+            </Text>
           )}
         </Column>
       }
