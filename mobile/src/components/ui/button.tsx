@@ -1,9 +1,10 @@
-import type { ReactElement } from 'react';
+import { type ReactElement, use } from 'react';
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { colors, getTint, radii, sizes, spacing } from '@/constants/theme';
 import { type Action, useAsyncAction } from '@/hooks/use-async-action';
 import { Icon, type IconName } from './icon';
 import { Row } from './layout';
+import { ConfirmDialogOpenContext } from './overlay-stack';
 import { Text } from './text';
 import { Touchable } from './touchable';
 
@@ -45,6 +46,8 @@ export function Button({
   const { color, ...backgroundStyle } = props.isDisabled ? DISABLED_VARIANT : VARIANTS[variant];
   const isLink = variant === 'link';
   const isBusy = isPending || props.isBusy;
+  // An action that awaits its confirmation is pending, but has sent no request.
+  const hasSpinner = isBusy && !use(ConfirmDialogOpenContext);
   return (
     <Touchable
       aria-label={props.accessibilityLabel ?? label}
@@ -68,7 +71,7 @@ export function Button({
           ]}
         />
       )}
-      <Row gap="sm" justify="center" style={isBusy && styles.hidden}>
+      <Row gap="sm" justify="center" style={hasSpinner && styles.hidden}>
         {icon && <Icon name={icon} size={18} color={color} />}
         <Text
           variant={props.isCompact ? 'control' : 'button'}
@@ -80,7 +83,9 @@ export function Button({
         </Text>
         {trailingIcon && <Icon name={trailingIcon} size={18} color={color} />}
       </Row>
-      {isBusy && <ActivityIndicator color={color} style={StyleSheet.absoluteFill} aria-hidden />}
+      {hasSpinner && (
+        <ActivityIndicator color={color} style={StyleSheet.absoluteFill} aria-hidden />
+      )}
     </Touchable>
   );
 }

@@ -1,4 +1,6 @@
-import { act, renderHook } from '@testing-library/react-native';
+import { act, fireEvent, render, renderHook, screen } from '@testing-library/react-native';
+import { Button } from './button';
+import { DoubleTapProvider } from './double-tap-guard';
 import { OverlayHost, useConfirmDialog } from './overlay-host';
 
 jest.mock('@react-navigation/native', () => ({ useNavigation: jest.fn() }));
@@ -14,4 +16,22 @@ it('resolves a replaced dialog to false', async () => {
   });
 
   expect(await firstResult).toBe(false);
+});
+
+it('keeps the label of a button while its dialog is open', () => {
+  function DeclineButton() {
+    const requestConfirmation = useConfirmDialog();
+    return <Button label="Decline" onPress={() => requestConfirmation({ title: 'Decline?' })} />;
+  }
+  render(
+    <OverlayHost>
+      <DeclineButton />
+    </OverlayHost>,
+    { wrapper: DoubleTapProvider },
+  );
+
+  fireEvent.press(screen.getByText('Decline'));
+
+  expect(screen.getByRole('button', { busy: true })).toBeOnTheScreen();
+  expect(screen.getByText('Decline')).toBeVisible();
 });

@@ -15,7 +15,7 @@ import {
   type ConfirmDialogOptions,
   type ConfirmDialogProps,
 } from './confirm-dialog';
-import { OverlayStackContext } from './overlay-stack';
+import { ConfirmDialogOpenContext, OverlayStackContext } from './overlay-stack';
 
 type RequestConfirmation = (options: ConfirmDialogOptions) => Promise<boolean>;
 
@@ -68,17 +68,19 @@ export function OverlayHost({ isGestureEnabled = true, children }: OverlayHostPr
   return (
     <ConfirmDialogContext value={requestConfirmation}>
       <OverlayStackContext value={{ overlayIds, setOverlayIds }}>
-        <PortalProvider>
-          {/* Android ignores aria-modal, so TalkBack would read the screen behind an overlay. */}
-          <View
-            collapsable={false}
-            importantForAccessibility={hasOverlay ? 'no-hide-descendants' : 'auto'}
-            style={styles.screen}
-          >
-            {children}
-          </View>
-          {dialogProps && <ConfirmDialog {...dialogProps} />}
-        </PortalProvider>
+        <ConfirmDialogOpenContext value={dialogProps !== null}>
+          <PortalProvider>
+            {/* Android ignores aria-modal, so TalkBack would read the screen behind an overlay. */}
+            <View
+              collapsable={false}
+              importantForAccessibility={hasOverlay ? 'no-hide-descendants' : 'auto'}
+              style={styles.screen}
+            >
+              {children}
+            </View>
+            {dialogProps && <ConfirmDialog {...dialogProps} />}
+          </PortalProvider>
+        </ConfirmDialogOpenContext>
       </OverlayStackContext>
     </ConfirmDialogContext>
   );

@@ -9,6 +9,8 @@ interface OverlayStack {
 
 export const OverlayStackContext = createContext<OverlayStack | null>(null);
 
+export const ConfirmDialogOpenContext = createContext(false);
+
 function useOverlayStack(): OverlayStack {
   return useRequiredContext(OverlayStackContext, 'OverlayStackContext');
 }
