@@ -11,6 +11,9 @@ it.each([
   expect(getFirstName(name)).toBe(expectedName);
 });
 
-it('omits a title from the initials', () => {
-  expect(getInitials('Mrs Sue Platt')).toBe('SP');
+it.each([
+  ['Mrs Sue Platt', 'SP'],
+  ['Mr Khan', 'K'],
+])('omits the title from the initials of "%s"', (name, expectedInitials) => {
+  expect(getInitials(name)).toBe(expectedInitials);
 });

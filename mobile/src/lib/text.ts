@@ -16,14 +16,15 @@ export function formatCount(count: number, singular: string, plural = `${singula
   return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
-/** Keeps a title that precedes only a surname, as in "Mr Khan". */
+/** Omits a leading title. */
 function splitName(name: string): string[] {
-  const words = name.replace(TITLE_PATTERN, '').split(/\s+/);
-  return words.length > 1 ? words : [name];
+  return name.replace(TITLE_PATTERN, '').split(/\s+/);
 }
 
+/** Keeps a title that precedes only a surname, as in "Mr Khan". */
 export function getFirstName(name: string): string {
-  return splitName(name)[0] ?? name;
+  const [firstName = name, ...otherNames] = splitName(name);
+  return otherNames.length > 0 ? firstName : name;
 }
 
 export function getInitials(name: string): string {
