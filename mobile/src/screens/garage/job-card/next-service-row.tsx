@@ -4,7 +4,7 @@ import { useServicePlan, useUpdateServicePlan } from '@/api/reminders';
 import type { Job, ServicePlan } from '@/api/schema.generated';
 import { FormSheet } from '@/components/form/form-sheet';
 import { useAppForm } from '@/components/form/use-app-form';
-import { formatDueLimits } from '@/components/reminders/reminder-messages';
+import { DEFAULT_REMINDER_TITLE, formatDueLimits } from '@/components/reminders/reminder-messages';
 import { ListCard } from '@/components/ui/card';
 import { ListRow } from '@/components/ui/list-row';
 import { QueryState } from '@/components/ui/query-state';
@@ -36,7 +36,7 @@ function NextServiceSheet({ job, plan, onClose }: NextServiceSheetProps): ReactE
   });
   return (
     <FormSheet
-      title={plan.serviceName ?? 'Next service'}
+      title={plan.serviceName ?? DEFAULT_REMINDER_TITLE}
       subtitle={`Delivered at ${formatDistance(plan.odometer, job.odometerUnit)}`}
       form={form}
       submitLabel="Save"
@@ -64,7 +64,7 @@ export function NextServiceRow({ job }: { job: Job }): ReactElement {
         <>
           <ListCard>
             <ListRow
-              title={plan.serviceName ?? 'Next service'}
+              title={plan.serviceName ?? DEFAULT_REMINDER_TITLE}
               subtitle={formatPlan(plan, job)}
               leading={<IconTile icon="bell" color={colors.success} />}
               onPress={() => setIsSheetOpen(true)}

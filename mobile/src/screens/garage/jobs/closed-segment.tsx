@@ -33,7 +33,7 @@ export function ClosedSegment(): ReactElement {
       }
       emptyState={{
         drawing: <VehicleDrawing width={180} />,
-        title: `No ${stage ?? 'closed'} jobs`,
+        title: localizeSpelling(`No ${stage ?? 'closed'} jobs`),
         message: localizeSpelling('A job moves here once it is delivered or cancelled.'),
       }}
       renderItem={(job) => <JobRow job={job} description={job.customerName} />}

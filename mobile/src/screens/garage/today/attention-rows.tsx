@@ -10,8 +10,7 @@ import { Text } from '@/components/ui/text';
 import { colors } from '@/constants/theme';
 import type { Action } from '@/hooks/use-async-action';
 import { useIsNarrowWindow } from '@/hooks/use-is-narrow-window';
-import { joinDetails } from '@/lib/text';
-import { formatModel } from '@/lib/vehicles';
+import { formatModelAndPlate } from '@/lib/vehicles';
 import { startPhoneCall } from '@/platform/phone-call';
 import {
   type AttentionMessage,
@@ -108,7 +107,7 @@ export function JobAttentionRow({ item, now, onOpenSheet }: JobAttentionRowProps
   return (
     <AttentionRow
       {...describeAttentionItem(item, now)}
-      title={joinDetails(formatModel(job.vehicle), job.vehicle.plate)}
+      title={formatModelAndPlate(job.vehicle)}
       vehicle={job.vehicle}
       onAction={actionsByReason[reason]}
       onPress={openJobCard}
