@@ -1,5 +1,9 @@
 import { screen } from '@testing-library/react-native';
-import { createBooking, createBookingRequest } from '../../../server/test/factories/bookings';
+import {
+  createBooking,
+  createBookingRequest,
+  requestBookingStatus,
+} from '../../../server/test/factories/bookings';
 import { addLineItem, PART_LINE } from '../../../server/test/factories/estimates';
 import { createJob } from '../../../server/test/factories/jobs';
 import { createPart } from '../../../server/test/factories/parts';
@@ -26,6 +30,21 @@ it('confirms an accepted request and notifies the owner', async () => {
   expect(await readBody(owner.get(`/me/bookings/${id}`))).toMatchObject({ status: 'confirmed' });
   const { items } = await readBody(owner.get('/me/notifications'));
   expect(items[0]).toMatchObject({ refId: id, text: expect.stringContaining('confirmed') });
+});
+
+it('opens a job card for a booking that already has the status checked_in', async () => {
+  const booking = await createBooking(admin, {
+    start: admin.getTodayStart('10:00'),
+    note: 'Squealing brakes',
+  });
+  await readBody(requestBookingStatus(admin, booking, 'checked_in'));
+  await renderApp({ account: admin });
+  await pressButton(`Start job ${booking.customerName}`);
+  await fillFields({ Odometer: '91000' });
+
+  await pressButton('Open job card');
+
+  await waitUntilVisible(/^JC-000001 · /);
 });
 
 it('opens the next job card, at stage received, for a checked-in booking', async () => {
