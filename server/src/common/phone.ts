@@ -11,12 +11,6 @@ const INTERNATIONAL_PREFIX_PATTERN = /^00(11)?/;
  */
 const INCOMPLETE_NUMBER_PATTERN = /^\+(1\d{7}|447\d{0,8}|4915\d{0,8}|491[67]\d{0,7})$/;
 
-/**
- * The UK's 01 to 03 and Germany's 02 to 09, which are never mobile. A number in the US or Canada does
- * not reveal its type. PostgreSQL also evaluates this pattern.
- */
-export const LANDLINE_PATTERN = /^[+](44[1-3]|49[2-9])/;
-
 /** Parses free-form `text` to E.164. A national number needs `countryCode`. */
 export function parsePhone(text: string, fieldName: string, countryCode = ''): string {
   const phoneNumber = parsePhoneNumberFromString(

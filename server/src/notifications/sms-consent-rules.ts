@@ -1,5 +1,3 @@
-import { LANDLINE_PATTERN } from '../common/phone.js';
-
 export interface SmsConsent {
   customer: { phone: string | null; isSmsRefused: boolean; isPhoneUnconfirmed: boolean };
   account: { phone: string; smsOptIn: boolean; isPhoneConfirmed: boolean } | null;
@@ -16,8 +14,7 @@ function selectConfirmedPhone({ customer, account }: SmsConsent): string | null 
   if (account) {
     return account.isPhoneConfirmed ? account.phone : null;
   }
-  const isLandline = LANDLINE_PATTERN.test(customer.phone ?? '');
-  return customer.isPhoneUnconfirmed || isLandline ? null : customer.phone;
+  return customer.isPhoneUnconfirmed ? null : customer.phone;
 }
 
 /** Returns the number that may receive an SMS, or null without consent. */

@@ -109,7 +109,6 @@ it('sends no note to the owner', async () => {
 
 describe.each([
   [{ phone: null }, 'no_phone'],
-  [{ phone: '+441134960000' }, 'landline'],
   [{ isSmsRefused: true }, 'sms_refused'],
   [{}, null],
 ])('a customer with %o', (customer, expectedReason) => {
@@ -127,6 +126,22 @@ describe.each([
     const message = await sendStaffMessage(admin, await createJob(admin, { customer }));
 
     expect(message.isUndelivered).toBe(expectedReason !== null);
+  });
+});
+
+describe('a customer with a landline', () => {
+  it('has the unreachableReason landline', async () => {
+    const job = await createJob(admin, { customer: { phone: '+441134960000' } });
+
+    expect(job.unreachableReason).toBe('landline');
+  });
+
+  it('is still texted', async () => {
+    const phone = '+498912345678';
+
+    await createJob(admin, { customer: { phone } });
+
+    expect(await listSentMessages(server, phone)).toHaveLength(1);
   });
 });
 

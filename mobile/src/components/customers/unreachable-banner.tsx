@@ -5,7 +5,7 @@ import { colors } from '@/constants/theme';
 
 const MESSAGE_BY_REASON: Record<UnreachableReason, string> = {
   no_phone: 'This customer gets no updates: you have no mobile number for them.',
-  landline: 'This customer gets no updates: their number is a landline, which can’t get texts.',
+  landline: 'This number is a landline, so texts may not arrive. Call, or ask for a mobile number.',
   sms_refused: 'This customer gets no updates: their texts are switched off.',
   sms_blocked:
     'This customer gets no updates: they replied STOP. They can reply START to get texts again.',

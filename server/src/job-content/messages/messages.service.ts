@@ -72,8 +72,8 @@ export class MessagesService {
         sender === 'staff'
           ? await getUnreachableReason(client, job.customerId, job.ownerUserId)
           : null;
-      // An SMS is still attempted after an earlier one failed.
-      const isUndelivered = reason !== null && reason !== 'sms_failed';
+      // An SMS is still attempted to a landline, and after an earlier one failed.
+      const isUndelivered = reason !== null && reason !== 'landline' && reason !== 'sms_failed';
       return this.storeMessage(client, job, {
         sender,
         staffName,

@@ -5,7 +5,6 @@ import { Clock } from '../../common/clock.js';
 import { Config } from '../../common/config.js';
 import { Database } from '../../common/database/database.js';
 import { ApiError, FieldError, REDACTED } from '../../common/errors/api-error.js';
-import { LANDLINE_PATTERN } from '../../common/phone.js';
 import {
   type HitCounter,
   RateLimitsService,
@@ -76,7 +75,7 @@ export class SendGate {
 
   /** Throws unless a code may be sent to `phone`. Call it after the request's other limits. */
   async consumeCodeQuota(phone: string, clientAddress: string): Promise<void> {
-    const refusal = LANDLINE_PATTERN.test(phone) ? 'landline' : await this.findPhoneRefusal(phone);
+    const refusal = await this.findPhoneRefusal(phone);
     if (refusal) {
       const errorCode = refusal === 'phone_blocked' ? 'PHONE_BLOCKED' : 'PHONE_NOT_SUPPORTED';
       throw new FieldError(errorCode, 'phone', `${REDACTED} is refused: ${refusal}`);

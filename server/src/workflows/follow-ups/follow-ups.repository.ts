@@ -9,7 +9,6 @@ import {
 import { JOB_VEHICLE_JSON } from '../../jobs/job-views.repository.js';
 import { JOB_OWNER_ID } from '../../jobs/jobs.repository.js';
 import { createPhoneBlockedSql } from '../../notifications/callbacks/sms-blocks.repository.js';
-import { IS_CUSTOMER_LANDLINE } from '../../notifications/reachability.repository.js';
 import { SMS_CONSENT_JSON } from '../../notifications/sms-consent.repository.js';
 import { FOLLOW_UP_SOURCES, type FollowUpSource } from './follow-up-sources.repository.js';
 import type { FollowUpQuery, FollowUpRow } from './follow-ups.schemas.js';
@@ -168,7 +167,7 @@ export function listUnnotifiedServices(
   const condition = `${STATUS} = 'open'
     AND entry.sort_key >= scope.today - ${MAX_AUTOMATIC_TEXT_DELAY_DAYS} AND entry.date IS NOT NULL
     AND (
-      SELECT linked_user_id IS NULL AND phone IS NOT NULL AND NOT ${IS_CUSTOMER_LANDLINE}
+      SELECT linked_user_id IS NULL AND phone IS NOT NULL
         AND NOT is_sms_refused AND NOT is_phone_unconfirmed
         AND NOT ${createPhoneBlockedSql('customers.phone')}
         AND NOT EXISTS (

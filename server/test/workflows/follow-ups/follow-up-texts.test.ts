@@ -151,11 +151,8 @@ describe('the automatic service reminder', () => {
       expect(await listBookingTexts(job)).toEqual([]);
     });
 
-    it.each([
-      ['who refuses SMS', { isSmsRefused: true }],
-      ['with a landline', { phone: '+441134960000' }],
-    ])('skips a customer %s', async (_description, customer) => {
-      const { job } = await createDueService(admin, { customer });
+    it('skips a customer who refuses SMS', async () => {
+      const { job } = await createDueService(admin, { customer: { isSmsRefused: true } });
 
       await runTask();
 

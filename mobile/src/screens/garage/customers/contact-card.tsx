@@ -22,7 +22,7 @@ function describeUpdateChannel({
     return 'Follows jobs in the app';
   }
   if (unreachableReason === 'landline') {
-    return 'Landline, for calls only';
+    return 'Landline';
   }
   if (unreachableReason === 'sms_blocked') {
     return 'Replied STOP';
