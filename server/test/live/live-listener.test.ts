@@ -2,7 +2,7 @@ import { beforeAll, expect, it, onTestFinished, vi } from 'vitest';
 import { createDatabaseUrl } from '../../dev/databases.js';
 import { LiveListener } from '../../src/live/live-listener.service.js';
 import { SubscriptionRegistry } from '../../src/live/subscription-registry.js';
-import { startDatabaseProxy } from '../faults/database-proxy.js';
+import { startDatabaseProxy } from '../support/database-proxy.js';
 import { stopSharedServer } from '../support/test-server.js';
 import { WAIT_OPTIONS } from '../support/timeouts.js';
 

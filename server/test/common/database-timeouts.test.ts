@@ -17,7 +17,7 @@ import { PASSWORD } from '../factories/users.js';
 import { createApiClient } from '../support/api-client.js';
 import { startServer, useTestServer } from '../support/test-server.js';
 import { WAIT_OPTIONS } from '../support/timeouts.js';
-import { startDatabaseProxy } from './database-proxy.js';
+import { startDatabaseProxy } from '../support/database-proxy.js';
 
 const RETRY_COUNT = 30;
 const EDIT = { complaint: 'Squeaks' };

@@ -1,26 +1,31 @@
 // One file, so that the suites run in sequence and at most two processes hold connections.
-import { execSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { beforeAll, beforeEach, describe, expect, it, vi } from 'vitest';
-import { enqueueTasks } from '../../src/common/tasks/tasks.repository.js';
-import { importFile, requestImport } from '../factories/imports.js';
-import { buildJobInput, createJob, getTrackingToken, requestStageMove } from '../factories/jobs.js';
-import { uploadMedia } from '../factories/media.js';
-import { buildSignUpInput, PASSWORD, signUpUser } from '../factories/users.js';
-import { createApiClient, readBody } from '../support/api-client.js';
-import { interruptRequest } from '../support/concurrent-requests.js';
-import { openSocket, subscribeToChanges } from '../support/live-client.js';
-import { readPdfText } from '../support/pdf-text.js';
-import { drainTaskQueue } from '../support/test-server.js';
-import { BULK_TEST_TIMEOUT_MS, WAIT_OPTIONS } from '../support/timeouts.js';
+import { enqueueTasks } from '../src/common/tasks/tasks.repository.js';
+import { importFile, requestImport } from '../test/factories/imports.js';
+import {
+  buildJobInput,
+  createJob,
+  getTrackingToken,
+  requestStageMove,
+} from '../test/factories/jobs.js';
+import { uploadMedia } from '../test/factories/media.js';
+import { buildSignUpInput, PASSWORD, signUpUser } from '../test/factories/users.js';
+import { createApiClient, readBody } from '../test/support/api-client.js';
+import { interruptRequest } from '../test/support/concurrent-requests.js';
+import { openSocket, subscribeToChanges } from '../test/support/live-client.js';
+import { readPdfText } from '../test/support/pdf-text.js';
+import { drainTaskQueue } from '../test/support/test-server.js';
+import { WAIT_OPTIONS } from '../test/support/timeouts.js';
 import {
   countTasks,
   GATEWAY_TOKEN,
   listSmsStatuses,
   NODE_ARGUMENTS,
   useServerProcesses,
-} from './fixture.js';
+} from './support/server-processes.js';
 
 const SMS_WORKER_COUNT = 8;
 const RECOVERY_TASK_NAME = 'enqueue_stalled_deliveries';
@@ -48,10 +53,6 @@ async function recoverStalledDeliveries({ database }) {
   );
   await enqueueTasks(database, RECOVERY_TASK_NAME, [randomUUID()]);
 }
-
-beforeAll(() => {
-  execSync('npm run build -- --noCheck');
-}, BULK_TEST_TIMEOUT_MS);
 
 describe('SIGKILL of one of two servers during writes', () => {
   const CLIENT_COUNT = 4;

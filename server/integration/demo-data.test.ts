@@ -1,10 +1,10 @@
 import { expect, inject, it, onTestFinished, vi } from 'vitest';
-import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../../dev/demo-data/accounts.js';
-import { seedDemoData } from '../../dev/demo-data/seed-demo-data.js';
-import { createApiClient } from '../support/api-client.js';
-import { createMediaDirectory } from '../support/media-directory.js';
-import { useDedicatedServer } from '../support/test-server.js';
-import { BULK_TEST_TIMEOUT_MS } from '../support/timeouts.js';
+import { DEMO_ACCOUNTS, DEMO_PASSWORD } from '../dev/demo-data/accounts.js';
+import { seedDemoData } from '../dev/demo-data/seed-demo-data.js';
+import { createApiClient } from '../test/support/api-client.js';
+import { createMediaDirectory } from '../test/support/media-directory.js';
+import { useDedicatedServer } from '../test/support/test-server.js';
+import { BULK_TEST_TIMEOUT_MS } from '../test/support/timeouts.js';
 
 const SUNDAY_EVENING = '2027-01-10T20:00:00-05:00';
 

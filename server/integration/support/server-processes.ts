@@ -4,9 +4,8 @@ import { afterAll, beforeAll, inject } from 'vitest';
 import { listenOnLoopback, startProductionServer } from '../../benchmarks/production-server.js';
 import { createDatabase, createDatabaseUrl, dropDatabase } from '../../dev/databases.js';
 import { connectDatabase } from '../../src/common/database/database.js';
-import { createGarage } from '../factories/garages.js';
-import { stopSharedServer } from '../support/test-server.js';
-import { startDatabaseProxy } from './database-proxy.js';
+import { createGarage } from '../../test/factories/garages.js';
+import { startDatabaseProxy } from '../../test/support/database-proxy.js';
 
 export const NODE_ARGUMENTS = ['dist/main.js'];
 export const GATEWAY_TOKEN = 'sms-gateway-bearer-token';
@@ -38,7 +37,6 @@ export function useServerProcesses(processCount = 1) {
   const databaseName = `baylight_test_${randomUUID()}`;
   const fixture = { log: '' };
   beforeAll(async () => {
-    await stopSharedServer();
     await createDatabase(databaseName, inject('templateName'));
     fixture.database = connectDatabase(createDatabaseUrl(databaseName));
     fixture.proxy = await startDatabaseProxy(createDatabaseUrl(databaseName));
