@@ -49,8 +49,7 @@ module.exports = {
   globalSetup: './test/support/start-server.js',
   globalTeardown: './test/support/stop-server.js',
   testSequencer: './test/support/sequencer.js',
-  // `npm test` runs the server's tests concurrently, and they need less CPU time than these.
-  maxWorkers: Math.min(4, Math.ceil(availableParallelism() * 0.75)),
+  maxWorkers: Math.min(4, availableParallelism()),
   // Jest gives a worker 500 ms to exit, and releasing a heap above 1 GB takes longer.
   workerIdleMemoryLimit: '900MB',
   // With `--expose-gc`, this collects garbage after each file, so that only retained memory counts

@@ -20,7 +20,7 @@ export const servicePlanUpdateSchema = z
   .meta({ id: 'ServicePlanUpdate' });
 export type ServicePlanUpdate = z.output<typeof servicePlanUpdateSchema>;
 
-export const dueLimitsSchema = z
+const dueLimitsSchema = z
   .object({ dueDate: z.string().nullable(), dueOdometer: z.number().nullable() })
   .meta({ id: 'DueLimits' });
 
