@@ -49,7 +49,8 @@ module.exports = {
   globalSetup: './test/support/start-server.js',
   globalTeardown: './test/support/stop-server.js',
   testSequencer: './test/support/sequencer.js',
-  maxWorkers: Math.min(4, availableParallelism()),
+  // `npm test` runs the other suites concurrently, and they need about as much CPU time as these.
+  maxWorkers: Math.min(4, Math.ceil(availableParallelism() * 0.75)),
   // Jest gives a worker 500 ms to exit, and releasing a heap above 1 GB takes longer.
   workerIdleMemoryLimit: '900MB',
   // With `--expose-gc`, this collects garbage after each file, so that only retained memory counts

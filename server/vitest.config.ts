@@ -8,8 +8,8 @@ export default defineConfig({
     globalSetup: './test/support/global-setup.ts',
     // Neither UTC nor the zone of any test location, so that a dependency on it fails a test.
     env: { TZ: 'Asia/Tokyo' },
-    // `npm test` runs the browser or app tests concurrently. Their server and each worker here open up
-    // to 32 connections, and PostgreSQL allows 100 by default.
+    // Each worker opens up to 32 connections, and PostgreSQL allows 100 by default. `npm test` also
+    // runs the servers of the app and browser tests, whose few clients use only part of their pools.
     maxWorkers: Math.min(2, Math.ceil(availableParallelism() / 2)),
     // A worker imports the application once, and its consecutive files reuse one server.
     isolate: false,
