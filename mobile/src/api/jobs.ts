@@ -12,6 +12,7 @@ import {
   isServerUnreachable,
   type ListFilter,
   type PagedQuery,
+  type QueryOptions,
   replaceQueryData,
   useApiQuery,
   usePagedQuery,
@@ -35,6 +36,16 @@ export function useJobs(filter: ListFilter<'listJobs'>, pageSize?: number): Page
   const listedJobs = query.isPlaceholderData ? undefined : query.data;
   const jobs = cachedJobs.length > 0 ? cachedJobs : listedJobs;
   return replaceQueryData(query, applyPendingMovesToList(queryClient, jobs, filter, commands));
+}
+
+/** Undefined until the query has data. */
+export function useHasJobs(options: QueryOptions): boolean | undefined {
+  const { data } = useApiQuery(
+    createListKey('job', 'first'),
+    (api) => api.GET('/jobs', { params: { query: { limit: 1 } } }),
+    options,
+  );
+  return data && data.items.length > 0;
 }
 
 /** Includes queued stage moves. */
