@@ -4,6 +4,7 @@ import { advanceJob, createJob, createOwnerJob, requestStageMove } from '../fact
 import { createStaffMember } from '../factories/staff.js';
 import { createOwner, generatePhone } from '../factories/users.js';
 import { readBody } from '../support/api-client.js';
+import { waitForDueTasks } from '../support/task-queue.js';
 import {
   drainTaskQueue,
   listSentMessages,
@@ -46,8 +47,11 @@ it('does not retry a push to a staff member who was removed', async () => {
     .spyOn(server.outbox.fakeSenders.pushSender, 'send')
     .mockRejectedValue(new Error('Gateway timeout'));
   await createJob(admin, { mechanicId: mechanic.user.staff.id });
+  await waitForDueTasks(server);
 
   await readBody(admin.delete(`/staff/${mechanic.user.staff.id}`));
+  // An attempt that began before the removal must still use the failing sender.
+  await waitForDueTasks(server);
   sendPush.mockRestore();
 
   expect(await listSentMessages(server, mechanic.user.id)).toEqual([]);
