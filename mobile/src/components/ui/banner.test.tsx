@@ -1,4 +1,5 @@
 import { render } from '@testing-library/react-native';
+import { colors } from '@/constants/theme';
 import { announceMessage } from '@/platform/screen-reader';
 import { Banner } from './banner';
 
@@ -10,7 +11,7 @@ it.each([
 ])('with isAnnounced %s, announces %j', (isAnnounced, expectedCalls) => {
   announceMessage.mockClear();
 
-  render(<Banner icon="info" color="#FF6B61" message="Not sent" isAnnounced={isAnnounced} />);
+  render(<Banner icon="info" color={colors.danger} message="Not sent" isAnnounced={isAnnounced} />);
 
   expect(announceMessage.mock.calls).toEqual(expectedCalls);
 });
